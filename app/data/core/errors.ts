@@ -1,0 +1,39 @@
+import { t } from '../../i18n';
+
+/** A failure that the user can act on. `message` is technical; `userMessage` is shown on screen. */
+export class UserFacingError extends Error {
+  constructor(
+    message: string,
+    readonly userMessage: string,
+    options?: ErrorOptions,
+  ) {
+    super(message, options);
+  }
+}
+
+/** Thrown when the user cancels an operation. It is never shown as a failure. */
+export class CancellationError extends Error {
+  constructor() {
+    super('The operation was cancelled');
+  }
+}
+
+// React Native's AbortSignal has no throwIfAborted.
+export function throwIfCancelled(signal: AbortSignal | undefined): void {
+  if (signal?.aborted) throw new CancellationError();
+}
+
+// Native modules report a full disk only in the message text: SQLite, POSIX and Foundation wording.
+const DISK_FULL_PATTERN = /disk is full|ENOSPC|no space left|enough space|out of space/i;
+
+export function isDiskFullError(error: unknown): boolean {
+  if (typeof error !== 'object' || error === null) return false;
+  const { message = '', cause } = error as Partial<Error>;
+  return DISK_FULL_PATTERN.test(message) || isDiskFullError(cause);
+}
+
+export function getUserMessage(error: unknown): string {
+  if (isDiskFullError(error)) return t('common.errors.diskFull');
+  if (error instanceof UserFacingError) return error.userMessage;
+  return t('common.errors.unexpected');
+}

@@ -1,0 +1,45 @@
+import type { LinePosition } from './lineRange';
+import { MAX_LINE_NUMBER, type TranscriptPage } from './transcriptText';
+
+/** The numbering of one page without its text. Bit `n - 1` of `lineMask` is set if line `n` exists. */
+export interface PageOutline {
+  page: number;
+  lineMask: number;
+}
+
+export function createPageOutline({ page, lines }: TranscriptPage): PageOutline {
+  return { page, lineMask: lines.reduce((mask, { line }) => mask | (1 << (line - 1)), 0) };
+}
+
+function hasLine(lineMask: number, line: number): boolean {
+  return line >= 1 && line <= MAX_LINE_NUMBER && (lineMask & (1 << (line - 1))) !== 0;
+}
+
+const ALL_LINE_NUMBERS = Array.from({ length: MAX_LINE_NUMBER }, (_, index) => index + 1);
+const lineNumbersByMask = new Map<number, readonly number[]>();
+
+export function getLineNumbers({ lineMask }: PageOutline): readonly number[] {
+  let lineNumbers = lineNumbersByMask.get(lineMask);
+  if (!lineNumbers) {
+    lineNumbers = ALL_LINE_NUMBERS.filter((line) => hasLine(lineMask, line));
+    lineNumbersByMask.set(lineMask, lineNumbers);
+  }
+  return lineNumbers;
+}
+
+/** Returns the index of the first page numbered `page` or higher, or `pages.length`. */
+export function findPageIndex(pages: readonly { page: number }[], page: number): number {
+  let lowIndex = 0;
+  let highIndex = pages.length;
+  while (lowIndex < highIndex) {
+    const middleIndex = (lowIndex + highIndex) >>> 1;
+    if ((pages[middleIndex]?.page ?? page) < page) lowIndex = middleIndex + 1;
+    else highIndex = middleIndex;
+  }
+  return lowIndex;
+}
+
+export function hasPosition(outline: readonly PageOutline[], position: LinePosition): boolean {
+  const pageOutline = outline[findPageIndex(outline, position.page)];
+  return pageOutline?.page === position.page && hasLine(pageOutline.lineMask, position.line);
+}

@@ -1,0 +1,43 @@
+/** One numbered line, as the court reporter printed it. */
+export interface TranscriptLine {
+  line: number;
+  /**
+   * Text without the line number and time stamp. Leading spaces are the reporter's indentation
+   * relative to the text margin. Unnumbered rows below the line follow it, each after a `\n`.
+   */
+  text: string;
+  timestamp: string | null;
+}
+
+/** A page that holds at least one numbered line. Line numbers rise, lie in 1..30 and can have gaps. */
+export interface TranscriptPage {
+  /** Printed page number. It rises through a transcript, can start anywhere and can have gaps. */
+  page: number;
+  lines: TranscriptLine[];
+  /** Text of pages without line numbers (cover, errata) that precede this page. It has no citation. */
+  textBefore: string | null;
+  /** The same for such pages after this page (certificate). Only the last page can have it. */
+  textAfter: string | null;
+}
+
+export const MAX_LINE_NUMBER = 30;
+
+export type ProceedingKind = 'deposition' | 'trial' | 'hearing';
+
+/** The facts of a caption. Null means that the caption does not state the value with certainty. */
+export interface TranscriptCaption {
+  deponent: string | null;
+  /** Calendar date, `YYYY-MM-DD`. */
+  date: string | null;
+  volume: number | null;
+  proceeding: ProceedingKind;
+}
+
+export interface ParsedTranscript {
+  caption: TranscriptCaption;
+  pages: TranscriptPage[];
+}
+
+export function countLines(pages: readonly TranscriptPage[]): number {
+  return pages.reduce((lineCount, page) => lineCount + page.lines.length, 0);
+}

@@ -1,0 +1,102 @@
+import type { SqlDatabase, SqlValue } from '../../platform/sqlDatabase';
+
+export interface SqlReader {
+  getAll<Row>(source: string, parameters?: SqlValue[]): Promise<Row[]>;
+  getFirst<Row>(source: string, parameters?: SqlValue[]): Promise<Row | null>;
+}
+
+export interface SqlTransaction extends SqlReader {
+  run(source: string, parameters?: SqlValue[]): ReturnType<SqlDatabase['runAsync']>;
+  /** Runs several statements that take no parameters. */
+  execute(source: string): Promise<void>;
+}
+
+function wrapConnection(connection: SqlDatabase): SqlTransaction {
+  return {
+    getAll: (source, parameters = []) => connection.getAllAsync(source, parameters),
+    getFirst: async <Row>(source: string, parameters: SqlValue[] = []) =>
+      (await connection.getAllAsync<Row>(source, parameters))[0] ?? null,
+    run: (source, parameters = []) => connection.runAsync(source, parameters),
+    execute: (source) => connection.execAsync(source),
+  };
+}
+
+/**
+ * Reads go to their own connection, so they see only committed data and never wait for a write.
+ * Writes go through one queue, because statements on a shared connection would join whichever
+ * transaction is open.
+ */
+export class Database implements SqlReader {
+  readonly getAll: SqlReader['getAll'];
+  readonly getFirst: SqlReader['getFirst'];
+  /** Rises with each committed write. */
+  revision = 0;
+
+  private readonly writer: SqlTransaction;
+  private readonly listeners = new Set<() => void>();
+  private queueTail: Promise<unknown> = Promise.resolve();
+
+  constructor(
+    private readonly writeConnection: SqlDatabase,
+    private readonly readConnection: SqlDatabase,
+  ) {
+    const reader = wrapConnection(readConnection);
+    this.getAll = reader.getAll;
+    this.getFirst = reader.getFirst;
+    this.writer = wrapConnection(writeConnection);
+  }
+
+  /**
+   * Runs `action` as one transaction, then notifies subscribers unless `isSilent` is set.
+   * Calling `write` inside `action` deadlocks: pass the transaction on.
+   */
+  write<Result>(
+    action: (transaction: SqlTransaction) => Promise<Result>,
+    { isSilent = false }: { isSilent?: boolean } = {},
+  ): Promise<Result> {
+    return this.enqueue(async () => {
+      const result = await this.runTransaction(action);
+      this.revision += 1;
+      if (!isSilent) this.listeners.forEach((listener) => listener());
+      return result;
+    });
+  }
+
+  /** Empties the write-ahead log, which otherwise keeps old copies of deleted rows. */
+  truncateLog(): Promise<void> {
+    return this.enqueue(() => this.writer.execute('PRAGMA wal_checkpoint(TRUNCATE)'));
+  }
+
+  subscribe(listener: () => void): () => void {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+
+  close(): Promise<void> {
+    return this.enqueue(async () => {
+      await this.readConnection.closeAsync();
+      await this.writeConnection.closeAsync();
+    });
+  }
+
+  private enqueue<Result>(task: () => Promise<Result>): Promise<Result> {
+    const result = this.queueTail.then(task);
+    this.queueTail = result.catch(() => undefined);
+    return result;
+  }
+
+  private async runTransaction<Result>(
+    action: (transaction: SqlTransaction) => Promise<Result>,
+  ): Promise<Result> {
+    await this.writer.execute('BEGIN IMMEDIATE');
+    try {
+      const result = await action(this.writer);
+      await this.writer.execute('COMMIT');
+      return result;
+    } catch (error) {
+      // On a full disk SQLite has rolled back already, and ROLLBACK then fails.
+      await this.writer.execute('ROLLBACK').catch(() => undefined);
+      throw error;
+    }
+  }
+}

@@ -1,0 +1,56 @@
+import { t } from '../../i18n';
+import type { SqlDatabase } from '../../platform/sqlDatabase';
+import { UserFacingError } from '../core/errors';
+import { MIGRATIONS } from '../migrations';
+import { Database } from './Database';
+
+const BUSY_TIMEOUT_PRAGMA = 'PRAGMA busy_timeout = 5000;';
+
+// secure_delete overwrites deleted rows, so that a deleted note cannot be read from the file.
+const WRITER_PRAGMAS = `
+  ${BUSY_TIMEOUT_PRAGMA}
+  PRAGMA journal_mode = WAL;
+  PRAGMA synchronous = FULL;
+  PRAGMA foreign_keys = ON;
+  PRAGMA secure_delete = ON;
+`;
+
+async function readSchemaVersion(connection: SqlDatabase): Promise<number> {
+  const [row] = await connection.getAllAsync<{ user_version: number }>('PRAGMA user_version', []);
+  const schemaVersion = row?.user_version ?? 0;
+  if (schemaVersion > MIGRATIONS.length) {
+    throw new UserFacingError(
+      `Unsupported schema: user_version ${schemaVersion} is above ${MIGRATIONS.length}`,
+      t('common.errors.newerDatabase'),
+    );
+  }
+  return schemaVersion;
+}
+
+async function applyMigrations(database: Database, schemaVersion: number): Promise<void> {
+  for (const [index, migration] of MIGRATIONS.entries()) {
+    if (index < schemaVersion) continue;
+    await database.write((transaction) =>
+      transaction.execute(`${migration}; PRAGMA user_version = ${index + 1}`),
+    );
+  }
+}
+
+/** Opens and migrates the database. One from a newer version is refused before any write. */
+export async function openDatabase(openConnection: () => Promise<SqlDatabase>): Promise<Database> {
+  const writeConnection = await openConnection();
+  let readConnection: SqlDatabase | undefined;
+  try {
+    const schemaVersion = await readSchemaVersion(writeConnection);
+    await writeConnection.execAsync(WRITER_PRAGMAS);
+    readConnection = await openConnection();
+    await readConnection.execAsync(BUSY_TIMEOUT_PRAGMA);
+    const database = new Database(writeConnection, readConnection);
+    await applyMigrations(database, schemaVersion);
+    return database;
+  } catch (error) {
+    await readConnection?.closeAsync();
+    await writeConnection.closeAsync();
+    throw error;
+  }
+}

@@ -1,0 +1,92 @@
+import type { FileSystem } from '../../platform/fileSystem';
+
+/**
+ * The app's files. A stored file has a UUID name, and rows hold it as a relative `filePath`,
+ * because the iOS container moves between app updates. A file is written before the row that names
+ * it and deleted after that row, so an interruption can only leave an orphan for start-up to remove.
+ */
+export class FileStore {
+  private readonly directoryUri: string;
+
+  constructor(
+    readonly fileSystem: FileSystem,
+    private readonly generateId: () => string,
+  ) {
+    this.directoryUri = `${fileSystem.dataDirectoryUri}files/`;
+  }
+
+  createDirectory(): Promise<void> {
+    return this.fileSystem.createDirectory(this.directoryUri);
+  }
+
+  getUri(filePath: string): string {
+    return this.directoryUri + filePath;
+  }
+
+  /**
+   * Runs `action`, which writes files at paths from `createFilePath` and then commits the rows that
+   * name them. If it throws, those files are deleted.
+   */
+  async writeWithRollback<Result>(
+    action: (createFilePath: (extension: string) => string) => Promise<Result>,
+  ): Promise<Result> {
+    const filePaths: string[] = [];
+    try {
+      return await action((extension) => {
+        const filePath = `${this.generateId()}.${extension}`;
+        filePaths.push(filePath);
+        return filePath;
+      });
+    } catch (error) {
+      await this.deleteFiles(filePaths);
+      throw error;
+    }
+  }
+
+  /** Never throws: the rows are gone by now, and start-up removes a file that remains. */
+  async deleteFiles(filePaths: readonly string[]): Promise<void> {
+    for (const filePath of filePaths) await this.discardFile(this.getUri(filePath));
+  }
+
+  /** Deletes a temporary file. Never throws: start-up removes a file that remains. */
+  discardFile(uri: string): Promise<void> {
+    return this.fileSystem.deleteFile(uri).catch(() => undefined);
+  }
+
+  async deleteOrphans(referencedFilePaths: readonly string[]): Promise<void> {
+    const referencedPathSet = new Set(referencedFilePaths);
+    const filePaths = await this.fileSystem.listFileNames(this.directoryUri);
+    await this.deleteFiles(filePaths.filter((filePath) => !referencedPathSet.has(filePath)));
+  }
+
+  /** Returns an unused URI in the temporary directory whose last segment is a safe `fileName`. */
+  async createTemporaryUri(fileName: string): Promise<string> {
+    const directoryUri = `${this.fileSystem.temporaryDirectoryUri}${this.generateId()}/`;
+    await this.fileSystem.createDirectory(directoryUri);
+    return directoryUri + encodeURIComponent(sanitizeFileName(fileName));
+  }
+}
+
+const MAX_BASE_NAME_BYTES = 200;
+
+/**
+ * Keeps a name readable: `A/B [2026].pdf` becomes `A-B (2026).pdf`. Besides the characters that
+ * file systems reserve, it replaces `[ ] | % #` and the like, which native URI parsers mishandle.
+ */
+export function sanitizeFileName(fileName: string): string {
+  const safeName = fileName
+    .replace(/[[{]/g, '(')
+    .replace(/[\]}]/g, ')')
+    .replace(/[/\\:|]/g, '-')
+    .replace(/[^\p{L}\p{M}\p{N}().,&'’§_–-]+/gu, ' ')
+    .replace(/^[\s.]+/, '')
+    .trim();
+  const extension = /\.\w{1,10}$/.exec(safeName)?.[0] ?? '';
+  const characters = [...safeName.slice(0, safeName.length - extension.length)].slice(
+    0,
+    MAX_BASE_NAME_BYTES,
+  );
+  const encoder = new TextEncoder();
+  while (encoder.encode(characters.join('')).length > MAX_BASE_NAME_BYTES) characters.pop();
+  return (characters.join('').trim() || 'Pageline') + extension;
+}

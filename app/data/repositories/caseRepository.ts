@@ -1,0 +1,48 @@
+import type { Case } from '../core/entities';
+import type { SqlReader, SqlTransaction } from '../database/Database';
+import { updateRow } from '../database/updateRow';
+
+export interface CaseSummary extends Case {
+  transcriptCount: number;
+}
+
+const CASE_COLUMNS =
+  'id, name, created_at AS createdAt, updated_at AS updatedAt, last_opened_at AS lastOpenedAt';
+
+/** Lists the most recently used case first. */
+export function listCases(sql: SqlReader): Promise<CaseSummary[]> {
+  return sql.getAll(
+    `SELECT ${CASE_COLUMNS},
+       (SELECT count(*) FROM transcripts WHERE case_id = cases.id) AS transcriptCount
+     FROM cases ORDER BY coalesce(last_opened_at, created_at) DESC, rowid DESC`,
+  );
+}
+
+export async function getCase(sql: SqlReader, caseId: string): Promise<Case> {
+  const row = await sql.getFirst<Case>(`SELECT ${CASE_COLUMNS} FROM cases WHERE id = ?`, [caseId]);
+  if (!row) throw new Error(`Case not found: caseId ${caseId}`);
+  return row;
+}
+
+export async function insertCase(transaction: SqlTransaction, newCase: Case): Promise<void> {
+  await transaction.run(
+    'INSERT INTO cases (id, name, created_at, updated_at, last_opened_at) VALUES (?, ?, ?, ?, ?)',
+    [newCase.id, newCase.name, newCase.createdAt, newCase.updatedAt, newCase.lastOpenedAt],
+  );
+}
+
+export function updateCase(
+  transaction: SqlTransaction,
+  caseId: string,
+  changes: Partial<Pick<Case, 'name' | 'updatedAt' | 'lastOpenedAt'>>,
+): Promise<void> {
+  return updateRow(transaction, 'cases', caseId, {
+    name: changes.name,
+    updated_at: changes.updatedAt,
+    last_opened_at: changes.lastOpenedAt,
+  });
+}
+
+export async function deleteCaseRow(transaction: SqlTransaction, caseId: string): Promise<void> {
+  await transaction.run('DELETE FROM cases WHERE id = ?', [caseId]);
+}

@@ -1,0 +1,101 @@
+import type { Scope, Transcript } from '../core/entities';
+import { compareNames, getWitnessKey } from '../core/names';
+import type { SqlReader, SqlTransaction } from '../database/Database';
+import { insertRows } from '../database/insertRows';
+import { updateRow } from '../database/updateRow';
+import type { SqlValue } from '../../platform/sqlDatabase';
+
+type TranscriptRow = Omit<Transcript, 'lastPosition'> & {
+  lastPage: number | null;
+  lastLine: number | null;
+};
+
+const SELECT_TRANSCRIPTS = `
+  SELECT id, case_id AS caseId, deponent, date, volume, proceeding,
+    source_file_name AS sourceFileName, file_path AS filePath, page_count AS pageCount,
+    line_count AS lineCount, imported_at AS importedAt, last_page AS lastPage,
+    last_line AS lastLine, last_read_at AS lastReadAt
+  FROM transcripts`;
+
+function toTranscript({ lastPage, lastLine, ...fields }: TranscriptRow): Transcript {
+  const hasPosition = lastPage !== null && lastLine !== null;
+  return { ...fields, lastPosition: hasPosition ? { page: lastPage, line: lastLine } : null };
+}
+
+function compareTranscripts(first: Transcript, second: Transcript): number {
+  if (first.date !== second.date) return first.date < second.date ? -1 : 1;
+  return (
+    compareNames(first.deponent, second.deponent) || (first.volume ?? 0) - (second.volume ?? 0)
+  );
+}
+
+/** Lists by date, deponent, volume and import order: the order of search results and reports. */
+export async function listTranscripts(
+  sql: SqlReader,
+  caseId: string,
+  scope: Scope = { kind: 'case' },
+): Promise<Transcript[]> {
+  const rows = await sql.getAll<TranscriptRow>(
+    `${SELECT_TRANSCRIPTS} WHERE case_id = ? AND id = coalesce(?, id) ORDER BY date, key`,
+    [caseId, scope.kind === 'transcript' ? scope.transcriptId : null],
+  );
+  const witnessKey = scope.kind === 'witness' ? getWitnessKey(scope.deponent) : null;
+  return rows
+    .filter((row) => witnessKey === null || getWitnessKey(row.deponent) === witnessKey)
+    .map(toTranscript)
+    .sort(compareTranscripts);
+}
+
+export async function getTranscript(sql: SqlReader, transcriptId: string): Promise<Transcript> {
+  const row = await sql.getFirst<TranscriptRow>(`${SELECT_TRANSCRIPTS} WHERE id = ?`, [
+    transcriptId,
+  ]);
+  if (!row) throw new Error(`Transcript not found: transcriptId ${transcriptId}`);
+  return toTranscript(row);
+}
+
+type TranscriptChanges = Partial<Omit<Transcript, 'id' | 'caseId'>>;
+
+function toColumns(fields: TranscriptChanges): Record<string, SqlValue | undefined> {
+  return {
+    deponent: fields.deponent,
+    date: fields.date,
+    volume: fields.volume,
+    proceeding: fields.proceeding,
+    source_file_name: fields.sourceFileName,
+    file_path: fields.filePath,
+    page_count: fields.pageCount,
+    line_count: fields.lineCount,
+    imported_at: fields.importedAt,
+    last_page: fields.lastPosition && fields.lastPosition.page,
+    last_line: fields.lastPosition && fields.lastPosition.line,
+    last_read_at: fields.lastReadAt,
+  };
+}
+
+/** Inserts the row only; `insertTranscriptText` adds the pages. */
+export function insertTranscript(
+  transaction: SqlTransaction,
+  transcript: Transcript,
+): Promise<void> {
+  return insertRows(transaction, 'transcripts', [transcript], ({ id, caseId, ...fields }) => ({
+    id,
+    case_id: caseId,
+    ...toColumns(fields),
+  }));
+}
+
+export function updateTranscript(
+  transaction: SqlTransaction,
+  transcriptId: string,
+  changes: TranscriptChanges,
+): Promise<void> {
+  return updateRow(transaction, 'transcripts', transcriptId, toColumns(changes));
+}
+
+export async function deleteTranscriptRow(
+  transaction: SqlTransaction,
+  transcriptId: string,
+): Promise<void> {
+  await transaction.run('DELETE FROM transcripts WHERE id = ?', [transcriptId]);
+}

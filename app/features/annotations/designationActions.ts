@@ -1,0 +1,105 @@
+import type { Designation } from '../../data/core/entities';
+import { formatCitation } from '../../data/core/lineRange';
+import { createYieldPoint } from '../../data/core/progress';
+import type { DataContext } from '../../data/dataContext';
+import type { SqlReader } from '../../data/database/Database';
+import {
+  deleteDesignationRows,
+  insertDesignations,
+  listCounterDesignations,
+  listDesignations,
+  listDesignationsById,
+  updateDesignation,
+  type DesignationChanges,
+} from '../../data/repositories/designationRepository';
+
+export type DesignationDraft = Pick<Designation, 'transcriptId' | 'issueCodeId' | 'range'> &
+  DesignationChanges;
+
+const EMPTY_FIELDS = {
+  note: null,
+  flagged: false,
+  response: null,
+  ruling: null,
+  counterToId: null,
+};
+
+function getDuplicateKey({ transcriptId, issueCodeId, range }: DesignationDraft): string {
+  return `${transcriptId} ${issueCodeId} ${formatCitation(range)}`;
+}
+
+async function removeDuplicates(
+  sql: SqlReader,
+  drafts: readonly DesignationDraft[],
+): Promise<DesignationDraft[]> {
+  const yieldIfDue = createYieldPoint();
+  const knownKeys = new Set<string>();
+  for (const transcriptId of new Set(drafts.map((draft) => draft.transcriptId))) {
+    for (const designation of await listDesignations(sql, transcriptId)) {
+      knownKeys.add(getDuplicateKey(designation));
+    }
+    await yieldIfDue();
+  }
+  return drafts.filter((draft) => {
+    const key = getDuplicateKey(draft);
+    const isNew = !knownKeys.has(key);
+    knownKeys.add(key);
+    return isNew;
+  });
+}
+
+/**
+ * Creates designations in one transaction and returns the new ones. A draft with the same
+ * transcript, code and range as an existing designation adds nothing.
+ */
+export function createDesignations(
+  data: DataContext,
+  drafts: readonly DesignationDraft[],
+): Promise<Designation[]> {
+  return data.database.write(async (transaction) => {
+    const createdAt = new Date().toISOString();
+    const designations = (await removeDuplicates(transaction, drafts)).map(
+      (draft): Designation => ({
+        ...EMPTY_FIELDS,
+        objections: [],
+        ...draft,
+        id: data.generateId(),
+        createdAt,
+      }),
+    );
+    await insertDesignations(transaction, designations);
+    return designations;
+  });
+}
+
+export function editDesignation(
+  data: DataContext,
+  designationId: string,
+  changes: DesignationChanges,
+): Promise<void> {
+  return data.database.write((transaction) =>
+    updateDesignation(transaction, designationId, changes),
+  );
+}
+
+/** Deletes designations and returns the function that restores them with their counter links. */
+export async function deleteDesignations(
+  data: DataContext,
+  ids: readonly string[],
+): Promise<() => Promise<void>> {
+  const { designations, counters } = await data.database.write(async (transaction) => {
+    const snapshot = {
+      designations: await listDesignationsById(transaction, ids),
+      counters: await listCounterDesignations(transaction, ids),
+    };
+    await deleteDesignationRows(transaction, ids);
+    return snapshot;
+  });
+  return () =>
+    data.database.write(async (transaction) => {
+      await insertDesignations(transaction, designations);
+      for (const { id, counterToId } of counters) {
+        await updateDesignation(transaction, id, { counterToId });
+      }
+    });
+}

@@ -1,0 +1,51 @@
+import { MAX_CASE_NAME_LENGTH, type Case } from '../../data/core/entities';
+import { requireName } from '../../data/core/names';
+import type { DataContext } from '../../data/dataContext';
+import { deleteCaseRow, insertCase, updateCase } from '../../data/repositories/caseRepository';
+import { listReferencedFilePaths } from '../../data/repositories/storedFileRepository';
+import { deleteCaseText } from '../../data/repositories/transcriptTextRepository';
+
+export async function createCase(data: DataContext, name: string): Promise<Case> {
+  const createdAt = new Date().toISOString();
+  const newCase: Case = {
+    id: data.generateId(),
+    name: requireName(name, MAX_CASE_NAME_LENGTH),
+    createdAt,
+    updatedAt: createdAt,
+    lastOpenedAt: null,
+  };
+  await data.database.write((transaction) => insertCase(transaction, newCase));
+  return newCase;
+}
+
+export function renameCase(data: DataContext, caseId: string, name: string): Promise<void> {
+  return data.database.write((transaction) =>
+    updateCase(transaction, caseId, {
+      name: requireName(name, MAX_CASE_NAME_LENGTH),
+      updatedAt: new Date().toISOString(),
+    }),
+  );
+}
+
+export function markCaseOpened(data: DataContext, caseId: string): Promise<void> {
+  return data.database.write(
+    (transaction) => updateCase(transaction, caseId, { lastOpenedAt: new Date().toISOString() }),
+    { isSilent: true },
+  );
+}
+
+/** Deletes a case with its rows and files, and the copies of its text in the log and the caches. */
+export async function deleteCase(data: DataContext, caseId: string): Promise<void> {
+  const filePaths = await data.database.write(async (transaction) => {
+    const referencedFilePaths = await listReferencedFilePaths(transaction, caseId);
+    await deleteCaseText(transaction, caseId);
+    await deleteCaseRow(transaction, caseId);
+    return referencedFilePaths;
+  });
+  await data.files.deleteFiles(filePaths);
+  // The case is deleted even if these fail, and start-up repeats both.
+  await Promise.allSettled([
+    data.database.truncateLog(),
+    data.files.fileSystem.clearTemporaryFiles(),
+  ]);
+}

@@ -1,0 +1,40 @@
+import type { Transcript, TranscriptDetails } from '../../data/core/entities';
+import { countLines, type TranscriptPage } from '../../data/core/transcriptText';
+import type { DataContext } from '../../data/dataContext';
+import { insertTranscript } from '../../data/repositories/transcriptRepository';
+import { insertTranscriptText } from '../../data/repositories/transcriptTextRepository';
+
+export interface NewTranscript {
+  caseId: string;
+  details: TranscriptDetails;
+  sourceFileName: string;
+  /** The reporter's file, which is kept byte for byte. */
+  sourceBytes: Uint8Array;
+  pages: readonly TranscriptPage[];
+}
+
+export function saveTranscript(data: DataContext, input: NewTranscript): Promise<Transcript> {
+  return data.files.writeWithRollback(async (createFilePath) => {
+    const transcript: Transcript = {
+      ...input.details,
+      id: data.generateId(),
+      caseId: input.caseId,
+      sourceFileName: input.sourceFileName,
+      filePath: createFilePath('txt'),
+      pageCount: input.pages.length,
+      lineCount: countLines(input.pages),
+      importedAt: new Date().toISOString(),
+      lastPosition: null,
+      lastReadAt: null,
+    };
+    await data.files.fileSystem.writeBytes(
+      data.files.getUri(transcript.filePath),
+      input.sourceBytes,
+    );
+    await data.database.write(async (transaction) => {
+      await insertTranscript(transaction, transcript);
+      await insertTranscriptText(transaction, transcript.id, input.pages);
+    });
+    return transcript;
+  });
+}

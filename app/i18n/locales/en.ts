@@ -1,0 +1,35 @@
+import caseHome from './en/caseHome.json';
+import caseList from './en/caseList.json';
+import casePackage from './en/casePackage.json';
+import common from './en/common.json';
+import exhibits from './en/exhibits.json';
+import folders from './en/folders.json';
+import fileImport from './en/fileImport.json';
+import issueCodes from './en/issueCodes.json';
+import parser from './en/parser.json';
+import reader from './en/reader.json';
+import replace from './en/replace.json';
+import reports from './en/reports.json';
+import search from './en/search.json';
+import settings from './en/settings.json';
+import storage from './en/storage.json';
+import trial from './en/trial.json';
+
+export const en = {
+  caseHome,
+  caseList,
+  casePackage,
+  common,
+  exhibits,
+  folders,
+  fileImport,
+  issueCodes,
+  parser,
+  reader,
+  replace,
+  reports,
+  search,
+  settings,
+  storage,
+  trial,
+};

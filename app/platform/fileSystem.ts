@@ -1,0 +1,41 @@
+export interface FileReader {
+  /** Returns up to `length` bytes from the current offset; an empty array at the end of the file. */
+  read(length: number): Promise<Uint8Array>;
+  close(): Promise<void>;
+}
+
+export interface FileWriter {
+  write(bytes: Uint8Array): Promise<void>;
+  close(): Promise<void>;
+}
+
+/** File access by URI. Directory URIs end with a slash. */
+export interface FileSystem {
+  /** Private to the app and included in device backups. */
+  readonly dataDirectoryUri: string;
+  /** Private to the app; the system may purge it. */
+  readonly temporaryDirectoryUri: string;
+  /** Creates missing parents too, and does nothing if the directory exists. */
+  createDirectory(uri: string): Promise<void>;
+  listFileNames(directoryUri: string): Promise<string[]>;
+  /** Throws if the file does not exist. */
+  getSize(uri: string): Promise<number>;
+  readBytes(uri: string): Promise<Uint8Array>;
+  writeBytes(uri: string, bytes: Uint8Array): Promise<void>;
+  openReader(uri: string): Promise<FileReader>;
+  /** Creates the file. */
+  openWriter(uri: string): Promise<FileWriter>;
+  copy(sourceUri: string, targetUri: string): Promise<void>;
+  move(sourceUri: string, targetUri: string): Promise<void>;
+  /** Does nothing if the file does not exist. */
+  deleteFile(uri: string): Promise<void>;
+  /** Empties the temporary directory and the caches of the file picker and the printer. */
+  clearTemporaryFiles(): Promise<void>;
+}
+
+/** A temporary copy of a user's file. Its receiver moves or deletes it. */
+export interface PickedFile {
+  uri: string;
+  name: string;
+  size: number;
+}

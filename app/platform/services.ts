@@ -1,0 +1,55 @@
+import type { ComponentType } from 'react';
+import type { FileSystem, PickedFile } from './fileSystem';
+import type { Printer } from './printer';
+import type { SqlDatabase } from './sqlDatabase';
+import type { StorageServices } from './storageServices';
+
+export interface PdfViewerProps {
+  uri: string;
+  onLoad: (pageCount: number) => void;
+  onPageChange: (pageNumber: number) => void;
+  onError: (reason: 'passwordProtected' | 'damaged') => void;
+}
+
+export interface DatePickerProps {
+  /** Calendar date, `YYYY-MM-DD`. */
+  value: string | null;
+  colorScheme: 'light' | 'dark';
+  accentColor: string;
+  onChange: (value: string) => void;
+  onDismiss: () => void;
+}
+
+export interface KeyValueStore {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+}
+
+/** What the database and the file store need. It has no UI, so scripts can supply it too. */
+export interface DataServices {
+  /** Opens a new connection to the app's one database file. */
+  openDatabaseConnection(): Promise<SqlDatabase>;
+  fileSystem: FileSystem;
+  generateId(): string;
+}
+
+/** Everything that differs between a device, a test and the browser preview. */
+export interface AppServices extends DataServices {
+  appVersion: string;
+  keyValueStore: KeyValueStore;
+  /** Opens the system picker. Returns an empty array if the user cancels. */
+  pickFiles(options: { allowsMultiple: boolean }): Promise<PickedFile[]>;
+  /** Reports files sent with "Open in Pageline". Returns the unsubscribe function. */
+  subscribeToIncomingFiles(
+    onFile: (file: PickedFile) => void,
+    onError: (error: unknown) => void,
+  ): () => void;
+  /** Opens the share sheet. It also resolves when the user cancels. */
+  shareFile(uri: string, mimeType: string): Promise<void>;
+  copyText(text: string): Promise<void>;
+  setScreenAwake(isAwake: boolean): Promise<void>;
+  printer: Printer;
+  storage: StorageServices;
+  PdfViewer: ComponentType<PdfViewerProps>;
+  DatePicker: ComponentType<DatePickerProps>;
+}

@@ -1,0 +1,31 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { openDataContext } from '../../app/data/dataContext';
+import { createNodeDataServices } from '../../dev/node/nodeDataServices';
+
+const cleanupTasks = [];
+
+afterEach(async () => {
+  while (cleanupTasks.length > 0) await cleanupTasks.pop()();
+});
+
+/** Runs `task` after the current test. Tasks run in reverse order. */
+export function registerCleanup(task) {
+  cleanupTasks.push(task);
+}
+
+export function createTemporaryDirectory() {
+  const directory = mkdtempSync(path.join(tmpdir(), 'pageline-'));
+  registerCleanup(() => rmSync(directory, { recursive: true, force: true }));
+  return directory;
+}
+
+/** Opens a DataContext on a real database and real files, and closes it after the test. */
+export async function createTestData(
+  services = createNodeDataServices(createTemporaryDirectory()),
+) {
+  const data = await openDataContext(services);
+  registerCleanup(() => data.database.close());
+  return data;
+}
