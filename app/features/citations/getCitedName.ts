@@ -1,0 +1,26 @@
+import { collapseWhitespace } from '../../data/core/names';
+
+const ORGANIZATION_PATTERN =
+  /30\s*\(b\)|\b(?:Inc|LLC|LLP|Ltd|Corp|Corporation|Company)\b|\bCo\.|&|\bof\b/i;
+// A suffix such as MD must be in capitals or dotted, since Do and Ma are also surnames.
+const SUFFIX_PATTERN =
+  /^(?:Jr|JR|Sr|SR|II|III|IV|Esq|ESQ|Ph\.?D|MD|RN|CPA|DDS|[A-Z](?:\.[A-Z])+)\.?$/;
+const PARTICLE_PATTERN = /^(?:van|von|de|del|della|der|den|di|da|dos|du|la|le|st\.)$/i;
+
+/** Returns the surname of a person, or the whole name of an organization. */
+export function getCitedName(deponent: string): string {
+  const name = collapseWhitespace(deponent);
+  if (ORGANIZATION_PATTERN.test(name)) return name;
+
+  // A comma precedes a degree (`Jordan Doe, M.D.`) or the given name (`Doe, Jordan`).
+  const words = (name.split(/,| \(/)[0] ?? name).trim().split(' ');
+  while (words.length > 1 && SUFFIX_PATTERN.test(words.at(-1) ?? '')) words.pop();
+
+  // The first word is a given name, unless it is a particle in lower case (`van Dyke`).
+  const firstSurnameIndex = /^\p{Ll}/u.test(name) ? 0 : 1;
+  let startIndex = words.length - 1;
+  while (startIndex > firstSurnameIndex && PARTICLE_PATTERN.test(words[startIndex - 1] ?? '')) {
+    startIndex -= 1;
+  }
+  return words.slice(startIndex).join(' ') || name;
+}
