@@ -1,0 +1,74 @@
+import { createLinkResolver, getLinkedExhibits } from './exhibitLinks';
+import { findExhibitMentions } from './findExhibitMentions';
+
+const TRANSCRIPTS = [
+  { id: 'doe', deponent: 'Jordan Doe', proceeding: 'deposition' },
+  { id: 'raman', deponent: 'Priya Raman, MD', proceeding: 'deposition' },
+  { id: 'doe2', deponent: 'Jordan Doe', proceeding: 'deposition' },
+];
+
+/** Resolves `text` in Doe's first transcript. An exhibit is written as `owner: label`. */
+function resolveText(text, exhibitIds) {
+  const exhibits = exhibitIds.map((id) => {
+    const [owner, label] = id.split(': ');
+    return { id, label, transcriptId: owner === 'case' ? null : owner };
+  });
+  const [mention] = findExhibitMentions([{ page: 1, line: 1, text, timestamp: null }]);
+  const link = createLinkResolver(TRANSCRIPTS[0], exhibits, TRANSCRIPTS)(mention);
+  return link && { [link.kind]: getLinkedExhibits(link).map(({ id }) => id) };
+}
+
+test('the transcript’s own exhibit comes before a case-wide one', () => {
+  expect(resolveText('Ex. 7', ['case: Exhibit 7', 'doe: Exhibit 7', 'raman: Exhibit 7'])).toEqual({
+    direct: ['doe: Exhibit 7'],
+  });
+});
+
+test('the only case-wide exhibit opens when the transcript has none', () => {
+  expect(resolveText('Exhibit No. 7', ['case: 7', 'raman: Exhibit 7'])).toEqual({
+    direct: ['case: 7'],
+  });
+});
+
+test('two case-wide exhibits with the number are both offered', () => {
+  expect(resolveText('Exhibit 7', ['case: PX-7', 'case: DX-7'])).toEqual({
+    ambiguous: ['case: PX-7', 'case: DX-7'],
+  });
+});
+
+test('another transcript’s exhibit is only offered, the same witness’s first', () => {
+  expect(resolveText('Exhibit 7', ['raman: Exhibit 7', 'doe2: Exhibit 7'])).toEqual({
+    ambiguous: ['doe2: Exhibit 7', 'raman: Exhibit 7'],
+  });
+  expect(resolveText('Exhibit 7', ['raman: Exhibit 7'])).toEqual({
+    ambiguous: ['raman: Exhibit 7'],
+  });
+});
+
+test('Exhibit 7 never links to 17, 70, 7A or 7.1', () => {
+  expect(
+    resolveText('Exhibit 7', ['doe: Exhibit 17', 'doe: 70', 'doe: Ex. 7A', 'case: Exhibit 7.1']),
+  ).toBeNull();
+});
+
+test('a party selects its own exhibit and never the other side’s', () => {
+  const text = 'Plaintiff’s Exhibit 7';
+  expect(resolveText(text, ['case: PX-7', 'case: DX-7'])).toEqual({ direct: ['case: PX-7'] });
+  expect(resolveText(text, ['doe: Defendant’s Exhibit 7'])).toBeNull();
+});
+
+test('a mention that names another witness asks', () => {
+  expect(resolveText('Raman Exhibit 7', ['doe: Exhibit 7', 'raman: Exhibit 7'])).toEqual({
+    ambiguous: ['doe: Exhibit 7', 'raman: Exhibit 7'],
+  });
+});
+
+test('a label with a prefix opens directly only if the prefix names this witness', () => {
+  expect(resolveText('Exhibit 7', ['doe: Doe Exhibit 7'])).toEqual({
+    direct: ['doe: Doe Exhibit 7'],
+  });
+  expect(resolveText('Exhibit 7', ['doe: Letter about Exhibit 7'])).toEqual({
+    ambiguous: ['doe: Letter about Exhibit 7'],
+  });
+  expect(resolveText('Exhibit 7', ['case: Raman Exhibit 7'])).toBeNull();
+});

@@ -1,0 +1,31 @@
+import { chunk } from 'es-toolkit';
+import { createYieldPoint, type ProgressOptions } from '../../data/core/progress';
+import type { DataContext } from '../../data/dataContext';
+import { getOutline, getPages } from '../../data/repositories/transcriptTextRepository';
+import { findExhibitMentions, type ExhibitMention } from './findExhibitMentions';
+
+const PAGES_PER_BATCH = 40;
+
+/** Lists the exhibit mentions of a whole transcript in reading order. */
+export async function listExhibitMentions(
+  data: DataContext,
+  transcriptId: string,
+  { signal }: ProgressOptions = {},
+): Promise<ExhibitMention[]> {
+  const yieldToEventLoop = createYieldPoint(signal);
+  const outline = await getOutline(data.database, transcriptId);
+  const mentions: ExhibitMention[] = [];
+  for (const batch of chunk(outline, PAGES_PER_BATCH)) {
+    const firstPage = batch[0]?.page ?? 0;
+    const lastPage = batch.at(-1)?.page ?? 0;
+    // The neighbouring pages complete the mentions that wrap over the batch's edges.
+    const pages = await getPages(data.database, transcriptId, firstPage - 1, lastPage + 1);
+    const lines = pages.flatMap(({ page, lines }) => lines.map((line) => ({ page, ...line })));
+    for (const mention of findExhibitMentions(lines)) {
+      const { page } = mention.spans[0];
+      if (page >= firstPage && page <= lastPage) mentions.push(mention);
+    }
+    await yieldToEventLoop();
+  }
+  return mentions;
+}

@@ -1,0 +1,30 @@
+import { UserFacingError } from '../../data/core/errors';
+import type { DataContext } from '../../data/dataContext';
+import { t } from '../../i18n';
+import type { PickedFile } from '../../platform/fileSystem';
+
+const MAX_EXHIBIT_MEGABYTES = 500;
+const MAX_EXHIBIT_BYTES = MAX_EXHIBIT_MEGABYTES * 1024 * 1024;
+// PDF readers accept the header anywhere in the first 1,024 bytes.
+const HEADER_LENGTH = 1024;
+
+/** Call it before downloading. A null `size` is unknown and passes. */
+export function assertExhibitSize(size: number | null): void {
+  if (size === null || size <= MAX_EXHIBIT_BYTES) return;
+  throw new UserFacingError(
+    `Exhibit too large: size ${size} exceeds ${MAX_EXHIBIT_BYTES} bytes`,
+    t('exhibits.errors.tooLarge', { megabytes: MAX_EXHIBIT_MEGABYTES }),
+  );
+}
+
+/** Decides by content, whatever the file's name, and reads only the header. */
+export async function validateExhibitFile(data: DataContext, file: PickedFile): Promise<void> {
+  assertExhibitSize(await data.files.fileSystem.getSize(file.uri));
+  const reader = await data.files.fileSystem.openReader(file.uri);
+  const header = await reader.read(HEADER_LENGTH).finally(() => reader.close());
+  if (/%PDF-\d/.test(String.fromCharCode(...header))) return;
+  throw new UserFacingError(
+    `Invalid exhibit: no PDF header in the first ${header.length} bytes`,
+    t(header.length === 0 ? 'exhibits.errors.empty' : 'exhibits.errors.notPdf'),
+  );
+}

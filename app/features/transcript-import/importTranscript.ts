@@ -1,0 +1,34 @@
+import type { Transcript, TranscriptDetails } from '../../data/core/entities';
+import { throwIfCancelled } from '../../data/core/errors';
+import type { ProgressOptions } from '../../data/core/progress';
+import type { DataContext } from '../../data/dataContext';
+import type { PickedFile } from '../../platform/fileSystem';
+import { saveTranscript } from '../transcripts/saveTranscript';
+import { getWitnessSpelling } from '../transcripts/witnessNames';
+import { readTranscriptFile } from './readTranscriptFile';
+
+interface TranscriptImport {
+  caseId: string;
+  file: PickedFile;
+  details: TranscriptDetails;
+}
+
+/** Parses and stores a transcript, then deletes `file`. After a failure `file` remains. */
+export async function importTranscript(
+  data: DataContext,
+  { caseId, file, details }: TranscriptImport,
+  options: ProgressOptions = {},
+): Promise<Transcript> {
+  const { bytes, pages } = await readTranscriptFile(data, file, options);
+  const deponent = await getWitnessSpelling(data.database, caseId, details.deponent);
+  throwIfCancelled(options.signal);
+  const transcript = await saveTranscript(data, {
+    caseId,
+    details: { ...details, deponent },
+    sourceFileName: file.name,
+    sourceBytes: bytes,
+    pages,
+  });
+  await data.files.discardFile(file.uri);
+  return transcript;
+}

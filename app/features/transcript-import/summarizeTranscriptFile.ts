@@ -1,0 +1,60 @@
+import type { ProgressOptions } from '../../data/core/progress';
+import { findSpeakerMark } from '../../data/core/speakers';
+import {
+  countLines,
+  type TranscriptCaption,
+  type TranscriptPage,
+} from '../../data/core/transcriptText';
+import type { DataContext } from '../../data/dataContext';
+import type { PositionedLine } from '../../data/repositories/transcriptTextRepository';
+import type { PickedFile } from '../../platform/fileSystem';
+import { readTranscriptFile } from './readTranscriptFile';
+
+const SAMPLE_LINE_COUNT = 5;
+const MAX_SAMPLE_LINE_LENGTH = 200;
+const MAX_SEARCHED_PAGE_COUNT = 30;
+
+/** What the confirm step shows of a file. Its size is independent of the file's. */
+export interface TranscriptSummary {
+  caption: TranscriptCaption;
+  firstPage: number;
+  lastPage: number;
+  pageCount: number;
+  lineCount: number;
+  sampleLines: PositionedLine[];
+}
+
+/** Validates a file and keeps none of its pages, so that a batch holds one file at a time. */
+export async function summarizeTranscriptFile(
+  data: DataContext,
+  file: PickedFile,
+  options: ProgressOptions = {},
+): Promise<TranscriptSummary> {
+  const { caption, pages } = await readTranscriptFile(data, file, options);
+  // A substring can keep its whole source string in memory; a clone does not.
+  return structuredClone({
+    caption,
+    firstPage: pages[0]?.page ?? 0,
+    lastPage: pages.at(-1)?.page ?? 0,
+    pageCount: pages.length,
+    lineCount: countLines(pages),
+    sampleLines: selectSampleLines(pages),
+  });
+}
+
+/** Takes the lines around the first page break in testimony, where a numbering error would show. */
+function selectSampleLines(pages: readonly TranscriptPage[]): PositionedLine[] {
+  const testimonyIndex = pages
+    .slice(0, Math.min(MAX_SEARCHED_PAGE_COUNT, pages.length - 1))
+    .findIndex(({ lines }) => lines.some(({ text }) => findSpeakerMark(text)?.role === 'answer'));
+  const pageIndex = testimonyIndex >= 0 ? testimonyIndex : Math.floor((pages.length - 1) / 2);
+  const [earlierLines = [], laterLines = []] = pages
+    .slice(pageIndex, pageIndex + 2)
+    .map(({ page, lines }) =>
+      lines
+        .filter(({ text }) => text.trim() !== '')
+        .map((line) => ({ page, ...line, text: line.text.slice(0, MAX_SAMPLE_LINE_LENGTH) })),
+    );
+  const earlierLineCount = laterLines.length > 0 ? 2 : SAMPLE_LINE_COUNT;
+  return [...earlierLines.slice(-earlierLineCount), ...laterLines].slice(0, SAMPLE_LINE_COUNT);
+}

@@ -1,0 +1,29 @@
+import type { DataContext } from '../../data/dataContext';
+import { listExhibits, updateExhibit } from '../../data/repositories/exhibitRepository';
+import { deleteTranscriptRow, getTranscript } from '../../data/repositories/transcriptRepository';
+import { deleteTranscriptText } from '../../data/repositories/transcriptTextRepository';
+import { t } from '../../i18n';
+
+/**
+ * Deletes a transcript with its text, markup, designations and transcript-scoped issue codes. Its
+ * exhibits become case-wide, with a label prefix that keeps other transcripts from linking to them.
+ */
+export async function deleteTranscript(data: DataContext, transcriptId: string): Promise<void> {
+  const filePath = await data.database.write(async (transaction) => {
+    const transcript = await getTranscript(transaction, transcriptId);
+    for (const exhibit of await listExhibits(transaction, transcript.caseId, transcriptId)) {
+      if (exhibit.transcriptId === null) continue;
+      const label = t('exhibits.detachedLabel', {
+        deponent: transcript.deponent,
+        label: exhibit.label,
+      });
+      await updateExhibit(transaction, exhibit.id, { label, transcriptId: null });
+    }
+    await deleteTranscriptText(transaction, transcriptId);
+    await deleteTranscriptRow(transaction, transcriptId);
+    return transcript.filePath;
+  });
+  await data.files.deleteFiles([filePath]);
+  // The transcript is deleted even if this fails, and start-up repeats it.
+  await data.database.truncateLog().catch(() => undefined);
+}

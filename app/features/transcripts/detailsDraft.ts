@@ -1,0 +1,55 @@
+import { z } from 'zod';
+import type { TranscriptDetails } from '../../data/core/entities';
+import { collapseWhitespace } from '../../data/core/names';
+import type { ProceedingKind, TranscriptCaption } from '../../data/core/transcriptText';
+import { t } from '../../i18n';
+
+const MAX_DEPONENT_LENGTH = 100;
+
+/** A transcript's details as they stand in the form, complete or not. */
+export interface DetailsDraft {
+  deponent: string;
+  date: string | null;
+  volume: string;
+  proceeding: ProceedingKind;
+}
+
+export type DetailsErrors = Partial<Record<keyof DetailsDraft, string>>;
+
+const detailsSchema = z.object({
+  deponent: z
+    .string()
+    .overwrite(collapseWhitespace)
+    .min(1, t('common.errors.nameRequired'))
+    .max(MAX_DEPONENT_LENGTH, t('common.errors.nameTooLong', { maxLength: MAX_DEPONENT_LENGTH })),
+  date: z.iso.date(t('fileImport.details.dateRequired')),
+  volume: z
+    .string()
+    .trim()
+    .regex(/^(?:0*[1-9]\d{0,2})?$/, t('fileImport.details.invalidVolume'))
+    .transform((volume) => (volume === '' ? null : Number(volume))),
+  proceeding: z.enum(['deposition', 'trial', 'hearing']),
+});
+
+export function createDetailsDraft(source: TranscriptCaption | TranscriptDetails): DetailsDraft {
+  return {
+    deponent: source.deponent ?? '',
+    date: source.date,
+    volume: source.volume?.toString() ?? '',
+    proceeding: source.proceeding,
+  };
+}
+
+/** `details` is null unless every field is valid. */
+export function validateDetailsDraft(draft: DetailsDraft): {
+  details: TranscriptDetails | null;
+  errors: DetailsErrors;
+} {
+  const result = detailsSchema.safeParse(draft);
+  if (result.success) return { details: result.data, errors: {} };
+  const { deponent, date, volume } = z.flattenError(result.error).fieldErrors;
+  return {
+    details: null,
+    errors: { deponent: deponent?.[0], date: date?.[0], volume: volume?.[0] },
+  };
+}
