@@ -1,0 +1,68 @@
+import type { Designation, Markup } from '../../app/data/core/entities';
+import type { DataContext } from '../../app/data/dataContext';
+import { insertDesignations } from '../../app/data/repositories/designationRepository';
+import { insertMarkups } from '../../app/data/repositories/markupRepository';
+import { updateTranscript } from '../../app/data/repositories/transcriptRepository';
+import { parseTranscriptFile } from '../../app/features/transcript-parser/parseTranscriptFile';
+import { saveTranscript } from '../../app/features/transcripts/saveTranscript';
+import { findQuotedRange } from './findQuotedRange';
+import type { SampleCodeKey } from './sampleIssueCodes';
+import type { SampleWitness } from './sampleWitnesses';
+import { typesetTranscript } from './typesetTranscript';
+
+/** Imports a witness's deposition, adds its designations and markup, and returns its id. */
+export async function addSampleTranscript(
+  data: DataContext,
+  caseId: string,
+  witness: SampleWitness,
+  issueCodeIds: Record<SampleCodeKey, string>,
+): Promise<string> {
+  const { fileName, deposition, layoutName, details, readingPosition } = witness;
+  const sourceBytes = new TextEncoder().encode(typesetTranscript(deposition, layoutName));
+  const { pages } = await parseTranscriptFile(fileName, sourceBytes);
+  const { id: transcriptId, importedAt } = await saveTranscript(data, {
+    caseId,
+    details,
+    sourceFileName: fileName,
+    sourceBytes,
+    pages,
+  });
+
+  const designations: Designation[] = [];
+  for (const [index, { code, quotation, isCounter, ...fields }] of witness.designations.entries()) {
+    designations.push({
+      id: data.generateId(),
+      transcriptId,
+      issueCodeId: issueCodeIds[code],
+      range: findQuotedRange(pages, quotation),
+      note: null,
+      flagged: false,
+      objections: [],
+      response: null,
+      ruling: null,
+      counterToId: (isCounter && designations.at(-1)?.id) || null,
+      // Distinct times, because the newest of overlapping designations gives the tint.
+      createdAt: new Date(Date.parse(details.date) + index * 1000).toISOString(),
+      ...fields,
+    });
+  }
+  const markups = witness.markups.map(({ kind, quotation, text = null }): Markup => ({
+    id: data.generateId(),
+    transcriptId,
+    kind,
+    range: findQuotedRange(pages, quotation),
+    text,
+    createdAt: importedAt,
+  }));
+
+  await data.database.write(async (transaction) => {
+    await insertDesignations(transaction, designations);
+    await insertMarkups(transaction, markups);
+    if (readingPosition === undefined) return;
+    await updateTranscript(transaction, transcriptId, {
+      lastPosition: findQuotedRange(pages, readingPosition).start,
+      lastReadAt: importedAt,
+    });
+  });
+  return transcriptId;
+}

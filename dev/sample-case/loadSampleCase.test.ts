@@ -1,0 +1,46 @@
+import { formatCitation } from '../../app/data/core/lineRange';
+import { listCases } from '../../app/data/repositories/caseRepository';
+import { listTranscripts } from '../../app/data/repositories/transcriptRepository';
+import { getPages } from '../../app/data/repositories/transcriptTextRepository';
+import { createTestData } from '../../test/helpers/testData';
+import { findQuotedRange } from './findQuotedRange';
+import { loadSampleCase } from './loadSampleCase';
+
+async function loadTranscripts(data) {
+  await loadSampleCase(data);
+  const [{ id }] = await listCases(data.database);
+  return listTranscripts(data.database, id);
+}
+
+test('loads three depositions, one of 40 pages with a reading position', async () => {
+  expect(await loadTranscripts(await createTestData())).toMatchObject([
+    { deponent: 'Jordan Doe', pageCount: 40, lastPosition: { page: 22, line: 1 } },
+    { deponent: 'Nils Lindqvist', pageCount: 8 },
+    { deponent: 'Priya Raman', pageCount: 8 },
+  ]);
+});
+
+test('the citations in the notes and the browser tests point at their testimony', async () => {
+  const data = await createTestData();
+  const [doe, lindqvist] = await loadTranscripts(data);
+  const findCitation = async ({ id }, quotation) =>
+    formatCitation(findQuotedRange(await getPages(data.database, id), quotation));
+
+  expect(await findCitation(doe, 'written notice at any time')).toBe('30:25–31:1');
+  expect(await findCitation(doe, 'Exhibit 7. Do you recognize it?')).toBe('21:24');
+  expect(await findCitation(doe, 'Exhibit 7? At what pressure')).toBe('22:21–22:22');
+  expect(await findCitation(lindqvist, 'Jordan told me written notice')).toBe('41:9');
+});
+
+test('replaces the remains of an interrupted load, and adds nothing on later calls', async () => {
+  const data = await createTestData();
+  jest.spyOn(data.files.fileSystem, 'writeBytes').mockRejectedValueOnce(new Error('Interrupted'));
+  await expect(loadSampleCase(data)).rejects.toThrow('Interrupted');
+
+  await loadSampleCase(data);
+  await loadSampleCase(data);
+
+  expect(await listCases(data.database)).toMatchObject([
+    { name: 'Smith v. Acme', transcriptCount: 3 },
+  ]);
+});

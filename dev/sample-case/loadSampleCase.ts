@@ -1,0 +1,96 @@
+import { mapValues } from 'es-toolkit';
+import type { DataContext } from '../../app/data/dataContext';
+import { listCases } from '../../app/data/repositories/caseRepository';
+import { insertExhibits } from '../../app/data/repositories/exhibitRepository';
+import { insertFolderItems, insertFolders } from '../../app/data/repositories/folderRepository';
+import { insertIssueCodes } from '../../app/data/repositories/issueCodeRepository';
+import { createCase, deleteCase, renameCase } from '../../app/features/cases/caseActions';
+import { addSampleTranscript } from './addSampleTranscript';
+import { drawExhibitPdf } from './drawExhibitPdf';
+import { SAMPLE_EXHIBITS } from './sampleExhibits';
+import { SAMPLE_ISSUE_CODES, type SampleCodeKey } from './sampleIssueCodes';
+import { SAMPLE_WITNESSES, type SampleWitnessKey } from './sampleWitnesses';
+
+const CASE_NAME = 'Smith v. Acme';
+// The importer commits each transcript, so the case has this name until its last row is written.
+const INCOMPLETE_CASE_NAME = 'Sample case (incomplete)';
+
+type TranscriptIds = Record<SampleWitnessKey, string>;
+
+async function addIssueCodes(
+  data: DataContext,
+  caseId: string,
+): Promise<Record<SampleCodeKey, string>> {
+  const issueCodes = mapValues(SAMPLE_ISSUE_CODES, (fields) => ({
+    ...fields,
+    id: data.generateId(),
+    caseId,
+    transcriptId: null,
+  }));
+  await data.database.write((transaction) =>
+    insertIssueCodes(transaction, Object.values(issueCodes)),
+  );
+  return mapValues(issueCodes, ({ id }) => id);
+}
+
+function addFolders(data: DataContext, caseId: string, ids: TranscriptIds): Promise<void> {
+  const [motionId, replyId, engineeringId] = [
+    data.generateId(),
+    data.generateId(),
+    data.generateId(),
+  ];
+  return data.database.write(async (transaction) => {
+    await insertFolders(transaction, [
+      { id: motionId, caseId, name: 'Summary judgment', parentId: null, sortOrder: 0 },
+      { id: replyId, caseId, name: 'Reply brief', parentId: motionId, sortOrder: 0 },
+      { id: engineeringId, caseId, name: 'Engineering', parentId: null, sortOrder: 1 },
+    ]);
+    await insertFolderItems(transaction, [
+      { folderId: motionId, transcriptId: ids.lindqvist },
+      { folderId: replyId, transcriptId: ids.raman },
+      { folderId: engineeringId, transcriptId: ids.raman },
+    ]);
+  });
+}
+
+async function addExhibits(data: DataContext, caseId: string, ids: TranscriptIds): Promise<void> {
+  for (const sample of SAMPLE_EXHIBITS) {
+    await data.files.writeWithRollback(async (createFilePath) => {
+      const exhibit = {
+        id: data.generateId(),
+        caseId,
+        transcriptId: sample.witness && ids[sample.witness],
+        label: sample.label,
+        filePath: createFilePath('pdf'),
+        pageCount: sample.pages.length,
+        addedAt: new Date().toISOString(),
+      };
+      const uri = data.files.getUri(exhibit.filePath);
+      await data.files.fileSystem.writeBytes(uri, await drawExhibitPdf(sample));
+      await data.database.write((transaction) => insertExhibits(transaction, [exhibit]));
+    });
+  }
+}
+
+/**
+ * Adds the fictional sample case if the database holds no case. Call it at every launch: it first
+ * deletes what an interrupted load left.
+ */
+export async function loadSampleCase(data: DataContext): Promise<void> {
+  for (const { id, name } of await listCases(data.database)) {
+    if (name === INCOMPLETE_CASE_NAME) await deleteCase(data, id);
+  }
+  if ((await listCases(data.database)).length > 0) return;
+
+  const { id: caseId } = await createCase(data, INCOMPLETE_CASE_NAME);
+  const issueCodeIds = await addIssueCodes(data, caseId);
+  const { doe, lindqvist, raman } = SAMPLE_WITNESSES;
+  const transcriptIds = {
+    doe: await addSampleTranscript(data, caseId, doe, issueCodeIds),
+    lindqvist: await addSampleTranscript(data, caseId, lindqvist, issueCodeIds),
+    raman: await addSampleTranscript(data, caseId, raman, issueCodeIds),
+  };
+  await addFolders(data, caseId, transcriptIds);
+  await addExhibits(data, caseId, transcriptIds);
+  await renameCase(data, caseId, CASE_NAME);
+}
