@@ -1,0 +1,33 @@
+import { withTimeout } from 'es-toolkit';
+import { printAsync, printToFileAsync, type FilePrintOptions } from 'expo-print';
+import { Platform } from 'react-native';
+import { insertPageRule, type PageSetup, type Printer } from '../printer';
+
+// Neither platform rejects when its web renderer dies.
+const RENDER_TIMEOUT_MS = 120_000;
+// iOS rejects with this code when the user dismisses the print dialog.
+const CANCELLATION_ERROR_CODE = 'ERR_PRINT_INCOMPLETE';
+
+// iOS reads `margins` and Android reads `@page`. Passing both would double the margins on iOS.
+function createPrintOptions(html: string, pageSetup: PageSetup): FilePrintOptions {
+  const { width, height, margins } = pageSetup;
+  return Platform.OS === 'ios'
+    ? { html, width, height, margins }
+    : { html: insertPageRule(html, pageSetup), width, height, textZoom: 100 };
+}
+
+export const devicePrinter: Printer = {
+  async printToFile(html, pageSetup) {
+    const options = createPrintOptions(html, pageSetup);
+    const { uri } = await withTimeout(() => printToFileAsync(options), RENDER_TIMEOUT_MS);
+    return uri;
+  },
+
+  async printFile(pdfUri) {
+    try {
+      await printAsync({ uri: pdfUri });
+    } catch (error) {
+      if ((error as { code?: string }).code !== CANCELLATION_ERROR_CODE) throw error;
+    }
+  },
+};
