@@ -1,0 +1,75 @@
+import type { Transcript } from '../../data/core/entities';
+import { collapseWhitespace } from '../../data/core/names';
+import type { PickedFile } from '../../platform/fileSystem';
+import type { SourceFile } from '../storage/sourceFile';
+import { getDuplicateKey } from '../transcript-import/findDuplicate';
+import type { TranscriptSummary } from '../transcript-import/summarizeTranscriptFile';
+import { validateDetailsDraft, type DetailsDraft } from '../transcripts/detailsDraft';
+
+export type ImportKind = 'transcript' | 'exhibit';
+
+export interface TranscriptDraft {
+  kind: 'transcript';
+  summary: TranscriptSummary;
+  details: DetailsDraft;
+}
+
+export interface ExhibitDraft {
+  kind: 'exhibit';
+  label: string;
+}
+
+/** What the user confirms about a valid file. */
+export type ImportDraft = TranscriptDraft | ExhibitDraft;
+
+interface ItemIdentity {
+  id: string;
+  source: SourceFile;
+}
+
+export interface ValidItem extends ItemIdentity {
+  status: 'valid' | 'importing' | 'imported';
+  file: PickedFile;
+  draft: ImportDraft;
+  isComplete: boolean;
+  /** Why the last attempt to save the file failed. */
+  errorMessage: string | null;
+}
+
+export type ImportItem =
+  | ValidItem
+  | (ItemIdentity & { status: 'queued' | 'checking' | 'cancelled' })
+  | (ItemIdentity & { status: 'downloading'; fraction: number })
+  /** `failed` can be retried; `rejected` is a verdict on the file's content. */
+  | (ItemIdentity & { status: 'failed' | 'rejected'; errorMessage: string });
+
+export function isDraftComplete(draft: ImportDraft): boolean {
+  if (draft.kind === 'exhibit') return collapseWhitespace(draft.label) !== '';
+  return validateDetailsDraft(draft.details).details !== null;
+}
+
+export function isReady(item: ImportItem): item is ValidItem {
+  return item.status === 'valid' && item.isComplete;
+}
+
+export function isRetryable({ status }: ImportItem): boolean {
+  return status === 'failed' || status === 'cancelled';
+}
+
+/** Returns the ids of the items that duplicate a transcript of the case or an earlier item. */
+export function findDuplicateItemIds(
+  items: readonly ImportItem[],
+  transcripts: readonly Transcript[],
+): Set<string> {
+  const knownKeys = new Set(
+    transcripts.map(({ sourceFileName, lineCount }) => getDuplicateKey(sourceFileName, lineCount)),
+  );
+  const duplicateIds = new Set<string>();
+  for (const item of items) {
+    if (item.status !== 'valid' || item.draft.kind !== 'transcript') continue;
+    const key = getDuplicateKey(item.file.name, item.draft.summary.lineCount);
+    if (knownKeys.has(key)) duplicateIds.add(item.id);
+    knownKeys.add(key);
+  }
+  return duplicateIds;
+}

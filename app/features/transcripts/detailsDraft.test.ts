@@ -1,0 +1,25 @@
+import { validateDetailsDraft } from './detailsDraft';
+
+const DRAFT = { deponent: ' J.  Doe ', date: '2026-03-03', volume: '', proceeding: 'deposition' };
+
+test('a complete draft gives clean details', () => {
+  expect(validateDetailsDraft({ ...DRAFT, volume: ' 02 ' }).details).toEqual({
+    deponent: 'J. Doe',
+    date: '2026-03-03',
+    volume: 2,
+    proceeding: 'deposition',
+  });
+});
+
+test.each([
+  ['deponent', '  ', 'Enter a name.'],
+  ['date', null, 'Choose a date.'],
+  ['date', '2026-02-30', 'Choose a date.'],
+  ['volume', '0', 'Enter a number from 1 to 999.'],
+  ['volume', '1.5', 'Enter a number from 1 to 999.'],
+])('the %s %j is an error', (field, value, expectedMessage) => {
+  expect(validateDetailsDraft({ ...DRAFT, [field]: value })).toEqual({
+    details: null,
+    errors: { [field]: expectedMessage },
+  });
+});
