@@ -1,0 +1,197 @@
+import { isEqual } from 'es-toolkit';
+import type { Transcript } from '../../../data/core/entities';
+import type { LineRange } from '../../../data/core/lineRange';
+import { findDate } from './captionPatterns';
+import type {
+  DesignationList,
+  ListColumn,
+  ListEntry,
+  ParsedEntry,
+  TitleRow,
+} from './designationList';
+import { parseEntries } from './parseEntries';
+import { readRangeColumn } from './readRangeColumn';
+import { SectionBuilder } from './SectionBuilder';
+import {
+  combineHeaderRows,
+  createTableLayout,
+  getOtherColumn,
+  isHeaderRow,
+  type TableLayout,
+} from './tableLayout';
+
+const NUMERIC_DATE = /^\d+([-/.])\d+\1\d+$/;
+const DITTO = /^(?:"*|''|id\.?|same|ditto)$/i;
+
+/** Turns rows into entries. It keeps the header and the heading that earlier rows established. */
+export class ListReader {
+  private readonly sections: SectionBuilder;
+  private readonly columnByKey = new Map<string, DesignationList['columns'][number]>();
+  private readonly titleRows: TitleRow[] = [];
+  private layout: TableLayout | null = null;
+  private headerRowNumber = 0;
+  private labelTexts: string[] = [];
+  private hasTrailingLabels = false;
+  private entryCount = 0;
+  private rowNumber = 0;
+
+  constructor(
+    transcripts: readonly Transcript[],
+    private readonly delimiter: string,
+  ) {
+    this.sections = new SectionBuilder(transcripts);
+  }
+
+  getList(): DesignationList {
+    return {
+      sections: this.sections.getSections(),
+      columns: [...this.columnByKey.values()],
+      titleRows: this.titleRows,
+    };
+  }
+
+  /** Yields the row's entries as it adds them to their sections. */
+  *readRow(cells: string[], rowNumber: number): Generator<ListEntry> {
+    const text = cells.filter((cell) => cell !== '').join(this.delimiter === '\t' ? ' ' : ', ');
+    if (!/[\p{L}\d#]/u.test(text)) return;
+    this.rowNumber = rowNumber;
+    const previousEntryCount = this.entryCount;
+
+    if (isHeaderRow(cells) && !this.isDataRow(cells)) {
+      this.readHeader(cells, text);
+    } else if (!this.layout || cells.length === 1) {
+      yield* this.readText(cells.join('\t').trim());
+    } else if (this.isHeadingInTable(this.layout, cells, text)) {
+      yield* this.readText(text);
+    } else {
+      yield* this.readTableRow(this.layout, cells);
+    }
+    if (this.entryCount === previousEntryCount) this.titleRows.push({ rowNumber, text });
+  }
+
+  /** In a table, `Doe | see counter-designation` is a row without a range, not another header. */
+  private isDataRow(cells: readonly string[]): boolean {
+    if (!this.layout || this.rowNumber === this.headerRowNumber + 1) return false;
+    const { rangeColumns, labelCells } = createTableLayout([...cells]);
+    const slotCount = rangeColumns.flatMap((column) => Object.keys(column.cellIndexBySlot)).length;
+    const hasKnownHeader = cells.some(
+      (cell, index) => cell && cell === this.layout?.headers[index],
+    );
+    return !hasKnownHeader && slotCount + labelCells.length < 2;
+  }
+
+  private readHeader(cells: string[], text: string): void {
+    const upperHeaders = this.rowNumber === this.headerRowNumber + 1 && this.layout?.headers;
+    const headers = upperHeaders ? combineHeaderRows(upperHeaders, cells) : cells;
+    const isRepeated = isEqual(headers, this.layout?.headers);
+    if (!isRepeated && cells.some((cell) => this.sections.namesWitness(cell))) {
+      this.sections.addHeading(text);
+    }
+    this.layout = createTableLayout(headers);
+    this.headerRowNumber = this.rowNumber;
+    this.labelTexts = [];
+  }
+
+  private *readText(text: string): Generator<ListEntry> {
+    // A bare date among ranges is either the next day's heading or a cell that became a date.
+    if (NUMERIC_DATE.test(text) && findDate(text) && this.sections.hasOpenSection()) {
+      yield this.addEntry({ problem: 'spreadsheetValue', text, suggestions: [] }, null);
+    }
+    const { label, entries } = parseEntries(text);
+    if (label !== '') this.sections.addHeading(label);
+    for (const entry of entries) {
+      if (entry.problem === null && entry.remark) this.readTrailingLabel(label, entry.remark);
+      yield this.addEntry(entry, null);
+    }
+  }
+
+  /** The witness can follow the range, and the date does in `Doe Dep. 12:4–9, Mar. 3, 2026`. */
+  private readTrailingLabel(label: string, remark: string): void {
+    if (label !== '') {
+      if (findDate(remark)) this.sections.addHeading(`${label}, ${remark}`);
+      return;
+    }
+    this.hasTrailingLabels ||= this.sections.namesWitness(remark);
+    if (this.hasTrailingLabels) this.sections.addHeading(remark.split('\t')[0] ?? remark);
+  }
+
+  private isHeadingInTable(layout: TableLayout, cells: readonly string[], text: string): boolean {
+    const filledIndexes = cells.flatMap((cell, index) => (cell === '' ? [] : [index]));
+    const [firstIndex = 0] = filledIndexes;
+    const isLabelCell = (index: number): boolean =>
+      layout.labelCells.some(({ cellIndex }) => cellIndex === index);
+    if (filledIndexes.some(isLabelCell) || /\d:\d/.test(cells[firstIndex] ?? '')) {
+      return filledIndexes.length === 1 && parseEntries(text).label === text;
+    }
+    if (!/\p{L}/u.test(cells[firstIndex] ?? '') || parseEntries(text).label !== text) return false;
+    const firstRangeIndex = Object.values(layout.rangeColumns[0]?.cellIndexBySlot ?? {})[0] ?? 0;
+    const isAloneAtLeft = filledIndexes.length === 1 && firstIndex <= firstRangeIndex;
+    const hasDate = firstIndex <= firstRangeIndex && findDate(text) !== null;
+    return isAloneAtLeft || hasDate || this.sections.namesWitness(cells[firstIndex] ?? '');
+  }
+
+  /** An empty label cell repeats the one above, unless a cell to its left has changed. */
+  private readLabelCells({ labelCells }: TableLayout, cells: readonly string[]): void {
+    let hasChanged = false;
+    this.labelTexts = labelCells.map(({ cellIndex, prefix }, index) => {
+      const cell = cells[cellIndex] ?? '';
+      const previousText = this.labelTexts[index] ?? '';
+      if (DITTO.test(cell)) return hasChanged ? '' : previousText;
+      const text = /^vol/i.test(cell) ? cell : prefix + cell;
+      hasChanged ||= text !== previousText;
+      return text;
+    });
+    if (!hasChanged) return;
+    this.sections.addHeading(this.labelTexts.filter(Boolean).join(', '), { isWitnessColumn: true });
+  }
+
+  private *readTableRow(layout: TableLayout, cells: readonly string[]): Generator<ListEntry> {
+    this.readLabelCells(layout, cells);
+    const unreadIndexes = new Set(cells.keys());
+    layout.labelCells.forEach(({ cellIndex }) => unreadIndexes.delete(cellIndex));
+    let answeredRange: LineRange | null = null;
+
+    for (const column of layout.rangeColumns) {
+      Object.values(column.cellIndexBySlot).forEach((index) => unreadIndexes.delete(index));
+      const parsedText = readRangeColumn(cells, column);
+      if (!parsedText) continue;
+      const entries = [...parsedText.entries];
+      if (column.kind === 'primary') {
+        if (parsedText.label !== '') this.sections.addHeading(parsedText.label);
+        answeredRange = entries[0]?.problem === null ? entries[0].range : null;
+      }
+      for (const entry of entries) {
+        yield this.addEntry(entry, column, column.kind === 'counter' ? answeredRange : null);
+      }
+    }
+    // Ranges that an objection or an unknown column cites are offered, but not selected.
+    for (const cellIndex of unreadIndexes) {
+      const cell = cells[cellIndex] ?? '';
+      if (!/\d:\d/.test(cell)) continue;
+      const column = getOtherColumn(layout.headers, cellIndex);
+      for (const entry of parseEntries(cell).entries) yield this.addEntry(entry, column);
+    }
+  }
+
+  private addEntry(
+    parsedEntry: ParsedEntry,
+    column: ListColumn | null,
+    answeredRange: LineRange | null = null,
+  ): ListEntry {
+    if (column) {
+      const { key, label, kind } = column;
+      const entryCount = (this.columnByKey.get(key)?.entryCount ?? 0) + 1;
+      this.columnByKey.set(key, { key, label, kind, entryCount });
+    }
+    const entry = {
+      ...parsedEntry,
+      id: this.entryCount,
+      rowNumber: this.rowNumber,
+      columnKey: column?.key ?? null,
+      answeredRange,
+    };
+    this.entryCount += 1;
+    this.sections.addEntry(entry);
+    return entry;
+  }
+}

@@ -1,0 +1,113 @@
+import { deburr } from 'es-toolkit';
+import type { Transcript } from '../../../data/core/entities';
+import { getCitedName } from '../../citations/getCitedName';
+import { findDate, findVolume, maskCaptionNumbers } from './captionPatterns';
+
+/** What a heading says about the transcript that the following ranges cite. */
+export interface Heading {
+  /** Lower-case words that may be a name. */
+  nameWords: string[];
+  volume: number | null;
+  date: string | null;
+  /** True for `Deposition of …`, `Witness: …` and the like. */
+  namesWitness: boolean;
+  /** True if it introduces another party's ranges, or ranges that are not designations. */
+  changesSubject: boolean;
+}
+
+const WITNESS_INTRODUCTION =
+  /\b(?:(?:deposition|depo\.?|testimony|transcript|designations?) (?:of|for|from)\b|(?:witness|deponent|transcript) ?[:=-])/i;
+const SUBJECT_WORD = /\b(?:counter|objection|rebuttal|withdrawn|plaintiff|defendant|defense)/i;
+const CASE_NAME = /\s(?:v|vs)\.?\s/i;
+// Page furniture: footers, court filing stamps, totals and Excel's delimiter hint.
+const PAGE_FURNITURE = /^\W*(?:page \d+ of \d+|case \d:\d\d\b.*|sep=.?|(?:sub)?total\b.*)\W*$/i;
+const GENERIC_WORDS = new Set(
+  `affirmative and at begin by cite cites citation citations cont continued counter counters date
+  dated defendant defendants defense dep depo deponent deposition depositions designation
+  designations dr end esq for from held id initial jr line lines list ln md miss mr mrs ms name no
+  none objection objections of on page pages pg plaintiff plaintiffs range ranges rebuttal see sr
+  start taken testimony the to tr transcript video videotaped withdrawn witness`.split(/\s+/),
+);
+
+function getNameWords(text: string): string[] {
+  // A possessive names the party that serves the list: "Tomas Smith's Designations".
+  const words = deburr(text.toLowerCase())
+    .replace(/\p{L}'s?(?!\p{L})(?! dep)/gu, (possessive) => possessive.replace("'", 'ʼ'))
+    .replace(/'s\b|\bcont'd/g, '')
+    .match(/\p{L}+/gu);
+  return (words ?? []).filter((word) => !GENERIC_WORDS.has(word.replace(/ʼs?$/, '')));
+}
+
+/** Returns null for text that says nothing about a witness, a volume or a party. */
+export function parseHeading(rowText: string): Heading | null {
+  if (PAGE_FURNITURE.test(rowText)) return null;
+  // OnCue's media id is not part of the name.
+  const text = rowText.replace(/^\[?ID=\S+/i, '');
+  const maskedText = maskCaptionNumbers(text);
+  const introduction = WITNESS_INTRODUCTION.exec(maskedText);
+  const nameText = introduction
+    ? maskedText.slice(introduction.index + introduction[0].length)
+    : maskedText;
+  // The parties of a case name are often witnesses too, so it must match none of them.
+  const isCaseName = CASE_NAME.test(nameText);
+  const nameWords = isCaseName ? [] : getNameWords(nameText);
+  const heading = {
+    nameWords,
+    volume: findVolume(text),
+    date: findDate(text),
+    namesWitness: introduction !== null && nameWords.length > 0,
+    changesSubject: isCaseName || SUBJECT_WORD.test(text),
+  };
+  const hasContent = nameWords.length > 0 || heading.volume !== null || heading.date !== null;
+  return hasContent || heading.changesSubject ? heading : null;
+}
+
+function isSameGivenName(first: string, second: string): boolean {
+  return first.length === 1 || second.length === 1 ? first[0] === second[0] : first === second;
+}
+
+export interface WitnessIndexEntry {
+  transcript: Transcript;
+  surnameWords: string[];
+  givenName: string | undefined;
+}
+
+export function createWitnessIndex(transcripts: readonly Transcript[]): WitnessIndexEntry[] {
+  return transcripts.map((transcript) => {
+    const deponent = transcript.deponent.replaceAll('’', "'");
+    const surnameWords = getNameWords(getCitedName(deponent));
+    const givenName = getNameWords(maskCaptionNumbers(deponent)).find(
+      (word) => !surnameWords.includes(word),
+    );
+    return { transcript, surnameWords, givenName };
+  });
+}
+
+/** Lists the transcripts whose deponent `nameWords` names. `Jane Doe` does not name Jordan Doe. */
+export function findTranscriptsByName(
+  nameWords: readonly string[],
+  witnessIndex: readonly WitnessIndexEntry[],
+): Transcript[] {
+  return witnessIndex
+    .filter(({ surnameWords, givenName }) => {
+      if (surnameWords.length === 0) return false;
+      if (!surnameWords.every((word) => nameWords.includes(word))) return false;
+      const otherWords = nameWords.filter((word) => !surnameWords.includes(word));
+      if (otherWords.length === 0 || givenName === undefined) return true;
+      return otherWords.some((word) => isSameGivenName(word, givenName));
+    })
+    .map(({ transcript }) => transcript);
+}
+
+/** Returns the one transcript that agrees with everything that `heading` states, or null. */
+export function matchTranscript(
+  { nameWords, volume, date }: Heading,
+  witnessIndex: readonly WitnessIndexEntry[],
+): Transcript | null {
+  const transcripts = findTranscriptsByName(nameWords, witnessIndex).filter(
+    (transcript) =>
+      (volume === null || volume === (transcript.volume ?? 1)) &&
+      (date === null || date === transcript.date),
+  );
+  return transcripts.length === 1 ? (transcripts[0] ?? null) : null;
+}

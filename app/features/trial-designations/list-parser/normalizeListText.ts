@@ -1,0 +1,14 @@
+/** Reduces the dashes, quotes and spaces that word processors substitute to their ASCII forms. */
+export function normalizeListText(text: string): string {
+  const asciiText = /[^\t -~]/.test(text)
+    ? text
+        .normalize('NFKC')
+        .replace(/[\u200B-\u200F\u2060\uFEFF]/g, '')
+        // U+FFFD between digits is the en dash of a file in a Windows code page.
+        .replace(/[\u00AD\u001E\u2010-\u2015\u2212]|(?<=\d ?)\uFFFD(?= ?\d)/g, '-')
+        .replace(/[“”]/g, '"')
+        .replace(/[‘’]/g, "'")
+        .replace(/[^\S\t\n]/g, ' ')
+    : text;
+  return asciiText.replace(/ {2,}/g, ' ').trim();
+}

@@ -1,0 +1,51 @@
+import type { ParsedEntry } from './designationList';
+import { parseEntries, type ParsedText } from './parseEntries';
+import type { RangeColumn } from './tableLayout';
+
+const EMPTY_CELL = /^(?:-*|none\.?|n\/?a)$/i;
+
+function getCell(cells: readonly string[], cellIndex: number | undefined): string {
+  const cell = cellIndex === undefined ? '' : (cells[cellIndex] ?? '');
+  if (EMPTY_CELL.test(cell)) return '';
+  // Spreadsheets write whole numbers as 1,204 or 12.0, and guard text with ' or ="…".
+  return cell
+    .replace(/^(?:'|=")(.*?)"?$/, '$1')
+    .replace(/^(\d{1,3}),(\d{3})$/, '$1$2')
+    .replace(/^(\d+)[.,]0+$/, '$1');
+}
+
+/** Returns the range in the usual notation, or null if a part of it is missing. */
+function composeRangeText(
+  cells: readonly string[],
+  { cellIndexBySlot: slots }: RangeColumn,
+): string | null {
+  if (slots.startPage === undefined && slots.startLine === undefined) {
+    const [start, end] = [getCell(cells, slots.start), getCell(cells, slots.end ?? slots.endLine)];
+    if (start === '' || slots.endPage !== undefined) return null;
+    if (end === '') return start;
+    return /^\d+$/.test(end) ? `${start}-${end}` : `${start}\t${end}`;
+  }
+  // Under "Page, From, To" the start and the end are line numbers.
+  const startPage = getCell(cells, slots.startPage);
+  const startLine = getCell(cells, slots.startLine ?? slots.start);
+  const endPage = getCell(cells, slots.endPage);
+  const endLine = getCell(cells, slots.endLine ?? slots.end);
+  if (startPage === '' || startLine === '' || (endPage !== '' && endLine === '')) return null;
+  const start = `${startPage}:${startLine}`;
+  if (endLine === '') return start;
+  return endPage === '' ? `${start}-${endLine}` : `${start}-${endPage}:${endLine}`;
+}
+
+/** Reads the cells of a range column in one row. Returns null if they are all empty. */
+export function readRangeColumn(cells: readonly string[], column: RangeColumn): ParsedText | null {
+  const cellTexts = Object.values(column.cellIndexBySlot).map((index) => getCell(cells, index));
+  if (cellTexts.every((text) => text === '')) return null;
+  const rangeText = composeRangeText(cells, column);
+  const parsedText = rangeText === null ? null : parseEntries(rangeText);
+  const entries = [...(parsedText?.entries ?? [])];
+  if (parsedText && entries.length > 0) return { label: parsedText.label, entries };
+
+  const text = cellTexts.map((cellText) => cellText || '?').join(' | ');
+  const unreadableEntry: ParsedEntry = { problem: 'unreadable', text, suggestions: [] };
+  return { label: '', entries: [unreadableEntry] };
+}

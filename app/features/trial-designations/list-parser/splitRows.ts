@@ -1,0 +1,42 @@
+import Papa from 'papaparse';
+import { isHeaderRow } from './tableLayout';
+
+const DELIMITERS = ['\t', ',', ';', '|'];
+const HEADER_SEARCH_LENGTH = 20_000;
+
+function parseRows(text: string, delimiter: string): string[][] {
+  const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: '\n' });
+  // An unbalanced quote is a typed character. As a CSV quote it would swallow the following rows.
+  return errors.length === 0 ? data : text.split('\n').map((line) => line.split(delimiter));
+}
+
+function isDelimitedHeader(line: string, delimiter: string): boolean {
+  if (!line.includes(delimiter)) return false;
+  const cells = parseRows(line, delimiter)[0] ?? [];
+  // "Plaintiff's Designations, Jordan Doe" is a sentence; "Start Page, Start Line" is a header.
+  const isProse =
+    /[,;]/.test(delimiter) &&
+    cells.slice(1).some((cell) => cell.startsWith(' ')) &&
+    !cells.every((cell) => /^[\w/:-]+(?: (?:page|line|start|end))?$/i.test(cell.trim()));
+  return !isProse && isHeaderRow(cells);
+}
+
+function detectDelimiter(text: string): string | null {
+  for (const line of text.slice(0, HEADER_SEARCH_LENGTH).split('\n')) {
+    if (!/[a-z]{2}/i.test(line)) continue;
+    const delimiter = DELIMITERS.find((candidate) => isDelimitedHeader(line, candidate));
+    if (delimiter) return delimiter;
+  }
+  return text.includes('\t') ? '\t' : null;
+}
+
+/**
+ * Splits a list into rows of cells. Commas and semicolons also separate ranges, so they delimit
+ * cells only if a header row uses them. Otherwise a row without tabs is one cell.
+ */
+export function splitRows(listText: string): { rows: string[][]; delimiter: string } {
+  const text = listText.replace(/^\uFEFF/, '').replace(/\r\n?|[\u2028\u2029]/g, '\n');
+  const delimiter = detectDelimiter(text);
+  if (delimiter) return { rows: parseRows(text, delimiter), delimiter };
+  return { rows: text.split('\n').map((line) => [line]), delimiter: '\t' };
+}

@@ -1,0 +1,166 @@
+import type { ListColumn } from './designationList';
+
+/** `start` and `end` hold whole positions; a lone `start` can hold whole ranges. */
+type Slot = 'start' | 'end' | 'startPage' | 'startLine' | 'endPage' | 'endLine';
+
+/** One or more adjacent cells that together give a row's ranges. */
+export interface RangeColumn extends ListColumn {
+  cellIndexBySlot: Partial<Record<Slot, number>>;
+}
+
+export interface TableLayout {
+  headers: string[];
+  rangeColumns: RangeColumn[];
+  /** Cells that name the witness, volume or date, and the text that makes each a heading. */
+  labelCells: { cellIndex: number; prefix: string }[];
+}
+
+interface RangeHeader {
+  edge: 'start' | 'end' | null;
+  unit: 'Page' | 'Line' | '' | null;
+  /** The remaining words, which tell one range column from the next: `plaintiff designations`. */
+  name: string;
+}
+
+const MAX_HEADER_LENGTH = 80;
+const START_WORD = /^(?:start(?:ing)?|beg(?:in(?:ning)?)?|from|first)$/;
+const END_WORD = /^(?:end(?:ing)?|to|thru|through|stop|last)$/;
+const PAGE_WORD = /^(?:pages?|pgs?|pp?)$/;
+const LINE_WORD = /^(?:lines?|lns?|ll?)$/;
+const FILLER_WORD = /^(?:and|s|no|nos|numbers?)$/;
+const RANGE_NAME = /\b(?:designat(?:ions?|ed)|ranges?|cit(?:es?|ations?)|excerpts?|counters?)\b/;
+const OTHER_NAME =
+  /\b(?:objections?|responses?|reply|rulings?|notes?|comments?|text|basis|grounds?|description|duration|time|party|by|type|id|issues?|total|count|name|date|exhibits?)\b|^(?:no|testimony)$/;
+const WITNESS_NAME =
+  /^(?:(?:witness|deponent|transcript|deposition|depo|name|first|last|of|s) ?)+$/;
+
+function getWords(header: string): string[] {
+  return (
+    header
+      .replace(/([a-z])([A-Z])/g, '$1 $2')
+      .toLowerCase()
+      .match(/[a-z]+/g) ?? []
+  );
+}
+
+function parseRangeHeader(header: string): RangeHeader | null {
+  const words = getWords(header);
+  const has = (pattern: RegExp): boolean => words.some((word) => pattern.test(word));
+  const name = words
+    .filter(
+      (word) =>
+        ![START_WORD, END_WORD, PAGE_WORD, LINE_WORD, FILLER_WORD].some((pattern) =>
+          pattern.test(word),
+        ),
+    )
+    .join(' ');
+  if (OTHER_NAME.test(name)) return null;
+
+  const edge = has(START_WORD) === has(END_WORD) ? null : has(START_WORD) ? 'start' : 'end';
+  if (has(PAGE_WORD) && has(LINE_WORD)) return { edge, unit: '', name };
+  if (has(PAGE_WORD) || has(LINE_WORD)) {
+    return { edge, unit: has(PAGE_WORD) ? 'Page' : 'Line', name };
+  }
+  // "Designation No." numbers the rows.
+  if (/#|\bno\b|number/i.test(header)) return null;
+  if (edge && words.length <= 3 && (name === '' || RANGE_NAME.test(name))) {
+    return { edge, unit: '', name };
+  }
+  const isRangeName = RANGE_NAME.test(name) || (has(START_WORD) && has(END_WORD));
+  return isRangeName ? { edge: null, unit: null, name } : null;
+}
+
+function getLabelPrefix(header: string): string | null {
+  const name = getWords(header).join(' ');
+  if (/^vol(?:ume)?(?: no| number)?$/.test(name)) return 'Vol. ';
+  const isDate = /^(?:(?:depo(?:sition)?|transcript) )?date(?: taken| of depo(?:sition)?)?$/.test(
+    name,
+  );
+  return isDate || WITNESS_NAME.test(name) ? '' : null;
+}
+
+interface RangeGroup {
+  name: string;
+  isClosed: boolean;
+  cellIndexBySlot: RangeColumn['cellIndexBySlot'];
+}
+
+/** Returns the slot of `group` that the cell fills, or null if the cell starts another group. */
+function findFreeSlot(group: RangeGroup, { edge, unit, name }: RangeHeader): Slot | null {
+  if (group.isClosed || unit === null || (name !== '' && name !== group.name)) return null;
+  const slots: Slot[] = edge ? [`${edge}${unit}`] : [`start${unit}`, `end${unit}`];
+  return slots.find((slot) => group.cellIndexBySlot[slot] === undefined) ?? null;
+}
+
+function groupRangeHeaders(headers: readonly string[]): RangeGroup[] {
+  const groups: RangeGroup[] = [];
+  headers.forEach((header, cellIndex) => {
+    const rangeHeader = parseRangeHeader(header);
+    const group = groups.at(-1);
+    if (!rangeHeader) {
+      if (group && /\p{L}/u.test(header)) group.isClosed = true;
+      return;
+    }
+    const freeSlot = group && findFreeSlot(group, rangeHeader);
+    if (group && freeSlot) {
+      group.cellIndexBySlot[freeSlot] = cellIndex;
+      return;
+    }
+    const { edge, unit, name } = rangeHeader;
+    const slot: Slot = `${edge ?? 'start'}${unit ?? ''}`;
+    groups.push({ name, isClosed: unit === null, cellIndexBySlot: { [slot]: cellIndex } });
+  });
+  return groups;
+}
+
+/** Returns the column of a cell that no range column covers. */
+export function getOtherColumn(headers: readonly string[], cellIndex: number): ListColumn {
+  const label = headers[cellIndex] ?? '';
+  return { key: `${cellIndex} ${label}`, label, kind: 'other' };
+}
+
+export function createTableLayout(headers: string[]): TableLayout {
+  const groups = groupRangeHeaders(headers);
+  const isCounter = (group: RangeGroup): boolean => group.name.includes('counter');
+  const primaryGroup = groups.find((group) => !isCounter(group));
+  const rangeColumns = groups.map((group): RangeColumn => {
+    const cellIndexes = Object.values(group.cellIndexBySlot);
+    const label = cellIndexes.map((cellIndex) => headers[cellIndex]).join(', ');
+    return {
+      key: `${cellIndexes[0]} ${label}`,
+      label,
+      kind: isCounter(group) ? 'counter' : group === primaryGroup ? 'primary' : 'other',
+      cellIndexBySlot: group.cellIndexBySlot,
+    };
+  });
+  const labelCells = headers.flatMap((header, cellIndex) => {
+    const prefix = getLabelPrefix(header);
+    return prefix === null ? [] : [{ cellIndex, prefix }];
+  });
+  return { headers, rangeColumns, labelCells };
+}
+
+/** True if the cells name two or more columns, one of them a range column. */
+export function isHeaderRow(cells: readonly string[]): boolean {
+  const headers = cells.filter((cell) => cell.trim() !== '');
+  if (headers.length < 2) return false;
+  const isData = (cell: string): boolean =>
+    cell.length > MAX_HEADER_LENGTH ||
+    /^[\W\d]*\d[\W\d]*$|\d ?[:.,/-] ?\d|(?:page|line) \d/i.test(cell);
+  return !headers.some(isData) && headers.some((header) => parseRangeHeader(header) !== null);
+}
+
+/** Joins a header row with the row above, whose merged cells span several columns. */
+export function combineHeaderRows(
+  upperCells: readonly string[],
+  cells: readonly string[],
+): string[] {
+  let spanningHeader = '';
+  return Array.from({ length: Math.max(upperCells.length, cells.length) }, (_, cellIndex) => {
+    const upperHeader = upperCells[cellIndex] ?? '';
+    const header = cells[cellIndex] ?? '';
+    spanningHeader = upperHeader || spanningHeader;
+    if (header === '') return upperHeader;
+    return parseRangeHeader(header) ? `${spanningHeader} ${header}`.trim() : header;
+  });
+}
