@@ -1,19 +1,37 @@
 import type { FileSystem } from '../../app/platform/fileSystem';
 import type { StorageServices } from '../../app/platform/storageServices';
+import { createSampleStorage } from '../storage/createSampleStorage';
+import { createFakeCloudConnector, createFakeWebDavConnector } from '../storage/fakeConnectors';
 
-export function createBrowserStorageServices(_fileSystem: FileSystem): StorageServices {
+function subscribeToNetwork(listener: (isOnline: boolean) => void): () => void {
+  const notifyListener = (): void => listener(navigator.onLine);
+  notifyListener();
+  window.addEventListener('online', notifyListener);
+  window.addEventListener('offline', notifyListener);
+  return () => {
+    window.removeEventListener('online', notifyListener);
+    window.removeEventListener('offline', notifyListener);
+  };
+}
+
+/** Every source is a fake, so the preview contacts no server and holds no real secret. */
+export function createBrowserStorageServices(fileSystem: FileSystem): StorageServices {
   return {
-    networkMonitor: {
-      subscribe: (listener) => {
-        const notifyListener = (): void => listener(navigator.onLine);
-        notifyListener();
-        window.addEventListener('online', notifyListener);
-        window.addEventListener('offline', notifyListener);
-        return () => {
-          window.removeEventListener('online', notifyListener);
-          window.removeEventListener('offline', notifyListener);
-        };
-      },
+    networkMonitor: { subscribe: subscribeToNetwork },
+    secretStore: {
+      getSecret: async (key) => localStorage.getItem(key),
+      setSecret: async (key, secret) => localStorage.setItem(key, secret),
+      deleteSecret: async (key) => localStorage.removeItem(key),
     },
+    cloudConnectors: {
+      dropbox: createFakeCloudConnector(createSampleStorage(fileSystem), 'a.okafor@example.com'),
+      // As on Android, where this row opens the system picker.
+      googleDrive: null,
+      oneDrive: createFakeCloudConnector(
+        createSampleStorage(fileSystem),
+        'adaeze.okafor@okafor-brandt-and-whitfield-trial-lawyers.example.com',
+      ),
+    },
+    webDavConnector: createFakeWebDavConnector(createSampleStorage(fileSystem)),
   };
 }

@@ -1,0 +1,96 @@
+import type { CloudConnector, Credential, SignInResult } from '../../../platform/storageServices';
+import type { StorageSource } from '../../../platform/storageSource';
+import { ApiClient } from '../http/ApiClient';
+import type { HttpEnvironment } from '../http/httpTypes';
+import { hasFailureReason, probeAuthState, StorageError } from '../StorageError';
+import type { CloudApi, OAuthDescription } from './cloudApi';
+import { requestTokens, type TokenReply } from './requestTokens';
+import { TokenAuthorizer } from './TokenAuthorizer';
+
+export interface OAuthRegistration {
+  clientId: string;
+  redirectUri: string;
+}
+
+/** Runs the browser part of the code flow with PKCE. Throws CancellationError if declined. */
+export type RequestAuthorizationCode = (
+  request: OAuthDescription & OAuthRegistration,
+) => Promise<{ code: string; codeVerifier: string }>;
+
+export interface CloudEnvironment extends HttpEnvironment {
+  requestAuthorizationCode: RequestAuthorizationCode;
+}
+
+export function createCloudConnector(
+  environment: CloudEnvironment,
+  api: CloudApi,
+  registration: OAuthRegistration,
+): CloudConnector {
+  const { oauth, buildRevocationRequest } = api;
+
+  function requestGrant(fields: Record<string, string>): Promise<TokenReply> {
+    const { clientId } = registration;
+    return requestTokens(environment, oauth.tokenUrl, { client_id: clientId, ...fields });
+  }
+
+  function createClient(credential: Credential): ApiClient {
+    const authorizer = new TokenAuthorizer(credential, (refreshToken) =>
+      requestGrant({ grant_type: 'refresh_token', refresh_token: refreshToken }),
+    );
+    return new ApiClient(environment, api, authorizer);
+  }
+
+  async function exchangeCode(code: string, codeVerifier: string): Promise<SignInResult> {
+    const reply = await requestGrant({
+      grant_type: 'authorization_code',
+      code,
+      code_verifier: codeVerifier,
+      redirect_uri: registration.redirectUri,
+    });
+    if (!reply.refresh_token) throw new StorageError('signInFailed', 'no refresh_token in reply');
+    if (oauth.declinableScope && !reply.scope?.split(' ').includes(oauth.declinableScope)) {
+      throw new StorageError('scopeDenied', `scope ${oauth.declinableScope} was not granted`);
+    }
+    const client = new ApiClient(environment, api, {
+      getAuthorization: async () => `Bearer ${reply.access_token}`,
+    });
+    const displayName = await api.getAccountName(client);
+    return { displayName, baseUrl: null, secret: reply.refresh_token };
+  }
+
+  async function signIn(): Promise<SignInResult> {
+    const grant = await environment.requestAuthorizationCode({ ...oauth, ...registration });
+    try {
+      return await exchangeCode(grant.code, grant.codeVerifier);
+    } catch (error) {
+      if (!hasFailureReason(error, 'authExpired')) throw error;
+      throw new StorageError('signInFailed', 'the authorization code was refused');
+    }
+  }
+
+  function createSource(credential: Credential): StorageSource {
+    const client = createClient(credential);
+    return {
+      listDirectory: (directoryId, signal) => api.listDirectory(client, directoryId, signal),
+      downloadFile: async (file, targetUri, { signal, onProgress } = {}) => {
+        const downloadTarget = { uri: targetUri, listedSize: file.size, onProgress };
+        await client.send({ ...api.buildDownloadRequest(file.id), signal, downloadTarget });
+      },
+      getAuthState: () => probeAuthState(() => api.getAccountName(client)),
+    };
+  }
+
+  return {
+    signIn,
+    createSource,
+    revokeSecret: buildRevocationRequest
+      ? async (secret) => {
+          const client = createClient({
+            readSecret: async () => secret,
+            replaceSecret: async () => undefined,
+          });
+          await client.send(buildRevocationRequest(secret));
+        }
+      : null,
+  };
+}

@@ -1,0 +1,123 @@
+import { formatDistanceStrict } from 'date-fns';
+import { delay } from 'es-toolkit';
+import { CancellationError, throwIfCancelled } from '../../../data/core/errors';
+import { t } from '../../../i18n';
+import { StorageError, type StorageFailureReason } from '../StorageError';
+import type { HttpEnvironment, HttpRequest, HttpResponse } from './httpTypes';
+import { sendRequest } from './sendRequest';
+
+const MAX_RATE_LIMIT_RETRY_COUNT = 3;
+const INITIAL_BACKOFF_MS = 1000;
+
+export interface Authorizer {
+  /** Resolves with the value of the Authorization header. */
+  getAuthorization(): Promise<string>;
+  /** Discards a value that was refused. Absent when there is no way to obtain another. */
+  invalidateAuthorization?(authorization: string): void;
+}
+
+export interface ApiDescription {
+  /** Credentials go only to the origins of these URLs. */
+  baseUrls: string[];
+  /** Classifies the failures that are specific to this API, and returns null for the others. */
+  getFailureReason(response: HttpResponse): StorageFailureReason | null;
+}
+
+const REASON_BY_STATUS: Record<number, StorageFailureReason> = {
+  401: 'authExpired',
+  403: 'forbidden',
+  404: 'notFound',
+  410: 'notFound',
+  429: 'rateLimited',
+};
+
+/** Sends the requests of one account: adds credentials, renews them and honours rate limits. */
+export class ApiClient {
+  /** After a rate limit, no request of this account is sent before this time. */
+  private earliestRequestTime = 0;
+
+  constructor(
+    private readonly environment: HttpEnvironment,
+    private readonly api: ApiDescription,
+    private readonly authorizer: Authorizer,
+  ) {}
+
+  /** Resolves with a 200 or 207 reply, and throws StorageError for any other. */
+  async send(request: HttpRequest): Promise<HttpResponse> {
+    this.assertKnownOrigin(request.url);
+    for (let retryCount = 0; ; retryCount++) {
+      await this.waitForRateLimit(request.signal);
+      const response = await this.sendAuthorized(request);
+      if (response.status === 200 || response.status === 207) return response;
+
+      const reason = this.getFailureReason(response);
+      if (reason === 'rateLimited') {
+        const retryDelayMs = getRetryAfterMs(response) ?? INITIAL_BACKOFF_MS * 2 ** retryCount;
+        this.earliestRequestTime = Math.max(this.earliestRequestTime, Date.now() + retryDelayMs);
+        if (retryCount < MAX_RATE_LIMIT_RETRY_COUNT) continue;
+      }
+      throw new StorageError(reason, `${request.method} returned status ${response.status}`);
+    }
+  }
+
+  private assertKnownOrigin(url: string): void {
+    const { origin } = new URL(url);
+    if (this.api.baseUrls.some((baseUrl) => new URL(baseUrl).origin === origin)) return;
+    throw new StorageError('redirected', `origin ${origin} must not receive credentials`);
+  }
+
+  private async waitForRateLimit(signal: AbortSignal | undefined): Promise<void> {
+    const waitMs = this.earliestRequestTime - Date.now();
+    if (waitMs > this.environment.idleTimeoutMs) {
+      const duration = formatDistanceStrict(waitMs, 0, { roundingMethod: 'ceil' });
+      const userMessage = t('storage.errors.rateLimitedFor', { duration });
+      throw new StorageError('rateLimited', `next request allowed in ${waitMs} ms`, userMessage);
+    }
+    if (waitMs > 0) await rejectOnCancel(delay(waitMs, { signal }), signal);
+  }
+
+  private async sendAuthorized(request: HttpRequest, isRetry = false): Promise<HttpResponse> {
+    throwIfCancelled(request.signal);
+    const authorization = await rejectOnCancel(this.authorizer.getAuthorization(), request.signal);
+    const response = await sendRequest(this.environment, {
+      ...request,
+      headers: { ...request.headers, Authorization: authorization },
+    });
+    if (response.status !== 401 || isRetry || !this.authorizer.invalidateAuthorization) {
+      return response;
+    }
+    this.authorizer.invalidateAuthorization(authorization);
+    return this.sendAuthorized(request, true);
+  }
+
+  private getFailureReason(response: HttpResponse): StorageFailureReason {
+    const isThrottled = response.status === 503 && getRetryAfterMs(response) !== null;
+    if (isThrottled) return 'rateLimited';
+    return (
+      this.api.getFailureReason(response) ?? REASON_BY_STATUS[response.status] ?? 'serverError'
+    );
+  }
+}
+
+/** Retry-After holds seconds, which Microsoft may write with a fraction, or an HTTP date. */
+function getRetryAfterMs({ headers }: HttpResponse): number | null {
+  const value = headers['retry-after'];
+  if (!value) return null;
+  const delayMs = /^[\d.]+$/.test(value) ? Number(value) * 1000 : Date.parse(value) - Date.now();
+  return Number.isFinite(delayMs) ? delayMs : null;
+}
+
+/** Stops waiting for `promise` on cancellation. A token refresh goes on for the other requests. */
+function rejectOnCancel<Result>(
+  promise: Promise<Result>,
+  signal: AbortSignal | undefined,
+): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    const rejectAsCancelled = (): void => reject(new CancellationError());
+    if (signal?.aborted) rejectAsCancelled();
+    signal?.addEventListener('abort', rejectAsCancelled);
+    promise
+      .then(resolve, reject)
+      .finally(() => signal?.removeEventListener('abort', rejectAsCancelled));
+  });
+}

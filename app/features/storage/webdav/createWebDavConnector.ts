@@ -1,0 +1,103 @@
+import { fromByteArray } from 'base64-js';
+import type { SignInResult, WebDavConnector, WebDavLogin } from '../../../platform/storageServices';
+import type { RemoteEntry, StorageSource } from '../../../platform/storageSource';
+import { ApiClient } from '../http/ApiClient';
+import type { HttpEnvironment, HttpResponse } from '../http/httpTypes';
+import {
+  hasFailureReason,
+  probeAuthState,
+  StorageError,
+  type StorageFailureReason,
+} from '../StorageError';
+import { parseMultistatus } from './parseMultistatus';
+
+const PROPFIND_BODY = `<?xml version="1.0" encoding="utf-8"?>
+<propfind xmlns="DAV:"><prop><resourcetype/><getcontentlength/><getlastmodified/></prop></propfind>`;
+
+function getFailureReason({ status, headers }: HttpResponse): StorageFailureReason | null {
+  const challenge = headers['www-authenticate'];
+  if (status === 401 && challenge && !/(^|,)\s*Basic\b/i.test(challenge)) {
+    return /(^|,)\s*Digest\b/i.test(challenge) ? 'digestOnly' : 'unsupportedAuthScheme';
+  }
+  // What web servers answer to a method that they do not know.
+  return [400, 405, 501].includes(status) ? 'notWebDav' : null;
+}
+
+async function listEntries(
+  client: ApiClient,
+  url: string,
+  depth: '0' | '1',
+  signal?: AbortSignal,
+): Promise<RemoteEntry[]> {
+  const response = await client.send({
+    method: 'PROPFIND',
+    url,
+    headers: { Depth: depth, 'Content-Type': 'application/xml' },
+    body: PROPFIND_BODY,
+    signal,
+  });
+  const { isDirectory, entries } = await parseMultistatus(response.text, response.url, signal);
+  if (!isDirectory) throw new StorageError('notWebDav', 'the URL does not name a collection');
+  return entries;
+}
+
+/** The stored secret is the Basic token: the username and password as UTF-8, in Base64. */
+export function createWebDavConnector(environment: HttpEnvironment): WebDavConnector {
+  function createClient(baseUrl: string, readSecret: () => Promise<string>): ApiClient {
+    return new ApiClient(
+      environment,
+      { baseUrls: [baseUrl], getFailureReason },
+      { getAuthorization: async () => `Basic ${await readSecret()}` },
+    );
+  }
+
+  async function signIn(login: WebDavLogin, signal?: AbortSignal): Promise<SignInResult> {
+    const { url, username, password } = login;
+    const secret = fromByteArray(new TextEncoder().encode(`${username}:${password}`));
+    const client = createClient(url, async () => secret);
+    try {
+      await listEntries(client, url, '0', signal);
+    } catch (error) {
+      if (hasFailureReason(error, 'authExpired')) throw new StorageError('wrongPassword', '401');
+      if (hasFailureReason(error, 'notFound')) throw new StorageError('notWebDav', '404');
+      throw error;
+    }
+    return { displayName: username, baseUrl: url, secret };
+  }
+
+  const createSource: WebDavConnector['createSource'] = (baseUrl, credential): StorageSource => {
+    const client = createClient(baseUrl, () => credential.readSecret());
+    const toUrl = (path: string): string => new URL(baseUrl).origin + path;
+
+    async function assertRootAccessible(signal?: AbortSignal): Promise<void> {
+      try {
+        await listEntries(client, baseUrl, '0', signal);
+      } catch (error) {
+        if (!hasFailureReason(error, 'forbidden')) throw error;
+        throw new StorageError('authExpired', 'status 403 for the base URL');
+      }
+    }
+
+    /** A 403 refuses the sign-in only if the root is refused too. */
+    async function rethrowFailure(error: unknown, signal?: AbortSignal): Promise<never> {
+      if (hasFailureReason(error, 'forbidden')) await assertRootAccessible(signal);
+      throw error;
+    }
+
+    return {
+      listDirectory: (directoryId, signal) =>
+        listEntries(client, directoryId ? toUrl(directoryId) : baseUrl, '1', signal).catch(
+          (error: unknown) => rethrowFailure(error, signal),
+        ),
+      downloadFile: async (file, targetUri, { signal, onProgress } = {}) => {
+        const downloadTarget = { uri: targetUri, listedSize: file.size, onProgress };
+        await client
+          .send({ method: 'GET', url: toUrl(file.id), signal, downloadTarget })
+          .catch((error: unknown) => rethrowFailure(error, signal));
+      },
+      getAuthState: () => probeAuthState(assertRootAccessible),
+    };
+  };
+
+  return { signIn, createSource };
+}

@@ -1,0 +1,35 @@
+import { StorageError, type StorageFailureReason } from '../../app/features/storage/StorageError';
+import type { CloudConnector, WebDavConnector } from '../../app/platform/storageServices';
+import type { FakeStorage } from './FakeStorage';
+
+/** With any username, at any address that FAULT_BY_HOST does not list. */
+export const FAKE_WEBDAV_PASSWORD = 'pageline';
+
+const FAULT_BY_HOST: Record<string, StorageFailureReason> = {
+  'certificate.test': 'untrustedCertificate',
+  'digest.test': 'digestOnly',
+  'timeout.test': 'timeout',
+  'unreachable.test': 'unreachable',
+  'website.test': 'notWebDav',
+};
+
+/** Signs in at once, with no sign-in page. */
+export function createFakeCloudConnector(storage: FakeStorage, account: string): CloudConnector {
+  return {
+    signIn: async () => ({ displayName: account, baseUrl: null, secret: storage.issueSecret() }),
+    createSource: (credential) => storage.createSource(credential),
+    revokeSecret: null,
+  };
+}
+
+export function createFakeWebDavConnector(storage: FakeStorage): WebDavConnector {
+  return {
+    signIn: async ({ url, username, password }) => {
+      const fault = FAULT_BY_HOST[new URL(url).hostname];
+      if (fault) throw new StorageError(fault, `fault of address ${url}`);
+      if (password !== FAKE_WEBDAV_PASSWORD) throw new StorageError('wrongPassword', 'status 401');
+      return { displayName: username, baseUrl: url, secret: storage.issueSecret() };
+    },
+    createSource: (_baseUrl, credential) => storage.createSource(credential),
+  };
+}
