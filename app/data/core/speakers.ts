@@ -10,28 +10,44 @@ export interface SpeakerMark {
 }
 
 // Without a period, "A" also starts sentences ("A week later"), so it needs a wider gap or a capital.
-const QUESTION_OR_ANSWER_MARK = /^\s*(?:([QA])[.:](?=\s|$)|(Q)(?=\s|$)|(A)(?=\t| {2}| [A-Z][a-z]))/;
-const NAMED_SPEAKER_MARK =
-  /^\s*(?:(?:BY )?(?:MR|MS|MRS|DR)\.? |THE |BY |MISS |JUDGE |(?:CHIEF )?JUSTICE |SENATOR |ATTORNEY |QUESTION\b|ANSWER\b)[A-Za-zÀ-ÿ .'’-]{0,40}:/;
+const LETTER_MARK =
+  /^\s*(?:[QA][.:](?=\s|$|[A-Z][a-z])|Q(?=\s|$)|A(?=\t|\s\s|\s(?:[A-Z][a-z]|(?:I|YES|NO)\b)))/;
+
+// In a transcript that is all capitals, a wrapped sentence can also end in a colon. A label
+// therefore needs a title or an office, unless a sentence in mixed case follows it.
+const NAME_WORD = "(?:Ma?c|De|Di|La|Le|Van)?[A-ZÀ-Þ][A-ZÀ-Þ.'’-]*";
+const TITLE = 'MR|MS|MRS|DR|MISS|JUDGE|(?:CHIEF )?JUSTICE|SENATOR|ATTORNEY|GENERAL';
+const OFFICE =
+  'WITNESS|DEPONENT|COURT|REPORTER|VIDEOGRAPHER|OPERATOR|TECHNICIAN|INTERPRETER|CLERK|BAILIFF|' +
+  'OFFICER|DEPUTY|FOREPERSON|JUROR|ARBITRATOR|MASTER|DEFENDANT|SECRETARY';
+const NAME_MARK = new RegExp(
+  `^\\s*(?:(?:BY )?(?:${TITLE})\\.?(?:\\s+${NAME_WORD}){1,3}:` +
+    `|(?:THE )?(?:(?:COURT|COURTROOM|SECURITY|HEARING|SPECIAL|VIDEO|VIDEOTAPE) )*(?:${OFFICE})(?: \\([^)]*\\))?:` +
+    '|(?:QUESTION|ANSWER):' +
+    `|${NAME_WORD}(?: ${NAME_WORD}){1,4}:(?=\\s+(?:I\\b.*[a-z]|[A-Z][a-z])))`,
+);
+
+// "(Witness nods.)" is absent: the answer goes on after it without a new mark.
 const PARENTHETICAL_OR_HEADING =
-  /^\s*(?:\((?:whereupon|exhibit|deposition|recess|a (?:brief |short )?recess|discussion|off the record|witness|the (?:record|deposition|witness)|lunch)|(?:(?:CROSS|DIRECT|REDIRECT|RECROSS|FURTHER)[- ])*EXAMINATION\s*$)/i;
+  /^\s*(?:\((?:whereupon|exhibit|deposition|recess|a (?:brief |short )?recess|discussion|off.the.record|record read|jury|lunch|witness (?:sworn|excused)|the (?:record|deposition|document|following))|(?:(?:CROSS|DIRECT|REDIRECT|RECROSS|FURTHER)[- ])*EXAMINATION\s*$)/i;
+
+// Most lines continue a turn in lower case. One short test spares them the three patterns above.
+const POSSIBLE_MARK = /^\s*(?:[QA(]|[A-Z][A-Z])/;
 
 /** Returns the mark that opens a new speaker's turn on this line, or null if a turn continues. */
 export function findSpeakerMark(text: string): SpeakerMark | null {
-  const letterMatch = QUESTION_OR_ANSWER_MARK.exec(text);
-  if (letterMatch) {
-    const role = letterMatch[0].includes('Q') ? 'question' : 'answer';
-    return { role, endOffset: letterMatch[0].length };
+  if (!POSSIBLE_MARK.test(text)) return null;
+  const letterMark = LETTER_MARK.exec(text)?.[0];
+  if (letterMark) {
+    return { role: letterMark.includes('Q') ? 'question' : 'answer', endOffset: letterMark.length };
   }
-  const nameMatch = NAMED_SPEAKER_MARK.exec(text);
-  if (nameMatch && !/[a-z]{3}/.test(nameMatch[0])) {
-    return { role: getNamedSpeakerRole(nameMatch[0]), endOffset: nameMatch[0].length };
-  }
+  const nameMark = NAME_MARK.exec(text)?.[0];
+  if (nameMark) return { role: getNamedSpeakerRole(nameMark), endOffset: nameMark.length };
   return PARENTHETICAL_OR_HEADING.test(text) ? { role: 'other', endOffset: 0 } : null;
 }
 
 function getNamedSpeakerRole(mark: string): SpeakerRole {
-  if (/THE (?:WITNESS|DEPONENT)|ANSWER/.test(mark)) return 'answer';
+  if (/WITNESS|DEPONENT|ANSWER/.test(mark)) return 'answer';
   return mark.includes('QUESTION') ? 'question' : 'other';
 }
 

@@ -1,0 +1,38 @@
+import { findLastExaminer, findSpeakerMark } from './speakers';
+
+test.each([
+  ['   Q.  Did you sign it?', 'question'],
+  ['Q\tDid you sign it?', 'question'],
+  ['QUESTION:  Did you sign it?', 'question'],
+  ['A.  Yes.', 'answer'],
+  ['A    Yes.', 'answer'],
+  ['A I did.', 'answer'],
+  ['A YES, I DID.', 'answer'],
+  ['THE WITNESS:  Yes.', 'answer'],
+  ['THE WITNESS (through the interpreter):  Yes.', 'answer'],
+  ['MR. McNALLY:  Objection.', 'other'],
+  ['MS. MUÑOZ:  OBJECTION.', 'other'],
+  ['BY MR. REYES:', 'other'],
+  ['THE COURT:  SUSTAINED.', 'other'],
+  ['COURT SECURITY OFFICER:  All rise.', 'other'],
+  ['ASSEMBLY MEMBER LINDQVIST:  Thank you.', 'other'],
+  ['(Jury out.)', 'other'],
+  ['CROSS-EXAMINATION', 'other'],
+])('reads the role of %j', (text, expectedRole) => {
+  expect(findSpeakerMark(text)?.role).toBe(expectedRole);
+});
+
+test.each([
+  'A week later he called.',
+  'A WEEK LATER HE CALLED.',
+  'A.M. or P.M.?',
+  'THE LETTER READS AS FOLLOWS:  DEAR SIR',
+  'Mr. Reyes said this:  No.',
+  '(Witness reviews document.)',
+])('continues the turn on %j', (text) => {
+  expect(findSpeakerMark(text)).toBeNull();
+});
+
+test('names the last examiner in the text', () => {
+  expect(findLastExaminer('BY MR. REYES:\nQ.  (BY MS. O’NEIL) And?')).toBe('Ms. O’Neil');
+});
