@@ -1,0 +1,78 @@
+import type { Scope } from '../core/entities';
+import type { Report, Sheet } from '../core/report';
+import type { SqlReader, SqlTransaction } from '../database/Database';
+import { insertRows } from '../database/insertRows';
+
+type ReportRow = Omit<Report, 'scope' | 'issueCodeIds' | 'includeMarkup'> & {
+  scope: string;
+  issueCodeIds: string;
+  includeMarkup: number;
+};
+
+const SELECT_REPORTS = `
+  SELECT id, case_id AS caseId, case_name AS caseName, type, format, scope,
+    issue_code_ids AS issueCodeIds, include_markup AS includeMarkup, title, subject,
+    page_count AS pageCount, file_path AS filePath, created_at AS createdAt
+  FROM reports`;
+
+function toReport(row: ReportRow): Report {
+  return {
+    ...row,
+    scope: JSON.parse(row.scope) as Scope,
+    issueCodeIds: JSON.parse(row.issueCodeIds) as string[],
+    includeMarkup: row.includeMarkup === 1,
+  };
+}
+
+/** Lists the newest report first. */
+export async function listReports(sql: SqlReader, caseId: string): Promise<Report[]> {
+  const rows = await sql.getAll<ReportRow>(
+    `${SELECT_REPORTS} WHERE case_id = ? ORDER BY created_at DESC, rowid DESC`,
+    [caseId],
+  );
+  return rows.map(toReport);
+}
+
+export async function findReport(sql: SqlReader, reportId: string): Promise<Report | null> {
+  const row = await sql.getFirst<ReportRow>(`${SELECT_REPORTS} WHERE id = ?`, [reportId]);
+  return row && toReport(row);
+}
+
+/** Returns null unless the report is a spreadsheet. */
+export async function getReportSheets(sql: SqlReader, reportId: string): Promise<Sheet[] | null> {
+  const row = await sql.getFirst<{ sheets: string | null }>(
+    'SELECT sheets FROM reports WHERE id = ?',
+    [reportId],
+  );
+  return row?.sheets ? (JSON.parse(row.sheets) as Sheet[]) : null;
+}
+
+export function insertReport(
+  transaction: SqlTransaction,
+  report: Report,
+  sheets: readonly Sheet[] | null,
+): Promise<void> {
+  return insertRows(transaction, 'reports', [report], () => ({
+    id: report.id,
+    case_id: report.caseId,
+    case_name: report.caseName,
+    type: report.type,
+    format: report.format,
+    scope: JSON.stringify(report.scope),
+    issue_code_ids: JSON.stringify(report.issueCodeIds),
+    include_markup: Number(report.includeMarkup),
+    title: report.title,
+    subject: report.subject,
+    page_count: report.pageCount,
+    file_path: report.filePath,
+    created_at: report.createdAt,
+    sheets: sheets && JSON.stringify(sheets),
+  }));
+}
+
+export async function deleteReportRow(
+  transaction: SqlTransaction,
+  reportId: string,
+): Promise<void> {
+  await transaction.run('DELETE FROM reports WHERE id = ?', [reportId]);
+}

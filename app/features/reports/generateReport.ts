@@ -1,0 +1,92 @@
+import { chunk } from 'es-toolkit';
+import { throwIfCancelled } from '../../data/core/errors';
+import { createYieldPoint, type ProgressOptions } from '../../data/core/progress';
+import type { DataContext } from '../../data/dataContext';
+import type { Printer } from '../../platform/printer';
+import { printPdf } from './pdf/printPdf';
+import type { ReportDocument, ReportDocumentBuilder, ReportFile } from './reportDocument';
+import { writeWorkbook } from './workbook/writeWorkbook';
+
+// The share of the progress bar that reading and laying out the report takes.
+const BUILD_FRACTION = 0.15;
+const LINES_PER_WRITE = 2000;
+
+/**
+ * Builds a report and writes it to a temporary file, which the caller discards. Returns null if
+ * there is nothing to report. A failure or a cancellation leaves no file.
+ */
+export async function generateReport(
+  data: DataContext,
+  printer: Printer,
+  buildDocument: ReportDocumentBuilder,
+  { signal, onProgress }: ProgressOptions = {},
+): Promise<ReportFile | null> {
+  const reportDocument = await buildDocument({
+    signal,
+    onProgress: (fraction) => onProgress?.(fraction * BUILD_FRACTION),
+  });
+  if (!reportDocument) return null;
+
+  const { details, content } = reportDocument;
+  // The PDF viewer mishandles percent-encoded names, so only an exported copy has a readable name.
+  const uri = await data.files.createTemporaryUri(`report.${content.format}`);
+  try {
+    const pageCount = await writeContent(data, printer, reportDocument, uri, {
+      signal,
+      onProgress: (fraction) => onProgress?.(BUILD_FRACTION + fraction * (1 - BUILD_FRACTION)),
+    });
+    throwIfCancelled(signal);
+    onProgress?.(1);
+    const sheets = content.format === 'xlsx' ? content.sheets : null;
+    return { ...details, id: data.generateId(), format: content.format, pageCount, sheets, uri };
+  } catch (error) {
+    await data.files.discardFile(uri);
+    throw error;
+  }
+}
+
+/** Returns the page count of a PDF, and null for the other formats. */
+async function writeContent(
+  data: DataContext,
+  printer: Printer,
+  { details, content }: ReportDocument,
+  uri: string,
+  options: ProgressOptions,
+): Promise<number | null> {
+  const { fileSystem } = data.files;
+  switch (content.format) {
+    case 'pdf': {
+      const { bytes, pageCount } = await printPdf(data.files, printer, details, content, options);
+      await fileSystem.writeBytes(uri, bytes);
+      return pageCount;
+    }
+    case 'xlsx':
+      await fileSystem.writeBytes(uri, await writeWorkbook(content.sheets, options));
+      return null;
+    case 'txt':
+      await writeTextLines(data, uri, content.lines, options);
+      return null;
+  }
+}
+
+// Trial presentation tools and most law offices run on Windows, so lines end in CRLF.
+async function writeTextLines(
+  data: DataContext,
+  uri: string,
+  lines: readonly string[],
+  { signal, onProgress }: ProgressOptions,
+): Promise<void> {
+  const yieldIfDue = createYieldPoint(signal);
+  const encoder = new TextEncoder();
+  const batches = chunk(lines, LINES_PER_WRITE);
+  const writer = await data.files.fileSystem.openWriter(uri);
+  try {
+    for (const [batchIndex, batch] of batches.entries()) {
+      await writer.write(encoder.encode(`${batch.join('\r\n')}\r\n`));
+      onProgress?.((batchIndex + 1) / batches.length);
+      await yieldIfDue();
+    }
+  } finally {
+    await writer.close();
+  }
+}

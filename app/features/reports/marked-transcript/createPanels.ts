@@ -1,0 +1,110 @@
+import { chunk } from 'es-toolkit';
+import { compareLineRanges, type LineRange } from '../../../data/core/lineRange';
+import type { TranscriptPage } from '../../../data/core/transcriptText';
+import { t } from '../../../i18n';
+import { createRangeIndex } from '../createRangeIndex';
+import type { MarkedTranscript, TranscriptMark } from './markedTranscript';
+import type { PanelLayout } from './panelLayouts';
+import { createNotes, partitionNotes, type PanelNote } from './panelNotes';
+import { chooseFontSize, createRows, type PanelRow } from './panelRows';
+
+/** A transcript page, or as much of one as fits. Whatever does not fit gets further panels. */
+export interface Panel {
+  title: string;
+  heading: string;
+  fontSize: number;
+  rows: PanelRow[];
+  marks: TranscriptMark[];
+  notes: PanelNote[];
+  highlights: LineRange[];
+  underlines: LineRange[];
+}
+
+// Rows that a full panel leaves free for the pointer to its notes.
+const RESERVED_ROW_COUNT = 1;
+
+function getRowRange(rows: readonly PanelRow[]): LineRange | null {
+  const start = rows[0]?.position;
+  const end = rows.at(-1)?.position;
+  return start && end ? { start, end } : null;
+}
+
+function formatNote({ label, citation, text }: PanelNote): string {
+  return `${label} ${citation}\n${text}`.trimEnd();
+}
+
+export async function createPanels(
+  transcript: MarkedTranscript,
+  layout: PanelLayout,
+  yieldIfDue: () => Promise<void>,
+): Promise<Panel[]> {
+  const { title, pages } = transcript;
+  const fontSize = chooseFontSize(pages, layout);
+  await yieldIfDue();
+  const findMarks = createRangeIndex(transcript.marks);
+  const findHighlights = createRangeIndex(transcript.highlights.map((range) => ({ range })));
+  const findUnderlines = createRangeIndex(transcript.underlines.map((range) => ({ range })));
+  const maxRowCount = Math.floor(layout.bodyHeight / layout.rowHeight) - RESERVED_ROW_COUNT;
+
+  function splitRows(heading: string, rows: readonly PanelRow[]): Panel[] {
+    return chunk(rows, maxRowCount).map((panelRows, index) => ({
+      title,
+      heading: index === 0 ? heading : t('reports.document.continued', { text: heading }),
+      fontSize,
+      rows: panelRows,
+      marks: [],
+      notes: [],
+      highlights: [],
+      underlines: [],
+    }));
+  }
+
+  function createTextPanels(heading: string, text: string | null): Panel[] {
+    return text ? splitRows(heading, createRows(text, null, layout, fontSize)) : [];
+  }
+
+  function createNumberedPanels({ page, lines }: TranscriptPage): Panel[] {
+    const rows = lines.flatMap(({ line, text }) =>
+      createRows(text, { page, line }, layout, fontSize),
+    );
+    return splitRows(t('reports.document.transcriptPage', { page }), rows).flatMap((panel) => {
+      const range = getRowRange(panel.rows);
+      if (!range) return panel;
+      const marks = findMarks(range).sort((first, second) =>
+        compareLineRanges(first.range, second.range),
+      );
+      const rowsHeight =
+        layout.notePlacement === 'footer' ? panel.rows.length * layout.rowHeight : 0;
+      const { fittingNotes, overflowingNotes } = partitionNotes(
+        createNotes(marks, range.start, layout),
+        layout.bodyHeight - rowsHeight,
+        range.end,
+        layout,
+      );
+      const markedPanel: Panel = {
+        ...panel,
+        marks,
+        notes: fittingNotes,
+        highlights: findHighlights(range).map((highlight) => highlight.range),
+        underlines: findUnderlines(range).map((underline) => underline.range),
+      };
+      const overflowText = overflowingNotes.map(formatNote).join('\n\n');
+      return [
+        markedPanel,
+        ...createTextPanels(t('reports.document.notesTo', { page }), overflowText),
+      ];
+    });
+  }
+
+  const unnumberedHeading = t('reports.document.unnumberedPage');
+  const panels: Panel[] = [];
+  for (const page of pages) {
+    panels.push(
+      ...createTextPanels(unnumberedHeading, page.textBefore),
+      ...createNumberedPanels(page),
+      ...createTextPanels(unnumberedHeading, page.textAfter),
+    );
+    await yieldIfDue();
+  }
+  return panels;
+}

@@ -1,0 +1,29 @@
+import type { LineRange } from '../../../data/core/lineRange';
+import type { TranscriptPage } from '../../../data/core/transcriptText';
+
+/** A range that is named, with its citation, beside the testimony. */
+export interface TranscriptMark {
+  range: LineRange;
+  /** Colour of the bar and the tint. Null gives only the text in the margin. */
+  color: string | null;
+  label: string;
+  /** Paragraphs below the label, printed where the range starts. */
+  paragraphs: readonly string[];
+}
+
+export interface MarkedTranscript {
+  /** Heads every page. */
+  title: string;
+  /** The pages to print. They need not be consecutive. */
+  pages: readonly TranscriptPage[];
+  marks: readonly TranscriptMark[];
+  highlights: readonly LineRange[];
+  underlines: readonly LineRange[];
+}
+
+export interface LegendEntry {
+  color: string;
+  label: string;
+  /** Secondary text, such as a count. */
+  detail?: string;
+}

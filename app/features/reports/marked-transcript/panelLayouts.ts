@@ -1,0 +1,74 @@
+import { getContentHeight, getContentWidth, WIDE_PORTRAIT_PAGE } from '../pdf/pageSetups';
+import type { FontKind } from '../pdf/textMetrics';
+
+/** The geometry, in points, of a panel: the area that holds one transcript page. */
+export interface PanelLayout {
+  panelsPerSheet: 1 | 4;
+  width: number;
+  height: number;
+  headerHeight: number;
+  /** Leaves a reserve below it, in case the renderer wraps a row that was estimated to fit. */
+  bodyHeight: number;
+  barsWidth: number;
+  numberWidth: number;
+  textWidth: number;
+  font: FontKind;
+  minFontSize: number;
+  maxFontSize: number;
+  rowHeight: number;
+  /** The distance between numbered lines when the page has room to spare. */
+  maxLinePitch: number;
+  notePlacement: 'margin' | 'footer';
+  noteWidth: number;
+  noteFontSize: number;
+  noteRowHeight: number;
+  noteSpacing: number;
+}
+
+const SHEET_WIDTH = getContentWidth(WIDE_PORTRAIT_PAGE);
+// A sheet that filled the page exactly could spill onto a blank one through rounding.
+const SHEET_HEIGHT = getContentHeight(WIDE_PORTRAIT_PAGE) - 8;
+
+export const FULL_SIZE_LAYOUT: PanelLayout = {
+  panelsPerSheet: 1,
+  width: SHEET_WIDTH,
+  height: SHEET_HEIGHT,
+  headerHeight: 30,
+  bodyHeight: SHEET_HEIGHT - 30 - 24,
+  barsWidth: 16,
+  numberWidth: 22,
+  textWidth: 368,
+  font: 'monospace',
+  minFontSize: 7.5,
+  maxFontSize: 10.5,
+  rowHeight: 12,
+  maxLinePitch: 25,
+  notePlacement: 'margin',
+  noteWidth: 116,
+  noteFontSize: 7.5,
+  noteRowHeight: 9.5,
+  noteSpacing: 6,
+};
+
+// Like reporters' own condensed transcripts it has a proportional font, which stays legible.
+// Android's WebView prints nothing smaller than 6 points.
+export const CONDENSED_LAYOUT: PanelLayout = {
+  panelsPerSheet: 4,
+  width: SHEET_WIDTH / 2,
+  height: SHEET_HEIGHT / 2,
+  headerHeight: 17,
+  bodyHeight: SHEET_HEIGHT / 2 - 17 - 18,
+  barsWidth: 9,
+  numberWidth: 14,
+  textWidth: 232,
+  font: 'sans',
+  minFontSize: 6,
+  maxFontSize: 8,
+  rowHeight: 8.25,
+  maxLinePitch: 12,
+  notePlacement: 'footer',
+  noteWidth: 252,
+  noteFontSize: 6.5,
+  noteRowHeight: 7.5,
+  noteSpacing: 1.5,
+};

@@ -1,0 +1,72 @@
+import { PDFDocument, PDFObjectCopier, PDFPage, PDFPageTree, PDFName } from '@cantoo/pdf-lib';
+import type { PDFRef } from '@cantoo/pdf-lib';
+import type { ReportDetails } from '../../../data/core/report';
+import { t } from '../../../i18n';
+import type { PageSetup } from '../../../platform/printer';
+import { createPageStamper, type PageStamper } from './pageStamp';
+
+// pdf-lib yields to the event loop after this many objects.
+const PARSED_OBJECTS_PER_TICK = 10;
+const WRITTEN_OBJECTS_PER_TICK = 100;
+
+/** Joins the PDFs of successive print calls. The first page of the first one is the stamp page. */
+export class PdfMerger {
+  private readonly pages: PDFPage[] = [];
+  private stampPage: PageStamper | null = null;
+
+  private constructor(
+    private readonly target: PDFDocument,
+    private readonly pageSetup: PageSetup,
+    private readonly yieldIfDue: () => Promise<void>,
+  ) {}
+
+  static async create(
+    { caseName, title }: ReportDetails,
+    pageSetup: PageSetup,
+    yieldIfDue: () => Promise<void>,
+  ): Promise<PdfMerger> {
+    const target = await PDFDocument.create();
+    target.setTitle(`${caseName} – ${title}`);
+    target.setCreator(t('reports.document.creator'));
+    return new PdfMerger(target, pageSetup, yieldIfDue);
+  }
+
+  async append(bytes: Uint8Array): Promise<void> {
+    await this.yieldIfDue();
+    const source = await PDFDocument.load(bytes, { parseSpeed: PARSED_OBJECTS_PER_TICK });
+    const { context, catalog } = this.target;
+    const copier = PDFObjectCopier.for(source.context, context);
+    // PDFDocument.addPage walks all earlier pages, which is quadratic; a subtree appends directly.
+    const subtree = PDFPageTree.withContext(context, catalog.get(PDFName.of('Pages')) as PDFRef);
+    const subtreeRef = context.register(subtree);
+    catalog.Pages().pushTreeNode(subtreeRef);
+
+    for (const sourcePage of source.getPages()) {
+      if (this.stampPage) {
+        const leaf = copier.copy(sourcePage.node);
+        const leafRef = context.register(leaf);
+        leaf.setParent(subtreeRef);
+        subtree.pushLeafNode(leafRef);
+        this.pages.push(PDFPage.of(leaf, leafRef, this.target));
+      } else {
+        this.stampPage = await createPageStamper(this.target, sourcePage, this.pageSetup);
+      }
+      await this.yieldIfDue();
+    }
+  }
+
+  async finish(): Promise<{ bytes: Uint8Array; pageCount: number }> {
+    const pageCount = this.pages.length;
+    if (!this.stampPage || pageCount === 0) throw new Error('The printer returned no pages');
+    for (const [pageIndex, page] of this.pages.entries()) {
+      this.stampPage(page, pageIndex + 1, pageCount);
+      await this.yieldIfDue();
+    }
+    const bytes = await this.target.save({
+      addDefaultPage: false,
+      useObjectStreams: false,
+      objectsPerTick: WRITTEN_OBJECTS_PER_TICK,
+    });
+    return { bytes, pageCount };
+  }
+}

@@ -1,0 +1,46 @@
+import type { PageSetup } from '../../../platform/printer';
+import { getContentWidth } from './pageSetups';
+
+// System fonts only: Android starts printing without waiting for a font to load.
+const SANS_FONT = 'Helvetica,Arial,Roboto,sans-serif';
+export const SERIF_FONT = 'Georgia,"Times New Roman","Noto Serif",serif';
+export const MONOSPACE_FONT = 'Menlo,"Liberation Mono","Droid Sans Mono",monospace';
+
+export const TEXT_COLOR = '#16191d';
+export const SECONDARY_COLOR = '#555c66';
+export const RULE_COLOR = '#c9cdd3';
+
+// iOS can drop backgrounds and some readers print in black and white, so a highlight also has a
+// border, and a swatch is nothing but a border.
+const BASE_CSS = `
+*{box-sizing:border-box;-webkit-print-color-adjust:exact;print-color-adjust:exact}
+html{-webkit-text-size-adjust:100%}
+body{margin:0;font:10pt/1.35 ${SANS_FONT};color:${TEXT_COLOR};overflow-wrap:anywhere;
+  font-variant-ligatures:none}
+h1,h2,p{margin:0}
+mark{color:inherit;background:#ffe680;outline:.5pt solid #b89400}
+u{text-decoration-thickness:.9pt;text-underline-offset:1.6pt;text-decoration-skip-ink:none}
+.swatch{display:inline-block;border:.36em solid;margin-right:.4em}
+.secondary{color:${SECONDARY_COLOR}}
+.multiline{white-space:pre-wrap}
+.unbroken{break-inside:avoid;page-break-inside:avoid}
+.new-page{break-before:page;page-break-before:always}
+.content>:first-child{break-before:auto;page-break-before:auto}
+.title-block{margin-bottom:6pt}
+.title-block .case{font:13pt/1.3 ${SERIF_FONT}}
+.title-block h1{font:bold 22pt/1.25 ${SERIF_FONT};padding:2pt 0 7pt;margin-bottom:8pt;
+  border-bottom:1.5pt solid}
+.fact{display:flex;font-size:9.5pt;padding:1.5pt 0}
+.fact>:first-child{flex:0 0 76pt;color:${SECONDARY_COLOR}}
+`;
+
+/**
+ * The content security policy keeps the renderer off the network. The fixed body width makes WebKit,
+ * which otherwise prints CSS points about 7% larger than Chromium, shrink the page to the same scale.
+ */
+export function renderHtmlDocument(pageSetup: PageSetup, css: string, bodyHtml: string): string {
+  return `<!DOCTYPE html><html lang="en"><head><meta charset="utf-8">
+<meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
+<style>${BASE_CSS}body{width:${getContentWidth(pageSetup)}pt}${css}</style></head>
+<body>${bodyHtml}</body></html>`;
+}

@@ -1,0 +1,55 @@
+import { grayscale, StandardFonts, type PDFDocument, type PDFPage } from '@cantoo/pdf-lib';
+import { escape } from 'es-toolkit';
+import { t } from '../../../i18n';
+import type { PageSetup } from '../../../platform/printer';
+import { SECONDARY_COLOR } from './htmlDocument';
+import { getContentWidth } from './pageSetups';
+
+const FONT_SIZE = 8;
+const LINE_HEIGHT = 10;
+// A name of 100 full-width characters wraps to three lines.
+const NAME_HEIGHT = 3 * LINE_HEIGHT;
+const PAGE_NUMBER_WIDTH = 90;
+// Distances from the bottom edge of the sheet.
+const NAME_TOP = 46;
+const FIRST_BASELINE = NAME_TOP - 7.6;
+
+/**
+ * The standard PDF fonts cover Western European text only. So the web renderer, which has the
+ * system's fonts, sets the case name on an extra first page, and every page gets a copy of it.
+ */
+export function renderStampPage(caseName: string, pageSetup: PageSetup): string {
+  const style =
+    `width:${getContentWidth(pageSetup) - PAGE_NUMBER_WIDTH}pt;color:${SECONDARY_COLOR};` +
+    `font-size:${FONT_SIZE}pt;line-height:${LINE_HEIGHT}pt;break-after:page;page-break-after:always`;
+  return `<div style="${style}">${escape(caseName)}</div>`;
+}
+
+export type PageStamper = (page: PDFPage, pageNumber: number, pageCount: number) => void;
+
+/** `stampPage` is the printed result of renderStampPage. */
+export async function createPageStamper(
+  target: PDFDocument,
+  stampPage: PDFPage,
+  { width, margins }: PageSetup,
+): Promise<PageStamper> {
+  const font = await target.embedFont(StandardFonts.Helvetica);
+  const top = stampPage.getHeight() - margins.top;
+  const caseName = await target.embedPage(stampPage, {
+    left: margins.left,
+    right: width - margins.right,
+    top,
+    bottom: top - NAME_HEIGHT,
+  });
+  return (page, pageNumber, pageCount) => {
+    const text = t('reports.document.pageNumber', { pageNumber, pageCount });
+    page.drawPage(caseName, { x: margins.left, y: NAME_TOP - NAME_HEIGHT });
+    page.drawText(text, {
+      x: width - margins.right - font.widthOfTextAtSize(text, FONT_SIZE),
+      y: FIRST_BASELINE,
+      font,
+      size: FONT_SIZE,
+      color: grayscale(0.35),
+    });
+  };
+}

@@ -1,0 +1,80 @@
+import { sumBy } from 'es-toolkit';
+import { UserFacingError } from '../../../data/core/errors';
+import { createYieldPoint, type ProgressOptions } from '../../../data/core/progress';
+import type { ReportDetails } from '../../../data/core/report';
+import type { FileStore } from '../../../data/files/FileStore';
+import { t } from '../../../i18n';
+import type { PageSetup, Printer } from '../../../platform/printer';
+import type { PdfBlock, PdfContent } from '../reportDocument';
+import { groupByHeight } from './groupByHeight';
+import { renderHtmlDocument } from './htmlDocument';
+import { getContentHeight } from './pageSetups';
+import { renderStampPage } from './pageStamp';
+import { PdfMerger } from './PdfMerger';
+
+// The device's web renderer dies on very large documents.
+const PAGES_PER_CALL = 100;
+// The merged file is held in memory.
+const MAX_PAGE_COUNT = 10_000;
+// The share of the progress bar that printing takes; stamping and saving take the rest.
+const PRINT_FRACTION = 0.9;
+
+export function assertPageCountWithinLimit(pageCount: number): void {
+  if (pageCount <= MAX_PAGE_COUNT) return;
+  throw new UserFacingError(
+    `Report too large: pageCount ${Math.ceil(pageCount)} exceeds ${MAX_PAGE_COUNT}`,
+    t('reports.errors.tooManyPages', { maxPageCount: MAX_PAGE_COUNT }),
+  );
+}
+
+/** Prints `content` in batches, merges them, and stamps the case name and number on each page. */
+export async function printPdf(
+  files: FileStore,
+  printer: Printer,
+  details: ReportDetails,
+  { pageSetup, css, blocks }: PdfContent,
+  { signal, onProgress }: ProgressOptions,
+): Promise<{ bytes: Uint8Array; pageCount: number }> {
+  const pageHeight = getContentHeight(pageSetup);
+  assertPageCountWithinLimit(sumBy(blocks, (block) => block.height) / pageHeight);
+
+  const yieldIfDue = createYieldPoint(signal);
+  const merger = await PdfMerger.create(details, pageSetup, yieldIfDue);
+  const batches = groupByHeight(blocks, PAGES_PER_CALL * pageHeight, (block) => block.height);
+  for (const [batchIndex, batch] of batches.entries()) {
+    const stampHtml = batchIndex === 0 ? renderStampPage(details.caseName, pageSetup) : '';
+    const bodyHtml = `${stampHtml}<div class="content">${await renderBlocks(batch, yieldIfDue)}</div>`;
+    const html = renderHtmlDocument(pageSetup, css, bodyHtml);
+    await merger.append(await printHtml(files, printer, html, pageSetup));
+    onProgress?.(((batchIndex + 1) / batches.length) * PRINT_FRACTION);
+  }
+  return merger.finish();
+}
+
+async function renderBlocks(
+  blocks: readonly PdfBlock[],
+  yieldIfDue: () => Promise<void>,
+): Promise<string> {
+  const parts: string[] = [];
+  for (const [index, { container, renderHtml }] of blocks.entries()) {
+    if (container && container !== blocks[index - 1]?.container) parts.push(container.openingHtml);
+    parts.push(renderHtml());
+    if (container && container !== blocks[index + 1]?.container) parts.push(container.closingHtml);
+    await yieldIfDue();
+  }
+  return parts.join('');
+}
+
+async function printHtml(
+  files: FileStore,
+  printer: Printer,
+  html: string,
+  pageSetup: PageSetup,
+): Promise<Uint8Array> {
+  const uri = await printer.printToFile(html, pageSetup);
+  try {
+    return await files.fileSystem.readBytes(uri);
+  } finally {
+    await files.discardFile(uri);
+  }
+}

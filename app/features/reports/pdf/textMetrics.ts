@@ -1,0 +1,80 @@
+import { StandardFontEmbedder, StandardFonts } from '@cantoo/pdf-lib';
+import { memoize, once } from 'es-toolkit';
+
+export type FontKind = 'monospace' | 'sans';
+
+// Widths are in ems. They err on the wide side, since fonts differ a little between platforms.
+const MONOSPACE_WIDTH = 0.605;
+const SANS_TOLERANCE = 1.03;
+const FALLBACK_GLYPH_WIDTH = 1.05;
+const EMOJI_WIDTH = 1.4;
+const LAST_NARROW_CODE_POINT = 0x10ff;
+const NARROW_PUNCTUATION = /[\u2010-\u2027]/;
+
+type WidthLookup = (character: string) => number;
+type FontName = Parameters<typeof StandardFontEmbedder.for>[0];
+const getHelvetica = once(() =>
+  StandardFontEmbedder.for(StandardFonts.Helvetica as string as FontName),
+);
+
+function createWidthLookup(getNarrowWidth: WidthLookup): WidthLookup {
+  return memoize((character: string): number => {
+    if (character.length > 1) return EMOJI_WIDTH;
+    const isNarrow =
+      character.charCodeAt(0) <= LAST_NARROW_CODE_POINT || NARROW_PUNCTUATION.test(character);
+    return isNarrow ? getNarrowWidth(character) : FALLBACK_GLYPH_WIDTH;
+  });
+}
+
+const WIDTH_LOOKUPS: Record<FontKind, WidthLookup> = {
+  monospace: createWidthLookup(() => MONOSPACE_WIDTH),
+  sans: createWidthLookup((character) => {
+    const helvetica = getHelvetica();
+    // Cyrillic, Greek and other letters outside the standard font are about as wide as a capital.
+    const isEncodable = helvetica.encoding.canEncodeUnicodeCodePoint(character.charCodeAt(0));
+    return helvetica.widthOfTextAtSize(isEncodable ? character : 'N', SANS_TOLERANCE);
+  }),
+};
+
+/** Estimates the width of one row of text, in ems. */
+export function measureText(text: string, font: FontKind): number {
+  const getWidth = WIDTH_LOOKUPS[font];
+  let width = 0;
+  for (const character of text) width += getWidth(character);
+  return width;
+}
+
+/** Breaks text into rows of at most `maxWidth` ems: at line breaks, spaces, or within long words. */
+export function wrapText(text: string, font: FontKind, maxWidth: number): string[] {
+  return text.split('\n').flatMap((paragraph) => wrapParagraph(paragraph, font, maxWidth));
+}
+
+function wrapParagraph(paragraph: string, font: FontKind, maxWidth: number): string[] {
+  if (measureText(paragraph, font) <= maxWidth) return [paragraph];
+  const words = paragraph.match(/\s*\S+/g) ?? [];
+  const rows: string[] = [];
+  let row = '';
+  let rowWidth = 0;
+  for (const word of words) {
+    const units = measureText(word, font) > maxWidth ? [...word] : [word];
+    for (const unit of units) {
+      const unitWidth = measureText(unit, font);
+      if (rowWidth + unitWidth <= maxWidth) {
+        row += unit;
+        rowWidth += unitWidth;
+      } else {
+        rows.push(row);
+        row = unit.trimStart();
+        rowWidth = measureText(row, font);
+      }
+    }
+  }
+  return [...rows, row];
+}
+
+/** A cheap estimate of the rows that `text` wraps to, for sizing print batches. */
+export function estimateRowCount(text: string, charactersPerRow: number): number {
+  return text
+    .split('\n')
+    .reduce((rowCount, row) => rowCount + Math.max(1, Math.ceil(row.length / charactersPerRow)), 0);
+}

@@ -1,0 +1,44 @@
+import type { ProgressOptions } from '../../data/core/progress';
+import type { Report, ReportDetails, Sheet } from '../../data/core/report';
+import type { PageSetup } from '../../platform/printer';
+
+/** One row of a title block, such as `Scope: Whole case`. */
+export interface ReportFact {
+  label: string;
+  value: string;
+}
+
+/** The smallest part of a PDF that is printed in one call to the renderer. */
+export interface PdfBlock {
+  /** Estimated height in points. It decides how many blocks share a call, not where pages break. */
+  height: number;
+  renderHtml: () => string;
+  /** Encloses consecutive blocks that share the object, such as the rows of a table, in each call. */
+  container?: { openingHtml: string; closingHtml: string };
+}
+
+export interface PdfContent {
+  format: 'pdf';
+  pageSetup: PageSetup;
+  css: string;
+  blocks: PdfBlock[];
+}
+
+export type ReportContent =
+  PdfContent | { format: 'txt'; lines: string[] } | { format: 'xlsx'; sheets: Sheet[] };
+
+/** A report that is ready to be written to a file. */
+export interface ReportDocument {
+  details: ReportDetails;
+  content: ReportContent;
+}
+
+/** Resolves to null when there is nothing to report. */
+export type ReportDocumentBuilder = (options: ProgressOptions) => Promise<ReportDocument | null>;
+
+/** A report's file, temporary or saved, with what its preview needs. */
+export interface ReportFile extends Omit<Report, 'filePath'> {
+  uri: string;
+  /** Null unless the format is a spreadsheet. */
+  sheets: Sheet[] | null;
+}

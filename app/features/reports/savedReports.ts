@@ -1,0 +1,44 @@
+import { UserFacingError } from '../../data/core/errors';
+import type { Report } from '../../data/core/report';
+import type { DataContext } from '../../data/dataContext';
+import {
+  deleteReportRow,
+  findReport,
+  getReportSheets,
+  insertReport,
+} from '../../data/repositories/reportRepository';
+import { t } from '../../i18n';
+import type { ReportFile } from './reportDocument';
+
+/** Stores a copy of a generated report in its case. Saving the same report again does nothing. */
+export function saveReport(data: DataContext, file: ReportFile): Promise<void> {
+  const { uri, sheets, ...fields } = file;
+  return data.files.writeWithRollback(async (createFilePath) => {
+    const filePath = createFilePath(file.format);
+    await data.files.fileSystem.copy(uri, data.files.getUri(filePath));
+    const isInserted = await data.database.write(async (transaction) => {
+      if (await findReport(transaction, file.id)) return false;
+      await insertReport(transaction, { ...fields, filePath }, sheets);
+      return true;
+    });
+    if (!isInserted) await data.files.deleteFiles([filePath]);
+  });
+}
+
+export async function openSavedReport(data: DataContext, reportId: string): Promise<ReportFile> {
+  const report = await findReport(data.database, reportId);
+  if (!report) {
+    throw new UserFacingError(
+      `Report not found: reportId ${reportId}`,
+      t('reports.errors.deleted'),
+    );
+  }
+  const { filePath, ...fields } = report;
+  const sheets = await getReportSheets(data.database, reportId);
+  return { ...fields, sheets, uri: data.files.getUri(filePath) };
+}
+
+export async function deleteReport(data: DataContext, report: Report): Promise<void> {
+  await data.database.write((transaction) => deleteReportRow(transaction, report.id));
+  await data.files.deleteFiles([report.filePath]);
+}

@@ -1,0 +1,84 @@
+import { sumBy } from 'es-toolkit';
+import { utils, write, type CellObject, type WorkSheet } from 'xlsx';
+import { createYieldPoint, type ProgressOptions } from '../../../data/core/progress';
+import type { Sheet, SheetCell } from '../../../data/core/report';
+import { t } from '../../../i18n';
+import { applyCellStyles, NUMBER_FORMATS } from './cellStyles';
+import { splitLongCells } from './splitLongCells';
+
+const MAX_SHEET_NAME_LENGTH = 31;
+const MILLISECONDS_PER_DAY = 86_400_000;
+const SERIAL_DATE_EPOCH = Date.UTC(1899, 11, 30);
+// The share of the progress bar that filling the cells takes; serializing takes the rest.
+const FILL_FRACTION = 0.3;
+
+/** Writes an XLSX file with a filter row on each sheet. No string becomes a number or a formula. */
+export async function writeWorkbook(
+  sheets: readonly Sheet[],
+  { signal, onProgress }: ProgressOptions = {},
+): Promise<Uint8Array> {
+  const yieldIfDue = createYieldPoint(signal);
+  const totalRowCount = sumBy(sheets, (sheet) => sheet.rows.length);
+  const workbook = utils.book_new();
+  let filledRowCount = 0;
+  for (const sheet of sheets) {
+    const worksheet = await createWorksheet(sheet, yieldIfDue);
+    utils.book_append_sheet(workbook, worksheet, createSheetName(sheet.name, workbook.SheetNames));
+    filledRowCount += sheet.rows.length;
+    onProgress?.((FILL_FRACTION * filledRowCount) / Math.max(1, totalRowCount));
+  }
+  // Numbers and Quick Look on iOS need the shared string table.
+  const buffer = write(workbook, { type: 'array', bookType: 'xlsx', bookSST: true }) as ArrayBuffer;
+  await yieldIfDue();
+  return applyCellStyles(new Uint8Array(buffer));
+}
+
+async function createWorksheet(
+  { titleRows, columns, rows }: Sheet,
+  yieldIfDue: () => Promise<void>,
+): Promise<WorkSheet> {
+  const cellRows: CellObject[][] = [
+    ...titleRows.map((title): CellObject[] => [{ t: 's', v: title, z: NUMBER_FORMATS.title }]),
+    columns.map(({ header }) => ({ t: 's', v: header, z: NUMBER_FORMATS.header })),
+  ];
+  for (const row of rows) {
+    for (const part of splitLongCells(row.map(escapeCell))) cellRows.push(part.map(createCell));
+    await yieldIfDue();
+  }
+  const lastCell = { r: cellRows.length - 1, c: columns.length - 1 };
+  // An array of rows is SheetJS's dense worksheet.
+  return Object.assign(cellRows, {
+    '!ref': utils.encode_range({ r: 0, c: 0 }, lastCell),
+    '!autofilter': { ref: utils.encode_range({ r: titleRows.length, c: 0 }, lastCell) },
+    '!cols': columns.map(({ width }) => ({ wch: width })),
+  });
+}
+
+// Spreadsheet programs read `_x0041_` as the character with that code, and SheetJS leaves it as is.
+function escapeCell(cell: SheetCell): SheetCell {
+  return typeof cell === 'string' ? cell.replace(/_(?=x[0-9a-f]{4}_)/gi, '_x005F_') : cell;
+}
+
+function createCell(cell: SheetCell): CellObject {
+  if (typeof cell === 'string') return { t: 's', v: cell, z: NUMBER_FORMATS.text };
+  // Date.parse reads `YYYY-MM-DD` as UTC, so the serial number is whole in every time zone.
+  const serialDate = (Date.parse(cell.date) - SERIAL_DATE_EPOCH) / MILLISECONDS_PER_DAY;
+  return { t: 'n', v: serialDate, z: NUMBER_FORMATS.date };
+}
+
+/** Excel limits a name's length and characters, and ignores letter case when comparing names. */
+function createSheetName(requestedName: string, usedNames: readonly string[]): string {
+  // SheetJS writes the name unescaped into the filter's range, so quotes and markup go too.
+  const safeName =
+    requestedName
+      .replaceAll("'", '’')
+      .replace(/[\s\\/?*[\]:<>&"]+/g, ' ')
+      .trim() || t('reports.document.defaultSheetName');
+  const usedKeys = new Set(usedNames.map((name) => name.toLowerCase()));
+  for (let copyNumber = 1; ; copyNumber += 1) {
+    const suffix = copyNumber === 1 ? '' : ` (${copyNumber})`;
+    const prefix = safeName.slice(0, MAX_SHEET_NAME_LENGTH - suffix.length);
+    const name = prefix.replace(/[\ud800-\udbff]$/, '').trimEnd() + suffix;
+    if (!usedKeys.has(name.toLowerCase())) return name;
+  }
+}
