@@ -1,14 +1,16 @@
 import { UserFacingError } from '../../data/core/errors';
+import { t } from '../../i18n';
+import type messages from '../../i18n/locales/en/parser.json';
 
-export type RejectionReason = 'notTranscript' | 'notUtf8' | 'tooLarge';
+type RejectionReason = keyof typeof messages.rejections;
 
-/** The file cannot be imported as a transcript. */
+/** The file cannot be imported as a transcript. `values` fill in the user's message. */
 export class TranscriptRejectionError extends UserFacingError {
   constructor(
     readonly reason: RejectionReason,
     message: string,
-    userMessage: string,
+    values: Record<string, number> = {},
   ) {
-    super(message, userMessage);
+    super(message, t(`parser.rejections.${reason}`, values));
   }
 }

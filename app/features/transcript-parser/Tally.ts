@@ -1,0 +1,24 @@
+/** Counts values, for decisions that rest on what is usual across a file. */
+export class Tally<Value> {
+  readonly counts = new Map<Value, number>();
+
+  add(value: Value): void {
+    this.counts.set(value, this.getCount(value) + 1);
+  }
+
+  getCount(value: Value): number {
+    return this.counts.get(value) ?? 0;
+  }
+
+  /** Returns the most frequent value; of equally frequent ones, the first that was added. */
+  getMode(): Value | undefined {
+    let mode: Value | undefined;
+    let modeCount = 0;
+    this.counts.forEach((count, value) => {
+      if (count <= modeCount) return;
+      mode = value;
+      modeCount = count;
+    });
+    return mode;
+  }
+}

@@ -1,0 +1,119 @@
+import type { TranscriptLine, TranscriptPage } from '../../data/core/transcriptText';
+import { detectTimestamps, extractTimestamp, type TimestampLayout } from './detectTimestamps';
+import { NUMBER_AT_LINE_END } from './findPageNumberCandidates';
+import type { PageStructure } from './findPageStructure';
+import { forEachInBatches, PAGE_BATCH_SIZE } from './forEachInBatches';
+import { TIME_PATTERN } from './parseLinePrefix';
+import type { LineRows, PageRows, Row, YieldPoint } from './parserTypes';
+import { splitMergedLines } from './splitMergedLines';
+import { getUsualLineCount } from './splitPages';
+import { Tally } from './Tally';
+
+const TAB_SPACES = '    ';
+const STAMP_AT_ROW_START = new RegExp(String.raw`^ {0,2}${TIME_PATTERN}(?=\s\s|\t|$)`);
+/** The text margin is the smallest indentation that more than a stray line has. */
+const MIN_MARGIN_SHARE = 0.03;
+const MARGIN_SAMPLE_PAGE_COUNT = 40;
+
+interface TextLayout {
+  timestamps: TimestampLayout;
+  /** True if `9` starts in the same column as `10`, so that one more space follows it. */
+  isNumberLeftAligned: boolean;
+  /** Spaces between a line number of two digits and the text margin. */
+  marginWidth: number;
+}
+
+/** Builds the stored pages: each line's text without its number, time stamp and margin. */
+export async function buildPages(
+  { pages, printed }: PageStructure,
+  pageNumbers: readonly number[],
+  sheetsByGap: readonly (readonly Row[][])[],
+  yieldPoint: YieldPoint,
+): Promise<TranscriptPage[]> {
+  for (const number of printed?.form === 'firstLineEnd' ? printed.numbers : []) {
+    if (number) number.row.text = number.row.text.replace(NUMBER_AT_LINE_END, '').trimEnd();
+  }
+  const textLayout = await detectTextLayout(pages, yieldPoint);
+  const usualLineCount = getUsualLineCount(pages);
+  const builtPages: TranscriptPage[] = [];
+  await forEachInBatches(pages, PAGE_BATCH_SIZE, yieldPoint, (page, index) => {
+    builtPages.push({
+      page: pageNumbers[index] as number,
+      lines: splitMergedLines(
+        page.map((line) => buildLine(line, textLayout)),
+        usualLineCount,
+      ),
+      textBefore: joinSheets(sheetsByGap[index]),
+      textAfter: index === pages.length - 1 ? joinSheets(sheetsByGap[index + 1]) : null,
+    });
+  });
+  return builtPages;
+}
+
+async function detectTextLayout(
+  pages: readonly PageRows[],
+  yieldPoint: YieldPoint,
+): Promise<TextLayout> {
+  const timestamps = await detectTimestamps(pages, yieldPoint);
+  const step = Math.ceil(pages.length / MARGIN_SAMPLE_PAGE_COUNT);
+  const samplePages = pages.filter((_, index) => index % step === 0);
+
+  const alignments = new Tally<boolean>();
+  for (const page of samplePages) {
+    const [nine, ten] = [9, 10].map(
+      (line) => page.find(({ row }) => row.prefix.line === line)?.row.prefix,
+    );
+    if (nine && ten) alignments.add(ten.endOffset === nine.endOffset + 1);
+  }
+  const layout = { timestamps, isNumberLeftAligned: alignments.getMode() ?? false, marginWidth: 0 };
+
+  const indents = samplePages
+    .flatMap((page) =>
+      page.map(({ row }) => buildLine({ row, continuationRows: [] }, layout).text.search(/\S/)),
+    )
+    .filter((indent) => indent >= 0)
+    .sort((first, second) => first - second);
+  return { ...layout, marginWidth: indents[Math.floor(indents.length * MIN_MARGIN_SHARE)] ?? 0 };
+}
+
+function buildLine({ row, continuationRows }: LineRows, layout: TextLayout): TranscriptLine {
+  const { line, endOffset } = row.prefix;
+  const marginWidth =
+    layout.marginWidth +
+    (layout.isNumberLeftAligned && line < 10 && row.text[endOffset] === ' ' ? 1 : 0);
+  const content = extractTimestamp(row.text, endOffset, layout.timestamps);
+  let text = removeMargin(content.text, marginWidth);
+  for (const continuationRow of continuationRows) {
+    const rowText =
+      row.prefix.timestamp === null ? continuationRow.text : blankStamp(continuationRow.text);
+    const continuationText = extractTimestamp(rowText, 0, layout.timestamps).text.trimEnd();
+    if (continuationText !== '')
+      text += `\n${removeMargin(continuationText, endOffset + marginWidth)}`;
+  }
+  return { line, text, timestamp: row.prefix.timestamp ?? content.timestamp };
+}
+
+function blankStamp(rowText: string): string {
+  return rowText.replace(STAMP_AT_ROW_START, (stamp) => ' '.repeat(stamp.length));
+}
+
+function removeMargin(text: string, marginWidth: number): string {
+  const spacedText = text.includes('\t') ? text.replaceAll('\t', TAB_SPACES) : text;
+  return spacedText.slice(Math.min(marginWidth, spacedText.length - spacedText.trimStart().length));
+}
+
+function joinSheets(sheets: readonly (readonly Row[])[] = []): string | null {
+  if (sheets.length === 0) return null;
+  return sheets.map(joinRows).join('\n\n');
+}
+
+function joinRows(rows: readonly Row[]): string {
+  const marginWidth = Math.min(...rows.map(({ text }) => removeMargin(text, 0).search(/\S/)));
+  const spacing = Math.min(...rows.slice(1).map(({ blankRowsBefore }) => blankRowsBefore));
+  return rows
+    .map(
+      ({ text, blankRowsBefore }, index) =>
+        `${index > 0 && blankRowsBefore > spacing ? '\n' : ''}${removeMargin(text, marginWidth)}`,
+    )
+    .join('\n');
+}

@@ -1,0 +1,82 @@
+// In order of certainty. The name follows on the same row or on a later one.
+const NAME_INTRODUCTIONS = [
+  /^\s*(?:the |name of )?deponent(?:'s name)? ?:/gim,
+  /\b(?:deposition|examination before trial|examination under oath|sworn statement)(?:\s+(?:upon oral examination|transcript|testimony|under oath))?\s+of\b ?:?/gi,
+  /^\s*(?:name of )?witness ?:/gim,
+  /\b(?:oral examination|testimony) of\b ?:?/gi,
+];
+const LEADING_WORDS =
+  /^[\s:*_-]*(?:(?:the |a )?(?:non-?party |expert )?(?:witness|plaintiff|defendant|claimant|respondent|petitioner)\b,?\s+)?(?:(?:mr|mrs|ms|dr|prof)\b\.? )?/i;
+const NAME_WORD = /^\p{Lu}[\p{L}'’.-]*$|^["“(]\p{Lu}[\p{L}.]*["”)]$/u;
+const PARTICLE = /^(?:de|del|della|di|da|van|von|der|den|la|le|bin|al)$/;
+const SUFFIX = /^(?:jr|sr|ii|iii|iv)\.?$/i;
+
+// A name ends before one of these.
+const STOP_WORD =
+  /^(?:taken|held|was|is|on|at|in|by|via|called|produced|conducted|pursuant|volume|vol|appearing|having|being|individually|as|before|for|and|m\.?d|ph\.?d|d\.o|esq|date|(?:mon|tues|wednes|thurs|fri|satur|sun)day)\.?$/i;
+// One of these shows that the words are an organization, a role or a heading.
+const NON_NAME_WORD =
+  /^(?:the|of|inc|llc|llp|ltd|l\.l\.c|l\.p|co|corp|corporation|corporate|company|bank|county|city|state|department|hospital|university|group|services|representative|designee|custodian|person|witness|witnesses|plaintiffs?|defendants?|examination|exhibits?|deposition|direct|index|name|confidential)\.?$/i;
+const ORGANIZATION_SUFFIX = /^, ?(?:inc|llc|llp|ltd|l\.l\.c|l\.p|n\.a|p\.c|corp)\b/i;
+const MAX_NAME_WORD_COUNT = 6;
+
+/** Returns the deponent that a caption page names, as `Jordan Doe`, or null if it names no person. */
+export function findDeponent(text: string): string | null {
+  for (const introduction of NAME_INTRODUCTIONS) {
+    for (const match of text.matchAll(introduction)) {
+      const name = readName(text.slice(match.index + match[0].length).replace(LEADING_WORDS, ''));
+      if (name !== null) return name;
+    }
+  }
+  return null;
+}
+
+function readName(text: string): string | null {
+  const [firstRow = '', secondRow = ''] = text.split('\n', 2);
+  let name = readNameWords(firstRow);
+  // In running text the name can wrap: `deposition of JORDAN` / `DOE, a witness`.
+  if (
+    name.rest === '' &&
+    (name.words.length === 1 || /^\p{Lu}\.$/u.test(name.words.at(-1) ?? ''))
+  ) {
+    name = readNameWords(`${firstRow.trim()} ${secondRow.trim()}`);
+  }
+  const { words, rest } = name;
+  if (words.length < 2 || words.length > MAX_NAME_WORD_COUNT) return null;
+  if (
+    words.some((word) => NON_NAME_WORD.test(word)) ||
+    ORGANIZATION_SUFFIX.test(rest) ||
+    /^ ?&/.test(rest)
+  )
+    return null;
+
+  const suffix = /^, ?([a-z]{2,3}\b\.?)/i.exec(rest)?.[1] ?? '';
+  const fullName = words
+    .map(capitalizeWord)
+    .join(' ')
+    .replace(/(?<=\p{L}{3})\.$/u, '');
+  return SUFFIX.test(suffix) ? `${fullName}, ${capitalizeWord(suffix)}` : fullName;
+}
+
+/** Reads capitalized words up to a comma, a caption's next column or a word that no name holds. */
+function readNameWords(row: string): { words: string[]; rest: string } {
+  const text = row.trim();
+  const phrase = text.split(/[,;:]| {3}| [-–—]+ |\s\(?\d/, 1)[0] ?? '';
+  const words: string[] = [];
+  for (const word of phrase.split(/ +/)) {
+    if (STOP_WORD.test(word) && words.length > 0) break;
+    if (!NAME_WORD.test(word) && !PARTICLE.test(word)) break;
+    words.push(word);
+  }
+  const lastWord = words.at(-1) ?? '';
+  return { words, rest: text.slice(phrase.lastIndexOf(lastWord) + lastWord.length) };
+}
+
+/** `O'BRIEN-MCCOY` gives `O'Brien-McCoy`. A word that has lower-case letters is kept as printed. */
+function capitalizeWord(word: string): string {
+  if (word !== word.toUpperCase() || /^(?:II|III|IV)$/.test(word)) return word;
+  return word
+    .toLowerCase()
+    .replace(/(?:^|[^\p{L}])\p{L}/gu, (initial) => initial.toUpperCase())
+    .replace(/(?<=\bMc)\p{L}/gu, (letter) => letter.toUpperCase());
+}

@@ -1,0 +1,140 @@
+import { MAX_LINE_NUMBER } from '../../data/core/transcriptText';
+import { forEachInBatches, ROW_BATCH_SIZE } from './forEachInBatches';
+import type { LinePrefix, PrefixedRow, Row, YieldPoint } from './parserTypes';
+
+// A row earns points by being a line, and the step from the previous line costs points unless it is
+// simply to the next number. The values encode which single row is worth which irregularity.
+const TEXT_POINTS = 100;
+/** Less than any irregular step costs: a bare number is a line only as part of a run. */
+const EMPTY_LINE_POINTS = 55;
+/** `2 Harbor Square` has one space where most layouts have several. It only breaks ties. */
+const NARROW_GAP_COST = 1;
+const COLUMN_SHIFT_COST = 45;
+const SKIPPED_NUMBERS_COST = 70;
+/** A new page after something that could be a page number. One line of text pays for it. */
+const MARKED_PAGE_BREAK_COST = 60;
+const RESTART_AT_ONE_COST = 150;
+const RESTART_ELSEWHERE_COST = 250;
+
+const STANDARD_LINE_COUNT = 25;
+const MAX_COLUMN_DRIFT = 2;
+const NUMBER_AT_EITHER_END = /^\s*\d|\d$/;
+
+/** The best sequence of lines that ends at `row`. */
+interface Sequence {
+  row: PrefixedRow;
+  rowIndex: number;
+  points: number;
+  previous: Sequence | null;
+}
+
+/**
+ * Decides which of the rows that begin with a number are numbered lines: those of the sequence with
+ * the most points in the whole file (the Viterbi algorithm). An address or a page number is left out
+ * because taking it would break the count twice.
+ */
+export async function findLineRows(
+  rows: readonly Row[],
+  yieldPoint: YieldPoint,
+): Promise<Set<Row>> {
+  const bestByLineNumber: (Sequence | undefined)[] = [];
+  let best = null as Sequence | null;
+  let lastMarkerIndex = -1;
+
+  await forEachInBatches(rows, ROW_BATCH_SIZE, yieldPoint, (row, rowIndex) => {
+    if (row.startsSheet) lastMarkerIndex = rowIndex;
+    if (row.prefix) {
+      const sequence = extendSequence(
+        row as PrefixedRow,
+        rowIndex,
+        best,
+        bestByLineNumber,
+        lastMarkerIndex,
+      );
+      const { line } = row.prefix;
+      if (isBetterSequence(sequence, bestByLineNumber[line])) bestByLineNumber[line] = sequence;
+      if (sequence.points > (best?.points ?? 0)) best = sequence;
+    }
+    if (row.prefix || NUMBER_AT_EITHER_END.test(row.text)) lastMarkerIndex = rowIndex;
+  });
+
+  const lineRows = new Set<Row>();
+  for (let sequence = best; sequence; sequence = sequence.previous) {
+    lineRows.add(sequence.row);
+    if (lineRows.size % ROW_BATCH_SIZE === 0) await yieldPoint();
+  }
+  return lineRows;
+}
+
+function extendSequence(
+  row: PrefixedRow,
+  rowIndex: number,
+  best: Sequence | null,
+  bestByLineNumber: readonly (Sequence | undefined)[],
+  lastMarkerIndex: number,
+): Sequence {
+  const { prefix } = row;
+  const rowPoints = getRowPoints(row);
+  if (best?.row.prefix.line === prefix.line - 1 && best.row.prefix.endOffset === prefix.endOffset) {
+    return { row, rowIndex, points: best.points + rowPoints, previous: best };
+  }
+
+  let previous = best;
+  let points = (best?.points ?? 0) - getPageBreakCost(prefix, best, lastMarkerIndex);
+  // Past line 25 nothing may be skipped: `28 Harbor Square` under the last line is an address.
+  const lowestLine = prefix.line > STANDARD_LINE_COUNT ? prefix.line - 1 : 1;
+  for (let line = prefix.line - 1; line >= lowestLine; line -= 1) {
+    const candidate = bestByLineNumber[line];
+    if (!candidate || candidate.points <= points) continue;
+    const stepCost = line === prefix.line - 1 ? 0 : SKIPPED_NUMBERS_COST;
+    const candidatePoints =
+      candidate.points - stepCost - getShiftCost(candidate.row.prefix, prefix);
+    if (candidatePoints <= points) continue;
+    previous = candidate;
+    points = candidatePoints;
+  }
+  return { row, rowIndex, points: points + rowPoints, previous };
+}
+
+function getRowPoints({ text, prefix }: PrefixedRow): number {
+  if (text.length === prefix.endOffset) return EMPTY_LINE_POINTS;
+  const isGapNarrow = text[prefix.endOffset] === ' ' && text[prefix.endOffset + 1] !== ' ';
+  return isGapNarrow ? TEXT_POINTS - NARROW_GAP_COST : TEXT_POINTS;
+}
+
+function getPageBreakCost(
+  prefix: LinePrefix,
+  best: Sequence | null,
+  lastMarkerIndex: number,
+): number {
+  if (prefix.page !== null) return 0;
+  const isMarked = best === null || lastMarkerIndex > best.rowIndex;
+  if (isMarked && prefix.line === 1) return MARKED_PAGE_BREAK_COST;
+  if (isMarked && prefix.line <= MAX_LINE_NUMBER) {
+    return MARKED_PAGE_BREAK_COST + (best ? getShiftCost(best.row.prefix, prefix) : 0);
+  }
+  return prefix.line === 1 ? RESTART_AT_ONE_COST : RESTART_ELSEWHERE_COST;
+}
+
+function getShiftCost(first: LinePrefix, second: LinePrefix): number {
+  return isColumnShifted(first, second) ? COLUMN_SHIFT_COST : 0;
+}
+
+/** A time stamp or a joined page number can displace the line number, so such rows never count. */
+export function isColumnShifted(first: LinePrefix, second: LinePrefix): boolean {
+  if ((first.timestamp ?? second.timestamp ?? first.page ?? second.page) !== null) return false;
+  return Math.abs(first.endOffset - second.endOffset) > MAX_COLUMN_DRIFT;
+}
+
+// Of two rows numbered 1 with no line between them, the earlier is the page number, whatever its text.
+function isBetterSequence(sequence: Sequence, rival: Sequence | undefined): boolean {
+  if (!rival) return true;
+  const { prefix } = sequence.row;
+  if (prefix.line > 1 || sequence.previous !== rival.previous)
+    return sequence.points > rival.points;
+  return (
+    !rival.previous ||
+    getShiftCost(rival.previous.row.prefix, prefix) <=
+      getShiftCost(rival.previous.row.prefix, rival.row.prefix)
+  );
+}

@@ -1,0 +1,136 @@
+import { MAX_RUNNING_ROW_LENGTH } from './findRunningRows';
+import { forEachInBatches, PAGE_BATCH_SIZE } from './forEachInBatches';
+import { getTextAfterPrefix } from './parseLinePrefix';
+import type { PageLayout, PageRows, Row, YieldPoint } from './parserTypes';
+import { getLastLine } from './splitPages';
+
+/** Where a number stands on its row. */
+export type PageNumberForm =
+  | 'joined' // 00012:01
+  | 'labelled' // Page 12
+  | 'margin' // alone, at the left margin
+  | 'indented' // alone, centred or right-aligned
+  | 'rowEnd' // Doe - direct      12
+  | 'rowStart' // 12 HARBOR REPORTING
+  | 'rowMiddle' // JORDAN DOE      12      03/03/2026
+  | 'firstLineEnd'; // at the right margin of line 1
+
+export interface PageNumberCandidate {
+  row: Row;
+  value: number;
+  form: PageNumberForm;
+  isZeroPadded: boolean;
+  /** The row is the first or last line of a page, unless this number proves to be a page number. */
+  isLineRow: boolean;
+  /** A number of the same form on a neighbouring page is one more or one less. */
+  isInSequence: boolean;
+}
+
+const BARE_NUMBER = /^(?:[-–—[(] ?|(?:[IVX]{1,4}|\d\d?)-(?!\d{4}))?(\d{1,6})(?: ?[-–—\])])?$/;
+const LABELLED_NUMBER = /(?:^|\s)(?:page|pg\.?|p\.)(?: no\.)?[ :#]{0,6}(\d{1,6})(?![\d:,-])/i;
+const NUMBER_AT_START = /^(\d{1,6})\s/;
+const NUMBER_AT_END = /\s(\d{1,6})$/;
+const NUMBER_IN_MIDDLE = /\s\s(\d{1,6})\s\s/;
+export const NUMBER_AT_LINE_END = /\s{4}(?:page )?(\d{1,6})$/i;
+const MAX_MARGIN_INDENT = 3;
+
+/** Such a number is believed without a neighbour in sequence: it has no other likely meaning. */
+export function isExplicitForm(form: PageNumberForm): boolean {
+  return form === 'joined' || form === 'labelled' || form === 'margin' || form === 'indented';
+}
+
+/** Returns, for each gap, the numbers in file order that could be a page number. */
+export async function findPageNumberCandidates(
+  { pages, gaps }: PageLayout,
+  includeLineRows: boolean,
+  yieldPoint: YieldPoint,
+): Promise<PageNumberCandidate[][]> {
+  const candidatesByGap: PageNumberCandidate[][] = [];
+  const keysByGap: Set<string>[] = [];
+  await forEachInBatches(gaps, PAGE_BATCH_SIZE, yieldPoint, (gap, gapIndex) => {
+    const previousPage = pages[gapIndex - 1];
+    const nextPage = pages[gapIndex];
+    const candidates = [
+      ...(previousPage && includeLineRows ? readLineRow(getLastLine(previousPage).row) : []),
+      ...gap.flatMap(readPageNumbers),
+      ...(nextPage && includeLineRows ? readLineRow(nextPage[0].row) : []),
+      ...(nextPage ? readFirstLine(nextPage) : []),
+    ];
+    candidatesByGap.push(candidates);
+    const evidence = candidates.filter(({ isLineRow }) => !isLineRow);
+    keysByGap.push(new Set(evidence.map(({ form, value }) => `${form} ${value}`)));
+  });
+
+  await forEachInBatches(candidatesByGap, PAGE_BATCH_SIZE, yieldPoint, (candidates, gapIndex) => {
+    const hasNumber = (gapOffset: number, form: PageNumberForm, value: number): boolean =>
+      keysByGap[gapIndex + gapOffset]?.has(`${form} ${value}`) ?? false;
+    for (const candidate of candidates) {
+      const { form, value } = candidate;
+      candidate.isInSequence = hasNumber(-1, form, value - 1) || hasNumber(1, form, value + 1);
+    }
+    // A line is given up only for a number that the sequence lacks. A footer's street number, which
+    // is the same on every page, is no page number.
+    candidatesByGap[gapIndex] = candidates.filter(({ form, value, isLineRow, isInSequence }) =>
+      isLineRow
+        ? isInSequence && !hasNumber(0, form, value)
+        : isExplicitForm(form) || !(hasNumber(-1, form, value) || hasNumber(1, form, value)),
+    );
+  });
+  return candidatesByGap;
+}
+
+export function readPageNumbers(row: Row): PageNumberCandidate[] {
+  if (row.text.length > MAX_RUNNING_ROW_LENGTH) return [];
+  const text = row.text.trimStart();
+  const bareDigits = BARE_NUMBER.exec(text)?.[1];
+  if (bareDigits !== undefined) {
+    const isAtMargin = row.text.length - text.length <= MAX_MARGIN_INDENT;
+    return createCandidates(row, isAtMargin ? 'margin' : 'indented', bareDigits);
+  }
+  const labelledDigits = LABELLED_NUMBER.exec(text)?.[1];
+  if (labelledDigits !== undefined) return createCandidates(row, 'labelled', labelledDigits);
+  return [
+    ...createCandidates(row, 'rowStart', NUMBER_AT_START.exec(text)?.[1]),
+    ...createCandidates(row, 'rowMiddle', NUMBER_IN_MIDDLE.exec(text)?.[1]),
+    ...createCandidates(row, 'rowEnd', NUMBER_AT_END.exec(text)?.[1]),
+  ];
+}
+
+/** A page number that happens to continue the line numbers is first taken for a line. */
+function readLineRow(row: Row): PageNumberCandidate[] {
+  const line = row.prefix?.line;
+  return readPageNumbers(row)
+    .filter(
+      ({ value, form }) =>
+        value === line && (form === 'rowStart' || getTextAfterPrefix(row) === ''),
+    )
+    .map((candidate) => ({ ...candidate, isLineRow: true }));
+}
+
+function readFirstLine([{ row }]: PageRows): PageNumberCandidate[] {
+  if (row.prefix.page !== null) return createCandidates(row, 'joined', String(row.prefix.page));
+  return createCandidates(
+    row,
+    'firstLineEnd',
+    NUMBER_AT_LINE_END.exec(getTextAfterPrefix(row).slice(-20))?.[1],
+  );
+}
+
+function createCandidates(
+  row: Row,
+  form: PageNumberForm,
+  digits: string | undefined,
+): PageNumberCandidate[] {
+  const value = Number(digits);
+  if (digits === undefined || value === 0) return [];
+  return [
+    {
+      row,
+      value,
+      form,
+      isZeroPadded: digits.startsWith('0'),
+      isLineRow: false,
+      isInSequence: false,
+    },
+  ];
+}

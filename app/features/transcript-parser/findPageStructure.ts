@@ -1,0 +1,76 @@
+import { findLineRows } from './findLineRows';
+import { findFalseLineRows, findInnerPageNumberRows } from './findMisreadRows';
+import { findRunningRows } from './findRunningRows';
+import type { PageLayout, Row, YieldPoint } from './parserTypes';
+import { readPrintedPageNumbers, type PrintedPageNumbers } from './readPrintedPageNumbers';
+import { removeWordIndex } from './removeWordIndex';
+import { splitPages } from './splitPages';
+import { assertLineNumbering, assertMostRowsAreLines, assertSingleColumn } from './validateLayout';
+
+export interface PageStructure extends PageLayout {
+  runningRows: ReadonlySet<Row>;
+  printed: PrintedPageNumbers | null;
+}
+
+const NO_ROWS: ReadonlySet<Row> = new Set();
+
+/**
+ * Finds the lines, pages, headers, footers and printed page numbers. Each reading can show that the
+ * one before took a row for something that it is not, in which case the rows are read again.
+ */
+export async function findPageStructure(
+  allRows: readonly Row[],
+  yieldPoint: YieldPoint,
+): Promise<PageStructure> {
+  let lineRows = await findLineRows(allRows, yieldPoint);
+  const wordIndex = await removeWordIndex(allRows, lineRows, yieldPoint);
+  const rows = wordIndex?.rows ?? allRows;
+  const wordIndexEndRowNumber = wordIndex?.lastRowNumber ?? 0;
+  if (wordIndex) lineRows = await findLineRows(rows, yieldPoint);
+
+  async function excludeFromLines(
+    falseRows: readonly Row[],
+    pageNumberRows: ReadonlySet<Row>,
+  ): Promise<PageLayout> {
+    for (const row of falseRows) row.prefix = null;
+    lineRows = await findLineRows(rows, yieldPoint);
+    return splitPages(rows, lineRows, pageNumberRows, yieldPoint);
+  }
+
+  async function readStructure(
+    layout: PageLayout,
+    includeLineRows: boolean,
+  ): Promise<PageStructure> {
+    const runningRows = await findRunningRows(layout.gaps, yieldPoint);
+    // A file that is no transcript gets that message, and none about its page numbers.
+    await assertMostRowsAreLines(layout, runningRows, yieldPoint);
+    const options = { runningRows, wordIndexEndRowNumber, includeLineRows };
+    return {
+      ...layout,
+      runningRows,
+      printed: await readPrintedPageNumbers(layout, options, yieldPoint),
+    };
+  }
+
+  let layout = await splitPages(rows, lineRows, NO_ROWS, yieldPoint);
+  await assertSingleColumn(layout.pages, yieldPoint);
+  const falseLineRows = await findFalseLineRows(layout, yieldPoint);
+  if (falseLineRows.length > 0) layout = await excludeFromLines(falseLineRows, NO_ROWS);
+
+  let structure = await readStructure(layout, true);
+  if (structure.printed) {
+    const { numbers } = structure.printed;
+    const misreadRows = [
+      ...numbers.flatMap((number) => (number?.isLineRow ? [number.row] : [])),
+      ...(await findInnerPageNumberRows(layout.pages, structure.printed, yieldPoint)),
+    ];
+    if (misreadRows.length > 0) {
+      structure = await readStructure(
+        await excludeFromLines(misreadRows, new Set(misreadRows)),
+        false,
+      );
+    }
+  }
+  await assertLineNumbering(structure, yieldPoint);
+  return structure;
+}

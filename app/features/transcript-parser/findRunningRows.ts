@@ -1,0 +1,67 @@
+import { findSpeakerMark } from '../../data/core/speakers';
+import { forEachInBatches, PAGE_BATCH_SIZE, ROW_BATCH_SIZE } from './forEachInBatches';
+import type { Row, YieldPoint } from './parserTypes';
+
+export const MAX_RUNNING_ROW_LENGTH = 200;
+const MIN_CONSECUTIVE_GAP_COUNT = 3;
+
+interface Recurrence {
+  gapCount: number;
+  lastGapIndex: number;
+  lastText: string;
+  consecutiveCount: number;
+  hasRun: boolean;
+}
+
+/**
+ * Returns the running headers and footers: rows that recur between half of the pages with only their
+ * digits changing, or unchanged on several pages in a row (`Doe - direct`).
+ */
+export async function findRunningRows(
+  gaps: readonly (readonly Row[])[],
+  yieldPoint: YieldPoint,
+): Promise<Set<Row>> {
+  const recurrences = new Map<string, Recurrence>();
+  const occurrences: { row: Row; recurrence: Recurrence }[] = [];
+  await forEachInBatches(gaps, PAGE_BATCH_SIZE, yieldPoint, (gap, gapIndex) => {
+    for (const row of gap) {
+      if (row.text.length > MAX_RUNNING_ROW_LENGTH || isSpeech(row.text)) continue;
+      const signature = getSignature(row.text);
+      const recurrence = recurrences.get(signature) ?? createRecurrence();
+      recurrences.set(signature, recurrence);
+      occurrences.push({ row, recurrence });
+      countOccurrence(recurrence, gapIndex, row.text.trimStart());
+    }
+  });
+
+  const minGapCount = Math.max(2, (gaps.length - 1) / 2);
+  const runningRows = new Set<Row>();
+  await forEachInBatches(occurrences, ROW_BATCH_SIZE, yieldPoint, ({ row, recurrence }) => {
+    if (recurrence.hasRun || recurrence.gapCount >= minGapCount) runningRows.add(row);
+  });
+  return runningRows;
+}
+
+/** `BY MR. REYES:` can follow the last line of many pages, and is content every time. */
+export function isSpeech(text: string): boolean {
+  return (findSpeakerMark(text)?.endOffset ?? 0) > 0;
+}
+
+/** What stays the same from page to page. A row without letters keeps its digits: it may be a postcode. */
+export function getSignature(text: string): string {
+  return text.replace(/[A-Za-z]/.test(text) ? /[\d\s]+/g : /\s+/g, '');
+}
+
+function createRecurrence(): Recurrence {
+  return { gapCount: 0, lastGapIndex: -1, lastText: '', consecutiveCount: 0, hasRun: false };
+}
+
+function countOccurrence(recurrence: Recurrence, gapIndex: number, text: string): void {
+  if (recurrence.lastGapIndex === gapIndex) return;
+  const continuesRun = recurrence.lastGapIndex === gapIndex - 1 && recurrence.lastText === text;
+  recurrence.consecutiveCount = continuesRun ? recurrence.consecutiveCount + 1 : 1;
+  recurrence.hasRun ||= recurrence.consecutiveCount >= MIN_CONSECUTIVE_GAP_COUNT;
+  recurrence.gapCount += 1;
+  recurrence.lastGapIndex = gapIndex;
+  recurrence.lastText = text;
+}

@@ -1,0 +1,42 @@
+import type { LinePrefix, Row } from './parserTypes';
+
+/** `10:28`, `10:28:30`, `10:28:30.120` or `10:28AM`. */
+export const TIME_PATTERN = String.raw`\d{1,2}:\d\d(?::\d\d(?:[.:]\d{2,3})?)?(?: ?[AaPp][Mm]?)?`;
+
+// Two digits reach past the highest line number, so that a bill's 50 lines are seen as lines and
+// rejected, and are not taken for text under line 30.
+const PLAIN_PREFIX = /^[ \t]{0,20}(\d\d?)(?![^ \t])/;
+const JOINED_PREFIX = /^[ \t]{0,20}(\d{3,6}):(\d\d?)(?![^ \t])/;
+const TIMESTAMP_PREFIX = new RegExp(
+  String.raw`^[ \t]{0,20}[[(]?(${TIME_PATTERN})[\])]?(?:[ \t]{1,20}|(?<=:\d\d:\d\d))(?:(\d{3,6}):)?(\d\d?)(?![^ \t])`,
+);
+
+/** Reads what could be a line number, with the page number or time stamp that can precede it. */
+export function parseLinePrefix(text: string): LinePrefix | null {
+  const plain = PLAIN_PREFIX.exec(text);
+  if (plain) return createPrefix(plain[0], plain[1]);
+  const joined = JOINED_PREFIX.exec(text);
+  if (joined) return createPrefix(joined[0], joined[2], joined[1]);
+  const stamped = TIMESTAMP_PREFIX.exec(text);
+  return stamped ? createPrefix(stamped[0], stamped[3], stamped[2], stamped[1]) : null;
+}
+
+function createPrefix(
+  prefixText: string,
+  lineDigits?: string,
+  pageDigits?: string,
+  timestamp?: string,
+): LinePrefix | null {
+  const line = Number(lineDigits);
+  if (line === 0) return null;
+  return {
+    line,
+    page: pageDigits === undefined ? null : Number(pageDigits),
+    timestamp: timestamp ?? null,
+    endOffset: prefixText.length,
+  };
+}
+
+export function getTextAfterPrefix(row: Row): string {
+  return row.prefix ? row.text.slice(row.prefix.endOffset) : row.text;
+}

@@ -1,0 +1,45 @@
+/** What stands before the text of a row that could be a numbered line. */
+export interface LinePrefix {
+  line: number;
+  /** The page of the joined form, `00012:01`. */
+  page: number | null;
+  timestamp: string | null;
+  /** Offset in the row at which the line number ends. */
+  endOffset: number;
+}
+
+/** A non-blank row of the file. A "row" is physical; a "line" has a printed line number. */
+export interface Row {
+  /** Without trailing whitespace. */
+  text: string;
+  /** Position in the file, from 1, blank rows included. */
+  rowNumber: number;
+  blankRowsBefore: number;
+  /** A form feed or a court's filing stamp precedes the row. */
+  startsSheet: boolean;
+  /** Not null if the row begins like a numbered line. It can still be an address or a page number. */
+  prefix: LinePrefix | null;
+}
+
+export interface PrefixedRow extends Row {
+  prefix: LinePrefix;
+}
+
+export interface LineRows {
+  row: PrefixedRow;
+  /** The unnumbered rows that belong to the line. */
+  continuationRows: Row[];
+}
+
+export type PageRows = [LineRows, ...LineRows[]];
+
+export interface PageLayout {
+  pages: PageRows[];
+  /**
+   * `gaps[i]` holds the rows between the last line of page `i - 1` and the first line of page `i`:
+   * footers, page numbers, headers and pages without line numbers. One more gap follows the last page.
+   */
+  gaps: Row[][];
+}
+
+export type YieldPoint = () => Promise<void>;

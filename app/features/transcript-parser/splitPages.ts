@@ -1,0 +1,85 @@
+import { forEachInBatches, ROW_BATCH_SIZE } from './forEachInBatches';
+import type { LineRows, PageLayout, PageRows, PrefixedRow, Row, YieldPoint } from './parserTypes';
+import { Tally } from './Tally';
+import { TranscriptRejectionError } from './TranscriptRejectionError';
+
+const MAX_PAGE_COUNT = 50_000;
+const MAX_UNNUMBERED_ROW_COUNT = 1000;
+
+/** Groups the rows into pages. A page starts where the line numbers stop rising, and at each of `pageNumberRows`. */
+export async function splitPages(
+  rows: readonly Row[],
+  lineRows: ReadonlySet<Row>,
+  pageNumberRows: ReadonlySet<Row>,
+  yieldPoint: YieldPoint,
+): Promise<PageLayout> {
+  const pages: PageRows[] = [];
+  const gaps: Row[][] = [];
+  let page: PageRows | null = null;
+  let previousLine: LineRows | null = null;
+  let pendingRows: Row[] = [];
+  let unnumberedRowCount = 0;
+
+  await forEachInBatches(rows, ROW_BATCH_SIZE, yieldPoint, (row) => {
+    if (!lineRows.has(row)) {
+      pendingRows.push(row);
+      unnumberedRowCount += 1;
+      if (unnumberedRowCount <= MAX_UNNUMBERED_ROW_COUNT) return;
+      throw new TranscriptRejectionError(
+        'notTranscript',
+        `More than ${MAX_UNNUMBERED_ROW_COUNT} unnumbered rows precede row ${row.rowNumber}`,
+      );
+    }
+    const line: LineRows = { row: row as PrefixedRow, continuationRows: [] };
+    if (
+      page &&
+      previousLine &&
+      !startsPage(line.row, previousLine.row, page, pendingRows, pageNumberRows)
+    ) {
+      if (pendingRows.length > 0) previousLine.continuationRows = pendingRows;
+      page.push(line);
+    } else {
+      page = [line];
+      pages.push(page);
+      gaps.push(pendingRows.slice());
+      unnumberedRowCount = 0;
+      if (pages.length > MAX_PAGE_COUNT) {
+        throw new TranscriptRejectionError(
+          'tooLong',
+          `The file has more than ${MAX_PAGE_COUNT} pages`,
+        );
+      }
+    }
+    previousLine = line;
+    if (pendingRows.length > 0) pendingRows = [];
+  });
+  gaps.push(pendingRows);
+  return { pages, gaps };
+}
+
+function startsPage(
+  row: PrefixedRow,
+  previousRow: PrefixedRow,
+  page: PageRows,
+  rowsBetween: readonly Row[],
+  pageNumberRows: ReadonlySet<Row>,
+): boolean {
+  const step = row.prefix.line - previousRow.prefix.line;
+  if (step <= 0) return true;
+  if (row.prefix.page !== null && row.prefix.page !== page[0].row.prefix.page) return true;
+  // A form feed alone does not part consecutive lines: a page can spill onto a second sheet.
+  if (step > 1 && (row.startsSheet || rowsBetween.some(({ startsSheet }) => startsSheet)))
+    return true;
+  return rowsBetween.length > 0 && rowsBetween.some((between) => pageNumberRows.has(between));
+}
+
+export function getLastLine(page: PageRows): LineRows {
+  return page[page.length - 1] as LineRows;
+}
+
+/** Returns the number with which most pages end. */
+export function getUsualLineCount(pages: readonly PageRows[]): number {
+  const lastLineNumbers = new Tally<number>();
+  for (const page of pages) lastLineNumbers.add(getLastLine(page).row.prefix.line);
+  return lastLineNumbers.getMode() ?? 0;
+}

@@ -1,0 +1,122 @@
+import { parseLinePrefix } from './parseLinePrefix';
+import type { Row, YieldPoint } from './parserTypes';
+import { TranscriptRejectionError } from './TranscriptRejectionError';
+
+const MAX_ROW_LENGTH = 2000;
+const MAX_ROW_COUNT = 1_000_000;
+const CHUNK_LENGTH = 16_384;
+
+const UNUSUAL_CHARACTER = /[^\t\n\f\r -~]/;
+const UNICODE_SPACE = /[\u00a0\u2000-\u200a\u202f\u205f\u3000]/g;
+// Ctrl-Z, printer controls, zero-width spaces and byte-order marks.
+const INVISIBLE_CHARACTER = /[\x01-\x08\x0b\x0e-\x1f\x7f\u200b\ufeff]/g;
+
+// `Case 2:19-cv-00123 Document 329 Filed 10/09/20 Page 79 of 156 PageID #: 18462`. The number that
+// follows `PageID` can wrap onto the next row.
+const FILING_STAMP =
+  /^\s*(?:USCA\d* )?Case\b.{0,160}?\bPage:? {0,3}\d+ {1,3}of {1,3}\d+(?: +Page ?ID\b[ #:.]{0,4}(\d+)?)?/i;
+const WRAPPED_PAGE_ID = /^\s*(?:(?:Page ?)?ID ?)?#: ?\d+$/i;
+const BARE_NUMBER = /^\s*\d+$/;
+
+export interface SplitRowsResult {
+  rows: Row[];
+  hasFilingStamps: boolean;
+}
+
+/** Returns the non-blank rows, classified by their prefix, without control characters and filing stamps. */
+export async function splitRows(text: string, yieldPoint: YieldPoint): Promise<SplitRowsResult> {
+  const rows: Row[] = [];
+  let hasFilingStamps = false;
+  let rowNumber = 0;
+  let blankRowsBefore = 0;
+  let startsSheet = false;
+  let wrappedStampPattern: RegExp | null = null;
+
+  function addRow(rawText: string): void {
+    let rowText = rawText.trimEnd();
+    if (rowText === '') {
+      blankRowsBefore += 1;
+      return;
+    }
+    assertWithinLimits(rowText.length, rows.length, rowNumber);
+    const isWrappedStamp = wrappedStampPattern?.test(rowText);
+    wrappedStampPattern = null;
+    if (isWrappedStamp) return;
+
+    const prefix = parseLinePrefix(rowText);
+    const stamp = prefix ? null : FILING_STAMP.exec(rowText);
+    if (stamp) {
+      hasFilingStamps = true;
+      startsSheet = true;
+      wrappedStampPattern = /#:?\s*$/.test(stamp[0]) ? BARE_NUMBER : WRAPPED_PAGE_ID;
+      // The printed page number can share the stamp's row.
+      rowText = ' '.repeat(stamp[0].length) + rowText.slice(stamp[0].length);
+      if (!/^ +(?:Page )?\d+$/i.test(rowText)) return;
+    }
+    rows.push({ text: rowText, rowNumber, blankRowsBefore, startsSheet, prefix });
+    blankRowsBefore = 0;
+    startsSheet = false;
+  }
+
+  for (let offset = 0; offset < text.length;) {
+    const chunk = getChunk(text, offset);
+    offset += chunk.length;
+    const rawRows = normalizeCharacters(chunk).split('\n');
+    if (offset < text.length) rawRows.pop();
+    for (const rawRow of rawRows) {
+      rowNumber += 1;
+      if (!rawRow.includes('\f')) {
+        addRow(rawRow);
+        continue;
+      }
+      rawRow.split('\f').forEach((part, partIndex) => {
+        startsSheet ||= partIndex > 0;
+        if (part !== '') addRow(part);
+      });
+    }
+    await yieldPoint();
+  }
+  return { rows, hasFilingStamps };
+}
+
+/** Returns the whole rows that start at `offset` and fit in a chunk. */
+function getChunk(text: string, offset: number): string {
+  const candidate = text.slice(offset, offset + CHUNK_LENGTH);
+  if (offset + candidate.length === text.length) return candidate;
+  // A CR at the very end could be the first half of a CRLF.
+  const lastBreakIndex = Math.max(
+    candidate.lastIndexOf('\n'),
+    candidate.lastIndexOf('\r', candidate.length - 2),
+  );
+  if (lastBreakIndex >= 0) return candidate.slice(0, lastBreakIndex + 1);
+  throw new TranscriptRejectionError(
+    'notTranscript',
+    `No row break within ${CHUNK_LENGTH} characters of offset ${offset}`,
+  );
+}
+
+function normalizeCharacters(chunk: string): string {
+  const text = chunk.includes('\r') ? chunk.replace(/\r\n?/g, '\n') : chunk;
+  if (!UNUSUAL_CHARACTER.test(text)) return text;
+  // UTF-16 without a byte-order mark is valid UTF-8 in which every other character is NUL.
+  if (text.includes('\0')) throw new TranscriptRejectionError('notUtf8', 'The text contains NUL');
+  if (text.includes('\ufffd')) {
+    throw new TranscriptRejectionError('damagedCharacters', 'The text contains U+FFFD');
+  }
+  return text.replace(UNICODE_SPACE, ' ').replace(INVISIBLE_CHARACTER, '');
+}
+
+function assertWithinLimits(rowLength: number, rowCount: number, rowNumber: number): void {
+  if (rowLength > MAX_ROW_LENGTH) {
+    throw new TranscriptRejectionError(
+      'notTranscript',
+      `Row ${rowNumber} has ${rowLength} characters; the limit is ${MAX_ROW_LENGTH}`,
+    );
+  }
+  if (rowCount >= MAX_ROW_COUNT) {
+    throw new TranscriptRejectionError(
+      'tooLong',
+      `The file has more than ${MAX_ROW_COUNT} non-blank rows`,
+    );
+  }
+}

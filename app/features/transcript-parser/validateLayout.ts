@@ -1,0 +1,133 @@
+import { MAX_LINE_NUMBER } from '../../data/core/transcriptText';
+import { isColumnShifted } from './findLineRows';
+import { readPageNumbers } from './findPageNumberCandidates';
+import { isSpeech } from './findRunningRows';
+import { forEachInBatches, PAGE_BATCH_SIZE } from './forEachInBatches';
+import { getTextAfterPrefix } from './parseLinePrefix';
+import type { PageLayout, PageRows, Row, YieldPoint } from './parserTypes';
+import { getLastLine } from './splitPages';
+import { TranscriptRejectionError } from './TranscriptRejectionError';
+
+const MIN_NUMBERED_SHARE = 0.8;
+
+/** At least 80% of the body rows are numbered. Page numbers, headers and footers are not body rows. */
+export async function assertMostRowsAreLines(
+  { pages, gaps }: PageLayout,
+  runningRows: ReadonlySet<Row>,
+  yieldPoint: YieldPoint,
+): Promise<void> {
+  let lineCount = 0;
+  let textLineCount = 0;
+  let unnumberedCount = 0;
+  await forEachInBatches(gaps, PAGE_BATCH_SIZE, yieldPoint, (gap, gapIndex) => {
+    const otherRows = gap.filter((row) => !runningRows.has(row));
+    const hasPageNumberRow = otherRows.some((row) => readPageNumbers(row).length > 0);
+    unnumberedCount += otherRows.length - Number(hasPageNumberRow);
+    for (const { row, continuationRows } of pages[gapIndex] ?? []) {
+      lineCount += 1;
+      if (row.text.length > row.prefix.endOffset) textLineCount += 1;
+      unnumberedCount += continuationRows.length;
+    }
+  });
+  const bodyRowCount = lineCount + unnumberedCount;
+  if (textLineCount > 0 && lineCount >= bodyRowCount * MIN_NUMBERED_SHARE) return;
+  throw new TranscriptRejectionError(
+    'notTranscript',
+    `${lineCount} of ${bodyRowCount} body rows carry a line number, and ${textLineCount} of them text`,
+  );
+}
+
+const SECOND_COLUMN_MIN_OFFSET = 30;
+// A number with a wide gap on one side or the other, and text after it.
+const SECOND_COLUMN_NUMBER = /(?:\s\s|\t)\d\d?(?=\s+\S)|\s\d\d?(?=(?:\s\s|\t)\s*\S)/g;
+const SAMPLE_LINE_COUNT = 4;
+const MIN_TWO_COLUMN_PAGE_SHARE = 0.25;
+
+/** Rejects condensed pages, on which a second run of line numbers counts up in the middle of the rows. */
+export async function assertSingleColumn(
+  pages: readonly PageRows[],
+  yieldPoint: YieldPoint,
+): Promise<void> {
+  let twoColumnPageCount = 0;
+  let consecutiveCount = 0;
+  let longestRun = 0;
+  await forEachInBatches(pages, PAGE_BATCH_SIZE, yieldPoint, (page) => {
+    const isTwoColumn = hasSecondColumn(page);
+    twoColumnPageCount += Number(isTwoColumn);
+    consecutiveCount = isTwoColumn ? consecutiveCount + 1 : 0;
+    longestRun = Math.max(longestRun, consecutiveCount);
+  });
+  // One or two such pages can be a list of exhibits.
+  if (longestRun <= 2 && twoColumnPageCount <= pages.length * MIN_TWO_COLUMN_PAGE_SHARE) return;
+  throw new TranscriptRejectionError(
+    'twoColumns',
+    `${twoColumnPageCount} of ${pages.length} pages have two numbered columns`,
+  );
+}
+
+function hasSecondColumn(page: PageRows): boolean {
+  const startIndex = Math.max(0, Math.floor((page.length - SAMPLE_LINE_COUNT) / 2));
+  const sample = page.slice(startIndex, startIndex + SAMPLE_LINE_COUNT);
+  let differences: number[] | null = null;
+  for (const { row } of sample) {
+    const numbers = row.text.slice(SECOND_COLUMN_MIN_OFFSET, 200).match(SECOND_COLUMN_NUMBER) ?? [];
+    const rowDifferences = numbers.map((number) => Number(number) - row.prefix.line);
+    differences = rowDifferences.filter(
+      (difference): boolean => differences?.includes(difference) ?? true,
+    );
+    if (differences.length === 0) return false;
+  }
+  return sample.length === SAMPLE_LINE_COUNT;
+}
+
+/** Rejects pages that are too long, and numbered rows of testimony that fit nowhere in their page. */
+export async function assertLineNumbering(
+  { pages, gaps }: PageLayout,
+  yieldPoint: YieldPoint,
+): Promise<void> {
+  await forEachInBatches(pages, PAGE_BATCH_SIZE, yieldPoint, (page, pageIndex) => {
+    const { row: lastRow } = getLastLine(page);
+    if (lastRow.prefix.line > MAX_LINE_NUMBER) {
+      throw new TranscriptRejectionError(
+        'notTranscript',
+        `Line number ${lastRow.prefix.line} at row ${lastRow.rowNumber} exceeds ${MAX_LINE_NUMBER}`,
+      );
+    }
+    const strayRow =
+      findStrayRow(page) ??
+      [...(pageIndex === 0 ? (gaps[0] ?? []) : []), ...(gaps[pageIndex + 1] ?? [])].find(
+        isNumberedSpeech,
+      );
+    if (!strayRow) return;
+    const { rowNumber } = strayRow;
+    throw new TranscriptRejectionError(
+      'lineNumbersOutOfOrder',
+      `Row ${rowNumber} has a line number that is out of order`,
+      { rowNumber },
+    );
+  });
+}
+
+// An address repeats the number of a line that the page already has. A displaced line has a number
+// that the page lacks.
+function findStrayRow(page: PageRows): Row | undefined {
+  for (const { row: lineRow, continuationRows } of page) {
+    if (continuationRows.length === 0) continue;
+    const strayRow = continuationRows.find((row) => {
+      const { prefix } = row;
+      if (!prefix || getTextAfterPrefix(row) === '' || isColumnShifted(prefix, lineRow.prefix))
+        return false;
+      const isWithinPage = prefix.line <= getLastLine(page).row.prefix.line;
+      return (
+        isNumberedSpeech(row) ||
+        (isWithinPage && !page.some((line) => line.row.prefix.line === prefix.line))
+      );
+    });
+    if (strayRow) return strayRow;
+  }
+  return undefined;
+}
+
+function isNumberedSpeech(row: Row): boolean {
+  return row.prefix !== null && isSpeech(getTextAfterPrefix(row));
+}
