@@ -1,0 +1,68 @@
+import { addDesignation, buildPagesFromTexts, parseRange } from '../../../test/helpers/fixtures';
+import { createTestData } from '../../../test/helpers/testData';
+import { addTrialCase } from '../../../test/helpers/trialFixtures';
+import { formatCitation } from '../../data/core/lineRange';
+import { listDesignations } from '../../data/repositories/designationRepository';
+import { checkCompleteness, fixCompleteness } from './checkCompleteness';
+
+const PAGES = buildPagesFromTexts([
+  'Q.  When did you first read', // 1
+  'the inspection report?',
+  'A.  The morning that it', // 3
+  'came in.',
+  '', // 5
+  'Q.  And the seals were failing?',
+  'MS. OKAFOR:  Object to the form', // 7
+  'of the question.',
+  'A.  Three of the ten', // 9
+  'had failed.',
+  'Q.  Strike that.', // 11
+  'Q.  Who else knew?',
+  'A.  Nobody.', // 13
+]);
+
+async function setUpCase() {
+  const data = await createTestData();
+  return { data, ...(await addTrialCase(data, { pages: PAGES })) };
+}
+
+test.each([
+  [['1:1-1:4'], []],
+  [['1:1-1:5'], []],
+  [['1:5-1:13'], []],
+  [['1:7-1:8'], []],
+  [['1:9-1:11'], []],
+  [['1:2-1:4'], ['startsInQuestion 1:1–1:4']],
+  [['1:4-1:10'], ['startsInAnswer 1:1–1:10']],
+  [['1:1'], ['endsInQuestion 1:1–1:4']],
+  [['1:1-1:3'], ['endsInAnswer 1:1–1:4']],
+  [['1:2-1:9'], ['startsInQuestion,endsInAnswer 1:1–1:10']],
+  [['1:6'], ['lacksAnswer 1:6–1:10']],
+  [['1:1-1:8'], ['lacksAnswer 1:1–1:10']],
+  [['1:6', '1:9-1:10'], []],
+  [['1:1-1:3', '1:4-1:10'], []],
+  [['1:1-1:10', '1:2-1:3'], []],
+])('finds in %j: %j', async (citations, expectedFindings) => {
+  const { data, doe } = await setUpCase();
+  const designations = citations.map((citation) => ({ id: citation, range: parseRange(citation) }));
+
+  const findings = await checkCompleteness(data.database, doe.id, designations);
+
+  expect(
+    findings.map(({ causes, fixedRange }) => `${causes} ${formatCitation(fixedRange)}`),
+  ).toEqual(expectedFindings);
+});
+
+test('changes a range only when its fix is applied, and restores it on undo', async () => {
+  const { data, doe, plaintiffSet } = await setUpCase();
+  const designation = await addDesignation(data, doe.id, plaintiffSet.id, '1:2-1:3');
+  const getCitation = async () =>
+    formatCitation((await listDesignations(data.database, doe.id))[0].range);
+
+  const findings = await checkCompleteness(data.database, doe.id, [designation]);
+  expect(await getCitation()).toBe('1:2–1:3');
+  const undo = await fixCompleteness(data, findings);
+  expect(await getCitation()).toBe('1:1–1:4');
+  await undo();
+  expect(await getCitation()).toBe('1:2–1:3');
+});

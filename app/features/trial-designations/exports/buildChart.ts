@@ -1,0 +1,138 @@
+import { groupBy } from 'es-toolkit';
+import { formatCitation } from '../../../data/core/lineRange';
+import { createYieldPoint } from '../../../data/core/progress';
+import { t } from '../../../i18n';
+import { formatObjections, formatRuling } from '../trialRecord';
+import type { ServedCase, ServedDesignation, ServedTranscript } from './servedCase';
+
+/** The columns that the user can tick. The designation column is always present. */
+export const OPTIONAL_COLUMNS = [
+  'objection',
+  'response',
+  'counter',
+  'counterObjection',
+  'ruling',
+] as const;
+export type OptionalColumn = (typeof OPTIONAL_COLUMNS)[number];
+
+export interface Chart {
+  /** `width` is in characters. */
+  columns: { header: string; width: number }[];
+  tables: { transcript: ServedTranscript; rows: string[][] }[];
+}
+
+/** A designation with its first counter, a further counter, or a counter that answers none. */
+interface ChartRow {
+  designation?: ServedDesignation;
+  counter?: ServedDesignation;
+  /** Repeats the designation on its further rows, so that each row can be read and sorted alone. */
+  isContinuation?: boolean;
+}
+
+type ColumnKey =
+  OptionalColumn | 'designation' | 'party' | 'counterParty' | 'counterResponse' | 'counterRuling';
+
+interface ColumnDefinition {
+  key: ColumnKey;
+  width: number;
+  isShown: boolean;
+  formatCell: (row: ChartRow) => string;
+}
+
+function createChartRows(
+  designations: readonly ServedDesignation[],
+  showsCounters: boolean,
+): ChartRow[] {
+  const isAffirmative = ({ set }: ServedDesignation): boolean => set.kind === 'affirmative';
+  const affirmativeIds = new Set(designations.filter(isAffirmative).map(({ id }) => id));
+  const counters = showsCounters ? designations.filter((item) => !isAffirmative(item)) : [];
+  const countersByAnsweredId = groupBy(counters, ({ counterToId }) => counterToId ?? '');
+  return designations.flatMap((item): ChartRow[] => {
+    if (!isAffirmative(item)) {
+      return showsCounters && !affirmativeIds.has(item.counterToId ?? '')
+        ? [{ counter: item }]
+        : [];
+    }
+    const linkedCounters = countersByAnsweredId[item.id] ?? [undefined];
+    return linkedCounters.map((counter, index) => ({
+      designation: item,
+      counter,
+      isContinuation: index > 0,
+    }));
+  });
+}
+
+type CellFormatter = (designation: ServedDesignation) => string;
+
+const formatRange: CellFormatter = ({ range }) => formatCitation(range);
+const formatParty: CellFormatter = ({ set }) => set.partyName;
+const formatObjectionCell: CellFormatter = ({ objections }) => formatObjections(objections);
+const formatResponse: CellFormatter = ({ response }) => response ?? '';
+const formatRulingCell: CellFormatter = ({ ruling }) => (ruling ? formatRuling(ruling) : '');
+
+function listColumns(
+  servedCase: ServedCase,
+  ticked: readonly OptionalColumn[],
+): ColumnDefinition[] {
+  const counters = servedCase.transcripts
+    .flatMap(({ designations }) => designations)
+    .filter(({ set }) => set.kind === 'counter');
+  const hasSeveralParties = (kind: string): boolean =>
+    new Set(servedCase.sets.filter((set) => set.kind === kind).map((set) => set.partyName)).size >
+    1;
+  const isTicked = (column: OptionalColumn): boolean => ticked.includes(column);
+
+  const defineColumn = (
+    key: ColumnKey,
+    width: number,
+    isShown: boolean,
+    format: CellFormatter,
+  ): ColumnDefinition => {
+    if (key.startsWith('counter')) {
+      const formatCell = ({ counter }: ChartRow): string => (counter ? format(counter) : '');
+      return { key, width, isShown: isShown && isTicked('counter'), formatCell };
+    }
+    const isRepeated = key === 'designation' || key === 'party';
+    const formatCell = ({ designation, isContinuation }: ChartRow): string =>
+      designation && (isRepeated || !isContinuation) ? format(designation) : '';
+    return { key, width, isShown, formatCell };
+  };
+  // The party columns and a counter's response and ruling appear only where they say something.
+  const hasResponse = counters.some(({ response }) => response !== null);
+  const hasRuling = counters.some(({ ruling }) => ruling !== null);
+  return [
+    defineColumn('party', 16, hasSeveralParties('affirmative'), formatParty),
+    defineColumn('designation', 18, true, formatRange),
+    defineColumn('objection', 32, isTicked('objection'), formatObjectionCell),
+    defineColumn('response', 32, isTicked('response'), formatResponse),
+    defineColumn('counterParty', 16, hasSeveralParties('counter'), formatParty),
+    defineColumn('counter', 21, true, formatRange),
+    defineColumn('counterObjection', 28, isTicked('counterObjection'), formatObjectionCell),
+    defineColumn('counterResponse', 28, isTicked('response') && hasResponse, formatResponse),
+    defineColumn('ruling', 14, isTicked('ruling'), formatRulingCell),
+    defineColumn('counterRuling', 14, isTicked('ruling') && hasRuling, formatRulingCell),
+  ].filter((column) => column.isShown);
+}
+
+/** Builds one table for each transcript, with each counter beside the designation that it answers. */
+export async function buildChart(
+  servedCase: ServedCase,
+  tickedColumns: readonly OptionalColumn[],
+  signal?: AbortSignal,
+): Promise<Chart> {
+  const yieldIfDue = createYieldPoint(signal);
+  const columns = listColumns(servedCase, tickedColumns);
+  const tables: Chart['tables'] = [];
+  for (const transcript of servedCase.transcripts) {
+    const rows: string[][] = [];
+    for (const row of createChartRows(transcript.designations, tickedColumns.includes('counter'))) {
+      rows.push(columns.map((column) => column.formatCell(row)));
+      await yieldIfDue();
+    }
+    if (rows.length > 0) tables.push({ transcript, rows });
+  }
+  return {
+    columns: columns.map(({ key, width }) => ({ header: t(`trial.chart.columns.${key}`), width })),
+    tables,
+  };
+}

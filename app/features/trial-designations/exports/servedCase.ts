@@ -1,0 +1,90 @@
+import type {
+  Designation,
+  IssueCode,
+  TranscriptDetails,
+  TrialRecord,
+  TrialSet,
+} from '../../../data/core/entities';
+import { compareLineRanges, type LineRange } from '../../../data/core/lineRange';
+import { createYieldPoint } from '../../../data/core/progress';
+import type { SqlReader } from '../../../data/database/Database';
+import { getCase } from '../../../data/repositories/caseRepository';
+import { listDesignationsOfCode } from '../../../data/repositories/designationRepository';
+import { listTranscripts } from '../../../data/repositories/transcriptRepository';
+import { listTrialSets } from '../trialSets';
+
+/** Makes assigning an entity, which holds these private fields, a type error. */
+type Without<Key extends PropertyKey> = { [Field in Key]?: never };
+
+export type ServedSet = TrialSet & { color: string } & Without<
+    keyof Pick<IssueCode, 'name' | 'description'>
+  >;
+
+export type ServedDesignation = TrialRecord & {
+  id: string;
+  set: ServedSet;
+  range: LineRange;
+  counterToId: string | null;
+} & Without<keyof Pick<Designation, 'note' | 'flagged' | 'issueCodeId'>>;
+
+export interface ServedTranscript extends TranscriptDetails {
+  id: string;
+  /** In page order. */
+  designations: ServedDesignation[];
+}
+
+/**
+ * All that an export for opposing counsel or the court can show, besides the reporter's text.
+ * It has no field for notes, flags, markup, ordinary issue codes, or a code's name or description.
+ */
+export interface ServedCase {
+  caseName: string;
+  sets: ServedSet[];
+  /** Only those with a designation, by date. */
+  transcripts: ServedTranscript[];
+}
+
+export interface ServedSelection {
+  caseId: string;
+  /** Ids of codes that are not trial sets are ignored. */
+  setIds: readonly string[];
+  /** Null for every transcript. */
+  transcriptId: string | null;
+}
+
+export async function loadServedCase(
+  sql: SqlReader,
+  { caseId, setIds, transcriptId }: ServedSelection,
+): Promise<ServedCase> {
+  const yieldIfDue = createYieldPoint();
+  const transcripts = (await listTranscripts(sql, caseId))
+    .filter(({ id }) => transcriptId === null || id === transcriptId)
+    .map(({ id, deponent, date, volume, proceeding }): ServedTranscript => {
+      return { id, deponent, date, volume, proceeding, designations: [] };
+    });
+  const transcriptById = new Map(transcripts.map((transcript) => [transcript.id, transcript]));
+
+  const sets: ServedSet[] = [];
+  for (const { id: setId, trialSet, color } of await listTrialSets(sql, caseId)) {
+    if (!setIds.includes(setId)) continue;
+    const set = { partyName: trialSet.partyName, kind: trialSet.kind, color };
+    sets.push(set);
+    const designations = await listDesignationsOfCode(sql, setId);
+    await yieldIfDue();
+    for (const designation of designations) {
+      const { id, range, objections, response, ruling, counterToId } = designation;
+      transcriptById
+        .get(designation.transcriptId)
+        ?.designations.push({ id, set, range, objections, response, ruling, counterToId });
+    }
+  }
+  for (const { designations } of transcripts) {
+    await yieldIfDue();
+    designations.sort((first, second) => compareLineRanges(first.range, second.range));
+  }
+  return {
+    caseName: (await getCase(sql, caseId)).name,
+    sets,
+    transcripts: transcripts.filter(({ designations }) => designations.length > 0),
+  };
+}

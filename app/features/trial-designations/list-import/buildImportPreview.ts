@@ -1,0 +1,114 @@
+import { formatCitation, type LineRange } from '../../../data/core/lineRange';
+import type { PageOutline } from '../../../data/core/outline';
+import { createYieldPoint } from '../../../data/core/progress';
+import type { DataContext } from '../../../data/dataContext';
+import { listDesignationsOfCode } from '../../../data/repositories/designationRepository';
+import { getOutline } from '../../../data/repositories/transcriptTextRepository';
+import { t } from '../../../i18n';
+import type {
+  DesignationList,
+  ListEntry,
+  ListSection,
+  ParseProblem,
+} from '../list-parser/designationList';
+import { checkRange, isInTranscript, type RangeProblem } from './checkRange';
+import type { ImportChoices } from './importChoices';
+
+export type ProblemCause = ParseProblem | RangeProblem['cause'];
+
+type RowState =
+  | { status: 'new' | 'repeated' | 'existing'; range: LineRange }
+  | { status: 'problem'; cause: ProblemCause; message: string; suggestions: LineRange[][] }
+  | { status: 'leftOut' };
+
+export type PreviewRow = RowState & { key: string; entry: ListEntry; transcriptId: string };
+export type ProblemRow = Extract<PreviewRow, { status: 'problem' }>;
+
+export interface PreviewSection {
+  section: ListSection;
+  /** Null if the section is left out, undefined if it is not assigned yet. Neither has rows. */
+  transcriptId: string | null | undefined;
+  /** The entries in the selected columns. */
+  entries: ListEntry[];
+  rows: PreviewRow[];
+}
+
+export interface ImportPreview {
+  sections: PreviewSection[];
+  rowCountByStatus: Record<PreviewRow['status'], number>;
+  unassignedEntryCount: number;
+}
+
+export function getRangeKey(transcriptId: string, range: LineRange): string {
+  return `${transcriptId} ${formatCitation(range)}`;
+}
+
+function checkEntry(
+  entry: ListEntry,
+  correctedRanges: LineRange[] | undefined,
+  outline: readonly PageOutline[],
+): RowState[] {
+  if (correctedRanges?.length === 0) return [{ status: 'leftOut' }];
+  if (!correctedRanges && entry.problem !== null) {
+    const suggestions = entry.suggestions.filter((ranges) =>
+      ranges.every((range) => isInTranscript(range, outline)),
+    );
+    const message = t(`trial.import.problems.${entry.problem}`);
+    return [{ status: 'problem', cause: entry.problem, message, suggestions }];
+  }
+  // A correction is checked too, since its section can be assigned to another transcript later.
+  const ranges = correctedRanges ?? (entry.problem === null ? [entry.range] : []);
+  const problem = ranges.map((range) => checkRange(range, outline)).find(Boolean);
+  if (problem) return [{ status: 'problem', ...problem }];
+  return ranges.map((range) => ({ status: 'new', range }));
+}
+
+/** Applies the user's choices to a parsed list, and checks each range against its transcript. */
+export async function buildImportPreview(
+  data: DataContext,
+  issueCodeId: string,
+  list: DesignationList,
+  choices: ImportChoices,
+): Promise<ImportPreview> {
+  const yieldIfDue = createYieldPoint();
+  const statusByRangeKey = new Map<string, 'existing' | 'repeated'>();
+  for (const { transcriptId, range } of await listDesignationsOfCode(data.database, issueCodeId)) {
+    statusByRangeKey.set(getRangeKey(transcriptId, range), 'existing');
+  }
+  const outlineByTranscript = new Map<string, PageOutline[]>();
+  const preview: ImportPreview = {
+    sections: [],
+    rowCountByStatus: { new: 0, repeated: 0, existing: 0, problem: 0, leftOut: 0 },
+    unassignedEntryCount: 0,
+  };
+
+  for (const section of list.sections) {
+    const entries = section.entries.filter(
+      ({ columnKey }) => columnKey === null || choices.columnKeys.includes(columnKey),
+    );
+    if (entries.length === 0) continue;
+    const transcriptId = choices.transcriptIdBySection[section.id];
+    const rows: PreviewRow[] = [];
+    preview.sections.push({ section, transcriptId, entries, rows });
+    if (transcriptId === undefined) preview.unassignedEntryCount += entries.length;
+    if (!transcriptId) continue;
+
+    const outline =
+      outlineByTranscript.get(transcriptId) ?? (await getOutline(data.database, transcriptId));
+    outlineByTranscript.set(transcriptId, outline);
+    for (const entry of entries) {
+      checkEntry(entry, choices.rangesByEntry[entry.id], outline).forEach((state, index) => {
+        const row = { ...state, key: `${entry.id} ${index}`, entry, transcriptId };
+        if (row.status === 'new') {
+          const rangeKey = getRangeKey(transcriptId, row.range);
+          row.status = statusByRangeKey.get(rangeKey) ?? 'new';
+          if (row.status === 'new') statusByRangeKey.set(rangeKey, 'repeated');
+        }
+        rows.push(row);
+        preview.rowCountByStatus[row.status] += 1;
+      });
+      await yieldIfDue();
+    }
+  }
+  return preview;
+}
