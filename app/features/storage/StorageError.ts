@@ -4,6 +4,7 @@ import type { AuthState } from '../../platform/storageSource';
 
 export type StorageFailureReason =
   | 'accountBlocked'
+  | 'addressRefused'
   | 'authExpired'
   | 'digestOnly'
   | 'forbidden'

@@ -14,6 +14,13 @@ import { parseMultistatus } from './parseMultistatus';
 const PROPFIND_BODY = `<?xml version="1.0" encoding="utf-8"?>
 <propfind xmlns="DAV:"><prop><resourcetype/><getcontentlength/><getlastmodified/></prop></propfind>`;
 
+/** What a failure means while the address and password are still untested. */
+const SIGN_IN_REASONS: Partial<Record<StorageFailureReason, StorageFailureReason>> = {
+  authExpired: 'wrongPassword',
+  forbidden: 'addressRefused',
+  notFound: 'notWebDav',
+};
+
 function getFailureReason({ status, headers }: HttpResponse): StorageFailureReason | null {
   const challenge = headers['www-authenticate'];
   if (status === 401 && challenge && !/(^|,)\s*Basic\b/i.test(challenge)) {
@@ -58,9 +65,8 @@ export function createWebDavConnector(environment: HttpEnvironment): WebDavConne
     try {
       await listEntries(client, url, '0', signal);
     } catch (error) {
-      if (hasFailureReason(error, 'authExpired')) throw new StorageError('wrongPassword', '401');
-      if (hasFailureReason(error, 'notFound')) throw new StorageError('notWebDav', '404');
-      throw error;
+      const reason = error instanceof StorageError && SIGN_IN_REASONS[error.reason];
+      throw reason ? new StorageError(reason, `sign-in failed with reason ${error.reason}`) : error;
     }
     return { displayName: username, baseUrl: url, secret };
   }

@@ -1,0 +1,217 @@
+import { inspect } from 'node:util';
+import { createCloudHarness, startCloudProvider } from './helpers/sourceHarnesses';
+import { ACCOUNT_EMAIL } from './servers/CloudAccount';
+import { dropboxProvider } from './servers/dropboxProvider';
+import { buildGoogleError, googleDriveProvider } from './servers/googleDriveProvider';
+import { oneDriveProvider } from './servers/oneDriveProvider';
+
+const TREE = { 'Doe.txt': Buffer.from('Testimony') };
+
+describe.each([dropboxProvider, googleDriveProvider, oneDriveProvider])('$name', (provider) => {
+  test('signs in with the code verifier and keeps only the refresh token', async () => {
+    const { connector, account } = await startCloudProvider(provider);
+
+    const result = await connector.signIn();
+
+    const [secret] = account.refreshTokens;
+    expect(result).toEqual({ displayName: ACCOUNT_EMAIL, baseUrl: null, secret });
+  });
+
+  test('asks for read-only scopes', async () => {
+    const { account } = await createCloudHarness(provider);
+
+    const otherScopes = account.pendingGrant.scopes.filter(
+      (scope) => !/\.read(only)?$|^offline_access$/i.test(scope),
+    );
+    expect(otherScopes).toEqual([]);
+  });
+
+  test('refreshes once for concurrent requests that get a 401', async () => {
+    const { account, listPath } = await createCloudHarness(provider, TREE);
+    await listPath('');
+    account.accessTokens.clear();
+    account.refreshCount = 0;
+
+    const listings = await Promise.all([listPath(''), listPath(''), listPath('')]);
+
+    expect(listings.map((entries) => entries.length)).toEqual([1, 1, 1]);
+    expect(account.refreshCount).toBe(1);
+  });
+
+  test('retries after a rate limit', async () => {
+    const harness = await createCloudHarness(provider, TREE);
+    const file = await harness.findEntry('Doe.txt');
+    harness.queuedReplies.push(provider.replies.rateLimit, provider.replies.rateLimit);
+
+    expect(String(await harness.downloadEntry(file))).toBe('Testimony');
+    expect(harness.queuedReplies).toEqual([]);
+  });
+
+  test('does not take a lasting rate limit for an expired sign-in', async () => {
+    const { queuedReplies, listPath } = await createCloudHarness(provider, TREE);
+    queuedReplies.push(...Array(4).fill(provider.replies.rateLimit));
+
+    await expect(listPath('')).rejects.toMatchObject({ reason: 'rateLimited' });
+  });
+
+  test('does not take one forbidden file for an expired sign-in', async () => {
+    const harness = await createCloudHarness(provider, TREE);
+    const file = await harness.findEntry('Doe.txt');
+    harness.queuedReplies.push(provider.replies.forbiddenFile);
+
+    await expect(harness.downloadEntry(file)).rejects.toMatchObject({ reason: 'forbidden' });
+    expect(await harness.listDownloadedFiles()).toEqual([]);
+  });
+
+  test('reports a sign-in that is refused with a fresh token as expired', async () => {
+    const { queuedReplies, listPath } = await createCloudHarness(provider, TREE);
+    queuedReplies.push(provider.replies.refusedSignIn, provider.replies.refusedSignIn);
+
+    await expect(listPath('')).rejects.toMatchObject({ reason: 'authExpired' });
+  });
+
+  test('keeps tokens out of its errors', async () => {
+    const harness = await createCloudHarness(provider, TREE);
+    await harness.listPath('');
+    harness.environment.fetch = (_url, init) => Promise.reject(new Error(inspect(init)));
+
+    const error = await harness.listPath('').catch((failure) => failure);
+
+    expect(error.reason).toBe('unreachable');
+    expect(inspect(error, { depth: null, showHidden: true })).not.toContain('token-');
+  });
+});
+
+describe('token refresh', () => {
+  test('stores a rotated refresh token', async () => {
+    const { account, credential, listPath } = await createCloudHarness(oneDriveProvider);
+    const firstSecret = credential.secret;
+
+    await listPath('');
+
+    expect([...account.refreshTokens]).toEqual([firstSecret, credential.secret]);
+  });
+
+  test('refreshes a token that is about to expire before using it', async () => {
+    const { account, listPath } = await createCloudHarness(oneDriveProvider);
+    account.tokenLifetimeSeconds = 5;
+
+    await listPath('');
+    await listPath('');
+
+    expect(account.refreshCount).toBe(2);
+  });
+
+  test('recovers from an outage of the token endpoint without a new sign-in', async () => {
+    const { queuedTokenReplies, source } = await createCloudHarness(dropboxProvider);
+    queuedTokenReplies.push({ status: 500, body: 'Internal Server Error' });
+
+    expect(await source.getAuthState()).toBe('error');
+    expect(await source.getAuthState()).toBe('connected');
+  });
+
+  test('reports a refused authorization code as a failed sign-in', async () => {
+    const { queuedTokenReplies, connector } = await startCloudProvider(dropboxProvider);
+    queuedTokenReplies.push({ status: 400, json: { error: 'invalid_grant' } });
+
+    await expect(connector.signIn()).rejects.toMatchObject({ reason: 'signInFailed' });
+  });
+});
+
+test.each([dropboxProvider, googleDriveProvider])('$name revokes its tokens', async (provider) => {
+  const { account, connector, credential } = await createCloudHarness(provider);
+
+  await connector.revokeSecret(credential.secret);
+
+  expect(account.refreshTokens.size).toBe(0);
+});
+
+describe('Google Drive items', () => {
+  test('refuses a sign-in without the Drive scope', async () => {
+    const { account, connector } = await startCloudProvider(googleDriveProvider);
+    account.grantedScope = 'openid';
+
+    await expect(connector.signIn()).rejects.toMatchObject({ reason: 'scopeDenied' });
+  });
+
+  test('reports a domain policy as a blocked account', async () => {
+    const { queuedReplies, listPath } = await createCloudHarness(googleDriveProvider);
+    queuedReplies.push(buildGoogleError(403, 'domainPolicy'));
+
+    await expect(listPath('')).rejects.toMatchObject({ reason: 'accountBlocked' });
+  });
+
+  test('omits native documents, and downloads the target of a shortcut', async () => {
+    const harness = await createCloudHarness(googleDriveProvider, TREE);
+    const targetId = harness.account.nodes.at(-1).id;
+    const files = [
+      { id: 'memo', name: 'Memo', mimeType: 'application/vnd.google-apps.document' },
+      {
+        id: 'link',
+        name: 'Link.txt',
+        mimeType: 'application/vnd.google-apps.shortcut',
+        shortcutDetails: { targetId, targetMimeType: 'text/plain', targetResourceKey: 'key' },
+      },
+    ];
+    harness.queuedReplies.push({ json: { files } });
+
+    const entries = await harness.listPath('');
+
+    expect(entries.map(({ name }) => name)).toEqual(['Link.txt']);
+    expect(String(await harness.downloadEntry(entries[0]))).toBe('Testimony');
+    const { headers } = harness.server.requests.at(-1);
+    expect(headers['x-goog-drive-resource-keys']).toBe(`${targetId}/key`);
+  });
+
+  test('browses a shared drive as its own corpus', async () => {
+    const { source, server, queuedReplies } = await createCloudHarness(googleDriveProvider);
+    const sharedDrives = (await source.listDirectory(null)).find(
+      ({ name }) => name === 'Shared drives',
+    );
+    queuedReplies.push({ json: { drives: [{ id: 'd1', name: 'Litigation' }] } }, { json: {} });
+
+    const [drive] = await source.listDirectory(sharedDrives.id);
+    await source.listDirectory(drive.id);
+
+    expect(Object.fromEntries(server.requests.at(-1).url.searchParams)).toMatchObject({
+      q: "'d1' in parents and trashed=false",
+      corpora: 'drive',
+      driveId: 'd1',
+    });
+  });
+});
+
+describe('OneDrive items', () => {
+  test('follows the download redirect without the token', async () => {
+    const harness = await createCloudHarness(oneDriveProvider, TREE);
+
+    await harness.downloadEntry(await harness.findEntry('Doe.txt'));
+
+    const [request] = harness.downloadServer.requests;
+    expect(request.url.search).toBe('?tempauth=signature');
+    expect(request.headers.authorization).toBeUndefined();
+  });
+
+  test('does not follow a next-page link to another origin', async () => {
+    const { queuedReplies, downloadServer, listPath } = await createCloudHarness(oneDriveProvider);
+    queuedReplies.push({ json: { value: [], '@odata.nextLink': `${downloadServer.origin}/next` } });
+
+    await expect(listPath('')).rejects.toMatchObject({ reason: 'redirected' });
+    expect(downloadServer.requests).toEqual([]);
+  });
+
+  test('omits notebooks, and opens a shortcut in its owner’s drive', async () => {
+    const { queuedReplies, server, listPath } = await createCloudHarness(oneDriveProvider);
+    const remoteItem = { id: 'target', folder: {}, parentReference: { driveId: 'owner' } };
+    const value = [
+      { id: 'notebook', name: 'Notes', package: { type: 'oneNote' } },
+      { id: 'link', name: 'Shared', remoteItem },
+    ];
+    queuedReplies.push({ json: { value } }, { json: { value } });
+
+    const entries = await listPath('Shared');
+
+    expect(entries.map(({ name }) => name)).toEqual(['Shared']);
+    expect(server.requests.at(-1).url.pathname).toBe('/v1.0/drives/owner/items/target/children');
+  });
+});

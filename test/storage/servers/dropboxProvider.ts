@@ -1,0 +1,68 @@
+import { createDropboxApi } from '../../../app/features/storage/cloud/createDropboxApi';
+import { ACCOUNT_EMAIL, MODIFIED_DATE } from './CloudAccount';
+
+const NAMESPACE_ID = '3235641';
+
+function buildError(status, summary, headers = {}) {
+  const [tag, pathTag] = summary.split('/');
+  const error = { '.tag': tag, path: pathTag && { '.tag': pathTag } };
+  return { status, headers, json: { error_summary: `${summary}/..`, error } };
+}
+
+function buildPage(account, parentId, offset) {
+  const { nodes, nextOffset } = account.getPage(parentId, offset);
+  const entries = nodes.map(({ id, name, path, content }) => ({
+    '.tag': content ? 'file' : 'folder',
+    id: `id:${id}`,
+    name,
+    path_display: `/${path}`,
+    ...(content && { size: content.length, server_modified: MODIFIED_DATE }),
+  }));
+  const cursor = JSON.stringify([parentId, nextOffset]);
+  return { json: { entries, cursor, has_more: nextOffset !== undefined } };
+}
+
+function handleFileRequest(account, { url, headers, body }) {
+  if (JSON.parse(headers['dropbox-api-path-root']).root !== NAMESPACE_ID) return { status: 422 };
+  const { path, cursor } = JSON.parse(body || headers['dropbox-api-arg']);
+  if (url.pathname === '/2/files/list_folder/continue') {
+    return buildPage(account, ...JSON.parse(cursor));
+  }
+  const node = account.findNode(path === '' ? 'root' : path.replace(/^id:/, ''));
+  if (!node) return buildError(409, 'path/not_found');
+  if (url.pathname === '/2/files/list_folder') return buildPage(account, node.id);
+  return { body: node.content };
+}
+
+function handleRequest(account, request) {
+  const { method, url, headers, body } = request;
+  if (!account.isAuthorized(request)) return buildError(401, 'expired_access_token');
+  // A call without an argument takes no Content-Type either.
+  if (method !== 'POST' || headers['content-type'] !== (body ? 'application/json' : undefined)) {
+    return { status: 400, body: 'Error in call to API function' };
+  }
+  if (url.pathname.startsWith('/2/files/')) return handleFileRequest(account, request);
+  if (url.pathname === '/2/auth/token/revoke') {
+    account.revokeTokens();
+    return { json: null };
+  }
+  const root_info = { '.tag': 'team', root_namespace_id: NAMESPACE_ID, home_namespace_id: '7' };
+  return { json: { name: { display_name: 'A. Lawyer' }, email: ACCOUNT_EMAIL, root_info } };
+}
+
+export const dropboxProvider = {
+  name: 'Dropbox',
+  createApi: (origin) =>
+    createDropboxApi({
+      authorizationUrl: `${origin}/authorize`,
+      tokenUrl: `${origin}/token`,
+      apiUrl: `${origin}/2`,
+      contentUrl: `${origin}/2`,
+    }),
+  handleRequest,
+  replies: {
+    rateLimit: buildError(429, 'too_many_requests', { 'Retry-After': '0' }),
+    forbiddenFile: buildError(409, 'path/restricted_content'),
+    refusedSignIn: buildError(401, 'missing_scope'),
+  },
+};
