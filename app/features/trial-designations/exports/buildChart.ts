@@ -1,9 +1,11 @@
 import { groupBy } from 'es-toolkit';
 import { formatCitation } from '../../../data/core/lineRange';
 import { createYieldPoint } from '../../../data/core/progress';
+import type { Sheet } from '../../../data/core/report';
 import { t } from '../../../i18n';
+import { formatDeponentAndVolume } from '../../transcripts/transcriptLabels';
 import { formatObjections, formatRuling } from '../trialRecord';
-import type { ServedCase, ServedDesignation, ServedTranscript } from './servedCase';
+import { formatDatedTitle, type ServedCase, type ServedDesignation } from './servedCase';
 
 /** The columns that the user can tick. The designation column is always present. */
 export const OPTIONAL_COLUMNS = [
@@ -14,12 +16,6 @@ export const OPTIONAL_COLUMNS = [
   'ruling',
 ] as const;
 export type OptionalColumn = (typeof OPTIONAL_COLUMNS)[number];
-
-export interface Chart {
-  /** `width` is in characters. */
-  columns: { header: string; width: number }[];
-  tables: { transcript: ServedTranscript; rows: string[][] }[];
-}
 
 /** A designation with its first counter, a further counter, or a counter that answers none. */
 interface ChartRow {
@@ -114,25 +110,29 @@ function listColumns(
   ].filter((column) => column.isShown);
 }
 
-/** Builds one table for each transcript, with each counter beside the designation that it answers. */
+/** Builds one sheet for each transcript, with each counter beside the designation that it answers. */
 export async function buildChart(
   servedCase: ServedCase,
   tickedColumns: readonly OptionalColumn[],
   signal?: AbortSignal,
-): Promise<Chart> {
+): Promise<Sheet[]> {
   const yieldIfDue = createYieldPoint(signal);
   const columns = listColumns(servedCase, tickedColumns);
-  const tables: Chart['tables'] = [];
+  const sheetColumns = columns.map(({ key, width }) => ({ header: t(`trial.chart.columns.${key}`), width }));
+  const sheets: Sheet[] = [];
   for (const transcript of servedCase.transcripts) {
     const rows: string[][] = [];
     for (const row of createChartRows(transcript.designations, tickedColumns.includes('counter'))) {
       rows.push(columns.map((column) => column.formatCell(row)));
       await yieldIfDue();
     }
-    if (rows.length > 0) tables.push({ transcript, rows });
+    if (rows.length === 0) continue;
+    sheets.push({
+      name: formatDeponentAndVolume(transcript),
+      titleRows: [formatDatedTitle(transcript)],
+      columns: sheetColumns,
+      rows,
+    });
   }
-  return {
-    columns: columns.map(({ key, width }) => ({ header: t(`trial.chart.columns.${key}`), width })),
-    tables,
-  };
+  return sheets;
 }

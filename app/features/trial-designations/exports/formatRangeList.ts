@@ -10,9 +10,6 @@ import type { ServedTranscript } from './servedCase';
 export const RANGE_LIST_FORMATS = ['plain', 'onCue', 'trialDirector'] as const;
 export type RangeListFormat = (typeof RANGE_LIST_FORMATS)[number];
 
-// The presentation tools are Windows programs.
-const LINE_BREAK = '\r\n';
-
 function formatRanges(
   { ranges }: RangeListSection,
   formatPosition: (position: LinePosition) => string,
@@ -55,21 +52,21 @@ function formatSection(section: RangeListSection, format: RangeListFormat): stri
 }
 
 /**
- * Only the plain list states what was left out: the tools accept no other rows. TrialDirector's
+ * Returns the file's lines. Only the plain list states what was left out: the tools accept no other rows. TrialDirector's
  * format cannot name a transcript, so it holds one.
  */
 export function formatRangeList(
   { sections, sustainedCount }: RangeList,
   format: RangeListFormat,
-): string {
+): string[] {
   if (format === 'trialDirector' && sections.length > 1) {
     throw new Error(`A TrialDirector list holds one transcript, not ${sections.length}`);
   }
   const blocks = sections
     .filter(({ ranges }) => ranges.length > 0)
-    .map((section) => formatSection(section, format).join(LINE_BREAK));
+    .map((section) => formatSection(section, format));
   if (format === 'plain' && sustainedCount > 0) {
-    blocks.push(t('trial.export.sustainedLeftOut', { count: sustainedCount }));
+    blocks.push([t('trial.export.sustainedLeftOut', { count: sustainedCount })]);
   }
-  return blocks.join(LINE_BREAK + LINE_BREAK) + LINE_BREAK;
+  return blocks.flatMap((lines, index) => (index === 0 ? lines : ['', ...lines]));
 }

@@ -11,6 +11,7 @@ import type { SqlReader } from '../../../data/database/Database';
 import { getCase } from '../../../data/repositories/caseRepository';
 import { listDesignationsOfCode } from '../../../data/repositories/designationRepository';
 import { listTranscripts } from '../../../data/repositories/transcriptRepository';
+import { formatCalendarDate, formatTranscriptTitle } from '../../transcripts/transcriptLabels';
 import { listTrialSets } from '../trialSets';
 
 /** Makes assigning an entity, which holds these private fields, a type error. */
@@ -87,4 +88,9 @@ export async function loadServedCase(
     sets,
     transcripts: transcripts.filter(({ designations }) => designations.length > 0),
   };
+}
+
+/** `Deposition of Jordan Doe, Vol. 1 (Mar 3, 2026)` */
+export function formatDatedTitle(transcript: ServedTranscript): string {
+  return `${formatTranscriptTitle(transcript)} (${formatCalendarDate(transcript.date)})`;
 }

@@ -1,0 +1,100 @@
+import { sumBy } from 'es-toolkit';
+import { formatCitation } from '../../../data/core/lineRange';
+import type { PageOutline } from '../../../data/core/outline';
+import { createYieldPoint } from '../../../data/core/progress';
+import type { TranscriptPage } from '../../../data/core/transcriptText';
+import type { SqlReader } from '../../../data/database/Database';
+import { getOutline, getPages } from '../../../data/repositories/transcriptTextRepository';
+import { t } from '../../../i18n';
+import type {
+  MarkedTranscript,
+  TranscriptMark,
+} from '../../reports/marked-transcript/markedTranscript';
+import { assertPageCountWithinLimit } from '../../reports/pdf/printPdf';
+import { mergeOverlaps } from '../rangeAlgebra';
+import { formatObjections, formatRuling } from '../trialRecord';
+import type { OptionalColumn } from './buildChart';
+import {
+  formatDatedTitle,
+  type ServedCase,
+  type ServedDesignation,
+  type ServedTranscript,
+} from './servedCase';
+
+export interface MarkedTranscriptOptions {
+  /** The chart's columns also choose what the margin shows. */
+  columns: readonly OptionalColumn[];
+  hasDesignatedPagesOnly: boolean;
+}
+
+function createMark(
+  { set, range, objections, response, ruling }: ServedDesignation,
+  answered: ServedDesignation | undefined,
+  columns: readonly OptionalColumn[],
+): TranscriptMark {
+  const objectionColumn = set.kind === 'counter' ? 'counterObjection' : 'objection';
+  const paragraphs = [
+    answered && t('trial.record.counterTo', { citation: formatCitation(answered.range) }),
+    columns.includes(objectionColumn) &&
+      objections.length > 0 &&
+      t('trial.record.objectionText', { text: formatObjections(objections) }),
+    columns.includes('response') && response && t('trial.record.responseText', { text: response }),
+    columns.includes('ruling') &&
+      ruling &&
+      t('trial.record.rulingText', { text: formatRuling(ruling) }),
+  ];
+  return {
+    range,
+    color: set.color,
+    label: set.partyName,
+    paragraphs: paragraphs.filter((paragraph): paragraph is string => Boolean(paragraph)),
+  };
+}
+
+function listDesignatedPages({ designations }: ServedTranscript, outline: readonly PageOutline[]): number[] {
+  const ranges = mergeOverlaps(designations.map(({ range }) => range));
+  let rangeIndex = 0;
+  return outline
+    .map(({ page }) => page)
+    .filter((page) => {
+      while ((ranges[rangeIndex]?.end.page ?? page) < page) rangeIndex += 1;
+      return (ranges[rangeIndex]?.start.page ?? Infinity) <= page;
+    });
+}
+
+export async function buildMarkedTranscripts(
+  sql: SqlReader,
+  { transcripts }: ServedCase,
+  { columns, hasDesignatedPagesOnly }: MarkedTranscriptOptions,
+  signal?: AbortSignal,
+): Promise<MarkedTranscript[]> {
+  const yieldIfDue = createYieldPoint(signal);
+  const selections: { transcript: ServedTranscript; pageNumbers: Set<number> }[] = [];
+  for (const transcript of transcripts) {
+    const outline = await getOutline(sql, transcript.id);
+    const pageNumbers = hasDesignatedPagesOnly
+      ? listDesignatedPages(transcript, outline)
+      : outline.map(({ page }) => page);
+    selections.push({ transcript, pageNumbers: new Set(pageNumbers) });
+    await yieldIfDue();
+  }
+  assertPageCountWithinLimit(sumBy(selections, ({ pageNumbers }) => pageNumbers.size));
+
+  const markedTranscripts: MarkedTranscript[] = [];
+  for (const { transcript, pageNumbers } of selections) {
+    const designationById = new Map(transcript.designations.map((item) => [item.id, item]));
+    const marks: TranscriptMark[] = [];
+    for (const designation of transcript.designations) {
+      marks.push(createMark(designation, designationById.get(designation.counterToId ?? ''), columns));
+      await yieldIfDue();
+    }
+    const pages = (await getPages(sql, transcript.id))
+      .filter(({ page }) => pageNumbers.has(page))
+      .map((page): TranscriptPage => {
+        return hasDesignatedPagesOnly ? { ...page, textBefore: null, textAfter: null } : page;
+      });
+    const title = formatDatedTitle(transcript);
+    markedTranscripts.push({ title, pages, marks, highlights: [], underlines: [] });
+  }
+  return markedTranscripts;
+}

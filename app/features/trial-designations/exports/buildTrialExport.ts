@@ -1,0 +1,128 @@
+import { countBy, uniq } from 'es-toolkit';
+import type { ProgressOptions } from '../../../data/core/progress';
+import type { ReportDetails } from '../../../data/core/report';
+import type { DataContext } from '../../../data/dataContext';
+import { t } from '../../../i18n';
+import { layOutMarkedTranscripts } from '../../reports/marked-transcript/layOutMarkedTranscripts';
+import type { LegendEntry } from '../../reports/marked-transcript/markedTranscript';
+import { layOutSheets } from '../../reports/pdf/layOutSheets';
+import type { ReportContent, ReportDocument, ReportFact } from '../../reports/reportDocument';
+import { formatDeponentAndVolume } from '../../transcripts/transcriptLabels';
+import { formatTrialSetLabel } from '../trialSets';
+import { buildChart, type OptionalColumn } from './buildChart';
+import { buildMarkedTranscripts } from './buildMarkedTranscripts';
+import { buildRangeList } from './buildRangeList';
+import { formatRangeList, type RangeListFormat } from './formatRangeList';
+import { loadServedCase, type ServedCase, type ServedSelection } from './servedCase';
+
+export const TRIAL_EXPORT_TYPES = ['designationChart', 'markedTranscript', 'rangeList'] as const;
+
+export interface TrialExportRequest extends ServedSelection {
+  type: (typeof TRIAL_EXPORT_TYPES)[number];
+  /** For the chart and the marked transcript. */
+  columns: readonly OptionalColumn[];
+  chartFormat: 'xlsx' | 'pdf';
+  hasDesignatedPagesOnly: boolean;
+  listFormat: RangeListFormat;
+  keepsSharedLines: boolean;
+}
+
+interface ExportContext {
+  data: DataContext;
+  request: TrialExportRequest;
+  servedCase: ServedCase;
+  details: ReportDetails;
+  signal: AbortSignal | undefined;
+}
+
+function listPartyFacts({ sets }: ServedCase): ReportFact[] {
+  return (['affirmative', 'counter'] as const).flatMap((kind) => {
+    const partyNames = uniq(sets.filter((set) => set.kind === kind).map((set) => set.partyName));
+    if (partyNames.length === 0) return [];
+    return { label: t(`trial.export.partyFact.${kind}`), value: partyNames.join('; ') };
+  });
+}
+
+async function buildChartContent({ request, servedCase, details, signal }: ExportContext): Promise<ReportContent | null> {
+  const sheets = await buildChart(servedCase, request.columns, signal);
+  if (sheets.length === 0) return null;
+  const sets = servedCase.sets.filter(
+    ({ kind }) => kind === 'affirmative' || request.columns.includes('counter'),
+  );
+  if (request.chartFormat === 'pdf') {
+    return layOutSheets(details, listPartyFacts({ ...servedCase, sets }), sheets, signal);
+  }
+  const captionRows = [servedCase.caseName, uniq(sets.map(formatTrialSetLabel)).join('; ')];
+  return {
+    format: 'xlsx',
+    sheets: sheets.map((sheet) => ({ ...sheet, titleRows: [...captionRows, ...sheet.titleRows] })),
+  };
+}
+
+function createLegend({ sets, transcripts }: ServedCase): LegendEntry[] {
+  const designations = transcripts.flatMap((transcript) => transcript.designations);
+  const countBySetIndex = countBy(designations, ({ set }) => sets.indexOf(set));
+  return sets.map((set, setIndex) => ({
+    color: set.color,
+    label: formatTrialSetLabel(set),
+    detail: t('trial.designationCount', { count: countBySetIndex[setIndex] ?? 0 }),
+  }));
+}
+
+async function buildMarkedContent({ data, request, servedCase, details, signal }: ExportContext): Promise<ReportContent> {
+  const transcripts = await buildMarkedTranscripts(data.database, servedCase, request, signal);
+  const facts = [
+    { label: t('trial.export.transcriptsFact'), value: transcripts.map(({ title }) => title).join('; ') },
+    {
+      label: t('trial.export.pages'),
+      value: t(request.hasDesignatedPagesOnly ? 'trial.export.designatedPages' : 'trial.export.allPages'),
+    },
+  ];
+  const legend = createLegend(servedCase);
+  return layOutMarkedTranscripts({ details, facts, legend, transcripts, isCondensed: false }, signal);
+}
+
+async function buildListContent({ data, request, servedCase }: ExportContext): Promise<ReportContent | null> {
+  const rangeList = await buildRangeList(data.database, servedCase, request);
+  if (rangeList.sections.every(({ ranges }) => ranges.length === 0)) return null;
+  return { format: 'txt', lines: formatRangeList(rangeList, request.listFormat) };
+}
+
+const CONTENT_BUILDERS = {
+  designationChart: buildChartContent,
+  markedTranscript: buildMarkedContent,
+  rangeList: buildListContent,
+};
+
+function createDetails(request: TrialExportRequest, { caseName, transcripts }: ServedCase): ReportDetails {
+  const { caseId, type, transcriptId } = request;
+  const [transcript] = transcripts;
+  return {
+    caseId,
+    caseName,
+    type,
+    scope: transcriptId === null ? { kind: 'case' } : { kind: 'transcript', transcriptId },
+    issueCodeIds: [...request.setIds],
+    includeMarkup: false,
+    title: t(`trial.export.titles.${type === 'rangeList' ? request.listFormat : type}`),
+    subject:
+      transcript && transcripts.length === 1
+        ? formatDeponentAndVolume(transcript)
+        : t('trial.export.allWitnesses'),
+    createdAt: new Date().toISOString(),
+  };
+}
+
+/** Builds an export for opposing counsel or the court. Returns null if it would be empty. */
+export async function buildTrialExport(
+  data: DataContext,
+  request: TrialExportRequest,
+  { signal }: ProgressOptions = {},
+): Promise<ReportDocument | null> {
+  const servedCase = await loadServedCase(data.database, request);
+  if (servedCase.transcripts.length === 0) return null;
+  const details = createDetails(request, servedCase);
+  const buildContent = CONTENT_BUILDERS[request.type];
+  const content = await buildContent({ data, request, servedCase, details, signal });
+  return content && { details, content };
+}
