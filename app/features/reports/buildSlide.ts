@@ -1,0 +1,122 @@
+import { escape, sumBy } from 'es-toolkit';
+import { UserFacingError } from '../../data/core/errors';
+import { formatCitation, type LineRange } from '../../data/core/lineRange';
+import { collapseWhitespace } from '../../data/core/names';
+import { findSpeakerMark } from '../../data/core/speakers';
+import type { TranscriptLine } from '../../data/core/transcriptText';
+import type { DataContext } from '../../data/dataContext';
+import { getTranscript } from '../../data/repositories/transcriptRepository';
+import { getLinesOfRanges } from '../../data/repositories/transcriptTextRepository';
+import { t } from '../../i18n';
+import { formatBriefCitation } from '../citations/formatBriefCitation';
+import { formatTranscriptTitle } from '../transcripts/transcriptLabels';
+import { loadReportScope } from './loadReportScope';
+import { SERIF_FONT } from './pdf/htmlDocument';
+import { getContentHeight, getContentWidth, LANDSCAPE_PAGE } from './pdf/pageSetups';
+import { wrapText } from './pdf/textMetrics';
+import type { ReportDocument } from './reportDocument';
+
+/** One speaker's turn. `mark` is `Q.` or `A.` as the reporter wrote it, or empty. */
+interface Paragraph {
+  mark: string;
+  text: string;
+}
+
+const MIN_FONT_SIZE = 13;
+const MAX_FONT_SIZE = 38;
+// These three are in ems.
+const LINE_HEIGHT = 1.25;
+const PARAGRAPH_SPACING = 0.45;
+const MARK_WIDTH = 1.7;
+// The rest of the page holds the title and the citation, each of which may wrap once.
+const TESTIMONY_HEIGHT = getContentHeight(LANDSCAPE_PAGE) - 120;
+// No more can fit, so a longer range is refused without being read.
+const MAX_PAGE_SPAN = 10;
+const MAX_LETTER_MARK_LENGTH = 2;
+
+const CSS = `
+.slide{display:flex;flex-direction:column;min-height:${getContentHeight(LANDSCAPE_PAGE) - 8}pt}
+h1{font:bold 19pt/1.2 ${SERIF_FONT};padding-bottom:9pt;border-bottom:2pt solid}
+.testimony{margin:auto 0;padding:8pt 0;line-height:${LINE_HEIGHT}}
+.testimony p{display:flex}
+.testimony p+p{margin-top:${PARAGRAPH_SPACING}em}
+.testimony b{flex:0 0 ${MARK_WIDTH}em}
+footer{font:bold 17pt/1.2 ${SERIF_FONT};padding-top:9pt;border-top:.75pt solid;text-align:right}`;
+
+function joinIntoParagraphs(lines: readonly TranscriptLine[]): Paragraph[] {
+  const paragraphs: Paragraph[] = [];
+  for (const { text } of lines.filter((line) => line.text.trim() !== '')) {
+    const speakerMark = findSpeakerMark(text);
+    const openParagraph = paragraphs.at(-1);
+    if (openParagraph && !speakerMark) {
+      openParagraph.text += ` ${text}`;
+      continue;
+    }
+    const mark = text.slice(0, speakerMark?.endOffset ?? 0).trim();
+    const isLetterMark = mark.length <= MAX_LETTER_MARK_LENGTH;
+    paragraphs.push(
+      isLetterMark ? { mark, text: text.trimStart().slice(mark.length) } : { mark: '', text },
+    );
+  }
+  return paragraphs.map(({ mark, text }) => ({ mark, text: collapseWhitespace(text) }));
+}
+
+function fitsOnSlide(paragraphs: readonly Paragraph[], fontSize: number): boolean {
+  const width = getContentWidth(LANDSCAPE_PAGE) / fontSize - MARK_WIDTH;
+  const rowCount = sumBy(paragraphs, ({ text }) => wrapText(text, 'sans', width).length);
+  const height = rowCount * LINE_HEIGHT + (paragraphs.length - 1) * PARAGRAPH_SPACING;
+  return height * fontSize <= TESTIMONY_HEIGHT;
+}
+
+function chooseFontSize(paragraphs: readonly Paragraph[]): number | null {
+  let fittingSize: number | null = null;
+  for (
+    let size = MIN_FONT_SIZE;
+    size <= MAX_FONT_SIZE && fitsOnSlide(paragraphs, size);
+    size += 1
+  ) {
+    fittingSize = size;
+  }
+  return fittingSize;
+}
+
+function createTooLongError(range: LineRange): UserFacingError {
+  const citation = formatCitation(range);
+  return new UserFacingError(
+    `Range too long for one slide: ${citation}`,
+    t('reports.errors.slideTooLong', { citation }),
+  );
+}
+
+/** Builds one landscape page with the testimony in the largest type that fits, and its citation. */
+export async function buildSlide(
+  { database }: DataContext,
+  transcriptId: string,
+  range: LineRange,
+): Promise<ReportDocument | null> {
+  if (range.end.page - range.start.page > MAX_PAGE_SPAN) throw createTooLongError(range);
+  const transcript = await getTranscript(database, transcriptId);
+  const [lines = []] = await getLinesOfRanges(database, transcriptId, [range]);
+  const paragraphs = joinIntoParagraphs(lines);
+  if (paragraphs.length === 0) return null;
+  const fontSize = chooseFontSize(paragraphs);
+  if (fontSize === null) throw createTooLongError(range);
+
+  const { details } = await loadReportScope(database, {
+    caseId: transcript.caseId,
+    type: 'slide',
+    scope: { kind: 'transcript', transcriptId },
+  });
+  const paragraphsHtml = paragraphs.map(
+    ({ mark, text }) => `<p><b>${escape(mark)}</b><span>${escape(text)}</span></p>`,
+  );
+  const html =
+    `<div class="slide"><h1>${escape(formatTranscriptTitle(transcript))}</h1>` +
+    `<div class="testimony" style="font-size:${fontSize}pt">${paragraphsHtml.join('')}</div>` +
+    `<footer>${escape(formatBriefCitation(transcript, range))}</footer></div>`;
+  const block = { height: getContentHeight(LANDSCAPE_PAGE), renderHtml: () => html };
+  return {
+    details: { ...details, subject: `${details.subject}, ${formatCitation(range)}` },
+    content: { format: 'pdf', pageSetup: LANDSCAPE_PAGE, css: CSS, blocks: [block] },
+  };
+}

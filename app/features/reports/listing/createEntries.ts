@@ -1,0 +1,134 @@
+import type { Markup, Transcript } from '../../../data/core/entities';
+import { compareLineRanges, containsPosition, type LineRange } from '../../../data/core/lineRange';
+import type { SqlReader } from '../../../data/database/Database';
+import {
+  getLinesOfRanges,
+  type PositionedLine,
+} from '../../../data/repositories/transcriptTextRepository';
+import { MAX_LINE_NUMBER } from '../../../data/core/transcriptText';
+import { createRangeIndex } from '../createRangeIndex';
+import type { Annotations, CodedDesignation } from '../loadAnnotations';
+import type { Listing, ListingEntry } from './listing';
+import { chunk, compact } from 'es-toolkit';
+
+/** A designation, or a note or flag that stands alone. */
+interface EntrySource {
+  range: LineRange;
+  designation: CodedDesignation | null;
+  notesAndFlags: Markup[];
+}
+
+interface EntryOptions {
+  testimonyStyle: Listing['testimonyStyle'];
+  includeStandalone: boolean;
+  yieldIfDue: () => Promise<void>;
+}
+
+const EXCERPT_LINE_COUNT = 3;
+const RANGES_PER_READ = 200;
+
+/** A note or flag goes with each designation that it overlaps, and otherwise stands alone. */
+async function collectSources(
+  { designations, notesAndFlags }: Annotations,
+  { includeStandalone, yieldIfDue }: EntryOptions,
+): Promise<EntrySource[]> {
+  const findNotesAndFlags = createRangeIndex(notesAndFlags);
+  const standaloneMarkups = new Set(includeStandalone ? notesAndFlags : []);
+  const sources: EntrySource[] = [];
+  for (const designation of designations) {
+    const overlappingMarkups = findNotesAndFlags(designation.range);
+    overlappingMarkups.forEach((markup) => standaloneMarkups.delete(markup));
+    sources.push({ range: designation.range, designation, notesAndFlags: overlappingMarkups });
+    await yieldIfDue();
+  }
+  if (standaloneMarkups.size === 0) return sources;
+
+  let previousSource: EntrySource | null = null;
+  for (const markup of standaloneMarkups) {
+    if (previousSource && compareLineRanges(previousSource.range, markup.range) === 0) {
+      previousSource.notesAndFlags.push(markup);
+    } else {
+      previousSource = { range: markup.range, designation: null, notesAndFlags: [markup] };
+      sources.push(previousSource);
+    }
+  }
+  return sources.sort((first, second) => compareLineRanges(first.range, second.range));
+}
+
+/** An excerpt needs only the first two pages of a range. */
+function limitRange({ start, end }: LineRange): LineRange {
+  return end.page <= start.page + 1
+    ? { start, end }
+    : { start, end: { page: start.page + 1, line: MAX_LINE_NUMBER } };
+}
+
+function getNotesAndFlags({
+  range,
+  designation,
+  notesAndFlags,
+}: EntrySource): Pick<ListingEntry, 'isFlagged' | 'flagRanges' | 'notes'> {
+  const hasOwnRange = (markup: Markup): boolean => compareLineRanges(markup.range, range) !== 0;
+  const flags = notesAndFlags.filter(({ kind }) => kind === 'flag');
+  return {
+    isFlagged: Boolean(designation?.flagged) || flags.some((flag) => !hasOwnRange(flag)),
+    flagRanges: flags.filter(hasOwnRange).map((flag) => flag.range),
+    notes: compact([
+      designation?.note ? { range: null, text: designation.note } : null,
+      ...notesAndFlags.map((markup) =>
+        markup.text
+          ? { range: hasOwnRange(markup) ? markup.range : null, text: markup.text }
+          : null,
+      ),
+    ]),
+  };
+}
+
+/** Returns the entries of one transcript in page order. */
+export async function createEntries(
+  sql: SqlReader,
+  transcript: Transcript,
+  annotations: Annotations,
+  options: EntryOptions,
+): Promise<ListingEntry[]> {
+  const isExcerpt = options.testimonyStyle === 'excerpt';
+  const findHighlights = createRangeIndex(annotations.highlights);
+  const findUnderlines = createRangeIndex(annotations.underlines);
+
+  function createEntry(source: EntrySource, readLines: PositionedLine[]): ListingEntry {
+    const { range, designation } = source;
+    const highlightRanges = findHighlights(range).map((markup) => markup.range);
+    const underlineRanges = findUnderlines(range).map((markup) => markup.range);
+    const textLines = isExcerpt ? readLines.filter(({ text }) => text.trim() !== '') : readLines;
+    const lines = isExcerpt ? textLines.slice(0, EXCERPT_LINE_COUNT) : textLines;
+    return {
+      ...getNotesAndFlags(source),
+      transcript,
+      range,
+      issueCode: designation?.issueCode ?? null,
+      highlightRanges: isExcerpt ? highlightRanges : [],
+      underlineRanges: isExcerpt ? underlineRanges : [],
+      lines: lines.map((line) => ({
+        page: line.page,
+        line: line.line,
+        text: line.text,
+        isHighlighted: highlightRanges.some((markupRange) => containsPosition(markupRange, line)),
+        isUnderlined: underlineRanges.some((markupRange) => containsPosition(markupRange, line)),
+        spans: [],
+        isContext: false,
+      })),
+      isTruncated:
+        isExcerpt && (lines.length < textLines.length || range.end.page > range.start.page + 1),
+    };
+  }
+
+  const entries: ListingEntry[] = [];
+  for (const sources of chunk(await collectSources(annotations, options), RANGES_PER_READ)) {
+    const ranges = sources.map(({ range }) => (isExcerpt ? limitRange(range) : range));
+    const linesOfRanges = await getLinesOfRanges(sql, transcript.id, ranges);
+    for (const [index, source] of sources.entries()) {
+      entries.push(createEntry(source, linesOfRanges[index] ?? []));
+      await options.yieldIfDue();
+    }
+  }
+  return entries;
+}

@@ -1,0 +1,27 @@
+import type { ReportFormat } from '../../../data/core/entities';
+import { createYieldPoint } from '../../../data/core/progress';
+import type { ReportDocument } from '../reportDocument';
+import { layOutListing } from './layOutListing';
+import type { Listing } from './listing';
+import { renderListingSheets } from './renderListingSheets';
+import { renderListingText } from './renderListingText';
+
+export async function formatListing(
+  listing: Listing,
+  format: ReportFormat,
+  signal?: AbortSignal,
+): Promise<ReportDocument> {
+  const yieldIfDue = createYieldPoint(signal);
+  const { details } = listing;
+  switch (format) {
+    case 'pdf':
+      return { details, content: await layOutListing(listing, yieldIfDue) };
+    case 'txt':
+      return { details, content: { format, lines: await renderListingText(listing, yieldIfDue) } };
+    case 'xlsx':
+      return {
+        details,
+        content: { format, sheets: await renderListingSheets(listing, yieldIfDue) },
+      };
+  }
+}

@@ -1,0 +1,55 @@
+import type { IssueCode, Transcript } from '../../../data/core/entities';
+import type { LinePosition, LineRange } from '../../../data/core/lineRange';
+import type { ReportDetails } from '../../../data/core/report';
+import type { Emphasis } from '../pdf/htmlParts';
+import type { ReportFact } from '../reportDocument';
+import type { ReportSpan } from '../reportPreviewParams';
+
+export interface ListingLine extends LinePosition, Emphasis {
+  text: string;
+  /** The characters that a search matched, in order. */
+  spans: readonly ReportSpan[];
+  /** True for the lines around a search hit. */
+  isContext: boolean;
+}
+
+/** A note, or a statement such as `Highlighted: 5:4`, below an entry's citation. */
+export interface ListingRemark {
+  label: string;
+  text: string;
+}
+
+export interface ListingEntry {
+  transcript: Transcript;
+  range: LineRange;
+  /** Null for a search hit, and for a note or flag that stands alone. */
+  issueCode: Pick<IssueCode, 'id' | 'name' | 'color'> | null;
+  isFlagged: boolean;
+  /** `range` is null for a note on exactly the entry's lines. */
+  notes: { range: LineRange | null; text: string }[];
+  /** Flags on some of the entry's lines only. */
+  flagRanges: LineRange[];
+  /** Summary only, where the excerpt may end before them. */
+  highlightRanges: LineRange[];
+  underlineRanges: LineRange[];
+  lines: ListingLine[];
+  /** True if `lines` stops before the end of `range`. */
+  isTruncated: boolean;
+}
+
+export interface ListingSection {
+  title: string;
+  color: string | null;
+  entries: ListingEntry[];
+}
+
+/** The model of a Summary, Detailed or search report, from which each format is rendered. */
+export interface Listing {
+  details: ReportDetails;
+  facts: ReportFact[];
+  /** `excerpt` gives the opening words as running text; `lines` quotes each numbered line. */
+  testimonyStyle: 'excerpt' | 'lines';
+  /** What emphasis in the testimony means, if it can have any. */
+  emphasis: 'markup' | 'matches' | null;
+  sections: ListingSection[];
+}

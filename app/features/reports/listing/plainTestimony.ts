@@ -1,0 +1,47 @@
+import { formatLinePosition } from '../../../data/core/lineRange';
+import { collapseWhitespace } from '../../../data/core/names';
+import { t } from '../../../i18n';
+import type { ReportFact } from '../reportDocument';
+import type { Listing, ListingEntry, ListingLine } from './listing';
+import { splitAtSpans } from './splitAtSpans';
+
+// TXT and spreadsheet cells have no styles. Asterisks and underscores occur in testimony; tags don't.
+const addHighlightTags = (text: string): string => `[H]${text}[/H]`;
+const addUnderlineTags = (text: string): string => `[U]${text}[/U]`;
+
+/** The listing's facts, and the statement of the tags if its testimony can have any. */
+export function listPlainFacts({ facts, emphasis }: Listing): ReportFact[] {
+  if (!emphasis) return facts;
+  const value =
+    emphasis === 'matches'
+      ? addHighlightTags(t('reports.document.matchKey'))
+      : `${addHighlightTags(t('reports.document.highlightedTestimony'))}  ` +
+        addUnderlineTags(t('reports.document.underlinedTestimony'));
+  return [...facts, { label: t('reports.facts.key'), value }];
+}
+
+function formatLineText(line: ListingLine): string {
+  if (line.spans.length > 0) {
+    const parts = splitAtSpans(line);
+    return parts.map(({ text, isMatch }) => (isMatch ? addHighlightTags(text) : text)).join('');
+  }
+  const text = line.text.trimStart();
+  if (text === '') return '';
+  const underlinedText = line.isUnderlined ? addUnderlineTags(text) : text;
+  const indentation = line.text.slice(0, line.text.length - text.length);
+  return indentation + (line.isHighlighted ? addHighlightTags(underlinedText) : underlinedText);
+}
+
+export function formatPlainExcerpt({ lines, isTruncated }: ListingEntry): string {
+  return collapseWhitespace(lines.map(formatLineText).join(' ')) + (isTruncated ? ' …' : '');
+}
+
+/** Returns a line's rows: `12:4  text`, then its unnumbered rows aligned below the text. */
+export function formatPlainLine(line: ListingLine, positionWidth: number): string[] {
+  const position = formatLinePosition(line).padStart(positionWidth);
+  return formatLineText(line)
+    .split('\n')
+    .map((row, index) =>
+      `${index === 0 ? position : ' '.repeat(position.length)}  ${row}`.trimEnd(),
+    );
+}

@@ -1,0 +1,59 @@
+import { compact } from 'es-toolkit';
+import { formatCitation } from '../../../data/core/lineRange';
+import { t } from '../../../i18n';
+import { wrapText } from '../pdf/textMetrics';
+import { appendDateFact } from '../reportFacts';
+import { createSourceFormatter, listRemarks } from './describeEntry';
+import type { Listing } from './listing';
+import { formatPlainExcerpt, formatPlainLine, listPlainFacts } from './plainTestimony';
+
+const RULE_LENGTH = 78;
+const FACT_LABEL_WIDTH = 14;
+const POSITION_WIDTH = 9;
+const INDENTATION = '    ';
+// In ems of a monospaced font: 74 characters.
+const PARAGRAPH_WIDTH = 45;
+
+function formatParagraph(text: string): string[] {
+  return wrapText(text, 'monospace', PARAGRAPH_WIDTH).map((row) => (INDENTATION + row).trimEnd());
+}
+
+export async function renderListingText(
+  listing: Listing,
+  yieldIfDue: () => Promise<void>,
+): Promise<string[]> {
+  const { details, sections, testimonyStyle } = listing;
+  const formatSource = createSourceFormatter();
+  const lines = [
+    details.caseName,
+    details.title,
+    '='.repeat(RULE_LENGTH),
+    ...appendDateFact(details, listPlainFacts(listing)).map(
+      ({ label, value }) => `${label}:`.padEnd(FACT_LABEL_WIDTH) + value,
+    ),
+  ];
+  const appendLines = (newLines: string[]): void => newLines.forEach((line) => lines.push(line));
+
+  for (const section of sections) {
+    lines.push('', '', section.title, '-'.repeat(RULE_LENGTH));
+    for (const entry of section.entries) {
+      const headingParts = [
+        formatCitation(entry.range),
+        entry.issueCode?.name,
+        entry.isFlagged && t('reports.document.flagged'),
+        formatSource(entry.transcript),
+      ];
+      lines.push('', compact(headingParts).join('  |  '));
+      if (testimonyStyle === 'excerpt') {
+        appendLines(formatParagraph(formatPlainExcerpt(entry)));
+      } else {
+        for (const line of entry.lines) appendLines(formatPlainLine(line, POSITION_WIDTH));
+      }
+      for (const { label, text } of listRemarks(entry)) {
+        appendLines(formatParagraph(`${label}: ${text}`));
+      }
+      await yieldIfDue();
+    }
+  }
+  return lines;
+}

@@ -1,0 +1,73 @@
+import type { Scope, Transcript } from '../../data/core/entities';
+import type { ReportDetails, ReportType } from '../../data/core/report';
+import type { SqlReader } from '../../data/database/Database';
+import { getCase } from '../../data/repositories/caseRepository';
+import { listTranscripts } from '../../data/repositories/transcriptRepository';
+import { t } from '../../i18n';
+import {
+  formatCalendarDate,
+  formatDeponentAndVolume,
+  formatTranscriptTitle,
+} from '../transcripts/transcriptLabels';
+import type { ReportFact } from './reportDocument';
+
+interface ScopedRequest {
+  caseId: string;
+  type: Exclude<ReportType, 'designationChart' | 'markedTranscript' | 'rangeList'>;
+  scope: Scope;
+  issueCodeIds?: string[];
+  includeMarkup?: boolean;
+}
+
+export interface ReportScope {
+  details: ReportDetails;
+  scopeFact: ReportFact;
+  /** In report order. */
+  transcripts: Transcript[];
+}
+
+/** `Deposition of Jordan Doe, Vol. 1 · Mar 3, 2026` */
+export function formatTranscriptHeading(transcript: Transcript): string {
+  return `${formatTranscriptTitle(transcript)} · ${formatCalendarDate(transcript.date)}`;
+}
+
+function describeScope(
+  scope: Scope,
+  transcripts: readonly Transcript[],
+): { subject: string; description: string } {
+  const [firstTranscript] = transcripts;
+  if (scope.kind === 'transcript' && firstTranscript) {
+    const subject = formatDeponentAndVolume(firstTranscript);
+    return { subject, description: formatTranscriptHeading(firstTranscript) };
+  }
+  const subject = scope.kind === 'witness' ? scope.deponent : t('reports.facts.wholeCase');
+  const description = t('reports.facts.scopeWithCount', { subject, count: transcripts.length });
+  return { subject, description };
+}
+
+/** Reads the transcripts that a report covers, and the names for its title block. */
+export async function loadReportScope(
+  sql: SqlReader,
+  { caseId, type, scope, issueCodeIds = [], includeMarkup = false }: ScopedRequest,
+): Promise<ReportScope> {
+  const { name: caseName } = await getCase(sql, caseId);
+  const transcripts = await listTranscripts(sql, caseId, scope);
+  const { subject, description } = describeScope(scope, transcripts);
+  const title = t(`reports.titles.${type}`);
+  const createdAt = new Date().toISOString();
+  return {
+    details: {
+      caseId,
+      caseName,
+      type,
+      scope,
+      issueCodeIds,
+      includeMarkup,
+      title,
+      subject,
+      createdAt,
+    },
+    scopeFact: { label: t('reports.facts.scope'), value: description },
+    transcripts,
+  };
+}

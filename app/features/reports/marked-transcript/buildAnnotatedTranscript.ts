@@ -1,0 +1,87 @@
+import { compact, sumBy } from 'es-toolkit';
+import { createYieldPoint, type ProgressOptions } from '../../../data/core/progress';
+import type { DataContext } from '../../../data/dataContext';
+import { getPages } from '../../../data/repositories/transcriptTextRepository';
+import { t } from '../../../i18n';
+import { createRangeIndex } from '../createRangeIndex';
+import { loadAnnotations, loadIssueCodeFilter, type Annotations } from '../loadAnnotations';
+import { formatTranscriptHeading, loadReportScope } from '../loadReportScope';
+import { assertPageCountWithinLimit } from '../pdf/printPdf';
+import type { ReportDocument } from '../reportDocument';
+import type { ReportRequest } from '../reportRequest';
+import { layOutMarkedTranscripts } from './layOutMarkedTranscripts';
+import type { MarkedTranscript, TranscriptMark } from './markedTranscript';
+
+/** With an issue code filter, only the notes and flags on the filtered designations appear. */
+function createMarks(
+  { designations, notesAndFlags }: Annotations,
+  isFiltered: boolean,
+): TranscriptMark[] {
+  const findDesignations = createRangeIndex(isFiltered ? designations : []);
+  return [
+    ...designations.map(({ range, issueCode, flagged, note }) => ({
+      range,
+      color: issueCode.color,
+      label: issueCode.name,
+      paragraphs: compact([flagged && t('reports.document.flagged'), note]),
+    })),
+    ...notesAndFlags
+      .filter(({ range }) => !isFiltered || findDesignations(range).length > 0)
+      .map(({ range, kind, text }) => ({
+        range,
+        color: null,
+        label: t(kind === 'flag' ? 'reports.document.flagged' : 'reports.document.note'),
+        paragraphs: compact([text]),
+      })),
+  ];
+}
+
+/** Prints every page in scope, marked or not, unless an issue code filter matches nothing. */
+export async function buildAnnotatedTranscript(
+  { database }: DataContext,
+  request: ReportRequest,
+  { signal, onProgress }: ProgressOptions,
+): Promise<ReportDocument | null> {
+  const { details, scopeFact, transcripts } = await loadReportScope(database, request);
+  const pageCount = sumBy(transcripts, (transcript) => transcript.pageCount);
+  assertPageCountWithinLimit(pageCount);
+
+  const yieldIfDue = createYieldPoint(signal);
+  const filter = await loadIssueCodeFilter(database, request);
+  const countByCodeId = new Map<string, number>();
+  const markedTranscripts: MarkedTranscript[] = [];
+  for (const transcript of transcripts) {
+    const annotations = await loadAnnotations(database, transcript.id, request, filter);
+    for (const { issueCodeId } of annotations.designations) {
+      countByCodeId.set(issueCodeId, (countByCodeId.get(issueCodeId) ?? 0) + 1);
+    }
+    await yieldIfDue();
+    markedTranscripts.push({
+      title: formatTranscriptHeading(transcript),
+      marks: createMarks(annotations, filter.isActive),
+      highlights: annotations.highlights.map(({ range }) => range),
+      underlines: annotations.underlines.map(({ range }) => range),
+      pages: await getPages(database, transcript.id),
+    });
+    onProgress?.(markedTranscripts.length / transcripts.length);
+  }
+  if (transcripts.length === 0 || (filter.isActive && countByCodeId.size === 0)) return null;
+
+  const legend = [...filter.issueCodeById.values()].flatMap(({ id, name, color }) => {
+    const count = countByCodeId.get(id);
+    return count ? { color, label: name, detail: t('reports.counts.designation', { count }) } : [];
+  });
+  const { isCondensed } = request;
+  const contents = t(
+    isCondensed ? 'reports.counts.condensedPage' : 'reports.counts.transcriptPage',
+    {
+      count: pageCount,
+    },
+  );
+  const facts = [scopeFact, filter.fact, { label: t('reports.facts.contents'), value: contents }];
+  const content = await layOutMarkedTranscripts(
+    { details, facts, legend, transcripts: markedTranscripts, isCondensed },
+    signal,
+  );
+  return { details, content };
+}
