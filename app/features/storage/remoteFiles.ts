@@ -1,8 +1,7 @@
-import { uniqBy } from 'es-toolkit';
-import { compareNames } from '../../data/core/names';
 import { findStorageConnection } from '../../data/repositories/storageConnectionRepository';
 import type { PickedFile } from '../../platform/fileSystem';
 import type { DownloadOptions, RemoteEntry, StorageSource } from '../../platform/storageSource';
+import { arrangeEntries } from './arrangeEntries';
 import { recordConnectionState } from './connectionActions';
 import { getConnectionSource } from './connectionSources';
 import type { StorageContext } from './storageContext';
@@ -29,7 +28,6 @@ async function runWithSource<Result>(
   }
 }
 
-/** Lists a directory for display: subdirectories first, by name, without hidden files. */
 export async function listRemoteDirectory(
   context: StorageContext,
   connectionId: string,
@@ -39,14 +37,7 @@ export async function listRemoteDirectory(
   const entries = await runWithSource(context, connectionId, (source) =>
     source.listDirectory(directoryId, signal),
   );
-  // An entry can appear on two pages when the directory changes during the listing.
-  return uniqBy(entries, ({ id }) => id)
-    .filter(({ name }) => !name.startsWith('.'))
-    .sort(
-      (first, second) =>
-        Number(first.kind === 'file') - Number(second.kind === 'file') ||
-        compareNames(first.name, second.name),
-    );
+  return arrangeEntries(entries, signal);
 }
 
 export async function downloadRemoteFile(
