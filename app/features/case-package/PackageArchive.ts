@@ -1,0 +1,96 @@
+import type JSZip from 'jszip';
+import { createEmptyChecksum, extendChecksum, type Checksum } from './checksums';
+import { drainStream, type ChunkHandler } from './drainStream';
+import { MANIFEST_FILE_NAME } from './manifestSchema';
+import { PackageError } from './PackageError';
+import { assertWithinLimit } from './packageLimits';
+
+declare module 'jszip' {
+  interface JSZipObject {
+    /** Part of jszip's documented API, but missing from its type declarations. */
+    internalStream(type: 'uint8array'): JSZip.JSZipStreamHelper<Uint8Array>;
+  }
+}
+
+/** Keys entries by their name relative to case.json, which can lie in an enclosing directory. */
+function indexEntries(entries: readonly JSZip.JSZipObject[]): Map<string, JSZip.JSZipObject> {
+  // Windows PowerShell writes backslashes. Finder's metadata, `__MACOSX/._case.json`, never matches.
+  const paths = entries.map((entry) => ({ entry, path: `/${entry.name.replaceAll('\\', '/')}` }));
+  const manifestPaths = paths.filter(({ path }) => path.endsWith(`/${MANIFEST_FILE_NAME}`));
+  const [manifest, otherManifest] = manifestPaths;
+  if (!manifest) throw new PackageError('notPackage', 'The archive has no case.json');
+  if (otherManifest) {
+    throw new PackageError('severalCases', `The archive has ${manifestPaths.length} of case.json`);
+  }
+  const rootPath = manifest.path.slice(0, -MANIFEST_FILE_NAME.length);
+  return new Map(
+    paths
+      .filter(({ path }) => path.startsWith(rootPath))
+      .map(({ entry, path }) => [path.slice(rootPath.length), entry]),
+  );
+}
+
+function createDamageError(name: string, problem: string, cause?: Error): PackageError {
+  return new PackageError('damagedFile', `Entry ${name} ${problem}`, { name, cause });
+}
+
+/** The entries of a package. An entry's name is only ever a key here, never a file path. */
+export class PackageArchive {
+  private readonly entryByName: Map<string, JSZip.JSZipObject>;
+  private checksumByName = new Map<string, Checksum>();
+
+  constructor(entries: readonly JSZip.JSZipObject[]) {
+    this.entryByName = indexEntries(entries);
+  }
+
+  /** From now on, reading a listed entry verifies it. */
+  setChecksums(checksums: readonly Checksum[]): void {
+    this.checksumByName = new Map(checksums.map((checksum) => [checksum.name, checksum]));
+  }
+
+  /** Returns the declared size. Throws if the entry or its checksum is missing. */
+  getSize(name: string): number {
+    this.getEntry(name);
+    const checksum = this.checksumByName.get(name);
+    if (!checksum) throw createDamageError(name, 'has no checksum');
+    return checksum.size;
+  }
+
+  /** Stops as soon as an entry exceeds its declared size, so the limit on the sizes holds. */
+  async streamBytes(name: string, onChunk: ChunkHandler): Promise<void> {
+    const expected = this.checksumByName.get(name);
+    let actual = createEmptyChecksum(name);
+    await drainStream(this.getEntry(name).internalStream('uint8array'), {
+      mapError: (error) => createDamageError(name, 'cannot be unpacked', error),
+      onChunk: (bytes) => {
+        if (!expected) return onChunk(bytes);
+        actual = extendChecksum(actual, bytes);
+        if (actual.size > expected.size) throw createDamageError(name, 'exceeds its declared size');
+        return onChunk(bytes);
+      },
+    });
+    if (expected && (actual.size !== expected.size || actual.crc32 !== expected.crc32)) {
+      throw createDamageError(name, 'does not match its size and checksum');
+    }
+  }
+
+  /** Decodes in chunks, with `onChunk` awaited after each: the device's TextDecoder is JavaScript. */
+  async readText(name: string, onChunk: ChunkHandler): Promise<string> {
+    const decoder = new TextDecoder();
+    const parts: string[] = [];
+    let size = 0;
+    await this.streamBytes(name, (bytes) => {
+      size += bytes.length;
+      assertWithinLimit('jsonSize', size);
+      parts.push(decoder.decode(bytes, { stream: true }));
+      return onChunk(bytes);
+    });
+    return parts.join('') + decoder.decode();
+  }
+
+  private getEntry(name: string): JSZip.JSZipObject {
+    const entry = this.entryByName.get(name);
+    if (!entry) throw new PackageError('missingFile', `Entry not found: ${name}`, { name });
+    return entry;
+  }
+}

@@ -1,0 +1,69 @@
+import type {
+  Designation,
+  Exhibit,
+  Folder,
+  FolderItem,
+  IssueCode,
+  Markup,
+  Transcript,
+} from '../../data/core/entities';
+import { createYieldPoint } from '../../data/core/progress';
+import type { DataContext } from '../../data/dataContext';
+import { getCase } from '../../data/repositories/caseRepository';
+import { listDesignations } from '../../data/repositories/designationRepository';
+import { listExhibits } from '../../data/repositories/exhibitRepository';
+import { listFolderItems, listFolders } from '../../data/repositories/folderRepository';
+import { listIssueCodes } from '../../data/repositories/issueCodeRepository';
+import { listMarkups } from '../../data/repositories/markupRepository';
+import { listTranscripts } from '../../data/repositories/transcriptRepository';
+
+export type WithFileSize<Entity> = Entity & { fileSize: number };
+
+/** The rows of a case that can travel in a package. Saved reports never do. */
+export interface CaseContents {
+  caseName: string;
+  transcripts: WithFileSize<Transcript>[];
+  folders: Folder[];
+  folderItems: FolderItem[];
+  issueCodes: IssueCode[];
+  designations: Designation[];
+  markups: Markup[];
+  exhibits: WithFileSize<Exhibit>[];
+}
+
+export async function loadCaseContents(data: DataContext, caseId: string): Promise<CaseContents> {
+  const { database, files } = data;
+  const yieldIfDue = createYieldPoint();
+
+  async function addFileSizes<Entity extends { filePath: string }>(
+    entities: readonly Entity[],
+  ): Promise<WithFileSize<Entity>[]> {
+    const sizedEntities = [];
+    for (const entity of entities) {
+      // An unreadable file is reported by name during export, where the user can leave it out.
+      const fileSize = await files.fileSystem.getSize(files.getUri(entity.filePath)).catch(() => 0);
+      sizedEntities.push({ ...entity, fileSize });
+      await yieldIfDue();
+    }
+    return sizedEntities;
+  }
+
+  const transcripts = await addFileSizes(await listTranscripts(database, caseId));
+  const designationLists = [];
+  const markupLists = [];
+  for (const { id } of transcripts) {
+    designationLists.push(await listDesignations(database, id));
+    markupLists.push(await listMarkups(database, id));
+    await yieldIfDue();
+  }
+  return {
+    caseName: (await getCase(database, caseId)).name,
+    transcripts,
+    folders: await listFolders(database, caseId),
+    folderItems: await listFolderItems(database, caseId),
+    issueCodes: await listIssueCodes(database, caseId),
+    designations: designationLists.flat(),
+    markups: markupLists.flat(),
+    exhibits: await addFileSizes(await listExhibits(database, caseId)),
+  };
+}

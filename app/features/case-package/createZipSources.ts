@@ -1,0 +1,115 @@
+import { chunk } from 'es-toolkit';
+import type { DataContext } from '../../data/dataContext';
+import { createYieldPoint } from '../../data/core/progress';
+import { getOutline, getPages } from '../../data/repositories/transcriptTextRepository';
+import { formatTranscriptLabel } from '../transcripts/transcriptLabels';
+import type { CaseContents } from './caseContents';
+import { addExhibitEntryName, addTranscriptEntryNames } from './entryNames';
+import {
+  FORMAT_NAME,
+  FORMAT_VERSION,
+  MANIFEST_FILE_NAME,
+  type Manifest,
+  type ManifestTranscript,
+} from './manifestSchema';
+import { PackageError } from './PackageError';
+import { assertWithinLimit } from './packageLimits';
+import { encodePage } from './pageCodec';
+import { parseManifest } from './parseManifest';
+import { createRangeValidator } from './validateRanges';
+import type { ZipSource } from './writeZip';
+
+const PAGES_PER_QUERY = 100;
+
+function encodeJsonRows(rows: readonly string[]): Uint8Array {
+  const bytes = new TextEncoder().encode(`${rows.join('\n')}\n`);
+  assertWithinLimit('jsonSize', bytes.length);
+  return bytes;
+}
+
+/** Writes a record per row, which is readable in an editor and lets the loop yield. */
+async function encodeManifest(manifest: Manifest, signal?: AbortSignal): Promise<Uint8Array> {
+  const yieldIfDue = createYieldPoint(signal);
+  const members = [];
+  for (const [key, value] of Object.entries(manifest)) {
+    if (!Array.isArray(value)) {
+      members.push(`"${key}": ${JSON.stringify(value)}`);
+      continue;
+    }
+    const rows = [];
+    for (const record of value) {
+      rows.push(`\n${JSON.stringify(record)}`);
+      await yieldIfDue();
+    }
+    members.push(`"${key}": [${rows.join(',')}\n]`);
+  }
+  return encodeJsonRows(['{', members.join(',\n'), '}']);
+}
+
+/** Returns the entries of a package. They pass the checks that import makes, or reading them throws. */
+export async function createZipSources(
+  { database, files }: DataContext,
+  contents: CaseContents,
+  signal?: AbortSignal,
+): Promise<ZipSource[]> {
+  const transcripts = contents.transcripts.map(addTranscriptEntryNames);
+  const exhibits = contents.exhibits.map(addExhibitEntryName);
+  // Parsing keeps only the schema's fields, so file paths and other device data stay behind.
+  const manifest = await parseManifest(
+    {
+      ...contents,
+      format: FORMAT_NAME,
+      formatVersion: FORMAT_VERSION,
+      exportedAt: new Date().toISOString(),
+      transcripts,
+      exhibits,
+    } satisfies Manifest,
+    signal,
+  );
+  const validateRanges = createRangeValidator(manifest);
+
+  async function encodePages(transcript: ManifestTranscript): Promise<Uint8Array> {
+    const yieldIfDue = createYieldPoint(signal);
+    const outline = await getOutline(database, transcript.id);
+    validateRanges(transcript, outline);
+    const rows = [];
+    for (const batch of chunk(outline, PAGES_PER_QUERY)) {
+      const pages = await getPages(database, transcript.id, batch[0]?.page, batch.at(-1)?.page);
+      rows.push(...pages.map(encodePage));
+      await yieldIfDue();
+    }
+    return encodeJsonRows(rows);
+  }
+
+  function readStoredFile(filePath: string, name: string): Promise<Uint8Array> {
+    return files.fileSystem.readBytes(files.getUri(filePath)).catch((cause: unknown) => {
+      throw new PackageError('unreadableFile', `Cannot read filePath ${filePath}`, { name, cause });
+    });
+  }
+
+  return [
+    {
+      name: MANIFEST_FILE_NAME,
+      isCompressed: true,
+      readContent: () => encodeManifest(manifest, signal),
+    },
+    ...transcripts.flatMap((transcript) => [
+      {
+        name: transcript.sourceEntry,
+        isCompressed: true,
+        readContent: () => readStoredFile(transcript.filePath, formatTranscriptLabel(transcript)),
+      },
+      {
+        name: transcript.pagesEntry,
+        isCompressed: true,
+        readContent: () => encodePages(transcript),
+      },
+    ]),
+    ...exhibits.map(({ entry, filePath, label }) => ({
+      name: entry,
+      // PDFs are compressed already.
+      isCompressed: false,
+      readContent: () => readStoredFile(filePath, label),
+    })),
+  ];
+}

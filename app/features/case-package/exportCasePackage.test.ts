@@ -1,0 +1,178 @@
+import { execFileSync } from 'node:child_process';
+import { rmSync, truncateSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
+import JSZip from 'jszip';
+import {
+  addCompleteCase,
+  exportPackage,
+  exportPackageBytes,
+  importPackageBytes,
+  listTemporaryFiles,
+  readComparableCase,
+} from '../../../test/helpers/casePackages';
+import { addDesignation, addIssueCode } from '../../../test/helpers/fixtures';
+import { addExhibit } from '../../../test/helpers/importFiles';
+import { createTestData } from '../../../test/helpers/testData';
+import { CancellationError, getUserMessage } from '../../data/core/errors';
+import { listDesignations } from '../../data/repositories/designationRepository';
+import { loadCaseContents } from './caseContents';
+import { estimatePackage } from './estimatePackage';
+import { PACKAGE_LIMITS } from './packageLimits';
+
+let data;
+let sample;
+
+beforeEach(async () => {
+  data = await createTestData();
+  sample = await addCompleteCase(data);
+});
+
+/** Returns the names and the unpacked content of all entries as one text. */
+async function exportAsText(options) {
+  const zip = await JSZip.loadAsync(await exportPackageBytes(data, sample.caseId, options));
+  const entries = Object.values(zip.files);
+  const contents = await Promise.all(entries.map((entry) => entry.async('string')));
+  return [...Object.keys(zip.files), ...contents].join('\n');
+}
+
+async function transferCase(options) {
+  const bytes = await exportPackageBytes(data, sample.caseId, options);
+  const recipient = await createTestData();
+  return readComparableCase(recipient, (await importPackageBytes(recipient, bytes)).id);
+}
+
+test('unzip -t accepts a package', async () => {
+  const { uri } = await exportPackage(data, sample.caseId);
+  const output = execFileSync('unzip', ['-t', fileURLToPath(uri)], { encoding: 'utf8' });
+  expect(output).toContain('No errors detected');
+});
+
+test('entries have names that a recipient without the app can read', async () => {
+  await addExhibit(data, sample.caseId, '../../Müller: “Q&A”\\2');
+  const zip = await JSZip.loadAsync(await exportPackageBytes(data, sample.caseId));
+  expect(Object.keys(zip.files)).toEqual([
+    'case.json',
+    'transcripts/001 J Doe 2026-03-03.txt',
+    'pages/001 J Doe 2026-03-03.jsonl',
+    'transcripts/002 Nils Lindqvist 2026-03-18.txt',
+    'pages/002 Nils Lindqvist 2026-03-18.jsonl',
+    'exhibits/001 Muller Q A 2.pdf',
+    'exhibits/002 Exhibit 1 Lindqvist log.pdf',
+    'exhibits/003 Exhibit 2 Lindqvist contract.pdf',
+    'exhibits/004 Exhibit 7 Report.pdf',
+    'checksums.json',
+  ]);
+});
+
+test('the file name says whether the package holds notes', async () => {
+  const withNotes = await exportPackage(data, sample.caseId);
+  const withoutNotes = await exportPackage(data, sample.caseId, {
+    transcriptId: sample.doe.id,
+    disclosure: 'withoutNotes',
+  });
+  expect(withNotes.name).toBe('Smith v. Acme (with notes).zip');
+  expect(withoutNotes.name).toBe('Smith v. Acme - J. Doe.zip');
+});
+
+test('a package holds no device path', async () => {
+  const text = await exportAsText();
+  expect(text).toContain('PRIVATE note');
+  expect(text).not.toContain(sample.doe.filePath);
+  expect(text).not.toMatch(/file:|filePath/);
+});
+
+describe('without notes', () => {
+  test('no private text is anywhere in the zip', async () => {
+    expect(await exportAsText({ disclosure: 'withoutNotes' })).not.toContain('PRIVATE');
+  });
+
+  test('ordinary designations, highlights and underlines remain, without flags', async () => {
+    const { designations, markups } = await transferCase({ disclosure: 'withoutNotes' });
+    const starts = designations.map((row) => `${row.start_page}:${row.start_line}`);
+    expect(starts.sort()).toEqual(['1:24', '3:1', '509:1']);
+    expect(designations.filter((row) => row.flagged)).toEqual([]);
+    expect(markups.map((row) => row.kind).sort()).toEqual(['highlight', 'highlight', 'underline']);
+  });
+});
+
+describe('one transcript', () => {
+  test('nothing of another witness is anywhere in the zip', async () => {
+    expect(await exportAsText({ transcriptId: sample.doe.id })).not.toContain('Lindqvist');
+  });
+
+  test('its markup, the codes that it uses and its own exhibits remain', async () => {
+    const imported = await transferCase({ transcriptId: sample.doe.id });
+    expect(imported.designations).toHaveLength(4);
+    expect(imported.markups).toHaveLength(4);
+    expect(imported.issue_codes).toHaveLength(3);
+    expect(imported.exhibits).toMatchObject([{ label: 'Exhibit 7 · Report' }]);
+    expect(imported.folders).toEqual([]);
+  });
+
+  test('a counter that answers another transcript loses only its link', async () => {
+    const [answered] = await listDesignations(data.database, sample.doe.id);
+    const { id: codeId } = await addIssueCode(data, sample.caseId);
+    await addDesignation(data, sample.lindqvist.id, codeId, '511:1', { counterToId: answered.id });
+    const { designations } = await transferCase({ transcriptId: sample.lindqvist.id });
+    expect(designations.map((row) => row.counter_to_id)).toEqual([null, null]);
+  });
+});
+
+test('progress rises to 1', async () => {
+  const fractions = [];
+  await exportPackage(data, sample.caseId, { onProgress: (fraction) => fractions.push(fraction) });
+  expect(fractions).toEqual([...fractions].sort((first, second) => first - second));
+  expect(fractions.at(-1)).toBe(1);
+});
+
+test('cancelling leaves no file', async () => {
+  const controller = new AbortController();
+  const onProgress = (fraction) => fraction > 0.5 && controller.abort();
+  await expect(
+    exportPackage(data, sample.caseId, { signal: controller.signal, onProgress }),
+  ).rejects.toBeInstanceOf(CancellationError);
+  expect(await listTemporaryFiles(data)).toEqual([]);
+});
+
+test('a full disk is named and leaves no file', async () => {
+  const { fileSystem } = data.files;
+  const { openWriter } = fileSystem;
+  fileSystem.openWriter = async (uri) => ({
+    ...(await openWriter(uri)),
+    write: () => Promise.reject(new Error('ENOSPC: no space left on device')),
+  });
+  expect(await exportPackage(data, sample.caseId).catch(getUserMessage)).toMatch(/out of storage/);
+  expect(await listTemporaryFiles(data)).toEqual([]);
+});
+
+test('an exhibit whose file is gone is named', async () => {
+  const { filePath } = await addExhibit(data, sample.caseId, 'Exhibit 9');
+  rmSync(fileURLToPath(data.files.getUri(filePath)));
+  expect(await exportPackage(data, sample.caseId).catch(getUserMessage)).toContain('“Exhibit 9”');
+});
+
+test('a package past the size limit is refused before anything is written', async () => {
+  const { filePath } = await addExhibit(data, sample.caseId, 'Video stills');
+  truncateSync(fileURLToPath(data.files.getUri(filePath)), PACKAGE_LIMITS.packageSize);
+  const openWriter = jest.spyOn(data.files.fileSystem, 'openWriter');
+
+  const estimate = estimatePackage(await loadCaseContents(data, sample.caseId));
+
+  expect(estimate.exceededLimit).toBe('packageSize');
+  expect(await exportPackage(data, sample.caseId).catch(getUserMessage)).toContain('400 MB');
+  expect(openWriter).not.toHaveBeenCalled();
+});
+
+test.each(['packageSize', 'unpackedSize', 'jsonSize', 'fileCount'])(
+  'export and import agree on the limit %s',
+  async (limitName) => {
+    const bytes = await exportPackageBytes(data, sample.caseId);
+    const replacement = jest.replaceProperty(PACKAGE_LIMITS, limitName, 6);
+    const errors = [
+      await exportPackage(data, sample.caseId).catch((error) => error),
+      await importPackageBytes(data, bytes).catch((error) => error),
+    ];
+    replacement.restore();
+    expect(errors).toMatchObject([{ reason: limitName }, { reason: limitName }]);
+  },
+);

@@ -1,0 +1,80 @@
+import { createYieldPoint, type ProgressOptions } from '../../data/core/progress';
+import type { DataContext } from '../../data/dataContext';
+import { t } from '../../i18n';
+import type { PickedFile } from '../../platform/fileSystem';
+import { sanitizeFileName } from '../../data/files/FileStore';
+import type { CaseContents } from './caseContents';
+import { CHECKSUMS_FILE_NAME, computeChecksum, type Checksum } from './checksums';
+import { createZipSources } from './createZipSources';
+import { estimatePackage } from './estimatePackage';
+import { assertWithinLimit } from './packageLimits';
+import { hasWorkProduct, summarizeContents } from './summarizeContents';
+import { writeFileInChunks } from './writeFileInChunks';
+import { writeZip, type ZipSource } from './writeZip';
+
+export const PACKAGE_MIME_TYPE = 'application/zip';
+
+/** The name tells the two kinds of package apart in a mail draft or a file list. */
+function createFileName(contents: CaseContents): string {
+  const { caseName, transcripts } = contents;
+  const deponents = transcripts.length === 1 ? transcripts.map(({ deponent }) => deponent) : [];
+  const title = [caseName, ...deponents].join(' - ');
+  const isPrivate = hasWorkProduct(summarizeContents(contents));
+  return sanitizeFileName(`${isPrivate ? t('casePackage.privateFileName', { title }) : title}.zip`);
+}
+
+/** Adds the last entry, which lists the size and checksum of each entry before it. */
+function appendChecksums(sources: readonly ZipSource[], signal?: AbortSignal): ZipSource[] {
+  const checksums: Checksum[] = [];
+  let unpackedSize = 0;
+  const readAndRecord = async ({ name, readContent }: ZipSource): Promise<Uint8Array> => {
+    const content = await readContent();
+    unpackedSize += content.length;
+    assertWithinLimit('unpackedSize', unpackedSize);
+    checksums.push(await computeChecksum(name, content, signal));
+    return content;
+  };
+  return [
+    ...sources.map((source) => ({ ...source, readContent: () => readAndRecord(source) })),
+    {
+      name: CHECKSUMS_FILE_NAME,
+      isCompressed: true,
+      readContent: async () => new TextEncoder().encode(JSON.stringify(checksums, null, 2)),
+    },
+  ];
+}
+
+/**
+ * Streams a package of `contents`, which come from selectContents, to a temporary file. After a
+ * failure or a cancellation no file remains.
+ */
+export async function exportCasePackage(
+  data: DataContext,
+  contents: CaseContents,
+  { signal, onProgress }: ProgressOptions = {},
+): Promise<PickedFile> {
+  const estimate = estimatePackage(contents);
+  assertWithinLimit('packageSize', estimate.size);
+  assertWithinLimit('fileCount', estimate.fileCount);
+
+  const sources = appendChecksums(await createZipSources(data, contents, signal), signal);
+  const name = createFileName(contents);
+  const uri = await data.files.createTemporaryUri(name);
+  const yieldIfDue = createYieldPoint(signal);
+  let size = 0;
+  try {
+    await writeFileInChunks(data.files.fileSystem, uri, (writeChunk) =>
+      writeZip(sources, async (bytes, fraction) => {
+        size += bytes.length;
+        assertWithinLimit('packageSize', size);
+        await writeChunk(bytes);
+        onProgress?.(fraction);
+        await yieldIfDue();
+      }),
+    );
+    return { uri, name, size };
+  } catch (error) {
+    await data.files.discardFile(uri);
+    throw error;
+  }
+}

@@ -1,0 +1,164 @@
+import { sumBy } from 'es-toolkit';
+import {
+  MAX_CASE_NAME_LENGTH,
+  type Case,
+  type Exhibit,
+  type Transcript,
+} from '../../data/core/entities';
+import { requireName } from '../../data/core/names';
+import { createPageOutline, hasPosition } from '../../data/core/outline';
+import { createYieldPoint, type ProgressOptions } from '../../data/core/progress';
+import type { DataContext } from '../../data/dataContext';
+import type { SqlTransaction } from '../../data/database/Database';
+import { insertCase } from '../../data/repositories/caseRepository';
+import { insertDesignations } from '../../data/repositories/designationRepository';
+import { insertExhibits } from '../../data/repositories/exhibitRepository';
+import { insertFolderItems, insertFolders } from '../../data/repositories/folderRepository';
+import { insertIssueCodes } from '../../data/repositories/issueCodeRepository';
+import { insertMarkups } from '../../data/repositories/markupRepository';
+import { insertTranscript } from '../../data/repositories/transcriptRepository';
+import { insertTranscriptText } from '../../data/repositories/transcriptTextRepository';
+import { decodeTranscriptPages } from './decodeTranscriptPages';
+import { findUnusedCaseName } from './findUnusedCaseName';
+import { MANIFEST_FILE_NAME, type ManifestTranscript } from './manifestSchema';
+import type { CasePackage } from './openCasePackage';
+import { regenerateIds } from './regenerateIds';
+import { createRangeValidator } from './validateRanges';
+import { writeFileInChunks } from './writeFileInChunks';
+import type { ChunkHandler } from './drainStream';
+
+/** A byte of pages is also validated and indexed, which takes about this many times as long. */
+const PAGES_COST_FACTOR = 15;
+
+type StoredTranscript = ManifestTranscript & Transcript;
+
+interface ImportJob extends CasePackage {
+  data: DataContext;
+  signal: AbortSignal | undefined;
+  /** Returns a chunk handler that advances the progress, yields and checks for cancellation. */
+  trackChunks: (costFactor: number) => ChunkHandler;
+}
+
+function createProgressTracker(
+  { archive, manifest }: CasePackage,
+  { signal, onProgress }: ProgressOptions,
+): ImportJob['trackChunks'] {
+  const totalCost =
+    sumBy(manifest.exhibits, ({ entry }) => archive.getSize(entry)) +
+    sumBy(
+      manifest.transcripts,
+      ({ sourceEntry, pagesEntry }) =>
+        archive.getSize(sourceEntry) + archive.getSize(pagesEntry) * PAGES_COST_FACTOR,
+    );
+  const yieldIfDue = createYieldPoint(signal);
+  let completedCost = 0;
+  return (costFactor) => (bytes) => {
+    completedCost += bytes.length * costFactor;
+    onProgress?.(completedCost / totalCost);
+    return yieldIfDue();
+  };
+}
+
+function unpackFile(job: ImportJob, entryName: string, filePath: string): Promise<void> {
+  const { files } = job.data;
+  const trackChunk = job.trackChunks(1);
+  return writeFileInChunks(files.fileSystem, files.getUri(filePath), (writeChunk) =>
+    job.archive.streamBytes(entryName, async (bytes) => {
+      await writeChunk(bytes);
+      await trackChunk(bytes);
+    }),
+  );
+}
+
+async function insertTranscripts(
+  transaction: SqlTransaction,
+  job: ImportJob,
+  transcripts: readonly StoredTranscript[],
+): Promise<void> {
+  const validateRanges = createRangeValidator(job.manifest);
+  for (const transcript of transcripts) {
+    const trackChunk = job.trackChunks(PAGES_COST_FACTOR);
+    const text = await job.archive.readText(transcript.pagesEntry, trackChunk);
+    const pages = await decodeTranscriptPages(text, transcript, job.signal);
+    const outline = pages.map(createPageOutline);
+    validateRanges(transcript, outline);
+    const { lastPosition } = transcript;
+    await insertTranscript(transaction, {
+      ...transcript,
+      lastPosition: lastPosition && hasPosition(outline, lastPosition) ? lastPosition : null,
+    });
+    await insertTranscriptText(transaction, transcript.id, pages);
+  }
+}
+
+async function storeCase(
+  job: ImportJob,
+  name: string,
+  createFilePath: (extension: string) => string,
+): Promise<Case> {
+  const { data, manifest } = job;
+  const caseId = data.generateId();
+  const addCaseId = <Item>(record: Item): Item & { caseId: string } => ({ ...record, caseId });
+  const transcripts: StoredTranscript[] = [];
+  for (const transcript of manifest.transcripts) {
+    const filePath = createFilePath('txt');
+    await unpackFile(job, transcript.sourceEntry, filePath);
+    transcripts.push({ ...transcript, caseId, filePath });
+  }
+  const exhibits: Exhibit[] = [];
+  for (const exhibit of manifest.exhibits) {
+    const filePath = createFilePath('pdf');
+    await unpackFile(job, exhibit.entry, filePath);
+    exhibits.push({ ...exhibit, caseId, filePath });
+  }
+
+  return data.database.write(async (transaction) => {
+    const createdAt = new Date().toISOString();
+    const newCase: Case = {
+      id: caseId,
+      name: await findUnusedCaseName(transaction, name),
+      createdAt,
+      updatedAt: createdAt,
+      lastOpenedAt: null,
+    };
+    await insertCase(transaction, newCase);
+    await insertTranscripts(transaction, job, transcripts);
+    await insertExhibits(transaction, exhibits);
+    await insertFolders(transaction, manifest.folders.map(addCaseId));
+    await insertFolderItems(transaction, manifest.folderItems);
+    await insertIssueCodes(transaction, manifest.issueCodes.map(addCaseId));
+    await insertDesignations(transaction, manifest.designations);
+    await insertMarkups(transaction, manifest.markups);
+    // Verified last, so that the checks above can name a more exact cause.
+    await job.archive.streamBytes(MANIFEST_FILE_NAME, createYieldPoint(job.signal));
+    return newCase;
+  });
+}
+
+/**
+ * Adds a package as a new case with new ids. A name that is in use gets a number. After a failure
+ * or a cancellation no row or file remains.
+ */
+export async function importCasePackage(
+  data: DataContext,
+  casePackage: CasePackage,
+  typedName: string,
+  options: ProgressOptions = {},
+): Promise<Case> {
+  const name = requireName(typedName, MAX_CASE_NAME_LENGTH);
+  const job: ImportJob = {
+    data,
+    signal: options.signal,
+    archive: casePackage.archive,
+    manifest: await regenerateIds(casePackage.manifest, data.generateId, options.signal),
+    trackChunks: createProgressTracker(casePackage, options),
+  };
+  try {
+    return await data.files.writeWithRollback((createFilePath) =>
+      storeCase(job, name, createFilePath),
+    );
+  } finally {
+    // The log now has the size of the case, even after a rollback. Start-up repeats this.
+    await data.database.truncateLog().catch(() => undefined);
+  }
+}

@@ -1,0 +1,59 @@
+import JSZip from 'jszip';
+import { createYieldPoint } from '../../data/core/progress';
+import type { FileSystem } from '../../platform/fileSystem';
+import { PackageError } from './PackageError';
+import { assertWithinLimit } from './packageLimits';
+
+const CHUNK_SIZE = 1024 * 1024;
+const ZIP_SIGNATURE = 'PK';
+
+// jszip tells its failures apart only in the message text.
+const REASON_PATTERNS = [
+  ['encrypted', /Encrypted zip/],
+  ['unsupportedZip', /compression .* unknown|Multi-volumes/],
+  ['truncated', /can't find end of central directory|missing \d+ bytes/],
+] as const;
+
+async function readArchive(
+  fileSystem: FileSystem,
+  uri: string,
+  signal?: AbortSignal,
+): Promise<Uint8Array> {
+  const size = await fileSystem.getSize(uri);
+  assertWithinLimit('packageSize', size);
+  const yieldIfDue = createYieldPoint(signal);
+  const reader = await fileSystem.openReader(uri);
+  try {
+    let chunk = await reader.read(CHUNK_SIZE);
+    if (String.fromCharCode(...chunk.subarray(0, ZIP_SIGNATURE.length)) !== ZIP_SIGNATURE) {
+      throw new PackageError('notPackage', 'The file does not start with the zip signature');
+    }
+    const archive = new Uint8Array(size);
+    for (let offset = 0; chunk.length > 0; chunk = await reader.read(CHUNK_SIZE)) {
+      archive.set(chunk, offset);
+      offset += chunk.length;
+      await yieldIfDue();
+    }
+    return archive;
+  } finally {
+    await reader.close();
+  }
+}
+
+/** Reads a zip file into one buffer, and returns its entries without unpacking any. */
+export async function loadZip(
+  fileSystem: FileSystem,
+  uri: string,
+  signal?: AbortSignal,
+): Promise<JSZip.JSZipObject[]> {
+  const archive = await readArchive(fileSystem, uri, signal);
+  // loadAsync visits every byte in one synchronous loop, so let the screen render before it.
+  await new Promise((resolve) => setTimeout(resolve, 0));
+  const zip = await JSZip.loadAsync(archive).catch((cause: Error) => {
+    const [reason] = REASON_PATTERNS.find(([, pattern]) => pattern.test(cause.message)) ?? [];
+    throw new PackageError(reason ?? 'damaged', `Cannot load zip: ${cause.message}`, { cause });
+  });
+  const entries = Object.values(zip.files);
+  assertWithinLimit('entryCount', entries.length);
+  return entries;
+}

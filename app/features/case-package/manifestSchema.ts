@@ -1,0 +1,101 @@
+import { z } from 'zod';
+import { MAX_CASE_NAME_LENGTH, MAX_ISSUE_CODE_NAME_LENGTH } from '../../data/core/entities';
+
+// The schema of case.json. docs/package-format.md describes it, and says when to raise the version.
+
+export const MANIFEST_FILE_NAME = 'case.json';
+export const FORMAT_NAME = 'pageline-case';
+export const FORMAT_VERSION = 1;
+
+/** SQLite on iOS cuts text at a NUL character. */
+export const textWithoutNul = z.string().refine((text) => !text.includes('\0'));
+
+const id = z.string().min(1);
+const entryName = z.string().min(1);
+const name = textWithoutNul.refine((text) => text.trim() !== '');
+const timestamp = z.iso.datetime();
+const optionalText = z.string().nullable();
+const position = z.object({ page: z.int(), line: z.int() });
+const range = z.object({ start: position, end: position });
+
+function limitName(maxLength: number): z.ZodString {
+  return name.refine((text) => [...text].length <= maxLength);
+}
+
+export const versionSchema = z.object({
+  format: z.literal(FORMAT_NAME),
+  formatVersion: z.int().positive(),
+});
+
+export const headerSchema = versionSchema.extend({
+  exportedAt: timestamp,
+  caseName: limitName(MAX_CASE_NAME_LENGTH),
+});
+
+/** The schema of one record of each list in case.json. */
+export const recordSchemas = {
+  transcripts: z.object({
+    id,
+    deponent: name,
+    date: z.iso.date(),
+    volume: z.int().positive().nullable(),
+    proceeding: z.enum(['deposition', 'trial', 'hearing']),
+    sourceFileName: z.string(),
+    sourceEntry: entryName,
+    pagesEntry: entryName,
+    pageCount: z.int().positive(),
+    lineCount: z.int().positive(),
+    importedAt: timestamp,
+    lastPosition: position.nullable(),
+    lastReadAt: timestamp.nullable(),
+  }),
+  folders: z.object({ id, name, parentId: id.nullable(), sortOrder: z.int() }),
+  folderItems: z.object({ folderId: id, transcriptId: id }),
+  issueCodes: z.object({
+    id,
+    transcriptId: id.nullable(),
+    name: limitName(MAX_ISSUE_CODE_NAME_LENGTH),
+    color: z.string().regex(/^#[0-9a-f]{6}$/i),
+    description: optionalText,
+    trialSet: z
+      .object({ partyName: z.string(), kind: z.enum(['affirmative', 'counter']) })
+      .nullable(),
+  }),
+  designations: z.object({
+    id,
+    transcriptId: id,
+    issueCodeId: id,
+    range,
+    note: optionalText,
+    flagged: z.boolean(),
+    objections: z.array(z.string()),
+    response: optionalText,
+    ruling: z.enum(['sustained', 'overruled', 'reserved']).nullable(),
+    counterToId: id.nullable(),
+    createdAt: timestamp,
+  }),
+  markups: z.object({
+    id,
+    transcriptId: id,
+    kind: z.enum(['highlight', 'underline', 'flag', 'note']),
+    range,
+    text: optionalText,
+    createdAt: timestamp,
+  }),
+  exhibits: z.object({
+    id,
+    transcriptId: id.nullable(),
+    label: name,
+    entry: entryName,
+    pageCount: z.int().nonnegative().nullable(),
+    addedAt: timestamp,
+  }),
+};
+
+export type ListName = keyof typeof recordSchemas;
+
+export type ManifestLists = { [Name in ListName]: z.infer<(typeof recordSchemas)[Name]>[] };
+
+export type Manifest = z.infer<typeof headerSchema> & ManifestLists;
+
+export type ManifestTranscript = Manifest['transcripts'][number];

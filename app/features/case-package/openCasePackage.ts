@@ -1,0 +1,42 @@
+import { sum } from 'es-toolkit';
+import { createYieldPoint } from '../../data/core/progress';
+import type { DataContext } from '../../data/dataContext';
+import { checksumSchema, CHECKSUMS_FILE_NAME } from './checksums';
+import { loadZip } from './loadZip';
+import { MANIFEST_FILE_NAME, type Manifest } from './manifestSchema';
+import { PackageArchive } from './PackageArchive';
+import { assertWithinLimit } from './packageLimits';
+import { parseJson, parseList } from './parseJson';
+import { parseManifest } from './parseManifest';
+import { listEntryNames } from './validateReferences';
+
+/** It holds the whole zip file in memory. */
+export interface CasePackage {
+  archive: PackageArchive;
+  manifest: Manifest;
+}
+
+/** Validates case.json, and checks that the files it names exist. It changes nothing. */
+export async function openCasePackage(
+  data: DataContext,
+  uri: string,
+  signal?: AbortSignal,
+): Promise<CasePackage> {
+  const archive = new PackageArchive(await loadZip(data.files.fileSystem, uri, signal));
+  const yieldIfDue = createYieldPoint(signal);
+  async function readJson(name: string): Promise<unknown> {
+    const value = parseJson(await archive.readText(name, yieldIfDue), name);
+    await yieldIfDue();
+    return value;
+  }
+
+  // case.json comes first, because a newer format may keep its checksums in another way.
+  const manifest = await parseManifest(await readJson(MANIFEST_FILE_NAME), signal);
+  const checksums = await readJson(CHECKSUMS_FILE_NAME);
+  archive.setChecksums(await parseList(checksumSchema, checksums, CHECKSUMS_FILE_NAME, signal));
+  const entryNames = listEntryNames(manifest);
+  assertWithinLimit('fileCount', entryNames.length);
+  const sizes = [MANIFEST_FILE_NAME, ...entryNames].map((name) => archive.getSize(name));
+  assertWithinLimit('unpackedSize', sum(sizes));
+  return { archive, manifest };
+}

@@ -1,0 +1,23 @@
+import { PackageError } from './PackageError';
+
+const MEGABYTE = 1024 * 1024;
+
+/** Export and import check the same limits, so that every exported package can be imported. */
+export const PACKAGE_LIMITS = {
+  packageSize: 400 * MEGABYTE,
+  unpackedSize: 2048 * MEGABYTE,
+  /** For `case.json` and each transcript's pages, which are parsed in memory. */
+  jsonSize: 64 * MEGABYTE,
+  /** Exhibits, and two files for each transcript. */
+  fileCount: 10_000,
+  /** Finder and Explorer add entries for directories and metadata, which `fileCount` leaves out. */
+  entryCount: 25_000,
+};
+
+export function assertWithinLimit(limitName: keyof typeof PACKAGE_LIMITS, value: number): void {
+  const limit = PACKAGE_LIMITS[limitName];
+  if (value <= limit) return;
+  throw new PackageError(limitName, `Package ${limitName} ${value} exceeds the limit ${limit}`, {
+    limit: limitName.endsWith('Size') ? limit / MEGABYTE : limit,
+  });
+}

@@ -1,0 +1,43 @@
+import type { z } from 'zod';
+import {
+  FORMAT_VERSION,
+  headerSchema,
+  MANIFEST_FILE_NAME,
+  recordSchemas,
+  versionSchema,
+  type ListName,
+  type Manifest,
+} from './manifestSchema';
+import { PackageError } from './PackageError';
+import { parseList, parseValue } from './parseJson';
+import { validateReferences } from './validateReferences';
+
+function assertSupportedVersion(value: unknown): void {
+  const { data } = versionSchema.safeParse(value);
+  if (!data) throw new PackageError('notPackage', 'case.json has no format and formatVersion');
+  if (data.formatVersion > FORMAT_VERSION) {
+    const message = `formatVersion ${data.formatVersion} is above ${FORMAT_VERSION}`;
+    throw new PackageError('newerFormat', message);
+  }
+}
+
+/** Validates the content of case.json, and drops every field that the schema does not declare. */
+export async function parseManifest(value: unknown, signal?: AbortSignal): Promise<Manifest> {
+  assertSupportedVersion(value);
+  const lists = value as Record<ListName, unknown>;
+  const parseRecords = <Item>(listName: ListName, schema: z.ZodType<Item>): Promise<Item[]> =>
+    parseList(schema, lists[listName], `${MANIFEST_FILE_NAME} › ${listName}`, signal);
+
+  const manifest: Manifest = {
+    ...parseValue(headerSchema, value, MANIFEST_FILE_NAME),
+    transcripts: await parseRecords('transcripts', recordSchemas.transcripts),
+    folders: await parseRecords('folders', recordSchemas.folders),
+    folderItems: await parseRecords('folderItems', recordSchemas.folderItems),
+    issueCodes: await parseRecords('issueCodes', recordSchemas.issueCodes),
+    designations: await parseRecords('designations', recordSchemas.designations),
+    markups: await parseRecords('markups', recordSchemas.markups),
+    exhibits: await parseRecords('exhibits', recordSchemas.exhibits),
+  };
+  await validateReferences(manifest, signal);
+  return manifest;
+}

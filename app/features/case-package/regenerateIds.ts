@@ -1,0 +1,58 @@
+import { memoize } from 'es-toolkit';
+import { createYieldPoint } from '../../data/core/progress';
+import type { Manifest } from './manifestSchema';
+
+/** Returns a manifest whose records have new ids and refer to each other as before. */
+export async function regenerateIds(
+  manifest: Manifest,
+  generateId: () => string,
+  signal?: AbortSignal,
+): Promise<Manifest> {
+  const yieldIfDue = createYieldPoint(signal);
+  // Each list is its own table, so one mapping serves even if two lists use the same id.
+  const mapId = memoize((_packageId: string) => generateId());
+  const mapOptionalId = (id: string | null): string | null => (id === null ? null : mapId(id));
+
+  async function mapList<Item>(
+    records: readonly Item[],
+    getChanges: (record: Item) => Partial<Item>,
+  ): Promise<Item[]> {
+    const mappedRecords = [];
+    for (const record of records) {
+      mappedRecords.push({ ...record, ...getChanges(record) });
+      await yieldIfDue();
+    }
+    return mappedRecords;
+  }
+
+  return {
+    ...manifest,
+    transcripts: await mapList(manifest.transcripts, ({ id }) => ({ id: mapId(id) })),
+    folders: await mapList(manifest.folders, ({ id, parentId }) => ({
+      id: mapId(id),
+      parentId: mapOptionalId(parentId),
+    })),
+    folderItems: await mapList(manifest.folderItems, ({ folderId, transcriptId }) => ({
+      folderId: mapId(folderId),
+      transcriptId: mapId(transcriptId),
+    })),
+    issueCodes: await mapList(manifest.issueCodes, ({ id, transcriptId }) => ({
+      id: mapId(id),
+      transcriptId: mapOptionalId(transcriptId),
+    })),
+    designations: await mapList(manifest.designations, (designation) => ({
+      id: mapId(designation.id),
+      transcriptId: mapId(designation.transcriptId),
+      issueCodeId: mapId(designation.issueCodeId),
+      counterToId: mapOptionalId(designation.counterToId),
+    })),
+    markups: await mapList(manifest.markups, ({ id, transcriptId }) => ({
+      id: mapId(id),
+      transcriptId: mapId(transcriptId),
+    })),
+    exhibits: await mapList(manifest.exhibits, ({ id, transcriptId }) => ({
+      id: mapId(id),
+      transcriptId: mapOptionalId(transcriptId),
+    })),
+  };
+}

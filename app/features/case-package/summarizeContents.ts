@@ -1,0 +1,54 @@
+import { sumBy } from 'es-toolkit';
+import type { CaseContents } from './caseContents';
+import type { Manifest } from './manifestSchema';
+
+export interface ContentsSummary {
+  transcriptCount: number;
+  pageCount: number;
+  exhibitCount: number;
+  folderCount: number;
+  issueCodeCount: number;
+  designationCount: number;
+  highlightCount: number;
+  noteCount: number;
+  flagCount: number;
+  descriptionCount: number;
+  trialSetCount: number;
+  objectionCount: number;
+}
+
+/** `highlightCount` includes underlines. Notes and flags include those on designations. */
+export function summarizeContents(contents: CaseContents | Manifest): ContentsSummary {
+  const { transcripts, issueCodes, designations, markups } = contents;
+  const summary: ContentsSummary = {
+    transcriptCount: transcripts.length,
+    pageCount: sumBy<{ pageCount: number }>(transcripts, ({ pageCount }) => pageCount),
+    exhibitCount: contents.exhibits.length,
+    folderCount: contents.folders.length,
+    issueCodeCount: issueCodes.length,
+    designationCount: designations.length,
+    highlightCount: 0,
+    noteCount: 0,
+    flagCount: 0,
+    descriptionCount: issueCodes.filter(({ description }) => description).length,
+    trialSetCount: issueCodes.filter(({ trialSet }) => trialSet).length,
+    objectionCount: 0,
+  };
+  for (const { note, flagged, objections } of designations) {
+    if (note) summary.noteCount += 1;
+    if (flagged) summary.flagCount += 1;
+    summary.objectionCount += objections.length;
+  }
+  for (const { kind, text } of markups) {
+    if (kind === 'note' || text) summary.noteCount += 1;
+    if (kind === 'flag') summary.flagCount += 1;
+    if (kind === 'highlight' || kind === 'underline') summary.highlightCount += 1;
+  }
+  return summary;
+}
+
+/** Whether a package holds anything that "Without my notes" would remove. */
+export function hasWorkProduct(summary: ContentsSummary): boolean {
+  const { noteCount, flagCount, descriptionCount, trialSetCount, objectionCount } = summary;
+  return noteCount + flagCount + descriptionCount + trialSetCount + objectionCount > 0;
+}

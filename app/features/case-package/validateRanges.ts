@@ -1,0 +1,36 @@
+import { groupBy } from 'es-toolkit';
+import { formatCitation, isValidLineRange } from '../../data/core/lineRange';
+import { hasPosition, type PageOutline } from '../../data/core/outline';
+import { formatTranscriptLabel } from '../transcripts/transcriptLabels';
+import type { Manifest, ManifestTranscript } from './manifestSchema';
+import { PackageError } from './PackageError';
+
+type RangeValidator = (transcript: ManifestTranscript, outline: readonly PageOutline[]) => void;
+
+/** Returns a function that throws unless a transcript's ranges start and end on its lines. */
+export function createRangeValidator({
+  designations,
+  markups,
+  transcripts,
+}: Manifest): RangeValidator {
+  // Keyed by index, because an id from a package can be any string, `__proto__` included.
+  const indexById = new Map(transcripts.map(({ id }, index) => [id, index]));
+  const getIndex = (id: string): number => indexById.get(id) ?? -1;
+  const recordsByIndex = groupBy([...designations, ...markups], (record) =>
+    getIndex(record.transcriptId),
+  );
+  return (transcript, outline) => {
+    for (const { range } of recordsByIndex[getIndex(transcript.id)] ?? []) {
+      const { start, end } = range;
+      if (isValidLineRange(range) && hasPosition(outline, start) && hasPosition(outline, end)) {
+        continue;
+      }
+      const citation = formatCitation(range);
+      const message = `Range ${citation} is not in transcript ${transcript.id}`;
+      throw new PackageError('rangeOutside', message, {
+        citation,
+        transcript: formatTranscriptLabel(transcript),
+      });
+    }
+  };
+}

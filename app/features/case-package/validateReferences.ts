@@ -1,0 +1,102 @@
+import { createYieldPoint } from '../../data/core/progress';
+import { t } from '../../i18n';
+import { MANIFEST_FILE_NAME, type ListName, type Manifest } from './manifestSchema';
+import { PackageError } from './PackageError';
+
+type TargetName = 'transcripts' | 'folders' | 'issueCodes' | 'designations';
+
+/** Lists the zip entries that a manifest refers to. */
+export function listEntryNames({ transcripts, exhibits }: Manifest): string[] {
+  return [
+    ...transcripts.flatMap(({ sourceEntry, pagesEntry }) => [sourceEntry, pagesEntry]),
+    ...exhibits.map(({ entry }) => entry),
+  ];
+}
+
+function createInvalidDataError(subject: string, problem: string): PackageError {
+  const location = `${MANIFEST_FILE_NAME} › ${subject}`;
+  return new PackageError('invalidData', `${location} ${problem}`, { location });
+}
+
+function assertUnique(subject: string, keys: readonly string[]): void {
+  if (new Set(keys).size !== keys.length) throw createInvalidDataError(subject, 'has duplicates');
+}
+
+function assertAcyclic(folders: Manifest['folders']): void {
+  const childIds = new Map<string | null, string[]>();
+  for (const { id, parentId } of folders) {
+    const siblingIds = childIds.get(parentId) ?? [];
+    siblingIds.push(id);
+    childIds.set(parentId, siblingIds);
+  }
+  const reachableIds = new Set(childIds.get(null));
+  for (const id of reachableIds) childIds.get(id)?.forEach((childId) => reachableIds.add(childId));
+  if (reachableIds.size < folders.length) throw createInvalidDataError('folders', 'has a cycle');
+}
+
+/** Throws unless ids are unique, every reference resolves, and the folders form a tree. */
+export async function validateReferences(manifest: Manifest, signal?: AbortSignal): Promise<void> {
+  const yieldIfDue = createYieldPoint(signal);
+
+  async function collectIds(listName: Exclude<ListName, 'folderItems'>): Promise<Set<string>> {
+    const ids = new Set(manifest[listName].map(({ id }) => id));
+    if (ids.size < manifest[listName].length) {
+      throw createInvalidDataError(listName, 'has duplicate ids');
+    }
+    await yieldIfDue();
+    return ids;
+  }
+
+  const idsByList = {
+    transcripts: await collectIds('transcripts'),
+    folders: await collectIds('folders'),
+    issueCodes: await collectIds('issueCodes'),
+    designations: await collectIds('designations'),
+    markups: await collectIds('markups'),
+    exhibits: await collectIds('exhibits'),
+  };
+
+  function createDanglingError(listName: ListName, target: TargetName, id: string): PackageError {
+    return new PackageError('danglingReference', `${listName} refers to ${target} id ${id}`, {
+      source: t(`casePackage.referenceSources.${listName as Exclude<ListName, 'transcripts'>}`),
+      target: t(`casePackage.referenceTargets.${target}`),
+    });
+  }
+
+  async function assertResolved<Name extends ListName>(
+    listName: Name,
+    target: TargetName,
+    getId: (record: Manifest[Name][number]) => string | null,
+  ): Promise<void> {
+    for (const record of manifest[listName]) {
+      const id = getId(record);
+      if (id !== null && !idsByList[target].has(id))
+        throw createDanglingError(listName, target, id);
+    }
+    await yieldIfDue();
+  }
+
+  await assertResolved('folders', 'folders', (folder) => folder.parentId);
+  await assertResolved('folderItems', 'folders', (item) => item.folderId);
+  await assertResolved('folderItems', 'transcripts', (item) => item.transcriptId);
+  await assertResolved('issueCodes', 'transcripts', (code) => code.transcriptId);
+  await assertResolved('designations', 'transcripts', (designation) => designation.transcriptId);
+  await assertResolved('designations', 'issueCodes', (designation) => designation.issueCodeId);
+  await assertResolved('designations', 'designations', (designation) => designation.counterToId);
+  await assertResolved('markups', 'transcripts', (markup) => markup.transcriptId);
+  await assertResolved('exhibits', 'transcripts', (exhibit) => exhibit.transcriptId);
+
+  const scopeByCodeId = new Map(manifest.issueCodes.map((code) => [code.id, code.transcriptId]));
+  for (const { transcriptId, issueCodeId } of manifest.designations) {
+    if ((scopeByCodeId.get(issueCodeId) ?? transcriptId) !== transcriptId) {
+      throw createDanglingError('designations', 'issueCodes', issueCodeId);
+    }
+  }
+  assertAcyclic(manifest.folders);
+  assertUnique(
+    'folderItems',
+    manifest.folderItems.map((item) => JSON.stringify([item.folderId, item.transcriptId])),
+  );
+  // An entry that several records shared would be unpacked several times, past the size limit.
+  assertUnique('entry names', listEntryNames(manifest));
+}
