@@ -4,7 +4,24 @@ import { insertRows } from '../database/insertRows';
 import { updateRow } from '../database/updateRow';
 import { RANGE_ORDER, toLineRange, toRangeColumns, type RangeColumns } from './rangeColumns';
 
-type MarkupRow = RangeColumns & Pick<Markup, 'id' | 'kind' | 'text'> & { created_at: string };
+interface MarkupRow extends RangeColumns, Pick<Markup, 'id' | 'kind' | 'text'> {
+  transcript_id: string;
+  created_at: string;
+}
+
+export type MarkupDraft = Omit<Markup, 'id' | 'createdAt'>;
+export type MarkupChanges = Partial<Pick<Markup, 'range' | 'text'>>;
+
+function toMarkup(row: MarkupRow): Markup {
+  return {
+    id: row.id,
+    transcriptId: row.transcript_id,
+    kind: row.kind,
+    range: toLineRange(row),
+    text: row.text,
+    createdAt: row.created_at,
+  };
+}
 
 /** Lists in page order. */
 export async function listMarkups(sql: SqlReader, transcriptId: string): Promise<Markup[]> {
@@ -12,14 +29,25 @@ export async function listMarkups(sql: SqlReader, transcriptId: string): Promise
     `SELECT * FROM markups WHERE transcript_id = ? ORDER BY ${RANGE_ORDER}, rowid`,
     [transcriptId],
   );
-  return rows.map((row) => ({
-    id: row.id,
-    transcriptId,
-    kind: row.kind,
-    range: toLineRange(row),
-    text: row.text,
-    createdAt: row.created_at,
-  }));
+  return rows.map(toMarkup);
+}
+
+export async function getMarkup(sql: SqlReader, markupId: string): Promise<Markup> {
+  const row = await sql.getFirst<MarkupRow>('SELECT * FROM markups WHERE id = ?', [markupId]);
+  if (!row) throw new Error(`Markup not found: markupId ${markupId}`);
+  return toMarkup(row);
+}
+
+export async function findEqualMarkup(
+  sql: SqlReader,
+  { transcriptId, kind, text, range: { start, end } }: MarkupDraft,
+): Promise<Markup | null> {
+  const row = await sql.getFirst<MarkupRow>(
+    `SELECT * FROM markups
+     WHERE transcript_id = ? AND kind = ? AND text IS ? AND (${RANGE_ORDER}) = (?, ?, ?, ?)`,
+    [transcriptId, kind, text, start.page, start.line, end.page, end.line],
+  );
+  return row && toMarkup(row);
 }
 
 export function insertMarkups(
@@ -39,7 +67,7 @@ export function insertMarkups(
 export function updateMarkup(
   transaction: SqlTransaction,
   markupId: string,
-  { range, text }: Partial<Pick<Markup, 'range' | 'text'>>,
+  { range, text }: MarkupChanges,
 ): Promise<void> {
   return updateRow(transaction, 'markups', markupId, { text, ...(range && toRangeColumns(range)) });
 }

@@ -1,0 +1,15 @@
+import { t } from '../../i18n';
+import { isDesignation, type Annotation, type CodedDesignation } from './annotations';
+
+/** The issue code's name, or the kind of markup. */
+export function getAnnotationName(annotation: Annotation): string {
+  return isDesignation(annotation)
+    ? annotation.issueCode.name
+    : t(`reader.markup.${annotation.kind}`);
+}
+
+/** `402 Relevance, 802 Hearsay · Sustained` */
+export function formatObjections({ objections, ruling }: CodedDesignation): string {
+  const grounds = objections.join(', ');
+  return ruling === null ? grounds : `${grounds} · ${t(`trial.rulings.${ruling}`)}`;
+}

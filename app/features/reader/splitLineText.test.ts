@@ -1,0 +1,48 @@
+import fc from 'fast-check';
+import { splitLineText } from './splitLineText';
+
+const NO_SPANS = { links: [], matches: [] };
+const joinText = (segments) => segments.map(({ text }) => text).join('');
+
+test('the speaker letter and the margin are separate from the body', () => {
+  const segments = splitLineText('    A.  Not at that time.', { ...NO_SPANS, keepsLayout: true });
+  expect(segments.map(({ part, text }) => [part, text])).toEqual([
+    ['margin', '    '],
+    ['speakerLetter', 'A.'],
+    ['margin', '  '],
+    ['body', 'Not at that time.'],
+  ]);
+});
+
+test('a sentence that starts with "A" has no speaker letter', () => {
+  expect(splitLineText('A week later.', { ...NO_SPANS, keepsLayout: true })).toMatchObject([
+    { part: 'body' },
+  ]);
+});
+
+test('spans keep their characters when the layout is collapsed', () => {
+  const text = '    Q.  See  Exhibit 7.  Yes?';
+  const links = [{ startOffset: text.indexOf('Exhibit'), endOffset: text.indexOf('.  Yes') }];
+  const matches = [{ startOffset: text.indexOf('7'), endOffset: text.indexOf('?') }];
+  const segments = splitLineText(text, { links, matches, keepsLayout: false });
+  expect(joinText(segments)).toBe('Q. See Exhibit 7. Yes?');
+  expect(joinText(segments.filter(({ link }) => link))).toBe('Exhibit 7');
+  expect(joinText(segments.filter(({ match }) => match))).toBe('7. Yes');
+});
+
+test('no character is lost or repeated, whatever the spans', () => {
+  const textArbitrary = fc.string({ unit: fc.constantFrom('Q', 'A', '.', ' ', '\n', 'x') });
+  const spansArbitrary = fc.array(fc.record({ startOffset: fc.nat(12), endOffset: fc.nat(12) }));
+  const property = fc.property(
+    textArbitrary,
+    spansArbitrary,
+    spansArbitrary,
+    (text, links, matches) => {
+      expect(joinText(splitLineText(text, { links, matches, keepsLayout: true }))).toBe(text);
+      expect(joinText(splitLineText(text, { links, matches, keepsLayout: false }))).toBe(
+        text.replace(/ +/g, ' ').replace(/^ /gm, ''),
+      );
+    },
+  );
+  fc.assert(property, { seed: 7 });
+});

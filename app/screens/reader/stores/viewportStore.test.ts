@@ -1,0 +1,90 @@
+import { addTranscript, buildPages, parseRange } from '../../../../test/helpers/fixtures';
+import { createTestData } from '../../../../test/helpers/testData';
+import { formatLinePosition } from '../../../data/core/lineRange';
+import { getOutline } from '../../../data/repositories/transcriptTextRepository';
+import { createCase } from '../../../features/cases/caseActions';
+import { BATCH_ROW_COUNT, createViewportStore } from './viewportStore';
+
+const parsePosition = (citation) => parseRange(citation).start;
+
+async function openViewport({ pageCount = 40, lastCitation = '22:10', range } = {}) {
+  const data = await createTestData();
+  const { id } = await addTranscript(data, (await createCase(data, 'Case')).id, {
+    pages: buildPages({ pageCount }),
+  });
+  const source = { transcriptId: id, outline: await getOutline(data.database, id) };
+  const store = await createViewportStore(data, source, {
+    lastPosition: parsePosition(lastCitation),
+    range,
+  });
+  const getCitation = () => formatLinePosition(store.getState().topRow.position);
+  return { ...store.getState(), getState: store.getState, getCitation };
+}
+
+test('a transcript of any length opens with one batch of rows, starting at the saved line', async () => {
+  const { rowWindow } = await openViewport({ pageCount: 600, lastCitation: '300:10' });
+  expect(rowWindow.rows).toHaveLength(BATCH_ROW_COUNT);
+  expect(rowWindow.rows[0].position).toEqual({ page: 300, line: 10 });
+});
+
+test('opening at a range shows two lines of context and offers the saved position', async () => {
+  const { getCitation, returnPoint } = await openViewport({ range: parseRange('30:9-30:12') });
+  expect([getCitation(), returnPoint.position]).toEqual(['30:7', { page: 22, line: 10 }]);
+});
+
+test('concurrent extensions reach both ends with every row once', async () => {
+  const { extendForward, extendBackward, getState } = await openViewport();
+  while (getState().rowWindow.hasRowsBefore || getState().rowWindow.hasRowsAfter) {
+    await Promise.all([extendForward(), extendBackward(100), extendForward(), extendBackward(12)]);
+  }
+  const keys = getState().rowWindow.rows.map(({ key }) => key);
+  expect(keys).toHaveLength(40 * 26);
+  expect(keys).toEqual([...new Set(keys)].sort((first, second) => first - second));
+});
+
+test('an extension that a jump overtakes adds nothing to the new window', async () => {
+  const { extendForward, extendBackward, jumpToPosition, getState } = await openViewport();
+  await Promise.all([jumpToPosition(parsePosition('5:3')), extendForward(), extendBackward(12)]);
+  const { rows } = getState().rowWindow;
+  expect([rows.length, rows[0].position]).toEqual([BATCH_ROW_COUNT, { page: 5, line: 3 }]);
+});
+
+test('the last of several jumps wins, and one step returns from it', async () => {
+  const { jumpToPosition, jumpBack, getCitation, getState } = await openViewport();
+  await Promise.all([jumpToPosition(parsePosition('5:3')), jumpToPosition(parsePosition('31:4'))]);
+  expect(getCitation()).toBe('31:4');
+  await jumpBack();
+  expect([getCitation(), getState().returnPoint]).toEqual(['22:10', null]);
+});
+
+test('a series of search hits returns to where the series began', async () => {
+  const { jumpToRange, jumpBack, getCitation } = await openViewport();
+  for (const citation of ['25:9', '30:9', '35:9'])
+    await jumpToRange(parseRange(citation), 'search');
+  await jumpBack();
+  expect(getCitation()).toBe('22:10');
+});
+
+test('a range that is already in view is marked without moving', async () => {
+  const { rowWindow, setVisibleRows, jumpToRange, getState } = await openViewport();
+  setVisibleRows(rowWindow.rows[0], rowWindow.rows[20].key);
+  await jumpToRange(parseRange('22:15-22:18'));
+  expect(getState()).toMatchObject({
+    rowWindow: { id: rowWindow.id },
+    focusRange: parseRange('22:15-22:18'),
+    returnPoint: null,
+  });
+});
+
+test('restartWindow starts at the top row and can still reach the end', async () => {
+  const { extendForward, setVisibleRows, restartWindow, getState } = await openViewport({
+    lastCitation: '32:1',
+  });
+  await extendForward();
+  const { rows, hasRowsAfter } = getState().rowWindow;
+  expect(hasRowsAfter).toBe(false);
+  setVisibleRows(rows[5], rows[25].key);
+  restartWindow();
+  await extendForward();
+  expect(getState().rowWindow.rows).toEqual(rows.slice(5));
+});
