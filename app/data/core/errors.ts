@@ -32,8 +32,11 @@ export function isDiskFullError(error: unknown): boolean {
   return DISK_FULL_PATTERN.test(message) || isDiskFullError(cause);
 }
 
-export function getUserMessage(error: unknown): string {
+export function getUserMessage(
+  error: unknown,
+  defaultMessage: string = t('common.errors.unexpected'),
+): string {
   if (isDiskFullError(error)) return t('common.errors.diskFull');
   if (error instanceof UserFacingError) return error.userMessage;
-  return t('common.errors.unexpected');
+  return defaultMessage;
 }

@@ -27,13 +27,19 @@ function padNumbers(name: string): string {
   return name.replace(/\d+/g, (digits) => digits.padStart(12, '0'));
 }
 
-/** Returns a typed name with its whitespace collapsed, or throws if it is empty or too long. */
-export function requireName(typedName: string, maxLength: number): string {
-  const name = collapseWhitespace(typedName);
+export function findNameError(name: string, maxLength: number): UserFacingError | null {
   const length = [...name].length;
-  if (length >= 1 && length <= maxLength) return name;
-  throw new UserFacingError(
+  if (length >= 1 && length <= maxLength) return null;
+  return new UserFacingError(
     `Invalid name: length ${length} is outside 1..${maxLength}`,
     length === 0 ? t('common.errors.nameRequired') : t('common.errors.nameTooLong', { maxLength }),
   );
+}
+
+/** Returns a typed name with its whitespace collapsed, or throws if it is empty or too long. */
+export function requireName(typedName: string, maxLength: number): string {
+  const name = collapseWhitespace(typedName);
+  const error = findNameError(name, maxLength);
+  if (error) throw error;
+  return name;
 }

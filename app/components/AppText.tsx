@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { Text, type TextProps } from 'react-native';
+import { useTheme } from '../design/theme';
+import { FONTS, TYPOGRAPHY, type ColorName } from '../design/tokens';
+
+/** Interface text follows the system text size up to this factor, the 200% that WCAG asks for. */
+export const MAX_FONT_SCALE = 2;
+
+export interface AppTextProps extends TextProps {
+  variant?: keyof typeof TYPOGRAPHY;
+  color?: ColorName;
+  isSemibold?: boolean;
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  isSemibold = false,
+  style,
+  ...textProps
+}: AppTextProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      {...textProps}
+      style={[
+        TYPOGRAPHY[variant],
+        { color: colors[color] },
+        isSemibold && { fontFamily: FONTS.semibold },
+        style,
+      ]}
+    />
+  );
+}

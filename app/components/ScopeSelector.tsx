@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+import type { Scope, Transcript } from '../data/core/entities';
+import { getWitnessKey } from '../data/core/names';
+import { formatTranscriptLabel } from '../features/transcripts/transcriptLabels';
+import { groupByWitness } from '../features/transcripts/witnesses';
+import { t } from '../i18n';
+import { ButtonGroup } from './ButtonGroup';
+import { OptionPicker } from './OptionPicker';
+
+interface ScopeSelectorProps {
+  /** All transcripts of the case. */
+  transcripts: readonly Transcript[];
+  scope: Scope;
+  onChange: (scope: Scope) => void;
+}
+
+const SCOPE_KINDS = ['case', 'witness', 'transcript'] as const;
+
+function isInScope(transcript: Transcript, scope: Scope): boolean {
+  if (scope.kind === 'transcript') return transcript.id === scope.transcriptId;
+  return (
+    scope.kind === 'case' || getWitnessKey(transcript.deponent) === getWitnessKey(scope.deponent)
+  );
+}
+
+/** Case, Witness or Transcript. A narrower scope starts at the first transcript of the current one. */
+export function ScopeKindSelector({
+  transcripts,
+  scope,
+  onChange,
+  style,
+}: ScopeSelectorProps & { style?: StyleProp<ViewStyle> }): ReactNode {
+  function selectKind(kind: Scope['kind']): void {
+    const transcript = transcripts.find((candidate) => isInScope(candidate, scope));
+    if (kind === 'case' || !transcript) onChange({ kind: 'case' });
+    else if (kind === 'witness') onChange({ kind, deponent: transcript.deponent });
+    else onChange({ kind, transcriptId: transcript.id });
+  }
+
+  const options = SCOPE_KINDS.map((kind) => ({ value: kind, label: t(`common.scope.${kind}`) }));
+  return (
+    <ButtonGroup
+      label={t('common.scope.label')}
+      options={options}
+      value={scope.kind}
+      onChange={selectKind}
+      style={style}
+    />
+  );
+}
+
+/** Picks the witness or the transcript of a scope. It shows nothing for the whole case. */
+export function ScopeTargetPicker({ transcripts, scope, onChange }: ScopeSelectorProps): ReactNode {
+  if (scope.kind === 'case') return null;
+  const witnesses = groupByWitness(transcripts);
+  if (scope.kind === 'witness') {
+    const witnessKey = getWitnessKey(scope.deponent);
+    return (
+      <OptionPicker
+        label={t('common.scope.witness')}
+        options={witnesses.map(({ name }) => ({ value: name, label: name }))}
+        value={witnesses.find(({ key }) => key === witnessKey)?.name ?? scope.deponent}
+        onChange={(deponent) => onChange({ kind: 'witness', deponent })}
+      />
+    );
+  }
+  return (
+    <OptionPicker
+      label={t('common.scope.transcript')}
+      options={witnesses
+        .flatMap((witness) => witness.transcripts)
+        .map((transcript) => ({ value: transcript.id, label: formatTranscriptLabel(transcript) }))}
+      value={scope.transcriptId}
+      onChange={(transcriptId) => onChange({ kind: 'transcript', transcriptId })}
+    />
+  );
+}

@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SPACING } from '../../design/tokens';
+import { AppText } from '../AppText';
+import { Button, type ButtonProps } from '../Button';
+import { OverlayFrame } from './OverlayFrame';
+
+interface DialogProps {
+  title: string;
+  message?: string;
+  /** Two stand side by side; more are stacked. */
+  buttons: readonly ButtonProps[];
+  onDismiss: () => void;
+  children?: ReactNode;
+}
+
+/** A centred card for a name or a confirmation. A tap outside does not close it. */
+export function Dialog({ title, message, buttons, onDismiss, children }: DialogProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  return (
+    <OverlayFrame
+      label={title}
+      onDismiss={onDismiss}
+      dismissesOnOutsideTap={false}
+      containerStyle={[
+        styles.container,
+        { paddingTop: insets.top + SPACING.sm, paddingBottom: insets.bottom + SPACING.sm },
+      ]}
+      cardStyle={styles.card}
+    >
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        bounces={false}
+        contentContainerStyle={styles.content}
+      >
+        <View style={styles.texts}>
+          <AppText variant="title" role="heading">
+            {title}
+          </AppText>
+          {message !== undefined && <AppText color="textSecondary">{message}</AppText>}
+        </View>
+        {children}
+        <View style={styles.buttons}>
+          {buttons.map((button) => (
+            <Button
+              key={button.label}
+              {...button}
+              style={buttons.length > 2 ? styles.stackedButton : styles.button}
+            />
+          ))}
+        </View>
+      </ScrollView>
+    </OverlayFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: SPACING.lg },
+  card: { width: '100%', maxWidth: 400 },
+  content: { gap: SPACING.lg, padding: 20 },
+  texts: { gap: 6 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, marginTop: SPACING.xs },
+  button: { flexGrow: 1, minWidth: '45%' },
+  stackedButton: { width: '100%' },
+});

@@ -1,0 +1,91 @@
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import {
+  BackHandler,
+  KeyboardAvoidingView,
+  Pressable,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { createStyles } from '../../design/theme';
+import { OVERLAY_SHADOW, RADIUS } from '../../design/tokens';
+
+const ENTRY_DURATION_MS = 180;
+const ENTRY_DISTANCE = 16;
+
+interface OverlayFrameProps {
+  label: string;
+  /** Called by Android's back button and by VoiceOver's escape gesture. */
+  onDismiss: () => void;
+  /** Whether a tap outside the card calls `onDismiss` too. */
+  dismissesOnOutsideTap: boolean;
+  containerStyle: StyleProp<ViewStyle>;
+  cardStyle: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** The scrim, card, entry animation and keyboard handling that Dialog and Sheet share. */
+export function OverlayFrame({
+  label,
+  onDismiss,
+  dismissesOnOutsideTap,
+  containerStyle,
+  cardStyle,
+  children,
+}: OverlayFrameProps): ReactNode {
+  const styles = useStyles();
+  const entryProgress = useSharedValue(0);
+  const handleBackPress = useEffectEvent(() => {
+    onDismiss();
+    return true;
+  });
+
+  useEffect(() => {
+    entryProgress.set(withTiming(1, { duration: ENTRY_DURATION_MS }));
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
+    return () => subscription.remove();
+  }, [entryProgress]);
+
+  const scrimAnimation = useAnimatedStyle(() => ({ opacity: entryProgress.get() }));
+  const cardAnimation = useAnimatedStyle(() => ({
+    opacity: entryProgress.get(),
+    transform: [{ translateY: (1 - entryProgress.get()) * ENTRY_DISTANCE }],
+  }));
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimAnimation]} />
+      <View style={[styles.fill, containerStyle]}>
+        <Pressable
+          aria-hidden
+          focusable={false}
+          testID="overlay-scrim"
+          onPress={dismissesOnOutsideTap ? () => onDismiss() : undefined}
+          style={StyleSheet.absoluteFill}
+        />
+        <Animated.View
+          role="dialog"
+          aria-label={label}
+          onAccessibilityEscape={() => onDismiss()}
+          style={[styles.card, cardStyle, cardAnimation]}
+        >
+          {children}
+        </Animated.View>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  fill: { flex: 1 },
+  scrim: { backgroundColor: colors.scrim },
+  card: {
+    flexShrink: 1,
+    overflow: 'hidden',
+    borderRadius: RADIUS.overlay,
+    backgroundColor: colors.overlay,
+    boxShadow: OVERLAY_SHADOW,
+  },
+}));

@@ -1,0 +1,116 @@
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CancellationError, getUserMessage } from '../../data/core/errors';
+import { createStyles } from '../../design/theme';
+import { OVERLAY_SHADOW, RADIUS, SPACING, TOUCH_TARGET } from '../../design/tokens';
+import { useSubmit } from '../../hooks/useSubmit';
+import { ToastContext, type ToastControls } from '../../hooks/useToast';
+import { t } from '../../i18n';
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+import { IconButton } from '../IconButton';
+import { Touchable } from '../Touchable';
+
+const SHORT_DURATION_MS = 3500;
+const LONG_DURATION_MS = 9000;
+/** Clears a screen's bottom bar. */
+const BOTTOM_OFFSET = 76;
+
+interface Toast {
+  message: string;
+  isError?: boolean;
+  undo?: () => Promise<unknown>;
+}
+
+export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const [toast, setToast] = useState<Toast | null>(null);
+
+  const controls = useMemo<ToastControls>(
+    () => ({
+      showToast: (message, options) => setToast({ message, ...options }),
+      showError: (error) => {
+        if (error instanceof CancellationError) return;
+        setToast({ message: getUserMessage(error), isError: true });
+      },
+    }),
+    [],
+  );
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const duration = toast.undo || toast.isError ? LONG_DURATION_MS : SHORT_DURATION_MS;
+    const timer = setTimeout(() => setToast(null), duration);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  const { submit: runUndo } = useSubmit(async ({ undo }: Toast) => {
+    setToast(null);
+    // A failed Undo is offered again, since it is the only way back.
+    await undo?.().catch((error: unknown) =>
+      setToast({ message: getUserMessage(error), isError: true, undo }),
+    );
+  });
+
+  return (
+    <ToastContext value={controls}>
+      {children}
+      {toast && (
+        <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.layer]}>
+          <View style={[styles.toast, { marginBottom: insets.bottom + BOTTOM_OFFSET }]}>
+            {toast.isError && <Icon name="alert-circle" size={20} color="inverseText" />}
+            <AppText
+              color="inverseText"
+              role={toast.isError ? 'alert' : undefined}
+              style={styles.message}
+            >
+              {toast.message}
+            </AppText>
+            {toast.undo && (
+              <Touchable feedback="fade" onPress={() => runUndo(toast)} style={styles.undoButton}>
+                <AppText isSemibold color="inversePrimary">
+                  {t('common.undo')}
+                </AppText>
+              </Touchable>
+            )}
+            <IconButton
+              icon="close"
+              size={18}
+              color="inverseText"
+              label={t('common.dismiss')}
+              onPress={() => setToast(null)}
+            />
+          </View>
+        </KeyboardAvoidingView>
+      )}
+    </ToastContext>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  layer: {
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingHorizontal: SPACING.lg,
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    maxWidth: 520,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACING.md,
+    borderRadius: RADIUS.overlay,
+    backgroundColor: colors.inverseBackground,
+    boxShadow: OVERLAY_SHADOW,
+  },
+  message: { flexShrink: 1, paddingVertical: SPACING.md, paddingHorizontal: 6 },
+  undoButton: {
+    minHeight: TOUCH_TARGET,
+    minWidth: TOUCH_TARGET,
+    justifyContent: 'center',
+    paddingLeft: SPACING.md,
+  },
+}));

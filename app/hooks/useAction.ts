@@ -1,0 +1,16 @@
+import { useToast } from './useToast';
+import { useSubmit } from './useSubmit';
+
+/** Returns a stable press handler that runs `action` once at a time and shows a failure as a toast. */
+export function useAction<Parameters extends unknown[]>(
+  action: (...parameters: Parameters) => Promise<unknown>,
+): (...parameters: Parameters) => Promise<void> {
+  const { showError } = useToast();
+  return useSubmit(async (...parameters: Parameters) => {
+    try {
+      await action(...parameters);
+    } catch (error) {
+      showError(error);
+    }
+  }).submit;
+}
