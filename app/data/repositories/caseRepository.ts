@@ -46,3 +46,17 @@ export function updateCase(
 export async function deleteCaseRow(transaction: SqlTransaction, caseId: string): Promise<void> {
   await transaction.run('DELETE FROM cases WHERE id = ?', [caseId]);
 }
+
+export async function countCaseFiles(
+  sql: SqlReader,
+  caseId: string,
+): Promise<Record<'exhibitCount' | 'reportCount', number>> {
+  const counts = await sql.getFirst<Record<'exhibitCount' | 'reportCount', number>>(
+    `SELECT (SELECT count(*) FROM exhibits WHERE case_id = cases.id) AS exhibitCount,
+       (SELECT count(*) FROM reports WHERE case_id = cases.id) AS reportCount
+     FROM cases WHERE id = ?`,
+    [caseId],
+  );
+  if (!counts) throw new Error(`Case not found: caseId ${caseId}`);
+  return counts;
+}

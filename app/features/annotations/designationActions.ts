@@ -6,12 +6,12 @@ import type { SqlReader } from '../../data/database/Database';
 import {
   deleteDesignationRows,
   insertDesignations,
-  listCounterDesignations,
   listDesignations,
   listDesignationsById,
   updateDesignation,
   type DesignationChanges,
 } from '../../data/repositories/designationRepository';
+import { captureDesignations, restoreDesignations } from './designationSnapshot';
 
 export type DesignationDraft = Pick<Designation, 'transcriptId' | 'issueCodeId' | 'range'> &
   DesignationChanges;
@@ -87,19 +87,13 @@ export async function deleteDesignations(
   data: DataContext,
   ids: readonly string[],
 ): Promise<() => Promise<void>> {
-  const { designations, counters } = await data.database.write(async (transaction) => {
-    const snapshot = {
-      designations: await listDesignationsById(transaction, ids),
-      counters: await listCounterDesignations(transaction, ids),
-    };
+  const snapshot = await data.database.write(async (transaction) => {
+    const deletedState = await captureDesignations(
+      transaction,
+      await listDesignationsById(transaction, ids),
+    );
     await deleteDesignationRows(transaction, ids);
-    return snapshot;
+    return deletedState;
   });
-  return () =>
-    data.database.write(async (transaction) => {
-      await insertDesignations(transaction, designations);
-      for (const { id, counterToId } of counters) {
-        await updateDesignation(transaction, id, { counterToId });
-      }
-    });
+  return () => data.database.write((transaction) => restoreDesignations(transaction, snapshot));
 }

@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import type { Transcript } from '../../data/core/entities';
+import { t } from '../../i18n';
+import { ButtonGroup } from '../ButtonGroup';
+import { FormSection } from '../FormSection';
+import { ScopeTargetPicker } from '../ScopeSelector';
+import { FieldError } from '../TextField';
+
+interface IssueCodeScopeFieldProps {
+  /** The transcripts to which the code can be limited. */
+  transcripts: readonly Transcript[];
+  transcriptId: string | null;
+  errorMessage: string | null;
+  onChange: (transcriptId: string | null) => void;
+}
+
+export function IssueCodeScopeField({
+  transcripts,
+  transcriptId,
+  errorMessage,
+  onChange,
+}: IssueCodeScopeFieldProps): ReactNode {
+  const [firstTranscript] = transcripts;
+  if (!firstTranscript) return null;
+  const hasChoice = transcripts.length > 1;
+  return (
+    <FormSection title={t('issueCodes.form.scope')}>
+      <ButtonGroup
+        label={t('issueCodes.form.scope')}
+        options={[
+          { value: 'case', label: t('issueCodes.caseWide') },
+          {
+            value: 'transcript',
+            label: t(
+              hasChoice ? 'issueCodes.form.oneTranscript' : 'issueCodes.form.thisTranscript',
+            ),
+          },
+        ]}
+        value={transcriptId === null ? 'case' : 'transcript'}
+        onChange={(kind) => onChange(kind === 'case' ? null : (transcriptId ?? firstTranscript.id))}
+      />
+      {hasChoice && transcriptId !== null && (
+        <ScopeTargetPicker
+          transcripts={transcripts}
+          scope={{ kind: 'transcript', transcriptId }}
+          onChange={(scope) => scope.kind === 'transcript' && onChange(scope.transcriptId)}
+        />
+      )}
+      <FieldError message={errorMessage} />
+    </FormSection>
+  );
+}

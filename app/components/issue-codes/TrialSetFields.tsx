@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import type { TrialSet } from '../../data/core/entities';
+import { t } from '../../i18n';
+import { ButtonGroup } from '../ButtonGroup';
+import { SwitchRow } from '../SwitchRow';
+import { TextField } from '../TextField';
+
+const KINDS = ['affirmative', 'counter'] as const;
+const MAX_PARTY_NAME_LENGTH = 100;
+
+interface TrialSetFieldsProps {
+  trialSet: TrialSet | null;
+  errorMessage: string | null;
+  onChange: (trialSet: TrialSet | null) => void;
+}
+
+export function TrialSetFields({
+  trialSet,
+  errorMessage,
+  onChange,
+}: TrialSetFieldsProps): ReactNode {
+  return (
+    <>
+      <SwitchRow
+        label={t('issueCodes.form.isTrialSet')}
+        hint={t('issueCodes.form.isTrialSetHint')}
+        value={trialSet !== null}
+        onChange={(isSet) => onChange(isSet ? { partyName: '', kind: 'affirmative' } : null)}
+      />
+      {trialSet && (
+        <>
+          <TextField
+            label={t('issueCodes.form.partyName')}
+            placeholder={t('issueCodes.form.partyExample')}
+            autoCapitalize="words"
+            maxLength={MAX_PARTY_NAME_LENGTH}
+            value={trialSet.partyName}
+            errorMessage={errorMessage}
+            onChangeText={(partyName) => onChange({ ...trialSet, partyName })}
+          />
+          <ButtonGroup
+            label={t('issueCodes.form.kind')}
+            options={KINDS.map((kind) => ({ value: kind, label: t(`issueCodes.form.${kind}`) }))}
+            value={trialSet.kind}
+            onChange={(kind) => onChange({ ...trialSet, kind })}
+          />
+        </>
+      )}
+    </>
+  );
+}

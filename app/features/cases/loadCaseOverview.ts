@@ -1,0 +1,88 @@
+import { maxBy } from 'es-toolkit';
+import type { Case, Folder, FolderItem, Transcript } from '../../data/core/entities';
+import { createLineRange, type LinePosition } from '../../data/core/lineRange';
+import type { SqlReader } from '../../data/database/Database';
+import { countCaseFiles, getCase } from '../../data/repositories/caseRepository';
+import { countDesignations } from '../../data/repositories/designationRepository';
+import { listFolderItems, listFolders } from '../../data/repositories/folderRepository';
+import {
+  listIssueCodes,
+  type IssueCodeWithUsage,
+} from '../../data/repositories/issueCodeRepository';
+import { listTranscripts } from '../../data/repositories/transcriptRepository';
+import { getLinesOfRanges } from '../../data/repositories/transcriptTextRepository';
+import { formatExcerpt } from '../testimony/excerpts';
+
+export interface ReadingProgress {
+  transcript: Transcript;
+  position: LinePosition;
+  excerpt: string;
+}
+
+export interface IssueShare {
+  issueCode: IssueCodeWithUsage;
+  designationCount: number;
+}
+
+export interface CaseOverview {
+  case: Case;
+  transcripts: Transcript[];
+  folders: Folder[];
+  folderItems: FolderItem[];
+  /** The most used first. */
+  issueCodes: IssueCodeWithUsage[];
+  /** For each transcript, its designations by issue, in the order of `issueCodes`. */
+  issueSharesByTranscriptId: ReadonlyMap<string, IssueShare[]>;
+  exhibitCount: number;
+  reportCount: number;
+  readingProgress: ReadingProgress | null;
+}
+
+async function loadReadingProgress(
+  sql: SqlReader,
+  transcripts: readonly Transcript[],
+): Promise<ReadingProgress | null> {
+  const transcript = maxBy(transcripts, ({ lastReadAt }) =>
+    lastReadAt ? Date.parse(lastReadAt) : 0,
+  );
+  const position = transcript?.lastPosition;
+  if (!transcript || !position) return null;
+  const [lines = []] = await getLinesOfRanges(sql, transcript.id, [createLineRange(position)]);
+  return { transcript, position, excerpt: formatExcerpt(lines) };
+}
+
+async function loadIssueShares(
+  sql: SqlReader,
+  caseId: string,
+  issueCodes: readonly IssueCodeWithUsage[],
+): Promise<Map<string, IssueShare[]>> {
+  const indexById = new Map(issueCodes.map(({ id }, index) => [id, index]));
+  const counts = (await countDesignations(sql, caseId))
+    .map((count) => ({ ...count, codeIndex: indexById.get(count.issueCodeId) ?? -1 }))
+    .sort((first, second) => first.codeIndex - second.codeIndex);
+  const sharesByTranscriptId = new Map<string, IssueShare[]>();
+  for (const { transcriptId, codeIndex, designationCount } of counts) {
+    const issueCode = issueCodes[codeIndex];
+    const shares = sharesByTranscriptId.get(transcriptId) ?? [];
+    if (issueCode) shares.push({ issueCode, designationCount });
+    sharesByTranscriptId.set(transcriptId, shares);
+  }
+  return sharesByTranscriptId;
+}
+
+export async function loadCaseOverview(sql: SqlReader, caseId: string): Promise<CaseOverview> {
+  const transcripts = await listTranscripts(sql, caseId);
+  const issueCodes = (await listIssueCodes(sql, caseId)).sort(
+    (first, second) => second.usageCount - first.usageCount,
+  );
+  return {
+    case: await getCase(sql, caseId),
+    transcripts,
+    folders: await listFolders(sql, caseId),
+    folderItems: await listFolderItems(sql, caseId),
+    issueCodes,
+    issueSharesByTranscriptId: await loadIssueShares(sql, caseId, issueCodes),
+    ...(await countCaseFiles(sql, caseId)),
+    readingProgress: await loadReadingProgress(sql, transcripts),
+  };
+}

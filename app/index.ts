@@ -1,0 +1,11 @@
+import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { createElement } from 'react';
+import { App } from './App';
+import { createDeviceServices } from './platform/device/createDeviceServices';
+
+void preventAutoHideAsync();
+
+const services = createDeviceServices();
+
+registerRootComponent(() => createElement(App, { services }));

@@ -1,0 +1,91 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  CardStyleInterpolators,
+  createStackNavigator,
+  type StackNavigationOptions,
+} from '@react-navigation/stack';
+import { useMemo, type ReactNode } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+import { OverlayProvider } from '../components/overlays/OverlayProvider';
+import { ToastProvider } from '../components/overlays/ToastProvider';
+import { useTheme } from '../design/theme';
+import { CaseHomeScreen } from '../screens/case-home/CaseHomeScreen';
+import { CaseListScreen } from '../screens/case-list/CaseListScreen';
+import { ExhibitViewerScreen } from '../screens/exhibit-viewer/ExhibitViewerScreen';
+import { ExhibitsScreen } from '../screens/exhibits/ExhibitsScreen';
+import { ExportCaseScreen } from '../screens/export-case/ExportCaseScreen';
+import { ImportScreen } from '../screens/import/ImportScreen';
+import { ImportDesignationListScreen } from '../screens/import-designation-list/ImportDesignationListScreen';
+import { ImportPackageScreen } from '../screens/import-package/ImportPackageScreen';
+import { IssueCodesScreen } from '../screens/issue-codes/IssueCodesScreen';
+import { IssueTestimonyScreen } from '../screens/issue-testimony/IssueTestimonyScreen';
+import { ReaderScreen } from '../screens/reader/ReaderScreen';
+import { ReportPreviewScreen } from '../screens/report-preview/ReportPreviewScreen';
+import { ReportsScreen } from '../screens/reports/ReportsScreen';
+import { SearchScreen } from '../screens/search/SearchScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { TrialExportScreen } from '../screens/trial-export/TrialExportScreen';
+import { TrialReviewScreen } from '../screens/trial-review/TrialReviewScreen';
+import { TrialSetScreen } from '../screens/trial-set/TrialSetScreen';
+import { WordIndexScreen } from '../screens/word-index/WordIndexScreen';
+import type { RouteParams } from './routes';
+
+const Stack = createStackNavigator<RouteParams>();
+
+const SLIDE = { animation: 'timing', config: { duration: 220 } } as const;
+
+const SCREEN_OPTIONS: StackNavigationOptions = {
+  headerShown: false,
+  cardStyle: { flex: 1 },
+  cardStyleInterpolator: CardStyleInterpolators.forHorizontalIOS,
+  transitionSpec: { open: SLIDE, close: SLIDE },
+};
+
+// iOS's back swipe starts on the line numbers, where a drag selects lines.
+const READER_OPTIONS: StackNavigationOptions = { gestureEnabled: false };
+
+export function RootNavigator(): ReactNode {
+  const { colors, colorScheme } = useTheme();
+  const isMotionReduced = useReducedMotion();
+  const navigationTheme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: colorScheme === 'dark',
+      colors: { ...DefaultTheme.colors, background: colors.background },
+    }),
+    [colors, colorScheme],
+  );
+  return (
+    <NavigationContainer theme={navigationTheme}>
+      <ToastProvider>
+        <OverlayProvider>
+          <Stack.Navigator
+            screenOptions={
+              isMotionReduced ? { ...SCREEN_OPTIONS, animation: 'none' } : SCREEN_OPTIONS
+            }
+          >
+            <Stack.Screen name="CaseList" component={CaseListScreen} />
+            <Stack.Screen name="CaseHome" component={CaseHomeScreen} />
+            <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen name="Import" component={ImportScreen} />
+            <Stack.Screen name="Reader" component={ReaderScreen} options={READER_OPTIONS} />
+            <Stack.Screen name="Exhibits" component={ExhibitsScreen} />
+            <Stack.Screen name="ExhibitViewer" component={ExhibitViewerScreen} />
+            <Stack.Screen name="IssueCodes" component={IssueCodesScreen} />
+            <Stack.Screen name="IssueTestimony" component={IssueTestimonyScreen} />
+            <Stack.Screen name="Search" component={SearchScreen} />
+            <Stack.Screen name="WordIndex" component={WordIndexScreen} />
+            <Stack.Screen name="Reports" component={ReportsScreen} />
+            <Stack.Screen name="ReportPreview" component={ReportPreviewScreen} />
+            <Stack.Screen name="ExportCase" component={ExportCaseScreen} />
+            <Stack.Screen name="ImportPackage" component={ImportPackageScreen} />
+            <Stack.Screen name="TrialSet" component={TrialSetScreen} />
+            <Stack.Screen name="TrialReview" component={TrialReviewScreen} />
+            <Stack.Screen name="ImportDesignationList" component={ImportDesignationListScreen} />
+            <Stack.Screen name="TrialExport" component={TrialExportScreen} />
+          </Stack.Navigator>
+        </OverlayProvider>
+      </ToastProvider>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import type { StackNavigationProp, StackScreenProps } from '@react-navigation/stack';
+import type { LineRange } from '../data/core/lineRange';
+import type { ReportPreviewParams } from '../features/reports/reportPreviewParams';
+import type { PickedFile } from '../platform/fileSystem';
+
+export type RouteParams = {
+  CaseList: undefined;
+  CaseHome: { caseId: string };
+  Settings: undefined;
+  Import: {
+    caseId: string;
+    kind: 'transcript' | 'exhibit';
+    transcriptId?: string;
+    files?: PickedFile[];
+  };
+  Reader: { transcriptId: string; range?: LineRange; query?: string; isWholeWord?: boolean };
+  Exhibits: { caseId: string };
+  ExhibitViewer: { exhibitId: string };
+  IssueCodes: { caseId: string };
+  IssueTestimony: { issueCodeId: string };
+  Search: { caseId: string; query?: string; transcriptId?: string; isWholeWord?: boolean };
+  WordIndex: { transcriptId: string };
+  Reports: { caseId: string; transcriptId?: string; type?: 'summary' | 'detailed' | 'annotated' };
+  ReportPreview: ReportPreviewParams;
+  ExportCase: { caseId: string; transcriptId?: string };
+  ImportPackage: { file: PickedFile };
+  TrialSet: { issueCodeId: string };
+  TrialReview: { issueCodeId: string; designationId?: string };
+  ImportDesignationList: { issueCodeId: string };
+  TrialExport: { caseId: string };
+};
+
+export type ScreenProps<Name extends keyof RouteParams> = StackScreenProps<RouteParams, Name>;
+
+/** In an overlay, which belongs to no screen, only `navigate`, `goBack` and `dispatch` exist. */
+export function useAppNavigation(): StackNavigationProp<RouteParams> {
+  return useNavigation<StackNavigationProp<RouteParams>>();
+}

@@ -1,0 +1,34 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { setStringAsync } from 'expo-clipboard';
+import Constants from 'expo-constants';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { shareAsync } from 'expo-sharing';
+import type { AppServices } from '../services';
+import { createDeviceDataServices } from './deviceDataServices';
+import { DeviceDatePicker } from './DeviceDatePicker';
+import { pickDeviceFiles } from './deviceFilePicker';
+import { createIncomingFileSubscriber } from './deviceIncomingFiles';
+import { DevicePdfViewer } from './DevicePdfViewer';
+import { devicePrinter } from './devicePrinter';
+import { createDeviceStorageServices } from './deviceStorageServices';
+
+const KEEP_AWAKE_TAG = 'hands-free';
+
+export function createDeviceServices(dataDirectoryName = 'Pageline'): AppServices {
+  const dataServices = createDeviceDataServices(dataDirectoryName);
+  return {
+    ...dataServices,
+    appVersion: Constants.expoConfig?.version ?? '',
+    keyValueStore: AsyncStorage,
+    pickFiles: pickDeviceFiles,
+    subscribeToIncomingFiles: createIncomingFileSubscriber(dataServices.fileSystem),
+    shareFile: (uri, mimeType) => shareAsync(uri, { mimeType }),
+    copyText: async (text) => void (await setStringAsync(text)),
+    setScreenAwake: (isAwake) =>
+      isAwake ? activateKeepAwakeAsync(KEEP_AWAKE_TAG) : deactivateKeepAwake(KEEP_AWAKE_TAG),
+    printer: devicePrinter,
+    storage: createDeviceStorageServices(dataServices.fileSystem),
+    PdfViewer: DevicePdfViewer,
+    DatePicker: DeviceDatePicker,
+  };
+}

@@ -1,0 +1,60 @@
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
+import type { FileReader, FileSystem, FileWriter } from '../fileSystem';
+
+const TEMPORARY_DIRECTORY_NAME = 'Temporary';
+// expo-document-picker and expo-print leave their copies in the last two.
+const CACHE_DIRECTORY_NAMES = [TEMPORARY_DIRECTORY_NAME, 'DocumentPicker', 'Print'];
+
+// On iOS, cable import exposes all of Documents, so the app's data must lie outside it.
+function getDataDirectory(directoryName: string): Directory {
+  return Platform.OS === 'ios'
+    ? new Directory(Paths.document.parentDirectory, 'Library', 'Application Support', directoryName)
+    : new Directory(Paths.document, directoryName);
+}
+
+function getDirectoryUri(directory: Directory): string {
+  return directory.uri.replace(/\/?$/, '/');
+}
+
+function deleteIfPresent(entry: File | Directory): void {
+  if (entry.exists) entry.delete();
+}
+
+async function getSize(uri: string): Promise<number> {
+  const file = new File(uri);
+  if (!file.exists) throw new Error(`File not found: uri ${uri}`);
+  return file.size;
+}
+
+async function openReader(uri: string): Promise<FileReader> {
+  const handle = new File(uri).open(FileMode.ReadOnly);
+  return { read: async (length) => handle.readBytes(length), close: async () => handle.close() };
+}
+
+async function openWriter(uri: string): Promise<FileWriter> {
+  const file = new File(uri);
+  file.create();
+  const handle = file.open(FileMode.WriteOnly);
+  return { write: async (bytes) => handle.writeBytes(bytes), close: async () => handle.close() };
+}
+
+export function createDeviceFileSystem(dataDirectoryName: string): FileSystem {
+  return {
+    dataDirectoryUri: getDirectoryUri(getDataDirectory(dataDirectoryName)),
+    temporaryDirectoryUri: getDirectoryUri(new Directory(Paths.cache, TEMPORARY_DIRECTORY_NAME)),
+    createDirectory: async (uri) =>
+      new Directory(uri).create({ intermediates: true, idempotent: true }),
+    listFileNames: async (uri) => new Directory(uri).list().map((entry) => entry.name),
+    getSize,
+    readBytes: async (uri) => new File(uri).bytes(),
+    writeBytes: async (uri, bytes) => new File(uri).write(bytes),
+    openReader,
+    openWriter,
+    copy: async (sourceUri, targetUri) => new File(sourceUri).copy(new File(targetUri)),
+    move: async (sourceUri, targetUri) => new File(sourceUri).move(new File(targetUri)),
+    deleteFile: async (uri) => deleteIfPresent(new File(uri)),
+    clearTemporaryFiles: async () =>
+      CACHE_DIRECTORY_NAMES.forEach((name) => deleteIfPresent(new Directory(Paths.cache, name))),
+  };
+}

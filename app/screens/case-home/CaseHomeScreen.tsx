@@ -1,0 +1,75 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { IssueCodesPanel } from '../../components/issue-codes/IssueCodesPanel';
+import { QueryView } from '../../components/QueryView';
+import { Screen } from '../../components/Screen';
+import { useSizeClass } from '../../design/useSizeClass';
+import { markCaseOpened } from '../../features/cases/caseActions';
+import { loadCaseOverview } from '../../features/cases/loadCaseOverview';
+import { useData } from '../../hooks/appContext';
+import { useQuery } from '../../hooks/useQuery';
+import type { ScreenProps } from '../../navigation/routes';
+import { CaseHomeHeader } from './components/CaseHomeHeader';
+import { CaseSidebar } from './components/CaseSidebar';
+import { CaseTree } from './components/CaseTree';
+import type { SectionName } from './sections';
+
+const ROUTE_BY_SECTION = {
+  exhibits: 'Exhibits',
+  issueCodes: 'IssueCodes',
+  reports: 'Reports',
+  export: 'ExportCase',
+} as const;
+
+export function CaseHomeScreen({ navigation, route }: ScreenProps<'CaseHome'>): ReactNode {
+  const { caseId } = route.params;
+  const data = useData();
+  const { isWide } = useSizeClass();
+  const overviewQuery = useQuery(loadCaseOverview, caseId);
+  const [selectedPanel, setSelectedPanel] = useState<SectionName>('transcripts');
+  const panel = isWide ? selectedPanel : 'transcripts';
+
+  useEffect(() => {
+    // A case stays readable when the disk is too full to record the time.
+    markCaseOpened(data, caseId).catch(() => undefined);
+  }, [data, caseId]);
+
+  function openSection(section: SectionName): void {
+    const isPanel = isWide && (section === 'exhibits' || section === 'issueCodes');
+    if (section === 'transcripts' || isPanel) setSelectedPanel(section);
+    else navigation.navigate(ROUTE_BY_SECTION[section], { caseId });
+  }
+
+  return (
+    <Screen>
+      <CaseHomeHeader
+        overview={overviewQuery.value}
+        importKind={panel === 'exhibits' ? 'exhibit' : 'transcript'}
+      />
+      <QueryView query={overviewQuery}>
+        {(overview) => (
+          <View style={styles.columns}>
+            {isWide && (
+              <CaseSidebar
+                overview={overview}
+                selectedSection={panel}
+                onOpenSection={openSection}
+              />
+            )}
+            <View style={styles.panel}>
+              {panel === 'transcripts' && (
+                <CaseTree overview={overview} onOpenSection={openSection} />
+              )}
+              {panel === 'issueCodes' && <IssueCodesPanel caseId={caseId} />}
+            </View>
+          </View>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flex: 1, flexDirection: 'row' },
+  panel: { flex: 1 },
+});

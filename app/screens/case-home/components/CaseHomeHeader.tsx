@@ -1,0 +1,142 @@
+import { sumBy } from 'es-toolkit';
+import type { ReactNode } from 'react';
+import type { GestureResponderEvent } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { useCaseDialogs } from '../../../components/cases/useCaseDialogs';
+import { Header } from '../../../components/Header';
+import { Icon } from '../../../components/Icon';
+import { IconButton } from '../../../components/IconButton';
+import { getAnchor } from '../../../components/overlays/Sheet';
+import { useDialogs } from '../../../components/overlays/useDialogs';
+import { Touchable } from '../../../components/Touchable';
+import { createStyles } from '../../../design/theme';
+import { RADIUS, SPACING, TOUCH_TARGET } from '../../../design/tokens';
+import { useSizeClass } from '../../../design/useSizeClass';
+import type { CaseOverview } from '../../../features/cases/loadCaseOverview';
+import { t } from '../../../i18n';
+import { useAppNavigation, type RouteParams } from '../../../navigation/routes';
+import { useNewFolderPrompt } from '../hooks/useNewFolderPrompt';
+
+type ImportKind = RouteParams['Import']['kind'];
+
+interface CaseHomeHeaderProps {
+  overview: CaseOverview | undefined;
+  /** What the Import button imports. */
+  importKind: ImportKind;
+}
+
+function formatContents({ transcripts }: CaseOverview): string {
+  if (transcripts.length === 0) return t('caseList.noTranscripts');
+  const pageCount = sumBy(transcripts, (transcript) => transcript.pageCount);
+  return `${t('common.transcriptCount', { count: transcripts.length })} · ${t('common.pageCount', { count: pageCount })}`;
+}
+
+export function CaseHomeHeader({ overview, importKind }: CaseHomeHeaderProps): ReactNode {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const { isCompact } = useSizeClass();
+  const { showActions } = useDialogs();
+  const { promptToRenameCase } = useCaseDialogs();
+  const promptForNewFolder = useNewFolderPrompt();
+  if (!overview) return <Header title="" />;
+
+  const { id: caseId, name } = overview.case;
+  const importLabel = t(
+    importKind === 'exhibit' ? 'caseHome.importExhibit' : 'caseHome.importTranscript',
+  );
+  const openImport = (kind: ImportKind): void => navigation.navigate('Import', { caseId, kind });
+  const openSearch = (): void => navigation.navigate('Search', { caseId });
+  const showCaseActions = (event: GestureResponderEvent): Promise<void> =>
+    showActions({
+      title: name,
+      anchor: getAnchor(event),
+      actions: [
+        {
+          label: t('caseHome.importTranscript'),
+          icon: 'document-text-outline',
+          run: () => openImport('transcript'),
+        },
+        {
+          label: t('caseHome.importExhibit'),
+          icon: 'documents-outline',
+          run: () => openImport('exhibit'),
+        },
+        {
+          label: t('folders.newFolder'),
+          icon: 'folder-outline',
+          run: () => promptForNewFolder(caseId, null),
+        },
+        {
+          label: t('caseList.renameCase'),
+          icon: 'pencil-outline',
+          run: () => promptToRenameCase(overview.case),
+        },
+        {
+          label: t('caseList.settings'),
+          icon: 'settings-outline',
+          run: () => navigation.navigate('Settings'),
+        },
+      ],
+    });
+
+  return (
+    <Header title={name} subtitle={formatContents(overview)}>
+      {isCompact ? (
+        <>
+          <IconButton icon="search-outline" label={t('caseHome.search')} onPress={openSearch} />
+          <IconButton
+            icon="download-outline"
+            color="primary"
+            label={importLabel}
+            onPress={() => openImport(importKind)}
+          />
+        </>
+      ) : (
+        <>
+          <Touchable
+            aria-label={t('caseHome.search')}
+            onPress={openSearch}
+            style={styles.searchButton}
+          >
+            <Icon name="search-outline" size={18} color="textSecondary" />
+            <AppText
+              variant="secondary"
+              color="textSecondary"
+              numberOfLines={1}
+              style={styles.searchLabel}
+            >
+              {t('caseHome.search')}
+            </AppText>
+          </Touchable>
+          <Button
+            label={t('caseHome.import')}
+            aria-label={importLabel}
+            icon="download-outline"
+            onPress={() => openImport(importKind)}
+          />
+        </>
+      )}
+      <IconButton
+        icon="ellipsis-horizontal"
+        label={t('common.moreActions')}
+        onPress={showCaseActions}
+      />
+    </Header>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  searchButton: {
+    width: '25%',
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    marginRight: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.fill,
+  },
+  searchLabel: { flexShrink: 1 },
+}));

@@ -1,0 +1,87 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Chip } from '../../../components/Chip';
+import { ColorDot } from '../../../components/ColorDot';
+import { Icon } from '../../../components/Icon';
+import { Touchable } from '../../../components/Touchable';
+import { createStyles } from '../../../design/theme';
+import { RADIUS, SPACING } from '../../../design/tokens';
+import type { CaseOverview } from '../../../features/cases/loadCaseOverview';
+import { useAppNavigation } from '../../../navigation/routes';
+import { listSections, type SectionName } from '../sections';
+import { formatIssueLabel, listTopIssues } from '../topIssues';
+
+interface CaseShortcutsProps {
+  overview: CaseOverview;
+  onOpenSection: (section: SectionName) => void;
+}
+
+/** The sidebar's entries and counts by issue, for a screen too narrow for the sidebar. */
+export function CaseShortcuts({ overview, onOpenSection }: CaseShortcutsProps): ReactNode {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const topIssues = listTopIssues(overview);
+  return (
+    <View style={styles.container}>
+      <View style={styles.shortcuts}>
+        {listSections(overview)
+          .filter(({ name }) => name !== 'transcripts')
+          .map(({ name, label, icon, count }) => (
+            <Touchable
+              key={name}
+              aria-label={label}
+              onPress={() => onOpenSection(name)}
+              style={styles.shortcut}
+            >
+              <View style={styles.iconRow}>
+                <Icon name={icon} color="primary" />
+                {Boolean(count) && (
+                  <AppText variant="secondary" isSemibold color="primary">
+                    {count}
+                  </AppText>
+                )}
+              </View>
+              <AppText variant="caption">{label}</AppText>
+            </Touchable>
+          ))}
+      </View>
+      {topIssues.length > 0 && (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.issues}
+        >
+          {topIssues.map((issueCode) => (
+            <Chip
+              key={issueCode.id}
+              label={`${issueCode.name} · ${issueCode.usageCount}`}
+              aria-label={formatIssueLabel(issueCode)}
+              leading={<ColorDot color={issueCode.color} size={10} />}
+              onPress={() => navigation.navigate('IssueTestimony', { issueCodeId: issueCode.id })}
+              style={styles.issue}
+            />
+          ))}
+        </ScrollView>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  container: { gap: SPACING.sm },
+  shortcuts: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, paddingHorizontal: SPACING.lg },
+  shortcut: {
+    flexGrow: 1,
+    minWidth: '20%',
+    alignItems: 'center',
+    gap: 2,
+    paddingVertical: 10,
+    paddingHorizontal: 2,
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.fill,
+  },
+  iconRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  issues: { gap: 6, paddingHorizontal: SPACING.lg },
+  issue: { maxWidth: 260 },
+}));

@@ -1,0 +1,115 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
+import { createStyles } from '../../../design/theme';
+import { SPACING } from '../../../design/tokens';
+import { useSizeClass } from '../../../design/useSizeClass';
+import type { CaseOverview } from '../../../features/cases/loadCaseOverview';
+import { buildCaseTree, listTreeRows, type TreeRow } from '../../../features/folders/caseTree';
+import { t } from '../../../i18n';
+import { useAppNavigation } from '../../../navigation/routes';
+import { useFolderActions } from '../hooks/useFolderActions';
+import { useTranscriptActions } from '../hooks/useTranscriptActions';
+import type { SectionName } from '../sections';
+import { CaseShortcuts } from './CaseShortcuts';
+import { ContinueReadingCard } from './ContinueReadingCard';
+import { GroupRow } from './GroupRow';
+import { TranscriptRow } from './TranscriptRow';
+
+const MAX_INDENT_DEPTH = 6;
+
+interface CaseTreeProps {
+  overview: CaseOverview;
+  onOpenSection: (section: SectionName) => void;
+}
+
+export function CaseTree({ overview, onOpenSection }: CaseTreeProps): ReactNode {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const { isCompact, isWide } = useSizeClass();
+  const [expansionByKey, setExpansionByKey] = useState<Record<string, boolean>>({});
+  const setExpanded = (key: string, isExpanded: boolean): void =>
+    setExpansionByKey((current) => ({ ...current, [key]: isExpanded }));
+  const showFolderActions = useFolderActions(overview.folders, (key) => setExpanded(key, true));
+  const showTranscriptActions = useTranscriptActions(overview);
+
+  const { transcripts, folders, folderItems, readingProgress } = overview;
+  const tree = useMemo(
+    () => buildCaseTree(transcripts, folders, folderItems),
+    [transcripts, folders, folderItems],
+  );
+  const rows = useMemo(() => listTreeRows(tree, expansionByKey), [tree, expansionByKey]);
+
+  function renderRow({ item: row }: { item: TreeRow }): ReactElement {
+    const indent = Math.min(row.depth, MAX_INDENT_DEPTH) * (isCompact ? SPACING.md : 20);
+    if (row.kind === 'transcript') {
+      return (
+        <TranscriptRow
+          transcript={row.transcript}
+          issueShares={overview.issueSharesByTranscriptId.get(row.transcript.id) ?? []}
+          indent={indent}
+          onShowActions={(event) => showTranscriptActions(row, event)}
+        />
+      );
+    }
+    const { folder } = row;
+    return (
+      <GroupRow
+        group={row}
+        isExpanded={row.isExpanded}
+        isTopLevel={row.depth === 0}
+        indent={indent}
+        onToggle={() => setExpanded(row.key, !row.isExpanded)}
+        onShowActions={folder && ((event) => showFolderActions(folder, event))}
+      />
+    );
+  }
+
+  const header = (readingProgress || !isWide) && (
+    <View style={styles.header}>
+      {readingProgress && <ContinueReadingCard {...readingProgress} />}
+      {!isWide && <CaseShortcuts overview={overview} onOpenSection={onOpenSection} />}
+    </View>
+  );
+  const footer = transcripts.length === 0 && (
+    <View style={styles.emptyState}>
+      <EmptyState
+        icon="document-text-outline"
+        title={t('caseHome.emptyTitle')}
+        message={t('caseHome.emptyMessage')}
+      >
+        <Button
+          label={t('caseHome.importFirstTranscripts')}
+          onPress={() =>
+            navigation.navigate('Import', { caseId: overview.case.id, kind: 'transcript' })
+          }
+        />
+      </EmptyState>
+    </View>
+  );
+
+  return (
+    <FlashList
+      data={rows}
+      renderItem={renderRow}
+      keyExtractor={(row) => row.key}
+      getItemType={(row) => row.kind}
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListHeaderComponent={header || null}
+      ListFooterComponent={footer || null}
+    />
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  header: {
+    gap: SPACING.md,
+    paddingTop: SPACING.lg,
+    paddingBottom: SPACING.md,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
+  emptyState: { marginTop: SPACING.xl },
+}));

@@ -1,0 +1,88 @@
+import { xor } from 'es-toolkit';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../../components/Button';
+import { ChoiceRow } from '../../../components/ChoiceRow';
+import { FooterBar } from '../../../components/FooterBar';
+import { ListMessage } from '../../../components/ListMessage';
+import { Sheet } from '../../../components/overlays/Sheet';
+import { QueryView } from '../../../components/QueryView';
+import type { Transcript } from '../../../data/core/entities';
+import { listFolders } from '../../../data/repositories/folderRepository';
+import { SPACING } from '../../../design/tokens';
+import { flattenFolders } from '../../../features/folders/flattenFolders';
+import { setTranscriptFolders } from '../../../features/folders/folderActions';
+import { formatTranscriptTitle } from '../../../features/transcripts/transcriptLabels';
+import { useData } from '../../../hooks/appContext';
+import { useAction } from '../../../hooks/useAction';
+import { useQuery } from '../../../hooks/useQuery';
+import { t } from '../../../i18n';
+import { useNewFolderPrompt } from '../hooks/useNewFolderPrompt';
+
+interface FolderMembershipSheetProps {
+  transcript: Transcript;
+  initialFolderIds: readonly string[];
+  onClose: () => void;
+}
+
+export function FolderMembershipSheet({
+  transcript,
+  initialFolderIds,
+  onClose,
+}: FolderMembershipSheetProps): ReactNode {
+  const data = useData();
+  const foldersQuery = useQuery(listFolders, transcript.caseId);
+  const promptForNewFolder = useNewFolderPrompt();
+  const [folderIds, setFolderIds] = useState(initialFolderIds);
+  const toggleFolder = (folderId: string): void =>
+    setFolderIds((current) => xor(current, [folderId]));
+
+  const addFolder = useAction(async () => {
+    const folder = await promptForNewFolder(transcript.caseId, null);
+    if (folder) toggleFolder(folder.id);
+  });
+  const saveFolders = useAction(async () => {
+    await setTranscriptFolders(data, transcript.id, folderIds);
+    onClose();
+  });
+
+  return (
+    <Sheet
+      title={t('folders.membershipTitle')}
+      subtitle={formatTranscriptTitle(transcript)}
+      onDismiss={onClose}
+      footer={
+        <FooterBar>
+          <Button
+            label={t('folders.newFolder')}
+            icon="add"
+            variant="secondary"
+            onPress={addFolder}
+            style={styles.button}
+          />
+          <Button label={t('common.save')} onPress={saveFolders} style={styles.button} />
+        </FooterBar>
+      }
+    >
+      <QueryView query={foldersQuery}>
+        {(folders) => (
+          <>
+            {folders.length === 0 && <ListMessage text={t('folders.noFolders')} />}
+            {flattenFolders(folders).map(({ id, name, depth }) => (
+              <ChoiceRow
+                key={id}
+                title={name}
+                indent={depth * SPACING.xl}
+                isChecked={folderIds.includes(id)}
+                hasSeparator={false}
+                onPress={() => toggleFolder(id)}
+              />
+            ))}
+          </>
+        )}
+      </QueryView>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ button: { flexGrow: 1, minWidth: 120 } });

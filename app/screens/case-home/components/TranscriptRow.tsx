@@ -1,0 +1,79 @@
+import { sumBy } from 'es-toolkit';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Icon } from '../../../components/Icon';
+import { ListRow, type ListRowProps } from '../../../components/ListRow';
+import type { Transcript } from '../../../data/core/entities';
+import { SPACING } from '../../../design/tokens';
+import { useSizeClass } from '../../../design/useSizeClass';
+import type { IssueShare } from '../../../features/cases/loadCaseOverview';
+import {
+  formatCalendarDate,
+  formatTranscriptTitle,
+} from '../../../features/transcripts/transcriptLabels';
+import { t } from '../../../i18n';
+import { useAppNavigation } from '../../../navigation/routes';
+
+const MAX_SEGMENT_COUNT = 12;
+
+interface TranscriptRowProps extends Pick<ListRowProps, 'onShowActions'> {
+  transcript: Transcript;
+  issueShares: readonly IssueShare[];
+  indent: number;
+}
+
+export function TranscriptRow({
+  transcript,
+  issueShares,
+  indent,
+  onShowActions,
+}: TranscriptRowProps): ReactNode {
+  const navigation = useAppNavigation();
+  const { isCompact } = useSizeClass();
+  const details = [
+    transcript.deponent,
+    formatCalendarDate(transcript.date),
+    t('common.pageCount', { count: transcript.pageCount }),
+  ];
+  const designationCount = sumBy(issueShares, (share) => share.designationCount);
+
+  const designationSummary = (
+    <View style={styles.summary}>
+      {designationCount > 0 && (
+        <View style={[styles.bar, isCompact && styles.compactBar]}>
+          {issueShares.slice(0, MAX_SEGMENT_COUNT).map((share) => (
+            <View
+              key={share.issueCode.id}
+              style={{ flex: share.designationCount, backgroundColor: share.issueCode.color }}
+            />
+          ))}
+        </View>
+      )}
+      <AppText variant="secondary" color="textSecondary" style={!isCompact && styles.count}>
+        {t('common.designationCount', { count: designationCount })}
+      </AppText>
+    </View>
+  );
+
+  return (
+    <ListRow
+      title={formatTranscriptTitle(transcript)}
+      subtitle={details.join(' · ')}
+      indent={indent}
+      leading={<Icon name="document-text-outline" size={20} color="primary" />}
+      trailing={!isCompact && designationSummary}
+      onPress={() => navigation.navigate('Reader', { transcriptId: transcript.id })}
+      onShowActions={onShowActions}
+    >
+      {isCompact && designationSummary}
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  bar: { width: 110, height: 6, flexDirection: 'row', gap: 1, overflow: 'hidden', borderRadius: 3 },
+  compactBar: { width: 72 },
+  count: { minWidth: 112, textAlign: 'right' },
+});

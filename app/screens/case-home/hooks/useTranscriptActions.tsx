@@ -1,0 +1,107 @@
+import type { GestureResponderEvent } from 'react-native';
+import { getAnchor } from '../../../components/overlays/Sheet';
+import { useDialogs } from '../../../components/overlays/useDialogs';
+import type { Transcript } from '../../../data/core/entities';
+import type { CaseOverview } from '../../../features/cases/loadCaseOverview';
+import type { TranscriptNode } from '../../../features/folders/caseTree';
+import { setTranscriptFolders } from '../../../features/folders/folderActions';
+import { deleteTranscript } from '../../../features/transcripts/deleteTranscript';
+import {
+  formatCalendarDate,
+  formatTranscriptTitle,
+} from '../../../features/transcripts/transcriptLabels';
+import { useData } from '../../../hooks/appContext';
+import { useOverlay } from '../../../hooks/useOverlay';
+import { useToast } from '../../../hooks/useToast';
+import { t } from '../../../i18n';
+import { useAppNavigation } from '../../../navigation/routes';
+import { FolderMembershipSheet } from '../components/FolderMembershipSheet';
+
+/** Returns the function that shows a transcript's action list. */
+export function useTranscriptActions({
+  folderItems,
+}: CaseOverview): (node: TranscriptNode, event: GestureResponderEvent) => Promise<void> {
+  const data = useData();
+  const navigation = useAppNavigation();
+  const dialogs = useDialogs();
+  const openOverlay = useOverlay();
+  const { showToast } = useToast();
+
+  function listFolderIds({ id }: Transcript): string[] {
+    return folderItems.filter((item) => item.transcriptId === id).map((item) => item.folderId);
+  }
+
+  function showFolders(transcript: Transcript): Promise<void> {
+    return openOverlay((close) => (
+      <FolderMembershipSheet
+        transcript={transcript}
+        initialFolderIds={listFolderIds(transcript)}
+        onClose={close}
+      />
+    ));
+  }
+
+  async function removeFromFolder(transcript: Transcript, folderId: string): Promise<void> {
+    const folderIds = listFolderIds(transcript);
+    await setTranscriptFolders(
+      data,
+      transcript.id,
+      folderIds.filter((id) => id !== folderId),
+    );
+    showToast(t('folders.removed'), {
+      undo: () => setTranscriptFolders(data, transcript.id, folderIds),
+    });
+  }
+
+  async function confirmAndDelete(transcript: Transcript): Promise<void> {
+    const isConfirmed = await dialogs.confirm({
+      title: t('caseHome.transcript.deleteTitle', { title: formatTranscriptTitle(transcript) }),
+      message: t('caseHome.transcript.deleteMessage'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await dialogs.runWithProgress(
+      { title: t('caseHome.transcript.deleting'), isCancellable: false },
+      () => deleteTranscript(data, transcript.id),
+    );
+    showToast(t('caseHome.transcript.deleted'));
+  }
+
+  return ({ transcript, folderId }, event) => {
+    const { id: transcriptId, caseId } = transcript;
+    return dialogs.showActions({
+      title: formatTranscriptTitle(transcript),
+      subtitle: `${formatCalendarDate(transcript.date)} · ${transcript.sourceFileName}`,
+      anchor: getAnchor(event),
+      actions: [
+        {
+          label: t('folders.addToFolders'),
+          icon: 'folder-outline',
+          run: () => showFolders(transcript),
+        },
+        folderId !== null && {
+          label: t('folders.removeFromFolder'),
+          icon: 'remove-circle-outline',
+          run: () => removeFromFolder(transcript, folderId),
+        },
+        {
+          label: t('caseHome.transcript.report'),
+          icon: 'reader-outline',
+          run: () => navigation.navigate('Reports', { caseId, transcriptId }),
+        },
+        {
+          label: t('caseHome.transcript.export'),
+          icon: 'share-outline',
+          run: () => navigation.navigate('ExportCase', { caseId, transcriptId }),
+        },
+        {
+          label: t('caseHome.transcript.delete'),
+          icon: 'trash-outline',
+          isDestructive: true,
+          run: () => confirmAndDelete(transcript),
+        },
+      ],
+    });
+  };
+}

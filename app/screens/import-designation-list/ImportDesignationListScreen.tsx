@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react';
+import { Header } from '../../components/Header';
+import { Screen } from '../../components/Screen';
+import type { ScreenProps } from '../../navigation/routes';
+
+export function ImportDesignationListScreen({
+  route,
+}: ScreenProps<'ImportDesignationList'>): ReactNode {
+  return (
+    <Screen>
+      <Header title={route.name} />
+    </Screen>
+  );
+}

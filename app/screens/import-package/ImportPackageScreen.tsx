@@ -1,0 +1,12 @@
+import type { ReactNode } from 'react';
+import { Header } from '../../components/Header';
+import { Screen } from '../../components/Screen';
+import type { ScreenProps } from '../../navigation/routes';
+
+export function ImportPackageScreen({ route }: ScreenProps<'ImportPackage'>): ReactNode {
+  return (
+    <Screen>
+      <Header title={route.name} />
+    </Screen>
+  );
+}

@@ -1,0 +1,89 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Icon } from '../../../components/Icon';
+import { Touchable } from '../../../components/Touchable';
+import type { Designation } from '../../../data/core/entities';
+import { formatCitation, type LineRange } from '../../../data/core/lineRange';
+import type { SqlReader } from '../../../data/database/Database';
+import { getLinesOfRanges } from '../../../data/repositories/transcriptTextRepository';
+import { createStyles } from '../../../design/theme';
+import { SPACING, TYPOGRAPHY } from '../../../design/tokens';
+import { formatExcerpt } from '../../../features/testimony/excerpts';
+import { useQuery } from '../../../hooks/useQuery';
+import { t } from '../../../i18n';
+import { useAppNavigation } from '../../../navigation/routes';
+
+const EXCERPT_LINE_COUNT = 14;
+
+/** Rows load their own text, so that a code with thousands of designations opens at once. */
+async function loadExcerpt(
+  sql: SqlReader,
+  transcriptId: string,
+  { start, end }: LineRange,
+): Promise<string> {
+  const openingRange = {
+    start,
+    end: end.page > start.page + 1 ? { page: start.page + 2, line: 1 } : end,
+  };
+  const [lines = []] = await getLinesOfRanges(sql, transcriptId, [openingRange]);
+  return formatExcerpt(lines, EXCERPT_LINE_COUNT);
+}
+
+export function DesignationRow({
+  designation,
+  color,
+}: {
+  designation: Designation;
+  color: string;
+}): ReactNode {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const { transcriptId, range, flagged, note } = designation;
+  const excerpt = useQuery(loadExcerpt, transcriptId, range).value ?? '';
+  const citation = formatCitation(range);
+  return (
+    <Touchable
+      aria-label={[citation, flagged && t('issueCodes.testimony.flagged'), excerpt, note]
+        .filter(Boolean)
+        .join(', ')}
+      onPress={() => navigation.navigate('Reader', { transcriptId, range })}
+      style={styles.row}
+    >
+      <View style={[styles.bar, { backgroundColor: color }]} />
+      <View style={styles.texts}>
+        <View style={styles.line}>
+          <AppText isSemibold>{citation}</AppText>
+          {flagged && <Icon name="flag" size={14} color="warning" />}
+        </View>
+        <AppText variant="secondary" color="textSecondary" numberOfLines={4} style={styles.excerpt}>
+          {excerpt}
+        </AppText>
+        {note !== null && (
+          <View style={styles.line}>
+            <Icon name="chatbox" size={13} color="primary" />
+            <AppText variant="secondary" numberOfLines={3} style={styles.note}>
+              {note}
+            </AppText>
+          </View>
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  row: {
+    flexDirection: 'row',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
+  bar: { width: 4, borderRadius: 2 },
+  texts: { flex: 1, maxWidth: 760, gap: 2 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  excerpt: { minHeight: TYPOGRAPHY.secondary.lineHeight },
+  note: { flex: 1 },
+}));

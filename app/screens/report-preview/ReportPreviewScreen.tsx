@@ -1,0 +1,12 @@
+import type { ReactNode } from 'react';
+import { Header } from '../../components/Header';
+import { Screen } from '../../components/Screen';
+import type { ScreenProps } from '../../navigation/routes';
+
+export function ReportPreviewScreen({ route }: ScreenProps<'ReportPreview'>): ReactNode {
+  return (
+    <Screen>
+      <Header title={route.name} />
+    </Screen>
+  );
+}
