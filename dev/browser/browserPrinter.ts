@@ -1,0 +1,21 @@
+import type { Printer } from '../../app/platform/printer';
+import type { BrowserFileSystem } from './browserFileSystem';
+
+/** Prints through the dev server's Chromium, and opens the PDF in a tab in place of the dialog. */
+export function createBrowserPrinter(fileSystem: BrowserFileSystem): Printer {
+  return {
+    async printToFile(html, pageSetup) {
+      const response = await fetch('/print-to-pdf', {
+        method: 'POST',
+        body: JSON.stringify({ html, pageSetup }),
+      });
+      if (!response.ok)
+        throw new Error(`Printing failed: status ${response.status}, ${await response.text()}`);
+      return fileSystem.createTemporaryFile(await response.blob());
+    },
+    async printFile(pdfUri) {
+      const blob = new Blob([await fileSystem.readBlob(pdfUri)], { type: 'application/pdf' });
+      window.open(URL.createObjectURL(blob));
+    },
+  };
+}

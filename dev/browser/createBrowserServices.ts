@@ -1,0 +1,43 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createStore } from 'idb-keyval';
+import appConfig from '../../app.json';
+import type { AppServices } from '../../app/platform/services';
+import { BrowserDatePicker } from './BrowserDatePicker';
+import { createBrowserFileInputs } from './browserFilePicker';
+import { createBrowserFileSystem } from './browserFileSystem';
+import { createBrowserPdfViewer } from './browserPdfViewer';
+import { createBrowserPrinter } from './browserPrinter';
+import { openBrowserSqlDatabase } from './browserSqlDatabase';
+import { createBrowserStorageServices } from './browserStorageServices';
+import { previewControls } from './previewControls';
+
+export async function createBrowserServices(dataDirectoryName: string): Promise<AppServices> {
+  const store = createStore(dataDirectoryName, 'files');
+  const fileSystem = createBrowserFileSystem(store);
+  const connection = await openBrowserSqlDatabase(store);
+
+  // A download stands in for the share sheet.
+  async function shareFile(uri: string, mimeType: string): Promise<void> {
+    const href = URL.createObjectURL(
+      new Blob([await fileSystem.readBlob(uri)], { type: mimeType }),
+    );
+    const download = decodeURIComponent(uri.slice(uri.lastIndexOf('/') + 1));
+    Object.assign(document.createElement('a'), { href, download }).click();
+  }
+
+  return {
+    openDatabaseConnection: async () => connection,
+    fileSystem,
+    generateId: () => crypto.randomUUID(),
+    appVersion: appConfig.expo.version,
+    keyValueStore: AsyncStorage,
+    ...createBrowserFileInputs(fileSystem),
+    shareFile,
+    copyText: (text) => navigator.clipboard.writeText(text),
+    setScreenAwake: async (isAwake) => void (previewControls.isScreenAwake = isAwake),
+    printer: createBrowserPrinter(fileSystem),
+    storage: createBrowserStorageServices(fileSystem),
+    PdfViewer: createBrowserPdfViewer(fileSystem),
+    DatePicker: BrowserDatePicker,
+  };
+}

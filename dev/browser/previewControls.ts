@@ -1,0 +1,18 @@
+type DatabaseMode = 'normal' | 'stalled' | 'failing' | 'diskFull';
+
+/** Lets a developer or a browser test bring up states that normal use does not reach. */
+interface PreviewControls {
+  /** `stalled` and `failing` affect reads; `diskFull` affects writes. */
+  databaseMode: DatabaseMode;
+  isScreenAwake: boolean;
+}
+
+declare global {
+  var previewControls: PreviewControls | undefined;
+}
+
+// A test can set the object before the app loads, to affect start-up.
+export const previewControls: PreviewControls = (globalThis.previewControls ??= {
+  databaseMode: 'normal',
+  isScreenAwake: false,
+});

@@ -1,0 +1,34 @@
+import { Platform } from 'react-native';
+import { openDataContext } from '../app/data/dataContext';
+import type { AppServices } from '../app/platform/services';
+import { loadSampleCase } from './sample-case/loadSampleCase';
+import { addFakeWebDav } from './storage/addFakeWebDav';
+
+const startsEmpty =
+  process.env.EXPO_PUBLIC_START_EMPTY === 'true' ||
+  (Platform.OS === 'web' && new URLSearchParams(location.search).has('empty'));
+
+// The two modes keep separate data, so that switching between them loses nothing.
+const DATA_DIRECTORY_NAME = startsEmpty ? 'PagelineEmpty' : 'PagelineSample';
+
+async function createPlatformServices(): Promise<AppServices> {
+  if (Platform.OS === 'web') {
+    const { createBrowserServices } = await import('./browser/createBrowserServices');
+    return createBrowserServices(DATA_DIRECTORY_NAME);
+  }
+  const { createDeviceServices } = await import('../app/platform/device/createDeviceServices');
+  const services = createDeviceServices(DATA_DIRECTORY_NAME);
+  return { ...services, storage: addFakeWebDav(services.storage, services.fileSystem) };
+}
+
+async function addSampleCaseIfEmpty(services: AppServices): Promise<void> {
+  const data = await openDataContext(services);
+  await loadSampleCase(data);
+  await data.database.close();
+}
+
+export async function createDevServices(): Promise<AppServices> {
+  const services = await createPlatformServices();
+  if (!startsEmpty) await addSampleCaseIfEmpty(services);
+  return services;
+}

@@ -1,0 +1,14 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+const tsx = require('tsx/cjs/api');
+
+const { addPreviewRoutes } = tsx.require(
+  './server/previewRoutes.ts',
+  require.resolve('./metro.config.js'),
+);
+
+const config = getDefaultConfig(__dirname);
+config.watchFolders = [path.dirname(__dirname)];
+config.server.enhanceMiddleware = addPreviewRoutes;
+
+module.exports = config;

@@ -1,0 +1,44 @@
+import { expect } from '@playwright/test';
+
+/** Opens the Case List, with the sample case or without. Each test starts with fresh storage. */
+export async function launchApp(page, { isEmpty = false } = {}) {
+  await page.goto(isEmpty ? '/?empty' : '/');
+  await expect(page.getByRole('heading', { name: 'Cases', exact: true })).toBeVisible({
+    timeout: 60_000,
+  });
+}
+
+/** Taps the control with this exact accessible name, or one that matches a pattern. */
+export function tapControl(page, name, role = 'button') {
+  return page.getByRole(role, { name, exact: true }).first().tap();
+}
+
+export async function openSampleCase(page) {
+  await launchApp(page);
+  await tapControl(page, /^Smith v\. Acme/);
+  await expect(page.getByRole('button', { name: /^By Deponent/ })).toBeVisible();
+}
+
+/** Launches the app empty, creates a case and opens it. */
+export async function openNewCase(page, name = 'Smith v. Acme') {
+  await launchApp(page, { isEmpty: true });
+  await tapControl(page, 'Create Case');
+  await page.getByLabel('Case name').fill(name);
+  await tapControl(page, 'Create');
+  await tapControl(page, /No transcripts/);
+  await expect(page.getByRole('button', { name: /^By Deponent/ })).toBeVisible();
+}
+
+/** Runs `openPicker` and answers the picker with paths or `{ name, mimeType, buffer }` objects. */
+export async function pickFiles(page, openPicker, files) {
+  const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), openPicker()]);
+  await fileChooser.setFiles(files);
+}
+
+/** `mode` is `normal`, `stalled` (reads wait), `failing` (reads throw) or `diskFull` (writes throw). */
+export function setDatabaseMode(page, mode) {
+  return page.evaluate(
+    (databaseMode) => void Object.assign(globalThis.previewControls, { databaseMode }),
+    mode,
+  );
+}

@@ -1,0 +1,33 @@
+import path from 'node:path';
+import which from 'which';
+
+const port = process.env.PREVIEW_PORT ?? '8081';
+const baseURL = `http://localhost:${port}`;
+
+/** The Playwright settings that the browser tests and the screenshots share. */
+export const previewConfig = {
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  workers: 1,
+  reporter: 'list',
+  use: {
+    baseURL,
+    hasTouch: true,
+    isMobile: true,
+    actionTimeout: 20_000,
+    permissions: ['clipboard-read', 'clipboard-write'],
+    launchOptions: { executablePath: which.sync(process.env.CHROMIUM_PATH ?? 'chromium') },
+  },
+  webServer: {
+    command: `npm run dev -- --localhost --port ${port}`,
+    cwd: path.join(__dirname, '../..'),
+    // Requesting the bundle makes Metro build it before the first test starts.
+    url: `${baseURL}/index.tsx.bundle?platform=web&dev=true&hot=false&lazy=true&transform.engine=hermes&transform.routerRoot=app&unstable_transformProfile=hermes-stable`,
+    reuseExistingServer: true,
+    timeout: 300_000,
+    env: { CI: '1' },
+  },
+};
+
+export const PHONE_VIEWPORT = { width: 390, height: 844 };
+export const TABLET_VIEWPORT = { width: 1180, height: 820 };

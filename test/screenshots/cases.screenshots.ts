@@ -1,0 +1,111 @@
+import { expect, test } from '@playwright/test';
+import {
+  launchApp,
+  openNewCase,
+  openSampleCase,
+  setDatabaseMode,
+  tapControl,
+} from '../browser/previewActions';
+import { captureScreenshot } from './captureScreenshot';
+
+const LONG_CASE_NAME =
+  'In re Consolidated Harbor Freight Lines Maritime Products Liability Litigation, MDL No. 2026-0418';
+
+test('start-up failure', async ({ page }) => {
+  await page.addInitScript(() => void (globalThis.previewControls = { databaseMode: 'failing' }));
+  await page.goto('/?empty');
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await captureScreenshot(page, 'startup-error');
+  await setDatabaseMode(page, 'stalled');
+  await tapControl(page, 'Retry');
+  await captureScreenshot(page, 'startup-loading');
+  await setDatabaseMode(page, 'normal');
+  await expect(page.getByText('No cases yet')).toBeVisible();
+  await captureScreenshot(page, 'case-list-empty');
+});
+
+test('case list', async ({ page }) => {
+  await launchApp(page);
+  await tapControl(page, 'New case');
+  await captureScreenshot(page, 'case-list-new');
+  await page.getByLabel('Case name').fill(LONG_CASE_NAME);
+  await setDatabaseMode(page, 'diskFull');
+  await tapControl(page, 'Create');
+  await captureScreenshot(page, 'case-list-new-error');
+  await setDatabaseMode(page, 'normal');
+  await tapControl(page, 'Create');
+  await captureScreenshot(page, 'case-list');
+  await tapControl(page, `Actions for ${LONG_CASE_NAME}`);
+  await captureScreenshot(page, 'case-list-actions');
+  await tapControl(page, 'Delete case');
+  await captureScreenshot(page, 'case-list-delete');
+  await tapControl(page, 'Cancel');
+  await setDatabaseMode(page, 'failing');
+  await tapControl(page, /^Smith v\. Acme/);
+  await captureScreenshot(page, 'case-home-error');
+  await setDatabaseMode(page, 'stalled');
+  await tapControl(page, 'Retry');
+  await captureScreenshot(page, 'case-home-loading');
+});
+
+test('empty case', async ({ page }) => {
+  await openNewCase(page, LONG_CASE_NAME);
+  await captureScreenshot(page, 'case-home-empty');
+  await tapControl(page, 'Issue Codes');
+  await captureScreenshot(page, 'issue-codes-empty');
+  await tapControl(page, 'New issue code');
+  await tapControl(page, 'Create');
+  await captureScreenshot(page, 'issue-code-form-error');
+  await page
+    .getByLabel('Name', { exact: true })
+    .fill('Failure to give written notice within five business days');
+  await tapControl(page, 'Close');
+  await captureScreenshot(page, 'discard-dialog');
+  await tapControl(page, 'Keep editing');
+  await tapControl(page, 'Create');
+  await tapControl(page, /^Failure to give/);
+  await captureScreenshot(page, 'issue-testimony-empty');
+});
+
+test('case home', async ({ page }) => {
+  await openSampleCase(page);
+  await captureScreenshot(page, 'case-home');
+  await tapControl(page, 'More actions');
+  await captureScreenshot(page, 'case-home-actions');
+  await tapControl(page, 'Close');
+  await tapControl(page, /^Actions for Deposition of Jordan Doe/);
+  await captureScreenshot(page, 'case-home-transcript-actions');
+  await tapControl(page, 'Put in folders…');
+  await tapControl(page, 'Reply brief', 'checkbox');
+  await captureScreenshot(page, 'case-home-folder-membership');
+  await tapControl(page, 'Save');
+  await tapControl(page, /^By Deponent/);
+  await tapControl(page, /^Summary judgment/);
+  await tapControl(page, /^Reply brief/);
+  await captureScreenshot(page, 'case-home-folders');
+  await tapControl(page, 'Actions for Summary judgment');
+  await captureScreenshot(page, 'case-home-folder-actions');
+  await tapControl(page, 'Move into…');
+  await captureScreenshot(page, 'case-home-move-folder');
+});
+
+test('issue codes', async ({ page }) => {
+  await openSampleCase(page);
+  await tapControl(page, 'Issue Codes');
+  await captureScreenshot(page, 'issue-codes');
+  await tapControl(page, 'Actions for Defense counters');
+  await tapControl(page, 'Edit');
+  await tapControl(page, 'One transcript', 'radio');
+  await captureScreenshot(page, 'issue-code-form');
+  await tapControl(page, 'Save');
+  await tapControl(page, 'Actions for Credibility');
+  await tapControl(page, 'Delete issue code');
+  await tapControl(page, /^Reassign/, 'radio');
+  await captureScreenshot(page, 'issue-code-delete');
+  await tapControl(page, 'Delete');
+  await captureScreenshot(page, 'issue-code-deleted');
+  await tapControl(page, 'Dismiss');
+  await tapControl(page, /^Notice, /);
+  await expect(page.getByText(/When did you first read/).last()).toBeVisible();
+  await captureScreenshot(page, 'issue-testimony');
+});

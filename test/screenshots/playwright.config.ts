@@ -1,0 +1,28 @@
+import { defineConfig } from '@playwright/test';
+import { PHONE_VIEWPORT, previewConfig, TABLET_VIEWPORT } from '../browser/previewServer';
+
+function createProject(sizeName, viewport, colorScheme) {
+  return {
+    name: `${sizeName}-${colorScheme}`,
+    use: { viewport, colorScheme, reducedMotion: 'reduce' },
+  };
+}
+
+const VIEWPORTS = {
+  phone: PHONE_VIEWPORT,
+  'tablet-portrait': { width: 820, height: 1180 },
+  tablet: TABLET_VIEWPORT,
+};
+
+export default defineConfig({
+  ...previewConfig,
+  testMatch: '*.screenshots.ts',
+  projects: [
+    ...Object.entries(VIEWPORTS).flatMap(([sizeName, viewport]) => [
+      createProject(sizeName, viewport, 'light'),
+      createProject(sizeName, viewport, 'dark'),
+    ]),
+    createProject('narrow', { width: 320, height: 568 }, 'light'),
+    createProject('phone-landscape', { width: 844, height: 390 }, 'light'),
+  ],
+});
