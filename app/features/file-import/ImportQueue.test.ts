@@ -1,0 +1,197 @@
+import { existsSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
+import { addTranscript } from '../../../test/helpers/fixtures';
+import {
+  buildDepositionText,
+  createPickedFile,
+  PDF_CONTENT,
+} from '../../../test/helpers/importFiles';
+import { createTestData } from '../../../test/helpers/testData';
+import { CancellationError, UserFacingError } from '../../data/core/errors';
+import { listTranscripts } from '../../data/repositories/transcriptRepository';
+import { createCase } from '../cases/caseActions';
+import { toSourceFile } from '../storage/sourceFile';
+import { ImportQueue } from './ImportQueue';
+import { importReadyTranscripts } from './importReadyTranscripts';
+
+let data;
+let caseId;
+let queue;
+
+beforeEach(async () => {
+  data = await createTestData();
+  caseId = (await createCase(data, 'Smith v. Acme')).id;
+  queue = new ImportQueue(data, 'transcript');
+});
+
+async function createSource(name, content = buildDepositionText()) {
+  return toSourceFile(await createPickedFile(data, name, content));
+}
+
+function createStalledSource(name) {
+  const getLocalFile = ({ signal }) =>
+    new Promise((_, reject) => {
+      signal.addEventListener('abort', () => reject(new CancellationError()));
+    });
+  return { name, size: null, getLocalFile };
+}
+
+function getItems() {
+  return queue.store.getState().items;
+}
+
+function getStatuses() {
+  return getItems().map(({ status }) => status);
+}
+
+function waitForState(predicate) {
+  return new Promise((resolve) => queue.store.subscribe((state) => predicate(state) && resolve()));
+}
+
+function importReady(handlers = {}) {
+  return importReadyTranscripts(data, queue, caseId, handlers);
+}
+
+async function listFileNames() {
+  const transcripts = await listTranscripts(data.database, caseId);
+  return transcripts.map(({ sourceFileName }) => sourceFileName);
+}
+
+test('bad and incomplete files do not keep the complete ones from importing', async () => {
+  await queue.addFiles([
+    await createSource('scan.pdf', PDF_CONTENT),
+    await createSource('undated.txt', buildDepositionText({ date: null })),
+    await createSource('notes.txt', 'Call the reporter.'),
+    await createSource('doe.txt'),
+  ]);
+  expect(await importReady()).toBe(1);
+  expect(getStatuses()).toEqual(['rejected', 'valid', 'rejected', 'imported']);
+  expect(await listFileNames()).toEqual(['doe.txt']);
+});
+
+test('300 files import with one action, and their items hold no pages', async () => {
+  const names = Array.from({ length: 300 }, (_, index) => `volume-${index}.txt`);
+  await queue.addFiles(await Promise.all(names.map((name) => createSource(name))));
+  expect(JSON.stringify(getItems()[0]).length).toBeLessThan(buildDepositionText().length);
+  expect(await importReady()).toBe(300);
+  expect(await listFileNames()).toEqual(names);
+});
+
+test('a file over the size limit is rejected without being downloaded', async () => {
+  const getLocalFile = jest.fn();
+  await queue.addFiles([{ name: 'large.txt', size: 30 * 1024 * 1024, getLocalFile }]);
+  expect(getItems()).toMatchObject([{ errorMessage: expect.stringContaining('25 MB') }]);
+  expect(getLocalFile).not.toHaveBeenCalled();
+});
+
+test('a failed download can be retried', async () => {
+  const source = await createSource('doe.txt');
+  jest.spyOn(source, 'getLocalFile').mockRejectedValueOnce(new UserFacingError('', 'Timed out.'));
+  await queue.addFiles([source]);
+  expect(getItems()).toMatchObject([{ status: 'failed', errorMessage: 'Timed out.' }]);
+  await queue.retryItems(getItems()[0].id);
+  expect(getStatuses()).toEqual(['valid']);
+});
+
+test('a stalled download does not hold up the next file, and cancelling ends it', async () => {
+  const checking = queue.addFiles([createStalledSource('a.txt'), await createSource('b.txt')]);
+  await waitForState(({ items }) => items[1].status === 'valid');
+  queue.cancel();
+  await checking;
+  expect(getStatuses()).toEqual(['cancelled', 'valid']);
+  expect(queue.store.getState().activity).toBeNull();
+});
+
+test('cancelling an import keeps the saved files and leaves the others ready', async () => {
+  await queue.addFiles([await createSource('a.txt'), await createSource('b.txt')]);
+  const unsubscribe = queue.store.subscribe(({ items }) => {
+    if (items[0].status === 'imported') queue.cancel();
+  });
+  expect(await importReady()).toBe(1);
+  unsubscribe();
+  expect(await importReady()).toBe(1);
+  expect(await listFileNames()).toEqual(['a.txt', 'b.txt']);
+});
+
+test('a double tap imports each file once', async () => {
+  await queue.addFiles([await createSource('a.txt')]);
+  await Promise.all([importReady(), importReady()]);
+  expect(await listFileNames()).toEqual(['a.txt']);
+});
+
+test('a full disk keeps the typed details for another attempt', async () => {
+  await queue.addFiles([await createSource('a.txt')]);
+  const [{ id, draft }] = getItems();
+  queue.updateDraft(id, { ...draft, details: { ...draft.details, deponent: 'Typed Name' } });
+  jest.spyOn(data.files.fileSystem, 'writeBytes').mockRejectedValueOnce(new Error('ENOSPC'));
+  expect(await importReady()).toBe(0);
+  expect(getItems()).toMatchObject([{ errorMessage: expect.stringContaining('out of storage') }]);
+  await importReady();
+  expect(await listTranscripts(data.database, caseId)).toMatchObject([{ deponent: 'Typed Name' }]);
+});
+
+test('clear deletes the temporary copies', async () => {
+  const file = await createPickedFile(data, 'a.txt', buildDepositionText());
+  await queue.addFiles([toSourceFile(file)]);
+  await queue.clear();
+  expect(existsSync(fileURLToPath(file.uri))).toBe(false);
+});
+
+test('a name that differs only in case or spacing joins the existing witness', async () => {
+  await addTranscript(data, caseId, { deponent: 'JORDAN  DOE', sourceFileName: 'first.txt' });
+  await queue.addFiles([await createSource('second.txt')]);
+  await importReady();
+  const transcripts = await listTranscripts(data.database, caseId);
+  expect(new Set(transcripts.map(({ deponent }) => deponent)).size).toBe(1);
+});
+
+describe('duplicates', () => {
+  function createAnswerer(choice, appliesToRemaining = false) {
+    return jest.fn(async () => ({ choice, appliesToRemaining }));
+  }
+
+  test('the same name with another line count is no duplicate', async () => {
+    await addTranscript(data, caseId, { sourceFileName: 'doe.txt' });
+    await queue.addFiles([await createSource('doe.txt', buildDepositionText({ pageCount: 4 }))]);
+    const askAboutDuplicate = jest.fn();
+    expect(await importReady({ askAboutDuplicate })).toBe(1);
+    expect(askAboutDuplicate).not.toHaveBeenCalled();
+  });
+
+  test('a duplicate within the batch is asked about after the other files are saved', async () => {
+    await queue.addFiles(
+      await Promise.all(['a.txt', 'a.txt', 'b.txt'].map((n) => createSource(n))),
+    );
+    let namesWhenAsked;
+    await importReady({
+      askAboutDuplicate: async () => {
+        namesWhenAsked = await listFileNames();
+        return { choice: 'keepBoth', appliesToRemaining: false };
+      },
+    });
+    expect(namesWhenAsked).toEqual(['a.txt', 'b.txt']);
+    expect(await listFileNames()).toEqual(['a.txt', 'b.txt', 'a.txt']);
+  });
+
+  test('one answer can apply to the remaining duplicates', async () => {
+    await addTranscript(data, caseId, { sourceFileName: 'a.txt' });
+    await queue.addFiles([await createSource('a.txt'), await createSource('A.TXT')]);
+    const askAboutDuplicate = createAnswerer('skip', true);
+    expect(await importReady({ askAboutDuplicate })).toBe(0);
+    expect(askAboutDuplicate.mock.calls).toMatchObject([[{ remainingCount: 1 }]]);
+    expect(getItems()).toEqual([]);
+  });
+
+  test('Replace targets the duplicate of the same witness', async () => {
+    await addTranscript(data, caseId, { sourceFileName: 'a.txt', deponent: 'Anna Roe' });
+    const { id } = await addTranscript(data, caseId, {
+      sourceFileName: 'a.txt',
+      deponent: 'Jordan Doe',
+    });
+    await queue.addFiles([await createSource('a.txt')]);
+    const replaceTranscript = jest.fn(async () => false);
+    await importReady({ askAboutDuplicate: createAnswerer('replace'), replaceTranscript });
+    expect(replaceTranscript.mock.calls[0][0].id).toBe(id);
+    expect(getStatuses()).toEqual(['valid']);
+  });
+});
