@@ -29,7 +29,7 @@ const LINE_HEIGHT = 1.25;
 const PARAGRAPH_SPACING = 0.45;
 const MARK_WIDTH = 1.7;
 // The rest of the page holds the title and the citation, each of which may wrap once.
-const TESTIMONY_HEIGHT = getContentHeight(LANDSCAPE_PAGE) - 120;
+const TESTIMONY_HEIGHT = getContentHeight(LANDSCAPE_PAGE) - 132;
 // No more can fit, so a longer range is refused without being read.
 const MAX_PAGE_SPAN = 10;
 const MAX_LETTER_MARK_LENGTH = 2;

@@ -1,3 +1,4 @@
+import { chunk, compact } from 'es-toolkit';
 import type { Markup, Transcript } from '../../../data/core/entities';
 import { compareLineRanges, containsPosition, type LineRange } from '../../../data/core/lineRange';
 import type { SqlReader } from '../../../data/database/Database';
@@ -9,7 +10,6 @@ import { MAX_LINE_NUMBER } from '../../../data/core/transcriptText';
 import { createRangeIndex } from '../createRangeIndex';
 import type { Annotations, CodedDesignation } from '../loadAnnotations';
 import type { Listing, ListingEntry } from './listing';
-import { chunk, compact } from 'es-toolkit';
 
 /** A designation, or a note or flag that stands alone. */
 interface EntrySource {
@@ -24,7 +24,7 @@ interface EntryOptions {
   yieldIfDue: () => Promise<void>;
 }
 
-const EXCERPT_LINE_COUNT = 3;
+const MIN_EXCERPT_LENGTH = 130;
 const RANGES_PER_READ = 200;
 
 /** A note or flag goes with each designation that it overlaps, and otherwise stands alone. */
@@ -60,6 +60,12 @@ function limitRange({ start, end }: LineRange): LineRange {
   return end.page <= start.page + 1
     ? { start, end }
     : { start, end: { page: start.page + 1, line: MAX_LINE_NUMBER } };
+}
+
+function takeExcerptLines(lines: PositionedLine[]): PositionedLine[] {
+  let length = 0;
+  const lastIndex = lines.findIndex(({ text }) => (length += text.trim().length) >= MIN_EXCERPT_LENGTH);
+  return lastIndex < 0 ? lines : lines.slice(0, lastIndex + 1);
 }
 
 function getNotesAndFlags({
@@ -99,7 +105,7 @@ export async function createEntries(
     const highlightRanges = findHighlights(range).map((markup) => markup.range);
     const underlineRanges = findUnderlines(range).map((markup) => markup.range);
     const textLines = isExcerpt ? readLines.filter(({ text }) => text.trim() !== '') : readLines;
-    const lines = isExcerpt ? textLines.slice(0, EXCERPT_LINE_COUNT) : textLines;
+    const lines = isExcerpt ? takeExcerptLines(textLines) : textLines;
     return {
       ...getNotesAndFlags(source),
       transcript,

@@ -3,6 +3,7 @@ import { compareLineRanges, type LineRange } from '../../../data/core/lineRange'
 import type { TranscriptPage } from '../../../data/core/transcriptText';
 import { t } from '../../../i18n';
 import { createRangeIndex } from '../createRangeIndex';
+import type { FontKind } from '../pdf/textMetrics';
 import type { MarkedTranscript, TranscriptMark } from './markedTranscript';
 import type { PanelLayout } from './panelLayouts';
 import { createNotes, partitionNotes, type PanelNote } from './panelNotes';
@@ -12,6 +13,7 @@ import { chooseFontSize, createRows, type PanelRow } from './panelRows';
 export interface Panel {
   title: string;
   heading: string;
+  font: FontKind;
   fontSize: number;
   rows: PanelRow[];
   marks: TranscriptMark[];
@@ -46,10 +48,11 @@ export async function createPanels(
   const findUnderlines = createRangeIndex(transcript.underlines.map((range) => ({ range })));
   const maxRowCount = Math.floor(layout.bodyHeight / layout.rowHeight) - RESERVED_ROW_COUNT;
 
-  function splitRows(heading: string, rows: readonly PanelRow[]): Panel[] {
+  function splitRows(heading: string, rows: readonly PanelRow[], font = layout.font): Panel[] {
     return chunk(rows, maxRowCount).map((panelRows, index) => ({
       title,
       heading: index === 0 ? heading : t('reports.document.continued', { text: heading }),
+      font,
       fontSize,
       rows: panelRows,
       marks: [],
@@ -59,8 +62,8 @@ export async function createPanels(
     }));
   }
 
-  function createTextPanels(heading: string, text: string | null): Panel[] {
-    return text ? splitRows(heading, createRows(text, null, layout, fontSize)) : [];
+  function createTextPanels(heading: string, text: string | null, font = layout.font): Panel[] {
+    return text ? splitRows(heading, createRows(text, null, { ...layout, font }, fontSize), font) : [];
   }
 
   function createNumberedPanels({ page, lines }: TranscriptPage): Panel[] {
@@ -89,10 +92,8 @@ export async function createPanels(
         underlines: findUnderlines(range).map((underline) => underline.range),
       };
       const overflowText = overflowingNotes.map(formatNote).join('\n\n');
-      return [
-        markedPanel,
-        ...createTextPanels(t('reports.document.notesTo', { page }), overflowText),
-      ];
+      const notesHeading = t('reports.document.notesTo', { page });
+      return [markedPanel, ...createTextPanels(notesHeading, overflowText, 'sans')];
     });
   }
 

@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { difference, sumBy } from 'es-toolkit';
 import {
   compareLinePositions,
   formatCitation,
@@ -69,15 +69,21 @@ export function partitionNotes(
     { position: lastPosition, color: null, label, citation: '', text: '' },
     layout,
   );
-  const fittingNotes: PanelNote[] = [];
-  const overflowingNotes: PanelNote[] = [];
   let remainingHeight = maxHeight - pointer.height;
-  for (const note of notes) {
-    const isFitting = note.height <= remainingHeight;
-    (isFitting ? fittingNotes : overflowingNotes).push(note);
-    if (isFitting) remainingHeight -= note.height;
-  }
-  return { fittingNotes: [...fittingNotes, pointer], overflowingNotes };
+  const reserveHeight = (height: number): boolean => {
+    if (height > remainingHeight) return false;
+    remainingHeight -= height;
+    return true;
+  };
+  // Headings get space first, because they name the bars.
+  const fittingNotes = notes
+    .map((note) => ({ note, heading: measureNote({ ...note, text: '' }, layout) }))
+    .filter(({ heading }) => reserveHeight(heading.height))
+    .map(({ note, heading }) => (reserveHeight(note.height - heading.height) ? note : heading));
+  return {
+    fittingNotes: [...fittingNotes, pointer],
+    overflowingNotes: difference(notes, fittingNotes),
+  };
 }
 
 /** Moves each note as little as possible from its preferred top, without overlap or overflow. */

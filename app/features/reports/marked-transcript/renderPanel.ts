@@ -23,7 +23,7 @@ export function createPanelCss(layout: PanelLayout): string {
     ? `.panel{padding:3pt 5pt 0;border:.5pt solid ${RULE_COLOR}}
        .body{flex-direction:column}.notes{margin-top:2pt;padding-top:2pt;border-top:.5pt solid ${RULE_COLOR}}`
     : `.panel header{border-bottom:.75pt solid;margin-bottom:6pt;min-height:${layout.headerHeight - 12}pt}
-       .notes{width:${layout.noteWidth}pt;margin-left:auto}.text{font-family:${MONOSPACE_FONT}}`;
+       .notes{width:${layout.noteWidth}pt;margin-left:auto}`;
   return `
 .sheet{display:flex}
 .panel{width:${layout.width}pt;min-height:${layout.height}pt}
@@ -39,6 +39,7 @@ export function createPanelCss(layout: PanelLayout): string {
 .number{flex:0 0 ${layout.numberWidth}pt;padding-right:${layout.numberWidth / 3}pt;text-align:right;
   white-space:nowrap;font-size:max(6pt,.85em);color:${SECONDARY_COLOR}}
 .text{width:${layout.textWidth}pt;min-height:${layout.rowHeight}pt;box-sizing:content-box;white-space:pre-wrap}
+.monospace .text{font-family:${MONOSPACE_FONT}}
 .notes{font-size:${layout.noteFontSize}pt;line-height:${layout.noteRowHeight}pt}
 .note{padding-bottom:${layout.noteSpacing}pt}
 .note .secondary{display:inline-block}
@@ -126,7 +127,7 @@ export function renderPanel(panel: Panel, layout: PanelLayout): string {
     `--lane:${laneWidth.toFixed(2)}pt`;
   return (
     `<section class="panel"><header><span class="secondary">${escape(panel.title)}</span>` +
-    `<b>${escape(panel.heading)}</b></header><div class="body"><div style="${style}">` +
+    `<b>${escape(panel.heading)}</b></header><div class="body"><div class="${panel.font}" style="${style}">` +
     panel.rows.map((row) => renderRow(row, panel, lanes)).join('') +
     `</div>${renderNotes(panel, layout, lineSpacing)}</div></section>`
   );
