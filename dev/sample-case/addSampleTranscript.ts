@@ -3,12 +3,13 @@ import type { DataContext } from '../../app/data/dataContext';
 import { insertDesignations } from '../../app/data/repositories/designationRepository';
 import { insertMarkups } from '../../app/data/repositories/markupRepository';
 import { updateTranscript } from '../../app/data/repositories/transcriptRepository';
-import { parseTranscriptFile } from '../../app/features/transcript-parser/parseTranscriptFile';
-import { saveTranscript } from '../../app/features/transcripts/saveTranscript';
+import { getPages } from '../../app/data/repositories/transcriptTextRepository';
+import { importTranscript } from '../../app/features/transcript-import/importTranscript';
 import { findQuotedRange } from './findQuotedRange';
 import type { SampleCodeKey } from './sampleIssueCodes';
 import type { SampleWitness } from './sampleWitnesses';
 import { typesetTranscript } from './typesetTranscript';
+import { writeTemporaryFile } from './writeTemporaryFile';
 
 /** Imports a witness's deposition, adds its designations and markup, and returns its id. */
 export async function addSampleTranscript(
@@ -18,15 +19,10 @@ export async function addSampleTranscript(
   issueCodeIds: Record<SampleCodeKey, string>,
 ): Promise<string> {
   const { fileName, deposition, layoutName, details, readingPosition } = witness;
-  const sourceBytes = new TextEncoder().encode(typesetTranscript(deposition, layoutName));
-  const { pages } = await parseTranscriptFile(fileName, sourceBytes);
-  const { id: transcriptId, importedAt } = await saveTranscript(data, {
-    caseId,
-    details,
-    sourceFileName: fileName,
-    sourceBytes,
-    pages,
-  });
+  const bytes = new TextEncoder().encode(typesetTranscript(deposition, layoutName));
+  const file = await writeTemporaryFile(data, fileName, bytes);
+  const { id: transcriptId, importedAt } = await importTranscript(data, { caseId, file, details });
+  const pages = await getPages(data.database, transcriptId);
 
   const designations: Designation[] = [];
   for (const [index, { code, quotation, isCounter, ...fields }] of witness.designations.entries()) {

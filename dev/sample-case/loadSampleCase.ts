@@ -1,15 +1,16 @@
 import { mapValues } from 'es-toolkit';
 import type { DataContext } from '../../app/data/dataContext';
 import { listCases } from '../../app/data/repositories/caseRepository';
-import { insertExhibits } from '../../app/data/repositories/exhibitRepository';
 import { insertFolderItems, insertFolders } from '../../app/data/repositories/folderRepository';
 import { insertIssueCodes } from '../../app/data/repositories/issueCodeRepository';
 import { createCase, deleteCase, renameCase } from '../../app/features/cases/caseActions';
+import { importExhibit, saveExhibitPageCount } from '../../app/features/exhibits/exhibitActions';
 import { addSampleTranscript } from './addSampleTranscript';
 import { drawExhibitPdf } from './drawExhibitPdf';
 import { SAMPLE_EXHIBITS } from './sampleExhibits';
 import { SAMPLE_ISSUE_CODES, type SampleCodeKey } from './sampleIssueCodes';
 import { SAMPLE_WITNESSES, type SampleWitnessKey } from './sampleWitnesses';
+import { writeTemporaryFile } from './writeTemporaryFile';
 
 const CASE_NAME = 'Smith v. Acme';
 // The importer commits each transcript, so the case has this name until its last row is written.
@@ -55,20 +56,10 @@ function addFolders(data: DataContext, caseId: string, ids: TranscriptIds): Prom
 
 async function addExhibits(data: DataContext, caseId: string, ids: TranscriptIds): Promise<void> {
   for (const sample of SAMPLE_EXHIBITS) {
-    await data.files.writeWithRollback(async (createFilePath) => {
-      const exhibit = {
-        id: data.generateId(),
-        caseId,
-        transcriptId: sample.witness && ids[sample.witness],
-        label: sample.label,
-        filePath: createFilePath('pdf'),
-        pageCount: sample.pages.length,
-        addedAt: new Date().toISOString(),
-      };
-      const uri = data.files.getUri(exhibit.filePath);
-      await data.files.fileSystem.writeBytes(uri, await drawExhibitPdf(sample));
-      await data.database.write((transaction) => insertExhibits(transaction, [exhibit]));
-    });
+    const file = await writeTemporaryFile(data, 'exhibit.pdf', await drawExhibitPdf(sample));
+    const transcriptId = sample.witness && ids[sample.witness];
+    const { id } = await importExhibit(data, { caseId, transcriptId, label: sample.label, file });
+    await saveExhibitPageCount(data, id, sample.pages.length);
   }
 }
 

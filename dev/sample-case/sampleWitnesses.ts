@@ -104,7 +104,7 @@ const DOE: SampleWitness = {
 const LINDQVIST: SampleWitness = {
   fileName: 'Lindqvist, Nils 2026-03-18 excerpt.txt',
   deposition: lindqvist,
-  layoutName: 'zeroPadded',
+  layoutName: 'doubleSpaced',
   details: {
     deponent: 'Nils Lindqvist',
     date: '2026-03-18',
@@ -138,7 +138,7 @@ const LINDQVIST: SampleWitness = {
 const RAMAN: SampleWitness = {
   fileName: 'Raman, Priya 2026-04-02.txt',
   deposition: raman,
-  layoutName: 'zeroPadded',
+  layoutName: 'timestamped',
   details: { deponent: 'Priya Raman', date: '2026-04-02', volume: null, proceeding: 'deposition' },
   designations: [
     {
