@@ -1,21 +1,39 @@
-import { compareLinePositions, type LinePosition, type LineRange } from '../core/lineRange';
-import { createPageOutline, type PageOutline } from '../core/outline';
+import { chunk } from 'es-toolkit';
+import { containsPosition, type LinePosition, type LineRange } from '../core/lineRange';
+import { findPageIndex, type PageOutline } from '../core/outline';
+import { createYieldPoint } from '../core/progress';
 import { findLastExaminer, getClosingRole, type SpeakerRole } from '../core/speakers';
 import type { TranscriptLine, TranscriptPage } from '../core/transcriptText';
 import type { SqlReader, SqlTransaction } from '../database/Database';
 import { insertRows } from '../database/insertRows';
+import { toPageRow, toStoredPage, type PageRow, type StoredPage } from './pageRows';
+import {
+  deleteCaseIndex,
+  deleteTranscriptIndex,
+  indexTranscript,
+  type TranscriptLocator,
+} from './searchIndexRepository';
 
-/** A page with the state that earlier pages leave, so that it can be read on its own. */
-export interface StoredPage extends TranscriptPage {
-  /** Role of the turn that is open before the page's first line. */
-  openingRole: SpeakerRole;
-  /** The lawyer who is examining at the end of the page, such as `Mr. Reyes`. */
-  examiner: string | null;
-}
+export type { StoredPage };
 
 export type PositionedLine = LinePosition & TranscriptLine;
 
+/** The pages of a transcript that are numbered `firstPage` to `lastPage`. */
+export interface PageSpan {
+  transcriptId: string;
+  firstPage: number;
+  lastPage: number;
+}
+
 const TRANSCRIPT_KEY = '(SELECT key FROM transcripts WHERE id = ?)';
+const SPANS_PER_STATEMENT = 250;
+
+function findLocator(sql: SqlReader, transcriptId: string): Promise<TranscriptLocator | null> {
+  return sql.getFirst(
+    'SELECT case_id AS caseId, key AS transcriptKey FROM transcripts WHERE id = ?',
+    [transcriptId],
+  );
+}
 
 /** Stores and indexes the text of a transcript whose row exists and has no text. */
 export async function insertTranscriptText(
@@ -23,18 +41,21 @@ export async function insertTranscriptText(
   transcriptId: string,
   pages: readonly TranscriptPage[],
 ): Promise<void> {
-  const row = await transaction.getFirst<{ key: number }>(`SELECT ${TRANSCRIPT_KEY} AS key`, [
-    transcriptId,
-  ]);
+  const locator = await findLocator(transaction, transcriptId);
+  if (!locator) throw new Error(`Transcript not found: transcriptId ${transcriptId}`);
   let openingRole: SpeakerRole = 'other';
   let examiner: string | null = null;
   await insertRows(transaction, 'transcript_pages', pages, (page) => {
     examiner = findLastExaminer(page.lines.map((line) => line.text).join('\n')) ?? examiner;
-    const content = JSON.stringify({ ...page, openingRole, examiner });
+    const row = toPageRow({ ...page, openingRole, examiner });
     openingRole = getClosingRole(page.lines, openingRole);
-    const { lineMask } = createPageOutline(page);
-    return { transcript_key: row?.key ?? null, page: page.page, line_mask: lineMask, content };
+    return { transcript_key: locator.transcriptKey, ...row };
   });
+  await indexTranscript(transaction, locator, pages);
+}
+
+async function deletePages(transaction: SqlTransaction, transcriptKey: number): Promise<void> {
+  await transaction.run('DELETE FROM transcript_pages WHERE transcript_key = ?', [transcriptKey]);
 }
 
 /** Deletes a transcript's pages and index entries. Call it before deleting the transcript's row. */
@@ -42,17 +63,21 @@ export async function deleteTranscriptText(
   transaction: SqlTransaction,
   transcriptId: string,
 ): Promise<void> {
-  await transaction.run(`DELETE FROM transcript_pages WHERE transcript_key = ${TRANSCRIPT_KEY}`, [
-    transcriptId,
-  ]);
+  const locator = await findLocator(transaction, transcriptId);
+  if (!locator) return;
+  await deletePages(transaction, locator.transcriptKey);
+  await deleteTranscriptIndex(transaction, locator);
 }
 
 /** Deletes the pages and index entries of a case. Call it before deleting the case's row. */
 export async function deleteCaseText(transaction: SqlTransaction, caseId: string): Promise<void> {
-  await transaction.run(
-    'DELETE FROM transcript_pages WHERE transcript_key IN (SELECT key FROM transcripts WHERE case_id = ?)',
+  const rows = await transaction.getAll<{ key: number }>(
+    'SELECT key FROM transcripts WHERE case_id = ?',
     [caseId],
   );
+  const transcriptKeys = rows.map(({ key }) => key);
+  for (const transcriptKey of transcriptKeys) await deletePages(transaction, transcriptKey);
+  await deleteCaseIndex(transaction, caseId, transcriptKeys);
 }
 
 export function getOutline(sql: SqlReader, transcriptId: string): Promise<PageOutline[]> {
@@ -63,6 +88,42 @@ export function getOutline(sql: SqlReader, transcriptId: string): Promise<PageOu
   );
 }
 
+/** Returns the pages of each span, with `marginPageCount` more on each side where they exist. */
+export async function getPagesOfSpans(
+  sql: SqlReader,
+  spans: readonly PageSpan[],
+  marginPageCount = 0,
+): Promise<StoredPage[][]> {
+  // Page numbers can have gaps, so the margin is counted in rows.
+  const selectBound = (field: string, comparison: string, order: string, extreme: string): string =>
+    `coalesce((SELECT ${extreme}(page) FROM (
+       SELECT page FROM transcript_pages
+       WHERE transcript_key = transcripts.key AND page ${comparison} span.value ->> '${field}'
+       ORDER BY page ${order} LIMIT ${marginPageCount})), span.value ->> '${field}')`;
+  const source = `
+    SELECT span.key AS span_index, pages.* FROM json_each(?) span
+    CROSS JOIN transcripts ON transcripts.id = span.value ->> 'transcriptId'
+    CROSS JOIN transcript_pages pages ON pages.transcript_key = transcripts.key AND pages.page
+      BETWEEN ${selectBound('firstPage', '<', 'DESC', 'min')}
+      AND ${selectBound('lastPage', '>', 'ASC', 'max')}
+    ORDER BY span.key, pages.page`;
+
+  const yieldIfDue = createYieldPoint();
+  const pagesOfSpans: StoredPage[][] = [];
+  for (const batch of chunk(spans, SPANS_PER_STATEMENT)) {
+    const rows = await sql.getAll<PageRow & { span_index: number }>(source, [
+      JSON.stringify(batch),
+    ]);
+    const pagesOfBatch = batch.map((): StoredPage[] => []);
+    for (const row of rows) {
+      pagesOfBatch[row.span_index]?.push(toStoredPage(row));
+      await yieldIfDue();
+    }
+    pagesOfSpans.push(...pagesOfBatch);
+  }
+  return pagesOfSpans;
+}
+
 /** Returns the pages numbered `firstPage` to `lastPage`; by default all. */
 export async function getPages(
   sql: SqlReader,
@@ -70,30 +131,44 @@ export async function getPages(
   firstPage = 0,
   lastPage = Number.MAX_SAFE_INTEGER,
 ): Promise<StoredPage[]> {
-  const rows = await sql.getAll<{ content: string }>(
-    `SELECT content FROM transcript_pages
-     WHERE transcript_key = ${TRANSCRIPT_KEY} AND page BETWEEN ? AND ? ORDER BY page`,
-    [transcriptId, firstPage, lastPage],
-  );
-  return rows.map((row) => JSON.parse(row.content) as StoredPage);
+  const [pages = []] = await getPagesOfSpans(sql, [{ transcriptId, firstPage, lastPage }]);
+  return pages;
 }
 
-/** Returns the lines of each range, in the order of `ranges`. */
+function mergeIntoSpans(transcriptId: string, ranges: readonly LineRange[]): PageSpan[] {
+  const spans: PageSpan[] = [];
+  for (const { start, end } of [...ranges].sort((a, b) => a.start.page - b.start.page)) {
+    const previous = spans.at(-1);
+    if (previous && start.page <= previous.lastPage + 1) {
+      previous.lastPage = Math.max(previous.lastPage, end.page);
+    } else {
+      spans.push({ transcriptId, firstPage: start.page, lastPage: end.page });
+    }
+  }
+  return spans;
+}
+
+/** Returns the lines of each range, in the order of `ranges`. Each page is read once. */
 export async function getLinesOfRanges(
   sql: SqlReader,
   transcriptId: string,
   ranges: readonly LineRange[],
 ): Promise<PositionedLine[][]> {
+  const pages = (await getPagesOfSpans(sql, mergeIntoSpans(transcriptId, ranges))).flat();
+  const yieldIfDue = createYieldPoint();
   const linesOfRanges: PositionedLine[][] = [];
-  for (const { start, end } of ranges) {
-    const pages = await getPages(sql, transcriptId, start.page, end.page);
-    linesOfRanges.push(
-      pages
-        .flatMap(({ page, lines }) => lines.map((line) => ({ page, ...line })))
-        .filter(
-          (line) => compareLinePositions(start, line) <= 0 && compareLinePositions(line, end) <= 0,
-        ),
-    );
+  for (const range of ranges) {
+    const rangeLines: PositionedLine[] = [];
+    const firstIndex = findPageIndex(pages, range.start.page);
+    const endIndex = findPageIndex(pages, range.end.page + 1);
+    for (const { page, lines } of pages.slice(firstIndex, endIndex)) {
+      for (const { line, text, timestamp } of lines) {
+        const positionedLine = { page, line, text, timestamp };
+        if (containsPosition(range, positionedLine)) rangeLines.push(positionedLine);
+      }
+      await yieldIfDue();
+    }
+    linesOfRanges.push(rangeLines);
   }
   return linesOfRanges;
 }

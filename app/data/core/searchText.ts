@@ -1,0 +1,78 @@
+// Transcripts and queries are compared in a folded form. The stored index holds folded text, so a
+// change to these rules needs a migration that rebuilds it.
+
+const NEEDS_FOLDING = /[^ -~]| {2}|- /;
+const NON_ASCII = /[\u0080-\uffff]/;
+const SOFT_HYPHEN_INSIDE_WORD = /(?<=\p{L})\u00ad(?=\p{L})/gu;
+const INVISIBLE_OR_ACCENT = /[\u0300-\u036f]|[\u200b-\u200f\u202a-\u202e\u2060\ufeff]/g;
+const NON_ASCII_SYMBOL = /[^\s\p{ASCII}\p{L}\p{N}\p{M}]/gu;
+
+const REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
+  [/[‘’‚‛′ʼ´]/g, "'"],
+  [/[“”„‟″]/g, '"'],
+  // A phone keyboard turns the reporter's "--" into an em dash.
+  [/[—―]/g, '--'],
+  // Reporting software also writes a printed hyphen as a soft one.
+  [/[\u00ad‐‑‒–−]/g, '-'],
+];
+
+/**
+ * SQLite's ascii tokenizer counts every non-ASCII character as part of a word. This control
+ * character on both sides of a symbol makes `12` in `§12` a word of its own.
+ */
+const SYMBOL_DELIMITER = '\u0001';
+
+function foldNonAscii(text: string): string {
+  return REPLACEMENTS.reduce(
+    (result, [pattern, replacement]) => result.replace(pattern, replacement),
+    text.replace(SOFT_HYPHEN_INSIDE_WORD, ''),
+  )
+    .replace(NON_ASCII_SYMBOL, `${SYMBOL_DELIMITER}$&${SYMBOL_DELIMITER}`)
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(INVISIBLE_OR_ACCENT, '')
+    .replaceAll('ς', 'σ')
+    .replaceAll('ß', 'ss');
+}
+
+/**
+ * Removes differences of letter case, accents, quotation marks, dashes and whitespace. Whitespace
+ * after a hyphen is dropped, so that `cross-` and `examination` on two lines match as typed.
+ */
+export function foldText(text: string): string {
+  const trimmedText = text.trim();
+  if (!NEEDS_FOLDING.test(trimmedText)) return trimmedText.toLowerCase();
+  const lowerCaseText = NON_ASCII.test(trimmedText)
+    ? foldNonAscii(trimmedText.replace(INVISIBLE_OR_ACCENT, '')).trim()
+    : trimmedText.toLowerCase();
+  return lowerCaseText.replace(/\s\s+|[^\S ]/g, ' ').replaceAll('- ', '-');
+}
+
+/** Folds a line and appends what separates it from the next. A blank line gives an empty string. */
+export function foldLine(text: string): string {
+  const foldedText = foldText(text);
+  return foldedText === '' || foldedText.endsWith('-') ? foldedText : `${foldedText} `;
+}
+
+/** Splits folded text as the index does: into runs of letters and digits. */
+export function splitIntoTokens(foldedText: string): string[] {
+  return foldedText.match(/[a-z0-9\u0080-\uffff]+/g) ?? [];
+}
+
+/** Returns whether the character at `index` of folded text is part of a token. */
+export function isTokenCharacter(foldedText: string, index: number): boolean {
+  const code = foldedText.charCodeAt(index);
+  return (code >= 0x61 && code <= 0x7a) || (code >= 0x30 && code <= 0x39) || code >= 0x80;
+}
+
+/** Returns the length of the shortest start of `text` that folds to `foldedLength` or more. */
+export function getUnfoldedLength(text: string, foldedLength: number): number {
+  let lowLength = 0;
+  let highLength = text.length;
+  while (lowLength < highLength) {
+    const middleLength = (lowLength + highLength) >>> 1;
+    if (foldText(text.slice(0, middleLength)).length < foldedLength) lowLength = middleLength + 1;
+    else highLength = middleLength;
+  }
+  return lowLength;
+}

@@ -1,0 +1,65 @@
+import type { SqlValue } from '../../platform/sqlDatabase';
+import { createPageOutline, getLineNumbers } from '../core/outline';
+import type { SpeakerRole } from '../core/speakers';
+import type { TranscriptPage } from '../core/transcriptText';
+
+/** A page with the state that earlier pages leave, so that it can be read on its own. */
+export interface StoredPage extends TranscriptPage {
+  /** Role of the turn that is open before the page's first line. */
+  openingRole: SpeakerRole;
+  /** The lawyer who is examining at the end of the page, such as `Mr. Reyes`. */
+  examiner: string | null;
+}
+
+export interface PageRow extends Record<string, SqlValue> {
+  page: number;
+  line_mask: number;
+  opening_role: SpeakerRole;
+  examiner: string | null;
+  line_texts: string;
+  line_timestamps: string | null;
+  text_before: string | null;
+  text_after: string | null;
+}
+
+const LINE_SEPARATOR = '\f';
+
+export function toPageRow(storedPage: StoredPage): PageRow {
+  const { page, lines } = storedPage;
+  const outline = createPageOutline(storedPage);
+  const lineNumbers = getLineNumbers(outline);
+  // The mask cannot express other numbering, and storing it anyway would shift citations.
+  if (lines.some(({ line }, index) => line !== lineNumbers[index])) {
+    throw new Error(`Invalid page ${page}: line numbers ${lines.map(({ line }) => line).join()}`);
+  }
+  const hasTimestamps = lines.some(({ timestamp }) => timestamp !== null);
+  return {
+    page,
+    line_mask: outline.lineMask,
+    opening_role: storedPage.openingRole,
+    examiner: storedPage.examiner,
+    line_texts: lines.map(({ text }) => text.replaceAll(LINE_SEPARATOR, ' ')).join(LINE_SEPARATOR),
+    line_timestamps: hasTimestamps
+      ? lines.map(({ timestamp }) => timestamp ?? '').join(LINE_SEPARATOR)
+      : null,
+    text_before: storedPage.textBefore,
+    text_after: storedPage.textAfter,
+  };
+}
+
+export function toStoredPage(row: PageRow): StoredPage {
+  const texts = row.line_texts.split(LINE_SEPARATOR);
+  const timestamps = row.line_timestamps?.split(LINE_SEPARATOR);
+  return {
+    page: row.page,
+    lines: getLineNumbers({ page: row.page, lineMask: row.line_mask }).map((line, index) => ({
+      line,
+      text: texts[index] ?? '',
+      timestamp: timestamps?.[index] || null,
+    })),
+    textBefore: row.text_before,
+    textAfter: row.text_after,
+    openingRole: row.opening_role,
+    examiner: row.examiner,
+  };
+}

@@ -1,0 +1,82 @@
+import { splitIntoChunks } from '../core/searchChunks';
+import type { TranscriptPage } from '../core/transcriptText';
+import type { SqlTransaction } from '../database/Database';
+import { insertRows } from '../database/insertRows';
+import { getSearchSchema, getSearchTables } from '../migrations/001-initial/transcriptTextSchema';
+
+/** A chunk's id is its transcript's key times this, plus its index in the transcript. */
+export const CHUNK_ID_STRIDE = 2 ** 20;
+
+// FTS5 cannot seek by a rowid that is bound as REAL.
+export const ROWID_RANGE = 'rowid BETWEEN CAST(? AS INTEGER) AND CAST(? AS INTEGER)';
+
+export interface TranscriptLocator {
+  caseId: string;
+  transcriptKey: number;
+}
+
+export function getChunkIdRange(firstKey: number, lastKey = firstKey): [number, number] {
+  return [firstKey * CHUNK_ID_STRIDE, (lastKey + 1) * CHUNK_ID_STRIDE - 1];
+}
+
+export async function indexTranscript(
+  transaction: SqlTransaction,
+  { caseId, transcriptKey }: TranscriptLocator,
+  pages: readonly TranscriptPage[],
+): Promise<void> {
+  const tables = getSearchTables(caseId);
+  const { chunks, tokens } = await splitIntoChunks(pages);
+  await transaction.execute(getSearchSchema(tables));
+
+  const idRange = getChunkIdRange(transcriptKey);
+  await insertRows(transaction, tables.chunks, [...chunks.entries()], ([index, chunk]) => ({
+    id: idRange[0] + index,
+    own_length: chunk.ownLength,
+    line_map: chunk.lineMap,
+    text: chunk.text,
+  }));
+  await transaction.run(
+    `INSERT INTO ${tables.chunkIndex} (rowid, text)
+     SELECT id, text FROM ${tables.chunks} WHERE ${ROWID_RANGE}`,
+    idRange,
+  );
+
+  const { changes: newTokenCount } = await transaction.run(
+    `INSERT OR IGNORE INTO ${tables.tokens} (token) SELECT value FROM json_each(?)`,
+    [JSON.stringify(tokens)],
+  );
+  // Tokens are never deleted, so the new ones have the highest ids.
+  await transaction.run(
+    `INSERT INTO ${tables.tokenIndex} (rowid, token)
+     SELECT id, token FROM ${tables.tokens} WHERE id > (SELECT max(id) FROM ${tables.tokens}) - ?`,
+    [newTokenCount],
+  );
+}
+
+export async function deleteTranscriptIndex(
+  transaction: SqlTransaction,
+  { caseId, transcriptKey }: TranscriptLocator,
+): Promise<void> {
+  const tables = getSearchTables(caseId);
+  const idRange = getChunkIdRange(transcriptKey);
+  await transaction.run(`DELETE FROM ${tables.chunkIndex} WHERE ${ROWID_RANGE}`, idRange);
+  await transaction.run(`DELETE FROM ${tables.chunks} WHERE ${ROWID_RANGE}`, idRange);
+}
+
+export async function deleteCaseIndex(
+  transaction: SqlTransaction,
+  caseId: string,
+  transcriptKeys: readonly number[],
+): Promise<void> {
+  const tables = getSearchTables(caseId);
+  // A device keeps each statement's journal in memory, so the largest table is emptied in steps.
+  for (const transcriptKey of transcriptKeys) {
+    await transaction.run(
+      `DELETE FROM ${tables.chunks} WHERE ${ROWID_RANGE}`,
+      getChunkIdRange(transcriptKey),
+    );
+  }
+  for (const table of Object.values(tables)) {
+    await transaction.execute(`DROP TABLE IF EXISTS ${table}`);
+  }
+}

@@ -1,0 +1,137 @@
+import { uniq } from 'es-toolkit';
+import type { SearchChunk } from '../core/searchChunks';
+import type { SqlReader } from '../database/Database';
+import { getSearchTables } from '../migrations/001-initial/transcriptTextSchema';
+import { ROWID_RANGE } from './searchIndexRepository';
+
+export interface StoredChunk extends SearchChunk {
+  id: number;
+}
+
+/** A token of a query. On an open side, the token in the transcript can have more characters. */
+export interface TokenPattern {
+  token: string;
+  isStartOpen: boolean;
+  isEndOpen: boolean;
+}
+
+/** Every group is required, and any one token satisfies its group. */
+export type TokenGroups = readonly (readonly string[])[];
+
+/** Requires `text` in a chunk itself or in one of the `followingCount` chunks after it. */
+export interface ChunkCondition {
+  text: string;
+  followingCount: number;
+}
+
+const TRIGRAM_LENGTH = 3;
+
+// Tokens hold only letters and digits, so they need no escaping in a MATCH or GLOB pattern.
+function toMatchExpression(groups: TokenGroups): string {
+  return groups.map((tokens) => `("${tokens.join('" OR "')}")`).join(' AND ');
+}
+
+// One JSON value crosses from native code much faster than a row for each item.
+async function selectJson<Value>(
+  sql: SqlReader,
+  source: string,
+  parameters: (string | number)[],
+): Promise<Value> {
+  const row = await sql.getFirst<{ json: string }>(source, parameters);
+  return JSON.parse(row?.json ?? 'null') as Value;
+}
+
+/** Returns the key of each transcript of a case, by id. */
+export function getTranscriptKeys(sql: SqlReader, caseId: string): Promise<Record<string, number>> {
+  const source = 'SELECT json_group_object(id, key) AS json FROM transcripts WHERE case_id = ?';
+  return selectJson(sql, source, [caseId]);
+}
+
+/** Returns up to `limit` tokens of a case that fit a pattern with at least one open side. */
+export function findTokens(
+  sql: SqlReader,
+  caseId: string,
+  { token, isStartOpen, isEndOpen }: TokenPattern,
+  limit: number,
+): Promise<string[]> {
+  const { tokens, tokenIndex } = getSearchTables(caseId);
+  const selectTokens = (clauses: string, parameters: string[]): Promise<string[]> =>
+    selectJson(
+      sql,
+      `SELECT json_group_array(token) AS json
+       FROM (SELECT known.token FROM ${clauses} LIMIT CAST(? AS INTEGER))`,
+      [...parameters, limit],
+    );
+
+  if (!isStartOpen) {
+    return selectTokens(`${tokens} known WHERE token BETWEEN ? AND ?`, [
+      token,
+      `${token}\u{10FFFF}`,
+    ]);
+  }
+  const globPattern = isEndOpen ? `*${token}*` : `*${token}`;
+  const characters = [...token];
+  if (characters.length < TRIGRAM_LENGTH) {
+    return selectTokens(`${tokens} known WHERE token GLOB ?`, [globPattern]);
+  }
+  const trigrams = characters
+    .slice(TRIGRAM_LENGTH - 1)
+    .map((_, index) => characters.slice(index, index + TRIGRAM_LENGTH).join(''));
+  return selectTokens(
+    `${tokenIndex} CROSS JOIN ${tokens} known ON known.id = ${tokenIndex}.rowid
+     WHERE ${tokenIndex} MATCH ? AND known.token GLOB ?`,
+    [toMatchExpression(uniq(trigrams).map((trigram) => [trigram])), globPattern],
+  );
+}
+
+/** Returns the ids in `idRange` of the chunks that satisfy `groups`, in ascending order. */
+export function findChunkIds(
+  sql: SqlReader,
+  caseId: string,
+  groups: TokenGroups,
+  idRange: [number, number],
+): Promise<number[]> {
+  const { chunkIndex } = getSearchTables(caseId);
+  return selectJson(
+    sql,
+    `SELECT json_group_array(rowid) AS json FROM ${chunkIndex}
+     WHERE ${chunkIndex} MATCH ? AND ${ROWID_RANGE}`,
+    [toMatchExpression(groups), ...idRange],
+  );
+}
+
+/** Returns the highest chunk id in `idRange`, or null if there is none. */
+export async function findLastChunkId(
+  sql: SqlReader,
+  caseId: string,
+  idRange: [number, number],
+): Promise<number | null> {
+  const row = await sql.getFirst<{ id: number | null }>(
+    `SELECT max(id) AS id FROM ${getSearchTables(caseId).chunks} WHERE ${ROWID_RANGE}`,
+    idRange,
+  );
+  return row?.id ?? null;
+}
+
+/** Returns the chunks among `ids` that meet every condition, in the order of `ids`. */
+export function getChunks(
+  sql: SqlReader,
+  caseId: string,
+  ids: readonly number[],
+  conditions: readonly ChunkCondition[] = [],
+): Promise<StoredChunk[]> {
+  const { chunks } = getSearchTables(caseId);
+  const clauses = conditions.map(({ followingCount }) =>
+    followingCount === 0
+      ? 'AND instr(chunk.text, ?)'
+      : `AND EXISTS (SELECT 1 FROM ${chunks} nearby WHERE instr(nearby.text, ?)
+           AND nearby.id BETWEEN chunk.id AND chunk.id + ${followingCount})`,
+  );
+  // CROSS JOIN fixes the order of the loops, and with it the order of the rows.
+  return sql.getAll(
+    `SELECT chunk.id, own_length AS ownLength, line_map AS lineMap, text
+     FROM json_each(?) request CROSS JOIN ${chunks} chunk
+     WHERE chunk.id = request.value ${clauses.join(' ')}`,
+    [JSON.stringify(ids), ...conditions.map(({ text }) => text)],
+  );
+}

@@ -1,0 +1,66 @@
+import { minBy, range } from 'es-toolkit';
+import type { SqlReader } from '../../data/database/Database';
+import { CHUNK_ID_STRIDE, getChunkIdRange } from '../../data/repositories/searchIndexRepository';
+import { findChunkIds, findLastChunkId } from '../../data/repositories/searchQueryRepository';
+import type { IndexLookup } from './planSearch';
+
+export function getTranscriptKey(chunkId: number): number {
+  return Math.floor(chunkId / CHUNK_ID_STRIDE);
+}
+
+/** Adds the `count` ids before each of the ascending `ids`, without repetition. */
+function addPrecedingIds(ids: readonly number[], count: number): readonly number[] {
+  if (count === 0) return ids;
+  const allIds: number[] = [];
+  let nextId = 0;
+  for (const id of ids) {
+    for (nextId = Math.max(nextId, id - count); nextId <= id; nextId += 1) allIds.push(nextId);
+  }
+  return allIds;
+}
+
+/** Takes from the ascending `ids` those of each transcript, in the order of `transcriptKeys`. */
+function orderByTranscript(ids: readonly number[], transcriptKeys: readonly number[]): number[] {
+  const idsByKey = new Map<number, number[]>();
+  let transcriptIds: number[] = [];
+  let lastIdOfTranscript = -1;
+  for (const id of ids) {
+    if (id > lastIdOfTranscript) {
+      const key = getTranscriptKey(id);
+      transcriptIds = [];
+      idsByKey.set(key, transcriptIds);
+      lastIdOfTranscript = getChunkIdRange(key)[1];
+    }
+    transcriptIds.push(id);
+  }
+  return transcriptKeys.flatMap((key) => idsByKey.get(key) ?? []);
+}
+
+/** Returns the ids of the chunks in which a match can start, in the order of the results. */
+export async function findCandidates(
+  sql: SqlReader,
+  caseId: string,
+  lookups: readonly IndexLookup[],
+  transcriptKeys: readonly number[],
+): Promise<number[]> {
+  const idRange = getChunkIdRange(Math.min(...transcriptKeys), Math.max(...transcriptKeys));
+  const results = await Promise.all(
+    lookups.map(async ({ groups, followingCount }) => ({
+      ids: await findChunkIds(sql, caseId, groups, idRange),
+      followingCount,
+    })),
+  );
+  const smallestResult = minBy(results, ({ ids }) => ids.length);
+  if (smallestResult) {
+    const ids = addPrecedingIds(smallestResult.ids, smallestResult.followingCount);
+    return orderByTranscript(ids, transcriptKeys);
+  }
+
+  const idsOfTranscripts: number[][] = [];
+  for (const key of transcriptKeys) {
+    const transcriptIdRange = getChunkIdRange(key);
+    const lastId = await findLastChunkId(sql, caseId, transcriptIdRange);
+    if (lastId !== null) idsOfTranscripts.push(range(transcriptIdRange[0], lastId + 1));
+  }
+  return idsOfTranscripts.flat();
+}

@@ -1,0 +1,104 @@
+import { range } from 'es-toolkit';
+import type { Transcript } from '../../data/core/entities';
+import { createYieldPoint } from '../../data/core/progress';
+import type { DataContext } from '../../data/dataContext';
+import type { SqlReader } from '../../data/database/Database';
+import {
+  getChunks,
+  getTranscriptKeys,
+  type StoredChunk,
+} from '../../data/repositories/searchQueryRepository';
+import { findCandidates, getTranscriptKey } from './findCandidates';
+import { findHits, type SearchHit } from './findHits';
+import { parseQuery, type SearchRequest } from './parseQuery';
+import { planSearch } from './planSearch';
+
+export const MAX_HIT_COUNT = 5000;
+export const FIRST_HIT_COUNT = 50;
+
+// Batches start small, so that the first hits come early. The largest still lets a newer query in
+// within milliseconds, since a running statement cannot be interrupted.
+const MIN_BATCH_SIZE = 64;
+const MAX_BATCH_SIZE = 1024;
+
+export interface SearchResult {
+  /** In the order of the transcripts, then by page and line. */
+  hits: SearchHit[];
+  /** True if there are more hits than the first MAX_HIT_COUNT. */
+  isCapped: boolean;
+}
+
+interface SearchOptions {
+  signal?: AbortSignal;
+  /** Receives the first FIRST_HIT_COUNT hits as soon as they are known, if there are so many. */
+  onFirstHits?: (hits: SearchHit[]) => void | Promise<void>;
+}
+
+/** Loads up to `count` chunks after each of `chunks`, and returns the function that lists them. */
+async function loadFollowingChunks(
+  sql: SqlReader,
+  caseId: string,
+  chunks: readonly StoredChunk[],
+  count: number,
+): Promise<(chunk: StoredChunk) => StoredChunk[]> {
+  if (count === 0) return () => [];
+  const getFollowingIds = ({ id }: StoredChunk): number[] => range(id + 1, id + count + 1);
+  const chunkById = new Map(chunks.map((chunk) => [chunk.id, chunk]));
+  const missingIds = new Set(chunks.flatMap(getFollowingIds).filter((id) => !chunkById.has(id)));
+  for (const chunk of await getChunks(sql, caseId, [...missingIds])) chunkById.set(chunk.id, chunk);
+  return (chunk) => getFollowingIds(chunk).flatMap((id) => chunkById.get(id) ?? []);
+}
+
+/** Searches transcripts of one case. docs/search-index.md describes the steps. */
+export async function searchTranscripts(
+  { database }: DataContext,
+  transcripts: readonly Pick<Transcript, 'id' | 'caseId'>[],
+  request: SearchRequest,
+  { signal, onFirstHits }: SearchOptions = {},
+): Promise<SearchResult> {
+  const yieldIfDue = createYieldPoint(signal);
+  const hits: SearchHit[] = [];
+  const query = parseQuery(request);
+  const caseId = transcripts[0]?.caseId;
+  const plan = query && caseId && (await planSearch(database, caseId, query));
+  if (!plan) return { hits, isCapped: false };
+
+  const keyById = await getTranscriptKeys(database, caseId);
+  const idByKey = new Map(transcripts.map(({ id }) => [keyById[id], id]));
+  const keys = [...idByKey.keys()].filter((key) => key !== undefined);
+  // A frequent word fills the first screen from one transcript, before the case-wide lookup.
+  const stages = [keys.slice(0, 1), keys.slice(1)].filter((stageKeys) => stageKeys.length > 0);
+
+  let batchSize = MIN_BATCH_SIZE;
+  for (const stageKeys of stages) {
+    await yieldIfDue();
+    const candidateIds = await findCandidates(database, caseId, plan.lookups, stageKeys);
+    while (candidateIds.length > 0) {
+      await yieldIfDue();
+      const batchIds = candidateIds.splice(0, batchSize);
+      batchSize = Math.min(
+        batchIds.length === batchSize ? batchSize * 2 : batchSize,
+        MAX_BATCH_SIZE,
+      );
+      const chunks = await getChunks(database, caseId, batchIds, plan.conditions);
+      const getFollowingChunks = await loadFollowingChunks(
+        database,
+        caseId,
+        chunks,
+        plan.followingCount,
+      );
+      for (const chunk of chunks) {
+        const previousHitCount = hits.length;
+        const transcriptId = idByKey.get(getTranscriptKey(chunk.id)) as string;
+        hits.push(...findHits(transcriptId, chunk, getFollowingChunks(chunk), query));
+        if (previousHitCount < FIRST_HIT_COUNT && hits.length >= FIRST_HIT_COUNT) {
+          await onFirstHits?.(hits.slice(0, FIRST_HIT_COUNT));
+        }
+        if (hits.length > MAX_HIT_COUNT)
+          return { hits: hits.slice(0, MAX_HIT_COUNT), isCapped: true };
+        await yieldIfDue();
+      }
+    }
+  }
+  return { hits, isCapped: false };
+}
