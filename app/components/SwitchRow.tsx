@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
-import { useTheme } from '../design/theme';
+import { View } from 'react-native';
+import { createStyles } from '../design/theme';
 import { SPACING, TOUCH_TARGET } from '../design/tokens';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -15,7 +15,7 @@ interface SwitchRowProps {
 
 /** A labelled switch for a form. The whole row is the control, so that its target is large. */
 export function SwitchRow({ label, hint, value, onChange, disabled }: SwitchRowProps): ReactNode {
-  const { colors } = useTheme();
+  const styles = useStyles();
   return (
     <Touchable
       role="switch"
@@ -35,18 +35,31 @@ export function SwitchRow({ label, hint, value, onChange, disabled }: SwitchRowP
           </AppText>
         )}
       </View>
-      <View aria-hidden pointerEvents="none">
-        <Switch
-          value={value}
-          thumbColor={colors.paper}
-          trackColor={{ false: colors.textSecondary, true: colors.primary }}
-        />
+      <View style={[styles.track, value && styles.activeTrack]}>
+        <View style={[styles.thumb, value && styles.activeThumb]} />
       </View>
     </Touchable>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
   row: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
   texts: { flex: 1 },
-});
+  track: {
+    width: 48,
+    height: 28,
+    justifyContent: 'center',
+    borderRadius: 14,
+    borderWidth: 2,
+    borderColor: colors.textSecondary,
+  },
+  activeTrack: { borderColor: colors.primary, backgroundColor: colors.primary },
+  thumb: {
+    width: 16,
+    height: 16,
+    marginLeft: 4,
+    borderRadius: 11,
+    backgroundColor: colors.textSecondary,
+  },
+  activeThumb: { width: 22, height: 22, marginLeft: 21, backgroundColor: colors.onPrimary },
+}));

@@ -68,7 +68,7 @@ export function Sheet({
       cardStyle={[cardStyle, size !== 'content' && styles[size]]}
     >
       <View style={styles.header}>
-        <View style={styles.fill}>
+        <View style={styles.titles}>
           <AppText variant="title" role="heading" numberOfLines={2}>
             {title}
           </AppText>
@@ -151,6 +151,7 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.xs,
     paddingVertical: SPACING.sm,
   },
+  titles: { flex: 1, paddingVertical: SPACING.xs },
   fill: { flex: 1 },
   tall: { height: 600 },
   full: { height: 900 },
