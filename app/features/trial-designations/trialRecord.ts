@@ -1,5 +1,7 @@
-import { uniq } from 'es-toolkit';
+import { uniq, xor } from 'es-toolkit';
 import type { Ruling, TrialRecord } from '../../data/core/entities';
+import type { DataContext } from '../../data/dataContext';
+import { listDesignationsById, updateDesignation } from '../../data/repositories/designationRepository';
 import { t } from '../../i18n';
 
 export const RULINGS: readonly Ruling[] = ['sustained', 'overruled', 'reserved'];
@@ -18,10 +20,13 @@ function normalizeObjections(objections: readonly string[]): string[] {
   return uniq([...listCommonGrounds().filter((ground) => texts.includes(ground)), ...texts]);
 }
 
-export function toggleObjection(objections: readonly string[], ground: string): string[] {
-  return objections.includes(ground)
-    ? objections.filter((objection) => objection !== ground)
-    : normalizeObjections([...objections, ground]);
+/** Reads and writes in one transaction, so that quick taps on several grounds all count. */
+export function toggleObjection(data: DataContext, designationId: string, ground: string): Promise<void> {
+  return data.database.write(async (transaction) => {
+    for (const { id, objections } of await listDesignationsById(transaction, [designationId])) {
+      await updateDesignation(transaction, id, { objections: normalizeObjections(xor(objections, [ground])) });
+    }
+  });
 }
 
 /** A TrialRecord as its form edits it: one free-text objection a line. */
@@ -66,4 +71,14 @@ export function formatObjections(objections: readonly string[]): string {
 
 export function formatRuling(ruling: Ruling): string {
   return t(`trial.rulings.${ruling}`);
+}
+
+/** Labelled texts such as `Objection: 802 Hearsay`, each null if that part is empty. */
+export function describeTrialRecord({ objections, response, ruling }: TrialRecord): Record<'objection' | 'response' | 'ruling', string | null> {
+  const objectionText = formatObjections(objections);
+  return {
+    objection: objectionText ? t('trial.record.objectionText', { text: objectionText }) : null,
+    response: response ? t('trial.record.responseText', { text: response }) : null,
+    ruling: ruling ? t('trial.record.rulingText', { text: formatRuling(ruling) }) : null,
+  };
 }

@@ -118,7 +118,10 @@ export async function buildChart(
 ): Promise<Sheet[]> {
   const yieldIfDue = createYieldPoint(signal);
   const columns = listColumns(servedCase, tickedColumns);
-  const sheetColumns = columns.map(({ key, width }) => ({ header: t(`trial.chart.columns.${key}`), width }));
+  const sheetColumns = columns.map(({ key, width }) => ({
+    header: t(`trial.chart.columns.${key}`),
+    width,
+  }));
   const sheets: Sheet[] = [];
   for (const transcript of servedCase.transcripts) {
     const rows: string[][] = [];

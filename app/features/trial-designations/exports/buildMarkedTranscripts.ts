@@ -12,7 +12,7 @@ import type {
 } from '../../reports/marked-transcript/markedTranscript';
 import { assertPageCountWithinLimit } from '../../reports/pdf/printPdf';
 import { mergeOverlaps } from '../rangeAlgebra';
-import { formatObjections, formatRuling } from '../trialRecord';
+import { describeTrialRecord } from '../trialRecord';
 import type { OptionalColumn } from './buildChart';
 import {
   formatDatedTitle,
@@ -28,20 +28,18 @@ export interface MarkedTranscriptOptions {
 }
 
 function createMark(
-  { set, range, objections, response, ruling }: ServedDesignation,
+  designation: ServedDesignation,
   answered: ServedDesignation | undefined,
   columns: readonly OptionalColumn[],
 ): TranscriptMark {
+  const { set, range } = designation;
+  const { objection, response, ruling } = describeTrialRecord(designation);
   const objectionColumn = set.kind === 'counter' ? 'counterObjection' : 'objection';
   const paragraphs = [
     answered && t('trial.record.counterTo', { citation: formatCitation(answered.range) }),
-    columns.includes(objectionColumn) &&
-      objections.length > 0 &&
-      t('trial.record.objectionText', { text: formatObjections(objections) }),
-    columns.includes('response') && response && t('trial.record.responseText', { text: response }),
-    columns.includes('ruling') &&
-      ruling &&
-      t('trial.record.rulingText', { text: formatRuling(ruling) }),
+    columns.includes(objectionColumn) && objection,
+    columns.includes('response') && response,
+    columns.includes('ruling') && ruling,
   ];
   return {
     range,
@@ -51,7 +49,10 @@ function createMark(
   };
 }
 
-function listDesignatedPages({ designations }: ServedTranscript, outline: readonly PageOutline[]): number[] {
+function listDesignatedPages(
+  { designations }: ServedTranscript,
+  outline: readonly PageOutline[],
+): number[] {
   const ranges = mergeOverlaps(designations.map(({ range }) => range));
   let rangeIndex = 0;
   return outline
@@ -85,7 +86,9 @@ export async function buildMarkedTranscripts(
     const designationById = new Map(transcript.designations.map((item) => [item.id, item]));
     const marks: TranscriptMark[] = [];
     for (const designation of transcript.designations) {
-      marks.push(createMark(designation, designationById.get(designation.counterToId ?? ''), columns));
+      marks.push(
+        createMark(designation, designationById.get(designation.counterToId ?? ''), columns),
+      );
       await yieldIfDue();
     }
     const pages = (await getPages(sql, transcript.id))

@@ -1,4 +1,5 @@
 import { countBy, uniq } from 'es-toolkit';
+import { getWitnessKey } from '../../../data/core/names';
 import type { ProgressOptions } from '../../../data/core/progress';
 import type { ReportDetails } from '../../../data/core/report';
 import type { DataContext } from '../../../data/dataContext';
@@ -13,7 +14,7 @@ import { buildChart, type OptionalColumn } from './buildChart';
 import { buildMarkedTranscripts } from './buildMarkedTranscripts';
 import { buildRangeList } from './buildRangeList';
 import { formatRangeList, type RangeListFormat } from './formatRangeList';
-import { loadServedCase, type ServedCase, type ServedSelection } from './servedCase';
+import { loadServedCase, type ServedCase, type ServedSelection, type ServedTranscript } from './servedCase';
 
 export const TRIAL_EXPORT_TYPES = ['designationChart', 'markedTranscript', 'rangeList'] as const;
 
@@ -43,7 +44,12 @@ function listPartyFacts({ sets }: ServedCase): ReportFact[] {
   });
 }
 
-async function buildChartContent({ request, servedCase, details, signal }: ExportContext): Promise<ReportContent | null> {
+async function buildChartContent({
+  request,
+  servedCase,
+  details,
+  signal,
+}: ExportContext): Promise<ReportContent | null> {
   const sheets = await buildChart(servedCase, request.columns, signal);
   if (sheets.length === 0) return null;
   const sets = servedCase.sets.filter(
@@ -65,24 +71,42 @@ function createLegend({ sets, transcripts }: ServedCase): LegendEntry[] {
   return sets.map((set, setIndex) => ({
     color: set.color,
     label: formatTrialSetLabel(set),
-    detail: t('trial.designationCount', { count: countBySetIndex[setIndex] ?? 0 }),
+    detail: t('common.designationCount', { count: countBySetIndex[setIndex] ?? 0 }),
   }));
 }
 
-async function buildMarkedContent({ data, request, servedCase, details, signal }: ExportContext): Promise<ReportContent> {
+async function buildMarkedContent({
+  data,
+  request,
+  servedCase,
+  details,
+  signal,
+}: ExportContext): Promise<ReportContent> {
   const transcripts = await buildMarkedTranscripts(data.database, servedCase, request, signal);
   const facts = [
-    { label: t('trial.export.transcriptsFact'), value: transcripts.map(({ title }) => title).join('; ') },
+    {
+      label: t('trial.export.transcriptsFact'),
+      value: transcripts.map(({ title }) => title).join('; '),
+    },
     {
       label: t('trial.export.pages'),
-      value: t(request.hasDesignatedPagesOnly ? 'trial.export.designatedPages' : 'trial.export.allPages'),
+      value: t(
+        request.hasDesignatedPagesOnly ? 'trial.export.designatedPages' : 'trial.export.allPages',
+      ),
     },
   ];
   const legend = createLegend(servedCase);
-  return layOutMarkedTranscripts({ details, facts, legend, transcripts, isCondensed: false }, signal);
+  return layOutMarkedTranscripts(
+    { details, facts, legend, transcripts, isCondensed: false },
+    signal,
+  );
 }
 
-async function buildListContent({ data, request, servedCase }: ExportContext): Promise<ReportContent | null> {
+async function buildListContent({
+  data,
+  request,
+  servedCase,
+}: ExportContext): Promise<ReportContent | null> {
   const rangeList = await buildRangeList(data.database, servedCase, request);
   if (rangeList.sections.every(({ ranges }) => ranges.length === 0)) return null;
   return { format: 'txt', lines: formatRangeList(rangeList, request.listFormat) };
@@ -94,21 +118,27 @@ const CONTENT_BUILDERS = {
   rangeList: buildListContent,
 };
 
-function createDetails(request: TrialExportRequest, { caseName, transcripts }: ServedCase): ReportDetails {
-  const { caseId, type, transcriptId } = request;
-  const [transcript] = transcripts;
+function formatSubject(transcripts: readonly ServedTranscript[]): string {
+  const [first] = transcripts;
+  const witnessCount = new Set(transcripts.map(({ deponent }) => getWitnessKey(deponent))).size;
+  if (!first || witnessCount > 1) return t('trial.export.witnessCount', { count: witnessCount });
+  return transcripts.length === 1 ? formatDeponentAndVolume(first) : first.deponent;
+}
+
+function createDetails(
+  request: TrialExportRequest,
+  { caseName, transcripts }: ServedCase,
+): ReportDetails {
+  const { caseId, type, scope } = request;
   return {
     caseId,
     caseName,
     type,
-    scope: transcriptId === null ? { kind: 'case' } : { kind: 'transcript', transcriptId },
+    scope,
     issueCodeIds: [...request.setIds],
     includeMarkup: false,
     title: t(`trial.export.titles.${type === 'rangeList' ? request.listFormat : type}`),
-    subject:
-      transcript && transcripts.length === 1
-        ? formatDeponentAndVolume(transcript)
-        : t('trial.export.allWitnesses'),
+    subject: formatSubject(transcripts),
     createdAt: new Date().toISOString(),
   };
 }

@@ -1,6 +1,7 @@
 import type {
   Designation,
   IssueCode,
+  Scope,
   TranscriptDetails,
   TrialRecord,
   TrialSet,
@@ -49,17 +50,15 @@ export interface ServedSelection {
   caseId: string;
   /** Ids of codes that are not trial sets are ignored. */
   setIds: readonly string[];
-  /** Null for every transcript. */
-  transcriptId: string | null;
+  scope: Scope;
 }
 
 export async function loadServedCase(
   sql: SqlReader,
-  { caseId, setIds, transcriptId }: ServedSelection,
+  { caseId, setIds, scope }: ServedSelection,
 ): Promise<ServedCase> {
   const yieldIfDue = createYieldPoint();
-  const transcripts = (await listTranscripts(sql, caseId))
-    .filter(({ id }) => transcriptId === null || id === transcriptId)
+  const transcripts = (await listTranscripts(sql, caseId, scope))
     .map(({ id, deponent, date, volume, proceeding }): ServedTranscript => {
       return { id, deponent, date, volume, proceeding, designations: [] };
     });
