@@ -6,8 +6,7 @@ import { ColorDot } from '../ColorDot';
 import { Icon, type IconName } from '../Icon';
 
 type DetailLineProps = { text: string } & (
-  | { icon: IconName; color: ColorName }
-  | { dotColor: string }
+  { icon: IconName; color: ColorName } | { dotColor: string }
 );
 
 /** A short statement about a designation, after an icon or a set's colour. */

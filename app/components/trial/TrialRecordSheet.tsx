@@ -63,7 +63,12 @@ export function TrialRecordSheet({ designation, onClose }: TrialRecordSheetProps
         <>
           {errorMessage && <Notice tone="error" message={errorMessage} style={styles.error} />}
           <FooterBar>
-            <Button label={t('common.save')} isPending={isPending} onPress={() => submit()} style={styles.save} />
+            <Button
+              label={t('common.save')}
+              isPending={isPending}
+              onPress={() => submit()}
+              style={styles.save}
+            />
           </FooterBar>
         </>
       }

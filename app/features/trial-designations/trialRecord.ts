@@ -1,7 +1,10 @@
 import { uniq, xor } from 'es-toolkit';
 import type { Ruling, TrialRecord } from '../../data/core/entities';
 import type { DataContext } from '../../data/dataContext';
-import { listDesignationsById, updateDesignation } from '../../data/repositories/designationRepository';
+import {
+  listDesignationsById,
+  updateDesignation,
+} from '../../data/repositories/designationRepository';
 import { t } from '../../i18n';
 
 export const RULINGS: readonly Ruling[] = ['sustained', 'overruled', 'reserved'];
@@ -21,10 +24,16 @@ function normalizeObjections(objections: readonly string[]): string[] {
 }
 
 /** Reads and writes in one transaction, so that quick taps on several grounds all count. */
-export function toggleObjection(data: DataContext, designationId: string, ground: string): Promise<void> {
+export function toggleObjection(
+  data: DataContext,
+  designationId: string,
+  ground: string,
+): Promise<void> {
   return data.database.write(async (transaction) => {
     for (const { id, objections } of await listDesignationsById(transaction, [designationId])) {
-      await updateDesignation(transaction, id, { objections: normalizeObjections(xor(objections, [ground])) });
+      await updateDesignation(transaction, id, {
+        objections: normalizeObjections(xor(objections, [ground])),
+      });
     }
   });
 }
@@ -74,7 +83,11 @@ export function formatRuling(ruling: Ruling): string {
 }
 
 /** Labelled texts such as `Objection: 802 Hearsay`, each null if that part is empty. */
-export function describeTrialRecord({ objections, response, ruling }: TrialRecord): Record<'objection' | 'response' | 'ruling', string | null> {
+export function describeTrialRecord({
+  objections,
+  response,
+  ruling,
+}: TrialRecord): Record<'objection' | 'response' | 'ruling', string | null> {
   const objectionText = formatObjections(objections);
   return {
     objection: objectionText ? t('trial.record.objectionText', { text: objectionText }) : null,

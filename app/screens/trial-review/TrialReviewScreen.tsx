@@ -1,12 +1,91 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
+import { FooterBar } from '../../components/FooterBar';
 import { Header } from '../../components/Header';
+import { IconButton } from '../../components/IconButton';
+import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
+import { EmptySet } from '../../components/trial/EmptySet';
+import { formatCitation } from '../../data/core/lineRange';
+import { formatTranscriptLabel } from '../../features/transcripts/transcriptLabels';
+import { loadTrialSet } from '../../features/trial-designations/loadTrialSet';
+import { useQuery } from '../../hooks/useQuery';
+import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
+import { ReviewBody } from './components/ReviewBody';
 
-export function TrialReviewScreen({ route }: ScreenProps<'TrialReview'>): ReactNode {
+export function TrialReviewScreen({ navigation, route }: ScreenProps<'TrialReview'>): ReactNode {
+  const { issueCodeId } = route.params;
+  const setQuery = useQuery(loadTrialSet, issueCodeId);
+  // The id follows a designation that a fix reorders; the index remains if it is deleted.
+  const [cursor, setCursor] = useState({ id: route.params.designationId, index: 0 });
+  const items = setQuery.value?.items ?? [];
+  const foundIndex = items.findIndex(({ designation }) => designation.id === cursor.id);
+  const index = foundIndex >= 0 ? foundIndex : Math.min(cursor.index, items.length - 1);
+  const item = items[index];
+  if (item && (item.designation.id !== cursor.id || index !== cursor.index)) {
+    setCursor({ id: item.designation.id, index });
+  }
+  const moveBy = (step: number): void =>
+    setCursor({ id: items[index + step]?.designation.id, index: index + step });
+  const isLast = index === items.length - 1;
+
+  const stepper = (
+    <FooterBar>
+      <Button
+        variant="secondary"
+        icon="chevron-back"
+        label={t('trial.review.previous')}
+        disabled={index === 0}
+        onPress={() => moveBy(-1)}
+        style={styles.step}
+      />
+      <Button
+        icon={isLast ? 'checkmark' : 'chevron-forward'}
+        label={isLast ? t('common.done') : t('trial.review.next')}
+        onPress={() => (isLast ? navigation.goBack() : moveBy(1))}
+        style={styles.step}
+      />
+    </FooterBar>
+  );
+
   return (
     <Screen>
-      <Header title={route.name} />
+      {item ? (
+        <Header
+          title={t('trial.review.position', {
+            citation: formatCitation(item.designation.range),
+            number: index + 1,
+            total: items.length,
+          })}
+          subtitle={formatTranscriptLabel(item.transcript)}
+        >
+          <IconButton
+            icon="book-outline"
+            label={t('trial.set.openInTranscript')}
+            onPress={() =>
+              navigation.navigate('Reader', {
+                transcriptId: item.transcript.id,
+                range: item.designation.range,
+              })
+            }
+          />
+        </Header>
+      ) : (
+        <Header title={t('trial.set.review')} />
+      )}
+      <QueryView query={setQuery}>
+        {({ issueCode }) =>
+          item ? (
+            <ReviewBody set={issueCode} item={item} stepper={stepper} />
+          ) : (
+            <EmptySet issueCodeId={issueCodeId} />
+          )
+        }
+      </QueryView>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ step: { flexGrow: 1, minWidth: 132 } });

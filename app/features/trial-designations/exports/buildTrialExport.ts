@@ -14,7 +14,12 @@ import { buildChart, type OptionalColumn } from './buildChart';
 import { buildMarkedTranscripts } from './buildMarkedTranscripts';
 import { buildRangeList } from './buildRangeList';
 import { formatRangeList, type RangeListFormat } from './formatRangeList';
-import { loadServedCase, type ServedCase, type ServedSelection, type ServedTranscript } from './servedCase';
+import {
+  loadServedCase,
+  type ServedCase,
+  type ServedSelection,
+  type ServedTranscript,
+} from './servedCase';
 
 export const TRIAL_EXPORT_TYPES = ['designationChart', 'markedTranscript', 'rangeList'] as const;
 

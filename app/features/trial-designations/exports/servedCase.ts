@@ -58,10 +58,11 @@ export async function loadServedCase(
   { caseId, setIds, scope }: ServedSelection,
 ): Promise<ServedCase> {
   const yieldIfDue = createYieldPoint();
-  const transcripts = (await listTranscripts(sql, caseId, scope))
-    .map(({ id, deponent, date, volume, proceeding }): ServedTranscript => {
+  const transcripts = (await listTranscripts(sql, caseId, scope)).map(
+    ({ id, deponent, date, volume, proceeding }): ServedTranscript => {
       return { id, deponent, date, volume, proceeding, designations: [] };
-    });
+    },
+  );
   const transcriptById = new Map(transcripts.map((transcript) => [transcript.id, transcript]));
 
   const sets: ServedSet[] = [];

@@ -1,7 +1,7 @@
 import { formatCitation, type LineRange } from '../../../data/core/lineRange';
 import type { PageOutline } from '../../../data/core/outline';
 import { createYieldPoint } from '../../../data/core/progress';
-import type { DataContext } from '../../../data/dataContext';
+import type { SqlReader } from '../../../data/database/Database';
 import { listDesignationsOfCode } from '../../../data/repositories/designationRepository';
 import { getOutline } from '../../../data/repositories/transcriptTextRepository';
 import { t } from '../../../i18n';
@@ -36,7 +36,8 @@ export interface PreviewSection {
 export interface ImportPreview {
   sections: PreviewSection[];
   rowCountByStatus: Record<PreviewRow['status'], number>;
-  unassignedEntryCount: number;
+  /** Entries with a problem, or in a section without a transcript. */
+  unsettledCount: number;
 }
 
 export function getRangeKey(transcriptId: string, range: LineRange): string {
@@ -65,21 +66,21 @@ function checkEntry(
 
 /** Applies the user's choices to a parsed list, and checks each range against its transcript. */
 export async function buildImportPreview(
-  data: DataContext,
+  sql: SqlReader,
   issueCodeId: string,
   list: DesignationList,
   choices: ImportChoices,
 ): Promise<ImportPreview> {
   const yieldIfDue = createYieldPoint();
   const statusByRangeKey = new Map<string, 'existing' | 'repeated'>();
-  for (const { transcriptId, range } of await listDesignationsOfCode(data.database, issueCodeId)) {
+  for (const { transcriptId, range } of await listDesignationsOfCode(sql, issueCodeId)) {
     statusByRangeKey.set(getRangeKey(transcriptId, range), 'existing');
   }
   const outlineByTranscript = new Map<string, PageOutline[]>();
   const preview: ImportPreview = {
     sections: [],
     rowCountByStatus: { new: 0, repeated: 0, existing: 0, problem: 0, leftOut: 0 },
-    unassignedEntryCount: 0,
+    unsettledCount: 0,
   };
 
   for (const section of list.sections) {
@@ -90,11 +91,11 @@ export async function buildImportPreview(
     const transcriptId = choices.transcriptIdBySection[section.id];
     const rows: PreviewRow[] = [];
     preview.sections.push({ section, transcriptId, entries, rows });
-    if (transcriptId === undefined) preview.unassignedEntryCount += entries.length;
+    if (transcriptId === undefined) preview.unsettledCount += entries.length;
+    if (transcriptId === null) preview.rowCountByStatus.leftOut += entries.length;
     if (!transcriptId) continue;
 
-    const outline =
-      outlineByTranscript.get(transcriptId) ?? (await getOutline(data.database, transcriptId));
+    const outline = outlineByTranscript.get(transcriptId) ?? (await getOutline(sql, transcriptId));
     outlineByTranscript.set(transcriptId, outline);
     for (const entry of entries) {
       checkEntry(entry, choices.rangesByEntry[entry.id], outline).forEach((state, index) => {
@@ -110,5 +111,6 @@ export async function buildImportPreview(
       await yieldIfDue();
     }
   }
+  preview.unsettledCount += preview.rowCountByStatus.problem;
   return preview;
 }

@@ -20,7 +20,7 @@ async function setUpCase() {
   ) {
     const list = await parseDesignationList(text, [doe, lindqvist]);
     const choices = { ...createDefaultChoices(list, set, transcripts), ...changes };
-    return buildImportPreview(data, set.id, list, choices);
+    return buildImportPreview(data.database, set.id, list, choices);
   }
   const listCitations = async (set = plaintiffSet) =>
     (await listDesignationsOfCode(data.database, set.id)).map(({ range }) => formatCitation(range));
@@ -83,7 +83,7 @@ test.each([
   async (_, text, expectedCount) => {
     const { doe, previewList } = await setUpCase();
     const preview = await previewList(text, { transcripts: [doe] });
-    expect(preview.unassignedEntryCount).toBe(expectedCount);
+    expect(preview.unsettledCount).toBe(expectedCount);
   },
 );
 

@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+import { t } from '../../i18n';
+import { useAppNavigation } from '../../navigation/routes';
+import { Button } from '../Button';
+import { EmptyState } from '../EmptyState';
+
+export function EmptySet({ issueCodeId }: { issueCodeId: string }): ReactNode {
+  const navigation = useAppNavigation();
+  return (
+    <EmptyState
+      icon="scale-outline"
+      title={t('trial.set.emptyTitle')}
+      message={t('trial.set.emptyMessage')}
+    >
+      <Button
+        label={t('trial.import.title')}
+        onPress={() => navigation.navigate('ImportDesignationList', { issueCodeId })}
+      />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { LineRange } from '../../data/core/lineRange';
+import { TYPOGRAPHY } from '../../design/tokens';
+import { loadExcerpt } from '../../features/testimony/loadExcerpt';
+import { useQuery } from '../../hooks/useQuery';
+import { AppText } from '../AppText';
+
+interface RangeExcerptProps {
+  transcriptId: string;
+  range: LineRange;
+}
+
+/** The opening words of a range. */
+export function RangeExcerpt({ transcriptId, range }: RangeExcerptProps): ReactNode {
+  const { value: excerpt = '' } = useQuery(loadExcerpt, transcriptId, range);
+  return (
+    <AppText variant="secondary" color="textSecondary" numberOfLines={2} style={styles.excerpt}>
+      {excerpt}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({ excerpt: { minHeight: TYPOGRAPHY.secondary.lineHeight } });

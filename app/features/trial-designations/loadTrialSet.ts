@@ -1,0 +1,66 @@
+import { groupBy } from 'es-toolkit';
+import type { Designation, IssueCode, Transcript } from '../../data/core/entities';
+import type { LineRange } from '../../data/core/lineRange';
+import { createYieldPoint } from '../../data/core/progress';
+import type { SqlReader } from '../../data/database/Database';
+import {
+  listCounterDesignations,
+  listDesignationsById,
+  listDesignationsOfCode,
+} from '../../data/repositories/designationRepository';
+import { getIssueCode } from '../../data/repositories/issueCodeRepository';
+import { listTranscripts } from '../../data/repositories/transcriptRepository';
+import { listTrialSets } from './trialSets';
+
+/** A designation of another set that answers this one, or that this one answers. */
+export interface LinkedDesignation {
+  id: string;
+  range: LineRange;
+  set: IssueCode;
+}
+
+export interface SetItem {
+  designation: Designation;
+  transcript: Transcript;
+  counters: LinkedDesignation[];
+  answered: LinkedDesignation | undefined;
+}
+
+export interface TrialSetContents {
+  issueCode: IssueCode;
+  /** By transcript date, then in page order. */
+  items: SetItem[];
+}
+
+export async function loadTrialSet(sql: SqlReader, issueCodeId: string): Promise<TrialSetContents> {
+  const yieldIfDue = createYieldPoint();
+  const issueCode = await getIssueCode(sql, issueCodeId);
+  const sets = await listTrialSets(sql, issueCode.caseId);
+  const toLinked = ({ id, range, issueCodeId: setId }: Designation): LinkedDesignation[] =>
+    sets.filter((set) => set.id === setId).map((set) => ({ id, range, set }));
+
+  const designations = await listDesignationsOfCode(sql, issueCodeId);
+  await yieldIfDue();
+  const counters = await listCounterDesignations(
+    sql,
+    designations.map(({ id }) => id),
+  );
+  const countersByAnsweredId = groupBy(counters, ({ counterToId }) => counterToId ?? '');
+  const answeredIds = designations.flatMap(({ counterToId }) => counterToId ?? []);
+  const answeredDesignations = await listDesignationsById(sql, answeredIds);
+  const answeredById = new Map(
+    answeredDesignations.flatMap(toLinked).map((item) => [item.id, item]),
+  );
+  await yieldIfDue();
+
+  const designationsByTranscriptId = groupBy(designations, ({ transcriptId }) => transcriptId);
+  const items = (await listTranscripts(sql, issueCode.caseId)).flatMap((transcript) =>
+    (designationsByTranscriptId[transcript.id] ?? []).map((designation) => ({
+      designation,
+      transcript,
+      counters: (countersByAnsweredId[designation.id] ?? []).flatMap(toLinked),
+      answered: answeredById.get(designation.counterToId ?? ''),
+    })),
+  );
+  return { issueCode, items };
+}

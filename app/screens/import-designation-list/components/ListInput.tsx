@@ -1,0 +1,129 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { FooterBar } from '../../../components/FooterBar';
+import { FormScrollView } from '../../../components/FormScrollView';
+import { FormSection } from '../../../components/FormSection';
+import { Notice } from '../../../components/Notice';
+import { useDialogs } from '../../../components/overlays/useDialogs';
+import { TextField } from '../../../components/TextField';
+import type { Transcript } from '../../../data/core/entities';
+import { UserFacingError } from '../../../data/core/errors';
+import { createStyles } from '../../../design/theme';
+import { FONTS, SPACING } from '../../../design/tokens';
+import { useSizeClass } from '../../../design/useSizeClass';
+import { readListFile } from '../../../features/trial-designations/list-import/readListFile';
+import type { DesignationList } from '../../../features/trial-designations/list-parser/designationList';
+import { parseDesignationList } from '../../../features/trial-designations/list-parser/parseDesignationList';
+import { useData, useServices } from '../../../hooks/appContext';
+import { useSubmit } from '../../../hooks/useSubmit';
+import { t } from '../../../i18n';
+
+const EXAMPLE_RANGES = [
+  '12:4-13:2',
+  '12:4-9',
+  '012:04 - 013:02',
+  '42.16-20',
+  '42:16 to 43:2',
+  '12, 4, 13, 2',
+];
+
+interface ListInputProps {
+  transcripts: readonly Transcript[];
+  text: string;
+  onChangeText: (text: string) => void;
+  onParsed: (list: DesignationList) => void;
+}
+
+export function ListInput({
+  transcripts,
+  text,
+  onChangeText,
+  onParsed,
+}: ListInputProps): ReactNode {
+  const styles = useStyles();
+  const { isCompact, isShort } = useSizeClass();
+  const data = useData();
+  const { pickFiles } = useServices();
+  const { runWithProgress } = useDialogs();
+
+  async function parseList(listText: string): Promise<void> {
+    const list = await runWithProgress({ title: t('trial.import.reading') }, (options) =>
+      parseDesignationList(listText, transcripts, options),
+    );
+    if (list.sections.length === 0) {
+      throw new UserFacingError('List has no entries', t('trial.import.errors.noRanges'));
+    }
+    onParsed(list);
+  }
+
+  const { submit, errorMessage, clearError } = useSubmit(async (source: 'text' | 'file') => {
+    if (source === 'text') return parseList(text);
+    const [file] = await pickFiles({ allowsMultiple: false });
+    if (file) await parseList(await readListFile(data, file));
+  });
+
+  const buttonStyle = isCompact && styles.compactButton;
+  return (
+    <>
+      <FormScrollView>
+        {errorMessage && <Notice tone="error" message={errorMessage} />}
+        <TextField
+          label={t('trial.import.listLabel')}
+          placeholder={t('trial.import.listPlaceholder')}
+          multiline
+          autoCapitalize="none"
+          autoCorrect={false}
+          spellCheck={false}
+          value={text}
+          onChangeText={(newText) => {
+            clearError();
+            onChangeText(newText);
+          }}
+          style={[styles.input, !isShort && (isCompact ? styles.tallInput : styles.tallerInput)]}
+        />
+        <FormSection title={t('trial.import.formatsTitle')} hint={t('trial.import.formatsHint')}>
+          <View style={styles.examples}>
+            {EXAMPLE_RANGES.map((example) => (
+              <AppText key={example} variant="caption" style={styles.example}>
+                {example}
+              </AppText>
+            ))}
+          </View>
+        </FormSection>
+      </FormScrollView>
+      <FooterBar>
+        <Button
+          variant="secondary"
+          icon="document-outline"
+          label={t('trial.import.chooseFile')}
+          onPress={() => submit('file')}
+          style={buttonStyle}
+        />
+        <Button
+          label={t('trial.import.preview')}
+          disabled={text.trim() === ''}
+          onPress={() => submit('text')}
+          style={buttonStyle}
+        />
+      </FooterBar>
+    </>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  input: { fontFamily: FONTS.mono, fontSize: 14 },
+  tallInput: { height: 220 },
+  tallerInput: { height: 320, maxHeight: 320 },
+  examples: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  example: {
+    fontFamily: FONTS.mono,
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: SPACING.xs,
+    borderRadius: 6,
+    overflow: 'hidden',
+    backgroundColor: colors.fill,
+  },
+  compactButton: { flexGrow: 1 },
+}));

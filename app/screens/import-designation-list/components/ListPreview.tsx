@@ -1,0 +1,105 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../../components/Button';
+import { FooterBar } from '../../../components/FooterBar';
+import { useDialogs } from '../../../components/overlays/useDialogs';
+import { QueryView } from '../../../components/QueryView';
+import { useSizeClass } from '../../../design/useSizeClass';
+import type { ImportPreview } from '../../../features/trial-designations/list-import/buildImportPreview';
+import { importDesignationList } from '../../../features/trial-designations/list-import/importDesignationList';
+import type { ImportTarget } from '../../../features/trial-designations/list-import/loadImportTarget';
+import type { DesignationList } from '../../../features/trial-designations/list-parser/designationList';
+import { useData } from '../../../hooks/appContext';
+import { useAction } from '../../../hooks/useAction';
+import { useToast } from '../../../hooks/useToast';
+import { t } from '../../../i18n';
+import { useImportPreview } from '../hooks/useImportPreview';
+import { PreviewList } from './PreviewList';
+
+function formatStatus({ rowCountByStatus, unsettledCount }: ImportPreview): string {
+  const counts = {
+    new: rowCountByStatus.new,
+    unsettled: unsettledCount,
+    repeated: rowCountByStatus.repeated + rowCountByStatus.existing,
+    leftOut: rowCountByStatus.leftOut,
+  };
+  return (['new', 'unsettled', 'repeated', 'leftOut'] as const)
+    .filter((key) => key === 'new' || counts[key] > 0)
+    .map((key) => t(`trial.import.counts.${key}`, { total: counts[key] }))
+    .join(' · ');
+}
+
+interface ListPreviewProps {
+  target: ImportTarget;
+  list: DesignationList;
+  onChangeList: () => void;
+  onImported: () => void;
+}
+
+export function ListPreview({
+  target,
+  list,
+  onChangeList,
+  onImported,
+}: ListPreviewProps): ReactNode {
+  const data = useData();
+  const { isCompact } = useSizeClass();
+  const { confirm, confirmDiscard, runWithProgress } = useDialogs();
+  const { showToast } = useToast();
+  const state = useImportPreview(target, list);
+
+  const changeList = useAction(async () => {
+    const hasCorrections = Object.keys(state.choices.rangesByEntry).length > 0;
+    if (!hasCorrections || (await confirmDiscard())) onChangeList();
+  });
+
+  const importList = useAction(async (preview: ImportPreview) => {
+    const isConfirmed =
+      preview.unsettledCount === 0 ||
+      (await confirm({
+        title: t('trial.import.unsettled.title', { count: preview.unsettledCount }),
+        message: t('trial.import.unsettled.message'),
+        confirmLabel: t('trial.import.unsettled.confirm'),
+        cancelLabel: t('trial.import.unsettled.cancel'),
+      }));
+    if (!isConfirmed) return;
+    const { designationCount, undo } = await runWithProgress(
+      { title: t('trial.import.importing'), isCancellable: false },
+      () => importDesignationList(data, target.issueCode, preview),
+    );
+    showToast(t('trial.import.imported', { count: designationCount }), { undo });
+    onImported();
+  });
+
+  const buttonStyle = isCompact && styles.compactButton;
+  return (
+    <QueryView query={state.query}>
+      {(preview) => (
+        <>
+          <PreviewList
+            transcripts={target.eligibleTranscripts}
+            list={list}
+            preview={preview}
+            state={state}
+          />
+          <FooterBar status={formatStatus(preview)}>
+            <Button
+              variant="secondary"
+              label={t('trial.import.changeList')}
+              onPress={() => changeList()}
+              style={buttonStyle}
+            />
+            <Button
+              label={t('trial.import.importRanges', { count: preview.rowCountByStatus.new })}
+              disabled={!state.isCurrent || preview.rowCountByStatus.new === 0}
+              onPress={() => importList(preview)}
+              style={buttonStyle}
+            />
+          </FooterBar>
+        </>
+      )}
+    </QueryView>
+  );
+}
+
+const styles = StyleSheet.create({ compactButton: { flexGrow: 1 } });

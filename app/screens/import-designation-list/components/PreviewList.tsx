@@ -1,0 +1,155 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { ButtonGroup } from '../../../components/ButtonGroup';
+import { ListMessage } from '../../../components/ListMessage';
+import { ListRow } from '../../../components/ListRow';
+import { Notice } from '../../../components/Notice';
+import type { Transcript } from '../../../data/core/entities';
+import { createStyles } from '../../../design/theme';
+import { SPACING } from '../../../design/tokens';
+import type {
+  ImportPreview,
+  PreviewRow,
+  PreviewSection,
+} from '../../../features/trial-designations/list-import/buildImportPreview';
+import type { ImportChoices } from '../../../features/trial-designations/list-import/importChoices';
+import type {
+  DesignationList,
+  TitleRow,
+} from '../../../features/trial-designations/list-parser/designationList';
+import { useAction } from '../../../hooks/useAction';
+import { useOverlay } from '../../../hooks/useOverlay';
+import { t } from '../../../i18n';
+import type { ImportPreviewState } from '../hooks/useImportPreview';
+import { ColumnChoices } from './ColumnChoices';
+import { CorrectionSheet } from './CorrectionSheet';
+import { EntryRow } from './EntryRow';
+import { SectionAssignment } from './SectionAssignment';
+
+const TABS = ['ranges', 'unsettled', 'titles'] as const;
+type Tab = (typeof TABS)[number];
+
+type Item =
+  | { kind: 'section'; key: string; section: PreviewSection }
+  | { kind: 'entry'; key: string; row: PreviewRow }
+  | { kind: 'title'; key: string; titleRow: TitleRow };
+
+function listItems(tab: Tab, preview: ImportPreview, { titleRows }: DesignationList): Item[] {
+  if (tab === 'titles') {
+    return titleRows.map((titleRow) => ({
+      kind: 'title',
+      key: `title ${titleRow.rowNumber}`,
+      titleRow,
+    }));
+  }
+  return preview.sections.flatMap((section): Item[] => {
+    const rows = section.rows.filter(({ status }) => tab === 'ranges' || status === 'problem');
+    // Sections stay in the list once settled, so that a wrong assignment can be seen and changed.
+    return [
+      { kind: 'section', key: `section ${section.section.id}`, section },
+      ...rows.map((row): Item => ({ kind: 'entry', key: row.key, row })),
+    ];
+  });
+}
+
+interface PreviewListProps {
+  transcripts: readonly Transcript[];
+  list: DesignationList;
+  preview: ImportPreview;
+  state: ImportPreviewState;
+}
+
+export function PreviewList({ transcripts, list, preview, state }: PreviewListProps): ReactNode {
+  const styles = useStyles();
+  const openOverlay = useOverlay();
+  const [chosenTab, setChosenTab] = useState<Tab | null>(null);
+  const tab = chosenTab ?? (preview.unsettledCount > 0 ? 'unsettled' : 'ranges');
+  const counts: Record<Tab, number | null> = {
+    ranges: null,
+    unsettled: preview.unsettledCount,
+    titles: list.titleRows.length,
+  };
+  const tabOptions = TABS.map((value) => {
+    const label = t(`trial.import.tabs.${value}`);
+    const total = counts[value];
+    return { value, label: total === null ? label : t('trial.labelWithCount', { label, total }) };
+  });
+
+  const correctRow = useAction(async (row: PreviewRow) => {
+    const rows = preview.sections.flatMap((section) => section.rows);
+    const rangesByEntry = await openOverlay<ImportChoices['rangesByEntry']>((close) => (
+      <CorrectionSheet row={row} allRows={rows} onClose={close} />
+    ));
+    if (rangesByEntry) state.correctEntries(rangesByEntry);
+  });
+
+  function renderItem(item: Item): ReactNode {
+    if (item.kind === 'entry') return <EntryRow row={item.row} onPress={correctRow} />;
+    if (item.kind === 'title') {
+      const { text, rowNumber } = item.titleRow;
+      return (
+        <ListRow title={text} isSemibold={false} subtitle={t('trial.import.row', { rowNumber })} />
+      );
+    }
+    return (
+      <SectionAssignment
+        previewSection={item.section}
+        transcripts={transcripts}
+        onAssign={state.assignSection}
+      />
+    );
+  }
+
+  const header =
+    tab === 'titles' ? (
+      <ListMessage
+        text={t(list.titleRows.length > 0 ? 'trial.import.titlesHint' : 'trial.import.noTitles')}
+      />
+    ) : (
+      <>
+        <ColumnChoices
+          columns={list.columns}
+          selectedKeys={state.choices.columnKeys}
+          onToggle={state.toggleColumn}
+        />
+        {tab === 'unsettled' && preview.unsettledCount === 0 && (
+          <Notice tone="success" message={t('trial.import.allSettled')} style={styles.notice} />
+        )}
+      </>
+    );
+
+  return (
+    <>
+      <View style={styles.tabBar}>
+        <ButtonGroup
+          label={t('trial.set.filterLabel')}
+          options={tabOptions}
+          value={tab}
+          onChange={setChosenTab}
+          style={styles.tabs}
+        />
+      </View>
+      <FlashList
+        key={tab}
+        data={listItems(tab, preview, list)}
+        keyExtractor={(item) => item.key}
+        getItemType={(item) => item.kind}
+        renderItem={({ item }) => <>{renderItem(item)}</>}
+        ListHeaderComponent={header}
+        maintainVisibleContentPosition={{ disabled: true }}
+      />
+    </>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  tabBar: {
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
+  tabs: { maxWidth: 440 },
+  notice: { margin: SPACING.lg },
+}));

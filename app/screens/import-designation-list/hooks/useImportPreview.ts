@@ -1,0 +1,62 @@
+import { useState } from 'react';
+import type { LineRange } from '../../../data/core/lineRange';
+import {
+  buildImportPreview,
+  type ImportPreview,
+} from '../../../features/trial-designations/list-import/buildImportPreview';
+import {
+  createDefaultChoices,
+  type ImportChoices,
+} from '../../../features/trial-designations/list-import/importChoices';
+import type { ImportTarget } from '../../../features/trial-designations/list-import/loadImportTarget';
+import type { DesignationList } from '../../../features/trial-designations/list-parser/designationList';
+import { useQuery, type Query } from '../../../hooks/useQuery';
+import { xor } from 'es-toolkit';
+
+export interface ImportPreviewState {
+  /** Keeps the previous preview while the next is built, so that the list keeps its position. */
+  query: Query<ImportPreview>;
+  /** False while `query` shows a preview of earlier choices. */
+  isCurrent: boolean;
+  choices: ImportChoices;
+  assignSection: (sectionId: number, transcriptId: string | null) => void;
+  toggleColumn: (columnKey: string) => void;
+  correctEntries: (rangesByEntry: Record<number, LineRange[]>) => void;
+}
+
+export function useImportPreview(
+  { issueCode, eligibleTranscripts }: ImportTarget,
+  list: DesignationList,
+): ImportPreviewState {
+  const [choices, setChoices] = useState(() =>
+    createDefaultChoices(list, issueCode, eligibleTranscripts),
+  );
+  const query = useQuery(
+    (sql, currentChoices: ImportChoices) =>
+      buildImportPreview(sql, issueCode.id, list, currentChoices),
+    choices,
+  );
+  const [lastPreview, setLastPreview] = useState(query.value);
+  if (query.value && query.value !== lastPreview) setLastPreview(query.value);
+
+  return {
+    query: {
+      ...query,
+      value: query.error === undefined ? (query.value ?? lastPreview) : undefined,
+    },
+    isCurrent: query.value !== undefined,
+    choices,
+    assignSection: (sectionId, transcriptId) =>
+      setChoices((current) => ({
+        ...current,
+        transcriptIdBySection: { ...current.transcriptIdBySection, [sectionId]: transcriptId },
+      })),
+    toggleColumn: (columnKey) =>
+      setChoices((current) => ({ ...current, columnKeys: xor(current.columnKeys, [columnKey]) })),
+    correctEntries: (rangesByEntry) =>
+      setChoices((current) => ({
+        ...current,
+        rangesByEntry: { ...current.rangesByEntry, ...rangesByEntry },
+      })),
+  };
+}

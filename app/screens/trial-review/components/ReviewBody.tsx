@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { FooterBar } from '../../../components/FooterBar';
+import type { IssueCode } from '../../../data/core/entities';
+import { formatCitation } from '../../../data/core/lineRange';
+import { createStyles } from '../../../design/theme';
+import { useSizeClass } from '../../../design/useSizeClass';
+import type { SetItem } from '../../../features/trial-designations/loadTrialSet';
+import { t } from '../../../i18n';
+import { useCounterDesignation } from '../hooks/useCounterDesignation';
+import { ReviewPanel } from './ReviewPanel';
+import { TestimonyPane } from './TestimonyPane';
+
+interface ReviewBodyProps {
+  set: IssueCode;
+  item: SetItem;
+  /** The Previous and Next bar, which a selection replaces. */
+  stepper: ReactNode;
+}
+
+export function ReviewBody({ set, item, stepper }: ReviewBodyProps): ReactNode {
+  const styles = useStyles();
+  const { isCompact } = useSizeClass();
+  const { designation, counters, answered } = item;
+  const counter = useCounterDesignation(set, designation);
+  const { selectedRange } = counter;
+  const marks = [
+    { id: designation.id, range: designation.range, set },
+    ...counters,
+    ...(answered ? [answered] : []),
+  ];
+
+  const footer = selectedRange ? (
+    <FooterBar>
+      <Button variant="secondary" label={t('common.cancel')} onPress={counter.clearSelection} />
+      <Button
+        label={t('trial.review.counterRange', { citation: formatCitation(selectedRange) })}
+        onPress={() => counter.counterSelection()}
+        style={styles.counterButton}
+      />
+    </FooterBar>
+  ) : (
+    stepper
+  );
+
+  return (
+    <View style={[styles.body, !isCompact && styles.columns]}>
+      <View style={styles.body}>
+        <TestimonyPane
+          key={designation.id}
+          transcriptId={designation.transcriptId}
+          range={designation.range}
+          marks={marks}
+          selectedRange={selectedRange}
+          onSelectLine={counter.selectLine}
+        />
+      </View>
+      <View style={isCompact ? styles.bottomPanel : styles.sidePanel}>
+        <ScrollView>
+          <ReviewPanel item={item} counter={counter} />
+        </ScrollView>
+        {footer}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  body: { flex: 1 },
+  columns: { flexDirection: 'row' },
+  bottomPanel: { height: '52%', borderTopWidth: 1, borderTopColor: colors.border },
+  sidePanel: { width: '42%', maxWidth: 400, borderLeftWidth: 1, borderLeftColor: colors.border },
+  counterButton: { flexGrow: 1 },
+}));

@@ -1,0 +1,143 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { ColorDot } from '../../../components/ColorDot';
+import { FieldButton } from '../../../components/FieldButton';
+import { IconButton } from '../../../components/IconButton';
+import { CompletenessNotice } from '../../../components/trial/CompletenessNotice';
+import { DetailLine } from '../../../components/trial/DetailLine';
+import { GroundChips } from '../../../components/trial/GroundChips';
+import { TrialRecordSummary } from '../../../components/trial/TrialRecordSummary';
+import { useCompleteness } from '../../../components/trial/useCompleteness';
+import { useDeleteDesignation } from '../../../components/trial/useDeleteDesignation';
+import { useEditTrialRecord } from '../../../components/trial/useEditTrialRecord';
+import { formatCitation } from '../../../data/core/lineRange';
+import { SPACING } from '../../../design/tokens';
+import type { SetItem } from '../../../features/trial-designations/loadTrialSet';
+import {
+  listCommonGrounds,
+  toggleObjection,
+} from '../../../features/trial-designations/trialRecord';
+import { useData } from '../../../hooks/appContext';
+import { useAction } from '../../../hooks/useAction';
+import { useToast } from '../../../hooks/useToast';
+import { t } from '../../../i18n';
+import type { CounterDesignation } from '../hooks/useCounterDesignation';
+
+interface PanelHeadingProps {
+  title: string;
+  actionLabel: string;
+  onAction: () => void;
+}
+
+function PanelHeading({ title, actionLabel, onAction }: PanelHeadingProps): ReactNode {
+  return (
+    <View style={styles.line}>
+      <AppText isSemibold role="heading" style={styles.fill}>
+        {title}
+      </AppText>
+      <Button
+        variant="plain"
+        label={actionLabel}
+        onPress={() => onAction()}
+        style={styles.action}
+      />
+    </View>
+  );
+}
+
+interface ReviewPanelProps {
+  item: SetItem;
+  counter: CounterDesignation;
+}
+
+export function ReviewPanel({ item, counter }: ReviewPanelProps): ReactNode {
+  const data = useData();
+  const { showError } = useToast();
+  const editTrialRecord = useAction(useEditTrialRecord());
+  const deleteDesignation = useDeleteDesignation();
+  const { designation, counters, answered } = item;
+  const { getFinding, applyFixes } = useCompleteness(
+    designation.issueCodeId,
+    designation.transcriptId,
+  );
+  const finding = getFinding(designation);
+  const commonGrounds = listCommonGrounds();
+  const otherObjections = designation.objections.filter((text) => !commonGrounds.includes(text));
+
+  return (
+    <View style={styles.panel}>
+      {finding && (
+        <CompletenessNotice
+          finding={finding}
+          onFix={() => applyFixes([finding])}
+          style={styles.notice}
+        />
+      )}
+      {answered && (
+        <View style={styles.notice}>
+          <DetailLine
+            dotColor={answered.set.color}
+            text={t('trial.record.counterTo', { citation: formatCitation(answered.range) })}
+          />
+        </View>
+      )}
+      <PanelHeading
+        title={t('trial.review.objections')}
+        actionLabel={t('trial.review.editRecord')}
+        onAction={() => editTrialRecord(designation)}
+      />
+      <GroundChips
+        objections={designation.objections}
+        onToggle={(ground) => toggleObjection(data, designation.id, ground).catch(showError)}
+      />
+      <View style={styles.summary}>
+        <TrialRecordSummary designation={{ ...designation, objections: otherObjections }} />
+      </View>
+
+      <PanelHeading
+        title={t('trial.review.counters')}
+        actionLabel={t('trial.review.typeRange')}
+        onAction={counter.counterTypedRange}
+      />
+      {counters.map(({ id, range, set }) => (
+        <View key={id} style={styles.line}>
+          <ColorDot color={set.color} />
+          <AppText isSemibold>{formatCitation(range)}</AppText>
+          <AppText variant="secondary" color="textSecondary" numberOfLines={1} style={styles.fill}>
+            {set.name}
+          </AppText>
+          <IconButton
+            icon="trash-outline"
+            size={19}
+            color="textSecondary"
+            label={t('trial.review.deleteCounter', { citation: formatCitation(range) })}
+            onPress={() => deleteDesignation({ id, range })}
+          />
+        </View>
+      ))}
+      <AppText variant="secondary" color="textSecondary">
+        {t('trial.review.counterHint')}
+      </AppText>
+      {counter.counterSet && (
+        <FieldButton
+          label={t('trial.review.pickCounterSet')}
+          text={counter.counterSet.name}
+          leading={<ColorDot color={counter.counterSet.color} />}
+          onPress={() => counter.changeCounterSet()}
+          style={styles.notice}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+  notice: { marginTop: SPACING.md },
+  summary: { marginVertical: SPACING.xs },
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  fill: { flex: 1 },
+  action: { maxWidth: '60%', paddingHorizontal: 0 },
+});

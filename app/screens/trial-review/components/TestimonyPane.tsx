@@ -1,0 +1,88 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactNode } from 'react';
+import { QueryView } from '../../../components/QueryView';
+import { SectionHeader } from '../../../components/SectionHeader';
+import {
+  compareLinePositions,
+  containsPosition,
+  formatLinePosition,
+  type LinePosition,
+  type LineRange,
+} from '../../../data/core/lineRange';
+import type { SqlReader } from '../../../data/database/Database';
+import { getPages, type PositionedLine } from '../../../data/repositories/transcriptTextRepository';
+import type { LinkedDesignation } from '../../../features/trial-designations/loadTrialSet';
+import { useQuery } from '../../../hooks/useQuery';
+import { t } from '../../../i18n';
+import { TestimonyLine } from './TestimonyLine';
+
+const CONTEXT_PAGE_COUNT = 3;
+const LEADING_ROW_COUNT = 2;
+
+type Row = PositionedLine | { page: number };
+
+async function loadRows(
+  sql: SqlReader,
+  transcriptId: string,
+  { start, end }: LineRange,
+): Promise<Row[]> {
+  const pages = await getPages(
+    sql,
+    transcriptId,
+    start.page - CONTEXT_PAGE_COUNT,
+    end.page + CONTEXT_PAGE_COUNT,
+  );
+  return pages.flatMap(({ page, lines }) => [
+    { page },
+    ...lines.map((line) => ({ page, ...line })),
+  ]);
+}
+
+interface TestimonyPaneProps {
+  transcriptId: string;
+  range: LineRange;
+  /** The designation under review, then those linked to it. */
+  marks: readonly LinkedDesignation[];
+  selectedRange: LineRange | null;
+  onSelectLine: (position: LinePosition) => void;
+}
+
+/** A designation with the pages around it, where counter-designations usually lie. */
+export function TestimonyPane({
+  transcriptId,
+  range,
+  marks,
+  selectedRange,
+  onSelectLine,
+}: TestimonyPaneProps): ReactNode {
+  // A fix changes the range by a few lines; reloading for it would lose the scroll position.
+  const [initialRange] = useState(range);
+  const rowsQuery = useQuery(loadRows, transcriptId, initialRange);
+  const findStartIndex = (rows: readonly Row[]): number =>
+    rows.findIndex((row) => 'line' in row && compareLinePositions(row, initialRange.start) >= 0);
+
+  return (
+    <QueryView query={rowsQuery}>
+      {(rows) => (
+        <FlashList
+          data={rows}
+          initialScrollIndex={Math.max(0, findStartIndex(rows) - LEADING_ROW_COUNT)}
+          keyExtractor={(row) => ('line' in row ? formatLinePosition(row) : String(row.page))}
+          getItemType={(row) => ('line' in row ? 'line' : 'page')}
+          renderItem={({ item: row }) =>
+            'line' in row ? (
+              <TestimonyLine
+                line={row}
+                marks={marks.filter((mark) => containsPosition(mark.range, row))}
+                isSelected={selectedRange !== null && containsPosition(selectedRange, row)}
+                onPress={() => onSelectLine({ page: row.page, line: row.line })}
+              />
+            ) : (
+              <SectionHeader title={t('trial.review.page', { page: row.page })} />
+            )
+          }
+        />
+      )}
+    </QueryView>
+  );
+}

@@ -1,0 +1,115 @@
+import { useState } from 'react';
+import { useIssueCodePicker } from '../../../components/issue-codes/useIssueCodePicker';
+import { useDialogs } from '../../../components/overlays/useDialogs';
+import type { Designation, IssueCode } from '../../../data/core/entities';
+import { UserFacingError } from '../../../data/core/errors';
+import {
+  createLineRange,
+  formatCitation,
+  type LinePosition,
+  type LineRange,
+} from '../../../data/core/lineRange';
+import { getOutline } from '../../../data/repositories/transcriptTextRepository';
+import { createCounterDesignation } from '../../../features/trial-designations/counterDesignations';
+import { parseTypedRanges } from '../../../features/trial-designations/list-import/parseTypedRanges';
+import { useData } from '../../../hooks/appContext';
+import { useAction } from '../../../hooks/useAction';
+import { useToast } from '../../../hooks/useToast';
+import { t } from '../../../i18n';
+
+export interface CounterDesignation {
+  /** The set that takes the counters. Null until the user picks it, at the first counter. */
+  counterSet: IssueCode | null;
+  selectedRange: LineRange | null;
+  /** The first tap sets one end of the selection, and each further tap moves the other. */
+  selectLine: (position: LinePosition) => void;
+  clearSelection: () => void;
+  counterSelection: () => Promise<void>;
+  counterTypedRange: () => Promise<void>;
+  changeCounterSet: () => Promise<void>;
+}
+
+export function useCounterDesignation(
+  set: IssueCode,
+  designation: Designation,
+): CounterDesignation {
+  const data = useData();
+  const pickIssueCode = useIssueCodePicker();
+  const { promptForText } = useDialogs();
+  const { showToast } = useToast();
+  const { id: designationId, transcriptId } = designation;
+  const [pickedSet, setPickedSet] = useState<IssueCode | null>(null);
+  const [selection, setSelection] = useState<{
+    designationId: string;
+    anchor: LinePosition;
+    focus: LinePosition;
+  } | null>(null);
+  const activeSelection = selection?.designationId === designationId ? selection : null;
+  const selectedRange =
+    activeSelection && createLineRange(activeSelection.anchor, activeSelection.focus);
+  const counterSet =
+    pickedSet && [null, transcriptId].includes(pickedSet.transcriptId) ? pickedSet : null;
+
+  async function pickCounterSet(): Promise<IssueCode | undefined> {
+    const issueCode = await pickIssueCode({
+      title: t('trial.review.pickCounterSet'),
+      caseId: set.caseId,
+      transcriptId,
+      isOffered: ({ id, trialSet }) => trialSet?.kind === 'counter' && id !== set.id,
+      newCodeFields: { trialSet: { partyName: '', kind: 'counter' } },
+    });
+    // The form for a new code lets the user switch the trial set fields off.
+    if (issueCode && issueCode.trialSet?.kind !== 'counter') {
+      throw new UserFacingError(
+        `Issue code ${issueCode.id} is not a counter set`,
+        t('trial.review.notCounterSet', { name: issueCode.name }),
+      );
+    }
+    if (issueCode) setPickedSet(issueCode);
+    return issueCode;
+  }
+
+  async function addCounter(targetSet: IssueCode, range: LineRange): Promise<void> {
+    const undo = await createCounterDesignation(data, designation, targetSet.id, range);
+    setSelection(null);
+    showToast(
+      t('trial.review.counterAdded', { citation: formatCitation(range), name: targetSet.name }),
+      { undo },
+    );
+  }
+
+  return {
+    counterSet,
+    selectedRange,
+    selectLine: (position) =>
+      setSelection({ designationId, anchor: activeSelection?.anchor ?? position, focus: position }),
+    clearSelection: () => setSelection(null),
+    changeCounterSet: useAction(pickCounterSet),
+    counterSelection: useAction(async () => {
+      const targetSet = counterSet ?? (await pickCounterSet());
+      if (targetSet && selectedRange) await addCounter(targetSet, selectedRange);
+    }),
+    counterTypedRange: useAction(async () => {
+      const targetSet = counterSet ?? (await pickCounterSet());
+      if (!targetSet) return;
+      await promptForText({
+        title: t('trial.record.counterTo', { citation: formatCitation(designation.range) }),
+        label: t('trial.rangeLabel'),
+        confirmLabel: t('trial.review.add'),
+        async onSubmit(text) {
+          const [range, ...otherRanges] = parseTypedRanges(
+            text,
+            await getOutline(data.database, transcriptId),
+          );
+          if (!range || otherRanges.length > 0) {
+            throw new UserFacingError(
+              'Typed text has several ranges',
+              t('trial.review.oneRangeOnly'),
+            );
+          }
+          await addCounter(targetSet, range);
+        },
+      });
+    }),
+  };
+}

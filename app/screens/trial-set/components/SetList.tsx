@@ -1,0 +1,150 @@
+import { FlashList } from '@shopify/flash-list';
+import { countBy } from 'es-toolkit';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { ButtonGroup } from '../../../components/ButtonGroup';
+import { EmptyState } from '../../../components/EmptyState';
+import { FooterBar } from '../../../components/FooterBar';
+import { QueryView } from '../../../components/QueryView';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { useCompleteness } from '../../../components/trial/useCompleteness';
+import type { Transcript } from '../../../data/core/entities';
+import { createStyles } from '../../../design/theme';
+import { SPACING } from '../../../design/tokens';
+import { useSizeClass } from '../../../design/useSizeClass';
+import { formatDateAndVolume } from '../../../features/transcripts/transcriptLabels';
+import type { SetItem, TrialSetContents } from '../../../features/trial-designations/loadTrialSet';
+import { t } from '../../../i18n';
+import { useAppNavigation } from '../../../navigation/routes';
+import { SetRow } from './SetRow';
+
+const FILTERS = ['all', 'objected', 'incomplete'] as const;
+type Filter = (typeof FILTERS)[number];
+
+type ListItem = SetItem | { transcript: Transcript; count: number };
+
+function addHeaders(items: readonly SetItem[]): ListItem[] {
+  const countByTranscriptId = countBy(items, ({ transcript }) => transcript.id);
+  return items.flatMap((item, index): ListItem[] => {
+    const { transcript } = item;
+    if (transcript === items[index - 1]?.transcript) return [item];
+    return [{ transcript, count: countByTranscriptId[transcript.id] ?? 0 }, item];
+  });
+}
+
+export function SetList({ issueCode, items }: TrialSetContents): ReactNode {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const { isCompact } = useSizeClass();
+  const [filter, setFilter] = useState<Filter>('all');
+  const { query, getFinding, applyFixes } = useCompleteness(issueCode.id, null);
+  const itemsByFilter: Record<Filter, SetItem[]> = {
+    all: items,
+    objected: items.filter(({ designation }) => designation.objections.length > 0),
+    incomplete: items.filter(({ designation }) => getFinding(designation)),
+  };
+  const visibleItems = itemsByFilter[filter];
+
+  const filterOptions = FILTERS.map((value) => {
+    const label = t(`trial.set.filters.${value}`);
+    const isCounted = value !== 'incomplete' || query.value !== undefined;
+    const count = itemsByFilter[value].length;
+    return { value, label: isCounted ? t('trial.labelWithCount', { label, total: count }) : label };
+  });
+
+  function renderItem({ item }: { item: ListItem }): ReactNode {
+    if ('designation' in item) {
+      return <SetRow item={item} finding={getFinding(item.designation)} onFix={applyFixes} />;
+    }
+    const { transcript, count } = item;
+    return (
+      <SectionHeader
+        title={transcript.deponent}
+        detail={formatDateAndVolume(transcript)}
+        count={count}
+      />
+    );
+  }
+
+  function renderList(): ReactNode {
+    if (visibleItems.length === 0 && filter !== 'all') {
+      return (
+        <EmptyState
+          icon={filter === 'objected' ? 'hand-left-outline' : 'checkmark-done-outline'}
+          title={t(`trial.set.empty.${filter}.title`)}
+          message={t(`trial.set.empty.${filter}.message`)}
+        />
+      );
+    }
+    return (
+      <FlashList
+        key={filter}
+        data={addHeaders(visibleItems)}
+        keyExtractor={(item) => ('designation' in item ? item.designation : item.transcript).id}
+        getItemType={(item) => ('designation' in item ? 'designation' : 'transcript')}
+        renderItem={(info) => <>{renderItem(info)}</>}
+        maintainVisibleContentPosition={{ disabled: true }}
+      />
+    );
+  }
+
+  const buttonStyle = isCompact && styles.compactButton;
+  return (
+    <>
+      <View style={styles.filterBar}>
+        <ButtonGroup
+          label={t('trial.set.filterLabel')}
+          options={filterOptions}
+          value={filter}
+          onChange={setFilter}
+          style={styles.filter}
+        />
+      </View>
+      {filter === 'incomplete' ? <QueryView query={query}>{renderList}</QueryView> : renderList()}
+      <FooterBar>
+        {filter === 'incomplete' && visibleItems.length > 1 ? (
+          <Button
+            variant="secondary"
+            icon="expand-outline"
+            label={t('trial.completeness.fixAll', { total: visibleItems.length })}
+            onPress={() =>
+              applyFixes(visibleItems.flatMap(({ designation }) => getFinding(designation) ?? []))
+            }
+            style={buttonStyle}
+          />
+        ) : (
+          <Button
+            variant="secondary"
+            icon="share-outline"
+            label={t('trial.set.export')}
+            onPress={() => navigation.navigate('TrialExport', { caseId: issueCode.caseId })}
+            style={buttonStyle}
+          />
+        )}
+        <Button
+          icon="hand-left-outline"
+          label={t('trial.set.review')}
+          onPress={() =>
+            navigation.navigate('TrialReview', {
+              issueCodeId: issueCode.id,
+              designationId: visibleItems[0]?.designation.id,
+            })
+          }
+          style={buttonStyle}
+        />
+      </FooterBar>
+    </>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  filterBar: {
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
+  filter: { maxWidth: 440 },
+  compactButton: { flexGrow: 1 },
+}));

@@ -1,0 +1,128 @@
+import type { ReactNode } from 'react';
+import { View, type GestureResponderEvent } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { IconButton } from '../../../components/IconButton';
+import { getAnchor } from '../../../components/overlays/Sheet';
+import { useDialogs } from '../../../components/overlays/useDialogs';
+import { Touchable } from '../../../components/Touchable';
+import { CompletenessNotice } from '../../../components/trial/CompletenessNotice';
+import { DetailLine } from '../../../components/trial/DetailLine';
+import { RangeExcerpt } from '../../../components/trial/RangeExcerpt';
+import { TrialRecordSummary } from '../../../components/trial/TrialRecordSummary';
+import { useDeleteDesignation } from '../../../components/trial/useDeleteDesignation';
+import { useEditTrialRecord } from '../../../components/trial/useEditTrialRecord';
+import { formatCitation } from '../../../data/core/lineRange';
+import { createStyles } from '../../../design/theme';
+import { SPACING } from '../../../design/tokens';
+import { useSizeClass } from '../../../design/useSizeClass';
+import type { CompletenessFinding } from '../../../features/trial-designations/checkCompleteness';
+import type { SetItem } from '../../../features/trial-designations/loadTrialSet';
+import { t } from '../../../i18n';
+import { useAppNavigation } from '../../../navigation/routes';
+
+const CITATION_COLUMN_WIDTH = 124;
+
+interface SetRowProps {
+  item: SetItem;
+  finding: CompletenessFinding | undefined;
+  onFix: (findings: CompletenessFinding[]) => void;
+}
+
+/** Stacked at compact width; otherwise in columns, like the chart. */
+export function SetRow({ item, finding, onFix }: SetRowProps): ReactNode {
+  const styles = useStyles();
+  const { isCompact } = useSizeClass();
+  const navigation = useAppNavigation();
+  const { showActions } = useDialogs();
+  const editTrialRecord = useEditTrialRecord();
+  const deleteDesignation = useDeleteDesignation();
+  const { designation, counters, answered } = item;
+  const { id: designationId, issueCodeId, transcriptId, range } = designation;
+  const citation = formatCitation(range);
+
+  const showRowActions = (event: GestureResponderEvent): Promise<void> =>
+    showActions({
+      title: citation,
+      anchor: getAnchor(event),
+      actions: [
+        {
+          label: t('trial.set.editRecord'),
+          icon: 'hand-left-outline',
+          run: () => editTrialRecord(designation),
+        },
+        {
+          label: t('trial.set.openInTranscript'),
+          icon: 'book-outline',
+          run: () => navigation.navigate('Reader', { transcriptId, range }),
+        },
+        {
+          label: t('trial.set.delete'),
+          icon: 'trash-outline',
+          isDestructive: true,
+          run: () => deleteDesignation(designation),
+        },
+      ],
+    });
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.main}>
+        <Touchable
+          onPress={() => navigation.navigate('TrialReview', { issueCodeId, designationId })}
+          onLongPress={showRowActions}
+          style={[styles.content, !isCompact && styles.columns]}
+        >
+          <AppText isSemibold style={!isCompact && styles.citationColumn}>
+            {citation}
+          </AppText>
+          <View style={!isCompact && styles.excerptColumn}>
+            <RangeExcerpt transcriptId={transcriptId} range={range} />
+          </View>
+          <View style={[styles.details, !isCompact && styles.detailsColumn]}>
+            {answered && (
+              <DetailLine
+                dotColor={answered.set.color}
+                text={t('trial.record.counterTo', { citation: formatCitation(answered.range) })}
+              />
+            )}
+            <TrialRecordSummary designation={designation} />
+            {counters.map((counter) => (
+              <DetailLine
+                key={counter.id}
+                dotColor={counter.set.color}
+                text={t('trial.record.counteredBy', { citation: formatCitation(counter.range) })}
+              />
+            ))}
+          </View>
+        </Touchable>
+        <IconButton
+          icon="ellipsis-horizontal"
+          size={20}
+          color="textSecondary"
+          label={t('common.actionsFor', { name: citation })}
+          onPress={showRowActions}
+        />
+      </View>
+      {finding && (
+        <CompletenessNotice
+          finding={finding}
+          onFix={() => onFix([finding])}
+          style={[styles.notice, !isCompact && styles.indentedNotice]}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  row: { borderBottomWidth: 1, borderBottomColor: colors.border },
+  main: { flexDirection: 'row', paddingRight: SPACING.xs },
+  content: { flex: 1, gap: 2, paddingVertical: SPACING.md, paddingLeft: SPACING.lg },
+  columns: { flexDirection: 'row', gap: SPACING.lg },
+  citationColumn: { minWidth: CITATION_COLUMN_WIDTH },
+  excerptColumn: { flex: 3 },
+  details: { gap: 2 },
+  detailsColumn: { flex: 2 },
+  notice: { marginHorizontal: SPACING.lg, marginBottom: SPACING.md },
+  indentedNotice: { marginLeft: CITATION_COLUMN_WIDTH + 2 * SPACING.lg, maxWidth: 560 },
+}));
