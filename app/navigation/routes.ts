@@ -28,7 +28,7 @@ export type RouteParams = {
   TrialSet: { issueCodeId: string };
   TrialReview: { issueCodeId: string; designationId?: string };
   ImportDesignationList: { issueCodeId: string };
-  TrialExport: { caseId: string };
+  TrialExport: { caseId: string; issueCodeId?: string };
 };
 
 export type ScreenProps<Name extends keyof RouteParams> = StackScreenProps<RouteParams, Name>;
