@@ -20,3 +20,10 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 30 }),
   };
 });
+
+// The stack navigator reads a deprecated export of React Native, which warns in every test file.
+const logWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (!String(message).startsWith('InteractionManager has been deprecated'))
+    logWarning(message, ...details);
+};

@@ -1,4 +1,5 @@
 import type { FileSystem } from '../../platform/fileSystem';
+import { sanitizeFileName } from './sanitizeFileName';
 
 /**
  * The app's files. A stored file has a UUID name, and rows hold it as a relative `filePath`,
@@ -67,26 +68,4 @@ export class FileStore {
   }
 }
 
-const MAX_BASE_NAME_BYTES = 200;
-
-/**
- * Keeps a name readable: `A/B [2026].pdf` becomes `A-B (2026).pdf`. Besides the characters that
- * file systems reserve, it replaces `[ ] | % #` and the like, which native URI parsers mishandle.
- */
-export function sanitizeFileName(fileName: string): string {
-  const safeName = fileName
-    .replace(/[[{]/g, '(')
-    .replace(/[\]}]/g, ')')
-    .replace(/[/\\:|]/g, '-')
-    .replace(/[^\p{L}\p{M}\p{N}().,&'’§_–-]+/gu, ' ')
-    .replace(/^[\s.]+/, '')
-    .trim();
-  const extension = /\.\w{1,10}$/.exec(safeName)?.[0] ?? '';
-  const characters = [...safeName.slice(0, safeName.length - extension.length)].slice(
-    0,
-    MAX_BASE_NAME_BYTES,
-  );
-  const encoder = new TextEncoder();
-  while (encoder.encode(characters.join('')).length > MAX_BASE_NAME_BYTES) characters.pop();
-  return (characters.join('').trim() || 'Pageline') + extension;
-}
+export { sanitizeFileName };

@@ -1,0 +1,46 @@
+import { addIssueCode, addTranscript, parseRange } from '../../../test/helpers/fixtures';
+import { createTestData } from '../../../test/helpers/testData';
+import { listDesignations } from '../../data/repositories/designationRepository';
+import { createCase } from '../cases/caseActions';
+import { createDesignations, deleteDesignations } from './designationActions';
+
+async function setUpTranscript() {
+  const data = await createTestData();
+  const caseId = (await createCase(data, 'Smith v. Acme')).id;
+  const transcriptId = (await addTranscript(data, caseId)).id;
+  const issueCodeId = (await addIssueCode(data, caseId)).id;
+  const createDraft = (citation, fields) => ({
+    transcriptId,
+    issueCodeId,
+    range: parseRange(citation),
+    ...fields,
+  });
+  return { data, createDraft, listStored: () => listDesignations(data.database, transcriptId) };
+}
+
+test('concurrent calls with the same draft create one designation', async () => {
+  const { data, createDraft, listStored } = await setUpTranscript();
+  const drafts = [createDraft('1:1-1:4'), createDraft('1:1-1:4')];
+  await Promise.all([createDesignations(data, drafts), createDesignations(data, drafts)]);
+  expect(await listStored()).toHaveLength(1);
+});
+
+test('one reversed range rejects the whole batch', async () => {
+  const { data, createDraft, listStored } = await setUpTranscript();
+  await expect(
+    createDesignations(data, [createDraft('1:1'), createDraft('2:4-2:1')]),
+  ).rejects.toThrow('Invalid line range');
+  expect(await listStored()).toEqual([]);
+});
+
+test('undoing a deletion restores the note and the flag', async () => {
+  const { data, createDraft, listStored } = await setUpTranscript();
+  const designations = await createDesignations(data, [
+    createDraft('1:1', { note: 'Key', flagged: true }),
+  ]);
+
+  const undo = await deleteDesignations(data, [designations[0].id]);
+  expect(await listStored()).toEqual([]);
+  await undo();
+  expect(await listStored()).toEqual(designations);
+});

@@ -1,0 +1,104 @@
+import { screen } from '@testing-library/react-native';
+import { addDesignation, addIssueCode, addTranscript } from '../../../test/helpers/fixtures';
+import {
+  createDeviceWithCase,
+  enterText,
+  openCase,
+  pressControl,
+  TABLET_SIZE,
+} from '../../../test/helpers/renderApp';
+import { listDesignations } from '../../data/repositories/designationRepository';
+import { listIssueCodes } from '../../data/repositories/issueCodeRepository';
+
+async function createCodedCase() {
+  const { services, data, caseId } = await createDeviceWithCase();
+  const transcript = await addTranscript(data, caseId);
+  const damages = await addIssueCode(data, caseId);
+  const notice = await addIssueCode(data, caseId, { name: 'Notice', color: '#F76B15' });
+  await addDesignation(data, transcript.id, damages.id, '1:3-1:4', { note: 'Key admission' });
+  return { services, data, caseId, transcript, notice };
+}
+
+describe('transcripts', () => {
+  test('a row shows the deponent, date, page count and designation count', async () => {
+    await openCase((await createCodedCase()).services);
+    expect(await screen.findByText('J. Doe · Mar 3, 2026 · 3 pages')).toBeOnTheScreen();
+    expect(screen.getByText('1 designation')).toBeOnTheScreen();
+  });
+
+  test('a transcript can be put in a new folder', async () => {
+    await openCase((await createCodedCase()).services);
+    await pressControl('Actions for Deposition of J. Doe');
+    await pressControl('Put in folders…');
+    await pressControl('New Folder');
+    await enterText('Folder name', 'Experts');
+    await pressControl('Create');
+    await screen.findByRole('checkbox', { name: 'Experts', checked: true });
+    await pressControl('Save');
+    expect(await screen.findByRole('button', { name: 'Experts, 1 transcript' })).toBeOnTheScreen();
+  });
+
+  test('deleting a transcript empties the tree', async () => {
+    await openCase((await createCodedCase()).services);
+    await pressControl('Actions for Deposition of J. Doe');
+    await pressControl('Delete transcript');
+    await pressControl('Delete');
+    expect(await screen.findByText('No transcripts yet')).toBeOnTheScreen();
+  });
+});
+
+describe('issue codes', () => {
+  test('tapping a count by issue lists that code’s testimony with its notes', async () => {
+    await openCase((await createCodedCase()).services, { size: TABLET_SIZE });
+    await pressControl('Damages, 1 designation');
+    expect(
+      await screen.findByText('Q. What happened on day 1, hour 3? A. Nothing on day 1, hour 4.'),
+    ).toBeOnTheScreen();
+    expect(screen.getByText('Key admission')).toBeOnTheScreen();
+  });
+
+  test('the form refuses a name in use and saves another', async () => {
+    const { services, data, caseId } = await createCodedCase();
+    await openCase(services);
+    await pressControl('Issue Codes');
+    await pressControl('New issue code');
+    await enterText('Name', 'damages');
+    await pressControl('Create');
+    await screen.findByText('There is already a code called “Damages”.');
+
+    await enterText('Name', 'Credibility');
+    await pressControl('Teal', 'radio');
+    await pressControl('Create');
+    await screen.findByText('Credibility');
+    expect((await listIssueCodes(data.database, caseId))[0]).toMatchObject({
+      name: 'Credibility',
+      color: '#12A594',
+    });
+  });
+
+  test('deleting a code in use can reassign its designations', async () => {
+    const { services, data, transcript, notice } = await createCodedCase();
+    await openCase(services);
+    await pressControl('Issue Codes');
+    await pressControl('Actions for Damages');
+    await pressControl('Delete issue code');
+    expect(await screen.findByRole('button', { name: 'Delete' })).toBeDisabled();
+    await pressControl('Reassign to another code', 'radio');
+    await pressControl('Delete');
+
+    await screen.findByText('Issue code deleted');
+    expect(await listDesignations(data.database, transcript.id)).toMatchObject([
+      { issueCodeId: notice.id },
+    ]);
+  });
+
+  test('a long list of codes can be filtered', async () => {
+    const { services, data, caseId } = await createDeviceWithCase();
+    for (let number = 1; number <= 200; number += 1)
+      await addIssueCode(data, caseId, { name: `Issue ${number}` });
+    await openCase(services);
+    await pressControl('Issue Codes');
+    await enterText('Filter codes', 'UE 187');
+    expect(await screen.findAllByText(/^Issue \d+$/)).toHaveLength(1);
+  });
+});

@@ -1,0 +1,79 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { addTranscript } from '../../../test/helpers/fixtures';
+import {
+  createDeviceWithCase,
+  createTestDevice,
+  enterText,
+  openCase,
+  pressControl,
+  renderApp,
+} from '../../../test/helpers/renderApp';
+import { App } from '../../App';
+import { listCases } from '../../data/repositories/caseRepository';
+
+test('a case shows its transcript count and when it was last opened', async () => {
+  const { services, data, caseId } = await createDeviceWithCase();
+  await addTranscript(data, caseId);
+  await openCase(services);
+  await pressControl('Back');
+  expect(await screen.findByText('1 transcript · Opened today')).toBeOnTheScreen();
+});
+
+test('a case can be renamed', async () => {
+  await renderApp((await createDeviceWithCase()).services);
+  await pressControl('Actions for Smith v. Acme');
+  await pressControl('Rename');
+  await enterText('Case name', 'Smith v. Apex');
+  await pressControl('Save');
+  expect(await screen.findByText('Smith v. Apex')).toBeOnTheScreen();
+});
+
+test('a case is deleted only after confirmation', async () => {
+  const { services, data } = await createDeviceWithCase();
+  await renderApp(services);
+  await pressControl('Actions for Smith v. Acme');
+  await pressControl('Delete case');
+  await pressControl('Cancel');
+  expect(await listCases(data.database)).toHaveLength(1);
+
+  await pressControl('Actions for Smith v. Acme');
+  await pressControl('Delete case');
+  await pressControl('Delete');
+  expect(await screen.findByText('No cases yet')).toBeOnTheScreen();
+});
+
+test('a double tap on Create makes one case', async () => {
+  const { services, data } = await createTestDevice();
+  await renderApp(services);
+  await pressControl('Create Case');
+  await enterText('Case name', 'Smith v. Acme');
+  const createButton = screen.getByRole('button', { name: 'Create' });
+  await act(async () => [1, 2].forEach(() => fireEvent.press(createButton)));
+
+  await screen.findByText('Smith v. Acme');
+  expect(await listCases(data.database)).toHaveLength(1);
+});
+
+test('on a full disk the dialog names the cause and keeps the typed name', async () => {
+  const { services } = await createTestDevice();
+  await renderApp(services);
+  await pressControl('Create Case');
+  await enterText('Case name', 'Smith v. Acme');
+  services.isDiskFull = true;
+  await pressControl('Create');
+
+  expect(await screen.findByText(/out of storage space/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Case name')).toHaveDisplayValue('Smith v. Acme');
+});
+
+test('after a failure at start-up, Retry opens the stored cases', async () => {
+  const { services } = await createDeviceWithCase();
+  jest
+    .spyOn(services, 'openDatabaseConnection')
+    .mockRejectedValueOnce(new Error('unable to open database file'));
+  render(<App services={services} />);
+  await screen.findByText('Pageline couldn’t start');
+
+  await pressControl('Retry');
+  expect(await screen.findByText('Smith v. Acme')).toBeOnTheScreen();
+});
