@@ -1,18 +1,8 @@
 import type { Scope } from '../../data/core/entities';
-import type { LinePosition, LineRange } from '../../data/core/lineRange';
+import type { LineRange } from '../../data/core/lineRange';
+import type { Report } from '../../data/core/report';
+import type { SearchHit } from '../search/findHits';
 import type { ReportFile } from './reportDocument';
-
-/** Matched characters of one line: offsets into its text, with `endOffset` exclusive. */
-export interface ReportSpan extends LinePosition {
-  startOffset: number;
-  endOffset: number;
-}
-
-export interface ReportHit {
-  transcriptId: string;
-  range: LineRange;
-  spans: readonly ReportSpan[];
-}
 
 export interface SearchReportRequest {
   caseId: string;
@@ -22,12 +12,12 @@ export interface SearchReportRequest {
   optionLabels: readonly string[];
   /** True if the search stopped at its cap, which the report then states. */
   isCapped: boolean;
-  hits: readonly ReportHit[];
+  hits: readonly SearchHit[];
 }
 
 export type ReportPreviewParams =
   | { kind: 'slide'; transcriptId: string; range: LineRange }
   | ({ kind: 'searchResults' } & SearchReportRequest)
-  | { kind: 'saved'; reportId: string }
+  | { kind: 'saved'; report: Report }
   /** A file from `generateReport`, or null if there was nothing to report. */
   | { kind: 'generated'; file: ReportFile | null };

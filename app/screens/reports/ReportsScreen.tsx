@@ -1,12 +1,57 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { ButtonGroup } from '../../components/ButtonGroup';
 import { Header } from '../../components/Header';
+import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
+import { SPACING } from '../../design/tokens';
+import { useSizeClass } from '../../design/useSizeClass';
+import { loadReportsOverview } from '../../features/reports/loadReportsOverview';
+import { useQuery } from '../../hooks/useQuery';
+import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
+import { NewReportPanel } from './components/NewReportPanel';
+import { SavedReportsPanel } from './components/SavedReportsPanel';
+import { useReportRequest } from './hooks/useReportRequest';
 
 export function ReportsScreen({ route }: ScreenProps<'Reports'>): ReactNode {
+  const { isCompact } = useSizeClass();
+  const overviewQuery = useQuery(loadReportsOverview, route.params.caseId);
+  const requestState = useReportRequest(route.params);
+  const [panel, setPanel] = useState<'new' | 'saved'>('new');
+  const savedCount = overviewQuery.value?.savedReports.length ?? 0;
+
   return (
     <Screen>
-      <Header title={route.name} />
+      <Header title={t('reports.title')} subtitle={overviewQuery.value?.caseName}>
+        <ButtonGroup
+          label={t('reports.title')}
+          options={[
+            { value: 'new', label: t('reports.newReport') },
+            { value: 'saved', label: t('reports.savedReports', { count: savedCount }) },
+          ]}
+          value={panel}
+          onChange={setPanel}
+          style={isCompact ? styles.compactSelector : styles.regularSelector}
+        />
+      </Header>
+      <QueryView query={overviewQuery}>
+        {(overview) =>
+          panel === 'new' ? (
+            <NewReportPanel overview={overview} {...requestState} />
+          ) : (
+            <SavedReportsPanel
+              reports={overview.savedReports}
+              onCreateReport={() => setPanel('new')}
+            />
+          )
+        }
+      </QueryView>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  compactSelector: { minWidth: 156, marginRight: SPACING.sm },
+  regularSelector: { minWidth: 240, marginRight: SPACING.sm },
+});

@@ -64,7 +64,9 @@ function limitRange({ start, end }: LineRange): LineRange {
 
 function takeExcerptLines(lines: PositionedLine[]): PositionedLine[] {
   let length = 0;
-  const lastIndex = lines.findIndex(({ text }) => (length += text.trim().length) >= MIN_EXCERPT_LENGTH);
+  const lastIndex = lines.findIndex(
+    ({ text }) => (length += text.trim().length) >= MIN_EXCERPT_LENGTH,
+  );
   return lastIndex < 0 ? lines : lines.slice(0, lastIndex + 1);
 }
 
@@ -119,7 +121,7 @@ export async function createEntries(
         text: line.text,
         isHighlighted: highlightRanges.some((markupRange) => containsPosition(markupRange, line)),
         isUnderlined: underlineRanges.some((markupRange) => containsPosition(markupRange, line)),
-        spans: [],
+        matches: [],
         isContext: false,
       })),
       isTruncated:

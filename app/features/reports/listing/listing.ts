@@ -1,14 +1,14 @@
 import type { IssueCode, Transcript } from '../../../data/core/entities';
 import type { LinePosition, LineRange } from '../../../data/core/lineRange';
 import type { ReportDetails } from '../../../data/core/report';
+import type { TextSpan } from '../../search/loadHitContexts';
 import type { Emphasis } from '../pdf/htmlParts';
 import type { ReportFact } from '../reportDocument';
-import type { ReportSpan } from '../reportPreviewParams';
 
 export interface ListingLine extends LinePosition, Emphasis {
   text: string;
   /** The characters that a search matched, in order. */
-  spans: readonly ReportSpan[];
+  matches: readonly TextSpan[];
   /** True for the lines around a search hit. */
   isContext: boolean;
 }

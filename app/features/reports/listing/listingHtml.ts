@@ -5,7 +5,7 @@ import { MONOSPACE_FONT, RULE_COLOR, SECONDARY_COLOR, SERIF_FONT } from '../pdf/
 import { renderEmphasis, renderSwatch, renderTestimony } from '../pdf/htmlParts';
 import { listRemarks } from './describeEntry';
 import type { ListingEntry, ListingLine, ListingSection } from './listing';
-import { splitAtSpans } from './splitAtSpans';
+import { splitAtMatches } from './splitAtMatches';
 
 export const LINE_HEIGHT = 13;
 
@@ -54,8 +54,8 @@ export function renderRemarks(entry: ListingEntry): string {
 }
 
 function renderLineText(line: ListingLine): string {
-  if (line.spans.length > 0) {
-    return splitAtSpans(line)
+  if (line.matches.length > 0) {
+    return splitAtMatches(line)
       .map(({ text, isMatch }) => (isMatch ? `<mark>${escape(text)}</mark>` : escape(text)))
       .join('');
   }

@@ -28,7 +28,7 @@ function createContentsFact(entries: readonly ListingEntry[]): ReportFact {
   const designationCount = entries.filter((entry) => entry.issueCode).length;
   const standaloneCount = entries.length - designationCount;
   const parts = compact([
-    designationCount > 0 && t('reports.counts.designation', { count: designationCount }),
+    designationCount > 0 && t('common.designationCount', { count: designationCount }),
     standaloneCount > 0 && t('reports.counts.standalone', { count: standaloneCount }),
   ]);
   return { label: t('reports.facts.contents'), value: parts.join('; ') };

@@ -3,7 +3,7 @@ import { collapseWhitespace } from '../../../data/core/names';
 import { t } from '../../../i18n';
 import type { ReportFact } from '../reportDocument';
 import type { Listing, ListingEntry, ListingLine } from './listing';
-import { splitAtSpans } from './splitAtSpans';
+import { splitAtMatches } from './splitAtMatches';
 
 // TXT and spreadsheet cells have no styles. Asterisks and underscores occur in testimony; tags don't.
 const addHighlightTags = (text: string): string => `[H]${text}[/H]`;
@@ -21,8 +21,8 @@ export function listPlainFacts({ facts, emphasis }: Listing): ReportFact[] {
 }
 
 function formatLineText(line: ListingLine): string {
-  if (line.spans.length > 0) {
-    const parts = splitAtSpans(line);
+  if (line.matches.length > 0) {
+    const parts = splitAtMatches(line);
     return parts.map(({ text, isMatch }) => (isMatch ? addHighlightTags(text) : text)).join('');
   }
   const text = line.text.trimStart();

@@ -69,7 +69,7 @@ export async function buildAnnotatedTranscript(
 
   const legend = [...filter.issueCodeById.values()].flatMap(({ id, name, color }) => {
     const count = countByCodeId.get(id);
-    return count ? { color, label: name, detail: t('reports.counts.designation', { count }) } : [];
+    return count ? { color, label: name, detail: t('common.designationCount', { count }) } : [];
   });
   const { isCondensed } = request;
   const contents = t(

@@ -15,6 +15,7 @@ export interface Panel {
   heading: string;
   font: FontKind;
   fontSize: number;
+  rowHeight: number;
   rows: PanelRow[];
   marks: TranscriptMark[];
   notes: PanelNote[];
@@ -22,8 +23,10 @@ export interface Panel {
   underlines: LineRange[];
 }
 
-// Rows that a full panel leaves free for the pointer to its notes.
-const RESERVED_ROW_COUNT = 1;
+const MIN_LEADING = 0.25;
+
+// Quarters are exact in floating point, so dividing the height by the result gives a row count.
+const floorToQuarter = (value: number): number => Math.floor(value * 4) / 4;
 
 function getRowRange(rows: readonly PanelRow[]): LineRange | null {
   const start = rows[0]?.position;
@@ -46,14 +49,21 @@ export async function createPanels(
   const findMarks = createRangeIndex(transcript.marks);
   const findHighlights = createRangeIndex(transcript.highlights.map((range) => ({ range })));
   const findUnderlines = createRangeIndex(transcript.underlines.map((range) => ({ range })));
-  const maxRowCount = Math.floor(layout.bodyHeight / layout.rowHeight) - RESERVED_ROW_COUNT;
+  // A full panel leaves room for the pointer to its notes.
+  const maxRowsHeight = layout.bodyHeight - layout.noteRowHeight - layout.noteSpacing;
 
   function splitRows(heading: string, rows: readonly PanelRow[], font = layout.font): Panel[] {
-    return chunk(rows, maxRowCount).map((panelRows, index) => ({
+    const tightRowHeight = floorToQuarter(maxRowsHeight / rows.length);
+    const rowHeight =
+      tightRowHeight < layout.minRowHeight
+        ? layout.rowHeight
+        : Math.min(layout.rowHeight, tightRowHeight);
+    return chunk(rows, Math.floor(maxRowsHeight / rowHeight)).map((panelRows, index) => ({
       title,
       heading: index === 0 ? heading : t('reports.document.continued', { text: heading }),
       font,
-      fontSize,
+      fontSize: Math.min(fontSize, rowHeight - MIN_LEADING),
+      rowHeight,
       rows: panelRows,
       marks: [],
       notes: [],
@@ -63,7 +73,9 @@ export async function createPanels(
   }
 
   function createTextPanels(heading: string, text: string | null, font = layout.font): Panel[] {
-    return text ? splitRows(heading, createRows(text, null, { ...layout, font }, fontSize), font) : [];
+    return text
+      ? splitRows(heading, createRows(text, null, { ...layout, font }, fontSize), font)
+      : [];
   }
 
   function createNumberedPanels({ page, lines }: TranscriptPage): Panel[] {
@@ -77,7 +89,7 @@ export async function createPanels(
         compareLineRanges(first.range, second.range),
       );
       const rowsHeight =
-        layout.notePlacement === 'footer' ? panel.rows.length * layout.rowHeight : 0;
+        layout.notePlacement === 'footer' ? panel.rows.length * panel.rowHeight : 0;
       const { fittingNotes, overflowingNotes } = partitionNotes(
         createNotes(marks, range.start, layout),
         layout.bodyHeight - rowsHeight,

@@ -16,6 +16,8 @@ export interface PanelLayout {
   minFontSize: number;
   maxFontSize: number;
   rowHeight: number;
+  /** A page with many rows, such as a list of appearances, is tightened to this before it is split. */
+  minRowHeight: number;
   /** The distance between numbered lines when the page has room to spare. */
   maxLinePitch: number;
   notePlacement: 'margin' | 'footer';
@@ -42,6 +44,7 @@ export const FULL_SIZE_LAYOUT: PanelLayout = {
   minFontSize: 7.5,
   maxFontSize: 10.5,
   rowHeight: 12,
+  minRowHeight: 9,
   maxLinePitch: 25,
   notePlacement: 'margin',
   noteWidth: 116,
@@ -65,6 +68,7 @@ export const CONDENSED_LAYOUT: PanelLayout = {
   minFontSize: 6,
   maxFontSize: 8,
   rowHeight: 8.25,
+  minRowHeight: 6.25,
   maxLinePitch: 12,
   notePlacement: 'footer',
   noteWidth: 252,

@@ -28,14 +28,14 @@ export function chooseFontSize(pages: readonly TranscriptPage[], layout: PanelLa
   return clamp(fontSize, layout.minFontSize, layout.maxFontSize);
 }
 
-/** A row that is too wide gives up indentation before it wraps. */
+/** A row that is too wide gives up indentation and wide gaps before it wraps. */
 function fitRow(text: string, layout: PanelLayout, maxWidth: number): string[] {
   const excessWidth = measureText(text, layout.font) - maxWidth;
   if (excessWidth <= 0) return [text];
   const indentLength = text.length - text.trimStart().length;
   const excessLength = Math.ceil(excessWidth / measureText(' ', layout.font));
   if (excessLength <= indentLength) return [text.slice(excessLength)];
-  return wrapText(text.trimStart(), layout.font, maxWidth);
+  return wrapText(text.trimStart().replace(/ {3,}/g, '  '), layout.font, maxWidth);
 }
 
 export function createRows(

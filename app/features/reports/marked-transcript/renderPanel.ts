@@ -31,14 +31,13 @@ export function createPanelCss(layout: PanelLayout): string {
   min-height:${layout.headerHeight - 5}pt;font-size:${isCondensed ? 6.5 : 9}pt;line-height:1.15}
 .panel header b{flex:none;margin-left:8pt;font-size:1.2em}
 .body,.row,.bars{display:flex}
-.row{line-height:${layout.rowHeight}pt}
 .bars{flex:0 0 ${layout.barsWidth}pt}
 .bars i{width:var(--lane);border-left:calc(var(--lane)*.7) solid transparent}
 .wrapped{--padding:0}
 .number,.text{padding:var(--padding) 0}
 .number{flex:0 0 ${layout.numberWidth}pt;padding-right:${layout.numberWidth / 3}pt;text-align:right;
   white-space:nowrap;font-size:max(6pt,.85em);color:${SECONDARY_COLOR}}
-.text{width:${layout.textWidth}pt;min-height:${layout.rowHeight}pt;box-sizing:content-box;white-space:pre-wrap}
+.text{width:${layout.textWidth}pt;min-height:var(--row);box-sizing:content-box;white-space:pre-wrap}
 .monospace .text{font-family:${MONOSPACE_FONT}}
 .notes{font-size:${layout.noteFontSize}pt;line-height:${layout.noteRowHeight}pt}
 .note{padding-bottom:${layout.noteSpacing}pt}
@@ -91,15 +90,19 @@ function renderNote({ color, label, citation, text }: PanelNote, minHeight: numb
 }
 
 /** Returns the space to add around each numbered line, so that the lines spread over the panel. */
-function getLineSpacing({ rows, notes }: Panel, layout: PanelLayout): number {
+function getLineSpacing({ rows, notes, rowHeight }: Panel, layout: PanelLayout): number {
   const notesHeight = layout.notePlacement === 'footer' ? sumBy(notes, (note) => note.height) : 0;
-  const spareHeight = layout.bodyHeight - notesHeight - rows.length * layout.rowHeight;
+  const spareHeight = layout.bodyHeight - notesHeight - rows.length * rowHeight;
   const lineCount = rows.filter((row) => row.isNumbered).length;
   if (lineCount === 0 || spareHeight <= 0) return 0;
-  return Math.min(layout.maxLinePitch - layout.rowHeight, spareHeight / lineCount);
+  return Math.min(layout.maxLinePitch - rowHeight, spareHeight / lineCount);
 }
 
-function renderNotes({ rows, notes }: Panel, layout: PanelLayout, lineSpacing: number): string {
+function renderNotes(
+  { rows, notes, rowHeight }: Panel,
+  layout: PanelLayout,
+  lineSpacing: number,
+): string {
   if (notes.length === 0) return '';
   if (layout.notePlacement === 'footer') {
     return `<div class="notes">${notes.map((note) => renderNote(note, 0)).join('')}</div>`;
@@ -109,7 +112,7 @@ function renderNotes({ rows, notes }: Panel, layout: PanelLayout, lineSpacing: n
       ({ position }) => position && compareLinePositions(position, note.position) < 0,
     );
     const lineCount = rowsAbove.filter((row) => row.isNumbered).length;
-    return rowsAbove.length * layout.rowHeight + (lineCount + 0.5) * lineSpacing + 1;
+    return rowsAbove.length * rowHeight + (lineCount + 0.5) * lineSpacing + 1;
   };
   const tops = resolveNoteTops(notes, getPreferredTop, layout.bodyHeight);
   const notesHtml = notes.map((note, index) =>
@@ -123,8 +126,8 @@ export function renderPanel(panel: Panel, layout: PanelLayout): string {
   const laneWidth = layout.barsWidth / Math.max(lanes.length, MAX_LANE_COUNT_AT_FULL_WIDTH);
   const lineSpacing = getLineSpacing(panel, layout);
   const style =
-    `font-size:${panel.fontSize}pt;--padding:${(lineSpacing / 2).toFixed(2)}pt;` +
-    `--lane:${laneWidth.toFixed(2)}pt`;
+    `font-size:${panel.fontSize}pt;line-height:var(--row);--row:${panel.rowHeight}pt;` +
+    `--padding:${(lineSpacing / 2).toFixed(2)}pt;--lane:${laneWidth.toFixed(2)}pt`;
   return (
     `<section class="panel"><header><span class="secondary">${escape(panel.title)}</span>` +
     `<b>${escape(panel.heading)}</b></header><div class="body"><div class="${panel.font}" style="${style}">` +

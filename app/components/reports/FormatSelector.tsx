@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+import type { ReportFormat } from '../../data/core/entities';
+import { t } from '../../i18n';
+import { ButtonGroup } from '../ButtonGroup';
+
+const FORMATS = ['pdf', 'txt', 'xlsx'] as const;
+
+interface FormatSelectorProps {
+  value: ReportFormat;
+  onChange: (format: ReportFormat) => void;
+}
+
+export function FormatSelector({ value, onChange }: FormatSelectorProps): ReactNode {
+  return (
+    <ButtonGroup
+      label={t('reports.form.format')}
+      options={FORMATS.map((format) => ({ value: format, label: t(`reports.formats.${format}`) }))}
+      value={value}
+      onChange={onChange}
+    />
+  );
+}

@@ -1,0 +1,49 @@
+import { noop } from 'es-toolkit';
+import { memo, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../design/tokens';
+import { useServices } from '../../hooks/appContext';
+import { t } from '../../i18n';
+import { ErrorState, LoadingState } from '../QueryView';
+
+const MAX_PAGE_WIDTH = 900;
+
+// Memoized, because Android reloads the document on every update of the viewer's props.
+export const PdfPreview = memo(function PdfPreview({ uri }: { uri: string }): ReactNode {
+  const { PdfViewer } = useServices();
+  const [status, setStatus] = useState<'loading' | 'loaded' | 'failed'>('loading');
+  if (status === 'failed') {
+    return (
+      <ErrorState
+        message={t('reports.preview.viewerFailed')}
+        onRetry={() => setStatus('loading')}
+      />
+    );
+  }
+  return (
+    <View aria-label={t('reports.preview.title')} style={styles.pages}>
+      <PdfViewer
+        uri={uri}
+        onLoad={() => setStatus('loaded')}
+        onPageChange={noop}
+        onError={() => setStatus('failed')}
+      />
+      {status === 'loading' && (
+        <View pointerEvents="none" style={StyleSheet.absoluteFill}>
+          <LoadingState />
+        </View>
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  pages: {
+    flex: 1,
+    width: '100%',
+    maxWidth: MAX_PAGE_WIDTH,
+    alignSelf: 'center',
+    paddingHorizontal: SPACING.md,
+    paddingTop: SPACING.md,
+  },
+});

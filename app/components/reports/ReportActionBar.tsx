@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { SqlReader } from '../../data/database/Database';
+import { findReport } from '../../data/repositories/reportRepository';
+import { SPACING } from '../../design/tokens';
+import { useSizeClass } from '../../design/useSizeClass';
+import type { ReportFile } from '../../features/reports/reportDocument';
+import { saveReport } from '../../features/reports/savedReports';
+import { useData } from '../../hooks/appContext';
+import { useAction } from '../../hooks/useAction';
+import { useQuery } from '../../hooks/useQuery';
+import { useToast } from '../../hooks/useToast';
+import { t } from '../../i18n';
+import { Button } from '../Button';
+import { FooterBar } from '../FooterBar';
+import { formatFileSummary } from './formatFileSummary';
+import { useReportExport } from './useReportExport';
+
+async function isReportSaved(sql: SqlReader, reportId: string | null): Promise<boolean> {
+  return reportId !== null && (await findReport(sql, reportId)) !== null;
+}
+
+/** Save, Share and Print. Without a file they are disabled. */
+export function ReportActionBar({ file }: { file: ReportFile | null }): ReactNode {
+  const data = useData();
+  const { isCompact } = useSizeClass();
+  const { showToast } = useToast();
+  const { shareReport, printReport } = useReportExport();
+  const isSaved = useQuery(isReportSaved, file?.id ?? null).value ?? false;
+
+  // One at a time, because iOS cannot present the print dialog over the share sheet.
+  const runAction = useAction(async (action: (actionFile: ReportFile) => Promise<void>) => {
+    if (file) await action(file);
+  });
+
+  async function saveToCase(actionFile: ReportFile): Promise<void> {
+    await saveReport(data, actionFile);
+    showToast(t('reports.preview.savedToast'));
+  }
+
+  const style = isCompact && styles.compactButton;
+  return (
+    <FooterBar status={file ? formatFileSummary(file) : undefined}>
+      <Button
+        label={t(isSaved ? 'reports.preview.saved' : 'common.save')}
+        icon={isSaved ? 'checkmark' : 'bookmark-outline'}
+        variant="secondary"
+        disabled={!file || isSaved}
+        onPress={() => runAction(saveToCase)}
+        style={style}
+      />
+      <Button
+        label={t('reports.preview.print')}
+        icon="print-outline"
+        variant="secondary"
+        disabled={!file}
+        onPress={() => runAction(printReport)}
+        style={style}
+      />
+      <Button
+        label={t('reports.preview.share')}
+        icon="share-outline"
+        disabled={!file}
+        onPress={() => runAction(shareReport)}
+        style={style}
+      />
+    </FooterBar>
+  );
+}
+
+const styles = StyleSheet.create({
+  compactButton: { flexGrow: 1, paddingHorizontal: SPACING.sm },
+});

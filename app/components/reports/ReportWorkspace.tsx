@@ -1,0 +1,72 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { generateReport } from '../../features/reports/generateReport';
+import type { ReportDocumentBuilder } from '../../features/reports/reportDocument';
+import { useData, useServices } from '../../hooks/appContext';
+import { useAction } from '../../hooks/useAction';
+import { t } from '../../i18n';
+import { useAppNavigation } from '../../navigation/routes';
+import { Button } from '../Button';
+import { EmptyState } from '../EmptyState';
+import { FooterBar } from '../FooterBar';
+import { FormScrollView } from '../FormScrollView';
+import { useDialogs } from '../overlays/useDialogs';
+import { GeneratedReportPreview } from './GeneratedReportPreview';
+import { PreviewLayout, useHasPreviewPane } from './PreviewLayout';
+
+interface ReportWorkspaceProps {
+  /**
+   * Must be memoized. A new function clears the preview, so that the file on show always matches
+   * the form. Null disables Generate.
+   */
+  buildDocument: ReportDocumentBuilder | null;
+  /** The sections of the form. */
+  children: ReactNode;
+}
+
+/** A report's form with Generate. The preview opens beside it or, on a phone, as a screen. */
+export function ReportWorkspace({ buildDocument, children }: ReportWorkspaceProps): ReactNode {
+  const data = useData();
+  const { printer } = useServices();
+  const navigation = useAppNavigation();
+  const { runWithProgress } = useDialogs();
+  const hasPreviewPane = useHasPreviewPane();
+  const [previewed, setPreviewed] = useState<{ builder: ReportDocumentBuilder } | null>(null);
+  const previewedBuilder = previewed?.builder === buildDocument ? buildDocument : null;
+
+  const showPreview = useAction(async () => {
+    if (!buildDocument) return;
+    if (hasPreviewPane) return setPreviewed({ builder: buildDocument });
+    const file = await runWithProgress({ title: t('reports.preview.generating') }, (options) =>
+      generateReport(data, printer, buildDocument, options),
+    );
+    navigation.navigate('ReportPreview', { kind: 'generated', file });
+  });
+
+  const preview = previewedBuilder ? (
+    <GeneratedReportPreview buildDocument={previewedBuilder} onClose={() => setPreviewed(null)} />
+  ) : (
+    <EmptyState
+      icon="reader-outline"
+      title={t('reports.preview.title')}
+      message={t('reports.preview.idleHint')}
+    />
+  );
+  const isPreviewed = hasPreviewPane && previewedBuilder !== null;
+  return (
+    <PreviewLayout preview={preview}>
+      <FormScrollView>{children}</FormScrollView>
+      <FooterBar>
+        <Button
+          label={t('reports.form.generate')}
+          icon="document-text-outline"
+          disabled={!buildDocument || isPreviewed}
+          onPress={() => showPreview()}
+          style={styles.generateButton}
+        />
+      </FooterBar>
+    </PreviewLayout>
+  );
+}
+
+const styles = StyleSheet.create({ generateButton: { flexGrow: 1, minWidth: 160 } });

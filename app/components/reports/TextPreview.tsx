@@ -1,0 +1,41 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { FONTS, SPACING, TYPOGRAPHY } from '../../design/tokens';
+import { readTextLines } from '../../features/reports/readTextLines';
+import { useData } from '../../hooks/appContext';
+import { useQuery } from '../../hooks/useQuery';
+import { AppText, MAX_FONT_SCALE } from '../AppText';
+import { QueryView } from '../QueryView';
+import { WideContent } from './WideContent';
+
+const COLUMN_COUNT = 82;
+const CHARACTER_WIDTH = TYPOGRAPHY.caption.fontSize * 0.6;
+
+function renderLine({ item: line }: { item: string }): ReactElement {
+  return (
+    <AppText variant="caption" style={styles.line}>
+      {line || ' '}
+    </AppText>
+  );
+}
+
+export function TextPreview({ uri }: { uri: string }): ReactNode {
+  const data = useData();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const linesQuery = useQuery((_, fileUri: string) => readTextLines(data, fileUri), uri);
+  return (
+    <QueryView query={linesQuery}>
+      {(lines) => (
+        <WideContent width={COLUMN_COUNT * CHARACTER_WIDTH * fontScale + 2 * SPACING.lg}>
+          <FlashList data={lines} renderItem={renderLine} contentContainerStyle={styles.list} />
+        </WideContent>
+      )}
+    </QueryView>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { padding: SPACING.lg },
+  line: { fontFamily: FONTS.mono },
+});

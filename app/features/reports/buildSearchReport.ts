@@ -1,0 +1,87 @@
+import { chunk, compact, groupBy, sumBy } from 'es-toolkit';
+import type { ReportFormat, Transcript } from '../../data/core/entities';
+import type { ProgressOptions } from '../../data/core/progress';
+import type { DataContext } from '../../data/dataContext';
+import { t } from '../../i18n';
+import type { SearchHit } from '../search/findHits';
+import { loadHitContexts, type ContextLine } from '../search/loadHitContexts';
+import { formatListing } from './listing/formatListing';
+import type { ListingEntry, ListingSection } from './listing/listing';
+import { formatTranscriptHeading, loadReportScope } from './loadReportScope';
+import type { ReportDocument } from './reportDocument';
+import type { SearchReportRequest } from './reportPreviewParams';
+
+const HITS_PER_READ = 200;
+
+function createEntry(transcript: Transcript, hit: SearchHit, lines: ContextLine[]): ListingEntry {
+  return {
+    transcript,
+    range: hit.range,
+    issueCode: null,
+    isFlagged: false,
+    notes: [],
+    flagRanges: [],
+    highlightRanges: [],
+    underlineRanges: [],
+    lines: lines.map(({ page, line, text, matches, isInHit }) => ({
+      page,
+      line,
+      text,
+      matches,
+      isContext: !isInHit,
+      isHighlighted: false,
+      isUnderlined: false,
+    })),
+    isTruncated: false,
+  };
+}
+
+/** Quotes each hit with its context. It reads no annotations and creates none. */
+export async function buildSearchReport(
+  data: DataContext,
+  { caseId, scope, query, optionLabels, isCapped, hits }: SearchReportRequest,
+  format: ReportFormat,
+  { signal, onProgress }: ProgressOptions = {},
+): Promise<ReportDocument | null> {
+  const { details, scopeFact, transcripts } = await loadReportScope(data.database, {
+    caseId,
+    scope,
+    type: 'searchResults',
+  });
+  const hitsByTranscriptId = groupBy(hits, (hit) => hit.transcriptId);
+  const sections: ListingSection[] = [];
+  for (const [index, transcript] of transcripts.entries()) {
+    const entries: ListingEntry[] = [];
+    for (const batch of chunk(hitsByTranscriptId[transcript.id] ?? [], HITS_PER_READ)) {
+      const contexts = await loadHitContexts(data, batch, signal);
+      entries.push(
+        ...batch.map((hit, hitIndex) => createEntry(transcript, hit, contexts[hitIndex] ?? [])),
+      );
+    }
+    if (entries.length > 0) {
+      sections.push({ title: formatTranscriptHeading(transcript), color: null, entries });
+    }
+    onProgress?.((index + 1) / transcripts.length);
+  }
+  if (sections.length === 0) return null;
+
+  const quotedQuery = t('reports.facts.query', { query });
+  const count = sumBy(sections, (section) => section.entries.length);
+  const facts = compact([
+    { label: t('reports.facts.search'), value: [quotedQuery, ...optionLabels].join(' · ') },
+    scopeFact,
+    { label: t('reports.facts.contents'), value: t('reports.counts.match', { count }) },
+    isCapped && { label: t('reports.facts.limit'), value: t('reports.facts.capped') },
+  ]);
+  return formatListing(
+    {
+      details: { ...details, subject: quotedQuery },
+      facts,
+      testimonyStyle: 'lines',
+      emphasis: 'matches',
+      sections,
+    },
+    format,
+    signal,
+  );
+}

@@ -1,0 +1,59 @@
+import { useCallback, type ReactNode } from 'react';
+import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
+import { FieldButton } from '../../../components/FieldButton';
+import { FormSection } from '../../../components/FormSection';
+import { ReportWorkspace } from '../../../components/reports/ReportWorkspace';
+import type { ProgressOptions } from '../../../data/core/progress';
+import { buildReport } from '../../../features/reports/buildReport';
+import type { ReportsOverview } from '../../../features/reports/loadReportsOverview';
+import { useData } from '../../../hooks/appContext';
+import { t } from '../../../i18n';
+import { useAppNavigation } from '../../../navigation/routes';
+import type { ReportRequestState } from '../hooks/useReportRequest';
+import { ReportForm } from './ReportForm';
+
+type NewReportPanelProps = ReportRequestState & { overview: ReportsOverview };
+
+export function NewReportPanel(props: NewReportPanelProps): ReactNode {
+  const { overview, request } = props;
+  const { caseId } = request;
+  const data = useData();
+  const navigation = useAppNavigation();
+  const buildDocument = useCallback(
+    (options: ProgressOptions) => buildReport(data, request, options),
+    [data, request],
+  );
+
+  if (overview.transcripts.length === 0) {
+    return (
+      <EmptyState
+        icon="file-tray-outline"
+        title={t('reports.preview.nothingToReport')}
+        message={t('reports.form.noTranscripts')}
+      >
+        <Button
+          label={t('reports.form.importTranscript')}
+          icon="download-outline"
+          onPress={() => navigation.navigate('Import', { caseId, kind: 'transcript' })}
+        />
+      </EmptyState>
+    );
+  }
+  return (
+    <ReportWorkspace buildDocument={buildDocument}>
+      <ReportForm {...props} />
+      {overview.issueCodes.some(({ trialSet }) => trialSet) && (
+        <FormSection title={t('reports.form.trial')} hint={t('reports.form.trialHint')}>
+          <FieldButton
+            aria-label={t('reports.form.trialExport')}
+            label={t('reports.form.trial')}
+            text={t('reports.form.trialExport')}
+            icon="chevron-forward"
+            onPress={() => navigation.navigate('TrialExport', { caseId })}
+          />
+        </FormSection>
+      )}
+    </ReportWorkspace>
+  );
+}

@@ -1,0 +1,91 @@
+import type { ReactNode } from 'react';
+import { ButtonGroup } from '../../../components/ButtonGroup';
+import { FormSection } from '../../../components/FormSection';
+import { FormatSelector } from '../../../components/reports/FormatSelector';
+import { ScopeKindSelector, ScopeTargetPicker } from '../../../components/ScopeSelector';
+import { SwitchRow } from '../../../components/SwitchRow';
+import type { Scope } from '../../../data/core/entities';
+import type { ReportsOverview } from '../../../features/reports/loadReportsOverview';
+import { t } from '../../../i18n';
+import type { ReportRequestState } from '../hooks/useReportRequest';
+import { IssueCodeFilterField } from './IssueCodeFilterField';
+
+const TYPES = ['summary', 'detailed', 'annotated'] as const;
+const PAGE_LAYOUTS = ['fullSize', 'condensed'] as const;
+
+type ReportFormProps = ReportRequestState & { overview: ReportsOverview };
+
+export function ReportForm({ overview, request, updateRequest }: ReportFormProps): ReactNode {
+  const isAnnotated = request.type === 'annotated';
+  const scopeProps = {
+    transcripts: overview.transcripts,
+    scope: request.scope,
+    onChange: (scope: Scope) => updateRequest({ scope }),
+  };
+  const usesTags = !isAnnotated && request.format !== 'pdf';
+  return (
+    <>
+      <FormSection
+        title={t('reports.form.type')}
+        hint={t(`reports.form.typeHints.${request.type}`)}
+      >
+        <ButtonGroup
+          label={t('reports.form.type')}
+          options={TYPES.map((value) => ({ value, label: t(`reports.form.types.${value}`) }))}
+          value={request.type}
+          onChange={(type) => updateRequest({ type })}
+        />
+      </FormSection>
+
+      <FormSection title={t('reports.form.scope')}>
+        <ScopeKindSelector {...scopeProps} />
+        <ScopeTargetPicker {...scopeProps} />
+        {overview.issueCodes.length > 0 && (
+          <IssueCodeFilterField
+            issueCodes={overview.issueCodes}
+            transcripts={overview.transcripts}
+            selectedIds={request.issueCodeIds}
+            onChange={(issueCodeIds) => updateRequest({ issueCodeIds })}
+          />
+        )}
+      </FormSection>
+
+      {isAnnotated ? (
+        <FormSection title={t('reports.form.pageLayout')}>
+          <ButtonGroup
+            label={t('reports.form.pageLayout')}
+            options={PAGE_LAYOUTS.map((value) => ({ value, label: t(`reports.form.${value}`) }))}
+            value={request.isCondensed ? 'condensed' : 'fullSize'}
+            onChange={(layout) => updateRequest({ isCondensed: layout === 'condensed' })}
+          />
+        </FormSection>
+      ) : (
+        <FormSection title={t('reports.form.format')}>
+          <FormatSelector value={request.format} onChange={(format) => updateRequest({ format })} />
+        </FormSection>
+      )}
+
+      <FormSection title={t('reports.form.options')}>
+        <SwitchRow
+          label={t('reports.form.includeMarkup')}
+          hint={usesTags && request.includeMarkup ? t('reports.form.tagHint') : undefined}
+          value={request.includeMarkup}
+          onChange={(includeMarkup) => updateRequest({ includeMarkup })}
+        />
+        <SwitchRow
+          label={t('reports.form.includeNotes')}
+          hint={isAnnotated ? t('reports.form.notesHint') : undefined}
+          value={request.includeNotes}
+          onChange={(includeNotes) => updateRequest({ includeNotes })}
+        />
+        {!isAnnotated && (
+          <SwitchRow
+            label={t('reports.form.groupByIssueCode')}
+            value={request.groupBy === 'issueCode'}
+            onChange={(isOn) => updateRequest({ groupBy: isOn ? 'issueCode' : 'transcript' })}
+          />
+        )}
+      </FormSection>
+    </>
+  );
+}

@@ -1,0 +1,77 @@
+import { FlashList } from '@shopify/flash-list';
+import { format } from 'date-fns';
+import { useState, type ReactNode } from 'react';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
+import type { IconName } from '../../../components/Icon';
+import { IconTile } from '../../../components/IconTile';
+import { ListRow } from '../../../components/ListRow';
+import { formatFileSummary } from '../../../components/reports/formatFileSummary';
+import { PreviewLayout, useHasPreviewPane } from '../../../components/reports/PreviewLayout';
+import { SavedReportPreview } from '../../../components/reports/SavedReportPreview';
+import type { ReportFormat } from '../../../data/core/entities';
+import type { Report } from '../../../data/core/report';
+import { t } from '../../../i18n';
+import { useAppNavigation } from '../../../navigation/routes';
+import { useSavedReportActions } from '../hooks/useSavedReportActions';
+
+const FORMAT_ICONS: Record<ReportFormat, IconName> = {
+  pdf: 'reader-outline',
+  txt: 'text-outline',
+  xlsx: 'grid-outline',
+};
+
+interface SavedReportsPanelProps {
+  reports: readonly Report[];
+  onCreateReport: () => void;
+}
+
+export function SavedReportsPanel({ reports, onCreateReport }: SavedReportsPanelProps): ReactNode {
+  const navigation = useAppNavigation();
+  const hasPreviewPane = useHasPreviewPane();
+  const showReportActions = useSavedReportActions();
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const selectedReport = reports.find(({ id }) => id === selectedId) ?? reports[0];
+
+  if (!selectedReport) {
+    return (
+      <EmptyState
+        icon="bookmark-outline"
+        title={t('reports.saved.emptyTitle')}
+        message={t('reports.saved.emptyMessage')}
+      >
+        <Button label={t('reports.saved.create')} icon="add" onPress={onCreateReport} />
+      </EmptyState>
+    );
+  }
+
+  function openReport(report: Report): void {
+    if (hasPreviewPane) setSelectedId(report.id);
+    else navigation.navigate('ReportPreview', { kind: 'saved', report });
+  }
+
+  return (
+    <PreviewLayout preview={<SavedReportPreview reportId={selectedReport.id} />}>
+      <FlashList
+        data={reports}
+        keyExtractor={({ id }) => id}
+        maintainVisibleContentPosition={{ disabled: true }}
+        renderItem={({ item: report }) => (
+          <ListRow
+            title={report.title}
+            subtitle={report.subject}
+            leading={<IconTile icon={FORMAT_ICONS[report.format]} />}
+            isSelected={hasPreviewPane && report === selectedReport}
+            onPress={() => openReport(report)}
+            onShowActions={(event) => showReportActions(report, event)}
+          >
+            <AppText variant="caption" color="textSecondary">
+              {`${format(report.createdAt, 'MMM d, yyyy, h:mm a')} · ${formatFileSummary(report)}`}
+            </AppText>
+          </ListRow>
+        )}
+      />
+    </PreviewLayout>
+  );
+}
