@@ -9,7 +9,7 @@ const FAULT_BY_HOST: Record<string, StorageFailureReason> = {
   'certificate.test': 'untrustedCertificate',
   'digest.test': 'digestOnly',
   'timeout.test': 'timeout',
-  'unreachable.test': 'unreachable',
+  'unreachable.test': 'addressUnreachable',
   'website.test': 'notWebDav',
 };
 

@@ -5,6 +5,7 @@ import type { AuthState } from '../../platform/storageSource';
 export type StorageFailureReason =
   | 'accountBlocked'
   | 'addressRefused'
+  | 'addressUnreachable'
   | 'authExpired'
   | 'digestOnly'
   | 'forbidden'

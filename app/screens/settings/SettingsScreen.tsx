@@ -1,12 +1,97 @@
 import type { ReactNode } from 'react';
+import { AppText } from '../../components/AppText';
+import { ButtonGroup } from '../../components/ButtonGroup';
+import { FormScrollView } from '../../components/FormScrollView';
+import { FormSection } from '../../components/FormSection';
 import { Header } from '../../components/Header';
+import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
-import type { ScreenProps } from '../../navigation/routes';
+import {
+  FONT_SIZE_RANGE,
+  HANDS_FREE_SPEED_RANGE,
+  type Settings,
+} from '../../features/settings/settingsStore';
+import { useServices, useSettings } from '../../hooks/appContext';
+import { useToast } from '../../hooks/useToast';
+import { t } from '../../i18n';
+import { AccountList } from './components/AccountList';
+import { SettingsCard } from './components/SettingsCard';
+import { SliderRow } from './components/SliderRow';
+import { TextSizePreview } from './components/TextSizePreview';
 
-export function SettingsScreen({ route }: ScreenProps<'Settings'>): ReactNode {
+const THEME_OPTIONS = (['system', 'light', 'dark'] as const).map((value) => ({
+  value,
+  label: t(`settings.theme.${value}`),
+}));
+
+const REPORT_FORMAT_OPTIONS = (['pdf', 'txt', 'xlsx'] as const).map((value) => ({
+  value,
+  label: t(`settings.reportFormat.${value}`),
+}));
+
+export function SettingsScreen(): ReactNode {
+  const { appVersion } = useServices();
+  const settings = useSettings((state) => state);
+  const { showError } = useToast();
+
+  function changeSettings(changes: Partial<Settings>): void {
+    settings.updateSettings(changes).catch(showError);
+  }
+
   return (
     <Screen>
-      <Header title={route.name} />
+      <Header title={t('settings.title')} />
+      <FormScrollView>
+        <FormSection title={t('settings.theme.title')}>
+          <ButtonGroup
+            label={t('settings.theme.title')}
+            options={THEME_OPTIONS}
+            value={settings.theme}
+            onChange={(theme) => changeSettings({ theme })}
+          />
+        </FormSection>
+        <FormSection title={t('settings.reading.title')}>
+          <SettingsCard>
+            <SliderRow
+              label={t('settings.reading.textSize')}
+              valueText={t('settings.reading.points', { count: settings.readerFontSize })}
+              range={FONT_SIZE_RANGE}
+              value={settings.readerFontSize}
+              onChange={(readerFontSize) => changeSettings({ readerFontSize })}
+            />
+            <TextSizePreview fontSize={settings.readerFontSize} />
+            <SliderRow
+              label={t('settings.reading.speed')}
+              valueText={t('reader.handsFree.speed', { count: settings.handsFreeSpeed })}
+              range={HANDS_FREE_SPEED_RANGE}
+              value={settings.handsFreeSpeed}
+              onChange={(handsFreeSpeed) => changeSettings({ handsFreeSpeed })}
+            />
+          </SettingsCard>
+        </FormSection>
+        <FormSection title={t('settings.reportFormat.title')}>
+          <ButtonGroup
+            label={t('settings.reportFormat.title')}
+            options={REPORT_FORMAT_OPTIONS}
+            value={settings.defaultReportFormat}
+            onChange={(defaultReportFormat) => changeSettings({ defaultReportFormat })}
+          />
+        </FormSection>
+        <FormSection title={t('settings.accounts.title')} hint={t('settings.accounts.hint')}>
+          <SettingsCard>
+            <AccountList />
+          </SettingsCard>
+        </FormSection>
+        <FormSection title={t('settings.about.title')} hint={t('settings.about.hint')}>
+          <SettingsCard>
+            <ListRow
+              title={t('settings.about.version')}
+              trailing={<AppText color="textSecondary">{appVersion}</AppText>}
+              hasSeparator={false}
+            />
+          </SettingsCard>
+        </FormSection>
+      </FormScrollView>
     </Screen>
   );
 }

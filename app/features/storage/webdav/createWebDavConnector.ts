@@ -19,6 +19,7 @@ const SIGN_IN_REASONS: Partial<Record<StorageFailureReason, StorageFailureReason
   authExpired: 'wrongPassword',
   forbidden: 'addressRefused',
   notFound: 'notWebDav',
+  unreachable: 'addressUnreachable',
 };
 
 function getFailureReason({ status, headers }: HttpResponse): StorageFailureReason | null {

@@ -1,0 +1,156 @@
+import { useEffect, useEffectEvent, useMemo, useState, type ReactNode } from 'react';
+import { BackHandler, StyleSheet } from 'react-native';
+import { getNameKey } from '../../data/core/names';
+import type { StorageConnection } from '../../data/core/storageConnection';
+import { SPACING } from '../../design/tokens';
+import { useSizeClass } from '../../design/useSizeClass';
+import { getAccountLabel, getConnectionTitle } from '../../features/storage/storageLabels';
+import { useAction } from '../../hooks/useAction';
+import { t } from '../../i18n';
+import type { RemoteEntry } from '../../platform/storageSource';
+import { Button } from '../Button';
+import { FooterBar } from '../FooterBar';
+import { Sheet } from '../overlays/Sheet';
+import { SearchField } from '../SearchField';
+import { Breadcrumb } from './Breadcrumb';
+import { DirectoryContent } from './DirectoryContent';
+import { useDirectoryListing } from './useDirectoryListing';
+import { useIsOnline } from './useIsOnline';
+
+const MIN_FILTERED_ENTRY_COUNT = 15;
+
+interface DirectoryBrowserSheetProps {
+  connection: StorageConnection;
+  /** Resolves with true after a new sign-in. */
+  onReconnect: () => Promise<boolean>;
+  onClose: (files?: RemoteEntry[]) => void;
+}
+
+/** Browses one connection. The selection can span directories. */
+export function DirectoryBrowserSheet({
+  connection,
+  onReconnect,
+  onClose,
+}: DirectoryBrowserSheetProps): ReactNode {
+  const { isCompact, isShort } = useSizeClass();
+  const isOnline = useIsOnline();
+  const [path, setPath] = useState<readonly RemoteEntry[]>([]);
+  const [filterText, setFilterText] = useState('');
+  const [selectedFiles, setSelectedFiles] = useState<ReadonlyMap<string, RemoteEntry>>(new Map());
+  const directoryId = path.at(-1)?.id ?? null;
+  const {
+    value: allEntries,
+    error,
+    retry,
+  } = useDirectoryListing(connection.id, directoryId, isOnline);
+
+  const filterKey = getNameKey(filterText);
+  const entries = useMemo(
+    () =>
+      filterKey
+        ? allEntries?.filter(({ name }) => getNameKey(name).includes(filterKey))
+        : allEntries,
+    [allEntries, filterKey],
+  );
+  const visibleFiles = isOnline && entries ? entries.filter(({ kind }) => kind === 'file') : [];
+  const areAllSelected = visibleFiles.every(({ id }) => selectedFiles.has(id));
+  const isLongListing = (allEntries?.length ?? 0) >= MIN_FILTERED_ENTRY_COUNT;
+  const hasFilterField = filterText !== '' || (isLongListing && !isShort);
+
+  function openPath(newPath: readonly RemoteEntry[]): void {
+    setPath(newPath);
+    setFilterText('');
+  }
+
+  function setFilesSelected(files: readonly RemoteEntry[], isSelected: boolean): void {
+    setSelectedFiles((current) => {
+      const selection = new Map(current);
+      for (const file of files) {
+        if (isSelected) selection.set(file.id, file);
+        else selection.delete(file.id);
+      }
+      return selection;
+    });
+  }
+
+  function pressEntry(entry: RemoteEntry): void {
+    if (entry.kind === 'directory') openPath([...path, entry]);
+    else setFilesSelected([entry], !selectedFiles.has(entry.id));
+  }
+
+  const reconnect = useAction(async () => {
+    if (await onReconnect()) retry();
+  });
+
+  // Added after the sheet's own listener, so Android's back button goes up before it closes.
+  const handleBackPress = useEffectEvent(() => {
+    openPath(path.slice(0, -1));
+    return path.length > 0;
+  });
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
+    return () => subscription.remove();
+  }, []);
+
+  const count = selectedFiles.size;
+  return (
+    <Sheet
+      size="full"
+      width={640}
+      title={getConnectionTitle(connection)}
+      subtitle={isShort ? undefined : getAccountLabel(connection)}
+      dismissesOnOutsideTap={count === 0}
+      onDismiss={onClose}
+      footer={
+        <FooterBar>
+          {visibleFiles.length > 1 && (
+            <Button
+              variant="secondary"
+              label={t(
+                areAllSelected ? 'storage.browser.deselectAll' : 'storage.browser.selectAll',
+              )}
+              onPress={() => setFilesSelected(visibleFiles, !areAllSelected)}
+            />
+          )}
+          <Button
+            label={t('storage.browser.addFiles', { count })}
+            disabled={count === 0 || !isOnline}
+            onPress={() => onClose([...selectedFiles.values()])}
+            style={isCompact ? styles.compactButton : styles.regularButton}
+          />
+        </FooterBar>
+      }
+    >
+      <Breadcrumb
+        names={[t('storage.browser.root'), ...path.map(({ name }) => name)]}
+        onNavigate={(depth) => openPath(path.slice(0, depth))}
+        onReload={retry}
+      />
+      {isOnline && hasFilterField && (
+        <SearchField
+          label={t('storage.browser.filter')}
+          value={filterText}
+          onChangeText={setFilterText}
+          containerStyle={styles.filter}
+        />
+      )}
+      <DirectoryContent
+        key={JSON.stringify([directoryId, filterKey])}
+        entries={entries}
+        error={error}
+        isOnline={isOnline}
+        isFiltered={filterKey !== ''}
+        selectedFiles={selectedFiles}
+        onPressEntry={pressEntry}
+        onRetry={retry}
+        onReconnect={reconnect}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  filter: { marginHorizontal: SPACING.lg, marginVertical: SPACING.sm },
+  compactButton: { flexGrow: 1 },
+  regularButton: { minWidth: 160 },
+});

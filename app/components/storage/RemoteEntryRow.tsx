@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { formatFileDetails } from '../../features/storage/storageLabels';
+import { t } from '../../i18n';
+import type { RemoteEntry } from '../../platform/storageSource';
+import { CheckMark } from '../ChoiceRow';
+import { Icon } from '../Icon';
+import { IconTile } from '../IconTile';
+import { ListRow } from '../ListRow';
+
+interface RemoteEntryRowProps {
+  entry: RemoteEntry;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function RemoteEntryRow({ entry, isSelected, onPress }: RemoteEntryRowProps): ReactNode {
+  if (entry.kind === 'directory') {
+    return (
+      <ListRow
+        title={entry.name}
+        aria-label={t('storage.browser.directoryLabel', { name: entry.name })}
+        leading={<IconTile icon="folder" />}
+        trailing={<Icon name="chevron-forward" size={18} color="textSecondary" />}
+        onPress={onPress}
+      />
+    );
+  }
+  const icon = /\.txt$/i.test(entry.name) ? 'document-text-outline' : 'document-outline';
+  return (
+    <ListRow
+      role="checkbox"
+      aria-checked={isSelected}
+      title={entry.name}
+      subtitle={formatFileDetails(entry)}
+      isSemibold={false}
+      isSelected={isSelected}
+      leading={<IconTile icon={icon} color="textSecondary" />}
+      trailing={<CheckMark isChecked={isSelected} />}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,98 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { StorageProvider } from '../../data/core/storageConnection';
+import { SPACING } from '../../design/tokens';
+import { getAccountLabel, getConnectionTitle } from '../../features/storage/storageLabels';
+import { t } from '../../i18n';
+import { AppText } from '../AppText';
+import { Icon, type IconName } from '../Icon';
+import { IconTile } from '../IconTile';
+import { ListRow, type ListRowProps } from '../ListRow';
+import type { StorageAccount } from './useStorageAccounts';
+
+const PROVIDER_ICONS: Record<StorageProvider, IconName> = {
+  dropbox: 'logo-dropbox',
+  googleDrive: 'logo-google',
+  oneDrive: 'cloud',
+  webdav: 'server-outline',
+};
+
+const STATUSES = {
+  offline: { icon: 'cloud-offline-outline', color: 'textSecondary' },
+  expired: { icon: 'time-outline', color: 'warning' },
+  error: { icon: 'alert-circle-outline', color: 'danger' },
+} as const;
+
+type Status = keyof typeof STATUSES;
+
+interface StorageAccountRowProps extends Pick<
+  ListRowProps,
+  'onPress' | 'onShowActions' | 'hasSeparator'
+> {
+  account: StorageAccount;
+  isOnline: boolean;
+}
+
+function getStatus({ connection, canSignIn }: StorageAccount, isOnline: boolean): Status | null {
+  if (!isOnline) return 'offline';
+  return connection && canSignIn && connection.state !== 'connected' ? connection.state : null;
+}
+
+function getSubtitle({ provider, connection, canSignIn }: StorageAccount): string {
+  if (!canSignIn) return t('storage.sources.throughPicker');
+  if (connection) return getAccountLabel(connection);
+  return t(provider === 'webdav' ? 'storage.sources.webDavHint' : 'storage.sources.notConnected');
+}
+
+function getSignInLabel({ connection, canSignIn }: StorageAccount): string | null {
+  if (!canSignIn) return null;
+  if (!connection) return t('storage.connect');
+  return connection.state === 'expired' ? t('storage.reconnect') : null;
+}
+
+/** A remote source with its state, for the Import screen and Settings. */
+export function StorageAccountRow({
+  account,
+  isOnline,
+  ...rowProps
+}: StorageAccountRowProps): ReactNode {
+  const { provider, connection } = account;
+  const status = getStatus(account, isOnline);
+  const signInLabel = isOnline ? getSignInLabel(account) : null;
+  const hasChevron = rowProps.onPress && !rowProps.onShowActions;
+  return (
+    <ListRow
+      {...rowProps}
+      isSemibold
+      title={connection ? getConnectionTitle(connection) : t(`storage.providers.${provider}`)}
+      subtitle={isOnline || connection ? getSubtitle(account) : undefined}
+      leading={
+        <IconTile icon={PROVIDER_ICONS[provider]} color={isOnline ? 'primary' : 'textSecondary'} />
+      }
+      trailing={
+        signInLabel && !rowProps.onShowActions ? (
+          <AppText variant="secondary" isSemibold color="primary" style={styles.signInLabel}>
+            {signInLabel}
+          </AppText>
+        ) : (
+          hasChevron && <Icon name="chevron-forward" size={18} color="textSecondary" />
+        )
+      }
+    >
+      {status && (
+        <View style={styles.status}>
+          <Icon name={STATUSES[status].icon} size={15} color={STATUSES[status].color} />
+          <AppText variant="secondary" color={STATUSES[status].color} style={styles.statusText}>
+            {t(`storage.status.${status}`)}
+          </AppText>
+        </View>
+      )}
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  signInLabel: { maxWidth: '40%' },
+  status: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  statusText: { flexShrink: 1 },
+});

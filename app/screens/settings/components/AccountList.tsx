@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import type { GestureResponderEvent } from 'react-native';
+import { getAnchor } from '../../../components/overlays/Sheet';
+import { QueryView } from '../../../components/QueryView';
+import { StorageAccountRow } from '../../../components/storage/StorageAccountRow';
+import { useIsOnline } from '../../../components/storage/useIsOnline';
+import {
+  useStorageAccounts,
+  type StorageAccount,
+} from '../../../components/storage/useStorageAccounts';
+import { useAccountActions } from '../hooks/useAccountActions';
+
+export function AccountList(): ReactNode {
+  const isOnline = useIsOnline();
+  const accountsQuery = useStorageAccounts();
+  const { connect, showAccountActions } = useAccountActions(isOnline);
+
+  function renderAccount(account: StorageAccount, hasSeparator: boolean): ReactNode {
+    const showActions =
+      account.connection &&
+      ((event: GestureResponderEvent) => showAccountActions(account, getAnchor(event)));
+    const canConnect = isOnline && account.canSignIn;
+    return (
+      <StorageAccountRow
+        key={account.key}
+        account={account}
+        isOnline={isOnline}
+        hasSeparator={hasSeparator}
+        onPress={showActions ?? (canConnect ? () => connect(account) : undefined)}
+        onShowActions={showActions}
+      />
+    );
+  }
+
+  return (
+    <QueryView query={accountsQuery}>
+      {(accounts) =>
+        accounts.map((account, index) => renderAccount(account, index < accounts.length - 1))
+      }
+    </QueryView>
+  );
+}

@@ -1,0 +1,74 @@
+import type { Anchor } from '../../../components/overlays/Sheet';
+import { useDialogs } from '../../../components/overlays/useDialogs';
+import { useSignIn } from '../../../components/storage/useSignIn';
+import type { StorageAccount } from '../../../components/storage/useStorageAccounts';
+import { useStorageContext } from '../../../components/storage/useStorageContext';
+import type { StorageConnection } from '../../../data/core/storageConnection';
+import { disconnectAccount } from '../../../features/storage/connectionActions';
+import { getAccountLabel, getConnectionTitle } from '../../../features/storage/storageLabels';
+import { useAction } from '../../../hooks/useAction';
+import { useToast } from '../../../hooks/useToast';
+import { t } from '../../../i18n';
+
+interface AccountActions {
+  connect: (account: StorageAccount) => Promise<void>;
+  showAccountActions: (account: StorageAccount, anchor: Anchor | undefined) => Promise<void>;
+}
+
+export function useAccountActions(isOnline: boolean): AccountActions {
+  const context = useStorageContext();
+  const signIn = useSignIn();
+  const { confirm, showActions, runWithProgress } = useDialogs();
+  const { showToast } = useToast();
+
+  const connect = useAction(async (account: StorageAccount) => {
+    const connection = await signIn(account.provider, account.connection);
+    if (!connection) return;
+    showToast(t('settings.accounts.connected', { name: getConnectionTitle(connection) }));
+  });
+
+  async function disconnect(connection: StorageConnection): Promise<void> {
+    const name = getConnectionTitle(connection);
+    const isConfirmed = await confirm({
+      title: t('settings.accounts.disconnectTitle', { name }),
+      message: t('settings.accounts.disconnectMessage'),
+      confirmLabel: t('settings.accounts.disconnect'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    const { hasRevocationFailed } = await runWithProgress(
+      { title: t('settings.accounts.disconnecting', { name }), isCancellable: false },
+      () => disconnectAccount(context, connection.id),
+    );
+    const result = hasRevocationFailed ? 'disconnectedLocally' : 'disconnected';
+    showToast(t(`settings.accounts.${result}`, { name }));
+  }
+
+  const showAccountActions = useAction(
+    async (account: StorageAccount, anchor: Anchor | undefined) => {
+      const { connection, canSignIn } = account;
+      if (!connection) return;
+      await showActions({
+        title: getConnectionTitle(connection),
+        subtitle: getAccountLabel(connection),
+        anchor,
+        actions: [
+          isOnline &&
+            canSignIn && {
+              label: t('storage.reconnect'),
+              icon: 'refresh',
+              run: () => connect(account),
+            },
+          {
+            label: t('settings.accounts.disconnect'),
+            icon: 'log-out-outline',
+            isDestructive: true,
+            run: () => disconnect(connection),
+          },
+        ],
+      });
+    },
+  );
+
+  return { connect, showAccountActions };
+}
