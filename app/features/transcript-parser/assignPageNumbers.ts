@@ -4,6 +4,8 @@ import { TranscriptRejectionError } from './TranscriptRejectionError';
 
 /** Fewer rows are a stray header or a line that spilled over, and not a page. */
 const MIN_SHEET_ROW_COUNT = 3;
+/** This many pages can lack a number in any file; more only if most pages have one. */
+const MAX_INFERRED_PAGE_COUNT = 6;
 
 /**
  * Returns the number of each page: the printed one, or the only one that its neighbours leave for it.
@@ -32,6 +34,12 @@ export function assignPageNumbers(
     throw new TranscriptRejectionError(
       'noPageNumbers',
       `None of ${pages.length} pages has a page number`,
+    );
+  }
+  if (pages.length - knownPages.length > Math.max(MAX_INFERRED_PAGE_COUNT, knownPages.length)) {
+    throw new TranscriptRejectionError(
+      'pageNumbersAmbiguous',
+      `Only ${knownPages.length} of ${pages.length} pages have a page number`,
     );
   }
   knownPages.forEach(({ page }, index) => assertRising(knownPages[index - 1]?.page ?? 0, page));

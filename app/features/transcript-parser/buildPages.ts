@@ -37,9 +37,11 @@ export async function buildPages(
   const usualLineCount = getUsualLineCount(pages);
   const builtPages: TranscriptPage[] = [];
   await forEachInBatches(pages, PAGE_BATCH_SIZE, yieldPoint, (page, index) => {
+    const pageNumber = pageNumbers[index] as number;
     builtPages.push({
-      page: pageNumbers[index] as number,
+      page: pageNumber,
       lines: splitMergedLines(
+        pageNumber,
         page.map((line) => buildLine(line, textLayout)),
         usualLineCount,
       ),

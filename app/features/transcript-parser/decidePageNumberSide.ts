@@ -23,12 +23,15 @@ const POINTS_BY_FORM: Record<PageNumberForm, number> = {
   firstLineEnd: 100,
   labelled: 2,
   rowEnd: 2,
-  margin: 2,
+  margin: 1,
   indented: 0,
   rowMiddle: 0,
   rowStart: -2,
 };
-const ZERO_PADDED_POINTS = 6;
+const ZERO_PADDED_POINTS = 7;
+const CAPTION_WORD = /\b(?:plaintiffs?|petitioners?|deposition of|volume)\b/i;
+const CENTRED_POINTS = -1;
+const MAX_CENTRED_ROW_LENGTH = 45;
 
 /**
  * Decides once for the file whether a number between two pages belongs to the page after or before
@@ -42,6 +45,7 @@ export async function decidePageNumberSide(
   let sheetVotes = 0;
   let spacingVotes = 0;
   let zeroPaddedCount = 0;
+  let centredCount = 0;
   let numberCount = 0;
   await forEachInBatches(numbersByGap, PAGE_BATCH_SIZE, yieldPoint, (numbers, gapIndex) => {
     const [number] = numbers;
@@ -53,6 +57,7 @@ export async function decidePageNumberSide(
     sheetVotes += Number(hasSheetStart(rowsUpTo)) - Number(hasSheetStart(rowsAfter));
     spacingVotes += Math.sign(getWidestSpacing(rowsUpTo) - getWidestSpacing(rowsAfter));
     zeroPaddedCount += Number(number.isZeroPadded);
+    centredCount += Number(form === 'indented' && number.row.text.length <= MAX_CENTRED_ROW_LENGTH);
     numberCount += 1;
   });
 
@@ -62,6 +67,7 @@ export async function decidePageNumberSide(
     POINTS_BY_FORM[form] +
     getMajority(sheetVotes) * DECISIVE_POINTS +
     getMajority(zeroPaddedCount) * ZERO_PADDED_POINTS +
+    getMajority(centredCount) * CENTRED_POINTS +
     getMajority(spacingVotes) +
     scoreFileStart(evidence) +
     scoreFileEnd(evidence);
@@ -96,7 +102,9 @@ function scoreFileStart({ layout, numbersByGap, runningRows }: SideEvidence): nu
   const firstPageIfAbove = (numbers[0]?.value ?? 0) - firstGapIndex;
   if (firstPageIfAbove < 1) return -4;
   if (firstContentRow) return firstPageIfAbove === 1 ? -1 : 0;
-  return firstPageIfAbove === 1 ? 3 : 0;
+  if (firstPageIfAbove === 1) return 3;
+  // A later volume's title page often has no number either.
+  return layout.pages[0]?.some(({ row }) => CAPTION_WORD.test(row.text)) ? 1 : 0;
 }
 
 function scoreFileEnd({

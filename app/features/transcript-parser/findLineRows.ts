@@ -7,14 +7,18 @@ import type { LinePrefix, PrefixedRow, Row, YieldPoint } from './parserTypes';
 const TEXT_POINTS = 100;
 /** Less than any irregular step costs: a bare number is a line only as part of a run. */
 const EMPTY_LINE_POINTS = 55;
+/** A bare 26 or 27 is more often a page number. */
+const EXTRA_EMPTY_LINE_POINTS = 10;
 /** `2 Harbor Square` has one space where most layouts have several. It only breaks ties. */
 const NARROW_GAP_COST = 1;
 const COLUMN_SHIFT_COST = 45;
+const EXPLAINED_SHIFT_COST = 2;
 const SKIPPED_NUMBERS_COST = 70;
 /** A new page after something that could be a page number. One line of text pays for it. */
 const MARKED_PAGE_BREAK_COST = 60;
-const RESTART_AT_ONE_COST = 150;
-const RESTART_ELSEWHERE_COST = 250;
+/** Less than it costs to pass off the page's first line as its page number. */
+const UNMARKED_PAGE_BREAK_COST = 110;
+const IMPOSSIBLE_PAGE_BREAK_COST = 250;
 
 const STANDARD_LINE_COUNT = 25;
 const MAX_COLUMN_DRIFT = 2;
@@ -97,7 +101,8 @@ function extendSequence(
 }
 
 function getRowPoints({ text, prefix }: PrefixedRow): number {
-  if (text.length === prefix.endOffset) return EMPTY_LINE_POINTS;
+  if (text.length === prefix.endOffset)
+    return prefix.line > STANDARD_LINE_COUNT ? EXTRA_EMPTY_LINE_POINTS : EMPTY_LINE_POINTS;
   const isGapNarrow = text[prefix.endOffset] === ' ' && text[prefix.endOffset + 1] !== ' ';
   return isGapNarrow ? TEXT_POINTS - NARROW_GAP_COST : TEXT_POINTS;
 }
@@ -108,16 +113,17 @@ function getPageBreakCost(
   lastMarkerIndex: number,
 ): number {
   if (prefix.page !== null) return 0;
-  const isMarked = best === null || lastMarkerIndex > best.rowIndex;
-  if (isMarked && prefix.line === 1) return MARKED_PAGE_BREAK_COST;
-  if (isMarked && prefix.line <= MAX_LINE_NUMBER) {
-    return MARKED_PAGE_BREAK_COST + (best ? getShiftCost(best.row.prefix, prefix) : 0);
-  }
-  return prefix.line === 1 ? RESTART_AT_ONE_COST : RESTART_ELSEWHERE_COST;
+  if (prefix.line > MAX_LINE_NUMBER) return IMPOSSIBLE_PAGE_BREAK_COST;
+  if (prefix.line > STANDARD_LINE_COUNT) return UNMARKED_PAGE_BREAK_COST;
+  if (best === null) return MARKED_PAGE_BREAK_COST;
+  const breakCost =
+    lastMarkerIndex > best.rowIndex ? MARKED_PAGE_BREAK_COST : UNMARKED_PAGE_BREAK_COST;
+  return prefix.line === 1 ? breakCost : breakCost + getShiftCost(best.row.prefix, prefix);
 }
 
 function getShiftCost(first: LinePrefix, second: LinePrefix): number {
-  return isColumnShifted(first, second) ? COLUMN_SHIFT_COST : 0;
+  if (isColumnShifted(first, second)) return COLUMN_SHIFT_COST;
+  return Math.abs(first.endOffset - second.endOffset) > MAX_COLUMN_DRIFT ? EXPLAINED_SHIFT_COST : 0;
 }
 
 /** A time stamp or a joined page number can displace the line number, so such rows never count. */

@@ -11,40 +11,53 @@ import { Tally } from './Tally';
 const MAX_COLUMN_DRIFT = 2;
 
 /**
- * Returns rows that were taken for lines but stand between pages: a header or footer that begins with
- * a number and so formed a page of one line, and an address that happens to count on past a full page.
+ * Returns rows that were taken for a page's first or last line but stand between pages: a header or
+ * footer that begins with a number, and an address that happens to count on past a full page.
  */
 export async function findFalseLineRows(
   { pages, gaps }: PageLayout,
   yieldPoint: YieldPoint,
 ): Promise<Row[]> {
   const usualLineCount = getUsualLineCount(pages.filter((page) => page.length > 1));
+  const marginSignatures = new Tally<string>();
+  const suspects: { row: Row; signature: string; isLine: boolean }[] = [];
   const falseRows: Row[] = [];
-  const singleRows: Row[] = [];
-  const signatures = new Tally<string>();
-  const hasSingleLinePages = pages.some((page) => page.length === 1);
 
-  await forEachInBatches(pages, PAGE_BATCH_SIZE, yieldPoint, (page, pageIndex) => {
-    const { row } = getLastLine(page);
+  function addSuspect(row: Row, isLine: boolean, isOutsideRun: boolean): void {
+    if (!couldBeMarginText(row)) return;
+    const signature = getSignature(row.text);
+    suspects.push({ row, signature, isLine });
+    if (isOutsideRun) marginSignatures.add(signature);
+  }
+
+  await forEachInBatches(gaps, PAGE_BATCH_SIZE, yieldPoint, (gap, gapIndex) => {
+    for (const row of gap) addSuspect(row, false, true);
+    const page = pages[gapIndex];
+    if (!page) return;
+    const lastRow = getLastLine(page).row;
     const previousRow = page.at(-2)?.row;
+    addSuspect(lastRow, true, previousRow?.prefix.line !== lastRow.prefix.line - 1);
+    if (!previousRow) return;
+    addSuspect(page[0].row, true, false);
     if (
-      previousRow &&
-      row.prefix.line > usualLineCount &&
-      isColumnShifted(previousRow.prefix, row.prefix)
+      lastRow.prefix.line > usualLineCount &&
+      isColumnShifted(previousRow.prefix, lastRow.prefix)
     ) {
-      falseRows.push(row);
-    }
-    if (!hasSingleLinePages) return;
-    if (!previousRow && row.prefix.page === null && !isSpeech(getTextAfterPrefix(row)))
-      singleRows.push(row);
-    for (const gapRow of [...(gaps[pageIndex + 1] ?? []), ...(previousRow ? [] : [row])]) {
-      if (gapRow.prefix) signatures.add(getSignature(gapRow.text));
+      falseRows.push(lastRow);
     }
   });
-  await forEachInBatches(singleRows, PAGE_BATCH_SIZE, yieldPoint, (row) => {
-    if (signatures.getCount(getSignature(row.text)) > 1) falseRows.push(row);
-  });
-  return falseRows;
+
+  const marginRows = suspects.filter(({ signature }) => marginSignatures.getCount(signature) > 1);
+  // The recurrences in the gaps go too, or the next reading would take them in place of these.
+  return marginRows.some(({ isLine }) => isLine)
+    ? falseRows.concat(marginRows.map(({ row }) => row))
+    : falseRows;
+}
+
+function couldBeMarginText(row: Row): boolean {
+  if (!/^\s*\d+\s/.test(row.text)) return false;
+  const text = getTextAfterPrefix(row);
+  return /[a-z]/i.test(text) && !isSpeech(text);
 }
 
 /**

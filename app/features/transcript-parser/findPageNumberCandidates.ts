@@ -2,7 +2,7 @@ import { MAX_RUNNING_ROW_LENGTH } from './findRunningRows';
 import { forEachInBatches, PAGE_BATCH_SIZE } from './forEachInBatches';
 import { getTextAfterPrefix } from './parseLinePrefix';
 import type { PageLayout, PageRows, Row, YieldPoint } from './parserTypes';
-import { getLastLine } from './splitPages';
+import { getLastLine, getUsualLineCount } from './splitPages';
 
 /** Where a number stands on its row. */
 export type PageNumberForm =
@@ -42,18 +42,22 @@ export function isExplicitForm(form: PageNumberForm): boolean {
 /** Returns, for each gap, the numbers in file order that could be a page number. */
 export async function findPageNumberCandidates(
   { pages, gaps }: PageLayout,
+  runningRows: ReadonlySet<Row>,
   includeLineRows: boolean,
   yieldPoint: YieldPoint,
 ): Promise<PageNumberCandidate[][]> {
+  // Many addresses begin with a number, so these forms count only in a row that recurs.
+  const isPossible = ({ form, row }: PageNumberCandidate): boolean =>
+    (form !== 'rowStart' && form !== 'rowMiddle') || runningRows.has(row);
   const candidatesByGap: PageNumberCandidate[][] = [];
   const keysByGap: Set<string>[] = [];
   await forEachInBatches(gaps, PAGE_BATCH_SIZE, yieldPoint, (gap, gapIndex) => {
     const previousPage = pages[gapIndex - 1];
     const nextPage = pages[gapIndex];
     const candidates = [
-      ...(previousPage && includeLineRows ? readLineRow(getLastLine(previousPage).row) : []),
-      ...gap.flatMap(readPageNumbers),
-      ...(nextPage && includeLineRows ? readLineRow(nextPage[0].row) : []),
+      ...(previousPage && includeLineRows ? readEmptyLine(getLastLine(previousPage).row) : []),
+      ...gap.flatMap(readPageNumbers).filter(isPossible),
+      ...(nextPage && includeLineRows ? readEmptyLine(nextPage[0].row) : []),
       ...(nextPage ? readFirstLine(nextPage) : []),
     ];
     candidatesByGap.push(candidates);
@@ -61,6 +65,7 @@ export async function findPageNumberCandidates(
     keysByGap.push(new Set(evidence.map(({ form, value }) => `${form} ${value}`)));
   });
 
+  const usualLineCount = getUsualLineCount(pages);
   await forEachInBatches(candidatesByGap, PAGE_BATCH_SIZE, yieldPoint, (candidates, gapIndex) => {
     const hasNumber = (gapOffset: number, form: PageNumberForm, value: number): boolean =>
       keysByGap[gapIndex + gapOffset]?.has(`${form} ${value}`) ?? false;
@@ -68,13 +73,16 @@ export async function findPageNumberCandidates(
       const { form, value } = candidate;
       candidate.isInSequence = hasNumber(-1, form, value - 1) || hasNumber(1, form, value + 1);
     }
-    // A line is given up only for a number that the sequence lacks. A footer's street number, which
-    // is the same on every page, is no page number.
-    candidatesByGap[gapIndex] = candidates.filter(({ form, value, isLineRow, isInSequence }) =>
-      isLineRow
-        ? isInSequence && !hasNumber(0, form, value)
-        : isExplicitForm(form) || !(hasNumber(-1, form, value) || hasNumber(1, form, value)),
-    );
+    candidatesByGap[gapIndex] = candidates.filter(({ form, value, isLineRow, isInSequence }) => {
+      // A footer's suite number is the same on every page.
+      if (!isExplicitForm(form)) return !hasNumber(-1, form, value) && !hasNumber(1, form, value);
+      if (!isLineRow) return true;
+      if (isInSequence) return !hasNumber(0, form, value);
+      return (
+        value > usualLineCount &&
+        !candidates.some((other) => other.form === form && !other.isLineRow)
+      );
+    });
   });
   return candidatesByGap;
 }
@@ -96,15 +104,10 @@ export function readPageNumbers(row: Row): PageNumberCandidate[] {
   ];
 }
 
-/** A page number that happens to continue the line numbers is first taken for a line. */
-function readLineRow(row: Row): PageNumberCandidate[] {
-  const line = row.prefix?.line;
-  return readPageNumbers(row)
-    .filter(
-      ({ value, form }) =>
-        value === line && (form === 'rowStart' || getTextAfterPrefix(row) === ''),
-    )
-    .map((candidate) => ({ ...candidate, isLineRow: true }));
+/** A bare page number that happens to continue the line numbers is first taken for an empty line. */
+function readEmptyLine(row: Row): PageNumberCandidate[] {
+  if (getTextAfterPrefix(row) !== '') return [];
+  return readPageNumbers(row).map((candidate) => ({ ...candidate, isLineRow: true }));
 }
 
 function readFirstLine([{ row }]: PageRows): PageNumberCandidate[] {

@@ -12,6 +12,8 @@ export interface PageStructure extends PageLayout {
   printed: PrintedPageNumbers | null;
 }
 
+/** A round removes one false line from each end of a page, and a footer can have several. */
+const MAX_CORRECTION_ROUND_COUNT = 3;
 const NO_ROWS: ReadonlySet<Row> = new Set();
 
 /**
@@ -54,8 +56,11 @@ export async function findPageStructure(
 
   let layout = await splitPages(rows, lineRows, NO_ROWS, yieldPoint);
   await assertSingleColumn(layout.pages, yieldPoint);
-  const falseLineRows = await findFalseLineRows(layout, yieldPoint);
-  if (falseLineRows.length > 0) layout = await excludeFromLines(falseLineRows, NO_ROWS);
+  for (let round = 0; round < MAX_CORRECTION_ROUND_COUNT; round += 1) {
+    const falseLineRows = await findFalseLineRows(layout, yieldPoint);
+    if (falseLineRows.length === 0) break;
+    layout = await excludeFromLines(falseLineRows, NO_ROWS);
+  }
 
   let structure = await readStructure(layout, true);
   if (structure.printed) {

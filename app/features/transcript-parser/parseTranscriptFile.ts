@@ -8,6 +8,7 @@ import { divideGaps } from './divideGaps';
 import { findPageStructure } from './findPageStructure';
 import { splitRows } from './splitRows';
 import { TranscriptRejectionError } from './TranscriptRejectionError';
+import { assertNoDisplacedPageNumbers } from './validateLayout';
 
 const MAX_FILE_MEGABYTES = 25;
 const MAX_FILE_SIZE = MAX_FILE_MEGABYTES * 1024 * 1024;
@@ -43,6 +44,7 @@ export async function parseTranscriptFile(
   onProgress?.(0.7);
   const sheetsByGap = await divideGaps(structure, yieldPoint);
   const pageNumbers = assignPageNumbers(structure, sheetsByGap, hasFilingStamps);
+  await assertNoDisplacedPageNumbers(structure.pages, pageNumbers, yieldPoint);
   const pages = await buildPages(structure, pageNumbers, sheetsByGap, yieldPoint);
   onProgress?.(1);
   return { caption: extractCaption(pages), pages };

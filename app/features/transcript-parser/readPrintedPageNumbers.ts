@@ -34,7 +34,12 @@ export async function readPrintedPageNumbers(
   { runningRows, wordIndexEndRowNumber, includeLineRows }: ReadOptions,
   yieldPoint: YieldPoint,
 ): Promise<PrintedPageNumbers | null> {
-  const candidatesByGap = await findPageNumberCandidates(layout, includeLineRows, yieldPoint);
+  const candidatesByGap = await findPageNumberCandidates(
+    layout,
+    runningRows,
+    includeLineRows,
+    yieldPoint,
+  );
   const form = await selectPageNumberForm(candidatesByGap, runningRows, yieldPoint);
   if (form === null) return null;
 

@@ -7,6 +7,8 @@ const REFERENCE = /(?<![\d:/])\d{1,5}[:/]\d\d?(?![\d:/])/g;
 const WORD = /[A-Za-z]{2,}/g;
 const HEADING =
   /^\s*(?:(?:word |key ?word |alphabetical )?index|concordance|[-<[ ]{0,3}[A-Z$#&'][->\] ]{0,3})$/i;
+const ENTRY_FOR_NUMBER = /^[\s\d:/,;()[\]]+(?:$|\s\s)/;
+const MAX_LEADING_ROW_COUNT = 60;
 const MAX_INDEX_ROW_LENGTH = 250;
 const MIN_INDEX_POINTS = 3;
 /** The search stops after this many lines of testimony, counted from the end of the file. */
@@ -29,7 +31,7 @@ export async function removeWordIndex(
 ): Promise<WordIndexRemoval | null> {
   const best = { points: 0, startIndex: 0, endIndex: 0 };
   let points = 0;
-  let endIndex = rows.length;
+  let endIndex: number | null = null;
   let testimonyLineCount = 0;
 
   for (
@@ -39,46 +41,57 @@ export async function removeWordIndex(
   ) {
     const row = rows[index] as Row;
     const text = getTextAfterPrefix(row);
+    const isEntry = countReferences(text) > 0;
+    if (isEntry) endIndex ??= index + 1;
     if (!lineRows.has(row)) {
-      if (isIndexText(text)) points += 1;
-    } else if (text === '' || isIndexText(text)) {
+      points += Number(isEntry);
+    } else if (isEntry || text === '') {
       // The index's entries for numbers can pass for a run of lines.
-      points -= 0.5;
+      if (!ENTRY_FOR_NUMBER.test(text)) points = Math.max(0, points - 0.5);
     } else {
-      points -= 2;
+      points = Math.max(0, points - 2);
       testimonyLineCount += 1;
+      if (points === 0) endIndex = null;
     }
-    if (points <= 0) {
-      points = 0;
-      endIndex = index;
-    } else if (points > best.points) {
-      Object.assign(best, { points, startIndex: index, endIndex });
-    }
-    if (index % (ROW_BATCH_SIZE / 8) === 0) await yieldPoint();
+    if (points > best.points) Object.assign(best, { points, startIndex: index, endIndex });
+    if (index % ROW_BATCH_SIZE === 0) await yieldPoint();
   }
   if (best.points < MIN_INDEX_POINTS) return null;
 
-  const startIndex = findHeadingIndex(rows, best.startIndex);
   return {
-    rows: rows.slice(0, startIndex).concat(rows.slice(best.endIndex)),
+    rows: rows.slice(0, findStartIndex(rows, best.startIndex)).concat(rows.slice(best.endIndex)),
     lastRowNumber: rows[best.endIndex - 1]?.rowNumber ?? 0,
   };
 }
 
-// An errata sheet cites page:line too, but has several words for each reference.
-function isIndexText(text: string): boolean {
-  if (text.length > MAX_INDEX_ROW_LENGTH) return false;
+/** Returns 0 for text that is no index entry: an errata sheet has several words for each reference. */
+function countReferences(text: string): number {
+  if (text.length > MAX_INDEX_ROW_LENGTH) return 0;
   const referenceCount = text.match(REFERENCE)?.length ?? 0;
-  return referenceCount > 0 && (text.match(WORD)?.length ?? 0) <= referenceCount * 2;
+  return referenceCount > 0 && (text.match(WORD)?.length ?? 0) <= referenceCount * 2
+    ? referenceCount
+    : 0;
 }
 
-/** Looks a few rows up for the index's heading, which its first entries for numbers can follow. */
-function findHeadingIndex(rows: readonly Row[], firstEntryIndex: number): number {
-  let headingIndex = firstEntryIndex;
-  for (let index = firstEntryIndex - 1; index >= Math.max(0, firstEntryIndex - 3); index -= 1) {
+/** Moves the start up over the index's heading and its first entries, which can pass for lines. */
+function findStartIndex(rows: readonly Row[], entryIndex: number): number {
+  let startIndex = entryIndex;
+  for (
+    let index = entryIndex - 1;
+    index >= Math.max(0, entryIndex - MAX_LEADING_ROW_COUNT);
+    index -= 1
+  ) {
     const row = rows[index] as Row;
-    if (row.prefix && getTextAfterPrefix(row) !== '') break;
-    if (HEADING.test(row.text)) headingIndex = index;
+    const text = getTextAfterPrefix(row);
+    const referenceCount = countReferences(text);
+    if (HEADING.test(row.text)) {
+      startIndex = index;
+    } else if (referenceCount > 1 || (referenceCount === 1 && ENTRY_FOR_NUMBER.test(text))) {
+      // `24  between 10:30 and 10:45` after line 23 is testimony.
+      if (!row.prefix || rows[index - 1]?.prefix?.line !== row.prefix.line - 1) startIndex = index;
+    } else if (text !== '') {
+      break;
+    }
   }
-  return headingIndex;
+  return startIndex;
 }

@@ -1,30 +1,58 @@
 import type { TranscriptLine } from '../../data/core/transcriptText';
+import { TranscriptRejectionError } from './TranscriptRejectionError';
+
+/** No reporter's line is this long, so a longer one that holds the next line's number is several lines. */
+const MAX_SINGLE_LINE_LENGTH = 100;
 
 /**
  * A word processor can run two rows together: `15  who attended the 16  meeting`. Where lines are
  * missing after a line, and its text holds all of their numbers in order, it is split at them.
  */
 export function splitMergedLines(
+  page: number,
   lines: TranscriptLine[],
   usualLineCount: number,
 ): TranscriptLine[] {
   const lastLine = lines.at(-1);
   if (lines.length === lastLine?.line && lastLine.line >= usualLineCount) return lines;
-  return lines.flatMap((line, index) => {
-    const nextLineNumber = lines[index + 1]?.line ?? usualLineCount + 1;
-    return splitLine(line, nextLineNumber) ?? [line];
-  });
+  return lines.flatMap((line, index) =>
+    splitLine(page, line, lines[index + 1]?.line ?? usualLineCount + 1),
+  );
 }
 
-function splitLine(line: TranscriptLine, nextLineNumber: number): TranscriptLine[] | null {
+function splitLine(page: number, line: TranscriptLine, nextLineNumber: number): TranscriptLine[] {
   const parts: TranscriptLine[] = [];
   let current = line;
   for (let lineNumber = line.line + 1; lineNumber < nextLineNumber; lineNumber += 1) {
-    const match = new RegExp(`(?:^|\\s)${lineNumber}(?:\\s|$)`).exec(current.text);
-    if (!match) return null;
-    parts.push({ ...current, text: current.text.slice(0, match.index).trimEnd() });
-    const text = current.text.slice(match.index + match[0].length).trimStart();
+    const offsets = findLineNumberOffsets(current.text, lineNumber);
+    const [offset] = offsets;
+    if (offset === undefined || offsets.length > 1) {
+      const isMerged =
+        (parts.length > 0 || offsets.length > 0) && line.text.length > MAX_SINGLE_LINE_LENGTH;
+      if (!isMerged) return [line];
+      throw new TranscriptRejectionError(
+        'linesMerged',
+        `Line ${page}:${line.line} holds several lines, and the start of line ${lineNumber} is uncertain`,
+        { page },
+      );
+    }
+    parts.push({ ...current, text: current.text.slice(0, offset).trimEnd() });
+    const text = current.text.slice(offset + String(lineNumber).length).trimStart();
     current = { line: lineNumber, text, timestamp: null };
   }
   return [...parts, current];
+}
+
+/** Returns where `lineNumber` could start a line. A wide gap after the number outranks a single space. */
+function findLineNumberOffsets(text: string, lineNumber: number): number[] {
+  const findOffsets = (number: number): number[] =>
+    [...text.matchAll(new RegExp(`(?<=^-?|\\s-?|--)${number}(?=\\s|$)`, 'g'))].map(
+      ({ index }) => index,
+    );
+  const offsets = findOffsets(lineNumber);
+  const endOffset =
+    findOffsets(lineNumber + 1).find((offset) => offset > (offsets[0] ?? 0)) ?? text.length;
+  const nearOffsets = offsets.filter((offset) => offset < endOffset);
+  const setOffOffsets = nearOffsets.filter((offset) => text.startsWith(`${lineNumber}  `, offset));
+  return setOffOffsets.length > 0 ? setOffOffsets : nearOffsets;
 }

@@ -117,7 +117,8 @@ function findStrayRow(page: PageRows): Row | undefined {
       const { prefix } = row;
       if (!prefix || getTextAfterPrefix(row) === '' || isColumnShifted(prefix, lineRow.prefix))
         return false;
-      const isWithinPage = prefix.line <= getLastLine(page).row.prefix.line;
+      const isWithinPage =
+        prefix.line > page[0].row.prefix.line && prefix.line < getLastLine(page).row.prefix.line;
       return (
         isNumberedSpeech(row) ||
         (isWithinPage && !page.some((line) => line.row.prefix.line === prefix.line))
@@ -130,4 +131,27 @@ function findStrayRow(page: PageRows): Row | undefined {
 
 function isNumberedSpeech(row: Row): boolean {
   return row.prefix !== null && isSpeech(getTextAfterPrefix(row));
+}
+
+const LONE_NUMBER = /^\s*(?:page )?(\d{1,6})$/i;
+const MAX_DISPLACED_COUNT = 1;
+
+/** Text extracted from a PDF can have its page numbers among the lines, where their page is uncertain. */
+export async function assertNoDisplacedPageNumbers(
+  pages: readonly PageRows[],
+  pageNumbers: readonly number[],
+  yieldPoint: YieldPoint,
+): Promise<void> {
+  let displacedCount = 0;
+  await forEachInBatches(pages, PAGE_BATCH_SIZE, yieldPoint, (page, pageIndex) => {
+    const isNearPageNumber = ({ text }: Row): boolean =>
+      Math.abs(Number(LONE_NUMBER.exec(text)?.[1]) - (pageNumbers[pageIndex] ?? 0)) <= 1;
+    if (page.some(({ continuationRows }) => continuationRows.some(isNearPageNumber)))
+      displacedCount += 1;
+  });
+  if (displacedCount <= MAX_DISPLACED_COUNT) return;
+  throw new TranscriptRejectionError(
+    'pageNumbersAmbiguous',
+    `${displacedCount} pages have a page number among their lines`,
+  );
 }

@@ -14,8 +14,9 @@ const MAX_CAPTION_ROW_LENGTH = 200;
 
 const DEPOSITION_TITLE =
   /\bdeposition\b|\bdeponent\b|examination (?:before trial|under oath)|sworn statement/i;
+// `Jury trial demanded` and `trial deposition` occur on a deposition's cover.
 const TRIAL_TITLE =
-  /\b(?:jury|bench|court|of) trial\b|\btrial\W+(?:transcript|proceedings|day|vol)|^\s*trial\s*$/im;
+  /^\s*(?:(?:reporter's |daily |partial )?transcript of |excerpt of )?(?:the )?(?:jury |bench |court |non-?jury )?trial(?: transcript| proceedings| on the merits)?(?:\W*$|\W+(?:day|vol|before|morning|afternoon))/im;
 const HEARING_TITLE =
   /\b(?:hearing|before the hon|oral argument|argument before|transcript of proceedings|session|conference|senate|committee|inquiry|arbitration)/i;
 
@@ -72,8 +73,8 @@ function isSpeechStart(row: string): boolean {
 }
 
 function findProceeding(text: string): ProceedingKind | null {
-  // `Jury trial demanded` and `trial deposition` occur on a deposition's cover.
-  if (DEPOSITION_TITLE.test(text)) return 'deposition';
   if (TRIAL_TITLE.test(text)) return 'trial';
+  if (DEPOSITION_TITLE.test(text)) return 'deposition';
+  if (/\b(?:jury|bench) trial\b/i.test(text)) return 'trial';
   return HEARING_TITLE.test(text) ? 'hearing' : null;
 }

@@ -7,6 +7,9 @@ const NAME_INTRODUCTIONS = [
 ];
 const LEADING_WORDS =
   /^[\s:*_-]*(?:(?:the |a )?(?:non-?party |expert )?(?:witness|plaintiff|defendant|claimant|respondent|petitioner)\b,?\s+)?(?:(?:mr|mrs|ms|dr|prof)\b\.? )?/i;
+const COLUMN_DIVIDER = /(?:^|[\s,.])(?:\)\(?|[:|§*])(?=\s|$)/;
+const MONTH_BEFORE_DAY =
+  /\s(?:jan|febr|march|april|may|june|july|august|sept|octo|novem|decem)[a-z]* \d.*/i;
 const NAME_WORD = /^\p{Lu}[\p{L}'’.-]*$|^["“(]\p{Lu}[\p{L}.]*["”)]$/u;
 const PARTICLE = /^(?:de|del|della|di|da|van|von|der|den|la|le|bin|al)$/;
 const SUFFIX = /^(?:jr|sr|ii|iii|iv)\.?$/i;
@@ -16,7 +19,7 @@ const STOP_WORD =
   /^(?:taken|held|was|is|on|at|in|by|via|called|produced|conducted|pursuant|volume|vol|appearing|having|being|individually|as|before|for|and|m\.?d|ph\.?d|d\.o|esq|date|(?:mon|tues|wednes|thurs|fri|satur|sun)day)\.?$/i;
 // One of these shows that the words are an organization, a role or a heading.
 const NON_NAME_WORD =
-  /^(?:the|of|inc|llc|llp|ltd|l\.l\.c|l\.p|co|corp|corporation|corporate|company|bank|county|city|state|department|hospital|university|group|services|representative|designee|custodian|person|witness|witnesses|plaintiffs?|defendants?|examination|exhibits?|deposition|direct|index|name|confidential)\.?$/i;
+  /^(?:the|of|inc|llc|llp|ltd|l\.l\.c|l\.p|co|corp|corporation|corporate|company|bank|county|city|state|department|hospital|university|group|services|representative|designee|custodian|person|witness|witnesses|plaintiffs?|defendants?|examination|exhibits?|deposition|direct|index|name|confidential|taken)\.?$/i;
 const ORGANIZATION_SUFFIX = /^, ?(?:inc|llc|llp|ltd|l\.l\.c|l\.p|n\.a|p\.c|corp)\b/i;
 const MAX_NAME_WORD_COUNT = 6;
 
@@ -24,11 +27,20 @@ const MAX_NAME_WORD_COUNT = 6;
 export function findDeponent(text: string): string | null {
   for (const introduction of NAME_INTRODUCTIONS) {
     for (const match of text.matchAll(introduction)) {
-      const name = readName(text.slice(match.index + match[0].length).replace(LEADING_WORDS, ''));
+      const name = readName(getTextAfter(text, match).replace(LEADING_WORDS, ''));
       if (name !== null) return name;
     }
   }
   return null;
+}
+
+/** A caption has the parties on the left of a column of brackets. The name stays on its own side. */
+function getTextAfter(text: string, match: RegExpExecArray): string {
+  const textBefore = text.slice(text.lastIndexOf('\n', match.index) + 1, match.index);
+  const textAfter = text.slice(match.index + match[0].length);
+  if (!COLUMN_DIVIDER.test(textBefore)) return textAfter;
+  const [restOfRow, ...laterRows] = textAfter.split('\n');
+  return [restOfRow, ...laterRows.map((row) => row.split(COLUMN_DIVIDER)[1] ?? '')].join('\n');
 }
 
 function readName(text: string): string | null {
@@ -60,7 +72,7 @@ function readName(text: string): string | null {
 
 /** Reads capitalized words up to a comma, a caption's next column or a word that no name holds. */
 function readNameWords(row: string): { words: string[]; rest: string } {
-  const text = row.trim();
+  const text = row.trim().replace(MONTH_BEFORE_DAY, ',');
   const phrase = text.split(/[,;:]| {3}| [-–—]+ |\s\(?\d/, 1)[0] ?? '';
   const words: string[] = [];
   for (const word of phrase.split(/ +/)) {

@@ -1,0 +1,90 @@
+import { buildPagesFromTexts } from '../../../../test/helpers/fixtures';
+import { extractCaption } from './extractCaption';
+
+const readCaption = (text) => extractCaption(buildPagesFromTexts(text.split('\n')));
+
+test.each([
+  ['DEPOSITION OF JORDAN DOE, a witness', 'Jordan Doe'],
+  ['Oral deposition of JORDAN DOE\nheld in the offices of', 'Jordan Doe'],
+  ['DEPOSITION OF:   JORDAN DOE', 'Jordan Doe'],
+  ['DEPONENT:  JORDAN DOE, MD', 'Jordan Doe'],
+  ['Videotaped Deposition of\n\nJORDAN Q. DOE, M.D., taken pursuant to', 'Jordan Q. Doe'],
+  ['ORAL AND VIDEOTAPED DEPOSITION\nOF\nJORDAN DOE\nMARCH 3, 2026', 'Jordan Doe'],
+  ['the deposition of JORDAN\nDOE, called by the plaintiff', 'Jordan Doe'],
+  ['DEPOSITION OF DR. JORDAN DOE TAKEN ON MARCH 3', 'Jordan Doe'],
+  ['DEPOSITION OF JORDAN DOE MARCH 3, 2026', 'Jordan Doe'],
+  ['DEPOSITION OF JORDAN DOE, JR., VOLUME I', 'Jordan Doe, Jr.'],
+  ["DEPOSITION OF MARÍA O'BRIEN-MCCOY.", "María O'Brien-McCoy"],
+  ['Deposition of Nils van der Berg taken at', 'Nils van der Berg'],
+  ['EXAMINATION BEFORE TRIAL of the Plaintiff,\nJORDAN DOE, taken by', 'Jordan Doe'],
+  ['SMITH,      ) DEPOSITION OF:\n  Plaintiff,  )\n  vs.       ) JORDAN DOE', 'Jordan Doe'],
+  ['SMITH MARINE,     ) DEPOSITION OF\nHENRY SMITH,      ) JORDAN DOE', 'Jordan Doe'],
+  ['30(b)(6) DEPOSITION OF ACME PUMPS, INC.', null],
+  ['DEPOSITION OF THE CORPORATE REPRESENTATIVE', null],
+  ['DEPOSITION OF:\nTAKEN ON:', null],
+  ['TRANSCRIPT OF JURY TRIAL\nWITNESS:  JORDAN DOE', null],
+  ['TRANSCRIPT OF JURY TRIAL\nVideo deposition of JORDAN DOE played', null],
+  ['Q.  Did you read the deposition of Priya Raman?', null],
+])('deponent of %j', (text, expectedDeponent) => {
+  expect(readCaption(text).deponent).toBe(expectedDeponent);
+});
+
+test.each([
+  'Tuesday, March 3, 2026',
+  'MARCH 3RD, 2026',
+  'on the 3rd day of March, 2026',
+  'MARCH 3, 4 AND 5, 2026',
+  'March 3-4, 2026',
+  'DATE:  03/03/2026',
+  '3 March 2026',
+  'Mar. 3, 2026',
+  'commencing on March\n3, 2026, at 9:00',
+  'THE DOE TRUST DATED JUNE 1, 1999\nMarch 3, 2026',
+  'Complaint of May 5, 2025\ntaken on March 3, 2026',
+])('date in %j', (text) => {
+  expect(readCaption(text).date).toBe('2026-03-03');
+});
+
+test('a numeric date is read in US order', () => {
+  expect(readCaption('04/02/2026').date).toBe('2026-04-02');
+});
+
+test.each([
+  'February 30, 2026',
+  'March 3, 2026\nApril 9, 2026',
+  'Filed 10/09/2026',
+  'Case No. 3-12-2026-CV',
+  'Q.  Where were you on March 3, 2026?',
+])('no date is guessed from %j', (text) => {
+  expect(readCaption(text).date).toBeNull();
+});
+
+test.each([
+  ['VOLUME II', 2],
+  ['Vol. 2', 2],
+  ['VOLUME XIV, Pages 509-700', 14],
+  ['Volume Three', 3],
+  ['VOLVO CARS, Defendant', null],
+  ['VOLUME LOGISTICS, Plaintiff', null],
+])('volume in %j', (text, expectedVolume) => {
+  expect(readCaption(text).volume).toBe(expectedVolume);
+});
+
+test.each([
+  ['DEPOSITION OF JORDAN DOE\nJURY TRIAL DEMANDED', 'deposition'],
+  ['TRANSCRIPT OF JURY TRIAL', 'trial'],
+  ['TRANSCRIPT OF MOTION HEARING', 'hearing'],
+])('proceeding of %j', (text, expectedProceeding) => {
+  expect(readCaption(text).proceeding).toBe(expectedProceeding);
+});
+
+test('a cover without line numbers is read too', () => {
+  const pages = buildPagesFromTexts(['Q.  Your name?']);
+  pages[0].textBefore = 'DEPOSITION OF JORDAN DOE\nVolume 2\nMarch 3, 2026';
+  expect(extractCaption(pages)).toEqual({
+    deponent: 'Jordan Doe',
+    date: '2026-03-03',
+    volume: 2,
+    proceeding: 'deposition',
+  });
+});

@@ -1,0 +1,294 @@
+import { buildPages, buildPagesFromTexts } from '../../../test/helpers/fixtures';
+import { listLines, parseText, renderTranscript } from '../../../test/helpers/parserLayouts';
+import { CancellationError } from '../../data/core/errors';
+import { assertImportableFile, parseTranscriptFile } from './parseTranscriptFile';
+
+const NOT_A_TRANSCRIPT = 'Not a court-reporter transcript (TXT with page/line numbers required)';
+const PAGES = buildPages({ pageCount: 4 });
+
+const encode = (text) => new TextEncoder().encode(text);
+const getPageNumbers = ({ pages }) => pages.map(({ page }) => page);
+const getLine = ({ pages }, page, line) =>
+  pages
+    .find((candidate) => candidate.page === page)
+    .lines.find((candidate) => candidate.line === line);
+const renumberPages = (pageNumbers) =>
+  pageNumbers.map((page) => buildPages({ pageCount: 1, firstPage: page })[0]);
+const parseWithText = (textByPosition, layout = {}) =>
+  parseText(renderTranscript(buildPages({ textByPosition }), layout));
+
+describe('page numbers', () => {
+  test.each([
+    ['rightAligned', [1]],
+    ['belowRightAligned', [4]],
+    ['startingFooter', [1, 2]],
+    ['zeroPadded', [3]],
+  ])('a missing number is inferred: %s, pages %j', async (pageNumberStyle, pagesWithoutNumber) => {
+    const parsed = await parseText(
+      renderTranscript(PAGES, { pageNumberStyle, pagesWithoutNumber }),
+    );
+    expect(listLines(parsed.pages)).toEqual(listLines(PAGES));
+  });
+
+  test('cover pages can be followed by a much later page', async () => {
+    const parsed = await parseText(renderTranscript(renumberPages([1, 2, 3, 2101, 2102])));
+    expect(getPageNumbers(parsed)).toEqual([1, 2, 3, 2101, 2102]);
+  });
+
+  test('an excerpt needs no two consecutive pages', async () => {
+    const parsed = await parseText(
+      renderTranscript(renumberPages([12, 40, 97]), { pageNumberStyle: 'inHeader' }),
+    );
+    expect(getPageNumbers(parsed)).toEqual([12, 40, 97]);
+  });
+
+  test('partial pages stay apart when their line numbers keep rising', async () => {
+    const pages = renumberPages([5, 9, 10]);
+    pages[0].lines = pages[0].lines.slice(0, 10);
+    pages[1].lines = pages[1].lines.slice(10);
+    const parsed = await parseText(renderTranscript(pages));
+    expect(listLines(parsed.pages)).toEqual(listLines(pages));
+  });
+
+  test('a bare 26 after line 25 is the page number and no line', async () => {
+    const pages = buildPages({ pageCount: 4, firstPage: 24 });
+    const parsed = await parseText(renderTranscript(pages, { pageNumberStyle: 'unpadded' }));
+    expect(listLines(parsed.pages)).toEqual(listLines(pages));
+  });
+
+  test('a page number at the end of line 1 is read and removed', async () => {
+    const pages = buildPages({ firstPage: 509 });
+    const text = renderTranscript(pages).replace(/^0(\d+)\n(.*)/gm, '$2          $1');
+    expect(listLines((await parseText(text)).pages)).toEqual(listLines(pages));
+  });
+
+  test('form feeds alone number the sheets from 1', async () => {
+    const text = renderTranscript(PAGES, {
+      hasFormFeeds: true,
+      hasCover: true,
+      pagesWithoutNumber: [1, 2, 3, 4],
+    });
+    expect(getPageNumbers(await parseText(text))).toEqual([2, 3, 4, 5]);
+  });
+});
+
+describe('text', () => {
+  test('indentation is kept relative to the text margin', async () => {
+    const parsed = await parseWithText({ '2:3': '     Q.  Indented?' }, { numberIndent: 9 });
+    expect(getLine(parsed, 2, 3).text).toBe('     Q.  Indented?');
+    expect(getLine(parsed, 2, 5).text).toBe('A.  Nothing on day 2, hour 5.');
+  });
+
+  test.each(['left', 'right'])(
+    'a time stamp on the %s is kept apart from the text',
+    async (timestamps) => {
+      const parsed = await parseWithText({ '2:4': 'A.  At 11:20:05' }, { timestamps });
+      expect(getLine(parsed, 2, 4)).toEqual({
+        line: 4,
+        text: 'A.  At 11:20:05',
+        timestamp: '10:02:08',
+      });
+    },
+  );
+
+  test('a time stamp after the line number is kept apart from the text', async () => {
+    const parsed = await parseText(renderTranscript(PAGES, { separator: '  09:15:00  ' }));
+    expect(listLines(parsed.pages)).toEqual(listLines(PAGES));
+    expect(getLine(parsed, 1, 1).timestamp).toBe('09:15:00');
+  });
+
+  test('answers that are only a time stay text', async () => {
+    const parsed = await parseWithText({ '1:2': 'A.   10:28:30', '1:4': 'A.   10:29:00' });
+    expect(getLine(parsed, 1, 2)).toMatchObject({ text: 'A.   10:28:30', timestamp: null });
+  });
+
+  test('a speaker row after the last line of every page is no footer', async () => {
+    const lastLine = '(Recess.)\nBY MR. REYES:';
+    const parsed = await parseWithText({ '1:25': lastLine, '2:25': lastLine, '3:25': lastLine });
+    expect(getLine(parsed, 2, 25).text).toBe(lastLine);
+  });
+
+  test('two lines on one row are split', async () => {
+    const parsed = await parseText(renderTranscript(PAGES).replace('\n16 ', ' 16 '));
+    expect(listLines(parsed.pages)).toEqual(listLines(PAGES));
+  });
+
+  test('pages without line numbers stay visible, outside any line', async () => {
+    const text = renderTranscript(PAGES, {
+      hasCover: true,
+      hasCertificate: true,
+      footerRowCount: 2,
+    });
+    const { pages } = await parseText(text);
+    expect(listLines(pages)).toEqual(listLines(PAGES));
+    expect(pages[0].textBefore).toBe(
+      'SUPERIOR COURT OF HARBOR COUNTY\nSmith v. Acme\nCertified copy',
+    );
+    expect(pages[3].textAfter).toBe(
+      'CERTIFICATE\nI certify that this is\na true record.\nAda Quill',
+    );
+  });
+
+  test.each([
+    ['its own number', [1, 2, 4, 5], '0003\n'],
+    ['no number', [1, 2, 3, 4], '\n'],
+  ])('an errata sheet with %s does not disturb its neighbours', async (_, pageNumbers, heading) => {
+    const pages = renumberPages(pageNumbers);
+    const errata =
+      'ERRATA SHEET\n2:4  change "red" to "read"\n2:9  change "or" to "oar"\nSigned by the witness';
+    const parsed = await parseText(
+      `${renderTranscript(pages.slice(0, 2))}${heading}${errata}\n${renderTranscript(pages.slice(2))}`,
+    );
+    expect(listLines(parsed.pages)).toEqual(listLines(pages));
+    expect(parsed.pages[2].textBefore).toBe(errata);
+  });
+
+  test('the word index is left out', async () => {
+    const { pages } = await parseText(renderTranscript(PAGES, { hasWordIndex: true }));
+    expect(listLines(pages)).toEqual(listLines(PAGES));
+    expect(pages[3].textAfter).toBeNull();
+  });
+});
+
+describe('the 80% rule', () => {
+  function renderWithUnnumberedRows(rowCount) {
+    const texts = Array(100).fill('Text');
+    texts[3] += '\nunnumbered'.repeat(rowCount);
+    return renderTranscript(buildPagesFromTexts(texts), {
+      headerRowCount: 2,
+      footerRowCount: 5,
+      hasWordIndex: true,
+    });
+  }
+
+  test('counts neither page numbers, headers, footers nor the word index', async () => {
+    expect((await parseText(renderWithUnnumberedRows(25))).pages).toHaveLength(4);
+  });
+
+  test('rejects one unnumbered row more', async () => {
+    await expect(parseText(renderWithUnnumberedRows(26))).rejects.toMatchObject({
+      userMessage: NOT_A_TRANSCRIPT,
+    });
+  });
+});
+
+describe('rejections', () => {
+  const transcript = renderTranscript(PAGES);
+  const numberRows = (count, getText) =>
+    Array.from({ length: count }, (_, index) => getText(index + 1)).join('\n');
+  const repeatPages = (body) => [1, 2, 3].map((page) => `Page ${page}\n${body}`).join('\n');
+
+  test.each([
+    ['a .pdf name', 'doe.PDF', transcript],
+    ['a .docx name', 'doe.Docx', transcript],
+    ['PDF content', 'doe.txt', `%PDF-1.7\n${transcript}`],
+    ['DOCX content', 'doe.txt', 'PK\x03\x04\x14\0\0\0'],
+    ['an empty file', 'doe.txt', ''],
+    ['pages without line numbers', 'doe.txt', repeatPages('THE CLERK:  All rise.\nBe seated.')],
+    ['a bill', 'doe.txt', repeatPages(numberRows(32, (line) => `${line}  the law is amended`))],
+    ['a program listing', 'doe.txt', numberRows(400, (line) => `${line}  total += step;`)],
+    [
+      'line numbers in their own block',
+      'doe.txt',
+      repeatPages(
+        `${numberRows(25, String)}\n${numberRows(25, (line) => `word ${'x'.repeat(line)}`)}`,
+      ),
+    ],
+    ['one huge row', 'doe.txt', '1 '.repeat(500_000)],
+  ])('%s gets the TXT-required message', async (_, fileName, text) => {
+    await expect(parseText(text, fileName)).rejects.toMatchObject({
+      userMessage: NOT_A_TRANSCRIPT,
+    });
+  });
+
+  test.each(['doe.asc', 'doe.V1', 'doe', 'doe.pdf.txt'])(
+    'content decides for %s',
+    async (fileName) => {
+      expect((await parseText(transcript, fileName)).pages).toHaveLength(4);
+    },
+  );
+
+  test.each([
+    ['two volumes', transcript + transcript, /go from 4 back to 1/],
+    ['a repeated page', renderTranscript(renumberPages([1, 2, 2, 3])), /Two pages are numbered 2/],
+    [
+      'two columns',
+      repeatPages(
+        numberRows(25, (line) => `${`${line}  left column`.padEnd(50)}${line}  right column`),
+      ),
+      /two columns/,
+    ],
+    [
+      'a page that could have several numbers',
+      renderTranscript(renumberPages([1, 2, 7, 20, 21]), { pagesWithoutNumber: [7] }),
+      /row 53 .* no page number/,
+    ],
+    [
+      'no page numbers',
+      renderTranscript(PAGES, { pagesWithoutNumber: [1, 2, 3, 4] }),
+      /its pages are not/,
+    ],
+    [
+      'filing stamps as the only numbers',
+      renderTranscript(PAGES, {
+        hasFormFeeds: true,
+        hasFilingStamp: true,
+        pagesWithoutNumber: [1, 2, 3, 4],
+      }),
+      /its pages are not/,
+    ],
+    [
+      'swapped lines',
+      transcript.replace(/^(11 .*)\n(12 .*)/m, '$2\n$1'),
+      /out of order at row 1[23]/,
+    ],
+    [
+      'page numbers among the lines',
+      renderTranscript(buildPages({ pageCount: 6 }), { pageNumberStyle: 'labelled' }).replace(
+        /^( +Page [34])\n(.*)/gm,
+        '$2\n$1',
+      ),
+      /which number belongs to which page/,
+    ],
+    [
+      'run-together lines of which one has lost its number',
+      transcript.replace(/\n11 (.*)\n12 (.*)\n13 (.*)\n14 /, ' 11 $1 $2 13 $3 14 '),
+      /lines of page 1 have run together/,
+    ],
+    [
+      'replacement characters',
+      transcript.replace('Nothing', 'Mu\ufffdoz'),
+      /characters in this file were lost/,
+    ],
+  ])('%s: the message names the cause', async (_, text, expectedMessage) => {
+    await expect(parseText(text)).rejects.toMatchObject({
+      userMessage: expect.stringMatching(expectedMessage),
+    });
+  });
+
+  test.each([
+    ['Latin-1', Buffer.from(transcript.replace('Nothing', 'Muñoz'), 'latin1')],
+    ['UTF-16', Buffer.from(`\ufeff${transcript}`, 'utf16le')],
+    ['UTF-16 without a byte-order mark', Buffer.from(transcript, 'utf16le')],
+  ])('%s gets the encoding message', async (_, bytes) => {
+    await expect(parseTranscriptFile('doe.txt', bytes)).rejects.toMatchObject({
+      userMessage: expect.stringContaining('not ASCII or UTF-8'),
+    });
+  });
+
+  test('the size alone refuses a file over 25 MB', () => {
+    expect(() => assertImportableFile({ name: 'doe.txt', size: 25 * 2 ** 20 })).not.toThrow();
+    expect(() => assertImportableFile({ name: 'doe.txt', size: 25 * 2 ** 20 + 1 })).toThrow(
+      expect.objectContaining({ reason: 'tooLarge' }),
+    );
+  });
+});
+
+test('parsing can be cancelled', async () => {
+  const controller = new AbortController();
+  const parsing = parseTranscriptFile('doe.txt', encode(renderTranscript(PAGES)), {
+    signal: controller.signal,
+    onProgress: () => controller.abort(),
+  });
+  await expect(parsing).rejects.toBeInstanceOf(CancellationError);
+});
