@@ -106,7 +106,7 @@ export function readPageNumbers(row: Row): PageNumberCandidate[] {
 
 /** A bare page number that happens to continue the line numbers is first taken for an empty line. */
 function readEmptyLine(row: Row): PageNumberCandidate[] {
-  if (getTextAfterPrefix(row) !== '') return [];
+  if (!/^\s*\d+$/.test(row.text)) return [];
   return readPageNumbers(row).map((candidate) => ({ ...candidate, isLineRow: true }));
 }
 
