@@ -6,6 +6,8 @@ import type { StorageServices } from './storageServices';
 
 export interface PdfViewerProps {
   uri: string;
+  /** Read once: remount the viewer to try another. */
+  password?: string;
   onLoad: (pageCount: number) => void;
   onPageChange: (pageNumber: number) => void;
   onError: (reason: 'passwordProtected' | 'damaged') => void;
@@ -17,6 +19,7 @@ export interface DatePickerProps {
   colorScheme: 'light' | 'dark';
   accentColor: string;
   onChange: (value: string) => void;
+  /** Called when a picker that closes itself, such as Android's dialog, has closed. */
   onDismiss: () => void;
 }
 

@@ -13,12 +13,15 @@ import type { BrowserFileSystem } from './browserFileSystem';
 const PDFJS_DIRECTORY_URL = '/pdfjs-dist';
 const RENDER_SCALE = 2;
 
-async function loadDocument(data: Uint8Array): Promise<PdfJs.PDFDocumentProxy> {
+async function loadDocument(data: Uint8Array, password?: string): Promise<PdfJs.PDFDocumentProxy> {
   const moduleUrl = `${PDFJS_DIRECTORY_URL}/build/pdf.mjs`;
   const pdfjs = (await import(/* @metro-ignore */ moduleUrl)) as typeof PdfJs;
   pdfjs.GlobalWorkerOptions.workerSrc = `${PDFJS_DIRECTORY_URL}/build/pdf.worker.mjs`;
-  return pdfjs.getDocument({ data, standardFontDataUrl: `${PDFJS_DIRECTORY_URL}/standard_fonts/` })
-    .promise;
+  return pdfjs.getDocument({
+    data,
+    password,
+    standardFontDataUrl: `${PDFJS_DIRECTORY_URL}/standard_fonts/`,
+  }).promise;
 }
 
 interface PdfPageProps {
@@ -52,7 +55,7 @@ function PdfPage({ pdfDocument, pageNumber }: PdfPageProps): ReactNode {
 export function createBrowserPdfViewer(
   fileSystem: BrowserFileSystem,
 ): ComponentType<PdfViewerProps> {
-  return function BrowserPdfViewer({ uri, onLoad, onPageChange, onError }) {
+  return function BrowserPdfViewer({ uri, password, onLoad, onPageChange, onError }) {
     const [pdfDocument, setPdfDocument] = useState<PdfJs.PDFDocumentProxy | null>(null);
     const handleLoad = useEffectEvent((loadedDocument: PdfJs.PDFDocumentProxy) => {
       setPdfDocument(loadedDocument);
@@ -64,12 +67,12 @@ export function createBrowserPdfViewer(
     useEffect(() => {
       fileSystem
         .readBytes(uri)
-        .then(loadDocument)
+        .then((bytes) => loadDocument(bytes, password))
         .then(
           (loaded) => handleLoad(loaded),
           (error: Error) => handleError(error),
         );
-    }, [uri]);
+    }, [uri, password]);
 
     const pageCount = pdfDocument?.numPages ?? 0;
     return (

@@ -4,6 +4,8 @@ import type { SqlReader, SqlTransaction } from '../database/Database';
 import { insertRows } from '../database/insertRows';
 import { updateRow } from '../database/updateRow';
 
+export type ExhibitLabel = Pick<Exhibit, 'id' | 'label' | 'transcriptId'>;
+
 const SELECT_EXHIBITS = `
   SELECT id, case_id AS caseId, transcript_id AS transcriptId, label, file_path AS filePath,
     page_count AS pageCount, added_at AS addedAt
@@ -21,6 +23,19 @@ export async function listExhibits(
     [caseId, transcriptId],
   );
   return exhibits.sort((first, second) => compareNames(first.label, second.label));
+}
+
+/**
+ * Returns the labels and owners of a case's exhibits as a JSON array of ExhibitLabel. One string is
+ * cheap to reload after each write, and it changes only when they do.
+ */
+export async function getExhibitLabelsJson(sql: SqlReader, caseId: string): Promise<string> {
+  const row = await sql.getFirst<{ json: string }>(
+    `SELECT json_group_array(json_object('id', id, 'label', label, 'transcriptId', transcript_id)) AS json
+     FROM exhibits WHERE case_id = ?`,
+    [caseId],
+  );
+  return row?.json ?? '[]';
 }
 
 export async function getExhibit(sql: SqlReader, exhibitId: string): Promise<Exhibit> {

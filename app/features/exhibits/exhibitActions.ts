@@ -1,5 +1,4 @@
 import type { Exhibit } from '../../data/core/entities';
-import { requireName } from '../../data/core/names';
 import type { DataContext } from '../../data/dataContext';
 import {
   deleteExhibitRow,
@@ -7,7 +6,7 @@ import {
   updateExhibit,
 } from '../../data/repositories/exhibitRepository';
 import type { PickedFile } from '../../platform/fileSystem';
-import { MAX_EXHIBIT_LABEL_LENGTH } from './exhibitLabels';
+import { requireExhibitLabel } from './exhibitLabels';
 import { validateExhibitFile } from './validateExhibitFile';
 
 interface NewExhibit extends Pick<Exhibit, 'caseId' | 'transcriptId' | 'label'> {
@@ -27,7 +26,7 @@ export async function importExhibit(
     const exhibit: Exhibit = {
       ...owner,
       id: data.generateId(),
-      label: requireName(label, MAX_EXHIBIT_LABEL_LENGTH),
+      label: requireExhibitLabel(label),
       filePath: createFilePath('pdf'),
       pageCount: null,
       addedAt: new Date().toISOString(),
@@ -46,7 +45,7 @@ export async function importExhibit(
 
 export function renameExhibit(data: DataContext, exhibitId: string, label: string): Promise<void> {
   return data.database.write((transaction) =>
-    updateExhibit(transaction, exhibitId, { label: requireName(label, MAX_EXHIBIT_LABEL_LENGTH) }),
+    updateExhibit(transaction, exhibitId, { label: requireExhibitLabel(label) }),
   );
 }
 
@@ -67,6 +66,13 @@ export function saveExhibitPageCount(
   pageCount: number,
 ): Promise<void> {
   return data.database.write((transaction) => updateExhibit(transaction, exhibitId, { pageCount }));
+}
+
+/** Returns the URI of a temporary copy that is named after the exhibit's label. */
+export async function copyExhibitForSharing(data: DataContext, exhibit: Exhibit): Promise<string> {
+  const uri = await data.files.createTemporaryUri(`${exhibit.label}.pdf`);
+  await data.files.fileSystem.copy(data.files.getUri(exhibit.filePath), uri);
+  return uri;
 }
 
 export async function deleteExhibit(data: DataContext, exhibit: Exhibit): Promise<void> {

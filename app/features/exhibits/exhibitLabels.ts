@@ -1,4 +1,4 @@
-import { collapseWhitespace } from '../../data/core/names';
+import { collapseWhitespace, requireName } from '../../data/core/names';
 import { t } from '../../i18n';
 import {
   findReferences,
@@ -8,7 +8,7 @@ import {
   type ExhibitReference,
 } from './exhibitReference';
 
-export const MAX_EXHIBIT_LABEL_LENGTH = 200;
+const MAX_EXHIBIT_LABEL_LENGTH = 200;
 
 export interface LabelReference extends ExhibitReference {
   /** The words before the reference, such as the `Doe` of `Doe Exhibit 7`. Usually empty. */
@@ -17,6 +17,11 @@ export interface LabelReference extends ExhibitReference {
 
 // Without a separator, the `3` of `3 March letter` would count as an exhibit number.
 const AFTER_BARE_NUMBER_PATTERN = /^(?:$|[.:)] | [-–—·] )/;
+
+/** Returns a typed label with its whitespace collapsed, or throws if it is empty or too long. */
+export function requireExhibitLabel(typedLabel: string): string {
+  return requireName(typedLabel, MAX_EXHIBIT_LABEL_LENGTH);
+}
 
 /** Returns the exhibit number that a label states, or null if it states none. */
 export function parseExhibitLabel(label: string): LabelReference | null {

@@ -1,18 +1,15 @@
 import type { Exhibit, Transcript } from '../../data/core/entities';
 import { getWitnessKey } from '../../data/core/names';
+import type { ExhibitLabel } from '../../data/repositories/exhibitRepository';
 import { parseExhibitLabel, type LabelReference } from './exhibitLabels';
+import type { ExhibitReference } from './exhibitReference';
 import type { ExhibitMention } from './findExhibitMentions';
 
 /** What a tap on a mention does: open one exhibit, or ask which of the candidates is meant. */
 export type ExhibitLink =
-  { kind: 'direct'; exhibit: Exhibit } | { kind: 'ambiguous'; candidates: Exhibit[] };
+  { kind: 'direct'; exhibit: ExhibitLabel } | { kind: 'ambiguous'; candidates: ExhibitLabel[] };
 
-export type LinkResolver = (mention: Omit<ExhibitMention, 'spans'>) => ExhibitLink | null;
-
-interface NumberedExhibit {
-  exhibit: Exhibit;
-  reference: LabelReference;
-}
+type ExhibitMatch = ExhibitLabel & LabelReference;
 
 const NAME_SUFFIXES = new Set(['jr', 'sr', 'ii', 'iii', 'iv', 'md', 'phd', 'esq']);
 
@@ -20,7 +17,7 @@ function splitWords(text: string): string[] {
   return text
     .toLowerCase()
     .replaceAll('.', '')
-    .split(/[\s,:()_]+/)
+    .split(/[\s,:()-]+/)
     .filter(Boolean);
 }
 
@@ -40,71 +37,73 @@ export function getLinkReference({
   return reference?.prefix && transcriptId === null ? null : reference;
 }
 
+/** Returns a function that lists the exhibits with a mention's number, except another party's. */
+export function createExhibitMatcher(
+  exhibits: readonly ExhibitLabel[],
+): (mention: ExhibitReference) => ExhibitMatch[] {
+  const matchesByNumber = new Map<string, ExhibitMatch[]>();
+  for (const exhibit of exhibits) {
+    const reference = getLinkReference(exhibit);
+    if (!reference) continue;
+    const matches = matchesByNumber.get(reference.number) ?? [];
+    matches.push({ ...exhibit, ...reference });
+    matchesByNumber.set(reference.number, matches);
+  }
+  return ({ number, party }) =>
+    (matchesByNumber.get(number) ?? []).filter(
+      (match) => !party || !match.party || match.party === party,
+    );
+}
+
 /**
  * Resolves the mentions in `transcript`, given all exhibits and transcripts of its case. Exhibit
  * numbers often restart with each witness, so another transcript's exhibit is only ever a candidate.
  */
 export function createLinkResolver(
   transcript: Transcript,
-  exhibits: readonly Exhibit[],
+  exhibits: readonly ExhibitLabel[],
   transcripts: readonly Transcript[],
-): LinkResolver {
-  const exhibitsByNumber = new Map<string, NumberedExhibit[]>();
-  for (const exhibit of exhibits) {
-    const reference = getLinkReference(exhibit);
-    if (!reference) continue;
-    const entries = exhibitsByNumber.get(reference.number) ?? [];
-    entries.push({ exhibit, reference });
-    exhibitsByNumber.set(reference.number, entries);
-  }
+): (mention: ExhibitMention) => ExhibitLink | null {
+  const findMatches = createExhibitMatcher(exhibits);
   const surname = getSurname(transcript);
+  const otherSurnames = new Set(transcripts.map(getSurname).filter((name) => name !== surname));
   const witnessKey = getWitnessKey(transcript.deponent);
-  const otherSurnames = new Set(
-    transcripts.map(getSurname).filter((otherSurname) => otherSurname !== surname),
-  );
   const sameWitnessIds = new Set(
     transcripts
       .filter(({ deponent }) => getWitnessKey(deponent) === witnessKey)
       .map(({ id }) => id),
   );
 
-  function isOwn({ exhibit, reference: { prefix } }: NumberedExhibit): boolean {
-    const isNamedForWitness = splitWords(prefix.replaceAll('-', ' ')).some((word) =>
-      surname?.split('-').includes(word),
-    );
-    return exhibit.transcriptId === transcript.id && (prefix === '' || isNamedForWitness);
-  }
-
-  function getRank({ transcriptId }: Exhibit): number {
+  function getRank({ transcriptId }: ExhibitLabel): number {
     if (transcriptId === transcript.id) return 0;
     return transcriptId === null || sameWitnessIds.has(transcriptId) ? 1 : 2;
   }
 
-  return ({ number, party, precedingWord }) => {
-    const matches = (exhibitsByNumber.get(number) ?? []).filter(
-      ({ reference }) => !party || !reference.party || reference.party === party,
-    );
+  /** Returns the matches that may open without a question if there is only one. */
+  function selectLikelyMatches(mention: ExhibitMention, matches: ExhibitMatch[]): ExhibitMatch[] {
+    if (otherSurnames.has(splitWords(mention.precedingWord).at(-1) ?? '')) return [];
+    const ownMatches = matches.filter(({ transcriptId }) => transcriptId === transcript.id);
+    const closestMatches =
+      ownMatches.length > 0
+        ? ownMatches.filter(({ prefix }) => !prefix || splitWords(prefix).includes(surname ?? ''))
+        : matches.filter(({ transcriptId }) => transcriptId === null);
+    const partyMatches = closestMatches.filter(({ party }) => party && mention.party);
+    return partyMatches.length > 0 ? partyMatches : closestMatches;
+  }
+
+  return (mention) => {
+    const matches = findMatches(mention);
     if (matches.length === 0) return null;
-    const ownMatches = matches.filter(isOwn);
-    const closestMatches = matches.some(({ exhibit }) => exhibit.transcriptId === transcript.id)
-      ? ownMatches
-      : matches.filter(({ exhibit }) => exhibit.transcriptId === null);
-    const partyMatches = closestMatches.filter(({ reference }) => party && reference.party);
-    const bestMatches = partyMatches.length > 0 ? partyMatches : closestMatches;
-    if (bestMatches.length === 0 || otherSurnames.has(precedingWord)) {
-      const candidates = matches.map(({ exhibit }) => exhibit);
-      candidates.sort((first, second) => getRank(first) - getRank(second));
-      return { kind: 'ambiguous', candidates };
-    }
-    const candidates = bestMatches.map(({ exhibit }) => exhibit);
-    const [exhibit] = candidates;
-    return exhibit && candidates.length === 1
-      ? { kind: 'direct', exhibit }
-      : { kind: 'ambiguous', candidates };
+    const likelyMatches = selectLikelyMatches(mention, matches);
+    const [exhibit] = likelyMatches;
+    if (exhibit && likelyMatches.length === 1) return { kind: 'direct', exhibit };
+    const candidates = exhibit ? likelyMatches : matches;
+    candidates.sort((first, second) => getRank(first) - getRank(second));
+    return { kind: 'ambiguous', candidates };
   };
 }
 
-export function getLinkedExhibits(link: ExhibitLink | null): Exhibit[] {
+export function getLinkedExhibits(link: ExhibitLink | null): ExhibitLabel[] {
   if (!link) return [];
   return link.kind === 'direct' ? [link.exhibit] : link.candidates;
 }

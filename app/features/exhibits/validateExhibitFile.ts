@@ -17,12 +17,22 @@ export function assertExhibitSize(size: number | null): void {
   );
 }
 
+/** Returns the first bytes of a file, one character for each byte. */
+export async function readFileHeader(data: DataContext, file: PickedFile): Promise<string> {
+  const reader = await data.files.fileSystem.openReader(file.uri);
+  const bytes = await reader.read(HEADER_LENGTH).finally(() => reader.close());
+  return String.fromCharCode(...bytes);
+}
+
+export function isPdfHeader(header: string): boolean {
+  return /%PDF-\d/.test(header);
+}
+
 /** Decides by content, whatever the file's name, and reads only the header. */
 export async function validateExhibitFile(data: DataContext, file: PickedFile): Promise<void> {
   assertExhibitSize(await data.files.fileSystem.getSize(file.uri));
-  const reader = await data.files.fileSystem.openReader(file.uri);
-  const header = await reader.read(HEADER_LENGTH).finally(() => reader.close());
-  if (/%PDF-\d/.test(String.fromCharCode(...header))) return;
+  const header = await readFileHeader(data, file);
+  if (isPdfHeader(header)) return;
   throw new UserFacingError(
     `Invalid exhibit: no PDF header in the first ${header.length} bytes`,
     t(header.length === 0 ? 'exhibits.errors.empty' : 'exhibits.errors.notPdf'),

@@ -8,6 +8,7 @@ import {
 } from '../../data/core/errors';
 import { createYieldPoint } from '../../data/core/progress';
 import type { DataContext } from '../../data/dataContext';
+import { t } from '../../i18n';
 import type { PickedFile } from '../../platform/fileSystem';
 import type { SourceFile } from '../storage/sourceFile';
 import { FILE_CHECKERS, type FileChecker } from './fileCheckers';
@@ -189,7 +190,7 @@ export class ImportQueue {
       if (error instanceof CancellationError) return { id, source, status: 'cancelled' };
       const isRejected = !isFetching && error instanceof UserFacingError;
       if (isRejected && file) await this.data.files.discardFile(file.uri);
-      const errorMessage = getUserMessage(error);
+      const errorMessage = getUserMessage(error, t('fileImport.readFailed'));
       return { id, source, status: isRejected ? 'rejected' : 'failed', errorMessage };
     }
   }

@@ -1,5 +1,4 @@
 import type { Transcript } from '../../data/core/entities';
-import { collapseWhitespace } from '../../data/core/names';
 import type { PickedFile } from '../../platform/fileSystem';
 import type { SourceFile } from '../storage/sourceFile';
 import { getDuplicateKey } from '../transcript-import/findDuplicate';
@@ -44,8 +43,7 @@ export type ImportItem =
   | (ItemIdentity & { status: 'failed' | 'rejected'; errorMessage: string });
 
 export function isDraftComplete(draft: ImportDraft): boolean {
-  if (draft.kind === 'exhibit') return collapseWhitespace(draft.label) !== '';
-  return validateDetailsDraft(draft.details).details !== null;
+  return draft.kind === 'exhibit' || validateDetailsDraft(draft.details).details !== null;
 }
 
 export function isReady(item: ImportItem): item is ValidItem {
@@ -54,6 +52,11 @@ export function isReady(item: ImportItem): item is ValidItem {
 
 export function isRetryable({ status }: ImportItem): boolean {
   return status === 'failed' || status === 'cancelled';
+}
+
+export function needsAttention(item: ImportItem): boolean {
+  if (item.status === 'valid') return !item.isComplete || item.errorMessage !== null;
+  return item.status === 'rejected' || isRetryable(item);
 }
 
 /** Returns the ids of the items that duplicate a transcript of the case or an earlier item. */

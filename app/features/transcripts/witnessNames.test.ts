@@ -1,6 +1,12 @@
-import { suggestWitnessNames } from './witnessNames';
+import { suggestNames } from './witnessNames';
 
-const KNOWN_NAMES = ['Priya Raman', 'Jordan Doe', 'JORDAN DOE', 'Nils Lindqvist'];
+const TRANSCRIPTS = [
+  ...['Priya Raman', 'Jordan Doe', 'JORDAN DOE', 'Nils Lindqvist'].map((deponent) => ({
+    deponent,
+    proceeding: 'deposition',
+  })),
+  { deponent: 'Trial, day 2', proceeding: 'trial' },
+];
 
 test.each([
   ['', ['Jordan Doe', 'Nils Lindqvist', 'Priya Raman']],
@@ -8,6 +14,12 @@ test.each([
   ['J. Doe', ['Jordan Doe']],
   ['jordan  doe', []],
   ['Tomas Smith', []],
-])('typing %j suggests %j', (typedName, expectedNames) => {
-  expect(suggestWitnessNames(KNOWN_NAMES, typedName)).toEqual(expectedNames);
+])('typing the deponent %j suggests %j', (deponent, expectedNames) => {
+  expect(suggestNames(TRANSCRIPTS, { deponent, proceeding: 'deposition' })).toEqual(expectedNames);
+});
+
+test('an unnamed trial day is offered the next day’s name', () => {
+  expect(suggestNames(TRANSCRIPTS, { deponent: '', proceeding: 'trial' })).toEqual([
+    'Trial, day 3',
+  ]);
 });

@@ -1,9 +1,13 @@
 import { uniqBy } from 'es-toolkit';
+import type { TranscriptDetails } from '../../data/core/entities';
 import { compareNames, getNameKey, getWitnessKey } from '../../data/core/names';
 import type { SqlReader } from '../../data/database/Database';
 import { listTranscripts } from '../../data/repositories/transcriptRepository';
+import { t } from '../../i18n';
 
 const MAX_SUGGESTION_COUNT = 4;
+
+export type NamedProceeding = Pick<TranscriptDetails, 'deponent' | 'proceeding'>;
 
 /** Returns the case's spelling of a name that differs only in letter case or spacing. */
 export async function getWitnessSpelling(
@@ -25,7 +29,7 @@ function getNameWords(name: string): string[] {
  * Suggests known names that contain `typedName` or end in the same word, so that `J. Doe` offers
  * `Jordan Doe`. Suggests nothing once the typed name is a known one.
  */
-export function suggestWitnessNames(knownNames: readonly string[], typedName: string): string[] {
+function suggestWitnessNames(knownNames: readonly string[], typedName: string): string[] {
   const typedKey = getWitnessKey(typedName);
   if (knownNames.some((name) => getWitnessKey(name) === typedKey)) return [];
   const lastTypedWord = getNameWords(typedName).at(-1);
@@ -36,4 +40,18 @@ export function suggestWitnessNames(knownNames: readonly string[], typedName: st
     )
     .sort(compareNames)
     .slice(0, MAX_SUGGESTION_COUNT);
+}
+
+/** Suggests the case's witnesses for a deposition, and the next day's name for an unnamed trial day. */
+export function suggestNames(
+  otherTranscripts: readonly NamedProceeding[],
+  { deponent, proceeding }: NamedProceeding,
+): string[] {
+  const knownNames = otherTranscripts
+    .filter((other) => other.proceeding === proceeding && other.deponent.trim() !== '')
+    .map((other) => other.deponent);
+  if (proceeding !== 'trial') return suggestWitnessNames(knownNames, deponent);
+  if (deponent.trim() !== '') return [];
+  const dayNumbers = knownNames.map((name) => Number(/\bday (\d+)/i.exec(name)?.[1] ?? 0));
+  return [t('fileImport.details.trialDay', { dayNumber: Math.max(0, ...dayNumbers) + 1 })];
 }

@@ -1,12 +1,27 @@
 import type { ReactNode } from 'react';
+import { ExhibitsPanel } from '../../components/exhibits/ExhibitsPanel';
 import { Header } from '../../components/Header';
+import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
+import { getCase } from '../../data/repositories/caseRepository';
+import { useQuery } from '../../hooks/useQuery';
+import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 
-export function ExhibitsScreen({ route }: ScreenProps<'Exhibits'>): ReactNode {
+export function ExhibitsScreen({ navigation, route }: ScreenProps<'Exhibits'>): ReactNode {
+  const { caseId } = route.params;
+  const caseName = useQuery(getCase, caseId).value?.name;
   return (
     <Screen>
-      <Header title={route.name} />
+      <Header title={t('exhibits.title')} subtitle={caseName}>
+        <IconButton
+          icon="download-outline"
+          color="primary"
+          label={t('exhibits.add')}
+          onPress={() => navigation.navigate('Import', { caseId, kind: 'exhibit' })}
+        />
+      </Header>
+      <ExhibitsPanel caseId={caseId} />
     </Screen>
   );
 }

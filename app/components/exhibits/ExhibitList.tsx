@@ -1,0 +1,100 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import type { Exhibit } from '../../data/core/entities';
+import { getNameKey } from '../../data/core/names';
+import { createStyles } from '../../design/theme';
+import { SPACING } from '../../design/tokens';
+import type { ExhibitGroup } from '../../features/exhibits/caseExhibits';
+import { t } from '../../i18n';
+import { IconTile } from '../IconTile';
+import { ListMessage } from '../ListMessage';
+import { ListRow } from '../ListRow';
+import { SearchField } from '../SearchField';
+import { SectionHeader } from '../SectionHeader';
+import { useExhibitActions } from './useExhibitActions';
+
+const MAX_UNFILTERED_EXHIBIT_COUNT = 12;
+
+interface ExhibitListProps {
+  groups: readonly ExhibitGroup[];
+  /** Returns what a row says after the exhibit's page count. */
+  describeExhibit: (exhibit: Exhibit) => string | null;
+  onOpen: (exhibit: Exhibit) => void;
+}
+
+function createRows(
+  groups: readonly ExhibitGroup[],
+  filterText: string,
+): (ExhibitGroup | Exhibit)[] {
+  const filterKey = getNameKey(filterText);
+  return groups.flatMap((group) => {
+    const exhibits =
+      filterKey === '' || getNameKey(group.title).includes(filterKey)
+        ? group.exhibits
+        : group.exhibits.filter(({ label }) => getNameKey(label).includes(filterKey));
+    return exhibits.length === 0 ? [] : [{ ...group, exhibits }, ...exhibits];
+  });
+}
+
+export function ExhibitList({ groups, describeExhibit, onOpen }: ExhibitListProps): ReactNode {
+  const styles = useStyles();
+  const showExhibitActions = useExhibitActions();
+  const [filterText, setFilterText] = useState('');
+  const exhibitCount = groups.reduce((count, group) => count + group.exhibits.length, 0);
+
+  function renderExhibit(exhibit: Exhibit): ReactElement {
+    const { label, pageCount } = exhibit;
+    const length =
+      pageCount === null ? t('exhibits.pdf') : t('common.pageCount', { count: pageCount });
+    const subtitle = [length, describeExhibit(exhibit)].filter(Boolean).join(' · ');
+    return (
+      <ListRow
+        title={label}
+        subtitle={subtitle}
+        aria-label={`${label}, ${subtitle}`}
+        leading={<IconTile icon="document-outline" />}
+        onPress={() => onOpen(exhibit)}
+        onShowActions={(event) => showExhibitActions(exhibit, event)}
+      />
+    );
+  }
+
+  return (
+    <>
+      {(exhibitCount > MAX_UNFILTERED_EXHIBIT_COUNT || filterText !== '') && (
+        <View style={styles.filterBar}>
+          <SearchField
+            label={t('exhibits.filter')}
+            value={filterText}
+            onChangeText={setFilterText}
+          />
+        </View>
+      )}
+      <FlashList
+        data={createRows(groups, filterText)}
+        keyExtractor={(row) => ('exhibits' in row ? row.key : row.id)}
+        getItemType={(row) => ('exhibits' in row ? 'group' : 'exhibit')}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListEmptyComponent={<ListMessage text={t('exhibits.noMatches')} />}
+        renderItem={({ item: row }) =>
+          'exhibits' in row ? (
+            <SectionHeader title={row.title} detail={row.detail} count={row.exhibits.length} />
+          ) : (
+            renderExhibit(row)
+          )
+        }
+      />
+    </>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  filterBar: {
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
+}));

@@ -1,0 +1,100 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Transcript } from '../../data/core/entities';
+import { getNameKey } from '../../data/core/names';
+import { SPACING } from '../../design/tokens';
+import { formatDateAndVolume } from '../../features/transcripts/transcriptLabels';
+import { groupByWitness } from '../../features/transcripts/witnesses';
+import { t } from '../../i18n';
+import { ChoiceRow } from '../ChoiceRow';
+import { Sheet } from '../overlays/Sheet';
+import { SearchField } from '../SearchField';
+
+const MAX_UNFILTERED_TRANSCRIPT_COUNT = 8;
+
+interface OwnerOption {
+  transcriptId: string | null;
+  title: string;
+  subtitle: string;
+}
+
+interface ExhibitOwnerSheetProps {
+  subtitle?: string;
+  transcripts: readonly Transcript[];
+  transcriptId: string | null;
+  /** Receives a transcript's id, null for the whole case, or nothing if the user cancels. */
+  onClose: (transcriptId?: string | null) => void;
+}
+
+function createOptions(transcripts: readonly Transcript[]): OwnerOption[] {
+  const transcriptOptions = groupByWitness(transcripts)
+    .flatMap((witness) => witness.transcripts)
+    .map((transcript) => ({
+      transcriptId: transcript.id,
+      title: transcript.deponent,
+      subtitle: formatDateAndVolume(transcript),
+    }));
+  return [
+    { transcriptId: null, title: t('exhibits.wholeCase'), subtitle: t('exhibits.wholeCaseHint') },
+    ...transcriptOptions,
+  ];
+}
+
+/** Chooses what an exhibit belongs to: the whole case or one transcript. */
+export function ExhibitOwnerSheet({
+  subtitle,
+  transcripts,
+  transcriptId,
+  onClose,
+}: ExhibitOwnerSheetProps): ReactNode {
+  const [filterText, setFilterText] = useState('');
+  const options = useMemo(() => createOptions(transcripts), [transcripts]);
+  const isLong = transcripts.length > MAX_UNFILTERED_TRANSCRIPT_COUNT;
+  const filterKey = getNameKey(filterText);
+  const renderOption = (option: OwnerOption): ReactElement => (
+    <ChoiceRow
+      key={option.transcriptId}
+      kind="radio"
+      title={option.title}
+      subtitle={option.subtitle}
+      aria-label={`${option.title}, ${option.subtitle}`}
+      isChecked={option.transcriptId === transcriptId}
+      hasSeparator={option !== options.at(-1)}
+      onPress={() => onClose(option.transcriptId)}
+    />
+  );
+  return (
+    <Sheet
+      title={t('exhibits.linkedTo')}
+      subtitle={subtitle}
+      size={isLong ? 'tall' : 'content'}
+      onDismiss={onClose}
+    >
+      {isLong ? (
+        <>
+          <SearchField
+            label={t('exhibits.filterWitnesses')}
+            value={filterText}
+            onChangeText={setFilterText}
+            containerStyle={styles.filter}
+          />
+          <FlashList
+            data={options.filter(
+              (option) => !option.transcriptId || getNameKey(option.title).includes(filterKey),
+            )}
+            keyboardShouldPersistTaps="handled"
+            maintainVisibleContentPosition={{ disabled: true }}
+            renderItem={({ item }) => renderOption(item)}
+          />
+        </>
+      ) : (
+        options.map(renderOption)
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  filter: { marginHorizontal: SPACING.lg, marginBottom: SPACING.sm },
+});

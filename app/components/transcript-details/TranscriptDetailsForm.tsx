@@ -1,0 +1,88 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { ProceedingKind } from '../../data/core/transcriptText';
+import { SPACING } from '../../design/tokens';
+import { validateDetailsDraft, type DetailsDraft } from '../../features/transcripts/detailsDraft';
+import { suggestNames, type NamedProceeding } from '../../features/transcripts/witnessNames';
+import { t } from '../../i18n';
+import { ButtonGroup } from '../ButtonGroup';
+import { Chip } from '../Chip';
+import { Icon } from '../Icon';
+import { TextField } from '../TextField';
+import { DateField } from './DateField';
+
+const PROCEEDING_KINDS: ProceedingKind[] = ['deposition', 'trial', 'hearing'];
+
+interface TranscriptDetailsFormProps {
+  draft: DetailsDraft;
+  /** The other transcripts of the case, whose names are suggested. */
+  otherTranscripts: readonly NamedProceeding[];
+  onChange: (draft: DetailsDraft) => void;
+}
+
+export function TranscriptDetailsForm({
+  draft,
+  otherTranscripts,
+  onChange,
+}: TranscriptDetailsFormProps): ReactNode {
+  const { errors } = validateDetailsDraft(draft);
+  const suggestedNames = suggestNames(otherTranscripts, draft);
+  const isDeposition = draft.proceeding === 'deposition';
+  return (
+    <View style={styles.form}>
+      <ButtonGroup
+        label={t('fileImport.details.proceeding')}
+        options={PROCEEDING_KINDS.map((value) => ({
+          value,
+          label: t(`fileImport.details.kinds.${value}`),
+        }))}
+        value={draft.proceeding}
+        onChange={(proceeding) => onChange({ ...draft, proceeding })}
+      />
+      <View>
+        <TextField
+          label={t(isDeposition ? 'fileImport.details.deponent' : 'common.name')}
+          placeholder={t(`fileImport.details.nameExamples.${draft.proceeding}`)}
+          autoCapitalize={isDeposition ? 'words' : 'sentences'}
+          autoCorrect={false}
+          returnKeyType="done"
+          value={draft.deponent}
+          errorMessage={errors.deponent}
+          onChangeText={(deponent) => onChange({ ...draft, deponent })}
+        />
+        <View style={styles.suggestions}>
+          {suggestedNames.map((deponent) => (
+            <Chip
+              key={deponent}
+              label={deponent}
+              aria-label={t('fileImport.details.useName', { name: deponent })}
+              leading={
+                isDeposition && <Icon name="person-outline" size={15} color="textSecondary" />
+              }
+              onPress={() => onChange({ ...draft, deponent })}
+            />
+          ))}
+        </View>
+      </View>
+      <DateField
+        value={draft.date}
+        errorMessage={errors.date}
+        onChange={(date) => onChange({ ...draft, date })}
+      />
+      <TextField
+        label={t('fileImport.details.volume')}
+        placeholder={t('fileImport.details.optional')}
+        inputMode="numeric"
+        returnKeyType="done"
+        value={draft.volume}
+        errorMessage={errors.volume}
+        onChangeText={(volume) => onChange({ ...draft, volume })}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { gap: SPACING.lg },
+  suggestions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+});

@@ -1,0 +1,45 @@
+import type { Transcript } from '../../data/core/entities';
+import {
+  compareLinePositions,
+  createLineRange,
+  type LinePosition,
+  type LineRange,
+} from '../../data/core/lineRange';
+import type { CaseExhibits } from './caseExhibits';
+import { createLinkResolver, getLinkedExhibits } from './exhibitLinks';
+import type { ExhibitMention } from './findExhibitMentions';
+
+/** Returns the lines on which each exhibit is mentioned, in reading order, by exhibit id. */
+export function groupMentionRanges(
+  transcript: Transcript,
+  mentions: readonly ExhibitMention[],
+  { exhibits, transcripts }: CaseExhibits,
+): Map<string, LineRange[]> {
+  const resolveLink = createLinkResolver(transcript, exhibits, transcripts);
+  const rangesByExhibitId = new Map<string, LineRange[]>();
+  for (const mention of mentions) {
+    const range = createLineRange(mention.spans[0], mention.spans.at(-1));
+    for (const { id } of getLinkedExhibits(resolveLink(mention))) {
+      const ranges = rangesByExhibitId.get(id) ?? [];
+      ranges.push(range);
+      rangesByExhibitId.set(id, ranges);
+    }
+  }
+  return rangesByExhibitId;
+}
+
+/** Returns the index of the nearest range after or before `position`, wrapping at the ends. */
+export function findAdjacentRangeIndex(
+  ranges: readonly LineRange[],
+  position: LinePosition,
+  step: 1 | -1,
+): number {
+  if (step === 1) {
+    return Math.max(
+      ranges.findIndex(({ start }) => compareLinePositions(start, position) > 0),
+      0,
+    );
+  }
+  const index = ranges.findLastIndex(({ end }) => compareLinePositions(end, position) < 0);
+  return index >= 0 ? index : ranges.length - 1;
+}
