@@ -1,12 +1,41 @@
 import type { ReactNode } from 'react';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
+import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
+import { loadCaseContents } from '../../features/case-package/caseContents';
+import { useData } from '../../hooks/appContext';
+import { useQuery } from '../../hooks/useQuery';
+import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
+import { ExportForm } from './components/ExportForm';
 
-export function ExportCaseScreen({ route }: ScreenProps<'ExportCase'>): ReactNode {
+export function ExportCaseScreen({ route, navigation }: ScreenProps<'ExportCase'>): ReactNode {
+  const { caseId, transcriptId = null } = route.params;
+  const data = useData();
+  const query = useQuery((_sql, id) => loadCaseContents(data, id), caseId);
   return (
     <Screen>
-      <Header title={route.name} />
+      <Header title={t('casePackage.export.title')} subtitle={query.value?.caseName} />
+      <QueryView query={query}>
+        {(contents) =>
+          contents.transcripts.length + contents.exhibits.length > 0 ? (
+            <ExportForm caseId={caseId} contents={contents} initialTranscriptId={transcriptId} />
+          ) : (
+            <EmptyState
+              icon="share-outline"
+              title={t('casePackage.export.empty.title')}
+              message={t('casePackage.export.empty.message')}
+            >
+              <Button
+                label={t('casePackage.export.empty.action')}
+                onPress={() => navigation.replace('Import', { caseId, kind: 'transcript' })}
+              />
+            </EmptyState>
+          )
+        }
+      </QueryView>
     </Screen>
   );
 }

@@ -1,12 +1,43 @@
 import type { ReactNode } from 'react';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
+import { LoadingState } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
+import { useServices } from '../../hooks/appContext';
+import { useAction } from '../../hooks/useAction';
+import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
+import { PackagePreview } from './components/PackagePreview';
+import { useOpenedPackage } from './hooks/useOpenedPackage';
 
-export function ImportPackageScreen({ route }: ScreenProps<'ImportPackage'>): ReactNode {
+export function ImportPackageScreen({
+  route,
+  navigation,
+}: ScreenProps<'ImportPackage'>): ReactNode {
+  const { file } = route.params;
+  const { pickFiles } = useServices();
+  const result = useOpenedPackage(file.uri);
+  const chooseAnotherFile = useAction(async () => {
+    const [newFile] = await pickFiles({ allowsMultiple: false });
+    if (newFile) navigation.setParams({ file: newFile });
+  });
+
   return (
     <Screen>
-      <Header title={route.name} />
+      <Header title={t('casePackage.import.title')} subtitle={file.name} />
+      {result === null && <LoadingState message={t('casePackage.import.reading')} />}
+      {result?.status === 'opened' && <PackagePreview {...result} fileSize={file.size} />}
+      {result?.status === 'refused' && (
+        <EmptyState
+          icon="alert-circle-outline"
+          iconColor="danger"
+          title={t('casePackage.import.refused')}
+          message={result.message}
+        >
+          <Button label={t('casePackage.import.chooseAnother')} onPress={chooseAnotherFile} />
+        </EmptyState>
+      )}
     </Screen>
   );
 }

@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../../design/tokens';
+import { useSizeClass } from '../../design/useSizeClass';
+import { Button, type ButtonProps } from '../Button';
+import { FooterBar } from '../FooterBar';
+import { Notice } from '../Notice';
+
+interface PackageFooterProps extends ButtonProps {
+  status: string;
+  errorMessage: string | null;
+}
+
+/** The main action of a package screen, below the reason why it failed or cannot run. */
+export function PackageFooter({
+  status,
+  errorMessage,
+  ...buttonProps
+}: PackageFooterProps): ReactNode {
+  const { isCompact } = useSizeClass();
+  return (
+    <>
+      {errorMessage !== null && (
+        <Notice tone="error" message={errorMessage} style={styles.notice} />
+      )}
+      <FooterBar status={status}>
+        <Button {...buttonProps} style={isCompact && styles.fullWidth} />
+      </FooterBar>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { marginHorizontal: SPACING.lg, marginVertical: SPACING.sm },
+  fullWidth: { flexGrow: 1 },
+});

@@ -1,0 +1,84 @@
+import { truncateSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
+import { screen, waitFor } from '@testing-library/react-native';
+import JSZip from 'jszip';
+import { addCompleteCase } from '../../../test/helpers/casePackages';
+import { addExhibit } from '../../../test/helpers/importFiles';
+import { createTestDevice, openCase, pressControl } from '../../../test/helpers/renderApp';
+
+async function openExportScreen(prepareCase = async () => undefined) {
+  const { services, data } = await createTestDevice();
+  const { caseId } = await addCompleteCase(data);
+  await prepareCase(data, caseId);
+  await openCase(services);
+  await pressControl(/^Export/);
+  await screen.findByText('In the package');
+  return services;
+}
+
+/** Presses the main button and returns the case.json of the file that is shared. */
+async function shareManifest(services, buttonName = 'Export and Share') {
+  const expectedCount = services.sharedFiles.length + 1;
+  await pressControl(buttonName);
+  await waitFor(() => expect(services.sharedFiles).toHaveLength(expectedCount));
+  await screen.findByRole('button', { name: 'Share Again', busy: false });
+  const zip = await JSZip.loadAsync(services.sharedFiles.at(-1).bytes);
+  return zip.file('case.json').async('string');
+}
+
+test('export is disabled until the user chooses about notes', async () => {
+  await openExportScreen();
+  expect(screen.getByRole('radio', { name: /^Everything/ })).not.toBeChecked();
+  expect(screen.getByRole('radio', { name: /^Without my notes/ })).not.toBeChecked();
+  expect(screen.getByRole('button', { name: 'Export and Share' })).toBeDisabled();
+});
+
+test('a package with notes is not shared again after the choice changes', async () => {
+  const services = await openExportScreen();
+  await pressControl(/^Everything/, 'radio');
+  expect(screen.getByLabelText('Notes: 3')).toBeOnTheScreen();
+  const firstManifest = await shareManifest(services);
+  expect(await shareManifest(services, 'Share Again')).toBe(firstManifest);
+
+  await pressControl(/^Without my notes/, 'radio');
+
+  expect(screen.getByLabelText('Notes: Left out')).toBeOnTheScreen();
+  expect(firstManifest).toContain('PRIVATE');
+  expect(await shareManifest(services)).not.toContain('PRIVATE');
+  expect(services.isScreenAwake).toBe(false);
+});
+
+test('one transcript is exported alone', async () => {
+  const services = await openExportScreen();
+  await pressControl('One transcript', 'radio');
+  await pressControl(/^Everything/, 'radio');
+  expect(screen.getByLabelText('Transcripts: 1')).toBeOnTheScreen();
+  expect(await shareManifest(services)).not.toContain('Lindqvist');
+});
+
+test('past the size limit it says so, and exports once the exhibit is left out', async () => {
+  const services = await openExportScreen(async (data, caseId) => {
+    const { filePath } = await addExhibit(data, caseId, 'Drawings');
+    truncateSync(fileURLToPath(data.files.getUri(filePath)), 450 * 1024 * 1024);
+  });
+  await pressControl(/^Everything/, 'radio');
+  expect(screen.getByText(/about 450 MB, and the limit is 400 MB/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Export and Share' })).toBeDisabled();
+
+  await pressControl(/^Exhibits: 4 of 4/);
+  await pressControl(/^Drawings/, 'checkbox');
+  await pressControl('Done');
+
+  const { exhibits } = JSON.parse(await shareManifest(services));
+  expect(exhibits.map(({ label }) => label)).not.toContain('Drawings');
+  expect(exhibits).toHaveLength(3);
+});
+
+test('a full disk is shown, and nothing is shared', async () => {
+  const services = await openExportScreen();
+  jest.spyOn(services.fileSystem, 'openWriter').mockRejectedValue(new Error('ENOSPC'));
+  await pressControl(/^Everything/, 'radio');
+  await pressControl('Export and Share');
+  expect(await screen.findByText(/out of storage space/)).toBeOnTheScreen();
+  expect(services.sharedFiles).toEqual([]);
+});

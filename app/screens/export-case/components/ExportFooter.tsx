@@ -1,0 +1,83 @@
+import { useState, type ReactNode } from 'react';
+import { PackageFooter } from '../../../components/case-package/PackageFooter';
+import { usePackageTask } from '../../../components/case-package/usePackageTask';
+import type { CaseContents } from '../../../features/case-package/caseContents';
+import {
+  estimatePackage,
+  type PackageEstimate,
+} from '../../../features/case-package/estimatePackage';
+import {
+  exportCasePackage,
+  PACKAGE_MIME_TYPE,
+} from '../../../features/case-package/exportCasePackage';
+import { formatFileSize } from '../../../features/case-package/formatFileSize';
+import { PACKAGE_LIMITS } from '../../../features/case-package/packageLimits';
+import type { Disclosure } from '../../../features/case-package/selectContents';
+import { useData, useServices } from '../../../hooks/appContext';
+import { useSubmit } from '../../../hooks/useSubmit';
+import { t } from '../../../i18n';
+import type { PickedFile } from '../../../platform/fileSystem';
+
+interface ExportFooterProps {
+  contents: CaseContents;
+  disclosure: Disclosure | null;
+}
+
+function describeExceededLimit({ exceededLimit, size }: PackageEstimate): string | null {
+  if (exceededLimit === null) return null;
+  if (exceededLimit === 'fileCount') {
+    return t('casePackage.export.overLimit.fileCount', { limit: PACKAGE_LIMITS.fileCount });
+  }
+  return t('casePackage.export.overLimit.packageSize', {
+    size: formatFileSize(size),
+    limit: formatFileSize(PACKAGE_LIMITS.packageSize),
+  });
+}
+
+function describeStatus(disclosure: Disclosure | null, size: number, isReady: boolean): string {
+  if (disclosure === null) return t('casePackage.export.status.undecided');
+  return t(`casePackage.export.status.${isReady ? 'ready' : 'estimate'}`, {
+    size: formatFileSize(size),
+    disclosure: t(`casePackage.export.disclosure.${disclosure}.title`),
+  });
+}
+
+/** Builds the package and opens the share sheet. */
+export function ExportFooter({ contents, disclosure }: ExportFooterProps): ReactNode {
+  const data = useData();
+  const { shareFile } = useServices();
+  const runPackageTask = usePackageTask();
+  // Kept with the contents that it was built from, so that a change of options never shares it.
+  const [attempt, setAttempt] = useState<{ contents: CaseContents; file?: PickedFile }>();
+  const isAttemptCurrent = attempt?.contents === contents;
+  const readyFile = isAttemptCurrent ? attempt.file : undefined;
+
+  const { submit, isPending, errorMessage } = useSubmit(async () => {
+    setAttempt({ contents, file: readyFile });
+    const file =
+      readyFile ??
+      (await runPackageTask(t('casePackage.export.progress'), (options) =>
+        exportCasePackage(data, contents, options),
+      ));
+    setAttempt({ contents, file });
+    // The receiving app can read the file after the sheet has closed, so start-up deletes it.
+    await shareFile(file.uri, PACKAGE_MIME_TYPE).catch((error: unknown) => {
+      // The system may have purged the file.
+      setAttempt({ contents });
+      throw error;
+    });
+  });
+
+  const estimate = estimatePackage(contents);
+  return (
+    <PackageFooter
+      status={describeStatus(disclosure, readyFile?.size ?? estimate.size, Boolean(readyFile))}
+      errorMessage={describeExceededLimit(estimate) ?? (isAttemptCurrent ? errorMessage : null)}
+      label={t(readyFile ? 'casePackage.export.shareAgain' : 'casePackage.export.submit')}
+      icon="share-outline"
+      disabled={disclosure === null || estimate.exceededLimit !== null}
+      isPending={isPending}
+      onPress={() => submit()}
+    />
+  );
+}

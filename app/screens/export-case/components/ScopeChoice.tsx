@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { ButtonGroup } from '../../../components/ButtonGroup';
+import { FormSection } from '../../../components/FormSection';
+import { ScopeTargetPicker } from '../../../components/ScopeSelector';
+import type { Transcript } from '../../../data/core/entities';
+import { t } from '../../../i18n';
+
+const SCOPE_KINDS = ['case', 'transcript'] as const;
+
+interface ScopeChoiceProps {
+  transcripts: readonly Transcript[];
+  /** Null for the whole case. */
+  transcriptId: string | null;
+  onChange: (transcriptId: string | null) => void;
+}
+
+export function ScopeChoice({ transcripts, transcriptId, onChange }: ScopeChoiceProps): ReactNode {
+  const [firstTranscript] = transcripts;
+  if (!firstTranscript) return null;
+  const title = t('casePackage.export.scope.title');
+  const kind = transcriptId === null ? 'case' : 'transcript';
+  return (
+    <FormSection title={title} hint={t(`casePackage.export.scope.${kind}Hint`)}>
+      <ButtonGroup
+        label={title}
+        options={SCOPE_KINDS.map((value) => ({
+          value,
+          label: t(`casePackage.export.scope.${value}`),
+        }))}
+        value={kind}
+        onChange={(newKind) =>
+          onChange(newKind === 'case' ? null : (transcriptId ?? firstTranscript.id))
+        }
+      />
+      {transcriptId !== null && (
+        <ScopeTargetPicker
+          transcripts={transcripts}
+          scope={{ kind: 'transcript', transcriptId }}
+          onChange={(scope) => scope.kind === 'transcript' && onChange(scope.transcriptId)}
+        />
+      )}
+    </FormSection>
+  );
+}

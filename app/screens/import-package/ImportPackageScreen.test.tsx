@@ -1,0 +1,68 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import {
+  addCompleteCase,
+  exportPackageBytes,
+  listTemporaryFiles,
+} from '../../../test/helpers/casePackages';
+import {
+  createTestDevice,
+  enterText,
+  pressControl,
+  renderApp,
+} from '../../../test/helpers/renderApp';
+import { listCases } from '../../data/repositories/caseRepository';
+
+/** Picks a package of the case that the device already has. */
+async function pickOwnPackage(getContent = (bytes) => bytes) {
+  const { services, data } = await createTestDevice();
+  const bytes = await exportPackageBytes(data, (await addCompleteCase(data)).caseId);
+  await renderApp(services);
+  services.queuePickedFiles({ name: 'Smith.zip', content: getContent(bytes) });
+  await pressControl(/Import.* package/);
+  return { services, data, bytes };
+}
+
+const listCaseNames = async ({ database }) =>
+  (await listCases(database)).map(({ name }) => name).sort();
+
+test('shows the contents first, and leaving adds no case and keeps no file', async () => {
+  const { data } = await pickOwnPackage();
+  expect(await screen.findByText('Deposition of Nils Lindqvist')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Designations: 5')).toBeOnTheScreen();
+  await pressControl('Back');
+  expect(await listCaseNames(data)).toEqual(['Smith v. Acme']);
+  expect(await listTemporaryFiles(data)).toEqual([]);
+});
+
+test('a double tap adds one case, with a name of its own', async () => {
+  const { data } = await pickOwnPackage();
+  const button = await screen.findByRole('button', { name: 'Import Case' });
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+  await screen.findByText('Imported “Smith v. Acme (2)”');
+  expect(await listCaseNames(data)).toEqual(['Smith v. Acme', 'Smith v. Acme (2)']);
+});
+
+test('a full disk keeps the typed name, and a retry succeeds', async () => {
+  const { services, data } = await pickOwnPackage();
+  await enterText('Case name', 'Expert copy');
+  services.isDiskFull = true;
+  await pressControl('Import Case');
+  await screen.findByText(/out of storage space/);
+
+  services.isDiskFull = false;
+  await pressControl('Import Case');
+
+  await screen.findByText('Imported “Expert copy”');
+  expect(await listCaseNames(data)).toEqual(['Expert copy', 'Smith v. Acme']);
+});
+
+test('a refused file shows its cause, and another can be chosen', async () => {
+  const { services, bytes } = await pickOwnPackage((content) => content.subarray(0, 900));
+  expect(await screen.findByText(/The package is incomplete/)).toBeOnTheScreen();
+  services.queuePickedFiles({ name: 'Smith (1).zip', content: bytes });
+  await pressControl('Choose Another File');
+  expect(await screen.findByLabelText('Transcripts: 2')).toBeOnTheScreen();
+});

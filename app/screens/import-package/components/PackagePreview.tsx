@@ -1,0 +1,122 @@
+import { format, parseISO } from 'date-fns';
+import { useMemo, useState, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { PackageContents } from '../../../components/case-package/PackageContents';
+import { PackageFooter } from '../../../components/case-package/PackageFooter';
+import { usePackageTask } from '../../../components/case-package/usePackageTask';
+import { IconTile } from '../../../components/IconTile';
+import { Notice } from '../../../components/Notice';
+import { TextField } from '../../../components/TextField';
+import { MAX_CASE_NAME_LENGTH } from '../../../data/core/entities';
+import { createStyles } from '../../../design/theme';
+import { SPACING } from '../../../design/tokens';
+import { useSizeClass } from '../../../design/useSizeClass';
+import { formatFileSize } from '../../../features/case-package/formatFileSize';
+import { importCasePackage } from '../../../features/case-package/importCasePackage';
+import type { CasePackage } from '../../../features/case-package/openCasePackage';
+import { summarizeContents } from '../../../features/case-package/summarizeContents';
+import { useData } from '../../../hooks/appContext';
+import { useSubmit } from '../../../hooks/useSubmit';
+import { useToast } from '../../../hooks/useToast';
+import { t } from '../../../i18n';
+import { useAppNavigation } from '../../../navigation/routes';
+import { PackageFileList } from './PackageFileList';
+
+interface PackagePreviewProps {
+  casePackage: CasePackage;
+  suggestedName: string;
+  fileSize: number;
+}
+
+export function PackagePreview({
+  casePackage,
+  suggestedName,
+  fileSize,
+}: PackagePreviewProps): ReactNode {
+  const styles = useStyles();
+  const { isCompact } = useSizeClass();
+  const data = useData();
+  const navigation = useAppNavigation();
+  const { showToast } = useToast();
+  const runPackageTask = usePackageTask();
+  const [name, setName] = useState(suggestedName);
+  const { manifest } = casePackage;
+  const summary = useMemo(() => summarizeContents(manifest), [manifest]);
+  const isNameEmpty = name.trim() === '';
+
+  const { submit, isPending, errorMessage } = useSubmit(async () => {
+    const newCase = await runPackageTask(t('casePackage.import.progress'), (options) =>
+      importCasePackage(data, casePackage, name, options),
+    );
+    navigation.replace('CaseHome', { caseId: newCase.id });
+    showToast(t('casePackage.import.done', { name: newCase.name }));
+  });
+
+  const form = (
+    <View style={[styles.form, !isCompact && styles.regularForm]}>
+      <View style={styles.identity}>
+        <IconTile icon="briefcase-outline" />
+        <View style={styles.fill}>
+          <AppText variant="title">{manifest.caseName}</AppText>
+          <AppText variant="secondary" color="textSecondary">
+            {t('casePackage.import.origin', {
+              date: format(parseISO(manifest.exportedAt), 'MMM d, yyyy'),
+              size: formatFileSize(fileSize),
+            })}
+          </AppText>
+        </View>
+      </View>
+      <View style={styles.nameSection}>
+        <TextField
+          label={t('casePackage.import.name')}
+          value={name}
+          onChangeText={setName}
+          maxLength={MAX_CASE_NAME_LENGTH}
+          returnKeyType="done"
+          errorMessage={isNameEmpty ? t('common.errors.nameRequired') : null}
+        />
+        {suggestedName !== manifest.caseName && (
+          <Notice message={t('casePackage.import.nameInUse')} />
+        )}
+      </View>
+      <PackageContents summary={summary} workProduct={summary} workProductState="included" />
+    </View>
+  );
+
+  return (
+    <>
+      {isCompact ? (
+        <PackageFileList casePackage={casePackage} header={form} />
+      ) : (
+        <View style={styles.columns}>
+          <ScrollView keyboardShouldPersistTaps="handled" style={styles.formColumn}>
+            {form}
+          </ScrollView>
+          <View style={styles.fill}>
+            <PackageFileList casePackage={casePackage} />
+          </View>
+        </View>
+      )}
+      <PackageFooter
+        status={t('casePackage.import.status')}
+        errorMessage={errorMessage}
+        label={t('casePackage.import.submit')}
+        icon="download-outline"
+        disabled={isNameEmpty}
+        isPending={isPending}
+        onPress={() => submit()}
+      />
+    </>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  fill: { flex: 1 },
+  columns: { flex: 1, flexDirection: 'row' },
+  formColumn: { flex: 1, maxWidth: 480, borderRightWidth: 1, borderRightColor: colors.border },
+  form: { gap: SPACING.xl, padding: SPACING.lg },
+  regularForm: { padding: SPACING.xl },
+  identity: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  nameSection: { gap: SPACING.sm },
+}));
