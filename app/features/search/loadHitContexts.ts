@@ -1,5 +1,6 @@
-import { uniqBy } from 'es-toolkit';
-import { compareLinePositions, containsPosition } from '../../data/core/lineRange';
+import { chunk } from 'es-toolkit';
+import { throwIfCancelled } from '../../data/core/errors';
+import { compareLinePositions, type LinePosition } from '../../data/core/lineRange';
 import { createYieldPoint } from '../../data/core/progress';
 import { getUnfoldedLength } from '../../data/core/searchText';
 import type { DataContext } from '../../data/dataContext';
@@ -7,101 +8,133 @@ import type { SqlReader } from '../../data/database/Database';
 import {
   getPagesOfSpans,
   type PageSpan,
-  type PositionedLine,
+  type StoredPage,
 } from '../../data/repositories/transcriptTextRepository';
-import type { FoldedSpan, SearchHit } from './findHits';
+import type { SearchHit } from './findHits';
 
-export const CONTEXT_LINE_COUNT = 2;
+const CONTEXT_LINE_COUNT = 2;
+const HITS_PER_BATCH = 200;
 
-/** Offsets into a line's text; `endOffset` is exclusive. */
+/** Offsets into a line's printed text, with `endOffset` exclusive. */
 export interface TextSpan {
   startOffset: number;
   endOffset: number;
 }
 
-export interface ContextLine extends PositionedLine {
+export type MatchedText = LinePosition & TextSpan;
+
+export interface ContextLine extends LinePosition {
+  text: string;
   /** False for the lines before and after the hit. */
   isInHit: boolean;
-  /** The hit's matched characters, in order and without overlap. */
-  matches: TextSpan[];
+  /** In order and without overlap. */
+  matches: MatchedText[];
 }
 
-/** Converts the spans that lie on `line` to offsets into its printed text. */
-export function getMatchesOfLine(spans: readonly FoldedSpan[], line: PositionedLine): TextSpan[] {
-  const mergedSpans: TextSpan[] = [];
-  const lineSpans = spans
-    .filter((span) => compareLinePositions(span, line) === 0)
+function getMatches(hit: SearchHit, page: number, line: number, text: string): MatchedText[] {
+  const mergedSpans: MatchedText[] = [];
+  const lineSpans = hit.spans
+    .filter((span) => span.page === page && span.line === line)
     .sort((first, second) => first.startOffset - second.startOffset);
-  for (const { startOffset, endOffset } of lineSpans) {
+  for (const span of lineSpans) {
     const previous = mergedSpans.at(-1);
-    if (previous && startOffset <= previous.endOffset) {
-      previous.endOffset = Math.max(previous.endOffset, endOffset);
+    if (previous && span.startOffset <= previous.endOffset) {
+      previous.endOffset = Math.max(previous.endOffset, span.endOffset);
     } else {
-      mergedSpans.push({ startOffset, endOffset });
+      mergedSpans.push({ ...span });
     }
   }
-  const text = line.text.trimEnd();
+  const trimmedText = text.trimEnd();
   return mergedSpans.map(({ startOffset, endOffset }) => ({
-    startOffset: getUnfoldedLength(text, startOffset + 1) - 1,
-    endOffset: getUnfoldedLength(text, endOffset),
+    page,
+    line,
+    startOffset: getUnfoldedLength(trimmedText, startOffset + 1) - 1,
+    endOffset: getUnfoldedLength(trimmedText, endOffset),
   }));
 }
 
-function getPageSpan({ transcriptId, range }: SearchHit): PageSpan {
-  return { transcriptId, firstPage: range.start.page, lastPage: range.end.page };
+function selectContext(
+  hit: SearchHit,
+  pages: readonly StoredPage[],
+  contextLineCount: number,
+): ContextLine[] {
+  const linesBefore: ContextLine[] = [];
+  const hitLines: ContextLine[] = [];
+  const linesAfter: ContextLine[] = [];
+  for (const { page, lines } of pages) {
+    for (const { line, text } of lines) {
+      const contextLine: ContextLine = { page, line, text, isInHit: false, matches: [] };
+      if (compareLinePositions(contextLine, hit.range.start) < 0) linesBefore.push(contextLine);
+      else if (compareLinePositions(contextLine, hit.range.end) <= 0) {
+        hitLines.push({
+          ...contextLine,
+          isInHit: true,
+          matches: getMatches(hit, page, line, text),
+        });
+      } else if (linesAfter.length < contextLineCount) linesAfter.push(contextLine);
+      else break;
+    }
+  }
+  const firstIndex = Math.max(0, linesBefore.length - contextLineCount);
+  return [...linesBefore.slice(firstIndex), ...hitLines, ...linesAfter];
 }
 
-function getSpanKey({ transcriptId, firstPage, lastPage }: PageSpan): string {
-  return `${transcriptId} ${firstPage} ${lastPage}`;
-}
-
-function selectContext(hit: SearchHit, lines: readonly PositionedLine[]): ContextLine[] {
-  const firstIndex = lines.findIndex((line) => compareLinePositions(line, hit.range.start) >= 0);
-  const lastIndex = lines.findLastIndex((line) => compareLinePositions(line, hit.range.end) <= 0);
-  return lines
-    .slice(Math.max(0, firstIndex - CONTEXT_LINE_COUNT), lastIndex + CONTEXT_LINE_COUNT + 1)
-    .map((line) => {
-      const isInHit = containsPosition(hit.range, line);
-      const matches = isInHit ? getMatchesOfLine(hit.spans, line) : [];
-      const { page, text, timestamp } = line;
-      return { page, line: line.line, text, timestamp, isInHit, matches };
-    });
-}
-
-async function readContexts(
+/** Returns the pages of each hit. Consecutive hits on the same pages share one read. */
+async function getPagesOfHits(
   sql: SqlReader,
   hits: readonly SearchHit[],
   marginPageCount: number,
-  yieldIfDue: () => Promise<void>,
-): Promise<Map<SearchHit, ContextLine[]>> {
-  const spans = uniqBy(hits.map(getPageSpan), getSpanKey);
+): Promise<StoredPage[][]> {
+  const spans: PageSpan[] = [];
+  const spanIndexes = hits.map(({ transcriptId, range: { start, end } }) => {
+    const previous = spans.at(-1);
+    const isRepeated =
+      previous?.transcriptId === transcriptId &&
+      previous.firstPage === start.page &&
+      previous.lastPage === end.page;
+    if (!isRepeated) spans.push({ transcriptId, firstPage: start.page, lastPage: end.page });
+    return spans.length - 1;
+  });
   const pagesOfSpans = await getPagesOfSpans(sql, spans, marginPageCount);
-  const pagesByKey = new Map(spans.map((span, index) => [getSpanKey(span), pagesOfSpans[index]]));
-  const contextByHit = new Map<SearchHit, ContextLine[]>();
-  for (const hit of hits) {
-    const lines = (pagesByKey.get(getSpanKey(getPageSpan(hit))) ?? []).flatMap(({ page, lines }) =>
-      lines.map(({ line, text, timestamp }) => ({ page, line, text, timestamp })),
-    );
-    contextByHit.set(hit, selectContext(hit, lines));
-    await yieldIfDue();
-  }
-  return contextByHit;
+  return spanIndexes.map((spanIndex) => pagesOfSpans[spanIndex] ?? []);
 }
 
-function isComplete(context: readonly ContextLine[] = []): boolean {
-  return context.filter((line) => !line.isInHit).length === 2 * CONTEXT_LINE_COUNT;
-}
-
-/** Returns the lines of each hit with two more on each side, across page breaks too. */
+/** Returns the lines of each of a few hundred hits, with two more on each side across pages. */
 export async function loadHitContexts(
   { database }: DataContext,
   hits: readonly SearchHit[],
   signal?: AbortSignal,
 ): Promise<ContextLine[][]> {
-  const yieldIfDue = createYieldPoint(signal);
+  throwIfCancelled(signal);
+  const contextByHit = new Map<SearchHit, ContextLine[]>();
+  let pendingHits = hits;
   // Most hits have their context on their own page. A page can hold as little as one line.
-  const contexts = await readContexts(database, hits, 0, yieldIfDue);
-  const edgeHits = hits.filter((hit) => !isComplete(contexts.get(hit)));
-  const edgeContexts = await readContexts(database, edgeHits, CONTEXT_LINE_COUNT, yieldIfDue);
-  return hits.map((hit) => edgeContexts.get(hit) ?? contexts.get(hit) ?? []);
+  for (const marginPageCount of [0, CONTEXT_LINE_COUNT]) {
+    const pagesOfHits = await getPagesOfHits(database, pendingHits, marginPageCount);
+    pendingHits = pendingHits.filter((hit, index) => {
+      const context = selectContext(hit, pagesOfHits[index] ?? [], CONTEXT_LINE_COUNT);
+      contextByHit.set(hit, context);
+      return context.filter((line) => !line.isInHit).length < 2 * CONTEXT_LINE_COUNT;
+    });
+  }
+  return hits.map((hit) => contextByHit.get(hit) ?? []);
+}
+
+/** Returns the characters to mark for each of any number of hits. */
+export async function loadMatchedText(
+  { database }: DataContext,
+  hits: readonly SearchHit[],
+  signal: AbortSignal,
+): Promise<MatchedText[][]> {
+  const yieldIfDue = createYieldPoint(signal);
+  const matchesOfHits: MatchedText[][] = [];
+  for (const batch of chunk(hits, HITS_PER_BATCH)) {
+    const pagesOfHits = await getPagesOfHits(database, batch, 0);
+    for (const [index, hit] of batch.entries()) {
+      const lines = selectContext(hit, pagesOfHits[index] ?? [], 0);
+      matchesOfHits.push(lines.flatMap((line) => line.matches));
+      await yieldIfDue();
+    }
+  }
+  return matchesOfHits;
 }

@@ -28,7 +28,7 @@ export function parseQuery({ query, isWholeWord, role }: SearchRequest): ParsedQ
   if (query.length > MAX_QUERY_LENGTH) {
     throw new UserFacingError(
       `Invalid query: length ${query.length} is above ${MAX_QUERY_LENGTH}`,
-      t('search.errors.queryTooLong', { maxLength: MAX_QUERY_LENGTH.toLocaleString('en-US') }),
+      t('search.errors.queryTooLong', { maxLength: MAX_QUERY_LENGTH }),
     );
   }
   // iOS cuts a bound string at NUL.

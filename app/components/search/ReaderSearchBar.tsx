@@ -1,0 +1,174 @@
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { ActivityIndicator, Keyboard, View } from 'react-native';
+import type { Transcript } from '../../data/core/entities';
+import { getUserMessage } from '../../data/core/errors';
+import { compareLinePositions, type LinePosition, type LineRange } from '../../data/core/lineRange';
+import { createStyles, useTheme } from '../../design/theme';
+import { SPACING } from '../../design/tokens';
+import { useSizeClass } from '../../design/useSizeClass';
+import { loadMatchedText, type MatchedText } from '../../features/search/loadHitContexts';
+import { searchTranscripts, type SearchResult } from '../../features/search/searchTranscripts';
+import { useData } from '../../hooks/appContext';
+import { t } from '../../i18n';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { Chip } from '../Chip';
+import { IconButton } from '../IconButton';
+import { Notice } from '../Notice';
+import { SearchField } from '../SearchField';
+import { useSearchTask } from './useSearchTask';
+
+export interface MatchSpan extends MatchedText {
+  isCurrent: boolean;
+}
+
+interface ReaderSearchBarProps {
+  transcript: Transcript;
+  initialQuery: string;
+  isWholeWord?: boolean;
+  /** The first hit at or after this position becomes the current one when the query changes. */
+  getPosition: () => LinePosition;
+  onMatchesChange: (spans: readonly MatchSpan[]) => void;
+  /** Called whenever the current hit changes. */
+  onJump: (range: LineRange) => void;
+  onClose: () => void;
+}
+
+interface ReaderResult extends SearchResult {
+  matchesOfHits: MatchedText[][];
+  initialIndex: number;
+}
+
+function formatPosition({ hits, isCapped }: ReaderResult, currentIndex: number): string {
+  if (hits.length === 0) return t('search.reader.noMatches');
+  const values = { position: currentIndex + 1, count: hits.length };
+  return t(isCapped ? 'search.reader.cappedPosition' : 'search.reader.position', values);
+}
+
+/** Searches one transcript as the user types, and steps through the hits. */
+export function ReaderSearchBar(props: ReaderSearchBarProps): ReactNode {
+  const { transcript, initialQuery, getPosition, onMatchesChange, onJump, onClose } = props;
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { isCompact } = useSizeClass();
+  const data = useData();
+  const [query, setQuery] = useState(initialQuery);
+  const [isWholeWord, setIsWholeWord] = useState(props.isWholeWord ?? false);
+  const [selection, setSelection] = useState<{ result: ReaderResult; index: number } | null>(null);
+
+  const request = { query: query.trim(), isWholeWord, role: null };
+  const key = request.query === '' ? null : JSON.stringify([request, transcript.filePath]);
+  const task = useSearchTask<ReaderResult>(key, async (signal) => {
+    const { hits, isCapped } = await searchTranscripts(data, [transcript], request, { signal });
+    const matchesOfHits = await loadMatchedText(data, hits, signal);
+    const position = getPosition();
+    const nextIndex = hits.findIndex(
+      ({ range }) => compareLinePositions(range.start, position) >= 0,
+    );
+    return { hits, isCapped, matchesOfHits, initialIndex: Math.max(0, nextIndex) };
+  });
+  const result = task.value;
+  const hitCount = result?.hits.length ?? 0;
+  const currentIndex =
+    selection && selection.result === result ? selection.index : (result?.initialIndex ?? 0);
+
+  const showCurrentHit = useEffectEvent(() => {
+    onMatchesChange(
+      (result?.matchesOfHits ?? []).flatMap((matches, index) =>
+        matches.map((match) => ({ ...match, isCurrent: index === currentIndex })),
+      ),
+    );
+    const currentHit = result?.hits[currentIndex];
+    if (currentHit) onJump(currentHit.range);
+  });
+  useEffect(() => showCurrentHit(), [result, selection]);
+
+  function stepHit(step: 1 | -1): void {
+    Keyboard.dismiss();
+    if (result) setSelection({ result, index: (currentIndex + step + hitCount) % hitCount });
+  }
+
+  const closeButton = (
+    <IconButton icon="close" label={t('search.reader.close')} onPress={onClose} />
+  );
+  const controls = (
+    <>
+      <Chip
+        label={t('search.wholeWord')}
+        isChecked={isWholeWord}
+        onPress={() => setIsWholeWord(!isWholeWord)}
+      />
+      <View style={[styles.status, isCompact && styles.compactStatus]}>
+        {task.isSearching && (
+          <ActivityIndicator color={colors.textSecondary} aria-label={t('search.searching')} />
+        )}
+        {result && !task.isSearching && (
+          <AppText variant="secondary" color="textSecondary" aria-live="polite">
+            {formatPosition(result, currentIndex)}
+          </AppText>
+        )}
+      </View>
+      <IconButton
+        icon="chevron-up"
+        label={t('search.reader.previous')}
+        disabled={hitCount === 0}
+        onPress={() => stepHit(-1)}
+      />
+      <IconButton
+        icon="chevron-down"
+        label={t('search.reader.next')}
+        disabled={hitCount === 0}
+        onPress={() => stepHit(1)}
+      />
+    </>
+  );
+
+  return (
+    <View style={styles.bar}>
+      <View style={styles.row}>
+        <SearchField
+          label={t('search.reader.field')}
+          value={query}
+          onChangeText={setQuery}
+          autoFocus={initialQuery === ''}
+          containerStyle={styles.field}
+        />
+        {!isCompact && controls}
+        {closeButton}
+      </View>
+      {isCompact && <View style={styles.row}>{controls}</View>}
+      {task.error !== undefined && (
+        <Notice
+          tone="error"
+          message={getUserMessage(task.error, t('common.errors.read'))}
+          style={styles.notice}
+        >
+          <Button label={t('common.retry')} variant="plain" onPress={task.retry} />
+        </Notice>
+      )}
+      {result?.isCapped && (
+        <Notice
+          tone="warning"
+          message={t('search.reader.capped', { count: hitCount })}
+          style={styles.notice}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  bar: {
+    paddingVertical: SPACING.xs,
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+    backgroundColor: colors.background,
+  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  field: { flex: 1, marginRight: SPACING.xs },
+  status: { minWidth: 84, alignItems: 'flex-end', paddingHorizontal: SPACING.xs },
+  compactStatus: { flex: 1, minWidth: 0 },
+  notice: { marginVertical: SPACING.xs, marginRight: SPACING.sm },
+}));

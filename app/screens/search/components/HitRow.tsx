@@ -1,0 +1,83 @@
+import { memo, useEffect, type ReactNode } from 'react';
+import { Keyboard, View } from 'react-native';
+import { useStore } from 'zustand';
+import { AppText } from '../../../components/AppText';
+import { CheckMark } from '../../../components/ChoiceRow';
+import { Touchable } from '../../../components/Touchable';
+import { formatCitation } from '../../../data/core/lineRange';
+import { collapseWhitespace } from '../../../data/core/names';
+import { createStyles } from '../../../design/theme';
+import { SPACING, TOUCH_TARGET } from '../../../design/tokens';
+import { useSizeClass } from '../../../design/useSizeClass';
+import type { SearchHit } from '../../../features/search/findHits';
+import { t } from '../../../i18n';
+import { useAppNavigation } from '../../../navigation/routes';
+import { selectContext, type ResultStore } from '../stores/resultStore';
+import { ContextLines, ContextPlaceholder } from './ContextLines';
+
+interface HitRowProps {
+  store: ResultStore;
+  deponent: string;
+  hit: SearchHit;
+  hitIndex: number;
+}
+
+export const HitRow = memo(function HitRow(props: HitRowProps): ReactNode {
+  const { store, deponent, hit, hitIndex } = props;
+  const styles = useStyles();
+  const { isCompact } = useSizeClass();
+  const navigation = useAppNavigation();
+  const isChecked = useStore(store, (state) => !state.uncheckedHits.has(hit));
+  const context = useStore(store, (state) => selectContext(state, hitIndex));
+  useEffect(() => void store.getState().loadContext(hitIndex), [store, hitIndex]);
+
+  function openHit(): void {
+    const { query, isWholeWord } = store.getState().input.request;
+    const { transcriptId, range } = hit;
+    Keyboard.dismiss();
+    navigation.navigate('Reader', { transcriptId, range, query, isWholeWord });
+  }
+
+  const citation = formatCitation(hit.range);
+  const hitLines = Array.isArray(context) ? context.filter((line) => line.isInHit) : [];
+  const text = collapseWhitespace(hitLines.map((line) => line.text).join(' '));
+  return (
+    <View style={styles.row}>
+      <Touchable
+        role="checkbox"
+        aria-label={t('search.selectHit', { deponent, citation })}
+        aria-checked={isChecked}
+        onPress={() => store.getState().toggleHit(hit)}
+        style={styles.checkbox}
+      >
+        <CheckMark isChecked={isChecked} />
+      </Touchable>
+      <Touchable
+        aria-label={t('search.hit', { deponent, citation, text })}
+        accessibilityHint={t('search.hitHint')}
+        onPress={openHit}
+        style={[styles.content, !isCompact && styles.regularContent]}
+      >
+        <AppText isSemibold color="primary" style={!isCompact && styles.citationColumn}>
+          {citation}
+        </AppText>
+        <View style={!isCompact && styles.linesColumn}>
+          {Array.isArray(context) && <ContextLines lines={context} isCompact={isCompact} />}
+          {context === undefined && <ContextPlaceholder />}
+          {context === 'failed' && (
+            <AppText color="textSecondary">{t('search.contextFailed')}</AppText>
+          )}
+        </View>
+      </Touchable>
+    </View>
+  );
+});
+
+const useStyles = createStyles(({ colors }) => ({
+  row: { flexDirection: 'row', borderBottomWidth: 1, borderBottomColor: colors.border },
+  checkbox: { width: TOUCH_TARGET + 2, paddingLeft: SPACING.lg - 2, paddingTop: 10 },
+  content: { flex: 1, gap: 2, paddingVertical: 10, paddingRight: SPACING.lg },
+  regularContent: { flexDirection: 'row', gap: SPACING.sm },
+  citationColumn: { minWidth: 112 },
+  linesColumn: { flex: 1 },
+}));

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+import { Button } from '../../../components/Button';
+import { FooterBar } from '../../../components/FooterBar';
+import { SPACING } from '../../../design/tokens';
+import { useSizeClass } from '../../../design/useSizeClass';
+import { t } from '../../../i18n';
+import { useResultActions } from '../hooks/useResultActions';
+import type { ResultStore } from '../stores/resultStore';
+
+interface ResultFooterProps {
+  store: ResultStore;
+  isSearching: boolean;
+}
+
+export function ResultFooter({ store, isSearching }: ResultFooterProps): ReactNode {
+  const { isCompact } = useSizeClass();
+  const { codeAllHits, showReport } = useResultActions(store);
+  const count = useStore(store, (state) => state.hits.length);
+  const selectedCount = count - useStore(store, (state) => state.uncheckedHits.size);
+  // A phone has little room above its keyboard, so it states the selection only once it changes.
+  const hasStatus = !isSearching && (!isCompact || selectedCount < count);
+  const buttonProps = {
+    disabled: isSearching || selectedCount === 0,
+    style: isCompact && styles.compactButton,
+  };
+  return (
+    <FooterBar status={hasStatus ? t('search.selected', { selectedCount, count }) : undefined}>
+      <Button
+        label={t('search.report.action')}
+        icon={isCompact ? undefined : 'reader-outline'}
+        variant="secondary"
+        onPress={() => showReport()}
+        {...buttonProps}
+      />
+      <Button
+        label={t('search.code.action')}
+        icon={isCompact ? undefined : 'pricetag'}
+        onPress={() => codeAllHits()}
+        {...buttonProps}
+      />
+    </FooterBar>
+  );
+}
+
+const styles = StyleSheet.create({
+  compactButton: { flexGrow: 1, paddingHorizontal: SPACING.sm },
+});

@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+import { useStore } from 'zustand';
+import { AppText } from '../../../components/AppText';
+import { Touchable } from '../../../components/Touchable';
+import { createStyles, useTheme } from '../../../design/theme';
+import { SPACING, TOUCH_TARGET } from '../../../design/tokens';
+import { t } from '../../../i18n';
+import type { ResultStore } from '../stores/resultStore';
+
+interface ResultSummaryProps {
+  store: ResultStore;
+  transcriptCount: number;
+  isSearching: boolean;
+}
+
+export function ResultSummary({
+  store,
+  transcriptCount,
+  isSearching,
+}: ResultSummaryProps): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { hits, isCapped, uncheckedHits, setAllChecked } = useStore(store);
+  const isAllChecked = uncheckedHits.size === 0;
+
+  if (isSearching) {
+    return (
+      <View style={styles.summary}>
+        <ActivityIndicator color={colors.textSecondary} />
+        <AppText color="textSecondary">{t('search.searching')}</AppText>
+      </View>
+    );
+  }
+  return (
+    <View style={styles.summary}>
+      <AppText variant="secondary" color="textSecondary" aria-live="polite" style={styles.counts}>
+        <AppText isSemibold>
+          {t(isCapped ? 'search.firstMatches' : 'search.matchCount', { count: hits.length })}
+        </AppText>{' '}
+        {t('search.inTranscripts', { count: transcriptCount })}
+      </AppText>
+      <Touchable feedback="fade" onPress={() => setAllChecked(!isAllChecked)} style={styles.button}>
+        <AppText variant="secondary" color="primary" isSemibold>
+          {t(isAllChecked ? 'search.selectNone' : 'search.selectAll')}
+        </AppText>
+      </Touchable>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  summary: {
+    minHeight: TOUCH_TARGET + 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingLeft: SPACING.lg,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
+  counts: { flex: 1 },
+  button: {
+    minHeight: TOUCH_TARGET,
+    justifyContent: 'center',
+    paddingLeft: SPACING.xs,
+    paddingRight: SPACING.lg,
+  },
+}));

@@ -1,0 +1,53 @@
+import { useMemo } from 'react';
+import { useSearchTask, type SearchTask } from '../../../components/search/useSearchTask';
+import type { Scope, Transcript } from '../../../data/core/entities';
+import { getWitnessKey } from '../../../data/core/names';
+import type { SearchRequest } from '../../../features/search/parseQuery';
+import { searchTranscripts, type SearchResult } from '../../../features/search/searchTranscripts';
+import { useData } from '../../../hooks/appContext';
+import { createResultStore, type ResultStore } from '../stores/resultStore';
+
+function selectTranscripts(
+  transcripts: readonly Transcript[],
+  scope: Scope,
+): readonly Transcript[] {
+  if (scope.kind === 'case') return transcripts;
+  if (scope.kind === 'transcript') return transcripts.filter(({ id }) => id === scope.transcriptId);
+  const witnessKey = getWitnessKey(scope.deponent);
+  return transcripts.filter(({ deponent }) => getWitnessKey(deponent) === witnessKey);
+}
+
+/**
+ * Searches as the inputs change. Of the transcripts, only their text and labels count as an input,
+ * so reading or designating leaves the list, its ticks and its scroll position alone.
+ */
+export function useCaseSearch(
+  caseId: string,
+  caseTranscripts: readonly Transcript[] | undefined,
+  scope: Scope,
+  typedRequest: SearchRequest,
+): SearchTask<ResultStore> {
+  const data = useData();
+  const { transcripts, scopeKey } = useMemo(() => {
+    const inScope = selectTranscripts(caseTranscripts ?? [], scope);
+    const versions = inScope.map((item) => [item.filePath, item.deponent, item.date, item.volume]);
+    return { transcripts: inScope, scopeKey: JSON.stringify([scope, versions]) };
+  }, [caseTranscripts, scope]);
+  const request = { ...typedRequest, query: typedRequest.query.trim() };
+  const key = JSON.stringify(request) + scopeKey;
+
+  const canSearch = caseTranscripts !== undefined && request.query !== '';
+  return useSearchTask<ResultStore>(canSearch ? key : null, async (signal, publishValue) => {
+    const store = createResultStore(data, { key, caseId, request, scope, transcripts });
+    const showResult = async (result: SearchResult): Promise<ResultStore> => {
+      store.setState(result);
+      await store.getState().loadContext(0);
+      return store;
+    };
+    const result = await searchTranscripts(data, transcripts, request, {
+      signal,
+      onFirstHits: async (hits) => publishValue(await showResult({ hits, isCapped: false })),
+    });
+    return showResult(result);
+  });
+}

@@ -1,0 +1,93 @@
+import { FlashList } from '@shopify/flash-list';
+import { useDeferredValue, useMemo, type ReactNode } from 'react';
+import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
+import { SectionHeader } from '../../../components/SectionHeader';
+import type { Transcript } from '../../../data/core/entities';
+import { foldText } from '../../../data/core/searchText';
+import type { WordIndexEntry } from '../../../features/search/buildWordIndex';
+import { t } from '../../../i18n';
+import { useAppNavigation } from '../../../navigation/routes';
+import { WordRow } from './WordRow';
+
+/** A string is the heading of the words that follow it. */
+type WordListRow = string | WordIndexEntry;
+
+/** Groups the matching entries by initial. Numbers come last, where they are not in the way. */
+function buildRows(entries: readonly WordIndexEntry[], filterText: string): WordListRow[] {
+  const foldedFilter = foldText(filterText);
+  const wordRows: WordListRow[] = [];
+  const numberRows: WordListRow[] = [];
+  let currentInitial: string | undefined;
+  for (const entry of entries.filter(({ key }) => key.includes(foldedFilter))) {
+    const [initial = ''] = entry.key;
+    if (initial <= '9') {
+      numberRows.push(entry);
+      continue;
+    }
+    if (initial !== currentInitial) wordRows.push(initial.toUpperCase());
+    currentInitial = initial;
+    wordRows.push(entry);
+  }
+  return numberRows.length === 0
+    ? wordRows
+    : [...wordRows, t('search.wordIndex.numbers'), ...numberRows];
+}
+
+interface WordListProps {
+  transcript: Transcript;
+  entries: readonly WordIndexEntry[];
+  filterText: string;
+}
+
+export function WordList({ transcript, entries, ...props }: WordListProps): ReactNode {
+  const navigation = useAppNavigation();
+  const filterText = useDeferredValue(props.filterText);
+  const rows = useMemo(() => buildRows(entries, filterText), [entries, filterText]);
+  const { caseId, id: transcriptId } = transcript;
+
+  if (entries.length === 0) {
+    return (
+      <EmptyState
+        icon="list-outline"
+        title={t('search.wordIndex.emptyTitle')}
+        message={t('search.wordIndex.emptyMessage')}
+      />
+    );
+  }
+  if (rows.length === 0) {
+    return (
+      <EmptyState
+        icon="search-outline"
+        title={t('search.wordIndex.noMatchesTitle')}
+        message={t('search.wordIndex.noMatchesMessage', { text: filterText })}
+      >
+        <Button
+          label={t('search.noMatches.searchCase')}
+          variant="secondary"
+          onPress={() => navigation.navigate('Search', { caseId, query: filterText })}
+        />
+      </EmptyState>
+    );
+  }
+
+  const searchWord = (query: string): void =>
+    navigation.navigate('Search', { caseId, transcriptId, query, isWholeWord: true });
+  return (
+    <FlashList
+      key={filterText}
+      data={rows}
+      getItemType={(row) => typeof row}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      renderItem={({ item: row }) =>
+        typeof row === 'string' ? (
+          <SectionHeader title={row} />
+        ) : (
+          <WordRow entry={row} onPress={() => searchWord(row.word)} />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Icon } from '../../../components/Icon';
+import { CountLabel } from '../../../components/SectionHeader';
+import { Touchable } from '../../../components/Touchable';
+import { formatLinePosition } from '../../../data/core/lineRange';
+import { createStyles } from '../../../design/theme';
+import { SPACING, TOUCH_TARGET } from '../../../design/tokens';
+import { useSizeClass } from '../../../design/useSizeClass';
+import type { WordIndexEntry } from '../../../features/search/buildWordIndex';
+import { t } from '../../../i18n';
+
+function formatCitations({ positions, lineCount }: WordIndexEntry): string {
+  const citations = positions.map(formatLinePosition).join(', ');
+  const count = lineCount - positions.length;
+  return count > 0 ? t('search.wordIndex.moreCitations', { citations, count }) : citations;
+}
+
+interface WordRowProps {
+  entry: WordIndexEntry;
+  onPress: () => void;
+}
+
+export function WordRow({ entry, onPress }: WordRowProps): ReactNode {
+  const styles = useStyles();
+  const { isCompact } = useSizeClass();
+  const { word, occurrenceCount } = entry;
+  return (
+    <Touchable
+      aria-label={t('search.wordIndex.entry', { word, count: occurrenceCount })}
+      accessibilityHint={t('search.wordIndex.entryHint')}
+      onPress={onPress}
+      style={styles.row}
+    >
+      <View style={[styles.texts, !isCompact && styles.columns]}>
+        <AppText isSemibold style={!isCompact && styles.wordColumn}>
+          {word}
+        </AppText>
+        <AppText variant="secondary" color="textSecondary" style={!isCompact && styles.texts}>
+          {formatCitations(entry)}
+        </AppText>
+      </View>
+      <CountLabel count={occurrenceCount} />
+      <Icon name="chevron-forward" size={16} color="textSecondary" />
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  row: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
+  texts: { flex: 1 },
+  columns: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.lg },
+  wordColumn: { width: 200 },
+}));
