@@ -13,7 +13,7 @@ import { StorageAccountRow } from './StorageAccountRow';
 import { useBrowseConnection } from './useBrowseConnection';
 import { useIsOnline } from './useIsOnline';
 import { useSignIn } from './useSignIn';
-import { useStorageAccounts, type StorageAccount } from './useStorageAccounts';
+import { getUsableConnection, useStorageAccounts, type StorageAccount } from './useStorageAccounts';
 
 interface SourceListProps {
   /** Called only with at least one file. */
@@ -33,9 +33,7 @@ export function SourceList({ onFilesSelected }: SourceListProps): ReactNode {
       return (await services.pickFiles({ allowsMultiple: true })).map(toSourceFile);
     }
     const connection =
-      account.connection && account.connection.state !== 'expired'
-        ? account.connection
-        : await signIn(account.provider, account.connection);
+      getUsableConnection(account) ?? (await signIn(account.provider, account.connection));
     return connection ? browseConnection(connection) : [];
   }
 

@@ -44,21 +44,15 @@ function getSubtitle({ provider, connection, canSignIn }: StorageAccount): strin
   return t(provider === 'webdav' ? 'storage.sources.webDavHint' : 'storage.sources.notConnected');
 }
 
-function getSignInLabel({ connection, canSignIn }: StorageAccount): string | null {
-  if (!canSignIn) return null;
-  if (!connection) return t('storage.connect');
-  return connection.state === 'expired' ? t('storage.reconnect') : null;
-}
-
 /** A remote source with its state, for the Import screen and Settings. */
 export function StorageAccountRow({
   account,
   isOnline,
   ...rowProps
 }: StorageAccountRowProps): ReactNode {
-  const { provider, connection } = account;
+  const { provider, connection, canSignIn } = account;
   const status = getStatus(account, isOnline);
-  const signInLabel = isOnline ? getSignInLabel(account) : null;
+  const canConnect = isOnline && canSignIn && !connection;
   const hasChevron = rowProps.onPress && !rowProps.onShowActions;
   return (
     <ListRow
@@ -70,9 +64,9 @@ export function StorageAccountRow({
         <IconTile icon={PROVIDER_ICONS[provider]} color={isOnline ? 'primary' : 'textSecondary'} />
       }
       trailing={
-        signInLabel && !rowProps.onShowActions ? (
-          <AppText variant="secondary" isSemibold color="primary" style={styles.signInLabel}>
-            {signInLabel}
+        canConnect ? (
+          <AppText variant="secondary" isSemibold color="primary" style={styles.connectLabel}>
+            {t('storage.connect')}
           </AppText>
         ) : (
           hasChevron && <Icon name="chevron-forward" size={18} color="textSecondary" />
@@ -84,6 +78,14 @@ export function StorageAccountRow({
           <Icon name={STATUSES[status].icon} size={15} color={STATUSES[status].color} />
           <AppText variant="secondary" color={STATUSES[status].color} style={styles.statusText}>
             {t(`storage.status.${status}`)}
+            {status === 'expired' && (
+              <>
+                {' · '}
+                <AppText variant="secondary" isSemibold color="primary">
+                  {t('storage.reconnect')}
+                </AppText>
+              </>
+            )}
           </AppText>
         </View>
       )}
@@ -92,7 +94,7 @@ export function StorageAccountRow({
 }
 
 const styles = StyleSheet.create({
-  signInLabel: { maxWidth: '40%' },
+  connectLabel: { maxWidth: '40%' },
   status: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   statusText: { flexShrink: 1 },
 });

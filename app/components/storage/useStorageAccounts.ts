@@ -17,6 +17,11 @@ export interface StorageAccount {
   canSignIn: boolean;
 }
 
+/** Returns undefined when the user has to sign in first. */
+export function getUsableConnection({ connection }: StorageAccount): StorageConnection | undefined {
+  return connection?.state === 'expired' ? undefined : connection;
+}
+
 function listAccounts(
   { storage }: StorageContext,
   connections: readonly StorageConnection[],

@@ -1,5 +1,6 @@
 import { isEqual, omit } from 'es-toolkit';
 import { useEffect, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
 import type { StorageConnection } from '../../data/core/storageConnection';
 import { connectWebDavServer } from '../../features/storage/connectionActions';
 import { StorageError, type StorageFailureReason } from '../../features/storage/StorageError';
@@ -46,6 +47,8 @@ export function useWebDavForm(
   useEffect(() => () => controllerRef.current?.abort(), []);
 
   const submission = useSubmit(async () => {
+    // On a small phone the keyboard would hide a field's error.
+    Keyboard.dismiss();
     const result = webDavLoginSchema.safeParse(login);
     const issues = result.error?.issues ?? [];
     setFieldErrors(Object.fromEntries(issues.map(({ path, message }) => [path[0], message])));

@@ -5,6 +5,7 @@ import { QueryView } from '../../../components/QueryView';
 import { StorageAccountRow } from '../../../components/storage/StorageAccountRow';
 import { useIsOnline } from '../../../components/storage/useIsOnline';
 import {
+  getUsableConnection,
   useStorageAccounts,
   type StorageAccount,
 } from '../../../components/storage/useStorageAccounts';
@@ -19,14 +20,14 @@ export function AccountList(): ReactNode {
     const showActions =
       account.connection &&
       ((event: GestureResponderEvent) => showAccountActions(account, getAnchor(event)));
-    const canConnect = isOnline && account.canSignIn;
+    const canConnect = isOnline && account.canSignIn && !getUsableConnection(account);
     return (
       <StorageAccountRow
         key={account.key}
         account={account}
         isOnline={isOnline}
         hasSeparator={hasSeparator}
-        onPress={showActions ?? (canConnect ? () => connect(account) : undefined)}
+        onPress={canConnect ? () => connect(account) : showActions}
         onShowActions={showActions}
       />
     );
