@@ -1,4 +1,5 @@
 import { format } from 'date-fns';
+import { takeWhile } from 'es-toolkit';
 import type { ReportFormat } from '../../data/core/entities';
 import type { ProgressOptions } from '../../data/core/progress';
 import type { DataContext } from '../../data/dataContext';
@@ -15,13 +16,27 @@ export const REPORT_MIME_TYPES: Record<ReportFormat, string> = {
   xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
 };
 
-// Long names are shortened so that the file name's own limit does not cut off the title and date.
-const MAX_NAME_PART_LENGTH = 60;
+// Names are shortened so that the file name's own limit does not cut off the title and date.
+const MAX_NAME_BYTES = 75;
+
+function shortenName(name: string): string {
+  const encoder = new TextEncoder();
+  let byteCount = 0;
+  return takeWhile([...name], (character) => {
+    byteCount += encoder.encode(character).length;
+    return byteCount <= MAX_NAME_BYTES;
+  }).join('');
+}
 
 function formatFileName(file: ReportFile, extension: ReportFormat): string {
-  const parts = [file.caseName, file.title, file.subject, format(file.createdAt, 'yyyy-MM-dd')];
-  const shortParts = parts.map((part) => [...part].slice(0, MAX_NAME_PART_LENGTH).join(''));
-  return `${shortParts.join(' - ')}.${extension}`;
+  const { caseName, title, subject, createdAt } = file;
+  const parts = [
+    shortenName(caseName),
+    title,
+    shortenName(subject),
+    format(createdAt, 'yyyy-MM-dd'),
+  ];
+  return `${parts.join(' - ')}.${extension}`;
 }
 
 /**

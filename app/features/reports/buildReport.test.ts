@@ -1,0 +1,160 @@
+import {
+  addDesignation,
+  addIssueCode,
+  addMarkup,
+  addTranscript,
+} from '../../../test/helpers/fixtures';
+import { readSheetRows, readText } from '../../../test/helpers/reportFiles';
+import { createReportCase } from '../../../test/helpers/reportFixtures';
+
+async function generateRows(generate, changes) {
+  const [header, ...rows] = readSheetRows((await generate({ format: 'xlsx', ...changes })).uri);
+  return rows.map((row) => Object.fromEntries(header.map((name, index) => [name, row[index]])));
+}
+
+function serializeContent({ content }) {
+  return content.format === 'pdf'
+    ? content.blocks.map((block) => block.renderHtml()).join('')
+    : JSON.stringify(content);
+}
+
+test('orders by date, page and line, and never interleaves transcripts of one date', async () => {
+  const { data, caseId, transcriptId, issueCodeId, generate } = await createReportCase({
+    volume: 2,
+  });
+  const firstVolume = await addTranscript(data, caseId, { volume: 1 });
+  const earlier = await addTranscript(data, caseId, { deponent: 'Z. Roe', date: '2026-01-05' });
+  for (const id of [transcriptId, firstVolume.id, earlier.id]) {
+    await addDesignation(data, id, issueCodeId, '2:10');
+    await addDesignation(data, id, issueCodeId, '2:9');
+  }
+  const rows = await generateRows(generate);
+  expect(rows.map((row) => `${row.Deponent} ${row.Start}`)).toEqual([
+    'Z. Roe 2:9',
+    'Z. Roe 2:10',
+    'J. Doe, Vol. 1 2:9',
+    'J. Doe, Vol. 1 2:10',
+    'J. Doe, Vol. 2 2:9',
+    'J. Doe, Vol. 2 2:10',
+  ]);
+});
+
+test('groups by issue code name, with notes and flags that stand alone last', async () => {
+  const { data, caseId, transcriptId, issueCodeId, generate } = await createReportCase();
+  const bias = await addIssueCode(data, caseId, { name: 'Bias' });
+  await addMarkup(data, transcriptId, 'flag', '1:1');
+  await addDesignation(data, transcriptId, issueCodeId, '1:5');
+  await addDesignation(data, transcriptId, bias.id, '2:5');
+  await addDesignation(data, transcriptId, issueCodeId, '3:5');
+  const rows = await generateRows(generate, { groupBy: 'issueCode' });
+  expect(rows.map((row) => row.Start)).toEqual(['2:5', '1:5', '3:5', '1:1']);
+});
+
+test('a witness scope leaves out the other witnesses', async () => {
+  const { data, caseId, transcriptId, issueCodeId, generate } = await createReportCase();
+  const other = await addTranscript(data, caseId, { deponent: 'Z. Roe' });
+  await addDesignation(data, transcriptId, issueCodeId, '1:1');
+  await addDesignation(data, other.id, issueCodeId, '1:2');
+  const rows = await generateRows(generate, { scope: { kind: 'witness', deponent: 'Z. Roe' } });
+  expect(rows).toMatchObject([{ Deponent: 'Z. Roe', Start: '1:2' }]);
+});
+
+test('a Summary merges a note and a flag that stand alone on the same lines', async () => {
+  const { data, transcriptId, generate } = await createReportCase();
+  await addMarkup(data, transcriptId, 'flag', '2:1-2:2');
+  await addMarkup(data, transcriptId, 'note', '2:1-2:2', 'Check the date');
+  expect(await generateRows(generate)).toMatchObject([
+    { Start: '2:1', End: '2:2', 'Issue Code': '', Note: 'Check the date', Flagged: 'Yes' },
+  ]);
+});
+
+test('a note or flag on part of a designation goes with it, under its own citation', async () => {
+  const { data, transcriptId, issueCodeId, generate } = await createReportCase();
+  await addDesignation(data, transcriptId, issueCodeId, '1:20-2:5', { note: 'Key admission' });
+  await addMarkup(data, transcriptId, 'note', '2:4-2:8', 'Check the date');
+  await addMarkup(data, transcriptId, 'flag', '1:22');
+  expect(await generateRows(generate)).toMatchObject([
+    { Note: 'Key admission\nNote at 2:4–2:8: Check the date', Flagged: 'Yes (1:22)' },
+  ]);
+});
+
+test('a Summary marks an excerpt that stops before the end of its range', async () => {
+  const { data, transcriptId, issueCodeId, generate } = await createReportCase();
+  await addDesignation(data, transcriptId, issueCodeId, '1:1-1:2');
+  await addDesignation(data, transcriptId, issueCodeId, '1:3-3:25');
+  const [shortRow, longRow] = await generateRows(generate);
+  expect(shortRow.Text).toBe('Q. What happened on day 1, hour 1? A. Nothing on day 1, hour 2.');
+  expect(longRow.Text).toMatch(/^Q\. What happened on day 1, hour 3\?.* …$/);
+});
+
+test('a Detailed TXT quotes numbered lines across a page break, and states its tags', async () => {
+  const { data, transcriptId, issueCodeId, generate } = await createReportCase({ volume: 2 });
+  await addDesignation(data, transcriptId, issueCodeId, '1:25-2:2', {
+    note: 'Café',
+    flagged: true,
+  });
+  await addMarkup(data, transcriptId, 'highlight', '2:1-2:2');
+  await addMarkup(data, transcriptId, 'underline', '2:2-2:9');
+  const text = readText((await generate({ type: 'detailed', includeMarkup: true })).uri);
+  expect(text).toContain('[H]Highlighted testimony[/H]  [U]Underlined testimony[/U]');
+  expect(text).toContain(
+    [
+      '1:25–2:2  |  Damages  |  Flagged  |  J. Doe, Vol. 2 · Mar 3, 2026',
+      '     1:25  Q.  What happened on day 1, hour 25?',
+      '      2:1  [H]A.  Nothing on day 2, hour 1.[/H]',
+      '      2:2  [H][U]Q.  What happened on day 2, hour 2?[/U][/H]',
+      '    Note: Café',
+    ].join('\r\n'),
+  );
+});
+
+const VARIANTS = [
+  ...['summary', 'detailed'].flatMap((type) =>
+    ['pdf', 'txt', 'xlsx'].map((format) => [type, format]),
+  ),
+  ['annotated', 'pdf'],
+];
+
+describe.each(VARIANTS)('a %s report as %s', (type, format) => {
+  async function createMarkedCase() {
+    const reportCase = await createReportCase();
+    const { data, transcriptId, issueCodeId } = reportCase;
+    await addDesignation(data, transcriptId, issueCodeId, '1:1-1:4', { note: 'secret one' });
+    await addMarkup(data, transcriptId, 'note', '1:2', 'secret two');
+    await addMarkup(data, transcriptId, 'note', '3:2', 'secret three');
+    await addMarkup(data, transcriptId, 'highlight', '1:1');
+    await addMarkup(data, transcriptId, 'underline', '1:2');
+    const serialize = async (changes) =>
+      serializeContent(await reportCase.build({ type, format, ...changes }));
+    return { ...reportCase, serialize };
+  }
+
+  test('has notes only when they are switched on', async () => {
+    const { serialize } = await createMarkedCase();
+    expect(await serialize({ includeNotes: true })).toMatch(/secret one.*secret two/s);
+    expect(await serialize({ includeNotes: false })).not.toContain('secret');
+  });
+
+  test('has highlights and underlines only when they are switched on', async () => {
+    const { serialize } = await createMarkedCase();
+    expect(await serialize({ includeMarkup: true })).toMatch(
+      /(<mark><b>|\[H\])Q\..*(<u><b>|\[U\])A\./s,
+    );
+    expect(await serialize({ includeMarkup: false })).not.toMatch(/<mark>|<u>|\[[HU]\]/);
+  });
+
+  test('with a filter has nothing of other codes, and no note that stands alone', async () => {
+    const { data, caseId, transcriptId, issueCodeId, serialize } = await createMarkedCase();
+    const bias = await addIssueCode(data, caseId, { name: 'Bias' });
+    await addDesignation(data, transcriptId, bias.id, '2:1', { note: 'secret four' });
+    const text = await serialize({ issueCodeIds: [issueCodeId] });
+    expect(text).toContain('secret one');
+    expect(text).not.toMatch(/Bias|secret three|secret four/);
+  });
+
+  test('is null when no designation matches the filter', async () => {
+    const { data, caseId, build } = await createMarkedCase();
+    const unusedCode = await addIssueCode(data, caseId, { name: 'Bias' });
+    expect(await build({ type, format, issueCodeIds: [unusedCode.id] })).toBeNull();
+  });
+});

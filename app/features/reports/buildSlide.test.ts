@@ -1,0 +1,54 @@
+import { addDesignation, buildPages, parseRange } from '../../../test/helpers/fixtures';
+import { inspectPdf } from '../../../test/helpers/reportFiles';
+import { createReportCase } from '../../../test/helpers/reportFixtures';
+import { buildSlide } from './buildSlide';
+import { generateReport } from './generateReport';
+
+async function printSlide({ data, printer, transcriptId }, citation) {
+  const buildDocument = () => buildSlide(data, transcriptId, parseRange(citation));
+  return inspectPdf((await generateReport(data, printer, buildDocument)).uri);
+}
+
+test('a slide is one landscape page with the testimony and citation, and no note or code', async () => {
+  const textByPosition = {
+    '2:1': '    Q.  Did you send',
+    '2:2': 'the <notice>?',
+    '2:3': '  A.  No.',
+  };
+  const reportCase = await createReportCase({ volume: 2, pages: buildPages({ textByPosition }) });
+  const { data, transcriptId, issueCodeId } = reportCase;
+  await addDesignation(data, transcriptId, issueCodeId, '2:1-2:3', { note: 'Private' });
+
+  const pages = await printSlide(reportCase, '2:1-2:3');
+  expect(pages).toMatchObject([{ width: 792, height: 612 }]);
+  expect(pages[0].text).toMatch(
+    /Q\. ?Did you send the <notice>\? A\. ?No\. Doe Dep\. vol\. 2, 2:1–3/,
+  );
+  expect(pages[0].text).not.toMatch(/Private|Damages/);
+});
+
+test('the longest range that is accepted still fits one page, below a long name', async () => {
+  const reportCase = await createReportCase({ deponent: 'Wilhelmina '.repeat(9).trim() });
+  const { data, transcriptId } = reportCase;
+  const isAccepted = (line) =>
+    buildSlide(data, transcriptId, parseRange(`1:1-1:${line}`)).then(Boolean, () => false);
+  let lastLine = 25;
+  while (!(await isAccepted(lastLine))) lastLine -= 1;
+
+  const pages = await printSlide(reportCase, `1:1-1:${lastLine}`);
+  expect(pages).toHaveLength(1);
+  expect(pages[0].text).toContain(`hour ${lastLine}`);
+});
+
+test('a range that is too long is refused with its citation', async () => {
+  const { data, transcriptId } = await createReportCase();
+  await expect(buildSlide(data, transcriptId, parseRange('1:1-3:25'))).rejects.toMatchObject({
+    userMessage: expect.stringContaining('1:1–3:25 is too long'),
+  });
+});
+
+test('a range of blank lines gives nothing to report', async () => {
+  const pages = buildPages({ textByPosition: { '1:1': '' } });
+  const { data, transcriptId } = await createReportCase({ pages });
+  expect(await buildSlide(data, transcriptId, parseRange('1:1'))).toBeNull();
+});

@@ -1,0 +1,78 @@
+import { XMLParser } from 'fast-xml-parser';
+import JSZip from 'jszip';
+import { readSheetRows, readWorkbook } from '../../../../test/helpers/reportFiles';
+import { writeWorkbook } from './writeWorkbook';
+
+function createSheet(rows, fields = {}) {
+  const columns = rows[0].map((_, index) => ({ header: `Column ${index}`, width: 20 + index }));
+  return { name: 'Report', titleRows: [], columns, rows, ...fields };
+}
+
+async function writeAndReadSheet(sheet) {
+  return readWorkbook(await writeWorkbook([sheet])).Sheets.Report;
+}
+
+test.each(['5:3', '=SUM(A1)', '+1', '007', '3/4', '<b>&amp;</b>', '山田 é', '  indented'])(
+  'the string %j stays text',
+  async (text) => {
+    const { A2: cell } = await writeAndReadSheet(createSheet([[text]]));
+    expect(cell).toMatchObject({ t: 's', v: text, z: '@' });
+    expect(cell.f).toBeUndefined();
+  },
+);
+
+test('text that looks like a character escape is itself escaped', async () => {
+  const archive = await JSZip.loadAsync(await writeWorkbook([createSheet([['a_x0041_b']])]));
+  expect(await archive.file('xl/sharedStrings.xml').async('string')).toContain('a_x005F_x0041_b');
+});
+
+test('a date is a whole serial number with a date format', async () => {
+  const { A2: cell } = await writeAndReadSheet(createSheet([[{ date: '2026-03-03' }]]));
+  expect(cell).toMatchObject({ t: 'n', v: 46084, w: 'Mar 3, 2026' });
+});
+
+test('the filter starts at the header row, and columns have their widths', async () => {
+  const sheet = await writeAndReadSheet(
+    createSheet([['a', 'b']], { titleRows: ['Case', 'Witness'] }),
+  );
+  expect(sheet['!autofilter']).toEqual({ ref: 'A3:B4' });
+  expect(sheet['!cols'].map(({ wch }) => Math.round(wch))).toEqual([20, 21]);
+});
+
+test('the header is bold and cells wrap', async () => {
+  const bytes = await writeWorkbook([createSheet([['text']])]);
+  const archive = await JSZip.loadAsync(bytes);
+  const parser = new XMLParser({ ignoreAttributes: false, attributeNamePrefix: '' });
+  const parsePart = async (path) => parser.parse(await archive.file(path).async('string'), true);
+  const { styleSheet } = await parsePart('xl/styles.xml');
+  const { worksheet } = await parsePart('xl/worksheets/sheet1.xml');
+  const [headerStyle, cellStyle] = worksheet.sheetData.row.map(
+    ({ c }) => styleSheet.cellXfs.xf[c.s],
+  );
+  expect(styleSheet.fonts.font[headerStyle.fontId]).toHaveProperty('b');
+  expect(styleSheet.fonts.font[cellStyle.fontId]).not.toHaveProperty('b');
+  expect(cellStyle.alignment).toMatchObject({ wrapText: '1', vertical: 'top' });
+});
+
+test.each([
+  ['lines', Array.from({ length: 3000 }, (_, index) => `${index} of the testimony`).join('\n')],
+  ['surrogate pairs', `x${'😀'.repeat(20_000)}`],
+])('%s past the cell limit continue in further rows', async (_, text) => {
+  const [, ...rows] = readSheetRows(await writeWorkbook([createSheet([['5:3', text]])]));
+  expect(rows.length).toBeGreaterThan(1);
+  expect(rows.every(([citation]) => citation === '5:3')).toBe(true);
+  expect(rows.map(([, part]) => part.replace('[continued]\n', '')).join('')).toBe(text);
+});
+
+test('sheet names become valid and unique', async () => {
+  const names = ['A/B [2026]', 'a b 2026', "O'Neil", 'x'.repeat(40), 'x'.repeat(41), '?'];
+  const bytes = await writeWorkbook(names.map((name) => createSheet([['text']], { name })));
+  expect(readWorkbook(bytes).SheetNames).toEqual([
+    'A B 2026',
+    'a b 2026 (2)',
+    'O’Neil',
+    'x'.repeat(31),
+    `${'x'.repeat(27)} (2)`,
+    'Sheet',
+  ]);
+});

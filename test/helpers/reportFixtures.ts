@@ -1,0 +1,42 @@
+import { readdirSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
+import { createCase } from '../../app/features/cases/caseActions';
+import { buildReport } from '../../app/features/reports/buildReport';
+import { generateReport } from '../../app/features/reports/generateReport';
+import { addIssueCode, addTranscript } from './fixtures';
+import { createTestData } from './testData';
+import { createTestPrinter } from './testPrinter';
+
+/** A case with one transcript and the code "Damages". `generate` takes changes to a Summary TXT. */
+export async function createReportCase({ caseName = 'Smith v. Acme', ...transcriptOptions } = {}) {
+  const data = await createTestData();
+  const printer = createTestPrinter(data.files.fileSystem);
+  const { id: caseId } = await createCase(data, caseName);
+  const { id: transcriptId } = await addTranscript(data, caseId, transcriptOptions);
+  const { id: issueCodeId } = await addIssueCode(data, caseId);
+  const createRequest = (changes) => ({
+    caseId,
+    type: 'summary',
+    format: 'txt',
+    scope: { kind: 'case' },
+    issueCodeIds: [],
+    includeMarkup: false,
+    includeNotes: true,
+    groupBy: 'transcript',
+    isCondensed: false,
+    ...changes,
+  });
+  const build = (changes, options) => buildReport(data, createRequest(changes), options);
+  const generate = (changes, options) =>
+    generateReport(data, printer, (buildOptions) => build(changes, buildOptions), options);
+  return { data, printer, caseId, transcriptId, issueCodeId, build, generate };
+}
+
+export function listTemporaryFiles({ files }) {
+  return readdirSync(fileURLToPath(files.fileSystem.temporaryDirectoryUri), {
+    recursive: true,
+    withFileTypes: true,
+  })
+    .filter((entry) => entry.isFile())
+    .map((entry) => entry.name);
+}

@@ -1,0 +1,87 @@
+import { expect, test } from '@playwright/test';
+import {
+  openNewCase,
+  openSampleCase,
+  setDatabaseMode,
+  tapControl,
+} from '../browser/previewActions';
+import { generatePdfPreview, leavePreview } from '../browser/reportActions';
+import { captureScreenshot } from './captureScreenshot';
+
+test('reports of an empty case', async ({ page }) => {
+  await openNewCase(page);
+  await setDatabaseMode(page, 'failing');
+  await tapControl(page, /^Reports/);
+  await captureScreenshot(page, 'reports-error');
+  await setDatabaseMode(page, 'stalled');
+  await tapControl(page, 'Retry');
+  await captureScreenshot(page, 'reports-loading');
+  await setDatabaseMode(page, 'normal');
+  await expect(page.getByText('Nothing to report')).toBeVisible();
+  await captureScreenshot(page, 'reports-empty');
+  await tapControl(page, 'Saved', 'radio');
+  await captureScreenshot(page, 'reports-saved-empty');
+});
+
+test('each format, and the saved list', async ({ page }) => {
+  await openSampleCase(page);
+  await tapControl(page, /^Reports/);
+  await expect(page.getByRole('button', { name: 'Generate' })).toBeVisible();
+  await captureScreenshot(page, 'reports-form');
+  await generatePdfPreview(page);
+  await captureScreenshot(page, 'reports-summary-pdf');
+  await tapControl(page, 'Save');
+  await expect(page.getByRole('button', { name: 'Saved', exact: true })).toBeVisible();
+  await captureScreenshot(page, 'reports-saved-toast');
+  await tapControl(page, 'Dismiss');
+  await leavePreview(page);
+
+  await tapControl(page, 'Detailed', 'radio');
+  await tapControl(page, 'Witness', 'radio');
+  for (const format of ['TXT', 'Spreadsheet']) {
+    await tapControl(page, format, 'radio');
+    await tapControl(page, 'Generate');
+    await expect(page.getByText(/7:2/).first()).toBeVisible();
+    await captureScreenshot(page, `reports-detailed-${format.toLowerCase()}`);
+    await tapControl(page, 'Save');
+    await tapControl(page, 'Dismiss');
+    await leavePreview(page);
+  }
+
+  await tapControl(page, 'Annotated', 'radio');
+  await tapControl(page, 'Four to a sheet', 'radio');
+  await captureScreenshot(page, 'reports-form-annotated');
+  await tapControl(page, 'Saved (3)', 'radio');
+  await expect(page.getByText('Summary Report')).toBeVisible();
+  await captureScreenshot(page, 'reports-saved');
+  await tapControl(page, 'Actions for Summary Report');
+  await captureScreenshot(page, 'reports-saved-actions');
+  await tapControl(page, 'Delete report');
+  await captureScreenshot(page, 'reports-saved-delete');
+});
+
+test('filter, progress, failure and nothing to report', async ({ page }) => {
+  await openSampleCase(page);
+  await tapControl(page, /^Reports/);
+  const printRequest = page.waitForRequest('**/print-to-pdf');
+  let failPrinting;
+  await page.route('**/print-to-pdf', (route) => void (failPrinting = () => route.abort()));
+  await tapControl(page, 'Generate');
+  await printRequest;
+  await expect(page.getByRole('button', { name: 'Cancel' })).toBeVisible();
+  await captureScreenshot(page, 'reports-generating');
+  await failPrinting();
+  await expect(page.getByText(/didn’t work/)).toBeVisible();
+  await captureScreenshot(page, 'reports-failed');
+
+  await tapControl(page, 'Witness', 'radio');
+  await page.getByRole('combobox', { name: 'Witness' }).selectOption('Priya Raman');
+  await tapControl(page, /^Issue codes:/);
+  await tapControl(page, 'Contract terms', 'checkbox');
+  await tapControl(page, 'Defense counters', 'checkbox');
+  await captureScreenshot(page, 'reports-filter');
+  await tapControl(page, 'Done');
+  await tapControl(page, 'Generate');
+  await expect(page.getByText('Nothing to report')).toBeVisible();
+  await captureScreenshot(page, 'reports-nothing');
+});
