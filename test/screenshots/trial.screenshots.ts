@@ -1,0 +1,72 @@
+import { expect, test } from '@playwright/test';
+import { openSampleCase, setDatabaseMode, tapControl } from '../browser/previewActions';
+import { openTrialSet, SERVED_LIST } from '../browser/trialActions';
+import { captureScreenshot } from './captureScreenshot';
+
+const LONG_OBJECTION =
+  'Assumes facts not in evidence, and misstates the witness’s earlier testimony about the March inspection report; subject to Acme’s third motion in limine.';
+
+test('trial set and review', async ({ page }) => {
+  await openSampleCase(page);
+  await openTrialSet(page);
+  await expect(page.getByRole('radio', { name: /^Incomplete \(/ })).toBeVisible();
+  await captureScreenshot(page, 'trial-set');
+  await tapControl(page, /^Incomplete/, 'radio');
+  await captureScreenshot(page, 'trial-set-incomplete');
+  await tapControl(page, /^All/, 'radio');
+
+  await tapControl(page, /^23:14/);
+  await expect(page.getByRole('checkbox', { name: /^23:14,/ })).toBeInViewport();
+  await captureScreenshot(page, 'trial-review');
+  await tapControl(page, 'Text and ruling');
+  await page.getByLabel('Other objections').fill(LONG_OBJECTION);
+  await captureScreenshot(page, 'trial-objections');
+  await setDatabaseMode(page, 'diskFull');
+  await tapControl(page, 'Save');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreenshot(page, 'trial-objections-error');
+  await setDatabaseMode(page, 'normal');
+  await tapControl(page, 'Save');
+
+  await tapControl(page, /^23:12,/, 'checkbox');
+  await tapControl(page, /^23:13,/, 'checkbox');
+  await captureScreenshot(page, 'trial-review-selection');
+  await tapControl(page, /^Counter 23:12/);
+  await tapControl(page, 'Defense counters');
+  await expect(page.getByText(/^Added 23:12/)).toBeVisible();
+  await captureScreenshot(page, 'trial-review-countered');
+});
+
+test('list import', async ({ page }) => {
+  await openSampleCase(page);
+  await openTrialSet(page);
+  await tapControl(page, 'Import a list');
+  await page.getByLabel('Page:line list').waitFor();
+  await captureScreenshot(page, 'trial-import-empty');
+  await page.getByLabel('Page:line list').fill('Designations to follow');
+  await tapControl(page, 'Preview');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreenshot(page, 'trial-import-error');
+
+  await page.getByLabel('Page:line list').fill(SERVED_LIST);
+  await tapControl(page, 'Preview');
+  await expect(page.getByRole('radio', { name: /^To check/ })).toBeChecked();
+  await captureScreenshot(page, 'trial-import-to-check');
+  await tapControl(page, /^14:6-13:20/);
+  await expect(page.getByRole('button', { name: /^Use 13:20/ })).toBeVisible();
+  await captureScreenshot(page, 'trial-import-correction');
+  await tapControl(page, /^Use 13:20/);
+  await tapControl(page, 'All ranges', 'radio');
+  await captureScreenshot(page, 'trial-import-ranges');
+  await tapControl(page, /^Titles/, 'radio');
+  await captureScreenshot(page, 'trial-import-titles');
+  await tapControl(page, /^Import \d/);
+  await captureScreenshot(page, 'trial-import-confirm');
+  await tapControl(page, 'Import the rest');
+  await expect(page.getByText(/^Imported/)).toBeVisible();
+  await tapControl(page, /^Incomplete \([1-9]/, 'radio');
+  await captureScreenshot(page, 'trial-set-fixes');
+  await tapControl(page, 'Review');
+  await expect(page.getByRole('button', { name: /^Extend to/ }).last()).toBeVisible();
+  await captureScreenshot(page, 'trial-review-incomplete');
+});
