@@ -70,3 +70,21 @@ test('list import', async ({ page }) => {
   await expect(page.getByRole('button', { name: /^Extend to/ }).last()).toBeVisible();
   await captureScreenshot(page, 'trial-review-incomplete');
 });
+
+test('trial exports', async ({ page }) => {
+  await openSampleCase(page);
+  await openTrialSet(page);
+  await tapControl(page, 'Export');
+  await tapControl(page, /^Defense counters/, 'checkbox');
+  await captureScreenshot(page, 'trial-export-chart');
+  await tapControl(page, 'Transcript', 'radio');
+  await captureScreenshot(page, 'trial-export-transcript');
+  await tapControl(page, 'Range list', 'radio');
+  await tapControl(page, 'TrialDirector', 'radio');
+  await page.getByText(/^Leaves out 1/).scrollIntoViewIfNeeded();
+  await captureScreenshot(page, 'trial-export-list');
+  await tapControl(page, 'Chart', 'radio');
+  await tapControl(page, 'Generate');
+  await expect(page.getByRole('button', { name: 'Share' })).toBeEnabled();
+  await captureScreenshot(page, 'trial-export-preview');
+});

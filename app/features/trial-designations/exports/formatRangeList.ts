@@ -1,4 +1,5 @@
 import { deburr } from 'es-toolkit';
+import { UserFacingError } from '../../../data/core/errors';
 import { formatLinePosition, type LinePosition } from '../../../data/core/lineRange';
 import { collapseWhitespace } from '../../../data/core/names';
 import { t } from '../../../i18n';
@@ -60,7 +61,10 @@ export function formatRangeList(
   format: RangeListFormat,
 ): string[] {
   if (format === 'trialDirector' && sections.length > 1) {
-    throw new Error(`A TrialDirector list holds one transcript, not ${sections.length}`);
+    throw new UserFacingError(
+      `A TrialDirector list holds one transcript, not ${sections.length}`,
+      t('trial.export.oneTranscriptOnly'),
+    );
   }
   const blocks = sections
     .filter(({ ranges }) => ranges.length > 0)

@@ -30,6 +30,7 @@ export function TestimonyLine({ line, marks, isSelected, onPress }: TestimonyLin
   const [firstMark] = marks;
   return (
     <Touchable
+      testID="transcript-line"
       role="checkbox"
       aria-checked={isSelected}
       aria-label={[formatLinePosition(line), plainText, ...marks.map(({ set }) => set.name)].join(

@@ -118,7 +118,12 @@ export function SetList({ issueCode, items }: TrialSetContents): ReactNode {
             variant="secondary"
             icon="share-outline"
             label={t('trial.set.export')}
-            onPress={() => navigation.navigate('TrialExport', { caseId: issueCode.caseId })}
+            onPress={() =>
+              navigation.navigate('TrialExport', {
+                caseId: issueCode.caseId,
+                issueCodeId: issueCode.id,
+              })
+            }
             style={buttonStyle}
           />
         )}

@@ -1,0 +1,70 @@
+import { xor } from 'es-toolkit';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ButtonGroup } from '../../../components/ButtonGroup';
+import { Chip } from '../../../components/Chip';
+import { FormSection } from '../../../components/FormSection';
+import { SPACING } from '../../../design/tokens';
+import { OPTIONAL_COLUMNS } from '../../../features/trial-designations/exports/buildChart';
+import type { TrialExportRequest } from '../../../features/trial-designations/exports/buildTrialExport';
+import { t } from '../../../i18n';
+
+const CHART_FORMATS = ['xlsx', 'pdf'] as const;
+const PAGE_CHOICES = ['designatedPages', 'allPages'] as const;
+
+export interface OptionsProps {
+  request: TrialExportRequest;
+  onChange: (changes: Partial<TrialExportRequest>) => void;
+}
+
+/** The options of the chart and of the marked transcript. */
+export function DocumentOptions({ request, onChange }: OptionsProps): ReactNode {
+  const isChart = request.type === 'designationChart';
+  const lacksCounters = isChart && !request.columns.includes('counter');
+  return (
+    <>
+      <FormSection title={t(isChart ? 'trial.export.columns' : 'trial.export.margin')}>
+        <View style={styles.chips}>
+          {OPTIONAL_COLUMNS.filter((column) => isChart || column !== 'counter').map((column) => {
+            const isUnavailable = lacksCounters && column === 'counterObjection';
+            return (
+              <Chip
+                key={column}
+                label={t(`trial.chart.columns.${column}`)}
+                isChecked={request.columns.includes(column) && !isUnavailable}
+                disabled={isUnavailable}
+                onPress={() => onChange({ columns: xor(request.columns, [column]) })}
+              />
+            );
+          })}
+        </View>
+      </FormSection>
+      {isChart ? (
+        <FormSection title={t('trial.export.format')}>
+          <ButtonGroup
+            label={t('trial.export.format')}
+            options={CHART_FORMATS.map((value) => ({
+              value,
+              label: t(`trial.export.formats.${value}`),
+            }))}
+            value={request.chartFormat}
+            onChange={(chartFormat) => onChange({ chartFormat })}
+          />
+        </FormSection>
+      ) : (
+        <FormSection title={t('trial.export.pages')}>
+          <ButtonGroup
+            label={t('trial.export.pages')}
+            options={PAGE_CHOICES.map((value) => ({ value, label: t(`trial.export.${value}`) }))}
+            value={request.hasDesignatedPagesOnly ? 'designatedPages' : 'allPages'}
+            onChange={(value) => onChange({ hasDesignatedPagesOnly: value === 'designatedPages' })}
+          />
+        </FormSection>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+});

@@ -1,0 +1,112 @@
+import { xor } from 'es-toolkit';
+import { useCallback, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ButtonGroup } from '../../../components/ButtonGroup';
+import { ChoiceRow } from '../../../components/ChoiceRow';
+import { ColorDot } from '../../../components/ColorDot';
+import { FormSection } from '../../../components/FormSection';
+import { Notice } from '../../../components/Notice';
+import { ReportWorkspace } from '../../../components/reports/ReportWorkspace';
+import { ScopeKindSelector, ScopeTargetPicker } from '../../../components/ScopeSelector';
+import { CountLabel } from '../../../components/SectionHeader';
+import type { Scope } from '../../../data/core/entities';
+import type { ProgressOptions } from '../../../data/core/progress';
+import { SPACING } from '../../../design/tokens';
+import { OPTIONAL_COLUMNS } from '../../../features/trial-designations/exports/buildChart';
+import {
+  buildTrialExport,
+  TRIAL_EXPORT_TYPES,
+  type TrialExportRequest,
+} from '../../../features/trial-designations/exports/buildTrialExport';
+import type { ExportSources } from '../../../features/trial-designations/exports/loadExportSources';
+import { formatTrialSetLabel } from '../../../features/trial-designations/trialSets';
+import { useData } from '../../../hooks/appContext';
+import { t } from '../../../i18n';
+import { DocumentOptions } from './DocumentOptions';
+import { RangeListOptions } from './RangeListOptions';
+
+interface ExportWorkspaceProps {
+  caseId: string;
+  /** The only set that starts ticked, since the others can be unserved drafts. */
+  initialSetId: string | undefined;
+  sources: ExportSources;
+}
+
+export function ExportWorkspace({
+  caseId,
+  initialSetId,
+  sources,
+}: ExportWorkspaceProps): ReactNode {
+  const data = useData();
+  const [request, setRequest] = useState<TrialExportRequest>({
+    caseId,
+    type: 'designationChart',
+    setIds: initialSetId ? [initialSetId] : [],
+    scope: { kind: 'case' },
+    columns: OPTIONAL_COLUMNS,
+    chartFormat: 'xlsx',
+    hasDesignatedPagesOnly: true,
+    listFormat: 'plain',
+    keepsSharedLines: false,
+  });
+  const updateRequest = (changes: Partial<TrialExportRequest>): void =>
+    setRequest((current) => ({ ...current, ...changes }));
+  const buildDocument = useCallback(
+    (options: ProgressOptions) => buildTrialExport(data, request, options),
+    [data, request],
+  );
+
+  const scopeProps = {
+    transcripts: sources.transcripts,
+    scope: request.scope,
+    onChange: (scope: Scope) => updateRequest({ scope }),
+  };
+  const Options = request.type === 'rangeList' ? RangeListOptions : DocumentOptions;
+  return (
+    <ReportWorkspace buildDocument={request.setIds.length > 0 ? buildDocument : null}>
+      <FormSection
+        title={t('trial.export.type')}
+        hint={t(`trial.export.typeHints.${request.type}`)}
+      >
+        <ButtonGroup
+          label={t('trial.export.type')}
+          options={TRIAL_EXPORT_TYPES.map((value) => ({
+            value,
+            label: t(`trial.export.types.${value}`),
+          }))}
+          value={request.type}
+          onChange={(type) => updateRequest({ type })}
+        />
+      </FormSection>
+      <FormSection
+        title={t('trial.export.sets')}
+        hint={request.setIds.length === 0 ? t('trial.export.setsHint') : undefined}
+      >
+        <View style={styles.sets}>
+          {sources.sets.map(({ id, name, color, trialSet, usageCount }) => (
+            <ChoiceRow
+              key={id}
+              title={name}
+              subtitle={formatTrialSetLabel(trialSet)}
+              leading={<ColorDot color={color} />}
+              trailing={<CountLabel count={usageCount} />}
+              hasSeparator={false}
+              isChecked={request.setIds.includes(id)}
+              onPress={() => updateRequest({ setIds: xor(request.setIds, [id]) })}
+            />
+          ))}
+        </View>
+      </FormSection>
+      <FormSection title={t('common.scope.label')}>
+        <ScopeKindSelector {...scopeProps} />
+        <ScopeTargetPicker {...scopeProps} />
+      </FormSection>
+      <Options request={request} onChange={updateRequest} />
+      <Notice icon="lock-closed-outline" message={t('trial.export.privacy')} />
+    </ReportWorkspace>
+  );
+}
+
+const styles = StyleSheet.create({
+  sets: { marginHorizontal: -SPACING.lg, marginVertical: -SPACING.sm },
+});

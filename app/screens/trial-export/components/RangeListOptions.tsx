@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+import { ButtonGroup } from '../../../components/ButtonGroup';
+import { FormSection } from '../../../components/FormSection';
+import { Notice } from '../../../components/Notice';
+import { SwitchRow } from '../../../components/SwitchRow';
+import { formatCitation } from '../../../data/core/lineRange';
+import type { SqlReader } from '../../../data/database/Database';
+import { formatDeponentAndVolume } from '../../../features/transcripts/transcriptLabels';
+import {
+  buildRangeList,
+  type RangeList,
+} from '../../../features/trial-designations/exports/buildRangeList';
+import { RANGE_LIST_FORMATS } from '../../../features/trial-designations/exports/formatRangeList';
+import {
+  loadServedCase,
+  type ServedSelection,
+} from '../../../features/trial-designations/exports/servedCase';
+import { useQuery } from '../../../hooks/useQuery';
+import { t } from '../../../i18n';
+import type { OptionsProps } from './DocumentOptions';
+
+const MAX_LISTED_RANGE_COUNT = 6;
+
+async function loadRangeList(sql: SqlReader, selection: ServedSelection): Promise<RangeList> {
+  return buildRangeList(sql, await loadServedCase(sql, selection), { keepsSharedLines: false });
+}
+
+function formatSharedLines({ sections }: RangeList): string {
+  const citations = sections.flatMap(({ transcript, sharedRanges }) =>
+    sharedRanges.map((range) => `${formatDeponentAndVolume(transcript)} ${formatCitation(range)}`),
+  );
+  const text = citations.slice(0, MAX_LISTED_RANGE_COUNT).join('; ');
+  const total = citations.length - MAX_LISTED_RANGE_COUNT;
+  return total > 0 ? t('trial.export.andMore', { text, total }) : text;
+}
+
+export function RangeListOptions({ request, onChange }: OptionsProps): ReactNode {
+  const { caseId, setIds, scope, listFormat, keepsSharedLines } = request;
+  const rangeList = useQuery(loadRangeList, { caseId, setIds, scope }).value;
+  const sharedLines = rangeList ? formatSharedLines(rangeList) : '';
+  const needsOneTranscript =
+    listFormat === 'trialDirector' && (rangeList?.sections.length ?? 0) > 1;
+  return (
+    <>
+      <FormSection title={t('trial.export.format')}>
+        <ButtonGroup
+          label={t('trial.export.format')}
+          options={RANGE_LIST_FORMATS.map((value) => ({
+            value,
+            label: t(`trial.export.formats.${value}`),
+          }))}
+          value={listFormat}
+          onChange={(value) => onChange({ listFormat: value })}
+        />
+        {needsOneTranscript && (
+          <Notice tone="warning" message={t('trial.export.oneTranscriptOnly')} />
+        )}
+      </FormSection>
+      {rangeList && rangeList.sustainedCount > 0 && (
+        <FormSection title={t('trial.export.sustainedTitle')}>
+          <Notice
+            tone="warning"
+            message={t('trial.export.sustainedLeftOut', { count: rangeList.sustainedCount })}
+          />
+          {sharedLines !== '' && (
+            <SwitchRow
+              label={t('trial.export.cutSharedLines')}
+              hint={t('trial.export.cutSharedLinesHint', { citations: sharedLines })}
+              value={!keepsSharedLines}
+              onChange={(cutsSharedLines) => onChange({ keepsSharedLines: !cutsSharedLines })}
+            />
+          )}
+        </FormSection>
+      )}
+    </>
+  );
+}
