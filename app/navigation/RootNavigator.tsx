@@ -6,6 +6,7 @@ import {
 } from '@react-navigation/stack';
 import { useMemo, type ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
+import { IncomingFileHandler } from '../components/incoming-files/IncomingFileHandler';
 import { OverlayProvider } from '../components/overlays/OverlayProvider';
 import { ToastProvider } from '../components/overlays/ToastProvider';
 import { useTheme } from '../design/theme';
@@ -84,6 +85,7 @@ export function RootNavigator(): ReactNode {
             <Stack.Screen name="ImportDesignationList" component={ImportDesignationListScreen} />
             <Stack.Screen name="TrialExport" component={TrialExportScreen} />
           </Stack.Navigator>
+          <IncomingFileHandler />
         </OverlayProvider>
       </ToastProvider>
     </NavigationContainer>

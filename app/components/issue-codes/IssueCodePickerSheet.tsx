@@ -21,6 +21,7 @@ import { CountLabel } from '../SectionHeader';
 interface IssueCodePickerSheetProps {
   title: string;
   anchor?: Anchor;
+  header?: ReactNode;
   issueCodes: readonly IssueCodeWithUsage[];
   onCreateCode: (typedName: string) => Promise<IssueCode | undefined>;
   onClose: (issueCode?: IssueCode) => void;
@@ -29,6 +30,7 @@ interface IssueCodePickerSheetProps {
 export function IssueCodePickerSheet({
   title,
   anchor,
+  header,
   issueCodes,
   onCreateCode,
   onClose,
@@ -75,6 +77,7 @@ export function IssueCodePickerSheet({
       onDismiss={onClose}
       footer={newCodeRow}
     >
+      {header}
       {issueCodes.length === 0 && <ListMessage text={t('issueCodes.pickerEmpty')} />}
       {isLongList ? (
         <>

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import type { IssueCode } from '../../data/core/entities';
 import { listIssueCodes, type IssueCodeFields } from '../../data/repositories/issueCodeRepository';
 import { putRecentCodesFirst } from '../../features/issue-codes/filterIssueCodes';
@@ -13,6 +14,8 @@ interface PickIssueCodeOptions {
   /** The one transcript in which the code will be used. Null offers only case-wide codes. */
   transcriptId: string | null;
   anchor?: Anchor;
+  /** Shown above the codes. */
+  header?: ReactNode;
   isOffered?: (issueCode: IssueCode) => boolean;
   /** Prefills the form for a new code. */
   newCodeFields?: Partial<IssueCodeFields>;
@@ -26,7 +29,7 @@ export function useIssueCodePicker(): (
   const openOverlay = useOverlay();
   const { showNewCodeForm } = useIssueCodeForm();
 
-  return async ({ title, caseId, transcriptId, anchor, isOffered, newCodeFields }) => {
+  return async ({ caseId, transcriptId, isOffered, newCodeFields, ...sheetProps }) => {
     const issueCodes = (await listIssueCodes(database, caseId, transcriptId)).filter(
       (issueCode) =>
         [null, transcriptId].includes(issueCode.transcriptId) && (isOffered?.(issueCode) ?? true),
@@ -39,8 +42,7 @@ export function useIssueCodePicker(): (
       });
     return openOverlay((close) => (
       <IssueCodePickerSheet
-        title={title}
-        anchor={anchor}
+        {...sheetProps}
         issueCodes={putRecentCodesFirst(issueCodes)}
         onCreateCode={createCode}
         onClose={close}

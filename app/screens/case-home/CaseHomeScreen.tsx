@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ExhibitsPanel } from '../../components/exhibits/ExhibitsPanel';
 import { IssueCodesPanel } from '../../components/issue-codes/IssueCodesPanel';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
@@ -60,6 +61,7 @@ export function CaseHomeScreen({ navigation, route }: ScreenProps<'CaseHome'>): 
               {panel === 'transcripts' && (
                 <CaseTree overview={overview} onOpenSection={openSection} />
               )}
+              {panel === 'exhibits' && <ExhibitsPanel caseId={caseId} />}
               {panel === 'issueCodes' && <IssueCodesPanel caseId={caseId} />}
             </View>
           </View>

@@ -1,6 +1,7 @@
 import type { GestureResponderEvent } from 'react-native';
 import { getAnchor } from '../../../components/overlays/Sheet';
 import { useDialogs } from '../../../components/overlays/useDialogs';
+import { useEditTranscriptDetails } from '../../../components/transcript-details/useEditTranscriptDetails';
 import type { Transcript } from '../../../data/core/entities';
 import type { CaseOverview } from '../../../features/cases/loadCaseOverview';
 import type { TranscriptNode } from '../../../features/folders/caseTree';
@@ -26,6 +27,7 @@ export function useTranscriptActions({
   const dialogs = useDialogs();
   const openOverlay = useOverlay();
   const { showToast } = useToast();
+  const editTranscriptDetails = useEditTranscriptDetails();
 
   function listFolderIds({ id }: Transcript): string[] {
     return folderItems.filter((item) => item.transcriptId === id).map((item) => item.folderId);
@@ -76,6 +78,11 @@ export function useTranscriptActions({
       anchor: getAnchor(event),
       actions: [
         {
+          label: t('caseHome.transcript.editDetails'),
+          icon: 'pencil-outline',
+          run: () => editTranscriptDetails(transcript),
+        },
+        {
           label: t('folders.addToFolders'),
           icon: 'folder-outline',
           run: () => showFolders(transcript),
@@ -84,6 +91,21 @@ export function useTranscriptActions({
           label: t('folders.removeFromFolder'),
           icon: 'remove-circle-outline',
           run: () => removeFromFolder(transcript, folderId),
+        },
+        {
+          label: t('caseHome.transcript.search'),
+          icon: 'search-outline',
+          run: () => navigation.navigate('Search', { caseId, transcriptId }),
+        },
+        {
+          label: t('caseHome.transcript.wordIndex'),
+          icon: 'text-outline',
+          run: () => navigation.navigate('WordIndex', { transcriptId }),
+        },
+        {
+          label: t('caseHome.transcript.importExhibits'),
+          icon: 'documents-outline',
+          run: () => navigation.navigate('Import', { caseId, kind: 'exhibit', transcriptId }),
         },
         {
           label: t('caseHome.transcript.report'),

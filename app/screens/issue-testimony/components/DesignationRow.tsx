@@ -4,31 +4,13 @@ import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
 import type { Designation } from '../../../data/core/entities';
-import { formatCitation, type LineRange } from '../../../data/core/lineRange';
-import type { SqlReader } from '../../../data/database/Database';
-import { getLinesOfRanges } from '../../../data/repositories/transcriptTextRepository';
+import { formatCitation } from '../../../data/core/lineRange';
 import { createStyles } from '../../../design/theme';
 import { SPACING, TYPOGRAPHY } from '../../../design/tokens';
-import { formatExcerpt } from '../../../features/testimony/excerpts';
+import { loadExcerpt } from '../../../features/testimony/loadExcerpt';
 import { useQuery } from '../../../hooks/useQuery';
 import { t } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/routes';
-
-const EXCERPT_LINE_COUNT = 14;
-
-/** Rows load their own text, so that a code with thousands of designations opens at once. */
-async function loadExcerpt(
-  sql: SqlReader,
-  transcriptId: string,
-  { start, end }: LineRange,
-): Promise<string> {
-  const openingRange = {
-    start,
-    end: end.page > start.page + 1 ? { page: start.page + 2, line: 1 } : end,
-  };
-  const [lines = []] = await getLinesOfRanges(sql, transcriptId, [openingRange]);
-  return formatExcerpt(lines, EXCERPT_LINE_COUNT);
-}
 
 export function DesignationRow({
   designation,
