@@ -53,7 +53,7 @@ export class ImportQueue {
 
   constructor(
     private readonly data: DataContext,
-    kind: ImportKind,
+    readonly kind: ImportKind,
   ) {
     this.checker = FILE_CHECKERS[kind];
   }
@@ -146,7 +146,6 @@ export class ImportQueue {
   }
 
   private async checkItems(items: readonly ImportItem[]): Promise<void> {
-    if (items.length === 0) return;
     const { signal } = this.controller;
     const yieldToEventLoop = createYieldPoint();
     this.addSteps('checking', items.length);
@@ -179,7 +178,7 @@ export class ImportQueue {
       isFetching = true;
       file = await source.getLocalFile({
         signal,
-        onProgress: (fraction) => this.replaceItem({ id, source, status: 'downloading', fraction }),
+        onProgress: (fraction) => this.reportDownload(id, source, Math.round(fraction * 100)),
       });
       isFetching = false;
       this.replaceItem({ id, source, status: 'checking' });
@@ -205,6 +204,12 @@ export class ImportQueue {
     }
   }
 
+  private reportDownload(id: string, source: SourceFile, percentage: number): void {
+    const item = this.findItem(id);
+    if (item?.status === 'downloading' && item.percentage === percentage) return;
+    this.replaceItem({ id, source, status: 'downloading', percentage });
+  }
+
   private findItem(itemId: string): ImportItem | undefined {
     return this.store.getState().items.find(({ id }) => id === itemId);
   }
@@ -216,8 +221,8 @@ export class ImportQueue {
   }
 
   private addSteps(phase: ImportActivity['phase'], stepCount: number): void {
-    const { completedCount = 0, totalCount = 0 } = this.store.getState().activity ?? {};
     if (stepCount === 0) return;
+    const { completedCount = 0, totalCount = 0 } = this.store.getState().activity ?? {};
     this.store.setState({
       activity: { phase, completedCount, totalCount: totalCount + stepCount },
     });

@@ -38,7 +38,7 @@ export interface ValidItem extends ItemIdentity {
 export type ImportItem =
   | ValidItem
   | (ItemIdentity & { status: 'queued' | 'checking' | 'cancelled' })
-  | (ItemIdentity & { status: 'downloading'; fraction: number })
+  | (ItemIdentity & { status: 'downloading'; percentage: number })
   /** `failed` can be retried; `rejected` is a verdict on the file's content. */
   | (ItemIdentity & { status: 'failed' | 'rejected'; errorMessage: string });
 
@@ -52,6 +52,13 @@ export function isReady(item: ImportItem): item is ValidItem {
 
 export function isRetryable({ status }: ImportItem): boolean {
   return status === 'failed' || status === 'cancelled';
+}
+
+/** Whether closing the queue would drop a file that can still be imported. */
+export function hasUnsavedFiles(items: readonly ImportItem[]): boolean {
+  return items.some(
+    (item) => !['imported', 'rejected'].includes(item.status) && !isRetryable(item),
+  );
 }
 
 export function needsAttention(item: ImportItem): boolean {

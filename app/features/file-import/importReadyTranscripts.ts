@@ -23,8 +23,8 @@ export interface DuplicateAnswer {
 }
 
 export interface DuplicateHandlers {
-  /** Resolves with null to stop the import. */
-  askAboutDuplicate(question: DuplicateQuestion): Promise<DuplicateAnswer | null>;
+  /** Resolves with undefined to stop the import. */
+  askAboutDuplicate(question: DuplicateQuestion): Promise<DuplicateAnswer | undefined>;
   /** Resolves with false if the user cancels. */
   replaceTranscript(
     transcript: Transcript,
@@ -47,7 +47,7 @@ export async function importReadyTranscripts(
   const readyItems = queue.store.getState().items.filter(isReady);
   const duplicateIds = findDuplicateItemIds(readyItems, transcripts);
   const [duplicateItems, uniqueItems] = partition(readyItems, ({ id }) => duplicateIds.has(id));
-  let answer: DuplicateAnswer | null = null;
+  let answer: DuplicateAnswer | undefined;
 
   return queue.importItems([...uniqueItems, ...duplicateItems], async (item, signal) => {
     const { id, file, draft } = item;

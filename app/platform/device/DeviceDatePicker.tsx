@@ -19,8 +19,12 @@ export function DeviceDatePicker({
     DateTimePickerAndroid.open({
       value: date,
       mode: 'date',
-      onValueChange: handleValueChange,
+      onValueChange: (event, newDate) => {
+        handleValueChange(event, newDate);
+        onDismiss();
+      },
       onDismiss,
+      onError: onDismiss,
     }),
   );
   useEffect(() => {

@@ -1,25 +1,47 @@
 import { randomUUID } from 'expo-crypto';
-import { File } from 'expo-file-system';
+import { Paths } from 'expo-file-system';
 import { Linking } from 'react-native';
+import { t } from '../../i18n';
 import type { FileSystem, PickedFile } from '../fileSystem';
 import type { AppServices } from '../services';
 
+// Sign-in redirects reach the same listeners.
+const FILE_URL_PATTERN = /^(?:file|content):/;
+const IOS_INBOX_PATH_PATTERN = /^file:.*\/Documents\/(Inbox\/[^/]+)$/;
+
+/**
+ * An Android content URI can end in a row id. expo-file-system offers the provider's display name
+ * only as the unchecked name of a copy, which another app could use to write outside the directory.
+ */
+function getFileName(url: string): string {
+  const [path = ''] = url.split(/[?#]/);
+  const name = decodeURIComponent(path).split(/[/:]/).at(-1) ?? '';
+  const isFileName = url.startsWith('file:') || /\.[a-z]\w{0,9}$/i.test(name);
+  return isFileName ? name : t('fileImport.incoming.unnamed');
+}
+
+/** Copies at once, because the sender can withdraw its permission to read the file. */
 async function copyIncomingFile(fileSystem: FileSystem, url: string): Promise<PickedFile> {
   const uri = fileSystem.temporaryDirectoryUri + randomUUID();
   await fileSystem.createDirectory(fileSystem.temporaryDirectoryUri);
   await fileSystem.copy(url, uri);
-  return { uri, name: new File(url).name, size: await fileSystem.getSize(uri) };
+  // iOS leaves an attachment in this app's Documents/Inbox, where it would outlive its case.
+  const inboxPath = IOS_INBOX_PATH_PATTERN.exec(url)?.[1];
+  if (inboxPath) await fileSystem.deleteFile(Paths.document.uri + inboxPath);
+  return { uri, name: getFileName(url), size: await fileSystem.getSize(uri) };
 }
 
 export function createIncomingFileSubscriber(
   fileSystem: FileSystem,
 ): AppServices['subscribeToIncomingFiles'] {
+  let isLaunchUrlHandled = false;
   return (onFile, onError) => {
     function handleUrl(url: string | null): void {
-      if (url && /^(file|content):/.test(url))
-        copyIncomingFile(fileSystem, url).then(onFile, onError);
+      if (url === null || !FILE_URL_PATTERN.test(url)) return;
+      copyIncomingFile(fileSystem, url).then(onFile, onError);
     }
-    Linking.getInitialURL().then(handleUrl, onError);
+    if (!isLaunchUrlHandled) Linking.getInitialURL().then(handleUrl, onError);
+    isLaunchUrlHandled = true;
     const subscription = Linking.addEventListener('url', ({ url }) => handleUrl(url));
     return () => subscription.remove();
   };

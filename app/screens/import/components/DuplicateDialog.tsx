@@ -1,0 +1,78 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Dialog } from '../../../components/overlays/Dialog';
+import { SwitchRow } from '../../../components/SwitchRow';
+import type { TranscriptDetails } from '../../../data/core/entities';
+import { createStyles } from '../../../design/theme';
+import { RADIUS, SPACING } from '../../../design/tokens';
+import type {
+  DuplicateAnswer,
+  DuplicateQuestion,
+} from '../../../features/file-import/importReadyTranscripts';
+import { formatTranscriptLabel } from '../../../features/transcripts/transcriptLabels';
+import { t } from '../../../i18n';
+
+interface DuplicateDialogProps {
+  question: DuplicateQuestion;
+  onClose: (answer?: DuplicateAnswer) => void;
+}
+
+const VARIANT_BY_CHOICE = [
+  ['keepBoth', 'primary'],
+  ['replace', 'secondary'],
+  ['skip', 'plain'],
+] as const;
+
+export function DuplicateDialog({ question, onClose }: DuplicateDialogProps): ReactNode {
+  const { fileName, details, duplicate, remainingCount } = question;
+  const styles = useStyles();
+  const [appliesToRemaining, setAppliesToRemaining] = useState(false);
+  return (
+    <Dialog
+      title={t('fileImport.duplicate.title')}
+      message={t('fileImport.duplicate.message', { fileName })}
+      onDismiss={onClose}
+      buttons={VARIANT_BY_CHOICE.map(([choice, variant]) => ({
+        label: t(`fileImport.duplicate.${choice}`),
+        variant,
+        onPress: () => onClose({ choice, appliesToRemaining }),
+      }))}
+    >
+      <View style={styles.comparison}>
+        <DetailsLine label={t('fileImport.duplicate.existing')} details={duplicate} />
+        <DetailsLine label={t('fileImport.duplicate.incoming')} details={details} />
+      </View>
+      <AppText variant="secondary" color="textSecondary">
+        {t('fileImport.duplicate.hint')}
+      </AppText>
+      {remainingCount > 0 && (
+        <SwitchRow
+          label={t('fileImport.duplicate.applyToRemaining', { count: remainingCount })}
+          value={appliesToRemaining}
+          onChange={setAppliesToRemaining}
+        />
+      )}
+    </Dialog>
+  );
+}
+
+function DetailsLine({ label, details }: { label: string; details: TranscriptDetails }): ReactNode {
+  return (
+    <View accessible>
+      <AppText variant="caption" color="textSecondary">
+        {label}
+      </AppText>
+      <AppText isSemibold>{formatTranscriptLabel(details)}</AppText>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  comparison: {
+    gap: SPACING.sm,
+    padding: SPACING.md,
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.fill,
+  },
+}));

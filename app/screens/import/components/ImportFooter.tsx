@@ -1,0 +1,98 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { Button } from '../../../components/Button';
+import { FooterBar } from '../../../components/FooterBar';
+import { ProgressBar } from '../../../components/ProgressBar';
+import { SPACING } from '../../../design/tokens';
+import { useSizeClass } from '../../../design/useSizeClass';
+import {
+  isReady,
+  isRetryable,
+  needsAttention,
+  type ImportItem,
+} from '../../../features/file-import/importItem';
+import type { ImportQueue } from '../../../features/file-import/ImportQueue';
+import { t } from '../../../i18n';
+import { useAppNavigation } from '../../../navigation/routes';
+
+interface ImportFooterProps {
+  queue: ImportQueue;
+  onImport: () => void;
+}
+
+/** `3 imported · 2 ready · 1 needs attention` */
+function summarizeItems(items: readonly ImportItem[]): string {
+  const importedCount = items.filter(({ status }) => status === 'imported').length;
+  const readyCount = items.filter((item) => isReady(item) && !needsAttention(item)).length;
+  const attentionCount = items.filter(needsAttention).length;
+  return [
+    importedCount > 0 && t('fileImport.summary.imported', { total: importedCount }),
+    readyCount > 0 && t('fileImport.summary.ready', { total: readyCount }),
+    attentionCount > 0 && t('fileImport.summary.attention', { count: attentionCount }),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+/** Progress and Cancel while the queue is busy; otherwise a summary and the next step. */
+export function ImportFooter({ queue, onImport }: ImportFooterProps): ReactNode {
+  const navigation = useAppNavigation();
+  const { items, activity } = useStore(queue.store);
+  const buttonStyle = useSizeClass().isCompact ? styles.compactButton : styles.button;
+
+  if (activity) {
+    const { phase, completedCount, totalCount } = activity;
+    const status = t(`fileImport.activity.${phase}`, {
+      fileNumber: completedCount + 1,
+      totalCount,
+    });
+    return (
+      <View>
+        <View style={styles.progress}>
+          <ProgressBar label={status} fraction={completedCount / totalCount} />
+        </View>
+        <FooterBar status={status}>
+          <Button
+            label={t('common.cancel')}
+            variant="secondary"
+            onPress={() => queue.cancel()}
+            style={buttonStyle}
+          />
+        </FooterBar>
+      </View>
+    );
+  }
+
+  const readyCount = items.filter(isReady).length;
+  function getMainAction(): { label: string; disabled?: boolean; onPress: () => void } {
+    if (items.some(({ status }) => status === 'valid')) {
+      const label = t(`fileImport.confirm.${queue.kind}`, { count: readyCount });
+      return { label, disabled: readyCount === 0, onPress: onImport };
+    }
+    if (items.some(({ status }) => status === 'imported')) {
+      return { label: t('common.done'), onPress: () => navigation.goBack() };
+    }
+    return { label: t('fileImport.chooseOtherFiles'), onPress: () => queue.clear() };
+  }
+
+  return (
+    <FooterBar status={items.length > 1 ? summarizeItems(items) : undefined}>
+      {items.filter(isRetryable).length > 1 && (
+        <Button
+          label={t('fileImport.retryAll')}
+          variant="secondary"
+          onPress={() => queue.retryItems()}
+          style={buttonStyle}
+        />
+      )}
+      <Button {...getMainAction()} style={buttonStyle} />
+    </FooterBar>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { minWidth: 140 },
+  compactButton: { flexGrow: 1 },
+  progress: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+});

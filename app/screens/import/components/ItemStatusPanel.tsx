@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
+import { LoadingState } from '../../../components/QueryView';
+import { isRetryable, type ImportItem } from '../../../features/file-import/importItem';
+import { t } from '../../../i18n';
+import { describeItemStatus } from '../describeItemStatus';
+
+interface ItemStatusPanelProps {
+  item: ImportItem;
+  onRetry: () => void;
+}
+
+/** Replaces the confirm step while a file is being worked on, or after it has ended. */
+export function ItemStatusPanel({ item, onRetry }: ItemStatusPanelProps): ReactNode {
+  const { status } = item;
+  const { icon, color, text } = describeItemStatus(item);
+  const hasError = status === 'failed' || status === 'rejected';
+  const hasEnded = hasError || status === 'cancelled' || status === 'imported';
+  if (!hasEnded || icon === null) return <LoadingState message={text} />;
+  return (
+    <EmptyState
+      icon={icon}
+      iconColor={color}
+      title={t(`fileImport.panel.${status}`)}
+      message={hasError ? text : t(`fileImport.panel.${status}Message`)}
+    >
+      <AppText variant="secondary" isSemibold numberOfLines={3} style={styles.fileName}>
+        {item.source.name}
+      </AppText>
+      {isRetryable(item) && <Button label={t('common.retry')} icon="refresh" onPress={onRetry} />}
+    </EmptyState>
+  );
+}
+
+const styles = StyleSheet.create({ fileName: { maxWidth: 340, textAlign: 'center' } });

@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { IconTile } from '../../../components/IconTile';
+import { SourceList } from '../../../components/storage/SourceList';
+import { createStyles } from '../../../design/theme';
+import { MAX_FORM_WIDTH, SPACING } from '../../../design/tokens';
+import { useSizeClass } from '../../../design/useSizeClass';
+import type { ImportKind } from '../../../features/file-import/importItem';
+import type { SourceFile } from '../../../features/storage/sourceFile';
+import { t } from '../../../i18n';
+
+interface SourceChooserProps {
+  kind: ImportKind;
+  onFilesSelected: (files: SourceFile[]) => void;
+}
+
+/** The first step: what can be imported, and from where. */
+export function SourceChooser({ kind, onFilesSelected }: SourceChooserProps): ReactNode {
+  const styles = useStyles();
+  const { isShort } = useSizeClass();
+  return (
+    <ScrollView contentContainerStyle={styles.content}>
+      <View style={styles.intro}>
+        {!isShort && (
+          <IconTile
+            icon={kind === 'exhibit' ? 'documents-outline' : 'document-text-outline'}
+            isLarge
+          />
+        )}
+        <AppText variant="heading" role="heading" style={styles.text}>
+          {t(`fileImport.intro.${kind}.title`)}
+        </AppText>
+        <AppText color="textSecondary" style={styles.text}>
+          {t(`fileImport.intro.${kind}.message`)}
+        </AppText>
+      </View>
+      <SourceList onFilesSelected={onFilesSelected} />
+    </ScrollView>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  content: { width: '100%', maxWidth: MAX_FORM_WIDTH, alignSelf: 'center' },
+  intro: {
+    alignItems: 'center',
+    gap: SPACING.sm,
+    padding: SPACING.xl,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
+  text: { maxWidth: 440, textAlign: 'center' },
+}));

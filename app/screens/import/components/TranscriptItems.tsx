@@ -1,0 +1,80 @@
+import { useCallback, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { Button } from '../../../components/Button';
+import { FooterBar } from '../../../components/FooterBar';
+import { Sheet } from '../../../components/overlays/Sheet';
+import type { Transcript } from '../../../data/core/entities';
+import { createStyles } from '../../../design/theme';
+import { useSizeClass } from '../../../design/useSizeClass';
+import { findDuplicateItemIds, type ImportItem } from '../../../features/file-import/importItem';
+import type { ImportQueue } from '../../../features/file-import/ImportQueue';
+import { useOverlay } from '../../../hooks/useOverlay';
+import { t } from '../../../i18n';
+import { ImportItemList } from './ImportItemList';
+import { TranscriptPanel } from './TranscriptPanel';
+
+interface TranscriptItemsProps {
+  queue: ImportQueue;
+  transcripts: readonly Transcript[];
+}
+
+/** One file shows its confirm step. Several show a list, with that step beside it or in a sheet. */
+export function TranscriptItems({ queue, transcripts }: TranscriptItemsProps): ReactNode {
+  const styles = useStyles();
+  const { isCompact } = useSizeClass();
+  const openOverlay = useOverlay();
+  const items = useStore(queue.store, (state) => state.items);
+  const [selectedId, setSelectedId] = useState<string>();
+  const shownId = (items.find(({ id }) => id === selectedId) ?? items[0])?.id;
+  const hasList = items.length > 1;
+  const hasPanel = !hasList || !isCompact;
+
+  const selectItem = useCallback(
+    ({ id }: ImportItem) => {
+      setSelectedId(id);
+      if (!isCompact) return;
+      void openOverlay((close) => (
+        <Sheet
+          title={t('fileImport.panel.details')}
+          size="full"
+          onDismiss={close}
+          footer={
+            <FooterBar>
+              <Button label={t('common.done')} onPress={() => close()} style={styles.fill} />
+            </FooterBar>
+          }
+        >
+          <TranscriptPanel queue={queue} itemId={id} transcripts={transcripts} />
+        </Sheet>
+      ));
+    },
+    [isCompact, openOverlay, queue, styles, transcripts],
+  );
+
+  return (
+    <View style={styles.columns}>
+      {hasList && (
+        <View style={hasPanel ? styles.sideList : styles.fill}>
+          <ImportItemList
+            queue={queue}
+            duplicateIds={findDuplicateItemIds(items, transcripts)}
+            selectedId={hasPanel ? shownId : undefined}
+            onPress={selectItem}
+          />
+        </View>
+      )}
+      {hasPanel && shownId !== undefined && (
+        <View style={styles.fill}>
+          <TranscriptPanel key={shownId} queue={queue} itemId={shownId} transcripts={transcripts} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  columns: { flex: 1, flexDirection: 'row' },
+  fill: { flex: 1 },
+  sideList: { width: '44%', maxWidth: 460, borderRightWidth: 1, borderRightColor: colors.border },
+}));

@@ -1,0 +1,86 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { AppText } from '../../../components/AppText';
+import { FormScrollView } from '../../../components/FormScrollView';
+import { FormSection } from '../../../components/FormSection';
+import { IconTile } from '../../../components/IconTile';
+import { Notice } from '../../../components/Notice';
+import { TranscriptDetailsForm } from '../../../components/transcript-details/TranscriptDetailsForm';
+import type { Transcript } from '../../../data/core/entities';
+import { SPACING } from '../../../design/tokens';
+import { findDuplicateItemIds } from '../../../features/file-import/importItem';
+import type { ImportQueue } from '../../../features/file-import/ImportQueue';
+import type { TranscriptSummary } from '../../../features/transcript-import/summarizeTranscriptFile';
+import { t } from '../../../i18n';
+import { ItemStatusPanel } from './ItemStatusPanel';
+import { SampleLines } from './SampleLines';
+
+interface TranscriptPanelProps {
+  queue: ImportQueue;
+  itemId: string;
+  transcripts: readonly Transcript[];
+}
+
+function formatExtent({ firstPage, lastPage, pageCount, lineCount }: TranscriptSummary): string {
+  const rangeKey = pageCount === 1 ? 'fileImport.panel.singlePage' : 'fileImport.panel.pageRange';
+  return [
+    t(rangeKey, { firstPage, lastPage }),
+    t('common.pageCount', { count: pageCount }),
+    t('fileImport.panel.lineCount', { count: lineCount }),
+  ].join(' · ');
+}
+
+/** The confirm step of one file, or the reason why it has none. It fills its parent. */
+export function TranscriptPanel({ queue, itemId, transcripts }: TranscriptPanelProps): ReactNode {
+  const items = useStore(queue.store, (state) => state.items);
+  const item = items.find(({ id }) => id === itemId);
+  if (!item) return null;
+  if (item.status !== 'valid' || item.draft.kind !== 'transcript') {
+    return <ItemStatusPanel item={item} onRetry={() => queue.retryItems(itemId)} />;
+  }
+
+  const { draft } = item;
+  const otherDetails = items.flatMap((other) =>
+    other !== item && 'draft' in other && other.draft.kind === 'transcript'
+      ? other.draft.details
+      : [],
+  );
+  return (
+    <FormScrollView>
+      <View style={styles.heading}>
+        <IconTile icon="document-text-outline" />
+        <View style={styles.titles}>
+          <AppText isSemibold role="heading" numberOfLines={2}>
+            {item.source.name}
+          </AppText>
+          <AppText variant="secondary" color="textSecondary">
+            {formatExtent(draft.summary)}
+          </AppText>
+        </View>
+      </View>
+      {item.errorMessage !== null && <Notice tone="error" message={item.errorMessage} />}
+      {findDuplicateItemIds(items, transcripts).has(itemId) && (
+        <Notice tone="warning" icon="copy-outline" message={t('fileImport.panel.duplicate')} />
+      )}
+      <TranscriptDetailsForm
+        draft={draft.details}
+        otherTranscripts={[...transcripts, ...otherDetails]}
+        onChange={(details) => queue.updateDraft(itemId, { ...draft, details })}
+      />
+      {draft.summary.sampleLines.length > 0 && (
+        <FormSection
+          title={t('fileImport.panel.numbering')}
+          hint={t('fileImport.panel.numberingHint')}
+        >
+          <SampleLines lines={draft.summary.sampleLines} />
+        </FormSection>
+      )}
+    </FormScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  titles: { flex: 1 },
+});

@@ -1,0 +1,62 @@
+import { expect, test } from '@playwright/test';
+import { buildPdf, createUpload, openImport, pickDeviceFiles } from '../browser/importActions';
+import { openNewCase, openSampleCase, tapControl } from '../browser/previewActions';
+import { captureScreenshot } from './captureScreenshot';
+
+const LONG_FILE_NAME =
+  'Ex_012_Third amended and restated master supply and distribution agreement with all schedules.pdf';
+
+function waitForPdfPage(page) {
+  return expect(page.locator('canvas[data-rendered]').first()).toBeVisible();
+}
+
+test('no exhibits', async ({ page }) => {
+  await openNewCase(page);
+  await tapControl(page, /^Exhibits/);
+  await expect(page.getByText('No exhibits yet')).toBeVisible();
+  await captureScreenshot(page, 'exhibits-empty');
+});
+
+test('import, list and viewer', async ({ page }) => {
+  await openSampleCase(page);
+  await openImport(page, 'Exhibit');
+  await captureScreenshot(page, 'exhibit-import-sources');
+  await pickDeviceFiles(page, [
+    createUpload(LONG_FILE_NAME, await buildPdf({ pageCount: 2 })),
+    createUpload('Ex 9 Payroll.pdf', await buildPdf({ password: 'valve' })),
+    createUpload('Scan 0412.pdf', '%PDF-1.7 truncated'),
+    createUpload('Photo.jpg', 'JFIF'),
+  ]);
+  await expect(page.getByRole('button', { name: 'Import 3 Exhibits' })).toBeVisible();
+  await captureScreenshot(page, 'exhibit-import');
+  await tapControl(page, /^Linked to/);
+  await captureScreenshot(page, 'exhibit-owner');
+  await tapControl(page, /^Whole case/, 'radio');
+  await tapControl(page, 'Import 3 Exhibits');
+  await tapControl(page, 'Dismiss');
+  await tapControl(page, 'Done');
+
+  await tapControl(page, /^Exhibits/);
+  await expect(page.getByRole('button', { name: /^Exhibit 12/ })).toBeVisible();
+  await captureScreenshot(page, 'exhibits');
+  await tapControl(page, /^Actions for Exhibit 7/);
+  await captureScreenshot(page, 'exhibit-actions');
+  await tapControl(page, 'Rename');
+  await captureScreenshot(page, 'exhibit-rename');
+  await tapControl(page, 'Cancel');
+  await tapControl(page, /^Exhibit 7/);
+  await waitForPdfPage(page);
+  await captureScreenshot(page, 'exhibit-viewer');
+  await tapControl(page, 'More actions');
+  await tapControl(page, 'Delete exhibit');
+  await captureScreenshot(page, 'exhibit-delete');
+  await tapControl(page, 'Delete');
+  await tapControl(page, 'Dismiss');
+  await tapControl(page, /^Exhibit 9/);
+  await expect(page.getByText('This PDF has a password')).toBeVisible();
+  await captureScreenshot(page, 'exhibit-password');
+  await tapControl(page, 'Back');
+  await tapControl(page, /^Scan 0412/);
+  await expect(page.getByText('This PDF can’t be opened')).toBeVisible();
+  await captureScreenshot(page, 'exhibit-damaged');
+});
