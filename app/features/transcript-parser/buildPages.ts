@@ -2,9 +2,9 @@ import type { TranscriptLine, TranscriptPage } from '../../data/core/transcriptT
 import { detectTimestamps, extractTimestamp, type TimestampLayout } from './detectTimestamps';
 import { NUMBER_AT_LINE_END } from './findPageNumberCandidates';
 import type { PageStructure } from './findPageStructure';
-import { forEachInBatches, PAGE_BATCH_SIZE } from './forEachInBatches';
+import { forEachInBatches, PAGE_BATCH_SIZE, type YieldPoint } from './forEachInBatches';
 import { TIME_PATTERN } from './parseLinePrefix';
-import type { LineRows, PageRows, Row, YieldPoint } from './parserTypes';
+import type { LineRows, PageRows, Row } from './parserTypes';
 import { splitMergedLines } from './splitMergedLines';
 import { getUsualLineCount } from './splitPages';
 import { Tally } from './Tally';

@@ -1,6 +1,6 @@
 import type { PageNumberCandidate, PageNumberForm } from './findPageNumberCandidates';
-import { forEachInBatches, PAGE_BATCH_SIZE } from './forEachInBatches';
-import type { PageLayout, Row, YieldPoint } from './parserTypes';
+import { forEachInBatches, PAGE_BATCH_SIZE, type YieldPoint } from './forEachInBatches';
+import type { PageLayout, Row } from './parserTypes';
 import { TranscriptRejectionError } from './TranscriptRejectionError';
 
 export type PageNumberSide = 'above' | 'below';

@@ -1,6 +1,6 @@
-import { forEachInBatches, PAGE_BATCH_SIZE } from './forEachInBatches';
+import { forEachInBatches, PAGE_BATCH_SIZE, type YieldPoint } from './forEachInBatches';
 import { TIME_PATTERN } from './parseLinePrefix';
-import type { PageRows, YieldPoint } from './parserTypes';
+import type { PageRows } from './parserTypes';
 import { Tally } from './Tally';
 
 /** A time at one end of a row's text. */

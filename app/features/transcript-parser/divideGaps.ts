@@ -1,8 +1,8 @@
 import { isSpeech } from './findRunningRows';
 import type { PageStructure } from './findPageStructure';
 import { readPageNumbers } from './findPageNumberCandidates';
-import { forEachInBatches, PAGE_BATCH_SIZE } from './forEachInBatches';
-import type { LineRows, Row, YieldPoint } from './parserTypes';
+import { forEachInBatches, PAGE_BATCH_SIZE, type YieldPoint } from './forEachInBatches';
+import type { LineRows, Row } from './parserTypes';
 import { getLastLine } from './splitPages';
 
 /** More unnumbered rows than this after a page's last line are a page of their own. */

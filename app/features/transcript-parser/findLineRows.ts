@@ -1,6 +1,6 @@
 import { MAX_LINE_NUMBER } from '../../data/core/transcriptText';
-import { forEachInBatches, ROW_BATCH_SIZE } from './forEachInBatches';
-import type { LinePrefix, PrefixedRow, Row, YieldPoint } from './parserTypes';
+import { forEachInBatches, ROW_BATCH_SIZE, type YieldPoint } from './forEachInBatches';
+import type { LinePrefix, PrefixedRow, Row } from './parserTypes';
 
 // A row earns points by being a line, and the step from the previous line costs points unless it is
 // simply to the next number. The values encode which single row is worth which irregularity.

@@ -1,9 +1,9 @@
 import { isColumnShifted } from './findLineRows';
 import { readPageNumbers, type PageNumberCandidate } from './findPageNumberCandidates';
 import { getSignature, isSpeech } from './findRunningRows';
-import { forEachInBatches, PAGE_BATCH_SIZE } from './forEachInBatches';
+import { forEachInBatches, PAGE_BATCH_SIZE, type YieldPoint } from './forEachInBatches';
 import { getTextAfterPrefix } from './parseLinePrefix';
-import type { PageLayout, PageRows, Row, YieldPoint } from './parserTypes';
+import type { PageLayout, PageRows, Row } from './parserTypes';
 import type { PrintedPageNumbers } from './readPrintedPageNumbers';
 import { getLastLine, getUsualLineCount } from './splitPages';
 import { Tally } from './Tally';

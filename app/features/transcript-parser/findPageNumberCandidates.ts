@@ -1,7 +1,7 @@
 import { MAX_RUNNING_ROW_LENGTH } from './findRunningRows';
-import { forEachInBatches, PAGE_BATCH_SIZE } from './forEachInBatches';
+import { forEachInBatches, PAGE_BATCH_SIZE, type YieldPoint } from './forEachInBatches';
 import { getTextAfterPrefix } from './parseLinePrefix';
-import type { PageLayout, PageRows, Row, YieldPoint } from './parserTypes';
+import type { PageLayout, PageRows, Row } from './parserTypes';
 import { getLastLine, getUsualLineCount } from './splitPages';
 
 /** Where a number stands on its row. */

@@ -1,7 +1,8 @@
+import type { YieldPoint } from './forEachInBatches';
 import { findLineRows } from './findLineRows';
 import { findFalseLineRows, findInnerPageNumberRows } from './findMisreadRows';
 import { findRunningRows } from './findRunningRows';
-import type { PageLayout, Row, YieldPoint } from './parserTypes';
+import type { PageLayout, Row } from './parserTypes';
 import { readPrintedPageNumbers, type PrintedPageNumbers } from './readPrintedPageNumbers';
 import { removeWordIndex } from './removeWordIndex';
 import { splitPages } from './splitPages';

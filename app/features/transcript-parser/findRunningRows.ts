@@ -1,6 +1,11 @@
 import { findSpeakerMark } from '../../data/core/speakers';
-import { forEachInBatches, PAGE_BATCH_SIZE, ROW_BATCH_SIZE } from './forEachInBatches';
-import type { Row, YieldPoint } from './parserTypes';
+import {
+  forEachInBatches,
+  PAGE_BATCH_SIZE,
+  ROW_BATCH_SIZE,
+  type YieldPoint,
+} from './forEachInBatches';
+import type { Row } from './parserTypes';
 
 export const MAX_RUNNING_ROW_LENGTH = 200;
 const MIN_CONSECUTIVE_GAP_COUNT = 3;

@@ -1,4 +1,4 @@
-import type { YieldPoint } from './parserTypes';
+export type YieldPoint = () => Promise<void>;
 
 // Sized so that a batch of the largest rows or pages that are accepted takes a few milliseconds.
 export const ROW_BATCH_SIZE = 512;

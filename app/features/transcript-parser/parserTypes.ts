@@ -41,5 +41,3 @@ export interface PageLayout {
    */
   gaps: Row[][];
 }
-
-export type YieldPoint = () => Promise<void>;

@@ -5,8 +5,8 @@ import {
   type PageNumberCandidate,
   type PageNumberForm,
 } from './findPageNumberCandidates';
-import { forEachInBatches, PAGE_BATCH_SIZE } from './forEachInBatches';
-import type { PageLayout, Row, YieldPoint } from './parserTypes';
+import { forEachInBatches, PAGE_BATCH_SIZE, type YieldPoint } from './forEachInBatches';
+import type { PageLayout, Row } from './parserTypes';
 import { isPlausibleAlone, selectPageNumberForm } from './selectPageNumberForm';
 
 export interface PrintedPageNumbers {

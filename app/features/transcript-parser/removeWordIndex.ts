@@ -1,6 +1,6 @@
-import { ROW_BATCH_SIZE } from './forEachInBatches';
+import { ROW_BATCH_SIZE, type YieldPoint } from './forEachInBatches';
 import { getTextAfterPrefix } from './parseLinePrefix';
-import type { Row, YieldPoint } from './parserTypes';
+import type { Row } from './parserTypes';
 
 // `12:4` or `12/4`, but no time with seconds and no date.
 const REFERENCE = /(?<![\d:/])\d{1,5}[:/]\d\d?(?![\d:/])/g;

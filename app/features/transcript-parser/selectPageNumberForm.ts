@@ -3,8 +3,8 @@ import {
   type PageNumberCandidate,
   type PageNumberForm,
 } from './findPageNumberCandidates';
-import { forEachInBatches, PAGE_BATCH_SIZE } from './forEachInBatches';
-import type { Row, YieldPoint } from './parserTypes';
+import { forEachInBatches, PAGE_BATCH_SIZE, type YieldPoint } from './forEachInBatches';
+import type { Row } from './parserTypes';
 import { Tally } from './Tally';
 import { TranscriptRejectionError } from './TranscriptRejectionError';
 

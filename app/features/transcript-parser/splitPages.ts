@@ -1,5 +1,5 @@
-import { forEachInBatches, ROW_BATCH_SIZE } from './forEachInBatches';
-import type { LineRows, PageLayout, PageRows, PrefixedRow, Row, YieldPoint } from './parserTypes';
+import { forEachInBatches, ROW_BATCH_SIZE, type YieldPoint } from './forEachInBatches';
+import type { LineRows, PageLayout, PageRows, PrefixedRow, Row } from './parserTypes';
 import { Tally } from './Tally';
 import { TranscriptRejectionError } from './TranscriptRejectionError';
 

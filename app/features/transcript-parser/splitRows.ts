@@ -1,5 +1,6 @@
+import type { YieldPoint } from './forEachInBatches';
 import { parseLinePrefix } from './parseLinePrefix';
-import type { Row, YieldPoint } from './parserTypes';
+import type { Row } from './parserTypes';
 import { TranscriptRejectionError } from './TranscriptRejectionError';
 
 const MAX_ROW_LENGTH = 2000;

@@ -2,9 +2,9 @@ import { MAX_LINE_NUMBER } from '../../data/core/transcriptText';
 import { isColumnShifted } from './findLineRows';
 import { readPageNumbers } from './findPageNumberCandidates';
 import { isSpeech } from './findRunningRows';
-import { forEachInBatches, PAGE_BATCH_SIZE } from './forEachInBatches';
+import { forEachInBatches, PAGE_BATCH_SIZE, type YieldPoint } from './forEachInBatches';
 import { getTextAfterPrefix } from './parseLinePrefix';
-import type { PageLayout, PageRows, Row, YieldPoint } from './parserTypes';
+import type { PageLayout, PageRows, Row } from './parserTypes';
 import { getLastLine } from './splitPages';
 import { TranscriptRejectionError } from './TranscriptRejectionError';
 

@@ -1,0 +1,54 @@
+import { Fragment, type ReactNode } from 'react';
+import { Text, View, type StyleProp, type ViewStyle } from 'react-native';
+import { createStyles } from '../../design/theme';
+import { getTint, RADIUS, SPACING } from '../../design/tokens';
+import type { ExcerptPart } from '../../features/transcript-replace/compareExcerpts';
+import { t } from '../../i18n';
+import { AppText } from '../AppText';
+
+interface ExcerptProps {
+  label: string;
+  /** Null if the version does not have the testimony. */
+  parts: readonly ExcerptPart[] | null;
+  /** How changed words are marked: struck through or underlined, besides their tint. */
+  change: 'removed' | 'added';
+  numberOfLines?: number;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Excerpt({ label, parts, change, numberOfLines, style }: ExcerptProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={[styles.excerpt, style]} accessible>
+      <AppText variant="caption" isSemibold color="textSecondary">
+        {label}
+      </AppText>
+      {parts?.some(({ text }) => text !== '') ? (
+        <AppText variant="secondary" numberOfLines={numberOfLines}>
+          {parts.map(({ text, isChanged }, index) => (
+            <Fragment key={index}>
+              {index > 0 && ' '}
+              {isChanged ? <Text style={styles[change]}>{text}</Text> : text}
+            </Fragment>
+          ))}
+        </AppText>
+      ) : (
+        <AppText variant="secondary" color="textSecondary">
+          {t(parts ? 'replace.item.blankLines' : 'replace.item.notFound')}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  excerpt: {
+    gap: 2,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.fill,
+  },
+  removed: { backgroundColor: getTint(colors.danger, 0.18), textDecorationLine: 'line-through' },
+  added: { backgroundColor: getTint(colors.success, 0.2), textDecorationLine: 'underline' },
+}));

@@ -1,0 +1,233 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { Keyboard, View } from 'react-native';
+import {
+  containsPosition,
+  createLineRange,
+  formatCitation,
+  formatLinePosition,
+  type LinePosition,
+  type LineRange,
+} from '../../data/core/lineRange';
+import { collapseWhitespace } from '../../data/core/names';
+import type { PositionedLine } from '../../data/repositories/transcriptTextRepository';
+import { createStyles } from '../../design/theme';
+import { SPACING, TOUCH_TARGET } from '../../design/tokens';
+import { useSizeClass } from '../../design/useSizeClass';
+import { getAnnotationName } from '../../features/annotations/annotationLabels';
+import type { Alignment } from '../../features/transcript-replace/Alignment';
+import { compareExcerpts, getRangeText } from '../../features/transcript-replace/compareExcerpts';
+import type { AnnotationMatch } from '../../features/transcript-replace/planReplacement';
+import { t } from '../../i18n';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { FooterBar } from '../FooterBar';
+import { IconButton } from '../IconButton';
+import { Sheet } from '../overlays/Sheet';
+import { SearchField } from '../SearchField';
+import { FieldError } from '../TextField';
+import { Touchable } from '../Touchable';
+import { Excerpt } from './Excerpt';
+
+interface LineChooserSheetProps {
+  item: AnnotationMatch;
+  alignment: Alignment;
+  onClose: (range?: LineRange) => void;
+}
+
+interface Selection {
+  range: LineRange;
+  /** The next tap sets the other end. Otherwise it starts a new selection. */
+  isOpen: boolean;
+}
+
+const LEADING_LINE_COUNT = 2;
+const PAGE_REFERENCE = /^\s*(\d+)(?::(\d+))?\s*$/;
+
+/** The new version's lines, opened where the annotation is likely to belong. */
+export function LineChooserSheet({
+  item: { annotation, match },
+  alignment,
+  onClose,
+}: LineChooserSheetProps): ReactNode {
+  const styles = useStyles();
+  const { isCompact, isShort } = useSizeClass();
+  const { oldWords, newWords } = alignment;
+  const listRef = useRef<FlashListRef<PositionedLine>>(null);
+  const lastMatchIndexRef = useRef(-1);
+  const [selection, setSelection] = useState<Selection | null>(
+    match.range && { range: match.range, isOpen: false },
+  );
+  const [query, setQuery] = useState('');
+  const [isNotFound, setIsNotFound] = useState(false);
+  const { oldParts } = useMemo(
+    () => compareExcerpts(getRangeText(oldWords, annotation.range), null),
+    [oldWords, annotation],
+  );
+
+  const getScrollIndex = (position: LinePosition): number =>
+    Math.max(0, newWords.findLineIndex(position) - LEADING_LINE_COUNT);
+
+  function selectLine(line: LinePosition): void {
+    setSelection((current) =>
+      current?.isOpen
+        ? { range: createLineRange(current.range.start, line), isOpen: false }
+        : { range: createLineRange(line), isOpen: true },
+    );
+  }
+
+  function findPosition(): LinePosition | null {
+    const [, page, line = 1] = PAGE_REFERENCE.exec(query) ?? [];
+    const pageLine =
+      page === undefined
+        ? undefined
+        : newWords.lines[newWords.findLineIndex({ page: Number(page), line: Number(line) })];
+    if (pageLine && pageLine.page === Number(page)) return pageLine;
+    const span = newWords.findPhrase(query, lastMatchIndexRef.current);
+    if (!span) return null;
+    lastMatchIndexRef.current = span.start;
+    return newWords.getLineRange(span).start;
+  }
+
+  function findNext(): void {
+    const position = findPosition();
+    setIsNotFound(position === null);
+    if (!position) return;
+    Keyboard.dismiss();
+    setSelection({ range: createLineRange(position), isOpen: true });
+    void listRef.current?.scrollToIndex({ index: getScrollIndex(position), animated: false });
+  }
+
+  const hint = !selection ? 'tapFirst' : selection.isOpen ? 'tapLast' : 'tapAgain';
+  return (
+    <Sheet
+      title={t('replace.chooser.title')}
+      subtitle={isShort ? undefined : getAnnotationName(annotation)}
+      size="full"
+      width={680}
+      onDismiss={() => onClose()}
+      footer={
+        <FooterBar status={t(`replace.chooser.${hint}`)}>
+          <Button
+            label={
+              selection
+                ? t('replace.item.use', { citation: formatCitation(selection.range) })
+                : t('replace.chooser.use')
+            }
+            disabled={!selection}
+            onPress={() => onClose(selection?.range)}
+            style={isCompact && styles.fill}
+          />
+        </FooterBar>
+      }
+    >
+      <View style={[styles.tools, isShort && styles.shortTools]}>
+        <Excerpt
+          label={t('replace.item.labeledCitation', {
+            label: t('replace.currentVersion'),
+            citation: formatCitation(annotation.range),
+          })}
+          parts={oldParts}
+          change="removed"
+          numberOfLines={isShort ? 1 : 4}
+          style={isShort && styles.fill}
+        />
+        <View style={isShort && styles.fill}>
+          <View style={styles.search}>
+            <SearchField
+              label={t('replace.chooser.find')}
+              value={query}
+              onChangeText={(text) => {
+                setQuery(text);
+                setIsNotFound(false);
+              }}
+              onSubmitEditing={findNext}
+              containerStyle={styles.fill}
+            />
+            <IconButton
+              icon="chevron-down"
+              label={t('replace.chooser.findNext')}
+              disabled={query.trim() === ''}
+              onPress={findNext}
+            />
+          </View>
+          <FieldError message={isNotFound ? t('replace.chooser.noMatch') : null} />
+        </View>
+      </View>
+      <FlashList
+        ref={listRef}
+        data={newWords.lines}
+        extraData={selection}
+        keyExtractor={formatLinePosition}
+        keyboardShouldPersistTaps="handled"
+        initialScrollIndex={getScrollIndex(
+          match.range?.start ?? alignment.mapPosition(annotation.range.start),
+        )}
+        maintainVisibleContentPosition={{ disabled: true }}
+        renderItem={({ item: line }) => (
+          <LineRow
+            line={line}
+            isSelected={selection !== null && containsPosition(selection.range, line)}
+            onPress={() => selectLine(line)}
+          />
+        )}
+      />
+    </Sheet>
+  );
+}
+
+function LineRow({
+  line,
+  isSelected,
+  onPress,
+}: {
+  line: PositionedLine;
+  isSelected: boolean;
+  onPress: () => void;
+}): ReactNode {
+  const styles = useStyles();
+  const [position, text] = [formatLinePosition(line), collapseWhitespace(line.text)];
+  return (
+    <Touchable
+      aria-label={t('replace.chooser.line', { position, text })}
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={[styles.line, isSelected && styles.selectedLine]}
+    >
+      <AppText
+        variant="secondary"
+        isSemibold={isSelected}
+        color={isSelected ? 'primary' : 'textSecondary'}
+        style={styles.position}
+      >
+        {position}
+      </AppText>
+      <AppText style={styles.fill}>{text}</AppText>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  fill: { flex: 1 },
+  tools: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
+  shortTools: { flexDirection: 'row', alignItems: 'center' },
+  search: { flexDirection: 'row', gap: SPACING.xs },
+  line: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingLeft: SPACING.md,
+    paddingRight: SPACING.lg,
+    borderLeftWidth: SPACING.xs,
+    borderLeftColor: colors.transparent,
+  },
+  selectedLine: { backgroundColor: colors.primaryTint, borderLeftColor: colors.primary },
+  position: { minWidth: 48 },
+}));

@@ -1,0 +1,165 @@
+import { useMemo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { formatCitation } from '../../data/core/lineRange';
+import { createStyles } from '../../design/theme';
+import { SPACING } from '../../design/tokens';
+import { useSizeClass } from '../../design/useSizeClass';
+import { getAnnotationName } from '../../features/annotations/annotationLabels';
+import { getNoteText, isDesignation } from '../../features/annotations/annotations';
+import type { Alignment } from '../../features/transcript-replace/Alignment';
+import { compareExcerpts, getRangeText } from '../../features/transcript-replace/compareExcerpts';
+import type { AnnotationMatch } from '../../features/transcript-replace/planReplacement';
+import { needsReview, type Resolution } from '../../features/transcript-replace/resolutions';
+import { t } from '../../i18n';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { ColorDot } from '../ColorDot';
+import { Icon } from '../Icon';
+import { Excerpt } from './Excerpt';
+
+interface MatchRowProps {
+  item: AnnotationMatch;
+  alignment: Alignment;
+  /** The user's decision, or null if there is none. */
+  resolution: Resolution | null;
+  onResolve: (resolution: Resolution | null) => void;
+  onChooseLines: () => void;
+}
+
+/** An annotation's old text beside the text on which it would land. */
+export function MatchRow({
+  item,
+  alignment,
+  resolution,
+  onResolve,
+  onChooseLines,
+}: MatchRowProps): ReactNode {
+  const styles = useStyles();
+  const { isCompact } = useSizeClass();
+  const { annotation, match } = item;
+  const newRange = resolution !== null && resolution !== 'delete' ? resolution : match.range;
+  const { oldParts, newParts } = useMemo(
+    () =>
+      compareExcerpts(
+        getRangeText(alignment.oldWords, annotation.range),
+        newRange && getRangeText(alignment.newWords, newRange),
+      ),
+    [alignment, annotation, newRange],
+  );
+  const oldCitation = formatCitation(annotation.range);
+  const name = `${getAnnotationName(annotation)} ${oldCitation}`;
+  const note = getNoteText(annotation);
+  const isUndecided = resolution === null && needsReview(item);
+  const citation = newRange ? formatCitation(newRange) : '';
+  const excerptStyle = !isCompact && styles.column;
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.heading}>
+        {isDesignation(annotation) && <ColorDot color={annotation.issueCode.color} />}
+        <AppText isSemibold numberOfLines={2} style={styles.name}>
+          {getAnnotationName(annotation)}
+        </AppText>
+      </View>
+      {note !== null && (
+        <AppText variant="secondary" color="textSecondary" numberOfLines={3}>
+          {note}
+        </AppText>
+      )}
+      <View style={[styles.excerpts, !isCompact && styles.sideBySide]}>
+        <Excerpt
+          label={t('replace.item.labeledCitation', {
+            label: t('replace.currentVersion'),
+            citation: oldCitation,
+          })}
+          parts={oldParts}
+          change="removed"
+          style={excerptStyle}
+        />
+        <Excerpt
+          label={
+            !newRange
+              ? t('replace.newVersion')
+              : isUndecided
+                ? t('replace.item.suggested', { citation })
+                : t('replace.item.labeledCitation', { label: t('replace.newVersion'), citation })
+          }
+          parts={newRange && newParts}
+          change="added"
+          style={excerptStyle}
+        />
+      </View>
+      {isUndecided ? (
+        <View style={styles.actions}>
+          {match.range && (
+            <Button
+              variant="secondary"
+              icon="checkmark"
+              label={t('replace.item.use', { citation })}
+              onPress={() => onResolve(match.range)}
+            />
+          )}
+          <Button
+            variant={match.range ? 'plain' : 'secondary'}
+            label={t('replace.item.choose')}
+            aria-label={t('replace.item.chooseFor', { name })}
+            onPress={onChooseLines}
+          />
+          <Button
+            variant="plainDanger"
+            label={t('common.delete')}
+            aria-label={t('replace.item.deleteFor', { name })}
+            onPress={() => onResolve('delete')}
+          />
+        </View>
+      ) : (
+        <View style={styles.outcome}>
+          <Icon
+            name={resolution === 'delete' ? 'trash-outline' : 'checkmark-circle'}
+            size={20}
+            color={resolution === 'delete' ? 'danger' : 'success'}
+          />
+          <AppText variant="secondary" isSemibold aria-live="polite" style={styles.outcomeText}>
+            {resolution === 'delete'
+              ? t('replace.item.willBeDeleted')
+              : t('replace.item.movesTo', { citation })}
+          </AppText>
+          {resolution === null ? (
+            <Button
+              variant="plain"
+              label={t('replace.item.choose')}
+              aria-label={t('replace.item.chooseFor', { name })}
+              onPress={onChooseLines}
+            />
+          ) : (
+            <Button
+              variant="plain"
+              label={t('common.undo')}
+              aria-label={t('replace.item.undoFor', { name })}
+              onPress={() => onResolve(null)}
+            />
+          )}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  row: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  name: { flexShrink: 1 },
+  excerpts: { gap: SPACING.sm },
+  sideBySide: { flexDirection: 'row' },
+  column: { flex: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  outcome: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  outcomeText: { flex: 1 },
+}));

@@ -1,0 +1,204 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { TranscriptDetails } from '../../data/core/entities';
+import type { LineRange } from '../../data/core/lineRange';
+import { SPACING } from '../../design/tokens';
+import { useSizeClass } from '../../design/useSizeClass';
+import type { Alignment } from '../../features/transcript-replace/Alignment';
+import { applyReplacement } from '../../features/transcript-replace/applyReplacement';
+import type {
+  AnnotationMatch,
+  ReplacementPlan,
+} from '../../features/transcript-replace/planReplacement';
+import {
+  getOutcome,
+  needsReview,
+  type Resolution,
+  type ResolutionsById,
+} from '../../features/transcript-replace/resolutions';
+import { formatTranscriptLabel } from '../../features/transcripts/transcriptLabels';
+import { useData } from '../../hooks/appContext';
+import { useAction } from '../../hooks/useAction';
+import { useOverlay } from '../../hooks/useOverlay';
+import { useSubmit } from '../../hooks/useSubmit';
+import { t } from '../../i18n';
+import { Button } from '../Button';
+import { FooterBar } from '../FooterBar';
+import { Notice } from '../Notice';
+import { Sheet } from '../overlays/Sheet';
+import { useDialogs } from '../overlays/useDialogs';
+import { SectionHeader } from '../SectionHeader';
+import { LineChooserSheet } from './LineChooserSheet';
+import { MatchRow } from './MatchRow';
+import { ReplacementSummary } from './ReplacementSummary';
+
+interface ReplacementSheetProps {
+  plan: ReplacementPlan;
+  alignment: Alignment;
+  details: TranscriptDetails | undefined;
+  onClose: (isReplaced?: true) => void;
+}
+
+type ListItem =
+  AnnotationMatch | { section: 'review' | 'reworded'; count: number } | 'useAllSuggestions';
+
+/** The preview of a replacement, in which the user decides on each range that is not certain. */
+export function ReplacementSheet({
+  plan,
+  alignment,
+  details,
+  onClose,
+}: ReplacementSheetProps): ReactNode {
+  const data = useData();
+  const openOverlay = useOverlay();
+  const { confirmDiscard, runWithProgress } = useDialogs();
+  const { isCompact } = useSizeClass();
+  const [resolutions, setResolutions] = useState<ResolutionsById>(new Map());
+  const items = useMemo(() => getListItems(plan.matches, alignment.isRelated), [plan, alignment]);
+  const undecided = plan.matches.filter((item) => getOutcome(item, resolutions) === null);
+  const suggestions = undecided.flatMap(({ annotation, match }) =>
+    match.range ? [[annotation.id, match.range] as const] : [],
+  );
+
+  function resolve({ annotation }: AnnotationMatch, resolution: Resolution | null): void {
+    setResolutions((current) => {
+      const next = new Map(current);
+      if (resolution === null) next.delete(annotation.id);
+      else next.set(annotation.id, resolution);
+      return next;
+    });
+  }
+
+  const chooseLines = useAction(async (item: AnnotationMatch) => {
+    const range = await openOverlay<LineRange>((close) => (
+      <LineChooserSheet item={item} alignment={alignment} onClose={close} />
+    ));
+    if (range) resolve(item, range);
+  });
+  const { submit, errorMessage } = useSubmit(async () => {
+    await runWithProgress({ title: t('replace.saving'), isCancellable: false }, () =>
+      applyReplacement(data, plan, resolutions, details),
+    );
+    onClose(true);
+  });
+  const dismiss = useAction(async () => {
+    if (resolutions.size === 0 || (await confirmDiscard())) onClose();
+  });
+
+  function renderItem({ item }: { item: ListItem }): ReactNode {
+    if (item === 'useAllSuggestions') {
+      if (suggestions.length === 0) return null;
+      return (
+        <Button
+          variant="plain"
+          icon="checkmark-done-outline"
+          label={t('replace.useAllSuggestions', { count: suggestions.length })}
+          onPress={() => setResolutions((current) => new Map([...current, ...suggestions]))}
+          style={styles.useAll}
+        />
+      );
+    }
+    if ('section' in item) {
+      return (
+        <SectionHeader
+          title={t(`replace.sections.${item.section}`)}
+          detail={t(`replace.sections.${item.section}Detail`)}
+          count={item.count}
+        />
+      );
+    }
+    return (
+      <MatchRow
+        item={item}
+        alignment={alignment}
+        resolution={resolutions.get(item.annotation.id) ?? null}
+        onResolve={(resolution) => resolve(item, resolution)}
+        onChooseLines={() => chooseLines(item)}
+      />
+    );
+  }
+
+  const summary = <ReplacementSummary plan={plan} isRelated={alignment.isRelated} />;
+  const buttonStyle = isCompact ? styles.compactButton : styles.button;
+  return (
+    <Sheet
+      title={t('replace.title')}
+      subtitle={formatTranscriptLabel(plan.transcript)}
+      size={items.length === 0 ? 'content' : 'full'}
+      width={items.length === 0 ? 560 : 820}
+      onDismiss={dismiss}
+      dismissesOnOutsideTap={false}
+      footer={
+        <>
+          {errorMessage && <Notice tone="error" message={errorMessage} style={styles.error} />}
+          <FooterBar status={getStatus(undecided.length, resolutions)}>
+            <Button
+              variant="secondary"
+              label={t('common.cancel')}
+              onPress={() => dismiss()}
+              style={buttonStyle}
+            />
+            <Button
+              label={t('replace.confirm')}
+              disabled={undecided.length > 0}
+              onPress={() => submit()}
+              style={buttonStyle}
+            />
+          </FooterBar>
+        </>
+      }
+    >
+      {items.length === 0 ? (
+        summary
+      ) : (
+        <FlashList
+          data={items}
+          extraData={resolutions}
+          renderItem={(info) => <>{renderItem(info)}</>}
+          getItemType={getItemType}
+          ListHeaderComponent={summary}
+          maintainVisibleContentPosition={{ disabled: true }}
+        />
+      )}
+    </Sheet>
+  );
+}
+
+function getListItems(matches: readonly AnnotationMatch[], isRelated: boolean): ListItem[] {
+  const toReview = matches.filter(needsReview);
+  const reworded = matches.filter(({ match }) => match.kind === 'reworded');
+  // The button follows the suggestions, so that it is reached by scrolling past them.
+  const offersUseAll = isRelated && toReview.filter(({ match }) => match.range).length > 1;
+  return [
+    ...(toReview.length > 0
+      ? [{ section: 'review' as const, count: toReview.length }, ...toReview]
+      : []),
+    ...(offersUseAll ? ['useAllSuggestions' as const] : []),
+    ...(reworded.length > 0
+      ? [{ section: 'reworded' as const, count: reworded.length }, ...reworded]
+      : []),
+  ];
+}
+
+function getItemType(item: ListItem): string {
+  if (item === 'useAllSuggestions') return item;
+  return 'section' in item ? 'section' : 'match';
+}
+
+function getStatus(undecidedCount: number, resolutions: ResolutionsById): string {
+  if (undecidedCount > 0) return t('replace.status.remaining', { count: undecidedCount });
+  const deletedCount = [...resolutions.values()].filter(
+    (resolution) => resolution === 'delete',
+  ).length;
+  return deletedCount > 0
+    ? t('replace.status.deleting', { count: deletedCount })
+    : t('replace.status.ready');
+}
+
+const styles = StyleSheet.create({
+  useAll: { margin: SPACING.sm },
+  error: { marginHorizontal: SPACING.lg, marginVertical: SPACING.sm },
+  button: { minWidth: 110 },
+  compactButton: { flexGrow: 1 },
+});

@@ -1,0 +1,210 @@
+import { sumBy } from 'es-toolkit';
+import { compareLineRanges, type LinePosition, type LineRange } from '../../data/core/lineRange';
+import { createYieldPoint, type ProgressOptions } from '../../data/core/progress';
+import type { TranscriptPage } from '../../data/core/transcriptText';
+import { findEdits, type Edit } from './findEdits';
+import { findFirstIndex, WordSequence, type Span } from './WordSequence';
+
+/**
+ * `same`: the same words. `reworded`: certainly the same testimony, with corrections.
+ * `uncertain`: `range` is only a suggestion. `missing`: the testimony was not found.
+ */
+export type RangeMatch =
+  { kind: 'same' | 'reworded' | 'uncertain'; range: LineRange } | { kind: 'missing'; range: null };
+
+/** A reporter's correction changes this many words at most. More is added, cut or rewritten text. */
+const MAX_CORRECTION_LENGTH = 4;
+/** Deep inside a range, whose ends are then not in doubt, an edit can be as long as a parenthetical. */
+const MAX_INNER_EDIT_LENGTH = 12;
+const MIN_SIMILARITY = 0.6;
+/** Fewer words, such as "Yes.", are told from their repetitions only by what precedes them. */
+const MIN_DISTINCTIVE_LENGTH = 12;
+const CONTEXT_LENGTH = 10;
+const MAX_SHIFT_LENGTH = 200;
+const MIN_VERSION_SIMILARITY = 0.5;
+
+/** The correspondence between the words of two versions of a transcript. */
+export class Alignment {
+  /** False if the two share so little that they may be different testimony. Nothing is then certain. */
+  readonly isRelated: boolean;
+
+  private constructor(
+    readonly oldWords: WordSequence,
+    readonly newWords: WordSequence,
+    private readonly edits: readonly Edit[],
+  ) {
+    const [oldLength, newLength] = [oldWords.wordIds.length, newWords.wordIds.length];
+    const equalCount = oldLength - sumBy(edits, (edit) => edit.oldEnd - edit.oldStart);
+    this.isRelated = equalCount >= Math.min(oldLength, newLength) * MIN_VERSION_SIMILARITY;
+  }
+
+  static async create(
+    oldPages: readonly TranscriptPage[],
+    newPages: readonly TranscriptPage[],
+    { signal, onProgress }: ProgressOptions = {},
+  ): Promise<Alignment> {
+    const yieldPoint = createYieldPoint(signal);
+    const idByWord = new Map<string, number>();
+    const oldWords = await WordSequence.create(oldPages, idByWord, yieldPoint);
+    onProgress?.(0.3);
+    const newWords = await WordSequence.create(newPages, idByWord, yieldPoint);
+    onProgress?.(0.6);
+    return new Alignment(
+      oldWords,
+      newWords,
+      await findEdits(oldWords.wordIds, newWords.wordIds, yieldPoint),
+    );
+  }
+
+  /** Returns the nearest position, which is all that a reading position needs. */
+  mapPosition(position: LinePosition): LinePosition {
+    const start = this.mapStart(
+      this.oldWords.getWordSpan({ start: position, end: position }).start,
+    );
+    return this.newWords.getLineRange({ start, end: start }).start;
+  }
+
+  matchRange(oldRange: LineRange): RangeMatch {
+    const span = this.oldWords.getWordSpan(oldRange);
+    if (span.start === span.end) {
+      const position = this.mapPosition(oldRange.start);
+      return { kind: 'uncertain', range: { start: position, end: position } };
+    }
+    const newSpan = { start: this.mapStart(span.start), end: this.mapEnd(span.end) };
+    const edits = this.getEditsWithin(span);
+    const isReplacedWhole = edits.some(
+      (edit) =>
+        edit.oldStart <= span.start &&
+        edit.oldEnd >= span.end &&
+        getLength(edit) > MAX_INNER_EDIT_LENGTH,
+    );
+    if (newSpan.end <= newSpan.start || isReplacedWhole) return { kind: 'missing', range: null };
+
+    const range = this.keepBlankLines(oldRange, span, this.newWords.getLineRange(newSpan));
+    if (!this.isRelated || !this.isCertain(span, newSpan, edits))
+      return { kind: 'uncertain', range };
+    return { kind: edits.length === 0 ? 'same' : 'reworded', range };
+  }
+
+  private isCertain(span: Span, newSpan: Span, edits: readonly Edit[]): boolean {
+    const length = span.end - span.start;
+    const isInner = (edit: Edit): boolean =>
+      edit.oldStart - span.start >= CONTEXT_LENGTH && span.end - edit.oldEnd >= CONTEXT_LENGTH;
+    if (
+      edits.some(
+        (edit) => getLength(edit) > (isInner(edit) ? MAX_INNER_EDIT_LENGTH : MAX_CORRECTION_LENGTH),
+      )
+    )
+      return false;
+    if (
+      countEqualWords(span, edits) <
+      Math.max(length, newSpan.end - newSpan.start) * MIN_SIMILARITY
+    )
+      return false;
+    if (this.isInRepeatedText(span)) return false;
+    return length >= MIN_DISTINCTIVE_LENGTH || this.isContextIntact(span);
+  }
+
+  private isContextIntact({ start }: Span): boolean {
+    const context = { start: Math.max(0, start - CONTEXT_LENGTH), end: start };
+    // One word more takes in text that was added directly before the span.
+    const edits = this.getEditsWithin({ start: context.start, end: start + 1 });
+    if (edits.some((edit) => getLength(edit) > MAX_CORRECTION_LENGTH)) return false;
+    return countEqualWords(context, edits) >= (context.end - context.start) * MIN_SIMILARITY;
+  }
+
+  /**
+   * Where added or cut text begins or ends like its neighbour ("Did you sign … Yes."), the diff could
+   * as well have put the edit over the neighbour, so which of the two remains is unknown.
+   */
+  private isInRepeatedText(span: Span): boolean {
+    const nearbyEdits = this.getEditsWithin({
+      start: span.start - MAX_SHIFT_LENGTH,
+      end: span.end + MAX_SHIFT_LENGTH,
+    });
+    return nearbyEdits.some((edit) => {
+      if (edit.oldStart !== edit.oldEnd && edit.newStart !== edit.newEnd) return false;
+      const [ids, start, end] =
+        edit.newStart === edit.newEnd
+          ? [this.oldWords.wordIds, edit.oldStart, edit.oldEnd]
+          : [this.newWords.wordIds, edit.newStart, edit.newEnd];
+      const countRepeats = (fromIndex: number, toIndex: number, step: number): number => {
+        let count = 0;
+        while (
+          count < MAX_SHIFT_LENGTH &&
+          ids[fromIndex + count * step] !== undefined &&
+          ids[fromIndex + count * step] === ids[toIndex + count * step]
+        )
+          count += 1;
+        return count;
+      };
+      const repeatedStart = edit.oldStart - countRepeats(start - 1, end - 1, -1);
+      const repeatedEnd = edit.oldEnd + countRepeats(start, end, 1);
+      const overlap = Math.min(span.end, repeatedEnd) - Math.max(span.start, repeatedStart);
+      return overlap > (span.end - span.start) / 2;
+    });
+  }
+
+  /** Returns the edits that change a word of the span or add words between two of them. */
+  private getEditsWithin({ start, end }: Span): Edit[] {
+    return this.edits.slice(
+      this.findEditIndex((edit) => edit.oldEnd > start),
+      this.findEditIndex((edit) => edit.oldStart >= end),
+    );
+  }
+
+  private findEditIndex(isReached: (edit: Edit) => boolean): number {
+    return findFirstIndex(this.edits.length, (index) => isReached(this.edits[index] as Edit));
+  }
+
+  /** Inside an edit, a start keeps its distance from the edit's end, and an end from the edit's start. */
+  private mapStart(oldIndex: number): number {
+    const edit = this.edits[this.findEditIndex(({ oldStart }) => oldStart > oldIndex) - 1];
+    if (!edit) return oldIndex;
+    const isWholeCorrection =
+      oldIndex === edit.oldStart &&
+      oldIndex < edit.oldEnd &&
+      getLength(edit) <= MAX_CORRECTION_LENGTH;
+    return isWholeCorrection
+      ? edit.newStart
+      : Math.max(edit.newStart, edit.newEnd + oldIndex - edit.oldEnd);
+  }
+
+  private mapEnd(oldIndex: number): number {
+    const edit = this.edits[this.findEditIndex(({ oldStart }) => oldStart >= oldIndex) - 1];
+    if (!edit) return oldIndex;
+    const isWholeCorrection = oldIndex === edit.oldEnd && getLength(edit) <= MAX_CORRECTION_LENGTH;
+    if (oldIndex > edit.oldEnd || isWholeCorrection) return edit.newEnd + oldIndex - edit.oldEnd;
+    return Math.min(edit.newEnd, edit.newStart + oldIndex - edit.oldStart);
+  }
+
+  /** A range whose words have not moved stays as it is, with any blank lines at its ends. */
+  private keepBlankLines(oldRange: LineRange, span: Span, newRange: LineRange): LineRange {
+    const countLines = (words: WordSequence): number => {
+      const { start, end } = words.getLineSpan(oldRange);
+      return end - start;
+    };
+    const [keptSpan, newSpan] = [
+      this.newWords.getWordSpan(oldRange),
+      this.newWords.getWordSpan(newRange),
+    ];
+    const isUnmoved =
+      compareLineRanges(this.oldWords.getLineRange(span), newRange) === 0 &&
+      countLines(this.oldWords) === countLines(this.newWords) &&
+      keptSpan.start === newSpan.start &&
+      keptSpan.end === newSpan.end;
+    return isUnmoved ? oldRange : newRange;
+  }
+}
+
+function getLength(edit: Edit): number {
+  return Math.max(edit.oldEnd - edit.oldStart, edit.newEnd - edit.newStart);
+}
+
+function countEqualWords({ start, end }: Span, edits: readonly Edit[]): number {
+  return (
+    end -
+    start -
+    sumBy(edits, (edit) => Math.max(0, Math.min(end, edit.oldEnd) - Math.max(start, edit.oldStart)))
+  );
+}

@@ -1,0 +1,102 @@
+import {
+  forEachInBatches,
+  ROW_BATCH_SIZE,
+  type YieldPoint,
+} from '../transcript-parser/forEachInBatches';
+import { findFirstIndex, type Span } from './WordSequence';
+
+/** A word that is the same word in both versions. */
+export interface Anchor {
+  oldIndex: number;
+  newIndex: number;
+}
+
+export interface WordRegion extends Span {
+  wordIds: readonly number[];
+}
+
+export interface AnchorOptions {
+  phraseLength: number;
+  /** One phrase in this many is looked at. Its hash decides, so both versions pick the same ones. */
+  samplingInterval: number;
+}
+
+const HASH_BASE = 0x01000193;
+const HASH_MIXER = 0x9e3779b1;
+const REPEATED = -1;
+const YIELD_INTERVAL = 8192;
+
+/** Returns the starts of phrases that occur exactly once in each region, and in the same order in both. */
+export async function findAnchors(
+  oldRegion: WordRegion,
+  newRegion: WordRegion,
+  options: AnchorOptions,
+  yieldPoint: YieldPoint,
+): Promise<Anchor[]> {
+  const oldIndexByHash = await indexPhrases(oldRegion, options, yieldPoint);
+  const newIndexByHash = await indexPhrases(newRegion, options, yieldPoint);
+  const anchors: Anchor[] = [];
+  // A Map iterates in insertion order, so the anchors come in the old version's order.
+  await forEachInBatches([...oldIndexByHash.keys()], ROW_BATCH_SIZE, yieldPoint, (hash) => {
+    const oldIndex = oldIndexByHash.get(hash) ?? REPEATED;
+    const newIndex = newIndexByHash.get(hash) ?? REPEATED;
+    if (oldIndex === REPEATED || newIndex === REPEATED) return;
+    for (let offset = 0; offset < options.phraseLength; offset += 1) {
+      if (oldRegion.wordIds[oldIndex + offset] !== newRegion.wordIds[newIndex + offset]) return;
+    }
+    anchors.push({ oldIndex, newIndex });
+  });
+  return findLongestIncreasingSubsequence(anchors, yieldPoint);
+}
+
+async function indexPhrases(
+  { wordIds, start, end }: WordRegion,
+  { phraseLength, samplingInterval }: AnchorOptions,
+  yieldPoint: YieldPoint,
+): Promise<Map<number, number>> {
+  const indexByHash = new Map<number, number>();
+  let outgoingWeight = 1;
+  for (let power = 0; power < phraseLength; power += 1)
+    outgoingWeight = Math.imul(outgoingWeight, HASH_BASE);
+
+  let rollingHash = 0;
+  for (let index = start; index < end; index += 1) {
+    const phraseStart = index + 1 - phraseLength;
+    const outgoingId = phraseStart > start ? (wordIds[phraseStart - 1] as number) : 0;
+    rollingHash =
+      (Math.imul(rollingHash, HASH_BASE) +
+        (wordIds[index] as number) -
+        Math.imul(outgoingId, outgoingWeight)) |
+      0;
+    const hash = Math.imul(rollingHash, HASH_MIXER) >>> 2;
+    if (phraseStart >= start && (hash >>> 12) % samplingInterval === 0) {
+      indexByHash.set(hash, indexByHash.has(hash) ? REPEATED : phraseStart);
+    }
+    if (index % YIELD_INTERVAL === 0) await yieldPoint();
+  }
+  return indexByHash;
+}
+
+interface Chain {
+  anchor: Anchor;
+  previous: Chain | undefined;
+}
+
+async function findLongestIncreasingSubsequence(
+  anchors: readonly Anchor[],
+  yieldPoint: YieldPoint,
+): Promise<Anchor[]> {
+  // chains[n] is the chain of n + 1 anchors that ends earliest in the new version.
+  const chains: Chain[] = [];
+  await forEachInBatches(anchors, ROW_BATCH_SIZE, yieldPoint, (anchor) => {
+    const endsLater = (index: number): boolean =>
+      (chains[index]?.anchor.newIndex ?? -1) > anchor.newIndex;
+    const length = endsLater(chains.length - 1)
+      ? findFirstIndex(chains.length, endsLater)
+      : chains.length;
+    chains[length] = { anchor, previous: chains[length - 1] };
+  });
+  const longest: Anchor[] = [];
+  for (let chain = chains.at(-1); chain; chain = chain.previous) longest.push(chain.anchor);
+  return longest.reverse();
+}
