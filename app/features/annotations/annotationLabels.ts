@@ -1,4 +1,5 @@
 import { t } from '../../i18n';
+import { formatObjections, formatRuling } from '../trial-designations/trialRecord';
 import { isDesignation, type Annotation, type CodedDesignation } from './annotations';
 
 /** The issue code's name, or the kind of markup. */
@@ -8,8 +9,8 @@ export function getAnnotationName(annotation: Annotation): string {
     : t(`reader.markup.${annotation.kind}`);
 }
 
-/** `402 Relevance, 802 Hearsay · Sustained` */
-export function formatObjections({ objections, ruling }: CodedDesignation): string {
-  const grounds = objections.join(', ');
-  return ruling === null ? grounds : `${grounds} · ${t(`trial.rulings.${ruling}`)}`;
+/** `402 Relevance; 802 Hearsay · Sustained` */
+export function formatObjectionTag({ objections, ruling }: CodedDesignation): string {
+  const grounds = formatObjections(objections);
+  return ruling === null ? grounds : `${grounds} · ${formatRuling(ruling)}`;
 }

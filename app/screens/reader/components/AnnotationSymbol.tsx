@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ColorDot } from '../../../components/ColorDot';
+import { Icon, type IconName } from '../../../components/Icon';
+import type { MarkupKind } from '../../../data/core/entities';
+import type { ColorName } from '../../../design/tokens';
+import { isDesignation, type Annotation } from '../../../features/annotations/annotations';
+
+const SYMBOL_SIZE = 16;
+
+const MARKUP_ICONS: Record<MarkupKind, { name: IconName; color: ColorName }> = {
+  highlight: { name: 'color-wand', color: 'warning' },
+  underline: { name: 'remove', color: 'text' },
+  flag: { name: 'flag', color: 'warning' },
+  note: { name: 'chatbox', color: 'primary' },
+};
+
+/** A designation's colour, or the icon of a kind of markup. */
+export function AnnotationSymbol({ annotation }: { annotation: Annotation }): ReactNode {
+  return (
+    <View style={styles.symbol}>
+      {isDesignation(annotation) ? (
+        <ColorDot color={annotation.issueCode.color} size={11} />
+      ) : (
+        <Icon {...MARKUP_ICONS[annotation.kind]} size={SYMBOL_SIZE} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ symbol: { width: SYMBOL_SIZE, alignItems: 'center' } });

@@ -1,0 +1,68 @@
+import { useEffect, useMemo, type ReactNode } from 'react';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { ExhibitPane } from '../../../components/exhibits/ExhibitPane';
+import type { LineRange } from '../../../data/core/lineRange';
+import { createStyles } from '../../../design/theme';
+import { useToast } from '../../../hooks/useToast';
+import { useCloseExhibitPane } from '../hooks/useCloseExhibitPane';
+import { useContent, usePanels, useReaderStores } from '../stores/readerStores';
+import { getCurrentPosition } from '../stores/viewportStore';
+
+const SLIDE_DURATION_MS = 200;
+const SLIDE_DISTANCE = 48;
+
+/** Connects the exhibit pane to the transcript, while the pane is open. */
+export function ExhibitPanel({ isStacked }: { isStacked: boolean }): ReactNode {
+  const styles = useStyles();
+  const { viewport, panels } = useReaderStores();
+  const { showError } = useToast();
+  const transcript = useContent((content) => content.transcript);
+  const exhibitPane = usePanels((state) => state.exhibitPane);
+  const closeExhibitPane = useCloseExhibitPane();
+  const isOpen = exhibitPane !== null;
+
+  const callbacks = useMemo(
+    () => ({
+      getPosition: () =>
+        panels.getState().exhibitPane?.mentionPosition ?? getCurrentPosition(viewport.getState()),
+      onSelectExhibit: (exhibitId: string | null) =>
+        panels.setState({ exhibitPane: { exhibitId } }),
+      onJump: (range: LineRange) =>
+        void viewport.getState().jumpToRange(range, 'exhibit').catch(showError),
+    }),
+    [panels, showError, viewport],
+  );
+
+  // The pane slides by transform, because Android reloads a PDF whose layout changes.
+  const remainingDistance = useSharedValue(SLIDE_DISTANCE);
+  useEffect(() => {
+    remainingDistance.set(isOpen ? withTiming(0, { duration: SLIDE_DURATION_MS }) : SLIDE_DISTANCE);
+  }, [isOpen, remainingDistance]);
+  const slideStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: isStacked ? 0 : remainingDistance.get() },
+      { translateY: isStacked ? remainingDistance.get() : 0 },
+    ],
+  }));
+
+  return (
+    exhibitPane && (
+      <Animated.View
+        style={[styles.pane, isStacked ? styles.lowerPane : styles.sidePane, slideStyle]}
+      >
+        <ExhibitPane
+          transcript={transcript}
+          exhibitId={exhibitPane.exhibitId}
+          onClose={closeExhibitPane}
+          {...callbacks}
+        />
+      </Animated.View>
+    )
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  pane: { flex: 1, borderColor: colors.border, backgroundColor: colors.background },
+  sidePane: { borderLeftWidth: 1 },
+  lowerPane: { borderTopWidth: 1 },
+}));

@@ -1,0 +1,129 @@
+import { useEffect, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Icon } from '../../../components/Icon';
+import { ListRow } from '../../../components/ListRow';
+import { Sheet, type Anchor } from '../../../components/overlays/Sheet';
+import { TrialRecordSummary } from '../../../components/trial/TrialRecordSummary';
+import {
+  formatCitation,
+  formatLinePosition,
+  type LinePosition,
+} from '../../../data/core/lineRange';
+import { createStyles } from '../../../design/theme';
+import { SPACING } from '../../../design/tokens';
+import { getAnnotationName } from '../../../features/annotations/annotationLabels';
+import {
+  getNoteText,
+  isDesignation,
+  type Annotation,
+} from '../../../features/annotations/annotations';
+import { t } from '../../../i18n';
+import { useAnnotationTools } from '../hooks/useAnnotationTools';
+import { useContent, useReaderStores } from '../stores/readerStores';
+import { AnnotationSymbol } from './AnnotationSymbol';
+import { NoteText } from './NoteText';
+import { ToolRow } from './ToolRow';
+
+interface LinePopoverProps {
+  position: LinePosition;
+  anchor?: Anchor;
+  onClose: () => void;
+}
+
+/** Lists everything on one line for editing, and closes once nothing is left. */
+export function LinePopover({ position, anchor, onClose }: LinePopoverProps): ReactNode {
+  const { selection } = useReaderStores();
+  const { annotations } = useContent((content) => content.annotationIndex).getDecoration(position);
+  const isEmpty = annotations.length === 0;
+
+  useEffect(() => {
+    if (isEmpty) onClose();
+  }, [isEmpty, onClose]);
+
+  return (
+    <Sheet
+      title={t('reader.popover.title', { position: formatLinePosition(position) })}
+      anchor={anchor}
+      width={420}
+      onDismiss={onClose}
+    >
+      {annotations.map((annotation) => (
+        <AnnotationItem key={annotation.id} annotation={annotation} closePopover={onClose} />
+      ))}
+      <ListRow
+        title={t('reader.popover.selectLine')}
+        titleColor="primary"
+        isSemibold
+        hasSeparator={false}
+        leading={<Icon name="add" color="primary" />}
+        onPress={() => {
+          onClose();
+          selection.getState().selectLine(position);
+        }}
+      />
+    </Sheet>
+  );
+}
+
+function AnnotationItem({
+  annotation,
+  closePopover,
+}: {
+  annotation: Annotation;
+  closePopover: () => void;
+}): ReactNode {
+  const styles = useStyles();
+  const tools = useAnnotationTools(annotation, closePopover);
+  const name = getAnnotationName(annotation);
+  const citation = formatCitation(annotation.range);
+  const designation = isDesignation(annotation) ? annotation : null;
+  const noteText = getNoteText(annotation);
+
+  return (
+    <View role="group" aria-label={`${name} ${citation}`} style={styles.item}>
+      <View style={styles.titleRow}>
+        <AnnotationSymbol annotation={annotation} />
+        <View style={styles.title}>
+          <AppText isSemibold numberOfLines={2} style={styles.name}>
+            {name}
+          </AppText>
+          <AppText variant="secondary" color="textSecondary">
+            {citation}
+          </AppText>
+        </View>
+        {!designation && <ToolRow tools={tools} />}
+      </View>
+      <View style={styles.details}>
+        {noteText !== null && <NoteText text={noteText} hasIcon={designation !== null} />}
+        {designation?.issueCode.trialSet && <TrialRecordSummary designation={designation} />}
+      </View>
+      {designation && <ToolRow tools={tools} isStretched />}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  item: {
+    gap: 2,
+    paddingVertical: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
+  titleRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingLeft: SPACING.md,
+  },
+  title: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: SPACING.sm,
+  },
+  name: { flexShrink: 1 },
+  details: { gap: SPACING.xs, paddingHorizontal: SPACING.md },
+}));

@@ -1,0 +1,99 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { IconButton } from '../../../components/IconButton';
+import { Touchable } from '../../../components/Touchable';
+import { formatLinePosition } from '../../../data/core/lineRange';
+import { findPageIndex } from '../../../data/core/outline';
+import { createStyles } from '../../../design/theme';
+import { RADIUS, SPACING, TOUCH_TARGET } from '../../../design/tokens';
+import { getPageStart } from '../../../features/reader/outlineNavigation';
+import { useToast } from '../../../hooks/useToast';
+import { t } from '../../../i18n';
+import { useReaderSheets } from '../hooks/useReaderSheets';
+import { pauseHandsFree } from '../stores/panelStore';
+import { usePanels, useReaderStores, useViewport } from '../stores/readerStores';
+import { DesignationMarks } from './DesignationMarks';
+import { PageSlider } from './PageSlider';
+
+const LABEL_FONT_SCALE = 1.4;
+const LABEL_CHARACTER_WIDTH = 7;
+
+/** The hands-free button, the position slider and the current page:line. */
+export function PositionBar(): ReactNode {
+  const styles = useStyles();
+  const { outline, viewport, panels } = useReaderStores();
+  const { showError } = useToast();
+  const { openGoTo } = useReaderSheets();
+  const readingPosition = useViewport((state) => state.topRow.position);
+  const isRunning = usePanels((state) => state.handsFreeMode === 'running');
+  const [previewIndex, setPreviewIndex] = useState<number | null>(null);
+
+  const position = previewIndex === null ? readingPosition : getPageStart(outline, previewIndex);
+  const labels = { position: formatLinePosition(position), lastPage: outline.at(-1)?.page };
+  // The label is as wide as the longest position, so that the slider keeps its length.
+  const longestLabel = t('reader.position.value', { ...labels, position: `${labels.lastPage}:25` });
+
+  async function jumpToPage(pageIndex: number): Promise<void> {
+    pauseHandsFree(panels);
+    await viewport.getState().jumpToPosition(getPageStart(outline, pageIndex)).catch(showError);
+    setPreviewIndex(null);
+  }
+
+  return (
+    <View style={styles.bar}>
+      <IconButton
+        icon={isRunning ? 'pause' : 'play'}
+        size={20}
+        color="primary"
+        label={t(isRunning ? 'reader.handsFree.pause' : 'reader.handsFree.start')}
+        onPress={() => panels.setState({ handsFreeMode: isRunning ? 'paused' : 'running' })}
+      />
+      <PageSlider
+        pageIndex={findPageIndex(outline, position.page)}
+        pageCount={outline.length}
+        valueText={t('reader.page', { page: position.page })}
+        isPreviewing={previewIndex !== null}
+        onPreview={setPreviewIndex}
+        onChange={jumpToPage}
+      >
+        <DesignationMarks />
+      </PageSlider>
+      <Touchable
+        aria-label={t('reader.position.value', labels)}
+        accessibilityHint={t('reader.goTo.title')}
+        testID="reading-position"
+        onPress={() => openGoTo()}
+        style={[
+          styles.position,
+          { minWidth: longestLabel.length * LABEL_CHARACTER_WIDTH + SPACING.md },
+        ]}
+      >
+        <AppText variant="secondary" color="textSecondary" maxFontSizeMultiplier={LABEL_FONT_SCALE}>
+          <AppText variant="secondary" isSemibold maxFontSizeMultiplier={LABEL_FONT_SCALE}>
+            {labels.position}
+          </AppText>
+          {t('reader.position.ofLastPage', labels)}
+        </AppText>
+      </Touchable>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: SPACING.xs,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.background,
+  },
+  position: {
+    minHeight: TOUCH_TARGET,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    paddingRight: SPACING.md,
+    borderRadius: RADIUS.control,
+  },
+}));

@@ -1,0 +1,85 @@
+import type { ReactNode } from 'react';
+import { Header } from '../../../components/Header';
+import { IconButton } from '../../../components/IconButton';
+import { getAnchor } from '../../../components/overlays/Sheet';
+import { useSizeClass } from '../../../design/useSizeClass';
+import { formatDateAndVolume } from '../../../features/transcripts/transcriptLabels';
+import { t } from '../../../i18n';
+import { useCloseExhibitPane } from '../hooks/useCloseExhibitPane';
+import { usePaneLayout } from '../hooks/usePaneLayout';
+import { useReaderMenu } from '../hooks/useReaderMenu';
+import { useReaderSheets } from '../hooks/useReaderSheets';
+import { closeSearch, pauseHandsFree } from '../stores/panelStore';
+import { useContent, usePanels, useReaderStores } from '../stores/readerStores';
+
+export function ReaderHeader(): ReactNode {
+  const { isCompact } = useSizeClass();
+  const { panels } = useReaderStores();
+  const { transcript, caseName } = useContent((content) => content);
+  const showsSearch = usePanels((state) => state.search !== null);
+  const showsExhibits = usePanels((state) => state.exhibitPane !== null);
+  const { hasRoomForSidebar, showsSidebar } = usePaneLayout();
+  const { openSidebarSheet, openTextSettings } = useReaderSheets();
+  const openMenu = useReaderMenu();
+  const closeExhibitPane = useCloseExhibitPane();
+  const dateAndVolume = formatDateAndVolume(transcript);
+
+  function toggleSidebar(): void {
+    if (hasRoomForSidebar) panels.setState({ isSidebarOpen: !showsSidebar });
+    else void openSidebarSheet();
+  }
+
+  function toggleSearch(): void {
+    pauseHandsFree(panels);
+    if (showsSearch) closeSearch(panels);
+    else panels.setState({ search: { query: '' } });
+  }
+
+  function toggleExhibits(): void {
+    pauseHandsFree(panels);
+    if (showsExhibits) closeExhibitPane();
+    else panels.setState({ exhibitPane: { exhibitId: null } });
+  }
+
+  return (
+    <Header
+      title={transcript.deponent}
+      subtitle={isCompact ? dateAndVolume : `${caseName} · ${dateAndVolume}`}
+      leading={
+        !isCompact && (
+          <IconButton
+            icon="list-outline"
+            label={t('reader.sidebar.title')}
+            isActive={showsSidebar}
+            onPress={toggleSidebar}
+          />
+        )
+      }
+    >
+      <IconButton
+        icon="search-outline"
+        label={t('reader.header.search')}
+        isActive={showsSearch}
+        onPress={toggleSearch}
+      />
+      <IconButton
+        icon="documents-outline"
+        label={t('reader.header.exhibits')}
+        isActive={showsExhibits}
+        onPress={toggleExhibits}
+      />
+      {!isCompact && (
+        <IconButton
+          icon="text-outline"
+          label={t('reader.text.title')}
+          onPress={(event) => openTextSettings(getAnchor(event))}
+        />
+      )}
+      <IconButton
+        icon="ellipsis-horizontal"
+        label={t('common.moreActions')}
+        onPress={(event) => openMenu(getAnchor(event))}
+      />
+    </Header>
+  );
+}

@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { createStyles } from '../../../design/theme';
+import { useBackButton } from '../hooks/useBackButton';
+import { SIDEBAR_WIDTH, usePaneLayout } from '../hooks/usePaneLayout';
+import { useReadingPosition } from '../hooks/useReadingPosition';
+import { useScreenAwake } from '../hooks/useScreenAwake';
+import { Sidebar } from '../sidebar/Sidebar';
+import { ExhibitPanel } from './ExhibitPanel';
+import { ReaderHeader } from './ReaderHeader';
+import { SearchPanel } from './SearchPanel';
+import { TranscriptPane } from './TranscriptPane';
+
+/** Each pane keeps its place in the tree at every width, so rotation remounts none of them. */
+export function ReaderLayout(): ReactNode {
+  const styles = useStyles();
+  const { showsSidebar, isStacked, transcriptWidth } = usePaneLayout();
+  useReadingPosition();
+  useScreenAwake();
+  useBackButton();
+
+  return (
+    <>
+      <ReaderHeader />
+      <SearchPanel />
+      <View style={[styles.panes, isStacked && styles.stackedPanes]}>
+        {showsSidebar && (
+          <View style={styles.sidebar}>
+            <Sidebar />
+          </View>
+        )}
+        <View style={isStacked ? styles.stackedTranscript : { width: transcriptWidth }}>
+          <TranscriptPane width={transcriptWidth} hasPositionBar={!isStacked} />
+        </View>
+        <ExhibitPanel isStacked={isStacked} />
+      </View>
+    </>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  panes: { flex: 1, flexDirection: 'row', overflow: 'hidden' },
+  stackedPanes: { flexDirection: 'column' },
+  sidebar: {
+    width: SIDEBAR_WIDTH,
+    paddingTop: 10,
+    borderRightWidth: 1,
+    borderRightColor: colors.border,
+  },
+  stackedTranscript: { height: '38%' },
+}));

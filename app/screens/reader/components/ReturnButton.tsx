@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { IconButton } from '../../../components/IconButton';
+import { formatLinePosition } from '../../../data/core/lineRange';
+import { createStyles } from '../../../design/theme';
+import { OVERLAY_SHADOW, TOUCH_TARGET } from '../../../design/tokens';
+import { useAction } from '../../../hooks/useAction';
+import { t } from '../../../i18n';
+import { useReaderStores, useViewport } from '../stores/readerStores';
+
+/** Returns to where the last jump began. */
+export function ReturnButton(): ReactNode {
+  const styles = useStyles();
+  const { jumpBack, clearReturnPoint } = useReaderStores().viewport.getState();
+  const returnPoint = useViewport((state) => state.returnPoint);
+  const runJumpBack = useAction(jumpBack);
+  if (!returnPoint) return null;
+
+  return (
+    <View style={styles.pill}>
+      <Button
+        label={t('reader.position.return', { position: formatLinePosition(returnPoint.position) })}
+        icon="arrow-undo"
+        variant="plain"
+        onPress={() => runJumpBack()}
+        style={styles.button}
+      />
+      <IconButton
+        icon="close"
+        size={18}
+        color="textSecondary"
+        label={t('reader.position.stay')}
+        onPress={clearReturnPoint}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  pill: {
+    alignSelf: 'flex-end',
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: TOUCH_TARGET / 2 + 1,
+    backgroundColor: colors.overlay,
+    boxShadow: OVERLAY_SHADOW,
+  },
+  button: { paddingRight: 0 },
+}));

@@ -1,0 +1,40 @@
+import { groupBy } from 'es-toolkit';
+import { useMemo, type ReactNode } from 'react';
+import { ReaderSearchBar, type MatchSpan } from '../../../components/search/ReaderSearchBar';
+import type { LineRange } from '../../../data/core/lineRange';
+import { getLineKey } from '../../../features/reader/readerRows';
+import { useToast } from '../../../hooks/useToast';
+import { closeSearch } from '../stores/panelStore';
+import { useContent, usePanels, useReaderStores } from '../stores/readerStores';
+import { getCurrentPosition } from '../stores/viewportStore';
+
+/** Connects the search bar to the transcript, while the search is open. */
+export function SearchPanel(): ReactNode {
+  const { viewport, panels } = useReaderStores();
+  const { showError } = useToast();
+  const transcript = useContent((content) => content.transcript);
+  const search = usePanels((state) => state.search);
+
+  const callbacks = useMemo(
+    () => ({
+      getPosition: () => getCurrentPosition(viewport.getState()),
+      onMatchesChange: (spans: readonly MatchSpan[]) =>
+        panels.setState({ searchMatchesByLineKey: groupBy(spans, getLineKey) }),
+      onJump: (range: LineRange) =>
+        void viewport.getState().jumpToRange(range, 'search').catch(showError),
+      onClose: () => closeSearch(panels),
+    }),
+    [panels, showError, viewport],
+  );
+
+  return (
+    search && (
+      <ReaderSearchBar
+        transcript={transcript}
+        initialQuery={search.query}
+        isWholeWord={search.isWholeWord}
+        {...callbacks}
+      />
+    )
+  );
+}

@@ -1,0 +1,133 @@
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { IconButton } from '../../../components/IconButton';
+import { formatCitation, type LineRange } from '../../../data/core/lineRange';
+import { createStyles } from '../../../design/theme';
+import { OVERLAY_SHADOW, RADIUS, SPACING } from '../../../design/tokens';
+import { getAnnotationName } from '../../../features/annotations/annotationLabels';
+import { changeAnnotationRange, type Annotation } from '../../../features/annotations/annotations';
+import { countLinesInRange } from '../../../features/reader/outlineNavigation';
+import { useData } from '../../../hooks/appContext';
+import { useAction } from '../../../hooks/useAction';
+import { t } from '../../../i18n';
+import { useDesignateSelection } from '../hooks/useDesignateSelection';
+import { useSelectionTools } from '../hooks/useSelectionTools';
+import { useReaderStores, useSelection } from '../stores/readerStores';
+import { ToolRow } from './ToolRow';
+
+/** The width, at the default text size, that the bar needs to float in one row. */
+export const FLOATING_BAR_WIDTH = 700;
+
+/** One row that floats over the text or, without the room, two rows at the bottom edge. */
+export function SelectionBar({ isFloating }: { isFloating: boolean }): ReactNode {
+  const range = useSelection((state) => state.range);
+  return range && <RangeBar range={range} isFloating={isFloating} />;
+}
+
+function RangeBar({ range, isFloating }: { range: LineRange; isFloating: boolean }): ReactNode {
+  const styles = useStyles();
+  const data = useData();
+  const { outline, selection } = useReaderStores();
+  const editedAnnotation = useSelection((state) => state.editedAnnotation);
+  const tools = useSelectionTools(range);
+  const designateSelection = useDesignateSelection();
+  const { clearSelection } = selection.getState();
+  const saveRange = useAction(async (annotation: Annotation) => {
+    await changeAnnotationRange(data, annotation, range);
+    clearSelection();
+  });
+  const citation = formatCitation(range);
+  const lineCount = t('reader.selection.lineCount', { count: countLinesInRange(outline, range) });
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(
+      t('reader.selection.announcement', { citation, lineCount }),
+    );
+  }, [citation, lineCount]);
+
+  const middle = editedAnnotation ? (
+    <AppText variant="secondary" color="textSecondary" numberOfLines={3} style={styles.hint}>
+      {t('reader.selection.editHint', { name: getAnnotationName(editedAnnotation) })}
+    </AppText>
+  ) : (
+    <ToolRow tools={tools} isStretched={!isFloating} />
+  );
+
+  return (
+    <View
+      role="toolbar"
+      aria-label={t('reader.selection.label')}
+      style={isFloating ? styles.floatingBar : styles.dockedBar}
+    >
+      <View style={styles.mainRow}>
+        <View style={isFloating ? styles.stackedSummary : styles.inlineSummary}>
+          <AppText isSemibold>{citation}</AppText>
+          <AppText variant="caption" color="textSecondary">
+            {lineCount}
+          </AppText>
+        </View>
+        {isFloating && middle}
+        {editedAnnotation ? (
+          <Button
+            label={t('common.save')}
+            icon="checkmark"
+            onPress={() => saveRange(editedAnnotation)}
+          />
+        ) : (
+          <Button
+            label={t('reader.selection.designate')}
+            icon="pricetag"
+            onPress={designateSelection}
+          />
+        )}
+        <IconButton
+          icon="close"
+          size={21}
+          color="textSecondary"
+          label={t(editedAnnotation ? 'common.cancel' : 'reader.selection.clear')}
+          onPress={clearSelection}
+        />
+      </View>
+      {!isFloating && middle}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  floatingBar: {
+    maxWidth: '100%',
+    padding: 6,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: RADIUS.overlay,
+    backgroundColor: colors.overlay,
+    boxShadow: OVERLAY_SHADOW,
+  },
+  dockedBar: {
+    gap: 2,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.xs,
+    paddingHorizontal: SPACING.xs,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.background,
+  },
+  mainRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  stackedSummary: { minWidth: 112, paddingLeft: 10 },
+  inlineSummary: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: 6,
+    paddingLeft: SPACING.md,
+  },
+  hint: {
+    flexShrink: 1,
+    maxWidth: 360,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
+  },
+}));

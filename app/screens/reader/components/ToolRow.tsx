@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Icon, type IconName } from '../../../components/Icon';
+import { Touchable } from '../../../components/Touchable';
+import { RADIUS, SPACING, TOUCH_TARGET, type ColorName } from '../../../design/tokens';
+import { useAction } from '../../../hooks/useAction';
+
+export interface Tool {
+  label: string;
+  /** Explains a short label to screen readers. */
+  hint?: string;
+  icon: IconName;
+  color?: ColorName;
+  /** A failure is shown as a toast. */
+  run: () => unknown;
+}
+
+interface ToolRowProps {
+  tools: readonly Tool[];
+  /** Whether the tools share the row's whole width. */
+  isStretched?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Icon buttons with labels, of which one runs at a time. They wrap when the text is large. */
+export function ToolRow({ tools, isStretched = false, style }: ToolRowProps): ReactNode {
+  const runTool = useAction(async (tool: Tool) => tool.run());
+  return (
+    <View style={[styles.row, style]}>
+      {tools.map((tool) => (
+        <Touchable
+          key={tool.label}
+          aria-label={tool.label}
+          accessibilityHint={tool.hint}
+          onPress={() => runTool(tool)}
+          style={[styles.tool, isStretched ? styles.stretchedTool : styles.paddedTool]}
+        >
+          <Icon name={tool.icon} size={21} color={tool.color} />
+          <AppText variant="caption" color={tool.color}>
+            {tool.label}
+          </AppText>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap' },
+  tool: {
+    minWidth: TOUCH_TARGET,
+    minHeight: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 1,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADIUS.control,
+  },
+  stretchedTool: { flexGrow: 1 },
+  paddedTool: { minWidth: 52, paddingHorizontal: 6 },
+});

@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { SPACING } from '../../../design/tokens';
+import { useSelection } from '../stores/readerStores';
+import { TranscriptList } from '../transcript-list/TranscriptList';
+import { HandsFreeBar } from './HandsFreeBar';
+import { PositionBar } from './PositionBar';
+import { ReturnButton } from './ReturnButton';
+import { FLOATING_BAR_WIDTH, SelectionBar } from './SelectionBar';
+
+interface TranscriptPaneProps {
+  width: number;
+  hasPositionBar: boolean;
+}
+
+/** The transcript with the bars over and below it. */
+export function TranscriptPane({ width, hasPositionBar }: TranscriptPaneProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  const hasSelection = useSelection((state) => state.range !== null);
+  const isBarFloating = width >= FLOATING_BAR_WIDTH * Math.max(1, fontScale);
+  const isBarDocked = hasSelection && !isBarFloating;
+
+  return (
+    <>
+      <View style={styles.text}>
+        <TranscriptList width={width} />
+        <View style={styles.floatingControls}>
+          {!hasSelection && <ReturnButton />}
+          {isBarFloating && <SelectionBar isFloating />}
+        </View>
+      </View>
+      {isBarDocked && <SelectionBar isFloating={false} />}
+      {hasPositionBar && !isBarDocked && (
+        <>
+          <HandsFreeBar />
+          <PositionBar />
+        </>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { flex: 1 },
+  floatingControls: {
+    position: 'absolute',
+    left: SPACING.md,
+    right: SPACING.md,
+    bottom: SPACING.lg,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+});

@@ -1,0 +1,101 @@
+import { compact } from 'es-toolkit';
+import { useIssueCodePicker } from '../../../components/issue-codes/useIssueCodePicker';
+import { useEditTrialRecord } from '../../../components/trial/useEditTrialRecord';
+import { formatCitation } from '../../../data/core/lineRange';
+import { getAnnotationName } from '../../../features/annotations/annotationLabels';
+import {
+  deleteAnnotation,
+  isDesignation,
+  type Annotation,
+  type CodedDesignation,
+} from '../../../features/annotations/annotations';
+import { editDesignation } from '../../../features/annotations/designationActions';
+import { useData } from '../../../hooks/appContext';
+import { useToast } from '../../../hooks/useToast';
+import { t } from '../../../i18n';
+import type { Tool } from '../components/ToolRow';
+import { useReaderStores } from '../stores/readerStores';
+import { useEditNote } from './useEditNote';
+import { useOpenSlide } from './useOpenSlide';
+
+/** Returns the popover's tools for one annotation. */
+export function useAnnotationTools(annotation: Annotation, closePopover: () => void): Tool[] {
+  const data = useData();
+  const { transcriptId, selection } = useReaderStores();
+  const { showToast } = useToast();
+  const pickIssueCode = useIssueCodePicker();
+  const editNote = useEditNote();
+  const editTrialRecord = useEditTrialRecord();
+  const openSlide = useOpenSlide();
+  const citation = formatCitation(annotation.range);
+
+  async function changeIssueCode({ id, issueCode: { caseId } }: CodedDesignation): Promise<void> {
+    const issueCode = await pickIssueCode({
+      caseId,
+      transcriptId,
+      title: t('reader.popover.codeTitle', { citation }),
+    });
+    if (issueCode) await editDesignation(data, id, { issueCodeId: issueCode.id });
+  }
+
+  const rangeTool: Tool = {
+    label: t('reader.tools.lines'),
+    hint: t('reader.tools.linesHint'),
+    icon: 'swap-vertical-outline',
+    run() {
+      closePopover();
+      selection.getState().editRange(annotation);
+    },
+  };
+  const noteTool: Tool = {
+    label: t(annotation.kind === 'note' ? 'common.edit' : 'reader.markup.note'),
+    icon: 'chatbox-outline',
+    run: () => editNote(annotation),
+  };
+  const deleteTool: Tool = {
+    label: t('common.delete'),
+    icon: 'trash-outline',
+    color: 'danger',
+    async run() {
+      const undo = await deleteAnnotation(data, annotation);
+      showToast(t('reader.popover.deleted', { name: getAnnotationName(annotation), citation }), {
+        undo,
+      });
+    },
+  };
+
+  if (!isDesignation(annotation)) {
+    return compact([annotation.kind === 'note' && noteTool, rangeTool, deleteTool]);
+  }
+  const { id, flagged, issueCode, range } = annotation;
+  return compact<Tool | null>([
+    {
+      label: t('reader.tools.code'),
+      icon: 'pricetag-outline',
+      run: () => changeIssueCode(annotation),
+    },
+    noteTool,
+    {
+      label: t(flagged ? 'reader.tools.unflag' : 'reader.markup.flag'),
+      icon: flagged ? 'flag' : 'flag-outline',
+      color: flagged ? 'warning' : 'text',
+      run: () => editDesignation(data, id, { flagged: !flagged }),
+    },
+    issueCode.trialSet && {
+      label: t('reader.tools.object'),
+      icon: 'hand-left-outline',
+      run: () => editTrialRecord(annotation),
+    },
+    rangeTool,
+    {
+      label: t('reader.tools.slide'),
+      hint: t('reader.tools.slideHint'),
+      icon: 'easel-outline',
+      run() {
+        closePopover();
+        openSlide(range);
+      },
+    },
+    deleteTool,
+  ]);
+}

@@ -1,0 +1,26 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { BackHandler } from 'react-native';
+import { closeSearch } from '../stores/panelStore';
+import { useReaderStores } from '../stores/readerStores';
+import { useCloseExhibitPane } from './useCloseExhibitPane';
+
+/** Makes Android's back button close the selection, the exhibits and the search before the Reader. */
+export function useBackButton(): void {
+  const { selection, panels } = useReaderStores();
+  const closeExhibitPane = useCloseExhibitPane();
+
+  useFocusEffect(
+    useCallback(() => {
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        const { exhibitPane, search } = panels.getState();
+        if (selection.getState().range) selection.getState().clearSelection();
+        else if (exhibitPane) closeExhibitPane();
+        else if (search) closeSearch(panels);
+        else return false;
+        return true;
+      });
+      return () => subscription.remove();
+    }, [closeExhibitPane, panels, selection]),
+  );
+}

@@ -1,0 +1,9 @@
+import type { LineRange } from '../../../data/core/lineRange';
+import { useAppNavigation } from '../../../navigation/routes';
+import { useReaderStores } from '../stores/readerStores';
+
+export function useOpenSlide(): (range: LineRange) => void {
+  const navigation = useAppNavigation();
+  const { transcriptId } = useReaderStores();
+  return (range) => navigation.navigate('ReportPreview', { kind: 'slide', transcriptId, range });
+}

@@ -1,0 +1,66 @@
+import type { Anchor } from '../../../components/overlays/Sheet';
+import { useDialogs } from '../../../components/overlays/useDialogs';
+import { useEditTranscriptDetails } from '../../../components/transcript-details/useEditTranscriptDetails';
+import { useSizeClass } from '../../../design/useSizeClass';
+import { formatDateAndVolume } from '../../../features/transcripts/transcriptLabels';
+import { useAction } from '../../../hooks/useAction';
+import { t } from '../../../i18n';
+import { useAppNavigation } from '../../../navigation/routes';
+import { pauseHandsFree } from '../stores/panelStore';
+import { useReaderStores } from '../stores/readerStores';
+import { useReaderSheets } from './useReaderSheets';
+
+/** Returns the function that opens the overflow menu. At compact width it also holds two header buttons. */
+export function useReaderMenu(): (anchor?: Anchor) => Promise<void> {
+  const navigation = useAppNavigation();
+  const { isCompact } = useSizeClass();
+  const { showActions } = useDialogs();
+  const { transcriptId, content, panels } = useReaderStores();
+  const { openSidebarSheet, openTextSettings, openGoTo } = useReaderSheets();
+  const editTranscriptDetails = useEditTranscriptDetails();
+
+  return useAction((anchor?: Anchor) => {
+    const { transcript } = content.getState();
+    const { caseId } = transcript;
+    pauseHandsFree(panels);
+    return showActions({
+      title: transcript.deponent,
+      subtitle: formatDateAndVolume(transcript),
+      anchor,
+      actions: [
+        isCompact && {
+          label: t('reader.sidebar.title'),
+          icon: 'list-outline',
+          run: openSidebarSheet,
+        },
+        isCompact && { label: t('reader.text.title'), icon: 'text-outline', run: openTextSettings },
+        { label: t('reader.goTo.title'), icon: 'return-down-forward-outline', run: openGoTo },
+        {
+          label: t('reader.menu.wordIndex'),
+          icon: 'book-outline',
+          run: () => navigation.navigate('WordIndex', { transcriptId }),
+        },
+        {
+          label: t('reader.menu.issueCodes'),
+          icon: 'pricetags-outline',
+          run: () => navigation.navigate('IssueCodes', { caseId }),
+        },
+        {
+          label: t('reader.menu.reports'),
+          icon: 'document-text-outline',
+          run: () => navigation.navigate('Reports', { caseId, transcriptId }),
+        },
+        {
+          label: t('reader.menu.export'),
+          icon: 'share-outline',
+          run: () => navigation.navigate('ExportCase', { caseId, transcriptId }),
+        },
+        {
+          label: t('reader.menu.editDetails'),
+          icon: 'create-outline',
+          run: () => editTranscriptDetails(transcript),
+        },
+      ],
+    });
+  });
+}

@@ -1,0 +1,31 @@
+import { Sheet, type Anchor } from '../../../components/overlays/Sheet';
+import { useAction } from '../../../hooks/useAction';
+import { t } from '../../../i18n';
+import { GoToDialog } from '../components/GoToDialog';
+import { TextSettingsSheet } from '../components/TextSettingsSheet';
+import { Sidebar } from '../sidebar/Sidebar';
+import { useReaderOverlay } from './useReaderOverlay';
+
+interface ReaderSheets {
+  openSidebarSheet(): Promise<void>;
+  openTextSettings(anchor?: Anchor): Promise<void>;
+  openGoTo(): Promise<void>;
+}
+
+/** Opens the sheets that both a button and the overflow menu lead to. */
+export function useReaderSheets(): ReaderSheets {
+  const openOverlay = useReaderOverlay();
+  return {
+    openSidebarSheet: useAction(() =>
+      openOverlay((close) => (
+        <Sheet title={t('reader.sidebar.title')} size="tall" onDismiss={close}>
+          <Sidebar onJump={close} />
+        </Sheet>
+      )),
+    ),
+    openTextSettings: useAction((anchor?: Anchor) =>
+      openOverlay((close) => <TextSettingsSheet anchor={anchor} onClose={close} />),
+    ),
+    openGoTo: useAction(() => openOverlay((close) => <GoToDialog onClose={close} />)),
+  };
+}

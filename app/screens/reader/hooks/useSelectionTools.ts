@@ -1,0 +1,58 @@
+import { formatCitation, type LineRange } from '../../../data/core/lineRange';
+import { createMarkup } from '../../../features/annotations/markupActions';
+import { formatQuotation } from '../../../features/citations/formatQuotation';
+import { useData, useServices } from '../../../hooks/appContext';
+import { useToast } from '../../../hooks/useToast';
+import { t } from '../../../i18n';
+import type { Tool } from '../components/ToolRow';
+import { useReaderStores } from '../stores/readerStores';
+import { useEditNote } from './useEditNote';
+import { useOpenSlide } from './useOpenSlide';
+
+/** Returns the selection bar's tools besides Designate. One that succeeds clears the selection. */
+export function useSelectionTools(range: LineRange): Tool[] {
+  const data = useData();
+  const services = useServices();
+  const { transcriptId, content, selection } = useReaderStores();
+  const { showToast } = useToast();
+  const editNote = useEditNote();
+  const openSlide = useOpenSlide();
+  const { clearSelection } = selection.getState();
+
+  async function addMarkup(kind: 'highlight' | 'underline' | 'flag'): Promise<void> {
+    await createMarkup(data, { transcriptId, kind, range, text: null });
+    clearSelection();
+  }
+
+  async function addNote(): Promise<void> {
+    if (await editNote({ kind: 'newNote', transcriptId, range })) clearSelection();
+  }
+
+  async function copyQuotation(): Promise<void> {
+    await services.copyText(await formatQuotation(data, content.getState().transcript, range));
+    clearSelection();
+    showToast(t('reader.selection.copied', { citation: formatCitation(range) }));
+  }
+
+  return [
+    {
+      label: t('reader.markup.highlight'),
+      icon: 'color-wand-outline',
+      run: () => addMarkup('highlight'),
+    },
+    {
+      label: t('reader.markup.underline'),
+      icon: 'remove-outline',
+      run: () => addMarkup('underline'),
+    },
+    { label: t('reader.markup.flag'), icon: 'flag-outline', run: () => addMarkup('flag') },
+    { label: t('reader.markup.note'), icon: 'chatbox-outline', run: addNote },
+    { label: t('reader.tools.copy'), icon: 'copy-outline', run: copyQuotation },
+    {
+      label: t('reader.tools.slide'),
+      hint: t('reader.tools.slideHint'),
+      icon: 'easel-outline',
+      run: () => openSlide(range),
+    },
+  ];
+}

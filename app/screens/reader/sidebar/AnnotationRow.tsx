@@ -1,0 +1,92 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Icon } from '../../../components/Icon';
+import { Touchable } from '../../../components/Touchable';
+import { TrialRecordSummary } from '../../../components/trial/TrialRecordSummary';
+import { containsPosition, formatCitation } from '../../../data/core/lineRange';
+import { createStyles } from '../../../design/theme';
+import { SPACING } from '../../../design/tokens';
+import { getAnnotationName } from '../../../features/annotations/annotationLabels';
+import {
+  getNoteText,
+  isDesignation,
+  type Annotation,
+} from '../../../features/annotations/annotations';
+import { loadExcerpt } from '../../../features/reader/loadExcerpt';
+import { useQuery } from '../../../hooks/useQuery';
+import { t } from '../../../i18n';
+import { AnnotationSymbol } from '../components/AnnotationSymbol';
+import { NoteText } from '../components/NoteText';
+import { useViewport } from '../stores/readerStores';
+import { getCurrentPosition } from '../stores/viewportStore';
+
+/** Holds the excerpt's usual two lines while it loads. */
+const EXCERPT_PLACEHOLDER = ' \n ';
+
+interface AnnotationRowProps {
+  annotation: Annotation;
+  onPress: (annotation: Annotation) => void;
+}
+
+export function AnnotationRow({ annotation, onPress }: AnnotationRowProps): ReactNode {
+  const styles = useStyles();
+  const { transcriptId, range } = annotation;
+  const excerpt = useQuery(loadExcerpt, transcriptId, range).value;
+  const isCurrent = useViewport((state) => containsPosition(range, getCurrentPosition(state)));
+  const designation = isDesignation(annotation) ? annotation : null;
+  const noteText = getNoteText(annotation);
+
+  return (
+    <Touchable
+      aria-selected={isCurrent}
+      onPress={() => onPress(annotation)}
+      style={[styles.row, isCurrent && styles.currentRow]}
+    >
+      <View style={styles.titleRow}>
+        <AppText isSemibold>{formatCitation(range)}</AppText>
+        {designation?.flagged && (
+          <View accessible role="img" aria-label={t('reader.sidebar.flagged')}>
+            <Icon name="flag" size={15} color="warning" />
+          </View>
+        )}
+        <View style={styles.name}>
+          <AnnotationSymbol annotation={annotation} />
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={1}
+            style={styles.nameText}
+          >
+            {getAnnotationName(annotation)}
+          </AppText>
+        </View>
+      </View>
+      <AppText variant="secondary" color="textSecondary" numberOfLines={2}>
+        {excerpt ?? EXCERPT_PLACEHOLDER}
+      </AppText>
+      {noteText !== null && <NoteText text={noteText} hasIcon numberOfLines={3} />}
+      {designation?.issueCode.trialSet && <TrialRecordSummary designation={designation} />}
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  row: {
+    gap: 2,
+    paddingVertical: 10,
+    paddingHorizontal: SPACING.lg,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
+  currentRow: { backgroundColor: colors.primaryTint },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  name: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: SPACING.xs,
+  },
+  nameText: { flexShrink: 1 },
+}));

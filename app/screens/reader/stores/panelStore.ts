@@ -1,0 +1,44 @@
+import { createStore, type StoreApi } from 'zustand';
+import type { MatchSpan } from '../../../components/search/ReaderSearchBar';
+import type { LinePosition } from '../../../data/core/lineRange';
+
+export type SidebarTab = 'designations' | 'notes' | 'codes';
+
+/** Which of the Reader's panels are open, and what they show. */
+export interface PanelState {
+  isSidebarOpen: boolean;
+  sidebarTab: SidebarTab;
+  /** Limits the sidebar's lists and the slider's marks. Empty means all codes. */
+  filterCodeIds: string[];
+  /** A null `exhibitId` shows the list of exhibits. `mentionPosition` is the tapped link's line. */
+  exhibitPane: { exhibitId: string | null; mentionPosition?: LinePosition } | null;
+  search: { query: string; isWholeWord?: boolean } | null;
+  searchMatchesByLineKey: Record<number, MatchSpan[]>;
+  /** The speed control stays while hands-free reading is paused. */
+  handsFreeMode: 'off' | 'running' | 'paused';
+}
+
+export type PanelStore = StoreApi<PanelState>;
+
+export function createPanelStore(search: PanelState['search']): PanelStore {
+  return createStore<PanelState>(() => ({
+    isSidebarOpen: true,
+    sidebarTab: 'designations',
+    filterCodeIds: [],
+    exhibitPane: null,
+    search,
+    searchMatchesByLineKey: {},
+    handsFreeMode: 'off',
+  }));
+}
+
+/** Returns whether hands-free reading was running. */
+export function pauseHandsFree(panels: PanelStore): boolean {
+  const isRunning = panels.getState().handsFreeMode === 'running';
+  if (isRunning) panels.setState({ handsFreeMode: 'paused' });
+  return isRunning;
+}
+
+export function closeSearch(panels: PanelStore): void {
+  panels.setState({ search: null, searchMatchesByLineKey: {} });
+}

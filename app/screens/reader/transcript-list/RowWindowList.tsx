@@ -1,0 +1,96 @@
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { createStyles } from '../../../design/theme';
+import { SPACING } from '../../../design/tokens';
+import type { ReaderRow } from '../../../features/reader/readerRows';
+import { t } from '../../../i18n';
+import type { RowWindow } from '../stores/viewportStore';
+import { Gutter } from './Gutter';
+import { useRowEnvironment } from './rowContext';
+import { TranscriptRow } from './TranscriptRow';
+import { useHandsFreeScroll } from './useHandsFreeScroll';
+import { useListScroller } from './useListScroller';
+import { useRowWindow } from './useRowWindow';
+
+const DRAW_DISTANCE = 400;
+
+function renderRow({ item }: ListRenderItemInfo<ReaderRow>): ReactElement {
+  return <TranscriptRow row={item} />;
+}
+
+function getRowKey(row: ReaderRow): string {
+  return String(row.key);
+}
+
+interface RowWindowListProps {
+  rowWindow: RowWindow;
+  viewportHeight: number;
+}
+
+/**
+ * The list of one row window; a new window mounts a new list. It sets no getItemType: FlashList
+ * estimates 200 points for a type that it has not measured, which would displace rows added above.
+ */
+export function RowWindowList({ rowWindow, viewportHeight }: RowWindowListProps): ReactNode {
+  const styles = useStyles();
+  const { metrics } = useRowEnvironment();
+  const scroller = useListScroller();
+  const { listRef } = scroller;
+  const { isSettled, handleLoad, handleUserScroll, handleScroll } = useRowWindow(
+    scroller,
+    metrics.rowHeight,
+  );
+  useHandsFreeScroll(scroller, isSettled);
+
+  function handleScrollEvent({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    handleScroll(nativeEvent.contentOffset.y);
+  }
+
+  // The footer is as high as the viewport, so that the last line can reach the top like any other.
+  const footer = (
+    <View style={[styles.footer, { minHeight: viewportHeight - metrics.rowHeight }]}>
+      <AppText variant="secondary" color="textSecondary">
+        {t('reader.end')}
+      </AppText>
+    </View>
+  );
+
+  return (
+    <>
+      <FlashList
+        ref={listRef}
+        testID="transcript-list"
+        data={rowWindow.rows}
+        renderItem={renderRow}
+        keyExtractor={getRowKey}
+        drawDistance={DRAW_DISTANCE}
+        ListFooterComponent={rowWindow.hasRowsAfter ? null : footer}
+        contentContainerStyle={{ paddingHorizontal: metrics.pageMargin }}
+        showsVerticalScrollIndicator={false}
+        scrollsToTop={false}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        scrollEventThrottle={16}
+        onLoad={handleLoad}
+        onTouchMove={handleUserScroll}
+        onScrollBeginDrag={handleUserScroll}
+        onScroll={handleScrollEvent}
+        onScrollEndDrag={handleScrollEvent}
+        onMomentumScrollEnd={handleScrollEvent}
+      />
+      <Gutter scroller={scroller} />
+    </>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  footer: {
+    alignItems: 'center',
+    padding: SPACING.xl,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+}));

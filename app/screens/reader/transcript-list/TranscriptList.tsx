@@ -1,0 +1,72 @@
+import { useLayoutEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { MAX_FONT_SCALE } from '../../../components/AppText';
+import { useExhibitLinks } from '../../../components/exhibits/useExhibitLinks';
+import { createStyles } from '../../../design/theme';
+import { useSizeClass } from '../../../design/useSizeClass';
+import { useSettings } from '../../../hooks/appContext';
+import { useContent, useReaderStores, useViewport } from '../stores/readerStores';
+import { getLineMetrics, type LineMetrics } from './lineMetrics';
+import { RowContext } from './rowContext';
+import { RowWindowList } from './RowWindowList';
+import { useLineActions } from './useLineActions';
+
+/** Any change of metrics alters the heights of rows, so it starts a new window at the top row. */
+function useLineMetrics(width: number): LineMetrics {
+  const { viewport } = useReaderStores();
+  const { isCompact } = useSizeClass();
+  const { fontScale } = useWindowDimensions();
+  const baseFontSize = useSettings((settings) => settings.readerFontSize);
+  const showsTimestamps = useSettings((settings) => settings.showsTimestamps);
+  const fontSize = Math.round(baseFontSize * Math.min(fontScale, MAX_FONT_SCALE));
+  const metrics = useMemo(
+    () => getLineMetrics({ width, isCompact, fontSize, showsTimestamps }),
+    [width, isCompact, fontSize, showsTimestamps],
+  );
+
+  const appliedMetricsRef = useRef(metrics);
+  useLayoutEffect(() => {
+    if (appliedMetricsRef.current === metrics) return;
+    appliedMetricsRef.current = metrics;
+    viewport.getState().restartWindow();
+  }, [metrics, viewport]);
+  return metrics;
+}
+
+/** The transcript's pages, centred in `width` points. */
+export function TranscriptList({ width }: { width: number }): ReactNode {
+  const styles = useStyles();
+  const rowWindow = useViewport((state) => state.rowWindow);
+  const { isLinked, chooseExhibit } = useExhibitLinks(useContent((content) => content.transcript));
+  const metrics = useLineMetrics(width);
+  const actions = useLineActions(chooseExhibit);
+  const environment = useMemo(() => ({ metrics, actions, isLinked }), [metrics, actions, isLinked]);
+  const [viewportHeight, setViewportHeight] = useState(useWindowDimensions().height);
+  const pageInset = metrics.pageMargin - 1;
+
+  return (
+    <View
+      style={styles.container}
+      onTouchStart={actions.handleTouchStart}
+      onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+    >
+      <View style={[styles.page, { left: pageInset, right: pageInset }]} />
+      <RowContext value={environment}>
+        <RowWindowList key={rowWindow.id} rowWindow={rowWindow} viewportHeight={viewportHeight} />
+      </RowContext>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  container: { flex: 1, overflow: 'hidden', backgroundColor: colors.surface },
+  page: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.background,
+  },
+}));

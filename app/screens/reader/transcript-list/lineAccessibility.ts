@@ -1,0 +1,65 @@
+import { compact, uniq } from 'es-toolkit';
+import type { AccessibilityProps } from 'react-native';
+import { collapseWhitespace } from '../../../data/core/names';
+import type { LineDecoration } from '../../../features/annotations/AnnotationIndex';
+import {
+  formatObjectionTag,
+  getAnnotationName,
+} from '../../../features/annotations/annotationLabels';
+import type { LineMention, LineRow } from '../../../features/reader/readerRows';
+import { t } from '../../../i18n';
+import type { LineActions } from './rowContext';
+
+interface LineState {
+  row: LineRow;
+  decoration: LineDecoration;
+  links: readonly LineMention[];
+  isSelected: boolean;
+  actions: LineActions;
+}
+
+function describeLine({ row, decoration }: LineState): string {
+  const line = t('reader.line.label', { ...row.position, text: collapseWhitespace(row.text) });
+  if (decoration.annotations.length === 0) return line;
+  const names = compact([
+    ...decoration.annotations.map(getAnnotationName),
+    decoration.hasFlag && t('reader.markup.flag'),
+    decoration.hasNote && t('reader.markup.note'),
+    ...decoration.objectedDesignations.map(formatObjectionTag),
+  ]);
+  return t('reader.line.markedLabel', { line, names: uniq(names).join(', ') });
+}
+
+/**
+ * Offers every gesture on a line as a screen reader action. Designate is one too, because the
+ * selection bar follows the whole list in focus order.
+ */
+export function getLineAccessibilityProps(state: LineState): AccessibilityProps {
+  const { row, links, isSelected, actions } = state;
+  const lineActions = compact([
+    isSelected && {
+      name: 'designate',
+      label: t('reader.line.designate'),
+      run: () => actions.designateSelection(),
+    },
+    { name: 'select', label: t('reader.line.select'), run: () => actions.selectLine(row.position) },
+    {
+      name: 'selectQuestionAndAnswer',
+      label: t('reader.line.selectQuestionAndAnswer'),
+      run: () => actions.selectQuestionAndAnswer(row.position),
+    },
+    ...links.map(({ mention }, index) => ({
+      name: `openExhibit${index}`,
+      label: t('reader.line.openExhibit', { number: mention.number }),
+      run: () => actions.openMention(mention),
+    })),
+  ]);
+  return {
+    role: 'button',
+    'aria-label': describeLine(state),
+    'aria-selected': isSelected,
+    accessibilityActions: lineActions.map(({ name, label }) => ({ name, label })),
+    onAccessibilityAction: ({ nativeEvent }) =>
+      lineActions.find(({ name }) => name === nativeEvent.actionName)?.run(),
+  };
+}

@@ -1,0 +1,34 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import type { ReaderRow } from '../../../features/reader/readerRows';
+
+export type RowList = FlashListRef<ReaderRow>;
+
+/** The rows that the list's layouts belong to. The store's rows can be one render ahead. */
+export function getRows(list: RowList): readonly ReaderRow[] {
+  return list.props.data ?? [];
+}
+
+export function getRowTop(list: RowList, index: number): number {
+  return list.getLayout(index)?.y ?? Infinity;
+}
+
+/**
+ * Returns the index of the row at `contentY`, or of the nearest row. It searches outwards from the
+ * viewport, because the offsets of distant rows are estimates and need not be in order.
+ */
+export function findRowIndex(list: RowList, contentY: number): number {
+  let index = Math.max(0, list.getFirstVisibleIndex());
+  while (index > 0 && getRowTop(list, index) > contentY) index -= 1;
+  while (getRowTop(list, index + 1) <= contentY) index += 1;
+  return index;
+}
+
+/** Returns the average height of the lines in view, with wrapped lines and page headers. */
+export function measureLineDistance(list: RowList, scrollOffset: number): number {
+  const firstIndex = findRowIndex(list, scrollOffset);
+  const lastIndex = findRowIndex(list, scrollOffset + list.getWindowSize().height);
+  const rows = getRows(list).slice(firstIndex, lastIndex + 1);
+  const lineCount = rows.filter((row) => row.kind !== 'pageHeader').length;
+  const bottom = getRowTop(list, lastIndex) + (list.getLayout(lastIndex)?.height ?? 0);
+  return (bottom - getRowTop(list, firstIndex)) / Math.max(1, lineCount);
+}

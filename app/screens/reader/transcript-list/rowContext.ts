@@ -1,0 +1,31 @@
+import { createContext } from 'react';
+import type { Anchor } from '../../../components/overlays/Sheet';
+import type { LinePosition } from '../../../data/core/lineRange';
+import type { ExhibitMention } from '../../../features/exhibits/findExhibitMentions';
+import { useRequiredContext } from '../../../hooks/appContext';
+import type { LineMetrics } from './lineMetrics';
+
+/** What a touch on a line does. Each function keeps its identity. */
+export interface LineActions {
+  /** Call at the start of every touch on the transcript. */
+  handleTouchStart(): void;
+  /** Opens the popover of marked text, or else selects. */
+  pressText(position: LinePosition, anchor?: Anchor): void;
+  selectLine(position: LinePosition): void;
+  selectQuestionAndAnswer(position: LinePosition): void;
+  designateSelection(): void;
+  openMention(mention: ExhibitMention): void;
+}
+
+/** A change of this value renders every row again, so it holds nothing that changes often. */
+export interface RowEnvironment {
+  metrics: LineMetrics;
+  actions: LineActions;
+  isLinked(mention: ExhibitMention): boolean;
+}
+
+export const RowContext = createContext<RowEnvironment | null>(null);
+
+export function useRowEnvironment(): RowEnvironment {
+  return useRequiredContext(RowContext);
+}

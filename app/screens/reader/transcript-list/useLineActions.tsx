@@ -1,0 +1,80 @@
+import { useMemo, useRef } from 'react';
+import { Keyboard } from 'react-native';
+import { createLineRange, type LinePosition } from '../../../data/core/lineRange';
+import type { ExhibitMention } from '../../../features/exhibits/findExhibitMentions';
+import { expandToQuestionAndAnswer } from '../../../features/testimony/expandToQuestionAndAnswer';
+import { useData } from '../../../hooks/appContext';
+import { useAction } from '../../../hooks/useAction';
+import { LinePopover } from '../components/LinePopover';
+import { useDesignateSelection } from '../hooks/useDesignateSelection';
+import { useReaderOverlay } from '../hooks/useReaderOverlay';
+import { pauseHandsFree } from '../stores/panelStore';
+import { useReaderStores } from '../stores/readerStores';
+import type { Anchor } from '../../../components/overlays/Sheet';
+import type { LineActions } from './rowContext';
+
+export function useLineActions(
+  chooseExhibit: (mention: ExhibitMention) => Promise<string | null>,
+): LineActions {
+  const data = useData();
+  const { transcriptId, content, selection, viewport, panels } = useReaderStores();
+  const openOverlay = useReaderOverlay();
+  const designateSelection = useDesignateSelection();
+  const hasTouchPausedRef = useRef(false);
+
+  const openPopover = useAction((position: LinePosition, anchor?: Anchor) =>
+    openOverlay((close) => <LinePopover position={position} anchor={anchor} onClose={close} />),
+  );
+
+  const selectQuestionAndAnswer = useAction(async (position: LinePosition) => {
+    const [range] = await expandToQuestionAndAnswer(data.database, transcriptId, [
+      createLineRange(position),
+    ]);
+    if (range) selection.getState().selectRange(range);
+  });
+
+  const openMention = useAction(async (mention: ExhibitMention) => {
+    const exhibitId = await chooseExhibit(mention);
+    if (exhibitId === null) return;
+    panels.setState({ exhibitPane: { exhibitId, mentionPosition: mention.spans[0] } });
+  });
+
+  return useMemo(() => {
+    /** Runs `action` for a press, unless that press only paused hands-free reading. */
+    function handlePress(action: () => unknown): void {
+      const hasPaused = hasTouchPausedRef.current || pauseHandsFree(panels);
+      hasTouchPausedRef.current = false;
+      if (hasPaused) return;
+      Keyboard.dismiss();
+      viewport.getState().clearFocus();
+      action();
+    }
+
+    return {
+      handleTouchStart() {
+        hasTouchPausedRef.current = pauseHandsFree(panels);
+      },
+      pressText: (position, anchor) =>
+        handlePress(() => {
+          const { range, selectLine } = selection.getState();
+          const { annotations } = content.getState().annotationIndex.getDecoration(position);
+          return !range && annotations.length > 0
+            ? openPopover(position, anchor)
+            : selectLine(position);
+        }),
+      selectLine: (position) => handlePress(() => selection.getState().selectLine(position)),
+      selectQuestionAndAnswer: (position) => handlePress(() => selectQuestionAndAnswer(position)),
+      openMention: (mention) => handlePress(() => openMention(mention)),
+      designateSelection,
+    };
+  }, [
+    content,
+    designateSelection,
+    openMention,
+    openPopover,
+    panels,
+    selectQuestionAndAnswer,
+    selection,
+    viewport,
+  ]);
+}

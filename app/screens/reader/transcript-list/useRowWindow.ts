@@ -1,0 +1,94 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useAction } from '../../../hooks/useAction';
+import { useReaderStores } from '../stores/readerStores';
+import { BATCH_ROW_COUNT } from '../stores/viewportStore';
+import { findRowIndex, getRows, getRowTop } from './listGeometry';
+import type { ListScroller } from './useListScroller';
+
+const FORWARD_THRESHOLD_ROW_COUNT = 100;
+const BACKWARD_THRESHOLD_ROW_COUNT = 60;
+/** So few that FlashList measures all of them when they are added, and the target stays put. */
+const LEAD_IN_ROW_COUNT = 12;
+/** FlashList ignores scroll events for 100 ms after rows are added above the viewport. */
+const VERIFICATION_DELAY_MS = 150;
+/** A row that the bottom edge or a floating bar may cover does not count as in view. */
+const COVERED_HEIGHT = 90;
+
+export interface RowWindowControls {
+  /** False until the window's first row is confirmed at the top, or the user takes over. */
+  isSettled: boolean;
+  handleLoad(): void;
+  handleUserScroll(): void;
+  handleScroll(scrollOffset: number): void;
+}
+
+/** Reports the rows in view to the viewport store, and extends the window as its ends come near. */
+export function useRowWindow(
+  { listRef, getScrollOffset }: ListScroller,
+  rowHeight: number,
+): RowWindowControls {
+  const { viewport } = useReaderStores();
+  const [targetKey] = useState(() => viewport.getState().topRow.key);
+  const [phase, setPhase] = useState<'loading' | 'verifying' | 'settled'>('loading');
+  const previousOffsetRef = useRef(0);
+  const extendForward = useAction(() => viewport.getState().extendForward());
+  const extendBackward = useAction((rowCount: number) =>
+    viewport.getState().extendBackward(rowCount),
+  );
+
+  function updateWindow(scrollOffset: number): void {
+    const list = listRef.current;
+    if (!list) return;
+    const rows = getRows(list);
+    const topIndex = findRowIndex(list, scrollOffset + rowHeight / 2);
+    const bottomIndex = findRowIndex(
+      list,
+      scrollOffset + list.getWindowSize().height - COVERED_HEIGHT,
+    );
+    const [topRow, bottomRow] = [rows[topIndex], rows[bottomIndex]];
+    const { rowWindow, setVisibleRows } = viewport.getState();
+    if (topRow && bottomRow) setVisibleRows(topRow, bottomRow.key);
+
+    const isMovingUp = scrollOffset < previousOffsetRef.current;
+    previousOffsetRef.current = scrollOffset;
+    if (rowWindow.hasRowsAfter && rows.length - bottomIndex < FORWARD_THRESHOLD_ROW_COUNT) {
+      void extendForward();
+    }
+    if (
+      rowWindow.hasRowsBefore &&
+      (topIndex === 0 || (isMovingUp && topIndex < BACKWARD_THRESHOLD_ROW_COUNT))
+    ) {
+      void extendBackward(BATCH_ROW_COUNT);
+    }
+  }
+
+  const verifyTarget = useEffectEvent(() => {
+    const list = listRef.current;
+    if (!list) return;
+    const offset = getRowTop(
+      list,
+      getRows(list).findIndex((row) => row.key === targetKey),
+    );
+    if (Math.abs(getScrollOffset() - offset) > 1) list.scrollToOffset({ offset, animated: false });
+    updateWindow(offset);
+    setPhase('settled');
+  });
+
+  useEffect(() => {
+    if (phase !== 'verifying') return;
+    const timer = setTimeout(() => verifyTarget(), VERIFICATION_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [phase]);
+
+  return {
+    isSettled: phase === 'settled',
+    async handleLoad() {
+      await extendBackward(LEAD_IN_ROW_COUNT);
+      setPhase((current) => (current === 'loading' ? 'verifying' : current));
+    },
+    handleUserScroll: () => setPhase('settled'),
+    handleScroll(scrollOffset) {
+      if (phase === 'settled') updateWindow(scrollOffset);
+    },
+  };
+}
