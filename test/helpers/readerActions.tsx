@@ -1,0 +1,69 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
+import { addTranscript, buildPages } from './fixtures';
+import { createDeviceWithCase, enterText, openCase, PHONE_SIZE, pressControl } from './renderApp';
+
+/** As createDeviceWithCase, with a 40-page deposition of J. Doe. */
+export async function createDeviceWithTranscript(pages = buildPages({ pageCount: 40 })) {
+  const device = await createDeviceWithCase();
+  return { ...device, transcript: await addTranscript(device.data, device.caseId, { pages }) };
+}
+
+/** Opens a deposition from Case Home. */
+export async function openTranscript(deponent = 'J. Doe') {
+  await pressControl(new RegExp(`^Deposition of ${deponent}`));
+  await screen.findByTestId('reading-position');
+}
+
+/** Launches the app and opens the deposition of J. Doe. */
+export async function openReader(services, size = PHONE_SIZE) {
+  await openCase(services, { size });
+  await openTranscript();
+}
+
+export function findLine(citation) {
+  return screen.findByTestId(`transcript-line-${citation}`);
+}
+
+/** Taps the text of each line in turn. */
+export async function tapLines(...citations) {
+  for (const citation of citations) {
+    const line = await findLine(citation);
+    await act(async () => void fireEvent.press(line));
+  }
+}
+
+export function getLineTint(citation) {
+  return StyleSheet.flatten(screen.getByTestId(`line-text-${citation}`).props.style)
+    .backgroundColor;
+}
+
+export function expectReadingPosition(citation) {
+  return waitFor(() =>
+    expect(screen.getByTestId('reading-position')).toHaveTextContent(new RegExp(`^${citation} of`)),
+  );
+}
+
+export async function goToLine(citation) {
+  await act(async () => void fireEvent.press(screen.getByTestId('reading-position')));
+  await enterText('Page', citation);
+  await pressControl('Go');
+  await expectReadingPosition(citation);
+}
+
+/** Returns the offset in the list's content of a line that is rendered. */
+export function getLineTop(citation) {
+  let element = screen.getByTestId(`transcript-line-${citation}`);
+  while (element.props.style?.top === undefined) element = element.parent;
+  return element.props.style.top;
+}
+
+/** Scrolls a rendered line to the top. It repeats, since FlashList ignores events just after a jump. */
+export function scrollToLine(citation) {
+  return waitFor(() => {
+    const list = screen.getByTestId('transcript-list');
+    fireEvent(list, 'scrollBeginDrag');
+    fireEvent.scroll(list, { nativeEvent: { contentOffset: { x: 0, y: getLineTop(citation) } } });
+    expect(screen.getByTestId('reading-position')).toHaveTextContent(new RegExp(`^${citation} of`));
+  });
+}
