@@ -40,10 +40,11 @@ const OTHER_NAMES = (Object.keys(ICONS) as CountName[]).filter(
 const WORK_PRODUCT_STATES = {
   undecided: { icon: 'help-circle-outline', color: 'textSecondary' },
   included: { icon: 'eye-outline', color: 'warning' },
+  received: { icon: 'lock-closed-outline', color: 'text' },
   excluded: { icon: 'eye-off-outline', color: 'success' },
 } satisfies Record<string, { icon: IconName; color: ColorName }>;
 
-export type WorkProductState = keyof typeof WORK_PRODUCT_STATES;
+type WorkProductState = keyof typeof WORK_PRODUCT_STATES;
 
 interface PackageContentsProps {
   summary: ContentsSummary;

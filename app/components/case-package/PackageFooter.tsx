@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { createStyles } from '../../design/theme';
 import { SPACING } from '../../design/tokens';
 import { useSizeClass } from '../../design/useSizeClass';
 import { Button, type ButtonProps } from '../Button';
@@ -17,6 +17,7 @@ export function PackageFooter({
   errorMessage,
   ...buttonProps
 }: PackageFooterProps): ReactNode {
+  const styles = useStyles();
   const { isCompact } = useSizeClass();
   return (
     <>
@@ -30,7 +31,8 @@ export function PackageFooter({
   );
 }
 
-const styles = StyleSheet.create({
-  notice: { marginHorizontal: SPACING.lg, marginVertical: SPACING.sm },
+const useStyles = createStyles(({ colors }) => ({
+  notice: {
+ paddingHorizontal: SPACING.lg, borderRadius: 0, borderTopWidth: 1, borderTopColor: colors.border },
   fullWidth: { flexGrow: 1 },
-});
+}));

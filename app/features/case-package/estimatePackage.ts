@@ -10,7 +10,7 @@ export interface PackageEstimate {
 }
 
 // Measured on court reporters' files, which compress to between 0.23 and 0.35 of their size.
-const TEXT_COMPRESSION_RATIO = 0.35;
+const TEXT_COMPRESSION_RATIO = 0.37;
 const PAGE_BYTES_PER_LINE = 52;
 const COMPRESSED_BYTES_PER_RECORD = 60;
 const HEADER_BYTES_PER_FILE = 300;

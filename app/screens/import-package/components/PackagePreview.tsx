@@ -80,7 +80,7 @@ export function PackagePreview({
           <Notice message={t('casePackage.import.nameInUse')} />
         )}
       </View>
-      <PackageContents summary={summary} workProduct={summary} workProductState="included" />
+      <PackageContents summary={summary} workProduct={summary} workProductState="received" />
     </View>
   );
 
