@@ -1,0 +1,156 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
+import { FAKE_WEBDAV_PASSWORD } from '../../../dev/storage/fakeConnectors';
+import { buildDepositionText, PDF_CONTENT } from '../../../test/helpers/importFiles';
+import {
+  createDeviceWithCase,
+  enterText,
+  openCase,
+  pressControl,
+  pressText,
+} from '../../../test/helpers/renderApp';
+import { listExhibits } from '../../data/repositories/exhibitRepository';
+import { listTranscripts } from '../../data/repositories/transcriptRepository';
+import { connectWebDavServer } from '../../features/storage/connectionActions';
+import { t } from '../../i18n';
+
+let services, data, caseId, fake;
+beforeEach(async () => {
+  ({ services, data, caseId } = await createDeviceWithCase());
+  fake = services.storage.fake;
+  addDeposition('Cases/Smith/Doe.txt', 'JORDAN DOE');
+  addDeposition('Cases/Roe.txt', 'SAM ROE');
+});
+afterEach(() => jest.restoreAllMocks());
+
+function addDeposition(path, deponent, faults = []) {
+  const content = new TextEncoder().encode(buildDepositionText({ deponent }));
+  fake.setNode(path, { content, faults });
+}
+
+async function openSource(title = 'Dropbox') {
+  await openCase(services);
+  await pressControl('Import Transcript');
+  await pressText(title);
+}
+
+async function expectImportedFiles(expectedNames) {
+  await waitFor(async () => {
+    const transcripts = await listTranscripts(data.database, caseId);
+    expect(transcripts.map(({ sourceFileName }) => sourceFileName).sort()).toEqual(expectedNames);
+  });
+}
+
+test('imports files that are selected in several directories', async () => {
+  await openSource();
+  await pressControl('Cases, folder');
+  await pressControl('Smith, folder');
+  await pressText('Doe.txt');
+  await pressControl('Go to Cases');
+  await pressText('Roe.txt');
+
+  await pressControl('Add 2 Files');
+  await pressControl('Import 2 Transcripts');
+
+  await expectImportedFiles(['Doe.txt', 'Roe.txt']);
+});
+
+test('rejects a remote PDF as a transcript and imports it as an exhibit', async () => {
+  fake.setNode('Exhibit 7.pdf', { content: new TextEncoder().encode(PDF_CONTENT) });
+  await openSource();
+  await pressText('Exhibit 7.pdf');
+  await pressControl('Add 1 File');
+  await screen.findAllByText(/Not a court-reporter transcript/);
+
+  await pressControl('Back');
+  await pressControl('More actions');
+  await pressControl('Import Exhibit');
+  await pressText('Dropbox');
+  await pressText('Exhibit 7.pdf');
+  await pressControl('Add 1 File');
+  await pressControl('Import Exhibit');
+
+  await waitFor(async () => expect(await listExhibits(data.database, caseId)).toHaveLength(1));
+});
+
+test('opens the system picker for a provider that cannot sign in', async () => {
+  services.queuePickedFiles({ name: 'Picked.txt', content: buildDepositionText() });
+
+  await openSource('Google Drive');
+  await pressControl('Import Transcript');
+
+  await expectImportedFiles(['Picked.txt']);
+});
+
+test('retries a download that timed out', async () => {
+  addDeposition('Slow.txt', 'JORDAN DOE', ['timeout']);
+  await openSource();
+  await pressText('Slow.txt');
+  await pressControl('Add 1 File');
+  await screen.findAllByText(t('storage.errors.timeout'));
+
+  await pressControl(/^Retry/);
+  await pressControl('Import Transcript');
+
+  await expectImportedFiles(['Slow.txt']);
+});
+
+test('resumes in the same directory, with its selection, after Reconnect', async () => {
+  const login = { url: 'https://firm.test/', username: 'zoe', password: FAKE_WEBDAV_PASSWORD };
+  await connectWebDavServer({ data, storage: services.storage }, login);
+  await openSource('firm.test');
+  await pressControl('Cases, folder');
+  await pressText('Roe.txt');
+  fake.expireSignIns();
+  await pressControl('Smith, folder');
+
+  await pressControl('Reconnect');
+  await enterText('Password', FAKE_WEBDAV_PASSWORD);
+  await pressControl('Connect');
+
+  expect(await screen.findByRole('checkbox', { name: /Doe\.txt/ })).not.toBeChecked();
+  expect(screen.getByRole('button', { name: 'Add 1 File' })).toBeEnabled();
+});
+
+test('resumes the downloads after Reconnect', async () => {
+  addDeposition('Cases/Poe.txt', 'ALEX POE');
+  await openSource();
+  await pressControl('Cases, folder');
+  await pressControl('Select All');
+  fake.expireSignIns();
+  await pressControl('Add 2 Files');
+
+  await pressControl('Reconnect');
+  await pressControl('Import 2 Transcripts');
+
+  await expectImportedFiles(['Poe.txt', 'Roe.txt']);
+});
+
+test('loads a directory that failed once the network returns', async () => {
+  fake.setNode('Cases', { faults: ['unreachable'] });
+  await openSource();
+  await pressControl('Cases, folder');
+  await screen.findByText(t('storage.errors.unreachable'));
+
+  act(() => services.storage.setOnline(false));
+  expect(screen.getByText('You’re offline')).toBeOnTheScreen();
+  act(() => services.storage.setOnline(true));
+
+  expect(await screen.findByText('Roe.txt')).toBeOnTheScreen();
+});
+
+test('goes up a directory on the Android back button before it closes', async () => {
+  const listeners = [];
+  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_event, listener) => {
+    listeners.unshift(listener);
+    return { remove: () => listeners.splice(listeners.indexOf(listener), 1) };
+  });
+  const pressBack = () => act(async () => listeners.some((listener) => listener()));
+  await openSource();
+  await pressControl('Cases, folder');
+
+  await pressBack();
+  expect(screen.getByRole('button', { name: 'Cases, folder' })).toBeOnTheScreen();
+  await pressBack();
+  expect(screen.queryByText('All files')).toBeNull();
+});
