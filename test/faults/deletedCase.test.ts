@@ -1,0 +1,53 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import { createCase, deleteCase } from '../../app/features/cases/caseActions';
+import { createNodeDataServices } from '../../dev/node/nodeDataServices';
+import { exportPackage } from '../helpers/casePackages';
+import {
+  addDesignation,
+  addIssueCode,
+  addMarkup,
+  addTranscript,
+  buildPagesFromTexts,
+} from '../helpers/fixtures';
+import { addExhibit, PDF_CONTENT } from '../helpers/importFiles';
+import { createTemporaryDirectory, createTestData } from '../helpers/testData';
+
+// Its three-letter pieces are searched for too, since the index stores trigrams.
+const SECRET_WORD = 'zqxjwvk';
+const SECRET_PATTERN = /zqxj|qxjw|xjwv|jwvk|0zqx|0qxj|0xjw/i;
+
+function listFilesWithSecret(rootDirectory) {
+  return readdirSync(rootDirectory, { recursive: true, withFileTypes: true })
+    .filter((entry) => entry.isFile())
+    .map((entry) => path.join(entry.parentPath, entry.name))
+    .filter((filePath) => SECRET_PATTERN.test(filePath + readFileSync(filePath, 'latin1')));
+}
+
+test('a deleted case leaves none of its text in the database, its log, the files or the caches', async () => {
+  const rootDirectory = createTemporaryDirectory();
+  const data = await createTestData(createNodeDataServices(rootDirectory));
+  const { id: caseId } = await createCase(data, `Case ${SECRET_WORD}`);
+  const { id: otherCaseId } = await createCase(data, 'Other case');
+  const issueCode = await addIssueCode(data, caseId, {
+    name: SECRET_WORD,
+    description: SECRET_WORD,
+  });
+  const pages = buildPagesFromTexts(
+    Array.from({ length: 1000 }, (_, index) => `A.  It was ${SECRET_WORD} ${index}.`),
+  );
+  // Alternating the cases makes their rows share database pages.
+  for (let round = 0; round < 4; round += 1) {
+    const transcript = await addTranscript(data, caseId, { deponent: SECRET_WORD, pages });
+    await addDesignation(data, transcript.id, issueCode.id, '1:1', { note: SECRET_WORD });
+    await addMarkup(data, transcript.id, 'note', '1:2', SECRET_WORD.repeat(2000));
+    await addMarkup(data, (await addTranscript(data, otherCaseId)).id, 'note', '1:2', 'Other note');
+  }
+  await addExhibit(data, caseId, SECRET_WORD, null, PDF_CONTENT + SECRET_WORD);
+  await exportPackage(data, caseId);
+  expect(listFilesWithSecret(rootDirectory).length).toBeGreaterThan(5);
+
+  await deleteCase(data, caseId);
+
+  expect(listFilesWithSecret(rootDirectory)).toEqual([]);
+});

@@ -1,0 +1,67 @@
+import { createHash } from 'node:crypto';
+import { listCases } from '../../app/data/repositories/caseRepository';
+import { listDesignations } from '../../app/data/repositories/designationRepository';
+import { listExhibits } from '../../app/data/repositories/exhibitRepository';
+import { listFolders } from '../../app/data/repositories/folderRepository';
+import { listIssueCodes } from '../../app/data/repositories/issueCodeRepository';
+import { listMarkups } from '../../app/data/repositories/markupRepository';
+import { listReports } from '../../app/data/repositories/reportRepository';
+import { listReferencedFilePaths } from '../../app/data/repositories/storedFileRepository';
+import { listTranscripts } from '../../app/data/repositories/transcriptRepository';
+import { getPages } from '../../app/data/repositories/transcriptTextRepository';
+import { searchTranscripts } from '../../app/features/search/searchTranscripts';
+
+const UUID_OR_TIMESTAMP = /[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}|\d{4}-\d\d-\d\dT[\d:.]+Z/g;
+
+const computeDigest = (value) =>
+  createHash('sha256')
+    .update(JSON.stringify(value).replace(UUID_OR_TIMESTAMP, ''))
+    .digest('hex')
+    .slice(0, 12);
+
+async function describeCase(data, { id, name }) {
+  const { database, files } = data;
+  const transcripts = await listTranscripts(database, id);
+  const loadForTranscripts = (load) =>
+    Promise.all(transcripts.map((transcript) => load(database, transcript.id)));
+  const filePaths = await listReferencedFilePaths(database, id);
+  const fileSizes = await Promise.all(
+    filePaths.map((filePath) => files.fileSystem.getSize(files.getUri(filePath))),
+  );
+  const parts = {
+    transcripts,
+    pages: await loadForTranscripts(getPages),
+    designations: await loadForTranscripts(listDesignations),
+    markups: await loadForTranscripts(listMarkups),
+    issueCodes: await listIssueCodes(database, id),
+    folders: await listFolders(database, id),
+    exhibits: await listExhibits(database, id),
+    reports: await listReports(database, id),
+    fileSizes: fileSizes.sort(),
+    hits: await searchTranscripts(data, transcripts, {
+      query: 'othing on',
+      isWholeWord: false,
+      role: null,
+    }),
+  };
+  return [
+    name,
+    Object.fromEntries(Object.entries(parts).map(([key, value]) => [key, computeDigest(value)])),
+  ];
+}
+
+/** Returns digests of all that a user can see, without ids and times, so that two runs compare. */
+export async function describeStoredData(data) {
+  const cases = await listCases(data.database);
+  return Object.fromEntries(
+    await Promise.all(cases.map((storedCase) => describeCase(data, storedCase))),
+  );
+}
+
+/** integrity_check covers the FTS5 indexes too. */
+export async function expectIntegrity({ database, files }) {
+  expect(await database.getAll('PRAGMA integrity_check')).toEqual([{ integrity_check: 'ok' }]);
+  expect(await database.getAll('PRAGMA foreign_key_check')).toEqual([]);
+  const storedFilePaths = await files.fileSystem.listFileNames(files.getUri(''));
+  expect(storedFilePaths.sort()).toEqual((await listReferencedFilePaths(database)).sort());
+}

@@ -1,0 +1,61 @@
+import { getUserMessage } from '../../app/data/core/errors';
+import { createCase } from '../../app/features/cases/caseActions';
+import { addTranscript, buildPages } from '../helpers/fixtures';
+import { createTemporaryDirectory, createTestData } from '../helpers/testData';
+import { describeStoredData, expectIntegrity } from './describeStoredData';
+import { createInterceptedServices } from './interceptWrites';
+import { loadActionContext, USER_ACTIONS } from './userActions';
+import { writeInputFiles } from './writeInputFiles';
+
+const DISK_FULL_MESSAGE = 'This device is out of storage space. Free some space and try again.';
+const OPERATIONS_THAT_FREE_SPACE = ['rollback', 'deleteFile'];
+
+test('a full disk at any write of any action gives a clear error and changes nothing', async () => {
+  const inputDirectory = await writeInputFiles();
+  let remainingWriteCount = Infinity;
+  const data = await createTestData(
+    createInterceptedServices(createTemporaryDirectory(), (operationName) => {
+      if (OPERATIONS_THAT_FREE_SPACE.includes(operationName)) return;
+      if (remainingWriteCount === 0) throw new Error('ENOSPC: no space left on device');
+      remainingWriteCount -= 1;
+    }),
+  );
+  for (const [actionName, runAction] of Object.entries(USER_ACTIONS)) {
+    const dataBefore = await describeStoredData(data);
+    // Each attempt gets one write further, until the action succeeds.
+    let failureCount = 0;
+    for (;;) {
+      remainingWriteCount = failureCount;
+      const [result] = await Promise.allSettled([
+        runAction(await loadActionContext(data, inputDirectory)),
+      ]);
+      await expectIntegrity(data);
+      if (result.status === 'fulfilled') break;
+      expect([actionName, getUserMessage(result.reason)]).toEqual([actionName, DISK_FULL_MESSAGE]);
+      expect(await describeStoredData(data)).toEqual(dataBefore);
+      failureCount += 1;
+    }
+    expect(failureCount).toBeGreaterThan(0);
+  }
+}, 180_000);
+
+test('the database stays usable after SQLite itself runs out of pages', async () => {
+  const data = await createTestData();
+  const { id: caseId } = await createCase(data, 'Smith v. Acme');
+  const dataBefore = await describeStoredData(data);
+  const limitPageCount = (pageCount) =>
+    data.database.write((transaction) =>
+      transaction.execute(`PRAGMA max_page_count = ${pageCount}`),
+    );
+  const pages = buildPages({ pageCount: 300 });
+
+  await limitPageCount(100);
+  expect(await addTranscript(data, caseId, { pages }).catch(getUserMessage)).toBe(
+    DISK_FULL_MESSAGE,
+  );
+  expect(await describeStoredData(data)).toEqual(dataBefore);
+
+  await limitPageCount(100_000);
+  expect(await addTranscript(data, caseId, { pages })).toMatchObject({ pageCount: 300 });
+  await expectIntegrity(data);
+});

@@ -1,0 +1,128 @@
+import { copyFileSync, mkdirSync, statSync } from 'node:fs';
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { listCases } from '../../app/data/repositories/caseRepository';
+import { listDesignations } from '../../app/data/repositories/designationRepository';
+import { listIssueCodes } from '../../app/data/repositories/issueCodeRepository';
+import { listTranscripts } from '../../app/data/repositories/transcriptRepository';
+import { editDesignation } from '../../app/features/annotations/designationActions';
+import { createMarkup } from '../../app/features/annotations/markupActions';
+import { importCasePackage } from '../../app/features/case-package/importCasePackage';
+import { openCasePackage } from '../../app/features/case-package/openCasePackage';
+import { createCase, deleteCase } from '../../app/features/cases/caseActions';
+import { importExhibit } from '../../app/features/exhibits/exhibitActions';
+import { createFolder } from '../../app/features/folders/folderActions';
+import { createIssueCode, deleteIssueCode } from '../../app/features/issue-codes/issueCodeActions';
+import { buildReport } from '../../app/features/reports/buildReport';
+import { generateReport } from '../../app/features/reports/generateReport';
+import { saveReport } from '../../app/features/reports/savedReports';
+import { codeHits } from '../../app/features/search/codeHits';
+import { searchTranscripts } from '../../app/features/search/searchTranscripts';
+import { importTranscript } from '../../app/features/transcript-import/importTranscript';
+import { applyReplacement } from '../../app/features/transcript-replace/applyReplacement';
+import { planReplacement } from '../../app/features/transcript-replace/planReplacement';
+import { deleteTranscript } from '../../app/features/transcripts/deleteTranscript';
+import { exportPackage } from '../helpers/casePackages';
+import { parseRange } from '../helpers/fixtures';
+
+const CASE_NAME = 'Fault case';
+const DETAILS = { deponent: 'J. Doe', date: '2026-03-03', volume: null, proceeding: 'deposition' };
+const CODE_FIELDS = {
+  name: 'Notice',
+  color: '#F76B15',
+  transcriptId: null,
+  description: null,
+  trialSet: null,
+};
+const REPORT_REQUEST = {
+  type: 'detailed',
+  format: 'txt',
+  scope: { kind: 'case' },
+  issueCodeIds: [],
+  includeMarkup: true,
+  includeNotes: true,
+  groupBy: 'transcript',
+};
+
+/** Collects what an action works on from the database, as the screens do. */
+export async function loadActionContext(data, inputDirectory) {
+  const caseId = (await listCases(data.database)).find(({ name }) => name === CASE_NAME)?.id ?? '';
+  const transcripts = await listTranscripts(data.database, caseId);
+
+  // The system picker makes this copy, so it bypasses the app's file system.
+  function pickFile(name) {
+    const uri = data.files.fileSystem.temporaryDirectoryUri + name;
+    mkdirSync(path.dirname(fileURLToPath(uri)), { recursive: true });
+    copyFileSync(path.join(inputDirectory, name), fileURLToPath(uri));
+    return { uri, name, size: statSync(fileURLToPath(uri)).size };
+  }
+
+  const [issueCode] = await listIssueCodes(data.database, caseId);
+  return {
+    data,
+    caseId,
+    transcripts,
+    transcriptId: transcripts[0]?.id,
+    issueCodeId: issueCode?.id,
+    pickFile,
+  };
+}
+
+/** A user's actions in order. Each builds on the ones before it. */
+export const USER_ACTIONS = {
+  createCase: ({ data }) => createCase(data, CASE_NAME),
+  importTranscript: ({ data, caseId, pickFile }) =>
+    importTranscript(data, { caseId, file: pickFile('rough.txt'), details: DETAILS }),
+  importSecondTranscript: ({ data, caseId, pickFile }) =>
+    importTranscript(data, {
+      caseId,
+      file: pickFile('rough.txt'),
+      details: { ...DETAILS, deponent: 'R. Roe' },
+    }),
+  importExhibit: ({ data, caseId, transcriptId, pickFile }) =>
+    importExhibit(data, {
+      caseId,
+      transcriptId,
+      label: 'Exhibit 7',
+      file: pickFile('exhibit.pdf'),
+    }),
+  createFolder: ({ data, caseId }) =>
+    createFolder(data, { caseId, parentId: null, name: 'Experts' }),
+  createIssueCode: ({ data, caseId }) => createIssueCode(data, caseId, CODE_FIELDS),
+  async codeAllHits({ data, transcripts, issueCodeId }) {
+    const { hits } = await searchTranscripts(data, transcripts, {
+      query: 'happened',
+      isWholeWord: false,
+      role: null,
+    });
+    await codeHits(data, hits, issueCodeId, { isWidened: true });
+  },
+  async editNote({ data, transcriptId }) {
+    const [designation] = await listDesignations(data.database, transcriptId);
+    await editDesignation(data, designation.id, { note: 'Key admission' });
+  },
+  createNote: ({ data, transcriptId }) =>
+    createMarkup(data, { transcriptId, kind: 'note', range: parseRange('2:3'), text: 'Ask Roe' }),
+  async replaceTranscript({ data, transcriptId, pickFile }) {
+    await applyReplacement(
+      data,
+      await planReplacement(data, transcriptId, pickFile('final.txt')),
+      new Map(),
+    );
+  },
+  async saveReport({ data, caseId }) {
+    const buildDocument = (options) => buildReport(data, { ...REPORT_REQUEST, caseId }, options);
+    await saveReport(data, await generateReport(data, null, buildDocument));
+  },
+  exportPackage: ({ data, caseId }) => exportPackage(data, caseId),
+  async importPackage({ data, pickFile }) {
+    await importCasePackage(
+      data,
+      await openCasePackage(data, pickFile('package.zip').uri),
+      'Imported case',
+    );
+  },
+  deleteTranscript: ({ data, transcriptId }) => deleteTranscript(data, transcriptId),
+  deleteIssueCode: ({ data, issueCodeId }) => deleteIssueCode(data, issueCodeId, null),
+  deleteCase: ({ data, caseId }) => deleteCase(data, caseId),
+};
