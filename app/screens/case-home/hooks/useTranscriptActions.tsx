@@ -2,6 +2,7 @@ import type { GestureResponderEvent } from 'react-native';
 import { getAnchor } from '../../../components/overlays/Sheet';
 import { useDialogs } from '../../../components/overlays/useDialogs';
 import { useEditTranscriptDetails } from '../../../components/transcript-details/useEditTranscriptDetails';
+import { useReplaceTranscript } from '../../../components/transcript-replace/useReplaceTranscript';
 import type { Transcript } from '../../../data/core/entities';
 import type { CaseOverview } from '../../../features/cases/loadCaseOverview';
 import type { TranscriptNode } from '../../../features/folders/caseTree';
@@ -11,7 +12,7 @@ import {
   formatCalendarDate,
   formatTranscriptTitle,
 } from '../../../features/transcripts/transcriptLabels';
-import { useData } from '../../../hooks/appContext';
+import { useData, useServices } from '../../../hooks/appContext';
 import { useOverlay } from '../../../hooks/useOverlay';
 import { useToast } from '../../../hooks/useToast';
 import { t } from '../../../i18n';
@@ -27,6 +28,8 @@ export function useTranscriptActions({
   const dialogs = useDialogs();
   const openOverlay = useOverlay();
   const { showToast } = useToast();
+  const services = useServices();
+  const replaceTranscript = useReplaceTranscript();
   const editTranscriptDetails = useEditTranscriptDetails();
 
   function listFolderIds({ id }: Transcript): string[] {
@@ -53,6 +56,16 @@ export function useTranscriptActions({
     showToast(t('folders.removed'), {
       undo: () => setTranscriptFolders(data, transcript.id, folderIds),
     });
+  }
+
+  async function pickNewVersion(transcript: Transcript): Promise<void> {
+    const [file] = await services.pickFiles({ allowsMultiple: false });
+    if (!file) return;
+    try {
+      if (await replaceTranscript(transcript, file)) showToast(t('replace.done'));
+    } finally {
+      await data.files.discardFile(file.uri);
+    }
   }
 
   async function confirmAndDelete(transcript: Transcript): Promise<void> {
@@ -116,6 +129,11 @@ export function useTranscriptActions({
           label: t('caseHome.transcript.export'),
           icon: 'share-outline',
           run: () => navigation.navigate('ExportCase', { caseId, transcriptId }),
+        },
+        {
+          label: t('replace.title'),
+          icon: 'swap-horizontal-outline',
+          run: () => pickNewVersion(transcript),
         },
         {
           label: t('caseHome.transcript.delete'),
