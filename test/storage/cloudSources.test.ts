@@ -110,6 +110,13 @@ describe('token refresh', () => {
     expect(await source.getAuthState()).toBe('connected');
   });
 
+  test('retries after a rate limit of the token endpoint', async () => {
+    const { queuedTokenReplies, listPath } = await createCloudHarness(dropboxProvider, TREE);
+    queuedTokenReplies.push({ status: 429, headers: { 'Retry-After': '0' } });
+
+    expect(await listPath('')).toHaveLength(1);
+  });
+
   test('reports a refused authorization code as a failed sign-in', async () => {
     const { queuedTokenReplies, connector } = await startCloudProvider(dropboxProvider);
     queuedTokenReplies.push({ status: 400, json: { error: 'invalid_grant' } });

@@ -16,7 +16,8 @@ async function selectExpiredFiles(answers) {
   const offerReconnect = jest.fn(
     async () => answers.shift() && Boolean(await connectCloudAccount(context, 'dropbox')),
   );
-  return { files: createRemoteSourceFiles(context, id, entries, offerReconnect), offerReconnect };
+  const files = createRemoteSourceFiles(context, id, entries, offerReconnect);
+  return { files, offerReconnect, secretStore: context.storage.secretStore };
 }
 
 test('concurrent downloads share one offer to reconnect, and then finish', async () => {
@@ -35,4 +36,17 @@ test('after a declined offer, only a retry asks again', async () => {
   expect(offerReconnect).toHaveBeenCalledTimes(1);
 
   expect(await files[1].getLocalFile({})).toMatchObject({ name: 'B' });
+});
+
+test('a refusal that arrives after the reconnection does not ask again', async () => {
+  const { files, offerReconnect, secretStore } = await selectExpiredFiles([true]);
+  const { getSecret } = secretStore;
+  jest.spyOn(secretStore, 'getSecret').mockImplementationOnce(async (key) => {
+    const expiredSecret = await getSecret(key);
+    await files[1].getLocalFile({});
+    return expiredSecret;
+  });
+
+  expect(await files[0].getLocalFile({})).toMatchObject({ name: 'A' });
+  expect(offerReconnect).toHaveBeenCalledTimes(1);
 });

@@ -1,3 +1,4 @@
+import { findStorageConnection } from '../../data/repositories/storageConnectionRepository';
 import type { RemoteEntry } from '../../platform/storageSource';
 import { downloadRemoteFile } from './remoteFiles';
 import type { SourceFile } from './sourceFile';
@@ -18,8 +19,14 @@ export function createRemoteSourceFiles(
   let pendingReconnect: Promise<boolean> | null = null;
   let wasReconnectDeclined = false;
 
+  async function reconnectIfExpired(): Promise<boolean> {
+    // A request made with the earlier sign-in can fail after the user has reconnected.
+    const connection = await findStorageConnection(context.data.database, connectionId);
+    return connection?.state === 'connected' || offerReconnect();
+  }
+
   async function reconnect(): Promise<boolean> {
-    pendingReconnect ??= offerReconnect().finally(() => {
+    pendingReconnect ??= reconnectIfExpired().finally(() => {
       pendingReconnect = null;
     });
     wasReconnectDeclined = !(await pendingReconnect);

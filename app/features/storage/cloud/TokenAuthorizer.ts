@@ -1,6 +1,6 @@
 import type { Credential } from '../../../platform/storageServices';
 import type { Authorizer } from '../http/ApiClient';
-import type { TokenReply } from './requestTokens';
+import type { TokenReply } from './createTokenRequester';
 
 const EXPIRY_MARGIN_MS = 60_000;
 

@@ -4,7 +4,7 @@ import { ApiClient } from '../http/ApiClient';
 import type { HttpEnvironment } from '../http/httpTypes';
 import { hasFailureReason, probeAuthState, StorageError } from '../StorageError';
 import type { CloudApi, OAuthDescription } from './cloudApi';
-import { requestTokens, type TokenReply } from './requestTokens';
+import { createTokenRequester } from './createTokenRequester';
 import { TokenAuthorizer } from './TokenAuthorizer';
 
 export interface OAuthRegistration {
@@ -27,21 +27,17 @@ export function createCloudConnector(
   registration: OAuthRegistration,
 ): CloudConnector {
   const { oauth, buildRevocationRequest } = api;
-
-  function requestGrant(fields: Record<string, string>): Promise<TokenReply> {
-    const { clientId } = registration;
-    return requestTokens(environment, oauth.tokenUrl, { client_id: clientId, ...fields });
-  }
+  const requestTokens = createTokenRequester(environment, oauth.tokenUrl, registration.clientId);
 
   function createClient(credential: Credential): ApiClient {
     const authorizer = new TokenAuthorizer(credential, (refreshToken) =>
-      requestGrant({ grant_type: 'refresh_token', refresh_token: refreshToken }),
+      requestTokens({ grant_type: 'refresh_token', refresh_token: refreshToken }),
     );
     return new ApiClient(environment, api, authorizer);
   }
 
   async function exchangeCode(code: string, codeVerifier: string): Promise<SignInResult> {
-    const reply = await requestGrant({
+    const reply = await requestTokens({
       grant_type: 'authorization_code',
       code,
       code_verifier: codeVerifier,

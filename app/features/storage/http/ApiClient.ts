@@ -39,7 +39,7 @@ export class ApiClient {
   constructor(
     private readonly environment: HttpEnvironment,
     private readonly api: ApiDescription,
-    private readonly authorizer: Authorizer,
+    private readonly authorizer?: Authorizer,
   ) {}
 
   /** Resolves with a 200 or 207 reply, and throws StorageError for any other. */
@@ -77,6 +77,7 @@ export class ApiClient {
   }
 
   private async sendAuthorized(request: HttpRequest, isRetry = false): Promise<HttpResponse> {
+    if (!this.authorizer) return sendRequest(this.environment, request);
     throwIfCancelled(request.signal);
     const authorization = await rejectOnCancel(this.authorizer.getAuthorization(), request.signal);
     const response = await sendRequest(this.environment, {

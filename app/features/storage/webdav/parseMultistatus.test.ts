@@ -57,6 +57,12 @@ test.each([
   expect(await parseEntries(href)).toMatchObject([{ name: expectedName }]);
 });
 
+test('escapes what the server left unescaped, and nothing twice', async () => {
+  expect(await parseEntries('é [1]%20#5%.txt')).toMatchObject([
+    { id: '/dav/Cas%C3%A9s/%C3%A9%20%5B1%5D%20%235%25.txt' },
+  ]);
+});
+
 test('keeps only the path of a full URL', async () => {
   expect(await parseEntries('http://internal:8080/dav/Cas%C3%A9s/Doe.txt')).toMatchObject([
     { id: '/dav/Cas%C3%A9s/Doe.txt' },

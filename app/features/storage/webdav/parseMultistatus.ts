@@ -10,6 +10,7 @@ import { splitUrlPath } from './urlPaths';
 const RESPONSE_START_PATTERN = /<(?:[\w.-]+:)?response[\s>]/;
 const RESPONSE_END_PATTERN = /<\/(?:[\w.-]+:)?response\s*>/g;
 const MULTISTATUS_END_PATTERN = /<\/(?:[\w.-]+:)?multistatus\s*>/;
+const INVALID_PATH_TEXT_PATTERN = /[^\w.~!$&'()*+,;=:@/%-]+|%(?![\da-f]{2})/gi;
 
 const xmlParser = new XMLParser({
   // Apache uses several prefixes for the DAV: namespace in one reply.
@@ -71,8 +72,8 @@ function splitResponseElements(xml: string): string[] {
 /** Returns the still-encoded path. The origin is dropped: a proxy may report an internal one. */
 function getHrefPath(href: string, directoryPath: string): string {
   const path = href.replace(/^https?:\/\/[^/]*/i, '');
-  // Some servers leave these two unescaped. An href has no query or fragment.
-  const escapedPath = path.replace(/[#?]/g, encodeURIComponent);
+  // Some servers escape too little. An href has no query or fragment, so # and ? are in the name.
+  const escapedPath = path.replace(INVALID_PATH_TEXT_PATTERN, encodeURIComponent);
   return escapedPath.startsWith('/') ? escapedPath : directoryPath + escapedPath;
 }
 
