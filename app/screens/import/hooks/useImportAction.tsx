@@ -1,3 +1,4 @@
+import { useReplaceTranscript } from '../../../components/transcript-replace/useReplaceTranscript';
 import type { ImportQueue } from '../../../features/file-import/ImportQueue';
 import { importReadyExhibits } from '../../../features/file-import/importReadyExhibits';
 import {
@@ -21,8 +22,7 @@ export function useImportAction(
   const data = useData();
   const navigation = useAppNavigation();
   const openOverlay = useOverlay();
-  const replaceTranscript = (): Promise<boolean> =>
-    Promise.reject(new Error('Replace is not available'));
+  const replaceTranscript = useReplaceTranscript();
   const { showToast } = useToast();
 
   function importReadyFiles(): Promise<number> {
