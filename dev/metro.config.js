@@ -9,6 +9,8 @@ const { addPreviewRoutes } = tsx.require(
 
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.dirname(__dirname)];
+// Browser tests write here, which would otherwise trigger a refresh.
+config.resolver.blockList.push(/[\\/](screenshots|test-results)[\\/]/);
 config.server.enhanceMiddleware = addPreviewRoutes;
 
 module.exports = config;

@@ -1,5 +1,6 @@
 import type { DataServices } from '../platform/services';
 import type { Database } from './database/Database';
+import { eraseDeletedCases } from './database/eraseDeletedCases';
 import { openDatabase } from './database/openDatabase';
 import { FileStore } from './files/FileStore';
 import { listReferencedFilePaths } from './repositories/storedFileRepository';
@@ -20,7 +21,7 @@ export async function openDataContext(services: DataServices): Promise<DataConte
   try {
     await files.deleteOrphans(await listReferencedFilePaths(database));
     await fileSystem.clearTemporaryFiles();
-    await database.truncateLog();
+    await eraseDeletedCases(database);
     return { database, files, generateId };
   } catch (error) {
     await database.close();

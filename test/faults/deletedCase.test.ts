@@ -1,5 +1,7 @@
+import fc from 'fast-check';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
+import { insertMarkups, updateMarkup } from '../../app/data/repositories/markupRepository';
 import { createCase, deleteCase } from '../../app/features/cases/caseActions';
 import { createNodeDataServices } from '../../dev/node/nodeDataServices';
 import { exportPackage } from '../helpers/casePackages';
@@ -9,6 +11,7 @@ import {
   addMarkup,
   addTranscript,
   buildPagesFromTexts,
+  parseRange,
 } from '../helpers/fixtures';
 import { addExhibit, PDF_CONTENT } from '../helpers/importFiles';
 import { createTemporaryDirectory, createTestData } from '../helpers/testData';
@@ -23,6 +26,43 @@ function listFilesWithSecret(rootDirectory) {
     .map((entry) => path.join(entry.parentPath, entry.name))
     .filter((filePath) => SECRET_PATTERN.test(filePath + readFileSync(filePath, 'latin1')));
 }
+
+test('notes that were edited among those of another case leave no fragment', async () => {
+  const rootDirectory = createTemporaryDirectory();
+  const data = await createTestData(createNodeDataServices(rootDirectory));
+  const transcript = await addTranscript(data, (await createCase(data, 'Deleted case')).id);
+  const otherTranscript = await addTranscript(data, (await createCase(data, 'Other case')).id);
+  const noteArbitrary = fc.record({
+    isSecret: fc.boolean(),
+    length: fc.integer({ min: 1, max: 30 }),
+    editedIndex: fc.nat(),
+  });
+  const notes = fc.sample(noteArbitrary, { seed: 1, numRuns: 3000, unbiased: true });
+  const getText = (index, length) =>
+    (notes[index].isSecret ? SECRET_WORD : 'public').repeat(length);
+  // Growing rows make SQLite rebalance pages, which leaves copies that secure_delete does not clear.
+  await data.database.write(async (transaction) => {
+    for (const [index, { isSecret, length, editedIndex }] of notes.entries()) {
+      const transcriptId = (isSecret ? transcript : otherTranscript).id;
+      const note = {
+        id: `${index}`,
+        transcriptId,
+        kind: 'note',
+        range: parseRange('1:1'),
+        createdAt: '',
+      };
+      await insertMarkups(transaction, [{ ...note, text: getText(index, length) }]);
+      const earlierIndex = editedIndex % (index + 1);
+      await updateMarkup(transaction, `${earlierIndex}`, {
+        text: getText(earlierIndex, 2 * length),
+      });
+    }
+  });
+
+  await deleteCase(data, transcript.caseId);
+
+  expect(listFilesWithSecret(rootDirectory)).toEqual([]);
+});
 
 test('a deleted case leaves none of its text in the database, its log, the files or the caches', async () => {
   const rootDirectory = createTemporaryDirectory();

@@ -21,9 +21,15 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
-// The stack navigator reads a deprecated export of React Native, which warns in every test file.
+const LIBRARY_WARNINGS = [
+  // The stack navigator reads a deprecated export of React Native.
+  'InteractionManager has been deprecated',
+  // The test renderer has no native views.
+  '[Reanimated] animatedRef is not initialized',
+  '[Reanimated] scrollTo() is not supported with Jest',
+];
 const logWarning = console.warn;
 console.warn = (message, ...details) => {
-  if (!String(message).startsWith('InteractionManager has been deprecated'))
+  if (!LIBRARY_WARNINGS.some((warning) => String(message).startsWith(warning)))
     logWarning(message, ...details);
 };

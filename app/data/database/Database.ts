@@ -62,7 +62,12 @@ export class Database implements SqlReader {
     });
   }
 
-  /** Empties the write-ahead log, which otherwise keeps old copies of deleted rows. */
+  /** Runs statements that SQLite does not allow in a transaction, in turn with the writes. */
+  runOutsideTransaction(action: (writer: SqlTransaction) => Promise<void>): Promise<void> {
+    return this.enqueue(() => action(this.writer));
+  }
+
+  /** Empties the write-ahead log, which keeps its size and old copies of deleted rows. */
   truncateLog(): Promise<void> {
     return this.enqueue(() => this.writer.execute('PRAGMA wal_checkpoint(TRUNCATE)'));
   }

@@ -67,5 +67,3 @@ export class FileStore {
     return directoryUri + encodeURIComponent(sanitizeFileName(fileName));
   }
 }
-
-export { sanitizeFileName };

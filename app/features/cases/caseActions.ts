@@ -1,6 +1,7 @@
 import { MAX_CASE_NAME_LENGTH, type Case } from '../../data/core/entities';
 import { requireName } from '../../data/core/names';
 import type { DataContext } from '../../data/dataContext';
+import { eraseDeletedCases } from '../../data/database/eraseDeletedCases';
 import { deleteCaseRow, insertCase, updateCase } from '../../data/repositories/caseRepository';
 import { listReferencedFilePaths } from '../../data/repositories/storedFileRepository';
 import { deleteCaseText } from '../../data/repositories/transcriptTextRepository';
@@ -34,7 +35,7 @@ export function markCaseOpened(data: DataContext, caseId: string): Promise<void>
   );
 }
 
-/** Deletes a case with its rows and files, and the copies of its text in the log and the caches. */
+/** Deletes a case with its rows and files, and the copies of its text in the database and the caches. */
 export async function deleteCase(data: DataContext, caseId: string): Promise<void> {
   const filePaths = await data.database.write(async (transaction) => {
     const referencedFilePaths = await listReferencedFilePaths(transaction, caseId);
@@ -43,9 +44,7 @@ export async function deleteCase(data: DataContext, caseId: string): Promise<voi
     return referencedFilePaths;
   });
   await data.files.deleteFiles(filePaths);
-  // The case is deleted even if these fail, and start-up repeats both.
-  await Promise.allSettled([
-    data.database.truncateLog(),
-    data.files.fileSystem.clearTemporaryFiles(),
-  ]);
+  await eraseDeletedCases(data.database);
+  // The case is deleted even if this fails, and start-up repeats it.
+  await data.files.fileSystem.clearTemporaryFiles().catch(() => undefined);
 }

@@ -14,6 +14,13 @@ CREATE TABLE cases (
   last_opened_at TEXT
 ) STRICT;
 
+-- A row here means that the file can still hold fragments of a deleted case.
+CREATE TABLE pending_erasures (deleted_at TEXT NOT NULL) STRICT;
+
+CREATE TRIGGER case_deleted AFTER DELETE ON cases BEGIN
+  INSERT INTO pending_erasures VALUES (datetime());
+END;
+
 CREATE TABLE transcripts (
   -- A compact key for the tables that hold the text.
   key INTEGER PRIMARY KEY AUTOINCREMENT,
