@@ -12,7 +12,7 @@ import { startWebDavServer, WEBDAV_LOGIN } from '../servers/startWebDavServer';
 
 // Each harness serves a tree that maps a path to file content, or to null for a directory.
 
-export async function createHttpEnvironment() {
+async function createHttpEnvironment() {
   const fileSystem = createNodeFileSystem(createTemporaryDirectory());
   await fileSystem.createDirectory(fileSystem.temporaryDirectoryUri);
   return {
@@ -25,7 +25,7 @@ export async function createHttpEnvironment() {
   };
 }
 
-export function createCredential(secret) {
+function createCredential(secret) {
   const credential = {
     secret,
     readSecret: async () => credential.secret,
