@@ -33,6 +33,10 @@ export function PackageFooter({
 
 const useStyles = createStyles(({ colors }) => ({
   notice: {
- paddingHorizontal: SPACING.lg, borderRadius: 0, borderTopWidth: 1, borderTopColor: colors.border },
+    paddingHorizontal: SPACING.lg,
+    borderRadius: 0,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
   fullWidth: { flexGrow: 1 },
 }));

@@ -82,3 +82,9 @@ test('a full disk is shown, and nothing is shared', async () => {
   expect(await screen.findByText(/out of storage space/)).toBeOnTheScreen();
   expect(services.sharedFiles).toEqual([]);
 });
+
+test('the annotated PDF is offered', async () => {
+  await openExportScreen();
+  await pressControl(/^Annotated PDF/);
+  expect(await screen.findByRole('radio', { name: /^Annotated/ })).toBeChecked();
+});

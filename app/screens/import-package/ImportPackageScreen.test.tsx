@@ -66,3 +66,11 @@ test('a refused file shows its cause, and another can be chosen', async () => {
   await pressControl('Choose Another File');
   expect(await screen.findByLabelText('Transcripts: 2')).toBeOnTheScreen();
 });
+
+test('a package sent with "Open in Pageline" shows its contents', async () => {
+  const { services, data } = await createTestDevice();
+  const content = await exportPackageBytes(data, (await addCompleteCase(data)).caseId);
+  await renderApp(services);
+  await act(() => services.sendIncomingFile({ name: 'Smith.zip', content }));
+  expect(await screen.findByLabelText('Transcripts: 2')).toBeOnTheScreen();
+});
