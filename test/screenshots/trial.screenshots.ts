@@ -77,7 +77,7 @@ test('trial exports', async ({ page }) => {
   await tapControl(page, 'Export');
   await tapControl(page, /^Defense counters/, 'checkbox');
   await captureScreenshot(page, 'trial-export-chart');
-  await tapControl(page, 'Transcript', 'radio');
+  await tapControl(page, 'Marked copy', 'radio');
   await captureScreenshot(page, 'trial-export-transcript');
   await tapControl(page, 'Range list', 'radio');
   await tapControl(page, 'TrialDirector', 'radio');

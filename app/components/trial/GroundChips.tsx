@@ -1,15 +1,20 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACING } from '../../design/tokens';
 import { listCommonGrounds } from '../../features/trial-designations/trialRecord';
+import { MAX_FONT_SCALE } from '../AppText';
 import { Chip } from '../Chip';
+
+const MIN_CHIP_WIDTH = 136;
 
 interface GroundChipsProps {
   objections: readonly string[];
   onToggle: (ground: string) => void;
 }
 
+/** A grid, so that checking one ground does not move the next from under the finger. */
 export function GroundChips({ objections, onToggle }: GroundChipsProps): ReactNode {
+  const minWidth = MIN_CHIP_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   return (
     <View style={styles.chips}>
       {listCommonGrounds().map((ground) => (
@@ -18,6 +23,7 @@ export function GroundChips({ objections, onToggle }: GroundChipsProps): ReactNo
           label={ground}
           isChecked={objections.includes(ground)}
           onPress={() => onToggle(ground)}
+          style={[styles.chip, { minWidth }]}
         />
       ))}
     </View>
@@ -26,4 +32,5 @@ export function GroundChips({ objections, onToggle }: GroundChipsProps): ReactNo
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  chip: { flexGrow: 1, flexBasis: '40%' },
 });

@@ -86,14 +86,12 @@ export function TrialRecordSheet({ designation, onClose }: TrialRecordSheetProps
           multiline
           value={fields.otherObjections}
           onChangeText={(otherObjections) => updateFields({ otherObjections })}
-          style={styles.input}
         />
         <TextField
           label={t('trial.record.response')}
           multiline
           value={fields.response}
           onChangeText={(response) => updateFields({ response })}
-          style={styles.input}
         />
         <FormSection title={t('trial.record.ruling')}>
           <ButtonGroup
@@ -110,7 +108,6 @@ export function TrialRecordSheet({ designation, onClose }: TrialRecordSheetProps
 
 const styles = StyleSheet.create({
   form: { gap: SPACING.lg, padding: SPACING.lg, paddingTop: SPACING.xs },
-  input: { minHeight: 66 },
   error: { marginHorizontal: SPACING.lg, marginBottom: SPACING.sm },
   save: { flexGrow: 1, minWidth: 120 },
 });

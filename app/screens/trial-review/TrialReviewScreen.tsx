@@ -35,14 +35,14 @@ export function TrialReviewScreen({ navigation, route }: ScreenProps<'TrialRevie
     <FooterBar>
       <Button
         variant="secondary"
-        icon="chevron-back"
+        icon="arrow-up"
         label={t('trial.review.previous')}
         disabled={index === 0}
         onPress={() => moveBy(-1)}
         style={styles.step}
       />
       <Button
-        icon={isLast ? 'checkmark' : 'chevron-forward'}
+        icon={isLast ? 'checkmark' : 'arrow-down'}
         label={isLast ? t('common.done') : t('trial.review.next')}
         onPress={() => (isLast ? navigation.goBack() : moveBy(1))}
         style={styles.step}

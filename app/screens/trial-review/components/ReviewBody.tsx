@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { FooterBar } from '../../../components/FooterBar';
 import type { IssueCode } from '../../../data/core/entities';
 import { formatCitation } from '../../../data/core/lineRange';
 import { createStyles } from '../../../design/theme';
+import { SPACING } from '../../../design/tokens';
 import { useSizeClass } from '../../../design/useSizeClass';
 import type { SetItem } from '../../../features/trial-designations/loadTrialSet';
 import { t } from '../../../i18n';
@@ -55,6 +57,9 @@ export function ReviewBody({ set, item, stepper }: ReviewBodyProps): ReactNode {
           selectedRange={selectedRange}
           onSelectLine={counter.selectLine}
         />
+        <AppText variant="caption" color="textSecondary" numberOfLines={2} style={styles.hint}>
+          {t('trial.review.counterHint')}
+        </AppText>
       </View>
       <View style={isCompact ? styles.bottomPanel : styles.sidePanel}>
         <ScrollView>
@@ -69,7 +74,14 @@ export function ReviewBody({ set, item, stepper }: ReviewBodyProps): ReactNode {
 const useStyles = createStyles(({ colors }) => ({
   body: { flex: 1 },
   columns: { flexDirection: 'row' },
-  bottomPanel: { height: '52%', borderTopWidth: 1, borderTopColor: colors.border },
+  bottomPanel: { height: '46%', borderTopWidth: 1, borderTopColor: colors.border },
   sidePanel: { width: '42%', maxWidth: 400, borderLeftWidth: 1, borderLeftColor: colors.border },
+  hint: {
+    padding: SPACING.xs,
+    textAlign: 'center',
+    backgroundColor: colors.surface,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
   counterButton: { flexGrow: 1 },
 }));

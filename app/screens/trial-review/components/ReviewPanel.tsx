@@ -4,6 +4,7 @@ import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { ColorDot } from '../../../components/ColorDot';
 import { FieldButton } from '../../../components/FieldButton';
+import { FormSection } from '../../../components/FormSection';
 import { IconButton } from '../../../components/IconButton';
 import { CompletenessNotice } from '../../../components/trial/CompletenessNotice';
 import { DetailLine } from '../../../components/trial/DetailLine';
@@ -72,11 +73,11 @@ export function ReviewPanel({ item, counter }: ReviewPanelProps): ReactNode {
         <CompletenessNotice
           finding={finding}
           onFix={() => applyFixes([finding])}
-          style={styles.notice}
+          style={styles.spaced}
         />
       )}
       {answered && (
-        <View style={styles.notice}>
+        <View style={styles.spaced}>
           <DetailLine
             dotColor={answered.set.color}
             text={t('trial.record.counterTo', { citation: formatCitation(answered.range) })}
@@ -117,17 +118,22 @@ export function ReviewPanel({ item, counter }: ReviewPanelProps): ReactNode {
           />
         </View>
       ))}
-      <AppText variant="secondary" color="textSecondary">
-        {t('trial.review.counterHint')}
-      </AppText>
+      {counters.length === 0 && (
+        <AppText variant="secondary" color="textSecondary">
+          {t('trial.review.noCounters')}
+        </AppText>
+      )}
       {counter.counterSet && (
-        <FieldButton
-          label={t('trial.review.pickCounterSet')}
-          text={counter.counterSet.name}
-          leading={<ColorDot color={counter.counterSet.color} />}
-          onPress={() => counter.changeCounterSet()}
-          style={styles.notice}
-        />
+        <View style={styles.spaced}>
+          <FormSection title={t('trial.review.pickCounterSet')}>
+            <FieldButton
+              label={t('trial.review.pickCounterSet')}
+              text={counter.counterSet.name}
+              leading={<ColorDot color={counter.counterSet.color} />}
+              onPress={() => counter.changeCounterSet()}
+            />
+          </FormSection>
+        </View>
       )}
     </View>
   );
@@ -135,7 +141,7 @@ export function ReviewPanel({ item, counter }: ReviewPanelProps): ReactNode {
 
 const styles = StyleSheet.create({
   panel: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
-  notice: { marginTop: SPACING.md },
+  spaced: { marginTop: SPACING.md },
   summary: { marginVertical: SPACING.xs },
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   fill: { flex: 1 },

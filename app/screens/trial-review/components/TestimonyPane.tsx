@@ -17,7 +17,8 @@ import { t } from '../../../i18n';
 import { TestimonyLine } from './TestimonyLine';
 
 const CONTEXT_PAGE_COUNT = 3;
-const LEADING_ROW_COUNT = 2;
+// The sticky page header covers the first of these.
+const LEADING_ROW_COUNT = 3;
 
 type Row = PositionedLine | { page: number };
 
@@ -67,6 +68,7 @@ export function TestimonyPane({
         <FlashList
           data={rows}
           initialScrollIndex={Math.max(0, findStartIndex(rows) - LEADING_ROW_COUNT)}
+          stickyHeaderIndices={rows.flatMap((row, index) => ('line' in row ? [] : index))}
           keyExtractor={(row) => ('line' in row ? formatLinePosition(row) : String(row.page))}
           getItemType={(row) => ('line' in row ? 'line' : 'page')}
           renderItem={({ item: row }) =>

@@ -1,0 +1,221 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { range } from 'es-toolkit';
+import { Platform } from 'react-native';
+import { addDesignation, parseRange } from '../../../test/helpers/fixtures';
+import {
+  createTestDevice,
+  enterText,
+  openCase,
+  pressControl,
+  pressText,
+} from '../../../test/helpers/renderApp';
+import { readSheetRows } from '../../../test/helpers/reportFiles';
+import { addTrialCase } from '../../../test/helpers/trialFixtures';
+import { formatCitation } from '../../data/core/lineRange';
+import { listDesignationsOfCode } from '../../data/repositories/designationRepository';
+import { listReports } from '../../data/repositories/reportRepository';
+
+async function openTrialSet(addRows = async () => {}) {
+  const { services, data } = await createTestDevice();
+  const trialCase = await addTrialCase(data);
+  await addRows({ data, ...trialCase });
+  await openCase(services);
+  await pressControl(/^Issue Codes/);
+  await pressControl('Actions for Their list');
+  await pressText('Review and export this set');
+  const listSet = () => listDesignationsOfCode(data.database, trialCase.plaintiffSet.id);
+  const listCitations = async () => (await listSet()).map((item) => formatCitation(item.range));
+  return { services, data, listSet, listCitations, ...trialCase };
+}
+
+const openSetWith = (citation, fields) =>
+  openTrialSet(({ data, doe, plaintiffSet }) =>
+    addDesignation(data, doe.id, plaintiffSet.id, citation, fields),
+  );
+
+async function pasteList(text) {
+  await openImport();
+  await enterText('Page:line list', text);
+  await pressControl('Preview');
+}
+
+/** The header and the empty state both offer the import. */
+async function openImport() {
+  const [button] = await screen.findAllByRole('button', { name: 'Import a list' });
+  await act(async () => fireEvent.press(button));
+}
+
+async function chooseOption(label, value) {
+  if (Platform.OS === 'ios') await pressControl(new RegExp(`^${label}:`));
+  await screen.findAllByLabelText(label);
+  await act(async () => fireEvent(screen.getAllByLabelText(label).at(-1), 'valueChange', value));
+  if (Platform.OS === 'ios') await pressControl('Done');
+}
+
+const NOTATIONS = [
+  (page, line, endLine) => `${page}:${line}-${page}:${endLine}`,
+  (page, line, endLine) => `${page}:${line}–${endLine}`,
+  (page, line, endLine) => `00${page}:0${line} - 00${page}:0${endLine}`,
+  (page, line, endLine) => `(${page}:${line}-${endLine})`,
+  (page, line, endLine) => `${page}.${line}-${endLine}`,
+  (page, line, endLine) => `${page}:${line} thru ${page}:${endLine}`,
+  (page, line, endLine) => `Page ${page} Line ${line} - Page ${page} Line ${endLine}`,
+  (page, line, endLine) => `${page}\t${line}\t${page}\t${endLine}`,
+  (page, line, endLine) => `${page}, ${line}, ${page}, ${endLine}\n`,
+];
+
+/** 100 ranges: four on each of 25 pages. */
+const BOUNDS = range(100).map((index) => [
+  Math.floor(index / 4) + 1,
+  (index % 4) * 6 + 1,
+  (index % 4) * 6 + 4,
+]);
+const MESSY_ROWS = BOUNDS.map((bounds, index) => NOTATIONS[index % NOTATIONS.length](...bounds));
+const EXPECTED_CITATIONS = BOUNDS.map(
+  ([page, line, endLine]) => `${page}:${line}–${page}:${endLine}`,
+);
+
+test('a messy 200-range list is imported, objected to, countered and exported as a chart', async () => {
+  const { services, data, caseId, lindqvist } = await openTrialSet();
+  await pasteList(
+    [
+      'Smith v. Acme, No. 2:26-cv-01187, served 4/9/2026',
+      'Deposition of Jordan Doe (March 3, 2026)',
+      'Page/Line',
+      ...MESSY_ROWS,
+      '1:1-4; 1:7-10',
+      '31:2-30:1',
+      '99:1-4',
+      'Second witness',
+      ...MESSY_ROWS,
+    ].join('\r\n'),
+  );
+
+  await pressText('The end of the range comes before its start.');
+  await pressText('Use 30:1–31:2');
+  await pressText(/^There is no page 99/);
+  await enterText('Page and line numbers', '39:1-4');
+  await pressControl('Save');
+  await chooseOption('Transcript for Second witness', lindqvist.id);
+  await screen.findByText('202 ready · 2 repeated');
+  await pressControl('Import 202 ranges');
+  await screen.findByText('Imported 202 designations');
+
+  await pressControl('Review');
+  await pressControl('802 Hearsay', 'checkbox');
+  await pressControl('402 Relevance', 'checkbox');
+  await pressControl(/^1:6,/, 'checkbox');
+  await pressControl(/^1:5,/, 'checkbox');
+  await pressControl('Counter 1:5–1:6');
+  await pressControl('Our counters');
+  await screen.findByText('Added 1:5–1:6 to Our counters');
+  await pressControl('Next');
+  await pressControl('Text and ruling');
+  await enterText('Other objections', '=Asked and answered');
+  await enterText('Response', 'First time asked.');
+  await pressControl('Overruled', 'radio');
+  await pressControl('Save');
+  await screen.findByText('Ruling: Overruled');
+  await pressControl('Back');
+
+  await pressControl('Export');
+  await pressControl(/^Our counters/, 'checkbox');
+  await pressControl('Generate');
+  await pressControl('Save');
+  await waitFor(async () =>
+    expect(await listReports(data.database, caseId)).toMatchObject([{ type: 'designationChart' }]),
+  );
+  await pressControl('Share');
+  await waitFor(() => expect(services.sharedFiles).toHaveLength(1));
+
+  const readChartRows = (sheetIndex) => {
+    const rows = readSheetRows(services.sharedFiles[0].bytes, sheetIndex);
+    return rows.slice(rows.findIndex(([cell]) => cell === 'Designation') + 1);
+  };
+  const toPlainRow = (citation) => [citation, '', '', '', '', ''];
+  expect(readChartRows(0)).toEqual([
+    ['1:1–1:4', '402 Relevance; 802 Hearsay', '', '1:5–1:6', '', ''],
+    ['1:7–1:10', '=Asked and answered', 'First time asked.', '', '', 'Overruled'],
+    ...[...EXPECTED_CITATIONS.slice(2), '30:1–31:2', '39:1–39:4'].map(toPlainRow),
+  ]);
+  expect(readChartRows(1)).toEqual(EXPECTED_CITATIONS.map(toPlainRow));
+});
+
+test('a CSV file with a problem is imported after a question, and Undo removes it', async () => {
+  const { services, listCitations } = await openTrialSet();
+  services.queuePickedFiles({
+    name: 'list.csv',
+    content: 'Witness,Start,End\nDoe,2:1,2:4\nDoe,x,3:4',
+  });
+  await openImport();
+  await pressControl('TXT or CSV file');
+  await pressControl('Import 1 range');
+  await screen.findByText('Leave out 1 entry?');
+  await pressControl('Import the rest');
+  await screen.findByText('Imported 1 designation');
+  expect(await listCitations()).toEqual(['2:1–2:4']);
+
+  await pressControl('Undo');
+
+  await screen.findByText('No designations yet');
+  expect(await listCitations()).toEqual([]);
+});
+
+test('an import that fails keeps its preview, and leaving it asks first', async () => {
+  const { services, listCitations } = await openTrialSet();
+  await pasteList('Doe\n2:1-4');
+  services.isDiskFull = true;
+  await pressControl('Import 1 range');
+  await screen.findByText(/out of storage space/);
+  expect(await listCitations()).toEqual([]);
+
+  await pressControl('Back');
+  await pressControl('Keep editing');
+
+  expect(screen.getByText('2:1–2:4')).toBeOnTheScreen();
+});
+
+test('an objection that cannot be saved keeps its text', async () => {
+  const { services, listSet } = await openSetWith('2:1-2:4', { note: 'Private' });
+  await pressControl('Actions for 2:1–2:4');
+  await pressText('Objections and ruling');
+  await enterText('Other objections', 'Privileged');
+  services.isDiskFull = true;
+  await pressControl('Save');
+  await screen.findByText(/out of storage space/);
+
+  services.isDiskFull = false;
+  await pressControl('Save');
+
+  await screen.findByText('Objection: Privileged');
+  expect(await listSet()).toMatchObject([{ objections: ['Privileged'], note: 'Private' }]);
+});
+
+test('a question without its answer is pointed out, and changed only by its fix', async () => {
+  const { listCitations } = await openSetWith('1:1-1:3');
+  await screen.findByText('Holds a question without its answer.');
+  expect(await listCitations()).toEqual(['1:1–1:3']);
+
+  await pressControl('Extend to 1:1–1:4');
+
+  await screen.findByText('Incomplete (0)');
+  expect(await listCitations()).toEqual(['1:1–1:4']);
+});
+
+test('a typed counter is checked against the transcript, then linked', async () => {
+  const { data, counterSet, listSet } = await openSetWith('1:1-1:4');
+  await pressControl('Review');
+  await pressControl('Type a range');
+  await pressControl('Our counters');
+  await enterText('Page and line numbers', '30:1-26');
+  await pressControl('Add');
+  await screen.findByText('Page 30 has no line 26.');
+
+  await enterText('Page and line numbers', '30:1-25');
+  await pressControl('Add');
+
+  await screen.findByRole('button', { name: 'Delete counter 30:1–30:25' });
+  expect(await listDesignationsOfCode(data.database, counterSet.id)).toMatchObject([
+    { range: parseRange('30:1-30:25'), counterToId: (await listSet())[0].id },
+  ]);
+});
