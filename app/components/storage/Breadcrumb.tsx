@@ -22,14 +22,17 @@ export function Breadcrumb({ names, onNavigate, onReload }: BreadcrumbProps): Re
   return (
     <View style={styles.bar}>
       {currentDepth > 0 && (
-        <IconButton
-          icon="chevron-back"
-          size={20}
-          color="primary"
-          label={t('storage.browser.up')}
-          onPress={() => onNavigate(currentDepth - 1)}
-          style={styles.upButton}
-        />
+        <>
+          <IconButton
+            icon="chevron-back"
+            size={20}
+            color="primary"
+            label={t('storage.browser.up')}
+            onPress={() => onNavigate(currentDepth - 1)}
+            style={styles.upButton}
+          />
+          <View style={styles.divider} />
+        </>
       )}
       <ScrollView
         ref={scrollRef}
@@ -80,6 +83,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderBottomColor: colors.border,
   },
   upButton: { marginLeft: -SPACING.xs },
+  divider: { width: 1, height: 20, backgroundColor: colors.border },
   path: { alignItems: 'center' },
   segment: {
     minHeight: TOUCH_TARGET,

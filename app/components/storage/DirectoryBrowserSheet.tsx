@@ -102,23 +102,26 @@ export function DirectoryBrowserSheet({
       dismissesOnOutsideTap={count === 0}
       onDismiss={onClose}
       footer={
-        <FooterBar>
-          {visibleFiles.length > 1 && (
+        // A failure has its own button, which needs the room on a low screen.
+        error === undefined && (
+          <FooterBar>
+            {visibleFiles.length > 1 && (
+              <Button
+                variant="secondary"
+                label={t(
+                  areAllSelected ? 'storage.browser.deselectAll' : 'storage.browser.selectAll',
+                )}
+                onPress={() => setFilesSelected(visibleFiles, !areAllSelected)}
+              />
+            )}
             <Button
-              variant="secondary"
-              label={t(
-                areAllSelected ? 'storage.browser.deselectAll' : 'storage.browser.selectAll',
-              )}
-              onPress={() => setFilesSelected(visibleFiles, !areAllSelected)}
+              label={t('storage.browser.addFiles', { count })}
+              disabled={count === 0 || !isOnline}
+              onPress={() => onClose([...selectedFiles.values()])}
+              style={isCompact ? styles.compactButton : styles.regularButton}
             />
-          )}
-          <Button
-            label={t('storage.browser.addFiles', { count })}
-            disabled={count === 0 || !isOnline}
-            onPress={() => onClose([...selectedFiles.values()])}
-            style={isCompact ? styles.compactButton : styles.regularButton}
-          />
-        </FooterBar>
+          </FooterBar>
+        )
       }
     >
       <Breadcrumb

@@ -1,9 +1,10 @@
 import { isEqual, omit } from 'es-toolkit';
 import { useEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
+import { getUserMessage } from '../../data/core/errors';
 import type { StorageConnection } from '../../data/core/storageConnection';
 import { connectWebDavServer } from '../../features/storage/connectionActions';
-import { StorageError, type StorageFailureReason } from '../../features/storage/StorageError';
+import { hasFailureReason, type StorageFailureReason } from '../../features/storage/StorageError';
 import { webDavLoginSchema } from '../../features/storage/webdav/webDavLoginSchema';
 import { useSubmit, type Submission } from '../../hooks/useSubmit';
 import type { WebDavLogin } from '../../platform/storageServices';
@@ -12,15 +13,14 @@ import { useStorageContext } from './useStorageContext';
 type FieldName = keyof WebDavLogin;
 type FieldErrors = Partial<Record<FieldName, string>>;
 
-/** The failures that are shown beside a field. The others are shown above the Connect button. */
-const FIELD_BY_REASON: Partial<Record<StorageFailureReason, FieldName>> = {
-  addressRefused: 'url',
-  addressUnreachable: 'url',
-  notWebDav: 'url',
-  redirected: 'url',
-  untrustedCertificate: 'url',
-  wrongPassword: 'password',
-};
+/** These failures are shown beside the address. The others are shown above the Connect button. */
+const ADDRESS_FAILURE_REASONS: StorageFailureReason[] = [
+  'addressRefused',
+  'addressUnreachable',
+  'notWebDav',
+  'redirected',
+  'untrustedCertificate',
+];
 
 interface WebDavForm extends Submission<[]> {
   login: WebDavLogin;
@@ -59,9 +59,8 @@ export function useWebDavForm(
     try {
       onConnected(await connectWebDavServer(context, result.data, options));
     } catch (error) {
-      const fieldName = error instanceof StorageError && FIELD_BY_REASON[error.reason];
-      if (!fieldName) throw error;
-      setFieldErrors({ [fieldName]: error.userMessage });
+      if (!hasFailureReason(error, ...ADDRESS_FAILURE_REASONS)) throw error;
+      setFieldErrors({ url: getUserMessage(error) });
     }
   });
 

@@ -2,6 +2,7 @@ import { format } from 'date-fns';
 import type { StorageConnection } from '../../data/core/storageConnection';
 import { t } from '../../i18n';
 import type { RemoteEntry } from '../../platform/storageSource';
+import { formatFileSize } from '../case-package/formatFileSize';
 import { formatCalendarDate } from '../transcripts/transcriptLabels';
 import { splitUrlPath } from './webdav/urlPaths';
 
@@ -16,13 +17,6 @@ export function getAccountLabel({ displayName, baseUrl }: StorageConnection): st
   return directoryName && directoryName !== displayName
     ? `${displayName} · ${directoryName}`
     : displayName;
-}
-
-// Decimal units, as the system file pickers show them.
-function formatFileSize(byteCount: number): string {
-  if (byteCount < 999_000) return t('storage.size.kilobytes', { size: Math.ceil(byteCount / 1e3) });
-  if (byteCount < 999e6) return t('storage.size.megabytes', { size: (byteCount / 1e6).toFixed(1) });
-  return t('storage.size.gigabytes', { size: (byteCount / 1e9).toFixed(1) });
 }
 
 /** Formats what is known of `Apr 14, 2026 · 52 KB`. */

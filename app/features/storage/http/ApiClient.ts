@@ -31,7 +31,7 @@ const REASON_BY_STATUS: Record<number, StorageFailureReason> = {
   429: 'rateLimited',
 };
 
-/** Sends the requests of one account: adds credentials, renews them and honours rate limits. */
+/** Sends the requests of one account: adds credentials, renews them and honors rate limits. */
 export class ApiClient {
   /** After a rate limit, no request of this account is sent before this time. */
   private earliestRequestTime = 0;
