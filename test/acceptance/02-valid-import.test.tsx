@@ -19,9 +19,7 @@ test('a 40-page transcript appears under By Deponent, its deponent and its date'
       await screen.findByRole('button', { name: `${groupName}, 1 transcript` }),
     ).toBeOnTheScreen();
   }
-  expect(
-    screen.getByRole('button', { name: /^Deposition of J\. Doe.*40 pages/ }),
-  ).toBeOnTheScreen();
+  expect(screen.getByText('J. Doe · Mar 3, 2026 · 40 pages')).toBeOnTheScreen();
   expect(await listTranscripts(data.database, caseId)).toMatchObject([
     { deponent: 'J. Doe', date: '2026-03-03', pageCount: 40, lineCount: 1000 },
   ]);

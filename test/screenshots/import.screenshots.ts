@@ -26,7 +26,7 @@ test('one transcript', async ({ page }) => {
   await captureScreenshot(page, 'import-rejected');
   await tapControl(page, 'Choose Other Files');
   await pickDeviceFiles(page, [createDeposition('041526.txt', { deponent: null, date: null })]);
-  await expect(page.getByLabel('Deponent')).toBeVisible();
+  await expect(page.getByRole('textbox', { name: 'Deponent' })).toBeVisible();
   await captureScreenshot(page, 'import-confirm-incomplete');
   await tapControl(page, 'Trial', 'radio');
   await tapControl(page, /^Date/);
@@ -81,6 +81,7 @@ test('300 transcripts', async ({ page }) => {
     page,
     Array.from({ length: 300 }, (_, index) => createDeposition(`Volume ${index + 1}.txt`)),
   );
+  await expect(page.getByText('300 ready')).toBeVisible({ timeout: 60_000 });
   await tapControl(page, 'Import 300 Transcripts');
   await expect(page.getByText(/^Importing file \d\d/)).toBeVisible();
   await captureScreenshot(page, 'import-progress');

@@ -13,7 +13,7 @@ export interface TranscriptDraft {
   details: DetailsDraft;
 }
 
-export interface ExhibitDraft {
+interface ExhibitDraft {
   kind: 'exhibit';
   label: string;
 }
@@ -21,12 +21,7 @@ export interface ExhibitDraft {
 /** What the user confirms about a valid file. */
 export type ImportDraft = TranscriptDraft | ExhibitDraft;
 
-interface ItemIdentity {
-  id: string;
-  source: SourceFile;
-}
-
-export interface ValidItem extends ItemIdentity {
+interface ValidState {
   status: 'valid' | 'importing' | 'imported';
   file: PickedFile;
   draft: ImportDraft;
@@ -35,12 +30,15 @@ export interface ValidItem extends ItemIdentity {
   errorMessage: string | null;
 }
 
-export type ImportItem =
-  | ValidItem
-  | (ItemIdentity & { status: 'queued' | 'checking' | 'cancelled' })
-  | (ItemIdentity & { status: 'downloading'; percentage: number })
+export type ItemState =
+  | ValidState
+  | { status: 'queued' | 'checking' | 'cancelled' }
+  | { status: 'downloading'; percentage: number }
   /** `failed` can be retried; `rejected` is a verdict on the file's content. */
-  | (ItemIdentity & { status: 'failed' | 'rejected'; errorMessage: string });
+  | { status: 'failed' | 'rejected'; errorMessage: string };
+
+export type ImportItem = ItemState & { id: string; source: SourceFile };
+export type ValidItem = ImportItem & ValidState;
 
 export function isDraftComplete(draft: ImportDraft): boolean {
   return draft.kind === 'exhibit' || validateDetailsDraft(draft.details).details !== null;

@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '../../../components/Button';
@@ -9,6 +9,7 @@ import { createStyles } from '../../../design/theme';
 import { useSizeClass } from '../../../design/useSizeClass';
 import { findDuplicateItemIds, type ImportItem } from '../../../features/file-import/importItem';
 import type { ImportQueue } from '../../../features/file-import/ImportQueue';
+import { useAction } from '../../../hooks/useAction';
 import { useOverlay } from '../../../hooks/useOverlay';
 import { t } from '../../../i18n';
 import { ImportItemList } from './ImportItemList';
@@ -30,27 +31,24 @@ export function TranscriptItems({ queue, transcripts }: TranscriptItemsProps): R
   const hasList = items.length > 1;
   const hasPanel = !hasList || !isCompact;
 
-  const selectItem = useCallback(
-    ({ id }: ImportItem) => {
-      setSelectedId(id);
-      if (!isCompact) return;
-      void openOverlay((close) => (
-        <Sheet
-          title={t('fileImport.panel.details')}
-          size="full"
-          onDismiss={close}
-          footer={
-            <FooterBar>
-              <Button label={t('common.done')} onPress={() => close()} style={styles.fill} />
-            </FooterBar>
-          }
-        >
-          <TranscriptPanel queue={queue} itemId={id} transcripts={transcripts} />
-        </Sheet>
-      ));
-    },
-    [isCompact, openOverlay, queue, styles, transcripts],
-  );
+  const selectItem = useAction(async ({ id }: ImportItem) => {
+    setSelectedId(id);
+    if (hasPanel) return;
+    await openOverlay((close) => (
+      <Sheet
+        title={t('fileImport.panel.details')}
+        size="full"
+        onDismiss={close}
+        footer={
+          <FooterBar>
+            <Button label={t('common.done')} onPress={() => close()} style={styles.fill} />
+          </FooterBar>
+        }
+      >
+        <TranscriptPanel queue={queue} itemId={id} transcripts={transcripts} />
+      </Sheet>
+    ));
+  });
 
   return (
     <View style={styles.columns}>

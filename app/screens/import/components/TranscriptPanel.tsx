@@ -26,9 +26,12 @@ function formatExtent({ firstPage, lastPage, pageCount, lineCount }: TranscriptS
   const rangeKey = pageCount === 1 ? 'fileImport.panel.singlePage' : 'fileImport.panel.pageRange';
   return [
     t(rangeKey, { firstPage, lastPage }),
-    t('common.pageCount', { count: pageCount }),
+    // The count adds something only for an excerpt or a later volume.
+    pageCount !== lastPage && t('common.pageCount', { count: pageCount }),
     t('fileImport.panel.lineCount', { count: lineCount }),
-  ].join(' · ');
+  ]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 /** The confirm step of one file, or the reason why it has none. It fills its parent. */

@@ -1,0 +1,136 @@
+import { act, screen } from '@testing-library/react-native';
+import { addDesignation, addIssueCode, addTranscript } from '../../../test/helpers/fixtures';
+import { pickTranscripts } from '../../../test/helpers/importActions';
+import { buildDepositionText, PDF_CONTENT } from '../../../test/helpers/importFiles';
+import {
+  createDeviceWithCase,
+  enterText,
+  openCase,
+  pressControl,
+  pressText,
+  renderApp,
+  TABLET_SIZE,
+} from '../../../test/helpers/renderApp';
+import { listTranscripts } from '../../data/repositories/transcriptRepository';
+import { parseTranscriptFile } from '../../features/transcript-parser/parseTranscriptFile';
+
+const DOE_FILE = { name: 'doe.txt', content: buildDepositionText() };
+const UNNAMED_FILE = {
+  name: 'rough.txt',
+  content: buildDepositionText({ deponent: null, date: null }),
+};
+
+let services;
+let data;
+let caseId;
+
+beforeEach(async () => {
+  ({ services, data, caseId } = await createDeviceWithCase());
+});
+
+function listCaseTranscripts() {
+  return listTranscripts(data.database, caseId);
+}
+
+async function addDoeTranscript() {
+  const { pages } = await parseTranscriptFile(
+    'doe.txt',
+    new TextEncoder().encode(DOE_FILE.content),
+  );
+  return addTranscript(data, caseId, { pages, deponent: 'Jordan Doe' });
+}
+
+test('a file without a caption imports only once it has a name and a date', async () => {
+  await addTranscript(data, caseId, { deponent: 'Priya Raman' });
+  await pickTranscripts(services, [UNNAMED_FILE]);
+  await pressControl('Use Priya Raman');
+  expect(screen.getByRole('button', { name: 'Import' })).toBeDisabled();
+  await pressControl('Date: Not set');
+  await enterText('Calendar', '2026-04-15');
+  await enterText('Volume', '2');
+  await pressControl('Import Transcript');
+  await screen.findByText('Transcript imported');
+  expect((await listCaseTranscripts())[1]).toMatchObject({
+    deponent: 'Priya Raman',
+    date: '2026-04-15',
+    volume: 2,
+  });
+});
+
+test('the confirm step shows the printed page range and lines', async () => {
+  const content = buildDepositionText({ firstPage: 509 });
+  await pickTranscripts(services, [{ name: 'volume3.txt', content }]);
+  expect(await screen.findByText('Pages 509–511 · 3 pages · 75 lines')).toBeOnTheScreen();
+  expect(screen.getByText('509:25')).toBeOnTheScreen();
+  expect(screen.getByText('Q. What happened on day 509, hour 25?')).toBeOnTheScreen();
+});
+
+test('one action imports the complete files and leaves the others with their status', async () => {
+  const files = [{ name: 'scan.pdf', content: PDF_CONTENT }, DOE_FILE, UNNAMED_FILE];
+  await pickTranscripts(services, files, { size: TABLET_SIZE });
+  await pressControl('Import Transcript');
+  expect(await screen.findByText('1 imported · 2 need attention')).toBeOnTheScreen();
+  expect(screen.getByText('Needs a name and a date')).toBeOnTheScreen();
+  expect(await listCaseTranscripts()).toMatchObject([{ sourceFileName: 'doe.txt' }]);
+});
+
+test('leaving with a file that is not imported asks first', async () => {
+  await pickTranscripts(services, [DOE_FILE]);
+  await enterText('Deponent', 'Typed Name');
+  await pressControl('Back');
+  await pressControl('Stay');
+  expect(await screen.findByLabelText('Deponent')).toHaveDisplayValue('Typed Name');
+});
+
+test('Keep both adds a second transcript', async () => {
+  await addDoeTranscript();
+  await pickTranscripts(services, [DOE_FILE]);
+  await pressControl('Import Transcript');
+  await pressControl('Keep both');
+  await screen.findByText('Transcript imported');
+  expect(await listCaseTranscripts()).toHaveLength(2);
+});
+
+test('Replace keeps the transcript and its designations and takes the confirmed details', async () => {
+  const { id } = await addDoeTranscript();
+  await addDesignation(data, id, (await addIssueCode(data, caseId)).id, '2:3-2:9');
+  await pickTranscripts(services, [DOE_FILE]);
+  await enterText('Volume', '1');
+  await pressControl('Import Transcript');
+  await pressControl('Replace');
+  await screen.findByText('Transcript imported');
+  expect(await listCaseTranscripts()).toMatchObject([{ id, volume: 1 }]);
+  expect(await screen.findByText('1 designation')).toBeOnTheScreen();
+});
+
+test('a transcript sent with Open in Pageline is imported into the chosen case', async () => {
+  await renderApp(services);
+  await act(() => services.sendIncomingFile(DOE_FILE));
+  await pressControl('Import into Smith v. Acme');
+  await pressControl('Import Transcript');
+  expect(await screen.findByText('Deposition of Jordan Doe')).toBeOnTheScreen();
+});
+
+test('a PDF sent with Open in Pageline is offered as an exhibit', async () => {
+  await renderApp(services);
+  await act(() => services.sendIncomingFile({ name: 'Ex 7', content: PDF_CONTENT }));
+  await pressControl('Import into Smith v. Acme');
+  expect(await screen.findByText('Opens from “Exhibit 7” in testimony')).toBeOnTheScreen();
+});
+
+test('the tree follows edited details, and a failed save keeps them', async () => {
+  await addTranscript(data, caseId);
+  await openCase(services);
+  await pressControl('Actions for Deposition of J. Doe');
+  await pressText('Edit name, date and volume');
+  await pressControl('Trial', 'radio');
+  await enterText('Name', 'Trial, day 3');
+  services.isDiskFull = true;
+  await pressControl('Save');
+  await screen.findByText(/out of storage space/);
+  services.isDiskFull = false;
+  await pressControl('Save');
+  expect(
+    await screen.findByRole('button', { name: 'Trial, day 3, 1 transcript' }),
+  ).toBeOnTheScreen();
+});
