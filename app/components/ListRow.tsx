@@ -11,6 +11,8 @@ export interface ListRowProps extends Omit<TouchableProps, 'children'> {
   title: string;
   subtitle?: string;
   titleColor?: ColorName;
+  /** Raise it where the end of a title matters, as in a file name. */
+  titleLineCount?: number;
   /** By default a title is semibold only above a subtitle. */
   isSemibold?: boolean;
   leading?: ReactNode;
@@ -32,6 +34,7 @@ export function ListRow({
   title,
   subtitle,
   titleColor,
+  titleLineCount = 2,
   isSemibold = subtitle !== undefined,
   leading,
   trailing,
@@ -55,7 +58,7 @@ export function ListRow({
     <>
       {leading}
       <View style={styles.texts}>
-        <AppText isSemibold={isSemibold} color={titleColor} numberOfLines={2}>
+        <AppText isSemibold={isSemibold} color={titleColor} numberOfLines={titleLineCount}>
           {title}
         </AppText>
         {subtitle !== undefined && (

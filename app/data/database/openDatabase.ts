@@ -6,9 +6,11 @@ import { Database } from './Database';
 
 const BUSY_TIMEOUT_PRAGMA = 'PRAGMA busy_timeout = 5000;';
 
+// A 4 KB database page holds only three transcript pages and wastes a fifth of its space.
 // secure_delete overwrites deleted rows, so that a deleted note cannot be read from the file.
 const WRITER_PRAGMAS = `
   ${BUSY_TIMEOUT_PRAGMA}
+  PRAGMA page_size = 8192;
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
   PRAGMA foreign_keys = ON;
