@@ -13,7 +13,7 @@ const TAB_SPACES = '    ';
 const STAMP_AT_ROW_START = new RegExp(String.raw`^ {0,2}${TIME_PATTERN}(?=\s\s|\t|$)`);
 /** The text margin is the smallest indentation that more than a stray line has. */
 const MIN_MARGIN_SHARE = 0.03;
-const MARGIN_SAMPLE_PAGE_COUNT = 40;
+const MARGIN_SAMPLE_PAGE_COUNT = 16;
 
 interface TextLayout {
   timestamps: TimestampLayout;

@@ -1,6 +1,6 @@
-import { isColumnShifted } from './findLineRows';
+import { isColumnShifted } from './markLineRows';
 import { readPageNumbers, type PageNumberCandidate } from './findPageNumberCandidates';
-import { getSignature, isSpeech } from './findRunningRows';
+import { getSignature, isSpeech, MAX_RUNNING_ROW_LENGTH } from './findRunningRows';
 import { forEachInBatches, PAGE_BATCH_SIZE, type YieldPoint } from './forEachInBatches';
 import { getTextAfterPrefix } from './parseLinePrefix';
 import type { PageLayout, PageRows, Row } from './parserTypes';
@@ -19,43 +19,40 @@ export async function findFalseLineRows(
   yieldPoint: YieldPoint,
 ): Promise<Row[]> {
   const usualLineCount = getUsualLineCount(pages.filter((page) => page.length > 1));
-  const marginSignatures = new Tally<string>();
-  const suspects: { row: Row; signature: string; isLine: boolean }[] = [];
-  const falseRows: Row[] = [];
-
-  function addSuspect(row: Row, isLine: boolean, isOutsideRun: boolean): void {
-    if (!couldBeMarginText(row)) return;
-    const signature = getSignature(row.text);
-    suspects.push({ row, signature, isLine });
-    if (isOutsideRun) marginSignatures.add(signature);
-  }
+  const addressRows: Row[] = [];
+  const signatures = new Tally<string>();
 
   await forEachInBatches(gaps, PAGE_BATCH_SIZE, yieldPoint, (gap, gapIndex) => {
-    for (const row of gap) addSuspect(row, false, true);
-    const page = pages[gapIndex];
-    if (!page) return;
-    const lastRow = getLastLine(page).row;
-    const previousRow = page.at(-2)?.row;
-    addSuspect(lastRow, true, previousRow?.prefix.line !== lastRow.prefix.line - 1);
-    if (!previousRow) return;
-    addSuspect(page[0].row, true, false);
+    const [lastRow, previousRow] = [-1, -2].map((index) => pages[gapIndex]?.at(index)?.row);
+    const isOutsideRun = lastRow && previousRow?.prefix.line !== lastRow.prefix.line - 1;
+    for (const row of (isOutsideRun ? [...gap, lastRow] : gap).filter(couldBeMarginText)) {
+      signatures.add(getSignature(row.text));
+    }
     if (
+      previousRow &&
+      lastRow &&
       lastRow.prefix.line > usualLineCount &&
       isColumnShifted(previousRow.prefix, lastRow.prefix)
     ) {
-      falseRows.push(lastRow);
+      addressRows.push(lastRow);
     }
   });
+  if (signatures.counts.size === 0) return addressRows;
 
-  const marginRows = suspects.filter(({ signature }) => marginSignatures.getCount(signature) > 1);
+  const isMarginText = (row: Row): boolean =>
+    couldBeMarginText(row) && signatures.getCount(getSignature(row.text)) > 1;
+  const marginRows: Row[] = [];
+  await forEachInBatches(gaps, PAGE_BATCH_SIZE, yieldPoint, (gap, gapIndex) => {
+    const page = pages[gapIndex];
+    const edgeRows = page ? [page[0].row, getLastLine(page).row] : [];
+    marginRows.push(...[...gap, ...edgeRows].filter((row) => row.prefix && isMarginText(row)));
+  });
   // The recurrences in the gaps go too, or the next reading would take them in place of these.
-  return marginRows.some(({ isLine }) => isLine)
-    ? falseRows.concat(marginRows.map(({ row }) => row))
-    : falseRows;
+  return marginRows.some(({ isLine }) => isLine) ? addressRows.concat(marginRows) : addressRows;
 }
 
 function couldBeMarginText(row: Row): boolean {
-  if (!/^\s*\d+\s/.test(row.text)) return false;
+  if (row.text.length > MAX_RUNNING_ROW_LENGTH || !/^\s*\d+\s/.test(row.text)) return false;
   const text = getTextAfterPrefix(row);
   return /[a-z]/i.test(text) && !isSpeech(text);
 }

@@ -1,7 +1,7 @@
-import type { YieldPoint } from './forEachInBatches';
-import { findLineRows } from './findLineRows';
 import { findFalseLineRows, findInnerPageNumberRows } from './findMisreadRows';
 import { findRunningRows } from './findRunningRows';
+import { forEachInBatches, ROW_BATCH_SIZE, type YieldPoint } from './forEachInBatches';
+import { markLineRows } from './markLineRows';
 import type { PageLayout, Row } from './parserTypes';
 import { readPrintedPageNumbers, type PrintedPageNumbers } from './readPrintedPageNumbers';
 import { removeWordIndex } from './removeWordIndex';
@@ -25,19 +25,21 @@ export async function findPageStructure(
   allRows: readonly Row[],
   yieldPoint: YieldPoint,
 ): Promise<PageStructure> {
-  let lineRows = await findLineRows(allRows, yieldPoint);
-  const wordIndex = await removeWordIndex(allRows, lineRows, yieldPoint);
+  await markLineRows(allRows, yieldPoint);
+  const wordIndex = await removeWordIndex(allRows, yieldPoint);
   const rows = wordIndex?.rows ?? allRows;
   const wordIndexEndRowNumber = wordIndex?.lastRowNumber ?? 0;
-  if (wordIndex) lineRows = await findLineRows(rows, yieldPoint);
+  if (wordIndex) await markLineRows(rows, yieldPoint);
 
   async function excludeFromLines(
     falseRows: readonly Row[],
     pageNumberRows: ReadonlySet<Row>,
   ): Promise<PageLayout> {
-    for (const row of falseRows) row.prefix = null;
-    lineRows = await findLineRows(rows, yieldPoint);
-    return splitPages(rows, lineRows, pageNumberRows, yieldPoint);
+    await forEachInBatches(falseRows, ROW_BATCH_SIZE, yieldPoint, (row) => {
+      row.prefix = null;
+    });
+    await markLineRows(rows, yieldPoint);
+    return splitPages(rows, pageNumberRows, yieldPoint);
   }
 
   async function readStructure(
@@ -55,7 +57,7 @@ export async function findPageStructure(
     };
   }
 
-  let layout = await splitPages(rows, lineRows, NO_ROWS, yieldPoint);
+  let layout = await splitPages(rows, NO_ROWS, yieldPoint);
   await assertSingleColumn(layout.pages, yieldPoint);
   for (let round = 0; round < MAX_CORRECTION_ROUND_COUNT; round += 1) {
     const falseLineRows = await findFalseLineRows(layout, yieldPoint);

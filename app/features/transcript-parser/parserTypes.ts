@@ -19,6 +19,8 @@ export interface Row {
   startsSheet: boolean;
   /** Not null if the row begins like a numbered line. It can still be an address or a page number. */
   prefix: LinePrefix | null;
+  /** Set by markLineRows: the prefix is a line number. */
+  isLine: boolean;
 }
 
 export interface PrefixedRow extends Row {

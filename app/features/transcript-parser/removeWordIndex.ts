@@ -26,7 +26,6 @@ export interface WordIndexRemoval {
  */
 export async function removeWordIndex(
   rows: readonly Row[],
-  lineRows: ReadonlySet<Row>,
   yieldPoint: YieldPoint,
 ): Promise<WordIndexRemoval | null> {
   const best = { points: 0, startIndex: 0, endIndex: 0 };
@@ -43,7 +42,7 @@ export async function removeWordIndex(
     const text = getTextAfterPrefix(row);
     const isEntry = countReferences(text) > 0;
     if (isEntry) endIndex ??= index + 1;
-    if (!lineRows.has(row)) {
+    if (!row.isLine) {
       points += Number(isEntry);
     } else if (isEntry || text === '') {
       // The index's entries for numbers can pass for a run of lines.

@@ -9,7 +9,6 @@ const MAX_UNNUMBERED_ROW_COUNT = 1000;
 /** Groups the rows into pages. A page starts where the line numbers stop rising, and at each of `pageNumberRows`. */
 export async function splitPages(
   rows: readonly Row[],
-  lineRows: ReadonlySet<Row>,
   pageNumberRows: ReadonlySet<Row>,
   yieldPoint: YieldPoint,
 ): Promise<PageLayout> {
@@ -21,7 +20,7 @@ export async function splitPages(
   let unnumberedRowCount = 0;
 
   await forEachInBatches(rows, ROW_BATCH_SIZE, yieldPoint, (row) => {
-    if (!lineRows.has(row)) {
+    if (!row.isLine) {
       pendingRows.push(row);
       unnumberedRowCount += 1;
       if (unnumberedRowCount <= MAX_UNNUMBERED_ROW_COUNT) return;

@@ -5,6 +5,7 @@ import { TranscriptRejectionError } from './TranscriptRejectionError';
 
 const MAX_ROW_LENGTH = 2000;
 const MAX_ROW_COUNT = 1_000_000;
+const MAX_ROW_COUNT_WITH_BLANKS = 3 * MAX_ROW_COUNT;
 const CHUNK_LENGTH = 16_384;
 
 const UNUSUAL_CHARACTER = /[^\t\n\f\r -~]/;
@@ -39,7 +40,7 @@ export async function splitRows(text: string, yieldPoint: YieldPoint): Promise<S
       blankRowsBefore += 1;
       return;
     }
-    assertWithinLimits(rowText.length, rows.length, rowNumber);
+    if (rowText.length > MAX_ROW_LENGTH) throw createLongRowError(rowNumber);
     const isWrappedStamp = wrappedStampPattern?.test(rowText);
     wrappedStampPattern = null;
     if (isWrappedStamp) return;
@@ -54,7 +55,7 @@ export async function splitRows(text: string, yieldPoint: YieldPoint): Promise<S
       rowText = ' '.repeat(stamp[0].length) + rowText.slice(stamp[0].length);
       if (!/^ +(?:Page )?\d+$/i.test(rowText)) return;
     }
-    rows.push({ text: rowText, rowNumber, blankRowsBefore, startsSheet, prefix });
+    rows.push({ text: rowText, rowNumber, blankRowsBefore, startsSheet, prefix, isLine: false });
     blankRowsBefore = 0;
     startsSheet = false;
   }
@@ -75,6 +76,7 @@ export async function splitRows(text: string, yieldPoint: YieldPoint): Promise<S
         if (part !== '') addRow(part);
       });
     }
+    assertRowCount(rows.length, rowNumber);
     await yieldPoint();
   }
   return { rows, hasFilingStamps };
@@ -107,17 +109,17 @@ function normalizeCharacters(chunk: string): string {
   return text.replace(UNICODE_SPACE, ' ').replace(INVISIBLE_CHARACTER, '');
 }
 
-function assertWithinLimits(rowLength: number, rowCount: number, rowNumber: number): void {
-  if (rowLength > MAX_ROW_LENGTH) {
-    throw new TranscriptRejectionError(
-      'notTranscript',
-      `Row ${rowNumber} has ${rowLength} characters; the limit is ${MAX_ROW_LENGTH}`,
-    );
-  }
-  if (rowCount >= MAX_ROW_COUNT) {
-    throw new TranscriptRejectionError(
-      'tooLong',
-      `The file has more than ${MAX_ROW_COUNT} non-blank rows`,
-    );
-  }
+function createLongRowError(rowNumber: number): TranscriptRejectionError {
+  return new TranscriptRejectionError(
+    'notTranscript',
+    `Row ${rowNumber} has more than ${MAX_ROW_LENGTH} characters`,
+  );
+}
+
+function assertRowCount(nonBlankCount: number, totalCount: number): void {
+  if (nonBlankCount <= MAX_ROW_COUNT && totalCount <= MAX_ROW_COUNT_WITH_BLANKS) return;
+  throw new TranscriptRejectionError(
+    'tooLong',
+    `The file has over ${totalCount} rows, of which ${nonBlankCount} are not blank`,
+  );
 }

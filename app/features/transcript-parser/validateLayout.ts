@@ -1,5 +1,5 @@
 import { MAX_LINE_NUMBER } from '../../data/core/transcriptText';
-import { isColumnShifted } from './findLineRows';
+import { isColumnShifted } from './markLineRows';
 import { readPageNumbers } from './findPageNumberCandidates';
 import { isSpeech } from './findRunningRows';
 import { forEachInBatches, PAGE_BATCH_SIZE, type YieldPoint } from './forEachInBatches';

@@ -37,15 +37,13 @@ interface Sequence {
  * the most points in the whole file (the Viterbi algorithm). An address or a page number is left out
  * because taking it would break the count twice.
  */
-export async function findLineRows(
-  rows: readonly Row[],
-  yieldPoint: YieldPoint,
-): Promise<Set<Row>> {
+export async function markLineRows(rows: readonly Row[], yieldPoint: YieldPoint): Promise<void> {
   const bestByLineNumber: (Sequence | undefined)[] = [];
   let best = null as Sequence | null;
   let lastMarkerIndex = -1;
 
   await forEachInBatches(rows, ROW_BATCH_SIZE, yieldPoint, (row, rowIndex) => {
+    row.isLine = false;
     if (row.startsSheet) lastMarkerIndex = rowIndex;
     if (row.prefix) {
       const sequence = extendSequence(
@@ -62,12 +60,10 @@ export async function findLineRows(
     if (row.prefix || NUMBER_AT_EITHER_END.test(row.text)) lastMarkerIndex = rowIndex;
   });
 
-  const lineRows = new Set<Row>();
   for (let sequence = best; sequence; sequence = sequence.previous) {
-    lineRows.add(sequence.row);
-    if (lineRows.size % ROW_BATCH_SIZE === 0) await yieldPoint();
+    sequence.row.isLine = true;
+    if (sequence.rowIndex % ROW_BATCH_SIZE === 0) await yieldPoint();
   }
-  return lineRows;
 }
 
 function extendSequence(
