@@ -54,7 +54,8 @@ export function LineChooserSheet({
   const { isCompact, isShort } = useSizeClass();
   const { oldWords, newWords } = alignment;
   const listRef = useRef<FlashListRef<PositionedLine>>(null);
-  const lastMatchIndexRef = useRef(-1);
+  const likelyPosition = match.range?.start ?? alignment.mapPosition(annotation.range.start);
+  const lastMatchIndexRef = useRef(newWords.getWordSpan(createLineRange(likelyPosition)).start - 1);
   const [selection, setSelection] = useState<Selection | null>(
     match.range && { range: match.range, isOpen: false },
   );
@@ -160,9 +161,7 @@ export function LineChooserSheet({
         extraData={selection}
         keyExtractor={formatLinePosition}
         keyboardShouldPersistTaps="handled"
-        initialScrollIndex={getScrollIndex(
-          match.range?.start ?? alignment.mapPosition(annotation.range.start),
-        )}
+        initialScrollIndex={getScrollIndex(likelyPosition)}
         maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item: line }) => (
           <LineRow
@@ -186,6 +185,7 @@ function LineRow({
   onPress: () => void;
 }): ReactNode {
   const styles = useStyles();
+  const { isCompact } = useSizeClass();
   const [position, text] = [formatLinePosition(line), collapseWhitespace(line.text)];
   return (
     <Touchable
@@ -202,7 +202,9 @@ function LineRow({
       >
         {position}
       </AppText>
-      <AppText style={styles.fill}>{text}</AppText>
+      <AppText variant={isCompact ? 'secondary' : 'body'} style={styles.fill}>
+        {text}
+      </AppText>
     </Touchable>
   );
 }
@@ -223,6 +225,7 @@ const useStyles = createStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
+    paddingVertical: SPACING.xs,
     paddingLeft: SPACING.md,
     paddingRight: SPACING.lg,
     borderLeftWidth: SPACING.xs,

@@ -15,6 +15,7 @@ import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { ColorDot } from '../ColorDot';
 import { Icon } from '../Icon';
+import { IconButton } from '../IconButton';
 import { Excerpt } from './Excerpt';
 
 interface MatchRowProps {
@@ -94,7 +95,6 @@ export function MatchRow({
           {match.range && (
             <Button
               variant="secondary"
-              icon="checkmark"
               label={t('replace.item.use', { citation })}
               onPress={() => onResolve(match.range)}
             />
@@ -105,11 +105,12 @@ export function MatchRow({
             aria-label={t('replace.item.chooseFor', { name })}
             onPress={onChooseLines}
           />
-          <Button
-            variant="plainDanger"
-            label={t('common.delete')}
-            aria-label={t('replace.item.deleteFor', { name })}
+          <IconButton
+            icon="trash-outline"
+            color="danger"
+            label={t('replace.item.deleteFor', { name })}
             onPress={() => onResolve('delete')}
+            style={styles.delete}
           />
         </View>
       ) : (
@@ -160,6 +161,7 @@ const useStyles = createStyles(({ colors }) => ({
   sideBySide: { flexDirection: 'row' },
   column: { flex: 1 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  delete: { marginLeft: 'auto' },
   outcome: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   outcomeText: { flex: 1 },
 }));

@@ -1,4 +1,6 @@
 import type { PageStructure } from './findPageStructure';
+import { isSpeech } from './findRunningRows';
+import { getTextAfterPrefix } from './parseLinePrefix';
 import type { PageRows, Row } from './parserTypes';
 import { TranscriptRejectionError } from './TranscriptRejectionError';
 
@@ -7,9 +9,19 @@ const MIN_SHEET_ROW_COUNT = 3;
 /** This many pages can lack a number in any file; more only if most pages have one. */
 const MAX_INFERRED_PAGE_COUNT = 6;
 
+interface KnownPage {
+  index: number;
+  page: number;
+}
+
+type Distance = (fromIndex: number, toIndex: number) => number;
+
+const pageDistance: Distance = (fromIndex, toIndex) => toIndex - fromIndex;
+
 /**
  * Returns the number of each page: the printed one, or the only one that its neighbours leave for it.
- * `sheetsByGap` holds the sheets without line numbers, which can use up page numbers too.
+ * `sheetsByGap` holds the sheets without line numbers, which can use up page numbers too. Title
+ * pages that precede page 1 get numbers below 1.
  */
 export function assignPageNumbers(
   structure: PageStructure,
@@ -44,9 +56,8 @@ export function assignPageNumbers(
   }
   knownPages.forEach(({ page }, index) => assertRising(knownPages[index - 1]?.page ?? 0, page));
 
-  const countSheets = (fromIndex: number, toIndex: number): number =>
-    (sheetNumbers[toIndex] ?? 0) - (sheetNumbers[fromIndex] ?? 0);
-  const countPages = (fromIndex: number, toIndex: number): number => toIndex - fromIndex;
+  // Whether a sheet without line numbers takes up a page number differs between reporters.
+  const sheetDistance: Distance = (from, to) => (sheetNumbers[to] ?? 0) - (sheetNumbers[from] ?? 0);
   let nextKnownIndex = 0;
   return pages.map((page, index) => {
     const [previous, next] = [knownPages[nextKnownIndex - 1], knownPages[nextKnownIndex]];
@@ -54,16 +65,34 @@ export function assignPageNumbers(
       nextKnownIndex += 1;
       return next.page;
     }
-    for (const countDistance of [countSheets, countPages]) {
-      const fromPrevious = previous && previous.page + countDistance(previous.index, index);
-      const fromNext = next && next.page - countDistance(index, next.index);
-      if (!next && fromPrevious) return fromPrevious;
-      if (!previous && next && next.page - countDistance(0, next.index) >= 1)
-        return fromNext as number;
-      if (fromPrevious && fromPrevious === fromNext) return fromPrevious;
-    }
-    throw createMissingNumberError(page);
+    const pageNumber = inferPageNumber(index, previous, next, sheetDistance);
+    if (pageNumber === null || (pageNumber < 1 && hasSpeech(page)))
+      throw createMissingNumberError(page);
+    return pageNumber;
   });
+}
+
+function inferPageNumber(
+  index: number,
+  previous: KnownPage | undefined,
+  next: KnownPage | undefined,
+  sheetDistance: Distance,
+): number | null {
+  const distances = [sheetDistance, pageDistance];
+  if (previous && next) {
+    const distance = distances.find(
+      (measure) => previous.page + measure(previous.index, next.index) === next.page,
+    );
+    return distance ? previous.page + distance(previous.index, index) : null;
+  }
+  if (previous) return previous.page + sheetDistance(previous.index, index);
+  if (!next) return null;
+  const distance = sheetDistance(0, next.index) < next.page ? sheetDistance : pageDistance;
+  return next.page - distance(index, next.index);
+}
+
+function hasSpeech(page: PageRows): boolean {
+  return page.some(({ row }) => isSpeech(getTextAfterPrefix(row)));
 }
 
 function isPagedByFormFeeds({ pages, gaps }: PageStructure): boolean {

@@ -49,7 +49,26 @@ export async function buildPages(
       textAfter: index === pages.length - 1 ? joinSheets(sheetsByGap[index + 1]) : null,
     });
   });
-  return builtPages;
+  return mergeTitlePages(builtPages);
+}
+
+/** Pages that precede page 1 cannot be cited, so they join the text before it. */
+function mergeTitlePages(pages: TranscriptPage[]): TranscriptPage[] {
+  const titlePages = pages.splice(
+    0,
+    pages.findIndex(({ page }) => page >= 1),
+  );
+  const [firstPage] = pages;
+  if (titlePages.length === 0 || !firstPage) return pages;
+  const texts = titlePages.flatMap(({ textBefore, lines }) => [
+    textBefore,
+    lines
+      .map(({ text }) => text)
+      .filter(Boolean)
+      .join('\n'),
+  ]);
+  firstPage.textBefore = [...texts, firstPage.textBefore].filter(Boolean).join('\n\n');
+  return pages;
 }
 
 async function detectTextLayout(

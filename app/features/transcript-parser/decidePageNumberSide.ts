@@ -98,9 +98,9 @@ function scoreFileStart({ layout, numbersByGap, runningRows }: SideEvidence): nu
     const firstContentRowNumber = firstContentRow?.rowNumber ?? Infinity;
     return (numbers[0]?.row.rowNumber ?? 0) <= firstContentRowNumber ? DECISIVE_POINTS : 2;
   }
-  // A transcript is more likely to start at page 1 than at page 2, and cannot start at page 0.
+  // A transcript is more likely to start at page 1 than at page 2 or before page 1.
   const firstPageIfAbove = (numbers[0]?.value ?? 0) - firstGapIndex;
-  if (firstPageIfAbove < 1) return -4;
+  if (firstPageIfAbove < 1) return -2;
   if (firstContentRow) return firstPageIfAbove === 1 ? -1 : 0;
   if (firstPageIfAbove === 1) return 3;
   // A later volume's title page often has no number either.

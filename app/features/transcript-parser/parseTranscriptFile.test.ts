@@ -62,6 +62,34 @@ describe('page numbers', () => {
     expect(listLines((await parseText(text)).pages)).toEqual(listLines(pages));
   });
 
+  test('a title page with line numbers before page 1 stays visible without a citation', async () => {
+    const titlePage = buildPagesFromTexts(
+      ['CERTIFIED COPY', '', 'Smith v. Acme', '', 'Exhibits bound apart'],
+      0,
+    );
+    const { pages } = await parseText(
+      renderTranscript([...titlePage, ...PAGES], { pagesWithoutNumber: [0] }),
+    );
+    expect(listLines(pages)).toEqual(listLines(PAGES));
+    expect(pages[0].textBefore).toBe('CERTIFIED COPY\nSmith v. Acme\nExhibits bound apart');
+  });
+
+  test.each([
+    (sheet) =>
+      `Case: 1:26-cv-00123 Document #: 9 Filed: 10/09/26 Page ${sheet} of 4 PageID #:\n${700 + sheet}`,
+    (sheet) => `Case 26-10001 Doc 9 Filed 10/09/26 Desc Main\n     Document     Page ${sheet} of 4`,
+    (sheet) => `26-10001-abc Doc 9 Filed 10/09/26 Main Document Pg ${sheet} of 4`,
+  ])('filing stamp %# gives no page number', async (formatStamp) => {
+    const pages = buildPages({ pageCount: 4, firstPage: 126 });
+    const text = pages
+      .map(
+        (page, index) =>
+          `${formatStamp(index + 1)}\n${renderTranscript([page], { pageNumberStyle: 'rightAligned' })}`,
+      )
+      .join('');
+    expect(listLines((await parseText(text)).pages)).toEqual(listLines(pages));
+  });
+
   test('form feeds alone number the sheets from 1', async () => {
     const text = renderTranscript(PAGES, {
       hasFormFeeds: true,

@@ -15,8 +15,9 @@ const INVISIBLE_CHARACTER = /[\x01-\x08\x0b\x0e-\x1f\x7f\u200b\ufeff]/g;
 
 // `Case 2:19-cv-00123 Document 329 Filed 10/09/20 Page 79 of 156 PageID #: 18462`. The number that
 // follows `PageID` can wrap onto the next row.
+// A bankruptcy court's stamp continues with `Main Document  Page 79 of 156`.
 const FILING_STAMP =
-  /^\s*(?:USCA\d* )?Case\b.{0,160}?\bPage:? {0,3}\d+ {1,3}of {1,3}\d+(?: +Page ?ID\b[ #:.]{0,4}(\d+)?)?/i;
+  /^\s*(?:(?:(?:USCA\d* )?Case\b|\d\d-\d{4,5}\b).{0,60}?\b(?:Doc|Filed|ECF|Dkt|Entry|ID).{0,120}?|(?:Main )?Document +)\b(?:Page|Pg):? {0,3}\d+ {1,3}of {1,3}\d+(?: +Page ?ID\b[ #:.]{0,4}\d*)?/i;
 const WRAPPED_PAGE_ID = /^\s*(?:(?:Page ?)?ID ?)?#: ?\d+$/i;
 const BARE_NUMBER = /^\s*\d+$/;
 
@@ -46,7 +47,7 @@ export async function splitRows(text: string, yieldPoint: YieldPoint): Promise<S
     if (isWrappedStamp) return;
 
     const prefix = parseLinePrefix(rowText);
-    const stamp = prefix ? null : FILING_STAMP.exec(rowText);
+    const stamp = prefix || !rowText.includes(' of ') ? null : FILING_STAMP.exec(rowText);
     if (stamp) {
       hasFilingStamps = true;
       startsSheet = true;

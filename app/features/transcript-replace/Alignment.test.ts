@@ -138,6 +138,23 @@ describe('repeated answers', () => {
     expect(kind === 'uncertain' || citation === '1:11').toBe(true);
   });
 
+  test('an exchange that only begins like the one cut before it is certain', async () => {
+    const kept = [
+      'Q.  Did you find a draft of that letter in your files?',
+      'A.  Only one that I never finished.',
+    ];
+    const rough = [
+      ...OPENING,
+      'Q.  Did you send a letter in April?',
+      'A.  We had phone calls.',
+      ...kept,
+    ];
+    expect(await matchCitation(rough, [...OPENING, ...kept], '1:5-1:6')).toEqual([
+      'same',
+      '1:3–1:4',
+    ]);
+  });
+
   test('"Yes." that became "No." is only suggested', async () => {
     const final = askAbout(4, 5, 6).map((text, index) => (index === 7 ? 'A.  No.' : text));
     expect(await matchCitation(askAbout(4, 5, 6), final, '1:8')).toEqual(['uncertain', '1:8']);

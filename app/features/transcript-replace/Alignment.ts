@@ -3,6 +3,7 @@ import { compareLineRanges, type LinePosition, type LineRange } from '../../data
 import { createYieldPoint, type ProgressOptions } from '../../data/core/progress';
 import type { TranscriptPage } from '../../data/core/transcriptText';
 import { findEdits, type Edit } from './findEdits';
+import { getShiftRange, MAX_SHIFT_LENGTH, shiftEditsToLines } from './shiftEditsToLines';
 import { findFirstIndex, WordSequence, type Span } from './WordSequence';
 
 /**
@@ -20,7 +21,6 @@ const MIN_SIMILARITY = 0.6;
 /** Fewer words, such as "Yes.", are told from their repetitions only by what precedes them. */
 const MIN_DISTINCTIVE_LENGTH = 12;
 const CONTEXT_LENGTH = 10;
-const MAX_SHIFT_LENGTH = 200;
 const MIN_VERSION_SIMILARITY = 0.5;
 
 /** The correspondence between the words of two versions of a transcript. */
@@ -49,11 +49,9 @@ export class Alignment {
     onProgress?.(0.3);
     const newWords = await WordSequence.create(newPages, idByWord, yieldPoint);
     onProgress?.(0.6);
-    return new Alignment(
-      oldWords,
-      newWords,
-      await findEdits(oldWords.wordIds, newWords.wordIds, yieldPoint),
-    );
+    const edits = await findEdits(oldWords.wordIds, newWords.wordIds, yieldPoint);
+    await shiftEditsToLines(edits, oldWords, newWords, yieldPoint);
+    return new Alignment(oldWords, newWords, edits);
   }
 
   /** Returns the nearest position, which is all that a reading position needs. */
@@ -113,34 +111,18 @@ export class Alignment {
     return countEqualWords(context, edits) >= (context.end - context.start) * MIN_SIMILARITY;
   }
 
-  /**
-   * Where added or cut text begins or ends like its neighbour ("Did you sign … Yes."), the diff could
-   * as well have put the edit over the neighbour, so which of the two remains is unknown.
-   */
+  /** True if most of the span repeats in text that was added or cut: which copy it is cannot be told. */
   private isInRepeatedText(span: Span): boolean {
     const nearbyEdits = this.getEditsWithin({
       start: span.start - MAX_SHIFT_LENGTH,
       end: span.end + MAX_SHIFT_LENGTH,
     });
     return nearbyEdits.some((edit) => {
-      if (edit.oldStart !== edit.oldEnd && edit.newStart !== edit.newEnd) return false;
-      const [ids, start, end] =
-        edit.newStart === edit.newEnd
-          ? [this.oldWords.wordIds, edit.oldStart, edit.oldEnd]
-          : [this.newWords.wordIds, edit.newStart, edit.newEnd];
-      const countRepeats = (fromIndex: number, toIndex: number, step: number): number => {
-        let count = 0;
-        while (
-          count < MAX_SHIFT_LENGTH &&
-          ids[fromIndex + count * step] !== undefined &&
-          ids[fromIndex + count * step] === ids[toIndex + count * step]
-        )
-          count += 1;
-        return count;
-      };
-      const repeatedStart = edit.oldStart - countRepeats(start - 1, end - 1, -1);
-      const repeatedEnd = edit.oldEnd + countRepeats(start, end, 1);
-      const overlap = Math.min(span.end, repeatedEnd) - Math.max(span.start, repeatedStart);
+      const shift = getShiftRange(edit, this.oldWords, this.newWords);
+      if (!shift) return false;
+      const overlap =
+        Math.min(span.end, edit.oldEnd + shift.forward) -
+        Math.max(span.start, edit.oldStart - shift.backward);
       return overlap > (span.end - span.start) / 2;
     });
   }

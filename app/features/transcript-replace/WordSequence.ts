@@ -100,12 +100,21 @@ export class WordSequence {
     return createLineRange(this.getLineOfWord(start), this.getLineOfWord(Math.max(start, end - 1)));
   }
 
+  startsLine(wordIndex: number): boolean {
+    return this.lineOffsets[this.findLineIndexOfWord(wordIndex)] === wordIndex;
+  }
+
   private getLineOfWord(wordIndex: number): PositionedLine {
-    const nextIndex = findFirstIndex(
-      this.lines.length,
-      (index) => (this.lineOffsets[index] as number) > wordIndex,
+    return this.lines[this.findLineIndexOfWord(wordIndex)] as PositionedLine;
+  }
+
+  private findLineIndexOfWord(wordIndex: number): number {
+    return (
+      findFirstIndex(
+        this.lines.length,
+        (index) => (this.lineOffsets[index] as number) > wordIndex,
+      ) - 1
     );
-    return this.lines[nextIndex - 1] as PositionedLine;
   }
 
   /** Returns the first occurrence of a phrase after word `afterIndex`, wrapping around at the end. */

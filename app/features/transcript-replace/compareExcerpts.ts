@@ -13,7 +13,7 @@ const MAX_LINE_COUNT = 200;
 const MAX_EDIT_LENGTH = 120;
 /** A longer stretch is shortened to its two ends. */
 const MAX_PART_WORD_COUNT = 44;
-const ELLIPSIS = '…';
+const ELLIPSIS = '[…]';
 
 /** Returns the text of a range; of a long range, its start and its end. */
 export function getRangeText(words: WordSequence, range: LineRange): string {

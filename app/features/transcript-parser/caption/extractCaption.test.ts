@@ -51,6 +51,7 @@ test('a numeric date is read in US order', () => {
 
 test.each([
   'February 30, 2026',
+  'March 31 and April 1, 2026',
   'March 3, 2026\nApril 9, 2026',
   'Filed 10/09/2026',
   'Case No. 3-12-2026-CV',

@@ -11,6 +11,8 @@ const YEAR = String.raw`(?:, ?| )(?:A\.? ?D\.?,? )?(?<year>(?:19|20)\d\d)\b`;
 // These apply to text whose whitespace is collapsed, so a date can wrap over two rows.
 const DATE_PATTERNS = [
   String.raw`\b${MONTH} (?:the )?${DAY}${FURTHER_DAYS} ?${YEAR}`,
+  // `March 31 and April 1, 2026`: with the later date found too, the result is a doubt and not that date.
+  String.raw`\b${MONTH} ${DAY},? (?:and|&|-|–|through) (?:[a-z]+day, )?[a-z]{3,9}\.? \d\d?${ORDINAL_SUFFIX}${YEAR}`,
   String.raw`\b${DAY}${FURTHER_DAYS} (?:days? )?(?:of )?${MONTH}${YEAR}`,
   String.raw`(?<![\w/:-])(?<month>\d\d?)[/-](?<day>\d\d?)[/-](?<year>(?:19|20)\d\d)(?![\w/-])`,
   String.raw`(?<![\w/:-])(?<year>(?:19|20)\d\d)-(?<month>\d\d)-(?<day>\d\d)(?![\w/-])`,

@@ -1,0 +1,76 @@
+import {
+  forEachInBatches,
+  ROW_BATCH_SIZE,
+  type YieldPoint,
+} from '../transcript-parser/forEachInBatches';
+import type { Edit } from './findEdits';
+import type { WordSequence } from './WordSequence';
+
+export const MAX_SHIFT_LENGTH = 200;
+
+interface ShiftRange {
+  /** The version that has the words, and where it has them. */
+  words: WordSequence;
+  start: number;
+  end: number;
+  backward: number;
+  forward: number;
+}
+
+/**
+ * Text that was only added or only cut can begin or end like its neighbour ("Did you …"), and the edit
+ * could then as well lie some words earlier or later. Returns how many, or null for a replacement.
+ */
+export function getShiftRange(
+  edit: Edit,
+  oldWords: WordSequence,
+  newWords: WordSequence,
+): ShiftRange | null {
+  if (edit.oldStart !== edit.oldEnd && edit.newStart !== edit.newEnd) return null;
+  const [words, start, end] =
+    edit.newStart === edit.newEnd
+      ? [oldWords, edit.oldStart, edit.oldEnd]
+      : [newWords, edit.newStart, edit.newEnd];
+  const { wordIds } = words;
+  let [backward, forward] = [0, 0];
+  while (
+    backward < Math.min(MAX_SHIFT_LENGTH, start) &&
+    wordIds[start - 1 - backward] === wordIds[end - 1 - backward]
+  )
+    backward += 1;
+  while (forward < MAX_SHIFT_LENGTH && wordIds[start + forward] === wordIds[end + forward])
+    forward += 1;
+  return { words, start, end, backward, forward };
+}
+
+/** Moves each such edit to where it covers whole lines, as an added or cut exchange does. */
+export async function shiftEditsToLines(
+  edits: Edit[],
+  oldWords: WordSequence,
+  newWords: WordSequence,
+  yieldPoint: YieldPoint,
+): Promise<void> {
+  await forEachInBatches(edits, ROW_BATCH_SIZE, yieldPoint, (edit, index) => {
+    const range = getShiftRange(edit, oldWords, newWords);
+    if (!range || range.backward + range.forward === 0) return;
+    const { words, start, end } = range;
+    const minShift = Math.max(
+      -range.backward,
+      (edits[index - 1]?.oldEnd ?? -1) + 1 - edit.oldStart,
+    );
+    const maxShift = Math.min(
+      range.forward,
+      (edits[index + 1]?.oldStart ?? Infinity) - 1 - edit.oldEnd,
+    );
+    for (let shift = maxShift; shift >= minShift; shift -= 1) {
+      if (!words.startsLine(start + shift) || !words.startsLine(end + shift)) continue;
+      edits[index] = {
+        oldStart: edit.oldStart + shift,
+        oldEnd: edit.oldEnd + shift,
+        newStart: edit.newStart + shift,
+        newEnd: edit.newEnd + shift,
+      };
+      return;
+    }
+  });
+}

@@ -1,0 +1,45 @@
+import { expect, test } from '@playwright/test';
+import raman from '../../dev/sample-case/depositions/raman.json';
+import { typesetTranscript } from '../../dev/sample-case/typesetTranscript';
+import { openSampleCase, setDatabaseMode, tapControl } from '../browser/previewActions';
+import { buildFinalVersion, editTestimony, pickNewVersion } from '../browser/replaceActions';
+import { captureScreenshot } from './captureScreenshot';
+
+const LONG_FILE_NAME =
+  '2026-03-03 Jordan Doe Volume 1 FINAL certified copy with errata and signature page.txt';
+
+test('replace: ranges to review', async ({ page }) => {
+  await openSampleCase(page);
+  await pickNewVersion(page, buildFinalVersion(editTestimony));
+  await captureScreenshot(page, 'replace-review');
+  await tapControl(page, /^Use \d/);
+  await captureScreenshot(page, 'replace-suggestion-used');
+  await page.getByText('This testimony was not found').scrollIntoViewIfNeeded();
+  await captureScreenshot(page, 'replace-missing');
+  await tapControl(page, /^Choose lines for Notice 30:/);
+  await captureScreenshot(page, 'replace-choose-lines');
+  await page.getByLabel('Find words or a page number').fill('zebra crossing');
+  await tapControl(page, 'Find next');
+  await captureScreenshot(page, 'replace-choose-lines-no-match');
+  await page.getByLabel('Find words or a page number').fill('written notice');
+  await tapControl(page, 'Find next');
+  await captureScreenshot(page, 'replace-choose-lines-found');
+  await tapControl(page, 'Close');
+  await tapControl(page, /^Delete Notice 30:/);
+  await page.getByText('Wording corrected').scrollIntoViewIfNeeded();
+  await captureScreenshot(page, 'replace-deleted-and-corrected');
+});
+
+test('replace: everything matched, and a failed save', async ({ page }) => {
+  await openSampleCase(page);
+  await pickNewVersion(page, buildFinalVersion(), LONG_FILE_NAME);
+  await captureScreenshot(page, 'replace-all-matched');
+  await setDatabaseMode(page, 'diskFull');
+  await tapControl(page, 'Replace');
+  await expect(page.getByText(/out of storage space/)).toBeVisible();
+  await captureScreenshot(page, 'replace-save-error');
+  await setDatabaseMode(page, 'normal');
+  await tapControl(page, 'Cancel');
+  await pickNewVersion(page, typesetTranscript(raman, 'zeroPadded'), 'Raman.txt');
+  await captureScreenshot(page, 'replace-other-witness');
+});
