@@ -9,7 +9,7 @@ type Middleware = (request: IncomingMessage, response: ServerResponse, next: () 
 
 const LOOPBACK_ADDRESSES = ['127.0.0.1', '::1', '::ffff:127.0.0.1'];
 // Metro cannot bundle these two libraries, so the browser loads them as static files.
-const VENDOR_FILE_PATTERN = /^\/(@sqlite\.org\/sqlite-wasm|pdfjs-dist)\/[\w/-]+\.\w+$/;
+const VENDOR_FILE_PATTERN = /^\/(@sqlite\.org\/sqlite-wasm|pdfjs-dist)\/[\w/-]+(\.\w+)+$/;
 const serveVendorFile = serveStatic(path.join(__dirname, '../../node_modules'));
 
 async function handlePrintRequest(
