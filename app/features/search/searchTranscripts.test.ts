@@ -1,0 +1,174 @@
+import { addIssueCode, addTranscript, buildPagesFromTexts } from '../../../test/helpers/fixtures';
+import { createTestData } from '../../../test/helpers/testData';
+import { CancellationError, UserFacingError } from '../../data/core/errors';
+import { formatCitation, formatLinePosition } from '../../data/core/lineRange';
+import { listTranscripts } from '../../data/repositories/transcriptRepository';
+import { createCase } from '../cases/caseActions';
+import { buildWordIndex } from './buildWordIndex';
+import { codeHits } from './codeHits';
+import { loadHitContexts } from './loadHitContexts';
+import { searchTranscripts } from './searchTranscripts';
+
+/** Creates a case with a transcript for each list of pages, dated in reverse order of import. */
+async function createSearchableCase(...pagesOfTranscripts) {
+  const data = await createTestData();
+  const { id: caseId } = await createCase(data, 'Smith v. Acme');
+  for (const [index, pages] of pagesOfTranscripts.entries()) {
+    await addTranscript(data, caseId, { pages, date: `2026-03-0${9 - index}` });
+  }
+  const transcripts = await listTranscripts(data.database, caseId);
+  const search = (query, { signal, ...options } = {}) =>
+    searchTranscripts(
+      data,
+      transcripts,
+      { query, isWholeWord: false, role: null, ...options },
+      { signal },
+    );
+  return { data, caseId, transcripts, search };
+}
+
+async function findCitations(texts, query, options) {
+  const { search } = await createSearchableCase(buildPagesFromTexts(texts));
+  return (await search(query, options)).hits.map((hit) => formatCitation(hit.range));
+}
+
+function buildOneLinePages(texts) {
+  return texts.flatMap((text, index) => buildPagesFromTexts([text], 10 * (index + 1)));
+}
+
+test.each([
+  ['a straight apostrophe', "I don't know", 'don’t'],
+  ['curly quotation marks', 'the “final” offer', '"final"'],
+  ['accented capitals', 'ÉMILE MUÑOZ', 'émile muñoz'],
+  ['accents that the query omits', 'Émile Muñoz', 'emile munoz'],
+  ['a decomposed accent', 'Rene\u0301e', 'Renée'],
+  ['a no-break space', 'Exhibit\u00a07', 'exhibit 7'],
+  ['a soft hyphen inside a word', 'the con\u00adtract', 'contract'],
+  ['a soft hyphen as a dash', 'I mean -\u00ad', 'mean --'],
+  ['a dash that the keyboard changed', 'I -- I did', 'I — I'],
+  ['a ligature', 'the ﬁle', 'file'],
+  ['Greek capitals', 'ΟΔΟΣΤΡΩΜΑ', 'οδος'],
+  ['one character', 'the jig', 'j'],
+  ['two characters', 'the jig', 'ig'],
+  ['a percent sign', 'up 5% now', '%'],
+  ['an underscore', 'a_b', '_'],
+  ['an asterisk', 'see * below', '*'],
+  ['an operator of FTS5', 'salt AND (pepper', 'AND (pep'],
+  ['a date with slashes', 'on 3/10 or so', '3/10 or'],
+  ['an unnumbered row', 'Yes.\nBY MR. REYES:', 'yes. by mr. reyes'],
+])('matches %s', async (_, text, query) => {
+  expect(await findCitations(['Unrelated.', text], query)).toEqual(['1:2']);
+});
+
+test('matches a hyphenated word that wraps', async () => {
+  expect(await findCitations(['on cross-', 'examination'], 'cross-examination')).toEqual([
+    '1:1–1:2',
+  ]);
+});
+
+test('matches a phrase over blank lines and pages of one line', async () => {
+  const { search } = await createSearchableCase(buildOneLinePages(['sent', '', 'a', '', 'notice']));
+  const { hits } = await search('sent a notice');
+  expect(hits.map((hit) => formatCitation(hit.range))).toEqual(['10:1–50:1']);
+});
+
+test('counts several occurrences on a line as one hit', async () => {
+  expect(await findCitations(['no, no, no'], 'no')).toEqual(['1:1']);
+});
+
+test('matches whole words at any punctuation', async () => {
+  const texts = ['in §12', 'all 120', 'the 12th', '(12)'];
+  expect(await findCitations(texts, '12', { isWholeWord: true })).toEqual(['1:1', '1:4']);
+});
+
+test('finds two terms within the distance, in either order', async () => {
+  const texts = [
+    ...['notice of the defect', 'and one two three'],
+    ...['defect', 'without notice', 'and one two three'],
+    'notice one two three defect',
+  ];
+  expect(await findCitations(texts, 'notice /3 defect')).toEqual(['1:1', '1:3–1:4']);
+});
+
+test('counts THE WITNESS as an answer, but not the mark itself', async () => {
+  const texts = [
+    'Q.  Any witness?',
+    'MR. REYES:  No witness.',
+    'THE WITNESS:  I was',
+    'a witness.',
+  ];
+  expect(await findCitations(texts, 'witness', { role: 'answer' })).toEqual(['1:4']);
+});
+
+test.each(['a /0 b', 'a /101 b', 'a /2 b /2 c', 'a'.repeat(1001)])(
+  'refuses query %#',
+  async (query) => {
+    await expect(findCitations(['a b c'], query)).rejects.toBeInstanceOf(UserFacingError);
+  },
+);
+
+test('keeps the first 5,000 hits in date order', async () => {
+  const pages = buildPagesFromTexts(Array(2500).fill('Yes.'));
+  const { search, transcripts } = await createSearchableCase(pages, pages, pages.slice(0, 1));
+  const { hits, isCapped } = await search('yes');
+  const countHits = ({ id }) => hits.filter((hit) => hit.transcriptId === id).length;
+  expect(transcripts.map(countHits)).toEqual([25, 2500, 2475]);
+  expect(isCapped).toBe(true);
+});
+
+test('does not call exactly 5,000 hits capped', async () => {
+  const { search } = await createSearchableCase(buildPagesFromTexts(Array(5000).fill('Yes.')));
+  expect((await search('yes')).isCapped).toBe(false);
+});
+
+test('stops when it is cancelled', async () => {
+  const { search } = await createSearchableCase(buildPagesFromTexts(['Yes.']));
+  await expect(search('yes', { signal: AbortSignal.abort() })).rejects.toBeInstanceOf(
+    CancellationError,
+  );
+});
+
+test('gives two lines of context on each side, across short pages', async () => {
+  const { data, search } = await createSearchableCase(buildOneLinePages([...'abcdefg']));
+  const [context] = await loadHitContexts(data, (await search('d')).hits);
+  expect(context.map(formatLinePosition)).toEqual(['20:1', '30:1', '40:1', '50:1', '60:1']);
+});
+
+test('marks the printed characters of a match', async () => {
+  const texts = ['    Q.  The ﬁrst  “CAFÉ”,   written', '  no\u00adtice — right?'];
+  const { data, search } = await createSearchableCase(buildPagesFromTexts(texts));
+  const [context] = await loadHitContexts(data, (await search('"cafe", written notice')).hits);
+  const markedTexts = context.flatMap(({ text, matches }) =>
+    matches.map(({ startOffset, endOffset }) => text.slice(startOffset, endOffset)),
+  );
+  expect(markedTexts).toEqual(['“CAFÉ”,   written', 'no\u00adtice']);
+});
+
+test('adds no designation when the same hits are coded again', async () => {
+  const { data, caseId, search } = await createSearchableCase(
+    buildPagesFromTexts(['leak', 'leak']),
+  );
+  const { id } = await addIssueCode(data, caseId);
+  const { hits } = await search('leak');
+  expect(await codeHits(data, hits, id, { isWidened: false })).toHaveLength(2);
+  expect(await codeHits(data, hits, id, { isWidened: false })).toHaveLength(0);
+});
+
+test('indexes each word with its count and lines', async () => {
+  const texts = ["Pay Smith's $1,250.00, don’t", 'pay SMITH, pay Émile.'];
+  const { data, transcripts } = await createSearchableCase(buildPagesFromTexts(texts));
+  const entries = await buildWordIndex(data.database, transcripts[0].id);
+  expect(
+    entries.map((entry) => [
+      entry.word,
+      entry.occurrenceCount,
+      ...entry.positions.map(formatLinePosition),
+    ]),
+  ).toEqual([
+    ['1,250.00', 1, '1:1'],
+    ['don’t', 1, '1:1'],
+    ['Émile', 1, '1:2'],
+    ['pay', 3, '1:1', '1:2'],
+    ['Smith', 2, '1:1', '1:2'],
+  ]);
+});
