@@ -2,7 +2,7 @@ import type { LinePosition } from './lineRange';
 import { createYieldPoint } from './progress';
 import { foldLine, splitIntoTokens } from './searchText';
 import { findSpeakerMark, type SpeakerRole } from './speakers';
-import type { TranscriptPage } from './transcriptText';
+import type { TranscriptLine, TranscriptPage } from './transcriptText';
 
 /** Every chunk but a transcript's last has at least this many words of its own. */
 export const CHUNK_WORD_COUNT = 128;
@@ -14,7 +14,10 @@ export interface SearchChunk {
   text: string;
   /** Length of `text` without the overlap. */
   ownLength: number;
-  /** The position, role and length of each line of `text`: see `encodeLineMap`. */
+  /**
+   * A JSON array with the negated number of each page, followed by one bit field for each of the
+   * page's lines: its length in `text`, its role and its number.
+   */
   lineMap: string;
 }
 
@@ -24,10 +27,11 @@ export interface ChunkLine extends LinePosition {
   endOffset: number;
 }
 
-interface FoldedLine extends LinePosition {
-  role: SpeakerRole;
-  text: string;
-  wordCount: number;
+interface FoldedLine {
+  page: number;
+  bitField: number;
+  /** Offset in the folded text of the whole transcript. */
+  endOffset: number;
 }
 
 const ROLES: readonly SpeakerRole[] = ['other', 'question', 'answer'];
@@ -36,81 +40,126 @@ const ROLE_SHIFT = 5;
 const ROLE_MASK = 0b11;
 const LENGTH_SHIFT = 7;
 
-/** A JSON array with the negated number of each page, then one bit field for each of its lines. */
+const OWN_WORDS = new RegExp(`(?:[^ ]* ){${CHUNK_WORD_COUNT}}`, 'y');
+const OVERLAP_WORDS = new RegExp(`(?:[^ ]* ){${OVERLAP_WORD_COUNT}}`, 'y');
+
+// The loops over lines in this file use an index: without a JIT, an iterator doubles their time.
+
 function encodeLineMap(lines: readonly FoldedLine[]): string {
   const entries: number[] = [];
-  let currentPage: number | undefined;
-  for (const { page, line, role, text } of lines) {
+  for (let index = 0, currentPage = -1; index < lines.length; index += 1) {
+    const { page, bitField } = lines[index] as FoldedLine;
     if (page !== currentPage) entries.push(-page);
     currentPage = page;
-    entries.push((text.length << LENGTH_SHIFT) | (ROLES.indexOf(role) << ROLE_SHIFT) | line);
+    entries.push(bitField);
   }
   return JSON.stringify(entries);
 }
 
-/** Returns the lines of a chunk whose text starts at `baseOffset`. */
-export function decodeLineMap(lineMap: string, baseOffset: number): ChunkLine[] {
+/** Returns the lines that hold a chunk's text from `fromOffset` up to `toOffset`. */
+export function decodeLineMap(lineMap: string, fromOffset: number, toOffset: number): ChunkLine[] {
+  const entries = JSON.parse(lineMap) as number[];
   const lines: ChunkLine[] = [];
   let page = 0;
-  let endOffset = baseOffset;
-  for (const entry of JSON.parse(lineMap) as number[]) {
+  let endOffset = 0;
+  for (let index = 0; index < entries.length && endOffset < toOffset; index += 1) {
+    const entry = entries[index] as number;
     if (entry <= 0) {
       page = Math.abs(entry);
       continue;
     }
     const startOffset = endOffset;
     endOffset += entry >> LENGTH_SHIFT;
-    const role = ROLES[(entry >> ROLE_SHIFT) & ROLE_MASK] ?? 'other';
+    if (endOffset <= fromOffset) continue;
+    const role = ROLES[(entry >> ROLE_SHIFT) & ROLE_MASK] as SpeakerRole;
     lines.push({ page, line: entry & LINE_NUMBER_MASK, role, startOffset, endOffset });
   }
   return lines;
 }
 
-/** Returns the index after the fewest lines from `startIndex` that hold `wordCount` words. */
-function skipWords(lines: readonly FoldedLine[], startIndex: number, wordCount: number): number {
-  let index = startIndex;
-  for (let skippedCount = 0; index < lines.length && skippedCount < wordCount; index += 1) {
-    skippedCount += lines[index]?.wordCount ?? 0;
+/** Returns `chunk` with the whole of the chunks that follow it as its overlap. */
+export function joinChunks(
+  chunk: SearchChunk,
+  followingChunks: readonly SearchChunk[],
+): SearchChunk {
+  if (!followingChunks[0]) return chunk;
+  const nextChunk = joinChunks(followingChunks[0], followingChunks.slice(1));
+  const ownEntries = JSON.parse(chunk.lineMap) as number[];
+  let entryCount = 0;
+  for (let offset = 0; offset < chunk.ownLength; entryCount += 1) {
+    offset += Math.max(0, ownEntries[entryCount] as number) >> LENGTH_SHIFT;
   }
-  return index;
+  return {
+    text: chunk.text.slice(0, chunk.ownLength) + nextChunk.text,
+    ownLength: chunk.ownLength,
+    lineMap: `[${ownEntries.slice(0, entryCount).join()},${nextChunk.lineMap.slice(1)}`,
+  };
 }
 
-function joinLines(lines: readonly FoldedLine[]): string {
-  return lines.map((line) => line.text).join('');
-}
-
-/** Divides a transcript into chunks, and collects the distinct tokens that they hold. */
-export async function splitIntoChunks(
+/** Folds a transcript into one string. Blank lines leave no trace. */
+async function foldPages(
   pages: readonly TranscriptPage[],
-): Promise<{ chunks: SearchChunk[]; tokens: string[] }> {
+): Promise<{ text: string; lines: FoldedLine[] }> {
   const yieldIfDue = createYieldPoint();
+  const texts: string[] = [];
   const lines: FoldedLine[] = [];
-  let role: SpeakerRole = 'other';
+  let roleBits = 0;
+  let endOffset = 0;
   for (const { page, lines: pageLines } of pages) {
-    for (const { line, text } of pageLines) {
-      role = findSpeakerMark(text)?.role ?? role;
+    for (let index = 0; index < pageLines.length; index += 1) {
+      const { line, text } = pageLines[index] as TranscriptLine;
+      const mark = findSpeakerMark(text);
+      if (mark) roleBits = ROLES.indexOf(mark.role) << ROLE_SHIFT;
       const foldedText = foldLine(text);
       if (foldedText === '') continue;
-      const wordCount = foldedText.split(' ').length - 1;
-      lines.push({ page, line, role, text: foldedText, wordCount });
+      endOffset += foldedText.length;
+      texts.push(foldedText);
+      lines.push({
+        page,
+        bitField: (foldedText.length << LENGTH_SHIFT) | roleBits | line,
+        endOffset,
+      });
     }
     await yieldIfDue();
   }
+  return { text: texts.join(''), lines };
+}
 
+export async function splitIntoChunks(pages: readonly TranscriptPage[]): Promise<SearchChunk[]> {
+  const { text, lines } = await foldPages(pages);
+  const getStartOffset = (lineIndex: number): number => lines[lineIndex - 1]?.endOffset ?? 0;
+
+  /** Returns the index after the fewest lines from `startIndex` that hold a match of `words`. */
+  function skipWords(startIndex: number, words: RegExp): number {
+    words.lastIndex = getStartOffset(startIndex);
+    if (!words.test(text)) return lines.length;
+    const endOffset = words.lastIndex;
+    let lastIndex = startIndex;
+    while ((lines[lastIndex] as FoldedLine).endOffset < endOffset) lastIndex += 1;
+    return lastIndex + 1;
+  }
+
+  const yieldIfDue = createYieldPoint();
   const chunks: SearchChunk[] = [];
-  const tokens = new Set<string>();
-  for (let startIndex = 0; startIndex < lines.length;) {
-    const overlapIndex = skipWords(lines, startIndex, CHUNK_WORD_COUNT);
-    const endIndex = skipWords(lines, overlapIndex, OVERLAP_WORD_COUNT);
-    const ownText = joinLines(lines.slice(startIndex, overlapIndex));
+  let startIndex = 0;
+  while (startIndex < lines.length) {
+    const overlapIndex = skipWords(startIndex, OWN_WORDS);
+    const endIndex = skipWords(overlapIndex, OVERLAP_WORDS);
     chunks.push({
-      text: ownText + joinLines(lines.slice(overlapIndex, endIndex)),
-      ownLength: ownText.length,
+      text: text.slice(getStartOffset(startIndex), getStartOffset(endIndex)),
+      ownLength: getStartOffset(overlapIndex) - getStartOffset(startIndex),
       lineMap: encodeLineMap(lines.slice(startIndex, endIndex)),
     });
-    for (const token of splitIntoTokens(ownText)) tokens.add(token);
     startIndex = overlapIndex;
     await yieldIfDue();
   }
-  return { chunks, tokens: [...tokens] };
+  return chunks;
+}
+
+/** Returns the distinct tokens of `chunks`. */
+export function listTokens(chunks: readonly SearchChunk[]): string[] {
+  const text = chunks.map((chunk) => chunk.text.slice(0, chunk.ownLength)).join('');
+  // Removing repeated words first leaves the pattern a fifth of the text to read.
+  const distinctWords = [...new Set(text.split(' '))].join(' ');
+  return [...new Set(splitIntoTokens(distinctWords))];
 }

@@ -1,8 +1,7 @@
 // Transcripts and queries are compared in a folded form. The stored index holds folded text, so a
 // change to these rules needs a migration that rebuilds it.
 
-const NEEDS_FOLDING = /[^ -~]| {2}|- /;
-const NON_ASCII = /[\u0080-\uffff]/;
+const PRINTABLE_ASCII = /^[ -~]*$/;
 const SOFT_HYPHEN_INSIDE_WORD = /(?<=\p{L})\u00ad(?=\p{L})/gu;
 const INVISIBLE_OR_ACCENT = /[\u0300-\u036f]|[\u200b-\u200f\u202a-\u202e\u2060\ufeff]/g;
 const NON_ASCII_SYMBOL = /[^\s\p{ASCII}\p{L}\p{N}\p{M}]/gu;
@@ -22,17 +21,18 @@ const REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
  */
 const SYMBOL_DELIMITER = '\u0001';
 
-function foldNonAscii(text: string): string {
+function foldCharacters(text: string): string {
   return REPLACEMENTS.reduce(
     (result, [pattern, replacement]) => result.replace(pattern, replacement),
-    text.replace(SOFT_HYPHEN_INSIDE_WORD, ''),
+    text.replace(INVISIBLE_OR_ACCENT, '').replace(SOFT_HYPHEN_INSIDE_WORD, ''),
   )
     .replace(NON_ASCII_SYMBOL, `${SYMBOL_DELIMITER}$&${SYMBOL_DELIMITER}`)
     .normalize('NFKD')
     .toLowerCase()
     .replace(INVISIBLE_OR_ACCENT, '')
     .replaceAll('ς', 'σ')
-    .replaceAll('ß', 'ss');
+    .replaceAll('ß', 'ss')
+    .replace(/\s/g, ' ');
 }
 
 /**
@@ -40,12 +40,10 @@ function foldNonAscii(text: string): string {
  * after a hyphen is dropped, so that `cross-` and `examination` on two lines match as typed.
  */
 export function foldText(text: string): string {
-  const trimmedText = text.trim();
-  if (!NEEDS_FOLDING.test(trimmedText)) return trimmedText.toLowerCase();
-  const lowerCaseText = NON_ASCII.test(trimmedText)
-    ? foldNonAscii(trimmedText.replace(INVISIBLE_OR_ACCENT, '')).trim()
-    : trimmedText.toLowerCase();
-  return lowerCaseText.replace(/\s\s+|[^\S ]/g, ' ').replaceAll('- ', '-');
+  let foldedText = (PRINTABLE_ASCII.test(text) ? text.toLowerCase() : foldCharacters(text)).trim();
+  // Without a JIT this is several times faster than a regular expression.
+  while (foldedText.includes('  ')) foldedText = foldedText.replaceAll('  ', ' ');
+  return foldedText.replaceAll('- ', '-');
 }
 
 /** Folds a line and appends what separates it from the next. A blank line gives an empty string. */

@@ -1,14 +1,22 @@
-import { splitIntoChunks } from '../core/searchChunks';
+import { chunk as splitIntoBatches } from 'es-toolkit';
+import { createYieldPoint } from '../core/progress';
+import { listTokens, splitIntoChunks, type SearchChunk } from '../core/searchChunks';
 import type { TranscriptPage } from '../core/transcriptText';
 import type { SqlTransaction } from '../database/Database';
 import { insertRows } from '../database/insertRows';
-import { getSearchSchema, getSearchTables } from '../migrations/001-initial/transcriptTextSchema';
+import {
+  getSearchSchema,
+  getSearchTables,
+  type SearchTables,
+} from '../migrations/001-initial/transcriptTextSchema';
 
 /** A chunk's id is its transcript's key times this, plus its index in the transcript. */
 export const CHUNK_ID_STRIDE = 2 ** 20;
 
 // FTS5 cannot seek by a rowid that is bound as REAL.
 export const ROWID_RANGE = 'rowid BETWEEN CAST(? AS INTEGER) AND CAST(? AS INTEGER)';
+
+const CHUNKS_PER_TOKEN_BATCH = 500;
 
 export interface TranscriptLocator {
   caseId: string;
@@ -19,13 +27,36 @@ export function getChunkIdRange(firstKey: number, lastKey = firstKey): [number, 
   return [firstKey * CHUNK_ID_STRIDE, (lastKey + 1) * CHUNK_ID_STRIDE - 1];
 }
 
+async function addTokens(
+  transaction: SqlTransaction,
+  { tokens, tokenIndex }: SearchTables,
+  chunks: readonly SearchChunk[],
+): Promise<void> {
+  const yieldIfDue = createYieldPoint();
+  let newTokenCount = 0;
+  for (const batch of splitIntoBatches(chunks, CHUNKS_PER_TOKEN_BATCH)) {
+    const { changes } = await transaction.run(
+      `INSERT OR IGNORE INTO ${tokens} (token) SELECT value FROM json_each(?)`,
+      [JSON.stringify(listTokens(batch))],
+    );
+    newTokenCount += changes;
+    await yieldIfDue();
+  }
+  // Tokens are never deleted, so the new ones have the highest ids.
+  await transaction.run(
+    `INSERT INTO ${tokenIndex} (rowid, token)
+     SELECT id, token FROM ${tokens} WHERE id > (SELECT max(id) FROM ${tokens}) - ?`,
+    [newTokenCount],
+  );
+}
+
 export async function indexTranscript(
   transaction: SqlTransaction,
   { caseId, transcriptKey }: TranscriptLocator,
   pages: readonly TranscriptPage[],
 ): Promise<void> {
   const tables = getSearchTables(caseId);
-  const { chunks, tokens } = await splitIntoChunks(pages);
+  const chunks = await splitIntoChunks(pages);
   await transaction.execute(getSearchSchema(tables));
 
   const idRange = getChunkIdRange(transcriptKey);
@@ -40,17 +71,7 @@ export async function indexTranscript(
      SELECT id, text FROM ${tables.chunks} WHERE ${ROWID_RANGE}`,
     idRange,
   );
-
-  const { changes: newTokenCount } = await transaction.run(
-    `INSERT OR IGNORE INTO ${tables.tokens} (token) SELECT value FROM json_each(?)`,
-    [JSON.stringify(tokens)],
-  );
-  // Tokens are never deleted, so the new ones have the highest ids.
-  await transaction.run(
-    `INSERT INTO ${tables.tokenIndex} (rowid, token)
-     SELECT id, token FROM ${tables.tokens} WHERE id > (SELECT max(id) FROM ${tables.tokens}) - ?`,
-    [newTokenCount],
-  );
+  await addTokens(transaction, tables, chunks);
 }
 
 export async function deleteTranscriptIndex(

@@ -1,4 +1,4 @@
-import { sumBy, uniq } from 'es-toolkit';
+import { sumBy, uniq, uniqBy } from 'es-toolkit';
 import { CHUNK_WORD_COUNT, OVERLAP_WORD_COUNT } from '../../data/core/searchChunks';
 import { isTokenCharacter, splitIntoTokens } from '../../data/core/searchText';
 import type { SqlReader } from '../../data/database/Database';
@@ -9,8 +9,8 @@ import {
 } from '../../data/repositories/searchQueryRepository';
 import type { ParsedQuery } from './parseQuery';
 
-// A fragment that is part of more tokens than this is in most chunks, and narrows nothing.
-const MAX_TOKENS_PER_GROUP = 64;
+// A fragment that is part of more tokens than this is quicker to scan for than to look up.
+const MAX_TOKENS_PER_GROUP = 200;
 
 /** Tokens that some chunk holds at or within `followingCount` chunks after the start of a match. */
 export interface IndexLookup {
@@ -52,7 +52,7 @@ async function findTokenGroups(
         : [token],
     );
   }
-  return groups.filter((group) => group.length <= MAX_TOKENS_PER_GROUP);
+  return uniqBy(groups, String).filter((group) => group.length <= MAX_TOKENS_PER_GROUP);
 }
 
 /** Returns null if the case lacks a token that the query needs, so that nothing can match. */

@@ -1,6 +1,7 @@
 import { range } from 'es-toolkit';
 import type { Transcript } from '../../data/core/entities';
 import { createYieldPoint } from '../../data/core/progress';
+import { joinChunks } from '../../data/core/searchChunks';
 import type { DataContext } from '../../data/dataContext';
 import type { SqlReader } from '../../data/database/Database';
 import {
@@ -11,7 +12,7 @@ import {
 import { findCandidates, getTranscriptKey } from './findCandidates';
 import { findHits, type SearchHit } from './findHits';
 import { parseQuery, type SearchRequest } from './parseQuery';
-import { planSearch } from './planSearch';
+import { planSearch, type SearchPlan } from './planSearch';
 
 export const MAX_HIT_COUNT = 5000;
 export const FIRST_HIT_COUNT = 50;
@@ -34,19 +35,24 @@ interface SearchOptions {
   onFirstHits?: (hits: SearchHit[]) => void | Promise<void>;
 }
 
-/** Loads up to `count` chunks after each of `chunks`, and returns the function that lists them. */
-async function loadFollowingChunks(
+/** Reads the chunks among `ids` that can hold a match, with as much overlap as a match can need. */
+async function readChunks(
   sql: SqlReader,
   caseId: string,
-  chunks: readonly StoredChunk[],
-  count: number,
-): Promise<(chunk: StoredChunk) => StoredChunk[]> {
-  if (count === 0) return () => [];
-  const getFollowingIds = ({ id }: StoredChunk): number[] => range(id + 1, id + count + 1);
+  ids: readonly number[],
+  { conditions, followingCount }: SearchPlan,
+): Promise<StoredChunk[]> {
+  const chunks = await getChunks(sql, caseId, ids, conditions);
+  if (followingCount === 0) return chunks;
+
+  const getFollowingIds = ({ id }: StoredChunk): number[] => range(id + 1, id + followingCount + 1);
   const chunkById = new Map(chunks.map((chunk) => [chunk.id, chunk]));
   const missingIds = new Set(chunks.flatMap(getFollowingIds).filter((id) => !chunkById.has(id)));
   for (const chunk of await getChunks(sql, caseId, [...missingIds])) chunkById.set(chunk.id, chunk);
-  return (chunk) => getFollowingIds(chunk).flatMap((id) => chunkById.get(id) ?? []);
+  return chunks.map((chunk) => {
+    const followingChunks = getFollowingIds(chunk).flatMap((id) => chunkById.get(id) ?? []);
+    return { ...joinChunks(chunk, followingChunks), id: chunk.id };
+  });
 }
 
 /** Searches transcripts of one case. docs/search-index.md describes the steps. */
@@ -80,17 +86,10 @@ export async function searchTranscripts(
         batchIds.length === batchSize ? batchSize * 2 : batchSize,
         MAX_BATCH_SIZE,
       );
-      const chunks = await getChunks(database, caseId, batchIds, plan.conditions);
-      const getFollowingChunks = await loadFollowingChunks(
-        database,
-        caseId,
-        chunks,
-        plan.followingCount,
-      );
-      for (const chunk of chunks) {
+      for (const chunk of await readChunks(database, caseId, batchIds, plan)) {
         const previousHitCount = hits.length;
         const transcriptId = idByKey.get(getTranscriptKey(chunk.id)) as string;
-        hits.push(...findHits(transcriptId, chunk, getFollowingChunks(chunk), query));
+        hits.push(...findHits(transcriptId, chunk, query));
         if (previousHitCount < FIRST_HIT_COUNT && hits.length >= FIRST_HIT_COUNT) {
           await onFirstHits?.(hits.slice(0, FIRST_HIT_COUNT));
         }

@@ -63,7 +63,7 @@ export function useResultActions(store: ResultStore): ResultActions {
       title: t('search.code.pickerTitle', { count: hits.length }),
       caseId: state.input.caseId,
       transcriptId: otherIds.length === 0 ? firstTranscriptId : null,
-      ...{ header: <WidenSwitch onChange={(value) => (isWidened = value)} /> },
+      header: <WidenSwitch onChange={(value) => (isWidened = value)} />,
     });
     if (!issueCode) return;
 
