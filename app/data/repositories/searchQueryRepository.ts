@@ -31,6 +31,11 @@ function toMatchExpression(groups: TokenGroups): string {
   return groups.map((tokens) => `("${tokens.join('" OR "')}")`).join(' AND ');
 }
 
+// GLOB finds a substring up to twice as fast as instr.
+function toGlobPattern(text: string): string {
+  return `*${text.replace(/[*?[]/g, '[$&]')}*`;
+}
+
 // One JSON value crosses from native code much faster than a row for each item.
 async function selectJson<Value>(
   sql: SqlReader,
@@ -123,8 +128,8 @@ export function getChunks(
   const { chunks } = getSearchTables(caseId);
   const clauses = conditions.map(({ followingCount }) =>
     followingCount === 0
-      ? 'AND instr(chunk.text, ?)'
-      : `AND EXISTS (SELECT 1 FROM ${chunks} nearby WHERE instr(nearby.text, ?)
+      ? 'AND chunk.text GLOB ?'
+      : `AND EXISTS (SELECT 1 FROM ${chunks} nearby WHERE nearby.text GLOB ?
            AND nearby.id BETWEEN chunk.id AND chunk.id + ${followingCount})`,
   );
   // CROSS JOIN fixes the order of the loops, and with it the order of the rows.
@@ -132,6 +137,6 @@ export function getChunks(
     `SELECT chunk.id, own_length AS ownLength, line_map AS lineMap, text
      FROM json_each(?) request CROSS JOIN ${chunks} chunk
      WHERE chunk.id = request.value ${clauses.join(' ')}`,
-    [JSON.stringify(ids), ...conditions.map(({ text }) => text)],
+    [JSON.stringify(ids), ...conditions.map(({ text }) => toGlobPattern(text))],
   );
 }

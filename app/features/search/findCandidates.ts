@@ -36,6 +36,16 @@ function orderByTranscript(ids: readonly number[], transcriptKeys: readonly numb
   return transcriptKeys.flatMap((key) => idsByKey.get(key) ?? []);
 }
 
+/** Divides transcripts into the groups for which `findCandidates` is called in turn. */
+export function splitIntoStages(
+  lookups: readonly IndexLookup[],
+  transcriptKeys: readonly number[],
+): number[][] {
+  if (lookups.length === 0) return transcriptKeys.map((key) => [key]);
+  // A frequent word fills the first screen from one transcript, before the case-wide lookup.
+  return [transcriptKeys.slice(0, 1), transcriptKeys.slice(1)].filter((keys) => keys.length > 0);
+}
+
 /** Returns the ids of the chunks in which a match can start, in the order of the results. */
 export async function findCandidates(
   sql: SqlReader,
@@ -56,11 +66,7 @@ export async function findCandidates(
     return orderByTranscript(ids, transcriptKeys);
   }
 
-  const idsOfTranscripts: number[][] = [];
-  for (const key of transcriptKeys) {
-    const transcriptIdRange = getChunkIdRange(key);
-    const lastId = await findLastChunkId(sql, caseId, transcriptIdRange);
-    if (lastId !== null) idsOfTranscripts.push(range(transcriptIdRange[0], lastId + 1));
-  }
-  return idsOfTranscripts.flat();
+  // Without a lookup, a stage is one transcript and all its chunks are candidates.
+  const lastId = await findLastChunkId(sql, caseId, idRange);
+  return lastId === null ? [] : range(idRange[0], lastId + 1);
 }

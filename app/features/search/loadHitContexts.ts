@@ -1,6 +1,10 @@
 import { chunk } from 'es-toolkit';
 import { throwIfCancelled } from '../../data/core/errors';
-import { compareLinePositions, type LinePosition } from '../../data/core/lineRange';
+import {
+  compareLinePositions,
+  containsPosition,
+  type LinePosition,
+} from '../../data/core/lineRange';
 import { createYieldPoint } from '../../data/core/progress';
 import { getUnfoldedLength } from '../../data/core/searchText';
 import type { DataContext } from '../../data/dataContext';
@@ -58,25 +62,31 @@ function selectContext(
   pages: readonly StoredPage[],
   contextLineCount: number,
 ): ContextLine[] {
-  const linesBefore: ContextLine[] = [];
-  const hitLines: ContextLine[] = [];
-  const linesAfter: ContextLine[] = [];
-  for (const { page, lines } of pages) {
-    for (const { line, text } of lines) {
-      const contextLine: ContextLine = { page, line, text, isInHit: false, matches: [] };
-      if (compareLinePositions(contextLine, hit.range.start) < 0) linesBefore.push(contextLine);
-      else if (compareLinePositions(contextLine, hit.range.end) <= 0) {
-        hitLines.push({
-          ...contextLine,
-          isInHit: true,
-          matches: getMatches(hit, page, line, text),
-        });
-      } else if (linesAfter.length < contextLineCount) linesAfter.push(contextLine);
-      else break;
-    }
+  const { start, end } = hit.range;
+  const lines = pages.flatMap(({ page, lines: pageLines }) =>
+    pageLines.map(({ line, text }) => ({ page, line, text })),
+  );
+  const firstIndex = lines.findIndex((line) => compareLinePositions(line, start) >= 0);
+  if (firstIndex < 0) return [];
+  let endIndex = firstIndex;
+  while (
+    endIndex < lines.length &&
+    compareLinePositions(lines[endIndex] as LinePosition, end) <= 0
+  ) {
+    endIndex += 1;
   }
-  const firstIndex = Math.max(0, linesBefore.length - contextLineCount);
-  return [...linesBefore.slice(firstIndex), ...hitLines, ...linesAfter];
+  return lines
+    .slice(Math.max(0, firstIndex - contextLineCount), endIndex + contextLineCount)
+    .map(({ page, line, text }) => {
+      const isInHit = containsPosition(hit.range, { page, line });
+      return {
+        page,
+        line,
+        text,
+        isInHit,
+        matches: isInHit ? getMatches(hit, page, line, text) : [],
+      };
+    });
 }
 
 /** Returns the pages of each hit. Consecutive hits on the same pages share one read. */

@@ -89,7 +89,7 @@ function scanPages(pages, terms, distance, options) {
 const WORDS = [
   ...['notice', 'Notices', 'unnoticed', 'defect', 'the', 'then', 'he', 'it', 'CAFÉ', 'café,'],
   ...['don’t', "don't", 'con\u00adtract', 'contract.', 'cross-', 'x-ray', '--', '5%', '§12', '12'],
-  ...['"AND"', 'OR', 'x_y', '*', '(see', 'NEAR'],
+  ...['"AND"', 'OR', 'x_y', '*', '(see', 'NEAR', '[sic]?', '^'],
 ];
 const wordArbitrary = fc.oneof(
   { weight: 5, arbitrary: fc.constantFrom(...WORDS) },

@@ -9,7 +9,7 @@ import {
   getTranscriptKeys,
   type StoredChunk,
 } from '../../data/repositories/searchQueryRepository';
-import { findCandidates, getTranscriptKey } from './findCandidates';
+import { findCandidates, getTranscriptKey, splitIntoStages } from './findCandidates';
 import { findHits, type SearchHit } from './findHits';
 import { parseQuery, type SearchRequest } from './parseQuery';
 import { planSearch, type SearchPlan } from './planSearch';
@@ -72,11 +72,9 @@ export async function searchTranscripts(
   const keyById = await getTranscriptKeys(database, caseId);
   const idByKey = new Map(transcripts.map(({ id }) => [keyById[id], id]));
   const keys = [...idByKey.keys()].filter((key) => key !== undefined);
-  // A frequent word fills the first screen from one transcript, before the case-wide lookup.
-  const stages = [keys.slice(0, 1), keys.slice(1)].filter((stageKeys) => stageKeys.length > 0);
 
   let batchSize = MIN_BATCH_SIZE;
-  for (const stageKeys of stages) {
+  for (const stageKeys of splitIntoStages(plan.lookups, keys)) {
     await yieldIfDue();
     const candidateIds = await findCandidates(database, caseId, plan.lookups, stageKeys);
     while (candidateIds.length > 0) {

@@ -59,7 +59,7 @@ test('narrows the hits by whole word and by speaker', async () => {
 test('codes the ticked hits once, and undoes them', async () => {
   const { listCitations } = await searchNotice();
   await pressControl('Select J. Doe 1:3', 'checkbox');
-  expect(screen.getByText('2 of 3 selected')).toBeOnTheScreen();
+  expect(screen.getByText('3 matches · 2 selected')).toBeOnTheScreen();
 
   await pressControl('Code all hits');
   await pressControl('Notice');
@@ -125,5 +125,5 @@ test('steps through the hits in the Reader, and keeps the ticks on return', asyn
   await screen.findByText('1 of 3');
 
   await pressControl('Back');
-  expect(await screen.findByText('2 of 3 selected')).toBeOnTheScreen();
+  expect(await screen.findByText('3 matches · 2 selected')).toBeOnTheScreen();
 });

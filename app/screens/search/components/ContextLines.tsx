@@ -23,14 +23,14 @@ function removeIndentation(parts: readonly string[]): string[] {
 
 interface ContextLinesProps {
   lines: readonly ContextLine[];
-  /** Uses the proportional font without the reporter's indentation. */
+  /** Uses the proportional font, in which a line fits a phone. */
   isCompact: boolean;
 }
 
 export function ContextLines({ lines, isCompact }: ContextLinesProps): ReactNode {
   const styles = useStyles();
   return lines.map((line, lineIndex) => {
-    const parts = isCompact ? removeIndentation(splitAtMatches(line)) : splitAtMatches(line);
+    const parts = removeIndentation(splitAtMatches(line));
     return (
       // An index as key lets a recycled row reuse its views.
       <View key={lineIndex} style={[styles.line, !isCompact && styles.regularLine]}>

@@ -19,8 +19,8 @@ export function ResultFooter({ store, isSearching }: ResultFooterProps): ReactNo
   const { codeAllHits, showReport } = useResultActions(store);
   const count = useStore(store, (state) => state.hits.length);
   const selectedCount = count - useStore(store, (state) => state.uncheckedHits.size);
-  // A phone has little room above its keyboard, so it states the selection only once it changes.
-  const hasStatus = !isSearching && (!isCompact || selectedCount < count);
+  // A phone has little room above its keyboard, so ResultSummary states the selection there.
+  const hasStatus = !isSearching && !isCompact;
   const buttonProps = {
     disabled: isSearching || selectedCount === 0,
     style: isCompact && styles.compactButton,

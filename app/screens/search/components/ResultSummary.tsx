@@ -5,6 +5,7 @@ import { AppText } from '../../../components/AppText';
 import { Touchable } from '../../../components/Touchable';
 import { createStyles, useTheme } from '../../../design/theme';
 import { SPACING, TOUCH_TARGET } from '../../../design/tokens';
+import { useSizeClass } from '../../../design/useSizeClass';
 import { t } from '../../../i18n';
 import type { ResultStore } from '../stores/resultStore';
 
@@ -21,6 +22,7 @@ export function ResultSummary({
 }: ResultSummaryProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
+  const { isCompact } = useSizeClass();
   const { hits, isCapped, uncheckedHits, setAllChecked } = useStore(store);
   const isAllChecked = uncheckedHits.size === 0;
 
@@ -38,7 +40,9 @@ export function ResultSummary({
         <AppText isSemibold>
           {t(isCapped ? 'search.firstMatches' : 'search.matchCount', { count: hits.length })}
         </AppText>{' '}
-        {t('search.inTranscripts', { count: transcriptCount })}
+        {isCompact && !isAllChecked
+          ? t('search.selectedCount', { count: hits.length - uncheckedHits.size })
+          : t('search.inTranscripts', { count: transcriptCount })}
       </AppText>
       <Touchable feedback="fade" onPress={() => setAllChecked(!isAllChecked)} style={styles.button}>
         <AppText variant="secondary" color="primary" isSemibold>

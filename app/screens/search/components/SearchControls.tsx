@@ -108,7 +108,7 @@ const useStyles = createStyles(({ colors }) => ({
   compactBand: { gap: 6, paddingTop: SPACING.sm },
   regularBand: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   gutters: { paddingHorizontal: SPACING.lg },
-  regularTarget: { flex: 1, minWidth: 220, maxWidth: 480 },
+  regularTarget: { flex: 1, minWidth: 220, maxWidth: 480, paddingVertical: 2 },
   filters: { flexGrow: 0 },
   chips: { gap: SPACING.sm },
 }));

@@ -34,14 +34,16 @@ export function WordRow({ entry, onPress }: WordRowProps): ReactNode {
       style={styles.row}
     >
       <View style={[styles.texts, !isCompact && styles.columns]}>
-        <AppText isSemibold style={!isCompact && styles.wordColumn}>
-          {word}
-        </AppText>
-        <AppText variant="secondary" color="textSecondary" style={!isCompact && styles.texts}>
+        <View style={[styles.word, !isCompact && styles.wordColumn]}>
+          <AppText isSemibold style={styles.wordText}>
+            {word}
+          </AppText>
+          <CountLabel count={occurrenceCount} />
+        </View>
+        <AppText variant="secondary" color="primary" style={!isCompact && styles.texts}>
           {formatCitations(entry)}
         </AppText>
       </View>
-      <CountLabel count={occurrenceCount} />
       <Icon name="chevron-forward" size={16} color="textSecondary" />
     </Touchable>
   );
@@ -60,5 +62,7 @@ const useStyles = createStyles(({ colors }) => ({
   },
   texts: { flex: 1 },
   columns: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.lg },
-  wordColumn: { width: 200 },
+  word: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.sm },
+  wordColumn: { width: 220 },
+  wordText: { flexShrink: 1 },
 }));

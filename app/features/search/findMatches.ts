@@ -1,0 +1,94 @@
+import { decodeLineMap, type SearchChunk } from '../../data/core/searchChunks';
+import { isTokenCharacter } from '../../data/core/searchText';
+import { findSpeakerMark, type SpeakerRole } from '../../data/core/speakers';
+import type { ParsedQuery } from './parseQuery';
+
+/** One appearance of a term, as offsets into a chunk's text. */
+export interface Occurrence {
+  startOffset: number;
+  endOffset: number;
+}
+
+export interface Match extends Occurrence {
+  /** In a proximity query, the occurrences of the other term that follow within the distance. */
+  nearbyOccurrences?: Occurrence[];
+}
+
+function isInsideToken(text: string, offset: number): boolean {
+  return isTokenCharacter(text, offset - 1) && isTokenCharacter(text, offset);
+}
+
+/** Returns whether `role` spoke all of the occurrence. Nobody speaks the mark `THE WITNESS:`. */
+function isSpokenBy(role: SpeakerRole, chunk: SearchChunk, occurrence: Occurrence): boolean {
+  const lines = decodeLineMap(chunk.lineMap, occurrence.startOffset, occurrence.endOffset);
+  if (!lines[0] || lines.some((line) => line.role !== role)) return false;
+  const { startOffset, endOffset } = lines[0];
+  const mark = findSpeakerMark(chunk.text.slice(startOffset, endOffset).toUpperCase());
+  return occurrence.endOffset > startOffset + (mark?.endOffset ?? 0);
+}
+
+function findOccurrences(
+  chunk: SearchChunk,
+  term: string,
+  { isWholeWord, role }: ParsedQuery,
+  maxStartOffset: number,
+): Occurrence[] {
+  const { text } = chunk;
+  const occurrences: Occurrence[] = [];
+  let startOffset = text.indexOf(term);
+  while (startOffset >= 0 && startOffset < maxStartOffset) {
+    const occurrence = { startOffset, endOffset: startOffset + term.length };
+    const splitsWord =
+      isWholeWord &&
+      (isInsideToken(text, startOffset) || isInsideToken(text, occurrence.endOffset));
+    if (!splitsWord && (!role || isSpokenBy(role, chunk, occurrence))) occurrences.push(occurrence);
+    startOffset = text.indexOf(term, startOffset + 1);
+  }
+  return occurrences;
+}
+
+/** Returns the offset at which the `wordCount`-th word after the one at `offset` ends. */
+function findEndOfWords(text: string, offset: number, wordCount: number): number {
+  let spaceOffset = offset - 1;
+  for (let index = 0; index <= wordCount; index += 1) {
+    spaceOffset = text.indexOf(' ', spaceOffset + 1);
+    if (spaceOffset < 0) return text.length;
+  }
+  return spaceOffset;
+}
+
+/** Pairs each of `leaders` with the `followers` that start within `maxDistance` words after it. */
+function findPairs(
+  { text, ownLength }: SearchChunk,
+  leaders: readonly Occurrence[],
+  followers: readonly Occurrence[],
+  maxDistance: number,
+): Match[] {
+  const matches: Match[] = [];
+  let firstIndex = 0;
+  let endIndex = 0;
+  for (let index = 0; index < leaders.length; index += 1) {
+    const { startOffset, endOffset } = leaders[index] as Occurrence;
+    while ((followers[firstIndex]?.startOffset ?? Infinity) < endOffset) firstIndex += 1;
+    if (startOffset >= ownLength || firstIndex === followers.length) break;
+    const limitOffset = findEndOfWords(text, endOffset, maxDistance);
+    while ((followers[endIndex]?.startOffset ?? Infinity) < limitOffset) endIndex += 1;
+    if (endIndex > firstIndex) {
+      const nearbyOccurrences = followers.slice(firstIndex, endIndex);
+      matches.push({ startOffset, endOffset, nearbyOccurrences });
+    }
+  }
+  return matches;
+}
+
+/** Returns the matches that start in a chunk's own text, in order. */
+export function findMatches(chunk: SearchChunk, query: ParsedQuery): Match[] {
+  const { terms, maxDistance } = query;
+  if (terms.length === 1) return findOccurrences(chunk, terms[0], query, chunk.ownLength);
+
+  const firstOccurrences = findOccurrences(chunk, terms[0], query, chunk.text.length);
+  const secondOccurrences = findOccurrences(chunk, terms[1], query, chunk.text.length);
+  return findPairs(chunk, firstOccurrences, secondOccurrences, maxDistance)
+    .concat(findPairs(chunk, secondOccurrences, firstOccurrences, maxDistance))
+    .sort((first, second) => first.startOffset - second.startOffset);
+}
