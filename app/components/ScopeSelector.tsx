@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import type { Scope, Transcript } from '../data/core/entities';
 import { getWitnessKey } from '../data/core/names';
+import { isInScope } from '../data/core/scope';
 import { formatTranscriptLabel } from '../features/transcripts/transcriptLabels';
 import { groupByWitness } from '../features/transcripts/witnesses';
 import { t } from '../i18n';
@@ -16,13 +17,6 @@ interface ScopeSelectorProps {
 }
 
 const SCOPE_KINDS = ['case', 'witness', 'transcript'] as const;
-
-function isInScope(transcript: Transcript, scope: Scope): boolean {
-  if (scope.kind === 'transcript') return transcript.id === scope.transcriptId;
-  return (
-    scope.kind === 'case' || getWitnessKey(transcript.deponent) === getWitnessKey(scope.deponent)
-  );
-}
 
 /** Case, Witness or Transcript. A narrower scope starts at the first transcript of the current one. */
 export function ScopeKindSelector({

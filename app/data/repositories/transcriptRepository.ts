@@ -1,5 +1,6 @@
 import type { Scope, Transcript } from '../core/entities';
-import { compareNames, getWitnessKey } from '../core/names';
+import { compareNames } from '../core/names';
+import { isInScope } from '../core/scope';
 import type { SqlReader, SqlTransaction } from '../database/Database';
 import { insertRows } from '../database/insertRows';
 import { updateRow } from '../database/updateRow';
@@ -39,9 +40,8 @@ export async function listTranscripts(
     `${SELECT_TRANSCRIPTS} WHERE case_id = ? AND id = coalesce(?, id) ORDER BY date, key`,
     [caseId, scope.kind === 'transcript' ? scope.transcriptId : null],
   );
-  const witnessKey = scope.kind === 'witness' ? getWitnessKey(scope.deponent) : null;
   return rows
-    .filter((row) => witnessKey === null || getWitnessKey(row.deponent) === witnessKey)
+    .filter((row) => isInScope(row, scope))
     .map(toTranscript)
     .sort(compareTranscripts);
 }
