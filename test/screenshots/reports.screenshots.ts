@@ -5,7 +5,8 @@ import {
   setDatabaseMode,
   tapControl,
 } from '../browser/previewActions';
-import { generatePdfPreview, leavePreview } from '../browser/reportActions';
+import { expectLineAtTop, goToLine, openSampleTranscript, tapLine } from '../browser/readerActions';
+import { generatePdfPreview, leavePreview, waitForPdfPreview } from '../browser/reportActions';
 import { captureScreenshot } from './captureScreenshot';
 
 test('reports of an empty case', async ({ page }) => {
@@ -84,4 +85,33 @@ test('filter, progress, failure and nothing to report', async ({ page }) => {
   await tapControl(page, 'Generate');
   await expect(page.getByText('Nothing to report')).toBeVisible();
   await captureScreenshot(page, 'reports-nothing');
+});
+
+test('impeachment slide', async ({ page }) => {
+  await openSampleTranscript(page);
+  await expectLineAtTop(page, '22:1');
+  await tapLine(page, '22:1');
+  await tapLine(page, '22:4');
+  await tapControl(page, 'Slide');
+  await waitForPdfPreview(page);
+  await captureScreenshot(page, 'report-slide');
+
+  await tapControl(page, 'Back');
+  await goToLine(page, '5:1');
+  await tapLine(page, '5:2');
+  await goToLine(page, '9:1');
+  await tapLine(page, '9:2');
+  await tapControl(page, 'Slide');
+  await expect(page.getByText(/too long to read on one slide/)).toBeVisible();
+  await captureScreenshot(page, 'report-slide-too-long');
+});
+
+test('report from search results', async ({ page }) => {
+  await openSampleCase(page);
+  await tapControl(page, 'Search this case');
+  await page.getByLabel('Search testimony').fill('written notice');
+  await expect(page.getByText('7 matches')).toBeVisible();
+  await tapControl(page, 'Report from results');
+  await waitForPdfPreview(page);
+  await captureScreenshot(page, 'report-search-results');
 });

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { createStyles } from '../../design/theme';
 import { useSizeClass } from '../../design/useSizeClass';
 
-const SIDEBAR_WIDTH = 360;
+export const SIDEBAR_WIDTH = 360;
 
 /** False on a phone, in either orientation, where the preview is a screen of its own. */
 export function useHasPreviewPane(): boolean {

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { SPACING } from '../../design/tokens';
 import { generateReport } from '../../features/reports/generateReport';
 import type { ReportDocumentBuilder } from '../../features/reports/reportDocument';
 import { useData, useServices } from '../../hooks/appContext';
@@ -12,7 +13,7 @@ import { FooterBar } from '../FooterBar';
 import { FormScrollView } from '../FormScrollView';
 import { useDialogs } from '../overlays/useDialogs';
 import { GeneratedReportPreview } from './GeneratedReportPreview';
-import { PreviewLayout, useHasPreviewPane } from './PreviewLayout';
+import { PreviewLayout, SIDEBAR_WIDTH, useHasPreviewPane } from './PreviewLayout';
 
 interface ReportWorkspaceProps {
   /**
@@ -62,11 +63,14 @@ export function ReportWorkspace({ buildDocument, children }: ReportWorkspaceProp
           icon="document-text-outline"
           disabled={!buildDocument || isPreviewed}
           onPress={() => showPreview()}
-          style={styles.generateButton}
+          style={hasPreviewPane ? styles.sidebarButton : styles.button}
         />
       </FooterBar>
     </PreviewLayout>
   );
 }
 
-const styles = StyleSheet.create({ generateButton: { flexGrow: 1, minWidth: 160 } });
+const styles = StyleSheet.create({
+  button: { flexGrow: 1, minWidth: 160 },
+  sidebarButton: { width: SIDEBAR_WIDTH - 2 * SPACING.lg - 1 },
+});

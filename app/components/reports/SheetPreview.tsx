@@ -4,40 +4,44 @@ import { useState, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import type { Sheet, SheetCell } from '../../data/core/report';
 import { createStyles } from '../../design/theme';
-import { SPACING } from '../../design/tokens';
+import { SPACING, TOUCH_TARGET } from '../../design/tokens';
 import { formatCell } from '../../features/reports/workbook/formatCell';
 import { AppText, MAX_FONT_SCALE } from '../AppText';
 import { Chip } from '../Chip';
+import { Touchable } from '../Touchable';
 import { WideContent } from './WideContent';
 
 const CHARACTER_WIDTH = 6;
-// The preview shows how a long cell begins. The file has all of it.
-const MAX_CELL_LINE_COUNT = 12;
-const MAX_CELL_LENGTH = 2000;
+const COLLAPSED_LINE_COUNT = 3;
+// Laying out all of a very long cell only to show its first lines would slow scrolling.
+const MAX_COLLAPSED_LENGTH = 500;
 
-interface SheetRowProps {
+interface SheetCellsProps {
   cells: readonly SheetCell[];
   columnWidths: readonly number[];
   isHeader?: boolean;
+  isExpanded?: boolean;
 }
 
-function SheetRow({ cells, columnWidths, isHeader = false }: SheetRowProps): ReactNode {
+function SheetCells({ cells, columnWidths, isHeader, isExpanded }: SheetCellsProps): ReactNode {
   const styles = useStyles();
-  return (
-    <View style={[styles.row, isHeader && styles.headerRow]}>
-      {cells.map((cell, columnIndex) => (
-        <View key={columnIndex} style={[styles.cell, { width: columnWidths[columnIndex] }]}>
-          <AppText variant="caption" isSemibold={isHeader} numberOfLines={MAX_CELL_LINE_COUNT}>
-            {formatCell(cell).slice(0, MAX_CELL_LENGTH)}
-          </AppText>
-        </View>
-      ))}
+  return cells.map(formatCell).map((text, columnIndex) => (
+    <View key={columnIndex} style={[styles.cell, { width: columnWidths[columnIndex] }]}>
+      <AppText
+        variant="caption"
+        isSemibold={isHeader}
+        numberOfLines={isExpanded ? undefined : COLLAPSED_LINE_COUNT}
+      >
+        {isExpanded ? text : text.slice(0, MAX_COLLAPSED_LENGTH)}
+      </AppText>
     </View>
-  );
+  ));
 }
 
+/** A row shows the first lines of its cells until it is tapped. */
 function SheetTable({ sheet }: { sheet: Sheet }): ReactNode {
   const styles = useStyles();
+  const [expandedIndex, setExpandedIndex] = useState<number | null>(null);
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const columnWidths = sheet.columns.map(
     ({ width }) => width * CHARACTER_WIDTH * fontScale + 2 * SPACING.sm,
@@ -49,14 +53,28 @@ function SheetTable({ sheet }: { sheet: Sheet }): ReactNode {
           {sheet.titleRows.join('\n')}
         </AppText>
       )}
-      <SheetRow
-        cells={sheet.columns.map(({ header }) => header)}
-        columnWidths={columnWidths}
-        isHeader
-      />
+      <View style={[styles.row, styles.headerRow]}>
+        <SheetCells
+          cells={sheet.columns.map(({ header }) => header)}
+          columnWidths={columnWidths}
+          isHeader
+        />
+      </View>
       <FlashList
         data={sheet.rows}
-        renderItem={({ item }) => <SheetRow cells={item} columnWidths={columnWidths} />}
+        extraData={expandedIndex}
+        renderItem={({ item: cells, index }) => {
+          const isExpanded = index === expandedIndex;
+          return (
+            <Touchable
+              aria-expanded={isExpanded}
+              onPress={() => setExpandedIndex(isExpanded ? null : index)}
+              style={[styles.row, styles.bodyRow]}
+            >
+              <SheetCells cells={cells} columnWidths={columnWidths} isExpanded={isExpanded} />
+            </Touchable>
+          );
+        }}
       />
     </WideContent>
   );
@@ -97,6 +115,7 @@ const useStyles = createStyles(({ colors }) => ({
   tabs: { gap: SPACING.sm, paddingHorizontal: SPACING.md, paddingVertical: SPACING.xs },
   titles: { padding: SPACING.sm, borderBottomWidth: 1, borderBottomColor: colors.border },
   row: { flexDirection: 'row', borderBottomWidth: 1, borderBottomColor: colors.border },
+  bodyRow: { minHeight: TOUCH_TARGET },
   headerRow: { backgroundColor: colors.surface },
   cell: { padding: SPACING.sm, borderRightWidth: 1, borderRightColor: colors.border },
 }));

@@ -48,14 +48,18 @@ export async function loadAnnotations(
   transcriptId: string,
   { includeMarkup, includeNotes }: ReportRequest,
   { issueCodeById }: IssueCodeFilter,
+  yieldIfDue: () => Promise<void>,
 ): Promise<Annotations> {
   const filterNote = (text: string | null): string | null =>
     includeNotes && text?.trim() ? text.replace(/\r\n?/g, '\n').trim() : null;
 
-  const designations = (await listDesignations(sql, transcriptId)).flatMap((designation) => {
+  const allDesignations = await listDesignations(sql, transcriptId);
+  await yieldIfDue();
+  const designations = allDesignations.flatMap((designation) => {
     const issueCode = issueCodeById.get(designation.issueCodeId);
     return issueCode ? { ...designation, issueCode, note: filterNote(designation.note) } : [];
   });
+  await yieldIfDue();
   const markups = (await listMarkups(sql, transcriptId)).map((markup) => ({
     ...markup,
     text: filterNote(markup.text),

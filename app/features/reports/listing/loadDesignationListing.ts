@@ -49,8 +49,7 @@ export async function loadDesignationListing(
 
   const sections: ListingSection[] = [];
   for (const [index, transcript] of transcripts.entries()) {
-    const annotations = await loadAnnotations(database, transcript.id, request, filter);
-    await yieldIfDue();
+    const annotations = await loadAnnotations(database, transcript.id, request, filter, yieldIfDue);
     const entries = await createEntries(database, transcript, annotations, {
       testimonyStyle,
       includeStandalone,

@@ -51,14 +51,15 @@ export async function buildAnnotatedTranscript(
   const countByCodeId = new Map<string, number>();
   const markedTranscripts: MarkedTranscript[] = [];
   for (const transcript of transcripts) {
-    const annotations = await loadAnnotations(database, transcript.id, request, filter);
+    const annotations = await loadAnnotations(database, transcript.id, request, filter, yieldIfDue);
     for (const { issueCodeId } of annotations.designations) {
       countByCodeId.set(issueCodeId, (countByCodeId.get(issueCodeId) ?? 0) + 1);
     }
+    const marks = createMarks(annotations, filter.isActive);
     await yieldIfDue();
     markedTranscripts.push({
       title: formatTranscriptHeading(transcript),
-      marks: createMarks(annotations, filter.isActive),
+      marks,
       highlights: annotations.highlights.map(({ range }) => range),
       underlines: annotations.underlines.map(({ range }) => range),
       pages: await getPages(database, transcript.id),

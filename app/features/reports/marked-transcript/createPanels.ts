@@ -44,6 +44,7 @@ export async function createPanels(
   yieldIfDue: () => Promise<void>,
 ): Promise<Panel[]> {
   const { title, pages } = transcript;
+  await yieldIfDue();
   const fontSize = chooseFontSize(pages, layout);
   await yieldIfDue();
   const findMarks = createRangeIndex(transcript.marks);

@@ -12,7 +12,7 @@ export interface PanelRow {
   isNumbered: boolean;
 }
 
-const SAMPLED_PAGE_COUNT = 40;
+const SAMPLED_PAGE_COUNT = 20;
 // The few widest lines wrap, rather than shrink the type of the whole transcript.
 const FITTED_LINE_FRACTION = 0.98;
 

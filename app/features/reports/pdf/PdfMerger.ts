@@ -1,5 +1,11 @@
-import { PDFDocument, PDFObjectCopier, PDFPage, PDFPageTree, PDFName } from '@cantoo/pdf-lib';
-import type { PDFRef } from '@cantoo/pdf-lib';
+import {
+  PDFDocument,
+  PDFObjectCopier,
+  PDFName,
+  PDFPageTree,
+  type PDFPageLeaf,
+  type PDFRef,
+} from '@cantoo/pdf-lib';
 import type { ReportDetails } from '../../../data/core/report';
 import { t } from '../../../i18n';
 import type { PageSetup } from '../../../platform/printer';
@@ -7,11 +13,11 @@ import { createPageStamper, type PageStamper } from './pageStamp';
 
 // pdf-lib yields to the event loop after this many objects.
 const PARSED_OBJECTS_PER_TICK = 10;
-const WRITTEN_OBJECTS_PER_TICK = 100;
+const WRITTEN_OBJECTS_PER_TICK = 60;
 
 /** Joins the PDFs of successive print calls. The first page of the first one is the stamp page. */
 export class PdfMerger {
-  private readonly pages: PDFPage[] = [];
+  private readonly pages: PDFPageLeaf[] = [];
   private stampPage: PageStamper | null = null;
 
   private constructor(
@@ -47,7 +53,7 @@ export class PdfMerger {
         const leafRef = context.register(leaf);
         leaf.setParent(subtreeRef);
         subtree.pushLeafNode(leafRef);
-        this.pages.push(PDFPage.of(leaf, leafRef, this.target));
+        this.pages.push(leaf);
       } else {
         this.stampPage = await createPageStamper(this.target, sourcePage, this.pageSetup);
       }

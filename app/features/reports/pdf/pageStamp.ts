@@ -1,4 +1,15 @@
-import { grayscale, StandardFonts, type PDFDocument, type PDFPage } from '@cantoo/pdf-lib';
+import {
+  degrees,
+  drawPage,
+  drawText,
+  grayscale,
+  PDFContentStream,
+  PDFName,
+  StandardFonts,
+  type PDFDocument,
+  type PDFPage,
+  type PDFPageLeaf,
+} from '@cantoo/pdf-lib';
 import { escape } from 'es-toolkit';
 import { t } from '../../../i18n';
 import type { PageSetup } from '../../../platform/printer';
@@ -14,6 +25,10 @@ const PAGE_NUMBER_WIDTH = 90;
 const NAME_TOP = 46;
 const FIRST_BASELINE = NAME_TOP - 7.6;
 
+const FONT_KEY = PDFName.of('StampFont');
+const CASE_NAME_KEY = PDFName.of('StampCaseName');
+const NO_ROTATION = { rotate: degrees(0), xSkew: degrees(0), ySkew: degrees(0) };
+
 /**
  * The standard PDF fonts cover Western European text only. So the web renderer, which has the
  * system's fonts, sets the case name on an extra first page, and every page gets a copy of it.
@@ -25,7 +40,7 @@ export function renderStampPage(caseName: string, pageSetup: PageSetup): string 
   return `<div style="${style}">${escape(caseName)}</div>`;
 }
 
-export type PageStamper = (page: PDFPage, pageNumber: number, pageCount: number) => void;
+export type PageStamper = (page: PDFPageLeaf, pageNumber: number, pageCount: number) => void;
 
 /** `stampPage` is the printed result of renderStampPage. */
 export async function createPageStamper(
@@ -41,15 +56,25 @@ export async function createPageStamper(
     top,
     bottom: top - NAME_HEIGHT,
   });
+  const namePosition = { x: margins.left, y: NAME_TOP - NAME_HEIGHT };
+  const { context } = target;
   return (page, pageNumber, pageCount) => {
     const text = t('reports.document.pageNumber', { pageNumber, pageCount });
-    page.drawPage(caseName, { x: margins.left, y: NAME_TOP - NAME_HEIGHT });
-    page.drawText(text, {
-      x: width - margins.right - font.widthOfTextAtSize(text, FONT_SIZE),
-      y: FIRST_BASELINE,
-      font,
-      size: FONT_SIZE,
-      color: grayscale(0.35),
-    });
+    const operators = [
+      ...drawPage(CASE_NAME_KEY, { ...NO_ROTATION, ...namePosition, xScale: 1, yScale: 1 }),
+      ...drawText(font.encodeText(text), {
+        ...NO_ROTATION,
+        x: width - margins.right - font.widthOfTextAtSize(text, FONT_SIZE),
+        y: FIRST_BASELINE,
+        font: FONT_KEY,
+        size: FONT_SIZE,
+        color: grayscale(0.35),
+      }),
+    ];
+    page.setFontDictionary(FONT_KEY, font.ref);
+    page.setXObject(CASE_NAME_KEY, caseName.ref);
+    // PDFPage.drawText would deflate this tiny stream, which takes milliseconds without a JIT.
+    const stream = PDFContentStream.of(context.obj({}), operators, false);
+    page.addContentStream(context.register(stream));
   };
 }
