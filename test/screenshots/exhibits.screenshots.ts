@@ -1,6 +1,7 @@
 import { expect, test } from '@playwright/test';
 import { buildPdf, createUpload, openImport, pickDeviceFiles } from '../browser/importActions';
 import { openNewCase, openSampleCase, tapControl } from '../browser/previewActions';
+import { goToLine, openSampleTranscript } from '../browser/readerActions';
 import { captureScreenshot } from './captureScreenshot';
 
 const LONG_FILE_NAME =
@@ -59,4 +60,25 @@ test('import, list and viewer', async ({ page }) => {
   await tapControl(page, /^Scan 0412/);
   await expect(page.getByText('This PDF can’t be opened')).toBeVisible();
   await captureScreenshot(page, 'exhibit-damaged');
+});
+
+test('pane in the Reader', async ({ page }) => {
+  await openSampleTranscript(page);
+  await goToLine(page, '21:20');
+  await tapControl(page, 'Exhibit 7', 'link');
+  await waitForPdfPage(page);
+  await expect(page.getByText(/mentioned 3 times/)).toBeVisible();
+  await captureScreenshot(page, 'exhibit-pane');
+  await tapControl(page, 'Next mention');
+  await captureScreenshot(page, 'exhibit-pane-mention');
+  await tapControl(page, 'All exhibits');
+  await captureScreenshot(page, 'exhibit-pane-list');
+  await tapControl(page, /^Actions for Exhibit 7/);
+  await tapControl(page, 'Link to…');
+  await tapControl(page, /^Priya Raman/, 'radio');
+  await tapControl(page, 'Dismiss');
+  await tapControl(page, 'Close exhibits');
+  await tapControl(page, 'Exhibit 7', 'link');
+  await expect(page.getByText('Open this Exhibit 7?')).toBeVisible();
+  await captureScreenshot(page, 'exhibit-choice');
 });
