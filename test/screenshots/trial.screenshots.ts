@@ -3,6 +3,7 @@ import { openSampleCase, setDatabaseMode, tapControl } from '../browser/previewA
 import { openTrialSet, SERVED_LIST } from '../browser/trialActions';
 import { captureScreenshot } from './captureScreenshot';
 
+const LONG_SET_NAME = 'Third-party defendant’s conditional counter-designations';
 const LONG_OBJECTION =
   'Assumes facts not in evidence, and misstates the witness’s earlier testimony about the March inspection report; subject to Acme’s third motion in limine.';
 
@@ -87,4 +88,39 @@ test('trial exports', async ({ page }) => {
   await tapControl(page, 'Generate');
   await expect(page.getByRole('button', { name: 'Share' })).toBeEnabled();
   await captureScreenshot(page, 'trial-export-preview');
+});
+
+test('empty, loading and error states of a set with long names', async ({ page }) => {
+  await openSampleCase(page);
+  await openTrialSet(page);
+  await setDatabaseMode(page, 'failing');
+  await tapControl(page, 'Export');
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await captureScreenshot(page, 'trial-export-error');
+  await setDatabaseMode(page, 'stalled');
+  await tapControl(page, 'Retry');
+  await captureScreenshot(page, 'trial-export-loading');
+  await setDatabaseMode(page, 'normal');
+  await tapControl(page, 'Back');
+
+  await tapControl(page, 'Review');
+  await tapControl(page, 'Type a range');
+  await tapControl(page, /^New issue code/);
+  await page.getByLabel('Name', { exact: true }).fill(LONG_SET_NAME);
+  await page.getByLabel(/^Party/).fill('Northgate Marine Surveyors and Consulting Engineers');
+  await tapControl(page, 'Create');
+  await page.getByLabel('Page and line numbers').fill('9:30');
+  await tapControl(page, 'Add');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreenshot(page, 'trial-review-typed-range');
+  await tapControl(page, 'Cancel');
+  await tapControl(page, 'Back');
+  await tapControl(page, 'Export');
+  await captureScreenshot(page, 'trial-export-long-names');
+  await tapControl(page, 'Back');
+  await tapControl(page, 'Back');
+  await tapControl(page, `Actions for ${LONG_SET_NAME}`);
+  await tapControl(page, 'Review and export this set');
+  await expect(page.getByText('No designations yet')).toBeVisible();
+  await captureScreenshot(page, 'trial-set-empty');
 });

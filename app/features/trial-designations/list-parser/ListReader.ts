@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual, partition } from 'es-toolkit';
 import type { Transcript } from '../../../data/core/entities';
 import type { LineRange } from '../../../data/core/lineRange';
 import { findDate } from './captionPatterns';
@@ -9,7 +9,8 @@ import type {
   ParsedEntry,
   TitleRow,
 } from './designationList';
-import { parseEntries } from './parseEntries';
+import { normalizeListText } from './normalizeListText';
+import { parseEntries, requireConfirmation } from './parseEntries';
 import { readRangeColumn } from './readRangeColumn';
 import { SectionBuilder } from './SectionBuilder';
 import {
@@ -21,6 +22,7 @@ import {
 } from './tableLayout';
 
 const NUMERIC_DATE = /^\d+([-/.])\d+\1\d+$/;
+const EMPTY_FIRST_COLUMN = /^(?:[\t,;]| {8})/;
 const DITTO = /^(?:"*|''|id\.?|same|ditto)$/i;
 
 /** Turns rows into entries. It keeps the header and the heading that earlier rows established. */
@@ -32,6 +34,7 @@ export class ListReader {
   private headerRowNumber = 0;
   private labelTexts: string[] = [];
   private hasTrailingLabels = false;
+  private hasLaterColumns = false;
   private entryCount = 0;
   private rowNumber = 0;
 
@@ -51,7 +54,8 @@ export class ListReader {
   }
 
   /** Yields the row's entries as it adds them to their sections. */
-  *readRow(cells: string[], rowNumber: number): Generator<ListEntry> {
+  *readRow(rawCells: readonly string[], rowNumber: number): Generator<ListEntry> {
+    const cells = rawCells.map(normalizeListText);
     const text = cells.filter((cell) => cell !== '').join(this.delimiter === '\t' ? ' ' : ', ');
     if (!/[\p{L}\d#]/u.test(text)) return;
     this.rowNumber = rowNumber;
@@ -60,7 +64,7 @@ export class ListReader {
     if (isHeaderRow(cells) && !this.isDataRow(cells)) {
       this.readHeader(cells, text);
     } else if (!this.layout || cells.length === 1) {
-      yield* this.readText(cells.join('\t').trim());
+      yield* this.readText(cells.join('\t').trim(), EMPTY_FIRST_COLUMN.test(rawCells.join('\t')));
     } else if (this.isHeadingInTable(this.layout, cells, text)) {
       yield* this.readText(text);
     } else {
@@ -92,7 +96,7 @@ export class ListReader {
     this.labelTexts = [];
   }
 
-  private *readText(text: string): Generator<ListEntry> {
+  private *readText(text: string, skipsFirstColumn = false): Generator<ListEntry> {
     // A bare date among ranges is either the next day's heading or a cell that became a date.
     if (NUMERIC_DATE.test(text) && findDate(text) && this.sections.hasOpenSection()) {
       yield this.addEntry({ problem: 'spreadsheetValue', text, suggestions: [] }, null);
@@ -101,8 +105,20 @@ export class ListReader {
     if (label !== '') this.sections.addHeading(label);
     for (const entry of entries) {
       if (entry.problem === null && entry.remark) this.readTrailingLabel(label, entry.remark);
-      yield this.addEntry(entry, null);
+      this.readUnreadableLabel(entry);
+      this.hasLaterColumns ||= entry.problem === 'followsText';
+      const isInLaterColumn = skipsFirstColumn && this.hasLaterColumns;
+      yield this.addEntry(
+        isInLaterColumn ? requireConfirmation(entry, 'followsText', entry.text) : entry,
+        null,
+      );
     }
+  }
+
+  /** `Maria Alvarez (pp. 1-200)` is reported, but its ranges must not go to the previous witness. */
+  private readUnreadableLabel({ problem, text }: ParsedEntry): void {
+    if (problem === 'unreadable' && this.sections.mayNameWitness(text))
+      this.sections.addHeading(text);
   }
 
   /** The witness can follow the range, and the date does in `Doe Dep. 12:4–9, Mar. 3, 2026`. */
@@ -125,9 +141,11 @@ export class ListReader {
     }
     if (!/\p{L}/u.test(cells[firstIndex] ?? '') || parseEntries(text).label !== text) return false;
     const firstRangeIndex = Object.values(layout.rangeColumns[0]?.cellIndexBySlot ?? {})[0] ?? 0;
-    const isAloneAtLeft = filledIndexes.length === 1 && firstIndex <= firstRangeIndex;
+    if (filledIndexes.length === 1) {
+      return firstIndex <= firstRangeIndex || this.sections.mayNameWitness(text);
+    }
     const hasDate = firstIndex <= firstRangeIndex && findDate(text) !== null;
-    return isAloneAtLeft || hasDate || this.sections.namesWitness(cells[firstIndex] ?? '');
+    return hasDate || this.sections.namesWitness(cells[firstIndex] ?? '');
   }
 
   /** An empty label cell repeats the one above, unless a cell to its left has changed. */
@@ -148,16 +166,17 @@ export class ListReader {
   private *readTableRow(layout: TableLayout, cells: readonly string[]): Generator<ListEntry> {
     this.readLabelCells(layout, cells);
     const unreadIndexes = new Set(cells.keys());
-    layout.labelCells.forEach(({ cellIndex }) => unreadIndexes.delete(cellIndex));
     let answeredRange: LineRange | null = null;
 
-    for (const column of layout.rangeColumns) {
+    // The primary column comes first, since the others depend on its range and its label.
+    for (const column of partition(layout.rangeColumns, ({ kind }) => kind === 'primary').flat()) {
       Object.values(column.cellIndexBySlot).forEach((index) => unreadIndexes.delete(index));
       const parsedText = readRangeColumn(cells, column);
       if (!parsedText) continue;
       const entries = [...parsedText.entries];
       if (column.kind === 'primary') {
         if (parsedText.label !== '') this.sections.addHeading(parsedText.label);
+        entries.forEach((entry) => this.readUnreadableLabel(entry));
         answeredRange = entries[0]?.problem === null ? entries[0].range : null;
       }
       for (const entry of entries) {

@@ -12,12 +12,15 @@ import {
 
 const MAX_HEADING_LENGTH = 200;
 
+const PERSON_NAME = /^\p{Lu}[\p{L}.'-]{0,30},? \p{Lu}/u;
+
 const EMPTY_HEADING: Heading = {
   nameWords: [],
   volume: null,
   date: null,
   namesWitness: false,
   changesSubject: false,
+  hasOtherNumber: false,
 };
 
 function getNameKey(heading: Heading): string {
@@ -59,6 +62,11 @@ export class SectionBuilder {
     );
   }
 
+  /** True also for what merely looks like a person's name, since the case may lack that witness. */
+  mayNameWitness(text: string): boolean {
+    return PERSON_NAME.test(text) || this.namesWitness(text);
+  }
+
   addHeading(fullText: string, { isWitnessColumn = false } = {}): void {
     const text = fullText.slice(0, MAX_HEADING_LENGTH);
     if (text === this.lastHeadingText) return;
@@ -91,6 +99,8 @@ export class SectionBuilder {
         date: heading.date ?? this.heading.date,
         changesSubject: false,
       };
+      const title = formatTitle(text);
+      if (title.length > (this.nameTitle?.length ?? 0)) this.nameTitle = title;
       return;
     }
     this.heading = { ...heading, changesSubject: false };

@@ -13,6 +13,8 @@ export interface Heading {
   namesWitness: boolean;
   /** True if it introduces another party's ranges, or ranges that are not designations. */
   changesSubject: boolean;
+  /** True for `Doe 2` or `Day 3`, whose number may tell two transcripts apart. */
+  hasOtherNumber: boolean;
 }
 
 const WITNESS_INTRODUCTION =
@@ -57,6 +59,7 @@ export function parseHeading(rowText: string): Heading | null {
     date: findDate(text),
     namesWitness: introduction !== null && nameWords.length > 0,
     changesSubject: isCaseName || SUBJECT_WORD.test(text),
+    hasOtherNumber: !isCaseName && /\d/.test(nameText.replace(/^\d+[.)]\s/, '')),
   };
   const hasContent = nameWords.length > 0 || heading.volume !== null || heading.date !== null;
   return hasContent || heading.changesSubject ? heading : null;
@@ -101,9 +104,10 @@ export function findTranscriptsByName(
 
 /** Returns the one transcript that agrees with everything that `heading` states, or null. */
 export function matchTranscript(
-  { nameWords, volume, date }: Heading,
+  { nameWords, volume, date, hasOtherNumber }: Heading,
   witnessIndex: readonly WitnessIndexEntry[],
 ): Transcript | null {
+  if (hasOtherNumber) return null;
   const transcripts = findTranscriptsByName(nameWords, witnessIndex).filter(
     (transcript) =>
       (volume === null || volume === (transcript.volume ?? 1)) &&

@@ -10,5 +10,9 @@ export function normalizeListText(text: string): string {
         .replace(/[‘’]/g, "'")
         .replace(/[^\S\t\n]/g, ' ')
     : text;
-  return asciiText.replace(/ {2,}/g, ' ').trim();
+  // A wide gap between numbers separates the columns of a table that is laid out with spaces.
+  return asciiText
+    .replace(/(?<=\d) {3,}(?=\d)/g, '\t')
+    .replace(/ {2,}/g, ' ')
+    .trim();
 }

@@ -114,6 +114,14 @@ describe('text with more than one reading', () => {
     ['12:4-9\t802\t14:1-5', ['12:4–12:9', 'followsText: 14:1–14:5']],
     ['12:4-9\t14:1-5', ['12:4–12:9', 'followsText: 14:1–14:5']],
     ['12:4-9,,14:1-5', ['12:4–12:9', 'followsText: 14:1–14:5']],
+    [
+      '1:1-2      2:1-4\n           3:1-4',
+      ['1:1–1:2', 'followsText: 2:1–2:4', 'followsText: 3:1–3:4'],
+    ],
+    ['1:1-2\t2:1-4\n\t3:1-4', ['1:1–1:2', 'followsText: 2:1–2:4', 'followsText: 3:1–3:4']],
+    ['12:4 … 13:2', ['twoPositions: 12:4–13:2']],
+    ['12:4-9*', ['qualifyingRemark: 12:4–12:9']],
+    ['1,204:4-1,205:2', ['unreadable: 1204:4–1205:2']],
     ['Version 2.5', ['qualifyingRemark: 2:5']],
     ['Exported 2026-03-03 10:15', ['qualifyingRemark: 10:15']],
     ['42:16:00', ['spreadsheetValue: 42:16']],
@@ -194,6 +202,8 @@ describe('sections', () => {
     ['[ID=DOE_2 Jordan Doe, Vol. 2]\n[Transcript=Doe, Jordan 2026-03-04]', 'doe2'],
     ["Smith v. Acme\nPlaintiff's Designations\nNils Lindqvist", 'nils'],
     ['Jordan Doe', null],
+    ['Lindqvist, Day 2', null],
+    ['Lindqvist 2', null],
     ['Jane Doe, Vol. 1', null],
     ['Nils Lindqvist, April 1, 2026', null],
     ['Smith v. Acme', null],
@@ -212,6 +222,14 @@ describe('sections', () => {
       ['doe1', '1:1'],
       [expectedId, '2:2'],
     ]);
+  });
+
+  test.each([
+    'Lindqvist\n1:1\nMaria Alvarez (pp. 1-200)\n2:2',
+    'Lindqvist\nDesignation\tObjection\n1:1\t\nMaria Alvarez\tCFO\n2:2\t',
+    'Lindqvist\nDesignation\tObjection\n1:1\t\n\tMaria Alvarez\n2:2\t',
+  ])('ends a section at the unusual heading in %j', async (text) => {
+    expect((await readSections(text))[0]).toEqual(['nils', '1:1']);
   });
 
   test('continues a section across a page footer', async () => {
@@ -267,7 +285,7 @@ describe('tables', () => {
 
   test.each([
     'Page,Lines\n"1,204",4-9',
-    'Page,From,To\n1204,4,9',
+    'Page;From;To\n1\u00a0204;4;9',
     'Page,Line,Page,Line\n1204,4,,9',
   ])('reads one page with two lines from %j', async (text) => {
     expect(await readEntries(text)).toEqual(['1204:4–1204:9']);
@@ -275,6 +293,7 @@ describe('tables', () => {
 
   test.each([
     ['Page,Line,Page,Line\n12,4,13,', 'unreadable'],
+    ['Page,Line,Page,Line\n1.2E+1,4,13,2', 'unreadable'],
     ['Start,End\n,13:2', 'unreadable'],
     ['Designation,Objection\nTBD,802', 'unreadable'],
     ['Page,Lines\n12,9-Apr', 'spreadsheetValue'],

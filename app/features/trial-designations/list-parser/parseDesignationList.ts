@@ -4,7 +4,6 @@ import { createYieldPoint, type ProgressOptions } from '../../../data/core/progr
 import { t } from '../../../i18n';
 import type { DesignationList } from './designationList';
 import { ListReader } from './ListReader';
-import { normalizeListText } from './normalizeListText';
 import { splitRows } from './splitRows';
 
 const MAX_LIST_MEGABYTES = 1;
@@ -33,7 +32,7 @@ export async function parseDesignationList(
   const reader = new ListReader(transcripts, delimiter);
   for (const [rowIndex, cells] of rows.entries()) {
     await yieldIfDue();
-    for (const entry of reader.readRow(cells.map(normalizeListText), rowIndex + 1)) {
+    for (const entry of reader.readRow(cells, rowIndex + 1)) {
       if (entry.id >= MAX_ENTRY_COUNT) {
         throw new UserFacingError(
           `List has more than ${MAX_ENTRY_COUNT} entries`,

@@ -11,15 +11,16 @@ export interface ParsedText {
   entries: Iterable<ParsedEntry>;
 }
 
-const SEPARATORS_ONLY = /^(?:[\s,;|&()[\]."'=*•]|\band\b)*$/i;
+const SEPARATORS_ONLY = /^(?:[\s,;|&()[\]."'=•]|\band\b)*$/i;
 const LIST_NUMBER = /^[\s"]*(?:\(?(?:\d{1,5}|[a-z])[.)]\s|#?\d{1,5}"?[\t,;| ](?=\D|$)|[-•*·]\s?)/i;
 const MORE_LINES = /^(?: ?(?:,|&|, and|and) ?\d\d?(?: ?- ?\d\d?)?(?![\d:]|\.\d))+/i;
 const SHORT_PARENTHETICAL = /^ ?\([^()]{1,80}\)/;
 const OPEN_END = /^\s?(?:-+\s?(?:$|[;,?\d]|end\b)|(?:to|thru|through)\b|:)/i;
 const BROKEN_ENTRY = /^\s?[;,\n]\s?\d+ ?[:;.-] ?\d/;
-/** Words that limit or cancel the range that they accompany. */
+const THOUSANDS_SEPARATOR = /(?<![\d:.])(\d),(\d{3}:)/g;
+/** Words and footnote marks that can limit or cancel the range that they accompany. */
 const QUALIFIER =
-  /\b(?:except|exclud|omit|withdr[ae]w|strik|stricken|delet|remov|minus|without|only\b|not\b|begin|start|end(?:s|ing)?\b|stop|until|through|thru|et seq|ff\b|counter|[ap]\.?m\b)/i;
+  /\b(?:except|exclud|omit|withdr[ae]w|strik|stricken|delet|remov|minus|without|only\b|not\b|begin|start|end(?:s|ing)?\b|stop|until|through|thru|et seq|ff\b|counter|[ap]\.?m\b)|[*†‡]/i;
 const WHOLE_TRANSCRIPT =
   /^\W*(?:all|(?:the )?(?:entire|whole|full)\b.{0,30}|in (?:its )?entirety)\W*$/i;
 
@@ -96,11 +97,15 @@ function continuesList(maskedGap: string): boolean {
   return SEPARATORS_ONLY.test(gap) || BROKEN_ENTRY.test(gap);
 }
 
-function requireConfirmation(entry: ParsedEntry, problem: ParseProblem, text: string): ParsedEntry {
+export function requireConfirmation(
+  entry: ParsedEntry,
+  problem: ParseProblem,
+  text: string,
+): ParsedEntry {
   return entry.problem === null ? createProblem(problem, text, [[entry.range]]) : entry;
 }
 
-/** Two positions alone in a row are a start and an end if they stand in columns. */
+/** Two positions alone in a row are a start and an end if they stand in columns, else unclear. */
 function readPositionPair(source: Source, matches: RangeMatch[]): ParsedEntry[] | null {
   const [first, second, third] = matches;
   if (!first?.isSinglePosition || !second?.isSinglePosition) return null;
@@ -113,7 +118,7 @@ function readPositionPair(source: Source, matches: RangeMatch[]): ParsedEntry[] 
     isSinglePosition: false,
   };
   if (/^[ \t]$/.test(gap)) return readMatch(source, pair, third?.startOffset ?? source.text.length);
-  if (!/^"?(?:, ?|;| ?\| ?)"?$/.test(gap)) return null;
+  if (/; |\n|&|\band\b/i.test(gap)) return null;
   const readings = [[pair.range], [first.range, second.range]];
   return [createProblem('twoPositions', source.text.slice(first.startOffset), readings)];
 }
@@ -164,13 +169,18 @@ function* prependEntry(entry: ParsedEntry, entries: Iterable<ParsedEntry>): Gene
   yield* entries;
 }
 
-function readSpreadsheetValue(text: string, restoredText: string): ParsedEntry {
+/** Reports `text` as a problem, and suggests the ranges of `restoredText`. */
+function suggestRestoredText(
+  problem: ParseProblem,
+  text: string,
+  restoredText: string,
+): ParsedEntry {
   const entries = restoredText === '' ? [] : [...parseEntries(restoredText).entries];
   const ranges = entries.flatMap((entry) =>
     entry.problem === null ? [entry.range] : (entry.suggestions[0] ?? []),
   );
   const isComplete = ranges.length > 0 && ranges.length === entries.length;
-  return createProblem('spreadsheetValue', text, isComplete ? [ranges] : []);
+  return createProblem(problem, text, isComplete ? [ranges] : []);
 }
 
 /**
@@ -180,7 +190,15 @@ function readSpreadsheetValue(text: string, restoredText: string): ParsedEntry {
 export function parseEntries(text: string): ParsedText {
   const spreadsheetValue = detectSpreadsheetValue(text);
   if (spreadsheetValue) {
-    return { label: '', entries: [readSpreadsheetValue(text, spreadsheetValue.restoredText)] };
+    return {
+      label: '',
+      entries: [suggestRestoredText('spreadsheetValue', text, spreadsheetValue.restoredText)],
+    };
+  }
+  // 1,204:4 is page 1204, or page 204 after a row number.
+  if (/(?<![\d:.-])\d,\d{3}:/.test(text)) {
+    const restoredText = text.replace(THOUSANDS_SEPARATOR, '$1$2');
+    return { label: '', entries: [suggestRestoredText('unreadable', text, restoredText)] };
   }
 
   const source = { text, maskedText: maskCaptionNumbers(text) };

@@ -7,11 +7,14 @@ const EMPTY_CELL = /^(?:-*|none\.?|n\/?a)$/i;
 function getCell(cells: readonly string[], cellIndex: number | undefined): string {
   const cell = cellIndex === undefined ? '' : (cells[cellIndex] ?? '');
   if (EMPTY_CELL.test(cell)) return '';
-  // Spreadsheets write whole numbers as 1,204 or 12.0, and guard text with ' or ="…".
-  return cell
-    .replace(/^(?:'|=")(.*?)"?$/, '$1')
-    .replace(/^(\d{1,3}),(\d{3})$/, '$1$2')
-    .replace(/^(\d+)[.,]0+$/, '$1');
+  // Spreadsheets write whole numbers as 12.0, and guard text with ' or ="…".
+  return cell.replace(/^(?:'|=")(.*?)"?$/, '$1').replace(/^(\d+)[.,]0+$/, '$1');
+}
+
+/** Returns null for a cell that holds something other than one page number. */
+function getPageCell(cells: readonly string[], cellIndex: number | undefined): string | null {
+  const cell = getCell(cells, cellIndex).replace(/^(\d{1,3})[,. '](\d{3})$/, '$1$2');
+  return /^\d*$/.test(cell) ? cell : null;
 }
 
 /** Returns the range in the usual notation, or null if a part of it is missing. */
@@ -26,11 +29,12 @@ function composeRangeText(
     return /^\d+$/.test(end) ? `${start}-${end}` : `${start}\t${end}`;
   }
   // Under "Page, From, To" the start and the end are line numbers.
-  const startPage = getCell(cells, slots.startPage);
+  const startPage = getPageCell(cells, slots.startPage);
   const startLine = getCell(cells, slots.startLine ?? slots.start);
-  const endPage = getCell(cells, slots.endPage);
+  const endPage = getPageCell(cells, slots.endPage);
   const endLine = getCell(cells, slots.endLine ?? slots.end);
-  if (startPage === '' || startLine === '' || (endPage !== '' && endLine === '')) return null;
+  if (!startPage || endPage === null || !/^\d/.test(startLine)) return null;
+  if (endPage !== '' && endLine === '') return null;
   const start = `${startPage}:${startLine}`;
   if (endLine === '') return start;
   return endPage === '' ? `${start}-${endLine}` : `${start}-${endPage}:${endLine}`;

@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit';
 import { useState } from 'react';
 import { useIssueCodePicker } from '../../../components/issue-codes/useIssueCodePicker';
 import { useDialogs } from '../../../components/overlays/useDialogs';
@@ -81,8 +82,11 @@ export function useCounterDesignation(
   return {
     counterSet,
     selectedRange,
-    selectLine: (position) =>
-      setSelection({ designationId, anchor: activeSelection?.anchor ?? position, focus: position }),
+    selectLine(position) {
+      const anchor = activeSelection?.anchor ?? position;
+      const isOnlySelectedLine = isEqual(selectedRange, createLineRange(position));
+      setSelection(isOnlySelectedLine ? null : { designationId, anchor, focus: position });
+    },
     clearSelection: () => setSelection(null),
     changeCounterSet: useAction(pickCounterSet),
     counterSelection: useAction(async () => {
