@@ -24,5 +24,6 @@ export default defineConfig({
     ]),
     createProject('narrow', { width: 320, height: 568 }, 'light'),
     createProject('phone-landscape', { width: 844, height: 390 }, 'light'),
+    createProject('large-text', PHONE_VIEWPORT, 'light'),
   ],
 });

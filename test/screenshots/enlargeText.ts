@@ -1,0 +1,16 @@
+/**
+ * Runs in the page. react-native-web ignores the system text size, so this enlarges each Text as the
+ * largest size of iOS would, up to the limit that the Text's own props set.
+ */
+export function enlargeText() {
+  const SYSTEM_FONT_SCALE = 3.1;
+  for (const element of document.querySelectorAll('#root [dir]:not(input, textarea)')) {
+    let fiber = element[Object.keys(element).find((key) => key.startsWith('__reactFiber'))];
+    while (fiber && fiber.type?.displayName !== 'Text') fiber = fiber.return;
+    if (!fiber || element.parentElement.closest('[data-enlarged]')) continue;
+    const { allowFontScaling = true, maxFontSizeMultiplier = SYSTEM_FONT_SCALE } =
+      fiber.memoizedProps;
+    element.dataset.enlarged = 'true';
+    element.style.zoom = allowFontScaling ? maxFontSizeMultiplier : 1;
+  }
+}
