@@ -1,4 +1,6 @@
 import { expect, test } from '@playwright/test';
+import { generateTranscript } from '../../bench/corpus/generateTranscript';
+import { createUpload, pickDeviceFiles } from '../browser/importActions';
 import {
   openNewCase,
   openSampleCase,
@@ -6,6 +8,8 @@ import {
   tapControl,
 } from '../browser/previewActions';
 import { captureScreenshot } from './captureScreenshot';
+
+const LONG_NAME = 'MAXIMILIANA FEATHERSTONEHAUGH-OYELARAN DE LA MONTAGNE';
 
 async function captureQuery(page, query, expectedText, name) {
   await page.getByLabel('Search testimony').fill(query);
@@ -26,6 +30,14 @@ test('search', async ({ page }) => {
   await setDatabaseMode(page, 'normal');
   await expect(page.getByText('7 matches')).toBeVisible();
   await captureScreenshot(page, 'search-results');
+
+  await tapControl(page, /^Jordan Doe 22:9:/);
+  await expect(page.getByText('2 of 3', { exact: true })).toBeVisible();
+  await captureScreenshot(page, 'search-reader');
+  await page.getByLabel('Find in transcript').fill('zeppelin');
+  await expect(page.getByText('No matches', { exact: true })).toBeVisible();
+  await captureScreenshot(page, 'search-reader-no-matches');
+  await tapControl(page, 'Back');
 
   await tapControl(page, 'Select Jordan Doe 7:9', 'checkbox');
   await tapControl(page, 'Code all hits');
@@ -51,9 +63,19 @@ test('search', async ({ page }) => {
   await captureScreenshot(page, 'word-index-no-matches');
 });
 
-test('search in an empty case', async ({ page }) => {
+test('search in an empty and in a large case', async ({ page }) => {
   await openNewCase(page);
   await tapControl(page, 'Search this case');
   await expect(page.getByText('Nothing to search yet')).toBeVisible();
   await captureScreenshot(page, 'search-no-transcripts');
+
+  const { sourceBytes } = generateTranscript(0, 300);
+  const text = new TextDecoder().decode(sourceBytes).replace(/(?<=DEPOSITION OF ).*/, LONG_NAME);
+  await tapControl(page, 'Import Transcript');
+  await pickDeviceFiles(page, createUpload('long.txt', text));
+  await tapControl(page, 'Import Transcript');
+  await expect(page.getByText('notice /10 defect')).toBeVisible();
+  await captureQuery(page, 'e', 'First 5,000 matches', 'search-capped');
+  await tapControl(page, 'Code all hits');
+  await captureScreenshot(page, 'search-capped-confirm');
 });

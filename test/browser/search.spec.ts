@@ -1,0 +1,42 @@
+import { expect, test } from '@playwright/test';
+import { openSampleCase, tapControl } from './previewActions';
+import { getPositionButton } from './readerActions';
+
+async function searchSampleCase(page, query) {
+  await openSampleCase(page);
+  await tapControl(page, 'Search this case');
+  await page.getByLabel('Search testimony').fill(query);
+  await expect(page.getByText('in 3 transcripts')).toBeVisible();
+}
+
+test('returning from a hit far down the list restores the scroll position', async ({ page }) => {
+  await searchSampleCase(page, 'the');
+  const listBox = await page.getByTestId('search-results').boundingBox();
+  const center = { x: listBox.x + listBox.width / 2, y: listBox.y + listBox.height / 2 };
+  const readCenterLabel = () =>
+    page.evaluate(
+      ({ x, y }) => document.elementFromPoint(x, y).closest('button')?.getAttribute('aria-label'),
+      center,
+    );
+  await page.mouse.move(center.x, center.y);
+  await page.mouse.wheel(0, 12_000);
+  // A row has text in its label once the context of its block of hits is read.
+  await expect.poll(readCenterLabel).toMatch(/^Jordan Doe [1-9]\d:\S+: \S/);
+  const label = await readCenterLabel();
+
+  await page.touchscreen.tap(center.x, center.y);
+  await expect(getPositionButton(page)).toBeVisible();
+  await expect(page.getByTestId('current-search-hit').first()).toBeInViewport();
+  await tapControl(page, 'Back');
+
+  await expect.poll(readCenterLabel).toBe(label);
+});
+
+test('the sidebar jumps to the hits of a transcript', async ({ page, viewport }) => {
+  test.skip(viewport.width < 1000, 'Only a wide screen has the sidebar');
+  await searchSampleCase(page, 'the');
+  await tapControl(page, /^Priya Raman\s*Apr/);
+  await expect(
+    page.getByRole('button', { name: /^Priya Raman 1:\S+: \S/ }).first(),
+  ).toBeInViewport();
+});
