@@ -21,6 +21,7 @@ const PAGES = buildPages({
     '1:25': 'Q.  Did Acme send written',
     '2:1': 'notice of the defect?',
     '2:2': 'A.  No.',
+    '2:3': 'Q.  Never?',
     '3:4': 'A.  I noticed a leak.',
   },
 });
