@@ -28,24 +28,18 @@ function getDuplicateKey({ transcriptId, issueCodeId, range }: DesignationDraft)
   return `${transcriptId} ${issueCodeId} ${formatCitation(range)}`;
 }
 
-async function removeDuplicates(
+async function loadDuplicateKeys(
   sql: SqlReader,
   drafts: readonly DesignationDraft[],
-): Promise<DesignationDraft[]> {
+): Promise<Set<string>> {
   const yieldIfDue = createYieldPoint();
-  const knownKeys = new Set<string>();
+  const keys = new Set<string>();
   for (const transcriptId of new Set(drafts.map((draft) => draft.transcriptId))) {
-    for (const designation of await listDesignations(sql, transcriptId)) {
-      knownKeys.add(getDuplicateKey(designation));
-    }
+    for (const designation of await listDesignations(sql, transcriptId))
+      keys.add(getDuplicateKey(designation));
     await yieldIfDue();
   }
-  return drafts.filter((draft) => {
-    const key = getDuplicateKey(draft);
-    const isNew = !knownKeys.has(key);
-    knownKeys.add(key);
-    return isNew;
-  });
+  return keys;
 }
 
 /**
@@ -57,16 +51,23 @@ export function createDesignations(
   drafts: readonly DesignationDraft[],
 ): Promise<Designation[]> {
   return data.database.write(async (transaction) => {
+    const knownKeys = await loadDuplicateKeys(transaction, drafts);
+    const yieldIfDue = createYieldPoint();
     const createdAt = new Date().toISOString();
-    const designations = (await removeDuplicates(transaction, drafts)).map(
-      (draft): Designation => ({
+    const designations: Designation[] = [];
+    for (const draft of drafts) {
+      const key = getDuplicateKey(draft);
+      if (knownKeys.has(key)) continue;
+      knownKeys.add(key);
+      designations.push({
         ...EMPTY_FIELDS,
         objections: [],
         ...draft,
         id: data.generateId(),
         createdAt,
-      }),
-    );
+      });
+      await yieldIfDue();
+    }
     await insertDesignations(transaction, designations);
     return designations;
   });
