@@ -79,6 +79,6 @@ test('pane in the Reader', async ({ page }) => {
   await tapControl(page, 'Dismiss');
   await tapControl(page, 'Close exhibits');
   await tapControl(page, 'Exhibit 7', 'link');
-  await expect(page.getByText('Open this Exhibit 7?')).toBeVisible();
+  await expect(page.getByText('Is this the Exhibit 7 you want?')).toBeVisible();
   await captureScreenshot(page, 'exhibit-choice');
 });

@@ -25,7 +25,7 @@ export function PaneHeader({
       leading={
         onShowList && (
           <IconButton
-            icon="list-outline"
+            icon="chevron-back"
             label={t('exhibits.pane.showList')}
             onPress={onShowList}
           />

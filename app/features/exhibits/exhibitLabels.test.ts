@@ -4,6 +4,8 @@ test.each([
   ['Exhibit 7.pdf', 'Exhibit 7'],
   ['Ex_007_Inspection report.PDF', 'Exhibit 7 · Inspection report'],
   ['exhibit-12a - Letter.pdf', 'Exhibit 12A · Letter'],
+  ['Ex-7-QA-report.pdf', 'Exhibit 7 · QA-report'],
+  ['Ex 7-2026-03-03.pdf', 'Exhibit 7 · 2026-03-03'],
   ['EX7.pdf', 'Exhibit 7'],
   ['Doe Ex. 3.pdf', 'Doe Exhibit 3'],
   ['PX-104 Contract.pdf', 'PX-104 Contract'],

@@ -43,7 +43,9 @@ export function suggestExhibitLabel(fileName: string): string {
       .normalize('NFC')
       .replace(/\.pdf$/i, '')
       .replace(/_|%20/g, ' ')
-      .replace(/\b(exhibit|exh?)-(?=[a-z0-9])/gi, '$1 '),
+      .replace(/\b(exhibit|exh?)-(?=[a-z0-9])/gi, '$1 ')
+      // In `Ex-7-QA-report` and `Ex 7-2026-03-03`, the hyphen ends the number.
+      .replace(/(\d)-(?=(?:[a-z]{2}|\d{4})-)/i, '$1 '),
   );
   const label = spellOutReference(baseName) || t('exhibits.untitled');
   return [...label].slice(0, MAX_EXHIBIT_LABEL_LENGTH).join('');

@@ -119,7 +119,7 @@ describe('in the Reader', () => {
     const exhibit = await addExhibit(data, caseId, 'Exhibit 7 · Memo', otherTranscript.id);
     await openReader(services);
     await pressControl('Exhibit 7', 'link');
-    await screen.findByText('Open this Exhibit 7?');
+    await screen.findByText('Is this the Exhibit 7 you want?');
     expect(screen.queryByTestId('pdf-viewer')).toBeNull();
     await pressControl(/^Exhibit 7 · Memo, P\. Raman/);
     expect((await screen.findByTestId('pdf-viewer')).props.uri).toContain(exhibit.filePath);

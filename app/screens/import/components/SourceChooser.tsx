@@ -18,7 +18,7 @@ interface SourceChooserProps {
 /** The first step: what can be imported, and from where. */
 export function SourceChooser({ kind, onFilesSelected }: SourceChooserProps): ReactNode {
   const styles = useStyles();
-  const { isShort } = useSizeClass();
+  const { isCompact, isShort } = useSizeClass();
   return (
     <ScrollView contentContainerStyle={styles.content}>
       <View style={styles.intro}>
@@ -35,7 +35,9 @@ export function SourceChooser({ kind, onFilesSelected }: SourceChooserProps): Re
           {t(`fileImport.intro.${kind}.message`)}
         </AppText>
       </View>
-      <SourceList onFilesSelected={onFilesSelected} />
+      <View style={isCompact ? styles.compactSources : styles.regularSources}>
+        <SourceList onFilesSelected={onFilesSelected} />
+      </View>
     </ScrollView>
   );
 }
@@ -46,8 +48,14 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: 'center',
     gap: SPACING.sm,
     padding: SPACING.xl,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.border,
+  },
+  compactSources: { borderTopWidth: 1, borderTopColor: colors.border },
+  // The last row's separator is the bottom border.
+  regularSources: {
+    marginBottom: SPACING.xl,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.border,
   },
   text: { maxWidth: 440, textAlign: 'center' },
 }));

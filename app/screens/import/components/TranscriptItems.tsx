@@ -27,7 +27,10 @@ export function TranscriptItems({ queue, transcripts }: TranscriptItemsProps): R
   const openOverlay = useOverlay();
   const items = useStore(queue.store, (state) => state.items);
   const [selectedId, setSelectedId] = useState<string>();
-  const shownId = (items.find(({ id }) => id === selectedId) ?? items[0])?.id;
+  const isBusy = useStore(queue.store, ({ activity }) => activity !== null);
+  const defaultItem =
+    (isBusy ? null : items.find(({ status }) => status !== 'imported')) ?? items[0];
+  const shownId = (items.find(({ id }) => id === selectedId) ?? defaultItem)?.id;
   const hasList = items.length > 1;
   const hasPanel = !hasList || !isCompact;
 
