@@ -5,7 +5,7 @@ import {
   setDatabaseMode,
   tapControl,
 } from '../browser/previewActions';
-import { expectLineAtTop, goToLine, openSampleTranscript, tapLine } from '../browser/readerActions';
+import { goToLine, openSampleTranscript, tapLine } from '../browser/readerActions';
 import { generatePdfPreview, leavePreview, waitForPdfPreview } from '../browser/reportActions';
 import { captureScreenshot } from './captureScreenshot';
 
@@ -89,7 +89,7 @@ test('filter, progress, failure and nothing to report', async ({ page }) => {
 
 test('impeachment slide', async ({ page }) => {
   await openSampleTranscript(page);
-  await expectLineAtTop(page, '22:1');
+  await goToLine(page, '22:1');
   await tapLine(page, '22:1');
   await tapLine(page, '22:4');
   await tapControl(page, 'Slide');

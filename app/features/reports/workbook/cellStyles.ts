@@ -1,5 +1,3 @@
-import JSZip from 'jszip';
-
 // SheetJS's free edition writes no fonts, fills or alignment, but it does write one cell style for
 // each number format. So each role has its own format, and applyCellStyles completes those styles.
 export const NUMBER_FORMATS = {
@@ -9,7 +7,6 @@ export const NUMBER_FORMATS = {
   title: '0;0;0;@',
 };
 
-const STYLES_PATH = 'xl/styles.xml';
 const BOLD_FONT = '<font><b/><sz val="12"/><name val="Calibri"/><family val="2"/></font>';
 const HEADER_FILL =
   '<fill><patternFill patternType="solid"><fgColor rgb="FFE8EBEF"/></patternFill></fill>';
@@ -25,11 +22,7 @@ function findFormatId(stylesXml: string, numberFormat: string): string | undefin
 }
 
 /** Makes headers and titles bold, and cells wrap and align to the top. */
-export async function applyCellStyles(workbookBytes: Uint8Array): Promise<Uint8Array> {
-  const archive = await JSZip.loadAsync(workbookBytes);
-  const stylesXml = await archive.file(STYLES_PATH)?.async('string');
-  if (!stylesXml) throw new Error(`Invalid workbook: ${STYLES_PATH} is missing`);
-
+export function applyCellStyles(stylesXml: string): string {
   const headerFormatId = findFormatId(stylesXml, NUMBER_FORMATS.header);
   const titleFormatId = findFormatId(stylesXml, NUMBER_FORMATS.title);
   const completedXml = stylesXml.replace(
@@ -45,10 +38,5 @@ export async function applyCellStyles(workbookBytes: Uint8Array): Promise<Uint8A
       );
     },
   );
-  archive.file(
-    STYLES_PATH,
-    appendEntry(appendEntry(completedXml, 'fonts', BOLD_FONT), 'fills', HEADER_FILL),
-    { createFolders: false },
-  );
-  return archive.generateAsync({ type: 'uint8array' });
+  return appendEntry(appendEntry(completedXml, 'fonts', BOLD_FONT), 'fills', HEADER_FILL);
 }

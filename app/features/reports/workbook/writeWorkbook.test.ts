@@ -39,6 +39,11 @@ test('the filter starts at the header row, and columns have their widths', async
   expect(sheet['!cols'].map(({ wch }) => Math.round(wch))).toEqual([20, 21]);
 });
 
+test('the name of the filter range is an absolute reference', async () => {
+  const { Workbook } = readWorkbook(await writeWorkbook([createSheet([['a', 'b']])]));
+  expect(Workbook.Names).toMatchObject([{ Ref: "'Report'!$A$1:$B$2" }]);
+});
+
 test('the header is bold and cells wrap', async () => {
   const bytes = await writeWorkbook([createSheet([['text']])]);
   const archive = await JSZip.loadAsync(bytes);

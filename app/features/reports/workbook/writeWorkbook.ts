@@ -1,9 +1,10 @@
-import { sumBy } from 'es-toolkit';
+import { delay, sumBy } from 'es-toolkit';
 import { utils, write, type CellObject, type WorkSheet } from 'xlsx';
 import { createYieldPoint, type ProgressOptions } from '../../../data/core/progress';
 import type { Sheet, SheetCell } from '../../../data/core/report';
 import { t } from '../../../i18n';
-import { applyCellStyles, NUMBER_FORMATS } from './cellStyles';
+import { NUMBER_FORMATS } from './cellStyles';
+import { completeWorkbook } from './completeWorkbook';
 import { splitLongCells } from './splitLongCells';
 
 const MAX_SHEET_NAME_LENGTH = 31;
@@ -27,10 +28,12 @@ export async function writeWorkbook(
     filledRowCount += sheet.rows.length;
     onProgress?.((FILL_FRACTION * filledRowCount) / Math.max(1, totalRowCount));
   }
+  // The next call blocks, so the progress so far is drawn first.
+  await delay(0);
   // Numbers and Quick Look on iOS need the shared string table.
   const buffer = write(workbook, { type: 'array', bookType: 'xlsx', bookSST: true }) as ArrayBuffer;
   await yieldIfDue();
-  return applyCellStyles(new Uint8Array(buffer));
+  return completeWorkbook(new Uint8Array(buffer));
 }
 
 async function createWorksheet(
