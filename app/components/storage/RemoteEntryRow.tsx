@@ -7,6 +7,9 @@ import { Icon } from '../Icon';
 import { IconTile } from '../IconTile';
 import { ListRow } from '../ListRow';
 
+// Names in one directory often differ only at the end, as in "Vol 2.txt".
+const NAME_LINE_COUNT = 6;
+
 interface RemoteEntryRowProps {
   entry: RemoteEntry;
   isSelected: boolean;
@@ -18,6 +21,7 @@ export function RemoteEntryRow({ entry, isSelected, onPress }: RemoteEntryRowPro
     return (
       <ListRow
         title={entry.name}
+        titleLineCount={NAME_LINE_COUNT}
         aria-label={t('storage.browser.directoryLabel', { name: entry.name })}
         leading={<IconTile icon="folder" />}
         trailing={<Icon name="chevron-forward" size={18} color="textSecondary" />}
@@ -31,6 +35,7 @@ export function RemoteEntryRow({ entry, isSelected, onPress }: RemoteEntryRowPro
       role="checkbox"
       aria-checked={isSelected}
       title={entry.name}
+      titleLineCount={NAME_LINE_COUNT}
       subtitle={formatFileDetails(entry)}
       isSemibold={false}
       isSelected={isSelected}

@@ -114,7 +114,11 @@ test('signs in to Google on iOS only, with the reversed client id as the scheme'
 });
 
 test('has no connector for a provider without a client id', () => {
-  expect(Object.values(createServices({}).cloudConnectors)).toEqual([null, null, null]);
+  expect(Object.values(createServices({ dropbox: '' }).cloudConnectors)).toEqual([
+    null,
+    null,
+    null,
+  ]);
 });
 
 test('is offline only without a connection, and never probes an outside host', () => {
