@@ -26,7 +26,7 @@ export interface LineDecoration {
   bars: DesignationBar[];
   /** The number of lanes in use on the line's page. */
   laneCount: number;
-  /** The colour of the newest designation. */
+  /** The color of the newest designation. */
   tintColor: string | null;
   isHighlighted: boolean;
   isUnderlined: boolean;

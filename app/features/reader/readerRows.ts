@@ -46,7 +46,7 @@ export function getPageOfKey(key: number): number {
   return Math.floor(key / KEYS_PER_PAGE);
 }
 
-/** Each line of text is a row, because the list estimates every row's height from its neighbours. */
+/** Each line of text is a row, because the list estimates every row's height from its neighbors. */
 function buildUnnumberedRows(
   text: string | null,
   firstKey: number,

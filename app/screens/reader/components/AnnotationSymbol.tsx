@@ -15,7 +15,7 @@ const MARKUP_ICONS: Record<MarkupKind, { name: IconName; color: ColorName }> = {
   note: { name: 'chatbox', color: 'primary' },
 };
 
-/** A designation's colour, or the icon of a kind of markup. */
+/** A designation's color, or the icon of a kind of markup. */
 export function AnnotationSymbol({ annotation }: { annotation: Annotation }): ReactNode {
   return (
     <View style={styles.symbol}>

@@ -4,7 +4,7 @@ import { filterByIssueCodes } from '../../../features/annotations/annotationFilt
 import { getSliderMarks } from '../../../features/reader/getSliderMarks';
 import { useContent, usePanels, useReaderStores } from '../stores/readerStores';
 
-/** The designations above the position slider. It is memoised because its parent renders on each line. */
+/** The designations above the position slider. It is memoized because its parent renders on each line. */
 export const DesignationMarks = memo(function DesignationMarks(): ReactNode {
   const { outline } = useReaderStores();
   const { designations } = useContent((content) => content.annotationIndex);

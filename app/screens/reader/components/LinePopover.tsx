@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
@@ -31,15 +31,10 @@ interface LinePopoverProps {
   onClose: () => void;
 }
 
-/** Lists everything on one line for editing, and closes once nothing is left. */
+/** Lists everything on one line for editing. */
 export function LinePopover({ position, anchor, onClose }: LinePopoverProps): ReactNode {
   const { selection } = useReaderStores();
   const { annotations } = useContent((content) => content.annotationIndex).getDecoration(position);
-  const isEmpty = annotations.length === 0;
-
-  useEffect(() => {
-    if (isEmpty) onClose();
-  }, [isEmpty, onClose]);
 
   return (
     <Sheet

@@ -59,7 +59,8 @@ export function PageSlider({
     <GestureDetector gesture={Gesture.Race(drag, tap)}>
       <View
         accessible
-        role="slider"
+        // The role "slider" does not make a view adjustable on iOS.
+        accessibilityRole="adjustable"
         aria-label={t('reader.position.slider')}
         aria-valuetext={valueText}
         accessibilityActions={ADJUST_ACTIONS}

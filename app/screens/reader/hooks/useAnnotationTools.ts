@@ -58,6 +58,8 @@ export function useAnnotationTools(annotation: Annotation, closePopover: () => v
     color: 'danger',
     async run() {
       const undo = await deleteAnnotation(data, annotation);
+      // Otherwise the next item's Delete would move under a second tap.
+      closePopover();
       showToast(t('reader.popover.deleted', { name: getAnnotationName(annotation), citation }), {
         undo,
       });

@@ -11,7 +11,7 @@ import { countByIssueCode } from '../../../features/annotations/annotationFilter
 import { t } from '../../../i18n';
 import { useContent, usePanels, useReaderStores } from '../stores/readerStores';
 
-/** The codes that the transcript uses. Ticked ones filter the other tabs and the slider's marks. */
+/** The codes that the transcript uses. Checked ones filter the other tabs and the slider's marks. */
 export function CodeFilterList(): ReactNode {
   const { panels } = useReaderStores();
   const { designations } = useContent((content) => content.annotationIndex);

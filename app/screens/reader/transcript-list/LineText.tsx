@@ -33,7 +33,7 @@ export function LineText({ row, decoration, links }: LineTextProps): ReactNode {
           part === 'body' && decoration.isHighlighted && styles.highlight,
           part === 'body' && decoration.isUnderlined && styles.underline,
           link && styles.link,
-          // The link colour is too faint on a highlight or a search hit.
+          // The link color is too faint on a highlight or a search hit.
           link && (decoration.isHighlighted || match) && styles.text,
           match && (match.isCurrent ? styles.currentMatch : styles.match),
         ];

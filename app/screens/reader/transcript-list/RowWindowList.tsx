@@ -38,7 +38,7 @@ export function RowWindowList({ rowWindow, viewportHeight }: RowWindowListProps)
   const { metrics } = useRowEnvironment();
   const scroller = useListScroller();
   const { listRef } = scroller;
-  const { isSettled, handleLoad, handleUserScroll, handleScroll } = useRowWindow(
+  const { isSettled, handleLoad, handleLayout, handleUserScroll, handleScroll } = useRowWindow(
     scroller,
     metrics.rowHeight,
   );
@@ -74,6 +74,7 @@ export function RowWindowList({ rowWindow, viewportHeight }: RowWindowListProps)
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={16}
         onLoad={handleLoad}
+        onLayout={handleLayout}
         onTouchMove={handleUserScroll}
         onScrollBeginDrag={handleUserScroll}
         onScroll={handleScrollEvent}

@@ -33,7 +33,7 @@ function useLineMetrics(width: number): LineMetrics {
   return metrics;
 }
 
-/** The transcript's pages, centred in `width` points. */
+/** The transcript's pages, centered in `width` points. */
 export function TranscriptList({ width }: { width: number }): ReactNode {
   const styles = useStyles();
   const rowWindow = useViewport((state) => state.rowWindow);

@@ -18,6 +18,7 @@ export interface RowWindowControls {
   /** False until the window's first row is confirmed at the top, or the user takes over. */
   isSettled: boolean;
   handleLoad(): void;
+  handleLayout(): void;
   handleUserScroll(): void;
   handleScroll(scrollOffset: number): void;
 }
@@ -30,11 +31,17 @@ export function useRowWindow(
   const { viewport } = useReaderStores();
   const [targetKey] = useState(() => viewport.getState().topRow.key);
   const [phase, setPhase] = useState<'loading' | 'verifying' | 'settled'>('loading');
+  const [refreshCount, setRefreshCount] = useState(0);
   const previousOffsetRef = useRef(0);
   const extendForward = useAction(() => viewport.getState().extendForward());
   const extendBackward = useAction((rowCount: number) =>
     viewport.getState().extendBackward(rowCount),
   );
+
+  /** For when the rows in view change with no scroll event: a resize, or rows added above. */
+  function requestRefresh(): void {
+    setRefreshCount((count) => count + 1);
+  }
 
   function updateWindow(scrollOffset: number): void {
     const list = listRef.current;
@@ -58,7 +65,7 @@ export function useRowWindow(
       rowWindow.hasRowsBefore &&
       (topIndex === 0 || (isMovingUp && topIndex < BACKWARD_THRESHOLD_ROW_COUNT))
     ) {
-      void extendBackward(BATCH_ROW_COUNT);
+      void extendBackward(BATCH_ROW_COUNT).then(requestRefresh);
     }
   }
 
@@ -80,12 +87,23 @@ export function useRowWindow(
     return () => clearTimeout(timer);
   }, [phase]);
 
+  const refreshWindow = useEffectEvent(() => {
+    if (phase === 'settled') updateWindow(getScrollOffset());
+  });
+
+  useEffect(() => {
+    if (refreshCount === 0) return;
+    const timer = setTimeout(() => refreshWindow(), VERIFICATION_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [refreshCount]);
+
   return {
     isSettled: phase === 'settled',
     async handleLoad() {
       await extendBackward(LEAD_IN_ROW_COUNT);
       setPhase((current) => (current === 'loading' ? 'verifying' : current));
     },
+    handleLayout: requestRefresh,
     handleUserScroll: () => setPhase('settled'),
     handleScroll(scrollOffset) {
       if (phase === 'settled') updateWindow(scrollOffset);

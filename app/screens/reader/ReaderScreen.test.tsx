@@ -1,0 +1,331 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import {
+  addDesignation,
+  addIssueCode,
+  addMarkup,
+  buildPages,
+  parseRange,
+} from '../../../test/helpers/fixtures';
+import {
+  createDeviceWithTranscript,
+  expectReadingPosition,
+  findLine,
+  getLineTint,
+  getLineTop,
+  goToLine,
+  openReader,
+  openTranscript,
+  scrollToLine,
+  tapLines,
+} from '../../../test/helpers/readerActions';
+import {
+  enterText,
+  pressControl,
+  pressText,
+  setWindowSize,
+  TABLET_SIZE,
+} from '../../../test/helpers/renderApp';
+import { getTranscript } from '../../data/repositories/transcriptRepository';
+import { getTint } from '../../design/tokens';
+import { listAnnotations } from '../../features/annotations/annotations';
+import { splitLineText } from '../../features/reader/splitLineText';
+
+// Each render of a line calls this once, which makes renders countable.
+jest.mock('../../features/reader/splitLineText', () => ({
+  splitLineText: jest.fn(jest.requireActual('../../features/reader/splitLineText').splitLineText),
+}));
+
+let device;
+
+beforeEach(async () => {
+  AppState.addEventListener.mockClear();
+  device = await createDeviceWithTranscript();
+});
+
+const listStoredAnnotations = () => listAnnotations(device.data.database, device.transcript);
+const expectStoredAnnotations = (expected) =>
+  waitFor(async () => expect(await listStoredAnnotations()).toMatchObject(expected));
+
+async function addCodedDesignation(citation, codeFields, fields) {
+  const issueCode = await addIssueCode(device.data, device.caseId, codeFields);
+  return addDesignation(device.data, device.transcript.id, issueCode.id, citation, fields);
+}
+
+async function runLineAction(citation, actionName) {
+  const line = await findLine(citation);
+  await act(
+    async () => void fireEvent(line, 'accessibilityAction', { nativeEvent: { actionName } }),
+  );
+}
+
+function touchLineNumbers(gestureId, citations) {
+  const events = citations.map((citation, index) => ({
+    state: index === 0 ? State.BEGAN : State.ACTIVE,
+    y: getLineTop(citation) + 5,
+  }));
+  act(() => fireGestureHandler(getByGestureTestId(gestureId), events));
+}
+
+function moveAppToBackground() {
+  return act(async () =>
+    AppState.addEventListener.mock.calls.forEach(
+      ([event, listener]) => event === 'change' && listener('background'),
+    ),
+  );
+}
+
+describe('selection', () => {
+  test('a change of selection renders only the lines that it affects', async () => {
+    await openReader(device.services);
+    await tapLines('1:3', '1:6');
+    splitLineText.mockClear();
+
+    await tapLines('1:8');
+
+    expect(splitLineText.mock.calls.map(([text]) => text)).toEqual([
+      'Q.  What happened on day 1, hour 7?',
+      'A.  Nothing on day 1, hour 8.',
+    ]);
+  });
+
+  test('a tap on the number of a marked line selects, and a drag selects across a page break', async () => {
+    await addCodedDesignation('1:1-1:9');
+    await openReader(device.services);
+    await findLine('2:2');
+
+    touchLineNumbers('gutter-tap', ['1:4', '1:4']);
+    expect(
+      screen.getByRole('button', { name: /^Page 1, line 4:/, selected: true }),
+    ).toBeOnTheScreen();
+
+    touchLineNumbers('gutter-drag', ['2:2', '2:1', '1:24']);
+    expect(screen.getByText('1:24–2:2')).toBeOnTheScreen();
+  });
+
+  test('a screen reader selects a question with its answer and designates it', async () => {
+    await addIssueCode(device.data, device.caseId);
+    await openReader(device.services);
+
+    await runLineAction('1:6', 'selectQuestionAndAnswer');
+    await screen.findByText('1:5–1:6');
+    await runLineAction('1:8', 'select');
+    await runLineAction('1:8', 'designate');
+    await pressText('Damages');
+
+    await expectStoredAnnotations([{ kind: 'designation', range: parseRange('1:5-1:8') }]);
+  });
+
+  test('Highlight, Underline and Flag each mark the selected lines', async () => {
+    await openReader(device.services);
+    for (const [toolName, ...citations] of [
+      ['Highlight', '1:1', '1:2'],
+      ['Underline', '1:4'],
+      ['Flag', '1:6'],
+    ]) {
+      await tapLines(...citations);
+      await pressControl(toolName);
+      await screen.findAllByLabelText(new RegExp(`Marked: ${toolName}$`));
+    }
+    await expectStoredAnnotations([
+      { kind: 'highlight', range: parseRange('1:1-1:2') },
+      { kind: 'underline', range: parseRange('1:4') },
+      { kind: 'flag', range: parseRange('1:6') },
+    ]);
+  });
+
+  test('a failed save shows its cause and keeps the selection', async () => {
+    await openReader(device.services);
+    await tapLines('1:1', '1:2');
+    device.services.isDiskFull = true;
+
+    await pressControl('Highlight');
+
+    expect(await screen.findByText(/out of storage space/)).toBeOnTheScreen();
+    expect(screen.getByText('1:1–1:2')).toBeOnTheScreen();
+  });
+
+  test('Copy puts the testimony and its citation on the clipboard', async () => {
+    await openReader(device.services);
+    await tapLines('1:3', '1:4');
+    await pressControl('Copy');
+    await screen.findByText(/^Copied/);
+    expect(device.services.clipboardText).toBe(
+      'Q. What happened on day 1, hour 3?\nA. Nothing on day 1, hour 4.\n\nDoe Dep. 1:3–4, Mar. 3, 2026',
+    );
+  });
+});
+
+describe('notes', () => {
+  async function typeNewNote(text) {
+    await openReader(device.services);
+    await tapLines('1:3');
+    await pressControl('Note');
+    await enterText('Your note', text);
+  }
+
+  test('a note being typed survives a stray tap, rotation, a declined discard and a failed save', async () => {
+    await typeNewNote('Ask about the log');
+
+    fireEvent.press(screen.getByTestId('overlay-scrim', { includeHiddenElements: true }));
+    setWindowSize({ width: 844, height: 390 });
+    await pressControl('Cancel');
+    await pressControl('Keep editing');
+    device.services.isDiskFull = true;
+    await pressControl('Save');
+    await screen.findByText(/out of storage space/);
+    device.services.isDiskFull = false;
+    await pressControl('Save');
+
+    await expectStoredAnnotations([
+      { kind: 'note', text: 'Ask about the log', range: parseRange('1:3') },
+    ]);
+  });
+
+  test('a note being typed is stored when the app goes to the background, and can still be discarded', async () => {
+    await typeNewNote('Half a thought');
+
+    await moveAppToBackground();
+    await expectStoredAnnotations([{ text: 'Half a thought' }]);
+
+    await pressControl('Cancel');
+    await pressControl('Discard');
+    await expectStoredAnnotations([]);
+  });
+});
+
+describe('popover', () => {
+  test("it changes a designation's code, flag, note and range", async () => {
+    await addCodedDesignation('1:3-1:6');
+    await addIssueCode(device.data, device.caseId, { name: 'Notice', color: '#F76B15' });
+    await openReader(device.services);
+
+    await tapLines('1:4');
+    await pressControl('Code');
+    await pressText('Notice');
+    await screen.findByLabelText('Notice 1:3–1:6');
+    await pressControl('Flag');
+    await screen.findByText('Unflag');
+    await pressControl('Note');
+    await enterText('Your note', 'Key admission');
+    await pressControl('Save');
+    await pressControl('Lines');
+    await tapLines('1:10');
+    await pressControl('Save');
+
+    await expectStoredAnnotations([
+      {
+        issueCode: { name: 'Notice' },
+        flagged: true,
+        note: 'Key admission',
+        range: parseRange('1:3-1:10'),
+      },
+    ]);
+    await waitFor(() => expect(getLineTint('1:10')).toBe(getTint('#F76B15')));
+  });
+
+  test('deleting an item closes it, and Undo brings the item back', async () => {
+    const markup = await addMarkup(device.data, device.transcript.id, 'highlight', '1:3-1:4');
+    await openReader(device.services);
+
+    await tapLines('1:4');
+    await pressControl('Delete');
+    await screen.findByLabelText('Page 1, line 4: A. Nothing on day 1, hour 4.');
+    expect(screen.queryByText('Line 1:4')).toBeNull();
+
+    await pressControl('Undo');
+    await expectStoredAnnotations([markup]);
+  });
+
+  test("a trial designation's objections show in the margin, the sidebar and the popover", async () => {
+    const trialSet = { partyName: 'Acme', kind: 'affirmative' };
+    await addCodedDesignation(
+      '1:3-1:6',
+      { trialSet },
+      { objections: ['802 Hearsay'], ruling: 'sustained' },
+    );
+    await openReader(device.services, TABLET_SIZE);
+    expect(await screen.findByText('802 Hearsay · Sustained')).toBeOnTheScreen();
+    expect(await screen.findByText('Objection: 802 Hearsay')).toBeOnTheScreen();
+
+    await tapLines('1:5');
+    expect(await screen.findByLabelText('Damages 1:3–1:6')).toHaveTextContent(
+      /Objection: 802 Hearsay/,
+    );
+  });
+});
+
+describe('position', () => {
+  test('it is saved on a page change, and to the line on leaving', async () => {
+    const getSavedPosition = async () =>
+      (await getTranscript(device.data.database, device.transcript.id)).lastPosition;
+    await openReader(device.services);
+
+    await scrollToLine('2:3');
+    await waitFor(async () => expect(await getSavedPosition()).toEqual({ page: 2, line: 3 }));
+    await scrollToLine('2:9');
+    await pressControl('Back');
+    await screen.findByText(/^2:9 · /);
+
+    await openTranscript();
+    await expectReadingPosition('2:9');
+  });
+
+  test('the sidebar filters by code and jumps, and one tap returns', async () => {
+    await addCodedDesignation('30:5-30:9');
+    await addCodedDesignation('12:1-12:2', { name: 'Notice' });
+    await openReader(device.services, TABLET_SIZE);
+    await goToLine('7:7');
+
+    await pressControl('Codes', 'radio');
+    await pressControl(/^Damages/, 'checkbox');
+    await pressControl('Designations', 'radio');
+    expect(screen.getAllByTestId('slider-mark')).toHaveLength(1);
+    expect(screen.queryByText('12:1–12:2')).toBeNull();
+    await pressText('30:5–30:9');
+    await expectReadingPosition('30:3');
+
+    await pressControl('Back to 7:7');
+    await expectReadingPosition('7:7');
+  });
+
+  test('time stamps and unnumbered text show, and the top line stays', async () => {
+    const [firstPage, ...otherPages] = buildPages();
+    const lines = firstPage.lines.map((line) => ({
+      ...line,
+      timestamp: `09:15:${line.line + 10}`,
+    }));
+    device = await createDeviceWithTranscript([
+      { ...firstPage, lines, textBefore: 'SUPERIOR COURT' },
+      ...otherPages,
+    ]);
+    await openReader(device.services, TABLET_SIZE);
+    expect(await screen.findByText('SUPERIOR COURT')).toBeOnTheScreen();
+    await scrollToLine('1:12');
+    expect(screen.queryByText('09:15:22')).toBeNull();
+
+    await pressControl('Text settings');
+    await pressControl('Time stamps', 'switch');
+    await pressControl('Larger text');
+    await pressControl('Close');
+
+    expect(await screen.findByText('09:15:22')).toBeOnTheScreen();
+    await expectReadingPosition('1:12');
+  });
+});
+
+test.each([
+  ['a touch', () => fireEvent(screen.getByTestId('transcript-list'), 'touchStart')],
+  ['the background', moveAppToBackground],
+  ['leaving', () => pressControl('Back')],
+])('the screen stays awake during hands-free reading, until %s ends it', async (_, interrupt) => {
+  await openReader(device.services);
+  await pressControl('Read hands-free');
+  expect(device.services.isScreenAwake).toBe(true);
+
+  await interrupt();
+
+  await waitFor(() => expect(device.services.isScreenAwake).toBe(false));
+});

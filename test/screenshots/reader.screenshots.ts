@@ -1,0 +1,126 @@
+import { expect, test } from '@playwright/test';
+import { openSampleCase, setDatabaseMode, tapControl } from '../browser/previewActions';
+import {
+  getLine,
+  getPositionButton,
+  goToLine,
+  openSampleTranscript,
+  openTool,
+  startTouch,
+  tapLine,
+} from '../browser/readerActions';
+import { captureScreenshot } from './captureScreenshot';
+
+const LONG_NOTE =
+  'Compare with the March 4 inspection report and with Lindqvist’s call log. If both are right, Acme knew eleven days before it says it did, and the notice was late under section 9.2.';
+
+const isSidebarSheet = (page) => page.viewportSize().width < 1000;
+
+test('selecting and marking', async ({ page }) => {
+  await openSampleTranscript(page);
+  await goToLine(page, '21:23');
+  await captureScreenshot(page, 'reader-jumped');
+  await tapControl(page, 'Stay here');
+  await captureScreenshot(page, 'reader');
+  const citations = page.viewportSize().height > 800 ? ['22:12', '22:15'] : ['21:23', '21:25'];
+  for (const citation of citations) await tapLine(page, citation);
+  await captureScreenshot(page, 'reader-selection');
+  await tapControl(page, 'Designate');
+  await captureScreenshot(page, 'reader-code-picker');
+  await tapControl(page, 'Close');
+  await tapControl(page, 'Note');
+  await captureScreenshot(page, 'reader-note-empty');
+  await page.getByLabel('Your note').fill(LONG_NOTE);
+  await setDatabaseMode(page, 'diskFull');
+  await tapControl(page, 'Save');
+  await captureScreenshot(page, 'reader-note-error');
+  await setDatabaseMode(page, 'normal');
+  await tapControl(page, 'Save');
+
+  await goToLine(page, '22:6');
+  await tapLine(page, '22:8', { isOnText: true });
+  await captureScreenshot(page, 'reader-popover');
+  await tapControl(page, 'Lines');
+  await captureScreenshot(page, 'reader-edit-range');
+  await tapControl(page, 'Cancel');
+  await tapLine(page, '22:6', { isOnText: true });
+  await tapControl(page, 'Delete');
+  await captureScreenshot(page, 'reader-deleted');
+  await tapControl(page, 'Undo');
+
+  await goToLine(page, '25:2');
+  await captureScreenshot(page, 'reader-objections');
+  await tapLine(page, '25:4', { isOnText: true });
+  await captureScreenshot(page, 'reader-popover-objections');
+});
+
+test('sidebar and navigation', async ({ page }) => {
+  await openSampleTranscript(page);
+  if (isSidebarSheet(page)) await openTool(page, 'Designations and notes');
+  await captureScreenshot(page, 'reader-sidebar');
+  await tapControl(page, 'Notes', 'radio');
+  await captureScreenshot(page, 'reader-sidebar-notes');
+  await tapControl(page, 'Codes', 'radio');
+  await tapControl(page, /^Damages/, 'checkbox');
+  await captureScreenshot(page, 'reader-sidebar-codes');
+  await tapControl(page, 'Notes', 'radio');
+  await captureScreenshot(page, 'reader-sidebar-empty');
+  await tapControl(page, 'Designations', 'radio');
+  await tapControl(page, /^13:20/);
+  await expect(getLine(page, '13:20')).toBeVisible();
+  await captureScreenshot(page, 'reader-focus');
+
+  await tapControl(page, 'More actions');
+  await captureScreenshot(page, 'reader-menu');
+  await tapControl(page, 'Go to page and line');
+  await page.getByLabel('Page', { exact: true }).fill('41');
+  await tapControl(page, 'Go');
+  await captureScreenshot(page, 'reader-go-to-error');
+  await tapControl(page, 'Cancel');
+
+  const box = await page.getByRole('slider', { name: 'Position in transcript' }).boundingBox();
+  const touch = await startTouch(page, { x: box.x + box.width / 2, y: box.y + 20 });
+  await touch.moveTo({ x: box.x + box.width * 0.75, y: box.y + 20 });
+  await captureScreenshot(page, 'reader-slider');
+  await touch.end();
+  await tapControl(page, 'Read hands-free');
+  await captureScreenshot(page, 'reader-hands-free');
+  await tapControl(page, 'Stop hands-free reading');
+  await goToLine(page, '40:18');
+  await captureScreenshot(page, 'reader-end');
+});
+
+test('search and exhibits', async ({ page }) => {
+  await openSampleTranscript(page);
+  await tapControl(page, 'Search this transcript');
+  await page.keyboard.type('written notice');
+  await expect(page.getByTestId('current-search-hit').first()).toBeVisible();
+  await captureScreenshot(page, 'reader-search');
+  await tapControl(page, 'Search this transcript');
+  await goToLine(page, '21:23');
+  await tapControl(page, 'Stay here');
+  await page.getByRole('link', { name: 'Exhibit 7' }).first().tap();
+  await expect(page.getByText(/Page 1 of 3/)).toBeVisible();
+  await captureScreenshot(page, 'reader-exhibit');
+});
+
+test('text settings, loading and failure', async ({ page }) => {
+  await openSampleCase(page);
+  await setDatabaseMode(page, 'failing');
+  await tapControl(page, /^Deposition of Priya Raman/);
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await captureScreenshot(page, 'reader-error');
+  await setDatabaseMode(page, 'stalled');
+  await tapControl(page, 'Retry');
+  await captureScreenshot(page, 'reader-loading');
+  await setDatabaseMode(page, 'normal');
+  await expect(getPositionButton(page)).toBeVisible();
+  await captureScreenshot(page, 'reader-start');
+  await goToLine(page, '5:4');
+  await openTool(page, 'Text settings');
+  await tapControl(page, 'Time stamps', 'switch');
+  await captureScreenshot(page, 'reader-text-settings');
+  for (let stepCount = 0; stepCount < 9; stepCount += 1) await tapControl(page, 'Larger text');
+  await tapControl(page, 'Close');
+  await captureScreenshot(page, 'reader-large-text');
+});
