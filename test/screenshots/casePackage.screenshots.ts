@@ -95,9 +95,7 @@ test('export and import', async ({ page }) => {
 test('export past the size limit', async ({ page }) => {
   await openSampleCase(page);
   // Every stored file now reports 95 MB.
-  await page.evaluate(() =>
-    Object.defineProperty(Blob.prototype, 'size', { value: 95 * 1024 * 1024 }),
-  );
+  await page.evaluate(() => Object.defineProperty(Blob.prototype, 'size', { value: 95_000_000 }));
   await tapControl(page, /^Export/);
   await tapControl(page, /^Everything/, 'radio');
   await captureScreenshot(page, 'export-case-over-limit');

@@ -1,11 +1,12 @@
 import { PackageError } from './PackageError';
 
-const MEGABYTE = 1024 * 1024;
+// Decimal, as the system's file pickers show a package's size.
+const MEGABYTE = 1_000_000;
 
 /** Export and import check the same limits, so that every exported package can be imported. */
 export const PACKAGE_LIMITS = {
   packageSize: 400 * MEGABYTE,
-  unpackedSize: 2048 * MEGABYTE,
+  unpackedSize: 2000 * MEGABYTE,
   /** For `case.json` and each transcript's pages, which are parsed in memory. */
   jsonSize: 64 * MEGABYTE,
   /** Exhibits, and two files for each transcript. */

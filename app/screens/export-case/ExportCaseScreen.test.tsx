@@ -59,7 +59,7 @@ test('one transcript is exported alone', async () => {
 test('past the size limit it says so, and exports once the exhibit is left out', async () => {
   const services = await openExportScreen(async (data, caseId) => {
     const { filePath } = await addExhibit(data, caseId, 'Drawings');
-    truncateSync(fileURLToPath(data.files.getUri(filePath)), 450 * 1024 * 1024);
+    truncateSync(fileURLToPath(data.files.getUri(filePath)), 450_000_000);
   });
   await pressControl(/^Everything/, 'radio');
   expect(screen.getByText(/about 450 MB, and the limit is 400 MB/)).toBeOnTheScreen();

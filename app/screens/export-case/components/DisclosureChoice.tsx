@@ -21,7 +21,8 @@ export function DisclosureChoice({ value, onChange }: DisclosureChoiceProps): Re
   const styles = useStyles();
   const title = t('casePackage.export.disclosure.title');
   return (
-    <FormSection title={title} hint={t('casePackage.export.disclosure.hint')}>
+    <FormSection title={title}>
+      <AppText variant="secondary">{t('casePackage.export.disclosure.hint')}</AppText>
       <View role="radiogroup" aria-label={title} style={styles.group}>
         {DISCLOSURES.map((disclosure) => (
           <Touchable
