@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit';
 import { forEachInBatches, PAGE_BATCH_SIZE, type YieldPoint } from './forEachInBatches';
 import { TIME_PATTERN } from './parseLinePrefix';
 import type { PageRows } from './parserTypes';
@@ -16,8 +17,12 @@ interface TimeMatch {
 
 interface TimestampColumn {
   shape: string;
-  /** The offset at which the stamps start, or null if they are not aligned. */
-  startOffset: number | null;
+  /** The offset at which most stamps start. */
+  startOffset: number;
+  /** Text extracted from a PDF, and stamps at a fixed distance from the text, are not aligned. */
+  isAligned: boolean;
+  /** So many lines end with such a time that it needs no wide gap to be a stamp. */
+  isOnMostLines: boolean;
 }
 
 /** Where a file's time stamps stand, other than before the line number. */
@@ -34,7 +39,7 @@ const MAX_TAIL_LENGTH = 20;
 const ONLY_SPEAKER_MARK = /^\s*(?:[QA][.:]?|[A-Z. ]{3,30}:)$/;
 /** A caption or an index has a few times set off like stamps, but seldom with seconds. */
 const MIN_SHARE_WITHOUT_SECONDS = 0.03;
-const MIN_ALIGNED_SHARE = 0.7;
+const MIN_ALIGNED_SHARE = 0.95;
 
 /** A time is a stamp only if the file has a column of such times. Any other time was spoken. */
 export async function detectTimestamps(
@@ -87,10 +92,11 @@ export function extractTimestamp(
 
 function isInColumn(match: TimeMatch, column: TimestampColumn): boolean {
   if (match.shape !== column.shape) return false;
-  if (column.startOffset === null) return match.isSetOff;
   // A full line pushes its stamp to the right, and line numbers of one digit can pull it to the left.
   const distance = match.startOffset - column.startOffset;
-  return distance >= -1 || (match.isSetOff && hasSeconds(match.shape));
+  return column.isAligned
+    ? distance >= -1
+    : match.isSetOff || column.isOnMostLines || distance === 0;
 }
 
 function matchLeadingTime(rowText: string, textOffset: number): TimeMatch | null {
@@ -142,25 +148,39 @@ function hasSeconds(shape: string): boolean {
 interface Evidence {
   shapes: Tally<string>;
   startOffsets: Tally<number>;
+  /** Also of the times that are not set off. */
+  allShapes: Tally<string>;
 }
 
 function createEvidence(): Evidence {
-  return { shapes: new Tally(), startOffsets: new Tally() };
+  return { shapes: new Tally(), startOffsets: new Tally(), allShapes: new Tally() };
 }
 
 function addEvidence(evidence: Evidence, match: TimeMatch | null): void {
+  if (match) evidence.allShapes.add(match.shape);
   if (!match?.isSetOff) return;
   evidence.shapes.add(match.shape);
   evidence.startOffsets.add(match.startOffset);
 }
 
-function findColumn({ shapes, startOffsets }: Evidence, lineCount: number): TimestampColumn | null {
-  const shape = shapes.getMode();
-  const startOffset = startOffsets.getMode();
-  if (shape === undefined || startOffset === undefined) return null;
+function findColumn(
+  { shapes, startOffsets, allShapes }: Evidence,
+  lineCount: number,
+): TimestampColumn | null {
+  const shape = shapes.getMode() ?? allShapes.getMode();
+  if (shape === undefined) return null;
+  const startOffset = startOffsets.getMode() ?? 0;
+  const isOnMostLines = allShapes.getCount(shape) > lineCount / 2;
   const count = shapes.getCount(shape);
-  if (count < (hasSeconds(shape) ? 2 : Math.max(4, lineCount * MIN_SHARE_WITHOUT_SECONDS)))
+  if (
+    !isOnMostLines &&
+    count < (hasSeconds(shape) ? 2 : Math.max(4, lineCount * MIN_SHARE_WITHOUT_SECONDS))
+  )
     return null;
-  const isAligned = startOffsets.getCount(startOffset) >= count * MIN_ALIGNED_SHARE;
-  return { shape, startOffset: isAligned ? startOffset : null };
+  const alignedCount = sumBy([...startOffsets.counts], ([offset, offsetCount]) =>
+    offset >= startOffset - 1 ? offsetCount : 0,
+  );
+  const isAligned =
+    startOffsets.getCount(startOffset) > count / 2 && alignedCount >= count * MIN_ALIGNED_SHARE;
+  return { shape, startOffset, isAligned, isOnMostLines };
 }

@@ -125,6 +125,11 @@ describe('text', () => {
     expect(getLine(parsed, 1, 1).timestamp).toBe('09:15:00');
   });
 
+  test('a time that ends most lines is a stamp even after one space', async () => {
+    const parsed = await parseText(renderTranscript(PAGES).replace(/[.?]$/gm, '$& 01:16'));
+    expect(listLines(parsed.pages)).toEqual(listLines(PAGES));
+  });
+
   test('answers that are only a time stay text', async () => {
     const parsed = await parseWithText({ '1:2': 'A.   10:28:30', '1:4': 'A.   10:29:00' });
     expect(getLine(parsed, 1, 2)).toMatchObject({ text: 'A.   10:28:30', timestamp: null });
@@ -134,6 +139,13 @@ describe('text', () => {
     const lastLine = '(Recess.)\nBY MR. REYES:';
     const parsed = await parseWithText({ '1:25': lastLine, '2:25': lastLine, '3:25': lastLine });
     expect(getLine(parsed, 2, 25).text).toBe(lastLine);
+  });
+
+  test('middle dots that stand for spaces are spaces', async () => {
+    const parsed = await parseText(
+      renderTranscript(PAGES).replaceAll('   ', '· ·').replace(/^ /gm, '·'),
+    );
+    expect(listLines(parsed.pages)).toEqual(listLines(PAGES));
   });
 
   test('two lines on one row are split', async () => {
@@ -169,6 +181,26 @@ describe('text', () => {
     );
     expect(listLines(parsed.pages)).toEqual(listLines(pages));
     expect(parsed.pages[2].textBefore).toBe(errata);
+  });
+
+  test('an errata sheet and a certificate before the word index stay visible', async () => {
+    const errata = 'ERRATA\n2:4  red  read\n2:9  or  oar\n3:1  its  it is\nSigned at 10:30';
+    const text = renderTranscript(PAGES, { hasCertificate: true, hasWordIndex: true });
+    const { pages } = await parseText(text.replace('CERTIFICATE', `${errata}\nCERTIFICATE`));
+    expect(pages[3].textAfter).toBe(
+      `${errata}\nCERTIFICATE\nI certify that this is\na true record.\nAda Quill`,
+    );
+  });
+
+  test('a spoken time that starts a sentence stays text beside a column of stamps', async () => {
+    const parsed = await parseWithText(
+      { '2:3': 'A.  It was late in the morning, I think.  11:20:05' },
+      { timestamps: 'right', timestampInterval: 2 },
+    );
+    expect(getLine(parsed, 2, 3)).toMatchObject({
+      text: expect.stringMatching(/11:20:05$/),
+      timestamp: null,
+    });
   });
 
   test('the word index is left out', async () => {

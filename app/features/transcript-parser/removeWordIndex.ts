@@ -8,6 +8,9 @@ const WORD = /[A-Za-z]{2,}/g;
 const HEADING =
   /^\s*(?:(?:word |key ?word |alphabetical )?index|concordance|[-<[ ]{0,3}[A-Z$#&'][->\] ]{0,3})$/i;
 const ENTRY_FOR_NUMBER = /^[\s\d:/,;()[\]]+(?:$|\s\s)/;
+// `12:4  red  read`
+const ERRATA_ENTRY = /^\s*\d+[:/]\d+\s+[^\d\s]/;
+const PROSE = /\b[a-z]+,? [a-z]+,? [a-z]+/i;
 const MAX_LEADING_ROW_COUNT = 60;
 const MAX_INDEX_ROW_LENGTH = 250;
 const MIN_INDEX_POINTS = 3;
@@ -43,7 +46,9 @@ export async function removeWordIndex(
     const isEntry = countReferences(text) > 0;
     if (isEntry) endIndex ??= index + 1;
     if (!row.isLine) {
-      points += Number(isEntry);
+      // A certificate between the testimony and the index is no part of it.
+      points = isEntry ? points + 1 : Math.max(0, points - Number(isProse(text)));
+      if (points === 0 && isProse(text)) endIndex = null;
     } else if (isEntry || text === '') {
       // The index's entries for numbers can pass for a run of lines.
       if (!ENTRY_FOR_NUMBER.test(text)) points = Math.max(0, points - 0.5);
@@ -63,10 +68,15 @@ export async function removeWordIndex(
   };
 }
 
-/** Returns 0 for text that is no index entry: an errata sheet has several words for each reference. */
+function isProse(text: string): boolean {
+  return PROSE.test(text.slice(0, MAX_INDEX_ROW_LENGTH));
+}
+
+/** Returns 0 for text that is no index entry. An entry has few words for each reference. */
 function countReferences(text: string): number {
   if (text.length > MAX_INDEX_ROW_LENGTH) return 0;
   const referenceCount = text.match(REFERENCE)?.length ?? 0;
+  if (referenceCount === 1 && ERRATA_ENTRY.test(text)) return 0;
   return referenceCount > 0 && (text.match(WORD)?.length ?? 0) <= referenceCount * 2
     ? referenceCount
     : 0;

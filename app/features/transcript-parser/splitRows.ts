@@ -10,8 +10,10 @@ const CHUNK_LENGTH = 16_384;
 
 const UNUSUAL_CHARACTER = /[^\t\n\f\r -~]/;
 const UNICODE_SPACE = /[\u00a0\u2000-\u200a\u202f\u205f\u3000]/g;
-// Ctrl-Z, printer controls, zero-width spaces and byte-order marks.
-const INVISIBLE_CHARACTER = /[\x01-\x08\x0b\x0e-\x1f\x7f\u200b\ufeff]/g;
+// Some programs write a middle dot for every other space: `·1· · · ·Q.· Yes?`
+const DOTTED_LINE_NUMBER = /\d· ·/;
+// Escape sequences, Ctrl-Z, printer controls, zero-width spaces and byte-order marks.
+const INVISIBLE_CHARACTER = /\x1b\[[\d;]{0,12}m|[\x01-\x08\x0b\x0e-\x1f\x7f\u200b\ufeff]/g;
 
 // `Case 2:19-cv-00123 Document 329 Filed 10/09/20 Page 79 of 156 PageID #: 18462`. The number that
 // follows `PageID` can wrap onto the next row.
@@ -107,7 +109,8 @@ function normalizeCharacters(chunk: string): string {
   if (text.includes('\ufffd')) {
     throw new TranscriptRejectionError('damagedCharacters', 'The text contains U+FFFD');
   }
-  return text.replace(UNICODE_SPACE, ' ').replace(INVISIBLE_CHARACTER, '');
+  const spacedText = DOTTED_LINE_NUMBER.test(text) ? text.replaceAll('·', ' ') : text;
+  return spacedText.replace(UNICODE_SPACE, ' ').replace(INVISIBLE_CHARACTER, '');
 }
 
 function createLongRowError(rowNumber: number): TranscriptRejectionError {
