@@ -3,6 +3,8 @@ import { TranscriptRejectionError } from './TranscriptRejectionError';
 
 /** No reporter's line is this long, so a longer one that holds the next line's number is several lines. */
 const MAX_SINGLE_LINE_LENGTH = 100;
+/** More than a whole page of lines. */
+const MAX_MERGED_LENGTH = 4000;
 
 /**
  * A word processor can run two rows together: `15  who attended the 16  meeting`. Where lines are
@@ -21,6 +23,7 @@ export function splitMergedLines(
 }
 
 function splitLine(page: number, line: TranscriptLine, nextLineNumber: number): TranscriptLine[] {
+  if (line.text.length > MAX_MERGED_LENGTH) return [line];
   const parts: TranscriptLine[] = [];
   let current = line;
   for (let lineNumber = line.line + 1; lineNumber < nextLineNumber; lineNumber += 1) {

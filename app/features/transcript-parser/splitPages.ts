@@ -5,6 +5,8 @@ import { TranscriptRejectionError } from './TranscriptRejectionError';
 
 const MAX_PAGE_COUNT = 50_000;
 const MAX_UNNUMBERED_ROW_COUNT = 1000;
+/** A longer row counts as several, which bounds the work that later stages do for one page. */
+const COUNTED_ROW_LENGTH = 120;
 
 /** Groups the rows into pages. A page starts where the line numbers stop rising, and at each of `pageNumberRows`. */
 export async function splitPages(
@@ -22,7 +24,7 @@ export async function splitPages(
   await forEachInBatches(rows, ROW_BATCH_SIZE, yieldPoint, (row) => {
     if (!row.isLine) {
       pendingRows.push(row);
-      unnumberedRowCount += 1;
+      unnumberedRowCount += Math.ceil(row.text.length / COUNTED_ROW_LENGTH);
       if (unnumberedRowCount <= MAX_UNNUMBERED_ROW_COUNT) return;
       throw new TranscriptRejectionError(
         'notTranscript',
