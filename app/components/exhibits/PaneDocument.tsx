@@ -2,6 +2,7 @@ import { upperFirst } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import type { Exhibit } from '../../data/core/entities';
 import type { LinePosition, LineRange } from '../../data/core/lineRange';
+import { useSizeClass } from '../../design/useSizeClass';
 import { findAdjacentRangeIndex } from '../../features/exhibits/mentionRanges';
 import { t } from '../../i18n';
 import { IconButton } from '../IconButton';
@@ -18,9 +19,11 @@ interface PaneDocumentProps {
   onClose: () => void;
 }
 
-function describeMentions(count: number, mentionIndex: number | null): string {
+function describeMentions(count: number, mentionIndex: number | null, isWide: boolean): string {
   if (count === 0) return t('exhibits.pane.notMentioned');
-  if (mentionIndex === null) return t('exhibits.pane.mentionCount', { count });
+  if (mentionIndex === null) {
+    return t(isWide ? 'exhibits.pane.mentionCount' : 'exhibits.pane.shortMentionCount', { count });
+  }
   return t('exhibits.pane.mentionOf', { mentionNumber: mentionIndex + 1, total: count });
 }
 
@@ -33,9 +36,10 @@ export function PaneDocument({
   onShowList,
   onClose,
 }: PaneDocumentProps): ReactNode {
+  const { isWide } = useSizeClass();
   const [mentionIndex, setMentionIndex] = useState<number | null>(null);
   const ranges = mentionRanges ?? [];
-  const mentionText = mentionRanges && describeMentions(ranges.length, mentionIndex);
+  const mentionText = mentionRanges && describeMentions(ranges.length, mentionIndex, isWide);
 
   function stepToMention(step: 1 | -1): void {
     const index =

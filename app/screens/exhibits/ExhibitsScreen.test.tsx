@@ -130,7 +130,7 @@ describe('in the Reader', () => {
     await addExhibit(data, caseId, 'Exhibit 7 · Memo');
     await openReader(services);
     await pressControl('Exhibit 7', 'link');
-    await screen.findByText('Mentioned 2 times');
+    await screen.findByText('2 mentions');
     await pressControl('Next mention');
     expect(await screen.findByText('Mention 2 of 2')).toBeOnTheScreen();
     expect(await findLine('9:4')).toBeOnTheScreen();

@@ -4,7 +4,7 @@ import { AppText } from '../../../components/AppText';
 import { IconTile } from '../../../components/IconTile';
 import { SourceList } from '../../../components/storage/SourceList';
 import { createStyles } from '../../../design/theme';
-import { MAX_FORM_WIDTH, SPACING } from '../../../design/tokens';
+import { MAX_FORM_WIDTH, RADIUS, SPACING } from '../../../design/tokens';
 import { useSizeClass } from '../../../design/useSizeClass';
 import type { ImportKind } from '../../../features/file-import/importItem';
 import type { SourceFile } from '../../../features/storage/sourceFile';
@@ -36,7 +36,9 @@ export function SourceChooser({ kind, onFilesSelected }: SourceChooserProps): Re
         </AppText>
       </View>
       <View style={isCompact ? styles.compactSources : styles.regularSources}>
-        <SourceList onFilesSelected={onFilesSelected} />
+        <View style={!isCompact && styles.framedRows}>
+          <SourceList onFilesSelected={onFilesSelected} />
+        </View>
       </View>
     </ScrollView>
   );
@@ -50,12 +52,14 @@ const useStyles = createStyles(({ colors }) => ({
     padding: SPACING.xl,
   },
   compactSources: { borderTopWidth: 1, borderTopColor: colors.border },
-  // The last row's separator is the bottom border.
   regularSources: {
     marginBottom: SPACING.xl,
     borderWidth: 1,
-    borderBottomWidth: 0,
+    borderRadius: RADIUS.overlay,
+    overflow: 'hidden',
     borderColor: colors.border,
   },
+  // Hides the last row's separator behind the frame.
+  framedRows: { marginBottom: -1 },
   text: { maxWidth: 440, textAlign: 'center' },
 }));

@@ -3,9 +3,11 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '../../../components/Button';
 import { FooterBar } from '../../../components/FooterBar';
+import { Notice } from '../../../components/Notice';
 import { Sheet } from '../../../components/overlays/Sheet';
 import type { Transcript } from '../../../data/core/entities';
 import { createStyles } from '../../../design/theme';
+import { SPACING } from '../../../design/tokens';
 import { useSizeClass } from '../../../design/useSizeClass';
 import { findDuplicateItemIds, type ImportItem } from '../../../features/file-import/importItem';
 import type { ImportQueue } from '../../../features/file-import/ImportQueue';
@@ -30,7 +32,7 @@ export function TranscriptItems({ queue, transcripts }: TranscriptItemsProps): R
   const isBusy = useStore(queue.store, ({ activity }) => activity !== null);
   const defaultItem =
     (isBusy ? null : items.find(({ status }) => status !== 'imported')) ?? items[0];
-  const shownId = (items.find(({ id }) => id === selectedId) ?? defaultItem)?.id;
+  const shownItem = items.find(({ id }) => id === selectedId) ?? defaultItem;
   const hasList = items.length > 1;
   const hasPanel = !hasList || !isCompact;
 
@@ -60,14 +62,23 @@ export function TranscriptItems({ queue, transcripts }: TranscriptItemsProps): R
           <ImportItemList
             queue={queue}
             duplicateIds={findDuplicateItemIds(items, transcripts)}
-            selectedId={hasPanel ? shownId : undefined}
+            selectedId={hasPanel ? shownItem?.id : undefined}
             onPress={selectItem}
           />
         </View>
       )}
-      {hasPanel && shownId !== undefined && (
+      {hasPanel && shownItem && (
         <View style={styles.fill}>
-          <TranscriptPanel key={shownId} queue={queue} itemId={shownId} transcripts={transcripts} />
+          <TranscriptPanel
+            key={shownItem.id}
+            queue={queue}
+            itemId={shownItem.id}
+            transcripts={transcripts}
+          />
+          {/* Without a list, no row shows why saving failed. */}
+          {!hasList && shownItem.status === 'valid' && shownItem.errorMessage !== null && (
+            <Notice tone="error" message={shownItem.errorMessage} style={styles.notice} />
+          )}
         </View>
       )}
     </View>
@@ -77,5 +88,6 @@ export function TranscriptItems({ queue, transcripts }: TranscriptItemsProps): R
 const useStyles = createStyles(({ colors }) => ({
   columns: { flex: 1, flexDirection: 'row' },
   fill: { flex: 1 },
+  notice: { marginHorizontal: SPACING.lg, marginVertical: SPACING.sm },
   sideList: { width: '44%', maxWidth: 460, borderRightWidth: 1, borderRightColor: colors.border },
 }));

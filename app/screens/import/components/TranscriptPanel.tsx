@@ -62,7 +62,6 @@ export function TranscriptPanel({ queue, itemId, transcripts }: TranscriptPanelP
           </AppText>
         </View>
       </View>
-      {item.errorMessage !== null && <Notice tone="error" message={item.errorMessage} />}
       {findDuplicateItemIds(items, transcripts).has(itemId) && (
         <Notice tone="warning" icon="copy-outline" message={t('fileImport.panel.duplicate')} />
       )}
