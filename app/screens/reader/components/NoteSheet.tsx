@@ -9,7 +9,7 @@ import { formatCitation } from '../../../data/core/lineRange';
 import { SPACING } from '../../../design/tokens';
 import { useSizeClass } from '../../../design/useSizeClass';
 import type { NoteDraft } from '../../../features/annotations/NoteDraft';
-import { loadExcerpt } from '../../../features/reader/loadExcerpt';
+import { loadExcerpt } from '../../../features/testimony/loadExcerpt';
 import { useAction } from '../../../hooks/useAction';
 import { useQuery } from '../../../hooks/useQuery';
 import { useSubmit } from '../../../hooks/useSubmit';

@@ -13,7 +13,7 @@ import {
   isDesignation,
   type Annotation,
 } from '../../../features/annotations/annotations';
-import { loadExcerpt } from '../../../features/reader/loadExcerpt';
+import { loadExcerpt } from '../../../features/testimony/loadExcerpt';
 import { useQuery } from '../../../hooks/useQuery';
 import { t } from '../../../i18n';
 import { AnnotationSymbol } from '../components/AnnotationSymbol';

@@ -29,10 +29,10 @@ export function LineText({ row, decoration, links }: LineTextProps): ReactNode {
     >
       {segments.map(({ text, part, link, match }, index) => {
         const style = [
+          link && styles.link,
           part === 'speakerLetter' && metrics.speakerStyle,
           part === 'body' && decoration.isHighlighted && styles.highlight,
           part === 'body' && decoration.isUnderlined && styles.underline,
-          link && styles.link,
           // The link color is too faint on a highlight or a search hit.
           link && (decoration.isHighlighted || match) && styles.text,
           match && (match.isCurrent ? styles.currentMatch : styles.match),
@@ -58,7 +58,12 @@ const useStyles = createStyles(({ colors }) => ({
   text: { flexShrink: 1, textAlign: 'left', color: colors.text },
   highlight: { backgroundColor: colors.highlight },
   underline: { textDecorationLine: 'underline' },
-  link: { color: colors.primary, textDecorationLine: 'underline' },
+  // Its own background keeps a link's contrast on a tinted or selected line.
+  link: {
+    color: colors.primary,
+    backgroundColor: colors.background,
+    textDecorationLine: 'underline',
+  },
   match: { backgroundColor: getTint(colors.primary, 0.28) },
   currentMatch: { backgroundColor: colors.primary, color: colors.onPrimary },
 }));
