@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
 import { createStyles } from '../../design/theme';
 import { SPACING } from '../../design/tokens';
 import { useSizeClass } from '../../design/useSizeClass';
@@ -22,7 +23,9 @@ export function PackageFooter({
   return (
     <>
       {errorMessage !== null && (
-        <Notice tone="error" message={errorMessage} style={styles.notice} />
+        <ScrollView bounces={false} style={styles.noticeArea}>
+          <Notice tone="error" message={errorMessage} style={styles.notice} />
+        </ScrollView>
       )}
       <FooterBar status={status}>
         <Button {...buttonProps} style={isCompact && styles.fullWidth} />
@@ -32,6 +35,8 @@ export function PackageFooter({
 }
 
 const useStyles = createStyles(({ colors }) => ({
+  // With large text, a long message would cover the controls that resolve it.
+  noticeArea: { flexGrow: 0, flexShrink: 0, maxHeight: '25%' },
   notice: {
     paddingHorizontal: SPACING.lg,
     borderRadius: 0,
