@@ -63,6 +63,8 @@ export const ImportItemRow = memo(function ImportItemRow({
   const { icon, color, text } = describeItemStatus(item, isDuplicate);
   const linkText = describeExhibitLink(item, exhibitOwnerId);
   const statusText = linkText ?? text;
+  // Status colors lack contrast on the selection's tint.
+  const statusColor = linkText || isSelected ? 'textSecondary' : color;
   const isRemovable = !isLocked && item.status !== 'imported';
   return (
     <ListRow
@@ -104,7 +106,7 @@ export const ImportItemRow = memo(function ImportItemRow({
         )
       }
     >
-      <AppText variant="secondary" color={linkText ? 'textSecondary' : color}>
+      <AppText variant="secondary" color={statusColor}>
         {statusText}
       </AppText>
       {item.status === 'downloading' && (
