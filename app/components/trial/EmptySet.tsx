@@ -8,7 +8,7 @@ export function EmptySet({ issueCodeId }: { issueCodeId: string }): ReactNode {
   const navigation = useAppNavigation();
   return (
     <EmptyState
-      icon="scale-outline"
+      icon="swap-horizontal-outline"
       title={t('trial.set.emptyTitle')}
       message={t('trial.set.emptyMessage')}
     >

@@ -22,7 +22,7 @@ export function TrialExportScreen({ navigation, route }: ScreenProps<'TrialExpor
             <ExportWorkspace caseId={caseId} initialSetId={issueCodeId} sources={sources} />
           ) : (
             <EmptyState
-              icon="scale-outline"
+              icon="swap-horizontal-outline"
               title={t('trial.export.emptyTitle')}
               message={t('trial.export.emptyMessage')}
             >

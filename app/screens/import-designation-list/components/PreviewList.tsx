@@ -1,12 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { ButtonGroup } from '../../../components/ButtonGroup';
+import { StyleSheet } from 'react-native';
 import { ListMessage } from '../../../components/ListMessage';
 import { ListRow } from '../../../components/ListRow';
 import { Notice } from '../../../components/Notice';
+import { FilterBar } from '../../../components/trial/FilterBar';
 import type { Transcript } from '../../../data/core/entities';
-import { createStyles } from '../../../design/theme';
 import { SPACING } from '../../../design/tokens';
 import type {
   ImportPreview,
@@ -61,7 +60,6 @@ interface PreviewListProps {
 }
 
 export function PreviewList({ transcripts, list, preview, state }: PreviewListProps): ReactNode {
-  const styles = useStyles();
   const openOverlay = useOverlay();
   const [chosenTab, setChosenTab] = useState<Tab | null>(null);
   const tab = chosenTab ?? (preview.unsettledCount > 0 ? 'unsettled' : 'ranges');
@@ -70,11 +68,11 @@ export function PreviewList({ transcripts, list, preview, state }: PreviewListPr
     unsettled: preview.unsettledCount,
     titles: list.titleRows.length,
   };
-  const tabOptions = TABS.map((value) => {
-    const label = t(`trial.import.tabs.${value}`);
-    const total = counts[value];
-    return { value, label: total === null ? label : t('trial.labelWithCount', { label, total }) };
-  });
+  const tabOptions = TABS.map((value) => ({
+    value,
+    label: t(`trial.import.tabs.${value}`),
+    count: counts[value],
+  }));
 
   const correctRow = useAction(async (row: PreviewRow) => {
     const rows = preview.sections.flatMap((section) => section.rows);
@@ -121,15 +119,7 @@ export function PreviewList({ transcripts, list, preview, state }: PreviewListPr
 
   return (
     <>
-      <View style={styles.tabBar}>
-        <ButtonGroup
-          label={t('trial.set.filterLabel')}
-          options={tabOptions}
-          value={tab}
-          onChange={setChosenTab}
-          style={styles.tabs}
-        />
-      </View>
+      <FilterBar options={tabOptions} value={tab} onChange={setChosenTab} />
       <FlashList
         key={tab}
         data={listItems(tab, preview, list)}
@@ -143,13 +133,4 @@ export function PreviewList({ transcripts, list, preview, state }: PreviewListPr
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
-  tabBar: {
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.sm,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.border,
-  },
-  tabs: { maxWidth: 440 },
-  notice: { margin: SPACING.lg },
-}));
+const styles = StyleSheet.create({ notice: { margin: SPACING.lg } });

@@ -1,3 +1,4 @@
+import { xor } from 'es-toolkit';
 import { useState } from 'react';
 import type { LineRange } from '../../../data/core/lineRange';
 import {
@@ -11,7 +12,6 @@ import {
 import type { ImportTarget } from '../../../features/trial-designations/list-import/loadImportTarget';
 import type { DesignationList } from '../../../features/trial-designations/list-parser/designationList';
 import { useQuery, type Query } from '../../../hooks/useQuery';
-import { xor } from 'es-toolkit';
 
 export interface ImportPreviewState {
   /** Keeps the previous preview while the next is built, so that the list keeps its position. */

@@ -11,6 +11,7 @@ import { FONTS, getTint, SPACING } from '../../../design/tokens';
 import { useSizeClass } from '../../../design/useSizeClass';
 import type { LinkedDesignation } from '../../../features/trial-designations/loadTrialSet';
 
+export const LINE_HEIGHT = 32;
 const MAX_BAR_COUNT = 2;
 
 interface TestimonyLineProps {
@@ -79,7 +80,7 @@ export function TestimonyLine({ line, marks, isSelected, onPress }: TestimonyLin
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  line: { flexDirection: 'row', minHeight: 32 },
+  line: { flexDirection: 'row', minHeight: LINE_HEIGHT },
   gutter: { minWidth: 38, paddingTop: 7, paddingHorizontal: SPACING.sm },
   selectedGutter: { backgroundColor: colors.primary },
   number: { fontFamily: FONTS.mono, textAlign: 'right' },

@@ -1,7 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../../components/AppText';
 import { QueryView } from '../../../components/QueryView';
-import { SectionHeader } from '../../../components/SectionHeader';
 import {
   compareLinePositions,
   containsPosition,
@@ -11,10 +12,12 @@ import {
 } from '../../../data/core/lineRange';
 import type { SqlReader } from '../../../data/database/Database';
 import { getPages, type PositionedLine } from '../../../data/repositories/transcriptTextRepository';
+import { createStyles } from '../../../design/theme';
+import { SPACING } from '../../../design/tokens';
 import type { LinkedDesignation } from '../../../features/trial-designations/loadTrialSet';
 import { useQuery } from '../../../hooks/useQuery';
 import { t } from '../../../i18n';
-import { TestimonyLine } from './TestimonyLine';
+import { LINE_HEIGHT, TestimonyLine } from './TestimonyLine';
 
 const CONTEXT_PAGE_COUNT = 3;
 // The sticky page header covers the first of these.
@@ -56,6 +59,7 @@ export function TestimonyPane({
   selectedRange,
   onSelectLine,
 }: TestimonyPaneProps): ReactNode {
+  const styles = useStyles();
   // A fix changes the range by a few lines; reloading for it would lose the scroll position.
   const [initialRange] = useState(range);
   const rowsQuery = useQuery(loadRows, transcriptId, initialRange);
@@ -80,7 +84,11 @@ export function TestimonyPane({
                 onPress={() => onSelectLine({ page: row.page, line: row.line })}
               />
             ) : (
-              <SectionHeader title={t('trial.review.page', { page: row.page })} />
+              <View style={styles.pageHeader}>
+                <AppText variant="secondary" isSemibold role="heading">
+                  {t('trial.review.page', { page: row.page })}
+                </AppText>
+              </View>
             )
           }
         />
@@ -88,3 +96,14 @@ export function TestimonyPane({
     </QueryView>
   );
 }
+
+const useStyles = createStyles(({ colors }) => ({
+  pageHeader: {
+    minHeight: LINE_HEIGHT,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.lg,
+    backgroundColor: colors.surface,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
+}));

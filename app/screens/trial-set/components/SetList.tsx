@@ -1,17 +1,15 @@
 import { FlashList } from '@shopify/flash-list';
 import { countBy } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
-import { ButtonGroup } from '../../../components/ButtonGroup';
 import { EmptyState } from '../../../components/EmptyState';
 import { FooterBar } from '../../../components/FooterBar';
 import { QueryView } from '../../../components/QueryView';
 import { SectionHeader } from '../../../components/SectionHeader';
+import { FilterBar } from '../../../components/trial/FilterBar';
 import { useCompleteness } from '../../../components/trial/useCompleteness';
 import type { Transcript } from '../../../data/core/entities';
-import { createStyles } from '../../../design/theme';
-import { SPACING } from '../../../design/tokens';
 import { useSizeClass } from '../../../design/useSizeClass';
 import { formatDateAndVolume } from '../../../features/transcripts/transcriptLabels';
 import type { SetItem, TrialSetContents } from '../../../features/trial-designations/loadTrialSet';
@@ -34,7 +32,6 @@ function addHeaders(items: readonly SetItem[]): ListItem[] {
 }
 
 export function SetList({ issueCode, items }: TrialSetContents): ReactNode {
-  const styles = useStyles();
   const navigation = useAppNavigation();
   const { isCompact } = useSizeClass();
   const [filter, setFilter] = useState<Filter>('all');
@@ -46,12 +43,11 @@ export function SetList({ issueCode, items }: TrialSetContents): ReactNode {
   };
   const visibleItems = itemsByFilter[filter];
 
-  const filterOptions = FILTERS.map((value) => {
-    const label = t(`trial.set.filters.${value}`);
-    const isCounted = value !== 'incomplete' || query.value !== undefined;
-    const count = itemsByFilter[value].length;
-    return { value, label: isCounted ? t('trial.labelWithCount', { label, total: count }) : label };
-  });
+  const filterOptions = FILTERS.map((value) => ({
+    value,
+    label: t(`trial.set.filters.${value}`),
+    count: value === 'incomplete' && !query.value ? null : itemsByFilter[value].length,
+  }));
 
   function renderItem({ item }: { item: ListItem }): ReactNode {
     if ('designation' in item) {
@@ -92,15 +88,7 @@ export function SetList({ issueCode, items }: TrialSetContents): ReactNode {
   const buttonStyle = isCompact && styles.compactButton;
   return (
     <>
-      <View style={styles.filterBar}>
-        <ButtonGroup
-          label={t('trial.set.filterLabel')}
-          options={filterOptions}
-          value={filter}
-          onChange={setFilter}
-          style={styles.filter}
-        />
-      </View>
+      <FilterBar options={filterOptions} value={filter} onChange={setFilter} />
       {filter === 'incomplete' ? <QueryView query={query}>{renderList}</QueryView> : renderList()}
       <FooterBar>
         {filter === 'incomplete' && visibleItems.length > 1 ? (
@@ -143,13 +131,4 @@ export function SetList({ issueCode, items }: TrialSetContents): ReactNode {
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
-  filterBar: {
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.sm,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.border,
-  },
-  filter: { maxWidth: 440 },
-  compactButton: { flexGrow: 1 },
-}));
+const styles = StyleSheet.create({ compactButton: { flexGrow: 1 } });
