@@ -5,7 +5,15 @@ import {
   setDatabaseMode,
   tapControl,
 } from '../browser/previewActions';
-import { goToLine, openSampleTranscript, tapLine } from '../browser/readerActions';
+import {
+  getLine,
+  getListBox,
+  getSelectionBar,
+  goToLine,
+  openSampleTranscript,
+  scrollByWheel,
+  tapLine,
+} from '../browser/readerActions';
 import { generatePdfPreview, leavePreview, waitForPdfPreview } from '../browser/reportActions';
 import { captureScreenshot } from './captureScreenshot';
 
@@ -97,10 +105,11 @@ test('impeachment slide', async ({ page }) => {
   await captureScreenshot(page, 'report-slide');
 
   await tapControl(page, 'Back');
-  await goToLine(page, '5:1');
-  await tapLine(page, '5:2');
-  await goToLine(page, '9:1');
-  await tapLine(page, '9:2');
+  await expect(getSelectionBar(page)).toBeVisible();
+  await scrollByWheel(page, 2500);
+  await expect(getLine(page, '22:4')).toBeHidden();
+  const listBox = await getListBox(page);
+  await page.touchscreen.tap(listBox.x + 16, listBox.y + listBox.height / 3);
   await tapControl(page, 'Slide');
   await expect(page.getByText(/too long to read on one slide/)).toBeVisible();
   await captureScreenshot(page, 'report-slide-too-long');

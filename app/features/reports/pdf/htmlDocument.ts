@@ -6,7 +6,7 @@ const SANS_FONT = 'Helvetica,Arial,Roboto,sans-serif';
 export const SERIF_FONT = 'Georgia,"Times New Roman","Noto Serif",serif';
 export const MONOSPACE_FONT = 'Menlo,"Liberation Mono","Droid Sans Mono",monospace';
 
-export const TEXT_COLOR = '#16191d';
+const TEXT_COLOR = '#16191d';
 export const SECONDARY_COLOR = '#555c66';
 export const RULE_COLOR = '#c9cdd3';
 
