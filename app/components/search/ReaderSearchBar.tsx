@@ -36,11 +36,13 @@ interface ReaderSearchBarProps {
 
 interface ReaderResult extends SearchResult {
   matchesOfHits: MatchedText[][];
+  /** -1 if the reading position is past a capped result, which then does not move the Reader. */
   initialIndex: number;
 }
 
 function formatPosition({ hits, isCapped }: ReaderResult, currentIndex: number): string {
   if (hits.length === 0) return t('search.reader.noMatches');
+  if (currentIndex < 0) return t('search.reader.cappedCount', { count: hits.length });
   const values = { position: currentIndex + 1, count: hits.length };
   return t(isCapped ? 'search.reader.cappedPosition' : 'search.reader.position', values);
 }
@@ -65,7 +67,12 @@ export function ReaderSearchBar(props: ReaderSearchBarProps): ReactNode {
     const nextIndex = hits.findIndex(
       ({ range }) => compareLinePositions(range.start, position) >= 0,
     );
-    return { hits, isCapped, matchesOfHits, initialIndex: Math.max(0, nextIndex) };
+    return {
+      hits,
+      isCapped,
+      matchesOfHits,
+      initialIndex: nextIndex < 0 && !isCapped ? 0 : nextIndex,
+    };
   });
   const result = task.value;
   const hitCount = result?.hits.length ?? 0;
@@ -85,7 +92,8 @@ export function ReaderSearchBar(props: ReaderSearchBarProps): ReactNode {
 
   function stepHit(step: 1 | -1): void {
     Keyboard.dismiss();
-    if (result) setSelection({ result, index: (currentIndex + step + hitCount) % hitCount });
+    if (result)
+      setSelection({ result, index: (Math.max(-1, currentIndex + step) + hitCount) % hitCount });
   }
 
   const closeButton = (

@@ -4,11 +4,12 @@
 const PRINTABLE_ASCII = /^[ -~]*$/;
 const SOFT_HYPHEN_INSIDE_WORD = /(?<=\p{L})\u00ad(?=\p{L})/gu;
 const INVISIBLE_OR_ACCENT = /[\u0300-\u036f]|[\u200b-\u200f\u202a-\u202e\u2060\ufeff]/g;
-const NON_ASCII_SYMBOL = /[^\s\p{ASCII}\p{L}\p{N}\p{M}]/gu;
+const NON_ASCII_SYMBOL = /[^\s\p{ASCII}\p{L}\p{Nd}\p{M}]/gu;
 
 const REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   [/[‘’‚‛′ʼ´]/g, "'"],
   [/[“”„‟″]/g, '"'],
+  [/…/g, '...'],
   // A phone keyboard turns the reporter's "--" into an em dash.
   [/[—―]/g, '--'],
   // Reporting software also writes a printed hyphen as a soft one.
@@ -30,6 +31,7 @@ function foldCharacters(text: string): string {
     .normalize('NFKD')
     .toLowerCase()
     .replace(INVISIBLE_OR_ACCENT, '')
+    .replaceAll('⁄', '/')
     .replaceAll('ς', 'σ')
     .replaceAll('ß', 'ss')
     .replace(/\s/g, ' ');

@@ -46,6 +46,8 @@ test.each([
   ['a soft hyphen inside a word', 'the con\u00adtract', 'contract'],
   ['a soft hyphen as a dash', 'I mean -\u00ad', 'mean --'],
   ['a dash that the keyboard changed', 'I -- I did', 'I — I'],
+  ['an ellipsis', 'wait…', 'wait...'],
+  ['a fraction', 'a ½ inch', '1/2'],
   ['a ligature', 'the ﬁle', 'file'],
   ['Greek capitals', 'ΟΔΟΣΤΡΩΜΑ', 'οδος'],
   ['one character', 'the jig', 'j'],

@@ -26,7 +26,7 @@ interface SearchResultsProps {
 
 export function SearchResults({ store, isSearching }: SearchResultsProps): ReactNode {
   const styles = useStyles();
-  const { isWide } = useSizeClass();
+  const { isWide, isShort } = useSizeClass();
   const listRef = useRef<FlashListRef<ResultRow>>(null);
   const [visibleTranscriptId, setVisibleTranscriptId] = useState<string>();
   const hits = useStore(store, (state) => state.hits);
@@ -49,6 +49,19 @@ export function SearchResults({ store, isSearching }: SearchResultsProps): React
       isSearching={isSearching}
     />
   );
+  // These scroll away, since a phone has few rows to spare in landscape or above its keyboard.
+  const listHeader = (
+    <>
+      {!isWide && isShort && summary}
+      {isCapped && (
+        <Notice
+          tone="warning"
+          message={t('search.capped', { count: hits.length })}
+          style={styles.notice}
+        />
+      )}
+    </>
+  );
   return (
     <View style={styles.columns}>
       {isWide && (
@@ -62,20 +75,14 @@ export function SearchResults({ store, isSearching }: SearchResultsProps): React
         </View>
       )}
       <View style={styles.results}>
-        {!isWide && summary}
-        {isCapped && (
-          <Notice
-            tone="warning"
-            message={t('search.capped', { count: hits.length })}
-            style={styles.notice}
-          />
-        )}
+        {!isWide && !isShort && summary}
         <FlashList
           ref={listRef}
           testID="search-results"
           data={rows}
           getItemType={(row) => row.kind}
-          stickyHeaderIndices={headingIndexes}
+          ListHeaderComponent={listHeader}
+          stickyHeaderIndices={isShort ? undefined : headingIndexes}
           maintainVisibleContentPosition={{ disabled: true }}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"

@@ -1,21 +1,11 @@
 import { useMemo } from 'react';
 import { useSearchTask, type SearchTask } from '../../../components/search/useSearchTask';
 import type { Scope, Transcript } from '../../../data/core/entities';
-import { getWitnessKey } from '../../../data/core/names';
+import { isInScope } from '../../../data/core/scope';
 import type { SearchRequest } from '../../../features/search/parseQuery';
 import { searchTranscripts, type SearchResult } from '../../../features/search/searchTranscripts';
 import { useData } from '../../../hooks/appContext';
 import { createResultStore, type ResultStore } from '../stores/resultStore';
-
-function selectTranscripts(
-  transcripts: readonly Transcript[],
-  scope: Scope,
-): readonly Transcript[] {
-  if (scope.kind === 'case') return transcripts;
-  if (scope.kind === 'transcript') return transcripts.filter(({ id }) => id === scope.transcriptId);
-  const witnessKey = getWitnessKey(scope.deponent);
-  return transcripts.filter(({ deponent }) => getWitnessKey(deponent) === witnessKey);
-}
 
 /**
  * Searches as the inputs change. Of the transcripts, only their text and labels count as an input,
@@ -29,7 +19,7 @@ export function useCaseSearch(
 ): SearchTask<ResultStore> {
   const data = useData();
   const { transcripts, scopeKey } = useMemo(() => {
-    const inScope = selectTranscripts(caseTranscripts ?? [], scope);
+    const inScope = (caseTranscripts ?? []).filter((transcript) => isInScope(transcript, scope));
     const versions = inScope.map((item) => [item.filePath, item.deponent, item.date, item.volume]);
     return { transcripts: inScope, scopeKey: JSON.stringify([scope, versions]) };
   }, [caseTranscripts, scope]);

@@ -40,7 +40,7 @@ export function WordRow({ entry, onPress }: WordRowProps): ReactNode {
           </AppText>
           <CountLabel count={occurrenceCount} />
         </View>
-        <AppText variant="secondary" color="primary" style={!isCompact && styles.texts}>
+        <AppText variant="secondary" color="textSecondary" style={!isCompact && styles.texts}>
           {formatCitations(entry)}
         </AppText>
       </View>
