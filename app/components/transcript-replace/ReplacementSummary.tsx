@@ -94,7 +94,7 @@ function Version({
       <AppText variant="caption" color="textSecondary">
         {label}
       </AppText>
-      <AppText isSemibold numberOfLines={2} ellipsizeMode="middle">
+      <AppText isSemibold numberOfLines={2}>
         {fileName}
       </AppText>
       <AppText variant="secondary" color="textSecondary">

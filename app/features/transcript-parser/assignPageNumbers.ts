@@ -1,5 +1,6 @@
 import type { PageStructure } from './findPageStructure';
 import { isSpeech } from './findRunningRows';
+import { forEachInBatches, ROW_BATCH_SIZE, type YieldPoint } from './forEachInBatches';
 import { getTextAfterPrefix } from './parseLinePrefix';
 import type { PageRows, Row } from './parserTypes';
 import { TranscriptRejectionError } from './TranscriptRejectionError';
@@ -23,24 +24,23 @@ const pageDistance: Distance = (fromIndex, toIndex) => toIndex - fromIndex;
  * `sheetsByGap` holds the sheets without line numbers, which can use up page numbers too. Title
  * pages that precede page 1 get numbers below 1.
  */
-export function assignPageNumbers(
+export async function assignPageNumbers(
   structure: PageStructure,
   sheetsByGap: readonly (readonly Row[][])[],
   hasFilingStamps: boolean,
-): number[] {
+  yieldPoint: YieldPoint,
+): Promise<number[]> {
   const { pages, printed } = structure;
   // A page's position among all sheets, from 1.
-  let sheetCount = 0;
-  const sheetNumbers = pages.map((_, pageIndex) => {
-    const sheets = sheetsByGap[pageIndex] ?? [];
-    sheetCount += 1 + sheets.filter((sheet) => sheet.length >= MIN_SHEET_ROW_COUNT).length;
-    return sheetCount;
+  const sheetNumbers: number[] = [];
+  const knownPages: KnownPage[] = [];
+  await forEachInBatches(pages, ROW_BATCH_SIZE, yieldPoint, (_, index) => {
+    const sheets = (sheetsByGap[index] ?? []).filter(({ length }) => length >= MIN_SHEET_ROW_COUNT);
+    sheetNumbers.push((sheetNumbers[index - 1] ?? 0) + sheets.length + 1);
+    const number = printed?.numbers[index];
+    if (number) knownPages.push({ index, page: number.value });
   });
 
-  const knownPages = pages.flatMap((_, index) => {
-    const number = printed?.numbers[index];
-    return number ? [{ index, page: number.value }] : [];
-  });
   if (knownPages.length === 0) {
     if (!hasFilingStamps && isPagedByFormFeeds(structure)) return sheetNumbers;
     throw new TranscriptRejectionError(
@@ -60,12 +60,12 @@ export function assignPageNumbers(
   const sheetDistance: Distance = (from, to) => (sheetNumbers[to] ?? 0) - (sheetNumbers[from] ?? 0);
   let nextKnownIndex = 0;
   return pages.map((page, index) => {
-    const [previous, next] = [knownPages[nextKnownIndex - 1], knownPages[nextKnownIndex]];
+    const next = knownPages[nextKnownIndex];
     if (next?.index === index) {
       nextKnownIndex += 1;
       return next.page;
     }
-    const pageNumber = inferPageNumber(index, previous, next, sheetDistance);
+    const pageNumber = inferPageNumber(index, knownPages[nextKnownIndex - 1], next, sheetDistance);
     if (pageNumber === null || (pageNumber < 1 && hasSpeech(page)))
       throw createMissingNumberError(page);
     return pageNumber;

@@ -43,7 +43,7 @@ export async function parseTranscriptFile(
   const structure = await findPageStructure(rows, yieldPoint);
   onProgress?.(0.7);
   const sheetsByGap = await divideGaps(structure, yieldPoint);
-  const pageNumbers = assignPageNumbers(structure, sheetsByGap, hasFilingStamps);
+  const pageNumbers = await assignPageNumbers(structure, sheetsByGap, hasFilingStamps, yieldPoint);
   await assertNoDisplacedPageNumbers(structure.pages, pageNumbers, yieldPoint);
   const pages = await buildPages(structure, pageNumbers, sheetsByGap, yieldPoint);
   onProgress?.(1);
