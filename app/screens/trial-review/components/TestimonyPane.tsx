@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { QueryView } from '../../../components/QueryView';
 import {
@@ -22,6 +22,7 @@ import { LINE_HEIGHT, TestimonyLine } from './TestimonyLine';
 const CONTEXT_PAGE_COUNT = 3;
 // The sticky page header covers the first of these.
 const LEADING_ROW_COUNT = 3;
+const LARGE_FONT_SCALE = 1.3;
 
 type Row = PositionedLine | { page: number };
 
@@ -60,6 +61,8 @@ export function TestimonyPane({
   onSelectLine,
 }: TestimonyPaneProps): ReactNode {
   const styles = useStyles();
+  // With large text, the leading rows alone could fill the pane.
+  const leadingRowCount = useWindowDimensions().fontScale > LARGE_FONT_SCALE ? 1 : LEADING_ROW_COUNT;
   // A fix changes the range by a few lines; reloading for it would lose the scroll position.
   const [initialRange] = useState(range);
   const rowsQuery = useQuery(loadRows, transcriptId, initialRange);
@@ -71,7 +74,7 @@ export function TestimonyPane({
       {(rows) => (
         <FlashList
           data={rows}
-          initialScrollIndex={Math.max(0, findStartIndex(rows) - LEADING_ROW_COUNT)}
+          initialScrollIndex={Math.max(0, findStartIndex(rows) - leadingRowCount)}
           stickyHeaderIndices={rows.flatMap((row, index) => ('line' in row ? [] : index))}
           keyExtractor={(row) => ('line' in row ? formatLinePosition(row) : String(row.page))}
           getItemType={(row) => ('line' in row ? 'line' : 'page')}
