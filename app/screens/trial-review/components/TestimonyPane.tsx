@@ -62,7 +62,8 @@ export function TestimonyPane({
 }: TestimonyPaneProps): ReactNode {
   const styles = useStyles();
   // With large text, the leading rows alone could fill the pane.
-  const leadingRowCount = useWindowDimensions().fontScale > LARGE_FONT_SCALE ? 1 : LEADING_ROW_COUNT;
+  const leadingRowCount =
+    useWindowDimensions().fontScale > LARGE_FONT_SCALE ? 1 : LEADING_ROW_COUNT;
   // A fix changes the range by a few lines; reloading for it would lose the scroll position.
   const [initialRange] = useState(range);
   const rowsQuery = useQuery(loadRows, transcriptId, initialRange);
