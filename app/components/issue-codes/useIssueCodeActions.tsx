@@ -41,7 +41,7 @@ export function useIssueCodeActions(
         { label: t('common.edit'), icon: 'pencil-outline', run: () => showEditCodeForm(issueCode) },
         issueCode.trialSet !== null && {
           label: t('issueCodes.testimony.openTrialSet'),
-          icon: 'scale-outline',
+          icon: 'swap-horizontal-outline',
           run: () => navigation.navigate('TrialSet', params),
         },
         {

@@ -52,7 +52,7 @@ export function IssueTestimonyScreen({
         <FooterBar>
           <Button
             label={t('issueCodes.testimony.openTrialSet')}
-            icon="scale-outline"
+            icon="swap-horizontal-outline"
             onPress={() => navigation.navigate('TrialSet', route.params)}
           />
         </FooterBar>
