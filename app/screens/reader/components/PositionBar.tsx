@@ -15,8 +15,8 @@ import { pauseHandsFree } from '../stores/panelStore';
 import { usePanels, useReaderStores, useViewport } from '../stores/readerStores';
 import { DesignationMarks } from './DesignationMarks';
 import { PageSlider } from './PageSlider';
+import { BAR_FONT_SCALE } from './ToolRow';
 
-const LABEL_FONT_SCALE = 1.4;
 const LABEL_CHARACTER_WIDTH = 7;
 
 /** The hands-free button, the position slider and the current page:line. */
@@ -69,8 +69,8 @@ export function PositionBar(): ReactNode {
           { minWidth: longestLabel.length * LABEL_CHARACTER_WIDTH + SPACING.md },
         ]}
       >
-        <AppText variant="secondary" color="textSecondary" maxFontSizeMultiplier={LABEL_FONT_SCALE}>
-          <AppText variant="secondary" isSemibold maxFontSizeMultiplier={LABEL_FONT_SCALE}>
+        <AppText variant="secondary" color="textSecondary" maxFontSizeMultiplier={BAR_FONT_SCALE}>
+          <AppText variant="secondary" isSemibold maxFontSizeMultiplier={BAR_FONT_SCALE}>
             {labels.position}
           </AppText>
           {t('reader.position.ofLastPage', labels)}

@@ -15,7 +15,7 @@ import { t } from '../../../i18n';
 import { useDesignateSelection } from '../hooks/useDesignateSelection';
 import { useSelectionTools } from '../hooks/useSelectionTools';
 import { useReaderStores, useSelection } from '../stores/readerStores';
-import { ToolRow } from './ToolRow';
+import { BAR_FONT_SCALE, ToolRow } from './ToolRow';
 
 /** The width, at the default text size, that the bar needs to float in one row. */
 export const FLOATING_BAR_WIDTH = 700;
@@ -63,8 +63,10 @@ function RangeBar({ range, isFloating }: { range: LineRange; isFloating: boolean
     >
       <View style={styles.mainRow}>
         <View style={isFloating ? styles.stackedSummary : styles.inlineSummary}>
-          <AppText isSemibold>{citation}</AppText>
-          <AppText variant="caption" color="textSecondary">
+          <AppText isSemibold maxFontSizeMultiplier={BAR_FONT_SCALE}>
+            {citation}
+          </AppText>
+          <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={BAR_FONT_SCALE}>
             {lineCount}
           </AppText>
         </View>

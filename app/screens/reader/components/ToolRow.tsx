@@ -6,6 +6,9 @@ import { Touchable } from '../../../components/Touchable';
 import { RADIUS, SPACING, TOUCH_TARGET, type ColorName } from '../../../design/tokens';
 import { useAction } from '../../../hooks/useAction';
 
+/** The Reader's bars follow the system text size only this far, to leave room for the text. */
+export const BAR_FONT_SCALE = 1.4;
+
 export interface Tool {
   label: string;
   /** Explains a short label to screen readers. */
@@ -37,7 +40,7 @@ export function ToolRow({ tools, isStretched = false, style }: ToolRowProps): Re
           style={[styles.tool, isStretched ? styles.stretchedTool : styles.paddedTool]}
         >
           <Icon name={tool.icon} size={21} color={tool.color} />
-          <AppText variant="caption" color={tool.color}>
+          <AppText variant="caption" color={tool.color} maxFontSizeMultiplier={BAR_FONT_SCALE}>
             {tool.label}
           </AppText>
         </Touchable>
@@ -57,6 +60,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.control,
   },
-  stretchedTool: { flexGrow: 1 },
+  stretchedTool: { flexGrow: 1, paddingHorizontal: 2 },
   paddedTool: { minWidth: 52, paddingHorizontal: 6 },
 });

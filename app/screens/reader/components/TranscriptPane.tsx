@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACING } from '../../../design/tokens';
+import { useSizeClass } from '../../../design/useSizeClass';
 import { useSelection } from '../stores/readerStores';
 import { TranscriptList } from '../transcript-list/TranscriptList';
 import { HandsFreeBar } from './HandsFreeBar';
@@ -16,9 +17,11 @@ interface TranscriptPaneProps {
 /** The transcript with the bars over and below it. */
 export function TranscriptPane({ width, hasPositionBar }: TranscriptPaneProps): ReactNode {
   const { fontScale } = useWindowDimensions();
+  const { isShort } = useSizeClass();
   const hasSelection = useSelection((state) => state.range !== null);
   const isBarFloating = width >= FLOATING_BAR_WIDTH * Math.max(1, fontScale);
   const isBarDocked = hasSelection && !isBarFloating;
+  const showsPositionBar = hasPositionBar && !isBarDocked && !(hasSelection && isShort);
 
   return (
     <>
@@ -30,7 +33,7 @@ export function TranscriptPane({ width, hasPositionBar }: TranscriptPaneProps): 
         </View>
       </View>
       {isBarDocked && <SelectionBar isFloating={false} />}
-      {hasPositionBar && !isBarDocked && (
+      {showsPositionBar && (
         <>
           <HandsFreeBar />
           <PositionBar />

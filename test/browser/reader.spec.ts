@@ -1,0 +1,168 @@
+import { expect, test } from '@playwright/test';
+import { openSampleCase, tapControl } from './previewActions';
+import {
+  expectLineAtTop,
+  getLine,
+  getLineOffset,
+  getLinePoint,
+  getListBox,
+  getPositionButton,
+  getSelectionBar,
+  goToLine,
+  openSampleTranscript,
+  openTool,
+  readPosition,
+  scrollByWheel,
+  startTouch,
+  tapLine,
+  waitForRowsAbove,
+} from './readerActions';
+
+const countLinesTo = ({ page, line }) => page * 25 + line;
+const isScreenAwake = (page) => page.evaluate(() => globalThis.previewControls.isScreenAwake);
+
+test('the three ways to select work by touch, and a designation survives a reload', async ({
+  page,
+}) => {
+  await openSampleTranscript(page);
+  const selectionBar = getSelectionBar(page);
+
+  await test.step('tap the first and the last line', async () => {
+    await tapLine(page, '22:3');
+    await tapLine(page, '22:13', { isOnText: true });
+    await expect(selectionBar).toContainText('22:3–22:13');
+    await tapControl(page, 'Clear selection');
+  });
+
+  await test.step('press and hold an answer', async () => {
+    const touch = await startTouch(page, await getLinePoint(page, '22:6', { isOnText: true }));
+    await expect(selectionBar).toContainText('22:3–22:6');
+    await touch.end();
+    await tapControl(page, 'Clear selection');
+  });
+
+  await test.step('drag along the numbers, scrolling at the edge', async () => {
+    const startPoint = await getLinePoint(page, '22:12');
+    const touch = await startTouch(page, startPoint);
+    await touch.moveTo(await getLinePoint(page, '22:15'));
+    await expect(selectionBar).toContainText('22:12–22:15');
+    const listBox = await getListBox(page);
+    await touch.moveTo({ x: startPoint.x, y: listBox.y + listBox.height - 20 });
+    await expect(selectionBar).toContainText(/22:12–2[4-9]:/);
+    await touch.moveTo(startPoint);
+    await touch.end();
+  });
+
+  const [citation] = (await selectionBar.textContent()).match(/22:12–\d+:/);
+  await tapControl(page, 'Designate');
+  await page.getByRole('dialog').getByText('Damages').tap();
+  await expect(selectionBar).toBeHidden();
+  await goToLine(page, '22:11');
+  await tapControl(page, 'Back');
+  await expect(page.getByText(/^22:11 · /)).toBeVisible();
+
+  await openSampleCase(page);
+  await tapControl(page, /^Continue reading/);
+  await expectLineAtTop(page, '22:11');
+  await tapLine(page, '22:12', { isOnText: true });
+  await expect(page.getByRole('group', { name: `Damages ${citation}` })).toBeVisible();
+});
+
+test('jumps land exactly, and the line stays through every change of layout', async ({ page }) => {
+  await openSampleTranscript(page);
+  for (const citation of ['3:17', '40:20', '25:6']) {
+    await goToLine(page, citation);
+    await waitForRowsAbove(page);
+    await expectLineAtTop(page, citation);
+  }
+
+  await openTool(page, 'Text settings');
+  for (let stepCount = 0; stepCount < 4; stepCount += 1) await tapControl(page, 'Larger text');
+  await tapControl(page, 'Close');
+  await waitForRowsAbove(page);
+  await expectLineAtTop(page, '25:6');
+
+  const { width, height } = page.viewportSize();
+  await page.setViewportSize({ width: height, height: width });
+  await expect.poll(async () => (await getListBox(page))?.width).toBe(height);
+  await waitForRowsAbove(page);
+  await expectLineAtTop(page, '25:6');
+
+  await tapControl(page, 'Back to 40:20');
+  await expectLineAtTop(page, '40:20');
+});
+
+test('rows added above the viewport do not displace wrapped lines', async ({ page }) => {
+  test.skip(page.viewportSize().width > 700, 'The phone, where lines wrap, is the harder case');
+  await openSampleTranscript(page);
+  await openTool(page, 'Text settings');
+  for (let stepCount = 0; stepCount < 4; stepCount += 1) await tapControl(page, 'Larger text');
+  await tapControl(page, 'Close');
+  await waitForRowsAbove(page);
+  const stepDistance = 400;
+  for (let stepCount = 0; stepCount < 12; stepCount += 1) {
+    const { citation } = await readPosition(page);
+    const expectedOffset = (await getLineOffset(page, citation)) + stepDistance;
+    await scrollByWheel(page, -stepDistance);
+    await expect(getPositionButton(page)).not.toHaveText(`${citation} of 40`);
+    expect(Math.abs((await getLineOffset(page, citation)) - expectedOffset)).toBeLessThan(15);
+  }
+});
+
+test('reading at 22:10, an exhibit opens and closes without moving the transcript', async ({
+  page,
+}) => {
+  await openSampleTranscript(page);
+  await waitForRowsAbove(page);
+  await scrollByWheel(page, await getLineOffset(page, '22:10'));
+  await expect(getPositionButton(page)).toHaveText('22:10 of 40');
+
+  await page.getByRole('link', { name: 'Exhibit', exact: true }).first().tap();
+  await expect(page.getByText(/Page 1 of 3/)).toBeVisible();
+  await expectLineAtTop(page, '22:10');
+  await tapControl(page, 'Next mention');
+  await expect(getLine(page, '32:23')).toBeInViewport();
+
+  await tapControl(page, 'Close exhibits');
+  await expect(getPositionButton(page)).toHaveText('22:10 of 40');
+  await expectLineAtTop(page, '22:10');
+});
+
+test('hands-free reading keeps its speed, pauses on touch and stops at the end', async ({
+  page,
+}) => {
+  test.skip(page.viewportSize().width > 700, 'The phone, where lines wrap, is the harder case');
+  await openSampleTranscript(page);
+  await tapControl(page, 'Read hands-free');
+  await expect.poll(() => isScreenAwake(page)).toBe(true);
+  const sliderBox = await page.getByRole('slider', { name: 'Lines a second' }).boundingBox();
+  const touch = await startTouch(page, {
+    x: sliderBox.x + sliderBox.width / 2,
+    y: sliderBox.y + 22,
+  });
+  await touch.moveTo({ x: sliderBox.x + sliderBox.width, y: sliderBox.y + 22 });
+  await touch.end();
+  await expect(page.getByText('10 lines a second')).toBeVisible();
+
+  // The rate is distance over the page's own clock, so the machine's load does not affect it.
+  const start = await readPosition(page);
+  await expect
+    .poll(async () => countLinesTo(await readPosition(page)) - countLinesTo(start))
+    .toBeGreaterThan(45);
+  const end = await readPosition(page);
+  const linesPerSecond =
+    (1000 * (countLinesTo(end) - countLinesTo(start))) / (end.timeMs - start.timeMs);
+  expect(Math.abs(linesPerSecond - 10)).toBeLessThan(1);
+
+  const listBox = await getListBox(page);
+  await page.touchscreen.tap(listBox.x + listBox.width / 2, listBox.y + 100);
+  await expect(page.getByText('Paused')).toBeVisible();
+  await expect(getSelectionBar(page)).toBeHidden();
+  expect(await isScreenAwake(page)).toBe(false);
+
+  await goToLine(page, '40:2');
+  await tapControl(page, 'Read hands-free');
+  await expect(page.getByRole('button', { name: 'Stop hands-free reading' })).toBeHidden();
+  await expect(page.getByText('End of transcript')).toBeInViewport();
+  expect(await isScreenAwake(page)).toBe(false);
+});
