@@ -40,6 +40,8 @@ const SCREEN_OPTIONS: StackNavigationOptions = {
   cardStyle: { flex: 1 },
   cardStyleInterpolator: CardStyleInterpolators.forHorizontalIOS,
   transitionSpec: { open: SLIDE, close: SLIDE },
+  // A detached screen can measure as zero, and FlashList then renders every row and loses its offset.
+  detachPreviousScreen: false,
 };
 
 // iOS's back swipe starts on the line numbers, where a drag selects lines.
