@@ -1,6 +1,8 @@
+import { Mutex } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
 import { openDatabaseAsync } from 'expo-sqlite';
 import type { DataServices } from '../services';
+import type { SqlDatabase } from '../sqlDatabase';
 import { createDeviceFileSystem } from './deviceFileSystem';
 
 const CONNECTION_OPTIONS = {
@@ -9,12 +11,37 @@ const CONNECTION_OPTIONS = {
   finalizeUnusedStatementsBeforeClosing: false,
 };
 
+/**
+ * expo-sqlite keeps a statement open across several native calls, and the open statements of a
+ * connection share one snapshot. A read that overlapped an older one would miss a committed write.
+ */
+function serializeStatements(connection: SqlDatabase): SqlDatabase {
+  const mutex = new Mutex();
+  async function runExclusively<Result>(operation: () => Promise<Result>): Promise<Result> {
+    await mutex.acquire();
+    try {
+      return await operation();
+    } finally {
+      mutex.release();
+    }
+  }
+  return {
+    execAsync: (source) => runExclusively(() => connection.execAsync(source)),
+    runAsync: (source, parameters) => runExclusively(() => connection.runAsync(source, parameters)),
+    getAllAsync: (source, parameters) =>
+      runExclusively(() => connection.getAllAsync(source, parameters)),
+    closeAsync: () => runExclusively(() => connection.closeAsync()),
+  };
+}
+
 export function createDeviceDataServices(dataDirectoryName: string): DataServices {
   const fileSystem = createDeviceFileSystem(dataDirectoryName);
   return {
     fileSystem,
     generateId: randomUUID,
-    openDatabaseConnection: () =>
-      openDatabaseAsync('pageline.db', CONNECTION_OPTIONS, fileSystem.dataDirectoryUri),
+    openDatabaseConnection: async () =>
+      serializeStatements(
+        await openDatabaseAsync('pageline.db', CONNECTION_OPTIONS, fileSystem.dataDirectoryUri),
+      ),
   };
 }
