@@ -16,6 +16,7 @@ export function AppText({
   variant = 'body',
   color = 'text',
   isSemibold = false,
+  'aria-live': ariaLive,
   style,
   ...textProps
 }: AppTextProps): ReactNode {
@@ -23,6 +24,8 @@ export function AppText({
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
+      // Unlike View, the native Text does not translate aria-live.
+      accessibilityLiveRegion={ariaLive === 'off' ? 'none' : ariaLive}
       {...textProps}
       style={[
         TYPOGRAPHY[variant],

@@ -4,6 +4,7 @@ import { useTheme } from '../design/theme';
 import { getTint, RADIUS, SPACING, type ColorName } from '../design/tokens';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { useAnnouncement } from './useAnnouncement';
 
 const TONES = {
   info: { icon: 'information-circle-outline', color: 'primary' },
@@ -25,13 +26,15 @@ interface NoticeProps {
 export function Notice({ tone = 'info', icon, message, style, children }: NoticeProps): ReactNode {
   const { colors } = useTheme();
   const { color } = TONES[tone];
+  const isError = tone === 'error';
+  useAnnouncement(isError ? message : null);
   return (
     <View style={[styles.notice, { backgroundColor: getTint(colors[color], 0.1) }, style]}>
       <Icon name={icon ?? TONES[tone].icon} size={20} color={color} />
       <AppText
         variant="secondary"
-        role={tone === 'error' ? 'alert' : undefined}
-        aria-live="polite"
+        role={isError ? 'alert' : undefined}
+        aria-live={isError ? undefined : 'polite'}
         style={styles.message}
       >
         {message}

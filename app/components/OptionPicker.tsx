@@ -85,7 +85,8 @@ function WheelSheet({
 }
 
 const useStyles = createStyles(() => ({
-  invisiblePicker: { position: 'absolute', width: '100%', height: '100%', opacity: 0 },
+  // TalkBack skips a view whose opacity is 0.
+  invisiblePicker: { position: 'absolute', width: '100%', height: '100%', opacity: 0.01 },
   wheelItem: { fontFamily: FONTS.regular, fontSize: TYPOGRAPHY.title.fontSize },
   doneButton: { margin: SPACING.lg },
 }));

@@ -4,6 +4,7 @@ import { createStyles } from '../design/theme';
 import { RADIUS, SPACING } from '../design/tokens';
 import { AppText } from './AppText';
 import { AppTextInput, type AppTextInputProps } from './AppTextInput';
+import { useAnnouncement } from './useAnnouncement';
 
 interface TextFieldProps extends AppTextInputProps {
   label: string;
@@ -51,9 +52,10 @@ export function TextField({
 }
 
 export function FieldError({ message }: { message?: string | null }): ReactNode {
+  useAnnouncement(message);
   if (!message) return null;
   return (
-    <AppText variant="secondary" color="danger" role="alert" aria-live="polite">
+    <AppText variant="secondary" color="danger" role="alert">
       {message}
     </AppText>
   );

@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import {
   BackHandler,
-  KeyboardAvoidingView,
   Pressable,
   StyleSheet,
+  useWindowDimensions,
   View,
   type StyleProp,
   type ViewStyle,
@@ -26,7 +26,7 @@ interface OverlayFrameProps {
   children: ReactNode;
 }
 
-/** The scrim, card, entry animation and keyboard handling that Dialog and Sheet share. */
+/** The scrim, card, entry animation and back handling that Dialog and Sheet share. */
 export function OverlayFrame({
   label,
   onDismiss,
@@ -36,6 +36,8 @@ export function OverlayFrame({
   children,
 }: OverlayFrameProps): ReactNode {
   const styles = useStyles();
+  // The scrim extends behind the keyboard, which is translucent on iOS.
+  const { height: minHeight } = useWindowDimensions();
   const entryProgress = useSharedValue(0);
   const handleBackPress = useEffectEvent(() => {
     onDismiss();
@@ -55,8 +57,10 @@ export function OverlayFrame({
   }));
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-      <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimAnimation]} />
+    <>
+      <Animated.View
+        style={[StyleSheet.absoluteFill, styles.scrim, { minHeight }, scrimAnimation]}
+      />
       <View style={[styles.fill, containerStyle]}>
         <Pressable
           aria-hidden
@@ -74,7 +78,7 @@ export function OverlayFrame({
           {children}
         </Animated.View>
       </View>
-    </KeyboardAvoidingView>
+    </>
   );
 }
 

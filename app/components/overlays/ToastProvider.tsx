@@ -58,8 +58,13 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
   return (
     <ToastContext value={controls}>
       {children}
-      {toast && (
-        <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.layer]}>
+      {/* Always mounted: KeyboardAvoidingView misses a keyboard that is open when it mounts. */}
+      <KeyboardAvoidingView
+        behavior="padding"
+        testID="toast-layer"
+        style={[StyleSheet.absoluteFill, styles.layer]}
+      >
+        {toast && (
           <View style={[styles.toast, { marginBottom: insets.bottom + BOTTOM_OFFSET }]}>
             {toast.isError && <Icon name="alert-circle" size={20} color="inverseText" />}
             <AppText
@@ -84,8 +89,8 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
               onPress={() => setToast(null)}
             />
           </View>
-        </KeyboardAvoidingView>
-      )}
+        )}
+      </KeyboardAvoidingView>
     </ToastContext>
   );
 }
