@@ -11,14 +11,16 @@ const startsEmpty =
 // The two modes keep separate data, so that switching between them loses nothing.
 const DATA_DIRECTORY_NAME = startsEmpty ? 'PagelineEmpty' : 'PagelineSample';
 
+// Each platform's bundle keeps only its own branch, so the browser never resolves a native module.
 async function createPlatformServices(): Promise<AppServices> {
   if (Platform.OS === 'web') {
     const { createBrowserServices } = await import('./browser/createBrowserServices');
     return createBrowserServices(DATA_DIRECTORY_NAME);
+  } else {
+    const { createDeviceServices } = await import('../app/platform/device/createDeviceServices');
+    const services = createDeviceServices(DATA_DIRECTORY_NAME);
+    return { ...services, storage: addFakeWebDav(services.storage, services.fileSystem) };
   }
-  const { createDeviceServices } = await import('../app/platform/device/createDeviceServices');
-  const services = createDeviceServices(DATA_DIRECTORY_NAME);
-  return { ...services, storage: addFakeWebDav(services.storage, services.fileSystem) };
 }
 
 async function addSampleCaseIfEmpty(services: AppServices): Promise<void> {

@@ -8,7 +8,7 @@ const baseURL = `http://localhost:${port}`;
 export const previewConfig = {
   timeout: 90_000,
   expect: { timeout: 15_000 },
-  workers: 1,
+  workers: 2,
   reporter: 'list',
   use: {
     baseURL,
@@ -19,13 +19,14 @@ export const previewConfig = {
     launchOptions: { executablePath: which.sync(process.env.CHROMIUM_PATH ?? 'chromium') },
   },
   webServer: {
-    command: `npm run dev -- --localhost --port ${port}`,
+    command: `npm run dev -- --no-dev --localhost --port ${port}`,
     cwd: path.join(__dirname, '../..'),
     // Requesting the bundle makes Metro build it before the first test starts.
-    url: `${baseURL}/index.tsx.bundle?platform=web&dev=true&hot=false&lazy=true&transform.engine=hermes&transform.routerRoot=app&unstable_transformProfile=hermes-stable`,
+    url: `${baseURL}/index.tsx.bundle?platform=web&dev=false&hot=false&transform.engine=hermes&transform.routerRoot=app&unstable_transformProfile=hermes-stable`,
     reuseExistingServer: true,
     timeout: 300_000,
-    env: { CI: '1' },
+    // Without development mode pages load faster, but Metro cannot then serve split bundles.
+    env: { CI: '1', EXPO_NO_METRO_LAZY: '1' },
   },
 };
 
