@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useMemo, useRef, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Notice } from '../../../components/Notice';
 import { SectionHeader } from '../../../components/SectionHeader';
@@ -16,6 +16,7 @@ import { ResultFooter } from './ResultFooter';
 import { ResultSummary } from './ResultSummary';
 import { TranscriptSidebar } from './TranscriptSidebar';
 
+const LARGE_FONT_SCALE = 1.5;
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 50, minimumViewTime: 0 };
 
 interface SearchResultsProps {
@@ -27,6 +28,8 @@ interface SearchResultsProps {
 export function SearchResults({ store, isSearching }: SearchResultsProps): ReactNode {
   const styles = useStyles();
   const { isWide, isShort } = useSizeClass();
+  const { fontScale } = useWindowDimensions();
+  const hasFewRows = isShort || fontScale >= LARGE_FONT_SCALE;
   const listRef = useRef<FlashListRef<ResultRow>>(null);
   const [visibleTranscriptId, setVisibleTranscriptId] = useState<string>();
   const hits = useStore(store, (state) => state.hits);
@@ -52,7 +55,7 @@ export function SearchResults({ store, isSearching }: SearchResultsProps): React
   // These scroll away, since a phone has few rows to spare in landscape or above its keyboard.
   const listHeader = (
     <>
-      {!isWide && isShort && summary}
+      {!isWide && hasFewRows && summary}
       {isCapped && (
         <Notice
           tone="warning"
@@ -75,14 +78,14 @@ export function SearchResults({ store, isSearching }: SearchResultsProps): React
         </View>
       )}
       <View style={styles.results}>
-        {!isWide && !isShort && summary}
+        {!isWide && !hasFewRows && summary}
         <FlashList
           ref={listRef}
           testID="search-results"
           data={rows}
           getItemType={(row) => row.kind}
           ListHeaderComponent={listHeader}
-          stickyHeaderIndices={isShort ? undefined : headingIndexes}
+          stickyHeaderIndices={hasFewRows ? undefined : headingIndexes}
           maintainVisibleContentPosition={{ disabled: true }}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
