@@ -1,23 +1,18 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { getUserMessage } from '../data/core/errors';
-import { useTheme } from '../design/theme';
 import { SPACING } from '../design/tokens';
 import type { Query } from '../hooks/useQuery';
 import { t } from '../i18n';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
+import { Spinner } from './Spinner';
 
 export function LoadingState({ message }: { message?: string }): ReactNode {
-  const { colors } = useTheme();
   return (
     <View style={styles.loading}>
-      <ActivityIndicator
-        size="large"
-        color={colors.primary}
-        aria-label={message ?? t('common.loading')}
-      />
+      <Spinner label={message ?? t('common.loading')} />
       {message !== undefined && <AppText color="textSecondary">{message}</AppText>}
     </View>
   );

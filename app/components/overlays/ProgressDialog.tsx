@@ -1,9 +1,8 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native';
 import { useStore, type StoreApi } from 'zustand';
-import { useTheme } from '../../design/theme';
 import { t } from '../../i18n';
 import { ProgressBar } from '../ProgressBar';
+import { Spinner } from '../Spinner';
 import { Dialog } from './Dialog';
 
 /** Quicker work shows no dialog. The overlay blocks touches from the start. */
@@ -21,7 +20,6 @@ export function ProgressDialog({
   percentageStore,
   onCancel,
 }: ProgressDialogProps): ReactNode {
-  const { colors } = useTheme();
   const percentage = useStore(percentageStore);
   const [isVisible, setIsVisible] = useState(false);
   useEffect(() => {
@@ -39,7 +37,7 @@ export function ProgressDialog({
       }
     >
       {percentage === null ? (
-        <ActivityIndicator size="large" color={colors.primary} aria-label={title} />
+        <Spinner label={title} />
       ) : (
         <ProgressBar label={title} fraction={percentage / 100} />
       )}
