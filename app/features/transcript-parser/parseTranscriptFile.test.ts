@@ -148,6 +148,20 @@ describe('text', () => {
     expect(listLines(parsed.pages)).toEqual(listLines(PAGES));
   });
 
+  test.each([
+    ['a color code', '\x1b[32m'],
+    ['a 24-bit color code', '\x1b[1;38;2;255;128;64m'],
+    ['a color code and an erase code', '\x1b[01;31m\x1b[K'],
+    ['a character set code', '\x1b(B\x1b[m'],
+    ['a printer reset', '\x1bE'],
+    ['a printer font code', '\x1b(s0p10h12V'],
+    ['a direction mark', '\u200e'],
+    ['a word joiner', '\u2060'],
+  ])('a line keeps its number after %s', async (_, prefix) => {
+    const parsed = await parseText(renderTranscript(PAGES).replace('\n16 ', `\n${prefix}16 `));
+    expect(listLines(parsed.pages)).toEqual(listLines(PAGES));
+  });
+
   test('two lines on one row are split', async () => {
     const parsed = await parseText(renderTranscript(PAGES).replace('\n16 ', ' 16 '));
     expect(listLines(parsed.pages)).toEqual(listLines(PAGES));
@@ -301,6 +315,11 @@ describe('rejections', () => {
       'swapped lines',
       transcript.replace(/^(11 .*)\n(12 .*)/m, '$2\n$1'),
       /out of order at row 1[23]/,
+    ],
+    [
+      'stray characters before a line number',
+      transcript.replace('\n16 ', '\n[32m16 '),
+      /out of order at row 17/,
     ],
     [
       'page numbers among the lines',

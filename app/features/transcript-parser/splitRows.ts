@@ -12,8 +12,11 @@ const UNUSUAL_CHARACTER = /[^\t\n\f\r -~]/;
 const UNICODE_SPACE = /[\u00a0\u2000-\u200a\u202f\u205f\u3000]/g;
 // Some programs write a middle dot for every other space: `·1· · · ·Q.· Yes?`
 const DOTTED_LINE_NUMBER = /\d· ·/;
-// Escape sequences, Ctrl-Z, printer controls, zero-width spaces and byte-order marks.
-const INVISIBLE_CHARACTER = /\x1b\[[\d;]{0,12}m|[\x01-\x08\x0b\x0e-\x1f\x7f\u200b\ufeff]/g;
+// A terminal's (`ESC[1;32m`), a PCL printer's (`ESC(s0p10H`), or one of a single character (`ESC E`).
+const ESCAPE_SEQUENCE = /\x1b(?:\[[\d;:?]{0,40}[@-~]|[!-/][a-z\d.+-]{0,40}[@-Z]|[=>@-Z])/g;
+// Ctrl-Z, other control characters, zero-width spaces, direction marks and byte-order marks.
+const INVISIBLE_CHARACTER =
+  /[\x01-\x08\x0b\x0e-\x1f\x7f\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
 
 // `Case 2:19-cv-00123 Document 329 Filed 10/09/20 Page 79 of 156 PageID #: 18462`. The number that
 // follows `PageID` can wrap onto the next row.
@@ -110,7 +113,10 @@ function normalizeCharacters(chunk: string): string {
     throw new TranscriptRejectionError('damagedCharacters', 'The text contains U+FFFD');
   }
   const spacedText = DOTTED_LINE_NUMBER.test(text) ? text.replaceAll('·', ' ') : text;
-  return spacedText.replace(UNICODE_SPACE, ' ').replace(INVISIBLE_CHARACTER, '');
+  return spacedText
+    .replace(UNICODE_SPACE, ' ')
+    .replace(ESCAPE_SEQUENCE, '')
+    .replace(INVISIBLE_CHARACTER, '');
 }
 
 function createLongRowError(rowNumber: number): TranscriptRejectionError {

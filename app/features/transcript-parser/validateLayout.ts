@@ -108,21 +108,25 @@ export async function assertLineNumbering(
   });
 }
 
+// Stray characters directly before a line number: `[32m16  text`. splitMergedLines reads `-16`.
+const OBSCURED_LINE_NUMBER = /^\s{0,20}\S{0,20}[^\d\s-](\d\d?)\s/;
+
 // An address repeats the number of a line that the page already has. A displaced line has a number
 // that the page lacks.
 function findStrayRow(page: PageRows): Row | undefined {
+  const hasLine = (line: number): boolean => page.some(({ row }) => row.prefix.line === line);
   for (const { row: lineRow, continuationRows } of page) {
     if (continuationRows.length === 0) continue;
     const strayRow = continuationRows.find((row) => {
       const { prefix } = row;
+      const nextLine = lineRow.prefix.line + 1;
+      if (Number(OBSCURED_LINE_NUMBER.exec(row.text)?.[1]) === nextLine && !hasLine(nextLine))
+        return true;
       if (!prefix || getTextAfterPrefix(row) === '' || isColumnShifted(prefix, lineRow.prefix))
         return false;
       const isWithinPage =
         prefix.line > page[0].row.prefix.line && prefix.line < getLastLine(page).row.prefix.line;
-      return (
-        isNumberedSpeech(row) ||
-        (isWithinPage && !page.some((line) => line.row.prefix.line === prefix.line))
-      );
+      return isNumberedSpeech(row) || (isWithinPage && !hasLine(prefix.line));
     });
     if (strayRow) return strayRow;
   }
