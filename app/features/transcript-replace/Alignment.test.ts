@@ -102,6 +102,24 @@ describe('a generated deposition', () => {
     expect(landed.length / RANGE_COUNT).toBeGreaterThan(0.6);
   });
 
+  test('with passages read back word for word: no range lands on the copy', async () => {
+    const random = createRandom(4);
+    const finalTurns = [...turns];
+    for (let count = 0; count < 60; count += 1) {
+      const index = random.getInteger(0, finalTurns.length - 7);
+      const copies = finalTurns
+        .slice(index, index + 3)
+        .map((turn) => turn.map(({ word }) => ({ id: null, word })));
+      finalTurns.splice(index + random.getInteger(3, 5), 0, ...copies);
+    }
+    const { landed, wrong } = await judgeRanges(
+      rough,
+      layOutTurns(editWords(finalTurns, 0.02, 3), finalLayout),
+    );
+    expect(wrong).toEqual([]);
+    expect(landed.length / RANGE_COUNT).toBeGreaterThan(0.5);
+  });
+
   test("against another witness's testimony: every range is listed", async () => {
     const other = layOutTurns(generateTurns(5, 80), { lineWidth: 54 });
     expect((await judgeRanges(rough, other)).listed).toHaveLength(RANGE_COUNT);

@@ -3,6 +3,7 @@ import { compareLineRanges, type LinePosition, type LineRange } from '../../data
 import { createYieldPoint, type ProgressOptions } from '../../data/core/progress';
 import type { TranscriptPage } from '../../data/core/transcriptText';
 import { findEdits, type Edit } from './findEdits';
+import { PhraseSet } from './PhraseSet';
 import { getShiftRange, MAX_SHIFT_LENGTH, shiftEditsToLines } from './shiftEditsToLines';
 import { findFirstIndex, WordSequence, type Span } from './WordSequence';
 
@@ -32,6 +33,8 @@ export class Alignment {
     readonly oldWords: WordSequence,
     readonly newWords: WordSequence,
     private readonly edits: readonly Edit[],
+    private readonly cutPhrases: PhraseSet,
+    private readonly addedPhrases: PhraseSet,
   ) {
     const [oldLength, newLength] = [oldWords.wordIds.length, newWords.wordIds.length];
     const equalCount = oldLength - sumBy(edits, (edit) => edit.oldEnd - edit.oldStart);
@@ -51,7 +54,11 @@ export class Alignment {
     onProgress?.(0.6);
     const edits = await findEdits(oldWords.wordIds, newWords.wordIds, yieldPoint);
     await shiftEditsToLines(edits, oldWords, newWords, yieldPoint);
-    return new Alignment(oldWords, newWords, edits);
+    const cutSpans = edits.map((edit) => ({ start: edit.oldStart, end: edit.oldEnd }));
+    const addedSpans = edits.map((edit) => ({ start: edit.newStart, end: edit.newEnd }));
+    const cutPhrases = await PhraseSet.create(oldWords, cutSpans, yieldPoint);
+    const addedPhrases = await PhraseSet.create(newWords, addedSpans, yieldPoint);
+    return new Alignment(oldWords, newWords, edits, cutPhrases, addedPhrases);
   }
 
   /** Returns the nearest position, which is all that a reading position needs. */
@@ -99,7 +106,7 @@ export class Alignment {
       Math.max(length, newSpan.end - newSpan.start) * MIN_SIMILARITY
     )
       return false;
-    if (this.isInRepeatedText(span)) return false;
+    if (this.isInRepeatedText(span) || this.hasUnmatchedCopy(span, newSpan)) return false;
     return length >= MIN_DISTINCTIVE_LENGTH || this.isContextIntact(span);
   }
 
@@ -125,6 +132,14 @@ export class Alignment {
         Math.max(span.start, edit.oldStart - shift.backward);
       return overlap > (span.end - span.start) / 2;
     });
+  }
+
+  /** True if the words have a copy, at any distance, that the diff could as well have paired them with. */
+  private hasUnmatchedCopy(span: Span, newSpan: Span): boolean {
+    return (
+      this.addedPhrases.occursAtEnds(this.oldWords, span) ||
+      this.cutPhrases.occursAtEnds(this.newWords, newSpan)
+    );
   }
 
   /** Returns the edits that change a word of the span or add words between two of them. */

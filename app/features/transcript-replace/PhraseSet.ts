@@ -1,0 +1,50 @@
+import { range } from 'es-toolkit';
+import type { YieldPoint } from '../transcript-parser/forEachInBatches';
+import type { Span, WordSequence } from './WordSequence';
+
+/** Shorter phrases, such as "I don't recall that", recur throughout any testimony. */
+const PHRASE_LENGTH = 8;
+/** A correction in either copy breaks the phrases around it, so those nearby count too. */
+const MARGIN_LENGTH = 6;
+const HASH_BASE = 0x01000193;
+const YIELD_INTERVAL = 1024;
+
+// A collision only lists one more range for review.
+function hashPhrase(wordIds: readonly number[], start: number): number {
+  let hash = 0;
+  for (let index = start; index < start + PHRASE_LENGTH; index += 1) {
+    hash = Math.imul(hash ^ (wordIds[index] ?? -1), HASH_BASE);
+    hash ^= hash >>> 15;
+  }
+  return hash;
+}
+
+/** The phrases in some spans of one version, for finding copies of them in the other. */
+export class PhraseSet {
+  private constructor(private readonly hashes: ReadonlySet<number>) {}
+
+  static async create(
+    { wordIds }: WordSequence,
+    spans: readonly Span[],
+    yieldPoint: YieldPoint,
+  ): Promise<PhraseSet> {
+    const hashes = new Set<number>();
+    for (const { start, end } of spans) {
+      for (let index = start; index + PHRASE_LENGTH <= end; index += 1) {
+        hashes.add(hashPhrase(wordIds, index));
+        if ((index - start) % YIELD_INTERVAL === 0) await yieldPoint();
+      }
+    }
+    return new PhraseSet(hashes);
+  }
+
+  /** True if one of the phrases is at the first or last word of a span, which decide its citation. */
+  occursAtEnds({ wordIds }: WordSequence, { start, end }: Span): boolean {
+    if (this.hashes.size === 0) return false;
+    return [start, end - 1].some((wordIndex) =>
+      range(wordIndex + 1 - PHRASE_LENGTH - MARGIN_LENGTH, wordIndex + 1 + MARGIN_LENGTH).some(
+        (phraseStart) => this.hashes.has(hashPhrase(wordIds, phraseStart)),
+      ),
+    );
+  }
+}
