@@ -63,7 +63,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
   },
-  counts: { flex: 1 },
+  counts: { flex: 1, paddingVertical: SPACING.sm },
   button: {
     minHeight: TOUCH_TARGET,
     justifyContent: 'center',

@@ -52,10 +52,11 @@ export function SearchResults({ store, isSearching }: SearchResultsProps): React
       isSearching={isSearching}
     />
   );
-  // These scroll away, since a phone has few rows to spare in landscape or above its keyboard.
-  const listHeader = (
+  // FlashList draws the first sticky heading over its list header, so the two are never combined.
+  // With few rows on screen, the header scrolls away and no heading is sticky.
+  const header = (
     <>
-      {!isWide && hasFewRows && summary}
+      {!isWide && summary}
       {isCapped && (
         <Notice
           tone="warning"
@@ -78,13 +79,13 @@ export function SearchResults({ store, isSearching }: SearchResultsProps): React
         </View>
       )}
       <View style={styles.results}>
-        {!isWide && !hasFewRows && summary}
+        {!hasFewRows && header}
         <FlashList
           ref={listRef}
           testID="search-results"
           data={rows}
           getItemType={(row) => row.kind}
-          ListHeaderComponent={listHeader}
+          ListHeaderComponent={hasFewRows ? header : null}
           stickyHeaderIndices={hasFewRows ? undefined : headingIndexes}
           maintainVisibleContentPosition={{ disabled: true }}
           keyboardShouldPersistTaps="handled"
