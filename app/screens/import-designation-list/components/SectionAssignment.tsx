@@ -8,6 +8,7 @@ import { createStyles } from '../../../design/theme';
 import { SPACING } from '../../../design/tokens';
 import { useSizeClass } from '../../../design/useSizeClass';
 import { formatTranscriptLabel } from '../../../features/transcripts/transcriptLabels';
+import { groupByWitness } from '../../../features/transcripts/witnesses';
 import type { PreviewSection } from '../../../features/trial-designations/list-import/buildImportPreview';
 import { t } from '../../../i18n';
 import type { ImportPreviewState } from '../hooks/useImportPreview';
@@ -34,10 +35,9 @@ export function SectionAssignment({
     ...(transcriptId === undefined
       ? [{ value: UNASSIGNED, label: t('trial.import.chooseTranscript') }]
       : []),
-    ...transcripts.map((transcript) => ({
-      value: transcript.id,
-      label: formatTranscriptLabel(transcript),
-    })),
+    ...groupByWitness(transcripts)
+      .flatMap((witness) => witness.transcripts)
+      .map((transcript) => ({ value: transcript.id, label: formatTranscriptLabel(transcript) })),
     { value: LEFT_OUT, label: t('trial.import.leaveSectionOut') },
   ];
   return (
