@@ -1,3 +1,4 @@
+import { maxBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import type { Scope, Transcript } from '../data/core/entities';
@@ -18,7 +19,7 @@ interface ScopeSelectorProps {
 
 const SCOPE_KINDS = ['case', 'witness', 'transcript'] as const;
 
-/** Case, Witness or Transcript. A narrower scope starts at the first transcript of the current one. */
+/** Case, Witness or Transcript. A narrower scope starts at the current one's last-read transcript. */
 export function ScopeKindSelector({
   transcripts,
   scope,
@@ -26,7 +27,10 @@ export function ScopeKindSelector({
   style,
 }: ScopeSelectorProps & { style?: StyleProp<ViewStyle> }): ReactNode {
   function selectKind(kind: Scope['kind']): void {
-    const transcript = transcripts.find((candidate) => isInScope(candidate, scope));
+    const transcript = maxBy(
+      transcripts.filter((candidate) => isInScope(candidate, scope)),
+      ({ lastReadAt }) => (lastReadAt === null ? 0 : Date.parse(lastReadAt)),
+    );
     if (kind === 'case' || !transcript) onChange({ kind: 'case' });
     else if (kind === 'witness') onChange({ kind, deponent: transcript.deponent });
     else onChange({ kind, transcriptId: transcript.id });
