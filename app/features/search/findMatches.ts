@@ -24,7 +24,8 @@ function isSpokenBy(role: SpeakerRole, chunk: SearchChunk, occurrence: Occurrenc
   if (!lines[0] || lines.some((line) => line.role !== role)) return false;
   const { startOffset, endOffset } = lines[0];
   const mark = findSpeakerMark(chunk.text.slice(startOffset, endOffset).toUpperCase());
-  return occurrence.endOffset > startOffset + (mark?.endOffset ?? 0);
+  // In capitals, `Mr. Roe told me:` looks like a mark too, but a real one gives its line's role.
+  return occurrence.endOffset > startOffset + (mark?.role === role ? mark.endOffset : 0);
 }
 
 function findOccurrences(

@@ -102,6 +102,17 @@ test('counts THE WITNESS as an answer, but not the mark itself', async () => {
   expect(await findCitations(texts, 'witness', { role: 'answer' })).toEqual(['1:4']);
 });
 
+test.each([
+  ['question', 'Q.  I will read to you what', 'Dr. Li testified: the seal failed.', 'testified'],
+  ['answer', 'A.  At the meeting in June', 'Mr. Roe told me: stop the line.', 'roe'],
+  ['answer', 'A.  That is what I said to', 'the court: it was unsafe.', 'court'],
+])(
+  'searches a wrapped %s line that resembles a speaker label',
+  async (role, opening, text, query) => {
+    expect(await findCitations([opening, text], query, { role })).toEqual(['1:2']);
+  },
+);
+
 test.each(['a /0 b', 'a /101 b', 'a /2 b /2 c', 'a'.repeat(1001)])(
   'refuses query %#',
   async (query) => {
