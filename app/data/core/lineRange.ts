@@ -1,5 +1,6 @@
 import { t } from '../../i18n';
 import { UserFacingError } from './errors';
+import { findFirstIndex } from './findFirstIndex';
 
 /** A printed page and line number. */
 export interface LinePosition {
@@ -53,6 +54,23 @@ export function hasOverlap(first: LineRange, second: LineRange): boolean {
     compareLinePositions(first.start, second.end) <= 0 &&
     compareLinePositions(second.start, first.end) <= 0
   );
+}
+
+/** Returns the index of the first of the sorted, disjoint `ranges` that ends at or after `position`. */
+export function findRangeIndex(ranges: readonly LineRange[], position: LinePosition): number {
+  return findFirstIndex(
+    ranges.length,
+    (index) => compareLinePositions((ranges[index] as LineRange).end, position) >= 0,
+  );
+}
+
+/** Returns the first of the sorted, disjoint `ranges` that overlaps `range`. */
+export function findOverlappingRange(
+  ranges: readonly LineRange[],
+  range: LineRange,
+): LineRange | null {
+  const candidate = ranges[findRangeIndex(ranges, range.start)];
+  return candidate && hasOverlap(candidate, range) ? candidate : null;
 }
 
 export function formatLinePosition({ page, line }: LinePosition): string {

@@ -1,4 +1,5 @@
-import type { LinePosition } from './lineRange';
+import { findFirstIndex } from './findFirstIndex';
+import { isValidLineRange, type LinePosition, type LineRange } from './lineRange';
 import { MAX_LINE_NUMBER, type TranscriptPage } from './transcriptText';
 
 /** The numbering of one page without its text. Bit `n - 1` of `lineMask` is set if line `n` exists. */
@@ -29,17 +30,17 @@ export function getLineNumbers({ lineMask }: PageOutline): readonly number[] {
 
 /** Returns the index of the first page numbered `page` or higher, or `pages.length`. */
 export function findPageIndex(pages: readonly { page: number }[], page: number): number {
-  let lowIndex = 0;
-  let highIndex = pages.length;
-  while (lowIndex < highIndex) {
-    const middleIndex = (lowIndex + highIndex) >>> 1;
-    if ((pages[middleIndex]?.page ?? page) < page) lowIndex = middleIndex + 1;
-    else highIndex = middleIndex;
-  }
-  return lowIndex;
+  return findFirstIndex(pages.length, (index) => (pages[index]?.page ?? page) >= page);
 }
 
 export function hasPosition(outline: readonly PageOutline[], position: LinePosition): boolean {
   const pageOutline = outline[findPageIndex(outline, position.page)];
   return pageOutline?.page === position.page && hasLine(pageOutline.lineMask, position.line);
+}
+
+/** True if `range` is in order, and starts and ends on lines of the transcript. */
+export function hasRange(outline: readonly PageOutline[], range: LineRange): boolean {
+  return (
+    isValidLineRange(range) && hasPosition(outline, range.start) && hasPosition(outline, range.end)
+  );
 }

@@ -1,3 +1,5 @@
+import { findFirstIndex } from './findFirstIndex';
+
 // Transcripts and queries are compared in a folded form. The stored index holds folded text, so a
 // change to these rules needs a migration that rebuilds it.
 
@@ -67,12 +69,8 @@ export function isTokenCharacter(foldedText: string, index: number): boolean {
 
 /** Returns the length of the shortest start of `text` that folds to `foldedLength` or more. */
 export function getUnfoldedLength(text: string, foldedLength: number): number {
-  let lowLength = 0;
-  let highLength = text.length;
-  while (lowLength < highLength) {
-    const middleLength = (lowLength + highLength) >>> 1;
-    if (foldText(text.slice(0, middleLength)).length < foldedLength) lowLength = middleLength + 1;
-    else highLength = middleLength;
-  }
-  return lowLength;
+  return findFirstIndex(
+    text.length,
+    (length) => foldText(text.slice(0, length)).length >= foldedLength,
+  );
 }

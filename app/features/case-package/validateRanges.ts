@@ -1,6 +1,6 @@
 import { groupBy } from 'es-toolkit';
-import { formatCitation, isValidLineRange } from '../../data/core/lineRange';
-import { hasPosition, type PageOutline } from '../../data/core/outline';
+import { formatCitation } from '../../data/core/lineRange';
+import { hasRange, type PageOutline } from '../../data/core/outline';
 import { formatTranscriptLabel } from '../transcripts/transcriptLabels';
 import type { Manifest, ManifestTranscript } from './manifestSchema';
 import { PackageError } from './PackageError';
@@ -21,10 +21,7 @@ export function createRangeValidator({
   );
   return (transcript, outline) => {
     for (const { range } of recordsByIndex[getIndex(transcript.id)] ?? []) {
-      const { start, end } = range;
-      if (isValidLineRange(range) && hasPosition(outline, start) && hasPosition(outline, end)) {
-        continue;
-      }
+      if (hasRange(outline, range)) continue;
       const citation = formatCitation(range);
       const message = `Range ${citation} is not in transcript ${transcript.id}`;
       throw new PackageError('rangeOutside', message, {

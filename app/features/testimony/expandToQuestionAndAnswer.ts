@@ -1,4 +1,9 @@
-import { compareLinePositions, type LinePosition, type LineRange } from '../../data/core/lineRange';
+import {
+  compareLinePositions,
+  createLineRange,
+  findOverlappingRange,
+  type LineRange,
+} from '../../data/core/lineRange';
 import { findPageIndex, type PageOutline } from '../../data/core/outline';
 import { createYieldPoint } from '../../data/core/progress';
 import type { SqlReader } from '../../data/database/Database';
@@ -37,19 +42,6 @@ function groupIntoWindows(
   return windows;
 }
 
-function findExchange(exchanges: readonly LineRange[], position: LinePosition): LineRange | null {
-  let lowIndex = 0;
-  let highIndex = exchanges.length;
-  while (lowIndex < highIndex) {
-    const middleIndex = (lowIndex + highIndex) >>> 1;
-    const exchange = exchanges[middleIndex] as LineRange;
-    if (compareLinePositions(position, exchange.start) < 0) highIndex = middleIndex;
-    else if (compareLinePositions(position, exchange.end) > 0) lowIndex = middleIndex + 1;
-    else return exchange;
-  }
-  return null;
-}
-
 /**
  * Widens each range to the start of its first question and the end of its last answer. A range in
  * colloquy widens to the speaker's turn. The result is in the order of `ranges`.
@@ -82,8 +74,9 @@ export async function expandToQuestionAndAnswer(
         const hasEnd = lastQuestion && compareLinePositions(range.end, lastQuestion) < 0;
         if ((hasStart || firstIndex === 0) && (hasEnd || lastIndex === outline.length - 1)) {
           expandedRanges.set(range, {
-            start: findExchange(exchanges, range.start)?.start ?? range.start,
-            end: findExchange(exchanges, range.end)?.end ?? range.end,
+            start:
+              findOverlappingRange(exchanges, createLineRange(range.start))?.start ?? range.start,
+            end: findOverlappingRange(exchanges, createLineRange(range.end))?.end ?? range.end,
           });
         }
       }

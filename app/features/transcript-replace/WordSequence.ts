@@ -1,3 +1,4 @@
+import { findFirstIndex } from '../../data/core/findFirstIndex';
 import {
   compareLinePositions,
   createLineRange,
@@ -27,17 +28,6 @@ export function splitWords(text: string): string[] {
   return (
     text.replace(QUESTION_OR_ANSWER_MARK, '').toLowerCase().replaceAll('’', "'").match(WORD) ?? []
   );
-}
-
-/** Returns the first index below `length` that passes `isReached`, which must not turn false again. */
-export function findFirstIndex(length: number, isReached: (index: number) => boolean): number {
-  let [low, high] = [0, length];
-  while (low < high) {
-    const middle = (low + high) >>> 1;
-    if (isReached(middle)) high = middle;
-    else low = middle + 1;
-  }
-  return low;
 }
 
 /** A transcript as one run of words, without its line and page breaks. */

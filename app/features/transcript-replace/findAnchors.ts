@@ -1,9 +1,10 @@
+import { findFirstIndex } from '../../data/core/findFirstIndex';
 import {
   forEachInBatches,
   ROW_BATCH_SIZE,
   type YieldPoint,
 } from '../transcript-parser/forEachInBatches';
-import { findFirstIndex, type Span } from './WordSequence';
+import type { Span } from './WordSequence';
 
 /** A word that is the same word in both versions. */
 export interface Anchor {

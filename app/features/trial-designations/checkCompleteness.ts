@@ -1,6 +1,8 @@
 import type { Designation } from '../../data/core/entities';
 import {
   compareLinePositions,
+  findOverlappingRange,
+  findRangeIndex,
   hasOverlap,
   type LinePosition,
   type LineRange,
@@ -33,25 +35,8 @@ interface Testimony {
   omittedRanges: LineRange[];
 }
 
-/** Returns the index of the first of the sorted, disjoint `ranges` that ends at or after `position`. */
-function findRangeIndex(ranges: readonly LineRange[], position: LinePosition): number {
-  let [lowIndex, highIndex] = [0, ranges.length];
-  while (lowIndex < highIndex) {
-    const middleIndex = (lowIndex + highIndex) >>> 1;
-    const { end } = ranges[middleIndex] as LineRange;
-    if (compareLinePositions(end, position) < 0) lowIndex = middleIndex + 1;
-    else highIndex = middleIndex;
-  }
-  return lowIndex;
-}
-
-function findOverlapping(ranges: readonly LineRange[], range: LineRange): LineRange | null {
-  const candidate = ranges[findRangeIndex(ranges, range.start)];
-  return candidate && hasOverlap(candidate, range) ? candidate : null;
-}
-
 function getExchange({ exchanges }: Testimony, turn: Turn): LineRange {
-  return findOverlapping(exchanges, turn.range) ?? turn.range;
+  return findOverlappingRange(exchanges, turn.range) ?? turn.range;
 }
 
 type SideFinding = { cause: CompletenessCause; position: LinePosition } | null;
@@ -59,7 +44,7 @@ type SideFinding = { cause: CompletenessCause; position: LinePosition } | null;
 function checkStart(testimony: Testimony, { start }: LineRange): SideFinding {
   const turn = testimony.turns[findRangeIndex(testimony.turnRanges, start)];
   if (!turn || compareLinePositions(start, turn.range.start) <= 0) return null;
-  if (!findOverlapping(testimony.omittedRanges, { start: turn.range.start, end: start }))
+  if (!findOverlappingRange(testimony.omittedRanges, { start: turn.range.start, end: start }))
     return null;
   const cause = turn.role === 'question' ? 'startsInQuestion' : 'startsInAnswer';
   return { cause, position: getExchange(testimony, turn).start };
@@ -76,7 +61,7 @@ function checkEnd(testimony: Testimony, range: LineRange): SideFinding {
   const exchange = getExchange(testimony, turn);
   const isCutShort =
     compareLinePositions(range.end, turn.range.end) < 0 &&
-    findOverlapping(omittedRanges, { start: range.end, end: turn.range.end });
+    findOverlappingRange(omittedRanges, { start: range.end, end: turn.range.end });
   if (isCutShort) {
     return turn.role === 'question'
       ? { cause: 'endsInQuestion', position: exchange.end }
@@ -85,7 +70,7 @@ function checkEnd(testimony: Testimony, range: LineRange): SideFinding {
   const answer = turns[turnIndex + 1];
   if (turn.role !== 'question' || !answer || !hasOverlap(answer.range, exchange)) return null;
   const answerStart = { start: answer.range.start, end: answer.range.start };
-  return findOverlapping(omittedRanges, answerStart)
+  return findOverlappingRange(omittedRanges, answerStart)
     ? { cause: 'lacksAnswer', position: exchange.end }
     : null;
 }

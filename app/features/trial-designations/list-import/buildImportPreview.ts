@@ -1,5 +1,5 @@
 import { formatCitation, type LineRange } from '../../../data/core/lineRange';
-import type { PageOutline } from '../../../data/core/outline';
+import { hasRange, type PageOutline } from '../../../data/core/outline';
 import { createYieldPoint } from '../../../data/core/progress';
 import type { SqlReader } from '../../../data/database/Database';
 import { listDesignationsOfCode } from '../../../data/repositories/designationRepository';
@@ -11,7 +11,7 @@ import type {
   ListSection,
   ParseProblem,
 } from '../list-parser/designationList';
-import { checkRange, isInTranscript, type RangeProblem } from './checkRange';
+import { checkRange, type RangeProblem } from './checkRange';
 import type { ImportChoices } from './importChoices';
 
 export type ProblemCause = ParseProblem | RangeProblem['cause'];
@@ -52,7 +52,7 @@ function checkEntry(
   if (correctedRanges?.length === 0) return [{ status: 'leftOut' }];
   if (!correctedRanges && entry.problem !== null) {
     const suggestions = entry.suggestions.filter((ranges) =>
-      ranges.every((range) => isInTranscript(range, outline)),
+      ranges.every((range) => hasRange(outline, range)),
     );
     const message = t(`trial.import.problems.${entry.problem}`);
     return [{ status: 'problem', cause: entry.problem, message, suggestions }];

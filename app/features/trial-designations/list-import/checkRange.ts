@@ -8,6 +8,7 @@ import {
   findPageIndex,
   getLineNumbers,
   hasPosition,
+  hasRange,
   type PageOutline,
 } from '../../../data/core/outline';
 import { t } from '../../../i18n';
@@ -40,17 +41,11 @@ function expandEndPage({ start, end }: LineRange): LineRange {
   return { start, end: { page: Number(`${repeatedDigits}${end.page}`), line: end.line } };
 }
 
-export function isInTranscript(range: LineRange, outline: readonly PageOutline[]): boolean {
-  return (
-    isValidLineRange(range) && hasPosition(outline, range.start) && hasPosition(outline, range.end)
-  );
-}
-
 /** Returns why `range` cannot be designated in the transcript, or null if it can. */
 export function checkRange(range: LineRange, outline: readonly PageOutline[]): RangeProblem | null {
-  if (isInTranscript(range, outline)) return null;
+  if (hasRange(outline, range)) return null;
   const suggest = (...candidates: LineRange[]): LineRange[][] =>
-    candidates.filter((candidate) => isInTranscript(candidate, outline)).map((match) => [match]);
+    candidates.filter((candidate) => hasRange(outline, candidate)).map((match) => [match]);
 
   const { start, end } = range;
   if (!isValidLineRange(range)) {
