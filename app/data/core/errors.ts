@@ -23,6 +23,21 @@ export function throwIfCancelled(signal: AbortSignal | undefined): void {
   if (signal?.aborted) throw new CancellationError();
 }
 
+/** Stops waiting for `promise` on cancellation. The work behind it goes on. */
+export function rejectOnCancellation<Result>(
+  promise: Promise<Result>,
+  signal: AbortSignal | undefined,
+): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    const rejectAsCancelled = (): void => reject(new CancellationError());
+    if (signal?.aborted) rejectAsCancelled();
+    signal?.addEventListener('abort', rejectAsCancelled);
+    promise
+      .then(resolve, reject)
+      .finally(() => signal?.removeEventListener('abort', rejectAsCancelled));
+  });
+}
+
 // Native modules report a full disk only in the message text: SQLite, POSIX and Foundation wording.
 const DISK_FULL_PATTERN = /disk is full|ENOSPC|no space left|enough space|out of space/i;
 

@@ -1,6 +1,7 @@
 import { createYieldPoint, type ProgressOptions } from '../../data/core/progress';
 import type { DataContext } from '../../data/dataContext';
 import { sanitizeFileName } from '../../data/files/sanitizeFileName';
+import { writeFileInChunks } from '../../data/files/writeFileInChunks';
 import { t } from '../../i18n';
 import type { PickedFile } from '../../platform/fileSystem';
 import type { CaseContents } from './caseContents';
@@ -9,7 +10,6 @@ import { createZipSources } from './createZipSources';
 import { estimatePackage } from './estimatePackage';
 import { assertWithinLimit } from './packageLimits';
 import { hasWorkProduct, summarizeContents } from './summarizeContents';
-import { writeFileInChunks } from './writeFileInChunks';
 import { writeZip, type ZipSource } from './writeZip';
 
 export const PACKAGE_MIME_TYPE = 'application/zip';

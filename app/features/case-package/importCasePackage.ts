@@ -10,6 +10,7 @@ import { createPageOutline, hasPosition } from '../../data/core/outline';
 import { createYieldPoint, type ProgressOptions } from '../../data/core/progress';
 import type { DataContext } from '../../data/dataContext';
 import type { SqlTransaction } from '../../data/database/Database';
+import { writeFileInChunks } from '../../data/files/writeFileInChunks';
 import { insertCase } from '../../data/repositories/caseRepository';
 import { insertDesignations } from '../../data/repositories/designationRepository';
 import { insertExhibits } from '../../data/repositories/exhibitRepository';
@@ -24,7 +25,6 @@ import { MANIFEST_FILE_NAME, type ManifestTranscript } from './manifestSchema';
 import type { CasePackage } from './openCasePackage';
 import { regenerateIds } from './regenerateIds';
 import { createRangeValidator } from './validateRanges';
-import { writeFileInChunks } from './writeFileInChunks';
 import type { ChunkHandler } from './drainStream';
 
 /** A byte of pages is also validated and indexed, which takes about this many times as long. */

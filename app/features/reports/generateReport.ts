@@ -2,6 +2,7 @@ import { chunk } from 'es-toolkit';
 import { throwIfCancelled } from '../../data/core/errors';
 import { createYieldPoint, type ProgressOptions } from '../../data/core/progress';
 import type { DataContext } from '../../data/dataContext';
+import { writeFileInChunks } from '../../data/files/writeFileInChunks';
 import type { Printer } from '../../platform/printer';
 import { printPdf } from './pdf/printPdf';
 import type { ReportDocument, ReportDocumentBuilder, ReportFile } from './reportDocument';
@@ -79,14 +80,11 @@ async function writeTextLines(
   const yieldIfDue = createYieldPoint(signal);
   const encoder = new TextEncoder();
   const batches = chunk(lines, LINES_PER_WRITE);
-  const writer = await data.files.fileSystem.openWriter(uri);
-  try {
+  await writeFileInChunks(data.files.fileSystem, uri, async (writeChunk) => {
     for (const [batchIndex, batch] of batches.entries()) {
-      await writer.write(encoder.encode(`${batch.join('\r\n')}\r\n`));
+      await writeChunk(encoder.encode(`${batch.join('\r\n')}\r\n`));
       onProgress?.((batchIndex + 1) / batches.length);
       await yieldIfDue();
     }
-  } finally {
-    await writer.close();
-  }
+  });
 }

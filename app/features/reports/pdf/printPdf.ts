@@ -1,5 +1,5 @@
 import { sumBy } from 'es-toolkit';
-import { CancellationError, UserFacingError } from '../../../data/core/errors';
+import { rejectOnCancellation, UserFacingError } from '../../../data/core/errors';
 import { createYieldPoint, type ProgressOptions } from '../../../data/core/progress';
 import type { ReportDetails } from '../../../data/core/report';
 import type { FileStore } from '../../../data/files/FileStore';
@@ -45,6 +45,7 @@ export async function printPdf(
     const stampHtml = batchIndex === 0 ? renderStampPage(details.caseName, pageSetup) : '';
     const bodyHtml = `${stampHtml}<div class="content">${await renderBlocks(batch, yieldIfDue)}</div>`;
     const html = renderHtmlDocument(pageSetup, css, bodyHtml);
+    // A print call cannot be interrupted. On cancellation it is left to finish and delete its file.
     await merger.append(
       await rejectOnCancellation(printHtml(files, printer, html, pageSetup), signal),
     );
@@ -79,16 +80,4 @@ async function printHtml(
   } finally {
     await files.discardFile(uri);
   }
-}
-
-/** A print call cannot be interrupted. On cancellation it is left to finish and delete its file. */
-function rejectOnCancellation<Result>(
-  task: Promise<Result>,
-  signal?: AbortSignal,
-): Promise<Result> {
-  return new Promise((resolve, reject) => {
-    const cancel = (): void => reject(new CancellationError());
-    signal?.addEventListener('abort', cancel);
-    void task.then(resolve, reject).finally(() => signal?.removeEventListener('abort', cancel));
-  });
 }

@@ -1,6 +1,6 @@
 import { formatDistanceStrict } from 'date-fns';
 import { delay } from 'es-toolkit';
-import { CancellationError, throwIfCancelled } from '../../../data/core/errors';
+import { rejectOnCancellation, throwIfCancelled } from '../../../data/core/errors';
 import { t } from '../../../i18n';
 import { StorageError, type StorageFailureReason } from '../StorageError';
 import type { HttpEnvironment, HttpRequest, HttpResponse } from './httpTypes';
@@ -73,13 +73,17 @@ export class ApiClient {
       const userMessage = t('storage.errors.rateLimitedFor', { duration });
       throw new StorageError('rateLimited', `next request allowed in ${waitMs} ms`, userMessage);
     }
-    if (waitMs > 0) await rejectOnCancel(delay(waitMs, { signal }), signal);
+    if (waitMs > 0) await rejectOnCancellation(delay(waitMs, { signal }), signal);
   }
 
   private async sendAuthorized(request: HttpRequest, isRetry = false): Promise<HttpResponse> {
     if (!this.authorizer) return sendRequest(this.environment, request);
     throwIfCancelled(request.signal);
-    const authorization = await rejectOnCancel(this.authorizer.getAuthorization(), request.signal);
+    // After a cancellation, a token refresh goes on for the other requests.
+    const authorization = await rejectOnCancellation(
+      this.authorizer.getAuthorization(),
+      request.signal,
+    );
     const response = await sendRequest(this.environment, {
       ...request,
       headers: { ...request.headers, Authorization: authorization },
@@ -106,19 +110,4 @@ function getRetryAfterMs({ headers }: HttpResponse): number | null {
   if (!value) return null;
   const delayMs = /^[\d.]+$/.test(value) ? Number(value) * 1000 : Date.parse(value) - Date.now();
   return Number.isFinite(delayMs) ? delayMs : null;
-}
-
-/** Stops waiting for `promise` on cancellation. A token refresh goes on for the other requests. */
-function rejectOnCancel<Result>(
-  promise: Promise<Result>,
-  signal: AbortSignal | undefined,
-): Promise<Result> {
-  return new Promise((resolve, reject) => {
-    const rejectAsCancelled = (): void => reject(new CancellationError());
-    if (signal?.aborted) rejectAsCancelled();
-    signal?.addEventListener('abort', rejectAsCancelled);
-    promise
-      .then(resolve, reject)
-      .finally(() => signal?.removeEventListener('abort', rejectAsCancelled));
-  });
 }

@@ -1,5 +1,6 @@
 import { throwIfCancelled } from '../../../data/core/errors';
 import { createYieldPoint } from '../../../data/core/progress';
+import { writeFileInChunks } from '../../../data/files/writeFileInChunks';
 import type { FileSystem } from '../../../platform/fileSystem';
 import { StorageError } from '../StorageError';
 import type { DownloadTarget, HttpEnvironment, HttpRequest, HttpResponse } from './httpTypes';
@@ -95,21 +96,18 @@ async function writeFile(
   expectedSize: number | null,
   readChunk: ChunkReader,
 ): Promise<void> {
-  const writer = await fileSystem.openWriter(uri);
   let writtenSize = 0;
   let reportedPercent = 0;
   try {
-    try {
+    await writeFileInChunks(fileSystem, uri, async (writeChunk) => {
       for (let chunk = await readChunk(); chunk; chunk = await readChunk()) {
-        await writer.write(chunk);
+        await writeChunk(chunk);
         writtenSize += chunk.length;
         const percent = expectedSize ? Math.floor((100 * writtenSize) / expectedSize) : 0;
         if (percent > reportedPercent && percent < 100) onProgress?.(percent / 100);
         reportedPercent = percent;
       }
-    } finally {
-      await writer.close();
-    }
+    });
     // A transcript cut at a page break would otherwise import as a shorter, valid one.
     if (expectedSize !== null && writtenSize < expectedSize) {
       throw new StorageError('incompleteDownload', `${writtenSize} of ${expectedSize} bytes`);
