@@ -7,6 +7,8 @@ export interface ProgressOptions {
   onProgress?: (fraction: number) => void;
 }
 
+export type YieldPoint = () => Promise<void>;
+
 const TIME_SLICE_MS = 25;
 
 /**
@@ -14,7 +16,7 @@ const TIME_SLICE_MS = 25;
  * to touch handling and rendering once a time slice is used up. It uses setTimeout because
  * setImmediate is a microtask in React Native.
  */
-export function createYieldPoint(signal?: AbortSignal): () => Promise<void> {
+export function createYieldPoint(signal?: AbortSignal): YieldPoint {
   let sliceStartTime = Date.now();
   return async () => {
     if (Date.now() - sliceStartTime >= TIME_SLICE_MS) {

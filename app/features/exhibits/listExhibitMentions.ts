@@ -12,7 +12,7 @@ export async function listExhibitMentions(
   transcriptId: string,
   { signal }: ProgressOptions = {},
 ): Promise<ExhibitMention[]> {
-  const yieldToEventLoop = createYieldPoint(signal);
+  const yieldIfDue = createYieldPoint(signal);
   const outline = await getOutline(data.database, transcriptId);
   const mentions: ExhibitMention[] = [];
   for (const batch of chunk(outline, PAGES_PER_BATCH)) {
@@ -25,7 +25,7 @@ export async function listExhibitMentions(
       const { page } = mention.spans[0];
       if (page >= firstPage && page <= lastPage) mentions.push(mention);
     }
-    await yieldToEventLoop();
+    await yieldIfDue();
   }
   return mentions;
 }

@@ -89,11 +89,11 @@ export class ImportQueue {
   async importItems(items: readonly ValidItem[], saveItem: SaveItem): Promise<number> {
     if (this.activity) return 0;
     const { signal } = this.controller;
-    const yieldToEventLoop = createYieldPoint();
+    const yieldIfDue = createYieldPoint();
     let savedCount = 0;
     this.addSteps('importing', items.length);
     for (const { id } of items) {
-      await yieldToEventLoop();
+      await yieldIfDue();
       const item = this.itemsById.get(id);
       if (!signal.aborted && item && isReady(item)) {
         if (await this.importItem(item, saveItem, signal)) savedCount += 1;
@@ -142,13 +142,13 @@ export class ImportQueue {
       signal: this.controller.signal,
       parserLock: this.parserLock,
     };
-    const yieldToEventLoop = createYieldPoint();
+    const yieldIfDue = createYieldPoint();
     for (const { id, source } of items) this.itemsById.set(id, { id, source, status: 'queued' });
     this.addSteps('checking', items.length);
     await Promise.all(
       items.map(async ({ id, source }) => {
         await this.checkSlots.acquire();
-        await yieldToEventLoop();
+        await yieldIfDue();
         if (this.itemsById.has(id)) {
           const onProgress = (state: ItemState): void => this.setItemState(id, state);
           const state = await checkSourceFile(this.data, source, { ...options, onProgress });

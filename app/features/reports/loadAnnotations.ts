@@ -1,4 +1,5 @@
 import type { Designation, IssueCode, Markup, MarkupKind } from '../../data/core/entities';
+import type { YieldPoint } from '../../data/core/progress';
 import type { SqlReader } from '../../data/database/Database';
 import { listDesignations } from '../../data/repositories/designationRepository';
 import { listIssueCodes } from '../../data/repositories/issueCodeRepository';
@@ -48,7 +49,7 @@ export async function loadAnnotations(
   transcriptId: string,
   { includeMarkup, includeNotes }: ReportRequest,
   { issueCodeById }: IssueCodeFilter,
-  yieldIfDue: () => Promise<void>,
+  yieldIfDue: YieldPoint,
 ): Promise<Annotations> {
   const filterNote = (text: string | null): string | null =>
     includeNotes && text?.trim() ? text.replace(/\r\n?/g, '\n').trim() : null;

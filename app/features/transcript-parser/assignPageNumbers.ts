@@ -1,6 +1,7 @@
+import { forEachInBatches, ROW_BATCH_SIZE } from '../../data/core/forEachInBatches';
+import type { YieldPoint } from '../../data/core/progress';
 import type { PageStructure } from './findPageStructure';
 import { isSpeech } from './findRunningRows';
-import { forEachInBatches, ROW_BATCH_SIZE, type YieldPoint } from './forEachInBatches';
 import { getTextAfterPrefix } from './parseLinePrefix';
 import type { PageRows, Row } from './parserTypes';
 import { TranscriptRejectionError } from './TranscriptRejectionError';
@@ -28,13 +29,13 @@ export async function assignPageNumbers(
   structure: PageStructure,
   sheetsByGap: readonly (readonly Row[][])[],
   hasFilingStamps: boolean,
-  yieldPoint: YieldPoint,
+  yieldIfDue: YieldPoint,
 ): Promise<number[]> {
   const { pages, printed } = structure;
   // A page's position among all sheets, from 1.
   const sheetNumbers: number[] = [];
   const knownPages: KnownPage[] = [];
-  await forEachInBatches(pages, ROW_BATCH_SIZE, yieldPoint, (_, index) => {
+  await forEachInBatches(pages, ROW_BATCH_SIZE, yieldIfDue, (_, index) => {
     const sheets = (sheetsByGap[index] ?? []).filter(({ length }) => length >= MIN_SHEET_ROW_COUNT);
     sheetNumbers.push((sheetNumbers[index - 1] ?? 0) + sheets.length + 1);
     const number = printed?.numbers[index];

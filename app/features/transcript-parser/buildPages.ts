@@ -1,8 +1,9 @@
+import { forEachInBatches, PAGE_BATCH_SIZE } from '../../data/core/forEachInBatches';
+import type { YieldPoint } from '../../data/core/progress';
 import type { TranscriptLine, TranscriptPage } from '../../data/core/transcriptText';
 import { detectTimestamps, extractTimestamp, type TimestampLayout } from './detectTimestamps';
 import { NUMBER_AT_LINE_END } from './findPageNumberCandidates';
 import type { PageStructure } from './findPageStructure';
-import { forEachInBatches, PAGE_BATCH_SIZE, type YieldPoint } from './forEachInBatches';
 import { TIME_PATTERN } from './parseLinePrefix';
 import type { LineRows, PageRows, Row } from './parserTypes';
 import { splitMergedLines } from './splitMergedLines';
@@ -28,15 +29,15 @@ export async function buildPages(
   { pages, printed }: PageStructure,
   pageNumbers: readonly number[],
   sheetsByGap: readonly (readonly Row[][])[],
-  yieldPoint: YieldPoint,
+  yieldIfDue: YieldPoint,
 ): Promise<TranscriptPage[]> {
   for (const number of printed?.form === 'firstLineEnd' ? printed.numbers : []) {
     if (number) number.row.text = number.row.text.replace(NUMBER_AT_LINE_END, '').trimEnd();
   }
-  const textLayout = await detectTextLayout(pages, yieldPoint);
+  const textLayout = await detectTextLayout(pages, yieldIfDue);
   const usualLineCount = getUsualLineCount(pages);
   const builtPages: TranscriptPage[] = [];
-  await forEachInBatches(pages, PAGE_BATCH_SIZE, yieldPoint, (page, index) => {
+  await forEachInBatches(pages, PAGE_BATCH_SIZE, yieldIfDue, (page, index) => {
     const pageNumber = pageNumbers[index] as number;
     builtPages.push({
       page: pageNumber,
@@ -73,9 +74,9 @@ function mergeTitlePages(pages: TranscriptPage[]): TranscriptPage[] {
 
 async function detectTextLayout(
   pages: readonly PageRows[],
-  yieldPoint: YieldPoint,
+  yieldIfDue: YieldPoint,
 ): Promise<TextLayout> {
-  const timestamps = await detectTimestamps(pages, yieldPoint);
+  const timestamps = await detectTimestamps(pages, yieldIfDue);
   const step = Math.ceil(pages.length / MARGIN_SAMPLE_PAGE_COUNT);
   const samplePages = pages.filter((_, index) => index % step === 0);
 

@@ -1,5 +1,6 @@
+import { forEachInBatches, PAGE_BATCH_SIZE } from '../../data/core/forEachInBatches';
+import type { YieldPoint } from '../../data/core/progress';
 import type { PageNumberCandidate, PageNumberForm } from './findPageNumberCandidates';
-import { forEachInBatches, PAGE_BATCH_SIZE, type YieldPoint } from './forEachInBatches';
 import type { PageLayout, Row } from './parserTypes';
 import { TranscriptRejectionError } from './TranscriptRejectionError';
 
@@ -39,7 +40,7 @@ const MAX_CENTRED_ROW_LENGTH = 45;
  */
 export async function decidePageNumberSide(
   evidence: SideEvidence,
-  yieldPoint: YieldPoint,
+  yieldIfDue: YieldPoint,
 ): Promise<PageNumberSide> {
   const { layout, form, numbersByGap } = evidence;
   let sheetVotes = 0;
@@ -47,7 +48,7 @@ export async function decidePageNumberSide(
   let zeroPaddedCount = 0;
   let centredCount = 0;
   let numberCount = 0;
-  await forEachInBatches(numbersByGap, PAGE_BATCH_SIZE, yieldPoint, (numbers, gapIndex) => {
+  await forEachInBatches(numbersByGap, PAGE_BATCH_SIZE, yieldIfDue, (numbers, gapIndex) => {
     const [number] = numbers;
     const nextRow = layout.pages[gapIndex]?.[0].row;
     if (!number || numbers.length > 1 || !nextRow || gapIndex === 0) return;

@@ -1,5 +1,6 @@
 import { sumBy } from 'es-toolkit';
-import { forEachInBatches, PAGE_BATCH_SIZE, type YieldPoint } from './forEachInBatches';
+import { forEachInBatches, PAGE_BATCH_SIZE } from '../../data/core/forEachInBatches';
+import type { YieldPoint } from '../../data/core/progress';
 import { TIME_PATTERN } from './parseLinePrefix';
 import type { PageRows } from './parserTypes';
 import { Tally } from './Tally';
@@ -44,12 +45,12 @@ const MIN_ALIGNED_SHARE = 0.95;
 /** A time is a stamp only if the file has a column of such times. Any other time was spoken. */
 export async function detectTimestamps(
   pages: readonly PageRows[],
-  yieldPoint: YieldPoint,
+  yieldIfDue: YieldPoint,
 ): Promise<TimestampLayout> {
   const leading = createEvidence();
   const trailing = createEvidence();
   let lineCount = 0;
-  await forEachInBatches(pages, PAGE_BATCH_SIZE, yieldPoint, (page) => {
+  await forEachInBatches(pages, PAGE_BATCH_SIZE, yieldIfDue, (page) => {
     lineCount += page.length;
     for (const { row } of page) {
       if (!row.text.includes(':', row.prefix.endOffset)) continue;

@@ -1,7 +1,8 @@
+import { forEachInBatches, PAGE_BATCH_SIZE } from '../../data/core/forEachInBatches';
+import type { YieldPoint } from '../../data/core/progress';
 import { isSpeech } from './findRunningRows';
 import type { PageStructure } from './findPageStructure';
 import { readPageNumbers } from './findPageNumberCandidates';
-import { forEachInBatches, PAGE_BATCH_SIZE, type YieldPoint } from './forEachInBatches';
 import type { LineRows, Row } from './parserTypes';
 import { getLastLine } from './splitPages';
 
@@ -14,14 +15,14 @@ const MAX_CONTINUATION_ROW_COUNT = 3;
  */
 export async function divideGaps(
   structure: PageStructure,
-  yieldPoint: YieldPoint,
+  yieldIfDue: YieldPoint,
 ): Promise<Row[][][]> {
   const { pages, gaps, runningRows, printed } = structure;
   const isPageNumber = (row: Row): boolean => printed?.rows.has(row) ?? false;
   const isMarginRow = (row: Row): boolean => runningRows.has(row) || isPageNumber(row);
   const sheetsByGap: Row[][][] = [];
 
-  await forEachInBatches(gaps, PAGE_BATCH_SIZE, yieldPoint, (gap, gapIndex) => {
+  await forEachInBatches(gaps, PAGE_BATCH_SIZE, yieldIfDue, (gap, gapIndex) => {
     const previousPage = pages[gapIndex - 1];
     const lastLine = previousPage && getLastLine(previousPage);
     const continuationRows = lastLine ? findContinuationRows(lastLine, gap, isMarginRow) : [];

@@ -1,7 +1,8 @@
+import { forEachInBatches, PAGE_BATCH_SIZE } from '../../data/core/forEachInBatches';
+import type { YieldPoint } from '../../data/core/progress';
 import { isColumnShifted } from './markLineRows';
 import { readPageNumbers, type PageNumberCandidate } from './findPageNumberCandidates';
 import { getSignature, isSpeech, MAX_RUNNING_ROW_LENGTH } from './findRunningRows';
-import { forEachInBatches, PAGE_BATCH_SIZE, type YieldPoint } from './forEachInBatches';
 import { getTextAfterPrefix } from './parseLinePrefix';
 import type { PageLayout, PageRows, Row } from './parserTypes';
 import type { PrintedPageNumbers } from './readPrintedPageNumbers';
@@ -16,13 +17,13 @@ const MAX_COLUMN_DRIFT = 2;
  */
 export async function findFalseLineRows(
   { pages, gaps }: PageLayout,
-  yieldPoint: YieldPoint,
+  yieldIfDue: YieldPoint,
 ): Promise<Row[]> {
   const usualLineCount = getUsualLineCount(pages.filter((page) => page.length > 1));
   const addressRows: Row[] = [];
   const signatures = new Tally<string>();
 
-  await forEachInBatches(gaps, PAGE_BATCH_SIZE, yieldPoint, (gap, gapIndex) => {
+  await forEachInBatches(gaps, PAGE_BATCH_SIZE, yieldIfDue, (gap, gapIndex) => {
     const [lastRow, previousRow] = [-1, -2].map((index) => pages[gapIndex]?.at(index)?.row);
     const isOutsideRun = lastRow && previousRow?.prefix.line !== lastRow.prefix.line - 1;
     for (const row of (isOutsideRun ? [...gap, lastRow] : gap).filter(couldBeMarginText)) {
@@ -42,7 +43,7 @@ export async function findFalseLineRows(
   const isMarginText = (row: Row): boolean =>
     couldBeMarginText(row) && signatures.getCount(getSignature(row.text)) > 1;
   const marginRows: Row[] = [];
-  await forEachInBatches(gaps, PAGE_BATCH_SIZE, yieldPoint, (gap, gapIndex) => {
+  await forEachInBatches(gaps, PAGE_BATCH_SIZE, yieldIfDue, (gap, gapIndex) => {
     const page = pages[gapIndex];
     const edgeRows = page ? [page[0].row, getLastLine(page).row] : [];
     marginRows.push(...[...gap, ...edgeRows].filter((row) => row.prefix && isMarginText(row)));
@@ -64,10 +65,10 @@ function couldBeMarginText(row: Row): boolean {
 export async function findInnerPageNumberRows(
   pages: readonly PageRows[],
   { form, side, numbers }: PrintedPageNumbers,
-  yieldPoint: YieldPoint,
+  yieldIfDue: YieldPoint,
 ): Promise<Row[]> {
   const innerRows: Row[] = [];
-  await forEachInBatches(pages, PAGE_BATCH_SIZE, yieldPoint, (page, pageIndex) => {
+  await forEachInBatches(pages, PAGE_BATCH_SIZE, yieldIfDue, (page, pageIndex) => {
     const ownNumber = numbers[pageIndex];
     if (!ownNumber) return;
     const [lowerBound, upperBound] =

@@ -1,5 +1,6 @@
+import { forEachInBatches, PAGE_BATCH_SIZE } from '../../data/core/forEachInBatches';
+import type { YieldPoint } from '../../data/core/progress';
 import { MAX_RUNNING_ROW_LENGTH } from './findRunningRows';
-import { forEachInBatches, PAGE_BATCH_SIZE, type YieldPoint } from './forEachInBatches';
 import { getTextAfterPrefix } from './parseLinePrefix';
 import type { PageLayout, PageRows, Row } from './parserTypes';
 import { getLastLine, getUsualLineCount } from './splitPages';
@@ -44,14 +45,14 @@ export async function findPageNumberCandidates(
   { pages, gaps }: PageLayout,
   runningRows: ReadonlySet<Row>,
   includeLineRows: boolean,
-  yieldPoint: YieldPoint,
+  yieldIfDue: YieldPoint,
 ): Promise<PageNumberCandidate[][]> {
   // Many addresses begin with a number, so these forms count only in a row that recurs.
   const isPossible = ({ form, row }: PageNumberCandidate): boolean =>
     (form !== 'rowStart' && form !== 'rowMiddle') || runningRows.has(row);
   const candidatesByGap: PageNumberCandidate[][] = [];
   const keysByGap: Set<string>[] = [];
-  await forEachInBatches(gaps, PAGE_BATCH_SIZE, yieldPoint, (gap, gapIndex) => {
+  await forEachInBatches(gaps, PAGE_BATCH_SIZE, yieldIfDue, (gap, gapIndex) => {
     const previousPage = pages[gapIndex - 1];
     const nextPage = pages[gapIndex];
     const candidates = [
@@ -66,7 +67,7 @@ export async function findPageNumberCandidates(
   });
 
   const usualLineCount = getUsualLineCount(pages);
-  await forEachInBatches(candidatesByGap, PAGE_BATCH_SIZE, yieldPoint, (candidates, gapIndex) => {
+  await forEachInBatches(candidatesByGap, PAGE_BATCH_SIZE, yieldIfDue, (candidates, gapIndex) => {
     const hasNumber = (gapOffset: number, form: PageNumberForm, value: number): boolean =>
       keysByGap[gapIndex + gapOffset]?.has(`${form} ${value}`) ?? false;
     for (const candidate of candidates) {

@@ -1,6 +1,7 @@
+import { forEachInBatches, ROW_BATCH_SIZE } from '../../data/core/forEachInBatches';
+import type { YieldPoint } from '../../data/core/progress';
 import { findFalseLineRows, findInnerPageNumberRows } from './findMisreadRows';
 import { findRunningRows } from './findRunningRows';
-import { forEachInBatches, ROW_BATCH_SIZE, type YieldPoint } from './forEachInBatches';
 import { markLineRows } from './markLineRows';
 import type { PageLayout, Row } from './parserTypes';
 import { readPrintedPageNumbers, type PrintedPageNumbers } from './readPrintedPageNumbers';
@@ -23,44 +24,44 @@ const NO_ROWS: ReadonlySet<Row> = new Set();
  */
 export async function findPageStructure(
   allRows: readonly Row[],
-  yieldPoint: YieldPoint,
+  yieldIfDue: YieldPoint,
 ): Promise<PageStructure> {
-  await markLineRows(allRows, yieldPoint);
-  const wordIndex = await removeWordIndex(allRows, yieldPoint);
+  await markLineRows(allRows, yieldIfDue);
+  const wordIndex = await removeWordIndex(allRows, yieldIfDue);
   const rows = wordIndex?.rows ?? allRows;
   const wordIndexEndRowNumber = wordIndex?.lastRowNumber ?? 0;
-  if (wordIndex) await markLineRows(rows, yieldPoint);
+  if (wordIndex) await markLineRows(rows, yieldIfDue);
 
   async function excludeFromLines(
     falseRows: readonly Row[],
     pageNumberRows: ReadonlySet<Row>,
   ): Promise<PageLayout> {
-    await forEachInBatches(falseRows, ROW_BATCH_SIZE, yieldPoint, (row) => {
+    await forEachInBatches(falseRows, ROW_BATCH_SIZE, yieldIfDue, (row) => {
       row.prefix = null;
     });
-    await markLineRows(rows, yieldPoint);
-    return splitPages(rows, pageNumberRows, yieldPoint);
+    await markLineRows(rows, yieldIfDue);
+    return splitPages(rows, pageNumberRows, yieldIfDue);
   }
 
   async function readStructure(
     layout: PageLayout,
     includeLineRows: boolean,
   ): Promise<PageStructure> {
-    const runningRows = await findRunningRows(layout.gaps, yieldPoint);
+    const runningRows = await findRunningRows(layout.gaps, yieldIfDue);
     // A file that is no transcript gets that message, and none about its page numbers.
-    await assertMostRowsAreLines(layout, runningRows, yieldPoint);
+    await assertMostRowsAreLines(layout, runningRows, yieldIfDue);
     const options = { runningRows, wordIndexEndRowNumber, includeLineRows };
     return {
       ...layout,
       runningRows,
-      printed: await readPrintedPageNumbers(layout, options, yieldPoint),
+      printed: await readPrintedPageNumbers(layout, options, yieldIfDue),
     };
   }
 
-  let layout = await splitPages(rows, NO_ROWS, yieldPoint);
-  await assertSingleColumn(layout.pages, yieldPoint);
+  let layout = await splitPages(rows, NO_ROWS, yieldIfDue);
+  await assertSingleColumn(layout.pages, yieldIfDue);
   for (let round = 0; round < MAX_CORRECTION_ROUND_COUNT; round += 1) {
-    const falseLineRows = await findFalseLineRows(layout, yieldPoint);
+    const falseLineRows = await findFalseLineRows(layout, yieldIfDue);
     if (falseLineRows.length === 0) break;
     layout = await excludeFromLines(falseLineRows, NO_ROWS);
   }
@@ -70,7 +71,7 @@ export async function findPageStructure(
     const { numbers } = structure.printed;
     const misreadRows = [
       ...numbers.flatMap((number) => (number?.isLineRow ? [number.row] : [])),
-      ...(await findInnerPageNumberRows(layout.pages, structure.printed, yieldPoint)),
+      ...(await findInnerPageNumberRows(layout.pages, structure.printed, yieldIfDue)),
     ];
     if (misreadRows.length > 0) {
       structure = await readStructure(
@@ -79,6 +80,6 @@ export async function findPageStructure(
       );
     }
   }
-  await assertLineNumbering(structure, yieldPoint);
+  await assertLineNumbering(structure, yieldIfDue);
   return structure;
 }

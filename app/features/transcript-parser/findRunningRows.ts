@@ -1,10 +1,10 @@
-import { findSpeakerMark } from '../../data/core/speakers';
 import {
   forEachInBatches,
   PAGE_BATCH_SIZE,
   ROW_BATCH_SIZE,
-  type YieldPoint,
-} from './forEachInBatches';
+} from '../../data/core/forEachInBatches';
+import type { YieldPoint } from '../../data/core/progress';
+import { findSpeakerMark } from '../../data/core/speakers';
 import type { Row } from './parserTypes';
 
 export const MAX_RUNNING_ROW_LENGTH = 200;
@@ -24,11 +24,11 @@ interface Recurrence {
  */
 export async function findRunningRows(
   gaps: readonly (readonly Row[])[],
-  yieldPoint: YieldPoint,
+  yieldIfDue: YieldPoint,
 ): Promise<Set<Row>> {
   const recurrences = new Map<string, Recurrence>();
   const occurrences: { row: Row; recurrence: Recurrence }[] = [];
-  await forEachInBatches(gaps, PAGE_BATCH_SIZE, yieldPoint, (gap, gapIndex) => {
+  await forEachInBatches(gaps, PAGE_BATCH_SIZE, yieldIfDue, (gap, gapIndex) => {
     for (const row of gap) {
       if (row.text.length > MAX_RUNNING_ROW_LENGTH || isSpeech(row.text)) continue;
       const signature = getSignature(row.text);
@@ -41,7 +41,7 @@ export async function findRunningRows(
 
   const minGapCount = Math.max(2, (gaps.length - 1) / 2);
   const runningRows = new Set<Row>();
-  await forEachInBatches(occurrences, ROW_BATCH_SIZE, yieldPoint, ({ row, recurrence }) => {
+  await forEachInBatches(occurrences, ROW_BATCH_SIZE, yieldIfDue, ({ row, recurrence }) => {
     if (recurrence.hasRun || recurrence.gapCount >= minGapCount) runningRows.add(row);
   });
   return runningRows;

@@ -1,5 +1,6 @@
+import { forEachInBatches, ROW_BATCH_SIZE } from '../../data/core/forEachInBatches';
+import type { YieldPoint } from '../../data/core/progress';
 import { MAX_LINE_NUMBER } from '../../data/core/transcriptText';
-import { forEachInBatches, ROW_BATCH_SIZE, type YieldPoint } from './forEachInBatches';
 import type { LinePrefix, PrefixedRow, Row } from './parserTypes';
 
 // A row earns points by being a line, and the step from the previous line costs points unless it is
@@ -37,12 +38,12 @@ interface Sequence {
  * the most points in the whole file (the Viterbi algorithm). An address or a page number is left out
  * because taking it would break the count twice.
  */
-export async function markLineRows(rows: readonly Row[], yieldPoint: YieldPoint): Promise<void> {
+export async function markLineRows(rows: readonly Row[], yieldIfDue: YieldPoint): Promise<void> {
   const bestByLineNumber: (Sequence | undefined)[] = [];
   let best = null as Sequence | null;
   let lastMarkerIndex = -1;
 
-  await forEachInBatches(rows, ROW_BATCH_SIZE, yieldPoint, (row, rowIndex) => {
+  await forEachInBatches(rows, ROW_BATCH_SIZE, yieldIfDue, (row, rowIndex) => {
     row.isLine = false;
     if (row.startsSheet) lastMarkerIndex = rowIndex;
     if (row.prefix) {
@@ -62,7 +63,7 @@ export async function markLineRows(rows: readonly Row[], yieldPoint: YieldPoint)
 
   for (let sequence = best; sequence; sequence = sequence.previous) {
     sequence.row.isLine = true;
-    if (sequence.rowIndex % ROW_BATCH_SIZE === 0) await yieldPoint();
+    if (sequence.rowIndex % ROW_BATCH_SIZE === 0) await yieldIfDue();
   }
 }
 

@@ -34,18 +34,18 @@ export async function parseTranscriptFile(
   { signal, onProgress }: ProgressOptions = {},
 ): Promise<ParsedTranscript> {
   assertImportableFile({ name: fileName, size: bytes.length });
-  const yieldPoint = createYieldPoint(signal);
+  const yieldIfDue = createYieldPoint(signal);
 
   const text = decodeText(bytes);
-  await yieldPoint();
-  const { rows, hasFilingStamps } = await splitRows(text, yieldPoint);
+  await yieldIfDue();
+  const { rows, hasFilingStamps } = await splitRows(text, yieldIfDue);
   onProgress?.(0.3);
-  const structure = await findPageStructure(rows, yieldPoint);
+  const structure = await findPageStructure(rows, yieldIfDue);
   onProgress?.(0.7);
-  const sheetsByGap = await divideGaps(structure, yieldPoint);
-  const pageNumbers = await assignPageNumbers(structure, sheetsByGap, hasFilingStamps, yieldPoint);
-  await assertNoDisplacedPageNumbers(structure.pages, pageNumbers, yieldPoint);
-  const pages = await buildPages(structure, pageNumbers, sheetsByGap, yieldPoint);
+  const sheetsByGap = await divideGaps(structure, yieldIfDue);
+  const pageNumbers = await assignPageNumbers(structure, sheetsByGap, hasFilingStamps, yieldIfDue);
+  await assertNoDisplacedPageNumbers(structure.pages, pageNumbers, yieldIfDue);
+  const pages = await buildPages(structure, pageNumbers, sheetsByGap, yieldIfDue);
   onProgress?.(1);
   return { caption: extractCaption(pages), pages };
 }

@@ -1,3 +1,5 @@
+import { forEachInBatches, PAGE_BATCH_SIZE } from '../../data/core/forEachInBatches';
+import type { YieldPoint } from '../../data/core/progress';
 import { decidePageNumberSide, type PageNumberSide } from './decidePageNumberSide';
 import {
   findPageNumberCandidates,
@@ -5,7 +7,6 @@ import {
   type PageNumberCandidate,
   type PageNumberForm,
 } from './findPageNumberCandidates';
-import { forEachInBatches, PAGE_BATCH_SIZE, type YieldPoint } from './forEachInBatches';
 import type { PageLayout, Row } from './parserTypes';
 import { isPlausibleAlone, selectPageNumberForm } from './selectPageNumberForm';
 
@@ -32,29 +33,29 @@ const MAX_ROWS_BETWEEN = 2;
 export async function readPrintedPageNumbers(
   layout: PageLayout,
   { runningRows, wordIndexEndRowNumber, includeLineRows }: ReadOptions,
-  yieldPoint: YieldPoint,
+  yieldIfDue: YieldPoint,
 ): Promise<PrintedPageNumbers | null> {
   const candidatesByGap = await findPageNumberCandidates(
     layout,
     runningRows,
     includeLineRows,
-    yieldPoint,
+    yieldIfDue,
   );
-  const form = await selectPageNumberForm(candidatesByGap, runningRows, yieldPoint);
+  const form = await selectPageNumberForm(candidatesByGap, runningRows, yieldIfDue);
   if (form === null) return null;
 
   const numbersByGap: PageNumberCandidate[][] = [];
   const rows = new Set<Row>();
-  await forEachInBatches(candidatesByGap, PAGE_BATCH_SIZE, yieldPoint, (candidates) => {
+  await forEachInBatches(candidatesByGap, PAGE_BATCH_SIZE, yieldIfDue, (candidates) => {
     numbersByGap.push(selectNumbers(candidates, form, runningRows));
   });
   const side = await decidePageNumberSide(
     { layout, form, numbersByGap, runningRows, wordIndexEndRowNumber },
-    yieldPoint,
+    yieldIfDue,
   );
 
   const numbers: (PageNumberCandidate | null)[] = [];
-  await forEachInBatches(numbersByGap, PAGE_BATCH_SIZE, yieldPoint, (gapNumbers, gapIndex) => {
+  await forEachInBatches(numbersByGap, PAGE_BATCH_SIZE, yieldIfDue, (gapNumbers, gapIndex) => {
     const nearestNumber = side === 'above' ? gapNumbers.at(-1) : gapNumbers[0];
     const numberBeyondPage =
       side === 'above' ? numbersByGap[gapIndex + 1]?.[0] : numbersByGap[gapIndex - 1]?.at(-1);

@@ -1,4 +1,5 @@
-import { ROW_BATCH_SIZE, type YieldPoint } from './forEachInBatches';
+import { ROW_BATCH_SIZE } from '../../data/core/forEachInBatches';
+import type { YieldPoint } from '../../data/core/progress';
 import { getTextAfterPrefix } from './parseLinePrefix';
 import type { Row } from './parserTypes';
 
@@ -29,7 +30,7 @@ export interface WordIndexRemoval {
  */
 export async function removeWordIndex(
   rows: readonly Row[],
-  yieldPoint: YieldPoint,
+  yieldIfDue: YieldPoint,
 ): Promise<WordIndexRemoval | null> {
   const best = { points: 0, startIndex: 0, endIndex: 0 };
   let points = 0;
@@ -58,7 +59,7 @@ export async function removeWordIndex(
       if (points === 0) endIndex = null;
     }
     if (points > best.points) Object.assign(best, { points, startIndex: index, endIndex });
-    if (index % ROW_BATCH_SIZE === 0) await yieldPoint();
+    if (index % ROW_BATCH_SIZE === 0) await yieldIfDue();
   }
   if (best.points < MIN_INDEX_POINTS) return null;
 

@@ -1,9 +1,10 @@
+import { forEachInBatches, PAGE_BATCH_SIZE } from '../../data/core/forEachInBatches';
+import type { YieldPoint } from '../../data/core/progress';
 import {
   isExplicitForm,
   type PageNumberCandidate,
   type PageNumberForm,
 } from './findPageNumberCandidates';
-import { forEachInBatches, PAGE_BATCH_SIZE, type YieldPoint } from './forEachInBatches';
 import type { Row } from './parserTypes';
 import { Tally } from './Tally';
 import { TranscriptRejectionError } from './TranscriptRejectionError';
@@ -14,12 +15,12 @@ const WIDE_GAP_BEFORE_NUMBER = /\s\s\d{1,6}$/;
 export async function selectPageNumberForm(
   candidatesByGap: readonly (readonly PageNumberCandidate[])[],
   runningRows: ReadonlySet<Row>,
-  yieldPoint: YieldPoint,
+  yieldIfDue: YieldPoint,
 ): Promise<PageNumberForm | null> {
   const sequenceForms = new Tally<PageNumberForm>();
   const isolatedForms = new Tally<PageNumberForm>();
   let conflictCount = 0;
-  await forEachInBatches(candidatesByGap, PAGE_BATCH_SIZE, yieldPoint, (candidates) => {
+  await forEachInBatches(candidatesByGap, PAGE_BATCH_SIZE, yieldIfDue, (candidates) => {
     const inSequence = candidates.filter(({ isInSequence }) => isInSequence);
     new Set(inSequence.map(({ form }) => form)).forEach((form) => sequenceForms.add(form));
     const plausible = candidates.filter((candidate) => isPlausibleAlone(candidate, runningRows));

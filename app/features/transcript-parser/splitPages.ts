@@ -1,4 +1,5 @@
-import { forEachInBatches, ROW_BATCH_SIZE, type YieldPoint } from './forEachInBatches';
+import { forEachInBatches, ROW_BATCH_SIZE } from '../../data/core/forEachInBatches';
+import type { YieldPoint } from '../../data/core/progress';
 import type { LineRows, PageLayout, PageRows, PrefixedRow, Row } from './parserTypes';
 import { Tally } from './Tally';
 import { TranscriptRejectionError } from './TranscriptRejectionError';
@@ -12,7 +13,7 @@ const COUNTED_ROW_LENGTH = 120;
 export async function splitPages(
   rows: readonly Row[],
   pageNumberRows: ReadonlySet<Row>,
-  yieldPoint: YieldPoint,
+  yieldIfDue: YieldPoint,
 ): Promise<PageLayout> {
   const pages: PageRows[] = [];
   const gaps: Row[][] = [];
@@ -21,7 +22,7 @@ export async function splitPages(
   let pendingRows: Row[] = [];
   let unnumberedRowCount = 0;
 
-  await forEachInBatches(rows, ROW_BATCH_SIZE, yieldPoint, (row) => {
+  await forEachInBatches(rows, ROW_BATCH_SIZE, yieldIfDue, (row) => {
     if (!row.isLine) {
       pendingRows.push(row);
       unnumberedRowCount += Math.ceil(row.text.length / COUNTED_ROW_LENGTH);

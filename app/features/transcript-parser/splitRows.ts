@@ -1,4 +1,4 @@
-import type { YieldPoint } from './forEachInBatches';
+import type { YieldPoint } from '../../data/core/progress';
 import { parseLinePrefix } from './parseLinePrefix';
 import type { Row } from './parserTypes';
 import { TranscriptRejectionError } from './TranscriptRejectionError';
@@ -32,7 +32,7 @@ export interface SplitRowsResult {
 }
 
 /** Returns the non-blank rows, classified by their prefix, without control characters and filing stamps. */
-export async function splitRows(text: string, yieldPoint: YieldPoint): Promise<SplitRowsResult> {
+export async function splitRows(text: string, yieldIfDue: YieldPoint): Promise<SplitRowsResult> {
   const rows: Row[] = [];
   let hasFilingStamps = false;
   let rowNumber = 0;
@@ -83,7 +83,7 @@ export async function splitRows(text: string, yieldPoint: YieldPoint): Promise<S
       });
     }
     assertRowCount(rows.length, rowNumber);
-    await yieldPoint();
+    await yieldIfDue();
   }
   return { rows, hasFilingStamps };
 }

@@ -1,8 +1,9 @@
+import { forEachInBatches, PAGE_BATCH_SIZE } from '../../data/core/forEachInBatches';
+import type { YieldPoint } from '../../data/core/progress';
 import { MAX_LINE_NUMBER } from '../../data/core/transcriptText';
 import { isColumnShifted } from './markLineRows';
 import { readPageNumbers } from './findPageNumberCandidates';
 import { isSpeech } from './findRunningRows';
-import { forEachInBatches, PAGE_BATCH_SIZE, type YieldPoint } from './forEachInBatches';
 import { getTextAfterPrefix } from './parseLinePrefix';
 import type { PageLayout, PageRows, Row } from './parserTypes';
 import { getLastLine } from './splitPages';
@@ -14,12 +15,12 @@ const MIN_NUMBERED_SHARE = 0.8;
 export async function assertMostRowsAreLines(
   { pages, gaps }: PageLayout,
   runningRows: ReadonlySet<Row>,
-  yieldPoint: YieldPoint,
+  yieldIfDue: YieldPoint,
 ): Promise<void> {
   let lineCount = 0;
   let textLineCount = 0;
   let unnumberedCount = 0;
-  await forEachInBatches(gaps, PAGE_BATCH_SIZE, yieldPoint, (gap, gapIndex) => {
+  await forEachInBatches(gaps, PAGE_BATCH_SIZE, yieldIfDue, (gap, gapIndex) => {
     const otherRows = gap.filter((row) => !runningRows.has(row));
     const hasPageNumberRow = otherRows.some((row) => readPageNumbers(row).length > 0);
     unnumberedCount += otherRows.length - Number(hasPageNumberRow);
@@ -46,12 +47,12 @@ const MIN_TWO_COLUMN_PAGE_SHARE = 0.25;
 /** Rejects condensed pages, on which a second run of line numbers counts up in the middle of the rows. */
 export async function assertSingleColumn(
   pages: readonly PageRows[],
-  yieldPoint: YieldPoint,
+  yieldIfDue: YieldPoint,
 ): Promise<void> {
   let twoColumnPageCount = 0;
   let consecutiveCount = 0;
   let longestRun = 0;
-  await forEachInBatches(pages, PAGE_BATCH_SIZE, yieldPoint, (page) => {
+  await forEachInBatches(pages, PAGE_BATCH_SIZE, yieldIfDue, (page) => {
     const isTwoColumn = hasSecondColumn(page);
     twoColumnPageCount += Number(isTwoColumn);
     consecutiveCount = isTwoColumn ? consecutiveCount + 1 : 0;
@@ -83,9 +84,9 @@ function hasSecondColumn(page: PageRows): boolean {
 /** Rejects pages that are too long, and numbered rows of testimony that fit nowhere in their page. */
 export async function assertLineNumbering(
   { pages, gaps }: PageLayout,
-  yieldPoint: YieldPoint,
+  yieldIfDue: YieldPoint,
 ): Promise<void> {
-  await forEachInBatches(pages, PAGE_BATCH_SIZE, yieldPoint, (page, pageIndex) => {
+  await forEachInBatches(pages, PAGE_BATCH_SIZE, yieldIfDue, (page, pageIndex) => {
     const { row: lastRow } = getLastLine(page);
     if (lastRow.prefix.line > MAX_LINE_NUMBER) {
       throw new TranscriptRejectionError(
@@ -144,10 +145,10 @@ const MAX_DISPLACED_COUNT = 1;
 export async function assertNoDisplacedPageNumbers(
   pages: readonly PageRows[],
   pageNumbers: readonly number[],
-  yieldPoint: YieldPoint,
+  yieldIfDue: YieldPoint,
 ): Promise<void> {
   let displacedCount = 0;
-  await forEachInBatches(pages, PAGE_BATCH_SIZE, yieldPoint, (page, pageIndex) => {
+  await forEachInBatches(pages, PAGE_BATCH_SIZE, yieldIfDue, (page, pageIndex) => {
     const isNearPageNumber = ({ text }: Row): boolean =>
       Math.abs(Number(LONE_NUMBER.exec(text)?.[1]) - (pageNumbers[pageIndex] ?? 0)) <= 1;
     if (page.some(({ continuationRows }) => continuationRows.some(isNearPageNumber)))

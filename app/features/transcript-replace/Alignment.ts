@@ -47,18 +47,18 @@ export class Alignment {
     newPages: readonly TranscriptPage[],
     { signal, onProgress }: ProgressOptions = {},
   ): Promise<Alignment> {
-    const yieldPoint = createYieldPoint(signal);
+    const yieldIfDue = createYieldPoint(signal);
     const idByWord = new Map<string, number>();
-    const oldWords = await WordSequence.create(oldPages, idByWord, yieldPoint);
+    const oldWords = await WordSequence.create(oldPages, idByWord, yieldIfDue);
     onProgress?.(0.3);
-    const newWords = await WordSequence.create(newPages, idByWord, yieldPoint);
+    const newWords = await WordSequence.create(newPages, idByWord, yieldIfDue);
     onProgress?.(0.6);
-    const edits = await findEdits(oldWords.wordIds, newWords.wordIds, yieldPoint);
-    await shiftEditsToLines(edits, oldWords, newWords, yieldPoint);
+    const edits = await findEdits(oldWords.wordIds, newWords.wordIds, yieldIfDue);
+    await shiftEditsToLines(edits, oldWords, newWords, yieldIfDue);
     const cutSpans = edits.map((edit) => ({ start: edit.oldStart, end: edit.oldEnd }));
     const addedSpans = edits.map((edit) => ({ start: edit.newStart, end: edit.newEnd }));
-    const cutPhrases = await PhraseSet.create(oldWords, cutSpans, yieldPoint);
-    const addedPhrases = await PhraseSet.create(newWords, addedSpans, yieldPoint);
+    const cutPhrases = await PhraseSet.create(oldWords, cutSpans, yieldIfDue);
+    const addedPhrases = await PhraseSet.create(newWords, addedSpans, yieldIfDue);
     return new Alignment(oldWords, newWords, edits, cutPhrases, addedPhrases);
   }
 

@@ -1,5 +1,5 @@
 import { range } from 'es-toolkit';
-import type { YieldPoint } from '../transcript-parser/forEachInBatches';
+import type { YieldPoint } from '../../data/core/progress';
 import type { Span, WordSequence } from './WordSequence';
 
 /** Shorter phrases, such as "I don't recall that", recur throughout any testimony. */
@@ -26,13 +26,13 @@ export class PhraseSet {
   static async create(
     { wordIds }: WordSequence,
     spans: readonly Span[],
-    yieldPoint: YieldPoint,
+    yieldIfDue: YieldPoint,
   ): Promise<PhraseSet> {
     const hashes = new Set<number>();
     for (const { start, end } of spans) {
       for (let index = start; index + PHRASE_LENGTH <= end; index += 1) {
         hashes.add(hashPhrase(wordIds, index));
-        if ((index - start) % YIELD_INTERVAL === 0) await yieldPoint();
+        if ((index - start) % YIELD_INTERVAL === 0) await yieldIfDue();
       }
     }
     return new PhraseSet(hashes);

@@ -1,17 +1,14 @@
 import { findFirstIndex } from '../../data/core/findFirstIndex';
+import { forEachInBatches, PAGE_BATCH_SIZE } from '../../data/core/forEachInBatches';
 import {
   compareLinePositions,
   createLineRange,
   type LinePosition,
   type LineRange,
 } from '../../data/core/lineRange';
+import type { YieldPoint } from '../../data/core/progress';
 import type { TranscriptPage } from '../../data/core/transcriptText';
 import type { PositionedLine } from '../../data/repositories/transcriptTextRepository';
-import {
-  forEachInBatches,
-  PAGE_BATCH_SIZE,
-  type YieldPoint,
-} from '../transcript-parser/forEachInBatches';
 
 /** The indexes from `start` up to, and not including, `end`. */
 export interface Span {
@@ -43,10 +40,10 @@ export class WordSequence {
   static async create(
     pages: readonly TranscriptPage[],
     idByWord: Map<string, number>,
-    yieldPoint: YieldPoint,
+    yieldIfDue: YieldPoint,
   ): Promise<WordSequence> {
     const sequence = new WordSequence(idByWord);
-    await forEachInBatches(pages, PAGE_BATCH_SIZE, yieldPoint, ({ page, lines }) => {
+    await forEachInBatches(pages, PAGE_BATCH_SIZE, yieldIfDue, ({ page, lines }) => {
       for (const { line, text, timestamp } of lines)
         sequence.addLine({ page, line, text, timestamp });
     });

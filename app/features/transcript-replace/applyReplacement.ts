@@ -87,7 +87,7 @@ async function moveAnnotations(
   { matches }: ReplacementPlan,
   resolutions: ResolutionsById,
 ): Promise<void> {
-  const yieldPoint = createYieldPoint();
+  const yieldIfDue = createYieldPoint();
   for (const item of matches) {
     const { annotation } = item;
     const outcome = getOutcome(item, resolutions);
@@ -103,6 +103,6 @@ async function moveAnnotations(
         { range: outcome },
       );
     }
-    await yieldPoint();
+    await yieldIfDue();
   }
 }

@@ -1,9 +1,6 @@
 import { findFirstIndex } from '../../data/core/findFirstIndex';
-import {
-  forEachInBatches,
-  ROW_BATCH_SIZE,
-  type YieldPoint,
-} from '../transcript-parser/forEachInBatches';
+import { forEachInBatches, ROW_BATCH_SIZE } from '../../data/core/forEachInBatches';
+import type { YieldPoint } from '../../data/core/progress';
 import type { Span } from './WordSequence';
 
 /** A word that is the same word in both versions. */
@@ -32,13 +29,13 @@ export async function findAnchors(
   oldRegion: WordRegion,
   newRegion: WordRegion,
   options: AnchorOptions,
-  yieldPoint: YieldPoint,
+  yieldIfDue: YieldPoint,
 ): Promise<Anchor[]> {
-  const oldIndexByHash = await indexPhrases(oldRegion, options, yieldPoint);
-  const newIndexByHash = await indexPhrases(newRegion, options, yieldPoint);
+  const oldIndexByHash = await indexPhrases(oldRegion, options, yieldIfDue);
+  const newIndexByHash = await indexPhrases(newRegion, options, yieldIfDue);
   const anchors: Anchor[] = [];
   // A Map iterates in insertion order, so the anchors come in the old version's order.
-  await forEachInBatches([...oldIndexByHash.keys()], ROW_BATCH_SIZE, yieldPoint, (hash) => {
+  await forEachInBatches([...oldIndexByHash.keys()], ROW_BATCH_SIZE, yieldIfDue, (hash) => {
     const oldIndex = oldIndexByHash.get(hash) ?? REPEATED;
     const newIndex = newIndexByHash.get(hash) ?? REPEATED;
     if (oldIndex === REPEATED || newIndex === REPEATED) return;
@@ -47,13 +44,13 @@ export async function findAnchors(
     }
     anchors.push({ oldIndex, newIndex });
   });
-  return findLongestIncreasingSubsequence(anchors, yieldPoint);
+  return findLongestIncreasingSubsequence(anchors, yieldIfDue);
 }
 
 async function indexPhrases(
   { wordIds, start, end }: WordRegion,
   { phraseLength, samplingInterval }: AnchorOptions,
-  yieldPoint: YieldPoint,
+  yieldIfDue: YieldPoint,
 ): Promise<Map<number, number>> {
   const indexByHash = new Map<number, number>();
   let outgoingWeight = 1;
@@ -73,7 +70,7 @@ async function indexPhrases(
     if (phraseStart >= start && (hash >>> 12) % samplingInterval === 0) {
       indexByHash.set(hash, indexByHash.has(hash) ? REPEATED : phraseStart);
     }
-    if (index % YIELD_INTERVAL === 0) await yieldPoint();
+    if (index % YIELD_INTERVAL === 0) await yieldIfDue();
   }
   return indexByHash;
 }
@@ -85,11 +82,11 @@ interface Chain {
 
 async function findLongestIncreasingSubsequence(
   anchors: readonly Anchor[],
-  yieldPoint: YieldPoint,
+  yieldIfDue: YieldPoint,
 ): Promise<Anchor[]> {
   // chains[n] is the chain of n + 1 anchors that ends earliest in the new version.
   const chains: Chain[] = [];
-  await forEachInBatches(anchors, ROW_BATCH_SIZE, yieldPoint, (anchor) => {
+  await forEachInBatches(anchors, ROW_BATCH_SIZE, yieldIfDue, (anchor) => {
     const endsLater = (index: number): boolean =>
       (chains[index]?.anchor.newIndex ?? -1) > anchor.newIndex;
     const length = endsLater(chains.length - 1)

@@ -1,5 +1,5 @@
 import { diffArrays } from 'diff';
-import type { YieldPoint } from '../transcript-parser/forEachInBatches';
+import type { YieldPoint } from '../../data/core/progress';
 import { findAnchors, type AnchorOptions } from './findAnchors';
 
 /** The old words from `oldStart` up to `oldEnd` became the new ones from `newStart` up to `newEnd`. */
@@ -27,7 +27,7 @@ const MAX_CHANCE_MATCH_LENGTH = 1;
 export async function findEdits(
   oldIds: readonly number[],
   newIds: readonly number[],
-  yieldPoint: YieldPoint,
+  yieldIfDue: YieldPoint,
 ): Promise<Edit[]> {
   const edits: Edit[] = [];
 
@@ -45,12 +45,12 @@ export async function findEdits(
     while (oldStart < oldEnd && newStart < newEnd && oldIds[oldStart] === newIds[newStart]) {
       oldStart += 1;
       newStart += 1;
-      if (oldStart % YIELD_INTERVAL === 0) await yieldPoint();
+      if (oldStart % YIELD_INTERVAL === 0) await yieldIfDue();
     }
     while (oldStart < oldEnd && newStart < newEnd && oldIds[oldEnd - 1] === newIds[newEnd - 1]) {
       oldEnd -= 1;
       newEnd -= 1;
-      if (oldEnd % YIELD_INTERVAL === 0) await yieldPoint();
+      if (oldEnd % YIELD_INTERVAL === 0) await yieldIfDue();
     }
     return { oldStart, oldEnd, newStart, newEnd };
   }
@@ -92,7 +92,7 @@ export async function findEdits(
       { wordIds: oldIds, start: region.oldStart, end: region.oldEnd },
       { wordIds: newIds, start: region.newStart, end: region.newEnd },
       { ...level, samplingInterval: Math.max(level.samplingInterval, minInterval) },
-      yieldPoint,
+      yieldIfDue,
     );
     let { oldStart, newStart } = region;
     for (const { oldIndex, newIndex } of [
@@ -100,7 +100,7 @@ export async function findEdits(
       { oldIndex: region.oldEnd, newIndex: region.newEnd },
     ]) {
       await alignRegion({ oldStart, oldEnd: oldIndex, newStart, newEnd: newIndex }, levelIndex + 1);
-      await yieldPoint();
+      await yieldIfDue();
       [oldStart, newStart] = [oldIndex + 1, newIndex + 1];
     }
   }

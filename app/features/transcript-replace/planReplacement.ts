@@ -41,12 +41,12 @@ export async function planReplacement(
   });
   const transcript = await getTranscript(data.database, transcriptId);
   const oldPages = await getPages(data.database, transcriptId);
-  const yieldPoint = createYieldPoint(signal);
+  const yieldIfDue = createYieldPoint(signal);
 
   let isIdentical = oldPages.length === pages.length;
   for (let index = 0; isIdentical && index < pages.length; index += 1) {
     isIdentical = hasEqualLines(oldPages[index] as TranscriptPage, pages[index] as TranscriptPage);
-    await yieldPoint();
+    await yieldIfDue();
   }
   const alignment = isIdentical
     ? null
@@ -59,7 +59,7 @@ export async function planReplacement(
   for (const annotation of await listAnnotations(data.database, transcript)) {
     const { range } = annotation;
     matches.push({ annotation, match: alignment?.matchRange(range) ?? { kind: 'same', range } });
-    await yieldPoint();
+    await yieldIfDue();
   }
   return {
     transcript,

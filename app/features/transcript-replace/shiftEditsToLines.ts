@@ -1,8 +1,5 @@
-import {
-  forEachInBatches,
-  ROW_BATCH_SIZE,
-  type YieldPoint,
-} from '../transcript-parser/forEachInBatches';
+import { forEachInBatches, ROW_BATCH_SIZE } from '../../data/core/forEachInBatches';
+import type { YieldPoint } from '../../data/core/progress';
 import type { Edit } from './findEdits';
 import type { WordSequence } from './WordSequence';
 
@@ -48,9 +45,9 @@ export async function shiftEditsToLines(
   edits: Edit[],
   oldWords: WordSequence,
   newWords: WordSequence,
-  yieldPoint: YieldPoint,
+  yieldIfDue: YieldPoint,
 ): Promise<void> {
-  await forEachInBatches(edits, ROW_BATCH_SIZE, yieldPoint, (edit, index) => {
+  await forEachInBatches(edits, ROW_BATCH_SIZE, yieldIfDue, (edit, index) => {
     const range = getShiftRange(edit, oldWords, newWords);
     if (!range || range.backward + range.forward === 0) return;
     const { words, start, end } = range;

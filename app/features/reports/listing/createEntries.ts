@@ -1,6 +1,7 @@
 import { chunk, compact } from 'es-toolkit';
 import type { Markup, Transcript } from '../../../data/core/entities';
 import { compareLineRanges, containsPosition, type LineRange } from '../../../data/core/lineRange';
+import type { YieldPoint } from '../../../data/core/progress';
 import type { SqlReader } from '../../../data/database/Database';
 import {
   getLinesOfRanges,
@@ -21,7 +22,7 @@ interface EntrySource {
 interface EntryOptions {
   testimonyStyle: Listing['testimonyStyle'];
   includeStandalone: boolean;
-  yieldIfDue: () => Promise<void>;
+  yieldIfDue: YieldPoint;
 }
 
 const MIN_EXCERPT_LENGTH = 130;

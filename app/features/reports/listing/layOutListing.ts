@@ -1,4 +1,5 @@
 import { chunk, sumBy } from 'es-toolkit';
+import type { YieldPoint } from '../../../data/core/progress';
 import { createTitleBlock } from '../pdf/htmlParts';
 import { PORTRAIT_PAGE } from '../pdf/pageSetups';
 import { estimateRowCount } from '../pdf/textMetrics';
@@ -71,7 +72,7 @@ function createQuotationBlocks(
 /** Every entry names its transcript, so that any page of the report can be read on its own. */
 export async function layOutListing(
   { details, facts, sections, testimonyStyle }: Listing,
-  yieldIfDue: () => Promise<void>,
+  yieldIfDue: YieldPoint,
 ): Promise<PdfContent> {
   const createBlocks = testimonyStyle === 'excerpt' ? createSummaryBlocks : createQuotationBlocks;
   const formatSource = createSourceFormatter();

@@ -1,5 +1,6 @@
 import { memoize } from 'es-toolkit';
 import { formatLinePosition } from '../../../data/core/lineRange';
+import type { YieldPoint } from '../../../data/core/progress';
 import type { Sheet, SheetCell } from '../../../data/core/report';
 import { t } from '../../../i18n';
 import { formatDeponentAndVolume } from '../../transcripts/transcriptLabels';
@@ -39,7 +40,7 @@ function formatText(entry: ListingEntry, testimonyStyle: Listing['testimonyStyle
 /** The first sheet holds only the header row and the entries, so that it sorts and filters. */
 export async function renderListingSheets(
   listing: Listing,
-  yieldIfDue: () => Promise<void>,
+  yieldIfDue: YieldPoint,
 ): Promise<Sheet[]> {
   const { details, sections, testimonyStyle } = listing;
   const formatDeponent = memoize(formatDeponentAndVolume);

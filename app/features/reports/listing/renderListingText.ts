@@ -1,5 +1,6 @@
 import { compact } from 'es-toolkit';
 import { formatCitation } from '../../../data/core/lineRange';
+import type { YieldPoint } from '../../../data/core/progress';
 import { t } from '../../../i18n';
 import { wrapText } from '../pdf/textMetrics';
 import { appendDateFact } from '../reportFacts';
@@ -20,7 +21,7 @@ function formatParagraph(text: string): string[] {
 
 export async function renderListingText(
   listing: Listing,
-  yieldIfDue: () => Promise<void>,
+  yieldIfDue: YieldPoint,
 ): Promise<string[]> {
   const { details, sections, testimonyStyle } = listing;
   const formatSource = createSourceFormatter();

@@ -1,5 +1,6 @@
 import { chunk } from 'es-toolkit';
 import { compareLineRanges, type LineRange } from '../../../data/core/lineRange';
+import type { YieldPoint } from '../../../data/core/progress';
 import type { TranscriptPage } from '../../../data/core/transcriptText';
 import { t } from '../../../i18n';
 import { createRangeIndex } from '../createRangeIndex';
@@ -41,7 +42,7 @@ function formatNote({ label, citation, text }: PanelNote): string {
 export async function createPanels(
   transcript: MarkedTranscript,
   layout: PanelLayout,
-  yieldIfDue: () => Promise<void>,
+  yieldIfDue: YieldPoint,
 ): Promise<Panel[]> {
   const { title, pages } = transcript;
   await yieldIfDue();

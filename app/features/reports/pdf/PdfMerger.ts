@@ -6,6 +6,7 @@ import {
   type PDFPageLeaf,
   type PDFRef,
 } from '@cantoo/pdf-lib';
+import type { YieldPoint } from '../../../data/core/progress';
 import type { ReportDetails } from '../../../data/core/report';
 import { t } from '../../../i18n';
 import type { PageSetup } from '../../../platform/printer';
@@ -23,13 +24,13 @@ export class PdfMerger {
   private constructor(
     private readonly target: PDFDocument,
     private readonly pageSetup: PageSetup,
-    private readonly yieldIfDue: () => Promise<void>,
+    private readonly yieldIfDue: YieldPoint,
   ) {}
 
   static async create(
     { caseName, title }: ReportDetails,
     pageSetup: PageSetup,
-    yieldIfDue: () => Promise<void>,
+    yieldIfDue: YieldPoint,
   ): Promise<PdfMerger> {
     const target = await PDFDocument.create();
     target.setTitle(`${caseName} – ${title}`);

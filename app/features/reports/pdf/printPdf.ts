@@ -1,6 +1,10 @@
 import { sumBy } from 'es-toolkit';
 import { rejectOnCancellation, UserFacingError } from '../../../data/core/errors';
-import { createYieldPoint, type ProgressOptions } from '../../../data/core/progress';
+import {
+  createYieldPoint,
+  type ProgressOptions,
+  type YieldPoint,
+} from '../../../data/core/progress';
 import type { ReportDetails } from '../../../data/core/report';
 import type { FileStore } from '../../../data/files/FileStore';
 import { t } from '../../../i18n';
@@ -54,10 +58,7 @@ export async function printPdf(
   return merger.finish();
 }
 
-async function renderBlocks(
-  blocks: readonly PdfBlock[],
-  yieldIfDue: () => Promise<void>,
-): Promise<string> {
+async function renderBlocks(blocks: readonly PdfBlock[], yieldIfDue: YieldPoint): Promise<string> {
   const parts: string[] = [];
   for (const [index, { container, renderHtml }] of blocks.entries()) {
     if (container && container !== blocks[index - 1]?.container) parts.push(container.openingHtml);

@@ -1,6 +1,10 @@
 import { delay, sumBy } from 'es-toolkit';
 import { utils, write, type CellObject, type WorkSheet } from 'xlsx';
-import { createYieldPoint, type ProgressOptions } from '../../../data/core/progress';
+import {
+  createYieldPoint,
+  type ProgressOptions,
+  type YieldPoint,
+} from '../../../data/core/progress';
 import type { Sheet, SheetCell } from '../../../data/core/report';
 import { t } from '../../../i18n';
 import { NUMBER_FORMATS } from './cellStyles';
@@ -38,7 +42,7 @@ export async function writeWorkbook(
 
 async function createWorksheet(
   { titleRows, columns, rows }: Sheet,
-  yieldIfDue: () => Promise<void>,
+  yieldIfDue: YieldPoint,
 ): Promise<WorkSheet> {
   const cellRows: CellObject[][] = [
     ...titleRows.map((title): CellObject[] => [{ t: 's', v: title, z: NUMBER_FORMATS.title }]),

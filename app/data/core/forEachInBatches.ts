@@ -1,4 +1,4 @@
-export type YieldPoint = () => Promise<void>;
+import type { YieldPoint } from './progress';
 
 // Sized so that a batch of the largest rows or pages that are accepted takes a few milliseconds.
 export const ROW_BATCH_SIZE = 512;
@@ -8,12 +8,12 @@ export const PAGE_BATCH_SIZE = 4;
 export async function forEachInBatches<Item>(
   items: readonly Item[],
   batchSize: number,
-  yieldPoint: YieldPoint,
+  yieldIfDue: YieldPoint,
   visit: (item: Item, index: number) => void,
 ): Promise<void> {
   for (let startIndex = 0; startIndex < items.length; startIndex += batchSize) {
     const endIndex = Math.min(items.length, startIndex + batchSize);
     for (let index = startIndex; index < endIndex; index += 1) visit(items[index] as Item, index);
-    await yieldPoint();
+    await yieldIfDue();
   }
 }
