@@ -23,7 +23,7 @@ export function compareNames(first: string, second: string): number {
 }
 
 // The collator's `numeric` option depends on the operating system under Hermes.
-function padNumbers(name: string): string {
+export function padNumbers(name: string): string {
   return name.replace(/\d+/g, (digits) => digits.padStart(12, '0'));
 }
 

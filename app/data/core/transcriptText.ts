@@ -20,6 +20,12 @@ export interface TranscriptPage {
   textAfter: string | null;
 }
 
+/** Offsets into a line's printed text, with `endOffset` exclusive. */
+export interface TextSpan {
+  startOffset: number;
+  endOffset: number;
+}
+
 export const MAX_LINE_NUMBER = 30;
 
 export type ProceedingKind = 'deposition' | 'trial' | 'hearing';

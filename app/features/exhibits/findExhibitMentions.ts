@@ -1,5 +1,6 @@
 import type { LinePosition } from '../../data/core/lineRange';
 import { findSpeakerMark } from '../../data/core/speakers';
+import type { TextSpan } from '../../data/core/transcriptText';
 import type { PositionedLine } from '../../data/repositories/transcriptTextRepository';
 import {
   findReferences,
@@ -9,11 +10,7 @@ import {
   type ReferenceMatch,
 } from './exhibitReference';
 
-/** The characters `startOffset` up to `endOffset` of one line's text. */
-export interface MentionSpan extends LinePosition {
-  startOffset: number;
-  endOffset: number;
-}
+export type MentionSpan = LinePosition & TextSpan;
 
 export interface ExhibitMention extends ExhibitReference {
   /** In lower case. It can name a witness, as in `Doe Exhibit 7`. */

@@ -1,10 +1,6 @@
 import { uniq } from 'es-toolkit';
 import { findSpeakerMark } from '../../data/core/speakers';
-
-export interface TextSpan {
-  startOffset: number;
-  endOffset: number;
-}
+import type { TextSpan } from '../../data/core/transcriptText';
 
 /** A run of characters that share one style. */
 export interface TextSegment<Link, Match> {

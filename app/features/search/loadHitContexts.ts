@@ -7,6 +7,7 @@ import {
 } from '../../data/core/lineRange';
 import { createYieldPoint } from '../../data/core/progress';
 import { getUnfoldedLength } from '../../data/core/searchText';
+import type { TextSpan } from '../../data/core/transcriptText';
 import type { DataContext } from '../../data/dataContext';
 import type { SqlReader } from '../../data/database/Database';
 import {
@@ -18,12 +19,6 @@ import type { SearchHit } from './findHits';
 
 const CONTEXT_LINE_COUNT = 2;
 const HITS_PER_BATCH = 200;
-
-/** Offsets into a line's printed text, with `endOffset` exclusive. */
-export interface TextSpan {
-  startOffset: number;
-  endOffset: number;
-}
 
 export type MatchedText = LinePosition & TextSpan;
 

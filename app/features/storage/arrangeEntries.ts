@@ -1,4 +1,5 @@
 import { chunk, deburr } from 'es-toolkit';
+import { padNumbers } from '../../data/core/names';
 import { createYieldPoint } from '../../data/core/progress';
 import type { RemoteEntry } from '../../platform/storageSource';
 
@@ -6,7 +7,7 @@ const ENTRIES_PER_STEP = 200;
 
 // compareNames calls the collator for each comparison: half a second for 10,000 names.
 function getSortKey({ kind, name }: RemoteEntry): string {
-  const nameKey = deburr(name.toLowerCase()).replace(/\d+/g, (digits) => digits.padStart(12, '0'));
+  const nameKey = padNumbers(deburr(name.toLowerCase()));
   return `${kind === 'directory' ? 0 : 1}${nameKey}`;
 }
 

@@ -1,7 +1,7 @@
 import type { LineRange } from '../../data/core/lineRange';
 import type { SqlReader } from '../../data/database/Database';
 import { getLinesOfRanges } from '../../data/repositories/transcriptTextRepository';
-import { formatExcerpt } from './excerpts';
+import { formatExcerpt, limitToOpeningPages } from './excerpts';
 
 const EXCERPT_LINE_COUNT = 14;
 
@@ -9,12 +9,8 @@ const EXCERPT_LINE_COUNT = 14;
 export async function loadExcerpt(
   sql: SqlReader,
   transcriptId: string,
-  { start, end }: LineRange,
+  range: LineRange,
 ): Promise<string> {
-  const openingRange = {
-    start,
-    end: end.page > start.page + 1 ? { page: start.page + 2, line: 1 } : end,
-  };
-  const [lines = []] = await getLinesOfRanges(sql, transcriptId, [openingRange]);
+  const [lines = []] = await getLinesOfRanges(sql, transcriptId, [limitToOpeningPages(range)]);
   return formatExcerpt(lines, EXCERPT_LINE_COUNT);
 }

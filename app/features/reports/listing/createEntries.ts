@@ -7,7 +7,7 @@ import {
   getLinesOfRanges,
   type PositionedLine,
 } from '../../../data/repositories/transcriptTextRepository';
-import { MAX_LINE_NUMBER } from '../../../data/core/transcriptText';
+import { limitToOpeningPages } from '../../testimony/excerpts';
 import { createRangeIndex } from '../createRangeIndex';
 import type { Annotations, CodedDesignation } from '../loadAnnotations';
 import type { Listing, ListingEntry } from './listing';
@@ -54,13 +54,6 @@ async function collectSources(
     }
   }
   return sources.sort((first, second) => compareLineRanges(first.range, second.range));
-}
-
-/** An excerpt needs only the first two pages of a range. */
-function limitRange({ start, end }: LineRange): LineRange {
-  return end.page <= start.page + 1
-    ? { start, end }
-    : { start, end: { page: start.page + 1, line: MAX_LINE_NUMBER } };
 }
 
 function takeExcerptLines(lines: PositionedLine[]): PositionedLine[] {
@@ -132,7 +125,7 @@ export async function createEntries(
 
   const entries: ListingEntry[] = [];
   for (const sources of chunk(await collectSources(annotations, options), RANGES_PER_READ)) {
-    const ranges = sources.map(({ range }) => (isExcerpt ? limitRange(range) : range));
+    const ranges = sources.map(({ range }) => (isExcerpt ? limitToOpeningPages(range) : range));
     const linesOfRanges = await getLinesOfRanges(sql, transcript.id, ranges);
     for (const [index, source] of sources.entries()) {
       entries.push(createEntry(source, linesOfRanges[index] ?? []));

@@ -1,7 +1,7 @@
 import type { IssueCode, Transcript } from '../../../data/core/entities';
 import type { LinePosition, LineRange } from '../../../data/core/lineRange';
 import type { ReportDetails } from '../../../data/core/report';
-import type { TextSpan } from '../../search/loadHitContexts';
+import type { TextSpan } from '../../../data/core/transcriptText';
 import type { Emphasis } from '../pdf/htmlParts';
 import type { ReportFact } from '../reportDocument';
 

@@ -23,7 +23,7 @@ const EMPTY_HEADING: Heading = {
   hasOtherNumber: false,
 };
 
-function getNameKey(heading: Heading): string {
+function getNameWordsKey(heading: Heading): string {
   return [...heading.nameWords].sort().join(' ');
 }
 
@@ -91,7 +91,7 @@ export class SectionBuilder {
 
   private startWitness(heading: Heading, text: string): void {
     // OnCue names the witness in two rows, one with the volume and one with the date.
-    const repeatsName = !this.section && getNameKey(heading) === getNameKey(this.heading);
+    const repeatsName = !this.section && getNameWordsKey(heading) === getNameWordsKey(this.heading);
     if (repeatsName) {
       this.heading = {
         ...heading,

@@ -1,3 +1,5 @@
+import { parseNumeral } from '../../../data/core/parseNumeral';
+
 const MONTHS = 'jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec';
 const MONTH_NAMES = MONTHS.split('|');
 const MONTH = String.raw`(?:${MONTHS})[a-z]{0,6}\.?`;
@@ -62,23 +64,9 @@ export function findDate(text: string): string | null {
   return first > 12 ? formatDate(third, second, first) : formatDate(third, first, second);
 }
 
-const NUMBER_WORDS = ['one', 'two', 'three', 'four', 'five'];
-const ROMAN_VALUES: Record<string, number> = { i: 1, v: 5, x: 10 };
-
-function parseRomanNumeral(numeral: string): number {
-  const values = [...numeral].map((letter) => ROMAN_VALUES[letter] ?? 0);
-  return values.reduce(
-    (sum, value, index) => sum + (value < (values[index + 1] ?? 0) ? -value : value),
-    0,
-  );
-}
-
 export function findVolume(text: string): number | null {
   const match = VOLUME_PATTERN.exec(text);
-  if (!match) return null;
-  if (match[1]) return Number(match[1]);
-  const word = (match[2] ?? '').toLowerCase();
-  return NUMBER_WORDS.indexOf(word) + 1 || parseRomanNumeral(word);
+  return match && parseNumeral(match[1] ?? match[2] ?? '');
 }
 
 export const DAY_AND_MONTH_PATTERN = new RegExp(
