@@ -26,6 +26,17 @@ describe('transcripts', () => {
     expect(screen.getByText('1 designation')).toBeOnTheScreen();
   });
 
+  test('only transcripts with the same deponent, date and volume show their file names', async () => {
+    const { services, data, caseId } = await createDeviceWithCase();
+    await addTranscript(data, caseId, { sourceFileName: 'morning.txt' });
+    await addTranscript(data, caseId, { sourceFileName: 'afternoon.txt' });
+    await addTranscript(data, caseId, { sourceFileName: 'volume-2.txt', volume: 2 });
+    await openCase(services);
+    expect(await screen.findByText(/^morning\.txt · imported/)).toBeOnTheScreen();
+    expect(screen.getByText(/^afternoon\.txt · imported/)).toBeOnTheScreen();
+    expect(screen.queryByText(/^volume-2\.txt/)).toBeNull();
+  });
+
   test('a transcript can be put in a new folder', async () => {
     await openCase((await createCodedCase()).services);
     await pressControl('Actions for Deposition of J. Doe');
@@ -36,6 +47,24 @@ describe('transcripts', () => {
     await screen.findByRole('checkbox', { name: 'Experts', checked: true });
     await pressControl('Save');
     expect(await screen.findByRole('button', { name: 'Experts, 1 transcript' })).toBeOnTheScreen();
+  });
+
+  test('a collapsed group stays collapsed after another panel was shown', async () => {
+    await openCase((await createCodedCase()).services, { size: TABLET_SIZE });
+    await pressControl('J. Doe, 1 transcript');
+    await pressControl('Exhibits');
+    await pressControl('Transcripts');
+    expect(await screen.findByRole('button', { name: 'J. Doe, 1 transcript' })).toBeCollapsed();
+  });
+
+  test('a folder created from another panel is shown', async () => {
+    await openCase((await createCodedCase()).services, { size: TABLET_SIZE });
+    await pressControl('Exhibits');
+    await pressControl('More actions');
+    await pressControl('New Folder');
+    await enterText('Folder name', 'Experts');
+    await pressControl('Create');
+    expect(await screen.findByRole('button', { name: 'Experts, 0 transcripts' })).toBeOnTheScreen();
   });
 
   test('deleting a transcript empties the tree', async () => {

@@ -13,6 +13,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { CaseHomeHeader } from './components/CaseHomeHeader';
 import { CaseSidebar } from './components/CaseSidebar';
 import { CaseTree } from './components/CaseTree';
+import { useNewFolderPrompt } from './hooks/useNewFolderPrompt';
 import type { SectionName } from './sections';
 
 const ROUTE_BY_SECTION = {
@@ -28,6 +29,10 @@ export function CaseHomeScreen({ navigation, route }: ScreenProps<'CaseHome'>): 
   const { isWide } = useSizeClass();
   const overviewQuery = useQuery(loadCaseOverview, caseId);
   const [selectedPanel, setSelectedPanel] = useState<SectionName>('transcripts');
+  // The tree unmounts while another panel shows, so its state is kept here.
+  const [expansionByKey, setExpansionByKey] = useState<Record<string, boolean>>({});
+  const [newFolderId, setNewFolderId] = useState<string>();
+  const promptForNewFolder = useNewFolderPrompt();
   const panel = isWide ? selectedPanel : 'transcripts';
 
   useEffect(() => {
@@ -35,7 +40,13 @@ export function CaseHomeScreen({ navigation, route }: ScreenProps<'CaseHome'>): 
     markCaseOpened(data, caseId).catch(() => undefined);
   }, [data, caseId]);
 
+  async function addFolder(): Promise<void> {
+    openSection('transcripts');
+    setNewFolderId((await promptForNewFolder(caseId, null))?.id);
+  }
+
   function openSection(section: SectionName): void {
+    setNewFolderId(undefined);
     const isPanel = isWide && (section === 'exhibits' || section === 'issueCodes');
     if (section === 'transcripts' || isPanel) setSelectedPanel(section);
     else navigation.navigate(ROUTE_BY_SECTION[section], { caseId });
@@ -46,6 +57,7 @@ export function CaseHomeScreen({ navigation, route }: ScreenProps<'CaseHome'>): 
       <CaseHomeHeader
         overview={overviewQuery.value}
         importKind={panel === 'exhibits' ? 'exhibit' : 'transcript'}
+        onNewFolder={addFolder}
       />
       <QueryView query={overviewQuery}>
         {(overview) => (
@@ -59,7 +71,15 @@ export function CaseHomeScreen({ navigation, route }: ScreenProps<'CaseHome'>): 
             )}
             <View style={styles.panel}>
               {panel === 'transcripts' && (
-                <CaseTree overview={overview} onOpenSection={openSection} />
+                <CaseTree
+                  overview={overview}
+                  newFolderId={newFolderId}
+                  expansionByKey={expansionByKey}
+                  onExpandedChange={(key, isExpanded) =>
+                    setExpansionByKey((current) => ({ ...current, [key]: isExpanded }))
+                  }
+                  onOpenSection={openSection}
+                />
               )}
               {panel === 'exhibits' && <ExhibitsPanel caseId={caseId} />}
               {panel === 'issueCodes' && <IssueCodesPanel caseId={caseId} />}

@@ -16,7 +16,6 @@ import { useSizeClass } from '../../../design/useSizeClass';
 import type { CaseOverview } from '../../../features/cases/loadCaseOverview';
 import { t } from '../../../i18n';
 import { useAppNavigation, type RouteParams } from '../../../navigation/routes';
-import { useNewFolderPrompt } from '../hooks/useNewFolderPrompt';
 
 type ImportKind = RouteParams['Import']['kind'];
 
@@ -24,6 +23,7 @@ interface CaseHomeHeaderProps {
   overview: CaseOverview | undefined;
   /** What the Import button imports. */
   importKind: ImportKind;
+  onNewFolder: () => Promise<void>;
 }
 
 function formatContents({ transcripts }: CaseOverview): string {
@@ -32,13 +32,16 @@ function formatContents({ transcripts }: CaseOverview): string {
   return `${t('common.transcriptCount', { count: transcripts.length })} · ${t('common.pageCount', { count: pageCount })}`;
 }
 
-export function CaseHomeHeader({ overview, importKind }: CaseHomeHeaderProps): ReactNode {
+export function CaseHomeHeader({
+  overview,
+  importKind,
+  onNewFolder,
+}: CaseHomeHeaderProps): ReactNode {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const { isCompact } = useSizeClass();
   const { showActions } = useDialogs();
   const { promptToRenameCase } = useCaseDialogs();
-  const promptForNewFolder = useNewFolderPrompt();
   if (!overview) return <Header title="" />;
 
   const { id: caseId, name } = overview.case;
@@ -62,11 +65,7 @@ export function CaseHomeHeader({ overview, importKind }: CaseHomeHeaderProps): R
           icon: 'documents-outline',
           run: () => openImport('exhibit'),
         },
-        {
-          label: t('folders.newFolder'),
-          icon: 'folder-outline',
-          run: () => promptForNewFolder(caseId, null),
-        },
+        { label: t('folders.newFolder'), icon: 'folder-outline', run: onNewFolder },
         {
           label: t('caseList.renameCase'),
           icon: 'pencil-outline',

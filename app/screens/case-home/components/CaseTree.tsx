@@ -1,8 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { countBy } from 'es-toolkit';
+import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
+import type { Transcript } from '../../../data/core/entities';
 import { createStyles } from '../../../design/theme';
 import { SPACING } from '../../../design/tokens';
 import { useSizeClass } from '../../../design/useSizeClass';
@@ -22,17 +24,31 @@ const MAX_INDENT_DEPTH = 6;
 
 interface CaseTreeProps {
   overview: CaseOverview;
+  /** The top-level folder that was just created. The list scrolls to it. */
+  newFolderId: string | undefined;
+  /** The groups that the user has toggled. */
+  expansionByKey: Readonly<Record<string, boolean>>;
+  onExpandedChange: (key: string, isExpanded: boolean) => void;
   onOpenSection: (section: SectionName) => void;
 }
 
-export function CaseTree({ overview, onOpenSection }: CaseTreeProps): ReactNode {
+function getTitleKey({ deponent, date, volume }: Transcript): string {
+  return JSON.stringify([deponent, date, volume]);
+}
+
+export function CaseTree({
+  overview,
+  newFolderId,
+  expansionByKey,
+  onExpandedChange,
+  onOpenSection,
+}: CaseTreeProps): ReactNode {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const { isCompact, isWide } = useSizeClass();
-  const [expansionByKey, setExpansionByKey] = useState<Record<string, boolean>>({});
-  const setExpanded = (key: string, isExpanded: boolean): void =>
-    setExpansionByKey((current) => ({ ...current, [key]: isExpanded }));
-  const showFolderActions = useFolderActions(overview.folders, (key) => setExpanded(key, true));
+  const showFolderActions = useFolderActions(overview.folders, (key) =>
+    onExpandedChange(key, true),
+  );
   const showTranscriptActions = useTranscriptActions(overview);
 
   const { transcripts, folders, folderItems, readingProgress } = overview;
@@ -41,6 +57,14 @@ export function CaseTree({ overview, onOpenSection }: CaseTreeProps): ReactNode 
     [transcripts, folders, folderItems],
   );
   const rows = useMemo(() => listTreeRows(tree, expansionByKey), [tree, expansionByKey]);
+  const countByTitleKey = useMemo(() => countBy(transcripts, getTitleKey), [transcripts]);
+
+  const listRef = useRef<FlashListRef<TreeRow>>(null);
+  const listedNewFolderId = folders.find(({ id }) => id === newFolderId)?.id;
+  useEffect(() => {
+    // A new folder is the last row, which is off screen in a case with many witnesses.
+    if (listedNewFolderId) listRef.current?.scrollToEnd();
+  }, [listedNewFolderId]);
 
   function renderRow({ item: row }: { item: TreeRow }): ReactElement {
     const indent = Math.min(row.depth, MAX_INDENT_DEPTH) * (isCompact ? SPACING.md : 20);
@@ -50,6 +74,7 @@ export function CaseTree({ overview, onOpenSection }: CaseTreeProps): ReactNode 
           transcript={row.transcript}
           issueShares={overview.issueSharesByTranscriptId.get(row.transcript.id) ?? []}
           indent={indent}
+          hasAmbiguousTitle={countByTitleKey[getTitleKey(row.transcript)] !== 1}
           onShowActions={(event) => showTranscriptActions(row, event)}
         />
       );
@@ -61,7 +86,7 @@ export function CaseTree({ overview, onOpenSection }: CaseTreeProps): ReactNode 
         isExpanded={row.isExpanded}
         isTopLevel={row.depth === 0}
         indent={indent}
-        onToggle={() => setExpanded(row.key, !row.isExpanded)}
+        onToggle={() => onExpandedChange(row.key, !row.isExpanded)}
         onShowActions={folder && ((event) => showFolderActions(folder, event))}
       />
     );
@@ -92,6 +117,7 @@ export function CaseTree({ overview, onOpenSection }: CaseTreeProps): ReactNode 
 
   return (
     <FlashList
+      ref={listRef}
       data={rows}
       renderItem={renderRow}
       keyExtractor={(row) => row.key}

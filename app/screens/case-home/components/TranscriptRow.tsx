@@ -1,3 +1,4 @@
+import { format } from 'date-fns';
 import { sumBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -21,12 +22,15 @@ interface TranscriptRowProps extends Pick<ListRowProps, 'onShowActions'> {
   transcript: Transcript;
   issueShares: readonly IssueShare[];
   indent: number;
+  /** True if another transcript has the same deponent, date and volume. */
+  hasAmbiguousTitle: boolean;
 }
 
 export function TranscriptRow({
   transcript,
   issueShares,
   indent,
+  hasAmbiguousTitle,
   onShowActions,
 }: TranscriptRowProps): ReactNode {
   const navigation = useAppNavigation();
@@ -66,6 +70,14 @@ export function TranscriptRow({
       onPress={() => navigation.navigate('Reader', { transcriptId: transcript.id })}
       onShowActions={onShowActions}
     >
+      {hasAmbiguousTitle && (
+        <AppText variant="secondary" color="textSecondary">
+          {t('caseHome.transcript.source', {
+            fileName: transcript.sourceFileName,
+            time: format(transcript.importedAt, 'MMM d, h:mm\u00a0a'),
+          })}
+        </AppText>
+      )}
       {isCompact && designationSummary}
     </ListRow>
   );
