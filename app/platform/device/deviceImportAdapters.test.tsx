@@ -77,6 +77,14 @@ describe('incoming files', () => {
     });
     expect(fileSystem.copy).toHaveBeenCalledTimes(1);
   });
+
+  test('the file that launches a second Android activity is reported too', async () => {
+    const subscribe = createIncomingFileSubscriber(createFileSystem());
+    for (const name of ['first.txt', 'second.txt']) {
+      jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(`content://files/${name}`);
+      expect(await new Promise(subscribe)).toMatchObject({ name });
+    }
+  });
 });
 
 test('the picker reports the original name of a copy, and no files on cancel', async () => {

@@ -34,14 +34,17 @@ async function copyIncomingFile(fileSystem: FileSystem, url: string): Promise<Pi
 export function createIncomingFileSubscriber(
   fileSystem: FileSystem,
 ): AppServices['subscribeToIncomingFiles'] {
-  let isLaunchUrlHandled = false;
+  // On Android the JavaScript runtime outlives an activity, and the next one has its own launch URL.
+  let handledLaunchUrl: string | null = null;
   return (onFile, onError) => {
     function handleUrl(url: string | null): void {
       if (url === null || !FILE_URL_PATTERN.test(url)) return;
       copyIncomingFile(fileSystem, url).then(onFile, onError);
     }
-    if (!isLaunchUrlHandled) Linking.getInitialURL().then(handleUrl, onError);
-    isLaunchUrlHandled = true;
+    Linking.getInitialURL().then((url) => {
+      if (url !== handledLaunchUrl) handleUrl(url);
+      handledLaunchUrl = url;
+    }, onError);
     const subscription = Linking.addEventListener('url', ({ url }) => handleUrl(url));
     return () => subscription.remove();
   };
