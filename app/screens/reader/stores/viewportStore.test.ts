@@ -88,3 +88,9 @@ test('restartWindow starts at the top row and can still reach the end', async ()
   await extendForward();
   expect(getState().rowWindow.rows).toEqual(rows.slice(5));
 });
+
+test('a search jump to the opening range keeps the saved position as the return point', async () => {
+  const { jumpToRange, getState } = await openViewport({ range: parseRange('30:9-30:12') });
+  await jumpToRange(parseRange('30:9-30:12'), 'search');
+  expect(getState().returnPoint.position).toEqual({ page: 22, line: 10 });
+});

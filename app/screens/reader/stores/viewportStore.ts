@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand';
 import type { LinePosition, LineRange } from '../../../data/core/lineRange';
 import type { DataContext } from '../../../data/dataContext';
@@ -157,8 +158,13 @@ export async function createViewportStore(
         }),
 
       async jumpToRange(range, series) {
-        const { topRow, bottomRowKey } = get();
-        if (topRow.key < getLineKey(range.start) && getLineKey(range.end) < (bottomRowKey ?? 0)) {
+        const { topRow, bottomRowKey, focusRange } = get();
+        // A window that is not measured yet shows the range at which it was started.
+        const isInView =
+          bottomRowKey === null
+            ? isEqual(range, focusRange)
+            : topRow.key < getLineKey(range.start) && getLineKey(range.end) < bottomRowKey;
+        if (isInView) {
           lastJumpId += 1;
           set({ focusRange: range });
           return;
