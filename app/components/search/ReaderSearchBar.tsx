@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import { ActivityIndicator, Keyboard, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import type { Transcript } from '../../data/core/entities';
 import { getUserMessage } from '../../data/core/errors';
 import { compareLinePositions, type LinePosition, type LineRange } from '../../data/core/lineRange';
-import { createStyles, useTheme } from '../../design/theme';
+import { createStyles } from '../../design/theme';
 import { SPACING } from '../../design/tokens';
 import { useSizeClass } from '../../design/useSizeClass';
 import { loadMatchedText, type MatchedText } from '../../features/search/loadHitContexts';
@@ -16,6 +16,7 @@ import { Chip } from '../Chip';
 import { IconButton } from '../IconButton';
 import { Notice } from '../Notice';
 import { SearchField } from '../SearchField';
+import { Spinner } from '../Spinner';
 import { useSearchTask } from './useSearchTask';
 
 export interface MatchSpan extends MatchedText {
@@ -51,7 +52,6 @@ function formatPosition({ hits, isCapped }: ReaderResult, currentIndex: number):
 export function ReaderSearchBar(props: ReaderSearchBarProps): ReactNode {
   const { transcript, initialQuery, getPosition, onMatchesChange, onJump, onClose } = props;
   const styles = useStyles();
-  const { colors } = useTheme();
   const { isCompact } = useSizeClass();
   const data = useData();
   const [query, setQuery] = useState(initialQuery);
@@ -108,7 +108,7 @@ export function ReaderSearchBar(props: ReaderSearchBarProps): ReactNode {
       />
       <View style={[styles.status, isCompact && styles.compactStatus]}>
         {task.isSearching && (
-          <ActivityIndicator color={colors.textSecondary} aria-label={t('search.searching')} />
+          <Spinner label={t('search.searching')} size="small" color="textSecondary" />
         )}
         {result && !task.isSearching && (
           <AppText variant="secondary" color="textSecondary" aria-live="polite">

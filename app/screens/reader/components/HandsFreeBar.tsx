@@ -32,7 +32,7 @@ export function HandsFreeBar(): ReactNode {
         </AppText>
       </View>
       <Slider
-        aria-label={t('reader.handsFree.speedLabel')}
+        accessibilityLabel={t('reader.handsFree.speedLabel')}
         minimumValue={HANDS_FREE_SPEED_RANGE.min}
         maximumValue={HANDS_FREE_SPEED_RANGE.max}
         step={1}

@@ -35,8 +35,9 @@ export function SliderRow({ label, valueText, range, value, onChange }: SliderRo
           onPress={() => onChange(value - 1)}
         />
         <Slider
-          aria-label={label}
-          aria-valuetext={valueText}
+          // The native slider ignores aria props.
+          accessibilityLabel={label}
+          accessibilityValue={{ text: valueText }}
           minimumValue={range.min}
           maximumValue={range.max}
           step={1}
