@@ -12,12 +12,23 @@ interface Startup {
   retry: () => void;
 }
 
+// Android can recreate the activity, and so mount the app again, in a running JavaScript runtime.
+// A second start would open a second writer, and delete the files of an import under way as orphans.
+const startupByServices = new WeakMap<AppServices, Promise<AppRuntime>>();
+
+function startAppOnce(services: AppServices): Promise<AppRuntime> {
+  const startup = startupByServices.get(services) ?? startApp(services);
+  startupByServices.set(services, startup);
+  startup.catch(() => startupByServices.delete(services));
+  return startup;
+}
+
 export function useStartup(services: AppServices): Startup {
   const [attemptCount, setAttemptCount] = useState(1);
   const [result, setResult] = useState<StartupResult | null>(null);
 
   useEffect(() => {
-    void startApp(services)
+    void startAppOnce(services)
       .then(
         (runtime) => setResult({ runtime }),
         (error: unknown) => setResult({ error }),

@@ -31,7 +31,8 @@ export function setWindowSize(size) {
 /** Launches the whole app and waits for the Case List. */
 export async function renderApp(services = createTestServices(), size = PHONE_SIZE) {
   setWindowSize(size);
-  render(<App services={services} />);
+  // The app starts once for each services object, so a relaunch needs a new one.
+  render(<App services={Object.create(services)} />);
   await screen.findByRole('heading', { name: 'Cases' });
 }
 

@@ -77,3 +77,16 @@ test('after a failure at start-up, Retry opens the stored cases', async () => {
   await pressControl('Retry');
   expect(await screen.findByText('Smith v. Acme')).toBeOnTheScreen();
 });
+
+test('mounting the app again in the same runtime does not open the database again', async () => {
+  const { services } = await createDeviceWithCase();
+  const { unmount } = render(<App services={services} />);
+  await screen.findByText('Smith v. Acme');
+  unmount();
+  const openConnection = jest.spyOn(services, 'openDatabaseConnection');
+
+  render(<App services={services} />);
+
+  await screen.findByText('Smith v. Acme');
+  expect(openConnection).not.toHaveBeenCalled();
+});
