@@ -126,13 +126,13 @@ export function updateDesignation(
 
 export async function reassignDesignations(
   transaction: SqlTransaction,
-  sourceCodeId: string,
-  targetCodeId: string,
+  designations: readonly Pick<Designation, 'id'>[],
+  issueCodeId: string,
 ): Promise<void> {
-  await transaction.run('UPDATE designations SET issue_code_id = ? WHERE issue_code_id = ?', [
-    targetCodeId,
-    sourceCodeId,
-  ]);
+  await transaction.run(
+    'UPDATE designations SET issue_code_id = ? WHERE id IN (SELECT value FROM json_each(?))',
+    [issueCodeId, JSON.stringify(designations.map(({ id }) => id))],
+  );
 }
 
 export async function deleteDesignationRows(

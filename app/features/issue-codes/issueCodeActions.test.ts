@@ -2,6 +2,7 @@ import { addDesignation, addIssueCode, addTranscript } from '../../../test/helpe
 import { createTestData } from '../../../test/helpers/testData';
 import { listDesignations } from '../../data/repositories/designationRepository';
 import { getIssueCode, listIssueCodes } from '../../data/repositories/issueCodeRepository';
+import { editDesignation } from '../annotations/designationActions';
 import { createCase } from '../cases/caseActions';
 import {
   createIssueCode,
@@ -162,4 +163,17 @@ describe('deletion', () => {
       ]);
     },
   );
+
+  test('undoing a reassignment keeps a note that was written since', async () => {
+    const { data, caseId, doeId } = await setUpCase();
+    const source = await addIssueCode(data, caseId);
+    const target = await addIssueCode(data, caseId, { name: 'Notice' });
+    const designation = await addDesignation(data, doeId, source.id, '1:1-1:4');
+
+    const undo = await deleteIssueCode(data, source.id, target.id);
+    await editDesignation(data, designation.id, { note: 'Key' });
+    await undo();
+
+    expect(await listDesignations(data.database, doeId)).toEqual([{ ...designation, note: 'Key' }]);
+  });
 });

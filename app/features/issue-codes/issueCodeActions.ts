@@ -145,7 +145,8 @@ export async function deleteIssueCode(
         await listDesignationsOfCode(transaction, issueCodeId),
       ),
     };
-    if (targetCodeId !== null) await reassignDesignations(transaction, issueCodeId, targetCodeId);
+    if (targetCodeId !== null)
+      await reassignDesignations(transaction, deletedState.snapshot.designations, targetCodeId);
     await deleteIssueCodeRow(transaction, issueCodeId);
     return deletedState;
   });
@@ -153,6 +154,8 @@ export async function deleteIssueCode(
     data.database.write(async (transaction) => {
       await assertUniqueName(transaction, issueCode);
       await insertIssueCodes(transaction, [issueCode]);
-      await restoreDesignations(transaction, snapshot);
+      if (targetCodeId === null) return restoreDesignations(transaction, snapshot);
+      // Only the code goes back, since the designations can have been edited in the meantime.
+      await reassignDesignations(transaction, snapshot.designations, issueCodeId);
     });
 }
