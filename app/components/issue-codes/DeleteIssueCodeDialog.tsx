@@ -27,7 +27,9 @@ export function DeleteIssueCodeDialog({
   const isInUse = issueCode.usageCount > 0;
   // Nothing is preselected: either choice changes many designations.
   const [choice, setChoice] = useState<'reassign' | 'remove' | null>(isInUse ? null : 'remove');
-  const [targetId, setTargetId] = useState(targets[0]?.id ?? null);
+  // A trial set is served on the other side, so it is the default only if no other code exists.
+  const defaultTarget = targets.find(({ trialSet }) => !trialSet) ?? targets[0];
+  const [targetId, setTargetId] = useState(defaultTarget?.id ?? null);
   const { submit, isPending, errorMessage } = useSubmit(async () =>
     onClose(await deleteIssueCode(data, issueCode.id, choice === 'reassign' ? targetId : null)),
   );
