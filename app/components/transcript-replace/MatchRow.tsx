@@ -123,7 +123,9 @@ export function MatchRow({
           <AppText variant="secondary" isSemibold aria-live="polite" style={styles.outcomeText}>
             {resolution === 'delete'
               ? t('replace.item.willBeDeleted')
-              : t('replace.item.movesTo', { citation })}
+              : t(citation === oldCitation ? 'replace.item.staysAt' : 'replace.item.movesTo', {
+                  citation,
+                })}
           </AppText>
           {resolution === null ? (
             <Button
