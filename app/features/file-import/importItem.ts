@@ -34,7 +34,7 @@ export type ItemState =
   | ValidState
   | { status: 'queued' | 'checking' | 'cancelled' }
   | { status: 'downloading'; percentage: number }
-  /** `failed` can be retried; `rejected` is a verdict on the file's content. */
+  /** `failed` can be retried; `rejected` means that the file's content is invalid. */
   | { status: 'failed' | 'rejected'; errorMessage: string };
 
 export type ImportItem = ItemState & { id: string; source: SourceFile };

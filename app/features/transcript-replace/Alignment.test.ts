@@ -144,7 +144,7 @@ describe('repeated answers', () => {
   });
 
   test.each(['1:6', '1:7', '1:8', '1:6-1:8'])(
-    '%s of an exchange that was cut does not land on its twin',
+    '%s of an exchange that was cut does not land on its duplicate',
     async (citation) => {
       const [kind] = await matchCitation(askAbout(4, 5, 6), askAbout(4, 6), citation);
       expect(['uncertain', 'missing']).toContain(kind);
