@@ -1,22 +1,31 @@
-// Logic tests (*.test.ts) run once in Node. Tests that render (*.test.tsx) run under both presets.
-const sharedOptions = {
-  roots: ['<rootDir>/app', '<rootDir>/dev', '<rootDir>/test', '<rootDir>/bench'],
-};
+const PROJECT_SOURCE_PATTERN = '^(?!.*node_modules).+\\.tsx?$';
+
+function createProject(displayName, testFileExtension, babelOptions) {
+  // A library loads on first use, as it does in the app. Loading them all takes longer than most tests.
+  const presets = [['babel-preset-expo', { lazyImports: true }]];
+  return {
+    displayName,
+    roots: ['<rootDir>/app', '<rootDir>/dev', '<rootDir>/test', '<rootDir>/bench'],
+    testMatch: [`**/*.test.${testFileExtension}`],
+    transform: { [PROJECT_SOURCE_PATTERN]: ['babel-jest', { ...babelOptions, presets }] },
+  };
+}
 
 function createPlatformProject(platform) {
   return {
-    ...sharedOptions,
-    displayName: platform,
+    ...createProject(platform, 'tsx', { caller: { name: 'metro', bundler: 'jest', platform } }),
     preset: `jest-expo/${platform}`,
-    testMatch: ['**/*.test.tsx'],
     setupFilesAfterEnv: ['<rootDir>/test/helpers/setUpReactNative.ts'],
   };
 }
 
+// Logic tests (*.test.ts) run once in Node. Tests that render (*.test.tsx) run under both presets.
 module.exports = {
-  testTimeout: 60_000,
+  // With an empty cache, a test also waits for the libraries that it uses to be compiled.
+  testTimeout: 300_000,
+  maxWorkers: '100%',
   projects: [
-    { ...sharedOptions, displayName: 'logic', testMatch: ['**/*.test.ts'] },
+    createProject('logic', 'ts'),
     createPlatformProject('ios'),
     createPlatformProject('android'),
   ],

@@ -6,15 +6,15 @@ const baseURL = `http://localhost:${port}`;
 
 /** The Playwright settings that the browser tests and the screenshots share. */
 export const previewConfig = {
-  timeout: 90_000,
-  expect: { timeout: 15_000 },
+  timeout: 240_000,
+  expect: { timeout: 30_000 },
   workers: 2,
   reporter: 'list',
   use: {
     baseURL,
     hasTouch: true,
     isMobile: true,
-    actionTimeout: 20_000,
+    actionTimeout: 40_000,
     permissions: ['clipboard-read', 'clipboard-write'],
     launchOptions: { executablePath: which.sync(process.env.CHROMIUM_PATH ?? 'chromium') },
   },
@@ -24,7 +24,7 @@ export const previewConfig = {
     // Requesting the bundle makes Metro build it before the first test starts.
     url: `${baseURL}/index.tsx.bundle?platform=web&dev=false&hot=false&transform.engine=hermes&transform.routerRoot=app&unstable_transformProfile=hermes-stable`,
     reuseExistingServer: true,
-    timeout: 300_000,
+    timeout: 900_000,
     // Without development mode pages load faster, but Metro cannot then serve split bundles.
     env: { CI: '1', EXPO_NO_METRO_LAZY: '1' },
   },

@@ -37,7 +37,7 @@ test('a full disk at any write of any action gives a clear error and changes not
     }
     expect(failureCount).toBeGreaterThan(0);
   }
-}, 180_000);
+});
 
 test('the database stays usable after SQLite itself runs out of pages', async () => {
   const data = await createTestData();

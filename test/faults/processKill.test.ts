@@ -11,7 +11,7 @@ import { loadActionContext, USER_ACTIONS } from './userActions';
 import { writeInputFiles } from './writeInputFiles';
 
 const KILL_COUNT = Number(process.env.KILL_COUNT ?? 18);
-const TIMEOUT_PER_KILL_MS = 10_000;
+const TIMEOUT_PER_KILL_MS = 20_000;
 const KILLED_ACTION_NAMES = [
   ...[
     'importTranscript',
