@@ -29,6 +29,7 @@ export function useRowWindow(
   rowHeight: number,
 ): RowWindowControls {
   const { viewport } = useReaderStores();
+  const [windowId] = useState(() => viewport.getState().rowWindow.id);
   const [targetKey] = useState(() => viewport.getState().topRow.key);
   const [phase, setPhase] = useState<'loading' | 'verifying' | 'settled'>('loading');
   const [refreshCount, setRefreshCount] = useState(0);
@@ -45,7 +46,9 @@ export function useRowWindow(
 
   function updateWindow(scrollOffset: number): void {
     const list = listRef.current;
-    if (!list) return;
+    const { rowWindow, setVisibleRows } = viewport.getState();
+    // After a jump, this list can get a timer or a scroll event before React has replaced it.
+    if (!list || rowWindow.id !== windowId) return;
     const rows = getRows(list);
     const topIndex = findRowIndex(list, scrollOffset + rowHeight / 2);
     const bottomIndex = findRowIndex(
@@ -53,7 +56,6 @@ export function useRowWindow(
       scrollOffset + list.getWindowSize().height - COVERED_HEIGHT,
     );
     const [topRow, bottomRow] = [rows[topIndex], rows[bottomIndex]];
-    const { rowWindow, setVisibleRows } = viewport.getState();
     if (topRow && bottomRow) setVisibleRows(topRow, bottomRow.key);
 
     const isMovingUp = scrollOffset < previousOffsetRef.current;
