@@ -17,9 +17,10 @@ export function getRowTop(list: RowList, index: number): number {
  * viewport, because the offsets of distant rows are estimates and need not be in order.
  */
 export function findRowIndex(list: RowList, contentY: number): number {
+  const lastIndex = getRows(list).length - 1;
   let index = Math.max(0, list.getFirstVisibleIndex());
   while (index > 0 && getRowTop(list, index) > contentY) index -= 1;
-  while (getRowTop(list, index + 1) <= contentY) index += 1;
+  while (index < lastIndex && getRowTop(list, index + 1) <= contentY) index += 1;
   return index;
 }
 
