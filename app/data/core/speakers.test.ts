@@ -8,7 +8,10 @@ test.each([
   ['A    Yes.', 'answer'],
   ['A I did.', 'answer'],
   ['A YES, I DID.', 'answer'],
+  ['A 1998.', 'answer'],
   ['THE WITNESS:  Yes.', 'answer'],
+  ['The Witness:  Yes.', 'answer'],
+  ['The Court:  Sustained.', 'other'],
   ['THE WITNESS (through the interpreter):  Yes.', 'answer'],
   ['MR. McNALLY:  Objection.', 'other'],
   ['MS. MUÑOZ:  OBJECTION.', 'other'],
@@ -25,6 +28,7 @@ test.each([
 test.each([
   'A week later he called.',
   'A WEEK LATER HE CALLED.',
+  'A 1998 memo said so.',
   'A.M. or P.M.?',
   'THE LETTER READS AS FOLLOWS:  DEAR SIR',
   'Mr. Reyes said this:  No.',

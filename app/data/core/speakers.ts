@@ -9,9 +9,10 @@ export interface SpeakerMark {
   endOffset: number;
 }
 
-// Without a period, "A" also starts sentences ("A week later"), so it needs a wider gap or a capital.
+// Without a period, "A" also starts sentences ("A week later"), so it needs a wider gap, a
+// capital, or a number that is the whole answer.
 const LETTER_MARK =
-  /^\s*(?:[QA][.:](?=\s|$|[A-Z][a-z])|Q(?=\s|$)|A(?=\t|\s\s|\s(?:[A-Z][a-z]|(?:I|YES|NO)\b)))/;
+  /^\s*(?:[QA][.:](?=\s|$|[A-Z][a-z])|Q(?=\s|$)|A(?=\t|\s\s|\s(?:[A-Z][a-z]|(?:I|YES|NO)\b|\$?\d[\d,.]*\.\s*$)))/;
 
 // In a transcript that is all capitals, a wrapped sentence can also end in a colon. A label
 // therefore needs a title or an office, unless a sentence in mixed case follows it.
@@ -23,7 +24,7 @@ const OFFICE =
 const NAME_MARK = new RegExp(
   `^\\s*(?:(?:BY )?(?:${TITLE})\\.?(?:\\s+${NAME_WORD}){1,3}:` +
     `|(?:THE )?(?:(?:COURT|COURTROOM|SECURITY|HEARING|SPECIAL|VIDEO|VIDEOTAPE) )*(?:${OFFICE})(?: \\([^)]*\\))?:` +
-    '|(?:QUESTION|ANSWER):' +
+    '|(?:QUESTION|ANSWER|The (?:Witness|Deponent|Court)):' +
     `|${NAME_WORD}(?: ${NAME_WORD}){1,4}:(?=\\s+(?:I\\b.*[a-z]|[A-Z][a-z])))`,
 );
 
@@ -32,7 +33,7 @@ const PARENTHETICAL_OR_HEADING =
   /^\s*(?:\((?:whereupon|exhibit|deposition|recess|a (?:brief |short )?recess|discussion|off.the.record|record read|jury|lunch|witness (?:sworn|excused)|the (?:record|deposition|document|following))|(?:(?:CROSS|DIRECT|REDIRECT|RECROSS|FURTHER)[- ])*EXAMINATION\s*$)/i;
 
 // Most lines continue a turn in lower case. One short test spares them the three patterns above.
-const POSSIBLE_MARK = /^\s*(?:[QA(]|[A-Z][A-Z])/;
+const POSSIBLE_MARK = /^\s*(?:[QA(]|[A-Z][A-Z]|The [WDC])/;
 
 /** Returns the mark that opens a new speaker's turn on this line, or null if a turn continues. */
 export function findSpeakerMark(text: string): SpeakerMark | null {
@@ -47,7 +48,7 @@ export function findSpeakerMark(text: string): SpeakerMark | null {
 }
 
 function getNamedSpeakerRole(mark: string): SpeakerRole {
-  if (/WITNESS|DEPONENT|ANSWER/.test(mark)) return 'answer';
+  if (/WITNESS|DEPONENT|ANSWER/i.test(mark)) return 'answer';
   return mark.includes('QUESTION') ? 'question' : 'other';
 }
 
