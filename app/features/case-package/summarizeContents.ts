@@ -34,10 +34,11 @@ export function summarizeContents(contents: CaseContents | Manifest): ContentsSu
     trialSetCount: issueCodes.filter(({ trialSet }) => trialSet).length,
     objectionCount: 0,
   };
-  for (const { note, flagged, objections } of designations) {
+  for (const { note, flagged, objections, response, ruling } of designations) {
     if (note) summary.noteCount += 1;
     if (flagged) summary.flagCount += 1;
-    summary.objectionCount += objections.length;
+    // A response or a ruling can outlast the objection that it answered.
+    summary.objectionCount += objections.length || Number(Boolean(response ?? ruling));
   }
   for (const { kind, text } of markups) {
     if (kind === 'note' || text) summary.noteCount += 1;
