@@ -109,7 +109,7 @@ test('impeachment slide', async ({ page }) => {
   await scrollByWheel(page, 2500);
   await expect(getLine(page, '22:4')).toBeHidden();
   const listBox = await getListBox(page);
-  await page.touchscreen.tap(listBox.x + 16, listBox.y + listBox.height / 3);
+  await page.touchscreen.tap(listBox.x + listBox.width / 2, listBox.y + listBox.height / 3);
   await tapControl(page, 'Slide');
   await expect(page.getByText(/too long to read on one slide/)).toBeVisible();
   await captureScreenshot(page, 'report-slide-too-long');
