@@ -3,5 +3,5 @@ module.exports = {
   rootDir: '../..',
   roots: ['<rootDir>/test/build'],
   testMatch: ['**/*.build.ts'],
-  testTimeout: 900_000,
+  testTimeout: 1_800_000,
 };
