@@ -1,6 +1,8 @@
 import { expect } from '@playwright/test';
 import { openSampleCase, tapControl } from './previewActions';
 
+const FINGER_REST_MS = 200;
+
 export const getLine = (page, citation) => page.getByTestId(`transcript-line-${citation}`);
 export const getPositionButton = (page) => page.getByTestId('reading-position');
 export const getSelectionBar = (page) => page.getByRole('toolbar', { name: 'Selected lines' });
@@ -66,6 +68,8 @@ export async function startTouch(page, startPoint) {
         };
         await dispatchTouch('touchMove', [point]);
       }
+      // A finger lifted in motion starts a fling, and Chromium ignores the tap that stops a fling.
+      await page.waitForTimeout(FINGER_REST_MS);
     },
     end: () => dispatchTouch('touchEnd', []),
   };
