@@ -85,6 +85,10 @@ module.exports = defineConfig([
     rules: {
       ...hermesRules,
       'no-console': 'error',
+      'no-restricted-imports': [
+        'error',
+        { name: 'date-fns', message: 'Metro bundles all of an index: import date-fns/<function>.' },
+      ],
       'react-native/no-color-literals': 'error',
       'react-native/no-single-element-style-arrays': 'error',
     },

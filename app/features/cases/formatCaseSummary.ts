@@ -1,4 +1,7 @@
-import { format, isThisYear, isToday, isYesterday } from 'date-fns';
+import { format } from 'date-fns/format';
+import { isThisYear } from 'date-fns/isThisYear';
+import { isToday } from 'date-fns/isToday';
+import { isYesterday } from 'date-fns/isYesterday';
 import type { CaseSummary } from '../../data/repositories/caseRepository';
 import { t } from '../../i18n';
 

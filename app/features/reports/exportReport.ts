@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { takeWhile } from 'es-toolkit';
 import type { ReportFormat } from '../../data/core/entities';
 import type { ProgressOptions } from '../../data/core/progress';

@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import type { ReportDetails } from '../../data/core/report';
 import { t } from '../../i18n';
 import type { ReportFact } from './reportDocument';

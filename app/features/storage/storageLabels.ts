@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import type { StorageConnection } from '../../data/core/storageConnection';
 import { t } from '../../i18n';
 import type { RemoteEntry } from '../../platform/storageSource';

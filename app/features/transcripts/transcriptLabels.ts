@@ -1,4 +1,5 @@
-import { format, parseISO } from 'date-fns';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import type { TranscriptDetails } from '../../data/core/entities';
 import { t } from '../../i18n';
 

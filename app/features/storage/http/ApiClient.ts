@@ -1,4 +1,4 @@
-import { formatDistanceStrict } from 'date-fns';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { delay } from 'es-toolkit';
 import { rejectOnCancellation, throwIfCancelled } from '../../../data/core/errors';
 import { t } from '../../../i18n';
