@@ -1,10 +1,10 @@
-import Slider from '@react-native-community/slider';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { IconButton } from '../../../components/IconButton';
-import { createStyles, useTheme } from '../../../design/theme';
-import { SPACING, TOUCH_TARGET } from '../../../design/tokens';
+import { IntegerSlider } from '../../../components/IntegerSlider';
+import { createStyles } from '../../../design/theme';
+import { SPACING } from '../../../design/tokens';
 import { HANDS_FREE_SPEED_RANGE } from '../../../features/settings/settingsStore';
 import { useSettings } from '../../../hooks/appContext';
 import { useToast } from '../../../hooks/useToast';
@@ -14,13 +14,13 @@ import { usePanels, useReaderStores } from '../stores/readerStores';
 /** The speed control, shown while hands-free reading runs or is paused. */
 export function HandsFreeBar(): ReactNode {
   const styles = useStyles();
-  const { colors } = useTheme();
   const { panels } = useReaderStores();
   const { showError } = useToast();
   const mode = usePanels((state) => state.handsFreeMode);
   const { handsFreeSpeed, updateSettings } = useSettings((settings) => settings);
   if (mode === 'off') return null;
 
+  const speedText = t('reader.handsFree.speed', { count: handsFreeSpeed });
   return (
     <View style={styles.bar}>
       <View style={styles.labels}>
@@ -28,20 +28,15 @@ export function HandsFreeBar(): ReactNode {
           {t(`reader.handsFree.${mode}`)}
         </AppText>
         <AppText variant="caption" color="textSecondary">
-          {t('reader.handsFree.speed', { count: handsFreeSpeed })}
+          {speedText}
         </AppText>
       </View>
-      <Slider
-        accessibilityLabel={t('reader.handsFree.speedLabel')}
-        minimumValue={HANDS_FREE_SPEED_RANGE.min}
-        maximumValue={HANDS_FREE_SPEED_RANGE.max}
-        step={1}
-        tapToSeek
+      <IntegerSlider
+        label={t('reader.handsFree.speedLabel')}
+        valueText={speedText}
+        range={HANDS_FREE_SPEED_RANGE}
         value={handsFreeSpeed}
-        minimumTrackTintColor={colors.primary}
-        maximumTrackTintColor={colors.border}
-        thumbTintColor={colors.primary}
-        onValueChange={(value) => updateSettings({ handsFreeSpeed: value }).catch(showError)}
+        onChange={(value) => updateSettings({ handsFreeSpeed: value }).catch(showError)}
         style={styles.slider}
       />
       <IconButton
@@ -69,5 +64,5 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   labels: { minWidth: 104, maxWidth: '45%' },
-  slider: { flex: 1, maxWidth: 320, height: TOUCH_TARGET },
+  slider: { maxWidth: 320 },
 }));

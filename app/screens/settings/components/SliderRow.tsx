@@ -1,23 +1,14 @@
-import Slider from '@react-native-community/slider';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { IconButton } from '../../../components/IconButton';
-import { useTheme } from '../../../design/theme';
-import { SPACING, TOUCH_TARGET } from '../../../design/tokens';
+import { IntegerSlider, type IntegerSliderProps } from '../../../components/IntegerSlider';
+import { SPACING } from '../../../design/tokens';
 import { t } from '../../../i18n';
 
-interface SliderRowProps {
-  label: string;
-  valueText: string;
-  range: { min: number; max: number };
-  value: number;
-  onChange: (value: number) => void;
-}
-
 /** A whole number, set by dragging or by the buttons at the slider's ends. */
-export function SliderRow({ label, valueText, range, value, onChange }: SliderRowProps): ReactNode {
-  const { colors } = useTheme();
+export function SliderRow(props: IntegerSliderProps): ReactNode {
+  const { label, valueText, range, value, onChange } = props;
   return (
     <View style={styles.row}>
       <View style={styles.labels}>
@@ -34,21 +25,7 @@ export function SliderRow({ label, valueText, range, value, onChange }: SliderRo
           disabled={value <= range.min}
           onPress={() => onChange(value - 1)}
         />
-        <Slider
-          // The native slider ignores aria props.
-          accessibilityLabel={label}
-          accessibilityValue={{ text: valueText }}
-          minimumValue={range.min}
-          maximumValue={range.max}
-          step={1}
-          tapToSeek
-          value={value}
-          minimumTrackTintColor={colors.primary}
-          maximumTrackTintColor={colors.border}
-          thumbTintColor={colors.primary}
-          onValueChange={onChange}
-          style={styles.slider}
-        />
+        <IntegerSlider {...props} />
         <IconButton
           icon="add"
           color="primary"
@@ -71,5 +48,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
   },
   controls: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.xs },
-  slider: { flex: 1, height: TOUCH_TARGET },
 });
