@@ -2,7 +2,7 @@ import { addIssueCode, addTranscript, parseRange } from '../../../test/helpers/f
 import { createTestData } from '../../../test/helpers/testData';
 import { listDesignations } from '../../data/repositories/designationRepository';
 import { createCase } from '../cases/caseActions';
-import { createDesignations, deleteDesignations } from './designationActions';
+import { createDesignations, deleteDesignations, editDesignation } from './designationActions';
 
 async function setUpTranscript() {
   const data = await createTestData();
@@ -15,7 +15,12 @@ async function setUpTranscript() {
     range: parseRange(citation),
     ...fields,
   });
-  return { data, createDraft, listStored: () => listDesignations(data.database, transcriptId) };
+  return {
+    data,
+    caseId,
+    createDraft,
+    listStored: () => listDesignations(data.database, transcriptId),
+  };
 }
 
 test('concurrent calls with the same draft create one designation', async () => {
@@ -31,6 +36,26 @@ test('one reversed range rejects the whole batch', async () => {
     createDesignations(data, [createDraft('1:1'), createDraft('2:4-2:1')]),
   ).rejects.toThrow('Invalid line range');
   expect(await listStored()).toEqual([]);
+});
+
+test('an edit of the range or the code cannot duplicate another designation', async () => {
+  const { data, caseId, createDraft, listStored } = await setUpTranscript();
+  const otherCode = await addIssueCode(data, caseId, { name: 'Notice' });
+  const designations = await createDesignations(data, [
+    createDraft('1:1-1:4'),
+    createDraft('1:1-1:4', { issueCodeId: otherCode.id }),
+    createDraft('1:1-1:6'),
+  ]);
+  const [{ issueCodeId, range }, otherCodeDesignation, longerDesignation] = designations;
+  const expectedError = { userMessage: '1:1–1:4 is already designated as Damages.' };
+
+  await expect(
+    editDesignation(data, otherCodeDesignation.id, { issueCodeId }),
+  ).rejects.toMatchObject(expectedError);
+  await expect(editDesignation(data, longerDesignation.id, { range })).rejects.toMatchObject(
+    expectedError,
+  );
+  expect(await listStored()).toEqual(designations);
 });
 
 test('undoing a deletion restores the note and the flag', async () => {

@@ -1,4 +1,5 @@
 import type { Designation } from '../../data/core/entities';
+import { UserFacingError } from '../../data/core/errors';
 import { formatCitation } from '../../data/core/lineRange';
 import { createYieldPoint } from '../../data/core/progress';
 import type { DataContext } from '../../data/dataContext';
@@ -11,6 +12,8 @@ import {
   updateDesignation,
   type DesignationChanges,
 } from '../../data/repositories/designationRepository';
+import { getIssueCode } from '../../data/repositories/issueCodeRepository';
+import { t } from '../../i18n';
 import { captureDesignations, restoreDesignations } from './designationSnapshot';
 
 export type DesignationDraft = Pick<Designation, 'transcriptId' | 'issueCodeId' | 'range'> &
@@ -73,14 +76,36 @@ export function createDesignations(
   });
 }
 
+async function assertNoDuplicate(
+  sql: SqlReader,
+  designationId: string,
+  changes: DesignationChanges,
+): Promise<void> {
+  const [designation] = await listDesignationsById(sql, [designationId]);
+  if (!designation) return;
+  const draft = { ...designation, ...changes };
+  const key = getDuplicateKey(draft);
+  if (key === getDuplicateKey(designation) || !(await loadDuplicateKeys(sql, [draft])).has(key))
+    return;
+
+  const citation = formatCitation(draft.range);
+  const { name } = await getIssueCode(sql, draft.issueCodeId);
+  throw new UserFacingError(
+    `Duplicate designation: range ${citation} already has issueCodeId ${draft.issueCodeId}`,
+    t('reader.selection.alreadyDesignated', { citation, name }),
+  );
+}
+
+/** Rejects `changes` that would give the designation the code and range of another. */
 export function editDesignation(
   data: DataContext,
   designationId: string,
   changes: DesignationChanges,
 ): Promise<void> {
-  return data.database.write((transaction) =>
-    updateDesignation(transaction, designationId, changes),
-  );
+  return data.database.write(async (transaction) => {
+    await assertNoDuplicate(transaction, designationId, changes);
+    await updateDesignation(transaction, designationId, changes);
+  });
 }
 
 /** Deletes designations and returns the function that restores them with their counter links. */
