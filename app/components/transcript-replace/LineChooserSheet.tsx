@@ -15,6 +15,7 @@ import { createStyles } from '../../design/theme';
 import { SPACING, TOUCH_TARGET } from '../../design/tokens';
 import { useSizeClass } from '../../design/useSizeClass';
 import { getAnnotationName } from '../../features/annotations/annotationLabels';
+import { parseLineReference } from '../../features/citations/parseLineReference';
 import type { Alignment } from '../../features/transcript-replace/Alignment';
 import { compareExcerpts, getRangeText } from '../../features/transcript-replace/compareExcerpts';
 import type { AnnotationMatch } from '../../features/transcript-replace/planReplacement';
@@ -42,7 +43,6 @@ interface Selection {
 }
 
 const LEADING_LINE_COUNT = 2;
-const PAGE_REFERENCE = /^\s*(\d+)(?::(\d+))?\s*$/;
 
 /** The new version's lines, opened where the annotation is likely to belong. */
 export function LineChooserSheet({
@@ -78,12 +78,12 @@ export function LineChooserSheet({
   }
 
   function findPosition(): LinePosition | null {
-    const [, page, line = 1] = PAGE_REFERENCE.exec(query) ?? [];
-    const pageLine =
-      page === undefined
-        ? undefined
-        : newWords.lines[newWords.findLineIndex({ page: Number(page), line: Number(line) })];
-    if (pageLine && pageLine.page === Number(page)) return pageLine;
+    const reference = parseLineReference(query);
+    if (reference) {
+      const { page, line } = reference;
+      const pageLine = newWords.lines[newWords.findLineIndex({ page, line: line ?? 1 })];
+      if (pageLine?.page === page) return pageLine;
+    }
     const span = newWords.findPhrase(query, lastMatchIndexRef.current);
     if (!span) return null;
     lastMatchIndexRef.current = span.start;

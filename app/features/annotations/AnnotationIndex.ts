@@ -11,6 +11,7 @@ import {
   type Annotation,
   type CodedDesignation,
 } from './annotations';
+import { groupIntoLanes } from './groupIntoLanes';
 
 /** Further overlapping designations share the last lane, since thinner bars would not be visible. */
 const MAX_LANE_COUNT = 6;
@@ -41,17 +42,12 @@ interface PageAnnotations {
   laneCount: number;
 }
 
-/** Gives each designation the first lane that is free along its whole range. */
 function assignLanes(designations: readonly CodedDesignation[]): Map<string, number> {
-  const laneById = new Map<string, number>();
-  const laneEnds: LinePosition[] = [];
-  for (const { id, range } of designations) {
-    const freeLane = laneEnds.findIndex((end) => compareLinePositions(end, range.start) < 0);
-    const lane = freeLane === -1 ? laneEnds.length : freeLane;
-    if (lane < MAX_LANE_COUNT) laneEnds[lane] = range.end;
-    laneById.set(id, Math.min(lane, MAX_LANE_COUNT - 1));
-  }
-  return laneById;
+  return new Map(
+    groupIntoLanes(designations).flatMap((lane, laneIndex) =>
+      lane.map(({ id }) => [id, Math.min(laneIndex, MAX_LANE_COUNT - 1)] as const),
+    ),
+  );
 }
 
 function findNewest(designations: readonly CodedDesignation[]): CodedDesignation | undefined {

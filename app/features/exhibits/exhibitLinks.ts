@@ -1,6 +1,7 @@
 import type { Exhibit, Transcript } from '../../data/core/entities';
 import { getWitnessKey } from '../../data/core/names';
 import type { ExhibitLabel } from '../../data/repositories/exhibitRepository';
+import { getCitedName } from '../citations/getCitedName';
 import { parseExhibitLabel, type LabelReference } from './exhibitLabels';
 import type { ExhibitReference } from './exhibitReference';
 import type { ExhibitMention } from './findExhibitMentions';
@@ -11,8 +12,6 @@ export type ExhibitLink =
 
 type ExhibitMatch = ExhibitLabel & LabelReference;
 
-const NAME_SUFFIXES = new Set(['jr', 'sr', 'ii', 'iii', 'iv', 'md', 'phd', 'esq']);
-
 function splitWords(text: string): string[] {
   return text
     .toLowerCase()
@@ -21,10 +20,11 @@ function splitWords(text: string): string[] {
     .filter(Boolean);
 }
 
-function getSurname({ deponent, proceeding }: Transcript): string | null {
+/** The last word of the cited name, in lower case: the `doe` of `Doe Exhibit 7`. */
+function getSurnameKey({ deponent, proceeding }: Transcript): string | null {
   if (proceeding !== 'deposition') return null;
   const [name = ''] = deponent.split(',');
-  return splitWords(name).findLast((word) => !NAME_SUFFIXES.has(word)) ?? null;
+  return splitWords(getCitedName(name)).at(-1) ?? null;
 }
 
 /** Returns the number under which mentions can reach an exhibit, or null if none can. */
@@ -65,8 +65,8 @@ export function createLinkResolver(
   transcripts: readonly Transcript[],
 ): (mention: ExhibitMention) => ExhibitLink | null {
   const findMatches = createExhibitMatcher(exhibits);
-  const surname = getSurname(transcript);
-  const otherSurnames = new Set(transcripts.map(getSurname).filter((name) => name !== surname));
+  const surname = getSurnameKey(transcript);
+  const otherSurnames = new Set(transcripts.map(getSurnameKey).filter((name) => name !== surname));
   const witnessKey = getWitnessKey(transcript.deponent);
   const sameWitnessIds = new Set(
     transcripts

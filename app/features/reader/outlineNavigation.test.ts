@@ -1,7 +1,8 @@
 import { buildPages, parseRange } from '../../../test/helpers/fixtures';
 import { createPageOutline } from '../../data/core/outline';
 import { extendSelection } from './extendSelection';
-import { countLinesInRange, getTopRowKey, parseTypedPosition } from './outlineNavigation';
+import { countLinesInRange, getTopRowKey } from './outlineNavigation';
+import { parseTypedPosition } from './parseTypedPosition';
 import { getLineKey, getPageHeaderKey } from './readerRows';
 
 // Pages 10, 11, 13 and 14, of 25 lines each.

@@ -1,13 +1,6 @@
 import { sumBy } from 'es-toolkit';
-import { UserFacingError } from '../../data/core/errors';
-import {
-  containsPosition,
-  formatLinePosition,
-  type LinePosition,
-  type LineRange,
-} from '../../data/core/lineRange';
+import { containsPosition, type LinePosition, type LineRange } from '../../data/core/lineRange';
 import { findPageIndex, getLineNumbers, type PageOutline } from '../../data/core/outline';
-import { t } from '../../i18n';
 import { getLineKey, getPageHeaderKey } from './readerRows';
 
 type Outline = readonly PageOutline[];
@@ -54,42 +47,4 @@ export function getTopRowKey(
   const topPosition = positions[topIndex] ?? position;
   const isFirstOnPage = positions[topIndex - 1]?.page !== topPosition.page;
   return isFirstOnPage ? getPageHeaderKey(topPosition.page) : getLineKey(topPosition);
-}
-
-const TYPED_POSITION_PATTERN = /^(\d{1,7})(?:\s*[:.,\s]\s*(\d{1,3}))?$/;
-
-/**
- * Returns the line that the user typed, or the first line of the page if `lineText` is empty.
- * `pageText` can also hold both numbers, as `22:10`.
- */
-export function parseTypedPosition(
-  outline: Outline,
-  pageText: string,
-  lineText: string,
-): LinePosition {
-  const typedText = pageText.trim() && `${pageText} ${lineText}`.normalize('NFKC').trim();
-  const match = TYPED_POSITION_PATTERN.exec(typedText);
-  if (!match) {
-    throw new UserFacingError(
-      `Invalid position: pageText "${pageText}", lineText "${lineText}"`,
-      t('reader.goTo.unreadable'),
-    );
-  }
-  const page = Number(match[1]);
-  const pageOutline = outline[findPageIndex(outline, page)];
-  if (pageOutline?.page !== page) {
-    throw new UserFacingError(
-      `Page not found: page ${page}`,
-      t('reader.goTo.missingPage', { page }),
-    );
-  }
-  const lineNumbers = getLineNumbers(pageOutline);
-  const position = { page, line: Number(match[2] ?? lineNumbers[0]) };
-  if (!lineNumbers.includes(position.line)) {
-    throw new UserFacingError(
-      `Line not found: position ${formatLinePosition(position)}`,
-      t('reader.goTo.missingLine', { ...position, lastLine: lineNumbers.at(-1) }),
-    );
-  }
-  return position;
 }

@@ -8,11 +8,11 @@ import { t } from '../../i18n';
 import type { ReportFact } from './reportDocument';
 import type { ReportRequest } from './reportRequest';
 
-export type CodedDesignation = Designation & { issueCode: IssueCode };
+export type ReportDesignation = Designation & { issueCode: IssueCode };
 
 /** What a request lets into a report. No other code reads notes, so none can leak past its options. */
 export interface Annotations {
-  designations: CodedDesignation[];
+  designations: ReportDesignation[];
   notesAndFlags: Markup[];
   highlights: Markup[];
   underlines: Markup[];

@@ -9,13 +9,13 @@ import {
 } from '../../../data/repositories/transcriptTextRepository';
 import { limitToOpeningPages } from '../../testimony/excerpts';
 import { createRangeIndex } from '../createRangeIndex';
-import type { Annotations, CodedDesignation } from '../loadAnnotations';
+import type { Annotations, ReportDesignation } from '../loadAnnotations';
 import type { Listing, ListingEntry } from './listing';
 
 /** A designation, or a note or flag that stands alone. */
 interface EntrySource {
   range: LineRange;
-  designation: CodedDesignation | null;
+  designation: ReportDesignation | null;
   notesAndFlags: Markup[];
 }
 

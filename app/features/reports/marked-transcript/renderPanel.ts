@@ -4,6 +4,7 @@ import {
   containsPosition,
   type LineRange,
 } from '../../../data/core/lineRange';
+import { groupIntoLanes } from '../../annotations/groupIntoLanes';
 import { MONOSPACE_FONT, RULE_COLOR, SECONDARY_COLOR } from '../pdf/htmlDocument';
 import { renderEmphasis, renderSwatch, renderTestimony } from '../pdf/htmlParts';
 import type { Panel } from './createPanels';
@@ -43,19 +44,6 @@ export function createPanelCss(layout: PanelLayout): string {
 .note{padding-bottom:${layout.noteSpacing}pt}
 .note .secondary{display:inline-block}
 ${frameCss}`;
-}
-
-/** Distributes the bars over as few lanes as possible. `marks` is in order of their start. */
-function assignLanes(marks: readonly TranscriptMark[]): TranscriptMark[][] {
-  const lanes: TranscriptMark[][] = [];
-  for (const mark of marks.filter(({ color }) => color !== null)) {
-    const freeLane = lanes.find((lane) =>
-      lane.every(({ range }) => compareLinePositions(range.end, mark.range.start) < 0),
-    );
-    if (freeLane) freeLane.push(mark);
-    else lanes.push([mark]);
-  }
-  return lanes;
 }
 
 function renderRow(row: PanelRow, panel: Panel, lanes: TranscriptMark[][]): string {
@@ -122,7 +110,7 @@ function renderNotes(
 }
 
 export function renderPanel(panel: Panel, layout: PanelLayout): string {
-  const lanes = assignLanes(panel.marks);
+  const lanes = groupIntoLanes(panel.marks.filter(({ color }) => color !== null));
   const laneWidth = layout.barsWidth / Math.max(lanes.length, MAX_LANE_COUNT_AT_FULL_WIDTH);
   const lineSpacing = getLineSpacing(panel, layout);
   const style =

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Dialog } from '../../../components/overlays/Dialog';
 import { FieldError, TextField } from '../../../components/TextField';
 import { SPACING } from '../../../design/tokens';
-import { parseTypedPosition } from '../../../features/reader/outlineNavigation';
+import { parseTypedPosition } from '../../../features/reader/parseTypedPosition';
 import { useSubmit } from '../../../hooks/useSubmit';
 import { t } from '../../../i18n';
 import { useReaderStores } from '../stores/readerStores';
