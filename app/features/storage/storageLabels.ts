@@ -2,7 +2,7 @@ import { format } from 'date-fns/format';
 import type { StorageConnection } from '../../data/core/storageConnection';
 import { t } from '../../i18n';
 import type { RemoteEntry } from '../../platform/storageSource';
-import { formatFileSize } from '../case-package/formatFileSize';
+import { formatFileSize } from '../../data/files/formatFileSize';
 import { formatCalendarDate } from '../transcripts/transcriptLabels';
 import { splitUrlPath } from './webdav/urlPaths';
 

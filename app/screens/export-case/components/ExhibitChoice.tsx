@@ -11,7 +11,7 @@ import { Sheet } from '../../../components/overlays/Sheet';
 import type { Transcript } from '../../../data/core/entities';
 import { useSizeClass } from '../../../design/useSizeClass';
 import type { CaseContents } from '../../../features/case-package/caseContents';
-import { formatFileSize } from '../../../features/case-package/formatFileSize';
+import { formatFileSize } from '../../../data/files/formatFileSize';
 import { formatDeponentAndVolume } from '../../../features/transcripts/transcriptLabels';
 import { useOverlay } from '../../../hooks/useOverlay';
 import { t } from '../../../i18n';

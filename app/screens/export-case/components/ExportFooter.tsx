@@ -10,7 +10,7 @@ import {
   exportCasePackage,
   PACKAGE_MIME_TYPE,
 } from '../../../features/case-package/exportCasePackage';
-import { formatFileSize } from '../../../features/case-package/formatFileSize';
+import { formatFileSize } from '../../../data/files/formatFileSize';
 import { PACKAGE_LIMITS } from '../../../features/case-package/packageLimits';
 import type { Disclosure } from '../../../features/case-package/selectContents';
 import { useData, useServices } from '../../../hooks/appContext';

@@ -3,7 +3,7 @@ import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
 import { SectionHeader } from '../../../components/SectionHeader';
-import { formatFileSize } from '../../../features/case-package/formatFileSize';
+import { formatFileSize } from '../../../data/files/formatFileSize';
 import type { Manifest } from '../../../features/case-package/manifestSchema';
 import type { CasePackage } from '../../../features/case-package/openCasePackage';
 import {

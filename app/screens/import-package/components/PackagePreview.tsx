@@ -13,7 +13,7 @@ import { MAX_CASE_NAME_LENGTH } from '../../../data/core/entities';
 import { createStyles } from '../../../design/theme';
 import { SPACING } from '../../../design/tokens';
 import { useSizeClass } from '../../../design/useSizeClass';
-import { formatFileSize } from '../../../features/case-package/formatFileSize';
+import { formatFileSize } from '../../../data/files/formatFileSize';
 import { importCasePackage } from '../../../features/case-package/importCasePackage';
 import type { CasePackage } from '../../../features/case-package/openCasePackage';
 import { summarizeContents } from '../../../features/case-package/summarizeContents';
