@@ -49,7 +49,15 @@ export interface Transcript extends TranscriptDetails {
   /** Reading position; null until the transcript is opened. */
   lastPosition: LinePosition | null;
   lastReadAt: string | null;
+  /**
+   * Counts from 1, in import order, among the case's transcripts with the same deponent, date and
+   * volume; null if there is no other. It is derived on each read.
+   */
+  duplicateNumber: number | null;
 }
+
+/** The fields of a transcript that are stored. */
+export type StoredTranscript = Omit<Transcript, 'duplicateNumber'>;
 
 export interface Exhibit {
   id: string;

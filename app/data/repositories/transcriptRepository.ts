@@ -1,4 +1,4 @@
-import type { Scope, Transcript } from '../core/entities';
+import type { Scope, StoredTranscript, Transcript } from '../core/entities';
 import { compareNames } from '../core/names';
 import { isInScope } from '../core/scope';
 import type { SqlReader, SqlTransaction } from '../database/Database';
@@ -11,11 +11,15 @@ type TranscriptRow = Omit<Transcript, 'lastPosition'> & {
   lastLine: number | null;
 };
 
+// duplicateNumber counts the rows that pass the WHERE clause, so that clause must keep whole dates.
 const SELECT_TRANSCRIPTS = `
   SELECT id, case_id AS caseId, deponent, date, volume, proceeding,
     source_file_name AS sourceFileName, file_path AS filePath, page_count AS pageCount,
     line_count AS lineCount, imported_at AS importedAt, last_page AS lastPage,
-    last_line AS lastLine, last_read_at AS lastReadAt
+    last_line AS lastLine, last_read_at AS lastReadAt,
+    CASE WHEN count(*) OVER (PARTITION BY date, deponent, volume) > 1
+      THEN row_number() OVER (PARTITION BY date, deponent, volume ORDER BY key)
+    END AS duplicateNumber
   FROM transcripts`;
 
 function toTranscript({ lastPage, lastLine, ...fields }: TranscriptRow): Transcript {
@@ -37,7 +41,9 @@ export async function listTranscripts(
   scope: Scope = { kind: 'case' },
 ): Promise<Transcript[]> {
   const rows = await sql.getAll<TranscriptRow>(
-    `${SELECT_TRANSCRIPTS} WHERE case_id = ? AND id = coalesce(?, id) ORDER BY date, key`,
+    `${SELECT_TRANSCRIPTS}
+    WHERE case_id = ? AND date = coalesce((SELECT date FROM transcripts WHERE id = ?), date)
+    ORDER BY date, key`,
     [caseId, scope.kind === 'transcript' ? scope.transcriptId : null],
   );
   return rows
@@ -47,14 +53,18 @@ export async function listTranscripts(
 }
 
 export async function getTranscript(sql: SqlReader, transcriptId: string): Promise<Transcript> {
-  const row = await sql.getFirst<TranscriptRow>(`${SELECT_TRANSCRIPTS} WHERE id = ?`, [
-    transcriptId,
-  ]);
+  const row = await sql.getFirst<TranscriptRow>(
+    `SELECT * FROM (
+      ${SELECT_TRANSCRIPTS}
+      WHERE (case_id, date) = (SELECT case_id, date FROM transcripts WHERE id = ?)
+    ) WHERE id = ?`,
+    [transcriptId, transcriptId],
+  );
   if (!row) throw new Error(`Transcript not found: transcriptId ${transcriptId}`);
   return toTranscript(row);
 }
 
-type TranscriptChanges = Partial<Omit<Transcript, 'id' | 'caseId'>>;
+type TranscriptChanges = Partial<Omit<StoredTranscript, 'id' | 'caseId'>>;
 
 function toColumns(fields: TranscriptChanges): Record<string, SqlValue | undefined> {
   return {
@@ -76,7 +86,7 @@ function toColumns(fields: TranscriptChanges): Record<string, SqlValue | undefin
 /** Inserts the row only; `insertTranscriptText` adds the pages. */
 export function insertTranscript(
   transaction: SqlTransaction,
-  transcript: Transcript,
+  transcript: StoredTranscript,
 ): Promise<void> {
   return insertRows(transaction, 'transcripts', [transcript], ({ id, caseId, ...fields }) => ({
     id,

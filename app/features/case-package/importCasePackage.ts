@@ -3,7 +3,7 @@ import {
   MAX_CASE_NAME_LENGTH,
   type Case,
   type Exhibit,
-  type Transcript,
+  type StoredTranscript,
 } from '../../data/core/entities';
 import { requireName } from '../../data/core/names';
 import { createPageOutline, hasPosition } from '../../data/core/outline';
@@ -30,7 +30,7 @@ import type { ChunkHandler } from './drainStream';
 /** A byte of pages is also validated and indexed, which takes about this many times as long. */
 const PAGES_COST_FACTOR = 15;
 
-type StoredTranscript = ManifestTranscript & Transcript;
+type UnpackedTranscript = ManifestTranscript & StoredTranscript;
 
 interface ImportJob extends CasePackage {
   data: DataContext;
@@ -73,7 +73,7 @@ function unpackFile(job: ImportJob, entryName: string, filePath: string): Promis
 async function insertTranscripts(
   transaction: SqlTransaction,
   job: ImportJob,
-  transcripts: readonly StoredTranscript[],
+  transcripts: readonly UnpackedTranscript[],
 ): Promise<void> {
   const validateRanges = createRangeValidator(job.manifest);
   for (const transcript of transcripts) {
@@ -99,7 +99,7 @@ async function storeCase(
   const { data, manifest } = job;
   const caseId = data.generateId();
   const addCaseId = <Item>(record: Item): Item & { caseId: string } => ({ ...record, caseId });
-  const transcripts: StoredTranscript[] = [];
+  const transcripts: UnpackedTranscript[] = [];
   for (const transcript of manifest.transcripts) {
     const filePath = createFilePath('txt');
     await unpackFile(job, transcript.sourceEntry, filePath);

@@ -1,7 +1,7 @@
 import { groupBy } from 'es-toolkit';
 import { formatCitation } from '../../data/core/lineRange';
 import { hasRange, type PageOutline } from '../../data/core/outline';
-import { formatTranscriptLabel } from '../transcripts/transcriptLabels';
+import { formatTranscriptDetails } from '../transcripts/transcriptLabels';
 import type { Manifest, ManifestTranscript } from './manifestSchema';
 import { PackageError } from './PackageError';
 
@@ -26,7 +26,7 @@ export function createRangeValidator({
       const message = `Range ${citation} is not in transcript ${transcript.id}`;
       throw new PackageError('rangeOutside', message, {
         citation,
-        transcript: formatTranscriptLabel(transcript),
+        transcript: formatTranscriptDetails(transcript),
       });
     }
   };

@@ -1,7 +1,7 @@
-import type { Transcript, TranscriptDetails } from '../../data/core/entities';
+import type { StoredTranscript, Transcript, TranscriptDetails } from '../../data/core/entities';
 import { countLines, type TranscriptPage } from '../../data/core/transcriptText';
 import type { DataContext } from '../../data/dataContext';
-import { insertTranscript } from '../../data/repositories/transcriptRepository';
+import { getTranscript, insertTranscript } from '../../data/repositories/transcriptRepository';
 import { insertTranscriptText } from '../../data/repositories/transcriptTextRepository';
 
 export interface NewTranscript {
@@ -15,7 +15,7 @@ export interface NewTranscript {
 
 export function saveTranscript(data: DataContext, input: NewTranscript): Promise<Transcript> {
   return data.files.writeWithRollback(async (createFilePath) => {
-    const transcript: Transcript = {
+    const transcript: StoredTranscript = {
       ...input.details,
       id: data.generateId(),
       caseId: input.caseId,
@@ -31,10 +31,10 @@ export function saveTranscript(data: DataContext, input: NewTranscript): Promise
       data.files.getUri(transcript.filePath),
       input.sourceBytes,
     );
-    await data.database.write(async (transaction) => {
+    return data.database.write(async (transaction) => {
       await insertTranscript(transaction, transcript);
       await insertTranscriptText(transaction, transcript.id, input.pages);
+      return getTranscript(transaction, transcript.id);
     });
-    return transcript;
   });
 }

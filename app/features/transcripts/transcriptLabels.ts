@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-import type { TranscriptDetails } from '../../data/core/entities';
+import type { Transcript, TranscriptDetails } from '../../data/core/entities';
 import { t } from '../../i18n';
 
 /** Formats `2026-03-03` as `Mar 3, 2026`. parseISO reads a date without a time as local. */
@@ -17,14 +17,25 @@ export function formatDeponentAndVolume({ deponent, volume }: TranscriptDetails)
   return appendVolume(deponent, volume, ', ');
 }
 
-/** `Mar 3, 2026 · Vol. 1` */
-export function formatDateAndVolume({ date, volume }: TranscriptDetails): string {
-  return appendVolume(formatCalendarDate(date), volume, ' · ');
+/** `File 2`, which tells apart transcripts with the same details; otherwise null. */
+export function formatDuplicateNumber({ duplicateNumber }: Transcript): string | null {
+  return duplicateNumber === null ? null : t('common.fileNumber', { number: duplicateNumber });
 }
 
-/** `Jordan Doe · Mar 3, 2026 · Vol. 1` */
-export function formatTranscriptLabel(transcript: TranscriptDetails): string {
+/** `Mar 3, 2026 · Vol. 1`, or for a duplicate `Mar 3, 2026 · Vol. 1 · File 2`. */
+export function formatDateAndVolume(transcript: Transcript): string {
+  const dateAndVolume = appendVolume(formatCalendarDate(transcript.date), transcript.volume, ' · ');
+  return [dateAndVolume, formatDuplicateNumber(transcript)].filter(Boolean).join(' · ');
+}
+
+/** `Jordan Doe · Mar 3, 2026 · Vol. 1`. No two transcripts of a case have the same label. */
+export function formatTranscriptLabel(transcript: Transcript): string {
   return `${transcript.deponent} · ${formatDateAndVolume(transcript)}`;
+}
+
+/** As formatTranscriptLabel without the file number, which means nothing outside the case. */
+export function formatTranscriptDetails({ deponent, date, volume }: TranscriptDetails): string {
+  return appendVolume(`${deponent} · ${formatCalendarDate(date)}`, volume, ' · ');
 }
 
 /** `Deposition of Jordan Doe, Vol. 1`, or the name that the user gave to a trial or hearing day. */

@@ -4,7 +4,10 @@ import { formatLinePosition, type LinePosition } from '../../../data/core/lineRa
 import { collapseWhitespace } from '../../../data/core/names';
 import { t } from '../../../i18n';
 import { getCitedName } from '../../citations/getCitedName';
-import { formatDeponentAndVolume, formatTranscriptLabel } from '../../transcripts/transcriptLabels';
+import {
+  formatDeponentAndVolume,
+  formatTranscriptDetails,
+} from '../../transcripts/transcriptLabels';
 import type { RangeList, RangeListSection } from './buildRangeList';
 import type { ServedTranscript } from './servedCase';
 
@@ -48,7 +51,7 @@ function formatSection(section: RangeListSection, format: RangeListFormat): stri
   const header =
     format === 'onCue'
       ? formatOnCueHeader(section.transcript)
-      : [formatTranscriptLabel(section.transcript)];
+      : [formatTranscriptDetails(section.transcript)];
   return [...header, ...formatRanges(section, formatLinePosition)];
 }
 

@@ -1,10 +1,8 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { countBy } from 'es-toolkit';
 import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
-import type { Transcript } from '../../../data/core/entities';
 import { createStyles } from '../../../design/theme';
 import { SPACING } from '../../../design/tokens';
 import { useSizeClass } from '../../../design/useSizeClass';
@@ -32,10 +30,6 @@ interface CaseTreeProps {
   onOpenSection: (section: SectionName) => void;
 }
 
-function getTitleKey({ deponent, date, volume }: Transcript): string {
-  return JSON.stringify([deponent, date, volume]);
-}
-
 export function CaseTree({
   overview,
   newFolderId,
@@ -57,7 +51,6 @@ export function CaseTree({
     [transcripts, folders, folderItems],
   );
   const rows = useMemo(() => listTreeRows(tree, expansionByKey), [tree, expansionByKey]);
-  const countByTitleKey = useMemo(() => countBy(transcripts, getTitleKey), [transcripts]);
 
   const listRef = useRef<FlashListRef<TreeRow>>(null);
   const listedNewFolderId = folders.find(({ id }) => id === newFolderId)?.id;
@@ -74,7 +67,6 @@ export function CaseTree({
           transcript={row.transcript}
           issueShares={overview.issueSharesByTranscriptId.get(row.transcript.id) ?? []}
           indent={indent}
-          hasAmbiguousTitle={countByTitleKey[getTitleKey(row.transcript)] !== 1}
           onShowActions={(event) => showTranscriptActions(row, event)}
         />
       );

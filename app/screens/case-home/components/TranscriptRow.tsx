@@ -11,6 +11,7 @@ import { useSizeClass } from '../../../design/useSizeClass';
 import type { IssueShare } from '../../../features/cases/loadCaseOverview';
 import {
   formatCalendarDate,
+  formatDuplicateNumber,
   formatTranscriptTitle,
 } from '../../../features/transcripts/transcriptLabels';
 import { t } from '../../../i18n';
@@ -22,15 +23,12 @@ interface TranscriptRowProps extends Pick<ListRowProps, 'onShowActions'> {
   transcript: Transcript;
   issueShares: readonly IssueShare[];
   indent: number;
-  /** True if another transcript has the same deponent, date and volume. */
-  hasAmbiguousTitle: boolean;
 }
 
 export function TranscriptRow({
   transcript,
   issueShares,
   indent,
-  hasAmbiguousTitle,
   onShowActions,
 }: TranscriptRowProps): ReactNode {
   const navigation = useAppNavigation();
@@ -40,6 +38,7 @@ export function TranscriptRow({
     formatCalendarDate(transcript.date),
     t('common.pageCount', { count: transcript.pageCount }),
   ];
+  const duplicateLabel = formatDuplicateNumber(transcript);
   const designationCount = sumBy(issueShares, (share) => share.designationCount);
 
   const designationSummary = (
@@ -70,9 +69,10 @@ export function TranscriptRow({
       onPress={() => navigation.navigate('Reader', { transcriptId: transcript.id })}
       onShowActions={onShowActions}
     >
-      {hasAmbiguousTitle && (
+      {duplicateLabel !== null && (
         <AppText variant="secondary" color="textSecondary">
           {t('caseHome.transcript.source', {
+            duplicateLabel,
             fileName: transcript.sourceFileName,
             time: format(transcript.importedAt, 'MMM d, h:mm\u00a0a'),
           })}
