@@ -1,8 +1,10 @@
+import { NUMBER_IN_WORDS, parseNumberInWords } from './numberWords';
+
 type Party = 'plaintiff' | 'defendant' | 'government' | 'joint';
 
 /** What a label or a mention in testimony says about an exhibit's identity. */
 export interface ExhibitReference {
-  /** Canonical form: `007` is `7`; `7-a` and `7(a)` are `7A`. */
+  /** Canonical form: `007` and `Seven` are `7`; `7-a` and `7(a)` are `7A`. */
   number: string;
   party: Party | null;
 }
@@ -12,6 +14,7 @@ export interface ReferenceMatch extends ExhibitReference {
   endOffset: number;
   /** `Exhibit`, `Ex.` or the like, as written. Empty for a party code on its own, as in `PX-7`. */
   keyword: string;
+  writtenNumber: string;
 }
 
 const LETTER_OR_DIGIT = 'A-Za-z0-9À-ÿ';
@@ -24,7 +27,7 @@ const LETTER_NUMBER = String.raw`(?<=[\s.#])(?<letter>[A-Z])\k<letter>?(?![${LET
 
 const REFERENCE_PATTERN = new RegExp(
   `\\b(?=[EPDJG])(?:(?<keyword>${KEYWORD})${KEYWORD_GAP})?(?:(?<partyCode>${PARTY_CODE})[-\\s]{0,80})?` +
-    `(?<number>${NUMERIC_NUMBER}|${LETTER_NUMBER})`,
+    `(?<writtenNumber>${NUMERIC_NUMBER}|${LETTER_NUMBER}|(?<=\\s)${NUMBER_IN_WORDS})`,
   'gi',
 );
 const LEADING_NUMBER_PATTERN = new RegExp(`^${NUMERIC_NUMBER}`, 'i');
@@ -41,6 +44,8 @@ const TRAILING_PROCEEDING_PATTERN = /\b(?:deposition|depo|dep|trial)\.?\s+$/i;
 const MAX_QUALIFIER_LENGTH = 200;
 
 function normalizeNumber(writtenNumber: string): string {
+  const value = parseNumberInWords(writtenNumber);
+  if (value !== null) return String(value);
   return writtenNumber
     .toUpperCase()
     .replace(/[(),]|-(?=[A-Z])|(?<=[A-Z])-/g, '')
@@ -63,18 +68,19 @@ export function removeParty(qualifierText: string): string {
   return qualifierText.replace(TRAILING_PARTY_PATTERN, '');
 }
 
-/** Finds each `Exhibit 7`, `Exhibit No. 7`, `Ex. 7` and `PX-7`, in any letter case. */
+/** Finds each `Exhibit 7`, `Exhibit No. 7`, `Ex. 7`, `Exhibit Seven` and `PX-7`, in any letter case. */
 export function findReferences(text: string): ReferenceMatch[] {
   return [...text.matchAll(REFERENCE_PATTERN)].flatMap((match) => {
-    const { keyword = '', partyCode, number = '' } = match.groups ?? {};
-    if (!keyword && !(partyCode && /\d/.test(number))) return [];
+    const { keyword = '', partyCode, writtenNumber = '' } = match.groups ?? {};
+    if (!keyword && !(partyCode && /\d/.test(writtenNumber))) return [];
     const partyName = TRAILING_PARTY_PATTERN.exec(getQualifierText(text, match.index))?.[1];
     return {
-      number: normalizeNumber(number),
+      number: normalizeNumber(writtenNumber),
       party: getParty(partyCode ?? partyName),
       startOffset: match.index,
       endOffset: match.index + match[0].length,
       keyword,
+      writtenNumber,
     };
   });
 }

@@ -76,19 +76,21 @@ function findMentionsInText(text: string): TextMention[] {
   return findReferences(text).flatMap((match) => {
     const qualifierText = getQualifierText(text, match.startOffset);
     const precedingWord = PRECEDING_WORD_PATTERN.exec(qualifierText)?.[1]?.toLowerCase() ?? '';
-    if (isOrdinarySpeech(match, text, precedingWord)) return [];
-    const { keyword, ...fields } = match;
-    const mention = { ...fields, precedingWord };
+    if (isOrdinarySpeech(match, precedingWord)) return [];
+    const { keyword, number, party, startOffset, endOffset } = match;
+    const mention = { number, party, startOffset, endOffset, precedingWord };
     return /s\.?$/i.test(keyword) ? [mention, ...findListItems(text, mention)] : mention;
   });
 }
 
-/** Rules out `my ex 7 years ago`, `exhibit a tendency` and `THE EXHIBIT I SAW`. */
-function isOrdinarySpeech(match: ReferenceMatch, text: string, precedingWord: string): boolean {
-  if (/^exs?\.?$/.test(match.keyword)) return true;
-  if (/\d/.test(match.number)) return false;
-  const isCapitalized =
-    match.keyword.startsWith('E') && text.endsWith(match.number, match.endOffset);
+/** Rules out `my ex 7 years ago`, `exhibit a tendency`, `exhibit two flaws` and `THE EXHIBIT I SAW`. */
+function isOrdinarySpeech(
+  { keyword, writtenNumber }: ReferenceMatch,
+  precedingWord: string,
+): boolean {
+  if (/^exs?\.?$/.test(keyword)) return true;
+  if (/\d/.test(writtenNumber)) return false;
+  const isCapitalized = keyword.startsWith('E') && !/^[a-z]{1,2}$/.test(writtenNumber);
   return !isCapitalized || DETERMINERS.has(precedingWord);
 }
 
