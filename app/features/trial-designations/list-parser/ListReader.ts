@@ -23,6 +23,7 @@ import {
 
 const NUMERIC_DATE = /^\d+([-/.])\d+\1\d+$/;
 const EMPTY_FIRST_COLUMN = /^(?:[\t,;]| {8})/;
+const TOTAL_LABEL = /^(?:grand |sub-? ?)?totals?:?$/i;
 const DITTO = /^(?:"*|''|id\.?|same|ditto)$/i;
 
 /** Turns rows into entries. It keeps the header and the heading that earlier rows established. */
@@ -59,8 +60,13 @@ export class ListReader {
     const text = cells.filter((cell) => cell !== '').join(this.delimiter === '\t' ? ' ' : ', ');
     if (!/[\p{L}\d#]/u.test(text)) return;
     this.rowNumber = rowNumber;
-    const previousEntryCount = this.entryCount;
+    // The sums of page and line columns have the shape of a range.
+    if (TOTAL_LABEL.test(cells.find((cell) => cell !== '') ?? '')) {
+      this.titleRows.push({ rowNumber, text });
+      return;
+    }
 
+    const previousEntryCount = this.entryCount;
     if (isHeaderRow(cells) && !this.isDataRow(cells)) {
       this.readHeader(cells, text);
     } else if (!this.layout || cells.length === 1) {

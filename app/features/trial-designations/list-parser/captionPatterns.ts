@@ -16,7 +16,7 @@ const DATE = [
     .join('|')})(?!\d|[:./-]\d)`,
 ].join('|');
 const TIME_OF_DAY = String.raw`\d\d?:\d\d(?::\d\d)? ?[ap]\.?m\b\.?`;
-const VOLUME = String.raw`\b(?:vol(?:ume)?\.? ?(\d{1,3})(?![:.]?\d)|vol(?:ume |\. ?| )([ivx]{1,6}|one|two|three|four|five)\b)`;
+const VOLUME = String.raw`\b(?:vol(?:ume)?\.? ?(\d{1,3})(?:\.0)?(?![:.]?\d)|vol(?:ume |\. ?| )([ivx]{1,6}|one|two|three|four|five)\b)`;
 
 const DATE_PATTERN = new RegExp(DATE, 'i');
 const VOLUME_PATTERN = new RegExp(VOLUME, 'i');

@@ -10,7 +10,8 @@ export interface RangeMatch {
 
 const PAGE_WORD = String.raw`(?:pages?|pgs?|pp?)\.?:? ?`;
 const LINE_WORD = String.raw`(?:lines?|lns?|ll?)\.?:? ?`;
-const POSITION = String.raw`(?:${PAGE_WORD})?(\d{1,6})(?: ?: ?|\.|[,:/]?\s?${LINE_WORD})(\d{1,3})`;
+// `12.0` is a whole number as a spreadsheet writes it, not line 0.
+const POSITION = String.raw`(?:${PAGE_WORD})?(\d{1,6})(?: ?: ?|\.(?!0\b)|[,:/]?\s?${LINE_WORD})(\d{1,3})`;
 const DASH = String.raw`\s?(?:-{1,3}|thru|through|to)\s?`;
 
 // The guards reject a match that is only part of a longer token, such as 1:12:4 or 13:2a.

@@ -48,6 +48,7 @@ describe('range notation', () => {
     ['12:4\uFFFD13:2', '12:4–13:2'],
     ['12:4-9', '12:4–12:9'],
     ['12:4', '12:4'],
+    ['12.0,4.0,13.0,2.0', '12:4–13:2'],
     ['012:04 - 013:02', '12:4–13:2'],
     ['00012:17 - 00013:16', '12:17–13:16'],
     ['(42:16-20)', '42:16–42:20'],
@@ -309,6 +310,17 @@ describe('tables', () => {
     '12:4-9,"402, 403, 602, 802",,14:1-5,611,',
     '20:1-5,"106;\nsee 21:1-3",Not hearsay,None,,Overruled',
   ].join('\n');
+
+  test('lists a total row as a title, not as a range', async () => {
+    const text = 'Witness,Page,Line,Page,Line\nNils Lindqvist,12,4,13,2\nTotal,12,4,13,2';
+    expect(await readSections(text)).toEqual([['nils', '12:4–13:2']]);
+    expect((await parseList(text)).titleRows.at(-1).rowNumber).toBe(3);
+  });
+
+  test('reads a volume that a spreadsheet wrote as 2.0', async () => {
+    const text = 'Witness,Volume,Designation\nJordan Doe,2.0,12:4-13:2';
+    expect(await readSections(text)).toEqual([['doe2', '12:4–13:2']]);
+  });
 
   test('keeps the columns of a chart apart', async () => {
     expect(await readColumns(CHART)).toEqual([
