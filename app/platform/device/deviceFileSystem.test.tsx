@@ -73,3 +73,12 @@ test('clearing removes the picker and printer caches too, and no other', async (
 
   expect(await fileSystem.listFileNames(Paths.cache.uri)).toEqual(['Fonts']);
 });
+
+test('clearing removes the copies that the iOS picker leaves in tmp', async () => {
+  const inbox = new Directory(Paths.document.parentDirectory, 'tmp', 'app.pageline-Inbox');
+  inbox.create({ intermediates: true });
+
+  await fileSystem.clearTemporaryFiles();
+
+  expect(inbox.exists).toBe(Platform.OS !== 'ios');
+});

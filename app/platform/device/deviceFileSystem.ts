@@ -21,6 +21,18 @@ function deleteIfPresent(entry: File | Directory): void {
   if (entry.exists) entry.delete();
 }
 
+// The iOS picker first imports each file into tmp/<bundle id>-Inbox, and that copy is never moved.
+function listPickerInboxes(): (File | Directory)[] {
+  if (Platform.OS !== 'ios') return [];
+  const directory = new Directory(Paths.document.parentDirectory, 'tmp');
+  return directory.exists ? directory.list().filter(({ name }) => name.endsWith('-Inbox')) : [];
+}
+
+async function clearTemporaryFiles(): Promise<void> {
+  const cacheDirectories = CACHE_DIRECTORY_NAMES.map((name) => new Directory(Paths.cache, name));
+  [...cacheDirectories, ...listPickerInboxes()].forEach(deleteIfPresent);
+}
+
 async function getSize(uri: string): Promise<number> {
   const file = new File(uri);
   if (!file.exists) throw new Error(`File not found: uri ${uri}`);
@@ -54,7 +66,6 @@ export function createDeviceFileSystem(dataDirectoryName: string): FileSystem {
     copy: async (sourceUri, targetUri) => new File(sourceUri).copy(new File(targetUri)),
     move: async (sourceUri, targetUri) => new File(sourceUri).move(new File(targetUri)),
     deleteFile: async (uri) => deleteIfPresent(new File(uri)),
-    clearTemporaryFiles: async () =>
-      CACHE_DIRECTORY_NAMES.forEach((name) => deleteIfPresent(new Directory(Paths.cache, name))),
+    clearTemporaryFiles,
   };
 }
