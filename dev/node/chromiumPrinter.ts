@@ -10,8 +10,8 @@ const RENDER_TIMEOUT_MS = 120_000;
 
 const CHROMIUM_FLAGS = [
   '--headless',
-  // Chromium's sandbox cannot start as root or in most containers. The input is the app's own HTML.
-  '--no-sandbox',
+  // Chromium refuses to start as root with its sandbox.
+  ...(process.getuid?.() === 0 ? ['--no-sandbox'] : []),
   '--no-first-run',
   '--disable-gpu',
   '--disable-dev-shm-usage',
