@@ -186,6 +186,21 @@ describe('Google Drive items', () => {
       driveId: 'd1',
     });
   });
+
+  test('does not query the drive of a directory that is only shared with the user', async () => {
+    const { source, server, queuedReplies } = await createCloudHarness(googleDriveProvider);
+    const sharedWithMe = (await source.listDirectory(null)).find(
+      ({ name }) => name === 'Shared with me',
+    );
+    const mimeType = 'application/vnd.google-apps.folder';
+    const files = [{ id: 'f1', name: 'Transcripts', mimeType, driveId: 'd1' }];
+    queuedReplies.push({ json: { files } }, { json: {} });
+
+    const [directory] = await source.listDirectory(sharedWithMe.id);
+    await source.listDirectory(directory.id);
+
+    expect(server.requests.at(-1).url.searchParams.has('driveId')).toBe(false);
+  });
 });
 
 describe('OneDrive items', () => {

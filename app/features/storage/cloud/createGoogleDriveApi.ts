@@ -17,7 +17,7 @@ export const GOOGLE_DRIVE_ENDPOINTS = {
 const READ_ONLY_SCOPE = 'https://www.googleapis.com/auth/drive.readonly';
 const NATIVE_TYPE_PREFIX = 'application/vnd.google-apps.';
 const DIRECTORY_TYPE = `${NATIVE_TYPE_PREFIX}folder`;
-const FILE_FIELDS = 'id,name,mimeType,size,modifiedTime,driveId,resourceKey,shortcutDetails';
+const FILE_FIELDS = 'id,name,mimeType,size,modifiedTime,resourceKey,shortcutDetails';
 
 const fileSchema = z.object({
   id: z.string(),
@@ -25,7 +25,6 @@ const fileSchema = z.object({
   mimeType: z.string(),
   size: z.string().optional(),
   modifiedTime: z.string().optional(),
-  driveId: z.string().optional(),
   resourceKey: z.string().optional(),
   shortcutDetails: z
     .object({
@@ -65,6 +64,10 @@ const REASON_BY_403_CODE: Record<string, StorageFailureReason> = {
 interface ItemLocation {
   /** A file id, `root`, or one of the virtual directories `sharedWithMe` and `sharedDrives`. */
   id: string;
+  /**
+   * Set below `sharedDrives` only. A directory under `sharedWithMe` can lie in a drive of which the
+   * user is not a member, and only members may query a drive as a corpus.
+   */
   driveId?: string;
   resourceKey?: string;
   /** Keeps a shortcut distinct from its target when both are in one directory. */
@@ -75,14 +78,17 @@ function toDirectoryEntry(name: string, location: ItemLocation): RemoteEntry {
   return { id: JSON.stringify(location), name, kind: 'directory', size: null, modifiedTime: null };
 }
 
-function toRemoteEntries(file: z.infer<typeof fileSchema>): RemoteEntry[] {
+function toRemoteEntries(
+  file: z.infer<typeof fileSchema>,
+  { driveId }: ItemLocation,
+): RemoteEntry[] {
   const shortcut = file.shortcutDetails;
   const mimeType = shortcut?.targetMimeType ?? file.mimeType;
   // Docs, Sheets and Slides have no file content.
   if (mimeType.startsWith(NATIVE_TYPE_PREFIX) && mimeType !== DIRECTORY_TYPE) return [];
   const location: ItemLocation = shortcut
     ? { id: shortcut.targetId, resourceKey: shortcut.targetResourceKey, shortcutId: file.id }
-    : { id: file.id, resourceKey: file.resourceKey, driveId: file.driveId };
+    : { id: file.id, resourceKey: file.resourceKey, driveId };
   return [
     {
       id: JSON.stringify(location),
@@ -120,14 +126,18 @@ function buildListRequest(apiUrl: string, location: ItemLocation): HttpRequest {
   };
 }
 
-async function listAllPages(client: ApiClient, request: HttpRequest): Promise<RemoteEntry[]> {
+async function listAllPages(
+  client: ApiClient,
+  request: HttpRequest,
+  parent: ItemLocation,
+): Promise<RemoteEntry[]> {
   const entries: RemoteEntry[] = [];
   let pageToken: string | undefined;
   do {
     const response = await client.send({ ...request, params: { ...request.params, pageToken } });
     const page = parseReply(response, pageSchema);
     entries.push(
-      ...page.files.flatMap(toRemoteEntries),
+      ...page.files.flatMap((file) => toRemoteEntries(file, parent)),
       ...page.drives.map(({ id, name }) => toDirectoryEntry(name, { id, driveId: id })),
     );
     pageToken = page.nextPageToken;
@@ -161,8 +171,8 @@ export function createGoogleDriveApi(endpoints: typeof GOOGLE_DRIVE_ENDPOINTS): 
     },
     listDirectory: async (client, directoryId, signal) => {
       if (directoryId) {
-        const request = buildListRequest(apiUrl, JSON.parse(directoryId));
-        return listAllPages(client, { ...request, signal });
+        const location: ItemLocation = JSON.parse(directoryId);
+        return listAllPages(client, { ...buildListRequest(apiUrl, location), signal }, location);
       }
       return [
         toDirectoryEntry(t('storage.googleDrive.myDrive'), { id: 'root' }),
