@@ -4,7 +4,12 @@ const { expo } = require('../app.json');
 const { name, slug, version, scheme, extra, userInterfaceStyle } = expo;
 
 module.exports = {
-  ...{ name, slug, version, scheme, extra, userInterfaceStyle },
+  name,
+  slug,
+  version,
+  scheme,
+  extra,
+  userInterfaceStyle,
   platforms: ['ios', 'android', 'web'],
   ios: { bundleIdentifier: expo.ios.bundleIdentifier },
   android: { package: expo.android.package },

@@ -1,13 +1,16 @@
 import type { ReactNode } from 'react';
 import type { DatePickerProps } from '../../app/platform/services';
 
+// While a year is being typed, the input reports years such as 0020.
+const MIN_DATE = '1900-01-01';
+
 export function BrowserDatePicker({ value, colorScheme, onChange }: DatePickerProps): ReactNode {
   return (
     <input
       type="date"
       aria-label="Calendar"
       defaultValue={value ?? ''}
-      onChange={({ target }) => target.value >= '1900' && onChange(target.value)}
+      onChange={({ target }) => target.value >= MIN_DATE && onChange(target.value)}
       style={{ colorScheme, height: 44, fontSize: 16 }}
     />
   );

@@ -3,7 +3,7 @@ import { createStore } from 'idb-keyval';
 import appConfig from '../../app.json';
 import type { AppServices } from '../../app/platform/services';
 import { BrowserDatePicker } from './BrowserDatePicker';
-import { createBrowserFileInputs } from './browserFilePicker';
+import { createBrowserFileInputs } from './browserFileInputs';
 import { createBrowserFileSystem } from './browserFileSystem';
 import { createBrowserPdfViewer } from './browserPdfViewer';
 import { createBrowserPrinter } from './browserPrinter';

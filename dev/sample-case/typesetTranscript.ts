@@ -2,7 +2,7 @@ import { addSeconds } from 'date-fns/addSeconds';
 import { format } from 'date-fns/format';
 import { chunk } from 'es-toolkit';
 
-/** In every field, a leading `^` centres the text. */
+/** In every field, a leading `^` centers the text. */
 export interface Deposition {
   /** Caption, appearances and index, line by line. They are numbered from page 1. */
   frontPages: string[][];

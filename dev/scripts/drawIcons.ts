@@ -14,17 +14,17 @@ function drawPage({
   isMonochrome?: boolean;
 }): string {
   const lineWidths = [250, 190, 250, 210, 150];
-  const getInk = (color: string): string => (isMonochrome ? '#000' : color);
+  const getFill = (color: string): string => (isMonochrome ? '#000' : color);
   const lines = lineWidths.map((width, index) => {
     const y = 318 + index * 88;
     const isDesignated = index === 2 || index === 3;
-    return `<circle cx="332" cy="${y + 18}" r="16" fill="${getInk('#9DB7D8')}"/>
-      <rect x="448" y="${y}" width="${width}" height="36" rx="18" fill="${getInk(isDesignated ? '#1F2328' : '#9DB7D8')}"/>`;
+    return `<circle cx="332" cy="${y + 18}" r="16" fill="${getFill('#9DB7D8')}"/>
+      <rect x="448" y="${y}" width="${width}" height="36" rx="18" fill="${getFill(isDesignated ? '#1F2328' : '#9DB7D8')}"/>`;
   });
   const artwork = `
     <rect x="262" y="202" width="500" height="620" rx="64" fill="#fff"/>
     ${isMonochrome ? '' : '<rect x="392" y="468" width="370" height="176" fill="#FFE680"/>'}
-    <rect x="384" y="468" width="26" height="176" fill="${getInk('#F76B15')}"/>
+    <rect x="384" y="468" width="26" height="176" fill="${getFill('#F76B15')}"/>
     ${lines.join('')}`;
   const content = isMonochrome
     ? `<mask id="page">${artwork}</mask><rect width="1024" height="1024" mask="url(#page)"/>`

@@ -19,7 +19,7 @@ test('a Summary PDF lists three citations in page order, with the note and the f
   await pressControl('Generate');
   const viewer = await screen.findByTestId('pdf-viewer', {}, { timeout: 45_000 });
 
-  const text = (await readPdfPages(viewer.props.uri)).join(' ');
+  const text = readPdfPages(viewer.props.uri).join(' ');
   expect(text.match(/\d+:\d+–\d+:\d+|Flagged|Contradicts the March letter/g)).toEqual([
     '1:3–1:9',
     '1:24–2:2',

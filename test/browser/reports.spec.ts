@@ -22,6 +22,6 @@ test('a saved Summary PDF reopens after a reload and is shared under a readable 
   const [download] = await Promise.all([page.waitForEvent('download'), tapControl(page, 'Share')]);
 
   expect(download.suggestedFilename()).toMatch(/^Smith v\. Acme - Summary Report - .*\.pdf$/);
-  const pages = await readPdfPages(pathToFileURL(await download.path()).href);
+  const pages = readPdfPages(pathToFileURL(await download.path()).href);
   expect(pages.join(' ')).toMatch(/22:1–22:8.*Flagged.*Contradicts Lindqvist 41:9/);
 });

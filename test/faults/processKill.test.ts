@@ -5,7 +5,8 @@ import path from 'node:path';
 import { openDataContext } from '../../app/data/dataContext';
 import { createNodeDataServices } from '../../dev/node/nodeDataServices';
 import { createTemporaryDirectory, createTestData } from '../helpers/testData';
-import { describeStoredData, expectIntegrity } from './describeStoredData';
+import { describeStoredData } from './describeStoredData';
+import { expectIntegrity } from './expectIntegrity';
 import { createInterceptedServices } from './interceptWrites';
 import { loadActionContext, USER_ACTIONS } from './userActions';
 import { writeInputFiles } from './writeInputFiles';
@@ -13,14 +14,15 @@ import { writeInputFiles } from './writeInputFiles';
 const KILL_COUNT = Number(process.env.KILL_COUNT ?? 18);
 const TIMEOUT_PER_KILL_MS = 20_000;
 const KILLED_ACTION_NAMES = [
-  ...[
-    'importTranscript',
-    'importSecondTranscript',
-    'importExhibit',
-    'codeAllHits',
-    'replaceTranscript',
-  ],
-  ...['saveReport', 'importPackage', 'deleteTranscript', 'deleteCase'],
+  'importTranscript',
+  'importSecondTranscript',
+  'importExhibit',
+  'codeAllHits',
+  'replaceTranscript',
+  'saveReport',
+  'importPackage',
+  'deleteTranscript',
+  'deleteCase',
 ];
 
 /** Runs every action without a fault, and records its write count and the data around it. */
@@ -68,6 +70,7 @@ test(
         writeIndex,
       })),
     );
+    expect(killPoints.length).toBeGreaterThanOrEqual(KILL_COUNT);
     const [shuffledPoints] = fc.sample(
       fc.shuffledSubarray(killPoints, { minLength: killPoints.length }),
       { seed: 20260303, numRuns: 1 },

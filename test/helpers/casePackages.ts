@@ -1,6 +1,4 @@
 import { createHash } from 'node:crypto';
-import { readdirSync } from 'node:fs';
-import { fileURLToPath } from 'node:url';
 import JSZip from 'jszip';
 import { getPages } from '../../app/data/repositories/transcriptTextRepository';
 import { loadCaseContents } from '../../app/features/case-package/caseContents';
@@ -115,15 +113,6 @@ export async function editPackage(bytes, edit) {
   return zip
     .file('checksums.json', JSON.stringify(checksums))
     .generateAsync({ type: 'uint8array' });
-}
-
-/** Lists every file in the temporary directory and its subdirectories. */
-export async function listTemporaryFiles({ files: { fileSystem } }) {
-  await fileSystem.createDirectory(fileSystem.temporaryDirectoryUri);
-  const directory = fileURLToPath(fileSystem.temporaryDirectoryUri);
-  return readdirSync(directory, { recursive: true, withFileTypes: true })
-    .filter((entry) => entry.isFile())
-    .map((entry) => entry.name);
 }
 
 const ROW_CONDITIONS = {

@@ -1,14 +1,13 @@
-import { buildPages, buildTranscriptText } from './fixtures';
 import { importExhibit } from '../../app/features/exhibits/exhibitActions';
+import { writeTemporaryFile } from '../../dev/sample-case/writeTemporaryFile';
+import { buildPages, buildTranscriptText } from './fixtures';
 
 export const PDF_CONTENT = '%PDF-1.7\n1 0 obj\n<<>>\nendobj\n%%EOF\n';
 
 /** Writes a temporary file, as the system picker does. */
-export async function createPickedFile(data, name, content) {
+export function createPickedFile(data, name, content) {
   const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
-  const uri = await data.files.createTemporaryUri(name);
-  await data.files.fileSystem.writeBytes(uri, bytes);
-  return { uri, name, size: bytes.length };
+  return writeTemporaryFile(data, name, bytes);
 }
 
 /** Builds a deposition whose caption states the given deponent and date. */

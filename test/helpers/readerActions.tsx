@@ -1,7 +1,14 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 import { addTranscript, buildPages } from './fixtures';
-import { createDeviceWithCase, enterText, openCase, PHONE_SIZE, pressControl } from './renderApp';
+import {
+  createDeviceWithCase,
+  enterText,
+  openCase,
+  PHONE_SIZE,
+  pressControl,
+  pressElement,
+} from './renderApp';
 
 /** As createDeviceWithCase, with a 40-page deposition of J. Doe. */
 export async function createDeviceWithTranscript(pages = buildPages({ pageCount: 40 })) {
@@ -27,10 +34,7 @@ export function findLine(citation) {
 
 /** Taps the text of each line in turn. */
 export async function tapLines(...citations) {
-  for (const citation of citations) {
-    const line = await findLine(citation);
-    await act(async () => void fireEvent.press(line));
-  }
+  for (const citation of citations) await pressElement(await findLine(citation));
 }
 
 export function getLineTint(citation) {
@@ -45,7 +49,7 @@ export function expectReadingPosition(citation) {
 }
 
 export async function goToLine(citation) {
-  await act(async () => void fireEvent.press(screen.getByTestId('reading-position')));
+  await pressElement(screen.getByTestId('reading-position'));
   await enterText('Page', citation);
   await pressControl('Go');
   await expectReadingPosition(citation);

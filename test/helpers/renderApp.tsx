@@ -43,7 +43,7 @@ export async function openCase(services, { name = 'Smith v. Acme', size = PHONE_
   await screen.findByRole('heading', { name });
 }
 
-async function pressElement(element) {
+export async function pressElement(element) {
   await act(async () => void fireEvent.press(element));
 }
 

@@ -20,7 +20,7 @@ export function inspectPdf(source) {
 }
 
 /** Returns the text of each page, with its whitespace collapsed. */
-export async function readPdfPages(source) {
+export function readPdfPages(source) {
   return inspectPdf(source).map((page) => page.text);
 }
 

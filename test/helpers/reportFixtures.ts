@@ -1,5 +1,3 @@
-import { readdirSync } from 'node:fs';
-import { fileURLToPath } from 'node:url';
 import { createCase } from '../../app/features/cases/caseActions';
 import { buildReport } from '../../app/features/reports/buildReport';
 import { generateReport } from '../../app/features/reports/generateReport';
@@ -30,13 +28,4 @@ export async function createReportCase({ caseName = 'Smith v. Acme', ...transcri
   const generate = (changes, options) =>
     generateReport(data, printer, (buildOptions) => build(changes, buildOptions), options);
   return { data, printer, caseId, transcriptId, issueCodeId, build, generate };
-}
-
-export function listTemporaryFiles({ files }) {
-  return readdirSync(fileURLToPath(files.fileSystem.temporaryDirectoryUri), {
-    recursive: true,
-    withFileTypes: true,
-  })
-    .filter((entry) => entry.isFile())
-    .map((entry) => entry.name);
 }

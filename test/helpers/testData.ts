@@ -1,6 +1,7 @@
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdirSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { fileURLToPath } from 'node:url';
 import { openDataContext } from '../../app/data/dataContext';
 import { createNodeDataServices } from '../../dev/node/nodeDataServices';
 
@@ -28,4 +29,13 @@ export async function createTestData(
   const data = await openDataContext(services);
   registerCleanup(() => data.database.close());
   return data;
+}
+
+/** Lists the name of every file in the app's temporary directory and its subdirectories. */
+export function listTemporaryFiles({ files }) {
+  const directory = fileURLToPath(files.fileSystem.temporaryDirectoryUri);
+  mkdirSync(directory, { recursive: true });
+  return readdirSync(directory, { recursive: true, withFileTypes: true })
+    .filter((entry) => entry.isFile())
+    .map((entry) => entry.name);
 }

@@ -1,6 +1,6 @@
 import { TextInput, View } from 'react-native';
 
-/** Typing `YYYY-MM-DD` into the field labelled "Calendar" picks that date. */
+/** Typing `YYYY-MM-DD` into the field labeled "Calendar" picks that date. */
 export function TestDatePicker({ value, onChange }) {
   return <TextInput aria-label="Calendar" value={value ?? ''} onChangeText={onChange} />;
 }

@@ -8,12 +8,11 @@ import {
   exportPackage,
   exportPackageBytes,
   importPackageBytes,
-  listTemporaryFiles,
   readComparableCase,
 } from '../../../test/helpers/casePackages';
 import { addDesignation, addIssueCode } from '../../../test/helpers/fixtures';
 import { addExhibit } from '../../../test/helpers/importFiles';
-import { createTestData } from '../../../test/helpers/testData';
+import { createTestData, listTemporaryFiles } from '../../../test/helpers/testData';
 import { CancellationError, getUserMessage } from '../../data/core/errors';
 import { listDesignations } from '../../data/repositories/designationRepository';
 import { loadCaseContents } from './caseContents';
@@ -135,7 +134,7 @@ test('cancelling leaves no file', async () => {
   await expect(
     exportPackage(data, sample.caseId, { signal: controller.signal, onProgress }),
   ).rejects.toBeInstanceOf(CancellationError);
-  expect(await listTemporaryFiles(data)).toEqual([]);
+  expect(listTemporaryFiles(data)).toEqual([]);
 });
 
 test('a full disk is named and leaves no file', async () => {
@@ -146,7 +145,7 @@ test('a full disk is named and leaves no file', async () => {
     write: () => Promise.reject(new Error('ENOSPC: no space left on device')),
   });
   expect(await exportPackage(data, sample.caseId).catch(getUserMessage)).toMatch(/out of storage/);
-  expect(await listTemporaryFiles(data)).toEqual([]);
+  expect(listTemporaryFiles(data)).toEqual([]);
 });
 
 test('an exhibit whose file is gone is named', async () => {

@@ -28,7 +28,7 @@ const LIST_ITEM_WINDOW = 200;
 
 /**
  * Finds the exhibit mentions in consecutive lines. A mention can wrap over a line or a page, so
- * include the neighbours of the lines of interest.
+ * include the neighbors of the lines of interest.
  */
 export function findExhibitMentions(lines: readonly PositionedLine[]): ExhibitMention[] {
   const mentions = findMentionsInText(lines.map(({ text }) => text).join('\n'));

@@ -18,7 +18,7 @@ export async function listExhibitMentions(
   for (const batch of chunk(outline, PAGES_PER_BATCH)) {
     const firstPage = batch[0]?.page ?? 0;
     const lastPage = batch.at(-1)?.page ?? 0;
-    // The neighbouring pages complete the mentions that wrap over the batch's edges.
+    // The neighboring pages complete the mentions that wrap over the batch's edges.
     const pages = await getPages(data.database, transcriptId, firstPage - 1, lastPage + 1);
     const lines = pages.flatMap(({ page, lines }) => lines.map((line) => ({ page, ...line })));
     for (const mention of findExhibitMentions(lines)) {

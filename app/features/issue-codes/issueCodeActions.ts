@@ -70,7 +70,7 @@ async function assertUniqueName(sql: SqlReader, issueCode: IssueCode): Promise<v
   );
 }
 
-async function assertNoStrandedDesignations(sql: SqlReader, issueCode: IssueCode): Promise<void> {
+async function assertDesignationsInScope(sql: SqlReader, issueCode: IssueCode): Promise<void> {
   if (issueCode.transcriptId === null) return;
   const transcriptIds = await listTranscriptIdsOfCode(sql, issueCode.id);
   const count = transcriptIds.filter(
@@ -108,7 +108,7 @@ export function editIssueCode(
       ...normalizeFields(fields),
     };
     await assertUniqueName(transaction, issueCode);
-    await assertNoStrandedDesignations(transaction, issueCode);
+    await assertDesignationsInScope(transaction, issueCode);
     await updateIssueCode(transaction, issueCodeId, issueCode);
     return issueCode;
   });

@@ -1,11 +1,11 @@
 import { ISSUE_CODE_COLORS, suggestColor } from './palette';
 
-test('sixteen new codes get sixteen different colours', () => {
+test('sixteen new codes get sixteen different colors', () => {
   const colors = [];
   while (colors.length < 16) colors.push(suggestColor(colors));
   expect(new Set(colors)).toEqual(new Set(Object.values(ISSUE_CODE_COLORS)));
 });
 
-test('the colour after red is far from red', () => {
+test('the color after red is far from red', () => {
   expect(suggestColor([ISSUE_CODE_COLORS.red])).toBe(ISSUE_CODE_COLORS.blue);
 });

@@ -31,7 +31,7 @@ function getSquaredDistance(firstColor: string, secondColor: string): number {
   );
 }
 
-/** Returns, of the least used palette colours, the one farthest from the other colours in use. */
+/** Returns, of the least used palette colors, the one farthest from the other colors in use. */
 export function suggestColor(usedColors: readonly string[]): string {
   const palette: string[] = Object.values(ISSUE_CODE_COLORS);
   const useCounts = countBy(usedColors, (color) => color);

@@ -7,7 +7,8 @@ import {
   parseRange,
 } from '../../../test/helpers/fixtures';
 import { inspectPdf } from '../../../test/helpers/reportFiles';
-import { createReportCase, listTemporaryFiles } from '../../../test/helpers/reportFixtures';
+import { createReportCase } from '../../../test/helpers/reportFixtures';
+import { listTemporaryFiles } from '../../../test/helpers/testData';
 import { CancellationError } from '../../data/core/errors';
 import { updateTranscript } from '../../data/repositories/transcriptRepository';
 import { createDesignations } from '../annotations/designationActions';

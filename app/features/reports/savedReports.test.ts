@@ -70,6 +70,6 @@ test.each(['txt', 'xlsx'])('a saved %s report prints as a PDF', async (format) =
   const { data, printer, file } = await createCaseWithReport(format);
   await saveReport(data, file);
   const uri = await createPrintableCopy(data, printer, await openSavedReport(data, file.id));
-  const [text] = await readPdfPages(uri);
+  const [text] = readPdfPages(uri);
   expect(text).toMatch(/1:3.*Damages.*Café <meeting>.*Page 1 of 1/);
 });

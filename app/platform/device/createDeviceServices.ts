@@ -12,7 +12,7 @@ import { DevicePdfViewer } from './DevicePdfViewer';
 import { devicePrinter } from './devicePrinter';
 import { createDeviceStorageServices } from './deviceStorageServices';
 
-const KEEP_AWAKE_TAG = 'hands-free';
+const KEEP_AWAKE_TAG = 'pageline';
 
 export function createDeviceServices(dataDirectoryName = 'Pageline'): AppServices {
   const dataServices = createDeviceDataServices(dataDirectoryName);

@@ -1,9 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import {
-  addCompleteCase,
-  exportPackageBytes,
-  listTemporaryFiles,
-} from '../../../test/helpers/casePackages';
+import { addCompleteCase, exportPackageBytes } from '../../../test/helpers/casePackages';
+import { listTemporaryFiles } from '../../../test/helpers/testData';
 import {
   createTestDevice,
   enterText,
@@ -31,7 +28,7 @@ test('shows the contents first, and leaving adds no case and keeps no file', asy
   expect(screen.getByLabelText('Designations: 5')).toBeOnTheScreen();
   await pressControl('Back');
   expect(await listCaseNames(data)).toEqual(['Smith v. Acme']);
-  expect(await listTemporaryFiles(data)).toEqual([]);
+  expect(listTemporaryFiles(data)).toEqual([]);
 });
 
 test('a double tap adds one case, with a name of its own', async () => {

@@ -9,7 +9,7 @@ import {
   TABLET_SIZE,
 } from '../../../test/helpers/renderApp';
 import { readText } from '../../../test/helpers/reportFiles';
-import { listTemporaryFiles } from '../../../test/helpers/reportFixtures';
+import { listTemporaryFiles } from '../../../test/helpers/testData';
 import { listReports } from '../../data/repositories/reportRepository';
 
 async function openReports(size = PHONE_SIZE) {

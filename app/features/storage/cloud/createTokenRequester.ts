@@ -15,8 +15,12 @@ const errorReplySchema = z.object({ error: z.string() });
 
 // Errors that only a new sign-in resolves. The last three arise when the client id has changed.
 const REFUSAL_CODES = [
-  ...['invalid_grant', 'interaction_required', 'consent_required'],
-  ...['invalid_client', 'unauthorized_client', 'deleted_client'],
+  'invalid_grant',
+  'interaction_required',
+  'consent_required',
+  'invalid_client',
+  'unauthorized_client',
+  'deleted_client',
 ];
 
 export type TokenReply = z.infer<typeof tokenReplySchema>;

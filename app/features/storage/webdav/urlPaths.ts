@@ -1,7 +1,7 @@
 import { attempt } from 'es-toolkit';
 
 /** Decodes percent escapes once. A `%` that starts no valid escape is taken literally. */
-export function decodePathSegment(segment: string): string {
+function decodePathSegment(segment: string): string {
   return segment.replace(
     /(%[\da-f]{2})+/gi,
     (escapes) => attempt(() => decodeURIComponent(escapes))[1] ?? escapes,

@@ -154,7 +154,7 @@ describe('marked transcript', () => {
 
     const file = await generateFile({ type: 'markedTranscript', columns: ['objection'] });
 
-    const [cover, ...pages] = await readPdfPages(file.uri);
+    const [cover, ...pages] = readPdfPages(file.uri);
     expect(cover).toContain('Acme counter-designations');
     expect(pages.map((text) => /day (\d+), hour 1\b/.exec(text)[1])).toEqual(['2', '3', '9']);
     expect(pages[0]).toMatch(/Smith Marine.*Objection: 802 Hearsay/);
