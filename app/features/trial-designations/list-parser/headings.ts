@@ -108,10 +108,13 @@ export function matchTranscript(
   witnessIndex: readonly WitnessIndexEntry[],
 ): Transcript | null {
   if (hasOtherNumber) return null;
-  const transcripts = findTranscriptsByName(nameWords, witnessIndex).filter(
-    (transcript) =>
-      (volume === null || volume === (transcript.volume ?? 1)) &&
-      (date === null || date === transcript.date),
+  // 3/4/2026 is read month first, but it is unclear if the witness also testified on April 3.
+  const possibleDates = date && [date, date.replace(/-(\d\d)-(\d\d)$/, '-$2-$1')];
+  const [transcript, otherTranscript] = findTranscriptsByName(nameWords, witnessIndex).filter(
+    (candidate) =>
+      (volume === null || volume === (candidate.volume ?? 1)) &&
+      (!possibleDates || possibleDates.includes(candidate.date)),
   );
-  return transcripts.length === 1 ? (transcripts[0] ?? null) : null;
+  const isCertain = transcript && !otherTranscript && (date === null || date === transcript.date);
+  return isCertain ? transcript : null;
 }

@@ -260,6 +260,12 @@ describe('sections', () => {
     ]);
   });
 
+  test('does not choose between transcripts of 3/4 and 4/3', async () => {
+    const transcripts = [...TRANSCRIPTS, { ...TRANSCRIPTS[0], id: 'doe3', date: '2026-04-03' }];
+    const { sections } = await parseDesignationList('Jordan Doe 3/4/2026\n12:4-9', transcripts);
+    expect(sections).toMatchObject([{ matchedTranscriptId: null }]);
+  });
+
   test('reads witness and volume columns', async () => {
     const text = 'Witness,Vol.,Range\n"Doe, Jordan",1,1:1\n,2,2:2\nSmith,,3:3';
     expect(await readSections(text)).toEqual([
