@@ -2,7 +2,7 @@ import { expect, test } from '@playwright/test';
 import { openSampleCase, tapControl } from './previewActions';
 import { openTrialSet } from './trialActions';
 
-test('review opens each designation at its first line, below the page header', async ({ page }) => {
+test('review opens each designation at its first line', async ({ page }) => {
   await openSampleCase(page);
   await openTrialSet(page);
   await tapControl(page, 'Review');

@@ -2,15 +2,19 @@ import { noop } from 'es-toolkit';
 import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../design/tokens';
+import { useSizeClass } from '../../design/useSizeClass';
 import { useServices } from '../../hooks/appContext';
 import { t } from '../../i18n';
 import { ErrorState, LoadingState } from '../QueryView';
 
 const MAX_PAGE_WIDTH = 900;
+/** On a phone in landscape, a page of the full width would show only a few lines. */
+const MAX_SHORT_PAGE_WIDTH = 480;
 
 // Memoized, because Android reloads the document on every update of the viewer's props.
 export const PdfPreview = memo(function PdfPreview({ uri }: { uri: string }): ReactNode {
   const { PdfViewer } = useServices();
+  const maxWidth = useSizeClass().isShort ? MAX_SHORT_PAGE_WIDTH : MAX_PAGE_WIDTH;
   const [status, setStatus] = useState<'loading' | 'loaded' | 'failed'>('loading');
   if (status === 'failed') {
     return (
@@ -21,7 +25,7 @@ export const PdfPreview = memo(function PdfPreview({ uri }: { uri: string }): Re
     );
   }
   return (
-    <View aria-label={t('reports.preview.title')} style={styles.pages}>
+    <View aria-label={t('reports.preview.title')} style={[styles.pages, { maxWidth }]}>
       <PdfViewer
         uri={uri}
         onLoad={() => setStatus('loaded')}
@@ -41,7 +45,7 @@ const styles = StyleSheet.create({
   pages: {
     flex: 1,
     width: '100%',
-    maxWidth: MAX_PAGE_WIDTH,
+
     alignSelf: 'center',
     paddingHorizontal: SPACING.md,
     paddingTop: SPACING.md,

@@ -1,14 +1,16 @@
 import { FlashList } from '@shopify/flash-list';
 import { sum } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import type { Sheet, SheetCell } from '../../data/core/report';
 import { createStyles } from '../../design/theme';
 import { SPACING, TOUCH_TARGET } from '../../design/tokens';
 import { formatCell } from '../../features/reports/workbook/formatCell';
-import { AppText, MAX_FONT_SCALE } from '../AppText';
+import { AppText } from '../AppText';
 import { Chip } from '../Chip';
 import { Touchable } from '../Touchable';
+import { useFontScale } from '../useFontScale';
+import { useHasFewRows } from '../useHasFewRows';
 import { WideContent } from './WideContent';
 
 const CHARACTER_WIDTH = 6;
@@ -38,16 +40,17 @@ function SheetCells({ cells, columnWidths, isHeader, isExpanded }: SheetCellsPro
   ));
 }
 
-/** A row shows the first lines of its cells until it is tapped. */
+/** A row shows the first lines of its cells until it is tapped.   */
 function SheetTable({ sheet }: { sheet: Sheet }): ReactNode {
   const styles = useStyles();
   const [expandedIndex, setExpandedIndex] = useState<number | null>(null);
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontScale = useFontScale();
+  const hasFewRows = useHasFewRows();
   const columnWidths = sheet.columns.map(
     ({ width }) => width * CHARACTER_WIDTH * fontScale + 2 * SPACING.sm,
   );
-  return (
-    <WideContent width={sum(columnWidths)}>
+  const headings = (
+    <>
       {sheet.titleRows.length > 0 && (
         <AppText variant="secondary" isSemibold style={styles.titles}>
           {sheet.titleRows.join('\n')}
@@ -60,9 +63,16 @@ function SheetTable({ sheet }: { sheet: Sheet }): ReactNode {
           isHeader
         />
       </View>
+    </>
+  );
+
+  return (
+    <WideContent width={sum(columnWidths)}>
+      {!hasFewRows && headings}
       <FlashList
         data={sheet.rows}
         extraData={expandedIndex}
+        ListHeaderComponent={hasFewRows ? headings : null}
         renderItem={({ item: cells, index }) => {
           const isExpanded = index === expandedIndex;
           return (

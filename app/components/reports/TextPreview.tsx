@@ -1,12 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { FONTS, SPACING, TYPOGRAPHY } from '../../design/tokens';
 import { readTextLines } from '../../features/reports/readTextLines';
 import { useData } from '../../hooks/appContext';
 import { useQuery } from '../../hooks/useQuery';
-import { AppText, MAX_FONT_SCALE } from '../AppText';
+import { AppText } from '../AppText';
 import { QueryView } from '../QueryView';
+import { useFontScale } from '../useFontScale';
 import { WideContent } from './WideContent';
 
 const COLUMN_COUNT = 82;
@@ -22,7 +23,7 @@ function renderLine({ item: line }: { item: string }): ReactElement {
 
 export function TextPreview({ uri }: { uri: string }): ReactNode {
   const data = useData();
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontScale = useFontScale();
   const linesQuery = useQuery((_, fileUri: string) => readTextLines(data, fileUri), uri);
   return (
     <QueryView query={linesQuery}>

@@ -6,7 +6,7 @@ import { getTint, RADIUS, SPACING } from '../../design/tokens';
 import type { CompletenessFinding } from '../../features/trial-designations/checkCompleteness';
 import { t } from '../../i18n';
 import { Button } from '../Button';
-import { DetailLine } from './DetailLine';
+import { DetailLine } from '../DetailLine';
 
 interface CompletenessNoticeProps {
   finding: CompletenessFinding;

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../design/tokens';
 import { listCommonGrounds } from '../../features/trial-designations/trialRecord';
-import { MAX_FONT_SCALE } from '../AppText';
 import { Chip } from '../Chip';
+import { useFontScale } from '../useFontScale';
 
 const MIN_CHIP_WIDTH = 136;
 
@@ -14,7 +14,7 @@ interface GroundChipsProps {
 
 /** A grid, so that checking one ground does not move the next from under the finger. */
 export function GroundChips({ objections, onToggle }: GroundChipsProps): ReactNode {
-  const minWidth = MIN_CHIP_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const minWidth = MIN_CHIP_WIDTH * useFontScale();
   return (
     <View style={styles.chips}>
       {listCommonGrounds().map((ground) => (

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
+import { DetailLine } from '../../../components/DetailLine';
 import { OptionPicker } from '../../../components/OptionPicker';
-import { DetailLine } from '../../../components/trial/DetailLine';
 import type { Transcript } from '../../../data/core/entities';
 import { createStyles } from '../../../design/theme';
 import { SPACING } from '../../../design/tokens';

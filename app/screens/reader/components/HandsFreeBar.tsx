@@ -10,6 +10,7 @@ import { useSettings } from '../../../hooks/appContext';
 import { useToast } from '../../../hooks/useToast';
 import { t } from '../../../i18n';
 import { usePanels, useReaderStores } from '../stores/readerStores';
+import { BAR_FONT_SCALE } from './ToolRow';
 
 /** The speed control, shown while hands-free reading runs or is paused. */
 export function HandsFreeBar(): ReactNode {
@@ -24,10 +25,10 @@ export function HandsFreeBar(): ReactNode {
   return (
     <View style={styles.bar}>
       <View style={styles.labels}>
-        <AppText variant="secondary" isSemibold>
+        <AppText variant="secondary" isSemibold maxFontSizeMultiplier={BAR_FONT_SCALE}>
           {t(`reader.handsFree.${mode}`)}
         </AppText>
-        <AppText variant="caption" color="textSecondary">
+        <AppText variant="caption" maxFontSizeMultiplier={BAR_FONT_SCALE} color="textSecondary">
           {speedText}
         </AppText>
       </View>

@@ -22,7 +22,6 @@ import { t } from '../../../i18n';
 import { useAnnotationTools } from '../hooks/useAnnotationTools';
 import { useContent, useReaderStores } from '../stores/readerStores';
 import { AnnotationSymbol } from './AnnotationSymbol';
-import { NoteText } from './NoteText';
 import { ToolRow } from './ToolRow';
 
 interface LinePopoverProps {
@@ -90,7 +89,7 @@ function AnnotationItem({
         {!designation && <ToolRow tools={tools} />}
       </View>
       <View style={styles.details}>
-        {noteText !== null && <NoteText text={noteText} hasIcon={designation !== null} />}
+        {noteText !== null && <AppText variant="secondary">{noteText}</AppText>}
         {designation?.issueCode.trialSet && <TrialRecordSummary designation={designation} />}
       </View>
       {designation && <ToolRow tools={tools} isStretched />}

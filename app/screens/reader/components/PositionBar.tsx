@@ -1,8 +1,9 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { IconButton } from '../../../components/IconButton';
 import { Touchable } from '../../../components/Touchable';
+import { useFontScale } from '../../../components/useFontScale';
 import { formatLinePosition } from '../../../data/core/lineRange';
 import { findPageIndex } from '../../../data/core/outline';
 import { createStyles } from '../../../design/theme';
@@ -27,12 +28,17 @@ export function PositionBar(): ReactNode {
   const { openGoTo } = useReaderSheets();
   const readingPosition = useViewport((state) => state.topRow.position);
   const isRunning = usePanels((state) => state.handsFreeMode === 'running');
-  const [previewIndex, setPreviewIndex] = useState<number | null>(null);
+  const previewIndex = usePanels((state) => state.previewPageIndex);
+  const characterWidth = LABEL_CHARACTER_WIDTH * useFontScale(BAR_FONT_SCALE);
 
   const position = previewIndex === null ? readingPosition : getPageStart(outline, previewIndex);
   const labels = { position: formatLinePosition(position), lastPage: outline.at(-1)?.page };
   // The label is as wide as the longest position, so that the slider keeps its length.
   const longestLabel = t('reader.position.value', { ...labels, position: `${labels.lastPage}:25` });
+
+  function setPreviewIndex(previewPageIndex: number | null): void {
+    panels.setState({ previewPageIndex });
+  }
 
   async function jumpToPage(pageIndex: number): Promise<void> {
     pauseHandsFree(panels);
@@ -64,10 +70,7 @@ export function PositionBar(): ReactNode {
         accessibilityHint={t('reader.goTo.title')}
         testID="reading-position"
         onPress={() => openGoTo()}
-        style={[
-          styles.position,
-          { minWidth: longestLabel.length * LABEL_CHARACTER_WIDTH + SPACING.md },
-        ]}
+        style={[styles.position, { minWidth: longestLabel.length * characterWidth + SPACING.md }]}
       >
         <AppText variant="secondary" color="textSecondary" maxFontSizeMultiplier={BAR_FONT_SCALE}>
           <AppText variant="secondary" isSemibold maxFontSizeMultiplier={BAR_FONT_SCALE}>

@@ -7,15 +7,18 @@ import { createStyles } from '../../../design/theme';
 import { OVERLAY_SHADOW, TOUCH_TARGET } from '../../../design/tokens';
 import { useAction } from '../../../hooks/useAction';
 import { t } from '../../../i18n';
-import { useReaderStores, useViewport } from '../stores/readerStores';
+import { usePanels, useReaderStores, useViewport } from '../stores/readerStores';
 
-/** Returns to where the last jump began. */
+/** Returns to where the last jump began. It makes way for the slider's label and for moving text. */
 export function ReturnButton(): ReactNode {
   const styles = useStyles();
   const { jumpBack, clearReturnPoint } = useReaderStores().viewport.getState();
   const returnPoint = useViewport((state) => state.returnPoint);
   const runJumpBack = useAction(jumpBack);
-  if (!returnPoint) return null;
+  const isMoving = usePanels(
+    (state) => state.handsFreeMode === 'running' || state.previewPageIndex !== null,
+  );
+  if (!returnPoint || isMoving) return null;
 
   return (
     <View style={styles.pill}>

@@ -1,12 +1,12 @@
 import { groupBy } from 'es-toolkit';
 import { useMemo, type ReactNode } from 'react';
-import { ReaderSearchBar, type MatchSpan } from '../../../components/search/ReaderSearchBar';
 import type { LineRange } from '../../../data/core/lineRange';
 import { getLineKey } from '../../../features/reader/readerRows';
 import { useToast } from '../../../hooks/useToast';
-import { closeSearch } from '../stores/panelStore';
+import { closeSearch, type MatchSpan } from '../stores/panelStore';
 import { useContent, usePanels, useReaderStores } from '../stores/readerStores';
 import { getCurrentPosition } from '../stores/viewportStore';
+import { SearchBar } from './SearchBar';
 
 /** Connects the search bar to the transcript, while the search is open. */
 export function SearchPanel(): ReactNode {
@@ -29,7 +29,7 @@ export function SearchPanel(): ReactNode {
 
   return (
     search && (
-      <ReaderSearchBar
+      <SearchBar
         transcript={transcript}
         initialQuery={search.query}
         isWholeWord={search.isWholeWord}

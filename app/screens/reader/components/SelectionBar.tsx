@@ -48,7 +48,13 @@ function RangeBar({ range, isFloating }: { range: LineRange; isFloating: boolean
   }, [citation, lineCount]);
 
   const middle = editedAnnotation ? (
-    <AppText variant="secondary" color="textSecondary" numberOfLines={3} style={styles.hint}>
+    <AppText
+      variant="secondary"
+      color="textSecondary"
+      numberOfLines={3}
+      maxFontSizeMultiplier={BAR_FONT_SCALE}
+      style={styles.hint}
+    >
       {t('reader.selection.editHint', { name: getAnnotationName(editedAnnotation) })}
     </AppText>
   ) : (

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Icon, type IconName } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
@@ -23,14 +23,13 @@ interface ToolRowProps {
   tools: readonly Tool[];
   /** Whether the tools share the row's whole width. */
   isStretched?: boolean;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** Icon buttons with labels, of which one runs at a time. They wrap when the text is large. */
-export function ToolRow({ tools, isStretched = false, style }: ToolRowProps): ReactNode {
+export function ToolRow({ tools, isStretched = false }: ToolRowProps): ReactNode {
   const runTool = useAction(async (tool: Tool) => tool.run());
   return (
-    <View style={[styles.row, style]}>
+    <View style={styles.row}>
       {tools.map((tool) => (
         <Touchable
           key={tool.label}

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useFontScale } from '../../../components/useFontScale';
 import { SPACING } from '../../../design/tokens';
 import { useSizeClass } from '../../../design/useSizeClass';
-import { useSelection } from '../stores/readerStores';
+import { useIsKeyboardVisible } from '../../../hooks/useIsKeyboardVisible';
+import { usePanels, useSelection } from '../stores/readerStores';
 import { TranscriptList } from '../transcript-list/TranscriptList';
 import { HandsFreeBar } from './HandsFreeBar';
 import { PositionBar } from './PositionBar';
@@ -16,19 +18,22 @@ interface TranscriptPaneProps {
 
 /** The transcript with the bars over and below it. */
 export function TranscriptPane({ width, hasPositionBar }: TranscriptPaneProps): ReactNode {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { isShort } = useSizeClass();
   const hasSelection = useSelection((state) => state.range !== null);
+  const isSearchOpen = usePanels((state) => state.search !== null);
+  const isTypingQuery = useIsKeyboardVisible() && isSearchOpen;
   const isBarFloating = width >= FLOATING_BAR_WIDTH * Math.max(1, fontScale);
   const isBarDocked = hasSelection && !isBarFloating;
-  const showsPositionBar = hasPositionBar && !isBarDocked && !(hasSelection && isShort);
+  const showsPositionBar =
+    hasPositionBar && !isTypingQuery && !isBarDocked && !(hasSelection && isShort);
 
   return (
     <>
       <View style={styles.text}>
         <TranscriptList width={width} />
         <View style={styles.floatingControls}>
-          {!hasSelection && <ReturnButton />}
+          {!hasSelection && !isTypingQuery && <ReturnButton />}
           {isBarFloating && <SelectionBar isFloating />}
         </View>
       </View>

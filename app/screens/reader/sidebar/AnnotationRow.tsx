@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
+import { DetailLine } from '../../../components/DetailLine';
 import { Icon } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
 import { TrialRecordSummary } from '../../../components/trial/TrialRecordSummary';
@@ -17,7 +18,6 @@ import { loadExcerpt } from '../../../features/testimony/loadExcerpt';
 import { useQuery } from '../../../hooks/useQuery';
 import { t } from '../../../i18n';
 import { AnnotationSymbol } from '../components/AnnotationSymbol';
-import { NoteText } from '../components/NoteText';
 import { useViewport } from '../stores/readerStores';
 import { getCurrentPosition } from '../stores/viewportStore';
 
@@ -65,7 +65,7 @@ export function AnnotationRow({ annotation, onPress }: AnnotationRowProps): Reac
       <AppText variant="secondary" color="textSecondary" numberOfLines={2}>
         {excerpt ?? EXCERPT_PLACEHOLDER}
       </AppText>
-      {noteText !== null && <NoteText text={noteText} hasIcon numberOfLines={3} />}
+      {noteText !== null && <DetailLine icon="chatbox" color="primary" text={noteText} />}
       {designation?.issueCode.trialSet && <TrialRecordSummary designation={designation} />}
     </Touchable>
   );

@@ -1,8 +1,12 @@
 import { createStore, type StoreApi } from 'zustand';
-import type { MatchSpan } from '../../../components/search/ReaderSearchBar';
 import type { LinePosition } from '../../../data/core/lineRange';
+import type { MatchedText } from '../../../features/search/loadHitContexts';
 
 export type SidebarTab = 'designations' | 'notes' | 'codes';
+
+export interface MatchSpan extends MatchedText {
+  isCurrent: boolean;
+}
 
 /** Which of the Reader's panels are open, and what they show. */
 export interface PanelState {
@@ -16,6 +20,8 @@ export interface PanelState {
   searchMatchesByLineKey: Record<number, MatchSpan[]>;
   /** The speed control stays while hands-free reading is paused. */
   handsFreeMode: 'off' | 'running' | 'paused';
+  /** The page under the finger while the position slider is dragged. */
+  previewPageIndex: number | null;
 }
 
 export type PanelStore = StoreApi<PanelState>;
@@ -29,6 +35,7 @@ export function createPanelStore(search: PanelState['search']): PanelStore {
     search,
     searchMatchesByLineKey: {},
     handsFreeMode: 'off',
+    previewPageIndex: null,
   }));
 }
 

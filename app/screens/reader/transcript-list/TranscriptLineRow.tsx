@@ -88,7 +88,7 @@ export function TranscriptLineRow({ row }: { row: LineRow }): ReactNode {
           </View>
         )}
         {metrics.showsTimestamps && row.timestamp !== null && (
-          <Text allowFontScaling={false} style={[metrics.numberStyle, styles.number]}>
+          <Text allowFontScaling={false} style={[metrics.timestampStyle, styles.number]}>
             {row.timestamp}
           </Text>
         )}

@@ -1,7 +1,7 @@
 import { useLayoutEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { MAX_FONT_SCALE } from '../../../components/AppText';
 import { useExhibitLinks } from '../../../components/exhibits/useExhibitLinks';
+import { useFontScale } from '../../../components/useFontScale';
 import { createStyles } from '../../../design/theme';
 import { useSizeClass } from '../../../design/useSizeClass';
 import { useSettings } from '../../../hooks/appContext';
@@ -15,10 +15,10 @@ import { useLineActions } from './useLineActions';
 function useLineMetrics(width: number): LineMetrics {
   const { viewport } = useReaderStores();
   const { isCompact } = useSizeClass();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const baseFontSize = useSettings((settings) => settings.readerFontSize);
   const showsTimestamps = useSettings((settings) => settings.showsTimestamps);
-  const fontSize = Math.round(baseFontSize * Math.min(fontScale, MAX_FONT_SCALE));
+  const fontSize = Math.round(baseFontSize * fontScale);
   const metrics = useMemo(
     () => getLineMetrics({ width, isCompact, fontSize, showsTimestamps }),
     [width, isCompact, fontSize, showsTimestamps],

@@ -8,6 +8,8 @@ const PAGE_COLUMN_COUNT = 66;
 /** With fewer columns most lines would wrap, and the proportional font reads better. */
 const MIN_MONO_COLUMN_COUNT = 56;
 const TIMESTAMP_COLUMN_COUNT = 9;
+/** Time stamps stop growing with the text at this share of the width. */
+const MAX_TIMESTAMP_FRACTION = 0.2;
 const MIN_PAGE_MARGIN = 16;
 
 export interface LineMetricsInput {
@@ -35,6 +37,7 @@ export interface LineMetrics {
   textStyle: TextStyle;
   speakerStyle: TextStyle;
   numberStyle: TextStyle;
+  timestampStyle: TextStyle;
 }
 
 export function getLineMetrics({
@@ -54,6 +57,10 @@ export function getLineMetrics({
     ? { numberWidth: digitsWidth + 15, barsWidth: 10, textInset: 5 }
     : { numberWidth: digitsWidth + 29, barsWidth: 16, textInset: 10 };
   const timestampWidth = showsTimestamps ? TIMESTAMP_COLUMN_COUNT * characterWidth : 0;
+  const maxTimestampFontSize = Math.round(
+    (width * MAX_TIMESTAMP_FRACTION) / (TIMESTAMP_COLUMN_COUNT * MONO_CHARACTER_WIDTH),
+  );
+  const numberStyle = { fontFamily: FONTS.mono, fontSize: numberFontSize, lineHeight };
   const fixedWidth =
     columns.numberWidth + columns.barsWidth + 2 * columns.textInset + iconSize + timestampWidth;
   const keepsLayout = !isCompact && width - fixedWidth >= MIN_MONO_COLUMN_COUNT * characterWidth;
@@ -69,6 +76,7 @@ export function getLineMetrics({
     rowPadding,
     textStyle: { fontFamily: keepsLayout ? FONTS.mono : FONTS.regular, fontSize, lineHeight },
     speakerStyle: { fontFamily: keepsLayout ? FONTS.monoSemibold : FONTS.semibold },
-    numberStyle: { fontFamily: FONTS.mono, fontSize: numberFontSize, lineHeight },
+    numberStyle,
+    timestampStyle: { ...numberStyle, fontSize: Math.min(numberFontSize, maxTimestampFontSize) },
   };
 }

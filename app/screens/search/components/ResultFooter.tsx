@@ -5,6 +5,7 @@ import { Button } from '../../../components/Button';
 import { FooterBar } from '../../../components/FooterBar';
 import { SPACING } from '../../../design/tokens';
 import { useSizeClass } from '../../../design/useSizeClass';
+import { useIsKeyboardVisible } from '../../../hooks/useIsKeyboardVisible';
 import { t } from '../../../i18n';
 import { useResultActions } from '../hooks/useResultActions';
 import type { ResultStore } from '../stores/resultStore';
@@ -15,11 +16,15 @@ interface ResultFooterProps {
 }
 
 export function ResultFooter({ store, isSearching }: ResultFooterProps): ReactNode {
-  const { isCompact } = useSizeClass();
+  const { isCompact, isShort } = useSizeClass();
   const { codeAllHits, showReport } = useResultActions(store);
   const count = useStore(store, (state) => state.hits.length);
   const selectedCount = count - useStore(store, (state) => state.uncheckedHits.size);
-  // A phone has little room above its keyboard, so ResultSummary states the selection there.
+  // On a phone, the little room above the keyboard goes to the hits.
+  const isKeyboardVisible = useIsKeyboardVisible();
+  if (isKeyboardVisible && (isCompact || isShort)) return null;
+
+  // At compact width, ResultSummary states the selection.
   const hasStatus = !isSearching && !isCompact;
   const buttonProps = {
     disabled: isSearching || selectedCount === 0,

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { AppText } from '../../../components/AppText';
+import { Spinner } from '../../../components/Spinner';
 import { Touchable } from '../../../components/Touchable';
-import { createStyles, useTheme } from '../../../design/theme';
+import { createStyles } from '../../../design/theme';
 import { SPACING, TOUCH_TARGET } from '../../../design/tokens';
 import { useSizeClass } from '../../../design/useSizeClass';
 import { t } from '../../../i18n';
@@ -21,7 +22,7 @@ export function ResultSummary({
   isSearching,
 }: ResultSummaryProps): ReactNode {
   const styles = useStyles();
-  const { colors } = useTheme();
+
   const { isCompact } = useSizeClass();
   const { hits, isCapped, uncheckedHits, setAllChecked } = useStore(store);
   const isAllChecked = uncheckedHits.size === 0;
@@ -29,7 +30,7 @@ export function ResultSummary({
   if (isSearching) {
     return (
       <View style={styles.summary}>
-        <ActivityIndicator color={colors.textSecondary} />
+        <Spinner label={t('search.searching')} size="small" color="textSecondary" />
         <AppText color="textSecondary">{t('search.searching')}</AppText>
       </View>
     );

@@ -1,9 +1,10 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useMemo, useRef, useState, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { Notice } from '../../../components/Notice';
 import { SectionHeader } from '../../../components/SectionHeader';
+import { useHasFewRows } from '../../../components/useHasFewRows';
 import { createStyles } from '../../../design/theme';
 import { SPACING } from '../../../design/tokens';
 import { useSizeClass } from '../../../design/useSizeClass';
@@ -16,7 +17,6 @@ import { ResultFooter } from './ResultFooter';
 import { ResultSummary } from './ResultSummary';
 import { TranscriptSidebar } from './TranscriptSidebar';
 
-const LARGE_FONT_SCALE = 1.5;
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 50, minimumViewTime: 0 };
 
 interface SearchResultsProps {
@@ -27,9 +27,8 @@ interface SearchResultsProps {
 
 export function SearchResults({ store, isSearching }: SearchResultsProps): ReactNode {
   const styles = useStyles();
-  const { isWide, isShort } = useSizeClass();
-  const { fontScale } = useWindowDimensions();
-  const hasFewRows = isShort || fontScale >= LARGE_FONT_SCALE;
+  const { isWide } = useSizeClass();
+  const hasFewRows = useHasFewRows();
   const listRef = useRef<FlashListRef<ResultRow>>(null);
   const [visibleTranscriptId, setVisibleTranscriptId] = useState<string>();
   const hits = useStore(store, (state) => state.hits);

@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
-import { useSearchTask, type SearchTask } from '../../../components/search/useSearchTask';
 import type { Scope, Transcript } from '../../../data/core/entities';
 import { isInScope } from '../../../data/core/scope';
 import type { SearchRequest } from '../../../features/search/parseQuery';
 import { searchTranscripts, type SearchResult } from '../../../features/search/searchTranscripts';
 import { useData } from '../../../hooks/appContext';
+import { useSearchTask, type SearchTask } from '../../../hooks/useSearchTask';
 import { createResultStore, type ResultStore } from '../stores/resultStore';
 
 /**

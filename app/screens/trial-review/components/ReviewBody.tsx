@@ -14,6 +14,9 @@ import { useCounterDesignation } from '../hooks/useCounterDesignation';
 import { ReviewPanel } from './ReviewPanel';
 import { TestimonyPane } from './TestimonyPane';
 
+/** The hint shares its pane with the testimony, which needs the room. */
+const HINT_FONT_SCALE = 1.2;
+
 interface ReviewBodyProps {
   set: IssueCode;
   item: SetItem;
@@ -57,7 +60,12 @@ export function ReviewBody({ set, item, stepper }: ReviewBodyProps): ReactNode {
           selectedRange={selectedRange}
           onSelectLine={counter.selectLine}
         />
-        <AppText variant="caption" color="textSecondary" numberOfLines={2} style={styles.hint}>
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          maxFontSizeMultiplier={HINT_FONT_SCALE}
+          style={styles.hint}
+        >
           {t('trial.review.counterHint')}
         </AppText>
       </View>

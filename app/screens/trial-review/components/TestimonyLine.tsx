@@ -11,18 +11,27 @@ import { FONTS, getTint, SPACING } from '../../../design/tokens';
 import { useSizeClass } from '../../../design/useSizeClass';
 import type { LinkedDesignation } from '../../../features/trial-designations/loadTrialSet';
 
-export const LINE_HEIGHT = 32;
+const LINE_HEIGHT = 32;
 const MAX_BAR_COUNT = 2;
+const CITATION_FONT_SCALE = 1.4;
 
 interface TestimonyLineProps {
   line: PositionedLine;
+  /** The length of the longest page:line in the list, which sets the width of the gutter. */
+  citationLength: number;
   /** The designations that cover the line. The first gives the tint. */
   marks: readonly LinkedDesignation[];
   isSelected: boolean;
   onPress: () => void;
 }
 
-export function TestimonyLine({ line, marks, isSelected, onPress }: TestimonyLineProps): ReactNode {
+export function TestimonyLine({
+  line,
+  citationLength,
+  marks,
+  isSelected,
+  onPress,
+}: TestimonyLineProps): ReactNode {
   const styles = useStyles();
   const { isWide } = useSizeClass();
   const plainText = collapseWhitespace(line.text);
@@ -44,9 +53,10 @@ export function TestimonyLine({ line, marks, isSelected, onPress }: TestimonyLin
         <AppText
           variant="caption"
           color={isSelected ? 'onPrimary' : 'textSecondary'}
-          style={styles.number}
+          maxFontSizeMultiplier={CITATION_FONT_SCALE}
+          style={styles.citation}
         >
-          {line.line}
+          {formatLinePosition(line).padEnd(citationLength, '\u00a0')}
         </AppText>
       </View>
       <View style={styles.bars}>
@@ -81,9 +91,9 @@ export function TestimonyLine({ line, marks, isSelected, onPress }: TestimonyLin
 
 const useStyles = createStyles(({ colors }) => ({
   line: { flexDirection: 'row', minHeight: LINE_HEIGHT },
-  gutter: { minWidth: 38, paddingTop: 7, paddingHorizontal: SPACING.sm },
+  gutter: { paddingTop: 7, paddingLeft: SPACING.sm, paddingRight: SPACING.xs },
   selectedGutter: { backgroundColor: colors.primary },
-  number: { fontFamily: FONTS.mono, textAlign: 'right' },
+  citation: { fontFamily: FONTS.mono },
   bars: { width: 12, flexDirection: 'row', gap: 1, paddingLeft: 2 },
   bar: { width: 4 },
   content: { flex: 1, paddingVertical: 5, paddingHorizontal: SPACING.sm },

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
 import { AppText } from '../../../components/AppText';
+import { DetailLine } from '../../../components/DetailLine';
 import { IconButton } from '../../../components/IconButton';
 import { getAnchor } from '../../../components/overlays/Sheet';
 import { useDialogs } from '../../../components/overlays/useDialogs';
 import { Touchable } from '../../../components/Touchable';
 import { CompletenessNotice } from '../../../components/trial/CompletenessNotice';
-import { DetailLine } from '../../../components/trial/DetailLine';
 import { RangeExcerpt } from '../../../components/trial/RangeExcerpt';
 import { TrialRecordSummary } from '../../../components/trial/TrialRecordSummary';
 import { useDeleteDesignation } from '../../../components/trial/useDeleteDesignation';

@@ -1,19 +1,21 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SPACING, TYPOGRAPHY, type ColorName } from '../../design/tokens';
-import { AppText } from '../AppText';
-import { ColorDot } from '../ColorDot';
-import { Icon, type IconName } from '../Icon';
+import { SPACING, TYPOGRAPHY, type ColorName } from '../design/tokens';
+import { AppText } from './AppText';
+import { ColorDot } from './ColorDot';
+import { Icon, type IconName } from './Icon';
+import { useFontScale } from './useFontScale';
 
 type DetailLineProps = { text: string } & (
   { icon: IconName; color: ColorName } | { dotColor: string }
 );
 
-/** A short statement about a designation, after an icon or a set's colour. */
+/** A short statement about an annotation, after an icon or a code's color. */
 export function DetailLine(props: DetailLineProps): ReactNode {
+  const height = TYPOGRAPHY.secondary.lineHeight * useFontScale();
   return (
     <View style={styles.line}>
-      <View style={styles.marker}>
+      <View style={[styles.marker, { height }]}>
         {'icon' in props ? (
           <Icon name={props.icon} size={14} color={props.color} />
         ) : (
@@ -31,7 +33,7 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', gap: SPACING.sm },
   marker: {
     width: 14,
-    height: TYPOGRAPHY.secondary.lineHeight,
+
     alignItems: 'center',
     justifyContent: 'center',
   },

@@ -1,29 +1,32 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
-import type { Transcript } from '../../data/core/entities';
-import { getUserMessage } from '../../data/core/errors';
-import { compareLinePositions, type LinePosition, type LineRange } from '../../data/core/lineRange';
-import { createStyles } from '../../design/theme';
-import { SPACING } from '../../design/tokens';
-import { useSizeClass } from '../../design/useSizeClass';
-import { loadMatchedText, type MatchedText } from '../../features/search/loadHitContexts';
-import { searchTranscripts, type SearchResult } from '../../features/search/searchTranscripts';
-import { useData } from '../../hooks/appContext';
-import { t } from '../../i18n';
-import { AppText } from '../AppText';
-import { Button } from '../Button';
-import { Chip } from '../Chip';
-import { IconButton } from '../IconButton';
-import { Notice } from '../Notice';
-import { SearchField } from '../SearchField';
-import { Spinner } from '../Spinner';
-import { useSearchTask } from './useSearchTask';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { Chip } from '../../../components/Chip';
+import { IconButton } from '../../../components/IconButton';
+import { Notice } from '../../../components/Notice';
+import { SearchField } from '../../../components/SearchField';
+import { Spinner } from '../../../components/Spinner';
+import { useAnnouncement } from '../../../components/useAnnouncement';
+import type { Transcript } from '../../../data/core/entities';
+import { getUserMessage } from '../../../data/core/errors';
+import {
+  compareLinePositions,
+  type LinePosition,
+  type LineRange,
+} from '../../../data/core/lineRange';
+import { createStyles } from '../../../design/theme';
+import { SPACING } from '../../../design/tokens';
+import { useSizeClass } from '../../../design/useSizeClass';
+import { loadMatchedText, type MatchedText } from '../../../features/search/loadHitContexts';
+import { searchTranscripts, type SearchResult } from '../../../features/search/searchTranscripts';
+import { useData } from '../../../hooks/appContext';
+import { useSearchTask } from '../../../hooks/useSearchTask';
+import { t } from '../../../i18n';
+import type { MatchSpan } from '../stores/panelStore';
+import { BAR_FONT_SCALE } from './ToolRow';
 
-export interface MatchSpan extends MatchedText {
-  isCurrent: boolean;
-}
-
-interface ReaderSearchBarProps {
+interface SearchBarProps {
   transcript: Transcript;
   initialQuery: string;
   isWholeWord?: boolean;
@@ -49,7 +52,7 @@ function formatPosition({ hits, isCapped }: ReaderResult, currentIndex: number):
 }
 
 /** Searches one transcript as the user types, and steps through the hits. */
-export function ReaderSearchBar(props: ReaderSearchBarProps): ReactNode {
+export function SearchBar(props: SearchBarProps): ReactNode {
   const { transcript, initialQuery, getPosition, onMatchesChange, onJump, onClose } = props;
   const styles = useStyles();
   const { isCompact } = useSizeClass();
@@ -78,6 +81,9 @@ export function ReaderSearchBar(props: ReaderSearchBarProps): ReactNode {
   const hitCount = result?.hits.length ?? 0;
   const currentIndex =
     selection && selection.result === result ? selection.index : (result?.initialIndex ?? 0);
+
+  const positionText = result && !task.isSearching ? formatPosition(result, currentIndex) : null;
+  useAnnouncement(positionText);
 
   const showCurrentHit = useEffectEvent(() => {
     onMatchesChange(
@@ -110,9 +116,14 @@ export function ReaderSearchBar(props: ReaderSearchBarProps): ReactNode {
         {task.isSearching && (
           <Spinner label={t('search.searching')} size="small" color="textSecondary" />
         )}
-        {result && !task.isSearching && (
-          <AppText variant="secondary" color="textSecondary" aria-live="polite">
-            {formatPosition(result, currentIndex)}
+        {positionText !== null && (
+          <AppText
+            variant="secondary"
+            color="textSecondary"
+            maxFontSizeMultiplier={BAR_FONT_SCALE}
+            style={styles.positionText}
+          >
+            {positionText}
           </AppText>
         )}
       </View>
@@ -177,6 +188,7 @@ const useStyles = createStyles(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   field: { flex: 1, marginRight: SPACING.xs },
   status: { minWidth: 84, alignItems: 'flex-end', paddingHorizontal: SPACING.xs },
+  positionText: { textAlign: 'right' },
   compactStatus: { flex: 1, minWidth: 0 },
   notice: { marginVertical: SPACING.xs, marginRight: SPACING.sm },
 }));
