@@ -5,6 +5,8 @@ import { FONTS, TYPOGRAPHY, type ColorName } from '../design/tokens';
 
 /** Interface text follows the system text size up to this factor, the 200% that WCAG asks for. */
 export const MAX_FONT_SCALE = 2;
+/** A header does not scroll away, so its text grows less. */
+export const HEADER_FONT_SCALE = 1.4;
 
 export interface AppTextProps extends TextProps {
   variant?: keyof typeof TYPOGRAPHY;

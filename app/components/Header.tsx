@@ -4,10 +4,8 @@ import { View } from 'react-native';
 import { createStyles } from '../design/theme';
 import { HEADER_HEIGHT, SPACING } from '../design/tokens';
 import { t } from '../i18n';
-import { AppText } from './AppText';
+import { AppText, HEADER_FONT_SCALE } from './AppText';
 import { IconButton } from './IconButton';
-
-const HEADER_FONT_SCALE = 1.4;
 
 export interface HeaderProps {
   /** Without a title, `children` get the whole width. */

@@ -4,11 +4,11 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import type { Scope, Transcript } from '../data/core/entities';
 import { getWitnessKey } from '../data/core/names';
 import { isInScope } from '../data/core/scope';
-import { formatTranscriptLabel } from '../features/transcripts/transcriptLabels';
 import { groupByWitness } from '../features/transcripts/witnesses';
 import { t } from '../i18n';
 import { ButtonGroup } from './ButtonGroup';
 import { OptionPicker } from './OptionPicker';
+import { TranscriptPicker } from './TranscriptPicker';
 
 interface ScopeSelectorProps {
   /** All transcripts of the case. */
@@ -51,26 +51,24 @@ export function ScopeKindSelector({
 /** Picks the witness or the transcript of a scope. It shows nothing for the whole case. */
 export function ScopeTargetPicker({ transcripts, scope, onChange }: ScopeSelectorProps): ReactNode {
   if (scope.kind === 'case') return null;
-  const witnesses = groupByWitness(transcripts);
-  if (scope.kind === 'witness') {
-    const witnessKey = getWitnessKey(scope.deponent);
+  if (scope.kind === 'transcript') {
     return (
-      <OptionPicker
-        label={t('common.scope.witness')}
-        options={witnesses.map(({ name }) => ({ value: name, label: name }))}
-        value={witnesses.find(({ key }) => key === witnessKey)?.name ?? scope.deponent}
-        onChange={(deponent) => onChange({ kind: 'witness', deponent })}
+      <TranscriptPicker
+        transcripts={transcripts}
+        transcriptId={scope.transcriptId}
+        onChange={(transcriptId) => onChange({ kind: 'transcript', transcriptId })}
       />
     );
   }
+
+  const witnesses = groupByWitness(transcripts);
+  const witnessKey = getWitnessKey(scope.deponent);
   return (
     <OptionPicker
-      label={t('common.scope.transcript')}
-      options={witnesses
-        .flatMap((witness) => witness.transcripts)
-        .map((transcript) => ({ value: transcript.id, label: formatTranscriptLabel(transcript) }))}
-      value={scope.transcriptId}
-      onChange={(transcriptId) => onChange({ kind: 'transcript', transcriptId })}
+      label={t('common.scope.witness')}
+      options={witnesses.map(({ name }) => ({ value: name, label: name }))}
+      value={witnesses.find(({ key }) => key === witnessKey)?.name ?? scope.deponent}
+      onChange={(deponent) => onChange({ kind: 'witness', deponent })}
     />
   );
 }

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { createStyles } from '../../design/theme';
-import { RADIUS, SPACING, type ColorName } from '../../design/tokens';
+import { SPACING, type ColorName } from '../../design/tokens';
 import type { ContentsSummary } from '../../features/case-package/summarizeContents';
 import { t } from '../../i18n';
 import { AppText } from '../AppText';
+import { Card } from '../Card';
 import { FormSection } from '../FormSection';
 import { Icon, type IconName } from '../Icon';
 
@@ -64,7 +65,7 @@ export function PackageContents({
   const workProductNames = WORK_PRODUCT_NAMES.filter((name) => workProduct[name] > 0);
   return (
     <FormSection title={t('casePackage.contents.title')}>
-      <View style={styles.card}>
+      <Card>
         <View style={styles.group}>
           {OTHER_NAMES.map((name) => (
             <CountRow key={name} name={name} count={summary[name]} />
@@ -87,7 +88,7 @@ export function PackageContents({
             ))}
           </View>
         )}
-      </View>
+      </Card>
     </FormSection>
   );
 }
@@ -116,12 +117,6 @@ function CountRow({ name, count }: { name: CountName; count: number | null }): R
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  card: {
-    overflow: 'hidden',
-    borderRadius: RADIUS.control,
-    borderWidth: 1,
-    borderColor: colors.border,
-  },
   group: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
   workProductGroup: {
     borderTopWidth: 1,

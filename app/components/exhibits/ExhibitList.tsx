@@ -1,16 +1,11 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
 import type { Exhibit } from '../../data/core/entities';
 import { getNameKey } from '../../data/core/names';
-import { createStyles } from '../../design/theme';
-import { SPACING } from '../../design/tokens';
 import type { ExhibitGroup } from '../../features/exhibits/caseExhibits';
 import { t } from '../../i18n';
+import { FilterableList } from '../FilterableList';
 import { IconTile } from '../IconTile';
-import { ListMessage } from '../ListMessage';
 import { ListRow } from '../ListRow';
-import { SearchField } from '../SearchField';
 import { SectionHeader } from '../SectionHeader';
 import { useExhibitActions } from './useExhibitActions';
 
@@ -38,7 +33,6 @@ function createRows(
 }
 
 export function ExhibitList({ groups, describeExhibit, onOpen }: ExhibitListProps): ReactNode {
-  const styles = useStyles();
   const showExhibitActions = useExhibitActions();
   const [filterText, setFilterText] = useState('');
   const exhibitCount = groups.reduce((count, group) => count + group.exhibits.length, 0);
@@ -61,40 +55,22 @@ export function ExhibitList({ groups, describeExhibit, onOpen }: ExhibitListProp
   }
 
   return (
-    <>
-      {(exhibitCount > MAX_UNFILTERED_EXHIBIT_COUNT || filterText !== '') && (
-        <View style={styles.filterBar}>
-          <SearchField
-            label={t('exhibits.filter')}
-            value={filterText}
-            onChangeText={setFilterText}
-          />
-        </View>
-      )}
-      <FlashList
-        data={createRows(groups, filterText)}
-        keyExtractor={(row) => ('exhibits' in row ? row.key : row.id)}
-        getItemType={(row) => ('exhibits' in row ? 'group' : 'exhibit')}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        ListEmptyComponent={<ListMessage text={t('exhibits.noMatches')} />}
-        renderItem={({ item: row }) =>
-          'exhibits' in row ? (
-            <SectionHeader title={row.title} detail={row.detail} count={row.exhibits.length} />
-          ) : (
-            renderExhibit(row)
-          )
-        }
-      />
-    </>
+    <FilterableList
+      filterLabel={t('exhibits.filter')}
+      filterText={filterText}
+      onFilterTextChange={setFilterText}
+      isLong={exhibitCount > MAX_UNFILTERED_EXHIBIT_COUNT}
+      data={createRows(groups, filterText)}
+      keyExtractor={(row) => ('exhibits' in row ? row.key : row.id)}
+      getItemType={(row) => ('exhibits' in row ? 'group' : 'exhibit')}
+      noMatchesText={t('exhibits.noMatches')}
+      renderItem={({ item: row }) =>
+        'exhibits' in row ? (
+          <SectionHeader title={row.title} detail={row.detail} count={row.exhibits.length} />
+        ) : (
+          renderExhibit(row)
+        )
+      }
+    />
   );
 }
-
-const useStyles = createStyles(({ colors }) => ({
-  filterBar: {
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.sm,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.border,
-  },
-}));

@@ -1,15 +1,12 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import type { Transcript } from '../../data/core/entities';
 import { getNameKey } from '../../data/core/names';
-import { SPACING } from '../../design/tokens';
 import { formatDateAndVolume } from '../../features/transcripts/transcriptLabels';
 import { groupByWitness } from '../../features/transcripts/witnesses';
 import { t } from '../../i18n';
 import { ChoiceRow } from '../ChoiceRow';
+import { FilterableList } from '../FilterableList';
 import { Sheet } from '../overlays/Sheet';
-import { SearchField } from '../SearchField';
 
 const MAX_UNFILTERED_TRANSCRIPT_COUNT = 8;
 
@@ -72,29 +69,18 @@ export function ExhibitOwnerSheet({
       onDismiss={onClose}
     >
       {isLong ? (
-        <>
-          <SearchField
-            label={t('exhibits.filterWitnesses')}
-            value={filterText}
-            onChangeText={setFilterText}
-            containerStyle={styles.filter}
-          />
-          <FlashList
-            data={options.filter(
-              (option) => !option.transcriptId || getNameKey(option.title).includes(filterKey),
-            )}
-            keyboardShouldPersistTaps="handled"
-            maintainVisibleContentPosition={{ disabled: true }}
-            renderItem={({ item }) => renderOption(item)}
-          />
-        </>
+        <FilterableList
+          filterLabel={t('exhibits.filterWitnesses')}
+          filterText={filterText}
+          onFilterTextChange={setFilterText}
+          data={options.filter(
+            (option) => !option.transcriptId || getNameKey(option.title).includes(filterKey),
+          )}
+          renderItem={({ item }) => renderOption(item)}
+        />
       ) : (
         options.map(renderOption)
       )}
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  filter: { marginHorizontal: SPACING.lg, marginBottom: SPACING.sm },
-});

@@ -34,6 +34,11 @@ export function DeleteIssueCodeDialog({
     onClose(await deleteIssueCode(data, issueCode.id, choice === 'reassign' ? targetId : null)),
   );
 
+  function cancel(): void {
+    // A deletion that has started completes, and its Undo must reach the caller.
+    if (!isPending) onClose();
+  }
+
   return (
     <Dialog
       title={t('issueCodes.deletion.title', { name: issueCode.name })}
@@ -42,9 +47,9 @@ export function DeleteIssueCodeDialog({
           ? t('issueCodes.deletion.inUse', { count: issueCode.usageCount })
           : t('issueCodes.deletion.unused')
       }
-      onDismiss={onClose}
+      onDismiss={cancel}
       buttons={[
-        { label: t('common.cancel'), variant: 'secondary', onPress: () => onClose() },
+        { label: t('common.cancel'), variant: 'secondary', onPress: cancel },
         {
           label: t('common.delete'),
           variant: 'danger',
@@ -94,5 +99,5 @@ export function DeleteIssueCodeDialog({
 
 const styles = StyleSheet.create({
   choices: { marginHorizontal: -SPACING.lg, marginVertical: -SPACING.sm },
-  picker: { paddingLeft: 50, paddingRight: SPACING.lg },
+  picker: { paddingLeft: 50, paddingRight: SPACING.lg, paddingBottom: SPACING.xs },
 });

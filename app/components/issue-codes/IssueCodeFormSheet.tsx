@@ -1,22 +1,17 @@
 import { isEqual } from 'es-toolkit';
-import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, type TextInput } from 'react-native';
 import type { IssueCode, Transcript } from '../../data/core/entities';
 import { getUserMessage } from '../../data/core/errors';
 import type { IssueCodeFields } from '../../data/repositories/issueCodeRepository';
-import { SPACING } from '../../design/tokens';
 import {
   IssueCodeFieldError,
   type IssueCodeFieldName,
 } from '../../features/issue-codes/issueCodeActions';
 import { useSubmit } from '../../hooks/useSubmit';
 import { t } from '../../i18n';
-import { Button } from '../Button';
-import { FooterBar } from '../FooterBar';
 import { FormSection } from '../FormSection';
-import { Notice } from '../Notice';
-import { Sheet } from '../overlays/Sheet';
-import { useDialogs } from '../overlays/useDialogs';
+import { FormSheet } from '../overlays/FormSheet';
 import { TextField } from '../TextField';
 import { ColorPalette } from './ColorPalette';
 import { IssueCodeScopeField } from './IssueCodeScopeField';
@@ -37,15 +32,20 @@ export function IssueCodeFormSheet({
   onSave,
   onClose,
 }: IssueCodeFormSheetProps): ReactNode {
-  const { confirmDiscard } = useDialogs();
   const [fields, setFields] = useState(initialFields);
   const [fieldError, setFieldError] = useState<IssueCodeFieldError | null>(null);
-  const { submit, isPending, errorMessage } = useSubmit(async () => {
+  const nameRef = useRef<TextInput>(null);
+  const partyNameRef = useRef<TextInput>(null);
+
+  const submission = useSubmit(async () => {
     try {
       onClose(await onSave(fields));
     } catch (error) {
       if (!(error instanceof IssueCodeFieldError)) throw error;
       setFieldError(error);
+      // Focus scrolls the field and its error into view.
+      if (error.fieldName === 'name') nameRef.current?.focus();
+      if (error.fieldName === 'partyName') partyNameRef.current?.focus();
     }
   });
 
@@ -54,72 +54,51 @@ export function IssueCodeFormSheet({
     setFieldError(null);
   }
 
-  async function dismiss(): Promise<void> {
-    if (isEqual(fields, initialFields) || (await confirmDiscard())) onClose();
-  }
-
   const getFieldMessage = (fieldName: IssueCodeFieldName): string | null =>
     fieldError?.fieldName === fieldName ? getUserMessage(fieldError) : null;
 
   return (
-    <Sheet
+    <FormSheet
       title={t(isNew ? 'issueCodes.newCode' : 'issueCodes.editCode')}
-      onDismiss={dismiss}
-      footer={
-        <>
-          {errorMessage !== null && (
-            <Notice tone="error" message={errorMessage} style={styles.notice} />
-          )}
-          <FooterBar>
-            <Button
-              label={t(isNew ? 'common.create' : 'common.save')}
-              isPending={isPending}
-              onPress={submit}
-              style={styles.saveButton}
-            />
-          </FooterBar>
-        </>
-      }
+      submitLabel={t(isNew ? 'common.create' : 'common.save')}
+      submission={submission}
+      hasChanges={!isEqual(fields, initialFields)}
+      onClose={onClose}
     >
-      <View style={styles.form}>
-        <TextField
-          label={t('common.name')}
-          placeholder={t('issueCodes.form.nameExample')}
-          autoFocus={isNew}
-          returnKeyType="done"
-          value={fields.name}
-          errorMessage={getFieldMessage('name')}
-          onChangeText={(name) => changeFields({ name })}
-        />
-        <FormSection title={t('issueCodes.form.color')}>
-          <ColorPalette value={fields.color} onChange={(color) => changeFields({ color })} />
-        </FormSection>
-        <IssueCodeScopeField
-          transcripts={transcripts}
-          transcriptId={fields.transcriptId}
-          errorMessage={getFieldMessage('scope')}
-          onChange={(transcriptId) => changeFields({ transcriptId })}
-        />
-        <TextField
-          label={t('issueCodes.form.description')}
-          multiline
-          style={styles.description}
-          value={fields.description ?? ''}
-          onChangeText={(description) => changeFields({ description })}
-        />
-        <TrialSetFields
-          trialSet={fields.trialSet}
-          errorMessage={getFieldMessage('partyName')}
-          onChange={(trialSet) => changeFields({ trialSet })}
-        />
-      </View>
-    </Sheet>
+      <TextField
+        ref={nameRef}
+        label={t('common.name')}
+        placeholder={t('issueCodes.form.nameExample')}
+        autoFocus={isNew}
+        returnKeyType="done"
+        value={fields.name}
+        errorMessage={getFieldMessage('name')}
+        onChangeText={(name) => changeFields({ name })}
+      />
+      <FormSection title={t('issueCodes.form.color')}>
+        <ColorPalette value={fields.color} onChange={(color) => changeFields({ color })} />
+      </FormSection>
+      <IssueCodeScopeField
+        transcripts={transcripts}
+        transcriptId={fields.transcriptId}
+        errorMessage={getFieldMessage('scope')}
+        onChange={(transcriptId) => changeFields({ transcriptId })}
+      />
+      <TextField
+        label={t('issueCodes.form.description')}
+        multiline
+        style={styles.description}
+        value={fields.description ?? ''}
+        onChangeText={(description) => changeFields({ description })}
+      />
+      <TrialSetFields
+        partyNameRef={partyNameRef}
+        trialSet={fields.trialSet}
+        errorMessage={getFieldMessage('partyName')}
+        onChange={(trialSet) => changeFields({ trialSet })}
+      />
+    </FormSheet>
   );
 }
 
-const styles = StyleSheet.create({
-  form: { gap: SPACING.lg, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
-  description: { minHeight: 64 },
-  notice: { marginHorizontal: SPACING.lg, marginVertical: SPACING.sm },
-  saveButton: { flexGrow: 1, minWidth: 120 },
-});
+const styles = StyleSheet.create({ description: { minHeight: 64 } });

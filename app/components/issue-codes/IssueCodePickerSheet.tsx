@@ -1,9 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { IssueCode } from '../../data/core/entities';
 import type { IssueCodeWithUsage } from '../../data/repositories/issueCodeRepository';
-import { SPACING } from '../../design/tokens';
 import {
   filterIssueCodes,
   MAX_UNFILTERED_CODE_COUNT,
@@ -11,11 +9,11 @@ import {
 import { useAction } from '../../hooks/useAction';
 import { t } from '../../i18n';
 import { ColorDot } from '../ColorDot';
+import { FilterableList } from '../FilterableList';
 import { Icon } from '../Icon';
 import { ListMessage } from '../ListMessage';
 import { ListRow } from '../ListRow';
 import { Sheet, type Anchor } from '../overlays/Sheet';
-import { SearchField } from '../SearchField';
 import { CountLabel } from '../SectionHeader';
 
 interface IssueCodePickerSheetProps {
@@ -43,7 +41,7 @@ export function IssueCodePickerSheet({
     if (issueCode) onClose(issueCode);
   });
 
-  const renderRow = (issueCode: IssueCodeWithUsage): ReactNode => (
+  const renderRow = (issueCode: IssueCodeWithUsage): ReactElement => (
     <ListRow
       key={issueCode.id}
       title={issueCode.name}
@@ -80,21 +78,14 @@ export function IssueCodePickerSheet({
       {header}
       {issueCodes.length === 0 && <ListMessage text={t('issueCodes.pickerEmpty')} />}
       {isLongList ? (
-        <>
-          <SearchField
-            label={t('issueCodes.filter')}
-            value={filterText}
-            onChangeText={setFilterText}
-            containerStyle={styles.filter}
-          />
-          <FlashList
-            data={filterIssueCodes(issueCodes, filterText)}
-            renderItem={({ item }) => <>{renderRow(item)}</>}
-            keyboardShouldPersistTaps="handled"
-            maintainVisibleContentPosition={{ disabled: true }}
-            ListEmptyComponent={<ListMessage text={t('issueCodes.noMatches')} />}
-          />
-        </>
+        <FilterableList
+          filterLabel={t('issueCodes.filter')}
+          filterText={filterText}
+          onFilterTextChange={setFilterText}
+          data={filterIssueCodes(issueCodes, filterText)}
+          renderItem={({ item }) => renderRow(item)}
+          noMatchesText={t('issueCodes.noMatches')}
+        />
       ) : (
         issueCodes.map(renderRow)
       )}
@@ -104,5 +95,4 @@ export function IssueCodePickerSheet({
 
 const styles = StyleSheet.create({
   row: { minHeight: 50 },
-  filter: { marginHorizontal: SPACING.lg, marginBottom: SPACING.xs },
 });

@@ -3,8 +3,8 @@ import type { Transcript } from '../../data/core/entities';
 import { t } from '../../i18n';
 import { ButtonGroup } from '../ButtonGroup';
 import { FormSection } from '../FormSection';
-import { ScopeTargetPicker } from '../ScopeSelector';
 import { FieldError } from '../TextField';
+import { TranscriptPicker } from '../TranscriptPicker';
 
 interface IssueCodeScopeFieldProps {
   /** The transcripts to which the code can be limited. */
@@ -40,10 +40,10 @@ export function IssueCodeScopeField({
         onChange={(kind) => onChange(kind === 'case' ? null : (transcriptId ?? firstTranscript.id))}
       />
       {hasChoice && transcriptId !== null && (
-        <ScopeTargetPicker
+        <TranscriptPicker
           transcripts={transcripts}
-          scope={{ kind: 'transcript', transcriptId }}
-          onChange={(scope) => scope.kind === 'transcript' && onChange(scope.transcriptId)}
+          transcriptId={transcriptId}
+          onChange={onChange}
         />
       )}
       <FieldError message={errorMessage} />

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
+import type { TextInput } from 'react-native';
 import type { TrialSet } from '../../data/core/entities';
 import { t } from '../../i18n';
 import { ButtonGroup } from '../ButtonGroup';
@@ -10,12 +11,14 @@ const MAX_PARTY_NAME_LENGTH = 100;
 
 interface TrialSetFieldsProps {
   trialSet: TrialSet | null;
+  partyNameRef: Ref<TextInput>;
   errorMessage: string | null;
   onChange: (trialSet: TrialSet | null) => void;
 }
 
 export function TrialSetFields({
   trialSet,
+  partyNameRef,
   errorMessage,
   onChange,
 }: TrialSetFieldsProps): ReactNode {
@@ -30,6 +33,7 @@ export function TrialSetFields({
       {trialSet && (
         <>
           <TextField
+            ref={partyNameRef}
             label={t('issueCodes.form.partyName')}
             placeholder={t('issueCodes.form.partyExample')}
             autoCapitalize="words"

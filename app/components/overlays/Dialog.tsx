@@ -2,14 +2,17 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../design/tokens';
+import { useSizeClass } from '../../design/useSizeClass';
 import { AppText } from '../AppText';
 import { Button, type ButtonProps } from '../Button';
 import { OverlayFrame } from './OverlayFrame';
 
+const PADDING = 20;
+
 interface DialogProps {
   title: string;
   message?: string;
-  /** Two stand side by side; more are stacked. */
+  /** Two stand side by side; more are stacked if the window is tall enough. */
   buttons: readonly ButtonProps[];
   onDismiss: () => void;
   children?: ReactNode;
@@ -18,6 +21,9 @@ interface DialogProps {
 /** A centred card for a name or a confirmation. A tap outside does not close it. */
 export function Dialog({ title, message, buttons, onDismiss, children }: DialogProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const { isShort } = useSizeClass();
+  const isStacked = buttons.length > 2 && !isShort;
+
   return (
     <OverlayFrame
       label={title}
@@ -41,16 +47,20 @@ export function Dialog({ title, message, buttons, onDismiss, children }: DialogP
           {message !== undefined && <AppText color="textSecondary">{message}</AppText>}
         </View>
         {children}
-        <View style={styles.buttons}>
-          {buttons.map((button) => (
-            <Button
-              key={button.label}
-              {...button}
-              style={buttons.length > 2 ? styles.stackedButton : styles.button}
-            />
-          ))}
-        </View>
       </ScrollView>
+      <View style={styles.buttons}>
+        {buttons.map((button) => (
+          <Button
+            key={button.label}
+            {...button}
+            style={[
+              styles.button,
+              buttons.length === 2 && styles.pairedButton,
+              isStacked && styles.stackedButton,
+            ]}
+          />
+        ))}
+      </View>
     </OverlayFrame>
   );
 }
@@ -58,9 +68,16 @@ export function Dialog({ title, message, buttons, onDismiss, children }: DialogP
 const styles = StyleSheet.create({
   container: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: SPACING.lg },
   card: { width: '100%', maxWidth: 400 },
-  content: { gap: SPACING.lg, padding: 20 },
+  content: { gap: SPACING.lg, padding: PADDING, paddingBottom: SPACING.md },
   texts: { gap: 6 },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, marginTop: SPACING.xs },
-  button: { flexGrow: 1, minWidth: '45%' },
+  buttons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACING.sm,
+    padding: PADDING,
+    paddingTop: SPACING.sm,
+  },
+  button: { flexGrow: 1 },
+  pairedButton: { minWidth: '45%' },
   stackedButton: { width: '100%' },
 });

@@ -1,6 +1,5 @@
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import {
-  BackHandler,
   Pressable,
   StyleSheet,
   useWindowDimensions,
@@ -11,6 +10,7 @@ import {
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { createStyles } from '../../design/theme';
 import { OVERLAY_SHADOW, RADIUS } from '../../design/tokens';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
 
 const ENTRY_DURATION_MS = 180;
 const ENTRY_DISTANCE = 16;
@@ -23,6 +23,8 @@ interface OverlayFrameProps {
   dismissesOnOutsideTap: boolean;
   containerStyle: StyleProp<ViewStyle>;
   cardStyle: StyleProp<ViewStyle>;
+  /** The gap before the card. It shrinks first when the card or the keyboard needs the room. */
+  offset?: number;
   children: ReactNode;
 }
 
@@ -33,21 +35,20 @@ export function OverlayFrame({
   dismissesOnOutsideTap,
   containerStyle,
   cardStyle,
+  offset,
   children,
 }: OverlayFrameProps): ReactNode {
   const styles = useStyles();
   // The scrim extends behind the keyboard, which is translucent on iOS.
   const { height: minHeight } = useWindowDimensions();
   const entryProgress = useSharedValue(0);
-  const handleBackPress = useEffectEvent(() => {
+  useHardwareBack(() => {
     onDismiss();
     return true;
   });
 
   useEffect(() => {
     entryProgress.set(withTiming(1, { duration: ENTRY_DURATION_MS }));
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
-    return () => subscription.remove();
   }, [entryProgress]);
 
   const scrimAnimation = useAnimatedStyle(() => ({ opacity: entryProgress.get() }));
@@ -69,6 +70,7 @@ export function OverlayFrame({
           onPress={dismissesOnOutsideTap ? () => onDismiss() : undefined}
           style={StyleSheet.absoluteFill}
         />
+        {offset !== undefined && <View style={[styles.offset, { height: offset }]} />}
         <Animated.View
           role="dialog"
           aria-label={label}
@@ -85,6 +87,7 @@ export function OverlayFrame({
 const useStyles = createStyles(({ colors }) => ({
   fill: { flex: 1 },
   scrim: { backgroundColor: colors.scrim },
+  offset: { flexShrink: 1000, pointerEvents: 'none' },
   card: {
     flexShrink: 1,
     overflow: 'hidden',

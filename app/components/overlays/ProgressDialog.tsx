@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useStore, type StoreApi } from 'zustand';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { t } from '../../i18n';
 import { ProgressBar } from '../ProgressBar';
 import { Spinner } from '../Spinner';
@@ -22,6 +23,9 @@ export function ProgressDialog({
 }: ProgressDialogProps): ReactNode {
   const percentage = useStore(percentageStore);
   const [isVisible, setIsVisible] = useState(false);
+  // Until the dialog appears, a back press would reach the screen or sheet that started the task.
+  useHardwareBack(() => true);
+
   useEffect(() => {
     const timer = setTimeout(() => setIsVisible(true), APPEARANCE_DELAY_MS);
     return () => clearTimeout(timer);

@@ -1,19 +1,11 @@
 import type { ReactNode } from 'react';
-import {
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type GestureResponderEvent,
-  type ViewStyle,
-} from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ScrollView, StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { SPACING } from '../../design/tokens';
-import { useSizeClass } from '../../design/useSizeClass';
 import { t } from '../../i18n';
-import { AppText } from '../AppText';
+import { AppText, HEADER_FONT_SCALE } from '../AppText';
 import { IconButton } from '../IconButton';
 import { OverlayFrame } from './OverlayFrame';
+import { useSheetLayout } from './useSheetLayout';
 
 /** A point in the window, beside which a sheet opens as a popover at regular width. */
 export interface Anchor {
@@ -41,6 +33,8 @@ interface SheetProps {
   width?: number;
   /** Set false while the sheet holds typed text, so that a stray tap loses nothing. */
   dismissesOnOutsideTap?: boolean;
+  /** Shown before the Close button. */
+  headerButton?: ReactNode;
   /** Stays in view below the children, usually a FooterBar. */
   footer?: ReactNode;
   children: ReactNode;
@@ -55,29 +49,42 @@ export function Sheet({
   anchor,
   width = size === 'full' ? 760 : 480,
   dismissesOnOutsideTap = true,
+  headerButton,
   footer,
   children,
 }: SheetProps): ReactNode {
-  const { containerStyle, cardStyle } = useSheetLayout(width, anchor);
+  const { containerStyle, cardStyle, offset } = useSheetLayout(width, anchor);
   return (
     <OverlayFrame
       label={title}
       onDismiss={onDismiss}
       dismissesOnOutsideTap={dismissesOnOutsideTap}
       containerStyle={containerStyle}
+      offset={offset}
       cardStyle={[cardStyle, size !== 'content' && styles[size]]}
     >
       <View style={styles.header}>
         <View style={styles.titles}>
-          <AppText variant="title" role="heading" numberOfLines={2}>
+          <AppText
+            variant="title"
+            role="heading"
+            numberOfLines={2}
+            maxFontSizeMultiplier={HEADER_FONT_SCALE}
+          >
             {title}
           </AppText>
           {subtitle !== undefined && (
-            <AppText variant="secondary" color="textSecondary" numberOfLines={2}>
+            <AppText
+              variant="secondary"
+              color="textSecondary"
+              numberOfLines={2}
+              maxFontSizeMultiplier={HEADER_FONT_SCALE}
+            >
               {subtitle}
             </AppText>
           )}
         </View>
+        {headerButton}
         <IconButton
           icon="close"
           color="textSecondary"
@@ -97,56 +104,11 @@ export function Sheet({
   );
 }
 
-function useSheetLayout(
-  width: number,
-  anchor: Anchor | undefined,
-): Record<'containerStyle' | 'cardStyle', ViewStyle> {
-  const { isCompact, isShort } = useSizeClass();
-  const { width: windowWidth, height: windowHeight } = useWindowDimensions();
-  const insets = useSafeAreaInsets();
-  const paddingTop = insets.top + SPACING.md;
-  if (isCompact) {
-    return {
-      containerStyle: { justifyContent: 'flex-end', paddingTop },
-      cardStyle: {
-        borderBottomLeftRadius: 0,
-        borderBottomRightRadius: 0,
-        paddingBottom: insets.bottom,
-        paddingLeft: insets.left,
-        paddingRight: insets.right,
-      },
-    };
-  }
-  const margins = {
-    paddingTop,
-    paddingBottom: insets.bottom + SPACING.md,
-    paddingHorizontal: SPACING.md,
-  };
-  const cardStyle = { width, maxWidth: '100%' } as const;
-  if (!anchor || isShort) {
-    return {
-      containerStyle: { ...margins, alignItems: 'center', justifyContent: 'center' },
-      cardStyle,
-    };
-  }
-  const marginLeft = Math.max(
-    0,
-    Math.min(anchor.x - width / 2, windowWidth - width - 2 * SPACING.md),
-  );
-  const placement: ViewStyle =
-    anchor.y < windowHeight / 2
-      ? { paddingTop: anchor.y + SPACING.xl }
-      : {
-          paddingBottom: Math.max(windowHeight - anchor.y, 0) + SPACING.xl,
-          justifyContent: 'flex-end',
-        };
-  return { containerStyle: { ...margins, ...placement }, cardStyle: { ...cardStyle, marginLeft } };
-}
-
 const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
+    gap: SPACING.xs,
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.xs,
     paddingVertical: SPACING.sm,

@@ -14,8 +14,8 @@ import { Touchable } from '../Touchable';
 
 const SHORT_DURATION_MS = 3500;
 const LONG_DURATION_MS = 9000;
-/** Clears a screen's bottom bar. */
-const BOTTOM_OFFSET = 76;
+/** Clears a screen's bottom bar, with its status line. */
+const BOTTOM_OFFSET = 100;
 
 interface Toast {
   message: string;

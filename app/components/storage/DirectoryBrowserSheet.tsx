@@ -1,15 +1,15 @@
-import { useEffect, useEffectEvent, useMemo, useState, type ReactNode } from 'react';
-import { BackHandler, StyleSheet } from 'react-native';
+import { useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { getNameKey } from '../../data/core/names';
 import type { StorageConnection } from '../../data/core/storageConnection';
 import { SPACING } from '../../design/tokens';
 import { useSizeClass } from '../../design/useSizeClass';
 import { getAccountLabel, getConnectionTitle } from '../../features/storage/storageLabels';
 import { useAction } from '../../hooks/useAction';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { t } from '../../i18n';
 import type { RemoteEntry } from '../../platform/storageSource';
-import { Button } from '../Button';
-import { FooterBar } from '../FooterBar';
+import { FooterBar, FooterButton } from '../FooterBar';
 import { Sheet } from '../overlays/Sheet';
 import { SearchField } from '../SearchField';
 import { Breadcrumb } from './Breadcrumb';
@@ -32,7 +32,7 @@ export function DirectoryBrowserSheet({
   onReconnect,
   onClose,
 }: DirectoryBrowserSheetProps): ReactNode {
-  const { isCompact, isShort } = useSizeClass();
+  const { isShort } = useSizeClass();
   const isOnline = useIsOnline();
   const [path, setPath] = useState<readonly RemoteEntry[]>([]);
   const [filterText, setFilterText] = useState('');
@@ -83,14 +83,10 @@ export function DirectoryBrowserSheet({
   });
 
   // Added after the sheet's own listener, so Android's back button goes up before it closes.
-  const handleBackPress = useEffectEvent(() => {
+  useHardwareBack(() => {
     openPath(path.slice(0, -1));
     return path.length > 0;
   });
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
-    return () => subscription.remove();
-  }, []);
 
   const count = selectedFiles.size;
   return (
@@ -106,19 +102,18 @@ export function DirectoryBrowserSheet({
         error === undefined && (
           <FooterBar>
             {visibleFiles.length > 1 && (
-              <Button
+              <FooterButton
                 variant="secondary"
                 label={t(
-                  areAllSelected ? 'storage.browser.deselectAll' : 'storage.browser.selectAll',
+                  areAllSelected ? 'storage.browser.selectNone' : 'storage.browser.selectAll',
                 )}
                 onPress={() => setFilesSelected(visibleFiles, !areAllSelected)}
               />
             )}
-            <Button
+            <FooterButton
               label={t('storage.browser.addFiles', { count })}
               disabled={count === 0 || !isOnline}
               onPress={() => onClose([...selectedFiles.values()])}
-              style={isCompact ? styles.compactButton : styles.regularButton}
             />
           </FooterBar>
         )
@@ -154,6 +149,4 @@ export function DirectoryBrowserSheet({
 
 const styles = StyleSheet.create({
   filter: { marginHorizontal: SPACING.lg, marginVertical: SPACING.sm },
-  compactButton: { flexGrow: 1 },
-  regularButton: { minWidth: 160 },
 });

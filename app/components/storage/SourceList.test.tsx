@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
 import { FAKE_WEBDAV_PASSWORD } from '../../../dev/storage/fakeConnectors';
+import { mockHardwareBack } from '../../../test/helpers/hardwareBack';
 import { buildDepositionText, PDF_CONTENT } from '../../../test/helpers/importFiles';
 import {
   createDeviceWithCase,
@@ -116,7 +116,7 @@ test('resumes the downloads after Reconnect', async () => {
   addDeposition('Cases/Poe.txt', 'ALEX POE');
   await openSource();
   await pressControl('Cases, folder');
-  await pressControl('Select All');
+  await pressControl('Select all');
   fake.expireSignIns();
   await pressControl('Add 2 Files');
 
@@ -140,12 +140,7 @@ test('loads a directory that failed once the network returns', async () => {
 });
 
 test('goes up a directory on the Android back button before it closes', async () => {
-  const listeners = [];
-  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_event, listener) => {
-    listeners.unshift(listener);
-    return { remove: () => listeners.splice(listeners.indexOf(listener), 1) };
-  });
-  const pressBack = () => act(async () => listeners.some((listener) => listener()));
+  const pressBack = mockHardwareBack();
   await openSource();
   await pressControl('Cases, folder');
 

@@ -5,11 +5,7 @@ import { SPACING } from '../../design/tokens';
 import { t } from '../../i18n';
 import type { WebDavLogin } from '../../platform/storageServices';
 import { AppText } from '../AppText';
-import { Button } from '../Button';
-import { FooterBar } from '../FooterBar';
-import { Notice } from '../Notice';
-import { Sheet } from '../overlays/Sheet';
-import { useDialogs } from '../overlays/useDialogs';
+import { FormSheet } from '../overlays/FormSheet';
 import { SwitchRow } from '../SwitchRow';
 import { TextField } from '../TextField';
 import { useWebDavForm } from './useWebDavForm';
@@ -21,16 +17,10 @@ interface WebDavFormSheetProps {
 }
 
 export function WebDavFormSheet({ connection, onClose }: WebDavFormSheetProps): ReactNode {
-  const { confirmDiscard } = useDialogs();
   const form = useWebDavForm(connection, onClose);
   const [isPasswordVisible, setIsPasswordVisible] = useState(false);
   const usernameRef = useRef<TextInput>(null);
   const passwordRef = useRef<TextInput>(null);
-
-  async function dismiss(): Promise<void> {
-    // While a test runs, closing cancels it at once.
-    if (!form.hasChanges || form.isPending || (await confirmDiscard())) onClose();
-  }
 
   function getFieldProps(fieldName: keyof WebDavLogin): Parameters<typeof TextField>[0] {
     return {
@@ -44,71 +34,52 @@ export function WebDavFormSheet({ connection, onClose }: WebDavFormSheetProps): 
   }
 
   return (
-    <Sheet
+    <FormSheet
       title={t(connection ? 'storage.webDavForm.reconnectTitle' : 'storage.webDavForm.title')}
-      dismissesOnOutsideTap={!form.hasChanges}
-      onDismiss={dismiss}
-      footer={
-        <>
-          {form.errorMessage !== null && (
-            <Notice tone="error" message={form.errorMessage} style={styles.notice} />
-          )}
-          <FooterBar>
-            <Button
-              label={t(form.isPending ? 'storage.connecting' : 'storage.connect')}
-              isPending={form.isPending}
-              onPress={() => form.submit()}
-              style={styles.connectButton}
-            />
-          </FooterBar>
-        </>
-      }
+      submitLabel={t(form.isPending ? 'storage.connecting' : 'storage.connect')}
+      submission={form}
+      // While the connection is being tested, closing cancels it at once.
+      hasChanges={form.hasChanges && !form.isPending}
+      onClose={onClose}
     >
-      <View style={styles.form}>
+      <TextField
+        {...getFieldProps('url')}
+        placeholder={t('storage.webDavForm.urlExample')}
+        autoFocus={!connection}
+        inputMode="url"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => usernameRef.current?.focus()}
+      />
+      <TextField
+        {...getFieldProps('username')}
+        ref={usernameRef}
+        autoComplete="username"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => passwordRef.current?.focus()}
+      />
+      <View style={styles.password}>
         <TextField
-          {...getFieldProps('url')}
-          placeholder={t('storage.webDavForm.urlExample')}
-          autoFocus={!connection}
-          inputMode="url"
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => usernameRef.current?.focus()}
+          {...getFieldProps('password')}
+          ref={passwordRef}
+          autoFocus={Boolean(connection)}
+          autoComplete="current-password"
+          secureTextEntry={!isPasswordVisible}
+          returnKeyType="go"
+          onSubmitEditing={() => form.submit()}
         />
-        <TextField
-          {...getFieldProps('username')}
-          ref={usernameRef}
-          autoComplete="username"
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => passwordRef.current?.focus()}
+        <SwitchRow
+          label={t('storage.webDavForm.showPassword')}
+          value={isPasswordVisible}
+          onChange={setIsPasswordVisible}
         />
-        <View style={styles.password}>
-          <TextField
-            {...getFieldProps('password')}
-            ref={passwordRef}
-            autoFocus={Boolean(connection)}
-            autoComplete="current-password"
-            secureTextEntry={!isPasswordVisible}
-            returnKeyType="go"
-            onSubmitEditing={() => form.submit()}
-          />
-          <SwitchRow
-            label={t('storage.webDavForm.showPassword')}
-            value={isPasswordVisible}
-            onChange={setIsPasswordVisible}
-          />
-          <AppText variant="caption" color="textSecondary">
-            {t('storage.webDavForm.privacy')}
-          </AppText>
-        </View>
+        <AppText variant="caption" color="textSecondary">
+          {t('storage.webDavForm.privacy')}
+        </AppText>
       </View>
-    </Sheet>
+    </FormSheet>
   );
 }
 
-const styles = StyleSheet.create({
-  form: { gap: SPACING.lg, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
-  password: { gap: SPACING.xs },
-  notice: { marginHorizontal: SPACING.lg, marginVertical: SPACING.sm },
-  connectButton: { flexGrow: 1, minWidth: 120 },
-});
+const styles = StyleSheet.create({ password: { gap: SPACING.xs } });

@@ -9,10 +9,9 @@ import {
   type LinePosition,
   type LineRange,
 } from '../../data/core/lineRange';
-import { collapseWhitespace } from '../../data/core/names';
 import type { PositionedLine } from '../../data/repositories/transcriptTextRepository';
 import { createStyles } from '../../design/theme';
-import { SPACING, TOUCH_TARGET } from '../../design/tokens';
+import { SPACING } from '../../design/tokens';
 import { useSizeClass } from '../../design/useSizeClass';
 import { getAnnotationName } from '../../features/annotations/annotationLabels';
 import { parseLineReference } from '../../features/citations/parseLineReference';
@@ -20,15 +19,13 @@ import type { Alignment } from '../../features/transcript-replace/Alignment';
 import { compareExcerpts, getRangeText } from '../../features/transcript-replace/compareExcerpts';
 import type { AnnotationMatch } from '../../features/transcript-replace/planReplacement';
 import { t } from '../../i18n';
-import { AppText } from '../AppText';
-import { Button } from '../Button';
-import { FooterBar } from '../FooterBar';
+import { FooterBar, FooterButton } from '../FooterBar';
 import { IconButton } from '../IconButton';
 import { Sheet } from '../overlays/Sheet';
 import { SearchField } from '../SearchField';
 import { FieldError } from '../TextField';
-import { Touchable } from '../Touchable';
 import { Excerpt } from './Excerpt';
+import { LineRow } from './LineRow';
 
 interface LineChooserSheetProps {
   item: AnnotationMatch;
@@ -51,7 +48,7 @@ export function LineChooserSheet({
   onClose,
 }: LineChooserSheetProps): ReactNode {
   const styles = useStyles();
-  const { isCompact, isShort } = useSizeClass();
+  const { isShort } = useSizeClass();
   const { oldWords, newWords } = alignment;
   const listRef = useRef<FlashListRef<PositionedLine>>(null);
   const likelyPosition = match.range?.start ?? alignment.mapPosition(annotation.range.start);
@@ -109,7 +106,7 @@ export function LineChooserSheet({
       onDismiss={() => onClose()}
       footer={
         <FooterBar status={t(`replace.chooser.${hint}`)}>
-          <Button
+          <FooterButton
             label={
               selection
                 ? t('replace.item.use', { citation: formatCitation(selection.range) })
@@ -117,7 +114,6 @@ export function LineChooserSheet({
             }
             disabled={!selection}
             onPress={() => onClose(selection?.range)}
-            style={isCompact && styles.fill}
           />
         </FooterBar>
       }
@@ -175,40 +171,6 @@ export function LineChooserSheet({
   );
 }
 
-function LineRow({
-  line,
-  isSelected,
-  onPress,
-}: {
-  line: PositionedLine;
-  isSelected: boolean;
-  onPress: () => void;
-}): ReactNode {
-  const styles = useStyles();
-  const { isCompact } = useSizeClass();
-  const [position, text] = [formatLinePosition(line), collapseWhitespace(line.text)];
-  return (
-    <Touchable
-      aria-label={t('replace.chooser.line', { position, text })}
-      aria-selected={isSelected}
-      onPress={onPress}
-      style={[styles.line, isSelected && styles.selectedLine]}
-    >
-      <AppText
-        variant="secondary"
-        isSemibold={isSelected}
-        color={isSelected ? 'primary' : 'textSecondary'}
-        style={styles.position}
-      >
-        {position}
-      </AppText>
-      <AppText variant={isCompact ? 'secondary' : 'body'} style={styles.fill}>
-        {text}
-      </AppText>
-    </Touchable>
-  );
-}
-
 const useStyles = createStyles(({ colors }) => ({
   fill: { flex: 1 },
   tools: {
@@ -220,17 +182,4 @@ const useStyles = createStyles(({ colors }) => ({
   },
   shortTools: { flexDirection: 'row', alignItems: 'center' },
   search: { flexDirection: 'row', gap: SPACING.xs },
-  line: {
-    minHeight: TOUCH_TARGET,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    paddingVertical: SPACING.xs,
-    paddingLeft: SPACING.md,
-    paddingRight: SPACING.lg,
-    borderLeftWidth: SPACING.xs,
-    borderLeftColor: colors.transparent,
-  },
-  selectedLine: { backgroundColor: colors.primaryTint, borderLeftColor: colors.primary },
-  position: { minWidth: 48 },
 }));

@@ -1,6 +1,6 @@
 import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { formatCitation } from '../../data/core/lineRange';
+import { formatCitation, type LineRange } from '../../data/core/lineRange';
 import { createStyles } from '../../design/theme';
 import { SPACING } from '../../design/tokens';
 import { useSizeClass } from '../../design/useSizeClass';
@@ -25,6 +25,15 @@ interface MatchRowProps {
   resolution: Resolution | null;
   onResolve: (resolution: Resolution | null) => void;
   onChooseLines: () => void;
+}
+
+function getNewVersionLabel(range: LineRange | null, isSuggestion: boolean): string {
+  const label = t('replace.newVersion');
+  if (!range) return label;
+  const citation = formatCitation(range);
+  return isSuggestion
+    ? t('replace.item.suggested', { citation })
+    : t('replace.item.labeledCitation', { label, citation });
 }
 
 /** An annotation's old text beside the text on which it would land. */
@@ -61,6 +70,15 @@ export function MatchRow({
         <AppText isSemibold numberOfLines={2} style={styles.name}>
           {getAnnotationName(annotation)}
         </AppText>
+        {isUndecided && (
+          <IconButton
+            icon="trash-outline"
+            color="danger"
+            label={t('replace.item.deleteFor', { name })}
+            onPress={() => onResolve('delete')}
+            style={styles.delete}
+          />
+        )}
       </View>
       {note !== null && (
         <AppText variant="secondary" color="textSecondary" numberOfLines={3}>
@@ -78,13 +96,7 @@ export function MatchRow({
           style={excerptStyle}
         />
         <Excerpt
-          label={
-            !newRange
-              ? t('replace.newVersion')
-              : isUndecided
-                ? t('replace.item.suggested', { citation })
-                : t('replace.item.labeledCitation', { label: t('replace.newVersion'), citation })
-          }
+          label={getNewVersionLabel(newRange, isUndecided)}
           parts={newRange && newParts}
           change="added"
           style={excerptStyle}
@@ -104,13 +116,6 @@ export function MatchRow({
             label={t('replace.item.choose')}
             aria-label={t('replace.item.chooseFor', { name })}
             onPress={onChooseLines}
-          />
-          <IconButton
-            icon="trash-outline"
-            color="danger"
-            label={t('replace.item.deleteFor', { name })}
-            onPress={() => onResolve('delete')}
-            style={styles.delete}
           />
         </View>
       ) : (
@@ -158,12 +163,13 @@ const useStyles = createStyles(({ colors }) => ({
     borderBottomColor: colors.border,
   },
   heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  name: { flexShrink: 1 },
+  name: { flex: 1 },
   excerpts: { gap: SPACING.sm },
   sideBySide: { flexDirection: 'row' },
   column: { flex: 1 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
-  delete: { marginLeft: 'auto' },
+  // The button keeps its target without making the heading taller.
+  delete: { marginVertical: -SPACING.md, marginRight: -SPACING.sm },
   outcome: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   outcomeText: { flex: 1 },
 }));

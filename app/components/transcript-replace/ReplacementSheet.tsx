@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 import type { TranscriptDetails } from '../../data/core/entities';
 import type { LineRange } from '../../data/core/lineRange';
 import { SPACING } from '../../design/tokens';
-import { useSizeClass } from '../../design/useSizeClass';
 import type { Alignment } from '../../features/transcript-replace/Alignment';
 import { applyReplacement } from '../../features/transcript-replace/applyReplacement';
 import type {
@@ -24,10 +23,10 @@ import { useOverlay } from '../../hooks/useOverlay';
 import { useSubmit } from '../../hooks/useSubmit';
 import { t } from '../../i18n';
 import { Button } from '../Button';
-import { FooterBar } from '../FooterBar';
-import { Notice } from '../Notice';
+import { FooterBar, FooterButton } from '../FooterBar';
 import { Sheet } from '../overlays/Sheet';
 import { useDialogs } from '../overlays/useDialogs';
+import { useGuardedDismiss } from '../overlays/useGuardedDismiss';
 import { SectionHeader } from '../SectionHeader';
 import { LineChooserSheet } from './LineChooserSheet';
 import { MatchRow } from './MatchRow';
@@ -52,8 +51,7 @@ export function ReplacementSheet({
 }: ReplacementSheetProps): ReactNode {
   const data = useData();
   const openOverlay = useOverlay();
-  const { confirmDiscard, runWithProgress } = useDialogs();
-  const { isCompact } = useSizeClass();
+  const { runWithProgress } = useDialogs();
   const [resolutions, setResolutions] = useState<ResolutionsById>(new Map());
   const items = useMemo(() => getListItems(plan.matches, alignment.isRelated), [plan, alignment]);
   const undecided = plan.matches.filter((item) => getOutcome(item, resolutions) === null);
@@ -82,9 +80,7 @@ export function ReplacementSheet({
     );
     onClose(true);
   });
-  const dismiss = useAction(async () => {
-    if (resolutions.size === 0 || (await confirmDiscard())) onClose();
-  });
+  const dismiss = useGuardedDismiss(resolutions.size > 0, onClose);
 
   function renderItem({ item }: { item: ListItem }): ReactNode {
     if (item === 'useAllSuggestions') {
@@ -120,7 +116,6 @@ export function ReplacementSheet({
   }
 
   const summary = <ReplacementSummary plan={plan} isRelated={alignment.isRelated} />;
-  const buttonStyle = isCompact ? styles.compactButton : styles.button;
   return (
     <Sheet
       title={t('replace.title')}
@@ -130,23 +125,14 @@ export function ReplacementSheet({
       onDismiss={dismiss}
       dismissesOnOutsideTap={false}
       footer={
-        <>
-          {errorMessage && <Notice tone="error" message={errorMessage} style={styles.error} />}
-          <FooterBar status={getStatus(undecided.length, resolutions)}>
-            <Button
-              variant="secondary"
-              label={t('common.cancel')}
-              onPress={() => dismiss()}
-              style={buttonStyle}
-            />
-            <Button
-              label={t('replace.confirm')}
-              disabled={undecided.length > 0}
-              onPress={() => submit()}
-              style={buttonStyle}
-            />
-          </FooterBar>
-        </>
+        <FooterBar status={getStatus(undecided.length, resolutions)} errorMessage={errorMessage}>
+          <FooterButton variant="secondary" label={t('common.cancel')} onPress={() => dismiss()} />
+          <FooterButton
+            label={t('replace.confirm')}
+            disabled={undecided.length > 0}
+            onPress={() => submit()}
+          />
+        </FooterBar>
       }
     >
       {items.length === 0 ? (
@@ -198,7 +184,4 @@ function getStatus(undecidedCount: number, resolutions: ResolutionsById): string
 
 const styles = StyleSheet.create({
   useAll: { margin: SPACING.sm },
-  error: { marginHorizontal: SPACING.lg, marginVertical: SPACING.sm },
-  button: { minWidth: 110 },
-  compactButton: { flexGrow: 1 },
 });

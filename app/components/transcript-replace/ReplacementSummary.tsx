@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { compareLineRanges } from '../../data/core/lineRange';
 import { createStyles } from '../../design/theme';
 import { RADIUS, SPACING, type ColorName } from '../../design/tokens';
+import { useSizeClass } from '../../design/useSizeClass';
 import { isDesignation } from '../../features/annotations/annotations';
 import type { ReplacementPlan } from '../../features/transcript-replace/planReplacement';
 import { countMatches } from '../../features/transcript-replace/resolutions';
@@ -20,6 +21,7 @@ interface ReplacementSummaryProps {
 /** The two files, how many ranges move, and any reason to doubt the new file. */
 export function ReplacementSummary({ plan, isRelated }: ReplacementSummaryProps): ReactNode {
   const styles = useStyles();
+  const { isCompact } = useSizeClass();
   const { transcript, matches, captionDeponent } = plan;
   const { movedCount, unmovedCount, reviewCount } = countMatches(matches);
   // The user may have typed "J. Doe" for Jordan Doe, so one shared name is enough.
@@ -38,13 +40,13 @@ export function ReplacementSummary({ plan, isRelated }: ReplacementSummaryProps)
 
   return (
     <View style={styles.summary}>
-      <View style={styles.versions}>
+      <View style={[styles.versions, !isCompact && styles.sideBySide]}>
         <Version
           label={t('replace.currentVersion')}
           fileName={transcript.sourceFileName}
           pageCount={transcript.pageCount}
         />
-        <Icon name="arrow-forward" size={20} color="textSecondary" />
+        {!isCompact && <Icon name="arrow-forward" size={20} color="textSecondary" />}
         <Version
           label={t('replace.newVersion')}
           fileName={plan.sourceFileName}
@@ -89,16 +91,14 @@ function Version({
   pageCount: number;
 }): ReactNode {
   const styles = useStyles();
+  const { isCompact } = useSizeClass();
   return (
-    <View style={styles.version} accessible>
+    <View style={!isCompact && styles.column} accessible>
       <AppText variant="caption" color="textSecondary">
-        {label}
+        {label} · {t('common.pageCount', { count: pageCount })}
       </AppText>
-      <AppText isSemibold numberOfLines={2}>
+      <AppText isSemibold numberOfLines={3}>
         {fileName}
-      </AppText>
-      <AppText variant="secondary" color="textSecondary">
-        {t('common.pageCount', { count: pageCount })}
       </AppText>
     </View>
   );
@@ -130,15 +130,14 @@ function Count({
 const useStyles = createStyles(({ colors }) => ({
   summary: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.xs },
   versions: {
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: SPACING.md,
     padding: SPACING.md,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: RADIUS.control,
   },
-  version: { flex: 1, alignSelf: 'flex-start' },
+  sideBySide: { flexDirection: 'row', alignItems: 'center' },
+  column: { flex: 1, alignSelf: 'flex-start' },
   counts: { flexDirection: 'row', gap: SPACING.sm },
   count: {
     flex: 1,

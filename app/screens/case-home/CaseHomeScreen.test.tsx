@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { addDesignation, addIssueCode, addTranscript } from '../../../test/helpers/fixtures';
+import { mockHardwareBack } from '../../../test/helpers/hardwareBack';
 import {
   createDeviceWithCase,
   enterText,
@@ -7,8 +8,10 @@ import {
   pressControl,
   TABLET_SIZE,
 } from '../../../test/helpers/renderApp';
+import { FileStore } from '../../data/files/FileStore';
 import { listDesignations } from '../../data/repositories/designationRepository';
 import { listIssueCodes } from '../../data/repositories/issueCodeRepository';
+import { createFolder } from '../../features/folders/folderActions';
 
 async function createCodedCase() {
   const { services, data, caseId } = await createDeviceWithCase();
@@ -47,6 +50,34 @@ describe('transcripts', () => {
     await screen.findByRole('checkbox', { name: 'Experts', checked: true });
     await pressControl('Save');
     expect(await screen.findByRole('button', { name: 'Experts, 1 transcript' })).toBeOnTheScreen();
+  });
+
+  test('closing the folder list with an unsaved choice asks first', async () => {
+    const { services, data, caseId } = await createCodedCase();
+    await createFolder(data, { caseId, parentId: null, name: 'Experts' });
+    await openCase(services);
+    await pressControl('Actions for Deposition of J. Doe');
+    await pressControl('Put in folders…');
+    await pressControl('Experts', 'checkbox');
+    await pressControl('Close');
+    await pressControl('Keep editing');
+    expect(screen.getByRole('checkbox', { name: 'Experts' })).toBeChecked();
+  });
+
+  test('the Android back button does not leave the case while a deletion runs', async () => {
+    const pressBack = mockHardwareBack();
+    const { services } = await createCodedCase();
+    await openCase(services);
+    await pressControl('Actions for Deposition of J. Doe');
+    await pressControl('Delete transcript');
+    let finishDeletion;
+    const deletion = new Promise((resolve) => (finishDeletion = resolve));
+    jest.spyOn(FileStore.prototype, 'deleteFiles').mockReturnValueOnce(deletion);
+    await pressControl('Delete');
+    await pressBack();
+    finishDeletion();
+    await screen.findByText('Transcript deleted');
+    expect(await screen.findByText('No transcripts yet')).toBeOnTheScreen();
   });
 
   test('a collapsed group stays collapsed after another panel was shown', async () => {
@@ -119,6 +150,16 @@ describe('issue codes', () => {
     expect(await listDesignations(data.database, transcript.id)).toMatchObject([
       { issueCodeId: notice.id },
     ]);
+  });
+
+  test('Cancel during a deletion does not lose its Undo', async () => {
+    await openCase((await createCodedCase()).services);
+    await pressControl('Issue Codes');
+    await pressControl('Actions for Notice');
+    await pressControl('Delete issue code');
+    fireEvent.press(await screen.findByRole('button', { name: 'Delete' }));
+    fireEvent.press(screen.getByRole('button', { name: 'Cancel' }));
+    expect(await screen.findByRole('button', { name: 'Undo' })).toBeOnTheScreen();
   });
 
   test('a long list of codes can be filtered', async () => {

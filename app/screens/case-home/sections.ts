@@ -4,7 +4,7 @@ import { t } from '../../i18n';
 
 export type SectionName = 'transcripts' | 'exhibits' | 'issueCodes' | 'reports' | 'export';
 
-interface Section {
+export interface Section {
   name: SectionName;
   label: string;
   icon: IconName;

@@ -32,12 +32,12 @@ test('a case is deleted only after confirmation', async () => {
   const { services, data } = await createDeviceWithCase();
   await renderApp(services);
   await pressControl('Actions for Smith v. Acme');
-  await pressControl('Delete case');
+  await pressControl('Delete Case');
   await pressControl('Cancel');
   expect(await listCases(data.database)).toHaveLength(1);
 
   await pressControl('Actions for Smith v. Acme');
-  await pressControl('Delete case');
+  await pressControl('Delete Case');
   await pressControl('Delete');
   expect(await screen.findByText('No cases yet')).toBeOnTheScreen();
 });

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { ColorDot } from '../../components/ColorDot';
 import { EmptyState } from '../../components/EmptyState';
-import { FooterBar } from '../../components/FooterBar';
+import { FooterBar, FooterButton } from '../../components/FooterBar';
 import { Header } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
 import { useIssueCodeActions } from '../../components/issue-codes/useIssueCodeActions';
@@ -50,7 +50,7 @@ export function IssueTestimonyScreen({
       </QueryView>
       {issueCode?.trialSet && (
         <FooterBar>
-          <Button
+          <FooterButton
             label={t('issueCodes.testimony.openTrialSet')}
             icon="swap-horizontal-outline"
             onPress={() => navigation.navigate('TrialSet', route.params)}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { AppText } from '../../components/AppText';
 import { ButtonGroup } from '../../components/ButtonGroup';
+import { Card } from '../../components/Card';
 import { FormScrollView } from '../../components/FormScrollView';
 import { FormSection } from '../../components/FormSection';
 import { Header } from '../../components/Header';
@@ -15,7 +16,6 @@ import { useServices, useSettings } from '../../hooks/appContext';
 import { useToast } from '../../hooks/useToast';
 import { t } from '../../i18n';
 import { AccountList } from './components/AccountList';
-import { SettingsCard } from './components/SettingsCard';
 import { SliderRow } from './components/SliderRow';
 import { TextSizePreview } from './components/TextSizePreview';
 
@@ -51,7 +51,7 @@ export function SettingsScreen(): ReactNode {
           />
         </FormSection>
         <FormSection title={t('settings.reading.title')}>
-          <SettingsCard>
+          <Card>
             <SliderRow
               label={t('settings.reading.textSize')}
               valueText={t('settings.reading.points', { count: settings.readerFontSize })}
@@ -67,7 +67,7 @@ export function SettingsScreen(): ReactNode {
               value={settings.handsFreeSpeed}
               onChange={(handsFreeSpeed) => changeSettings({ handsFreeSpeed })}
             />
-          </SettingsCard>
+          </Card>
         </FormSection>
         <FormSection title={t('settings.reportFormat.title')}>
           <ButtonGroup
@@ -78,18 +78,18 @@ export function SettingsScreen(): ReactNode {
           />
         </FormSection>
         <FormSection title={t('settings.accounts.title')} hint={t('settings.accounts.hint')}>
-          <SettingsCard>
+          <Card>
             <AccountList />
-          </SettingsCard>
+          </Card>
         </FormSection>
         <FormSection title={t('settings.about.title')} hint={t('settings.about.hint')}>
-          <SettingsCard>
+          <Card>
             <ListRow
               title={t('settings.about.version')}
               trailing={<AppText color="textSecondary">{appVersion}</AppText>}
               hasSeparator={false}
             />
-          </SettingsCard>
+          </Card>
         </FormSection>
       </FormScrollView>
     </Screen>

@@ -1,3 +1,4 @@
+import { chunk } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
@@ -9,7 +10,7 @@ import { createStyles } from '../../../design/theme';
 import { RADIUS, SPACING } from '../../../design/tokens';
 import type { CaseOverview } from '../../../features/cases/loadCaseOverview';
 import { useAppNavigation } from '../../../navigation/routes';
-import { listSections, type SectionName } from '../sections';
+import { listSections, type Section, type SectionName } from '../sections';
 import { formatIssueLabel, listTopIssues } from '../topIssues';
 
 interface CaseShortcutsProps {
@@ -22,29 +23,36 @@ export function CaseShortcuts({ overview, onOpenSection }: CaseShortcutsProps): 
   const styles = useStyles();
   const navigation = useAppNavigation();
   const topIssues = listTopIssues(overview);
+  const sections = listSections(overview).filter(({ name }) => name !== 'transcripts');
+
+  function renderShortcut({ name, label, icon, count }: Section): ReactNode {
+    return (
+      <Touchable
+        key={name}
+        aria-label={label}
+        onPress={() => onOpenSection(name)}
+        style={styles.shortcut}
+      >
+        <View style={styles.iconRow}>
+          <Icon name={icon} color="primary" />
+          {Boolean(count) && (
+            <AppText variant="secondary" isSemibold color="primary">
+              {count}
+            </AppText>
+          )}
+        </View>
+        <AppText variant="caption">{label}</AppText>
+      </Touchable>
+    );
+  }
   return (
     <View style={styles.container}>
       <View style={styles.shortcuts}>
-        {listSections(overview)
-          .filter(({ name }) => name !== 'transcripts')
-          .map(({ name, label, icon, count }) => (
-            <Touchable
-              key={name}
-              aria-label={label}
-              onPress={() => onOpenSection(name)}
-              style={styles.shortcut}
-            >
-              <View style={styles.iconRow}>
-                <Icon name={icon} color="primary" />
-                {Boolean(count) && (
-                  <AppText variant="secondary" isSemibold color="primary">
-                    {count}
-                  </AppText>
-                )}
-              </View>
-              <AppText variant="caption">{label}</AppText>
-            </Touchable>
-          ))}
+        {chunk(sections, 2).map((pair, pairIndex) => (
+          <View key={pairIndex} style={styles.pair}>
+            {pair.map(renderShortcut)}
+          </View>
+        ))}
       </View>
       {topIssues.length > 0 && (
         <ScrollView
@@ -71,9 +79,11 @@ export function CaseShortcuts({ overview, onOpenSection }: CaseShortcutsProps): 
 const useStyles = createStyles(({ colors }) => ({
   container: { gap: SPACING.sm },
   shortcuts: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, paddingHorizontal: SPACING.lg },
+  // With large text the pairs wrap, which leaves two shortcuts in each row.
+  pair: { flexGrow: 1, flexDirection: 'row', gap: 6 },
   shortcut: {
     flexGrow: 1,
-    minWidth: '20%',
+    minWidth: 64,
     alignItems: 'center',
     gap: 2,
     paddingVertical: 10,
@@ -81,7 +91,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: RADIUS.control,
     backgroundColor: colors.fill,
   },
-  iconRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  iconRow: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   issues: { gap: 6, paddingHorizontal: SPACING.lg },
   issue: { maxWidth: 260 },
 }));

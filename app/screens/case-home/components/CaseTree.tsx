@@ -10,6 +10,7 @@ import type { CaseOverview } from '../../../features/cases/loadCaseOverview';
 import { buildCaseTree, listTreeRows, type TreeRow } from '../../../features/folders/caseTree';
 import { t } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/routes';
+import { getIndent } from '../getIndent';
 import { useFolderActions } from '../hooks/useFolderActions';
 import { useTranscriptActions } from '../hooks/useTranscriptActions';
 import type { SectionName } from '../sections';
@@ -17,8 +18,6 @@ import { CaseShortcuts } from './CaseShortcuts';
 import { ContinueReadingCard } from './ContinueReadingCard';
 import { GroupRow } from './GroupRow';
 import { TranscriptRow } from './TranscriptRow';
-
-const MAX_INDENT_DEPTH = 6;
 
 interface CaseTreeProps {
   overview: CaseOverview;
@@ -60,7 +59,7 @@ export function CaseTree({
   }, [listedNewFolderId]);
 
   function renderRow({ item: row }: { item: TreeRow }): ReactElement {
-    const indent = Math.min(row.depth, MAX_INDENT_DEPTH) * (isCompact ? SPACING.md : 20);
+    const indent = getIndent(row.depth, isCompact ? SPACING.md : 20);
     if (row.kind === 'transcript') {
       return (
         <TranscriptRow

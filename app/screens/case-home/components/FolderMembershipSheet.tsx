@@ -1,11 +1,10 @@
 import { xor } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { Button } from '../../../components/Button';
 import { ChoiceRow } from '../../../components/ChoiceRow';
-import { FooterBar } from '../../../components/FooterBar';
+import { FooterBar, FooterButton } from '../../../components/FooterBar';
 import { ListMessage } from '../../../components/ListMessage';
 import { Sheet } from '../../../components/overlays/Sheet';
+import { useGuardedDismiss } from '../../../components/overlays/useGuardedDismiss';
 import { QueryView } from '../../../components/QueryView';
 import type { Transcript } from '../../../data/core/entities';
 import { listFolders } from '../../../data/repositories/folderRepository';
@@ -16,7 +15,9 @@ import { formatTranscriptTitle } from '../../../features/transcripts/transcriptL
 import { useData } from '../../../hooks/appContext';
 import { useAction } from '../../../hooks/useAction';
 import { useQuery } from '../../../hooks/useQuery';
+import { useSubmit } from '../../../hooks/useSubmit';
 import { t } from '../../../i18n';
+import { getIndent } from '../getIndent';
 import { useNewFolderPrompt } from '../hooks/useNewFolderPrompt';
 
 interface FolderMembershipSheetProps {
@@ -41,26 +42,26 @@ export function FolderMembershipSheet({
     const folder = await promptForNewFolder(transcript.caseId, null);
     if (folder) toggleFolder(folder.id);
   });
-  const saveFolders = useAction(async () => {
+  const { submit, isPending, errorMessage } = useSubmit(async () => {
     await setTranscriptFolders(data, transcript.id, folderIds);
     onClose();
   });
+  const dismiss = useGuardedDismiss(xor(folderIds, initialFolderIds).length > 0, onClose);
 
   return (
     <Sheet
       title={t('folders.membershipTitle')}
       subtitle={formatTranscriptTitle(transcript)}
-      onDismiss={onClose}
+      onDismiss={dismiss}
       footer={
-        <FooterBar>
-          <Button
+        <FooterBar errorMessage={errorMessage}>
+          <FooterButton
             label={t('folders.newFolder')}
             icon="add"
             variant="secondary"
             onPress={addFolder}
-            style={styles.button}
           />
-          <Button label={t('common.save')} onPress={saveFolders} style={styles.button} />
+          <FooterButton label={t('common.save')} isPending={isPending} onPress={submit} />
         </FooterBar>
       }
     >
@@ -72,7 +73,7 @@ export function FolderMembershipSheet({
               <ChoiceRow
                 key={id}
                 title={name}
-                indent={depth * SPACING.xl}
+                indent={getIndent(depth, SPACING.xl)}
                 isChecked={folderIds.includes(id)}
                 hasSeparator={false}
                 onPress={() => toggleFolder(id)}
@@ -84,5 +85,3 @@ export function FolderMembershipSheet({
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ button: { flexGrow: 1, minWidth: 120 } });

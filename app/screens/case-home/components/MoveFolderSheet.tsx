@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { ChoiceRow } from '../../../components/ChoiceRow';
 import { Sheet } from '../../../components/overlays/Sheet';
 import type { Folder } from '../../../data/core/entities';
 import { SPACING } from '../../../design/tokens';
 import { flattenFolders } from '../../../features/folders/flattenFolders';
 import { t } from '../../../i18n';
+import { getIndent } from '../getIndent';
 
 interface MoveFolderSheetProps {
   folder: Folder;
@@ -19,17 +21,21 @@ export function MoveFolderSheet({ folder, folders, onClose }: MoveFolderSheetPro
   const targets = [{ id: null, name: t('folders.topLevel'), depth: -1 }, ...otherFolders];
   return (
     <Sheet title={t('folders.moveTitle', { name: folder.name })} width={400} onDismiss={onClose}>
-      {targets.map(({ id, name, depth }) => (
-        <ChoiceRow
-          key={id}
-          kind="radio"
-          title={name}
-          indent={(depth + 1) * SPACING.xl}
-          isChecked={id === folder.parentId}
-          hasSeparator={false}
-          onPress={() => onClose(id)}
-        />
-      ))}
+      <View style={styles.list}>
+        {targets.map(({ id, name, depth }) => (
+          <ChoiceRow
+            key={id}
+            kind="radio"
+            title={name}
+            indent={getIndent(depth + 1, SPACING.xl)}
+            isChecked={id === folder.parentId}
+            hasSeparator={false}
+            onPress={() => onClose(id)}
+          />
+        ))}
+      </View>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ list: { paddingBottom: SPACING.sm } });

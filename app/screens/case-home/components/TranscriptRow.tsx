@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { ListRow, type ListRowProps } from '../../../components/ListRow';
+import { preventLineBreaks } from '../../../components/preventLineBreaks';
 import type { Transcript } from '../../../data/core/entities';
 import { SPACING } from '../../../design/tokens';
 import { useSizeClass } from '../../../design/useSizeClass';
@@ -36,7 +37,7 @@ export function TranscriptRow({
   const details = [
     transcript.deponent,
     formatCalendarDate(transcript.date),
-    t('common.pageCount', { count: transcript.pageCount }),
+    preventLineBreaks(t('common.pageCount', { count: transcript.pageCount })),
   ];
   const duplicateLabel = formatDuplicateNumber(transcript);
   const designationCount = sumBy(issueShares, (share) => share.designationCount);

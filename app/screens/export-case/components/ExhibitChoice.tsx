@@ -1,15 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import { sumBy } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { Button } from '../../../components/Button';
 import { ChoiceRow } from '../../../components/ChoiceRow';
 import { FieldButton } from '../../../components/FieldButton';
-import { FooterBar } from '../../../components/FooterBar';
+import { FooterBar, FooterButton } from '../../../components/FooterBar';
 import { FormSection } from '../../../components/FormSection';
 import { Sheet } from '../../../components/overlays/Sheet';
 import type { Transcript } from '../../../data/core/entities';
-import { useSizeClass } from '../../../design/useSizeClass';
 import type { CaseContents } from '../../../features/case-package/caseContents';
 import { formatFileSize } from '../../../data/files/formatFileSize';
 import { formatDeponentAndVolume } from '../../../features/transcripts/transcriptLabels';
@@ -59,7 +56,6 @@ function ExhibitSheet({
   onChange,
   onClose,
 }: ExhibitChoiceProps & { onClose: () => void }): ReactNode {
-  const { isCompact } = useSizeClass();
   const [excludedIds, setExcludedIds] = useState(initialExcludedIds);
   const ownerById = new Map<string | null, Transcript>(transcripts.map((row) => [row.id, row]));
   const isAllSelected = exhibits.every(({ id }) => !excludedIds.has(id));
@@ -82,17 +78,12 @@ function ExhibitSheet({
       onDismiss={onClose}
       footer={
         <FooterBar>
-          <Button
+          <FooterButton
             variant="secondary"
             label={t(`casePackage.export.exhibits.${isAllSelected ? 'selectNone' : 'selectAll'}`)}
             onPress={() => setExcluded(exhibits, isAllSelected)}
-            style={isCompact && styles.sharedWidth}
           />
-          <Button
-            label={t('common.done')}
-            onPress={onClose}
-            style={isCompact && styles.sharedWidth}
-          />
+          <FooterButton label={t('common.done')} onPress={onClose} />
         </FooterBar>
       }
     >
@@ -121,5 +112,3 @@ function ExhibitSheet({
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ sharedWidth: { flexGrow: 1 } });

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
-import { PackageFooter } from '../../../components/case-package/PackageFooter';
 import { usePackageTask } from '../../../components/case-package/usePackageTask';
+import { FooterBar, FooterButton } from '../../../components/FooterBar';
 import type { CaseContents } from '../../../features/case-package/caseContents';
 import {
   estimatePackage,
@@ -70,14 +70,17 @@ export function ExportFooter({ contents, disclosure }: ExportFooterProps): React
 
   const estimate = estimatePackage(contents);
   return (
-    <PackageFooter
+    <FooterBar
       status={describeStatus(disclosure, readyFile?.size ?? estimate.size, Boolean(readyFile))}
       errorMessage={describeExceededLimit(estimate) ?? (isAttemptCurrent ? errorMessage : null)}
-      label={t(readyFile ? 'casePackage.export.shareAgain' : 'casePackage.export.submit')}
-      icon="share-outline"
-      disabled={disclosure === null || estimate.exceededLimit !== null}
-      isPending={isPending}
-      onPress={() => submit()}
-    />
+    >
+      <FooterButton
+        label={t(readyFile ? 'casePackage.export.shareAgain' : 'casePackage.export.submit')}
+        icon="share-outline"
+        disabled={disclosure === null || estimate.exceededLimit !== null}
+        isPending={isPending}
+        onPress={() => submit()}
+      />
+    </FooterBar>
   );
 }

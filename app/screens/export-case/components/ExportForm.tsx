@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Card } from '../../../components/Card';
 import { PackageContents } from '../../../components/case-package/PackageContents';
 import { FormSection } from '../../../components/FormSection';
 import { Icon } from '../../../components/Icon';
 import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
-import { createStyles } from '../../../design/theme';
-import { RADIUS, SPACING } from '../../../design/tokens';
+import { SPACING } from '../../../design/tokens';
 import { useSizeClass } from '../../../design/useSizeClass';
 import type { CaseContents } from '../../../features/case-package/caseContents';
 import { t } from '../../../i18n';
@@ -27,7 +27,6 @@ interface ExportFormProps {
 }
 
 export function ExportForm({ caseId, contents, initialTranscriptId }: ExportFormProps): ReactNode {
-  const styles = useStyles();
   const { isCompact } = useSizeClass();
   const navigation = useAppNavigation();
   const options = useExportOptions(contents, initialTranscriptId);
@@ -71,15 +70,16 @@ export function ExportForm({ caseId, contents, initialTranscriptId }: ExportForm
               title={t('casePackage.export.annotated.title')}
               hint={t('casePackage.export.annotated.hint')}
             >
-              <ListRow
-                title={t('casePackage.export.annotated.action')}
-                subtitle={t('casePackage.export.annotated.description')}
-                leading={<IconTile icon="document-outline" />}
-                trailing={<Icon name="chevron-forward" size={18} color="textSecondary" />}
-                hasSeparator={false}
-                onPress={openAnnotatedReport}
-                style={styles.card}
-              />
+              <Card>
+                <ListRow
+                  title={t('casePackage.export.annotated.action')}
+                  subtitle={t('casePackage.export.annotated.description')}
+                  leading={<IconTile icon="document-outline" />}
+                  trailing={<Icon name="chevron-forward" size={18} color="textSecondary" />}
+                  hasSeparator={false}
+                  onPress={openAnnotatedReport}
+                />
+              </Card>
             </FormSection>
           )}
         </View>
@@ -89,7 +89,7 @@ export function ExportForm({ caseId, contents, initialTranscriptId }: ExportForm
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   content: {
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,
@@ -100,10 +100,4 @@ const useStyles = createStyles(({ colors }) => ({
   regularContent: { flexDirection: 'row', columnGap: SPACING.xl + SPACING.sm, padding: SPACING.xl },
   column: { gap: SPACING.xl },
   regularColumn: { flex: 1 },
-  card: {
-    overflow: 'hidden',
-    borderRadius: RADIUS.control,
-    borderWidth: 1,
-    borderColor: colors.border,
-  },
-}));
+});

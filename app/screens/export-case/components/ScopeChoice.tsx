@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ButtonGroup } from '../../../components/ButtonGroup';
 import { FormSection } from '../../../components/FormSection';
-import { ScopeTargetPicker } from '../../../components/ScopeSelector';
+import { TranscriptPicker } from '../../../components/TranscriptPicker';
 import type { Transcript } from '../../../data/core/entities';
 import { t } from '../../../i18n';
 
@@ -33,10 +33,10 @@ export function ScopeChoice({ transcripts, transcriptId, onChange }: ScopeChoice
         }
       />
       {transcriptId !== null && (
-        <ScopeTargetPicker
+        <TranscriptPicker
           transcripts={transcripts}
-          scope={{ kind: 'transcript', transcriptId }}
-          onChange={(scope) => scope.kind === 'transcript' && onChange(scope.transcriptId)}
+          transcriptId={transcriptId}
+          onChange={onChange}
         />
       )}
     </FormSection>

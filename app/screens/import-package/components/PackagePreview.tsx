@@ -4,8 +4,8 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { PackageContents } from '../../../components/case-package/PackageContents';
-import { PackageFooter } from '../../../components/case-package/PackageFooter';
 import { usePackageTask } from '../../../components/case-package/usePackageTask';
+import { FooterBar, FooterButton } from '../../../components/FooterBar';
 import { IconTile } from '../../../components/IconTile';
 import { Notice } from '../../../components/Notice';
 import { TextField } from '../../../components/TextField';
@@ -99,15 +99,15 @@ export function PackagePreview({
           </View>
         </View>
       )}
-      <PackageFooter
-        status={t('casePackage.import.status')}
-        errorMessage={errorMessage}
-        label={t('casePackage.import.submit')}
-        icon="download-outline"
-        disabled={isNameEmpty}
-        isPending={isPending}
-        onPress={() => submit()}
-      />
+      <FooterBar status={t('casePackage.import.status')} errorMessage={errorMessage}>
+        <FooterButton
+          label={t('casePackage.import.submit')}
+          icon="download-outline"
+          disabled={isNameEmpty}
+          isPending={isPending}
+          onPress={() => submit()}
+        />
+      </FooterBar>
     </>
   );
 }

@@ -1,11 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { Button } from '../../../components/Button';
-import { FooterBar } from '../../../components/FooterBar';
+import { FooterBar, FooterButton } from '../../../components/FooterBar';
 import { ProgressBar } from '../../../components/ProgressBar';
-import { SPACING } from '../../../design/tokens';
-import { useSizeClass } from '../../../design/useSizeClass';
 import {
   isReady,
   isRetryable,
@@ -39,7 +36,6 @@ function summarizeItems(items: readonly ImportItem[]): string {
 export function ImportFooter({ queue, onImport }: ImportFooterProps): ReactNode {
   const navigation = useAppNavigation();
   const { items, activity } = useStore(queue.store);
-  const buttonStyle = useSizeClass().isCompact ? styles.compactButton : styles.button;
 
   if (activity) {
     const { phase, completedCount, totalCount } = activity;
@@ -49,15 +45,12 @@ export function ImportFooter({ queue, onImport }: ImportFooterProps): ReactNode 
     });
     return (
       <View>
-        <View style={styles.progress}>
-          <ProgressBar label={status} fraction={completedCount / totalCount} />
-        </View>
+        <ProgressBar label={status} fraction={completedCount / totalCount} />
         <FooterBar status={status}>
-          <Button
+          <FooterButton
             label={t('common.cancel')}
             variant="secondary"
             onPress={() => queue.cancel()}
-            style={buttonStyle}
           />
         </FooterBar>
       </View>
@@ -79,20 +72,13 @@ export function ImportFooter({ queue, onImport }: ImportFooterProps): ReactNode 
   return (
     <FooterBar status={items.length > 1 ? summarizeItems(items) : undefined}>
       {items.filter(isRetryable).length > 1 && (
-        <Button
+        <FooterButton
           label={t('fileImport.retryAll')}
           variant="secondary"
           onPress={() => queue.retryItems()}
-          style={buttonStyle}
         />
       )}
-      <Button {...getMainAction()} style={buttonStyle} />
+      <FooterButton {...getMainAction()} />
     </FooterBar>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { minWidth: 140 },
-  compactButton: { flexGrow: 1 },
-  progress: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
-});

@@ -1,11 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { ButtonGroup } from '../../../components/ButtonGroup';
 import { ListMessage } from '../../../components/ListMessage';
-import { createStyles } from '../../../design/theme';
-import { SPACING } from '../../../design/tokens';
+import { ListToolbar } from '../../../components/ListToolbar';
 import { needsAttention, type ImportItem } from '../../../features/file-import/importItem';
 import type { ImportQueue } from '../../../features/file-import/ImportQueue';
 import { t } from '../../../i18n';
@@ -34,7 +32,6 @@ export function ImportItemList({
   isPressable = () => true,
   onPress,
 }: ImportItemListProps): ReactNode {
-  const styles = useStyles();
   const items = useStore(queue.store, (state) => state.items);
   const isLocked = useStore(queue.store, ({ activity }) => activity?.phase === 'importing');
   const [filter, setFilter] = useState<'all' | 'attention'>('all');
@@ -43,7 +40,7 @@ export function ImportItemList({
   return (
     <>
       {(hasFilter || filter !== 'all') && (
-        <View style={styles.filterBar}>
+        <ListToolbar>
           <ButtonGroup
             label={t('fileImport.filter.label')}
             options={[
@@ -56,7 +53,7 @@ export function ImportItemList({
             value={filter}
             onChange={setFilter}
           />
-        </View>
+        </ListToolbar>
       )}
       <FlashList
         key={filter}
@@ -81,12 +78,3 @@ export function ImportItemList({
     </>
   );
 }
-
-const useStyles = createStyles(({ colors }) => ({
-  filterBar: {
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.sm,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.border,
-  },
-}));

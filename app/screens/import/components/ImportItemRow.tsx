@@ -4,6 +4,7 @@ import { AppText } from '../../../components/AppText';
 import { IconButton } from '../../../components/IconButton';
 import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
+import { preventLineBreaks } from '../../../components/preventLineBreaks';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { useTheme } from '../../../design/theme';
 import { SPACING, TOUCH_TARGET } from '../../../design/tokens';
@@ -34,7 +35,7 @@ function getTitles(item: ImportItem): { title: string; subtitle?: string } {
     details.deponent.trim(),
     details.date && formatCalendarDate(details.date),
     details.volume && t('common.volume', { volume: details.volume }),
-    t('common.pageCount', { count: summary.pageCount }),
+    preventLineBreaks(t('common.pageCount', { count: summary.pageCount })),
   ];
   return { title: fileName, subtitle: facts.filter(Boolean).join(' · ') };
 }

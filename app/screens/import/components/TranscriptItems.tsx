@@ -1,13 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { Button } from '../../../components/Button';
-import { FooterBar } from '../../../components/FooterBar';
-import { Notice } from '../../../components/Notice';
+import { FooterBar, FooterButton, FooterError } from '../../../components/FooterBar';
 import { Sheet } from '../../../components/overlays/Sheet';
 import type { Transcript } from '../../../data/core/entities';
 import { createStyles } from '../../../design/theme';
-import { SPACING } from '../../../design/tokens';
 import { useSizeClass } from '../../../design/useSizeClass';
 import { findDuplicateItemIds, type ImportItem } from '../../../features/file-import/importItem';
 import type { ImportQueue } from '../../../features/file-import/ImportQueue';
@@ -46,7 +43,7 @@ export function TranscriptItems({ queue, transcripts }: TranscriptItemsProps): R
         onDismiss={close}
         footer={
           <FooterBar>
-            <Button label={t('common.done')} onPress={() => close()} style={styles.fill} />
+            <FooterButton label={t('common.done')} onPress={() => close()} />
           </FooterBar>
         }
       >
@@ -76,8 +73,8 @@ export function TranscriptItems({ queue, transcripts }: TranscriptItemsProps): R
             transcripts={transcripts}
           />
           {/* Without a list, no row shows why saving failed. */}
-          {!hasList && shownItem.status === 'valid' && shownItem.errorMessage !== null && (
-            <Notice tone="error" message={shownItem.errorMessage} style={styles.notice} />
+          {!hasList && shownItem.status === 'valid' && (
+            <FooterError message={shownItem.errorMessage} />
           )}
         </View>
       )}
@@ -88,6 +85,5 @@ export function TranscriptItems({ queue, transcripts }: TranscriptItemsProps): R
 const useStyles = createStyles(({ colors }) => ({
   columns: { flex: 1, flexDirection: 'row' },
   fill: { flex: 1 },
-  notice: { marginHorizontal: SPACING.lg, marginVertical: SPACING.sm },
   sideList: { width: '44%', maxWidth: 460, borderRightWidth: 1, borderRightColor: colors.border },
 }));

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { createStyles } from '../../../design/theme';
-import { RADIUS } from '../../../design/tokens';
+import { createStyles } from '../design/theme';
+import { RADIUS } from '../design/tokens';
 
-export function SettingsCard({ children }: { children: ReactNode }): ReactNode {
+/** A rounded frame around rows. */
+export function Card({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
   return <View style={styles.card}>{children}</View>;
 }
