@@ -8,6 +8,7 @@ import {
   setDatabaseMode,
   tapControl,
 } from '../browser/previewActions';
+import { captureLoadStates } from './captureLoadStates';
 import { captureScreenshot } from './captureScreenshot';
 
 const LONG_CASE_NAME =
@@ -27,13 +28,7 @@ async function exportPackage(page) {
 
 test('export an empty case', async ({ page }) => {
   await openNewCase(page);
-  await setDatabaseMode(page, 'failing');
-  await tapControl(page, /^Export/);
-  await captureScreenshot(page, 'export-case-error');
-  await setDatabaseMode(page, 'stalled');
-  await tapControl(page, 'Retry');
-  await captureScreenshot(page, 'export-case-loading');
-  await setDatabaseMode(page, 'normal');
+  await captureLoadStates(page, 'export-case', () => tapControl(page, /^Export/));
   await expect(page.getByText('Nothing to export yet')).toBeVisible();
   await captureScreenshot(page, 'export-case-empty');
 });

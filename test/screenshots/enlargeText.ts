@@ -4,6 +4,11 @@
  */
 export function enlargeText() {
   const SYSTEM_FONT_SCALE = 3.1;
+  // Every field is body text at the app's limit of 200%.
+  const INPUT_FONT_SIZE = 32;
+  for (const input of document.querySelectorAll('#root input, #root textarea')) {
+    input.style.fontSize = `${INPUT_FONT_SIZE}px`;
+  }
   for (const element of document.querySelectorAll('#root [dir]:not(input, textarea)')) {
     let fiber = element[Object.keys(element).find((key) => key.startsWith('__reactFiber'))];
     while (fiber && fiber.type?.displayName !== 'Text') fiber = fiber.return;

@@ -2,6 +2,7 @@ import { expect, test } from '@playwright/test';
 import { buildPdf, createUpload, openImport, pickDeviceFiles } from '../browser/importActions';
 import { openNewCase, openSampleCase, tapControl } from '../browser/previewActions';
 import { goToLine, openSampleTranscript } from '../browser/readerActions';
+import { captureLoadStates } from './captureLoadStates';
 import { captureScreenshot } from './captureScreenshot';
 
 const LONG_FILE_NAME =
@@ -11,11 +12,22 @@ function waitForPdfPage(page) {
   return expect(page.locator('canvas[data-rendered]').first()).toBeVisible();
 }
 
-test('no exhibits', async ({ page }) => {
+test('no exhibits, then many', async ({ page }) => {
   await openNewCase(page);
-  await tapControl(page, /^Exhibits/);
+  await captureLoadStates(page, 'exhibits', () => tapControl(page, /^Exhibits/));
   await expect(page.getByText('No exhibits yet')).toBeVisible();
   await captureScreenshot(page, 'exhibits-empty');
+
+  await tapControl(page, 'Import Exhibits');
+  const pdf = await buildPdf();
+  await pickDeviceFiles(
+    page,
+    Array.from({ length: 14 }, (_, index) => createUpload(`Ex ${index + 1} Invoice.pdf`, pdf)),
+  );
+  await tapControl(page, 'Import 14 Exhibits');
+  await tapControl(page, 'Dismiss');
+  await page.getByLabel('Filter exhibits').fill('Exhibit 1');
+  await captureScreenshot(page, 'exhibits-filtered');
 });
 
 test('import, list and viewer', async ({ page }) => {
@@ -45,7 +57,7 @@ test('import, list and viewer', async ({ page }) => {
   await tapControl(page, 'Rename');
   await captureScreenshot(page, 'exhibit-rename');
   await tapControl(page, 'Cancel');
-  await tapControl(page, /^Exhibit 7/);
+  await captureLoadStates(page, 'exhibit-viewer', () => tapControl(page, /^Exhibit 7/));
   await waitForPdfPage(page);
   await captureScreenshot(page, 'exhibit-viewer');
   await tapControl(page, 'More actions');
@@ -56,6 +68,12 @@ test('import, list and viewer', async ({ page }) => {
   await tapControl(page, /^Exhibit 9/);
   await expect(page.getByText('This PDF has a password')).toBeVisible();
   await captureScreenshot(page, 'exhibit-password');
+  await tapControl(page, 'Enter Password');
+  await page.getByLabel('Password', { exact: true }).fill('seal');
+  await captureScreenshot(page, 'exhibit-password-prompt');
+  await tapControl(page, 'Open');
+  await expect(page.getByText(/^That password didn’t/)).toBeVisible();
+  await captureScreenshot(page, 'exhibit-password-wrong');
   await tapControl(page, 'Back');
   await tapControl(page, /^Scan 0412/);
   await expect(page.getByText('This PDF can’t be opened')).toBeVisible();

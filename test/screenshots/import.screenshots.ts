@@ -88,6 +88,13 @@ test('300 transcripts', async ({ page }) => {
   await tapControl(page, 'Cancel');
   await expect(page.getByText(/imported · \d+ ready/)).toBeVisible();
   await captureScreenshot(page, 'import-canceled');
+
+  await tapControl(page, 'Back');
+  await tapControl(page, 'Leave');
+  await openImport(page, 'Exhibit');
+  await pickDeviceFiles(page, [createUpload('Ex 3.pdf', PDF_CONTENT)]);
+  await tapControl(page, /^Linked to/);
+  await captureScreenshot(page, 'exhibit-owner-many');
 });
 
 test('incoming file and transcript details', async ({ page }) => {
@@ -99,4 +106,10 @@ test('incoming file and transcript details', async ({ page }) => {
   await tapControl(page, /^Actions for Deposition of Jordan Doe/);
   await tapControl(page, 'Edit name, date and volume');
   await captureScreenshot(page, 'transcript-details');
+  await page
+    .getByRole('textbox', { name: 'Deponent' })
+    .fill('Jordan Alexander Doe-Featherstonehaugh, as corporate representative');
+  await setDatabaseMode(page, 'diskFull');
+  await tapControl(page, 'Save');
+  await captureScreenshot(page, 'transcript-details-failed');
 });
