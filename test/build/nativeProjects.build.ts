@@ -18,7 +18,7 @@ const readOutput = (filePath) => readFileSync(path.join(outputDirectory, filePat
 const readInfoPlist = () => plist.parse(readOutput('ios/Pageline/Info.plist'));
 const listPermissions = (xml) => xmlParser.parse(xml).manifest['uses-permission'] ?? [];
 
-beforeAll(() => {
+beforeAll(async () => {
   for (const name of ['app.json', 'package.json', 'assets', 'plugins']) {
     cpSync(path.join(PROJECT_DIRECTORY, name), path.join(outputDirectory, name), {
       recursive: true,
@@ -28,7 +28,7 @@ beforeAll(() => {
     path.join(PROJECT_DIRECTORY, 'node_modules'),
     path.join(outputDirectory, 'node_modules'),
   );
-  runExpo(outputDirectory, 'prebuild', '--no-install');
+  await runExpo(outputDirectory, 'prebuild', '--no-install');
 });
 
 afterAll(() => rmSync(outputDirectory, { recursive: true }));

@@ -1,13 +1,14 @@
 import { omit } from 'es-toolkit';
-import { execFileSync } from 'node:child_process';
+import { execFile } from 'node:child_process';
 import path from 'node:path';
+import { promisify } from 'node:util';
 
 export const PROJECT_DIRECTORY = path.join(__dirname, '../..');
 
-export function runExpo(workingDirectory, ...expoArguments) {
+export async function runExpo(workingDirectory, ...expoArguments) {
   // Under NODE_ENV=test, Babel would compile for Jest instead of for Hermes.
   const environment = omit(process.env, ['NODE_ENV', 'JEST_WORKER_ID']);
-  execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...expoArguments], {
+  await promisify(execFile)(process.execPath, [require.resolve('expo/bin/cli'), ...expoArguments], {
     cwd: workingDirectory,
     env: { ...environment, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   });
