@@ -46,6 +46,7 @@ const useStyles = createStyles(({ colors }) => ({
     minWidth: TOUCH_TARGET,
     maxWidth: '100%',
     justifyContent: 'center',
+    paddingVertical: 3,
   },
   chip: {
     minHeight: 34,
@@ -57,6 +58,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: 17,
     borderWidth: 1,
     borderColor: colors.border,
+    backgroundColor: colors.fill,
   },
   checkedChip: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
   label: { flexShrink: 1 },

@@ -52,6 +52,7 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: 'center',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
     borderRadius: RADIUS.control,
     borderWidth: 1,
     borderColor: colors.border,

@@ -6,6 +6,9 @@ import { t } from '../i18n';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Touchable, type TouchableProps } from './Touchable';
+import { useFontScale } from './useFontScale';
+
+const SUBTITLE_LINE_COUNT = 3;
 
 export interface ListRowProps extends Omit<TouchableProps, 'children'> {
   title: string;
@@ -48,6 +51,8 @@ export function ListRow({
   ...pressProps
 }: ListRowProps): ReactNode {
   const styles = useStyles();
+  // Larger text gets more lines, so that a row keeps the same words.
+  const fontScale = Math.max(useFontScale(), 1);
   const hasAccessory = Boolean(accessory ?? onShowActions);
   const contentStyle = [
     styles.content,
@@ -58,11 +63,19 @@ export function ListRow({
     <>
       {leading}
       <View style={styles.texts}>
-        <AppText isSemibold={isSemibold} color={titleColor} numberOfLines={titleLineCount}>
+        <AppText
+          isSemibold={isSemibold}
+          color={titleColor}
+          numberOfLines={Math.round(titleLineCount * fontScale)}
+        >
           {title}
         </AppText>
         {subtitle !== undefined && (
-          <AppText variant="secondary" color="textSecondary" numberOfLines={3}>
+          <AppText
+            variant="secondary"
+            color="textSecondary"
+            numberOfLines={Math.round(SUBTITLE_LINE_COUNT * fontScale)}
+          >
             {subtitle}
           </AppText>
         )}

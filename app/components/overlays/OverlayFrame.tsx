@@ -23,7 +23,7 @@ interface OverlayFrameProps {
   dismissesOnOutsideTap: boolean;
   containerStyle: StyleProp<ViewStyle>;
   cardStyle: StyleProp<ViewStyle>;
-  /** The gap before the card. It shrinks first when the card or the keyboard needs the room. */
+  /** The gap before the card. It shrinks first when the card needs the room. */
   offset?: number;
   children: ReactNode;
 }

@@ -28,6 +28,7 @@ interface SheetProps {
    * that scrolls itself; `full` is also wide.
    */
   size?: 'content' | 'tall' | 'full';
+  /** Only a `content` sheet becomes a popover: a list with a filter needs the room above the keyboard. */
   anchor?: Anchor;
   /** Card width in points at regular width. */
   width?: number;
@@ -53,7 +54,10 @@ export function Sheet({
   footer,
   children,
 }: SheetProps): ReactNode {
-  const { containerStyle, cardStyle, offset } = useSheetLayout(width, anchor);
+  const { containerStyle, cardStyle, offset } = useSheetLayout(
+    width,
+    size === 'content' ? anchor : undefined,
+  );
   return (
     <OverlayFrame
       label={title}

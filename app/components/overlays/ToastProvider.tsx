@@ -11,11 +11,14 @@ import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { Touchable } from '../Touchable';
+import { useFontScale } from '../useFontScale';
 
 const SHORT_DURATION_MS = 3500;
 const LONG_DURATION_MS = 9000;
 /** Clears a screen's bottom bar, with its status line. */
 const BOTTOM_OFFSET = 100;
+/** How much that bar grows with the largest text. */
+const MAX_OFFSET_SCALE = 1.4;
 
 interface Toast {
   message: string;
@@ -25,7 +28,7 @@ interface Toast {
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const marginBottom = useSafeAreaInsets().bottom + BOTTOM_OFFSET * useFontScale(MAX_OFFSET_SCALE);
   const [toast, setToast] = useState<Toast | null>(null);
 
   const controls = useMemo<ToastControls>(
@@ -65,7 +68,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
         style={[StyleSheet.absoluteFill, styles.layer]}
       >
         {toast && (
-          <View style={[styles.toast, { marginBottom: insets.bottom + BOTTOM_OFFSET }]}>
+          <View style={[styles.toast, { marginBottom }]}>
             {toast.isError && <Icon name="alert-circle" size={20} color="inverseText" />}
             <AppText
               color="inverseText"

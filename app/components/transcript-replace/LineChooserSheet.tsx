@@ -24,6 +24,7 @@ import { IconButton } from '../IconButton';
 import { Sheet } from '../overlays/Sheet';
 import { SearchField } from '../SearchField';
 import { FieldError } from '../TextField';
+import { useHasFewRows } from '../useHasFewRows';
 import { Excerpt } from './Excerpt';
 import { LineRow } from './LineRow';
 
@@ -49,6 +50,7 @@ export function LineChooserSheet({
 }: LineChooserSheetProps): ReactNode {
   const styles = useStyles();
   const { isShort } = useSizeClass();
+  const excerptLineCount = useHasFewRows() ? 2 : 4;
   const { oldWords, newWords } = alignment;
   const listRef = useRef<FlashListRef<PositionedLine>>(null);
   const likelyPosition = match.range?.start ?? alignment.mapPosition(annotation.range.start);
@@ -126,7 +128,7 @@ export function LineChooserSheet({
           })}
           parts={oldParts}
           change="removed"
-          numberOfLines={isShort ? 1 : 4}
+          numberOfLines={isShort ? 1 : excerptLineCount}
           style={isShort && styles.fill}
         />
         <View style={isShort && styles.fill}>

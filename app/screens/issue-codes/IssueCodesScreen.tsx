@@ -2,14 +2,18 @@ import type { ReactNode } from 'react';
 import { Header } from '../../components/Header';
 import { IssueCodesPanel } from '../../components/issue-codes/IssueCodesPanel';
 import { Screen } from '../../components/Screen';
+import { getCase } from '../../data/repositories/caseRepository';
+import { useQuery } from '../../hooks/useQuery';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function IssueCodesScreen({ route }: ScreenProps<'IssueCodes'>): ReactNode {
+  const { caseId } = route.params;
+  const caseName = useQuery(getCase, caseId).value?.name;
   return (
     <Screen>
-      <Header title={t('issueCodes.title')} />
-      <IssueCodesPanel caseId={route.params.caseId} />
+      <Header title={t('issueCodes.title')} subtitle={caseName} />
+      <IssueCodesPanel caseId={caseId} />
     </Screen>
   );
 }

@@ -16,7 +16,7 @@ interface DisclosureChoiceProps {
   onChange: (disclosure: Disclosure) => void;
 }
 
-/** Not ChoiceRows, because a row shortens its description when the text is large. */
+/** Not ChoiceRows, because a row can shorten its description. */
 export function DisclosureChoice({ value, onChange }: DisclosureChoiceProps): ReactNode {
   const styles = useStyles();
   const title = t('casePackage.export.disclosure.title');

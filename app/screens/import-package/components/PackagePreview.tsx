@@ -8,6 +8,7 @@ import { usePackageTask } from '../../../components/case-package/usePackageTask'
 import { FooterBar, FooterButton } from '../../../components/FooterBar';
 import { IconTile } from '../../../components/IconTile';
 import { Notice } from '../../../components/Notice';
+import { preventLineBreaks } from '../../../components/preventLineBreaks';
 import { TextField } from '../../../components/TextField';
 import { MAX_CASE_NAME_LENGTH } from '../../../data/core/entities';
 import { createStyles } from '../../../design/theme';
@@ -63,7 +64,7 @@ export function PackagePreview({
           <AppText variant="secondary" color="textSecondary">
             {t('casePackage.import.origin', {
               date: format(parseISO(manifest.exportedAt), 'MMM d, yyyy'),
-              size: formatFileSize(fileSize),
+              size: preventLineBreaks(formatFileSize(fileSize)),
             })}
           </AppText>
         </View>
