@@ -1,7 +1,7 @@
 import { cpSync } from 'node:fs';
 import path from 'node:path';
 import { createNodeDataServices } from '../../../dev/node/nodeDataServices';
-import { expectIntegrity } from '../../../test/faults/describeStoredData';
+import { expectIntegrity } from '../../../test/faults/expectIntegrity';
 import { parseRange } from '../../../test/helpers/fixtures';
 import { createTemporaryDirectory, createTestData } from '../../../test/helpers/testData';
 import { loadCaseOverview } from '../../features/cases/loadCaseOverview';
