@@ -1,26 +1,31 @@
 import { chunk } from 'es-toolkit';
 import type { SqlValue } from '../../platform/sqlDatabase';
+import { forEachInBatches } from '../core/forEachInBatches';
 import { createYieldPoint } from '../core/progress';
 import type { SqlTransaction } from './Database';
 
 const ROWS_PER_STATEMENT = 250;
+// A row can be a whole transcript page.
+const ROWS_PER_YIELD = 25;
+
+type Row = Record<string, SqlValue | undefined>;
 
 /** Inserts many rows per statement, since each statement costs three native calls. */
 export async function insertRows<Item>(
   transaction: SqlTransaction,
   table: string,
   items: readonly Item[],
-  toRow: (item: Item) => Record<string, SqlValue | undefined>,
+  toRow: (item: Item) => Row,
 ): Promise<void> {
   const yieldIfDue = createYieldPoint();
   for (const batch of chunk(items, ROWS_PER_STATEMENT)) {
-    const rows = batch.map(toRow);
+    const rows: Row[] = [];
+    await forEachInBatches(batch, ROWS_PER_YIELD, yieldIfDue, (item) => rows.push(toRow(item)));
     const columns = Object.keys(rows[0] ?? {});
     const placeholders = `(${columns.map(() => '?').join(',')})`;
     await transaction.run(
       `INSERT INTO ${table} (${columns.join(',')}) VALUES ${rows.map(() => placeholders).join(',')}`,
       rows.flatMap((row) => Object.values(row).map((value) => value ?? null)),
     );
-    await yieldIfDue();
   }
 }

@@ -16,7 +16,7 @@ export const CHUNK_ID_STRIDE = 2 ** 20;
 // FTS5 cannot seek by a rowid that is bound as REAL.
 export const ROWID_RANGE = 'rowid BETWEEN CAST(? AS INTEGER) AND CAST(? AS INTEGER)';
 
-const CHUNKS_PER_TOKEN_BATCH = 500;
+const CHUNKS_PER_TOKEN_BATCH = 250;
 
 export interface TranscriptLocator {
   caseId: string;

@@ -52,6 +52,15 @@ export async function listTranscripts(
     .sort(compareTranscripts);
 }
 
+/** Lists each spelling of a deponent once, in import order. */
+export async function listDeponents(sql: SqlReader, caseId: string): Promise<string[]> {
+  const rows = await sql.getAll<{ deponent: string }>(
+    'SELECT deponent FROM transcripts WHERE case_id = ? GROUP BY deponent ORDER BY min(key)',
+    [caseId],
+  );
+  return rows.map(({ deponent }) => deponent);
+}
+
 export async function getTranscript(sql: SqlReader, transcriptId: string): Promise<Transcript> {
   const row = await sql.getFirst<TranscriptRow>(
     `SELECT * FROM (

@@ -2,7 +2,7 @@ import { uniqBy } from 'es-toolkit';
 import type { TranscriptDetails } from '../../data/core/entities';
 import { compareNames, getNameKey, getWitnessKey } from '../../data/core/names';
 import type { SqlReader } from '../../data/database/Database';
-import { listTranscripts } from '../../data/repositories/transcriptRepository';
+import { listDeponents } from '../../data/repositories/transcriptRepository';
 import { t } from '../../i18n';
 
 const MAX_SUGGESTION_COUNT = 4;
@@ -15,8 +15,9 @@ export async function getWitnessSpelling(
   caseId: string,
   deponent: string,
 ): Promise<string> {
-  const [transcript] = await listTranscripts(sql, caseId, { kind: 'witness', deponent });
-  return transcript?.deponent ?? deponent;
+  const witnessKey = getWitnessKey(deponent);
+  const knownNames = await listDeponents(sql, caseId);
+  return knownNames.find((name) => getWitnessKey(name) === witnessKey) ?? deponent;
 }
 
 function getNameWords(name: string): string[] {
