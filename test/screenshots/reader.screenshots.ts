@@ -3,16 +3,22 @@ import { openSampleCase, setDatabaseMode, tapControl } from '../browser/previewA
 import {
   getLine,
   getPositionButton,
+  getSelectionBar,
   goToLine,
   openSampleTranscript,
   openTool,
   startTouch,
   tapLine,
 } from '../browser/readerActions';
+import { leavePreview } from '../browser/reportActions';
+import { captureLoadStates } from './captureLoadStates';
 import { captureScreenshot } from './captureScreenshot';
+import { openCaseWithLongNames } from './openCaseWithLongNames';
 
 const LONG_NOTE =
   'Compare with the March 4 inspection report and with Lindqvist’s call log. If both are right, Acme knew eleven days before it says it did, and the notice was late under section 9.2.';
+
+const LONG_CODE_NAME = 'Knowledge of the seal defect before the September recall';
 
 const isSidebarSheet = (page) => page.viewportSize().width < 1000;
 
@@ -106,14 +112,7 @@ test('search and exhibits', async ({ page }) => {
 
 test('text settings, loading and failure', async ({ page }) => {
   await openSampleCase(page);
-  await setDatabaseMode(page, 'failing');
-  await tapControl(page, /^Deposition of Priya Raman/);
-  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
-  await captureScreenshot(page, 'reader-error');
-  await setDatabaseMode(page, 'stalled');
-  await tapControl(page, 'Retry');
-  await captureScreenshot(page, 'reader-loading');
-  await setDatabaseMode(page, 'normal');
+  await captureLoadStates(page, 'reader', () => tapControl(page, /^Deposition of Priya Raman/));
   await expect(getPositionButton(page)).toBeVisible();
   await captureScreenshot(page, 'reader-start');
   await goToLine(page, '5:4');
@@ -123,4 +122,55 @@ test('text settings, loading and failure', async ({ page }) => {
   for (let stepCount = 0; stepCount < 9; stepCount += 1) await tapControl(page, 'Larger text');
   await tapControl(page, 'Close');
   await captureScreenshot(page, 'reader-large-text');
+});
+
+test('a new transcript, and long names', async ({ page }) => {
+  await openCaseWithLongNames(page);
+  await tapControl(page, /^Deposition of/);
+  await goToLine(page, '112:10');
+  await tapControl(page, 'Stay here');
+  if (isSidebarSheet(page)) await openTool(page, 'Designations and notes');
+  await captureScreenshot(page, 'reader-sidebar-no-designations');
+  await tapControl(page, 'Codes', 'radio');
+  await captureScreenshot(page, 'reader-sidebar-no-codes');
+  await tapControl(page, 'Designations', 'radio');
+  if (isSidebarSheet(page)) await tapControl(page, 'Close');
+
+  for (const citation of ['112:10', '112:12']) await tapLine(page, citation);
+  await captureScreenshot(page, 'reader-selection-long-citation');
+  await tapControl(page, 'Designate');
+  await tapControl(page, /^New issue code/);
+  await page.getByLabel('Name', { exact: true }).fill(LONG_CODE_NAME);
+  await tapControl(page, 'Create');
+  await expect(getSelectionBar(page)).toBeHidden();
+  await tapLine(page, '112:11', { isOnText: true });
+  await captureScreenshot(page, 'reader-popover-long-names');
+  await tapControl(page, 'Close');
+  if (isSidebarSheet(page)) await openTool(page, 'Designations and notes');
+  await captureScreenshot(page, 'reader-sidebar-long-names');
+  if (isSidebarSheet(page)) await tapControl(page, 'Close');
+
+  await tapControl(page, 'Search this transcript');
+  await setDatabaseMode(page, 'failing');
+  await page.getByLabel('Find in transcript').fill('e');
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await captureScreenshot(page, 'reader-search-error');
+  await setDatabaseMode(page, 'normal');
+  await tapControl(page, 'Retry');
+  await expect(page.getByText(/^Only the first 5,000/)).toBeVisible();
+  await captureScreenshot(page, 'reader-search-capped');
+
+  await tapControl(page, 'More actions');
+  await tapControl(page, 'Reports');
+  await tapControl(page, /^Issue codes:/);
+  await tapControl(page, LONG_CODE_NAME, 'checkbox');
+  await tapControl(page, 'Done');
+  await tapControl(page, 'TXT', 'radio');
+  await captureScreenshot(page, 'reports-form-long-names');
+  await tapControl(page, 'Generate');
+  await tapControl(page, 'Save');
+  await tapControl(page, 'Dismiss');
+  await leavePreview(page);
+  await tapControl(page, 'Saved (1)', 'radio');
+  await captureScreenshot(page, 'reports-saved-long-names');
 });

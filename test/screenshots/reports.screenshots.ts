@@ -1,10 +1,5 @@
 import { expect, test } from '@playwright/test';
-import {
-  openNewCase,
-  openSampleCase,
-  setDatabaseMode,
-  tapControl,
-} from '../browser/previewActions';
+import { openNewCase, openSampleCase, tapControl } from '../browser/previewActions';
 import {
   getLine,
   getListBox,
@@ -15,17 +10,12 @@ import {
   tapLine,
 } from '../browser/readerActions';
 import { generatePdfPreview, leavePreview, waitForPdfPreview } from '../browser/reportActions';
+import { captureLoadStates } from './captureLoadStates';
 import { captureScreenshot } from './captureScreenshot';
 
 test('reports of an empty case', async ({ page }) => {
   await openNewCase(page);
-  await setDatabaseMode(page, 'failing');
-  await tapControl(page, /^Reports/);
-  await captureScreenshot(page, 'reports-error');
-  await setDatabaseMode(page, 'stalled');
-  await tapControl(page, 'Retry');
-  await captureScreenshot(page, 'reports-loading');
-  await setDatabaseMode(page, 'normal');
+  await captureLoadStates(page, 'reports', () => tapControl(page, /^Reports/));
   await expect(page.getByText('Nothing to report')).toBeVisible();
   await captureScreenshot(page, 'reports-empty');
   await tapControl(page, 'Saved', 'radio');
@@ -82,6 +72,9 @@ test('filter, progress, failure and nothing to report', async ({ page }) => {
   await failPrinting();
   await expect(page.getByText(/didn’t work/)).toBeVisible();
   await captureScreenshot(page, 'reports-failed');
+  // Without a preview pane, the failure is a toast.
+  if (await page.getByRole('button', { name: 'Dismiss' }).isVisible())
+    await tapControl(page, 'Dismiss');
 
   await tapControl(page, 'Witness', 'radio');
   await page.getByRole('combobox', { name: 'Witness' }).selectOption('Priya Raman');
@@ -120,7 +113,7 @@ test('report from search results', async ({ page }) => {
   await tapControl(page, 'Search this case');
   await page.getByLabel('Search testimony').fill('written notice');
   await expect(page.getByText('7 matches')).toBeVisible();
-  await tapControl(page, 'Report from results');
+  await captureLoadStates(page, 'report-preview', () => tapControl(page, 'Report from results'));
   await waitForPdfPreview(page);
   await captureScreenshot(page, 'report-search-results');
 });

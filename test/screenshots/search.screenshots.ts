@@ -1,15 +1,13 @@
 import { expect, test } from '@playwright/test';
-import { generateTranscript } from '../../bench/corpus/generateTranscript';
-import { createUpload, pickDeviceFiles } from '../browser/importActions';
 import {
   openNewCase,
   openSampleCase,
   setDatabaseMode,
   tapControl,
 } from '../browser/previewActions';
+import { captureLoadStates } from './captureLoadStates';
 import { captureScreenshot } from './captureScreenshot';
-
-const LONG_NAME = 'MAXIMILIANA FEATHERSTONEHAUGH-OYELARAN DE LA MONTAGNE';
+import { openCaseWithLongNames } from './openCaseWithLongNames';
 
 async function captureQuery(page, query, expectedText, name) {
   await page.getByLabel('Search testimony').fill(query);
@@ -55,7 +53,7 @@ test('search', async ({ page }) => {
 
   await tapControl(page, 'Transcript', 'radio');
   await tapControl(page, 'Clear');
-  await tapControl(page, 'Word index');
+  await captureLoadStates(page, 'word-index', () => tapControl(page, 'Word index'));
   await expect(page.getByRole('heading', { name: 'A', exact: true })).toBeVisible();
   await captureScreenshot(page, 'word-index');
   await page.getByLabel('Filter words').fill('zeppelin');
@@ -63,17 +61,17 @@ test('search', async ({ page }) => {
   await captureScreenshot(page, 'word-index-no-matches');
 });
 
-test('search in an empty and in a large case', async ({ page }) => {
+test('search in an empty case', async ({ page }) => {
   await openNewCase(page);
   await tapControl(page, 'Search this case');
   await expect(page.getByText('Nothing to search yet')).toBeVisible();
   await captureScreenshot(page, 'search-no-transcripts');
+});
 
-  const { sourceBytes } = generateTranscript(0, 300);
-  const text = new TextDecoder().decode(sourceBytes).replace(/(?<=DEPOSITION OF ).*/, LONG_NAME);
-  await tapControl(page, 'Import Transcript');
-  await pickDeviceFiles(page, createUpload('long.txt', text));
-  await tapControl(page, 'Import Transcript');
+test('search in a large case with long names', async ({ page }) => {
+  await openCaseWithLongNames(page);
+  await tapControl(page, 'Search this case');
+  await tapControl(page, 'Witness', 'radio');
   await expect(page.getByText('notice /10 defect')).toBeVisible();
   await captureQuery(page, 'e', 'First 5,000 matches', 'search-capped');
   await tapControl(page, 'Code all hits');

@@ -1,6 +1,7 @@
 import { expect, test } from '@playwright/test';
 import { openSampleCase, setDatabaseMode, tapControl } from '../browser/previewActions';
 import { openTrialSet, SERVED_LIST } from '../browser/trialActions';
+import { captureLoadStates } from './captureLoadStates';
 import { captureScreenshot } from './captureScreenshot';
 
 const LONG_SET_NAME = 'Third-party defendant’s conditional counter-designations';
@@ -15,6 +16,9 @@ test('trial set and review', async ({ page }) => {
   await tapControl(page, /^Incomplete/, 'radio');
   await captureScreenshot(page, 'trial-set-incomplete');
   await tapControl(page, /^All/, 'radio');
+  await tapControl(page, 'Actions for 7:20–8:1');
+  await captureScreenshot(page, 'trial-set-actions');
+  await tapControl(page, 'Close');
 
   await tapControl(page, /^23:14/);
   await expect(page.getByRole('checkbox', { name: /^23:14,/ })).toBeInViewport();
@@ -65,6 +69,8 @@ test('list import', async ({ page }) => {
   await captureScreenshot(page, 'trial-import-confirm');
   await tapControl(page, 'Import the rest');
   await expect(page.getByText(/^Imported/)).toBeVisible();
+  await captureScreenshot(page, 'trial-set-imported');
+  await tapControl(page, 'Dismiss');
   await tapControl(page, /^Incomplete \([1-9]/, 'radio');
   await captureScreenshot(page, 'trial-set-fixes');
   await tapControl(page, 'Review');
@@ -92,18 +98,14 @@ test('trial exports', async ({ page }) => {
 
 test('empty, loading and error states of a set with long names', async ({ page }) => {
   await openSampleCase(page);
-  await openTrialSet(page);
-  await setDatabaseMode(page, 'failing');
-  await tapControl(page, 'Export');
-  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
-  await captureScreenshot(page, 'trial-export-error');
-  await setDatabaseMode(page, 'stalled');
-  await tapControl(page, 'Retry');
-  await captureScreenshot(page, 'trial-export-loading');
-  await setDatabaseMode(page, 'normal');
+  await tapControl(page, /^Issue Codes/i);
+  await tapControl(page, 'Actions for Plaintiff’s designations');
+  await captureLoadStates(page, 'trial-set', () => tapControl(page, 'Review and export this set'));
+  await captureLoadStates(page, 'trial-export', () => tapControl(page, 'Export'));
   await tapControl(page, 'Back');
-
-  await tapControl(page, 'Review');
+  await captureLoadStates(page, 'trial-import-target', () => tapControl(page, 'Import a list'));
+  await tapControl(page, 'Back');
+  await captureLoadStates(page, 'trial-review', () => tapControl(page, 'Review'));
   await tapControl(page, 'Type a range');
   await tapControl(page, /^New issue code/);
   await page.getByLabel('Name', { exact: true }).fill(LONG_SET_NAME);
