@@ -1,5 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { StyleSheet } from 'react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AppState, StyleSheet } from 'react-native';
 import { addTranscript, buildPages } from './fixtures';
 import {
   createDeviceWithCase,
@@ -70,4 +70,12 @@ export function scrollToLine(citation) {
     fireEvent.scroll(list, { nativeEvent: { contentOffset: { x: 0, y: getLineTop(citation) } } });
     expect(screen.getByTestId('reading-position')).toHaveTextContent(new RegExp(`^${citation} of`));
   });
+}
+
+export function moveAppToBackground() {
+  return act(async () =>
+    AppState.addEventListener.mock.calls.forEach(
+      ([event, listener]) => event === 'change' && listener('background'),
+    ),
+  );
 }

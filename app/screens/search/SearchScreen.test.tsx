@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 import {
   addIssueCode,
   addTranscript,
@@ -96,6 +97,17 @@ test('says that a result is capped, and again before coding', async () => {
   await screen.findByText(/^Only the first 5,000 matches are shown/);
   await pressControl('Code all hits');
   expect(await screen.findByText('There are more matches')).toBeOnTheScreen();
+});
+
+test('on a phone, the actions give their room to the hits while the keyboard is open', async () => {
+  await searchNotice();
+
+  act(() =>
+    DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { screenY: 500, height: 344 } }),
+  );
+  expect(screen.queryByText('Code all hits')).toBeNull();
+  act(() => DeviceEventEmitter.emit('keyboardDidHide'));
+  expect(screen.getByText('Code all hits')).toBeOnTheScreen();
 });
 
 test('explains a query that it cannot run', async () => {
