@@ -6,7 +6,9 @@ import { ColorDot } from './ColorDot';
 import { Icon, type IconName } from './Icon';
 import { useFontScale } from './useFontScale';
 
-type DetailLineProps = { text: string } & (
+const COLLAPSED_LINE_COUNT = 4;
+
+type DetailLineProps = { text: string; isExpanded?: boolean } & (
   { icon: IconName; color: ColorName } | { dotColor: string }
 );
 
@@ -22,7 +24,11 @@ export function DetailLine(props: DetailLineProps): ReactNode {
           <ColorDot color={props.dotColor} size={10} />
         )}
       </View>
-      <AppText variant="secondary" numberOfLines={4} style={styles.text}>
+      <AppText
+        variant="secondary"
+        numberOfLines={props.isExpanded ? undefined : COLLAPSED_LINE_COUNT}
+        style={styles.text}
+      >
         {props.text}
       </AppText>
     </View>

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { createStyles } from '../../design/theme';
-import { SPACING } from '../../design/tokens';
+import { StyleSheet } from 'react-native';
 import { t } from '../../i18n';
 import { ButtonGroup, type Option } from '../ButtonGroup';
+import { ListToolbar } from '../ListToolbar';
 
 interface FilterBarProps<Value> {
   /** A count follows its label, unless it is null. */
@@ -18,13 +17,12 @@ export function FilterBar<Value extends string>({
   value,
   onChange,
 }: FilterBarProps<Value>): ReactNode {
-  const styles = useStyles();
   const countedOptions = options.map(({ label, count, ...option }) => ({
     ...option,
     label: count === null ? label : t('trial.labelWithCount', { label, total: count }),
   }));
   return (
-    <View style={styles.bar}>
+    <ListToolbar>
       <ButtonGroup
         label={t('trial.set.filterLabel')}
         options={countedOptions}
@@ -32,16 +30,8 @@ export function FilterBar<Value extends string>({
         onChange={onChange}
         style={styles.group}
       />
-    </View>
+    </ListToolbar>
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
-  bar: {
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.sm,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.border,
-  },
-  group: { maxWidth: 440 },
-}));
+const styles = StyleSheet.create({ group: { maxWidth: 440 } });

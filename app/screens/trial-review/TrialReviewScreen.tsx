@@ -1,7 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { Button } from '../../components/Button';
-import { FooterBar } from '../../components/FooterBar';
+import { FooterBar, FooterButton } from '../../components/FooterBar';
 import { Header } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
 import { QueryView } from '../../components/QueryView';
@@ -33,19 +31,17 @@ export function TrialReviewScreen({ navigation, route }: ScreenProps<'TrialRevie
 
   const stepper = (
     <FooterBar>
-      <Button
+      <FooterButton
         variant="secondary"
         icon="arrow-up"
         label={t('trial.review.previous')}
         disabled={index === 0}
         onPress={() => moveBy(-1)}
-        style={styles.step}
       />
-      <Button
+      <FooterButton
         icon={isLast ? 'checkmark' : 'arrow-down'}
         label={isLast ? t('common.done') : t('trial.review.next')}
         onPress={() => (isLast ? navigation.goBack() : moveBy(1))}
-        style={styles.step}
       />
     </FooterBar>
   );
@@ -87,5 +83,3 @@ export function TrialReviewScreen({ navigation, route }: ScreenProps<'TrialRevie
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ step: { flexGrow: 1, minWidth: 132 } });

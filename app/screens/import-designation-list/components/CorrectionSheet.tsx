@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { Button } from '../../../components/Button';
-import { FooterBar } from '../../../components/FooterBar';
+import { FooterBar, FooterButton } from '../../../components/FooterBar';
 import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
 import { Notice } from '../../../components/Notice';
 import { Sheet } from '../../../components/overlays/Sheet';
+import { useGuardedDismiss } from '../../../components/overlays/useGuardedDismiss';
 import { TextField } from '../../../components/TextField';
 import { RangeExcerpt } from '../../../components/trial/RangeExcerpt';
 import { formatCitation, type LineRange } from '../../../data/core/lineRange';
@@ -93,6 +93,7 @@ export function CorrectionSheet({ row, allRows, onClose }: CorrectionSheetProps)
   );
   const initialText = formatRanges(currentRanges) || entry.text;
   const [text, setText] = useState(initialText);
+  const dismiss = useGuardedDismiss(text !== initialText, onClose);
   const { submit, errorMessage, clearError } = useSubmit(async () =>
     onClose({ [entry.id]: parseTypedRanges(text, await getOutline(database, transcriptId)) }),
   );
@@ -101,17 +102,15 @@ export function CorrectionSheet({ row, allRows, onClose }: CorrectionSheetProps)
     <Sheet
       title={t('trial.import.row', { rowNumber: entry.rowNumber })}
       subtitle={t('trial.import.asServed', { text: entry.text })}
-      onDismiss={onClose}
-      dismissesOnOutsideTap={text === initialText}
+      onDismiss={dismiss}
       footer={
         <FooterBar>
-          <Button
+          <FooterButton
             variant="secondary"
             label={t('trial.import.leaveOut')}
             onPress={() => onClose({ [entry.id]: [] })}
-            style={styles.button}
           />
-          <Button label={t('common.save')} onPress={() => submit()} style={styles.button} />
+          <FooterButton label={t('common.save')} onPress={() => submit()} />
         </FooterBar>
       }
     >
@@ -144,5 +143,4 @@ export function CorrectionSheet({ row, allRows, onClose }: CorrectionSheetProps)
 const styles = StyleSheet.create({
   notice: { marginHorizontal: SPACING.lg, marginBottom: SPACING.xs },
   field: { padding: SPACING.lg, paddingTop: SPACING.md },
-  button: { flexGrow: 1, minWidth: 120 },
 });

@@ -1,11 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { Button } from '../../../components/Button';
-import { FooterBar } from '../../../components/FooterBar';
+import { FooterBar, FooterButton } from '../../../components/FooterBar';
 import { FormScrollView } from '../../../components/FormScrollView';
 import { FormSection } from '../../../components/FormSection';
-import { Notice } from '../../../components/Notice';
 import { useDialogs } from '../../../components/overlays/useDialogs';
 import { TextField } from '../../../components/TextField';
 import type { Transcript } from '../../../data/core/entities';
@@ -64,11 +62,9 @@ export function ListInput({
     if (file) await parseList(await readListFile(data, file));
   });
 
-  const buttonStyle = isCompact && styles.compactButton;
   return (
     <>
       <FormScrollView>
-        {errorMessage && <Notice tone="error" message={errorMessage} />}
         <TextField
           label={t('trial.import.listLabel')}
           placeholder={t('trial.import.listPlaceholder')}
@@ -93,19 +89,17 @@ export function ListInput({
           </View>
         </FormSection>
       </FormScrollView>
-      <FooterBar>
-        <Button
+      <FooterBar errorMessage={errorMessage}>
+        <FooterButton
           variant="secondary"
           icon="document-outline"
           label={t('trial.import.chooseFile')}
           onPress={() => submit('file')}
-          style={buttonStyle}
         />
-        <Button
+        <FooterButton
           label={t('trial.import.preview')}
           disabled={text.trim() === ''}
           onPress={() => submit('text')}
-          style={buttonStyle}
         />
       </FooterBar>
     </>
@@ -125,5 +119,4 @@ const useStyles = createStyles(({ colors }) => ({
     overflow: 'hidden',
     backgroundColor: colors.fill,
   },
-  compactButton: { flexGrow: 1 },
 }));

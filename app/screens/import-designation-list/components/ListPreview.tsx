@@ -1,10 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { Button } from '../../../components/Button';
-import { FooterBar } from '../../../components/FooterBar';
+import { FooterBar, FooterButton } from '../../../components/FooterBar';
 import { useDialogs } from '../../../components/overlays/useDialogs';
 import { QueryView } from '../../../components/QueryView';
-import { useSizeClass } from '../../../design/useSizeClass';
 import type { ImportPreview } from '../../../features/trial-designations/list-import/buildImportPreview';
 import { importDesignationList } from '../../../features/trial-designations/list-import/importDesignationList';
 import type { ImportTarget } from '../../../features/trial-designations/list-import/loadImportTarget';
@@ -43,7 +40,6 @@ export function ListPreview({
   onImported,
 }: ListPreviewProps): ReactNode {
   const data = useData();
-  const { isCompact } = useSizeClass();
   const { confirm, confirmDiscard, runWithProgress } = useDialogs();
   const { showToast } = useToast();
   const state = useImportPreview(target, list);
@@ -71,7 +67,6 @@ export function ListPreview({
     onImported();
   });
 
-  const buttonStyle = isCompact && styles.compactButton;
   return (
     <QueryView query={state.query}>
       {(preview) => (
@@ -83,17 +78,15 @@ export function ListPreview({
             state={state}
           />
           <FooterBar status={formatStatus(preview)}>
-            <Button
+            <FooterButton
               variant="secondary"
               label={t('trial.import.changeList')}
               onPress={() => changeList()}
-              style={buttonStyle}
             />
-            <Button
+            <FooterButton
               label={t('trial.import.importRanges', { count: preview.rowCountByStatus.new })}
               disabled={!state.isCurrent || preview.rowCountByStatus.new === 0}
               onPress={() => importList(preview)}
-              style={buttonStyle}
             />
           </FooterBar>
         </>
@@ -101,5 +94,3 @@ export function ListPreview({
     </QueryView>
   );
 }
-
-const styles = StyleSheet.create({ compactButton: { flexGrow: 1 } });

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
+import { DetailLine } from '../../../components/DetailLine';
 import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
 import { Sheet, type Anchor } from '../../../components/overlays/Sheet';
@@ -89,7 +90,12 @@ function AnnotationItem({
         {!designation && <ToolRow tools={tools} />}
       </View>
       <View style={styles.details}>
-        {noteText !== null && <AppText variant="secondary">{noteText}</AppText>}
+        {noteText !== null &&
+          (designation ? (
+            <DetailLine icon="chatbox" color="primary" text={noteText} isExpanded />
+          ) : (
+            <AppText variant="secondary">{noteText}</AppText>
+          ))}
         {designation?.issueCode.trialSet && <TrialRecordSummary designation={designation} />}
       </View>
       {designation && <ToolRow tools={tools} isStretched />}

@@ -55,7 +55,7 @@ export function LineText({ row, decoration, links }: LineTextProps): ReactNode {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  text: { flexShrink: 1, textAlign: 'left', color: colors.text },
+  text: { flexShrink: 1, maxWidth: '100%', textAlign: 'left', color: colors.text },
   highlight: { backgroundColor: colors.highlight },
   underline: { textDecorationLine: 'underline' },
   // Its own background keeps a link's contrast on a tinted or selected line.

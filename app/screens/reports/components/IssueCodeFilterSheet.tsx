@@ -1,11 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
 import { xor } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { Button } from '../../../components/Button';
 import { ChoiceRow } from '../../../components/ChoiceRow';
 import { ColorDot } from '../../../components/ColorDot';
-import { FooterBar } from '../../../components/FooterBar';
+import { FooterBar, FooterButton } from '../../../components/FooterBar';
 import { Sheet } from '../../../components/overlays/Sheet';
 import type { IssueCode, Transcript } from '../../../data/core/entities';
 import { formatTranscriptLabel } from '../../../features/transcripts/transcriptLabels';
@@ -39,11 +37,7 @@ export function IssueCodeFilterSheet({
       onDismiss={onClose}
       footer={
         <FooterBar>
-          <Button
-            label={t('common.done')}
-            onPress={() => onClose(selectedIds)}
-            style={styles.done}
-          />
+          <FooterButton label={t('common.done')} onPress={() => onClose(selectedIds)} />
         </FooterBar>
       }
     >
@@ -73,5 +67,3 @@ export function IssueCodeFilterSheet({
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ done: { flexGrow: 1, minWidth: 120 } });

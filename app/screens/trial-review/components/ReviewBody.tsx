@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { Button } from '../../../components/Button';
-import { FooterBar } from '../../../components/FooterBar';
+import { FooterBar, FooterButton } from '../../../components/FooterBar';
 import type { IssueCode } from '../../../data/core/entities';
 import { formatCitation } from '../../../data/core/lineRange';
 import { createStyles } from '../../../design/theme';
@@ -38,11 +37,14 @@ export function ReviewBody({ set, item, stepper }: ReviewBodyProps): ReactNode {
 
   const footer = selectedRange ? (
     <FooterBar>
-      <Button variant="secondary" label={t('common.cancel')} onPress={counter.clearSelection} />
-      <Button
+      <FooterButton
+        variant="secondary"
+        label={t('common.cancel')}
+        onPress={counter.clearSelection}
+      />
+      <FooterButton
         label={t('trial.review.counterRange', { citation: formatCitation(selectedRange) })}
         onPress={() => counter.counterSelection()}
-        style={styles.counterButton}
       />
     </FooterBar>
   ) : (
@@ -83,7 +85,7 @@ const useStyles = createStyles(({ colors }) => ({
   body: { flex: 1 },
   columns: { flexDirection: 'row' },
   bottomPanel: { height: '46%', borderTopWidth: 1, borderTopColor: colors.border },
-  sidePanel: { width: '42%', maxWidth: 400, borderLeftWidth: 1, borderLeftColor: colors.border },
+  sidePanel: { width: '45%', maxWidth: 400, borderLeftWidth: 1, borderLeftColor: colors.border },
   hint: {
     padding: SPACING.xs,
     textAlign: 'center',
@@ -91,5 +93,4 @@ const useStyles = createStyles(({ colors }) => ({
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
-  counterButton: { flexGrow: 1 },
 }));

@@ -1,16 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
 import { countBy } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
-import { FooterBar } from '../../../components/FooterBar';
+import { FooterBar, FooterButton } from '../../../components/FooterBar';
 import { QueryView } from '../../../components/QueryView';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { FilterBar } from '../../../components/trial/FilterBar';
 import { useCompleteness } from '../../../components/trial/useCompleteness';
 import type { Transcript } from '../../../data/core/entities';
-import { useSizeClass } from '../../../design/useSizeClass';
 import { formatDateAndVolume } from '../../../features/transcripts/transcriptLabels';
 import type { SetItem, TrialSetContents } from '../../../features/trial-designations/loadTrialSet';
 import { t } from '../../../i18n';
@@ -33,7 +30,6 @@ function addHeaders(items: readonly SetItem[]): ListItem[] {
 
 export function SetList({ issueCode, items }: TrialSetContents): ReactNode {
   const navigation = useAppNavigation();
-  const { isCompact } = useSizeClass();
   const [filter, setFilter] = useState<Filter>('all');
   const { query, getFinding, applyFixes } = useCompleteness(issueCode.id, null);
   const itemsByFilter: Record<Filter, SetItem[]> = {
@@ -85,24 +81,22 @@ export function SetList({ issueCode, items }: TrialSetContents): ReactNode {
     );
   }
 
-  const buttonStyle = isCompact && styles.compactButton;
   return (
     <>
       <FilterBar options={filterOptions} value={filter} onChange={setFilter} />
       {filter === 'incomplete' ? <QueryView query={query}>{renderList}</QueryView> : renderList()}
       <FooterBar>
         {filter === 'incomplete' && visibleItems.length > 1 ? (
-          <Button
+          <FooterButton
             variant="secondary"
             icon="expand-outline"
             label={t('trial.completeness.fixAll', { total: visibleItems.length })}
             onPress={() =>
               applyFixes(visibleItems.flatMap(({ designation }) => getFinding(designation) ?? []))
             }
-            style={buttonStyle}
           />
         ) : (
-          <Button
+          <FooterButton
             variant="secondary"
             icon="share-outline"
             label={t('trial.set.export')}
@@ -112,10 +106,9 @@ export function SetList({ issueCode, items }: TrialSetContents): ReactNode {
                 issueCodeId: issueCode.id,
               })
             }
-            style={buttonStyle}
           />
         )}
-        <Button
+        <FooterButton
           icon="hand-left-outline"
           label={t('trial.set.review')}
           onPress={() =>
@@ -124,11 +117,8 @@ export function SetList({ issueCode, items }: TrialSetContents): ReactNode {
               designationId: visibleItems[0]?.designation.id,
             })
           }
-          style={buttonStyle}
         />
       </FooterBar>
     </>
   );
 }
-
-const styles = StyleSheet.create({ compactButton: { flexGrow: 1 } });
