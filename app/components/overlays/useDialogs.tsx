@@ -32,6 +32,8 @@ export interface Dialogs {
 }
 
 function createDialogs(openOverlay: OpenOverlay, toast: ToastControls): Dialogs {
+  let isActionListOpen = false;
+
   async function confirm(options: ConfirmOptions): Promise<boolean> {
     const {
       title,
@@ -71,9 +73,13 @@ function createDialogs(openOverlay: OpenOverlay, toast: ToastControls): Dialogs 
     promptForText: (options) =>
       openOverlay((close) => <PromptDialog {...options} onClose={close} />),
     async showActions(options) {
+      // A second tap can reach the button before the list has covered it.
+      if (isActionListOpen) return;
+      isActionListOpen = true;
       const action = await openOverlay<Action>((close) => (
         <ActionSheet {...options} onClose={close} />
       ));
+      isActionListOpen = false;
       try {
         await action?.run();
       } catch (error) {

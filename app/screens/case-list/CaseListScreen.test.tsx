@@ -54,6 +54,14 @@ test('a double tap on Create makes one case', async () => {
   expect(await listCases(data.database)).toHaveLength(1);
 });
 
+test('a double tap on the actions button opens one list', async () => {
+  await renderApp((await createDeviceWithCase()).services);
+  const actionsButton = await screen.findByRole('button', { name: 'Actions for Smith v. Acme' });
+  await act(async () => [1, 2].forEach(() => fireEvent.press(actionsButton)));
+  await pressControl('Close');
+  expect(screen.queryByText('Rename')).toBeNull();
+});
+
 test('on a full disk the dialog names the cause and keeps the typed name', async () => {
   const { services } = await createTestDevice();
   await renderApp(services);
