@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CancellationError, getUserMessage } from '../../data/core/errors';
 import { createStyles } from '../../design/theme';
 import { OVERLAY_SHADOW, RADIUS, SPACING, TOUCH_TARGET } from '../../design/tokens';
+import { useSizeClass } from '../../design/useSizeClass';
 import { useSubmit } from '../../hooks/useSubmit';
 import { ToastContext, type ToastControls } from '../../hooks/useToast';
 import { t } from '../../i18n';
@@ -15,8 +16,8 @@ import { useFontScale } from '../useFontScale';
 
 const SHORT_DURATION_MS = 3500;
 const LONG_DURATION_MS = 9000;
-/** Clears a screen's bottom bar, with its status line. */
-const BOTTOM_OFFSET = 100;
+/** Clears a screen's bottom bar, whose status has a line of its own at compact width. */
+const BOTTOM_OFFSETS = { compact: 100, regular: 76 };
 /** How much that bar grows with the largest text. */
 const MAX_OFFSET_SCALE = 1.4;
 
@@ -28,7 +29,8 @@ interface Toast {
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
-  const marginBottom = useSafeAreaInsets().bottom + BOTTOM_OFFSET * useFontScale(MAX_OFFSET_SCALE);
+  const bottomOffset = BOTTOM_OFFSETS[useSizeClass().isCompact ? 'compact' : 'regular'];
+  const marginBottom = useSafeAreaInsets().bottom + bottomOffset * useFontScale(MAX_OFFSET_SCALE);
   const [toast, setToast] = useState<Toast | null>(null);
 
   const controls = useMemo<ToastControls>(
