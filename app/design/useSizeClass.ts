@@ -9,7 +9,11 @@ export interface SizeClass {
   isShort: boolean;
 }
 
+export function getSizeClass(width: number, height: number): SizeClass {
+  return { isCompact: width < 700, isWide: width >= 1000, isShort: height < 500 };
+}
+
 export function useSizeClass(): SizeClass {
   const { width, height } = useWindowDimensions();
-  return { isCompact: width < 700, isWide: width >= 1000, isShort: height < 500 };
+  return getSizeClass(width, height);
 }

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { t } from '../../i18n';
 import { ButtonGroup, type Option } from '../ButtonGroup';
 import { ListToolbar } from '../ListToolbar';
+import { useFontScale } from '../useFontScale';
+
+const MAX_WIDTH = 440;
 
 interface FilterBarProps<Value> {
   /** A count follows its label, unless it is null. */
@@ -17,6 +19,7 @@ export function FilterBar<Value extends string>({
   value,
   onChange,
 }: FilterBarProps<Value>): ReactNode {
+  const maxWidth = MAX_WIDTH * useFontScale();
   const countedOptions = options.map(({ label, count, ...option }) => ({
     ...option,
     label: count === null ? label : t('trial.labelWithCount', { label, total: count }),
@@ -28,10 +31,8 @@ export function FilterBar<Value extends string>({
         options={countedOptions}
         value={value}
         onChange={onChange}
-        style={styles.group}
+        style={{ maxWidth }}
       />
     </ListToolbar>
   );
 }
-
-const styles = StyleSheet.create({ group: { maxWidth: 440 } });

@@ -5,7 +5,8 @@ import { listCommonGrounds } from '../../features/trial-designations/trialRecord
 import { Chip } from '../Chip';
 import { useFontScale } from '../useFontScale';
 
-const MIN_CHIP_WIDTH = 136;
+/** Fits the longest ground with its check mark. */
+const MIN_CHIP_WIDTH = 156;
 
 interface GroundChipsProps {
   objections: readonly string[];

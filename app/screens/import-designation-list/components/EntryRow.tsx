@@ -4,10 +4,10 @@ import { AppText } from '../../../components/AppText';
 import { Icon, type IconName } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
 import { RangeExcerpt } from '../../../components/trial/RangeExcerpt';
+import { useTextSizeClass } from '../../../components/useTextSizeClass';
 import { formatCitation } from '../../../data/core/lineRange';
 import { createStyles } from '../../../design/theme';
 import { SPACING, TOUCH_TARGET, type ColorName } from '../../../design/tokens';
-import { useSizeClass } from '../../../design/useSizeClass';
 import type { PreviewRow } from '../../../features/trial-designations/list-import/buildImportPreview';
 import { t } from '../../../i18n';
 
@@ -33,7 +33,7 @@ interface EntryRowProps {
 
 export function EntryRow({ row, onPress }: EntryRowProps): ReactNode {
   const styles = useStyles();
-  const { isCompact } = useSizeClass();
+  const { isCompact } = useTextSizeClass();
   const note = getNote(row);
   const isSkipped = row.status !== 'new' && row.status !== 'problem';
   return (

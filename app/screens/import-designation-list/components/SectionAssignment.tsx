@@ -3,10 +3,10 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { DetailLine } from '../../../components/DetailLine';
 import { OptionPicker } from '../../../components/OptionPicker';
+import { useTextSizeClass } from '../../../components/useTextSizeClass';
 import type { Transcript } from '../../../data/core/entities';
 import { createStyles } from '../../../design/theme';
 import { SPACING } from '../../../design/tokens';
-import { useSizeClass } from '../../../design/useSizeClass';
 import { formatTranscriptLabel } from '../../../features/transcripts/transcriptLabels';
 import { groupByWitness } from '../../../features/transcripts/witnesses';
 import type { PreviewSection } from '../../../features/trial-designations/list-import/buildImportPreview';
@@ -28,7 +28,7 @@ export function SectionAssignment({
   onAssign,
 }: SectionAssignmentProps): ReactNode {
   const styles = useStyles();
-  const { isCompact } = useSizeClass();
+  const { isCompact } = useTextSizeClass();
   const { section, transcriptId, entries } = previewSection;
   const title = section.title ?? t('trial.import.untitledSection');
   const options = [

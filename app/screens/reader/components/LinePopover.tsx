@@ -123,6 +123,7 @@ const useStyles = createStyles(({ colors }) => ({
     flexWrap: 'wrap',
     alignItems: 'baseline',
     columnGap: SPACING.sm,
+    paddingRight: SPACING.md,
   },
   name: { flexShrink: 1 },
   details: { gap: SPACING.xs, paddingHorizontal: SPACING.md },

@@ -9,7 +9,7 @@ import { SearchField } from '../../../components/SearchField';
 import { Spinner } from '../../../components/Spinner';
 import { useAnnouncement } from '../../../components/useAnnouncement';
 import type { Transcript } from '../../../data/core/entities';
-import { getUserMessage } from '../../../data/core/errors';
+import { getUserMessage, UserFacingError } from '../../../data/core/errors';
 import {
   compareLinePositions,
   type LinePosition,
@@ -159,10 +159,13 @@ export function SearchBar(props: SearchBarProps): ReactNode {
       {task.error !== undefined && (
         <Notice
           tone="error"
-          message={getUserMessage(task.error, t('common.errors.read'))}
+          message={getUserMessage(task.error, t('search.failed'))}
           style={styles.notice}
         >
-          <Button label={t('common.retry')} variant="plain" onPress={task.retry} />
+          {/* A query that was refused needs editing, not another try. */}
+          {!(task.error instanceof UserFacingError) && (
+            <Button label={t('common.retry')} variant="plain" onPress={task.retry} />
+          )}
         </Notice>
       )}
       {result?.isCapped && (

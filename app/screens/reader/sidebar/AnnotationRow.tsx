@@ -5,6 +5,7 @@ import { DetailLine } from '../../../components/DetailLine';
 import { Icon } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
 import { TrialRecordSummary } from '../../../components/trial/TrialRecordSummary';
+import { useFontScale } from '../../../components/useFontScale';
 import { containsPosition, formatCitation } from '../../../data/core/lineRange';
 import { createStyles } from '../../../design/theme';
 import { SPACING } from '../../../design/tokens';
@@ -24,6 +25,9 @@ import { getCurrentPosition } from '../stores/viewportStore';
 /** Holds the excerpt's usual two lines while it loads. */
 const EXCERPT_PLACEHOLDER = ' \n ';
 
+/** With less room beside the citation, the name moves below it. */
+const MIN_NAME_WIDTH = 88;
+
 interface AnnotationRowProps {
   annotation: Annotation;
   onPress: (annotation: Annotation) => void;
@@ -31,6 +35,7 @@ interface AnnotationRowProps {
 
 export function AnnotationRow({ annotation, onPress }: AnnotationRowProps): ReactNode {
   const styles = useStyles();
+  const fontScale = useFontScale();
   const { transcriptId, range } = annotation;
   const excerpt = useQuery(loadExcerpt, transcriptId, range).value;
   const isCurrent = useViewport((state) => containsPosition(range, getCurrentPosition(state)));
@@ -50,7 +55,7 @@ export function AnnotationRow({ annotation, onPress }: AnnotationRowProps): Reac
             <Icon name="flag" size={15} color="warning" />
           </View>
         )}
-        <View style={styles.name}>
+        <View style={[styles.name, { minWidth: MIN_NAME_WIDTH * fontScale }]}>
           <AnnotationSymbol annotation={annotation} />
           <AppText
             variant="caption"
@@ -80,7 +85,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderBottomColor: colors.border,
   },
   currentRow: { backgroundColor: colors.primaryTint },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
   name: {
     flex: 1,
     flexDirection: 'row',

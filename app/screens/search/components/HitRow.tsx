@@ -4,11 +4,11 @@ import { useStore } from 'zustand';
 import { AppText } from '../../../components/AppText';
 import { CheckMark } from '../../../components/ChoiceRow';
 import { Touchable } from '../../../components/Touchable';
+import { useTextSizeClass } from '../../../components/useTextSizeClass';
 import { formatCitation } from '../../../data/core/lineRange';
 import { collapseWhitespace } from '../../../data/core/names';
 import { createStyles } from '../../../design/theme';
 import { SPACING, TOUCH_TARGET } from '../../../design/tokens';
-import { useSizeClass } from '../../../design/useSizeClass';
 import type { SearchHit } from '../../../features/search/findHits';
 import { t } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/routes';
@@ -25,7 +25,7 @@ interface HitRowProps {
 export const HitRow = memo(function HitRow(props: HitRowProps): ReactNode {
   const { store, deponent, hit, hitIndex } = props;
   const styles = useStyles();
-  const { isCompact } = useSizeClass();
+  const { isCompact } = useTextSizeClass();
   const navigation = useAppNavigation();
   const isChecked = useStore(store, (state) => !state.uncheckedHits.has(hit));
   const context = useStore(store, (state) => selectContext(state, hitIndex));

@@ -4,6 +4,7 @@ import { Chip } from '../../../components/Chip';
 import { Header } from '../../../components/Header';
 import { ScopeKindSelector, ScopeTargetPicker } from '../../../components/ScopeSelector';
 import { SearchField } from '../../../components/SearchField';
+import { useTextSizeClass } from '../../../components/useTextSizeClass';
 import type { Scope, Transcript } from '../../../data/core/entities';
 import { createStyles } from '../../../design/theme';
 import { SPACING } from '../../../design/tokens';
@@ -29,7 +30,8 @@ interface SearchControlsProps extends SearchInputs {
 export function SearchControls(props: SearchControlsProps): ReactNode {
   const { request, scope, transcripts, autoFocus, onRequestChange, onScopeChange } = props;
   const styles = useStyles();
-  const { isCompact, isWide } = useSizeClass();
+  const { isCompact } = useSizeClass();
+  const { isWide } = useTextSizeClass();
   const scopeProps = { transcripts, scope, onChange: onScopeChange };
 
   const filters = (

@@ -5,9 +5,9 @@ import { useStore } from 'zustand';
 import { Notice } from '../../../components/Notice';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { useHasFewRows } from '../../../components/useHasFewRows';
+import { useTextSizeClass } from '../../../components/useTextSizeClass';
 import { createStyles } from '../../../design/theme';
 import { SPACING } from '../../../design/tokens';
-import { useSizeClass } from '../../../design/useSizeClass';
 import { formatDateAndVolume } from '../../../features/transcripts/transcriptLabels';
 import { t } from '../../../i18n';
 import { buildResultRows, type ResultRow, type TranscriptRow } from '../resultRows';
@@ -27,7 +27,7 @@ interface SearchResultsProps {
 
 export function SearchResults({ store, isSearching }: SearchResultsProps): ReactNode {
   const styles = useStyles();
-  const { isWide } = useSizeClass();
+  const { isWide } = useTextSizeClass();
   const hasFewRows = useHasFewRows();
   const listRef = useRef<FlashListRef<ResultRow>>(null);
   const [visibleTranscriptId, setVisibleTranscriptId] = useState<string>();

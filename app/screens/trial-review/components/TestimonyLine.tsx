@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Touchable } from '../../../components/Touchable';
+import { useTextSizeClass } from '../../../components/useTextSizeClass';
 import { formatLinePosition } from '../../../data/core/lineRange';
 import { collapseWhitespace } from '../../../data/core/names';
 import { findSpeakerMark } from '../../../data/core/speakers';
 import type { PositionedLine } from '../../../data/repositories/transcriptTextRepository';
 import { createStyles } from '../../../design/theme';
 import { FONTS, getTint, SPACING } from '../../../design/tokens';
-import { useSizeClass } from '../../../design/useSizeClass';
 import type { LinkedDesignation } from '../../../features/trial-designations/loadTrialSet';
 
 const LINE_HEIGHT = 32;
@@ -33,7 +33,7 @@ export function TestimonyLine({
   onPress,
 }: TestimonyLineProps): ReactNode {
   const styles = useStyles();
-  const { isWide } = useSizeClass();
+  const { isWide } = useTextSizeClass();
   const plainText = collapseWhitespace(line.text);
   const text = isWide ? line.text : plainText;
   const markEndOffset = findSpeakerMark(text)?.endOffset ?? 0;

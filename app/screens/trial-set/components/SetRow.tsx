@@ -11,10 +11,10 @@ import { RangeExcerpt } from '../../../components/trial/RangeExcerpt';
 import { TrialRecordSummary } from '../../../components/trial/TrialRecordSummary';
 import { useDeleteDesignation } from '../../../components/trial/useDeleteDesignation';
 import { useEditTrialRecord } from '../../../components/trial/useEditTrialRecord';
+import { useTextSizeClass } from '../../../components/useTextSizeClass';
 import { formatCitation } from '../../../data/core/lineRange';
 import { createStyles } from '../../../design/theme';
 import { SPACING } from '../../../design/tokens';
-import { useSizeClass } from '../../../design/useSizeClass';
 import type { CompletenessFinding } from '../../../features/trial-designations/checkCompleteness';
 import type { SetItem } from '../../../features/trial-designations/loadTrialSet';
 import { t } from '../../../i18n';
@@ -31,7 +31,7 @@ interface SetRowProps {
 /** Stacked at compact width; otherwise in columns, like the chart. */
 export function SetRow({ item, finding, onFix }: SetRowProps): ReactNode {
   const styles = useStyles();
-  const { isCompact } = useSizeClass();
+  const { isCompact } = useTextSizeClass();
   const navigation = useAppNavigation();
   const { showActions } = useDialogs();
   const editTrialRecord = useEditTrialRecord();

@@ -4,10 +4,10 @@ import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { CountLabel } from '../../../components/SectionHeader';
 import { Touchable } from '../../../components/Touchable';
+import { useTextSizeClass } from '../../../components/useTextSizeClass';
 import { formatLinePosition } from '../../../data/core/lineRange';
 import { createStyles } from '../../../design/theme';
 import { SPACING, TOUCH_TARGET } from '../../../design/tokens';
-import { useSizeClass } from '../../../design/useSizeClass';
 import type { WordIndexEntry } from '../../../features/search/buildWordIndex';
 import { t } from '../../../i18n';
 
@@ -24,7 +24,7 @@ interface WordRowProps {
 
 export function WordRow({ entry, onPress }: WordRowProps): ReactNode {
   const styles = useStyles();
-  const { isCompact } = useSizeClass();
+  const { isCompact } = useTextSizeClass();
   const { word, occurrenceCount } = entry;
   return (
     <Touchable
