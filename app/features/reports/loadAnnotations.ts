@@ -1,4 +1,5 @@
 import type { Designation, IssueCode, Markup, MarkupKind } from '../../data/core/entities';
+import { forEachInBatches, ROW_BATCH_SIZE } from '../../data/core/forEachInBatches';
 import type { YieldPoint } from '../../data/core/progress';
 import type { SqlReader } from '../../data/database/Database';
 import { listDesignations } from '../../data/repositories/designationRepository';
@@ -56,11 +57,12 @@ export async function loadAnnotations(
 
   const allDesignations = await listDesignations(sql, transcriptId);
   await yieldIfDue();
-  const designations = allDesignations.flatMap((designation) => {
+  const designations: ReportDesignation[] = [];
+  await forEachInBatches(allDesignations, ROW_BATCH_SIZE, yieldIfDue, (designation) => {
     const issueCode = issueCodeById.get(designation.issueCodeId);
-    return issueCode ? { ...designation, issueCode, note: filterNote(designation.note) } : [];
+    if (!issueCode) return;
+    designations.push({ ...designation, issueCode, note: filterNote(designation.note) });
   });
-  await yieldIfDue();
   const markups = (await listMarkups(sql, transcriptId)).map((markup) => ({
     ...markup,
     text: filterNote(markup.text),

@@ -18,19 +18,21 @@ function createMarks(
   isFiltered: boolean,
 ): TranscriptMark[] {
   const findDesignations = createRangeIndex(isFiltered ? designations : []);
+  const flagLabel = t('reports.document.flagged');
+  const noteLabel = t('reports.document.note');
   return [
     ...designations.map(({ range, issueCode, flagged, note }) => ({
       range,
       color: issueCode.color,
       label: issueCode.name,
-      paragraphs: compact([flagged && t('reports.document.flagged'), note]),
+      paragraphs: compact([flagged && flagLabel, note]),
     })),
     ...notesAndFlags
       .filter(({ range }) => !isFiltered || findDesignations(range).length > 0)
       .map(({ range, kind, text }) => ({
         range,
         color: null,
-        label: t(kind === 'flag' ? 'reports.document.flagged' : 'reports.document.note'),
+        label: kind === 'flag' ? flagLabel : noteLabel,
         paragraphs: compact([text]),
       })),
   ];

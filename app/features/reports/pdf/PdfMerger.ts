@@ -14,7 +14,7 @@ import { createPageStamper, type PageStamper } from './pageStamp';
 
 // pdf-lib yields to the event loop after this many objects.
 const PARSED_OBJECTS_PER_TICK = 10;
-const WRITTEN_OBJECTS_PER_TICK = 25;
+const WRITTEN_OBJECTS_PER_TICK = 15;
 
 /** Joins the PDFs of successive print calls. The first page of the first one is the stamp page. */
 export class PdfMerger {
