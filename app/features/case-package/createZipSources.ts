@@ -4,6 +4,7 @@ import { createYieldPoint } from '../../data/core/progress';
 import { getOutline, getPages } from '../../data/repositories/transcriptTextRepository';
 import { formatTranscriptLabel } from '../transcripts/transcriptLabels';
 import type { CaseContents } from './caseContents';
+import { encodeManifest, encodeRows } from './encodeEntries';
 import { addExhibitEntryName, addTranscriptEntryNames } from './entryNames';
 import {
   FORMAT_NAME,
@@ -13,38 +14,12 @@ import {
   type ManifestTranscript,
 } from './manifestSchema';
 import { PackageError } from './PackageError';
-import { assertWithinLimit } from './packageLimits';
 import { encodePage } from './pageCodec';
 import { parseManifest } from './parseManifest';
 import { createRangeValidator } from './validateRanges';
 import type { ZipSource } from './writeZip';
 
 const PAGES_PER_QUERY = 100;
-
-function encodeJsonRows(rows: readonly string[]): Uint8Array {
-  const bytes = new TextEncoder().encode(`${rows.join('\n')}\n`);
-  assertWithinLimit('jsonSize', bytes.length);
-  return bytes;
-}
-
-/** Writes a record per row, which is readable in an editor and lets the loop yield. */
-async function encodeManifest(manifest: Manifest, signal?: AbortSignal): Promise<Uint8Array> {
-  const yieldIfDue = createYieldPoint(signal);
-  const members = [];
-  for (const [key, value] of Object.entries(manifest)) {
-    if (!Array.isArray(value)) {
-      members.push(`"${key}": ${JSON.stringify(value)}`);
-      continue;
-    }
-    const rows = [];
-    for (const record of value) {
-      rows.push(`\n${JSON.stringify(record)}`);
-      await yieldIfDue();
-    }
-    members.push(`"${key}": [${rows.join(',')}\n]`);
-  }
-  return encodeJsonRows(['{', members.join(',\n'), '}']);
-}
 
 /** Returns the entries of a package. They pass the checks that import makes, or reading them throws. */
 export async function createZipSources(
@@ -78,7 +53,7 @@ export async function createZipSources(
       rows.push(...pages.map(encodePage));
       await yieldIfDue();
     }
-    return encodeJsonRows(rows);
+    return encodeRows(rows, yieldIfDue);
   }
 
   function readStoredFile(filePath: string, name: string): Promise<Uint8Array> {
@@ -91,7 +66,7 @@ export async function createZipSources(
     {
       name: MANIFEST_FILE_NAME,
       isCompressed: true,
-      readContent: () => encodeManifest(manifest, signal),
+      readContent: () => encodeManifest(manifest, createYieldPoint(signal)),
     },
     ...transcripts.flatMap((transcript) => [
       {
