@@ -101,6 +101,7 @@ test('empty, loading and error states of a set with long names', async ({ page }
   await tapControl(page, /^Issue Codes/i);
   await tapControl(page, 'Actions for Plaintiff’s designations');
   await captureLoadStates(page, 'trial-set', () => tapControl(page, 'Review and export this set'));
+  await expect(page.getByRole('radio', { name: /^Incomplete \(/ })).toBeVisible();
   await captureLoadStates(page, 'trial-export', () => tapControl(page, 'Export'));
   await tapControl(page, 'Back');
   await captureLoadStates(page, 'trial-import-target', () => tapControl(page, 'Import a list'));

@@ -44,7 +44,8 @@ export function ReaderHeader(): ReactNode {
   return (
     <Header
       title={transcript.deponent}
-      subtitle={isCompact ? dateAndVolume : `${caseName} · ${dateAndVolume}`}
+      // The case name is last, so that a long one cannot push the volume out of view.
+      subtitle={isCompact ? dateAndVolume : `${dateAndVolume} · ${caseName}`}
       leading={
         !isCompact && (
           <IconButton
