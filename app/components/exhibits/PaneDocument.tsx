@@ -36,18 +36,10 @@ export function PaneDocument({
   onShowList,
   onClose,
 }: PaneDocumentProps): ReactNode {
-  const { isCompact, isWide } = useSizeClass();
+  const { isWide } = useSizeClass();
   const [mentionIndex, setMentionIndex] = useState<number | null>(null);
   const ranges = mentionRanges ?? [];
   const mentionText = mentionRanges && describeMentions(ranges.length, mentionIndex, isWide);
-
-  function formatSubtitle(pageText: string | null): string | undefined {
-    // A phone has room for only one of the two counters.
-    const hasPageText = !isCompact || mentionIndex === null;
-    return (
-      upperFirst([hasPageText && pageText, mentionText].filter(Boolean).join(' · ')) || undefined
-    );
-  }
 
   function stepToMention(step: 1 | -1): void {
     const index =
@@ -66,7 +58,7 @@ export function PaneDocument({
       renderHeader={(pageText) => (
         <PaneHeader
           title={exhibit.label}
-          subtitle={formatSubtitle(pageText)}
+          subtitle={upperFirst([pageText, mentionText].filter(Boolean).join(' · ')) || undefined}
           onShowList={onShowList}
           onClose={onClose}
         >

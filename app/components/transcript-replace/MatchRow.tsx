@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import { formatCitation, type LineRange } from '../../data/core/lineRange';
 import { createStyles } from '../../design/theme';
 import { SPACING } from '../../design/tokens';
-import { useSizeClass } from '../../design/useSizeClass';
 import { getAnnotationName } from '../../features/annotations/annotationLabels';
 import { getNoteText, isDesignation } from '../../features/annotations/annotations';
 import type { Alignment } from '../../features/transcript-replace/Alignment';
@@ -16,6 +15,7 @@ import { Button } from '../Button';
 import { ColorDot } from '../ColorDot';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
+import { useTextSizeClass } from '../useTextSizeClass';
 import { Excerpt } from './Excerpt';
 
 interface MatchRowProps {
@@ -45,7 +45,7 @@ export function MatchRow({
   onChooseLines,
 }: MatchRowProps): ReactNode {
   const styles = useStyles();
-  const { isCompact } = useSizeClass();
+  const { isCompact } = useTextSizeClass();
   const { annotation, match } = item;
   const newRange = resolution !== null && resolution !== 'delete' ? resolution : match.range;
   const { oldParts, newParts } = useMemo(

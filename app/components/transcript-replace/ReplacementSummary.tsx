@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import { compareLineRanges } from '../../data/core/lineRange';
 import { createStyles } from '../../design/theme';
 import { RADIUS, SPACING, type ColorName } from '../../design/tokens';
-import { useSizeClass } from '../../design/useSizeClass';
 import { isDesignation } from '../../features/annotations/annotations';
 import type { ReplacementPlan } from '../../features/transcript-replace/planReplacement';
 import { countMatches } from '../../features/transcript-replace/resolutions';
@@ -12,6 +11,7 @@ import { t } from '../../i18n';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { Notice } from '../Notice';
+import { useTextSizeClass } from '../useTextSizeClass';
 
 interface ReplacementSummaryProps {
   plan: ReplacementPlan;
@@ -21,7 +21,7 @@ interface ReplacementSummaryProps {
 /** The two files, how many ranges move, and any reason to doubt the new file. */
 export function ReplacementSummary({ plan, isRelated }: ReplacementSummaryProps): ReactNode {
   const styles = useStyles();
-  const { isCompact } = useSizeClass();
+  const { isCompact } = useTextSizeClass();
   const { transcript, matches, captionDeponent } = plan;
   const { movedCount, unmovedCount, reviewCount } = countMatches(matches);
   // The user may have typed "J. Doe" for Jordan Doe, so one shared name is enough.
@@ -91,7 +91,7 @@ function Version({
   pageCount: number;
 }): ReactNode {
   const styles = useStyles();
-  const { isCompact } = useSizeClass();
+  const { isCompact } = useTextSizeClass();
   return (
     <View style={!isCompact && styles.column} accessible>
       <AppText variant="caption" color="textSecondary">

@@ -4,7 +4,7 @@ import { ExhibitsPanel } from '../../components/exhibits/ExhibitsPanel';
 import { IssueCodesPanel } from '../../components/issue-codes/IssueCodesPanel';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
-import { useSizeClass } from '../../design/useSizeClass';
+import { useTextSizeClass } from '../../components/useTextSizeClass';
 import { markCaseOpened } from '../../features/cases/caseActions';
 import { loadCaseOverview } from '../../features/cases/loadCaseOverview';
 import { useData } from '../../hooks/appContext';
@@ -26,7 +26,7 @@ const ROUTE_BY_SECTION = {
 export function CaseHomeScreen({ navigation, route }: ScreenProps<'CaseHome'>): ReactNode {
   const { caseId } = route.params;
   const data = useData();
-  const { isWide } = useSizeClass();
+  const { isWide } = useTextSizeClass();
   const overviewQuery = useQuery(loadCaseOverview, caseId);
   const [selectedPanel, setSelectedPanel] = useState<SectionName>('transcripts');
   // The tree unmounts while another panel shows, so its state is kept here.

@@ -10,9 +10,9 @@ import { IconButton } from '../../../components/IconButton';
 import { getAnchor } from '../../../components/overlays/Sheet';
 import { useDialogs } from '../../../components/overlays/useDialogs';
 import { Touchable } from '../../../components/Touchable';
+import { useTextSizeClass } from '../../../components/useTextSizeClass';
 import { createStyles } from '../../../design/theme';
 import { RADIUS, SPACING, TOUCH_TARGET } from '../../../design/tokens';
-import { useSizeClass } from '../../../design/useSizeClass';
 import type { CaseOverview } from '../../../features/cases/loadCaseOverview';
 import { t } from '../../../i18n';
 import { useAppNavigation, type RouteParams } from '../../../navigation/routes';
@@ -39,7 +39,7 @@ export function CaseHomeHeader({
 }: CaseHomeHeaderProps): ReactNode {
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const { isCompact } = useSizeClass();
+  const { isCompact } = useTextSizeClass();
   const { showActions } = useDialogs();
   const { promptToRenameCase } = useCaseDialogs();
   if (!overview) return <Header title="" />;

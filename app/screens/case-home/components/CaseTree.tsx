@@ -3,9 +3,9 @@ import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'r
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
+import { useTextSizeClass } from '../../../components/useTextSizeClass';
 import { createStyles } from '../../../design/theme';
 import { SPACING } from '../../../design/tokens';
-import { useSizeClass } from '../../../design/useSizeClass';
 import type { CaseOverview } from '../../../features/cases/loadCaseOverview';
 import { buildCaseTree, listTreeRows, type TreeRow } from '../../../features/folders/caseTree';
 import { t } from '../../../i18n';
@@ -38,7 +38,7 @@ export function CaseTree({
 }: CaseTreeProps): ReactNode {
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const { isCompact, isWide } = useSizeClass();
+  const { isCompact, isWide } = useTextSizeClass();
   const showFolderActions = useFolderActions(overview.folders, (key) =>
     onExpandedChange(key, true),
   );

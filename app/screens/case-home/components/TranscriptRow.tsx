@@ -6,9 +6,9 @@ import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { ListRow, type ListRowProps } from '../../../components/ListRow';
 import { preventLineBreaks } from '../../../components/preventLineBreaks';
+import { useTextSizeClass } from '../../../components/useTextSizeClass';
 import type { Transcript } from '../../../data/core/entities';
 import { SPACING } from '../../../design/tokens';
-import { useSizeClass } from '../../../design/useSizeClass';
 import type { IssueShare } from '../../../features/cases/loadCaseOverview';
 import {
   formatCalendarDate,
@@ -33,7 +33,7 @@ export function TranscriptRow({
   onShowActions,
 }: TranscriptRowProps): ReactNode {
   const navigation = useAppNavigation();
-  const { isCompact } = useSizeClass();
+  const { isCompact } = useTextSizeClass();
   const details = [
     transcript.deponent,
     formatCalendarDate(transcript.date),

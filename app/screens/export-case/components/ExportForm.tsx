@@ -6,8 +6,8 @@ import { FormSection } from '../../../components/FormSection';
 import { Icon } from '../../../components/Icon';
 import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
+import { useTextSizeClass } from '../../../components/useTextSizeClass';
 import { SPACING } from '../../../design/tokens';
-import { useSizeClass } from '../../../design/useSizeClass';
 import type { CaseContents } from '../../../features/case-package/caseContents';
 import { t } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/routes';
@@ -27,7 +27,7 @@ interface ExportFormProps {
 }
 
 export function ExportForm({ caseId, contents, initialTranscriptId }: ExportFormProps): ReactNode {
-  const { isCompact } = useSizeClass();
+  const { isCompact } = useTextSizeClass();
   const navigation = useAppNavigation();
   const options = useExportOptions(contents, initialTranscriptId);
   const { transcriptId, disclosure } = options;

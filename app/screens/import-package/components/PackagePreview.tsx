@@ -10,10 +10,10 @@ import { IconTile } from '../../../components/IconTile';
 import { Notice } from '../../../components/Notice';
 import { preventLineBreaks } from '../../../components/preventLineBreaks';
 import { TextField } from '../../../components/TextField';
+import { useTextSizeClass } from '../../../components/useTextSizeClass';
 import { MAX_CASE_NAME_LENGTH } from '../../../data/core/entities';
 import { createStyles } from '../../../design/theme';
 import { SPACING } from '../../../design/tokens';
-import { useSizeClass } from '../../../design/useSizeClass';
 import { formatFileSize } from '../../../data/files/formatFileSize';
 import { importCasePackage } from '../../../features/case-package/importCasePackage';
 import type { CasePackage } from '../../../features/case-package/openCasePackage';
@@ -37,7 +37,7 @@ export function PackagePreview({
   fileSize,
 }: PackagePreviewProps): ReactNode {
   const styles = useStyles();
-  const { isCompact } = useSizeClass();
+  const { isCompact } = useTextSizeClass();
   const data = useData();
   const navigation = useAppNavigation();
   const { showToast } = useToast();

@@ -3,9 +3,9 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { FooterBar, FooterButton, FooterError } from '../../../components/FooterBar';
 import { Sheet } from '../../../components/overlays/Sheet';
+import { useTextSizeClass } from '../../../components/useTextSizeClass';
 import type { Transcript } from '../../../data/core/entities';
 import { createStyles } from '../../../design/theme';
-import { useSizeClass } from '../../../design/useSizeClass';
 import { findDuplicateItemIds, type ImportItem } from '../../../features/file-import/importItem';
 import type { ImportQueue } from '../../../features/file-import/ImportQueue';
 import { useAction } from '../../../hooks/useAction';
@@ -22,7 +22,7 @@ interface TranscriptItemsProps {
 /** One file shows its confirm step. Several show a list, with that step beside it or in a sheet. */
 export function TranscriptItems({ queue, transcripts }: TranscriptItemsProps): ReactNode {
   const styles = useStyles();
-  const { isCompact } = useSizeClass();
+  const { isCompact } = useTextSizeClass();
   const openOverlay = useOverlay();
   const items = useStore(queue.store, (state) => state.items);
   const [selectedId, setSelectedId] = useState<string>();
