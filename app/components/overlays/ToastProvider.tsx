@@ -16,8 +16,8 @@ import { useFontScale } from '../useFontScale';
 
 const SHORT_DURATION_MS = 3500;
 const LONG_DURATION_MS = 9000;
-/** Clears a screen's bottom bar, whose status has a line of its own at compact width. */
-const BOTTOM_OFFSETS = { compact: 100, regular: 76 };
+/** Clears a screen's bottom bar. At compact width the highest is the Reader's, with its return button. */
+const BOTTOM_OFFSETS = { compact: 124, regular: 76 };
 /** How much that bar grows with the largest text. */
 const MAX_OFFSET_SCALE = 1.4;
 
