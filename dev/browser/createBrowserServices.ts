@@ -10,8 +10,10 @@ import { createBrowserPrinter } from './browserPrinter';
 import { openBrowserSqlDatabase } from './browserSqlDatabase';
 import { createBrowserStorageServices } from './browserStorageServices';
 import { previewControls } from './previewControls';
+import { simulateFontScale } from './simulateFontScale';
 
 export async function createBrowserServices(dataDirectoryName: string): Promise<AppServices> {
+  simulateFontScale();
   const store = createStore(dataDirectoryName, 'files');
   const fileSystem = createBrowserFileSystem(store);
   const connection = await openBrowserSqlDatabase(store);

@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 import path from 'node:path';
-import { enlargeText } from './enlargeText';
+import { enlargeText, LARGEST_FONT_SCALE } from './enlargeText';
 import { findContrastFaults, findControlFaults } from './findAccessibilityFaults';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
@@ -17,7 +17,7 @@ export async function captureScreenshot(page, name) {
   const projectName = test.info().project.name;
   await waitForPaint(page);
   if (projectName.startsWith('large-text')) {
-    await page.evaluate(enlargeText);
+    await page.evaluate(enlargeText, LARGEST_FONT_SCALE);
     await waitForPaint(page);
   }
   await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, projectName, `${name}.png`) });

@@ -4,6 +4,7 @@ import { openNewCase, openSampleCase, tapControl } from '../browser/previewActio
 import { goToLine, openSampleTranscript } from '../browser/readerActions';
 import { captureLoadStates } from './captureLoadStates';
 import { captureScreenshot } from './captureScreenshot';
+import { openCaseWithLongNames } from './openCaseWithLongNames';
 
 const LONG_FILE_NAME =
   'Ex_012_Third amended and restated master supply and distribution agreement with all schedules.pdf';
@@ -78,6 +79,14 @@ test('import, list and viewer', async ({ page }) => {
   await tapControl(page, /^Scan 0412/);
   await expect(page.getByText('This PDF can’t be opened')).toBeVisible();
   await captureScreenshot(page, 'exhibit-damaged');
+});
+
+test('pane without exhibits', async ({ page }) => {
+  await openCaseWithLongNames(page);
+  await tapControl(page, /^Deposition of/);
+  await tapControl(page, 'Exhibits');
+  await expect(page.getByText('No exhibits here yet')).toBeVisible();
+  await captureScreenshot(page, 'exhibit-pane-empty');
 });
 
 test('pane in the Reader', async ({ page }) => {

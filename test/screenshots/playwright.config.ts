@@ -1,10 +1,21 @@
 import { defineConfig } from '@playwright/test';
 import { PHONE_VIEWPORT, previewConfig, TABLET_VIEWPORT } from '../browser/previewServer';
+import { LARGEST_FONT_SCALE } from './enlargeText';
 
-function createProject(sizeName, viewport, colorScheme) {
+const LARGE_TEXT_STORAGE = {
+  cookies: [],
+  origins: [
+    {
+      origin: previewConfig.use.baseURL,
+      localStorage: [{ name: 'previewFontScale', value: String(LARGEST_FONT_SCALE) }],
+    },
+  ],
+};
+
+function createProject(sizeName, viewport, colorScheme, storageState) {
   return {
     name: `${sizeName}-${colorScheme}`,
-    use: { viewport, colorScheme, reducedMotion: 'reduce' },
+    use: { viewport, colorScheme, reducedMotion: 'reduce', storageState },
   };
 }
 
@@ -24,6 +35,6 @@ export default defineConfig({
     ]),
     createProject('narrow', { width: 320, height: 568 }, 'light'),
     createProject('phone-landscape', { width: 844, height: 390 }, 'light'),
-    createProject('large-text', PHONE_VIEWPORT, 'light'),
+    createProject('large-text', PHONE_VIEWPORT, 'light', LARGE_TEXT_STORAGE),
   ],
 });

@@ -1,12 +1,47 @@
 import { expect, test } from '@playwright/test';
-import { openSampleCase, setDatabaseMode, tapControl } from '../browser/previewActions';
+import {
+  openNewCase,
+  openSampleCase,
+  setDatabaseMode,
+  tapControl,
+} from '../browser/previewActions';
 import { openTrialSet, SERVED_LIST } from '../browser/trialActions';
 import { captureLoadStates } from './captureLoadStates';
 import { captureScreenshot } from './captureScreenshot';
+import { openCaseWithLongNames } from './openCaseWithLongNames';
 
 const LONG_SET_NAME = 'Third-party defendant’s conditional counter-designations';
 const LONG_OBJECTION =
   'Assumes facts not in evidence, and misstates the witness’s earlier testimony about the March inspection report; subject to Acme’s third motion in limine.';
+
+async function createTrialSet(page) {
+  await tapControl(page, /^Issue Codes/i);
+  await tapControl(page, 'New issue code');
+  await page.getByLabel('Name', { exact: true }).fill('Trial');
+  await tapControl(page, /^Trial designation set/, 'switch');
+  await page.getByLabel(/^Party/).fill('Plaintiff');
+  await tapControl(page, 'Create');
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
+
+test('list import without transcripts', async ({ page }) => {
+  await openNewCase(page);
+  await createTrialSet(page);
+  await tapControl(page, 'Actions for Trial');
+  await tapControl(page, 'Import a page:line list');
+  await expect(page.getByText(/^A list cites the pages/)).toBeVisible();
+  await captureScreenshot(page, 'trial-import-no-transcripts');
+});
+
+test('trial export without designations', async ({ page }) => {
+  await openCaseWithLongNames(page);
+  await createTrialSet(page);
+  await tapControl(page, 'Back');
+  await tapControl(page, /^Reports/);
+  await tapControl(page, /^Export trial designations/);
+  await expect(page.getByText('Nothing to export yet')).toBeVisible();
+  await captureScreenshot(page, 'trial-export-empty');
+});
 
 test('trial set and review', async ({ page }) => {
   await openSampleCase(page);
