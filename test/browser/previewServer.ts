@@ -19,8 +19,7 @@ export const previewConfig = {
     launchOptions: { executablePath: which.sync(process.env.CHROMIUM_PATH ?? 'chromium') },
   },
   webServer: {
-    // On two cores, Metro's default is a single worker.
-    command: `npm run dev -- --no-dev --localhost --max-workers 2 --port ${port}`,
+    command: `npm run dev -- --no-dev --localhost --port ${port}`,
     cwd: path.join(__dirname, '../..'),
     // Requesting the bundle makes Metro build it before the first test starts.
     url: `${baseURL}/index.tsx.bundle?platform=web&dev=false&hot=false&transform.engine=hermes&transform.routerRoot=app&unstable_transformProfile=hermes-stable`,
