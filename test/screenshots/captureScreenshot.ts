@@ -5,6 +5,10 @@ import { findContrastFaults, findControlFaults } from './findAccessibilityFaults
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
 
+export function hasLargeText() {
+  return test.info().project.name.startsWith('large-text');
+}
+
 function waitForPaint(page) {
   return page.evaluate(async () => {
     for (let frameIndex = 0; frameIndex < 6; frameIndex += 1)
@@ -16,7 +20,7 @@ function waitForPaint(page) {
 export async function captureScreenshot(page, name) {
   const projectName = test.info().project.name;
   await waitForPaint(page);
-  if (projectName.startsWith('large-text')) {
+  if (hasLargeText()) {
     await page.evaluate(enlargeText, LARGEST_FONT_SCALE);
     await waitForPaint(page);
   }

@@ -12,7 +12,7 @@ import {
 } from '../browser/readerActions';
 import { leavePreview } from '../browser/reportActions';
 import { captureLoadStates } from './captureLoadStates';
-import { captureScreenshot } from './captureScreenshot';
+import { captureScreenshot, hasLargeText } from './captureScreenshot';
 import { openCaseWithLongNames } from './openCaseWithLongNames';
 
 const LONG_NOTE =
@@ -28,7 +28,8 @@ test('selecting and marking', async ({ page }) => {
   await captureScreenshot(page, 'reader-jumped');
   await tapControl(page, 'Stay here');
   await captureScreenshot(page, 'reader');
-  const citations = page.viewportSize().height > 800 ? ['22:12', '22:15'] : ['21:23', '21:25'];
+  const hasManyRows = page.viewportSize().height > 800 && !hasLargeText();
+  const citations = hasManyRows ? ['22:12', '22:15'] : ['21:23', '21:25'];
   for (const citation of citations) await tapLine(page, citation);
   await captureScreenshot(page, 'reader-selection');
   await tapControl(page, 'Designate');
