@@ -36,7 +36,9 @@ test('list import without transcripts', async ({ page }) => {
 test('trial export without designations', async ({ page }) => {
   await openCaseWithLongNames(page);
   await createTrialSet(page);
-  await tapControl(page, 'Back');
+  // On a tablet the issue codes open beside Case Home's sidebar.
+  if (await page.getByRole('button', { name: /^Reports/ }).isHidden())
+    await tapControl(page, 'Back');
   await tapControl(page, /^Reports/);
   await tapControl(page, /^Export trial designations/);
   await expect(page.getByText('Nothing to export yet')).toBeVisible();
