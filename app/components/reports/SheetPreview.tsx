@@ -40,7 +40,7 @@ function SheetCells({ cells, columnWidths, isHeader, isExpanded }: SheetCellsPro
   ));
 }
 
-/** A row shows the first lines of its cells until it is tapped.   */
+/** A row shows the first lines of its cells until it is tapped. */
 function SheetTable({ sheet }: { sheet: Sheet }): ReactNode {
   const styles = useStyles();
   const [expandedIndex, setExpandedIndex] = useState<number | null>(null);

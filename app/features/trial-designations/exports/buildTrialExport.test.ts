@@ -14,8 +14,7 @@ import { containsPosition, createLineRange, formatCitation } from '../../../data
 import { createDesignations, deleteDesignations } from '../../annotations/designationActions';
 import { generateReport } from '../../reports/generateReport';
 import { parseDesignationList } from '../list-parser/parseDesignationList';
-import { OPTIONAL_COLUMNS } from './buildChart';
-import { buildTrialExport } from './buildTrialExport';
+import { buildTrialExport, createDefaultRequest } from './buildTrialExport';
 import { RANGE_LIST_FORMATS } from './formatRangeList';
 
 async function setUpCase() {
@@ -24,15 +23,7 @@ async function setUpCase() {
   const { caseId, doe, plaintiffSet, counterSet } = trialCase;
   const printer = createTestPrinter(data.files.fileSystem);
   const createRequest = (changes) => ({
-    caseId,
-    type: 'designationChart',
-    setIds: [plaintiffSet.id, counterSet.id],
-    scope: { kind: 'case' },
-    columns: OPTIONAL_COLUMNS,
-    chartFormat: 'xlsx',
-    hasDesignatedPagesOnly: true,
-    listFormat: 'plain',
-    keepsSharedLines: false,
+    ...createDefaultRequest(caseId, [plaintiffSet.id, counterSet.id]),
     ...changes,
   });
   const buildDocument = (changes) => buildTrialExport(data, createRequest(changes));

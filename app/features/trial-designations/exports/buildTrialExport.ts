@@ -10,7 +10,7 @@ import { layOutSheets } from '../../reports/pdf/layOutSheets';
 import type { ReportContent, ReportDocument, ReportFact } from '../../reports/reportDocument';
 import { formatDeponentAndVolume } from '../../transcripts/transcriptLabels';
 import { formatTrialSetLabel } from '../trialSets';
-import { buildChart, type OptionalColumn } from './buildChart';
+import { buildChart, OPTIONAL_COLUMNS, type OptionalColumn } from './buildChart';
 import { buildMarkedTranscripts } from './buildMarkedTranscripts';
 import { buildRangeList } from './buildRangeList';
 import { formatRangeList, type RangeListFormat } from './formatRangeList';
@@ -31,6 +31,21 @@ export interface TrialExportRequest extends ServedSelection {
   hasDesignatedPagesOnly: boolean;
   listFormat: RangeListFormat;
   keepsSharedLines: boolean;
+}
+
+/** Returns the request with which the export form opens: the whole case as a spreadsheet chart. */
+export function createDefaultRequest(caseId: string, setIds: string[]): TrialExportRequest {
+  return {
+    caseId,
+    type: 'designationChart',
+    setIds,
+    scope: { kind: 'case' },
+    columns: OPTIONAL_COLUMNS,
+    chartFormat: 'xlsx',
+    hasDesignatedPagesOnly: true,
+    listFormat: 'plain',
+    keepsSharedLines: false,
+  };
 }
 
 interface ExportContext {

@@ -12,9 +12,9 @@ import { CountLabel } from '../../../components/SectionHeader';
 import type { Scope } from '../../../data/core/entities';
 import type { ProgressOptions } from '../../../data/core/progress';
 import { SPACING } from '../../../design/tokens';
-import { OPTIONAL_COLUMNS } from '../../../features/trial-designations/exports/buildChart';
 import {
   buildTrialExport,
+  createDefaultRequest,
   TRIAL_EXPORT_TYPES,
   type TrialExportRequest,
 } from '../../../features/trial-designations/exports/buildTrialExport';
@@ -38,17 +38,9 @@ export function ExportWorkspace({
   sources,
 }: ExportWorkspaceProps): ReactNode {
   const data = useData();
-  const [request, setRequest] = useState<TrialExportRequest>({
-    caseId,
-    type: 'designationChart',
-    setIds: initialSetId ? [initialSetId] : [],
-    scope: { kind: 'case' },
-    columns: OPTIONAL_COLUMNS,
-    chartFormat: 'xlsx',
-    hasDesignatedPagesOnly: true,
-    listFormat: 'plain',
-    keepsSharedLines: false,
-  });
+  const [request, setRequest] = useState(
+    createDefaultRequest(caseId, initialSetId ? [initialSetId] : []),
+  );
   const updateRequest = (changes: Partial<TrialExportRequest>): void =>
     setRequest((current) => ({ ...current, ...changes }));
   const buildDocument = useCallback(
