@@ -18,6 +18,10 @@ export type { StoredPage };
 
 export type PositionedLine = LinePosition & TranscriptLine;
 
+export function listPositionedLines(pages: readonly TranscriptPage[]): PositionedLine[] {
+  return pages.flatMap(({ page, lines }) => lines.map((line) => ({ page, ...line })));
+}
+
 /** The pages of a transcript that are numbered `firstPage` to `lastPage`. */
 export interface PageSpan {
   transcriptId: string;

@@ -1,7 +1,11 @@
 import { chunk } from 'es-toolkit';
 import { createYieldPoint, type ProgressOptions } from '../../data/core/progress';
 import type { DataContext } from '../../data/dataContext';
-import { getOutline, getPages } from '../../data/repositories/transcriptTextRepository';
+import {
+  getOutline,
+  getPages,
+  listPositionedLines,
+} from '../../data/repositories/transcriptTextRepository';
 import { findExhibitMentions, type ExhibitMention } from './findExhibitMentions';
 
 const PAGES_PER_BATCH = 40;
@@ -20,7 +24,7 @@ export async function listExhibitMentions(
     const lastPage = batch.at(-1)?.page ?? 0;
     // The neighboring pages complete the mentions that wrap over the batch's edges.
     const pages = await getPages(data.database, transcriptId, firstPage - 1, lastPage + 1);
-    const lines = pages.flatMap(({ page, lines }) => lines.map((line) => ({ page, ...line })));
+    const lines = listPositionedLines(pages);
     for (const mention of findExhibitMentions(lines)) {
       const { page } = mention.spans[0];
       if (page >= firstPage && page <= lastPage) mentions.push(mention);

@@ -1,6 +1,9 @@
 import type { LinePosition } from '../../data/core/lineRange';
 import { MAX_LINE_NUMBER } from '../../data/core/transcriptText';
-import type { StoredPage } from '../../data/repositories/transcriptTextRepository';
+import {
+  listPositionedLines,
+  type StoredPage,
+} from '../../data/repositories/transcriptTextRepository';
 import { findExhibitMentions, type ExhibitMention } from '../exhibits/findExhibitMentions';
 
 /** The part of an exhibit mention that lies on one line. */
@@ -63,7 +66,7 @@ function buildUnnumberedRows(
 }
 
 function findMentionsByLineKey(pages: readonly StoredPage[]): Map<number, LineMention[]> {
-  const lines = pages.flatMap(({ page, lines }) => lines.map((line) => ({ page, ...line })));
+  const lines = listPositionedLines(pages);
   const mentionsByKey = new Map<number, LineMention[]>();
   for (const mention of findExhibitMentions(lines)) {
     for (const { startOffset, endOffset, ...position } of mention.spans) {

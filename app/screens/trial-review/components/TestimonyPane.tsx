@@ -11,7 +11,11 @@ import {
   type LineRange,
 } from '../../../data/core/lineRange';
 import type { SqlReader } from '../../../data/database/Database';
-import { getPages, type PositionedLine } from '../../../data/repositories/transcriptTextRepository';
+import {
+  getPages,
+  listPositionedLines,
+  type PositionedLine,
+} from '../../../data/repositories/transcriptTextRepository';
 import type { LinkedDesignation } from '../../../features/trial-designations/loadTrialSet';
 import { useQuery } from '../../../hooks/useQuery';
 import { TestimonyLine } from './TestimonyLine';
@@ -30,7 +34,7 @@ async function loadLines(
     start.page - CONTEXT_PAGE_COUNT,
     end.page + CONTEXT_PAGE_COUNT,
   );
-  return pages.flatMap(({ page, lines }) => lines.map((line) => ({ page, ...line })));
+  return listPositionedLines(pages);
 }
 
 interface TestimonyPaneProps {
