@@ -87,7 +87,20 @@ module.exports = defineConfig([
       'no-console': 'error',
       'no-restricted-imports': [
         'error',
-        { name: 'date-fns', message: 'Metro bundles all of an index: import date-fns/<function>.' },
+        {
+          paths: [
+            {
+              name: 'date-fns',
+              message: 'Metro bundles all of an index: import date-fns/<function>.',
+            },
+          ],
+          patterns: [
+            {
+              regex: '^\\.\\./(?!.*\\.json$)',
+              message: 'Import from a parent directory with the @/ alias.',
+            },
+          ],
+        },
       ],
       'react-native/no-color-literals': 'error',
       'react-native/no-single-element-style-arrays': 'error',

@@ -6,6 +6,7 @@ function createProject(displayName, testFileExtension, babelOptions) {
   return {
     displayName,
     roots: ['<rootDir>/app', '<rootDir>/dev', '<rootDir>/test', '<rootDir>/bench'],
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/app/$1' },
     testMatch: [`**/*.test.${testFileExtension}`],
     transform: { [PROJECT_SOURCE_PATTERN]: ['babel-jest', { ...babelOptions, presets }] },
   };

@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
-import { openDataContext } from '../app/data/dataContext';
-import type { AppServices } from '../app/platform/services';
+import { openDataContext } from '@/data/dataContext';
+import type { AppServices } from '@/platform/services';
 import { loadSampleCase } from './sample-case/loadSampleCase';
 import { addFakeWebDav } from './storage/addFakeWebDav';
 
@@ -17,7 +17,7 @@ async function createPlatformServices(): Promise<AppServices> {
     const { createBrowserServices } = await import('./browser/createBrowserServices');
     return createBrowserServices(DATA_DIRECTORY_NAME);
   } else {
-    const { createDeviceServices } = await import('../app/platform/device/createDeviceServices');
+    const { createDeviceServices } = await import('@/platform/device/createDeviceServices');
     const services = createDeviceServices(DATA_DIRECTORY_NAME);
     return { ...services, storage: addFakeWebDav(services.storage, services.fileSystem) };
   }

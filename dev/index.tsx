@@ -1,7 +1,7 @@
 import { once } from 'es-toolkit';
 import { registerRootComponent } from 'expo';
 import { Suspense, use, type ReactNode } from 'react';
-import { App } from '../app/App';
+import { App } from '@/App';
 import { createDevServices } from './createDevServices';
 
 // Not called here: with inline requires, 'expo' has not yet installed the loader that import() needs.

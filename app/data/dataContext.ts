@@ -1,4 +1,4 @@
-import type { DataServices } from '../platform/services';
+import type { DataServices } from '@/platform/services';
 import type { Database } from './database/Database';
 import { eraseDeletedCases } from './database/eraseDeletedCases';
 import { openDatabase } from './database/openDatabase';

@@ -1,8 +1,8 @@
 import { createContext, use, type Context } from 'react';
 import { useStore } from 'zustand';
-import type { DataContext } from '../data/dataContext';
-import type { SettingsState, SettingsStore } from '../features/settings/settingsStore';
-import type { AppServices } from '../platform/services';
+import type { DataContext } from '@/data/dataContext';
+import type { SettingsState, SettingsStore } from '@/features/settings/settingsStore';
+import type { AppServices } from '@/platform/services';
 
 /** What start-up produces and every screen can use. */
 export interface AppRuntime {

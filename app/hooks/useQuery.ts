@@ -1,6 +1,6 @@
 import { NavigationContext } from '@react-navigation/native';
 import { use, useCallback, useEffect, useEffectEvent, useState } from 'react';
-import type { SqlReader } from '../data/database/Database';
+import type { SqlReader } from '@/data/database/Database';
 import { useData } from './appContext';
 
 export interface Query<Value> {

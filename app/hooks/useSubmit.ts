@@ -1,5 +1,5 @@
 import { useCallback, useLayoutEffect, useRef, useState } from 'react';
-import { CancellationError, getUserMessage } from '../data/core/errors';
+import { CancellationError, getUserMessage } from '@/data/core/errors';
 
 export interface Submission<Parameters extends unknown[]> {
   /** Keeps its identity, never rejects, and does nothing while an earlier call is running. */

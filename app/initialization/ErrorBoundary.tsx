@@ -1,7 +1,7 @@
 import { Component, type ReactNode } from 'react';
-import { ErrorState } from '../components/QueryView';
-import { Screen } from '../components/Screen';
-import { t } from '../i18n';
+import { ErrorState } from '@/components/ui/QueryView';
+import { Screen } from '@/components/ui/Screen';
+import { t } from '@/i18n';
 
 interface ErrorBoundaryState {
   hasError: boolean;

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { ErrorState, LoadingState } from '../components/QueryView';
-import { Screen } from '../components/Screen';
-import { getUserMessage } from '../data/core/errors';
-import { t } from '../i18n';
+import { ErrorState, LoadingState } from '@/components/ui/QueryView';
+import { Screen } from '@/components/ui/Screen';
+import { getUserMessage } from '@/data/core/errors';
+import { t } from '@/i18n';
 
 interface StartupScreenProps {
   /** Undefined while start-up runs. */

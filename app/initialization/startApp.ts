@@ -4,11 +4,11 @@ import { SourceSans3_400Regular } from '@expo-google-fonts/source-sans-3/400Regu
 import { SourceSans3_600SemiBold } from '@expo-google-fonts/source-sans-3/600SemiBold';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { loadAsync } from 'expo-font';
-import { openDataContext } from '../data/dataContext';
-import { FONTS } from '../design/tokens';
-import { loadSettingsStore } from '../features/settings/settingsStore';
-import type { AppRuntime } from '../hooks/appContext';
-import type { AppServices } from '../platform/services';
+import { openDataContext } from '@/data/dataContext';
+import { FONTS } from '@/design/tokens';
+import { loadSettingsStore } from '@/features/settings/settingsStore';
+import type { AppRuntime } from '@/hooks/appContext';
+import type { AppServices } from '@/platform/services';
 
 function loadFonts(): Promise<void> {
   return loadAsync({

@@ -1,7 +1,7 @@
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
-import type { AppRuntime } from '../hooks/appContext';
-import type { AppServices } from '../platform/services';
+import type { AppRuntime } from '@/hooks/appContext';
+import type { AppServices } from '@/platform/services';
 import { startApp } from './startApp';
 
 type StartupResult = { runtime: AppRuntime } | { error: unknown };

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { StackNavigationProp, StackScreenProps } from '@react-navigation/stack';
-import type { LineRange } from '../data/core/lineRange';
-import type { ReportPreviewParams } from '../features/reports/reportPreviewParams';
-import type { PickedFile } from '../platform/fileSystem';
+import type { LineRange } from '@/data/ranges/lineRange';
+import type { ReportPreviewParams } from '@/features/reports/reportPreviewParams';
+import type { PickedFile } from '@/platform/fileSystem';
 
 export type RouteParams = {
   CaseList: undefined;

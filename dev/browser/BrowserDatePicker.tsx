@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTheme } from '../../app/design/theme';
-import { FONTS, RADIUS, SPACING } from '../../app/design/tokens';
-import type { DatePickerProps } from '../../app/platform/services';
+import { useTheme } from '@/design/theme';
+import { FONTS, RADIUS, SPACING } from '@/design/tokens';
+import type { DatePickerProps } from '@/platform/services';
 
 // While a year is being typed, the input reports years such as 0020.
 const MIN_DATE = '1900-01-01';

@@ -1,4 +1,4 @@
-import type { AppServices } from '../../app/platform/services';
+import type { AppServices } from '@/platform/services';
 import type { BrowserFileSystem } from './browserFileSystem';
 
 function showFileChooser(allowsMultiple: boolean): Promise<File[]> {

@@ -1,5 +1,5 @@
 import { del, delMany, get, keys, set, type UseStore } from 'idb-keyval';
-import type { FileSystem } from '../../app/platform/fileSystem';
+import type { FileSystem } from '@/platform/fileSystem';
 
 export interface BrowserFileSystem extends FileSystem {
   readBlob(uri: string): Promise<Blob>;

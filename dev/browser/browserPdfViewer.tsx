@@ -7,7 +7,7 @@ import {
   type ComponentType,
   type ReactNode,
 } from 'react';
-import type { PdfViewerProps } from '../../app/platform/services';
+import type { PdfViewerProps } from '@/platform/services';
 import type { BrowserFileSystem } from './browserFileSystem';
 
 const PDFJS_DIRECTORY_URL = '/pdfjs-dist';

@@ -1,4 +1,4 @@
-import type { Printer } from '../../app/platform/printer';
+import type { Printer } from '@/platform/printer';
 import type { BrowserFileSystem } from './browserFileSystem';
 
 /** Prints through the dev server's Chromium, and opens the PDF in a tab in place of the dialog. */

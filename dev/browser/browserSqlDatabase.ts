@@ -1,7 +1,7 @@
 import type sqlite3InitModule from '@sqlite.org/sqlite-wasm';
 import type { Database } from '@sqlite.org/sqlite-wasm';
 import { get, set, type UseStore } from 'idb-keyval';
-import type { SqlDatabase, SqlValue } from '../../app/platform/sqlDatabase';
+import type { SqlDatabase, SqlValue } from '@/platform/sqlDatabase';
 import { previewControls } from './previewControls';
 
 // expo-sqlite's web build has no FTS5. This build has it, in the device's SQLite version.

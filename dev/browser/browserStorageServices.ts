@@ -1,5 +1,5 @@
-import type { FileSystem } from '../../app/platform/fileSystem';
-import type { StorageServices } from '../../app/platform/storageServices';
+import type { FileSystem } from '@/platform/fileSystem';
+import type { StorageServices } from '@/platform/storageServices';
 import { createSampleStorage } from '../storage/createSampleStorage';
 import { createFakeCloudConnector, createFakeWebDavConnector } from '../storage/fakeConnectors';
 

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createStore } from 'idb-keyval';
 import appConfig from '../../app.json';
-import type { AppServices } from '../../app/platform/services';
+import type { AppServices } from '@/platform/services';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { createBrowserFileInputs } from './browserFileInputs';
 import { createBrowserFileSystem } from './browserFileSystem';

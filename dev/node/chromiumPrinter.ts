@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { promisify } from 'node:util';
-import { insertPageRule, type PageSetup } from '../../app/platform/printer';
+import { insertPageRule, type PageSetup } from '@/platform/printer';
 
 const RENDER_TIMEOUT_MS = 120_000;
 

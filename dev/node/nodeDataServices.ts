@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import path from 'node:path';
-import type { DataServices } from '../../app/platform/services';
+import type { DataServices } from '@/platform/services';
 import { createNodeFileSystem } from './nodeFileSystem';
 import { openNodeSqlDatabase } from './nodeSqlDatabase';
 

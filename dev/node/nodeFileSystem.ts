@@ -1,7 +1,7 @@
 import * as fs from 'node:fs/promises';
 import path from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
-import type { FileReader, FileSystem, FileWriter } from '../../app/platform/fileSystem';
+import type { FileReader, FileSystem, FileWriter } from '@/platform/fileSystem';
 
 // A Buffer made by Node is not an instance of the Uint8Array of Jest's sandbox.
 function toPlainBytes(buffer: Buffer): Uint8Array {

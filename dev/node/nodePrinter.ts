@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import type { FileSystem } from '../../app/platform/fileSystem';
-import type { Printer } from '../../app/platform/printer';
+import type { FileSystem } from '@/platform/fileSystem';
+import type { Printer } from '@/platform/printer';
 import { printHtmlToPdf } from './chromiumPrinter';
 
 /** Makes real PDFs for tests and benchmarks. Node has no print dialog, so `printFile` only reads. */

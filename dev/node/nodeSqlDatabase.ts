@@ -1,5 +1,5 @@
 import Sqlite from 'better-sqlite3';
-import type { SqlDatabase, SqlValue } from '../../app/platform/sqlDatabase';
+import type { SqlDatabase, SqlValue } from '@/platform/sqlDatabase';
 
 /** better-sqlite3 binds every number as REAL, as expo-sqlite does on iOS. */
 export function openNodeSqlDatabase(databasePath: string): SqlDatabase {

@@ -1,10 +1,10 @@
-import type { Designation, Markup } from '../../app/data/core/entities';
-import type { DataContext } from '../../app/data/dataContext';
-import { insertDesignations } from '../../app/data/repositories/designationRepository';
-import { insertMarkups } from '../../app/data/repositories/markupRepository';
-import { updateTranscript } from '../../app/data/repositories/transcriptRepository';
-import { getPages } from '../../app/data/repositories/transcriptTextRepository';
-import { importTranscript } from '../../app/features/transcript-import/importTranscript';
+import type { Designation, Markup } from '@/data/core/entities';
+import type { DataContext } from '@/data/dataContext';
+import { insertDesignations } from '@/data/repositories/designationRepository';
+import { insertMarkups } from '@/data/repositories/markupRepository';
+import { updateTranscript } from '@/data/repositories/transcriptRepository';
+import { getPages } from '@/data/repositories/transcriptTextRepository';
+import { importTranscript } from '@/features/transcript-import/importTranscript';
 import { findQuotedRange } from './findQuotedRange';
 import type { SampleCodeKey } from './sampleIssueCodes';
 import type { SampleWitness } from './sampleWitnesses';

@@ -1,6 +1,6 @@
-import { createLineRange, type LinePosition, type LineRange } from '../../app/data/core/lineRange';
-import { collapseWhitespace } from '../../app/data/core/names';
-import type { TranscriptPage } from '../../app/data/core/transcriptText';
+import { createLineRange, type LinePosition, type LineRange } from '@/data/ranges/lineRange';
+import { collapseWhitespace } from '@/data/core/names';
+import type { TranscriptPage } from '@/data/core/transcriptText';
 
 /** Returns the lines of a quotation: `words`, or `first words … last words`. */
 export function findQuotedRange(pages: readonly TranscriptPage[], quotation: string): LineRange {

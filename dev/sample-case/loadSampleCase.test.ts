@@ -1,7 +1,7 @@
-import { formatCitation } from '../../app/data/core/lineRange';
-import { listCases } from '../../app/data/repositories/caseRepository';
-import { listTranscripts } from '../../app/data/repositories/transcriptRepository';
-import { getPages } from '../../app/data/repositories/transcriptTextRepository';
+import { formatCitation } from '@/data/ranges/lineRange';
+import { listCases } from '@/data/repositories/caseRepository';
+import { listTranscripts } from '@/data/repositories/transcriptRepository';
+import { getPages } from '@/data/repositories/transcriptTextRepository';
 import { createTestData } from '../../test/helpers/testData';
 import { findQuotedRange } from './findQuotedRange';
 import { loadSampleCase } from './loadSampleCase';

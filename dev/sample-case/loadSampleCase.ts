@@ -1,10 +1,10 @@
 import { mapValues } from 'es-toolkit';
-import type { DataContext } from '../../app/data/dataContext';
-import { listCases } from '../../app/data/repositories/caseRepository';
-import { insertFolderItems, insertFolders } from '../../app/data/repositories/folderRepository';
-import { insertIssueCodes } from '../../app/data/repositories/issueCodeRepository';
-import { createCase, deleteCase, renameCase } from '../../app/features/cases/caseActions';
-import { importExhibit, saveExhibitPageCount } from '../../app/features/exhibits/exhibitActions';
+import type { DataContext } from '@/data/dataContext';
+import { listCases } from '@/data/repositories/caseRepository';
+import { insertFolderItems, insertFolders } from '@/data/repositories/folderRepository';
+import { insertIssueCodes } from '@/data/repositories/issueCodeRepository';
+import { createCase, deleteCase, renameCase } from '@/features/cases/caseActions';
+import { importExhibit, saveExhibitPageCount } from '@/features/exhibits/exhibitActions';
 import { addSampleTranscript } from './addSampleTranscript';
 import { drawExhibitPdf } from './drawExhibitPdf';
 import { SAMPLE_EXHIBITS } from './sampleExhibits';

@@ -1,4 +1,4 @@
-import type { IssueCode } from '../../app/data/core/entities';
+import type { IssueCode } from '@/data/core/entities';
 
 export const SAMPLE_ISSUE_CODES = {
   notice: {

@@ -1,4 +1,4 @@
-import type { Designation, MarkupKind, TranscriptDetails } from '../../app/data/core/entities';
+import type { Designation, MarkupKind, TranscriptDetails } from '@/data/core/entities';
 import doe from './depositions/doe.json';
 import lindqvist from './depositions/lindqvist.json';
 import raman from './depositions/raman.json';

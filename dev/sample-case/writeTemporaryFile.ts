@@ -1,5 +1,5 @@
-import type { DataContext } from '../../app/data/dataContext';
-import type { PickedFile } from '../../app/platform/fileSystem';
+import type { DataContext } from '@/data/dataContext';
+import type { PickedFile } from '@/platform/fileSystem';
 
 /** Writes a file as the system picker would deliver it. */
 export async function writeTemporaryFile(

@@ -2,7 +2,7 @@ import type { IncomingMessage, ServerResponse } from 'node:http';
 import path from 'node:path';
 import { json } from 'node:stream/consumers';
 import serveStatic from 'serve-static';
-import type { PageSetup } from '../../app/platform/printer';
+import type { PageSetup } from '@/platform/printer';
 import { printHtmlToPdf } from '../node/chromiumPrinter';
 
 type Middleware = (request: IncomingMessage, response: ServerResponse, next: () => void) => void;

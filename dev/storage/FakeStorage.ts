@@ -1,13 +1,13 @@
 import { delay, noop } from 'es-toolkit';
-import { throwIfCancelled } from '../../app/data/core/errors';
+import { throwIfCancelled } from '@/data/core/errors';
 import {
   probeAuthState,
   StorageError,
   type StorageFailureReason,
-} from '../../app/features/storage/StorageError';
-import type { FileSystem } from '../../app/platform/fileSystem';
-import type { Credential } from '../../app/platform/storageServices';
-import type { DownloadOptions, RemoteEntry, StorageSource } from '../../app/platform/storageSource';
+} from '@/features/storage/StorageError';
+import type { FileSystem } from '@/platform/fileSystem';
+import type { Credential } from '@/platform/storageServices';
+import type { DownloadOptions, RemoteEntry, StorageSource } from '@/platform/storageSource';
 
 const MODIFIED_TIME = Date.UTC(2026, 3, 14, 12);
 const PROGRESS_STEP_COUNT = 20;

@@ -1,5 +1,5 @@
-import type { FileSystem } from '../../app/platform/fileSystem';
-import type { StorageServices, WebDavConnector } from '../../app/platform/storageServices';
+import type { FileSystem } from '@/platform/fileSystem';
+import type { StorageServices, WebDavConnector } from '@/platform/storageServices';
 import { createSampleStorage } from './createSampleStorage';
 import { createFakeWebDavConnector } from './fakeConnectors';
 

@@ -1,5 +1,5 @@
 import { once } from 'es-toolkit';
-import type { FileSystem } from '../../app/platform/fileSystem';
+import type { FileSystem } from '@/platform/fileSystem';
 import { drawExhibitPdf } from '../sample-case/drawExhibitPdf';
 import { SAMPLE_EXHIBITS } from '../sample-case/sampleExhibits';
 import { SAMPLE_WITNESSES, type SampleWitness } from '../sample-case/sampleWitnesses';

@@ -1,5 +1,5 @@
-import { StorageError, type StorageFailureReason } from '../../app/features/storage/StorageError';
-import type { CloudConnector, WebDavConnector } from '../../app/platform/storageServices';
+import { StorageError, type StorageFailureReason } from '@/features/storage/StorageError';
+import type { CloudConnector, WebDavConnector } from '@/platform/storageServices';
 import type { FakeStorage } from './FakeStorage';
 
 /** With any username, at any address that FAULT_BY_HOST does not list. */

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { listTranscripts } from '../../app/data/repositories/transcriptRepository';
+import { listTranscripts } from '@/data/repositories/transcriptRepository';
 import { pickTranscripts } from '../helpers/importActions';
 import { buildDepositionText } from '../helpers/importFiles';
 import { createDeviceWithCase, enterText, pressControl } from '../helpers/renderApp';

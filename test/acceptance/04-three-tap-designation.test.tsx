@@ -1,7 +1,7 @@
 import { waitFor } from '@testing-library/react-native';
-import { listDesignations } from '../../app/data/repositories/designationRepository';
-import { getIssueCode } from '../../app/data/repositories/issueCodeRepository';
-import { getTint } from '../../app/design/tokens';
+import { listDesignations } from '@/data/repositories/designationRepository';
+import { getIssueCode } from '@/data/repositories/issueCodeRepository';
+import { getTint } from '@/design/tokens';
 import { addDesignation, addIssueCode, parseRange } from '../helpers/fixtures';
 import {
   createDeviceWithTranscript,

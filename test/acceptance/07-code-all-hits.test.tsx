@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { formatCitation } from '../../app/data/core/lineRange';
-import { listDesignationsOfCode } from '../../app/data/repositories/designationRepository';
-import { listIssueCodes } from '../../app/data/repositories/issueCodeRepository';
+import { formatCitation } from '@/data/ranges/lineRange';
+import { listDesignationsOfCode } from '@/data/repositories/designationRepository';
+import { listIssueCodes } from '@/data/repositories/issueCodeRepository';
 import { addTranscript, buildPages } from '../helpers/fixtures';
 import { createDeviceWithCase, enterText, pressControl, pressText } from '../helpers/renderApp';
 import { enterQuery, openSearch } from '../helpers/searchActions';

@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { listTranscripts } from '../../app/data/repositories/transcriptRepository';
-import { connectCloudAccount } from '../../app/features/storage/connectionActions';
+import { listTranscripts } from '@/data/repositories/transcriptRepository';
+import { connectCloudAccount } from '@/features/storage/connectionActions';
 import { buildDepositionText } from '../helpers/importFiles';
 import { createDeviceWithCase, openCase, pressControl, pressText } from '../helpers/renderApp';
 

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { listCases } from '../../app/data/repositories/caseRepository';
+import { listCases } from '@/data/repositories/caseRepository';
 import { addCompleteCase, readComparableCase } from '../helpers/casePackages';
 import {
   createTestDevice,

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { insertMarkups, updateMarkup } from '../../app/data/repositories/markupRepository';
-import { createCase, deleteCase } from '../../app/features/cases/caseActions';
+import { insertMarkups, updateMarkup } from '@/data/repositories/markupRepository';
+import { createCase, deleteCase } from '@/features/cases/caseActions';
 import { createNodeDataServices } from '../../dev/node/nodeDataServices';
 import { exportPackage } from '../helpers/casePackages';
 import {

@@ -1,15 +1,15 @@
 import { createHash } from 'node:crypto';
-import { listCases } from '../../app/data/repositories/caseRepository';
-import { listDesignations } from '../../app/data/repositories/designationRepository';
-import { listExhibits } from '../../app/data/repositories/exhibitRepository';
-import { listFolders } from '../../app/data/repositories/folderRepository';
-import { listIssueCodes } from '../../app/data/repositories/issueCodeRepository';
-import { listMarkups } from '../../app/data/repositories/markupRepository';
-import { listReports } from '../../app/data/repositories/reportRepository';
-import { listReferencedFilePaths } from '../../app/data/repositories/storedFileRepository';
-import { listTranscripts } from '../../app/data/repositories/transcriptRepository';
-import { getPages } from '../../app/data/repositories/transcriptTextRepository';
-import { searchTranscripts } from '../../app/features/search/searchTranscripts';
+import { listCases } from '@/data/repositories/caseRepository';
+import { listDesignations } from '@/data/repositories/designationRepository';
+import { listExhibits } from '@/data/repositories/exhibitRepository';
+import { listFolders } from '@/data/repositories/folderRepository';
+import { listIssueCodes } from '@/data/repositories/issueCodeRepository';
+import { listMarkups } from '@/data/repositories/markupRepository';
+import { listReports } from '@/data/repositories/reportRepository';
+import { listReferencedFilePaths } from '@/data/repositories/storedFileRepository';
+import { listTranscripts } from '@/data/repositories/transcriptRepository';
+import { getPages } from '@/data/repositories/transcriptTextRepository';
+import { searchTranscripts } from '@/features/search/searchTranscripts';
 
 const UUID_OR_TIMESTAMP = /[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}|\d{4}-\d\d-\d\dT[\d:.]+Z/g;
 

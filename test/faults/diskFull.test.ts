@@ -1,5 +1,5 @@
-import { getUserMessage } from '../../app/data/core/errors';
-import { createCase } from '../../app/features/cases/caseActions';
+import { getUserMessage } from '@/data/core/errors';
+import { createCase } from '@/features/cases/caseActions';
 import { addTranscript, buildPages } from '../helpers/fixtures';
 import { createTemporaryDirectory, createTestData } from '../helpers/testData';
 import { describeStoredData } from './describeStoredData';

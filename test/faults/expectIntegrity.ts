@@ -1,4 +1,4 @@
-import { listReferencedFilePaths } from '../../app/data/repositories/storedFileRepository';
+import { listReferencedFilePaths } from '@/data/repositories/storedFileRepository';
 
 /** integrity_check covers the FTS5 indexes too. */
 export async function expectIntegrity({ database, files }) {

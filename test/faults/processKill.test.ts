@@ -2,7 +2,7 @@ import { buildSync } from 'esbuild';
 import fc from 'fast-check';
 import { spawnSync } from 'node:child_process';
 import path from 'node:path';
-import { openDataContext } from '../../app/data/dataContext';
+import { openDataContext } from '@/data/dataContext';
 import { createNodeDataServices } from '../../dev/node/nodeDataServices';
 import { createTemporaryDirectory, createTestData } from '../helpers/testData';
 import { describeStoredData } from './describeStoredData';

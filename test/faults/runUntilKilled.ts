@@ -1,5 +1,5 @@
 // The child process of processKill.test.ts. Arguments: rootDirectory inputDirectory actionName writeIndex
-import { openDataContext } from '../../app/data/dataContext';
+import { openDataContext } from '@/data/dataContext';
 import { createInterceptedServices } from './interceptWrites';
 import { loadActionContext, USER_ACTIONS } from './userActions';
 

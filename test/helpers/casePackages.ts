@@ -1,14 +1,14 @@
 import { createHash } from 'node:crypto';
 import JSZip from 'jszip';
-import { getPages } from '../../app/data/repositories/transcriptTextRepository';
-import { loadCaseContents } from '../../app/features/case-package/caseContents';
-import { computeChecksum } from '../../app/features/case-package/checksums';
-import { exportCasePackage } from '../../app/features/case-package/exportCasePackage';
-import { importCasePackage } from '../../app/features/case-package/importCasePackage';
-import { openCasePackage } from '../../app/features/case-package/openCasePackage';
-import { selectContents } from '../../app/features/case-package/selectContents';
-import { createCase } from '../../app/features/cases/caseActions';
-import { insertFolderItems, insertFolders } from '../../app/data/repositories/folderRepository';
+import { getPages } from '@/data/repositories/transcriptTextRepository';
+import { loadCaseContents } from '@/features/case-package/caseContents';
+import { computeChecksum } from '@/features/case-package/checksums';
+import { exportCasePackage } from '@/features/case-package/exportCasePackage';
+import { importCasePackage } from '@/features/case-package/importCasePackage';
+import { openCasePackage } from '@/features/case-package/openCasePackage';
+import { selectContents } from '@/features/case-package/selectContents';
+import { createCase } from '@/features/cases/caseActions';
+import { insertFolderItems, insertFolders } from '@/data/repositories/folderRepository';
 import { addDesignation, addIssueCode, addMarkup, addTranscript, buildPages } from './fixtures';
 import { addExhibit, createPickedFile, PDF_CONTENT } from './importFiles';
 

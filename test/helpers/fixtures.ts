@@ -1,8 +1,8 @@
 import { chunk } from 'es-toolkit';
-import { insertIssueCodes } from '../../app/data/repositories/issueCodeRepository';
-import { insertMarkups } from '../../app/data/repositories/markupRepository';
-import { createDesignations } from '../../app/features/annotations/designationActions';
-import { saveTranscript } from '../../app/features/transcripts/saveTranscript';
+import { insertIssueCodes } from '@/data/repositories/issueCodeRepository';
+import { insertMarkups } from '@/data/repositories/markupRepository';
+import { createDesignations } from '@/features/annotations/designationActions';
+import { saveTranscript } from '@/features/transcripts/saveTranscript';
 
 /** Parses `5:3` or `5:3-6:2`. */
 export function parseRange(citation) {

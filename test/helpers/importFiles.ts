@@ -1,4 +1,4 @@
-import { importExhibit } from '../../app/features/exhibits/exhibitActions';
+import { importExhibit } from '@/features/exhibits/exhibitActions';
 import { writeTemporaryFile } from '../../dev/sample-case/writeTemporaryFile';
 import { buildPages, buildTranscriptText } from './fixtures';
 

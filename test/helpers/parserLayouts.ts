@@ -1,6 +1,6 @@
 // Renders fictional transcripts in the layouts that reporting programs write.
 import fc from 'fast-check';
-import { parseTranscriptFile } from '../../app/features/transcript-parser/parseTranscriptFile';
+import { parseTranscriptFile } from '@/features/transcript-parser/parseTranscriptFile';
 
 export function parseText(text, fileName = 'doe.txt') {
   return parseTranscriptFile(fileName, new TextEncoder().encode(text));

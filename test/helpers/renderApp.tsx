@@ -1,7 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
-import { App } from '../../app/App';
-import { createCase } from '../../app/features/cases/caseActions';
+import { App } from '@/App';
+import { createCase } from '@/features/cases/caseActions';
 import { createTestData } from './testData';
 import { createTestServices } from './testServices';
 

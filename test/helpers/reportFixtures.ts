@@ -1,6 +1,6 @@
-import { createCase } from '../../app/features/cases/caseActions';
-import { buildReport } from '../../app/features/reports/buildReport';
-import { generateReport } from '../../app/features/reports/generateReport';
+import { createCase } from '@/features/cases/caseActions';
+import { buildReport } from '@/features/reports/buildReport';
+import { generateReport } from '@/features/reports/generateReport';
 import { addIssueCode, addTranscript } from './fixtures';
 import { createTestData } from './testData';
 import { createTestPrinter } from './testPrinter';

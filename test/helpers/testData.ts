@@ -2,7 +2,7 @@ import { mkdirSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { openDataContext } from '../../app/data/dataContext';
+import { openDataContext } from '@/data/dataContext';
 import { createNodeDataServices } from '../../dev/node/nodeDataServices';
 
 const cleanupTasks = [];

@@ -1,4 +1,4 @@
-import { createCase } from '../../app/features/cases/caseActions';
+import { createCase } from '@/features/cases/caseActions';
 import { addIssueCode, addTranscript, buildPages } from './fixtures';
 
 /** Adds a case with two witnesses, an affirmative set and a counter set. */

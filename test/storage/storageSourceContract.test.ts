@@ -1,4 +1,4 @@
-import { CancellationError } from '../../app/data/core/errors';
+import { CancellationError } from '@/data/core/errors';
 import {
   createCloudHarness,
   createFakeHarness,

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { createStyles } from '../../design/theme';
-import { SPACING, type ColorName } from '../../design/tokens';
-import type { ContentsSummary } from '../../features/case-package/summarizeContents';
-import { t } from '../../i18n';
-import { AppText } from '../AppText';
-import { Card } from '../Card';
-import { FormSection } from '../FormSection';
-import { Icon, type IconName } from '../Icon';
+import { createStyles } from '@/design/theme';
+import { SPACING, type ColorName } from '@/design/tokens';
+import type { ContentsSummary } from '@/features/case-package/summarizeContents';
+import { t } from '@/i18n';
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { FormSection } from '@/components/ui/FormSection';
+import { Icon, type IconName } from '@/components/ui/Icon';
 
 type CountName = keyof ContentsSummary;
 

@@ -1,6 +1,6 @@
-import type { ProgressOptions } from '../../data/core/progress';
-import { useServices } from '../../hooks/appContext';
-import { useDialogs } from '../overlays/useDialogs';
+import type { ProgressOptions } from '@/data/core/progress';
+import { useServices } from '@/hooks/appContext';
+import { useDialogs } from '@/components/overlays/useDialogs';
 
 type RunPackageTask = <Result>(
   title: string,

@@ -1,9 +1,9 @@
-import type { Case } from '../../data/core/entities';
-import { createCase, deleteCase, renameCase } from '../../features/cases/caseActions';
-import { useData } from '../../hooks/appContext';
-import { useToast } from '../../hooks/useToast';
-import { t } from '../../i18n';
-import { useDialogs } from '../overlays/useDialogs';
+import type { Case } from '@/data/core/entities';
+import { createCase, deleteCase, renameCase } from '@/features/cases/caseActions';
+import { useData } from '@/hooks/appContext';
+import { useToast } from '@/hooks/useToast';
+import { t } from '@/i18n';
+import { useDialogs } from '@/components/overlays/useDialogs';
 
 interface CaseDialogs {
   promptToCreateCase: () => Promise<Case | undefined>;

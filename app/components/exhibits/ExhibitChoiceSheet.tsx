@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import type { Transcript } from '../../data/core/entities';
-import type { ExhibitLabel } from '../../data/repositories/exhibitRepository';
-import { formatExhibitOwner } from '../../features/exhibits/caseExhibits';
-import { t } from '../../i18n';
-import { IconTile } from '../IconTile';
-import { ListRow } from '../ListRow';
-import { Sheet } from '../overlays/Sheet';
+import type { Transcript } from '@/data/core/entities';
+import type { ExhibitLabel } from '@/data/repositories/exhibitRepository';
+import { formatExhibitOwner } from '@/features/exhibits/caseExhibits';
+import { t } from '@/i18n';
+import { IconTile } from '@/components/ui/IconTile';
+import { ListRow } from '@/components/ui/ListRow';
+import { Sheet } from '@/components/overlays/Sheet';
 
 interface ExhibitChoiceSheetProps {
   exhibitNumber: string;

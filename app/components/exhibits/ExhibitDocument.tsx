@@ -1,16 +1,16 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Exhibit } from '../../data/core/entities';
-import { createStyles } from '../../design/theme';
-import { SPACING } from '../../design/tokens';
-import { useSizeClass } from '../../design/useSizeClass';
-import { saveExhibitPageCount } from '../../features/exhibits/exhibitActions';
-import { useData, useServices } from '../../hooks/appContext';
-import { t } from '../../i18n';
-import { Button } from '../Button';
-import { EmptyState } from '../EmptyState';
-import { useDialogs } from '../overlays/useDialogs';
-import { LoadingState } from '../QueryView';
+import type { Exhibit } from '@/data/core/entities';
+import { createStyles } from '@/design/theme';
+import { SPACING } from '@/design/tokens';
+import { useSizeClass } from '@/design/useSizeClass';
+import { saveExhibitPageCount } from '@/features/exhibits/exhibitActions';
+import { useData, useServices } from '@/hooks/appContext';
+import { t } from '@/i18n';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { useDialogs } from '@/components/overlays/useDialogs';
+import { LoadingState } from '@/components/ui/QueryView';
 
 type DocumentStatus = 'loading' | 'loaded' | 'passwordProtected' | 'damaged';
 

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
-import type { Exhibit, Transcript } from '../../data/core/entities';
-import type { LineRange } from '../../data/core/lineRange';
-import type { CaseExhibits } from '../../features/exhibits/caseExhibits';
-import type { Query } from '../../hooks/useQuery';
-import { t } from '../../i18n';
-import { useAppNavigation } from '../../navigation/routes';
-import { Button } from '../Button';
-import { EmptyState } from '../EmptyState';
-import { IconButton } from '../IconButton';
-import { QueryView } from '../QueryView';
+import type { Exhibit, Transcript } from '@/data/core/entities';
+import type { LineRange } from '@/data/ranges/lineRange';
+import type { CaseExhibits } from '@/features/exhibits/caseExhibits';
+import type { Query } from '@/hooks/useQuery';
+import { t } from '@/i18n';
+import { useAppNavigation } from '@/navigation/routes';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
+import { QueryView } from '@/components/ui/QueryView';
 import { ExhibitList } from './ExhibitList';
 import { PaneHeader } from './PaneHeader';
 

@@ -1,12 +1,12 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import type { Exhibit } from '../../data/core/entities';
-import { getNameKey } from '../../data/core/names';
-import type { ExhibitGroup } from '../../features/exhibits/caseExhibits';
-import { t } from '../../i18n';
-import { FilterableList } from '../FilterableList';
-import { IconTile } from '../IconTile';
-import { ListRow } from '../ListRow';
-import { SectionHeader } from '../SectionHeader';
+import type { Exhibit } from '@/data/core/entities';
+import { getNameKey } from '@/data/core/names';
+import type { ExhibitGroup } from '@/features/exhibits/caseExhibits';
+import { t } from '@/i18n';
+import { FilterableList } from '@/components/ui/FilterableList';
+import { IconTile } from '@/components/ui/IconTile';
+import { ListRow } from '@/components/ui/ListRow';
+import { SectionHeader } from '@/components/ui/SectionHeader';
 import { useExhibitActions } from './useExhibitActions';
 
 const MAX_UNFILTERED_EXHIBIT_COUNT = 12;

@@ -1,12 +1,12 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import type { Transcript } from '../../data/core/entities';
-import { getNameKey } from '../../data/core/names';
-import { formatDateAndVolume } from '../../features/transcripts/transcriptLabels';
-import { groupByWitness } from '../../features/transcripts/witnesses';
-import { t } from '../../i18n';
-import { ChoiceRow } from '../ChoiceRow';
-import { FilterableList } from '../FilterableList';
-import { Sheet } from '../overlays/Sheet';
+import type { Transcript } from '@/data/core/entities';
+import { getNameKey } from '@/data/core/names';
+import { formatDateAndVolume } from '@/features/transcripts/transcriptLabels';
+import { groupByWitness } from '@/features/transcripts/witnesses';
+import { t } from '@/i18n';
+import { ChoiceRow } from '@/components/ui/ChoiceRow';
+import { FilterableList } from '@/components/ui/FilterableList';
+import { Sheet } from '@/components/overlays/Sheet';
 
 const MAX_UNFILTERED_TRANSCRIPT_COUNT = 8;
 

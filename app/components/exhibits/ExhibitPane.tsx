@@ -1,11 +1,11 @@
 import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import type { Transcript } from '../../data/core/entities';
-import type { LinePosition, LineRange } from '../../data/core/lineRange';
-import { createStyles } from '../../design/theme';
-import { loadCaseExhibits } from '../../features/exhibits/caseExhibits';
-import { groupMentionRanges } from '../../features/exhibits/mentionRanges';
-import { useQuery } from '../../hooks/useQuery';
+import type { Transcript } from '@/data/core/entities';
+import type { LinePosition, LineRange } from '@/data/ranges/lineRange';
+import { createStyles } from '@/design/theme';
+import { loadCaseExhibits } from '@/features/exhibits/caseExhibits';
+import { groupMentionRanges } from '@/features/exhibits/mentionRanges';
+import { useQuery } from '@/hooks/useQuery';
 import { ExhibitDrawer } from './ExhibitDrawer';
 import { PaneDocument } from './PaneDocument';
 import { useTranscriptMentions } from './useTranscriptMentions';

@@ -1,14 +1,14 @@
 import { format } from 'date-fns/format';
 import type { ReactNode } from 'react';
-import type { Exhibit } from '../../data/core/entities';
-import { groupExhibits, loadCaseExhibits } from '../../features/exhibits/caseExhibits';
-import { formatCalendarDate } from '../../features/transcripts/transcriptLabels';
-import { useQuery } from '../../hooks/useQuery';
-import { t } from '../../i18n';
-import { useAppNavigation } from '../../navigation/routes';
-import { Button } from '../Button';
-import { EmptyState } from '../EmptyState';
-import { QueryView } from '../QueryView';
+import type { Exhibit } from '@/data/core/entities';
+import { groupExhibits, loadCaseExhibits } from '@/features/exhibits/caseExhibits';
+import { formatCalendarDate } from '@/features/transcripts/transcriptLabels';
+import { useQuery } from '@/hooks/useQuery';
+import { t } from '@/i18n';
+import { useAppNavigation } from '@/navigation/routes';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { QueryView } from '@/components/ui/QueryView';
 import { ExhibitList } from './ExhibitList';
 
 function describeExhibit({ addedAt }: Exhibit): string {

@@ -1,11 +1,11 @@
 import { upperFirst } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
-import type { Exhibit } from '../../data/core/entities';
-import type { LinePosition, LineRange } from '../../data/core/lineRange';
-import { useSizeClass } from '../../design/useSizeClass';
-import { findAdjacentRangeIndex } from '../../features/exhibits/mentionRanges';
-import { t } from '../../i18n';
-import { IconButton } from '../IconButton';
+import type { Exhibit } from '@/data/core/entities';
+import type { LinePosition, LineRange } from '@/data/ranges/lineRange';
+import { useSizeClass } from '@/design/useSizeClass';
+import { findAdjacentRangeIndex } from '@/features/exhibits/mentionRanges';
+import { t } from '@/i18n';
+import { IconButton } from '@/components/ui/IconButton';
 import { ExhibitDocument } from './ExhibitDocument';
 import { PaneHeader } from './PaneHeader';
 

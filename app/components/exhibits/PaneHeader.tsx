@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { t } from '../../i18n';
-import { Header } from '../Header';
-import { IconButton } from '../IconButton';
+import { t } from '@/i18n';
+import { Header } from '@/components/ui/Header';
+import { IconButton } from '@/components/ui/IconButton';
 
 interface PaneHeaderProps {
   title: string;

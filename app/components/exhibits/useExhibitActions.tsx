@@ -1,19 +1,19 @@
 import type { GestureResponderEvent } from 'react-native';
-import type { Exhibit } from '../../data/core/entities';
-import { listTranscripts } from '../../data/repositories/transcriptRepository';
-import { formatExhibitOwner } from '../../features/exhibits/caseExhibits';
+import type { Exhibit } from '@/data/core/entities';
+import { listTranscripts } from '@/data/repositories/transcriptRepository';
+import { formatExhibitOwner } from '@/features/exhibits/caseExhibits';
 import {
   copyExhibitForSharing,
   deleteExhibit,
   relinkExhibit,
   renameExhibit,
-} from '../../features/exhibits/exhibitActions';
-import { useData, useServices } from '../../hooks/appContext';
-import { useOverlay } from '../../hooks/useOverlay';
-import { useToast } from '../../hooks/useToast';
-import { t } from '../../i18n';
-import { getAnchor } from '../overlays/Sheet';
-import { useDialogs } from '../overlays/useDialogs';
+} from '@/features/exhibits/exhibitActions';
+import { useData, useServices } from '@/hooks/appContext';
+import { useOverlay } from '@/hooks/useOverlay';
+import { useToast } from '@/hooks/useToast';
+import { t } from '@/i18n';
+import { getAnchor } from '@/components/overlays/Sheet';
+import { useDialogs } from '@/components/overlays/useDialogs';
 import { ExhibitOwnerSheet } from './ExhibitOwnerSheet';
 import { useExhibitLabelPrompt } from './useExhibitLabelPrompt';
 

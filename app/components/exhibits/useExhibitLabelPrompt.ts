@@ -1,6 +1,6 @@
-import { requireExhibitLabel } from '../../features/exhibits/exhibitLabels';
-import { t } from '../../i18n';
-import { useDialogs } from '../overlays/useDialogs';
+import { requireExhibitLabel } from '@/features/exhibits/exhibitLabels';
+import { t } from '@/i18n';
+import { useDialogs } from '@/components/overlays/useDialogs';
 
 /** Returns a function that asks for a label and passes a valid one to `saveLabel`. */
 export function useExhibitLabelPrompt(): (

@@ -1,13 +1,13 @@
 import { useMemo } from 'react';
-import type { Transcript } from '../../data/core/entities';
-import { getExhibitLabelsJson, type ExhibitLabel } from '../../data/repositories/exhibitRepository';
-import { getTranscript } from '../../data/repositories/transcriptRepository';
-import { loadCaseExhibits } from '../../features/exhibits/caseExhibits';
-import { createExhibitMatcher, createLinkResolver } from '../../features/exhibits/exhibitLinks';
-import type { ExhibitMention } from '../../features/exhibits/findExhibitMentions';
-import { useData } from '../../hooks/appContext';
-import { useOverlay } from '../../hooks/useOverlay';
-import { useQuery } from '../../hooks/useQuery';
+import type { Transcript } from '@/data/core/entities';
+import { getExhibitLabelsJson, type ExhibitLabel } from '@/data/repositories/exhibitRepository';
+import { getTranscript } from '@/data/repositories/transcriptRepository';
+import { loadCaseExhibits } from '@/features/exhibits/caseExhibits';
+import { createExhibitMatcher, createLinkResolver } from '@/features/exhibits/exhibitLinks';
+import type { ExhibitMention } from '@/features/exhibits/findExhibitMentions';
+import { useData } from '@/hooks/appContext';
+import { useOverlay } from '@/hooks/useOverlay';
+import { useQuery } from '@/hooks/useQuery';
 import { ExhibitChoiceSheet } from './ExhibitChoiceSheet';
 
 export interface ExhibitLinks {

@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
-import type { Transcript } from '../../data/core/entities';
-import type { ExhibitMention } from '../../features/exhibits/findExhibitMentions';
-import { listExhibitMentions } from '../../features/exhibits/listExhibitMentions';
-import { useData } from '../../hooks/appContext';
-import { useToast } from '../../hooks/useToast';
+import type { Transcript } from '@/data/core/entities';
+import type { ExhibitMention } from '@/features/exhibits/findExhibitMentions';
+import { listExhibitMentions } from '@/features/exhibits/listExhibitMentions';
+import { useData } from '@/hooks/appContext';
+import { useToast } from '@/hooks/useToast';
 
 /** Scans a transcript once for each version of its text. Returns null until the scan is done. */
 export function useTranscriptMentions({ id, filePath }: Transcript): ExhibitMention[] | null {

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
-import { listCases } from '../../data/repositories/caseRepository';
-import { useAction } from '../../hooks/useAction';
-import { useQuery } from '../../hooks/useQuery';
-import { t } from '../../i18n';
-import { useCaseDialogs } from '../cases/useCaseDialogs';
-import { IconTile } from '../IconTile';
-import { ListRow } from '../ListRow';
-import { Sheet } from '../overlays/Sheet';
-import { QueryView } from '../QueryView';
+import { listCases } from '@/data/repositories/caseRepository';
+import { useAction } from '@/hooks/useAction';
+import { useQuery } from '@/hooks/useQuery';
+import { t } from '@/i18n';
+import { useCaseDialogs } from '@/components/cases/useCaseDialogs';
+import { IconTile } from '@/components/ui/IconTile';
+import { ListRow } from '@/components/ui/ListRow';
+import { Sheet } from '@/components/overlays/Sheet';
+import { QueryView } from '@/components/ui/QueryView';
 
 interface CaseChoiceSheetProps {
   fileName: string;

@@ -1,15 +1,15 @@
 import { NavigationContainerRefContext, StackActions } from '@react-navigation/native';
 import { isEqual } from 'es-toolkit';
 import { use, useEffect, useEffectEvent, useRef } from 'react';
-import { getUserMessage } from '../../data/core/errors';
-import { detectFileKind } from '../../features/file-import/detectFileKind';
-import type { ImportKind } from '../../features/file-import/importItem';
-import { useData, useServices } from '../../hooks/appContext';
-import { useOverlay } from '../../hooks/useOverlay';
-import { useToast } from '../../hooks/useToast';
-import { t } from '../../i18n';
-import type { RouteParams } from '../../navigation/routes';
-import type { PickedFile } from '../../platform/fileSystem';
+import { getUserMessage } from '@/data/core/errors';
+import { detectFileKind } from '@/features/file-import/detectFileKind';
+import type { ImportKind } from '@/features/file-import/importItem';
+import { useData, useServices } from '@/hooks/appContext';
+import { useOverlay } from '@/hooks/useOverlay';
+import { useToast } from '@/hooks/useToast';
+import { t } from '@/i18n';
+import type { RouteParams } from '@/navigation/routes';
+import type { PickedFile } from '@/platform/fileSystem';
 import { CaseChoiceSheet } from './CaseChoiceSheet';
 
 /**

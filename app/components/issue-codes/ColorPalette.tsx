@@ -1,12 +1,12 @@
 import { chunk } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from '../../design/theme';
-import { TOUCH_TARGET } from '../../design/tokens';
-import { ISSUE_CODE_COLORS } from '../../features/issue-codes/palette';
-import { t } from '../../i18n';
-import { Icon } from '../Icon';
-import { Touchable } from '../Touchable';
+import { useTheme } from '@/design/theme';
+import { TOUCH_TARGET } from '@/design/tokens';
+import { ISSUE_CODE_COLORS } from '@/features/issue-codes/palette';
+import { t } from '@/i18n';
+import { Icon } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
 
 type PaletteColorName = keyof typeof ISSUE_CODE_COLORS;
 

@@ -1,15 +1,15 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { IssueCodeWithUsage } from '../../data/repositories/issueCodeRepository';
-import { SPACING } from '../../design/tokens';
-import { deleteIssueCode } from '../../features/issue-codes/issueCodeActions';
-import { useData } from '../../hooks/appContext';
-import { useSubmit } from '../../hooks/useSubmit';
-import { t } from '../../i18n';
-import { ChoiceRow } from '../ChoiceRow';
-import { OptionPicker } from '../OptionPicker';
-import { Dialog } from '../overlays/Dialog';
-import { FieldError } from '../TextField';
+import type { IssueCodeWithUsage } from '@/data/repositories/issueCodeRepository';
+import { SPACING } from '@/design/tokens';
+import { deleteIssueCode } from '@/features/issue-codes/issueCodeActions';
+import { useData } from '@/hooks/appContext';
+import { useSubmit } from '@/hooks/useSubmit';
+import { t } from '@/i18n';
+import { ChoiceRow } from '@/components/ui/ChoiceRow';
+import { OptionPicker } from '@/components/ui/OptionPicker';
+import { Dialog } from '@/components/overlays/Dialog';
+import { FieldError } from '@/components/ui/TextField';
 
 interface DeleteIssueCodeDialogProps {
   issueCode: IssueCodeWithUsage;

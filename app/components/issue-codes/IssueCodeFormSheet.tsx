@@ -1,18 +1,18 @@
 import { isEqual } from 'es-toolkit';
 import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
-import type { IssueCode, Transcript } from '../../data/core/entities';
-import { getUserMessage } from '../../data/core/errors';
-import type { IssueCodeFields } from '../../data/repositories/issueCodeRepository';
+import type { IssueCode, Transcript } from '@/data/core/entities';
+import { getUserMessage } from '@/data/core/errors';
+import type { IssueCodeFields } from '@/data/repositories/issueCodeRepository';
 import {
   IssueCodeFieldError,
   type IssueCodeFieldName,
-} from '../../features/issue-codes/issueCodeActions';
-import { useSubmit } from '../../hooks/useSubmit';
-import { t } from '../../i18n';
-import { FormSection } from '../FormSection';
-import { FormSheet } from '../overlays/FormSheet';
-import { TextField } from '../TextField';
+} from '@/features/issue-codes/issueCodeActions';
+import { useSubmit } from '@/hooks/useSubmit';
+import { t } from '@/i18n';
+import { FormSection } from '@/components/ui/FormSection';
+import { FormSheet } from '@/components/overlays/FormSheet';
+import { TextField } from '@/components/ui/TextField';
 import { ColorPalette } from './ColorPalette';
 import { IssueCodeScopeField } from './IssueCodeScopeField';
 import { TrialSetFields } from './TrialSetFields';

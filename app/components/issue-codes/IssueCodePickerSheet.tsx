@@ -1,20 +1,20 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import type { IssueCode } from '../../data/core/entities';
-import type { IssueCodeWithUsage } from '../../data/repositories/issueCodeRepository';
+import type { IssueCode } from '@/data/core/entities';
+import type { IssueCodeWithUsage } from '@/data/repositories/issueCodeRepository';
 import {
   filterIssueCodes,
   MAX_UNFILTERED_CODE_COUNT,
-} from '../../features/issue-codes/filterIssueCodes';
-import { useAction } from '../../hooks/useAction';
-import { t } from '../../i18n';
-import { ColorDot } from '../ColorDot';
-import { FilterableList } from '../FilterableList';
-import { Icon } from '../Icon';
-import { ListMessage } from '../ListMessage';
-import { ListRow } from '../ListRow';
-import { Sheet, type Anchor } from '../overlays/Sheet';
-import { CountLabel } from '../SectionHeader';
+} from '@/features/issue-codes/filterIssueCodes';
+import { useAction } from '@/hooks/useAction';
+import { t } from '@/i18n';
+import { ColorDot } from '@/components/ui/ColorDot';
+import { FilterableList } from '@/components/ui/FilterableList';
+import { Icon } from '@/components/ui/Icon';
+import { ListMessage } from '@/components/ui/ListMessage';
+import { ListRow } from '@/components/ui/ListRow';
+import { Sheet, type Anchor } from '@/components/overlays/Sheet';
+import { CountLabel } from '@/components/ui/SectionHeader';
 
 interface IssueCodePickerSheetProps {
   title: string;

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import type { Transcript } from '../../data/core/entities';
-import { t } from '../../i18n';
-import { ButtonGroup } from '../ButtonGroup';
-import { FormSection } from '../FormSection';
-import { FieldError } from '../TextField';
-import { TranscriptPicker } from '../TranscriptPicker';
+import type { Transcript } from '@/data/core/entities';
+import { t } from '@/i18n';
+import { ButtonGroup } from '@/components/ui/ButtonGroup';
+import { FormSection } from '@/components/ui/FormSection';
+import { FieldError } from '@/components/ui/TextField';
+import { TranscriptPicker } from '@/components/scope/TranscriptPicker';
 
 interface IssueCodeScopeFieldProps {
   /** The transcripts to which the code can be limited. */

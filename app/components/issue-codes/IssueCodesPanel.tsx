@@ -1,28 +1,25 @@
 import { useState, type ReactNode } from 'react';
-import type { Transcript } from '../../data/core/entities';
-import type { SqlReader } from '../../data/database/Database';
-import {
-  listIssueCodes,
-  type IssueCodeWithUsage,
-} from '../../data/repositories/issueCodeRepository';
-import { listTranscripts } from '../../data/repositories/transcriptRepository';
-import { describeIssueCode } from '../../features/issue-codes/describeIssueCode';
+import type { Transcript } from '@/data/core/entities';
+import type { SqlReader } from '@/data/database/Database';
+import { listIssueCodes, type IssueCodeWithUsage } from '@/data/repositories/issueCodeRepository';
+import { listTranscripts } from '@/data/repositories/transcriptRepository';
+import { describeIssueCode } from '@/features/issue-codes/describeIssueCode';
 import {
   filterIssueCodes,
   MAX_UNFILTERED_CODE_COUNT,
-} from '../../features/issue-codes/filterIssueCodes';
-import { useAction } from '../../hooks/useAction';
-import { useQuery } from '../../hooks/useQuery';
-import { t } from '../../i18n';
-import { useAppNavigation } from '../../navigation/routes';
-import { Button } from '../Button';
-import { ColorDot } from '../ColorDot';
-import { EmptyState } from '../EmptyState';
-import { FilterableList } from '../FilterableList';
-import { FooterBar, FooterButton } from '../FooterBar';
-import { ListRow } from '../ListRow';
-import { QueryView } from '../QueryView';
-import { CountLabel } from '../SectionHeader';
+} from '@/features/issue-codes/filterIssueCodes';
+import { useAction } from '@/hooks/useAction';
+import { useQuery } from '@/hooks/useQuery';
+import { t } from '@/i18n';
+import { useAppNavigation } from '@/navigation/routes';
+import { Button } from '@/components/ui/Button';
+import { ColorDot } from '@/components/ui/ColorDot';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { FilterableList } from '@/components/ui/FilterableList';
+import { FooterBar, FooterButton } from '@/components/ui/FooterBar';
+import { ListRow } from '@/components/ui/ListRow';
+import { QueryView } from '@/components/ui/QueryView';
+import { CountLabel } from '@/components/ui/SectionHeader';
 import { useIssueCodeActions } from './useIssueCodeActions';
 import { useIssueCodeForm } from './useIssueCodeForm';
 

@@ -1,10 +1,10 @@
 import type { ReactNode, Ref } from 'react';
 import type { TextInput } from 'react-native';
-import type { TrialSet } from '../../data/core/entities';
-import { t } from '../../i18n';
-import { ButtonGroup } from '../ButtonGroup';
-import { SwitchRow } from '../SwitchRow';
-import { TextField } from '../TextField';
+import type { TrialSet } from '@/data/core/entities';
+import { t } from '@/i18n';
+import { ButtonGroup } from '@/components/ui/ButtonGroup';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { TextField } from '@/components/ui/TextField';
 
 const KINDS = ['affirmative', 'counter'] as const;
 const MAX_PARTY_NAME_LENGTH = 100;

@@ -1,13 +1,13 @@
 import type { GestureResponderEvent } from 'react-native';
-import type { IssueCodeWithUsage } from '../../data/repositories/issueCodeRepository';
-import { listReassignmentTargets } from '../../features/issue-codes/issueCodeActions';
-import { useData } from '../../hooks/appContext';
-import { useOverlay } from '../../hooks/useOverlay';
-import { useToast } from '../../hooks/useToast';
-import { t } from '../../i18n';
-import { useAppNavigation } from '../../navigation/routes';
-import { getAnchor } from '../overlays/Sheet';
-import { useDialogs } from '../overlays/useDialogs';
+import type { IssueCodeWithUsage } from '@/data/repositories/issueCodeRepository';
+import { listReassignmentTargets } from '@/features/issue-codes/issueCodeActions';
+import { useData } from '@/hooks/appContext';
+import { useOverlay } from '@/hooks/useOverlay';
+import { useToast } from '@/hooks/useToast';
+import { t } from '@/i18n';
+import { useAppNavigation } from '@/navigation/routes';
+import { getAnchor } from '@/components/overlays/Sheet';
+import { useDialogs } from '@/components/overlays/useDialogs';
 import { DeleteIssueCodeDialog } from './DeleteIssueCodeDialog';
 import { useIssueCodeForm } from './useIssueCodeForm';
 

@@ -1,10 +1,10 @@
-import type { IssueCode } from '../../data/core/entities';
-import { listIssueCodes, type IssueCodeFields } from '../../data/repositories/issueCodeRepository';
-import { listTranscripts } from '../../data/repositories/transcriptRepository';
-import { createIssueCode, editIssueCode } from '../../features/issue-codes/issueCodeActions';
-import { suggestColor } from '../../features/issue-codes/palette';
-import { useData } from '../../hooks/appContext';
-import { useOverlay } from '../../hooks/useOverlay';
+import type { IssueCode } from '@/data/core/entities';
+import { listIssueCodes, type IssueCodeFields } from '@/data/repositories/issueCodeRepository';
+import { listTranscripts } from '@/data/repositories/transcriptRepository';
+import { createIssueCode, editIssueCode } from '@/features/issue-codes/issueCodeActions';
+import { suggestColor } from '@/features/issue-codes/palette';
+import { useData } from '@/hooks/appContext';
+import { useOverlay } from '@/hooks/useOverlay';
 import { IssueCodeFormSheet } from './IssueCodeFormSheet';
 
 export interface NewIssueCodeOptions {

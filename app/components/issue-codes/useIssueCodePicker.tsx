@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import type { IssueCode } from '../../data/core/entities';
-import { listIssueCodes, type IssueCodeFields } from '../../data/repositories/issueCodeRepository';
-import { putRecentCodesFirst } from '../../features/issue-codes/filterIssueCodes';
-import { useData } from '../../hooks/appContext';
-import { useOverlay } from '../../hooks/useOverlay';
-import type { Anchor } from '../overlays/Sheet';
+import type { IssueCode } from '@/data/core/entities';
+import { listIssueCodes, type IssueCodeFields } from '@/data/repositories/issueCodeRepository';
+import { putRecentCodesFirst } from '@/features/issue-codes/filterIssueCodes';
+import { useData } from '@/hooks/appContext';
+import { useOverlay } from '@/hooks/useOverlay';
+import type { Anchor } from '@/components/overlays/Sheet';
 import { IssueCodePickerSheet } from './IssueCodePickerSheet';
 import { useIssueCodeForm } from './useIssueCodeForm';
 

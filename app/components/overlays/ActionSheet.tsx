@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../../design/tokens';
-import { Icon, type IconName } from '../Icon';
-import { ListRow } from '../ListRow';
+import { SPACING } from '@/design/tokens';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
 import { Sheet, type Anchor } from './Sheet';
 
 export interface Action {

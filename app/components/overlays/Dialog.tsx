@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SPACING } from '../../design/tokens';
-import { useSizeClass } from '../../design/useSizeClass';
-import { AppText } from '../AppText';
-import { Button, type ButtonProps } from '../Button';
+import { SPACING } from '@/design/tokens';
+import { useSizeClass } from '@/design/useSizeClass';
+import { AppText } from '@/components/ui/AppText';
+import { Button, type ButtonProps } from '@/components/ui/Button';
 import { OverlayFrame } from './OverlayFrame';
 
 const PADDING = 20;

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../../design/tokens';
-import { useSizeClass } from '../../design/useSizeClass';
-import type { Submission } from '../../hooks/useSubmit';
-import { Button } from '../Button';
-import { FooterBar, FooterButton, FooterError } from '../FooterBar';
+import { SPACING } from '@/design/tokens';
+import { useSizeClass } from '@/design/useSizeClass';
+import type { Submission } from '@/hooks/useSubmit';
+import { Button } from '@/components/ui/Button';
+import { FooterBar, FooterButton, FooterError } from '@/components/ui/FooterBar';
 import { Sheet } from './Sheet';
 import { useGuardedDismiss } from './useGuardedDismiss';
 

@@ -8,9 +8,9 @@ import {
   type ViewStyle,
 } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import { createStyles } from '../../design/theme';
-import { OVERLAY_SHADOW, RADIUS } from '../../design/tokens';
-import { useHardwareBack } from '../../hooks/useHardwareBack';
+import { createStyles } from '@/design/theme';
+import { OVERLAY_SHADOW, RADIUS } from '@/design/tokens';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
 
 const ENTRY_DURATION_MS = 180;
 const ENTRY_DISTANCE = 16;

@@ -1,7 +1,7 @@
 import { useCallback, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
-import { createStyles } from '../../design/theme';
-import { OverlayContext, type OpenOverlay } from '../../hooks/useOverlay';
+import { createStyles } from '@/design/theme';
+import { OverlayContext, type OpenOverlay } from '@/hooks/useOverlay';
 
 interface OverlayEntry {
   key: number;

@@ -1,9 +1,9 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useStore, type StoreApi } from 'zustand';
-import { useHardwareBack } from '../../hooks/useHardwareBack';
-import { t } from '../../i18n';
-import { ProgressBar } from '../ProgressBar';
-import { Spinner } from '../Spinner';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
+import { t } from '@/i18n';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Spinner } from '@/components/ui/Spinner';
 import { Dialog } from './Dialog';
 
 /** Quicker work shows no dialog. The overlay blocks touches from the start. */

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import type { TextInputProps } from 'react-native';
-import { useSubmit } from '../../hooks/useSubmit';
-import { t } from '../../i18n';
-import { TextField } from '../TextField';
+import { useSubmit } from '@/hooks/useSubmit';
+import { t } from '@/i18n';
+import { TextField } from '@/components/ui/TextField';
 import { Dialog } from './Dialog';
 
 export interface PromptOptions<Result> {

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type GestureResponderEvent } from 'react-native';
-import { SPACING } from '../../design/tokens';
-import { t } from '../../i18n';
-import { AppText, HEADER_FONT_SCALE } from '../AppText';
-import { IconButton } from '../IconButton';
+import { SPACING } from '@/design/tokens';
+import { t } from '@/i18n';
+import { AppText, HEADER_FONT_SCALE } from '@/components/ui/AppText';
+import { IconButton } from '@/components/ui/IconButton';
 import { OverlayFrame } from './OverlayFrame';
 import { useSheetLayout } from './useSheetLayout';
 

@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 import { createStore } from 'zustand';
-import type { ProgressOptions } from '../../data/core/progress';
-import { useOverlay, type OpenOverlay } from '../../hooks/useOverlay';
-import { useToast, type ToastControls } from '../../hooks/useToast';
-import { t } from '../../i18n';
+import type { ProgressOptions } from '@/data/core/progress';
+import { useOverlay, type OpenOverlay } from '@/hooks/useOverlay';
+import { useToast, type ToastControls } from '@/hooks/useToast';
+import { t } from '@/i18n';
 import { ActionSheet, type Action, type ActionListOptions } from './ActionSheet';
 import { Dialog } from './Dialog';
 import { ProgressDialog } from './ProgressDialog';

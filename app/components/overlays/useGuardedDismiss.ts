@@ -1,4 +1,4 @@
-import { useAction } from '../../hooks/useAction';
+import { useAction } from '@/hooks/useAction';
 import { useDialogs } from './useDialogs';
 
 /** Returns an overlay's `onDismiss`, which asks first if `hasChanges`. */

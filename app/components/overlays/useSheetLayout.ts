@@ -1,8 +1,8 @@
 import { clamp } from 'es-toolkit';
 import { useWindowDimensions, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SPACING } from '../../design/tokens';
-import { useSizeClass } from '../../design/useSizeClass';
+import { SPACING } from '@/design/tokens';
+import { useSizeClass } from '@/design/useSizeClass';
 
 interface SheetLayout {
   containerStyle: ViewStyle;

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import type { ReportFormat } from '../../data/core/entities';
-import { t } from '../../i18n';
-import { ButtonGroup } from '../ButtonGroup';
+import type { ReportFormat } from '@/data/core/entities';
+import { t } from '@/i18n';
+import { ButtonGroup } from '@/components/ui/ButtonGroup';
 
 const FORMATS = ['pdf', 'txt', 'xlsx'] as const;
 

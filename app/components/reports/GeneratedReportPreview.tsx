@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getUserMessage, isDiskFullError, UserFacingError } from '../../data/core/errors';
-import { SPACING } from '../../design/tokens';
-import type { ReportDocumentBuilder } from '../../features/reports/reportDocument';
-import { t } from '../../i18n';
-import { Button } from '../Button';
-import { EmptyState } from '../EmptyState';
-import { ProgressBar } from '../ProgressBar';
-import { ErrorState } from '../QueryView';
+import { getUserMessage, isDiskFullError, UserFacingError } from '@/data/core/errors';
+import { SPACING } from '@/design/tokens';
+import type { ReportDocumentBuilder } from '@/features/reports/reportDocument';
+import { t } from '@/i18n';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { ErrorState } from '@/components/ui/QueryView';
 import { ReportFilePreview } from './ReportFilePreview';
 import { useGeneratedReport } from './useGeneratedReport';
 

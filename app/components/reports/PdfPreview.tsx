@@ -1,11 +1,11 @@
 import { noop } from 'es-toolkit';
 import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../../design/tokens';
-import { useSizeClass } from '../../design/useSizeClass';
-import { useServices } from '../../hooks/appContext';
-import { t } from '../../i18n';
-import { ErrorState, LoadingState } from '../QueryView';
+import { SPACING } from '@/design/tokens';
+import { useSizeClass } from '@/design/useSizeClass';
+import { useServices } from '@/hooks/appContext';
+import { t } from '@/i18n';
+import { ErrorState, LoadingState } from '@/components/ui/QueryView';
 
 const MAX_PAGE_WIDTH = 900;
 /** On a phone in landscape, a page of the full width would show only a few lines. */

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { createStyles } from '../../design/theme';
-import { useSizeClass } from '../../design/useSizeClass';
+import { createStyles } from '@/design/theme';
+import { useSizeClass } from '@/design/useSizeClass';
 
 export const SIDEBAR_WIDTH = 360;
 

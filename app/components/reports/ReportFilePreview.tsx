@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { createStyles } from '../../design/theme';
-import type { ReportFile } from '../../features/reports/reportDocument';
-import { t } from '../../i18n';
-import { EmptyState } from '../EmptyState';
+import { createStyles } from '@/design/theme';
+import type { ReportFile } from '@/features/reports/reportDocument';
+import { t } from '@/i18n';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { PdfPreview } from './PdfPreview';
 import { ReportActionBar } from './ReportActionBar';
 import { SheetPreview } from './SheetPreview';

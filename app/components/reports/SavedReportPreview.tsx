@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { openSavedReport } from '../../features/reports/savedReports';
-import { useData } from '../../hooks/appContext';
-import { useQuery } from '../../hooks/useQuery';
-import { QueryView } from '../QueryView';
+import { openSavedReport } from '@/features/reports/savedReports';
+import { useData } from '@/hooks/appContext';
+import { useQuery } from '@/hooks/useQuery';
+import { QueryView } from '@/components/ui/QueryView';
 import { ReportFilePreview } from './ReportFilePreview';
 
 export function SavedReportPreview({ reportId }: { reportId: string }): ReactNode {

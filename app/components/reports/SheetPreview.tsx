@@ -2,15 +2,15 @@ import { FlashList } from '@shopify/flash-list';
 import { sum } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import type { Sheet, SheetCell } from '../../data/core/report';
-import { createStyles } from '../../design/theme';
-import { SPACING, TOUCH_TARGET } from '../../design/tokens';
-import { formatCell } from '../../features/reports/workbook/formatCell';
-import { AppText } from '../AppText';
-import { Chip } from '../Chip';
-import { Touchable } from '../Touchable';
-import { useFontScale } from '../useFontScale';
-import { useHasFewRows } from '../useHasFewRows';
+import type { Sheet, SheetCell } from '@/data/core/report';
+import { createStyles } from '@/design/theme';
+import { SPACING, TOUCH_TARGET } from '@/design/tokens';
+import { formatCell } from '@/features/reports/workbook/formatCell';
+import { AppText } from '@/components/ui/AppText';
+import { Chip } from '@/components/ui/Chip';
+import { Touchable } from '@/components/ui/Touchable';
+import { useFontScale } from '@/components/ui/useFontScale';
+import { useIsCompactHeight } from '@/components/ui/useIsCompactHeight';
 import { WideContent } from './WideContent';
 
 const CHARACTER_WIDTH = 6;
@@ -45,7 +45,7 @@ function SheetTable({ sheet }: { sheet: Sheet }): ReactNode {
   const styles = useStyles();
   const [expandedIndex, setExpandedIndex] = useState<number | null>(null);
   const fontScale = useFontScale();
-  const hasFewRows = useHasFewRows();
+  const isCompactHeight = useIsCompactHeight();
   const columnWidths = sheet.columns.map(
     ({ width }) => width * CHARACTER_WIDTH * fontScale + 2 * SPACING.sm,
   );
@@ -68,11 +68,11 @@ function SheetTable({ sheet }: { sheet: Sheet }): ReactNode {
 
   return (
     <WideContent width={sum(columnWidths)}>
-      {!hasFewRows && headings}
+      {!isCompactHeight && headings}
       <FlashList
         data={sheet.rows}
         extraData={expandedIndex}
-        ListHeaderComponent={hasFewRows ? headings : null}
+        ListHeaderComponent={isCompactHeight ? headings : null}
         renderItem={({ item: cells, index }) => {
           const isExpanded = index === expandedIndex;
           return (

@@ -1,13 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { FONTS, SPACING, TYPOGRAPHY } from '../../design/tokens';
-import { readTextLines } from '../../features/reports/readTextLines';
-import { useData } from '../../hooks/appContext';
-import { useQuery } from '../../hooks/useQuery';
-import { AppText } from '../AppText';
-import { QueryView } from '../QueryView';
-import { useFontScale } from '../useFontScale';
+import { FONTS, SPACING, TYPOGRAPHY } from '@/design/tokens';
+import { readTextLines } from '@/features/reports/readTextLines';
+import { useData } from '@/hooks/appContext';
+import { useQuery } from '@/hooks/useQuery';
+import { AppText } from '@/components/ui/AppText';
+import { QueryView } from '@/components/ui/QueryView';
+import { useFontScale } from '@/components/ui/useFontScale';
 import { WideContent } from './WideContent';
 
 const COLUMN_COUNT = 82;

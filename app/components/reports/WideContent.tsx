@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { createStyles } from '../../design/theme';
+import { createStyles } from '@/design/theme';
 
 /** Holds a vertical list whose columns must stay aligned, and scrolls sideways if it has to. */
 export function WideContent({

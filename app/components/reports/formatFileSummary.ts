@@ -1,5 +1,5 @@
-import type { Report } from '../../data/core/report';
-import { t } from '../../i18n';
+import type { Report } from '@/data/core/report';
+import { t } from '@/i18n';
 
 /** `PDF · 12 pages`, or `Spreadsheet`. */
 export function formatFileSummary({

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
-import { generateReport } from '../../features/reports/generateReport';
-import type { ReportDocumentBuilder, ReportFile } from '../../features/reports/reportDocument';
-import { useData, useServices } from '../../hooks/appContext';
+import { generateReport } from '@/features/reports/generateReport';
+import type { ReportDocumentBuilder, ReportFile } from '@/features/reports/reportDocument';
+import { useData, useServices } from '@/hooks/appContext';
 
 type GenerationState =
   | { status: 'running'; percentage: number }

@@ -2,11 +2,11 @@ import {
   createExportCopy,
   createPrintableCopy,
   REPORT_MIME_TYPES,
-} from '../../features/reports/exportReport';
-import type { ReportFile } from '../../features/reports/reportDocument';
-import { useData, useServices } from '../../hooks/appContext';
-import { t } from '../../i18n';
-import { useDialogs } from '../overlays/useDialogs';
+} from '@/features/reports/exportReport';
+import type { ReportFile } from '@/features/reports/reportDocument';
+import { useData, useServices } from '@/hooks/appContext';
+import { t } from '@/i18n';
+import { useDialogs } from '@/components/overlays/useDialogs';
 
 interface ReportExport {
   shareReport: (file: ReportFile) => Promise<void>;

@@ -1,12 +1,12 @@
 import { Fragment, useRef, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { createStyles } from '../../design/theme';
-import { RADIUS, SPACING, TOUCH_TARGET } from '../../design/tokens';
-import { t } from '../../i18n';
-import { AppText } from '../AppText';
-import { Icon } from '../Icon';
-import { IconButton } from '../IconButton';
-import { Touchable } from '../Touchable';
+import { createStyles } from '@/design/theme';
+import { RADIUS, SPACING, TOUCH_TARGET } from '@/design/tokens';
+import { t } from '@/i18n';
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { Touchable } from '@/components/ui/Touchable';
 
 interface BreadcrumbProps {
   /** From the root to the current directory. */

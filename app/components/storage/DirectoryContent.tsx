@@ -1,12 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
-import { getUserMessage } from '../../data/core/errors';
-import { hasFailureReason } from '../../features/storage/StorageError';
-import { t } from '../../i18n';
-import type { RemoteEntry } from '../../platform/storageSource';
-import { Button } from '../Button';
-import { EmptyState } from '../EmptyState';
-import { ErrorState, LoadingState } from '../QueryView';
+import { getUserMessage } from '@/data/core/errors';
+import { hasFailureReason } from '@/features/storage/StorageError';
+import { t } from '@/i18n';
+import type { RemoteEntry } from '@/platform/storageSource';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ErrorState, LoadingState } from '@/components/ui/QueryView';
 import { RemoteEntryRow } from './RemoteEntryRow';
 
 interface DirectoryContentProps {

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { formatFileDetails } from '../../features/storage/storageLabels';
-import { t } from '../../i18n';
-import type { RemoteEntry } from '../../platform/storageSource';
-import { CheckMark } from '../ChoiceRow';
-import { Icon } from '../Icon';
-import { IconTile } from '../IconTile';
-import { ListRow } from '../ListRow';
+import { formatFileDetails } from '@/features/storage/storageLabels';
+import { t } from '@/i18n';
+import type { RemoteEntry } from '@/platform/storageSource';
+import { CheckMark } from '@/components/ui/ChoiceRow';
+import { Icon } from '@/components/ui/Icon';
+import { IconTile } from '@/components/ui/IconTile';
+import { ListRow } from '@/components/ui/ListRow';
 
 // Names in one directory often differ only at the end, as in "Vol 2.txt".
 const NAME_LINE_COUNT = 6;

@@ -9,10 +9,10 @@ import {
   pressControl,
   pressText,
 } from '../../../test/helpers/renderApp';
-import { listExhibits } from '../../data/repositories/exhibitRepository';
-import { listTranscripts } from '../../data/repositories/transcriptRepository';
-import { connectWebDavServer } from '../../features/storage/connectionActions';
-import { t } from '../../i18n';
+import { listExhibits } from '@/data/repositories/exhibitRepository';
+import { listTranscripts } from '@/data/repositories/transcriptRepository';
+import { connectWebDavServer } from '@/features/storage/connectionActions';
+import { t } from '@/i18n';
 
 let services, data, caseId, fake;
 beforeEach(async () => {

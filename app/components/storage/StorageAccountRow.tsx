@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { StorageProvider } from '../../data/core/storageConnection';
-import { SPACING } from '../../design/tokens';
-import { getAccountLabel, getConnectionTitle } from '../../features/storage/storageLabels';
-import { t } from '../../i18n';
-import { AppText } from '../AppText';
-import { Icon, type IconName } from '../Icon';
-import { IconTile } from '../IconTile';
-import { ListRow, type ListRowProps } from '../ListRow';
+import type { StorageProvider } from '@/data/core/storageConnection';
+import { SPACING } from '@/design/tokens';
+import { getAccountLabel, getConnectionTitle } from '@/features/storage/storageLabels';
+import { t } from '@/i18n';
+import { AppText } from '@/components/ui/AppText';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { IconTile } from '@/components/ui/IconTile';
+import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
 import type { StorageAccount } from './useStorageAccounts';
 
 const PROVIDER_ICONS: Record<StorageProvider, IconName> = {

@@ -1,13 +1,13 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
-import type { StorageConnection } from '../../data/core/storageConnection';
-import { SPACING } from '../../design/tokens';
-import { t } from '../../i18n';
-import type { WebDavLogin } from '../../platform/storageServices';
-import { AppText } from '../AppText';
-import { FormSheet } from '../overlays/FormSheet';
-import { SwitchRow } from '../SwitchRow';
-import { TextField } from '../TextField';
+import type { StorageConnection } from '@/data/core/storageConnection';
+import { SPACING } from '@/design/tokens';
+import { t } from '@/i18n';
+import type { WebDavLogin } from '@/platform/storageServices';
+import { AppText } from '@/components/ui/AppText';
+import { FormSheet } from '@/components/overlays/FormSheet';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { TextField } from '@/components/ui/TextField';
 import { useWebDavForm } from './useWebDavForm';
 
 interface WebDavFormSheetProps {

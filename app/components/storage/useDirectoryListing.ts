@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
-import { listRemoteDirectory } from '../../features/storage/remoteFiles';
-import type { Query } from '../../hooks/useQuery';
-import type { RemoteEntry } from '../../platform/storageSource';
+import { listRemoteDirectory } from '@/features/storage/remoteFiles';
+import type { Query } from '@/hooks/useQuery';
+import type { RemoteEntry } from '@/platform/storageSource';
 import { useStorageContext } from './useStorageContext';
 
 type Listings = ReadonlyMap<string | null, RemoteEntry[]>;

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { useServices } from '../../hooks/appContext';
+import { useServices } from '@/hooks/appContext';
 
 /** True until the network monitor reports otherwise. */
 export function useIsOnline(): boolean {

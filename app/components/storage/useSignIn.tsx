@@ -1,9 +1,9 @@
-import type { StorageConnection, StorageProvider } from '../../data/core/storageConnection';
-import { connectCloudAccount } from '../../features/storage/connectionActions';
-import { useOverlay } from '../../hooks/useOverlay';
-import { useToast } from '../../hooks/useToast';
-import { t } from '../../i18n';
-import { useDialogs } from '../overlays/useDialogs';
+import type { StorageConnection, StorageProvider } from '@/data/core/storageConnection';
+import { connectCloudAccount } from '@/features/storage/connectionActions';
+import { useOverlay } from '@/hooks/useOverlay';
+import { useToast } from '@/hooks/useToast';
+import { t } from '@/i18n';
+import { useDialogs } from '@/components/overlays/useDialogs';
 import { useStorageContext } from './useStorageContext';
 import { WebDavFormSheet } from './WebDavFormSheet';
 

@@ -1,11 +1,11 @@
 import { noop } from 'es-toolkit';
 import { useEffect } from 'react';
-import type { StorageConnection, StorageProvider } from '../../data/core/storageConnection';
-import { listStorageConnections } from '../../data/repositories/storageConnectionRepository';
-import { refreshConnectionStates } from '../../features/storage/connectionActions';
-import type { StorageContext } from '../../features/storage/storageContext';
-import { useQuery, type Query } from '../../hooks/useQuery';
-import { CLOUD_PROVIDERS } from '../../platform/storageServices';
+import type { StorageConnection, StorageProvider } from '@/data/core/storageConnection';
+import { listStorageConnections } from '@/data/repositories/storageConnectionRepository';
+import { refreshConnectionStates } from '@/features/storage/connectionActions';
+import type { StorageContext } from '@/features/storage/storageContext';
+import { useQuery, type Query } from '@/hooks/useQuery';
+import { CLOUD_PROVIDERS } from '@/platform/storageServices';
 import { useStorageContext } from './useStorageContext';
 
 /** One row of a list of remote sources: a connection, or the offer to make one. */

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
-import type { StorageContext } from '../../features/storage/storageContext';
-import { useData, useServices } from '../../hooks/appContext';
+import type { StorageContext } from '@/features/storage/storageContext';
+import { useData, useServices } from '@/hooks/appContext';
 
 export function useStorageContext(): StorageContext {
   const data = useData();

@@ -1,13 +1,13 @@
 import { isEqual, omit } from 'es-toolkit';
 import { useEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
-import { getUserMessage } from '../../data/core/errors';
-import type { StorageConnection } from '../../data/core/storageConnection';
-import { connectWebDavServer } from '../../features/storage/connectionActions';
-import { hasFailureReason, type StorageFailureReason } from '../../features/storage/StorageError';
-import { webDavLoginSchema } from '../../features/storage/webdav/webDavLoginSchema';
-import { useSubmit, type Submission } from '../../hooks/useSubmit';
-import type { WebDavLogin } from '../../platform/storageServices';
+import { getUserMessage } from '@/data/core/errors';
+import type { StorageConnection } from '@/data/core/storageConnection';
+import { connectWebDavServer } from '@/features/storage/connectionActions';
+import { hasFailureReason, type StorageFailureReason } from '@/features/storage/StorageError';
+import { webDavLoginSchema } from '@/features/storage/webdav/webDavLoginSchema';
+import { useSubmit, type Submission } from '@/hooks/useSubmit';
+import type { WebDavLogin } from '@/platform/storageServices';
 import { useStorageContext } from './useStorageContext';
 
 type FieldName = keyof WebDavLogin;

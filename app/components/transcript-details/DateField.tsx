@@ -1,14 +1,14 @@
 import { format } from 'date-fns/format';
 import { useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { useTheme } from '../../design/theme';
-import { formatCalendarDate } from '../../features/transcripts/transcriptLabels';
-import { useServices } from '../../hooks/appContext';
-import { t } from '../../i18n';
-import { AppText } from '../AppText';
-import { Button } from '../Button';
-import { FieldButton } from '../FieldButton';
-import { FieldError } from '../TextField';
+import { useTheme } from '@/design/theme';
+import { formatCalendarDate } from '@/features/transcripts/transcriptLabels';
+import { useServices } from '@/hooks/appContext';
+import { t } from '@/i18n';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { FieldButton } from '@/components/ui/FieldButton';
+import { FieldError } from '@/components/ui/TextField';
 
 interface DateFieldProps {
   /** Calendar date, `YYYY-MM-DD`. */

@@ -1,14 +1,14 @@
 import { isEqual } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
-import type { Transcript } from '../../data/core/entities';
-import { listTranscripts } from '../../data/repositories/transcriptRepository';
-import { createDetailsDraft, validateDetailsDraft } from '../../features/transcripts/detailsDraft';
-import { updateTranscriptDetails } from '../../features/transcripts/updateTranscriptDetails';
-import { useData } from '../../hooks/appContext';
-import { useQuery } from '../../hooks/useQuery';
-import { useSubmit } from '../../hooks/useSubmit';
-import { t } from '../../i18n';
-import { FormSheet } from '../overlays/FormSheet';
+import type { Transcript } from '@/data/core/entities';
+import { listTranscripts } from '@/data/repositories/transcriptRepository';
+import { createDetailsDraft, validateDetailsDraft } from '@/features/transcripts/detailsDraft';
+import { updateTranscriptDetails } from '@/features/transcripts/updateTranscriptDetails';
+import { useData } from '@/hooks/appContext';
+import { useQuery } from '@/hooks/useQuery';
+import { useSubmit } from '@/hooks/useSubmit';
+import { t } from '@/i18n';
+import { FormSheet } from '@/components/overlays/FormSheet';
 import { TranscriptDetailsForm } from './TranscriptDetailsForm';
 
 interface EditDetailsSheetProps {

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { ProceedingKind } from '../../data/core/transcriptText';
-import { SPACING } from '../../design/tokens';
-import { validateDetailsDraft, type DetailsDraft } from '../../features/transcripts/detailsDraft';
-import { suggestNames, type NamedProceeding } from '../../features/transcripts/witnessNames';
-import { t } from '../../i18n';
-import { ButtonGroup } from '../ButtonGroup';
-import { Chip } from '../Chip';
-import { Icon } from '../Icon';
-import { TextField } from '../TextField';
+import type { ProceedingKind } from '@/data/core/transcriptText';
+import { SPACING } from '@/design/tokens';
+import { validateDetailsDraft, type DetailsDraft } from '@/features/transcripts/detailsDraft';
+import { suggestNames, type NamedProceeding } from '@/features/transcripts/witnessNames';
+import { t } from '@/i18n';
+import { ButtonGroup } from '@/components/ui/ButtonGroup';
+import { Chip } from '@/components/ui/Chip';
+import { Icon } from '@/components/ui/Icon';
+import { TextField } from '@/components/ui/TextField';
 import { DateField } from './DateField';
 
 const PROCEEDING_KINDS: ProceedingKind[] = ['deposition', 'trial', 'hearing'];

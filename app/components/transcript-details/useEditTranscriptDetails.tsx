@@ -1,5 +1,5 @@
-import type { Transcript } from '../../data/core/entities';
-import { useOverlay } from '../../hooks/useOverlay';
+import type { Transcript } from '@/data/core/entities';
+import { useOverlay } from '@/hooks/useOverlay';
 import { EditDetailsSheet } from './EditDetailsSheet';
 
 /** Returns the function that shows the form for a transcript's name, date, volume and kind. */

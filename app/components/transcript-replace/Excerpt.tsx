@@ -1,10 +1,10 @@
 import { Fragment, type ReactNode } from 'react';
 import { Text, View, type StyleProp, type ViewStyle } from 'react-native';
-import { createStyles } from '../../design/theme';
-import { getTint, RADIUS, SPACING } from '../../design/tokens';
-import type { ExcerptPart } from '../../features/transcript-replace/compareExcerpts';
-import { t } from '../../i18n';
-import { AppText } from '../AppText';
+import { createStyles } from '@/design/theme';
+import { getTint, RADIUS, SPACING } from '@/design/tokens';
+import type { ExcerptPart } from '@/features/transcript-replace/compareExcerpts';
+import { t } from '@/i18n';
+import { AppText } from '@/components/ui/AppText';
 
 interface ExcerptProps {
   label: string;

@@ -8,23 +8,23 @@ import {
   formatLinePosition,
   type LinePosition,
   type LineRange,
-} from '../../data/core/lineRange';
-import type { PositionedLine } from '../../data/repositories/transcriptTextRepository';
-import { createStyles } from '../../design/theme';
-import { SPACING } from '../../design/tokens';
-import { useSizeClass } from '../../design/useSizeClass';
-import { getAnnotationName } from '../../features/annotations/annotationLabels';
-import { parseLineReference } from '../../features/citations/parseLineReference';
-import type { Alignment } from '../../features/transcript-replace/Alignment';
-import { compareExcerpts, getRangeText } from '../../features/transcript-replace/compareExcerpts';
-import type { AnnotationMatch } from '../../features/transcript-replace/planReplacement';
-import { t } from '../../i18n';
-import { FooterBar, FooterButton } from '../FooterBar';
-import { IconButton } from '../IconButton';
-import { Sheet } from '../overlays/Sheet';
-import { SearchField } from '../SearchField';
-import { FieldError } from '../TextField';
-import { useHasFewRows } from '../useHasFewRows';
+} from '@/data/ranges/lineRange';
+import type { PositionedLine } from '@/data/repositories/transcriptTextRepository';
+import { createStyles } from '@/design/theme';
+import { SPACING } from '@/design/tokens';
+import { useSizeClass } from '@/design/useSizeClass';
+import { getAnnotationName } from '@/features/annotations/annotationLabels';
+import { parseLineReference } from '@/features/citations/parseLineReference';
+import type { Alignment } from '@/features/transcript-replace/Alignment';
+import { compareExcerpts, getRangeText } from '@/features/transcript-replace/compareExcerpts';
+import type { AnnotationMatch } from '@/features/transcript-replace/planReplacement';
+import { t } from '@/i18n';
+import { FooterBar, FooterButton } from '@/components/ui/FooterBar';
+import { IconButton } from '@/components/ui/IconButton';
+import { Sheet } from '@/components/overlays/Sheet';
+import { SearchField } from '@/components/ui/SearchField';
+import { FieldError } from '@/components/ui/TextField';
+import { useIsCompactHeight } from '@/components/ui/useIsCompactHeight';
 import { Excerpt } from './Excerpt';
 import { LineRow } from './LineRow';
 
@@ -50,7 +50,7 @@ export function LineChooserSheet({
 }: LineChooserSheetProps): ReactNode {
   const styles = useStyles();
   const { isShort } = useSizeClass();
-  const excerptLineCount = useHasFewRows() ? 2 : 4;
+  const excerptLineCount = useIsCompactHeight() ? 2 : 4;
   const { oldWords, newWords } = alignment;
   const listRef = useRef<FlashListRef<PositionedLine>>(null);
   const likelyPosition = match.range?.start ?? alignment.mapPosition(annotation.range.start);

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
-import { formatLinePosition } from '../../data/core/lineRange';
-import { collapseWhitespace } from '../../data/core/names';
-import type { PositionedLine } from '../../data/repositories/transcriptTextRepository';
-import { createStyles } from '../../design/theme';
-import { SPACING, TOUCH_TARGET } from '../../design/tokens';
-import { useSizeClass } from '../../design/useSizeClass';
-import { t } from '../../i18n';
-import { AppText } from '../AppText';
-import { Touchable } from '../Touchable';
+import { formatLinePosition } from '@/data/ranges/lineRange';
+import { collapseWhitespace } from '@/data/core/names';
+import type { PositionedLine } from '@/data/repositories/transcriptTextRepository';
+import { createStyles } from '@/design/theme';
+import { SPACING, TOUCH_TARGET } from '@/design/tokens';
+import { useSizeClass } from '@/design/useSizeClass';
+import { t } from '@/i18n';
+import { AppText } from '@/components/ui/AppText';
+import { Touchable } from '@/components/ui/Touchable';
 
 interface LineRowProps {
   line: PositionedLine;

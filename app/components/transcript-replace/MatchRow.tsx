@@ -1,21 +1,21 @@
 import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { formatCitation, type LineRange } from '../../data/core/lineRange';
-import { createStyles } from '../../design/theme';
-import { SPACING } from '../../design/tokens';
-import { getAnnotationName } from '../../features/annotations/annotationLabels';
-import { getNoteText, isDesignation } from '../../features/annotations/annotations';
-import type { Alignment } from '../../features/transcript-replace/Alignment';
-import { compareExcerpts, getRangeText } from '../../features/transcript-replace/compareExcerpts';
-import type { AnnotationMatch } from '../../features/transcript-replace/planReplacement';
-import { needsReview, type Resolution } from '../../features/transcript-replace/resolutions';
-import { t } from '../../i18n';
-import { AppText } from '../AppText';
-import { Button } from '../Button';
-import { ColorDot } from '../ColorDot';
-import { Icon } from '../Icon';
-import { IconButton } from '../IconButton';
-import { useTextSizeClass } from '../useTextSizeClass';
+import { formatCitation, type LineRange } from '@/data/ranges/lineRange';
+import { createStyles } from '@/design/theme';
+import { SPACING } from '@/design/tokens';
+import { getAnnotationName } from '@/features/annotations/annotationLabels';
+import { getNoteText, isDesignation } from '@/features/annotations/annotations';
+import type { Alignment } from '@/features/transcript-replace/Alignment';
+import { compareExcerpts, getRangeText } from '@/features/transcript-replace/compareExcerpts';
+import type { AnnotationMatch } from '@/features/transcript-replace/planReplacement';
+import { needsReview, type Resolution } from '@/features/transcript-replace/resolutions';
+import { t } from '@/i18n';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { ColorDot } from '@/components/ui/ColorDot';
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { useTextSizeClass } from '@/components/ui/useTextSizeClass';
 import { Excerpt } from './Excerpt';
 
 interface MatchRowProps {

@@ -1,33 +1,33 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import type { TranscriptDetails } from '../../data/core/entities';
-import type { LineRange } from '../../data/core/lineRange';
-import { SPACING } from '../../design/tokens';
-import type { Alignment } from '../../features/transcript-replace/Alignment';
-import { applyReplacement } from '../../features/transcript-replace/applyReplacement';
+import type { TranscriptDetails } from '@/data/core/entities';
+import type { LineRange } from '@/data/ranges/lineRange';
+import { SPACING } from '@/design/tokens';
+import type { Alignment } from '@/features/transcript-replace/Alignment';
+import { applyReplacement } from '@/features/transcript-replace/applyReplacement';
 import type {
   AnnotationMatch,
   ReplacementPlan,
-} from '../../features/transcript-replace/planReplacement';
+} from '@/features/transcript-replace/planReplacement';
 import {
   getOutcome,
   needsReview,
   type Resolution,
   type ResolutionsById,
-} from '../../features/transcript-replace/resolutions';
-import { formatTranscriptLabel } from '../../features/transcripts/transcriptLabels';
-import { useData } from '../../hooks/appContext';
-import { useAction } from '../../hooks/useAction';
-import { useOverlay } from '../../hooks/useOverlay';
-import { useSubmit } from '../../hooks/useSubmit';
-import { t } from '../../i18n';
-import { Button } from '../Button';
-import { FooterBar, FooterButton } from '../FooterBar';
-import { Sheet } from '../overlays/Sheet';
-import { useDialogs } from '../overlays/useDialogs';
-import { useGuardedDismiss } from '../overlays/useGuardedDismiss';
-import { SectionHeader } from '../SectionHeader';
+} from '@/features/transcript-replace/resolutions';
+import { formatTranscriptLabel } from '@/features/transcripts/transcriptLabels';
+import { useData } from '@/hooks/appContext';
+import { useAction } from '@/hooks/useAction';
+import { useOverlay } from '@/hooks/useOverlay';
+import { useSubmit } from '@/hooks/useSubmit';
+import { t } from '@/i18n';
+import { Button } from '@/components/ui/Button';
+import { FooterBar, FooterButton } from '@/components/ui/FooterBar';
+import { Sheet } from '@/components/overlays/Sheet';
+import { useDialogs } from '@/components/overlays/useDialogs';
+import { useGuardedDismiss } from '@/components/overlays/useGuardedDismiss';
+import { SectionHeader } from '@/components/ui/SectionHeader';
 import { LineChooserSheet } from './LineChooserSheet';
 import { MatchRow } from './MatchRow';
 import { ReplacementSummary } from './ReplacementSummary';

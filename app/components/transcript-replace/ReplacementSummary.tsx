@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { compareLineRanges } from '../../data/core/lineRange';
-import { createStyles } from '../../design/theme';
-import { RADIUS, SPACING, type ColorName } from '../../design/tokens';
-import { isDesignation } from '../../features/annotations/annotations';
-import type { ReplacementPlan } from '../../features/transcript-replace/planReplacement';
-import { countMatches } from '../../features/transcript-replace/resolutions';
-import { splitWords } from '../../features/transcript-replace/WordSequence';
-import { t } from '../../i18n';
-import { AppText } from '../AppText';
-import { Icon } from '../Icon';
-import { Notice } from '../Notice';
-import { useTextSizeClass } from '../useTextSizeClass';
+import { compareLineRanges } from '@/data/ranges/lineRange';
+import { createStyles } from '@/design/theme';
+import { RADIUS, SPACING, type ColorName } from '@/design/tokens';
+import { isDesignation } from '@/features/annotations/annotations';
+import type { ReplacementPlan } from '@/features/transcript-replace/planReplacement';
+import { countMatches } from '@/features/transcript-replace/resolutions';
+import { splitWords } from '@/features/transcript-replace/WordSequence';
+import { t } from '@/i18n';
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { Notice } from '@/components/ui/Notice';
+import { useTextSizeClass } from '@/components/ui/useTextSizeClass';
 
 interface ReplacementSummaryProps {
   plan: ReplacementPlan;

@@ -13,9 +13,9 @@ import {
   openCase,
   pressControl,
 } from '../../../test/helpers/renderApp';
-import { formatCitation } from '../../data/core/lineRange';
-import { listDesignations } from '../../data/repositories/designationRepository';
-import { getTranscript } from '../../data/repositories/transcriptRepository';
+import { formatCitation } from '@/data/ranges/lineRange';
+import { listDesignations } from '@/data/repositories/designationRepository';
+import { getTranscript } from '@/data/repositories/transcriptRepository';
 
 const ROUGH_TEXTS = buildPages().flatMap(({ lines }) => lines.map(({ text }) => text));
 /** Two lines later than the rough draft, without its 1:5 to 1:8, and with 2:20 rewritten. */

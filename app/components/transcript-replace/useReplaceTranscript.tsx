@@ -1,13 +1,13 @@
 import { useCallback } from 'react';
-import type { Transcript, TranscriptDetails } from '../../data/core/entities';
-import { CancellationError } from '../../data/core/errors';
-import { applyReplacement } from '../../features/transcript-replace/applyReplacement';
-import { planReplacement } from '../../features/transcript-replace/planReplacement';
-import { useData } from '../../hooks/appContext';
-import { useOverlay } from '../../hooks/useOverlay';
-import { t } from '../../i18n';
-import type { PickedFile } from '../../platform/fileSystem';
-import { useDialogs } from '../overlays/useDialogs';
+import type { Transcript, TranscriptDetails } from '@/data/core/entities';
+import { CancellationError } from '@/data/core/errors';
+import { applyReplacement } from '@/features/transcript-replace/applyReplacement';
+import { planReplacement } from '@/features/transcript-replace/planReplacement';
+import { useData } from '@/hooks/appContext';
+import { useOverlay } from '@/hooks/useOverlay';
+import { t } from '@/i18n';
+import type { PickedFile } from '@/platform/fileSystem';
+import { useDialogs } from '@/components/overlays/useDialogs';
 import { ReplacementSheet } from './ReplacementSheet';
 
 /**

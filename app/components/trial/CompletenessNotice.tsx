@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { formatCitation } from '../../data/core/lineRange';
-import { useTheme } from '../../design/theme';
-import { getTint, RADIUS, SPACING } from '../../design/tokens';
-import type { CompletenessFinding } from '../../features/trial-designations/checkCompleteness';
-import { t } from '../../i18n';
-import { Button } from '../Button';
-import { DetailLine } from '../DetailLine';
+import { formatCitation } from '@/data/ranges/lineRange';
+import { useTheme } from '@/design/theme';
+import { getTint, RADIUS, SPACING } from '@/design/tokens';
+import type { CompletenessFinding } from '@/features/trial-designations/checkCompleteness';
+import { t } from '@/i18n';
+import { Button } from '@/components/ui/Button';
+import { DetailLine } from '@/components/ui/DetailLine';
 
 interface CompletenessNoticeProps {
   finding: CompletenessFinding;

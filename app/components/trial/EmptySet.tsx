@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { t } from '../../i18n';
-import { useAppNavigation } from '../../navigation/routes';
-import { Button } from '../Button';
-import { EmptyState } from '../EmptyState';
+import { t } from '@/i18n';
+import { useAppNavigation } from '@/navigation/routes';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
 
 export function EmptySet({ issueCodeId }: { issueCodeId: string }): ReactNode {
   const navigation = useAppNavigation();

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { t } from '../../i18n';
-import { ButtonGroup, type Option } from '../ButtonGroup';
-import { ListToolbar } from '../ListToolbar';
-import { useFontScale } from '../useFontScale';
+import { t } from '@/i18n';
+import { ButtonGroup, type Option } from '@/components/ui/ButtonGroup';
+import { ListToolbar } from '@/components/ui/ListToolbar';
+import { useFontScale } from '@/components/ui/useFontScale';
 
 const MAX_WIDTH = 440;
 

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../../design/tokens';
-import { listCommonGrounds } from '../../features/trial-designations/trialRecord';
-import { Chip } from '../Chip';
-import { useFontScale } from '../useFontScale';
+import { SPACING } from '@/design/tokens';
+import { listCommonGrounds } from '@/features/trial-designations/trialRecord';
+import { Chip } from '@/components/ui/Chip';
+import { useFontScale } from '@/components/ui/useFontScale';
 
 /** Fits the longest ground with its check mark. */
 const MIN_CHIP_WIDTH = 156;

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import type { LineRange } from '../../data/core/lineRange';
-import { TYPOGRAPHY } from '../../design/tokens';
-import { loadExcerpt } from '../../features/testimony/loadExcerpt';
-import { useQuery } from '../../hooks/useQuery';
-import { AppText } from '../AppText';
+import type { LineRange } from '@/data/ranges/lineRange';
+import { TYPOGRAPHY } from '@/design/tokens';
+import { loadExcerpt } from '@/features/testimony/loadExcerpt';
+import { useQuery } from '@/hooks/useQuery';
+import { AppText } from '@/components/ui/AppText';
 
 interface RangeExcerptProps {
   transcriptId: string;

@@ -1,22 +1,22 @@
 import { isEqual, xor } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
-import type { Designation } from '../../data/core/entities';
-import { formatCitation } from '../../data/core/lineRange';
-import { editDesignation } from '../../features/annotations/designationActions';
+import type { Designation } from '@/data/core/entities';
+import { formatCitation } from '@/data/ranges/lineRange';
+import { editDesignation } from '@/features/annotations/designationActions';
 import {
   formatRuling,
   RULINGS,
   toTrialRecord,
   toTrialRecordFields,
   type TrialRecordFields,
-} from '../../features/trial-designations/trialRecord';
-import { useData } from '../../hooks/appContext';
-import { useSubmit } from '../../hooks/useSubmit';
-import { t } from '../../i18n';
-import { ButtonGroup } from '../ButtonGroup';
-import { FormSection } from '../FormSection';
-import { FormSheet } from '../overlays/FormSheet';
-import { TextField } from '../TextField';
+} from '@/features/trial-designations/trialRecord';
+import { useData } from '@/hooks/appContext';
+import { useSubmit } from '@/hooks/useSubmit';
+import { t } from '@/i18n';
+import { ButtonGroup } from '@/components/ui/ButtonGroup';
+import { FormSection } from '@/components/ui/FormSection';
+import { FormSheet } from '@/components/overlays/FormSheet';
+import { TextField } from '@/components/ui/TextField';
 import { GroundChips } from './GroundChips';
 
 interface TrialRecordSheetProps {

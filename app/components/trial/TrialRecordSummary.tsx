@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Ruling, TrialRecord } from '../../data/core/entities';
-import type { ColorName } from '../../design/tokens';
-import { describeTrialRecord, hasTrialRecord } from '../../features/trial-designations/trialRecord';
-import { DetailLine } from '../DetailLine';
-import type { IconName } from '../Icon';
+import type { Ruling, TrialRecord } from '@/data/core/entities';
+import type { ColorName } from '@/design/tokens';
+import { describeTrialRecord, hasTrialRecord } from '@/features/trial-designations/trialRecord';
+import { DetailLine } from '@/components/ui/DetailLine';
+import type { IconName } from '@/components/ui/Icon';
 
 const RULING_ICONS: Record<Ruling, { icon: IconName; color: ColorName }> = {
   sustained: { icon: 'close-circle', color: 'danger' },

@@ -1,16 +1,16 @@
 import { useState } from 'react';
-import type { Designation } from '../../data/core/entities';
-import { compareLineRanges, formatCitation } from '../../data/core/lineRange';
+import type { Designation } from '@/data/core/entities';
+import { compareLineRanges, formatCitation } from '@/data/ranges/lineRange';
 import {
   fixCompleteness,
   type CompletenessFinding,
-} from '../../features/trial-designations/checkCompleteness';
-import { createSetChecker } from '../../features/trial-designations/createSetChecker';
-import { useData } from '../../hooks/appContext';
-import { useAction } from '../../hooks/useAction';
-import { useQuery, type Query } from '../../hooks/useQuery';
-import { useToast } from '../../hooks/useToast';
-import { t } from '../../i18n';
+} from '@/features/trial-designations/checkCompleteness';
+import { createSetChecker } from '@/features/trial-designations/createSetChecker';
+import { useData } from '@/hooks/appContext';
+import { useAction } from '@/hooks/useAction';
+import { useQuery, type Query } from '@/hooks/useQuery';
+import { useToast } from '@/hooks/useToast';
+import { t } from '@/i18n';
 
 export interface Completeness {
   query: Query<unknown>;

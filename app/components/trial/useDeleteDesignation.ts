@@ -1,10 +1,10 @@
-import type { Designation } from '../../data/core/entities';
-import { formatCitation } from '../../data/core/lineRange';
-import { deleteDesignations } from '../../features/annotations/designationActions';
-import { useData } from '../../hooks/appContext';
-import { useAction } from '../../hooks/useAction';
-import { useToast } from '../../hooks/useToast';
-import { t } from '../../i18n';
+import type { Designation } from '@/data/core/entities';
+import { formatCitation } from '@/data/ranges/lineRange';
+import { deleteDesignations } from '@/features/annotations/designationActions';
+import { useData } from '@/hooks/appContext';
+import { useAction } from '@/hooks/useAction';
+import { useToast } from '@/hooks/useToast';
+import { t } from '@/i18n';
 
 /** Returns the function that deletes a designation and offers Undo. */
 export function useDeleteDesignation(): (

@@ -1,5 +1,5 @@
-import type { Designation } from '../../data/core/entities';
-import { useOverlay } from '../../hooks/useOverlay';
+import type { Designation } from '@/data/core/entities';
+import { useOverlay } from '@/hooks/useOverlay';
 import { TrialRecordSheet } from './TrialRecordSheet';
 
 /** Returns the function that opens the editor of a designation's objections, response and ruling. */

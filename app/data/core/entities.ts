@@ -1,4 +1,4 @@
-import type { LinePosition, LineRange } from './lineRange';
+import type { LinePosition, LineRange } from '@/data/ranges/lineRange';
 import type { ProceedingKind } from './transcriptText';
 
 // Timestamps (`createdAt` and the like) are ISO 8601 strings in UTC.

@@ -1,4 +1,4 @@
-import { t } from '../../i18n';
+import { t } from '@/i18n';
 
 /** A failure that the user can act on. `message` is technical; `userMessage` is shown on screen. */
 export class UserFacingError extends Error {

@@ -1,4 +1,4 @@
-import { t } from '../../i18n';
+import { t } from '@/i18n';
 import { UserFacingError } from './errors';
 
 export function collapseWhitespace(text: string): string {

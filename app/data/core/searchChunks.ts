@@ -1,4 +1,4 @@
-import type { LinePosition } from './lineRange';
+import type { LinePosition } from '@/data/ranges/lineRange';
 import { createYieldPoint } from './progress';
 import { foldLine, splitIntoTokens } from './searchText';
 import { findSpeakerMark, type SpeakerRole } from './speakers';

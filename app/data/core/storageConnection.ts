@@ -1,5 +1,5 @@
-import type { CloudProvider } from '../../platform/storageServices';
-import type { AuthState } from '../../platform/storageSource';
+import type { CloudProvider } from '@/platform/storageServices';
+import type { AuthState } from '@/platform/storageSource';
 
 export type StorageProvider = CloudProvider | 'webdav';
 

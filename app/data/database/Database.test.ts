@@ -3,7 +3,7 @@ import { mkdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { createNodeDataServices, getDatabasePath } from '../../../dev/node/nodeDataServices';
 import { createTemporaryDirectory, createTestData } from '../../../test/helpers/testData';
-import { openDataContext } from '../dataContext';
+import { openDataContext } from '@/data/dataContext';
 
 const insertCase = (transaction, id) =>
   transaction.run("INSERT INTO cases VALUES (?, 'Case', '', '', NULL)", [id]);

@@ -1,4 +1,4 @@
-import type { SqlDatabase, SqlValue } from '../../platform/sqlDatabase';
+import type { SqlDatabase, SqlValue } from '@/platform/sqlDatabase';
 
 export interface SqlReader {
   getAll<Row>(source: string, parameters?: SqlValue[]): Promise<Row[]>;

@@ -1,7 +1,7 @@
 import { chunk } from 'es-toolkit';
-import type { SqlValue } from '../../platform/sqlDatabase';
-import { forEachInBatches } from '../core/forEachInBatches';
-import { createYieldPoint } from '../core/progress';
+import type { SqlValue } from '@/platform/sqlDatabase';
+import { forEachInBatches } from '@/data/core/forEachInBatches';
+import { createYieldPoint } from '@/data/core/progress';
 import type { SqlTransaction } from './Database';
 
 const ROWS_PER_STATEMENT = 250;

@@ -1,7 +1,7 @@
-import { t } from '../../i18n';
-import type { SqlDatabase } from '../../platform/sqlDatabase';
-import { UserFacingError } from '../core/errors';
-import { MIGRATIONS } from '../migrations';
+import { t } from '@/i18n';
+import type { SqlDatabase } from '@/platform/sqlDatabase';
+import { UserFacingError } from '@/data/core/errors';
+import { MIGRATIONS } from '@/data/migrations';
 import { Database } from './Database';
 
 const BUSY_TIMEOUT_PRAGMA = 'PRAGMA busy_timeout = 5000;';
@@ -32,9 +32,12 @@ async function readSchemaVersion(connection: SqlDatabase): Promise<number> {
 async function applyMigrations(database: Database, schemaVersion: number): Promise<void> {
   for (const [index, migration] of MIGRATIONS.entries()) {
     if (index < schemaVersion) continue;
-    await database.write((transaction) =>
-      transaction.execute(`${migration}; PRAGMA user_version = ${index + 1}`),
-    );
+    await database.write(async (transaction) => {
+      for (const step of migration) {
+        await (typeof step === 'string' ? transaction.execute(step) : step(transaction));
+      }
+      await transaction.execute(`PRAGMA user_version = ${index + 1}`);
+    });
   }
 }
 

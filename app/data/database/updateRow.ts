@@ -1,4 +1,4 @@
-import type { SqlValue } from '../../platform/sqlDatabase';
+import type { SqlValue } from '@/platform/sqlDatabase';
 import type { SqlTransaction } from './Database';
 
 /** Sets the columns whose value is not undefined. Throws if the row does not exist. */

@@ -1,7 +1,7 @@
 import { createNodeDataServices } from '../../../dev/node/nodeDataServices';
 import { addTranscript } from '../../../test/helpers/fixtures';
 import { createTemporaryDirectory, createTestData } from '../../../test/helpers/testData';
-import { createCase } from '../../features/cases/caseActions';
+import { createCase } from '@/features/cases/caseActions';
 
 const listStoredFiles = ({ files }) => files.fileSystem.listFileNames(files.getUri(''));
 

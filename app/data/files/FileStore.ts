@@ -1,4 +1,4 @@
-import type { FileSystem } from '../../platform/fileSystem';
+import type { FileSystem } from '@/platform/fileSystem';
 import { sanitizeFileName } from './sanitizeFileName';
 
 /**

@@ -1,5 +1,5 @@
 import { round } from 'es-toolkit';
-import { t } from '../../i18n';
+import { t } from '@/i18n';
 
 /** `12 KB`, `3.4 MB`, `400 MB`. It counts in decimal units, as the limits do. */
 export function formatFileSize(byteCount: number): string {

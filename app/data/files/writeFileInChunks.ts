@@ -1,4 +1,4 @@
-import type { FileSystem } from '../../platform/fileSystem';
+import type { FileSystem } from '@/platform/fileSystem';
 
 /** Creates a file, and closes it once `writeContent` has finished or failed. */
 export async function writeFileInChunks(

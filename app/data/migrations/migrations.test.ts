@@ -4,11 +4,11 @@ import { createNodeDataServices } from '../../../dev/node/nodeDataServices';
 import { expectIntegrity } from '../../../test/faults/expectIntegrity';
 import { parseRange } from '../../../test/helpers/fixtures';
 import { createTemporaryDirectory, createTestData } from '../../../test/helpers/testData';
-import { loadCaseOverview } from '../../features/cases/loadCaseOverview';
-import { searchTranscripts } from '../../features/search/searchTranscripts';
-import { listCases } from '../repositories/caseRepository';
-import { listDesignations } from '../repositories/designationRepository';
-import { listMarkups } from '../repositories/markupRepository';
+import { loadCaseOverview } from '@/features/cases/loadCaseOverview';
+import { searchTranscripts } from '@/features/search/searchTranscripts';
+import { listCases } from '@/data/repositories/caseRepository';
+import { listDesignations } from '@/data/repositories/designationRepository';
+import { listMarkups } from '@/data/repositories/markupRepository';
 
 async function openFixture() {
   const rootDirectory = createTemporaryDirectory();

@@ -1,6 +1,6 @@
-import type { Case } from '../core/entities';
-import type { SqlReader, SqlTransaction } from '../database/Database';
-import { updateRow } from '../database/updateRow';
+import type { Case } from '@/data/core/entities';
+import type { SqlReader, SqlTransaction } from '@/data/database/Database';
+import { updateRow } from '@/data/database/updateRow';
 
 export interface CaseSummary extends Case {
   transcriptCount: number;

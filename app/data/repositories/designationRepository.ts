@@ -1,8 +1,8 @@
-import type { Designation, Ruling } from '../core/entities';
-import type { SqlReader, SqlTransaction } from '../database/Database';
-import { insertRows } from '../database/insertRows';
-import { updateRow } from '../database/updateRow';
-import type { SqlValue } from '../../platform/sqlDatabase';
+import type { Designation, Ruling } from '@/data/core/entities';
+import type { SqlReader, SqlTransaction } from '@/data/database/Database';
+import { insertRows } from '@/data/database/insertRows';
+import { updateRow } from '@/data/database/updateRow';
+import type { SqlValue } from '@/platform/sqlDatabase';
 import { RANGE_ORDER, toLineRange, toRangeColumns, type RangeColumns } from './rangeColumns';
 
 interface DesignationRow extends RangeColumns {

@@ -1,8 +1,8 @@
-import type { Exhibit } from '../core/entities';
-import { compareNames } from '../core/names';
-import type { SqlReader, SqlTransaction } from '../database/Database';
-import { insertRows } from '../database/insertRows';
-import { updateRow } from '../database/updateRow';
+import type { Exhibit } from '@/data/core/entities';
+import { compareNames } from '@/data/core/names';
+import type { SqlReader, SqlTransaction } from '@/data/database/Database';
+import { insertRows } from '@/data/database/insertRows';
+import { updateRow } from '@/data/database/updateRow';
 
 export type ExhibitLabel = Pick<Exhibit, 'id' | 'label' | 'transcriptId'>;
 

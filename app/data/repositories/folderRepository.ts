@@ -1,7 +1,7 @@
-import type { Folder, FolderItem } from '../core/entities';
-import type { SqlReader, SqlTransaction } from '../database/Database';
-import { insertRows } from '../database/insertRows';
-import { updateRow } from '../database/updateRow';
+import type { Folder, FolderItem } from '@/data/core/entities';
+import type { SqlReader, SqlTransaction } from '@/data/database/Database';
+import { insertRows } from '@/data/database/insertRows';
+import { updateRow } from '@/data/database/updateRow';
 
 export function listFolders(sql: SqlReader, caseId: string): Promise<Folder[]> {
   return sql.getAll(

@@ -1,9 +1,9 @@
-import type { IssueCode, TrialSet } from '../core/entities';
-import { compareNames } from '../core/names';
-import type { SqlReader, SqlTransaction } from '../database/Database';
-import { insertRows } from '../database/insertRows';
-import { updateRow } from '../database/updateRow';
-import type { SqlValue } from '../../platform/sqlDatabase';
+import type { IssueCode, TrialSet } from '@/data/core/entities';
+import { compareNames } from '@/data/core/names';
+import type { SqlReader, SqlTransaction } from '@/data/database/Database';
+import { insertRows } from '@/data/database/insertRows';
+import { updateRow } from '@/data/database/updateRow';
+import type { SqlValue } from '@/platform/sqlDatabase';
 
 export interface IssueCodeWithUsage extends IssueCode {
   usageCount: number;

@@ -1,7 +1,7 @@
-import type { Markup } from '../core/entities';
-import type { SqlReader, SqlTransaction } from '../database/Database';
-import { insertRows } from '../database/insertRows';
-import { updateRow } from '../database/updateRow';
+import type { Markup } from '@/data/core/entities';
+import type { SqlReader, SqlTransaction } from '@/data/database/Database';
+import { insertRows } from '@/data/database/insertRows';
+import { updateRow } from '@/data/database/updateRow';
 import { RANGE_ORDER, toLineRange, toRangeColumns, type RangeColumns } from './rangeColumns';
 
 interface MarkupRow extends RangeColumns, Pick<Markup, 'id' | 'kind' | 'text'> {

@@ -1,7 +1,7 @@
-import type { SqlValue } from '../../platform/sqlDatabase';
-import { createPageOutline, getLineNumbers } from '../core/outline';
-import type { SpeakerRole } from '../core/speakers';
-import type { TranscriptPage } from '../core/transcriptText';
+import type { SqlValue } from '@/platform/sqlDatabase';
+import { createPageNumbering, getLineNumbers } from '@/data/ranges/pageNumbering';
+import type { SpeakerRole } from '@/data/core/speakers';
+import type { TranscriptPage } from '@/data/core/transcriptText';
 
 /** A page with the state that earlier pages leave, so that it can be read on its own. */
 export interface StoredPage extends TranscriptPage {
@@ -26,8 +26,8 @@ const LINE_SEPARATOR = '\f';
 
 export function toPageRow(storedPage: StoredPage): PageRow {
   const { page, lines } = storedPage;
-  const outline = createPageOutline(storedPage);
-  const lineNumbers = getLineNumbers(outline);
+  const numbering = createPageNumbering(storedPage);
+  const lineNumbers = getLineNumbers(numbering);
   // The mask cannot express other numbering, and storing it anyway would shift citations.
   if (lines.some(({ line }, index) => line !== lineNumbers[index])) {
     throw new Error(`Invalid page ${page}: line numbers ${lines.map(({ line }) => line).join()}`);
@@ -35,7 +35,7 @@ export function toPageRow(storedPage: StoredPage): PageRow {
   const hasTimestamps = lines.some(({ timestamp }) => timestamp !== null);
   return {
     page,
-    line_mask: outline.lineMask,
+    line_mask: numbering.lineMask,
     opening_role: storedPage.openingRole,
     examiner: storedPage.examiner,
     line_texts: lines.map(({ text }) => text.replaceAll(LINE_SEPARATOR, ' ')).join(LINE_SEPARATOR),

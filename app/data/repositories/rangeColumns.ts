@@ -1,4 +1,4 @@
-import { assertValidLineRange, type LineRange } from '../core/lineRange';
+import { assertValidLineRange, type LineRange } from '@/data/ranges/lineRange';
 
 export type RangeColumns = Record<'start_page' | 'start_line' | 'end_page' | 'end_line', number>;
 

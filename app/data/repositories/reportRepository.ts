@@ -1,7 +1,7 @@
-import type { Scope } from '../core/entities';
-import type { Report, Sheet } from '../core/report';
-import type { SqlReader, SqlTransaction } from '../database/Database';
-import { insertRows } from '../database/insertRows';
+import type { Scope } from '@/data/core/entities';
+import type { Report, Sheet } from '@/data/core/report';
+import type { SqlReader, SqlTransaction } from '@/data/database/Database';
+import { insertRows } from '@/data/database/insertRows';
 
 type ReportRow = Omit<Report, 'scope' | 'issueCodeIds' | 'includeMarkup'> & {
   scope: string;

@@ -1,14 +1,14 @@
 import { chunk as splitIntoBatches } from 'es-toolkit';
-import { createYieldPoint } from '../core/progress';
-import { listTokens, splitIntoChunks, type SearchChunk } from '../core/searchChunks';
-import type { TranscriptPage } from '../core/transcriptText';
-import type { SqlTransaction } from '../database/Database';
-import { insertRows } from '../database/insertRows';
+import { createYieldPoint } from '@/data/core/progress';
+import { listTokens, splitIntoChunks, type SearchChunk } from '@/data/core/searchChunks';
+import type { TranscriptPage } from '@/data/core/transcriptText';
+import type { SqlTransaction } from '@/data/database/Database';
+import { insertRows } from '@/data/database/insertRows';
 import {
   getSearchSchema,
   getSearchTables,
   type SearchTables,
-} from '../migrations/001-initial/transcriptTextSchema';
+} from '@/data/migrations/001-initial/transcriptTextSchema';
 
 /** A chunk's id is its transcript's key times this, plus its index in the transcript. */
 export const CHUNK_ID_STRIDE = 2 ** 20;

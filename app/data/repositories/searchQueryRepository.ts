@@ -1,7 +1,7 @@
 import { uniq } from 'es-toolkit';
-import type { SearchChunk } from '../core/searchChunks';
-import type { SqlReader } from '../database/Database';
-import { getSearchTables } from '../migrations/001-initial/transcriptTextSchema';
+import type { SearchChunk } from '@/data/core/searchChunks';
+import type { SqlReader } from '@/data/database/Database';
+import { getSearchTables } from '@/data/migrations/001-initial/transcriptTextSchema';
 import { ROWID_RANGE } from './searchIndexRepository';
 
 export interface StoredChunk extends SearchChunk {

@@ -1,6 +1,6 @@
-import type { AuthState } from '../../platform/storageSource';
-import type { StorageConnection } from '../core/storageConnection';
-import type { SqlReader, SqlTransaction } from '../database/Database';
+import type { AuthState } from '@/platform/storageSource';
+import type { StorageConnection } from '@/data/core/storageConnection';
+import type { SqlReader, SqlTransaction } from '@/data/database/Database';
 
 const SELECT_CONNECTIONS = `
   SELECT id, provider, display_name AS displayName, base_url AS baseUrl,

@@ -1,4 +1,4 @@
-import type { SqlReader } from '../database/Database';
+import type { SqlReader } from '@/data/database/Database';
 
 /** Lists the files that rows refer to, in one case or, without `caseId`, in all. */
 export async function listReferencedFilePaths(

@@ -1,10 +1,10 @@
-import type { Scope, StoredTranscript, Transcript } from '../core/entities';
-import { compareNames } from '../core/names';
-import { isInScope } from '../core/scope';
-import type { SqlReader, SqlTransaction } from '../database/Database';
-import { insertRows } from '../database/insertRows';
-import { updateRow } from '../database/updateRow';
-import type { SqlValue } from '../../platform/sqlDatabase';
+import type { Scope, StoredTranscript, Transcript } from '@/data/core/entities';
+import { compareNames } from '@/data/core/names';
+import { isInScope } from '@/data/core/scope';
+import type { SqlReader, SqlTransaction } from '@/data/database/Database';
+import { insertRows } from '@/data/database/insertRows';
+import { updateRow } from '@/data/database/updateRow';
+import type { SqlValue } from '@/platform/sqlDatabase';
 
 type TranscriptRow = Omit<Transcript, 'lastPosition'> & {
   lastPage: number | null;

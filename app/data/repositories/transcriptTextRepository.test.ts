@@ -7,9 +7,9 @@ import {
   parseRange,
 } from '../../../test/helpers/fixtures';
 import { createTemporaryDirectory, createTestData } from '../../../test/helpers/testData';
-import { createCase, deleteCase } from '../../features/cases/caseActions';
-import { deleteTranscript } from '../../features/transcripts/deleteTranscript';
-import { formatLinePosition } from '../core/lineRange';
+import { createCase, deleteCase } from '@/features/cases/caseActions';
+import { deleteTranscript } from '@/features/transcripts/deleteTranscript';
+import { formatLinePosition } from '@/data/ranges/lineRange';
 import { getLinesOfRanges, getPages } from './transcriptTextRepository';
 
 async function storePages(pages) {

@@ -1,11 +1,11 @@
 import { chunk } from 'es-toolkit';
-import { containsPosition, type LinePosition, type LineRange } from '../core/lineRange';
-import { findPageIndex, type PageOutline } from '../core/outline';
-import { createYieldPoint } from '../core/progress';
-import { findLastExaminer, getClosingRole, type SpeakerRole } from '../core/speakers';
-import type { TranscriptLine, TranscriptPage } from '../core/transcriptText';
-import type { SqlReader, SqlTransaction } from '../database/Database';
-import { insertRows } from '../database/insertRows';
+import { containsPosition, type LinePosition, type LineRange } from '@/data/ranges/lineRange';
+import { findPageIndex, type PageNumbering } from '@/data/ranges/pageNumbering';
+import { createYieldPoint } from '@/data/core/progress';
+import { findLastExaminer, getClosingRole, type SpeakerRole } from '@/data/core/speakers';
+import type { TranscriptLine, TranscriptPage } from '@/data/core/transcriptText';
+import type { SqlReader, SqlTransaction } from '@/data/database/Database';
+import { insertRows } from '@/data/database/insertRows';
 import { toPageRow, toStoredPage, type PageRow, type StoredPage } from './pageRows';
 import {
   deleteCaseIndex,
@@ -84,7 +84,7 @@ export async function deleteCaseText(transaction: SqlTransaction, caseId: string
   await deleteCaseIndex(transaction, caseId, transcriptKeys);
 }
 
-export function getOutline(sql: SqlReader, transcriptId: string): Promise<PageOutline[]> {
+export function getNumbering(sql: SqlReader, transcriptId: string): Promise<PageNumbering[]> {
   return sql.getAll(
     `SELECT page, line_mask AS lineMask FROM transcript_pages
      WHERE transcript_key = ${TRANSCRIPT_KEY} ORDER BY page`,

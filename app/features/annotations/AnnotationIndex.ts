@@ -1,8 +1,4 @@
-import {
-  compareLinePositions,
-  containsPosition,
-  type LinePosition,
-} from '../../data/core/lineRange';
+import { compareLinePositions, containsPosition, type LinePosition } from '@/data/ranges/lineRange';
 import {
   getNoteText,
   getObjections,
@@ -11,7 +7,7 @@ import {
   type Annotation,
   type CodedDesignation,
 } from './annotations';
-import { groupIntoLanes } from './groupIntoLanes';
+import { groupIntoLanes } from '@/data/ranges/groupIntoLanes';
 
 /** Further overlapping designations share the last lane, since thinner bars would not be visible. */
 const MAX_LANE_COUNT = 6;

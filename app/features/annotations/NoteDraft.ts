@@ -1,6 +1,6 @@
-import type { LineRange } from '../../data/core/lineRange';
-import type { DataContext } from '../../data/dataContext';
-import { deleteMarkupRow, insertMarkups } from '../../data/repositories/markupRepository';
+import type { LineRange } from '@/data/ranges/lineRange';
+import type { DataContext } from '@/data/dataContext';
+import { deleteMarkupRow, insertMarkups } from '@/data/repositories/markupRepository';
 import { getNoteText, isDesignation, type Annotation } from './annotations';
 import { editDesignation } from './designationActions';
 import { editMarkup } from './markupActions';

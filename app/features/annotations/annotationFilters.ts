@@ -1,5 +1,5 @@
-import type { IssueCode } from '../../data/core/entities';
-import { compareNames } from '../../data/core/names';
+import type { IssueCode } from '@/data/core/entities';
+import { compareNames } from '@/data/core/names';
 import {
   getNoteText,
   isDesignation,

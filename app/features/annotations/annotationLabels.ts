@@ -1,5 +1,5 @@
-import { t } from '../../i18n';
-import { formatObjections, formatRuling } from '../trial-designations/trialRecord';
+import { t } from '@/i18n';
+import { formatObjections, formatRuling } from '@/features/trial-designations/trialRecord';
 import { isDesignation, type Annotation, type CodedDesignation } from './annotations';
 
 /** The issue code's name, or the kind of markup. */

@@ -1,10 +1,10 @@
-import type { Designation, IssueCode, Markup, Transcript } from '../../data/core/entities';
-import { compareLineRanges, type LineRange } from '../../data/core/lineRange';
-import type { DataContext } from '../../data/dataContext';
-import type { SqlReader } from '../../data/database/Database';
-import { listDesignations } from '../../data/repositories/designationRepository';
-import { listIssueCodes } from '../../data/repositories/issueCodeRepository';
-import { listMarkups } from '../../data/repositories/markupRepository';
+import type { Designation, IssueCode, Markup, Transcript } from '@/data/core/entities';
+import { compareLineRanges, type LineRange } from '@/data/ranges/lineRange';
+import type { DataContext } from '@/data/dataContext';
+import type { SqlReader } from '@/data/database/Database';
+import { listDesignations } from '@/data/repositories/designationRepository';
+import { listIssueCodes } from '@/data/repositories/issueCodeRepository';
+import { listMarkups } from '@/data/repositories/markupRepository';
 import { deleteDesignations, editDesignation } from './designationActions';
 import { deleteMarkup, editMarkup } from './markupActions';
 

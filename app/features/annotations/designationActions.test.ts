@@ -1,7 +1,7 @@
 import { addIssueCode, addTranscript, parseRange } from '../../../test/helpers/fixtures';
 import { createTestData } from '../../../test/helpers/testData';
-import { listDesignations } from '../../data/repositories/designationRepository';
-import { createCase } from '../cases/caseActions';
+import { listDesignations } from '@/data/repositories/designationRepository';
+import { createCase } from '@/features/cases/caseActions';
 import { createDesignations, deleteDesignations, editDesignation } from './designationActions';
 
 async function setUpTranscript() {

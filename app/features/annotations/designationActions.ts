@@ -1,9 +1,9 @@
-import type { Designation } from '../../data/core/entities';
-import { UserFacingError } from '../../data/core/errors';
-import { formatCitation } from '../../data/core/lineRange';
-import { createYieldPoint } from '../../data/core/progress';
-import type { DataContext } from '../../data/dataContext';
-import type { SqlReader } from '../../data/database/Database';
+import type { Designation } from '@/data/core/entities';
+import { UserFacingError } from '@/data/core/errors';
+import { formatCitation } from '@/data/ranges/lineRange';
+import { createYieldPoint } from '@/data/core/progress';
+import type { DataContext } from '@/data/dataContext';
+import type { SqlReader } from '@/data/database/Database';
 import {
   deleteDesignationRows,
   insertDesignations,
@@ -11,9 +11,9 @@ import {
   listDesignationsById,
   updateDesignation,
   type DesignationChanges,
-} from '../../data/repositories/designationRepository';
-import { getIssueCode } from '../../data/repositories/issueCodeRepository';
-import { t } from '../../i18n';
+} from '@/data/repositories/designationRepository';
+import { getIssueCode } from '@/data/repositories/issueCodeRepository';
+import { t } from '@/i18n';
 import { captureDesignations, restoreDesignations } from './designationSnapshot';
 
 export type DesignationDraft = Pick<Designation, 'transcriptId' | 'issueCodeId' | 'range'> &

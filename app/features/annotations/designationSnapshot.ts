@@ -1,11 +1,11 @@
-import type { Designation } from '../../data/core/entities';
-import type { SqlReader, SqlTransaction } from '../../data/database/Database';
+import type { Designation } from '@/data/core/entities';
+import type { SqlReader, SqlTransaction } from '@/data/database/Database';
 import {
   deleteDesignationRows,
   insertDesignations,
   listCounterDesignations,
   updateDesignation,
-} from '../../data/repositories/designationRepository';
+} from '@/data/repositories/designationRepository';
 
 /** What Undo needs: the designations, and the counters whose link a deletion clears. */
 interface DesignationSnapshot {

@@ -6,7 +6,7 @@ import {
   parseRange,
 } from '../../../test/helpers/fixtures';
 import { createTestData } from '../../../test/helpers/testData';
-import { createCase } from '../cases/caseActions';
+import { createCase } from '@/features/cases/caseActions';
 import {
   changeAnnotationRange,
   deleteAnnotation,

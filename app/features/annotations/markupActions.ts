@@ -1,5 +1,5 @@
-import type { Markup } from '../../data/core/entities';
-import type { DataContext } from '../../data/dataContext';
+import type { Markup } from '@/data/core/entities';
+import type { DataContext } from '@/data/dataContext';
 import {
   deleteMarkupRow,
   findEqualMarkup,
@@ -8,7 +8,7 @@ import {
   updateMarkup,
   type MarkupChanges,
   type MarkupDraft,
-} from '../../data/repositories/markupRepository';
+} from '@/data/repositories/markupRepository';
 
 /** Creates markup, or returns the existing markup with the same kind, range and text. */
 export function createMarkup(data: DataContext, draft: MarkupDraft): Promise<Markup> {

@@ -1,6 +1,6 @@
-import { UserFacingError } from '../../data/core/errors';
-import { t } from '../../i18n';
-import type { en } from '../../i18n/locales/en';
+import { UserFacingError } from '@/data/core/errors';
+import { t } from '@/i18n';
+import type { en } from '@/i18n/locales/en';
 
 type PackageErrorReason = keyof (typeof en)['casePackage']['errors'];
 

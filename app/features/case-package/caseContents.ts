@@ -6,16 +6,16 @@ import type {
   IssueCode,
   Markup,
   Transcript,
-} from '../../data/core/entities';
-import { createYieldPoint } from '../../data/core/progress';
-import type { DataContext } from '../../data/dataContext';
-import { getCase } from '../../data/repositories/caseRepository';
-import { listDesignations } from '../../data/repositories/designationRepository';
-import { listExhibits } from '../../data/repositories/exhibitRepository';
-import { listFolderItems, listFolders } from '../../data/repositories/folderRepository';
-import { listIssueCodes } from '../../data/repositories/issueCodeRepository';
-import { listMarkups } from '../../data/repositories/markupRepository';
-import { listTranscripts } from '../../data/repositories/transcriptRepository';
+} from '@/data/core/entities';
+import { createYieldPoint } from '@/data/core/progress';
+import type { DataContext } from '@/data/dataContext';
+import { getCase } from '@/data/repositories/caseRepository';
+import { listDesignations } from '@/data/repositories/designationRepository';
+import { listExhibits } from '@/data/repositories/exhibitRepository';
+import { listFolderItems, listFolders } from '@/data/repositories/folderRepository';
+import { listIssueCodes } from '@/data/repositories/issueCodeRepository';
+import { listMarkups } from '@/data/repositories/markupRepository';
+import { listTranscripts } from '@/data/repositories/transcriptRepository';
 
 export type WithFileSize<Entity> = Entity & { fileSize: number };
 

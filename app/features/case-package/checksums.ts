@@ -1,6 +1,6 @@
 import { buf as updateCrc32 } from 'crc-32';
 import { z } from 'zod';
-import { createYieldPoint } from '../../data/core/progress';
+import { createYieldPoint } from '@/data/core/progress';
 
 // jszip keeps an entry's size and CRC private, and verifies CRCs only for a whole archive without
 // yielding. A package therefore lists its own, in a separate file so that case.json is covered too.

@@ -1,8 +1,8 @@
 import { chunk } from 'es-toolkit';
-import type { DataContext } from '../../data/dataContext';
-import { createYieldPoint } from '../../data/core/progress';
-import { getOutline, getPages } from '../../data/repositories/transcriptTextRepository';
-import { formatTranscriptLabel } from '../transcripts/transcriptLabels';
+import type { DataContext } from '@/data/dataContext';
+import { createYieldPoint } from '@/data/core/progress';
+import { getNumbering, getPages } from '@/data/repositories/transcriptTextRepository';
+import { formatTranscriptLabel } from '@/features/transcripts/transcriptLabels';
 import type { CaseContents } from './caseContents';
 import { encodeManifest, encodeRows } from './encodeEntries';
 import { addExhibitEntryName, addTranscriptEntryNames } from './entryNames';
@@ -45,10 +45,10 @@ export async function createZipSources(
 
   async function encodePages(transcript: ManifestTranscript): Promise<Uint8Array> {
     const yieldIfDue = createYieldPoint(signal);
-    const outline = await getOutline(database, transcript.id);
-    validateRanges(transcript, outline);
+    const numbering = await getNumbering(database, transcript.id);
+    validateRanges(transcript, numbering);
     const rows = [];
-    for (const batch of chunk(outline, PAGES_PER_QUERY)) {
+    for (const batch of chunk(numbering, PAGES_PER_QUERY)) {
       const pages = await getPages(database, transcript.id, batch[0]?.page, batch.at(-1)?.page);
       rows.push(...pages.map(encodePage));
       await yieldIfDue();

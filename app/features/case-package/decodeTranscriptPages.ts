@@ -1,5 +1,5 @@
-import { createYieldPoint } from '../../data/core/progress';
-import { countLines, type TranscriptPage } from '../../data/core/transcriptText';
+import { createYieldPoint } from '@/data/core/progress';
+import { countLines, type TranscriptPage } from '@/data/core/transcriptText';
 import type { ManifestTranscript } from './manifestSchema';
 import { PackageError } from './PackageError';
 import { decodePage } from './pageCodec';

@@ -1,5 +1,5 @@
 import type JSZip from 'jszip';
-import { createYieldPoint } from '../../data/core/progress';
+import { createYieldPoint } from '@/data/core/progress';
 
 export type ChunkHandler = (bytes: Uint8Array) => Promise<void>;
 

@@ -1,6 +1,6 @@
 import { chunk, sumBy } from 'es-toolkit';
-import { forEachInBatches, ROW_BATCH_SIZE } from '../../data/core/forEachInBatches';
-import type { YieldPoint } from '../../data/core/progress';
+import { forEachInBatches, ROW_BATCH_SIZE } from '@/data/core/forEachInBatches';
+import type { YieldPoint } from '@/data/core/progress';
 import type { Manifest } from './manifestSchema';
 import { assertWithinLimit } from './packageLimits';
 

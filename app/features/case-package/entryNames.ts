@@ -1,5 +1,5 @@
 import { deburr } from 'es-toolkit';
-import type { Exhibit, Transcript } from '../../data/core/entities';
+import type { Exhibit, Transcript } from '@/data/core/entities';
 
 const MAX_TITLE_LENGTH = 60;
 

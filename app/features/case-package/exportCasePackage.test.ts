@@ -13,8 +13,8 @@ import {
 import { addDesignation, addIssueCode } from '../../../test/helpers/fixtures';
 import { addExhibit } from '../../../test/helpers/importFiles';
 import { createTestData, listTemporaryFiles } from '../../../test/helpers/testData';
-import { CancellationError, getUserMessage } from '../../data/core/errors';
-import { listDesignations } from '../../data/repositories/designationRepository';
+import { CancellationError, getUserMessage } from '@/data/core/errors';
+import { listDesignations } from '@/data/repositories/designationRepository';
 import { loadCaseContents } from './caseContents';
 import { estimatePackage } from './estimatePackage';
 import { PACKAGE_LIMITS } from './packageLimits';

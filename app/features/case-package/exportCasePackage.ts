@@ -1,9 +1,9 @@
-import { createYieldPoint, type ProgressOptions } from '../../data/core/progress';
-import type { DataContext } from '../../data/dataContext';
-import { sanitizeFileName } from '../../data/files/sanitizeFileName';
-import { writeFileInChunks } from '../../data/files/writeFileInChunks';
-import { t } from '../../i18n';
-import type { PickedFile } from '../../platform/fileSystem';
+import { createYieldPoint, type ProgressOptions } from '@/data/core/progress';
+import type { DataContext } from '@/data/dataContext';
+import { sanitizeFileName } from '@/data/files/sanitizeFileName';
+import { writeFileInChunks } from '@/data/files/writeFileInChunks';
+import { t } from '@/i18n';
+import type { PickedFile } from '@/platform/fileSystem';
 import type { CaseContents } from './caseContents';
 import { CHECKSUMS_FILE_NAME, computeChecksum, type Checksum } from './checksums';
 import { createZipSources } from './createZipSources';

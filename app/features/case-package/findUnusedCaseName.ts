@@ -1,7 +1,7 @@
-import { MAX_CASE_NAME_LENGTH } from '../../data/core/entities';
-import { getNameKey } from '../../data/core/names';
-import type { SqlReader } from '../../data/database/Database';
-import { listCases } from '../../data/repositories/caseRepository';
+import { MAX_CASE_NAME_LENGTH } from '@/data/core/entities';
+import { getNameKey } from '@/data/core/names';
+import type { SqlReader } from '@/data/database/Database';
+import { listCases } from '@/data/repositories/caseRepository';
 
 /** Returns `name` or, if a case has it, the first free one of `name (2)`, `name (3)` and so on. */
 export async function findUnusedCaseName(sql: SqlReader, name: string): Promise<string> {

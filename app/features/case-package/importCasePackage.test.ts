@@ -12,12 +12,12 @@ import {
 } from '../../../test/helpers/casePackages';
 import { createPickedFile } from '../../../test/helpers/importFiles';
 import { createTestData } from '../../../test/helpers/testData';
-import { CancellationError, getUserMessage } from '../../data/core/errors';
-import { listDesignations } from '../../data/repositories/designationRepository';
-import { listTranscripts } from '../../data/repositories/transcriptRepository';
-import { getLinesOfRanges } from '../../data/repositories/transcriptTextRepository';
-import { deleteCase, renameCase } from '../cases/caseActions';
-import { searchTranscripts } from '../search/searchTranscripts';
+import { CancellationError, getUserMessage } from '@/data/core/errors';
+import { listDesignations } from '@/data/repositories/designationRepository';
+import { listTranscripts } from '@/data/repositories/transcriptRepository';
+import { getLinesOfRanges } from '@/data/repositories/transcriptTextRepository';
+import { deleteCase, renameCase } from '@/features/cases/caseActions';
+import { searchTranscripts } from '@/features/search/searchTranscripts';
 import { openCasePackage } from './openCasePackage';
 import { PACKAGE_LIMITS } from './packageLimits';
 

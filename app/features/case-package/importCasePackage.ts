@@ -4,21 +4,21 @@ import {
   type Case,
   type Exhibit,
   type StoredTranscript,
-} from '../../data/core/entities';
-import { requireName } from '../../data/core/names';
-import { createPageOutline, hasPosition } from '../../data/core/outline';
-import { createYieldPoint, type ProgressOptions } from '../../data/core/progress';
-import type { DataContext } from '../../data/dataContext';
-import type { SqlTransaction } from '../../data/database/Database';
-import { writeFileInChunks } from '../../data/files/writeFileInChunks';
-import { insertCase } from '../../data/repositories/caseRepository';
-import { insertDesignations } from '../../data/repositories/designationRepository';
-import { insertExhibits } from '../../data/repositories/exhibitRepository';
-import { insertFolderItems, insertFolders } from '../../data/repositories/folderRepository';
-import { insertIssueCodes } from '../../data/repositories/issueCodeRepository';
-import { insertMarkups } from '../../data/repositories/markupRepository';
-import { insertTranscript } from '../../data/repositories/transcriptRepository';
-import { insertTranscriptText } from '../../data/repositories/transcriptTextRepository';
+} from '@/data/core/entities';
+import { requireName } from '@/data/core/names';
+import { createPageNumbering, hasPosition } from '@/data/ranges/pageNumbering';
+import { createYieldPoint, type ProgressOptions } from '@/data/core/progress';
+import type { DataContext } from '@/data/dataContext';
+import type { SqlTransaction } from '@/data/database/Database';
+import { writeFileInChunks } from '@/data/files/writeFileInChunks';
+import { insertCase } from '@/data/repositories/caseRepository';
+import { insertDesignations } from '@/data/repositories/designationRepository';
+import { insertExhibits } from '@/data/repositories/exhibitRepository';
+import { insertFolderItems, insertFolders } from '@/data/repositories/folderRepository';
+import { insertIssueCodes } from '@/data/repositories/issueCodeRepository';
+import { insertMarkups } from '@/data/repositories/markupRepository';
+import { insertTranscript } from '@/data/repositories/transcriptRepository';
+import { insertTranscriptText } from '@/data/repositories/transcriptTextRepository';
 import { decodeTranscriptPages } from './decodeTranscriptPages';
 import { findUnusedCaseName } from './findUnusedCaseName';
 import { MANIFEST_FILE_NAME, type ManifestTranscript } from './manifestSchema';
@@ -80,12 +80,12 @@ async function insertTranscripts(
     const trackChunk = job.trackChunks(PAGES_COST_FACTOR);
     const text = await job.archive.readText(transcript.pagesEntry, trackChunk);
     const pages = await decodeTranscriptPages(text, transcript, job.signal);
-    const outline = pages.map(createPageOutline);
-    validateRanges(transcript, outline);
+    const numbering = pages.map(createPageNumbering);
+    validateRanges(transcript, numbering);
     const { lastPosition } = transcript;
     await insertTranscript(transaction, {
       ...transcript,
-      lastPosition: lastPosition && hasPosition(outline, lastPosition) ? lastPosition : null,
+      lastPosition: lastPosition && hasPosition(numbering, lastPosition) ? lastPosition : null,
     });
     await insertTranscriptText(transaction, transcript.id, pages);
   }

@@ -1,6 +1,6 @@
 import JSZip from 'jszip';
-import { createYieldPoint } from '../../data/core/progress';
-import type { FileSystem } from '../../platform/fileSystem';
+import { createYieldPoint } from '@/data/core/progress';
+import type { FileSystem } from '@/platform/fileSystem';
 import { PackageError } from './PackageError';
 import { assertWithinLimit } from './packageLimits';
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { MAX_CASE_NAME_LENGTH, MAX_ISSUE_CODE_NAME_LENGTH } from '../../data/core/entities';
+import { MAX_CASE_NAME_LENGTH, MAX_ISSUE_CODE_NAME_LENGTH } from '@/data/core/entities';
 
 // The schema of case.json. docs/package-format.md describes it, and says when to raise the version.
 

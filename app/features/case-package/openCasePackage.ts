@@ -1,6 +1,6 @@
 import { sum } from 'es-toolkit';
-import { createYieldPoint } from '../../data/core/progress';
-import type { DataContext } from '../../data/dataContext';
+import { createYieldPoint } from '@/data/core/progress';
+import type { DataContext } from '@/data/dataContext';
 import { checksumSchema, CHECKSUMS_FILE_NAME } from './checksums';
 import { loadZip } from './loadZip';
 import { MANIFEST_FILE_NAME, type Manifest } from './manifestSchema';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { MAX_LINE_NUMBER, type TranscriptPage } from '../../data/core/transcriptText';
+import { MAX_LINE_NUMBER, type TranscriptPage } from '@/data/core/transcriptText';
 import { textWithoutNul } from './manifestSchema';
 import { parseJson, parseValue } from './parseJson';
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createYieldPoint } from '../../data/core/progress';
+import { createYieldPoint } from '@/data/core/progress';
 import { PackageError } from './PackageError';
 
 /** `location` names the value for the user, such as `case.json › designations › 4`. */

@@ -1,5 +1,5 @@
 import { memoize } from 'es-toolkit';
-import { createYieldPoint } from '../../data/core/progress';
+import { createYieldPoint } from '@/data/core/progress';
 import type { Manifest } from './manifestSchema';
 
 /** Returns a manifest whose records have new ids and refer to each other as before. */

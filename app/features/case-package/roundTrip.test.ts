@@ -7,12 +7,12 @@ import {
 import { addIssueCode, addTranscript } from '../../../test/helpers/fixtures';
 import { addExhibit, PDF_CONTENT } from '../../../test/helpers/importFiles';
 import { createTestData } from '../../../test/helpers/testData';
-import { createLineRange } from '../../data/core/lineRange';
-import { insertDesignations } from '../../data/repositories/designationRepository';
-import { insertFolderItems, insertFolders } from '../../data/repositories/folderRepository';
-import { insertMarkups } from '../../data/repositories/markupRepository';
-import { updateTranscript } from '../../data/repositories/transcriptRepository';
-import { createCase, deleteCase } from '../cases/caseActions';
+import { createLineRange } from '@/data/ranges/lineRange';
+import { insertDesignations } from '@/data/repositories/designationRepository';
+import { insertFolderItems, insertFolders } from '@/data/repositories/folderRepository';
+import { insertMarkups } from '@/data/repositories/markupRepository';
+import { updateTranscript } from '@/data/repositories/transcriptRepository';
+import { createCase, deleteCase } from '@/features/cases/caseActions';
 
 const text = fc.string({ unit: 'grapheme', maxLength: 12 });
 const multilineText = fc.array(text, { maxLength: 3 }).map((rows) => rows.join('\n'));

@@ -1,4 +1,4 @@
-import type { Designation } from '../../data/core/entities';
+import type { Designation } from '@/data/core/entities';
 import type { CaseContents } from './caseContents';
 
 export type Disclosure = 'everything' | 'withoutNotes';

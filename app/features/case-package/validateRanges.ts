@@ -1,11 +1,11 @@
 import { groupBy } from 'es-toolkit';
-import { formatCitation } from '../../data/core/lineRange';
-import { hasRange, type PageOutline } from '../../data/core/outline';
-import { formatTranscriptDetails } from '../transcripts/transcriptLabels';
+import { formatCitation } from '@/data/ranges/lineRange';
+import { hasRange, type PageNumbering } from '@/data/ranges/pageNumbering';
+import { formatTranscriptDetails } from '@/features/transcripts/transcriptLabels';
 import type { Manifest, ManifestTranscript } from './manifestSchema';
 import { PackageError } from './PackageError';
 
-type RangeValidator = (transcript: ManifestTranscript, outline: readonly PageOutline[]) => void;
+type RangeValidator = (transcript: ManifestTranscript, numbering: readonly PageNumbering[]) => void;
 
 /** Returns a function that throws unless a transcript's ranges start and end on its lines. */
 export function createRangeValidator({
@@ -19,9 +19,9 @@ export function createRangeValidator({
   const recordsByIndex = groupBy([...designations, ...markups], (record) =>
     getIndex(record.transcriptId),
   );
-  return (transcript, outline) => {
+  return (transcript, numbering) => {
     for (const { range } of recordsByIndex[getIndex(transcript.id)] ?? []) {
-      if (hasRange(outline, range)) continue;
+      if (hasRange(numbering, range)) continue;
       const citation = formatCitation(range);
       const message = `Range ${citation} is not in transcript ${transcript.id}`;
       throw new PackageError('rangeOutside', message, {

@@ -1,5 +1,5 @@
-import { createYieldPoint } from '../../data/core/progress';
-import { t } from '../../i18n';
+import { createYieldPoint } from '@/data/core/progress';
+import { t } from '@/i18n';
 import { MANIFEST_FILE_NAME, type ListName, type Manifest } from './manifestSchema';
 import { PackageError } from './PackageError';
 

@@ -5,7 +5,7 @@ import {
   addTranscript,
 } from '../../../test/helpers/fixtures';
 import { createTestData } from '../../../test/helpers/testData';
-import { listCases } from '../../data/repositories/caseRepository';
+import { listCases } from '@/data/repositories/caseRepository';
 import { createCase, deleteCase, renameCase } from './caseActions';
 
 test('createCase collapses whitespace in the name', async () => {

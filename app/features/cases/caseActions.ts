@@ -1,10 +1,10 @@
-import { MAX_CASE_NAME_LENGTH, type Case } from '../../data/core/entities';
-import { requireName } from '../../data/core/names';
-import type { DataContext } from '../../data/dataContext';
-import { eraseDeletedCases } from '../../data/database/eraseDeletedCases';
-import { deleteCaseRow, insertCase, updateCase } from '../../data/repositories/caseRepository';
-import { listReferencedFilePaths } from '../../data/repositories/storedFileRepository';
-import { deleteCaseText } from '../../data/repositories/transcriptTextRepository';
+import { MAX_CASE_NAME_LENGTH, type Case } from '@/data/core/entities';
+import { requireName } from '@/data/core/names';
+import type { DataContext } from '@/data/dataContext';
+import { eraseDeletedCases } from '@/data/database/eraseDeletedCases';
+import { deleteCaseRow, insertCase, updateCase } from '@/data/repositories/caseRepository';
+import { listReferencedFilePaths } from '@/data/repositories/storedFileRepository';
+import { deleteCaseText } from '@/data/repositories/transcriptTextRepository';
 
 export async function createCase(data: DataContext, name: string): Promise<Case> {
   const createdAt = new Date().toISOString();

@@ -2,8 +2,8 @@ import { format } from 'date-fns/format';
 import { isThisYear } from 'date-fns/isThisYear';
 import { isToday } from 'date-fns/isToday';
 import { isYesterday } from 'date-fns/isYesterday';
-import type { CaseSummary } from '../../data/repositories/caseRepository';
-import { t } from '../../i18n';
+import type { CaseSummary } from '@/data/repositories/caseRepository';
+import { t } from '@/i18n';
 
 function formatLastOpened(lastOpenedAt: string | null): string {
   if (lastOpenedAt === null) return t('caseList.neverOpened');

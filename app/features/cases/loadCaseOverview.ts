@@ -1,17 +1,14 @@
 import { maxBy } from 'es-toolkit';
-import type { Case, Folder, FolderItem, Transcript } from '../../data/core/entities';
-import { createLineRange, type LinePosition } from '../../data/core/lineRange';
-import type { SqlReader } from '../../data/database/Database';
-import { countCaseFiles, getCase } from '../../data/repositories/caseRepository';
-import { countDesignations } from '../../data/repositories/designationRepository';
-import { listFolderItems, listFolders } from '../../data/repositories/folderRepository';
-import {
-  listIssueCodes,
-  type IssueCodeWithUsage,
-} from '../../data/repositories/issueCodeRepository';
-import { listTranscripts } from '../../data/repositories/transcriptRepository';
-import { getLinesOfRanges } from '../../data/repositories/transcriptTextRepository';
-import { formatExcerpt } from '../testimony/excerpts';
+import type { Case, Folder, FolderItem, Transcript } from '@/data/core/entities';
+import { createLineRange, type LinePosition } from '@/data/ranges/lineRange';
+import type { SqlReader } from '@/data/database/Database';
+import { countCaseFiles, getCase } from '@/data/repositories/caseRepository';
+import { countDesignations } from '@/data/repositories/designationRepository';
+import { listFolderItems, listFolders } from '@/data/repositories/folderRepository';
+import { listIssueCodes, type IssueCodeWithUsage } from '@/data/repositories/issueCodeRepository';
+import { listTranscripts } from '@/data/repositories/transcriptRepository';
+import { getLinesOfRanges } from '@/data/repositories/transcriptTextRepository';
+import { formatExcerpt } from '@/features/testimony/excerpts';
 
 export interface ReadingProgress {
   transcript: Transcript;

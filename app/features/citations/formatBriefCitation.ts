@@ -1,8 +1,8 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-import type { TranscriptDetails } from '../../data/core/entities';
-import { formatCitation, type LineRange } from '../../data/core/lineRange';
-import { t } from '../../i18n';
+import type { TranscriptDetails } from '@/data/core/entities';
+import { formatCitation, type LineRange } from '@/data/ranges/lineRange';
+import { t } from '@/i18n';
 import { getCitedName } from './getCitedName';
 
 /** Formats `2026-03-03` as `Mar. 3, 2026`, with the month abbreviations of legal citation. */

@@ -1,6 +1,6 @@
 import { addTranscript, buildPages, parseRange } from '../../../test/helpers/fixtures';
 import { createTestData } from '../../../test/helpers/testData';
-import { createCase } from '../cases/caseActions';
+import { createCase } from '@/features/cases/caseActions';
 import { formatQuotation } from './formatQuotation';
 
 test('formatQuotation rejoins wrapped lines across a page break, one paragraph a turn', async () => {

@@ -1,10 +1,10 @@
-import type { Transcript } from '../../data/core/entities';
-import type { LineRange } from '../../data/core/lineRange';
-import { collapseWhitespace } from '../../data/core/names';
-import { createYieldPoint } from '../../data/core/progress';
-import { findSpeakerMark } from '../../data/core/speakers';
-import type { DataContext } from '../../data/dataContext';
-import { getLinesOfRanges } from '../../data/repositories/transcriptTextRepository';
+import type { Transcript } from '@/data/core/entities';
+import type { LineRange } from '@/data/ranges/lineRange';
+import { collapseWhitespace } from '@/data/core/names';
+import { createYieldPoint } from '@/data/core/progress';
+import { findSpeakerMark } from '@/data/core/speakers';
+import type { DataContext } from '@/data/dataContext';
+import { getLinesOfRanges } from '@/data/repositories/transcriptTextRepository';
 import { formatBriefCitation } from './formatBriefCitation';
 
 /** Returns the testimony of `range` for a brief: a paragraph for each turn, then the citation. */

@@ -1,4 +1,4 @@
-import { collapseWhitespace } from '../../data/core/names';
+import { collapseWhitespace } from '@/data/core/names';
 
 const ORGANIZATION_PATTERN =
   /30\s*\(b\)|\b(?:Inc|LLC|LLP|Ltd|Corp|Corporation|Company)\b|\bCo\.|&|\bof\b/i;

@@ -1,11 +1,14 @@
 import { groupBy } from 'es-toolkit';
-import type { Exhibit, Transcript } from '../../data/core/entities';
-import type { SqlReader } from '../../data/database/Database';
-import { listExhibits } from '../../data/repositories/exhibitRepository';
-import { listTranscripts } from '../../data/repositories/transcriptRepository';
-import { t } from '../../i18n';
-import { formatDateAndVolume, formatTranscriptLabel } from '../transcripts/transcriptLabels';
-import { groupByWitness } from '../transcripts/witnesses';
+import type { Exhibit, Transcript } from '@/data/core/entities';
+import type { SqlReader } from '@/data/database/Database';
+import { listExhibits } from '@/data/repositories/exhibitRepository';
+import { listTranscripts } from '@/data/repositories/transcriptRepository';
+import { t } from '@/i18n';
+import {
+  formatDateAndVolume,
+  formatTranscriptLabel,
+} from '@/features/transcripts/transcriptLabels';
+import { groupByWitness } from '@/features/transcripts/witnesses';
 
 export interface CaseExhibits {
   exhibits: Exhibit[];

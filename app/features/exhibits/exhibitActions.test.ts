@@ -3,8 +3,8 @@ import { fileURLToPath } from 'node:url';
 import { addTranscript, buildPages } from '../../../test/helpers/fixtures';
 import { addExhibit, createPickedFile, PDF_CONTENT } from '../../../test/helpers/importFiles';
 import { createTestData } from '../../../test/helpers/testData';
-import { listExhibits } from '../../data/repositories/exhibitRepository';
-import { createCase } from '../cases/caseActions';
+import { listExhibits } from '@/data/repositories/exhibitRepository';
+import { createCase } from '@/features/cases/caseActions';
 import { deleteExhibit, importExhibit } from './exhibitActions';
 import { listExhibitMentions } from './listExhibitMentions';
 

@@ -1,11 +1,11 @@
-import type { Exhibit } from '../../data/core/entities';
-import type { DataContext } from '../../data/dataContext';
+import type { Exhibit } from '@/data/core/entities';
+import type { DataContext } from '@/data/dataContext';
 import {
   deleteExhibitRow,
   insertExhibits,
   updateExhibit,
-} from '../../data/repositories/exhibitRepository';
-import type { PickedFile } from '../../platform/fileSystem';
+} from '@/data/repositories/exhibitRepository';
+import type { PickedFile } from '@/platform/fileSystem';
 import { requireExhibitLabel } from './exhibitLabels';
 import { validateExhibitFile } from './validateExhibitFile';
 

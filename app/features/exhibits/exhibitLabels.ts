@@ -1,5 +1,5 @@
-import { collapseWhitespace, requireName } from '../../data/core/names';
-import { t } from '../../i18n';
+import { collapseWhitespace, requireName } from '@/data/core/names';
+import { t } from '@/i18n';
 import {
   findReferences,
   getQualifierText,

@@ -1,7 +1,7 @@
-import type { Exhibit, Transcript } from '../../data/core/entities';
-import { getWitnessKey } from '../../data/core/names';
-import type { ExhibitLabel } from '../../data/repositories/exhibitRepository';
-import { getCitedName } from '../citations/getCitedName';
+import type { Exhibit, Transcript } from '@/data/core/entities';
+import { getWitnessKey } from '@/data/core/names';
+import type { ExhibitLabel } from '@/data/repositories/exhibitRepository';
+import { getCitedName } from '@/features/citations/getCitedName';
 import { parseExhibitLabel, type LabelReference } from './exhibitLabels';
 import type { ExhibitReference } from './exhibitReference';
 import type { ExhibitMention } from './findExhibitMentions';

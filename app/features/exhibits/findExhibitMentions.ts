@@ -1,7 +1,7 @@
-import type { LinePosition } from '../../data/core/lineRange';
-import { findSpeakerMark } from '../../data/core/speakers';
-import type { TextSpan } from '../../data/core/transcriptText';
-import type { PositionedLine } from '../../data/repositories/transcriptTextRepository';
+import type { LinePosition } from '@/data/ranges/lineRange';
+import { findSpeakerMark } from '@/data/core/speakers';
+import type { TextSpan } from '@/data/core/transcriptText';
+import type { PositionedLine } from '@/data/repositories/transcriptTextRepository';
 import {
   findReferences,
   getQualifierText,

@@ -1,11 +1,11 @@
 import { chunk } from 'es-toolkit';
-import { createYieldPoint, type ProgressOptions } from '../../data/core/progress';
-import type { DataContext } from '../../data/dataContext';
+import { createYieldPoint, type ProgressOptions } from '@/data/core/progress';
+import type { DataContext } from '@/data/dataContext';
 import {
-  getOutline,
+  getNumbering,
   getPages,
   listPositionedLines,
-} from '../../data/repositories/transcriptTextRepository';
+} from '@/data/repositories/transcriptTextRepository';
 import { findExhibitMentions, type ExhibitMention } from './findExhibitMentions';
 
 const PAGES_PER_BATCH = 40;
@@ -17,9 +17,9 @@ export async function listExhibitMentions(
   { signal }: ProgressOptions = {},
 ): Promise<ExhibitMention[]> {
   const yieldIfDue = createYieldPoint(signal);
-  const outline = await getOutline(data.database, transcriptId);
+  const numbering = await getNumbering(data.database, transcriptId);
   const mentions: ExhibitMention[] = [];
-  for (const batch of chunk(outline, PAGES_PER_BATCH)) {
+  for (const batch of chunk(numbering, PAGES_PER_BATCH)) {
     const firstPage = batch[0]?.page ?? 0;
     const lastPage = batch.at(-1)?.page ?? 0;
     // The neighboring pages complete the mentions that wrap over the batch's edges.

@@ -1,10 +1,10 @@
-import type { Transcript } from '../../data/core/entities';
+import type { Transcript } from '@/data/core/entities';
 import {
   compareLinePositions,
   createLineRange,
   type LinePosition,
   type LineRange,
-} from '../../data/core/lineRange';
+} from '@/data/ranges/lineRange';
 import type { CaseExhibits } from './caseExhibits';
 import { createLinkResolver, getLinkedExhibits } from './exhibitLinks';
 import type { ExhibitMention } from './findExhibitMentions';

@@ -1,4 +1,4 @@
-import { NUMBER_WORDS } from '../../data/core/parseNumeral';
+import { NUMBER_WORDS } from '@/data/core/parseNumeral';
 
 const WORDS_TO_NINETEEN = [
   ...NUMBER_WORDS,

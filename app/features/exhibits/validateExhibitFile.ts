@@ -1,7 +1,7 @@
-import { UserFacingError } from '../../data/core/errors';
-import type { DataContext } from '../../data/dataContext';
-import { t } from '../../i18n';
-import type { PickedFile } from '../../platform/fileSystem';
+import { UserFacingError } from '@/data/core/errors';
+import type { DataContext } from '@/data/dataContext';
+import { t } from '@/i18n';
+import type { PickedFile } from '@/platform/fileSystem';
 
 const MAX_EXHIBIT_MEGABYTES = 500;
 const MAX_EXHIBIT_BYTES = MAX_EXHIBIT_MEGABYTES * 1024 * 1024;

@@ -7,10 +7,10 @@ import {
   PDF_CONTENT,
 } from '../../../test/helpers/importFiles';
 import { createTestData } from '../../../test/helpers/testData';
-import { CancellationError, UserFacingError } from '../../data/core/errors';
-import { listTranscripts } from '../../data/repositories/transcriptRepository';
-import { createCase } from '../cases/caseActions';
-import { toSourceFile } from '../storage/sourceFile';
+import { CancellationError, UserFacingError } from '@/data/core/errors';
+import { listTranscripts } from '@/data/repositories/transcriptRepository';
+import { createCase } from '@/features/cases/caseActions';
+import { toSourceFile } from '@/features/storage/sourceFile';
 import { ImportQueue } from './ImportQueue';
 import { importReadyTranscripts } from './importReadyTranscripts';
 

@@ -1,9 +1,9 @@
 import { Mutex, Semaphore, throttle } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
-import { CancellationError, getUserMessage } from '../../data/core/errors';
-import { createYieldPoint } from '../../data/core/progress';
-import type { DataContext } from '../../data/dataContext';
-import type { SourceFile } from '../storage/sourceFile';
+import { CancellationError, getUserMessage } from '@/data/core/errors';
+import { createYieldPoint } from '@/data/core/progress';
+import type { DataContext } from '@/data/dataContext';
+import type { SourceFile } from '@/features/storage/sourceFile';
 import { checkSourceFile } from './checkSourceFile';
 import {
   isDraftComplete,

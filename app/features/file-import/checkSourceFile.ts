@@ -4,16 +4,16 @@ import {
   getUserMessage,
   throwIfCancelled,
   UserFacingError,
-} from '../../data/core/errors';
-import type { DataContext } from '../../data/dataContext';
-import { t } from '../../i18n';
-import type { PickedFile } from '../../platform/fileSystem';
-import { suggestExhibitLabel } from '../exhibits/exhibitLabels';
-import { assertExhibitSize, validateExhibitFile } from '../exhibits/validateExhibitFile';
-import type { SourceFile } from '../storage/sourceFile';
-import { summarizeTranscriptFile } from '../transcript-import/summarizeTranscriptFile';
-import { assertImportableFile } from '../transcript-parser/parseTranscriptFile';
-import { createDetailsDraft } from '../transcripts/detailsDraft';
+} from '@/data/core/errors';
+import type { DataContext } from '@/data/dataContext';
+import { t } from '@/i18n';
+import type { PickedFile } from '@/platform/fileSystem';
+import { suggestExhibitLabel } from '@/features/exhibits/exhibitLabels';
+import { assertExhibitSize, validateExhibitFile } from '@/features/exhibits/validateExhibitFile';
+import type { SourceFile } from '@/features/storage/sourceFile';
+import { summarizeTranscriptFile } from '@/features/transcript-import/summarizeTranscriptFile';
+import { assertImportableFile } from '@/features/transcript-parser/parseTranscriptFile';
+import { createDetailsDraft } from '@/features/transcripts/detailsDraft';
 import { isDraftComplete, type ImportDraft, type ImportKind, type ItemState } from './importItem';
 
 interface CheckOptions {

@@ -1,6 +1,6 @@
-import type { DataContext } from '../../data/dataContext';
-import type { PickedFile } from '../../platform/fileSystem';
-import { isPdfHeader, readFileHeader } from '../exhibits/validateExhibitFile';
+import type { DataContext } from '@/data/dataContext';
+import type { PickedFile } from '@/platform/fileSystem';
+import { isPdfHeader, readFileHeader } from '@/features/exhibits/validateExhibitFile';
 import type { ImportKind } from './importItem';
 
 // Word and Excel documents are zip archives too. The transcript importer explains their refusal.

@@ -1,9 +1,9 @@
-import type { Transcript } from '../../data/core/entities';
-import type { PickedFile } from '../../platform/fileSystem';
-import type { SourceFile } from '../storage/sourceFile';
-import { getDuplicateKey } from '../transcript-import/findDuplicate';
-import type { TranscriptSummary } from '../transcript-import/summarizeTranscriptFile';
-import { validateDetailsDraft, type DetailsDraft } from '../transcripts/detailsDraft';
+import type { Transcript } from '@/data/core/entities';
+import type { PickedFile } from '@/platform/fileSystem';
+import type { SourceFile } from '@/features/storage/sourceFile';
+import { getDuplicateKey } from '@/features/transcript-import/findDuplicate';
+import type { TranscriptSummary } from '@/features/transcript-import/summarizeTranscriptFile';
+import { validateDetailsDraft, type DetailsDraft } from '@/features/transcripts/detailsDraft';
 
 export type ImportKind = 'transcript' | 'exhibit';
 

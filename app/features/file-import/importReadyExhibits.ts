@@ -1,6 +1,6 @@
-import type { Exhibit } from '../../data/core/entities';
-import type { DataContext } from '../../data/dataContext';
-import { importExhibit } from '../exhibits/exhibitActions';
+import type { Exhibit } from '@/data/core/entities';
+import type { DataContext } from '@/data/dataContext';
+import { importExhibit } from '@/features/exhibits/exhibitActions';
 import { isReady } from './importItem';
 import type { ImportQueue } from './ImportQueue';
 

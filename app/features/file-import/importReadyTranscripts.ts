@@ -1,11 +1,11 @@
 import { partition } from 'es-toolkit';
-import type { Transcript, TranscriptDetails } from '../../data/core/entities';
-import type { DataContext } from '../../data/dataContext';
-import { getTranscript, listTranscripts } from '../../data/repositories/transcriptRepository';
-import type { PickedFile } from '../../platform/fileSystem';
-import { findDuplicate } from '../transcript-import/findDuplicate';
-import { importTranscript } from '../transcript-import/importTranscript';
-import { validateDetailsDraft } from '../transcripts/detailsDraft';
+import type { Transcript, TranscriptDetails } from '@/data/core/entities';
+import type { DataContext } from '@/data/dataContext';
+import { getTranscript, listTranscripts } from '@/data/repositories/transcriptRepository';
+import type { PickedFile } from '@/platform/fileSystem';
+import { findDuplicate } from '@/features/transcript-import/findDuplicate';
+import { importTranscript } from '@/features/transcript-import/importTranscript';
+import { validateDetailsDraft } from '@/features/transcripts/detailsDraft';
 import { findDuplicateItemIds, isReady } from './importItem';
 import type { ImportQueue } from './ImportQueue';
 

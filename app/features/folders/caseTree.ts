@@ -1,8 +1,8 @@
 import { groupBy, maxBy } from 'es-toolkit';
-import type { Folder, FolderItem, Transcript } from '../../data/core/entities';
-import { t } from '../../i18n';
-import { formatCalendarDate } from '../transcripts/transcriptLabels';
-import { groupByWitness } from '../transcripts/witnesses';
+import type { Folder, FolderItem, Transcript } from '@/data/core/entities';
+import { t } from '@/i18n';
+import { formatCalendarDate } from '@/features/transcripts/transcriptLabels';
+import { groupByWitness } from '@/features/transcripts/witnesses';
 
 export interface TranscriptNode {
   kind: 'transcript';

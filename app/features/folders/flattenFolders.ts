@@ -1,5 +1,5 @@
 import { groupBy } from 'es-toolkit';
-import type { Folder } from '../../data/core/entities';
+import type { Folder } from '@/data/core/entities';
 
 export interface NestedFolder extends Folder {
   depth: number;

@@ -1,7 +1,7 @@
-import type { Folder } from '../../data/core/entities';
-import { UserFacingError } from '../../data/core/errors';
-import { getNameKey, requireName } from '../../data/core/names';
-import type { DataContext } from '../../data/dataContext';
+import type { Folder } from '@/data/core/entities';
+import { UserFacingError } from '@/data/core/errors';
+import { getNameKey, requireName } from '@/data/core/names';
+import type { DataContext } from '@/data/dataContext';
 import {
   deleteFolderItemsOfTranscript,
   deleteFolderRow,
@@ -9,8 +9,8 @@ import {
   insertFolders,
   listFolders,
   updateFolder,
-} from '../../data/repositories/folderRepository';
-import { t } from '../../i18n';
+} from '@/data/repositories/folderRepository';
+import { t } from '@/i18n';
 import { flattenFolders } from './flattenFolders';
 
 const MAX_FOLDER_NAME_LENGTH = 100;

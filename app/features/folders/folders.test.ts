@@ -1,7 +1,7 @@
 import { addTranscript } from '../../../test/helpers/fixtures';
 import { createTestData } from '../../../test/helpers/testData';
-import { createCase } from '../cases/caseActions';
-import { loadCaseOverview } from '../cases/loadCaseOverview';
+import { createCase } from '@/features/cases/caseActions';
+import { loadCaseOverview } from '@/features/cases/loadCaseOverview';
 import { buildCaseTree, listTreeRows } from './caseTree';
 import {
   createFolder,

@@ -1,6 +1,6 @@
-import type { IssueCode, Transcript } from '../../data/core/entities';
-import { t } from '../../i18n';
-import { formatTranscriptLabel } from '../transcripts/transcriptLabels';
+import type { IssueCode, Transcript } from '@/data/core/entities';
+import { t } from '@/i18n';
+import { formatTranscriptLabel } from '@/features/transcripts/transcriptLabels';
 
 /** States a code's scope and, for a trial set, whose it is. */
 export function describeIssueCode(

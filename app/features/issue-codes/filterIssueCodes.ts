@@ -1,6 +1,6 @@
 import { orderBy } from 'es-toolkit';
-import { getNameKey } from '../../data/core/names';
-import type { IssueCodeWithUsage } from '../../data/repositories/issueCodeRepository';
+import { getNameKey } from '@/data/core/names';
+import type { IssueCodeWithUsage } from '@/data/repositories/issueCodeRepository';
 
 /** A list of more codes than this gets a filter field. */
 export const MAX_UNFILTERED_CODE_COUNT = 8;

@@ -1,9 +1,9 @@
 import { addDesignation, addIssueCode, addTranscript } from '../../../test/helpers/fixtures';
 import { createTestData } from '../../../test/helpers/testData';
-import { listDesignations } from '../../data/repositories/designationRepository';
-import { getIssueCode, listIssueCodes } from '../../data/repositories/issueCodeRepository';
-import { editDesignation } from '../annotations/designationActions';
-import { createCase } from '../cases/caseActions';
+import { listDesignations } from '@/data/repositories/designationRepository';
+import { getIssueCode, listIssueCodes } from '@/data/repositories/issueCodeRepository';
+import { editDesignation } from '@/features/annotations/designationActions';
+import { createCase } from '@/features/cases/caseActions';
 import {
   createIssueCode,
   deleteIssueCode,

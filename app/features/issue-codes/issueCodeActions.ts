@@ -1,12 +1,12 @@
-import { MAX_ISSUE_CODE_NAME_LENGTH, type IssueCode } from '../../data/core/entities';
-import { UserFacingError } from '../../data/core/errors';
-import { collapseWhitespace, findNameError, getNameKey } from '../../data/core/names';
-import type { DataContext } from '../../data/dataContext';
-import type { SqlReader } from '../../data/database/Database';
+import { MAX_ISSUE_CODE_NAME_LENGTH, type IssueCode } from '@/data/core/entities';
+import { UserFacingError } from '@/data/core/errors';
+import { collapseWhitespace, findNameError, getNameKey } from '@/data/core/names';
+import type { DataContext } from '@/data/dataContext';
+import type { SqlReader } from '@/data/database/Database';
 import {
   listDesignationsOfCode,
   reassignDesignations,
-} from '../../data/repositories/designationRepository';
+} from '@/data/repositories/designationRepository';
 import {
   deleteIssueCodeRow,
   getIssueCode,
@@ -16,9 +16,12 @@ import {
   updateIssueCode,
   type IssueCodeFields,
   type IssueCodeWithUsage,
-} from '../../data/repositories/issueCodeRepository';
-import { t } from '../../i18n';
-import { captureDesignations, restoreDesignations } from '../annotations/designationSnapshot';
+} from '@/data/repositories/issueCodeRepository';
+import { t } from '@/i18n';
+import {
+  captureDesignations,
+  restoreDesignations,
+} from '@/features/annotations/designationSnapshot';
 
 export type IssueCodeFieldName = 'name' | 'scope' | 'partyName';
 

@@ -1,9 +1,9 @@
 import { groupBy } from 'es-toolkit';
-import type { Designation, Transcript } from '../../data/core/entities';
-import type { SqlReader } from '../../data/database/Database';
-import { listDesignationsOfCode } from '../../data/repositories/designationRepository';
-import { getIssueCode, type IssueCodeWithUsage } from '../../data/repositories/issueCodeRepository';
-import { listTranscripts } from '../../data/repositories/transcriptRepository';
+import type { Designation, Transcript } from '@/data/core/entities';
+import type { SqlReader } from '@/data/database/Database';
+import { listDesignationsOfCode } from '@/data/repositories/designationRepository';
+import { getIssueCode, type IssueCodeWithUsage } from '@/data/repositories/issueCodeRepository';
+import { listTranscripts } from '@/data/repositories/transcriptRepository';
 
 export type TestimonyRow =
   | { kind: 'transcript'; id: string; transcript: Transcript; designationCount: number }

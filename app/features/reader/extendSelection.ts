@@ -4,16 +4,16 @@ import {
   createLineRange,
   type LinePosition,
   type LineRange,
-} from '../../data/core/lineRange';
-import type { PageOutline } from '../../data/core/outline';
-import { countLinesInRange } from './outlineNavigation';
+} from '@/data/ranges/lineRange';
+import type { PageNumbering } from '@/data/ranges/pageNumbering';
+import { countLinesInRange } from './pageNavigation';
 
 /**
  * Returns the selection after a tap on `position`. The tap moves the nearer end, and a tap on the
  * only selected line clears the selection.
  */
 export function extendSelection(
-  outline: readonly PageOutline[],
+  numbering: readonly PageNumbering[],
   selection: LineRange | null,
   position: LinePosition,
 ): LineRange | null {
@@ -22,7 +22,7 @@ export function extendSelection(
   if (compareLinePositions(start, end) === 0 && containsPosition(selection, position)) return null;
   const keepingStart = createLineRange(start, position);
   const keepingEnd = createLineRange(position, end);
-  return countLinesInRange(outline, keepingStart) >= countLinesInRange(outline, keepingEnd)
+  return countLinesInRange(numbering, keepingStart) >= countLinesInRange(numbering, keepingEnd)
     ? keepingStart
     : keepingEnd;
 }

@@ -1,9 +1,9 @@
-import type { Transcript } from '../../data/core/entities';
-import type { SqlReader } from '../../data/database/Database';
-import { getCase } from '../../data/repositories/caseRepository';
-import { getTranscript } from '../../data/repositories/transcriptRepository';
-import { AnnotationIndex } from '../annotations/AnnotationIndex';
-import { listAnnotations } from '../annotations/annotations';
+import type { Transcript } from '@/data/core/entities';
+import type { SqlReader } from '@/data/database/Database';
+import { getCase } from '@/data/repositories/caseRepository';
+import { getTranscript } from '@/data/repositories/transcriptRepository';
+import { AnnotationIndex } from '@/features/annotations/AnnotationIndex';
+import { listAnnotations } from '@/features/annotations/annotations';
 
 /** What the Reader shows that a write can change. The text is loaded separately, by window. */
 export interface ReaderContent {

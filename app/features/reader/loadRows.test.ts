@@ -1,15 +1,15 @@
 import fc from 'fast-check';
 import { addTranscript, buildPages } from '../../../test/helpers/fixtures';
 import { createTestData } from '../../../test/helpers/testData';
-import { getOutline, getPages } from '../../data/repositories/transcriptTextRepository';
-import { createCase } from '../cases/caseActions';
+import { getNumbering, getPages } from '@/data/repositories/transcriptTextRepository';
+import { createCase } from '@/features/cases/caseActions';
 import { loadRowsBefore, loadRowsFrom } from './loadRows';
 import { buildReaderRows, getLineKey } from './readerRows';
 
 async function createSource(pages) {
   const data = await createTestData();
   const { id } = await addTranscript(data, (await createCase(data, 'Case')).id, { pages });
-  return { data, source: { transcriptId: id, outline: await getOutline(data.database, id) } };
+  return { data, source: { transcriptId: id, numbering: await getNumbering(data.database, id) } };
 }
 
 /** Pages that start at 509, with gaps in both numberings and unnumbered text. */

@@ -1,11 +1,11 @@
-import { findPageIndex, getLineNumbers, type PageOutline } from '../../data/core/outline';
-import type { DataContext } from '../../data/dataContext';
-import { getPages } from '../../data/repositories/transcriptTextRepository';
+import { findPageIndex, getLineNumbers, type PageNumbering } from '@/data/ranges/pageNumbering';
+import type { DataContext } from '@/data/dataContext';
+import { getPages } from '@/data/repositories/transcriptTextRepository';
 import { buildReaderRows, getPageOfKey, type ReaderRow } from './readerRows';
 
 export interface RowSource {
   transcriptId: string;
-  outline: readonly PageOutline[];
+  numbering: readonly PageNumbering[];
 }
 
 export interface RowBatch {
@@ -16,14 +16,14 @@ export interface RowBatch {
 
 /** Returns the index of the page at which the pages beyond `pageIndex` hold over `rowCount` rows. */
 function findDistantPageIndex(
-  outline: readonly PageOutline[],
+  numbering: readonly PageNumbering[],
   pageIndex: number,
   step: 1 | -1,
   rowCount: number,
 ): number {
   let index = pageIndex;
   for (let coveredRowCount = 0; coveredRowCount <= rowCount; index += step) {
-    const nextPage = outline[index + step];
+    const nextPage = numbering[index + step];
     if (!nextPage) break;
     coveredRowCount += getLineNumbers(nextPage).length + 1;
   }
@@ -33,12 +33,12 @@ function findDistantPageIndex(
 /** Includes one more page on each side, since an exhibit mention can wrap over a page break. */
 async function loadPageRows(
   data: DataContext,
-  { transcriptId, outline }: RowSource,
+  { transcriptId, numbering }: RowSource,
   firstPageIndex: number,
   lastPageIndex: number,
 ): Promise<ReaderRow[]> {
-  const firstPage = outline[firstPageIndex - 1]?.page;
-  const lastPage = outline[lastPageIndex + 1]?.page;
+  const firstPage = numbering[firstPageIndex - 1]?.page;
+  const lastPage = numbering[lastPageIndex + 1]?.page;
   return buildReaderRows(await getPages(data.database, transcriptId, firstPage, lastPage));
 }
 
@@ -49,8 +49,8 @@ export async function loadRowsFrom(
   firstKey: number,
   rowCount: number,
 ): Promise<RowBatch> {
-  const pageIndex = findPageIndex(source.outline, getPageOfKey(firstKey));
-  const lastPageIndex = findDistantPageIndex(source.outline, pageIndex, 1, rowCount);
+  const pageIndex = findPageIndex(source.numbering, getPageOfKey(firstKey));
+  const lastPageIndex = findDistantPageIndex(source.numbering, pageIndex, 1, rowCount);
   const pageRows = await loadPageRows(data, source, pageIndex, lastPageIndex);
   const rows = pageRows.filter((row) => row.key >= firstKey);
   return { rows: rows.slice(0, rowCount), hasMore: rows.length > rowCount };
@@ -63,8 +63,8 @@ export async function loadRowsBefore(
   key: number,
   rowCount: number,
 ): Promise<RowBatch> {
-  const pageIndex = findPageIndex(source.outline, getPageOfKey(key));
-  const firstPageIndex = findDistantPageIndex(source.outline, pageIndex, -1, rowCount);
+  const pageIndex = findPageIndex(source.numbering, getPageOfKey(key));
+  const firstPageIndex = findDistantPageIndex(source.numbering, pageIndex, -1, rowCount);
   const pageRows = await loadPageRows(data, source, firstPageIndex, pageIndex);
   const rows = pageRows.filter((row) => row.key < key);
   return { rows: rows.slice(-rowCount), hasMore: rows.length > rowCount };

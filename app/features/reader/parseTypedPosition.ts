@@ -1,15 +1,15 @@
-import { UserFacingError } from '../../data/core/errors';
-import { formatLinePosition, type LinePosition } from '../../data/core/lineRange';
-import { findPageIndex, getLineNumbers, type PageOutline } from '../../data/core/outline';
-import { t } from '../../i18n';
-import { parseLineReference } from '../citations/parseLineReference';
+import { UserFacingError } from '@/data/core/errors';
+import { formatLinePosition, type LinePosition } from '@/data/ranges/lineRange';
+import { findPageIndex, getLineNumbers, type PageNumbering } from '@/data/ranges/pageNumbering';
+import { t } from '@/i18n';
+import { parseLineReference } from '@/features/citations/parseLineReference';
 
 /**
  * Returns the line that the user typed, or the first line of the page if `lineText` is empty.
  * `pageText` can also hold both numbers, as `22:10`.
  */
 export function parseTypedPosition(
-  outline: readonly PageOutline[],
+  numbering: readonly PageNumbering[],
   pageText: string,
   lineText: string,
 ): LinePosition {
@@ -21,14 +21,14 @@ export function parseTypedPosition(
     );
   }
   const { page } = reference;
-  const pageOutline = outline[findPageIndex(outline, page)];
-  if (pageOutline?.page !== page) {
+  const pageNumbering = numbering[findPageIndex(numbering, page)];
+  if (pageNumbering?.page !== page) {
     throw new UserFacingError(
       `Page not found: page ${page}`,
       t('reader.goTo.missingPage', { page }),
     );
   }
-  const lineNumbers = getLineNumbers(pageOutline);
+  const lineNumbers = getLineNumbers(pageNumbering);
   const position = { page, line: reference.line ?? lineNumbers[0] ?? 1 };
   if (!lineNumbers.includes(position.line)) {
     throw new UserFacingError(

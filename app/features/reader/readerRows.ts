@@ -1,10 +1,7 @@
-import type { LinePosition } from '../../data/core/lineRange';
-import { MAX_LINE_NUMBER } from '../../data/core/transcriptText';
-import {
-  listPositionedLines,
-  type StoredPage,
-} from '../../data/repositories/transcriptTextRepository';
-import { findExhibitMentions, type ExhibitMention } from '../exhibits/findExhibitMentions';
+import type { LinePosition } from '@/data/ranges/lineRange';
+import { MAX_LINE_NUMBER } from '@/data/core/transcriptText';
+import { listPositionedLines, type StoredPage } from '@/data/repositories/transcriptTextRepository';
+import { findExhibitMentions, type ExhibitMention } from '@/features/exhibits/findExhibitMentions';
 
 /** The part of an exhibit mention that lies on one line. */
 export interface LineMention {

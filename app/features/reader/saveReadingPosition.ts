@@ -1,6 +1,6 @@
-import type { LinePosition } from '../../data/core/lineRange';
-import type { DataContext } from '../../data/dataContext';
-import { updateTranscript } from '../../data/repositories/transcriptRepository';
+import type { LinePosition } from '@/data/ranges/lineRange';
+import type { DataContext } from '@/data/dataContext';
+import { updateTranscript } from '@/data/repositories/transcriptRepository';
 
 /** A silent save refreshes no query, which keeps page changes cheap while scrolling. */
 export function saveReadingPosition(

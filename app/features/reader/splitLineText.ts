@@ -1,6 +1,6 @@
 import { uniq } from 'es-toolkit';
-import { findSpeakerMark } from '../../data/core/speakers';
-import type { TextSpan } from '../../data/core/transcriptText';
+import { findSpeakerMark } from '@/data/core/speakers';
+import type { TextSpan } from '@/data/core/transcriptText';
 
 /** A run of characters that share one style. */
 export interface TextSegment<Link, Match> {

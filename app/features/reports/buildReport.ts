@@ -1,5 +1,5 @@
-import type { ProgressOptions } from '../../data/core/progress';
-import type { DataContext } from '../../data/dataContext';
+import type { ProgressOptions } from '@/data/core/progress';
+import type { DataContext } from '@/data/dataContext';
 import { formatListing } from './listing/formatListing';
 import { loadDesignationListing } from './listing/loadDesignationListing';
 import { buildAnnotatedTranscript } from './marked-transcript/buildAnnotatedTranscript';

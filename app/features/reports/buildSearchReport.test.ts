@@ -1,7 +1,7 @@
 import { addMarkup, buildPages } from '../../../test/helpers/fixtures';
 import { inspectPdf } from '../../../test/helpers/reportFiles';
 import { createReportCase } from '../../../test/helpers/reportFixtures';
-import { searchTranscripts } from '../search/searchTranscripts';
+import { searchTranscripts } from '@/features/search/searchTranscripts';
 import { buildSearchReport } from './buildSearchReport';
 import { generateReport } from './generateReport';
 

@@ -1,10 +1,10 @@
 import { chunk, compact, groupBy, sumBy } from 'es-toolkit';
-import type { ReportFormat, Transcript } from '../../data/core/entities';
-import type { ProgressOptions } from '../../data/core/progress';
-import type { DataContext } from '../../data/dataContext';
-import { t } from '../../i18n';
-import type { SearchHit } from '../search/findHits';
-import { loadHitContexts, type ContextLine } from '../search/loadHitContexts';
+import type { ReportFormat, Transcript } from '@/data/core/entities';
+import type { ProgressOptions } from '@/data/core/progress';
+import type { DataContext } from '@/data/dataContext';
+import { t } from '@/i18n';
+import type { SearchHit } from '@/features/search/findHits';
+import { loadHitContexts, type ContextLine } from '@/features/search/loadHitContexts';
 import { formatListing } from './listing/formatListing';
 import type { ListingEntry, ListingSection } from './listing/listing';
 import { formatTranscriptHeading, loadReportScope } from './loadReportScope';

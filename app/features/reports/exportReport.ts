@@ -1,9 +1,9 @@
 import { format } from 'date-fns/format';
 import { takeWhile } from 'es-toolkit';
-import type { ReportFormat } from '../../data/core/entities';
-import type { ProgressOptions } from '../../data/core/progress';
-import type { DataContext } from '../../data/dataContext';
-import type { Printer } from '../../platform/printer';
+import type { ReportFormat } from '@/data/core/entities';
+import type { ProgressOptions } from '@/data/core/progress';
+import type { DataContext } from '@/data/dataContext';
+import type { Printer } from '@/platform/printer';
 import { layOutSheets } from './pdf/layOutSheets';
 import { layOutTextLines } from './pdf/layOutTextLines';
 import { printPdf } from './pdf/printPdf';

@@ -9,9 +9,9 @@ import {
 import { inspectPdf } from '../../../test/helpers/reportFiles';
 import { createReportCase } from '../../../test/helpers/reportFixtures';
 import { listTemporaryFiles } from '../../../test/helpers/testData';
-import { CancellationError } from '../../data/core/errors';
-import { updateTranscript } from '../../data/repositories/transcriptRepository';
-import { createDesignations } from '../annotations/designationActions';
+import { CancellationError } from '@/data/core/errors';
+import { updateTranscript } from '@/data/repositories/transcriptRepository';
+import { createDesignations } from '@/features/annotations/designationActions';
 
 const listWords = (prefix, count) => range(count).map((index) => `${prefix}${index}z`);
 

@@ -1,9 +1,9 @@
 import { chunk } from 'es-toolkit';
-import { throwIfCancelled } from '../../data/core/errors';
-import { createYieldPoint, type ProgressOptions } from '../../data/core/progress';
-import type { DataContext } from '../../data/dataContext';
-import { writeFileInChunks } from '../../data/files/writeFileInChunks';
-import type { Printer } from '../../platform/printer';
+import { throwIfCancelled } from '@/data/core/errors';
+import { createYieldPoint, type ProgressOptions } from '@/data/core/progress';
+import type { DataContext } from '@/data/dataContext';
+import { writeFileInChunks } from '@/data/files/writeFileInChunks';
+import type { Printer } from '@/platform/printer';
 import { printPdf } from './pdf/printPdf';
 import type { ReportDocument, ReportDocumentBuilder, ReportFile } from './reportDocument';
 import { writeWorkbook } from './workbook/writeWorkbook';

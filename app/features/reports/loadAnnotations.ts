@@ -1,11 +1,11 @@
-import type { Designation, IssueCode, Markup, MarkupKind } from '../../data/core/entities';
-import { forEachInBatches, ROW_BATCH_SIZE } from '../../data/core/forEachInBatches';
-import type { YieldPoint } from '../../data/core/progress';
-import type { SqlReader } from '../../data/database/Database';
-import { listDesignations } from '../../data/repositories/designationRepository';
-import { listIssueCodes } from '../../data/repositories/issueCodeRepository';
-import { listMarkups } from '../../data/repositories/markupRepository';
-import { t } from '../../i18n';
+import type { Designation, IssueCode, Markup, MarkupKind } from '@/data/core/entities';
+import { forEachInBatches, ROW_BATCH_SIZE } from '@/data/core/forEachInBatches';
+import type { YieldPoint } from '@/data/core/progress';
+import type { SqlReader } from '@/data/database/Database';
+import { listDesignations } from '@/data/repositories/designationRepository';
+import { listIssueCodes } from '@/data/repositories/issueCodeRepository';
+import { listMarkups } from '@/data/repositories/markupRepository';
+import { t } from '@/i18n';
 import type { ReportFact } from './reportDocument';
 import type { ReportRequest } from './reportRequest';
 

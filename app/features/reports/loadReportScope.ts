@@ -1,14 +1,14 @@
-import type { Scope, Transcript } from '../../data/core/entities';
-import type { ReportDetails, ReportType } from '../../data/core/report';
-import type { SqlReader } from '../../data/database/Database';
-import { getCase } from '../../data/repositories/caseRepository';
-import { listTranscripts } from '../../data/repositories/transcriptRepository';
-import { t } from '../../i18n';
+import type { Scope, Transcript } from '@/data/core/entities';
+import type { ReportDetails, ReportType } from '@/data/core/report';
+import type { SqlReader } from '@/data/database/Database';
+import { getCase } from '@/data/repositories/caseRepository';
+import { listTranscripts } from '@/data/repositories/transcriptRepository';
+import { t } from '@/i18n';
 import {
   formatCalendarDate,
   formatDeponentAndVolume,
   formatTranscriptTitle,
-} from '../transcripts/transcriptLabels';
+} from '@/features/transcripts/transcriptLabels';
 import type { ReportFact } from './reportDocument';
 
 interface ScopedRequest {

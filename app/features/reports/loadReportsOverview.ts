@@ -1,10 +1,10 @@
-import type { IssueCode, Transcript } from '../../data/core/entities';
-import type { Report } from '../../data/core/report';
-import type { SqlReader } from '../../data/database/Database';
-import { getCase } from '../../data/repositories/caseRepository';
-import { listIssueCodes } from '../../data/repositories/issueCodeRepository';
-import { listReports } from '../../data/repositories/reportRepository';
-import { listTranscripts } from '../../data/repositories/transcriptRepository';
+import type { IssueCode, Transcript } from '@/data/core/entities';
+import type { Report } from '@/data/core/report';
+import type { SqlReader } from '@/data/database/Database';
+import { getCase } from '@/data/repositories/caseRepository';
+import { listIssueCodes } from '@/data/repositories/issueCodeRepository';
+import { listReports } from '@/data/repositories/reportRepository';
+import { listTranscripts } from '@/data/repositories/transcriptRepository';
 
 export interface ReportsOverview {
   caseName: string;

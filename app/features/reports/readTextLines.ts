@@ -1,5 +1,5 @@
-import { createYieldPoint } from '../../data/core/progress';
-import type { DataContext } from '../../data/dataContext';
+import { createYieldPoint } from '@/data/core/progress';
+import type { DataContext } from '@/data/dataContext';
 
 // Hermes decodes text in JavaScript, a byte at a time.
 const BYTES_PER_READ = 32 * 1024;

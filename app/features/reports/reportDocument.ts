@@ -1,6 +1,6 @@
-import type { ProgressOptions } from '../../data/core/progress';
-import type { Report, ReportDetails, Sheet } from '../../data/core/report';
-import type { PageSetup } from '../../platform/printer';
+import type { ProgressOptions } from '@/data/core/progress';
+import type { Report, ReportDetails, Sheet } from '@/data/core/report';
+import type { PageSetup } from '@/platform/printer';
 
 /** One row of a title block, such as `Scope: Whole case`. */
 export interface ReportFact {

@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format';
-import type { ReportDetails } from '../../data/core/report';
-import { t } from '../../i18n';
+import type { ReportDetails } from '@/data/core/report';
+import { t } from '@/i18n';
 import type { ReportFact } from './reportDocument';
 
 /** Adds the date of preparation, with which every title block ends. */

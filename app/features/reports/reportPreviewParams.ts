@@ -1,7 +1,7 @@
-import type { Scope } from '../../data/core/entities';
-import type { LineRange } from '../../data/core/lineRange';
-import type { Report } from '../../data/core/report';
-import type { SearchHit } from '../search/findHits';
+import type { Scope } from '@/data/core/entities';
+import type { LineRange } from '@/data/ranges/lineRange';
+import type { Report } from '@/data/core/report';
+import type { SearchHit } from '@/features/search/findHits';
 import type { ReportFile } from './reportDocument';
 
 export interface SearchReportRequest {

@@ -1,4 +1,4 @@
-import type { ReportFormat, Scope } from '../../data/core/entities';
+import type { ReportFormat, Scope } from '@/data/core/entities';
 
 /** The choices of the Reports form. */
 export interface ReportRequest {

@@ -3,9 +3,9 @@ import { fileURLToPath } from 'node:url';
 import { addDesignation } from '../../../test/helpers/fixtures';
 import { readPdfPages, readText } from '../../../test/helpers/reportFiles';
 import { createReportCase } from '../../../test/helpers/reportFixtures';
-import { listReports } from '../../data/repositories/reportRepository';
-import { renameCase } from '../cases/caseActions';
-import { deleteTranscript } from '../transcripts/deleteTranscript';
+import { listReports } from '@/data/repositories/reportRepository';
+import { renameCase } from '@/features/cases/caseActions';
+import { deleteTranscript } from '@/features/transcripts/deleteTranscript';
 import { createExportCopy, createPrintableCopy } from './exportReport';
 import { deleteReport, openSavedReport, saveReport } from './savedReports';
 

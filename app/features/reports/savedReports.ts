@@ -1,13 +1,13 @@
-import { UserFacingError } from '../../data/core/errors';
-import type { Report } from '../../data/core/report';
-import type { DataContext } from '../../data/dataContext';
+import { UserFacingError } from '@/data/core/errors';
+import type { Report } from '@/data/core/report';
+import type { DataContext } from '@/data/dataContext';
 import {
   deleteReportRow,
   findReport,
   getReportSheets,
   insertReport,
-} from '../../data/repositories/reportRepository';
-import { t } from '../../i18n';
+} from '@/data/repositories/reportRepository';
+import { t } from '@/i18n';
 import type { ReportFile } from './reportDocument';
 
 /** Stores a copy of a generated report in its case. Saving the same report again does nothing. */

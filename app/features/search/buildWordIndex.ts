@@ -1,8 +1,8 @@
-import type { LinePosition } from '../../data/core/lineRange';
-import { createYieldPoint } from '../../data/core/progress';
-import { foldText } from '../../data/core/searchText';
-import type { SqlReader } from '../../data/database/Database';
-import { getPages } from '../../data/repositories/transcriptTextRepository';
+import type { LinePosition } from '@/data/ranges/lineRange';
+import { createYieldPoint } from '@/data/core/progress';
+import { foldText } from '@/data/core/searchText';
+import type { SqlReader } from '@/data/database/Database';
+import { getPages } from '@/data/repositories/transcriptTextRepository';
 
 const MAX_LISTED_POSITION_COUNT = 20;
 

@@ -1,9 +1,12 @@
 import { groupBy } from 'es-toolkit';
-import type { Designation } from '../../data/core/entities';
-import { createYieldPoint, type ProgressOptions } from '../../data/core/progress';
-import type { DataContext } from '../../data/dataContext';
-import { createDesignations, type DesignationDraft } from '../annotations/designationActions';
-import { expandToQuestionAndAnswer } from '../testimony/expandToQuestionAndAnswer';
+import type { Designation } from '@/data/core/entities';
+import { createYieldPoint, type ProgressOptions } from '@/data/core/progress';
+import type { DataContext } from '@/data/dataContext';
+import {
+  createDesignations,
+  type DesignationDraft,
+} from '@/features/annotations/designationActions';
+import { expandToQuestionAndAnswer } from '@/features/testimony/expandToQuestionAndAnswer';
 import type { SearchHit } from './findHits';
 
 interface CodeHitsOptions extends ProgressOptions {

@@ -1,7 +1,7 @@
 import { minBy, range } from 'es-toolkit';
-import type { SqlReader } from '../../data/database/Database';
-import { CHUNK_ID_STRIDE, getChunkIdRange } from '../../data/repositories/searchIndexRepository';
-import { findChunkIds, findLastChunkId } from '../../data/repositories/searchQueryRepository';
+import type { SqlReader } from '@/data/database/Database';
+import { CHUNK_ID_STRIDE, getChunkIdRange } from '@/data/repositories/searchIndexRepository';
+import { findChunkIds, findLastChunkId } from '@/data/repositories/searchQueryRepository';
 import type { IndexLookup } from './planSearch';
 
 export function getTranscriptKey(chunkId: number): number {

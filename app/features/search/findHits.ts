@@ -1,5 +1,5 @@
-import { compareLinePositions, type LinePosition, type LineRange } from '../../data/core/lineRange';
-import { decodeLineMap, type ChunkLine, type SearchChunk } from '../../data/core/searchChunks';
+import { compareLinePositions, type LinePosition, type LineRange } from '@/data/ranges/lineRange';
+import { decodeLineMap, type ChunkLine, type SearchChunk } from '@/data/core/searchChunks';
 import { findMatches, type Match, type Occurrence } from './findMatches';
 import type { ParsedQuery } from './parseQuery';
 

@@ -1,6 +1,6 @@
-import { decodeLineMap, type SearchChunk } from '../../data/core/searchChunks';
-import { isTokenCharacter } from '../../data/core/searchText';
-import { findSpeakerMark, type SpeakerRole } from '../../data/core/speakers';
+import { decodeLineMap, type SearchChunk } from '@/data/core/searchChunks';
+import { isTokenCharacter } from '@/data/core/searchText';
+import { findSpeakerMark, type SpeakerRole } from '@/data/core/speakers';
 import type { ParsedQuery } from './parseQuery';
 
 /** One appearance of a term, as offsets into a chunk's text. */

@@ -1,20 +1,16 @@
 import { chunk } from 'es-toolkit';
-import { throwIfCancelled } from '../../data/core/errors';
-import {
-  compareLinePositions,
-  containsPosition,
-  type LinePosition,
-} from '../../data/core/lineRange';
-import { createYieldPoint } from '../../data/core/progress';
-import { getUnfoldedLength } from '../../data/core/searchText';
-import type { TextSpan } from '../../data/core/transcriptText';
-import type { DataContext } from '../../data/dataContext';
-import type { SqlReader } from '../../data/database/Database';
+import { throwIfCancelled } from '@/data/core/errors';
+import { compareLinePositions, containsPosition, type LinePosition } from '@/data/ranges/lineRange';
+import { createYieldPoint } from '@/data/core/progress';
+import { getUnfoldedLength } from '@/data/core/searchText';
+import type { TextSpan } from '@/data/core/transcriptText';
+import type { DataContext } from '@/data/dataContext';
+import type { SqlReader } from '@/data/database/Database';
 import {
   getPagesOfSpans,
   type PageSpan,
   type StoredPage,
-} from '../../data/repositories/transcriptTextRepository';
+} from '@/data/repositories/transcriptTextRepository';
 import type { SearchHit } from './findHits';
 
 const CONTEXT_LINE_COUNT = 2;

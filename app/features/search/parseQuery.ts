@@ -1,7 +1,7 @@
-import { UserFacingError } from '../../data/core/errors';
-import { foldText } from '../../data/core/searchText';
-import type { SpeakerRole } from '../../data/core/speakers';
-import { t } from '../../i18n';
+import { UserFacingError } from '@/data/core/errors';
+import { foldText } from '@/data/core/searchText';
+import type { SpeakerRole } from '@/data/core/speakers';
+import { t } from '@/i18n';
 
 const MAX_QUERY_LENGTH = 1000;
 const MAX_WORD_DISTANCE = 100;

@@ -1,12 +1,12 @@
 import { sumBy, uniq, uniqBy } from 'es-toolkit';
-import { CHUNK_WORD_COUNT, OVERLAP_WORD_COUNT } from '../../data/core/searchChunks';
-import { isTokenCharacter, splitIntoTokens } from '../../data/core/searchText';
-import type { SqlReader } from '../../data/database/Database';
+import { CHUNK_WORD_COUNT, OVERLAP_WORD_COUNT } from '@/data/core/searchChunks';
+import { isTokenCharacter, splitIntoTokens } from '@/data/core/searchText';
+import type { SqlReader } from '@/data/database/Database';
 import {
   findTokens,
   type ChunkCondition,
   type TokenGroups,
-} from '../../data/repositories/searchQueryRepository';
+} from '@/data/repositories/searchQueryRepository';
 import type { ParsedQuery } from './parseQuery';
 
 // A fragment that is part of more tokens than this is quicker to scan for than to look up.

@@ -1,15 +1,15 @@
 import fc from 'fast-check';
 import { addTranscript } from '../../../test/helpers/fixtures';
 import { createTestData } from '../../../test/helpers/testData';
-import { formatCitation } from '../../data/core/lineRange';
-import { findSpeakerMark } from '../../data/core/speakers';
-import { listTranscripts } from '../../data/repositories/transcriptRepository';
+import { formatCitation } from '@/data/ranges/lineRange';
+import { findSpeakerMark } from '@/data/core/speakers';
+import { listTranscripts } from '@/data/repositories/transcriptRepository';
 import {
   deleteTranscriptText,
   insertTranscriptText,
-} from '../../data/repositories/transcriptTextRepository';
-import { createCase } from '../cases/caseActions';
-import { deleteTranscript } from '../transcripts/deleteTranscript';
+} from '@/data/repositories/transcriptTextRepository';
+import { createCase } from '@/features/cases/caseActions';
+import { deleteTranscript } from '@/features/transcripts/deleteTranscript';
 import { searchTranscripts } from './searchTranscripts';
 
 // The reference shares no code with the index: it scans one string for each whole transcript.

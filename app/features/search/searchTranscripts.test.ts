@@ -1,9 +1,9 @@
 import { addIssueCode, addTranscript, buildPagesFromTexts } from '../../../test/helpers/fixtures';
 import { createTestData } from '../../../test/helpers/testData';
-import { CancellationError, UserFacingError } from '../../data/core/errors';
-import { formatCitation, formatLinePosition } from '../../data/core/lineRange';
-import { listTranscripts } from '../../data/repositories/transcriptRepository';
-import { createCase } from '../cases/caseActions';
+import { CancellationError, UserFacingError } from '@/data/core/errors';
+import { formatCitation, formatLinePosition } from '@/data/ranges/lineRange';
+import { listTranscripts } from '@/data/repositories/transcriptRepository';
+import { createCase } from '@/features/cases/caseActions';
 import { buildWordIndex } from './buildWordIndex';
 import { codeHits } from './codeHits';
 import { loadHitContexts } from './loadHitContexts';

@@ -1,14 +1,14 @@
 import { range } from 'es-toolkit';
-import type { Transcript } from '../../data/core/entities';
-import { createYieldPoint } from '../../data/core/progress';
-import { joinChunks } from '../../data/core/searchChunks';
-import type { DataContext } from '../../data/dataContext';
-import type { SqlReader } from '../../data/database/Database';
+import type { Transcript } from '@/data/core/entities';
+import { createYieldPoint } from '@/data/core/progress';
+import { joinChunks } from '@/data/core/searchChunks';
+import type { DataContext } from '@/data/dataContext';
+import type { SqlReader } from '@/data/database/Database';
 import {
   getChunks,
   getTranscriptKeys,
   type StoredChunk,
-} from '../../data/repositories/searchQueryRepository';
+} from '@/data/repositories/searchQueryRepository';
 import { findCandidates, getTranscriptKey, splitIntoStages } from './findCandidates';
 import { findHits, type SearchHit } from './findHits';
 import { parseQuery, type SearchRequest } from './parseQuery';

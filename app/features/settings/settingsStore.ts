@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { KeyValueStore } from '../../platform/services';
+import type { KeyValueStore } from '@/platform/services';
 
 export const FONT_SIZE_RANGE = { min: 13, max: 26 } as const;
 /** Lines per second. */

@@ -1,6 +1,6 @@
-import { UserFacingError } from '../../data/core/errors';
-import { t } from '../../i18n';
-import type { AuthState } from '../../platform/storageSource';
+import { UserFacingError } from '@/data/core/errors';
+import { t } from '@/i18n';
+import type { AuthState } from '@/platform/storageSource';
 
 export type StorageFailureReason =
   | 'accountBlocked'

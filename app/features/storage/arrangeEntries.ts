@@ -1,7 +1,7 @@
 import { chunk, deburr } from 'es-toolkit';
-import { padNumbers } from '../../data/core/names';
-import { createYieldPoint } from '../../data/core/progress';
-import type { RemoteEntry } from '../../platform/storageSource';
+import { padNumbers } from '@/data/core/names';
+import { createYieldPoint } from '@/data/core/progress';
+import type { RemoteEntry } from '@/platform/storageSource';
 
 const ENTRIES_PER_STEP = 200;
 

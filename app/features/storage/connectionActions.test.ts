@@ -7,7 +7,7 @@ import { createTestStorageServices } from '../../../test/helpers/testStorageServ
 import { startCloudProvider } from '../../../test/storage/helpers/sourceHarnesses';
 import { dropboxProvider } from '../../../test/storage/servers/dropboxProvider';
 import { oneDriveProvider } from '../../../test/storage/servers/oneDriveProvider';
-import { listStorageConnections } from '../../data/repositories/storageConnectionRepository';
+import { listStorageConnections } from '@/data/repositories/storageConnectionRepository';
 import {
   connectCloudAccount,
   connectWebDavServer,

@@ -1,15 +1,15 @@
 import { noop } from 'es-toolkit';
-import { throwIfCancelled } from '../../data/core/errors';
-import type { StorageConnection, StorageProvider } from '../../data/core/storageConnection';
+import { throwIfCancelled } from '@/data/core/errors';
+import type { StorageConnection, StorageProvider } from '@/data/core/storageConnection';
 import {
   deleteStorageConnectionRow,
   findStorageConnection,
   listStorageConnections,
   updateStorageConnectionState,
   upsertStorageConnection,
-} from '../../data/repositories/storageConnectionRepository';
-import type { CloudProvider, SignInResult, WebDavLogin } from '../../platform/storageServices';
-import type { AuthState } from '../../platform/storageSource';
+} from '@/data/repositories/storageConnectionRepository';
+import type { CloudProvider, SignInResult, WebDavLogin } from '@/platform/storageServices';
+import type { AuthState } from '@/platform/storageSource';
 import { discardConnectionSource, findSecret, getConnectionSource } from './connectionSources';
 import type { StorageContext } from './storageContext';
 import { hasFailureReason } from './StorageError';

@@ -1,7 +1,7 @@
-import type { StorageConnection } from '../../data/core/storageConnection';
-import type { DataContext } from '../../data/dataContext';
-import type { Credential, SecretStore } from '../../platform/storageServices';
-import type { StorageSource } from '../../platform/storageSource';
+import type { StorageConnection } from '@/data/core/storageConnection';
+import type { DataContext } from '@/data/dataContext';
+import type { Credential, SecretStore } from '@/platform/storageServices';
+import type { StorageSource } from '@/platform/storageSource';
 import type { StorageContext } from './storageContext';
 import { StorageError } from './StorageError';
 

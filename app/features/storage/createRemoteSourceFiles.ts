@@ -1,5 +1,5 @@
-import { findStorageConnection } from '../../data/repositories/storageConnectionRepository';
-import type { RemoteEntry } from '../../platform/storageSource';
+import { findStorageConnection } from '@/data/repositories/storageConnectionRepository';
+import type { RemoteEntry } from '@/platform/storageSource';
 import { downloadRemoteFile } from './remoteFiles';
 import type { SourceFile } from './sourceFile';
 import type { StorageContext } from './storageContext';

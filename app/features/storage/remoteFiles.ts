@@ -1,6 +1,6 @@
-import { findStorageConnection } from '../../data/repositories/storageConnectionRepository';
-import type { PickedFile } from '../../platform/fileSystem';
-import type { DownloadOptions, RemoteEntry, StorageSource } from '../../platform/storageSource';
+import { findStorageConnection } from '@/data/repositories/storageConnectionRepository';
+import type { PickedFile } from '@/platform/fileSystem';
+import type { DownloadOptions, RemoteEntry, StorageSource } from '@/platform/storageSource';
 import { arrangeEntries } from './arrangeEntries';
 import { recordConnectionState } from './connectionActions';
 import { getConnectionSource } from './connectionSources';

@@ -1,5 +1,5 @@
-import type { ProgressOptions } from '../../data/core/progress';
-import type { PickedFile } from '../../platform/fileSystem';
+import type { ProgressOptions } from '@/data/core/progress';
+import type { PickedFile } from '@/platform/fileSystem';
 
 /** A file that the user chose for import, on this device or in remote storage. */
 export interface SourceFile {

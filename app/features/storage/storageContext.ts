@@ -1,5 +1,5 @@
-import type { DataContext } from '../../data/dataContext';
-import type { StorageServices } from '../../platform/storageServices';
+import type { DataContext } from '@/data/dataContext';
+import type { StorageServices } from '@/platform/storageServices';
 
 /** The first parameter of the feature functions that use remote storage. */
 export interface StorageContext {

@@ -1,9 +1,9 @@
 import { format } from 'date-fns/format';
-import type { StorageConnection } from '../../data/core/storageConnection';
-import { t } from '../../i18n';
-import type { RemoteEntry } from '../../platform/storageSource';
-import { formatFileSize } from '../../data/files/formatFileSize';
-import { formatCalendarDate } from '../transcripts/transcriptLabels';
+import type { StorageConnection } from '@/data/core/storageConnection';
+import { t } from '@/i18n';
+import type { RemoteEntry } from '@/platform/storageSource';
+import { formatFileSize } from '@/data/files/formatFileSize';
+import { formatCalendarDate } from '@/features/transcripts/transcriptLabels';
 import { splitUrlPath } from './webdav/urlPaths';
 
 /** Returns the provider's name, or the host of a WebDAV server. */

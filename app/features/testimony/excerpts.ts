@@ -1,6 +1,6 @@
-import type { LineRange } from '../../data/core/lineRange';
-import { collapseWhitespace } from '../../data/core/names';
-import { MAX_LINE_NUMBER, type TranscriptLine } from '../../data/core/transcriptText';
+import type { LineRange } from '@/data/ranges/lineRange';
+import { collapseWhitespace } from '@/data/core/names';
+import { MAX_LINE_NUMBER, type TranscriptLine } from '@/data/core/transcriptText';
 
 /** Joins lines into running text, for a row or a preview. */
 export function formatExcerpt(lines: readonly TranscriptLine[], maxLineCount = 8): string {

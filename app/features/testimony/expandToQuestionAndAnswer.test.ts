@@ -1,7 +1,7 @@
 import { addTranscript, buildPagesFromTexts, parseRange } from '../../../test/helpers/fixtures';
 import { createTestData } from '../../../test/helpers/testData';
-import { formatCitation } from '../../data/core/lineRange';
-import { createCase } from '../cases/caseActions';
+import { formatCitation } from '@/data/ranges/lineRange';
+import { createCase } from '@/features/cases/caseActions';
 import { expandToQuestionAndAnswer } from './expandToQuestionAndAnswer';
 
 async function expandCitations(texts, citations) {

@@ -3,16 +3,16 @@ import {
   createLineRange,
   findOverlappingRange,
   type LineRange,
-} from '../../data/core/lineRange';
-import { findPageIndex, type PageOutline } from '../../data/core/outline';
-import { createYieldPoint } from '../../data/core/progress';
-import type { SqlReader } from '../../data/database/Database';
-import { getOutline, getPages } from '../../data/repositories/transcriptTextRepository';
+} from '@/data/ranges/lineRange';
+import { findPageIndex, type PageNumbering } from '@/data/ranges/pageNumbering';
+import { createYieldPoint } from '@/data/core/progress';
+import type { SqlReader } from '@/data/database/Database';
+import { getNumbering, getPages } from '@/data/repositories/transcriptTextRepository';
 import { groupIntoExchanges, splitIntoTurns } from './turns';
 
 const MARGIN_GROWTH_FACTOR = 4;
 
-/** Consecutive pages, by index in the outline, and the ranges that lie on them. */
+/** Consecutive pages, by index in the numbering, and the ranges that lie on them. */
 interface PageWindow {
   firstIndex: number;
   lastIndex: number;
@@ -20,16 +20,16 @@ interface PageWindow {
 }
 
 function groupIntoWindows(
-  outline: readonly PageOutline[],
+  numbering: readonly PageNumbering[],
   sortedRanges: readonly LineRange[],
   marginPageCount: number,
 ): PageWindow[] {
   const windows: PageWindow[] = [];
   for (const range of sortedRanges) {
-    const firstIndex = Math.max(0, findPageIndex(outline, range.start.page) - marginPageCount);
+    const firstIndex = Math.max(0, findPageIndex(numbering, range.start.page) - marginPageCount);
     const lastIndex = Math.min(
-      outline.length - 1,
-      findPageIndex(outline, range.end.page) + marginPageCount,
+      numbering.length - 1,
+      findPageIndex(numbering, range.end.page) + marginPageCount,
     );
     const previous = windows.at(-1);
     if (previous && firstIndex <= previous.lastIndex + 1) {
@@ -55,15 +55,15 @@ export async function expandToQuestionAndAnswer(
   ranges: readonly LineRange[],
 ): Promise<LineRange[]> {
   const yieldIfDue = createYieldPoint();
-  const outline = await getOutline(sql, transcriptId);
+  const numbering = await getNumbering(sql, transcriptId);
   const expandedRanges = new Map<LineRange, LineRange>();
   let pendingRanges = [...ranges].sort((first, second) => first.start.page - second.start.page);
 
   for (let margin = 1; pendingRanges.length > 0; margin *= MARGIN_GROWTH_FACTOR) {
-    for (const pageWindow of groupIntoWindows(outline, pendingRanges, margin)) {
+    for (const pageWindow of groupIntoWindows(numbering, pendingRanges, margin)) {
       const { firstIndex, lastIndex } = pageWindow;
       const turns = await splitIntoTurns(
-        await getPages(sql, transcriptId, outline[firstIndex]?.page, outline[lastIndex]?.page),
+        await getPages(sql, transcriptId, numbering[firstIndex]?.page, numbering[lastIndex]?.page),
       );
       const exchanges = groupIntoExchanges(turns);
       const questions = turns.filter((turn) => turn.role === 'question');
@@ -72,7 +72,7 @@ export async function expandToQuestionAndAnswer(
       for (const range of pageWindow.ranges) {
         const hasStart = firstQuestion && compareLinePositions(firstQuestion, range.start) <= 0;
         const hasEnd = lastQuestion && compareLinePositions(range.end, lastQuestion) < 0;
-        if ((hasStart || firstIndex === 0) && (hasEnd || lastIndex === outline.length - 1)) {
+        if ((hasStart || firstIndex === 0) && (hasEnd || lastIndex === numbering.length - 1)) {
           expandedRanges.set(range, {
             start:
               findOverlappingRange(exchanges, createLineRange(range.start))?.start ?? range.start,

@@ -1,6 +1,6 @@
-import type { LineRange } from '../../data/core/lineRange';
-import type { SqlReader } from '../../data/database/Database';
-import { getLinesOfRanges } from '../../data/repositories/transcriptTextRepository';
+import type { LineRange } from '@/data/ranges/lineRange';
+import type { SqlReader } from '@/data/database/Database';
+import { getLinesOfRanges } from '@/data/repositories/transcriptTextRepository';
 import { formatExcerpt, limitToOpeningPages } from './excerpts';
 
 const EXCERPT_LINE_COUNT = 14;

@@ -1,7 +1,7 @@
-import type { LineRange } from '../../data/core/lineRange';
-import { createYieldPoint } from '../../data/core/progress';
-import { findSpeakerMark, type SpeakerRole } from '../../data/core/speakers';
-import type { TranscriptPage } from '../../data/core/transcriptText';
+import type { LineRange } from '@/data/ranges/lineRange';
+import { createYieldPoint } from '@/data/core/progress';
+import { findSpeakerMark, type SpeakerRole } from '@/data/core/speakers';
+import type { TranscriptPage } from '@/data/core/transcriptText';
 
 /** What one speaker says, from the line with the mark to the last line with text before the next. */
 export interface Turn {

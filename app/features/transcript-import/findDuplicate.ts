@@ -1,6 +1,6 @@
 import { maxBy } from 'es-toolkit';
-import type { Transcript, TranscriptDetails } from '../../data/core/entities';
-import { getNameKey, getWitnessKey } from '../../data/core/names';
+import type { Transcript, TranscriptDetails } from '@/data/core/entities';
+import { getNameKey, getWitnessKey } from '@/data/core/names';
 
 /** Files with the same name and the same line count have the same key. */
 export function getDuplicateKey(fileName: string, lineCount: number): string {

@@ -1,10 +1,10 @@
-import type { Transcript, TranscriptDetails } from '../../data/core/entities';
-import { throwIfCancelled } from '../../data/core/errors';
-import type { ProgressOptions } from '../../data/core/progress';
-import type { DataContext } from '../../data/dataContext';
-import type { PickedFile } from '../../platform/fileSystem';
-import { saveTranscript } from '../transcripts/saveTranscript';
-import { getWitnessSpelling } from '../transcripts/witnessNames';
+import type { Transcript, TranscriptDetails } from '@/data/core/entities';
+import { throwIfCancelled } from '@/data/core/errors';
+import type { ProgressOptions } from '@/data/core/progress';
+import type { DataContext } from '@/data/dataContext';
+import type { PickedFile } from '@/platform/fileSystem';
+import { saveTranscript } from '@/features/transcripts/saveTranscript';
+import { getWitnessSpelling } from '@/features/transcripts/witnessNames';
 import { readTranscriptFile } from './readTranscriptFile';
 
 interface TranscriptImport {

@@ -1,11 +1,11 @@
-import type { ProgressOptions } from '../../data/core/progress';
-import type { ParsedTranscript } from '../../data/core/transcriptText';
-import type { DataContext } from '../../data/dataContext';
-import type { PickedFile } from '../../platform/fileSystem';
+import type { ProgressOptions } from '@/data/core/progress';
+import type { ParsedTranscript } from '@/data/core/transcriptText';
+import type { DataContext } from '@/data/dataContext';
+import type { PickedFile } from '@/platform/fileSystem';
 import {
   assertImportableFile,
   parseTranscriptFile,
-} from '../transcript-parser/parseTranscriptFile';
+} from '@/features/transcript-parser/parseTranscriptFile';
 
 export async function readTranscriptFile(
   data: DataContext,

@@ -1,13 +1,13 @@
-import type { ProgressOptions } from '../../data/core/progress';
-import { findSpeakerMark } from '../../data/core/speakers';
+import type { ProgressOptions } from '@/data/core/progress';
+import { findSpeakerMark } from '@/data/core/speakers';
 import {
   countLines,
   type TranscriptCaption,
   type TranscriptPage,
-} from '../../data/core/transcriptText';
-import type { DataContext } from '../../data/dataContext';
-import type { PositionedLine } from '../../data/repositories/transcriptTextRepository';
-import type { PickedFile } from '../../platform/fileSystem';
+} from '@/data/core/transcriptText';
+import type { DataContext } from '@/data/dataContext';
+import type { PositionedLine } from '@/data/repositories/transcriptTextRepository';
+import type { PickedFile } from '@/platform/fileSystem';
 import { readTranscriptFile } from './readTranscriptFile';
 
 const SAMPLE_LINE_COUNT = 5;

@@ -1,5 +1,5 @@
-import { UserFacingError } from '../../data/core/errors';
-import { t } from '../../i18n';
+import { UserFacingError } from '@/data/core/errors';
+import { t } from '@/i18n';
 import type messages from '../../i18n/locales/en/parser.json';
 
 type RejectionReason = keyof typeof messages.rejections;

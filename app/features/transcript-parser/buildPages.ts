@@ -1,6 +1,6 @@
-import { forEachInBatches, PAGE_BATCH_SIZE } from '../../data/core/forEachInBatches';
-import type { YieldPoint } from '../../data/core/progress';
-import type { TranscriptLine, TranscriptPage } from '../../data/core/transcriptText';
+import { forEachInBatches, PAGE_BATCH_SIZE } from '@/data/core/forEachInBatches';
+import type { YieldPoint } from '@/data/core/progress';
+import type { TranscriptLine, TranscriptPage } from '@/data/core/transcriptText';
 import { detectTimestamps, extractTimestamp, type TimestampLayout } from './detectTimestamps';
 import { NUMBER_AT_LINE_END } from './findPageNumberCandidates';
 import type { PageStructure } from './findPageStructure';

@@ -1,5 +1,5 @@
-import { forEachInBatches, PAGE_BATCH_SIZE } from '../../data/core/forEachInBatches';
-import type { YieldPoint } from '../../data/core/progress';
+import { forEachInBatches, PAGE_BATCH_SIZE } from '@/data/core/forEachInBatches';
+import type { YieldPoint } from '@/data/core/progress';
 import type { PageNumberCandidate, PageNumberForm } from './findPageNumberCandidates';
 import type { PageLayout, Row } from './parserTypes';
 import { TranscriptRejectionError } from './TranscriptRejectionError';

@@ -1,6 +1,6 @@
 import { sumBy } from 'es-toolkit';
-import { forEachInBatches, PAGE_BATCH_SIZE } from '../../data/core/forEachInBatches';
-import type { YieldPoint } from '../../data/core/progress';
+import { forEachInBatches, PAGE_BATCH_SIZE } from '@/data/core/forEachInBatches';
+import type { YieldPoint } from '@/data/core/progress';
 import { TIME_PATTERN } from './parseLinePrefix';
 import type { PageRows } from './parserTypes';
 import { Tally } from './Tally';

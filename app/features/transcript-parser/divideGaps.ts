@@ -1,5 +1,5 @@
-import { forEachInBatches, PAGE_BATCH_SIZE } from '../../data/core/forEachInBatches';
-import type { YieldPoint } from '../../data/core/progress';
+import { forEachInBatches, PAGE_BATCH_SIZE } from '@/data/core/forEachInBatches';
+import type { YieldPoint } from '@/data/core/progress';
 import { isSpeech } from './findRunningRows';
 import type { PageStructure } from './findPageStructure';
 import { readPageNumbers } from './findPageNumberCandidates';

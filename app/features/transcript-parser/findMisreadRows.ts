@@ -1,5 +1,5 @@
-import { forEachInBatches, PAGE_BATCH_SIZE } from '../../data/core/forEachInBatches';
-import type { YieldPoint } from '../../data/core/progress';
+import { forEachInBatches, PAGE_BATCH_SIZE } from '@/data/core/forEachInBatches';
+import type { YieldPoint } from '@/data/core/progress';
 import { isColumnShifted } from './markLineRows';
 import { readPageNumbers, type PageNumberCandidate } from './findPageNumberCandidates';
 import { getSignature, isSpeech, MAX_RUNNING_ROW_LENGTH } from './findRunningRows';

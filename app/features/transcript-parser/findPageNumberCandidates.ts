@@ -1,5 +1,5 @@
-import { forEachInBatches, PAGE_BATCH_SIZE } from '../../data/core/forEachInBatches';
-import type { YieldPoint } from '../../data/core/progress';
+import { forEachInBatches, PAGE_BATCH_SIZE } from '@/data/core/forEachInBatches';
+import type { YieldPoint } from '@/data/core/progress';
 import { MAX_RUNNING_ROW_LENGTH } from './findRunningRows';
 import { getTextAfterPrefix } from './parseLinePrefix';
 import type { PageLayout, PageRows, Row } from './parserTypes';

@@ -1,5 +1,5 @@
-import { forEachInBatches, ROW_BATCH_SIZE } from '../../data/core/forEachInBatches';
-import type { YieldPoint } from '../../data/core/progress';
+import { forEachInBatches, ROW_BATCH_SIZE } from '@/data/core/forEachInBatches';
+import type { YieldPoint } from '@/data/core/progress';
 import { findFalseLineRows, findInnerPageNumberRows } from './findMisreadRows';
 import { findRunningRows } from './findRunningRows';
 import { markLineRows } from './markLineRows';

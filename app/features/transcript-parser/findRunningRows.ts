@@ -1,10 +1,6 @@
-import {
-  forEachInBatches,
-  PAGE_BATCH_SIZE,
-  ROW_BATCH_SIZE,
-} from '../../data/core/forEachInBatches';
-import type { YieldPoint } from '../../data/core/progress';
-import { findSpeakerMark } from '../../data/core/speakers';
+import { forEachInBatches, PAGE_BATCH_SIZE, ROW_BATCH_SIZE } from '@/data/core/forEachInBatches';
+import type { YieldPoint } from '@/data/core/progress';
+import { findSpeakerMark } from '@/data/core/speakers';
 import type { Row } from './parserTypes';
 
 export const MAX_RUNNING_ROW_LENGTH = 200;

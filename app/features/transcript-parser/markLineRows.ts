@@ -1,6 +1,6 @@
-import { forEachInBatches, ROW_BATCH_SIZE } from '../../data/core/forEachInBatches';
-import type { YieldPoint } from '../../data/core/progress';
-import { MAX_LINE_NUMBER } from '../../data/core/transcriptText';
+import { forEachInBatches, ROW_BATCH_SIZE } from '@/data/core/forEachInBatches';
+import type { YieldPoint } from '@/data/core/progress';
+import { MAX_LINE_NUMBER } from '@/data/core/transcriptText';
 import type { LinePrefix, PrefixedRow, Row } from './parserTypes';
 
 // A row earns points by being a line, and the step from the previous line costs points unless it is

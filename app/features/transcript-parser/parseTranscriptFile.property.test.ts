@@ -6,8 +6,8 @@ import {
   parseText,
   renderTranscript,
 } from '../../../test/helpers/parserLayouts';
-import { compareLinePositions } from '../../data/core/lineRange';
-import { MAX_LINE_NUMBER } from '../../data/core/transcriptText';
+import { compareLinePositions } from '@/data/ranges/lineRange';
+import { MAX_LINE_NUMBER } from '@/data/core/transcriptText';
 import { parseTranscriptFile } from './parseTranscriptFile';
 import { TranscriptRejectionError } from './TranscriptRejectionError';
 

@@ -1,6 +1,6 @@
 import { buildPages, buildPagesFromTexts } from '../../../test/helpers/fixtures';
 import { listLines, parseText, renderTranscript } from '../../../test/helpers/parserLayouts';
-import { CancellationError } from '../../data/core/errors';
+import { CancellationError } from '@/data/core/errors';
 import { assertImportableFile, parseTranscriptFile } from './parseTranscriptFile';
 
 const NOT_A_TRANSCRIPT = 'Not a court-reporter transcript (TXT with page/line numbers required)';

@@ -1,5 +1,5 @@
-import { createYieldPoint, type ProgressOptions } from '../../data/core/progress';
-import type { ParsedTranscript } from '../../data/core/transcriptText';
+import { createYieldPoint, type ProgressOptions } from '@/data/core/progress';
+import type { ParsedTranscript } from '@/data/core/transcriptText';
 import { assignPageNumbers } from './assignPageNumbers';
 import { buildPages } from './buildPages';
 import { extractCaption } from './caption/extractCaption';

@@ -1,5 +1,5 @@
-import { ROW_BATCH_SIZE } from '../../data/core/forEachInBatches';
-import type { YieldPoint } from '../../data/core/progress';
+import { ROW_BATCH_SIZE } from '@/data/core/forEachInBatches';
+import type { YieldPoint } from '@/data/core/progress';
 import { getTextAfterPrefix } from './parseLinePrefix';
 import type { Row } from './parserTypes';
 

@@ -1,4 +1,4 @@
-import type { TranscriptLine } from '../../data/core/transcriptText';
+import type { TranscriptLine } from '@/data/core/transcriptText';
 import { TranscriptRejectionError } from './TranscriptRejectionError';
 
 /** No reporter's line is this long, so a longer one that holds the next line's number is several lines. */

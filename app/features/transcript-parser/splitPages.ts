@@ -1,5 +1,5 @@
-import { forEachInBatches, ROW_BATCH_SIZE } from '../../data/core/forEachInBatches';
-import type { YieldPoint } from '../../data/core/progress';
+import { forEachInBatches, ROW_BATCH_SIZE } from '@/data/core/forEachInBatches';
+import type { YieldPoint } from '@/data/core/progress';
 import type { LineRows, PageLayout, PageRows, PrefixedRow, Row } from './parserTypes';
 import { Tally } from './Tally';
 import { TranscriptRejectionError } from './TranscriptRejectionError';

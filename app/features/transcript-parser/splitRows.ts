@@ -1,4 +1,4 @@
-import type { YieldPoint } from '../../data/core/progress';
+import type { YieldPoint } from '@/data/core/progress';
 import { parseLinePrefix } from './parseLinePrefix';
 import type { Row } from './parserTypes';
 import { TranscriptRejectionError } from './TranscriptRejectionError';

@@ -1,6 +1,6 @@
-import { forEachInBatches, PAGE_BATCH_SIZE } from '../../data/core/forEachInBatches';
-import type { YieldPoint } from '../../data/core/progress';
-import { MAX_LINE_NUMBER } from '../../data/core/transcriptText';
+import { forEachInBatches, PAGE_BATCH_SIZE } from '@/data/core/forEachInBatches';
+import type { YieldPoint } from '@/data/core/progress';
+import { MAX_LINE_NUMBER } from '@/data/core/transcriptText';
 import { isColumnShifted } from './markLineRows';
 import { readPageNumbers } from './findPageNumberCandidates';
 import { isSpeech } from './findRunningRows';

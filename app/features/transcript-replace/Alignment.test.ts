@@ -1,7 +1,7 @@
 import { createRandom } from '../../../bench/corpus/random';
 import { buildPagesFromTexts, parseRange } from '../../../test/helpers/fixtures';
 import { editWords, generateTurns, layOutTurns } from '../../../test/helpers/replaceVersions';
-import { createLineRange, formatCitation } from '../../data/core/lineRange';
+import { createLineRange, formatCitation } from '@/data/ranges/lineRange';
 import { Alignment } from './Alignment';
 
 const RANGE_COUNT = 1500;

@@ -1,8 +1,8 @@
 import { sumBy } from 'es-toolkit';
-import { findFirstIndex } from '../../data/core/findFirstIndex';
-import { compareLineRanges, type LinePosition, type LineRange } from '../../data/core/lineRange';
-import { createYieldPoint, type ProgressOptions } from '../../data/core/progress';
-import type { TranscriptPage } from '../../data/core/transcriptText';
+import { findFirstIndex } from '@/data/core/findFirstIndex';
+import { compareLineRanges, type LinePosition, type LineRange } from '@/data/ranges/lineRange';
+import { createYieldPoint, type ProgressOptions } from '@/data/core/progress';
+import type { TranscriptPage } from '@/data/core/transcriptText';
 import { findEdits, type Edit } from './findEdits';
 import { PhraseSet } from './PhraseSet';
 import { getShiftRange, MAX_SHIFT_LENGTH, shiftEditsToLines } from './shiftEditsToLines';

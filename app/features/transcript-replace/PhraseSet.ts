@@ -1,5 +1,5 @@
 import { range } from 'es-toolkit';
-import type { YieldPoint } from '../../data/core/progress';
+import type { YieldPoint } from '@/data/core/progress';
 import type { Span, WordSequence } from './WordSequence';
 
 /** Shorter phrases, such as "I don't recall that", recur throughout any testimony. */

@@ -1,14 +1,14 @@
-import { findFirstIndex } from '../../data/core/findFirstIndex';
-import { forEachInBatches, PAGE_BATCH_SIZE } from '../../data/core/forEachInBatches';
+import { findFirstIndex } from '@/data/core/findFirstIndex';
+import { forEachInBatches, PAGE_BATCH_SIZE } from '@/data/core/forEachInBatches';
 import {
   compareLinePositions,
   createLineRange,
   type LinePosition,
   type LineRange,
-} from '../../data/core/lineRange';
-import type { YieldPoint } from '../../data/core/progress';
-import type { TranscriptPage } from '../../data/core/transcriptText';
-import type { PositionedLine } from '../../data/repositories/transcriptTextRepository';
+} from '@/data/ranges/lineRange';
+import type { YieldPoint } from '@/data/core/progress';
+import type { TranscriptPage } from '@/data/core/transcriptText';
+import type { PositionedLine } from '@/data/repositories/transcriptTextRepository';
 
 /** The indexes from `start` up to, and not including, `end`. */
 export interface Span {

@@ -12,12 +12,12 @@ import {
   parseRange,
 } from '../../../test/helpers/fixtures';
 import { createTemporaryDirectory, createTestData } from '../../../test/helpers/testData';
-import { CancellationError } from '../../data/core/errors';
-import { listDesignations, updateDesignation } from '../../data/repositories/designationRepository';
-import { listMarkups } from '../../data/repositories/markupRepository';
-import { getTranscript, updateTranscript } from '../../data/repositories/transcriptRepository';
-import { getPages } from '../../data/repositories/transcriptTextRepository';
-import { createCase } from '../cases/caseActions';
+import { CancellationError } from '@/data/core/errors';
+import { listDesignations, updateDesignation } from '@/data/repositories/designationRepository';
+import { listMarkups } from '@/data/repositories/markupRepository';
+import { getTranscript, updateTranscript } from '@/data/repositories/transcriptRepository';
+import { getPages } from '@/data/repositories/transcriptTextRepository';
+import { createCase } from '@/features/cases/caseActions';
 import { applyReplacement } from './applyReplacement';
 import { planReplacement } from './planReplacement';
 import { countMatches } from './resolutions';

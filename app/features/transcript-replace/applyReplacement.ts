@@ -1,23 +1,23 @@
-import type { TranscriptDetails } from '../../data/core/entities';
-import { UserFacingError } from '../../data/core/errors';
-import { compareLineRanges } from '../../data/core/lineRange';
-import { createYieldPoint } from '../../data/core/progress';
-import { countLines } from '../../data/core/transcriptText';
-import type { DataContext } from '../../data/dataContext';
-import type { SqlTransaction } from '../../data/database/Database';
+import type { TranscriptDetails } from '@/data/core/entities';
+import { UserFacingError } from '@/data/core/errors';
+import { compareLineRanges } from '@/data/ranges/lineRange';
+import { createYieldPoint } from '@/data/core/progress';
+import { countLines } from '@/data/core/transcriptText';
+import type { DataContext } from '@/data/dataContext';
+import type { SqlTransaction } from '@/data/database/Database';
 import {
   deleteDesignationRows,
   updateDesignation,
-} from '../../data/repositories/designationRepository';
-import { deleteMarkupRow, updateMarkup } from '../../data/repositories/markupRepository';
-import { getTranscript, updateTranscript } from '../../data/repositories/transcriptRepository';
+} from '@/data/repositories/designationRepository';
+import { deleteMarkupRow, updateMarkup } from '@/data/repositories/markupRepository';
+import { getTranscript, updateTranscript } from '@/data/repositories/transcriptRepository';
 import {
   deleteTranscriptText,
   insertTranscriptText,
-} from '../../data/repositories/transcriptTextRepository';
-import { t } from '../../i18n';
-import { isDesignation, listAnnotations } from '../annotations/annotations';
-import { getWitnessSpelling } from '../transcripts/witnessNames';
+} from '@/data/repositories/transcriptTextRepository';
+import { t } from '@/i18n';
+import { isDesignation, listAnnotations } from '@/features/annotations/annotations';
+import { getWitnessSpelling } from '@/features/transcripts/witnessNames';
 import type { ReplacementPlan } from './planReplacement';
 import { getOutcome, type ResolutionsById } from './resolutions';
 

@@ -1,6 +1,6 @@
 import { diffArrays } from 'diff';
-import type { LineRange } from '../../data/core/lineRange';
-import { collapseWhitespace } from '../../data/core/names';
+import type { LineRange } from '@/data/ranges/lineRange';
+import { collapseWhitespace } from '@/data/core/names';
 import { splitWords, type WordSequence } from './WordSequence';
 
 export interface ExcerptPart {

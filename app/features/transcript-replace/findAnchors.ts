@@ -1,6 +1,6 @@
-import { findFirstIndex } from '../../data/core/findFirstIndex';
-import { forEachInBatches, ROW_BATCH_SIZE } from '../../data/core/forEachInBatches';
-import type { YieldPoint } from '../../data/core/progress';
+import { findFirstIndex } from '@/data/core/findFirstIndex';
+import { forEachInBatches, ROW_BATCH_SIZE } from '@/data/core/forEachInBatches';
+import type { YieldPoint } from '@/data/core/progress';
 import type { Span } from './WordSequence';
 
 /** A word that is the same word in both versions. */

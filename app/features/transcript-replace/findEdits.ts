@@ -1,5 +1,5 @@
 import { diffArrays } from 'diff';
-import type { YieldPoint } from '../../data/core/progress';
+import type { YieldPoint } from '@/data/core/progress';
 import { findAnchors, type AnchorOptions } from './findAnchors';
 
 /** The old words from `oldStart` up to `oldEnd` became the new ones from `newStart` up to `newEnd`. */

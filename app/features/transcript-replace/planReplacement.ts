@@ -1,12 +1,12 @@
-import type { Transcript } from '../../data/core/entities';
-import { createYieldPoint, type ProgressOptions } from '../../data/core/progress';
-import type { TranscriptPage } from '../../data/core/transcriptText';
-import type { DataContext } from '../../data/dataContext';
-import { getTranscript } from '../../data/repositories/transcriptRepository';
-import { getPages } from '../../data/repositories/transcriptTextRepository';
-import type { PickedFile } from '../../platform/fileSystem';
-import { listAnnotations, type Annotation } from '../annotations/annotations';
-import { readTranscriptFile } from '../transcript-import/readTranscriptFile';
+import type { Transcript } from '@/data/core/entities';
+import { createYieldPoint, type ProgressOptions } from '@/data/core/progress';
+import type { TranscriptPage } from '@/data/core/transcriptText';
+import type { DataContext } from '@/data/dataContext';
+import { getTranscript } from '@/data/repositories/transcriptRepository';
+import { getPages } from '@/data/repositories/transcriptTextRepository';
+import type { PickedFile } from '@/platform/fileSystem';
+import { listAnnotations, type Annotation } from '@/features/annotations/annotations';
+import { readTranscriptFile } from '@/features/transcript-import/readTranscriptFile';
 import { Alignment, type RangeMatch } from './Alignment';
 
 export interface AnnotationMatch {

@@ -1,4 +1,4 @@
-import { compareLineRanges, type LineRange } from '../../data/core/lineRange';
+import { compareLineRanges, type LineRange } from '@/data/ranges/lineRange';
 import type { AnnotationMatch } from './planReplacement';
 
 /** The user's decision on an annotation: its lines in the new version, or to delete it. */

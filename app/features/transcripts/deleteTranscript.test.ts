@@ -6,9 +6,9 @@ import {
 } from '../../../test/helpers/fixtures';
 import { addExhibit } from '../../../test/helpers/importFiles';
 import { createTestData } from '../../../test/helpers/testData';
-import { listExhibits } from '../../data/repositories/exhibitRepository';
-import { createCase } from '../cases/caseActions';
-import { getLinkReference } from '../exhibits/exhibitLinks';
+import { listExhibits } from '@/data/repositories/exhibitRepository';
+import { createCase } from '@/features/cases/caseActions';
+import { getLinkReference } from '@/features/exhibits/exhibitLinks';
 import { deleteTranscript } from './deleteTranscript';
 
 test('deleting a transcript deletes its markup, designations, own codes and file', async () => {

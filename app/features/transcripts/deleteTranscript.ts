@@ -1,8 +1,8 @@
-import type { DataContext } from '../../data/dataContext';
-import { listExhibits, updateExhibit } from '../../data/repositories/exhibitRepository';
-import { deleteTranscriptRow, getTranscript } from '../../data/repositories/transcriptRepository';
-import { deleteTranscriptText } from '../../data/repositories/transcriptTextRepository';
-import { t } from '../../i18n';
+import type { DataContext } from '@/data/dataContext';
+import { listExhibits, updateExhibit } from '@/data/repositories/exhibitRepository';
+import { deleteTranscriptRow, getTranscript } from '@/data/repositories/transcriptRepository';
+import { deleteTranscriptText } from '@/data/repositories/transcriptTextRepository';
+import { t } from '@/i18n';
 
 /**
  * Deletes a transcript with its text, markup, designations and transcript-scoped issue codes. Its

@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import type { TranscriptDetails } from '../../data/core/entities';
-import { collapseWhitespace } from '../../data/core/names';
-import type { ProceedingKind, TranscriptCaption } from '../../data/core/transcriptText';
-import { t } from '../../i18n';
+import type { TranscriptDetails } from '@/data/core/entities';
+import { collapseWhitespace } from '@/data/core/names';
+import type { ProceedingKind, TranscriptCaption } from '@/data/core/transcriptText';
+import { t } from '@/i18n';
 
 const MAX_DEPONENT_LENGTH = 100;
 

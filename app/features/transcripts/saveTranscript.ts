@@ -1,8 +1,8 @@
-import type { StoredTranscript, Transcript, TranscriptDetails } from '../../data/core/entities';
-import { countLines, type TranscriptPage } from '../../data/core/transcriptText';
-import type { DataContext } from '../../data/dataContext';
-import { getTranscript, insertTranscript } from '../../data/repositories/transcriptRepository';
-import { insertTranscriptText } from '../../data/repositories/transcriptTextRepository';
+import type { StoredTranscript, Transcript, TranscriptDetails } from '@/data/core/entities';
+import { countLines, type TranscriptPage } from '@/data/core/transcriptText';
+import type { DataContext } from '@/data/dataContext';
+import { getTranscript, insertTranscript } from '@/data/repositories/transcriptRepository';
+import { insertTranscriptText } from '@/data/repositories/transcriptTextRepository';
 
 export interface NewTranscript {
   caseId: string;

@@ -1,7 +1,7 @@
 import { addTranscript } from '../../../test/helpers/fixtures';
 import { createTestData } from '../../../test/helpers/testData';
-import { getTranscript, listTranscripts } from '../../data/repositories/transcriptRepository';
-import { createCase } from '../cases/caseActions';
+import { getTranscript, listTranscripts } from '@/data/repositories/transcriptRepository';
+import { createCase } from '@/features/cases/caseActions';
 import { formatTranscriptLabel } from './transcriptLabels';
 
 let data, caseId, duplicate;

@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-import type { Transcript, TranscriptDetails } from '../../data/core/entities';
-import { t } from '../../i18n';
+import type { Transcript, TranscriptDetails } from '@/data/core/entities';
+import { t } from '@/i18n';
 
 /** Formats `2026-03-03` as `Mar 3, 2026`. parseISO reads a date without a time as local. */
 export function formatCalendarDate(date: string): string {

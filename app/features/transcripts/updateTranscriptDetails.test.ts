@@ -1,7 +1,7 @@
 import { addTranscript } from '../../../test/helpers/fixtures';
 import { createTestData } from '../../../test/helpers/testData';
-import { listTranscripts } from '../../data/repositories/transcriptRepository';
-import { createCase } from '../cases/caseActions';
+import { listTranscripts } from '@/data/repositories/transcriptRepository';
+import { createCase } from '@/features/cases/caseActions';
 import { updateTranscriptDetails } from './updateTranscriptDetails';
 
 /** Renames the deponent of the first transcript and returns all deponents in import order. */

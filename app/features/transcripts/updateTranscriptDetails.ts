@@ -1,11 +1,11 @@
-import type { TranscriptDetails } from '../../data/core/entities';
-import { getWitnessKey } from '../../data/core/names';
-import type { DataContext } from '../../data/dataContext';
+import type { TranscriptDetails } from '@/data/core/entities';
+import { getWitnessKey } from '@/data/core/names';
+import type { DataContext } from '@/data/dataContext';
 import {
   getTranscript,
   listTranscripts,
   updateTranscript,
-} from '../../data/repositories/transcriptRepository';
+} from '@/data/repositories/transcriptRepository';
 import { getWitnessSpelling } from './witnessNames';
 
 /**

@@ -1,9 +1,9 @@
 import { uniqBy } from 'es-toolkit';
-import type { TranscriptDetails } from '../../data/core/entities';
-import { compareNames, getNameKey, getWitnessKey } from '../../data/core/names';
-import type { SqlReader } from '../../data/database/Database';
-import { listDeponents } from '../../data/repositories/transcriptRepository';
-import { t } from '../../i18n';
+import type { TranscriptDetails } from '@/data/core/entities';
+import { compareNames, getNameKey, getWitnessKey } from '@/data/core/names';
+import type { SqlReader } from '@/data/database/Database';
+import { listDeponents } from '@/data/repositories/transcriptRepository';
+import { t } from '@/i18n';
 
 const MAX_SUGGESTION_COUNT = 4;
 

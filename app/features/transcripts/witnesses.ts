@@ -1,5 +1,5 @@
-import type { Transcript } from '../../data/core/entities';
-import { compareNames, getWitnessKey } from '../../data/core/names';
+import type { Transcript } from '@/data/core/entities';
+import { compareNames, getWitnessKey } from '@/data/core/names';
 
 export interface Witness {
   key: string;

@@ -1,8 +1,8 @@
 import { addDesignation, buildPagesFromTexts, parseRange } from '../../../test/helpers/fixtures';
 import { createTestData } from '../../../test/helpers/testData';
 import { addTrialCase } from '../../../test/helpers/trialFixtures';
-import { formatCitation } from '../../data/core/lineRange';
-import { listDesignations } from '../../data/repositories/designationRepository';
+import { formatCitation } from '@/data/ranges/lineRange';
+import { listDesignations } from '@/data/repositories/designationRepository';
 import { checkCompleteness, fixCompleteness } from './checkCompleteness';
 
 const PAGES = buildPagesFromTexts([

@@ -1,4 +1,4 @@
-import type { Designation } from '../../data/core/entities';
+import type { Designation } from '@/data/core/entities';
 import {
   compareLinePositions,
   findOverlappingRange,
@@ -6,14 +6,14 @@ import {
   hasOverlap,
   type LinePosition,
   type LineRange,
-} from '../../data/core/lineRange';
-import { createYieldPoint } from '../../data/core/progress';
-import type { DataContext } from '../../data/dataContext';
-import type { SqlReader } from '../../data/database/Database';
-import { updateDesignation } from '../../data/repositories/designationRepository';
-import { getOutline, getPages } from '../../data/repositories/transcriptTextRepository';
-import { groupIntoExchanges, splitIntoTurns, type Turn } from '../testimony/turns';
-import { mergeOverlaps, subtractRanges } from './rangeAlgebra';
+} from '@/data/ranges/lineRange';
+import { createYieldPoint } from '@/data/core/progress';
+import type { DataContext } from '@/data/dataContext';
+import type { SqlReader } from '@/data/database/Database';
+import { updateDesignation } from '@/data/repositories/designationRepository';
+import { getNumbering, getPages } from '@/data/repositories/transcriptTextRepository';
+import { groupIntoExchanges, splitIntoTurns, type Turn } from '@/features/testimony/turns';
+import { mergeOverlaps, subtractRanges } from '@/data/ranges/rangeAlgebra';
 
 export type CompletenessCause =
   'startsInQuestion' | 'startsInAnswer' | 'endsInQuestion' | 'endsInAnswer' | 'lacksAnswer';
@@ -91,9 +91,9 @@ export async function checkCompleteness(
   const exchanges = groupIntoExchanges(allTurns);
   await yieldIfDue();
   const designatedRanges = mergeOverlaps(designations.map(({ range }) => range));
-  const outline = await getOutline(sql, transcriptId);
+  const numbering = await getNumbering(sql, transcriptId);
   await yieldIfDue();
-  const omittedRanges = subtractRanges(turnRanges, designatedRanges, outline).remainingRanges;
+  const omittedRanges = subtractRanges(turnRanges, designatedRanges, numbering).remainingRanges;
   const testimony = { turns, turnRanges, exchanges, omittedRanges };
 
   const findings: CompletenessFinding[] = [];

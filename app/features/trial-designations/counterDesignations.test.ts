@@ -1,7 +1,7 @@
 import { addDesignation, parseRange } from '../../../test/helpers/fixtures';
 import { createTestData } from '../../../test/helpers/testData';
 import { addTrialCase } from '../../../test/helpers/trialFixtures';
-import { listDesignationsOfCode } from '../../data/repositories/designationRepository';
+import { listDesignationsOfCode } from '@/data/repositories/designationRepository';
 import { createCounterDesignation } from './counterDesignations';
 
 async function setUpCase() {

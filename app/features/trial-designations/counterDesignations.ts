@@ -1,14 +1,14 @@
-import type { Designation } from '../../data/core/entities';
-import { UserFacingError } from '../../data/core/errors';
-import { compareLineRanges, formatCitation, type LineRange } from '../../data/core/lineRange';
-import type { DataContext } from '../../data/dataContext';
-import { listDesignations } from '../../data/repositories/designationRepository';
-import { t } from '../../i18n';
+import type { Designation } from '@/data/core/entities';
+import { UserFacingError } from '@/data/core/errors';
+import { compareLineRanges, formatCitation, type LineRange } from '@/data/ranges/lineRange';
+import type { DataContext } from '@/data/dataContext';
+import { listDesignations } from '@/data/repositories/designationRepository';
+import { t } from '@/i18n';
 import {
   createDesignations,
   deleteDesignations,
   editDesignation,
-} from '../annotations/designationActions';
+} from '@/features/annotations/designationActions';
 
 /**
  * Designates `range` in a counter set as the answer to `designation`, and returns the function that

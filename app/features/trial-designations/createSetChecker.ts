@@ -1,8 +1,8 @@
 import { groupBy } from 'es-toolkit';
-import { formatCitation } from '../../data/core/lineRange';
-import type { SqlReader } from '../../data/database/Database';
-import { listDesignationsOfCode } from '../../data/repositories/designationRepository';
-import { getTranscript } from '../../data/repositories/transcriptRepository';
+import { formatCitation } from '@/data/ranges/lineRange';
+import type { SqlReader } from '@/data/database/Database';
+import { listDesignationsOfCode } from '@/data/repositories/designationRepository';
+import { getTranscript } from '@/data/repositories/transcriptRepository';
 import { checkCompleteness, type CompletenessFinding } from './checkCompleteness';
 
 type SetChecker = (

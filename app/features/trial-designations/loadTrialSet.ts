@@ -1,15 +1,15 @@
 import { groupBy } from 'es-toolkit';
-import type { Designation, IssueCode, Transcript } from '../../data/core/entities';
-import type { LineRange } from '../../data/core/lineRange';
-import { createYieldPoint } from '../../data/core/progress';
-import type { SqlReader } from '../../data/database/Database';
+import type { Designation, IssueCode, Transcript } from '@/data/core/entities';
+import type { LineRange } from '@/data/ranges/lineRange';
+import { createYieldPoint } from '@/data/core/progress';
+import type { SqlReader } from '@/data/database/Database';
 import {
   listCounterDesignations,
   listDesignationsById,
   listDesignationsOfCode,
-} from '../../data/repositories/designationRepository';
-import { getIssueCode } from '../../data/repositories/issueCodeRepository';
-import { listTranscripts } from '../../data/repositories/transcriptRepository';
+} from '@/data/repositories/designationRepository';
+import { getIssueCode } from '@/data/repositories/issueCodeRepository';
+import { listTranscripts } from '@/data/repositories/transcriptRepository';
 import { listTrialSets } from './trialSets';
 
 /** A designation of another set that answers this one, or that this one answers. */

@@ -1,11 +1,8 @@
 import { uniq, xor } from 'es-toolkit';
-import type { Ruling, TrialRecord } from '../../data/core/entities';
-import type { DataContext } from '../../data/dataContext';
-import {
-  listDesignationsById,
-  updateDesignation,
-} from '../../data/repositories/designationRepository';
-import { t } from '../../i18n';
+import type { Ruling, TrialRecord } from '@/data/core/entities';
+import type { DataContext } from '@/data/dataContext';
+import { listDesignationsById, updateDesignation } from '@/data/repositories/designationRepository';
+import { t } from '@/i18n';
 
 export const RULINGS: readonly Ruling[] = ['sustained', 'overruled', 'reserved'];
 

@@ -1,10 +1,7 @@
-import type { TrialSet } from '../../data/core/entities';
-import type { SqlReader } from '../../data/database/Database';
-import {
-  listIssueCodes,
-  type IssueCodeWithUsage,
-} from '../../data/repositories/issueCodeRepository';
-import { t } from '../../i18n';
+import type { TrialSet } from '@/data/core/entities';
+import type { SqlReader } from '@/data/database/Database';
+import { listIssueCodes, type IssueCodeWithUsage } from '@/data/repositories/issueCodeRepository';
+import { t } from '@/i18n';
 
 export type TrialSetCode = IssueCodeWithUsage & { trialSet: TrialSet };
 

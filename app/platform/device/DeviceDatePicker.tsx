@@ -3,7 +3,7 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { Platform } from 'react-native';
-import type { DatePickerProps } from '../services';
+import type { DatePickerProps } from '@/platform/services';
 
 /** An inline calendar on iOS. On Android, mounting it opens the system dialog. */
 export function DeviceDatePicker({

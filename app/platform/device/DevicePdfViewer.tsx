@@ -1,7 +1,7 @@
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Pdf from 'react-native-pdf';
-import type { PdfViewerProps } from '../services';
+import type { PdfViewerProps } from '@/platform/services';
 
 const FIT_WIDTH = 0;
 const MAX_SCALE = 5;

@@ -3,7 +3,7 @@ import { setStringAsync } from 'expo-clipboard';
 import Constants from 'expo-constants';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { shareAsync } from 'expo-sharing';
-import type { AppServices } from '../services';
+import type { AppServices } from '@/platform/services';
 import { createDeviceDataServices } from './deviceDataServices';
 import { DeviceDatePicker } from './DeviceDatePicker';
 import { pickDeviceFiles } from './deviceFilePicker';

@@ -1,5 +1,5 @@
 import { createTemporaryDirectory, createTestData } from '../../../test/helpers/testData';
-import { createCase } from '../../features/cases/caseActions';
+import { createCase } from '@/features/cases/caseActions';
 import { createDeviceDataServices } from './deviceDataServices';
 
 let mockRootDirectory;

@@ -1,8 +1,8 @@
 import { Mutex } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
 import { openDatabaseAsync } from 'expo-sqlite';
-import type { DataServices } from '../services';
-import type { SqlDatabase } from '../sqlDatabase';
+import type { DataServices } from '@/platform/services';
+import type { SqlDatabase } from '@/platform/sqlDatabase';
 import { createDeviceFileSystem } from './deviceFileSystem';
 
 const CONNECTION_OPTIONS = {

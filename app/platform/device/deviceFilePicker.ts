@@ -1,6 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
-import type { AppServices } from '../services';
+import type { AppServices } from '@/platform/services';
 
 /** Accepts every type: iOS drops files whose extension has no MIME type, such as `.asc`. */
 export const pickDeviceFiles: AppServices['pickFiles'] = async ({ allowsMultiple }) => {

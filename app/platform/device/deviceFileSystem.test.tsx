@@ -1,6 +1,6 @@
 import { Directory, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
-import { FileStore } from '../../data/files/FileStore';
+import { FileStore } from '@/data/files/FileStore';
 import { createDeviceFileSystem } from './deviceFileSystem';
 
 // jest-expo runs expo-file-system's JavaScript on the library's own in-memory native module.

@@ -1,6 +1,6 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
-import type { FileReader, FileSystem, FileWriter } from '../fileSystem';
+import type { FileReader, FileSystem, FileWriter } from '@/platform/fileSystem';
 
 const TEMPORARY_DIRECTORY_NAME = 'Temporary';
 // expo-document-picker and expo-print leave their copies in the last two.

@@ -1,9 +1,9 @@
 import { randomUUID } from 'expo-crypto';
 import { Paths } from 'expo-file-system';
 import { Linking } from 'react-native';
-import { t } from '../../i18n';
-import type { FileSystem, PickedFile } from '../fileSystem';
-import type { AppServices } from '../services';
+import { t } from '@/i18n';
+import type { FileSystem, PickedFile } from '@/platform/fileSystem';
+import type { AppServices } from '@/platform/services';
 
 // Sign-in redirects reach the same listeners.
 const FILE_URL_PATTERN = /^(?:file|content):/;

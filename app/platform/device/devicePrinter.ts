@@ -1,7 +1,7 @@
 import { withTimeout } from 'es-toolkit';
 import { printAsync, printToFileAsync, type FilePrintOptions } from 'expo-print';
 import { Platform } from 'react-native';
-import { insertPageRule, type PageSetup, type Printer } from '../printer';
+import { insertPageRule, type PageSetup, type Printer } from '@/platform/printer';
 
 // Neither platform rejects when its web renderer dies.
 const RENDER_TIMEOUT_MS = 120_000;

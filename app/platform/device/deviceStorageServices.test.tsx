@@ -5,7 +5,7 @@ import * as SecureStore from 'expo-secure-store';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { fetch } from 'expo/fetch';
 import { Platform } from 'react-native';
-import { CancellationError } from '../../data/core/errors';
+import { CancellationError } from '@/data/core/errors';
 import { createDeviceStorageServices } from './deviceStorageServices';
 
 // expo-auth-session is real. The browser, the network and the other native modules are replaced.

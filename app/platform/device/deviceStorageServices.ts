@@ -3,21 +3,18 @@ import Constants from 'expo-constants';
 import * as SecureStore from 'expo-secure-store';
 import { fetch } from 'expo/fetch';
 import { Platform } from 'react-native';
-import type { CloudApi } from '../../features/storage/cloud/cloudApi';
-import { createCloudConnector } from '../../features/storage/cloud/createCloudConnector';
-import { createDropboxApi, DROPBOX_ENDPOINTS } from '../../features/storage/cloud/createDropboxApi';
+import type { CloudApi } from '@/features/storage/cloud/cloudApi';
+import { createCloudConnector } from '@/features/storage/cloud/createCloudConnector';
+import { createDropboxApi, DROPBOX_ENDPOINTS } from '@/features/storage/cloud/createDropboxApi';
 import {
   createGoogleDriveApi,
   GOOGLE_DRIVE_ENDPOINTS,
-} from '../../features/storage/cloud/createGoogleDriveApi';
-import {
-  createOneDriveApi,
-  ONE_DRIVE_ENDPOINTS,
-} from '../../features/storage/cloud/createOneDriveApi';
-import { IDLE_TIMEOUT_MS } from '../../features/storage/http/sendRequest';
-import { createWebDavConnector } from '../../features/storage/webdav/createWebDavConnector';
-import type { FileSystem } from '../fileSystem';
-import type { CloudConnector, CloudProvider, StorageServices } from '../storageServices';
+} from '@/features/storage/cloud/createGoogleDriveApi';
+import { createOneDriveApi, ONE_DRIVE_ENDPOINTS } from '@/features/storage/cloud/createOneDriveApi';
+import { IDLE_TIMEOUT_MS } from '@/features/storage/http/sendRequest';
+import { createWebDavConnector } from '@/features/storage/webdav/createWebDavConnector';
+import type { FileSystem } from '@/platform/fileSystem';
+import type { CloudConnector, CloudProvider, StorageServices } from '@/platform/storageServices';
 import { requestAuthorizationCode } from './requestAuthorizationCode';
 
 // Keeps secrets out of iOS backups.

@@ -1,7 +1,7 @@
 import { AuthRequest } from 'expo-auth-session';
-import { CancellationError } from '../../data/core/errors';
-import type { RequestAuthorizationCode } from '../../features/storage/cloud/createCloudConnector';
-import { StorageError } from '../../features/storage/StorageError';
+import { CancellationError } from '@/data/core/errors';
+import type { RequestAuthorizationCode } from '@/features/storage/cloud/createCloudConnector';
+import { StorageError } from '@/features/storage/StorageError';
 
 /** AuthRequest generates the state and the S256 challenge, and checks the returned state. */
 export const requestAuthorizationCode: RequestAuthorizationCode = async (options) => {

@@ -8,10 +8,10 @@ import {
   pressControl,
   TABLET_SIZE,
 } from '../../../test/helpers/renderApp';
-import { FileStore } from '../../data/files/FileStore';
-import { listDesignations } from '../../data/repositories/designationRepository';
-import { listIssueCodes } from '../../data/repositories/issueCodeRepository';
-import { createFolder } from '../../features/folders/folderActions';
+import { FileStore } from '@/data/files/FileStore';
+import { listDesignations } from '@/data/repositories/designationRepository';
+import { listIssueCodes } from '@/data/repositories/issueCodeRepository';
+import { createFolder } from '@/features/folders/folderActions';
 
 async function createCodedCase() {
   const { services, data, caseId } = await createDeviceWithCase();

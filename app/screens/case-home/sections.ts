@@ -1,6 +1,6 @@
-import type { IconName } from '../../components/Icon';
-import type { CaseOverview } from '../../features/cases/loadCaseOverview';
-import { t } from '../../i18n';
+import type { IconName } from '@/components/ui/Icon';
+import type { CaseOverview } from '@/features/cases/loadCaseOverview';
+import { t } from '@/i18n';
 
 export type SectionName = 'transcripts' | 'exhibits' | 'issueCodes' | 'reports' | 'export';
 

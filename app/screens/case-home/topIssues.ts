@@ -1,6 +1,6 @@
-import type { IssueCodeWithUsage } from '../../data/repositories/issueCodeRepository';
-import type { CaseOverview } from '../../features/cases/loadCaseOverview';
-import { t } from '../../i18n';
+import type { IssueCodeWithUsage } from '@/data/repositories/issueCodeRepository';
+import type { CaseOverview } from '@/features/cases/loadCaseOverview';
+import { t } from '@/i18n';
 
 /** The Issue Codes list has the rest. */
 const MAX_TOP_ISSUE_COUNT = 12;

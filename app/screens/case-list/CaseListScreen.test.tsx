@@ -8,8 +8,8 @@ import {
   pressControl,
   renderApp,
 } from '../../../test/helpers/renderApp';
-import { App } from '../../App';
-import { listCases } from '../../data/repositories/caseRepository';
+import { App } from '@/App';
+import { listCases } from '@/data/repositories/caseRepository';
 
 test('a case shows its transcript count and when it was last opened', async () => {
   const { services, data, caseId } = await createDeviceWithCase();

@@ -1,18 +1,18 @@
 import type { ReactNode } from 'react';
 import { FlatList } from 'react-native';
-import { Button } from '../../components/Button';
-import { useCaseDialogs } from '../../components/cases/useCaseDialogs';
-import { EmptyState } from '../../components/EmptyState';
-import { Header } from '../../components/Header';
-import { IconButton } from '../../components/IconButton';
-import { QueryView } from '../../components/QueryView';
-import { Screen } from '../../components/Screen';
-import { listCases } from '../../data/repositories/caseRepository';
-import { useServices } from '../../hooks/appContext';
-import { useAction } from '../../hooks/useAction';
-import { useQuery } from '../../hooks/useQuery';
-import { t } from '../../i18n';
-import type { ScreenProps } from '../../navigation/routes';
+import { Button } from '@/components/ui/Button';
+import { useCaseDialogs } from '@/components/cases/useCaseDialogs';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Header } from '@/components/ui/Header';
+import { IconButton } from '@/components/ui/IconButton';
+import { QueryView } from '@/components/ui/QueryView';
+import { Screen } from '@/components/ui/Screen';
+import { listCases } from '@/data/repositories/caseRepository';
+import { useServices } from '@/hooks/appContext';
+import { useAction } from '@/hooks/useAction';
+import { useQuery } from '@/hooks/useQuery';
+import { t } from '@/i18n';
+import type { ScreenProps } from '@/navigation/routes';
 import { CaseRow } from './components/CaseRow';
 
 export function CaseListScreen({ navigation }: ScreenProps<'CaseList'>): ReactNode {

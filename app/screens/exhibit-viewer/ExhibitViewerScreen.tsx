@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
-import { ExhibitDocument } from '../../components/exhibits/ExhibitDocument';
-import { useExhibitActions } from '../../components/exhibits/useExhibitActions';
-import { Header } from '../../components/Header';
-import { IconButton } from '../../components/IconButton';
-import { QueryView } from '../../components/QueryView';
-import { Screen } from '../../components/Screen';
-import { getExhibit } from '../../data/repositories/exhibitRepository';
-import { useQuery } from '../../hooks/useQuery';
-import { t } from '../../i18n';
-import type { ScreenProps } from '../../navigation/routes';
+import { ExhibitDocument } from '@/components/exhibits/ExhibitDocument';
+import { useExhibitActions } from '@/components/exhibits/useExhibitActions';
+import { Header } from '@/components/ui/Header';
+import { IconButton } from '@/components/ui/IconButton';
+import { QueryView } from '@/components/ui/QueryView';
+import { Screen } from '@/components/ui/Screen';
+import { getExhibit } from '@/data/repositories/exhibitRepository';
+import { useQuery } from '@/hooks/useQuery';
+import { t } from '@/i18n';
+import type { ScreenProps } from '@/navigation/routes';
 
 export function ExhibitViewerScreen({
   navigation,

@@ -9,7 +9,7 @@ import {
   pressControl,
   pressText,
 } from '../../../test/helpers/renderApp';
-import { listExhibits } from '../../data/repositories/exhibitRepository';
+import { listExhibits } from '@/data/repositories/exhibitRepository';
 
 let services;
 let data;

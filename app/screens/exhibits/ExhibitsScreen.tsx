@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
-import { ExhibitsPanel } from '../../components/exhibits/ExhibitsPanel';
-import { Header } from '../../components/Header';
-import { IconButton } from '../../components/IconButton';
-import { Screen } from '../../components/Screen';
-import { getCase } from '../../data/repositories/caseRepository';
-import { useQuery } from '../../hooks/useQuery';
-import { t } from '../../i18n';
-import type { ScreenProps } from '../../navigation/routes';
+import { ExhibitsPanel } from '@/components/exhibits/ExhibitsPanel';
+import { Header } from '@/components/ui/Header';
+import { IconButton } from '@/components/ui/IconButton';
+import { Screen } from '@/components/ui/Screen';
+import { getCase } from '@/data/repositories/caseRepository';
+import { useQuery } from '@/hooks/useQuery';
+import { t } from '@/i18n';
+import type { ScreenProps } from '@/navigation/routes';
 
 export function ExhibitsScreen({ navigation, route }: ScreenProps<'Exhibits'>): ReactNode {
   const { caseId } = route.params;

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { Header } from '../../components/Header';
-import { QueryView } from '../../components/QueryView';
-import { Screen } from '../../components/Screen';
-import { loadCaseContents } from '../../features/case-package/caseContents';
-import { useData } from '../../hooks/appContext';
-import { useQuery } from '../../hooks/useQuery';
-import { t } from '../../i18n';
-import type { ScreenProps } from '../../navigation/routes';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Header } from '@/components/ui/Header';
+import { QueryView } from '@/components/ui/QueryView';
+import { Screen } from '@/components/ui/Screen';
+import { loadCaseContents } from '@/features/case-package/caseContents';
+import { useData } from '@/hooks/appContext';
+import { useQuery } from '@/hooks/useQuery';
+import { t } from '@/i18n';
+import type { ScreenProps } from '@/navigation/routes';
 import { ExportForm } from './components/ExportForm';
 
 export function ExportCaseScreen({ route, navigation }: ScreenProps<'ExportCase'>): ReactNode {

@@ -1,20 +1,20 @@
 import { useRef, useState, type ReactNode } from 'react';
-import { ColorDot } from '../../components/ColorDot';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { Header } from '../../components/Header';
-import { useDialogs } from '../../components/overlays/useDialogs';
-import { QueryView } from '../../components/QueryView';
-import { Screen } from '../../components/Screen';
+import { ColorDot } from '@/components/ui/ColorDot';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Header } from '@/components/ui/Header';
+import { useDialogs } from '@/components/overlays/useDialogs';
+import { QueryView } from '@/components/ui/QueryView';
+import { Screen } from '@/components/ui/Screen';
 import {
   loadImportTarget,
   type ImportTarget,
-} from '../../features/trial-designations/list-import/loadImportTarget';
-import type { DesignationList } from '../../features/trial-designations/list-parser/designationList';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { useQuery } from '../../hooks/useQuery';
-import { t } from '../../i18n';
-import type { ScreenProps } from '../../navigation/routes';
+} from '@/features/trial-designations/list-import/loadImportTarget';
+import type { DesignationList } from '@/features/trial-designations/list-parser/designationList';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useQuery } from '@/hooks/useQuery';
+import { t } from '@/i18n';
+import type { ScreenProps } from '@/navigation/routes';
 import { ListInput } from './components/ListInput';
 import { ListPreview } from './components/ListPreview';
 

@@ -7,7 +7,7 @@ import {
   pressControl,
   renderApp,
 } from '../../../test/helpers/renderApp';
-import { listCases } from '../../data/repositories/caseRepository';
+import { listCases } from '@/data/repositories/caseRepository';
 
 /** Picks a package of the case that the device already has. */
 async function pickOwnPackage(getContent = (bytes) => bytes) {

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { Header } from '../../components/Header';
-import { LoadingState } from '../../components/QueryView';
-import { Screen } from '../../components/Screen';
-import { useServices } from '../../hooks/appContext';
-import { useAction } from '../../hooks/useAction';
-import { t } from '../../i18n';
-import type { ScreenProps } from '../../navigation/routes';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Header } from '@/components/ui/Header';
+import { LoadingState } from '@/components/ui/QueryView';
+import { Screen } from '@/components/ui/Screen';
+import { useServices } from '@/hooks/appContext';
+import { useAction } from '@/hooks/useAction';
+import { t } from '@/i18n';
+import type { ScreenProps } from '@/navigation/routes';
 import { PackagePreview } from './components/PackagePreview';
 import { useOpenedPackage } from './hooks/useOpenedPackage';
 

@@ -11,8 +11,8 @@ import {
   renderApp,
   TABLET_SIZE,
 } from '../../../test/helpers/renderApp';
-import { listTranscripts } from '../../data/repositories/transcriptRepository';
-import { parseTranscriptFile } from '../../features/transcript-parser/parseTranscriptFile';
+import { listTranscripts } from '@/data/repositories/transcriptRepository';
+import { parseTranscriptFile } from '@/features/transcript-parser/parseTranscriptFile';
 
 const DOE_FILE = { name: 'doe.txt', content: buildDepositionText() };
 const UNNAMED_FILE = {

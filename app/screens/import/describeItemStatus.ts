@@ -1,8 +1,8 @@
-import type { IconName } from '../../components/Icon';
-import type { ColorName } from '../../design/tokens';
-import type { ImportItem, TranscriptDraft, ValidItem } from '../../features/file-import/importItem';
-import { validateDetailsDraft } from '../../features/transcripts/detailsDraft';
-import { t } from '../../i18n';
+import type { IconName } from '@/components/ui/Icon';
+import type { ColorName } from '@/design/tokens';
+import type { ImportItem, TranscriptDraft, ValidItem } from '@/features/file-import/importItem';
+import { validateDetailsDraft } from '@/features/transcripts/detailsDraft';
+import { t } from '@/i18n';
 
 export interface ItemStatus {
   text: string;

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { Header } from '../../components/Header';
-import { IssueCodesPanel } from '../../components/issue-codes/IssueCodesPanel';
-import { Screen } from '../../components/Screen';
-import { getCase } from '../../data/repositories/caseRepository';
-import { useQuery } from '../../hooks/useQuery';
-import { t } from '../../i18n';
-import type { ScreenProps } from '../../navigation/routes';
+import { Header } from '@/components/ui/Header';
+import { IssueCodesPanel } from '@/components/issue-codes/IssueCodesPanel';
+import { Screen } from '@/components/ui/Screen';
+import { getCase } from '@/data/repositories/caseRepository';
+import { useQuery } from '@/hooks/useQuery';
+import { t } from '@/i18n';
+import type { ScreenProps } from '@/navigation/routes';
 
 export function IssueCodesScreen({ route }: ScreenProps<'IssueCodes'>): ReactNode {
   const { caseId } = route.params;

@@ -1,24 +1,21 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
-import { Button } from '../../components/Button';
-import { ColorDot } from '../../components/ColorDot';
-import { EmptyState } from '../../components/EmptyState';
-import { FooterBar, FooterButton } from '../../components/FooterBar';
-import { Header } from '../../components/Header';
-import { IconButton } from '../../components/IconButton';
-import { useIssueCodeActions } from '../../components/issue-codes/useIssueCodeActions';
-import { ListMessage } from '../../components/ListMessage';
-import { QueryView } from '../../components/QueryView';
-import { Screen } from '../../components/Screen';
-import { SectionHeader } from '../../components/SectionHeader';
-import {
-  loadIssueTestimony,
-  type IssueTestimony,
-} from '../../features/issue-codes/loadIssueTestimony';
-import { formatDateAndVolume } from '../../features/transcripts/transcriptLabels';
-import { useQuery } from '../../hooks/useQuery';
-import { t } from '../../i18n';
-import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
+import { Button } from '@/components/ui/Button';
+import { ColorDot } from '@/components/ui/ColorDot';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { FooterBar, FooterButton } from '@/components/ui/FooterBar';
+import { Header } from '@/components/ui/Header';
+import { IconButton } from '@/components/ui/IconButton';
+import { useIssueCodeActions } from '@/components/issue-codes/useIssueCodeActions';
+import { ListMessage } from '@/components/ui/ListMessage';
+import { QueryView } from '@/components/ui/QueryView';
+import { Screen } from '@/components/ui/Screen';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { loadIssueTestimony, type IssueTestimony } from '@/features/issue-codes/loadIssueTestimony';
+import { formatDateAndVolume } from '@/features/transcripts/transcriptLabels';
+import { useQuery } from '@/hooks/useQuery';
+import { t } from '@/i18n';
+import { useAppNavigation, type ScreenProps } from '@/navigation/routes';
 import { DesignationRow } from './components/DesignationRow';
 
 export function IssueTestimonyScreen({

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { Header } from '../../components/Header';
-import { QueryView } from '../../components/QueryView';
-import { Screen } from '../../components/Screen';
-import { t } from '../../i18n';
-import type { ScreenProps } from '../../navigation/routes';
+import { Header } from '@/components/ui/Header';
+import { QueryView } from '@/components/ui/QueryView';
+import { Screen } from '@/components/ui/Screen';
+import { t } from '@/i18n';
+import type { ScreenProps } from '@/navigation/routes';
 import { ReaderLayout } from './components/ReaderLayout';
 import { useReaderQuery } from './hooks/useReaderQuery';
 import { ReaderContext } from './stores/readerStores';

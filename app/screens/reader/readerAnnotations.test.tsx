@@ -24,13 +24,13 @@ import {
   setWindowSize,
   TABLET_SIZE,
 } from '../../../test/helpers/renderApp';
-import { getTint } from '../../design/tokens';
-import { listAnnotations } from '../../features/annotations/annotations';
-import { splitLineText } from '../../features/reader/splitLineText';
+import { getTint } from '@/design/tokens';
+import { listAnnotations } from '@/features/annotations/annotations';
+import { splitLineText } from '@/features/reader/splitLineText';
 
 // Each render of a line calls this once, which makes renders countable.
-jest.mock('../../features/reader/splitLineText', () => ({
-  splitLineText: jest.fn(jest.requireActual('../../features/reader/splitLineText').splitLineText),
+jest.mock('@/features/reader/splitLineText', () => ({
+  splitLineText: jest.fn(jest.requireActual('@/features/reader/splitLineText').splitLineText),
 }));
 
 let device;

@@ -13,7 +13,7 @@ import {
   tapLines,
 } from '../../../test/helpers/readerActions';
 import { pressControl, pressText, TABLET_SIZE } from '../../../test/helpers/renderApp';
-import { getTranscript } from '../../data/repositories/transcriptRepository';
+import { getTranscript } from '@/data/repositories/transcriptRepository';
 
 let device;
 

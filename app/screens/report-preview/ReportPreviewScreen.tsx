@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { Header, type HeaderProps } from '../../components/Header';
-import { SavedReportPreview } from '../../components/reports/SavedReportPreview';
-import { Screen } from '../../components/Screen';
-import { formatCitation } from '../../data/core/lineRange';
-import type { ReportPreviewParams } from '../../features/reports/reportPreviewParams';
-import { t } from '../../i18n';
-import type { ScreenProps } from '../../navigation/routes';
+import { Header, type HeaderProps } from '@/components/ui/Header';
+import { SavedReportPreview } from '@/components/reports/SavedReportPreview';
+import { Screen } from '@/components/ui/Screen';
+import { formatCitation } from '@/data/ranges/lineRange';
+import type { ReportPreviewParams } from '@/features/reports/reportPreviewParams';
+import { t } from '@/i18n';
+import type { ScreenProps } from '@/navigation/routes';
 import { SearchReportPreview } from './components/SearchReportPreview';
 import { SlidePreview } from './components/SlidePreview';
 import { TemporaryFilePreview } from './components/TemporaryFilePreview';

@@ -10,7 +10,7 @@ import {
 } from '../../../test/helpers/renderApp';
 import { readText } from '../../../test/helpers/reportFiles';
 import { listTemporaryFiles } from '../../../test/helpers/testData';
-import { listReports } from '../../data/repositories/reportRepository';
+import { listReports } from '@/data/repositories/reportRepository';
 
 async function openReports(size = PHONE_SIZE) {
   const device = await createDeviceWithCase();

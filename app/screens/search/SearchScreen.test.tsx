@@ -13,8 +13,8 @@ import {
   TABLET_SIZE,
 } from '../../../test/helpers/renderApp';
 import { enterQuery, getListedHits, openSearch } from '../../../test/helpers/searchActions';
-import { formatCitation } from '../../data/core/lineRange';
-import { listDesignations } from '../../data/repositories/designationRepository';
+import { formatCitation } from '@/data/ranges/lineRange';
+import { listDesignations } from '@/data/repositories/designationRepository';
 
 const PAGES = buildPages({
   textByPosition: {

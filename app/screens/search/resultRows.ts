@@ -1,5 +1,5 @@
-import type { Transcript } from '../../data/core/entities';
-import type { SearchHit } from '../../features/search/findHits';
+import type { Transcript } from '@/data/core/entities';
+import type { SearchHit } from '@/features/search/findHits';
 
 export interface TranscriptRow {
   kind: 'transcript';

@@ -8,11 +8,11 @@ import {
   renderApp,
 } from '../../../test/helpers/renderApp';
 import { TEST_ACCOUNT_NAME } from '../../../test/helpers/testStorageServices';
-import { CancellationError } from '../../data/core/errors';
-import { listStorageConnections } from '../../data/repositories/storageConnectionRepository';
-import { COLORS } from '../../design/tokens';
-import { connectCloudAccount } from '../../features/storage/connectionActions';
-import { t } from '../../i18n';
+import { CancellationError } from '@/data/core/errors';
+import { listStorageConnections } from '@/data/repositories/storageConnectionRepository';
+import { COLORS } from '@/design/tokens';
+import { connectCloudAccount } from '@/features/storage/connectionActions';
+import { t } from '@/i18n';
 
 let services, data;
 beforeEach(async () => {

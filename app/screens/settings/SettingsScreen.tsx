@@ -1,20 +1,20 @@
 import type { ReactNode } from 'react';
-import { AppText } from '../../components/AppText';
-import { ButtonGroup } from '../../components/ButtonGroup';
-import { Card } from '../../components/Card';
-import { FormScrollView } from '../../components/FormScrollView';
-import { FormSection } from '../../components/FormSection';
-import { Header } from '../../components/Header';
-import { ListRow } from '../../components/ListRow';
-import { Screen } from '../../components/Screen';
+import { AppText } from '@/components/ui/AppText';
+import { ButtonGroup } from '@/components/ui/ButtonGroup';
+import { Card } from '@/components/ui/Card';
+import { FormScrollView } from '@/components/ui/FormScrollView';
+import { FormSection } from '@/components/ui/FormSection';
+import { Header } from '@/components/ui/Header';
+import { ListRow } from '@/components/ui/ListRow';
+import { Screen } from '@/components/ui/Screen';
 import {
   FONT_SIZE_RANGE,
   HANDS_FREE_SPEED_RANGE,
   type Settings,
-} from '../../features/settings/settingsStore';
-import { useServices, useSettings } from '../../hooks/appContext';
-import { useToast } from '../../hooks/useToast';
-import { t } from '../../i18n';
+} from '@/features/settings/settingsStore';
+import { useServices, useSettings } from '@/hooks/appContext';
+import { useToast } from '@/hooks/useToast';
+import { t } from '@/i18n';
 import { AccountList } from './components/AccountList';
 import { SliderRow } from './components/SliderRow';
 import { TextSizePreview } from './components/TextSizePreview';

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { Header } from '../../components/Header';
-import { QueryView } from '../../components/QueryView';
-import { Screen } from '../../components/Screen';
-import { loadExportSources } from '../../features/trial-designations/exports/loadExportSources';
-import { useQuery } from '../../hooks/useQuery';
-import { t } from '../../i18n';
-import type { ScreenProps } from '../../navigation/routes';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Header } from '@/components/ui/Header';
+import { QueryView } from '@/components/ui/QueryView';
+import { Screen } from '@/components/ui/Screen';
+import { loadExportSources } from '@/features/trial-designations/exports/loadExportSources';
+import { useQuery } from '@/hooks/useQuery';
+import { t } from '@/i18n';
+import type { ScreenProps } from '@/navigation/routes';
 import { ExportWorkspace } from './components/ExportWorkspace';
 
 export function TrialExportScreen({ navigation, route }: ScreenProps<'TrialExport'>): ReactNode {

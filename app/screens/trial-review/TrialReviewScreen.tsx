@@ -1,16 +1,16 @@
 import { useState, type ReactNode } from 'react';
-import { FooterBar, FooterButton } from '../../components/FooterBar';
-import { Header } from '../../components/Header';
-import { IconButton } from '../../components/IconButton';
-import { QueryView } from '../../components/QueryView';
-import { Screen } from '../../components/Screen';
-import { EmptySet } from '../../components/trial/EmptySet';
-import { formatCitation } from '../../data/core/lineRange';
-import { formatTranscriptLabel } from '../../features/transcripts/transcriptLabels';
-import { loadTrialSet } from '../../features/trial-designations/loadTrialSet';
-import { useQuery } from '../../hooks/useQuery';
-import { t } from '../../i18n';
-import type { ScreenProps } from '../../navigation/routes';
+import { FooterBar, FooterButton } from '@/components/ui/FooterBar';
+import { Header } from '@/components/ui/Header';
+import { IconButton } from '@/components/ui/IconButton';
+import { QueryView } from '@/components/ui/QueryView';
+import { Screen } from '@/components/ui/Screen';
+import { EmptySet } from '@/components/trial/EmptySet';
+import { formatCitation } from '@/data/ranges/lineRange';
+import { formatTranscriptLabel } from '@/features/transcripts/transcriptLabels';
+import { loadTrialSet } from '@/features/trial-designations/loadTrialSet';
+import { useQuery } from '@/hooks/useQuery';
+import { t } from '@/i18n';
+import type { ScreenProps } from '@/navigation/routes';
 import { ReviewBody } from './components/ReviewBody';
 
 export function TrialReviewScreen({ navigation, route }: ScreenProps<'TrialReview'>): ReactNode {

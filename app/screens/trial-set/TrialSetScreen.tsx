@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
-import { ColorDot } from '../../components/ColorDot';
-import { Header } from '../../components/Header';
-import { IconButton } from '../../components/IconButton';
-import { QueryView } from '../../components/QueryView';
-import { Screen } from '../../components/Screen';
-import { EmptySet } from '../../components/trial/EmptySet';
-import { loadTrialSet } from '../../features/trial-designations/loadTrialSet';
-import { formatTrialSetLabel } from '../../features/trial-designations/trialSets';
-import { useQuery } from '../../hooks/useQuery';
-import { t } from '../../i18n';
-import type { ScreenProps } from '../../navigation/routes';
+import { ColorDot } from '@/components/ui/ColorDot';
+import { Header } from '@/components/ui/Header';
+import { IconButton } from '@/components/ui/IconButton';
+import { QueryView } from '@/components/ui/QueryView';
+import { Screen } from '@/components/ui/Screen';
+import { EmptySet } from '@/components/trial/EmptySet';
+import { loadTrialSet } from '@/features/trial-designations/loadTrialSet';
+import { formatTrialSetLabel } from '@/features/trial-designations/trialSets';
+import { useQuery } from '@/hooks/useQuery';
+import { t } from '@/i18n';
+import type { ScreenProps } from '@/navigation/routes';
 import { SetList } from './components/SetList';
 
 export function TrialSetScreen({ navigation, route }: ScreenProps<'TrialSet'>): ReactNode {

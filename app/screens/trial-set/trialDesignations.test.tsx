@@ -11,9 +11,9 @@ import {
 } from '../../../test/helpers/renderApp';
 import { readSheetRows } from '../../../test/helpers/reportFiles';
 import { addTrialCase } from '../../../test/helpers/trialFixtures';
-import { formatCitation } from '../../data/core/lineRange';
-import { listDesignationsOfCode } from '../../data/repositories/designationRepository';
-import { listReports } from '../../data/repositories/reportRepository';
+import { formatCitation } from '@/data/ranges/lineRange';
+import { listDesignationsOfCode } from '@/data/repositories/designationRepository';
+import { listReports } from '@/data/repositories/reportRepository';
 
 async function openTrialSet(addRows = async () => {}) {
   const { services, data } = await createTestDevice();

@@ -1,19 +1,19 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Header } from '../../components/Header';
-import { QueryView } from '../../components/QueryView';
-import { Screen } from '../../components/Screen';
-import { SearchField } from '../../components/SearchField';
-import type { Transcript } from '../../data/core/entities';
-import type { SqlReader } from '../../data/database/Database';
-import { getTranscript } from '../../data/repositories/transcriptRepository';
-import { SPACING } from '../../design/tokens';
-import { useSizeClass } from '../../design/useSizeClass';
-import { buildWordIndex, type WordIndexEntry } from '../../features/search/buildWordIndex';
-import { formatTranscriptLabel } from '../../features/transcripts/transcriptLabels';
-import { useQuery } from '../../hooks/useQuery';
-import { t } from '../../i18n';
-import type { ScreenProps } from '../../navigation/routes';
+import { Header } from '@/components/ui/Header';
+import { QueryView } from '@/components/ui/QueryView';
+import { Screen } from '@/components/ui/Screen';
+import { SearchField } from '@/components/ui/SearchField';
+import type { Transcript } from '@/data/core/entities';
+import type { SqlReader } from '@/data/database/Database';
+import { getTranscript } from '@/data/repositories/transcriptRepository';
+import { SPACING } from '@/design/tokens';
+import { useSizeClass } from '@/design/useSizeClass';
+import { buildWordIndex, type WordIndexEntry } from '@/features/search/buildWordIndex';
+import { formatTranscriptLabel } from '@/features/transcripts/transcriptLabels';
+import { useQuery } from '@/hooks/useQuery';
+import { t } from '@/i18n';
+import type { ScreenProps } from '@/navigation/routes';
 import { WordList } from './components/WordList';
 
 async function loadWordIndex(

@@ -1,8 +1,8 @@
 import { rmSync } from 'node:fs';
 import path from 'node:path';
-import { createCloudConnector } from '../../../app/features/storage/cloud/createCloudConnector';
-import { IDLE_TIMEOUT_MS } from '../../../app/features/storage/http/sendRequest';
-import { createWebDavConnector } from '../../../app/features/storage/webdav/createWebDavConnector';
+import { createCloudConnector } from '@/features/storage/cloud/createCloudConnector';
+import { IDLE_TIMEOUT_MS } from '@/features/storage/http/sendRequest';
+import { createWebDavConnector } from '@/features/storage/webdav/createWebDavConnector';
 import { createNodeFileSystem } from '../../../dev/node/nodeFileSystem';
 import { FakeStorage } from '../../../dev/storage/FakeStorage';
 import { createTemporaryDirectory } from '../../helpers/testData';

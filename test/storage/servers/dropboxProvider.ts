@@ -1,4 +1,4 @@
-import { createDropboxApi } from '../../../app/features/storage/cloud/createDropboxApi';
+import { createDropboxApi } from '@/features/storage/cloud/createDropboxApi';
 import { ACCOUNT_EMAIL, MODIFIED_DATE } from './CloudAccount';
 
 const NAMESPACE_ID = '3235641';

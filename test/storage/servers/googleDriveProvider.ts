@@ -1,4 +1,4 @@
-import { createGoogleDriveApi } from '../../../app/features/storage/cloud/createGoogleDriveApi';
+import { createGoogleDriveApi } from '@/features/storage/cloud/createGoogleDriveApi';
 import { ACCOUNT_EMAIL, MODIFIED_DATE } from './CloudAccount';
 
 export function buildGoogleError(status, reason, headers = {}) {

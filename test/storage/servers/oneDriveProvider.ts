@@ -1,4 +1,4 @@
-import { createOneDriveApi } from '../../../app/features/storage/cloud/createOneDriveApi';
+import { createOneDriveApi } from '@/features/storage/cloud/createOneDriveApi';
 import { ACCOUNT_EMAIL, MODIFIED_DATE } from './CloudAccount';
 
 const DRIVE_ID = 'b!drive';

@@ -1,15 +1,15 @@
 import { chunk, compact } from 'es-toolkit';
-import type { Markup, Transcript } from '../../../data/core/entities';
-import { compareLineRanges, containsPosition, type LineRange } from '../../../data/core/lineRange';
-import type { YieldPoint } from '../../../data/core/progress';
-import type { SqlReader } from '../../../data/database/Database';
+import type { Markup, Transcript } from '@/data/core/entities';
+import { compareLineRanges, containsPosition, type LineRange } from '@/data/ranges/lineRange';
+import type { YieldPoint } from '@/data/core/progress';
+import type { SqlReader } from '@/data/database/Database';
 import {
   getLinesOfRanges,
   type PositionedLine,
-} from '../../../data/repositories/transcriptTextRepository';
-import { limitToOpeningPages } from '../../testimony/excerpts';
-import { createRangeIndex } from '../createRangeIndex';
-import type { Annotations, ReportDesignation } from '../loadAnnotations';
+} from '@/data/repositories/transcriptTextRepository';
+import { limitToOpeningPages } from '@/features/testimony/excerpts';
+import { createRangeIndex } from '@/data/ranges/createRangeIndex';
+import type { Annotations, ReportDesignation } from '@/features/reports/loadAnnotations';
 import type { Listing, ListingEntry } from './listing';
 
 /** A designation, or a note or flag that stands alone. */

@@ -1,8 +1,11 @@
 import { memoize } from 'es-toolkit';
-import type { Transcript } from '../../../data/core/entities';
-import { formatCitation, type LineRange } from '../../../data/core/lineRange';
-import { t } from '../../../i18n';
-import { formatCalendarDate, formatDeponentAndVolume } from '../../transcripts/transcriptLabels';
+import type { Transcript } from '@/data/core/entities';
+import { formatCitation, type LineRange } from '@/data/ranges/lineRange';
+import { t } from '@/i18n';
+import {
+  formatCalendarDate,
+  formatDeponentAndVolume,
+} from '@/features/transcripts/transcriptLabels';
 import type { ListingEntry, ListingRemark } from './listing';
 
 /** Returns a function that gives `Jordan Doe, Vol. 1 · Mar 3, 2026`, formatted once a transcript. */

@@ -1,6 +1,6 @@
-import type { ReportFormat } from '../../../data/core/entities';
-import { createYieldPoint } from '../../../data/core/progress';
-import type { ReportDocument } from '../reportDocument';
+import type { ReportFormat } from '@/data/core/entities';
+import { createYieldPoint } from '@/data/core/progress';
+import type { ReportDocument } from '@/features/reports/reportDocument';
 import { layOutListing } from './layOutListing';
 import type { Listing } from './listing';
 import { renderListingSheets } from './renderListingSheets';

@@ -1,9 +1,9 @@
 import { chunk, sumBy } from 'es-toolkit';
-import type { YieldPoint } from '../../../data/core/progress';
-import { createTitleBlock } from '../pdf/htmlParts';
-import { PORTRAIT_PAGE } from '../pdf/pageSetups';
-import { estimateRowCount } from '../pdf/textMetrics';
-import type { PdfBlock, PdfContent } from '../reportDocument';
+import type { YieldPoint } from '@/data/core/progress';
+import { createTitleBlock } from '@/features/reports/pdf/htmlParts';
+import { PORTRAIT_PAGE } from '@/features/reports/pdf/pageSetups';
+import { estimateRowCount } from '@/features/reports/pdf/textMetrics';
+import type { PdfBlock, PdfContent } from '@/features/reports/reportDocument';
 import { createSourceFormatter } from './describeEntry';
 import type { Listing, ListingEntry } from './listing';
 import {

@@ -1,9 +1,9 @@
-import type { IssueCode, Transcript } from '../../../data/core/entities';
-import type { LinePosition, LineRange } from '../../../data/core/lineRange';
-import type { ReportDetails } from '../../../data/core/report';
-import type { TextSpan } from '../../../data/core/transcriptText';
-import type { Emphasis } from '../pdf/htmlParts';
-import type { ReportFact } from '../reportDocument';
+import type { IssueCode, Transcript } from '@/data/core/entities';
+import type { LinePosition, LineRange } from '@/data/ranges/lineRange';
+import type { ReportDetails } from '@/data/core/report';
+import type { TextSpan } from '@/data/core/transcriptText';
+import type { Emphasis } from '@/features/reports/pdf/htmlParts';
+import type { ReportFact } from '@/features/reports/reportDocument';
 
 export interface ListingLine extends LinePosition, Emphasis {
   text: string;

@@ -1,8 +1,13 @@
 import { escape } from 'es-toolkit';
-import { formatCitation, formatLinePosition } from '../../../data/core/lineRange';
-import { t } from '../../../i18n';
-import { MONOSPACE_FONT, RULE_COLOR, SECONDARY_COLOR, SERIF_FONT } from '../pdf/htmlDocument';
-import { renderEmphasis, renderSwatch, renderTestimony } from '../pdf/htmlParts';
+import { formatCitation, formatLinePosition } from '@/data/ranges/lineRange';
+import { t } from '@/i18n';
+import {
+  MONOSPACE_FONT,
+  RULE_COLOR,
+  SECONDARY_COLOR,
+  SERIF_FONT,
+} from '@/features/reports/pdf/htmlDocument';
+import { renderEmphasis, renderSwatch, renderTestimony } from '@/features/reports/pdf/htmlParts';
 import { listRemarks } from './describeEntry';
 import type { ListingEntry, ListingLine, ListingSection } from './listing';
 import { splitAtMatches } from './splitAtMatches';

@@ -1,11 +1,15 @@
 import { compact, groupBy } from 'es-toolkit';
-import { createYieldPoint, type ProgressOptions } from '../../../data/core/progress';
-import type { DataContext } from '../../../data/dataContext';
-import { t } from '../../../i18n';
-import { loadAnnotations, loadIssueCodeFilter, type IssueCodeFilter } from '../loadAnnotations';
-import { formatTranscriptHeading, loadReportScope } from '../loadReportScope';
-import type { ReportFact } from '../reportDocument';
-import type { ReportRequest } from '../reportRequest';
+import { createYieldPoint, type ProgressOptions } from '@/data/core/progress';
+import type { DataContext } from '@/data/dataContext';
+import { t } from '@/i18n';
+import {
+  loadAnnotations,
+  loadIssueCodeFilter,
+  type IssueCodeFilter,
+} from '@/features/reports/loadAnnotations';
+import { formatTranscriptHeading, loadReportScope } from '@/features/reports/loadReportScope';
+import type { ReportFact } from '@/features/reports/reportDocument';
+import type { ReportRequest } from '@/features/reports/reportRequest';
 import { createEntries } from './createEntries';
 import type { Listing, ListingEntry, ListingSection } from './listing';
 

@@ -1,7 +1,7 @@
-import { formatLinePosition } from '../../../data/core/lineRange';
-import { collapseWhitespace } from '../../../data/core/names';
-import { t } from '../../../i18n';
-import type { ReportFact } from '../reportDocument';
+import { formatLinePosition } from '@/data/ranges/lineRange';
+import { collapseWhitespace } from '@/data/core/names';
+import { t } from '@/i18n';
+import type { ReportFact } from '@/features/reports/reportDocument';
 import type { Listing, ListingEntry, ListingLine } from './listing';
 import { splitAtMatches } from './splitAtMatches';
 

@@ -1,10 +1,10 @@
 import { memoize } from 'es-toolkit';
-import { formatLinePosition } from '../../../data/core/lineRange';
-import type { YieldPoint } from '../../../data/core/progress';
-import type { Sheet, SheetCell } from '../../../data/core/report';
-import { t } from '../../../i18n';
-import { formatDeponentAndVolume } from '../../transcripts/transcriptLabels';
-import { appendDateFact } from '../reportFacts';
+import { formatLinePosition } from '@/data/ranges/lineRange';
+import type { YieldPoint } from '@/data/core/progress';
+import type { Sheet, SheetCell } from '@/data/core/report';
+import { t } from '@/i18n';
+import { formatDeponentAndVolume } from '@/features/transcripts/transcriptLabels';
+import { appendDateFact } from '@/features/reports/reportFacts';
 import { formatCitations, listEmphasisRemarks, listNoteRemarks } from './describeEntry';
 import type { Listing, ListingEntry, ListingRemark } from './listing';
 import { formatPlainExcerpt, formatPlainLine, listPlainFacts } from './plainTestimony';

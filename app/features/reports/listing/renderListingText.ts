@@ -1,9 +1,9 @@
 import { compact } from 'es-toolkit';
-import { formatCitation } from '../../../data/core/lineRange';
-import type { YieldPoint } from '../../../data/core/progress';
-import { t } from '../../../i18n';
-import { wrapText } from '../pdf/textMetrics';
-import { appendDateFact } from '../reportFacts';
+import { formatCitation } from '@/data/ranges/lineRange';
+import type { YieldPoint } from '@/data/core/progress';
+import { t } from '@/i18n';
+import { wrapText } from '@/features/reports/pdf/textMetrics';
+import { appendDateFact } from '@/features/reports/reportFacts';
 import { createSourceFormatter, listRemarks } from './describeEntry';
 import type { Listing } from './listing';
 import { formatPlainExcerpt, formatPlainLine, listPlainFacts } from './plainTestimony';

@@ -1,14 +1,18 @@
 import { compact, sumBy } from 'es-toolkit';
-import { createYieldPoint, type ProgressOptions } from '../../../data/core/progress';
-import type { DataContext } from '../../../data/dataContext';
-import { getPages } from '../../../data/repositories/transcriptTextRepository';
-import { t } from '../../../i18n';
-import { createRangeIndex } from '../createRangeIndex';
-import { loadAnnotations, loadIssueCodeFilter, type Annotations } from '../loadAnnotations';
-import { formatTranscriptHeading, loadReportScope } from '../loadReportScope';
-import { assertPageCountWithinLimit } from '../pdf/printPdf';
-import type { ReportDocument } from '../reportDocument';
-import type { ReportRequest } from '../reportRequest';
+import { createYieldPoint, type ProgressOptions } from '@/data/core/progress';
+import type { DataContext } from '@/data/dataContext';
+import { getPages } from '@/data/repositories/transcriptTextRepository';
+import { t } from '@/i18n';
+import { createRangeIndex } from '@/data/ranges/createRangeIndex';
+import {
+  loadAnnotations,
+  loadIssueCodeFilter,
+  type Annotations,
+} from '@/features/reports/loadAnnotations';
+import { formatTranscriptHeading, loadReportScope } from '@/features/reports/loadReportScope';
+import { assertPageCountWithinLimit } from '@/features/reports/pdf/printPdf';
+import type { ReportDocument } from '@/features/reports/reportDocument';
+import type { ReportRequest } from '@/features/reports/reportRequest';
 import { layOutMarkedTranscripts } from './layOutMarkedTranscripts';
 import type { MarkedTranscript, TranscriptMark } from './markedTranscript';
 

@@ -1,10 +1,10 @@
 import { chunk } from 'es-toolkit';
-import { compareLineRanges, type LineRange } from '../../../data/core/lineRange';
-import type { YieldPoint } from '../../../data/core/progress';
-import type { TranscriptPage } from '../../../data/core/transcriptText';
-import { t } from '../../../i18n';
-import { createRangeIndex } from '../createRangeIndex';
-import type { FontKind } from '../pdf/textMetrics';
+import { compareLineRanges, type LineRange } from '@/data/ranges/lineRange';
+import type { YieldPoint } from '@/data/core/progress';
+import type { TranscriptPage } from '@/data/core/transcriptText';
+import { t } from '@/i18n';
+import { createRangeIndex } from '@/data/ranges/createRangeIndex';
+import type { FontKind } from '@/features/reports/pdf/textMetrics';
 import type { MarkedTranscript, TranscriptMark } from './markedTranscript';
 import type { PanelLayout } from './panelLayouts';
 import { createNotes, partitionNotes, type PanelNote } from './panelNotes';

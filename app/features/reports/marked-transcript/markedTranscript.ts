@@ -1,5 +1,5 @@
-import type { LineRange } from '../../../data/core/lineRange';
-import type { TranscriptPage } from '../../../data/core/transcriptText';
+import type { LineRange } from '@/data/ranges/lineRange';
+import type { TranscriptPage } from '@/data/core/transcriptText';
 
 /** A range that is named, with its citation, beside the testimony. */
 export interface TranscriptMark {

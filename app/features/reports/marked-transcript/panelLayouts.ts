@@ -1,5 +1,9 @@
-import { getContentHeight, getContentWidth, WIDE_PORTRAIT_PAGE } from '../pdf/pageSetups';
-import type { FontKind } from '../pdf/textMetrics';
+import {
+  getContentHeight,
+  getContentWidth,
+  WIDE_PORTRAIT_PAGE,
+} from '@/features/reports/pdf/pageSetups';
+import type { FontKind } from '@/features/reports/pdf/textMetrics';
 
 /** The geometry, in points, of a panel: the area that holds one transcript page. */
 export interface PanelLayout {

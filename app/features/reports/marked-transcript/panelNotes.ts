@@ -1,11 +1,7 @@
 import { difference, sumBy } from 'es-toolkit';
-import {
-  compareLinePositions,
-  formatCitation,
-  type LinePosition,
-} from '../../../data/core/lineRange';
-import { t } from '../../../i18n';
-import { wrapText } from '../pdf/textMetrics';
+import { compareLinePositions, formatCitation, type LinePosition } from '@/data/ranges/lineRange';
+import { t } from '@/i18n';
+import { wrapText } from '@/features/reports/pdf/textMetrics';
 import type { TranscriptMark } from './markedTranscript';
 import type { PanelLayout } from './panelLayouts';
 

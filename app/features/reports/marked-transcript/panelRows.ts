@@ -1,7 +1,7 @@
 import { clamp } from 'es-toolkit';
-import type { LinePosition } from '../../../data/core/lineRange';
-import type { TranscriptPage } from '../../../data/core/transcriptText';
-import { measureText, wrapText } from '../pdf/textMetrics';
+import type { LinePosition } from '@/data/ranges/lineRange';
+import type { TranscriptPage } from '@/data/core/transcriptText';
+import { measureText, wrapText } from '@/features/reports/pdf/textMetrics';
 import type { PanelLayout } from './panelLayouts';
 
 /** One printed row. A transcript line has several if it wraps or has unnumbered rows. */

@@ -1,12 +1,8 @@
 import { escape, sumBy } from 'es-toolkit';
-import {
-  compareLinePositions,
-  containsPosition,
-  type LineRange,
-} from '../../../data/core/lineRange';
-import { groupIntoLanes } from '../../annotations/groupIntoLanes';
-import { MONOSPACE_FONT, RULE_COLOR, SECONDARY_COLOR } from '../pdf/htmlDocument';
-import { renderEmphasis, renderSwatch, renderTestimony } from '../pdf/htmlParts';
+import { compareLinePositions, containsPosition, type LineRange } from '@/data/ranges/lineRange';
+import { groupIntoLanes } from '@/data/ranges/groupIntoLanes';
+import { MONOSPACE_FONT, RULE_COLOR, SECONDARY_COLOR } from '@/features/reports/pdf/htmlDocument';
+import { renderEmphasis, renderSwatch, renderTestimony } from '@/features/reports/pdf/htmlParts';
 import type { Panel } from './createPanels';
 import type { TranscriptMark } from './markedTranscript';
 import type { PanelLayout } from './panelLayouts';

@@ -6,10 +6,10 @@ import {
   type PDFPageLeaf,
   type PDFRef,
 } from '@cantoo/pdf-lib';
-import type { YieldPoint } from '../../../data/core/progress';
-import type { ReportDetails } from '../../../data/core/report';
-import { t } from '../../../i18n';
-import type { PageSetup } from '../../../platform/printer';
+import type { YieldPoint } from '@/data/core/progress';
+import type { ReportDetails } from '@/data/core/report';
+import { t } from '@/i18n';
+import type { PageSetup } from '@/platform/printer';
 import { createPageStamper, type PageStamper } from './pageStamp';
 
 // pdf-lib yields to the event loop after this many objects.

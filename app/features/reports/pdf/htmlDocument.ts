@@ -1,4 +1,4 @@
-import type { PageSetup } from '../../../platform/printer';
+import type { PageSetup } from '@/platform/printer';
 import { getContentWidth } from './pageSetups';
 
 // System fonts only: Android starts printing without waiting for a font to load.
@@ -18,7 +18,7 @@ html{-webkit-text-size-adjust:100%}
 body{margin:0;font:10pt/1.35 ${SANS_FONT};color:${TEXT_COLOR};overflow-wrap:anywhere;
   font-variant-ligatures:none}
 h1,h2,p{margin:0}
-mark{color:inherit;background:#ffe680;outline:.5pt solid #b89400}
+mark{color:inherit;background:#ffe680;numbering:.5pt solid #b89400}
 u{text-decoration-thickness:.9pt;text-underline-offset:1.6pt;text-decoration-skip-ink:none}
 .swatch{display:inline-block;border:.36em solid;margin-right:.4em}
 .secondary{color:${SECONDARY_COLOR}}

@@ -1,8 +1,8 @@
 import { escape } from 'es-toolkit';
-import type { ReportDetails } from '../../../data/core/report';
-import { findSpeakerMark } from '../../../data/core/speakers';
-import type { PdfBlock, ReportFact } from '../reportDocument';
-import { appendDateFact } from '../reportFacts';
+import type { ReportDetails } from '@/data/core/report';
+import { findSpeakerMark } from '@/data/core/speakers';
+import type { PdfBlock, ReportFact } from '@/features/reports/reportDocument';
+import { appendDateFact } from '@/features/reports/reportFacts';
 
 const TITLE_HEIGHT = 64;
 const FACT_HEIGHT = 16;

@@ -1,8 +1,8 @@
 import { escape, sumBy } from 'es-toolkit';
-import { createYieldPoint } from '../../../data/core/progress';
-import type { ReportDetails, Sheet, SheetCell } from '../../../data/core/report';
-import type { PdfBlock, PdfContent, ReportFact } from '../reportDocument';
-import { formatCell } from '../workbook/formatCell';
+import { createYieldPoint } from '@/data/core/progress';
+import type { ReportDetails, Sheet, SheetCell } from '@/data/core/report';
+import type { PdfBlock, PdfContent, ReportFact } from '@/features/reports/reportDocument';
+import { formatCell } from '@/features/reports/workbook/formatCell';
 import { RULE_COLOR, SERIF_FONT } from './htmlDocument';
 import { createTitleBlock } from './htmlParts';
 import { getContentWidth, LANDSCAPE_PAGE } from './pageSetups';

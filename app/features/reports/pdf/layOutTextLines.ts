@@ -1,5 +1,5 @@
 import { chunk, escape } from 'es-toolkit';
-import type { PdfContent } from '../reportDocument';
+import type { PdfContent } from '@/features/reports/reportDocument';
 import { MONOSPACE_FONT } from './htmlDocument';
 import { PORTRAIT_PAGE } from './pageSetups';
 

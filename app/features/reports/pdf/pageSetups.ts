@@ -1,4 +1,4 @@
-import type { PageSetup } from '../../../platform/printer';
+import type { PageSetup } from '@/platform/printer';
 
 // US Letter. The bottom margin holds the stamp with the case name and the page number.
 export const PORTRAIT_PAGE: PageSetup = {

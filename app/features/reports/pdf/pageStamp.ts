@@ -11,8 +11,8 @@ import {
   type PDFPageLeaf,
 } from '@cantoo/pdf-lib';
 import { escape } from 'es-toolkit';
-import { t } from '../../../i18n';
-import type { PageSetup } from '../../../platform/printer';
+import { t } from '@/i18n';
+import type { PageSetup } from '@/platform/printer';
 import { SECONDARY_COLOR } from './htmlDocument';
 import { getContentWidth } from './pageSetups';
 

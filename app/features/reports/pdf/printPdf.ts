@@ -1,15 +1,11 @@
 import { sumBy } from 'es-toolkit';
-import { rejectOnCancellation, UserFacingError } from '../../../data/core/errors';
-import {
-  createYieldPoint,
-  type ProgressOptions,
-  type YieldPoint,
-} from '../../../data/core/progress';
-import type { ReportDetails } from '../../../data/core/report';
-import type { FileStore } from '../../../data/files/FileStore';
-import { t } from '../../../i18n';
-import type { PageSetup, Printer } from '../../../platform/printer';
-import type { PdfBlock, PdfContent } from '../reportDocument';
+import { rejectOnCancellation, UserFacingError } from '@/data/core/errors';
+import { createYieldPoint, type ProgressOptions, type YieldPoint } from '@/data/core/progress';
+import type { ReportDetails } from '@/data/core/report';
+import type { FileStore } from '@/data/files/FileStore';
+import { t } from '@/i18n';
+import type { PageSetup, Printer } from '@/platform/printer';
+import type { PdfBlock, PdfContent } from '@/features/reports/reportDocument';
 import { groupByHeight } from './groupByHeight';
 import { renderHtmlDocument } from './htmlDocument';
 import { getContentHeight } from './pageSetups';

@@ -1,5 +1,5 @@
-import type { SheetCell } from '../../../data/core/report';
-import { t } from '../../../i18n';
+import type { SheetCell } from '@/data/core/report';
+import { t } from '@/i18n';
 
 // A cell holds 32,767 UTF-16 code units. This leaves room for the continuation mark.
 const MAX_PART_LENGTH = 32_000;

@@ -1,12 +1,8 @@
 import { delay, sumBy } from 'es-toolkit';
 import { utils, write, type CellObject, type WorkSheet } from 'xlsx';
-import {
-  createYieldPoint,
-  type ProgressOptions,
-  type YieldPoint,
-} from '../../../data/core/progress';
-import type { Sheet, SheetCell } from '../../../data/core/report';
-import { t } from '../../../i18n';
+import { createYieldPoint, type ProgressOptions, type YieldPoint } from '@/data/core/progress';
+import type { Sheet, SheetCell } from '@/data/core/report';
+import { t } from '@/i18n';
 import { NUMBER_FORMATS } from './cellStyles';
 import { completeWorkbook } from './completeWorkbook';
 import { splitLongCells } from './splitLongCells';

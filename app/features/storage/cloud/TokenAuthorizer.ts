@@ -1,5 +1,5 @@
-import type { Credential } from '../../../platform/storageServices';
-import type { Authorizer } from '../http/ApiClient';
+import type { Credential } from '@/platform/storageServices';
+import type { Authorizer } from '@/features/storage/http/ApiClient';
 import type { TokenReply } from './createTokenRequester';
 
 const EXPIRY_MARGIN_MS = 60_000;

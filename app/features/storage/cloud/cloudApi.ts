@@ -1,6 +1,6 @@
-import type { RemoteEntry } from '../../../platform/storageSource';
-import type { ApiClient, ApiDescription } from '../http/ApiClient';
-import type { HttpRequest } from '../http/httpTypes';
+import type { RemoteEntry } from '@/platform/storageSource';
+import type { ApiClient, ApiDescription } from '@/features/storage/http/ApiClient';
+import type { HttpRequest } from '@/features/storage/http/httpTypes';
 
 export interface OAuthDescription {
   authorizationUrl: string;

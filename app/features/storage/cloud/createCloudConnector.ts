@@ -1,8 +1,8 @@
-import type { CloudConnector, Credential, SignInResult } from '../../../platform/storageServices';
-import type { StorageSource } from '../../../platform/storageSource';
-import { ApiClient } from '../http/ApiClient';
-import type { HttpEnvironment } from '../http/httpTypes';
-import { hasFailureReason, probeAuthState, StorageError } from '../StorageError';
+import type { CloudConnector, Credential, SignInResult } from '@/platform/storageServices';
+import type { StorageSource } from '@/platform/storageSource';
+import { ApiClient } from '@/features/storage/http/ApiClient';
+import type { HttpEnvironment } from '@/features/storage/http/httpTypes';
+import { hasFailureReason, probeAuthState, StorageError } from '@/features/storage/StorageError';
 import type { CloudApi, OAuthDescription } from './cloudApi';
 import { createTokenRequester } from './createTokenRequester';
 import { TokenAuthorizer } from './TokenAuthorizer';

@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import type { RemoteEntry } from '../../../platform/storageSource';
-import type { ApiClient } from '../http/ApiClient';
-import type { HttpResponse } from '../http/httpTypes';
-import { parseModifiedTime, parseReply, tryParseReply } from '../http/parseReply';
-import type { StorageFailureReason } from '../StorageError';
+import type { RemoteEntry } from '@/platform/storageSource';
+import type { ApiClient } from '@/features/storage/http/ApiClient';
+import type { HttpResponse } from '@/features/storage/http/httpTypes';
+import { parseModifiedTime, parseReply, tryParseReply } from '@/features/storage/http/parseReply';
+import type { StorageFailureReason } from '@/features/storage/StorageError';
 import type { CloudApi } from './cloudApi';
 
 export const DROPBOX_ENDPOINTS = {

@@ -1,10 +1,10 @@
 import { z } from 'zod';
-import { t } from '../../../i18n';
-import type { RemoteEntry } from '../../../platform/storageSource';
-import type { ApiClient } from '../http/ApiClient';
-import type { HttpRequest, HttpResponse } from '../http/httpTypes';
-import { parseModifiedTime, parseReply, tryParseReply } from '../http/parseReply';
-import type { StorageFailureReason } from '../StorageError';
+import { t } from '@/i18n';
+import type { RemoteEntry } from '@/platform/storageSource';
+import type { ApiClient } from '@/features/storage/http/ApiClient';
+import type { HttpRequest, HttpResponse } from '@/features/storage/http/httpTypes';
+import { parseModifiedTime, parseReply, tryParseReply } from '@/features/storage/http/parseReply';
+import type { StorageFailureReason } from '@/features/storage/StorageError';
 import { buildFormRequest, type CloudApi } from './cloudApi';
 
 export const GOOGLE_DRIVE_ENDPOINTS = {

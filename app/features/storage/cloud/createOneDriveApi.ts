@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import type { RemoteEntry } from '../../../platform/storageSource';
-import type { HttpResponse } from '../http/httpTypes';
-import { parseModifiedTime, parseReply } from '../http/parseReply';
-import type { StorageFailureReason } from '../StorageError';
+import type { RemoteEntry } from '@/platform/storageSource';
+import type { HttpResponse } from '@/features/storage/http/httpTypes';
+import { parseModifiedTime, parseReply } from '@/features/storage/http/parseReply';
+import type { StorageFailureReason } from '@/features/storage/StorageError';
 import type { CloudApi } from './cloudApi';
 
 export const ONE_DRIVE_ENDPOINTS = {

@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { ApiClient } from '../http/ApiClient';
-import type { HttpEnvironment, HttpResponse } from '../http/httpTypes';
-import { parseReply, tryParseReply } from '../http/parseReply';
-import type { StorageFailureReason } from '../StorageError';
+import { ApiClient } from '@/features/storage/http/ApiClient';
+import type { HttpEnvironment, HttpResponse } from '@/features/storage/http/httpTypes';
+import { parseReply, tryParseReply } from '@/features/storage/http/parseReply';
+import type { StorageFailureReason } from '@/features/storage/StorageError';
 import { buildFormRequest } from './cloudApi';
 
 const tokenReplySchema = z.object({

@@ -1,5 +1,5 @@
-import { CancellationError, getUserMessage } from '../../../data/core/errors';
-import { t } from '../../../i18n';
+import { CancellationError, getUserMessage } from '@/data/core/errors';
+import { t } from '@/i18n';
 import { ApiClient } from './ApiClient';
 import { IDLE_TIMEOUT_MS } from './sendRequest';
 

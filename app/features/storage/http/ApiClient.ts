@@ -1,8 +1,8 @@
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { delay } from 'es-toolkit';
-import { rejectOnCancellation, throwIfCancelled } from '../../../data/core/errors';
-import { t } from '../../../i18n';
-import { StorageError, type StorageFailureReason } from '../StorageError';
+import { rejectOnCancellation, throwIfCancelled } from '@/data/core/errors';
+import { t } from '@/i18n';
+import { StorageError, type StorageFailureReason } from '@/features/storage/StorageError';
 import type { HttpEnvironment, HttpRequest, HttpResponse } from './httpTypes';
 import { sendRequest } from './sendRequest';
 

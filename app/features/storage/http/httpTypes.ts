@@ -1,4 +1,4 @@
-import type { FileSystem } from '../../../platform/fileSystem';
+import type { FileSystem } from '@/platform/fileSystem';
 
 /** The part of `fetch` that Expo's and Node's implementations share. */
 export type Fetch = (

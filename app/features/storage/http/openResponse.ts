@@ -1,5 +1,5 @@
 import axios, { type AxiosAdapter } from 'axios';
-import { StorageError } from '../StorageError';
+import { StorageError } from '@/features/storage/StorageError';
 import type { Fetch, HttpRequest, HttpResponse } from './httpTypes';
 
 const REDIRECT_STATUSES = [301, 302, 303, 307, 308];

@@ -1,6 +1,6 @@
 import { attempt } from 'es-toolkit';
 import type { z } from 'zod';
-import { StorageError } from '../StorageError';
+import { StorageError } from '@/features/storage/StorageError';
 import type { HttpResponse } from './httpTypes';
 
 /** Returns undefined if the body is not JSON that matches `schema`. */

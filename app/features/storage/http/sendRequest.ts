@@ -1,8 +1,8 @@
-import { throwIfCancelled } from '../../../data/core/errors';
-import { createYieldPoint } from '../../../data/core/progress';
-import { writeFileInChunks } from '../../../data/files/writeFileInChunks';
-import type { FileSystem } from '../../../platform/fileSystem';
-import { StorageError } from '../StorageError';
+import { throwIfCancelled } from '@/data/core/errors';
+import { createYieldPoint } from '@/data/core/progress';
+import { writeFileInChunks } from '@/data/files/writeFileInChunks';
+import type { FileSystem } from '@/platform/fileSystem';
+import { StorageError } from '@/features/storage/StorageError';
 import type { DownloadTarget, HttpEnvironment, HttpRequest, HttpResponse } from './httpTypes';
 import { openResponse, type StreamedResponse } from './openResponse';
 

@@ -1,14 +1,14 @@
 import { fromByteArray } from 'base64-js';
-import type { SignInResult, WebDavConnector, WebDavLogin } from '../../../platform/storageServices';
-import type { RemoteEntry, StorageSource } from '../../../platform/storageSource';
-import { ApiClient } from '../http/ApiClient';
-import type { HttpEnvironment, HttpResponse } from '../http/httpTypes';
+import type { SignInResult, WebDavConnector, WebDavLogin } from '@/platform/storageServices';
+import type { RemoteEntry, StorageSource } from '@/platform/storageSource';
+import { ApiClient } from '@/features/storage/http/ApiClient';
+import type { HttpEnvironment, HttpResponse } from '@/features/storage/http/httpTypes';
 import {
   hasFailureReason,
   probeAuthState,
   StorageError,
   type StorageFailureReason,
-} from '../StorageError';
+} from '@/features/storage/StorageError';
 import { parseMultistatus } from './parseMultistatus';
 
 const PROPFIND_BODY = `<?xml version="1.0" encoding="utf-8"?>

@@ -1,10 +1,10 @@
 import { attempt } from 'es-toolkit';
 import { XMLParser } from 'fast-xml-parser';
 import { z } from 'zod';
-import { createYieldPoint } from '../../../data/core/progress';
-import type { RemoteEntry } from '../../../platform/storageSource';
-import { parseModifiedTime } from '../http/parseReply';
-import { StorageError } from '../StorageError';
+import { createYieldPoint } from '@/data/core/progress';
+import type { RemoteEntry } from '@/platform/storageSource';
+import { parseModifiedTime } from '@/features/storage/http/parseReply';
+import { StorageError } from '@/features/storage/StorageError';
 import { splitUrlPath } from './urlPaths';
 
 const RESPONSE_START_PATTERN = /<(?:[\w.-]+:)?response[\s>]/;

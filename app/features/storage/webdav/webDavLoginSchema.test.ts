@@ -1,4 +1,4 @@
-import { t } from '../../../i18n';
+import { t } from '@/i18n';
 import { webDavLoginSchema } from './webDavLoginSchema';
 
 function parseLogin(fields) {

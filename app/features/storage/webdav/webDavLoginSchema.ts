@@ -1,7 +1,7 @@
 import { attempt } from 'es-toolkit';
 import { z } from 'zod';
-import { t } from '../../../i18n';
-import type { WebDavLogin } from '../../../platform/storageServices';
+import { t } from '@/i18n';
+import type { WebDavLogin } from '@/platform/storageServices';
 import { splitUrlPath } from './urlPaths';
 
 const MAX_URL_LENGTH = 2000;

@@ -1,9 +1,5 @@
-import type {
-  ProceedingKind,
-  TranscriptCaption,
-  TranscriptPage,
-} from '../../../data/core/transcriptText';
-import { findSpeakerMark } from '../../../data/core/speakers';
+import type { ProceedingKind, TranscriptCaption, TranscriptPage } from '@/data/core/transcriptText';
+import { findSpeakerMark } from '@/data/core/speakers';
 import { findDate } from './findDate';
 import { findDeponent } from './findDeponent';
 import { findVolume } from './findVolume';

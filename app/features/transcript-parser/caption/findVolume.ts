@@ -1,4 +1,4 @@
-import { NUMBER_WORDS, parseNumeral } from '../../../data/core/parseNumeral';
+import { NUMBER_WORDS, parseNumeral } from '@/data/core/parseNumeral';
 
 const VOLUME = new RegExp(
   String.raw`\bvol(?:ume|\.)? {0,3}(?:no\.|number|#)?[ :-]{0,20}\b(\d{1,3}|[IVXL]{1,7}|${NUMBER_WORDS.join('|')})\b`,

@@ -1,10 +1,10 @@
 import { groupBy } from 'es-toolkit';
-import { formatCitation } from '../../../data/core/lineRange';
-import { createYieldPoint } from '../../../data/core/progress';
-import type { Sheet } from '../../../data/core/report';
-import { t } from '../../../i18n';
-import { formatDeponentAndVolume } from '../../transcripts/transcriptLabels';
-import { formatObjections, formatRuling } from '../trialRecord';
+import { formatCitation } from '@/data/ranges/lineRange';
+import { createYieldPoint } from '@/data/core/progress';
+import type { Sheet } from '@/data/core/report';
+import { t } from '@/i18n';
+import { formatDeponentAndVolume } from '@/features/transcripts/transcriptLabels';
+import { formatObjections, formatRuling } from '@/features/trial-designations/trialRecord';
 import { formatDatedTitle, type ServedCase, type ServedDesignation } from './servedCase';
 
 /** The columns that the user can tick. The designation column is always present. */

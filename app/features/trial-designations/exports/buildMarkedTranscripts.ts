@@ -1,18 +1,18 @@
 import { sumBy } from 'es-toolkit';
-import { formatCitation } from '../../../data/core/lineRange';
-import type { PageOutline } from '../../../data/core/outline';
-import { createYieldPoint } from '../../../data/core/progress';
-import type { TranscriptPage } from '../../../data/core/transcriptText';
-import type { SqlReader } from '../../../data/database/Database';
-import { getOutline, getPages } from '../../../data/repositories/transcriptTextRepository';
-import { t } from '../../../i18n';
+import { formatCitation } from '@/data/ranges/lineRange';
+import type { PageNumbering } from '@/data/ranges/pageNumbering';
+import { createYieldPoint } from '@/data/core/progress';
+import type { TranscriptPage } from '@/data/core/transcriptText';
+import type { SqlReader } from '@/data/database/Database';
+import { getNumbering, getPages } from '@/data/repositories/transcriptTextRepository';
+import { t } from '@/i18n';
 import type {
   MarkedTranscript,
   TranscriptMark,
-} from '../../reports/marked-transcript/markedTranscript';
-import { assertPageCountWithinLimit } from '../../reports/pdf/printPdf';
-import { mergeOverlaps } from '../rangeAlgebra';
-import { describeTrialRecord } from '../trialRecord';
+} from '@/features/reports/marked-transcript/markedTranscript';
+import { assertPageCountWithinLimit } from '@/features/reports/pdf/printPdf';
+import { mergeOverlaps } from '@/data/ranges/rangeAlgebra';
+import { describeTrialRecord } from '@/features/trial-designations/trialRecord';
 import type { OptionalColumn } from './buildChart';
 import {
   formatDatedTitle,
@@ -51,11 +51,11 @@ function createMark(
 
 function listDesignatedPages(
   { designations }: ServedTranscript,
-  outline: readonly PageOutline[],
+  numbering: readonly PageNumbering[],
 ): number[] {
   const ranges = mergeOverlaps(designations.map(({ range }) => range));
   let rangeIndex = 0;
-  return outline
+  return numbering
     .map(({ page }) => page)
     .filter((page) => {
       while ((ranges[rangeIndex]?.end.page ?? page) < page) rangeIndex += 1;
@@ -72,10 +72,10 @@ export async function buildMarkedTranscripts(
   const yieldIfDue = createYieldPoint(signal);
   const selections: { transcript: ServedTranscript; pageNumbers: Set<number> }[] = [];
   for (const transcript of transcripts) {
-    const outline = await getOutline(sql, transcript.id);
+    const numbering = await getNumbering(sql, transcript.id);
     const pageNumbers = hasDesignatedPagesOnly
-      ? listDesignatedPages(transcript, outline)
-      : outline.map(({ page }) => page);
+      ? listDesignatedPages(transcript, numbering)
+      : numbering.map(({ page }) => page);
     selections.push({ transcript, pageNumbers: new Set(pageNumbers) });
     await yieldIfDue();
   }

@@ -1,9 +1,9 @@
 import { partition } from 'es-toolkit';
-import type { LineRange } from '../../../data/core/lineRange';
-import { createYieldPoint } from '../../../data/core/progress';
-import type { SqlReader } from '../../../data/database/Database';
-import { getOutline } from '../../../data/repositories/transcriptTextRepository';
-import { mergeOverlaps, subtractRanges } from '../rangeAlgebra';
+import type { LineRange } from '@/data/ranges/lineRange';
+import { createYieldPoint } from '@/data/core/progress';
+import type { SqlReader } from '@/data/database/Database';
+import { getNumbering } from '@/data/repositories/transcriptTextRepository';
+import { mergeOverlaps, subtractRanges } from '@/data/ranges/rangeAlgebra';
 import type { ServedCase, ServedTranscript } from './servedCase';
 
 export interface RangeListSection {
@@ -36,12 +36,12 @@ export async function buildRangeList(
       ({ ruling }) => ruling === 'sustained',
     );
     const admittedRanges = mergeOverlaps(admitted.map(({ range }) => range));
-    const outline = await getOutline(sql, transcript.id);
+    const numbering = await getNumbering(sql, transcript.id);
     await yieldIfDue();
     const { remainingRanges, removedRanges } = subtractRanges(
       admittedRanges,
       mergeOverlaps(sustained.map(({ range }) => range)),
-      outline,
+      numbering,
     );
     rangeList.sustainedCount += sustained.length;
     rangeList.sections.push({

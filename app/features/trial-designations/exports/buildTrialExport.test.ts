@@ -10,10 +10,10 @@ import { readPdfPages, readSheetRows, readText } from '../../../../test/helpers/
 import { createTestData } from '../../../../test/helpers/testData';
 import { createTestPrinter } from '../../../../test/helpers/testPrinter';
 import { addTrialCase } from '../../../../test/helpers/trialFixtures';
-import { containsPosition, createLineRange, formatCitation } from '../../../data/core/lineRange';
-import { createDesignations, deleteDesignations } from '../../annotations/designationActions';
-import { generateReport } from '../../reports/generateReport';
-import { parseDesignationList } from '../list-parser/parseDesignationList';
+import { containsPosition, createLineRange, formatCitation } from '@/data/ranges/lineRange';
+import { createDesignations, deleteDesignations } from '@/features/annotations/designationActions';
+import { generateReport } from '@/features/reports/generateReport';
+import { parseDesignationList } from '@/features/trial-designations/list-parser/parseDesignationList';
 import { buildTrialExport, createDefaultRequest } from './buildTrialExport';
 import { RANGE_LIST_FORMATS } from './formatRangeList';
 

@@ -1,13 +1,13 @@
 import { deburr } from 'es-toolkit';
-import { UserFacingError } from '../../../data/core/errors';
-import { formatLinePosition, type LinePosition } from '../../../data/core/lineRange';
-import { collapseWhitespace } from '../../../data/core/names';
-import { t } from '../../../i18n';
-import { getCitedName } from '../../citations/getCitedName';
+import { UserFacingError } from '@/data/core/errors';
+import { formatLinePosition, type LinePosition } from '@/data/ranges/lineRange';
+import { collapseWhitespace } from '@/data/core/names';
+import { t } from '@/i18n';
+import { getCitedName } from '@/features/citations/getCitedName';
 import {
   formatDeponentAndVolume,
   formatTranscriptDetails,
-} from '../../transcripts/transcriptLabels';
+} from '@/features/transcripts/transcriptLabels';
 import type { RangeList, RangeListSection } from './buildRangeList';
 import type { ServedTranscript } from './servedCase';
 

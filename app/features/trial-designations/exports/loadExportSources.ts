@@ -1,9 +1,9 @@
-import type { Transcript } from '../../../data/core/entities';
-import type { SqlReader } from '../../../data/database/Database';
-import { getCase } from '../../../data/repositories/caseRepository';
-import { listTranscriptIdsOfCode } from '../../../data/repositories/issueCodeRepository';
-import { listTranscripts } from '../../../data/repositories/transcriptRepository';
-import { listTrialSets, type TrialSetCode } from '../trialSets';
+import type { Transcript } from '@/data/core/entities';
+import type { SqlReader } from '@/data/database/Database';
+import { getCase } from '@/data/repositories/caseRepository';
+import { listTranscriptIdsOfCode } from '@/data/repositories/issueCodeRepository';
+import { listTranscripts } from '@/data/repositories/transcriptRepository';
+import { listTrialSets, type TrialSetCode } from '@/features/trial-designations/trialSets';
 
 export interface ExportSources {
   caseName: string;

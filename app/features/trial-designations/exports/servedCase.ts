@@ -5,15 +5,15 @@ import type {
   TranscriptDetails,
   TrialRecord,
   TrialSet,
-} from '../../../data/core/entities';
-import { compareLineRanges, type LineRange } from '../../../data/core/lineRange';
-import { createYieldPoint } from '../../../data/core/progress';
-import type { SqlReader } from '../../../data/database/Database';
-import { getCase } from '../../../data/repositories/caseRepository';
-import { listDesignationsOfCode } from '../../../data/repositories/designationRepository';
-import { listTranscripts } from '../../../data/repositories/transcriptRepository';
-import { formatCalendarDate, formatTranscriptTitle } from '../../transcripts/transcriptLabels';
-import { listTrialSets } from '../trialSets';
+} from '@/data/core/entities';
+import { compareLineRanges, type LineRange } from '@/data/ranges/lineRange';
+import { createYieldPoint } from '@/data/core/progress';
+import type { SqlReader } from '@/data/database/Database';
+import { getCase } from '@/data/repositories/caseRepository';
+import { listDesignationsOfCode } from '@/data/repositories/designationRepository';
+import { listTranscripts } from '@/data/repositories/transcriptRepository';
+import { formatCalendarDate, formatTranscriptTitle } from '@/features/transcripts/transcriptLabels';
+import { listTrialSets } from '@/features/trial-designations/trialSets';
 
 /** Makes assigning an entity, which holds these private fields, a type error. */
 type Without<Key extends PropertyKey> = { [Field in Key]?: never };

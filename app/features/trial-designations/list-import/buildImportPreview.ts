@@ -1,16 +1,16 @@
-import { formatCitation, type LineRange } from '../../../data/core/lineRange';
-import { hasRange, type PageOutline } from '../../../data/core/outline';
-import { createYieldPoint } from '../../../data/core/progress';
-import type { SqlReader } from '../../../data/database/Database';
-import { listDesignationsOfCode } from '../../../data/repositories/designationRepository';
-import { getOutline } from '../../../data/repositories/transcriptTextRepository';
-import { t } from '../../../i18n';
+import { formatCitation, type LineRange } from '@/data/ranges/lineRange';
+import { hasRange, type PageNumbering } from '@/data/ranges/pageNumbering';
+import { createYieldPoint } from '@/data/core/progress';
+import type { SqlReader } from '@/data/database/Database';
+import { listDesignationsOfCode } from '@/data/repositories/designationRepository';
+import { getNumbering } from '@/data/repositories/transcriptTextRepository';
+import { t } from '@/i18n';
 import type {
   DesignationList,
   ListEntry,
   ListSection,
   ParseProblem,
-} from '../list-parser/designationList';
+} from '@/features/trial-designations/list-parser/designationList';
 import { checkRange, type RangeProblem } from './checkRange';
 import type { ImportChoices } from './importChoices';
 
@@ -47,19 +47,19 @@ export function getRangeKey(transcriptId: string, range: LineRange): string {
 function checkEntry(
   entry: ListEntry,
   correctedRanges: LineRange[] | undefined,
-  outline: readonly PageOutline[],
+  numbering: readonly PageNumbering[],
 ): RowState[] {
   if (correctedRanges?.length === 0) return [{ status: 'leftOut' }];
   if (!correctedRanges && entry.problem !== null) {
     const suggestions = entry.suggestions.filter((ranges) =>
-      ranges.every((range) => hasRange(outline, range)),
+      ranges.every((range) => hasRange(numbering, range)),
     );
     const message = t(`trial.import.problems.${entry.problem}`);
     return [{ status: 'problem', cause: entry.problem, message, suggestions }];
   }
   // A correction is checked too, since its section can be assigned to another transcript later.
   const ranges = correctedRanges ?? (entry.problem === null ? [entry.range] : []);
-  const problem = ranges.map((range) => checkRange(range, outline)).find(Boolean);
+  const problem = ranges.map((range) => checkRange(range, numbering)).find(Boolean);
   if (problem) return [{ status: 'problem', ...problem }];
   return ranges.map((range) => ({ status: 'new', range }));
 }
@@ -76,7 +76,7 @@ export async function buildImportPreview(
   for (const { transcriptId, range } of await listDesignationsOfCode(sql, issueCodeId)) {
     statusByRangeKey.set(getRangeKey(transcriptId, range), 'existing');
   }
-  const outlineByTranscript = new Map<string, PageOutline[]>();
+  const numberingByTranscript = new Map<string, PageNumbering[]>();
   const preview: ImportPreview = {
     sections: [],
     rowCountByStatus: { new: 0, repeated: 0, existing: 0, problem: 0, leftOut: 0 },
@@ -95,10 +95,11 @@ export async function buildImportPreview(
     if (transcriptId === null) preview.rowCountByStatus.leftOut += entries.length;
     if (!transcriptId) continue;
 
-    const outline = outlineByTranscript.get(transcriptId) ?? (await getOutline(sql, transcriptId));
-    outlineByTranscript.set(transcriptId, outline);
+    const numbering =
+      numberingByTranscript.get(transcriptId) ?? (await getNumbering(sql, transcriptId));
+    numberingByTranscript.set(transcriptId, numbering);
     for (const entry of entries) {
-      checkEntry(entry, choices.rangesByEntry[entry.id], outline).forEach((state, index) => {
+      checkEntry(entry, choices.rangesByEntry[entry.id], numbering).forEach((state, index) => {
         const row = { ...state, key: `${entry.id} ${index}`, entry, transcriptId };
         if (row.status === 'new') {
           const rangeKey = getRangeKey(transcriptId, row.range);

@@ -3,15 +3,15 @@ import {
   isValidLineRange,
   type LinePosition,
   type LineRange,
-} from '../../../data/core/lineRange';
+} from '@/data/ranges/lineRange';
 import {
   findPageIndex,
   getLineNumbers,
   hasPosition,
   hasRange,
-  type PageOutline,
-} from '../../../data/core/outline';
-import { t } from '../../../i18n';
+  type PageNumbering,
+} from '@/data/ranges/pageNumbering';
+import { t } from '@/i18n';
 
 export interface RangeProblem {
   cause: 'reversed' | 'outOfRange';
@@ -19,19 +19,22 @@ export interface RangeProblem {
   suggestions: LineRange[][];
 }
 
-function getLastLine(outline: readonly PageOutline[], page: number): number | undefined {
-  const pageOutline = outline[findPageIndex(outline, page)];
-  return pageOutline?.page === page ? getLineNumbers(pageOutline).at(-1) : undefined;
+function getLastLine(numbering: readonly PageNumbering[], page: number): number | undefined {
+  const pageNumbering = numbering[findPageIndex(numbering, page)];
+  return pageNumbering?.page === page ? getLineNumbers(pageNumbering).at(-1) : undefined;
 }
 
-function describeMissingPosition(outline: readonly PageOutline[], position: LinePosition): string {
-  if (getLastLine(outline, position.page) !== undefined) {
+function describeMissingPosition(
+  numbering: readonly PageNumbering[],
+  position: LinePosition,
+): string {
+  if (getLastLine(numbering, position.page) !== undefined) {
     return t('trial.import.problems.missingLine', { ...position });
   }
   return t('trial.import.problems.missingPage', {
     page: position.page,
-    firstPage: outline[0]?.page,
-    lastPage: outline.at(-1)?.page,
+    firstPage: numbering[0]?.page,
+    lastPage: numbering.at(-1)?.page,
   });
 }
 
@@ -42,10 +45,13 @@ function expandEndPage({ start, end }: LineRange): LineRange {
 }
 
 /** Returns why `range` cannot be designated in the transcript, or null if it can. */
-export function checkRange(range: LineRange, outline: readonly PageOutline[]): RangeProblem | null {
-  if (hasRange(outline, range)) return null;
+export function checkRange(
+  range: LineRange,
+  numbering: readonly PageNumbering[],
+): RangeProblem | null {
+  if (hasRange(numbering, range)) return null;
   const suggest = (...candidates: LineRange[]): LineRange[][] =>
-    candidates.filter((candidate) => hasRange(outline, candidate)).map((match) => [match]);
+    candidates.filter((candidate) => hasRange(numbering, candidate)).map((match) => [match]);
 
   const { start, end } = range;
   if (!isValidLineRange(range)) {
@@ -55,10 +61,10 @@ export function checkRange(range: LineRange, outline: readonly PageOutline[]): R
       suggestions: suggest(expandEndPage(range), createLineRange(start, end)),
     };
   }
-  const lastLine = getLastLine(outline, end.page) ?? end.line;
+  const lastLine = getLastLine(numbering, end.page) ?? end.line;
   return {
     cause: 'outOfRange',
-    message: describeMissingPosition(outline, hasPosition(outline, start) ? end : start),
+    message: describeMissingPosition(numbering, hasPosition(numbering, start) ? end : start),
     suggestions: suggest({ start, end: { page: end.page, line: Math.min(end.line, lastLine) } }),
   };
 }

@@ -1,6 +1,9 @@
-import type { IssueCode, Transcript } from '../../../data/core/entities';
-import type { LineRange } from '../../../data/core/lineRange';
-import type { DesignationList, ListSection } from '../list-parser/designationList';
+import type { IssueCode, Transcript } from '@/data/core/entities';
+import type { LineRange } from '@/data/ranges/lineRange';
+import type {
+  DesignationList,
+  ListSection,
+} from '@/features/trial-designations/list-parser/designationList';
 
 /** What the user has decided about a parsed list. */
 export interface ImportChoices {

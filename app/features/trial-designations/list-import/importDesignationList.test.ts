@@ -1,9 +1,9 @@
 import { addDesignation, parseRange } from '../../../../test/helpers/fixtures';
 import { createTestData } from '../../../../test/helpers/testData';
 import { addTrialCase } from '../../../../test/helpers/trialFixtures';
-import { formatCitation } from '../../../data/core/lineRange';
-import { listDesignationsOfCode } from '../../../data/repositories/designationRepository';
-import { parseDesignationList } from '../list-parser/parseDesignationList';
+import { formatCitation } from '@/data/ranges/lineRange';
+import { listDesignationsOfCode } from '@/data/repositories/designationRepository';
+import { parseDesignationList } from '@/features/trial-designations/list-parser/parseDesignationList';
 import { buildImportPreview } from './buildImportPreview';
 import { checkRange } from './checkRange';
 import { createDefaultChoices } from './importChoices';
@@ -41,8 +41,8 @@ test('gives the row and cause of each entry that cannot be imported', async () =
 });
 
 test('suggests the full page number for an abbreviated end page', () => {
-  const outline = [13, 112, 113].map((page) => ({ page, lineMask: 0b1111 }));
-  const { suggestions } = checkRange(parseRange('112:4-13:2'), outline);
+  const numbering = [13, 112, 113].map((page) => ({ page, lineMask: 0b1111 }));
+  const { suggestions } = checkRange(parseRange('112:4-13:2'), numbering);
   expect(formatCitation(suggestions[0][0])).toBe('112:4–113:2');
 });
 

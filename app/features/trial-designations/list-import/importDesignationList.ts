@@ -1,8 +1,8 @@
-import type { IssueCode } from '../../../data/core/entities';
-import type { DataContext } from '../../../data/dataContext';
-import { listDesignationsOfCode } from '../../../data/repositories/designationRepository';
-import { createDesignations, deleteDesignations } from '../../annotations/designationActions';
-import { listTrialSets } from '../trialSets';
+import type { IssueCode } from '@/data/core/entities';
+import type { DataContext } from '@/data/dataContext';
+import { listDesignationsOfCode } from '@/data/repositories/designationRepository';
+import { createDesignations, deleteDesignations } from '@/features/annotations/designationActions';
+import { listTrialSets } from '@/features/trial-designations/trialSets';
 import { getRangeKey, type ImportPreview } from './buildImportPreview';
 
 export interface ImportResult {

@@ -1,7 +1,7 @@
-import type { IssueCode, Transcript } from '../../../data/core/entities';
-import type { SqlReader } from '../../../data/database/Database';
-import { getIssueCode } from '../../../data/repositories/issueCodeRepository';
-import { listTranscripts } from '../../../data/repositories/transcriptRepository';
+import type { IssueCode, Transcript } from '@/data/core/entities';
+import type { SqlReader } from '@/data/database/Database';
+import { getIssueCode } from '@/data/repositories/issueCodeRepository';
+import { listTranscripts } from '@/data/repositories/transcriptRepository';
 
 export interface ImportTarget {
   issueCode: IssueCode;

@@ -1,8 +1,8 @@
-import { UserFacingError } from '../../../data/core/errors';
-import type { DataContext } from '../../../data/dataContext';
-import { t } from '../../../i18n';
-import type { PickedFile } from '../../../platform/fileSystem';
-import { assertListSize } from '../list-parser/parseDesignationList';
+import { UserFacingError } from '@/data/core/errors';
+import type { DataContext } from '@/data/dataContext';
+import { t } from '@/i18n';
+import type { PickedFile } from '@/platform/fileSystem';
+import { assertListSize } from '@/features/trial-designations/list-parser/parseDesignationList';
 
 const DOCUMENT_EXTENSION = /\.(?:pdf|docx?|xlsx?|rtf|numbers|pages|zip)$/i;
 

@@ -1,6 +1,6 @@
 import { isEqual, partition } from 'es-toolkit';
-import type { Transcript } from '../../../data/core/entities';
-import type { LineRange } from '../../../data/core/lineRange';
+import type { Transcript } from '@/data/core/entities';
+import type { LineRange } from '@/data/ranges/lineRange';
 import { findDate } from './captionPatterns';
 import type {
   DesignationList,

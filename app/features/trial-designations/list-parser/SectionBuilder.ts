@@ -1,5 +1,5 @@
-import type { Transcript } from '../../../data/core/entities';
-import { collapseWhitespace } from '../../../data/core/names';
+import type { Transcript } from '@/data/core/entities';
+import { collapseWhitespace } from '@/data/core/names';
 import type { ListEntry, ListSection } from './designationList';
 import {
   createWitnessIndex,

@@ -1,4 +1,4 @@
-import { parseNumeral } from '../../../data/core/parseNumeral';
+import { parseNumeral } from '@/data/core/parseNumeral';
 
 const MONTHS = 'jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec';
 const MONTH_NAMES = MONTHS.split('|');

@@ -1,4 +1,4 @@
-import type { LineRange } from '../../../data/core/lineRange';
+import type { LineRange } from '@/data/ranges/lineRange';
 
 /** Why text could not be taken as a range without asking the user. */
 export type ParseProblem =

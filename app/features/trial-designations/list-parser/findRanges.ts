@@ -1,4 +1,4 @@
-import type { LineRange } from '../../../data/core/lineRange';
+import type { LineRange } from '@/data/ranges/lineRange';
 
 export interface RangeMatch {
   range: LineRange;

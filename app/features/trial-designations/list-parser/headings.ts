@@ -1,6 +1,6 @@
 import { deburr } from 'es-toolkit';
-import type { Transcript } from '../../../data/core/entities';
-import { getCitedName } from '../../citations/getCitedName';
+import type { Transcript } from '@/data/core/entities';
+import { getCitedName } from '@/features/citations/getCitedName';
 import { findDate, findVolume, maskCaptionNumbers } from './captionPatterns';
 
 /** What a heading says about the transcript that the following ranges cite. */

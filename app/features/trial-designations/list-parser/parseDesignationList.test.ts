@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { formatCitation } from '../../../data/core/lineRange';
+import { formatCitation } from '@/data/ranges/lineRange';
 import { MAX_ENTRY_COUNT, parseDesignationList } from './parseDesignationList';
 
 const TRANSCRIPTS = [

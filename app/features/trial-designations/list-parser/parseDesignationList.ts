@@ -1,7 +1,7 @@
-import type { Transcript } from '../../../data/core/entities';
-import { UserFacingError } from '../../../data/core/errors';
-import { createYieldPoint, type ProgressOptions } from '../../../data/core/progress';
-import { t } from '../../../i18n';
+import type { Transcript } from '@/data/core/entities';
+import { UserFacingError } from '@/data/core/errors';
+import { createYieldPoint, type ProgressOptions } from '@/data/core/progress';
+import { t } from '@/i18n';
 import type { DesignationList } from './designationList';
 import { ListReader } from './ListReader';
 import { splitRows } from './splitRows';

@@ -1,4 +1,4 @@
-import type { LineRange } from '../../../data/core/lineRange';
+import type { LineRange } from '@/data/ranges/lineRange';
 import { findDate, maskCaptionNumbers } from './captionPatterns';
 import type { ParsedEntry, ParseProblem } from './designationList';
 import { findRanges, type RangeMatch } from './findRanges';

@@ -1,21 +1,21 @@
 import { sumBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import type { GestureResponderEvent } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { Button } from '../../../components/Button';
-import { useCaseDialogs } from '../../../components/cases/useCaseDialogs';
-import { Header } from '../../../components/Header';
-import { Icon } from '../../../components/Icon';
-import { IconButton } from '../../../components/IconButton';
-import { getAnchor } from '../../../components/overlays/Sheet';
-import { useDialogs } from '../../../components/overlays/useDialogs';
-import { Touchable } from '../../../components/Touchable';
-import { useTextSizeClass } from '../../../components/useTextSizeClass';
-import { createStyles } from '../../../design/theme';
-import { RADIUS, SPACING, TOUCH_TARGET } from '../../../design/tokens';
-import type { CaseOverview } from '../../../features/cases/loadCaseOverview';
-import { t } from '../../../i18n';
-import { useAppNavigation, type RouteParams } from '../../../navigation/routes';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { useCaseDialogs } from '@/components/cases/useCaseDialogs';
+import { Header } from '@/components/ui/Header';
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { getAnchor } from '@/components/overlays/Sheet';
+import { useDialogs } from '@/components/overlays/useDialogs';
+import { Touchable } from '@/components/ui/Touchable';
+import { useTextSizeClass } from '@/components/ui/useTextSizeClass';
+import { createStyles } from '@/design/theme';
+import { RADIUS, SPACING, TOUCH_TARGET } from '@/design/tokens';
+import type { CaseOverview } from '@/features/cases/loadCaseOverview';
+import { t } from '@/i18n';
+import { useAppNavigation, type RouteParams } from '@/navigation/routes';
 
 type ImportKind = RouteParams['Import']['kind'];
 

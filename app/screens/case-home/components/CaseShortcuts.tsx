@@ -1,17 +1,17 @@
 import { chunk } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { Chip } from '../../../components/Chip';
-import { ColorDot } from '../../../components/ColorDot';
-import { Icon } from '../../../components/Icon';
-import { Touchable } from '../../../components/Touchable';
-import { createStyles } from '../../../design/theme';
-import { RADIUS, SPACING } from '../../../design/tokens';
-import type { CaseOverview } from '../../../features/cases/loadCaseOverview';
-import { useAppNavigation } from '../../../navigation/routes';
-import { listSections, type Section, type SectionName } from '../sections';
-import { formatIssueLabel, listTopIssues } from '../topIssues';
+import { AppText } from '@/components/ui/AppText';
+import { Chip } from '@/components/ui/Chip';
+import { ColorDot } from '@/components/ui/ColorDot';
+import { Icon } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
+import { createStyles } from '@/design/theme';
+import { RADIUS, SPACING } from '@/design/tokens';
+import type { CaseOverview } from '@/features/cases/loadCaseOverview';
+import { useAppNavigation } from '@/navigation/routes';
+import { listSections, type Section, type SectionName } from '@/screens/case-home/sections';
+import { formatIssueLabel, listTopIssues } from '@/screens/case-home/topIssues';
 
 interface CaseShortcutsProps {
   overview: CaseOverview;

@@ -1,18 +1,18 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { ColorDot } from '../../../components/ColorDot';
-import { Icon } from '../../../components/Icon';
-import { CountLabel } from '../../../components/SectionHeader';
-import { Touchable } from '../../../components/Touchable';
-import type { IssueCodeWithUsage } from '../../../data/repositories/issueCodeRepository';
-import { createStyles } from '../../../design/theme';
-import { RADIUS, SPACING, TOUCH_TARGET } from '../../../design/tokens';
-import type { CaseOverview } from '../../../features/cases/loadCaseOverview';
-import { t } from '../../../i18n';
-import { useAppNavigation } from '../../../navigation/routes';
-import { formatIssueLabel, listTopIssues } from '../topIssues';
-import { listSections, type SectionName } from '../sections';
+import { AppText } from '@/components/ui/AppText';
+import { ColorDot } from '@/components/ui/ColorDot';
+import { Icon } from '@/components/ui/Icon';
+import { CountLabel } from '@/components/ui/SectionHeader';
+import { Touchable } from '@/components/ui/Touchable';
+import type { IssueCodeWithUsage } from '@/data/repositories/issueCodeRepository';
+import { createStyles } from '@/design/theme';
+import { RADIUS, SPACING, TOUCH_TARGET } from '@/design/tokens';
+import type { CaseOverview } from '@/features/cases/loadCaseOverview';
+import { t } from '@/i18n';
+import { useAppNavigation } from '@/navigation/routes';
+import { formatIssueLabel, listTopIssues } from '@/screens/case-home/topIssues';
+import { listSections, type SectionName } from '@/screens/case-home/sections';
 
 interface CaseSidebarProps {
   overview: CaseOverview;

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
-import { Icon } from '../../../components/Icon';
-import { ListRow } from '../../../components/ListRow';
-import { formatLinePosition } from '../../../data/core/lineRange';
-import { createStyles } from '../../../design/theme';
-import { RADIUS, SPACING } from '../../../design/tokens';
-import type { ReadingProgress } from '../../../features/cases/loadCaseOverview';
-import { t } from '../../../i18n';
-import { useAppNavigation } from '../../../navigation/routes';
+import { Icon } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
+import { formatLinePosition } from '@/data/ranges/lineRange';
+import { createStyles } from '@/design/theme';
+import { RADIUS, SPACING } from '@/design/tokens';
+import type { ReadingProgress } from '@/features/cases/loadCaseOverview';
+import { t } from '@/i18n';
+import { useAppNavigation } from '@/navigation/routes';
 
 export function ContinueReadingCard({ transcript, position, excerpt }: ReadingProgress): ReactNode {
   const styles = useStyles();

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { Icon, type IconName } from '../../../components/Icon';
-import { ListRow, type ListRowProps } from '../../../components/ListRow';
-import { CountLabel } from '../../../components/SectionHeader';
-import { createStyles } from '../../../design/theme';
-import { SPACING } from '../../../design/tokens';
-import type { GroupNode } from '../../../features/folders/caseTree';
-import { t } from '../../../i18n';
+import { AppText } from '@/components/ui/AppText';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
+import { CountLabel } from '@/components/ui/SectionHeader';
+import { createStyles } from '@/design/theme';
+import { SPACING } from '@/design/tokens';
+import type { GroupNode } from '@/features/folders/caseTree';
+import { t } from '@/i18n';
 
 const ICONS: Record<GroupNode['kind'], IconName> = {
   byDeponent: 'albums',

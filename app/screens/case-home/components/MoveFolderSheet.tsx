@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ChoiceRow } from '../../../components/ChoiceRow';
-import { Sheet } from '../../../components/overlays/Sheet';
-import type { Folder } from '../../../data/core/entities';
-import { SPACING } from '../../../design/tokens';
-import { flattenFolders } from '../../../features/folders/flattenFolders';
-import { t } from '../../../i18n';
-import { getIndent } from '../getIndent';
+import { ChoiceRow } from '@/components/ui/ChoiceRow';
+import { Sheet } from '@/components/overlays/Sheet';
+import type { Folder } from '@/data/core/entities';
+import { SPACING } from '@/design/tokens';
+import { flattenFolders } from '@/features/folders/flattenFolders';
+import { t } from '@/i18n';
+import { getIndent } from '@/screens/case-home/getIndent';
 
 interface MoveFolderSheetProps {
   folder: Folder;

@@ -2,21 +2,21 @@ import { format } from 'date-fns/format';
 import { sumBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { Icon } from '../../../components/Icon';
-import { ListRow, type ListRowProps } from '../../../components/ListRow';
-import { preventLineBreaks } from '../../../components/preventLineBreaks';
-import { useTextSizeClass } from '../../../components/useTextSizeClass';
-import type { Transcript } from '../../../data/core/entities';
-import { SPACING } from '../../../design/tokens';
-import type { IssueShare } from '../../../features/cases/loadCaseOverview';
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
+import { preventLineBreaks } from '@/components/ui/preventLineBreaks';
+import { useTextSizeClass } from '@/components/ui/useTextSizeClass';
+import type { Transcript } from '@/data/core/entities';
+import { SPACING } from '@/design/tokens';
+import type { IssueShare } from '@/features/cases/loadCaseOverview';
 import {
   formatCalendarDate,
   formatDuplicateNumber,
   formatTranscriptTitle,
-} from '../../../features/transcripts/transcriptLabels';
-import { t } from '../../../i18n';
-import { useAppNavigation } from '../../../navigation/routes';
+} from '@/features/transcripts/transcriptLabels';
+import { t } from '@/i18n';
+import { useAppNavigation } from '@/navigation/routes';
 
 const MAX_SEGMENT_COUNT = 12;
 

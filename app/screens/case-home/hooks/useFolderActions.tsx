@@ -1,18 +1,18 @@
 import type { GestureResponderEvent } from 'react-native';
-import { getAnchor } from '../../../components/overlays/Sheet';
-import { useDialogs } from '../../../components/overlays/useDialogs';
-import type { Folder } from '../../../data/core/entities';
+import { getAnchor } from '@/components/overlays/Sheet';
+import { useDialogs } from '@/components/overlays/useDialogs';
+import type { Folder } from '@/data/core/entities';
 import {
   deleteFolder,
   moveFolder,
   renameFolder,
   swapFolders,
-} from '../../../features/folders/folderActions';
-import { useData } from '../../../hooks/appContext';
-import { useOverlay } from '../../../hooks/useOverlay';
-import { useToast } from '../../../hooks/useToast';
-import { t } from '../../../i18n';
-import { MoveFolderSheet } from '../components/MoveFolderSheet';
+} from '@/features/folders/folderActions';
+import { useData } from '@/hooks/appContext';
+import { useOverlay } from '@/hooks/useOverlay';
+import { useToast } from '@/hooks/useToast';
+import { t } from '@/i18n';
+import { MoveFolderSheet } from '@/screens/case-home/components/MoveFolderSheet';
 import { useNewFolderPrompt } from './useNewFolderPrompt';
 
 /** Returns the function that shows a folder's action list. */

@@ -1,8 +1,8 @@
-import { useDialogs } from '../../../components/overlays/useDialogs';
-import type { Folder } from '../../../data/core/entities';
-import { createFolder } from '../../../features/folders/folderActions';
-import { useData } from '../../../hooks/appContext';
-import { t } from '../../../i18n';
+import { useDialogs } from '@/components/overlays/useDialogs';
+import type { Folder } from '@/data/core/entities';
+import { createFolder } from '@/features/folders/folderActions';
+import { useData } from '@/hooks/appContext';
+import { t } from '@/i18n';
 
 export function useNewFolderPrompt(): (
   caseId: string,

@@ -1,23 +1,20 @@
 import type { GestureResponderEvent } from 'react-native';
-import { getAnchor } from '../../../components/overlays/Sheet';
-import { useDialogs } from '../../../components/overlays/useDialogs';
-import { useEditTranscriptDetails } from '../../../components/transcript-details/useEditTranscriptDetails';
-import { useReplaceTranscript } from '../../../components/transcript-replace/useReplaceTranscript';
-import type { Transcript } from '../../../data/core/entities';
-import type { CaseOverview } from '../../../features/cases/loadCaseOverview';
-import type { TranscriptNode } from '../../../features/folders/caseTree';
-import { setTranscriptFolders } from '../../../features/folders/folderActions';
-import { deleteTranscript } from '../../../features/transcripts/deleteTranscript';
-import {
-  formatCalendarDate,
-  formatTranscriptTitle,
-} from '../../../features/transcripts/transcriptLabels';
-import { useData, useServices } from '../../../hooks/appContext';
-import { useOverlay } from '../../../hooks/useOverlay';
-import { useToast } from '../../../hooks/useToast';
-import { t } from '../../../i18n';
-import { useAppNavigation } from '../../../navigation/routes';
-import { FolderMembershipSheet } from '../components/FolderMembershipSheet';
+import { getAnchor } from '@/components/overlays/Sheet';
+import { useDialogs } from '@/components/overlays/useDialogs';
+import { useEditTranscriptDetails } from '@/components/transcript-details/useEditTranscriptDetails';
+import { useReplaceTranscript } from '@/components/transcript-replace/useReplaceTranscript';
+import type { Transcript } from '@/data/core/entities';
+import type { CaseOverview } from '@/features/cases/loadCaseOverview';
+import type { TranscriptNode } from '@/features/folders/caseTree';
+import { setTranscriptFolders } from '@/features/folders/folderActions';
+import { deleteTranscript } from '@/features/transcripts/deleteTranscript';
+import { formatCalendarDate, formatTranscriptTitle } from '@/features/transcripts/transcriptLabels';
+import { useData, useServices } from '@/hooks/appContext';
+import { useOverlay } from '@/hooks/useOverlay';
+import { useToast } from '@/hooks/useToast';
+import { t } from '@/i18n';
+import { useAppNavigation } from '@/navigation/routes';
+import { FolderMembershipSheet } from '@/screens/case-home/components/FolderMembershipSheet';
 
 /** Returns the function that shows a transcript's action list. */
 export function useTranscriptActions({

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import type { GestureResponderEvent } from 'react-native';
-import { useCaseDialogs } from '../../../components/cases/useCaseDialogs';
-import { IconTile } from '../../../components/IconTile';
-import { ListRow } from '../../../components/ListRow';
-import { getAnchor } from '../../../components/overlays/Sheet';
-import { useDialogs } from '../../../components/overlays/useDialogs';
-import type { CaseSummary } from '../../../data/repositories/caseRepository';
-import { formatCaseSummary } from '../../../features/cases/formatCaseSummary';
-import { t } from '../../../i18n';
-import { useAppNavigation } from '../../../navigation/routes';
+import { useCaseDialogs } from '@/components/cases/useCaseDialogs';
+import { IconTile } from '@/components/ui/IconTile';
+import { ListRow } from '@/components/ui/ListRow';
+import { getAnchor } from '@/components/overlays/Sheet';
+import { useDialogs } from '@/components/overlays/useDialogs';
+import type { CaseSummary } from '@/data/repositories/caseRepository';
+import { formatCaseSummary } from '@/features/cases/formatCaseSummary';
+import { t } from '@/i18n';
+import { useAppNavigation } from '@/navigation/routes';
 
 export function CaseRow({ caseSummary }: { caseSummary: CaseSummary }): ReactNode {
   const navigation = useAppNavigation();

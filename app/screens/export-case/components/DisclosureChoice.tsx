@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { CheckMark } from '../../../components/ChoiceRow';
-import { FormSection } from '../../../components/FormSection';
-import { Touchable } from '../../../components/Touchable';
-import { createStyles } from '../../../design/theme';
-import { RADIUS, SPACING } from '../../../design/tokens';
-import type { Disclosure } from '../../../features/case-package/selectContents';
-import { t } from '../../../i18n';
+import { AppText } from '@/components/ui/AppText';
+import { CheckMark } from '@/components/ui/ChoiceRow';
+import { FormSection } from '@/components/ui/FormSection';
+import { Touchable } from '@/components/ui/Touchable';
+import { createStyles } from '@/design/theme';
+import { RADIUS, SPACING } from '@/design/tokens';
+import type { Disclosure } from '@/features/case-package/selectContents';
+import { t } from '@/i18n';
 
 const DISCLOSURES: Disclosure[] = ['withoutNotes', 'everything'];
 

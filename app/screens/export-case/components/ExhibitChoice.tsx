@@ -1,17 +1,17 @@
 import { FlashList } from '@shopify/flash-list';
 import { sumBy } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
-import { ChoiceRow } from '../../../components/ChoiceRow';
-import { FieldButton } from '../../../components/FieldButton';
-import { FooterBar, FooterButton } from '../../../components/FooterBar';
-import { FormSection } from '../../../components/FormSection';
-import { Sheet } from '../../../components/overlays/Sheet';
-import type { Transcript } from '../../../data/core/entities';
-import type { CaseContents } from '../../../features/case-package/caseContents';
-import { formatFileSize } from '../../../data/files/formatFileSize';
-import { formatDeponentAndVolume } from '../../../features/transcripts/transcriptLabels';
-import { useOverlay } from '../../../hooks/useOverlay';
-import { t } from '../../../i18n';
+import { ChoiceRow } from '@/components/ui/ChoiceRow';
+import { FieldButton } from '@/components/ui/FieldButton';
+import { FooterBar, FooterButton } from '@/components/ui/FooterBar';
+import { FormSection } from '@/components/ui/FormSection';
+import { Sheet } from '@/components/overlays/Sheet';
+import type { Transcript } from '@/data/core/entities';
+import type { CaseContents } from '@/features/case-package/caseContents';
+import { formatFileSize } from '@/data/files/formatFileSize';
+import { formatDeponentAndVolume } from '@/features/transcripts/transcriptLabels';
+import { useOverlay } from '@/hooks/useOverlay';
+import { t } from '@/i18n';
 
 interface ExhibitChoiceProps {
   exhibits: CaseContents['exhibits'];

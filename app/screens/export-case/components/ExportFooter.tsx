@@ -1,22 +1,16 @@
 import { useState, type ReactNode } from 'react';
-import { usePackageTask } from '../../../components/case-package/usePackageTask';
-import { FooterBar, FooterButton } from '../../../components/FooterBar';
-import type { CaseContents } from '../../../features/case-package/caseContents';
-import {
-  estimatePackage,
-  type PackageEstimate,
-} from '../../../features/case-package/estimatePackage';
-import {
-  exportCasePackage,
-  PACKAGE_MIME_TYPE,
-} from '../../../features/case-package/exportCasePackage';
-import { formatFileSize } from '../../../data/files/formatFileSize';
-import { PACKAGE_LIMITS } from '../../../features/case-package/packageLimits';
-import type { Disclosure } from '../../../features/case-package/selectContents';
-import { useData, useServices } from '../../../hooks/appContext';
-import { useSubmit } from '../../../hooks/useSubmit';
-import { t } from '../../../i18n';
-import type { PickedFile } from '../../../platform/fileSystem';
+import { usePackageTask } from '@/components/case-package/usePackageTask';
+import { FooterBar, FooterButton } from '@/components/ui/FooterBar';
+import type { CaseContents } from '@/features/case-package/caseContents';
+import { estimatePackage, type PackageEstimate } from '@/features/case-package/estimatePackage';
+import { exportCasePackage, PACKAGE_MIME_TYPE } from '@/features/case-package/exportCasePackage';
+import { formatFileSize } from '@/data/files/formatFileSize';
+import { PACKAGE_LIMITS } from '@/features/case-package/packageLimits';
+import type { Disclosure } from '@/features/case-package/selectContents';
+import { useData, useServices } from '@/hooks/appContext';
+import { useSubmit } from '@/hooks/useSubmit';
+import { t } from '@/i18n';
+import type { PickedFile } from '@/platform/fileSystem';
 
 interface ExportFooterProps {
   contents: CaseContents;

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { ButtonGroup } from '../../../components/ButtonGroup';
-import { FormSection } from '../../../components/FormSection';
-import { TranscriptPicker } from '../../../components/TranscriptPicker';
-import type { Transcript } from '../../../data/core/entities';
-import { t } from '../../../i18n';
+import { ButtonGroup } from '@/components/ui/ButtonGroup';
+import { FormSection } from '@/components/ui/FormSection';
+import { TranscriptPicker } from '@/components/scope/TranscriptPicker';
+import type { Transcript } from '@/data/core/entities';
+import { t } from '@/i18n';
 
 const SCOPE_KINDS = ['case', 'transcript'] as const;
 

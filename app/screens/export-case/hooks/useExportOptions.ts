@@ -1,10 +1,7 @@
 import { useMemo, useState } from 'react';
-import type { CaseContents } from '../../../features/case-package/caseContents';
-import { selectContents, type Disclosure } from '../../../features/case-package/selectContents';
-import {
-  summarizeContents,
-  type ContentsSummary,
-} from '../../../features/case-package/summarizeContents';
+import type { CaseContents } from '@/features/case-package/caseContents';
+import { selectContents, type Disclosure } from '@/features/case-package/selectContents';
+import { summarizeContents, type ContentsSummary } from '@/features/case-package/summarizeContents';
 
 interface ExportOptions {
   /** Null for the whole case. */

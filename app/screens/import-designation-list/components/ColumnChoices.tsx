@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Chip } from '../../../components/Chip';
-import { FormSection } from '../../../components/FormSection';
-import { createStyles } from '../../../design/theme';
-import { SPACING } from '../../../design/tokens';
-import type { DesignationList } from '../../../features/trial-designations/list-parser/designationList';
-import { t } from '../../../i18n';
+import { Chip } from '@/components/ui/Chip';
+import { FormSection } from '@/components/ui/FormSection';
+import { createStyles } from '@/design/theme';
+import { SPACING } from '@/design/tokens';
+import type { DesignationList } from '@/features/trial-designations/list-parser/designationList';
+import { t } from '@/i18n';
 
 interface ColumnChoicesProps {
   columns: DesignationList['columns'];

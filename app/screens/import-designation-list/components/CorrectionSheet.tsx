@@ -1,25 +1,25 @@
 import { useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { FooterBar, FooterButton } from '../../../components/FooterBar';
-import { Icon } from '../../../components/Icon';
-import { ListRow } from '../../../components/ListRow';
-import { Notice } from '../../../components/Notice';
-import { Sheet } from '../../../components/overlays/Sheet';
-import { useGuardedDismiss } from '../../../components/overlays/useGuardedDismiss';
-import { TextField } from '../../../components/TextField';
-import { RangeExcerpt } from '../../../components/trial/RangeExcerpt';
-import { formatCitation, type LineRange } from '../../../data/core/lineRange';
-import { getOutline } from '../../../data/repositories/transcriptTextRepository';
-import { SPACING } from '../../../design/tokens';
+import { FooterBar, FooterButton } from '@/components/ui/FooterBar';
+import { Icon } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
+import { Sheet } from '@/components/overlays/Sheet';
+import { useGuardedDismiss } from '@/components/overlays/useGuardedDismiss';
+import { TextField } from '@/components/ui/TextField';
+import { RangeExcerpt } from '@/components/trial/RangeExcerpt';
+import { formatCitation, type LineRange } from '@/data/ranges/lineRange';
+import { getNumbering } from '@/data/repositories/transcriptTextRepository';
+import { SPACING } from '@/design/tokens';
 import type {
   PreviewRow,
   ProblemRow,
-} from '../../../features/trial-designations/list-import/buildImportPreview';
-import type { ImportChoices } from '../../../features/trial-designations/list-import/importChoices';
-import { parseTypedRanges } from '../../../features/trial-designations/list-import/parseTypedRanges';
-import { useData } from '../../../hooks/appContext';
-import { useSubmit } from '../../../hooks/useSubmit';
-import { t } from '../../../i18n';
+} from '@/features/trial-designations/list-import/buildImportPreview';
+import type { ImportChoices } from '@/features/trial-designations/list-import/importChoices';
+import { parseTypedRanges } from '@/features/trial-designations/list-import/parseTypedRanges';
+import { useData } from '@/hooks/appContext';
+import { useSubmit } from '@/hooks/useSubmit';
+import { t } from '@/i18n';
 
 type Corrections = ImportChoices['rangesByEntry'];
 
@@ -95,7 +95,7 @@ export function CorrectionSheet({ row, allRows, onClose }: CorrectionSheetProps)
   const [text, setText] = useState(initialText);
   const dismiss = useGuardedDismiss(text !== initialText, onClose);
   const { submit, errorMessage, clearError } = useSubmit(async () =>
-    onClose({ [entry.id]: parseTypedRanges(text, await getOutline(database, transcriptId)) }),
+    onClose({ [entry.id]: parseTypedRanges(text, await getNumbering(database, transcriptId)) }),
   );
 
   return (

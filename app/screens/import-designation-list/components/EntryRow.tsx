@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { Icon, type IconName } from '../../../components/Icon';
-import { Touchable } from '../../../components/Touchable';
-import { RangeExcerpt } from '../../../components/trial/RangeExcerpt';
-import { useTextSizeClass } from '../../../components/useTextSizeClass';
-import { formatCitation } from '../../../data/core/lineRange';
-import { createStyles } from '../../../design/theme';
-import { SPACING, TOUCH_TARGET, type ColorName } from '../../../design/tokens';
-import type { PreviewRow } from '../../../features/trial-designations/list-import/buildImportPreview';
-import { t } from '../../../i18n';
+import { AppText } from '@/components/ui/AppText';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
+import { RangeExcerpt } from '@/components/trial/RangeExcerpt';
+import { useTextSizeClass } from '@/components/ui/useTextSizeClass';
+import { formatCitation } from '@/data/ranges/lineRange';
+import { createStyles } from '@/design/theme';
+import { SPACING, TOUCH_TARGET, type ColorName } from '@/design/tokens';
+import type { PreviewRow } from '@/features/trial-designations/list-import/buildImportPreview';
+import { t } from '@/i18n';
 
 const STATUS_ICONS: Record<PreviewRow['status'], { name: IconName; color: ColorName }> = {
   new: { name: 'checkmark-circle', color: 'success' },

@@ -1,22 +1,22 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { FooterBar, FooterButton } from '../../../components/FooterBar';
-import { FormScrollView } from '../../../components/FormScrollView';
-import { FormSection } from '../../../components/FormSection';
-import { useDialogs } from '../../../components/overlays/useDialogs';
-import { TextField } from '../../../components/TextField';
-import type { Transcript } from '../../../data/core/entities';
-import { UserFacingError } from '../../../data/core/errors';
-import { createStyles } from '../../../design/theme';
-import { FONTS, SPACING } from '../../../design/tokens';
-import { useSizeClass } from '../../../design/useSizeClass';
-import { readListFile } from '../../../features/trial-designations/list-import/readListFile';
-import type { DesignationList } from '../../../features/trial-designations/list-parser/designationList';
-import { parseDesignationList } from '../../../features/trial-designations/list-parser/parseDesignationList';
-import { useData, useServices } from '../../../hooks/appContext';
-import { useSubmit } from '../../../hooks/useSubmit';
-import { t } from '../../../i18n';
+import { AppText } from '@/components/ui/AppText';
+import { FooterBar, FooterButton } from '@/components/ui/FooterBar';
+import { FormScrollView } from '@/components/ui/FormScrollView';
+import { FormSection } from '@/components/ui/FormSection';
+import { useDialogs } from '@/components/overlays/useDialogs';
+import { TextField } from '@/components/ui/TextField';
+import type { Transcript } from '@/data/core/entities';
+import { UserFacingError } from '@/data/core/errors';
+import { createStyles } from '@/design/theme';
+import { FONTS, SPACING } from '@/design/tokens';
+import { useSizeClass } from '@/design/useSizeClass';
+import { readListFile } from '@/features/trial-designations/list-import/readListFile';
+import type { DesignationList } from '@/features/trial-designations/list-parser/designationList';
+import { parseDesignationList } from '@/features/trial-designations/list-parser/parseDesignationList';
+import { useData, useServices } from '@/hooks/appContext';
+import { useSubmit } from '@/hooks/useSubmit';
+import { t } from '@/i18n';
 
 const EXAMPLE_RANGES = [
   '12:4-13:2',

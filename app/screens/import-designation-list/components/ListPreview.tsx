@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
-import { FooterBar, FooterButton } from '../../../components/FooterBar';
-import { useDialogs } from '../../../components/overlays/useDialogs';
-import { QueryView } from '../../../components/QueryView';
-import type { ImportPreview } from '../../../features/trial-designations/list-import/buildImportPreview';
-import { importDesignationList } from '../../../features/trial-designations/list-import/importDesignationList';
-import type { ImportTarget } from '../../../features/trial-designations/list-import/loadImportTarget';
-import type { DesignationList } from '../../../features/trial-designations/list-parser/designationList';
-import { useData } from '../../../hooks/appContext';
-import { useAction } from '../../../hooks/useAction';
-import { useToast } from '../../../hooks/useToast';
-import { t } from '../../../i18n';
-import { useImportPreview } from '../hooks/useImportPreview';
+import { FooterBar, FooterButton } from '@/components/ui/FooterBar';
+import { useDialogs } from '@/components/overlays/useDialogs';
+import { QueryView } from '@/components/ui/QueryView';
+import type { ImportPreview } from '@/features/trial-designations/list-import/buildImportPreview';
+import { importDesignationList } from '@/features/trial-designations/list-import/importDesignationList';
+import type { ImportTarget } from '@/features/trial-designations/list-import/loadImportTarget';
+import type { DesignationList } from '@/features/trial-designations/list-parser/designationList';
+import { useData } from '@/hooks/appContext';
+import { useAction } from '@/hooks/useAction';
+import { useToast } from '@/hooks/useToast';
+import { t } from '@/i18n';
+import { useImportPreview } from '@/screens/import-designation-list/hooks/useImportPreview';
 import { PreviewList } from './PreviewList';
 
 function formatStatus({ rowCountByStatus, unsettledCount }: ImportPreview): string {

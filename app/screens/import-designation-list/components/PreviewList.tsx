@@ -1,26 +1,26 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { ListMessage } from '../../../components/ListMessage';
-import { ListRow } from '../../../components/ListRow';
-import { Notice } from '../../../components/Notice';
-import { FilterBar } from '../../../components/trial/FilterBar';
-import type { Transcript } from '../../../data/core/entities';
-import { SPACING } from '../../../design/tokens';
+import { ListMessage } from '@/components/ui/ListMessage';
+import { ListRow } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
+import { FilterBar } from '@/components/trial/FilterBar';
+import type { Transcript } from '@/data/core/entities';
+import { SPACING } from '@/design/tokens';
 import type {
   ImportPreview,
   PreviewRow,
   PreviewSection,
-} from '../../../features/trial-designations/list-import/buildImportPreview';
-import type { ImportChoices } from '../../../features/trial-designations/list-import/importChoices';
+} from '@/features/trial-designations/list-import/buildImportPreview';
+import type { ImportChoices } from '@/features/trial-designations/list-import/importChoices';
 import type {
   DesignationList,
   TitleRow,
-} from '../../../features/trial-designations/list-parser/designationList';
-import { useAction } from '../../../hooks/useAction';
-import { useOverlay } from '../../../hooks/useOverlay';
-import { t } from '../../../i18n';
-import type { ImportPreviewState } from '../hooks/useImportPreview';
+} from '@/features/trial-designations/list-parser/designationList';
+import { useAction } from '@/hooks/useAction';
+import { useOverlay } from '@/hooks/useOverlay';
+import { t } from '@/i18n';
+import type { ImportPreviewState } from '@/screens/import-designation-list/hooks/useImportPreview';
 import { ColumnChoices } from './ColumnChoices';
 import { CorrectionSheet } from './CorrectionSheet';
 import { EntryRow } from './EntryRow';

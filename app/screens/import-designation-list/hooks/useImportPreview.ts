@@ -1,17 +1,17 @@
 import { xor } from 'es-toolkit';
 import { useState } from 'react';
-import type { LineRange } from '../../../data/core/lineRange';
+import type { LineRange } from '@/data/ranges/lineRange';
 import {
   buildImportPreview,
   type ImportPreview,
-} from '../../../features/trial-designations/list-import/buildImportPreview';
+} from '@/features/trial-designations/list-import/buildImportPreview';
 import {
   createDefaultChoices,
   type ImportChoices,
-} from '../../../features/trial-designations/list-import/importChoices';
-import type { ImportTarget } from '../../../features/trial-designations/list-import/loadImportTarget';
-import type { DesignationList } from '../../../features/trial-designations/list-parser/designationList';
-import { useQuery, type Query } from '../../../hooks/useQuery';
+} from '@/features/trial-designations/list-import/importChoices';
+import type { ImportTarget } from '@/features/trial-designations/list-import/loadImportTarget';
+import type { DesignationList } from '@/features/trial-designations/list-parser/designationList';
+import { useQuery, type Query } from '@/hooks/useQuery';
 
 export interface ImportPreviewState {
   /** Keeps the previous preview while the next is built, so that the list keeps its position. */

@@ -1,16 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
-import { Icon } from '../../../components/Icon';
-import { ListRow } from '../../../components/ListRow';
-import { SectionHeader } from '../../../components/SectionHeader';
-import { formatFileSize } from '../../../data/files/formatFileSize';
-import type { Manifest } from '../../../features/case-package/manifestSchema';
-import type { CasePackage } from '../../../features/case-package/openCasePackage';
-import {
-  formatCalendarDate,
-  formatTranscriptTitle,
-} from '../../../features/transcripts/transcriptLabels';
-import { t } from '../../../i18n';
+import { Icon } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { formatFileSize } from '@/data/files/formatFileSize';
+import type { Manifest } from '@/features/case-package/manifestSchema';
+import type { CasePackage } from '@/features/case-package/openCasePackage';
+import { formatCalendarDate, formatTranscriptTitle } from '@/features/transcripts/transcriptLabels';
+import { t } from '@/i18n';
 
 type ListItem =
   | { type: 'header'; title: string; count: number }

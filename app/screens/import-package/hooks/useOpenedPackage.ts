@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
-import { getUserMessage } from '../../../data/core/errors';
-import type { DataContext } from '../../../data/dataContext';
-import { findUnusedCaseName } from '../../../features/case-package/findUnusedCaseName';
-import { openCasePackage, type CasePackage } from '../../../features/case-package/openCasePackage';
-import { useData } from '../../../hooks/appContext';
+import { getUserMessage } from '@/data/core/errors';
+import type { DataContext } from '@/data/dataContext';
+import { findUnusedCaseName } from '@/features/case-package/findUnusedCaseName';
+import { openCasePackage, type CasePackage } from '@/features/case-package/openCasePackage';
+import { useData } from '@/hooks/appContext';
 
 type OpenResult =
   | { status: 'opened'; casePackage: CasePackage; suggestedName: string }

@@ -1,17 +1,17 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { Dialog } from '../../../components/overlays/Dialog';
-import { SwitchRow } from '../../../components/SwitchRow';
-import type { TranscriptDetails } from '../../../data/core/entities';
-import { createStyles } from '../../../design/theme';
-import { RADIUS, SPACING } from '../../../design/tokens';
+import { AppText } from '@/components/ui/AppText';
+import { Dialog } from '@/components/overlays/Dialog';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import type { TranscriptDetails } from '@/data/core/entities';
+import { createStyles } from '@/design/theme';
+import { RADIUS, SPACING } from '@/design/tokens';
 import type {
   DuplicateAnswer,
   DuplicateQuestion,
-} from '../../../features/file-import/importReadyTranscripts';
-import { formatTranscriptDetails } from '../../../features/transcripts/transcriptLabels';
-import { t } from '../../../i18n';
+} from '@/features/file-import/importReadyTranscripts';
+import { formatTranscriptDetails } from '@/features/transcripts/transcriptLabels';
+import { t } from '@/i18n';
 
 interface DuplicateDialogProps {
   question: DuplicateQuestion;

@@ -1,19 +1,19 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { ExhibitOwnerSheet } from '../../../components/exhibits/ExhibitOwnerSheet';
-import { useExhibitLabelPrompt } from '../../../components/exhibits/useExhibitLabelPrompt';
-import { FieldButton } from '../../../components/FieldButton';
-import { FormSection } from '../../../components/FormSection';
-import { SectionHeader } from '../../../components/SectionHeader';
-import type { Transcript } from '../../../data/core/entities';
-import { MAX_FORM_WIDTH, SPACING } from '../../../design/tokens';
-import { formatExhibitOwner } from '../../../features/exhibits/caseExhibits';
-import type { ImportItem } from '../../../features/file-import/importItem';
-import type { ImportQueue } from '../../../features/file-import/ImportQueue';
-import { useAction } from '../../../hooks/useAction';
-import { useOverlay } from '../../../hooks/useOverlay';
-import { t } from '../../../i18n';
+import { ExhibitOwnerSheet } from '@/components/exhibits/ExhibitOwnerSheet';
+import { useExhibitLabelPrompt } from '@/components/exhibits/useExhibitLabelPrompt';
+import { FieldButton } from '@/components/ui/FieldButton';
+import { FormSection } from '@/components/ui/FormSection';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import type { Transcript } from '@/data/core/entities';
+import { MAX_FORM_WIDTH, SPACING } from '@/design/tokens';
+import { formatExhibitOwner } from '@/features/exhibits/caseExhibits';
+import type { ImportItem } from '@/features/file-import/importItem';
+import type { ImportQueue } from '@/features/file-import/ImportQueue';
+import { useAction } from '@/hooks/useAction';
+import { useOverlay } from '@/hooks/useOverlay';
+import { t } from '@/i18n';
 import { ImportItemList } from './ImportItemList';
 
 interface ExhibitItemsProps {

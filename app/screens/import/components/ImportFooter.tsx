@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { FooterBar, FooterButton } from '../../../components/FooterBar';
-import { ProgressBar } from '../../../components/ProgressBar';
+import { FooterBar, FooterButton } from '@/components/ui/FooterBar';
+import { ProgressBar } from '@/components/ui/ProgressBar';
 import {
   isReady,
   isRetryable,
   needsAttention,
   type ImportItem,
-} from '../../../features/file-import/importItem';
-import type { ImportQueue } from '../../../features/file-import/ImportQueue';
-import { t } from '../../../i18n';
-import { useAppNavigation } from '../../../navigation/routes';
+} from '@/features/file-import/importItem';
+import type { ImportQueue } from '@/features/file-import/ImportQueue';
+import { t } from '@/i18n';
+import { useAppNavigation } from '@/navigation/routes';
 
 interface ImportFooterProps {
   queue: ImportQueue;

@@ -1,12 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { ButtonGroup } from '../../../components/ButtonGroup';
-import { ListMessage } from '../../../components/ListMessage';
-import { ListToolbar } from '../../../components/ListToolbar';
-import { needsAttention, type ImportItem } from '../../../features/file-import/importItem';
-import type { ImportQueue } from '../../../features/file-import/ImportQueue';
-import { t } from '../../../i18n';
+import { ButtonGroup } from '@/components/ui/ButtonGroup';
+import { ListMessage } from '@/components/ui/ListMessage';
+import { ListToolbar } from '@/components/ui/ListToolbar';
+import { needsAttention, type ImportItem } from '@/features/file-import/importItem';
+import type { ImportQueue } from '@/features/file-import/ImportQueue';
+import { t } from '@/i18n';
 import { ImportItemRow } from './ImportItemRow';
 
 const MAX_UNFILTERED_ITEM_COUNT = 6;

@@ -1,19 +1,19 @@
 import { memo, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { IconButton } from '../../../components/IconButton';
-import { IconTile } from '../../../components/IconTile';
-import { ListRow } from '../../../components/ListRow';
-import { preventLineBreaks } from '../../../components/preventLineBreaks';
-import { ProgressBar } from '../../../components/ProgressBar';
-import { useTheme } from '../../../design/theme';
-import { SPACING, TOUCH_TARGET } from '../../../design/tokens';
-import { getLinkReference } from '../../../features/exhibits/exhibitLinks';
-import { isRetryable, type ImportItem } from '../../../features/file-import/importItem';
-import type { ImportQueue } from '../../../features/file-import/ImportQueue';
-import { formatCalendarDate } from '../../../features/transcripts/transcriptLabels';
-import { t } from '../../../i18n';
-import { describeItemStatus } from '../describeItemStatus';
+import { AppText } from '@/components/ui/AppText';
+import { IconButton } from '@/components/ui/IconButton';
+import { IconTile } from '@/components/ui/IconTile';
+import { ListRow } from '@/components/ui/ListRow';
+import { preventLineBreaks } from '@/components/ui/preventLineBreaks';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { useTheme } from '@/design/theme';
+import { SPACING, TOUCH_TARGET } from '@/design/tokens';
+import { getLinkReference } from '@/features/exhibits/exhibitLinks';
+import { isRetryable, type ImportItem } from '@/features/file-import/importItem';
+import type { ImportQueue } from '@/features/file-import/ImportQueue';
+import { formatCalendarDate } from '@/features/transcripts/transcriptLabels';
+import { t } from '@/i18n';
+import { describeItemStatus } from '@/screens/import/describeItemStatus';
 
 interface ImportItemRowProps {
   queue: ImportQueue;

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { Button } from '../../../components/Button';
-import { EmptyState } from '../../../components/EmptyState';
-import { LoadingState } from '../../../components/QueryView';
-import { isRetryable, type ImportItem } from '../../../features/file-import/importItem';
-import { t } from '../../../i18n';
-import { describeItemStatus } from '../describeItemStatus';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { LoadingState } from '@/components/ui/QueryView';
+import { isRetryable, type ImportItem } from '@/features/file-import/importItem';
+import { t } from '@/i18n';
+import { describeItemStatus } from '@/screens/import/describeItemStatus';
 
 interface ItemStatusPanelProps {
   item: ImportItem;

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { formatLinePosition } from '../../../data/core/lineRange';
-import { collapseWhitespace } from '../../../data/core/names';
-import type { PositionedLine } from '../../../data/repositories/transcriptTextRepository';
-import { createStyles } from '../../../design/theme';
-import { FONTS, RADIUS, SPACING } from '../../../design/tokens';
-import { useSizeClass } from '../../../design/useSizeClass';
+import { AppText } from '@/components/ui/AppText';
+import { formatLinePosition } from '@/data/ranges/lineRange';
+import { collapseWhitespace } from '@/data/core/names';
+import type { PositionedLine } from '@/data/repositories/transcriptTextRepository';
+import { createStyles } from '@/design/theme';
+import { FONTS, RADIUS, SPACING } from '@/design/tokens';
+import { useSizeClass } from '@/design/useSizeClass';
 
 const NO_BREAK_SPACE = '\u00A0';
 

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { IconTile } from '../../../components/IconTile';
-import { SourceList } from '../../../components/storage/SourceList';
-import { createStyles } from '../../../design/theme';
-import { MAX_FORM_WIDTH, RADIUS, SPACING } from '../../../design/tokens';
-import { useSizeClass } from '../../../design/useSizeClass';
-import type { ImportKind } from '../../../features/file-import/importItem';
-import type { SourceFile } from '../../../features/storage/sourceFile';
-import { t } from '../../../i18n';
+import { AppText } from '@/components/ui/AppText';
+import { IconTile } from '@/components/ui/IconTile';
+import { SourceList } from '@/components/storage/SourceList';
+import { createStyles } from '@/design/theme';
+import { MAX_FORM_WIDTH, RADIUS, SPACING } from '@/design/tokens';
+import { useSizeClass } from '@/design/useSizeClass';
+import type { ImportKind } from '@/features/file-import/importItem';
+import type { SourceFile } from '@/features/storage/sourceFile';
+import { t } from '@/i18n';
 
 interface SourceChooserProps {
   kind: ImportKind;

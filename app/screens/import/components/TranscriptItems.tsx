@@ -1,16 +1,16 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { FooterBar, FooterButton, FooterError } from '../../../components/FooterBar';
-import { Sheet } from '../../../components/overlays/Sheet';
-import { useTextSizeClass } from '../../../components/useTextSizeClass';
-import type { Transcript } from '../../../data/core/entities';
-import { createStyles } from '../../../design/theme';
-import { findDuplicateItemIds, type ImportItem } from '../../../features/file-import/importItem';
-import type { ImportQueue } from '../../../features/file-import/ImportQueue';
-import { useAction } from '../../../hooks/useAction';
-import { useOverlay } from '../../../hooks/useOverlay';
-import { t } from '../../../i18n';
+import { FooterBar, FooterButton, FooterError } from '@/components/ui/FooterBar';
+import { Sheet } from '@/components/overlays/Sheet';
+import { useTextSizeClass } from '@/components/ui/useTextSizeClass';
+import type { Transcript } from '@/data/core/entities';
+import { createStyles } from '@/design/theme';
+import { findDuplicateItemIds, type ImportItem } from '@/features/file-import/importItem';
+import type { ImportQueue } from '@/features/file-import/ImportQueue';
+import { useAction } from '@/hooks/useAction';
+import { useOverlay } from '@/hooks/useOverlay';
+import { t } from '@/i18n';
 import { ImportItemList } from './ImportItemList';
 import { TranscriptPanel } from './TranscriptPanel';
 

@@ -1,17 +1,17 @@
-import { useReplaceTranscript } from '../../../components/transcript-replace/useReplaceTranscript';
-import type { ImportQueue } from '../../../features/file-import/ImportQueue';
-import { importReadyExhibits } from '../../../features/file-import/importReadyExhibits';
+import { useReplaceTranscript } from '@/components/transcript-replace/useReplaceTranscript';
+import type { ImportQueue } from '@/features/file-import/ImportQueue';
+import { importReadyExhibits } from '@/features/file-import/importReadyExhibits';
 import {
   importReadyTranscripts,
   type DuplicateAnswer,
-} from '../../../features/file-import/importReadyTranscripts';
-import { useData } from '../../../hooks/appContext';
-import { useAction } from '../../../hooks/useAction';
-import { useOverlay } from '../../../hooks/useOverlay';
-import { useToast } from '../../../hooks/useToast';
-import { t } from '../../../i18n';
-import { useAppNavigation } from '../../../navigation/routes';
-import { DuplicateDialog } from '../components/DuplicateDialog';
+} from '@/features/file-import/importReadyTranscripts';
+import { useData } from '@/hooks/appContext';
+import { useAction } from '@/hooks/useAction';
+import { useOverlay } from '@/hooks/useOverlay';
+import { useToast } from '@/hooks/useToast';
+import { t } from '@/i18n';
+import { useAppNavigation } from '@/navigation/routes';
+import { DuplicateDialog } from '@/screens/import/components/DuplicateDialog';
 
 /** Returns the handler that imports every ready file and, if none is left over, closes the screen. */
 export function useImportAction(

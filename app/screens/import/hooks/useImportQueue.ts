@@ -1,13 +1,13 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
-import { useDialogs } from '../../../components/overlays/useDialogs';
-import { hasUnsavedFiles } from '../../../features/file-import/importItem';
-import { ImportQueue } from '../../../features/file-import/ImportQueue';
-import { toSourceFile } from '../../../features/storage/sourceFile';
-import { useData } from '../../../hooks/appContext';
-import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
-import { t } from '../../../i18n';
-import type { RouteParams } from '../../../navigation/routes';
+import { useDialogs } from '@/components/overlays/useDialogs';
+import { hasUnsavedFiles } from '@/features/file-import/importItem';
+import { ImportQueue } from '@/features/file-import/ImportQueue';
+import { toSourceFile } from '@/features/storage/sourceFile';
+import { useData } from '@/hooks/appContext';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { t } from '@/i18n';
+import type { RouteParams } from '@/navigation/routes';
 
 /** Creates the screen's queue, and asks before the user leaves files in it behind. */
 export function useImportQueue({ kind, files }: RouteParams['Import']): ImportQueue {

@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { Icon } from '../../../components/Icon';
-import { Touchable } from '../../../components/Touchable';
-import type { Designation } from '../../../data/core/entities';
-import { formatCitation } from '../../../data/core/lineRange';
-import { createStyles } from '../../../design/theme';
-import { SPACING, TYPOGRAPHY } from '../../../design/tokens';
-import { loadExcerpt } from '../../../features/testimony/loadExcerpt';
-import { useQuery } from '../../../hooks/useQuery';
-import { t } from '../../../i18n';
-import { useAppNavigation } from '../../../navigation/routes';
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
+import type { Designation } from '@/data/core/entities';
+import { formatCitation } from '@/data/ranges/lineRange';
+import { createStyles } from '@/design/theme';
+import { SPACING, TYPOGRAPHY } from '@/design/tokens';
+import { loadExcerpt } from '@/features/testimony/loadExcerpt';
+import { useQuery } from '@/hooks/useQuery';
+import { t } from '@/i18n';
+import { useAppNavigation } from '@/navigation/routes';
 
 export function DesignationRow({
   designation,

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ColorDot } from '../../../components/ColorDot';
-import { Icon, type IconName } from '../../../components/Icon';
-import type { MarkupKind } from '../../../data/core/entities';
-import type { ColorName } from '../../../design/tokens';
-import { isDesignation, type Annotation } from '../../../features/annotations/annotations';
+import { ColorDot } from '@/components/ui/ColorDot';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import type { MarkupKind } from '@/data/core/entities';
+import type { ColorName } from '@/design/tokens';
+import { isDesignation, type Annotation } from '@/features/annotations/annotations';
 
 const SYMBOL_SIZE = 16;
 

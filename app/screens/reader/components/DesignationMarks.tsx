@@ -1,15 +1,15 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { filterByIssueCodes } from '../../../features/annotations/annotationFilters';
-import { getSliderMarks } from '../../../features/reader/getSliderMarks';
-import { useContent, usePanels, useReaderStores } from '../stores/readerStores';
+import { filterByIssueCodes } from '@/features/annotations/annotationFilters';
+import { getSliderMarks } from '@/features/reader/getSliderMarks';
+import { useContent, usePanels, useReaderStores } from '@/screens/reader/stores/readerStores';
 
 /** The designations above the position slider. It is memoized because its parent renders on each line. */
 export const DesignationMarks = memo(function DesignationMarks(): ReactNode {
-  const { outline } = useReaderStores();
+  const { numbering } = useReaderStores();
   const { designations } = useContent((content) => content.annotationIndex);
   const filterCodeIds = usePanels((state) => state.filterCodeIds);
-  return getSliderMarks(outline, filterByIssueCodes(designations, filterCodeIds)).map(
+  return getSliderMarks(numbering, filterByIssueCodes(designations, filterCodeIds)).map(
     ({ fraction, color }) => (
       <View
         key={fraction}

@@ -1,12 +1,12 @@
 import { useEffect, useMemo, type ReactNode } from 'react';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import { ExhibitPane } from '../../../components/exhibits/ExhibitPane';
-import type { LineRange } from '../../../data/core/lineRange';
-import { createStyles } from '../../../design/theme';
-import { useToast } from '../../../hooks/useToast';
-import { useCloseExhibitPane } from '../hooks/useCloseExhibitPane';
-import { useContent, usePanels, useReaderStores } from '../stores/readerStores';
-import { getCurrentPosition } from '../stores/viewportStore';
+import { ExhibitPane } from '@/components/exhibits/ExhibitPane';
+import type { LineRange } from '@/data/ranges/lineRange';
+import { createStyles } from '@/design/theme';
+import { useToast } from '@/hooks/useToast';
+import { useCloseExhibitPane } from '@/screens/reader/hooks/useCloseExhibitPane';
+import { useContent, usePanels, useReaderStores } from '@/screens/reader/stores/readerStores';
+import { getCurrentPosition } from '@/screens/reader/stores/viewportStore';
 
 const SLIDE_DURATION_MS = 200;
 const SLIDE_DISTANCE = 48;

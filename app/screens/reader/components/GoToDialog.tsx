@@ -1,18 +1,18 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Dialog } from '../../../components/overlays/Dialog';
-import { FieldError, TextField } from '../../../components/TextField';
-import { SPACING } from '../../../design/tokens';
-import { parseTypedPosition } from '../../../features/reader/parseTypedPosition';
-import { useSubmit } from '../../../hooks/useSubmit';
-import { t } from '../../../i18n';
-import { useReaderStores } from '../stores/readerStores';
+import { Dialog } from '@/components/overlays/Dialog';
+import { FieldError, TextField } from '@/components/ui/TextField';
+import { SPACING } from '@/design/tokens';
+import { parseTypedPosition } from '@/features/reader/parseTypedPosition';
+import { useSubmit } from '@/hooks/useSubmit';
+import { t } from '@/i18n';
+import { useReaderStores } from '@/screens/reader/stores/readerStores';
 
 export function GoToDialog({ onClose }: { onClose: () => void }): ReactNode {
-  const { outline, viewport } = useReaderStores();
+  const { numbering, viewport } = useReaderStores();
   const [texts, setTexts] = useState({ page: '', line: '' });
   const { submit, errorMessage, clearError } = useSubmit(async () => {
-    await viewport.getState().jumpToPosition(parseTypedPosition(outline, texts.page, texts.line));
+    await viewport.getState().jumpToPosition(parseTypedPosition(numbering, texts.page, texts.line));
     onClose();
   });
 
@@ -20,8 +20,8 @@ export function GoToDialog({ onClose }: { onClose: () => void }): ReactNode {
     <Dialog
       title={t('reader.goTo.title')}
       message={t('reader.goTo.message', {
-        firstPage: outline[0]?.page,
-        lastPage: outline.at(-1)?.page,
+        firstPage: numbering[0]?.page,
+        lastPage: numbering.at(-1)?.page,
       })}
       onDismiss={onClose}
       buttons={[

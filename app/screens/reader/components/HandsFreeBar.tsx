@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { IconButton } from '../../../components/IconButton';
-import { IntegerSlider } from '../../../components/IntegerSlider';
-import { createStyles } from '../../../design/theme';
-import { SPACING } from '../../../design/tokens';
-import { HANDS_FREE_SPEED_RANGE } from '../../../features/settings/settingsStore';
-import { useSettings } from '../../../hooks/appContext';
-import { useToast } from '../../../hooks/useToast';
-import { t } from '../../../i18n';
-import { usePanels, useReaderStores } from '../stores/readerStores';
+import { AppText } from '@/components/ui/AppText';
+import { IconButton } from '@/components/ui/IconButton';
+import { IntegerSlider } from '@/components/ui/IntegerSlider';
+import { createStyles } from '@/design/theme';
+import { SPACING } from '@/design/tokens';
+import { HANDS_FREE_SPEED_RANGE } from '@/features/settings/settingsStore';
+import { useSettings } from '@/hooks/appContext';
+import { useToast } from '@/hooks/useToast';
+import { t } from '@/i18n';
+import { usePanels, useReaderStores } from '@/screens/reader/stores/readerStores';
 import { BAR_FONT_SCALE } from './ToolRow';
 
 /** The speed control, shown while hands-free reading runs or is paused. */

@@ -1,27 +1,19 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { DetailLine } from '../../../components/DetailLine';
-import { Icon } from '../../../components/Icon';
-import { ListRow } from '../../../components/ListRow';
-import { Sheet, type Anchor } from '../../../components/overlays/Sheet';
-import { TrialRecordSummary } from '../../../components/trial/TrialRecordSummary';
-import {
-  formatCitation,
-  formatLinePosition,
-  type LinePosition,
-} from '../../../data/core/lineRange';
-import { createStyles } from '../../../design/theme';
-import { SPACING } from '../../../design/tokens';
-import { getAnnotationName } from '../../../features/annotations/annotationLabels';
-import {
-  getNoteText,
-  isDesignation,
-  type Annotation,
-} from '../../../features/annotations/annotations';
-import { t } from '../../../i18n';
-import { useAnnotationTools } from '../hooks/useAnnotationTools';
-import { useContent, useReaderStores } from '../stores/readerStores';
+import { AppText } from '@/components/ui/AppText';
+import { DetailLine } from '@/components/ui/DetailLine';
+import { Icon } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
+import { Sheet, type Anchor } from '@/components/overlays/Sheet';
+import { TrialRecordSummary } from '@/components/trial/TrialRecordSummary';
+import { formatCitation, formatLinePosition, type LinePosition } from '@/data/ranges/lineRange';
+import { createStyles } from '@/design/theme';
+import { SPACING } from '@/design/tokens';
+import { getAnnotationName } from '@/features/annotations/annotationLabels';
+import { getNoteText, isDesignation, type Annotation } from '@/features/annotations/annotations';
+import { t } from '@/i18n';
+import { useAnnotationTools } from '@/screens/reader/hooks/useAnnotationTools';
+import { useContent, useReaderStores } from '@/screens/reader/stores/readerStores';
 import { AnnotationSymbol } from './AnnotationSymbol';
 import { ToolRow } from './ToolRow';
 

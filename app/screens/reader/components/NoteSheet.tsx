@@ -1,15 +1,15 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { AppState, StyleSheet } from 'react-native';
-import { FormSheet } from '../../../components/overlays/FormSheet';
-import { TextField } from '../../../components/TextField';
-import { formatCitation } from '../../../data/core/lineRange';
-import { useSizeClass } from '../../../design/useSizeClass';
-import type { NoteDraft } from '../../../features/annotations/NoteDraft';
-import { loadExcerpt } from '../../../features/testimony/loadExcerpt';
-import { useAction } from '../../../hooks/useAction';
-import { useQuery } from '../../../hooks/useQuery';
-import { useSubmit } from '../../../hooks/useSubmit';
-import { t } from '../../../i18n';
+import { FormSheet } from '@/components/overlays/FormSheet';
+import { TextField } from '@/components/ui/TextField';
+import { formatCitation } from '@/data/ranges/lineRange';
+import { useSizeClass } from '@/design/useSizeClass';
+import type { NoteDraft } from '@/features/annotations/NoteDraft';
+import { loadExcerpt } from '@/features/testimony/loadExcerpt';
+import { useAction } from '@/hooks/useAction';
+import { useQuery } from '@/hooks/useQuery';
+import { useSubmit } from '@/hooks/useSubmit';
+import { t } from '@/i18n';
 
 interface NoteSheetProps {
   draft: NoteDraft;

@@ -2,10 +2,10 @@ import { clamp } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { AppText } from '../../../components/AppText';
-import { createStyles } from '../../../design/theme';
-import { RADIUS, SPACING, TOUCH_TARGET } from '../../../design/tokens';
-import { t } from '../../../i18n';
+import { AppText } from '@/components/ui/AppText';
+import { createStyles } from '@/design/theme';
+import { RADIUS, SPACING, TOUCH_TARGET } from '@/design/tokens';
+import { t } from '@/i18n';
 
 const THUMB_SIZE = 18;
 const TRACK_HEIGHT = 4;

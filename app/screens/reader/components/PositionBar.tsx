@@ -1,19 +1,19 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { IconButton } from '../../../components/IconButton';
-import { Touchable } from '../../../components/Touchable';
-import { useFontScale } from '../../../components/useFontScale';
-import { formatLinePosition } from '../../../data/core/lineRange';
-import { findPageIndex } from '../../../data/core/outline';
-import { createStyles } from '../../../design/theme';
-import { RADIUS, SPACING, TOUCH_TARGET } from '../../../design/tokens';
-import { getPageStart } from '../../../features/reader/outlineNavigation';
-import { useToast } from '../../../hooks/useToast';
-import { t } from '../../../i18n';
-import { useReaderSheets } from '../hooks/useReaderSheets';
-import { pauseHandsFree } from '../stores/panelStore';
-import { usePanels, useReaderStores, useViewport } from '../stores/readerStores';
+import { AppText } from '@/components/ui/AppText';
+import { IconButton } from '@/components/ui/IconButton';
+import { Touchable } from '@/components/ui/Touchable';
+import { useFontScale } from '@/components/ui/useFontScale';
+import { formatLinePosition } from '@/data/ranges/lineRange';
+import { findPageIndex } from '@/data/ranges/pageNumbering';
+import { createStyles } from '@/design/theme';
+import { RADIUS, SPACING, TOUCH_TARGET } from '@/design/tokens';
+import { getPageStart } from '@/features/reader/pageNavigation';
+import { useToast } from '@/hooks/useToast';
+import { t } from '@/i18n';
+import { useReaderSheets } from '@/screens/reader/hooks/useReaderSheets';
+import { pauseHandsFree } from '@/screens/reader/stores/panelStore';
+import { usePanels, useReaderStores, useViewport } from '@/screens/reader/stores/readerStores';
 import { DesignationMarks } from './DesignationMarks';
 import { PageSlider } from './PageSlider';
 import { BAR_FONT_SCALE } from './ToolRow';
@@ -23,7 +23,7 @@ const LABEL_CHARACTER_WIDTH = 7;
 /** The hands-free button, the position slider and the current page:line. */
 export function PositionBar(): ReactNode {
   const styles = useStyles();
-  const { outline, viewport, panels } = useReaderStores();
+  const { numbering, viewport, panels } = useReaderStores();
   const { showError } = useToast();
   const { openGoTo } = useReaderSheets();
   const readingPosition = useViewport((state) => state.topRow.position);
@@ -31,8 +31,8 @@ export function PositionBar(): ReactNode {
   const previewIndex = usePanels((state) => state.previewPageIndex);
   const characterWidth = LABEL_CHARACTER_WIDTH * useFontScale(BAR_FONT_SCALE);
 
-  const position = previewIndex === null ? readingPosition : getPageStart(outline, previewIndex);
-  const labels = { position: formatLinePosition(position), lastPage: outline.at(-1)?.page };
+  const position = previewIndex === null ? readingPosition : getPageStart(numbering, previewIndex);
+  const labels = { position: formatLinePosition(position), lastPage: numbering.at(-1)?.page };
   // The label is as wide as the longest position, so that the slider keeps its length.
   const longestLabel = t('reader.position.value', { ...labels, position: `${labels.lastPage}:25` });
 
@@ -42,7 +42,7 @@ export function PositionBar(): ReactNode {
 
   async function jumpToPage(pageIndex: number): Promise<void> {
     pauseHandsFree(panels);
-    await viewport.getState().jumpToPosition(getPageStart(outline, pageIndex)).catch(showError);
+    await viewport.getState().jumpToPosition(getPageStart(numbering, pageIndex)).catch(showError);
     setPreviewIndex(null);
   }
 
@@ -56,8 +56,8 @@ export function PositionBar(): ReactNode {
         onPress={() => panels.setState({ handsFreeMode: isRunning ? 'paused' : 'running' })}
       />
       <PageSlider
-        pageIndex={findPageIndex(outline, position.page)}
-        pageCount={outline.length}
+        pageIndex={findPageIndex(numbering, position.page)}
+        pageCount={numbering.length}
         valueText={t('reader.page', { page: position.page })}
         isPreviewing={previewIndex !== null}
         onPreview={setPreviewIndex}

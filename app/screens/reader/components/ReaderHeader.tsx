@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
-import { Header } from '../../../components/Header';
-import { IconButton } from '../../../components/IconButton';
-import { getAnchor } from '../../../components/overlays/Sheet';
-import { useSizeClass } from '../../../design/useSizeClass';
-import { formatDateAndVolume } from '../../../features/transcripts/transcriptLabels';
-import { t } from '../../../i18n';
-import { useCloseExhibitPane } from '../hooks/useCloseExhibitPane';
-import { usePaneLayout } from '../hooks/usePaneLayout';
-import { useReaderMenu } from '../hooks/useReaderMenu';
-import { useReaderSheets } from '../hooks/useReaderSheets';
-import { closeSearch, pauseHandsFree } from '../stores/panelStore';
-import { useContent, usePanels, useReaderStores } from '../stores/readerStores';
+import { Header } from '@/components/ui/Header';
+import { IconButton } from '@/components/ui/IconButton';
+import { getAnchor } from '@/components/overlays/Sheet';
+import { useSizeClass } from '@/design/useSizeClass';
+import { formatDateAndVolume } from '@/features/transcripts/transcriptLabels';
+import { t } from '@/i18n';
+import { useCloseExhibitPane } from '@/screens/reader/hooks/useCloseExhibitPane';
+import { usePaneLayout } from '@/screens/reader/hooks/usePaneLayout';
+import { useReaderMenu } from '@/screens/reader/hooks/useReaderMenu';
+import { useReaderSheets } from '@/screens/reader/hooks/useReaderSheets';
+import { closeSearch, pauseHandsFree } from '@/screens/reader/stores/panelStore';
+import { useContent, usePanels, useReaderStores } from '@/screens/reader/stores/readerStores';
 
 export function ReaderHeader(): ReactNode {
   const { isCompact } = useSizeClass();

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { createStyles } from '../../../design/theme';
-import { useBackButton } from '../hooks/useBackButton';
-import { SIDEBAR_WIDTH, usePaneLayout } from '../hooks/usePaneLayout';
-import { useReadingPosition } from '../hooks/useReadingPosition';
-import { useScreenAwake } from '../hooks/useScreenAwake';
-import { Sidebar } from '../sidebar/Sidebar';
+import { createStyles } from '@/design/theme';
+import { useBackButton } from '@/screens/reader/hooks/useBackButton';
+import { SIDEBAR_WIDTH, usePaneLayout } from '@/screens/reader/hooks/usePaneLayout';
+import { useReadingPosition } from '@/screens/reader/hooks/useReadingPosition';
+import { useScreenAwake } from '@/screens/reader/hooks/useScreenAwake';
+import { Sidebar } from '@/screens/reader/sidebar/Sidebar';
 import { ExhibitPanel } from './ExhibitPanel';
 import { ReaderHeader } from './ReaderHeader';
 import { SearchPanel } from './SearchPanel';

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../../components/Button';
-import { IconButton } from '../../../components/IconButton';
-import { formatLinePosition } from '../../../data/core/lineRange';
-import { createStyles } from '../../../design/theme';
-import { OVERLAY_SHADOW, TOUCH_TARGET } from '../../../design/tokens';
-import { useAction } from '../../../hooks/useAction';
-import { t } from '../../../i18n';
-import { usePanels, useReaderStores, useViewport } from '../stores/readerStores';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { formatLinePosition } from '@/data/ranges/lineRange';
+import { createStyles } from '@/design/theme';
+import { OVERLAY_SHADOW, TOUCH_TARGET } from '@/design/tokens';
+import { useAction } from '@/hooks/useAction';
+import { t } from '@/i18n';
+import { usePanels, useReaderStores, useViewport } from '@/screens/reader/stores/readerStores';
 
 /** Returns to where the last jump began. It makes way for the slider's label and for moving text. */
 export function ReturnButton(): ReactNode {

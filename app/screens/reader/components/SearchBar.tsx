@@ -1,29 +1,25 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { Button } from '../../../components/Button';
-import { Chip } from '../../../components/Chip';
-import { IconButton } from '../../../components/IconButton';
-import { Notice } from '../../../components/Notice';
-import { SearchField } from '../../../components/SearchField';
-import { Spinner } from '../../../components/Spinner';
-import { useAnnouncement } from '../../../components/useAnnouncement';
-import type { Transcript } from '../../../data/core/entities';
-import { getUserMessage, UserFacingError } from '../../../data/core/errors';
-import {
-  compareLinePositions,
-  type LinePosition,
-  type LineRange,
-} from '../../../data/core/lineRange';
-import { createStyles } from '../../../design/theme';
-import { SPACING } from '../../../design/tokens';
-import { useSizeClass } from '../../../design/useSizeClass';
-import { loadMatchedText, type MatchedText } from '../../../features/search/loadHitContexts';
-import { searchTranscripts, type SearchResult } from '../../../features/search/searchTranscripts';
-import { useData } from '../../../hooks/appContext';
-import { useSearchTask } from '../../../hooks/useSearchTask';
-import { t } from '../../../i18n';
-import type { MatchSpan } from '../stores/panelStore';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Chip';
+import { IconButton } from '@/components/ui/IconButton';
+import { Notice } from '@/components/ui/Notice';
+import { SearchField } from '@/components/ui/SearchField';
+import { Spinner } from '@/components/ui/Spinner';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import type { Transcript } from '@/data/core/entities';
+import { getUserMessage, UserFacingError } from '@/data/core/errors';
+import { compareLinePositions, type LinePosition, type LineRange } from '@/data/ranges/lineRange';
+import { createStyles } from '@/design/theme';
+import { SPACING } from '@/design/tokens';
+import { useSizeClass } from '@/design/useSizeClass';
+import { loadMatchedText, type MatchedText } from '@/features/search/loadHitContexts';
+import { searchTranscripts, type SearchResult } from '@/features/search/searchTranscripts';
+import { useData } from '@/hooks/appContext';
+import { useSearchTask } from '@/hooks/useSearchTask';
+import { t } from '@/i18n';
+import type { MatchSpan } from '@/screens/reader/stores/panelStore';
 import { BAR_FONT_SCALE } from './ToolRow';
 
 interface SearchBarProps {

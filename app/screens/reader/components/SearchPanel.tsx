@@ -1,11 +1,11 @@
 import { groupBy } from 'es-toolkit';
 import { useMemo, type ReactNode } from 'react';
-import type { LineRange } from '../../../data/core/lineRange';
-import { getLineKey } from '../../../features/reader/readerRows';
-import { useToast } from '../../../hooks/useToast';
-import { closeSearch, type MatchSpan } from '../stores/panelStore';
-import { useContent, usePanels, useReaderStores } from '../stores/readerStores';
-import { getCurrentPosition } from '../stores/viewportStore';
+import type { LineRange } from '@/data/ranges/lineRange';
+import { getLineKey } from '@/features/reader/readerRows';
+import { useToast } from '@/hooks/useToast';
+import { closeSearch, type MatchSpan } from '@/screens/reader/stores/panelStore';
+import { useContent, usePanels, useReaderStores } from '@/screens/reader/stores/readerStores';
+import { getCurrentPosition } from '@/screens/reader/stores/viewportStore';
 import { SearchBar } from './SearchBar';
 
 /** Connects the search bar to the transcript, while the search is open. */

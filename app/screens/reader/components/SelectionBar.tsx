@@ -1,20 +1,20 @@
 import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { Button } from '../../../components/Button';
-import { IconButton } from '../../../components/IconButton';
-import { formatCitation, type LineRange } from '../../../data/core/lineRange';
-import { createStyles } from '../../../design/theme';
-import { OVERLAY_SHADOW, RADIUS, SPACING } from '../../../design/tokens';
-import { getAnnotationName } from '../../../features/annotations/annotationLabels';
-import { changeAnnotationRange, type Annotation } from '../../../features/annotations/annotations';
-import { countLinesInRange } from '../../../features/reader/outlineNavigation';
-import { useData } from '../../../hooks/appContext';
-import { useAction } from '../../../hooks/useAction';
-import { t } from '../../../i18n';
-import { useDesignateSelection } from '../hooks/useDesignateSelection';
-import { useSelectionTools } from '../hooks/useSelectionTools';
-import { useReaderStores, useSelection } from '../stores/readerStores';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { formatCitation, type LineRange } from '@/data/ranges/lineRange';
+import { createStyles } from '@/design/theme';
+import { OVERLAY_SHADOW, RADIUS, SPACING } from '@/design/tokens';
+import { getAnnotationName } from '@/features/annotations/annotationLabels';
+import { changeAnnotationRange, type Annotation } from '@/features/annotations/annotations';
+import { countLinesInRange } from '@/features/reader/pageNavigation';
+import { useData } from '@/hooks/appContext';
+import { useAction } from '@/hooks/useAction';
+import { t } from '@/i18n';
+import { useDesignateSelection } from '@/screens/reader/hooks/useDesignateSelection';
+import { useSelectionTools } from '@/screens/reader/hooks/useSelectionTools';
+import { useReaderStores, useSelection } from '@/screens/reader/stores/readerStores';
 import { BAR_FONT_SCALE, ToolRow } from './ToolRow';
 
 /** The width, at the default text size, that the bar needs to float in one row. */
@@ -29,7 +29,7 @@ export function SelectionBar({ isFloating }: { isFloating: boolean }): ReactNode
 function RangeBar({ range, isFloating }: { range: LineRange; isFloating: boolean }): ReactNode {
   const styles = useStyles();
   const data = useData();
-  const { outline, selection } = useReaderStores();
+  const { numbering, selection } = useReaderStores();
   const editedAnnotation = useSelection((state) => state.editedAnnotation);
   const tools = useSelectionTools(range);
   const designateSelection = useDesignateSelection();
@@ -39,7 +39,7 @@ function RangeBar({ range, isFloating }: { range: LineRange; isFloating: boolean
     clearSelection();
   });
   const citation = formatCitation(range);
-  const lineCount = t('reader.selection.lineCount', { count: countLinesInRange(outline, range) });
+  const lineCount = t('reader.selection.lineCount', { count: countLinesInRange(numbering, range) });
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(

@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { IconButton } from '../../../components/IconButton';
-import { Sheet, type Anchor } from '../../../components/overlays/Sheet';
-import { SwitchRow } from '../../../components/SwitchRow';
-import { createStyles } from '../../../design/theme';
-import { RADIUS, SPACING } from '../../../design/tokens';
-import { FONT_SIZE_RANGE, type Settings } from '../../../features/settings/settingsStore';
-import { useSettings } from '../../../hooks/appContext';
-import { useToast } from '../../../hooks/useToast';
-import { t } from '../../../i18n';
+import { AppText } from '@/components/ui/AppText';
+import { IconButton } from '@/components/ui/IconButton';
+import { Sheet, type Anchor } from '@/components/overlays/Sheet';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { createStyles } from '@/design/theme';
+import { RADIUS, SPACING } from '@/design/tokens';
+import { FONT_SIZE_RANGE, type Settings } from '@/features/settings/settingsStore';
+import { useSettings } from '@/hooks/appContext';
+import { useToast } from '@/hooks/useToast';
+import { t } from '@/i18n';
 
 export function TextSettingsSheet({
   anchor,

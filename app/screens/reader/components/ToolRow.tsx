@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { Icon, type IconName } from '../../../components/Icon';
-import { Touchable } from '../../../components/Touchable';
-import { RADIUS, SPACING, TOUCH_TARGET, type ColorName } from '../../../design/tokens';
-import { useAction } from '../../../hooks/useAction';
+import { AppText } from '@/components/ui/AppText';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
+import { RADIUS, SPACING, TOUCH_TARGET, type ColorName } from '@/design/tokens';
+import { useAction } from '@/hooks/useAction';
 
 /** The Reader's bars follow the system text size only this far, to leave room for the text. */
 export const BAR_FONT_SCALE = 1.4;

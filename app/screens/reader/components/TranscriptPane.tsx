@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useFontScale } from '../../../components/useFontScale';
-import { SPACING } from '../../../design/tokens';
-import { useSizeClass } from '../../../design/useSizeClass';
-import { useIsKeyboardVisible } from '../../../hooks/useIsKeyboardVisible';
-import { usePanels, useSelection } from '../stores/readerStores';
-import { TranscriptList } from '../transcript-list/TranscriptList';
+import { useFontScale } from '@/components/ui/useFontScale';
+import { SPACING } from '@/design/tokens';
+import { useSizeClass } from '@/design/useSizeClass';
+import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
+import { usePanels, useSelection } from '@/screens/reader/stores/readerStores';
+import { TranscriptList } from '@/screens/reader/transcript-list/TranscriptList';
 import { HandsFreeBar } from './HandsFreeBar';
 import { PositionBar } from './PositionBar';
 import { ReturnButton } from './ReturnButton';

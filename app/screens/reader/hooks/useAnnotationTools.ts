@@ -1,20 +1,20 @@
 import { compact } from 'es-toolkit';
-import { useIssueCodePicker } from '../../../components/issue-codes/useIssueCodePicker';
-import { useEditTrialRecord } from '../../../components/trial/useEditTrialRecord';
-import { formatCitation } from '../../../data/core/lineRange';
-import { getAnnotationName } from '../../../features/annotations/annotationLabels';
+import { useIssueCodePicker } from '@/components/issue-codes/useIssueCodePicker';
+import { useEditTrialRecord } from '@/components/trial/useEditTrialRecord';
+import { formatCitation } from '@/data/ranges/lineRange';
+import { getAnnotationName } from '@/features/annotations/annotationLabels';
 import {
   deleteAnnotation,
   isDesignation,
   type Annotation,
   type CodedDesignation,
-} from '../../../features/annotations/annotations';
-import { editDesignation } from '../../../features/annotations/designationActions';
-import { useData } from '../../../hooks/appContext';
-import { useToast } from '../../../hooks/useToast';
-import { t } from '../../../i18n';
-import type { Tool } from '../components/ToolRow';
-import { useReaderStores } from '../stores/readerStores';
+} from '@/features/annotations/annotations';
+import { editDesignation } from '@/features/annotations/designationActions';
+import { useData } from '@/hooks/appContext';
+import { useToast } from '@/hooks/useToast';
+import { t } from '@/i18n';
+import type { Tool } from '@/screens/reader/components/ToolRow';
+import { useReaderStores } from '@/screens/reader/stores/readerStores';
 import { useEditNote } from './useEditNote';
 import { useOpenSlide } from './useOpenSlide';
 

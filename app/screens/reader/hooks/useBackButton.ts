@@ -1,8 +1,8 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { BackHandler } from 'react-native';
-import { closeSearch } from '../stores/panelStore';
-import { useReaderStores } from '../stores/readerStores';
+import { closeSearch } from '@/screens/reader/stores/panelStore';
+import { useReaderStores } from '@/screens/reader/stores/readerStores';
 import { useCloseExhibitPane } from './useCloseExhibitPane';
 
 /** Makes Android's back button close the selection, the exhibits and the search before the Reader. */

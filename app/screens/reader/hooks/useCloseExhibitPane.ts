@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
-import { useToast } from '../../../hooks/useToast';
-import { useReaderStores } from '../stores/readerStores';
+import { useToast } from '@/hooks/useToast';
+import { useReaderStores } from '@/screens/reader/stores/readerStores';
 
 /** Closing also undoes the steps through an exhibit's mentions, so the reader is where it was. */
 export function useCloseExhibitPane(): () => void {

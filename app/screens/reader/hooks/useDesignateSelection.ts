@@ -1,12 +1,12 @@
 import { AccessibilityInfo } from 'react-native';
-import { useIssueCodePicker } from '../../../components/issue-codes/useIssueCodePicker';
-import { formatCitation } from '../../../data/core/lineRange';
-import { createDesignations } from '../../../features/annotations/designationActions';
-import { useData } from '../../../hooks/appContext';
-import { useAction } from '../../../hooks/useAction';
-import { useToast } from '../../../hooks/useToast';
-import { t } from '../../../i18n';
-import { useReaderStores } from '../stores/readerStores';
+import { useIssueCodePicker } from '@/components/issue-codes/useIssueCodePicker';
+import { formatCitation } from '@/data/ranges/lineRange';
+import { createDesignations } from '@/features/annotations/designationActions';
+import { useData } from '@/hooks/appContext';
+import { useAction } from '@/hooks/useAction';
+import { useToast } from '@/hooks/useToast';
+import { t } from '@/i18n';
+import { useReaderStores } from '@/screens/reader/stores/readerStores';
 
 /** Asks for an issue code and designates the selected lines. A cancel or a failure keeps them selected. */
 export function useDesignateSelection(): () => Promise<void> {

@@ -1,6 +1,6 @@
-import { NoteDraft, type NoteTarget } from '../../../features/annotations/NoteDraft';
-import { useData } from '../../../hooks/appContext';
-import { NoteSheet } from '../components/NoteSheet';
+import { NoteDraft, type NoteTarget } from '@/features/annotations/NoteDraft';
+import { useData } from '@/hooks/appContext';
+import { NoteSheet } from '@/screens/reader/components/NoteSheet';
 import { useReaderOverlay } from './useReaderOverlay';
 
 /** Opens the note editor, and resolves with whether the user saved. */

@@ -1,6 +1,6 @@
-import type { LineRange } from '../../../data/core/lineRange';
-import { useAppNavigation } from '../../../navigation/routes';
-import { useReaderStores } from '../stores/readerStores';
+import type { LineRange } from '@/data/ranges/lineRange';
+import { useAppNavigation } from '@/navigation/routes';
+import { useReaderStores } from '@/screens/reader/stores/readerStores';
 
 export function useOpenSlide(): (range: LineRange) => void {
   const navigation = useAppNavigation();

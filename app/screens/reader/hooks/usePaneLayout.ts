@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useSizeClass } from '../../../design/useSizeClass';
-import { usePanels } from '../stores/readerStores';
+import { useSizeClass } from '@/design/useSizeClass';
+import { usePanels } from '@/screens/reader/stores/readerStores';
 
 export const SIDEBAR_WIDTH = 320;
 const EXHIBIT_PANE_FRACTION = 0.44;

@@ -1,13 +1,13 @@
-import type { Anchor } from '../../../components/overlays/Sheet';
-import { useDialogs } from '../../../components/overlays/useDialogs';
-import { useEditTranscriptDetails } from '../../../components/transcript-details/useEditTranscriptDetails';
-import { useSizeClass } from '../../../design/useSizeClass';
-import { formatDateAndVolume } from '../../../features/transcripts/transcriptLabels';
-import { useAction } from '../../../hooks/useAction';
-import { t } from '../../../i18n';
-import { useAppNavigation } from '../../../navigation/routes';
-import { pauseHandsFree } from '../stores/panelStore';
-import { useReaderStores } from '../stores/readerStores';
+import type { Anchor } from '@/components/overlays/Sheet';
+import { useDialogs } from '@/components/overlays/useDialogs';
+import { useEditTranscriptDetails } from '@/components/transcript-details/useEditTranscriptDetails';
+import { useSizeClass } from '@/design/useSizeClass';
+import { formatDateAndVolume } from '@/features/transcripts/transcriptLabels';
+import { useAction } from '@/hooks/useAction';
+import { t } from '@/i18n';
+import { useAppNavigation } from '@/navigation/routes';
+import { pauseHandsFree } from '@/screens/reader/stores/panelStore';
+import { useReaderStores } from '@/screens/reader/stores/readerStores';
 import { useReaderSheets } from './useReaderSheets';
 
 /** Returns the function that opens the overflow menu. At compact width it also holds two header buttons. */

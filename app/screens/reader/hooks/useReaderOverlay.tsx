@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
-import { useOverlay, type OpenOverlay } from '../../../hooks/useOverlay';
-import { pauseHandsFree } from '../stores/panelStore';
-import { ReaderContext, useReaderStores } from '../stores/readerStores';
+import { useOverlay, type OpenOverlay } from '@/hooks/useOverlay';
+import { pauseHandsFree } from '@/screens/reader/stores/panelStore';
+import { ReaderContext, useReaderStores } from '@/screens/reader/stores/readerStores';
 
 /** As useOverlay, with the Reader's stores available inside. It pauses hands-free reading. */
 export function useReaderOverlay(): OpenOverlay {

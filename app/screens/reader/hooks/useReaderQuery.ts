@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { loadReaderContent } from '../../../features/reader/loadReaderContent';
-import { useData } from '../../../hooks/appContext';
-import { useQuery, type Query } from '../../../hooks/useQuery';
-import type { RouteParams } from '../../../navigation/routes';
-import { createReaderStores, type ReaderStores } from '../stores/readerStores';
+import { loadReaderContent } from '@/features/reader/loadReaderContent';
+import { useData } from '@/hooks/appContext';
+import { useQuery, type Query } from '@/hooks/useQuery';
+import type { RouteParams } from '@/navigation/routes';
+import { createReaderStores, type ReaderStores } from '@/screens/reader/stores/readerStores';
 
 interface StoresResult {
   key: string;

@@ -1,9 +1,9 @@
-import { Sheet, type Anchor } from '../../../components/overlays/Sheet';
-import { useAction } from '../../../hooks/useAction';
-import { t } from '../../../i18n';
-import { GoToDialog } from '../components/GoToDialog';
-import { TextSettingsSheet } from '../components/TextSettingsSheet';
-import { Sidebar } from '../sidebar/Sidebar';
+import { Sheet, type Anchor } from '@/components/overlays/Sheet';
+import { useAction } from '@/hooks/useAction';
+import { t } from '@/i18n';
+import { GoToDialog } from '@/screens/reader/components/GoToDialog';
+import { TextSettingsSheet } from '@/screens/reader/components/TextSettingsSheet';
+import { Sidebar } from '@/screens/reader/sidebar/Sidebar';
 import { useReaderOverlay } from './useReaderOverlay';
 
 interface ReaderSheets {

@@ -1,9 +1,9 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { AppState } from 'react-native';
-import { saveReadingPosition } from '../../../features/reader/saveReadingPosition';
-import { useData } from '../../../hooks/appContext';
-import { useReaderStores } from '../stores/readerStores';
+import { saveReadingPosition } from '@/features/reader/saveReadingPosition';
+import { useData } from '@/hooks/appContext';
+import { useReaderStores } from '@/screens/reader/stores/readerStores';
 
 /** Saves the reading position on opening, on each page change, in the background and on leaving. */
 export function useReadingPosition(): void {

@@ -1,10 +1,10 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { AppState } from 'react-native';
-import { useServices } from '../../../hooks/appContext';
-import { useToast } from '../../../hooks/useToast';
-import { pauseHandsFree } from '../stores/panelStore';
-import { usePanels, useReaderStores } from '../stores/readerStores';
+import { useServices } from '@/hooks/appContext';
+import { useToast } from '@/hooks/useToast';
+import { pauseHandsFree } from '@/screens/reader/stores/panelStore';
+import { usePanels, useReaderStores } from '@/screens/reader/stores/readerStores';
 
 /** Keeps the screen awake while hands-free reading runs, and pauses it once the Reader is hidden. */
 export function useScreenAwake(): void {

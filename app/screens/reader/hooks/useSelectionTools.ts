@@ -1,11 +1,11 @@
-import { formatCitation, type LineRange } from '../../../data/core/lineRange';
-import { createMarkup } from '../../../features/annotations/markupActions';
-import { formatQuotation } from '../../../features/citations/formatQuotation';
-import { useData, useServices } from '../../../hooks/appContext';
-import { useToast } from '../../../hooks/useToast';
-import { t } from '../../../i18n';
-import type { Tool } from '../components/ToolRow';
-import { useReaderStores } from '../stores/readerStores';
+import { formatCitation, type LineRange } from '@/data/ranges/lineRange';
+import { createMarkup } from '@/features/annotations/markupActions';
+import { formatQuotation } from '@/features/citations/formatQuotation';
+import { useData, useServices } from '@/hooks/appContext';
+import { useToast } from '@/hooks/useToast';
+import { t } from '@/i18n';
+import type { Tool } from '@/screens/reader/components/ToolRow';
+import { useReaderStores } from '@/screens/reader/stores/readerStores';
 import { useEditNote } from './useEditNote';
 import { useOpenSlide } from './useOpenSlide';
 

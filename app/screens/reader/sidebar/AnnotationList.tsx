@@ -1,12 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactNode } from 'react';
-import { EmptyState } from '../../../components/EmptyState';
-import { filterByIssueCodes, hasNoteOrFlag } from '../../../features/annotations/annotationFilters';
-import type { Annotation } from '../../../features/annotations/annotations';
-import { useToast } from '../../../hooks/useToast';
-import { t } from '../../../i18n';
-import { pauseHandsFree } from '../stores/panelStore';
-import { useContent, usePanels, useReaderStores } from '../stores/readerStores';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { filterByIssueCodes, hasNoteOrFlag } from '@/features/annotations/annotationFilters';
+import type { Annotation } from '@/features/annotations/annotations';
+import { useToast } from '@/hooks/useToast';
+import { t } from '@/i18n';
+import { pauseHandsFree } from '@/screens/reader/stores/panelStore';
+import { useContent, usePanels, useReaderStores } from '@/screens/reader/stores/readerStores';
 import { AnnotationRow } from './AnnotationRow';
 
 const EMPTY_ICONS = {

@@ -1,26 +1,22 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { DetailLine } from '../../../components/DetailLine';
-import { Icon } from '../../../components/Icon';
-import { Touchable } from '../../../components/Touchable';
-import { TrialRecordSummary } from '../../../components/trial/TrialRecordSummary';
-import { useFontScale } from '../../../components/useFontScale';
-import { containsPosition, formatCitation } from '../../../data/core/lineRange';
-import { createStyles } from '../../../design/theme';
-import { SPACING } from '../../../design/tokens';
-import { getAnnotationName } from '../../../features/annotations/annotationLabels';
-import {
-  getNoteText,
-  isDesignation,
-  type Annotation,
-} from '../../../features/annotations/annotations';
-import { loadExcerpt } from '../../../features/testimony/loadExcerpt';
-import { useQuery } from '../../../hooks/useQuery';
-import { t } from '../../../i18n';
-import { AnnotationSymbol } from '../components/AnnotationSymbol';
-import { useViewport } from '../stores/readerStores';
-import { getCurrentPosition } from '../stores/viewportStore';
+import { AppText } from '@/components/ui/AppText';
+import { DetailLine } from '@/components/ui/DetailLine';
+import { Icon } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
+import { TrialRecordSummary } from '@/components/trial/TrialRecordSummary';
+import { useFontScale } from '@/components/ui/useFontScale';
+import { containsPosition, formatCitation } from '@/data/ranges/lineRange';
+import { createStyles } from '@/design/theme';
+import { SPACING } from '@/design/tokens';
+import { getAnnotationName } from '@/features/annotations/annotationLabels';
+import { getNoteText, isDesignation, type Annotation } from '@/features/annotations/annotations';
+import { loadExcerpt } from '@/features/testimony/loadExcerpt';
+import { useQuery } from '@/hooks/useQuery';
+import { t } from '@/i18n';
+import { AnnotationSymbol } from '@/screens/reader/components/AnnotationSymbol';
+import { useViewport } from '@/screens/reader/stores/readerStores';
+import { getCurrentPosition } from '@/screens/reader/stores/viewportStore';
 
 /** Holds the excerpt's usual two lines while it loads. */
 const EXCERPT_PLACEHOLDER = ' \n ';

@@ -2,14 +2,14 @@ import { FlashList } from '@shopify/flash-list';
 import { xor } from 'es-toolkit';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { ChoiceRow } from '../../../components/ChoiceRow';
-import { ColorDot } from '../../../components/ColorDot';
-import { EmptyState } from '../../../components/EmptyState';
-import { SPACING } from '../../../design/tokens';
-import { countByIssueCode } from '../../../features/annotations/annotationFilters';
-import { t } from '../../../i18n';
-import { useContent, usePanels, useReaderStores } from '../stores/readerStores';
+import { AppText } from '@/components/ui/AppText';
+import { ChoiceRow } from '@/components/ui/ChoiceRow';
+import { ColorDot } from '@/components/ui/ColorDot';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { SPACING } from '@/design/tokens';
+import { countByIssueCode } from '@/features/annotations/annotationFilters';
+import { t } from '@/i18n';
+import { useContent, usePanels, useReaderStores } from '@/screens/reader/stores/readerStores';
 
 /** The codes that the transcript uses. Checked ones filter the other tabs and the slider's marks. */
 export function CodeFilterList(): ReactNode {

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { Button } from '../../../components/Button';
-import { ButtonGroup } from '../../../components/ButtonGroup';
-import { Icon } from '../../../components/Icon';
-import { createStyles } from '../../../design/theme';
-import { SPACING } from '../../../design/tokens';
-import { t } from '../../../i18n';
-import type { SidebarTab } from '../stores/panelStore';
-import { usePanels, useReaderStores } from '../stores/readerStores';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { ButtonGroup } from '@/components/ui/ButtonGroup';
+import { Icon } from '@/components/ui/Icon';
+import { createStyles } from '@/design/theme';
+import { SPACING } from '@/design/tokens';
+import { t } from '@/i18n';
+import type { SidebarTab } from '@/screens/reader/stores/panelStore';
+import { usePanels, useReaderStores } from '@/screens/reader/stores/readerStores';
 import { AnnotationList } from './AnnotationList';
 import { CodeFilterList } from './CodeFilterList';
 

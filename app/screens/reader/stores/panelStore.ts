@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
-import type { LinePosition } from '../../../data/core/lineRange';
-import type { MatchedText } from '../../../features/search/loadHitContexts';
+import type { LinePosition } from '@/data/ranges/lineRange';
+import type { MatchedText } from '@/features/search/loadHitContexts';
 
 export type SidebarTab = 'designations' | 'notes' | 'codes';
 

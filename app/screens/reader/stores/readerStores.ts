@@ -1,11 +1,11 @@
 import { createContext } from 'react';
 import { createStore, useStore, type StoreApi } from 'zustand';
-import type { PageOutline } from '../../../data/core/outline';
-import type { DataContext } from '../../../data/dataContext';
-import { getOutline } from '../../../data/repositories/transcriptTextRepository';
-import type { ReaderContent } from '../../../features/reader/loadReaderContent';
-import { useRequiredContext } from '../../../hooks/appContext';
-import type { RouteParams } from '../../../navigation/routes';
+import type { PageNumbering } from '@/data/ranges/pageNumbering';
+import type { DataContext } from '@/data/dataContext';
+import { getNumbering } from '@/data/repositories/transcriptTextRepository';
+import type { ReaderContent } from '@/features/reader/loadReaderContent';
+import { useRequiredContext } from '@/hooks/appContext';
+import type { RouteParams } from '@/navigation/routes';
 import { createPanelStore, type PanelState } from './panelStore';
 import { createSelectionStore, type SelectionState } from './selectionStore';
 import { createViewportStore, type ViewportState } from './viewportStore';
@@ -13,7 +13,7 @@ import { createViewportStore, type ViewportState } from './viewportStore';
 /** The state of one open transcript. Components subscribe to the values that they show. */
 export interface ReaderStores {
   transcriptId: string;
-  outline: readonly PageOutline[];
+  numbering: readonly PageNumbering[];
   content: StoreApi<ReaderContent>;
   viewport: StoreApi<ViewportState>;
   selection: StoreApi<SelectionState>;
@@ -25,14 +25,14 @@ export async function createReaderStores(
   content: ReaderContent,
   { transcriptId, range, query, isWholeWord }: RouteParams['Reader'],
 ): Promise<ReaderStores> {
-  const outline = await getOutline(data.database, transcriptId);
+  const numbering = await getNumbering(data.database, transcriptId);
   const { lastPosition } = content.transcript;
   return {
     transcriptId,
-    outline,
+    numbering,
     content: createStore(() => content),
-    viewport: await createViewportStore(data, { transcriptId, outline }, { lastPosition, range }),
-    selection: createSelectionStore(outline),
+    viewport: await createViewportStore(data, { transcriptId, numbering }, { lastPosition, range }),
+    selection: createSelectionStore(numbering),
     panels: createPanelStore(query === undefined ? null : { query, isWholeWord }),
   };
 }

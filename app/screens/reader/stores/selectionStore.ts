@@ -1,9 +1,9 @@
 import { isEqual } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand';
-import type { LinePosition, LineRange } from '../../../data/core/lineRange';
-import type { PageOutline } from '../../../data/core/outline';
-import type { Annotation } from '../../../features/annotations/annotations';
-import { extendSelection } from '../../../features/reader/extendSelection';
+import type { LinePosition, LineRange } from '@/data/ranges/lineRange';
+import type { PageNumbering } from '@/data/ranges/pageNumbering';
+import type { Annotation } from '@/features/annotations/annotations';
+import { extendSelection } from '@/features/reader/extendSelection';
 
 export interface SelectionState {
   range: LineRange | null;
@@ -17,13 +17,15 @@ export interface SelectionState {
   clearSelection(): void;
 }
 
-export function createSelectionStore(outline: readonly PageOutline[]): StoreApi<SelectionState> {
+export function createSelectionStore(
+  numbering: readonly PageNumbering[],
+): StoreApi<SelectionState> {
   return createStore<SelectionState>((set, get) => ({
     range: null,
     editedAnnotation: null,
 
     selectLine(position) {
-      const range = extendSelection(outline, get().range, position);
+      const range = extendSelection(numbering, get().range, position);
       if (range) set({ range });
       else if (!get().editedAnnotation) get().clearSelection();
     },

@@ -1,8 +1,8 @@
 import { addTranscript, buildPages, parseRange } from '../../../../test/helpers/fixtures';
 import { createTestData } from '../../../../test/helpers/testData';
-import { formatLinePosition } from '../../../data/core/lineRange';
-import { getOutline } from '../../../data/repositories/transcriptTextRepository';
-import { createCase } from '../../../features/cases/caseActions';
+import { formatLinePosition } from '@/data/ranges/lineRange';
+import { getNumbering } from '@/data/repositories/transcriptTextRepository';
+import { createCase } from '@/features/cases/caseActions';
 import { BATCH_ROW_COUNT, createViewportStore } from './viewportStore';
 
 const parsePosition = (citation) => parseRange(citation).start;
@@ -12,7 +12,7 @@ async function openViewport({ pageCount = 40, lastCitation = '22:10', range } = 
   const { id } = await addTranscript(data, (await createCase(data, 'Case')).id, {
     pages: buildPages({ pageCount }),
   });
-  const source = { transcriptId: id, outline: await getOutline(data.database, id) };
+  const source = { transcriptId: id, numbering: await getNumbering(data.database, id) };
   const store = await createViewportStore(data, source, {
     lastPosition: parsePosition(lastCitation),
     range,

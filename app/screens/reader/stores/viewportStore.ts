@@ -1,10 +1,10 @@
 import { isEqual } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand';
-import type { LinePosition, LineRange } from '../../../data/core/lineRange';
-import type { DataContext } from '../../../data/dataContext';
-import { loadRowsBefore, loadRowsFrom, type RowSource } from '../../../features/reader/loadRows';
-import { getTopRowKey } from '../../../features/reader/outlineNavigation';
-import { getLineKey, type ReaderRow } from '../../../features/reader/readerRows';
+import type { LinePosition, LineRange } from '@/data/ranges/lineRange';
+import type { DataContext } from '@/data/dataContext';
+import { loadRowsBefore, loadRowsFrom, type RowSource } from '@/features/reader/loadRows';
+import { getTopRowKey } from '@/features/reader/pageNavigation';
+import { getLineKey, type ReaderRow } from '@/features/reader/readerRows';
 
 /**
  * FlashList corrects its estimates for 250 rows at a time. The first batch, and a batch added above
@@ -92,13 +92,13 @@ export async function createViewportStore(
   source: RowSource,
   { lastPosition, range: initialRange }: ViewportStart,
 ): Promise<StoreApi<ViewportState>> {
-  const { outline } = source;
+  const { numbering } = source;
   const savedPoint = lastPosition && {
-    key: getTopRowKey(outline, lastPosition),
+    key: getTopRowKey(numbering, lastPosition),
     position: lastPosition,
   };
   const initialKey = initialRange
-    ? getTopRowKey(outline, initialRange.start, CONTEXT_LINE_COUNT)
+    ? getTopRowKey(numbering, initialRange.start, CONTEXT_LINE_COUNT)
     : (savedPoint?.key ?? 0);
   const initialBatch = await loadRowsFrom(data, source, initialKey, BATCH_ROW_COUNT);
   let lastJumpId = 0;
@@ -152,7 +152,7 @@ export async function createViewportStore(
       },
 
       jumpToPosition: (position) =>
-        jumpToKey(getTopRowKey(outline, position), {
+        jumpToKey(getTopRowKey(numbering, position), {
           focusRange: null,
           returnPoint: getReturnPoint(),
         }),
@@ -169,7 +169,7 @@ export async function createViewportStore(
           set({ focusRange: range });
           return;
         }
-        await jumpToKey(getTopRowKey(outline, range.start, CONTEXT_LINE_COUNT), {
+        await jumpToKey(getTopRowKey(numbering, range.start, CONTEXT_LINE_COUNT), {
           focusRange: range,
           returnPoint: getReturnPoint(series),
         });

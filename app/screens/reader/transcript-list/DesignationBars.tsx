@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { LineDecoration } from '../../../features/annotations/AnnotationIndex';
+import type { LineDecoration } from '@/features/annotations/AnnotationIndex';
 
 const MAX_LANE_WIDTH = 6;
 const BAR_FRACTION = 0.7;

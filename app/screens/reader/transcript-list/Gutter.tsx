@@ -1,8 +1,8 @@
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { pauseHandsFree } from '../stores/panelStore';
-import { useReaderStores } from '../stores/readerStores';
+import { pauseHandsFree } from '@/screens/reader/stores/panelStore';
+import { useReaderStores } from '@/screens/reader/stores/readerStores';
 import { GutterSelector } from './GutterSelector';
 import { useRowEnvironment } from './rowContext';
 import type { ListScroller } from './useListScroller';

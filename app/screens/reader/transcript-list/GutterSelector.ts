@@ -1,6 +1,6 @@
 import { clamp } from 'es-toolkit';
-import { createLineRange, type LinePosition, type LineRange } from '../../../data/core/lineRange';
-import type { ReaderRow } from '../../../features/reader/readerRows';
+import { createLineRange, type LinePosition, type LineRange } from '@/data/ranges/lineRange';
+import type { ReaderRow } from '@/features/reader/readerRows';
 import { findRowIndex, getRows } from './listGeometry';
 import type { ListScroller } from './useListScroller';
 

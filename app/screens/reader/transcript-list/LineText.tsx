@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { Text } from 'react-native';
-import { createStyles } from '../../../design/theme';
-import { getTint } from '../../../design/tokens';
-import type { LineDecoration } from '../../../features/annotations/AnnotationIndex';
-import type { LineMention, LineRow } from '../../../features/reader/readerRows';
-import { splitLineText } from '../../../features/reader/splitLineText';
-import { usePanels } from '../stores/readerStores';
+import { createStyles } from '@/design/theme';
+import { getTint } from '@/design/tokens';
+import type { LineDecoration } from '@/features/annotations/AnnotationIndex';
+import type { LineMention, LineRow } from '@/features/reader/readerRows';
+import { splitLineText } from '@/features/reader/splitLineText';
+import { usePanels } from '@/screens/reader/stores/readerStores';
 import { useRowEnvironment } from './rowContext';
 
 interface LineTextProps {

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { Icon } from '../../../components/Icon';
-import { createStyles } from '../../../design/theme';
-import { SPACING } from '../../../design/tokens';
-import type { CodedDesignation } from '../../../features/annotations/annotations';
-import { formatObjectionTag } from '../../../features/annotations/annotationLabels';
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { createStyles } from '@/design/theme';
+import { SPACING } from '@/design/tokens';
+import type { CodedDesignation } from '@/features/annotations/annotations';
+import { formatObjectionTag } from '@/features/annotations/annotationLabels';
 
 /** A trial designation's objections, at the right margin of its first line or just below it. */
 export function ObjectionTag({ designation }: { designation: CodedDesignation }): ReactNode {

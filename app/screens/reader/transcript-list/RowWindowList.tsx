@@ -1,12 +1,12 @@
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { createStyles } from '../../../design/theme';
-import { SPACING } from '../../../design/tokens';
-import type { ReaderRow } from '../../../features/reader/readerRows';
-import { t } from '../../../i18n';
-import type { RowWindow } from '../stores/viewportStore';
+import { AppText } from '@/components/ui/AppText';
+import { createStyles } from '@/design/theme';
+import { SPACING } from '@/design/tokens';
+import type { ReaderRow } from '@/features/reader/readerRows';
+import { t } from '@/i18n';
+import type { RowWindow } from '@/screens/reader/stores/viewportStore';
 import { Gutter } from './Gutter';
 import { useRowEnvironment } from './rowContext';
 import { TranscriptRow } from './TranscriptRow';

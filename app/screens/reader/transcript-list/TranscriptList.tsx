@@ -1,11 +1,11 @@
 import { useLayoutEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { useExhibitLinks } from '../../../components/exhibits/useExhibitLinks';
-import { useFontScale } from '../../../components/useFontScale';
-import { createStyles } from '../../../design/theme';
-import { useSizeClass } from '../../../design/useSizeClass';
-import { useSettings } from '../../../hooks/appContext';
-import { useContent, useReaderStores, useViewport } from '../stores/readerStores';
+import { useExhibitLinks } from '@/components/exhibits/useExhibitLinks';
+import { useFontScale } from '@/components/ui/useFontScale';
+import { createStyles } from '@/design/theme';
+import { useSizeClass } from '@/design/useSizeClass';
+import { useSettings } from '@/hooks/appContext';
+import { useContent, useReaderStores, useViewport } from '@/screens/reader/stores/readerStores';
 import { getLineMetrics, type LineMetrics } from './lineMetrics';
 import { RowContext } from './rowContext';
 import { RowWindowList } from './RowWindowList';

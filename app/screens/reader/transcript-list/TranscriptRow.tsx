@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { Text, View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { collapseWhitespace } from '../../../data/core/names';
-import { createStyles } from '../../../design/theme';
-import { SPACING } from '../../../design/tokens';
-import type { ReaderRow } from '../../../features/reader/readerRows';
-import { t } from '../../../i18n';
+import { AppText } from '@/components/ui/AppText';
+import { collapseWhitespace } from '@/data/core/names';
+import { createStyles } from '@/design/theme';
+import { SPACING } from '@/design/tokens';
+import type { ReaderRow } from '@/features/reader/readerRows';
+import { t } from '@/i18n';
 import { useRowEnvironment } from './rowContext';
 import { TranscriptLineRow } from './TranscriptLineRow';
 

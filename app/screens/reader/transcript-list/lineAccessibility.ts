@@ -1,13 +1,10 @@
 import { compact, uniq } from 'es-toolkit';
 import type { AccessibilityProps } from 'react-native';
-import { collapseWhitespace } from '../../../data/core/names';
-import type { LineDecoration } from '../../../features/annotations/AnnotationIndex';
-import {
-  formatObjectionTag,
-  getAnnotationName,
-} from '../../../features/annotations/annotationLabels';
-import type { LineMention, LineRow } from '../../../features/reader/readerRows';
-import { t } from '../../../i18n';
+import { collapseWhitespace } from '@/data/core/names';
+import type { LineDecoration } from '@/features/annotations/AnnotationIndex';
+import { formatObjectionTag, getAnnotationName } from '@/features/annotations/annotationLabels';
+import type { LineMention, LineRow } from '@/features/reader/readerRows';
+import { t } from '@/i18n';
 import type { LineActions } from './rowContext';
 
 interface LineState {

@@ -1,5 +1,5 @@
 import type { TextStyle } from 'react-native';
-import { FONTS } from '../../../design/tokens';
+import { FONTS } from '@/design/tokens';
 
 /** Source Code Pro's advance width, as a fraction of the font size. */
 const MONO_CHARACTER_WIDTH = 0.6;

@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import type { ReaderRow } from '../../../features/reader/readerRows';
+import type { ReaderRow } from '@/features/reader/readerRows';
 
 export type RowList = FlashListRef<ReaderRow>;
 

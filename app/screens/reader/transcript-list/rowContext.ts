@@ -1,8 +1,8 @@
 import { createContext } from 'react';
-import type { Anchor } from '../../../components/overlays/Sheet';
-import type { LinePosition } from '../../../data/core/lineRange';
-import type { ExhibitMention } from '../../../features/exhibits/findExhibitMentions';
-import { useRequiredContext } from '../../../hooks/appContext';
+import type { Anchor } from '@/components/overlays/Sheet';
+import type { LinePosition } from '@/data/ranges/lineRange';
+import type { ExhibitMention } from '@/features/exhibits/findExhibitMentions';
+import { useRequiredContext } from '@/hooks/appContext';
 import type { LineMetrics } from './lineMetrics';
 
 /** What a touch on a line does. Each function keeps its identity. */

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
-import { useSettings } from '../../../hooks/appContext';
-import { usePanels, useReaderStores } from '../stores/readerStores';
+import { useSettings } from '@/hooks/appContext';
+import { usePanels, useReaderStores } from '@/screens/reader/stores/readerStores';
 import { findRowIndex, getRows, measureLineDistance } from './listGeometry';
 import type { ListScroller } from './useListScroller';
 

@@ -1,16 +1,16 @@
 import { useMemo, useRef } from 'react';
 import { Keyboard } from 'react-native';
-import { createLineRange, type LinePosition } from '../../../data/core/lineRange';
-import type { ExhibitMention } from '../../../features/exhibits/findExhibitMentions';
-import { expandToQuestionAndAnswer } from '../../../features/testimony/expandToQuestionAndAnswer';
-import { useData } from '../../../hooks/appContext';
-import { useAction } from '../../../hooks/useAction';
-import { LinePopover } from '../components/LinePopover';
-import { useDesignateSelection } from '../hooks/useDesignateSelection';
-import { useReaderOverlay } from '../hooks/useReaderOverlay';
-import { pauseHandsFree } from '../stores/panelStore';
-import { useReaderStores } from '../stores/readerStores';
-import type { Anchor } from '../../../components/overlays/Sheet';
+import { createLineRange, type LinePosition } from '@/data/ranges/lineRange';
+import type { ExhibitMention } from '@/features/exhibits/findExhibitMentions';
+import { expandToQuestionAndAnswer } from '@/features/testimony/expandToQuestionAndAnswer';
+import { useData } from '@/hooks/appContext';
+import { useAction } from '@/hooks/useAction';
+import { LinePopover } from '@/screens/reader/components/LinePopover';
+import { useDesignateSelection } from '@/screens/reader/hooks/useDesignateSelection';
+import { useReaderOverlay } from '@/screens/reader/hooks/useReaderOverlay';
+import { pauseHandsFree } from '@/screens/reader/stores/panelStore';
+import { useReaderStores } from '@/screens/reader/stores/readerStores';
+import type { Anchor } from '@/components/overlays/Sheet';
 import type { LineActions } from './rowContext';
 
 export function useLineActions(

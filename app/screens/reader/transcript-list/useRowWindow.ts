@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { useAction } from '../../../hooks/useAction';
-import { useReaderStores } from '../stores/readerStores';
-import { BATCH_ROW_COUNT } from '../stores/viewportStore';
+import { useAction } from '@/hooks/useAction';
+import { useReaderStores } from '@/screens/reader/stores/readerStores';
+import { BATCH_ROW_COUNT } from '@/screens/reader/stores/viewportStore';
 import { findRowIndex, getRows, getRowTop } from './listGeometry';
 import type { ListScroller } from './useListScroller';
 

@@ -1,13 +1,13 @@
 import { useCallback, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { FormatSelector } from '../../../components/reports/FormatSelector';
-import { GeneratedReportPreview } from '../../../components/reports/GeneratedReportPreview';
-import type { ProgressOptions } from '../../../data/core/progress';
-import { createStyles } from '../../../design/theme';
-import { SPACING } from '../../../design/tokens';
-import { buildSearchReport } from '../../../features/reports/buildSearchReport';
-import type { SearchReportRequest } from '../../../features/reports/reportPreviewParams';
-import { useData, useSettings } from '../../../hooks/appContext';
+import { FormatSelector } from '@/components/reports/FormatSelector';
+import { GeneratedReportPreview } from '@/components/reports/GeneratedReportPreview';
+import type { ProgressOptions } from '@/data/core/progress';
+import { createStyles } from '@/design/theme';
+import { SPACING } from '@/design/tokens';
+import { buildSearchReport } from '@/features/reports/buildSearchReport';
+import type { SearchReportRequest } from '@/features/reports/reportPreviewParams';
+import { useData, useSettings } from '@/hooks/appContext';
 
 interface SearchReportPreviewProps {
   request: SearchReportRequest;

@@ -1,8 +1,8 @@
 import { useCallback, type ReactNode } from 'react';
-import { GeneratedReportPreview } from '../../../components/reports/GeneratedReportPreview';
-import type { LineRange } from '../../../data/core/lineRange';
-import { buildSlide } from '../../../features/reports/buildSlide';
-import { useData } from '../../../hooks/appContext';
+import { GeneratedReportPreview } from '@/components/reports/GeneratedReportPreview';
+import type { LineRange } from '@/data/ranges/lineRange';
+import { buildSlide } from '@/features/reports/buildSlide';
+import { useData } from '@/hooks/appContext';
 
 interface SlidePreviewProps {
   transcriptId: string;

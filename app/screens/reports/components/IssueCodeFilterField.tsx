@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { FieldButton } from '../../../components/FieldButton';
-import { useOverlay } from '../../../hooks/useOverlay';
-import { t } from '../../../i18n';
+import { FieldButton } from '@/components/ui/FieldButton';
+import { useOverlay } from '@/hooks/useOverlay';
+import { t } from '@/i18n';
 import { IssueCodeFilterSheet, type IssueCodeChoices } from './IssueCodeFilterSheet';
 
 type IssueCodeFilterFieldProps = IssueCodeChoices & { onChange: (selectedIds: string[]) => void };

@@ -1,13 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
 import { xor } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
-import { ChoiceRow } from '../../../components/ChoiceRow';
-import { ColorDot } from '../../../components/ColorDot';
-import { FooterBar, FooterButton } from '../../../components/FooterBar';
-import { Sheet } from '../../../components/overlays/Sheet';
-import type { IssueCode, Transcript } from '../../../data/core/entities';
-import { formatTranscriptLabel } from '../../../features/transcripts/transcriptLabels';
-import { t } from '../../../i18n';
+import { ChoiceRow } from '@/components/ui/ChoiceRow';
+import { ColorDot } from '@/components/ui/ColorDot';
+import { FooterBar, FooterButton } from '@/components/ui/FooterBar';
+import { Sheet } from '@/components/overlays/Sheet';
+import type { IssueCode, Transcript } from '@/data/core/entities';
+import { formatTranscriptLabel } from '@/features/transcripts/transcriptLabels';
+import { t } from '@/i18n';
 
 export interface IssueCodeChoices {
   issueCodes: readonly IssueCode[];

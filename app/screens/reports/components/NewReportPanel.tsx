@@ -1,16 +1,16 @@
 import { useCallback, type ReactNode } from 'react';
-import { Button } from '../../../components/Button';
-import { EmptyState } from '../../../components/EmptyState';
-import { FieldButton } from '../../../components/FieldButton';
-import { FormSection } from '../../../components/FormSection';
-import { ReportWorkspace } from '../../../components/reports/ReportWorkspace';
-import type { ProgressOptions } from '../../../data/core/progress';
-import { buildReport } from '../../../features/reports/buildReport';
-import type { ReportsOverview } from '../../../features/reports/loadReportsOverview';
-import { useData } from '../../../hooks/appContext';
-import { t } from '../../../i18n';
-import { useAppNavigation } from '../../../navigation/routes';
-import type { ReportRequestState } from '../hooks/useReportRequest';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { FieldButton } from '@/components/ui/FieldButton';
+import { FormSection } from '@/components/ui/FormSection';
+import { ReportWorkspace } from '@/components/reports/ReportWorkspace';
+import type { ProgressOptions } from '@/data/core/progress';
+import { buildReport } from '@/features/reports/buildReport';
+import type { ReportsOverview } from '@/features/reports/loadReportsOverview';
+import { useData } from '@/hooks/appContext';
+import { t } from '@/i18n';
+import { useAppNavigation } from '@/navigation/routes';
+import type { ReportRequestState } from '@/screens/reports/hooks/useReportRequest';
 import { ReportForm } from './ReportForm';
 
 type NewReportPanelProps = ReportRequestState & { overview: ReportsOverview };

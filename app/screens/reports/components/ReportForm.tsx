@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
-import { ButtonGroup } from '../../../components/ButtonGroup';
-import { FormSection } from '../../../components/FormSection';
-import { FormatSelector } from '../../../components/reports/FormatSelector';
-import { ScopeKindSelector, ScopeTargetPicker } from '../../../components/ScopeSelector';
-import { SwitchRow } from '../../../components/SwitchRow';
-import type { Scope } from '../../../data/core/entities';
-import type { ReportsOverview } from '../../../features/reports/loadReportsOverview';
-import { t } from '../../../i18n';
-import type { ReportRequestState } from '../hooks/useReportRequest';
+import { ButtonGroup } from '@/components/ui/ButtonGroup';
+import { FormSection } from '@/components/ui/FormSection';
+import { FormatSelector } from '@/components/reports/FormatSelector';
+import { ScopeKindSelector, ScopeTargetPicker } from '@/components/scope/ScopeSelector';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import type { Scope } from '@/data/core/entities';
+import type { ReportsOverview } from '@/features/reports/loadReportsOverview';
+import { t } from '@/i18n';
+import type { ReportRequestState } from '@/screens/reports/hooks/useReportRequest';
 import { IssueCodeFilterField } from './IssueCodeFilterField';
 
 const TYPES = ['summary', 'detailed', 'annotated'] as const;

@@ -1,20 +1,20 @@
 import { FlashList } from '@shopify/flash-list';
 import { format } from 'date-fns/format';
 import { useState, type ReactNode } from 'react';
-import { AppText } from '../../../components/AppText';
-import { Button } from '../../../components/Button';
-import { EmptyState } from '../../../components/EmptyState';
-import type { IconName } from '../../../components/Icon';
-import { IconTile } from '../../../components/IconTile';
-import { ListRow } from '../../../components/ListRow';
-import { formatFileSummary } from '../../../components/reports/formatFileSummary';
-import { PreviewLayout, useHasPreviewPane } from '../../../components/reports/PreviewLayout';
-import { SavedReportPreview } from '../../../components/reports/SavedReportPreview';
-import type { ReportFormat } from '../../../data/core/entities';
-import type { Report } from '../../../data/core/report';
-import { t } from '../../../i18n';
-import { useAppNavigation } from '../../../navigation/routes';
-import { useSavedReportActions } from '../hooks/useSavedReportActions';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import type { IconName } from '@/components/ui/Icon';
+import { IconTile } from '@/components/ui/IconTile';
+import { ListRow } from '@/components/ui/ListRow';
+import { formatFileSummary } from '@/components/reports/formatFileSummary';
+import { PreviewLayout, useHasPreviewPane } from '@/components/reports/PreviewLayout';
+import { SavedReportPreview } from '@/components/reports/SavedReportPreview';
+import type { ReportFormat } from '@/data/core/entities';
+import type { Report } from '@/data/core/report';
+import { t } from '@/i18n';
+import { useAppNavigation } from '@/navigation/routes';
+import { useSavedReportActions } from '@/screens/reports/hooks/useSavedReportActions';
 
 const FORMAT_ICONS: Record<ReportFormat, IconName> = {
   pdf: 'reader-outline',

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
-import type { ReportRequest } from '../../../features/reports/reportRequest';
-import { useSettings } from '../../../hooks/appContext';
-import type { RouteParams } from '../../../navigation/routes';
+import type { ReportRequest } from '@/features/reports/reportRequest';
+import { useSettings } from '@/hooks/appContext';
+import type { RouteParams } from '@/navigation/routes';
 
 export interface ReportRequestState {
   request: ReportRequest;

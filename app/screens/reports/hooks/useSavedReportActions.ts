@@ -1,12 +1,12 @@
 import type { GestureResponderEvent } from 'react-native';
-import { getAnchor } from '../../../components/overlays/Sheet';
-import { useDialogs } from '../../../components/overlays/useDialogs';
-import { useReportExport } from '../../../components/reports/useReportExport';
-import type { Report } from '../../../data/core/report';
-import { deleteReport, openSavedReport } from '../../../features/reports/savedReports';
-import { useData } from '../../../hooks/appContext';
-import { useToast } from '../../../hooks/useToast';
-import { t } from '../../../i18n';
+import { getAnchor } from '@/components/overlays/Sheet';
+import { useDialogs } from '@/components/overlays/useDialogs';
+import { useReportExport } from '@/components/reports/useReportExport';
+import type { Report } from '@/data/core/report';
+import { deleteReport, openSavedReport } from '@/features/reports/savedReports';
+import { useData } from '@/hooks/appContext';
+import { useToast } from '@/hooks/useToast';
+import { t } from '@/i18n';
 
 /** Returns a function that shows the actions of a saved report. */
 export function useSavedReportActions(): (

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { Text, View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { createStyles } from '../../../design/theme';
-import { FONTS, SPACING } from '../../../design/tokens';
-import type { ContextLine } from '../../../features/search/loadHitContexts';
+import { AppText } from '@/components/ui/AppText';
+import { createStyles } from '@/design/theme';
+import { FONTS, SPACING } from '@/design/tokens';
+import type { ContextLine } from '@/features/search/loadHitContexts';
 
 const LINE_HEIGHT = 23;
 /** One bar for each line of the usual hit, so that the row keeps its height when the text comes. */

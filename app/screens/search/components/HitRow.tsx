@@ -1,18 +1,18 @@
 import { memo, useEffect, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useStore } from 'zustand';
-import { AppText } from '../../../components/AppText';
-import { CheckMark } from '../../../components/ChoiceRow';
-import { Touchable } from '../../../components/Touchable';
-import { useTextSizeClass } from '../../../components/useTextSizeClass';
-import { formatCitation } from '../../../data/core/lineRange';
-import { collapseWhitespace } from '../../../data/core/names';
-import { createStyles } from '../../../design/theme';
-import { SPACING, TOUCH_TARGET } from '../../../design/tokens';
-import type { SearchHit } from '../../../features/search/findHits';
-import { t } from '../../../i18n';
-import { useAppNavigation } from '../../../navigation/routes';
-import { selectContext, type ResultStore } from '../stores/resultStore';
+import { AppText } from '@/components/ui/AppText';
+import { CheckMark } from '@/components/ui/ChoiceRow';
+import { Touchable } from '@/components/ui/Touchable';
+import { useTextSizeClass } from '@/components/ui/useTextSizeClass';
+import { formatCitation } from '@/data/ranges/lineRange';
+import { collapseWhitespace } from '@/data/core/names';
+import { createStyles } from '@/design/theme';
+import { SPACING, TOUCH_TARGET } from '@/design/tokens';
+import type { SearchHit } from '@/features/search/findHits';
+import { t } from '@/i18n';
+import { useAppNavigation } from '@/navigation/routes';
+import { selectContext, type ResultStore } from '@/screens/search/stores/resultStore';
 import { ContextLines, ContextPlaceholder } from './ContextLines';
 
 interface HitRowProps {

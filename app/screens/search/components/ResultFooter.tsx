@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
-import { Button } from '../../../components/Button';
-import { FooterBar } from '../../../components/FooterBar';
-import { SPACING } from '../../../design/tokens';
-import { useSizeClass } from '../../../design/useSizeClass';
-import { useIsKeyboardVisible } from '../../../hooks/useIsKeyboardVisible';
-import { t } from '../../../i18n';
-import { useResultActions } from '../hooks/useResultActions';
-import type { ResultStore } from '../stores/resultStore';
+import { Button } from '@/components/ui/Button';
+import { FooterBar } from '@/components/ui/FooterBar';
+import { SPACING } from '@/design/tokens';
+import { useSizeClass } from '@/design/useSizeClass';
+import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
+import { t } from '@/i18n';
+import { useResultActions } from '@/screens/search/hooks/useResultActions';
+import type { ResultStore } from '@/screens/search/stores/resultStore';
 
 interface ResultFooterProps {
   store: ResultStore;

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { AppText } from '../../../components/AppText';
-import { Spinner } from '../../../components/Spinner';
-import { Touchable } from '../../../components/Touchable';
-import { createStyles } from '../../../design/theme';
-import { SPACING, TOUCH_TARGET } from '../../../design/tokens';
-import { useSizeClass } from '../../../design/useSizeClass';
-import { t } from '../../../i18n';
-import type { ResultStore } from '../stores/resultStore';
+import { AppText } from '@/components/ui/AppText';
+import { Spinner } from '@/components/ui/Spinner';
+import { Touchable } from '@/components/ui/Touchable';
+import { createStyles } from '@/design/theme';
+import { SPACING, TOUCH_TARGET } from '@/design/tokens';
+import { useSizeClass } from '@/design/useSizeClass';
+import { t } from '@/i18n';
+import type { ResultStore } from '@/screens/search/stores/resultStore';
 
 interface ResultSummaryProps {
   store: ResultStore;

@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { Chip } from '../../../components/Chip';
-import { Header } from '../../../components/Header';
-import { ScopeKindSelector, ScopeTargetPicker } from '../../../components/ScopeSelector';
-import { SearchField } from '../../../components/SearchField';
-import { useTextSizeClass } from '../../../components/useTextSizeClass';
-import type { Scope, Transcript } from '../../../data/core/entities';
-import { createStyles } from '../../../design/theme';
-import { SPACING } from '../../../design/tokens';
-import { useSizeClass } from '../../../design/useSizeClass';
-import type { SearchRequest } from '../../../features/search/parseQuery';
-import { t } from '../../../i18n';
+import { Chip } from '@/components/ui/Chip';
+import { Header } from '@/components/ui/Header';
+import { ScopeKindSelector, ScopeTargetPicker } from '@/components/scope/ScopeSelector';
+import { SearchField } from '@/components/ui/SearchField';
+import { useTextSizeClass } from '@/components/ui/useTextSizeClass';
+import type { Scope, Transcript } from '@/data/core/entities';
+import { createStyles } from '@/design/theme';
+import { SPACING } from '@/design/tokens';
+import { useSizeClass } from '@/design/useSizeClass';
+import type { SearchRequest } from '@/features/search/parseQuery';
+import { t } from '@/i18n';
 
 const ROLES = ['question', 'answer'] as const;
 

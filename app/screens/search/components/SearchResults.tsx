@@ -2,16 +2,16 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { Notice } from '../../../components/Notice';
-import { SectionHeader } from '../../../components/SectionHeader';
-import { useHasFewRows } from '../../../components/useHasFewRows';
-import { useTextSizeClass } from '../../../components/useTextSizeClass';
-import { createStyles } from '../../../design/theme';
-import { SPACING } from '../../../design/tokens';
-import { formatDateAndVolume } from '../../../features/transcripts/transcriptLabels';
-import { t } from '../../../i18n';
-import { buildResultRows, type ResultRow, type TranscriptRow } from '../resultRows';
-import type { ResultStore } from '../stores/resultStore';
+import { Notice } from '@/components/ui/Notice';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { useIsCompactHeight } from '@/components/ui/useIsCompactHeight';
+import { useTextSizeClass } from '@/components/ui/useTextSizeClass';
+import { createStyles } from '@/design/theme';
+import { SPACING } from '@/design/tokens';
+import { formatDateAndVolume } from '@/features/transcripts/transcriptLabels';
+import { t } from '@/i18n';
+import { buildResultRows, type ResultRow, type TranscriptRow } from '@/screens/search/resultRows';
+import type { ResultStore } from '@/screens/search/stores/resultStore';
 import { HitRow } from './HitRow';
 import { ResultFooter } from './ResultFooter';
 import { ResultSummary } from './ResultSummary';
@@ -28,7 +28,7 @@ interface SearchResultsProps {
 export function SearchResults({ store, isSearching }: SearchResultsProps): ReactNode {
   const styles = useStyles();
   const { isWide } = useTextSizeClass();
-  const hasFewRows = useHasFewRows();
+  const isCompactHeight = useIsCompactHeight();
   const listRef = useRef<FlashListRef<ResultRow>>(null);
   const [visibleTranscriptId, setVisibleTranscriptId] = useState<string>();
   const hits = useStore(store, (state) => state.hits);
@@ -78,14 +78,14 @@ export function SearchResults({ store, isSearching }: SearchResultsProps): React
         </View>
       )}
       <View style={styles.results}>
-        {!hasFewRows && header}
+        {!isCompactHeight && header}
         <FlashList
           ref={listRef}
           testID="search-results"
           data={rows}
           getItemType={(row) => row.kind}
-          ListHeaderComponent={hasFewRows ? header : null}
-          stickyHeaderIndices={hasFewRows ? undefined : headingIndexes}
+          ListHeaderComponent={isCompactHeight ? header : null}
+          stickyHeaderIndices={isCompactHeight ? undefined : headingIndexes}
           maintainVisibleContentPosition={{ disabled: true }}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"

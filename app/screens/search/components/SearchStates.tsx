@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { Button } from '../../../components/Button';
-import { EmptyState } from '../../../components/EmptyState';
-import { ErrorState } from '../../../components/QueryView';
-import { getUserMessage, UserFacingError } from '../../../data/core/errors';
-import { t } from '../../../i18n';
-import { useAppNavigation } from '../../../navigation/routes';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ErrorState } from '@/components/ui/QueryView';
+import { getUserMessage, UserFacingError } from '@/data/core/errors';
+import { t } from '@/i18n';
+import { useAppNavigation } from '@/navigation/routes';
 import type { SearchInputs } from './SearchControls';
 
 export function NoTranscripts({ caseId }: { caseId: string }): ReactNode {

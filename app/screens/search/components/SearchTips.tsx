@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { Button } from '../../../components/Button';
-import { EmptyState } from '../../../components/EmptyState';
-import type { Scope } from '../../../data/core/entities';
-import { createStyles } from '../../../design/theme';
-import { FONTS, RADIUS, SPACING } from '../../../design/tokens';
-import { t } from '../../../i18n';
-import { useAppNavigation } from '../../../navigation/routes';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import type { Scope } from '@/data/core/entities';
+import { createStyles } from '@/design/theme';
+import { FONTS, RADIUS, SPACING } from '@/design/tokens';
+import { t } from '@/i18n';
+import { useAppNavigation } from '@/navigation/routes';
 
 const TIPS = ['phrase', 'part', 'proximity'] as const;
 

@@ -1,10 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
-import { ListRow } from '../../../components/ListRow';
-import { CountLabel } from '../../../components/SectionHeader';
-import { formatDateAndVolume } from '../../../features/transcripts/transcriptLabels';
-import { t } from '../../../i18n';
-import type { TranscriptRow } from '../resultRows';
+import { ListRow } from '@/components/ui/ListRow';
+import { CountLabel } from '@/components/ui/SectionHeader';
+import { formatDateAndVolume } from '@/features/transcripts/transcriptLabels';
+import { t } from '@/i18n';
+import type { TranscriptRow } from '@/screens/search/resultRows';
 
 interface TranscriptSidebarProps {
   rows: readonly TranscriptRow[];

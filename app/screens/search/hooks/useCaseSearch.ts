@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
-import type { Scope, Transcript } from '../../../data/core/entities';
-import { isInScope } from '../../../data/core/scope';
-import type { SearchRequest } from '../../../features/search/parseQuery';
-import { searchTranscripts, type SearchResult } from '../../../features/search/searchTranscripts';
-import { useData } from '../../../hooks/appContext';
-import { useSearchTask, type SearchTask } from '../../../hooks/useSearchTask';
-import { createResultStore, type ResultStore } from '../stores/resultStore';
+import type { Scope, Transcript } from '@/data/core/entities';
+import { isInScope } from '@/data/core/scope';
+import type { SearchRequest } from '@/features/search/parseQuery';
+import { searchTranscripts, type SearchResult } from '@/features/search/searchTranscripts';
+import { useData } from '@/hooks/appContext';
+import { useSearchTask, type SearchTask } from '@/hooks/useSearchTask';
+import { createResultStore, type ResultStore } from '@/screens/search/stores/resultStore';
 
 /**
  * Searches as the inputs change. Of the transcripts, only their text and labels count as an input,

@@ -1,18 +1,18 @@
 import { useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { useIssueCodePicker } from '../../../components/issue-codes/useIssueCodePicker';
-import { useDialogs } from '../../../components/overlays/useDialogs';
-import { SwitchRow } from '../../../components/SwitchRow';
-import { SPACING } from '../../../design/tokens';
-import { deleteDesignations } from '../../../features/annotations/designationActions';
-import { codeHits } from '../../../features/search/codeHits';
-import { MAX_HIT_COUNT } from '../../../features/search/searchTranscripts';
-import { useData } from '../../../hooks/appContext';
-import { useAction } from '../../../hooks/useAction';
-import { useToast } from '../../../hooks/useToast';
-import { t } from '../../../i18n';
-import { useAppNavigation } from '../../../navigation/routes';
-import { getCheckedHits, type ResultStore } from '../stores/resultStore';
+import { useIssueCodePicker } from '@/components/issue-codes/useIssueCodePicker';
+import { useDialogs } from '@/components/overlays/useDialogs';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { SPACING } from '@/design/tokens';
+import { deleteDesignations } from '@/features/annotations/designationActions';
+import { codeHits } from '@/features/search/codeHits';
+import { MAX_HIT_COUNT } from '@/features/search/searchTranscripts';
+import { useData } from '@/hooks/appContext';
+import { useAction } from '@/hooks/useAction';
+import { useToast } from '@/hooks/useToast';
+import { t } from '@/i18n';
+import { useAppNavigation } from '@/navigation/routes';
+import { getCheckedHits, type ResultStore } from '@/screens/search/stores/resultStore';
 
 interface ResultActions {
   codeAllHits: () => Promise<void>;

@@ -1,10 +1,10 @@
 import { createStore, type StoreApi } from 'zustand';
-import type { Scope, Transcript } from '../../../data/core/entities';
-import type { DataContext } from '../../../data/dataContext';
-import type { SearchHit } from '../../../features/search/findHits';
-import { loadHitContexts, type ContextLine } from '../../../features/search/loadHitContexts';
-import type { SearchRequest } from '../../../features/search/parseQuery';
-import { FIRST_HIT_COUNT, type SearchResult } from '../../../features/search/searchTranscripts';
+import type { Scope, Transcript } from '@/data/core/entities';
+import type { DataContext } from '@/data/dataContext';
+import type { SearchHit } from '@/features/search/findHits';
+import { loadHitContexts, type ContextLine } from '@/features/search/loadHitContexts';
+import type { SearchRequest } from '@/features/search/parseQuery';
+import { FIRST_HIT_COUNT, type SearchResult } from '@/features/search/searchTranscripts';
 
 // The first block is the first hits, so it stays valid when the complete result arrives.
 const CONTEXT_BLOCK_SIZE = FIRST_HIT_COUNT;

@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 import type { GestureResponderEvent } from 'react-native';
-import { getAnchor } from '../../../components/overlays/Sheet';
-import { QueryView } from '../../../components/QueryView';
-import { StorageAccountRow } from '../../../components/storage/StorageAccountRow';
-import { useIsOnline } from '../../../components/storage/useIsOnline';
+import { getAnchor } from '@/components/overlays/Sheet';
+import { QueryView } from '@/components/ui/QueryView';
+import { StorageAccountRow } from '@/components/storage/StorageAccountRow';
+import { useIsOnline } from '@/components/storage/useIsOnline';
 import {
   getUsableConnection,
   useStorageAccounts,
   type StorageAccount,
-} from '../../../components/storage/useStorageAccounts';
-import { useAccountActions } from '../hooks/useAccountActions';
+} from '@/components/storage/useStorageAccounts';
+import { useAccountActions } from '@/screens/settings/hooks/useAccountActions';
 
 export function AccountList(): ReactNode {
   const isOnline = useIsOnline();

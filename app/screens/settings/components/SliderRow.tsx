@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { IconButton } from '../../../components/IconButton';
-import { IntegerSlider, type IntegerSliderProps } from '../../../components/IntegerSlider';
-import { SPACING } from '../../../design/tokens';
-import { t } from '../../../i18n';
+import { AppText } from '@/components/ui/AppText';
+import { IconButton } from '@/components/ui/IconButton';
+import { IntegerSlider, type IntegerSliderProps } from '@/components/ui/IntegerSlider';
+import { SPACING } from '@/design/tokens';
+import { t } from '@/i18n';
 
 /** A whole number, set by dragging or by the buttons at the slider's ends. */
 export function SliderRow(props: IntegerSliderProps): ReactNode {

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { createStyles } from '../../../design/theme';
-import { FONTS, SPACING } from '../../../design/tokens';
-import { useSizeClass } from '../../../design/useSizeClass';
-import { t } from '../../../i18n';
+import { AppText } from '@/components/ui/AppText';
+import { createStyles } from '@/design/theme';
+import { FONTS, SPACING } from '@/design/tokens';
+import { useSizeClass } from '@/design/useSizeClass';
+import { t } from '@/i18n';
 
 const LINE_HEIGHT_FACTOR = 1.6;
 

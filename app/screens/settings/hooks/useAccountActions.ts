@@ -1,14 +1,14 @@
-import type { Anchor } from '../../../components/overlays/Sheet';
-import { useDialogs } from '../../../components/overlays/useDialogs';
-import { useSignIn } from '../../../components/storage/useSignIn';
-import type { StorageAccount } from '../../../components/storage/useStorageAccounts';
-import { useStorageContext } from '../../../components/storage/useStorageContext';
-import type { StorageConnection } from '../../../data/core/storageConnection';
-import { disconnectAccount } from '../../../features/storage/connectionActions';
-import { getAccountLabel, getConnectionTitle } from '../../../features/storage/storageLabels';
-import { useAction } from '../../../hooks/useAction';
-import { useToast } from '../../../hooks/useToast';
-import { t } from '../../../i18n';
+import type { Anchor } from '@/components/overlays/Sheet';
+import { useDialogs } from '@/components/overlays/useDialogs';
+import { useSignIn } from '@/components/storage/useSignIn';
+import type { StorageAccount } from '@/components/storage/useStorageAccounts';
+import { useStorageContext } from '@/components/storage/useStorageContext';
+import type { StorageConnection } from '@/data/core/storageConnection';
+import { disconnectAccount } from '@/features/storage/connectionActions';
+import { getAccountLabel, getConnectionTitle } from '@/features/storage/storageLabels';
+import { useAction } from '@/hooks/useAction';
+import { useToast } from '@/hooks/useToast';
+import { t } from '@/i18n';
 
 interface AccountActions {
   connect: (account: StorageAccount) => Promise<void>;

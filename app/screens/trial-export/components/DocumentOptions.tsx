@@ -1,13 +1,13 @@
 import { xor } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ButtonGroup } from '../../../components/ButtonGroup';
-import { Chip } from '../../../components/Chip';
-import { FormSection } from '../../../components/FormSection';
-import { SPACING } from '../../../design/tokens';
-import { OPTIONAL_COLUMNS } from '../../../features/trial-designations/exports/buildChart';
-import type { TrialExportRequest } from '../../../features/trial-designations/exports/buildTrialExport';
-import { t } from '../../../i18n';
+import { ButtonGroup } from '@/components/ui/ButtonGroup';
+import { Chip } from '@/components/ui/Chip';
+import { FormSection } from '@/components/ui/FormSection';
+import { SPACING } from '@/design/tokens';
+import { OPTIONAL_COLUMNS } from '@/features/trial-designations/exports/buildChart';
+import type { TrialExportRequest } from '@/features/trial-designations/exports/buildTrialExport';
+import { t } from '@/i18n';
 
 const CHART_FORMATS = ['xlsx', 'pdf'] as const;
 const PAGE_CHOICES = ['designatedPages', 'allPages'] as const;

@@ -1,27 +1,27 @@
 import { xor } from 'es-toolkit';
 import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ButtonGroup } from '../../../components/ButtonGroup';
-import { ChoiceRow } from '../../../components/ChoiceRow';
-import { ColorDot } from '../../../components/ColorDot';
-import { FormSection } from '../../../components/FormSection';
-import { Notice } from '../../../components/Notice';
-import { ReportWorkspace } from '../../../components/reports/ReportWorkspace';
-import { ScopeKindSelector, ScopeTargetPicker } from '../../../components/ScopeSelector';
-import { CountLabel } from '../../../components/SectionHeader';
-import type { Scope } from '../../../data/core/entities';
-import type { ProgressOptions } from '../../../data/core/progress';
-import { SPACING } from '../../../design/tokens';
+import { ButtonGroup } from '@/components/ui/ButtonGroup';
+import { ChoiceRow } from '@/components/ui/ChoiceRow';
+import { ColorDot } from '@/components/ui/ColorDot';
+import { FormSection } from '@/components/ui/FormSection';
+import { Notice } from '@/components/ui/Notice';
+import { ReportWorkspace } from '@/components/reports/ReportWorkspace';
+import { ScopeKindSelector, ScopeTargetPicker } from '@/components/scope/ScopeSelector';
+import { CountLabel } from '@/components/ui/SectionHeader';
+import type { Scope } from '@/data/core/entities';
+import type { ProgressOptions } from '@/data/core/progress';
+import { SPACING } from '@/design/tokens';
 import {
   buildTrialExport,
   createDefaultRequest,
   TRIAL_EXPORT_TYPES,
   type TrialExportRequest,
-} from '../../../features/trial-designations/exports/buildTrialExport';
-import type { ExportSources } from '../../../features/trial-designations/exports/loadExportSources';
-import { formatTrialSetLabel } from '../../../features/trial-designations/trialSets';
-import { useData } from '../../../hooks/appContext';
-import { t } from '../../../i18n';
+} from '@/features/trial-designations/exports/buildTrialExport';
+import type { ExportSources } from '@/features/trial-designations/exports/loadExportSources';
+import { formatTrialSetLabel } from '@/features/trial-designations/trialSets';
+import { useData } from '@/hooks/appContext';
+import { t } from '@/i18n';
 import { DocumentOptions } from './DocumentOptions';
 import { RangeListOptions } from './RangeListOptions';
 

@@ -1,22 +1,22 @@
 import type { ReactNode } from 'react';
-import { ButtonGroup } from '../../../components/ButtonGroup';
-import { FormSection } from '../../../components/FormSection';
-import { Notice } from '../../../components/Notice';
-import { SwitchRow } from '../../../components/SwitchRow';
-import { formatCitation } from '../../../data/core/lineRange';
-import type { SqlReader } from '../../../data/database/Database';
-import { formatDeponentAndVolume } from '../../../features/transcripts/transcriptLabels';
+import { ButtonGroup } from '@/components/ui/ButtonGroup';
+import { FormSection } from '@/components/ui/FormSection';
+import { Notice } from '@/components/ui/Notice';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { formatCitation } from '@/data/ranges/lineRange';
+import type { SqlReader } from '@/data/database/Database';
+import { formatDeponentAndVolume } from '@/features/transcripts/transcriptLabels';
 import {
   buildRangeList,
   type RangeList,
-} from '../../../features/trial-designations/exports/buildRangeList';
-import { RANGE_LIST_FORMATS } from '../../../features/trial-designations/exports/formatRangeList';
+} from '@/features/trial-designations/exports/buildRangeList';
+import { RANGE_LIST_FORMATS } from '@/features/trial-designations/exports/formatRangeList';
 import {
   loadServedCase,
   type ServedSelection,
-} from '../../../features/trial-designations/exports/servedCase';
-import { useQuery } from '../../../hooks/useQuery';
-import { t } from '../../../i18n';
+} from '@/features/trial-designations/exports/servedCase';
+import { useQuery } from '@/hooks/useQuery';
+import { t } from '@/i18n';
 import type { OptionsProps } from './DocumentOptions';
 
 const MAX_LISTED_RANGE_COUNT = 6;

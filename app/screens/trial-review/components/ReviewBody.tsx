@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { FooterBar, FooterButton } from '../../../components/FooterBar';
-import type { IssueCode } from '../../../data/core/entities';
-import { formatCitation } from '../../../data/core/lineRange';
-import { createStyles } from '../../../design/theme';
-import { SPACING } from '../../../design/tokens';
-import { useSizeClass } from '../../../design/useSizeClass';
-import type { SetItem } from '../../../features/trial-designations/loadTrialSet';
-import { t } from '../../../i18n';
-import { useCounterDesignation } from '../hooks/useCounterDesignation';
+import { AppText } from '@/components/ui/AppText';
+import { FooterBar, FooterButton } from '@/components/ui/FooterBar';
+import type { IssueCode } from '@/data/core/entities';
+import { formatCitation } from '@/data/ranges/lineRange';
+import { createStyles } from '@/design/theme';
+import { SPACING } from '@/design/tokens';
+import { useSizeClass } from '@/design/useSizeClass';
+import type { SetItem } from '@/features/trial-designations/loadTrialSet';
+import { t } from '@/i18n';
+import { useCounterDesignation } from '@/screens/trial-review/hooks/useCounterDesignation';
 import { ReviewPanel } from './ReviewPanel';
 import { TestimonyPane } from './TestimonyPane';
 

@@ -1,30 +1,27 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { Button } from '../../../components/Button';
-import { ColorDot } from '../../../components/ColorDot';
-import { DetailLine } from '../../../components/DetailLine';
-import { FieldButton } from '../../../components/FieldButton';
-import { FormSection } from '../../../components/FormSection';
-import { IconButton } from '../../../components/IconButton';
-import { CompletenessNotice } from '../../../components/trial/CompletenessNotice';
-import { GroundChips } from '../../../components/trial/GroundChips';
-import { TrialRecordSummary } from '../../../components/trial/TrialRecordSummary';
-import { useCompleteness } from '../../../components/trial/useCompleteness';
-import { useDeleteDesignation } from '../../../components/trial/useDeleteDesignation';
-import { useEditTrialRecord } from '../../../components/trial/useEditTrialRecord';
-import { formatCitation } from '../../../data/core/lineRange';
-import { SPACING } from '../../../design/tokens';
-import type { SetItem } from '../../../features/trial-designations/loadTrialSet';
-import {
-  listCommonGrounds,
-  toggleObjection,
-} from '../../../features/trial-designations/trialRecord';
-import { useData } from '../../../hooks/appContext';
-import { useAction } from '../../../hooks/useAction';
-import { useToast } from '../../../hooks/useToast';
-import { t } from '../../../i18n';
-import type { CounterDesignation } from '../hooks/useCounterDesignation';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { ColorDot } from '@/components/ui/ColorDot';
+import { DetailLine } from '@/components/ui/DetailLine';
+import { FieldButton } from '@/components/ui/FieldButton';
+import { FormSection } from '@/components/ui/FormSection';
+import { IconButton } from '@/components/ui/IconButton';
+import { CompletenessNotice } from '@/components/trial/CompletenessNotice';
+import { GroundChips } from '@/components/trial/GroundChips';
+import { TrialRecordSummary } from '@/components/trial/TrialRecordSummary';
+import { useCompleteness } from '@/components/trial/useCompleteness';
+import { useDeleteDesignation } from '@/components/trial/useDeleteDesignation';
+import { useEditTrialRecord } from '@/components/trial/useEditTrialRecord';
+import { formatCitation } from '@/data/ranges/lineRange';
+import { SPACING } from '@/design/tokens';
+import type { SetItem } from '@/features/trial-designations/loadTrialSet';
+import { listCommonGrounds, toggleObjection } from '@/features/trial-designations/trialRecord';
+import { useData } from '@/hooks/appContext';
+import { useAction } from '@/hooks/useAction';
+import { useToast } from '@/hooks/useToast';
+import { t } from '@/i18n';
+import type { CounterDesignation } from '@/screens/trial-review/hooks/useCounterDesignation';
 
 interface PanelHeadingProps {
   title: string;

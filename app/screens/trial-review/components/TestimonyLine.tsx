@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { Touchable } from '../../../components/Touchable';
-import { useTextSizeClass } from '../../../components/useTextSizeClass';
-import { formatLinePosition } from '../../../data/core/lineRange';
-import { collapseWhitespace } from '../../../data/core/names';
-import { findSpeakerMark } from '../../../data/core/speakers';
-import type { PositionedLine } from '../../../data/repositories/transcriptTextRepository';
-import { createStyles } from '../../../design/theme';
-import { FONTS, getTint, SPACING } from '../../../design/tokens';
-import type { LinkedDesignation } from '../../../features/trial-designations/loadTrialSet';
+import { AppText } from '@/components/ui/AppText';
+import { Touchable } from '@/components/ui/Touchable';
+import { useTextSizeClass } from '@/components/ui/useTextSizeClass';
+import { formatLinePosition } from '@/data/ranges/lineRange';
+import { collapseWhitespace } from '@/data/core/names';
+import { findSpeakerMark } from '@/data/core/speakers';
+import type { PositionedLine } from '@/data/repositories/transcriptTextRepository';
+import { createStyles } from '@/design/theme';
+import { FONTS, getTint, SPACING } from '@/design/tokens';
+import type { LinkedDesignation } from '@/features/trial-designations/loadTrialSet';
 
 const LINE_HEIGHT = 32;
 const MAX_BAR_COUNT = 2;

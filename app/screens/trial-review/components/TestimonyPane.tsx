@@ -1,23 +1,23 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { QueryView } from '../../../components/QueryView';
-import { useHasFewRows } from '../../../components/useHasFewRows';
+import { QueryView } from '@/components/ui/QueryView';
+import { useIsCompactHeight } from '@/components/ui/useIsCompactHeight';
 import {
   compareLinePositions,
   containsPosition,
   formatLinePosition,
   type LinePosition,
   type LineRange,
-} from '../../../data/core/lineRange';
-import type { SqlReader } from '../../../data/database/Database';
+} from '@/data/ranges/lineRange';
+import type { SqlReader } from '@/data/database/Database';
 import {
   getPages,
   listPositionedLines,
   type PositionedLine,
-} from '../../../data/repositories/transcriptTextRepository';
-import type { LinkedDesignation } from '../../../features/trial-designations/loadTrialSet';
-import { useQuery } from '../../../hooks/useQuery';
+} from '@/data/repositories/transcriptTextRepository';
+import type { LinkedDesignation } from '@/features/trial-designations/loadTrialSet';
+import { useQuery } from '@/hooks/useQuery';
 import { TestimonyLine } from './TestimonyLine';
 
 const CONTEXT_PAGE_COUNT = 3;
@@ -55,7 +55,7 @@ export function TestimonyPane({
   onSelectLine,
 }: TestimonyPaneProps): ReactNode {
   const { width } = useWindowDimensions();
-  const leadingLineCount = useHasFewRows() ? 1 : LEADING_LINE_COUNT;
+  const leadingLineCount = useIsCompactHeight() ? 1 : LEADING_LINE_COUNT;
   // A fix changes the range by a few lines; reloading for it would lose the scroll position.
   const [initialRange] = useState(range);
   const linesQuery = useQuery(loadLines, transcriptId, initialRange);

@@ -1,22 +1,22 @@
 import { isEqual } from 'es-toolkit';
 import { useState } from 'react';
-import { useIssueCodePicker } from '../../../components/issue-codes/useIssueCodePicker';
-import { useDialogs } from '../../../components/overlays/useDialogs';
-import type { Designation, IssueCode } from '../../../data/core/entities';
-import { UserFacingError } from '../../../data/core/errors';
+import { useIssueCodePicker } from '@/components/issue-codes/useIssueCodePicker';
+import { useDialogs } from '@/components/overlays/useDialogs';
+import type { Designation, IssueCode } from '@/data/core/entities';
+import { UserFacingError } from '@/data/core/errors';
 import {
   createLineRange,
   formatCitation,
   type LinePosition,
   type LineRange,
-} from '../../../data/core/lineRange';
-import { getOutline } from '../../../data/repositories/transcriptTextRepository';
-import { createCounterDesignation } from '../../../features/trial-designations/counterDesignations';
-import { parseTypedRanges } from '../../../features/trial-designations/list-import/parseTypedRanges';
-import { useData } from '../../../hooks/appContext';
-import { useAction } from '../../../hooks/useAction';
-import { useToast } from '../../../hooks/useToast';
-import { t } from '../../../i18n';
+} from '@/data/ranges/lineRange';
+import { getNumbering } from '@/data/repositories/transcriptTextRepository';
+import { createCounterDesignation } from '@/features/trial-designations/counterDesignations';
+import { parseTypedRanges } from '@/features/trial-designations/list-import/parseTypedRanges';
+import { useData } from '@/hooks/appContext';
+import { useAction } from '@/hooks/useAction';
+import { useToast } from '@/hooks/useToast';
+import { t } from '@/i18n';
 
 export interface CounterDesignation {
   /** The set that takes the counters. Null until the user picks it, at the first counter. */
@@ -103,7 +103,7 @@ export function useCounterDesignation(
         async onSubmit(text) {
           const [range, ...otherRanges] = parseTypedRanges(
             text,
-            await getOutline(data.database, transcriptId),
+            await getNumbering(data.database, transcriptId),
           );
           if (!range || otherRanges.length > 0) {
             throw new UserFacingError(

@@ -1,17 +1,17 @@
 import { FlashList } from '@shopify/flash-list';
 import { countBy } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
-import { EmptyState } from '../../../components/EmptyState';
-import { FooterBar, FooterButton } from '../../../components/FooterBar';
-import { QueryView } from '../../../components/QueryView';
-import { SectionHeader } from '../../../components/SectionHeader';
-import { FilterBar } from '../../../components/trial/FilterBar';
-import { useCompleteness } from '../../../components/trial/useCompleteness';
-import type { Transcript } from '../../../data/core/entities';
-import { formatDateAndVolume } from '../../../features/transcripts/transcriptLabels';
-import type { SetItem, TrialSetContents } from '../../../features/trial-designations/loadTrialSet';
-import { t } from '../../../i18n';
-import { useAppNavigation } from '../../../navigation/routes';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { FooterBar, FooterButton } from '@/components/ui/FooterBar';
+import { QueryView } from '@/components/ui/QueryView';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { FilterBar } from '@/components/trial/FilterBar';
+import { useCompleteness } from '@/components/trial/useCompleteness';
+import type { Transcript } from '@/data/core/entities';
+import { formatDateAndVolume } from '@/features/transcripts/transcriptLabels';
+import type { SetItem, TrialSetContents } from '@/features/trial-designations/loadTrialSet';
+import { t } from '@/i18n';
+import { useAppNavigation } from '@/navigation/routes';
 import { SetRow } from './SetRow';
 
 const FILTERS = ['all', 'objected', 'incomplete'] as const;

@@ -1,13 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
 import { useDeferredValue, useMemo, type ReactNode } from 'react';
-import { Button } from '../../../components/Button';
-import { EmptyState } from '../../../components/EmptyState';
-import { SectionHeader } from '../../../components/SectionHeader';
-import type { Transcript } from '../../../data/core/entities';
-import { foldText } from '../../../data/core/searchText';
-import type { WordIndexEntry } from '../../../features/search/buildWordIndex';
-import { t } from '../../../i18n';
-import { useAppNavigation } from '../../../navigation/routes';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import type { Transcript } from '@/data/core/entities';
+import { foldText } from '@/data/core/searchText';
+import type { WordIndexEntry } from '@/features/search/buildWordIndex';
+import { t } from '@/i18n';
+import { useAppNavigation } from '@/navigation/routes';
 import { WordRow } from './WordRow';
 
 /** A string is the heading of the words that follow it. */

@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { Icon } from '../../../components/Icon';
-import { CountLabel } from '../../../components/SectionHeader';
-import { Touchable } from '../../../components/Touchable';
-import { useTextSizeClass } from '../../../components/useTextSizeClass';
-import { formatLinePosition } from '../../../data/core/lineRange';
-import { createStyles } from '../../../design/theme';
-import { SPACING, TOUCH_TARGET } from '../../../design/tokens';
-import type { WordIndexEntry } from '../../../features/search/buildWordIndex';
-import { t } from '../../../i18n';
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { CountLabel } from '@/components/ui/SectionHeader';
+import { Touchable } from '@/components/ui/Touchable';
+import { useTextSizeClass } from '@/components/ui/useTextSizeClass';
+import { formatLinePosition } from '@/data/ranges/lineRange';
+import { createStyles } from '@/design/theme';
+import { SPACING, TOUCH_TARGET } from '@/design/tokens';
+import type { WordIndexEntry } from '@/features/search/buildWordIndex';
+import { t } from '@/i18n';
 
 function formatCitations({ positions, lineCount }: WordIndexEntry): string {
   const citations = positions.map(formatLinePosition).join(', ');

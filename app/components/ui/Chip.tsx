@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { createStyles } from '@/design/theme';
+import { SPACING, TOUCH_TARGET } from '@/design/tokens';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable, type TouchableProps } from './Touchable';
+
+interface ChipProps extends TouchableProps {
+  label: string;
+  /** Makes the chip a toggle. Without it, the chip is a button. */
+  isChecked?: boolean;
+  leading?: ReactNode;
+}
+
+export function Chip({ label, isChecked, leading, style, ...props }: ChipProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role={isChecked === undefined ? 'button' : 'checkbox'}
+      aria-label={label}
+      aria-checked={isChecked}
+      feedback="fade"
+      {...props}
+      style={[styles.target, style]}
+    >
+      <View style={[styles.chip, isChecked && styles.checkedChip]}>
+        {leading}
+        {isChecked && <Icon name="checkmark" size={16} color="primary" />}
+        <AppText
+          variant="secondary"
+          color={isChecked ? 'primary' : 'text'}
+          numberOfLines={1}
+          style={styles.label}
+        >
+          {label}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  target: {
+    minHeight: TOUCH_TARGET,
+    minWidth: TOUCH_TARGET,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingVertical: 3,
+  },
+  chip: {
+    minHeight: 34,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: SPACING.md,
+    borderRadius: 17,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.fill,
+  },
+  checkedChip: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
+  label: { flexShrink: 1 },
+}));

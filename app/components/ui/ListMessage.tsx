@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { SPACING } from '@/design/tokens';
+import { AppText } from './AppText';
+
+/** A line of text in place of the rows of a short list. */
+export function ListMessage({ text }: { text: string }): ReactNode {
+  return (
+    <AppText color="textSecondary" style={styles.message}>
+      {text}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  message: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+});

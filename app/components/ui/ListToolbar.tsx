@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { createStyles } from '@/design/theme';
+import { SPACING } from '@/design/tokens';
+
+/** The strip above a list that holds its filter. */
+export function ListToolbar({ children }: { children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  return <View style={styles.toolbar}>{children}</View>;
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  toolbar: {
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
+}));

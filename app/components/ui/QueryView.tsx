@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { getUserMessage } from '@/data/core/errors';
+import { SPACING } from '@/design/tokens';
+import type { Query } from '@/hooks/useQuery';
+import { t } from '@/i18n';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+import { Spinner } from './Spinner';
+
+export function LoadingState({ message }: { message?: string }): ReactNode {
+  return (
+    <View style={styles.loading}>
+      <Spinner label={message ?? t('common.loading')} />
+      {message !== undefined && <AppText color="textSecondary">{message}</AppText>}
+    </View>
+  );
+}
+
+interface ErrorStateProps {
+  title?: string;
+  message: string;
+  onRetry: () => void;
+}
+
+export function ErrorState({
+  title = t('common.loadFailed'),
+  message,
+  onRetry,
+}: ErrorStateProps): ReactNode {
+  return (
+    <EmptyState icon="alert-circle-outline" iconColor="danger" title={title} message={message}>
+      <Button label={t('common.retry')} icon="refresh" onPress={() => onRetry()} />
+    </EmptyState>
+  );
+}
+
+interface QueryViewProps<Value> {
+  query: Query<Value>;
+  children: (value: Value) => ReactNode;
+}
+
+/** Shows a query's value, or else its loading or error state. */
+export function QueryView<Value>({ query, children }: QueryViewProps<Value>): ReactNode {
+  const { value, error, retry } = query;
+  if (value !== undefined) return children(value);
+  if (error === undefined) return <LoadingState />;
+  return <ErrorState message={getUserMessage(error, t('common.errors.read'))} onRetry={retry} />;
+}
+
+const styles = StyleSheet.create({
+  loading: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.md,
+    padding: SPACING.xl,
+  },
+});

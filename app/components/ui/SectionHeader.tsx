@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { createStyles } from '@/design/theme';
+import { SPACING } from '@/design/tokens';
+import { AppText } from './AppText';
+
+interface SectionHeaderProps {
+  title: string;
+  /** Follows the title, in secondary text. */
+  detail?: string;
+  count?: number;
+}
+
+/** The grey band above a group of rows. */
+export function SectionHeader({ title, detail, count }: SectionHeaderProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.header}>
+      <View style={styles.texts}>
+        <AppText isSemibold role="heading" numberOfLines={2} style={styles.text}>
+          {title}
+        </AppText>
+        {detail !== undefined && (
+          <AppText variant="secondary" color="textSecondary" style={styles.text}>
+            {detail}
+          </AppText>
+        )}
+      </View>
+      {count !== undefined && <CountLabel count={count} />}
+    </View>
+  );
+}
+
+export function CountLabel({ count }: { count: number }): ReactNode {
+  return (
+    <AppText variant="secondary" color="textSecondary">
+      {count.toLocaleString('en-US')}
+    </AppText>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+    backgroundColor: colors.surface,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: SPACING.sm,
+  },
+  text: { flexShrink: 1 },
+}));

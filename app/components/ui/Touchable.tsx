@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { createStyles } from '@/design/theme';
+
+export interface TouchableProps extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
+  /** `fade` suits a control with a fill of its own; `shade` darkens the ground of a flat one. */
+  feedback?: 'shade' | 'fade';
+}
+
+/** A Pressable that has the button role by default and shows its pressed and disabled states. */
+export function Touchable({ style, feedback = 'shade', ...props }: TouchableProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Pressable
+      role="button"
+      {...props}
+      style={({ pressed }) => [
+        style,
+        pressed && styles[feedback],
+        props.disabled && styles.disabled,
+      ]}
+    />
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  shade: { backgroundColor: colors.pressed },
+  fade: { opacity: 0.7 },
+  disabled: { opacity: 0.45 },
+}));

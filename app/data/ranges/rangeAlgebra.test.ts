@@ -1,0 +1,52 @@
+import fc from 'fast-check';
+import { parseRange } from '../../../test/helpers/fixtures';
+import { containsPosition, createLineRange, formatCitation } from './lineRange';
+import { getLineNumbers } from './pageNumbering';
+import { mergeOverlaps, subtractRanges } from './rangeAlgebra';
+
+// Pages and line numbers both have gaps.
+const OUTLINE = [
+  { page: 3, lineMask: 0b11111 },
+  { page: 4, lineMask: 0b10110 },
+  { page: 9, lineMask: 0b1111 },
+];
+const POSITIONS = OUTLINE.flatMap((numbering) =>
+  getLineNumbers(numbering).map((line) => ({ page: numbering.page, line })),
+);
+const position = fc.constantFrom(...POSITIONS);
+const ranges = fc.array(
+  fc.tuple(position, position).map(([first, second]) => createLineRange(first, second)),
+  { maxLength: 4 },
+);
+
+const listLines = (lineRanges) =>
+  lineRanges.flatMap((range) => POSITIONS.filter((line) => containsPosition(range, line)));
+
+test('merges overlapping, nested and repeated ranges, and keeps adjacent ones apart', () => {
+  const citations = ['5:1-5:9', '4:1-4:3', '5:3-5:4', '5:9-6:2', '4:1-4:3', '6:3'];
+  expect(mergeOverlaps(citations.map(parseRange)).map(formatCitation)).toEqual([
+    '4:1–4:3',
+    '5:1–6:2',
+    '6:3',
+  ]);
+});
+
+test('subtraction splits the covered lines exactly, and ends only on existing lines', () => {
+  fc.assert(
+    fc.property(ranges, ranges, (kept, cuts) => {
+      const { remainingRanges, removedRanges } = subtractRanges(
+        mergeOverlaps(kept),
+        mergeOverlaps(cuts),
+        OUTLINE,
+      );
+      const keptLines = POSITIONS.filter((line) => listLines(kept).includes(line));
+      const isCut = (line) => listLines(cuts).includes(line);
+      expect(listLines(remainingRanges)).toEqual(keptLines.filter((line) => !isCut(line)));
+      expect(listLines(removedRanges)).toEqual(keptLines.filter(isCut));
+      expect(POSITIONS).toEqual(
+        expect.arrayContaining(remainingRanges.flatMap(({ start, end }) => [start, end])),
+      );
+    }),
+    { seed: 9, numRuns: 400 },
+  );
+});

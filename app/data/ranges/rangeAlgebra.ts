@@ -1,0 +1,70 @@
+import {
+  compareLinePositions,
+  compareLineRanges,
+  type LinePosition,
+  type LineRange,
+} from './lineRange';
+import { findPageIndex, getLineNumbers, type PageNumbering } from './pageNumbering';
+
+/** Returns disjoint ranges in page order that cover the same lines. Adjacent ranges stay apart. */
+export function mergeOverlaps(ranges: readonly LineRange[]): LineRange[] {
+  const mergedRanges: LineRange[] = [];
+  for (const { start, end } of [...ranges].sort(compareLineRanges)) {
+    const lastRange = mergedRanges.at(-1);
+    if (!lastRange || compareLinePositions(start, lastRange.end) > 0) {
+      mergedRanges.push({ start, end });
+    } else if (compareLinePositions(end, lastRange.end) > 0) {
+      lastRange.end = end;
+    }
+  }
+  return mergedRanges;
+}
+
+/** Returns the transcript's next (`step` 1) or previous (`step` -1) line, across page gaps. */
+function getAdjacentPosition(
+  numbering: readonly PageNumbering[],
+  position: LinePosition,
+  step: 1 | -1,
+): LinePosition {
+  const pageIndex = findPageIndex(numbering, position.page);
+  for (const pageNumbering of [numbering[pageIndex], numbering[pageIndex + step]]) {
+    if (!pageNumbering) continue;
+    const { page } = pageNumbering;
+    const lines = getLineNumbers(pageNumbering).filter(
+      (line) => compareLinePositions({ page, line }, position) * step > 0,
+    );
+    const line = lines.at(step === 1 ? 0 : -1);
+    if (line !== undefined) return { page, line };
+  }
+  throw new Error(`No line at step ${step} from ${position.page}:${position.line}`);
+}
+
+/** Splits `ranges` into the lines outside and inside `cuts`. Both come from `mergeOverlaps`. */
+export function subtractRanges(
+  ranges: readonly LineRange[],
+  cuts: readonly LineRange[],
+  numbering: readonly PageNumbering[],
+): { remainingRanges: LineRange[]; removedRanges: LineRange[] } {
+  const remainingRanges: LineRange[] = [];
+  const removedRanges: LineRange[] = [];
+  let cutIndex = 0;
+  for (const range of ranges) {
+    let start: LinePosition | null = range.start;
+    for (let cut = cuts[cutIndex]; cut && start; cut = cuts[cutIndex]) {
+      if (compareLinePositions(cut.start, range.end) > 0) break;
+      if (compareLinePositions(cut.end, start) < 0) {
+        cutIndex += 1;
+        continue;
+      }
+      if (compareLinePositions(start, cut.start) < 0) {
+        remainingRanges.push({ start, end: getAdjacentPosition(numbering, cut.start, -1) });
+        start = cut.start;
+      }
+      const reachesEnd = compareLinePositions(cut.end, range.end) >= 0;
+      removedRanges.push({ start, end: reachesEnd ? range.end : cut.end });
+      start = reachesEnd ? null : getAdjacentPosition(numbering, cut.end, 1);
+    }
+    if (start) remainingRanges.push({ start, end: range.end });
+  }
+  return { remainingRanges, removedRanges };
+}

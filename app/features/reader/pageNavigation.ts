@@ -1,0 +1,53 @@
+import { sumBy } from 'es-toolkit';
+import { containsPosition, type LinePosition, type LineRange } from '@/data/ranges/lineRange';
+import { findPageIndex, getLineNumbers, type PageNumbering } from '@/data/ranges/pageNumbering';
+import { getLineKey, getPageHeaderKey } from './readerRows';
+
+type Numbering = readonly PageNumbering[];
+
+function getPositions(pageNumbering: PageNumbering): LinePosition[] {
+  return getLineNumbers(pageNumbering).map((line) => ({ page: pageNumbering.page, line }));
+}
+
+export function getPageStart(numbering: Numbering, pageIndex: number): LinePosition {
+  const pageNumbering = numbering[pageIndex];
+  const [position] = pageNumbering ? getPositions(pageNumbering) : [];
+  if (!position)
+    throw new Error(`Invalid pageIndex ${pageIndex}: numbering has ${numbering.length} pages`);
+  return position;
+}
+
+export function countLinesInRange(numbering: Numbering, range: LineRange): number {
+  const pages = numbering.slice(
+    findPageIndex(numbering, range.start.page),
+    findPageIndex(numbering, range.end.page + 1),
+  );
+  return sumBy(pages, (pageNumbering) => {
+    const isBoundary =
+      pageNumbering.page === range.start.page || pageNumbering.page === range.end.page;
+    return isBoundary
+      ? getPositions(pageNumbering).filter((position) => containsPosition(range, position)).length
+      : getLineNumbers(pageNumbering).length;
+  });
+}
+
+/**
+ * Returns the key of the row to put at the top so that `position` follows `contextLineCount` lines.
+ * The first line of a page comes with its header. A position past the end gives the last line.
+ */
+export function getTopRowKey(
+  numbering: Numbering,
+  position: LinePosition,
+  contextLineCount = 0,
+): number {
+  const pageIndex = Math.min(findPageIndex(numbering, position.page), numbering.length - 1);
+  const positions = numbering
+    .slice(Math.max(0, pageIndex - 1), pageIndex + 2)
+    .flatMap(getPositions);
+  const foundIndex = positions.findIndex((other) => getLineKey(other) >= getLineKey(position));
+  const targetIndex = foundIndex === -1 ? positions.length - 1 : foundIndex;
+  const topIndex = Math.max(0, targetIndex - contextLineCount);
+  const topPosition = positions[topIndex] ?? position;
+  const isFirstOnPage = positions[topIndex - 1]?.page !== topPosition.page;
+  return isFirstOnPage ? getPageHeaderKey(topPosition.page) : getLineKey(topPosition);
+}
