@@ -5,7 +5,7 @@ import { MAX_CASE_NAME_LENGTH, MAX_ISSUE_CODE_NAME_LENGTH } from '@/data/core/en
 
 export const MANIFEST_FILE_NAME = 'case.json';
 export const FORMAT_NAME = 'pageline-case';
-export const FORMAT_VERSION = 1;
+export const FORMAT_VERSION = 2;
 
 /** SQLite on iOS cuts text at a NUL character. */
 export const textWithoutNul = z.string().refine((text) => !text.includes('\0'));

@@ -10,26 +10,29 @@ import {
 } from './manifestSchema';
 import { PackageError } from './PackageError';
 import { parseList, parseValue } from './parseJson';
+import { upgradeVersion1Manifest } from './upgradeManifest';
 import { validateReferences } from './validateReferences';
 
-function assertSupportedVersion(value: unknown): void {
+/** Returns the JSON of case.json in the current format, or throws if its version is unsupported. */
+function convertToCurrentFormat(value: unknown): Record<string, unknown> {
   const { data } = versionSchema.safeParse(value);
   if (!data) throw new PackageError('notPackage', 'case.json has no format and formatVersion');
   if (data.formatVersion > FORMAT_VERSION) {
     const message = `formatVersion ${data.formatVersion} is above ${FORMAT_VERSION}`;
     throw new PackageError('newerFormat', message);
   }
+  const json = value as Record<string, unknown>;
+  return data.formatVersion === 1 ? upgradeVersion1Manifest(json) : json;
 }
 
 /** Validates the content of case.json, and drops every field that the schema does not declare. */
 export async function parseManifest(value: unknown, signal?: AbortSignal): Promise<Manifest> {
-  assertSupportedVersion(value);
-  const lists = value as Record<ListName, unknown>;
+  const json = convertToCurrentFormat(value);
   const parseRecords = <Item>(listName: ListName, schema: z.ZodType<Item>): Promise<Item[]> =>
-    parseList(schema, lists[listName], `${MANIFEST_FILE_NAME} › ${listName}`, signal);
+    parseList(schema, json[listName], `${MANIFEST_FILE_NAME} › ${listName}`, signal);
 
   const manifest: Manifest = {
-    ...parseValue(headerSchema, value, MANIFEST_FILE_NAME),
+    ...parseValue(headerSchema, json, MANIFEST_FILE_NAME),
     transcripts: await parseRecords('transcripts', recordSchemas.transcripts),
     folders: await parseRecords('folders', recordSchemas.folders),
     folderItems: await parseRecords('folderItems', recordSchemas.folderItems),
