@@ -1,4 +1,8 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
 const PROJECT_SOURCE_PATTERN = '^(?!.*node_modules).+\\.tsx?$';
+// These libraries ship only ES modules, which Jest loads only after Babel has compiled them.
+const ES_MODULE_LIBRARIES = '@exodus/bytes|stemmer';
 
 function createProject(displayName, testFileExtension, babelOptions) {
   // A library loads on first use, as it does in the app. Loading them all takes longer than most tests.
@@ -8,7 +12,13 @@ function createProject(displayName, testFileExtension, babelOptions) {
     roots: ['<rootDir>/app', '<rootDir>/dev', '<rootDir>/test', '<rootDir>/bench'],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/app/$1' },
     testMatch: [`**/*.test.${testFileExtension}`],
-    transform: { [PROJECT_SOURCE_PATTERN]: ['babel-jest', { ...babelOptions, presets }] },
+    transform: {
+      [PROJECT_SOURCE_PATTERN]: ['babel-jest', { ...babelOptions, presets }],
+      [`/node_modules/(?:${ES_MODULE_LIBRARIES})/.+\\.js$`]: ['babel-jest', { presets }],
+    },
+    transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+      pattern.replace('(?!(', `(?!(${ES_MODULE_LIBRARIES}|`),
+    ),
   };
 }
 

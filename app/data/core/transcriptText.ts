@@ -9,15 +9,31 @@ export interface TranscriptLine {
   timestamp: string | null;
 }
 
+/** In rising order of restriction. */
+export const RESTRICTION_LEVELS = ['confidential', 'attorneysEyesOnly'] as const;
+export type RestrictionLevel = (typeof RESTRICTION_LEVELS)[number];
+
+/** A confidentiality legend that the reporter printed. */
+export interface PageLegend {
+  /** The printed words, such as `HIGHLY CONFIDENTIAL - ATTORNEYS' EYES ONLY`. */
+  text: string;
+  level: RestrictionLevel;
+}
+
 /** A page that holds at least one numbered line. Line numbers rise, lie in 1..30 and can have gaps. */
 export interface TranscriptPage {
   /** Printed page number. It rises through a transcript, can start anywhere and can have gaps. */
   page: number;
   lines: TranscriptLine[];
-  /** Text of pages without line numbers (cover, errata) that precede this page. It has no citation. */
+  /**
+   * Text without a citation that precedes this page: pages without line numbers (cover, errata), and
+   * lines whose page number is unknown, each of which starts with its line number.
+   */
   textBefore: string | null;
   /** The same for such pages after this page (certificate). Only the last page can have it. */
   textAfter: string | null;
+  /** Absent if none applies. It also covers `textBefore` and `textAfter`. */
+  legend?: PageLegend;
 }
 
 /** Offsets into a line's printed text, with `endOffset` exclusive. */

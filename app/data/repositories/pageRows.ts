@@ -1,7 +1,7 @@
 import type { SqlValue } from '@/platform/sqlDatabase';
 import { createPageNumbering, getLineNumbers } from '@/data/ranges/pageNumbering';
 import type { SpeakerRole } from '@/data/core/speakers';
-import type { TranscriptPage } from '@/data/core/transcriptText';
+import type { RestrictionLevel, TranscriptPage } from '@/data/core/transcriptText';
 
 /** A page with the state that earlier pages leave, so that it can be read on its own. */
 export interface StoredPage extends TranscriptPage {
@@ -20,6 +20,8 @@ export interface PageRow extends Record<string, SqlValue> {
   line_timestamps: string | null;
   text_before: string | null;
   text_after: string | null;
+  legend_text: string | null;
+  legend_level: RestrictionLevel | null;
 }
 
 const LINE_SEPARATOR = '\f';
@@ -44,6 +46,8 @@ export function toPageRow(storedPage: StoredPage): PageRow {
       : null,
     text_before: storedPage.textBefore,
     text_after: storedPage.textAfter,
+    legend_text: storedPage.legend?.text ?? null,
+    legend_level: storedPage.legend?.level ?? null,
   };
 }
 
@@ -59,6 +63,7 @@ export function toStoredPage(row: PageRow): StoredPage {
     })),
     textBefore: row.text_before,
     textAfter: row.text_after,
+    ...(row.legend_level && { legend: { text: row.legend_text ?? '', level: row.legend_level } }),
     openingRole: row.opening_role,
     examiner: row.examiner,
   };

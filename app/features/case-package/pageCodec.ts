@@ -1,5 +1,9 @@
 import { z } from 'zod';
-import { MAX_LINE_NUMBER, type TranscriptPage } from '@/data/core/transcriptText';
+import {
+  MAX_LINE_NUMBER,
+  RESTRICTION_LEVELS,
+  type TranscriptPage,
+} from '@/data/core/transcriptText';
 import { textWithoutNul } from './manifestSchema';
 import { parseJson, parseValue } from './parseJson';
 
@@ -23,13 +27,14 @@ const pageSchema = z
     timestamps: z.array(z.string().nullable()).optional(),
     textBefore: textWithoutNul.optional(),
     textAfter: textWithoutNul.optional(),
+    legend: z.object({ text: textWithoutNul, level: z.enum(RESTRICTION_LEVELS) }).optional(),
   })
   .refine(
     ({ lines, texts, timestamps = texts }) =>
       texts.length === lines.length && timestamps.length === lines.length,
   );
 
-export function encodePage({ page, lines, textBefore, textAfter }: TranscriptPage): string {
+export function encodePage({ page, lines, textBefore, textAfter, legend }: TranscriptPage): string {
   const timestamps = lines.map(({ timestamp }) => timestamp);
   return JSON.stringify({
     page,
@@ -38,6 +43,7 @@ export function encodePage({ page, lines, textBefore, textAfter }: TranscriptPag
     timestamps: timestamps.some((timestamp) => timestamp !== null) ? timestamps : undefined,
     textBefore: textBefore ?? undefined,
     textAfter: textAfter ?? undefined,
+    legend,
   } satisfies z.input<typeof pageSchema>);
 }
 
@@ -52,5 +58,6 @@ export function decodePage(row: string, location: string): TranscriptPage {
     })),
     textBefore: record.textBefore ?? null,
     textAfter: record.textAfter ?? null,
+    ...(record.legend && { legend: record.legend }),
   };
 }

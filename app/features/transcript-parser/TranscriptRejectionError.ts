@@ -1,6 +1,6 @@
 import { UserFacingError } from '@/data/core/errors';
 import { t } from '@/i18n';
-import type messages from '../../i18n/locales/en/parser.json';
+import type messages from '@/i18n/locales/en/parser.json';
 
 type RejectionReason = keyof typeof messages.rejections;
 
@@ -9,7 +9,7 @@ export class TranscriptRejectionError extends UserFacingError {
   constructor(
     readonly reason: RejectionReason,
     message: string,
-    values: Record<string, number> = {},
+    values: Record<string, number | string> = {},
   ) {
     super(message, t(`parser.rejections.${reason}`, values));
   }

@@ -1,20 +1,57 @@
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { TranscriptRejectionError } from './TranscriptRejectionError';
 
 const SIGNATURE_LENGTH = 1024;
 // PDF allows bytes before its signature. The others are ZIP (DOCX), OLE (DOC) and RTF.
 const DOCUMENT_SIGNATURE = /%PDF-\d|^PK\x03\x04|^\xd0\xcf\x11\xe0|^(?:\xef\xbb\xbf)?\{\\rtf/;
+const NON_ASCII_CHARACTER = /[^\0-\x7f]/;
+const MAX_PREVIEW_ROW_COUNT = 20;
+const MAX_PREVIEW_ROW_LENGTH = 200;
 
-/** Decodes ASCII or UTF-8. Documents and other encodings are rejected, each with its own message. */
-export function decodeText(bytes: Uint8Array): string {
+/**
+ * Decodes a transcript or a designation list as UTF-8, or, with `convert`, as Windows-1252, where a
+ * byte-order mark selects UTF-16. Throws a TranscriptRejectionError: `notUtf8` if `convert` can
+ * help, `unknownEncoding` if it did not, and `notTranscript` for a PDF or word-processor document.
+ */
+export function decodeText(bytes: Uint8Array, { convert = false } = {}): string {
   if (DOCUMENT_SIGNATURE.test(String.fromCharCode(...bytes.subarray(0, SIGNATURE_LENGTH)))) {
     throw new TranscriptRejectionError(
       'notTranscript',
       'The content is a PDF or word-processor document',
     );
   }
+  const text = convert ? legacyHookDecode(bytes, 'windows-1252') : decodeUtf8(bytes);
+  // UTF-16 without a byte-order mark decodes without an error, with NUL as every other character.
+  if (text.includes('\0')) {
+    throw new TranscriptRejectionError('unknownEncoding', 'The decoded text contains NUL');
+  }
+  return text;
+}
+
+function decodeUtf8(bytes: Uint8Array): string {
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
   } catch {
     throw new TranscriptRejectionError('notUtf8', 'The bytes are not valid UTF-8');
   }
+}
+
+export interface ConversionPreview {
+  /** The number of rows that hold a character outside ASCII. It can be 0 for UTF-16. */
+  affectedRowCount: number;
+  /** The first of these rows, as they read after conversion, with runs of whitespace collapsed. */
+  sampleRows: string[];
+}
+
+/** Returns the rows that `decodeText` with `convert` changes. */
+export function previewConversion(bytes: Uint8Array): ConversionPreview {
+  const rows = decodeText(bytes, { convert: true })
+    .split(/[\r\n]+/)
+    .filter((row) => NON_ASCII_CHARACTER.test(row));
+  return {
+    affectedRowCount: rows.length,
+    sampleRows: rows
+      .slice(0, MAX_PREVIEW_ROW_COUNT)
+      .map((row) => row.slice(0, MAX_PREVIEW_ROW_LENGTH).replace(/\s+/g, ' ').trim()),
+  };
 }

@@ -1,6 +1,7 @@
 import { buildPages, buildPagesFromTexts } from '../../../test/helpers/fixtures';
 import { listLines, parseText, renderTranscript } from '../../../test/helpers/parserLayouts';
 import { CancellationError } from '@/data/core/errors';
+import { previewConversion } from './decodeText';
 import { assertImportableFile, parseTranscriptFile } from './parseTranscriptFile';
 
 const NOT_A_TRANSCRIPT = 'Not a court-reporter transcript (TXT with page/line numbers required)';
@@ -352,6 +353,25 @@ describe('rejections', () => {
   ])('%s gets the encoding message', async (_, bytes) => {
     await expect(parseTranscriptFile('doe.txt', bytes)).rejects.toMatchObject({
       userMessage: expect.stringContaining('not ASCII or UTF-8'),
+    });
+  });
+
+  test.each([
+    ['Windows-1252', Buffer.from(transcript.replace('Nothing', 'Mu\xf1oz\x92s'), 'latin1')],
+    ['UTF-16', Buffer.from(`\ufeff${transcript.replace('Nothing', 'Muñoz’s')}`, 'utf16le')],
+  ])('%s is read with convert', async (_, bytes) => {
+    const parsed = await parseTranscriptFile('doe.txt', bytes, { convert: true });
+    expect(listLines(parsed.pages)).toEqual(
+      listLines((await parseText(transcript.replace('Nothing', 'Muñoz’s'))).pages),
+    );
+  });
+
+  test('the conversion preview lists the rows with characters outside ASCII', () => {
+    expect(
+      previewConversion(Buffer.from(' 1  Q.  R\xe9sum\xe9?\r\n 2  A.  No.', 'latin1')),
+    ).toEqual({
+      affectedRowCount: 1,
+      sampleRows: ['1 Q. Résumé?'],
     });
   });
 

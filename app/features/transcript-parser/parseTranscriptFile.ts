@@ -1,11 +1,11 @@
-import { createYieldPoint, type ProgressOptions } from '@/data/core/progress';
-import type { ParsedTranscript } from '@/data/core/transcriptText';
+import { createYieldPoint } from '@/data/core/progress';
 import { assignPageNumbers } from './assignPageNumbers';
 import { buildPages } from './buildPages';
 import { extractCaption } from './caption/extractCaption';
 import { decodeText } from './decodeText';
 import { divideGaps } from './divideGaps';
 import { findPageStructure } from './findPageStructure';
+import type { ParseOptions, ParseResult } from './parseResult';
 import { splitRows } from './splitRows';
 import { TranscriptRejectionError } from './TranscriptRejectionError';
 import { assertNoDisplacedPageNumbers } from './validateLayout';
@@ -31,12 +31,12 @@ export function assertImportableFile({ name, size }: { name: string; size: numbe
 export async function parseTranscriptFile(
   fileName: string,
   bytes: Uint8Array,
-  { signal, onProgress }: ProgressOptions = {},
-): Promise<ParsedTranscript> {
+  { signal, onProgress, convert }: ParseOptions = {},
+): Promise<ParseResult> {
   assertImportableFile({ name: fileName, size: bytes.length });
   const yieldIfDue = createYieldPoint(signal);
 
-  const text = decodeText(bytes);
+  const text = decodeText(bytes, { convert });
   await yieldIfDue();
   const { rows, hasFilingStamps } = await splitRows(text, yieldIfDue);
   onProgress?.(0.3);
@@ -47,5 +47,5 @@ export async function parseTranscriptFile(
   await assertNoDisplacedPageNumbers(structure.pages, pageNumbers, yieldIfDue);
   const pages = await buildPages(structure, pageNumbers, sheetsByGap, yieldIfDue);
   onProgress?.(1);
-  return { caption: extractCaption(pages), pages };
+  return { caption: extractCaption(pages), pages, uncitedStretches: [] };
 }

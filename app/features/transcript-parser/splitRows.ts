@@ -107,8 +107,6 @@ function getChunk(text: string, offset: number): string {
 function normalizeCharacters(chunk: string): string {
   const text = chunk.includes('\r') ? chunk.replace(/\r\n?/g, '\n') : chunk;
   if (!UNUSUAL_CHARACTER.test(text)) return text;
-  // UTF-16 without a byte-order mark is valid UTF-8 in which every other character is NUL.
-  if (text.includes('\0')) throw new TranscriptRejectionError('notUtf8', 'The text contains NUL');
   if (text.includes('\ufffd')) {
     throw new TranscriptRejectionError('damagedCharacters', 'The text contains U+FFFD');
   }
