@@ -1,6 +1,9 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { groupBy } from 'es-toolkit';
 import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
+import { useExcerptMetrics } from '@/components/testimony/lineMetrics';
+import { SelectableLine } from '@/components/testimony/TestimonyLine';
 import {
   containsPosition,
   createLineRange,
@@ -9,12 +12,14 @@ import {
   type LinePosition,
   type LineRange,
 } from '@/data/ranges/lineRange';
+import { createPageNumbering } from '@/data/ranges/pageNumbering';
 import type { PositionedLine } from '@/data/repositories/transcriptTextRepository';
 import { createStyles } from '@/design/theme';
 import { SPACING } from '@/design/tokens';
 import { useSizeClass } from '@/design/useSizeClass';
 import { getAnnotationName } from '@/features/annotations/annotationLabels';
 import { parseLineReference } from '@/features/citations/parseLineReference';
+import { extendSelection } from '@/features/reader/pageNavigation';
 import type { Alignment } from '@/features/transcript-replace/Alignment';
 import { compareExcerpts, getRangeText } from '@/features/transcript-replace/compareExcerpts';
 import type { AnnotationMatch } from '@/features/transcript-replace/planReplacement';
@@ -26,18 +31,11 @@ import { SearchField } from '@/components/ui/SearchField';
 import { FieldError } from '@/components/ui/TextField';
 import { useIsCompactHeight } from '@/components/ui/useIsCompactHeight';
 import { Excerpt } from './Excerpt';
-import { LineRow } from './LineRow';
 
 interface LineChooserSheetProps {
   item: AnnotationMatch;
   alignment: Alignment;
   onClose: (range?: LineRange) => void;
-}
-
-interface Selection {
-  range: LineRange;
-  /** The next tap sets the other end. Otherwise it starts a new selection. */
-  isOpen: boolean;
 }
 
 const LEADING_LINE_COUNT = 2;
@@ -55,9 +53,15 @@ export function LineChooserSheet({
   const listRef = useRef<FlashListRef<PositionedLine>>(null);
   const likelyPosition = match.range?.start ?? alignment.mapPosition(annotation.range.start);
   const lastMatchIndexRef = useRef(newWords.getWordSpan(createLineRange(likelyPosition)).start - 1);
-  const [selection, setSelection] = useState<Selection | null>(
-    match.range && { range: match.range, isOpen: false },
+  const [selection, setSelection] = useState(match.range);
+  const numbering = useMemo(
+    () =>
+      Object.entries(groupBy(newWords.lines, ({ page }) => page)).map(([page, lines]) =>
+        createPageNumbering({ page: Number(page), lines }),
+      ),
+    [newWords],
   );
+  const metrics = useExcerptMetrics({ lastPage: numbering.at(-1)?.page, isSelectable: true });
   const [query, setQuery] = useState('');
   const [isNotFound, setIsNotFound] = useState(false);
   const { oldParts } = useMemo(
@@ -67,14 +71,6 @@ export function LineChooserSheet({
 
   const getScrollIndex = (position: LinePosition): number =>
     Math.max(0, newWords.findLineIndex(position) - LEADING_LINE_COUNT);
-
-  function selectLine(line: LinePosition): void {
-    setSelection((current) =>
-      current?.isOpen
-        ? { range: createLineRange(current.range.start, line), isOpen: false }
-        : { range: createLineRange(line), isOpen: true },
-    );
-  }
 
   function findPosition(): LinePosition | null {
     const reference = parseLineReference(query);
@@ -94,11 +90,10 @@ export function LineChooserSheet({
     setIsNotFound(position === null);
     if (!position) return;
     Keyboard.dismiss();
-    setSelection({ range: createLineRange(position), isOpen: true });
+    setSelection(createLineRange(position));
     void listRef.current?.scrollToIndex({ index: getScrollIndex(position), animated: false });
   }
 
-  const hint = !selection ? 'tapFirst' : selection.isOpen ? 'tapLast' : 'tapAgain';
   return (
     <Sheet
       title={t('replace.chooser.title')}
@@ -107,15 +102,23 @@ export function LineChooserSheet({
       width={680}
       onDismiss={() => onClose()}
       footer={
-        <FooterBar status={t(`replace.chooser.${hint}`)}>
+        <FooterBar
+          status={t(selection ? 'replace.chooser.tapToMoveEnd' : 'replace.chooser.tapFirst')}
+        >
+          <FooterButton
+            label={t('replace.chooser.clear')}
+            variant="secondary"
+            disabled={!selection}
+            onPress={() => setSelection(null)}
+          />
           <FooterButton
             label={
               selection
-                ? t('replace.item.use', { citation: formatCitation(selection.range) })
+                ? t('replace.item.use', { citation: formatCitation(selection) })
                 : t('replace.chooser.use')
             }
             disabled={!selection}
-            onPress={() => onClose(selection?.range)}
+            onPress={() => onClose(selection ?? undefined)}
           />
         </FooterBar>
       }
@@ -162,10 +165,11 @@ export function LineChooserSheet({
         initialScrollIndex={getScrollIndex(likelyPosition)}
         maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item: line }) => (
-          <LineRow
+          <SelectableLine
             line={line}
-            isSelected={selection !== null && containsPosition(selection.range, line)}
-            onPress={() => selectLine(line)}
+            metrics={metrics}
+            isSelected={selection !== null && containsPosition(selection, line)}
+            onPress={() => setSelection(extendSelection(numbering, selection, line))}
           />
         )}
       />

@@ -74,7 +74,7 @@ test('a range that was not found shows its old text and blocks Replace until lin
   await pressControl('Choose lines for Damages 1:6');
   await enterText('Find words or a page number', 'day 1, hour 9');
   await pressControl('Find next');
-  await pressControl(/^1:8 /);
+  await pressControl(/^1:8,/, 'checkbox');
   await pressControl('Use 1:7–1:8');
   await confirmReplacement();
   expect(await readState()).toEqual(['final.txt', '1:7–1:8']);

@@ -8,7 +8,10 @@ export interface PageNumbering {
   lineMask: number;
 }
 
-export function createPageNumbering({ page, lines }: TranscriptPage): PageNumbering {
+export function createPageNumbering({
+  page,
+  lines,
+}: Pick<TranscriptPage, 'page' | 'lines'>): PageNumbering {
   return { page, lineMask: lines.reduce((mask, { line }) => mask | (1 << (line - 1)), 0) };
 }
 

@@ -1,7 +1,6 @@
 import { buildPages, parseRange } from '../../../test/helpers/fixtures';
 import { createPageNumbering } from '@/data/ranges/pageNumbering';
-import { extendSelection } from './extendSelection';
-import { countLinesInRange, getTopRowKey } from './pageNavigation';
+import { countLinesInRange, extendSelection, getTopRowKey } from './pageNavigation';
 import { parseTypedPosition } from './parseTypedPosition';
 import { getLineKey, getPageHeaderKey } from './readerRows';
 

@@ -1,5 +1,11 @@
 import { sumBy } from 'es-toolkit';
-import { containsPosition, type LinePosition, type LineRange } from '@/data/ranges/lineRange';
+import {
+  compareLinePositions,
+  containsPosition,
+  createLineRange,
+  type LinePosition,
+  type LineRange,
+} from '@/data/ranges/lineRange';
 import { findPageIndex, getLineNumbers, type PageNumbering } from '@/data/ranges/pageNumbering';
 import { getLineKey, getPageHeaderKey } from './readerRows';
 
@@ -29,6 +35,25 @@ export function countLinesInRange(numbering: Numbering, range: LineRange): numbe
       ? getPositions(pageNumbering).filter((position) => containsPosition(range, position)).length
       : getLineNumbers(pageNumbering).length;
   });
+}
+
+/**
+ * Returns the selection after a tap on `position`, on every screen that selects lines. The tap
+ * moves the nearer end, and a tap on the only selected line clears the selection.
+ */
+export function extendSelection(
+  numbering: Numbering,
+  selection: LineRange | null,
+  position: LinePosition,
+): LineRange | null {
+  if (!selection) return createLineRange(position);
+  const { start, end } = selection;
+  if (compareLinePositions(start, end) === 0 && containsPosition(selection, position)) return null;
+  const keepingStart = createLineRange(start, position);
+  const keepingEnd = createLineRange(position, end);
+  return countLinesInRange(numbering, keepingStart) >= countLinesInRange(numbering, keepingEnd)
+    ? keepingStart
+    : keepingEnd;
 }
 
 /**

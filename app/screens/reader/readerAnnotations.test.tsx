@@ -26,11 +26,11 @@ import {
 } from '../../../test/helpers/renderApp';
 import { getTint } from '@/design/tokens';
 import { listAnnotations } from '@/features/annotations/annotations';
-import { splitLineText } from '@/features/reader/splitLineText';
+import { splitLineText } from '@/components/testimony/splitLineText';
 
 // Each render of a line calls this once, which makes renders countable.
-jest.mock('@/features/reader/splitLineText', () => ({
-  splitLineText: jest.fn(jest.requireActual('@/features/reader/splitLineText').splitLineText),
+jest.mock('@/components/testimony/splitLineText', () => ({
+  splitLineText: jest.fn(jest.requireActual('@/components/testimony/splitLineText').splitLineText),
 }));
 
 let device;

@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand';
 import type { LinePosition, LineRange } from '@/data/ranges/lineRange';
 import type { PageNumbering } from '@/data/ranges/pageNumbering';
 import type { Annotation } from '@/features/annotations/annotations';
-import { extendSelection } from '@/features/reader/extendSelection';
+import { extendSelection } from '@/features/reader/pageNavigation';
 
 export interface SelectionState {
   range: LineRange | null;

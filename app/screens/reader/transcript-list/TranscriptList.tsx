@@ -6,13 +6,13 @@ import { createStyles } from '@/design/theme';
 import { useSizeClass } from '@/design/useSizeClass';
 import { useSettings } from '@/hooks/appContext';
 import { useContent, useReaderStores, useViewport } from '@/screens/reader/stores/readerStores';
-import { getLineMetrics, type LineMetrics } from './lineMetrics';
+import { getReaderMetrics, type ReaderMetrics } from '@/components/testimony/lineMetrics';
 import { RowContext } from './rowContext';
 import { RowWindowList } from './RowWindowList';
 import { useLineActions } from './useLineActions';
 
 /** Any change of metrics alters the heights of rows, so it starts a new window at the top row. */
-function useLineMetrics(width: number): LineMetrics {
+function useReaderMetrics(width: number): ReaderMetrics {
   const { viewport } = useReaderStores();
   const { isCompact } = useSizeClass();
   const fontScale = useFontScale();
@@ -20,7 +20,7 @@ function useLineMetrics(width: number): LineMetrics {
   const showsTimestamps = useSettings((settings) => settings.showsTimestamps);
   const fontSize = Math.round(baseFontSize * fontScale);
   const metrics = useMemo(
-    () => getLineMetrics({ width, isCompact, fontSize, showsTimestamps }),
+    () => getReaderMetrics({ width, isCompact, fontSize, showsTimestamps }),
     [width, isCompact, fontSize, showsTimestamps],
   );
 
@@ -38,7 +38,7 @@ export function TranscriptList({ width }: { width: number }): ReactNode {
   const styles = useStyles();
   const rowWindow = useViewport((state) => state.rowWindow);
   const { isLinked, chooseExhibit } = useExhibitLinks(useContent((content) => content.transcript));
-  const metrics = useLineMetrics(width);
+  const metrics = useReaderMetrics(width);
   const actions = useLineActions(chooseExhibit);
   const environment = useMemo(() => ({ metrics, actions, isLinked }), [metrics, actions, isLinked]);
   const [viewportHeight, setViewportHeight] = useState(useWindowDimensions().height);

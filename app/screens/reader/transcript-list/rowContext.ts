@@ -3,7 +3,7 @@ import type { Anchor } from '@/components/overlays/Sheet';
 import type { LinePosition } from '@/data/ranges/lineRange';
 import type { ExhibitMention } from '@/features/exhibits/findExhibitMentions';
 import { useRequiredContext } from '@/hooks/appContext';
-import type { LineMetrics } from './lineMetrics';
+import type { ReaderMetrics } from '@/components/testimony/lineMetrics';
 
 /** What a touch on a line does. Each function keeps its identity. */
 export interface LineActions {
@@ -19,7 +19,7 @@ export interface LineActions {
 
 /** A change of this value renders every row again, so it holds nothing that changes often. */
 export interface RowEnvironment {
-  metrics: LineMetrics;
+  metrics: ReaderMetrics;
   actions: LineActions;
   isLinked(mention: ExhibitMention): boolean;
 }

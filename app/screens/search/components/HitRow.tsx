@@ -62,7 +62,7 @@ export const HitRow = memo(function HitRow(props: HitRowProps): ReactNode {
           {citation}
         </AppText>
         <View style={!isCompact && styles.linesColumn}>
-          {Array.isArray(context) && <ContextLines lines={context} isCompact={isCompact} />}
+          {Array.isArray(context) && <ContextLines lines={context} />}
           {context === undefined && <ContextPlaceholder />}
           {context === 'failed' && (
             <AppText color="textSecondary">{t('search.contextFailed')}</AppText>

@@ -40,7 +40,7 @@ export function ReviewBody({ set, item, stepper }: ReviewBodyProps): ReactNode {
       <FooterButton
         variant="secondary"
         label={t('common.cancel')}
-        onPress={counter.clearSelection}
+        onPress={() => counter.selectRange(null)}
       />
       <FooterButton
         label={t('trial.review.counterRange', { citation: formatCitation(selectedRange) })}
@@ -60,7 +60,7 @@ export function ReviewBody({ set, item, stepper }: ReviewBodyProps): ReactNode {
           range={designation.range}
           marks={marks}
           selectedRange={selectedRange}
-          onSelectLine={counter.selectLine}
+          onSelect={counter.selectRange}
         />
         <AppText
           variant="caption"

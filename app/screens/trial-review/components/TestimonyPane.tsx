@@ -1,41 +1,28 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { useExcerptMetrics } from '@/components/testimony/lineMetrics';
+import { SelectableLine } from '@/components/testimony/TestimonyLine';
 import { QueryView } from '@/components/ui/QueryView';
 import { useIsCompactHeight } from '@/components/ui/useIsCompactHeight';
 import {
   compareLinePositions,
   containsPosition,
   formatLinePosition,
-  type LinePosition,
   type LineRange,
 } from '@/data/ranges/lineRange';
-import type { SqlReader } from '@/data/database/Database';
+import { createPageNumbering } from '@/data/ranges/pageNumbering';
 import {
   getPages,
   listPositionedLines,
-  type PositionedLine,
+  type StoredPage,
 } from '@/data/repositories/transcriptTextRepository';
+import { extendSelection } from '@/features/reader/pageNavigation';
 import type { LinkedDesignation } from '@/features/trial-designations/loadTrialSet';
 import { useQuery } from '@/hooks/useQuery';
-import { TestimonyLine } from './TestimonyLine';
 
 const CONTEXT_PAGE_COUNT = 3;
 const LEADING_LINE_COUNT = 2;
-
-async function loadLines(
-  sql: SqlReader,
-  transcriptId: string,
-  { start, end }: LineRange,
-): Promise<PositionedLine[]> {
-  const pages = await getPages(
-    sql,
-    transcriptId,
-    start.page - CONTEXT_PAGE_COUNT,
-    end.page + CONTEXT_PAGE_COUNT,
-  );
-  return listPositionedLines(pages);
-}
 
 interface TestimonyPaneProps {
   transcriptId: string;
@@ -43,7 +30,7 @@ interface TestimonyPaneProps {
   /** The designation under review, then those linked to it. */
   marks: readonly LinkedDesignation[];
   selectedRange: LineRange | null;
-  onSelectLine: (position: LinePosition) => void;
+  onSelect: (range: LineRange | null) => void;
 }
 
 /** A designation with the pages around it, where counter-designations usually lie. */
@@ -52,19 +39,27 @@ export function TestimonyPane({
   range,
   marks,
   selectedRange,
-  onSelectLine,
+  onSelect,
 }: TestimonyPaneProps): ReactNode {
   const { width } = useWindowDimensions();
   const leadingLineCount = useIsCompactHeight() ? 1 : LEADING_LINE_COUNT;
   // A fix changes the range by a few lines; reloading for it would lose the scroll position.
   const [initialRange] = useState(range);
-  const linesQuery = useQuery(loadLines, transcriptId, initialRange);
+  const lastPage = initialRange.end.page + CONTEXT_PAGE_COUNT;
+  const pagesQuery = useQuery(
+    getPages,
+    transcriptId,
+    initialRange.start.page - CONTEXT_PAGE_COUNT,
+    lastPage,
+  );
+  const metrics = useExcerptMetrics({ lastPage, isSelectable: true, fontSize: 16 });
 
-  function renderLines(lines: readonly PositionedLine[]): ReactNode {
+  function renderPages(pages: readonly StoredPage[]): ReactNode {
+    const lines = listPositionedLines(pages);
+    const numbering = pages.map(createPageNumbering);
     const startIndex = lines.findIndex(
       (line) => compareLinePositions(line, initialRange.start) >= 0,
     );
-    const citationLength = `${lines.at(-1)?.page}:25`.length;
     return (
       <FlashList
         // Lines wrap differently at another width, so the list starts again at the designation.
@@ -72,18 +67,27 @@ export function TestimonyPane({
         data={lines}
         initialScrollIndex={Math.max(0, startIndex - leadingLineCount)}
         keyExtractor={formatLinePosition}
-        renderItem={({ item: line }) => (
-          <TestimonyLine
-            line={line}
-            citationLength={citationLength}
-            marks={marks.filter((mark) => containsPosition(mark.range, line))}
-            isSelected={selectedRange !== null && containsPosition(selectedRange, line)}
-            onPress={() => onSelectLine({ page: line.page, line: line.line })}
-          />
-        )}
+        renderItem={({ item: line }) => {
+          const sets = marks
+            .filter((mark) => containsPosition(mark.range, line))
+            .map(({ set }) => set);
+          return (
+            <SelectableLine
+              line={line}
+              metrics={metrics}
+              markNames={sets.map(({ name }) => name)}
+              bars={sets.map(({ color }, lane) => ({ color, lane }))}
+              laneCount={sets.length}
+              tintColor={sets[0]?.color}
+              isContext={sets.length === 0}
+              isSelected={selectedRange !== null && containsPosition(selectedRange, line)}
+              onPress={() => onSelect(extendSelection(numbering, selectedRange, line))}
+            />
+          );
+        }}
       />
     );
   }
 
-  return <QueryView query={linesQuery}>{renderLines}</QueryView>;
+  return <QueryView query={pagesQuery}>{renderPages}</QueryView>;
 }

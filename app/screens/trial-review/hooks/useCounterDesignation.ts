@@ -1,15 +1,9 @@
-import { isEqual } from 'es-toolkit';
 import { useState } from 'react';
 import { useIssueCodePicker } from '@/components/issue-codes/useIssueCodePicker';
 import { useDialogs } from '@/components/overlays/useDialogs';
 import type { Designation, IssueCode } from '@/data/core/entities';
 import { UserFacingError } from '@/data/core/errors';
-import {
-  createLineRange,
-  formatCitation,
-  type LinePosition,
-  type LineRange,
-} from '@/data/ranges/lineRange';
+import { formatCitation, type LineRange } from '@/data/ranges/lineRange';
 import { getNumbering } from '@/data/repositories/transcriptTextRepository';
 import { createCounterDesignation } from '@/features/trial-designations/counterDesignations';
 import { parseTypedRanges } from '@/features/trial-designations/list-import/parseTypedRanges';
@@ -22,9 +16,7 @@ export interface CounterDesignation {
   /** The set that takes the counters. Null until the user picks it, at the first counter. */
   counterSet: IssueCode | null;
   selectedRange: LineRange | null;
-  /** The first tap sets one end of the selection, and each further tap moves the other. */
-  selectLine: (position: LinePosition) => void;
-  clearSelection: () => void;
+  selectRange: (range: LineRange | null) => void;
   counterSelection: () => Promise<void>;
   counterTypedRange: () => Promise<void>;
   changeCounterSet: () => Promise<void>;
@@ -40,14 +32,10 @@ export function useCounterDesignation(
   const { showToast } = useToast();
   const { id: designationId, transcriptId } = designation;
   const [pickedSet, setPickedSet] = useState<IssueCode | null>(null);
-  const [selection, setSelection] = useState<{
-    designationId: string;
-    anchor: LinePosition;
-    focus: LinePosition;
-  } | null>(null);
-  const activeSelection = selection?.designationId === designationId ? selection : null;
-  const selectedRange =
-    activeSelection && createLineRange(activeSelection.anchor, activeSelection.focus);
+  const [selection, setSelection] = useState<{ designationId: string; range: LineRange } | null>(
+    null,
+  );
+  const selectedRange = selection?.designationId === designationId ? selection.range : null;
   const counterSet =
     pickedSet && [null, transcriptId].includes(pickedSet.transcriptId) ? pickedSet : null;
 
@@ -82,12 +70,7 @@ export function useCounterDesignation(
   return {
     counterSet,
     selectedRange,
-    selectLine(position) {
-      const anchor = activeSelection?.anchor ?? position;
-      const isOnlySelectedLine = isEqual(selectedRange, createLineRange(position));
-      setSelection(isOnlySelectedLine ? null : { designationId, anchor, focus: position });
-    },
-    clearSelection: () => setSelection(null),
+    selectRange: (range) => setSelection(range && { designationId, range }),
     changeCounterSet: useAction(pickCounterSet),
     counterSelection: useAction(async () => {
       const targetSet = counterSet ?? (await pickCounterSet());

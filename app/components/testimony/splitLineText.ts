@@ -3,23 +3,12 @@ import { findSpeakerMark } from '@/data/core/speakers';
 import type { TextSpan } from '@/data/core/transcriptText';
 
 /** A run of characters that share one style. */
-export interface TextSegment<Link, Match> {
+export interface TextSegment<Span> {
   text: string;
   /** `margin` is the indentation and the gap after `Q.`. Highlights and underlines cover `body`. */
   part: 'margin' | 'speakerLetter' | 'body';
-  link: Link | undefined;
-  match: Match | undefined;
-}
-
-interface SplitOptions<Link, Match> {
-  links: readonly Link[];
-  matches: readonly Match[];
-  /** False drops indentation and collapses runs of spaces, for a proportional font. */
-  keepsLayout: boolean;
-}
-
-function findSpan<Span extends TextSpan>(spans: readonly Span[], offset: number): Span | undefined {
-  return spans.find(({ startOffset, endOffset }) => startOffset <= offset && offset < endOffset);
+  /** The spans that cover the segment. */
+  spans: Span[];
 }
 
 function findTextOffset(text: string, fromOffset: number): number {
@@ -31,21 +20,25 @@ function collapseLayout(segmentText: string, precedingText: string): string {
   return /(?:^|\s)$/.test(precedingText) ? text.replace(/^ /, '') : text;
 }
 
-/** Splits a line at every change of style. The offsets of `links` and `matches` refer to `text`. */
-export function splitLineText<Link extends TextSpan, Match extends TextSpan>(
+/**
+ * Splits `text` at every change of style. Unless `keepsLayout` is set, the segments have no
+ * indentation and no runs of spaces; the offsets of `spans` always refer to `text`.
+ */
+export function splitLineText<Span extends TextSpan>(
   text: string,
-  { links, matches, keepsLayout }: SplitOptions<Link, Match>,
-): TextSegment<Link, Match>[] {
+  spans: readonly Span[],
+  keepsLayout: boolean,
+): TextSegment<Span>[] {
   const indentEnd = findTextOffset(text, 0);
   const markEnd = findSpeakerMark(text)?.endOffset ?? 0;
   const letterEnd = /^[QA][.:]?$/.test(text.slice(indentEnd, markEnd)) ? markEnd : indentEnd;
   const bodyStart = findTextOffset(text, letterEnd);
-  const spanOffsets = [...links, ...matches].flatMap((span) => [span.startOffset, span.endOffset]);
+  const spanOffsets = spans.flatMap((span) => [span.startOffset, span.endOffset]);
   const offsets = uniq([0, indentEnd, letterEnd, bodyStart, ...spanOffsets]).sort(
     (first, second) => first - second,
   );
 
-  const segments: TextSegment<Link, Match>[] = [];
+  const segments: TextSegment<Span>[] = [];
   offsets.forEach((offset, index) => {
     const sourceText = text.slice(offset, offsets[index + 1]);
     const precedingText = segments.at(-1)?.text ?? '';
@@ -56,8 +49,9 @@ export function splitLineText<Link extends TextSpan, Match extends TextSpan>(
     segments.push({
       text: segmentText,
       part: offset >= bodyStart ? 'body' : leadingPart,
-      link: findSpan(links, offset),
-      match: findSpan(matches, offset),
+      spans: spans.filter(
+        ({ startOffset, endOffset }) => startOffset <= offset && offset < endOffset,
+      ),
     });
   });
   return segments;

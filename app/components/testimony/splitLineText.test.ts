@@ -1,11 +1,10 @@
 import fc from 'fast-check';
 import { splitLineText } from './splitLineText';
 
-const NO_SPANS = { links: [], matches: [] };
 const joinText = (segments) => segments.map(({ text }) => text).join('');
 
 test('the speaker letter and the margin are separate from the body', () => {
-  const segments = splitLineText('    A.  Not at that time.', { ...NO_SPANS, keepsLayout: true });
+  const segments = splitLineText('    A.  Not at that time.', [], true);
   expect(segments.map(({ part, text }) => [part, text])).toEqual([
     ['margin', '    '],
     ['speakerLetter', 'A.'],
@@ -15,19 +14,17 @@ test('the speaker letter and the margin are separate from the body', () => {
 });
 
 test('a sentence that starts with "A" has no speaker letter', () => {
-  expect(splitLineText('A week later.', { ...NO_SPANS, keepsLayout: true })).toMatchObject([
-    { part: 'body' },
-  ]);
+  expect(splitLineText('A week later.', [], true)).toMatchObject([{ part: 'body' }]);
 });
 
 test('spans keep their characters when the layout is collapsed', () => {
   const text = '    Q.  See  Exhibit 7.  Yes?';
   const links = [{ startOffset: text.indexOf('Exhibit'), endOffset: text.indexOf('.  Yes') }];
   const matches = [{ startOffset: text.indexOf('7'), endOffset: text.indexOf('?') }];
-  const segments = splitLineText(text, { links, matches, keepsLayout: false });
+  const segments = splitLineText(text, [...links, ...matches], false);
   expect(joinText(segments)).toBe('Q. See Exhibit 7. Yes?');
-  expect(joinText(segments.filter(({ link }) => link))).toBe('Exhibit 7');
-  expect(joinText(segments.filter(({ match }) => match))).toBe('7. Yes');
+  expect(joinText(segments.filter(({ spans }) => spans.includes(links[0])))).toBe('Exhibit 7');
+  expect(joinText(segments.filter(({ spans }) => spans.includes(matches[0])))).toBe('7. Yes');
 });
 
 test('no character is lost or repeated, whatever the spans', () => {
@@ -38,8 +35,8 @@ test('no character is lost or repeated, whatever the spans', () => {
     spansArbitrary,
     spansArbitrary,
     (text, links, matches) => {
-      expect(joinText(splitLineText(text, { links, matches, keepsLayout: true }))).toBe(text);
-      expect(joinText(splitLineText(text, { links, matches, keepsLayout: false }))).toBe(
+      expect(joinText(splitLineText(text, [...links, ...matches], true))).toBe(text);
+      expect(joinText(splitLineText(text, [...links, ...matches], false))).toBe(
         text.replace(/ +/g, ' ').replace(/^ /gm, ''),
       );
     },

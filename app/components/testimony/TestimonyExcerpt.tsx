@@ -1,0 +1,63 @@
+import { Fragment, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import type { LinePosition } from '@/data/ranges/lineRange';
+import { createStyles } from '@/design/theme';
+import { SPACING } from '@/design/tokens';
+import { t } from '@/i18n';
+import { useExcerptMetrics } from './lineMetrics';
+import { TestimonyLine, type LineSpan } from './TestimonyLine';
+
+export interface ExcerptLine extends LinePosition {
+  text: string;
+  spans?: readonly LineSpan[];
+  isContext?: boolean;
+}
+
+interface TestimonyExcerptProps {
+  lines: readonly ExcerptLine[];
+  /** Labels each line with its page and line. Otherwise lines of several pages get page headings. */
+  showsPages?: boolean;
+  fontSize?: number;
+}
+
+/** A few consecutive lines that cannot be selected, with every page break marked. */
+export function TestimonyExcerpt({
+  lines,
+  showsPages,
+  fontSize,
+}: TestimonyExcerptProps): ReactNode {
+  const styles = useStyles();
+  const lastPage = lines.at(-1)?.page;
+  const metrics = useExcerptMetrics({ lastPage: showsPages ? lastPage : undefined, fontSize });
+  const hasPageBreak = lines[0]?.page !== lastPage;
+  return lines.map((line, index) => {
+    const startsPage = hasPageBreak && lines[index - 1]?.page !== line.page;
+    return (
+      // An index as key lets a recycled row reuse its views.
+      <Fragment key={index}>
+        {startsPage && !(showsPages && index === 0) && (
+          <View style={styles.pageBreak}>
+            {!showsPages && (
+              <AppText variant="caption" isSemibold color="textSecondary">
+                {t('reader.page', { page: line.page })}
+              </AppText>
+            )}
+            <View style={styles.rule} />
+          </View>
+        )}
+        <TestimonyLine
+          line={line}
+          metrics={metrics}
+          spans={line.spans}
+          isContext={line.isContext}
+        />
+      </Fragment>
+    );
+  });
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  pageBreak: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, marginVertical: 3 },
+  rule: { flex: 1, height: 1, backgroundColor: colors.border },
+}));

@@ -1,0 +1,212 @@
+import type { ReactNode } from 'react';
+import { Text, View } from 'react-native';
+import { Touchable } from '@/components/ui/Touchable';
+import { collapseWhitespace } from '@/data/core/names';
+import type { TextSpan } from '@/data/core/transcriptText';
+import { formatLinePosition, type LinePosition } from '@/data/ranges/lineRange';
+import { createStyles } from '@/design/theme';
+import { getTint, SPACING } from '@/design/tokens';
+import type { LineMetrics } from './lineMetrics';
+import { splitLineText, type TextSegment } from './splitLineText';
+
+const MAX_LANE_WIDTH = 6;
+/** The share of a lane that its bar fills. The rest separates it from the next bar. */
+const BAR_FRACTION = 0.7;
+
+/**
+ * A styled part of a line. A highlight or underline skips the indentation and `Q.` or `A.`. A `hit`
+ * is yellow; the Reader, where yellow means a highlight, uses the blue `match` and `currentMatch`.
+ */
+export interface LineSpan extends TextSpan {
+  kind: 'highlight' | 'underline' | 'link' | 'hit' | 'match' | 'currentMatch';
+  onPress?: () => void;
+}
+
+/** The bar of a designation that covers the line. */
+export interface LineBar {
+  color: string;
+  lane: number;
+}
+
+interface TestimonyLineProps {
+  line: LinePosition & { text: string };
+  metrics: LineMetrics;
+  spans?: readonly LineSpan[];
+  bars?: readonly LineBar[];
+  /** The lanes share `metrics.barsWidth`, so that the text never moves. */
+  laneCount?: number;
+  tintColor?: string | null;
+  isSelected?: boolean;
+  /** Marks the number of a line that a jump led to. */
+  isFocused?: boolean;
+  /** Grays a line that is shown only as context. */
+  isContext?: boolean;
+  /** Views that follow the text, and wrap below it where they do not fit. */
+  tags?: ReactNode;
+  /** Views at the right edge of the line. */
+  children?: ReactNode;
+}
+
+/** One numbered line of a transcript. Every screen draws testimony with this component. */
+export function TestimonyLine(props: TestimonyLineProps): ReactNode {
+  const { line, metrics, spans = [], bars = [], laneCount = 1, tintColor = null } = props;
+  const { isSelected, isFocused, isContext, tags, children } = props;
+  const styles = useStyles();
+  const citation = formatLinePosition(line);
+  const laneWidth = Math.min(MAX_LANE_WIDTH, metrics.barsWidth / Math.max(2, laneCount));
+
+  function renderSegment(segment: TextSegment<LineSpan>, index: number): ReactNode {
+    const findSpan = (kind: LineSpan['kind']): LineSpan | undefined =>
+      segment.spans.find((span) => span.kind === kind);
+    const isBody = segment.part === 'body';
+    const link = findSpan('link');
+    const match = findSpan('currentMatch') ?? findSpan('match');
+    const highlight = findSpan('highlight');
+    const style = [
+      link && styles.link,
+      segment.part === 'speakerLetter' && metrics.speakerStyle,
+      ((isBody && highlight) || findSpan('hit')) && styles.highlight,
+      isBody && findSpan('underline') && styles.underline,
+      // The link color has too little contrast on a highlight or a match.
+      link && (highlight ?? match) && styles.textColor,
+      match && (match.kind === 'currentMatch' ? styles.currentMatch : styles.match),
+    ];
+    if (!style.some(Boolean)) return segment.text;
+    return (
+      <Text
+        key={index}
+        style={style}
+        testID={match && (match.kind === 'currentMatch' ? 'current-search-hit' : 'search-hit')}
+        role={link && 'link'}
+        onPress={link?.onPress}
+      >
+        {segment.text}
+      </Text>
+    );
+  }
+
+  return (
+    <View style={styles.row}>
+      <View
+        style={[
+          {
+            width: metrics.numberWidth,
+            paddingTop: metrics.rowPadding,
+            paddingRight: metrics.textInset,
+          },
+          isFocused && styles.focusedNumberCell,
+          isSelected && styles.selectedNumberCell,
+        ]}
+      >
+        <Text
+          allowFontScaling={false}
+          style={[
+            metrics.numberStyle,
+            styles.number,
+            isFocused && styles.focusedNumber,
+            isSelected && styles.selectedNumber,
+          ]}
+        >
+          {metrics.showsPage ? citation : line.line}
+        </Text>
+      </View>
+      <View style={[{ width: metrics.barsWidth }, isSelected && styles.selected]}>
+        {bars.map(({ color, lane }, index) => (
+          <View
+            key={index}
+            testID="designation-bar"
+            style={[
+              styles.bar,
+              { left: lane * laneWidth, width: laneWidth * BAR_FRACTION, backgroundColor: color },
+            ]}
+          />
+        ))}
+      </View>
+      <View
+        testID={`line-text-${citation}`}
+        style={[
+          styles.content,
+          { paddingVertical: metrics.rowPadding, paddingHorizontal: metrics.textInset },
+          tintColor !== null && { backgroundColor: getTint(tintColor) },
+          isSelected && styles.selected,
+        ]}
+      >
+        <View style={styles.textAndTags}>
+          <Text
+            allowFontScaling={false}
+            style={[
+              metrics.textStyle,
+              styles.text,
+              isContext && !isSelected ? styles.contextColor : styles.textColor,
+              { minHeight: metrics.textStyle.lineHeight },
+            ]}
+          >
+            {splitLineText(line.text, spans, metrics.keepsLayout).map(renderSegment)}
+          </Text>
+          {tags}
+        </View>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+interface SelectableLineProps extends TestimonyLineProps {
+  /** What a screen reader says after the text, such as the names of the line's designations. */
+  markNames?: readonly string[];
+  onPress: () => void;
+}
+
+/** A line in a list where taps select a range. */
+export function SelectableLine({
+  markNames = [],
+  onPress,
+  ...props
+}: SelectableLineProps): ReactNode {
+  const { line, isSelected } = props;
+  return (
+    <Touchable
+      testID="transcript-line"
+      role="checkbox"
+      aria-label={[formatLinePosition(line), collapseWhitespace(line.text), ...markNames].join(
+        ', ',
+      )}
+      aria-checked={isSelected}
+      onPress={onPress}
+    >
+      <TestimonyLine {...props} />
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  row: { flexDirection: 'row' },
+  focusedNumberCell: { backgroundColor: colors.primaryTint },
+  selectedNumberCell: { backgroundColor: colors.primary },
+  number: { textAlign: 'right', color: colors.textSecondary },
+  focusedNumber: { color: colors.primary },
+  selectedNumber: { color: colors.onPrimary },
+  selected: { backgroundColor: getTint(colors.primary, 0.15) },
+  bar: { position: 'absolute', top: 0, bottom: 0 },
+  content: { flex: 1, flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.xs },
+  textAndTags: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.sm,
+    rowGap: 2,
+  },
+  text: { flexShrink: 1, maxWidth: '100%', textAlign: 'left' },
+  textColor: { color: colors.text },
+  contextColor: { color: colors.textSecondary },
+  highlight: { backgroundColor: colors.highlight },
+  underline: { textDecorationLine: 'underline' },
+  // An opaque background keeps the link's contrast on a tinted or selected line.
+  link: {
+    color: colors.primary,
+    backgroundColor: colors.background,
+    textDecorationLine: 'underline',
+  },
+  match: { backgroundColor: getTint(colors.primary, 0.28) },
+  currentMatch: { backgroundColor: colors.primary, color: colors.onPrimary },
+}));
