@@ -2,7 +2,7 @@ import { UserFacingError } from '@/data/core/errors';
 import { formatLinePosition, type LinePosition } from '@/data/ranges/lineRange';
 import { findPageIndex, getLineNumbers, type PageNumbering } from '@/data/ranges/pageNumbering';
 import { t } from '@/i18n';
-import { parseLineReference } from '@/features/citations/parseLineReference';
+import { parseLineReference } from '@/features/citations/findRanges';
 
 /**
  * Returns the line that the user typed, or the first line of the page if `lineText` is empty.

@@ -1,7 +1,7 @@
 import { isEqual, partition } from 'es-toolkit';
 import type { Transcript } from '@/data/core/entities';
 import type { LineRange } from '@/data/ranges/lineRange';
-import { findDate } from './captionPatterns';
+import { findDates } from '@/features/citations/findDates';
 import type {
   DesignationList,
   ListColumn,
@@ -104,7 +104,7 @@ export class ListReader {
 
   private *readText(text: string, skipsFirstColumn = false): Generator<ListEntry> {
     // A bare date among ranges is either the next day's heading or a cell that became a date.
-    if (NUMERIC_DATE.test(text) && findDate(text) && this.sections.hasOpenSection()) {
+    if (NUMERIC_DATE.test(text) && findDates(text).length > 0 && this.sections.hasOpenSection()) {
       yield this.addEntry({ problem: 'spreadsheetValue', text, suggestions: [] }, null);
     }
     const { label, entries } = parseEntries(text);
@@ -130,7 +130,7 @@ export class ListReader {
   /** The witness can follow the range, and the date does in `Doe Dep. 12:4–9, Mar. 3, 2026`. */
   private readTrailingLabel(label: string, remark: string): void {
     if (label !== '') {
-      if (findDate(remark)) this.sections.addHeading(`${label}, ${remark}`);
+      if (findDates(remark).length > 0) this.sections.addHeading(`${label}, ${remark}`);
       return;
     }
     this.hasTrailingLabels ||= this.sections.namesWitness(remark);
@@ -150,7 +150,7 @@ export class ListReader {
     if (filledIndexes.length === 1) {
       return firstIndex <= firstRangeIndex || this.sections.mayNameWitness(text);
     }
-    const hasDate = firstIndex <= firstRangeIndex && findDate(text) !== null;
+    const hasDate = firstIndex <= firstRangeIndex && findDates(text).length > 0;
     return hasDate || this.sections.namesWitness(cells[firstIndex] ?? '');
   }
 

@@ -1,7 +1,9 @@
 import { deburr } from 'es-toolkit';
 import type { Transcript } from '@/data/core/entities';
 import { getCitedName } from '@/features/citations/getCitedName';
-import { findDate, findVolume, maskCaptionNumbers } from './captionPatterns';
+import { findDates } from '@/features/citations/findDates';
+import { findVolumes } from '@/features/citations/findVolumes';
+import { maskOtherNumbers } from '@/features/citations/maskOtherNumbers';
 
 /** What a heading says about the transcript that the following ranges cite. */
 export interface Heading {
@@ -45,7 +47,7 @@ export function parseHeading(rowText: string): Heading | null {
   if (PAGE_FURNITURE.test(rowText)) return null;
   // OnCue's media id is not part of the name.
   const text = rowText.replace(/^\[?ID=\S+/i, '');
-  const maskedText = maskCaptionNumbers(text);
+  const maskedText = maskOtherNumbers(text);
   const introduction = WITNESS_INTRODUCTION.exec(maskedText);
   const nameText = introduction
     ? maskedText.slice(introduction.index + introduction[0].length)
@@ -55,8 +57,8 @@ export function parseHeading(rowText: string): Heading | null {
   const nameWords = isCaseName ? [] : getNameWords(nameText);
   const heading = {
     nameWords,
-    volume: findVolume(text),
-    date: findDate(text),
+    volume: findVolumes(text)[0]?.volume ?? null,
+    date: findDates(text)[0]?.date ?? null,
     namesWitness: introduction !== null && nameWords.length > 0,
     changesSubject: isCaseName || SUBJECT_WORD.test(text),
     hasOtherNumber: !isCaseName && /\d/.test(nameText.replace(/^\d+[.)]\s/, '')),
@@ -79,7 +81,7 @@ export function createWitnessIndex(transcripts: readonly Transcript[]): WitnessI
   return transcripts.map((transcript) => {
     const deponent = transcript.deponent.replaceAll('’', "'");
     const surnameWords = getNameWords(getCitedName(deponent));
-    const givenName = getNameWords(maskCaptionNumbers(deponent)).find(
+    const givenName = getNameWords(maskOtherNumbers(deponent)).find(
       (word) => !surnameWords.includes(word),
     );
     return { transcript, surnameWords, givenName };

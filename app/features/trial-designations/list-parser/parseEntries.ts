@@ -1,7 +1,8 @@
 import type { LineRange } from '@/data/ranges/lineRange';
-import { findDate, maskCaptionNumbers } from './captionPatterns';
+import { findDates } from '@/features/citations/findDates';
+import { findTypedRanges, type RangeMatch } from '@/features/citations/findRanges';
+import { maskOtherNumbers } from '@/features/citations/maskOtherNumbers';
 import type { ParsedEntry, ParseProblem } from './designationList';
-import { findRanges, type RangeMatch } from './findRanges';
 import { detectSpreadsheetValue, mayHaveLostTrailingZero } from './spreadsheetValues';
 
 export interface ParsedText {
@@ -154,7 +155,7 @@ function* readMatches(
 function isPositionInProse(label: string, match: RangeMatch, rangeText: string): boolean {
   if (!match.isSinglePosition || !/[\p{L}\d]/u.test(label)) return false;
   if (/\b(?:depo?|tr)\b/i.test(label)) return false;
-  return /^\d+\.\d+$/.test(rangeText) || findDate(label) !== null || label.split(' ').length > 3;
+  return /^\d+\.\d+$/.test(rangeText) || findDates(label).length > 0 || label.split(' ').length > 3;
 }
 
 function* mapEntries(
@@ -201,8 +202,8 @@ export function parseEntries(text: string): ParsedText {
     return { label: '', entries: [suggestRestoredText('unreadable', text, restoredText)] };
   }
 
-  const source = { text, maskedText: maskCaptionNumbers(text) };
-  const matchIterator = findRanges(source.maskedText);
+  const source = { text, maskedText: maskOtherNumbers(text) };
+  const matchIterator = findTypedRanges(source.maskedText);
   const firstResult = matchIterator.next();
   if (firstResult.done) {
     const numberLength = /^\d{1,3}[.)]\s(?=\p{L})/u.exec(text)?.[0].length ?? 0;

@@ -1,9 +1,14 @@
-import { DAY_AND_MONTH_PATTERN } from './captionPatterns';
+import { MONTH_PREFIXES } from '@/features/citations/findDates';
 
 // A spreadsheet takes 12:4 for a time and saves it as 12:04:00, 12:04 PM or a fraction of a day.
 const TIME_PATTERN = /\b(\d{1,4}):(\d\d)(?::00(?: ?([ap])m)?| ?([ap])m)\b/gi;
 const DAY_FRACTION_PATTERN = /\b\d{1,3}\.\d{4,}\b/g;
 const UNRECOVERABLE_PATTERN = /#(?:VALUE!|REF!|NAME\?|NUM!|#{2,})|\b1900\b[-/ ]|[-/]1900\b/i;
+const MONTH = MONTH_PREFIXES.join('|');
+const DAY_AND_MONTH_PATTERN = new RegExp(
+  String.raw`\b(?:\d\d?-(?:${MONTH})|(?:${MONTH})-\d\d?)\b`,
+  'gi',
+);
 const MINUTES_PER_DAY = 24 * 60;
 
 function restorePositions(text: string): string {

@@ -1,0 +1,25 @@
+import { NUMBER_WORDS, parseNumeral } from '@/data/core/parseNumeral';
+
+export interface VolumeMatch {
+  volume: number;
+  startOffset: number;
+  /** Exclusive. */
+  endOffset: number;
+}
+
+// A spreadsheet writes volume 2 as 2.0. In `Vol. 12:4`, the number is a page.
+const VOLUME_PATTERN = new RegExp(
+  String.raw`\bvol(?:ume|\.)?\s{0,3}(?:no\.|number|#)?[ :-]{0,20}(?:(\d{1,3})(?:\.0)?(?![a-z]|[:.]?\d)|\b([ivxl]{1,7}|${NUMBER_WORDS.join('|')})\b)`,
+  'gi',
+);
+
+/** Finds `VOLUME II`, `Vol. 2` and `Volume Two` in `text`, in order. */
+export function findVolumes(text: string): VolumeMatch[] {
+  return [...text.matchAll(VOLUME_PATTERN)]
+    .map((match) => ({
+      volume: parseNumeral(match[1] ?? match[2] ?? ''),
+      startOffset: match.index,
+      endOffset: match.index + match[0].length,
+    }))
+    .filter(({ volume }) => volume > 0);
+}
