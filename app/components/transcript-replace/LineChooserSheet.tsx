@@ -18,7 +18,7 @@ import { createStyles } from '@/design/theme';
 import { SPACING } from '@/design/tokens';
 import { useSizeClass } from '@/design/useSizeClass';
 import { getAnnotationName } from '@/features/annotations/annotationLabels';
-import { parseLineReference } from '@/features/citations/parseLineReference';
+import { parseLineReference } from '@/features/citations/findRanges';
 import { extendSelection } from '@/features/reader/pageNavigation';
 import type { Alignment } from '@/features/transcript-replace/Alignment';
 import { compareExcerpts, getRangeText } from '@/features/transcript-replace/compareExcerpts';
