@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { DOUBLE_TAP_DISTANCE, DOUBLE_TAP_INTERVAL_MS } from '@/components/ui/useDoubleTapGuard';
 
 /** Opens the Case List, with the sample case or without. Each test starts with fresh storage. */
 export async function launchApp(page, { isEmpty = false } = {}) {
@@ -8,9 +9,19 @@ export async function launchApp(page, { isEmpty = false } = {}) {
   });
 }
 
+let previousCenter = { x: 0, y: 0 };
+
 /** Taps the control with this exact accessible name, or one that matches a pattern. */
-export function tapControl(page, name, role = 'button') {
-  return page.getByRole(role, { name, exact: true }).first().tap();
+export async function tapControl(page, name, role = 'button') {
+  const control = page.getByRole(role, { name, exact: true }).first();
+  await control.tap({ trial: true });
+  const { x, y, width, height } = await control.boundingBox();
+  const center = { x: x + width / 2, y: y + height / 2 };
+  // The app ignores a tap that follows another at the same position as quickly as a double tap.
+  const distance = Math.hypot(center.x - previousCenter.x, center.y - previousCenter.y);
+  if (distance < 2 * DOUBLE_TAP_DISTANCE) await page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
+  previousCenter = center;
+  await control.tap();
 }
 
 export async function openSampleCase(page) {

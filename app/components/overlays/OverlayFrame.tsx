@@ -8,6 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useDoubleTapGuard } from '@/components/ui/useDoubleTapGuard';
 import { createStyles } from '@/design/theme';
 import { OVERLAY_SHADOW, RADIUS } from '@/design/tokens';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
@@ -42,6 +43,7 @@ export function OverlayFrame({
   // The scrim extends behind the keyboard, which is translucent on iOS.
   const { height: minHeight } = useWindowDimensions();
   const entryProgress = useSharedValue(0);
+  const handleOutsideTap = useDoubleTapGuard(dismissesOnOutsideTap ? () => onDismiss() : null);
   useHardwareBack(() => {
     onDismiss();
     return true;
@@ -67,7 +69,7 @@ export function OverlayFrame({
           aria-hidden
           focusable={false}
           testID="overlay-scrim"
-          onPress={dismissesOnOutsideTap ? () => onDismiss() : undefined}
+          onPress={handleOutsideTap}
           style={StyleSheet.absoluteFill}
         />
         {offset !== undefined && <View style={[styles.offset, { height: offset }]} />}
