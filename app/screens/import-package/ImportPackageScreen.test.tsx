@@ -71,3 +71,20 @@ test('a package sent with "Open in Pageline" shows its contents', async () => {
   await act(() => services.sendIncomingFile({ name: 'Smith.zip', content }));
   expect(await screen.findByLabelText('Transcripts: 2')).toBeOnTheScreen();
 });
+
+test('a package opened while another is importing stays open', async () => {
+  const { services, bytes } = await pickOwnPackage();
+  const { promise: gate, resolve: openGate } = Promise.withResolvers();
+  const { openWriter } = services.fileSystem;
+  jest
+    .spyOn(services.fileSystem, 'openWriter')
+    .mockImplementationOnce((uri) => gate.then(() => openWriter(uri)));
+  await pressControl('Import Case');
+  await act(() => services.sendIncomingFile({ name: 'Second.zip', content: bytes }));
+  await screen.findByText('Second.zip', { includeHiddenElements: true });
+  openGate();
+  await screen.findByText('Imported “Smith v. Acme (2)”');
+
+  expect(await screen.findByText('Second.zip')).toBeOnTheScreen();
+  expect(screen.queryByText('Smith.zip', { includeHiddenElements: true })).toBeNull();
+});

@@ -1,3 +1,4 @@
+import { StackActions } from '@react-navigation/native';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { useMemo, useState, type ReactNode } from 'react';
@@ -51,7 +52,11 @@ export function PackagePreview({
     const newCase = await runPackageTask(t('casePackage.import.progress'), (options) =>
       importCasePackage(data, casePackage, name, options),
     );
-    navigation.replace('CaseHome', { caseId: newCase.id });
+    // Without `target`, the top screen is replaced, which can be a package that was opened since.
+    navigation.dispatch({
+      ...StackActions.replace('CaseHome', { caseId: newCase.id }),
+      target: navigation.getState().key,
+    });
     showToast(t('casePackage.import.done', { name: newCase.name }));
   });
 
