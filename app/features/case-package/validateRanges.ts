@@ -1,7 +1,7 @@
 import { groupBy } from 'es-toolkit';
 import { formatCitation } from '@/data/ranges/lineRange';
 import { hasRange, type PageNumbering } from '@/data/ranges/pageNumbering';
-import { formatTranscriptDetails } from '@/features/transcripts/transcriptLabels';
+import { formatTranscriptLabel } from '@/features/transcripts/transcriptLabels';
 import type { Manifest, ManifestTranscript } from './manifestSchema';
 import { PackageError } from './PackageError';
 
@@ -26,7 +26,7 @@ export function createRangeValidator({
       const message = `Range ${citation} is not in transcript ${transcript.id}`;
       throw new PackageError('rangeOutside', message, {
         citation,
-        transcript: formatTranscriptDetails(transcript),
+        transcript: formatTranscriptLabel(transcript),
       });
     }
   };

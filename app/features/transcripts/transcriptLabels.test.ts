@@ -2,7 +2,7 @@ import { addTranscript } from '../../../test/helpers/fixtures';
 import { createTestData } from '../../../test/helpers/testData';
 import { getTranscript, listTranscripts } from '@/data/repositories/transcriptRepository';
 import { createCase } from '@/features/cases/caseActions';
-import { formatTranscriptLabel } from './transcriptLabels';
+import { formatTranscriptLabel, formatTranscriptTitle } from './transcriptLabels';
 
 let data, caseId, duplicate;
 beforeEach(async () => {
@@ -20,6 +20,10 @@ test('transcripts of a case with the same details are numbered in import order',
     'J. Doe · Mar 3, 2026 · File 2',
     'J. Doe · Mar 3, 2026 · Vol. 2',
   ]);
+});
+
+test('the title of a duplicate, which dialogs and reports print, has its number', () => {
+  expect(formatTranscriptTitle(duplicate)).toBe('Deposition of J. Doe, File 2');
 });
 
 test('a duplicate has its number when it is read alone', async () => {

@@ -8,38 +8,41 @@ export function formatCalendarDate(date: string): string {
   return format(parseISO(date), 'MMM d, yyyy');
 }
 
-function appendVolume(text: string, volume: number | null, separator: string): string {
-  return volume === null ? text : `${text}${separator}${t('common.volume', { volume })}`;
+/** Details that are not stored yet, or that come from a package, have no `duplicateNumber`. */
+type LabeledTranscript = TranscriptDetails & Partial<Pick<Transcript, 'duplicateNumber'>>;
+
+/** Appends the volume, and the `File 2` that distinguishes transcripts with equal details. */
+function appendVolume(
+  text: string,
+  { volume, duplicateNumber }: LabeledTranscript,
+  separator: string,
+): string {
+  return [
+    text,
+    volume !== null && t('common.volume', { volume }),
+    duplicateNumber && t('common.fileNumber', { number: duplicateNumber }),
+  ]
+    .filter(Boolean)
+    .join(separator);
 }
 
-/** `Jordan Doe, Vol. 1` */
-export function formatDeponentAndVolume({ deponent, volume }: TranscriptDetails): string {
-  return appendVolume(deponent, volume, ', ');
-}
-
-/** `File 2`, which tells apart transcripts with the same details; otherwise null. */
-export function formatDuplicateNumber({ duplicateNumber }: Transcript): string | null {
-  return duplicateNumber === null ? null : t('common.fileNumber', { number: duplicateNumber });
+/** `Jordan Doe, Vol. 1`, or for a duplicate `Jordan Doe, Vol. 1, File 2`. */
+export function formatDeponentAndVolume(transcript: LabeledTranscript): string {
+  return appendVolume(transcript.deponent, transcript, ', ');
 }
 
 /** `Mar 3, 2026 · Vol. 1`, or for a duplicate `Mar 3, 2026 · Vol. 1 · File 2`. */
-export function formatDateAndVolume(transcript: Transcript): string {
-  const dateAndVolume = appendVolume(formatCalendarDate(transcript.date), transcript.volume, ' · ');
-  return [dateAndVolume, formatDuplicateNumber(transcript)].filter(Boolean).join(' · ');
+export function formatDateAndVolume(transcript: LabeledTranscript): string {
+  return appendVolume(formatCalendarDate(transcript.date), transcript, ' · ');
 }
 
 /** `Jordan Doe · Mar 3, 2026 · Vol. 1`. No two transcripts of a case have the same label. */
-export function formatTranscriptLabel(transcript: Transcript): string {
+export function formatTranscriptLabel(transcript: LabeledTranscript): string {
   return `${transcript.deponent} · ${formatDateAndVolume(transcript)}`;
 }
 
-/** As formatTranscriptLabel without the file number, which means nothing outside the case. */
-export function formatTranscriptDetails({ deponent, date, volume }: TranscriptDetails): string {
-  return appendVolume(`${deponent} · ${formatCalendarDate(date)}`, volume, ' · ');
-}
-
 /** `Deposition of Jordan Doe, Vol. 1`, or the name that the user gave to a trial or hearing day. */
-export function formatTranscriptTitle(transcript: TranscriptDetails): string {
+export function formatTranscriptTitle(transcript: LabeledTranscript): string {
   const name = formatDeponentAndVolume(transcript);
   return transcript.proceeding === 'deposition' ? t('common.depositionOf', { name }) : name;
 }

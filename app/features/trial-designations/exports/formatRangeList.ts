@@ -6,7 +6,7 @@ import { t } from '@/i18n';
 import { getCitedName } from '@/features/citations/getCitedName';
 import {
   formatDeponentAndVolume,
-  formatTranscriptDetails,
+  formatTranscriptLabel,
 } from '@/features/transcripts/transcriptLabels';
 import type { RangeList, RangeListSection } from './buildRangeList';
 import type { ServedTranscript } from './servedCase';
@@ -51,7 +51,7 @@ function formatSection(section: RangeListSection, format: RangeListFormat): stri
   const header =
     format === 'onCue'
       ? formatOnCueHeader(section.transcript)
-      : [formatTranscriptDetails(section.transcript)];
+      : [formatTranscriptLabel(section.transcript)];
   return [...header, ...formatRanges(section, formatLinePosition)];
 }
 

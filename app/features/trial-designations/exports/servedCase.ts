@@ -31,6 +31,7 @@ export type ServedDesignation = TrialRecord & {
 
 export interface ServedTranscript extends TranscriptDetails {
   id: string;
+  duplicateNumber: number | null;
   /** In page order. */
   designations: ServedDesignation[];
 }
@@ -59,8 +60,8 @@ export async function loadServedCase(
 ): Promise<ServedCase> {
   const yieldIfDue = createYieldPoint();
   const transcripts = (await listTranscripts(sql, caseId, scope)).map(
-    ({ id, deponent, date, volume, proceeding }): ServedTranscript => {
-      return { id, deponent, date, volume, proceeding, designations: [] };
+    ({ id, deponent, date, volume, proceeding, duplicateNumber }): ServedTranscript => {
+      return { id, deponent, date, volume, proceeding, duplicateNumber, designations: [] };
     },
   );
   const transcriptById = new Map(transcripts.map((transcript) => [transcript.id, transcript]));

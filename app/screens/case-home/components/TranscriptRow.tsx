@@ -10,11 +10,7 @@ import { useTextSizeClass } from '@/components/ui/useTextSizeClass';
 import type { Transcript } from '@/data/core/entities';
 import { SPACING } from '@/design/tokens';
 import type { IssueShare } from '@/features/cases/loadCaseOverview';
-import {
-  formatCalendarDate,
-  formatDuplicateNumber,
-  formatTranscriptTitle,
-} from '@/features/transcripts/transcriptLabels';
+import { formatCalendarDate, formatTranscriptTitle } from '@/features/transcripts/transcriptLabels';
 import { t } from '@/i18n';
 import { useAppNavigation } from '@/navigation/routes';
 
@@ -39,7 +35,6 @@ export function TranscriptRow({
     formatCalendarDate(transcript.date),
     preventLineBreaks(t('common.pageCount', { count: transcript.pageCount })),
   ];
-  const duplicateLabel = formatDuplicateNumber(transcript);
   const designationCount = sumBy(issueShares, (share) => share.designationCount);
 
   const designationSummary = (
@@ -70,10 +65,9 @@ export function TranscriptRow({
       onPress={() => navigation.navigate('Reader', { transcriptId: transcript.id })}
       onShowActions={onShowActions}
     >
-      {duplicateLabel !== null && (
+      {transcript.duplicateNumber !== null && (
         <AppText variant="secondary" color="textSecondary">
           {t('caseHome.transcript.source', {
-            duplicateLabel,
             fileName: transcript.sourceFileName,
             time: format(transcript.importedAt, 'MMM d, h:mm\u00a0a'),
           })}

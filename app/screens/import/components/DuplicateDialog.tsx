@@ -10,7 +10,7 @@ import type {
   DuplicateAnswer,
   DuplicateQuestion,
 } from '@/features/file-import/importReadyTranscripts';
-import { formatTranscriptDetails } from '@/features/transcripts/transcriptLabels';
+import { formatTranscriptLabel } from '@/features/transcripts/transcriptLabels';
 import { t } from '@/i18n';
 
 interface DuplicateDialogProps {
@@ -63,7 +63,7 @@ function DetailsLine({ label, details }: { label: string; details: TranscriptDet
       <AppText variant="caption" color="textSecondary">
         {label}
       </AppText>
-      <AppText isSemibold>{formatTranscriptDetails(details)}</AppText>
+      <AppText isSemibold>{formatTranscriptLabel(details)}</AppText>
     </View>
   );
 }
