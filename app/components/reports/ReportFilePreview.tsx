@@ -6,7 +6,7 @@ import { t } from '@/i18n';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PdfPreview } from './PdfPreview';
 import { ReportActionBar } from './ReportActionBar';
-import { SheetPreview } from './SheetPreview';
+import { WorkbookPreview } from './WorkbookPreview';
 import { TextPreview } from './TextPreview';
 
 function renderContent(file: ReportFile | null): ReactNode {
@@ -19,7 +19,7 @@ function renderContent(file: ReportFile | null): ReactNode {
       />
     );
   }
-  if (file.sheets) return <SheetPreview sheets={file.sheets} />;
+  if (file.worksheets) return <WorkbookPreview worksheets={file.worksheets} />;
   return file.format === 'pdf' ? <PdfPreview uri={file.uri} /> : <TextPreview uri={file.uri} />;
 }
 

@@ -36,13 +36,13 @@ export interface Report extends ReportDetails {
 }
 
 /** A string is always stored as text. `date` is a calendar date, `YYYY-MM-DD`. */
-export type SheetCell = string | { date: string };
+export type WorksheetCell = string | { date: string };
 
-export interface Sheet {
+export interface Worksheet {
   name: string;
   /** Lines above the header row. */
   titleRows: string[];
   /** `width` is in characters. */
   columns: { header: string; width: number }[];
-  rows: SheetCell[][];
+  rows: WorksheetCell[][];
 }

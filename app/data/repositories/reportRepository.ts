@@ -1,5 +1,5 @@
 import type { Scope } from '@/data/core/entities';
-import type { Report, Sheet } from '@/data/core/report';
+import type { Report, Worksheet } from '@/data/core/report';
 import type { SqlReader, SqlTransaction } from '@/data/database/Database';
 import { insertRows } from '@/data/database/insertRows';
 
@@ -39,18 +39,21 @@ export async function findReport(sql: SqlReader, reportId: string): Promise<Repo
 }
 
 /** Returns null unless the report is a spreadsheet. */
-export async function getReportSheets(sql: SqlReader, reportId: string): Promise<Sheet[] | null> {
+export async function getReportWorksheets(
+  sql: SqlReader,
+  reportId: string,
+): Promise<Worksheet[] | null> {
   const row = await sql.getFirst<{ sheets: string | null }>(
     'SELECT sheets FROM reports WHERE id = ?',
     [reportId],
   );
-  return row?.sheets ? (JSON.parse(row.sheets) as Sheet[]) : null;
+  return row?.sheets ? (JSON.parse(row.sheets) as Worksheet[]) : null;
 }
 
 export function insertReport(
   transaction: SqlTransaction,
   report: Report,
-  sheets: readonly Sheet[] | null,
+  worksheets: readonly Worksheet[] | null,
 ): Promise<void> {
   return insertRows(transaction, 'reports', [report], () => ({
     id: report.id,
@@ -66,7 +69,7 @@ export function insertReport(
     page_count: report.pageCount,
     file_path: report.filePath,
     created_at: report.createdAt,
-    sheets: sheets && JSON.stringify(sheets),
+    sheets: worksheets && JSON.stringify(worksheets),
   }));
 }
 

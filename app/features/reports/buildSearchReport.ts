@@ -43,7 +43,7 @@ export async function buildSearchReport(
   format: ReportFormat,
   { signal, onProgress }: ProgressOptions = {},
 ): Promise<ReportDocument | null> {
-  const { details, scopeFact, transcripts } = await loadReportScope(data.database, {
+  const { details, scopeField, transcripts } = await loadReportScope(data.database, {
     caseId,
     scope,
     type: 'searchResults',
@@ -67,16 +67,16 @@ export async function buildSearchReport(
 
   const quotedQuery = t('reports.facts.query', { query });
   const count = sumBy(sections, (section) => section.entries.length);
-  const facts = compact([
+  const headerFields = compact([
     { label: t('reports.facts.search'), value: [quotedQuery, ...optionLabels].join(' · ') },
-    scopeFact,
+    scopeField,
     { label: t('reports.facts.contents'), value: t('reports.counts.match', { count }) },
     isCapped && { label: t('reports.facts.limit'), value: t('reports.facts.capped') },
   ]);
   return formatListing(
     {
       details: { ...details, subject: quotedQuery },
-      facts,
+      headerFields,
       testimonyStyle: 'lines',
       emphasis: 'matches',
       sections,

@@ -4,7 +4,7 @@ import type { ReportFormat } from '@/data/core/entities';
 import type { ProgressOptions } from '@/data/core/progress';
 import type { DataContext } from '@/data/dataContext';
 import type { Printer } from '@/platform/printer';
-import { layOutSheets } from './pdf/layOutSheets';
+import { layOutTables } from './pdf/layOutTables';
 import { layOutTextLines } from './pdf/layOutTextLines';
 import { printPdf } from './pdf/printPdf';
 import { readTextLines } from './readTextLines';
@@ -57,8 +57,8 @@ export async function createPrintableCopy(
   options: ProgressOptions = {},
 ): Promise<string> {
   if (file.format === 'pdf') return createExportCopy(data, file);
-  const content = file.sheets
-    ? await layOutSheets(file, [], file.sheets, options.signal)
+  const content = file.worksheets
+    ? await layOutTables(file, [], file.worksheets, options.signal)
     : layOutTextLines(await readTextLines(data, file.uri, options.signal));
   const { bytes } = await printPdf(data.files, printer, file, content, options);
   const uri = await data.files.createTemporaryUri(formatFileName(file, 'pdf'));

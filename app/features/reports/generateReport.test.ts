@@ -89,20 +89,20 @@ test.each([
   expect(Math.max(...pdfPages.map((page) => page.textRight))).toBeLessThan(612 - 36);
 });
 
-test('a condensed transcript has four pages a sheet, and names a bar on each of its pages', async () => {
+test('a condensed transcript has four pages on each PDF page, and names a bar on each of its pages', async () => {
   const { data, transcriptId, issueCodeId, generate } = await createReportCase({
     pages: buildPages({ pageCount: 5 }),
   });
   await addDesignation(data, transcriptId, issueCodeId, '4:20-5:2');
-  const [cover, ...sheets] = inspectPdf(
+  const [cover, ...pdfPages] = inspectPdf(
     (await generate({ type: 'annotated', isCondensed: true })).uri,
   );
   expect(cover.text).toMatch(/Legend ?Damages 1 designation/);
-  expect(sheets.map(({ text }) => text.match(/(?<=Transcript page )\d/g))).toEqual([
+  expect(pdfPages.map(({ text }) => text.match(/(?<=Transcript page )\d/g))).toEqual([
     ['1', '2', '3', '4'],
     ['5'],
   ]);
-  expect(sheets[1].text).toContain('Damages 4:20–5:2 (continued)');
+  expect(pdfPages[1].text).toContain('Damages 4:20–5:2 (continued)');
 });
 
 test.each(['summary', 'detailed', 'annotated'])(

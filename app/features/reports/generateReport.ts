@@ -38,8 +38,15 @@ export async function generateReport(
     });
     throwIfCancelled(signal);
     onProgress?.(1);
-    const sheets = content.format === 'xlsx' ? content.sheets : null;
-    return { ...details, id: data.generateId(), format: content.format, pageCount, sheets, uri };
+    const worksheets = content.format === 'xlsx' ? content.worksheets : null;
+    return {
+      ...details,
+      id: data.generateId(),
+      format: content.format,
+      pageCount,
+      worksheets,
+      uri,
+    };
   } catch (error) {
     await data.files.discardFile(uri);
     throw error;
@@ -62,7 +69,7 @@ async function writeContent(
       return pageCount;
     }
     case 'xlsx':
-      await fileSystem.writeBytes(uri, await writeWorkbook(content.sheets, options));
+      await fileSystem.writeBytes(uri, await writeWorkbook(content.worksheets, options));
       return null;
     case 'txt':
       await writeTextLines(data, uri, content.lines, options);

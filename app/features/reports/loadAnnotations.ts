@@ -6,7 +6,7 @@ import { listDesignations } from '@/data/repositories/designationRepository';
 import { listIssueCodes } from '@/data/repositories/issueCodeRepository';
 import { listMarkups } from '@/data/repositories/markupRepository';
 import { t } from '@/i18n';
-import type { ReportFact } from './reportDocument';
+import type { ReportHeaderField } from './reportDocument';
 import type { ReportRequest } from './reportRequest';
 
 export type ReportDesignation = Designation & { issueCode: IssueCode };
@@ -23,7 +23,7 @@ export interface IssueCodeFilter {
   /** The codes that pass, in name order. */
   issueCodeById: Map<string, IssueCode>;
   isActive: boolean;
-  fact: ReportFact;
+  headerField: ReportHeaderField;
 }
 
 export async function loadIssueCodeFilter(
@@ -41,7 +41,7 @@ export async function loadIssueCodeFilter(
   return {
     issueCodeById: new Map(issueCodes.map((issueCode) => [issueCode.id, issueCode])),
     isActive,
-    fact: { label: t('reports.facts.issueCodes'), value },
+    headerField: { label: t('reports.facts.issueCodes'), value },
   };
 }
 

@@ -9,7 +9,7 @@ import {
   formatDeponentAndVolume,
   formatTranscriptTitle,
 } from '@/features/transcripts/transcriptLabels';
-import type { ReportFact } from './reportDocument';
+import type { ReportHeaderField } from './reportDocument';
 
 interface ScopedRequest {
   caseId: string;
@@ -21,7 +21,7 @@ interface ScopedRequest {
 
 export interface ReportScope {
   details: ReportDetails;
-  scopeFact: ReportFact;
+  scopeField: ReportHeaderField;
   /** In report order. */
   transcripts: Transcript[];
 }
@@ -67,7 +67,7 @@ export async function loadReportScope(
       subject,
       createdAt,
     },
-    scopeFact: { label: t('reports.facts.scope'), value: description },
+    scopeField: { label: t('reports.facts.scope'), value: description },
     transcripts,
   };
 }

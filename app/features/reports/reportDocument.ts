@@ -1,9 +1,11 @@
+import { format } from 'date-fns/format';
 import type { ProgressOptions } from '@/data/core/progress';
-import type { Report, ReportDetails, Sheet } from '@/data/core/report';
+import type { Report, ReportDetails, Worksheet } from '@/data/core/report';
+import { t } from '@/i18n';
 import type { PageSetup } from '@/platform/printer';
 
 /** One row of a title block, such as `Scope: Whole case`. */
-export interface ReportFact {
+export interface ReportHeaderField {
   label: string;
   value: string;
 }
@@ -25,7 +27,7 @@ export interface PdfContent {
 }
 
 export type ReportContent =
-  PdfContent | { format: 'txt'; lines: string[] } | { format: 'xlsx'; sheets: Sheet[] };
+  PdfContent | { format: 'txt'; lines: string[] } | { format: 'xlsx'; worksheets: Worksheet[] };
 
 /** A report that is ready to be written to a file. */
 export interface ReportDocument {
@@ -40,5 +42,14 @@ export type ReportDocumentBuilder = (options: ProgressOptions) => Promise<Report
 export interface ReportFile extends Omit<Report, 'filePath'> {
   uri: string;
   /** Null unless the format is a spreadsheet. */
-  sheets: Sheet[] | null;
+  worksheets: Worksheet[] | null;
+}
+
+/** Adds the date of preparation, with which every title block ends. */
+export function appendDateField(
+  details: ReportDetails,
+  headerFields: readonly ReportHeaderField[],
+): ReportHeaderField[] {
+  const value = format(details.createdAt, 'MMMM d, yyyy');
+  return [...headerFields, { label: t('reports.facts.date'), value }];
 }

@@ -4,7 +4,7 @@ import type { DataContext } from '@/data/dataContext';
 import {
   deleteReportRow,
   findReport,
-  getReportSheets,
+  getReportWorksheets,
   insertReport,
 } from '@/data/repositories/reportRepository';
 import { t } from '@/i18n';
@@ -12,13 +12,13 @@ import type { ReportFile } from './reportDocument';
 
 /** Stores a copy of a generated report in its case. Saving the same report again does nothing. */
 export function saveReport(data: DataContext, file: ReportFile): Promise<void> {
-  const { uri, sheets, ...fields } = file;
+  const { uri, worksheets, ...fields } = file;
   return data.files.writeWithRollback(async (createFilePath) => {
     const filePath = createFilePath(file.format);
     await data.files.fileSystem.copy(uri, data.files.getUri(filePath));
     const isInserted = await data.database.write(async (transaction) => {
       if (await findReport(transaction, file.id)) return false;
-      await insertReport(transaction, { ...fields, filePath }, sheets);
+      await insertReport(transaction, { ...fields, filePath }, worksheets);
       return true;
     });
     if (!isInserted) await data.files.deleteFiles([filePath]);
@@ -34,8 +34,8 @@ export async function openSavedReport(data: DataContext, reportId: string): Prom
     );
   }
   const { filePath, ...fields } = report;
-  const sheets = await getReportSheets(data.database, reportId);
-  return { ...fields, sheets, uri: data.files.getUri(filePath) };
+  const worksheets = await getReportWorksheets(data.database, reportId);
+  return { ...fields, worksheets, uri: data.files.getUri(filePath) };
 }
 
 export async function deleteReport(data: DataContext, report: Report): Promise<void> {

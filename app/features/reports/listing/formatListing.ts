@@ -3,7 +3,7 @@ import { createYieldPoint } from '@/data/core/progress';
 import type { ReportDocument } from '@/features/reports/reportDocument';
 import { layOutListing } from './layOutListing';
 import type { Listing } from './listing';
-import { renderListingSheets } from './renderListingSheets';
+import { renderListingWorksheets } from './renderListingWorksheets';
 import { renderListingText } from './renderListingText';
 
 export async function formatListing(
@@ -21,7 +21,7 @@ export async function formatListing(
     case 'xlsx':
       return {
         details,
-        content: { format, sheets: await renderListingSheets(listing, yieldIfDue) },
+        content: { format, worksheets: await renderListingWorksheets(listing, yieldIfDue) },
       };
   }
 }

@@ -71,12 +71,12 @@ function createQuotationBlocks(
 
 /** Every entry names its transcript, so that any page of the report can be read on its own. */
 export async function layOutListing(
-  { details, facts, sections, testimonyStyle }: Listing,
+  { details, headerFields, sections, testimonyStyle }: Listing,
   yieldIfDue: YieldPoint,
 ): Promise<PdfContent> {
   const createBlocks = testimonyStyle === 'excerpt' ? createSummaryBlocks : createQuotationBlocks;
   const formatSource = createSourceFormatter();
-  const blocks = [createTitleBlock(details, facts)];
+  const blocks = [createTitleBlock(details, headerFields)];
   for (const section of sections) {
     for (const [index, entry] of section.entries.entries()) {
       const prefixHtml = index === 0 ? renderSectionHeading(section) : '';

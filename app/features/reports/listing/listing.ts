@@ -3,7 +3,7 @@ import type { LinePosition, LineRange } from '@/data/ranges/lineRange';
 import type { ReportDetails } from '@/data/core/report';
 import type { TextSpan } from '@/data/core/transcriptText';
 import type { Emphasis } from '@/features/reports/pdf/htmlParts';
-import type { ReportFact } from '@/features/reports/reportDocument';
+import type { ReportHeaderField } from '@/features/reports/reportDocument';
 
 export interface ListingLine extends LinePosition, Emphasis {
   text: string;
@@ -46,7 +46,7 @@ export interface ListingSection {
 /** The model of a Summary, Detailed or search report, from which each format is rendered. */
 export interface Listing {
   details: ReportDetails;
-  facts: ReportFact[];
+  headerFields: ReportHeaderField[];
   /** `excerpt` gives the opening words as running text; `lines` quotes each numbered line. */
   testimonyStyle: 'excerpt' | 'lines';
   /** What emphasis in the testimony means, if it can have any. */

@@ -8,7 +8,7 @@ import {
   type IssueCodeFilter,
 } from '@/features/reports/loadAnnotations';
 import { formatTranscriptHeading, loadReportScope } from '@/features/reports/loadReportScope';
-import type { ReportFact } from '@/features/reports/reportDocument';
+import type { ReportHeaderField } from '@/features/reports/reportDocument';
 import type { ReportRequest } from '@/features/reports/reportRequest';
 import { createEntries } from './createEntries';
 import type { Listing, ListingEntry, ListingSection } from './listing';
@@ -28,7 +28,7 @@ function groupByIssueCode(entries: ListingEntry[], filter: IssueCodeFilter): Lis
   });
 }
 
-function createContentsFact(entries: readonly ListingEntry[]): ReportFact {
+function createContentsField(entries: readonly ListingEntry[]): ReportHeaderField {
   const designationCount = entries.filter((entry) => entry.issueCode).length;
   const standaloneCount = entries.length - designationCount;
   const parts = compact([
@@ -45,7 +45,7 @@ export async function loadDesignationListing(
   { signal, onProgress }: ProgressOptions,
 ): Promise<Listing | null> {
   const yieldIfDue = createYieldPoint(signal);
-  const { details, scopeFact, transcripts } = await loadReportScope(database, request);
+  const { details, scopeField, transcripts } = await loadReportScope(database, request);
   const filter = await loadIssueCodeFilter(database, request);
   const testimonyStyle = request.type === 'summary' ? 'excerpt' : 'lines';
   // A note or flag that stands alone has no code, so it cannot match a filter.
@@ -69,7 +69,7 @@ export async function loadDesignationListing(
   const allEntries = sections.flatMap((section) => section.entries);
   return {
     details,
-    facts: [scopeFact, filter.fact, createContentsFact(allEntries)],
+    headerFields: [scopeField, filter.headerField, createContentsField(allEntries)],
     testimonyStyle,
     emphasis: request.includeMarkup ? 'markup' : null,
     sections: request.groupBy === 'issueCode' ? groupByIssueCode(allEntries, filter) : sections,

@@ -1,7 +1,7 @@
 import { formatLinePosition } from '@/data/ranges/lineRange';
 import { collapseWhitespace } from '@/data/core/names';
 import { t } from '@/i18n';
-import type { ReportFact } from '@/features/reports/reportDocument';
+import type { ReportHeaderField } from '@/features/reports/reportDocument';
 import type { Listing, ListingEntry, ListingLine } from './listing';
 import { splitAtMatches } from './splitAtMatches';
 
@@ -9,15 +9,15 @@ import { splitAtMatches } from './splitAtMatches';
 const addHighlightTags = (text: string): string => `[H]${text}[/H]`;
 const addUnderlineTags = (text: string): string => `[U]${text}[/U]`;
 
-/** The listing's facts, and the statement of the tags if its testimony can have any. */
-export function listPlainFacts({ facts, emphasis }: Listing): ReportFact[] {
-  if (!emphasis) return facts;
+/** The listing's header fields, and the statement of the tags if its testimony can have any. */
+export function listPlainHeaderFields({ headerFields, emphasis }: Listing): ReportHeaderField[] {
+  if (!emphasis) return headerFields;
   const value =
     emphasis === 'matches'
       ? addHighlightTags(t('reports.document.matchKey'))
       : `${addHighlightTags(t('reports.document.highlightedTestimony'))}  ` +
         addUnderlineTags(t('reports.document.underlinedTestimony'));
-  return [...facts, { label: t('reports.facts.key'), value }];
+  return [...headerFields, { label: t('reports.facts.key'), value }];
 }
 
 function formatLineText(line: ListingLine): string {

@@ -3,13 +3,13 @@ import { formatCitation } from '@/data/ranges/lineRange';
 import type { YieldPoint } from '@/data/core/progress';
 import { t } from '@/i18n';
 import { wrapText } from '@/features/reports/pdf/textMetrics';
-import { appendDateFact } from '@/features/reports/reportFacts';
+import { appendDateField } from '@/features/reports/reportDocument';
 import { createSourceFormatter, listRemarks } from './describeEntry';
 import type { Listing } from './listing';
-import { formatPlainExcerpt, formatPlainLine, listPlainFacts } from './plainTestimony';
+import { formatPlainExcerpt, formatPlainLine, listPlainHeaderFields } from './plainTestimony';
 
 const RULE_LENGTH = 78;
-const FACT_LABEL_WIDTH = 14;
+const FIELD_LABEL_WIDTH = 14;
 const POSITION_WIDTH = 9;
 const INDENTATION = '    ';
 // In ems of a monospaced font: 74 characters.
@@ -29,8 +29,8 @@ export async function renderListingText(
     details.caseName,
     details.title,
     '='.repeat(RULE_LENGTH),
-    ...appendDateFact(details, listPlainFacts(listing)).map(
-      ({ label, value }) => `${label}:`.padEnd(FACT_LABEL_WIDTH) + value,
+    ...appendDateField(details, listPlainHeaderFields(listing)).map(
+      ({ label, value }) => `${label}:`.padEnd(FIELD_LABEL_WIDTH) + value,
     ),
   ];
   const appendLines = (newLines: string[]): void => newLines.forEach((line) => lines.push(line));

@@ -48,7 +48,7 @@ export async function buildAnnotatedTranscript(
   request: ReportRequest,
   { signal, onProgress }: ProgressOptions,
 ): Promise<ReportDocument | null> {
-  const { details, scopeFact, transcripts } = await loadReportScope(database, request);
+  const { details, scopeField, transcripts } = await loadReportScope(database, request);
   const pageCount = sumBy(transcripts, (transcript) => transcript.pageCount);
   assertPageCountWithinLimit(pageCount);
 
@@ -85,9 +85,13 @@ export async function buildAnnotatedTranscript(
       count: pageCount,
     },
   );
-  const facts = [scopeFact, filter.fact, { label: t('reports.facts.contents'), value: contents }];
+  const headerFields = [
+    scopeField,
+    filter.headerField,
+    { label: t('reports.facts.contents'), value: contents },
+  ];
   const content = await layOutMarkedTranscripts(
-    { details, facts, legend, transcripts: markedTranscripts, isCondensed },
+    { details, headerFields, legend, transcripts: markedTranscripts, isCondensed },
     signal,
   );
   return { details, content };

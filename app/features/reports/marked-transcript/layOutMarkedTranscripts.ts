@@ -6,7 +6,7 @@ import { RULE_COLOR, SERIF_FONT } from '@/features/reports/pdf/htmlDocument';
 import { createTitleBlock, renderSwatch } from '@/features/reports/pdf/htmlParts';
 import { getContentHeight, WIDE_PORTRAIT_PAGE } from '@/features/reports/pdf/pageSetups';
 import { assertPageCountWithinLimit } from '@/features/reports/pdf/printPdf';
-import type { PdfBlock, PdfContent, ReportFact } from '@/features/reports/reportDocument';
+import type { PdfBlock, PdfContent, ReportHeaderField } from '@/features/reports/reportDocument';
 import { createPanels, type Panel } from './createPanels';
 import type { LegendEntry, MarkedTranscript } from './markedTranscript';
 import { CONDENSED_LAYOUT, FULL_SIZE_LAYOUT, type PanelLayout } from './panelLayouts';
@@ -14,10 +14,10 @@ import { createPanelCss, renderPanel } from './renderPanel';
 
 export interface MarkedTranscriptDocument {
   details: ReportDetails;
-  facts: readonly ReportFact[];
+  headerFields: readonly ReportHeaderField[];
   legend: readonly LegendEntry[];
   transcripts: readonly MarkedTranscript[];
-  /** Four transcript pages a sheet, in columns. */
+  /** Four transcript pages on each PDF page, in columns. */
   isCondensed: boolean;
 }
 
@@ -30,30 +30,30 @@ const LEGEND_CSS = `
 
 /** Lays out a cover with the legend, then each page with its bars, emphasis and margin text. */
 export async function layOutMarkedTranscripts(
-  { details, facts, legend, transcripts, isCondensed }: MarkedTranscriptDocument,
+  { details, headerFields, legend, transcripts, isCondensed }: MarkedTranscriptDocument,
   signal?: AbortSignal,
 ): Promise<PdfContent> {
   assertPageCountWithinLimit(sumBy(transcripts, ({ pages }) => pages.length));
   const yieldIfDue = createYieldPoint(signal);
   const layout = isCondensed ? CONDENSED_LAYOUT : FULL_SIZE_LAYOUT;
-  const blocks = [createTitleBlock(details, facts), createLegendBlock(legend, transcripts)];
+  const blocks = [createTitleBlock(details, headerFields), createLegendBlock(legend, transcripts)];
   for (const transcript of transcripts) {
     const panels = await createPanels(transcript, layout, yieldIfDue);
-    for (const sheetPanels of chunk(panels, layout.panelsPerSheet)) {
-      blocks.push(createSheetBlock(sheetPanels, layout));
+    for (const pagePanels of chunk(panels, layout.panelsPerPdfPage)) {
+      blocks.push(createPdfPageBlock(pagePanels, layout));
     }
   }
   const css = LEGEND_CSS + createPanelCss(layout);
   return { format: 'pdf', pageSetup: WIDE_PORTRAIT_PAGE, css, blocks };
 }
 
-function createSheetBlock(panels: readonly Panel[], layout: PanelLayout): PdfBlock {
+function createPdfPageBlock(panels: readonly Panel[], layout: PanelLayout): PdfBlock {
   const renderColumn = (columnPanels: Panel[]): string =>
     `<div>${columnPanels.map((panel) => renderPanel(panel, layout)).join('')}</div>`;
   return {
     height: getContentHeight(WIDE_PORTRAIT_PAGE),
     renderHtml: () =>
-      `<div class="sheet new-page">${chunk(panels, 2).map(renderColumn).join('')}</div>`,
+      `<div class="pdf-page new-page">${chunk(panels, 2).map(renderColumn).join('')}</div>`,
   };
 }
 

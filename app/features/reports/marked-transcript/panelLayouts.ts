@@ -7,7 +7,7 @@ import type { FontKind } from '@/features/reports/pdf/textMetrics';
 
 /** The geometry, in points, of a panel: the area that holds one transcript page. */
 export interface PanelLayout {
-  panelsPerSheet: 1 | 4;
+  panelsPerPdfPage: 1 | 4;
   width: number;
   height: number;
   headerHeight: number;
@@ -31,16 +31,16 @@ export interface PanelLayout {
   noteSpacing: number;
 }
 
-const SHEET_WIDTH = getContentWidth(WIDE_PORTRAIT_PAGE);
-// A sheet that filled the page exactly could spill onto a blank one through rounding.
-const SHEET_HEIGHT = getContentHeight(WIDE_PORTRAIT_PAGE) - 8;
+const PDF_PAGE_WIDTH = getContentWidth(WIDE_PORTRAIT_PAGE);
+// A block that filled the PDF page exactly could spill onto a blank one through rounding.
+const PDF_PAGE_HEIGHT = getContentHeight(WIDE_PORTRAIT_PAGE) - 8;
 
 export const FULL_SIZE_LAYOUT: PanelLayout = {
-  panelsPerSheet: 1,
-  width: SHEET_WIDTH,
-  height: SHEET_HEIGHT,
+  panelsPerPdfPage: 1,
+  width: PDF_PAGE_WIDTH,
+  height: PDF_PAGE_HEIGHT,
   headerHeight: 30,
-  bodyHeight: SHEET_HEIGHT - 30 - 24,
+  bodyHeight: PDF_PAGE_HEIGHT - 30 - 24,
   barsWidth: 16,
   numberWidth: 22,
   textWidth: 368,
@@ -60,11 +60,11 @@ export const FULL_SIZE_LAYOUT: PanelLayout = {
 // Like reporters' own condensed transcripts it has a proportional font, which stays legible.
 // Android's WebView prints nothing smaller than 6 points.
 export const CONDENSED_LAYOUT: PanelLayout = {
-  panelsPerSheet: 4,
-  width: SHEET_WIDTH / 2,
-  height: SHEET_HEIGHT / 2,
+  panelsPerPdfPage: 4,
+  width: PDF_PAGE_WIDTH / 2,
+  height: PDF_PAGE_HEIGHT / 2,
   headerHeight: 17,
-  bodyHeight: SHEET_HEIGHT / 2 - 17 - 18,
+  bodyHeight: PDF_PAGE_HEIGHT / 2 - 17 - 18,
   barsWidth: 9,
   numberWidth: 14,
   textWidth: 232,

@@ -13,16 +13,16 @@ import type { PanelRow } from './panelRows';
 const TINT_ALPHA = '1f';
 const MAX_LANE_COUNT_AT_FULL_WIDTH = 3;
 
-// Heights are minimums and nothing is hidden, so a wrong estimate adds a sheet and loses no text.
+// Heights are minimums and nothing is hidden, so a wrong estimate adds a PDF page and loses no text.
 export function createPanelCss(layout: PanelLayout): string {
-  const isCondensed = layout.panelsPerSheet > 1;
+  const isCondensed = layout.panelsPerPdfPage > 1;
   const frameCss = isCondensed
     ? `.panel{padding:3pt 5pt 0;border:.5pt solid ${RULE_COLOR}}
        .body{flex-direction:column}.notes{margin-top:2pt;padding-top:2pt;border-top:.5pt solid ${RULE_COLOR}}`
     : `.panel header{border-bottom:.75pt solid;margin-bottom:6pt;min-height:${layout.headerHeight - 12}pt}
        .notes{width:${layout.noteWidth}pt;margin-left:auto}`;
   return `
-.sheet{display:flex}
+.pdf-page{display:flex}
 .panel{width:${layout.width}pt;min-height:${layout.height}pt}
 .panel header{display:flex;justify-content:space-between;align-items:baseline;
   min-height:${layout.headerHeight - 5}pt;font-size:${isCondensed ? 6.5 : 9}pt;line-height:1.15}

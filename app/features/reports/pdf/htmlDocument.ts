@@ -18,7 +18,7 @@ html{-webkit-text-size-adjust:100%}
 body{margin:0;font:10pt/1.35 ${SANS_FONT};color:${TEXT_COLOR};overflow-wrap:anywhere;
   font-variant-ligatures:none}
 h1,h2,p{margin:0}
-mark{color:inherit;background:#ffe680;numbering:.5pt solid #b89400}
+mark{color:inherit;background:#ffe680;outline:.5pt solid #b89400}
 u{text-decoration-thickness:.9pt;text-underline-offset:1.6pt;text-decoration-skip-ink:none}
 .swatch{display:inline-block;border:.36em solid;margin-right:.4em}
 .secondary{color:${SECONDARY_COLOR}}
@@ -30,8 +30,8 @@ u{text-decoration-thickness:.9pt;text-underline-offset:1.6pt;text-decoration-ski
 .title-block .case{font:13pt/1.3 ${SERIF_FONT}}
 .title-block h1{font:bold 22pt/1.25 ${SERIF_FONT};padding:2pt 0 7pt;margin-bottom:8pt;
   border-bottom:1.5pt solid}
-.fact{display:flex;font-size:9.5pt;padding:1.5pt 0}
-.fact>:first-child{flex:0 0 76pt;color:${SECONDARY_COLOR}}
+.field{display:flex;font-size:9.5pt;padding:1.5pt 0}
+.field>:first-child{flex:0 0 76pt;color:${SECONDARY_COLOR}}
 `;
 
 /**

@@ -1,11 +1,14 @@
 import { escape } from 'es-toolkit';
 import type { ReportDetails } from '@/data/core/report';
 import { findSpeakerMark } from '@/data/core/speakers';
-import type { PdfBlock, ReportFact } from '@/features/reports/reportDocument';
-import { appendDateFact } from '@/features/reports/reportFacts';
+import {
+  appendDateField,
+  type PdfBlock,
+  type ReportHeaderField,
+} from '@/features/reports/reportDocument';
 
 const TITLE_HEIGHT = 64;
-const FACT_HEIGHT = 16;
+const FIELD_HEIGHT = 16;
 
 export function renderSwatch(color: string): string {
   return `<span class="swatch" style="color:${escape(color)}"></span>`;
@@ -28,16 +31,19 @@ export function renderEmphasis(html: string, { isHighlighted, isUnderlined }: Em
   return isHighlighted ? `<mark>${underlinedHtml}</mark>` : underlinedHtml;
 }
 
-/** The case, the title, `facts` and the date. */
-export function createTitleBlock(details: ReportDetails, facts: readonly ReportFact[]): PdfBlock {
-  const factRows = appendDateFact(details, facts).map(
+/** The case, the title, `headerFields` and the date. */
+export function createTitleBlock(
+  details: ReportDetails,
+  headerFields: readonly ReportHeaderField[],
+): PdfBlock {
+  const fieldRows = appendDateField(details, headerFields).map(
     ({ label, value }) =>
-      `<div class="fact"><div>${escape(label)}</div><div>${escape(value)}</div></div>`,
+      `<div class="field"><div>${escape(label)}</div><div>${escape(value)}</div></div>`,
   );
   return {
-    height: TITLE_HEIGHT + factRows.length * FACT_HEIGHT,
+    height: TITLE_HEIGHT + fieldRows.length * FIELD_HEIGHT,
     renderHtml: () =>
       `<div class="title-block"><p class="case">${escape(details.caseName)}</p>` +
-      `<h1>${escape(details.title)}</h1>${factRows.join('')}</div>`,
+      `<h1>${escape(details.title)}</h1>${fieldRows.join('')}</div>`,
   };
 }

@@ -21,7 +21,7 @@ const LINE_HEIGHT = 10;
 // A name of 100 full-width characters wraps to three lines.
 const NAME_HEIGHT = 3 * LINE_HEIGHT;
 const PAGE_NUMBER_WIDTH = 90;
-// Distances from the bottom edge of the sheet.
+// Distances from the bottom edge of the page.
 const NAME_TOP = 46;
 const FIRST_BASELINE = NAME_TOP - 7.6;
 

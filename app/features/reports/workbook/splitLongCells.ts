@@ -1,4 +1,4 @@
-import type { SheetCell } from '@/data/core/report';
+import type { WorksheetCell } from '@/data/core/report';
 import { t } from '@/i18n';
 
 // A cell holds 32,767 UTF-16 code units. This leaves room for the continuation mark.
@@ -24,7 +24,7 @@ function splitText(text: string): string[] {
   );
 }
 
-function isTooLong(cell: SheetCell): cell is string {
+function isTooLong(cell: WorksheetCell): cell is string {
   return typeof cell === 'string' && cell.length > MAX_PART_LENGTH;
 }
 
@@ -32,7 +32,7 @@ function isTooLong(cell: SheetCell): cell is string {
  * Continues text past the cell limit in further rows. They repeat the other cells, so that sorting
  * and filtering keep the rows together.
  */
-export function splitLongCells(row: SheetCell[]): SheetCell[][] {
+export function splitLongCells(row: WorksheetCell[]): WorksheetCell[][] {
   if (!row.some(isTooLong)) return [row];
   const partsByColumn = row.map((cell) => (isTooLong(cell) ? splitText(cell) : null));
   const rowCount = Math.max(...partsByColumn.map((parts) => parts?.length ?? 1));

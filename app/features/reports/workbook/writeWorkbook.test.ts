@@ -8,8 +8,8 @@ function createSheet(rows, fields = {}) {
   return { name: 'Report', titleRows: [], columns, rows, ...fields };
 }
 
-async function writeAndReadSheet(sheet) {
-  return readWorkbook(await writeWorkbook([sheet])).Sheets.Report;
+async function writeAndReadSheet(worksheet) {
+  return readWorkbook(await writeWorkbook([worksheet])).Sheets.Report;
 }
 
 test.each(['5:3', '=SUM(A1)', '+1', '007', '3/4', '<b>&amp;</b>', '山田 é', '  indented'])(
@@ -32,11 +32,11 @@ test('a date is a whole serial number with a date format', async () => {
 });
 
 test('the filter starts at the header row, and columns have their widths', async () => {
-  const sheet = await writeAndReadSheet(
+  const worksheet = await writeAndReadSheet(
     createSheet([['a', 'b']], { titleRows: ['Case', 'Witness'] }),
   );
-  expect(sheet['!autofilter']).toEqual({ ref: 'A3:B4' });
-  expect(sheet['!cols'].map(({ wch }) => Math.round(wch))).toEqual([20, 21]);
+  expect(worksheet['!autofilter']).toEqual({ ref: 'A3:B4' });
+  expect(worksheet['!cols'].map(({ wch }) => Math.round(wch))).toEqual([20, 21]);
 });
 
 test('the name of the filter range is an absolute reference', async () => {
@@ -69,7 +69,7 @@ test.each([
   expect(rows.map(([, part]) => part.replace('[continued]\n', '')).join('')).toBe(text);
 });
 
-test('sheet names become valid and unique', async () => {
+test('worksheet names become valid and unique', async () => {
   const names = ['A/B [2026]', 'a b 2026', "O'Neil", 'x'.repeat(40), 'x'.repeat(41), '?'];
   const bytes = await writeWorkbook(names.map((name) => createSheet([['text']], { name })));
   expect(readWorkbook(bytes).SheetNames).toEqual([

@@ -1,31 +1,35 @@
 import { delay, sumBy } from 'es-toolkit';
 import { utils, write, type CellObject, type WorkSheet } from 'xlsx';
 import { createYieldPoint, type ProgressOptions, type YieldPoint } from '@/data/core/progress';
-import type { Sheet, SheetCell } from '@/data/core/report';
+import type { Worksheet, WorksheetCell } from '@/data/core/report';
 import { t } from '@/i18n';
 import { NUMBER_FORMATS } from './cellStyles';
 import { completeWorkbook } from './completeWorkbook';
 import { splitLongCells } from './splitLongCells';
 
-const MAX_SHEET_NAME_LENGTH = 31;
+const MAX_WORKSHEET_NAME_LENGTH = 31;
 const MILLISECONDS_PER_DAY = 86_400_000;
 const SERIAL_DATE_EPOCH = Date.UTC(1899, 11, 30);
 // The share of the progress bar that filling the cells takes; serializing takes the rest.
 const FILL_FRACTION = 0.3;
 
-/** Writes an XLSX file with a filter row on each sheet. No string becomes a number or a formula. */
+/** Writes an XLSX file with a filter row on each worksheet. No string becomes a number or a formula. */
 export async function writeWorkbook(
-  sheets: readonly Sheet[],
+  worksheets: readonly Worksheet[],
   { signal, onProgress }: ProgressOptions = {},
 ): Promise<Uint8Array> {
   const yieldIfDue = createYieldPoint(signal);
-  const totalRowCount = sumBy(sheets, (sheet) => sheet.rows.length);
+  const totalRowCount = sumBy(worksheets, (worksheet) => worksheet.rows.length);
   const workbook = utils.book_new();
   let filledRowCount = 0;
-  for (const sheet of sheets) {
-    const worksheet = await createWorksheet(sheet, yieldIfDue);
-    utils.book_append_sheet(workbook, worksheet, createSheetName(sheet.name, workbook.SheetNames));
-    filledRowCount += sheet.rows.length;
+  for (const worksheet of worksheets) {
+    const cells = await createDenseCells(worksheet, yieldIfDue);
+    utils.book_append_sheet(
+      workbook,
+      cells,
+      createWorksheetName(worksheet.name, workbook.SheetNames),
+    );
+    filledRowCount += worksheet.rows.length;
     onProgress?.((FILL_FRACTION * filledRowCount) / Math.max(1, totalRowCount));
   }
   // The next call blocks, so the progress so far is drawn first.
@@ -36,8 +40,8 @@ export async function writeWorkbook(
   return completeWorkbook(new Uint8Array(buffer));
 }
 
-async function createWorksheet(
-  { titleRows, columns, rows }: Sheet,
+async function createDenseCells(
+  { titleRows, columns, rows }: Worksheet,
   yieldIfDue: YieldPoint,
 ): Promise<WorkSheet> {
   const cellRows: CellObject[][] = [
@@ -58,11 +62,11 @@ async function createWorksheet(
 }
 
 // Spreadsheet programs read `_x0041_` as the character with that code, and SheetJS leaves it as is.
-function escapeCell(cell: SheetCell): SheetCell {
+function escapeCell(cell: WorksheetCell): WorksheetCell {
   return typeof cell === 'string' ? cell.replace(/_(?=x[0-9a-f]{4}_)/gi, '_x005F_') : cell;
 }
 
-function createCell(cell: SheetCell): CellObject {
+function createCell(cell: WorksheetCell): CellObject {
   if (typeof cell === 'string') return { t: 's', v: cell, z: NUMBER_FORMATS.text };
   // Date.parse reads `YYYY-MM-DD` as UTC, so the serial number is whole in every time zone.
   const serialDate = (Date.parse(cell.date) - SERIAL_DATE_EPOCH) / MILLISECONDS_PER_DAY;
@@ -70,7 +74,7 @@ function createCell(cell: SheetCell): CellObject {
 }
 
 /** Excel limits a name's length and characters, and ignores letter case when comparing names. */
-function createSheetName(requestedName: string, usedNames: readonly string[]): string {
+function createWorksheetName(requestedName: string, usedNames: readonly string[]): string {
   // SheetJS writes the name unescaped into the filter's range, so quotes and markup go too.
   const safeName =
     requestedName
@@ -80,7 +84,7 @@ function createSheetName(requestedName: string, usedNames: readonly string[]): s
   const usedKeys = new Set(usedNames.map((name) => name.toLowerCase()));
   for (let copyNumber = 1; ; copyNumber += 1) {
     const suffix = copyNumber === 1 ? '' : ` (${copyNumber})`;
-    const prefix = safeName.slice(0, MAX_SHEET_NAME_LENGTH - suffix.length);
+    const prefix = safeName.slice(0, MAX_WORKSHEET_NAME_LENGTH - suffix.length);
     const name = prefix.replace(/[\ud800-\udbff]$/, '').trimEnd() + suffix;
     if (!usedKeys.has(name.toLowerCase())) return name;
   }

@@ -1,7 +1,7 @@
 import { groupBy } from 'es-toolkit';
 import { formatCitation } from '@/data/ranges/lineRange';
 import { createYieldPoint } from '@/data/core/progress';
-import type { Sheet } from '@/data/core/report';
+import type { Worksheet } from '@/data/core/report';
 import { t } from '@/i18n';
 import { formatDeponentAndVolume } from '@/features/transcripts/transcriptLabels';
 import { formatObjections, formatRuling } from '@/features/trial-designations/trialRecord';
@@ -110,19 +110,19 @@ function listColumns(
   ].filter((column) => column.isShown);
 }
 
-/** Builds one sheet for each transcript, with each counter beside the designation that it answers. */
+/** Builds one worksheet for each transcript, with each counter beside the designation that it answers. */
 export async function buildChart(
   servedCase: ServedCase,
   tickedColumns: readonly OptionalColumn[],
   signal?: AbortSignal,
-): Promise<Sheet[]> {
+): Promise<Worksheet[]> {
   const yieldIfDue = createYieldPoint(signal);
   const columns = listColumns(servedCase, tickedColumns);
-  const sheetColumns = columns.map(({ key, width }) => ({
+  const worksheetColumns = columns.map(({ key, width }) => ({
     header: t(`trial.chart.columns.${key}`),
     width,
   }));
-  const sheets: Sheet[] = [];
+  const worksheets: Worksheet[] = [];
   for (const transcript of servedCase.transcripts) {
     const rows: string[][] = [];
     for (const row of createChartRows(transcript.designations, tickedColumns.includes('counter'))) {
@@ -130,12 +130,12 @@ export async function buildChart(
       await yieldIfDue();
     }
     if (rows.length === 0) continue;
-    sheets.push({
+    worksheets.push({
       name: formatDeponentAndVolume(transcript),
       titleRows: [formatDatedTitle(transcript)],
-      columns: sheetColumns,
+      columns: worksheetColumns,
       rows,
     });
   }
-  return sheets;
+  return worksheets;
 }

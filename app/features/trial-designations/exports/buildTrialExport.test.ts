@@ -37,8 +37,8 @@ async function setUpCase() {
       addDesignation(data, doe.id, plaintiffSet.id, citation, fields),
     addCounter: (citation, fields) => addDesignation(data, doe.id, counterSet.id, citation, fields),
     async buildTable(changes) {
-      const [sheet] = (await buildDocument(changes)).content.sheets;
-      return [sheet.columns.map(({ header }) => header), ...sheet.rows];
+      const [worksheet] = (await buildDocument(changes)).content.worksheets;
+      return [worksheet.columns.map(({ header }) => header), ...sheet.rows];
     },
     buildLines: async (changes) =>
       (await buildDocument({ type: 'rangeList', ...changes })).content.lines,

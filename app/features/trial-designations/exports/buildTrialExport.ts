@@ -6,8 +6,12 @@ import type { DataContext } from '@/data/dataContext';
 import { t } from '@/i18n';
 import { layOutMarkedTranscripts } from '@/features/reports/marked-transcript/layOutMarkedTranscripts';
 import type { LegendEntry } from '@/features/reports/marked-transcript/markedTranscript';
-import { layOutSheets } from '@/features/reports/pdf/layOutSheets';
-import type { ReportContent, ReportDocument, ReportFact } from '@/features/reports/reportDocument';
+import { layOutTables } from '@/features/reports/pdf/layOutTables';
+import type {
+  ReportContent,
+  ReportDocument,
+  ReportHeaderField,
+} from '@/features/reports/reportDocument';
 import { formatDeponentAndVolume } from '@/features/transcripts/transcriptLabels';
 import { formatTrialSetLabel } from '@/features/trial-designations/trialSets';
 import { buildChart, OPTIONAL_COLUMNS, type OptionalColumn } from './buildChart';
@@ -56,7 +60,7 @@ interface ExportContext {
   signal: AbortSignal | undefined;
 }
 
-function listPartyFacts({ sets }: ServedCase): ReportFact[] {
+function listPartyFields({ sets }: ServedCase): ReportHeaderField[] {
   return (['affirmative', 'counter'] as const).flatMap((kind) => {
     const partyNames = uniq(sets.filter((set) => set.kind === kind).map((set) => set.partyName));
     if (partyNames.length === 0) return [];
@@ -70,18 +74,21 @@ async function buildChartContent({
   details,
   signal,
 }: ExportContext): Promise<ReportContent | null> {
-  const sheets = await buildChart(servedCase, request.columns, signal);
-  if (sheets.length === 0) return null;
+  const worksheets = await buildChart(servedCase, request.columns, signal);
+  if (worksheets.length === 0) return null;
   const sets = servedCase.sets.filter(
     ({ kind }) => kind === 'affirmative' || request.columns.includes('counter'),
   );
   if (request.chartFormat === 'pdf') {
-    return layOutSheets(details, listPartyFacts({ ...servedCase, sets }), sheets, signal);
+    return layOutTables(details, listPartyFields({ ...servedCase, sets }), worksheets, signal);
   }
   const captionRows = [servedCase.caseName, uniq(sets.map(formatTrialSetLabel)).join('; ')];
   return {
     format: 'xlsx',
-    sheets: sheets.map((sheet) => ({ ...sheet, titleRows: [...captionRows, ...sheet.titleRows] })),
+    worksheets: worksheets.map((worksheet) => ({
+      ...worksheet,
+      titleRows: [...captionRows, ...worksheet.titleRows],
+    })),
   };
 }
 
@@ -103,7 +110,7 @@ async function buildMarkedContent({
   signal,
 }: ExportContext): Promise<ReportContent> {
   const transcripts = await buildMarkedTranscripts(data.database, servedCase, request, signal);
-  const facts = [
+  const headerFields = [
     {
       label: t('trial.export.transcriptsFact'),
       value: transcripts.map(({ title }) => title).join('; '),
@@ -117,7 +124,7 @@ async function buildMarkedContent({
   ];
   const legend = createLegend(servedCase);
   return layOutMarkedTranscripts(
-    { details, facts, legend, transcripts, isCondensed: false },
+    { details, headerFields, legend, transcripts, isCondensed: false },
     signal,
   );
 }

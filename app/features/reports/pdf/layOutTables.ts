@@ -1,7 +1,7 @@
 import { escape, sumBy } from 'es-toolkit';
 import { createYieldPoint } from '@/data/core/progress';
-import type { ReportDetails, Sheet, SheetCell } from '@/data/core/report';
-import type { PdfBlock, PdfContent, ReportFact } from '@/features/reports/reportDocument';
+import type { ReportDetails, Worksheet, WorksheetCell } from '@/data/core/report';
+import type { PdfBlock, PdfContent, ReportHeaderField } from '@/features/reports/reportDocument';
 import { formatCell } from '@/features/reports/workbook/formatCell';
 import { RULE_COLOR, SERIF_FONT } from './htmlDocument';
 import { createTitleBlock } from './htmlParts';
@@ -23,22 +23,22 @@ th{background:#eef0f3}
 .sheet-title{font:bold 11.5pt/1.35 ${SERIF_FONT};background:none;border:0;padding-left:0}
 `;
 
-/** Lays out sheets as tables on landscape pages, below a title block. */
-export async function layOutSheets(
+/** Lays out worksheets as tables on landscape pages, below a title block. */
+export async function layOutTables(
   details: ReportDetails,
-  facts: readonly ReportFact[],
-  sheets: readonly Sheet[],
+  headerFields: readonly ReportHeaderField[],
+  worksheets: readonly Worksheet[],
   signal?: AbortSignal,
 ): Promise<PdfContent> {
   const yieldIfDue = createYieldPoint(signal);
-  const blocks = [createTitleBlock(details, facts)];
-  for (const sheet of sheets) {
-    const columnWidths = getColumnWidths(sheet);
+  const blocks = [createTitleBlock(details, headerFields)];
+  for (const worksheet of worksheets) {
+    const columnWidths = getColumnWidths(worksheet);
     const container = {
-      openingHtml: renderTableOpening(sheet, columnWidths),
+      openingHtml: renderTableOpening(worksheet, columnWidths),
       closingHtml: '</tbody></table>',
     };
-    for (const row of sheet.rows) {
+    for (const row of worksheet.rows) {
       blocks.push({ ...createRowBlock(row, columnWidths), container });
       await yieldIfDue();
     }
@@ -47,24 +47,24 @@ export async function layOutSheets(
 }
 
 /** Shares the page width among the columns. Each gets its padding first, so that none is crushed. */
-function getColumnWidths({ columns }: Sheet): number[] {
+function getColumnWidths({ columns }: Worksheet): number[] {
   const padding = 4 * CELL_PADDING;
   const sharedWidth = getContentWidth(LANDSCAPE_PAGE) - columns.length * padding;
   const totalCharacterCount = sumBy(columns, (column) => column.width);
   return columns.map(({ width }) => padding + (sharedWidth * width) / totalCharacterCount);
 }
 
-function renderTableOpening({ titleRows, columns }: Sheet, columnWidths: number[]): string {
+function renderTableOpening({ titleRows, columns }: Worksheet, columnWidths: number[]): string {
   const columnsHtml = columnWidths.map((width) => `<col style="width:${width.toFixed(1)}pt">`);
   const titleHtml =
     titleRows.length === 0
       ? ''
-      : `<tr><th class="sheet-title" colspan="${columns.length}">${escape(titleRows.join('\n'))}</th></tr>`;
+      : `<tr><th class="worksheet-title" colspan="${columns.length}">${escape(titleRows.join('\n'))}</th></tr>`;
   const headersHtml = columns.map(({ header }) => `<th>${escape(header)}</th>`).join('');
   return `<table>${columnsHtml.join('')}<thead>${titleHtml}<tr>${headersHtml}</tr></thead><tbody>`;
 }
 
-function createRowBlock(row: readonly SheetCell[], columnWidths: number[]): PdfBlock {
+function createRowBlock(row: readonly WorksheetCell[], columnWidths: number[]): PdfBlock {
   const texts = row.map(formatCell);
   const rowCounts = columnWidths.map((width, columnIndex) =>
     estimateRowCount(texts[columnIndex] ?? '', width / CHARACTER_WIDTH),

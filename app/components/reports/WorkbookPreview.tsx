@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { sum } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import type { Sheet, SheetCell } from '@/data/core/report';
+import type { Worksheet, WorksheetCell } from '@/data/core/report';
 import { createStyles } from '@/design/theme';
 import { SPACING, TOUCH_TARGET } from '@/design/tokens';
 import { formatCell } from '@/features/reports/workbook/formatCell';
@@ -18,14 +18,19 @@ const COLLAPSED_LINE_COUNT = 3;
 // Laying out all of a very long cell only to show its first lines would slow scrolling.
 const MAX_COLLAPSED_LENGTH = 500;
 
-interface SheetCellsProps {
-  cells: readonly SheetCell[];
+interface WorksheetCellsProps {
+  cells: readonly WorksheetCell[];
   columnWidths: readonly number[];
   isHeader?: boolean;
   isExpanded?: boolean;
 }
 
-function SheetCells({ cells, columnWidths, isHeader, isExpanded }: SheetCellsProps): ReactNode {
+function WorksheetCells({
+  cells,
+  columnWidths,
+  isHeader,
+  isExpanded,
+}: WorksheetCellsProps): ReactNode {
   const styles = useStyles();
   return cells.map(formatCell).map((text, columnIndex) => (
     <View key={columnIndex} style={[styles.cell, { width: columnWidths[columnIndex] }]}>
@@ -41,24 +46,24 @@ function SheetCells({ cells, columnWidths, isHeader, isExpanded }: SheetCellsPro
 }
 
 /** A row shows the first lines of its cells until it is tapped. */
-function SheetTable({ sheet }: { sheet: Sheet }): ReactNode {
+function WorksheetTable({ worksheet }: { worksheet: Worksheet }): ReactNode {
   const styles = useStyles();
   const [expandedIndex, setExpandedIndex] = useState<number | null>(null);
   const fontScale = useFontScale();
   const isCompactHeight = useIsCompactHeight();
-  const columnWidths = sheet.columns.map(
+  const columnWidths = worksheet.columns.map(
     ({ width }) => width * CHARACTER_WIDTH * fontScale + 2 * SPACING.sm,
   );
   const headings = (
     <>
-      {sheet.titleRows.length > 0 && (
+      {worksheet.titleRows.length > 0 && (
         <AppText variant="secondary" isSemibold style={styles.titles}>
-          {sheet.titleRows.join('\n')}
+          {worksheet.titleRows.join('\n')}
         </AppText>
       )}
       <View style={[styles.row, styles.headerRow]}>
-        <SheetCells
-          cells={sheet.columns.map(({ header }) => header)}
+        <WorksheetCells
+          cells={worksheet.columns.map(({ header }) => header)}
           columnWidths={columnWidths}
           isHeader
         />
@@ -70,7 +75,7 @@ function SheetTable({ sheet }: { sheet: Sheet }): ReactNode {
     <WideContent width={sum(columnWidths)}>
       {!isCompactHeight && headings}
       <FlashList
-        data={sheet.rows}
+        data={worksheet.rows}
         extraData={expandedIndex}
         ListHeaderComponent={isCompactHeight ? headings : null}
         renderItem={({ item: cells, index }) => {
@@ -81,7 +86,7 @@ function SheetTable({ sheet }: { sheet: Sheet }): ReactNode {
               onPress={() => setExpandedIndex(isExpanded ? null : index)}
               style={[styles.row, styles.bodyRow]}
             >
-              <SheetCells cells={cells} columnWidths={columnWidths} isExpanded={isExpanded} />
+              <WorksheetCells cells={cells} columnWidths={columnWidths} isExpanded={isExpanded} />
             </Touchable>
           );
         }}
@@ -90,26 +95,26 @@ function SheetTable({ sheet }: { sheet: Sheet }): ReactNode {
   );
 }
 
-export function SheetPreview({ sheets }: { sheets: readonly Sheet[] }): ReactNode {
+export function WorkbookPreview({ worksheets }: { worksheets: readonly Worksheet[] }): ReactNode {
   const styles = useStyles();
-  const [sheetIndex, setSheetIndex] = useState(0);
-  const sheet = sheets[sheetIndex];
+  const [worksheetIndex, setWorksheetIndex] = useState(0);
+  const worksheet = worksheets[worksheetIndex];
   return (
     <>
-      {sheets.length > 1 && (
+      {worksheets.length > 1 && (
         <ScrollView horizontal style={styles.tabBar} contentContainerStyle={styles.tabs}>
-          {sheets.map(({ name }, index) => (
+          {worksheets.map(({ name }, index) => (
             <Chip
               key={index}
               role="radio"
               label={name}
-              isChecked={index === sheetIndex}
-              onPress={() => setSheetIndex(index)}
+              isChecked={index === worksheetIndex}
+              onPress={() => setWorksheetIndex(index)}
             />
           ))}
         </ScrollView>
       )}
-      {sheet && <SheetTable key={sheetIndex} sheet={sheet} />}
+      {worksheet && <WorksheetTable key={worksheetIndex} worksheet={worksheet} />}
     </>
   );
 }

@@ -1,13 +1,13 @@
 import { memoize } from 'es-toolkit';
 import { formatLinePosition } from '@/data/ranges/lineRange';
 import type { YieldPoint } from '@/data/core/progress';
-import type { Sheet, SheetCell } from '@/data/core/report';
+import type { Worksheet, WorksheetCell } from '@/data/core/report';
 import { t } from '@/i18n';
 import { formatDeponentAndVolume } from '@/features/transcripts/transcriptLabels';
-import { appendDateFact } from '@/features/reports/reportFacts';
+import { appendDateField } from '@/features/reports/reportDocument';
 import { formatCitations, listEmphasisRemarks, listNoteRemarks } from './describeEntry';
 import type { Listing, ListingEntry, ListingRemark } from './listing';
-import { formatPlainExcerpt, formatPlainLine, listPlainFacts } from './plainTestimony';
+import { formatPlainExcerpt, formatPlainLine, listPlainHeaderFields } from './plainTestimony';
 
 const COLUMNS = [
   ['deponent', 24],
@@ -37,11 +37,11 @@ function formatText(entry: ListingEntry, testimonyStyle: Listing['testimonyStyle
   return rows.join('\n');
 }
 
-/** The first sheet holds only the header row and the entries, so that it sorts and filters. */
-export async function renderListingSheets(
+/** The first worksheet holds only the header row and the entries, so that it sorts and filters. */
+export async function renderListingWorksheets(
   listing: Listing,
   yieldIfDue: YieldPoint,
-): Promise<Sheet[]> {
+): Promise<Worksheet[]> {
   const { details, sections, testimonyStyle } = listing;
   const formatDeponent = memoize(formatDeponentAndVolume);
   const yesText = t('reports.sheet.yes');
@@ -52,7 +52,7 @@ export async function renderListingSheets(
     return flagRanges.length > 0 ? `${yesText} (${formatCitations(flagRanges)})` : noText;
   }
 
-  const rows: SheetCell[][] = [];
+  const rows: WorksheetCell[][] = [];
   for (const entry of sections.flatMap((section) => section.entries)) {
     rows.push([
       formatDeponent(entry.transcript),
@@ -78,7 +78,7 @@ export async function renderListingSheets(
       ],
       rows: [
         [t('reports.facts.case'), details.caseName],
-        ...appendDateFact(details, listPlainFacts(listing)).map(({ label, value }) => [
+        ...appendDateField(details, listPlainHeaderFields(listing)).map(({ label, value }) => [
           label,
           value,
         ]),
