@@ -48,6 +48,10 @@ const hermesRules = {
       message: 'Hermes has no iterator helpers: spread the iterator into an array.',
     },
     {
+      selector: 'MemberExpression[object.callee.name=/^use(Query|TextQuery|Task)$/]',
+      message: 'This drops the load error: pass the query to QueryView or useQueryValue.',
+    },
+    {
       selector: 'BinaryExpression[left.object.name="Platform"][right.value="web"]',
       message: 'Browser behaviour belongs in an adapter in dev/.',
     },

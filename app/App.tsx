@@ -1,9 +1,11 @@
+import { QueryClientProvider, useQueryClient } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ThemeProvider, useTheme } from './design/theme';
-import { AppContext, useSettings } from './hooks/appContext';
+import { AppContext, useData, useSettings } from './hooks/appContext';
+import { createQueryClient, invalidateOnWrite } from './hooks/queryClient';
 import { ErrorBoundary } from './initialization/ErrorBoundary';
 import { StartupScreen } from './initialization/StartupScreen';
 import { useStartup } from './initialization/useStartup';
@@ -11,26 +13,36 @@ import { RootNavigator } from './navigation/RootNavigator';
 import type { AppServices } from './platform/services';
 
 export function App({ services }: { services: AppServices }): ReactNode {
-  const { result, retry } = useStartup(services);
+  const [queryClient] = useState(createQueryClient);
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        {result && 'runtime' in result ? (
-          <AppContext value={result.runtime}>
-            <StartedApp />
-          </AppContext>
-        ) : (
-          <ThemeProvider preference="system">
-            <ThemedStatusBar />
-            <StartupScreen error={result?.error} onRetry={retry} />
-          </ThemeProvider>
-        )}
+        <QueryClientProvider client={queryClient}>
+          <StartingApp services={services} />
+        </QueryClientProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );
 }
 
+function StartingApp({ services }: { services: AppServices }): ReactNode {
+  const { value: runtime, error, retry } = useStartup(services);
+  return runtime ? (
+    <AppContext value={runtime}>
+      <StartedApp />
+    </AppContext>
+  ) : (
+    <ThemeProvider preference="system">
+      <ThemedStatusBar />
+      <StartupScreen error={error} onRetry={retry} />
+    </ThemeProvider>
+  );
+}
+
 function StartedApp(): ReactNode {
+  const queryClient = useQueryClient();
+  const { database } = useData();
+  useEffect(() => invalidateOnWrite(queryClient, database), [queryClient, database]);
   return (
     <ThemeProvider preference={useSettings((settings) => settings.theme)}>
       <ThemedStatusBar />

@@ -1,70 +1,136 @@
 import { NavigationContext } from '@react-navigation/native';
-import { use, useCallback, useEffect, useEffectEvent, useState } from 'react';
+import {
+  useQueryClient,
+  useQuery as useTanStackQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { memoize } from 'es-toolkit';
+import { use, useEffect, useEffectEvent, useState } from 'react';
+import { RowNotFoundError, throwIfCancelled } from '@/data/core/errors';
 import type { SqlReader } from '@/data/database/Database';
+import { getTextVersion } from '@/data/repositories/transcriptRepository';
+import { t } from '@/i18n';
 import { useData } from './appContext';
+import { getFunctionId } from './queryClient';
+import { useToast } from './useToast';
 
 export interface Query<Value> {
-  /** Undefined until the first load. It stays while a reload runs. */
+  /** Undefined until the first load. It stays while a reload runs, and after a reload fails. */
   value: Value | undefined;
   /** Undefined unless the latest load failed. */
   error: unknown;
   retry: () => void;
 }
 
-interface QueryResult<Value> {
-  key: string;
-  value?: Value;
-  error?: unknown;
+/** It must read through `sql`, which records the tables that the result depends on. */
+type Loader<Parameters extends unknown[], Value> = (
+  sql: SqlReader,
+  ...parameters: Parameters
+) => Promise<Value>;
+
+/** The tables whose part in a text query is covered by the text version. */
+const TEXT_TABLES = ['transcripts', 'transcript_pages'];
+
+/** Every word of the SQL that a loader has run, which includes the names of its tables. */
+const getSqlWords = memoize((_loaderId: number) => new Set<string>());
+
+function createRecordingReader(
+  sql: SqlReader,
+  sqlWords: Set<string>,
+  signal: AbortSignal,
+): SqlReader {
+  function recordStatement(source: string): string {
+    throwIfCancelled(signal);
+    source.match(/\w+/g)?.forEach((word) => sqlWords.add(word));
+    return source;
+  }
+  return {
+    getAll: (source, parameters) => sql.getAll(recordStatement(source), parameters),
+    getFirst: (source, parameters) => sql.getFirst(recordStatement(source), parameters),
+  };
+}
+
+export function toQuery<Value>({ data, error, refetch }: UseQueryResult<Value>): Query<Value> {
+  // A screen that deletes its own subject reloads once before it closes, which is not a failure.
+  const isDeleted = data !== undefined && error instanceof RowNotFoundError;
+  return {
+    value: data,
+    error: isDeleted ? undefined : (error ?? undefined),
+    retry: () => void refetch(),
+  };
+}
+
+/** `textKey` is null for a query that has no text version in its key. */
+function useSqlQuery<Parameters extends unknown[], Value>(
+  loadValue: Loader<Parameters, Value>,
+  parameters: Parameters,
+  textKey: { textVersion: number | undefined } | null,
+): Query<Value> {
+  const { database } = useData();
+  const queryClient = useQueryClient();
+  // Undefined in an overlay, which counts as focused.
+  const navigation = use(NavigationContext);
+  const [loaderId] = useState(() => getFunctionId(loadValue));
+  const sqlWords = getSqlWords(loaderId);
+  const queryKey = [loaderId, parameters, textKey];
+  const hasKey = textKey === null || textKey.textVersion !== undefined;
+
+  const result = useTanStackQuery({
+    queryKey,
+    queryFn: ({ signal }) =>
+      loadValue(createRecordingReader(database, sqlWords, signal), ...parameters),
+    enabled: ({ state }) =>
+      hasKey && (state.data === undefined || navigation?.isFocused() !== false),
+    meta: {
+      readsTable: (tableName) =>
+        sqlWords.has(tableName) && (textKey === null || !TEXT_TABLES.includes(tableName)),
+    },
+  });
+
+  const reloadIfInvalidated = useEffectEvent(() =>
+    queryClient.refetchQueries(
+      { queryKey, exact: true, predicate: ({ state }) => state.isInvalidated },
+      { cancelRefetch: false },
+    ),
+  );
+  useEffect(() => navigation?.addListener('focus', () => reloadIfInvalidated()), [navigation]);
+  return toQuery(result);
 }
 
 /**
- * Calls `loadValue(database, ...parameters)`, and again after each write. A covered screen reloads
- * when it regains focus. `parameters` are compared as JSON.
+ * Calls `loadValue(sql, ...parameters)`, and again after a write to any table that it read. A
+ * covered screen reloads when it regains focus. `parameters` are compared as JSON, and the parts of
+ * a plain value that did not change keep their identity. Show the result with `QueryView`, or pass
+ * it to `useQueryValue`.
  */
 export function useQuery<Parameters extends unknown[], Value>(
-  loadValue: (sql: SqlReader, ...parameters: Parameters) => Promise<Value>,
+  loadValue: Loader<Parameters, Value>,
   ...parameters: Parameters
 ): Query<Value> {
-  const { database } = useData();
-  // Undefined in an overlay, which counts as focused.
-  const navigation = use(NavigationContext);
-  const [retryCount, setRetryCount] = useState(0);
-  const [result, setResult] = useState<QueryResult<Value> | null>(null);
-  const key = JSON.stringify([retryCount, parameters]);
-  const runQuery = useEffectEvent(() => loadValue(database, ...parameters));
+  return useSqlQuery(loadValue, parameters, null);
+}
 
+/**
+ * As `useQuery`, for a value that is derived from one transcript's text. Its key has the text
+ * version, so a change to the transcript's details or reading position does not reload it.
+ */
+export function useTextQuery<Parameters extends unknown[], Value>(
+  loadValue: Loader<[transcriptId: string, ...Parameters], Value>,
+  transcriptId: string,
+  ...parameters: Parameters
+): Query<Value> {
+  const versionQuery = useQuery(getTextVersion, transcriptId);
+  const textQuery = useSqlQuery(loadValue, [transcriptId, ...parameters], {
+    textVersion: versionQuery.value,
+  });
+  return versionQuery.error === undefined ? textQuery : { ...versionQuery, value: textQuery.value };
+}
+
+/** Returns the value of a query that has no `QueryView`, and shows its failure as a toast. */
+export function useQueryValue<Value>({ value, error }: Query<Value>): Value | undefined {
+  const { showError } = useToast();
   useEffect(() => {
-    let isActive = true;
-    let isLoading = false;
-    let loadedRevision = -1;
-
-    async function loadLatestRevision(): Promise<void> {
-      if (isLoading) return;
-      isLoading = true;
-      while (isActive && loadedRevision !== database.revision) {
-        loadedRevision = database.revision;
-        const update = await runQuery().then(
-          (value) => ({ value, error: undefined }),
-          (error: unknown) => ({ error }),
-        );
-        if (isActive) setResult((last) => ({ ...(last?.key === key && last), ...update, key }));
-      }
-      isLoading = false;
-    }
-
-    void loadLatestRevision();
-    const unsubscribeFromFocus = navigation?.addListener('focus', loadLatestRevision);
-    const unsubscribeFromWrites = database.subscribe(() => {
-      if (navigation?.isFocused() ?? true) void loadLatestRevision();
-    });
-    return () => {
-      isActive = false;
-      unsubscribeFromFocus?.();
-      unsubscribeFromWrites();
-    };
-  }, [database, navigation, key]);
-
-  const retry = useCallback(() => setRetryCount((count) => count + 1), []);
-  const currentResult = result?.key === key ? result : null;
-  return { value: currentResult?.value, error: currentResult?.error, retry };
+    if (error !== undefined) showError(error, t('common.errors.partialLoad'));
+  }, [error, showError]);
+  return value;
 }

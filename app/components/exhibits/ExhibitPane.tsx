@@ -5,10 +5,10 @@ import type { LinePosition, LineRange } from '@/data/ranges/lineRange';
 import { createStyles } from '@/design/theme';
 import { loadCaseExhibits } from '@/features/exhibits/caseExhibits';
 import { groupMentionRanges } from '@/features/exhibits/mentionRanges';
-import { useQuery } from '@/hooks/useQuery';
+import { listExhibitMentions } from '@/features/exhibits/listExhibitMentions';
+import { useQuery, useQueryValue, useTextQuery } from '@/hooks/useQuery';
 import { ExhibitDrawer } from './ExhibitDrawer';
 import { PaneDocument } from './PaneDocument';
-import { useTranscriptMentions } from './useTranscriptMentions';
 
 interface ExhibitPaneProps {
   transcript: Transcript;
@@ -33,7 +33,7 @@ export function ExhibitPane({
   const styles = useStyles();
   const exhibitsQuery = useQuery(loadCaseExhibits, transcript.caseId);
   const caseExhibits = exhibitsQuery.value;
-  const mentions = useTranscriptMentions(transcript);
+  const mentions = useQueryValue(useTextQuery(listExhibitMentions, transcript.id)) ?? null;
   const rangesByExhibitId = useMemo(
     () =>
       mentions && caseExhibits ? groupMentionRanges(transcript, mentions, caseExhibits) : null,

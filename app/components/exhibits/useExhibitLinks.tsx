@@ -1,13 +1,13 @@
 import { useMemo } from 'react';
 import type { Transcript } from '@/data/core/entities';
-import { getExhibitLabelsJson, type ExhibitLabel } from '@/data/repositories/exhibitRepository';
+import { listExhibitLabels } from '@/data/repositories/exhibitRepository';
 import { getTranscript } from '@/data/repositories/transcriptRepository';
 import { loadCaseExhibits } from '@/features/exhibits/caseExhibits';
 import { createExhibitMatcher, createLinkResolver } from '@/features/exhibits/exhibitLinks';
 import type { ExhibitMention } from '@/features/exhibits/findExhibitMentions';
 import { useData } from '@/hooks/appContext';
 import { useOverlay } from '@/hooks/useOverlay';
-import { useQuery } from '@/hooks/useQuery';
+import { useQuery, useQueryValue } from '@/hooks/useQuery';
 import { ExhibitChoiceSheet } from './ExhibitChoiceSheet';
 
 export interface ExhibitLinks {
@@ -20,10 +20,10 @@ export interface ExhibitLinks {
 export function useExhibitLinks({ id: transcriptId, caseId }: Transcript): ExhibitLinks {
   const { database } = useData();
   const openOverlay = useOverlay();
-  const labelsJson = useQuery(getExhibitLabelsJson, caseId).value ?? '[]';
+  const labels = useQueryValue(useQuery(listExhibitLabels, caseId));
 
   return useMemo(() => {
-    const findMatches = createExhibitMatcher(JSON.parse(labelsJson) as ExhibitLabel[]);
+    const findMatches = createExhibitMatcher(labels ?? []);
     return {
       isLinked: (mention) => findMatches(mention).length > 0,
       async chooseExhibit(mention) {
@@ -42,5 +42,5 @@ export function useExhibitLinks({ id: transcriptId, caseId }: Transcript): Exhib
         return exhibitId ?? null;
       },
     };
-  }, [database, openOverlay, labelsJson, transcriptId, caseId]);
+  }, [database, openOverlay, labels, transcriptId, caseId]);
 }

@@ -36,9 +36,9 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
   const controls = useMemo<ToastControls>(
     () => ({
       showToast: (message, options) => setToast({ message, ...options }),
-      showError: (error) => {
+      showError: (error, defaultMessage) => {
         if (error instanceof CancellationError) return;
-        setToast({ message: getUserMessage(error), isError: true });
+        setToast({ message: getUserMessage(error, defaultMessage), isError: true });
       },
     }),
     [],

@@ -8,7 +8,7 @@ import type { ReportFile } from '@/features/reports/reportDocument';
 import { saveReport } from '@/features/reports/savedReports';
 import { useData } from '@/hooks/appContext';
 import { useAction } from '@/hooks/useAction';
-import { useQuery } from '@/hooks/useQuery';
+import { useQuery, useQueryValue } from '@/hooks/useQuery';
 import { useToast } from '@/hooks/useToast';
 import { t } from '@/i18n';
 import { Button } from '@/components/ui/Button';
@@ -26,7 +26,7 @@ export function ReportActionBar({ file }: { file: ReportFile | null }): ReactNod
   const { isCompact } = useSizeClass();
   const { showToast } = useToast();
   const { shareReport, printReport } = useReportExport();
-  const isSaved = useQuery(isReportSaved, file?.id ?? null).value ?? false;
+  const isSaved = useQueryValue(useQuery(isReportSaved, file?.id ?? null)) ?? false;
 
   // One at a time, because iOS cannot present the print dialog over the share sheet.
   const runAction = useAction(async (action: (actionFile: ReportFile) => Promise<void>) => {

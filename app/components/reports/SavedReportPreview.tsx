@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { openSavedReport } from '@/features/reports/savedReports';
 import { useData } from '@/hooks/appContext';
-import { useQuery } from '@/hooks/useQuery';
+import { useTask } from '@/hooks/useTask';
 import { QueryView } from '@/components/ui/QueryView';
 import { ReportFilePreview } from './ReportFilePreview';
 
 export function SavedReportPreview({ reportId }: { reportId: string }): ReactNode {
   const data = useData();
-  const fileQuery = useQuery((_, id: string) => openSavedReport(data, id), reportId);
+  const fileQuery = useTask(reportId, () => openSavedReport(data, reportId));
   return <QueryView query={fileQuery}>{(file) => <ReportFilePreview file={file} />}</QueryView>;
 }

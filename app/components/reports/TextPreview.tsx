@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { FONTS, SPACING, TYPOGRAPHY } from '@/design/tokens';
 import { readTextLines } from '@/features/reports/readTextLines';
 import { useData } from '@/hooks/appContext';
-import { useQuery } from '@/hooks/useQuery';
+import { useTask } from '@/hooks/useTask';
 import { AppText } from '@/components/ui/AppText';
 import { QueryView } from '@/components/ui/QueryView';
 import { useFontScale } from '@/components/ui/useFontScale';
@@ -24,7 +24,7 @@ function renderLine({ item: line }: { item: string }): ReactElement {
 export function TextPreview({ uri }: { uri: string }): ReactNode {
   const data = useData();
   const fontScale = useFontScale();
-  const linesQuery = useQuery((_, fileUri: string) => readTextLines(data, fileUri), uri);
+  const linesQuery = useTask(uri, () => readTextLines(data, uri));
   return (
     <QueryView query={linesQuery}>
       {(lines) => (

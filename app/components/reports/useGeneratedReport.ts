@@ -1,14 +1,14 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { generateReport } from '@/features/reports/generateReport';
 import type { ReportDocumentBuilder, ReportFile } from '@/features/reports/reportDocument';
 import { useData, useServices } from '@/hooks/appContext';
+import { getFunctionId } from '@/hooks/queryClient';
+import { useTask } from '@/hooks/useTask';
 
 type GenerationState =
   | { status: 'running'; percentage: number }
   | { status: 'finished'; file: ReportFile | null }
   | { status: 'failed'; error: unknown };
-
-const INITIAL_STATE: GenerationState = { status: 'running', percentage: 0 };
 
 /** Generates a report. Unmounting or a new `buildDocument` cancels it and deletes its file. */
 export function useGeneratedReport(buildDocument: ReportDocumentBuilder): {
@@ -17,35 +17,29 @@ export function useGeneratedReport(buildDocument: ReportDocumentBuilder): {
 } {
   const data = useData();
   const { printer } = useServices();
-  const [retryCount, setRetryCount] = useState(0);
-  const [state, setState] = useState<GenerationState>(INITIAL_STATE);
+  const { value, error, retry, isRunning } = useTask<GenerationState>(
+    getFunctionId(buildDocument),
+    async (signal, publishState) => {
+      let lastPercentage = 0;
+      publishState({ status: 'running', percentage: 0 });
+      const file = await generateReport(data, printer, buildDocument, {
+        signal,
+        onProgress: (fraction) => {
+          const percentage = Math.round(fraction * 100);
+          if (percentage !== lastPercentage) publishState({ status: 'running', percentage });
+          lastPercentage = percentage;
+        },
+      });
+      if (file && signal.aborted) await data.files.discardFile(file.uri);
+      return { status: 'finished', file };
+    },
+  );
 
+  const fileUri = value?.status === 'finished' ? value.file?.uri : undefined;
   useEffect(() => {
-    const controller = new AbortController();
-    const updateState = (newState: GenerationState): void => {
-      if (!controller.signal.aborted) setState(newState);
-    };
-    let lastPercentage = 0;
-    const generation = generateReport(data, printer, buildDocument, {
-      signal: controller.signal,
-      onProgress: (fraction) => {
-        const percentage = Math.round(fraction * 100);
-        if (percentage !== lastPercentage) updateState({ status: 'running', percentage });
-        lastPercentage = percentage;
-      },
-    }).then(
-      (file) => {
-        updateState({ status: 'finished', file });
-        return file;
-      },
-      (error: unknown) => updateState({ status: 'failed', error }),
-    );
-    return () => {
-      controller.abort();
-      setState(INITIAL_STATE);
-      void generation.then((file) => file && data.files.discardFile(file.uri));
-    };
-  }, [data, printer, buildDocument, retryCount]);
+    if (fileUri !== undefined) return () => void data.files.discardFile(fileUri);
+  }, [data, fileUri]);
 
-  return { state, retry: () => setRetryCount((count) => count + 1) };
+  if (error !== undefined && !isRunning) return { state: { status: 'failed', error }, retry };
+  return { state: value ?? { status: 'running', percentage: 0 }, retry };
 }

@@ -1,10 +1,9 @@
-import { useEffect, useState } from 'react';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { listRemoteDirectory } from '@/features/storage/remoteFiles';
-import type { Query } from '@/hooks/useQuery';
+import { toQuery, type Query } from '@/hooks/useQuery';
+import { useQueryKeyPrefix } from '@/hooks/useTask';
 import type { RemoteEntry } from '@/platform/storageSource';
 import { useStorageContext } from './useStorageContext';
-
-type Listings = ReadonlyMap<string | null, RemoteEntry[]>;
 
 /** Lists a directory while `isOnline`. Listings are kept until `retry`, so going up is instant. */
 export function useDirectoryListing(
@@ -13,22 +12,13 @@ export function useDirectoryListing(
   isOnline: boolean,
 ): Query<RemoteEntry[]> {
   const context = useStorageContext();
-  const [listings, setListings] = useState<Listings>(new Map());
-  const [error, setError] = useState<unknown>();
-
-  useEffect(() => {
-    if (!isOnline || listings.has(directoryId)) return;
-    const controller = new AbortController();
-    const { signal } = controller;
-    listRemoteDirectory(context, connectionId, directoryId, signal).then(
-      (entries) => signal.aborted || setListings(new Map(listings).set(directoryId, entries)),
-      (failure: unknown) => signal.aborted || setError(failure),
-    );
-    return () => {
-      controller.abort();
-      setError(undefined);
-    };
-  }, [context, connectionId, directoryId, isOnline, listings]);
-
-  return { value: listings.get(directoryId), error, retry: () => setListings(new Map()) };
+  const queryClient = useQueryClient();
+  const prefix = useQueryKeyPrefix();
+  const result = useQuery({
+    queryKey: [prefix, connectionId, directoryId],
+    queryFn: ({ signal }) => listRemoteDirectory(context, connectionId, directoryId, signal),
+    enabled: isOnline,
+    gcTime: Infinity,
+  });
+  return { ...toQuery(result), retry: () => void queryClient.resetQueries({ queryKey: [prefix] }) };
 }

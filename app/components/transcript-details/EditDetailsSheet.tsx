@@ -5,7 +5,7 @@ import { listTranscripts } from '@/data/repositories/transcriptRepository';
 import { createDetailsDraft, validateDetailsDraft } from '@/features/transcripts/detailsDraft';
 import { updateTranscriptDetails } from '@/features/transcripts/updateTranscriptDetails';
 import { useData } from '@/hooks/appContext';
-import { useQuery } from '@/hooks/useQuery';
+import { useQuery, useQueryValue } from '@/hooks/useQuery';
 import { useSubmit } from '@/hooks/useSubmit';
 import { t } from '@/i18n';
 import { FormSheet } from '@/components/overlays/FormSheet';
@@ -18,7 +18,7 @@ interface EditDetailsSheetProps {
 
 export function EditDetailsSheet({ transcript, onClose }: EditDetailsSheetProps): ReactNode {
   const data = useData();
-  const transcripts = useQuery(listTranscripts, transcript.caseId).value ?? [];
+  const transcripts = useQueryValue(useQuery(listTranscripts, transcript.caseId)) ?? [];
   const [draft, setDraft] = useState(() => createDetailsDraft(transcript));
   const { details } = validateDetailsDraft(draft);
   const submission = useSubmit(async () => {

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import type { LineRange } from '@/data/ranges/lineRange';
 import { TYPOGRAPHY } from '@/design/tokens';
 import { loadExcerpt } from '@/features/testimony/loadExcerpt';
-import { useQuery } from '@/hooks/useQuery';
+import { useQueryValue, useTextQuery } from '@/hooks/useQuery';
 import { AppText } from '@/components/ui/AppText';
 
 interface RangeExcerptProps {
@@ -13,7 +13,7 @@ interface RangeExcerptProps {
 
 /** The opening words of a range. */
 export function RangeExcerpt({ transcriptId, range }: RangeExcerptProps): ReactNode {
-  const { value: excerpt = '' } = useQuery(loadExcerpt, transcriptId, range);
+  const excerpt = useQueryValue(useTextQuery(loadExcerpt, transcriptId, range)) ?? '';
   return (
     <AppText variant="secondary" color="textSecondary" numberOfLines={2} style={styles.excerpt}>
       {excerpt}

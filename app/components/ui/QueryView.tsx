@@ -7,6 +7,7 @@ import { t } from '@/i18n';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
+import { Notice } from './Notice';
 import { Spinner } from './Spinner';
 
 export function LoadingState({ message }: { message?: string }): ReactNode {
@@ -41,15 +42,27 @@ interface QueryViewProps<Value> {
   children: (value: Value) => ReactNode;
 }
 
-/** Shows a query's value, or else its loading or error state. */
+/** Shows a query's value, or else its loading or error state. A failed reload keeps the value. */
 export function QueryView<Value>({ query, children }: QueryViewProps<Value>): ReactNode {
   const { value, error, retry } = query;
-  if (value !== undefined) return children(value);
+  if (value !== undefined) {
+    return (
+      <>
+        {error !== undefined && (
+          <Notice tone="error" message={t('common.errors.reload')} style={styles.notice}>
+            <Button label={t('common.retry')} variant="secondary" onPress={() => retry()} />
+          </Notice>
+        )}
+        {children(value)}
+      </>
+    );
+  }
   if (error === undefined) return <LoadingState />;
   return <ErrorState message={getUserMessage(error, t('common.errors.read'))} onRetry={retry} />;
 }
 
 const styles = StyleSheet.create({
+  notice: { margin: SPACING.md },
   loading: {
     flexGrow: 1,
     alignItems: 'center',

@@ -54,10 +54,12 @@ export interface Transcript extends TranscriptDetails {
    * volume; null if there is no other. It is derived on each read.
    */
   duplicateNumber: number | null;
+  /** Increases whenever the text is written, and never repeats. It is local to this device. */
+  textVersion: number;
 }
 
-/** The fields of a transcript that are stored. */
-export type StoredTranscript = Omit<Transcript, 'duplicateNumber'>;
+/** The fields of a transcript that an import supplies. */
+export type StoredTranscript = Omit<Transcript, 'duplicateNumber' | 'textVersion'>;
 
 export interface Exhibit {
   id: string;

@@ -11,6 +11,9 @@ export class UserFacingError extends Error {
   }
 }
 
+/** Thrown when a row that is requested by id does not exist. */
+export class RowNotFoundError extends Error {}
+
 /** Thrown when the user cancels an operation. It is never shown as a failure. */
 export class CancellationError extends Error {
   constructor() {

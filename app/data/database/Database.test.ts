@@ -2,11 +2,16 @@ import Sqlite from 'better-sqlite3';
 import { mkdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { createNodeDataServices, getDatabasePath } from '../../../dev/node/nodeDataServices';
+import { addDesignation, addIssueCode, addTranscript } from '../../../test/helpers/fixtures';
 import { createTemporaryDirectory, createTestData } from '../../../test/helpers/testData';
 import { openDataContext } from '@/data/dataContext';
+import { createCase, deleteCase } from '@/features/cases/caseActions';
 
 const insertCase = (transaction, id) =>
-  transaction.run("INSERT INTO cases VALUES (?, 'Case', '', '', NULL)", [id]);
+  transaction.run(
+    "INSERT INTO cases (id, name, created_at, updated_at) VALUES (?, 'Case', '', '')",
+    [id],
+  );
 const listCaseIds = async (sql) =>
   (await sql.getAll('SELECT id FROM cases ORDER BY id')).map((row) => row.id);
 
@@ -34,16 +39,48 @@ test('a read does not see an open transaction', async () => {
   expect(visibleIds).toEqual([]);
 });
 
-test('a silent write raises the revision and notifies nobody', async () => {
-  const { database } = await createTestData();
-  const listener = jest.fn();
-  const initialRevision = database.revision;
-  database.subscribe(listener);
+describe('subscribers', () => {
+  async function observeCase() {
+    const data = await createTestData();
+    const { id: caseId } = await createCase(data, 'Smith v. Acme');
+    const transcript = await addTranscript(data, caseId);
+    const issueCode = await addIssueCode(data, caseId);
+    const listener = jest.fn();
+    data.database.subscribe(listener);
+    const getChangedTables = () => [...listener.mock.lastCall[0]].sort();
+    return { data, caseId, transcript, issueCode, listener, getChangedTables };
+  }
 
-  await database.write((transaction) => insertCase(transaction, 'first'), { isSilent: true });
+  test('receive the tables that a trigger changed', async () => {
+    const { data, transcript, issueCode, getChangedTables } = await observeCase();
+    await addDesignation(data, transcript.id, issueCode.id, '1:1');
+    expect(getChangedTables()).toEqual(expect.arrayContaining(['designations', 'issue_codes']));
+  });
 
-  expect(database.revision).toBe(initialRevision + 1);
-  expect(listener).not.toHaveBeenCalled();
+  test('receive the tables that a cascade changed', async () => {
+    const { data, getChangedTables } = await observeCase();
+    await data.database.write((transaction) => transaction.run('DELETE FROM cases'));
+    expect(getChangedTables()).toEqual(expect.arrayContaining(['transcript_pages', 'issue_codes']));
+  });
+
+  test('receive no table of an earlier or a failed write', async () => {
+    const { data, caseId, getChangedTables } = await observeCase();
+    await addIssueCode(data, caseId, { name: 'Notice' });
+    const failedWrite = data.database.write(async (transaction) => {
+      await transaction.run('DELETE FROM transcripts');
+      throw new Error('Injected failure');
+    });
+    await failedWrite.catch(() => undefined);
+    await data.database.write((transaction) => insertCase(transaction, 'first'));
+    expect(getChangedTables()).toEqual(['cases']);
+  });
+
+  test('receive changes after the erasure of a deleted case', async () => {
+    const { data, caseId, getChangedTables } = await observeCase();
+    await deleteCase(data, caseId);
+    await data.database.write((transaction) => insertCase(transaction, 'first'));
+    expect(getChangedTables()).toEqual(['cases']);
+  });
 });
 
 test('a database from a newer version is refused and left byte for byte', async () => {

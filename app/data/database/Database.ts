@@ -1,4 +1,5 @@
 import type { SqlDatabase, SqlValue } from '@/platform/sqlDatabase';
+import { installChangeTriggers, takeChangedTables } from './changeTracking';
 
 export interface SqlReader {
   getAll<Row>(source: string, parameters?: SqlValue[]): Promise<Row[]>;
@@ -10,6 +11,8 @@ export interface SqlTransaction extends SqlReader {
   /** Runs several statements that take no parameters. */
   execute(source: string): Promise<void>;
 }
+
+type ChangeListener = (changedTables: readonly string[]) => void;
 
 function wrapConnection(connection: SqlDatabase): SqlTransaction {
   return {
@@ -29,11 +32,10 @@ function wrapConnection(connection: SqlDatabase): SqlTransaction {
 export class Database implements SqlReader {
   readonly getAll: SqlReader['getAll'];
   readonly getFirst: SqlReader['getFirst'];
-  /** Rises with each committed write. */
-  revision = 0;
 
   private readonly writer: SqlTransaction;
-  private readonly listeners = new Set<() => void>();
+  private readonly listeners = new Set<ChangeListener>();
+  private hasChangeTriggers = false;
   private queueTail: Promise<unknown> = Promise.resolve();
 
   constructor(
@@ -47,24 +49,30 @@ export class Database implements SqlReader {
   }
 
   /**
-   * Runs `action` as one transaction, then notifies subscribers unless `isSilent` is set.
+   * Runs `action` as one transaction, then tells subscribers which tables it changed.
    * Calling `write` inside `action` deadlocks: pass the transaction on.
    */
-  write<Result>(
-    action: (transaction: SqlTransaction) => Promise<Result>,
-    { isSilent = false }: { isSilent?: boolean } = {},
-  ): Promise<Result> {
+  write<Result>(action: (transaction: SqlTransaction) => Promise<Result>): Promise<Result> {
     return this.enqueue(async () => {
-      const result = await this.runTransaction(action);
-      this.revision += 1;
-      if (!isSilent) this.listeners.forEach((listener) => listener());
+      if (this.listeners.size === 0) return this.runTransaction(() => action(this.writer));
+      if (!this.hasChangeTriggers) await installChangeTriggers(this.writer);
+      this.hasChangeTriggers = true;
+      const { result, changedTables } = await this.runTransaction(async () => ({
+        result: await action(this.writer),
+        changedTables: await takeChangedTables(this.writer),
+      }));
+      this.listeners.forEach((listener) => listener(changedTables));
       return result;
     });
   }
 
   /** Runs statements that SQLite does not allow in a transaction, in turn with the writes. */
   runOutsideTransaction(action: (writer: SqlTransaction) => Promise<void>): Promise<void> {
-    return this.enqueue(() => action(this.writer));
+    return this.enqueue(() => {
+      // A change of PRAGMA temp_store drops every temporary trigger.
+      this.hasChangeTriggers = false;
+      return action(this.writer);
+    });
   }
 
   /** Empties the write-ahead log, which keeps its size and old copies of deleted rows. */
@@ -72,7 +80,7 @@ export class Database implements SqlReader {
     return this.enqueue(() => this.writer.execute('PRAGMA wal_checkpoint(TRUNCATE)'));
   }
 
-  subscribe(listener: () => void): () => void {
+  subscribe(listener: ChangeListener): () => void {
     this.listeners.add(listener);
     return () => this.listeners.delete(listener);
   }
@@ -90,12 +98,10 @@ export class Database implements SqlReader {
     return result;
   }
 
-  private async runTransaction<Result>(
-    action: (transaction: SqlTransaction) => Promise<Result>,
-  ): Promise<Result> {
+  private async runTransaction<Result>(action: () => Promise<Result>): Promise<Result> {
     await this.writer.execute('BEGIN IMMEDIATE');
     try {
-      const result = await action(this.writer);
+      const result = await action();
       await this.writer.execute('COMMIT');
       return result;
     } catch (error) {

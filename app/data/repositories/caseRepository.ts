@@ -1,6 +1,7 @@
 import type { Case } from '@/data/core/entities';
 import type { SqlReader, SqlTransaction } from '@/data/database/Database';
 import { updateRow } from '@/data/database/updateRow';
+import { RowNotFoundError } from '@/data/core/errors';
 
 export interface CaseSummary extends Case {
   transcriptCount: number;
@@ -20,7 +21,7 @@ export function listCases(sql: SqlReader): Promise<CaseSummary[]> {
 
 export async function getCase(sql: SqlReader, caseId: string): Promise<Case> {
   const row = await sql.getFirst<Case>(`SELECT ${CASE_COLUMNS} FROM cases WHERE id = ?`, [caseId]);
-  if (!row) throw new Error(`Case not found: caseId ${caseId}`);
+  if (!row) throw new RowNotFoundError(`Case not found: caseId ${caseId}`);
   return row;
 }
 
@@ -57,6 +58,6 @@ export async function countCaseFiles(
      FROM cases WHERE id = ?`,
     [caseId],
   );
-  if (!counts) throw new Error(`Case not found: caseId ${caseId}`);
+  if (!counts) throw new RowNotFoundError(`Case not found: caseId ${caseId}`);
   return counts;
 }

@@ -3,6 +3,7 @@ import { compareNames } from '@/data/core/names';
 import type { SqlReader, SqlTransaction } from '@/data/database/Database';
 import { insertRows } from '@/data/database/insertRows';
 import { updateRow } from '@/data/database/updateRow';
+import { RowNotFoundError } from '@/data/core/errors';
 
 export type ExhibitLabel = Pick<Exhibit, 'id' | 'label' | 'transcriptId'>;
 
@@ -25,22 +26,16 @@ export async function listExhibits(
   return exhibits.sort((first, second) => compareNames(first.label, second.label));
 }
 
-/**
- * Returns the labels and owners of a case's exhibits as a JSON array of ExhibitLabel. One string is
- * cheap to reload after each write, and it changes only when they do.
- */
-export async function getExhibitLabelsJson(sql: SqlReader, caseId: string): Promise<string> {
-  const row = await sql.getFirst<{ json: string }>(
-    `SELECT json_group_array(json_object('id', id, 'label', label, 'transcriptId', transcript_id)) AS json
-     FROM exhibits WHERE case_id = ?`,
+export function listExhibitLabels(sql: SqlReader, caseId: string): Promise<ExhibitLabel[]> {
+  return sql.getAll(
+    'SELECT id, label, transcript_id AS transcriptId FROM exhibits WHERE case_id = ?',
     [caseId],
   );
-  return row?.json ?? '[]';
 }
 
 export async function getExhibit(sql: SqlReader, exhibitId: string): Promise<Exhibit> {
   const exhibit = await sql.getFirst<Exhibit>(`${SELECT_EXHIBITS} WHERE id = ?`, [exhibitId]);
-  if (!exhibit) throw new Error(`Exhibit not found: exhibitId ${exhibitId}`);
+  if (!exhibit) throw new RowNotFoundError(`Exhibit not found: exhibitId ${exhibitId}`);
   return exhibit;
 }
 

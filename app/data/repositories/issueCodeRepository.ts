@@ -1,9 +1,11 @@
+import { omit } from 'es-toolkit';
 import type { IssueCode, TrialSet } from '@/data/core/entities';
 import { compareNames } from '@/data/core/names';
 import type { SqlReader, SqlTransaction } from '@/data/database/Database';
 import { insertRows } from '@/data/database/insertRows';
 import { updateRow } from '@/data/database/updateRow';
 import type { SqlValue } from '@/platform/sqlDatabase';
+import { RowNotFoundError } from '@/data/core/errors';
 
 export interface IssueCodeWithUsage extends IssueCode {
   usageCount: number;
@@ -56,8 +58,21 @@ export async function getIssueCode(
   issueCodeId: string,
 ): Promise<IssueCodeWithUsage> {
   const row = await sql.getFirst<IssueCodeRow>(`${SELECT_ISSUE_CODES} WHERE id = ?`, [issueCodeId]);
-  if (!row) throw new Error(`Issue code not found: issueCodeId ${issueCodeId}`);
+  if (!row) throw new RowNotFoundError(`Issue code not found: issueCodeId ${issueCodeId}`);
   return toIssueCode(row);
+}
+
+/** Lists the codes of a transcript's designations. */
+export async function listUsedIssueCodes(
+  sql: SqlReader,
+  transcriptId: string,
+): Promise<IssueCode[]> {
+  const rows = await sql.getAll<IssueCodeRow>(
+    `${SELECT_ISSUE_CODES}
+     WHERE id IN (SELECT issue_code_id FROM designations WHERE transcript_id = ?)`,
+    [transcriptId],
+  );
+  return rows.map((row) => omit(toIssueCode(row), ['usageCount', 'lastUsedAt']));
 }
 
 /** Lists the transcripts that hold a designation with this code. */

@@ -5,6 +5,7 @@ import type { SqlReader, SqlTransaction } from '@/data/database/Database';
 import { insertRows } from '@/data/database/insertRows';
 import { updateRow } from '@/data/database/updateRow';
 import type { SqlValue } from '@/platform/sqlDatabase';
+import { RowNotFoundError } from '@/data/core/errors';
 
 type TranscriptRow = Omit<Transcript, 'lastPosition'> & {
   lastPage: number | null;
@@ -16,7 +17,7 @@ const SELECT_TRANSCRIPTS = `
   SELECT id, case_id AS caseId, deponent, date, volume, proceeding,
     source_file_name AS sourceFileName, file_path AS filePath, page_count AS pageCount,
     line_count AS lineCount, imported_at AS importedAt, last_page AS lastPage,
-    last_line AS lastLine, last_read_at AS lastReadAt,
+    last_line AS lastLine, last_read_at AS lastReadAt, text_version AS textVersion,
     CASE WHEN count(*) OVER (PARTITION BY date, deponent, volume) > 1
       THEN row_number() OVER (PARTITION BY date, deponent, volume ORDER BY key)
     END AS duplicateNumber
@@ -69,8 +70,17 @@ export async function getTranscript(sql: SqlReader, transcriptId: string): Promi
     ) WHERE id = ?`,
     [transcriptId, transcriptId],
   );
-  if (!row) throw new Error(`Transcript not found: transcriptId ${transcriptId}`);
+  if (!row) throw new RowNotFoundError(`Transcript not found: transcriptId ${transcriptId}`);
   return toTranscript(row);
+}
+
+export async function getTextVersion(sql: SqlReader, transcriptId: string): Promise<number> {
+  const row = await sql.getFirst<{ text_version: number }>(
+    'SELECT text_version FROM transcripts WHERE id = ?',
+    [transcriptId],
+  );
+  if (!row) throw new RowNotFoundError(`Transcript not found: transcriptId ${transcriptId}`);
+  return row.text_version;
 }
 
 type TranscriptChanges = Partial<Omit<StoredTranscript, 'id' | 'caseId'>>;

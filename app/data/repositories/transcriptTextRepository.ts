@@ -56,6 +56,9 @@ export async function insertTranscriptText(
     return { transcript_key: locator.transcriptKey, ...row };
   });
   await indexTranscript(transaction, locator, pages);
+  await transaction.run('UPDATE transcripts SET text_version = text_version + 1 WHERE id = ?', [
+    transcriptId,
+  ]);
 }
 
 async function deletePages(transaction: SqlTransaction, transcriptKey: number): Promise<void> {

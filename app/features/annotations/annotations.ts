@@ -3,7 +3,7 @@ import { compareLineRanges, type LineRange } from '@/data/ranges/lineRange';
 import type { DataContext } from '@/data/dataContext';
 import type { SqlReader } from '@/data/database/Database';
 import { listDesignations } from '@/data/repositories/designationRepository';
-import { listIssueCodes } from '@/data/repositories/issueCodeRepository';
+import { listUsedIssueCodes } from '@/data/repositories/issueCodeRepository';
 import { listMarkups } from '@/data/repositories/markupRepository';
 import { deleteDesignations, editDesignation } from './designationActions';
 import { deleteMarkup, editMarkup } from './markupActions';
@@ -36,10 +36,10 @@ export function getObjections(annotation: Annotation): string[] {
 /** Lists a transcript's designations and markup in page order. */
 export async function listAnnotations(
   sql: SqlReader,
-  transcript: Pick<Transcript, 'id' | 'caseId'>,
+  transcript: Pick<Transcript, 'id'>,
 ): Promise<Annotation[]> {
   const designations = await listDesignations(sql, transcript.id);
-  const issueCodes = await listIssueCodes(sql, transcript.caseId, transcript.id);
+  const issueCodes = await listUsedIssueCodes(sql, transcript.id);
   const markups = await listMarkups(sql, transcript.id);
   const issueCodeById = new Map(issueCodes.map((issueCode) => [issueCode.id, issueCode]));
   const codedDesignations = designations.flatMap((designation): CodedDesignation[] => {

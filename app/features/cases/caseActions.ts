@@ -29,9 +29,8 @@ export function renameCase(data: DataContext, caseId: string, name: string): Pro
 }
 
 export function markCaseOpened(data: DataContext, caseId: string): Promise<void> {
-  return data.database.write(
-    (transaction) => updateCase(transaction, caseId, { lastOpenedAt: new Date().toISOString() }),
-    { isSilent: true },
+  return data.database.write((transaction) =>
+    updateCase(transaction, caseId, { lastOpenedAt: new Date().toISOString() }),
   );
 }
 

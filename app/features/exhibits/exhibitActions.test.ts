@@ -83,6 +83,6 @@ test('listExhibitMentions finds a mention on every page break exactly once', asy
   );
   const pages = buildPages({ pageCount: 100, textByPosition });
   const transcript = await addTranscript(data, caseId, { pages });
-  const mentions = await listExhibitMentions(data, transcript.id);
+  const mentions = await listExhibitMentions(data.database, transcript.id);
   expect(mentions.map(({ number }) => Number(number))).toEqual(pageNumbers);
 });

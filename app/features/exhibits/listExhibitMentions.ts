@@ -1,6 +1,6 @@
 import { chunk } from 'es-toolkit';
-import { createYieldPoint, type ProgressOptions } from '@/data/core/progress';
-import type { DataContext } from '@/data/dataContext';
+import { createYieldPoint } from '@/data/core/progress';
+import type { SqlReader } from '@/data/database/Database';
 import {
   getNumbering,
   getPages,
@@ -12,18 +12,17 @@ const PAGES_PER_BATCH = 40;
 
 /** Lists the exhibit mentions of a whole transcript in reading order. */
 export async function listExhibitMentions(
-  data: DataContext,
+  sql: SqlReader,
   transcriptId: string,
-  { signal }: ProgressOptions = {},
 ): Promise<ExhibitMention[]> {
-  const yieldIfDue = createYieldPoint(signal);
-  const numbering = await getNumbering(data.database, transcriptId);
+  const yieldIfDue = createYieldPoint();
+  const numbering = await getNumbering(sql, transcriptId);
   const mentions: ExhibitMention[] = [];
   for (const batch of chunk(numbering, PAGES_PER_BATCH)) {
     const firstPage = batch[0]?.page ?? 0;
     const lastPage = batch.at(-1)?.page ?? 0;
     // The neighboring pages complete the mentions that wrap over the batch's edges.
-    const pages = await getPages(data.database, transcriptId, firstPage - 1, lastPage + 1);
+    const pages = await getPages(sql, transcriptId, firstPage - 1, lastPage + 1);
     const lines = listPositionedLines(pages);
     for (const mention of findExhibitMentions(lines)) {
       const { page } = mention.spans[0];

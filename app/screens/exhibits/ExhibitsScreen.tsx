@@ -4,13 +4,13 @@ import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { getCase } from '@/data/repositories/caseRepository';
-import { useQuery } from '@/hooks/useQuery';
+import { useQuery, useQueryValue } from '@/hooks/useQuery';
 import { t } from '@/i18n';
 import type { ScreenProps } from '@/navigation/routes';
 
 export function ExhibitsScreen({ navigation, route }: ScreenProps<'Exhibits'>): ReactNode {
   const { caseId } = route.params;
-  const caseName = useQuery(getCase, caseId).value?.name;
+  const caseName = useQueryValue(useQuery(getCase, caseId))?.name;
   return (
     <Screen>
       <Header title={t('exhibits.title')} subtitle={caseName}>

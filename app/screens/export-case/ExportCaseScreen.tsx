@@ -6,7 +6,7 @@ import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { loadCaseContents } from '@/features/case-package/caseContents';
 import { useData } from '@/hooks/appContext';
-import { useQuery } from '@/hooks/useQuery';
+import { useTask } from '@/hooks/useTask';
 import { t } from '@/i18n';
 import type { ScreenProps } from '@/navigation/routes';
 import { ExportForm } from './components/ExportForm';
@@ -14,7 +14,7 @@ import { ExportForm } from './components/ExportForm';
 export function ExportCaseScreen({ route, navigation }: ScreenProps<'ExportCase'>): ReactNode {
   const { caseId, transcriptId = null } = route.params;
   const data = useData();
-  const query = useQuery((_sql, id) => loadCaseContents(data, id), caseId);
+  const query = useTask(caseId, () => loadCaseContents(data, caseId));
   return (
     <Screen>
       <Header title={t('casePackage.export.title')} subtitle={query.value?.caseName} />

@@ -11,7 +11,7 @@ import { listTranscripts } from '@/data/repositories/transcriptRepository';
 import type { SourceFile } from '@/features/storage/sourceFile';
 import { useAction } from '@/hooks/useAction';
 import { useOverlay } from '@/hooks/useOverlay';
-import { useQuery } from '@/hooks/useQuery';
+import { useQuery, useQueryValue } from '@/hooks/useQuery';
 import { t } from '@/i18n';
 import type { ScreenProps } from '@/navigation/routes';
 import { ExhibitItems } from './components/ExhibitItems';
@@ -24,7 +24,7 @@ import { useImportQueue } from './hooks/useImportQueue';
 export function ImportScreen({ route }: ScreenProps<'Import'>): ReactNode {
   const { caseId, kind, transcriptId = null } = route.params;
   const openOverlay = useOverlay();
-  const caseName = useQuery(getCase, caseId).value?.name;
+  const caseName = useQueryValue(useQuery(getCase, caseId))?.name;
   const transcriptsQuery = useQuery(listTranscripts, caseId);
   const queue = useImportQueue(route.params);
   const hasItems = useStore(queue.store, ({ items }) => items.length > 0);

@@ -1,4 +1,5 @@
 import type { Migration } from '@/data/migrations/migration';
 import { ADD_PAGE_LEGENDS } from './addPageLegends';
+import { TEXT_VERSION_SCHEMA } from './textVersion';
 
-export const VERSION_2_MIGRATION: Migration = [ADD_PAGE_LEGENDS];
+export const VERSION_2_MIGRATION: Migration = [ADD_PAGE_LEGENDS, TEXT_VERSION_SCHEMA];

@@ -8,7 +8,7 @@ import { formatCitation } from '@/data/ranges/lineRange';
 import { createStyles } from '@/design/theme';
 import { SPACING, TYPOGRAPHY } from '@/design/tokens';
 import { loadExcerpt } from '@/features/testimony/loadExcerpt';
-import { useQuery } from '@/hooks/useQuery';
+import { useQueryValue, useTextQuery } from '@/hooks/useQuery';
 import { t } from '@/i18n';
 import { useAppNavigation } from '@/navigation/routes';
 
@@ -22,7 +22,7 @@ export function DesignationRow({
   const styles = useStyles();
   const navigation = useAppNavigation();
   const { transcriptId, range, flagged, note } = designation;
-  const excerpt = useQuery(loadExcerpt, transcriptId, range).value ?? '';
+  const excerpt = useQueryValue(useTextQuery(loadExcerpt, transcriptId, range)) ?? '';
   const citation = formatCitation(range);
   return (
     <Touchable

@@ -7,7 +7,7 @@ import { useSizeClass } from '@/design/useSizeClass';
 import type { NoteDraft } from '@/features/annotations/NoteDraft';
 import { loadExcerpt } from '@/features/testimony/loadExcerpt';
 import { useAction } from '@/hooks/useAction';
-import { useQuery } from '@/hooks/useQuery';
+import { useQueryValue, useTextQuery } from '@/hooks/useQuery';
 import { useSubmit } from '@/hooks/useSubmit';
 import { t } from '@/i18n';
 
@@ -20,7 +20,7 @@ export function NoteSheet({ draft, onClose }: NoteSheetProps): ReactNode {
   const { isShort } = useSizeClass();
 
   const { transcriptId, range } = draft.target;
-  const excerpt = useQuery(loadExcerpt, transcriptId, range).value;
+  const excerpt = useQueryValue(useTextQuery(loadExcerpt, transcriptId, range));
   const [text, setText] = useState(draft.initialText);
   const isChanged = text.trim() !== draft.initialText;
 

@@ -58,7 +58,7 @@ export function SearchBar(props: SearchBarProps): ReactNode {
   const [selection, setSelection] = useState<{ result: ReaderResult; index: number } | null>(null);
 
   const request = { query: query.trim(), isWholeWord, role: null };
-  const key = request.query === '' ? null : JSON.stringify([request, transcript.filePath]);
+  const key = request.query === '' ? null : JSON.stringify([request, transcript.textVersion]);
   const task = useSearchTask<ReaderResult>(key, async (signal) => {
     const { hits, isCapped } = await searchTranscripts(data, [transcript], request, { signal });
     const matchesOfHits = await loadMatchedText(data, hits, signal);

@@ -1,50 +1,32 @@
-import { useEffect, useEffectEvent, useState } from 'react';
-import { loadReaderContent } from '@/features/reader/loadReaderContent';
+import { useEffect, useMemo } from 'react';
+import { loadAnnotationIndex, loadReaderDetails } from '@/features/reader/loadReaderContent';
 import { useData } from '@/hooks/appContext';
 import { useQuery, type Query } from '@/hooks/useQuery';
+import { useTask } from '@/hooks/useTask';
 import type { RouteParams } from '@/navigation/routes';
 import { createReaderStores, type ReaderStores } from '@/screens/reader/stores/readerStores';
-
-interface StoresResult {
-  key: string;
-  stores?: ReaderStores;
-  error?: unknown;
-}
 
 /** Opens a transcript, and keeps its `content` store up to date with the database. */
 export function useReaderQuery(params: RouteParams['Reader']): Query<ReaderStores> {
   const data = useData();
-  const { value: content, error, retry } = useQuery(loadReaderContent, params.transcriptId);
-  const [result, setResult] = useState<StoresResult | null>(null);
-  // A replaced transcript has a new filePath, and its text must be loaded again.
-  const key = content && JSON.stringify([params, content.transcript.filePath]);
-  const createStores = useEffectEvent(
+  const detailsQuery = useQuery(loadReaderDetails, params.transcriptId);
+  const annotationsQuery = useQuery(loadAnnotationIndex, params.transcriptId);
+  const details = detailsQuery.value;
+  const annotationIndex = annotationsQuery.value;
+  const content = useMemo(
+    () => (details && annotationIndex ? { ...details, annotationIndex } : null),
+    [details, annotationIndex],
+  );
+  const storesTask = useTask(
+    [params, content?.transcript.textVersion],
     async () => content && createReaderStores(data, content, params),
   );
-
-  useEffect(() => {
-    if (key === undefined) return;
-    let isActive = true;
-    createStores().then(
-      (stores) => isActive && setResult({ key, stores }),
-      (storesError: unknown) => isActive && setResult({ key, error: storesError }),
-    );
-    return () => {
-      isActive = false;
-      setResult(null);
-    };
-  }, [key]);
-
-  const currentResult = result?.key === key ? result : null;
-  const stores = currentResult?.stores;
+  const stores = storesTask.value ?? undefined;
   useEffect(() => {
     if (content) stores?.content.setState(content);
   }, [content, stores]);
 
   // After a failed reload the markup on screen could be out of date, so the error replaces it.
-  return {
-    value: error === undefined ? stores : undefined,
-    error: error ?? currentResult?.error,
-    retry,
-  };
+  const failedQuery = [detailsQuery, annotationsQuery].find(({ error }) => error !== undefined);
+  return failedQuery ? { ...failedQuery, value: undefined } : { ...storesTask, value: stores };
 }

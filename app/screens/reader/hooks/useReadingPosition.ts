@@ -12,23 +12,23 @@ export function useReadingPosition(): void {
 
   useFocusEffect(
     useCallback(() => {
-      function savePosition(isSilent: boolean): void {
+      function savePosition(): void {
         const { position } = viewport.getState().topRow;
         // A full disk must not interrupt reading, and the next page change saves again.
-        saveReadingPosition(data, transcriptId, position, { isSilent }).catch(() => undefined);
+        saveReadingPosition(data, transcriptId, position).catch(() => undefined);
       }
 
-      savePosition(true);
+      savePosition();
       const unsubscribe = viewport.subscribe(({ topRow }, previous) => {
-        if (topRow.position.page !== previous.topRow.position.page) savePosition(true);
+        if (topRow.position.page !== previous.topRow.position.page) savePosition();
       });
       const subscription = AppState.addEventListener('change', (status) => {
-        if (status !== 'active') savePosition(true);
+        if (status !== 'active') savePosition();
       });
       return () => {
         unsubscribe();
         subscription.remove();
-        savePosition(false);
+        savePosition();
       };
     }, [data, transcriptId, viewport]),
   );

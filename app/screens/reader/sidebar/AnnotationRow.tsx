@@ -12,7 +12,7 @@ import { SPACING } from '@/design/tokens';
 import { getAnnotationName } from '@/features/annotations/annotationLabels';
 import { getNoteText, isDesignation, type Annotation } from '@/features/annotations/annotations';
 import { loadExcerpt } from '@/features/testimony/loadExcerpt';
-import { useQuery } from '@/hooks/useQuery';
+import { useQueryValue, useTextQuery } from '@/hooks/useQuery';
 import { t } from '@/i18n';
 import { AnnotationSymbol } from '@/screens/reader/components/AnnotationSymbol';
 import { useViewport } from '@/screens/reader/stores/readerStores';
@@ -33,7 +33,7 @@ export function AnnotationRow({ annotation, onPress }: AnnotationRowProps): Reac
   const styles = useStyles();
   const fontScale = useFontScale();
   const { transcriptId, range } = annotation;
-  const excerpt = useQuery(loadExcerpt, transcriptId, range).value;
+  const excerpt = useQueryValue(useTextQuery(loadExcerpt, transcriptId, range));
   const isCurrent = useViewport((state) => containsPosition(range, getCurrentPosition(state)));
   const designation = isDesignation(annotation) ? annotation : null;
   const noteText = getNoteText(annotation);

@@ -1,8 +1,12 @@
-import { createContext } from 'react';
+import { isEqual } from 'es-toolkit';
+import { createContext, useRef } from 'react';
 import { createStore, useStore, type StoreApi } from 'zustand';
+import type { LinePosition } from '@/data/ranges/lineRange';
 import type { PageNumbering } from '@/data/ranges/pageNumbering';
 import type { DataContext } from '@/data/dataContext';
+import { getTranscript } from '@/data/repositories/transcriptRepository';
 import { getNumbering } from '@/data/repositories/transcriptTextRepository';
+import type { LineDecoration } from '@/features/annotations/AnnotationIndex';
 import type { ReaderContent } from '@/features/reader/loadReaderContent';
 import { useRequiredContext } from '@/hooks/appContext';
 import type { RouteParams } from '@/navigation/routes';
@@ -26,7 +30,7 @@ export async function createReaderStores(
   { transcriptId, range, query, isWholeWord }: RouteParams['Reader'],
 ): Promise<ReaderStores> {
   const numbering = await getNumbering(data.database, transcriptId);
-  const { lastPosition } = content.transcript;
+  const { lastPosition } = await getTranscript(data.database, transcriptId);
   return {
     transcriptId,
     numbering,
@@ -45,6 +49,18 @@ export function useReaderStores(): ReaderStores {
 
 export function useContent<Value>(selectValue: (state: ReaderContent) => Value): Value {
   return useStore(useReaderStores().content, selectValue);
+}
+
+/** Renders again only when the decoration of the line at `position` differs. */
+export function useLineDecoration(position: LinePosition): LineDecoration {
+  const previousRef = useRef<LineDecoration | null>(null);
+  return useContent(({ annotationIndex }) => {
+    const decoration = annotationIndex.getDecoration(position);
+    if (!previousRef.current || !isEqual(previousRef.current, decoration)) {
+      previousRef.current = decoration;
+    }
+    return previousRef.current;
+  });
 }
 
 export function useViewport<Value>(selectValue: (state: ViewportState) => Value): Value {

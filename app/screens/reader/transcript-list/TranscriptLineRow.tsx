@@ -8,7 +8,7 @@ import { createStyles } from '@/design/theme';
 import { SPACING } from '@/design/tokens';
 import type { LineRow } from '@/features/reader/readerRows';
 import {
-  useContent,
+  useLineDecoration,
   usePanels,
   useSelection,
   useViewport,
@@ -30,7 +30,7 @@ export function TranscriptLineRow({ row }: { row: LineRow }): ReactNode {
   const isFocused = useViewport(
     ({ focusRange }) => focusRange !== null && containsPosition(focusRange, position),
   );
-  const decoration = useContent((content) => content.annotationIndex).getDecoration(position);
+  const decoration = useLineDecoration(position);
   const links = row.mentions.filter(({ mention }) => isLinked(mention));
   const { tintColor, hasFlag, hasNote, objectedDesignations } = decoration;
   const matches = usePanels((state) => state.searchMatchesByLineKey[row.key]) ?? [];

@@ -20,7 +20,13 @@ export function useCaseSearch(
   const data = useData();
   const { transcripts, scopeKey } = useMemo(() => {
     const inScope = (caseTranscripts ?? []).filter((transcript) => isInScope(transcript, scope));
-    const versions = inScope.map((item) => [item.filePath, item.deponent, item.date, item.volume]);
+    const versions = inScope.map((item) => [
+      item.id,
+      item.textVersion,
+      item.deponent,
+      item.date,
+      item.volume,
+    ]);
     return { transcripts: inScope, scopeKey: JSON.stringify([scope, versions]) };
   }, [caseTranscripts, scope]);
   const request = { ...typedRequest, query: typedRequest.query.trim() };

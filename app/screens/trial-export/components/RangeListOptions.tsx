@@ -15,7 +15,7 @@ import {
   loadServedCase,
   type ServedSelection,
 } from '@/features/trial-designations/exports/servedCase';
-import { useQuery } from '@/hooks/useQuery';
+import { useQuery, useQueryValue } from '@/hooks/useQuery';
 import { t } from '@/i18n';
 import type { OptionsProps } from './DocumentOptions';
 
@@ -36,7 +36,7 @@ function formatSharedLines({ sections }: RangeList): string {
 
 export function RangeListOptions({ request, onChange }: OptionsProps): ReactNode {
   const { caseId, setIds, scope, listFormat, keepsSharedLines } = request;
-  const rangeList = useQuery(loadRangeList, { caseId, setIds, scope }).value;
+  const rangeList = useQueryValue(useQuery(loadRangeList, { caseId, setIds, scope }));
   const sharedLines = rangeList ? formatSharedLines(rangeList) : '';
   const needsOneTranscript =
     listFormat === 'trialDirector' && (rangeList?.sections.length ?? 0) > 1;

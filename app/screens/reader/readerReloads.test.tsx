@@ -1,0 +1,62 @@
+import { act, screen } from '@testing-library/react-native';
+import { addDesignation, addIssueCode } from '../../../test/helpers/fixtures';
+import {
+  createDeviceWithTranscript,
+  goToLine,
+  openReader,
+  tapLines,
+} from '../../../test/helpers/readerActions';
+import { pressControl, TABLET_SIZE } from '../../../test/helpers/renderApp';
+import { TestimonyLine } from '@/components/testimony/TestimonyLine';
+import { listAnnotations } from '@/features/annotations/annotations';
+import { loadExcerpt } from '@/features/testimony/loadExcerpt';
+
+function mockExport(modulePath, name) {
+  const actualModule = jest.requireActual(modulePath);
+  return { ...actualModule, [name]: jest.fn(actualModule[name]) };
+}
+
+jest.mock('@/components/testimony/TestimonyLine', () =>
+  mockExport('@/components/testimony/TestimonyLine', 'TestimonyLine'),
+);
+jest.mock('@/features/annotations/annotations', () =>
+  mockExport('@/features/annotations/annotations', 'listAnnotations'),
+);
+jest.mock('@/features/testimony/loadExcerpt', () =>
+  mockExport('@/features/testimony/loadExcerpt', 'loadExcerpt'),
+);
+
+const waitForReloads = () => act(() => new Promise((resolve) => setTimeout(resolve, 100)));
+
+beforeEach(async () => {
+  const { services, data, caseId, transcript } = await createDeviceWithTranscript();
+  const issueCode = await addIssueCode(data, caseId);
+  await addDesignation(data, transcript.id, issueCode.id, '1:9-1:10');
+  await openReader(services, TABLET_SIZE);
+  await screen.findByText(/hour 9\? .*hour 10/);
+  await tapLines('1:3', '1:4');
+  await waitForReloads();
+  [TestimonyLine, listAnnotations, loadExcerpt].forEach((mock) => mock.mockClear());
+});
+
+test('a highlight renders only its own lines again', async () => {
+  await pressControl('Highlight');
+  await waitForReloads();
+  const renderedProps = TestimonyLine.mock.calls.map(([props]) => props);
+  expect(new Set(renderedProps.map(({ line }) => line.line))).toEqual(new Set([3, 4]));
+  expect(renderedProps.at(-1).spans).toMatchObject([{ kind: 'highlight' }]);
+});
+
+test('a highlight loads no excerpt again', async () => {
+  await pressControl('Highlight');
+  await waitForReloads();
+  expect(listAnnotations).toHaveBeenCalledTimes(1);
+  expect(loadExcerpt).not.toHaveBeenCalled();
+});
+
+test('saving the reading position loads no annotation or excerpt again', async () => {
+  await goToLine('7:1');
+  await waitForReloads();
+  expect(listAnnotations).not.toHaveBeenCalled();
+  expect(loadExcerpt).not.toHaveBeenCalled();
+});
