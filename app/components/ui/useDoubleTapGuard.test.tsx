@@ -1,5 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { Pressable } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { useDoubleTapGuard } from './useDoubleTapGuard';
 
 let startTime = 0;
@@ -24,7 +24,12 @@ beforeEach(() => {
 
 test.each([
   ['a new label', <GuardedButton label="Cancel" />],
-  ['a new instance', <GuardedButton key="other" label="Import" />],
+  [
+    'a new instance',
+    <View>
+      <GuardedButton label="Import" />
+    </View>,
+  ],
 ])('a control with %s ignores the second tap of a double tap', (_, element) => {
   screen.rerender(element);
   tapButton({ delayMs: 150 });

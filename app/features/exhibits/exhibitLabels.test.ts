@@ -8,6 +8,7 @@ test.each([
   ['Ex 7-2026-03-03.pdf', 'Exhibit 7 · 2026-03-03'],
   ['EX7.pdf', 'Exhibit 7'],
   ['Doe Ex. 3.pdf', 'Doe Exhibit 3'],
+  ['Doe030326Ex3.pdf', 'Doe 030326 Exhibit 3'],
   ['PX-104 Contract.pdf', 'PX-104 Contract'],
   ['Supply  agreement.pdf', 'Supply agreement'],
   ['Export 2025.pdf', 'Export 2025'],
@@ -24,6 +25,8 @@ test.each([
   ['7 - Reply to Exhibit 3', { number: '7', party: null, prefix: '' }],
   ['Plaintiff’s Ex. 7', { number: '7', party: 'plaintiff', prefix: '' }],
   ['Doe Deposition Exhibit 7', { number: '7', party: null, prefix: 'Doe' }],
+  ['Gov Ex 7', { number: '7', party: 'government', prefix: '' }],
+  ['People’s 12 - Receipt', { number: '12', party: 'people', prefix: '' }],
   ['3 March letter', null],
   ['Supply agreement', null],
 ])('the label %j states %j', (label, expectedReference) => {

@@ -43,6 +43,8 @@ export function suggestExhibitLabel(fileName: string): string {
       .normalize('NFC')
       .replace(/\.pdf$/i, '')
       .replace(/_|%20/g, ' ')
+      // Reporters join the witness, the date and the number: `Doe030326Ex7`.
+      .replace(/(\d{6,8})(?=ex(?:h|hibit)?[\s.-]*\d)/i, ' $1 ')
       .replace(/\b(exhibit|exh?)-(?=[a-z0-9])/gi, '$1 ')
       // In `Ex-7-QA-report` and `Ex 7-2026-03-03`, the hyphen ends the number.
       .replace(/(\d)-(?=(?:[a-z]{2}|\d{4})-)/i, '$1 '),

@@ -72,3 +72,40 @@ test('a label with a prefix opens directly only if the prefix names this witness
   });
   expect(resolveText('Exhibit 7', ['case: Raman Exhibit 7'])).toBeNull();
 });
+
+test.each([
+  ["Show the witness People's Exhibit 7.", "case: People's Exhibit 7"],
+  ["Now bring up People's 12.", "case: People's Exhibit 12"],
+  ['See Def. Ex. 7.', 'case: Defense Exhibit 7'],
+  ["See Acme's Exhibit 7.", "case: Acme's Exhibit 7"],
+])('%j opens %j', (text, expectedId) => {
+  const exhibitIds = [
+    "case: People's Exhibit 7",
+    'case: Defense Exhibit 7',
+    "case: People's Exhibit 12",
+    "case: Acme's Exhibit 7",
+  ];
+  expect(resolveText(text, exhibitIds)).toEqual({ direct: [expectedId] });
+});
+
+test.each([
+  ["See Intervenor's Exhibit 7.", 'case: Defense Exhibit 7'],
+  ['Please see Acme Exhibit 7.', 'doe: Exhibit 7'],
+  ['See Exhibit 7.', 'case: Defense Exhibit 7'],
+  ["See People's Exhibit 7.", 'case: Exhibit 7'],
+  ["See State's Exhibit 7.", 'case: Government Exhibit 7'],
+])('%j asks before it opens %j, because the party is unknown', (text, exhibitId) => {
+  expect(resolveText(text, [exhibitId])).toEqual({ ambiguous: [exhibitId] });
+});
+
+test('a contraction names no party', () => {
+  expect(resolveText("That's Exhibit 7.", ['doe: Exhibit 7'])).toEqual({
+    direct: ['doe: Exhibit 7'],
+  });
+});
+
+test('a label that names the witness opens from the witness’s other volumes', () => {
+  expect(resolveText('Exhibit 7', ['doe2: Doe Exhibit 7'])).toEqual({
+    direct: ['doe2: Doe Exhibit 7'],
+  });
+});

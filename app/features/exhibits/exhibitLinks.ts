@@ -1,33 +1,52 @@
-import type { Exhibit, Transcript } from '@/data/core/entities';
+import type { Exhibit, Transcript, TranscriptDetails } from '@/data/core/entities';
 import { getWitnessKey } from '@/data/core/names';
 import type { ExhibitLabel } from '@/data/repositories/exhibitRepository';
 import { getCitedName } from '@/features/citations/getCitedName';
 import { parseExhibitLabel, type LabelReference } from './exhibitLabels';
-import type { ExhibitReference } from './exhibitReference';
 import type { ExhibitMention } from './findExhibitMentions';
+import { isSameSide } from './parties';
 
 /** What a tap on a mention does: open one exhibit, or ask which of the candidates is meant. */
 export type ExhibitLink =
   { kind: 'direct'; exhibit: ExhibitLabel } | { kind: 'ambiguous'; candidates: ExhibitLabel[] };
 
+type WitnessDetails = Pick<TranscriptDetails, 'deponent' | 'proceeding'>;
 type ExhibitMatch = ExhibitLabel & LabelReference;
 
 function splitWords(text: string): string[] {
   return text
     .toLowerCase()
-    .replaceAll('.', '')
-    .split(/[\s,:()-]+/)
+    .replace(/\.|['’]s?(?![a-z])/g, '')
+    .split(/[\s,:()/_-]+/)
     .filter(Boolean);
 }
 
 /** The last word of the cited name, in lower case: the `doe` of `Doe Exhibit 7`. */
-function getSurnameKey({ deponent, proceeding }: Transcript): string | null {
+function getSurnameKey({ deponent, proceeding }: WitnessDetails): string | null {
   if (proceeding !== 'deposition') return null;
   const [name = ''] = deponent.split(',');
   return splitWords(getCitedName(name)).at(-1) ?? null;
 }
 
-/** Returns the number under which mentions can reach an exhibit, or null if none can. */
+/**
+ * Returns the transcripts of the one witness whose surname is a word of `text`, such as a label's
+ * prefix. Returns none if the text names no witness or several.
+ */
+export function findNamedTranscripts<Item extends WitnessDetails>(
+  text: string,
+  transcripts: readonly Item[],
+): Item[] {
+  const words = splitWords(text);
+  const named = transcripts.filter((transcript) => words.includes(getSurnameKey(transcript) ?? ''));
+  return new Set(named.map(({ deponent }) => getWitnessKey(deponent))).size === 1 ? named : [];
+}
+
+/** Whether the mention repeats the last word of the label's prefix, as `Acme's Exhibit 7` does. */
+function hasSameQualifier({ prefix }: ExhibitMatch, { precedingWord }: ExhibitMention): boolean {
+  return prefix !== '' && splitWords(prefix).at(-1) === splitWords(precedingWord).at(-1);
+}
+
+/** Returns the number under which an unqualified mention reaches an exhibit, or null if none does. */
 export function getLinkReference({
   label,
   transcriptId,
@@ -37,21 +56,23 @@ export function getLinkReference({
   return reference?.prefix && transcriptId === null ? null : reference;
 }
 
-/** Returns a function that lists the exhibits with a mention's number, except another party's. */
+/** Returns a function that lists the exhibits with a mention's number, except the other side's. */
 export function createExhibitMatcher(
   exhibits: readonly ExhibitLabel[],
-): (mention: ExhibitReference) => ExhibitMatch[] {
+): (mention: ExhibitMention) => ExhibitMatch[] {
   const matchesByNumber = new Map<string, ExhibitMatch[]>();
   for (const exhibit of exhibits) {
-    const reference = getLinkReference(exhibit);
+    const reference = parseExhibitLabel(exhibit.label);
     if (!reference) continue;
     const matches = matchesByNumber.get(reference.number) ?? [];
     matches.push({ ...exhibit, ...reference });
     matchesByNumber.set(reference.number, matches);
   }
-  return ({ number, party }) =>
-    (matchesByNumber.get(number) ?? []).filter(
-      (match) => !party || !match.party || match.party === party,
+  return (mention) =>
+    (matchesByNumber.get(mention.number) ?? []).filter(
+      (match) =>
+        (getLinkReference(match) !== null || hasSameQualifier(match, mention)) &&
+        (!mention.party || !match.party || isSameSide(match.party, mention.party)),
     );
 }
 
@@ -79,16 +100,43 @@ export function createLinkResolver(
     return transcriptId === null || sameWitnessIds.has(transcriptId) ? 1 : 2;
   }
 
+  function namesWitness({ prefix }: ExhibitMatch): boolean {
+    return splitWords(prefix).includes(surname ?? '');
+  }
+
+  /** `Doe Exhibit 7` is the same exhibit in each of Doe's volumes. */
+  function isOwn(match: ExhibitMatch): boolean {
+    const { transcriptId } = match;
+    return (
+      transcriptId === transcript.id ||
+      (sameWitnessIds.has(transcriptId ?? '') && namesWitness(match))
+    );
+  }
+
   /** Returns the matches that may open without a question if there is only one. */
   function selectLikelyMatches(mention: ExhibitMention, matches: ExhibitMatch[]): ExhibitMatch[] {
-    if (otherSurnames.has(splitWords(mention.precedingWord).at(-1) ?? '')) return [];
-    const ownMatches = matches.filter(({ transcriptId }) => transcriptId === transcript.id);
-    const closestMatches =
-      ownMatches.length > 0
-        ? ownMatches.filter(({ prefix }) => !prefix || splitWords(prefix).includes(surname ?? ''))
-        : matches.filter(({ transcriptId }) => transcriptId === null);
-    const partyMatches = closestMatches.filter(({ party }) => party && mention.party);
-    return partyMatches.length > 0 ? partyMatches : closestMatches;
+    const qualifier = splitWords(mention.precedingWord).at(-1) ?? '';
+    if (otherSurnames.has(qualifier) || (mention.isQualified && qualifier !== surname)) {
+      return matches.filter((match) => hasSameQualifier(match, mention));
+    }
+    const partyMatches = matches.filter(
+      (match) =>
+        match.party &&
+        match.party === mention.party &&
+        (match.transcriptId === null || isOwn(match)),
+    );
+    const eligibleMatches = partyMatches.length > 0 ? partyMatches : matches;
+    const ownMatches = eligibleMatches.filter(isOwn);
+    if (ownMatches.length > 0) {
+      return ownMatches.filter(
+        (match) =>
+          (!match.prefix || namesWitness(match)) &&
+          (!match.party || !mention.party || match.party === mention.party),
+      );
+    }
+    // Each party numbers its exhibits from 1, so the label and the mention must agree on it.
+    const caseMatches = eligibleMatches.filter(({ transcriptId }) => transcriptId === null);
+    return caseMatches.some(({ party }) => party !== mention.party) ? [] : caseMatches;
   }
 
   return (mention) => {

@@ -1,6 +1,5 @@
 import { NUMBER_IN_WORDS, parseNumberInWords } from './numberWords';
-
-type Party = 'plaintiff' | 'defendant' | 'government' | 'joint';
+import { parsePartyName, PARTY_NAME, type Party } from './parties';
 
 /** What a label or a mention in testimony says about an exhibit's identity. */
 export interface ExhibitReference {
@@ -12,7 +11,7 @@ export interface ExhibitReference {
 export interface ReferenceMatch extends ExhibitReference {
   startOffset: number;
   endOffset: number;
-  /** `Exhibit`, `Ex.` or the like, as written. Empty for a party code on its own, as in `PX-7`. */
+  /** `Exhibit`, `Ex.` or the like, as written. Empty in `PX-7` and `People's 7`. */
   keyword: string;
   writtenNumber: string;
 }
@@ -23,13 +22,23 @@ const KEYWORD_GAP = String.raw`\s{0,160}(?:(?:nos?\.?|numbers?|#)\s{0,160})?`;
 const PARTY_CODE = '[PDJG]T?X';
 // The lookahead keeps the pattern from matching the `7` of `7.1`, `7A` or a hyphenated `7-⏎A`.
 const NUMERIC_NUMBER = String.raw`(?:[A-Z]{1,3}-|[A-Z])?(?:\d{1,3},\d{3}|\d{1,6})(?:[.-]\d{1,4}){0,3}(?:-?[A-Z]{1,2}|\([A-Z]\))?(?![${LETTER_OR_DIGIT}]|[.-]\d|,\d{3}|-\n|\([A-Z]\))`;
-const LETTER_NUMBER = String.raw`(?<=[\s.#])(?<letter>[A-Z])\k<letter>?(?![${LETTER_OR_DIGIT}'’]|-[${LETTER_OR_DIGIT}])`;
+const DOUBLED_LETTER = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'].map((letter) => letter + letter).join('|');
+const LETTER_NUMBER = String.raw`(?<=[\s.#])(?:${DOUBLED_LETTER}|[A-Z])(?![${LETTER_OR_DIGIT}'’]|-[${LETTER_OR_DIGIT}])`;
 
 const REFERENCE_PATTERN = new RegExp(
-  `\\b(?=[EPDJG])(?:(?<keyword>${KEYWORD})${KEYWORD_GAP})?(?:(?<partyCode>${PARTY_CODE})[-\\s]{0,80})?` +
-    `(?<writtenNumber>${NUMERIC_NUMBER}|${LETTER_NUMBER}|(?<=\\s)${NUMBER_IN_WORDS})`,
+  `\\b(?=[EPDJG])(?:(${KEYWORD})${KEYWORD_GAP})?(?:(${PARTY_CODE})[-\\s]{0,80})?` +
+    `(${NUMERIC_NUMBER}|${LETTER_NUMBER}|(?<=\\s)${NUMBER_IN_WORDS})`,
   'gi',
 );
+// Without a keyword, only the next word distinguishes `People's 12 is` from `People's 12 witnesses`.
+const AFTER_PARTY_NUMBER = String.raw`\s*(?:$|[,;:?!)·–—-]|\.(?!\d))|\s+(?:and|or|through|is|was|are|were|has|have|had|will|be|in|into|for|to|as|at|on|up|with|which|that|there|here|please|again|now|marked|admitted|received)\b`;
+const PARTY_REFERENCE_PATTERN = new RegExp(
+  String.raw`\b(${PARTY_NAME})\s{1,160}(?:(?:no\.?|number|#)\s{0,160})?(${NUMERIC_NUMBER}|${LETTER_NUMBER})(?=${AFTER_PARTY_NUMBER})`,
+  'gi',
+);
+// Capitalized and possessive, unlike `the people 12` or `Court 3`, or one of the usual adjectives.
+const PARTY_WITHOUT_KEYWORD_PATTERN =
+  /^(?=[A-Z])(?:.*['’][sS]?|D(?:efense|EFENSE)|G(?:overnment|OVERNMENT))$/;
 const LEADING_NUMBER_PATTERN = new RegExp(`^${NUMERIC_NUMBER}`, 'i');
 
 const PARTY_BY_INITIAL: Record<string, Party> = {
@@ -38,8 +47,11 @@ const PARTY_BY_INITIAL: Record<string, Party> = {
   g: 'government',
   j: 'joint',
 };
-const TRAILING_PARTY_PATTERN =
-  /\b(plaintiff|defendant|defense|government|joint)(?:['’]?s|s['’])?\s+$/i;
+// In `show the defendant Exhibit 7`, the defendant is the viewer, not the owner.
+const TRAILING_PARTY_PATTERN = new RegExp(
+  String.raw`\b(?!(?<=\b(?:the|these|those)\s+)[a-z]+\s)(${PARTY_NAME})[\s-]+$`,
+  'i',
+);
 const TRAILING_PROCEEDING_PATTERN = /\b(?:deposition|depo|dep|trial)\.?\s+$/i;
 const MAX_QUALIFIER_LENGTH = 200;
 
@@ -50,10 +62,6 @@ function normalizeNumber(writtenNumber: string): string {
     .toUpperCase()
     .replace(/[(),]|-(?=[A-Z])|(?<=[A-Z])-/g, '')
     .replace(/(?<![\d.])0+(?=\d)/g, '');
-}
-
-function getParty(partyName: string | undefined): Party | null {
-  return PARTY_BY_INITIAL[partyName?.charAt(0).toLowerCase() ?? ''] ?? null;
 }
 
 /** Returns the text that leads up to `offset`, without a final `Deposition` or `Trial`. */
@@ -68,21 +76,46 @@ export function removeParty(qualifierText: string): string {
   return qualifierText.replace(TRAILING_PARTY_PATTERN, '');
 }
 
-/** Finds each `Exhibit 7`, `Exhibit No. 7`, `Ex. 7`, `Exhibit Seven` and `PX-7`, in any letter case. */
-export function findReferences(text: string): ReferenceMatch[] {
+function findKeywordReferences(text: string): ReferenceMatch[] {
   return [...text.matchAll(REFERENCE_PATTERN)].flatMap((match) => {
-    const { keyword = '', partyCode, writtenNumber = '' } = match.groups ?? {};
+    const [matchedText, keyword = '', partyCode, writtenNumber = ''] = match;
     if (!keyword && !(partyCode && /\d/.test(writtenNumber))) return [];
-    const partyName = TRAILING_PARTY_PATTERN.exec(getQualifierText(text, match.index))?.[1];
+    const party = partyCode
+      ? PARTY_BY_INITIAL[partyCode.charAt(0).toLowerCase()]
+      : parsePartyName(TRAILING_PARTY_PATTERN.exec(getQualifierText(text, match.index))?.[1] ?? '');
     return {
       number: normalizeNumber(writtenNumber),
-      party: getParty(partyCode ?? partyName),
+      party: party ?? null,
       startOffset: match.index,
-      endOffset: match.index + match[0].length,
+      endOffset: match.index + matchedText.length,
       keyword,
       writtenNumber,
     };
   });
+}
+
+function findPartyReferences(text: string): ReferenceMatch[] {
+  return [...text.matchAll(PARTY_REFERENCE_PATTERN)].flatMap((match) => {
+    const [matchedText, partyName = '', writtenNumber = ''] = match;
+    // findKeywordReferences finds the `Ex-7` or `PX-7` after a party; a lowercase letter is a word.
+    const isOtherNumber = /^(?:[a-z]+$|E[xX][hH]?-|[PDJG]T?X)/.test(writtenNumber);
+    if (isOtherNumber || !PARTY_WITHOUT_KEYWORD_PATTERN.test(partyName)) return [];
+    return {
+      number: normalizeNumber(writtenNumber),
+      party: parsePartyName(partyName),
+      startOffset: match.index,
+      endOffset: match.index + matchedText.length,
+      keyword: '',
+      writtenNumber,
+    };
+  });
+}
+
+/** Finds each `Exhibit 7`, `Exhibit No. 7`, `Ex. 7`, `Exhibit Seven`, `PX-7` and `People's 7`, in order. */
+export function findReferences(text: string): ReferenceMatch[] {
+  return [...findKeywordReferences(text), ...findPartyReferences(text)].sort(
+    (first, second) => first.startOffset - second.startOffset,
+  );
 }
 
 /** Reads an exhibit number without a keyword from the start of `text`. */

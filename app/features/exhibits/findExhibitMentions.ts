@@ -15,6 +15,8 @@ export type MentionSpan = LinePosition & TextSpan;
 export interface ExhibitMention extends ExhibitReference {
   /** In lower case. It can name a witness, as in `Doe Exhibit 7`. */
   precedingWord: string;
+  /** Whether `precedingWord` reads as the exhibit's owner, as in `Acme's Exhibit 7`. */
+  isQualified: boolean;
   /** One span for each line that the mention covers. */
   spans: [MentionSpan, ...MentionSpan[]];
 }
@@ -22,6 +24,10 @@ export interface ExhibitMention extends ExhibitReference {
 type TextMention = Omit<ExhibitMention, 'spans'> & { startOffset: number; endOffset: number };
 
 const PRECEDING_WORD_PATTERN = /(?:^|\s)\(?([^\s(]+?)(?:['’]s)?\s+$/;
+const POSSESSIVE_PATTERN =
+  /\b(?!(?:it|that|he|she|here|there|what|where|who|how|let)['’])\w+(?:['’]s|s['’])\s+$/i;
+// A capital letter marks a name only in mixed case and after the start of a sentence.
+const PROPER_NOUN_PATTERN = /[a-z,]\s+[A-Z][a-z]+\s+$/;
 const DETERMINERS = new Set(['a', 'an', 'the', 'this', 'that', 'which', 'what', 'each', 'every']);
 const LIST_SEPARATOR_PATTERN = /^(?:,?\s+(and|or|through|&)|,)\s+/i;
 const LIST_ITEM_WINDOW = 200;
@@ -78,8 +84,12 @@ function findMentionsInText(text: string): TextMention[] {
     const precedingWord = PRECEDING_WORD_PATTERN.exec(qualifierText)?.[1]?.toLowerCase() ?? '';
     if (isOrdinarySpeech(match, precedingWord)) return [];
     const { keyword, number, party, startOffset, endOffset } = match;
-    const mention = { number, party, startOffset, endOffset, precedingWord };
-    return /s\.?$/i.test(keyword) ? [mention, ...findListItems(text, mention)] : mention;
+    const isQualified =
+      party === null &&
+      (POSSESSIVE_PATTERN.test(qualifierText) || PROPER_NOUN_PATTERN.test(qualifierText));
+    const mention = { number, party, startOffset, endOffset, precedingWord, isQualified };
+    const startsList = keyword === '' || /s\.?$/i.test(keyword);
+    return [mention, ...findListItems(text, mention, startsList)];
   });
 }
 
@@ -89,20 +99,39 @@ function isOrdinarySpeech(
   precedingWord: string,
 ): boolean {
   if (/^exs?\.?$/.test(keyword)) return true;
-  if (/\d/.test(writtenNumber)) return false;
+  if (keyword === '' || /\d/.test(writtenNumber)) return false;
   const isCapitalized = keyword.startsWith('E') && !/^[a-z]{1,2}$/.test(writtenNumber);
   return !isCapitalized || DETERMINERS.has(precedingWord);
 }
 
-/** Returns the `8` and the `9` of `Exhibits 7, 8 and 9`. */
-function findListItems(text: string, firstItem: TextMention): TextMention[] {
+/** Reads the `B` after `14A` as `14B`. It must be a later letter, and `I` must follow `H`. */
+function readLetterItem(
+  text: string,
+  previousNumber: string,
+): { number: string; length: number } | null {
+  const letter = /^[A-Z](?![\w'’-])/.exec(text)?.[0];
+  const [, digits, previousLetter] = /^(.*\d|)([A-Z])$/.exec(previousNumber) ?? [];
+  if (!letter || !previousLetter || letter <= previousLetter) return null;
+  return letter === 'I' && previousLetter !== 'H' ? null : { number: digits + letter, length: 1 };
+}
+
+/** Returns the `8` and `9` of `Exhibits 7, 8 and 9`. Without `acceptsNumbers`, only letters follow. */
+function findListItems(
+  text: string,
+  firstItem: TextMention,
+  acceptsNumbers: boolean,
+): TextMention[] {
   const items: TextMention[] = [];
   let offset = firstItem.endOffset;
   for (;;) {
     const followingText = text.slice(offset, offset + LIST_ITEM_WINDOW);
     const separator = LIST_SEPARATOR_PATTERN.exec(followingText);
-    const item = separator && readLeadingNumber(followingText.slice(separator[0].length));
-    if (!separator || !item) return items;
+    if (!separator) return items;
+    const itemText = followingText.slice(separator[0].length);
+    const item =
+      readLetterItem(itemText, (items.at(-1) ?? firstItem).number) ??
+      (acceptsNumbers && readLeadingNumber(itemText));
+    if (!item) return items;
     const startOffset = offset + separator[0].length;
     offset = startOffset + item.length;
     items.push({ ...firstItem, number: item.number, startOffset, endOffset: offset });
