@@ -52,6 +52,12 @@ const hermesRules = {
       message: 'This drops the load error: pass the query to QueryView or useQueryValue.',
     },
     {
+      // Syntax cannot trace a match to its source, so the ban covers each file that calls matchAll.
+      selector:
+        'Program:has(MemberExpression[property.name="matchAll"]) :matches(MemberExpression[property.name="groups"], ObjectPattern > Property[key.name="groups"])',
+      message: 'On Hermes, a match from matchAll has no groups: read captures by index.',
+    },
+    {
       selector: 'BinaryExpression[left.object.name="Platform"][right.value="web"]',
       message: 'Browser behaviour belongs in an adapter in dev/.',
     },
