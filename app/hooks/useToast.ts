@@ -1,4 +1,4 @@
-import { createContext } from 'react';
+import { createContext, useEffect } from 'react';
 import { useRequiredContext } from './appContext';
 
 export interface ToastControls {
@@ -6,10 +6,22 @@ export interface ToastControls {
   showToast: (message: string, options?: { undo?: () => Promise<unknown> }) => void;
   /** Shows the user's message for `error`, or else `defaultMessage`. A cancellation shows nothing. */
   showError: (error: unknown, defaultMessage?: string) => void;
+  /** See useToastClearance. */
+  setClearance: (height: number) => void;
 }
 
 export const ToastContext = createContext<ToastControls | null>(null);
 
 export function useToast(): ToastControls {
   return useRequiredContext(ToastContext);
+}
+
+/** Keeps toasts above controls that take up `height` points at the bottom of the screen. */
+export function useToastClearance(height: number): void {
+  const { setClearance } = useToast();
+  useEffect(() => {
+    if (height === 0) return;
+    setClearance(height);
+    return () => setClearance(0);
+  }, [height, setClearance]);
 }

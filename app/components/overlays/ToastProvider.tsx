@@ -16,8 +16,8 @@ import { useFontScale } from '@/components/ui/useFontScale';
 
 const SHORT_DURATION_MS = 3500;
 const LONG_DURATION_MS = 9000;
-/** Clears a screen's bottom bar. At compact width the highest is the Reader's, with its return button. */
-const BOTTOM_OFFSETS = { compact: 124, regular: 76 };
+/** Clears a screen's FooterBar, which at compact width has its status above its buttons. */
+const BOTTOM_OFFSETS = { compact: 104, regular: 76 };
 /** How much that bar grows with the largest text. */
 const MAX_OFFSET_SCALE = 1.4;
 
@@ -30,11 +30,14 @@ interface Toast {
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
   const bottomOffset = BOTTOM_OFFSETS[useSizeClass().isCompact ? 'compact' : 'regular'];
-  const marginBottom = useSafeAreaInsets().bottom + bottomOffset * useFontScale(MAX_OFFSET_SCALE);
+  const [clearance, setClearance] = useState(0);
+  const footerOffset = bottomOffset * useFontScale(MAX_OFFSET_SCALE);
+  const marginBottom = useSafeAreaInsets().bottom + Math.max(footerOffset, clearance + SPACING.sm);
   const [toast, setToast] = useState<Toast | null>(null);
 
   const controls = useMemo<ToastControls>(
     () => ({
+      setClearance,
       showToast: (message, options) => setToast({ message, ...options }),
       showError: (error, defaultMessage) => {
         if (error instanceof CancellationError) return;

@@ -26,7 +26,7 @@ function buildIrregularPages() {
 
 test('a batch in either direction equals that slice of all rows', async () => {
   const { data, source } = await createSource(buildIrregularPages());
-  const allRows = buildReaderRows(await getPages(data.database, source.transcriptId));
+  const allRows = buildReaderRows(await getPages(data.database, source.transcriptId)).slice(1);
   const property = fc.asyncProperty(
     fc.nat(allRows.length - 1),
     fc.integer({ min: 1, max: 200 }),
@@ -58,9 +58,9 @@ test('unnumbered text surrounds its page, with runs of blank lines shortened', a
   const { data, source } = await createSource(pages);
   const { rows } = await loadRowsFrom(data, source, 0, 100);
   expect(rows.map(({ kind, text }) => (kind === 'unnumberedText' ? text : kind))).toEqual([
-    ...['unnumberedHeader', 'COVER', '', 'Index'],
-    ...['pageHeader', 'line'],
-    ...['unnumberedHeader', 'CERTIFICATE'],
+    ...['COVER', '', 'Index'],
+    ...['band', 'line'],
+    ...['band', 'CERTIFICATE'],
   ]);
 });
 

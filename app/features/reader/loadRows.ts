@@ -39,7 +39,9 @@ async function loadPageRows(
 ): Promise<ReaderRow[]> {
   const firstPage = numbering[firstPageIndex - 1]?.page;
   const lastPage = numbering[lastPageIndex + 1]?.page;
-  return buildReaderRows(await getPages(data.database, transcriptId, firstPage, lastPage));
+  const pages = await getPages(data.database, transcriptId, firstPage, lastPage);
+  // The transcript's first band is left out: the pinned band directly above it says the same.
+  return buildReaderRows(pages).slice(pages[0]?.page === numbering[0]?.page ? 1 : 0);
 }
 
 /** Loads up to `rowCount` rows whose keys are `firstKey` or higher. */

@@ -7,7 +7,7 @@ import {
   type LineRange,
 } from '@/data/ranges/lineRange';
 import { findPageIndex, getLineNumbers, type PageNumbering } from '@/data/ranges/pageNumbering';
-import { getLineKey, getPageHeaderKey } from './readerRows';
+import { getLineKey } from './readerRows';
 
 type Numbering = readonly PageNumbering[];
 
@@ -58,7 +58,7 @@ export function extendSelection(
 
 /**
  * Returns the key of the row to put at the top so that `position` follows `contextLineCount` lines.
- * The first line of a page comes with its header. A position past the end gives the last line.
+ * A position past the end gives the last line.
  */
 export function getTopRowKey(
   numbering: Numbering,
@@ -72,7 +72,5 @@ export function getTopRowKey(
   const foundIndex = positions.findIndex((other) => getLineKey(other) >= getLineKey(position));
   const targetIndex = foundIndex === -1 ? positions.length - 1 : foundIndex;
   const topIndex = Math.max(0, targetIndex - contextLineCount);
-  const topPosition = positions[topIndex] ?? position;
-  const isFirstOnPage = positions[topIndex - 1]?.page !== topPosition.page;
-  return isFirstOnPage ? getPageHeaderKey(topPosition.page) : getLineKey(topPosition);
+  return getLineKey(positions[topIndex] ?? position);
 }

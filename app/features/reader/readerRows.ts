@@ -10,7 +10,17 @@ export interface LineMention {
   endOffset: number;
 }
 
+/** What a page's band shows. The rows of one page share one object. */
+export interface PageHeading {
+  /** Null for text without a page number. */
+  page: number | null;
+  examiner: string | null;
+}
+
+const UNNUMBERED_HEADING: PageHeading = { page: null, examiner: null };
+
 interface RowFields {
+  heading: PageHeading;
   /** Unique within a transcript, and rising in reading order. */
   key: number;
   /** The row's own line or, for a row without a number, the nearest numbered line. */
@@ -25,16 +35,13 @@ export interface LineRow extends RowFields {
 }
 
 export type ReaderRow =
-  | LineRow
-  | (RowFields & { kind: 'pageHeader'; examiner: string | null })
-  | (RowFields & { kind: 'unnumberedHeader' })
-  | (RowFields & { kind: 'unnumberedText'; text: string });
+  LineRow | (RowFields & { kind: 'band' }) | (RowFields & { kind: 'unnumberedText'; text: string });
 
 // The keys of a page: textBefore, then the header at HEADER_OFFSET, the lines and textAfter.
 const KEYS_PER_PAGE = 100_000_000;
 const HEADER_OFFSET = KEYS_PER_PAGE / 2;
 
-export function getPageHeaderKey(page: number): number {
+function getPageHeaderKey(page: number): number {
   return page * KEYS_PER_PAGE + HEADER_OFFSET;
 }
 
@@ -53,13 +60,14 @@ function buildUnnumberedRows(
   position: LinePosition,
 ): ReaderRow[] {
   if (text === null) return [];
+  const fields = { position, heading: UNNUMBERED_HEADING };
   const textRows = text
     .split('\n')
     .filter((line, index, lines) => line.trim() !== '' || Boolean(lines[index - 1]?.trim()))
     .map((line, index): ReaderRow => {
-      return { kind: 'unnumberedText', key: firstKey + 1 + index, position, text: line };
+      return { kind: 'unnumberedText', key: firstKey + 1 + index, text: line, ...fields };
     });
-  return [{ kind: 'unnumberedHeader', key: firstKey, position }, ...textRows];
+  return [{ kind: 'band', key: firstKey, ...fields }, ...textRows];
 }
 
 function findMentionsByLineKey(pages: readonly StoredPage[]): Map<number, LineMention[]> {
@@ -81,16 +89,17 @@ export function buildReaderRows(pages: readonly StoredPage[]): ReaderRow[] {
   const mentionsByKey = findMentionsByLineKey(pages);
   return pages.flatMap(({ page, lines, examiner, textBefore, textAfter }): ReaderRow[] => {
     const headerKey = getPageHeaderKey(page);
+    const heading = { page, examiner };
     const firstPosition = { page, line: lines[0]?.line ?? 1 };
     const lastPosition = { page, line: lines.at(-1)?.line ?? 1 };
     const lineRows = lines.map(({ line, text, timestamp }): LineRow => {
       const key = headerKey + line;
       const mentions = mentionsByKey.get(key) ?? [];
-      return { kind: 'line', key, position: { page, line }, text, timestamp, mentions };
+      return { kind: 'line', key, position: { page, line }, text, timestamp, mentions, heading };
     });
     return [
       ...buildUnnumberedRows(textBefore, page * KEYS_PER_PAGE, firstPosition),
-      { kind: 'pageHeader', key: headerKey, position: firstPosition, examiner },
+      { kind: 'band', key: headerKey, position: firstPosition, heading },
       ...lineRows,
       ...buildUnnumberedRows(textAfter, headerKey + MAX_LINE_NUMBER + 1, lastPosition),
     ];

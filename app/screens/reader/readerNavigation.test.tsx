@@ -38,6 +38,26 @@ describe('position', () => {
     await expectReadingPosition('2:9');
   });
 
+  test('the pinned band names the page of the top line', async () => {
+    await openReader(device.services);
+    await goToLine('7:24');
+    expect(screen.getByTestId('pinned-page-band')).toHaveTextContent(/^Page 7/);
+  });
+
+  test('a look at a designation does not replace the saved position', async () => {
+    const { data, caseId, transcript } = device;
+    await addDesignation(data, transcript.id, (await addIssueCode(data, caseId)).id, '30:5-30:9');
+    await openReader(device.services, TABLET_SIZE);
+    await goToLine('7:7');
+    await pressText('30:5–30:9');
+    await expectReadingPosition('30:3');
+
+    await pressControl('Back');
+    await openTranscript();
+
+    await expectReadingPosition('7:7');
+  });
+
   test('the sidebar filters by code and jumps, and one tap returns', async () => {
     const { data, caseId, transcript } = device;
     for (const [name, citation] of [

@@ -3,8 +3,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { ExhibitPane } from '@/components/exhibits/ExhibitPane';
 import type { LineRange } from '@/data/ranges/lineRange';
 import { createStyles } from '@/design/theme';
-import { useToast } from '@/hooks/useToast';
-import { useCloseExhibitPane } from '@/screens/reader/hooks/useCloseExhibitPane';
+import { useExhibitPane } from '@/screens/reader/hooks/useExhibitPane';
 import { useContent, usePanels, useReaderStores } from '@/screens/reader/stores/readerStores';
 import { getCurrentPosition } from '@/screens/reader/stores/viewportStore';
 
@@ -15,10 +14,9 @@ const SLIDE_DISTANCE = 48;
 export function ExhibitPanel({ isStacked }: { isStacked: boolean }): ReactNode {
   const styles = useStyles();
   const { viewport, panels } = useReaderStores();
-  const { showError } = useToast();
   const transcript = useContent((content) => content.transcript);
   const exhibitPane = usePanels((state) => state.exhibitPane);
-  const closeExhibitPane = useCloseExhibitPane();
+  const { closePane, jumpToMention } = useExhibitPane();
   const isOpen = exhibitPane !== null;
 
   const callbacks = useMemo(
@@ -27,10 +25,9 @@ export function ExhibitPanel({ isStacked }: { isStacked: boolean }): ReactNode {
         panels.getState().exhibitPane?.mentionPosition ?? getCurrentPosition(viewport.getState()),
       onSelectExhibit: (exhibitId: string | null) =>
         panels.setState({ exhibitPane: { exhibitId } }),
-      onJump: (range: LineRange) =>
-        void viewport.getState().jumpToRange(range, 'exhibit').catch(showError),
+      onJump: (range: LineRange) => jumpToMention(range),
     }),
-    [panels, showError, viewport],
+    [jumpToMention, panels, viewport],
   );
 
   // The pane slides by transform, because Android reloads a PDF whose layout changes.
@@ -53,7 +50,7 @@ export function ExhibitPanel({ isStacked }: { isStacked: boolean }): ReactNode {
         <ExhibitPane
           transcript={transcript}
           exhibitId={exhibitPane.exhibitId}
-          onClose={closeExhibitPane}
+          onClose={closePane}
           {...callbacks}
         />
       </Animated.View>

@@ -5,7 +5,7 @@ import { getAnchor } from '@/components/overlays/Sheet';
 import { useSizeClass } from '@/design/useSizeClass';
 import { formatDateAndVolume } from '@/features/transcripts/transcriptLabels';
 import { t } from '@/i18n';
-import { useCloseExhibitPane } from '@/screens/reader/hooks/useCloseExhibitPane';
+import { useExhibitPane } from '@/screens/reader/hooks/useExhibitPane';
 import { usePaneLayout } from '@/screens/reader/hooks/usePaneLayout';
 import { useReaderMenu } from '@/screens/reader/hooks/useReaderMenu';
 import { useReaderSheets } from '@/screens/reader/hooks/useReaderSheets';
@@ -21,7 +21,7 @@ export function ReaderHeader(): ReactNode {
   const { hasRoomForSidebar, showsSidebar } = usePaneLayout();
   const { openSidebarSheet, openTextSettings } = useReaderSheets();
   const openMenu = useReaderMenu();
-  const closeExhibitPane = useCloseExhibitPane();
+  const { closePane } = useExhibitPane();
   const dateAndVolume = formatDateAndVolume(transcript);
 
   function toggleSidebar(): void {
@@ -37,7 +37,7 @@ export function ReaderHeader(): ReactNode {
 
   function toggleExhibits(): void {
     pauseHandsFree(panels);
-    if (showsExhibits) closeExhibitPane();
+    if (showsExhibits) closePane();
     else panels.setState({ exhibitPane: { exhibitId: null } });
   }
 

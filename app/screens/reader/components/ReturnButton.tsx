@@ -9,7 +9,7 @@ import { useAction } from '@/hooks/useAction';
 import { t } from '@/i18n';
 import { usePanels, useReaderStores, useViewport } from '@/screens/reader/stores/readerStores';
 
-/** Returns to where the last jump began. It makes way for the slider's label and for moving text. */
+/** Returns to where reading stopped. It is hidden while it would cover the slider's label or moving text. */
 export function ReturnButton(): ReactNode {
   const styles = useStyles();
   const { jumpBack, clearReturnPoint } = useReaderStores().viewport.getState();

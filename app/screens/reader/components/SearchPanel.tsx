@@ -20,8 +20,7 @@ export function SearchPanel(): ReactNode {
       getPosition: () => getCurrentPosition(viewport.getState()),
       onMatchesChange: (spans: readonly MatchSpan[]) =>
         panels.setState({ searchMatchesByLineKey: groupBy(spans, getLineKey) }),
-      onJump: (range: LineRange) =>
-        void viewport.getState().jumpToRange(range, 'search').catch(showError),
+      onJump: (range: LineRange) => void viewport.getState().jumpToRange(range).catch(showError),
       onClose: () => closeSearch(panels),
     }),
     [panels, showError, viewport],

@@ -1,9 +1,11 @@
-import type { ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFontScale } from '@/components/ui/useFontScale';
 import { SPACING } from '@/design/tokens';
 import { useSizeClass } from '@/design/useSizeClass';
 import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
+import { useToastClearance } from '@/hooks/useToast';
 import { usePanels, useSelection } from '@/screens/reader/stores/readerStores';
 import { TranscriptList } from '@/screens/reader/transcript-list/TranscriptList';
 import { HandsFreeBar } from './HandsFreeBar';
@@ -27,23 +29,32 @@ export function TranscriptPane({ width, hasPositionBar }: TranscriptPaneProps): 
   const isBarDocked = hasSelection && !isBarFloating;
   const showsPositionBar =
     hasPositionBar && !isTypingQuery && !isBarDocked && !(hasSelection && isShort);
+  const [floatingHeight, setFloatingHeight] = useState(0);
+  const [bottomBarsHeight, setBottomBarsHeight] = useState(0);
+  const coveredHeight = floatingHeight > 0 ? floatingHeight + SPACING.lg : 0;
+  useToastClearance(useIsFocused() && hasPositionBar ? coveredHeight + bottomBarsHeight : 0);
 
   return (
     <>
       <View style={styles.text}>
-        <TranscriptList width={width} />
-        <View style={styles.floatingControls}>
-          {!hasSelection && !isTypingQuery && <ReturnButton />}
+        <TranscriptList width={width} coveredHeight={coveredHeight} />
+        <View
+          style={styles.floatingControls}
+          onLayout={({ nativeEvent }) => setFloatingHeight(nativeEvent.layout.height)}
+        >
+          {!hasSelection && !isTypingQuery && hasPositionBar && <ReturnButton />}
           {isBarFloating && <SelectionBar isFloating />}
         </View>
       </View>
-      {isBarDocked && <SelectionBar isFloating={false} />}
-      {showsPositionBar && (
-        <>
-          <HandsFreeBar />
-          <PositionBar />
-        </>
-      )}
+      <View onLayout={({ nativeEvent }) => setBottomBarsHeight(nativeEvent.layout.height)}>
+        {isBarDocked && <SelectionBar isFloating={false} />}
+        {showsPositionBar && (
+          <>
+            <HandsFreeBar />
+            <PositionBar />
+          </>
+        )}
+      </View>
     </>
   );
 }

@@ -3,24 +3,24 @@ import { useCallback } from 'react';
 import { BackHandler } from 'react-native';
 import { closeSearch } from '@/screens/reader/stores/panelStore';
 import { useReaderStores } from '@/screens/reader/stores/readerStores';
-import { useCloseExhibitPane } from './useCloseExhibitPane';
+import { useExhibitPane } from './useExhibitPane';
 
 /** Makes Android's back button close the selection, the exhibits and the search before the Reader. */
 export function useBackButton(): void {
   const { selection, panels } = useReaderStores();
-  const closeExhibitPane = useCloseExhibitPane();
+  const { closePane } = useExhibitPane();
 
   useFocusEffect(
     useCallback(() => {
       const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
         const { exhibitPane, search } = panels.getState();
         if (selection.getState().range) selection.getState().clearSelection();
-        else if (exhibitPane) closeExhibitPane();
+        else if (exhibitPane) closePane();
         else if (search) closeSearch(panels);
         else return false;
         return true;
       });
       return () => subscription.remove();
-    }, [closeExhibitPane, panels, selection]),
+    }, [closePane, panels, selection]),
   );
 }

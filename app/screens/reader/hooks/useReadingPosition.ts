@@ -12,15 +12,18 @@ export function useReadingPosition(): void {
 
   useFocusEffect(
     useCallback(() => {
-      function savePosition(): void {
-        const { position } = viewport.getState().topRow;
+      function savePosition({ topRow, isLookingUp } = viewport.getState()): void {
+        if (isLookingUp) return;
         // A full disk must not interrupt reading, and the next page change saves again.
-        saveReadingPosition(data, transcriptId, position).catch(() => undefined);
+        saveReadingPosition(data, transcriptId, topRow.position).catch(() => undefined);
       }
 
       savePosition();
-      const unsubscribe = viewport.subscribe(({ topRow }, previous) => {
-        if (topRow.position.page !== previous.topRow.position.page) savePosition();
+      const unsubscribe = viewport.subscribe((state, previous) => {
+        const hasPageChanged = state.topRow.position.page !== previous.topRow.position.page;
+        // During a look-up nothing is saved, so the line before it is saved as it starts.
+        if (state.isLookingUp) savePosition(previous);
+        else if (hasPageChanged || previous.isLookingUp) savePosition(state);
       });
       const subscription = AppState.addEventListener('change', (status) => {
         if (status !== 'active') savePosition();

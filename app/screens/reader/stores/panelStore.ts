@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 import type { LinePosition } from '@/data/ranges/lineRange';
 import type { MatchedText } from '@/features/search/loadHitContexts';
+import type { ViewportSnapshot } from './viewportStore';
 
 export type SidebarTab = 'designations' | 'notes' | 'codes';
 
@@ -16,6 +17,8 @@ export interface PanelState {
   filterCodeIds: string[];
   /** A null `exhibitId` shows the list of exhibits. `mentionPosition` is the tapped link's line. */
   exhibitPane: { exhibitId: string | null; mentionPosition?: LinePosition } | null;
+  /** The viewport before the exhibit pane first moved it. */
+  exhibitOrigin: ViewportSnapshot | null;
   search: { query: string; isWholeWord?: boolean } | null;
   searchMatchesByLineKey: Record<number, MatchSpan[]>;
   /** The speed control stays while hands-free reading is paused. */
@@ -32,6 +35,7 @@ export function createPanelStore(search: PanelState['search']): PanelStore {
     sidebarTab: 'designations',
     filterCodeIds: [],
     exhibitPane: null,
+    exhibitOrigin: null,
     search,
     searchMatchesByLineKey: {},
     handsFreeMode: 'off',

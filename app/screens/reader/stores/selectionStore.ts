@@ -7,12 +7,14 @@ import { extendSelection } from '@/features/reader/pageNavigation';
 
 export interface SelectionState {
   range: LineRange | null;
+  /** The line of the tap or long press that made `range`. Null after a drag. */
+  tappedPosition: LinePosition | null;
   /** The annotation whose range the selection will replace. */
   editedAnnotation: Annotation | null;
 
   /** Starts the selection at `position`, or moves its nearer end there. */
   selectLine(position: LinePosition): void;
-  selectRange(range: LineRange): void;
+  selectRange(range: LineRange, tappedPosition?: LinePosition): void;
   editRange(annotation: Annotation): void;
   clearSelection(): void;
 }
@@ -22,17 +24,18 @@ export function createSelectionStore(
 ): StoreApi<SelectionState> {
   return createStore<SelectionState>((set, get) => ({
     range: null,
+    tappedPosition: null,
     editedAnnotation: null,
 
     selectLine(position) {
       const range = extendSelection(numbering, get().range, position);
-      if (range) set({ range });
+      if (range) set({ range, tappedPosition: position });
       else if (!get().editedAnnotation) get().clearSelection();
     },
-    selectRange(range) {
-      if (!isEqual(range, get().range)) set({ range });
+    selectRange(range, tappedPosition) {
+      if (!isEqual(range, get().range)) set({ range, tappedPosition: tappedPosition ?? null });
     },
     editRange: (annotation) => set({ range: annotation.range, editedAnnotation: annotation }),
-    clearSelection: () => set({ range: null, editedAnnotation: null }),
+    clearSelection: () => set({ range: null, tappedPosition: null, editedAnnotation: null }),
   }));
 }

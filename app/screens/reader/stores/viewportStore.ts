@@ -1,9 +1,9 @@
 import { isEqual } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand';
-import type { LinePosition, LineRange } from '@/data/ranges/lineRange';
+import { compareLinePositions, type LinePosition, type LineRange } from '@/data/ranges/lineRange';
 import type { DataContext } from '@/data/dataContext';
 import { loadRowsBefore, loadRowsFrom, type RowSource } from '@/features/reader/loadRows';
-import { getTopRowKey } from '@/features/reader/pageNavigation';
+import { countLinesInRange, getTopRowKey } from '@/features/reader/pageNavigation';
 import { getLineKey, type ReaderRow } from '@/features/reader/readerRows';
 
 /**
@@ -12,6 +12,8 @@ import { getLineKey, type ReaderRow } from '@/features/reader/readerRows';
  */
 export const BATCH_ROW_COUNT = 150;
 const CONTEXT_LINE_COUNT = 2;
+/** Scrolling forward by more lines than any page holds is reading on, not a look at the context. */
+const READ_ON_LINE_COUNT = 30;
 
 /**
  * The consecutive rows that the list holds. A jump starts a new window with its target as the first
@@ -24,24 +26,29 @@ export interface RowWindow {
   hasRowsAfter: boolean;
 }
 
-/** Consecutive jumps through search hits or exhibit mentions return to where the first began. */
-type JumpSeries = 'search' | 'exhibit';
-
+/** Where reading stopped before a jump. */
 export interface ReturnPoint {
   key: number;
   position: LinePosition;
-  series?: JumpSeries;
 }
+
+export type ViewportSnapshot = Pick<ViewportState, 'topRow' | 'returnPoint' | 'isLookingUp'>;
 
 export interface ViewportState {
   rowWindow: RowWindow;
-  /** The first row in view. Its position is the reading position. */
+  /** The first row in view. */
   topRow: ReaderRow;
   /** Null until a new window is measured. */
   bottomRowKey: number | null;
   /** The lines that the last jump led to. */
   focusRange: LineRange | null;
+  /** Every jump sets it to the reading position, and reading on clears it. */
   returnPoint: ReturnPoint | null;
+  /**
+   * True from a jump to a range until the user reads on. Meanwhile the reading position is
+   * `returnPoint`; otherwise it is `topRow`.
+   */
+  isLookingUp: boolean;
 
   /** Called for every scroll event, so subscribers can follow the list's movement. */
   setVisibleRows(topRow: ReaderRow, bottomRowKey: number): void;
@@ -49,11 +56,16 @@ export interface ViewportState {
   restartWindow(): void;
   extendForward(): Promise<void>;
   extendBackward(rowCount: number): Promise<void>;
-  /** Puts `position` at the top. */
+  /** Puts `position` at the top, as the new reading position. */
   jumpToPosition(position: LinePosition): Promise<void>;
-  /** Brings `range` into view below a little context, and marks it. */
-  jumpToRange(range: LineRange, series?: JumpSeries): Promise<void>;
+  /**
+   * Brings `range` into view below a little context, and marks it. `isCovered` moves the list even
+   * if the range is in view, for a pane that is about to open over it.
+   */
+  jumpToRange(range: LineRange, options?: { isCovered: boolean }): Promise<void>;
   jumpBack(): Promise<void>;
+  restoreSnapshot(snapshot: ViewportSnapshot): Promise<void>;
+  /** Makes the top row the reading position. */
   clearReturnPoint(): void;
   clearFocus(): void;
 }
@@ -65,7 +77,7 @@ export interface ViewportStart {
   range?: LineRange;
 }
 
-/** The line that the last jump led to while it is in view, or else the reading position. */
+/** The line that the last jump led to while it is in view, or else the top line. */
 export function getCurrentPosition({
   focusRange,
   topRow,
@@ -102,18 +114,28 @@ export async function createViewportStore(
     : (savedPoint?.key ?? 0);
   const initialBatch = await loadRowsFrom(data, source, initialKey, BATCH_ROW_COUNT);
   let lastJumpId = 0;
+  /** The earliest top line since the last jump, from which reading on is measured. */
+  let earliestPosition = initialBatch.rows[0]?.position;
 
   return createStore<ViewportState>((set, get) => {
-    function getReturnPoint(series?: JumpSeries): ReturnPoint {
-      const { returnPoint, topRow } = get();
-      if (series && returnPoint?.series === series) return returnPoint;
-      return { key: topRow.key, position: topRow.position, series };
+    function getReadingPoint(): ReturnPoint | null {
+      const { isLookingUp, returnPoint, topRow } = get();
+      return isLookingUp ? returnPoint : { key: topRow.key, position: topRow.position };
+    }
+
+    function hasReadOn(position: LinePosition): boolean {
+      if (!earliestPosition || compareLinePositions(position, earliestPosition) < 0) {
+        earliestPosition = position;
+      }
+      const scrolledRange = { start: earliestPosition, end: position };
+      return countLinesInRange(numbering, scrolledRange) > READ_ON_LINE_COUNT;
     }
 
     async function jumpToKey(key: number, changes: Partial<ViewportState>): Promise<void> {
       const jumpId = ++lastJumpId;
       const { rows, hasMore } = await loadRowsFrom(data, source, key, BATCH_ROW_COUNT);
       if (jumpId !== lastJumpId) return;
+      earliestPosition = rows[0]?.position;
       set({ ...startWindow(get().rowWindow.id + 1, rows, hasMore), ...changes });
     }
 
@@ -121,8 +143,13 @@ export async function createViewportStore(
       ...startWindow(0, initialBatch.rows, initialBatch.hasMore),
       focusRange: initialRange ?? null,
       returnPoint: initialRange && savedPoint?.key !== initialKey ? savedPoint : null,
+      isLookingUp: initialRange !== undefined && savedPoint?.key !== initialKey,
 
-      setVisibleRows: (topRow, bottomRowKey) => set({ topRow, bottomRowKey }),
+      setVisibleRows(topRow, bottomRowKey) {
+        set({ topRow, bottomRowKey });
+        const { returnPoint, isLookingUp, clearReturnPoint } = get();
+        if ((returnPoint || isLookingUp) && hasReadOn(topRow.position)) clearReturnPoint();
+      },
 
       restartWindow() {
         const { rowWindow, topRow } = get();
@@ -154,33 +181,43 @@ export async function createViewportStore(
       jumpToPosition: (position) =>
         jumpToKey(getTopRowKey(numbering, position), {
           focusRange: null,
-          returnPoint: getReturnPoint(),
+          returnPoint: getReadingPoint(),
+          isLookingUp: false,
         }),
 
-      async jumpToRange(range, series) {
+      async jumpToRange(range, options) {
         const { topRow, bottomRowKey, focusRange } = get();
         // A window that is not measured yet shows the range at which it was started.
         const isInView =
           bottomRowKey === null
             ? isEqual(range, focusRange)
             : topRow.key < getLineKey(range.start) && getLineKey(range.end) < bottomRowKey;
-        if (isInView) {
+        if (isInView && !options?.isCovered) {
           lastJumpId += 1;
           set({ focusRange: range });
           return;
         }
         await jumpToKey(getTopRowKey(numbering, range.start, CONTEXT_LINE_COUNT), {
           focusRange: range,
-          returnPoint: getReturnPoint(series),
+          returnPoint: getReadingPoint(),
+          isLookingUp: true,
         });
       },
 
       async jumpBack() {
         const { returnPoint } = get();
-        if (returnPoint) await jumpToKey(returnPoint.key, { focusRange: null, returnPoint: null });
+        if (returnPoint)
+          await jumpToKey(returnPoint.key, {
+            focusRange: null,
+            returnPoint: null,
+            isLookingUp: false,
+          });
       },
 
-      clearReturnPoint: () => set({ returnPoint: null }),
+      restoreSnapshot: ({ topRow, returnPoint, isLookingUp }) =>
+        jumpToKey(topRow.key, { focusRange: null, returnPoint, isLookingUp }),
+
+      clearReturnPoint: () => set({ returnPoint: null, isLookingUp: false }),
       clearFocus: () => set({ focusRange: null }),
     };
   });

@@ -12,6 +12,7 @@ import { useRowEnvironment } from './rowContext';
 import { TranscriptRow } from './TranscriptRow';
 import { useHandsFreeScroll } from './useHandsFreeScroll';
 import { useListScroller } from './useListScroller';
+import { useRevealTappedLine } from './useRevealTappedLine';
 import { useRowWindow } from './useRowWindow';
 
 const DRAW_DISTANCE = 400;
@@ -27,13 +28,19 @@ function getRowKey(row: ReaderRow): string {
 interface RowWindowListProps {
   rowWindow: RowWindow;
   viewportHeight: number;
+  /** The height of the list's bottom that floating controls cover. */
+  coveredHeight: number;
 }
 
 /**
  * The list of one row window; a new window mounts a new list. It sets no getItemType: FlashList
  * estimates 200 points for a type that it has not measured, which would displace rows added above.
  */
-export function RowWindowList({ rowWindow, viewportHeight }: RowWindowListProps): ReactNode {
+export function RowWindowList({
+  rowWindow,
+  viewportHeight,
+  coveredHeight,
+}: RowWindowListProps): ReactNode {
   const styles = useStyles();
   const { metrics } = useRowEnvironment();
   const scroller = useListScroller();
@@ -43,6 +50,7 @@ export function RowWindowList({ rowWindow, viewportHeight }: RowWindowListProps)
     metrics.rowHeight,
   );
   useHandsFreeScroll(scroller, isSettled);
+  useRevealTappedLine(scroller, viewportHeight - coveredHeight);
 
   function handleScrollEvent({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     handleScroll(nativeEvent.contentOffset.y);

@@ -7,6 +7,7 @@ import { useSizeClass } from '@/design/useSizeClass';
 import { useSettings } from '@/hooks/appContext';
 import { useContent, useReaderStores, useViewport } from '@/screens/reader/stores/readerStores';
 import { getReaderMetrics, type ReaderMetrics } from '@/components/testimony/lineMetrics';
+import { PinnedPageBand } from './PageBand';
 import { RowContext } from './rowContext';
 import { RowWindowList } from './RowWindowList';
 import { useLineActions } from './useLineActions';
@@ -33,8 +34,14 @@ function useReaderMetrics(width: number): ReaderMetrics {
   return metrics;
 }
 
-/** The transcript's pages, centered in `width` points. */
-export function TranscriptList({ width }: { width: number }): ReactNode {
+interface TranscriptListProps {
+  width: number;
+  /** The height of the list's bottom that floating controls cover. */
+  coveredHeight: number;
+}
+
+/** The transcript's pages below the pinned page band, centered in `width` points. */
+export function TranscriptList({ width, coveredHeight }: TranscriptListProps): ReactNode {
   const styles = useStyles();
   const rowWindow = useViewport((state) => state.rowWindow);
   const { isLinked, chooseExhibit } = useExhibitLinks(useContent((content) => content.transcript));
@@ -45,21 +52,31 @@ export function TranscriptList({ width }: { width: number }): ReactNode {
   const pageInset = metrics.pageMargin - 1;
 
   return (
-    <View
-      style={styles.container}
-      onTouchStart={actions.handleTouchStart}
-      onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
-    >
+    <View style={styles.container} onTouchStart={actions.handleTouchStart}>
       <View style={[styles.page, { left: pageInset, right: pageInset }]} />
-      <RowContext value={environment}>
-        <RowWindowList key={rowWindow.id} rowWindow={rowWindow} viewportHeight={viewportHeight} />
-      </RowContext>
+      <View style={{ marginHorizontal: metrics.pageMargin }}>
+        <PinnedPageBand />
+      </View>
+      <View
+        style={styles.list}
+        onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+      >
+        <RowContext value={environment}>
+          <RowWindowList
+            key={rowWindow.id}
+            rowWindow={rowWindow}
+            viewportHeight={viewportHeight}
+            coveredHeight={coveredHeight}
+          />
+        </RowContext>
+      </View>
     </View>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
   container: { flex: 1, overflow: 'hidden', backgroundColor: colors.surface },
+  list: { flex: 1 },
   page: {
     position: 'absolute',
     top: 0,

@@ -29,7 +29,7 @@ export function measureLineDistance(list: RowList, scrollOffset: number): number
   const firstIndex = findRowIndex(list, scrollOffset);
   const lastIndex = findRowIndex(list, scrollOffset + list.getWindowSize().height);
   const rows = getRows(list).slice(firstIndex, lastIndex + 1);
-  const lineCount = rows.filter((row) => row.kind !== 'pageHeader').length;
+  const lineCount = rows.filter((row) => row.kind !== 'band').length;
   const bottom = getRowTop(list, lastIndex) + (list.getLayout(lastIndex)?.height ?? 0);
   return (bottom - getRowTop(list, firstIndex)) / Math.max(1, lineCount);
 }

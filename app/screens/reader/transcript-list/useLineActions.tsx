@@ -7,6 +7,7 @@ import { useData } from '@/hooks/appContext';
 import { useAction } from '@/hooks/useAction';
 import { LinePopover } from '@/screens/reader/components/LinePopover';
 import { useDesignateSelection } from '@/screens/reader/hooks/useDesignateSelection';
+import { useExhibitPane } from '@/screens/reader/hooks/useExhibitPane';
 import { useReaderOverlay } from '@/screens/reader/hooks/useReaderOverlay';
 import { pauseHandsFree } from '@/screens/reader/stores/panelStore';
 import { useReaderStores } from '@/screens/reader/stores/readerStores';
@@ -20,6 +21,7 @@ export function useLineActions(
   const { transcriptId, content, selection, viewport, panels } = useReaderStores();
   const openOverlay = useReaderOverlay();
   const designateSelection = useDesignateSelection();
+  const { openFromMention } = useExhibitPane();
   const hasTouchPausedRef = useRef(false);
 
   const openPopover = useAction((position: LinePosition, anchor?: Anchor) =>
@@ -30,13 +32,13 @@ export function useLineActions(
     const [range] = await expandToQuestionAndAnswer(data.database, transcriptId, [
       createLineRange(position),
     ]);
-    if (range) selection.getState().selectRange(range);
+    if (range) selection.getState().selectRange(range, position);
   });
 
   const openMention = useAction(async (mention: ExhibitMention) => {
     const exhibitId = await chooseExhibit(mention);
-    if (exhibitId === null) return;
-    panels.setState({ exhibitPane: { exhibitId, mentionPosition: mention.spans[0] } });
+    const [mentionPosition] = mention.spans;
+    if (exhibitId !== null && mentionPosition) openFromMention(exhibitId, mentionPosition);
   });
 
   return useMemo(() => {
