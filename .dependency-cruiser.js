@@ -5,8 +5,7 @@ const LAYERS = ['screens', 'components', 'hooks', 'features', 'data', 'platform'
 
 const layerRules = LAYERS.slice(1).map((layer, index) => ({
   name: `${layer}-imports-only-lower-layers`,
-  // Device adapters are composed with features, as an entry point is.
-  from: { path: `^app/${layer}/`, pathNot: [TEST_FILE, '^app/platform/device/'] },
+  from: { path: `^app/${layer}/`, pathNot: TEST_FILE },
   to: { path: `^app/(${LAYERS.slice(0, index + 1).join('|')})/` },
 }));
 

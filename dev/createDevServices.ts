@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 import { openDataContext } from '@/data/dataContext';
+import { createStorageServices } from '@/features/storage/createStorageServices';
 import type { AppServices } from '@/platform/services';
 import { loadSampleCase } from './sample-case/loadSampleCase';
 import { addFakeWebDav } from './storage/addFakeWebDav';
@@ -18,8 +19,10 @@ async function createPlatformServices(): Promise<AppServices> {
     return createBrowserServices(DATA_DIRECTORY_NAME);
   } else {
     const { createDeviceServices } = await import('@/platform/device/createDeviceServices');
+    const { createDeviceStorageAdapters } = await import('@/platform/device/deviceStorageAdapters');
     const services = createDeviceServices(DATA_DIRECTORY_NAME);
-    return { ...services, storage: addFakeWebDav(services.storage, services.fileSystem) };
+    const storage = createStorageServices(createDeviceStorageAdapters(), services.fileSystem);
+    return { ...services, storage: addFakeWebDav(storage, services.fileSystem) };
   }
 }
 

@@ -35,7 +35,7 @@ export interface CloudConnector {
   /** Opens the provider's sign-in page. Throws CancellationError if the user closes it. */
   signIn(): Promise<SignInResult>;
   createSource(credential: Credential): StorageSource;
-  /** Null when the provider has no revocation endpoint. */
+  /** Null when the provider cannot revoke the token of one device. */
   revokeSecret: ((secret: string) => Promise<void>) | null;
 }
 
@@ -55,4 +55,38 @@ export interface StorageServices {
   /** Null where the build has no client id for the provider, or the platform cannot sign in. */
   cloudConnectors: Record<CloudProvider, CloudConnector | null>;
   webDavConnector: WebDavConnector;
+}
+
+/** The part of `fetch` that Expo's and Node's implementations share. */
+export type Fetch = (
+  url: string,
+  init: {
+    method: string;
+    headers: Record<string, string>;
+    body: string | undefined;
+    signal: AbortSignal;
+    redirect: 'manual';
+    credentials: 'omit';
+  },
+) => Promise<Pick<Response, 'status' | 'statusText' | 'headers' | 'body'>>;
+
+/** Runs the browser step of the OAuth code flow with PKCE. */
+export type RequestAuthorizationCode = (request: {
+  authorizationUrl: string;
+  clientId: string;
+  redirectUri: string;
+  scopes: string[];
+  extraParams: Record<string, string>;
+}) => Promise<
+  | { status: 'granted'; code: string; codeVerifier: string }
+  | { status: 'dismissed' }
+  | { status: 'failed'; errorCode: string; description?: string }
+>;
+
+/** The native parts from which an entry point builds `StorageServices`. */
+export interface StorageAdapters extends Pick<StorageServices, 'networkMonitor' | 'secretStore'> {
+  fetch: Fetch;
+  requestAuthorizationCode: RequestAuthorizationCode;
+  /** A provider without a client id is reached through the system picker. */
+  clientIds: Partial<Record<CloudProvider, string>>;
 }

@@ -23,6 +23,6 @@ export interface StorageSource {
   listDirectory(directoryId: string | null, signal?: AbortSignal): Promise<RemoteEntry[]>;
   /** Creates `targetUri`. After a failure, no file remains there. */
   downloadFile(file: RemoteEntry, targetUri: string, options?: DownloadOptions): Promise<void>;
-  /** Asks the storage whether it accepts the sign-in. */
-  getAuthState(): Promise<AuthState>;
+  /** Asks the storage whether it accepts the sign-in. `onFailure` receives the cause if not. */
+  getAuthState(onFailure?: (error: unknown) => void): Promise<AuthState>;
 }

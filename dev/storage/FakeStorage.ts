@@ -67,7 +67,8 @@ export class FakeStorage {
         await this.fileSystem.writeBytes(targetUri, content);
         options.onProgress?.(1);
       },
-      getAuthState: () => probeAuthState(() => this.requestNode(credential, '', {})),
+      getAuthState: (onFailure) =>
+        probeAuthState(() => this.requestNode(credential, '', {}), onFailure),
     };
   }
 

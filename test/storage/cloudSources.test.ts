@@ -1,7 +1,7 @@
 import { inspect } from 'node:util';
 import { createCloudHarness, startCloudProvider } from './helpers/sourceHarnesses';
 import { ACCOUNT_EMAIL } from './servers/CloudAccount';
-import { dropboxProvider } from './servers/dropboxProvider';
+import { buildDropboxError, dropboxProvider } from './servers/dropboxProvider';
 import { buildGoogleError, googleDriveProvider } from './servers/googleDriveProvider';
 import { oneDriveProvider } from './servers/oneDriveProvider';
 
@@ -117,6 +117,14 @@ describe('token refresh', () => {
     expect(await listPath('')).toHaveLength(1);
   });
 
+  test('retries while the token endpoint is temporarily unavailable', async () => {
+    const { queuedTokenReplies, listPath } = await createCloudHarness(oneDriveProvider, TREE);
+    const json = { error: 'temporarily_unavailable' };
+    queuedTokenReplies.push({ status: 400, headers: { 'Retry-After': '0' }, json });
+
+    expect(await listPath('')).toHaveLength(1);
+  });
+
   test('reports a refused authorization code as a failed sign-in', async () => {
     const { queuedTokenReplies, connector } = await startCloudProvider(dropboxProvider);
     queuedTokenReplies.push({ status: 400, json: { error: 'invalid_grant' } });
@@ -125,12 +133,87 @@ describe('token refresh', () => {
   });
 });
 
-test.each([dropboxProvider, googleDriveProvider])('$name revokes its tokens', async (provider) => {
-  const { account, connector, credential } = await createCloudHarness(provider);
+describe('the cause of a refusal', () => {
+  const claimsChallenge = { 'WWW-Authenticate': 'Bearer error="insufficient_claims"' };
 
-  await connector.revokeSecret(credential.secret);
+  test.each([
+    ['accountSuspended', dropboxProvider, buildDropboxError(401, 'user_suspended')],
+    ['scopeMissing', dropboxProvider, buildDropboxError(401, 'missing_scope')],
+    ['adminPolicy', googleDriveProvider, buildGoogleError(403, 'domainPolicy')],
+    ['conditionalAccess', oneDriveProvider, { status: 403, headers: claimsChallenge }],
+    [
+      'conditionalAccess',
+      oneDriveProvider,
+      { status: 403, json: { error: { code: 'insufficient_claims' } } },
+    ],
+  ])('is %s for API reply %#', async (reason, provider, reply) => {
+    const { queuedReplies, listPath } = await createCloudHarness(provider);
+    queuedReplies.push(reply);
 
-  expect(account.refreshTokens.size).toBe(0);
+    await expect(listPath('')).rejects.toMatchObject({ reason });
+  });
+
+  test.each([
+    ['adminPolicy', googleDriveProvider, { error: 'admin_policy_enforced' }],
+    [
+      'conditionalAccess',
+      oneDriveProvider,
+      { error: 'invalid_grant', error_description: 'AADSTS53003: Blocked.' },
+    ],
+  ])('is %s for token reply %#', async (reason, provider, json) => {
+    const { queuedTokenReplies, listPath } = await createCloudHarness(provider);
+    queuedTokenReplies.push({ status: 400, json });
+
+    await expect(listPath('')).rejects.toMatchObject({ reason });
+  });
+
+  test.each([
+    ['accessDenied', 'access_denied'],
+    ['adminPolicy', 'admin_policy_enforced'],
+    ['signInFailed', 'invalid_request'],
+  ])('is %s when the sign-in page returns %s', async (reason, errorCode) => {
+    const { environment, connector } = await startCloudProvider(googleDriveProvider);
+    environment.requestAuthorizationCode = async () => ({ status: 'failed', errorCode });
+
+    await expect(connector.signIn()).rejects.toMatchObject({ reason });
+  });
+});
+
+describe('Dropbox requests', () => {
+  const cursorReset = buildDropboxError(409, 'reset');
+
+  test('revoke the token of this device', async () => {
+    const { account, connector, credential } = await createCloudHarness(dropboxProvider);
+
+    await connector.revokeSecret(credential.secret);
+
+    expect(account.refreshTokens.size).toBe(0);
+  });
+
+  test('include no POST without a body', async () => {
+    const harness = await createCloudHarness(dropboxProvider, TREE);
+
+    await harness.downloadEntry(await harness.findEntry('Doe.txt'));
+    await harness.connector.revokeSecret(harness.credential.secret);
+
+    const { requests } = harness.server;
+    expect(requests.filter(({ method, body }) => method === 'POST' && !body)).toEqual([]);
+  });
+
+  test('restart a listing after a cursor reset, without its earlier pages', async () => {
+    const { queuedReplies, listPath } = await createCloudHarness(dropboxProvider, TREE);
+    const entries = [{ '.tag': 'file', id: 'id:deleted', name: 'Deleted.txt' }];
+    queuedReplies.push(undefined, { json: { entries, cursor: 'c', has_more: true } }, cursorReset);
+
+    expect(await listPath('')).toMatchObject([{ name: 'Doe.txt' }]);
+  });
+
+  test('stop after the third cursor reset', async () => {
+    const { queuedReplies, listPath } = await createCloudHarness(dropboxProvider, TREE);
+    queuedReplies.push(undefined, cursorReset, cursorReset, cursorReset);
+
+    await expect(listPath('')).rejects.toMatchObject({ reason: 'cursorReset' });
+  });
 });
 
 describe('Google Drive items', () => {
@@ -139,13 +222,6 @@ describe('Google Drive items', () => {
     account.grantedScope = 'openid';
 
     await expect(connector.signIn()).rejects.toMatchObject({ reason: 'scopeDenied' });
-  });
-
-  test('reports a domain policy as a blocked account', async () => {
-    const { queuedReplies, listPath } = await createCloudHarness(googleDriveProvider);
-    queuedReplies.push(buildGoogleError(403, 'domainPolicy'));
-
-    await expect(listPath('')).rejects.toMatchObject({ reason: 'accountBlocked' });
   });
 
   test('omits native documents, and downloads the target of a shortcut', async () => {

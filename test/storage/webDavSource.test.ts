@@ -1,4 +1,5 @@
 import { v2 as webdav } from 'webdav-server';
+import { CancellationError } from '@/data/core/errors';
 import { createTemporaryDirectory } from '../helpers/testData';
 import { createWebDavClient } from './helpers/sourceHarnesses';
 import { startHttpServer } from './servers/startHttpServer';
@@ -62,6 +63,7 @@ describe('sign-in', () => {
     ['addressRefused', { status: 403 }],
     ['unsupportedAuthScheme', { status: 401, headers: { 'WWW-Authenticate': 'Negotiate, NTLM' } }],
     ['wrongPassword', { status: 401, headers: { 'WWW-Authenticate': 'Digest a=1, Basic b=2' } }],
+    ['lockedOut', { status: 429 }],
     ['serverError', { status: 502 }],
   ])('reports %s for the reply %j', async (reason, reply) => {
     const { origin } = await startHttpServer(() => reply);
@@ -91,6 +93,54 @@ test('does not repeat a refused password', async () => {
 
   await expect(listPath('')).rejects.toMatchObject({ reason: 'authExpired' });
   expect(server.requests).toHaveLength(1);
+});
+
+test('sends no further request after a lockout', async () => {
+  const { listPath, downloadEntry, server } = await connectToServer(() => ({ status: 429 }));
+
+  await expect(listPath('')).rejects.toMatchObject({ reason: 'lockedOut' });
+  await expect(downloadEntry(FILE_ENTRY)).rejects.toMatchObject({ reason: 'lockedOut' });
+  expect(server.requests).toHaveLength(1);
+});
+
+test('lists a directory whose reply has response elements with several hrefs', async () => {
+  const responses = `<response><href>/dav/a</href><href>/dav/b</href>
+    <status>HTTP/1.1 403 Forbidden</status></response>
+    <response><href>/dav/c</href><href>/dav/d</href><propstat><prop><resourcetype/></prop>
+    <status>HTTP/1.1 200 OK</status></propstat></response>`;
+  const body = buildCollectionReply('/dav/').body.replace('</multistatus>', `${responses}$&`);
+  const { listPath } = await connectToServer(() => ({ status: 207, body }));
+
+  expect(await listPath('')).toMatchObject([{ name: 'c' }, { name: 'd' }]);
+});
+
+describe('a download whose read never settles, as on iOS after a dropped connection,', () => {
+  async function connectWithPendingRead(onRead) {
+    const client = await connectToServer((_request, response) => response.flushHeaders());
+    const read = () => new Promise(onRead);
+    client.environment.fetch = async (url, init) => {
+      const { status, headers } = await fetch(url, init);
+      return { status, headers, body: { getReader: () => ({ read }) } };
+    };
+    return client;
+  }
+
+  test('times out', async () => {
+    const { downloadEntry, environment } = await connectWithPendingRead(() => {});
+    environment.idleTimeoutMs = 200;
+
+    await expect(downloadEntry(FILE_ENTRY)).rejects.toMatchObject({ reason: 'timeout' });
+  });
+
+  test('ends on cancellation and leaves no file', async () => {
+    const controller = new AbortController();
+    const client = await connectWithPendingRead(() => setImmediate(() => controller.abort()));
+
+    const download = client.downloadEntry(FILE_ENTRY, { signal: controller.signal });
+
+    await expect(download).rejects.toBeInstanceOf(CancellationError);
+    expect(await client.listDownloadedFiles()).toEqual([]);
+  });
 });
 
 describe('redirects', () => {

@@ -4,6 +4,7 @@ import { getNameKey } from '@/data/core/names';
 import type { StorageConnection } from '@/data/core/storageConnection';
 import { SPACING } from '@/design/tokens';
 import { useSizeClass } from '@/design/useSizeClass';
+import type { SelectedEntry } from '@/features/storage/createRemoteSourceFiles';
 import { getAccountLabel, getConnectionTitle } from '@/features/storage/storageLabels';
 import { useAction } from '@/hooks/useAction';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
@@ -21,14 +22,16 @@ const MIN_FILTERED_ENTRY_COUNT = 15;
 
 interface DirectoryBrowserSheetProps {
   connection: StorageConnection;
+  allowsMultiple: boolean;
   /** Resolves with true after a new sign-in. */
   onReconnect: () => Promise<boolean>;
-  onClose: (files?: RemoteEntry[]) => void;
+  onClose: (files?: SelectedEntry[]) => void;
 }
 
 /** Browses one connection. The selection can span directories. */
 export function DirectoryBrowserSheet({
   connection,
+  allowsMultiple,
   onReconnect,
   onClose,
 }: DirectoryBrowserSheetProps): ReactNode {
@@ -36,7 +39,7 @@ export function DirectoryBrowserSheet({
   const isOnline = useIsOnline();
   const [path, setPath] = useState<readonly RemoteEntry[]>([]);
   const [filterText, setFilterText] = useState('');
-  const [selectedFiles, setSelectedFiles] = useState<ReadonlyMap<string, RemoteEntry>>(new Map());
+  const [selectedFiles, setSelectedFiles] = useState<ReadonlyMap<string, SelectedEntry>>(new Map());
   const directoryId = path.at(-1)?.id ?? null;
   const {
     value: allEntries,
@@ -64,9 +67,9 @@ export function DirectoryBrowserSheet({
 
   function setFilesSelected(files: readonly RemoteEntry[], isSelected: boolean): void {
     setSelectedFiles((current) => {
-      const selection = new Map(current);
+      const selection = new Map(allowsMultiple ? current : []);
       for (const file of files) {
-        if (isSelected) selection.set(file.id, file);
+        if (isSelected) selection.set(file.id, { ...file, directoryId });
         else selection.delete(file.id);
       }
       return selection;
@@ -101,7 +104,7 @@ export function DirectoryBrowserSheet({
         // A failure has its own button, which needs the room on a low screen.
         error === undefined && (
           <FooterBar>
-            {visibleFiles.length > 1 && (
+            {allowsMultiple && visibleFiles.length > 1 && (
               <FooterButton
                 variant="secondary"
                 label={t(
@@ -111,7 +114,11 @@ export function DirectoryBrowserSheet({
               />
             )}
             <FooterButton
-              label={t('storage.browser.addFiles', { count })}
+              label={
+                allowsMultiple
+                  ? t('storage.browser.addFiles', { count })
+                  : t('storage.browser.openFile')
+              }
               disabled={count === 0 || !isOnline}
               onPress={() => onClose([...selectedFiles.values()])}
             />

@@ -42,13 +42,14 @@ export function DirectoryContent({
       />
     );
   }
-  if (!entries && hasFailureReason(error, 'authExpired')) {
+  if (!entries && hasFailureReason(error, 'authExpired', 'scopeMissing')) {
+    const isExpired = hasFailureReason(error, 'authExpired');
     return (
       <EmptyState
-        icon="time-outline"
+        icon={isExpired ? 'time-outline' : 'lock-closed-outline'}
         iconColor="warning"
-        title={t('storage.expired.title')}
-        message={t('storage.expired.browserMessage')}
+        title={t(isExpired ? 'storage.expired.title' : 'storage.scopeMissingTitle')}
+        message={isExpired ? t('storage.expired.browserMessage') : getUserMessage(error)}
       >
         <Button label={t('storage.reconnect')} onPress={() => onReconnect()} />
       </EmptyState>

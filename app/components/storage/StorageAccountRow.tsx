@@ -10,7 +10,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
 import type { StorageAccount } from './useStorageAccounts';
 
-const PROVIDER_ICONS: Record<StorageProvider, IconName> = {
+export const PROVIDER_ICONS: Record<StorageProvider, IconName> = {
   dropbox: 'logo-dropbox',
   googleDrive: 'logo-google',
   oneDrive: 'cloud',

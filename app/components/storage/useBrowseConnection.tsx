@@ -1,24 +1,29 @@
 import type { StorageConnection } from '@/data/core/storageConnection';
 import { findStorageConnection } from '@/data/repositories/storageConnectionRepository';
-import { createRemoteSourceFiles } from '@/features/storage/createRemoteSourceFiles';
+import {
+  createRemoteSourceFiles,
+  type SelectedEntry,
+} from '@/features/storage/createRemoteSourceFiles';
 import type { SourceFile } from '@/features/storage/sourceFile';
 import { getConnectionTitle } from '@/features/storage/storageLabels';
 import { useOverlay } from '@/hooks/useOverlay';
 import { t } from '@/i18n';
-import type { RemoteEntry } from '@/platform/storageSource';
 import { useDialogs } from '@/components/overlays/useDialogs';
 import { DirectoryBrowserSheet } from './DirectoryBrowserSheet';
 import { useSignIn } from './useSignIn';
 import { useStorageContext } from './useStorageContext';
 
 /** Returns a function that opens the browser and resolves with the selected files, if any. */
-export function useBrowseConnection(): (connection: StorageConnection) => Promise<SourceFile[]> {
+export function useBrowseConnection(): (
+  connection: StorageConnection,
+  options?: { allowsMultiple: boolean },
+) => Promise<SourceFile[]> {
   const context = useStorageContext();
   const openOverlay = useOverlay();
   const signIn = useSignIn();
   const { confirm } = useDialogs();
 
-  return async (connection) => {
+  return async (connection, { allowsMultiple } = { allowsMultiple: true }) => {
     async function reconnect(): Promise<boolean> {
       // An earlier reconnection may have changed the address or the username.
       const current = await findStorageConnection(context.data.database, connection.id);
@@ -34,8 +39,13 @@ export function useBrowseConnection(): (connection: StorageConnection) => Promis
       return isAccepted && reconnect();
     }
 
-    const entries = await openOverlay<RemoteEntry[]>((close) => (
-      <DirectoryBrowserSheet connection={connection} onReconnect={reconnect} onClose={close} />
+    const entries = await openOverlay<SelectedEntry[]>((close) => (
+      <DirectoryBrowserSheet
+        connection={connection}
+        allowsMultiple={allowsMultiple}
+        onReconnect={reconnect}
+        onClose={close}
+      />
     ));
     return createRemoteSourceFiles(context, connection.id, entries ?? [], offerReconnect);
   };

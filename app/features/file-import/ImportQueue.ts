@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { CancellationError, getUserMessage } from '@/data/core/errors';
 import { createYieldPoint } from '@/data/core/progress';
 import type { DataContext } from '@/data/dataContext';
-import type { SourceFile } from '@/features/storage/sourceFile';
+import type { DownloadBatch, SourceFile } from '@/features/storage/sourceFile';
 import { checkSourceFile } from './checkSourceFile';
 import {
   isDraftComplete,
@@ -46,6 +46,8 @@ export class ImportQueue {
   private readonly itemsById = new Map<string, ImportItem>();
   private activity: ImportActivity | null = null;
   private controller = new AbortController();
+  /** The controllers of the queued and running checks, by item id. */
+  private readonly checkControllers = new Map<string, AbortController>();
   private readonly checkSlots = new Semaphore(MAX_CONCURRENT_CHECKS);
   private readonly parserLock = new Mutex();
   private readonly publishProgress = throttle(() => this.publishState(), PROGRESS_INTERVAL_MS, {
@@ -78,7 +80,9 @@ export class ImportQueue {
     this.publishState();
   }
 
+  /** Removes the item, and stops its download or check. */
   async removeItem(itemId: string): Promise<void> {
+    this.checkControllers.get(itemId)?.abort();
     const item = this.itemsById.get(itemId);
     this.itemsById.delete(itemId);
     this.publishState();
@@ -105,6 +109,7 @@ export class ImportQueue {
 
   /** Stops the current activity. Files that are checked or imported by now stay so. */
   cancel(): void {
+    this.checkControllers.forEach((controller) => controller.abort());
     this.controller.abort();
     this.controller = new AbortController();
   }
@@ -137,28 +142,44 @@ export class ImportQueue {
   }
 
   private async checkItems(items: readonly Pick<ImportItem, 'id' | 'source'>[]): Promise<void> {
-    const options = {
-      kind: this.kind,
-      signal: this.controller.signal,
-      parserLock: this.parserLock,
+    const batch: DownloadBatch = {
+      reconnectOffers: new Map(),
+      onReconnect: (connectionId) => void this.retryExpiredItems(connectionId),
     };
+    const options = { kind: this.kind, parserLock: this.parserLock, batch };
     const yieldIfDue = createYieldPoint();
     for (const { id, source } of items) this.itemsById.set(id, { id, source, status: 'queued' });
     this.addSteps('checking', items.length);
     await Promise.all(
       items.map(async ({ id, source }) => {
+        const controller = new AbortController();
+        this.checkControllers.set(id, controller);
         await this.checkSlots.acquire();
         await yieldIfDue();
-        if (this.itemsById.has(id)) {
-          const onProgress = (state: ItemState): void => this.setItemState(id, state);
-          const state = await checkSourceFile(this.data, source, { ...options, onProgress });
-          // The user can remove an item, or leave the screen, while it is being checked.
-          if (this.itemsById.has(id)) this.setItemState(id, state);
-          else await this.discardCopy(state);
-        }
+        const state = await checkSourceFile(this.data, source, {
+          ...options,
+          signal: controller.signal,
+          onProgress: (progress) => this.setItemState(id, progress),
+        });
+        this.checkControllers.delete(id);
+        // The user can remove an item, or leave the screen, while it is being checked.
+        if (this.itemsById.has(id)) this.setItemState(id, state);
+        else await this.discardCopy(state);
         this.checkSlots.release();
         this.completeStep();
       }),
+    );
+  }
+
+  /** Checks again the items that failed because the sign-in of `connectionId` had expired. */
+  private retryExpiredItems(connectionId: string): Promise<void> {
+    return this.checkItems(
+      [...this.itemsById.values()].filter(
+        (item) =>
+          item.status === 'failed' &&
+          item.isSignInExpired &&
+          item.source.connectionId === connectionId,
+      ),
     );
   }
 

@@ -10,7 +10,8 @@ import { t } from '@/i18n';
 import type { PickedFile } from '@/platform/fileSystem';
 import { suggestExhibitLabel } from '@/features/exhibits/exhibitLabels';
 import { assertExhibitSize, validateExhibitFile } from '@/features/exhibits/validateExhibitFile';
-import type { SourceFile } from '@/features/storage/sourceFile';
+import type { DownloadBatch, SourceFile } from '@/features/storage/sourceFile';
+import { hasFailureReason } from '@/features/storage/StorageError';
 import { summarizeTranscriptFile } from '@/features/transcript-import/summarizeTranscriptFile';
 import { assertImportableFile } from '@/features/transcript-parser/parseTranscriptFile';
 import { createDetailsDraft } from '@/features/transcripts/detailsDraft';
@@ -19,6 +20,7 @@ import { isDraftComplete, type ImportDraft, type ImportKind, type ItemState } fr
 interface CheckOptions {
   kind: ImportKind;
   signal: AbortSignal;
+  batch: DownloadBatch;
   /** Held while the file is in memory. */
   parserLock: Mutex;
   onProgress: (state: ItemState) => void;
@@ -49,7 +51,7 @@ export async function checkSourceFile(
   source: SourceFile,
   options: CheckOptions,
 ): Promise<ItemState> {
-  const { kind, signal, onProgress } = options;
+  const { kind, signal, batch, onProgress } = options;
   let file: PickedFile | null = null;
   let isFetching = false;
   try {
@@ -59,11 +61,14 @@ export async function checkSourceFile(
     else assertImportableFile(source);
     isFetching = true;
     onProgress({ status: 'checking' });
-    file = await source.getLocalFile({
-      signal,
-      onProgress: (fraction) =>
-        onProgress({ status: 'downloading', percentage: Math.round(fraction * 100) }),
-    });
+    file = await source.getLocalFile(
+      {
+        signal,
+        onProgress: (fraction) =>
+          onProgress({ status: 'downloading', percentage: Math.round(fraction * 100) }),
+      },
+      batch,
+    );
     isFetching = false;
     onProgress({ status: 'checking' });
     const draft = await createDraft(data, file, options);
@@ -74,6 +79,7 @@ export async function checkSourceFile(
     // After any other failure the copy stays, since Retry cannot pick a device file again.
     if (isRejected && file) await data.files.discardFile(file.uri);
     const errorMessage = getUserMessage(error, t('fileImport.readFailed'));
-    return { status: isRejected ? 'rejected' : 'failed', errorMessage };
+    const isSignInExpired = hasFailureReason(error, 'authExpired');
+    return { status: isRejected ? 'rejected' : 'failed', errorMessage, isSignInExpired };
   }
 }

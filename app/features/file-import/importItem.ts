@@ -35,7 +35,7 @@ export type ItemState =
   | { status: 'queued' | 'checking' | 'cancelled' }
   | { status: 'downloading'; percentage: number }
   /** `failed` can be retried; `rejected` means that the file's content is invalid. */
-  | { status: 'failed' | 'rejected'; errorMessage: string };
+  | { status: 'failed' | 'rejected'; errorMessage: string; isSignInExpired: boolean };
 
 export type ImportItem = ItemState & { id: string; source: SourceFile };
 export type ValidItem = ImportItem & ValidState;

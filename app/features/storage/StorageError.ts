@@ -3,24 +3,34 @@ import { t } from '@/i18n';
 import type { AuthState } from '@/platform/storageSource';
 
 export type StorageFailureReason =
+  | 'accessDenied'
   | 'accountBlocked'
+  | 'accountSuspended'
   | 'addressRefused'
   | 'addressUnreachable'
+  | 'adminPolicy'
   | 'authExpired'
+  | 'conditionalAccess'
+  | 'cursorReset'
   | 'digestOnly'
   | 'forbidden'
   | 'incompleteDownload'
+  | 'lockedOut'
   | 'notFound'
   | 'notWebDav'
   | 'rateLimited'
   | 'redirected'
   | 'scopeDenied'
+  | 'scopeMissing'
   | 'serverError'
   | 'signInFailed'
+  | 'sizeMismatch'
+  | 'temporarilyUnavailable'
   | 'timeout'
   | 'unreachable'
   | 'unsupportedAuthScheme'
   | 'untrustedCertificate'
+  | 'webPageReceived'
   | 'wrongPassword';
 
 /**
@@ -47,7 +57,11 @@ export function getAuthStateOfFailure(error: unknown): AuthState | null {
   const isUnusable = hasFailureReason(
     error,
     'accountBlocked',
+    'accountSuspended',
+    'adminPolicy',
+    'conditionalAccess',
     'digestOnly',
+    'lockedOut',
     'notWebDav',
     'unreachable',
     'unsupportedAuthScheme',
@@ -57,12 +71,16 @@ export function getAuthStateOfFailure(error: unknown): AuthState | null {
 }
 
 /** Implements `StorageSource.getAuthState` with a request that any valid sign-in may make. */
-export async function probeAuthState(sendProbe: () => Promise<unknown>): Promise<AuthState> {
+export async function probeAuthState(
+  sendProbe: () => Promise<unknown>,
+  onFailure?: (error: unknown) => void,
+): Promise<AuthState> {
   try {
     await sendProbe();
     return 'connected';
   } catch (error) {
     if (hasFailureReason(error, 'rateLimited')) return 'connected';
+    onFailure?.(error);
     return getAuthStateOfFailure(error) ?? 'error';
   }
 }

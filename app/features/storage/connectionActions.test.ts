@@ -6,9 +6,11 @@ import { createTemporaryDirectory, createTestData } from '../../../test/helpers/
 import { createTestStorageServices } from '../../../test/helpers/testStorageServices';
 import { startCloudProvider } from '../../../test/storage/helpers/sourceHarnesses';
 import { dropboxProvider } from '../../../test/storage/servers/dropboxProvider';
+import { googleDriveProvider } from '../../../test/storage/servers/googleDriveProvider';
 import { oneDriveProvider } from '../../../test/storage/servers/oneDriveProvider';
 import { listStorageConnections } from '@/data/repositories/storageConnectionRepository';
 import {
+  checkConnection,
   connectCloudAccount,
   connectWebDavServer,
   disconnectAccount,
@@ -127,6 +129,15 @@ describe('connection state', () => {
     expect(await listStates()).toEqual(['connected']);
   });
 
+  test('becomes error when a check fails, and the check throws the cause', async () => {
+    const { queuedReplies, connection } = await connectLoopbackCloud('dropbox', dropboxProvider);
+    queuedReplies.push({ status: 401, json: { error_summary: 'user_suspended/' } });
+
+    await expect(checkConnection(context, connection)).rejects.toThrow('accountSuspended');
+
+    expect(await listStates()).toEqual(['error']);
+  });
+
   test('shares one token between separate requests', async () => {
     const { account, connection } = await connectLoopbackCloud('dropbox', dropboxProvider);
 
@@ -145,6 +156,16 @@ describe('disconnecting', () => {
     expect(await listConnections()).toEqual([]);
     expect(storage.secrets.size).toBe(0);
     expect(account.refreshTokens.size).toBe(0);
+  });
+
+  test('from Google deletes the secret and sends no request', async () => {
+    const { server, connection } = await connectLoopbackCloud('googleDrive', googleDriveProvider);
+    server.requests.length = 0;
+
+    await disconnectAccount(context, connection.id);
+
+    expect(storage.secrets.size).toBe(0);
+    expect(server.requests).toEqual([]);
   });
 
   test('deletes the secret even when the provider is down', async () => {

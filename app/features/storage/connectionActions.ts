@@ -115,15 +115,25 @@ export async function recordConnectionState(
     .catch(noop);
 }
 
+/** Asks the account for its state and records it. Throws the cause unless it is `connected`. */
+export async function checkConnection(
+  context: StorageContext,
+  connection: StorageConnection,
+): Promise<void> {
+  let failure: unknown;
+  const state = await getConnectionSource(context, connection).getAuthState((error) => {
+    failure = error;
+  });
+  await recordConnectionState(context, connection, state);
+  if (state !== 'connected') throw failure;
+}
+
 /** Asks each account for its state. Expired ones are skipped: servers lock after failed logins. */
 export async function refreshConnectionStates(context: StorageContext): Promise<void> {
   const connections = await listStorageConnections(context.data.database);
   await Promise.allSettled(
     connections
       .filter(({ state }) => state !== 'expired')
-      .map(async (connection) => {
-        const state = await getConnectionSource(context, connection).getAuthState();
-        await recordConnectionState(context, connection, state);
-      }),
+      .map((connection) => checkConnection(context, connection)),
   );
 }

@@ -10,11 +10,11 @@ import { pickDeviceFiles } from './deviceFilePicker';
 import { createIncomingFileSubscriber } from './deviceIncomingFiles';
 import { DevicePdfViewer } from './DevicePdfViewer';
 import { devicePrinter } from './devicePrinter';
-import { createDeviceStorageServices } from './deviceStorageServices';
 
 const KEEP_AWAKE_TAG = 'pageline';
 
-export function createDeviceServices(dataDirectoryName = 'Pageline'): AppServices {
+/** The entry point adds `storage`, which it builds on createDeviceStorageAdapters. */
+export function createDeviceServices(dataDirectoryName = 'Pageline'): Omit<AppServices, 'storage'> {
   const dataServices = createDeviceDataServices(dataDirectoryName);
   return {
     ...dataServices,
@@ -27,7 +27,6 @@ export function createDeviceServices(dataDirectoryName = 'Pageline'): AppService
     setScreenAwake: (isAwake) =>
       isAwake ? activateKeepAwakeAsync(KEEP_AWAKE_TAG) : deactivateKeepAwake(KEEP_AWAKE_TAG),
     printer: devicePrinter,
-    storage: createDeviceStorageServices(dataServices.fileSystem),
     PdfViewer: DevicePdfViewer,
     DatePicker: DeviceDatePicker,
   };

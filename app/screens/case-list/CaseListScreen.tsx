@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { FlatList } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { useCaseDialogs } from '@/components/cases/useCaseDialogs';
+import { usePickPackage } from '@/components/storage/usePickPackage';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { listCases } from '@/data/repositories/caseRepository';
-import { useServices } from '@/hooks/appContext';
 import { useAction } from '@/hooks/useAction';
 import { useQuery } from '@/hooks/useQuery';
 import { t } from '@/i18n';
@@ -16,13 +16,9 @@ import type { ScreenProps } from '@/navigation/routes';
 import { CaseRow } from './components/CaseRow';
 
 export function CaseListScreen({ navigation }: ScreenProps<'CaseList'>): ReactNode {
-  const services = useServices();
   const casesQuery = useQuery(listCases);
   const createCase = useAction(useCaseDialogs().promptToCreateCase);
-  const importPackage = useAction(async () => {
-    const [file] = await services.pickFiles({ allowsMultiple: false });
-    if (file) navigation.navigate('ImportPackage', { file });
-  });
+  const importPackage = usePickPackage((file) => navigation.navigate('ImportPackage', { file }));
 
   return (
     <Screen>

@@ -5,9 +5,13 @@ import {
   createTestDevice,
   enterText,
   pressControl,
+  pressText,
   renderApp,
 } from '../../../test/helpers/renderApp';
+import { startCloudProvider } from '../../../test/storage/helpers/sourceHarnesses';
+import { dropboxProvider } from '../../../test/storage/servers/dropboxProvider';
 import { listCases } from '@/data/repositories/caseRepository';
+import { connectCloudAccount } from '@/features/storage/connectionActions';
 
 /** Picks a package of the case that the device already has. */
 async function pickOwnPackage(getContent = (bytes) => bytes) {
@@ -87,4 +91,22 @@ test('a package opened while another is importing stays open', async () => {
 
   expect(await screen.findByText('Second.zip')).toBeOnTheScreen();
   expect(screen.queryByText('Smith.zip', { includeHiddenElements: true })).toBeNull();
+});
+
+test('a package imports from a connected account', async () => {
+  const { services, data } = await createTestDevice();
+  const bytes = await exportPackageBytes(data, (await addCompleteCase(data)).caseId);
+  const { connector } = await startCloudProvider(dropboxProvider, { 'Smith.zip': bytes });
+  services.storage.cloudConnectors.dropbox = connector;
+  await connectCloudAccount({ data, storage: services.storage }, 'dropbox');
+  await renderApp(services);
+
+  await pressControl(/Import.* package/);
+  await pressControl(/^Dropbox/);
+  await pressText('Smith.zip');
+  await pressControl('Open');
+  await pressControl('Import Case');
+
+  await screen.findByText('Imported “Smith v. Acme (2)”');
+  expect(await listCaseNames(data)).toEqual(['Smith v. Acme', 'Smith v. Acme (2)']);
 });

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
+import { usePickPackage } from '@/components/storage/usePickPackage';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { LoadingState } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
-import { useServices } from '@/hooks/appContext';
-import { useAction } from '@/hooks/useAction';
 import { t } from '@/i18n';
 import type { ScreenProps } from '@/navigation/routes';
 import { PackagePreview } from './components/PackagePreview';
@@ -16,12 +15,8 @@ export function ImportPackageScreen({
   navigation,
 }: ScreenProps<'ImportPackage'>): ReactNode {
   const { file } = route.params;
-  const { pickFiles } = useServices();
   const result = useOpenedPackage(file.uri);
-  const chooseAnotherFile = useAction(async () => {
-    const [newFile] = await pickFiles({ allowsMultiple: false });
-    if (newFile) navigation.setParams({ file: newFile });
-  });
+  const chooseAnotherFile = usePickPackage((newFile) => navigation.setParams({ file: newFile }));
 
   return (
     <Screen>

@@ -8,6 +8,8 @@ import {
   renderApp,
 } from '../../../test/helpers/renderApp';
 import { TEST_ACCOUNT_NAME } from '../../../test/helpers/testStorageServices';
+import { startCloudProvider } from '../../../test/storage/helpers/sourceHarnesses';
+import { dropboxProvider } from '../../../test/storage/servers/dropboxProvider';
 import { CancellationError } from '@/data/core/errors';
 import { listStorageConnections } from '@/data/repositories/storageConnectionRepository';
 import { COLORS } from '@/design/tokens';
@@ -96,6 +98,31 @@ describe('cloud accounts', () => {
 
     expect(await screen.findAllByText('Not connected')).toHaveLength(2);
     expect(screen.queryByText(t('common.errors.unexpected'))).toBeNull();
+  });
+
+  test('are checked again by a tap on "Unavailable right now"', async () => {
+    const { queuedReplies, connector } = await startCloudProvider(dropboxProvider);
+    services.storage.cloudConnectors.dropbox = connector;
+    await connectCloudAccount({ data, storage: services.storage }, 'dropbox');
+    queuedReplies.push({ status: 500 });
+    await openSettings();
+
+    await pressText('Unavailable right now');
+
+    await screen.findByText('Connected to Dropbox');
+    await waitFor(() => expect(screen.queryByText('Unavailable right now')).toBeNull());
+  });
+
+  test('say where to withdraw access when Disconnect cannot', async () => {
+    const { cloudConnectors } = services.storage;
+    cloudConnectors.googleDrive = cloudConnectors.oneDrive;
+    await connectCloudAccount({ data, storage: services.storage }, 'googleDrive');
+    await openSettings();
+
+    await pressControl('Actions for Google Drive');
+    await pressControl('Disconnect');
+
+    expect(await screen.findByText(/myaccount\.google\.com/)).toBeOnTheScreen();
   });
 
   test('show an expired sign-in and reconnect', async () => {

@@ -1,5 +1,6 @@
 import { rmSync } from 'node:fs';
 import path from 'node:path';
+import { runInThisContext } from 'node:vm';
 import { createCloudConnector } from '@/features/storage/cloud/createCloudConnector';
 import { IDLE_TIMEOUT_MS } from '@/features/storage/http/sendRequest';
 import { createWebDavConnector } from '@/features/storage/webdav/createWebDavConnector';
@@ -9,6 +10,9 @@ import { createTemporaryDirectory } from '../../helpers/testData';
 import { CloudAccount } from '../servers/CloudAccount';
 import { startHttpServer } from '../servers/startHttpServer';
 import { startWebDavServer, WEBDAV_LOGIN } from '../servers/startWebDavServer';
+
+// The React Native presets replace the global `fetch` with one that has no network.
+const fetch = runInThisContext('fetch');
 
 // Each harness serves a tree that maps a path to file content, or to null for a directory.
 

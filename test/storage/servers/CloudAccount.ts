@@ -46,7 +46,7 @@ export class CloudAccount {
   requestAuthorizationCode = async (request) => {
     const codeVerifier = randomUUID();
     this.pendingGrant = { ...request, code: randomUUID(), challenge: hashVerifier(codeVerifier) };
-    return { code: this.pendingGrant.code, codeVerifier };
+    return { status: 'granted', code: this.pendingGrant.code, codeVerifier };
   };
 
   isAuthorized({ headers }) {

@@ -3,7 +3,7 @@ import { ACCOUNT_EMAIL, MODIFIED_DATE } from './CloudAccount';
 
 const NAMESPACE_ID = '3235641';
 
-function buildError(status, summary, headers = {}) {
+export function buildDropboxError(status, summary, headers = {}) {
   const [tag, pathTag] = summary.split('/');
   const error = { '.tag': tag, path: pathTag && { '.tag': pathTag } };
   return { status, headers, json: { error_summary: `${summary}/..`, error } };
@@ -29,16 +29,19 @@ function handleFileRequest(account, { url, headers, body }) {
     return buildPage(account, ...JSON.parse(cursor));
   }
   const node = account.findNode(path === '' ? 'root' : path.replace(/^id:/, ''));
-  if (!node) return buildError(409, 'path/not_found');
+  if (!node) return buildDropboxError(409, 'path/not_found');
   if (url.pathname === '/2/files/list_folder') return buildPage(account, node.id);
   return { body: node.content };
 }
 
 function handleRequest(account, request) {
   const { method, url, headers, body } = request;
-  if (!account.isAuthorized(request)) return buildError(401, 'expired_access_token');
-  // A call without an argument takes no Content-Type either.
-  if (method !== 'POST' || headers['content-type'] !== (body ? 'application/json' : undefined)) {
+  if (!account.isAuthorized(request)) return buildDropboxError(401, 'expired_access_token');
+  const isValid =
+    url.pathname === '/2/files/download'
+      ? headers['content-type'] === undefined
+      : method === 'POST' && headers['content-type'] === (body ? 'application/json' : undefined);
+  if (!isValid) {
     return { status: 400, body: 'Error in call to API function' };
   }
   if (url.pathname.startsWith('/2/files/')) return handleFileRequest(account, request);
@@ -61,8 +64,8 @@ export const dropboxProvider = {
     }),
   handleRequest,
   replies: {
-    rateLimit: buildError(429, 'too_many_requests', { 'Retry-After': '0' }),
-    forbiddenFile: buildError(409, 'path/restricted_content'),
-    refusedSignIn: buildError(401, 'missing_scope'),
+    rateLimit: buildDropboxError(429, 'too_many_requests', { 'Retry-After': '0' }),
+    forbiddenFile: buildDropboxError(409, 'path/restricted_content'),
+    refusedSignIn: buildDropboxError(401, 'invalid_access_token'),
   },
 };

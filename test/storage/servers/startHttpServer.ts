@@ -16,7 +16,8 @@ export async function listenOnLoopback(requestListener) {
 
 /**
  * Starts a loopback server for the current test. `handleRequest` returns `{ status, headers, json,
- * body }`, or nothing if it uses the raw response itself. Each request is kept in `requests`.
+ * body }`, a function that writes the raw response, or nothing if it does so itself.
+ * Each request is kept in `requests`.
  */
 export async function startHttpServer(handleRequest) {
   const requests = [];
@@ -27,6 +28,7 @@ export async function startHttpServer(handleRequest) {
     requests.push(request);
     const reply = await handleRequest(request, rawResponse);
     if (!reply) return;
+    if (typeof reply === 'function') return reply(rawResponse);
     rawResponse.statusCode = reply.status ?? 200;
     rawResponse.setHeaders(new Map(Object.entries(reply.headers ?? {})));
     rawResponse.end(reply.json === undefined ? reply.body : JSON.stringify(reply.json));

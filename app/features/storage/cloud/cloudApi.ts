@@ -22,16 +22,9 @@ export interface CloudApi extends ApiDescription {
     signal: AbortSignal | undefined,
   ): Promise<RemoteEntry[]>;
   buildDownloadRequest(fileId: string): HttpRequest;
-  /** Absent when the provider has no revocation endpoint. */
-  buildRevocationRequest?(refreshToken: string): HttpRequest;
-}
-
-/** Builds the form-encoded POST that OAuth endpoints take. */
-export function buildFormRequest(url: string, fields: Record<string, string>): HttpRequest {
-  return {
-    method: 'POST',
-    url,
-    headers: { 'Content-Type': 'application/x-www-form-urlencoded' },
-    body: new URLSearchParams(fields).toString(),
-  };
+  /**
+   * Revokes the token that authorizes the request. Absent when the provider cannot revoke the token
+   * of one device: Google would end the account's sign-ins on every device.
+   */
+  buildRevocationRequest?(): HttpRequest;
 }

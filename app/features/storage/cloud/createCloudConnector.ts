@@ -1,23 +1,24 @@
-import type { CloudConnector, Credential, SignInResult } from '@/platform/storageServices';
+import { CancellationError } from '@/data/core/errors';
+import type {
+  CloudConnector,
+  Credential,
+  RequestAuthorizationCode,
+  SignInResult,
+} from '@/platform/storageServices';
 import type { StorageSource } from '@/platform/storageSource';
 import { ApiClient } from '@/features/storage/http/ApiClient';
 import type { HttpEnvironment } from '@/features/storage/http/httpTypes';
 import { hasFailureReason, probeAuthState, StorageError } from '@/features/storage/StorageError';
-import type { CloudApi, OAuthDescription } from './cloudApi';
-import { createTokenRequester } from './createTokenRequester';
+import type { CloudApi } from './cloudApi';
+import { createTokenRequester, getOAuthFailureReason } from './createTokenRequester';
 import { TokenAuthorizer } from './TokenAuthorizer';
 
-export interface OAuthRegistration {
+interface OAuthRegistration {
   clientId: string;
   redirectUri: string;
 }
 
-/** Runs the browser part of the code flow with PKCE. Throws CancellationError if declined. */
-export type RequestAuthorizationCode = (
-  request: OAuthDescription & OAuthRegistration,
-) => Promise<{ code: string; codeVerifier: string }>;
-
-export interface CloudEnvironment extends HttpEnvironment {
+interface CloudEnvironment extends HttpEnvironment {
   requestAuthorizationCode: RequestAuthorizationCode;
 }
 
@@ -56,6 +57,11 @@ export function createCloudConnector(
 
   async function signIn(): Promise<SignInResult> {
     const grant = await environment.requestAuthorizationCode({ ...oauth, ...registration });
+    if (grant.status === 'dismissed') throw new CancellationError();
+    if (grant.status === 'failed') {
+      const reason = getOAuthFailureReason(grant.errorCode, grant.description) ?? 'signInFailed';
+      throw new StorageError(reason, `authorization ended with error ${grant.errorCode}`);
+    }
     try {
       return await exchangeCode(grant.code, grant.codeVerifier);
     } catch (error) {
@@ -69,10 +75,15 @@ export function createCloudConnector(
     return {
       listDirectory: (directoryId, signal) => api.listDirectory(client, directoryId, signal),
       downloadFile: async (file, targetUri, { signal, onProgress } = {}) => {
-        const downloadTarget = { uri: targetUri, listedSize: file.size, onProgress };
+        const downloadTarget = {
+          uri: targetUri,
+          listedName: file.name,
+          listedSize: file.size,
+          onProgress,
+        };
         await client.send({ ...api.buildDownloadRequest(file.id), signal, downloadTarget });
       },
-      getAuthState: () => probeAuthState(() => api.getAccountName(client)),
+      getAuthState: (onFailure) => probeAuthState(() => api.getAccountName(client), onFailure),
     };
   }
 
@@ -85,7 +96,7 @@ export function createCloudConnector(
             readSecret: async () => secret,
             replaceSecret: async () => undefined,
           });
-          await client.send(buildRevocationRequest(secret));
+          await client.send(buildRevocationRequest());
         }
       : null,
   };

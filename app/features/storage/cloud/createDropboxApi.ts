@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import type { RemoteEntry } from '@/platform/storageSource';
 import type { ApiClient } from '@/features/storage/http/ApiClient';
-import type { HttpResponse } from '@/features/storage/http/httpTypes';
+import type { HttpRequest, HttpResponse } from '@/features/storage/http/httpTypes';
 import { parseModifiedTime, parseReply, tryParseReply } from '@/features/storage/http/parseReply';
-import type { StorageFailureReason } from '@/features/storage/StorageError';
+import { hasFailureReason, type StorageFailureReason } from '@/features/storage/StorageError';
 import type { CloudApi } from './cloudApi';
 
 export const DROPBOX_ENDPOINTS = {
@@ -12,6 +12,9 @@ export const DROPBOX_ENDPOINTS = {
   apiUrl: 'https://api.dropboxapi.com/2',
   contentUrl: 'https://content.dropboxapi.com/2',
 };
+
+// A cursor is reset when the directory changes during the listing, which rarely happens twice.
+const MAX_LISTING_RESTART_COUNT = 2;
 
 const accountSchema = z.object({
   name: z.object({ display_name: z.string() }),
@@ -46,6 +49,11 @@ function buildPathRootHeader({ namespaceId }: ItemLocation): Record<string, stri
   return { 'Dropbox-API-Path-Root': JSON.stringify({ '.tag': 'root', root: namespaceId }) };
 }
 
+/** Dropbox accepts the JSON body `null` for a call that has no arguments. */
+function buildRequestWithoutArguments(url: string): HttpRequest {
+  return { method: 'POST', url, headers: { 'Content-Type': 'application/json' }, body: 'null' };
+}
+
 function toRemoteEntries(page: z.infer<typeof pageSchema>, namespaceId: string): RemoteEntry[] {
   return page.entries.flatMap((entry) => {
     if (!entry.id) return [];
@@ -63,8 +71,11 @@ function getFailureReason(response: HttpResponse): StorageFailureReason | null {
   if (response.status === 403) return 'accountBlocked';
   // The account has joined or left a team since `namespaceId` was read.
   if (response.status === 422) return 'notFound';
-  if (response.status !== 409) return null;
   const summary = tryParseReply(response, errorSchema)?.error_summary ?? '';
+  if (summary.startsWith('user_suspended')) return 'accountSuspended';
+  if (summary.startsWith('missing_scope')) return 'scopeMissing';
+  if (response.status !== 409) return null;
+  if (summary.startsWith('reset')) return 'cursorReset';
   if (/^path\/not_(found|file|folder)/.test(summary)) return 'notFound';
   return /^(path\/|unsupported_file)/.test(summary) ? 'forbidden' : null;
 }
@@ -76,14 +87,15 @@ export function createDropboxApi(endpoints: typeof DROPBOX_ENDPOINTS): CloudApi 
     client: ApiClient,
     signal?: AbortSignal,
   ): Promise<z.infer<typeof accountSchema>> {
-    const url = `${apiUrl}/users/get_current_account`;
-    return parseReply(await client.send({ method: 'POST', url, signal }), accountSchema);
+    const request = buildRequestWithoutArguments(`${apiUrl}/users/get_current_account`);
+    return parseReply(await client.send({ ...request, signal }), accountSchema);
   }
 
-  const listDirectory: CloudApi['listDirectory'] = async (client, directoryId, signal) => {
-    const location: ItemLocation = directoryId
-      ? JSON.parse(directoryId)
-      : { namespaceId: (await getAccount(client, signal)).root_info.root_namespace_id, path: '' };
+  async function listAllPages(
+    client: ApiClient,
+    location: ItemLocation,
+    signal: AbortSignal | undefined,
+  ): Promise<RemoteEntry[]> {
     const headers = buildPathRootHeader(location);
     const entries: RemoteEntry[] = [];
     let url = `${apiUrl}/files/list_folder`;
@@ -95,6 +107,20 @@ export function createDropboxApi(endpoints: typeof DROPBOX_ENDPOINTS): CloudApi 
       if (!page.has_more) return entries;
       url = `${apiUrl}/files/list_folder/continue`;
       body = { cursor: page.cursor };
+    }
+  }
+
+  const listDirectory: CloudApi['listDirectory'] = async (client, directoryId, signal) => {
+    const location: ItemLocation = directoryId
+      ? JSON.parse(directoryId)
+      : { namespaceId: (await getAccount(client, signal)).root_info.root_namespace_id, path: '' };
+    for (let restartCount = 0; ; restartCount++) {
+      try {
+        return await listAllPages(client, location, signal);
+      } catch (error) {
+        const canRestart = restartCount < MAX_LISTING_RESTART_COUNT;
+        if (!canRestart || !hasFailureReason(error, 'cursorReset')) throw error;
+      }
     }
   };
 
@@ -115,9 +141,14 @@ export function createDropboxApi(endpoints: typeof DROPBOX_ENDPOINTS): CloudApi 
     buildDownloadRequest: (fileId) => {
       const location: ItemLocation = JSON.parse(fileId);
       const argument = JSON.stringify({ path: location.path });
-      const headers = { ...buildPathRootHeader(location), 'Dropbox-API-Arg': argument };
-      return { method: 'POST', url: `${contentUrl}/files/download`, headers };
+      const headers = {
+        ...buildPathRootHeader(location),
+        'Dropbox-API-Arg': argument,
+        // Every GET has the same URL. A tag that matches no file keeps iOS from using its cache.
+        'If-None-Match': '"none"',
+      };
+      return { method: 'GET', url: `${contentUrl}/files/download`, headers };
     },
-    buildRevocationRequest: () => ({ method: 'POST', url: `${apiUrl}/auth/token/revoke` }),
+    buildRevocationRequest: () => buildRequestWithoutArguments(`${apiUrl}/auth/token/revoke`),
   };
 }

@@ -5,12 +5,11 @@ import type { ApiClient } from '@/features/storage/http/ApiClient';
 import type { HttpRequest, HttpResponse } from '@/features/storage/http/httpTypes';
 import { parseModifiedTime, parseReply, tryParseReply } from '@/features/storage/http/parseReply';
 import type { StorageFailureReason } from '@/features/storage/StorageError';
-import { buildFormRequest, type CloudApi } from './cloudApi';
+import type { CloudApi } from './cloudApi';
 
 export const GOOGLE_DRIVE_ENDPOINTS = {
   authorizationUrl: 'https://accounts.google.com/o/oauth2/v2/auth',
   tokenUrl: 'https://oauth2.googleapis.com/token',
-  revocationUrl: 'https://oauth2.googleapis.com/revoke',
   apiUrl: 'https://www.googleapis.com/drive/v3',
 };
 
@@ -57,7 +56,7 @@ const REASON_BY_403_CODE: Record<string, StorageFailureReason> = {
   insufficientPermissions: 'authExpired',
   accessNotConfigured: 'accountBlocked',
   dailyLimitExceeded: 'accountBlocked',
-  domainPolicy: 'accountBlocked',
+  domainPolicy: 'adminPolicy',
 };
 
 /** The content of `RemoteEntry.id`. */
@@ -152,9 +151,9 @@ function getFailureReason(response: HttpResponse): StorageFailureReason | null {
 }
 
 export function createGoogleDriveApi(endpoints: typeof GOOGLE_DRIVE_ENDPOINTS): CloudApi {
-  const { authorizationUrl, tokenUrl, revocationUrl, apiUrl } = endpoints;
+  const { authorizationUrl, tokenUrl, apiUrl } = endpoints;
   return {
-    baseUrls: [apiUrl, revocationUrl],
+    baseUrls: [apiUrl],
     oauth: {
       authorizationUrl,
       tokenUrl,
@@ -189,6 +188,5 @@ export function createGoogleDriveApi(endpoints: typeof GOOGLE_DRIVE_ENDPOINTS): 
         headers: buildResourceKeyHeader(location),
       };
     },
-    buildRevocationRequest: (token) => buildFormRequest(revocationUrl, { token }),
   };
 }

@@ -58,8 +58,16 @@ function toRemoteEntries(item: z.infer<typeof itemSchema>): RemoteEntry[] {
   ];
 }
 
-function getFailureReason({ status, url }: HttpResponse): StorageFailureReason | null {
+function getFailureReason({
+  status,
+  url,
+  headers,
+  text,
+}: HttpResponse): StorageFailureReason | null {
   if (status === 503 || status === 509) return 'rateLimited';
+  // The code is in the challenge header or in the body, depending on the service behind Graph.
+  const lacksClaims = `${headers['www-authenticate']} ${text}`.includes('insufficient_claims');
+  if (status === 403 && lacksClaims) return 'conditionalAccess';
   // A 403 on the account's own profile or root refuses the sign-in, not one item.
   const concernsAccount = url.endsWith('/me') || url.endsWith(`${ROOT_PATH}/children`);
   return status === 403 && concernsAccount ? 'authExpired' : null;

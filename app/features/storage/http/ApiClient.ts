@@ -6,8 +6,12 @@ import { StorageError, type StorageFailureReason } from '@/features/storage/Stor
 import type { HttpEnvironment, HttpRequest, HttpResponse } from './httpTypes';
 import { sendRequest } from './sendRequest';
 
-const MAX_RATE_LIMIT_RETRY_COUNT = 3;
+// Three retries after 1, 2 and 4 seconds keep the total wait below the idle timeout.
+const MAX_RETRY_COUNT = 3;
 const INITIAL_BACKOFF_MS = 1000;
+// Long enough for the rest of a batch to fail without a request, and short enough for the user to
+// continue soon after an administrator lifts the lockout.
+const LOCKOUT_PAUSE_MS = 60_000;
 
 export interface Authorizer {
   /** Resolves with the value of the Authorization header. */
@@ -35,6 +39,8 @@ const REASON_BY_STATUS: Record<number, StorageFailureReason> = {
 export class ApiClient {
   /** After a rate limit, no request of this account is sent before this time. */
   private earliestRequestTime = 0;
+  /** After a lockout, each request before this time fails without being sent. */
+  private lockoutPauseEndTime = 0;
 
   constructor(
     private readonly environment: HttpEnvironment,
@@ -45,16 +51,20 @@ export class ApiClient {
   /** Resolves with a 200 or 207 reply, and throws StorageError for any other. */
   async send(request: HttpRequest): Promise<HttpResponse> {
     this.assertKnownOrigin(request.url);
+    if (Date.now() < this.lockoutPauseEndTime) {
+      throw new StorageError('lockedOut', 'request not sent during the pause after a lockout');
+    }
     for (let retryCount = 0; ; retryCount++) {
       await this.waitForRateLimit(request.signal);
       const response = await this.sendAuthorized(request);
       if (response.status === 200 || response.status === 207) return response;
 
       const reason = this.getFailureReason(response);
-      if (reason === 'rateLimited') {
+      if (reason === 'lockedOut') this.lockoutPauseEndTime = Date.now() + LOCKOUT_PAUSE_MS;
+      if (reason === 'rateLimited' || reason === 'temporarilyUnavailable') {
         const retryDelayMs = getRetryAfterMs(response) ?? INITIAL_BACKOFF_MS * 2 ** retryCount;
         this.earliestRequestTime = Math.max(this.earliestRequestTime, Date.now() + retryDelayMs);
-        if (retryCount < MAX_RATE_LIMIT_RETRY_COUNT) continue;
+        if (retryCount < MAX_RETRY_COUNT) continue;
       }
       throw new StorageError(reason, `${request.method} returned status ${response.status}`);
     }
@@ -88,9 +98,9 @@ export class ApiClient {
       ...request,
       headers: { ...request.headers, Authorization: authorization },
     });
-    if (response.status !== 401 || isRetry || !this.authorizer.invalidateAuthorization) {
-      return response;
-    }
+    const isTokenRefused =
+      response.status === 401 && this.getFailureReason(response) === 'authExpired';
+    if (!isTokenRefused || isRetry || !this.authorizer.invalidateAuthorization) return response;
     this.authorizer.invalidateAuthorization(authorization);
     return this.sendAuthorized(request, true);
   }

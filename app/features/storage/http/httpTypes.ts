@@ -1,17 +1,5 @@
 import type { FileSystem } from '@/platform/fileSystem';
-
-/** The part of `fetch` that Expo's and Node's implementations share. */
-export type Fetch = (
-  url: string,
-  init: {
-    method: string;
-    headers: Record<string, string>;
-    body: string | undefined;
-    signal: AbortSignal;
-    redirect: 'manual';
-    credentials: 'omit';
-  },
-) => Promise<Pick<Response, 'status' | 'statusText' | 'headers' | 'body'>>;
+import type { Fetch } from '@/platform/storageServices';
 
 export interface HttpEnvironment {
   fetch: Fetch;
@@ -22,7 +10,8 @@ export interface HttpEnvironment {
 
 export interface DownloadTarget {
   uri: string;
-  /** The size from the listing, used when the reply has no Content-Length. */
+  listedName: string;
+  /** The size that the body must have. Null if the listing gives none. */
   listedSize: number | null;
   onProgress?: (fraction: number) => void;
 }
@@ -32,7 +21,7 @@ export interface HttpRequest {
   url: string;
   params?: Record<string, string | number | boolean | undefined>;
   headers?: Record<string, string>;
-  /** An object is sent as JSON. */
+  /** An object is sent as JSON. A POST needs a body: without one it can fail on iOS. */
   body?: string | object;
   signal?: AbortSignal;
   /** Receives the body of a 200 reply in place of `HttpResponse.text`. */

@@ -1,6 +1,7 @@
 import axios, { type AxiosAdapter } from 'axios';
 import { StorageError } from '@/features/storage/StorageError';
-import type { Fetch, HttpRequest, HttpResponse } from './httpTypes';
+import type { Fetch } from '@/platform/storageServices';
+import type { HttpRequest, HttpResponse } from './httpTypes';
 
 const REDIRECT_STATUSES = [301, 302, 303, 307, 308];
 const MAX_REDIRECT_COUNT = 5;
@@ -15,8 +16,6 @@ export interface StreamedResponse extends Omit<HttpResponse, 'text'> {
  */
 function createStreamingAdapter(fetch: Fetch): AxiosAdapter {
   return async (config) => {
-    // axios gives a POST without a body a form Content-Type, which Dropbox rejects.
-    if (config.data === undefined) config.headers.delete('Content-Type');
     const { status, statusText, headers, body } = await fetch(axios.getUri(config), {
       method: String(config.method).toUpperCase(),
       headers: config.headers.toJSON(true) as Record<string, string>,

@@ -1,4 +1,4 @@
-import { throwIfCancelled } from '@/data/core/errors';
+import { rejectOnCancellation, throwIfCancelled } from '@/data/core/errors';
 import { createYieldPoint } from '@/data/core/progress';
 import { writeFileInChunks } from '@/data/files/writeFileInChunks';
 import type { FileSystem } from '@/platform/fileSystem';
@@ -30,7 +30,8 @@ export async function sendRequest(
   async function waitForNetwork<Result>(operation: Promise<Result>): Promise<Result> {
     const timer = setTimeout(abortRequest, idleTimeoutMs);
     try {
-      return await operation;
+      // On iOS, a read on a dropped connection stays pending even after the request is aborted.
+      return await rejectOnCancellation(operation, controller.signal);
     } catch (error) {
       throwIfCancelled(signal);
       if (!controller.signal.aborted) throw toNetworkError(error);
@@ -55,6 +56,7 @@ export async function sendRequest(
     if (!downloadTarget || response.status !== 200) {
       return { ...response, text: await readText(readChunk) };
     }
+    assertMatchesListing(response.headers, downloadTarget);
     const expectedSize = getContentLength(response.headers) ?? downloadTarget.listedSize;
     await writeFile(fileSystem, downloadTarget, expectedSize, readChunk);
     return { ...response, text: '' };
@@ -81,6 +83,22 @@ function getContentLength(headers: StreamedResponse['headers']): number | null {
   return Number(headers['content-length']);
 }
 
+/** A sign-in page of a proxy or a gateway arrives with status 200, like the file itself. */
+function assertMatchesListing(
+  headers: StreamedResponse['headers'],
+  { listedName, listedSize }: DownloadTarget,
+): void {
+  const contentLength = getContentLength(headers);
+  if (contentLength !== null && contentLength === listedSize) return;
+  const isWebPage = /^text\/html/i.test(headers['content-type'] ?? '');
+  if (isWebPage && !/\.html?$/i.test(listedName)) {
+    throw new StorageError('webPageReceived', 'Content-Type is text/html');
+  }
+  if (contentLength !== null && listedSize !== null) {
+    throw new StorageError('sizeMismatch', `expected ${listedSize} bytes, found ${contentLength}`);
+  }
+}
+
 async function readText(readChunk: ChunkReader): Promise<string> {
   const decoder = new TextDecoder();
   let text = '';
@@ -101,8 +119,11 @@ async function writeFile(
   try {
     await writeFileInChunks(fileSystem, uri, async (writeChunk) => {
       for (let chunk = await readChunk(); chunk; chunk = await readChunk()) {
-        await writeChunk(chunk);
         writtenSize += chunk.length;
+        if (expectedSize !== null && writtenSize > expectedSize) {
+          throw new StorageError('sizeMismatch', `body exceeds ${expectedSize} bytes`);
+        }
+        await writeChunk(chunk);
         const percent = expectedSize ? Math.floor((100 * writtenSize) / expectedSize) : 0;
         if (percent > reportedPercent && percent < 100) onProgress?.(percent / 100);
         reportedPercent = percent;

@@ -27,6 +27,8 @@ function getFailureReason({ status, headers }: HttpResponse): StorageFailureReas
   if (status === 401 && challenge && !/(^|,)\s*Basic\b/i.test(challenge)) {
     return /(^|,)\s*Digest\b/i.test(challenge) ? 'digestOnly' : 'unsupportedAuthScheme';
   }
+  // Nextcloud's brute-force protection, which lasts up to 30 minutes.
+  if (status === 429 && !headers['retry-after']) return 'lockedOut';
   // What web servers answer to a method that they do not know.
   return [400, 405, 501].includes(status) ? 'notWebDav' : null;
 }
@@ -97,12 +99,17 @@ export function createWebDavConnector(environment: HttpEnvironment): WebDavConne
           (error: unknown) => rethrowFailure(error, signal),
         ),
       downloadFile: async (file, targetUri, { signal, onProgress } = {}) => {
-        const downloadTarget = { uri: targetUri, listedSize: file.size, onProgress };
+        const downloadTarget = {
+          uri: targetUri,
+          listedName: file.name,
+          listedSize: file.size,
+          onProgress,
+        };
         await client
           .send({ method: 'GET', url: toUrl(file.id), signal, downloadTarget })
           .catch((error: unknown) => rethrowFailure(error, signal));
       },
-      getAuthState: () => probeAuthState(assertRootAccessible),
+      getAuthState: (onFailure) => probeAuthState(assertRootAccessible, onFailure),
     };
   };
 

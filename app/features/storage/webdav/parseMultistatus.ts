@@ -18,7 +18,7 @@ const xmlParser = new XMLParser({
   parseTagValue: false,
   // Also decodes numeric character references.
   htmlEntities: true,
-  isArray: (tagName) => tagName === 'propstat',
+  isArray: (tagName) => tagName === 'propstat' || tagName === 'href',
 });
 
 // The parser gives an empty element as an empty string.
@@ -32,7 +32,7 @@ const propertiesSchema = z
 
 const responseSchema = z.object({
   response: z.object({
-    href: z.string(),
+    href: z.array(z.string()),
     propstat: z.array(z.object({ status: z.string(), prop: propertiesSchema })).default([]),
   }),
 });
@@ -48,12 +48,14 @@ export interface DirectoryListing {
   entries: RemoteEntry[];
 }
 
-function parseResource(xml: string): Resource {
+/** Returns a resource for each `href` of one `response` element. */
+function parseResources(xml: string): Resource[] {
   const [, parsed] = attempt(() => responseSchema.parse(xmlParser.parse(xml)));
   if (!parsed) throw new StorageError('notWebDav', 'malformed response element');
-  const { href, propstat } = parsed.response;
+  const { href: hrefs, propstat } = parsed.response;
   const successfulBlocks = propstat.filter(({ status }) => /\s2\d\d\b/.test(status));
-  return { href, properties: successfulBlocks.map(({ prop }) => prop) };
+  const properties = successfulBlocks.map(({ prop }) => prop);
+  return hrefs.map((href) => ({ href, properties }));
 }
 
 /** Parses one element at a time, because a large directory would block the thread for seconds. */
@@ -88,9 +90,14 @@ export async function parseMultistatus(
   const listing: DirectoryListing = { isDirectory: false, entries: [] };
   const yieldIfDue = createYieldPoint(signal);
 
+  const resources: Resource[] = [];
   for (const element of splitResponseElements(xml)) {
     await yieldIfDue();
-    const { href, properties } = parseResource(element);
+    resources.push(...parseResources(element));
+  }
+
+  for (const { href, properties } of resources) {
+    await yieldIfDue();
     const path = getHrefPath(href, directoryPath);
     const segments = splitUrlPath(path);
     const isInside = directorySegments.every(

@@ -14,20 +14,25 @@ import { useAccountActions } from '@/screens/settings/hooks/useAccountActions';
 export function AccountList(): ReactNode {
   const isOnline = useIsOnline();
   const accountsQuery = useStorageAccounts();
-  const { connect, showAccountActions } = useAccountActions(isOnline);
+  const { connect, checkAgain, showAccountActions } = useAccountActions(isOnline);
 
   function renderAccount(account: StorageAccount, hasSeparator: boolean): ReactNode {
     const showActions =
       account.connection &&
       ((event: GestureResponderEvent) => showAccountActions(account, getAnchor(event)));
-    const canConnect = isOnline && account.canSignIn && !getUsableConnection(account);
+    const connection = getUsableConnection(account);
+    let onPress = showActions;
+    if (isOnline && account.canSignIn) {
+      if (!connection) onPress = () => connect(account);
+      else if (connection.state === 'error') onPress = () => checkAgain(connection);
+    }
     return (
       <StorageAccountRow
         key={account.key}
         account={account}
         isOnline={isOnline}
         hasSeparator={hasSeparator}
-        onPress={canConnect ? () => connect(account) : showActions}
+        onPress={onPress}
         onShowActions={showActions}
       />
     );

@@ -3,8 +3,9 @@ import { useDialogs } from '@/components/overlays/useDialogs';
 import { useSignIn } from '@/components/storage/useSignIn';
 import type { StorageAccount } from '@/components/storage/useStorageAccounts';
 import { useStorageContext } from '@/components/storage/useStorageContext';
+import { rejectOnCancellation } from '@/data/core/errors';
 import type { StorageConnection } from '@/data/core/storageConnection';
-import { disconnectAccount } from '@/features/storage/connectionActions';
+import { checkConnection, disconnectAccount } from '@/features/storage/connectionActions';
 import { getAccountLabel, getConnectionTitle } from '@/features/storage/storageLabels';
 import { useAction } from '@/hooks/useAction';
 import { useToast } from '@/hooks/useToast';
@@ -12,7 +13,15 @@ import { t } from '@/i18n';
 
 interface AccountActions {
   connect: (account: StorageAccount) => Promise<void>;
+  checkAgain: (connection: StorageConnection) => Promise<void>;
   showAccountActions: (account: StorageAccount, anchor: Anchor | undefined) => Promise<void>;
+}
+
+/** Where Disconnect cannot revoke the token, the message says where the user can. */
+function getDisconnectMessage({ provider }: StorageConnection): string {
+  const message = t('settings.accounts.disconnectMessage');
+  if (provider !== 'googleDrive' && provider !== 'oneDrive') return message;
+  return `${message}\n\n${t(`storage.withdrawAccess.${provider}`)}`;
 }
 
 export function useAccountActions(isOnline: boolean): AccountActions {
@@ -27,11 +36,19 @@ export function useAccountActions(isOnline: boolean): AccountActions {
     showToast(t('settings.accounts.connected', { name: getConnectionTitle(connection) }));
   });
 
+  const checkAgain = useAction(async (connection: StorageConnection) => {
+    const name = getConnectionTitle(connection);
+    await runWithProgress({ title: t('storage.status.checking', { name }) }, ({ signal }) =>
+      rejectOnCancellation(checkConnection(context, connection), signal),
+    );
+    showToast(t('settings.accounts.connected', { name }));
+  });
+
   async function disconnect(connection: StorageConnection): Promise<void> {
     const name = getConnectionTitle(connection);
     const isConfirmed = await confirm({
       title: t('settings.accounts.disconnectTitle', { name }),
-      message: t('settings.accounts.disconnectMessage'),
+      message: getDisconnectMessage(connection),
       confirmLabel: t('settings.accounts.disconnect'),
       isDestructive: true,
     });
@@ -70,5 +87,5 @@ export function useAccountActions(isOnline: boolean): AccountActions {
     },
   );
 
-  return { connect, showAccountActions };
+  return { connect, checkAgain, showAccountActions };
 }
