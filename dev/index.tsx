@@ -1,18 +1,21 @@
-import { once } from 'es-toolkit';
 import { registerRootComponent } from 'expo';
-import { Suspense, use, type ReactNode } from 'react';
+import { Suspense, use, useState, type ReactNode } from 'react';
 import { App } from '@/App';
+import type { AppServices } from '@/platform/services';
 import { createDevServices } from './createDevServices';
 
-// Not called here: with inline requires, 'expo' has not yet installed the loader that import() needs.
-const getServices = once(createDevServices);
-
-function DevApp(): ReactNode {
-  return <App services={use(getServices())} />;
+function DevApp({ servicesPromise }: { servicesPromise: Promise<AppServices> }): ReactNode {
+  return <App services={use(servicesPromise)} />;
 }
 
-registerRootComponent(() => (
-  <Suspense>
-    <DevApp />
-  </Suspense>
-));
+// As in app/index.ts, each Android activity mounts its own root, with its own services.
+function Root(): ReactNode {
+  const [servicesPromise] = useState(createDevServices);
+  return (
+    <Suspense>
+      <DevApp servicesPromise={servicesPromise} />
+    </Suspense>
+  );
+}
+
+registerRootComponent(Root);

@@ -20,6 +20,7 @@ export interface FileSystem {
   listFileNames(directoryUri: string): Promise<string[]>;
   /** Throws if the file does not exist. */
   getSize(uri: string): Promise<number>;
+  /** On Android this needs twice the file's size in Java heap: for a large file use `openReader`. */
   readBytes(uri: string): Promise<Uint8Array>;
   writeBytes(uri: string, bytes: Uint8Array): Promise<void>;
   openReader(uri: string): Promise<FileReader>;
@@ -38,4 +39,12 @@ export interface PickedFile {
   uri: string;
   name: string;
   size: number;
+}
+
+/** A file that the user selected in the system picker. Each one is copied, or fails, separately. */
+export interface SelectedFile {
+  name: string;
+  /** Null when the file's provider does not report it. */
+  size: number | null;
+  getLocalFile(): Promise<PickedFile>;
 }

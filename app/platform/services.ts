@@ -1,5 +1,5 @@
 import type { ComponentType } from 'react';
-import type { FileSystem, PickedFile } from './fileSystem';
+import type { FileSystem, PickedFile, SelectedFile } from './fileSystem';
 import type { Printer } from './printer';
 import type { SqlDatabase } from './sqlDatabase';
 import type { StorageServices } from './storageServices';
@@ -40,8 +40,10 @@ export interface DataServices {
 export interface AppServices extends DataServices {
   appVersion: string;
   keyValueStore: KeyValueStore;
-  /** Opens the system picker. Returns an empty array if the user cancels. */
-  pickFiles(options: { allowsMultiple: boolean }): Promise<PickedFile[]>;
+  /** Opens the system picker for one file. Returns null if the user cancels. */
+  pickFile(): Promise<PickedFile | null>;
+  /** Opens the system picker for several files. Returns an empty array if the user cancels. */
+  pickFiles(): Promise<SelectedFile[]>;
   /** Reports files sent with "Open in Pageline". Returns the unsubscribe function. */
   subscribeToIncomingFiles(
     onFile: (file: PickedFile) => void,

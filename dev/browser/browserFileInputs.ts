@@ -1,3 +1,4 @@
+import type { PickedFile } from '@/platform/fileSystem';
 import type { AppServices } from '@/platform/services';
 import type { BrowserFileSystem } from './browserFileSystem';
 
@@ -13,27 +14,31 @@ function showFileChooser(allowsMultiple: boolean): Promise<File[]> {
   });
 }
 
-type FileInputs = Pick<AppServices, 'pickFiles' | 'subscribeToIncomingFiles'>;
+type FileInputs = Pick<AppServices, 'pickFile' | 'pickFiles' | 'subscribeToIncomingFiles'>;
 
-/** The browser's file chooser stands in for the system picker, and a dropped file for "Open in". */
+/** Adapts the browser's file chooser to the system picker, and a dropped file to "Open in". */
 export function createBrowserFileInputs(fileSystem: BrowserFileSystem): FileInputs {
-  const copyFiles = (files: File[]): ReturnType<FileInputs['pickFiles']> =>
-    Promise.all(
-      files.map(async (file) => ({
-        uri: await fileSystem.createTemporaryFile(file),
-        name: file.name,
-        size: file.size,
-      })),
-    );
+  async function copyFile(file: File): Promise<PickedFile> {
+    return { uri: await fileSystem.createTemporaryFile(file), name: file.name, size: file.size };
+  }
 
   return {
-    pickFiles: async ({ allowsMultiple }) => copyFiles(await showFileChooser(allowsMultiple)),
+    async pickFile() {
+      const [file] = await showFileChooser(false);
+      return file ? copyFile(file) : null;
+    },
+    pickFiles: async () =>
+      (await showFileChooser(true)).map((file) => ({
+        name: file.name,
+        size: file.size,
+        getLocalFile: () => copyFile(file),
+      })),
     subscribeToIncomingFiles(onFile, onError) {
       const controller = new AbortController();
       const { signal } = controller;
       function handleDrop(event: DragEvent): void {
         event.preventDefault();
-        copyFiles(Array.from(event.dataTransfer?.files ?? [])).then(
+        Promise.all(Array.from(event.dataTransfer?.files ?? [], copyFile)).then(
           (files) => files.forEach((file) => onFile(file)),
           onError,
         );

@@ -7,6 +7,7 @@ import packageLock from '../../package-lock.json';
 import { PROJECT_DIRECTORY, runExpo } from './runExpo';
 
 const MANIFEST_PATH = 'android/app/src/main/AndroidManifest.xml';
+const APP_DELEGATE_PATH = 'ios/Pageline/AppDelegate.swift';
 const xmlParser = new XMLParser({
   ignoreAttributes: false,
   attributeNamePrefix: '',
@@ -88,6 +89,28 @@ test('iOS accepts files over a cable and from other apps', () => {
   });
   expect(infoPlist.CFBundleDocumentTypes.flatMap((type) => type.LSItemContentTypes)).toEqual(
     expect.arrayContaining(['public.plain-text', 'com.adobe.pdf', 'public.zip-archive']),
+  );
+});
+
+test('iOS adopts the scene life cycle, without which Xcode 27 builds stop at launch', () => {
+  const appDelegate = readOutput(APP_DELEGATE_PATH);
+  expect(readInfoPlist().UIApplicationSceneManifest).toMatchObject({
+    UIApplicationSupportsMultipleScenes: false,
+    UISceneConfigurations: {
+      UIWindowSceneSessionRoleApplication: [{ UISceneDelegateClassName: 'EXExpoAppSceneDelegate' }],
+    },
+  });
+  expect(appDelegate).toContain('ExpoReactNativeFactoryProvider');
+  expect(appDelegate).not.toContain('startReactNative');
+});
+
+test('iOS enters the security scope of a file that is opened in place', () => {
+  expect(readOutput(APP_DELEGATE_PATH)).toContain('startAccessingSecurityScopedResource');
+});
+
+test('Android drops a repeated launch intent before React Native reads it', () => {
+  expect(readOutput('android/app/src/main/java/app/pageline/MainActivity.kt')).toMatch(
+    /LAUNCHED_FROM_HISTORY.*intent\.data = null[^}]*super\.onCreate/,
   );
 });
 

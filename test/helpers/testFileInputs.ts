@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { toSourceFile } from '@/features/storage/sourceFile';
 
-/** Stand-ins for the system picker and "Open in". A file is `{ name, content }`, as text or bytes. */
+/** Fakes of the system picker and "Open in". A file is `{ name, content }`, as text or bytes. */
 export function createTestFileInputs(fileSystem) {
   const queuedSelections = [];
   const incomingFileListeners = new Set();
@@ -13,10 +14,13 @@ export function createTestFileInputs(fileSystem) {
     return { uri, name, size: bytes.length };
   }
 
+  const takeSelection = () => Promise.all((queuedSelections.shift() ?? []).map(createPickedFile));
+
   return {
     /** Sets what the user selects the next time that the picker opens. Otherwise they cancel. */
     queuePickedFiles: (...files) => void queuedSelections.push(files),
-    pickFiles: () => Promise.all((queuedSelections.shift() ?? []).map(createPickedFile)),
+    pickFile: async () => (await takeSelection())[0] ?? null,
+    pickFiles: async () => (await takeSelection()).map(toSourceFile),
     async sendIncomingFile(file) {
       const pickedFile = await createPickedFile(file);
       incomingFileListeners.forEach((listener) => listener(pickedFile));

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { toSourceFile, type SourceFile } from '@/features/storage/sourceFile';
+import type { SourceFile } from '@/features/storage/sourceFile';
 import { useServices } from '@/hooks/appContext';
 import { useAction } from '@/hooks/useAction';
 import { t } from '@/i18n';
@@ -29,9 +29,7 @@ export function SourceList({ onFilesSelected }: SourceListProps): ReactNode {
   const browseConnection = useBrowseConnection();
 
   async function selectFiles(account: StorageAccount | null): Promise<SourceFile[]> {
-    if (!account?.canSignIn) {
-      return (await services.pickFiles({ allowsMultiple: true })).map(toSourceFile);
-    }
+    if (!account?.canSignIn) return services.pickFiles();
     const connection =
       getUsableConnection(account) ?? (await signIn(account.provider, account.connection));
     return connection ? browseConnection(connection) : [];

@@ -17,13 +17,13 @@ import { useIsOnline } from './useIsOnline';
  */
 export function usePickPackage(onPicked: (file: PickedFile) => void): () => Promise<void> {
   const { database } = useData();
-  const { pickFiles, storage } = useServices();
+  const { pickFile, storage } = useServices();
   const { showActions, runWithProgress } = useDialogs();
   const browseConnection = useBrowseConnection();
   const isOnline = useIsOnline();
 
   async function pickFromDevice(): Promise<void> {
-    const [file] = await pickFiles({ allowsMultiple: false });
+    const file = await pickFile();
     if (file) onPicked(file);
   }
 

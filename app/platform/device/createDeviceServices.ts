@@ -6,7 +6,7 @@ import { shareAsync } from 'expo-sharing';
 import type { AppServices } from '@/platform/services';
 import { createDeviceDataServices } from './deviceDataServices';
 import { DeviceDatePicker } from './DeviceDatePicker';
-import { pickDeviceFiles } from './deviceFilePicker';
+import { createDeviceFilePicker } from './deviceFilePicker';
 import { createIncomingFileSubscriber } from './deviceIncomingFiles';
 import { DevicePdfViewer } from './DevicePdfViewer';
 import { devicePrinter } from './devicePrinter';
@@ -20,7 +20,7 @@ export function createDeviceServices(dataDirectoryName = 'Pageline'): Omit<AppSe
     ...dataServices,
     appVersion: Constants.expoConfig?.version ?? '',
     keyValueStore: AsyncStorage,
-    pickFiles: pickDeviceFiles,
+    ...createDeviceFilePicker(dataServices.fileSystem),
     subscribeToIncomingFiles: createIncomingFileSubscriber(dataServices.fileSystem),
     shareFile: (uri, mimeType) => shareAsync(uri, { mimeType }),
     copyText: async (text) => void (await setStringAsync(text)),

@@ -20,30 +20,45 @@ function getFileName(url: string): string {
   return isFileName ? name : t('fileImport.incoming.unnamed');
 }
 
-/** Copies at once, because the sender can withdraw its permission to read the file. */
-async function copyIncomingFile(fileSystem: FileSystem, url: string): Promise<PickedFile> {
+/** Copies another app's file into the temporary directory. A failure leaves no partial copy. */
+export async function copyToTemporaryFile(
+  fileSystem: FileSystem,
+  sourceUri: string,
+  name: string,
+): Promise<PickedFile> {
   const uri = fileSystem.temporaryDirectoryUri + randomUUID();
   await fileSystem.createDirectory(fileSystem.temporaryDirectoryUri);
-  await fileSystem.copy(url, uri);
+  try {
+    await fileSystem.copy(sourceUri, uri);
+  } catch (error) {
+    await fileSystem.deleteFile(uri);
+    throw error;
+  }
+  return { uri, name, size: await fileSystem.getSize(uri) };
+}
+
+/** Copies at once, because the sender can withdraw its permission to read the file. */
+async function copyIncomingFile(fileSystem: FileSystem, url: string): Promise<PickedFile> {
+  const file = await copyToTemporaryFile(fileSystem, url, getFileName(url));
   // iOS leaves an attachment in this app's Documents/Inbox, where it would outlive its case.
   const inboxPath = IOS_INBOX_PATH_PATTERN.exec(url)?.[1];
   if (inboxPath) await fileSystem.deleteFile(Paths.document.uri + inboxPath);
-  return { uri, name: getFileName(url), size: await fileSystem.getSize(uri) };
+  return file;
 }
 
 export function createIncomingFileSubscriber(
   fileSystem: FileSystem,
 ): AppServices['subscribeToIncomingFiles'] {
-  // On Android the JavaScript runtime outlives an activity, and the next one has its own launch URL.
-  let handledLaunchUrl: string | null = null;
+  // getInitialURL keeps returning the launch URL, and the app subscribes again after a render error.
+  let isLaunchUrlHandled = false;
   return (onFile, onError) => {
     function handleUrl(url: string | null): void {
       if (url === null || !FILE_URL_PATTERN.test(url)) return;
       copyIncomingFile(fileSystem, url).then(onFile, onError);
     }
     Linking.getInitialURL().then((url) => {
-      if (url !== handledLaunchUrl) handleUrl(url);
-      handledLaunchUrl = url;
+      if (!isLaunchUrlHandled) handleUrl(url);
+      isLaunchUrlHandled = true;
     }, onError);
     const subscription = Linking.addEventListener('url', ({ url }) => handleUrl(url));
     return () => subscription.remove();

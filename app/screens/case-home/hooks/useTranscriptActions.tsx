@@ -56,7 +56,7 @@ export function useTranscriptActions({
   }
 
   async function pickNewVersion(transcript: Transcript): Promise<void> {
-    const [file] = await services.pickFiles({ allowsMultiple: false });
+    const file = await services.pickFile();
     if (!file) return;
     try {
       if (await replaceTranscript(transcript, file)) showToast(t('replace.done'));

@@ -43,7 +43,7 @@ export function ListInput({
   const styles = useStyles();
   const { isCompact, isShort } = useSizeClass();
   const data = useData();
-  const { pickFiles } = useServices();
+  const { pickFile } = useServices();
   const { runWithProgress } = useDialogs();
 
   async function parseList(listText: string): Promise<void> {
@@ -58,7 +58,7 @@ export function ListInput({
 
   const { submit, errorMessage, clearError } = useSubmit(async (source: 'text' | 'file') => {
     if (source === 'text') return parseList(text);
-    const [file] = await pickFiles({ allowsMultiple: false });
+    const file = await pickFile();
     if (file) await parseList(await readListFile(data, file));
   });
 
