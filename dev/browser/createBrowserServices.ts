@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createStore } from 'idb-keyval';
 import appConfig from '../../app.json';
 import type { AppServices } from '@/platform/services';
+import { addNativeDefaultStyles } from './addNativeDefaultStyles';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { createBrowserFileInputs } from './browserFileInputs';
 import { createBrowserFileSystem } from './browserFileSystem';
@@ -14,6 +15,7 @@ import { simulateFontScale } from './simulateFontScale';
 
 export async function createBrowserServices(dataDirectoryName: string): Promise<AppServices> {
   simulateFontScale();
+  addNativeDefaultStyles();
   const store = createStore(dataDirectoryName, 'files');
   const fileSystem = createBrowserFileSystem(store);
   const connection = await openBrowserSqlDatabase(store);

@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { Children, type ReactNode } from 'react';
+import { Platform, Text, type TextProps } from 'react-native';
 import { useTheme } from '@/design/theme';
 import { FONTS, TYPOGRAPHY, type ColorName } from '@/design/tokens';
+import { useChangeAnnouncement } from './useAnnouncement';
 
 /** Interface text follows the system text size up to this factor, the 200% that WCAG asks for. */
 export const MAX_FONT_SCALE = 2;
@@ -14,6 +15,12 @@ export interface AppTextProps extends TextProps {
   isSemibold?: boolean;
 }
 
+function ChangeAnnouncer({ children }: { children: ReactNode }): null {
+  useChangeAnnouncement(Children.toArray(children).join(''));
+  return null;
+}
+
+/** With `aria-live`, the children must be strings or numbers. */
 export function AppText({
   variant = 'body',
   color = 'text',
@@ -23,7 +30,7 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactNode {
   const { colors } = useTheme();
-  return (
+  const text = (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       // Unlike View, the native Text does not translate aria-live.
@@ -36,5 +43,13 @@ export function AppText({
         style,
       ]}
     />
+  );
+  if (Platform.OS !== 'ios' || !ariaLive || ariaLive === 'off') return text;
+  // iOS has no live regions.
+  return (
+    <>
+      {text}
+      <ChangeAnnouncer>{textProps.children}</ChangeAnnouncer>
+    </>
   );
 }

@@ -28,11 +28,8 @@ export function AppTextInput({ style, ...props }: AppTextInputProps): ReactNode 
 const useStyles = createStyles(({ colors }) => ({
   input: {
     minHeight: TOUCH_TARGET,
-    minWidth: 0,
     fontFamily: FONTS.regular,
     fontSize: TYPOGRAPHY.body.fontSize,
     color: colors.text,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 }));

@@ -1,6 +1,8 @@
 import { chunk } from 'es-toolkit';
 import type { DataContext } from '@/data/dataContext';
+import { throwIfCancelled } from '@/data/core/errors';
 import { createYieldPoint } from '@/data/core/progress';
+import { readFileInChunks } from '@/data/files/readFileInChunks';
 import { getNumbering, getPages } from '@/data/repositories/transcriptTextRepository';
 import { formatTranscriptLabel } from '@/features/transcripts/transcriptLabels';
 import type { CaseContents } from './caseContents';
@@ -57,7 +59,9 @@ export async function createZipSources(
   }
 
   function readStoredFile(filePath: string, name: string): Promise<Uint8Array> {
-    return files.fileSystem.readBytes(files.getUri(filePath)).catch((cause: unknown) => {
+    const uri = files.getUri(filePath);
+    return readFileInChunks(files.fileSystem, uri, signal).catch((cause: unknown) => {
+      throwIfCancelled(signal);
       throw new PackageError('unreadableFile', `Cannot read filePath ${filePath}`, { name, cause });
     });
   }

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { AppText } from '@/components/ui/AppText';
 import { Spinner } from '@/components/ui/Spinner';
 import { Touchable } from '@/components/ui/Touchable';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { createStyles } from '@/design/theme';
 import { SPACING, TOUCH_TARGET } from '@/design/tokens';
 import { useSizeClass } from '@/design/useSizeClass';
@@ -26,6 +27,11 @@ export function ResultSummary({
   const { isCompact } = useSizeClass();
   const { hits, isCapped, uncheckedHits, setAllChecked } = useStore(store);
   const isAllChecked = uncheckedHits.size === 0;
+  const matchCountText = t(isCapped ? 'search.firstMatches' : 'search.matchCount', {
+    count: hits.length,
+  });
+  const transcriptCountText = t('search.inTranscripts', { count: transcriptCount });
+  useAnnouncement(isSearching ? null : `${matchCountText} ${transcriptCountText}`);
 
   if (isSearching) {
     return (
@@ -37,13 +43,11 @@ export function ResultSummary({
   }
   return (
     <View style={styles.summary}>
-      <AppText variant="secondary" color="textSecondary" aria-live="polite" style={styles.counts}>
-        <AppText isSemibold>
-          {t(isCapped ? 'search.firstMatches' : 'search.matchCount', { count: hits.length })}
-        </AppText>{' '}
+      <AppText variant="secondary" color="textSecondary" style={styles.counts}>
+        <AppText isSemibold>{matchCountText}</AppText>{' '}
         {isCompact && !isAllChecked
           ? t('search.selectedCount', { count: hits.length - uncheckedHits.size })
-          : t('search.inTranscripts', { count: transcriptCount })}
+          : transcriptCountText}
       </AppText>
       <Touchable feedback="fade" onPress={() => setAllChecked(!isAllChecked)} style={styles.button}>
         <AppText variant="secondary" color="primary" isSemibold>
