@@ -1,7 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { StackNavigationProp, StackScreenProps } from '@react-navigation/stack';
+import type { Report } from '@/data/core/report';
 import type { LineRange } from '@/data/ranges/lineRange';
-import type { ReportPreviewParams } from '@/features/reports/reportPreviewParams';
+import type { SearchReportRequest } from '@/features/reports/buildSearchReport';
+import type { SlideRequest } from '@/features/reports/buildSlide';
+import type { ReportFile } from '@/features/reports/reportDocument';
 import type { PickedFile } from '@/platform/fileSystem';
 
 export type RouteParams = {
@@ -21,8 +24,17 @@ export type RouteParams = {
   IssueTestimony: { issueCodeId: string };
   Search: { caseId: string; query?: string; transcriptId?: string; isWholeWord?: boolean };
   WordIndex: { transcriptId: string };
-  Reports: { caseId: string; transcriptId?: string; type?: 'summary' | 'detailed' | 'annotated' };
-  ReportPreview: ReportPreviewParams;
+  Reports: {
+    caseId: string;
+    transcriptId?: string;
+    type?: 'summary' | 'detailed' | 'annotated';
+    issueCodeIds?: string[];
+  };
+  ReportPreview:
+    | { kind: 'request'; request: SlideRequest | Omit<SearchReportRequest, 'format'> }
+    | { kind: 'saved'; report: Report }
+    /** A file from `generateReport`, or null if there was nothing to report. */
+    | { kind: 'generated'; file: ReportFile | null };
   ExportCase: { caseId: string; transcriptId?: string };
   ImportPackage: { file: PickedFile };
   TrialSet: { issueCodeId: string };

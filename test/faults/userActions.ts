@@ -13,7 +13,6 @@ import { createCase, deleteCase } from '@/features/cases/caseActions';
 import { importExhibit } from '@/features/exhibits/exhibitActions';
 import { createFolder } from '@/features/folders/folderActions';
 import { createIssueCode, deleteIssueCode } from '@/features/issue-codes/issueCodeActions';
-import { buildReport } from '@/features/reports/buildReport';
 import { generateReport } from '@/features/reports/generateReport';
 import { saveReport } from '@/features/reports/savedReports';
 import { codeHits } from '@/features/search/codeHits';
@@ -36,6 +35,7 @@ const CODE_FIELDS = {
 };
 const REPORT_REQUEST = {
   type: 'detailed',
+  audience: 'team',
   format: 'txt',
   scope: { kind: 'case' },
   issueCodeIds: [],
@@ -111,8 +111,7 @@ export const USER_ACTIONS = {
     );
   },
   async saveReport({ data, caseId }) {
-    const buildDocument = (options) => buildReport(data, { ...REPORT_REQUEST, caseId }, options);
-    await saveReport(data, await generateReport(data, null, buildDocument));
+    await saveReport(data, await generateReport(data, null, { ...REPORT_REQUEST, caseId }));
   },
   exportPackage: ({ data, caseId }) => exportPackage(data, caseId),
   async importPackage({ data, pickFile }) {

@@ -3,11 +3,10 @@ import JSZip from 'jszip';
 import { getPages } from '@/data/repositories/transcriptTextRepository';
 import { loadCaseContents } from '@/features/case-package/caseContents';
 import { computeChecksum } from '@/features/case-package/checksums';
-import { exportCasePackage } from '@/features/case-package/exportCasePackage';
 import { importCasePackage } from '@/features/case-package/importCasePackage';
 import { openCasePackage } from '@/features/case-package/openCasePackage';
-import { selectContents } from '@/features/case-package/selectContents';
 import { createCase } from '@/features/cases/caseActions';
+import { buildOutput } from '@/features/outputs/outputs';
 import { insertFolderItems, insertFolders } from '@/data/repositories/folderRepository';
 import { addDesignation, addIssueCode, addMarkup, addTranscript, buildPages } from './fixtures';
 import { addExhibit, createPickedFile, PDF_CONTENT } from './importFiles';
@@ -80,13 +79,17 @@ export async function addCompleteCase(data, name = 'Smith v. Acme') {
   return { caseId, doe, lindqvist };
 }
 
-export async function exportPackage(
-  data,
-  caseId,
-  { transcriptId = null, disclosure = 'everything', ...progressOptions } = {},
-) {
-  const contents = selectContents(await loadCaseContents(data, caseId), transcriptId, disclosure);
-  return exportCasePackage(data, contents, progressOptions);
+/** `selection` overrides the default: the whole case, for the team. */
+export async function exportPackage(data, caseId, { signal, onProgress, ...selection } = {}) {
+  const caseContents = await loadCaseContents(data, caseId);
+  const request = {
+    type: 'casePackage',
+    caseContents,
+    audience: 'team',
+    transcriptId: null,
+    ...selection,
+  };
+  return buildOutput(data, request, { signal, onProgress });
 }
 
 export async function exportPackageBytes(data, caseId, options) {

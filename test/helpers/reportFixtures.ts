@@ -1,5 +1,5 @@
 import { createCase } from '@/features/cases/caseActions';
-import { buildReport } from '@/features/reports/buildReport';
+import { buildOutput } from '@/features/outputs/outputs';
 import { generateReport } from '@/features/reports/generateReport';
 import { addIssueCode, addTranscript } from './fixtures';
 import { createTestData } from './testData';
@@ -15,6 +15,7 @@ export async function createReportCase({ caseName = 'Smith v. Acme', ...transcri
   const createRequest = (changes) => ({
     caseId,
     type: 'summary',
+    audience: 'team',
     format: 'txt',
     scope: { kind: 'case' },
     issueCodeIds: [],
@@ -24,8 +25,8 @@ export async function createReportCase({ caseName = 'Smith v. Acme', ...transcri
     isCondensed: false,
     ...changes,
   });
-  const build = (changes, options) => buildReport(data, createRequest(changes), options);
+  const build = (changes, options) => buildOutput(data, createRequest(changes), options);
   const generate = (changes, options) =>
-    generateReport(data, printer, (buildOptions) => build(changes, buildOptions), options);
+    generateReport(data, printer, createRequest(changes), options);
   return { data, printer, caseId, transcriptId, issueCodeId, build, generate };
 }

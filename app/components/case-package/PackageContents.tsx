@@ -32,6 +32,7 @@ const WORK_PRODUCT_NAMES: CountName[] = [
   'descriptionCount',
   'trialSetCount',
   'objectionCount',
+  'folderCount',
 ];
 
 const OTHER_NAMES = (Object.keys(ICONS) as CountName[]).filter(

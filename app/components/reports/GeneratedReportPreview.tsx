@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getUserMessage, isDiskFullError, UserFacingError } from '@/data/core/errors';
 import { SPACING } from '@/design/tokens';
-import type { ReportDocumentBuilder } from '@/features/reports/reportDocument';
+import type { DocumentRequest } from '@/features/outputs/outputs';
 import { t } from '@/i18n';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -12,18 +12,18 @@ import { ReportFilePreview } from './ReportFilePreview';
 import { useGeneratedReport } from './useGeneratedReport';
 
 interface GeneratedReportPreviewProps {
-  /** Must be memoized: a new function generates the report again. */
-  buildDocument: ReportDocumentBuilder;
+  /** Must be memoized: a new object generates the report again. */
+  request: DocumentRequest;
   /** Must unmount this component, which stops the generation. */
   onClose: () => void;
 }
 
 /** Generates a report when it mounts, and shows its progress, its failure or its preview. */
 export function GeneratedReportPreview({
-  buildDocument,
+  request,
   onClose,
 }: GeneratedReportPreviewProps): ReactNode {
-  const { state, retry } = useGeneratedReport(buildDocument);
+  const { state, retry } = useGeneratedReport(request);
   if (state.status === 'finished') return <ReportFilePreview file={state.file} />;
 
   if (state.status === 'running') {

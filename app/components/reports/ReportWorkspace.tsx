@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '@/design/tokens';
 import { generateReport } from '@/features/reports/generateReport';
-import type { ReportDocumentBuilder } from '@/features/reports/reportDocument';
+import type { DocumentRequest } from '@/features/outputs/outputs';
 import { useData, useServices } from '@/hooks/appContext';
 import { useAction } from '@/hooks/useAction';
 import { t } from '@/i18n';
@@ -17,35 +17,35 @@ import { PreviewLayout, SIDEBAR_WIDTH, useHasPreviewPane } from './PreviewLayout
 
 interface ReportWorkspaceProps {
   /**
-   * Must be memoized. A new function clears the preview, so that the file on show always matches
+   * Must be memoized. A new object clears the preview, so that the file on show always matches
    * the form. Null disables Generate.
    */
-  buildDocument: ReportDocumentBuilder | null;
+  request: DocumentRequest | null;
   /** The sections of the form. */
   children: ReactNode;
 }
 
 /** A report's form with Generate. The preview opens beside it or, on a phone, as a screen. */
-export function ReportWorkspace({ buildDocument, children }: ReportWorkspaceProps): ReactNode {
+export function ReportWorkspace({ request, children }: ReportWorkspaceProps): ReactNode {
   const data = useData();
   const { printer } = useServices();
   const navigation = useAppNavigation();
   const { runWithProgress } = useDialogs();
   const hasPreviewPane = useHasPreviewPane();
-  const [previewed, setPreviewed] = useState<{ builder: ReportDocumentBuilder } | null>(null);
-  const previewedBuilder = previewed?.builder === buildDocument ? buildDocument : null;
+  const [generatedRequest, setGeneratedRequest] = useState<DocumentRequest | null>(null);
+  const previewedRequest = generatedRequest === request ? request : null;
 
   const showPreview = useAction(async () => {
-    if (!buildDocument) return;
-    if (hasPreviewPane) return setPreviewed({ builder: buildDocument });
+    if (!request) return;
+    if (hasPreviewPane) return setGeneratedRequest(request);
     const file = await runWithProgress({ title: t('reports.preview.generating') }, (options) =>
-      generateReport(data, printer, buildDocument, options),
+      generateReport(data, printer, request, options),
     );
     navigation.navigate('ReportPreview', { kind: 'generated', file });
   });
 
-  const preview = previewedBuilder ? (
-    <GeneratedReportPreview buildDocument={previewedBuilder} onClose={() => setPreviewed(null)} />
+  const preview = previewedRequest ? (
+    <GeneratedReportPreview request={previewedRequest} onClose={() => setGeneratedRequest(null)} />
   ) : (
     <EmptyState
       icon="reader-outline"
@@ -53,7 +53,7 @@ export function ReportWorkspace({ buildDocument, children }: ReportWorkspaceProp
       message={t('reports.preview.idleHint')}
     />
   );
-  const isPreviewed = hasPreviewPane && previewedBuilder !== null;
+  const isPreviewed = hasPreviewPane && previewedRequest !== null;
   return (
     <PreviewLayout preview={preview}>
       <FormScrollView>{children}</FormScrollView>
@@ -61,7 +61,7 @@ export function ReportWorkspace({ buildDocument, children }: ReportWorkspaceProp
         <Button
           label={t('reports.form.generate')}
           icon="document-text-outline"
-          disabled={!buildDocument || isPreviewed}
+          disabled={!request || isPreviewed}
           onPress={() => showPreview()}
           style={hasPreviewPane ? styles.sidebarButton : styles.button}
         />

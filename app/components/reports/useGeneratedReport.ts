@@ -1,6 +1,8 @@
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
+import type { ProgressOptions } from '@/data/core/progress';
+import type { DocumentRequest } from '@/features/outputs/outputs';
 import { generateReport } from '@/features/reports/generateReport';
-import type { ReportDocumentBuilder, ReportFile } from '@/features/reports/reportDocument';
+import type { ReportFile } from '@/features/reports/reportDocument';
 import { useData, useServices } from '@/hooks/appContext';
 import { getFunctionId } from '@/hooks/queryClient';
 import { useTask } from '@/hooks/useTask';
@@ -10,19 +12,24 @@ type GenerationState =
   | { status: 'finished'; file: ReportFile | null }
   | { status: 'failed'; error: unknown };
 
-/** Generates a report. Unmounting or a new `buildDocument` cancels it and deletes its file. */
-export function useGeneratedReport(buildDocument: ReportDocumentBuilder): {
+/** Generates a report. Unmounting or a new `request` cancels it and deletes its file. */
+export function useGeneratedReport(request: DocumentRequest): {
   state: GenerationState;
   retry: () => void;
 } {
   const data = useData();
   const { printer } = useServices();
+  // The task is keyed by this function, since a request can hold thousands of search hits.
+  const generateFile = useCallback(
+    (options: ProgressOptions) => generateReport(data, printer, request, options),
+    [data, printer, request],
+  );
   const { value, error, retry, isRunning } = useTask<GenerationState>(
-    getFunctionId(buildDocument),
+    getFunctionId(generateFile),
     async (signal, publishState) => {
       let lastPercentage = 0;
       publishState({ status: 'running', percentage: 0 });
-      const file = await generateReport(data, printer, buildDocument, {
+      const file = await generateFile({
         signal,
         onProgress: (fraction) => {
           const percentage = Math.round(fraction * 100);

@@ -20,7 +20,7 @@ export function useReportExport(): ReportExport {
   const { runWithProgress } = useDialogs();
   return {
     async shareReport(file) {
-      await shareFile(await createExportCopy(data, file), REPORT_MIME_TYPES[file.format]);
+      await shareFile(await createExportCopy(data, printer, file), REPORT_MIME_TYPES[file.format]);
     },
     async printReport(file) {
       const uri = await runWithProgress({ title: t('reports.preview.preparingPrint') }, (options) =>

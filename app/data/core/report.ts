@@ -19,7 +19,9 @@ export interface ReportDetails {
   /** The issue code filter. Empty means every code. */
   issueCodeIds: string[];
   includeMarkup: boolean;
-  /** Such as `Summary Report`. */
+  /** True if the content has a note, a flag or a trial set, and so is labeled as private. */
+  hasWorkProduct: boolean;
+  /** Such as `Summary Report`. The user can rename a saved report. */
   title: string;
   /** Tells the report from others of its type in lists and file names: a witness or a query. */
   subject: string;
@@ -32,6 +34,8 @@ export interface Report extends ReportDetails {
   format: ReportFormat;
   /** Null unless the format is PDF. */
   pageCount: number | null;
+  /** True for a private report from schema version 1, whose file has no work product legend. */
+  isLegendMissing: boolean;
   filePath: string;
 }
 

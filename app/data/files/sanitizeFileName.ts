@@ -1,4 +1,4 @@
-const MAX_BASE_NAME_BYTES = 200;
+export const MAX_BASE_NAME_BYTES = 200;
 
 /**
  * Keeps a name readable: `A/B [2026].pdf` becomes `A-B (2026).pdf`. Besides the characters that

@@ -3,15 +3,16 @@ import type { Report, Worksheet } from '@/data/core/report';
 import type { SqlReader, SqlTransaction } from '@/data/database/Database';
 import { insertRows } from '@/data/database/insertRows';
 
-type ReportRow = Omit<Report, 'scope' | 'issueCodeIds' | 'includeMarkup'> & {
-  scope: string;
-  issueCodeIds: string;
-  includeMarkup: number;
-};
+type JsonField = 'scope' | 'issueCodeIds';
+type BooleanField = 'includeMarkup' | 'hasWorkProduct' | 'isLegendMissing';
+type ReportRow = Omit<Report, JsonField | BooleanField> &
+  Record<JsonField, string> &
+  Record<BooleanField, number>;
 
 const SELECT_REPORTS = `
   SELECT id, case_id AS caseId, case_name AS caseName, type, format, scope,
     issue_code_ids AS issueCodeIds, include_markup AS includeMarkup, title, subject,
+    has_work_product AS hasWorkProduct, is_legend_missing AS isLegendMissing,
     page_count AS pageCount, file_path AS filePath, created_at AS createdAt
   FROM reports`;
 
@@ -21,6 +22,8 @@ function toReport(row: ReportRow): Report {
     scope: JSON.parse(row.scope) as Scope,
     issueCodeIds: JSON.parse(row.issueCodeIds) as string[],
     includeMarkup: row.includeMarkup === 1,
+    hasWorkProduct: row.hasWorkProduct === 1,
+    isLegendMissing: row.isLegendMissing === 1,
   };
 }
 
@@ -64,6 +67,8 @@ export function insertReport(
     scope: JSON.stringify(report.scope),
     issue_code_ids: JSON.stringify(report.issueCodeIds),
     include_markup: Number(report.includeMarkup),
+    has_work_product: Number(report.hasWorkProduct),
+    is_legend_missing: Number(report.isLegendMissing),
     title: report.title,
     subject: report.subject,
     page_count: report.pageCount,
@@ -71,6 +76,14 @@ export function insertReport(
     created_at: report.createdAt,
     sheets: worksheets && JSON.stringify(worksheets),
   }));
+}
+
+export async function updateReportTitle(
+  transaction: SqlTransaction,
+  reportId: string,
+  title: string,
+): Promise<void> {
+  await transaction.run('UPDATE reports SET title = ? WHERE id = ?', [title, reportId]);
 }
 
 export async function deleteReportRow(

@@ -71,7 +71,7 @@ test('the file name says whether the package holds notes', async () => {
   const withNotes = await exportPackage(data, sample.caseId);
   const withoutNotes = await exportPackage(data, sample.caseId, {
     transcriptId: sample.doe.id,
-    disclosure: 'withoutNotes',
+    audience: 'expert',
   });
   expect(withNotes.name).toBe('Smith v. Acme (with notes).zip');
   expect(withoutNotes.name).toBe('Smith v. Acme - J. Doe.zip');
@@ -86,11 +86,11 @@ test('a package holds no device path', async () => {
 
 describe('without notes', () => {
   test('no private text is anywhere in the zip', async () => {
-    expect(await exportAsText({ disclosure: 'withoutNotes' })).not.toContain('PRIVATE');
+    expect(await exportAsText({ audience: 'expert' })).not.toContain('PRIVATE');
   });
 
   test('ordinary designations, highlights and underlines remain, without flags', async () => {
-    const { designations, markups } = await transferCase({ disclosure: 'withoutNotes' });
+    const { designations, markups } = await transferCase({ audience: 'expert' });
     const starts = designations.map((row) => `${row.start_page}:${row.start_line}`);
     expect(starts.sort()).toEqual(['1:24', '3:1', '509:1']);
     expect(designations.filter((row) => row.flagged)).toEqual([]);

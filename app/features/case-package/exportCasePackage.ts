@@ -1,26 +1,31 @@
 import { createYieldPoint, type ProgressOptions } from '@/data/core/progress';
 import type { DataContext } from '@/data/dataContext';
-import { sanitizeFileName } from '@/data/files/sanitizeFileName';
 import { writeFileInChunks } from '@/data/files/writeFileInChunks';
-import { t } from '@/i18n';
+import { formatOutputFileName } from '@/features/outputs/outputNames';
 import type { PickedFile } from '@/platform/fileSystem';
 import type { CaseContents } from './caseContents';
 import { CHECKSUMS_FILE_NAME, computeChecksum, type Checksum } from './checksums';
 import { createZipSources } from './createZipSources';
 import { estimatePackage } from './estimatePackage';
 import { assertWithinLimit } from './packageLimits';
-import { hasWorkProduct, summarizeContents } from './summarizeContents';
+import { selectContents, type PackageAudience, type PackageSelection } from './selectContents';
 import { writeZip, type ZipSource } from './writeZip';
 
 export const PACKAGE_MIME_TYPE = 'application/zip';
 
-/** The name tells the two kinds of package apart in a mail draft or a file list. */
-function createFileName(contents: CaseContents): string {
-  const { caseName, transcripts } = contents;
+export interface PackageRequest extends PackageSelection {
+  type: 'casePackage';
+  /** The case as the user saw it when choosing, so that nothing added since is sent unseen. */
+  caseContents: CaseContents;
+}
+
+/** A package for the team always has work product: at least the lawyer's own file names. */
+function createFileName(
+  { caseName, transcripts }: CaseContents,
+  audience: PackageAudience,
+): string {
   const deponents = transcripts.length === 1 ? transcripts.map(({ deponent }) => deponent) : [];
-  const title = [caseName, ...deponents].join(' - ');
-  const isPrivate = hasWorkProduct(summarizeContents(contents));
-  return sanitizeFileName(`${isPrivate ? t('casePackage.privateFileName', { title }) : title}.zip`);
+  return formatOutputFileName([caseName, ...deponents], audience === 'team', 'zip');
 }
 
 /** Adds the last entry, which lists the size and checksum of each entry before it. */
@@ -45,20 +50,21 @@ function appendChecksums(sources: readonly ZipSource[], signal?: AbortSignal): Z
 }
 
 /**
- * Streams a package of `contents`, which come from selectContents, to a temporary file. After a
- * failure or a cancellation no file remains.
+ * Streams the part of the case that `request` selects to a temporary file. After a failure or a
+ * cancellation no file remains.
  */
 export async function exportCasePackage(
   data: DataContext,
-  contents: CaseContents,
+  request: PackageRequest,
   { signal, onProgress }: ProgressOptions = {},
 ): Promise<PickedFile> {
+  const contents = selectContents(request.caseContents, request);
   const estimate = estimatePackage(contents);
   assertWithinLimit('packageSize', estimate.size);
   assertWithinLimit('fileCount', estimate.fileCount);
 
   const sources = appendChecksums(await createZipSources(data, contents, signal), signal);
-  const name = createFileName(contents);
+  const name = createFileName(contents, request.audience);
   const uri = await data.files.createTemporaryUri(name);
   const yieldIfDue = createYieldPoint(signal);
   let size = 0;

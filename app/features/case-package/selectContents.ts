@@ -1,51 +1,33 @@
-import type { Designation } from '@/data/core/entities';
+import {
+  discloseDesignations,
+  discloseExhibits,
+  discloseFolders,
+  discloseIssueCodes,
+  discloseMarkups,
+  discloseTranscripts,
+  type Audience,
+} from '@/features/outputs/audiences';
 import type { CaseContents } from './caseContents';
 
-export type Disclosure = 'everything' | 'withoutNotes';
+export type PackageAudience = Extract<Audience, 'team' | 'expert'>;
 
-/** Reuses a designation that has nothing to remove, as most of a large case's do. */
-function redactDesignation(designation: Designation): Designation {
-  const { note, flagged, objections, response, ruling, counterToId } = designation;
-  const isPlain = !flagged && objections.length === 0;
-  if (isPlain && (note ?? response ?? ruling ?? counterToId) === null) return designation;
-  return {
-    ...designation,
-    note: null,
-    flagged: false,
-    // A code that was once a trial set leaves these on ordinary designations.
-    objections: [],
-    response: null,
-    ruling: null,
-    counterToId: null,
-  };
+export interface PackageSelection {
+  audience: PackageAudience;
+  /** Null for the whole case. */
+  transcriptId: string | null;
+  /** Case-wide exhibits to add to a package of one transcript. */
+  addedExhibitIds?: readonly string[];
+  excludedExhibitIds?: ReadonlySet<string>;
+  /** These codes are left out together with their designations. */
+  excludedIssueCodeIds?: ReadonlySet<string>;
 }
 
-/**
- * Removes notes, flags, code descriptions and reading positions. A trial set goes with all of its
- * designations, because the ranges alone show what a party means to offer at trial.
- */
-function removeWorkProduct(contents: CaseContents): CaseContents {
-  const issueCodes = contents.issueCodes.filter(({ trialSet }) => trialSet === null);
-  const issueCodeIds = new Set(issueCodes.map(({ id }) => id));
-  return {
-    ...contents,
-    transcripts: contents.transcripts.map((transcript) => ({
-      ...transcript,
-      lastPosition: null,
-      lastReadAt: null,
-    })),
-    issueCodes: issueCodes.map((issueCode) => ({ ...issueCode, description: null })),
-    designations: contents.designations
-      .filter(({ issueCodeId }) => issueCodeIds.has(issueCodeId))
-      .map(redactDesignation),
-    markups: contents.markups
-      .filter(({ kind }) => kind === 'highlight' || kind === 'underline')
-      .map((markup) => ({ ...markup, text: null })),
-  };
-}
-
-/** Folders and case-wide exhibits are left out, since they can tell of other witnesses. */
-function narrowToTranscript(contents: CaseContents, transcriptId: string): CaseContents {
+/** Folders and other case-wide exhibits are left out, since they can tell of other witnesses. */
+function narrowToTranscript(
+  contents: CaseContents,
+  transcriptId: string,
+  addedExhibitIds: readonly string[],
+): CaseContents {
   const isOwn = (record: { transcriptId: string | null }): boolean =>
     record.transcriptId === transcriptId;
   const designations = contents.designations.filter(isOwn);
@@ -63,17 +45,38 @@ function narrowToTranscript(contents: CaseContents, transcriptId: string): CaseC
         : { ...designation, counterToId: null },
     ),
     markups: contents.markups.filter(isOwn),
-    exhibits: contents.exhibits.filter(isOwn),
+    exhibits: contents.exhibits.filter(
+      (exhibit) =>
+        isOwn(exhibit) || (exhibit.transcriptId === null && addedExhibitIds.includes(exhibit.id)),
+    ),
   };
 }
 
-/** Returns what a package may hold. A null `transcriptId` selects the whole case. */
+/** Returns what a package holds. It names each list, so that an unclassified one is a type error. */
 export function selectContents(
-  contents: CaseContents,
-  transcriptId: string | null,
-  disclosure: Disclosure,
+  allContents: CaseContents,
+  selection: PackageSelection,
 ): CaseContents {
-  const scopedContents =
-    transcriptId === null ? contents : narrowToTranscript(contents, transcriptId);
-  return disclosure === 'everything' ? scopedContents : removeWorkProduct(scopedContents);
+  const { audience, transcriptId, addedExhibitIds = [] } = selection;
+  const contents =
+    transcriptId === null
+      ? allContents
+      : narrowToTranscript(allContents, transcriptId, addedExhibitIds);
+  const issueCodes = discloseIssueCodes(contents.issueCodes, audience).filter(
+    ({ id }) => !selection.excludedIssueCodeIds?.has(id),
+  );
+  const folders = discloseFolders(contents.folders, audience);
+  const folderIds = new Set(folders.map(({ id }) => id));
+  return {
+    caseName: contents.caseName,
+    transcripts: discloseTranscripts(contents.transcripts, audience),
+    folders,
+    folderItems: contents.folderItems.filter(({ folderId }) => folderIds.has(folderId)),
+    issueCodes,
+    designations: discloseDesignations(contents.designations, issueCodes, audience),
+    markups: discloseMarkups(contents.markups, audience),
+    exhibits: discloseExhibits(contents.exhibits, audience).filter(
+      ({ id }) => !selection.excludedExhibitIds?.has(id),
+    ),
+  };
 }

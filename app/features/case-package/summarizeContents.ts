@@ -47,9 +47,3 @@ export function summarizeContents(contents: CaseContents | Manifest): ContentsSu
   }
   return summary;
 }
-
-/** Whether a package holds anything that "Without my notes" would remove. */
-export function hasWorkProduct(summary: ContentsSummary): boolean {
-  const { noteCount, flagCount, descriptionCount, trialSetCount, objectionCount } = summary;
-  return noteCount + flagCount + descriptionCount + trialSetCount + objectionCount > 0;
-}

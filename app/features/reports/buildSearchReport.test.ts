@@ -17,6 +17,8 @@ async function createSearchedCase() {
   });
   const request = {
     ...result,
+    type: 'searchResults',
+    format: 'txt',
     caseId,
     query,
     scope: { kind: 'case' },
@@ -28,7 +30,7 @@ async function createSearchedCase() {
 test('a hit is quoted with two lines on each side, and without annotations', async () => {
   const { data, transcriptId, request } = await createSearchedCase();
   await addMarkup(data, transcriptId, 'note', '1:25', 'Private');
-  const { lines } = (await buildSearchReport(data, request, 'txt')).content;
+  const { lines } = (await buildSearchReport(data, request, {})).content;
   expect(lines).toContain('Search:       “written notice” · Whole word');
   expect(lines.slice(-7)).toEqual([
     '1:25–2:1  |  J. Doe · Mar 3, 2026',
@@ -43,7 +45,7 @@ test('a hit is quoted with two lines on each side, and without annotations', asy
 
 test('the PDF highlights the matching words', async () => {
   const { data, printer, request } = await createSearchedCase();
-  const file = await generateReport(data, printer, () => buildSearchReport(data, request, 'pdf'));
+  const file = await generateReport(data, printer, { ...request, format: 'pdf' });
   expect(printer.renderedHtml[0].match(/<mark>.*?<\/mark>/g)).toEqual([
     '<mark>written</mark>',
     '<mark>notice</mark>',
@@ -53,6 +55,6 @@ test('the PDF highlights the matching words', async () => {
 
 test('a capped search says that matches are missing', async () => {
   const { data, request } = await createSearchedCase();
-  const { content } = await buildSearchReport(data, { ...request, isCapped: true }, 'txt');
+  const { content } = await buildSearchReport(data, { ...request, isCapped: true }, {});
   expect(content.lines.join('\n')).toContain('Later matches are not included.');
 });

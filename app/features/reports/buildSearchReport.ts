@@ -1,5 +1,5 @@
 import { chunk, compact, groupBy, sumBy } from 'es-toolkit';
-import type { ReportFormat, Transcript } from '@/data/core/entities';
+import type { ReportFormat, Scope, Transcript } from '@/data/core/entities';
 import type { ProgressOptions } from '@/data/core/progress';
 import type { DataContext } from '@/data/dataContext';
 import { t } from '@/i18n';
@@ -9,7 +9,19 @@ import { formatListing } from './listing/formatListing';
 import type { ListingEntry, ListingSection } from './listing/listing';
 import { formatTranscriptHeading, loadReportScope } from './loadReportScope';
 import type { ReportDocument } from './reportDocument';
-import type { SearchReportRequest } from './reportPreviewParams';
+
+export interface SearchReportRequest {
+  type: 'searchResults';
+  format: ReportFormat;
+  caseId: string;
+  query: string;
+  scope: Scope;
+  /** The options that narrowed the search, in the user's words, such as `Whole word`. */
+  optionLabels: readonly string[];
+  /** True if the search stopped at its cap, which the report then states. */
+  isCapped: boolean;
+  hits: readonly SearchHit[];
+}
 
 const HITS_PER_READ = 200;
 
@@ -39,14 +51,14 @@ function createEntry(transcript: Transcript, hit: SearchHit, lines: ContextLine[
 /** Quotes each hit with its context. It reads no annotations and creates none. */
 export async function buildSearchReport(
   data: DataContext,
-  { caseId, scope, query, optionLabels, isCapped, hits }: SearchReportRequest,
-  format: ReportFormat,
-  { signal, onProgress }: ProgressOptions = {},
+  { type, format, caseId, scope, query, optionLabels, isCapped, hits }: SearchReportRequest,
+  { signal, onProgress }: ProgressOptions,
 ): Promise<ReportDocument | null> {
   const { details, scopeField, transcripts } = await loadReportScope(data.database, {
     caseId,
     scope,
-    type: 'searchResults',
+    type,
+    audience: 'team',
   });
   const hitsByTranscriptId = groupBy(hits, (hit) => hit.transcriptId);
   const sections: ListingSection[] = [];
@@ -78,6 +90,7 @@ export async function buildSearchReport(
       details: { ...details, subject: quotedQuery },
       headerFields,
       testimonyStyle: 'lines',
+      omittedColumns: ['issueCode', 'note', 'flagged'],
       emphasis: 'matches',
       sections,
     },

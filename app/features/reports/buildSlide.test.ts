@@ -4,9 +4,14 @@ import { createReportCase } from '../../../test/helpers/reportFixtures';
 import { buildSlide } from './buildSlide';
 import { generateReport } from './generateReport';
 
+function createRequest(transcriptId, citation) {
+  return { type: 'slide', transcriptId, range: parseRange(citation) };
+}
+
 async function printSlide({ data, printer, transcriptId }, citation) {
-  const buildDocument = () => buildSlide(data, transcriptId, parseRange(citation));
-  return inspectPdf((await generateReport(data, printer, buildDocument)).uri);
+  return inspectPdf(
+    (await generateReport(data, printer, createRequest(transcriptId, citation))).uri,
+  );
 }
 
 test('a slide is one landscape page with the testimony and citation, and no note or code', async () => {
@@ -31,7 +36,7 @@ test('the longest range that is accepted still fits one page, below a long name'
   const reportCase = await createReportCase({ deponent: 'Wilhelmina '.repeat(9).trim() });
   const { data, transcriptId } = reportCase;
   const isAccepted = (line) =>
-    buildSlide(data, transcriptId, parseRange(`1:1-1:${line}`)).then(Boolean, () => false);
+    buildSlide(data, createRequest(transcriptId, `1:1-1:${line}`)).then(Boolean, () => false);
   let lastLine = 25;
   while (!(await isAccepted(lastLine))) lastLine -= 1;
 
@@ -42,7 +47,7 @@ test('the longest range that is accepted still fits one page, below a long name'
 
 test('a range that is too long is refused with its citation', async () => {
   const { data, transcriptId } = await createReportCase();
-  await expect(buildSlide(data, transcriptId, parseRange('1:1-3:25'))).rejects.toMatchObject({
+  await expect(buildSlide(data, createRequest(transcriptId, '1:1-3:25'))).rejects.toMatchObject({
     userMessage: expect.stringContaining('1:1–3:25 is too long'),
   });
 });
@@ -50,5 +55,5 @@ test('a range that is too long is refused with its citation', async () => {
 test('a range of blank lines gives nothing to report', async () => {
   const pages = buildPages({ textByPosition: { '1:1': '' } });
   const { data, transcriptId } = await createReportCase({ pages });
-  expect(await buildSlide(data, transcriptId, parseRange('1:1'))).toBeNull();
+  expect(await buildSlide(data, createRequest(transcriptId, '1:1'))).toBeNull();
 });

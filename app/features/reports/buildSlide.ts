@@ -16,6 +16,12 @@ import { getContentHeight, getContentWidth, LANDSCAPE_PAGE } from './pdf/pageSet
 import { wrapText } from './pdf/textMetrics';
 import type { ReportDocument } from './reportDocument';
 
+export interface SlideRequest {
+  type: 'slide';
+  transcriptId: string;
+  range: LineRange;
+}
+
 /** One speaker's turn. `mark` is `Q.` or `A.` as the reporter wrote it, or empty. */
 interface Paragraph {
   mark: string;
@@ -91,8 +97,7 @@ function createTooLongError(range: LineRange): UserFacingError {
 /** Builds one landscape page with the testimony in the largest type that fits, and its citation. */
 export async function buildSlide(
   { database }: DataContext,
-  transcriptId: string,
-  range: LineRange,
+  { transcriptId, range }: SlideRequest,
 ): Promise<ReportDocument | null> {
   if (range.end.page - range.start.page > MAX_PAGE_SPAN) throw createTooLongError(range);
   const transcript = await getTranscript(database, transcriptId);
@@ -105,6 +110,7 @@ export async function buildSlide(
   const { details } = await loadReportScope(database, {
     caseId: transcript.caseId,
     type: 'slide',
+    audience: 'court',
     scope: { kind: 'transcript', transcriptId },
   });
   const paragraphsHtml = paragraphs.map(

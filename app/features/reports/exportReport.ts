@@ -1,14 +1,16 @@
 import { format } from 'date-fns/format';
-import { takeWhile } from 'es-toolkit';
 import type { ReportFormat } from '@/data/core/entities';
 import type { ProgressOptions } from '@/data/core/progress';
 import type { DataContext } from '@/data/dataContext';
+import { formatOutputFileName } from '@/features/outputs/outputNames';
 import type { Printer } from '@/platform/printer';
+import { writeDocument } from './generateReport';
 import { layOutTables } from './pdf/layOutTables';
 import { layOutTextLines } from './pdf/layOutTextLines';
+import { addLegendToPdf } from './pdf/pageStamp';
 import { printPdf } from './pdf/printPdf';
 import { readTextLines } from './readTextLines';
-import type { ReportFile } from './reportDocument';
+import type { ReportContent, ReportFile } from './reportDocument';
 
 export const REPORT_MIME_TYPES: Record<ReportFormat, string> = {
   pdf: 'application/pdf',
@@ -16,36 +18,44 @@ export const REPORT_MIME_TYPES: Record<ReportFormat, string> = {
   xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
 };
 
-// Names are shortened so that the file name's own limit does not cut off the title and date.
-const MAX_NAME_BYTES = 75;
-
-function shortenName(name: string): string {
-  const encoder = new TextEncoder();
-  let byteCount = 0;
-  return takeWhile([...name], (character) => {
-    byteCount += encoder.encode(character).length;
-    return byteCount <= MAX_NAME_BYTES;
-  }).join('');
+function createExportUri(
+  data: DataContext,
+  file: ReportFile,
+  extension: ReportFormat,
+): Promise<string> {
+  const { caseName, title, subject, createdAt, hasWorkProduct } = file;
+  const names = [caseName, title, subject, format(createdAt, 'yyyy-MM-dd')];
+  return data.files.createTemporaryUri(formatOutputFileName(names, hasWorkProduct, extension));
 }
 
-function formatFileName(file: ReportFile, extension: ReportFormat): string {
-  const { caseName, title, subject, createdAt } = file;
-  const parts = [
-    shortenName(caseName),
-    title,
-    shortenName(subject),
-    format(createdAt, 'yyyy-MM-dd'),
-  ];
-  return `${parts.join(' - ')}.${extension}`;
+async function copyWithLegend(
+  data: DataContext,
+  printer: Printer,
+  file: ReportFile,
+  uri: string,
+): Promise<void> {
+  const { fileSystem } = data.files;
+  if (file.format === 'pdf') {
+    return fileSystem.writeBytes(uri, await addLegendToPdf(await fileSystem.readBytes(file.uri)));
+  }
+  const content: ReportContent = file.worksheets
+    ? { format: 'xlsx', worksheets: file.worksheets }
+    : { format: 'txt', lines: await readTextLines(data, file.uri) };
+  await writeDocument(data, printer, { details: file, content }, uri, {});
 }
 
 /**
  * Copies a report to a temporary file with a readable name. The share sheet and Android's print
  * service read it after they return, so it stays until the next launch.
  */
-export async function createExportCopy(data: DataContext, file: ReportFile): Promise<string> {
-  const uri = await data.files.createTemporaryUri(formatFileName(file, file.format));
-  await data.files.fileSystem.copy(file.uri, uri);
+export async function createExportCopy(
+  data: DataContext,
+  printer: Printer,
+  file: ReportFile,
+): Promise<string> {
+  const uri = await createExportUri(data, file, file.format);
+  if (file.isLegendMissing) await copyWithLegend(data, printer, file, uri);
+  else await data.files.fileSystem.copy(file.uri, uri);
   return uri;
 }
 
@@ -56,12 +66,12 @@ export async function createPrintableCopy(
   file: ReportFile,
   options: ProgressOptions = {},
 ): Promise<string> {
-  if (file.format === 'pdf') return createExportCopy(data, file);
+  if (file.format === 'pdf') return createExportCopy(data, printer, file);
   const content = file.worksheets
     ? await layOutTables(file, [], file.worksheets, options.signal)
     : layOutTextLines(await readTextLines(data, file.uri, options.signal));
   const { bytes } = await printPdf(data.files, printer, file, content, options);
-  const uri = await data.files.createTemporaryUri(formatFileName(file, 'pdf'));
+  const uri = await createExportUri(data, file, 'pdf');
   await data.files.fileSystem.writeBytes(uri, bytes);
   return uri;
 }

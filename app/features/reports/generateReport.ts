@@ -3,9 +3,11 @@ import { throwIfCancelled } from '@/data/core/errors';
 import { createYieldPoint, type ProgressOptions } from '@/data/core/progress';
 import type { DataContext } from '@/data/dataContext';
 import { writeFileInChunks } from '@/data/files/writeFileInChunks';
+import { buildOutput, type DocumentRequest } from '@/features/outputs/outputs';
+import { t } from '@/i18n';
 import type { Printer } from '@/platform/printer';
 import { printPdf } from './pdf/printPdf';
-import type { ReportDocument, ReportDocumentBuilder, ReportFile } from './reportDocument';
+import type { ReportDocument, ReportFile } from './reportDocument';
 import { writeWorkbook } from './workbook/writeWorkbook';
 
 // The share of the progress bar that reading and laying out the report takes.
@@ -19,10 +21,10 @@ const LINES_PER_WRITE = 2000;
 export async function generateReport(
   data: DataContext,
   printer: Printer,
-  buildDocument: ReportDocumentBuilder,
+  request: DocumentRequest,
   { signal, onProgress }: ProgressOptions = {},
 ): Promise<ReportFile | null> {
-  const reportDocument = await buildDocument({
+  const reportDocument = await buildOutput(data, request, {
     signal,
     onProgress: (fraction) => onProgress?.(fraction * BUILD_FRACTION),
   });
@@ -32,7 +34,7 @@ export async function generateReport(
   // The PDF viewer mishandles percent-encoded names, so only an exported copy has a readable name.
   const uri = await data.files.createTemporaryUri(`report.${content.format}`);
   try {
-    const pageCount = await writeContent(data, printer, reportDocument, uri, {
+    const pageCount = await writeDocument(data, printer, reportDocument, uri, {
       signal,
       onProgress: (fraction) => onProgress?.(BUILD_FRACTION + fraction * (1 - BUILD_FRACTION)),
     });
@@ -44,6 +46,7 @@ export async function generateReport(
       id: data.generateId(),
       format: content.format,
       pageCount,
+      isLegendMissing: false,
       worksheets,
       uri,
     };
@@ -53,8 +56,11 @@ export async function generateReport(
   }
 }
 
-/** Returns the page count of a PDF, and null for the other formats. */
-async function writeContent(
+/**
+ * Writes a document to `uri`, with the work product legend if its details call for it. Returns the
+ * page count of a PDF, and null for the other formats.
+ */
+export async function writeDocument(
   data: DataContext,
   printer: Printer,
   { details, content }: ReportDocument,
@@ -62,6 +68,7 @@ async function writeContent(
   options: ProgressOptions,
 ): Promise<number | null> {
   const { fileSystem } = data.files;
+  const legend = details.hasWorkProduct ? t('reports.workProduct.legend') : null;
   switch (content.format) {
     case 'pdf': {
       const { bytes, pageCount } = await printPdf(data.files, printer, details, content, options);
@@ -69,11 +76,16 @@ async function writeContent(
       return pageCount;
     }
     case 'xlsx':
-      await fileSystem.writeBytes(uri, await writeWorkbook(content.worksheets, options));
+      await fileSystem.writeBytes(
+        uri,
+        await writeWorkbook(content.worksheets, { ...options, pageHeader: legend }),
+      );
       return null;
-    case 'txt':
-      await writeTextLines(data, uri, content.lines, options);
+    case 'txt': {
+      const lines = legend ? [legend, '', ...content.lines, '', legend] : content.lines;
+      await writeTextLines(data, uri, lines, options);
       return null;
+    }
   }
 }
 

@@ -1,17 +1,26 @@
 import type { Designation, IssueCode, Markup, MarkupKind } from '@/data/core/entities';
 import { forEachInBatches, ROW_BATCH_SIZE } from '@/data/core/forEachInBatches';
 import type { YieldPoint } from '@/data/core/progress';
+import type { ReportDetails } from '@/data/core/report';
 import type { SqlReader } from '@/data/database/Database';
+import { createRangeIndex } from '@/data/ranges/createRangeIndex';
+import { compareLinePositions, type LineRange } from '@/data/ranges/lineRange';
+import { mergeOverlaps } from '@/data/ranges/rangeAlgebra';
 import { listDesignations } from '@/data/repositories/designationRepository';
 import { listIssueCodes } from '@/data/repositories/issueCodeRepository';
 import { listMarkups } from '@/data/repositories/markupRepository';
+import {
+  discloseDesignations,
+  discloseIssueCodes,
+  discloseMarkups,
+} from '@/features/outputs/audiences';
 import { t } from '@/i18n';
 import type { ReportHeaderField } from './reportDocument';
 import type { ReportRequest } from './reportRequest';
 
 export type ReportDesignation = Designation & { issueCode: IssueCode };
 
-/** What a request lets into a report. No other code reads notes, so none can leak past its options. */
+/** What a request's audience, filter and options let into a report. */
 export interface Annotations {
   designations: ReportDesignation[];
   notesAndFlags: Markup[];
@@ -21,58 +30,106 @@ export interface Annotations {
 
 export interface IssueCodeFilter {
   /** The codes that pass, in name order. */
-  issueCodeById: Map<string, IssueCode>;
+  issueCodes: IssueCode[];
   isActive: boolean;
   headerField: ReportHeaderField;
 }
 
 export async function loadIssueCodeFilter(
   sql: SqlReader,
-  { caseId, issueCodeIds }: ReportRequest,
+  { caseId, issueCodeIds, audience }: ReportRequest,
 ): Promise<IssueCodeFilter> {
   const selectedIds = new Set(issueCodeIds);
   const isActive = selectedIds.size > 0;
-  const issueCodes = (await listIssueCodes(sql, caseId)).filter(
+  const issueCodes = discloseIssueCodes(await listIssueCodes(sql, caseId), audience).filter(
     ({ id }) => !isActive || selectedIds.has(id),
   );
   const value = isActive
     ? issueCodes.map(({ name }) => name).join(', ')
     : t('reports.facts.allIssueCodes');
+  return { issueCodes, isActive, headerField: { label: t('reports.facts.issueCodes'), value } };
+}
+
+/** Names an active filter in the subject, and labels a report that names a trial set in it. */
+export function addFilterDetails(
+  details: ReportDetails,
+  { isActive, issueCodes, headerField }: IssueCodeFilter,
+): ReportDetails {
+  if (!isActive) return details;
   return {
-    issueCodeById: new Map(issueCodes.map((issueCode) => [issueCode.id, issueCode])),
-    isActive,
-    headerField: { label: t('reports.facts.issueCodes'), value },
+    ...details,
+    subject: `${details.subject} – ${headerField.value}`,
+    hasWorkProduct: details.hasWorkProduct || issueCodes.some(({ trialSet }) => trialSet),
   };
 }
 
+export function includesNotes({ audience, includeNotes }: ReportRequest): boolean {
+  return includeNotes && audience === 'team';
+}
+
+function normalizeNote(text: string | null): string | null {
+  return text?.trim() ? text.replace(/\r\n?/g, '\n').trim() : null;
+}
+
+function intersectRanges(first: LineRange, second: LineRange): LineRange {
+  return {
+    start: compareLinePositions(first.start, second.start) > 0 ? first.start : second.start,
+    end: compareLinePositions(first.end, second.end) < 0 ? first.end : second.end,
+  };
+}
+
+/** Keeps the markups that overlap `designations`, and cuts highlights and underlines to their lines. */
+function limitToDesignations(
+  markups: readonly Markup[],
+  designations: readonly Designation[],
+): Markup[] {
+  const designatedRanges = mergeOverlaps(designations.map(({ range }) => range));
+  const findDesignated = createRangeIndex(designatedRanges.map((range) => ({ range })));
+  return markups.flatMap((markup) => {
+    const overlaps = findDesignated(markup.range);
+    if (markup.kind === 'note' || markup.kind === 'flag') return overlaps.length > 0 ? markup : [];
+    return overlaps.map(({ range }) => ({
+      ...markup,
+      range: intersectRanges(range, markup.range),
+    }));
+  });
+}
+
+/** The only place where a report reads annotations, so no format can print one that is withheld. */
 export async function loadAnnotations(
   sql: SqlReader,
   transcriptId: string,
-  { includeMarkup, includeNotes }: ReportRequest,
-  { issueCodeById }: IssueCodeFilter,
+  request: ReportRequest,
+  { issueCodes, isActive }: IssueCodeFilter,
   yieldIfDue: YieldPoint,
 ): Promise<Annotations> {
-  const filterNote = (text: string | null): string | null =>
-    includeNotes && text?.trim() ? text.replace(/\r\n?/g, '\n').trim() : null;
-
-  const allDesignations = await listDesignations(sql, transcriptId);
+  const { audience, includeMarkup, includeNotes } = request;
+  const issueCodeById = new Map(issueCodes.map((issueCode) => [issueCode.id, issueCode]));
+  const storedDesignations = await listDesignations(sql, transcriptId);
   await yieldIfDue();
   const designations: ReportDesignation[] = [];
-  await forEachInBatches(allDesignations, ROW_BATCH_SIZE, yieldIfDue, (designation) => {
-    const issueCode = issueCodeById.get(designation.issueCodeId);
-    if (!issueCode) return;
-    designations.push({ ...designation, issueCode, note: filterNote(designation.note) });
-  });
-  const markups = (await listMarkups(sql, transcriptId)).map((markup) => ({
-    ...markup,
-    text: filterNote(markup.text),
-  }));
-  const selectMarkup = (kind: MarkupKind): Markup[] =>
+  await forEachInBatches(
+    discloseDesignations(storedDesignations, issueCodes, audience),
+    ROW_BATCH_SIZE,
+    yieldIfDue,
+    (designation) => {
+      const issueCode = issueCodeById.get(designation.issueCodeId);
+      const note = includeNotes ? normalizeNote(designation.note) : null;
+      const flagged = includeNotes && designation.flagged;
+      if (issueCode) designations.push({ ...designation, issueCode, note, flagged });
+    },
+  );
+
+  const allMarkups = discloseMarkups(await listMarkups(sql, transcriptId), audience);
+  const markups = isActive ? limitToDesignations(allMarkups, designations) : allMarkups;
+  const selectEmphasis = (kind: MarkupKind): Markup[] =>
     includeMarkup ? markups.filter((markup) => markup.kind === kind) : [];
   return {
     designations,
-    notesAndFlags: markups.filter(({ kind, text }) => kind === 'flag' || (kind === 'note' && text)),
-    highlights: selectMarkup('highlight'),
-    underlines: selectMarkup('underline'),
+    notesAndFlags: (includeNotes ? markups : [])
+      .map((markup) => ({ ...markup, text: normalizeNote(markup.text) }))
+      .filter(({ kind, text }) => kind === 'flag' || (kind === 'note' && text)),
+    highlights: selectEmphasis('highlight'),
+    underlines: selectEmphasis('underline'),
   };
 }

@@ -3,6 +3,7 @@ import type { ReportDetails, ReportType } from '@/data/core/report';
 import type { SqlReader } from '@/data/database/Database';
 import { getCase } from '@/data/repositories/caseRepository';
 import { listTranscripts } from '@/data/repositories/transcriptRepository';
+import { discloseTranscripts, type Audience } from '@/features/outputs/audiences';
 import { t } from '@/i18n';
 import {
   formatCalendarDate,
@@ -14,12 +15,14 @@ import type { ReportHeaderField } from './reportDocument';
 interface ScopedRequest {
   caseId: string;
   type: Exclude<ReportType, 'designationChart' | 'markedTranscript' | 'rangeList'>;
+  audience: Audience;
   scope: Scope;
   issueCodeIds?: string[];
   includeMarkup?: boolean;
 }
 
 export interface ReportScope {
+  /** A builder that adds annotations sets `hasWorkProduct`. */
   details: ReportDetails;
   scopeField: ReportHeaderField;
   /** In report order. */
@@ -48,10 +51,10 @@ function describeScope(
 /** Reads the transcripts that a report covers, and the names for its title block. */
 export async function loadReportScope(
   sql: SqlReader,
-  { caseId, type, scope, issueCodeIds = [], includeMarkup = false }: ScopedRequest,
+  { caseId, type, audience, scope, issueCodeIds = [], includeMarkup = false }: ScopedRequest,
 ): Promise<ReportScope> {
   const { name: caseName } = await getCase(sql, caseId);
-  const transcripts = await listTranscripts(sql, caseId, scope);
+  const transcripts = discloseTranscripts(await listTranscripts(sql, caseId, scope), audience);
   const { subject, description } = describeScope(scope, transcripts);
   const title = t(`reports.titles.${type}`);
   const createdAt = new Date().toISOString();
@@ -63,6 +66,7 @@ export async function loadReportScope(
       scope,
       issueCodeIds,
       includeMarkup,
+      hasWorkProduct: false,
       title,
       subject,
       createdAt,

@@ -1,5 +1,4 @@
 import { format } from 'date-fns/format';
-import type { ProgressOptions } from '@/data/core/progress';
 import type { Report, ReportDetails, Worksheet } from '@/data/core/report';
 import { t } from '@/i18n';
 import type { PageSetup } from '@/platform/printer';
@@ -15,8 +14,6 @@ export interface PdfBlock {
   /** Estimated height in points. It decides how many blocks share a call, not where pages break. */
   height: number;
   renderHtml: () => string;
-  /** Encloses consecutive blocks that share the object, such as the rows of a table, in each call. */
-  container?: { openingHtml: string; closingHtml: string };
 }
 
 export interface PdfContent {
@@ -34,9 +31,6 @@ export interface ReportDocument {
   details: ReportDetails;
   content: ReportContent;
 }
-
-/** Resolves to null when there is nothing to report. */
-export type ReportDocumentBuilder = (options: ProgressOptions) => Promise<ReportDocument | null>;
 
 /** A report's file, temporary or saved, with what its preview needs. */
 export interface ReportFile extends Omit<Report, 'filePath'> {

@@ -1,9 +1,11 @@
 import type { ReportFormat, Scope } from '@/data/core/entities';
+import type { Audience } from '@/features/outputs/audiences';
 
 /** The choices of the Reports form. */
 export interface ReportRequest {
   caseId: string;
   type: 'summary' | 'detailed' | 'annotated';
+  audience: Extract<Audience, 'team' | 'expert'>;
   /** An annotated transcript is always a PDF. */
   format: ReportFormat;
   scope: Scope;
@@ -11,6 +13,7 @@ export interface ReportRequest {
   issueCodeIds: string[];
   /** Highlights and underlines. */
   includeMarkup: boolean;
+  /** Notes and flags. An expert receives neither, whatever this says. */
   includeNotes: boolean;
   /** Applies to Summary and Detailed. */
   groupBy: 'transcript' | 'issueCode';

@@ -59,11 +59,16 @@ test('deleteReport deletes the row and the file', async () => {
 });
 
 test.each([
-  ['A/B [2026]', /^A-B \(2026\) - Summary Report - Whole case - \d{4}-\d\d-\d\d\.txt$/],
-  ['山'.repeat(100), /^山+ - Summary Report - Whole case - \d{4}-\d\d-\d\d\.txt$/],
+  [
+    'A/B [2026]',
+    /^A-B \(2026\) - Summary Report - Whole case - \d{4}-\d\d-\d\d \(with notes\)\.txt$/,
+  ],
+  ['山'.repeat(100), /^山+ - Summary Report - Whole case - \d{4}-\d\d-\d\d \(with notes\)\.txt$/],
 ])('the export of the case %s has a readable, safe name', async (caseName, expectedName) => {
-  const { data, file } = await createCaseWithReport('txt', { caseName });
-  expect(path.basename(fileURLToPath(await createExportCopy(data, file)))).toMatch(expectedName);
+  const { data, printer, file } = await createCaseWithReport('txt', { caseName });
+  expect(path.basename(fileURLToPath(await createExportCopy(data, printer, file)))).toMatch(
+    expectedName,
+  );
 });
 
 test.each(['txt', 'xlsx'])('a saved %s report prints as a PDF', async (format) => {

@@ -1,4 +1,5 @@
 import { UserFacingError } from '@/data/core/errors';
+import { requireName } from '@/data/core/names';
 import type { Report } from '@/data/core/report';
 import type { DataContext } from '@/data/dataContext';
 import {
@@ -6,9 +7,12 @@ import {
   findReport,
   getReportWorksheets,
   insertReport,
+  updateReportTitle,
 } from '@/data/repositories/reportRepository';
 import { t } from '@/i18n';
 import type { ReportFile } from './reportDocument';
+
+const MAX_TITLE_LENGTH = 100;
 
 /** Stores a copy of a generated report in its case. Saving the same report again does nothing. */
 export function saveReport(data: DataContext, file: ReportFile): Promise<void> {
@@ -36,6 +40,16 @@ export async function openSavedReport(data: DataContext, reportId: string): Prom
   const { filePath, ...fields } = report;
   const worksheets = await getReportWorksheets(data.database, reportId);
   return { ...fields, worksheets, uri: data.files.getUri(filePath) };
+}
+
+/** Changes the title in the Saved list and in exported file names. The stored file is unchanged. */
+export async function renameReport(
+  data: DataContext,
+  reportId: string,
+  typedTitle: string,
+): Promise<void> {
+  const title = requireName(typedTitle, MAX_TITLE_LENGTH);
+  await data.database.write((transaction) => updateReportTitle(transaction, reportId, title));
 }
 
 export async function deleteReport(data: DataContext, report: Report): Promise<void> {

@@ -1,57 +1,91 @@
-import type { ReactNode } from 'react';
-import { Header, type HeaderProps } from '@/components/ui/Header';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { FormatSelector } from '@/components/reports/FormatSelector';
+import { GeneratedReportPreview } from '@/components/reports/GeneratedReportPreview';
+import { ReportFilePreview } from '@/components/reports/ReportFilePreview';
 import { SavedReportPreview } from '@/components/reports/SavedReportPreview';
+import { Header, type HeaderProps } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { formatCitation } from '@/data/ranges/lineRange';
-import type { ReportPreviewParams } from '@/features/reports/reportPreviewParams';
+import { createStyles } from '@/design/theme';
+import { SPACING } from '@/design/tokens';
+import { formatOutputTitle } from '@/features/outputs/outputNames';
+import { OUTPUTS } from '@/features/outputs/outputs';
+import type { ReportFile } from '@/features/reports/reportDocument';
+import { useData, useSettings } from '@/hooks/appContext';
 import { t } from '@/i18n';
-import type { ScreenProps } from '@/navigation/routes';
-import { SearchReportPreview } from './components/SearchReportPreview';
-import { SlidePreview } from './components/SlidePreview';
-import { TemporaryFilePreview } from './components/TemporaryFilePreview';
+import type { RouteParams, ScreenProps } from '@/navigation/routes';
 
-function getTitles(params: ReportPreviewParams): Pick<HeaderProps, 'title' | 'subtitle'> {
-  switch (params.kind) {
-    case 'slide':
-      return { title: t('reports.titles.slide'), subtitle: formatCitation(params.range) };
-    case 'searchResults':
-      return {
-        title: t('reports.titles.searchResults'),
-        subtitle: t('reports.facts.query', { query: params.query }),
-      };
-    case 'saved':
-      return { title: params.report.title, subtitle: params.report.subject };
-    case 'generated':
-      return {
-        title: params.file?.title ?? t('reports.preview.title'),
-        subtitle: params.file?.subject,
-      };
+type PreviewParams = RouteParams['ReportPreview'];
+
+function getTitles(params: PreviewParams): Pick<HeaderProps, 'title' | 'subtitle'> {
+  if (params.kind === 'request') {
+    const { request } = params;
+    const subtitle =
+      request.type === 'slide'
+        ? formatCitation(request.range)
+        : t('reports.facts.query', { query: request.query });
+    return { title: t(`reports.titles.${request.type}`), subtitle };
   }
+  const details = params.kind === 'saved' ? params.report : params.file;
+  if (!details) return { title: t('reports.preview.title') };
+  return { title: formatOutputTitle(details), subtitle: details.subject };
 }
 
-function renderPreview(params: ReportPreviewParams, onClose: () => void): ReactNode {
-  switch (params.kind) {
-    case 'slide':
-      return (
-        <SlidePreview transcriptId={params.transcriptId} range={params.range} onClose={onClose} />
-      );
-    case 'searchResults':
-      return <SearchReportPreview request={params} onClose={onClose} />;
-    case 'saved':
-      return <SavedReportPreview reportId={params.report.id} />;
-    case 'generated':
-      return <TemporaryFilePreview file={params.file} />;
-  }
+interface RequestPreviewProps {
+  request: Extract<PreviewParams, { kind: 'request' }>['request'];
+  onClose: () => void;
+}
+
+/** Generates an output that has no form, with a choice of format if it has several. */
+function RequestPreview({ request, onClose }: RequestPreviewProps): ReactNode {
+  const styles = useStyles();
+  const [format, setFormat] = useState(useSettings((settings) => settings.defaultReportFormat));
+  const requestWithFormat = useMemo(() => ({ ...request, format }), [request, format]);
+  return (
+    <>
+      {OUTPUTS[request.type].formats.length > 1 && (
+        <View style={styles.bar}>
+          <View style={styles.selector}>
+            <FormatSelector value={format} onChange={setFormat} />
+          </View>
+        </View>
+      )}
+      <GeneratedReportPreview request={requestWithFormat} onClose={onClose} />
+    </>
+  );
+}
+
+/** Shows a file that the previous screen generated, and deletes it when the user leaves. */
+function TemporaryFilePreview({ file }: { file: ReportFile | null }): ReactNode {
+  const { files } = useData();
+  useEffect(() => () => void (file && files.discardFile(file.uri)), [files, file]);
+  return <ReportFilePreview file={file} />;
 }
 
 export function ReportPreviewScreen({
   navigation,
-  route,
+  route: { params },
 }: ScreenProps<'ReportPreview'>): ReactNode {
   return (
     <Screen>
-      <Header {...getTitles(route.params)} />
-      {renderPreview(route.params, () => navigation.goBack())}
+      <Header {...getTitles(params)} />
+      {params.kind === 'request' && (
+        <RequestPreview request={params.request} onClose={() => navigation.goBack()} />
+      )}
+      {params.kind === 'saved' && <SavedReportPreview reportId={params.report.id} />}
+      {params.kind === 'generated' && <TemporaryFilePreview file={params.file} />}
     </Screen>
   );
 }
+
+const useStyles = createStyles(({ colors }) => ({
+  bar: {
+    alignItems: 'center',
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
+  selector: { width: '100%', maxWidth: 420 },
+}));

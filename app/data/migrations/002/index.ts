@@ -1,5 +1,10 @@
 import type { Migration } from '@/data/migrations/migration';
 import { ADD_PAGE_LEGENDS } from './addPageLegends';
+import { LABEL_REPORTS } from './labelReports';
 import { TEXT_VERSION_SCHEMA } from './textVersion';
 
-export const VERSION_2_MIGRATION: Migration = [ADD_PAGE_LEGENDS, TEXT_VERSION_SCHEMA];
+export const VERSION_2_MIGRATION: Migration = [
+  ADD_PAGE_LEGENDS,
+  TEXT_VERSION_SCHEMA,
+  LABEL_REPORTS,
+];

@@ -7,12 +7,13 @@ import {
   getLinesOfRanges,
   type PositionedLine,
 } from '@/data/repositories/transcriptTextRepository';
+import { mergeOverlaps } from '@/data/ranges/rangeAlgebra';
 import { limitToOpeningPages } from '@/features/testimony/excerpts';
 import { createRangeIndex } from '@/data/ranges/createRangeIndex';
 import type { Annotations, ReportDesignation } from '@/features/reports/loadAnnotations';
 import type { Listing, ListingEntry } from './listing';
 
-/** A designation, or a note or flag that stands alone. */
+/** A designation, or markup outside the designations. */
 interface EntrySource {
   range: LineRange;
   designation: ReportDesignation | null;
@@ -21,28 +22,50 @@ interface EntrySource {
 
 interface EntryOptions {
   testimonyStyle: Listing['testimonyStyle'];
-  includeStandalone: boolean;
+  /** Gives an entry to each note or flag that overlaps no other entry. */
+  includeStandaloneNotes: boolean;
+  /** Gives an entry to each highlight or underline that no designation contains. */
+  includeStandaloneEmphasis: boolean;
   yieldIfDue: YieldPoint;
 }
 
 const MIN_EXCERPT_LENGTH = 130;
 const RANGES_PER_READ = 200;
 
-/** A note or flag goes with each designation that it overlaps, and otherwise stands alone. */
+/** Returns the merged ranges of the highlights and underlines that no one designation contains. */
+function listUndesignatedEmphasis({
+  designations,
+  highlights,
+  underlines,
+}: Annotations): LineRange[] {
+  const findDesignations = createRangeIndex(designations);
+  const isDesignated = (emphasisRange: LineRange): boolean =>
+    findDesignations(emphasisRange).some(
+      ({ range }) =>
+        containsPosition(range, emphasisRange.start) && containsPosition(range, emphasisRange.end),
+    );
+  const ranges = [...highlights, ...underlines].map(({ range }) => range);
+  return mergeOverlaps(ranges.filter((range) => !isDesignated(range)));
+}
+
+/** A note or flag goes with each entry that it overlaps, and otherwise stands alone. */
 async function collectSources(
-  { designations, notesAndFlags }: Annotations,
-  { includeStandalone, yieldIfDue }: EntryOptions,
+  annotations: Annotations,
+  { includeStandaloneNotes, includeStandaloneEmphasis, yieldIfDue }: EntryOptions,
 ): Promise<EntrySource[]> {
+  const { designations, notesAndFlags } = annotations;
   const findNotesAndFlags = createRangeIndex(notesAndFlags);
-  const standaloneMarkups = new Set(includeStandalone ? notesAndFlags : []);
+  const standaloneMarkups = new Set(includeStandaloneNotes ? notesAndFlags : []);
   const sources: EntrySource[] = [];
-  for (const designation of designations) {
-    const overlappingMarkups = findNotesAndFlags(designation.range);
+  async function addSource(range: LineRange, designation: ReportDesignation | null): Promise<void> {
+    const overlappingMarkups = findNotesAndFlags(range);
     overlappingMarkups.forEach((markup) => standaloneMarkups.delete(markup));
-    sources.push({ range: designation.range, designation, notesAndFlags: overlappingMarkups });
+    sources.push({ range, designation, notesAndFlags: overlappingMarkups });
     await yieldIfDue();
   }
-  if (standaloneMarkups.size === 0) return sources;
+  for (const designation of designations) await addSource(designation.range, designation);
+  const emphasisRanges = includeStandaloneEmphasis ? listUndesignatedEmphasis(annotations) : [];
+  for (const range of emphasisRanges) await addSource(range, null);
 
   let previousSource: EntrySource | null = null;
   for (const markup of standaloneMarkups) {

@@ -76,7 +76,7 @@ export async function layOutListing(
 ): Promise<PdfContent> {
   const createBlocks = testimonyStyle === 'excerpt' ? createSummaryBlocks : createQuotationBlocks;
   const formatSource = createSourceFormatter();
-  const blocks = [createTitleBlock(details, headerFields)];
+  const blocks = [createTitleBlock(details, headerFields, PORTRAIT_PAGE)];
   for (const section of sections) {
     for (const [index, entry] of section.entries.entries()) {
       const prefixHtml = index === 0 ? renderSectionHeading(section) : '';

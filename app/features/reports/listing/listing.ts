@@ -22,8 +22,8 @@ export interface ListingRemark {
 export interface ListingEntry {
   transcript: Transcript;
   range: LineRange;
-  /** Null for a search hit, and for a note or flag that stands alone. */
-  issueCode: Pick<IssueCode, 'id' | 'name' | 'color'> | null;
+  /** Null for a search hit, and for markup outside the designations. */
+  issueCode: Pick<IssueCode, 'id' | 'name' | 'color' | 'trialSet'> | null;
   isFlagged: boolean;
   /** `range` is null for a note on exactly the entry's lines. */
   notes: { range: LineRange | null; text: string }[];
@@ -49,6 +49,8 @@ export interface Listing {
   headerFields: ReportHeaderField[];
   /** `excerpt` gives the opening words as running text; `lines` quotes each numbered line. */
   testimonyStyle: 'excerpt' | 'lines';
+  /** Spreadsheet columns whose data was not read. An empty cell or `No` there would be false. */
+  omittedColumns: readonly ('issueCode' | 'note' | 'flagged')[];
   /** What emphasis in the testimony means, if it can have any. */
   emphasis: 'markup' | 'matches' | null;
   sections: ListingSection[];

@@ -2,6 +2,7 @@ import { compact } from 'es-toolkit';
 import { formatCitation } from '@/data/ranges/lineRange';
 import type { YieldPoint } from '@/data/core/progress';
 import { t } from '@/i18n';
+import { formatOutputTitle } from '@/features/outputs/outputNames';
 import { wrapText } from '@/features/reports/pdf/textMetrics';
 import { appendDateField } from '@/features/reports/reportDocument';
 import { createSourceFormatter, listRemarks } from './describeEntry';
@@ -27,7 +28,7 @@ export async function renderListingText(
   const formatSource = createSourceFormatter();
   const lines = [
     details.caseName,
-    details.title,
+    formatOutputTitle(details),
     '='.repeat(RULE_LENGTH),
     ...appendDateField(details, listPlainHeaderFields(listing)).map(
       ({ label, value }) => `${label}:`.padEnd(FIELD_LABEL_WIDTH) + value,

@@ -3,22 +3,19 @@ import { formatLinePosition } from '@/data/ranges/lineRange';
 import type { YieldPoint } from '@/data/core/progress';
 import type { Worksheet, WorksheetCell } from '@/data/core/report';
 import { t } from '@/i18n';
+import { formatOutputTitle } from '@/features/outputs/outputNames';
 import { formatDeponentAndVolume } from '@/features/transcripts/transcriptLabels';
 import { appendDateField } from '@/features/reports/reportDocument';
 import { formatCitations, listEmphasisRemarks, listNoteRemarks } from './describeEntry';
 import type { Listing, ListingEntry, ListingRemark } from './listing';
 import { formatPlainExcerpt, formatPlainLine, listPlainHeaderFields } from './plainTestimony';
 
-const COLUMNS = [
-  ['deponent', 24],
-  ['date', 14],
-  ['start', 9],
-  ['end', 9],
-  ['issueCode', 20],
-  ['note', 38],
-  ['flagged', 11],
-  ['text', 76],
-] as const;
+interface ListingColumn {
+  key: 'deponent' | 'date' | 'start' | 'end' | 'issueCode' | 'note' | 'flagged' | 'text';
+  /** In characters. */
+  width: number;
+  getCell: (entry: ListingEntry) => WorksheetCell;
+}
 
 const formatRemark = ({ label, text }: ListingRemark): string => `${label}: ${text}`;
 
@@ -42,7 +39,7 @@ export async function renderListingWorksheets(
   listing: Listing,
   yieldIfDue: YieldPoint,
 ): Promise<Worksheet[]> {
-  const { details, sections, testimonyStyle } = listing;
+  const { details, sections, testimonyStyle, omittedColumns } = listing;
   const formatDeponent = memoize(formatDeponentAndVolume);
   const yesText = t('reports.sheet.yes');
   const noText = t('reports.sheet.no');
@@ -52,29 +49,38 @@ export async function renderListingWorksheets(
     return flagRanges.length > 0 ? `${yesText} (${formatCitations(flagRanges)})` : noText;
   }
 
+  const allColumns: ListingColumn[] = [
+    { key: 'deponent', width: 24, getCell: (entry) => formatDeponent(entry.transcript) },
+    { key: 'date', width: 14, getCell: (entry) => ({ date: entry.transcript.date }) },
+    { key: 'start', width: 9, getCell: (entry) => formatLinePosition(entry.range.start) },
+    { key: 'end', width: 9, getCell: (entry) => formatLinePosition(entry.range.end) },
+    { key: 'issueCode', width: 20, getCell: (entry) => entry.issueCode?.name ?? '' },
+    { key: 'note', width: 38, getCell: formatNotes },
+    { key: 'flagged', width: 11, getCell: formatFlagged },
+    { key: 'text', width: 76, getCell: (entry) => formatText(entry, testimonyStyle) },
+  ];
+  const columns = allColumns.filter(
+    ({ key }) => !omittedColumns.some((omitted) => omitted === key),
+  );
   const rows: WorksheetCell[][] = [];
   for (const entry of sections.flatMap((section) => section.entries)) {
-    rows.push([
-      formatDeponent(entry.transcript),
-      { date: entry.transcript.date },
-      formatLinePosition(entry.range.start),
-      formatLinePosition(entry.range.end),
-      entry.issueCode?.name ?? '',
-      formatNotes(entry),
-      formatFlagged(entry),
-      formatText(entry, testimonyStyle),
-    ]);
+    rows.push(columns.map(({ getCell }) => getCell(entry)));
     await yieldIfDue();
   }
-  const columns = COLUMNS.map(([key, width]) => ({ header: t(`reports.sheet.${key}`), width }));
   return [
-    { name: details.title, titleRows: [], columns, rows },
+    {
+      // The tab stays in view, wherever the reader scrolls.
+      name: details.hasWorkProduct ? t('reports.workProduct.legend') : details.title,
+      titleRows: [],
+      columns: columns.map(({ key, width }) => ({ header: t(`reports.sheet.${key}`), width })),
+      rows,
+    },
     {
       name: t('reports.sheet.about'),
       titleRows: [],
       columns: [
         { header: t('reports.sheet.about'), width: 16 },
-        { header: details.title, width: 70 },
+        { header: formatOutputTitle(details), width: 70 },
       ],
       rows: [
         [t('reports.facts.case'), details.caseName],

@@ -3,8 +3,8 @@ import { createYieldPoint, type ProgressOptions } from '@/data/core/progress';
 import type { DataContext } from '@/data/dataContext';
 import { getPages } from '@/data/repositories/transcriptTextRepository';
 import { t } from '@/i18n';
-import { createRangeIndex } from '@/data/ranges/createRangeIndex';
 import {
+  addFilterDetails,
   loadAnnotations,
   loadIssueCodeFilter,
   type Annotations,
@@ -16,12 +16,14 @@ import type { ReportRequest } from '@/features/reports/reportRequest';
 import { layOutMarkedTranscripts } from './layOutMarkedTranscripts';
 import type { MarkedTranscript, TranscriptMark } from './markedTranscript';
 
-/** With an issue code filter, only the notes and flags on the filtered designations appear. */
-function createMarks(
-  { designations, notesAndFlags }: Annotations,
-  isFiltered: boolean,
-): TranscriptMark[] {
-  const findDesignations = createRangeIndex(isFiltered ? designations : []);
+function hasWorkProduct({ designations, notesAndFlags }: Annotations): boolean {
+  return (
+    notesAndFlags.length > 0 ||
+    designations.some(({ note, flagged, issueCode }) => note || flagged || issueCode.trialSet)
+  );
+}
+
+function createMarks({ designations, notesAndFlags }: Annotations): TranscriptMark[] {
   const flagLabel = t('reports.document.flagged');
   const noteLabel = t('reports.document.note');
   return [
@@ -31,14 +33,12 @@ function createMarks(
       label: issueCode.name,
       paragraphs: compact([flagged && flagLabel, note]),
     })),
-    ...notesAndFlags
-      .filter(({ range }) => !isFiltered || findDesignations(range).length > 0)
-      .map(({ range, kind, text }) => ({
-        range,
-        color: null,
-        label: kind === 'flag' ? flagLabel : noteLabel,
-        paragraphs: compact([text]),
-      })),
+    ...notesAndFlags.map(({ range, kind, text }) => ({
+      range,
+      color: null,
+      label: kind === 'flag' ? flagLabel : noteLabel,
+      paragraphs: compact([text]),
+    })),
   ];
 }
 
@@ -48,12 +48,17 @@ export async function buildAnnotatedTranscript(
   request: ReportRequest,
   { signal, onProgress }: ProgressOptions,
 ): Promise<ReportDocument | null> {
-  const { details, scopeField, transcripts } = await loadReportScope(database, request);
+  const {
+    details: scopeDetails,
+    scopeField,
+    transcripts,
+  } = await loadReportScope(database, request);
   const pageCount = sumBy(transcripts, (transcript) => transcript.pageCount);
   assertPageCountWithinLimit(pageCount);
 
   const yieldIfDue = createYieldPoint(signal);
   const filter = await loadIssueCodeFilter(database, request);
+  const details = addFilterDetails(scopeDetails, filter);
   const countByCodeId = new Map<string, number>();
   const markedTranscripts: MarkedTranscript[] = [];
   for (const transcript of transcripts) {
@@ -61,7 +66,8 @@ export async function buildAnnotatedTranscript(
     for (const { issueCodeId } of annotations.designations) {
       countByCodeId.set(issueCodeId, (countByCodeId.get(issueCodeId) ?? 0) + 1);
     }
-    const marks = createMarks(annotations, filter.isActive);
+    const marks = createMarks(annotations);
+    details.hasWorkProduct ||= hasWorkProduct(annotations);
     await yieldIfDue();
     markedTranscripts.push({
       title: formatTranscriptHeading(transcript),
@@ -74,7 +80,7 @@ export async function buildAnnotatedTranscript(
   }
   if (transcripts.length === 0 || (filter.isActive && countByCodeId.size === 0)) return null;
 
-  const legend = [...filter.issueCodeById.values()].flatMap(({ id, name, color }) => {
+  const legend = filter.issueCodes.flatMap(({ id, name, color }) => {
     const count = countByCodeId.get(id);
     return count ? { color, label: name, detail: t('common.designationCount', { count }) } : [];
   });

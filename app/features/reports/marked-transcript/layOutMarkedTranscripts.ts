@@ -36,7 +36,10 @@ export async function layOutMarkedTranscripts(
   assertPageCountWithinLimit(sumBy(transcripts, ({ pages }) => pages.length));
   const yieldIfDue = createYieldPoint(signal);
   const layout = isCondensed ? CONDENSED_LAYOUT : FULL_SIZE_LAYOUT;
-  const blocks = [createTitleBlock(details, headerFields), createLegendBlock(legend, transcripts)];
+  const blocks = [
+    createTitleBlock(details, headerFields, WIDE_PORTRAIT_PAGE),
+    createLegendBlock(legend, transcripts),
+  ];
   for (const transcript of transcripts) {
     const panels = await createPanels(transcript, layout, yieldIfDue);
     for (const pagePanels of chunk(panels, layout.panelsPerPdfPage)) {

@@ -8,9 +8,10 @@ import {
 } from '@cantoo/pdf-lib';
 import type { YieldPoint } from '@/data/core/progress';
 import type { ReportDetails } from '@/data/core/report';
+import { formatOutputTitle } from '@/features/outputs/outputNames';
 import { t } from '@/i18n';
 import type { PageSetup } from '@/platform/printer';
-import { createPageStamper, type PageStamper } from './pageStamp';
+import { createLegendStamper, createPageStamper, type PageStamper } from './pageStamp';
 
 // pdf-lib yields to the event loop after this many objects.
 const PARSED_OBJECTS_PER_TICK = 10;
@@ -23,19 +24,20 @@ export class PdfMerger {
 
   private constructor(
     private readonly target: PDFDocument,
+    private readonly hasWorkProduct: boolean,
     private readonly pageSetup: PageSetup,
     private readonly yieldIfDue: YieldPoint,
   ) {}
 
   static async create(
-    { caseName, title }: ReportDetails,
+    details: ReportDetails,
     pageSetup: PageSetup,
     yieldIfDue: YieldPoint,
   ): Promise<PdfMerger> {
     const target = await PDFDocument.create();
-    target.setTitle(`${caseName} – ${title}`);
+    target.setTitle(`${details.caseName} – ${formatOutputTitle(details)}`);
     target.setCreator(t('reports.document.creator'));
-    return new PdfMerger(target, pageSetup, yieldIfDue);
+    return new PdfMerger(target, details.hasWorkProduct, pageSetup, yieldIfDue);
   }
 
   async append(bytes: Uint8Array): Promise<void> {
@@ -65,7 +67,9 @@ export class PdfMerger {
   async finish(): Promise<{ bytes: Uint8Array; pageCount: number }> {
     const pageCount = this.pages.length;
     if (!this.stampPage || pageCount === 0) throw new Error('The printer returned no pages');
+    const stampLegend = this.hasWorkProduct ? await createLegendStamper(this.target) : null;
     for (const [pageIndex, page] of this.pages.entries()) {
+      stampLegend?.(page);
       this.stampPage(page, pageIndex + 1, pageCount);
       await this.yieldIfDue();
     }

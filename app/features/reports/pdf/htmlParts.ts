@@ -1,14 +1,23 @@
-import { escape } from 'es-toolkit';
+import { escape, sumBy } from 'es-toolkit';
 import type { ReportDetails } from '@/data/core/report';
 import { findSpeakerMark } from '@/data/core/speakers';
+import { formatOutputTitle } from '@/features/outputs/outputNames';
 import {
   appendDateField,
   type PdfBlock,
   type ReportHeaderField,
 } from '@/features/reports/reportDocument';
+import type { PageSetup } from '@/platform/printer';
+import { getContentWidth } from './pageSetups';
+import { estimateTextHeight } from './textMetrics';
 
-const TITLE_HEIGHT = 64;
-const FIELD_HEIGHT = 16;
+// These mirror the `.title-block` and `.field` rules in htmlDocument.ts, in points.
+const CASE_FONT_SIZE = 13;
+const TITLE_FONT_SIZE = 22;
+const TITLE_SPACING = 25;
+const FIELD_FONT_SIZE = 9.5;
+const FIELD_LABEL_WIDTH = 76;
+const FIELD_SPACING = 3;
 
 export function renderSwatch(color: string): string {
   return `<span class="swatch" style="color:${escape(color)}"></span>`;
@@ -31,19 +40,36 @@ export function renderEmphasis(html: string, { isHighlighted, isUnderlined }: Em
   return isHighlighted ? `<mark>${underlinedHtml}</mark>` : underlinedHtml;
 }
 
-/** The case, the title, `headerFields` and the date. */
+/** The case, the title, `headerFields` and the date. Its height errs on the high side. */
 export function createTitleBlock(
   details: ReportDetails,
   headerFields: readonly ReportHeaderField[],
+  pageSetup: PageSetup,
 ): PdfBlock {
-  const fieldRows = appendDateField(details, headerFields).map(
+  const title = formatOutputTitle(details);
+  const fields = appendDateField(details, headerFields);
+  const width = getContentWidth(pageSetup);
+  const fieldsHeight = sumBy(
+    fields,
+    ({ label, value }) =>
+      FIELD_SPACING +
+      Math.max(
+        estimateTextHeight(label, FIELD_FONT_SIZE, FIELD_LABEL_WIDTH),
+        estimateTextHeight(value, FIELD_FONT_SIZE, width - FIELD_LABEL_WIDTH),
+      ),
+  );
+  const fieldsHtml = fields.map(
     ({ label, value }) =>
       `<div class="field"><div>${escape(label)}</div><div>${escape(value)}</div></div>`,
   );
   return {
-    height: TITLE_HEIGHT + fieldRows.length * FIELD_HEIGHT,
+    height:
+      estimateTextHeight(details.caseName, CASE_FONT_SIZE, width) +
+      estimateTextHeight(title, TITLE_FONT_SIZE, width) +
+      TITLE_SPACING +
+      fieldsHeight,
     renderHtml: () =>
       `<div class="title-block"><p class="case">${escape(details.caseName)}</p>` +
-      `<h1>${escape(details.title)}</h1>${fieldRows.join('')}</div>`,
+      `<h1>${escape(title)}</h1>${fieldsHtml.join('')}</div>`,
   };
 }

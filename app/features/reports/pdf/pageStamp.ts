@@ -4,9 +4,10 @@ import {
   drawText,
   grayscale,
   PDFContentStream,
+  PDFDocument,
   PDFName,
   StandardFonts,
-  type PDFDocument,
+  type PDFOperator,
   type PDFPage,
   type PDFPageLeaf,
 } from '@cantoo/pdf-lib';
@@ -24,7 +25,12 @@ const PAGE_NUMBER_WIDTH = 90;
 // Distances from the bottom edge of the page.
 const NAME_TOP = 46;
 const FIRST_BASELINE = NAME_TOP - 7.6;
+// From the top edge of the page. It lies within the smallest top margin, and clear of the strip
+// that office printers cannot reach.
+const LEGEND_BASELINE = 30;
+const LEGEND_FONT_SIZE = 9;
 
+const LEGEND_FONT_KEY = PDFName.of('LegendFont');
 const FONT_KEY = PDFName.of('StampFont');
 const CASE_NAME_KEY = PDFName.of('StampCaseName');
 const NO_ROTATION = { rotate: degrees(0), xSkew: degrees(0), ySkew: degrees(0) };
@@ -38,6 +44,44 @@ export function renderStampPage(caseName: string, pageSetup: PageSetup): string 
     `width:${getContentWidth(pageSetup) - PAGE_NUMBER_WIDTH}pt;color:${SECONDARY_COLOR};` +
     `font-size:${FONT_SIZE}pt;line-height:${LINE_HEIGHT}pt;break-after:page;page-break-after:always`;
   return `<div style="${style}">${escape(caseName)}</div>`;
+}
+
+function appendOperators(page: PDFPageLeaf, operators: PDFOperator[]): void {
+  // PDFPage.drawText would deflate this tiny stream, which takes milliseconds without a JIT.
+  const stream = PDFContentStream.of(page.context.obj({}), operators, false);
+  page.addContentStream(page.context.register(stream));
+}
+
+/** Returns a function that prints the work product legend in the top margin of a page. */
+export async function createLegendStamper(
+  target: PDFDocument,
+): Promise<(page: PDFPageLeaf) => void> {
+  const font = await target.embedFont(StandardFonts.HelveticaBold);
+  const text = t('reports.workProduct.legend');
+  const textWidth = font.widthOfTextAtSize(text, LEGEND_FONT_SIZE);
+  return (page) => {
+    const { width, height } = page.MediaBox().asRectangle();
+    page.setFontDictionary(LEGEND_FONT_KEY, font.ref);
+    appendOperators(
+      page,
+      drawText(font.encodeText(text), {
+        ...NO_ROTATION,
+        x: (width - textWidth) / 2,
+        y: height - LEGEND_BASELINE,
+        font: LEGEND_FONT_KEY,
+        size: LEGEND_FONT_SIZE,
+        color: grayscale(0),
+      }),
+    );
+  };
+}
+
+/** Returns a finished PDF with the work product legend on each page. */
+export async function addLegendToPdf(bytes: Uint8Array): Promise<Uint8Array> {
+  const pdf = await PDFDocument.load(bytes);
+  const stampLegend = await createLegendStamper(pdf);
+  for (const page of pdf.getPages()) stampLegend(page.node);
+  return pdf.save({ useObjectStreams: false });
 }
 
 export type PageStamper = (page: PDFPageLeaf, pageNumber: number, pageCount: number) => void;
@@ -57,7 +101,6 @@ export async function createPageStamper(
     bottom: top - NAME_HEIGHT,
   });
   const namePosition = { x: margins.left, y: NAME_TOP - NAME_HEIGHT };
-  const { context } = target;
   return (page, pageNumber, pageCount) => {
     const text = t('reports.document.pageNumber', { pageNumber, pageCount });
     const operators = [
@@ -73,8 +116,6 @@ export async function createPageStamper(
     ];
     page.setFontDictionary(FONT_KEY, font.ref);
     page.setXObject(CASE_NAME_KEY, caseName.ref);
-    // PDFPage.drawText would deflate this tiny stream, which takes milliseconds without a JIT.
-    const stream = PDFContentStream.of(context.obj({}), operators, false);
-    page.addContentStream(context.register(stream));
+    appendOperators(page, operators);
   };
 }

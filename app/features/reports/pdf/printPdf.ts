@@ -6,7 +6,6 @@ import type { FileStore } from '@/data/files/FileStore';
 import { t } from '@/i18n';
 import type { PageSetup, Printer } from '@/platform/printer';
 import type { PdfBlock, PdfContent } from '@/features/reports/reportDocument';
-import { groupByHeight } from './groupByHeight';
 import { renderHtmlDocument } from './htmlDocument';
 import { getContentHeight } from './pageSetups';
 import { renderStampPage } from './pageStamp';
@@ -40,7 +39,7 @@ export async function printPdf(
 
   const yieldIfDue = createYieldPoint(signal);
   const merger = await PdfMerger.create(details, pageSetup, yieldIfDue);
-  const batches = groupByHeight(blocks, PAGES_PER_CALL * pageHeight, (block) => block.height);
+  const batches = groupIntoBatches(blocks, PAGES_PER_CALL * pageHeight);
   for (const [batchIndex, batch] of batches.entries()) {
     const stampHtml = batchIndex === 0 ? renderStampPage(details.caseName, pageSetup) : '';
     const bodyHtml = `${stampHtml}<div class="content">${await renderBlocks(batch, yieldIfDue)}</div>`;
@@ -54,12 +53,25 @@ export async function printPdf(
   return merger.finish();
 }
 
+/** Splits `blocks` into runs of at most `maxHeight`. A block taller than that is a run by itself. */
+function groupIntoBatches(blocks: readonly PdfBlock[], maxHeight: number): PdfBlock[][] {
+  const batches: PdfBlock[][] = [];
+  let batchHeight = Infinity;
+  for (const block of blocks) {
+    if (batchHeight + block.height > maxHeight) {
+      batches.push([]);
+      batchHeight = 0;
+    }
+    batches.at(-1)?.push(block);
+    batchHeight += block.height;
+  }
+  return batches;
+}
+
 async function renderBlocks(blocks: readonly PdfBlock[], yieldIfDue: YieldPoint): Promise<string> {
   const parts: string[] = [];
-  for (const [index, { container, renderHtml }] of blocks.entries()) {
-    if (container && container !== blocks[index - 1]?.container) parts.push(container.openingHtml);
-    parts.push(renderHtml());
-    if (container && container !== blocks[index + 1]?.container) parts.push(container.closingHtml);
+  for (const block of blocks) {
+    parts.push(block.renderHtml());
     await yieldIfDue();
   }
   return parts.join('');

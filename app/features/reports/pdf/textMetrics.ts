@@ -6,6 +6,9 @@ export type FontKind = 'monospace' | 'sans';
 // Widths are in ems. They err on the wide side, since fonts differ a little between platforms.
 const MONOSPACE_WIDTH = 0.605;
 const SANS_TOLERANCE = 1.03;
+// Bold Georgia, the widest font of a heading, is up to this much wider than Helvetica.
+const BOLD_SERIF_TOLERANCE = 1.15;
+const MAX_LINE_HEIGHT = 1.35;
 const FALLBACK_GLYPH_WIDTH = 1.05;
 const EMOJI_WIDTH = 1.4;
 const LAST_NARROW_CODE_POINT = 0x10ff;
@@ -70,6 +73,12 @@ function wrapParagraph(paragraph: string, font: FontKind, maxWidth: number): str
     }
   }
   return [...rows, row];
+}
+
+/** Returns an upper estimate, in points, of the height of a heading or label in any of the fonts. */
+export function estimateTextHeight(text: string, fontSize: number, maxWidth: number): number {
+  const rows = wrapText(text, 'sans', maxWidth / fontSize / BOLD_SERIF_TOLERANCE);
+  return rows.length * fontSize * MAX_LINE_HEIGHT;
 }
 
 /** A cheap estimate of the rows that `text` wraps to, for sizing print batches. */

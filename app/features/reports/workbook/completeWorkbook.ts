@@ -1,3 +1,4 @@
+import { escape } from 'es-toolkit';
 import JSZip from 'jszip';
 import { applyCellStyles } from './cellStyles';
 
@@ -6,6 +7,14 @@ function makeFilterRangesAbsolute(workbookXml: string): string {
   return workbookXml.replace(/![A-Z]+\d+:[A-Z]+\d+(?=<\/definedName>)/g, (reference) =>
     reference.replace(/[A-Z]+|\d+/g, (part) => `$${part}`),
   );
+}
+
+// The schema puts headerFooter before ignoredErrors, which SheetJS writes last.
+function insertPageHeader(worksheetXml: string, text: string): string {
+  // In a header, `&C` centers, `&B` sets bold, and `&&` is an ampersand.
+  const headerCode = `&C&B${text.replaceAll('&', '&&')}`;
+  const headerXml = `<headerFooter><oddHeader>${escape(headerCode)}</oddHeader></headerFooter>`;
+  return worksheetXml.replace(/<ignoredErrors>|<\/worksheet>/, (tag) => headerXml + tag);
 }
 
 async function rewritePart(
@@ -18,11 +27,19 @@ async function rewritePart(
   archive.file(path, rewrite(xml), { createFolders: false });
 }
 
-/** Adds what SheetJS cannot write. It touches only two small parts, and not the cells. */
-export async function completeWorkbook(bytes: Uint8Array): Promise<Uint8Array> {
+/** Adds what SheetJS cannot write. Only a `pageHeader` makes it rewrite the worksheets. */
+export async function completeWorkbook(
+  bytes: Uint8Array,
+  pageHeader: string | null,
+): Promise<Uint8Array> {
   const archive = await JSZip.loadAsync(bytes);
   await rewritePart(archive, 'xl/styles.xml', applyCellStyles);
   await rewritePart(archive, 'xl/workbook.xml', makeFilterRangesAbsolute);
+  if (pageHeader !== null) {
+    for (const { name } of archive.file(/^xl\/worksheets\/sheet\d+\.xml$/)) {
+      await rewritePart(archive, name, (xml) => insertPageHeader(xml, pageHeader));
+    }
+  }
   // SheetJS leaves the entries' dates invalid.
   archive.forEach((_, entry) => void (entry.date = new Date()));
   return archive.generateAsync({ type: 'uint8array' });

@@ -13,10 +13,15 @@ const SERIAL_DATE_EPOCH = Date.UTC(1899, 11, 30);
 // The share of the progress bar that filling the cells takes; serializing takes the rest.
 const FILL_FRACTION = 0.3;
 
+interface WorkbookOptions extends ProgressOptions {
+  /** Printed at the top of each page of each worksheet. */
+  pageHeader?: string | null;
+}
+
 /** Writes an XLSX file with a filter row on each worksheet. No string becomes a number or a formula. */
 export async function writeWorkbook(
   worksheets: readonly Worksheet[],
-  { signal, onProgress }: ProgressOptions = {},
+  { signal, onProgress, pageHeader = null }: WorkbookOptions = {},
 ): Promise<Uint8Array> {
   const yieldIfDue = createYieldPoint(signal);
   const totalRowCount = sumBy(worksheets, (worksheet) => worksheet.rows.length);
@@ -37,7 +42,7 @@ export async function writeWorkbook(
   // Numbers and Quick Look on iOS need the shared string table.
   const buffer = write(workbook, { type: 'array', bookType: 'xlsx', bookSST: true }) as ArrayBuffer;
   await yieldIfDue();
-  return completeWorkbook(new Uint8Array(buffer));
+  return completeWorkbook(new Uint8Array(buffer), pageHeader);
 }
 
 async function createDenseCells(

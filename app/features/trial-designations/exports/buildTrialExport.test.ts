@@ -12,9 +12,10 @@ import { createTestPrinter } from '../../../../test/helpers/testPrinter';
 import { addTrialCase } from '../../../../test/helpers/trialFixtures';
 import { containsPosition, createLineRange, formatCitation } from '@/data/ranges/lineRange';
 import { createDesignations, deleteDesignations } from '@/features/annotations/designationActions';
+import { buildOutput } from '@/features/outputs/outputs';
 import { generateReport } from '@/features/reports/generateReport';
 import { parseDesignationList } from '@/features/trial-designations/list-parser/parseDesignationList';
-import { buildTrialExport, createDefaultRequest } from './buildTrialExport';
+import { createDefaultRequest } from './buildTrialExport';
 import { RANGE_LIST_FORMATS } from './formatRangeList';
 
 async function setUpCase() {
@@ -26,19 +27,19 @@ async function setUpCase() {
     ...createDefaultRequest(caseId, [plaintiffSet.id, counterSet.id]),
     ...changes,
   });
-  const buildDocument = (changes) => buildTrialExport(data, createRequest(changes));
+  const buildDocument = (changes) => buildOutput(data, createRequest(changes));
   return {
     ...trialCase,
     data,
     printer,
     buildDocument,
-    generateFile: (changes) => generateReport(data, printer, () => buildDocument(changes)),
+    generateFile: (changes) => generateReport(data, printer, createRequest(changes)),
     designate: (citation, fields) =>
       addDesignation(data, doe.id, plaintiffSet.id, citation, fields),
     addCounter: (citation, fields) => addDesignation(data, doe.id, counterSet.id, citation, fields),
     async buildTable(changes) {
       const [worksheet] = (await buildDocument(changes)).content.worksheets;
-      return [worksheet.columns.map(({ header }) => header), ...sheet.rows];
+      return [worksheet.columns.map(({ header }) => header), ...worksheet.rows];
     },
     buildLines: async (changes) =>
       (await buildDocument({ type: 'rangeList', ...changes })).content.lines,
@@ -262,8 +263,8 @@ describe('range lists', () => {
 
 describe('private text', () => {
   test.each([
-    { type: 'designationChart', chartFormat: 'xlsx' },
-    { type: 'designationChart', chartFormat: 'pdf' },
+    { type: 'designationChart', format: 'xlsx' },
+    { type: 'designationChart', format: 'pdf' },
     { type: 'markedTranscript', hasDesignatedPagesOnly: false },
     ...RANGE_LIST_FORMATS.map((listFormat) => ({ type: 'rangeList', listFormat })),
   ])('does not reach or alter %j', async (changes) => {

@@ -31,7 +31,8 @@ export interface TrialExportRequest extends ServedSelection {
   type: (typeof TRIAL_EXPORT_TYPES)[number];
   /** For the chart and the marked transcript. */
   columns: readonly OptionalColumn[];
-  chartFormat: 'xlsx' | 'pdf';
+  /** For the chart. */
+  format: 'xlsx' | 'pdf';
   hasDesignatedPagesOnly: boolean;
   listFormat: RangeListFormat;
   keepsSharedLines: boolean;
@@ -45,7 +46,7 @@ export function createDefaultRequest(caseId: string, setIds: string[]): TrialExp
     setIds,
     scope: { kind: 'case' },
     columns: OPTIONAL_COLUMNS,
-    chartFormat: 'xlsx',
+    format: 'xlsx',
     hasDesignatedPagesOnly: true,
     listFormat: 'plain',
     keepsSharedLines: false,
@@ -79,7 +80,7 @@ async function buildChartContent({
   const sets = servedCase.sets.filter(
     ({ kind }) => kind === 'affirmative' || request.columns.includes('counter'),
   );
-  if (request.chartFormat === 'pdf') {
+  if (request.format === 'pdf') {
     return layOutTables(details, listPartyFields({ ...servedCase, sets }), worksheets, signal);
   }
   const captionRows = [servedCase.caseName, uniq(sets.map(formatTrialSetLabel)).join('; ')];
@@ -139,12 +140,6 @@ async function buildListContent({
   return { format: 'txt', lines: formatRangeList(rangeList, request.listFormat) };
 }
 
-const CONTENT_BUILDERS = {
-  designationChart: buildChartContent,
-  markedTranscript: buildMarkedContent,
-  rangeList: buildListContent,
-};
-
 function formatSubject(transcripts: readonly ServedTranscript[]): string {
   const [first] = transcripts;
   const witnessCount = new Set(transcripts.map(({ deponent }) => getWitnessKey(deponent))).size;
@@ -164,22 +159,33 @@ function createDetails(
     scope,
     issueCodeIds: [...request.setIds],
     includeMarkup: false,
+    hasWorkProduct: false,
     title: t(`trial.export.titles.${type === 'rangeList' ? request.listFormat : type}`),
     subject: formatSubject(transcripts),
     createdAt: new Date().toISOString(),
   };
 }
 
-/** Builds an export for opposing counsel or the court. Returns null if it would be empty. */
-export async function buildTrialExport(
+/** Resolves to null if the export would be empty. */
+type ExportBuilder = (
   data: DataContext,
   request: TrialExportRequest,
-  { signal }: ProgressOptions = {},
-): Promise<ReportDocument | null> {
-  const servedCase = await loadServedCase(data.database, request);
-  if (servedCase.transcripts.length === 0) return null;
-  const details = createDetails(request, servedCase);
-  const buildContent = CONTENT_BUILDERS[request.type];
-  const content = await buildContent({ data, request, servedCase, details, signal });
-  return content && { details, content };
+  options: ProgressOptions,
+) => Promise<ReportDocument | null>;
+
+/** `buildContent` receives only the served case, which the court's allowlist has filtered. */
+function createExportBuilder(
+  buildContent: (context: ExportContext) => Promise<ReportContent | null>,
+): ExportBuilder {
+  return async (data, request, { signal }) => {
+    const servedCase = await loadServedCase(data.database, request);
+    if (servedCase.transcripts.length === 0) return null;
+    const details = createDetails(request, servedCase);
+    const content = await buildContent({ data, request, servedCase, details, signal });
+    return content && { details, content };
+  };
 }
+
+export const buildChartExport = createExportBuilder(buildChartContent);
+export const buildMarkedTranscriptExport = createExportBuilder(buildMarkedContent);
+export const buildRangeListExport = createExportBuilder(buildListContent);

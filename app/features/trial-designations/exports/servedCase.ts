@@ -1,33 +1,26 @@
-import type {
-  Designation,
-  IssueCode,
-  Scope,
-  TranscriptDetails,
-  TrialRecord,
-  TrialSet,
-} from '@/data/core/entities';
+import type { Scope, TranscriptDetails, TrialRecord, TrialSet } from '@/data/core/entities';
 import { compareLineRanges, type LineRange } from '@/data/ranges/lineRange';
 import { createYieldPoint } from '@/data/core/progress';
 import type { SqlReader } from '@/data/database/Database';
 import { getCase } from '@/data/repositories/caseRepository';
 import { listDesignationsOfCode } from '@/data/repositories/designationRepository';
 import { listTranscripts } from '@/data/repositories/transcriptRepository';
+import {
+  discloseDesignations,
+  discloseIssueCodes,
+  discloseTranscripts,
+} from '@/features/outputs/audiences';
 import { formatCalendarDate, formatTranscriptTitle } from '@/features/transcripts/transcriptLabels';
 import { listTrialSets } from '@/features/trial-designations/trialSets';
 
-/** Makes assigning an entity, which holds these private fields, a type error. */
-type Without<Key extends PropertyKey> = { [Field in Key]?: never };
+export type ServedSet = TrialSet & { color: string };
 
-export type ServedSet = TrialSet & { color: string } & Without<
-    keyof Pick<IssueCode, 'name' | 'description'>
-  >;
-
-export type ServedDesignation = TrialRecord & {
+export interface ServedDesignation extends TrialRecord {
   id: string;
   set: ServedSet;
   range: LineRange;
   counterToId: string | null;
-} & Without<keyof Pick<Designation, 'note' | 'flagged' | 'issueCodeId'>>;
+}
 
 export interface ServedTranscript extends TranscriptDetails {
   id: string;
@@ -37,8 +30,8 @@ export interface ServedTranscript extends TranscriptDetails {
 }
 
 /**
- * All that an export for opposing counsel or the court can show, besides the reporter's text.
- * It has no field for notes, flags, markup, ordinary issue codes, or a code's name or description.
+ * The trial sets as the court's allowlist discloses them. With the reporter's text, it is all that
+ * a trial export can show.
  */
 export interface ServedCase {
   caseName: string;
@@ -59,7 +52,7 @@ export async function loadServedCase(
   { caseId, setIds, scope }: ServedSelection,
 ): Promise<ServedCase> {
   const yieldIfDue = createYieldPoint();
-  const transcripts = (await listTranscripts(sql, caseId, scope)).map(
+  const transcripts = discloseTranscripts(await listTranscripts(sql, caseId, scope), 'court').map(
     ({ id, deponent, date, volume, proceeding, duplicateNumber }): ServedTranscript => {
       return { id, deponent, date, volume, proceeding, duplicateNumber, designations: [] };
     },
@@ -67,13 +60,14 @@ export async function loadServedCase(
   const transcriptById = new Map(transcripts.map((transcript) => [transcript.id, transcript]));
 
   const sets: ServedSet[] = [];
-  for (const { id: setId, trialSet, color } of await listTrialSets(sql, caseId)) {
+  const setCodes = discloseIssueCodes(await listTrialSets(sql, caseId), 'court');
+  for (const { id: setId, trialSet, color } of setCodes) {
     if (!setIds.includes(setId)) continue;
     const set = { partyName: trialSet.partyName, kind: trialSet.kind, color };
     sets.push(set);
     const designations = await listDesignationsOfCode(sql, setId);
     await yieldIfDue();
-    for (const designation of designations) {
+    for (const designation of discloseDesignations(designations, setCodes, 'court')) {
       const { id, range, objections, response, ruling, counterToId } = designation;
       transcriptById
         .get(designation.transcriptId)

@@ -3,18 +3,22 @@ import { usePackageTask } from '@/components/case-package/usePackageTask';
 import { FooterBar, FooterButton } from '@/components/ui/FooterBar';
 import type { CaseContents } from '@/features/case-package/caseContents';
 import { estimatePackage, type PackageEstimate } from '@/features/case-package/estimatePackage';
-import { exportCasePackage, PACKAGE_MIME_TYPE } from '@/features/case-package/exportCasePackage';
+import { PACKAGE_MIME_TYPE, type PackageRequest } from '@/features/case-package/exportCasePackage';
 import { formatFileSize } from '@/data/files/formatFileSize';
 import { PACKAGE_LIMITS } from '@/features/case-package/packageLimits';
-import type { Disclosure } from '@/features/case-package/selectContents';
+import type { PackageAudience } from '@/features/case-package/selectContents';
+import { buildOutput } from '@/features/outputs/outputs';
 import { useData, useServices } from '@/hooks/appContext';
 import { useSubmit } from '@/hooks/useSubmit';
 import { t } from '@/i18n';
 import type { PickedFile } from '@/platform/fileSystem';
 
 interface ExportFooterProps {
+  request: PackageRequest;
+  /** What `request` selects. */
   contents: CaseContents;
-  disclosure: Disclosure | null;
+  /** False until the user has chosen the audience. */
+  hasAudience: boolean;
 }
 
 function describeExceededLimit({ exceededLimit, size }: PackageEstimate): string | null {
@@ -28,36 +32,36 @@ function describeExceededLimit({ exceededLimit, size }: PackageEstimate): string
   });
 }
 
-function describeStatus(disclosure: Disclosure | null, size: number, isReady: boolean): string {
-  if (disclosure === null) return t('casePackage.export.status.undecided');
+function describeStatus(audience: PackageAudience | null, size: number, isReady: boolean): string {
+  if (audience === null) return t('casePackage.export.status.undecided');
   return t(`casePackage.export.status.${isReady ? 'ready' : 'estimate'}`, {
     size: formatFileSize(size),
-    disclosure: t(`casePackage.export.disclosure.${disclosure}.title`),
+    audience: t(`casePackage.export.audience.${audience}.title`),
   });
 }
 
 /** Builds the package and opens the share sheet. */
-export function ExportFooter({ contents, disclosure }: ExportFooterProps): ReactNode {
+export function ExportFooter({ request, contents, hasAudience }: ExportFooterProps): ReactNode {
   const data = useData();
   const { shareFile } = useServices();
   const runPackageTask = usePackageTask();
-  // Kept with the contents that it was built from, so that a change of options never shares it.
-  const [attempt, setAttempt] = useState<{ contents: CaseContents; file?: PickedFile }>();
-  const isAttemptCurrent = attempt?.contents === contents;
+  // Kept with the request that it was built from, so that a change of options never shares it.
+  const [attempt, setAttempt] = useState<{ request: PackageRequest; file?: PickedFile }>();
+  const isAttemptCurrent = attempt?.request === request;
   const readyFile = isAttemptCurrent ? attempt.file : undefined;
 
   const { submit, isPending, errorMessage } = useSubmit(async () => {
-    setAttempt({ contents, file: readyFile });
+    setAttempt({ request, file: readyFile });
     const file =
       readyFile ??
       (await runPackageTask(t('casePackage.export.progress'), (options) =>
-        exportCasePackage(data, contents, options),
+        buildOutput(data, request, options),
       ));
-    setAttempt({ contents, file });
+    setAttempt({ request, file });
     // The receiving app can read the file after the sheet has closed, so start-up deletes it.
     await shareFile(file.uri, PACKAGE_MIME_TYPE).catch((error: unknown) => {
       // The system may have purged the file.
-      setAttempt({ contents });
+      setAttempt({ request });
       throw error;
     });
   });
@@ -65,13 +69,17 @@ export function ExportFooter({ contents, disclosure }: ExportFooterProps): React
   const estimate = estimatePackage(contents);
   return (
     <FooterBar
-      status={describeStatus(disclosure, readyFile?.size ?? estimate.size, Boolean(readyFile))}
+      status={describeStatus(
+        hasAudience ? request.audience : null,
+        readyFile?.size ?? estimate.size,
+        Boolean(readyFile),
+      )}
       errorMessage={describeExceededLimit(estimate) ?? (isAttemptCurrent ? errorMessage : null)}
     >
       <FooterButton
         label={t(readyFile ? 'casePackage.export.shareAgain' : 'casePackage.export.submit')}
         icon="share-outline"
-        disabled={disclosure === null || estimate.exceededLimit !== null}
+        disabled={!hasAudience || estimate.exceededLimit !== null}
         isPending={isPending}
         onPress={() => submit()}
       />

@@ -12,13 +12,15 @@ import type { CaseContents } from '@/features/case-package/caseContents';
 import { t } from '@/i18n';
 import { useAppNavigation } from '@/navigation/routes';
 import { useExportOptions } from '@/screens/export-case/hooks/useExportOptions';
-import { DisclosureChoice } from './DisclosureChoice';
+import { AudienceChoice } from './AudienceChoice';
 import { ExhibitChoice } from './ExhibitChoice';
 import { ExportFooter } from './ExportFooter';
+import { IssueCodeChoice } from './IssueCodeChoice';
+import { MentionedExhibitsSwitch } from './MentionedExhibitsSwitch';
 import { ScopeChoice } from './ScopeChoice';
 
 const MAX_CONTENT_WIDTH = 980;
-const WORK_PRODUCT_STATES = { everything: 'included', withoutNotes: 'excluded' } as const;
+const WORK_PRODUCT_STATES = { team: 'included', expert: 'excluded' } as const;
 
 interface ExportFormProps {
   caseId: string;
@@ -30,8 +32,14 @@ export function ExportForm({ caseId, contents, initialTranscriptId }: ExportForm
   const { isCompact } = useTextSizeClass();
   const navigation = useAppNavigation();
   const options = useExportOptions(contents, initialTranscriptId);
-  const { transcriptId, disclosure } = options;
+  const { choices, updateChoices, availableContents, selectedContents } = options;
+  const { transcriptId, audience } = choices;
   const { transcripts } = contents;
+  const transcript = transcripts.find(({ id }) => id === transcriptId);
+  const checkedCodeIds = selectedContents.issueCodes.map(({ id }) => id);
+  const hasUncheckedCodes = checkedCodeIds.length < availableContents.issueCodes.length;
+  // To a report, an empty filter means every code.
+  const canOpenReport = !hasUncheckedCodes || checkedCodeIds.length > 0;
   const columnStyle = [styles.column, !isCompact && styles.regularColumn];
 
   function openAnnotatedReport(): void {
@@ -39,6 +47,7 @@ export function ExportForm({ caseId, contents, initialTranscriptId }: ExportForm
       caseId,
       transcriptId: transcriptId ?? undefined,
       type: 'annotated',
+      issueCodeIds: hasUncheckedCodes ? checkedCodeIds : [],
     });
   }
 
@@ -49,26 +58,45 @@ export function ExportForm({ caseId, contents, initialTranscriptId }: ExportForm
           <ScopeChoice
             transcripts={transcripts}
             transcriptId={transcriptId}
-            onChange={options.setTranscriptId}
+            onChange={(newId) => updateChoices({ transcriptId: newId, addedExhibitIds: [] })}
+          >
+            {transcript && (
+              <MentionedExhibitsSwitch
+                contents={contents}
+                transcript={transcript}
+                isOn={choices.addedExhibitIds.length > 0}
+                onChange={(addedExhibitIds) => updateChoices({ addedExhibitIds })}
+              />
+            )}
+          </ScopeChoice>
+          <AudienceChoice
+            value={audience}
+            onChange={(value) => updateChoices({ audience: value })}
           />
-          <DisclosureChoice value={disclosure} onChange={options.setDisclosure} />
+          {audience === 'expert' && (
+            <IssueCodeChoice
+              contents={availableContents}
+              excludedIds={choices.excludedIssueCodeIds}
+              onChange={(excludedIssueCodeIds) => updateChoices({ excludedIssueCodeIds })}
+            />
+          )}
           <ExhibitChoice
-            exhibits={options.availableExhibits}
+            exhibits={availableContents.exhibits}
             transcripts={transcripts}
-            excludedIds={options.excludedExhibitIds}
-            onChange={options.setExcludedExhibitIds}
+            excludedIds={choices.excludedExhibitIds}
+            onChange={(excludedExhibitIds) => updateChoices({ excludedExhibitIds })}
           />
         </View>
         <View style={columnStyle}>
           <PackageContents
             summary={options.selectedSummary}
             workProduct={options.completeSummary}
-            workProductState={disclosure ? WORK_PRODUCT_STATES[disclosure] : 'undecided'}
+            workProductState={audience ? WORK_PRODUCT_STATES[audience] : 'undecided'}
           />
           {transcripts.length > 0 && (
             <FormSection
               title={t('casePackage.export.annotated.title')}
-              hint={t('casePackage.export.annotated.hint')}
+              hint={t(`casePackage.export.annotated.${canOpenReport ? 'hint' : 'noCodesHint'}`)}
             >
               <Card>
                 <ListRow
@@ -77,6 +105,7 @@ export function ExportForm({ caseId, contents, initialTranscriptId }: ExportForm
                   leading={<IconTile icon="document-outline" />}
                   trailing={<Icon name="chevron-forward" size={18} color="textSecondary" />}
                   hasSeparator={false}
+                  disabled={!canOpenReport}
                   onPress={openAnnotatedReport}
                 />
               </Card>
@@ -84,7 +113,11 @@ export function ExportForm({ caseId, contents, initialTranscriptId }: ExportForm
           )}
         </View>
       </ScrollView>
-      <ExportFooter contents={options.selectedContents} disclosure={disclosure} />
+      <ExportFooter
+        request={options.request}
+        contents={selectedContents}
+        hasAudience={audience !== null}
+      />
     </>
   );
 }

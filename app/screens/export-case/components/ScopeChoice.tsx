@@ -12,9 +12,16 @@ interface ScopeChoiceProps {
   /** Null for the whole case. */
   transcriptId: string | null;
   onChange: (transcriptId: string | null) => void;
+  /** Further controls for the chosen scope. */
+  children: ReactNode;
 }
 
-export function ScopeChoice({ transcripts, transcriptId, onChange }: ScopeChoiceProps): ReactNode {
+export function ScopeChoice({
+  transcripts,
+  transcriptId,
+  onChange,
+  children,
+}: ScopeChoiceProps): ReactNode {
   const [firstTranscript] = transcripts;
   if (!firstTranscript) return null;
   const title = t('casePackage.export.scope.title');
@@ -39,6 +46,7 @@ export function ScopeChoice({ transcripts, transcriptId, onChange }: ScopeChoice
           onChange={onChange}
         />
       )}
+      {children}
     </FormSection>
   );
 }

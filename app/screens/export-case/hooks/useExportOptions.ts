@@ -1,60 +1,72 @@
 import { useMemo, useState } from 'react';
 import type { CaseContents } from '@/features/case-package/caseContents';
-import { selectContents, type Disclosure } from '@/features/case-package/selectContents';
+import type { PackageRequest } from '@/features/case-package/exportCasePackage';
+import { selectContents, type PackageAudience } from '@/features/case-package/selectContents';
 import { summarizeContents, type ContentsSummary } from '@/features/case-package/summarizeContents';
 
-interface ExportOptions {
+interface ExportChoices {
+  /** Null until the user chooses. */
+  audience: PackageAudience | null;
   /** Null for the whole case. */
   transcriptId: string | null;
-  setTranscriptId: (transcriptId: string | null) => void;
-  /** Null until the user chooses. */
-  disclosure: Disclosure | null;
-  setDisclosure: (disclosure: Disclosure) => void;
+  addedExhibitIds: readonly string[];
   excludedExhibitIds: ReadonlySet<string>;
-  setExcludedExhibitIds: (exhibitIds: ReadonlySet<string>) => void;
-  availableExhibits: CaseContents['exhibits'];
-  /** What the package will hold. Until the user chooses, that is without notes. */
+  excludedIssueCodeIds: ReadonlySet<string>;
+}
+
+interface ExportOptions {
+  choices: ExportChoices;
+  updateChoices: (changes: Partial<ExportChoices>) => void;
+  /** Until the user chooses an audience, this and the contents are those for an expert. */
+  request: PackageRequest;
+  /** The contents before the user unchecks any code or exhibit. */
+  availableContents: CaseContents;
   selectedContents: CaseContents;
   selectedSummary: ContentsSummary;
-  /** The counts before notes are removed. */
+  /** The counts of a package for the team. */
   completeSummary: ContentsSummary;
 }
 
 export function useExportOptions(
-  contents: CaseContents,
+  caseContents: CaseContents,
   initialTranscriptId: string | null,
 ): ExportOptions {
-  const [transcriptId, setTranscriptId] = useState(initialTranscriptId);
-  const [disclosure, setDisclosure] = useState<Disclosure | null>(null);
-  const [excludedExhibitIds, setExcludedExhibitIds] = useState<ReadonlySet<string>>(new Set());
+  const [choices, setChoices] = useState<ExportChoices>({
+    audience: null,
+    transcriptId: initialTranscriptId,
+    addedExhibitIds: [],
+    excludedExhibitIds: new Set(),
+    excludedIssueCodeIds: new Set(),
+  });
+  const { transcriptId, addedExhibitIds } = choices;
+  const audience = choices.audience ?? 'expert';
 
   const completeSummary = useMemo(
-    () => summarizeContents(selectContents(contents, transcriptId, 'everything')),
-    [contents, transcriptId],
+    () => summarizeContents(selectContents(caseContents, { audience: 'team', transcriptId })),
+    [caseContents, transcriptId],
   );
   const availableContents = useMemo(
-    () => selectContents(contents, transcriptId, disclosure ?? 'withoutNotes'),
-    [contents, transcriptId, disclosure],
+    () => selectContents(caseContents, { audience, transcriptId, addedExhibitIds }),
+    [caseContents, audience, transcriptId, addedExhibitIds],
   );
-  const selectedContents = useMemo(
-    () => ({
-      ...availableContents,
-      exhibits: availableContents.exhibits.filter(({ id }) => !excludedExhibitIds.has(id)),
-    }),
-    [availableContents, excludedExhibitIds],
-  );
-  const selectedSummary = useMemo(() => summarizeContents(selectedContents), [selectedContents]);
+  const selection = useMemo(() => {
+    const request: PackageRequest = {
+      ...choices,
+      type: 'casePackage',
+      caseContents,
+      audience,
+      // The team's package has no checkboxes for codes, and holds all of them.
+      excludedIssueCodeIds: audience === 'expert' ? choices.excludedIssueCodeIds : undefined,
+    };
+    const selectedContents = selectContents(caseContents, request);
+    return { request, selectedContents, selectedSummary: summarizeContents(selectedContents) };
+  }, [caseContents, choices, audience]);
 
   return {
-    transcriptId,
-    setTranscriptId,
-    disclosure,
-    setDisclosure,
-    excludedExhibitIds,
-    setExcludedExhibitIds,
-    availableExhibits: availableContents.exhibits,
-    selectedContents,
-    selectedSummary,
+    ...selection,
+    choices,
+    updateChoices: (changes) => setChoices((lastChoices) => ({ ...lastChoices, ...changes })),
+    availableContents,
     completeSummary,
   };
 }

@@ -5,5 +5,9 @@ import { useReaderStores } from '@/screens/reader/stores/readerStores';
 export function useOpenSlide(): (range: LineRange) => void {
   const navigation = useAppNavigation();
   const { transcriptId } = useReaderStores();
-  return (range) => navigation.navigate('ReportPreview', { kind: 'slide', transcriptId, range });
+  return (range) =>
+    navigation.navigate('ReportPreview', {
+      kind: 'request',
+      request: { type: 'slide', transcriptId, range },
+    });
 }

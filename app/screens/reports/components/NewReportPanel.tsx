@@ -1,13 +1,10 @@
-import { useCallback, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FieldButton } from '@/components/ui/FieldButton';
 import { FormSection } from '@/components/ui/FormSection';
 import { ReportWorkspace } from '@/components/reports/ReportWorkspace';
-import type { ProgressOptions } from '@/data/core/progress';
-import { buildReport } from '@/features/reports/buildReport';
 import type { ReportsOverview } from '@/features/reports/loadReportsOverview';
-import { useData } from '@/hooks/appContext';
 import { t } from '@/i18n';
 import { useAppNavigation } from '@/navigation/routes';
 import type { ReportRequestState } from '@/screens/reports/hooks/useReportRequest';
@@ -18,12 +15,7 @@ type NewReportPanelProps = ReportRequestState & { overview: ReportsOverview };
 export function NewReportPanel(props: NewReportPanelProps): ReactNode {
   const { overview, request } = props;
   const { caseId } = request;
-  const data = useData();
   const navigation = useAppNavigation();
-  const buildDocument = useCallback(
-    (options: ProgressOptions) => buildReport(data, request, options),
-    [data, request],
-  );
 
   if (overview.transcripts.length === 0) {
     return (
@@ -41,7 +33,7 @@ export function NewReportPanel(props: NewReportPanelProps): ReactNode {
     );
   }
   return (
-    <ReportWorkspace buildDocument={buildDocument}>
+    <ReportWorkspace request={request}>
       <ReportForm {...props} />
       {overview.issueCodes.some(({ trialSet }) => trialSet) && (
         <FormSection title={t('reports.form.trial')} hint={t('reports.form.trialHint')}>

@@ -5,12 +5,15 @@ import { FormatSelector } from '@/components/reports/FormatSelector';
 import { ScopeKindSelector, ScopeTargetPicker } from '@/components/scope/ScopeSelector';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import type { Scope } from '@/data/core/entities';
+import { discloseIssueCodes } from '@/features/outputs/audiences';
 import type { ReportsOverview } from '@/features/reports/loadReportsOverview';
+import { includesNotes } from '@/features/reports/loadAnnotations';
 import { t } from '@/i18n';
 import type { ReportRequestState } from '@/screens/reports/hooks/useReportRequest';
 import { IssueCodeFilterField } from './IssueCodeFilterField';
 
 const TYPES = ['summary', 'detailed', 'annotated'] as const;
+const AUDIENCES = ['team', 'expert'] as const;
 const PAGE_LAYOUTS = ['fullSize', 'condensed'] as const;
 
 type ReportFormProps = ReportRequestState & { overview: ReportsOverview };
@@ -22,6 +25,7 @@ export function ReportForm({ overview, request, updateRequest }: ReportFormProps
     scope: request.scope,
     onChange: (scope: Scope) => updateRequest({ scope }),
   };
+  const issueCodes = discloseIssueCodes(overview.issueCodes, request.audience);
   const usesTags = !isAnnotated && request.format !== 'pdf';
   return (
     <>
@@ -37,12 +41,27 @@ export function ReportForm({ overview, request, updateRequest }: ReportFormProps
         />
       </FormSection>
 
+      <FormSection
+        title={t('reports.form.audience')}
+        hint={t(`reports.form.audienceHints.${request.audience}`)}
+      >
+        <ButtonGroup
+          label={t('reports.form.audience')}
+          options={AUDIENCES.map((value) => ({
+            value,
+            label: t(`reports.form.audiences.${value}`),
+          }))}
+          value={request.audience}
+          onChange={(audience) => updateRequest({ audience })}
+        />
+      </FormSection>
+
       <FormSection title={t('reports.form.scope')}>
         <ScopeKindSelector {...scopeProps} />
         <ScopeTargetPicker {...scopeProps} />
         {overview.issueCodes.length > 0 && (
           <IssueCodeFilterField
-            issueCodes={overview.issueCodes}
+            issueCodes={issueCodes}
             transcripts={overview.transcripts}
             selectedIds={request.issueCodeIds}
             onChange={(issueCodeIds) => updateRequest({ issueCodeIds })}
@@ -74,8 +93,8 @@ export function ReportForm({ overview, request, updateRequest }: ReportFormProps
         />
         <SwitchRow
           label={t('reports.form.includeNotes')}
-          hint={isAnnotated ? t('reports.form.notesHint') : undefined}
-          value={request.includeNotes}
+          value={includesNotes(request)}
+          disabled={request.audience !== 'team'}
           onChange={(includeNotes) => updateRequest({ includeNotes })}
         />
         {!isAnnotated && (

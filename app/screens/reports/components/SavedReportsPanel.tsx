@@ -12,6 +12,7 @@ import { PreviewLayout, useHasPreviewPane } from '@/components/reports/PreviewLa
 import { SavedReportPreview } from '@/components/reports/SavedReportPreview';
 import type { ReportFormat } from '@/data/core/entities';
 import type { Report } from '@/data/core/report';
+import { formatOutputTitle } from '@/features/outputs/outputNames';
 import { t } from '@/i18n';
 import { useAppNavigation } from '@/navigation/routes';
 import { useSavedReportActions } from '@/screens/reports/hooks/useSavedReportActions';
@@ -21,6 +22,8 @@ const FORMAT_ICONS: Record<ReportFormat, IconName> = {
   txt: 'text-outline',
   xlsx: 'grid-outline',
 };
+
+const MAX_TITLE_LINE_COUNT = 8;
 
 interface SavedReportsPanelProps {
   reports: readonly Report[];
@@ -59,7 +62,9 @@ export function SavedReportsPanel({ reports, onCreateReport }: SavedReportsPanel
         maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item: report }) => (
           <ListRow
-            title={report.title}
+            title={formatOutputTitle(report)}
+            // The title ends in the work product suffix.
+            titleLineCount={MAX_TITLE_LINE_COUNT}
             subtitle={report.subject}
             leading={<IconTile icon={FORMAT_ICONS[report.format]} />}
             isSelected={hasPreviewPane && report === selectedReport}

@@ -12,34 +12,33 @@ export function useReportRequest({
   caseId,
   transcriptId,
   type = 'summary',
+  issueCodeIds = [],
 }: RouteParams['Reports']): ReportRequestState {
   const defaultFormat = useSettings((settings) => settings.defaultReportFormat);
   const [choices, setChoices] = useState<ReportRequest>({
     caseId,
     type,
+    audience: 'team',
     format: defaultFormat,
     scope: transcriptId ? { kind: 'transcript', transcriptId } : { kind: 'case' },
-    issueCodeIds: [],
+    issueCodeIds,
     includeMarkup: true,
     includeNotes: true,
     groupBy: 'transcript',
     isCondensed: false,
   });
-  // An annotated transcript usually leaves the firm, so its notes have their own switch, initially off.
-  const [includeAnnotatedNotes, setIncludeAnnotatedNotes] = useState(false);
+  // An annotated transcript usually leaves the firm, so it has an audience setting of its own.
+  const [annotatedAudience, setAnnotatedAudience] = useState<ReportRequest['audience']>('expert');
   const isAnnotated = choices.type === 'annotated';
 
   const request = useMemo(
-    () => (isAnnotated ? { ...choices, includeNotes: includeAnnotatedNotes } : choices),
-    [choices, isAnnotated, includeAnnotatedNotes],
+    () => (isAnnotated ? { ...choices, audience: annotatedAudience } : choices),
+    [choices, isAnnotated, annotatedAudience],
   );
 
   function updateRequest(changes: Partial<ReportRequest>): void {
-    if (isAnnotated && changes.includeNotes !== undefined) {
-      setIncludeAnnotatedNotes(changes.includeNotes);
-    } else {
-      setChoices((lastChoices) => ({ ...lastChoices, ...changes }));
-    }
+    if (isAnnotated && changes.audience) setAnnotatedAudience(changes.audience);
+    else setChoices((lastChoices) => ({ ...lastChoices, ...changes }));
   }
 
   return { request, updateRequest };

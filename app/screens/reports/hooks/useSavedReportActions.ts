@@ -3,7 +3,8 @@ import { getAnchor } from '@/components/overlays/Sheet';
 import { useDialogs } from '@/components/overlays/useDialogs';
 import { useReportExport } from '@/components/reports/useReportExport';
 import type { Report } from '@/data/core/report';
-import { deleteReport, openSavedReport } from '@/features/reports/savedReports';
+import { formatOutputTitle } from '@/features/outputs/outputNames';
+import { deleteReport, openSavedReport, renameReport } from '@/features/reports/savedReports';
 import { useData } from '@/hooks/appContext';
 import { useToast } from '@/hooks/useToast';
 import { t } from '@/i18n';
@@ -14,14 +15,17 @@ export function useSavedReportActions(): (
   event: GestureResponderEvent,
 ) => Promise<void> {
   const data = useData();
-  const { confirm, showActions } = useDialogs();
+  const { confirm, promptForText, showActions } = useDialogs();
   const { showToast } = useToast();
   const { shareReport, printReport } = useReportExport();
 
   async function confirmAndDelete(report: Report): Promise<void> {
     const isConfirmed = await confirm({
       title: t('reports.saved.deleteTitle'),
-      message: t('reports.saved.deleteMessage', { title: report.title, subject: report.subject }),
+      message: t('reports.saved.deleteMessage', {
+        title: formatOutputTitle(report),
+        subject: report.subject,
+      }),
       confirmLabel: t('common.delete'),
       isDestructive: true,
     });
@@ -32,7 +36,7 @@ export function useSavedReportActions(): (
 
   return (report, event) =>
     showActions({
-      title: report.title,
+      title: formatOutputTitle(report),
       subtitle: report.subject,
       anchor: getAnchor(event),
       actions: [
@@ -45,6 +49,19 @@ export function useSavedReportActions(): (
           label: t('reports.preview.print'),
           icon: 'print-outline',
           run: async () => printReport(await openSavedReport(data, report.id)),
+        },
+        {
+          label: t('common.rename'),
+          icon: 'pencil-outline',
+          run: () =>
+            promptForText({
+              title: t('reports.saved.renameTitle'),
+              message: t('reports.saved.renameHint'),
+              label: t('reports.saved.name'),
+              initialText: report.title,
+              confirmLabel: t('common.save'),
+              onSubmit: (title) => renameReport(data, report.id, title),
+            }),
         },
         {
           label: t('reports.saved.delete'),

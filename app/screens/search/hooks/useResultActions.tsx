@@ -87,19 +87,22 @@ export function useResultActions(store: ResultStore): ResultActions {
     const { caseId, scope, request } = state.input;
     const hits = getCheckedHits(state);
     navigation.navigate('ReportPreview', {
-      kind: 'searchResults',
-      caseId,
-      scope,
-      query: request.query,
-      optionLabels: [
-        ...(request.isWholeWord ? [t('search.wholeWord')] : []),
-        ...(request.role ? [t(`search.roles.${request.role}`)] : []),
-        ...(hits.length < state.hits.length
-          ? [t('search.selected', { selectedCount: hits.length, count: state.hits.length })]
-          : []),
-      ],
-      isCapped: state.isCapped,
-      hits,
+      kind: 'request',
+      request: {
+        type: 'searchResults',
+        caseId,
+        scope,
+        query: request.query,
+        optionLabels: [
+          ...(request.isWholeWord ? [t('search.wholeWord')] : []),
+          ...(request.role ? [t(`search.roles.${request.role}`)] : []),
+          ...(hits.length < state.hits.length
+            ? [t('search.selected', { selectedCount: hits.length, count: state.hits.length })]
+            : []),
+        ],
+        isCapped: state.isCapped,
+        hits,
+      },
     });
   }
 

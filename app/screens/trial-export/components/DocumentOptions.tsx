@@ -47,8 +47,8 @@ export function DocumentOptions({ request, onChange }: OptionsProps): ReactNode 
               value,
               label: t(`trial.export.formats.${value}`),
             }))}
-            value={request.chartFormat}
-            onChange={(chartFormat) => onChange({ chartFormat })}
+            value={request.format}
+            onChange={(format) => onChange({ format })}
           />
         </FormSection>
       ) : (

@@ -1,5 +1,5 @@
 import { xor } from 'es-toolkit';
-import { useCallback, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ButtonGroup } from '@/components/ui/ButtonGroup';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
@@ -10,17 +10,14 @@ import { ReportWorkspace } from '@/components/reports/ReportWorkspace';
 import { ScopeKindSelector, ScopeTargetPicker } from '@/components/scope/ScopeSelector';
 import { CountLabel } from '@/components/ui/SectionHeader';
 import type { Scope } from '@/data/core/entities';
-import type { ProgressOptions } from '@/data/core/progress';
 import { SPACING } from '@/design/tokens';
 import {
-  buildTrialExport,
   createDefaultRequest,
   TRIAL_EXPORT_TYPES,
   type TrialExportRequest,
 } from '@/features/trial-designations/exports/buildTrialExport';
 import type { ExportSources } from '@/features/trial-designations/exports/loadExportSources';
 import { formatTrialSetLabel } from '@/features/trial-designations/trialSets';
-import { useData } from '@/hooks/appContext';
 import { t } from '@/i18n';
 import { DocumentOptions } from './DocumentOptions';
 import { RangeListOptions } from './RangeListOptions';
@@ -37,16 +34,11 @@ export function ExportWorkspace({
   initialSetId,
   sources,
 }: ExportWorkspaceProps): ReactNode {
-  const data = useData();
   const [request, setRequest] = useState(
     createDefaultRequest(caseId, initialSetId ? [initialSetId] : []),
   );
   const updateRequest = (changes: Partial<TrialExportRequest>): void =>
     setRequest((current) => ({ ...current, ...changes }));
-  const buildDocument = useCallback(
-    (options: ProgressOptions) => buildTrialExport(data, request, options),
-    [data, request],
-  );
 
   const scopeProps = {
     transcripts: sources.transcripts,
@@ -55,7 +47,7 @@ export function ExportWorkspace({
   };
   const Options = request.type === 'rangeList' ? RangeListOptions : DocumentOptions;
   return (
-    <ReportWorkspace buildDocument={request.setIds.length > 0 ? buildDocument : null}>
+    <ReportWorkspace request={request.setIds.length > 0 ? request : null}>
       <FormSection
         title={t('trial.export.type')}
         hint={t(`trial.export.typeHints.${request.type}`)}

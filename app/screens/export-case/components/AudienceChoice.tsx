@@ -6,37 +6,37 @@ import { FormSection } from '@/components/ui/FormSection';
 import { Touchable } from '@/components/ui/Touchable';
 import { createStyles } from '@/design/theme';
 import { RADIUS, SPACING } from '@/design/tokens';
-import type { Disclosure } from '@/features/case-package/selectContents';
+import type { PackageAudience } from '@/features/case-package/selectContents';
 import { t } from '@/i18n';
 
-const DISCLOSURES: Disclosure[] = ['withoutNotes', 'everything'];
+const AUDIENCES: PackageAudience[] = ['expert', 'team'];
 
-interface DisclosureChoiceProps {
-  value: Disclosure | null;
-  onChange: (disclosure: Disclosure) => void;
+interface AudienceChoiceProps {
+  value: PackageAudience | null;
+  onChange: (audience: PackageAudience) => void;
 }
 
 /** Not ChoiceRows, because a row can shorten its description. */
-export function DisclosureChoice({ value, onChange }: DisclosureChoiceProps): ReactNode {
+export function AudienceChoice({ value, onChange }: AudienceChoiceProps): ReactNode {
   const styles = useStyles();
-  const title = t('casePackage.export.disclosure.title');
+  const title = t('casePackage.export.audience.title');
   return (
     <FormSection title={title}>
-      <AppText variant="secondary">{t('casePackage.export.disclosure.hint')}</AppText>
+      <AppText variant="secondary">{t('casePackage.export.audience.hint')}</AppText>
       <View role="radiogroup" aria-label={title} style={styles.group}>
-        {DISCLOSURES.map((disclosure) => (
+        {AUDIENCES.map((audience) => (
           <Touchable
-            key={disclosure}
+            key={audience}
             role="radio"
-            aria-checked={disclosure === value}
-            onPress={() => onChange(disclosure)}
-            style={[styles.option, disclosure === value && styles.selectedOption]}
+            aria-checked={audience === value}
+            onPress={() => onChange(audience)}
+            style={[styles.option, audience === value && styles.selectedOption]}
           >
-            <CheckMark kind="radio" isChecked={disclosure === value} />
+            <CheckMark kind="radio" isChecked={audience === value} />
             <View style={styles.texts}>
-              <AppText isSemibold>{t(`casePackage.export.disclosure.${disclosure}.title`)}</AppText>
+              <AppText isSemibold>{t(`casePackage.export.audience.${audience}.title`)}</AppText>
               <AppText variant="secondary" color="textSecondary">
-                {t(`casePackage.export.disclosure.${disclosure}.description`)}
+                {t(`casePackage.export.audience.${audience}.description`)}
               </AppText>
             </View>
           </Touchable>

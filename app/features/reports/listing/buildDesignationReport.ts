@@ -3,14 +3,17 @@ import { createYieldPoint, type ProgressOptions } from '@/data/core/progress';
 import type { DataContext } from '@/data/dataContext';
 import { t } from '@/i18n';
 import {
+  addFilterDetails,
+  includesNotes,
   loadAnnotations,
   loadIssueCodeFilter,
   type IssueCodeFilter,
 } from '@/features/reports/loadAnnotations';
 import { formatTranscriptHeading, loadReportScope } from '@/features/reports/loadReportScope';
-import type { ReportHeaderField } from '@/features/reports/reportDocument';
+import type { ReportDocument, ReportHeaderField } from '@/features/reports/reportDocument';
 import type { ReportRequest } from '@/features/reports/reportRequest';
 import { createEntries } from './createEntries';
+import { formatListing } from './formatListing';
 import type { Listing, ListingEntry, ListingSection } from './listing';
 
 const NO_ISSUE_CODE = '';
@@ -19,10 +22,10 @@ function groupByIssueCode(entries: ListingEntry[], filter: IssueCodeFilter): Lis
   const entriesByCodeId = groupBy(entries, (entry) => entry.issueCode?.id ?? NO_ISSUE_CODE);
   const uncodedGroup = {
     id: NO_ISSUE_CODE,
-    name: t('reports.document.notesAndFlags'),
+    name: t('reports.document.uncodedEntries'),
     color: null,
   };
-  return [...filter.issueCodeById.values(), uncodedGroup].flatMap(({ id, name, color }) => {
+  return [...filter.issueCodes, uncodedGroup].flatMap(({ id, name, color }) => {
     const codeEntries = entriesByCodeId[id];
     return codeEntries ? { title: name, color, entries: codeEntries } : [];
   });
@@ -38,25 +41,29 @@ function createContentsField(entries: readonly ListingEntry[]): ReportHeaderFiel
   return { label: t('reports.facts.contents'), value: parts.join('; ') };
 }
 
-/** Reads a Summary or Detailed report. Returns null if it has no entry. */
-export async function loadDesignationListing(
+function hasWorkProduct({ issueCode, notes, isFlagged, flagRanges }: ListingEntry): boolean {
+  return Boolean(issueCode?.trialSet) || isFlagged || notes.length + flagRanges.length > 0;
+}
+
+/** Builds a Summary or Detailed report. Returns null if it has no entry. */
+export async function buildDesignationReport(
   { database }: DataContext,
   request: ReportRequest,
   { signal, onProgress }: ProgressOptions,
-): Promise<Listing | null> {
+): Promise<ReportDocument | null> {
   const yieldIfDue = createYieldPoint(signal);
   const { details, scopeField, transcripts } = await loadReportScope(database, request);
   const filter = await loadIssueCodeFilter(database, request);
   const testimonyStyle = request.type === 'summary' ? 'excerpt' : 'lines';
-  // A note or flag that stands alone has no code, so it cannot match a filter.
-  const includeStandalone = request.type === 'summary' && !filter.isActive;
 
   const sections: ListingSection[] = [];
   for (const [index, transcript] of transcripts.entries()) {
     const annotations = await loadAnnotations(database, transcript.id, request, filter, yieldIfDue);
     const entries = await createEntries(database, transcript, annotations, {
       testimonyStyle,
-      includeStandalone,
+      includeStandaloneNotes: request.type === 'summary',
+      // An entry without a code cannot match a filter.
+      includeStandaloneEmphasis: !filter.isActive,
       yieldIfDue,
     });
     if (entries.length > 0) {
@@ -67,11 +74,16 @@ export async function loadDesignationListing(
   if (sections.length === 0) return null;
 
   const allEntries = sections.flatMap((section) => section.entries);
-  return {
-    details,
+  const listing: Listing = {
+    details: addFilterDetails(
+      { ...details, hasWorkProduct: allEntries.some(hasWorkProduct) },
+      filter,
+    ),
     headerFields: [scopeField, filter.headerField, createContentsField(allEntries)],
     testimonyStyle,
+    omittedColumns: includesNotes(request) ? [] : ['note', 'flagged'],
     emphasis: request.includeMarkup ? 'markup' : null,
     sections: request.groupBy === 'issueCode' ? groupByIssueCode(allEntries, filter) : sections,
   };
+  return formatListing(listing, request.format, signal);
 }

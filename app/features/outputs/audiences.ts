@@ -1,0 +1,178 @@
+import type {
+  Designation,
+  Exhibit,
+  Folder,
+  IssueCode,
+  Markup,
+  MarkupKind,
+  Transcript,
+} from '@/data/core/entities';
+import { sanitizeFileName } from '@/data/files/sanitizeFileName';
+
+// The allowlists: which records and fields each audience can receive. Every output passes its
+// records through this module. Each table is exhaustive, so an unclassified field is a type error.
+
+/** `court` includes opposing counsel, since whatever is filed is also served. */
+export type Audience = 'team' | 'expert' | 'court';
+
+const TEAM: readonly Audience[] = ['team'];
+const TEAM_AND_EXPERT: readonly Audience[] = ['team', 'expert'];
+const TEAM_AND_COURT: readonly Audience[] = ['team', 'court'];
+
+interface FieldRule<Entity, Value> {
+  audiences: readonly Audience[];
+  /** Returns the value that every other audience receives. */
+  getSubstitute: (record: Entity) => Value;
+}
+
+/** `everyone` marks a field that contains no attorney work product. */
+type FieldRules<Entity> = {
+  [Field in keyof Entity]-?: 'everyone' | FieldRule<Entity, Entity[Field]>;
+};
+
+function allowOnly<Value>(
+  audiences: readonly Audience[],
+  substitute: Value,
+): FieldRule<unknown, Value> {
+  return { audiences, getSubstitute: () => substitute };
+}
+
+const TRANSCRIPT_FIELDS: FieldRules<Transcript> = {
+  id: 'everyone',
+  caseId: 'everyone',
+  deponent: 'everyone',
+  date: 'everyone',
+  volume: 'everyone',
+  proceeding: 'everyone',
+  duplicateNumber: 'everyone',
+  // Lawyers rename a reporter's file to say what they think of it.
+  sourceFileName: {
+    audiences: TEAM,
+    getSubstitute: ({ deponent, date }) => sanitizeFileName(`${deponent} ${date}.txt`),
+  },
+  filePath: 'everyone',
+  textVersion: 'everyone',
+  pageCount: 'everyone',
+  lineCount: 'everyone',
+  importedAt: 'everyone',
+  lastPosition: allowOnly(TEAM, null),
+  lastReadAt: allowOnly(TEAM, null),
+};
+
+const ISSUE_CODE_FIELDS: FieldRules<IssueCode> = {
+  id: 'everyone',
+  caseId: 'everyone',
+  transcriptId: 'everyone',
+  // The court identifies a trial set by its party and kind.
+  name: allowOnly(TEAM_AND_EXPERT, ''),
+  color: 'everyone',
+  description: allowOnly(TEAM, null),
+  trialSet: allowOnly(TEAM_AND_COURT, null),
+};
+
+const DESIGNATION_FIELDS: FieldRules<Designation> = {
+  id: 'everyone',
+  transcriptId: 'everyone',
+  issueCodeId: 'everyone',
+  range: 'everyone',
+  note: allowOnly(TEAM, null),
+  flagged: allowOnly(TEAM, false),
+  // A code that was once a trial set leaves these fields on ordinary designations.
+  objections: allowOnly(TEAM_AND_COURT, []),
+  response: allowOnly(TEAM_AND_COURT, null),
+  ruling: allowOnly(TEAM_AND_COURT, null),
+  counterToId: allowOnly(TEAM_AND_COURT, null),
+  createdAt: 'everyone',
+};
+
+const MARKUP_FIELDS: FieldRules<Markup> = {
+  id: 'everyone',
+  transcriptId: 'everyone',
+  kind: 'everyone',
+  range: 'everyone',
+  text: allowOnly(TEAM, null),
+  createdAt: 'everyone',
+};
+
+const EXHIBIT_FIELDS: FieldRules<Exhibit> = {
+  id: 'everyone',
+  caseId: 'everyone',
+  transcriptId: 'everyone',
+  label: allowOnly(TEAM_AND_EXPERT, ''),
+  filePath: 'everyone',
+  pageCount: 'everyone',
+  addedAt: 'everyone',
+};
+
+const MARKUP_AUDIENCES: Record<MarkupKind, readonly Audience[]> = {
+  highlight: TEAM_AND_EXPERT,
+  underline: TEAM_AND_EXPERT,
+  flag: TEAM,
+  note: TEAM,
+};
+
+/** Returns `records` with a substitute in each field that `audience` cannot receive. */
+function applyFieldRules<Entity, Item extends Entity>(
+  rules: FieldRules<Entity>,
+  records: readonly Item[],
+  audience: Audience,
+): Item[] {
+  const withheldFields = Object.entries(
+    rules as Record<string, 'everyone' | FieldRule<Entity, unknown>>,
+  ).flatMap(([field, rule]) =>
+    rule === 'everyone' || rule.audiences.includes(audience) ? [] : { field, ...rule },
+  );
+  if (withheldFields.length === 0) return [...records];
+  return records.map((record) => {
+    const substitutes: Record<string, unknown> = {};
+    for (const { field, getSubstitute } of withheldFields)
+      substitutes[field] = getSubstitute(record);
+    return { ...record, ...substitutes };
+  });
+}
+
+export function discloseTranscripts<Item extends Transcript>(
+  transcripts: readonly Item[],
+  audience: Audience,
+): Item[] {
+  return applyFieldRules(TRANSCRIPT_FIELDS, transcripts, audience);
+}
+
+/** An expert receives no trial set: its ranges alone show what a party means to offer at trial. */
+export function discloseIssueCodes<Item extends IssueCode>(
+  issueCodes: readonly Item[],
+  audience: Audience,
+): Item[] {
+  const allowedCodes = issueCodes.filter(({ trialSet }) =>
+    (trialSet ? TEAM_AND_COURT : TEAM_AND_EXPERT).includes(audience),
+  );
+  return applyFieldRules(ISSUE_CODE_FIELDS, allowedCodes, audience);
+}
+
+/** Keeps the designations of `disclosedCodes`, which come from discloseIssueCodes. */
+export function discloseDesignations<Item extends Designation>(
+  designations: readonly Item[],
+  disclosedCodes: readonly IssueCode[],
+  audience: Audience,
+): Item[] {
+  const codeIds = new Set(disclosedCodes.map(({ id }) => id));
+  const allowedDesignations = designations.filter(({ issueCodeId }) => codeIds.has(issueCodeId));
+  return applyFieldRules(DESIGNATION_FIELDS, allowedDesignations, audience);
+}
+
+export function discloseMarkups(markups: readonly Markup[], audience: Audience): Markup[] {
+  const allowedMarkups = markups.filter(({ kind }) => MARKUP_AUDIENCES[kind].includes(audience));
+  return applyFieldRules(MARKUP_FIELDS, allowedMarkups, audience);
+}
+
+export function discloseExhibits<Item extends Exhibit>(
+  exhibits: readonly Item[],
+  audience: Audience,
+): Item[] {
+  return applyFieldRules(EXHIBIT_FIELDS, exhibits, audience);
+}
+
+/** A folder's name and members both show how the lawyer has organized the case. */
+export function discloseFolders(folders: readonly Folder[], audience: Audience): Folder[] {
+  return TEAM.includes(audience) ? [...folders] : [];
+}

@@ -1,0 +1,75 @@
+import type { ReportFormat } from '@/data/core/entities';
+import type { ProgressOptions } from '@/data/core/progress';
+import type { DataContext } from '@/data/dataContext';
+import { exportCasePackage, type PackageRequest } from '@/features/case-package/exportCasePackage';
+import { buildSearchReport, type SearchReportRequest } from '@/features/reports/buildSearchReport';
+import { buildSlide, type SlideRequest } from '@/features/reports/buildSlide';
+import { buildDesignationReport } from '@/features/reports/listing/buildDesignationReport';
+import { buildAnnotatedTranscript } from '@/features/reports/marked-transcript/buildAnnotatedTranscript';
+import type { ReportDocument } from '@/features/reports/reportDocument';
+import type { ReportRequest } from '@/features/reports/reportRequest';
+import {
+  buildChartExport,
+  buildMarkedTranscriptExport,
+  buildRangeListExport,
+  type TrialExportRequest,
+} from '@/features/trial-designations/exports/buildTrialExport';
+import type { PickedFile } from '@/platform/fileSystem';
+import type { Audience } from './audiences';
+
+/** A request for an output that generateReport writes, and that can be previewed and saved. */
+export type DocumentRequest =
+  ReportRequest | SlideRequest | SearchReportRequest | TrialExportRequest;
+
+export type OutputRequest = DocumentRequest | PackageRequest;
+
+type OutputType = OutputRequest['type'];
+
+/** A package is streamed to its file. A document is null if there is nothing to report. */
+type BuiltOutput<Type extends OutputType> = Type extends 'casePackage'
+  ? PickedFile
+  : ReportDocument | null;
+
+interface OutputDefinition<Type extends OutputType> {
+  /** With several, the request has a `format`. */
+  formats: readonly (ReportFormat | 'zip')[];
+  /** With several, the request has an `audience`. */
+  audiences: readonly Audience[];
+  build: (
+    data: DataContext,
+    request: OutputRequest & { type: Type },
+    options: ProgressOptions,
+  ) => Promise<BuiltOutput<Type>>;
+}
+
+const LISTING_FORMATS = ['pdf', 'txt', 'xlsx'] as const;
+
+/** Every file that the app makes from a case. outputs.test.ts checks each entry for leaks. */
+export const OUTPUTS: { [Type in OutputType]: OutputDefinition<Type> } = {
+  summary: {
+    formats: LISTING_FORMATS,
+    audiences: ['team', 'expert'],
+    build: buildDesignationReport,
+  },
+  detailed: {
+    formats: LISTING_FORMATS,
+    audiences: ['team', 'expert'],
+    build: buildDesignationReport,
+  },
+  annotated: { formats: ['pdf'], audiences: ['team', 'expert'], build: buildAnnotatedTranscript },
+  searchResults: { formats: LISTING_FORMATS, audiences: ['team'], build: buildSearchReport },
+  slide: { formats: ['pdf'], audiences: ['court'], build: buildSlide },
+  designationChart: { formats: ['xlsx', 'pdf'], audiences: ['court'], build: buildChartExport },
+  markedTranscript: { formats: ['pdf'], audiences: ['court'], build: buildMarkedTranscriptExport },
+  rangeList: { formats: ['txt'], audiences: ['court'], build: buildRangeListExport },
+  casePackage: { formats: ['zip'], audiences: ['team', 'expert'], build: exportCasePackage },
+};
+
+export function buildOutput<Type extends OutputType>(
+  data: DataContext,
+  request: OutputRequest & { type: Type },
+  options: ProgressOptions = {},
+): Promise<BuiltOutput<Type>> {
+  const definition: OutputDefinition<Type> = OUTPUTS[request.type as Type];
+  return definition.build(data, request, options);
+}
