@@ -5,6 +5,7 @@ import type { LineRange } from '@/data/ranges/lineRange';
 import type { SearchReportRequest } from '@/features/reports/buildSearchReport';
 import type { SlideRequest } from '@/features/reports/buildSlide';
 import type { ReportFile } from '@/features/reports/reportDocument';
+import type { SearchRequest } from '@/features/search/parseQuery';
 import type { PickedFile } from '@/platform/fileSystem';
 
 export type RouteParams = {
@@ -17,7 +18,7 @@ export type RouteParams = {
     transcriptId?: string;
     files?: PickedFile[];
   };
-  Reader: { transcriptId: string; range?: LineRange; query?: string; isWholeWord?: boolean };
+  Reader: { transcriptId: string; range?: LineRange } & Partial<SearchRequest>;
   Exhibits: { caseId: string };
   ExhibitViewer: { exhibitId: string };
   IssueCodes: { caseId: string };

@@ -57,7 +57,7 @@ test('search', async ({ page }) => {
   await expect(page.getByRole('heading', { name: 'A', exact: true })).toBeVisible();
   await captureScreenshot(page, 'word-index');
   await page.getByLabel('Filter words').fill('zeppelin');
-  await expect(page.getByText('No such word')).toBeVisible();
+  await expect(page.getByText('Not in the index')).toBeVisible();
   await captureScreenshot(page, 'word-index-no-matches');
 });
 

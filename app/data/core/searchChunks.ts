@@ -1,8 +1,10 @@
+import { getLineTag } from '@/data/exchanges/lineTags';
+import type { TaggedPage } from '@/data/exchanges/tagLines';
 import type { LinePosition } from '@/data/ranges/lineRange';
 import { createYieldPoint } from './progress';
 import { foldLine, splitIntoTokens } from './searchText';
-import { findSpeakerMark, type SpeakerRole } from './speakers';
-import type { TranscriptLine, TranscriptPage } from './transcriptText';
+import type { SpeakerRole } from './speakers';
+import type { TranscriptLine } from './transcriptText';
 
 /** Every chunk but a transcript's last has at least this many words of its own. */
 export const CHUNK_WORD_COUNT = 128;
@@ -16,19 +18,21 @@ export interface SearchChunk {
   ownLength: number;
   /**
    * A JSON array with the negated number of each page, followed by one bit field for each of the
-   * page's lines: its length in `text`, its role and its number.
+   * page's lines: its length in `text`, whether it starts a passage, its role and its number.
    */
   lineMap: string;
 }
 
 export interface ChunkLine extends LinePosition {
+  /** A reporter's note has the role `other`. */
   role: SpeakerRole;
+  /** True on the first line of an exchange, or of a paragraph outside exchanges. */
+  startsPassage: boolean;
   startOffset: number;
   endOffset: number;
 }
 
-interface FoldedLine {
-  page: number;
+interface FoldedLine extends LinePosition {
   bitField: number;
   /** Offset in the folded text of the whole transcript. */
   endOffset: number;
@@ -38,7 +42,8 @@ const ROLES: readonly SpeakerRole[] = ['other', 'question', 'answer'];
 const LINE_NUMBER_MASK = 0b11111;
 const ROLE_SHIFT = 5;
 const ROLE_MASK = 0b11;
-const LENGTH_SHIFT = 7;
+const STARTS_PASSAGE = 1 << 7;
+const LENGTH_SHIFT = 8;
 
 const OWN_WORDS = new RegExp(`(?:[^ ]* ){${CHUNK_WORD_COUNT}}`, 'y');
 const OVERLAP_WORDS = new RegExp(`(?:[^ ]* ){${OVERLAP_WORD_COUNT}}`, 'y');
@@ -72,7 +77,9 @@ export function decodeLineMap(lineMap: string, fromOffset: number, toOffset: num
     endOffset += entry >> LENGTH_SHIFT;
     if (endOffset <= fromOffset) continue;
     const role = ROLES[(entry >> ROLE_SHIFT) & ROLE_MASK] as SpeakerRole;
-    lines.push({ page, line: entry & LINE_NUMBER_MASK, role, startOffset, endOffset });
+    const startsPassage = (entry & STARTS_PASSAGE) !== 0;
+    const line = entry & LINE_NUMBER_MASK;
+    lines.push({ page, line, role, startsPassage, startOffset, endOffset });
   }
   return lines;
 }
@@ -96,27 +103,29 @@ export function joinChunks(
   };
 }
 
-/** Folds a transcript into one string. Blank lines leave no trace. */
-async function foldPages(
-  pages: readonly TranscriptPage[],
+/** Folds a transcript into one string. Blank lines and running headers are left out. */
+export async function foldPages(
+  pages: readonly TaggedPage[],
 ): Promise<{ text: string; lines: FoldedLine[] }> {
   const yieldIfDue = createYieldPoint();
   const texts: string[] = [];
   const lines: FoldedLine[] = [];
-  let roleBits = 0;
   let endOffset = 0;
-  for (const { page, lines: pageLines } of pages) {
+  for (const { page, lines: pageLines, lineTags } of pages) {
     for (let index = 0; index < pageLines.length; index += 1) {
       const { line, text } = pageLines[index] as TranscriptLine;
-      const mark = findSpeakerMark(text);
-      if (mark) roleBits = ROLES.indexOf(mark.role) << ROLE_SHIFT;
-      const foldedText = foldLine(text);
+      const { role, startsPassage } = getLineTag(lineTags, index);
+      const foldedText = role === 'header' ? '' : foldLine(text);
       if (foldedText === '') continue;
       endOffset += foldedText.length;
       texts.push(foldedText);
+      const roleBits =
+        ROLES.indexOf(role === 'question' || role === 'answer' ? role : 'other') << ROLE_SHIFT;
+      const passageBit = startsPassage ? STARTS_PASSAGE : 0;
       lines.push({
         page,
-        bitField: (foldedText.length << LENGTH_SHIFT) | roleBits | line,
+        line,
+        bitField: (foldedText.length << LENGTH_SHIFT) | passageBit | roleBits | line,
         endOffset,
       });
     }
@@ -125,7 +134,7 @@ async function foldPages(
   return { text: texts.join(''), lines };
 }
 
-export async function splitIntoChunks(pages: readonly TranscriptPage[]): Promise<SearchChunk[]> {
+export async function splitIntoChunks(pages: readonly TaggedPage[]): Promise<SearchChunk[]> {
   const { text, lines } = await foldPages(pages);
   const getStartOffset = (lineIndex: number): number => lines[lineIndex - 1]?.endOffset ?? 0;
 

@@ -1,7 +1,7 @@
 import { findFirstIndex } from './findFirstIndex';
 
 // Transcripts and queries are compared in a folded form. The stored index holds folded text, so a
-// change to these rules needs a migration that rebuilds it.
+// change to these rules needs a higher ANALYSIS_VERSION.
 
 const PRINTABLE_ASCII = /^[ -~]*$/;
 const SOFT_HYPHEN_INSIDE_WORD = /(?<=\p{L})\u00ad(?=\p{L})/gu;
@@ -65,6 +65,40 @@ export function splitIntoTokens(foldedText: string): string[] {
 export function isTokenCharacter(foldedText: string, index: number): boolean {
   const code = foldedText.charCodeAt(index);
   return (code >= 0x61 && code <= 0x7a) || (code >= 0x30 && code <= 0x39) || code >= 0x80;
+}
+
+/** With these words, `'s` stands for "is", "has" or "us", and is not a possessive. */
+const CONTRACTED_WORD = /\b(?:it|s?he|that|t?here|what|who|where|when|why|how|let)$/;
+const MAX_CONTRACTED_WORD_LENGTH = 5;
+
+function isPossessive(foldedText: string, apostropheIndex: number): boolean {
+  const startIndex = Math.max(0, apostropheIndex - MAX_CONTRACTED_WORD_LENGTH - 1);
+  return (
+    foldedText[apostropheIndex + 1] === 's' &&
+    !isTokenCharacter(foldedText, apostropheIndex + 2) &&
+    !CONTRACTED_WORD.test(foldedText.slice(startIndex, apostropheIndex))
+  );
+}
+
+function isInnerApostrophe(foldedText: string, index: number): boolean {
+  return (
+    foldedText[index] === "'" &&
+    isTokenCharacter(foldedText, index - 1) &&
+    isTokenCharacter(foldedText, index + 1) &&
+    // In 5'10, the apostrophe stands for feet.
+    (foldedText[index + 1] as string) > '9'
+  );
+}
+
+/**
+ * Returns whether `offset` of folded text lies inside a word, where a whole-word match can neither
+ * start nor end. An apostrophe is part of its word (`can't`), but a noun ends before a possessive.
+ */
+export function isInsideWord(foldedText: string, offset: number): boolean {
+  if (isTokenCharacter(foldedText, offset)) {
+    return isTokenCharacter(foldedText, offset - 1) || isInnerApostrophe(foldedText, offset - 1);
+  }
+  return isInnerApostrophe(foldedText, offset) && !isPossessive(foldedText, offset);
 }
 
 /** Returns the length of the shortest start of `text` that folds to `foldedLength` or more. */

@@ -19,7 +19,10 @@ test.each([
   ['THE COURT:  SUSTAINED.', 'other'],
   ['COURT SECURITY OFFICER:  All rise.', 'other'],
   ['ASSEMBLY MEMBER LINDQVIST:  Thank you.', 'other'],
-  ['(Jury out.)', 'other'],
+  ['MR. de la CRUZ:  Move to strike.', 'other'],
+  ['MS. van der BERG:  Join.', 'other'],
+  ['Mr. Reyes:  Objection.', 'other'],
+  ['PROSPECTIVE JUROR NO. 4:  No.', 'other'],
   ['CROSS-EXAMINATION', 'other'],
 ])('reads the role of %j', (text, expectedRole) => {
   expect(findSpeakerMark(text)?.role).toBe(expectedRole);
@@ -39,4 +42,14 @@ test.each([
 
 test('names the last examiner in the text', () => {
   expect(findLastExaminer('BY MR. REYES:\nQ.  (BY MS. O’NEIL) And?')).toBe('Ms. O’Neil');
+});
+
+test.each([
+  ['BY MR. de la CRUZ:', 'Mr. de la Cruz'],
+  ['Q.  BY MR. McNALLY:  And then?', 'Mr. McNally'],
+  ['Q.  (By Mrs. Roe)  And then?', 'Mrs. Roe'],
+  ['CROSS-EXAMINATION BY DR. OKAFOR:', 'Dr. Okafor'],
+  ['A.  IT WAS SIGNED (AND SENT BY MR. ROE)', null],
+])('reads the examiner of %j', (text, expectedExaminer) => {
+  expect(findLastExaminer(text)).toBe(expectedExaminer);
 });

@@ -1,12 +1,15 @@
-import type { TranscriptLine } from './transcriptText';
-
 /** `answer` is what the witness said. `other` is counsel's colloquy, the court and captions. */
 export type SpeakerRole = 'question' | 'answer' | 'other';
 
 export interface SpeakerMark {
   role: SpeakerRole;
-  /** Offset in the line's text at which the mark (`Q.`, `MR. REYES:`) ends. */
+  /** Offset in the line's text at which the mark (`Q.`, `MR. REYES:`) ends. 0 for a heading. */
   endOffset: number;
+  /**
+   * Set if a wrapped sentence can start the same way: `mixedCase` for `Mr. Reyes:`, and `untitled`
+   * for `JORDAN DOE:`, which has the form of `WARNING NOTICE:`. `tagLines` decides from the context.
+   */
+  ambiguity?: 'mixedCase' | 'untitled';
 }
 
 // Without a period, "A" also starts sentences ("A week later"), so it needs a wider gap, a
@@ -14,64 +17,78 @@ export interface SpeakerMark {
 const LETTER_MARK =
   /^\s*(?:[QA][.:](?=\s|$|[A-Z][a-z])|Q(?=\s|$)|A(?=\t|\s\s|\s(?:[A-Z][a-z]|(?:I|YES|NO)\b|\$?\d[\d,.]*\.\s*$)))/;
 
-// In a transcript that is all capitals, a wrapped sentence can also end in a colon. A label
-// therefore needs a title or an office, unless a sentence in mixed case follows it.
-const NAME_WORD = "(?:Ma?c|De|Di|La|Le|Van)?[A-ZÀ-Þ][A-ZÀ-Þ.'’-]*";
-const TITLE = 'MR|MS|MRS|DR|MISS|JUDGE|(?:CHIEF )?JUSTICE|SENATOR|ATTORNEY|GENERAL';
+const PARTICLE =
+  "(?:(?:d[aeiou]|de[lnr]|della|dos|l[ae]|v[ao]n|te[nr]|bin|[ae]l|St\\.)[ -]?|d['’])";
+const UPPER_CASE_NAME = `${PARTICLE}{0,2}(?:Ma?c|De|Di|Du|La|Le|Van)?[A-ZÀ-Þ][A-ZÀ-Þ.'’-]*`;
+const MIXED_CASE_NAME = `${PARTICLE}{0,2}[A-ZÀ-Þ][A-Za-zÀ-ÿ.'’-]*`;
+const TITLE =
+  'MR|MS|MRS|MX|DR|MISS|JUDGE|(?:CHIEF )?JUSTICE|SENATOR|ATTORNEY|GENERAL|COMMISSIONER|' +
+  'CHAIR(?:MAN|WOMAN|PERSON)?|(?:ASSEMBLY|COUNCIL) ?(?:MEMBER|MAN|WOMAN)|REPRESENTATIVE|ARBITRATOR';
+const MIXED_CASE_TITLE = 'Mr|Ms|Mrs|Mx|Dr|Miss|Judge';
 const OFFICE =
   'WITNESS|DEPONENT|COURT|REPORTER|VIDEOGRAPHER|OPERATOR|TECHNICIAN|INTERPRETER|CLERK|BAILIFF|' +
-  'OFFICER|DEPUTY|FOREPERSON|JUROR|ARBITRATOR|MASTER|DEFENDANT|SECRETARY';
-const NAME_MARK = new RegExp(
-  `^\\s*(?:(?:BY )?(?:${TITLE})\\.?(?:\\s+${NAME_WORD}){1,3}:` +
+  'OFFICER|DEPUTY|FOREPERSON|(?:PROSPECTIVE )?JUROR(?: (?:NO\\. ?)?\\d+)?|ARBITRATOR|MASTER|' +
+  'DEFENDANT|SECRETARY|MODERATOR';
+const TITLED_MARK = new RegExp(
+  `^\\s*(?:(?:BY )?(?:${TITLE}|${MIXED_CASE_TITLE})\\.?(?:\\s+${UPPER_CASE_NAME}){1,3}:` +
     `|(?:THE )?(?:(?:COURT|COURTROOM|SECURITY|HEARING|SPECIAL|VIDEO|VIDEOTAPE) )*(?:${OFFICE})(?: \\([^)]*\\))?:` +
-    '|(?:QUESTION|ANSWER|The (?:Witness|Deponent|Court)):' +
-    `|${NAME_WORD}(?: ${NAME_WORD}){1,4}:(?=\\s+(?:I\\b.*[a-z]|[A-Z][a-z])))`,
+    '|(?:QUESTION|ANSWER|The (?:Witness|Deponent|Court|Reporter|Videographer|Interpreter|Clerk)):)',
+);
+const MIXED_CASE_MARK = new RegExp(
+  `^\\s*(?:B[Yy] )?(?:${MIXED_CASE_TITLE}|${TITLE})\\.?(?:\\s+${MIXED_CASE_NAME}){1,3}:`,
+);
+// In a transcript that is all capitals, a wrapped sentence can also end in a colon. A label without
+// a title therefore needs a sentence in mixed case after it.
+const UNTITLED_MARK = new RegExp(
+  `^\\s*${UPPER_CASE_NAME}(?: ${UPPER_CASE_NAME}){1,4}:(?=\\s+(?:I\\b.*[a-z]|[A-Z][a-z]))`,
 );
 
-// "(Witness nods.)" is absent: the answer goes on after it without a new mark.
-const PARENTHETICAL_OR_HEADING =
-  /^\s*(?:\((?:whereupon|exhibit|deposition|recess|a (?:brief |short )?recess|discussion|off.the.record|record read|jury|lunch|witness (?:sworn|excused)|the (?:record|deposition|document|following))|(?:(?:CROSS|DIRECT|REDIRECT|RECROSS|FURTHER)[- ])*EXAMINATION\s*$)/i;
+const HEADING = new RegExp(
+  '^\\s*(?:(?:(?:CROSS|DIRECT|RE-?DIRECT|RE-?CROSS|FURTHER|CONTINUED|VOIR DIRE)[- ])*EXAMINATION' +
+    '(?: \\(?(?:CONTINUED|RESUMED|[Cc]ontinued|[Rr]esumed)\\)?| BY .*:)?' +
+    "|(?:REPORTER['’]S )?CERTIFICAT(?:E|ION)(?: OF [A-Z ]*(?:REPORTER|DEPONENT|WITNESS|OATH))?" +
+    '|ERRATA(?: SHEET)?|ACKNOWLEDGE?MENT OF DEPONENT|(?:MORNING|AFTERNOON) SESSION' +
+    '|(?:[A-Z] ){5,}[A-Z])\\s*$',
+);
 
-// Most lines continue a turn in lower case. One short test spares them the three patterns above.
-const POSSIBLE_MARK = /^\s*(?:[QA(]|[A-Z][A-Z]|The [WDC])/;
+// Most lines continue a turn in lower case. One short test spares them the patterns above.
+const POSSIBLE_MARK = /^\s*(?:[QA]|[A-Z][A-Z ]|[^:]{0,45}:)/;
 
-/** Returns the mark that opens a new speaker's turn on this line, or null if a turn continues. */
+/** Returns the speaker's label or the heading with which `text`, one line, starts. */
 export function findSpeakerMark(text: string): SpeakerMark | null {
   if (!POSSIBLE_MARK.test(text)) return null;
   const letterMark = LETTER_MARK.exec(text)?.[0];
   if (letterMark) {
     return { role: letterMark.includes('Q') ? 'question' : 'answer', endOffset: letterMark.length };
   }
-  const nameMark = NAME_MARK.exec(text)?.[0];
-  if (nameMark) return { role: getNamedSpeakerRole(nameMark), endOffset: nameMark.length };
-  return PARENTHETICAL_OR_HEADING.test(text) ? { role: 'other', endOffset: 0 } : null;
+  const titledMark = TITLED_MARK.exec(text)?.[0];
+  if (titledMark) return { role: getLabelRole(titledMark), endOffset: titledMark.length };
+  if (HEADING.test(text)) return { role: 'other', endOffset: 0 };
+  const mixedCaseMark = MIXED_CASE_MARK.exec(text)?.[0];
+  const label = mixedCaseMark ?? UNTITLED_MARK.exec(text)?.[0];
+  if (!label) return null;
+  const ambiguity = mixedCaseMark ? 'mixedCase' : 'untitled';
+  return { role: getLabelRole(label), endOffset: label.length, ambiguity };
 }
 
-function getNamedSpeakerRole(mark: string): SpeakerRole {
-  if (/WITNESS|DEPONENT|ANSWER/i.test(mark)) return 'answer';
-  return mark.includes('QUESTION') ? 'question' : 'other';
+function getLabelRole(label: string): SpeakerRole {
+  if (/WITNESS|DEPONENT|ANSWER/i.test(label)) return 'answer';
+  return label.includes('QUESTION') ? 'question' : 'other';
 }
 
-/** Returns the role of the turn that is open after `lines`. */
-export function getClosingRole(
-  lines: readonly TranscriptLine[],
-  openingRole: SpeakerRole,
-): SpeakerRole {
-  for (let index = lines.length - 1; index >= 0; index -= 1) {
-    const mark = findSpeakerMark(lines[index]?.text ?? '');
-    if (mark) return mark.role;
-  }
-  return openingRole;
-}
-
-const EXAMINER_PATTERN = /\bBY (MR|MS|MRS|DR)\.? ([A-ZÀ-Þ][A-Za-zÀ-ÿ .'’-]{0,40})[:)]/g;
+/** Matches `BY MR. REYES:` or `(By Mr. Reyes)`, with the title and the name as groups 1 and 2. */
+export const EXAMINER_LABEL = `\\(?B[Yy] (M[RrSsXx]|MRS|Mrs|D[Rr])\\.? (${MIXED_CASE_NAME}(?: ${MIXED_CASE_NAME}){0,2})(?::\\)?|\\):?)`;
+const EXAMINER_LINE = new RegExp(
+  `^(?:[ \\t]*(?:Q[.:]?[ \\t]+|QUESTIONS )?|.*EXAMINATION )${EXAMINER_LABEL}`,
+  'gm',
+);
 
 /** Returns the last examining lawyer that `text` introduces: `BY MR. REYES:` gives `Mr. Reyes`. */
 export function findLastExaminer(text: string): string | null {
-  if (!text.includes('BY ')) return null;
-  const match = [...text.matchAll(EXAMINER_PATTERN)].at(-1);
+  if (!text.includes('BY ') && !text.includes('By ')) return null;
+  const match = [...text.matchAll(EXAMINER_LINE)].at(-1);
   if (!match) return null;
-  return `${match[1]}. ${match[2]}`
-    .toLowerCase()
-    .replace(/(?:^|[\s'’-])\p{L}/gu, (initial) => initial.toUpperCase());
+  return `${match[1]}. ${match[2]}`.replace(/(?<=\p{Lu})\p{Lu}+/gu, (letters) =>
+    letters.toLowerCase(),
+  );
 }

@@ -6,6 +6,7 @@ import { parseRange } from '../../../test/helpers/fixtures';
 import { createTemporaryDirectory, createTestData } from '../../../test/helpers/testData';
 import { loadCaseOverview } from '@/features/cases/loadCaseOverview';
 import { searchTranscripts } from '@/features/search/searchTranscripts';
+import { upgradeTranscripts } from '@/features/transcripts/upgradeTranscripts';
 import { listCases } from '@/data/repositories/caseRepository';
 import { listDesignations } from '@/data/repositories/designationRepository';
 import { listMarkups } from '@/data/repositories/markupRepository';
@@ -16,6 +17,7 @@ async function openFixture() {
     recursive: true,
   });
   const data = await createTestData(createNodeDataServices(rootDirectory));
+  await upgradeTranscripts(data);
   const [storedCase] = await listCases(data.database);
   return { data, overview: await loadCaseOverview(data.database, storedCase.id) };
 }

@@ -1,12 +1,10 @@
 import type { SqlValue } from '@/platform/sqlDatabase';
 import { createPageNumbering, getLineNumbers } from '@/data/ranges/pageNumbering';
-import type { SpeakerRole } from '@/data/core/speakers';
-import type { RestrictionLevel, TranscriptPage } from '@/data/core/transcriptText';
+import type { RestrictionLevel } from '@/data/core/transcriptText';
+import type { TaggedPage } from '@/data/exchanges/tagLines';
 
-/** A page with the state that earlier pages leave, so that it can be read on its own. */
-export interface StoredPage extends TranscriptPage {
-  /** Role of the turn that is open before the page's first line. */
-  openingRole: SpeakerRole;
+/** A page with what was derived from the whole transcript, so that it can be read on its own. */
+export interface StoredPage extends TaggedPage {
   /** The lawyer who is examining at the end of the page, such as `Mr. Reyes`. */
   examiner: string | null;
 }
@@ -14,7 +12,7 @@ export interface StoredPage extends TranscriptPage {
 export interface PageRow extends Record<string, SqlValue> {
   page: number;
   line_mask: number;
-  opening_role: SpeakerRole;
+  line_tags: string;
   examiner: string | null;
   line_texts: string;
   line_timestamps: string | null;
@@ -38,7 +36,7 @@ export function toPageRow(storedPage: StoredPage): PageRow {
   return {
     page,
     line_mask: numbering.lineMask,
-    opening_role: storedPage.openingRole,
+    line_tags: storedPage.lineTags,
     examiner: storedPage.examiner,
     line_texts: lines.map(({ text }) => text.replaceAll(LINE_SEPARATOR, ' ')).join(LINE_SEPARATOR),
     line_timestamps: hasTimestamps
@@ -64,7 +62,7 @@ export function toStoredPage(row: PageRow): StoredPage {
     textBefore: row.text_before,
     textAfter: row.text_after,
     ...(row.legend_level && { legend: { text: row.legend_text ?? '', level: row.legend_level } }),
-    openingRole: row.opening_role,
+    lineTags: row.line_tags,
     examiner: row.examiner,
   };
 }

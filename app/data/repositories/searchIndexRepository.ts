@@ -1,7 +1,7 @@
 import { chunk as splitIntoBatches } from 'es-toolkit';
 import { createYieldPoint } from '@/data/core/progress';
 import { listTokens, splitIntoChunks, type SearchChunk } from '@/data/core/searchChunks';
-import type { TranscriptPage } from '@/data/core/transcriptText';
+import type { TaggedPage } from '@/data/exchanges/tagLines';
 import type { SqlTransaction } from '@/data/database/Database';
 import { insertRows } from '@/data/database/insertRows';
 import {
@@ -53,7 +53,7 @@ async function addTokens(
 export async function indexTranscript(
   transaction: SqlTransaction,
   { caseId, transcriptKey }: TranscriptLocator,
-  pages: readonly TranscriptPage[],
+  pages: readonly TaggedPage[],
 ): Promise<void> {
   const tables = getSearchTables(caseId);
   const chunks = await splitIntoChunks(pages);

@@ -36,11 +36,11 @@ test('returns pages as they were stored', async () => {
   expect(await getPages(sql, transcriptId)).toMatchObject(pages);
 });
 
-test('carries the open turn and the examiner to the next page', async () => {
+test('carries the examiner to the next page', async () => {
   const texts = ['BY MR. REYES:', 'Q.  Why?', 'A.  Because', ...Array(30).fill('and so on')];
   const { sql, transcriptId } = await storePages(buildPagesFromTexts(texts));
   expect(await getPages(sql, transcriptId, 2, 2)).toMatchObject([
-    { page: 2, openingRole: 'answer', examiner: 'Mr. Reyes' },
+    { page: 2, examiner: 'Mr. Reyes' },
   ]);
 });
 

@@ -2,10 +2,12 @@ import { chunk } from 'es-toolkit';
 import { containsPosition, type LinePosition, type LineRange } from '@/data/ranges/lineRange';
 import { findPageIndex, type PageNumbering } from '@/data/ranges/pageNumbering';
 import { createYieldPoint } from '@/data/core/progress';
-import { findLastExaminer, getClosingRole, type SpeakerRole } from '@/data/core/speakers';
+import { findLastExaminer } from '@/data/core/speakers';
 import type { TranscriptLine, TranscriptPage } from '@/data/core/transcriptText';
 import type { SqlReader, SqlTransaction } from '@/data/database/Database';
 import { insertRows } from '@/data/database/insertRows';
+import { getLineTag, type LineTag } from '@/data/exchanges/lineTags';
+import { ANALYSIS_VERSION, tagLines, type TaggedPage } from '@/data/exchanges/tagLines';
 import { toPageRow, toStoredPage, type PageRow, type StoredPage } from './pageRows';
 import {
   deleteCaseIndex,
@@ -17,6 +19,11 @@ import {
 export type { StoredPage };
 
 export type PositionedLine = LinePosition & TranscriptLine;
+
+export type TaggedLine = PositionedLine & { tag: LineTag };
+
+/** A page's line numbers and tags, without its text. */
+export type PageStructure = PageNumbering & Pick<TaggedPage, 'lineTags'>;
 
 export function listPositionedLines(pages: readonly TranscriptPage[]): PositionedLine[] {
   return pages.flatMap(({ page, lines }) => lines.map((line) => ({ page, ...line })));
@@ -39,7 +46,7 @@ function findLocator(sql: SqlReader, transcriptId: string): Promise<TranscriptLo
   );
 }
 
-/** Stores and indexes the text of a transcript whose row exists and has no text. */
+/** Tags, stores and indexes the text of a transcript whose row exists and has no text. */
 export async function insertTranscriptText(
   transaction: SqlTransaction,
   transcriptId: string,
@@ -47,18 +54,27 @@ export async function insertTranscriptText(
 ): Promise<void> {
   const locator = await findLocator(transaction, transcriptId);
   if (!locator) throw new Error(`Transcript not found: transcriptId ${transcriptId}`);
-  let openingRole: SpeakerRole = 'other';
+  const taggedPages = await tagLines(pages);
   let examiner: string | null = null;
-  await insertRows(transaction, 'transcript_pages', pages, (page) => {
+  await insertRows(transaction, 'transcript_pages', taggedPages, (page) => {
     examiner = findLastExaminer(page.lines.map((line) => line.text).join('\n')) ?? examiner;
-    const row = toPageRow({ ...page, openingRole, examiner });
-    openingRole = getClosingRole(page.lines, openingRole);
-    return { transcript_key: locator.transcriptKey, ...row };
+    return { transcript_key: locator.transcriptKey, ...toPageRow({ ...page, examiner }) };
   });
-  await indexTranscript(transaction, locator, pages);
-  await transaction.run('UPDATE transcripts SET text_version = text_version + 1 WHERE id = ?', [
-    transcriptId,
-  ]);
+  await indexTranscript(transaction, locator, taggedPages);
+  await transaction.run(
+    'UPDATE transcripts SET text_version = text_version + 1, analysis_version = ? WHERE id = ?',
+    [ANALYSIS_VERSION, transcriptId],
+  );
+}
+
+/** Returns the transcripts whose tags and index were derived by rules before ANALYSIS_VERSION. */
+export function listOutdatedTranscripts(
+  sql: SqlReader,
+): Promise<{ id: string; pageCount: number }[]> {
+  return sql.getAll(
+    'SELECT id, page_count AS pageCount FROM transcripts WHERE analysis_version < ? ORDER BY key',
+    [ANALYSIS_VERSION],
+  );
 }
 
 async function deletePages(transaction: SqlTransaction, transcriptKey: number): Promise<void> {
@@ -90,6 +106,14 @@ export async function deleteCaseText(transaction: SqlTransaction, caseId: string
 export function getNumbering(sql: SqlReader, transcriptId: string): Promise<PageNumbering[]> {
   return sql.getAll(
     `SELECT page, line_mask AS lineMask FROM transcript_pages
+     WHERE transcript_key = ${TRANSCRIPT_KEY} ORDER BY page`,
+    [transcriptId],
+  );
+}
+
+export function getPageStructures(sql: SqlReader, transcriptId: string): Promise<PageStructure[]> {
+  return sql.getAll(
+    `SELECT page, line_mask AS lineMask, line_tags AS lineTags FROM transcript_pages
      WHERE transcript_key = ${TRANSCRIPT_KEY} ORDER BY page`,
     [transcriptId],
   );
@@ -160,19 +184,19 @@ export async function getLinesOfRanges(
   sql: SqlReader,
   transcriptId: string,
   ranges: readonly LineRange[],
-): Promise<PositionedLine[][]> {
+): Promise<TaggedLine[][]> {
   const pages = (await getPagesOfSpans(sql, mergeIntoSpans(transcriptId, ranges))).flat();
   const yieldIfDue = createYieldPoint();
-  const linesOfRanges: PositionedLine[][] = [];
+  const linesOfRanges: TaggedLine[][] = [];
   for (const range of ranges) {
-    const rangeLines: PositionedLine[] = [];
+    const rangeLines: TaggedLine[] = [];
     const firstIndex = findPageIndex(pages, range.start.page);
     const endIndex = findPageIndex(pages, range.end.page + 1);
-    for (const { page, lines } of pages.slice(firstIndex, endIndex)) {
-      for (const { line, text, timestamp } of lines) {
-        const positionedLine = { page, line, text, timestamp };
-        if (containsPosition(range, positionedLine)) rangeLines.push(positionedLine);
-      }
+    for (const { page, lines, lineTags } of pages.slice(firstIndex, endIndex)) {
+      lines.forEach(({ line, text, timestamp }, index) => {
+        const taggedLine = { page, line, text, timestamp, tag: getLineTag(lineTags, index) };
+        if (containsPosition(range, taggedLine)) rangeLines.push(taggedLine);
+      });
       await yieldIfDue();
     }
     linesOfRanges.push(rangeLines);

@@ -7,8 +7,7 @@ import { countDesignations } from '@/data/repositories/designationRepository';
 import { listFolderItems, listFolders } from '@/data/repositories/folderRepository';
 import { listIssueCodes, type IssueCodeWithUsage } from '@/data/repositories/issueCodeRepository';
 import { listTranscripts } from '@/data/repositories/transcriptRepository';
-import { getLinesOfRanges } from '@/data/repositories/transcriptTextRepository';
-import { formatExcerpt } from '@/features/testimony/excerpts';
+import { loadExcerpt } from '@/features/testimony/loadExcerpt';
 
 export interface ReadingProgress {
   transcript: Transcript;
@@ -44,8 +43,8 @@ async function loadReadingProgress(
   );
   const position = transcript?.lastPosition;
   if (!transcript || !position) return null;
-  const [lines = []] = await getLinesOfRanges(sql, transcript.id, [createLineRange(position)]);
-  return { transcript, position, excerpt: formatExcerpt(lines) };
+  const excerpt = await loadExcerpt(sql, transcript.id, createLineRange(position));
+  return { transcript, position, excerpt };
 }
 
 async function loadIssueShares(

@@ -1,14 +1,16 @@
 import { escape, sumBy } from 'es-toolkit';
 import { UserFacingError } from '@/data/core/errors';
 import { formatCitation, type LineRange } from '@/data/ranges/lineRange';
-import { collapseWhitespace } from '@/data/core/names';
-import { findSpeakerMark } from '@/data/core/speakers';
-import type { TranscriptLine } from '@/data/core/transcriptText';
 import type { DataContext } from '@/data/dataContext';
 import { getTranscript } from '@/data/repositories/transcriptRepository';
-import { getLinesOfRanges } from '@/data/repositories/transcriptTextRepository';
 import { t } from '@/i18n';
 import { formatBriefCitation } from '@/features/citations/formatBriefCitation';
+import {
+  formatParagraph,
+  loadQuotation,
+  splitIntoParagraphs,
+  type Paragraph,
+} from '@/features/testimony/quotations';
 import { formatTranscriptTitle } from '@/features/transcripts/transcriptLabels';
 import { loadReportScope } from './loadReportScope';
 import { SERIF_FONT } from './pdf/htmlDocument';
@@ -20,12 +22,6 @@ export interface SlideRequest {
   type: 'slide';
   transcriptId: string;
   range: LineRange;
-}
-
-/** One speaker's turn. `mark` is `Q.` or `A.` as the reporter wrote it, or empty. */
-interface Paragraph {
-  mark: string;
-  text: string;
 }
 
 const MIN_FONT_SIZE = 13;
@@ -49,22 +45,11 @@ h1{font:bold 19pt/1.2 ${SERIF_FONT};padding-bottom:9pt;border-bottom:2pt solid}
 .testimony b{flex:0 0 ${MARK_WIDTH}em}
 footer{font:bold 17pt/1.2 ${SERIF_FONT};padding-top:9pt;border-top:.75pt solid;text-align:right}`;
 
-function joinIntoParagraphs(lines: readonly TranscriptLine[]): Paragraph[] {
-  const paragraphs: Paragraph[] = [];
-  for (const { text } of lines.filter((line) => line.text.trim() !== '')) {
-    const speakerMark = findSpeakerMark(text);
-    const openParagraph = paragraphs.at(-1);
-    if (openParagraph && !speakerMark) {
-      openParagraph.text += ` ${text}`;
-      continue;
-    }
-    const mark = text.slice(0, speakerMark?.endOffset ?? 0).trim();
-    const isLetterMark = mark.length <= MAX_LETTER_MARK_LENGTH;
-    paragraphs.push(
-      isLetterMark ? { mark, text: text.trimStart().slice(mark.length) } : { mark: '', text },
-    );
-  }
-  return paragraphs.map(({ mark, text }) => ({ mark, text: collapseWhitespace(text) }));
+/** Only `Q.` and `A.` fit in the margin. A speaker's name stays at the start of the text. */
+function keepLetterMark(paragraph: Paragraph): Paragraph {
+  return paragraph.mark.length <= MAX_LETTER_MARK_LENGTH
+    ? paragraph
+    : { mark: '', text: formatParagraph(paragraph) };
 }
 
 function fitsOnSlide(paragraphs: readonly Paragraph[], fontSize: number): boolean {
@@ -101,8 +86,8 @@ export async function buildSlide(
 ): Promise<ReportDocument | null> {
   if (range.end.page - range.start.page > MAX_PAGE_SPAN) throw createTooLongError(range);
   const transcript = await getTranscript(database, transcriptId);
-  const [lines = []] = await getLinesOfRanges(database, transcriptId, [range]);
-  const paragraphs = joinIntoParagraphs(lines);
+  const quotation = await loadQuotation(database, transcriptId, range);
+  const paragraphs = splitIntoParagraphs(quotation).map(keepLetterMark);
   if (paragraphs.length === 0) return null;
   const fontSize = chooseFontSize(paragraphs);
   if (fontSize === null) throw createTooLongError(range);

@@ -1,5 +1,5 @@
 import { decodeLineMap, type SearchChunk } from '@/data/core/searchChunks';
-import { isTokenCharacter } from '@/data/core/searchText';
+import { isInsideWord } from '@/data/core/searchText';
 import { findSpeakerMark, type SpeakerRole } from '@/data/core/speakers';
 import type { ParsedQuery } from './parseQuery';
 
@@ -14,11 +14,7 @@ export interface Match extends Occurrence {
   nearbyOccurrences?: Occurrence[];
 }
 
-function isInsideToken(text: string, offset: number): boolean {
-  return isTokenCharacter(text, offset - 1) && isTokenCharacter(text, offset);
-}
-
-/** Returns whether `role` spoke all of the occurrence. Nobody speaks the mark `THE WITNESS:`. */
+/** Returns whether `role` spoke all of the occurrence. A speaker's mark is not speech. */
 function isSpokenBy(role: SpeakerRole, chunk: SearchChunk, occurrence: Occurrence): boolean {
   const lines = decodeLineMap(chunk.lineMap, occurrence.startOffset, occurrence.endOffset);
   if (!lines[0] || lines.some((line) => line.role !== role)) return false;
@@ -40,8 +36,7 @@ function findOccurrences(
   while (startOffset >= 0 && startOffset < maxStartOffset) {
     const occurrence = { startOffset, endOffset: startOffset + term.length };
     const splitsWord =
-      isWholeWord &&
-      (isInsideToken(text, startOffset) || isInsideToken(text, occurrence.endOffset));
+      isWholeWord && (isInsideWord(text, startOffset) || isInsideWord(text, occurrence.endOffset));
     if (!splitsWord && (!role || isSpokenBy(role, chunk, occurrence))) occurrences.push(occurrence);
     startOffset = text.indexOf(term, startOffset + 1);
   }
@@ -58,24 +53,27 @@ function findEndOfWords(text: string, offset: number, wordCount: number): number
   return spaceOffset;
 }
 
-/** Pairs each of `leaders` with the `followers` that start within `maxDistance` words after it. */
+/**
+ * Pairs each of `firstTermMatches` with the `secondTermMatches` that start within `maxDistance`
+ * words after it.
+ */
 function findPairs(
   { text, ownLength }: SearchChunk,
-  leaders: readonly Occurrence[],
-  followers: readonly Occurrence[],
+  firstTermMatches: readonly Occurrence[],
+  secondTermMatches: readonly Occurrence[],
   maxDistance: number,
 ): Match[] {
   const matches: Match[] = [];
   let firstIndex = 0;
   let endIndex = 0;
-  for (let index = 0; index < leaders.length; index += 1) {
-    const { startOffset, endOffset } = leaders[index] as Occurrence;
-    while ((followers[firstIndex]?.startOffset ?? Infinity) < endOffset) firstIndex += 1;
-    if (startOffset >= ownLength || firstIndex === followers.length) break;
+  for (let index = 0; index < firstTermMatches.length; index += 1) {
+    const { startOffset, endOffset } = firstTermMatches[index] as Occurrence;
+    while ((secondTermMatches[firstIndex]?.startOffset ?? Infinity) < endOffset) firstIndex += 1;
+    if (startOffset >= ownLength || firstIndex === secondTermMatches.length) break;
     const limitOffset = findEndOfWords(text, endOffset, maxDistance);
-    while ((followers[endIndex]?.startOffset ?? Infinity) < limitOffset) endIndex += 1;
+    while ((secondTermMatches[endIndex]?.startOffset ?? Infinity) < limitOffset) endIndex += 1;
     if (endIndex > firstIndex) {
-      const nearbyOccurrences = followers.slice(firstIndex, endIndex);
+      const nearbyOccurrences = secondTermMatches.slice(firstIndex, endIndex);
       matches.push({ startOffset, endOffset, nearbyOccurrences });
     }
   }

@@ -45,8 +45,13 @@ function flattenPages(pages) {
   return { text, sources };
 }
 
+const INSIDE_WORD = /(?<=[a-z0-9])(?=[a-z0-9]|'[a-z])|(?<=[a-z0-9]')(?=[a-z])/y;
+
 function scanTerm({ text, sources }, term, { isWholeWord, role }) {
-  const splitsWord = (index) => index > 0 && /^[a-z0-9]{2}/.test(text.slice(index - 1, index + 1));
+  const splitsWord = (index) => {
+    INSIDE_WORD.lastIndex = index;
+    return INSIDE_WORD.test(text);
+  };
   const occurrences = [];
   for (let start = 0; start < text.length; start += 1) {
     const end = start + term.length;
@@ -67,12 +72,12 @@ function scanPages(pages, terms, distance, options) {
   for (const character of flatText.text) {
     wordIndexes.push(wordIndexes.at(-1) + (character === ' ' ? 1 : 0));
   }
-  const findPairs = (leaders, followers) =>
-    leaders.flatMap((leader) =>
-      followers
-        .filter(({ start }) => start >= leader.end)
-        .filter(({ start }) => wordIndexes[start] - wordIndexes[leader.end] <= distance)
-        .map(({ end }) => ({ start: leader.start, end })),
+  const findPairs = (firstTermMatches, secondTermMatches) =>
+    firstTermMatches.flatMap((firstMatch) =>
+      secondTermMatches
+        .filter(({ start }) => start >= firstMatch.end)
+        .filter(({ start }) => wordIndexes[start] - wordIndexes[firstMatch.end] <= distance)
+        .map(({ end }) => ({ start: firstMatch.start, end })),
     );
   const matches = second ? [...findPairs(first, second), ...findPairs(second, first)] : first;
   const hitByLine = new Map();

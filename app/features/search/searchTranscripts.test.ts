@@ -4,7 +4,6 @@ import { CancellationError, UserFacingError } from '@/data/core/errors';
 import { formatCitation, formatLinePosition } from '@/data/ranges/lineRange';
 import { listTranscripts } from '@/data/repositories/transcriptRepository';
 import { createCase } from '@/features/cases/caseActions';
-import { buildWordIndex } from './buildWordIndex';
 import { codeHits } from './codeHits';
 import { loadHitContexts } from './loadHitContexts';
 import { searchTranscripts } from './searchTranscripts';
@@ -81,6 +80,38 @@ test('counts several occurrences on a line as one hit', async () => {
 test('matches whole words at any punctuation', async () => {
   const texts = ['in §12', 'all 120', 'the 12th', '(12)'];
   expect(await findCitations(texts, '12', { isWholeWord: true })).toEqual(['1:1', '1:4']);
+});
+
+test.each([
+  ['I can', "I can't say", false],
+  ['Don', 'I don’t know', false],
+  ['it', "it's late", false],
+  ['t', "I don't", false],
+  ['Neil', "Ms. O'Neil", false],
+  ["can't", 'I can’t say', true],
+  ['Don', "Don's letter", true],
+  ['Ines', "Ines' letter", true],
+  ['seal', "the 'seal' failed", true],
+  ['mail', 'an e-mail', true],
+])('matches the whole word %j in %j: %j', async (query, text, isMatch) => {
+  expect(await findCitations([text], query, { isWholeWord: true })).toEqual(isMatch ? ['1:1'] : []);
+});
+
+test('finds every part of an interrupted answer among answers', async () => {
+  const texts = [
+    ...['Q.  What about the valve?', 'A.  The valve --', 'Q.  Go on.', 'A.  -- had failed.'],
+    ...['    (The valve was marked.)', 'And the valve was replaced.  The label says'],
+    ...['WARNING NOTICE:  Do not open the valve.', '    MR. de la CRUZ:  Which valve?'],
+  ];
+  expect(await findCitations(texts, 'valve', { role: 'answer' })).toEqual(['1:2', '1:6', '1:7']);
+});
+
+test('matches a phrase over a running header on line 1', async () => {
+  const pages = ['A.  I did.', 'A.  We replaced the cracked', 'seal.'].flatMap((text, index) =>
+    buildPagesFromTexts(['DOE - DIRECT', text], index + 1),
+  );
+  const { hits } = await (await createSearchableCase(pages)).search('cracked seal');
+  expect(hits.map((hit) => formatCitation(hit.range))).toEqual(['2:2–3:2']);
 });
 
 test('finds two terms within the distance, in either order', async () => {
@@ -165,23 +196,4 @@ test('adds no designation when the same hits are coded again', async () => {
   const { hits } = await search('leak');
   expect(await codeHits(data, hits, id, { isWidened: false })).toHaveLength(2);
   expect(await codeHits(data, hits, id, { isWidened: false })).toHaveLength(0);
-});
-
-test('indexes each word with its count and lines', async () => {
-  const texts = ["Pay Smith's $1,250.00, don’t", 'pay SMITH, pay Émile.'];
-  const { data, transcripts } = await createSearchableCase(buildPagesFromTexts(texts));
-  const entries = await buildWordIndex(data.database, transcripts[0].id);
-  expect(
-    entries.map((entry) => [
-      entry.word,
-      entry.occurrenceCount,
-      ...entry.positions.map(formatLinePosition),
-    ]),
-  ).toEqual([
-    ['1,250.00', 1, '1:1'],
-    ['don’t', 1, '1:1'],
-    ['Émile', 1, '1:2'],
-    ['pay', 3, '1:1', '1:2'],
-    ['Smith', 2, '1:1', '1:2'],
-  ]);
 });

@@ -53,3 +53,20 @@ test('leaves out what the witness says after a long colloquy', async () => {
   const texts = ['Q.  When?', 'A.  In May.', ...colloquy, 'THE WITNESS:  Thank you.'];
   expect(await expandCitations(texts, ['1:1'])).toEqual(['1:1–1:2']);
 });
+
+test.each(['1:2', '1:4'])(
+  'expands %s of an interrupted answer to all its parts',
+  async (citation) => {
+    const texts = [
+      ...['Q.  What did it say?', 'A.  That the valve --', 'Q.  Go on.', 'A.  -- had failed.'],
+      ...['    (Exhibit 4 was marked.)', 'And it was replaced.', 'Q.  Who paid?'],
+    ];
+    expect(await expandCitations(texts, [citation])).toEqual(['1:1–1:6']);
+  },
+);
+
+test('stops at the paragraph in an opening statement', async () => {
+  const paragraph = ['     The evidence will show that', 'the valve had failed', 'twice before.'];
+  const texts = ['     MR. REYES:  Good morning.', ...Array(100).fill(paragraph).flat()];
+  expect(await expandCitations(texts, ['5:2'])).toEqual(['5:1–5:3']);
+});

@@ -21,9 +21,16 @@ const PAGES = buildPagesFromTexts([
   'A.  Nobody.', // 13
 ]);
 
-async function setUpCase() {
+async function setUpCase(pages = PAGES) {
   const data = await createTestData();
-  return { data, ...(await addTrialCase(data, { pages: PAGES })) };
+  return { data, ...(await addTrialCase(data, { pages })) };
+}
+
+async function listFindings(citations, pages) {
+  const { data, doe } = await setUpCase(pages);
+  const designations = citations.map((citation) => ({ id: citation, range: parseRange(citation) }));
+  const findings = await checkCompleteness(data.database, doe.id, designations);
+  return findings.map(({ causes, fixedRange }) => `${causes} ${formatCitation(fixedRange)}`);
 }
 
 test.each([
@@ -31,7 +38,9 @@ test.each([
   [['1:1-1:5'], []],
   [['1:5-1:13'], []],
   [['1:7-1:8'], []],
-  [['1:9-1:11'], []],
+  [['1:6-1:11'], []],
+  [['1:3-1:4'], ['lacksQuestion 1:1–1:4']],
+  [['1:7-1:11'], ['lacksQuestion 1:6–1:11']],
   [['1:2-1:4'], ['startsInQuestion 1:1–1:4']],
   [['1:4-1:10'], ['startsInAnswer 1:1–1:10']],
   [['1:1'], ['endsInQuestion 1:1–1:4']],
@@ -43,14 +52,34 @@ test.each([
   [['1:1-1:3', '1:4-1:10'], []],
   [['1:1-1:10', '1:2-1:3'], []],
 ])('finds in %j: %j', async (citations, expectedFindings) => {
-  const { data, doe } = await setUpCase();
-  const designations = citations.map((citation) => ({ id: citation, range: parseRange(citation) }));
+  expect(await listFindings(citations)).toEqual(expectedFindings);
+});
 
-  const findings = await checkCompleteness(data.database, doe.id, designations);
+const INTERRUPTED_PAGES = buildPagesFromTexts([
+  'Q.  What did the report say?', // 1
+  'A.  It said that the valve --',
+  'Q.  Go on.', // 3
+  'A.  -- had failed twice.',
+  '    (Exhibit 4 was marked.)', // 5
+  'And the valve was replaced.',
+  'Q.  Who approved it?', // 7
+  '    MR. REYES:  Objection.',
+  'Q.  You can answer.', // 9
+  'A.  The foreman.',
+  "    (Defendant's Exhibit No. 1 marked for", // 11
+  'identification.)',
+]);
 
-  expect(
-    findings.map(({ causes, fixedRange }) => `${causes} ${formatCitation(fixedRange)}`),
-  ).toEqual(expectedFindings);
+test.each([
+  [['1:1-1:2'], ['endsInAnswer 1:1–1:6']],
+  [['1:1-1:5'], ['endsInAnswer 1:1–1:6']],
+  [['1:3-1:6'], ['startsInAnswer 1:1–1:6']],
+  [['1:1-1:2', '1:4', '1:6'], []],
+  [['1:9-1:10'], ['lacksQuestion 1:7–1:10']],
+  [['1:7-1:9'], ['lacksAnswer 1:7–1:10']],
+  [['1:7', '1:10'], []],
+])('finds in %j of interrupted testimony: %j', async (citations, expectedFindings) => {
+  expect(await listFindings(citations, INTERRUPTED_PAGES)).toEqual(expectedFindings);
 });
 
 test('changes a range only when its fix is applied, and restores it on undo', async () => {

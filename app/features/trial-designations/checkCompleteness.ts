@@ -1,22 +1,31 @@
 import type { Designation } from '@/data/core/entities';
-import {
-  compareLinePositions,
-  findOverlappingRange,
-  findRangeIndex,
-  hasOverlap,
-  type LinePosition,
-  type LineRange,
-} from '@/data/ranges/lineRange';
+import { findFirstIndex } from '@/data/core/findFirstIndex';
 import { createYieldPoint } from '@/data/core/progress';
 import type { DataContext } from '@/data/dataContext';
 import type { SqlReader } from '@/data/database/Database';
+import { getLineTag } from '@/data/exchanges/lineTags';
+import {
+  compareLinePositions,
+  createLineRange,
+  findOverlappingRange,
+  type LinePosition,
+  type LineRange,
+} from '@/data/ranges/lineRange';
+import { getLineNumbers } from '@/data/ranges/pageNumbering';
+import { mergeOverlaps } from '@/data/ranges/rangeAlgebra';
 import { updateDesignation } from '@/data/repositories/designationRepository';
-import { getNumbering, getPages } from '@/data/repositories/transcriptTextRepository';
-import { groupIntoExchanges, splitIntoTurns, type Turn } from '@/features/testimony/turns';
-import { mergeOverlaps, subtractRanges } from '@/data/ranges/rangeAlgebra';
+import {
+  getPageStructures,
+  type PageStructure,
+} from '@/data/repositories/transcriptTextRepository';
 
 export type CompletenessCause =
-  'startsInQuestion' | 'startsInAnswer' | 'endsInQuestion' | 'endsInAnswer' | 'lacksAnswer';
+  | 'startsInQuestion'
+  | 'startsInAnswer'
+  | 'lacksQuestion'
+  | 'endsInQuestion'
+  | 'endsInAnswer'
+  | 'lacksAnswer';
 
 export interface CompletenessFinding {
   designationId: string;
@@ -26,53 +35,76 @@ export interface CompletenessFinding {
   fixedRange: LineRange;
 }
 
-interface Testimony {
-  /** Questions and answers only. */
-  turns: Turn[];
-  turnRanges: LineRange[];
-  exchanges: LineRange[];
-  /** The lines of `turns` that no designation of the set covers. */
-  omittedRanges: LineRange[];
+/** A line of a question or an answer. Objections, notes and prompts need not be designated. */
+interface RequiredLine {
+  position: LinePosition;
+  isAnswer: boolean;
+  /** The lines of one exchange share this object. */
+  exchange: LineRange;
 }
 
-function getExchange({ exchanges }: Testimony, turn: Turn): LineRange {
-  return findOverlappingRange(exchanges, turn.range) ?? turn.range;
-}
-
-type SideFinding = { cause: CompletenessCause; position: LinePosition } | null;
-
-function checkStart(testimony: Testimony, { start }: LineRange): SideFinding {
-  const turn = testimony.turns[findRangeIndex(testimony.turnRanges, start)];
-  if (!turn || compareLinePositions(start, turn.range.start) <= 0) return null;
-  if (!findOverlappingRange(testimony.omittedRanges, { start: turn.range.start, end: start }))
-    return null;
-  const cause = turn.role === 'question' ? 'startsInQuestion' : 'startsInAnswer';
-  return { cause, position: getExchange(testimony, turn).start };
-}
-
-function checkEnd(testimony: Testimony, range: LineRange): SideFinding {
-  const { turns, turnRanges, omittedRanges } = testimony;
-  const nextIndex = findRangeIndex(turnRanges, range.end);
-  const endsInTurn = turnRanges[nextIndex] && hasOverlap(turnRanges[nextIndex], range);
-  const turnIndex = endsInTurn ? nextIndex : nextIndex - 1;
-  const turn = turns[turnIndex];
-  if (!turn || !hasOverlap(turn.range, range)) return null;
-
-  const exchange = getExchange(testimony, turn);
-  const isCutShort =
-    compareLinePositions(range.end, turn.range.end) < 0 &&
-    findOverlappingRange(omittedRanges, { start: range.end, end: turn.range.end });
-  if (isCutShort) {
-    return turn.role === 'question'
-      ? { cause: 'endsInQuestion', position: exchange.end }
-      : { cause: 'endsInAnswer', position: turn.range.end };
+async function listRequiredLines(pages: readonly PageStructure[]): Promise<RequiredLine[]> {
+  const yieldIfDue = createYieldPoint();
+  const lines: RequiredLine[] = [];
+  let exchange: LineRange | null = null;
+  for (const structure of pages) {
+    getLineNumbers(structure).forEach((line, index) => {
+      const { role, startsTurn, startsPassage, isPrompt } = getLineTag(structure.lineTags, index);
+      // The paragraphs of a statement that answers no question count as one answer.
+      if (startsPassage && startsTurn) exchange = null;
+      if (isPrompt || (role !== 'question' && role !== 'answer')) return;
+      const position = { page: structure.page, line };
+      exchange ??= { start: position, end: position };
+      exchange.end = position;
+      lines.push({ position, isAnswer: role === 'answer', exchange });
+    });
+    await yieldIfDue();
   }
-  const answer = turns[turnIndex + 1];
-  if (turn.role !== 'question' || !answer || !hasOverlap(answer.range, exchange)) return null;
-  const answerStart = { start: answer.range.start, end: answer.range.start };
-  return findOverlappingRange(omittedRanges, answerStart)
-    ? { cause: 'lacksAnswer', position: exchange.end }
-    : null;
+  return lines;
+}
+
+function getStartCause(omittedLine: RequiredLine, firstLine: RequiredLine): CompletenessCause {
+  if (!firstLine.isAnswer) return 'startsInQuestion';
+  return omittedLine.isAnswer ? 'startsInAnswer' : 'lacksQuestion';
+}
+
+function getEndCause(lastLine: RequiredLine, omittedLine: RequiredLine): CompletenessCause {
+  if (!omittedLine.isAnswer) return 'endsInQuestion';
+  return lastLine.isAnswer ? 'endsInAnswer' : 'lacksAnswer';
+}
+
+/** A range is incomplete if its exchange goes on, before or after it, with an undesignated line. */
+function checkRange(
+  lines: readonly RequiredLine[],
+  designatedRanges: readonly LineRange[],
+  range: LineRange,
+): Pick<CompletenessFinding, 'causes' | 'fixedRange'> | null {
+  const compareLine = (index: number, position: LinePosition): number =>
+    compareLinePositions((lines[index] as RequiredLine).position, position);
+  const firstIndex = findFirstIndex(lines.length, (index) => compareLine(index, range.start) >= 0);
+  const endIndex = findFirstIndex(lines.length, (index) => compareLine(index, range.end) > 0);
+  if (firstIndex === endIndex) return null;
+
+  const findOmittedLine = (index: number, { exchange }: RequiredLine): RequiredLine | null => {
+    const line = lines[index];
+    if (line?.exchange !== exchange) return null;
+    return findOverlappingRange(designatedRanges, createLineRange(line.position)) ? null : line;
+  };
+  const firstLine = lines[firstIndex] as RequiredLine;
+  const lastLine = lines[endIndex - 1] as RequiredLine;
+  const lineBefore = findOmittedLine(firstIndex - 1, firstLine);
+  const lineAfter = findOmittedLine(endIndex, lastLine);
+  if (!lineBefore && !lineAfter) return null;
+  return {
+    causes: [
+      ...(lineBefore ? [getStartCause(lineBefore, firstLine)] : []),
+      ...(lineAfter ? [getEndCause(lastLine, lineAfter)] : []),
+    ],
+    fixedRange: {
+      start: (lineBefore?.exchange ?? range).start,
+      end: (lineAfter?.exchange ?? range).end,
+    },
+  };
 }
 
 /**
@@ -85,29 +117,13 @@ export async function checkCompleteness(
   designations: readonly Pick<Designation, 'id' | 'range'>[],
 ): Promise<CompletenessFinding[]> {
   const yieldIfDue = createYieldPoint();
-  const allTurns = await splitIntoTurns(await getPages(sql, transcriptId));
-  const turns = allTurns.filter((turn) => turn.role !== 'other');
-  const turnRanges = turns.map((turn) => turn.range);
-  const exchanges = groupIntoExchanges(allTurns);
-  await yieldIfDue();
+  const lines = await listRequiredLines(await getPageStructures(sql, transcriptId));
   const designatedRanges = mergeOverlaps(designations.map(({ range }) => range));
-  const numbering = await getNumbering(sql, transcriptId);
-  await yieldIfDue();
-  const omittedRanges = subtractRanges(turnRanges, designatedRanges, numbering).remainingRanges;
-  const testimony = { turns, turnRanges, exchanges, omittedRanges };
-
   const findings: CompletenessFinding[] = [];
   for (const { id, range } of designations) {
     await yieldIfDue();
-    const start = checkStart(testimony, range);
-    const end = checkEnd(testimony, range);
-    if (!start && !end) continue;
-    findings.push({
-      designationId: id,
-      range,
-      causes: [start, end].flatMap((side) => side?.cause ?? []),
-      fixedRange: { start: start?.position ?? range.start, end: end?.position ?? range.end },
-    });
+    const finding = checkRange(lines, designatedRanges, range);
+    if (finding) findings.push({ designationId: id, range, ...finding });
   }
   return findings;
 }

@@ -122,7 +122,7 @@ test('leads from the word index into a whole-word search', async () => {
   await pressControl('Word index');
   await enterText('Filter words', 'notic');
   expect(await screen.findByText('1:3, 2:1')).toBeOnTheScreen();
-  await pressControl('notice, 2 times');
+  await pressControl('notice, on 2 lines');
   await screen.findByText('2 matches in 1 transcript');
   expect(getListedHits()).toEqual(['J. Doe 1:3', 'J. Doe 2:1']);
 });
@@ -139,4 +139,23 @@ test('steps through the hits in the Reader, and keeps the ticks on return', asyn
 
   await pressControl('Back');
   expect(await screen.findByText('3 matches · 2 selected')).toBeOnTheScreen();
+});
+
+async function openAnswerHit() {
+  await searchNotice();
+  await pressControl('Answers only', 'checkbox');
+  await screen.findByText('1 match in 1 transcript');
+  await pressControl(/^J\. Doe 3:4:/);
+}
+
+test('keeps Answers only in the Reader', async () => {
+  await openAnswerHit();
+  expect(await screen.findByText('1 of 1')).toBeOnTheScreen();
+});
+
+test('turns Answers only off in the Reader', async () => {
+  await openAnswerHit();
+  await screen.findByText('1 of 1');
+  await pressControl('Answers only', 'checkbox');
+  expect(await screen.findByText(/^\d of 3$/)).toBeOnTheScreen();
 });

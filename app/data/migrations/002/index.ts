@@ -1,4 +1,5 @@
 import type { Migration } from '@/data/migrations/migration';
+import { ADD_LINE_TAGS } from './addLineTags';
 import { ADD_PAGE_LEGENDS } from './addPageLegends';
 import { LABEL_REPORTS } from './labelReports';
 import { TEXT_VERSION_SCHEMA } from './textVersion';
@@ -6,5 +7,6 @@ import { TEXT_VERSION_SCHEMA } from './textVersion';
 export const VERSION_2_MIGRATION: Migration = [
   ADD_PAGE_LEGENDS,
   TEXT_VERSION_SCHEMA,
+  ADD_LINE_TAGS,
   LABEL_REPORTS,
 ];

@@ -3,12 +3,10 @@ import type { Markup, Transcript } from '@/data/core/entities';
 import { compareLineRanges, containsPosition, type LineRange } from '@/data/ranges/lineRange';
 import type { YieldPoint } from '@/data/core/progress';
 import type { SqlReader } from '@/data/database/Database';
-import {
-  getLinesOfRanges,
-  type PositionedLine,
-} from '@/data/repositories/transcriptTextRepository';
+import type { TaggedLine } from '@/data/repositories/transcriptTextRepository';
 import { mergeOverlaps } from '@/data/ranges/rangeAlgebra';
-import { limitToOpeningPages } from '@/features/testimony/excerpts';
+import { limitToOpeningPages } from '@/features/testimony/loadExcerpt';
+import { loadQuotations, type Quotation } from '@/features/testimony/quotations';
 import { createRangeIndex } from '@/data/ranges/createRangeIndex';
 import type { Annotations, ReportDesignation } from '@/features/reports/loadAnnotations';
 import type { Listing, ListingEntry } from './listing';
@@ -79,7 +77,7 @@ async function collectSources(
   return sources.sort((first, second) => compareLineRanges(first.range, second.range));
 }
 
-function takeExcerptLines(lines: PositionedLine[]): PositionedLine[] {
+function takeExcerptLines(lines: TaggedLine[]): TaggedLine[] {
   let length = 0;
   const lastIndex = lines.findIndex(
     ({ text }) => (length += text.trim().length) >= MIN_EXCERPT_LENGTH,
@@ -119,11 +117,11 @@ export async function createEntries(
   const findHighlights = createRangeIndex(annotations.highlights);
   const findUnderlines = createRangeIndex(annotations.underlines);
 
-  function createEntry(source: EntrySource, readLines: PositionedLine[]): ListingEntry {
+  function createEntry(source: EntrySource, quotation: Quotation): ListingEntry {
     const { range, designation } = source;
     const highlightRanges = findHighlights(range).map((markup) => markup.range);
     const underlineRanges = findUnderlines(range).map((markup) => markup.range);
-    const textLines = isExcerpt ? readLines.filter(({ text }) => text.trim() !== '') : readLines;
+    const textLines = isExcerpt ? quotation.contentLines : quotation.lines;
     const lines = isExcerpt ? takeExcerptLines(textLines) : textLines;
     return {
       ...getNotesAndFlags(source),
@@ -136,6 +134,7 @@ export async function createEntries(
         page: line.page,
         line: line.line,
         text: line.text,
+        tag: line.tag,
         isHighlighted: highlightRanges.some((markupRange) => containsPosition(markupRange, line)),
         isUnderlined: underlineRanges.some((markupRange) => containsPosition(markupRange, line)),
         matches: [],
@@ -149,9 +148,9 @@ export async function createEntries(
   const entries: ListingEntry[] = [];
   for (const sources of chunk(await collectSources(annotations, options), RANGES_PER_READ)) {
     const ranges = sources.map(({ range }) => (isExcerpt ? limitToOpeningPages(range) : range));
-    const linesOfRanges = await getLinesOfRanges(sql, transcript.id, ranges);
+    const quotations = await loadQuotations(sql, transcript.id, ranges);
     for (const [index, source] of sources.entries()) {
-      entries.push(createEntry(source, linesOfRanges[index] ?? []));
+      entries.push(createEntry(source, quotations[index] as Quotation));
       await options.yieldIfDue();
     }
   }

@@ -1,5 +1,6 @@
 import type { IssueCode, Transcript } from '@/data/core/entities';
 import type { LinePosition, LineRange } from '@/data/ranges/lineRange';
+import type { LineTag } from '@/data/exchanges/lineTags';
 import type { ReportDetails } from '@/data/core/report';
 import type { TextSpan } from '@/data/core/transcriptText';
 import type { Emphasis } from '@/features/reports/pdf/htmlParts';
@@ -7,6 +8,8 @@ import type { ReportHeaderField } from '@/features/reports/reportDocument';
 
 export interface ListingLine extends LinePosition, Emphasis {
   text: string;
+  /** Absent in a search report, which has no running text. */
+  tag?: LineTag;
   /** The characters that a search matched, in order. */
   matches: readonly TextSpan[];
   /** True for the lines around a search hit. */

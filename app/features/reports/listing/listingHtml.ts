@@ -1,5 +1,6 @@
 import { escape } from 'es-toolkit';
 import { formatCitation, formatLinePosition } from '@/data/ranges/lineRange';
+import { joinLines } from '@/features/testimony/quotations';
 import { t } from '@/i18n';
 import {
   MONOSPACE_FONT,
@@ -71,7 +72,7 @@ function renderLineText(line: ListingLine): string {
 }
 
 export function renderSummaryRow(entry: ListingEntry, source: string): string {
-  const excerptHtml = entry.lines.map(renderLineText).join(' ') + (entry.isTruncated ? ' …' : '');
+  const excerptHtml = joinLines(entry.lines, renderLineText) + (entry.isTruncated ? ' …' : '');
   return (
     `<div class="summary-row"><div><p class="citation">${formatCitation(entry.range)}</p>` +
     `<p class="source">${escape(source)}</p></div><div>${renderLabels(entry)}` +

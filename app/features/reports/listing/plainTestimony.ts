@@ -1,5 +1,5 @@
 import { formatLinePosition } from '@/data/ranges/lineRange';
-import { collapseWhitespace } from '@/data/core/names';
+import { joinLines } from '@/features/testimony/quotations';
 import { t } from '@/i18n';
 import type { ReportHeaderField } from '@/features/reports/reportDocument';
 import type { Listing, ListingEntry, ListingLine } from './listing';
@@ -33,7 +33,7 @@ function formatLineText(line: ListingLine): string {
 }
 
 export function formatPlainExcerpt({ lines, isTruncated }: ListingEntry): string {
-  return collapseWhitespace(lines.map(formatLineText).join(' ')) + (isTruncated ? ' …' : '');
+  return joinLines(lines, formatLineText) + (isTruncated ? ' …' : '');
 }
 
 /** Returns a line's rows: `12:4  text`, then its unnumbered rows aligned below the text. */

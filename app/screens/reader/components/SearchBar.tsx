@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, ScrollView, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
@@ -15,6 +15,7 @@ import { createStyles } from '@/design/theme';
 import { SPACING } from '@/design/tokens';
 import { useSizeClass } from '@/design/useSizeClass';
 import { loadMatchedText, type MatchedText } from '@/features/search/loadHitContexts';
+import type { SearchRequest } from '@/features/search/parseQuery';
 import { searchTranscripts, type SearchResult } from '@/features/search/searchTranscripts';
 import { useData } from '@/hooks/appContext';
 import { useSearchTask } from '@/hooks/useSearchTask';
@@ -26,6 +27,8 @@ interface SearchBarProps {
   transcript: Transcript;
   initialQuery: string;
   isWholeWord?: boolean;
+  /** The speaker filter of the search whose hit opened the Reader. The user can turn it off. */
+  role?: SearchRequest['role'];
   /** The first hit at or after this position becomes the current one when the query changes. */
   getPosition: () => LinePosition;
   onMatchesChange: (spans: readonly MatchSpan[]) => void;
@@ -55,9 +58,10 @@ export function SearchBar(props: SearchBarProps): ReactNode {
   const data = useData();
   const [query, setQuery] = useState(initialQuery);
   const [isWholeWord, setIsWholeWord] = useState(props.isWholeWord ?? false);
+  const [role, setRole] = useState(props.role ?? null);
   const [selection, setSelection] = useState<{ result: ReaderResult; index: number } | null>(null);
 
-  const request = { query: query.trim(), isWholeWord, role: null };
+  const request = { query: query.trim(), isWholeWord, role };
   const key = request.query === '' ? null : JSON.stringify([request, transcript.textVersion]);
   const task = useSearchTask<ReaderResult>(key, async (signal) => {
     const { hits, isCapped } = await searchTranscripts(data, [transcript], request, { signal });
@@ -103,11 +107,26 @@ export function SearchBar(props: SearchBarProps): ReactNode {
   );
   const controls = (
     <>
-      <Chip
-        label={t('search.wholeWord')}
-        isChecked={isWholeWord}
-        onPress={() => setIsWholeWord(!isWholeWord)}
-      />
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={isCompact ? styles.compactFilters : styles.filters}
+        contentContainerStyle={styles.row}
+      >
+        {props.role && (
+          <Chip
+            label={t(`search.roles.${props.role}`)}
+            isChecked={role !== null}
+            onPress={() => setRole(role ? null : (props.role ?? null))}
+          />
+        )}
+        <Chip
+          label={t('search.wholeWord')}
+          isChecked={isWholeWord}
+          onPress={() => setIsWholeWord(!isWholeWord)}
+        />
+      </ScrollView>
       <View style={[styles.status, isCompact && styles.compactStatus]}>
         {task.isSearching && (
           <Spinner label={t('search.searching')} size="small" color="textSecondary" />
@@ -188,6 +207,8 @@ const useStyles = createStyles(({ colors }) => ({
   field: { flex: 1, marginRight: SPACING.xs },
   status: { minWidth: 84, alignItems: 'flex-end', paddingHorizontal: SPACING.xs },
   positionText: { textAlign: 'right' },
-  compactStatus: { flex: 1, minWidth: 0 },
+  filters: { flexGrow: 0 },
+  compactFilters: { flex: 1 },
+  compactStatus: { minWidth: 0, maxWidth: '40%' },
   notice: { marginVertical: SPACING.xs, marginRight: SPACING.sm },
 }));

@@ -32,6 +32,7 @@ export function SearchPanel(): ReactNode {
         transcript={transcript}
         initialQuery={search.query}
         isWholeWord={search.isWholeWord}
+        role={search.role}
         {...callbacks}
       />
     )

@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand';
+import type { SearchRequest } from '@/features/search/parseQuery';
 import type { LinePosition } from '@/data/ranges/lineRange';
 import type { MatchedText } from '@/features/search/loadHitContexts';
 import type { ViewportSnapshot } from './viewportStore';
@@ -19,7 +20,7 @@ export interface PanelState {
   exhibitPane: { exhibitId: string | null; mentionPosition?: LinePosition } | null;
   /** The viewport before the exhibit pane first moved it. */
   exhibitOrigin: ViewportSnapshot | null;
-  search: { query: string; isWholeWord?: boolean } | null;
+  search: (Partial<SearchRequest> & { query: string }) | null;
   searchMatchesByLineKey: Record<number, MatchSpan[]>;
   /** The speed control stays while hands-free reading is paused. */
   handsFreeMode: 'off' | 'running' | 'paused';

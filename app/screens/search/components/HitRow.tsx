@@ -32,10 +32,10 @@ export const HitRow = memo(function HitRow(props: HitRowProps): ReactNode {
   useEffect(() => void store.getState().loadContext(hitIndex), [store, hitIndex]);
 
   function openHit(): void {
-    const { query, isWholeWord } = store.getState().input.request;
+    const { request } = store.getState().input;
     const { transcriptId, range } = hit;
     Keyboard.dismiss();
-    navigation.navigate('Reader', { transcriptId, range, query, isWholeWord });
+    navigation.navigate('Reader', { transcriptId, range, ...request });
   }
 
   const citation = formatCitation(hit.range);

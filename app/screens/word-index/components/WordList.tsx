@@ -4,8 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import type { Transcript } from '@/data/core/entities';
-import { foldText } from '@/data/core/searchText';
-import type { WordIndexEntry } from '@/features/search/buildWordIndex';
+import { getFilterKey, type WordIndexEntry } from '@/features/search/buildWordIndex';
 import { t } from '@/i18n';
 import { useAppNavigation } from '@/navigation/routes';
 import { WordRow } from './WordRow';
@@ -13,13 +12,13 @@ import { WordRow } from './WordRow';
 /** A string is the heading of the words that follow it. */
 type WordListRow = string | WordIndexEntry;
 
-/** Groups the matching entries by initial. Numbers come last, where they are not in the way. */
+/** Groups the matching entries by initial. Numbers and amounts follow the words. */
 function buildRows(entries: readonly WordIndexEntry[], filterText: string): WordListRow[] {
-  const foldedFilter = foldText(filterText);
+  const filterKey = getFilterKey(filterText);
   const wordRows: WordListRow[] = [];
   const numberRows: WordListRow[] = [];
   let currentInitial: string | undefined;
-  for (const entry of entries.filter(({ key }) => key.includes(foldedFilter))) {
+  for (const entry of entries.filter(({ key }) => key.includes(filterKey))) {
     const [initial = ''] = entry.key;
     if (initial <= '9') {
       numberRows.push(entry);
@@ -63,9 +62,9 @@ export function WordList({ transcript, entries, ...props }: WordListProps): Reac
         message={t('search.wordIndex.noMatchesMessage', { text: filterText })}
       >
         <Button
-          label={t('search.noMatches.searchCase')}
+          label={t('search.wordIndex.searchTranscript')}
           variant="secondary"
-          onPress={() => navigation.navigate('Search', { caseId, query: filterText })}
+          onPress={() => navigation.navigate('Search', { caseId, transcriptId, query: filterText })}
         />
       </EmptyState>
     );

@@ -11,9 +11,9 @@ import { SPACING, TOUCH_TARGET } from '@/design/tokens';
 import type { WordIndexEntry } from '@/features/search/buildWordIndex';
 import { t } from '@/i18n';
 
-function formatCitations({ positions, lineCount }: WordIndexEntry): string {
+function formatCitations({ positions, hitCount }: WordIndexEntry): string {
   const citations = positions.map(formatLinePosition).join(', ');
-  const count = lineCount - positions.length;
+  const count = hitCount - positions.length;
   return count > 0 ? t('search.wordIndex.moreCitations', { citations, count }) : citations;
 }
 
@@ -25,10 +25,10 @@ interface WordRowProps {
 export function WordRow({ entry, onPress }: WordRowProps): ReactNode {
   const styles = useStyles();
   const { isCompact } = useTextSizeClass();
-  const { word, occurrenceCount } = entry;
+  const { word, hitCount } = entry;
   return (
     <Touchable
-      aria-label={t('search.wordIndex.entry', { word, count: occurrenceCount })}
+      aria-label={t('search.wordIndex.entry', { word, count: hitCount })}
       accessibilityHint={t('search.wordIndex.entryHint')}
       onPress={onPress}
       style={styles.row}
@@ -38,7 +38,7 @@ export function WordRow({ entry, onPress }: WordRowProps): ReactNode {
           <AppText isSemibold style={styles.wordText}>
             {word}
           </AppText>
-          <CountLabel count={occurrenceCount} />
+          <CountLabel count={hitCount} />
         </View>
         <AppText variant="secondary" color="textSecondary" style={!isCompact && styles.texts}>
           {formatCitations(entry)}

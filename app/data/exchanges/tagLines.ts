@@ -1,0 +1,99 @@
+import { createYieldPoint } from '@/data/core/progress';
+import type { TranscriptLine, TranscriptPage } from '@/data/core/transcriptText';
+import { countHeaderLines } from './countHeaderLines';
+import { findExchanges, isPrompt } from './findExchanges';
+import { endsSentence, findTurns, isIndented, type TextTurn } from './findTurns';
+import { encodeLineTag } from './lineTags';
+
+/**
+ * The version of what is derived from a transcript's text: line tags, examiners and the search
+ * index. Raise it when their rules change, and start-up derives them again for stored transcripts.
+ */
+export const ANALYSIS_VERSION = 1;
+
+export interface TaggedPage extends TranscriptPage {
+  /** One character for each of `lines`, which `getLineTag` decodes. */
+  lineTags: string;
+}
+
+/** Text without indentation is cut at the first sentence that ends a line after about a page. */
+const MAX_PARAGRAPH_LINE_COUNT = 25;
+/** A line under this share of the next one's length was not wrapped: its paragraph ended. */
+const SHORT_LINE_RATIO = 0.6;
+const TURNS_PER_YIELD = 200;
+
+const NO_FLAGS = { startsTurn: false, startsPassage: false, isPrompt: false };
+const BLANK_TAG = encodeLineTag({ role: 'blank', ...NO_FLAGS });
+const HEADER_TAG = encodeLineTag({ role: 'header', ...NO_FLAGS });
+
+/** `lineCount` is the length so far of the paragraph that the line at `index` would continue. */
+function startsParagraph(texts: readonly string[], index: number, lineCount: number): boolean {
+  const previousText = texts[index - 1] as string;
+  return (
+    endsSentence(previousText) &&
+    (isIndented(texts, index) ||
+      lineCount >= MAX_PARAGRAPH_LINE_COUNT ||
+      previousText.length < (texts[index] as string).length * SHORT_LINE_RATIO)
+  );
+}
+
+/** Returns one encoded tag for each of `texts`, the lines that are neither blank nor headers. */
+async function tagTexts(texts: readonly string[]): Promise<string[]> {
+  const yieldIfDue = createYieldPoint();
+  const turns = await findTurns(texts, yieldIfDue);
+  const exchanges = await findExchanges(texts, turns, yieldIfDue);
+  const tags: string[] = [];
+  let exchangeIndex = 0;
+  for (let turnIndex = 0; turnIndex < turns.length; turnIndex += 1) {
+    const turn = turns[turnIndex] as TextTurn;
+    if (turnIndex > (exchanges[exchangeIndex]?.lastIndex ?? Infinity)) exchangeIndex += 1;
+    const questionIndex = exchanges[exchangeIndex]?.firstIndex ?? Infinity;
+    const continuesExchange = turnIndex > questionIndex;
+    const hasParagraphs = turnIndex < questionIndex && turn.role !== 'note';
+    const tag = {
+      role: turn.role,
+      startsTurn: true,
+      startsPassage: !continuesExchange,
+      isPrompt: continuesExchange && isPrompt(texts, turn),
+    };
+    tags.push(encodeLineTag(tag));
+    tag.startsTurn = false;
+    let paragraphIndex = turn.startIndex;
+    for (let index = turn.startIndex + 1; index < turn.endIndex; index += 1) {
+      tag.startsPassage = hasParagraphs && startsParagraph(texts, index, index - paragraphIndex);
+      if (tag.startsPassage) paragraphIndex = index;
+      tags.push(encodeLineTag(tag));
+    }
+    if (turnIndex % TURNS_PER_YIELD === 0) await yieldIfDue();
+  }
+  return tags;
+}
+
+/**
+ * Decides for every line of a whole transcript who speaks, and where turns and passages start.
+ * Search, selection, quotations and the completeness check all read these tags.
+ */
+export async function tagLines(pages: readonly TranscriptPage[]): Promise<TaggedPage[]> {
+  const yieldIfDue = createYieldPoint();
+  const headerCounts = countHeaderLines(pages);
+  const texts: string[] = [];
+  // Null stands for the tag of the next of `texts`.
+  const tagsOfPages: (string | null)[][] = [];
+  for (const [pageIndex, { lines }] of pages.entries()) {
+    const tags: (string | null)[] = [];
+    for (let index = 0; index < lines.length; index += 1) {
+      const { text } = lines[index] as TranscriptLine;
+      const isHeader = index < (headerCounts[pageIndex] as number);
+      tags.push(isHeader ? HEADER_TAG : text.trim() === '' ? BLANK_TAG : null);
+      if (tags[index] === null) texts.push(text);
+    }
+    tagsOfPages.push(tags);
+    await yieldIfDue();
+  }
+  const textTags = await tagTexts(texts);
+  let textIndex = 0;
+  return pages.map((page, pageIndex) => ({
+    ...page,
+    lineTags: (tagsOfPages[pageIndex] ?? []).map((tag) => tag ?? textTags[textIndex++]).join(''),
+  }));
+}

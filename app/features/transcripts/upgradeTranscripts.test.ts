@@ -1,0 +1,50 @@
+import { addTranscript, buildPagesFromTexts } from '../../../test/helpers/fixtures';
+import { createTestData } from '../../../test/helpers/testData';
+import { getPages, listOutdatedTranscripts } from '@/data/repositories/transcriptTextRepository';
+import { createCase } from '@/features/cases/caseActions';
+import { upgradeTranscripts } from './upgradeTranscripts';
+
+/** Stores two transcripts, and leaves them as the migration from version 1 does. */
+async function createOutdatedCase() {
+  const data = await createTestData();
+  const { id: caseId } = await createCase(data, 'Smith v. Acme');
+  const pages = buildPagesFromTexts(['BY MR. ROE:', 'Q.  Paid?', 'A.  No.', '(Recess.)'], 7);
+  const first = await addTranscript(data, caseId, { pages });
+  const second = await addTranscript(data, caseId, { pages });
+  const expectedPages = await getPages(data.database, first.id);
+  await data.database.write(async (transaction) => {
+    await transaction.run("UPDATE transcript_pages SET line_tags = '', examiner = NULL");
+    await transaction.run('UPDATE transcripts SET analysis_version = 0');
+  });
+  return { data, first, second, expectedPages };
+}
+
+test('gives an outdated transcript the pages of a new import', async () => {
+  const { data, first, expectedPages } = await createOutdatedCase();
+  await upgradeTranscripts(data);
+  expect(await getPages(data.database, first.id)).toEqual(expectedPages);
+});
+
+test('reports progress after each transcript', async () => {
+  const { data } = await createOutdatedCase();
+  const onProgress = jest.fn();
+  await upgradeTranscripts(data, onProgress);
+  expect(onProgress.mock.calls.flat()).toEqual([0, 0.5, 1]);
+});
+
+test('keeps the transcripts that an interrupted run finished', async () => {
+  const { data, second } = await createOutdatedCase();
+  const run = upgradeTranscripts(data, (fraction) => {
+    if (fraction > 0) throw new Error('Interrupted');
+  });
+  await expect(run).rejects.toThrow('Interrupted');
+  expect(await listOutdatedTranscripts(data.database)).toMatchObject([{ id: second.id }]);
+});
+
+test('reports no progress when every transcript is current', async () => {
+  const { data } = await createOutdatedCase();
+  await upgradeTranscripts(data);
+  const onProgress = jest.fn();
+  await upgradeTranscripts(data, onProgress);
+  expect(onProgress).not.toHaveBeenCalled();
+});
