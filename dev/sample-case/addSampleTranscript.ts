@@ -36,7 +36,7 @@ export async function addSampleTranscript(
       objections: [],
       response: null,
       ruling: null,
-      counterToId: (isCounter && designations.at(-1)?.id) || null,
+      answeredIds: isCounter ? designations.slice(-1).map(({ id }) => id) : [],
       // Distinct times, because the newest of overlapping designations gives the tint.
       createdAt: new Date(Date.parse(details.date) + index * 1000).toISOString(),
       ...fields,

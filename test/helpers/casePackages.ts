@@ -53,7 +53,7 @@ export async function addCompleteCase(data, name = 'Smith v. Acme') {
     response: 'PRIVATE response',
     ruling: 'sustained',
   });
-  await addDesignation(data, doe.id, counter.id, '2:9-2:10', { counterToId: offered.id });
+  await addDesignation(data, doe.id, counter.id, '2:9-2:10', { answeredIds: [offered.id] });
   await addMarkup(data, doe.id, 'highlight', '1:2');
   await addMarkup(data, doe.id, 'underline', '1:3-1:4');
   await addMarkup(data, doe.id, 'flag', '1:5');
@@ -124,6 +124,8 @@ const ROW_CONDITIONS = {
   folder_items: 'folder_id IN (SELECT id FROM folders WHERE case_id = ?)',
   issue_codes: 'case_id = ?',
   designations: 'transcript_id IN (SELECT id FROM transcripts WHERE case_id = ?)',
+  counter_links: `counter_id IN (
+    SELECT id FROM designations WHERE issue_code_id IN (SELECT id FROM issue_codes WHERE case_id = ?))`,
   markups: 'transcript_id IN (SELECT id FROM transcripts WHERE case_id = ?)',
   exhibits: 'case_id = ?',
 };

@@ -7,15 +7,12 @@ import { getTextVersion } from '@/data/repositories/transcriptRepository';
 import { compareLineRanges, formatCitation } from '@/data/ranges/lineRange';
 import {
   checkCompleteness,
-  fixCompleteness,
   type CompletenessFinding,
 } from '@/features/trial-designations/checkCompleteness';
 import { useData } from '@/hooks/appContext';
-import { useAction } from '@/hooks/useAction';
 import { useQuery, useQueryValue, type Query } from '@/hooks/useQuery';
 import { useQueryKeyPrefix } from '@/hooks/useTask';
-import { useToast } from '@/hooks/useToast';
-import { t } from '@/i18n';
+import { useExtendDesignations } from './useExtendDesignations';
 
 export interface Completeness {
   query: Query<unknown>;
@@ -26,7 +23,6 @@ export interface Completeness {
 /** Checks a set in the background; with `transcriptId`, only its part in that transcript. */
 export function useCompleteness(issueCodeId: string, transcriptId: string | null): Completeness {
   const data = useData();
-  const { showToast } = useToast();
   const queryClient = useQueryClient();
   const prefix = useQueryKeyPrefix();
 
@@ -60,10 +56,6 @@ export function useCompleteness(issueCodeId: string, transcriptId: string | null
       const finding = findingById?.get(id);
       return finding && compareLineRanges(finding.range, range) === 0 ? finding : undefined;
     },
-    applyFixes: useAction(async (findings: readonly CompletenessFinding[]) => {
-      const undo = await fixCompleteness(data, findings);
-      const citation = findings[0] ? formatCitation(findings[0].fixedRange) : '';
-      showToast(t('trial.completeness.fixed', { count: findings.length, citation }), { undo });
-    }),
+    applyFixes: useExtendDesignations(),
   };
 }

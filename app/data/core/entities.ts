@@ -106,8 +106,8 @@ export interface Designation extends TrialRecord {
   range: LineRange;
   note: string | null;
   flagged: boolean;
-  /** The designation that this counter-designation answers. */
-  counterToId: string | null;
+  /** The ids of the designations that this counter-designation answers. */
+  answeredIds: string[];
   createdAt: string;
 }
 

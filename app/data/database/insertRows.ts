@@ -10,12 +10,16 @@ const ROWS_PER_YIELD = 25;
 
 type Row = Record<string, SqlValue | undefined>;
 
-/** Inserts many rows per statement, since each statement costs three native calls. */
+/**
+ * Inserts many rows per statement, since each statement costs three native calls. With
+ * `updatesExisting`, a row whose id is stored is updated in place.
+ */
 export async function insertRows<Item>(
   transaction: SqlTransaction,
   table: string,
   items: readonly Item[],
   toRow: (item: Item) => Row,
+  { updatesExisting = false } = {},
 ): Promise<void> {
   const yieldIfDue = createYieldPoint();
   for (const batch of chunk(items, ROWS_PER_STATEMENT)) {
@@ -23,8 +27,15 @@ export async function insertRows<Item>(
     await forEachInBatches(batch, ROWS_PER_YIELD, yieldIfDue, (item) => rows.push(toRow(item)));
     const columns = Object.keys(rows[0] ?? {});
     const placeholders = `(${columns.map(() => '?').join(',')})`;
+    const assignments = columns
+      .filter((column) => column !== 'id')
+      .map((column) => `${column} = excluded.${column}`);
+    const upsertClause = updatesExisting
+      ? `ON CONFLICT (id) DO UPDATE SET ${assignments.join(',')}`
+      : '';
     await transaction.run(
-      `INSERT INTO ${table} (${columns.join(',')}) VALUES ${rows.map(() => placeholders).join(',')}`,
+      `INSERT INTO ${table} (${columns.join(',')}) VALUES ${rows.map(() => placeholders).join(',')}
+       ${upsertClause}`,
       rows.flatMap((row) => Object.values(row).map((value) => value ?? null)),
     );
   }

@@ -51,7 +51,7 @@ describe('a version 1 database', () => {
     expect(await listDesignations(data.database, transcriptId)).toMatchObject([
       { range: parseRange('1:24-2:4'), note: 'PRIVATE note', flagged: true },
       { range: parseRange('2:5-2:8'), ruling: 'sustained' },
-      { counterToId: expect.any(String) },
+      { answeredIds: [expect.any(String)] },
       { range: parseRange('3:1') },
     ]);
   });

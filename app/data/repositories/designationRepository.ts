@@ -14,17 +14,21 @@ interface DesignationRow extends RangeColumns {
   objections: string;
   response: string | null;
   ruling: Ruling | null;
-  counter_to_id: string | null;
+  answered_ids: string;
   created_at: string;
 }
 
-export type DesignationChanges = Partial<Omit<Designation, 'id' | 'transcriptId' | 'createdAt'>>;
+export type DesignationChanges = Partial<
+  Omit<Designation, 'id' | 'transcriptId' | 'createdAt' | 'answeredIds'>
+>;
 
 export interface DesignationCount {
   transcriptId: string;
   issueCodeId: string;
   designationCount: number;
 }
+
+const ID_LIST = '(SELECT value FROM json_each(?))';
 
 function toDesignation(row: DesignationRow): Designation {
   return {
@@ -37,7 +41,7 @@ function toDesignation(row: DesignationRow): Designation {
     objections: JSON.parse(row.objections) as string[],
     response: row.response,
     ruling: row.ruling,
-    counterToId: row.counter_to_id,
+    answeredIds: JSON.parse(row.answered_ids) as string[],
     createdAt: row.created_at,
   };
 }
@@ -50,7 +54,6 @@ function toColumns(fields: DesignationChanges): Record<string, SqlValue | undefi
     objections: fields.objections && JSON.stringify(fields.objections),
     response: fields.response,
     ruling: fields.ruling,
-    counter_to_id: fields.counterToId,
     ...(fields.range && toRangeColumns(fields.range)),
   };
 }
@@ -61,7 +64,11 @@ async function selectDesignations(
   parameter: string,
 ): Promise<Designation[]> {
   const rows = await sql.getAll<DesignationRow>(
-    `SELECT * FROM designations WHERE ${condition} ORDER BY ${RANGE_ORDER}, rowid`,
+    `SELECT *, (
+       SELECT json_group_array(answered_id ORDER BY rowid) FROM counter_links
+       WHERE counter_id = designations.id
+     ) AS answered_ids
+     FROM designations WHERE ${condition} ORDER BY ${RANGE_ORDER}, rowid`,
     [parameter],
   );
   return rows.map(toDesignation);
@@ -83,7 +90,7 @@ export function listDesignationsById(
   sql: SqlReader,
   ids: readonly string[],
 ): Promise<Designation[]> {
-  return selectDesignations(sql, 'id IN (SELECT value FROM json_each(?))', JSON.stringify(ids));
+  return selectDesignations(sql, `id IN ${ID_LIST}`, JSON.stringify(ids));
 }
 
 /** Lists the counter-designations that answer any of `ids`. */
@@ -91,7 +98,7 @@ export function listCounterDesignations(
   sql: SqlReader,
   ids: readonly string[],
 ): Promise<Designation[]> {
-  const condition = 'counter_to_id IN (SELECT value FROM json_each(?))';
+  const condition = `id IN (SELECT counter_id FROM counter_links WHERE answered_id IN ${ID_LIST})`;
   return selectDesignations(sql, condition, JSON.stringify(ids));
 }
 
@@ -104,16 +111,54 @@ export function countDesignations(sql: SqlReader, caseId: string): Promise<Desig
   );
 }
 
-export function insertDesignations(
-  transaction: SqlTransaction,
-  designations: readonly Designation[],
-): Promise<void> {
-  return insertRows(transaction, 'designations', designations, (designation) => ({
+function toRow(designation: Designation): Record<string, SqlValue | undefined> {
+  return {
     id: designation.id,
     transcript_id: designation.transcriptId,
     created_at: designation.createdAt,
     ...toColumns(designation),
-  }));
+  };
+}
+
+/** Skips a link to a designation that no longer exists, which an Undo can hold. */
+async function insertCounterLinks(
+  transaction: SqlTransaction,
+  designations: readonly Designation[],
+): Promise<void> {
+  const links = designations.flatMap(({ id, answeredIds }) =>
+    answeredIds.map((answeredId) => [id, answeredId]),
+  );
+  if (links.length === 0) return;
+  await transaction.run(
+    `INSERT OR IGNORE INTO counter_links (counter_id, answered_id)
+     SELECT value ->> 0, value ->> 1 FROM json_each(?)
+     WHERE value ->> 1 IN (SELECT id FROM designations)`,
+    [JSON.stringify(links)],
+  );
+}
+
+/** Fails on a duplicate. `putDesignations` combines them instead. */
+export async function insertDesignations(
+  transaction: SqlTransaction,
+  designations: readonly Designation[],
+): Promise<void> {
+  await insertRows(transaction, 'designations', designations, toRow);
+  await insertCounterLinks(transaction, designations);
+}
+
+/** Inserts or overwrites designations by id. One can move to a range that another is leaving. */
+export async function upsertDesignations(
+  transaction: SqlTransaction,
+  designations: readonly Designation[],
+): Promise<void> {
+  const idsJson = JSON.stringify(designations.map(({ id }) => id));
+  // SQLite checks the unique index row by row, so each row first moves to an unused page number.
+  await transaction.run(`UPDATE designations SET start_page = -rowid WHERE id IN ${ID_LIST}`, [
+    idsJson,
+  ]);
+  await transaction.run(`DELETE FROM counter_links WHERE counter_id IN ${ID_LIST}`, [idsJson]);
+  await insertRows(transaction, 'designations', designations, toRow, { updatesExisting: true });
+  await insertCounterLinks(transaction, designations);
 }
 
 export function updateDesignation(
@@ -124,22 +169,9 @@ export function updateDesignation(
   return updateRow(transaction, 'designations', designationId, toColumns(changes));
 }
 
-export async function reassignDesignations(
-  transaction: SqlTransaction,
-  designations: readonly Pick<Designation, 'id'>[],
-  issueCodeId: string,
-): Promise<void> {
-  await transaction.run(
-    'UPDATE designations SET issue_code_id = ? WHERE id IN (SELECT value FROM json_each(?))',
-    [issueCodeId, JSON.stringify(designations.map(({ id }) => id))],
-  );
-}
-
 export async function deleteDesignationRows(
   transaction: SqlTransaction,
   ids: readonly string[],
 ): Promise<void> {
-  await transaction.run('DELETE FROM designations WHERE id IN (SELECT value FROM json_each(?))', [
-    JSON.stringify(ids),
-  ]);
+  await transaction.run(`DELETE FROM designations WHERE id IN ${ID_LIST}`, [JSON.stringify(ids)]);
 }

@@ -1,11 +1,11 @@
+import { getDuplicateKey } from '@/data/core/combineDesignations';
 import type { Designation } from '@/data/core/entities';
 import { UserFacingError } from '@/data/core/errors';
 import { formatCitation } from '@/data/ranges/lineRange';
 import { createYieldPoint } from '@/data/core/progress';
 import type { DataContext } from '@/data/dataContext';
-import type { SqlReader } from '@/data/database/Database';
+import type { SqlReader, SqlTransaction } from '@/data/database/Database';
 import {
-  deleteDesignationRows,
   insertDesignations,
   listDesignations,
   listDesignationsById,
@@ -14,21 +14,59 @@ import {
 } from '@/data/repositories/designationRepository';
 import { getIssueCode } from '@/data/repositories/issueCodeRepository';
 import { t } from '@/i18n';
-import { captureDesignations, restoreDesignations } from './designationSnapshot';
+import {
+  putDesignations,
+  removeDesignations,
+  revertDesignations,
+  type DesignationDiff,
+} from './designationWrites';
 
 export type DesignationDraft = Pick<Designation, 'transcriptId' | 'issueCodeId' | 'range'> &
-  DesignationChanges;
+  Partial<Omit<Designation, 'id' | 'createdAt'>>;
 
-const EMPTY_FIELDS = {
-  note: null,
-  flagged: false,
-  response: null,
-  ruling: null,
-  counterToId: null,
-};
+/** The result of a write that can be undone. */
+export interface DesignationWrite extends DesignationDiff {
+  undo: () => Promise<void>;
+}
 
-function getDuplicateKey({ transcriptId, issueCodeId, range }: DesignationDraft): string {
-  return `${transcriptId} ${issueCodeId} ${formatCitation(range)}`;
+function buildDesignation(
+  data: DataContext,
+  draft: DesignationDraft,
+  createdAt: string,
+): Designation {
+  return {
+    note: null,
+    flagged: false,
+    objections: [],
+    response: null,
+    ruling: null,
+    answeredIds: [],
+    ...draft,
+    id: data.generateId(),
+    createdAt,
+  };
+}
+
+/** Runs a function of `designationWrites` as one transaction. */
+export async function writeDesignations(
+  { database }: DataContext,
+  write: (transaction: SqlTransaction) => Promise<DesignationDiff>,
+): Promise<DesignationWrite> {
+  const diff = await database.write(write);
+  return {
+    ...diff,
+    undo: () => database.write((transaction) => revertDesignations(transaction, diff)),
+  };
+}
+
+/** Creates designations. A draft that is identical to a stored one adds its fields to that one. */
+export function mergeDesignationDrafts(
+  data: DataContext,
+  drafts: readonly DesignationDraft[],
+): Promise<DesignationWrite> {
+  const createdAt = new Date().toISOString();
+  const designations = drafts.map((draft) => buildDesignation(data, draft, createdAt));
+  return writeDesignations(data, (transaction) => putDesignations(transaction, designations));
 }
 
 async function loadDuplicateKeys(
@@ -62,13 +100,7 @@ export function createDesignations(
       const key = getDuplicateKey(draft);
       if (knownKeys.has(key)) continue;
       knownKeys.add(key);
-      designations.push({
-        ...EMPTY_FIELDS,
-        objections: [],
-        ...draft,
-        id: data.generateId(),
-        createdAt,
-      });
+      designations.push(buildDesignation(data, draft, createdAt));
       await yieldIfDue();
     }
     await insertDesignations(transaction, designations);
@@ -113,13 +145,8 @@ export async function deleteDesignations(
   data: DataContext,
   ids: readonly string[],
 ): Promise<() => Promise<void>> {
-  const snapshot = await data.database.write(async (transaction) => {
-    const deletedState = await captureDesignations(
-      transaction,
-      await listDesignationsById(transaction, ids),
-    );
-    await deleteDesignationRows(transaction, ids);
-    return deletedState;
-  });
-  return () => data.database.write((transaction) => restoreDesignations(transaction, snapshot));
+  const { undo } = await writeDesignations(data, (transaction) =>
+    removeDesignations(transaction, ids),
+  );
+  return undo;
 }

@@ -115,9 +115,11 @@ describe('one transcript', () => {
   test('a counter that answers another transcript loses only its link', async () => {
     const [answered] = await listDesignations(data.database, sample.doe.id);
     const { id: codeId } = await addIssueCode(data, sample.caseId);
-    await addDesignation(data, sample.lindqvist.id, codeId, '511:1', { counterToId: answered.id });
-    const { designations } = await transferCase({ transcriptId: sample.lindqvist.id });
-    expect(designations.map((row) => row.counter_to_id)).toEqual([null, null]);
+    await addDesignation(data, sample.lindqvist.id, codeId, '511:1', {
+      answeredIds: [answered.id],
+    });
+    const imported = await transferCase({ transcriptId: sample.lindqvist.id });
+    expect(imported).toMatchObject({ designations: { length: 2 }, counter_links: [] });
   });
 });
 

@@ -285,13 +285,14 @@ test('a package of format version 1 imports', async () => {
     folder_items: 3,
     issue_codes: 5,
     designations: 5,
+    counter_links: 1,
     markups: 5,
     exhibits: 3,
   });
   expect(doe).toMatchObject({ deponent: 'J. Doe', date: '2026-03-03', volume: 2, pageCount: 3 });
   expect(designation).toMatchObject({ note: 'PRIVATE note', flagged: true });
   expect(lines[4]).toMatchObject({ page: 2, line: 3, text: 'Q.  Was there written notice?' });
-  expect(imported.designations.find((row) => row.counter_to_id).counter_to_id).toMatchObject({
+  expect(imported.counter_links[0].answered_id).toMatchObject({
     objections: '["PRIVATE hearsay"]',
     ruling: 'sustained',
     issue_code_id: { party_name: 'PRIVATE party', set_kind: 'affirmative' },

@@ -5,6 +5,7 @@ import {
   type Exhibit,
   type StoredTranscript,
 } from '@/data/core/entities';
+import { combineDesignations } from '@/data/core/combineDesignations';
 import { requireName } from '@/data/core/names';
 import { createPageNumbering, hasPosition } from '@/data/ranges/pageNumbering';
 import { createYieldPoint, type ProgressOptions } from '@/data/core/progress';
@@ -127,7 +128,7 @@ async function storeCase(
     await insertFolders(transaction, manifest.folders.map(addCaseId));
     await insertFolderItems(transaction, manifest.folderItems);
     await insertIssueCodes(transaction, manifest.issueCodes.map(addCaseId));
-    await insertDesignations(transaction, manifest.designations);
+    await insertDesignations(transaction, combineDesignations(manifest.designations));
     await insertMarkups(transaction, manifest.markups);
     // Verified last, so that the checks above can name a more exact cause.
     await job.archive.streamBytes(MANIFEST_FILE_NAME, createYieldPoint(job.signal));

@@ -71,7 +71,7 @@ export const recordSchemas = {
     objections: z.array(z.string()),
     response: optionalText,
     ruling: z.enum(['sustained', 'overruled', 'reserved']).nullable(),
-    counterToId: id.nullable(),
+    answeredIds: z.array(id),
     createdAt: timestamp,
   }),
   markups: z.object({

@@ -44,7 +44,7 @@ export async function regenerateIds(
       id: mapId(designation.id),
       transcriptId: mapId(designation.transcriptId),
       issueCodeId: mapId(designation.issueCodeId),
-      counterToId: mapOptionalId(designation.counterToId),
+      answeredIds: designation.answeredIds.map((id) => mapId(id)),
     })),
     markups: await mapList(manifest.markups, ({ id, transcriptId }) => ({
       id: mapId(id),

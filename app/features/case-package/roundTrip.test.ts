@@ -13,6 +13,8 @@ import { insertFolderItems, insertFolders } from '@/data/repositories/folderRepo
 import { insertMarkups } from '@/data/repositories/markupRepository';
 import { updateTranscript } from '@/data/repositories/transcriptRepository';
 import { createCase, deleteCase } from '@/features/cases/caseActions';
+import { compact } from 'es-toolkit';
+import { combineDesignations } from '@/data/core/combineDesignations';
 
 const text = fc.string({ unit: 'grapheme', maxLength: 12 });
 const multilineText = fc.array(text, { maxLength: 3 }).map((rows) => rows.join('\n'));
@@ -171,14 +173,14 @@ async function buildCase(data, specification) {
     designations.push({
       ...addRange(fields, issueCode.transcriptId ?? undefined),
       issueCodeId: issueCode.id,
-      counterToId: pick(designations, fields.counterIndex)?.id ?? null,
+      answeredIds: compact([pick(designations, fields.counterIndex)?.id]),
     });
   }
 
   await data.database.write(async (transaction) => {
     await insertFolders(transaction, folders);
     await insertFolderItems(transaction, folderItems);
-    await insertDesignations(transaction, designations);
+    await insertDesignations(transaction, combineDesignations(designations));
     await insertMarkups(transaction, markups);
   });
   return caseId;

@@ -31,7 +31,7 @@ function narrowToTranscript(
   const isOwn = (record: { transcriptId: string | null }): boolean =>
     record.transcriptId === transcriptId;
   const designations = contents.designations.filter(isOwn);
-  const designationIds = new Set<string | null>(designations.map(({ id }) => id));
+  const designationIds = new Set(designations.map(({ id }) => id));
   const issueCodeIds = new Set(designations.map(({ issueCodeId }) => issueCodeId));
   return {
     caseName: contents.caseName,
@@ -40,9 +40,12 @@ function narrowToTranscript(
     folderItems: [],
     issueCodes: contents.issueCodes.filter(({ id }) => issueCodeIds.has(id)),
     designations: designations.map((designation) =>
-      designation.counterToId === null || designationIds.has(designation.counterToId)
+      designation.answeredIds.every((id) => designationIds.has(id))
         ? designation
-        : { ...designation, counterToId: null },
+        : {
+            ...designation,
+            answeredIds: designation.answeredIds.filter((id) => designationIds.has(id)),
+          },
     ),
     markups: contents.markups.filter(isOwn),
     exhibits: contents.exhibits.filter(

@@ -7,6 +7,11 @@ const ADDED_LISTS: readonly ListName[] = [];
 /** The fields that format version 2 added to each list, with their values in a version 1 record. */
 const ADDED_FIELDS: { [Name in ListName]?: Partial<ManifestLists[Name][number]> } = {};
 
+function upgradeCounterLink(record: unknown): unknown {
+  if (!isPlainObject(record)) return record;
+  return { ...record, answeredIds: record.counterToId === null ? [] : [record.counterToId] };
+}
+
 /**
  * Converts the JSON of a version 1 manifest to the current format. It runs before validation, so
  * it passes malformed lists and records through for the schema to report.
@@ -20,6 +25,9 @@ export function upgradeVersion1Manifest(json: Record<string, unknown>): Record<s
     upgradedJson[listName] = records.map((record: unknown) =>
       isPlainObject(record) ? { ...record, ...fields } : record,
     );
+  }
+  if (Array.isArray(upgradedJson.designations)) {
+    upgradedJson.designations = upgradedJson.designations.map(upgradeCounterLink);
   }
   return upgradedJson;
 }

@@ -66,12 +66,11 @@ export async function validateReferences(manifest: Manifest, signal?: AbortSigna
   async function assertResolved<Name extends ListName>(
     listName: Name,
     target: TargetName,
-    getId: (record: Manifest[Name][number]) => string | null,
+    getIds: (record: Manifest[Name][number]) => string | string[] | null,
   ): Promise<void> {
     for (const record of manifest[listName]) {
-      const id = getId(record);
-      if (id !== null && !idsByList[target].has(id))
-        throw createDanglingError(listName, target, id);
+      const danglingId = [getIds(record) ?? []].flat().find((id) => !idsByList[target].has(id));
+      if (danglingId !== undefined) throw createDanglingError(listName, target, danglingId);
     }
     await yieldIfDue();
   }
@@ -82,7 +81,7 @@ export async function validateReferences(manifest: Manifest, signal?: AbortSigna
   await assertResolved('issueCodes', 'transcripts', (code) => code.transcriptId);
   await assertResolved('designations', 'transcripts', (designation) => designation.transcriptId);
   await assertResolved('designations', 'issueCodes', (designation) => designation.issueCodeId);
-  await assertResolved('designations', 'designations', (designation) => designation.counterToId);
+  await assertResolved('designations', 'designations', (designation) => designation.answeredIds);
   await assertResolved('markups', 'transcripts', (markup) => markup.transcriptId);
   await assertResolved('exhibits', 'transcripts', (exhibit) => exhibit.transcriptId);
 

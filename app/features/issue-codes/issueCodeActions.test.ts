@@ -150,7 +150,7 @@ describe('deletion', () => {
       const other = await addIssueCode(data, caseId, { name: 'Counters' });
       const designation = await addDesignation(data, doeId, source.id, '1:1-1:4', { note: 'Key' });
       const counter = await addDesignation(data, doeId, other.id, '1:5', {
-        counterToId: designation.id,
+        answeredIds: [designation.id],
       });
 
       const undo = await deleteIssueCode(data, source.id, isReassigned ? other.id : null);

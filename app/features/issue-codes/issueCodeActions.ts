@@ -3,10 +3,7 @@ import { UserFacingError } from '@/data/core/errors';
 import { collapseWhitespace, findNameError, getNameKey } from '@/data/core/names';
 import type { DataContext } from '@/data/dataContext';
 import type { SqlReader } from '@/data/database/Database';
-import {
-  listDesignationsOfCode,
-  reassignDesignations,
-} from '@/data/repositories/designationRepository';
+import { listDesignationsOfCode } from '@/data/repositories/designationRepository';
 import {
   deleteIssueCodeRow,
   getIssueCode,
@@ -19,9 +16,10 @@ import {
 } from '@/data/repositories/issueCodeRepository';
 import { t } from '@/i18n';
 import {
-  captureDesignations,
-  restoreDesignations,
-} from '@/features/annotations/designationSnapshot';
+  moveDesignations,
+  removeDesignations,
+  revertDesignations,
+} from '@/features/annotations/designationWrites';
 
 export type IssueCodeFieldName = 'name' | 'scope' | 'partyName';
 
@@ -132,24 +130,25 @@ export async function listReassignmentTargets(
 }
 
 /**
- * Deletes a code. Its designations move to `targetCodeId` or, without one, are deleted with it.
- * Returns the function that restores the code and its designations.
+ * Deletes a code. Its designations move to `targetCodeId`, where identical ones are combined, or
+ * without one are deleted with it. Returns the function that restores the code and its designations.
  */
 export async function deleteIssueCode(
   data: DataContext,
   issueCodeId: string,
   targetCodeId: string | null,
 ): Promise<() => Promise<void>> {
-  const { issueCode, snapshot } = await data.database.write(async (transaction) => {
+  const { issueCode, diff } = await data.database.write(async (transaction) => {
+    const ids = (await listDesignationsOfCode(transaction, issueCodeId)).map(({ id }) => id);
     const deletedState = {
       issueCode: await getIssueCode(transaction, issueCodeId),
-      snapshot: await captureDesignations(
-        transaction,
-        await listDesignationsOfCode(transaction, issueCodeId),
-      ),
+      diff: await (targetCodeId === null
+        ? removeDesignations(transaction, ids)
+        : moveDesignations(
+            transaction,
+            ids.map((id) => ({ id, issueCodeId: targetCodeId })),
+          )),
     };
-    if (targetCodeId !== null)
-      await reassignDesignations(transaction, deletedState.snapshot.designations, targetCodeId);
     await deleteIssueCodeRow(transaction, issueCodeId);
     return deletedState;
   });
@@ -157,8 +156,6 @@ export async function deleteIssueCode(
     data.database.write(async (transaction) => {
       await assertUniqueName(transaction, issueCode);
       await insertIssueCodes(transaction, [issueCode]);
-      if (targetCodeId === null) return restoreDesignations(transaction, snapshot);
-      // Only the code goes back, since the designations can have been edited in the meantime.
-      await reassignDesignations(transaction, snapshot.designations, issueCodeId);
+      await revertDesignations(transaction, diff);
     });
 }

@@ -81,7 +81,7 @@ const DESIGNATION_FIELDS: FieldRules<Designation> = {
   objections: allowOnly(TEAM_AND_COURT, []),
   response: allowOnly(TEAM_AND_COURT, null),
   ruling: allowOnly(TEAM_AND_COURT, null),
-  counterToId: allowOnly(TEAM_AND_COURT, null),
+  answeredIds: allowOnly(TEAM_AND_COURT, []),
   createdAt: 'everyone',
 };
 

@@ -13,7 +13,11 @@ import {
 } from '../../../test/helpers/fixtures';
 import { createTemporaryDirectory, createTestData } from '../../../test/helpers/testData';
 import { CancellationError } from '@/data/core/errors';
-import { listDesignations, updateDesignation } from '@/data/repositories/designationRepository';
+import {
+  listDesignations,
+  updateDesignation,
+  upsertDesignations,
+} from '@/data/repositories/designationRepository';
 import { listMarkups } from '@/data/repositories/markupRepository';
 import { getTranscript, updateTranscript } from '@/data/repositories/transcriptRepository';
 import { getPages } from '@/data/repositories/transcriptTextRepository';
@@ -68,7 +72,7 @@ test('designations move with their notes, objections and counter links', async (
   const counter = await designate('2:1-2:2');
   await data.database.write(async (transaction) => {
     await updateDesignation(transaction, id, { objections: ['802 Hearsay'], ruling: 'overruled' });
-    await updateDesignation(transaction, counter.id, { counterToId: id });
+    await upsertDesignations(transaction, [{ ...counter, answeredIds: [id] }]);
   });
   const [first, second] = await listDesignations(data.database, transcript.id);
   await applyReplacement(data, await makePlan(), new Map());

@@ -5,10 +5,7 @@ import { createYieldPoint } from '@/data/core/progress';
 import { countLines } from '@/data/core/transcriptText';
 import type { DataContext } from '@/data/dataContext';
 import type { SqlTransaction } from '@/data/database/Database';
-import {
-  deleteDesignationRows,
-  updateDesignation,
-} from '@/data/repositories/designationRepository';
+import { deleteDesignationRows } from '@/data/repositories/designationRepository';
 import { deleteMarkupRow, updateMarkup } from '@/data/repositories/markupRepository';
 import { getTranscript, updateTranscript } from '@/data/repositories/transcriptRepository';
 import {
@@ -17,6 +14,7 @@ import {
 } from '@/data/repositories/transcriptTextRepository';
 import { t } from '@/i18n';
 import { isDesignation, listAnnotations } from '@/features/annotations/annotations';
+import { moveDesignations, type DesignationMove } from '@/features/annotations/designationWrites';
 import { getWitnessSpelling } from '@/features/transcripts/witnessNames';
 import type { ReplacementPlan } from './planReplacement';
 import { getOutcome, type ResolutionsById } from './resolutions';
@@ -88,6 +86,7 @@ async function moveAnnotations(
   resolutions: ResolutionsById,
 ): Promise<void> {
   const yieldIfDue = createYieldPoint();
+  const moves: DesignationMove[] = [];
   for (const item of matches) {
     const { annotation } = item;
     const outcome = getOutcome(item, resolutions);
@@ -97,12 +96,10 @@ async function moveAnnotations(
         ? deleteDesignationRows(transaction, [annotation.id])
         : deleteMarkupRow(transaction, annotation.id));
     } else if (compareLineRanges(outcome, annotation.range) !== 0) {
-      await (isDesignation(annotation) ? updateDesignation : updateMarkup)(
-        transaction,
-        annotation.id,
-        { range: outcome },
-      );
+      if (isDesignation(annotation)) moves.push({ id: annotation.id, range: outcome });
+      else await updateMarkup(transaction, annotation.id, { range: outcome });
     }
     await yieldIfDue();
   }
+  await moveDesignations(transaction, moves);
 }

@@ -3,7 +3,8 @@ import { createTestData } from '../../../test/helpers/testData';
 import { addTrialCase } from '../../../test/helpers/trialFixtures';
 import { formatCitation } from '@/data/ranges/lineRange';
 import { listDesignations } from '@/data/repositories/designationRepository';
-import { checkCompleteness, fixCompleteness } from './checkCompleteness';
+import { checkCompleteness } from './checkCompleteness';
+import { extendDesignations } from './extendDesignations';
 
 const PAGES = buildPagesFromTexts([
   'Q.  When did you first read', // 1
@@ -90,7 +91,7 @@ test('changes a range only when its fix is applied, and restores it on undo', as
 
   const findings = await checkCompleteness(data.database, doe.id, [designation]);
   expect(await getCitation()).toBe('1:2–1:3');
-  const undo = await fixCompleteness(data, findings);
+  const { undo } = await extendDesignations(data, findings);
   expect(await getCitation()).toBe('1:1–1:4');
   await undo();
   expect(await getCitation()).toBe('1:2–1:3');

@@ -1,7 +1,6 @@
 import type { Designation } from '@/data/core/entities';
 import { findFirstIndex } from '@/data/core/findFirstIndex';
 import { createYieldPoint } from '@/data/core/progress';
-import type { DataContext } from '@/data/dataContext';
 import type { SqlReader } from '@/data/database/Database';
 import { getLineTag } from '@/data/exchanges/lineTags';
 import {
@@ -13,7 +12,6 @@ import {
 } from '@/data/ranges/lineRange';
 import { getLineNumbers } from '@/data/ranges/pageNumbering';
 import { mergeOverlaps } from '@/data/ranges/rangeAlgebra';
-import { updateDesignation } from '@/data/repositories/designationRepository';
 import {
   getPageStructures,
   type PageStructure,
@@ -126,21 +124,4 @@ export async function checkCompleteness(
     if (finding) findings.push({ designationId: id, range, ...finding });
   }
   return findings;
-}
-
-/** Applies the fixes in one transaction, and returns the function that restores the ranges. */
-export async function fixCompleteness(
-  data: DataContext,
-  findings: readonly CompletenessFinding[],
-): Promise<() => Promise<void>> {
-  const writeRanges = (field: 'range' | 'fixedRange'): Promise<void> =>
-    data.database.write(async (transaction) => {
-      const yieldIfDue = createYieldPoint();
-      for (const finding of findings) {
-        await updateDesignation(transaction, finding.designationId, { range: finding[field] });
-        await yieldIfDue();
-      }
-    });
-  await writeRanges('fixedRange');
-  return () => writeRanges('range');
 }

@@ -14,14 +14,14 @@ async function setUpCase() {
       createCounterDesignation(data, designation, counterSet.id, parseRange('5:5-5:8')),
     addUnlinkedCounter: () => addDesignation(data, doe.id, counterSet.id, '5:5-5:8'),
     listLinks: async () =>
-      (await listDesignationsOfCode(data.database, counterSet.id)).map((item) => item.counterToId),
+      (await listDesignationsOfCode(data.database, counterSet.id)).map((item) => item.answeredIds),
   };
 }
 
 test('links a new counter to its designation, and deletes it on undo', async () => {
   const { designation, addCounter, listLinks } = await setUpCase();
   const undo = await addCounter();
-  expect(await listLinks()).toEqual([designation.id]);
+  expect(await listLinks()).toEqual([[designation.id]]);
   await undo();
   expect(await listLinks()).toEqual([]);
 });
@@ -30,12 +30,12 @@ test('links a counter that the set already has, and only unlinks it on undo', as
   const { designation, addCounter, addUnlinkedCounter, listLinks } = await setUpCase();
   await addUnlinkedCounter();
   const undo = await addCounter();
-  expect(await listLinks()).toEqual([designation.id]);
+  expect(await listLinks()).toEqual([[designation.id]]);
   await undo();
-  expect(await listLinks()).toEqual([null]);
+  expect(await listLinks()).toEqual([[]]);
 });
 
-test('refuses a range that already answers a designation', async () => {
+test('refuses a range that already answers this designation', async () => {
   const { addCounter } = await setUpCase();
   await addCounter();
   await expect(addCounter()).rejects.toMatchObject({

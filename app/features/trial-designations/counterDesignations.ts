@@ -1,18 +1,26 @@
 import type { Designation } from '@/data/core/entities';
 import { UserFacingError } from '@/data/core/errors';
-import { compareLineRanges, formatCitation, type LineRange } from '@/data/ranges/lineRange';
+import { formatCitation, type LineRange } from '@/data/ranges/lineRange';
 import type { DataContext } from '@/data/dataContext';
-import { listDesignations } from '@/data/repositories/designationRepository';
 import { t } from '@/i18n';
-import {
-  createDesignations,
-  deleteDesignations,
-  editDesignation,
-} from '@/features/annotations/designationActions';
+import { mergeDesignationDrafts } from '@/features/annotations/designationActions';
+
+/** Maps the id of each answered designation to its counters, in the order of `counters`. */
+export function groupByAnsweredId<Counter extends Pick<Designation, 'answeredIds'>>(
+  counters: readonly Counter[],
+): Map<string, Counter[]> {
+  const countersByAnsweredId = new Map<string, Counter[]>();
+  for (const counter of counters) {
+    for (const id of counter.answeredIds) {
+      countersByAnsweredId.set(id, [...(countersByAnsweredId.get(id) ?? []), counter]);
+    }
+  }
+  return countersByAnsweredId;
+}
 
 /**
  * Designates `range` in a counter set as the answer to `designation`, and returns the function that
- * undoes it. If the set already has the range, from an imported list, that designation is linked.
+ * undoes it. If the set already has the range, that counter answers `designation` as well.
  */
 export async function createCounterDesignation(
   data: DataContext,
@@ -20,20 +28,13 @@ export async function createCounterDesignation(
   counterSetId: string,
   range: LineRange,
 ): Promise<() => Promise<unknown>> {
-  const { transcriptId, id: counterToId } = designation;
-  const draft = { transcriptId, issueCodeId: counterSetId, range, counterToId };
-  const [counter] = await createDesignations(data, [draft]);
-  if (counter) return () => deleteDesignations(data, [counter.id]);
-
-  const existing = (await listDesignations(data.database, transcriptId)).find(
-    (other) => other.issueCodeId === counterSetId && compareLineRanges(other.range, range) === 0,
+  const { id, transcriptId } = designation;
+  const { after, undo } = await mergeDesignationDrafts(data, [
+    { transcriptId, issueCodeId: counterSetId, range, answeredIds: [id] },
+  ]);
+  if (after.length > 0) return undo;
+  throw new UserFacingError(
+    `Range ${formatCitation(range)} of counterSetId ${counterSetId} already answers designation ${id}`,
+    t('trial.review.counterExists', { citation: formatCitation(range) }),
   );
-  if (!existing || existing.counterToId !== null || existing.id === counterToId) {
-    throw new UserFacingError(
-      `Range ${formatCitation(range)} is already a counter-designation in set ${counterSetId}`,
-      t('trial.review.counterExists', { citation: formatCitation(range) }),
-    );
-  }
-  await editDesignation(data, existing.id, { counterToId });
-  return () => editDesignation(data, existing.id, { counterToId: null });
 }

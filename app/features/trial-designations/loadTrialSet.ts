@@ -1,6 +1,6 @@
-import { groupBy } from 'es-toolkit';
+import { groupBy, keyBy } from 'es-toolkit';
 import type { Designation, IssueCode, Transcript } from '@/data/core/entities';
-import type { LineRange } from '@/data/ranges/lineRange';
+import { compareLineRanges, type LineRange } from '@/data/ranges/lineRange';
 import { createYieldPoint } from '@/data/core/progress';
 import type { SqlReader } from '@/data/database/Database';
 import {
@@ -10,6 +10,7 @@ import {
 } from '@/data/repositories/designationRepository';
 import { getIssueCode } from '@/data/repositories/issueCodeRepository';
 import { listTranscripts } from '@/data/repositories/transcriptRepository';
+import { groupByAnsweredId } from './counterDesignations';
 import { listTrialSets } from './trialSets';
 
 /** A designation of another set that answers this one, or that this one answers. */
@@ -23,7 +24,7 @@ export interface SetItem {
   designation: Designation;
   transcript: Transcript;
   counters: LinkedDesignation[];
-  answered: LinkedDesignation | undefined;
+  answered: LinkedDesignation[];
 }
 
 export interface TrialSetContents {
@@ -45,12 +46,9 @@ export async function loadTrialSet(sql: SqlReader, issueCodeId: string): Promise
     sql,
     designations.map(({ id }) => id),
   );
-  const countersByAnsweredId = groupBy(counters, ({ counterToId }) => counterToId ?? '');
-  const answeredIds = designations.flatMap(({ counterToId }) => counterToId ?? []);
-  const answeredDesignations = await listDesignationsById(sql, answeredIds);
-  const answeredById = new Map(
-    answeredDesignations.flatMap(toLinked).map((item) => [item.id, item]),
-  );
+  const countersByAnsweredId = groupByAnsweredId(counters);
+  const answeredIds = designations.flatMap((designation) => designation.answeredIds);
+  const answeredById = keyBy(await listDesignationsById(sql, answeredIds), ({ id }) => id);
   await yieldIfDue();
 
   const designationsByTranscriptId = groupBy(designations, ({ transcriptId }) => transcriptId);
@@ -58,8 +56,11 @@ export async function loadTrialSet(sql: SqlReader, issueCodeId: string): Promise
     (designationsByTranscriptId[transcript.id] ?? []).map((designation) => ({
       designation,
       transcript,
-      counters: (countersByAnsweredId[designation.id] ?? []).flatMap(toLinked),
-      answered: answeredById.get(designation.counterToId ?? ''),
+      counters: (countersByAnsweredId.get(designation.id) ?? []).flatMap(toLinked),
+      answered: designation.answeredIds
+        .flatMap((id) => answeredById[id] ?? [])
+        .flatMap(toLinked)
+        .sort((first, second) => compareLineRanges(first.range, second.range)),
     })),
   );
   return { issueCode, items };

@@ -216,6 +216,6 @@ test('a typed counter is checked against the transcript, then linked', async () 
 
   await screen.findByRole('button', { name: 'Delete counter 30:1–30:25' });
   expect(await listDesignationsOfCode(data.database, counterSet.id)).toMatchObject([
-    { range: parseRange('30:1-30:25'), counterToId: (await listSet())[0].id },
+    { range: parseRange('30:1-30:25'), answeredIds: [(await listSet())[0].id] },
   ]);
 });

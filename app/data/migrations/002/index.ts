@@ -3,10 +3,12 @@ import { ADD_LINE_TAGS } from './addLineTags';
 import { ADD_PAGE_LEGENDS } from './addPageLegends';
 import { LABEL_REPORTS } from './labelReports';
 import { TEXT_VERSION_SCHEMA } from './textVersion';
+import { makeDesignationsUnique } from './uniqueDesignations';
 
 export const VERSION_2_MIGRATION: Migration = [
   ADD_PAGE_LEGENDS,
   TEXT_VERSION_SCHEMA,
   ADD_LINE_TAGS,
   LABEL_REPORTS,
+  makeDesignationsUnique,
 ];

@@ -1,9 +1,9 @@
-import { groupBy } from 'es-toolkit';
 import { formatCitation } from '@/data/ranges/lineRange';
 import { createYieldPoint } from '@/data/core/progress';
 import type { Worksheet } from '@/data/core/report';
 import { t } from '@/i18n';
 import { formatDeponentAndVolume } from '@/features/transcripts/transcriptLabels';
+import { groupByAnsweredId } from '@/features/trial-designations/counterDesignations';
 import { formatObjections, formatRuling } from '@/features/trial-designations/trialRecord';
 import { formatDatedTitle, type ServedCase, type ServedDesignation } from './servedCase';
 
@@ -42,14 +42,14 @@ function createChartRows(
   const isAffirmative = ({ set }: ServedDesignation): boolean => set.kind === 'affirmative';
   const affirmativeIds = new Set(designations.filter(isAffirmative).map(({ id }) => id));
   const counters = showsCounters ? designations.filter((item) => !isAffirmative(item)) : [];
-  const countersByAnsweredId = groupBy(counters, ({ counterToId }) => counterToId ?? '');
+  const countersByAnsweredId = groupByAnsweredId(counters);
   return designations.flatMap((item): ChartRow[] => {
     if (!isAffirmative(item)) {
-      return showsCounters && !affirmativeIds.has(item.counterToId ?? '')
+      return showsCounters && !item.answeredIds.some((id) => affirmativeIds.has(id))
         ? [{ counter: item }]
         : [];
     }
-    const linkedCounters = countersByAnsweredId[item.id] ?? [undefined];
+    const linkedCounters = countersByAnsweredId.get(item.id) ?? [undefined];
     return linkedCounters.map((counter, index) => ({
       designation: item,
       counter,

@@ -29,14 +29,16 @@ export interface MarkedTranscriptOptions {
 
 function createMark(
   designation: ServedDesignation,
-  answered: ServedDesignation | undefined,
+  answered: readonly ServedDesignation[],
   columns: readonly OptionalColumn[],
 ): TranscriptMark {
   const { set, range } = designation;
   const { objection, response, ruling } = describeTrialRecord(designation);
   const objectionColumn = set.kind === 'counter' ? 'counterObjection' : 'objection';
   const paragraphs = [
-    answered && t('trial.record.counterTo', { citation: formatCitation(answered.range) }),
+    ...answered.map((item) =>
+      t('trial.record.counterTo', { citation: formatCitation(item.range) }),
+    ),
     columns.includes(objectionColumn) && objection,
     columns.includes('response') && response,
     columns.includes('ruling') && ruling,
@@ -87,7 +89,11 @@ export async function buildMarkedTranscripts(
     const marks: TranscriptMark[] = [];
     for (const designation of transcript.designations) {
       marks.push(
-        createMark(designation, designationById.get(designation.counterToId ?? ''), columns),
+        createMark(
+          designation,
+          designation.answeredIds.flatMap((id) => designationById.get(id) ?? []),
+          columns,
+        ),
       );
       await yieldIfDue();
     }

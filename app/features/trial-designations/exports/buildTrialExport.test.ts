@@ -55,8 +55,8 @@ describe('chart', () => {
       ruling: 'overruled',
     });
     await designate('5:1');
-    await addCounter('9:1-9:2', { counterToId: id, objections: ['802 Hearsay'] });
-    await addCounter('2:5-2:8', { counterToId: id });
+    await addCounter('9:1-9:2', { answeredIds: [id], objections: ['802 Hearsay'] });
+    await addCounter('2:5-2:8', { answeredIds: [id] });
     await addCounter('3:1-3:2');
 
     expect(await buildTable()).toEqual([
@@ -85,7 +85,7 @@ describe('chart', () => {
   test('omits unchecked sets and columns', async () => {
     const { designate, addCounter, buildTable, plaintiffSet } = await setUpCase();
     const { id } = await designate('2:1-2:4', { objections: ['611 Form'], response: 'Draft' });
-    await addCounter('2:5-2:8', { counterToId: id });
+    await addCounter('2:5-2:8', { answeredIds: [id] });
 
     expect(
       await buildTable({ setIds: [plaintiffSet.id], columns: ['objection', 'counter'] }),
@@ -102,7 +102,7 @@ describe('chart', () => {
     const defenseSet = await addIssueCode(data, caseId, { trialSet });
     await addDesignation(data, doe.id, defenseSet.id, '1:1');
     const { id } = await designate('2:1');
-    await addCounter('2:2', { counterToId: id, ruling: 'sustained' });
+    await addCounter('2:2', { answeredIds: [id], ruling: 'sustained' });
 
     const setIds = [plaintiffSet.id, counterSet.id, defenseSet.id];
     expect(await buildTable({ setIds, columns: ['counter', 'ruling'] })).toEqual([
@@ -115,7 +115,7 @@ describe('chart', () => {
   test('imports back, saved as CSV, to its designations and counters', async () => {
     const { doe, lindqvist, designate, addCounter, generateFile } = await setUpCase();
     const { id } = await designate('2:1-3:4', { objections: ['402 Relevance', '403 Prejudice'] });
-    await addCounter('3:5-3:8', { counterToId: id });
+    await addCounter('3:5-3:8', { answeredIds: [id] });
     const csv = Papa.unparse(readSheetRows((await generateFile()).uri));
 
     const { sections, columns } = await parseDesignationList(csv, [doe, lindqvist]);
@@ -142,7 +142,7 @@ describe('marked transcript', () => {
       objections: ['802 Hearsay'],
       response: 'Draft reply',
     });
-    await addCounter('9:1-9:2', { counterToId: id });
+    await addCounter('9:1-9:2', { answeredIds: [id] });
 
     const file = await generateFile({ type: 'markedTranscript', columns: ['objection'] });
 
@@ -300,7 +300,7 @@ describe('private text', () => {
     });
     await addDesignation(data, doe.id, ordinaryCode.id, '2:3-2:9', {
       objections: ['SECRET objection'],
-      counterToId: id,
+      answeredIds: [id],
     });
     for (const kind of ['highlight', 'underline', 'flag', 'note']) {
       await addMarkup(data, doe.id, kind, '2:2', `SECRET ${kind}`);

@@ -19,7 +19,7 @@ export interface ServedDesignation extends TrialRecord {
   id: string;
   set: ServedSet;
   range: LineRange;
-  counterToId: string | null;
+  answeredIds: string[];
 }
 
 export interface ServedTranscript extends TranscriptDetails {
@@ -68,10 +68,10 @@ export async function loadServedCase(
     const designations = await listDesignationsOfCode(sql, setId);
     await yieldIfDue();
     for (const designation of discloseDesignations(designations, setCodes, 'court')) {
-      const { id, range, objections, response, ruling, counterToId } = designation;
+      const { id, range, objections, response, ruling, answeredIds } = designation;
       transcriptById
         .get(designation.transcriptId)
-        ?.designations.push({ id, set, range, objections, response, ruling, counterToId });
+        ?.designations.push({ id, set, range, objections, response, ruling, answeredIds });
     }
   }
   for (const { designations } of transcripts) {

@@ -95,8 +95,8 @@ test('imports a chart’s counter column into a counter set, linked to its desig
   await importDesignationList(data, counterSet, await previewList(chart, { set: counterSet }));
 
   expect(await listDesignationsOfCode(data.database, counterSet.id)).toMatchObject([
-    { range: parseRange('2:5-2:8'), counterToId: designation.id },
-    { range: parseRange('6:5-6:8'), counterToId: null },
+    { range: parseRange('2:5-2:8'), answeredIds: [designation.id] },
+    { range: parseRange('6:5-6:8'), answeredIds: [] },
   ]);
 });
 

@@ -44,10 +44,17 @@ export async function importDesignationList(
     .flatMap((row) => {
       if (row.status !== 'new') return [];
       const { transcriptId, range, entry } = row;
-      const counterToId =
+      const answeredId =
         entry.answeredRange &&
         affirmativeIdByRangeKey?.get(getRangeKey(transcriptId, entry.answeredRange));
-      return [{ transcriptId, issueCodeId: issueCode.id, range, counterToId: counterToId ?? null }];
+      return [
+        {
+          transcriptId,
+          issueCodeId: issueCode.id,
+          range,
+          answeredIds: answeredId ? [answeredId] : [],
+        },
+      ];
     });
   const ids = (await createDesignations(data, drafts)).map(({ id }) => id);
   return {

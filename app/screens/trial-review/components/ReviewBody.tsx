@@ -29,11 +29,7 @@ export function ReviewBody({ set, item, stepper }: ReviewBodyProps): ReactNode {
   const { designation, counters, answered } = item;
   const counter = useCounterDesignation(set, designation);
   const { selectedRange } = counter;
-  const marks = [
-    { id: designation.id, range: designation.range, set },
-    ...counters,
-    ...(answered ? [answered] : []),
-  ];
+  const marks = [{ id: designation.id, range: designation.range, set }, ...counters, ...answered];
 
   const footer = selectedRange ? (
     <FooterBar>

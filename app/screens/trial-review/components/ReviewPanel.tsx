@@ -73,12 +73,15 @@ export function ReviewPanel({ item, counter }: ReviewPanelProps): ReactNode {
           style={styles.spaced}
         />
       )}
-      {answered && (
+      {answered.length > 0 && (
         <View style={styles.spaced}>
-          <DetailLine
-            dotColor={answered.set.color}
-            text={t('trial.record.counterTo', { citation: formatCitation(answered.range) })}
-          />
+          {answered.map((link) => (
+            <DetailLine
+              key={link.id}
+              dotColor={link.set.color}
+              text={t('trial.record.counterTo', { citation: formatCitation(link.range) })}
+            />
+          ))}
         </View>
       )}
       <PanelHeading

@@ -79,12 +79,13 @@ export function SetRow({ item, finding, onFix }: SetRowProps): ReactNode {
             <RangeExcerpt transcriptId={transcriptId} range={range} />
           </View>
           <View style={[styles.details, !isCompact && styles.detailsColumn]}>
-            {answered && (
+            {answered.map((link) => (
               <DetailLine
-                dotColor={answered.set.color}
-                text={t('trial.record.counterTo', { citation: formatCitation(answered.range) })}
+                key={link.id}
+                dotColor={link.set.color}
+                text={t('trial.record.counterTo', { citation: formatCitation(link.range) })}
               />
-            )}
+            ))}
             <TrialRecordSummary designation={designation} />
             {counters.map((counter) => (
               <DetailLine

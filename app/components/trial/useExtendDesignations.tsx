@@ -1,0 +1,84 @@
+import { Dialog } from '@/components/overlays/Dialog';
+import type { Designation } from '@/data/core/entities';
+import { formatCitation } from '@/data/ranges/lineRange';
+import type { CompletenessFinding } from '@/features/trial-designations/checkCompleteness';
+import {
+  extendDesignations,
+  findAffectedRulings,
+} from '@/features/trial-designations/extendDesignations';
+import { formatRuling } from '@/features/trial-designations/trialRecord';
+import { useData } from '@/hooks/appContext';
+import { useAction } from '@/hooks/useAction';
+import { useOverlay } from '@/hooks/useOverlay';
+import { useToast } from '@/hooks/useToast';
+import { t } from '@/i18n';
+
+type Findings = readonly CompletenessFinding[];
+
+function describeRisk(findings: Findings, ruledById: Map<string, Designation>): string {
+  const [finding] = findings;
+  const ruled = finding && ruledById.get(finding.designationId);
+  if (findings.length > 1 || !ruled?.ruling) {
+    return t('trial.completeness.ruled.several', { count: ruledById.size, total: findings.length });
+  }
+  return t(
+    `trial.completeness.ruled.${ruled.id === finding?.designationId ? 'widens' : 'combines'}`,
+    {
+      citation: formatCitation(ruled.range),
+      ruling: formatRuling(ruled.ruling),
+      fixedCitation: finding && formatCitation(finding.fixedRange),
+    },
+  );
+}
+
+/** Returns the handler of Extend. It asks before it changes a designation that has a ruling. */
+export function useExtendDesignations(): (findings: Findings) => Promise<void> {
+  const data = useData();
+  const openOverlay = useOverlay();
+  const { showToast } = useToast();
+
+  async function selectFindings(findings: Findings): Promise<Findings | undefined> {
+    const ruledById = await findAffectedRulings(data.database, findings);
+    if (ruledById.size === 0) return findings;
+    const unruledFindings = findings.filter(({ designationId }) => !ruledById.has(designationId));
+    return openOverlay<Findings>((close) => {
+      const cancelButton = {
+        label: t('common.cancel'),
+        variant: 'secondary',
+        onPress: () => close(),
+      } as const;
+      const allButton = {
+        label: t('trial.completeness.ruled.extend', { count: findings.length }),
+        onPress: () => close(findings),
+      };
+      const unruledButton = {
+        label: t('trial.completeness.ruled.extendOthers', { count: unruledFindings.length }),
+        onPress: () => close(unruledFindings),
+      };
+      return (
+        <Dialog
+          title={t('trial.completeness.ruled.title')}
+          message={describeRisk(findings, ruledById)}
+          onDismiss={cancelButton.onPress}
+          buttons={
+            unruledFindings.length > 0
+              ? [unruledButton, { ...allButton, variant: 'secondary' }, cancelButton]
+              : [cancelButton, allButton]
+          }
+        />
+      );
+    });
+  }
+
+  return useAction(async (allFindings: Findings) => {
+    const findings = await selectFindings(allFindings);
+    if (!findings?.[0]) return;
+    const { before, after, undo } = await extendDesignations(data, findings);
+    const citation = formatCitation(findings[0].fixedRange);
+    const summary = t('trial.completeness.fixed', { count: findings.length, citation });
+    const count = before.length - after.length;
+    showToast(count === 0 ? summary : t('trial.completeness.combined', { summary, count }), {
+      undo,
+    });
+  });
+}

@@ -1,0 +1,125 @@
+import { difference, isEqual, mapValues, union, uniq, uniqBy } from 'es-toolkit';
+import { combineDesignations } from '@/data/core/combineDesignations';
+import type { Designation } from '@/data/core/entities';
+import { createYieldPoint } from '@/data/core/progress';
+import type { SqlReader, SqlTransaction } from '@/data/database/Database';
+import {
+  deleteDesignationRows,
+  listCounterDesignations,
+  listDesignations,
+  listDesignationsById,
+  upsertDesignations,
+} from '@/data/repositories/designationRepository';
+
+/**
+ * The rows that a write touched, as plain JSON for `revertDesignations`. A deleted row is only in
+ * `before`, and a new row only in `after`.
+ */
+export interface DesignationDiff {
+  before: Designation[];
+  after: Designation[];
+}
+
+export type DesignationMove = Pick<Designation, 'id'> &
+  Partial<Pick<Designation, 'range' | 'issueCodeId'>>;
+
+const getId = ({ id }: { id: string }): string => id;
+
+function indexById<Item extends { id: string }>(items: readonly Item[]): Map<string, Item> {
+  return new Map(items.map((item) => [item.id, item]));
+}
+
+/** Lists the stored designations that could coincide with `designations`, and their counters. */
+async function listRelatedDesignations(
+  sql: SqlReader,
+  designations: readonly Designation[],
+): Promise<Designation[]> {
+  const yieldIfDue = createYieldPoint();
+  const lists: Designation[][] = [];
+  for (const transcriptId of uniq(designations.map((item) => item.transcriptId))) {
+    const ownDesignations = await listDesignations(sql, transcriptId);
+    lists.push(ownDesignations, await listCounterDesignations(sql, ownDesignations.map(getId)));
+    await yieldIfDue();
+  }
+  return uniqBy(lists.flat(), getId);
+}
+
+/**
+ * Stores new or changed designations, and combines any that would be identical. The id that
+ * survives is that of a changed designation, or else of a stored one.
+ */
+export async function putDesignations(
+  transaction: SqlTransaction,
+  designations: readonly Designation[],
+): Promise<DesignationDiff> {
+  const stored = await listRelatedDesignations(transaction, designations);
+  const storedById = indexById(stored);
+  const changed = designations.filter(({ id }) => storedById.has(id));
+  const survivors = combineDesignations(uniqBy([...changed, ...stored, ...designations], getId));
+  const survivorById = indexById(survivors);
+  const diff = {
+    before: stored.filter((item) => !isEqual(item, survivorById.get(item.id))),
+    after: survivors.filter((item) => !isEqual(item, storedById.get(item.id))),
+  };
+  const absorbedIds = diff.before.map(getId).filter((id) => !survivorById.has(id));
+  await deleteDesignationRows(transaction, absorbedIds);
+  await upsertDesignations(transaction, diff.after);
+  return diff;
+}
+
+/** Changes ranges or codes all at once, and combines the designations that then coincide. */
+export async function moveDesignations(
+  transaction: SqlTransaction,
+  moves: readonly DesignationMove[],
+): Promise<DesignationDiff> {
+  const moveById = indexById(moves);
+  const designations = await listDesignationsById(transaction, moves.map(getId));
+  return putDesignations(
+    transaction,
+    designations.map((designation) => ({ ...designation, ...moveById.get(designation.id) })),
+  );
+}
+
+/** Deletes designations, and with them the links of their counters. */
+export async function removeDesignations(
+  transaction: SqlTransaction,
+  ids: readonly string[],
+): Promise<DesignationDiff> {
+  const designations = await listDesignationsById(transaction, ids);
+  const counters = await listCounterDesignations(transaction, ids);
+  await deleteDesignationRows(transaction, ids);
+  return {
+    before: uniqBy([...designations, ...counters], getId),
+    after: await listDesignationsById(transaction, counters.map(getId)),
+  };
+}
+
+/** Reverts each field that still has its value from `after`, so that later edits stay. */
+function revertFields(current: Designation, before: Designation, after: Designation): Designation {
+  const fields = mapValues(current, (value, key) =>
+    isEqual(value, after[key]) ? before[key] : value,
+  );
+  const keptIds = difference(
+    current.answeredIds,
+    difference(after.answeredIds, before.answeredIds),
+  );
+  const answeredIds = union(difference(before.answeredIds, after.answeredIds), keptIds);
+  return { ...(fields as unknown as Designation), answeredIds };
+}
+
+/** Undoes a write. A restored designation is combined with an identical one made since. */
+export async function revertDesignations(
+  transaction: SqlTransaction,
+  { before, after }: DesignationDiff,
+): Promise<void> {
+  await deleteDesignationRows(transaction, difference(after.map(getId), before.map(getId)));
+  const afterById = indexById(after);
+  const currentById = indexById(await listDesignationsById(transaction, after.map(getId)));
+  const restored = before.flatMap((designation) => {
+    const written = afterById.get(designation.id);
+    if (!written) return [designation];
+    const current = currentById.get(designation.id);
+    return current ? [revertFields(current, designation, written)] : [];
+  });
+  await putDesignations(transaction, restored);
+}
