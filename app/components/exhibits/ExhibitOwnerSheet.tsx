@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import type { Transcript } from '@/data/core/entities';
 import { getNameKey } from '@/data/core/names';
 import { formatDateAndVolume } from '@/features/transcripts/transcriptLabels';
@@ -10,7 +10,7 @@ import { Sheet } from '@/components/overlays/Sheet';
 
 const MAX_UNFILTERED_TRANSCRIPT_COUNT = 8;
 
-interface OwnerOption {
+export interface OwnerOption {
   transcriptId: string | null;
   title: string;
   subtitle: string;
@@ -19,7 +19,10 @@ interface OwnerOption {
 interface ExhibitOwnerSheetProps {
   subtitle?: string;
   transcripts: readonly Transcript[];
-  transcriptId: string | null;
+  /** The transcripts that are being imported, which are listed first. */
+  importOptions?: readonly OwnerOption[];
+  /** The checked option; undefined for none. */
+  transcriptId: string | null | undefined;
   /** Receives a transcript's id, null for the whole case, or nothing if the user cancels. */
   onClose: (transcriptId?: string | null) => void;
 }
@@ -42,12 +45,13 @@ function createOptions(transcripts: readonly Transcript[]): OwnerOption[] {
 export function ExhibitOwnerSheet({
   subtitle,
   transcripts,
+  importOptions = [],
   transcriptId,
   onClose,
 }: ExhibitOwnerSheetProps): ReactNode {
   const [filterText, setFilterText] = useState('');
-  const options = useMemo(() => createOptions(transcripts), [transcripts]);
-  const isLong = transcripts.length > MAX_UNFILTERED_TRANSCRIPT_COUNT;
+  const options = [...importOptions, ...createOptions(transcripts)];
+  const isLong = transcripts.length + importOptions.length > MAX_UNFILTERED_TRANSCRIPT_COUNT;
   const filterKey = getNameKey(filterText);
   const renderOption = (option: OwnerOption): ReactElement => (
     <ChoiceRow

@@ -1,7 +1,9 @@
 import { NavigationContainerRefContext, StackActions } from '@react-navigation/native';
 import { isEqual } from 'es-toolkit';
 import { use, useEffect, useEffectEvent, useRef } from 'react';
+import { useDialogs } from '@/components/overlays/useDialogs';
 import { getUserMessage } from '@/data/core/errors';
+import { withZipExtension } from '@/features/deliveries/unpackDelivery';
 import { detectFileKind } from '@/features/file-import/detectFileKind';
 import type { ImportKind } from '@/features/file-import/importItem';
 import { useData, useServices } from '@/hooks/appContext';
@@ -21,6 +23,7 @@ export function IncomingFileHandler(): null {
   const data = useData();
   const navigation = use(NavigationContainerRefContext);
   const openOverlay = useOverlay();
+  const { runWithProgress } = useDialogs();
   const { showToast } = useToast();
   // Files that arrive while the user is choosing a case go to the same case.
   const pendingFilesRef = useRef<{ file: PickedFile; kind: ImportKind }[]>([]);
@@ -35,9 +38,16 @@ export function IncomingFileHandler(): null {
   }
 
   async function routeFile(file: PickedFile): Promise<void> {
-    const kind = await detectFileKind(data, file);
+    const kind = await runWithProgress(
+      { title: t('fileImport.delivery.opening'), isCancellable: false },
+      () => detectFileKind(data, file),
+    );
     if (kind === 'package') return pushScreen('ImportPackage', { file });
-    if (pendingFilesRef.current.push({ file, kind }) > 1) return;
+    const pendingFile =
+      kind === 'delivery'
+        ? { file: withZipExtension(file), kind: 'transcript' as const }
+        : { file, kind };
+    if (pendingFilesRef.current.push(pendingFile) > 1) return;
     const caseId = await openOverlay<string>((close) => (
       <CaseChoiceSheet fileName={file.name} onClose={close} />
     ));

@@ -14,7 +14,8 @@ const REASON_PATTERNS = [
   ['truncated', /can't find end of central directory|missing \d+ bytes/],
 ] as const;
 
-async function readArchive(
+/** Reads a zip file into one buffer. */
+export async function readZipFile(
   fileSystem: FileSystem,
   uri: string,
   signal?: AbortSignal,
@@ -40,20 +41,28 @@ async function readArchive(
   }
 }
 
-/** Reads a zip file into one buffer, and returns its entries without unpacking any. */
-export async function loadZip(
-  fileSystem: FileSystem,
-  uri: string,
-  signal?: AbortSignal,
-): Promise<JSZip.JSZipObject[]> {
-  const archive = await readArchive(fileSystem, uri, signal);
+/** jszip's own decoder, which devices use, drops the characters that follow an invalid byte. */
+function decodeFileName(bytes: unknown): string {
+  return new TextDecoder().decode(bytes as Uint8Array);
+}
+
+/** Returns the entries of a zip without unpacking any. */
+export async function listZipEntries(archive: Uint8Array): Promise<JSZip.JSZipObject[]> {
   // loadAsync visits every byte in one synchronous loop, so let the screen render before it.
   await new Promise((resolve) => setTimeout(resolve, 0));
-  const zip = await JSZip.loadAsync(archive).catch((cause: Error) => {
+  const zip = await JSZip.loadAsync(archive, { decodeFileName }).catch((cause: Error) => {
     const [reason] = REASON_PATTERNS.find(([, pattern]) => pattern.test(cause.message)) ?? [];
     throw new PackageError(reason ?? 'damaged', `Cannot load zip: ${cause.message}`, { cause });
   });
   const entries = Object.values(zip.files);
   assertWithinLimit('entryCount', entries.length);
   return entries;
+}
+
+export async function loadZip(
+  fileSystem: FileSystem,
+  uri: string,
+  signal?: AbortSignal,
+): Promise<JSZip.JSZipObject[]> {
+  return listZipEntries(await readZipFile(fileSystem, uri, signal));
 }

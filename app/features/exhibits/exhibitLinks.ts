@@ -155,3 +155,12 @@ export function getLinkedExhibits(link: ExhibitLink | null): ExhibitLabel[] {
   if (!link) return [];
   return link.kind === 'direct' ? [link.exhibit] : link.candidates;
 }
+
+/** `Gates Exhibit 337` belongs to Gates's first transcript, and opens from Gates's others too. */
+export function suggestExhibitOwner(
+  label: string,
+  transcripts: readonly Transcript[],
+): string | null {
+  const prefix = parseExhibitLabel(label)?.prefix ?? '';
+  return findNamedTranscripts(prefix, transcripts)[0]?.id ?? null;
+}

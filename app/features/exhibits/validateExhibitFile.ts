@@ -18,10 +18,14 @@ export function assertExhibitSize(size: number | null): void {
 }
 
 /** Returns the first bytes of a file, one character for each byte. */
+export function toFileHeader(bytes: Uint8Array): string {
+  return String.fromCharCode(...bytes.subarray(0, HEADER_LENGTH));
+}
+
 export async function readFileHeader(data: DataContext, file: PickedFile): Promise<string> {
   const reader = await data.files.fileSystem.openReader(file.uri);
   const bytes = await reader.read(HEADER_LENGTH).finally(() => reader.close());
-  return String.fromCharCode(...bytes);
+  return toFileHeader(bytes);
 }
 
 export function isPdfHeader(header: string): boolean {

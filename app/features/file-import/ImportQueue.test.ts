@@ -1,4 +1,4 @@
-import { existsSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { addTranscript } from '../../../test/helpers/fixtures';
 import {
@@ -9,10 +9,11 @@ import {
 import { createTestData } from '../../../test/helpers/testData';
 import { CancellationError, UserFacingError } from '@/data/core/errors';
 import { listTranscripts } from '@/data/repositories/transcriptRepository';
+import { getPages } from '@/data/repositories/transcriptTextRepository';
 import { createCase } from '@/features/cases/caseActions';
 import { toSourceFile } from '@/features/storage/sourceFile';
 import { ImportQueue } from './ImportQueue';
-import { importReadyTranscripts } from './importReadyTranscripts';
+import { importReadyFiles } from './importReadyFiles';
 
 let data;
 let caseId;
@@ -49,7 +50,7 @@ function waitForState(predicate) {
 }
 
 function importReady(handlers = {}) {
-  return importReadyTranscripts(data, queue, caseId, handlers);
+  return importReadyFiles(data, queue, caseId, handlers);
 }
 
 async function listFileNames() {
@@ -143,9 +144,35 @@ test('a name that differs only in case or spacing joins the existing witness', a
   expect(new Set(transcripts.map(({ deponent }) => deponent)).size).toBe(1);
 });
 
+test('a converted file reads as Windows text and is stored byte for byte', async () => {
+  const text = buildDepositionText({
+    textByPosition: { '2:1': 'A.  The caf\xe9 wasn\x92t open.' },
+  });
+  const bytes = Buffer.from(text, 'latin1');
+  await queue.addFiles([await createSource('doe.txt', bytes)]);
+  await queue.answerQuestion([getItems()[0].id], { convert: true });
+  await importReady();
+  const [{ id, filePath }] = await listTranscripts(data.database, caseId);
+  expect((await getPages(data.database, id))[1].lines[0].text).toBe('A.  The café wasn’t open.');
+  expect(readFileSync(fileURLToPath(data.files.getUri(filePath)))).toEqual(bytes);
+});
+
+test.each(['ptx', 'lef', 'mdb', 'cms', 'xmef', 'pdf'])(
+  'a .%s file is refused with the specification’s message and its format',
+  async (format) => {
+    await queue.addFiles([await createSource(`DOE.${format.toUpperCase()}`)]);
+    expect(getItems()).toMatchObject([
+      {
+        errorMessage: 'Not a court-reporter transcript (TXT with page/line numbers required)',
+        error: { format },
+      },
+    ]);
+  },
+);
+
 describe('duplicates', () => {
   function createAnswerer(choice, appliesToRemaining = false) {
-    return jest.fn(async () => ({ choice, appliesToRemaining }));
+    return jest.fn(async ({ targetId }) => ({ choice, targetId, appliesToRemaining }));
   }
 
   test('the same name with another line count is no duplicate', async () => {
@@ -178,6 +205,36 @@ describe('duplicates', () => {
     expect(await importReady({ askAboutDuplicate })).toBe(0);
     expect(askAboutDuplicate.mock.calls).toMatchObject([[{ remainingCount: 1 }]]);
     expect(getItems()).toEqual([]);
+  });
+
+  test('Replace targets the duplicate of the same volume', async () => {
+    await addTranscript(data, caseId, { sourceFileName: 'a.txt', volume: 1 });
+    const { id } = await addTranscript(data, caseId, { sourceFileName: 'a.txt', volume: 2 });
+    const text = buildDepositionText({ textByPosition: { '1:6': 'VOLUME II' } });
+    await queue.addFiles([await createSource('a.txt', text)]);
+    const replaceTranscript = jest.fn(async () => true);
+    await importReady({ askAboutDuplicate: createAnswerer('replace'), replaceTranscript });
+    expect(replaceTranscript.mock.calls[0][0].id).toBe(id);
+  });
+
+  test('Replace has no default target if the details fit two duplicates equally', async () => {
+    await addTranscript(data, caseId, { sourceFileName: 'a.txt', volume: 1 });
+    await addTranscript(data, caseId, { sourceFileName: 'a.txt', volume: 2 });
+    await queue.addFiles([await createSource('a.txt')]);
+    const askAboutDuplicate = createAnswerer('skip');
+    await importReady({ askAboutDuplicate });
+    expect(askAboutDuplicate.mock.calls).toMatchObject([
+      [{ targetId: null, duplicates: [{}, {}] }],
+    ]);
+  });
+
+  test('Replace keeps a corrected name, date and volume', async () => {
+    const details = { deponent: 'Jordan A. Doe', date: '2026-03-04', volume: 2 };
+    await addTranscript(data, caseId, { sourceFileName: 'a.txt', ...details });
+    await queue.addFiles([await createSource('a.txt')]);
+    const replaceTranscript = jest.fn(async () => true);
+    await importReady({ askAboutDuplicate: createAnswerer('replace'), replaceTranscript });
+    expect(replaceTranscript.mock.calls[0][2]).toMatchObject(details);
   });
 
   test('Replace targets the duplicate of the same witness', async () => {

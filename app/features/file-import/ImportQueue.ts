@@ -3,15 +3,25 @@ import { createStore } from 'zustand/vanilla';
 import { CancellationError, getUserMessage } from '@/data/core/errors';
 import { createYieldPoint } from '@/data/core/progress';
 import type { DataContext } from '@/data/dataContext';
-import type { DownloadBatch, SourceFile } from '@/features/storage/sourceFile';
-import { checkSourceFile } from './checkSourceFile';
+import { findExhibitOwner } from '@/features/deliveries/findExhibitOwner';
+import { discardDeliveredFiles, type DeliveredFile } from '@/features/deliveries/unpackDelivery';
+import { toSourceFile, type DownloadBatch, type SourceFile } from '@/features/storage/sourceFile';
+import { hasFailureReason } from '@/features/storage/StorageError';
+import { addChoices } from '@/features/transcript-import/readTranscriptFile';
+import type { ParseChoices } from '@/features/transcript-parser/parseResult';
+import { checkSourceFile, type SuggestOwner } from './checkSourceFile';
+import { createDeliveryItems, listDeliveredTranscripts } from './deliveryItems';
 import {
-  isDraftComplete,
+  createValidState,
+  isPendingExhibit,
   isReady,
   isRetryable,
+  type ExhibitDraft,
+  type ExhibitItem,
   type ImportDraft,
   type ImportItem,
   type ImportKind,
+  type ItemIdentity,
   type ItemState,
   type ValidItem,
 } from './importItem';
@@ -49,19 +59,23 @@ export class ImportQueue {
   /** The controllers of the queued and running checks, by item id. */
   private readonly checkControllers = new Map<string, AbortController>();
   private readonly checkSlots = new Semaphore(MAX_CONCURRENT_CHECKS);
-  private readonly parserLock = new Mutex();
+  private readonly memoryLock = new Mutex();
   private readonly publishProgress = throttle(() => this.publishState(), PROGRESS_INTERVAL_MS, {
     edges: ['trailing'],
   });
 
   constructor(
     private readonly data: DataContext,
+    /** The kind of the added files. A zip can bring both kinds. */
     readonly kind: ImportKind,
+    private readonly suggestOwner: SuggestOwner = async () => null,
   ) {}
 
   /** Resolves when each of the files has been checked or cancelled. */
   addFiles(sources: readonly SourceFile[]): Promise<void> {
-    return this.checkItems(sources.map((source) => ({ id: this.data.generateId(), source })));
+    return this.checkItems(
+      sources.map((source) => ({ id: this.data.generateId(), kind: this.kind, source })),
+    );
   }
 
   /** Checks a failed or cancelled item again; without `itemId`, all such items. */
@@ -73,11 +87,37 @@ export class ImportQueue {
     );
   }
 
-  updateDraft(itemId: string, draft: ImportDraft): void {
+  /** Checks the items again with the answer to their question, and without another download. */
+  answerQuestion(itemIds: readonly string[], choices: ParseChoices): Promise<void> {
+    return this.checkItems(
+      itemIds.flatMap((id) => {
+        const item = this.itemsById.get(id);
+        if (item?.status !== 'question') return [];
+        return { ...item, source: toSourceFile(addChoices(item.file, choices)) };
+      }),
+    );
+  }
+
+  /** Pass `file` if `draft` comes from reading it with other choices. */
+  updateDraft(itemId: string, draft: ImportDraft, file?: ValidItem['file']): void {
     const item = this.itemsById.get(itemId);
     if (item?.status !== 'valid') return;
-    this.itemsById.set(itemId, { ...item, draft, isComplete: isDraftComplete(draft) });
+    this.storeItem(item, createValidState(file ?? item.file, draft));
     this.publishState();
+  }
+
+  updateExhibits(predicate: (item: ExhibitItem) => boolean, fields: Partial<ExhibitDraft>): void {
+    for (const item of this.itemsById.values()) {
+      if (!isPendingExhibit(item) || !predicate(item)) continue;
+      this.storeItem(item, createValidState(item.file, { ...item.draft, ...fields }));
+    }
+    if (this.activity) this.publishProgress();
+    else this.publishState();
+  }
+
+  /** Passes the exhibits of a transcript item to its stored transcript, or leaves them undecided. */
+  relinkExhibits(itemId: string, ownerId: string | undefined): void {
+    this.updateExhibits(({ draft }) => draft.ownerId === itemId, { ownerId });
   }
 
   /** Removes the item, and stops its download or check. */
@@ -85,6 +125,7 @@ export class ImportQueue {
     this.checkControllers.get(itemId)?.abort();
     const item = this.itemsById.get(itemId);
     this.itemsById.delete(itemId);
+    this.relinkExhibits(itemId, undefined);
     this.publishState();
     if (item) await this.discardCopy(item);
   }
@@ -141,34 +182,51 @@ export class ImportQueue {
     }
   }
 
-  private async checkItems(items: readonly Pick<ImportItem, 'id' | 'source'>[]): Promise<void> {
+  private async checkItems(items: readonly ItemIdentity[]): Promise<void> {
     const batch: DownloadBatch = {
       reconnectOffers: new Map(),
       onReconnect: (connectionId) => void this.retryExpiredItems(connectionId),
     };
-    const options = { kind: this.kind, parserLock: this.parserLock, batch };
+    const options = { memoryLock: this.memoryLock, suggestOwner: this.suggestOwner, batch };
     const yieldIfDue = createYieldPoint();
-    for (const { id, source } of items) this.itemsById.set(id, { id, source, status: 'queued' });
+    for (const item of items) this.storeItem(item, { status: 'queued' });
     this.addSteps('checking', items.length);
     await Promise.all(
-      items.map(async ({ id, source }) => {
+      items.map(async (item) => {
+        const { id } = item;
         const controller = new AbortController();
         this.checkControllers.set(id, controller);
         await this.checkSlots.acquire();
         await yieldIfDue();
-        const state = await checkSourceFile(this.data, source, {
+        const result = await checkSourceFile(this.data, item, {
           ...options,
           signal: controller.signal,
           onProgress: (progress) => this.setItemState(id, progress),
         });
         this.checkControllers.delete(id);
-        // The user can remove an item, or leave the screen, while it is being checked.
-        if (this.itemsById.has(id)) this.setItemState(id, state);
-        else await this.discardCopy(state);
         this.checkSlots.release();
+        if (result.status === 'unpacked') await this.replaceZipItem(id, result.files);
+        // The user can remove an item, or leave the screen, while it is being checked.
+        else if (this.itemsById.has(id)) this.setItemState(id, result);
+        else await this.discardCopy(result);
         this.completeStep();
       }),
     );
+  }
+
+  /** Lists and checks the files of a zip, then links each exhibit whose transcript is certain. */
+  private async replaceZipItem(zipId: string, files: readonly DeliveredFile[]): Promise<void> {
+    if (!this.itemsById.delete(zipId)) return discardDeliveredFiles(this.data, files);
+    const newItems = createDeliveryItems(files, () => this.data.generateId());
+    for (const item of newItems) this.itemsById.set(item.id, item);
+    await this.checkItems(newItems.filter(({ status }) => status === 'queued'));
+    const items = newItems.map((item) => this.itemsById.get(item.id) ?? item);
+    const transcripts = listDeliveredTranscripts(items);
+    for (const { file, draft, ...item } of items.filter(isPendingExhibit)) {
+      const ownerId = findExhibitOwner(item.delivery?.path ?? '', transcripts);
+      if (draft.ownerId !== undefined || !this.itemsById.has(ownerId ?? '')) continue;
+      this.storeItem(item, createValidState(file, { ...draft, ownerId }));
+    }
   }
 
   /** Checks again the items that failed because the sign-in of `connectionId` had expired. */
@@ -177,20 +235,25 @@ export class ImportQueue {
       [...this.itemsById.values()].filter(
         (item) =>
           item.status === 'failed' &&
-          item.isSignInExpired &&
+          hasFailureReason(item.error, 'authExpired') &&
           item.source.connectionId === connectionId,
       ),
     );
   }
 
   private async discardCopy(state: ItemState): Promise<void> {
-    if (state.status === 'valid') await this.data.files.discardFile(state.file.uri);
+    if (state.status !== 'valid' && state.status !== 'question') return;
+    await this.data.files.discardFile(state.file.uri);
+  }
+
+  private storeItem({ id, kind, source, delivery }: ItemIdentity, state: ItemState): void {
+    this.itemsById.set(id, { ...state, id, kind, source, delivery });
   }
 
   private setItemState(id: string, state: ItemState): void {
-    const source = this.itemsById.get(id)?.source;
-    if (!source) return;
-    this.itemsById.set(id, { ...state, id, source });
+    const item = this.itemsById.get(id);
+    if (!item) return;
+    this.storeItem(item, state);
     this.publishProgress();
   }
 

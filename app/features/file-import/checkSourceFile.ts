@@ -1,64 +1,98 @@
 import type { Mutex } from 'es-toolkit';
-import {
-  CancellationError,
-  getUserMessage,
-  throwIfCancelled,
-  UserFacingError,
-} from '@/data/core/errors';
+import { CancellationError, throwIfCancelled, UserFacingError } from '@/data/core/errors';
 import type { DataContext } from '@/data/dataContext';
-import { t } from '@/i18n';
-import type { PickedFile } from '@/platform/fileSystem';
+import {
+  assertDeliverySize,
+  isZipArchive,
+  unpackDelivery,
+  type DeliveredFile,
+} from '@/features/deliveries/unpackDelivery';
 import { suggestExhibitLabel } from '@/features/exhibits/exhibitLabels';
 import { assertExhibitSize, validateExhibitFile } from '@/features/exhibits/validateExhibitFile';
-import type { DownloadBatch, SourceFile } from '@/features/storage/sourceFile';
-import { hasFailureReason } from '@/features/storage/StorageError';
-import { summarizeTranscriptFile } from '@/features/transcript-import/summarizeTranscriptFile';
-import { assertImportableFile } from '@/features/transcript-parser/parseTranscriptFile';
+import type { DownloadBatch } from '@/features/storage/sourceFile';
+import { checkTranscriptFile } from '@/features/transcript-import/checkTranscriptFile';
+import { assertTranscriptCandidate } from '@/features/transcript-import/readTranscriptFile';
 import { createDetailsDraft } from '@/features/transcripts/detailsDraft';
-import { isDraftComplete, type ImportDraft, type ImportKind, type ItemState } from './importItem';
+import type { PickedFile } from '@/platform/fileSystem';
+import {
+  createErrorState,
+  createValidState,
+  type ItemIdentity,
+  type ItemState,
+} from './importItem';
+
+/** Returns the id of the transcript to which an exhibit belongs, or null for the whole case. */
+export type SuggestOwner = (label: string) => Promise<string | null>;
 
 interface CheckOptions {
-  kind: ImportKind;
   signal: AbortSignal;
   batch: DownloadBatch;
-  /** Held while the file is in memory. */
-  parserLock: Mutex;
+  /** Held while a transcript or a zip is in memory. */
+  memoryLock: Mutex;
+  suggestOwner: SuggestOwner;
   onProgress: (state: ItemState) => void;
 }
 
-async function createDraft(
+/** The files of a zip replace its item. */
+export type CheckResult = ItemState | { status: 'unpacked'; files: DeliveredFile[] };
+
+async function checkLocalFile(
   data: DataContext,
+  { kind, delivery }: ItemIdentity,
   file: PickedFile,
-  { kind, signal, parserLock }: CheckOptions,
-): Promise<ImportDraft> {
-  if (kind === 'exhibit') {
+  { signal, memoryLock, suggestOwner, onProgress }: CheckOptions,
+): Promise<CheckResult> {
+  // A zip inside a zip is never unpacked, so that nesting cannot multiply the limits.
+  const isZip = !delivery && (await isZipArchive(data, file));
+  if (kind === 'exhibit' && !isZip) {
     await validateExhibitFile(data, file);
-    return { kind, label: suggestExhibitLabel(file.name) };
+    const label = suggestExhibitLabel(file.name);
+    const ownerId = delivery?.hasTranscripts ? undefined : await suggestOwner(label);
+    return createValidState(file, {
+      kind,
+      label,
+      ownerId,
+      isChecked: delivery?.role !== 'otherPdf',
+    });
   }
-  await parserLock.acquire();
+  await memoryLock.acquire();
   try {
     throwIfCancelled(signal);
-    const summary = await summarizeTranscriptFile(data, file, { signal });
-    return { kind, summary, details: createDetailsDraft(summary.caption) };
+    if (isZip) {
+      const files = await unpackDelivery(data, file, {
+        signal,
+        onProgress: (fraction) =>
+          onProgress({ status: 'unpacking', percentage: Math.round(fraction * 100) }),
+      });
+      await data.files.discardFile(file.uri);
+      return { status: 'unpacked', files };
+    }
+    const result = await checkTranscriptFile(data, file, { signal });
+    if ('question' in result) return { status: 'question', file, question: result.question };
+    const { summary } = result;
+    const details = createDetailsDraft(summary.caption);
+    return createValidState(file, { kind: 'transcript', summary, details });
   } finally {
-    parserLock.release();
+    memoryLock.release();
   }
 }
 
 /** Fetches and validates one file. It never throws: a failure is a state. */
 export async function checkSourceFile(
   data: DataContext,
-  source: SourceFile,
+  item: ItemIdentity,
   options: CheckOptions,
-): Promise<ItemState> {
-  const { kind, signal, batch, onProgress } = options;
+): Promise<CheckResult> {
+  const { source, kind } = item;
+  const { signal, batch, onProgress } = options;
   let file: PickedFile | null = null;
   let isFetching = false;
   try {
     throwIfCancelled(signal);
-    // Judging by name and size first spares a download.
-    if (kind === 'exhibit') assertExhibitSize(source.size);
-    else assertImportableFile(source);
+    // Validating the name and size first avoids a download.
+    if (/\.zip$/i.test(source.name)) assertDeliverySize(source.size);
+    else if (kind === 'exhibit') assertExhibitSize(source.size);
+    else assertTranscriptCandidate(source);
     isFetching = true;
     onProgress({ status: 'checking' });
     file = await source.getLocalFile(
@@ -71,15 +105,12 @@ export async function checkSourceFile(
     );
     isFetching = false;
     onProgress({ status: 'checking' });
-    const draft = await createDraft(data, file, options);
-    return { status: 'valid', file, draft, isComplete: isDraftComplete(draft), errorMessage: null };
+    return await checkLocalFile(data, item, file, options);
   } catch (error) {
     if (error instanceof CancellationError) return { status: 'cancelled' };
     const isRejected = !isFetching && error instanceof UserFacingError;
     // After any other failure the copy stays, since Retry cannot pick a device file again.
     if (isRejected && file) await data.files.discardFile(file.uri);
-    const errorMessage = getUserMessage(error, t('fileImport.readFailed'));
-    const isSignInExpired = hasFailureReason(error, 'authExpired');
-    return { status: isRejected ? 'rejected' : 'failed', errorMessage, isSignInExpired };
+    return createErrorState(isRejected ? 'rejected' : 'failed', error);
   }
 }

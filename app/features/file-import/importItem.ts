@@ -1,9 +1,16 @@
 import type { Transcript } from '@/data/core/entities';
-import type { PickedFile } from '@/platform/fileSystem';
+import { getUserMessage } from '@/data/core/errors';
+import type { EntryRole } from '@/features/deliveries/classifyEntries';
 import type { SourceFile } from '@/features/storage/sourceFile';
+import {
+  countUncitedLines,
+  type FileQuestion,
+  type TranscriptSummary,
+} from '@/features/transcript-import/checkTranscriptFile';
 import { getDuplicateKey } from '@/features/transcript-import/findDuplicate';
-import type { TranscriptSummary } from '@/features/transcript-import/summarizeTranscriptFile';
+import type { TranscriptFile } from '@/features/transcript-import/readTranscriptFile';
 import { validateDetailsDraft, type DetailsDraft } from '@/features/transcripts/detailsDraft';
+import { t } from '@/i18n';
 
 export type ImportKind = 'transcript' | 'exhibit';
 
@@ -13,9 +20,16 @@ export interface TranscriptDraft {
   details: DetailsDraft;
 }
 
-interface ExhibitDraft {
+export interface ExhibitDraft {
   kind: 'exhibit';
   label: string;
+  /**
+   * The id of a stored transcript or of a transcript item, null for the whole case, or undefined
+   * until the user chooses.
+   */
+  ownerId: string | null | undefined;
+  /** An unchecked PDF is listed but not imported. */
+  isChecked: boolean;
 }
 
 /** What the user confirms about a valid file. */
@@ -23,45 +37,108 @@ export type ImportDraft = TranscriptDraft | ExhibitDraft;
 
 interface ValidState {
   status: 'valid' | 'importing' | 'imported';
-  file: PickedFile;
+  file: TranscriptFile;
   draft: ImportDraft;
   isComplete: boolean;
   /** Why the last attempt to save the file failed. */
   errorMessage: string | null;
 }
 
+/** `failed` can be retried; `rejected` means that the file's content is invalid. */
+interface ErrorState {
+  status: 'failed' | 'rejected';
+  error: unknown;
+  errorMessage: string;
+}
+
 export type ItemState =
   | ValidState
-  | { status: 'queued' | 'checking' | 'cancelled' }
-  | { status: 'downloading'; percentage: number }
-  /** `failed` can be retried; `rejected` means that the file's content is invalid. */
-  | { status: 'failed' | 'rejected'; errorMessage: string; isSignInExpired: boolean };
+  | ErrorState
+  /** `skipped` is a file in a zip that is neither text nor a PDF. */
+  | { status: 'queued' | 'checking' | 'cancelled' | 'skipped' }
+  | { status: 'downloading' | 'unpacking'; percentage: number }
+  | { status: 'question'; file: TranscriptFile; question: FileQuestion };
 
-export type ImportItem = ItemState & { id: string; source: SourceFile };
-export type ValidItem = ImportItem & ValidState;
+/** The fields of an item that do not depend on its state. */
+export interface ItemIdentity {
+  id: string;
+  kind: ImportKind;
+  source: SourceFile;
+  /** Only for a file from a zip. */
+  delivery?: { path: string; role: EntryRole; hasTranscripts: boolean };
+}
 
-export function isDraftComplete(draft: ImportDraft): boolean {
-  return draft.kind === 'exhibit' || validateDetailsDraft(draft.details).details !== null;
+export type ImportItem = ItemState & ItemIdentity;
+export type ValidItem = ItemIdentity & ValidState;
+export type ExhibitItem = ValidItem & { draft: ExhibitDraft };
+
+export function createValidState(file: TranscriptFile, draft: ImportDraft): ValidState {
+  const isComplete =
+    draft.kind === 'exhibit'
+      ? draft.isChecked && draft.ownerId !== undefined
+      : validateDetailsDraft(draft.details).details !== null;
+  return { status: 'valid', file, draft, isComplete, errorMessage: null };
+}
+
+export function createErrorState(status: ErrorState['status'], error: unknown): ErrorState {
+  return { status, error, errorMessage: getUserMessage(error, t('fileImport.readFailed')) };
 }
 
 export function isReady(item: ImportItem): item is ValidItem {
   return item.status === 'valid' && item.isComplete;
 }
 
+/** Whether the item is a valid PDF that is not imported yet. */
+export function isPendingExhibit(item: ImportItem): item is ExhibitItem {
+  return item.status === 'valid' && item.draft.kind === 'exhibit';
+}
+
+/** Omits the exhibits whose transcript is in the list and not ready. */
+export function listReadyItems(items: readonly ImportItem[]): ValidItem[] {
+  const unreadyIds = new Set(items.filter((item) => !isReady(item)).map(({ id }) => id));
+  return items
+    .filter(isReady)
+    .filter(({ draft }) => draft.kind !== 'exhibit' || !unreadyIds.has(draft.ownerId ?? ''));
+}
+
+/** Returns the kind of all `items`, `file` if their kinds differ, or `defaultKind` for none. */
+export function getSharedKind(
+  items: readonly ImportItem[],
+  defaultKind: ImportKind,
+): ImportKind | 'file' {
+  const firstKind = items[0]?.kind ?? defaultKind;
+  return items.every(({ kind }) => kind === firstKind) ? firstKind : 'file';
+}
+
 export function isRetryable({ status }: ImportItem): boolean {
   return status === 'failed' || status === 'cancelled';
+}
+
+export function needsConversion(item: ImportItem): boolean {
+  return item.status === 'question' && item.question.kind === 'convert';
+}
+
+/** Whether the item is listed only so that the user sees what a zip held. */
+export function isExcluded(item: ImportItem): boolean {
+  return item.status === 'skipped' || (isPendingExhibit(item) && !item.draft.isChecked);
 }
 
 /** Whether closing the queue would drop a file that can still be imported. */
 export function hasUnsavedFiles(items: readonly ImportItem[]): boolean {
   return items.some(
-    (item) => !['imported', 'rejected'].includes(item.status) && !isRetryable(item),
+    (item) =>
+      !['imported', 'rejected'].includes(item.status) && !isRetryable(item) && !isExcluded(item),
   );
 }
 
 export function needsAttention(item: ImportItem): boolean {
-  if (item.status === 'valid') return !item.isComplete || item.errorMessage !== null;
-  return item.status === 'rejected' || isRetryable(item);
+  if (isExcluded(item)) return false;
+  if (item.status !== 'valid') {
+    return item.status === 'rejected' || item.status === 'question' || isRetryable(item);
+  }
+  const { isComplete, errorMessage, draft } = item;
+  const hasUncitedLines = draft.kind === 'transcript' && countUncitedLines(draft.summary) > 0;
+  return !isComplete || errorMessage !== null || hasUncitedLines;
 }
 
 /** Returns the ids of the items that duplicate a transcript of the case or an earlier item. */

@@ -1,4 +1,3 @@
-import { maxBy } from 'es-toolkit';
 import type { Transcript, TranscriptDetails } from '@/data/core/entities';
 import { getNameKey, getWitnessKey } from '@/data/core/names';
 
@@ -7,17 +6,34 @@ export function getDuplicateKey(fileName: string, lineCount: number): string {
   return `${lineCount}/${getNameKey(fileName)}`;
 }
 
-/** Returns the transcript that a file duplicates: of several, the one with the closest details. */
-export function findDuplicate(
+export function listDuplicates(
   transcripts: readonly Transcript[],
-  file: { name: string; lineCount: number; details: TranscriptDetails },
-): Transcript | null {
-  const duplicateKey = getDuplicateKey(file.name, file.lineCount);
-  const duplicates = transcripts.filter(
-    ({ sourceFileName, lineCount }) => getDuplicateKey(sourceFileName, lineCount) === duplicateKey,
+  fileName: string,
+  lineCount: number,
+): Transcript[] {
+  const duplicateKey = getDuplicateKey(fileName, lineCount);
+  return transcripts.filter(
+    (transcript) =>
+      getDuplicateKey(transcript.sourceFileName, transcript.lineCount) === duplicateKey,
   );
-  const getSimilarity = ({ deponent, date }: Transcript): number =>
-    (getWitnessKey(deponent) === getWitnessKey(file.details.deponent) ? 2 : 0) +
-    (date === file.details.date ? 1 : 0);
-  return maxBy(duplicates, getSimilarity) ?? null;
+}
+
+/**
+ * Returns the only duplicate that agrees with `details` in every field in which any of them does.
+ * Returns null if there is no such duplicate, and the user has to choose.
+ */
+export function findReplacementTarget(
+  duplicates: readonly Transcript[],
+  details: TranscriptDetails,
+): Transcript | null {
+  const predicates: ((transcript: Transcript) => boolean)[] = [
+    ({ deponent }) => getWitnessKey(deponent) === getWitnessKey(details.deponent),
+    ({ date }) => date === details.date,
+    ({ volume }) => volume === details.volume,
+  ];
+  const satisfiable = predicates.filter((predicate) => duplicates.some(predicate));
+  const [target, otherTarget] = duplicates.filter((duplicate) =>
+    satisfiable.every((predicate) => predicate(duplicate)),
+  );
+  return target && !otherTarget ? target : null;
 }

@@ -2,14 +2,13 @@ import type { Transcript, TranscriptDetails } from '@/data/core/entities';
 import { throwIfCancelled } from '@/data/core/errors';
 import type { ProgressOptions } from '@/data/core/progress';
 import type { DataContext } from '@/data/dataContext';
-import type { PickedFile } from '@/platform/fileSystem';
 import { saveTranscript } from '@/features/transcripts/saveTranscript';
 import { getWitnessSpelling } from '@/features/transcripts/witnessNames';
-import { readTranscriptFile } from './readTranscriptFile';
+import { readTranscriptFile, type TranscriptFile } from './readTranscriptFile';
 
 interface TranscriptImport {
   caseId: string;
-  file: PickedFile;
+  file: TranscriptFile;
   details: TranscriptDetails;
 }
 

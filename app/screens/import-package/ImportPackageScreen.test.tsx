@@ -78,15 +78,16 @@ test('a package sent with "Open in Pageline" shows its contents', async () => {
 
 test('a package opened while another is importing stays open', async () => {
   const { services, bytes } = await pickOwnPackage();
-  const { promise: gate, resolve: openGate } = Promise.withResolvers();
+  let resumeImport;
+  const resumption = new Promise((resolve) => (resumeImport = resolve));
   const { openWriter } = services.fileSystem;
   jest
     .spyOn(services.fileSystem, 'openWriter')
-    .mockImplementationOnce((uri) => gate.then(() => openWriter(uri)));
+    .mockImplementationOnce((uri) => resumption.then(() => openWriter(uri)));
   await pressControl('Import Case');
   await act(() => services.sendIncomingFile({ name: 'Second.zip', content: bytes }));
   await screen.findByText('Second.zip', { includeHiddenElements: true });
-  openGate();
+  resumeImport();
   await screen.findByText('Imported “Smith v. Acme (2)”');
 
   expect(await screen.findByText('Second.zip')).toBeOnTheScreen();

@@ -1,4 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { buildZip } from '../../../test/helpers/buildZip';
 import { addDesignation, addIssueCode, addTranscript } from '../../../test/helpers/fixtures';
 import { pickTranscripts } from '../../../test/helpers/importActions';
 import { buildDepositionText, PDF_CONTENT } from '../../../test/helpers/importFiles';
@@ -11,6 +12,7 @@ import {
   renderApp,
   TABLET_SIZE,
 } from '../../../test/helpers/renderApp';
+import { listExhibits } from '@/data/repositories/exhibitRepository';
 import { listTranscripts } from '@/data/repositories/transcriptRepository';
 import { parseTranscriptFile } from '@/features/transcript-parser/parseTranscriptFile';
 
@@ -19,6 +21,11 @@ const UNNAMED_FILE = {
   name: 'rough.txt',
   content: buildDepositionText({ deponent: null, date: null }),
 };
+
+const WINDOWS_CONTENT = Buffer.from(
+  buildDepositionText({ textByPosition: { '2:1': 'A.  At the caf\xe9.' } }),
+  'latin1',
+);
 
 let services;
 let data;
@@ -133,4 +140,77 @@ test('the tree follows edited details, and a failed save keeps them', async () =
   expect(
     await screen.findByRole('button', { name: 'Trial, day 3, 1 transcript' }),
   ).toBeOnTheScreen();
+});
+
+test('Convert All converts every Windows file, whose rows show the affected lines', async () => {
+  await pickTranscripts(
+    services,
+    ['a.txt', 'b.txt'].map((name) => ({ name, content: WINDOWS_CONTENT })),
+  );
+  await screen.findByRole('button', { name: 'Convert All' });
+  expect(screen.getAllByText('1 A. At the café.')).toHaveLength(2);
+  await pressControl('Convert All');
+  await pressControl('Import 2 Transcripts');
+  expect(await screen.findByText('2 transcripts imported')).toBeOnTheScreen();
+});
+
+test('Replace with a new version offers Convert', async () => {
+  await addDoeTranscript();
+  await openCase(services);
+  services.queuePickedFiles({ name: 'final.txt', content: WINDOWS_CONTENT });
+  await pressControl(/^Actions for Deposition of Jordan Doe/);
+  await pressControl('Replace with a new version');
+  await pressControl('Convert');
+  await pressControl(/^Replace/);
+  await waitFor(async () =>
+    expect(await listCaseTranscripts()).toMatchObject([{ sourceFileName: 'final.txt' }]),
+  );
+});
+
+test('a vendor’s format is named, and a request to the reporter can be copied', async () => {
+  await pickTranscripts(services, [{ name: 'doe.ptx', content: 'binary' }]);
+  await pressControl('Copy Request to Reporter');
+  expect(screen.getByText(/^This is a RealLegal E-Transcript file/)).toBeOnTheScreen();
+  expect(services.clipboardText).toMatch(/“doe\.ptx”.*ASCII/);
+});
+
+test('a delivery sent with Open in Pageline imports its transcript and exhibit, not the PDF copy', async () => {
+  const content = await buildZip({
+    'doe.txt': DOE_FILE.content,
+    'doe.pdf': PDF_CONTENT,
+    'Ex 7.pdf': PDF_CONTENT,
+  });
+  await renderApp(services);
+  await act(() => services.sendIncomingFile({ name: 'Shared file', content }));
+  await pressControl('Import into Smith v. Acme');
+  await pressControl('Import 2 Files');
+  await screen.findByText('2 files imported');
+  const [{ id: transcriptId }] = await listCaseTranscripts();
+  expect(await listExhibits(data.database, caseId)).toMatchObject([
+    { label: 'Exhibit 7', transcriptId },
+  ]);
+});
+
+test('a delivery picked as a case package continues to the import list', async () => {
+  await renderApp(services);
+  services.queuePickedFiles({
+    name: 'job.zip',
+    content: await buildZip({ 'doe.txt': DOE_FILE.content }),
+  });
+  await pressControl(/Import.* package/);
+  await pressControl('Choose a Case');
+  await pressControl('Import into Smith v. Acme');
+  expect(await screen.findByLabelText('Deponent')).toHaveDisplayValue('Jordan Doe');
+});
+
+test('an exhibit that names a witness is linked to that witness’s transcript', async () => {
+  const { id } = await addTranscript(data, caseId, { deponent: 'Robin Gates' });
+  await renderApp(services);
+  await act(() =>
+    services.sendIncomingFile({ name: 'Gates Exhibit 337.pdf', content: PDF_CONTENT }),
+  );
+  await pressControl('Import into Smith v. Acme');
+  await pressControl('Import Exhibit');
+  await screen.findByText('Exhibit imported');
+  expect(await listExhibits(data.database, caseId)).toMatchObject([{ transcriptId: id }]);
 });

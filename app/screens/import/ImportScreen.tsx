@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
@@ -22,15 +22,17 @@ import { useImportAction } from './hooks/useImportAction';
 import { useImportQueue } from './hooks/useImportQueue';
 
 export function ImportScreen({ route }: ScreenProps<'Import'>): ReactNode {
-  const { caseId, kind, transcriptId = null } = route.params;
+  const { caseId, kind } = route.params;
   const openOverlay = useOverlay();
   const caseName = useQueryValue(useQuery(getCase, caseId))?.name;
   const transcriptsQuery = useQuery(listTranscripts, caseId);
   const queue = useImportQueue(route.params);
   const hasItems = useStore(queue.store, ({ items }) => items.length > 0);
+  const hasTranscripts = useStore(queue.store, ({ items }) =>
+    items.some((item) => item.kind === 'transcript'),
+  );
   const isImporting = useStore(queue.store, ({ activity }) => activity?.phase === 'importing');
-  const [exhibitOwnerId, setExhibitOwnerId] = useState(transcriptId);
-  const importReadyFiles = useImportAction(queue, caseId, exhibitOwnerId);
+  const importReadyFiles = useImportAction(queue, caseId);
 
   const showSources = useAction(async () => {
     const files = await openOverlay<SourceFile[]>((close) => (
@@ -57,15 +59,10 @@ export function ImportScreen({ route }: ScreenProps<'Import'>): ReactNode {
         <>
           <QueryView query={transcriptsQuery}>
             {(transcripts) =>
-              kind === 'transcript' ? (
+              hasTranscripts ? (
                 <TranscriptItems queue={queue} transcripts={transcripts} />
               ) : (
-                <ExhibitItems
-                  queue={queue}
-                  transcripts={transcripts}
-                  ownerId={exhibitOwnerId}
-                  onChangeOwner={setExhibitOwnerId}
-                />
+                <ExhibitItems queue={queue} transcripts={transcripts} />
               )
             }
           </QueryView>

@@ -107,10 +107,10 @@ describe('files', () => {
     return { uri, name, size: bytes.length };
   }
 
-  test('reads the en dash of a Windows-1252 CSV', async () => {
+  test('reads the en dash of a Windows-1252 CSV after Convert', async () => {
     const { data, previewList } = await setUpCase();
     const file = await pickFile(data, 'list.csv', Buffer.from('Doe\r\n2:1\x963:4', 'latin1'));
-    const preview = await previewList(await readListFile(data, file));
+    const preview = await previewList(await readListFile(data, file, async () => true));
     expect(listRows(preview)).toMatchObject([{ status: 'new', range: parseRange('2:1-3:4') }]);
   });
 

@@ -1,4 +1,5 @@
 import type { GestureResponderEvent } from 'react-native';
+import { useFileQuestions } from '@/components/file-questions/useFileQuestions';
 import { getAnchor } from '@/components/overlays/Sheet';
 import { useDialogs } from '@/components/overlays/useDialogs';
 import { useEditTranscriptDetails } from '@/components/transcript-details/useEditTranscriptDetails';
@@ -27,6 +28,7 @@ export function useTranscriptActions({
   const { showToast } = useToast();
   const services = useServices();
   const replaceTranscript = useReplaceTranscript();
+  const { reviewTranscriptFile } = useFileQuestions();
   const editTranscriptDetails = useEditTranscriptDetails();
 
   function listFolderIds({ id }: Transcript): string[] {
@@ -59,7 +61,9 @@ export function useTranscriptActions({
     const file = await services.pickFile();
     if (!file) return;
     try {
-      if (await replaceTranscript(transcript, file)) showToast(t('replace.done'));
+      const reviewedFile = await reviewTranscriptFile(file);
+      if (!reviewedFile) return;
+      if (await replaceTranscript(transcript, reviewedFile)) showToast(t('replace.done'));
     } finally {
       await data.files.discardFile(file.uri);
     }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useFileQuestions } from '@/components/file-questions/useFileQuestions';
 import { AppText } from '@/components/ui/AppText';
 import { FooterBar, FooterButton } from '@/components/ui/FooterBar';
 import { FormScrollView } from '@/components/ui/FormScrollView';
@@ -45,6 +46,7 @@ export function ListInput({
   const data = useData();
   const { pickFile } = useServices();
   const { runWithProgress } = useDialogs();
+  const { askQuestion } = useFileQuestions();
 
   async function parseList(listText: string): Promise<void> {
     const list = await runWithProgress({ title: t('trial.import.reading') }, (options) =>
@@ -59,7 +61,11 @@ export function ListInput({
   const { submit, errorMessage, clearError } = useSubmit(async (source: 'text' | 'file') => {
     if (source === 'text') return parseList(text);
     const file = await pickFile();
-    if (file) await parseList(await readListFile(data, file));
+    if (!file) return;
+    const fileText = await readListFile(data, file, async (preview) =>
+      Boolean(await askQuestion(file.name, { kind: 'convert', ...preview })),
+    );
+    await parseList(fileText);
   });
 
   return (

@@ -1,15 +1,15 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { AppText } from '@/components/ui/AppText';
 import { Dialog } from '@/components/overlays/Dialog';
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { ChoiceRow } from '@/components/ui/ChoiceRow';
+import { FormSection } from '@/components/ui/FormSection';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import type { TranscriptDetails } from '@/data/core/entities';
 import { createStyles } from '@/design/theme';
 import { RADIUS, SPACING } from '@/design/tokens';
-import type {
-  DuplicateAnswer,
-  DuplicateQuestion,
-} from '@/features/file-import/importReadyTranscripts';
+import type { DuplicateAnswer, DuplicateQuestion } from '@/features/file-import/importReadyFiles';
 import { formatTranscriptLabel } from '@/features/transcripts/transcriptLabels';
 import { t } from '@/i18n';
 
@@ -25,9 +25,11 @@ const VARIANT_BY_CHOICE = [
 ] as const;
 
 export function DuplicateDialog({ question, onClose }: DuplicateDialogProps): ReactNode {
-  const { fileName, details, duplicate, remainingCount } = question;
+  const { fileName, details, duplicates, remainingCount } = question;
   const styles = useStyles();
+  const [targetId, setTargetId] = useState(question.targetId);
   const [appliesToRemaining, setAppliesToRemaining] = useState(false);
+  const onlyDuplicate = duplicates.length === 1 ? duplicates[0] : undefined;
   return (
     <Dialog
       title={t('fileImport.duplicate.title')}
@@ -36,13 +38,33 @@ export function DuplicateDialog({ question, onClose }: DuplicateDialogProps): Re
       buttons={VARIANT_BY_CHOICE.map(([choice, variant]) => ({
         label: t(`fileImport.duplicate.${choice}`),
         variant,
-        onPress: () => onClose({ choice, appliesToRemaining }),
+        disabled: choice === 'replace' && targetId === null,
+        onPress: () => onClose({ choice, targetId, appliesToRemaining }),
       }))}
     >
       <View style={styles.comparison}>
-        <DetailsLine label={t('fileImport.duplicate.existing')} details={duplicate} />
+        {onlyDuplicate && (
+          <DetailsLine label={t('fileImport.duplicate.existing')} details={onlyDuplicate} />
+        )}
         <DetailsLine label={t('fileImport.duplicate.incoming')} details={details} />
       </View>
+      {!onlyDuplicate && (
+        <FormSection title={t('fileImport.duplicate.target')}>
+          <Card>
+            {duplicates.map((duplicate) => (
+              <ChoiceRow
+                key={duplicate.id}
+                kind="radio"
+                title={formatTranscriptLabel(duplicate)}
+                aria-label={formatTranscriptLabel(duplicate)}
+                isChecked={duplicate.id === targetId}
+                hasSeparator={duplicate !== duplicates.at(-1)}
+                onPress={() => setTargetId(duplicate.id)}
+              />
+            ))}
+          </Card>
+        </FormSection>
+      )}
       <AppText variant="secondary" color="textSecondary">
         {t('fileImport.duplicate.hint')}
       </AppText>

@@ -1,50 +1,29 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { ExhibitOwnerSheet } from '@/components/exhibits/ExhibitOwnerSheet';
-import { useExhibitLabelPrompt } from '@/components/exhibits/useExhibitLabelPrompt';
 import { FieldButton } from '@/components/ui/FieldButton';
 import { FormSection } from '@/components/ui/FormSection';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import type { Transcript } from '@/data/core/entities';
 import { MAX_FORM_WIDTH, SPACING } from '@/design/tokens';
 import { formatExhibitOwner } from '@/features/exhibits/caseExhibits';
-import type { ImportItem } from '@/features/file-import/importItem';
+import { isPendingExhibit } from '@/features/file-import/importItem';
 import type { ImportQueue } from '@/features/file-import/ImportQueue';
-import { useAction } from '@/hooks/useAction';
-import { useOverlay } from '@/hooks/useOverlay';
 import { t } from '@/i18n';
+import { getSharedOwnerId, useExhibitLinking } from '@/screens/import/hooks/useExhibitLinking';
 import { ImportItemList } from './ImportItemList';
 
 interface ExhibitItemsProps {
   queue: ImportQueue;
   transcripts: readonly Transcript[];
-  /** The transcript that the exhibits will belong to, or null for the whole case. */
-  ownerId: string | null;
-  onChangeOwner: (ownerId: string | null) => void;
 }
 
-export function ExhibitItems({
-  queue,
-  transcripts,
-  ownerId,
-  onChangeOwner,
-}: ExhibitItemsProps): ReactNode {
-  const openOverlay = useOverlay();
-  const promptForLabel = useExhibitLabelPrompt();
-  const isImporting = useStore(queue.store, ({ activity }) => activity?.phase === 'importing');
-  const chooseOwner = useAction(async () => {
-    const newOwnerId = await openOverlay<string | null>((close) => (
-      <ExhibitOwnerSheet transcripts={transcripts} transcriptId={ownerId} onClose={close} />
-    ));
-    if (newOwnerId !== undefined) onChangeOwner(newOwnerId);
-  });
-  const editLabel = useAction(async (item: ImportItem) => {
-    if (item.status !== 'valid' || item.draft.kind !== 'exhibit') return;
-    await promptForLabel(item.draft.label, (label) =>
-      queue.updateDraft(item.id, { kind: 'exhibit', label }),
-    );
-  });
+/** A list without transcripts, below a field that links all of its exhibits at once. */
+export function ExhibitItems({ queue, transcripts }: ExhibitItemsProps): ReactNode {
+  const { items, activity } = useStore(queue.store);
+  const linkExhibits = useExhibitLinking(queue, transcripts);
+  const exhibits = items.filter(isPendingExhibit);
+  const ownerId = getSharedOwnerId(exhibits);
 
   const header = (
     <>
@@ -53,9 +32,14 @@ export function ExhibitItems({
           <FormSection title={t('exhibits.linkedTo')} hint={t('fileImport.exhibit.ownerHint')}>
             <FieldButton
               label={t('exhibits.linkedTo')}
-              text={formatExhibitOwner(ownerId, transcripts)}
-              disabled={isImporting}
-              onPress={chooseOwner}
+              text={ownerId === undefined ? null : formatExhibitOwner(ownerId, transcripts)}
+              placeholder={
+                exhibits.length > 1
+                  ? t('fileImport.exhibit.variousOwners')
+                  : t('fileImport.details.noDate')
+              }
+              disabled={activity !== null || exhibits.length === 0}
+              onPress={() => linkExhibits(exhibits)}
             />
           </FormSection>
         </View>
@@ -66,15 +50,7 @@ export function ExhibitItems({
       />
     </>
   );
-  return (
-    <ImportItemList
-      queue={queue}
-      header={header}
-      exhibitOwnerId={ownerId}
-      isPressable={({ status }) => status === 'valid' && !isImporting}
-      onPress={editLabel}
-    />
-  );
+  return <ImportItemList queue={queue} transcripts={transcripts} header={header} />;
 }
 
 const styles = StyleSheet.create({ owner: { maxWidth: MAX_FORM_WIDTH, padding: SPACING.lg } });

@@ -4,9 +4,13 @@ import { useStore } from 'zustand';
 import { FooterBar, FooterButton } from '@/components/ui/FooterBar';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import {
-  isReady,
+  getSharedKind,
+  hasUnsavedFiles,
+  isExcluded,
+  listReadyItems,
   isRetryable,
   needsAttention,
+  needsConversion,
   type ImportItem,
 } from '@/features/file-import/importItem';
 import type { ImportQueue } from '@/features/file-import/ImportQueue';
@@ -21,12 +25,14 @@ interface ImportFooterProps {
 /** `3 imported · 2 ready · 1 needs attention` */
 function summarizeItems(items: readonly ImportItem[]): string {
   const importedCount = items.filter(({ status }) => status === 'imported').length;
-  const readyCount = items.filter((item) => isReady(item) && !needsAttention(item)).length;
+  const readyCount = listReadyItems(items).filter((item) => !needsAttention(item)).length;
   const attentionCount = items.filter(needsAttention).length;
+  const excludedCount = items.filter(isExcluded).length;
   return [
     importedCount > 0 && t('fileImport.summary.imported', { total: importedCount }),
     readyCount > 0 && t('fileImport.summary.ready', { total: readyCount }),
     attentionCount > 0 && t('fileImport.summary.attention', { count: attentionCount }),
+    excludedCount > 0 && t('fileImport.summary.excluded', { total: excludedCount }),
   ]
     .filter(Boolean)
     .join(' · ');
@@ -57,10 +63,18 @@ export function ImportFooter({ queue, onImport }: ImportFooterProps): ReactNode 
     );
   }
 
-  const readyCount = items.filter(isReady).length;
+  const readyItems = listReadyItems(items);
+  const readyCount = readyItems.length;
   function getMainAction(): { label: string; disabled?: boolean; onPress: () => void } {
-    if (items.some(({ status }) => status === 'valid')) {
-      const label = t(`fileImport.confirm.${queue.kind}`, { count: readyCount });
+    const [firstItem] = items;
+    if (firstItem && items.length === 1 && needsConversion(firstItem)) {
+      const onPress = (): Promise<void> => queue.answerQuestion([firstItem.id], { convert: true });
+      return { label: t('fileImport.convert.action'), onPress };
+    }
+    if (hasUnsavedFiles(items)) {
+      const label = t(`fileImport.confirm.${getSharedKind(readyItems, queue.kind)}`, {
+        count: readyCount,
+      });
       return { label, disabled: readyCount === 0, onPress: onImport };
     }
     if (items.some(({ status }) => status === 'imported')) {

@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { describeFormat, useCopyFormatRequest } from '@/components/file-questions/formatRequest';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { LoadingState } from '@/components/ui/QueryView';
 import { isRetryable, type ImportItem } from '@/features/file-import/importItem';
+import { UnsupportedFormatError } from '@/features/transcript-import/unsupportedFormats';
 import { t } from '@/i18n';
 import { describeItemStatus } from '@/screens/import/describeItemStatus';
 
@@ -16,6 +18,11 @@ interface ItemStatusPanelProps {
 /** Replaces the confirm step while a file is being worked on, or after it has ended. */
 export function ItemStatusPanel({ item, onRetry }: ItemStatusPanelProps): ReactNode {
   const { status } = item;
+  const copyFormatRequest = useCopyFormatRequest();
+  const format =
+    status === 'rejected' && item.error instanceof UnsupportedFormatError
+      ? item.error.format
+      : null;
   const { icon, color, text } = describeItemStatus(item);
   const hasError = status === 'failed' || status === 'rejected';
   const hasEnded = hasError || status === 'cancelled' || status === 'imported';
@@ -27,12 +34,25 @@ export function ItemStatusPanel({ item, onRetry }: ItemStatusPanelProps): ReactN
       title={t(`fileImport.panel.${status}`)}
       message={hasError ? text : t(`fileImport.panel.${status}Message`)}
     >
-      <AppText variant="secondary" isSemibold numberOfLines={3} style={styles.fileName}>
+      <AppText variant="secondary" isSemibold numberOfLines={3} style={styles.detail}>
         {item.source.name}
       </AppText>
+      {format && (
+        <>
+          <AppText variant="secondary" color="textSecondary" style={styles.detail}>
+            {describeFormat(format)}
+          </AppText>
+          <Button
+            variant="secondary"
+            icon="copy-outline"
+            label={t('fileImport.format.copy')}
+            onPress={() => copyFormatRequest(item.source.name)}
+          />
+        </>
+      )}
       {isRetryable(item) && <Button label={t('common.retry')} icon="refresh" onPress={onRetry} />}
     </EmptyState>
   );
 }
 
-const styles = StyleSheet.create({ fileName: { maxWidth: 340, textAlign: 'center' } });
+const styles = StyleSheet.create({ detail: { maxWidth: 340, textAlign: 'center' } });

@@ -6,7 +6,7 @@ import { Sheet } from '@/components/overlays/Sheet';
 import { useTextSizeClass } from '@/components/ui/useTextSizeClass';
 import type { Transcript } from '@/data/core/entities';
 import { createStyles } from '@/design/theme';
-import { findDuplicateItemIds, type ImportItem } from '@/features/file-import/importItem';
+import type { ImportItem } from '@/features/file-import/importItem';
 import type { ImportQueue } from '@/features/file-import/ImportQueue';
 import { useAction } from '@/hooks/useAction';
 import { useOverlay } from '@/hooks/useOverlay';
@@ -27,8 +27,10 @@ export function TranscriptItems({ queue, transcripts }: TranscriptItemsProps): R
   const items = useStore(queue.store, (state) => state.items);
   const [selectedId, setSelectedId] = useState<string>();
   const isBusy = useStore(queue.store, ({ activity }) => activity !== null);
+  const transcriptItems = items.filter(({ kind }) => kind === 'transcript');
   const defaultItem =
-    (isBusy ? null : items.find(({ status }) => status !== 'imported')) ?? items[0];
+    (isBusy ? null : transcriptItems.find(({ status }) => status !== 'imported')) ??
+    transcriptItems[0];
   const shownItem = items.find(({ id }) => id === selectedId) ?? defaultItem;
   const hasList = items.length > 1;
   const hasPanel = !hasList || !isCompact;
@@ -58,9 +60,9 @@ export function TranscriptItems({ queue, transcripts }: TranscriptItemsProps): R
         <View style={hasPanel ? styles.sideList : styles.fill}>
           <ImportItemList
             queue={queue}
-            duplicateIds={findDuplicateItemIds(items, transcripts)}
+            transcripts={transcripts}
             selectedId={hasPanel ? shownItem?.id : undefined}
-            onPress={selectItem}
+            onSelectTranscript={selectItem}
           />
         </View>
       )}

@@ -1,7 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { QuestionForm } from '@/components/file-questions/QuestionForm';
+import { UncitedTestimony } from '@/components/file-questions/UncitedTestimony';
 import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
 import { FormScrollView } from '@/components/ui/FormScrollView';
 import { FormSection } from '@/components/ui/FormSection';
 import { IconTile } from '@/components/ui/IconTile';
@@ -11,7 +14,7 @@ import type { Transcript } from '@/data/core/entities';
 import { SPACING } from '@/design/tokens';
 import { findDuplicateItemIds } from '@/features/file-import/importItem';
 import type { ImportQueue } from '@/features/file-import/ImportQueue';
-import type { TranscriptSummary } from '@/features/transcript-import/summarizeTranscriptFile';
+import type { TranscriptSummary } from '@/features/transcript-import/checkTranscriptFile';
 import { t } from '@/i18n';
 import { ItemStatusPanel } from './ItemStatusPanel';
 import { SampleLines } from './SampleLines';
@@ -34,11 +37,46 @@ function formatExtent({ firstPage, lastPage, pageCount, lineCount }: TranscriptS
     .join(' · ');
 }
 
+function PanelHeading({ title, subtitle }: { title: string; subtitle: string }): ReactNode {
+  return (
+    <View style={styles.heading}>
+      <IconTile icon="document-text-outline" />
+      <View style={styles.titles}>
+        <AppText isSemibold role="heading" numberOfLines={2}>
+          {title}
+        </AppText>
+        <AppText variant="secondary" color="textSecondary">
+          {subtitle}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
 /** The confirm step of one file, or the reason why it has none. It fills its parent. */
 export function TranscriptPanel({ queue, itemId, transcripts }: TranscriptPanelProps): ReactNode {
   const items = useStore(queue.store, (state) => state.items);
   const item = items.find(({ id }) => id === itemId);
   if (!item) return null;
+  if (item.status === 'question') {
+    const { question } = item;
+    return (
+      <FormScrollView>
+        <PanelHeading title={t(`fileImport.${question.kind}.title`)} subtitle={item.source.name} />
+        <QuestionForm
+          question={question}
+          onAnswer={(choices) => queue.answerQuestion([itemId], choices)}
+        />
+        {/* The footer has this button when the file is the only one. */}
+        {question.kind === 'convert' && items.length > 1 && (
+          <Button
+            label={t('fileImport.convert.action')}
+            onPress={() => queue.answerQuestion([itemId], { convert: true })}
+          />
+        )}
+      </FormScrollView>
+    );
+  }
   if (item.status !== 'valid' || item.draft.kind !== 'transcript') {
     return <ItemStatusPanel item={item} onRetry={() => queue.retryItems(itemId)} />;
   }
@@ -51,20 +89,15 @@ export function TranscriptPanel({ queue, itemId, transcripts }: TranscriptPanelP
   );
   return (
     <FormScrollView>
-      <View style={styles.heading}>
-        <IconTile icon="document-text-outline" />
-        <View style={styles.titles}>
-          <AppText isSemibold role="heading" numberOfLines={2}>
-            {item.source.name}
-          </AppText>
-          <AppText variant="secondary" color="textSecondary">
-            {formatExtent(draft.summary)}
-          </AppText>
-        </View>
-      </View>
+      <PanelHeading title={item.source.name} subtitle={formatExtent(draft.summary)} />
       {findDuplicateItemIds(items, transcripts).has(itemId) && (
         <Notice tone="warning" icon="copy-outline" message={t('fileImport.panel.duplicate')} />
       )}
+      <UncitedTestimony
+        file={item.file}
+        summary={draft.summary}
+        onChange={({ file, summary }) => queue.updateDraft(itemId, { ...draft, summary }, file)}
+      />
       <TranscriptDetailsForm
         draft={draft.details}
         otherTranscripts={[...transcripts, ...otherDetails]}

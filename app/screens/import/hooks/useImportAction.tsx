@@ -1,10 +1,7 @@
 import { useReplaceTranscript } from '@/components/transcript-replace/useReplaceTranscript';
+import { getSharedKind, isExcluded, listReadyItems } from '@/features/file-import/importItem';
 import type { ImportQueue } from '@/features/file-import/ImportQueue';
-import { importReadyExhibits } from '@/features/file-import/importReadyExhibits';
-import {
-  importReadyTranscripts,
-  type DuplicateAnswer,
-} from '@/features/file-import/importReadyTranscripts';
+import { importReadyFiles, type DuplicateAnswer } from '@/features/file-import/importReadyFiles';
 import { useData } from '@/hooks/appContext';
 import { useAction } from '@/hooks/useAction';
 import { useOverlay } from '@/hooks/useOverlay';
@@ -14,35 +11,27 @@ import { useAppNavigation } from '@/navigation/routes';
 import { DuplicateDialog } from '@/screens/import/components/DuplicateDialog';
 
 /** Returns the handler that imports every ready file and, if none is left over, closes the screen. */
-export function useImportAction(
-  queue: ImportQueue,
-  caseId: string,
-  exhibitOwnerId: string | null,
-): () => Promise<void> {
+export function useImportAction(queue: ImportQueue, caseId: string): () => Promise<void> {
   const data = useData();
   const navigation = useAppNavigation();
   const openOverlay = useOverlay();
   const replaceTranscript = useReplaceTranscript();
   const { showToast } = useToast();
 
-  function importReadyFiles(): Promise<number> {
-    if (queue.kind === 'exhibit') {
-      return importReadyExhibits(data, queue, { caseId, transcriptId: exhibitOwnerId });
-    }
-    return importReadyTranscripts(data, queue, caseId, {
+  return useAction(async () => {
+    const kind = getSharedKind(listReadyItems(queue.store.getState().items), queue.kind);
+    const count = await importReadyFiles(data, queue, caseId, {
       replaceTranscript,
       askAboutDuplicate: (question) =>
         openOverlay<DuplicateAnswer>((close) => (
           <DuplicateDialog question={question} onClose={close} />
         )),
     });
-  }
-
-  return useAction(async () => {
-    const count = await importReadyFiles();
     if (count === 0) return;
-    showToast(t(`fileImport.imported.${queue.kind}`, { count }));
-    const isFinished = queue.store.getState().items.every(({ status }) => status === 'imported');
+    showToast(t(`fileImport.imported.${kind}`, { count }));
+    const isFinished = queue.store
+      .getState()
+      .items.every((item) => item.status === 'imported' || isExcluded(item));
     if (isFinished && navigation.isFocused()) navigation.goBack();
   });
 }

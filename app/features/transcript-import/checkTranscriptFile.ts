@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit';
 import type { ProgressOptions } from '@/data/core/progress';
 import { findSpeakerMark } from '@/data/core/speakers';
 import {
@@ -7,8 +8,14 @@ import {
 } from '@/data/core/transcriptText';
 import type { DataContext } from '@/data/dataContext';
 import type { PositionedLine } from '@/data/repositories/transcriptTextRepository';
-import type { PickedFile } from '@/platform/fileSystem';
-import { readTranscriptFile } from './readTranscriptFile';
+import { previewConversion, type ConversionPreview } from '@/features/transcript-parser/decodeText';
+import {
+  AmbiguousReadingError,
+  type PageNumberReading,
+  type UncitedStretch,
+} from '@/features/transcript-parser/parseResult';
+import { TranscriptRejectionError } from '@/features/transcript-parser/TranscriptRejectionError';
+import { readTranscriptFile, type TranscriptFile } from './readTranscriptFile';
 
 const SAMPLE_LINE_COUNT = 5;
 const MAX_SAMPLE_LINE_LENGTH = 200;
@@ -22,15 +29,45 @@ export interface TranscriptSummary {
   pageCount: number;
   lineCount: number;
   sampleLines: PositionedLine[];
+  /** Only the stretches that hold testimony. */
+  uncitedStretches: UncitedStretch[];
+}
+
+/** What the user has to decide before a file can be read. */
+export type FileQuestion =
+  | ({ kind: 'convert' } & ConversionPreview)
+  | { kind: 'reading'; sampleText: string; readings: readonly PageNumberReading[] };
+
+export function countUncitedLines({ uncitedStretches }: TranscriptSummary): number {
+  return sumBy(uncitedStretches, ({ testimonyLineCount }) => testimonyLineCount);
+}
+
+/** Returns the file's summary, or the next question about it. Throws if the file is refused. */
+export async function checkTranscriptFile(
+  data: DataContext,
+  file: TranscriptFile,
+  options: ProgressOptions = {},
+): Promise<{ summary: TranscriptSummary } | { question: FileQuestion }> {
+  try {
+    return { summary: await summarizeTranscriptFile(data, file, options) };
+  } catch (error) {
+    if (error instanceof AmbiguousReadingError) {
+      const { sampleText, readings } = error;
+      return { question: structuredClone({ kind: 'reading', sampleText, readings }) };
+    }
+    if (!(error instanceof TranscriptRejectionError && error.reason === 'notUtf8')) throw error;
+    const preview = previewConversion(await data.files.fileSystem.readBytes(file.uri));
+    return { question: structuredClone({ kind: 'convert', ...preview }) };
+  }
 }
 
 /** Validates a file and keeps none of its pages, so that a batch holds one file at a time. */
 export async function summarizeTranscriptFile(
   data: DataContext,
-  file: PickedFile,
+  file: TranscriptFile,
   options: ProgressOptions = {},
 ): Promise<TranscriptSummary> {
-  const { caption, pages } = await readTranscriptFile(data, file, options);
+  const { caption, pages, uncitedStretches } = await readTranscriptFile(data, file, options);
   // A substring can keep its whole source string in memory; a clone does not.
   return structuredClone({
     caption,
@@ -39,6 +76,7 @@ export async function summarizeTranscriptFile(
     pageCount: pages.length,
     lineCount: countLines(pages),
     sampleLines: selectSampleLines(pages),
+    uncitedStretches: uncitedStretches.filter(({ testimonyLineCount }) => testimonyLineCount > 0),
   });
 }
 

@@ -1,0 +1,94 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Sheet } from '@/components/overlays/Sheet';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { FooterBar, FooterButton } from '@/components/ui/FooterBar';
+import { FormSection } from '@/components/ui/FormSection';
+import { SPACING } from '@/design/tokens';
+import type { FileQuestion } from '@/features/transcript-import/checkTranscriptFile';
+import type { ConversionPreview } from '@/features/transcript-parser/decodeText';
+import type { ParseChoices } from '@/features/transcript-parser/parseResult';
+import { t } from '@/i18n';
+import { RawLines } from './RawLines';
+
+function ConvertedLines({ affectedRowCount, sampleRows }: ConversionPreview): ReactNode {
+  const omittedCount = affectedRowCount - sampleRows.length;
+  if (affectedRowCount === 0) return <AppText>{t('fileImport.convert.noLines')}</AppText>;
+  return (
+    <FormSection
+      title={t('fileImport.convert.lines', { count: affectedRowCount })}
+      hint={
+        omittedCount > 0 ? t('fileImport.convert.moreLines', { count: omittedCount }) : undefined
+      }
+    >
+      <RawLines rows={sampleRows} />
+    </FormSection>
+  );
+}
+
+interface QuestionFormProps {
+  question: FileQuestion;
+  onAnswer: (choices: ParseChoices) => void;
+}
+
+/** Explains a question about a file. Its parent supplies the title, the padding and Convert. */
+export function QuestionForm({ question, onAnswer }: QuestionFormProps): ReactNode {
+  return (
+    <View style={styles.form}>
+      <AppText color="textSecondary">{t(`fileImport.${question.kind}.message`)}</AppText>
+      {question.kind === 'convert' ? (
+        <ConvertedLines {...question} />
+      ) : (
+        <View style={styles.readings}>
+          <RawLines rows={[question.sampleText.trim()]} />
+          {question.readings.map(({ id, page, line }) => (
+            <Button
+              key={id}
+              variant="secondary"
+              label={t('fileImport.reading.option', { page, line })}
+              onPress={() => onAnswer({ readingId: id })}
+            />
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}
+
+interface QuestionSheetProps {
+  fileName: string;
+  question: FileQuestion;
+  /** Receives nothing if the user cancels. */
+  onClose: (choices?: ParseChoices) => void;
+}
+
+export function QuestionSheet({ fileName, question, onClose }: QuestionSheetProps): ReactNode {
+  return (
+    <Sheet
+      title={t(`fileImport.${question.kind}.title`)}
+      subtitle={fileName}
+      onDismiss={onClose}
+      footer={
+        question.kind === 'convert' && (
+          <FooterBar>
+            <FooterButton
+              label={t('fileImport.convert.action')}
+              onPress={() => onClose({ convert: true })}
+            />
+          </FooterBar>
+        )
+      }
+    >
+      <View style={styles.sheetContent}>
+        <QuestionForm question={question} onAnswer={onClose} />
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { gap: SPACING.lg },
+  readings: { gap: SPACING.sm },
+  sheetContent: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+});

@@ -1,0 +1,134 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDialogs } from '@/components/overlays/useDialogs';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { UserFacingError } from '@/data/core/errors';
+import { collapseWhitespace } from '@/data/core/names';
+import { SPACING } from '@/design/tokens';
+import {
+  countUncitedLines,
+  summarizeTranscriptFile,
+  type TranscriptSummary,
+} from '@/features/transcript-import/checkTranscriptFile';
+import { addChoices, type TranscriptFile } from '@/features/transcript-import/readTranscriptFile';
+import type { UncitedStretch } from '@/features/transcript-parser/parseResult';
+import { useData } from '@/hooks/appContext';
+import { useAction } from '@/hooks/useAction';
+import { t } from '@/i18n';
+import { RawLines } from './RawLines';
+
+// Bounds the rendering work. The next stretch appears when one of these gets its number.
+const MAX_SHOWN_STRETCH_COUNT = 20;
+
+export interface SummarizedFile {
+  file: TranscriptFile;
+  summary: TranscriptSummary;
+}
+
+/** `Between pages 45 and 46 · Printed as “45A” · 12 lines` */
+function describeStretch(stretch: UncitedStretch): string {
+  const { previousPage, nextPage, printedLabel, testimonyLineCount } = stretch;
+  const position = previousPage === null ? 'before' : nextPage === null ? 'after' : 'between';
+  return [
+    (previousPage ?? nextPage) !== null &&
+      t(`fileImport.uncited.${position}`, { previousPage, nextPage }),
+    printedLabel && t('fileImport.uncited.printed', { label: printedLabel }),
+    t('fileImport.panel.lineCount', { count: testimonyLineCount }),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+/** Lists a file's testimony without a page number, and reads the file again with a typed one. */
+export function UncitedTestimony({
+  file,
+  summary,
+  onChange,
+}: SummarizedFile & { onChange: (result: SummarizedFile) => void }): ReactNode {
+  const data = useData();
+  const { promptForText } = useDialogs();
+  const typedPageNumbers = file.choices?.typedPageNumbers ?? {};
+  const typedPages = Object.values(typedPageNumbers);
+  const uncitedCount = countUncitedLines(summary);
+
+  async function applyPageNumbers(pageNumbers: Record<number, number>): Promise<void> {
+    const newFile = addChoices(file, { typedPageNumbers: pageNumbers });
+    onChange({ file: newFile, summary: await summarizeTranscriptFile(data, newFile) });
+  }
+
+  const clearPageNumbers = useAction(() => applyPageNumbers({}));
+  const enterPageNumber = useAction((stretchId: number, range: { min: number; max: number }) =>
+    promptForText({
+      title: t('fileImport.uncited.promptTitle'),
+      message: t('fileImport.uncited.range', range),
+      label: t('fileImport.uncited.label'),
+      confirmLabel: t('common.save'),
+      inputProps: { inputMode: 'numeric' },
+      onSubmit: async (text) => {
+        const page = /^\s*\d[\d,]*\s*$/.test(text) ? Number(text.replaceAll(',', '')) : NaN;
+        if (!(page >= range.min && page <= range.max)) {
+          throw new UserFacingError(
+            `Page ${text} is not from ${range.min} to ${range.max}`,
+            t('fileImport.uncited.invalid', range),
+          );
+        }
+        await applyPageNumbers({ ...typedPageNumbers, [stretchId]: page });
+      },
+    }),
+  );
+
+  if (uncitedCount === 0 && typedPages.length === 0) return null;
+  return (
+    <View style={styles.section}>
+      {typedPages.length > 0 && (
+        <Notice
+          tone="success"
+          message={t('fileImport.uncited.typed', {
+            count: typedPages.length,
+            pages: typedPages.join(', '),
+          })}
+        >
+          <Button
+            variant="plain"
+            label={t('fileImport.uncited.clear')}
+            onPress={clearPageNumbers}
+          />
+        </Notice>
+      )}
+      {uncitedCount > 0 && (
+        <Notice
+          tone="warning"
+          message={`${t('fileImport.status.uncited', { count: uncitedCount })}. ${t('fileImport.uncited.hint')}`}
+        />
+      )}
+      {summary.uncitedStretches.slice(0, MAX_SHOWN_STRETCH_COUNT).map((stretch) => {
+        const { id, sampleLines, possiblePages } = stretch;
+        return (
+          <View key={id} style={styles.stretch}>
+            <AppText variant="secondary" isSemibold color="textSecondary" role="heading">
+              {describeStretch(stretch)}
+            </AppText>
+            <RawLines
+              rows={sampleLines.map(({ line, text }) => `${line}  ${collapseWhitespace(text)}`)}
+            />
+            {possiblePages ? (
+              <Button
+                variant="secondary"
+                label={t('fileImport.uncited.enter')}
+                onPress={() => enterPageNumber(id, possiblePages)}
+              />
+            ) : (
+              <AppText variant="caption" color="textSecondary">
+                {t('fileImport.uncited.noRoom')}
+              </AppText>
+            )}
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ section: { gap: SPACING.lg }, stretch: { gap: SPACING.sm } });

@@ -1,0 +1,102 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Sheet } from '@/components/overlays/Sheet';
+import { useDialogs } from '@/components/overlays/useDialogs';
+import { FooterBar, FooterButton } from '@/components/ui/FooterBar';
+import { SPACING } from '@/design/tokens';
+import {
+  checkTranscriptFile,
+  countUncitedLines,
+  type FileQuestion,
+} from '@/features/transcript-import/checkTranscriptFile';
+import { addChoices, type TranscriptFile } from '@/features/transcript-import/readTranscriptFile';
+import { UnsupportedFormatError } from '@/features/transcript-import/unsupportedFormats';
+import type { ParseChoices } from '@/features/transcript-parser/parseResult';
+import { useData } from '@/hooks/appContext';
+import { useOverlay } from '@/hooks/useOverlay';
+import { t } from '@/i18n';
+import { describeFormat, useCopyFormatRequest } from './formatRequest';
+import { QuestionSheet } from './QuestionForm';
+import { UncitedTestimony, type SummarizedFile } from './UncitedTestimony';
+
+/** The import list's questions, as sheets for a single file. Undefined means that the user cancelled. */
+interface FileQuestions {
+  askQuestion(fileName: string, question: FileQuestion): Promise<ParseChoices | undefined>;
+  /** Asks every question that a transcript raises, and resolves with the file and the answers. */
+  reviewTranscriptFile(file: TranscriptFile): Promise<TranscriptFile | undefined>;
+}
+
+export function useFileQuestions(): FileQuestions {
+  const data = useData();
+  const openOverlay = useOverlay();
+  const { confirm, runWithProgress } = useDialogs();
+  const copyFormatRequest = useCopyFormatRequest();
+
+  const askQuestion: FileQuestions['askQuestion'] = (fileName, question) =>
+    openOverlay<ParseChoices>((close) => (
+      <QuestionSheet fileName={fileName} question={question} onClose={close} />
+    ));
+
+  async function offerRequest(fileName: string, error: UnsupportedFormatError): Promise<undefined> {
+    const isAccepted = await confirm({
+      title: t('fileImport.panel.rejected'),
+      message: `${error.userMessage}\n\n${describeFormat(error.format)}`,
+      confirmLabel: t('fileImport.format.copy'),
+      cancelLabel: t('common.close'),
+    });
+    if (isAccepted) await copyFormatRequest(fileName);
+  }
+
+  async function reviewTranscriptFile(file: TranscriptFile): Promise<TranscriptFile | undefined> {
+    const result = await runWithProgress({ title: t('fileImport.delivery.opening') }, (options) =>
+      checkTranscriptFile(data, file, options),
+    ).catch((error: unknown) => {
+      if (error instanceof UnsupportedFormatError) return offerRequest(file.name, error);
+      throw error;
+    });
+    if (!result) return undefined;
+    if ('question' in result) {
+      const choices = await askQuestion(file.name, result.question);
+      return choices && reviewTranscriptFile(addChoices(file, choices));
+    }
+    if (countUncitedLines(result.summary) === 0) return file;
+    return openOverlay<TranscriptFile>((close) => (
+      <UncitedSheet initialResult={{ file, ...result }} onClose={close} />
+    ));
+  }
+
+  return { askQuestion, reviewTranscriptFile };
+}
+
+interface UncitedSheetProps {
+  initialResult: SummarizedFile;
+  onClose: (file?: TranscriptFile) => void;
+}
+
+function UncitedSheet({ initialResult, onClose }: UncitedSheetProps): ReactNode {
+  const [result, setResult] = useState(initialResult);
+  return (
+    <Sheet
+      title={t('fileImport.uncited.title')}
+      subtitle={result.file.name}
+      dismissesOnOutsideTap={false}
+      onDismiss={onClose}
+      footer={
+        <FooterBar>
+          <FooterButton
+            label={t('fileImport.uncited.continue')}
+            onPress={() => onClose(result.file)}
+          />
+        </FooterBar>
+      }
+    >
+      <View style={styles.content}>
+        <UncitedTestimony {...result} onChange={setResult} />
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+});
