@@ -10,7 +10,7 @@ import {
   type Recording,
   type SendCall,
 } from './encoding';
-import { executeScenario, type HostServices, type Scenario } from './scenario';
+import { executeScenario, waitForNextTask, type HostServices, type Scenario } from './scenario';
 
 export interface NodeRun {
   recording: Recording;
@@ -50,7 +50,8 @@ export async function recordScenario(
     return name;
   }
 
-  const sendCall: SendCall = async (name, encodedArgs) => {
+  const executeCall: SendCall = async (name, encodedArgs) => {
+    await waitForNextTask();
     const args = decodeValue(encodedArgs, sendCall) as unknown[];
     const outcome = await Promise.resolve()
       .then(() => functionsByName.get(name)?.(...args))
@@ -59,6 +60,14 @@ export async function recordScenario(
         (error: unknown) => ({ error: encodeValue(error) }),
       );
     calls.push({ name, argsJson: JSON.stringify(encodedArgs), outcome });
+    return outcome;
+  };
+
+  // Calls complete one at a time, so that Hermes can repeat the order of concurrent work.
+  let queueTail: Promise<unknown> = Promise.resolve();
+  const sendCall: SendCall = (name, encodedArgs) => {
+    const outcome = queueTail.then(() => executeCall(name, encodedArgs));
+    queueTail = outcome;
     return outcome;
   };
 

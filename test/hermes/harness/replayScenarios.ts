@@ -1,5 +1,5 @@
 import type { Recording } from './encoding';
-import { executeScenario, freezeClock, type Scenario } from './scenario';
+import { executeScenario, freezeClock, waitForNextTask, type Scenario } from './scenario';
 
 declare function print(line: string): void;
 /** Defined by the first line of the program that `runInHermes` writes. */
@@ -12,6 +12,9 @@ export type ReplayEvent = { scenarioName: string } & (
   | { type: 'error'; stack: string }
   | { type: 'end' }
 );
+
+/** Allows for other work that waits on a few zero-delay timers before it sends the next call. */
+const MAX_IDLE_TASK_COUNT = 20;
 
 function printEvent(event: ReplayEvent): void {
   print(JSON.stringify(event));
@@ -43,10 +46,16 @@ function replayScenario(scenarioName: string, scenario: Scenario): Promise<void>
       reportValue: (label, value) => printEvent({ scenarioName, type: 'value', label, value }),
       async sendCall(name, encodedArgs) {
         const argsJson = JSON.stringify(encodedArgs);
-        const call = calls[callIndex];
-        if (call?.name === name && call.argsJson === argsJson) {
-          callIndex += 1;
-          return call.outcome;
+        // Concurrent calls can be sent in another order than in Node, so each waits for its turn.
+        for (let idleTaskCount = 0; idleTaskCount < MAX_IDLE_TASK_COUNT;) {
+          const previousIndex = callIndex;
+          await waitForNextTask();
+          const call = calls[callIndex];
+          if (call?.name === name && call.argsJson === argsJson) {
+            callIndex += 1;
+            return call.outcome;
+          }
+          idleTaskCount = callIndex === previousIndex ? idleTaskCount + 1 : 0;
         }
         printMismatch({ name, argsJson });
         resolve();

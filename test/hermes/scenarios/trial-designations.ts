@@ -1,0 +1,31 @@
+import { listDesignations } from '@/data/repositories/designationRepository';
+import { checkCompleteness } from '@/features/trial-designations/checkCompleteness';
+import { buildImportPreview } from '@/features/trial-designations/list-import/buildImportPreview';
+import { createDefaultChoices } from '@/features/trial-designations/list-import/importChoices';
+import { importDesignationList } from '@/features/trial-designations/list-import/importDesignationList';
+import { parseDesignationList } from '@/features/trial-designations/list-parser/parseDesignationList';
+import { loadTrialSet } from '@/features/trial-designations/loadTrialSet';
+import { listTrialSets } from '@/features/trial-designations/trialSets';
+import type { ScenarioContext } from '../harness/scenario';
+import { addSampleCase } from '../sampleCase';
+
+const LISTS = [
+  'Deposition of Jordan Doe, March 3, 2026, Vol. I\n5:1–6:2; 7:3-9, 12-14',
+  'Witness,From,To,Objection\n"Doe, Jordan",8:1,8:12,"402, 403"\n"Raman, Priya",5:2,5:9,',
+  'Doe\nStart Page\tStart Line\tEnd Page\tEnd Line\n9\t2\t9\t20',
+];
+
+export async function runScenario({ data, compare }: ScenarioContext) {
+  const { caseId, transcripts, transcript } = await addSampleCase(data);
+  const trialSet = (await listTrialSets(data.database, caseId))[0]!;
+  for (const text of LISTS) {
+    const list = await parseDesignationList(text, transcripts);
+    const choices = createDefaultChoices(list, trialSet, transcripts);
+    const preview = await buildImportPreview(data.database, trialSet.id, list, choices);
+    compare('preview', preview);
+    await importDesignationList(data, trialSet, preview);
+  }
+  compare('set', await loadTrialSet(data.database, trialSet.id));
+  const designations = await listDesignations(data.database, transcript.id);
+  compare('findings', await checkCompleteness(data.database, transcript.id, designations));
+}
