@@ -1,66 +1,30 @@
+import { uniq } from 'es-toolkit';
 import type { IssueCode } from '@/data/core/entities';
 import type { DataContext } from '@/data/dataContext';
-import { listDesignationsOfCode } from '@/data/repositories/designationRepository';
-import { createDesignations, deleteDesignations } from '@/features/annotations/designationActions';
-import { listTrialSets } from '@/features/trial-designations/trialSets';
-import { getRangeKey, type ImportPreview } from './buildImportPreview';
-
-export interface ImportResult {
-  designationCount: number;
-  undo: () => Promise<void>;
-}
-
-/** Maps each range that exactly one affirmative designation of the case has to that designation. */
-async function getAffirmativeIdByRangeKey(
-  data: DataContext,
-  caseId: string,
-): Promise<Map<string, string | null>> {
-  const idByRangeKey = new Map<string, string | null>();
-  for (const set of await listTrialSets(data.database, caseId)) {
-    if (set.trialSet.kind !== 'affirmative') continue;
-    for (const { id, transcriptId, range } of await listDesignationsOfCode(data.database, set.id)) {
-      const rangeKey = getRangeKey(transcriptId, range);
-      idByRangeKey.set(rangeKey, idByRangeKey.has(rangeKey) ? null : id);
-    }
-  }
-  return idByRangeKey;
-}
+import {
+  mergeDesignationDrafts,
+  type DesignationDraft,
+  type DesignationWrite,
+} from '@/features/annotations/designationActions';
+import type { ImportPreview } from './buildImportPreview';
 
 /**
- * Adds the preview's new ranges in one transaction. In a counter set, a range from a chart's
- * counter-designation column is linked to the designation in the same row.
+ * Adds the preview's ranges in one transaction. A range that is repeated, or that `issueCode`
+ * already has, adds its objections and its links to the one designation.
  */
-export async function importDesignationList(
+export function importDesignationList(
   data: DataContext,
   issueCode: IssueCode,
   preview: ImportPreview,
-): Promise<ImportResult> {
-  const affirmativeIdByRangeKey =
-    issueCode.trialSet?.kind === 'counter'
-      ? await getAffirmativeIdByRangeKey(data, issueCode.caseId)
-      : null;
+): Promise<DesignationWrite> {
   const drafts = preview.sections
     .flatMap((section) => section.rows)
-    .flatMap((row) => {
-      if (row.status !== 'new') return [];
-      const { transcriptId, range, entry } = row;
-      const answeredId =
-        entry.answeredRange &&
-        affirmativeIdByRangeKey?.get(getRangeKey(transcriptId, entry.answeredRange));
-      return [
-        {
-          transcriptId,
-          issueCodeId: issueCode.id,
-          range,
-          answeredIds: answeredId ? [answeredId] : [],
-        },
-      ];
+    .flatMap((row): DesignationDraft[] => {
+      if (!('range' in row) || row.status === 'existing') return [];
+      const { transcriptId, range } = row;
+      const objections = uniq(row.objections);
+      const answeredIds = uniq(row.answered.map(({ id }) => id));
+      return [{ transcriptId, issueCodeId: issueCode.id, range, objections, answeredIds }];
     });
-  const ids = (await createDesignations(data, drafts)).map(({ id }) => id);
-  return {
-    designationCount: ids.length,
-    undo: async () => {
-      await deleteDesignations(data, ids);
-    },
-  };
+  return mergeDesignationDrafts(data, drafts);
 }

@@ -7,12 +7,14 @@ import type {
   ListColumn,
   ListEntry,
   ParsedEntry,
+  RowDetails,
   TitleRow,
 } from './designationList';
-import { normalizeListText } from './normalizeListText';
 import { parseEntries, requireConfirmation } from './parseEntries';
+import { removeDurations, type ListRow } from './prepareRows';
 import { readRangeColumn } from './readRangeColumn';
 import { SectionBuilder } from './SectionBuilder';
+import { splitByWitness } from './splitByWitness';
 import {
   combineHeaderRows,
   createTableLayout,
@@ -20,11 +22,15 @@ import {
   isHeaderRow,
   type TableLayout,
 } from './tableLayout';
+import { listTextColumns, readRowDetails, type TextColumn } from './textColumns';
 
 const NUMERIC_DATE = /^\d+([-/.])\d+\1\d+$/;
-const EMPTY_FIRST_COLUMN = /^(?:[\t,;]| {8})/;
 const TOTAL_LABEL = /^(?:grand |sub-? ?)?totals?:?$/i;
 const DITTO = /^(?:"*|''|id\.?|same|ditto)$/i;
+const OPEN_RANGE = /\d ?(?:-+|to|thru|through)$/i;
+// `[Transcript=…]`, `[ID=…]` and `[hl=…]`; `!(transcript)`, `C(clip name)` and `D(description)`
+const ON_CUE_DIRECTIVE = /^\[ ?(transcript|id|hl) ?= ?(.*?)\]?$/i;
+const CLIP_SCRIPT_DIRECTIVE = /^([!CD]) ?\((.*)\)$/;
 
 /** Turns rows into entries. It keeps the header and the heading that earlier rows established. */
 export class ListReader {
@@ -32,12 +38,16 @@ export class ListReader {
   private readonly columnByKey = new Map<string, DesignationList['columns'][number]>();
   private readonly titleRows: TitleRow[] = [];
   private layout: TableLayout | null = null;
-  private headerRowNumber = 0;
+  private textColumns: TextColumn[] = [];
   private labelTexts: string[] = [];
-  private hasTrailingLabels = false;
+  /** The `textColumns` in which a cell has named a witness, by cell index. */
+  private readonly witnessCellIndexes = new Set<number>();
+  private highlighter: string | null = null;
+  private followsHeader = false;
+  private followsTranscriptDirective = false;
   private hasLaterColumns = false;
-  private entryCount = 0;
-  private rowNumber = 0;
+  private lastEntry: ListEntry | null = null;
+  private rowNumbers = { rowNumber: 0, lastRowNumber: 0 };
 
   constructor(
     transcripts: readonly Transcript[],
@@ -55,33 +65,50 @@ export class ListReader {
   }
 
   /** Yields the row's entries as it adds them to their sections. */
-  *readRow(rawCells: readonly string[], rowNumber: number): Generator<ListEntry> {
-    const cells = rawCells.map(normalizeListText);
+  *readRow(row: ListRow): Generator<ListEntry> {
+    const { cells, rowNumber, lastRowNumber } = row;
     const text = cells.filter((cell) => cell !== '').join(this.delimiter === '\t' ? ' ' : ', ');
     if (!/[\p{L}\d#]/u.test(text)) return;
-    this.rowNumber = rowNumber;
+    this.rowNumbers = { rowNumber, lastRowNumber };
     // The sums of page and line columns have the shape of a range.
-    if (TOTAL_LABEL.test(cells.find((cell) => cell !== '') ?? '')) {
-      this.titleRows.push({ rowNumber, text });
-      return;
-    }
+    const isTotal = TOTAL_LABEL.test(cells.find((cell) => cell !== '') ?? '');
+    const isContent = !row.isIgnored && !isTotal && !this.readDirective(text);
+    const isHeader = isContent && isHeaderRow(cells) && !this.isDataRow(cells);
 
-    const previousEntryCount = this.entryCount;
-    if (isHeaderRow(cells) && !this.isDataRow(cells)) {
-      this.readHeader(cells, text);
-    } else if (!this.layout || cells.length === 1) {
-      yield* this.readText(cells.join('\t').trim(), EMPTY_FIRST_COLUMN.test(rawCells.join('\t')));
-    } else if (this.isHeadingInTable(this.layout, cells, text)) {
-      yield* this.readText(text);
-    } else {
-      yield* this.readTableRow(this.layout, cells);
+    if (isHeader) {
+      this.readHeader(cells);
+    } else if (isContent && this.layout && cells.length > 1) {
+      yield* this.isHeadingInTable(this.layout, cells, text)
+        ? this.readText(text, row)
+        : this.readTableRow(this.layout, cells);
+    } else if (isContent) {
+      yield* this.readText(row.text, row);
     }
-    if (this.entryCount === previousEntryCount) this.titleRows.push({ rowNumber, text });
+    this.followsHeader = isHeader;
+    if (this.lastEntry?.rowNumber !== rowNumber) this.titleRows.push({ rowNumber, text });
+  }
+
+  /** Reads a row of an OnCue list or a TrialDirector clip script. Returns false for other text. */
+  private readDirective(text: string): boolean {
+    const [, name, value = ''] =
+      ON_CUE_DIRECTIVE.exec(text) ?? CLIP_SCRIPT_DIRECTIVE.exec(text) ?? [];
+    if (name === undefined) return false;
+    if (/^(?:transcript|!)$/i.test(name)) {
+      this.sections.addHeading(value, { isWitness: true });
+      this.followsTranscriptDirective = true;
+    } else if (/^id$/i.test(name) && !this.followsTranscriptDirective) {
+      // It starts another list, whose name follows the media id and need not be the witness's.
+      this.sections.addHeading(value.replace(/^\S+ /, ''), { isUncertain: true });
+      this.highlighter = null;
+    } else if (/^hl$/i.test(name)) {
+      this.highlighter = value;
+    }
+    return true;
   }
 
   /** In a table, `Doe | see counter-designation` is a row without a range, not another header. */
   private isDataRow(cells: readonly string[]): boolean {
-    if (!this.layout || this.rowNumber === this.headerRowNumber + 1) return false;
+    if (!this.layout || this.followsHeader) return false;
     const { rangeColumns, labelCells } = createTableLayout([...cells]);
     const slotCount = rangeColumns.flatMap((column) => Object.keys(column.cellIndexBySlot)).length;
     const hasKnownHeader = cells.some(
@@ -90,132 +117,213 @@ export class ListReader {
     return !hasKnownHeader && slotCount + labelCells.length < 2;
   }
 
-  private readHeader(cells: string[], text: string): void {
-    const upperHeaders = this.rowNumber === this.headerRowNumber + 1 && this.layout?.headers;
+  private readHeader(cells: string[]): void {
+    const upperHeaders = this.followsHeader && this.layout?.headers;
     const headers = upperHeaders ? combineHeaderRows(upperHeaders, cells) : cells;
-    const isRepeated = isEqual(headers, this.layout?.headers);
-    if (!isRepeated && cells.some((cell) => this.sections.namesWitness(cell))) {
-      this.sections.addHeading(text);
-    }
+    const isNewTable = this.layout !== null && !isEqual(headers, this.layout.headers);
     this.layout = createTableLayout(headers);
-    this.headerRowNumber = this.rowNumber;
+    this.textColumns = listTextColumns(this.layout);
     this.labelTexts = [];
+    if (isNewTable) this.witnessCellIndexes.clear();
+
+    // A name in the header of a counter or an objection column is that of a party.
+    const rangeIndexes = this.layout.rangeColumns
+      .filter(({ kind }) => kind !== 'counter')
+      .flatMap((column) => Object.values(column.cellIndexBySlot));
+    const names = cells.filter((cell, cellIndex) =>
+      rangeIndexes.includes(cellIndex)
+        ? this.sections.hasName(cell) && this.sections.mayNameWitness(cell)
+        : !/object|counter|respon/i.test(cell) && this.sections.namesWitness(cell),
+    );
+    if (names.length > 0) this.sections.addHeading(names.join(', '));
+    else if (isNewTable && this.sections.hasOpenSection()) this.sections.endSection();
   }
 
-  private *readText(text: string, skipsFirstColumn = false): Generator<ListEntry> {
+  private *readText(rowText: string, row: ListRow): Generator<ListEntry> {
     // A bare date among ranges is either the next day's heading or a cell that became a date.
-    if (NUMERIC_DATE.test(text) && findDates(text).length > 0 && this.sections.hasOpenSection()) {
-      yield this.addEntry({ problem: 'spreadsheetValue', text, suggestions: [] }, null);
+    if (NUMERIC_DATE.test(rowText) && findDates(rowText)[0] && this.sections.hasOpenSection()) {
+      yield this.addEntry({ problem: 'spreadsheetValue', text: rowText, suggestions: [] }, null);
     }
-    const { label, entries } = parseEntries(text);
-    if (label !== '') this.sections.addHeading(label);
-    for (const entry of entries) {
-      if (entry.problem === null && entry.remark) this.readTrailingLabel(label, entry.remark);
-      this.readUnreadableLabel(entry);
-      this.hasLaterColumns ||= entry.problem === 'followsText';
-      const isInLaterColumn = skipsFirstColumn && this.hasLaterColumns;
-      yield this.addEntry(
-        isInLaterColumn ? requireConfirmation(entry, 'followsText', entry.text) : entry,
-        null,
-      );
+    // A sentence after printed testimony may be more of it, and its names are then no witness's.
+    const isUncertain = row.followsTestimony && /[.,?]$/.test(rowText);
+    for (const { text, trailingLabel } of splitByWitness(removeDurations(rowText), this.sections)) {
+      const { label, entries } = parseEntries(text);
+      this.readLabels(label, trailingLabel, isUncertain);
+      for (const entry of entries) {
+        this.hasLaterColumns ||= entry.problem === 'followsText';
+        const isInLaterColumn = row.skipsFirstColumn && this.hasLaterColumns;
+        this.readUnreadableLabel(entry);
+        yield this.addEntry(
+          isInLaterColumn ? requireConfirmation(entry, 'followsText', entry.text) : entry,
+          null,
+        );
+      }
+      this.sections.endRow();
+    }
+  }
+
+  private readLabels(label: string, trailingLabel: string | null, isUncertain = false): void {
+    const { sections } = this;
+    if (trailingLabel !== null && sections.hasName(label) && !sections.hasName(trailingLabel)) {
+      // The date follows the range in `Doe Dep. 12:4–9, Mar. 3, 2026`.
+      sections.addHeading(`${label}, ${trailingLabel}`);
+      return;
+    }
+    if (label !== '') sections.addHeading(label, { isUncertain });
+    if (trailingLabel === null) return;
+    if (!sections.namesWitness(label) || sections.namesWitness(trailingLabel)) {
+      sections.addRowLabel(trailingLabel);
     }
   }
 
   /** `Maria Alvarez (pp. 1-200)` is reported, but its ranges must not go to the previous witness. */
   private readUnreadableLabel({ problem, text }: ParsedEntry): void {
-    if (problem === 'unreadable' && this.sections.mayNameWitness(text))
-      this.sections.addHeading(text);
-  }
-
-  /** The witness can follow the range, and the date does in `Doe Dep. 12:4–9, Mar. 3, 2026`. */
-  private readTrailingLabel(label: string, remark: string): void {
-    if (label !== '') {
-      if (findDates(remark).length > 0) this.sections.addHeading(`${label}, ${remark}`);
-      return;
+    if (problem === 'unreadable' && this.sections.hasName(text)) {
+      this.sections.addHeading(text, { isUncertain: true });
     }
-    this.hasTrailingLabels ||= this.sections.namesWitness(remark);
-    if (this.hasTrailingLabels) this.sections.addHeading(remark.split('\t')[0] ?? remark);
   }
 
   private isHeadingInTable(layout: TableLayout, cells: readonly string[], text: string): boolean {
     const filledIndexes = cells.flatMap((cell, index) => (cell === '' ? [] : [index]));
-    const [firstIndex = 0] = filledIndexes;
-    const isLabelCell = (index: number): boolean =>
-      layout.labelCells.some(({ cellIndex }) => cellIndex === index);
-    if (filledIndexes.some(isLabelCell) || /\d:\d/.test(cells[firstIndex] ?? '')) {
+    const firstIndex = filledIndexes.find((index) => /\p{L}/u.test(cells[index] ?? '')) ?? 0;
+    const firstCell = cells[firstIndex] ?? '';
+    if (filledIndexes.some((index) => layout.labelCells.some((cell) => cell.cellIndex === index))) {
       return filledIndexes.length === 1 && parseEntries(text).label === text;
     }
-    if (!/\p{L}/u.test(cells[firstIndex] ?? '') || parseEntries(text).label !== text) return false;
-    const firstRangeIndex = Object.values(layout.rangeColumns[0]?.cellIndexBySlot ?? {})[0] ?? 0;
-    if (filledIndexes.length === 1) {
-      return firstIndex <= firstRangeIndex || this.sections.mayNameWitness(text);
-    }
-    const hasDate = firstIndex <= firstRangeIndex && findDates(text).length > 0;
-    return hasDate || this.sections.namesWitness(cells[firstIndex] ?? '');
+    if (!/\p{L}/u.test(firstCell) || /\d[:.]\d/.test(text)) return false;
+    const rangeIndexes = layout.rangeColumns.flatMap((column) =>
+      Object.values(column.cellIndexBySlot),
+    );
+    if (rangeIndexes.some((index) => /^\W*\d+[-\d. ]*$/.test(cells[index] ?? ''))) return false;
+    // Text to the right of the ranges usually continues the cell above it.
+    if (firstIndex > (rangeIndexes[0] ?? 0)) return this.sections.mayNameTranscript(firstCell);
+    const hasDate = findDates(text).length > 0;
+    return filledIndexes.length === 1 || hasDate || this.sections.hasName(firstCell);
   }
 
   /** An empty label cell repeats the one above, unless a cell to its left has changed. */
   private readLabelCells({ labelCells }: TableLayout, cells: readonly string[]): void {
     let hasChanged = false;
-    this.labelTexts = labelCells.map(({ cellIndex, prefix }, index) => {
+    this.labelTexts = labelCells.map(({ cellIndex, kind }, index) => {
       const cell = cells[cellIndex] ?? '';
       const previousText = this.labelTexts[index] ?? '';
       if (DITTO.test(cell)) return hasChanged ? '' : previousText;
-      const text = /^vol/i.test(cell) ? cell : prefix + cell;
+      const text = kind === 'volume' && !/^vol/i.test(cell) ? `Vol. ${cell}` : cell;
       hasChanged ||= text !== previousText;
       return text;
     });
     if (!hasChanged) return;
-    this.sections.addHeading(this.labelTexts.filter(Boolean).join(', '), { isWitnessColumn: true });
+    const isWitness = labelCells.some(
+      ({ kind }, index) => kind === 'witness' && this.labelTexts[index],
+    );
+    this.sections.addHeading(this.labelTexts.filter(Boolean).join(', '), { isWitness });
+  }
+
+  /** Finds a witness in a column whose header does not announce one. */
+  private findRowLabel(cells: readonly string[]): string | null {
+    for (const { cellIndex, role } of this.textColumns) {
+      const cell = cells[cellIndex] ?? '';
+      if (!['remark', 'number'].includes(role) || !/\p{L}/u.test(cell)) continue;
+      if (this.sections.namesWitness(cell)) this.witnessCellIndexes.add(cellIndex);
+      // Elsewhere, a capitalized word is more likely a topic than a witness whom the case lacks.
+      const isCandidate =
+        role === 'number' || this.witnessCellIndexes.has(cellIndex) || /\bvol/i.test(cell);
+      if (isCandidate && this.sections.mayNameTranscript(cell)) return cell;
+      if (this.sections.mayNameWitness(cell)) this.sections.noteUnknownName();
+    }
+    return null;
   }
 
   private *readTableRow(layout: TableLayout, cells: readonly string[]): Generator<ListEntry> {
     this.readLabelCells(layout, cells);
+    // Cells beyond the header row are in columns without a name.
+    if (cells.length > layout.headers.length && cells.slice(layout.headers.length).some(Boolean)) {
+      const headers = cells.map((_, index) => layout.headers[index] ?? '');
+      this.textColumns = listTextColumns({ ...layout, headers });
+    }
+    const rowLabel = this.findRowLabel(cells);
+    if (rowLabel !== null) this.sections.addRowLabel(rowLabel);
     const unreadIndexes = new Set(cells.keys());
-    let answeredRange: LineRange | null = null;
+    let answeredRanges: LineRange[] = [];
 
-    // The primary column comes first, since the others depend on its range and its label.
+    // The primary column comes first, since the others depend on its ranges and its label.
     for (const column of partition(layout.rangeColumns, ({ kind }) => kind === 'primary').flat()) {
       Object.values(column.cellIndexBySlot).forEach((index) => unreadIndexes.delete(index));
-      const parsedText = readRangeColumn(cells, column);
-      if (!parsedText) continue;
-      const entries = [...parsedText.entries];
-      if (column.kind === 'primary') {
-        if (parsedText.label !== '') this.sections.addHeading(parsedText.label);
-        entries.forEach((entry) => this.readUnreadableLabel(entry));
-        answeredRange = entries[0]?.problem === null ? entries[0].range : null;
-      }
-      for (const entry of entries) {
-        yield this.addEntry(entry, column, column.kind === 'counter' ? answeredRange : null);
+      const { isQualified, ...details } = readRowDetails(cells, this.textColumns, column);
+      for (const parts of readRangeColumn(cells, column, this.sections)) {
+        const { label, trailingLabel, entries } = parts;
+        if (column.kind === 'primary' || this.sections.hasName(label) || trailingLabel !== null) {
+          this.readLabels(label, trailingLabel);
+        }
+        if (column.kind === 'primary') {
+          entries.forEach((entry) => this.readUnreadableLabel(entry));
+          answeredRanges = answeredRanges.concat(
+            entries.flatMap((entry) => (entry.problem === null ? [entry.range] : [])),
+          );
+        }
+        for (const entry of entries) {
+          yield this.addEntry(
+            isQualified ? requireConfirmation(entry, 'qualifyingRemark', entry.text) : entry,
+            column,
+            details,
+            column.kind === 'counter' ? answeredRanges : [],
+          );
+        }
       }
     }
     // Ranges that an objection or an unknown column cites are offered, but not selected.
     for (const cellIndex of unreadIndexes) {
       const cell = cells[cellIndex] ?? '';
-      if (!/\d:\d/.test(cell)) continue;
+      if (!/\d:\d/.test(cell) || /^0\d?:\d\d/.test(cell)) continue;
       const column = getOtherColumn(layout.headers, cellIndex);
-      for (const entry of parseEntries(cell).entries) yield this.addEntry(entry, column);
+      const { label, entries } = parseEntries(cell);
+      for (const entry of entries) {
+        const needsCheck = this.sections.mayNameWitness(label);
+        yield this.addEntry(
+          needsCheck ? requireConfirmation(entry, 'followsText', `${label} ${entry.text}`) : entry,
+          column,
+        );
+      }
     }
+    this.sections.endRow();
+  }
+
+  private countEntryInColumn({ key, label, kind }: ListColumn): void {
+    const entryCount = (this.columnByKey.get(key)?.entryCount ?? 0) + 1;
+    this.columnByKey.set(key, { key, label, kind, entryCount });
   }
 
   private addEntry(
     parsedEntry: ParsedEntry,
     column: ListColumn | null,
-    answeredRange: LineRange | null = null,
+    details: RowDetails = { party: this.highlighter, remarks: [], objectionsByColumn: {} },
+    answeredRanges: LineRange[] = [],
   ): ListEntry {
-    if (column) {
-      const { key, label, kind } = column;
-      const entryCount = (this.columnByKey.get(key)?.entryCount ?? 0) + 1;
-      this.columnByKey.set(key, { key, label, kind, entryCount });
+    if (column) this.countEntryInColumn(column);
+    for (const textColumn of this.textColumns) {
+      if (details.objectionsByColumn[textColumn.key]?.length) this.countEntryInColumn(textColumn);
     }
+    // One position after a range without an end, or after a pair of positions, may belong to it.
+    const { lastEntry } = this;
+    const mayContinue =
+      parsedEntry.problem === null &&
+      isEqual(parsedEntry.range.start, parsedEntry.range.end) &&
+      this.sections.hasOpenSection() &&
+      (lastEntry?.problem === 'twoPositions' ||
+        (lastEntry?.problem === 'unreadable' &&
+          OPEN_RANGE.test(lastEntry.text.split('\t')[0] ?? '')));
     const entry = {
-      ...parsedEntry,
-      id: this.entryCount,
-      rowNumber: this.rowNumber,
+      ...(mayContinue
+        ? requireConfirmation(parsedEntry, 'partialRange', parsedEntry.text)
+        : parsedEntry),
+      ...details,
+      id: (lastEntry?.id ?? -1) + 1,
+      ...this.rowNumbers,
       columnKey: column?.key ?? null,
-      answeredRange,
+      answeredRanges,
     };
-    this.entryCount += 1;
+    this.lastEntry = entry;
+    this.followsTranscriptDirective = false;
     this.sections.addEntry(entry);
     return entry;
   }

@@ -1,142 +1,234 @@
+import { intersection, memoize } from 'es-toolkit';
 import type { Transcript } from '@/data/core/entities';
 import { collapseWhitespace } from '@/data/core/names';
 import type { ListEntry, ListSection } from './designationList';
 import {
-  createWitnessIndex,
-  findTranscriptsByName,
-  matchTranscript,
+  hasName,
+  isNeutralText,
+  MAX_HEADING_LENGTH,
   parseHeading,
+  resemblesName,
+  WitnessIndex,
   type Heading,
-  type WitnessIndexEntry,
 } from './headings';
 
-const MAX_HEADING_LENGTH = 200;
-
-const PERSON_NAME = /^\p{Lu}[\p{L}.'-]{0,30},? \p{Lu}/u;
-
-const EMPTY_HEADING: Heading = {
-  nameWords: [],
-  volume: null,
-  date: null,
-  namesWitness: false,
-  changesSubject: false,
-  hasOtherNumber: false,
-};
-
-function getNameWordsKey(heading: Heading): string {
-  return [...heading.nameWords].sort().join(' ');
+/** The combined headings that apply to an entry, and their texts. */
+interface SectionHeading extends Heading {
+  nameTitle: string | null;
+  detailTitles: string[];
 }
+
+const QUOTED_TESTIMONY = /^\W*(?:Q[.:]?|A[.:]) \S+ \S|^"|\?/;
 
 function formatTitle(text: string): string {
-  return collapseWhitespace(text.replace(/^\[?(?:ID=\S+|Transcript=)|[\]:]$/gi, ''));
+  return collapseWhitespace(text.slice(0, MAX_HEADING_LENGTH).replace(/:$/, ''));
 }
 
-/** Groups entries under the headings that precede them. A section starts at its first entry. */
+/**
+ * Groups entries under their headings. Text that could name another witness ends a section, and a
+ * section has a transcript only if its headings leave no doubt.
+ */
 export class SectionBuilder {
+  private readonly sections: ListSection[] = [];
   private readonly sectionByKey = new Map<string, ListSection>();
-  private readonly witnessIndex: WitnessIndexEntry[];
-  private heading = EMPTY_HEADING;
-  private nameTitle: string | null = null;
-  private detailTitles: string[] = [];
-  private lastHeadingText: string | null = null;
+  private readonly witnesses: WitnessIndex;
+  /** Cached, since a list can repeat its witness in each of thousands of rows. */
+  private readonly parseHeading = memoize(parseHeading);
+  private heading: SectionHeading = { ...parseHeading(''), nameTitle: null, detailTitles: [] };
+  /** Replaces `heading` until `endRow`. */
+  private rowHeading: SectionHeading | null = null;
+  /** The previous heading, if no entry has followed it. */
+  private adjacentHeading: Heading | null = null;
+  private hasRowWitnesses = false;
   /** The section of the last entry; null when a heading has followed it. */
   private section: ListSection | null = null;
+  private lastSectionKey: string | null = null;
+  private lastSection: ListSection | null = null;
 
   constructor(transcripts: readonly Transcript[]) {
-    this.witnessIndex = createWitnessIndex(transcripts);
+    this.witnesses = new WitnessIndex(transcripts);
   }
 
   getSections(): ListSection[] {
-    return [...this.sectionByKey.values()];
+    return this.sections;
   }
 
   hasOpenSection(): boolean {
     return this.section !== null;
   }
 
+  hasName(text: string): boolean {
+    return hasName(this.parseHeading(text));
+  }
+
+  /** True if `text` names a witness of the case, or says that it names a witness. */
   namesWitness(text: string): boolean {
-    const heading = parseHeading(text.slice(0, MAX_HEADING_LENGTH));
-    if (!heading) return false;
-    return (
-      heading.namesWitness || findTranscriptsByName(heading.nameWords, this.witnessIndex).length > 0
-    );
+    const heading = this.parseHeading(text);
+    return heading.introducesWitness || this.witnesses.findByName(heading).length > 0;
   }
 
-  /** True also for what merely looks like a person's name, since the case may lack that witness. */
+  /** True also for what merely looks like a name, since the case may lack that witness. */
   mayNameWitness(text: string): boolean {
-    return PERSON_NAME.test(text) || this.namesWitness(text);
+    if (QUOTED_TESTIMONY.test(text)) return false;
+    return this.namesWitness(text) || resemblesName(text, this.parseHeading(text));
   }
 
-  addHeading(fullText: string, { isWitnessColumn = false } = {}): void {
-    const text = fullText.slice(0, MAX_HEADING_LENGTH);
-    if (text === this.lastHeadingText) return;
-    const heading = parseHeading(text);
-    if (!heading) return;
-    this.lastHeadingText = text;
-    if (heading.nameWords.length > 0) {
-      this.startWitness(
-        { ...heading, namesWitness: heading.namesWitness || isWitnessColumn },
-        text,
-      );
-    } else {
-      this.addDetail(heading, text);
+  /** True also for a volume or a date without other words. */
+  mayNameTranscript(text: string): boolean {
+    const { nameWords, volume, date } = this.parseHeading(text);
+    return nameWords.length === 0 ? volume !== null || date !== null : this.mayNameWitness(text);
+  }
+
+  /** Applies `text` to all following entries. `isWitness` says that it is a witness's name. */
+  addHeading(text: string, { isWitness = false, isUncertain = false } = {}): void {
+    const parsedHeading = this.parseHeading(text);
+    const { words } = parsedHeading;
+    // `Page` names a column, unless the case has a witness of that name.
+    const isGenericSurname = words.length === 1 && this.witnesses.hasSurname(words);
+    if (!isWitness && !isUncertain && !isGenericSurname && isNeutralText(text, parsedHeading)) {
+      return;
     }
+    const heading = {
+      ...parsedHeading,
+      introducesWitness: parsedHeading.introducesWitness || isWitness,
+      isUncertain: parsedHeading.isUncertain || isUncertain,
+    };
+    const previousTitle = this.heading.nameTitle;
+    this.heading =
+      isWitness || isGenericSurname || heading.nameWords.length > 0
+        ? this.startWitness(heading, text)
+        : this.addDetail(heading, text);
+    if (this.heading.nameTitle !== previousTitle) this.lastSectionKey = null;
+    this.adjacentHeading = heading;
+    this.section = null;
+  }
+
+  /** Applies a name, volume or date that stands beside the ranges of one row to that row. */
+  addRowLabel(text: string): void {
+    const { heading, witnesses } = this;
+    const label = this.parseHeading(text);
+    const isDetail = label.nameWords.length === 0;
+    const rowHeading: SectionHeading = isDetail
+      ? { ...heading, volume: label.volume, date: label.date, detailTitles: [formatTitle(text)] }
+      : { ...label, introducesWitness: true, nameTitle: formatTitle(text), detailTitles: [] };
+    const transcript = witnesses.findCertain(heading);
+    if (
+      transcript &&
+      !label.isUncertain &&
+      witnesses.findAgreeing(rowHeading).includes(transcript)
+    ) {
+      return;
+    }
+
+    const isExplicit = label.introducesWitness || label.volume !== null || label.date !== null;
+    const namedTranscripts = witnesses.findByName(label);
+    if (!isExplicit && namedTranscripts.length === 0 && !this.hasRowWitnesses) {
+      // It may be a topic, and a section for each topic would each need a transcript.
+      this.endSection();
+      return;
+    }
+    // Under another witness's heading, a bare name may be a cross-reference.
+    const isInConflict =
+      !isExplicit &&
+      hasName(heading) &&
+      intersection(namedTranscripts, witnesses.findByName(heading)).length === 0;
+    const isUncertain = rowHeading.isUncertain || label.isUncertain || isInConflict;
+    this.rowHeading = { ...rowHeading, isUncertain };
+    this.hasRowWitnesses ||= !isDetail && !isInConflict;
+    this.section = null;
+  }
+
+  /** Keeps the section's heading, but rules out the only transcript of a case as its default. */
+  noteUnknownName(): void {
+    if (this.heading.nameTitle === null) this.endSection();
+  }
+
+  /** The rows after a row label can belong to that label or to the heading. */
+  endRow(): void {
+    if (!this.rowHeading) return;
+    this.rowHeading = null;
+    this.section = null;
+    this.endSection();
+  }
+
+  /** Leaves the transcript of the following entries to the user, until a heading names one. */
+  endSection(): void {
+    if (this.heading.isUncertain) return;
+    this.heading = { ...this.heading, isUncertain: true };
     this.section = null;
   }
 
   addEntry(entry: ListEntry): void {
-    this.section ??= this.openSection();
+    this.section ??= this.openSection(this.rowHeading ?? this.heading);
     this.section.entries.push(entry);
+    this.adjacentHeading = null;
   }
 
-  private startWitness(heading: Heading, text: string): void {
-    // OnCue names the witness in two rows, one with the volume and one with the date.
-    const repeatsName = !this.section && getNameWordsKey(heading) === getNameWordsKey(this.heading);
-    if (repeatsName) {
-      this.heading = {
-        ...heading,
-        volume: heading.volume ?? this.heading.volume,
-        date: heading.date ?? this.heading.date,
-        changesSubject: false,
-      };
-      const title = formatTitle(text);
-      if (title.length > (this.nameTitle?.length ?? 0)) this.nameTitle = title;
-      return;
+  private startWitness(heading: Heading, text: string): SectionHeading {
+    const { adjacentHeading: previous, witnesses } = this;
+    const started = { ...heading, nameTitle: formatTitle(text), detailTitles: [] };
+    if (!previous) return started;
+
+    const transcripts = witnesses.findByName(heading);
+    const previousTranscripts = witnesses.findByName(previous);
+    if (intersection(transcripts, previousTranscripts).length > 0) {
+      // Two rows can name one witness, one with the volume and one with the date.
+      const volume = heading.volume ?? previous.volume;
+      return { ...started, volume, date: heading.date ?? previous.date };
     }
-    this.heading = { ...heading, changesSubject: false };
-    this.nameTitle = formatTitle(text);
-    this.detailTitles = [];
+    // Two witnesses in succession may head two columns, and a volume may precede its witness.
+    const followsWitness = previousTranscripts.length > 0 && !heading.introducesWitness;
+    const followsOtherVolume =
+      previous.nameWords.length === 0 &&
+      previous.volume !== null &&
+      heading.volume === null &&
+      transcripts.some(({ volume }) => (volume ?? 1) !== previous.volume);
+    return { ...started, isUncertain: heading.isUncertain || followsWitness || followsOtherVolume };
   }
 
-  /** A heading without a name, such as `Volume 2`, continues with the same witness. */
-  private addDetail(heading: Heading, text: string): void {
-    const followsEntries = this.section !== null;
-    const startsVolume = followsEntries && (heading.volume !== null || heading.date !== null);
-    const inherited = startsVolume ? EMPTY_HEADING : this.heading;
-    this.heading = {
-      ...this.heading,
-      volume: heading.volume ?? inherited.volume,
-      date: heading.date ?? inherited.date,
-      changesSubject: followsEntries ? heading.changesSubject : this.heading.changesSubject,
-    };
-    const earlierTitles = followsEntries ? [] : this.detailTitles.slice(-1);
-    this.detailTitles = [...earlierTitles, formatTitle(text)];
-  }
-
-  private openSection(): ListSection {
+  /** A heading without a name continues with the same witness only if it gives a volume or date. */
+  private addDetail(detail: Heading, text: string): SectionHeading {
     const { heading } = this;
-    const title = [this.nameTitle, ...this.detailTitles].filter(Boolean).join(' · ') || null;
-    const key = JSON.stringify([title, heading.volume, heading.date]);
-    const section = this.sectionByKey.get(key) ?? {
-      id: this.sectionByKey.size,
+    if (this.adjacentHeading) {
+      return {
+        ...heading,
+        volume: detail.volume ?? heading.volume,
+        date: detail.date ?? heading.date,
+        isUncertain: heading.isUncertain || detail.isUncertain,
+        detailTitles: [...heading.detailTitles.slice(-1), formatTitle(text)],
+      };
+    }
+    const startsVolume = detail.volume !== null || detail.date !== null;
+    const endsWitness = this.sections.length > 0 && (detail.changesSubject || !startsVolume);
+    return {
+      ...heading,
+      volume: detail.volume,
+      date: detail.date,
+      isUncertain: heading.isUncertain || detail.isUncertain || endsWitness,
+      detailTitles: [formatTitle(text)],
+    };
+  }
+
+  private openSection(heading: SectionHeading): ListSection {
+    const { nameTitle, detailTitles, volume, date, isUncertain } = heading;
+    const title = [nameTitle, ...detailTitles].filter(Boolean).join(' · ') || null;
+    const key = JSON.stringify([title, volume, date, isUncertain]);
+    const section = (key === this.lastSectionKey
+      ? this.lastSection
+      : this.sectionByKey.get(key)) ?? {
+      id: this.sections.length,
       title,
-      matchedTranscriptId: heading.changesSubject
-        ? null
-        : (matchTranscript(heading, this.witnessIndex)?.id ?? null),
-      namesWitness: heading.namesWitness || heading.volume !== null,
+      matchedTranscriptId: this.witnesses.findCertain(heading)?.id ?? null,
+      mayNameTranscript: nameTitle !== null || volume !== null || date !== null || isUncertain,
       entries: [],
     };
-    this.sectionByKey.set(key, section);
+    if (section.entries.length === 0) this.sections.push(section);
+    // A title such as `Direct examination` recurs under different witnesses, so it is not reused.
+    if (section.matchedTranscriptId !== null || (heading.introducesWitness && !isUncertain)) {
+      this.sectionByKey.set(key, section);
+    }
+    this.lastSectionKey = key;
+    this.lastSection = section;
     return section;
   }
 }

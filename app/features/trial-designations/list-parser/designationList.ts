@@ -7,7 +7,8 @@ export type ParseProblem =
   | 'qualifyingRemark'
   | 'followsText'
   | 'moreLines'
-  | 'twoPositions';
+  | 'twoPositions'
+  | 'partialRange';
 
 export type ParsedEntry = { text: string } & (
   | {
@@ -23,15 +24,28 @@ export type ParsedEntry = { text: string } & (
     }
 );
 
-export type ListEntry = ParsedEntry & {
-  id: number;
-  /** One-based, as a spreadsheet or a text editor numbers rows. */
-  rowNumber: number;
-  /** Null outside a table with a header row. */
-  columnKey: string | null;
-  /** For an entry in a counter-designation column, the designation in the same chart row. */
-  answeredRange: LineRange | null;
-};
+/** What the other columns of its row say about an entry. */
+export interface RowDetails {
+  /** The designating party or OnCue highlighter. Empty for a blank cell, null without either. */
+  party: string | null;
+  /** `Status: withdrawn` */
+  remarks: string[];
+  /** By the key of the objection column. */
+  objectionsByColumn: Record<string, string[]>;
+}
+
+export type ListEntry = ParsedEntry &
+  RowDetails & {
+    id: number;
+    /** One-based, as a spreadsheet or a text editor numbers rows. */
+    rowNumber: number;
+    /** Greater than `rowNumber` for an entry that wraps. */
+    lastRowNumber: number;
+    /** Null outside a table with a header row. */
+    columnKey: string | null;
+    /** For an entry in a counter-designation column, the designations in the same chart row. */
+    answeredRanges: LineRange[];
+  };
 
 /** The entries of one witness or volume. */
 export interface ListSection {
@@ -39,16 +53,19 @@ export interface ListSection {
   title: string | null;
   /** Set only when the heading identifies exactly one transcript. */
   matchedTranscriptId: string | null;
-  /** True if the heading claims to name a witness, whether or not the case has that witness. */
-  namesWitness: boolean;
+  /** True if a heading may name a witness, volume or date, whether or not the case has it. */
+  mayNameTranscript: boolean;
   entries: ListEntry[];
 }
 
 export interface ListColumn {
   key: string;
   label: string;
-  /** `primary` is the first range column of a header that is not a counter-designation column. */
-  kind: 'primary' | 'counter' | 'other';
+  /**
+   * `primary` is the first range column of a header that is not a counter-designation column. An
+   * `unclearObjection` column can hold the objections to either of the two.
+   */
+  kind: 'primary' | 'counter' | 'other' | 'objection' | 'unclearObjection';
 }
 
 export interface TitleRow {
@@ -58,7 +75,7 @@ export interface TitleRow {
 
 export interface DesignationList {
   sections: ListSection[];
-  /** The columns that hold at least one entry, with their entry counts. */
+  /** The columns that hold or object to at least one entry, with their entry counts. */
   columns: (ListColumn & { entryCount: number })[];
   /** Every non-blank row that gave no entry. */
   titleRows: TitleRow[];

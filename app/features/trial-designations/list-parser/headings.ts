@@ -1,122 +1,210 @@
 import { deburr } from 'es-toolkit';
 import type { Transcript } from '@/data/core/entities';
-import { getCitedName } from '@/features/citations/getCitedName';
 import { findDates } from '@/features/citations/findDates';
 import { findVolumes } from '@/features/citations/findVolumes';
+import { getCitedName } from '@/features/citations/getCitedName';
 import { maskOtherNumbers } from '@/features/citations/maskOtherNumbers';
+import { GENERIC_WORDS, HONORIFICS, NEUTRAL_WORDS } from './headingWords';
 
 /** What a heading says about the transcript that the following ranges cite. */
 export interface Heading {
-  /** Lower-case words that may be a name. */
+  /** In lower case. A possessive ends in `POSSESSIVE_MARK`, so that it matches no witness. */
+  words: string[];
+  /** The `words` that may be part of a name. */
   nameWords: string[];
+  /** The `words` in parentheses. */
+  parentheticalWords: string[];
   volume: number | null;
   date: string | null;
-  /** True for `Deposition of …`, `Witness: …` and the like. */
-  namesWitness: boolean;
+  /** True for `Deposition of …`, `Witness: …`, `Doe Dep.` and the like. */
+  introducesWitness: boolean;
   /** True if it introduces another party's ranges, or ranges that are not designations. */
   changesSubject: boolean;
-  /** True for `Doe 2` or `Day 3`, whose number may tell two transcripts apart. */
-  hasOtherNumber: boolean;
+  /** True if no transcript may be assigned from it: `Doe 2`, `Vol. 1 and Vol. 2`, `By Mr. Doe`. */
+  isUncertain: boolean;
 }
+
+/** Longer text is cut, which bounds the cost of each row. */
+export const MAX_HEADING_LENGTH = 200;
+/** A title, a given name, a middle name and a surname. */
+const MAX_NAME_WORD_COUNT = 4;
+/** U+02BC is a letter, so it stays inside its word. */
+const POSSESSIVE_MARK = 'ʼ';
 
 const WITNESS_INTRODUCTION =
   /\b(?:(?:deposition|depo\.?|testimony|transcript|designations?) (?:of|for|from)\b|(?:witness|deponent|transcript) ?[:=-])/i;
+const SOURCE_ABBREVIATION = /\b(?:depo?|tr)\b/i;
 const SUBJECT_WORD = /\b(?:counter|objection|rebuttal|withdrawn|plaintiff|defendant|defense)/i;
 const CASE_NAME = /\s(?:v|vs)\.?\s/i;
-// Page furniture: footers, court filing stamps, totals and Excel's delimiter hint.
-const PAGE_FURNITURE = /^\W*(?:page \d+ of \d+|case \d:\d\d\b.*|sep=.?|(?:sub)?total\b.*)\W*$/i;
-const GENERIC_WORDS = new Set(
-  `affirmative and at begin by cite cites citation citations cont continued counter counters date
-  dated defendant defendants defense dep depo deponent deposition depositions designation
-  designations dr end esq for from held id initial jr line lines list ln md miss mr mrs ms name no
-  none objection objections of on page pages pg plaintiff plaintiffs range ranges rebuttal see sr
-  start taken testimony the to tr transcript video videotaped withdrawn witness`.split(/\s+/),
-);
+const CANCELLATION = /\b(?:withdr[ae]w|stricken|exclud|omit|not\b|none\b)/i;
+// The name after "by" is counsel's or a party's, and a witness can share it.
+const AGENT_INTRODUCTION = /^[^(]*\bby (?!video|depo)/i;
+const ITEM_NUMBER = /^\W*\d+[.)]\s|\b(?:clip|segment|scene|designation|no)\.? ?#?\d+/gi;
+// Page footers, court filing stamps, totals and Excel's delimiter hint.
+const HEADER_FOOTER_PATTERN =
+  /^\W*(?:page \d+ of \d+|case \d:\d\d\b.*|sep=.?|(?:sub)?total\b.*)\W*$/i;
 
-function getNameWords(text: string): string[] {
-  // A possessive names the party that serves the list: "Tomas Smith's Designations".
-  const words = deburr(text.toLowerCase())
-    .replace(/\p{L}'s?(?!\p{L})(?! dep)/gu, (possessive) => possessive.replace("'", 'ʼ'))
-    .replace(/'s\b|\bcont'd/g, '')
-    .match(/\p{L}+/gu);
-  return (words ?? []).filter((word) => !GENERIC_WORDS.has(word.replace(/ʼs?$/, '')));
+function getWords(text: string): string[] {
+  // A possessive names the party that serves the list, except in "Doe's deposition".
+  const markedText = deburr(text.toLowerCase())
+    .replace(/(\p{L})['’]s?(?!\p{L})(?! (?:dep|testimony))/gu, `$1${POSSESSIVE_MARK}`)
+    .replace(/['’]s\b|\bcont['’]d|\b(?:m|ph)\.d\b/g, '');
+  return markedText.match(/\p{L}+/gu) ?? [];
 }
 
-/** Returns null for text that says nothing about a witness, a volume or a party. */
-export function parseHeading(rowText: string): Heading | null {
-  if (PAGE_FURNITURE.test(rowText)) return null;
-  // OnCue's media id is not part of the name.
-  const text = rowText.replace(/^\[?ID=\S+/i, '');
-  const maskedText = maskOtherNumbers(text);
+function getNameWords(words: readonly string[]): string[] {
+  return words.filter(
+    (word, index) =>
+      !GENERIC_WORDS.has(word.replace(POSSESSIVE_MARK, '')) ||
+      HONORIFICS.has(words[index - 1] ?? ''),
+  );
+}
+
+export function parseHeading(fullText: string): Heading {
+  const text = fullText.slice(0, MAX_HEADING_LENGTH);
+  const maskedText = maskOtherNumbers(text).replace(ITEM_NUMBER, '');
   const introduction = WITNESS_INTRODUCTION.exec(maskedText);
-  const nameText = introduction
+  const introducedText = introduction
     ? maskedText.slice(introduction.index + introduction[0].length)
-    : maskedText;
+    : '';
+  // In `Doe deposition of March 3, 2026`, the name precedes the introduction.
+  const isIntroduced = getNameWords(getWords(introducedText)).length > 0;
+  const nameText = isIntroduced ? introducedText : maskedText;
   // The parties of a case name are often witnesses too, so it must match none of them.
   const isCaseName = CASE_NAME.test(nameText);
-  const nameWords = isCaseName ? [] : getNameWords(nameText);
-  const heading = {
+  const words = isCaseName ? [] : getWords(nameText);
+  const nameWords = getNameWords(words);
+  const dates = findDates(text);
+  const volumes = findVolumes(text);
+  return {
+    words,
     nameWords,
-    volume: findVolumes(text)[0]?.volume ?? null,
-    date: findDates(text)[0]?.date ?? null,
-    namesWitness: introduction !== null && nameWords.length > 0,
+    parentheticalWords: getWords((nameText.match(/\([^()]*\)/g) ?? []).join(' ')),
+    volume: volumes[0]?.volume ?? null,
+    date: dates[0]?.date ?? null,
+    introducesWitness: nameWords.length > 0 && (isIntroduced || SOURCE_ABBREVIATION.test(text)),
     changesSubject: isCaseName || SUBJECT_WORD.test(text),
-    hasOtherNumber: !isCaseName && /\d/.test(nameText.replace(/^\d+[.)]\s/, '')),
+    isUncertain:
+      (!isCaseName && /\d/.test(nameText)) ||
+      volumes.length > 1 ||
+      dates.length > 1 ||
+      dates.some(({ hasFurtherDays }) => hasFurtherDays) ||
+      CANCELLATION.test(text) ||
+      (nameWords.length > 0 && AGENT_INTRODUCTION.test(nameText)),
   };
-  const hasContent = nameWords.length > 0 || heading.volume !== null || heading.date !== null;
-  return hasContent || heading.changesSubject ? heading : null;
 }
 
-function isSameGivenName(first: string, second: string): boolean {
+/** True for a page footer, or for only such words as `Page/Line`, `(continued)` and `Hearsay`. */
+export function isNeutralText(text: string, heading: Heading): boolean {
+  if (HEADER_FOOTER_PATTERN.test(text)) return true;
+  const { words, volume, date, changesSubject, isUncertain } = heading;
+  const statesNothing = volume === null && date === null && !changesSubject && !isUncertain;
+  return statesNothing && words.every((word) => NEUTRAL_WORDS.has(word));
+}
+
+/** True if `heading` has a name that is not a possessive or a single letter. */
+export function hasName({ nameWords }: Heading): boolean {
+  return nameWords.some((word) => word.length > 1 && !word.endsWith(POSSESSIVE_MARK));
+}
+
+/** True if the name words of `text` are few and capitalized, unlike those of a comment. */
+export function resemblesName(text: string, heading: Heading): boolean {
+  if (!hasName(heading) || heading.nameWords.length > MAX_NAME_WORD_COUNT) return false;
+  // Two capitals alone are an objection code, such as LF. A particle such as "van" has no capital.
+  const capitalizedWords = getWords(
+    (text.match(/\p{Lu}(?:\p{Ll}|['’\p{L}]{2})['’\p{L}]*/gu) ?? []).join(' '),
+  );
+  return (
+    heading.nameWords.every((word) => word.length <= 3 || capitalizedWords.includes(word)) &&
+    heading.nameWords.some((word) => capitalizedWords.includes(word))
+  );
+}
+
+interface IndexedWitness {
+  transcript: Transcript;
+  surnameWords: string[];
+  /** The given name, then any middle names and suffixes. */
+  otherWords: string[];
+}
+
+function isSameName(first: string, second: string): boolean {
   return first.length === 1 || second.length === 1 ? first[0] === second[0] : first === second;
 }
 
-export interface WitnessIndexEntry {
-  transcript: Transcript;
-  surnameWords: string[];
-  givenName: string | undefined;
-}
+/** Matches headings to the transcripts of a case. */
+export class WitnessIndex {
+  private readonly witnesses: IndexedWitness[];
 
-export function createWitnessIndex(transcripts: readonly Transcript[]): WitnessIndexEntry[] {
-  return transcripts.map((transcript) => {
-    const deponent = transcript.deponent.replaceAll('’', "'");
-    const surnameWords = getNameWords(getCitedName(deponent));
-    const givenName = getNameWords(maskOtherNumbers(deponent)).find(
-      (word) => !surnameWords.includes(word),
+  constructor(transcripts: readonly Transcript[]) {
+    this.witnesses = transcripts.map((transcript) => {
+      const citedWords = getWords(maskOtherNumbers(getCitedName(transcript.deponent)));
+      const citedNameWords = getNameWords(citedWords);
+      const surnameWords = citedNameWords.length > 0 ? citedNameWords : citedWords;
+      const otherWords = getNameWords(getWords(maskOtherNumbers(transcript.deponent))).filter(
+        (word) => !surnameWords.includes(word),
+      );
+      return { transcript, surnameWords, otherWords };
+    });
+  }
+
+  /** True if `words` include the surname of any witness. */
+  hasSurname(words: readonly string[]): boolean {
+    return this.witnesses.some((witness) => this.hasSurnameOf(witness, words));
+  }
+
+  /** Lists the transcripts of the witness that `heading` names, whatever their volume and date. */
+  findByName(heading: Heading): Transcript[] {
+    if (heading.nameWords.length === 0) return [];
+    return this.witnesses
+      .filter((witness) => this.namesOnly(witness, heading))
+      .map(({ transcript }) => transcript);
+  }
+
+  /** Lists the transcripts that agree with the name, volume and date of `heading`. */
+  findAgreeing(heading: Heading): Transcript[] {
+    const { volume, date } = heading;
+    // 3/4/2026 is read month first, but it is unclear if the witness also testified on April 3.
+    const possibleDates = date && [date, date.replace(/-(\d\d)-(\d\d)$/, '-$2-$1')];
+    const transcripts = this.findByName(heading).filter(
+      (transcript) =>
+        (volume === null || volume === (transcript.volume ?? 1)) &&
+        (!possibleDates || possibleDates.includes(transcript.date)),
     );
-    return { transcript, surnameWords, givenName };
-  });
-}
+    return date === null || transcripts.some((match) => match.date === date) ? transcripts : [];
+  }
 
-/** Lists the transcripts whose deponent `nameWords` names. `Jane Doe` does not name Jordan Doe. */
-export function findTranscriptsByName(
-  nameWords: readonly string[],
-  witnessIndex: readonly WitnessIndexEntry[],
-): Transcript[] {
-  return witnessIndex
-    .filter(({ surnameWords, givenName }) => {
-      if (surnameWords.length === 0) return false;
-      if (!surnameWords.every((word) => nameWords.includes(word))) return false;
-      const otherWords = nameWords.filter((word) => !surnameWords.includes(word));
-      if (otherWords.length === 0 || givenName === undefined) return true;
-      return otherWords.some((word) => isSameGivenName(word, givenName));
-    })
-    .map(({ transcript }) => transcript);
-}
+  /** Returns the one transcript that agrees with everything that `heading` states, or null. */
+  findCertain(heading: Heading): Transcript | null {
+    const [transcript, otherTranscript] = heading.isUncertain ? [] : this.findAgreeing(heading);
+    return transcript && !otherTranscript ? transcript : null;
+  }
 
-/** Returns the one transcript that agrees with everything that `heading` states, or null. */
-export function matchTranscript(
-  { nameWords, volume, date, hasOtherNumber }: Heading,
-  witnessIndex: readonly WitnessIndexEntry[],
-): Transcript | null {
-  if (hasOtherNumber) return null;
-  // 3/4/2026 is read month first, but it is unclear if the witness also testified on April 3.
-  const possibleDates = date && [date, date.replace(/-(\d\d)-(\d\d)$/, '-$2-$1')];
-  const [transcript, otherTranscript] = findTranscriptsByName(nameWords, witnessIndex).filter(
-    (candidate) =>
-      (volume === null || volume === (candidate.volume ?? 1)) &&
-      (!possibleDates || possibleDates.includes(candidate.date)),
-  );
-  const isCertain = transcript && !otherTranscript && (date === null || date === transcript.date);
-  return isCertain ? transcript : null;
+  private hasSurnameOf({ surnameWords }: IndexedWitness, words: readonly string[]): boolean {
+    return surnameWords.length > 0 && surnameWords.every((word) => words.includes(word));
+  }
+
+  /** False if a word of `heading` may name somebody else: `Jane Doe`, `Jordan Doe and Roe`. */
+  private namesOnly(witness: IndexedWitness, heading: Heading): boolean {
+    const { words, nameWords, parentheticalWords } = heading;
+    if (!this.hasSurnameOf(witness, words)) return false;
+    const { surnameWords, otherWords } = witness;
+    const extraWords = nameWords.filter(
+      (word) =>
+        !surnameWords.includes(word) && !otherWords.some((other) => isSameName(word, other)),
+    );
+    if (extraWords.length === 0) return true;
+
+    // A transcript that is filed under a surname alone accepts one given name.
+    const [givenName, middleName] = otherWords;
+    if (givenName === undefined) return extraWords.length === 1 && !this.hasSurname(extraWords);
+    if (!words.includes(givenName) || this.hasSurname(extraWords)) return false;
+    const wordAfterGivenName = words[words.indexOf(givenName) + 1];
+    return extraWords.every(
+      (word) =>
+        parentheticalWords.includes(word) ||
+        (word === wordAfterGivenName && middleName === undefined && !/^[js]r$/.test(word)) ||
+        // The letter or numeral of an outline: `B. Jordan Doe`
+        (word === words[0] && /^(?:[a-z]|[ivx]+)$/.test(word)),
+    );
+  }
 }

@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import fc from 'fast-check';
 import { formatCitation } from '@/data/ranges/lineRange';
 import { MAX_ENTRY_COUNT, parseDesignationList } from './parseDesignationList';
@@ -34,7 +35,8 @@ async function readSections(text) {
 async function readColumns(text) {
   const { sections, columns } = await parseList(text);
   const entries = sections.flatMap((section) => section.entries);
-  return columns.map(({ key, kind }) => [
+  const rangeColumns = columns.filter(({ kind }) => kind !== 'objection');
+  return rangeColumns.map(({ key, kind }) => [
     kind,
     ...entries.filter((entry) => entry.columnKey === key).map(describeEntry),
   ]);
@@ -182,7 +184,11 @@ describe('title rows', () => {
       fc.asyncProperty(fc.array(row, { maxLength: 6 }), async (rows) => {
         const { sections, titleRows } = await parseList(rows.join('\n'));
         const reportedRows = [...sections.flatMap(({ entries }) => entries), ...titleRows];
-        const rowNumbers = new Set(reportedRows.map(({ rowNumber }) => rowNumber));
+        const rowNumbers = new Set(
+          reportedRows.flatMap(({ rowNumber, lastRowNumber = rowNumber }) =>
+            range(rowNumber, lastRowNumber + 1),
+          ),
+        );
         expect(rows.filter((text, index) => /\d/.test(text) && !rowNumbers.has(index + 1))).toEqual(
           [],
         );
@@ -338,7 +344,7 @@ describe('tables', () => {
 
   test('gives a counter-designation the range that it answers', async () => {
     const { sections } = await parseList(CHART);
-    expect(formatCitation(sections[0].entries[1].answeredRange)).toBe('12:4–12:9');
+    expect(sections[0].entries[1].answeredRanges.map(formatCitation)).toEqual(['12:4–12:9']);
   });
 
   test('names column groups from the merged header cells above them', async () => {

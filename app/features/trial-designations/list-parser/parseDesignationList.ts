@@ -4,6 +4,7 @@ import { createYieldPoint, type ProgressOptions } from '@/data/core/progress';
 import { t } from '@/i18n';
 import type { DesignationList } from './designationList';
 import { ListReader } from './ListReader';
+import { prepareRows } from './prepareRows';
 import { splitRows } from './splitRows';
 
 const MAX_LIST_MEGABYTES = 1;
@@ -30,9 +31,9 @@ export async function parseDesignationList(
   const yieldIfDue = createYieldPoint(signal);
   const { rows, delimiter } = splitRows(text);
   const reader = new ListReader(transcripts, delimiter);
-  for (const [rowIndex, cells] of rows.entries()) {
+  for (const row of prepareRows(rows)) {
     await yieldIfDue();
-    for (const entry of reader.readRow(cells, rowIndex + 1)) {
+    for (const entry of reader.readRow(row)) {
       if (entry.id >= MAX_ENTRY_COUNT) {
         throw new UserFacingError(
           `List has more than ${MAX_ENTRY_COUNT} entries`,
@@ -40,7 +41,7 @@ export async function parseDesignationList(
         );
       }
       if (entry.id % 100 === 99) {
-        onProgress?.(rowIndex / rows.length);
+        onProgress?.(row.rowNumber / rows.length);
         await yieldIfDue();
       }
     }

@@ -21,7 +21,7 @@ const BROKEN_ENTRY = /^\s?[;,\n]\s?\d+ ?[:;.-] ?\d/;
 const THOUSANDS_SEPARATOR = /(?<![\d:.])(\d),(\d{3}:)/g;
 /** Words and footnote marks that can limit or cancel the range that they accompany. */
 const QUALIFIER =
-  /\b(?:except|exclud|omit|withdr[ae]w|strik|stricken|delet|remov|minus|without|only\b|not\b|begin|start|end(?:s|ing)?\b|stop|until|through|thru|et seq|ff\b|counter|[ap]\.?m\b)|[*†‡]/i;
+  /\b(?:except|exclud|omit|withdr[ae]w|strik|stricken|struck|delet|remov|dropped|cancel|supersed|cut\b|skip|partial|minus|without|only\b|not\b|begin|start|end(?:s|ing)?\b|stop|until|through|thru|et seq|ff\b|counter|[ap]\.?m\b)|[*†‡]/i;
 const WHOLE_TRANSCRIPT =
   /^\W*(?:all|(?:the )?(?:entire|whole|full)\b.{0,30}|in (?:its )?entirety)\W*$/i;
 
@@ -45,7 +45,8 @@ function resemblesRange(maskedText: string): boolean {
   return !/\p{L}{2}/u.test(maskedText.replace(/\b(?:pages?|pgs?|pp|lines?|ln|ll|to|thru)\b/gi, ''));
 }
 
-function isQualifying(maskedRemark: string): boolean {
+/** True if `maskedRemark` may limit or cancel the range that it accompanies. */
+export function isQualifying(maskedRemark: string): boolean {
   // Three-digit numbers are rules of evidence, which cannot be line numbers.
   const remark = maskedRemark.replace(/(?<![\d:.-])\d{3}(?![\d:-]|\.\d)(?:\(\w\))*/g, '');
   return QUALIFIER.test(remark) || /\d/.test(remark);
@@ -119,7 +120,7 @@ function readPositionPair(source: Source, matches: RangeMatch[]): ParsedEntry[] 
     isSinglePosition: false,
   };
   if (/^[ \t]$/.test(gap)) return readMatch(source, pair, third?.startOffset ?? source.text.length);
-  if (/; |\n|&|\band\b/i.test(gap)) return null;
+  if (/; |&|\band\b/i.test(gap)) return null;
   const readings = [[pair.range], [first.range, second.range]];
   return [createProblem('twoPositions', source.text.slice(first.startOffset), readings)];
 }
@@ -227,7 +228,7 @@ export function parseEntries(text: string): ParsedText {
   if (/\d/.test(maskedLabel) && resemblesRange(maskedLabel)) {
     return { label: '', entries: prependEntry(createProblem('unreadable', label), entries) };
   }
-  if (QUALIFIER.test(maskedLabel)) return { label: '', entries: confirmAll() };
+  if (QUALIFIER.test(maskedLabel)) return { label, entries: confirmAll() };
   const rangeText = text.slice(first.startOffset, first.endOffset);
   return { label, entries: isPositionInProse(label, first, rangeText) ? confirmAll() : entries };
 }

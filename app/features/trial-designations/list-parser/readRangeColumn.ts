@@ -1,10 +1,13 @@
 import type { ParsedEntry } from './designationList';
-import { parseEntries, type ParsedText } from './parseEntries';
+import { parseEntries } from './parseEntries';
+import type { SectionBuilder } from './SectionBuilder';
+import { splitByWitness } from './splitByWitness';
 import type { RangeColumn } from './tableLayout';
 
 const EMPTY_CELL = /^(?:-*|none\.?|n\/?a)$/i;
 
-function getCell(cells: readonly string[], cellIndex: number | undefined): string {
+/** Returns an empty string for a cell that says it has no value. */
+export function getCell(cells: readonly string[], cellIndex: number | undefined): string {
   const cell = cellIndex === undefined ? '' : (cells[cellIndex] ?? '');
   if (EMPTY_CELL.test(cell)) return '';
   // Spreadsheets write whole numbers as 12.0, and guard text with ' or ="…".
@@ -40,16 +43,40 @@ function composeRangeText(
   return endPage === '' ? `${start}-${endLine}` : `${start}-${endPage}:${endLine}`;
 }
 
-/** Reads the cells of a range column in one row. Returns null if they are all empty. */
-export function readRangeColumn(cells: readonly string[], column: RangeColumn): ParsedText | null {
+/** Cells with equally many lines hold one range on each line. Returns null if the counts differ. */
+function composeRangeTexts(cells: readonly string[], column: RangeColumn): string | null {
+  const cellIndexes = Object.values(column.cellIndexBySlot);
+  const lineCounts = cellIndexes.map((index) => getCell(cells, index).split('\n').length);
+  const lineCount = Math.max(...lineCounts);
+  if (cellIndexes.length === 1 || lineCount === 1) return composeRangeText(cells, column);
+  if (lineCounts.some((count) => count !== lineCount)) return null;
+  const linesByCell = cells.map((cell) => cell.split('\n'));
+  const rangeTexts = Array.from({ length: lineCount }, (_, lineIndex) =>
+    composeRangeText(
+      linesByCell.map((lines) => lines[lineIndex]?.trim() ?? ''),
+      column,
+    ),
+  );
+  return rangeTexts.includes(null) ? null : rangeTexts.join('; ').replaceAll('\t', '-');
+}
+
+/** Reads the cells of a range column in one row, with one result for each witness that they name. */
+export function readRangeColumn(
+  cells: readonly string[],
+  column: RangeColumn,
+  sections: SectionBuilder,
+): { label: string; trailingLabel: string | null; entries: ParsedEntry[] }[] {
   const cellTexts = Object.values(column.cellIndexBySlot).map((index) => getCell(cells, index));
-  if (cellTexts.every((text) => text === '')) return null;
-  const rangeText = composeRangeText(cells, column);
-  const parsedText = rangeText === null ? null : parseEntries(rangeText);
-  const entries = [...(parsedText?.entries ?? [])];
-  if (parsedText && entries.length > 0) return { label: parsedText.label, entries };
+  if (cellTexts.every((text) => text === '')) return [];
+  const parts = splitByWitness(composeRangeTexts(cells, column) ?? '', sections).map(
+    ({ text, trailingLabel }) => {
+      const { label, entries } = parseEntries(text);
+      return { label, trailingLabel, entries: [...entries] };
+    },
+  );
+  if (parts.some(({ entries }) => entries.length > 0)) return parts;
 
   const text = cellTexts.map((cellText) => cellText || '?').join(' | ');
-  const unreadableEntry: ParsedEntry = { problem: 'unreadable', text, suggestions: [] };
-  return { label: '', entries: [unreadableEntry] };
+  const entries: ParsedEntry[] = [{ problem: 'unreadable', text, suggestions: [] }];
+  return [{ label: '', trailingLabel: null, entries }];
 }

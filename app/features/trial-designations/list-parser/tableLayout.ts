@@ -8,11 +8,13 @@ export interface RangeColumn extends ListColumn {
   cellIndexBySlot: Partial<Record<Slot, number>>;
 }
 
+type LabelKind = 'witness' | 'volume' | 'date';
+
 export interface TableLayout {
   headers: string[];
   rangeColumns: RangeColumn[];
-  /** Cells that name the witness, volume or date, and the text that makes each a heading. */
-  labelCells: { cellIndex: number; prefix: string }[];
+  /** Cells that name the transcript. */
+  labelCells: { cellIndex: number; kind: LabelKind }[];
 }
 
 interface RangeHeader {
@@ -30,11 +32,15 @@ const LINE_WORD = /^(?:lines?|lns?|ll?)$/;
 const FILLER_WORD = /^(?:and|s|no|nos|numbers?)$/;
 const RANGE_NAME = /\b(?:designat(?:ions?|ed)|ranges?|cit(?:es?|ations?)|excerpts?|counters?)\b/;
 const OTHER_NAME =
-  /\b(?:objections?|responses?|reply|rulings?|notes?|comments?|text|basis|grounds?|description|duration|time|party|by|type|id|issues?|total|count|name|date|exhibits?)\b|^(?:no|testimony)$/;
+  /\b(?:objections?|responses?|reply|rulings?|notes?|comments?|text|basis|grounds?|description|duration|time|party|by|type|id|issues?|total|count|name|date|exhibits?|status)\b|^(?:no|testimony)$/;
 const WITNESS_NAME =
-  /^(?:(?:witness|deponent|transcript|deposition|depo|name|first|last|of|s) ?)+$/;
+  /^(?:(?:transcript|tr|deposition|depo?|name|surname|full|first|last|of|s|id|source|file) ?)+$/;
+const WITNESS_WORD = /\b(?:witness|deponent|declarant|testifier)/;
+// A list of counter-designations gives the designation that each answers under such a header.
+const ANSWERED_NAME =
+  /\b(?:counters?|countered|responds?|responding|responsive|response) to$|^answers$/;
 
-function getWords(header: string): string[] {
+export function getWords(header: string): string[] {
   return (
     header
       .replace(/([a-z])([A-Z])/g, '$1 $2')
@@ -45,6 +51,7 @@ function getWords(header: string): string[] {
 
 function parseRangeHeader(header: string): RangeHeader | null {
   const words = getWords(header);
+  if (ANSWERED_NAME.test(words.join(' '))) return { edge: null, unit: null, name: 'answered' };
   const has = (pattern: RegExp): boolean => words.some((word) => pattern.test(word));
   const name = words
     .filter(
@@ -70,13 +77,21 @@ function parseRangeHeader(header: string): RangeHeader | null {
   return isRangeName ? { edge: null, unit: null, name } : null;
 }
 
-function getLabelPrefix(header: string): string | null {
+function getLabelKind(header: string): LabelKind | null {
   const name = getWords(header).join(' ');
-  if (/^vol(?:ume)?(?: no| number)?$/.test(name)) return 'Vol. ';
-  const isDate = /^(?:(?:depo(?:sition)?|transcript) )?date(?: taken| of depo(?:sition)?)?$/.test(
-    name,
-  );
-  return isDate || WITNESS_NAME.test(name) ? '' : null;
+  if (/^(?:(?:depo(?:sition)?|transcript) )?vol(?:ume)?(?: no| number)?$/.test(name))
+    return 'volume';
+  if (
+    /^(?:(?:depo?|deposition|transcript|testimony) )?date(?: taken| of (?:depo|deposition|testimony))?$/.test(
+      name,
+    )
+  ) {
+    return 'date';
+  }
+  if (WITNESS_WORD.test(name)) {
+    return /\b(?:objection|testimony|role|title|type|party)/.test(name) ? null : 'witness';
+  }
+  return WITNESS_NAME.test(name) && !/^(?:id|first|last)$/.test(name) ? 'witness' : null;
 }
 
 interface RangeGroup {
@@ -119,8 +134,17 @@ export function getOtherColumn(headers: readonly string[], cellIndex: number): L
   return { key: `${cellIndex} ${label}`, label, kind: 'other' };
 }
 
+function isTestimonyHeader(header: string): boolean {
+  return /^(?:depo(?:sition)? )?testimony$/i.test(header.trim());
+}
+
 export function createTableLayout(headers: string[]): TableLayout {
   const groups = groupRangeHeaders(headers);
+  // `Testimony` holds the ranges if no other column does, and otherwise their text.
+  const testimonyIndex = headers.findIndex(isTestimonyHeader);
+  if (testimonyIndex >= 0 && groups.every(({ name }) => name.includes('counter'))) {
+    groups.unshift({ name: '', isClosed: true, cellIndexBySlot: { start: testimonyIndex } });
+  }
   const isCounter = (group: RangeGroup): boolean => group.name.includes('counter');
   const primaryGroup = groups.find((group) => !isCounter(group));
   const rangeColumns = groups.map((group): RangeColumn => {
@@ -134,8 +158,11 @@ export function createTableLayout(headers: string[]): TableLayout {
     };
   });
   const labelCells = headers.flatMap((header, cellIndex) => {
-    const prefix = getLabelPrefix(header);
-    return prefix === null ? [] : [{ cellIndex, prefix }];
+    const isRangeCell = groups.some((group) =>
+      Object.values(group.cellIndexBySlot).includes(cellIndex),
+    );
+    const kind = isRangeCell ? null : getLabelKind(header);
+    return kind === null ? [] : [{ cellIndex, kind }];
   });
   return { headers, rangeColumns, labelCells };
 }
@@ -147,7 +174,10 @@ export function isHeaderRow(cells: readonly string[]): boolean {
   const isData = (cell: string): boolean =>
     cell.length > MAX_HEADER_LENGTH ||
     /^[\W\d]*\d[\W\d]*$|\d ?[:.,/-] ?\d|(?:page|line) \d/i.test(cell);
-  return !headers.some(isData) && headers.some((header) => parseRangeHeader(header) !== null);
+  return (
+    !headers.some(isData) &&
+    headers.some((header) => parseRangeHeader(header) !== null || isTestimonyHeader(header))
+  );
 }
 
 /** Joins a header row with the row above, whose merged cells span several columns. */

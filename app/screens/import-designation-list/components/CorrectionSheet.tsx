@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { FooterBar, FooterButton } from '@/components/ui/FooterBar';
+import { FormSection } from '@/components/ui/FormSection';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
@@ -8,30 +9,28 @@ import { Sheet } from '@/components/overlays/Sheet';
 import { useGuardedDismiss } from '@/components/overlays/useGuardedDismiss';
 import { TextField } from '@/components/ui/TextField';
 import { RangeExcerpt } from '@/components/trial/RangeExcerpt';
-import { formatCitation, type LineRange } from '@/data/ranges/lineRange';
+import type { Transcript } from '@/data/core/entities';
+import { UserFacingError } from '@/data/core/errors';
+import type { LineRange } from '@/data/ranges/lineRange';
 import { getNumbering } from '@/data/repositories/transcriptTextRepository';
 import { SPACING } from '@/design/tokens';
 import type {
   PreviewRow,
   ProblemRow,
 } from '@/features/trial-designations/list-import/buildImportPreview';
-import type { ImportChoices } from '@/features/trial-designations/list-import/importChoices';
 import { parseTypedRanges } from '@/features/trial-designations/list-import/parseTypedRanges';
 import { useData } from '@/hooks/appContext';
 import { useSubmit } from '@/hooks/useSubmit';
 import { t } from '@/i18n';
-
-type Corrections = ImportChoices['rangesByEntry'];
-
-function formatRanges(ranges: readonly LineRange[]): string {
-  return ranges.map(formatCitation).join('; ');
-}
+import type { Corrections } from '@/screens/import-designation-list/hooks/useImportPreview';
+import { EntryDetails, formatRanges, formatRowNumbers } from './EntryDetails';
+import { TranscriptField } from './TranscriptField';
 
 function mapRows(
   rows: readonly ProblemRow[],
   getRanges: (row: ProblemRow) => LineRange[],
 ): Corrections {
-  return Object.fromEntries(rows.map((row) => [row.entry.id, getRanges(row)]));
+  return { rangesByEntry: Object.fromEntries(rows.map((row) => [row.entry.id, getRanges(row)])) };
 }
 
 interface SuggestionsProps {
@@ -56,7 +55,7 @@ function Suggestions({ row, allRows, onChoose }: SuggestionsProps): ReactNode {
           titleColor="primary"
           isSemibold
           leading={<Icon name="checkmark" color="primary" />}
-          onPress={() => onChoose({ [row.entry.id]: ranges })}
+          onPress={() => onChoose(mapRows([row], () => ranges))}
         >
           {ranges[0] && <RangeExcerpt transcriptId={row.transcriptId} range={ranges[0]} />}
         </ListRow>
@@ -82,25 +81,44 @@ function Suggestions({ row, allRows, onChoose }: SuggestionsProps): ReactNode {
 interface CorrectionSheetProps {
   row: PreviewRow;
   allRows: readonly PreviewRow[];
+  transcripts: readonly Transcript[];
   onClose: (corrections?: Corrections) => void;
 }
 
-export function CorrectionSheet({ row, allRows, onClose }: CorrectionSheetProps): ReactNode {
+export function CorrectionSheet({
+  row,
+  allRows,
+  transcripts,
+  onClose,
+}: CorrectionSheetProps): ReactNode {
   const { database } = useData();
-  const { entry, transcriptId } = row;
+  const { entry } = row;
+  const [transcriptId, setTranscriptId] = useState(row.transcriptId);
+  const isMoved = transcriptId !== row.transcriptId;
   const currentRanges = allRows.flatMap((other) =>
     other.entry === entry && 'range' in other ? other.range : [],
   );
   const initialText = formatRanges(currentRanges) || entry.text;
   const [text, setText] = useState(initialText);
-  const dismiss = useGuardedDismiss(text !== initialText, onClose);
-  const { submit, errorMessage, clearError } = useSubmit(async () =>
-    onClose({ [entry.id]: parseTypedRanges(text, await getNumbering(database, transcriptId)) }),
-  );
+  const dismiss = useGuardedDismiss(text !== initialText || isMoved, onClose);
+  const { submit, errorMessage, clearError } = useSubmit(async () => {
+    if (transcriptId === undefined) {
+      throw new UserFacingError(
+        `No transcriptId for entry ${entry.id}`,
+        t('trial.import.transcriptRequired'),
+      );
+    }
+    const transcriptIdByEntry = isMoved ? { [entry.id]: transcriptId } : {};
+    // Moving an entry does not settle its problem, which the preview then shows again.
+    if (isMoved && text === initialText && row.status !== 'leftOut')
+      return onClose({ transcriptIdByEntry });
+    const ranges = parseTypedRanges(text, await getNumbering(database, transcriptId));
+    onClose({ transcriptIdByEntry, rangesByEntry: { [entry.id]: ranges } });
+  });
 
   return (
     <Sheet
-      title={t('trial.import.row', { rowNumber: entry.rowNumber })}
+      title={formatRowNumbers(entry)}
       subtitle={t('trial.import.asServed', { text: entry.text })}
       onDismiss={dismiss}
       footer={
@@ -108,13 +126,16 @@ export function CorrectionSheet({ row, allRows, onClose }: CorrectionSheetProps)
           <FooterButton
             variant="secondary"
             label={t('trial.import.leaveOut')}
-            onPress={() => onClose({ [entry.id]: [] })}
+            onPress={() => onClose({ rangesByEntry: { [entry.id]: [] } })}
           />
           <FooterButton label={t('common.save')} onPress={() => submit()} />
         </FooterBar>
       }
     >
-      {row.status === 'problem' && (
+      <View style={styles.details}>
+        <EntryDetails row={row} transcripts={transcripts} />
+      </View>
+      {row.status === 'problem' && !isMoved && (
         <>
           <Notice tone="warning" message={row.message} style={styles.notice} />
           <Suggestions row={row} allRows={allRows} onChoose={onClose} />
@@ -135,6 +156,17 @@ export function CorrectionSheet({ row, allRows, onClose }: CorrectionSheetProps)
           }}
           onSubmitEditing={() => submit()}
         />
+        <FormSection title={t('trial.import.transcriptLabel')}>
+          <TranscriptField
+            label={t('trial.import.transcriptLabel')}
+            transcripts={transcripts}
+            transcriptId={transcriptId}
+            onChange={(newId) => {
+              clearError();
+              setTranscriptId(newId);
+            }}
+          />
+        </FormSection>
       </View>
     </Sheet>
   );
@@ -142,5 +174,6 @@ export function CorrectionSheet({ row, allRows, onClose }: CorrectionSheetProps)
 
 const styles = StyleSheet.create({
   notice: { marginHorizontal: SPACING.lg, marginBottom: SPACING.xs },
-  field: { padding: SPACING.lg, paddingTop: SPACING.md },
+  details: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+  field: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.md },
 });

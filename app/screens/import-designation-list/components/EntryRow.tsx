@@ -5,37 +5,47 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { RangeExcerpt } from '@/components/trial/RangeExcerpt';
 import { useTextSizeClass } from '@/components/ui/useTextSizeClass';
+import type { Transcript } from '@/data/core/entities';
 import { formatCitation } from '@/data/ranges/lineRange';
 import { createStyles } from '@/design/theme';
 import { SPACING, TOUCH_TARGET, type ColorName } from '@/design/tokens';
-import type { PreviewRow } from '@/features/trial-designations/list-import/buildImportPreview';
+import {
+  isUnsettled,
+  type PreviewRow,
+} from '@/features/trial-designations/list-import/buildImportPreview';
 import { t } from '@/i18n';
+import { EntryDetails, formatRowNumbers } from './EntryDetails';
 
 const STATUS_ICONS: Record<PreviewRow['status'], { name: IconName; color: ColorName }> = {
   new: { name: 'checkmark-circle', color: 'success' },
+  updated: { name: 'add-circle', color: 'success' },
+  needsTranscript: { name: 'help-circle-outline', color: 'warning' },
+  needsParty: { name: 'help-circle-outline', color: 'warning' },
   repeated: { name: 'copy-outline', color: 'textSecondary' },
   existing: { name: 'copy-outline', color: 'textSecondary' },
   problem: { name: 'warning', color: 'warning' },
   leftOut: { name: 'remove-circle-outline', color: 'textSecondary' },
 };
 
-function getNote(row: PreviewRow): string | null {
+function getStatusText(row: PreviewRow): string | null {
   if (row.status === 'problem') return row.message;
-  if (row.status !== 'new') return t(`trial.import.statuses.${row.status}`);
-  const remark = row.entry.problem === null ? row.entry.remark : null;
-  return remark ? t('trial.import.remark', { remark }) : null;
+  // The header of the row's section already asks for the transcript.
+  if (row.status === 'new' || row.status === 'needsTranscript') return null;
+  return t(`trial.import.statuses.${row.status}`);
 }
 
 interface EntryRowProps {
   row: PreviewRow;
+  transcripts: readonly Transcript[];
   onPress: (row: PreviewRow) => void;
 }
 
-export function EntryRow({ row, onPress }: EntryRowProps): ReactNode {
+export function EntryRow({ row, transcripts, onPress }: EntryRowProps): ReactNode {
   const styles = useStyles();
   const { isCompact } = useTextSizeClass();
-  const note = getNote(row);
-  const isSkipped = row.status !== 'new' && row.status !== 'problem';
+  const statusText = getStatusText(row);
+  const isImported = row.status === 'new' || row.status === 'updated';
+  const isSkipped = !isImported && !isUnsettled(row);
   return (
     <Touchable
       accessibilityHint={t('trial.import.correctHint')}
@@ -53,22 +63,17 @@ export function EntryRow({ row, onPress }: EntryRowProps): ReactNode {
           {'range' in row ? formatCitation(row.range) : row.entry.text}
         </AppText>
         <View style={!isCompact && styles.texts}>
-          {row.status === 'new' && (
-            <RangeExcerpt transcriptId={row.transcriptId} range={row.range} />
-          )}
-          {note !== null && (
-            <AppText
-              variant="secondary"
-              color={row.status === 'problem' ? 'warning' : 'textSecondary'}
-              numberOfLines={3}
-            >
-              {note}
+          {isImported && <RangeExcerpt transcriptId={row.transcriptId} range={row.range} />}
+          {statusText !== null && (
+            <AppText variant="secondary" color={isUnsettled(row) ? 'warning' : 'textSecondary'}>
+              {statusText}
             </AppText>
           )}
+          <EntryDetails row={row} transcripts={transcripts} />
         </View>
       </View>
       <AppText variant="caption" color="textSecondary" style={styles.rowNumber}>
-        {t('trial.import.row', { rowNumber: row.entry.rowNumber })}
+        {formatRowNumbers(row.entry)}
       </AppText>
     </Touchable>
   );

@@ -16,14 +16,19 @@ import { PreviewList } from './PreviewList';
 function formatStatus({ rowCountByStatus, unsettledCount }: ImportPreview): string {
   const counts = {
     new: rowCountByStatus.new,
+    updated: rowCountByStatus.updated,
     unsettled: unsettledCount,
     repeated: rowCountByStatus.repeated + rowCountByStatus.existing,
     leftOut: rowCountByStatus.leftOut,
   };
-  return (['new', 'unsettled', 'repeated', 'leftOut'] as const)
+  return (['new', 'updated', 'unsettled', 'repeated', 'leftOut'] as const)
     .filter((key) => key === 'new' || counts[key] > 0)
     .map((key) => t(`trial.import.counts.${key}`, { total: counts[key] }))
     .join(' · ');
+}
+
+function countImportedRanges({ rowCountByStatus }: ImportPreview): number {
+  return rowCountByStatus.new + rowCountByStatus.updated;
 }
 
 interface ListPreviewProps {
@@ -45,7 +50,8 @@ export function ListPreview({
   const state = useImportPreview(target, list);
 
   const changeList = useAction(async () => {
-    const hasCorrections = Object.keys(state.choices.rangesByEntry).length > 0;
+    const { rangesByEntry, transcriptIdByEntry } = state.choices;
+    const hasCorrections = Object.keys({ ...rangesByEntry, ...transcriptIdByEntry }).length > 0;
     if (!hasCorrections || (await confirmDiscard())) onChangeList();
   });
 
@@ -59,11 +65,11 @@ export function ListPreview({
         cancelLabel: t('trial.import.unsettled.cancel'),
       }));
     if (!isConfirmed) return;
-    const { designationCount, undo } = await runWithProgress(
+    const { undo } = await runWithProgress(
       { title: t('trial.import.importing'), isCancellable: false },
       () => importDesignationList(data, target.issueCode, preview),
     );
-    showToast(t('trial.import.imported', { count: designationCount }), { undo });
+    showToast(t('trial.import.imported', { count: countImportedRanges(preview) }), { undo });
     onImported();
   });
 
@@ -71,12 +77,7 @@ export function ListPreview({
     <QueryView query={state.query}>
       {(preview) => (
         <>
-          <PreviewList
-            transcripts={target.eligibleTranscripts}
-            list={list}
-            preview={preview}
-            state={state}
-          />
+          <PreviewList target={target} list={list} preview={preview} state={state} />
           <FooterBar status={formatStatus(preview)}>
             <FooterButton
               variant="secondary"
@@ -84,8 +85,8 @@ export function ListPreview({
               onPress={() => changeList()}
             />
             <FooterButton
-              label={t('trial.import.importRanges', { count: preview.rowCountByStatus.new })}
-              disabled={!state.isCurrent || preview.rowCountByStatus.new === 0}
+              label={t('trial.import.importRanges', { count: countImportedRanges(preview) })}
+              disabled={!state.isCurrent || countImportedRanges(preview) === 0}
               onPress={() => importList(preview)}
             />
           </FooterBar>

@@ -5,14 +5,14 @@ import { ListMessage } from '@/components/ui/ListMessage';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { FilterBar } from '@/components/trial/FilterBar';
-import type { Transcript } from '@/data/core/entities';
 import { SPACING } from '@/design/tokens';
-import type {
-  ImportPreview,
-  PreviewRow,
-  PreviewSection,
+import {
+  isUnsettled,
+  type ImportPreview,
+  type PreviewRow,
+  type PreviewSection,
 } from '@/features/trial-designations/list-import/buildImportPreview';
-import type { ImportChoices } from '@/features/trial-designations/list-import/importChoices';
+import type { ImportTarget } from '@/features/trial-designations/list-import/loadImportTarget';
 import type {
   DesignationList,
   TitleRow,
@@ -20,10 +20,13 @@ import type {
 import { useAction } from '@/hooks/useAction';
 import { useOverlay } from '@/hooks/useOverlay';
 import { t } from '@/i18n';
-import type { ImportPreviewState } from '@/screens/import-designation-list/hooks/useImportPreview';
-import { ColumnChoices } from './ColumnChoices';
+import type {
+  Corrections,
+  ImportPreviewState,
+} from '@/screens/import-designation-list/hooks/useImportPreview';
 import { CorrectionSheet } from './CorrectionSheet';
 import { EntryRow } from './EntryRow';
+import { ImportFilters } from './ImportFilters';
 import { SectionAssignment } from './SectionAssignment';
 
 const TABS = ['ranges', 'unsettled', 'titles'] as const;
@@ -43,7 +46,7 @@ function listItems(tab: Tab, preview: ImportPreview, { titleRows }: DesignationL
     }));
   }
   return preview.sections.flatMap((section): Item[] => {
-    const rows = section.rows.filter(({ status }) => tab === 'ranges' || status === 'problem');
+    const rows = section.rows.filter((row) => tab === 'ranges' || isUnsettled(row));
     // Sections stay in the list once settled, so that a wrong assignment can be seen and changed.
     return [
       { kind: 'section', key: `section ${section.section.id}`, section },
@@ -53,13 +56,14 @@ function listItems(tab: Tab, preview: ImportPreview, { titleRows }: DesignationL
 }
 
 interface PreviewListProps {
-  transcripts: readonly Transcript[];
+  target: ImportTarget;
   list: DesignationList;
   preview: ImportPreview;
   state: ImportPreviewState;
 }
 
-export function PreviewList({ transcripts, list, preview, state }: PreviewListProps): ReactNode {
+export function PreviewList({ target, list, preview, state }: PreviewListProps): ReactNode {
+  const { issueCode, eligibleTranscripts: transcripts } = target;
   const openOverlay = useOverlay();
   const [chosenTab, setChosenTab] = useState<Tab | null>(null);
   const tab = chosenTab ?? (preview.unsettledCount > 0 ? 'unsettled' : 'ranges');
@@ -76,14 +80,15 @@ export function PreviewList({ transcripts, list, preview, state }: PreviewListPr
 
   const correctRow = useAction(async (row: PreviewRow) => {
     const rows = preview.sections.flatMap((section) => section.rows);
-    const rangesByEntry = await openOverlay<ImportChoices['rangesByEntry']>((close) => (
-      <CorrectionSheet row={row} allRows={rows} onClose={close} />
+    const corrections = await openOverlay<Corrections>((close) => (
+      <CorrectionSheet row={row} allRows={rows} transcripts={transcripts} onClose={close} />
     ));
-    if (rangesByEntry) state.correctEntries(rangesByEntry);
+    if (corrections) state.correctEntries(corrections);
   });
 
   function renderItem(item: Item): ReactNode {
-    if (item.kind === 'entry') return <EntryRow row={item.row} onPress={correctRow} />;
+    if (item.kind === 'entry')
+      return <EntryRow row={item.row} transcripts={transcripts} onPress={correctRow} />;
     if (item.kind === 'title') {
       const { text, rowNumber } = item.titleRow;
       return (
@@ -106,10 +111,12 @@ export function PreviewList({ transcripts, list, preview, state }: PreviewListPr
       />
     ) : (
       <>
-        <ColumnChoices
+        <ImportFilters
           columns={list.columns}
-          selectedKeys={state.choices.columnKeys}
-          onToggle={state.toggleColumn}
+          parties={preview.parties}
+          acceptsObjections={issueCode.trialSet !== null}
+          choices={state.choices}
+          onChange={state.updateChoices}
         />
         {tab === 'unsettled' && preview.unsettledCount === 0 && (
           <Notice tone="success" message={t('trial.import.allSettled')} style={styles.notice} />

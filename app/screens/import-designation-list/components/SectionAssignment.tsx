@@ -2,19 +2,14 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { DetailLine } from '@/components/ui/DetailLine';
-import { OptionPicker } from '@/components/ui/OptionPicker';
 import { useTextSizeClass } from '@/components/ui/useTextSizeClass';
 import type { Transcript } from '@/data/core/entities';
 import { createStyles } from '@/design/theme';
 import { SPACING } from '@/design/tokens';
-import { formatTranscriptLabel } from '@/features/transcripts/transcriptLabels';
-import { groupByWitness } from '@/features/transcripts/witnesses';
 import type { PreviewSection } from '@/features/trial-designations/list-import/buildImportPreview';
 import { t } from '@/i18n';
 import type { ImportPreviewState } from '@/screens/import-designation-list/hooks/useImportPreview';
-
-const UNASSIGNED = 'unassigned';
-const LEFT_OUT = 'leftOut';
+import { TranscriptField } from './TranscriptField';
 
 interface SectionAssignmentProps {
   previewSection: PreviewSection;
@@ -31,15 +26,6 @@ export function SectionAssignment({
   const { isCompact } = useTextSizeClass();
   const { section, transcriptId, entries } = previewSection;
   const title = section.title ?? t('trial.import.untitledSection');
-  const options = [
-    ...(transcriptId === undefined
-      ? [{ value: UNASSIGNED, label: t('trial.import.chooseTranscript') }]
-      : []),
-    ...groupByWitness(transcripts)
-      .flatMap((witness) => witness.transcripts)
-      .map((transcript) => ({ value: transcript.id, label: formatTranscriptLabel(transcript) })),
-    { value: LEFT_OUT, label: t('trial.import.leaveSectionOut') },
-  ];
   return (
     <View style={[styles.section, !isCompact && styles.columns]}>
       <View style={!isCompact && styles.fill}>
@@ -57,13 +43,12 @@ export function SectionAssignment({
         )}
       </View>
       <View style={!isCompact && styles.picker}>
-        <OptionPicker
+        <TranscriptField
           label={t('trial.import.transcriptFor', { title })}
-          options={options}
-          value={transcriptId === null ? LEFT_OUT : (transcriptId ?? UNASSIGNED)}
-          onChange={(value) => {
-            if (value !== UNASSIGNED) onAssign(section.id, value === LEFT_OUT ? null : value);
-          }}
+          transcripts={transcripts}
+          transcriptId={transcriptId}
+          onChange={(newId) => onAssign(section.id, newId)}
+          onLeaveOut={() => onAssign(section.id, null)}
         />
       </View>
     </View>

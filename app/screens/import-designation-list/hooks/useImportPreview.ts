@@ -1,6 +1,4 @@
-import { xor } from 'es-toolkit';
 import { useState } from 'react';
-import type { LineRange } from '@/data/ranges/lineRange';
 import {
   buildImportPreview,
   type ImportPreview,
@@ -13,6 +11,8 @@ import type { ImportTarget } from '@/features/trial-designations/list-import/loa
 import type { DesignationList } from '@/features/trial-designations/list-parser/designationList';
 import { useQuery, type Query } from '@/hooks/useQuery';
 
+export type Corrections = Partial<Pick<ImportChoices, 'rangesByEntry' | 'transcriptIdByEntry'>>;
+
 export interface ImportPreviewState {
   /** Keeps the previous preview while the next is built, so that the list keeps its position. */
   query: Query<ImportPreview>;
@@ -20,8 +20,8 @@ export interface ImportPreviewState {
   isCurrent: boolean;
   choices: ImportChoices;
   assignSection: (sectionId: number, transcriptId: string | null) => void;
-  toggleColumn: (columnKey: string) => void;
-  correctEntries: (rangesByEntry: Record<number, LineRange[]>) => void;
+  updateChoices: (changes: Partial<ImportChoices>) => void;
+  correctEntries: (corrections: Corrections) => void;
 }
 
 export function useImportPreview(
@@ -51,12 +51,12 @@ export function useImportPreview(
         ...current,
         transcriptIdBySection: { ...current.transcriptIdBySection, [sectionId]: transcriptId },
       })),
-    toggleColumn: (columnKey) =>
-      setChoices((current) => ({ ...current, columnKeys: xor(current.columnKeys, [columnKey]) })),
-    correctEntries: (rangesByEntry) =>
+    updateChoices: (changes) => setChoices((current) => ({ ...current, ...changes })),
+    correctEntries: ({ rangesByEntry, transcriptIdByEntry }) =>
       setChoices((current) => ({
         ...current,
         rangesByEntry: { ...current.rangesByEntry, ...rangesByEntry },
+        transcriptIdByEntry: { ...current.transcriptIdByEntry, ...transcriptIdByEntry },
       })),
   };
 }

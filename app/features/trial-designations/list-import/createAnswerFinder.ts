@@ -1,0 +1,57 @@
+import { groupBy } from 'es-toolkit';
+import type { Designation, IssueCode } from '@/data/core/entities';
+import type { SqlReader } from '@/data/database/Database';
+import { compareLineRanges, containsPosition, type LineRange } from '@/data/ranges/lineRange';
+import { listDesignationsOfCode } from '@/data/repositories/designationRepository';
+import { getDuplicateKey } from '@/data/core/combineDesignations';
+import { listTrialSets } from '@/features/trial-designations/trialSets';
+
+/** Returns the designations that a counter answers, given the range that the list shows beside it. */
+export type AnswerFinder = (transcriptId: string, listedRange: LineRange) => Designation[];
+
+function containsRange(outer: LineRange, inner: LineRange): boolean {
+  return containsPosition(outer, inner.start) && containsPosition(outer, inner.end);
+}
+
+/** Searches the affirmative sets of the parties other than that of `counterSet`. */
+export async function createAnswerFinder(
+  sql: SqlReader,
+  counterSet: IssueCode,
+): Promise<AnswerFinder> {
+  let designations: Designation[] = [];
+  for (const { id, trialSet } of await listTrialSets(sql, counterSet.caseId)) {
+    if (trialSet.kind === 'affirmative' && trialSet.partyName !== counterSet.trialSet?.partyName) {
+      designations = designations.concat(await listDesignationsOfCode(sql, id));
+    }
+  }
+  const getRangeKey = (transcriptId: string, range: LineRange): string =>
+    getDuplicateKey({ transcriptId, issueCodeId: counterSet.id, range });
+  const designationsByRange = groupBy(designations, (item) =>
+    getRangeKey(item.transcriptId, item.range),
+  );
+  // Indexed by page, so that a lookup reads only the designations that cover the range's start.
+  const designationsByPage = new Map<string, Designation[]>();
+  for (const designation of designations) {
+    const { transcriptId, range } = designation;
+    for (let page = range.start.page; page <= range.end.page; page += 1) {
+      const pageDesignations = designationsByPage.get(`${transcriptId} ${page}`) ?? [];
+      pageDesignations.push(designation);
+      designationsByPage.set(`${transcriptId} ${page}`, pageDesignations);
+    }
+  }
+
+  return (transcriptId, listedRange) => {
+    const exactMatches = designationsByRange[getRangeKey(transcriptId, listedRange)];
+    if (exactMatches) return exactMatches;
+    // A designation that was extended contains the listed range. Of nested ones, it is the innermost.
+    const containers = (
+      designationsByPage.get(`${transcriptId} ${listedRange.start.page}`) ?? []
+    ).filter(({ range }) => containsRange(range, listedRange));
+    const innermost = containers.reduce<LineRange | undefined>(
+      (inner, { range }) => (!inner || containsRange(inner, range) ? range : inner),
+      undefined,
+    );
+    if (!innermost || !containers.every(({ range }) => containsRange(range, innermost))) return [];
+    return containers.filter(({ range }) => compareLineRanges(range, innermost) === 0);
+  };
+}

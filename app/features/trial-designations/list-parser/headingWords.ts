@@ -1,0 +1,40 @@
+function createWordSet(...wordLists: string[]): ReadonlySet<string> {
+  return new Set(wordLists.join(' ').split(/\s+/));
+}
+
+const COLUMN_WORDS = `and at begin beginning by cite cites citation citations clip clips comment
+  comments cont continued description designated designation designations duration elapsed end
+  ending from id line lines ll ln no note notes page pages pg pp range ranges remains response
+  responses ruling rulings scene see segment source start starting testimony text the through thru
+  to`;
+
+const OBJECTION_WORDS = `answer answered argumentative asked calls completeness compound conclusion
+  cumulative form foundation fre hearsay improper incomplete irrelevant knowledge lack lacks lay
+  leading legal misstates nonresponsive opinion overruled personal prejudice prejudicial privilege
+  relevance reserved scope speculation sustained vague`;
+
+const HEADING_WORDS = `additional affirmative all also amended audio counter counters date dated def
+  defendant defendants defense defs dep depo deponent deposition depositions entire esq except final
+  for full held in initial list live md name none objection objections of on only phd play played pl
+  plaintiff plaintiffs pltf read rebuttal report revised supplemental taken tbd tr transcript trial
+  via video videotaped withdrawn witness`;
+
+const JOB_TITLE_WORDS = `ceo cfo chief coo corporate cto designee director executive expert financial
+  former manager officer president rep representative vice vp`;
+
+const HONORIFIC_WORDS = 'dr miss mr mrs ms';
+
+/** A row of only these words names columns or objections, so the section continues after it. */
+export const NEUTRAL_WORDS = createWordSet(COLUMN_WORDS, OBJECTION_WORDS);
+
+/** Words that are not taken as part of a name. Any other word may be one. */
+export const GENERIC_WORDS = createWordSet(
+  COLUMN_WORDS,
+  OBJECTION_WORDS,
+  HEADING_WORDS,
+  JOB_TITLE_WORDS,
+  HONORIFIC_WORDS,
+);
+
+/** The word after one of these is a name even if it is generic: `Dr. Page`. */
+export const HONORIFICS = createWordSet(HONORIFIC_WORDS);

@@ -1,0 +1,179 @@
+import {
+  compareLinePositions,
+  containsPosition,
+  type LinePosition,
+  type LineRange,
+} from '@/data/ranges/lineRange';
+import { findTypedRanges } from '@/features/citations/findRanges';
+import { maskOtherNumbers } from '@/features/citations/maskOtherNumbers';
+import { normalizeListText } from './normalizeListText';
+import { isQualifying } from './parseEntries';
+
+export interface ListRow {
+  /** One-based, as a spreadsheet or a text editor numbers rows. */
+  rowNumber: number;
+  /** Greater than `rowNumber` if later rows were joined to it. */
+  lastRowNumber: number;
+  cells: string[];
+  /** The `cells` joined by tabs, and trimmed. */
+  text: string;
+  /** True if the row starts with an empty cell or a wide indentation. */
+  skipsFirstColumn: boolean;
+  /** True for printed testimony and the like, which holds neither ranges nor headings. */
+  isIgnored: boolean;
+  /** True between two lines of printed testimony, or directly after one. */
+  followsTestimony: boolean;
+}
+
+const EMPTY_FIRST_COLUMN = /^(?:[\t,;]| {8})/;
+// No page is 0, and a spreadsheet's 01:02:00 has no seconds. A clip's id can follow: V1.2
+const DURATIONS =
+  /(?<=[^\s-]\s)\(?(?:running )?(?:00?:\d\d(?::\d\d)?|0\d:\d\d:(?!00)\d\d)(?:[.:]\d+)?\)?(?![\d:-])(?:\s(?:\d\d:\d\d:\d\d|\p{L}[\w.-]*\d\S*))*/giu;
+const CLIP_COUNT = /\s\d+ clips?$/i;
+const SEGMENT_COUNT = /\b\d+ segments? \(running/i;
+const NUMBERED_LINE = /^(?:(\d{1,6}):)?(\d{1,3})(?:\s(?!-|(?:to|thru|through) \d)(.*))?$/i;
+const TRAILING_CONNECTOR = /\d,? ?(?::|lines?|(?:-|to|thru|through)(?: ?page)?)$/i;
+const LEADING_CONNECTOR = /^(?:[-:]|to\b|thru\b|through\b)/i;
+const WRAPPED_REMARK = /^(?:\(|except|exclud|omit|but\b|minus)/;
+const CONNECTOR_ONLY = /^(?:-+|to|thru|through)$/i;
+/** Longer than the longest notation, `Page 1204 Line 15 through Page 1205 Line 18`. */
+const MAX_RANGE_LENGTH = 60;
+
+function* createRows(rawRows: readonly string[][]): Generator<ListRow> {
+  for (const [rowIndex, rawCells] of rawRows.entries()) {
+    const cells = rawCells.map(normalizeListText);
+    yield {
+      rowNumber: rowIndex + 1,
+      lastRowNumber: rowIndex + 1,
+      cells,
+      text: cells.join('\t').trim(),
+      skipsFirstColumn: EMPTY_FIRST_COLUMN.test(rawCells.join('\t')),
+      isIgnored: false,
+      followsTestimony: false,
+    };
+  }
+}
+
+/** Removes the running times that a designation report prints after each range. */
+export function removeDurations(text: string): string {
+  if (!/0\d?:\d\d/.test(text)) return text;
+  return text.replace(DURATIONS, '').trim().replace(CLIP_COUNT, '');
+}
+
+/** Returns the position of `text` if it is the next printed line of `range` after `previous`. */
+function findPrintedPosition(
+  text: string,
+  range: LineRange,
+  previous: LinePosition | null,
+): LinePosition | null {
+  const [, page, lineText, words = ''] = NUMBERED_LINE.exec(text) ?? [];
+  if (lineText === undefined) return null;
+  const line = Number(lineText);
+  if (!previous) {
+    const position = { page: Number(page ?? range.start.page), line };
+    const isStart = compareLinePositions(position, range.start) === 0;
+    // A number without a page can also be that of a heading: `2 Jordan Doe`.
+    const isTestimony = page ? /\p{L}/u.test(words) : /^[QA]\b|^\p{Ll}|[.?:,]/u.test(words);
+    return isStart && isTestimony ? position : null;
+  }
+  const impliedPage = line > previous.line ? previous.page : previous.page + 1;
+  const position = { page: Number(page ?? impliedPage), line };
+  const isNext = compareLinePositions(previous, position) < 0 && containsPosition(range, position);
+  return isNext ? position : null;
+}
+
+/** Marks the testimony that a report prints under each range, and the names of its clips. */
+function* markReportRows(rows: Iterable<ListRow>): Generator<ListRow> {
+  let previousRow: ListRow | undefined;
+  let range: LineRange | undefined;
+  let position: LinePosition | null = null;
+  let followsTestimony = false;
+  for (const row of rows) {
+    const { text } = row;
+    if (text === '') continue;
+    if (previousRow && !previousRow.isIgnored && /\d/.test(previousRow.text)) {
+      // Only the row after a range needs that range, and most rows after one are ranges too.
+      const mayBeTestimony = NUMBERED_LINE.test(text) || /^Q[.:]? /.test(text);
+      const [match] = mayBeTestimony ? findTypedRanges(maskOtherNumbers(previousRow.text)) : [];
+      if (match) [range, position] = [match.range, null];
+    }
+    const printedPosition: LinePosition | null = range
+      ? findPrintedPosition(text, range, position)
+      : null;
+    position = printedPosition ?? position;
+    const isUnnumberedTestimony: boolean =
+      (range !== undefined && /^Q[.:]? .{8}/.test(text)) ||
+      (followsTestimony && position === null && /^A[.:]? /.test(text));
+    row.followsTestimony = followsTestimony;
+    followsTestimony = printedPosition !== null || isUnnumberedTestimony;
+    row.isIgnored = followsTestimony || SEGMENT_COUNT.test(text);
+    // TrialDirector prints a clip's opening words above its name and segment count.
+    if (previousRow && SEGMENT_COUNT.test(text) && /(?:\.\.\.|\?)$/.test(previousRow.text)) {
+      previousRow.isIgnored = true;
+    }
+    if (previousRow) yield previousRow;
+    previousRow = row;
+  }
+  if (previousRow) yield previousRow;
+}
+
+/** Returns the two texts as one if a range, or a remark that limits it, wraps into `nextText`. */
+function joinWrappedRange(text: string, nextText: string): string | null {
+  const tail = text.slice(-MAX_RANGE_LENGTH);
+  if (
+    /\d:\d/.test(tail) &&
+    WRAPPED_REMARK.test(nextText) &&
+    isQualifying(nextText.replace(/\d/g, ''))
+  ) {
+    return `${text} ${nextText}`;
+  }
+  // After a row that starts with a dash, a dash is the next bullet.
+  const isWrapped =
+    TRAILING_CONNECTOR.test(tail) || (LEADING_CONNECTOR.test(nextText) && !text.startsWith('-'));
+  if (!isWrapped || /^\d+[.)]? (?!line|to|thr)\p{L}/iu.test(nextText)) return null;
+  if (CONNECTOR_ONLY.test(nextText)) return /\d$/.test(tail) ? `${text} ${nextText}` : null;
+  const spansRows = [...findTypedRanges(`${tail} ${nextText.slice(0, MAX_RANGE_LENGTH)}`)].some(
+    ({ startOffset, endOffset }) => startOffset < tail.length && endOffset > tail.length,
+  );
+  return spansRows ? `${text} ${nextText}` : null;
+}
+
+function parseLonePosition(text: string): LinePosition | null {
+  if (text.length > MAX_RANGE_LENGTH || text.includes('-')) return null;
+  const [match] = findTypedRanges(text);
+  const isAlone = match?.startOffset === 0 && match.endOffset === text.length;
+  return isAlone && match.isSinglePosition ? match.range.start : null;
+}
+
+/** A table copied from a PDF has one cell a row, so two positions may be a start and an end. */
+function joinPositionPair(text: string, nextText: string): string | null {
+  const first = parseLonePosition(text);
+  const second = first && parseLonePosition(nextText);
+  return second && compareLinePositions(first, second) <= 0 ? `${text}, ${nextText}` : null;
+}
+
+/** Merges each row of one cell into the previous one for which `join` returns a text. */
+function* joinRows(
+  rows: Iterable<ListRow>,
+  join: (text: string, nextText: string) => string | null,
+): Generator<ListRow> {
+  const isText = (row: ListRow): boolean => !row.isIgnored && row.cells.length === 1;
+  let previousRow: ListRow | undefined;
+  for (const row of rows) {
+    const text: string | null =
+      previousRow && isText(previousRow) && isText(row) ? join(previousRow.text, row.text) : null;
+    if (previousRow && text !== null) {
+      previousRow = { ...previousRow, lastRowNumber: row.lastRowNumber, cells: [text], text };
+      continue;
+    }
+    if (previousRow) yield previousRow;
+    previousRow = row;
+  }
+  if (previousRow) yield previousRow;
+}
+
+/** Normalizes the non-blank rows, marks printed testimony, and joins the rows of one range. */
+export function prepareRows(rawRows: readonly string[][]): Generator<ListRow> {
+  const rows = markReportRows(createRows(rawRows));
+  return joinRows(joinRows(rows, joinWrappedRange), joinPositionPair);
+}

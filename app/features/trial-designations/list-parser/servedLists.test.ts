@@ -1,0 +1,302 @@
+import { formatCitation } from '@/data/ranges/lineRange';
+import { parseDesignationList } from './parseDesignationList';
+
+// The case has no transcript of Nils Lindqvist.
+const TRANSCRIPTS = [
+  { id: 'Okafor', deponent: 'Ada Okafor', date: '2026-03-03', volume: null },
+  { id: 'Brandt', deponent: 'Emil Brandt', date: '2026-03-10', volume: null },
+  { id: 'Doe1', deponent: 'Jordan A. Doe', date: '2026-04-20', volume: 1 },
+  { id: 'Doe2', deponent: 'Jordan A. Doe', date: '2026-04-21', volume: 2 },
+  { id: 'Ruiz', deponent: 'Pia de la Ruiz', date: '1998-08-27', volume: null },
+];
+
+async function listEntries(text, transcripts = TRANSCRIPTS) {
+  const { sections } = await parseDesignationList(text, transcripts);
+  return sections
+    .flatMap(({ matchedTranscriptId, entries }) =>
+      entries.map((entry) => ({ ...entry, transcriptId: matchedTranscriptId ?? '?' })),
+    )
+    .sort((first, second) => first.id - second.id);
+}
+
+/** `Okafor 4:2–4:9, ? 5:1, Brandt unreadable`, where `?` is a transcript that the user chooses. */
+async function describeList(text, transcripts) {
+  return (await listEntries(text, transcripts))
+    .map((entry) => `${entry.transcriptId} ${entry.problem ?? formatCitation(entry.range)}`)
+    .join(', ');
+}
+
+describe('a row that could name another witness', () => {
+  test.each([
+    'Lindqvist',
+    'lindqvist',
+    "Lindqvist's Designations",
+    'Lindqvist Deposition of March 3, 2026',
+    'Lindqvist - Testimony for Trial',
+    'Ada Okafor and Nils Lindqvist',
+    'Nils Lindqvist (replacing Ada Okafor)',
+    'Ada Okafor Jr.',
+    'Ada Okafor (withdrawn)',
+    'Designated by Emil Brandt',
+    'Dr. Page',
+    'Witness 2',
+    'Deposition #2',
+    'Next witness:',
+    '王伟',
+    'Ada Okafor\nEmil Brandt',
+    'Volume 2\nEmil Brandt',
+    'Jordan Doe, Vol. 1 and Vol. 2',
+    'Jordan Doe, Vols. I & II',
+    'Jordan Doe, April 20 and 21, 2026',
+    'Jordan B. Doe, Vol. 1',
+    '[ID=V2 Brandt rebuttal]',
+    '!(Lindqvist, Nils (Vol. 01) - 03/03/2026)',
+  ])('leaves the ranges under %j without a transcript', async (heading) => {
+    expect(await describeList(`Okafor\n4:2-9\n${heading}\n5:1-3`)).toBe(
+      'Okafor 4:2–4:9, ? 5:1–5:3',
+    );
+  });
+
+  test.each([
+    'Lindqvist (pp. 1-200)',
+    'LINDQVIST 2-3',
+    'Lindqvist (video only) 6:1-4',
+    'Lindqvist 6:1-4',
+    '6:1-4 (Lindqvist)',
+    '6:1-4\tN. Lindqvist',
+    '6:1-4 Hearsay (Lindqvist Dep.)',
+    '6:1-4 (see Brandt)',
+    '6:1-4, 7:1-2 (Brandt)',
+    '6:1-4 (Vol. 2)',
+  ])('leaves %j and the next row without a transcript', async (row) => {
+    const entries = await listEntries(`Okafor\n4:2-9\n${row}\n5:1-3`);
+    expect(entries.filter(({ transcriptId }) => transcriptId !== '?')).toMatchObject([
+      { transcriptId: 'Okafor', rowNumber: 2 },
+    ]);
+  });
+
+  test.each([
+    'Lindqvist Designations\tObjections',
+    'Lindqvist\tPage/Line\tObjections',
+    'Lindqvist\tCFO\t',
+    'Lindqvist\t\tby video',
+    '2\tNils Lindqvist\t',
+    '\t\tNils Lindqvist',
+  ])('ends the section of a table at %j', async (row) => {
+    const entries = await listEntries(
+      `Okafor\nNo.\tDesignation\tObjection\n1\t4:2-9\t802\n${row}\n5:1-3\t5:1-3\t`,
+    );
+    expect(entries.filter(({ transcriptId }) => transcriptId !== '?')).toMatchObject([
+      { transcriptId: 'Okafor', rowNumber: 3 },
+    ]);
+  });
+
+  test('ends a section at a witness whose surname also names a column', async () => {
+    const transcripts = [...TRANSCRIPTS, { id: 'Page', deponent: 'Lou Page', date: '2026-05-05' }];
+    expect(await describeList('Okafor\n4:2-9\nPage\n5:1-3\nLou Page\n6:1-2', transcripts)).toBe(
+      'Okafor 4:2–4:9, ? 5:1–5:3, Page 6:1–6:2',
+    );
+  });
+
+  test('keeps apart the subheadings that two witnesses share', async () => {
+    const text = 'Okafor\nDirect\n4:2-9\nBrandt\nDirect\n6:1-5';
+    expect((await parseDesignationList(text, TRANSCRIPTS)).sections).toHaveLength(2);
+  });
+});
+
+describe('a list whose witnesses are certain', () => {
+  test.each([
+    'Okafor Designations\tObjections\n4:2-9\t802\n\nBrandt Designations\tObjections\n6:1-5\t',
+    'Ada Okafor, March 3, 2026\nNo.\tTestimony\tObjection\tRuling\n1\t4:2-4:9\tHearsay\tSustained\nEmil Brandt, March 10, 2026\nNo.\tTestimony\tObjection\tRuling\n1\t6:1-5\tRelevance\tOverruled',
+    "Okafor\nAcme's Designations\tBeta's Objections\n4:2-9\tCumulative of Brandt\nBrandt\nAcme's Designations\tBeta's Objections\n6:1-5\t",
+    'Okafor,Page,Line,Page,Line\n,4,2,4,9\nBrandt,Page,Line,Page,Line\n,6,1,6,5',
+    'Witness Full Name,Start,End\nAda Okafor,4:2,4:9\nEmil Brandt,6:1,6:5',
+    'Who,Start,End\nAda Okafor,4:2,4:9\nEmil Brandt,6:1,6:5',
+    'Start,End,Speaker,Topic\n4:2,4:9,Okafor,Gate Log\n6:1,6:5,Brandt,Damages',
+    ',Start,End\nOkafor,4:2,4:9\nBrandt,6:1,6:5',
+    'Last Name,First Name,Depo Date,Cite\nOkafor,Ada,3/3/26,4:2-9\nBrandt,Emil,10-Mar-26,6:1-5',
+    'Designation,Objection\nOkafor Dep. 4:2-9,\n6:1-5 (Brandt Dep.),802',
+    'Okafor Dep. 4:2-9; Brandt Dep. 6:1-5',
+    'Okafor\n4:2-9; Brandt 6:1-5',
+    '4:2-9 (Okafor), 6:1-5 (Brandt)',
+    'A. Ada M. Okafor (Acme Corp.)\n4:2-9 Hearsay, LF\nB. Emil Brandt, Chief Financial Officer\n6:1-5 (gate log)',
+    'Okafor\nClip 1: 4:2-9\nBrandt (by video)\nPage/Line\nId. at 6:1-5',
+    '[ID=V1 Okafor Clips]\n[Transcript=Okafor, Ada 2026-03-03]\n[hl=2]\n4:2 - 4:9\n[ID=V2 Okafor rebuttal]\n[transcript=Brandt, Emil 2026-03-10]\n[hl=Pl Aff Designations]\n6:1 - 6:5',
+    '!(Okafor, Ada (Vol. 01) - 03/03/2026)\nC(Brandt 001)\nD(Meets Brandt at 9:30)\n00004:02 - 00004:09\n\n!(Brandt, Emil (Vol. 1) 3/10/2026)\nC()\nD()\n00006:01 - 00006:05',
+  ])('assigns both witnesses of %j', async (text) => {
+    expect(await describeList(text)).toBe('Okafor 4:2–4:9, Brandt 6:1–6:5');
+  });
+
+  test('gives the rows after a heading with a range to its witness', async () => {
+    expect(await describeList('Okafor\n4:2-9\nEmil Brandt (video only) 5:10-12\n6:1-5')).toBe(
+      'Okafor 4:2–4:9, Brandt qualifyingRemark, Brandt 6:1–6:5',
+    );
+  });
+
+  test('reads a two-digit year of the last century', async () => {
+    expect(await describeList('de la Ruiz, 8/27/98\n4:2-9')).toBe('Ruiz 4:2–4:9');
+  });
+
+  test('takes the volume from an OnCue list name', async () => {
+    expect(await describeList('[ID=V1 Jordan Doe, Vol. 2]\n[Transcript=Doe, Jordan]\n4:2-9')).toBe(
+      'Doe2 4:2–4:9',
+    );
+  });
+});
+
+describe('a range that wraps', () => {
+  test.each([
+    '4:2-\n5:9',
+    '4:2\n-5:9',
+    '4:2 –\n\n5:9',
+    '4:2\n-\n5:9',
+    '4:2\nto\n5:9',
+    '4:2-5:\n9',
+    '4:\n2-5:9',
+    '4:2-5\n:9',
+    'Page 4 Line 2 to\nPage 5 Line 9',
+    'Page 4 Line 2 to Page 5 Line\n9',
+    'Designation,Objection\n"4:2-\n5:9",802',
+  ])('is joined in %j', async (text) => {
+    expect(await describeList(`Okafor\n${text}`)).toBe('Okafor 4:2–5:9');
+  });
+
+  test.each([
+    'Start\nEnd\n4:2\n4:9\n5:4\n6:9',
+    '4:2\n4:9\n5:4',
+    '4:2-\nPage 1 of 2\n5:9',
+    'Designation\tObjection\n4:2-\t802\n5:9\t',
+    'Designation,Objection\n"4:2\n5:9",802',
+    'Start,End\n"4:2\n5:4",4:9',
+    '4:2-5:9\nexcept 4:5-6',
+    '4:2-5:9\n(withdrawn)',
+  ])('has no ready part in %j', async (text) => {
+    const entries = await listEntries(`Okafor\n${text}`);
+    expect(entries.map(({ problem }) => problem !== null)).toEqual(entries.map(() => true));
+    expect(entries.length).toBeGreaterThan(0);
+  });
+
+  test('is suggested for a start and an end on two rows', async () => {
+    const entries = await listEntries('Okafor\nStart\nEnd\n4:2\n4:9\n5:4\n6:9');
+    expect(entries.map(({ suggestions }) => formatCitation(suggestions[0][0]))).toEqual([
+      '4:2–4:9',
+      '5:4–6:9',
+    ]);
+  });
+
+  test('is not made of two bullets', async () => {
+    expect(await describeList('Okafor\n- 4:2\n- 5:9')).toBe('Okafor 4:2, Okafor 5:9');
+  });
+
+  test('pairs the lines of a start cell and an end cell', async () => {
+    expect(await describeList('Okafor\nStart,End\n"4:2\n5:4","4:9\n6:9"')).toBe(
+      'Okafor 4:2–4:9, Okafor 5:4–6:9',
+    );
+  });
+});
+
+describe('a report that prints the testimony', () => {
+  test.each([
+    [
+      'page and line numbers',
+      `                    Okafor
+DESIGNATION      SOURCE                     DURATION    ID
+  4:24 - 5:01    Okafor, Ada 2026-03-03     00:00:09    OKAFOR.1
+                 4:24    Q. Who signed at 9:30?
+                 4:25    A. It was
+                 5:01       Emil Brandt
+  6:01 - 6:02    Brandt, Emil 2026-03-10    00:00:04    OKAFOR.2
+                 6:01    Q. Did you read it?
+                 6:02    A. Once.`,
+    ],
+    [
+      'line numbers',
+      `Okafor, Ada (Vol. 01) - 03/03/2026    1 CLIP  (RUNNING 00:00:09.000)
+Who signed at ...
+AO-01      1 SEGMENT  (RUNNING 00:00:09.000)
+1.  PAGE 4:24 TO 5:01  (RUNNING 00:00:09.000)
+      24   Q. Who signed at 9:30?
+      25   A. It was
+00005:01      Emil Brandt.
+Brandt, Emil (Vol. 01) - 03/10/2026    1 CLIP  (RUNNING 00:00:04.000)
+1.  PAGE 6:01 TO 6:02  (RUNNING 00:00:04.000)
+      01   Q. Did you read it?
+      02   A. Once.`,
+    ],
+    [
+      'no numbers',
+      'Okafor\n4:24-5:1\nQ. Who signed at 9:30?\nA. Emil Brandt.\nEmil Brandt\n6:1-2\nQ. Did you read it?\nA. Once.',
+    ],
+    [
+      'a testimony column',
+      'Witness,Cite,Testimony\nOkafor,4:24-5:1,"Q. Who? A. Not Emil Brandt."\nBrandt,6:1-2,Only once.',
+    ],
+  ])('gives only its ranges with %s', async (_, text) => {
+    expect(await describeList(text)).toBe('Okafor 4:24–5:1, Brandt 6:1–6:2');
+  });
+
+  test('takes no witness from a wrapped answer', async () => {
+    const text = 'Okafor\n4:2-4\nQ. Who signed the log?\nA. It was\nEmil Brandt.\n6:1-2';
+    expect(await describeList(text)).toBe('Okafor 4:2–4:4, ? 6:1–6:2');
+  });
+});
+
+describe('the other columns of a table', () => {
+  test.each([
+    ['Status', 'WITHDRAWN'],
+    ['Status', 'Pending'],
+    ['Notes', 'except lines 7-8'],
+    ['Withdrawn?', 'X'],
+    ['Play', 'No'],
+    ['Response', 'Designation withdrawn'],
+    ['', 'struck'],
+  ])('require a check for %j: %j', async (header, cell) => {
+    expect(await listEntries(`Start,End,${header}\n4:2,4:9,${cell}`)).toMatchObject([
+      { problem: 'qualifyingRemark', remarks: [expect.stringContaining(cell)] },
+    ]);
+  });
+
+  test.each([
+    ['Status', 'Active'],
+    ['Topic', 'Gate log'],
+    ['Withdrawn?', 'No'],
+    ['Response', 'Not hearsay'],
+    ['Ruling', 'Objection withdrawn'],
+  ])('show %j: %j beside a ready range', async (header, cell) => {
+    expect(await listEntries(`Start,End,${header}\n4:2,4:9,${cell}`)).toMatchObject([
+      { problem: null, remarks: [`${header}: ${cell}`] },
+    ]);
+  });
+
+  test('give the designating and the countering party', async () => {
+    const text = 'Party,Designation,Countering party,Counter\nAcme,4:2-9,Beta,5:1-3';
+    expect(await listEntries(text)).toMatchObject([{ party: 'Acme' }, { party: 'Beta' }]);
+  });
+
+  test.each([
+    'Designation,Objection,Counter,Objection\n4:2-9,802; 403,5:1-3,611',
+    'Designation,Objection to counter,Counter,Objections to designation\n4:2-9,611,5:1-3,802; 403',
+    "Acme's Designations,Beta's Counters,Acme's Objections,Beta's Objections\n4:2-9,5:1-3,611,802; 403",
+  ])('give each range its own objections in %j', async (text) => {
+    const entries = await listEntries(text);
+    expect(entries.map((entry) => Object.values(entry.objectionsByColumn).flat())).toEqual([
+      ['802', '403'],
+      ['611'],
+    ]);
+  });
+
+  test('leave it open whose objections follow the counter column', async () => {
+    const text = 'Designation,Counter,Objections\n4:2-9,5:1-3,802';
+    expect((await parseDesignationList(text, TRANSCRIPTS)).columns).toContainEqual(
+      expect.objectContaining({ label: 'Objections', kind: 'unclearObjection' }),
+    );
+  });
+
+  test.each([
+    'Designation,Counter\n4:2-9; 4:12-15,5:1-3',
+    'Counter-designation,In response to\n5:1-3,4:2-9; 4:12-15',
+  ])('give a counter every range that it answers in %j', async (text) => {
+    const counter = (await listEntries(text)).at(-1);
+    expect(counter.answeredRanges.map(formatCitation)).toEqual(['4:2–4:9', '4:12–4:15']);
+  });
+});

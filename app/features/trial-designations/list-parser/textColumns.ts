@@ -1,0 +1,112 @@
+import { maskOtherNumbers } from '@/features/citations/maskOtherNumbers';
+import type { ListColumn, RowDetails } from './designationList';
+import { isQualifying } from './parseEntries';
+import { getCell } from './readRangeColumn';
+import { getWords, type RangeColumn, type TableLayout } from './tableLayout';
+
+type TextRole = 'party' | 'objection' | 'argument' | 'status' | 'testimony' | 'number' | 'remark';
+
+/** A column that holds neither ranges nor the witness, volume or date. */
+export interface TextColumn extends ListColumn {
+  cellIndex: number;
+  role: TextRole;
+  /** The range column that it describes; undefined if it describes the whole row. */
+  subject: RangeColumn | undefined;
+}
+
+/** The first match counts, so `Objecting party` and `Response to objection` hold no objections. */
+const ROLE_PATTERNS: [TextRole, RegExp][] = [
+  ['argument', /\b(?:objecting|objected by|respon|repl(?:y|ies)|ruling|decision)/],
+  ['party', /\b(?:party|side|proponent|designator|(?:designated|offered|countered) by)\b/],
+  ['objection', /\b(?:obj(?:ection)?s?|grounds?|basis)\b/],
+  ['status', /\b(?:status|disposition)\b/],
+  ['testimony', /\b(?:text|testimony|quote|question|answer)\b/],
+  ['number', /^$|\b(?:no|number|id|item|row|duration|time|length|count|total)\b/],
+];
+// Not `Objections and counter-designations`, which are both to the designation.
+const ABOUT_COUNTER = /\b(?:to|on|re) (?:\w+ ){0,2}counter|^counter(?:ing|ed| obj| party| resp)/;
+const WITHDRAWAL = /(?<!objections? (?:is |are )?)\b(?:withdr[ae]w|stricken)/i;
+const ACTIVE_STATUS = /^(?:active|added|agreed|designated|final|included?|new|ok|served|yes)$/i;
+const NEGATIVE_VALUE = /^(?:no?|false)$/i;
+
+function getFirstCellIndex(column: RangeColumn): number {
+  return Math.min(...Object.values(column.cellIndexBySlot));
+}
+
+/** Returns `plaintiff` for `Plaintiff's Objections`. */
+function getOwner(header: string): string | undefined {
+  return /^(?:(.+?)'s?\s|(plaintiff|defendant))/.exec(header.toLowerCase())?.slice(1).join('');
+}
+
+export function listTextColumns({ headers, rangeColumns, labelCells }: TableLayout): TextColumn[] {
+  const otherIndexes = new Set([
+    ...rangeColumns.flatMap((column) => Object.values(column.cellIndexBySlot)),
+    ...labelCells.map(({ cellIndex }) => cellIndex),
+  ]);
+  const primary = rangeColumns.find(({ kind }) => kind === 'primary') ?? rangeColumns[0];
+  const counters = rangeColumns.filter(({ kind }) => kind === 'counter');
+  const columns: TextColumn[] = [];
+  headers.forEach((label, cellIndex) => {
+    if (otherIndexes.has(cellIndex)) return;
+    const name = getWords(label).join(' ');
+    const role = ROLE_PATTERNS.find(([, pattern]) => pattern.test(name))?.[0] ?? 'remark';
+    const counterToLeft = counters.filter((column) => getFirstCellIndex(column) < cellIndex).at(-1);
+    let subject = ['party', 'objection', 'argument'].includes(role) ? primary : undefined;
+    let isCertain = true;
+    if (subject && ABOUT_COUNTER.test(name)) {
+      subject = counterToLeft ?? counters[0] ?? primary;
+    } else if (role === 'objection' && counterToLeft && counterToLeft !== primary) {
+      // A party objects to the other's ranges. Without owners, only a second column is the counter's.
+      const [owner, primaryOwner] = [getOwner(label), getOwner(primary?.label ?? '')];
+      const hasOwners = owner !== undefined && primaryOwner !== undefined;
+      const isSecond = columns.some((column) => column.role === role && column.subject === primary);
+      if (hasOwners ? owner === primaryOwner : isSecond) subject = counterToLeft;
+      isCertain = hasOwners || isSecond || /\bto (?:\w+ ){0,2}designation/.test(name);
+    }
+    const kind = isCertain ? 'objection' : 'unclearObjection';
+    columns.push({ key: `text ${cellIndex} ${label}`, label, kind, cellIndex, role, subject });
+  });
+  return columns;
+}
+
+/** True if `cell` may limit or cancel the ranges of its row. */
+function isQualifyingCell(cell: string, { role, label }: TextColumn): boolean {
+  if (role === 'testimony' || role === 'party') return false;
+  if (role === 'objection' || role === 'argument') return WITHDRAWAL.test(cell);
+  if (role === 'status') return !ACTIVE_STATUS.test(cell);
+  // `Withdrawn: yes` and `Include: no` both cancel. A number under `Except lines` limits.
+  if (isQualifying(label.replace(/\d/g, '')) && role === 'remark') {
+    return !NEGATIVE_VALUE.test(cell);
+  }
+  if (NEGATIVE_VALUE.test(cell)) return true;
+  if (role === 'number') return /\p{L}{3}/u.test(cell) && isQualifying(cell.replace(/\d/g, ''));
+  return !/^[\d.]+$/.test(cell) && isQualifying(maskOtherNumbers(cell));
+}
+
+/** Reads what the text cells of a row say about the ranges in `rangeColumn`. */
+export function readRowDetails(
+  cells: readonly string[],
+  textColumns: readonly TextColumn[],
+  rangeColumn: RangeColumn,
+): RowDetails & { isQualified: boolean } {
+  const details: RowDetails = { party: null, remarks: [], objectionsByColumn: {} };
+  let isQualified = false;
+  for (const column of textColumns) {
+    const { role, label, subject } = column;
+    if (subject && subject !== rangeColumn) continue;
+    const cell = getCell(cells, column.cellIndex);
+    if (role === 'party') details.party ||= cell;
+    if (cell === '' || role === 'party' || role === 'testimony') continue;
+    const isCellQualifying = isQualifyingCell(cell, column);
+    isQualified ||= isCellQualifying;
+    if (role === 'objection') {
+      const objections = cell.split(/[;\n]/).map((objection) => objection.trim());
+      details.objectionsByColumn[column.key] = objections.filter(
+        (objection) => !/^(?:no objections?\.?)?$/i.test(objection),
+      );
+    } else if (role !== 'number' || isCellQualifying || /\p{L}{3}/u.test(cell)) {
+      details.remarks.push(label ? `${label}: ${cell}` : cell);
+    }
+  }
+  return { ...details, isQualified };
+}
