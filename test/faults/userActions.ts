@@ -21,6 +21,7 @@ import { importTranscript } from '@/features/transcript-import/importTranscript'
 import { applyReplacement } from '@/features/transcript-replace/applyReplacement';
 import { planReplacement } from '@/features/transcript-replace/planReplacement';
 import { deleteTranscript } from '@/features/transcripts/deleteTranscript';
+import { extendDesignations } from '@/features/trial-designations/extendDesignations';
 import { exportPackage } from '../helpers/casePackages';
 import { parseRange } from '../helpers/fixtures';
 
@@ -100,6 +101,10 @@ export const USER_ACTIONS = {
   async editNote({ data, transcriptId }) {
     const [designation] = await listDesignations(data.database, transcriptId);
     await editDesignation(data, designation.id, { note: 'Key admission' });
+  },
+  async extendDesignations({ data, transcriptId }) {
+    const [first, second] = await listDesignations(data.database, transcriptId);
+    await extendDesignations(data, [{ designationId: second.id, fixedRange: first.range }]);
   },
   createNote: ({ data, transcriptId }) =>
     createMarkup(data, { transcriptId, kind: 'note', range: parseRange('2:3'), text: 'Ask Roe' }),

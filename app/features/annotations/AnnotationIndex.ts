@@ -1,13 +1,12 @@
-import { compareLinePositions, containsPosition, type LinePosition } from '@/data/ranges/lineRange';
-import {
-  getNoteText,
-  getObjections,
-  isDesignation,
-  isFlagged,
-  type Annotation,
-  type CodedDesignation,
-} from './annotations';
+import { createRangeIndex } from '@/data/ranges/createRangeIndex';
 import { groupIntoLanes } from '@/data/ranges/groupIntoLanes';
+import {
+  compareLinePositions,
+  createLineRange,
+  type LinePosition,
+  type LineRange,
+} from '@/data/ranges/lineRange';
+import { isDesignation, type Annotation, type CodedDesignation } from './annotations';
 
 /** Further overlapping designations share the last lane, since thinner bars would not be visible. */
 const MAX_LANE_COUNT = 6;
@@ -33,11 +32,6 @@ export interface LineDecoration {
   objectedDesignations: CodedDesignation[];
 }
 
-interface PageAnnotations {
-  annotations: Annotation[];
-  laneCount: number;
-}
-
 function assignLanes(designations: readonly CodedDesignation[]): Map<string, number> {
   return new Map(
     groupIntoLanes(designations).flatMap((lane, laneIndex) =>
@@ -53,21 +47,21 @@ function findNewest(designations: readonly CodedDesignation[]): CodedDesignation
   );
 }
 
-/** Finds the annotations of a line. A page is indexed when one of its lines is first shown. */
+/** Finds the annotations of a line. */
 export class AnnotationIndex {
   readonly designations: readonly CodedDesignation[];
   private readonly laneById: Map<string, number>;
-  private readonly annotationsByPage = new Map<number, PageAnnotations>();
+  private readonly findOverlapping: (range: LineRange) => Annotation[];
 
   /** `annotations` must be in page order. */
   constructor(readonly annotations: readonly Annotation[]) {
     this.designations = annotations.filter(isDesignation);
     this.laneById = assignLanes(this.designations);
+    this.findOverlapping = createRangeIndex(annotations);
   }
 
   getDecoration(position: LinePosition): LineDecoration {
-    const page = this.getPageAnnotations(position.page);
-    const annotations = page.annotations.filter(({ range }) => containsPosition(range, position));
+    const annotations = this.findOverlapping(createLineRange(position));
     const designations = annotations.filter(isDesignation);
     const startingAnnotations = annotations.filter(
       ({ range }) => compareLinePositions(range.start, position) === 0,
@@ -75,15 +69,18 @@ export class AnnotationIndex {
     return {
       annotations,
       bars: designations.map((designation) => ({ designation, lane: this.getLane(designation) })),
-      laneCount: page.laneCount,
+      laneCount: this.countLanes(position.page),
       tintColor: findNewest(designations)?.issueCode.color ?? null,
       isHighlighted: annotations.some(({ kind }) => kind === 'highlight'),
       isUnderlined: annotations.some(({ kind }) => kind === 'underline'),
-      hasFlag: startingAnnotations.some(isFlagged),
-      hasNote: startingAnnotations.some(getNoteText),
+      hasFlag: startingAnnotations.some(({ flagged }) => flagged),
+      hasNote: startingAnnotations.some(({ note }) => note),
+      // Objections stay stored when a code stops being a trial set, but are not shown.
       objectedDesignations: startingAnnotations
         .filter(isDesignation)
-        .filter((designation) => getObjections(designation).length > 0),
+        .filter(
+          ({ issueCode, objections }) => issueCode.trialSet !== null && objections.length > 0,
+        ),
     };
   }
 
@@ -91,16 +88,11 @@ export class AnnotationIndex {
     return this.laneById.get(id) ?? 0;
   }
 
-  private getPageAnnotations(page: number): PageAnnotations {
-    let pageAnnotations = this.annotationsByPage.get(page);
-    if (!pageAnnotations) {
-      const annotations = this.annotations.filter(
-        ({ range }) => range.start.page <= page && page <= range.end.page,
-      );
-      const lastLane = annotations.reduce((lane, other) => Math.max(lane, this.getLane(other)), 0);
-      pageAnnotations = { annotations, laneCount: lastLane + 1 };
-      this.annotationsByPage.set(page, pageAnnotations);
-    }
-    return pageAnnotations;
+  private countLanes(page: number): number {
+    const wholePage = { start: { page, line: 0 }, end: { page, line: Infinity } };
+    return this.findOverlapping(wholePage).reduce(
+      (count, item) => Math.max(count, this.getLane(item) + 1),
+      1,
+    );
   }
 }

@@ -1,7 +1,7 @@
 import type { LineRange } from '@/data/ranges/lineRange';
 import type { DataContext } from '@/data/dataContext';
 import { deleteMarkupRow, insertMarkups } from '@/data/repositories/markupRepository';
-import { getNoteText, isDesignation, type Annotation } from './annotations';
+import { isDesignation, type Annotation } from './annotations';
 import { editDesignation } from './designationActions';
 import { editMarkup } from './markupActions';
 
@@ -21,7 +21,7 @@ export class NoteDraft {
     private readonly data: DataContext,
     readonly target: NoteTarget,
   ) {
-    this.initialText = (target.kind === 'newNote' ? null : getNoteText(target)) ?? '';
+    this.initialText = (target.kind === 'newNote' ? null : target.note) ?? '';
     this.newNoteId = data.generateId();
   }
 

@@ -1,12 +1,6 @@
 import type { IssueCode } from '@/data/core/entities';
 import { compareNames } from '@/data/core/names';
-import {
-  getNoteText,
-  isDesignation,
-  isFlagged,
-  type Annotation,
-  type CodedDesignation,
-} from './annotations';
+import { isDesignation, type Annotation, type CodedDesignation } from './annotations';
 
 export interface IssueCodeUsage {
   issueCode: IssueCode;
@@ -26,7 +20,7 @@ export function filterByIssueCodes<Item extends Annotation>(
 }
 
 export function hasNoteOrFlag(annotation: Annotation): boolean {
-  return isFlagged(annotation) || getNoteText(annotation) !== null;
+  return annotation.flagged || annotation.note !== null;
 }
 
 /** Lists the codes that `designations` use, by name. */

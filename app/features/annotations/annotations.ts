@@ -1,5 +1,6 @@
 import type { Designation, IssueCode, Markup, Transcript } from '@/data/core/entities';
 import { compareLineRanges, type LineRange } from '@/data/ranges/lineRange';
+import { createYieldPoint } from '@/data/core/progress';
 import type { DataContext } from '@/data/dataContext';
 import type { SqlReader } from '@/data/database/Database';
 import { listDesignations } from '@/data/repositories/designationRepository';
@@ -13,40 +14,54 @@ export interface CodedDesignation extends Designation {
   issueCode: IssueCode;
 }
 
+/** Markup with a designation's `note` and `flagged`, so that no caller branches to read them. */
+export type MarkupAnnotation = Omit<Markup, 'text'> & Pick<Designation, 'note' | 'flagged'>;
+
 /** Anything that the user attaches to a range of lines. */
-export type Annotation = CodedDesignation | Markup;
+export type Annotation = CodedDesignation | MarkupAnnotation;
 
 export function isDesignation(annotation: Annotation): annotation is CodedDesignation {
   return annotation.kind === 'designation';
 }
 
 export function getNoteText(annotation: Annotation): string | null {
-  return isDesignation(annotation) ? annotation.note : annotation.text;
+  return annotation.note;
 }
 
-export function isFlagged(annotation: Annotation): boolean {
-  return isDesignation(annotation) ? annotation.flagged : annotation.kind === 'flag';
+interface AnnotationRows {
+  designations: Designation[];
+  issueCodes: IssueCode[];
+  markups: Markup[];
 }
 
-/** Objections stay stored when a code stops being a trial set, but are not shown. */
-export function getObjections(annotation: Annotation): string[] {
-  return isDesignation(annotation) && annotation.issueCode.trialSet ? annotation.objections : [];
-}
-
-/** Lists a transcript's designations and markup in page order. */
+/**
+ * Lists a transcript's designations and markup in page order. `selectRows` can filter or redact
+ * the rows first; a designation is dropped with its code.
+ */
 export async function listAnnotations(
   sql: SqlReader,
   transcript: Pick<Transcript, 'id'>,
+  selectRows = (rows: AnnotationRows): AnnotationRows => rows,
 ): Promise<Annotation[]> {
-  const designations = await listDesignations(sql, transcript.id);
-  const issueCodes = await listUsedIssueCodes(sql, transcript.id);
-  const markups = await listMarkups(sql, transcript.id);
+  const yieldIfDue = createYieldPoint();
+  const { designations, issueCodes, markups } = selectRows({
+    designations: await listDesignations(sql, transcript.id),
+    issueCodes: await listUsedIssueCodes(sql, transcript.id),
+    markups: await listMarkups(sql, transcript.id),
+  });
+  await yieldIfDue();
+  const markupAnnotations = markups.map(({ text, ...markup }): MarkupAnnotation => ({
+    ...markup,
+    note: text,
+    flagged: markup.kind === 'flag',
+  }));
   const issueCodeById = new Map(issueCodes.map((issueCode) => [issueCode.id, issueCode]));
   const codedDesignations = designations.flatMap((designation): CodedDesignation[] => {
     const issueCode = issueCodeById.get(designation.issueCodeId);
     return issueCode ? [{ ...designation, kind: 'designation', issueCode }] : [];
   });
-  return [...codedDesignations, ...markups].sort((first, second) =>
+  await yieldIfDue();
+  return [...codedDesignations, ...markupAnnotations].sort((first, second) =>
     compareLineRanges(first.range, second.range),
   );
 }

@@ -120,6 +120,18 @@ test.each([
   );
 });
 
+test('identical designations are combined', async () => {
+  const editedBytes = await editPackage(bytes, ({ designations }) => {
+    const original = designations.find(({ ruling }) => ruling === 'sustained');
+    designations.unshift({ ...original, id: 'copy', ruling: 'overruled' });
+  });
+  const { id } = await importPackageBytes(recipient, editedBytes);
+  expect(await readComparableCase(recipient, id)).toMatchObject({
+    designations: { length: (await readComparableCase(sender, caseId)).designations.length },
+    counter_links: [{ answered_id: { ruling: 'sustained', flagged: 1 } }],
+  });
+});
+
 test('an entry name never becomes a path', async () => {
   const editedBytes = await editPackage(bytes, ({ exhibits }, zip) => {
     exhibits[0].entry = 'exhibits/%2E%2E/escaped.pdf';

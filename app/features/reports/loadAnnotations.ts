@@ -1,14 +1,18 @@
-import type { Designation, IssueCode, Markup, MarkupKind } from '@/data/core/entities';
-import { forEachInBatches, ROW_BATCH_SIZE } from '@/data/core/forEachInBatches';
+import { partition } from 'es-toolkit';
+import type { Designation, IssueCode, MarkupKind } from '@/data/core/entities';
 import type { YieldPoint } from '@/data/core/progress';
 import type { ReportDetails } from '@/data/core/report';
 import type { SqlReader } from '@/data/database/Database';
 import { createRangeIndex } from '@/data/ranges/createRangeIndex';
 import { compareLinePositions, type LineRange } from '@/data/ranges/lineRange';
 import { mergeOverlaps } from '@/data/ranges/rangeAlgebra';
-import { listDesignations } from '@/data/repositories/designationRepository';
 import { listIssueCodes } from '@/data/repositories/issueCodeRepository';
-import { listMarkups } from '@/data/repositories/markupRepository';
+import {
+  isDesignation,
+  listAnnotations,
+  type CodedDesignation,
+  type MarkupAnnotation,
+} from '@/features/annotations/annotations';
 import {
   discloseDesignations,
   discloseIssueCodes,
@@ -18,14 +22,12 @@ import { t } from '@/i18n';
 import type { ReportHeaderField } from './reportDocument';
 import type { ReportRequest } from './reportRequest';
 
-export type ReportDesignation = Designation & { issueCode: IssueCode };
-
 /** What a request's audience, filter and options let into a report. */
 export interface Annotations {
-  designations: ReportDesignation[];
-  notesAndFlags: Markup[];
-  highlights: Markup[];
-  underlines: Markup[];
+  designations: CodedDesignation[];
+  notesAndFlags: MarkupAnnotation[];
+  highlights: MarkupAnnotation[];
+  underlines: MarkupAnnotation[];
 }
 
 export interface IssueCodeFilter {
@@ -80,9 +82,9 @@ function intersectRanges(first: LineRange, second: LineRange): LineRange {
 
 /** Keeps the markups that overlap `designations`, and cuts highlights and underlines to their lines. */
 function limitToDesignations(
-  markups: readonly Markup[],
+  markups: readonly MarkupAnnotation[],
   designations: readonly Designation[],
-): Markup[] {
+): MarkupAnnotation[] {
   const designatedRanges = mergeOverlaps(designations.map(({ range }) => range));
   const findDesignated = createRangeIndex(designatedRanges.map((range) => ({ range })));
   return markups.flatMap((markup) => {
@@ -104,31 +106,28 @@ export async function loadAnnotations(
   yieldIfDue: YieldPoint,
 ): Promise<Annotations> {
   const { audience, includeMarkup, includeNotes } = request;
-  const issueCodeById = new Map(issueCodes.map((issueCode) => [issueCode.id, issueCode]));
-  const storedDesignations = await listDesignations(sql, transcriptId);
+  const annotations = await listAnnotations(sql, { id: transcriptId }, (rows) => ({
+    issueCodes,
+    designations: discloseDesignations(rows.designations, issueCodes, audience),
+    markups: discloseMarkups(rows.markups, audience),
+  }));
   await yieldIfDue();
-  const designations: ReportDesignation[] = [];
-  await forEachInBatches(
-    discloseDesignations(storedDesignations, issueCodes, audience),
-    ROW_BATCH_SIZE,
-    yieldIfDue,
-    (designation) => {
-      const issueCode = issueCodeById.get(designation.issueCodeId);
-      const note = includeNotes ? normalizeNote(designation.note) : null;
-      const flagged = includeNotes && designation.flagged;
-      if (issueCode) designations.push({ ...designation, issueCode, note, flagged });
-    },
+  const [designations, allMarkups] = partition(
+    annotations.map((annotation) => ({
+      ...annotation,
+      note: includeNotes ? normalizeNote(annotation.note) : null,
+      flagged: includeNotes && annotation.flagged,
+    })),
+    isDesignation,
   );
-
-  const allMarkups = discloseMarkups(await listMarkups(sql, transcriptId), audience);
   const markups = isActive ? limitToDesignations(allMarkups, designations) : allMarkups;
-  const selectEmphasis = (kind: MarkupKind): Markup[] =>
+  const selectEmphasis = (kind: MarkupKind): MarkupAnnotation[] =>
     includeMarkup ? markups.filter((markup) => markup.kind === kind) : [];
   return {
     designations,
-    notesAndFlags: (includeNotes ? markups : [])
-      .map((markup) => ({ ...markup, text: normalizeNote(markup.text) }))
-      .filter(({ kind, text }) => kind === 'flag' || (kind === 'note' && text)),
+    notesAndFlags: markups.filter(
+      ({ kind, note, flagged }) => flagged || (kind === 'note' && note),
+    ),
     highlights: selectEmphasis('highlight'),
     underlines: selectEmphasis('underline'),
   };

@@ -166,7 +166,7 @@ describe('notes', () => {
     await pressControl('Save');
 
     await expectStoredAnnotations([
-      { kind: 'note', text: 'Ask about the log', range: parseRange('1:3') },
+      { kind: 'note', note: 'Ask about the log', range: parseRange('1:3') },
     ]);
   });
 
@@ -174,7 +174,7 @@ describe('notes', () => {
     await typeNewNote('Half a thought');
 
     await moveAppToBackground();
-    await expectStoredAnnotations([{ text: 'Half a thought' }]);
+    await expectStoredAnnotations([{ note: 'Half a thought' }]);
 
     await pressControl('Close');
     await pressControl('Discard');

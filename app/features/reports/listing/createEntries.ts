@@ -1,5 +1,5 @@
 import { chunk, compact } from 'es-toolkit';
-import type { Markup, Transcript } from '@/data/core/entities';
+import type { Transcript } from '@/data/core/entities';
 import { compareLineRanges, containsPosition, type LineRange } from '@/data/ranges/lineRange';
 import type { YieldPoint } from '@/data/core/progress';
 import type { SqlReader } from '@/data/database/Database';
@@ -8,14 +8,15 @@ import { mergeOverlaps } from '@/data/ranges/rangeAlgebra';
 import { limitToOpeningPages } from '@/features/testimony/loadExcerpt';
 import { loadQuotations, type Quotation } from '@/features/testimony/quotations';
 import { createRangeIndex } from '@/data/ranges/createRangeIndex';
-import type { Annotations, ReportDesignation } from '@/features/reports/loadAnnotations';
+import type { CodedDesignation, MarkupAnnotation } from '@/features/annotations/annotations';
+import type { Annotations } from '@/features/reports/loadAnnotations';
 import type { Listing, ListingEntry } from './listing';
 
 /** A designation, or markup outside the designations. */
 interface EntrySource {
   range: LineRange;
-  designation: ReportDesignation | null;
-  notesAndFlags: Markup[];
+  designation: CodedDesignation | null;
+  notesAndFlags: MarkupAnnotation[];
 }
 
 interface EntryOptions {
@@ -55,7 +56,7 @@ async function collectSources(
   const findNotesAndFlags = createRangeIndex(notesAndFlags);
   const standaloneMarkups = new Set(includeStandaloneNotes ? notesAndFlags : []);
   const sources: EntrySource[] = [];
-  async function addSource(range: LineRange, designation: ReportDesignation | null): Promise<void> {
+  async function addSource(range: LineRange, designation: CodedDesignation | null): Promise<void> {
     const overlappingMarkups = findNotesAndFlags(range);
     overlappingMarkups.forEach((markup) => standaloneMarkups.delete(markup));
     sources.push({ range, designation, notesAndFlags: overlappingMarkups });
@@ -90,19 +91,16 @@ function getNotesAndFlags({
   designation,
   notesAndFlags,
 }: EntrySource): Pick<ListingEntry, 'isFlagged' | 'flagRanges' | 'notes'> {
-  const hasOwnRange = (markup: Markup): boolean => compareLineRanges(markup.range, range) !== 0;
-  const flags = notesAndFlags.filter(({ kind }) => kind === 'flag');
+  const annotations = compact([designation, ...notesAndFlags]);
+  const hasOwnRange = (item: { range: LineRange }): boolean =>
+    compareLineRanges(item.range, range) !== 0;
+  const flags = annotations.filter(({ flagged }) => flagged);
   return {
-    isFlagged: Boolean(designation?.flagged) || flags.some((flag) => !hasOwnRange(flag)),
+    isFlagged: flags.some((flag) => !hasOwnRange(flag)),
     flagRanges: flags.filter(hasOwnRange).map((flag) => flag.range),
-    notes: compact([
-      designation?.note ? { range: null, text: designation.note } : null,
-      ...notesAndFlags.map((markup) =>
-        markup.text
-          ? { range: hasOwnRange(markup) ? markup.range : null, text: markup.text }
-          : null,
-      ),
-    ]),
+    notes: annotations.flatMap((item) =>
+      item.note ? { range: hasOwnRange(item) ? item.range : null, text: item.note } : [],
+    ),
   };
 }
 

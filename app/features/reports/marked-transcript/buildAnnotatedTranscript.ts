@@ -33,11 +33,11 @@ function createMarks({ designations, notesAndFlags }: Annotations): TranscriptMa
       label: issueCode.name,
       paragraphs: compact([flagged && flagLabel, note]),
     })),
-    ...notesAndFlags.map(({ range, kind, text }) => ({
+    ...notesAndFlags.map(({ range, flagged, note }) => ({
       range,
       color: null,
-      label: kind === 'flag' ? flagLabel : noteLabel,
-      paragraphs: compact([text]),
+      label: flagged ? flagLabel : noteLabel,
+      paragraphs: compact([note]),
     })),
   ];
 }

@@ -10,7 +10,7 @@ import { formatCitation, formatLinePosition, type LinePosition } from '@/data/ra
 import { createStyles } from '@/design/theme';
 import { SPACING } from '@/design/tokens';
 import { getAnnotationName } from '@/features/annotations/annotationLabels';
-import { getNoteText, isDesignation, type Annotation } from '@/features/annotations/annotations';
+import { isDesignation, type Annotation } from '@/features/annotations/annotations';
 import { t } from '@/i18n';
 import { useAnnotationTools } from '@/screens/reader/hooks/useAnnotationTools';
 import { useContent, useReaderStores } from '@/screens/reader/stores/readerStores';
@@ -65,7 +65,7 @@ function AnnotationItem({
   const name = getAnnotationName(annotation);
   const citation = formatCitation(annotation.range);
   const designation = isDesignation(annotation) ? annotation : null;
-  const noteText = getNoteText(annotation);
+  const noteText = annotation.note;
 
   return (
     <View role="group" aria-label={`${name} ${citation}`} style={styles.item}>

@@ -10,7 +10,7 @@ import { containsPosition, formatCitation } from '@/data/ranges/lineRange';
 import { createStyles } from '@/design/theme';
 import { SPACING } from '@/design/tokens';
 import { getAnnotationName } from '@/features/annotations/annotationLabels';
-import { getNoteText, isDesignation, type Annotation } from '@/features/annotations/annotations';
+import { isDesignation, type Annotation } from '@/features/annotations/annotations';
 import { loadExcerpt } from '@/features/testimony/loadExcerpt';
 import { useQueryValue, useTextQuery } from '@/hooks/useQuery';
 import { t } from '@/i18n';
@@ -36,7 +36,7 @@ export function AnnotationRow({ annotation, onPress }: AnnotationRowProps): Reac
   const excerpt = useQueryValue(useTextQuery(loadExcerpt, transcriptId, range));
   const isCurrent = useViewport((state) => containsPosition(range, getCurrentPosition(state)));
   const designation = isDesignation(annotation) ? annotation : null;
-  const noteText = getNoteText(annotation);
+  const noteText = annotation.note;
 
   return (
     <Touchable
