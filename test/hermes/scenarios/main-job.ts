@@ -19,7 +19,7 @@ import { saveReport } from '@/features/reports/savedReports';
 import { codeHits } from '@/features/search/codeHits';
 import { searchTranscripts, type SearchResult } from '@/features/search/searchTranscripts';
 import { importTranscript } from '@/features/transcript-import/importTranscript';
-import { summarizeTranscriptFile } from '@/features/transcript-import/summarizeTranscriptFile';
+import { summarizeTranscriptFile } from '@/features/transcript-import/checkTranscriptFile';
 import { createDefaultRequest } from '@/features/trial-designations/exports/buildTrialExport';
 import { SAMPLE_WITNESSES } from '../../../dev/sample-case/sampleWitnesses';
 import { typesetTranscript } from '../../../dev/sample-case/typesetTranscript';
