@@ -45,9 +45,12 @@ test('export and import', async ({ page }) => {
   await tapControl(page, 'One transcript', 'radio');
   await tapControl(page, /^Without my notes/, 'radio');
   await captureScreenshot(page, 'export-case-without-notes');
+  await tapControl(page, /^Notice/, 'checkbox');
+  await page.getByText(/^Uncheck a code/).scrollIntoViewIfNeeded();
+  await captureScreenshot(page, 'export-case-codes');
   await tapControl(page, 'Whole case', 'radio');
   await tapControl(page, /^Everything/, 'radio');
-  await page.getByText(/^The PDF has its own options/).scrollIntoViewIfNeeded();
+  await page.getByText(/^It has the issue codes checked here/).scrollIntoViewIfNeeded();
   await captureScreenshot(page, 'export-case-everything');
 
   await setDatabaseMode(page, 'failing');

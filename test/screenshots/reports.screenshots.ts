@@ -53,8 +53,12 @@ test('each format, and the saved list', async ({ page }) => {
   await tapControl(page, 'Saved (3)', 'radio');
   await expect(page.getByText('Summary Report')).toBeVisible();
   await captureScreenshot(page, 'reports-saved');
-  await tapControl(page, 'Actions for Summary Report');
+  await tapControl(page, /^Actions for Summary Report/);
   await captureScreenshot(page, 'reports-saved-actions');
+  await tapControl(page, 'Rename');
+  await captureScreenshot(page, 'reports-saved-rename');
+  await tapControl(page, 'Cancel');
+  await tapControl(page, /^Actions for Summary Report/);
   await tapControl(page, 'Delete report');
   await captureScreenshot(page, 'reports-saved-delete');
 });

@@ -58,3 +58,10 @@ test('a capped search says that matches are missing', async () => {
   const { content } = await buildSearchReport(data, { ...request, isCapped: true }, {});
   expect(content.lines.join('\n')).toContain('Later matches are not included.');
 });
+
+test('the spreadsheet has no columns for annotations, which the report does not read', async () => {
+  const { data, request } = await createSearchedCase();
+  const { content } = await buildSearchReport(data, { ...request, format: 'xlsx' }, {});
+  const headers = content.worksheets[0].columns.map(({ header }) => header);
+  expect(headers).toEqual(['Deponent', 'Date', 'Start', 'End', 'Text']);
+});

@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
+import JSZip from 'jszip';
 import { addDesignation } from '../../../test/helpers/fixtures';
 import { readPdfPages, readText } from '../../../test/helpers/reportFiles';
 import { createReportCase } from '../../../test/helpers/reportFixtures';
@@ -7,7 +8,7 @@ import { listReports } from '@/data/repositories/reportRepository';
 import { renameCase } from '@/features/cases/caseActions';
 import { deleteTranscript } from '@/features/transcripts/deleteTranscript';
 import { createExportCopy, createPrintableCopy } from './exportReport';
-import { deleteReport, openSavedReport, saveReport } from './savedReports';
+import { deleteReport, openSavedReport, renameReport, saveReport } from './savedReports';
 
 async function createCaseWithReport(format, options) {
   const reportCase = await createReportCase(options);
@@ -77,4 +78,33 @@ test.each(['txt', 'xlsx'])('a saved %s report prints as a PDF', async (format) =
   const uri = await createPrintableCopy(data, printer, await openSavedReport(data, file.id));
   const [text] = readPdfPages(uri);
   expect(text).toMatch(/1:3.*Damages.*Café <meeting>.*Page 1 of 1/);
+});
+
+test('a renamed report is exported under its new title, still with its suffix', async () => {
+  const { data, printer, file } = await createCaseWithReport('txt');
+  await saveReport(data, file);
+  await renameReport(data, file.id, '  Notice   outline ');
+  const uri = await createExportCopy(data, printer, await openSavedReport(data, file.id));
+  expect(fileURLToPath(uri)).toMatch(/Acme - Notice outline - .* \(with notes\)\.txt$/);
+});
+
+test('an empty title is refused', async () => {
+  const { data, file } = await createCaseWithReport('txt');
+  await saveReport(data, file);
+  await expect(renameReport(data, file.id, ' ')).rejects.toThrow('Invalid name');
+});
+
+test.each([
+  ['txt', (bytes) => readText(bytes)],
+  ['pdf', (bytes) => readPdfPages(bytes)[0]],
+  [
+    'xlsx',
+    async (bytes) => (await JSZip.loadAsync(bytes)).file('xl/worksheets/sheet1.xml').async('string'),
+  ],
+])('a private %s report that was saved without the legend gains it on export', async (format, readContent) => {
+  const { data, printer, generate } = await createCaseWithReport(format);
+  const file = await generate({ format, includeNotes: false });
+  await saveReport(data, { ...file, hasWorkProduct: true, isLegendMissing: true });
+  const uri = await createExportCopy(data, printer, await openSavedReport(data, file.id));
+  expect(await readContent(await data.files.fileSystem.readBytes(uri))).toContain('Attorney work product');
 });

@@ -3,6 +3,7 @@ import { fileURLToPath } from 'node:url';
 import { screen, waitFor } from '@testing-library/react-native';
 import JSZip from 'jszip';
 import { addCompleteCase } from '../../../test/helpers/casePackages';
+import { addTranscript, buildPages } from '../../../test/helpers/fixtures';
 import { addExhibit } from '../../../test/helpers/importFiles';
 import { createTestDevice, openCase, pressControl } from '../../../test/helpers/renderApp';
 
@@ -56,6 +57,27 @@ test('one transcript is exported alone', async () => {
   expect(await shareManifest(services)).not.toContain('Lindqvist');
 });
 
+test('an unchecked code is left out of an expert’s package with its designations', async () => {
+  const services = await openExportScreen();
+  await pressControl(/^Without my notes/, 'radio');
+  await pressControl(/^Notice/, 'checkbox');
+  const { issueCodes, designations } = JSON.parse(await shareManifest(services));
+  expect(issueCodes.map(({ name }) => name)).toEqual(['Lindqvist bias', 'Lindqvist follow-up']);
+  expect(designations).toHaveLength(1);
+});
+
+test('one transcript can take the case-wide exhibits that it mentions', async () => {
+  const services = await openExportScreen(async (data, caseId) => {
+    const pages = buildPages({ textByPosition: { '1:1': 'Q.  Look at Exhibit 30.' } });
+    await addTranscript(data, caseId, { deponent: 'A. Abel', date: '2025-01-01', pages });
+    await addExhibit(data, caseId, 'Exhibit 30');
+  });
+  await pressControl('One transcript', 'radio');
+  await pressControl(/^Without my notes/, 'radio');
+  await pressControl('Case-wide exhibits that it mentions', 'switch');
+  expect(JSON.parse(await shareManifest(services)).exhibits).toMatchObject([{ label: 'Exhibit 30' }]);
+});
+
 test('past the size limit it says so, and exports once the exhibit is left out', async () => {
   const services = await openExportScreen(async (data, caseId) => {
     const { filePath } = await addExhibit(data, caseId, 'Drawings');
@@ -83,8 +105,22 @@ test('a full disk is shown, and nothing is shared', async () => {
   expect(services.sharedFiles).toEqual([]);
 });
 
-test('the annotated PDF is offered', async () => {
+test('the annotated PDF opens for an expert, with the checked codes', async () => {
   await openExportScreen();
+  await pressControl(/^Without my notes/, 'radio');
+  await pressControl(/^Lindqvist bias/, 'checkbox');
+  await pressControl(/^Lindqvist follow-up/, 'checkbox');
   await pressControl(/^Annotated PDF/);
   expect(await screen.findByRole('radio', { name: /^Annotated/ })).toBeChecked();
+  expect(screen.getByRole('radio', { name: 'An expert' })).toBeChecked();
+  expect(screen.getByRole('button', { name: 'Issue codes: Notice' })).toBeOnTheScreen();
+});
+
+test('the annotated PDF is disabled while no code is checked', async () => {
+  await openExportScreen();
+  await pressControl(/^Without my notes/, 'radio');
+  for (const name of [/^Notice/, /^Lindqvist bias/, /^Lindqvist follow-up/]) {
+    await pressControl(name, 'checkbox');
+  }
+  expect(screen.getByRole('button', { name: /^Annotated PDF/ })).toBeDisabled();
 });

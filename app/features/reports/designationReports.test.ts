@@ -108,6 +108,49 @@ test('a Detailed TXT quotes numbered lines across a page break, and states its t
   );
 });
 
+test.each(['summary', 'detailed'])(
+  'a %s report lists highlights and underlines that no designation contains',
+  async (type) => {
+    const { data, transcriptId, issueCodeId, generate } = await createReportCase();
+    await addDesignation(data, transcriptId, issueCodeId, '1:1-1:4');
+    await addMarkup(data, transcriptId, 'highlight', '1:2');
+    await addMarkup(data, transcriptId, 'underline', '1:4-1:6');
+    await addMarkup(data, transcriptId, 'highlight', '3:1');
+    await addMarkup(data, transcriptId, 'flag', '3:1');
+    expect(await generateRows(generate, { type, includeMarkup: true })).toMatchObject([
+      { Start: '1:1', 'Issue Code': 'Damages' },
+      { Start: '1:4', End: '1:6', 'Issue Code': '', Text: expect.stringContaining('[U]') },
+      { Start: '3:1', Flagged: 'Yes', Text: expect.stringContaining('[H]') },
+    ]);
+  },
+);
+
+test('a spreadsheet without notes and flags has no columns for them', async () => {
+  const { data, transcriptId, issueCodeId, generate } = await createReportCase();
+  await addDesignation(data, transcriptId, issueCodeId, '1:1', { flagged: true });
+  const [row] = await generateRows(generate, { includeNotes: false });
+  expect(Object.keys(row)).toEqual(['Deponent', 'Date', 'Start', 'End', 'Issue Code', 'Text']);
+});
+
+test('a filtered annotated transcript highlights only the designated lines', async () => {
+  const { data, transcriptId, issueCodeId, build } = await createReportCase();
+  await addDesignation(data, transcriptId, issueCodeId, '1:1-1:4');
+  await addMarkup(data, transcriptId, 'highlight', '1:4-1:9');
+  await addMarkup(data, transcriptId, 'highlight', '3:1');
+  const html = serializeContent(
+    await build({ type: 'annotated', includeMarkup: true, issueCodeIds: [issueCodeId] }),
+  );
+  expect(html.match(/day \d, hour \d+(?=.<\/mark>)/g)).toEqual(['day 1, hour 4']);
+});
+
+test('each of two transcripts with equal details is named by its file number', async () => {
+  const { data, caseId, transcriptId, issueCodeId, generate } = await createReportCase();
+  const duplicate = await addTranscript(data, caseId);
+  for (const id of [transcriptId, duplicate.id]) await addDesignation(data, id, issueCodeId, '1:1');
+  const rows = await generateRows(generate);
+  expect(rows.map((row) => row.Deponent)).toEqual(['J. Doe, File 1', 'J. Doe, File 2']);
+});
+
 const VARIANTS = [
   ...['summary', 'detailed'].flatMap((type) =>
     ['pdf', 'txt', 'xlsx'].map((format) => [type, format]),
@@ -133,6 +176,29 @@ describe.each(VARIANTS)('a %s report as %s', (type, format) => {
     const { serialize } = await createMarkedCase();
     expect(await serialize({ includeNotes: true })).toMatch(/secret one.*secret two/s);
     expect(await serialize({ includeNotes: false })).not.toContain('secret');
+  });
+
+  test('with notes switched off has no flag and no work product label', async () => {
+    const { data, transcriptId, issueCodeId, build } = await createMarkedCase();
+    await addDesignation(data, transcriptId, issueCodeId, '2:1', { flagged: true });
+    await addMarkup(data, transcriptId, 'flag', '1:2');
+    const report = await build({ type, format, includeNotes: false });
+    expect(serializeContent(report)).not.toContain('Flagged');
+    expect(report.details.hasWorkProduct).toBe(false);
+  });
+
+  test('with a trial set is work product although notes are switched off', async () => {
+    const { data, caseId, transcriptId, build } = await createMarkedCase();
+    const trialSet = { partyName: 'Acme', kind: 'affirmative' };
+    const set = await addIssueCode(data, caseId, { name: 'Draft', trialSet });
+    await addDesignation(data, transcriptId, set.id, '2:1');
+    expect((await build({ type, format, includeNotes: false })).details.hasWorkProduct).toBe(true);
+  });
+
+  test('with a filter names its codes in the subject', async () => {
+    const { issueCodeId, build } = await createMarkedCase();
+    const { details } = await build({ type, format, issueCodeIds: [issueCodeId] });
+    expect(details.subject).toBe('Whole case – Damages');
   });
 
   test('has highlights and underlines only when they are switched on', async () => {

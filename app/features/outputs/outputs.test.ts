@@ -1,0 +1,195 @@
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { PDFDocument } from '@cantoo/pdf-lib';
+import JSZip from 'jszip';
+import {
+  addDesignation,
+  addIssueCode,
+  addMarkup,
+  addTranscript,
+  parseRange,
+} from '../../../test/helpers/fixtures';
+import { addExhibit } from '../../../test/helpers/importFiles';
+import { readPdfPages, readText } from '../../../test/helpers/reportFiles';
+import { createTestData } from '../../../test/helpers/testData';
+import { createTestPrinter } from '../../../test/helpers/testPrinter';
+import { insertFolderItems, insertFolders } from '@/data/repositories/folderRepository';
+import { updateTranscript } from '@/data/repositories/transcriptRepository';
+import { loadCaseContents } from '@/features/case-package/caseContents';
+import { createCase } from '@/features/cases/caseActions';
+import { createExportCopy } from '@/features/reports/exportReport';
+import { generateReport } from '@/features/reports/generateReport';
+import { searchTranscripts } from '@/features/search/searchTranscripts';
+import { createDefaultRequest } from '@/features/trial-designations/exports/buildTrialExport';
+import { buildOutput, OUTPUTS } from './outputs';
+
+// What identifies each private field in a file, and the outsiders who may receive it. This is
+// written out here, not derived from audiences.ts, so that a wrong allowlist fails the test.
+const MARKERS = {
+  sourceFileName: { pattern: /zfilename/i, outsiders: [] },
+  readingPosition: { pattern: /"lastPosition":\{/, outsiders: [] },
+  readingTime: { pattern: /2031-01-02/, outsiders: [] },
+  folderName: { pattern: /zfolder/i, outsiders: [] },
+  codeDescription: { pattern: /zcodedescription/i, outsiders: [] },
+  designationNote: { pattern: /zdesignationnote/i, outsiders: [] },
+  designationFlag: { pattern: /Flagged(?!")|"flagged":true/, outsiders: [] },
+  standaloneNote: { pattern: /zstandalonenote/i, outsiders: [] },
+  standaloneFlag: { pattern: /\b3:17\b|"kind":"flag"/, outsiders: [] },
+  highlightText: { pattern: /zhighlighttext/i, outsiders: [] },
+  formerObjection: { pattern: /zformerobjection/i, outsiders: [] },
+  formerResponse: { pattern: /zformerresponse/i, outsiders: [] },
+  setName: { pattern: /zsetname/i, outsiders: [] },
+  setDescription: { pattern: /zsetdescription/i, outsiders: [] },
+  setNote: { pattern: /zsetnote/i, outsiders: [] },
+  unservedSet: { pattern: /zunserved/i, outsiders: [] },
+  codeName: { pattern: /zcodename/i, outsiders: ['expert'] },
+  exhibitLabel: { pattern: /zexhibit/i, outsiders: ['expert'] },
+  highlight: { pattern: /<mark>|\[H\]|"highlight"/, outsiders: ['expert'] },
+  underline: { pattern: /<u>|\[U\]|"underline"/, outsiders: ['expert'] },
+  setRange: { pattern: /2:21|"page":2,"line":21/, outsiders: ['court'] },
+  partyName: { pattern: /zparty/i, outsiders: ['court'] },
+  objection: { pattern: /zobjection/i, outsiders: ['court'] },
+  response: { pattern: /zresponse/i, outsiders: ['court'] },
+  ruling: { pattern: /overruled/i, outsiders: ['court'] },
+};
+
+const VARIANTS = Object.entries(OUTPUTS).flatMap(([type, { formats, audiences }]) =>
+  formats.flatMap((format) => audiences.map((audience) => ({ type, format, audience }))),
+);
+
+async function addMarkedCase(data) {
+  const { id: caseId } = await createCase(data, 'Smith v. Acme');
+  const { id: transcriptId } = await addTranscript(data, caseId, {
+    sourceFileName: 'zfilename.txt',
+  });
+  const addCode = (fields) => addIssueCode(data, caseId, fields);
+  const code = await addCode({ name: 'zcodename', description: 'zcodedescription' });
+  const set = await addCode({
+    name: 'zsetname',
+    description: 'zsetdescription',
+    trialSet: { partyName: 'zparty', kind: 'affirmative' },
+  });
+  const unservedSet = await addCode({
+    name: 'zunserved name',
+    trialSet: { partyName: 'zunserved party', kind: 'counter' },
+  });
+  await addDesignation(data, transcriptId, code.id, '1:1-1:4', {
+    note: 'zdesignationnote',
+    flagged: true,
+    objections: ['zformerobjection'],
+    response: 'zformerresponse',
+  });
+  await addDesignation(data, transcriptId, set.id, '2:21-2:22', {
+    note: 'zsetnote',
+    flagged: true,
+    objections: ['zobjection'],
+    response: 'zresponse',
+    ruling: 'overruled',
+  });
+  await addDesignation(data, transcriptId, unservedSet.id, '2:23');
+  await addMarkup(data, transcriptId, 'highlight', '1:1', 'zhighlighttext');
+  await addMarkup(data, transcriptId, 'underline', '1:2');
+  await addMarkup(data, transcriptId, 'note', '1:3', 'zstandalonenote');
+  await addMarkup(data, transcriptId, 'flag', '3:17');
+  await addExhibit(data, caseId, 'zexhibit', transcriptId);
+  await data.database.write(async (transaction) => {
+    const folderId = data.generateId();
+    await insertFolders(transaction, [
+      { id: folderId, caseId, name: 'zfolder', parentId: null, sortOrder: 0 },
+    ]);
+    await insertFolderItems(transaction, [{ folderId, transcriptId }]);
+    await updateTranscript(transaction, transcriptId, {
+      lastPosition: { page: 3, line: 5 },
+      lastReadAt: '2031-01-02T03:04:05.000Z',
+    });
+  });
+  return { caseId, transcriptId, codeIds: [code.id, set.id, unservedSet.id], setId: set.id };
+}
+
+/** One request with the fields of every output, each set to disclose as much as it can. */
+async function createRequest(data, variant) {
+  const { caseId, transcriptId, codeIds, setId } = await addMarkedCase(data);
+  const search = { query: 'day 1, hour 3', isWholeWord: false, role: null };
+  return {
+    ...createDefaultRequest(caseId, [codeIds[0], setId]),
+    ...(await searchTranscripts(data, [{ id: transcriptId, caseId }], search)),
+    query: search.query,
+    optionLabels: [],
+    hasDesignatedPagesOnly: false,
+    issueCodeIds: variant.isFiltered ? codeIds : [],
+    includeMarkup: true,
+    includeNotes: true,
+    groupBy: 'issueCode',
+    isCondensed: false,
+    transcriptId: variant.type === 'casePackage' && !variant.isFiltered ? null : transcriptId,
+    range: parseRange('1:1-1:4'),
+    caseContents: await loadCaseContents(data, caseId),
+    ...variant,
+  };
+}
+
+/** Returns the text of each page of a PDF, each entry of a zip or workbook, or a text file. */
+async function readParts(bytes, format) {
+  if (format === 'txt') return [readText(bytes)];
+  if (format === 'pdf') return readPdfPages(bytes);
+  const entries = Object.values((await JSZip.loadAsync(bytes)).files);
+  return Promise.all(entries.map(async (entry) => `${entry.name}\n${await entry.async('string')}`));
+}
+
+async function readPdfMetadata(bytes) {
+  const pdf = await PDFDocument.load(bytes, { updateMetadata: false });
+  return [pdf.getTitle(), pdf.getAuthor(), pdf.getSubject(), pdf.getKeywords()];
+}
+
+/** Makes the file that the share sheet would receive, and lists the markers anywhere in it. */
+async function shareOutput(variant) {
+  const data = await createTestData();
+  const printer = createTestPrinter(data.files.fileSystem);
+  const request = await createRequest(data, variant);
+  const uri =
+    variant.format === 'zip'
+      ? (await buildOutput(data, request)).uri
+      : await createExportCopy(data, printer, await generateReport(data, printer, request));
+  const fileName = path.basename(fileURLToPath(uri));
+  const bytes = await data.files.fileSystem.readBytes(uri);
+  const parts = await readParts(bytes, variant.format);
+  const metadata = variant.format === 'pdf' ? await readPdfMetadata(bytes) : [];
+  const text = [fileName, ...parts, ...metadata, ...printer.renderedHtml].join('\n');
+  const markerNames = Object.keys(MARKERS).filter((name) => MARKERS[name].pattern.test(text));
+  return { fileName, parts, text, markerNames };
+}
+
+test('every marker is found in the package for the team', async () => {
+  const output = await shareOutput({ type: 'casePackage', format: 'zip', audience: 'team' });
+  expect(output.markerNames).toEqual(Object.keys(MARKERS));
+});
+
+// A filter that names every code also offers each name to the title block and the file name.
+test.each(
+  VARIANTS.filter(({ audience }) => audience !== 'team').flatMap((variant) =>
+    variant.audience === 'expert' ? [variant, { ...variant, isFiltered: true }] : variant,
+  ),
+)('$type as $format for $audience has no private marker (filter: $isFiltered)', async (variant) => {
+  const { fileName, text, markerNames } = await shareOutput(variant);
+  const isLeak = (name) => !MARKERS[name].outsiders.includes(variant.audience);
+  expect(fileName.endsWith(`.${variant.format}`)).toBe(true);
+  expect(markerNames.filter(isLeak)).toEqual([]);
+  expect(text).not.toMatch(/with notes|work product/);
+});
+
+test.each(VARIANTS.filter(({ audience }) => audience === 'team'))(
+  '$type as $format for the team is labeled exactly if it has a private marker',
+  async (variant) => {
+    const { fileName, parts, markerNames } = await shareOutput(variant);
+    const isPrivate = markerNames.some((name) => !MARKERS[name].outsiders.includes('expert'));
+    // A package has no pages. Of a workbook's parts, only the worksheets are printed.
+    const pages = parts.filter(
+      (part) =>
+        variant.format !== 'zip' && (variant.format !== 'xlsx' || /^xl\/worksheets\//.test(part)),
+    );
+    expect(fileName.endsWith(` (with notes).${variant.format}`)).toBe(isPrivate);
+    expect(pages.map((page) => page.includes('Attorney work product'))).toEqual(
+      pages.map(() => isPrivate),
+    );
+  },
+);
