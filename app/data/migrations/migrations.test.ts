@@ -10,6 +10,7 @@ import { upgradeTranscripts } from '@/features/transcripts/upgradeTranscripts';
 import { listCases } from '@/data/repositories/caseRepository';
 import { listDesignations } from '@/data/repositories/designationRepository';
 import { listMarkups } from '@/data/repositories/markupRepository';
+import { listReports } from '@/data/repositories/reportRepository';
 
 async function openFixture() {
   const rootDirectory = createTemporaryDirectory();
@@ -53,6 +54,13 @@ describe('a version 1 database', () => {
       { range: parseRange('2:5-2:8'), ruling: 'sustained' },
       { answeredIds: [expect.any(String)] },
       { range: parseRange('3:1') },
+    ]);
+  });
+
+  test('labels its saved report as work product', async () => {
+    const { data, overview } = await openFixture();
+    expect(await listReports(data.database, overview.case.id)).toMatchObject([
+      { hasWorkProduct: true, isLegendMissing: true },
     ]);
   });
 

@@ -99,12 +99,18 @@ test.each([
   ['pdf', (bytes) => readPdfPages(bytes)[0]],
   [
     'xlsx',
-    async (bytes) => (await JSZip.loadAsync(bytes)).file('xl/worksheets/sheet1.xml').async('string'),
+    async (bytes) =>
+      (await JSZip.loadAsync(bytes)).file('xl/worksheets/sheet1.xml').async('string'),
   ],
-])('a private %s report that was saved without the legend gains it on export', async (format, readContent) => {
-  const { data, printer, generate } = await createCaseWithReport(format);
-  const file = await generate({ format, includeNotes: false });
-  await saveReport(data, { ...file, hasWorkProduct: true, isLegendMissing: true });
-  const uri = await createExportCopy(data, printer, await openSavedReport(data, file.id));
-  expect(await readContent(await data.files.fileSystem.readBytes(uri))).toContain('Attorney work product');
-});
+])(
+  'a private %s report that was saved without the legend gains it on export',
+  async (format, readContent) => {
+    const { data, printer, generate } = await createCaseWithReport(format);
+    const file = await generate({ format, includeNotes: false });
+    await saveReport(data, { ...file, hasWorkProduct: true, isLegendMissing: true });
+    const uri = await createExportCopy(data, printer, await openSavedReport(data, file.id));
+    expect(await readContent(await data.files.fileSystem.readBytes(uri))).toContain(
+      'Attorney work product',
+    );
+  },
+);

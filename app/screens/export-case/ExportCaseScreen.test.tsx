@@ -75,7 +75,9 @@ test('one transcript can take the case-wide exhibits that it mentions', async ()
   await pressControl('One transcript', 'radio');
   await pressControl(/^Without my notes/, 'radio');
   await pressControl('Case-wide exhibits that it mentions', 'switch');
-  expect(JSON.parse(await shareManifest(services)).exhibits).toMatchObject([{ label: 'Exhibit 30' }]);
+  expect(JSON.parse(await shareManifest(services)).exhibits).toMatchObject([
+    { label: 'Exhibit 30' },
+  ]);
 });
 
 test('past the size limit it says so, and exports once the exhibit is left out', async () => {
