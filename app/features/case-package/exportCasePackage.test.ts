@@ -156,6 +156,12 @@ test('an exhibit whose file is gone is named', async () => {
   expect(await exportPackage(data, sample.caseId).catch(getUserMessage)).toContain('“Exhibit 9”');
 });
 
+test('no file is read in one native call, which fails on Android from about 100 MB', async () => {
+  const readBytes = jest.spyOn(data.files.fileSystem, 'readBytes');
+  await exportPackage(data, sample.caseId);
+  expect(readBytes).not.toHaveBeenCalled();
+});
+
 test('a package past the size limit is refused before anything is written', async () => {
   const { filePath } = await addExhibit(data, sample.caseId, 'Video stills');
   truncateSync(fileURLToPath(data.files.getUri(filePath)), PACKAGE_LIMITS.packageSize);

@@ -1,10 +1,9 @@
 import JSZip from 'jszip';
-import { createYieldPoint } from '@/data/core/progress';
+import { readFileInChunks } from '@/data/files/readFileInChunks';
 import type { FileSystem } from '@/platform/fileSystem';
 import { PackageError } from './PackageError';
 import { assertWithinLimit } from './packageLimits';
 
-const CHUNK_SIZE = 1024 * 1024;
 const ZIP_SIGNATURE = 'PK';
 
 // jszip tells its failures apart only in the message text.
@@ -20,25 +19,13 @@ export async function readZipFile(
   uri: string,
   signal?: AbortSignal,
 ): Promise<Uint8Array> {
-  const size = await fileSystem.getSize(uri);
-  assertWithinLimit('packageSize', size);
-  const yieldIfDue = createYieldPoint(signal);
+  assertWithinLimit('packageSize', await fileSystem.getSize(uri));
   const reader = await fileSystem.openReader(uri);
-  try {
-    let chunk = await reader.read(CHUNK_SIZE);
-    if (String.fromCharCode(...chunk.subarray(0, ZIP_SIGNATURE.length)) !== ZIP_SIGNATURE) {
-      throw new PackageError('notPackage', 'The file does not start with the zip signature');
-    }
-    const archive = new Uint8Array(size);
-    for (let offset = 0; chunk.length > 0; chunk = await reader.read(CHUNK_SIZE)) {
-      archive.set(chunk, offset);
-      offset += chunk.length;
-      await yieldIfDue();
-    }
-    return archive;
-  } finally {
-    await reader.close();
+  const signature = await reader.read(ZIP_SIGNATURE.length).finally(() => reader.close());
+  if (String.fromCharCode(...signature) !== ZIP_SIGNATURE) {
+    throw new PackageError('notPackage', 'The file does not start with the zip signature');
   }
+  return readFileInChunks(fileSystem, uri, signal);
 }
 
 /** jszip's own decoder, which devices use, drops the characters that follow an invalid byte. */

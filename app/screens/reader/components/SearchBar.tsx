@@ -127,7 +127,7 @@ export function SearchBar(props: SearchBarProps): ReactNode {
           onPress={() => setIsWholeWord(!isWholeWord)}
         />
       </ScrollView>
-      <View style={[styles.status, isCompact && styles.compactStatus]}>
+      <View style={[styles.status, isCompact ? styles.compactStatus : styles.wideStatus]}>
         {task.isSearching && (
           <Spinner label={t('search.searching')} size="small" color="textSecondary" />
         )}
@@ -205,10 +205,11 @@ const useStyles = createStyles(({ colors }) => ({
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   field: { flex: 1, marginRight: SPACING.xs },
-  status: { minWidth: 84, alignItems: 'flex-end', paddingHorizontal: SPACING.xs },
+  status: { alignItems: 'flex-end', paddingHorizontal: SPACING.xs },
   positionText: { textAlign: 'right' },
   filters: { flexGrow: 0 },
   compactFilters: { flex: 1 },
-  compactStatus: { minWidth: 0, maxWidth: '40%' },
+  wideStatus: { minWidth: 84 },
+  compactStatus: { maxWidth: '40%' },
   notice: { marginVertical: SPACING.xs, marginRight: SPACING.sm },
 }));
