@@ -6,7 +6,7 @@ import type { StorageServices } from './storageServices';
 
 export interface PdfViewerProps {
   uri: string;
-  /** Read once: remount the viewer to try another. */
+  /** Read only on mount: remount the viewer to try another password. */
   password?: string;
   onLoad: (pageCount: number) => void;
   onPageChange: (pageNumber: number) => void;

@@ -25,7 +25,7 @@ export function createBrowserStorageServices(fileSystem: FileSystem): StorageSer
     },
     cloudConnectors: {
       dropbox: createFakeCloudConnector(createSampleStorage(fileSystem), 'a.okafor@example.com'),
-      // As on Android, where this row opens the system picker.
+      // No connector, as on Android, so that the provider's row opens the system picker.
       googleDrive: null,
       oneDrive: createFakeCloudConnector(
         createSampleStorage(fileSystem),

@@ -20,7 +20,7 @@ export async function createBrowserServices(dataDirectoryName: string): Promise<
   const fileSystem = createBrowserFileSystem(store);
   const connection = await openBrowserSqlDatabase(store);
 
-  // A download stands in for the share sheet.
+  // A browser has no share sheet, so the file is downloaded.
   async function shareFile(uri: string, mimeType: string): Promise<void> {
     const href = URL.createObjectURL(
       new Blob([await fileSystem.readBlob(uri)], { type: mimeType }),

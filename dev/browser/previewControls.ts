@@ -1,6 +1,6 @@
 type DatabaseMode = 'normal' | 'stalled' | 'failing' | 'diskFull';
 
-/** Lets a developer or a browser test bring up states that normal use does not reach. */
+/** Lets a developer or a browser test trigger loading and error states. */
 interface PreviewControls {
   /** `stalled` and `failing` affect reads; `diskFull` affects writes. */
   databaseMode: DatabaseMode;

@@ -21,7 +21,7 @@ const CHROMIUM_FLAGS = [
   '--no-proxy-server',
   '--host-resolver-rules=MAP * ~NOTFOUND',
   '--no-pdf-header-footer',
-  // Android's WebView writes no structure tree either.
+  // Omits the PDF structure tree, as Android's WebView does.
   '--disable-pdf-tagging',
 ];
 

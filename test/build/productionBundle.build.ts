@@ -30,7 +30,7 @@ describe.each(PLATFORMS)('the %s bundle', (platform) => {
     );
   });
 
-  test('holds nothing from dev/, test/ or bench/', () => {
+  test('contains no module from dev/, test/ or bench/', () => {
     const { sources } = JSON.parse(readOutput(platform, `${getBundlePath(platform)}.map`));
     expect(sources).toContain('/app/index.ts');
     expect(sources.filter((source) => /^\/(dev|test|bench)\//.test(source))).toEqual([]);

@@ -5,7 +5,7 @@ import { createDeviceDataServices } from './deviceDataServices';
 let mockRootDirectory;
 
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
-// expo-sqlite's own JavaScript runs, on a stand-in for its native module.
+// expo-sqlite's own JavaScript runs, on a fake of its native module.
 jest.mock('expo', () => ({
   requireNativeModule: () =>
     jest

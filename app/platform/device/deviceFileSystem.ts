@@ -3,10 +3,10 @@ import { Platform } from 'react-native';
 import type { FileReader, FileSystem, FileWriter } from '@/platform/fileSystem';
 
 const TEMPORARY_DIRECTORY_NAME = 'Temporary';
-// expo-document-picker and expo-print leave their copies in the last two.
+// expo-document-picker and expo-print write to DocumentPicker and Print.
 const CACHE_DIRECTORY_NAMES = [TEMPORARY_DIRECTORY_NAME, 'DocumentPicker', 'Print'];
 
-// On iOS, cable import exposes all of Documents, so the app's data must lie outside it.
+// On iOS, cable import exposes all of Documents, so the app's data must be outside it.
 function getDataDirectory(directoryName: string): Directory {
   return Platform.OS === 'ios'
     ? new Directory(Paths.document.parentDirectory, 'Library', 'Application Support', directoryName)

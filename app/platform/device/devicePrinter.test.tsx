@@ -23,7 +23,7 @@ test('margins go in the options on iOS and in the CSS on Android, never in both'
   });
 });
 
-test('a renderer that never answers times out', async () => {
+test('printToFile times out if the renderer never responds', async () => {
   jest.useFakeTimers();
   printToFileAsync.mockReturnValue(new Promise(() => {}));
   const result = devicePrinter.printToFile(HTML, PAGE_SETUP);
