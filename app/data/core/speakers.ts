@@ -52,11 +52,11 @@ const HEADING = new RegExp(
 );
 
 // Most lines continue a turn in lower case. One short test spares them the patterns above.
-const POSSIBLE_MARK = /^\s*(?:[QA]|[A-Z][A-Z ]|[^:]{0,45}:)/;
+const POSSIBLE_MARK_WITHOUT_COLON = /^\s*(?:[QA]|[A-Z][A-Z ])/;
 
 /** Returns the speaker's label or the heading with which `text`, one line, starts. */
 export function findSpeakerMark(text: string): SpeakerMark | null {
-  if (!POSSIBLE_MARK.test(text)) return null;
+  if (!text.includes(':') && !POSSIBLE_MARK_WITHOUT_COLON.test(text)) return null;
   const letterMark = LETTER_MARK.exec(text)?.[0];
   if (letterMark) {
     return { role: letterMark.includes('Q') ? 'question' : 'answer', endOffset: letterMark.length };

@@ -1,6 +1,6 @@
 import type { YieldPoint } from '@/data/core/progress';
 import { EXAMINER_LABEL } from '@/data/core/speakers';
-import { BREAK_NOTE, READ_BACK_NOTE, type TextTurn } from './findTurns';
+import { BREAK_NOTE, introducesReadBack, READ_BACK_NOTE, type TextTurn } from './findTurns';
 
 /** Counsel can argue over a pending question for pages before the witness answers it. */
 const MAX_TURNS_BEFORE_ANSWER = 30;
@@ -67,18 +67,14 @@ function continuesQuestion(
   turns: readonly TextTurn[],
   index: number,
 ): boolean {
-  const [previous, turn, next] = [turns[index - 1], turns[index], turns[index + 1]] as [
-    TextTurn,
-    TextTurn,
-    TextTurn | undefined,
-  ];
+  const previous = turns[index - 1] as TextTurn;
+  const turn = turns[index] as TextTurn;
+  const next = turns[index + 1];
   const startsWithDash = (other: TextTurn): boolean =>
     RESUMED_START.test((texts[other.startIndex] as string).slice(other.markLength));
+  // A question without a mark is the rest of one that a note interrupted.
   if (turn.markLength === 0 || startsWithDash(turn) || isPrompt(texts, turn)) return true;
-  if (previous.role === 'note') {
-    const noteText = getSpeech(texts, previous);
-    return READ_BACK_NOTE.test(noteText) && /(?::|follows\.?)\s*[)\]]?\s*$/.test(noteText);
-  }
+  if (previous.role === 'note') return introducesReadBack(getSpeech(texts, previous));
   // The lawyer spoke over the witness, whose sentence goes on afterwards.
   return previous.role === 'answer' && next?.role === 'answer' && startsWithDash(next);
 }

@@ -18,7 +18,8 @@ const MAX_READ_BACK_LINE_COUNT = 50;
 const MAX_NOTE_LINE_COUNT = 6;
 const LINES_PER_YIELD = 500;
 
-const SENTENCE_END = /(?:[.?!]["”'’)\]]*|[-_—–]{2}|[-—–]\u00ad|—|[)\]])\s*$/;
+/** Also matches the dash of an interruption and the end of a note. */
+const SENTENCE_END = /(?:[.?!]["”'’]{0,2}|[-_–]{2}|[-–]\u00ad|[—)\]])\s*$/;
 const INTRODUCTION_END = /[:,]\s*$/;
 const NOTE_START = /^\s*[([](?:[A-Z\d]|whereupon|witness|recess|discussion|off.the|exhibit)/;
 const AFTER_NOTE = /^[.\s]*$/;
@@ -28,6 +29,11 @@ export const READ_BACK_NOTE = /(?:record|question|answer|portion|testimony).*\b(
 /** Matches a note after which nobody continues to speak without a new mark. */
 export const BREAK_NOTE =
   /recess|break|adjourn|conclu|excused|sworn|steps? down|stood down|jury (?:out|in\b|exit|enter)/i;
+
+/** Returns whether the text read back comes after the note: `(Question read as follows:)` */
+export function introducesReadBack(noteText: string): boolean {
+  return /(?::|follows\.?)\s*[)\]]\s*$/.test(noteText) && READ_BACK_NOTE.test(noteText);
+}
 
 export function endsSentence(text: string): boolean {
   return SENTENCE_END.test(text);
@@ -98,7 +104,7 @@ export async function findTurns(
     if (noteEndIndex !== null) {
       turns.push({ role: 'note', startIndex: index, endIndex: noteEndIndex, markLength: 0 });
       const noteText = texts.slice(index, noteEndIndex).join(' ');
-      if (/(?::|follows\.)\s*[)\]]\s*$/.test(noteText)) resumedRole = 'note';
+      if (introducesReadBack(noteText)) resumedRole = 'note';
       else if (BREAK_NOTE.test(noteText) && !READ_BACK_NOTE.test(noteText)) resumedRole = 'other';
       openTurn = null;
       index = noteEndIndex - 1;

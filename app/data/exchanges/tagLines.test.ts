@@ -21,6 +21,7 @@ describe('a parenthesis', () => {
     ['over two lines', ["   (Defendant's Exhibit No. 1 marked for", 'identification.)'], 'qa|nn'],
     ['in square brackets', ['[Laughter.]'], 'qa|n'],
     ['inside an answer', ['(Exhibit 4 was marked.)', 'And it was replaced.'], 'qana'],
+    ['before a document that the witness reads', ['(As read:)', '"Do not open."'], 'qana'],
     ['that is never closed', ['(Exhibit 4 was', 'marked.', 'Q.  Next?'], 'qa|nn|q'],
     ['that ends the session', ['(Deposition concluded.)', 'I certify this.'], 'qa|n|o'],
   ])('is a note %s', async (_, texts, expectedLines) => {

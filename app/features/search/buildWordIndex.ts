@@ -1,3 +1,4 @@
+import { forEachInBatches } from '@/data/core/forEachInBatches';
 import { createYieldPoint } from '@/data/core/progress';
 import { foldPages } from '@/data/core/searchChunks';
 import { foldText, isInsideWord } from '@/data/core/searchText';
@@ -8,7 +9,7 @@ import type { LinePosition } from '@/data/ranges/lineRange';
 import { getPages } from '@/data/repositories/transcriptTextRepository';
 
 const MAX_LISTED_POSITION_COUNT = 20;
-/** Longer than any word or address. It bounds the substrings that `findEntries` looks up. */
+/** Longer than any real word. It bounds the substrings that `findEntries` looks up. */
 const MAX_WORD_LENGTH = 100;
 const WORDS_PER_YIELD = 1000;
 
@@ -17,7 +18,9 @@ const SIMPLE_WORD = String.raw`[\p{L}\p{N}](?:[\p{L}\p{N}\p{M}]|['’\u00ad]\p{L
 const SIMPLE_WORD_PATTERN = new RegExp(SIMPLE_WORD, 'gu');
 /** Matches `e-mail`, `AT&T`, `a.m`, `$49` and `5%`. Their parts are listed too. */
 const COMPOUND_PATTERN = new RegExp(`[$€£¥§]?${SIMPLE_WORD}(?:[-‐‑.&@/]${SIMPLE_WORD})*%?`, 'gu');
-const WRAPPED_HYPHEN = /(?<=[\p{L}\p{N}])[-\u00ad‐‑]\s+(?=[\p{L}\p{N}])/gu;
+const WRAPPED_HYPHEN = /[-\u00ad‐‑](?<=[\p{L}\p{N}].)\s+(?=[\p{L}\p{N}])/gu;
+/** Matches most words, which then need neither the patterns above nor a test of each boundary. */
+const PLAIN_WORD = /^[A-Za-z0-9]+(?=[.,?]?$)/;
 
 export interface WordIndexEntry {
   /** The folded word, by which entries are sorted. */
@@ -47,6 +50,15 @@ export function getFilterKey(filterText: string): string {
   return foldText(removePossessive(filterText.trim().replace(/(?<=.)\.$/, '')));
 }
 
+/** Returns the words in `spelling`, which is the text between two spaces. */
+function listWords(spelling: string): string[] {
+  const plainWord = PLAIN_WORD.exec(spelling)?.[0];
+  if (plainWord) return [plainWord];
+  return [COMPOUND_PATTERN, SIMPLE_WORD_PATTERN]
+    .flatMap((pattern) => spelling.match(pattern) ?? [])
+    .map(removePossessive);
+}
+
 /** Returns an entry without hits for each word of `pages`, by key. */
 async function createEntries(pages: readonly TaggedPage[]): Promise<Map<string, WordIndexEntry>> {
   const yieldIfDue = createYieldPoint();
@@ -58,25 +70,21 @@ async function createEntries(pages: readonly TaggedPage[]): Promise<Map<string, 
       .filter(({ text }, index) => text !== '' && getLineTag(lineTags, index).role !== 'header')
       .map(({ text }) => text);
     const pageText = `${previousLineText} ${texts.join(' ')}`.replace(WRAPPED_HYPHEN, '-');
-    pageText.split(/\s+/).forEach((spelling) => spellings.add(spelling));
+    for (const spelling of pageText.split(' ')) spellings.add(spelling);
     previousLineText = texts.at(-1) ?? previousLineText;
     await yieldIfDue();
   }
 
   const entryByKey = new Map<string, WordIndexEntry>();
-  for (const spelling of spellings) {
-    const words = [COMPOUND_PATTERN, SIMPLE_WORD_PATTERN].flatMap(
-      (pattern) => spelling.match(pattern) ?? [],
-    );
-    for (const word of new Set(words.map(removePossessive))) {
+  await forEachInBatches([...spellings], WORDS_PER_YIELD, yieldIfDue, (spelling) => {
+    for (const word of listWords(spelling)) {
       const key = foldText(word);
       const entry = entryByKey.get(key) ?? { key, word, hitCount: 0, positions: [] };
       // Lower case sorts after capitals, so only a word that is always capitalized is shown so.
       if (word > entry.word) entry.word = word;
       entryByKey.set(key, entry);
     }
-    await yieldIfDue();
-  }
+  });
   return entryByKey;
 }
 
@@ -85,6 +93,10 @@ function findEntries(
   foldedWord: string,
   entryByKey: ReadonlyMap<string, WordIndexEntry>,
 ): EntryOccurrence[] {
+  const plainWord = PLAIN_WORD.exec(foldedWord)?.[0];
+  const plainEntry = plainWord && entryByKey.get(plainWord);
+  if (plainEntry) return [{ entry: plainEntry, offset: 0 }];
+
   const boundaries: number[] = [];
   for (let offset = 0; offset <= foldedWord.length; offset += 1) {
     if (!isInsideWord(foldedWord, offset)) boundaries.push(offset);
