@@ -19,7 +19,7 @@ function addPrecedingIds(ids: readonly number[], count: number): readonly number
   return allIds;
 }
 
-/** Takes from the ascending `ids` those of each transcript, in the order of `transcriptKeys`. */
+/** Returns the ascending chunk `ids` that lie in `transcriptKeys`, sorted in that order of keys. */
 function orderByTranscript(ids: readonly number[], transcriptKeys: readonly number[]): number[] {
   const idsByKey = new Map<number, number[]>();
   let transcriptIds: number[] = [];
@@ -42,7 +42,8 @@ export function splitIntoStages(
   transcriptKeys: readonly number[],
 ): number[][] {
   if (lookups.length === 0) return transcriptKeys.map((key) => [key]);
-  // A frequent word fills the first screen from one transcript, before the case-wide lookup.
+  // For a frequent word, the first transcript alone gives FIRST_HIT_COUNT hits, which can then be
+  // shown before the slower lookup in the other transcripts.
   return [transcriptKeys.slice(0, 1), transcriptKeys.slice(1)].filter((keys) => keys.length > 0);
 }
 

@@ -20,7 +20,8 @@ function isSpokenBy(role: SpeakerRole, chunk: SearchChunk, occurrence: Occurrenc
   if (!lines[0] || lines.some((line) => line.role !== role)) return false;
   const { startOffset, endOffset } = lines[0];
   const mark = findSpeakerMark(chunk.text.slice(startOffset, endOffset).toUpperCase());
-  // In capitals, `Mr. Roe told me:` looks like a mark too, but a real one gives its line's role.
+  // Folding loses letter case, so `Mr. Roe told me:` also parses as a mark here. It is not one
+  // unless its role equals the role of the line.
   return occurrence.endOffset > startOffset + (mark?.role === role ? mark.endOffset : 0);
 }
 

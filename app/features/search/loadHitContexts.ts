@@ -14,6 +14,7 @@ import {
 import type { SearchHit } from './findHits';
 
 const CONTEXT_LINE_COUNT = 2;
+/** Limits the pages that are in memory at once. */
 const HITS_PER_BATCH = 200;
 
 export type MatchedText = LinePosition & TextSpan;
@@ -100,7 +101,7 @@ async function getPagesOfHits(
   return spanIndexes.map((spanIndex) => pagesOfSpans[spanIndex] ?? []);
 }
 
-/** Returns the lines of each of a few hundred hits, with two more on each side across pages. */
+/** Returns the lines of each hit and CONTEXT_LINE_COUNT more on each side. It does not yield. */
 export async function loadHitContexts(
   { database }: DataContext,
   hits: readonly SearchHit[],
@@ -109,7 +110,8 @@ export async function loadHitContexts(
   throwIfCancelled(signal);
   const contextByHit = new Map<SearchHit, ContextLine[]>();
   let pendingHits = hits;
-  // Most hits have their context on their own page. A page can hold as little as one line.
+  // The first pass reads only each hit's own pages, which suffices for most. A page can have just
+  // one line, so the second pass adds CONTEXT_LINE_COUNT pages on each side.
   for (const marginPageCount of [0, CONTEXT_LINE_COUNT]) {
     const pagesOfHits = await getPagesOfHits(database, pendingHits, marginPageCount);
     pendingHits = pendingHits.filter((hit, index) => {
@@ -121,7 +123,7 @@ export async function loadHitContexts(
   return hits.map((hit) => contextByHit.get(hit) ?? []);
 }
 
-/** Returns the characters to mark for each of any number of hits. */
+/** Returns the matched characters of each hit, as offsets into the printed lines. */
 export async function loadMatchedText(
   { database }: DataContext,
   hits: readonly SearchHit[],

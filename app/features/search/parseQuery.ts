@@ -4,6 +4,7 @@ import type { SpeakerRole } from '@/data/core/speakers';
 import { t } from '@/i18n';
 
 const MAX_QUERY_LENGTH = 1000;
+/** Under CHUNK_WORD_COUNT, so that two short terms lie in one chunk or in two consecutive ones. */
 const MAX_WORD_DISTANCE = 100;
 
 // `/10` as in Westlaw, or `w/10` as in Lexis. It is an operator only between two terms.

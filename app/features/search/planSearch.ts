@@ -18,7 +18,7 @@ export interface IndexLookup {
   followingCount: number;
 }
 
-/** Necessary conditions for a match to start in a chunk. They only ever spare work. */
+/** Necessary conditions for a match to start in a chunk. They narrow the candidates; `findMatches` decides. */
 export interface SearchPlan {
   /** Any one of these gives all the candidates. With none, every chunk is a candidate. */
   lookups: IndexLookup[];
@@ -32,7 +32,7 @@ function getAnchor(term: string): string {
   return term.split(' ').slice(0, OVERLAP_WORD_COUNT).join(' ');
 }
 
-/** Substring search lets the first token be the end of a longer one, and the last the start. */
+/** Without `isWholeWord`, the first token can be a suffix of a token and the last a prefix. */
 async function findTokenGroups(
   sql: SqlReader,
   caseId: string,

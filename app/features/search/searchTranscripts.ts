@@ -17,8 +17,8 @@ import { planSearch, type SearchPlan } from './planSearch';
 export const MAX_HIT_COUNT = 5000;
 export const FIRST_HIT_COUNT = 50;
 
-// Batches start small, so that the first hits come early. The largest still lets a newer query in
-// within milliseconds, since a running statement cannot be interrupted.
+// The batch size doubles from MIN_BATCH_SIZE, so that the first hits come early. A running statement
+// cannot be cancelled, so MAX_BATCH_SIZE keeps each one to a few milliseconds.
 const MIN_BATCH_SIZE = 64;
 const MAX_BATCH_SIZE = 1024;
 

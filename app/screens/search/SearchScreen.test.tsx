@@ -46,28 +46,44 @@ async function searchNotice(options) {
   return device;
 }
 
-test('narrows the hits by whole word and by speaker', async () => {
+test('narrows the hits by speaker', async () => {
   await searchNotice({ size: TABLET_SIZE });
   await pressControl('Answers only', 'checkbox');
   await screen.findByText('1 match in 1 transcript');
   expect(getListedHits()).toEqual(['J. Doe 3:4']);
+});
 
+test('offers to turn off filters that leave no hit', async () => {
+  await searchNotice({ size: TABLET_SIZE });
+  await pressControl('Answers only', 'checkbox');
   await pressControl('Whole word', 'checkbox');
   await screen.findByText('No matches in this scope');
   await pressControl('Turn off filters');
-  await screen.findByText('3 matches in 1 transcript');
+  expect(await screen.findByText('3 matches in 1 transcript')).toBeOnTheScreen();
 });
 
-test('codes the ticked hits once, and undoes them', async () => {
-  const { listCitations } = await searchNotice();
+test('counts the checked hits', async () => {
+  await searchNotice();
   await pressControl('Select J. Doe 1:3', 'checkbox');
   expect(screen.getByText('3 matches · 2 selected')).toBeOnTheScreen();
+});
 
+async function codeTwoHits() {
+  const device = await searchNotice();
+  await pressControl('Select J. Doe 1:3', 'checkbox');
   await pressControl('Code all hits');
   await pressControl('Notice');
   await screen.findByText('2 designations added to Notice');
-  expect(await listCitations()).toEqual(['2:1', '3:4']);
+  return device;
+}
 
+test('codes the checked hits', async () => {
+  const { listCitations } = await codeTwoHits();
+  expect(await listCitations()).toEqual(['2:1', '3:4']);
+});
+
+test('removes the coded hits on Undo', async () => {
+  const { listCitations } = await codeTwoHits();
   await pressControl('Undo');
   await waitFor(async () => expect(await listCitations()).toEqual([]));
 });
@@ -99,7 +115,7 @@ test('says that a result is capped, and again before coding', async () => {
   expect(await screen.findByText('There are more matches')).toBeOnTheScreen();
 });
 
-test('on a phone, the actions give their room to the hits while the keyboard is open', async () => {
+test('on a phone, the actions are hidden while the keyboard is open', async () => {
   await searchNotice();
 
   act(() =>
@@ -127,16 +143,21 @@ test('leads from the word index into a whole-word search', async () => {
   expect(getListedHits()).toEqual(['J. Doe 1:3', 'J. Doe 2:1']);
 });
 
-test('steps through the hits in the Reader, and keeps the ticks on return', async () => {
+test('steps through the hits in the Reader, and wraps around', async () => {
   await searchNotice();
-  await pressControl('Select J. Doe 1:3', 'checkbox');
   await pressControl(/^J\. Doe 2:1:/);
   await screen.findByText('2 of 3');
   await pressControl('Next match');
   await screen.findByText('3 of 3');
   await pressControl('Next match');
-  await screen.findByText('1 of 3');
+  expect(await screen.findByText('1 of 3')).toBeOnTheScreen();
+});
 
+test('keeps the checked hits on return from the Reader', async () => {
+  await searchNotice();
+  await pressControl('Select J. Doe 1:3', 'checkbox');
+  await pressControl(/^J\. Doe 2:1:/);
+  await screen.findByText('2 of 3');
   await pressControl('Back');
   expect(await screen.findByText('3 matches · 2 selected')).toBeOnTheScreen();
 });

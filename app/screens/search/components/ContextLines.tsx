@@ -4,7 +4,7 @@ import { TestimonyExcerpt } from '@/components/testimony/TestimonyExcerpt';
 import { createStyles } from '@/design/theme';
 import type { ContextLine } from '@/features/search/loadHitContexts';
 
-/** One bar for each line of the usual hit, so that the row keeps its height when the text comes. */
+/** One placeholder for each line of a one-line hit's context, so that loading keeps the height. */
 const PLACEHOLDER_WIDTHS = ['70%', '45%', '80%', '60%', '75%'] as const;
 
 export function ContextLines({ lines }: { lines: readonly ContextLine[] }): ReactNode {

@@ -20,7 +20,7 @@ export function ResultFooter({ store, isSearching }: ResultFooterProps): ReactNo
   const { codeAllHits, showReport } = useResultActions(store);
   const count = useStore(store, (state) => state.hits.length);
   const selectedCount = count - useStore(store, (state) => state.uncheckedHits.size);
-  // On a phone, the little room above the keyboard goes to the hits.
+  // At compact width, the footer is hidden while the keyboard is open, to leave height for the hits.
   const isKeyboardVisible = useIsKeyboardVisible();
   if (isKeyboardVisible && (isCompact || isShort)) return null;
 

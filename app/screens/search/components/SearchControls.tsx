@@ -26,7 +26,7 @@ interface SearchControlsProps extends SearchInputs {
   autoFocus: boolean;
 }
 
-/** The header with the query. What does not fit beside it moves to a band below. */
+/** The header with the query field, and the scope and filter controls beside or below it. */
 export function SearchControls(props: SearchControlsProps): ReactNode {
   const { request, scope, transcripts, autoFocus, onRequestChange, onScopeChange } = props;
   const styles = useStyles();

@@ -52,7 +52,7 @@ export function SearchResults({ store, isSearching }: SearchResultsProps): React
     />
   );
   // FlashList draws the first sticky heading over its list header, so the two are never combined.
-  // With few rows on screen, the header scrolls away and no heading is sticky.
+  // At compact height, the list header scrolls with the rows and no heading is sticky.
   const header = (
     <>
       {!isWide && summary}

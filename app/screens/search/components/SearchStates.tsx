@@ -52,7 +52,7 @@ export function NoMatches(inputs: SearchInputs): ReactNode {
 
 export function SearchFailure(props: { error: unknown; onRetry: () => void }): ReactNode {
   const message = getUserMessage(props.error, t('common.errors.read'));
-  // A query that was refused needs editing, not another try.
+  // A UserFacingError means that the query is invalid, so Retry would fail again.
   if (props.error instanceof UserFacingError) {
     return (
       <EmptyState

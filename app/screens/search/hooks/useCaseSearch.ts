@@ -9,7 +9,7 @@ import { createResultStore, type ResultStore } from '@/screens/search/stores/res
 
 /**
  * Searches as the inputs change. Of the transcripts, only their text and labels count as an input,
- * so reading or designating leaves the list, its ticks and its scroll position alone.
+ * so reading or designating keeps the hits, their checkboxes and the scroll position.
  */
 export function useCaseSearch(
   caseId: string,
@@ -19,15 +19,15 @@ export function useCaseSearch(
 ): SearchTask<ResultStore> {
   const data = useData();
   const { transcripts, scopeKey } = useMemo(() => {
-    const inScope = (caseTranscripts ?? []).filter((transcript) => isInScope(transcript, scope));
-    const versions = inScope.map((item) => [
+    const scopedTranscripts = (caseTranscripts ?? []).filter((transcript) => isInScope(transcript, scope));
+    const versions = scopedTranscripts.map((item) => [
       item.id,
       item.textVersion,
       item.deponent,
       item.date,
       item.volume,
     ]);
-    return { transcripts: inScope, scopeKey: JSON.stringify([scope, versions]) };
+    return { transcripts: scopedTranscripts, scopeKey: JSON.stringify([scope, versions]) };
   }, [caseTranscripts, scope]);
   const request = { ...typedRequest, query: typedRequest.query.trim() };
   const key = JSON.stringify(request) + scopeKey;

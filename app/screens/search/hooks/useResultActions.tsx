@@ -36,7 +36,7 @@ function WidenSwitch({ onChange }: { onChange: (isWidened: boolean) => void }): 
   );
 }
 
-/** The actions on the ticked hits of a result. */
+/** The actions on the checked hits of a result. */
 export function useResultActions(store: ResultStore): ResultActions {
   const data = useData();
   const navigation = useAppNavigation();

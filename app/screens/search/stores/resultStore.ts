@@ -6,10 +6,10 @@ import { loadHitContexts, type ContextLine } from '@/features/search/loadHitCont
 import type { SearchRequest } from '@/features/search/parseQuery';
 import { FIRST_HIT_COUNT, type SearchResult } from '@/features/search/searchTranscripts';
 
-// The first block is the first hits, so it stays valid when the complete result arrives.
+// Block 0 then holds exactly the hits of `onFirstHits`, and stays valid for the complete result.
 const CONTEXT_BLOCK_SIZE = FIRST_HIT_COUNT;
 
-/** What was searched. The controls on screen can already show something newer. */
+/** The inputs of one search. The controls on screen can already hold those of the next. */
 export interface SearchInput {
   /** Differs between any two searches that can have different results. */
   key: string;
@@ -65,7 +65,7 @@ export function createResultStore(data: DataContext, input: SearchInput): Result
       const startIndex = blockIndex * CONTEXT_BLOCK_SIZE;
       const blockHits = get().hits.slice(startIndex, startIndex + CONTEXT_BLOCK_SIZE);
       const block = await loadHitContexts(data, blockHits).catch(() => {
-        // The rows say so, and the next one to appear tries again.
+        // The block's rows show the failure, and the next row that mounts requests it again.
         requestedBlockIndexes.delete(blockIndex);
         return 'failed' as const;
       });
