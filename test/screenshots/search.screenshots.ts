@@ -61,6 +61,16 @@ test('search', async ({ page }) => {
   await captureScreenshot(page, 'word-index-no-matches');
 });
 
+test('a hit among answers in the Reader', async ({ page }) => {
+  await openSampleCase(page);
+  await tapControl(page, 'Search this case');
+  await tapControl(page, 'Answers only', 'checkbox');
+  await page.getByLabel('Search testimony').fill('the');
+  await tapControl(page, /^Jordan Doe \d+:\d+:/);
+  await expect(page.getByText(/^\d+ of \d+$/).first()).toBeVisible();
+  await captureScreenshot(page, 'search-reader-answers');
+});
+
 test('search in an empty case', async ({ page }) => {
   await openNewCase(page);
   await tapControl(page, 'Search this case');

@@ -19,7 +19,9 @@ export function useCaseSearch(
 ): SearchTask<ResultStore> {
   const data = useData();
   const { transcripts, scopeKey } = useMemo(() => {
-    const scopedTranscripts = (caseTranscripts ?? []).filter((transcript) => isInScope(transcript, scope));
+    const scopedTranscripts = (caseTranscripts ?? []).filter((transcript) =>
+      isInScope(transcript, scope),
+    );
     const versions = scopedTranscripts.map((item) => [
       item.id,
       item.textVersion,
