@@ -94,7 +94,12 @@ function useSqlQuery<Parameters extends unknown[], Value>(
     ),
   );
   useEffect(() => navigation?.addListener('focus', () => reloadIfInvalidated()), [navigation]);
-  return toQuery(result);
+  // A screen's queries tend to fail together, and it has one Retry button.
+  const retry = (): void =>
+    void queryClient.refetchQueries({
+      predicate: ({ meta, state }) => meta !== undefined && state.status === 'error',
+    });
+  return { ...toQuery(result), retry };
 }
 
 /**

@@ -50,7 +50,7 @@ export function QueryView<Value>({ query, children }: QueryViewProps<Value>): Re
       <>
         {error !== undefined && (
           <Notice tone="error" message={t('common.errors.reload')} style={styles.notice}>
-            <Button label={t('common.retry')} variant="secondary" onPress={() => retry()} />
+            <Button label={t('common.retry')} onPress={() => retry()} />
           </Notice>
         )}
         {children(value)}
