@@ -39,7 +39,8 @@ export type RouteParams = {
   ExportCase: { caseId: string; transcriptId?: string };
   ImportPackage: { file: PickedFile };
   TrialSet: { issueCodeId: string };
-  TrialReview: { issueCodeId: string; designationId?: string };
+  /** `designationIds` limits the review to those designations. */
+  TrialReview: { issueCodeId: string; designationId?: string; designationIds?: string[] };
   ImportDesignationList: { issueCodeId: string };
   TrialExport: { caseId: string; issueCodeId?: string };
 };

@@ -1,12 +1,19 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '@/design/tokens';
-import { listCommonGrounds } from '@/features/trial-designations/trialRecord';
+import { listFederalGrounds } from '@/features/trial-designations/trialRecord';
 import { Chip } from '@/components/ui/Chip';
 import { useFontScale } from '@/components/ui/useFontScale';
+import { useSettings } from '@/hooks/appContext';
 
-/** Fits the longest ground with its check mark. */
+export function useObjectionGrounds(): string[] {
+  return useSettings((settings) => settings.objectionGrounds) ?? listFederalGrounds();
+}
+
+/** Fits the longest federal ground with its check mark. */
 const MIN_CHIP_WIDTH = 156;
+/** A ground with more characters than fit in `MIN_CHIP_WIDTH` takes a whole row. */
+const MAX_HALF_ROW_LENGTH = 18;
 
 interface GroundChipsProps {
   objections: readonly string[];
@@ -15,16 +22,17 @@ interface GroundChipsProps {
 
 /** A grid, so that checking one ground does not move the next from under the finger. */
 export function GroundChips({ objections, onToggle }: GroundChipsProps): ReactNode {
+  const grounds = useObjectionGrounds();
   const minWidth = MIN_CHIP_WIDTH * useFontScale();
   return (
     <View style={styles.chips}>
-      {listCommonGrounds().map((ground) => (
+      {grounds.map((ground) => (
         <Chip
           key={ground}
           label={ground}
           isChecked={objections.includes(ground)}
           onPress={() => onToggle(ground)}
-          style={[styles.chip, { minWidth }]}
+          style={[styles.chip, { minWidth }, ground.length > MAX_HALF_ROW_LENGTH && styles.wideChip]}
         />
       ))}
     </View>
@@ -34,4 +42,5 @@ export function GroundChips({ objections, onToggle }: GroundChipsProps): ReactNo
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
   chip: { flexGrow: 1, flexBasis: '40%' },
+  wideChip: { flexBasis: '100%' },
 });

@@ -17,7 +17,7 @@ import { ButtonGroup } from '@/components/ui/ButtonGroup';
 import { FormSection } from '@/components/ui/FormSection';
 import { FormSheet } from '@/components/overlays/FormSheet';
 import { TextField } from '@/components/ui/TextField';
-import { GroundChips } from './GroundChips';
+import { GroundChips, useObjectionGrounds } from './GroundChips';
 
 interface TrialRecordSheetProps {
   designation: Designation;
@@ -26,15 +26,15 @@ interface TrialRecordSheetProps {
 
 export function TrialRecordSheet({ designation, onClose }: TrialRecordSheetProps): ReactNode {
   const data = useData();
-
-  const initialFields = toTrialRecordFields(designation);
+  const grounds = useObjectionGrounds();
+  const initialFields = toTrialRecordFields(designation, grounds);
   const [fields, setFields] = useState(initialFields);
   const updateFields = (changes: Partial<TrialRecordFields>): void =>
     setFields((current) => ({ ...current, ...changes }));
-  const hasChanges = !isEqual(toTrialRecord(fields), toTrialRecord(initialFields));
+  const hasChanges = !isEqual(toTrialRecord(fields, grounds), toTrialRecord(initialFields, grounds));
 
   const submission = useSubmit(async () => {
-    await editDesignation(data, designation.id, toTrialRecord(fields));
+    await editDesignation(data, designation.id, toTrialRecord(fields, grounds));
     onClose();
   });
 

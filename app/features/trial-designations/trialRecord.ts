@@ -1,5 +1,7 @@
 import { uniq, xor } from 'es-toolkit';
 import type { Ruling, TrialRecord } from '@/data/core/entities';
+import { UserFacingError } from '@/data/core/errors';
+import { collapseWhitespace } from '@/data/core/names';
 import type { DataContext } from '@/data/dataContext';
 import { listDesignationsById, updateDesignation } from '@/data/repositories/designationRepository';
 import { t } from '@/i18n';
@@ -9,15 +11,39 @@ export const RULINGS: readonly Ruling[] = ['sustained', 'overruled', 'reserved']
 /** Federal Rules of Evidence. */
 const RULE_NUMBERS = ['106', '402', '403', '602', '611', '701', '702', '802'] as const;
 
-/** The common grounds as they are stored and served: `802 Hearsay`. */
-export function listCommonGrounds(): string[] {
+/** More grounds would push the counter-designations out of the Review panel. */
+const MAX_GROUND_COUNT = 30;
+/** A ground is a chip of one line, which must fit a phone. */
+const MAX_GROUND_LENGTH = 40;
+
+/** The default grounds as they are stored and served: `802 Hearsay`. */
+export function listFederalGrounds(): string[] {
   return RULE_NUMBERS.map((ruleNumber) => `${ruleNumber} ${t(`trial.grounds.${ruleNumber}`)}`);
 }
 
-/** Removes blanks and repeats, and puts the common grounds first, in rule order. */
-function normalizeObjections(objections: readonly string[]): string[] {
+/** Parses one ground from each line of `text`. Returns null if there are none. */
+export function parseGrounds(text: string): string[] | null {
+  const grounds = uniq(text.split('\n').map(collapseWhitespace).filter(Boolean));
+  if (grounds.length > MAX_GROUND_COUNT) {
+    throw new UserFacingError(
+      `Expected at most ${MAX_GROUND_COUNT} grounds, found ${grounds.length}`,
+      t('trial.groundsEditor.tooMany', { maxCount: MAX_GROUND_COUNT }),
+    );
+  }
+  const ground = grounds.find(({ length }) => length > MAX_GROUND_LENGTH);
+  if (ground !== undefined) {
+    throw new UserFacingError(
+      `Ground length ${ground.length} exceeds ${MAX_GROUND_LENGTH}`,
+      t('trial.groundsEditor.tooLong', { ground: ground.slice(0, MAX_GROUND_LENGTH), maxLength: MAX_GROUND_LENGTH }),
+    );
+  }
+  return grounds.length > 0 ? grounds : null;
+}
+
+/** Removes blanks and repeats, and puts those that are in `grounds` first, in its order. */
+function normalizeObjections(objections: readonly string[], grounds: readonly string[]): string[] {
   const texts = objections.map((objection) => objection.trim()).filter(Boolean);
-  return uniq([...listCommonGrounds().filter((ground) => texts.includes(ground)), ...texts]);
+  return uniq([...grounds.filter((ground) => texts.includes(ground)), ...texts]);
 }
 
 /** Reads and writes in one transaction, so that quick taps on several grounds all count. */
@@ -25,11 +51,12 @@ export function toggleObjection(
   data: DataContext,
   designationId: string,
   ground: string,
+  grounds: readonly string[],
 ): Promise<void> {
   return data.database.write(async (transaction) => {
     for (const { id, objections } of await listDesignationsById(transaction, [designationId])) {
       await updateDesignation(transaction, id, {
-        objections: normalizeObjections(xor(objections, [ground])),
+        objections: normalizeObjections(xor(objections, [ground]), grounds),
       });
     }
   });
@@ -47,21 +74,20 @@ export function toTrialRecordFields({
   objections,
   response,
   ruling,
-}: TrialRecord): TrialRecordFields {
-  const commonGrounds = listCommonGrounds();
+}: TrialRecord, grounds: readonly string[]): TrialRecordFields {
   return {
-    grounds: objections.filter((objection) => commonGrounds.includes(objection)),
+    grounds: objections.filter((objection) => grounds.includes(objection)),
     otherObjections: objections
-      .filter((objection) => !commonGrounds.includes(objection))
+      .filter((objection) => !grounds.includes(objection))
       .join('\n'),
     response: response ?? '',
     ruling,
   };
 }
 
-export function toTrialRecord(fields: TrialRecordFields): TrialRecord {
+export function toTrialRecord(fields: TrialRecordFields, grounds: readonly string[]): TrialRecord {
   return {
-    objections: normalizeObjections([...fields.grounds, ...fields.otherObjections.split('\n')]),
+    objections: normalizeObjections([...fields.grounds, ...fields.otherObjections.split('\n')], grounds),
     response: fields.response.trim() || null,
     ruling: fields.ruling,
   };

@@ -7,18 +7,25 @@ import { Screen } from '@/components/ui/Screen';
 import { EmptySet } from '@/components/trial/EmptySet';
 import { formatCitation } from '@/data/ranges/lineRange';
 import { formatTranscriptLabel } from '@/features/transcripts/transcriptLabels';
-import { loadTrialSet } from '@/features/trial-designations/loadTrialSet';
+import { loadTrialSet, type SetItem } from '@/features/trial-designations/loadTrialSet';
 import { useQuery } from '@/hooks/useQuery';
 import { t } from '@/i18n';
 import type { ScreenProps } from '@/navigation/routes';
 import { ReviewBody } from './components/ReviewBody';
 
+/** Returns all `items` if none of `designationIds` remains, since the set is then not empty. */
+function selectItems(items: SetItem[], designationIds: readonly string[] = []): SetItem[] {
+  const ids = new Set(designationIds);
+  const selectedItems = items.filter(({ designation }) => ids.has(designation.id));
+  return selectedItems.length > 0 ? selectedItems : items;
+}
+
 export function TrialReviewScreen({ navigation, route }: ScreenProps<'TrialReview'>): ReactNode {
-  const { issueCodeId } = route.params;
+  const { issueCodeId, designationIds } = route.params;
   const setQuery = useQuery(loadTrialSet, issueCodeId);
   // The id follows a designation that a fix reorders; the index remains if it is deleted.
   const [cursor, setCursor] = useState({ id: route.params.designationId, index: 0 });
-  const items = setQuery.value?.items ?? [];
+  const items = selectItems(setQuery.value?.items ?? [], designationIds);
   const foundIndex = items.findIndex(({ designation }) => designation.id === cursor.id);
   const index = foundIndex >= 0 ? foundIndex : Math.min(cursor.index, items.length - 1);
   const item = items[index];

@@ -5,7 +5,8 @@ import { t } from '@/i18n';
 import { formatDeponentAndVolume } from '@/features/transcripts/transcriptLabels';
 import { groupByAnsweredId } from '@/features/trial-designations/counterDesignations';
 import { formatObjections, formatRuling } from '@/features/trial-designations/trialRecord';
-import { formatDatedTitle, type ServedCase, type ServedDesignation } from './servedCase';
+import { formatTrialSetLabel } from '@/features/trial-designations/trialSets';
+import { formatDatedTitle, type AnsweredDesignation, type ServedCase, type ServedDesignation } from './servedCase';
 
 /** The columns that the user can tick. The designation column is always present. */
 export const OPTIONAL_COLUMNS = [
@@ -21,6 +22,8 @@ export type OptionalColumn = (typeof OPTIONAL_COLUMNS)[number];
 interface ChartRow {
   designation?: ServedDesignation;
   counter?: ServedDesignation;
+  /** What the counter answers, if that has no row of its own. */
+  answered?: AnsweredDesignation;
   /** Repeats the designation on its further rows, so that each row can be read and sorted alone. */
   isContinuation?: boolean;
 }
@@ -37,6 +40,7 @@ interface ColumnDefinition {
 
 function createChartRows(
   designations: readonly ServedDesignation[],
+  otherDesignationById: ReadonlyMap<string, AnsweredDesignation>,
   showsCounters: boolean,
 ): ChartRow[] {
   const isAffirmative = ({ set }: ServedDesignation): boolean => set.kind === 'affirmative';
@@ -45,9 +49,13 @@ function createChartRows(
   const countersByAnsweredId = groupByAnsweredId(counters);
   return designations.flatMap((item): ChartRow[] => {
     if (!isAffirmative(item)) {
-      return showsCounters && !item.answeredIds.some((id) => affirmativeIds.has(id))
-        ? [{ counter: item }]
-        : [];
+      if (!showsCounters) return [];
+      const rows = item.answeredIds.flatMap((id) => {
+        const answered = otherDesignationById.get(id);
+        return answered ? [{ counter: item, answered }] : [];
+      });
+      const isListed = rows.length > 0 || item.answeredIds.some((id) => affirmativeIds.has(id));
+      return isListed ? rows : [{ counter: item }];
     }
     const linkedCounters = countersByAnsweredId.get(item.id) ?? [undefined];
     return linkedCounters.map((counter, index) => ({
@@ -65,6 +73,11 @@ const formatParty: CellFormatter = ({ set }) => set.partyName;
 const formatObjectionCell: CellFormatter = ({ objections }) => formatObjections(objections);
 const formatResponse: CellFormatter = ({ response }) => response ?? '';
 const formatRulingCell: CellFormatter = ({ ruling }) => (ruling ? formatRuling(ruling) : '');
+
+/** The row names the set, since the chart's caption lists only the exported ones. */
+function formatAnswered({ range, set }: AnsweredDesignation, key: ColumnKey): string {
+  return key === 'party' ? set.partyName : `${formatCitation(range)} (${formatTrialSetLabel(set)})`;
+}
 
 function listColumns(
   servedCase: ServedCase,
@@ -89,8 +102,10 @@ function listColumns(
       return { key, width, isShown: isShown && isTicked('counter'), formatCell };
     }
     const isRepeated = key === 'designation' || key === 'party';
-    const formatCell = ({ designation, isContinuation }: ChartRow): string =>
-      designation && (isRepeated || !isContinuation) ? format(designation) : '';
+    const formatCell = ({ designation, answered, isContinuation }: ChartRow): string => {
+      if (answered) return isRepeated ? formatAnswered(answered, key) : '';
+      return designation && (isRepeated || !isContinuation) ? format(designation) : '';
+    };
     return { key, width, isShown, formatCell };
   };
   // The party columns and a counter's response and ruling appear only where they say something.
@@ -122,10 +137,17 @@ export async function buildChart(
     header: t(`trial.chart.columns.${key}`),
     width,
   }));
+  // A counter can answer another counter, which is in the counter column.
+  const servedCounters = servedCase.transcripts
+    .flatMap(({ designations }) => designations)
+    .filter(({ set }) => set.kind === 'counter');
+  const otherDesignationById = new Map(
+    [...servedCase.answeredDesignations, ...servedCounters].map((item) => [item.id, item]),
+  );
   const worksheets: Worksheet[] = [];
   for (const transcript of servedCase.transcripts) {
     const rows: string[][] = [];
-    for (const row of createChartRows(transcript.designations, tickedColumns.includes('counter'))) {
+    for (const row of createChartRows(transcript.designations, otherDesignationById, tickedColumns.includes('counter'))) {
       rows.push(columns.map((column) => column.formatCell(row)));
       await yieldIfDue();
     }

@@ -4,6 +4,7 @@ import {
   addDesignation,
   addIssueCode,
   addMarkup,
+  addTranscript,
   buildPages,
 } from '../../../../test/helpers/fixtures';
 import { readPdfPages, readSheetRows, readText } from '../../../../test/helpers/reportFiles';
@@ -47,6 +48,26 @@ async function setUpCase() {
 }
 
 describe('chart', () => {
+  test('shows only the range and party of what a counter answers in an unchecked set', async () => {
+    const { counterSet, designate, addCounter, buildTable } = await setUpCase();
+    const first = await designate('2:1-2:4', { objections: ['Draft objection'] });
+    const second = await designate('3:1');
+    await designate('4:1');
+    await addCounter('9:1-9:2', { answeredIds: [first.id, second.id] });
+
+    expect((await buildTable({ setIds: [counterSet.id] })).slice(1)).toEqual([
+      ['2:1–2:4 (Smith Marine designations)', '', '', '9:1–9:2', '', ''],
+      ['3:1 (Smith Marine designations)', '', '', '9:1–9:2', '', ''],
+    ]);
+  });
+
+  test('shows the counter that a counter answers', async () => {
+    const { addCounter, buildTable } = await setUpCase();
+    const { id } = await addCounter('2:1-2:4');
+    await addCounter('9:1-9:2', { answeredIds: [id] });
+    expect((await buildTable()).at(-1)[0]).toMatch(/^2:1–2:4 \(.* counter-designations\)$/);
+  });
+
   test('puts each counter beside its designation, and an unlinked one in page order', async () => {
     const { designate, addCounter, buildTable } = await setUpCase();
     const { id } = await designate('2:1-2:4', {
@@ -310,5 +331,43 @@ describe('private text', () => {
     expect(actualExport).toMatch(/2:0?1/);
     expect(actualExport).not.toContain('SECRET');
     expect(actualExport).toBe(expectedExport);
+  });
+});
+
+describe('OnCue transcript IDs', () => {
+  async function setUpTwoVolumes() {
+    const { data, caseId, plaintiffSet, buildLines } = await setUpCase();
+    const ids = [];
+    for (const volume of [1, 2]) {
+      const { id } = await addTranscript(data, caseId, { deponent: 'Ada Okafor', date: '2026-05-04', volume });
+      await addDesignation(data, id, plaintiffSet.id, '1:1');
+      ids.push(id);
+    }
+    const listIdRows = async (onCueIds = {}) =>
+      (await buildLines({ listFormat: 'onCue', onCueIds })).filter((line) => line.startsWith('[Transcript'));
+    return { ids, listIdRows };
+  }
+
+  test('differ between two volumes of one day', async () => {
+    const { listIdRows } = await setUpTwoVolumes();
+    expect(await listIdRows()).toEqual([
+      '[Transcript=Okafor, Ada 2026-05-04 Vol. 1]',
+      '[Transcript=Okafor, Ada 2026-05-04 Vol. 2]',
+    ]);
+  });
+
+  test('can be typed', async () => {
+    const { ids, listIdRows } = await setUpTwoVolumes();
+    expect((await listIdRows({ [ids[1]]: ' OKAFOR_PM\n' }))[1]).toBe('[Transcript=OKAFOR_PM]');
+  });
+
+  test.each([
+    ['okafor, ada 2026-05-04 vol. 1', 'Give each its own'],
+    ['A] [hl=2', 'without square brackets'],
+  ])('cannot be %j', async (id, expectedText) => {
+    const { ids, listIdRows } = await setUpTwoVolumes();
+    await expect(listIdRows({ [ids[1]]: id })).rejects.toMatchObject({
+      userMessage: expect.stringContaining(expectedText),
+    });
   });
 });

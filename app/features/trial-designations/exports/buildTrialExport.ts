@@ -17,7 +17,7 @@ import { formatTrialSetLabel } from '@/features/trial-designations/trialSets';
 import { buildChart, OPTIONAL_COLUMNS, type OptionalColumn } from './buildChart';
 import { buildMarkedTranscripts } from './buildMarkedTranscripts';
 import { buildRangeList } from './buildRangeList';
-import { formatRangeList, type RangeListFormat } from './formatRangeList';
+import { formatRangeList, type OnCueIds, type RangeListFormat } from './formatRangeList';
 import {
   loadServedCase,
   type ServedCase,
@@ -35,6 +35,7 @@ export interface TrialExportRequest extends ServedSelection {
   format: 'xlsx' | 'pdf';
   hasDesignatedPagesOnly: boolean;
   listFormat: RangeListFormat;
+  onCueIds: OnCueIds;
   keepsSharedLines: boolean;
 }
 
@@ -49,6 +50,7 @@ export function createDefaultRequest(caseId: string, setIds: string[]): TrialExp
     format: 'xlsx',
     hasDesignatedPagesOnly: true,
     listFormat: 'plain',
+    onCueIds: {},
     keepsSharedLines: false,
   };
 }
@@ -137,7 +139,7 @@ async function buildListContent({
 }: ExportContext): Promise<ReportContent | null> {
   const rangeList = await buildRangeList(data.database, servedCase, request);
   if (rangeList.sections.every(({ ranges }) => ranges.length === 0)) return null;
-  return { format: 'txt', lines: formatRangeList(rangeList, request.listFormat) };
+  return { format: 'txt', lines: formatRangeList(rangeList, request.listFormat, request.onCueIds) };
 }
 
 function formatSubject(transcripts: readonly ServedTranscript[]): string {

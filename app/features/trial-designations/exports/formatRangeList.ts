@@ -32,25 +32,66 @@ function formatSurnameFirst(deponent: string): string {
   return givenNames === '' ? deponent : `${surname}, ${givenNames}`;
 }
 
-function formatOnCueHeader(transcript: ServedTranscript): string[] {
-  const { date, volume } = transcript;
-  const deponent = collapseWhitespace(transcript.deponent.replace(/[[\]]/g, ' '));
+/** Typed OnCue transcript IDs, by transcript id. */
+export type OnCueIds = Readonly<Record<string, string>>;
+
+function formatDeponent({ deponent }: ServedTranscript): string {
+  return collapseWhitespace(deponent.replace(/[[\]]/g, ' '));
+}
+
+/** OnCue's usual `Doe, Jordan 2026-03-03`, and what tells apart the transcripts of one day. */
+export function getDefaultOnCueId(transcript: ServedTranscript): string {
+  const { date, volume, duplicateNumber, sharesDate } = transcript;
+  return [
+    formatSurnameFirst(formatDeponent(transcript)),
+    date,
+    sharesDate && volume !== null ? `Vol. ${volume}` : '',
+    duplicateNumber === null ? '' : `File ${duplicateNumber}`,
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+function getOnCueId(transcript: ServedTranscript, onCueIds: OnCueIds): string {
+  return collapseWhitespace(onCueIds[transcript.id] ?? '') || getDefaultOnCueId(transcript);
+}
+
+/** Returns a message for each transcript whose ID OnCue would misread, by transcript id. */
+export function findOnCueIdErrors(
+  transcripts: readonly ServedTranscript[],
+  onCueIds: OnCueIds,
+): Map<string, string> {
+  const errors = new Map<string, string>();
+  const usedIds = new Set<string>();
+  for (const transcript of transcripts) {
+    const id = getOnCueId(transcript, onCueIds);
+    if (/[[\]]/.test(id)) errors.set(transcript.id, t('trial.export.onCueIdInvalid'));
+    if (usedIds.has(id.toLowerCase())) errors.set(transcript.id, t('trial.export.onCueIdRepeated', { id }));
+    usedIds.add(id.toLowerCase());
+  }
+  return errors;
+}
+
+function formatOnCueHeader(transcript: ServedTranscript, onCueIds: OnCueIds): string[] {
+  const { date, volume, duplicateNumber } = transcript;
+  const deponent = formatDeponent(transcript);
   const mediaId = [
     deburr(getCitedName(deponent)).replace(/\W/g, '').toUpperCase(),
     date.replaceAll('-', ''),
     volume === null ? '' : `V${volume}`,
+    duplicateNumber === null ? '' : `F${duplicateNumber}`,
   ];
   return [
     `[ID=${mediaId.filter(Boolean).join('_')} ${formatDeponentAndVolume({ ...transcript, deponent })}]`,
-    `[Transcript=${formatSurnameFirst(deponent)} ${date}]`,
+    `[Transcript=${getOnCueId(transcript, onCueIds)}]`,
   ];
 }
 
-function formatSection(section: RangeListSection, format: RangeListFormat): string[] {
+function formatSection(section: RangeListSection, format: RangeListFormat, onCueIds: OnCueIds): string[] {
   if (format === 'trialDirector') return formatRanges(section, formatPaddedPosition);
   const header =
     format === 'onCue'
-      ? formatOnCueHeader(section.transcript)
+      ? formatOnCueHeader(section.transcript, onCueIds)
       : [formatTranscriptLabel(section.transcript)];
   return [...header, ...formatRanges(section, formatLinePosition)];
 }
@@ -62,6 +103,7 @@ function formatSection(section: RangeListSection, format: RangeListFormat): stri
 export function formatRangeList(
   { sections, sustainedCount }: RangeList,
   format: RangeListFormat,
+  onCueIds: OnCueIds,
 ): string[] {
   if (format === 'trialDirector' && sections.length > 1) {
     throw new UserFacingError(
@@ -69,9 +111,14 @@ export function formatRangeList(
       t('trial.export.oneTranscriptOnly'),
     );
   }
+  const [onCueIdError] = findOnCueIdErrors(sections.map(({ transcript }) => transcript), onCueIds);
+  if (format === 'onCue' && onCueIdError) {
+    const [transcriptId, message] = onCueIdError;
+    throw new UserFacingError(`Invalid onCueIds entry for transcriptId ${transcriptId}`, message);
+  }
   const blocks = sections
     .filter(({ ranges }) => ranges.length > 0)
-    .map((section) => formatSection(section, format));
+    .map((section) => formatSection(section, format, onCueIds));
   if (format === 'plain' && sustainedCount > 0) {
     blocks.push([t('trial.export.sustainedLeftOut', { count: sustainedCount })]);
   }

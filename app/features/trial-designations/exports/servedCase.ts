@@ -1,9 +1,11 @@
+import { countBy, difference, uniq } from 'es-toolkit';
 import type { Scope, TranscriptDetails, TrialRecord, TrialSet } from '@/data/core/entities';
 import { compareLineRanges, type LineRange } from '@/data/ranges/lineRange';
+import { getWitnessKey } from '@/data/core/names';
 import { createYieldPoint } from '@/data/core/progress';
 import type { SqlReader } from '@/data/database/Database';
 import { getCase } from '@/data/repositories/caseRepository';
-import { listDesignationsOfCode } from '@/data/repositories/designationRepository';
+import { listDesignationsById, listDesignationsOfCode } from '@/data/repositories/designationRepository';
 import { listTranscripts } from '@/data/repositories/transcriptRepository';
 import {
   discloseDesignations,
@@ -11,7 +13,7 @@ import {
   discloseTranscripts,
 } from '@/features/outputs/audiences';
 import { formatCalendarDate, formatTranscriptTitle } from '@/features/transcripts/transcriptLabels';
-import { listTrialSets } from '@/features/trial-designations/trialSets';
+import { listTrialSets, type TrialSetCode } from '@/features/trial-designations/trialSets';
 
 export type ServedSet = TrialSet & { color: string };
 
@@ -22,9 +24,14 @@ export interface ServedDesignation extends TrialRecord {
   answeredIds: string[];
 }
 
+/** A designation of a set that is not exported, which a counter in an exported set answers. */
+export type AnsweredDesignation = Pick<ServedDesignation, 'id' | 'range'> & { set: TrialSet };
+
 export interface ServedTranscript extends TranscriptDetails {
   id: string;
   duplicateNumber: number | null;
+  /** True if the case has another transcript of the same witness and date. */
+  sharesDate: boolean;
   /** In page order. */
   designations: ServedDesignation[];
 }
@@ -38,6 +45,7 @@ export interface ServedCase {
   sets: ServedSet[];
   /** Only those with a designation, by date. */
   transcripts: ServedTranscript[];
+  answeredDesignations: AnsweredDesignation[];
 }
 
 export interface ServedSelection {
@@ -47,14 +55,30 @@ export interface ServedSelection {
   scope: Scope;
 }
 
+/** Loads only the range and the party, since the rest of an unchecked set may be unserved. */
+async function loadAnsweredDesignations(
+  sql: SqlReader,
+  transcripts: readonly ServedTranscript[],
+  setCodes: readonly TrialSetCode[],
+): Promise<AnsweredDesignation[]> {
+  const served = transcripts.flatMap(({ designations }) => designations);
+  const ids = difference(uniq(served.flatMap(({ answeredIds }) => answeredIds)), served.map(({ id }) => id));
+  return (await listDesignationsById(sql, ids)).flatMap(({ id, range, issueCodeId }) =>
+    setCodes.filter((code) => code.id === issueCodeId).map(({ trialSet }) => ({ id, range, set: trialSet })),
+  );
+}
+
 export async function loadServedCase(
   sql: SqlReader,
   { caseId, setIds, scope }: ServedSelection,
 ): Promise<ServedCase> {
   const yieldIfDue = createYieldPoint();
+  const getDayKey = ({ deponent, date }: Pick<TranscriptDetails, 'deponent' | 'date'>): string => `${date} ${getWitnessKey(deponent)}`;
+  const countByDay = countBy(await listTranscripts(sql, caseId), getDayKey);
   const transcripts = discloseTranscripts(await listTranscripts(sql, caseId, scope), 'court').map(
     ({ id, deponent, date, volume, proceeding, duplicateNumber }): ServedTranscript => {
-      return { id, deponent, date, volume, proceeding, duplicateNumber, designations: [] };
+      const sharesDate = (countByDay[getDayKey({ deponent, date })] ?? 0) > 1;
+      return { id, deponent, date, volume, proceeding, duplicateNumber, sharesDate, designations: [] };
     },
   );
   const transcriptById = new Map(transcripts.map((transcript) => [transcript.id, transcript]));
@@ -82,6 +106,7 @@ export async function loadServedCase(
     caseName: (await getCase(sql, caseId)).name,
     sets,
     transcripts: transcripts.filter(({ designations }) => designations.length > 0),
+    answeredDesignations: await loadAnsweredDesignations(sql, transcripts, setCodes),
   };
 }
 

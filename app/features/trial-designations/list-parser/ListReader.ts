@@ -17,6 +17,7 @@ import { SectionBuilder } from './SectionBuilder';
 import { splitByWitness } from './splitByWitness';
 import {
   combineHeaderRows,
+  countKnownHeaders,
   createTableLayout,
   getOtherColumn,
   isHeaderRow,
@@ -109,12 +110,10 @@ export class ListReader {
   /** In a table, `Doe | see counter-designation` is a row without a range, not another header. */
   private isDataRow(cells: readonly string[]): boolean {
     if (!this.layout || this.followsHeader) return false;
-    const { rangeColumns, labelCells } = createTableLayout([...cells]);
-    const slotCount = rangeColumns.flatMap((column) => Object.keys(column.cellIndexBySlot)).length;
     const hasKnownHeader = cells.some(
       (cell, index) => cell && cell === this.layout?.headers[index],
     );
-    return !hasKnownHeader && slotCount + labelCells.length < 2;
+    return !hasKnownHeader && countKnownHeaders(cells) < 2;
   }
 
   private readHeader(cells: string[]): void {

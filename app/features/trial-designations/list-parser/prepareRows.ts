@@ -38,6 +38,8 @@ const WRAPPED_REMARK = /^(?:\(|except|exclud|omit|but\b|minus)/;
 const CONNECTOR_ONLY = /^(?:-+|to|thru|through)$/i;
 /** Longer than the longest notation, `Page 1204 Line 15 through Page 1205 Line 18`. */
 const MAX_RANGE_LENGTH = 60;
+/** Each join copies the text, so an unlimited chain of joins would take quadratic time. */
+const MAX_JOINED_LENGTH = 5000;
 
 function* createRows(rawRows: readonly string[][]): Generator<ListRow> {
   for (const [rowIndex, rawCells] of rawRows.entries()) {
@@ -157,7 +159,7 @@ function* joinRows(
   rows: Iterable<ListRow>,
   join: (text: string, nextText: string) => string | null,
 ): Generator<ListRow> {
-  const isText = (row: ListRow): boolean => !row.isIgnored && row.cells.length === 1;
+  const isText = (row: ListRow): boolean => !row.isIgnored && row.cells.length === 1 && row.text.length < MAX_JOINED_LENGTH;
   let previousRow: ListRow | undefined;
   for (const row of rows) {
     const text: string | null =

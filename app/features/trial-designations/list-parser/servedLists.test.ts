@@ -111,6 +111,7 @@ describe('a list whose witnesses are certain', () => {
     "Okafor\nAcme's Designations\tBeta's Objections\n4:2-9\tCumulative of Brandt\nBrandt\nAcme's Designations\tBeta's Objections\n6:1-5\t",
     'Okafor,Page,Line,Page,Line\n,4,2,4,9\nBrandt,Page,Line,Page,Line\n,6,1,6,5',
     'Witness Full Name,Start,End\nAda Okafor,4:2,4:9\nEmil Brandt,6:1,6:5',
+    'Witness, Designating Party, Start, End\nOkafor, Acme, 4:2, 4:9\nBrandt, Acme, 6:1, 6:5',
     'Who,Start,End\nAda Okafor,4:2,4:9\nEmil Brandt,6:1,6:5',
     'Start,End,Speaker,Topic\n4:2,4:9,Okafor,Gate Log\n6:1,6:5,Brandt,Damages',
     ',Start,End\nOkafor,4:2,4:9\nBrandt,6:1,6:5',

@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
-import { isHeaderRow } from './tableLayout';
+import { normalizeListText } from './normalizeListText';
+import { countKnownHeaders, isHeaderRow } from './tableLayout';
 
 const DELIMITERS = ['\t', ',', ';', '|'];
 const HEADER_SEARCH_LENGTH = 20_000;
@@ -12,18 +13,19 @@ function parseRows(text: string, delimiter: string): string[][] {
 
 function isDelimitedHeader(line: string, delimiter: string): boolean {
   if (!line.includes(delimiter)) return false;
-  const cells = parseRows(line, delimiter)[0] ?? [];
+  const cells = (parseRows(line, delimiter)[0] ?? []).map(normalizeListText);
   // "Plaintiff's Designations, Jordan Doe" is a sentence; "Start Page, Start Line" is a header.
   const isProse =
     /[,;]/.test(delimiter) &&
-    cells.slice(1).some((cell) => cell.startsWith(' ')) &&
-    !cells.every((cell) => /^[\w/:-]+(?: (?:page|line|start|end))?$/i.test(cell.trim()));
+    line.includes(`${delimiter} `) &&
+    countKnownHeaders(cells) < 2 &&
+    !cells.slice(1).every((cell) => /^(?:objections?|responses?|rulings?|notes?|status)$/i.test(cell));
   return !isProse && isHeaderRow(cells);
 }
 
 function detectDelimiter(text: string): string | null {
   for (const line of text.slice(0, HEADER_SEARCH_LENGTH).split('\n')) {
-    if (!/[a-z]{2}/i.test(line)) continue;
+    if (!/\p{L}{2}/u.test(line)) continue;
     const delimiter = DELIMITERS.find((candidate) => isDelimitedHeader(line, candidate));
     if (delimiter) return delimiter;
   }

@@ -3,14 +3,15 @@ import { ButtonGroup } from '@/components/ui/ButtonGroup';
 import { FormSection } from '@/components/ui/FormSection';
 import { Notice } from '@/components/ui/Notice';
 import { SwitchRow } from '@/components/ui/SwitchRow';
+import { TextField } from '@/components/ui/TextField';
 import { formatCitation } from '@/data/ranges/lineRange';
 import type { SqlReader } from '@/data/database/Database';
-import { formatDeponentAndVolume } from '@/features/transcripts/transcriptLabels';
+import { formatDeponentAndVolume, formatTranscriptLabel } from '@/features/transcripts/transcriptLabels';
 import {
   buildRangeList,
   type RangeList,
 } from '@/features/trial-designations/exports/buildRangeList';
-import { RANGE_LIST_FORMATS } from '@/features/trial-designations/exports/formatRangeList';
+import { findOnCueIdErrors, getDefaultOnCueId, RANGE_LIST_FORMATS } from '@/features/trial-designations/exports/formatRangeList';
 import {
   loadServedCase,
   type ServedSelection,
@@ -32,6 +33,28 @@ function formatSharedLines({ sections }: RangeList): string {
   const text = citations.slice(0, MAX_LISTED_RANGE_COUNT).join('; ');
   const total = citations.length - MAX_LISTED_RANGE_COUNT;
   return total > 0 ? t('trial.export.andMore', { text, total }) : text;
+}
+
+function OnCueIdFields({ rangeList, request: { onCueIds }, onChange }: OptionsProps & { rangeList: RangeList }): ReactNode {
+  const transcripts = rangeList.sections.map(({ transcript }) => transcript);
+  const errors = findOnCueIdErrors(transcripts, onCueIds);
+  if (transcripts.length === 0) return null;
+  return (
+    <FormSection title={t('trial.export.onCueIdsTitle')} hint={t('trial.export.onCueIdsHint')}>
+      {transcripts.map((transcript) => (
+        <TextField
+          key={transcript.id}
+          label={formatTranscriptLabel(transcript)}
+          placeholder={getDefaultOnCueId(transcript)}
+          autoCapitalize="none"
+          autoCorrect={false}
+          value={onCueIds[transcript.id] ?? getDefaultOnCueId(transcript)}
+          errorMessage={errors.get(transcript.id)}
+          onChangeText={(id) => onChange({ onCueIds: { ...onCueIds, [transcript.id]: id } })}
+        />
+      ))}
+    </FormSection>
+  );
 }
 
 export function RangeListOptions({ request, onChange }: OptionsProps): ReactNode {
@@ -56,6 +79,7 @@ export function RangeListOptions({ request, onChange }: OptionsProps): ReactNode
           <Notice tone="warning" message={t('trial.export.oneTranscriptOnly')} />
         )}
       </FormSection>
+      {rangeList && listFormat === 'onCue' && <OnCueIdFields rangeList={rangeList} request={request} onChange={onChange} />}
       {rangeList && rangeList.sustainedCount > 0 && (
         <FormSection title={t('trial.export.sustainedTitle')}>
           <Notice

@@ -68,7 +68,8 @@ export function ReviewBody({ set, item, stepper }: ReviewBodyProps): ReactNode {
         </AppText>
       </View>
       <View style={isCompact ? styles.bottomPanel : styles.sidePanel}>
-        <ScrollView>
+        {/* The key returns the panel to its top for each designation. */}
+        <ScrollView key={designation.id}>
           <ReviewPanel item={item} counter={counter} />
         </ScrollView>
         {footer}

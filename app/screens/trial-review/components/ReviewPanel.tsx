@@ -8,7 +8,7 @@ import { FieldButton } from '@/components/ui/FieldButton';
 import { FormSection } from '@/components/ui/FormSection';
 import { IconButton } from '@/components/ui/IconButton';
 import { CompletenessNotice } from '@/components/trial/CompletenessNotice';
-import { GroundChips } from '@/components/trial/GroundChips';
+import { GroundChips, useObjectionGrounds } from '@/components/trial/GroundChips';
 import { TrialRecordSummary } from '@/components/trial/TrialRecordSummary';
 import { useCompleteness } from '@/components/trial/useCompleteness';
 import { useDeleteDesignation } from '@/components/trial/useDeleteDesignation';
@@ -16,12 +16,14 @@ import { useEditTrialRecord } from '@/components/trial/useEditTrialRecord';
 import { formatCitation } from '@/data/ranges/lineRange';
 import { SPACING } from '@/design/tokens';
 import type { SetItem } from '@/features/trial-designations/loadTrialSet';
-import { listCommonGrounds, toggleObjection } from '@/features/trial-designations/trialRecord';
+import { toggleObjection } from '@/features/trial-designations/trialRecord';
 import { useData } from '@/hooks/appContext';
 import { useAction } from '@/hooks/useAction';
+import { useOverlay } from '@/hooks/useOverlay';
 import { useToast } from '@/hooks/useToast';
 import { t } from '@/i18n';
 import type { CounterDesignation } from '@/screens/trial-review/hooks/useCounterDesignation';
+import { GroundsSheet } from './GroundsSheet';
 
 interface PanelHeadingProps {
   title: string;
@@ -61,8 +63,10 @@ export function ReviewPanel({ item, counter }: ReviewPanelProps): ReactNode {
     designation.transcriptId,
   );
   const finding = getFinding(designation);
-  const commonGrounds = listCommonGrounds();
-  const otherObjections = designation.objections.filter((text) => !commonGrounds.includes(text));
+  const grounds = useObjectionGrounds();
+  const openOverlay = useOverlay();
+  const editGrounds = useAction(() => openOverlay((close) => <GroundsSheet onClose={close} />));
+  const otherObjections = designation.objections.filter((text) => !grounds.includes(text));
 
   return (
     <View style={styles.panel}>
@@ -91,11 +95,12 @@ export function ReviewPanel({ item, counter }: ReviewPanelProps): ReactNode {
       />
       <GroundChips
         objections={designation.objections}
-        onToggle={(ground) => toggleObjection(data, designation.id, ground).catch(showError)}
+        onToggle={(ground) => toggleObjection(data, designation.id, ground, grounds).catch(showError)}
       />
       <View style={styles.summary}>
         <TrialRecordSummary designation={{ ...designation, objections: otherObjections }} />
       </View>
+      <Button variant="plain" label={t('trial.review.editGrounds')} onPress={() => editGrounds()} style={[styles.action, styles.leadingAction]} />
 
       <PanelHeading
         title={t('trial.review.counters')}
@@ -145,5 +150,6 @@ const styles = StyleSheet.create({
   summary: { marginVertical: SPACING.xs },
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   fill: { flex: 1 },
+  leadingAction: { alignSelf: 'flex-start' },
   action: { maxWidth: '60%', paddingHorizontal: 0 },
 });

@@ -45,9 +45,15 @@ export function SetList({ issueCode, items }: TrialSetContents): ReactNode {
     count: value === 'incomplete' && !query.value ? null : itemsByFilter[value].length,
   }));
 
+  /** The ids are fixed here, so that removing an objection does not skip its designation. */
+  function openReview(designationId?: string): void {
+    const designationIds = filter === 'all' ? undefined : visibleItems.map(({ designation }) => designation.id);
+    navigation.navigate('TrialReview', { issueCodeId: issueCode.id, designationId, designationIds });
+  }
+
   function renderItem({ item }: { item: ListItem }): ReactNode {
     if ('designation' in item) {
-      return <SetRow item={item} finding={getFinding(item.designation)} onFix={applyFixes} />;
+      return <SetRow item={item} onReview={openReview} finding={getFinding(item.designation)} onFix={applyFixes} />;
     }
     const { transcript, count } = item;
     return (
@@ -111,12 +117,7 @@ export function SetList({ issueCode, items }: TrialSetContents): ReactNode {
         <FooterButton
           icon="hand-left-outline"
           label={t('trial.set.review')}
-          onPress={() =>
-            navigation.navigate('TrialReview', {
-              issueCodeId: issueCode.id,
-              designationId: visibleItems[0]?.designation.id,
-            })
-          }
+          onPress={() => openReview()}
         />
       </FooterBar>
     </>

@@ -25,11 +25,12 @@ const CITATION_COLUMN_WIDTH = 124;
 interface SetRowProps {
   item: SetItem;
   finding: CompletenessFinding | undefined;
+  onReview: (designationId: string) => void;
   onFix: (findings: CompletenessFinding[]) => void;
 }
 
 /** Stacked at compact width; otherwise in columns, like the chart. */
-export function SetRow({ item, finding, onFix }: SetRowProps): ReactNode {
+export function SetRow({ item, finding, onReview, onFix }: SetRowProps): ReactNode {
   const styles = useStyles();
   const { isCompact } = useTextSizeClass();
   const navigation = useAppNavigation();
@@ -37,7 +38,7 @@ export function SetRow({ item, finding, onFix }: SetRowProps): ReactNode {
   const editTrialRecord = useEditTrialRecord();
   const deleteDesignation = useDeleteDesignation();
   const { designation, counters, answered } = item;
-  const { id: designationId, issueCodeId, transcriptId, range } = designation;
+  const { id: designationId, transcriptId, range } = designation;
   const citation = formatCitation(range);
 
   const showRowActions = (event: GestureResponderEvent): Promise<void> =>
@@ -68,7 +69,7 @@ export function SetRow({ item, finding, onFix }: SetRowProps): ReactNode {
     <View style={styles.row}>
       <View style={styles.main}>
         <Touchable
-          onPress={() => navigation.navigate('TrialReview', { issueCodeId, designationId })}
+          onPress={() => onReview(designationId)}
           onLongPress={showRowActions}
           style={[styles.content, !isCompact && styles.columns]}
         >
