@@ -14,6 +14,15 @@ const LONG_SET_NAME = 'Third-party defendant’s conditional counter-designation
 const LONG_OBJECTION =
   'Assumes facts not in evidence, and misstates the witness’s earlier testimony about the March inspection report; subject to Acme’s third motion in limine.';
 
+const SERVED_CHART = [
+  'Witness,Designating Party,Start,End,Objections,Status',
+  'Raman,Harbor Freightways,5:1,5:9,802; 403,',
+  'Raman,Harbor Freightways,6:1,6:9,,WITHDRAWN',
+  'Raman,Northgate,7:1,7:9,602,',
+  'Nils Ostrander,Harbor Freightways,5:10,5:22,402,',
+].join('\n');
+const STATE_GROUNDS = '350 Relevance\n352 Undue consumption of time\n702 Knowledge\n1200 Hearsay';
+
 async function createTrialSet(page) {
   await tapControl(page, /^Issue Codes/i);
   await tapControl(page, 'New issue code');
@@ -115,6 +124,36 @@ test('list import', async ({ page }) => {
   await captureScreenshot(page, 'trial-review-incomplete');
 });
 
+test('list import of a chart with several parties', async ({ page }) => {
+  await openSampleCase(page);
+  await openTrialSet(page);
+  await tapControl(page, 'Import a list');
+  await page.getByLabel('Page:line list').fill(SERVED_CHART);
+  await tapControl(page, 'Preview');
+  await expect(page.getByText('Whose designations to import')).toBeVisible();
+  await captureScreenshot(page, 'trial-import-parties');
+  await tapControl(page, /^Harbor Freightways/, 'checkbox');
+  await tapControl(page, /^6:1\s6:9/);
+  await expect(page.getByRole('button', { name: /^Use 6:1/ })).toBeVisible();
+  await captureScreenshot(page, 'trial-import-remark');
+  await tapControl(page, 'Leave out');
+  await tapControl(page, 'All ranges', 'radio');
+  await captureScreenshot(page, 'trial-import-objections');
+});
+
+test('objection grounds', async ({ page }) => {
+  await openSampleCase(page);
+  await openTrialSet(page);
+  await tapControl(page, 'Review');
+  await tapControl(page, 'Edit grounds');
+  await page.getByLabel('One ground on each line').fill(STATE_GROUNDS);
+  await captureScreenshot(page, 'trial-grounds');
+  await tapControl(page, 'Save');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await tapControl(page, '1200 Hearsay', 'checkbox');
+  await captureScreenshot(page, 'trial-review-grounds');
+});
+
 test('trial exports', async ({ page }) => {
   await openSampleCase(page);
   await openTrialSet(page);
@@ -124,6 +163,9 @@ test('trial exports', async ({ page }) => {
   await tapControl(page, 'Marked copy', 'radio');
   await captureScreenshot(page, 'trial-export-transcript');
   await tapControl(page, 'Range list', 'radio');
+  await tapControl(page, 'OnCue', 'radio');
+  await page.getByText(/^Each must equal the ID/).scrollIntoViewIfNeeded();
+  await captureScreenshot(page, 'trial-export-oncue');
   await tapControl(page, 'TrialDirector', 'radio');
   await page.getByText(/^Leaves out 1/).scrollIntoViewIfNeeded();
   await captureScreenshot(page, 'trial-export-list');

@@ -32,7 +32,11 @@ export function GroundChips({ objections, onToggle }: GroundChipsProps): ReactNo
           label={ground}
           isChecked={objections.includes(ground)}
           onPress={() => onToggle(ground)}
-          style={[styles.chip, { minWidth }, ground.length > MAX_HALF_ROW_LENGTH && styles.wideChip]}
+          style={[
+            styles.chip,
+            { minWidth },
+            ground.length > MAX_HALF_ROW_LENGTH && styles.wideChip,
+          ]}
         />
       ))}
     </View>

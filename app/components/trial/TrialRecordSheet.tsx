@@ -31,7 +31,10 @@ export function TrialRecordSheet({ designation, onClose }: TrialRecordSheetProps
   const [fields, setFields] = useState(initialFields);
   const updateFields = (changes: Partial<TrialRecordFields>): void =>
     setFields((current) => ({ ...current, ...changes }));
-  const hasChanges = !isEqual(toTrialRecord(fields, grounds), toTrialRecord(initialFields, grounds));
+  const hasChanges = !isEqual(
+    toTrialRecord(fields, grounds),
+    toTrialRecord(initialFields, grounds),
+  );
 
   const submission = useSubmit(async () => {
     await editDesignation(data, designation.id, toTrialRecord(fields, grounds));

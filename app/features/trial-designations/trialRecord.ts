@@ -34,7 +34,10 @@ export function parseGrounds(text: string): string[] | null {
   if (ground !== undefined) {
     throw new UserFacingError(
       `Ground length ${ground.length} exceeds ${MAX_GROUND_LENGTH}`,
-      t('trial.groundsEditor.tooLong', { ground: ground.slice(0, MAX_GROUND_LENGTH), maxLength: MAX_GROUND_LENGTH }),
+      t('trial.groundsEditor.tooLong', {
+        ground: ground.slice(0, MAX_GROUND_LENGTH),
+        maxLength: MAX_GROUND_LENGTH,
+      }),
     );
   }
   return grounds.length > 0 ? grounds : null;
@@ -70,16 +73,13 @@ export interface TrialRecordFields {
   ruling: Ruling | null;
 }
 
-export function toTrialRecordFields({
-  objections,
-  response,
-  ruling,
-}: TrialRecord, grounds: readonly string[]): TrialRecordFields {
+export function toTrialRecordFields(
+  { objections, response, ruling }: TrialRecord,
+  grounds: readonly string[],
+): TrialRecordFields {
   return {
     grounds: objections.filter((objection) => grounds.includes(objection)),
-    otherObjections: objections
-      .filter((objection) => !grounds.includes(objection))
-      .join('\n'),
+    otherObjections: objections.filter((objection) => !grounds.includes(objection)).join('\n'),
     response: response ?? '',
     ruling,
   };
@@ -87,7 +87,10 @@ export function toTrialRecordFields({
 
 export function toTrialRecord(fields: TrialRecordFields, grounds: readonly string[]): TrialRecord {
   return {
-    objections: normalizeObjections([...fields.grounds, ...fields.otherObjections.split('\n')], grounds),
+    objections: normalizeObjections(
+      [...fields.grounds, ...fields.otherObjections.split('\n')],
+      grounds,
+    ),
     response: fields.response.trim() || null,
     ruling: fields.ruling,
   };

@@ -219,3 +219,77 @@ test('a typed counter is checked against the transcript, then linked', async () 
     { range: parseRange('30:1-30:25'), answeredIds: [(await listSet())[0].id] },
   ]);
 });
+
+test('a row of a list is moved to another transcript', async () => {
+  const { doe, lindqvist, listSet } = await openTrialSet();
+  await pasteList('Doe\n2:1-4\n3:1-4');
+  await pressText('3:1–3:4');
+  await chooseOption('Transcript', lindqvist.id);
+  await pressControl('Save');
+  await screen.findByText(/^Moved to .*Lindqvist/);
+  await pressControl('Import 2 ranges');
+
+  await screen.findByText('Imported 2 designations');
+  expect(await listSet()).toMatchObject([{ transcriptId: doe.id }, { transcriptId: lindqvist.id }]);
+});
+
+test('a chart of two parties imports the chosen one with its objections', async () => {
+  const { listSet } = await openTrialSet();
+  await pasteList('Witness,Party,Cite,Objection\nDoe,Orca,2:1-4,802\nDoe,Tern,3:1-4,402');
+  await pressControl('Tern (1)', 'checkbox');
+  await pressControl('Import 1 range');
+
+  await screen.findByText('Imported 1 designation');
+  expect(await listSet()).toMatchObject([{ range: parseRange('3:1-3:4'), objections: ['402'] }]);
+});
+
+describe('Review opened from Objected', () => {
+  async function openObjectedReview() {
+    await openTrialSet(async ({ data, doe, plaintiffSet }) => {
+      for (const page of [1, 2, 3]) {
+        const objections = page === 2 ? [] : ['802 Hearsay'];
+        await addDesignation(data, doe.id, plaintiffSet.id, `${page}:1`, { objections });
+      }
+    });
+    await pressControl('Objected (2)', 'radio');
+    await pressControl('Review');
+    await screen.findByText('1:1 · 1 of 2');
+  }
+
+  test('steps through only the objected designations', async () => {
+    await openObjectedReview();
+    await pressControl('Next');
+    expect(await screen.findByText('3:1 · 2 of 2')).toBeOnTheScreen();
+  });
+
+  test('stays on a designation whose objection is removed', async () => {
+    await openObjectedReview();
+    await pressControl('802 Hearsay', 'checkbox');
+    await screen.findByRole('checkbox', { name: '802 Hearsay', checked: false });
+    expect(screen.getByText('1:1 · 1 of 2')).toBeOnTheScreen();
+  });
+});
+
+describe('edited grounds', () => {
+  async function editGrounds(text) {
+    const trialSet = await openSetWith('1:1-1:4', { objections: ['802 Hearsay'] });
+    await pressControl('Review');
+    await pressControl('Edit grounds');
+    await enterText('One ground on each line', text);
+    await pressControl('Save');
+    return trialSet;
+  }
+
+  test('take one tap, and leave earlier objections as they were', async () => {
+    const { listSet } = await editGrounds('352 Prejudice\n\n 1200 Hearsay ');
+    await pressControl('1200 Hearsay', 'checkbox');
+
+    await screen.findByRole('checkbox', { name: '1200 Hearsay', checked: true });
+    expect(await listSet()).toMatchObject([{ objections: ['1200 Hearsay', '802 Hearsay'] }]);
+  });
+
+  test('are refused if one is too long for its button', async () => {
+    await editGrounds('x'.repeat(41));
+    expect(await screen.findByText(/to 40 characters or fewer/)).toBeOnTheScreen();
+  });
+});

@@ -13,6 +13,10 @@ const LISTS = [
   'Deposition of Jordan Doe, March 3, 2026, Vol. I\n5:1–6:2; 7:3-9, 12-14',
   'Witness,From,To,Objection\n"Doe, Jordan",8:1,8:12,"402, 403"\n"Raman, Priya",5:2,5:9,',
   'Doe\nStart Page\tStart Line\tEnd Page\tEnd Line\n9\t2\t9\t20',
+  'Raman (by video) 8/27/98\n5:1-\n5:9\nLindqvist Designations\n6:2\n6:9; Dr. Doe 7:1-2 (Vol. II)',
+  "Party,Who,Acme's Designations,Status\nAcme,Raman,5:1-4,WITHDRAWN\nBeta,Ødegård,6:1-4,",
+  '5:01 - 5:02  Raman, Priya  00:00:09\n5:01  Q. Who signed?\n5:02  A. Jordan Doe.',
+  '[ID=V1 Clips]\n[Transcript=Raman, Priya]\n[hl=2]\n5:1 - 5:9\n!(Doe (Vol. 01))\nC()\n00006:01 - 00006:04',
 ];
 
 export async function runScenario({ data, compare }: ScenarioContext) {

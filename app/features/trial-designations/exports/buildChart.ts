@@ -6,7 +6,12 @@ import { formatDeponentAndVolume } from '@/features/transcripts/transcriptLabels
 import { groupByAnsweredId } from '@/features/trial-designations/counterDesignations';
 import { formatObjections, formatRuling } from '@/features/trial-designations/trialRecord';
 import { formatTrialSetLabel } from '@/features/trial-designations/trialSets';
-import { formatDatedTitle, type AnsweredDesignation, type ServedCase, type ServedDesignation } from './servedCase';
+import {
+  formatDatedTitle,
+  type AnsweredDesignation,
+  type ServedCase,
+  type ServedDesignation,
+} from './servedCase';
 
 /** The columns that the user can tick. The designation column is always present. */
 export const OPTIONAL_COLUMNS = [
@@ -147,7 +152,11 @@ export async function buildChart(
   const worksheets: Worksheet[] = [];
   for (const transcript of servedCase.transcripts) {
     const rows: string[][] = [];
-    for (const row of createChartRows(transcript.designations, otherDesignationById, tickedColumns.includes('counter'))) {
+    for (const row of createChartRows(
+      transcript.designations,
+      otherDesignationById,
+      tickedColumns.includes('counter'),
+    )) {
       rows.push(columns.map((column) => column.formatCell(row)));
       await yieldIfDue();
     }

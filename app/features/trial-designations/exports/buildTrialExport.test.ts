@@ -339,12 +339,18 @@ describe('OnCue transcript IDs', () => {
     const { data, caseId, plaintiffSet, buildLines } = await setUpCase();
     const ids = [];
     for (const volume of [1, 2]) {
-      const { id } = await addTranscript(data, caseId, { deponent: 'Ada Okafor', date: '2026-05-04', volume });
+      const { id } = await addTranscript(data, caseId, {
+        deponent: 'Ada Okafor',
+        date: '2026-05-04',
+        volume,
+      });
       await addDesignation(data, id, plaintiffSet.id, '1:1');
       ids.push(id);
     }
     const listIdRows = async (onCueIds = {}) =>
-      (await buildLines({ listFormat: 'onCue', onCueIds })).filter((line) => line.startsWith('[Transcript'));
+      (await buildLines({ listFormat: 'onCue', onCueIds })).filter((line) =>
+        line.startsWith('[Transcript'),
+      );
     return { ids, listIdRows };
   }
 

@@ -66,7 +66,8 @@ export function findOnCueIdErrors(
   for (const transcript of transcripts) {
     const id = getOnCueId(transcript, onCueIds);
     if (/[[\]]/.test(id)) errors.set(transcript.id, t('trial.export.onCueIdInvalid'));
-    if (usedIds.has(id.toLowerCase())) errors.set(transcript.id, t('trial.export.onCueIdRepeated', { id }));
+    if (usedIds.has(id.toLowerCase()))
+      errors.set(transcript.id, t('trial.export.onCueIdRepeated', { id }));
     usedIds.add(id.toLowerCase());
   }
   return errors;
@@ -87,7 +88,11 @@ function formatOnCueHeader(transcript: ServedTranscript, onCueIds: OnCueIds): st
   ];
 }
 
-function formatSection(section: RangeListSection, format: RangeListFormat, onCueIds: OnCueIds): string[] {
+function formatSection(
+  section: RangeListSection,
+  format: RangeListFormat,
+  onCueIds: OnCueIds,
+): string[] {
   if (format === 'trialDirector') return formatRanges(section, formatPaddedPosition);
   const header =
     format === 'onCue'
@@ -111,7 +116,10 @@ export function formatRangeList(
       t('trial.export.oneTranscriptOnly'),
     );
   }
-  const [onCueIdError] = findOnCueIdErrors(sections.map(({ transcript }) => transcript), onCueIds);
+  const [onCueIdError] = findOnCueIdErrors(
+    sections.map(({ transcript }) => transcript),
+    onCueIds,
+  );
   if (format === 'onCue' && onCueIdError) {
     const [transcriptId, message] = onCueIdError;
     throw new UserFacingError(`Invalid onCueIds entry for transcriptId ${transcriptId}`, message);

@@ -5,7 +5,10 @@ import { getWitnessKey } from '@/data/core/names';
 import { createYieldPoint } from '@/data/core/progress';
 import type { SqlReader } from '@/data/database/Database';
 import { getCase } from '@/data/repositories/caseRepository';
-import { listDesignationsById, listDesignationsOfCode } from '@/data/repositories/designationRepository';
+import {
+  listDesignationsById,
+  listDesignationsOfCode,
+} from '@/data/repositories/designationRepository';
 import { listTranscripts } from '@/data/repositories/transcriptRepository';
 import {
   discloseDesignations,
@@ -62,9 +65,14 @@ async function loadAnsweredDesignations(
   setCodes: readonly TrialSetCode[],
 ): Promise<AnsweredDesignation[]> {
   const served = transcripts.flatMap(({ designations }) => designations);
-  const ids = difference(uniq(served.flatMap(({ answeredIds }) => answeredIds)), served.map(({ id }) => id));
+  const ids = difference(
+    uniq(served.flatMap(({ answeredIds }) => answeredIds)),
+    served.map(({ id }) => id),
+  );
   return (await listDesignationsById(sql, ids)).flatMap(({ id, range, issueCodeId }) =>
-    setCodes.filter((code) => code.id === issueCodeId).map(({ trialSet }) => ({ id, range, set: trialSet })),
+    setCodes
+      .filter((code) => code.id === issueCodeId)
+      .map(({ trialSet }) => ({ id, range, set: trialSet })),
   );
 }
 
@@ -73,12 +81,22 @@ export async function loadServedCase(
   { caseId, setIds, scope }: ServedSelection,
 ): Promise<ServedCase> {
   const yieldIfDue = createYieldPoint();
-  const getDayKey = ({ deponent, date }: Pick<TranscriptDetails, 'deponent' | 'date'>): string => `${date} ${getWitnessKey(deponent)}`;
+  const getDayKey = ({ deponent, date }: Pick<TranscriptDetails, 'deponent' | 'date'>): string =>
+    `${date} ${getWitnessKey(deponent)}`;
   const countByDay = countBy(await listTranscripts(sql, caseId), getDayKey);
   const transcripts = discloseTranscripts(await listTranscripts(sql, caseId, scope), 'court').map(
     ({ id, deponent, date, volume, proceeding, duplicateNumber }): ServedTranscript => {
       const sharesDate = (countByDay[getDayKey({ deponent, date })] ?? 0) > 1;
-      return { id, deponent, date, volume, proceeding, duplicateNumber, sharesDate, designations: [] };
+      return {
+        id,
+        deponent,
+        date,
+        volume,
+        proceeding,
+        duplicateNumber,
+        sharesDate,
+        designations: [],
+      };
     },
   );
   const transcriptById = new Map(transcripts.map((transcript) => [transcript.id, transcript]));

@@ -159,7 +159,8 @@ function* joinRows(
   rows: Iterable<ListRow>,
   join: (text: string, nextText: string) => string | null,
 ): Generator<ListRow> {
-  const isText = (row: ListRow): boolean => !row.isIgnored && row.cells.length === 1 && row.text.length < MAX_JOINED_LENGTH;
+  const isText = (row: ListRow): boolean =>
+    !row.isIgnored && row.cells.length === 1 && row.text.length < MAX_JOINED_LENGTH;
   let previousRow: ListRow | undefined;
   for (const row of rows) {
     const text: string | null =

@@ -19,7 +19,9 @@ function isDelimitedHeader(line: string, delimiter: string): boolean {
     /[,;]/.test(delimiter) &&
     line.includes(`${delimiter} `) &&
     countKnownHeaders(cells) < 2 &&
-    !cells.slice(1).every((cell) => /^(?:objections?|responses?|rulings?|notes?|status)$/i.test(cell));
+    !cells
+      .slice(1)
+      .every((cell) => /^(?:objections?|responses?|rulings?|notes?|status)$/i.test(cell));
   return !isProse && isHeaderRow(cells);
 }
 

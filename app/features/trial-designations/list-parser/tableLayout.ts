@@ -170,7 +170,9 @@ export function createTableLayout(headers: string[]): TableLayout {
 /** Counts the cells that name a part of a range, or a witness, volume or date. */
 export function countKnownHeaders(cells: readonly string[]): number {
   const { rangeColumns, labelCells } = createTableLayout([...cells]);
-  return rangeColumns.flatMap((column) => Object.keys(column.cellIndexBySlot)).length + labelCells.length;
+  return (
+    rangeColumns.flatMap((column) => Object.keys(column.cellIndexBySlot)).length + labelCells.length
+  );
 }
 
 /** True if the cells name two or more columns, one of them a range column. */

@@ -6,12 +6,19 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import { TextField } from '@/components/ui/TextField';
 import { formatCitation } from '@/data/ranges/lineRange';
 import type { SqlReader } from '@/data/database/Database';
-import { formatDeponentAndVolume, formatTranscriptLabel } from '@/features/transcripts/transcriptLabels';
+import {
+  formatDeponentAndVolume,
+  formatTranscriptLabel,
+} from '@/features/transcripts/transcriptLabels';
 import {
   buildRangeList,
   type RangeList,
 } from '@/features/trial-designations/exports/buildRangeList';
-import { findOnCueIdErrors, getDefaultOnCueId, RANGE_LIST_FORMATS } from '@/features/trial-designations/exports/formatRangeList';
+import {
+  findOnCueIdErrors,
+  getDefaultOnCueId,
+  RANGE_LIST_FORMATS,
+} from '@/features/trial-designations/exports/formatRangeList';
 import {
   loadServedCase,
   type ServedSelection,
@@ -35,7 +42,11 @@ function formatSharedLines({ sections }: RangeList): string {
   return total > 0 ? t('trial.export.andMore', { text, total }) : text;
 }
 
-function OnCueIdFields({ rangeList, request: { onCueIds }, onChange }: OptionsProps & { rangeList: RangeList }): ReactNode {
+function OnCueIdFields({
+  rangeList,
+  request: { onCueIds },
+  onChange,
+}: OptionsProps & { rangeList: RangeList }): ReactNode {
   const transcripts = rangeList.sections.map(({ transcript }) => transcript);
   const errors = findOnCueIdErrors(transcripts, onCueIds);
   if (transcripts.length === 0) return null;
@@ -79,7 +90,9 @@ export function RangeListOptions({ request, onChange }: OptionsProps): ReactNode
           <Notice tone="warning" message={t('trial.export.oneTranscriptOnly')} />
         )}
       </FormSection>
-      {rangeList && listFormat === 'onCue' && <OnCueIdFields rangeList={rangeList} request={request} onChange={onChange} />}
+      {rangeList && listFormat === 'onCue' && (
+        <OnCueIdFields rangeList={rangeList} request={request} onChange={onChange} />
+      )}
       {rangeList && rangeList.sustainedCount > 0 && (
         <FormSection title={t('trial.export.sustainedTitle')}>
           <Notice

@@ -95,12 +95,19 @@ export function ReviewPanel({ item, counter }: ReviewPanelProps): ReactNode {
       />
       <GroundChips
         objections={designation.objections}
-        onToggle={(ground) => toggleObjection(data, designation.id, ground, grounds).catch(showError)}
+        onToggle={(ground) =>
+          toggleObjection(data, designation.id, ground, grounds).catch(showError)
+        }
       />
       <View style={styles.summary}>
         <TrialRecordSummary designation={{ ...designation, objections: otherObjections }} />
       </View>
-      <Button variant="plain" label={t('trial.review.editGrounds')} onPress={() => editGrounds()} style={[styles.action, styles.leadingAction]} />
+      <Button
+        variant="plain"
+        label={t('trial.review.editGrounds')}
+        onPress={() => editGrounds()}
+        style={[styles.action, styles.leadingAction]}
+      />
 
       <PanelHeading
         title={t('trial.review.counters')}

@@ -47,13 +47,25 @@ export function SetList({ issueCode, items }: TrialSetContents): ReactNode {
 
   /** The ids are fixed here, so that removing an objection does not skip its designation. */
   function openReview(designationId?: string): void {
-    const designationIds = filter === 'all' ? undefined : visibleItems.map(({ designation }) => designation.id);
-    navigation.navigate('TrialReview', { issueCodeId: issueCode.id, designationId, designationIds });
+    const designationIds =
+      filter === 'all' ? undefined : visibleItems.map(({ designation }) => designation.id);
+    navigation.navigate('TrialReview', {
+      issueCodeId: issueCode.id,
+      designationId,
+      designationIds,
+    });
   }
 
   function renderItem({ item }: { item: ListItem }): ReactNode {
     if ('designation' in item) {
-      return <SetRow item={item} onReview={openReview} finding={getFinding(item.designation)} onFix={applyFixes} />;
+      return (
+        <SetRow
+          item={item}
+          onReview={openReview}
+          finding={getFinding(item.designation)}
+          onFix={applyFixes}
+        />
+      );
     }
     const { transcript, count } = item;
     return (
