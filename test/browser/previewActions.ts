@@ -53,3 +53,9 @@ export function setDatabaseMode(page, mode) {
     mode,
   );
 }
+
+export function waitForFrames(page, frameCount = 6) {
+  return page.evaluate(async (count) => {
+    for (let index = 0; index < count; index += 1) await new Promise(requestAnimationFrame);
+  }, frameCount);
+}

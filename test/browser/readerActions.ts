@@ -27,11 +27,12 @@ export async function expectLineAtTop(page, citation) {
   await expect.poll(async () => Math.abs(await getLineOffset(page, citation))).toBeLessThan(1.5);
 }
 
-/** Waits until a jump has added the rows above its target. */
+/**
+ * Waits until a jump has added the rows above its target and confirmed its offset. A wheel sends
+ * no drag event, so the list would undo an earlier scroll.
+ */
 export function waitForRowsAbove(page) {
-  return expect
-    .poll(() => page.getByTestId('transcript-list').evaluate((list) => list.scrollTop))
-    .toBeGreaterThan(0);
+  return expect(page.getByTestId('transcript-list')).toHaveAttribute('aria-busy', 'false');
 }
 
 export async function goToLine(page, citation) {

@@ -70,6 +70,7 @@ export function RowWindowList({
       <FlashList
         ref={listRef}
         testID="transcript-list"
+        aria-busy={!isSettled}
         data={rowWindow.rows}
         renderItem={renderRow}
         keyExtractor={getRowKey}
