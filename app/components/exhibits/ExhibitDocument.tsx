@@ -37,7 +37,7 @@ export function ExhibitDocument({ exhibit, renderHeader }: ExhibitDocumentProps)
     setStatus('loaded');
     setPageCount(loadedPageCount);
     if (loadedPageCount === exhibit.pageCount) return;
-    // The exhibit stays readable when the disk is too full to record its length.
+    // The exhibit stays readable when the disk is too full to store pageCount.
     saveExhibitPageCount(data, exhibit.id, loadedPageCount).catch(() => undefined);
   }
 

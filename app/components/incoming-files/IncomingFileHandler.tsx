@@ -15,7 +15,7 @@ import type { PickedFile } from '@/platform/fileSystem';
 import { CaseChoiceSheet } from './CaseChoiceSheet';
 
 /**
- * Leads a file sent with "Open in Pageline" to its import. It pushes screens and closes none, so
+ * Routes a file sent with "Open in Pageline" to its screen. It pushes screens and closes none, so
  * work in progress stays below them. Mount it once, inside the navigation container.
  */
 export function IncomingFileHandler(): null {

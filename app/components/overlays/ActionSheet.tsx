@@ -17,7 +17,7 @@ export interface ActionListOptions {
   title: string;
   subtitle?: string;
   anchor?: Anchor;
-  /** False entries are left out, so that an action can be written with a condition. */
+  /** False entries are filtered out, so that an action can be written with a condition. */
   actions: readonly (Action | false)[];
 }
 

@@ -37,7 +37,7 @@ export function FormSheet({
   const dismiss = useGuardedDismiss(hasChanges, onClose);
   const buttonProps = { label: submitLabel, disabled: !canSubmit, isPending, onPress: submit };
 
-  // Above the keyboard of a phone in landscape there is no room for a subtitle or a footer.
+  // In a short window, the keyboard leaves too little height for a subtitle or a footer.
   return (
     <Sheet
       title={title}

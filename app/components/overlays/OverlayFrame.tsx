@@ -24,7 +24,7 @@ interface OverlayFrameProps {
   dismissesOnOutsideTap: boolean;
   containerStyle: StyleProp<ViewStyle>;
   cardStyle: StyleProp<ViewStyle>;
-  /** The gap before the card. It shrinks first when the card needs the room. */
+  /** The height of the spacer before the card. The spacer shrinks before the card does. */
   offset?: number;
   children: ReactNode;
 }

@@ -6,7 +6,7 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Spinner } from '@/components/ui/Spinner';
 import { Dialog } from './Dialog';
 
-/** Quicker work shows no dialog. The overlay blocks touches from the start. */
+/** A task that ends within this delay shows no dialog. The overlay blocks touches from the start. */
 const APPEARANCE_DELAY_MS = 300;
 
 interface ProgressDialogProps {

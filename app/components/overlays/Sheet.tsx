@@ -28,7 +28,7 @@ interface SheetProps {
    * that scrolls itself; `full` is also wide.
    */
   size?: 'content' | 'tall' | 'full';
-  /** Only a `content` sheet becomes a popover: a list with a filter needs the room above the keyboard. */
+  /** Only a `content` sheet becomes a popover: a list with a filter needs the full height above the keyboard. */
   anchor?: Anchor;
   /** Card width in points at regular width. */
   width?: number;

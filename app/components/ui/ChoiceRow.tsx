@@ -14,7 +14,7 @@ interface CheckMarkProps {
   isChecked: boolean;
 }
 
-/** The picture of a checkbox or radio button. The control around it carries the role. */
+/** The icon of a checkbox or radio button. The parent control has the accessibility role. */
 export function CheckMark({ kind = 'checkbox', isChecked }: CheckMarkProps): ReactNode {
   const name = ICONS[kind][isChecked ? 'checked' : 'unchecked'];
   return <Icon name={name} color={isChecked ? 'primary' : 'textSecondary'} />;

@@ -42,7 +42,7 @@ export function FooterButton(props: ButtonProps): ReactNode {
   return <Button {...props} style={isCompact ? styles.compactButton : styles.regularButton} />;
 }
 
-/** A failure, as a band above the bottom edge of a screen or sheet. */
+/** An error message, as a banner above the bottom edge of a screen or sheet. */
 export function FooterError({ message }: { message?: string | null }): ReactNode {
   const styles = useStyles();
   // With large text, a long message would cover the controls that resolve it.

@@ -11,7 +11,7 @@ interface IconProps {
   color?: ColorName;
 }
 
-/** Decorative: the control around it carries the label. */
+/** Hidden from screen readers: the parent control has the accessibility label. */
 export function Icon({ name, size = 22, color = 'text' }: IconProps): ReactNode {
   const { colors } = useTheme();
   return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;

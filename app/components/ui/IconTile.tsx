@@ -7,7 +7,7 @@ import { Icon, type IconName } from './Icon';
 interface IconTileProps {
   icon: IconName;
   color?: ColorName;
-  /** The round picture of an empty state, instead of a row's square. */
+  /** Renders the large circular tile of an empty state instead of a row's square tile. */
   isLarge?: boolean;
 }
 

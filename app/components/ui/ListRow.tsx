@@ -51,7 +51,7 @@ export function ListRow({
   ...pressProps
 }: ListRowProps): ReactNode {
   const styles = useStyles();
-  // Larger text gets more lines, so that a row keeps the same words.
+  // The line limits scale with fontScale, so that larger text is truncated at the same word.
   const fontScale = Math.max(useFontScale(), 1);
   const hasAccessory = Boolean(accessory ?? onShowActions);
   const contentStyle = [

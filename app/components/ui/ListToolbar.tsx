@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { createStyles } from '@/design/theme';
 import { SPACING } from '@/design/tokens';
 
-/** The strip above a list that holds its filter. */
+/** The toolbar above a list, for its filter or a bulk action. */
 export function ListToolbar({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
   return <View style={styles.toolbar}>{children}</View>;

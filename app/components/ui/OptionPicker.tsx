@@ -33,7 +33,7 @@ export function OptionPicker(props: OptionPickerProps): ReactNode {
   }
 
   if (Platform.OS === 'ios') return <FieldButton label={label} text={text} onPress={showWheel} />;
-  // Android's picker opens its own dialog, so it lies invisibly over the styled field.
+  // Android's picker opens its own dialog, so it is a transparent overlay on the styled field.
   return (
     <View>
       <View aria-hidden>

@@ -11,7 +11,7 @@ interface SectionHeaderProps {
   count?: number;
 }
 
-/** The grey band above a group of rows. */
+/** The header row of a list section. */
 export function SectionHeader({ title, detail, count }: SectionHeaderProps): ReactNode {
   const styles = useStyles();
   return (

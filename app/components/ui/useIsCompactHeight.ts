@@ -4,7 +4,7 @@ import { useFontScale } from './useFontScale';
 /** In points at the default text size. */
 const MIN_HEIGHT = 600;
 
-/** True in a low window or with large text, where a list's headings must scroll away with its rows. */
+/** True in a short window or with large text, where a list's headings must scroll away with its rows. */
 export function useIsCompactHeight(): boolean {
   return useWindowDimensions().height / useFontScale() < MIN_HEIGHT;
 }

@@ -49,11 +49,11 @@ export function suggestExhibitLabel(fileName: string): string {
       // In `Ex-7-QA-report` and `Ex 7-2026-03-03`, the hyphen ends the number.
       .replace(/(\d)-(?=(?:[a-z]{2}|\d{4})-)/i, '$1 '),
   );
-  const label = spellOutReference(baseName) || t('exhibits.untitled');
+  const label = normalizeReference(baseName) || t('exhibits.untitled');
   return [...label].slice(0, MAX_EXHIBIT_LABEL_LENGTH).join('');
 }
 
-function spellOutReference(baseName: string): string {
+function normalizeReference(baseName: string): string {
   const [match] = findReferences(baseName);
   if (!match?.keyword || /[PDJG]T?X/i.test(baseName.slice(match.startOffset, match.endOffset))) {
     return baseName;

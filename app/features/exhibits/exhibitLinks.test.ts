@@ -51,10 +51,13 @@ test('Exhibit 7 never links to 17, 70, 7A or 7.1', () => {
   ).toBeNull();
 });
 
-test('a party selects its own exhibit and never the other side’s', () => {
+test('a party selects its own exhibit', () => {
   const text = 'Plaintiff’s Exhibit 7';
   expect(resolveText(text, ['case: PX-7', 'case: DX-7'])).toEqual({ direct: ['case: PX-7'] });
-  expect(resolveText(text, ['doe: Defendant’s Exhibit 7'])).toBeNull();
+});
+
+test('a party never selects the other side’s exhibit', () => {
+  expect(resolveText('Plaintiff’s Exhibit 7', ['doe: Defendant’s Exhibit 7'])).toBeNull();
 });
 
 test('a mention that names another witness asks', () => {

@@ -95,12 +95,13 @@ export function createLinkResolver(
       .map(({ id }) => id),
   );
 
+  /** Sorts candidates: this transcript's, then the witness's or the case's, then the others. */
   function getRank({ transcriptId }: ExhibitLabel): number {
     if (transcriptId === transcript.id) return 0;
     return transcriptId === null || sameWitnessIds.has(transcriptId) ? 1 : 2;
   }
 
-  function namesWitness({ prefix }: ExhibitMatch): boolean {
+  function hasWitnessPrefix({ prefix }: ExhibitMatch): boolean {
     return splitWords(prefix).includes(surname ?? '');
   }
 
@@ -109,7 +110,7 @@ export function createLinkResolver(
     const { transcriptId } = match;
     return (
       transcriptId === transcript.id ||
-      (sameWitnessIds.has(transcriptId ?? '') && namesWitness(match))
+      (sameWitnessIds.has(transcriptId ?? '') && hasWitnessPrefix(match))
     );
   }
 
@@ -130,7 +131,7 @@ export function createLinkResolver(
     if (ownMatches.length > 0) {
       return ownMatches.filter(
         (match) =>
-          (!match.prefix || namesWitness(match)) &&
+          (!match.prefix || hasWitnessPrefix(match)) &&
           (!match.party || !mention.party || match.party === mention.party),
       );
     }

@@ -64,7 +64,7 @@ function normalizeNumber(writtenNumber: string): string {
     .replace(/(?<![\d.])0+(?=\d)/g, '');
 }
 
-/** Returns the text that leads up to `offset`, without a final `Deposition` or `Trial`. */
+/** Returns the text that precedes `offset`, without a final `Deposition` or `Trial`. */
 export function getQualifierText(text: string, offset: number): string {
   return text
     .slice(Math.max(0, offset - MAX_QUALIFIER_LENGTH), offset)

@@ -30,7 +30,8 @@ const POSSESSIVE_PATTERN =
 const PROPER_NOUN_PATTERN = /[a-z,]\s+[A-Z][a-z]+\s+$/;
 const DETERMINERS = new Set(['a', 'an', 'the', 'this', 'that', 'which', 'what', 'each', 'every']);
 const LIST_SEPARATOR_PATTERN = /^(?:,?\s+(and|or|through|&)|,)\s+/i;
-const LIST_ITEM_WINDOW = 200;
+// Long enough for a separator, a line's indentation and one exhibit number.
+const MAX_LIST_ITEM_LENGTH = 200;
 
 /**
  * Finds the exhibit mentions in consecutive lines. A mention can wrap over a line or a page, so
@@ -82,7 +83,7 @@ function findMentionsInText(text: string): TextMention[] {
   return findReferences(text).flatMap((match) => {
     const qualifierText = getQualifierText(text, match.startOffset);
     const precedingWord = PRECEDING_WORD_PATTERN.exec(qualifierText)?.[1]?.toLowerCase() ?? '';
-    if (isOrdinarySpeech(match, precedingWord)) return [];
+    if (isFalsePositive(match, precedingWord)) return [];
     const { keyword, number, party, startOffset, endOffset } = match;
     const isQualified =
       party === null &&
@@ -94,7 +95,7 @@ function findMentionsInText(text: string): TextMention[] {
 }
 
 /** Rules out `my ex 7 years ago`, `exhibit a tendency`, `exhibit two flaws` and `THE EXHIBIT I SAW`. */
-function isOrdinarySpeech(
+function isFalsePositive(
   { keyword, writtenNumber }: ReferenceMatch,
   precedingWord: string,
 ): boolean {
@@ -124,7 +125,7 @@ function findListItems(
   const items: TextMention[] = [];
   let offset = firstItem.endOffset;
   for (;;) {
-    const followingText = text.slice(offset, offset + LIST_ITEM_WINDOW);
+    const followingText = text.slice(offset, offset + MAX_LIST_ITEM_LENGTH);
     const separator = LIST_SEPARATOR_PATTERN.exec(followingText);
     if (!separator) return items;
     const itemText = followingText.slice(separator[0].length);

@@ -58,7 +58,7 @@ async function listFileNames() {
   return transcripts.map(({ sourceFileName }) => sourceFileName);
 }
 
-test('bad and incomplete files do not keep the complete ones from importing', async () => {
+test('invalid and incomplete files do not block the complete ones', async () => {
   await queue.addFiles([
     await createSource('scan.pdf', PDF_CONTENT),
     await createSource('undated.txt', buildDepositionText({ date: null })),
@@ -94,7 +94,7 @@ test('a failed download can be retried', async () => {
   expect(getStatuses()).toEqual(['valid']);
 });
 
-test('a stalled download does not hold up the next file, and cancelling ends it', async () => {
+test('a stalled download does not block the next file, and cancelling ends it', async () => {
   const checking = queue.addFiles([createStalledSource('a.txt'), await createSource('b.txt')]);
   await waitForState(({ items }) => items[1].status === 'valid');
   queue.cancel();

@@ -40,7 +40,7 @@ interface ImportQueueState {
 /** Stores one item. Resolves with false if the user chose to leave it out. */
 type SaveItem = (item: ValidItem, signal: AbortSignal) => Promise<boolean>;
 
-// More than one, so that a stalled download does not hold up the other files.
+// More than one, so that a stalled download does not block the other files.
 const MAX_CONCURRENT_CHECKS = 3;
 // Rendering each step of each small file would take longer than importing it.
 const PROGRESS_INTERVAL_MS = 200;
@@ -50,7 +50,7 @@ const PROGRESS_INTERVAL_MS = 200;
  * memory at a time. The failure of one file is recorded on its item and never stops the others.
  */
 export class ImportQueue {
-  /** Follows a user's action at once, and progress at intervals. */
+  /** Updated synchronously after a user action, and at most every PROGRESS_INTERVAL_MS otherwise. */
   readonly store = createStore<ImportQueueState>(() => ({ items: [], activity: null }));
 
   private readonly itemsById = new Map<string, ImportItem>();
@@ -58,7 +58,7 @@ export class ImportQueue {
   private controller = new AbortController();
   /** The controllers of the queued and running checks, by item id. */
   private readonly checkControllers = new Map<string, AbortController>();
-  private readonly checkSlots = new Semaphore(MAX_CONCURRENT_CHECKS);
+  private readonly checkSemaphore = new Semaphore(MAX_CONCURRENT_CHECKS);
   private readonly memoryLock = new Mutex();
   private readonly publishProgress = throttle(() => this.publishState(), PROGRESS_INTERVAL_MS, {
     edges: ['trailing'],
@@ -196,7 +196,7 @@ export class ImportQueue {
         const { id } = item;
         const controller = new AbortController();
         this.checkControllers.set(id, controller);
-        await this.checkSlots.acquire();
+        await this.checkSemaphore.acquire();
         await yieldIfDue();
         const result = await checkSourceFile(this.data, item, {
           ...options,
@@ -204,7 +204,7 @@ export class ImportQueue {
           onProgress: (progress) => this.setItemState(id, progress),
         });
         this.checkControllers.delete(id);
-        this.checkSlots.release();
+        this.checkSemaphore.release();
         if (result.status === 'unpacked') await this.replaceZipItem(id, result.files);
         // The user can remove an item, or leave the screen, while it is being checked.
         else if (this.itemsById.has(id)) this.setItemState(id, result);

@@ -62,7 +62,7 @@ function mergeDetails(transcript: Transcript, draft: TranscriptDraft): Transcrip
 
 /**
  * Imports every ready file of the queue and resolves with the number saved. Duplicates follow the
- * other transcripts, so that a question does not hold those up, and exhibits follow their transcripts.
+ * other transcripts, so that a question does not block those, and exhibits follow their transcripts.
  */
 export async function importReadyFiles(
   data: DataContext,

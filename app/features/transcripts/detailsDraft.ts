@@ -6,7 +6,7 @@ import { t } from '@/i18n';
 
 const MAX_DEPONENT_LENGTH = 100;
 
-/** A transcript's details as they stand in the form, complete or not. */
+/** The form values of a transcript's details, before validation. */
 export interface DetailsDraft {
   deponent: string;
   date: string | null;

@@ -3,8 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { QuestionForm } from '@/components/file-questions/QuestionForm';
 import { UncitedTestimony } from '@/components/file-questions/UncitedTestimony';
+import { TestimonyExcerpt } from '@/components/testimony/TestimonyExcerpt';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
 import { FormScrollView } from '@/components/ui/FormScrollView';
 import { FormSection } from '@/components/ui/FormSection';
 import { IconTile } from '@/components/ui/IconTile';
@@ -17,7 +19,6 @@ import type { ImportQueue } from '@/features/file-import/ImportQueue';
 import type { TranscriptSummary } from '@/features/transcript-import/checkTranscriptFile';
 import { t } from '@/i18n';
 import { ItemStatusPanel } from './ItemStatusPanel';
-import { SampleLines } from './SampleLines';
 
 interface TranscriptPanelProps {
   queue: ImportQueue;
@@ -108,7 +109,11 @@ export function TranscriptPanel({ queue, itemId, transcripts }: TranscriptPanelP
           title={t('fileImport.panel.numbering')}
           hint={t('fileImport.panel.numberingHint')}
         >
-          <SampleLines lines={draft.summary.sampleLines} />
+          <Card>
+            <View accessible style={styles.sampleLines}>
+              <TestimonyExcerpt lines={draft.summary.sampleLines} showsPages />
+            </View>
+          </Card>
         </FormSection>
       )}
     </FormScrollView>
@@ -117,5 +122,6 @@ export function TranscriptPanel({ queue, itemId, transcripts }: TranscriptPanelP
 
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  sampleLines: { padding: SPACING.sm },
   titles: { flex: 1 },
 });
