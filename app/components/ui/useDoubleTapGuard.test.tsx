@@ -18,18 +18,13 @@ function tapButton({ delayMs = 0, pageX = 200 } = {}) {
 beforeEach(() => {
   startTime += 10_000;
   onPress = jest.fn();
-  render(<GuardedButton label="Import" />);
+  render(<GuardedButton label="Import" />, { wrapper: View });
   tapButton();
 });
 
 test.each([
   ['a new label', <GuardedButton label="Cancel" />],
-  [
-    'a new instance',
-    <View>
-      <GuardedButton label="Import" />
-    </View>,
-  ],
+  ['a new instance', <GuardedButton key="other" label="Import" />],
 ])('a control with %s ignores the second tap of a double tap', (_, element) => {
   screen.rerender(element);
   tapButton({ delayMs: 150 });

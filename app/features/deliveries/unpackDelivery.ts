@@ -36,6 +36,8 @@ export interface DeliveredFile {
 const UNPACKED_ROLES: EntryRole[] = ['transcript', 'exhibit', 'otherPdf'];
 // These documents are zip archives too. The transcript importer explains their refusal.
 const OFFICE_EXTENSION_PATTERN = /\.(?:docx|xlsx|pptx|odt|pages|numbers)$/i;
+// The first entry's header or, in an empty zip, the end record.
+const ZIP_SIGNATURE_PATTERN = /^PK(?:\x03\x04|\x05\x06)/;
 const MEGABYTE = 1_000_000;
 
 function createDeliveryError(
@@ -80,7 +82,7 @@ export function assertDeliverySize(size: number | null): void {
 /** Whether the file is a zip of other files, which is either a case package or a delivery. */
 export async function isZipArchive(data: DataContext, file: PickedFile): Promise<boolean> {
   if (OFFICE_EXTENSION_PATTERN.test(file.name) || findUnsupportedFormat(file.name)) return false;
-  return (await readFileHeader(data, file)).startsWith('PK\u0003\u0004');
+  return ZIP_SIGNATURE_PATTERN.test(await readFileHeader(data, file));
 }
 
 /** Android can withhold a shared file's name, and the name selects the size limit that applies. */
