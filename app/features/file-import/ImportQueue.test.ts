@@ -228,6 +228,15 @@ describe('duplicates', () => {
     ]);
   });
 
+  test('Replace for all asks again about a file of another volume', async () => {
+    await addTranscript(data, caseId, { sourceFileName: 'a.txt', volume: 1 });
+    const text = buildDepositionText({ textByPosition: { '1:6': 'VOLUME II' } });
+    await queue.addFiles([await createSource('a.txt'), await createSource('a.txt', text)]);
+    const askAboutDuplicate = createAnswerer('replace', true);
+    await importReady({ askAboutDuplicate, replaceTranscript: async () => true });
+    expect(askAboutDuplicate).toHaveBeenCalledTimes(2);
+  });
+
   test('Replace keeps a corrected name, date and volume', async () => {
     const details = { deponent: 'Jordan A. Doe', date: '2026-03-04', volume: 2 };
     await addTranscript(data, caseId, { sourceFileName: 'a.txt', ...details });

@@ -9,6 +9,10 @@ import {
 } from '@/features/transcript-import/checkTranscriptFile';
 import { getDuplicateKey } from '@/features/transcript-import/findDuplicate';
 import type { TranscriptFile } from '@/features/transcript-import/readTranscriptFile';
+import {
+  UnsupportedFormatError,
+  type UnsupportedFormat,
+} from '@/features/transcript-import/unsupportedFormats';
 import { validateDetailsDraft, type DetailsDraft } from '@/features/transcripts/detailsDraft';
 import { t } from '@/i18n';
 
@@ -112,6 +116,11 @@ export function getSharedKind(
 
 export function isRetryable({ status }: ImportItem): boolean {
   return status === 'failed' || status === 'cancelled';
+}
+
+export function getUnsupportedFormat(item: ImportItem): UnsupportedFormat | null {
+  const error = item.status === 'rejected' ? item.error : null;
+  return error instanceof UnsupportedFormatError ? error.format : null;
 }
 
 export function needsConversion(item: ImportItem): boolean {

@@ -87,9 +87,15 @@ export async function importReadyFiles(
     // Earlier files of the batch change the details and the duplicate numbers.
     transcripts = await listTranscripts(data.database, caseId);
     const duplicates = listDuplicates(transcripts, file.name, lineCount);
-    const targetId = findReplacementTarget(duplicates, details)?.id ?? null;
+    const target = findReplacementTarget(duplicates, details);
+    const targetId = target?.id ?? null;
     if (duplicates.length === 0) return { choice: 'keepBoth', targetId, appliesToRemaining: false };
-    if (previousAnswer?.appliesToRemaining && (previousAnswer.choice !== 'replace' || targetId)) {
+    // A repeated Replace must not put volume 2 in place of volume 1.
+    const isTargetCertain = target !== null && (details.volume ?? target.volume) === target.volume;
+    if (
+      previousAnswer?.appliesToRemaining &&
+      (previousAnswer.choice !== 'replace' || isTargetCertain)
+    ) {
       return { ...previousAnswer, targetId };
     }
     previousAnswer = await handlers.askAboutDuplicate({

@@ -12,6 +12,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useTheme } from '@/design/theme';
 import { FONTS, RADIUS, SPACING, TOUCH_TARGET } from '@/design/tokens';
 import {
+  getUnsupportedFormat,
   isExcluded,
   isPendingExhibit,
   isRetryable,
@@ -45,6 +46,8 @@ interface ImportItemRowProps extends ItemControlsProps {
 
 function getTitles(item: ImportItem): { title: string; subtitle?: string } {
   const fileName = item.source.name;
+  const format = getUnsupportedFormat(item);
+  if (format) return { title: fileName, subtitle: t(`fileImport.format.names.${format}`) };
   if (!('draft' in item)) return { title: fileName };
   if (item.draft.kind === 'exhibit') {
     if (isExcluded(item)) return { title: fileName };

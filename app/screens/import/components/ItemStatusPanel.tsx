@@ -5,8 +5,11 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { LoadingState } from '@/components/ui/QueryView';
-import { isRetryable, type ImportItem } from '@/features/file-import/importItem';
-import { UnsupportedFormatError } from '@/features/transcript-import/unsupportedFormats';
+import {
+  getUnsupportedFormat,
+  isRetryable,
+  type ImportItem,
+} from '@/features/file-import/importItem';
 import { t } from '@/i18n';
 import { describeItemStatus } from '@/screens/import/describeItemStatus';
 
@@ -19,10 +22,7 @@ interface ItemStatusPanelProps {
 export function ItemStatusPanel({ item, onRetry }: ItemStatusPanelProps): ReactNode {
   const { status } = item;
   const copyFormatRequest = useCopyFormatRequest();
-  const format =
-    status === 'rejected' && item.error instanceof UnsupportedFormatError
-      ? item.error.format
-      : null;
+  const format = getUnsupportedFormat(item);
   const { icon, color, text } = describeItemStatus(item);
   const hasError = status === 'failed' || status === 'rejected';
   const hasEnded = hasError || status === 'cancelled' || status === 'imported';
