@@ -2,8 +2,8 @@
 import fc from 'fast-check';
 import { parseTranscriptFile } from '@/features/transcript-parser/parseTranscriptFile';
 
-export function parseText(text, fileName = 'doe.txt') {
-  return parseTranscriptFile(fileName, new TextEncoder().encode(text));
+export function parseText(text, fileName = 'doe.txt', options = {}) {
+  return parseTranscriptFile(fileName, new TextEncoder().encode(text), options);
 }
 
 /** Lists `page:line text` with whitespace collapsed within each row. */
@@ -30,6 +30,16 @@ const PAGE_NUMBER_STYLES = {
   belowAtMargin: { side: 'below', format: (page) => String(page) },
   startingFooter: { side: 'below', format: (page) => `${page} HARBOR REPORTING  555-0100` },
 };
+
+export function getPageNumberSide({ pageNumberStyle }) {
+  return PAGE_NUMBER_STYLES[pageNumberStyle].side;
+}
+
+/** Renders a page of pleading paper with `texts` on its first lines, and no page number. */
+export function renderPleadingPage(texts, lineCount = 28) {
+  const renderRow = (_, index) => `${String(index + 1).padStart(2)}   ${texts[index] ?? ''}\n`;
+  return Array.from({ length: lineCount }, renderRow).join('');
+}
 
 const HEADER_ROWS = ['        JORDAN DOE - March 3, 2026', '        CONFIDENTIAL'];
 const FOOTER_ROWS = [

@@ -20,6 +20,7 @@ import { insertIssueCodes } from '@/data/repositories/issueCodeRepository';
 import { insertMarkups } from '@/data/repositories/markupRepository';
 import { insertTranscript } from '@/data/repositories/transcriptRepository';
 import { insertTranscriptText } from '@/data/repositories/transcriptTextRepository';
+import { recoverLegends } from '@/features/transcript-parser/legends/recoverLegends';
 import { decodeTranscriptPages } from './decodeTranscriptPages';
 import { findUnusedCaseName } from './findUnusedCaseName';
 import { MANIFEST_FILE_NAME, type ManifestTranscript } from './manifestSchema';
@@ -80,7 +81,12 @@ async function insertTranscripts(
   for (const transcript of transcripts) {
     const trackChunk = job.trackChunks(PAGES_COST_FACTOR);
     const text = await job.archive.readText(transcript.pagesEntry, trackChunk);
-    const pages = await decodeTranscriptPages(text, transcript, job.signal);
+    let pages = await decodeTranscriptPages(text, transcript, job.signal);
+    if (job.formatVersion === 1) {
+      const { files } = job.data;
+      const bytes = await files.fileSystem.readBytes(files.getUri(transcript.filePath));
+      pages = await recoverLegends(pages, bytes);
+    }
     const numbering = pages.map(createPageNumbering);
     validateRanges(transcript, numbering);
     const { lastPosition } = transcript;
@@ -148,9 +154,9 @@ export async function importCasePackage(
 ): Promise<Case> {
   const name = requireName(typedName, MAX_CASE_NAME_LENGTH);
   const job: ImportJob = {
+    ...casePackage,
     data,
     signal: options.signal,
-    archive: casePackage.archive,
     manifest: await regenerateIds(casePackage.manifest, data.generateId, options.signal),
     trackChunks: createProgressTracker(casePackage, options),
   };

@@ -3,7 +3,7 @@ import { createYieldPoint } from '@/data/core/progress';
 import type { DataContext } from '@/data/dataContext';
 import { checksumSchema, CHECKSUMS_FILE_NAME } from './checksums';
 import { loadZip } from './loadZip';
-import { MANIFEST_FILE_NAME, type Manifest } from './manifestSchema';
+import { MANIFEST_FILE_NAME, versionSchema, type Manifest } from './manifestSchema';
 import { PackageArchive } from './PackageArchive';
 import { assertWithinLimit } from './packageLimits';
 import { parseJson, parseList } from './parseJson';
@@ -14,6 +14,8 @@ import { listEntryNames } from './validateReferences';
 export interface CasePackage {
   archive: PackageArchive;
   manifest: Manifest;
+  /** The version in which the package was written. `manifest` is always in the current one. */
+  formatVersion: number;
 }
 
 /** Validates case.json, and checks that the files it names exist. It changes nothing. */
@@ -31,12 +33,14 @@ export async function openCasePackage(
   }
 
   // case.json comes first, because a newer format may keep its checksums in another way.
-  const manifest = await parseManifest(await readJson(MANIFEST_FILE_NAME), signal);
+  const manifestJson = await readJson(MANIFEST_FILE_NAME);
+  const manifest = await parseManifest(manifestJson, signal);
+  const { formatVersion } = versionSchema.parse(manifestJson);
   const checksums = await readJson(CHECKSUMS_FILE_NAME);
   archive.setChecksums(await parseList(checksumSchema, checksums, CHECKSUMS_FILE_NAME, signal));
   const entryNames = listEntryNames(manifest);
   assertWithinLimit('fileCount', entryNames.length);
   const sizes = [MANIFEST_FILE_NAME, ...entryNames].map((name) => archive.getSize(name));
   assertWithinLimit('unpackedSize', sum(sizes));
-  return { archive, manifest };
+  return { archive, manifest, formatVersion };
 }

@@ -1,123 +1,199 @@
-import { forEachInBatches, ROW_BATCH_SIZE } from '@/data/core/forEachInBatches';
 import type { YieldPoint } from '@/data/core/progress';
+import { isAttachmentText } from './caption/headings';
 import type { PageStructure } from './findPageStructure';
 import { isSpeech } from './findRunningRows';
-import { getTextAfterPrefix } from './parseLinePrefix';
-import type { PageRows, Row } from './parserTypes';
+import type { PageFragment } from './parserTypes';
 import { TranscriptRejectionError } from './TranscriptRejectionError';
 
-/** Fewer rows are a stray header or a line that spilled over, and not a page. */
-const MIN_SHEET_ROW_COUNT = 3;
-/** This many pages can lack a number in any file; more only if most pages have one. */
-const MAX_INFERRED_PAGE_COUNT = 6;
-
-interface KnownPage {
-  index: number;
-  page: number;
-}
-
-type Distance = (fromIndex: number, toIndex: number) => number;
-
-const pageDistance: Distance = (fromIndex, toIndex) => toIndex - fromIndex;
+/** A filing's cover sheets and certificates, or an index, have at most this many pages. */
+const MAX_FOREIGN_PAGE_COUNT = 6;
+/** With more unnumbered pages than this for each numbered one, the numbers are something else. */
+const MAX_UNNUMBERED_PAGE_RATIO = 4;
+/** A title and a row of column headings can stand above the numbered rows of an errata sheet. */
+const MAX_HEADING_ROW_COUNT = 2;
+const FRONT_OR_BACK_MATTER =
+  /\b(?:COURT|CERTIFICAT\w+|INDEX|I N D E X|EXHIBITS?|E X H I B I T|APPEARANCES|ERRATA|DEPOSITION|DECLARATION|NOTICE OF|PROOF OF SERVICE|Attorneys? for|Certificate of|(?:I|hereby) (?:certify|declare))\b/;
 
 /**
- * Returns the number of each page: the printed one, or the only one that its neighbours leave for it.
- * `sheetsByGap` holds the sheets without line numbers, which can use up page numbers too. Title
- * pages that precede page 1 get numbers below 1.
+ * Returns the page number of each fragment, or null where the file does not establish it. A number
+ * is established if it is printed, or if it is the only one that fits between the printed numbers
+ * on either side. The start of the file counts as a printed page 0.
  */
 export async function assignPageNumbers(
+  fragments: readonly PageFragment[],
   structure: PageStructure,
-  sheetsByGap: readonly (readonly Row[][])[],
-  hasFilingStamps: boolean,
   yieldIfDue: YieldPoint,
-): Promise<number[]> {
-  const { pages, printed } = structure;
-  // A page's position among all sheets, from 1.
-  const sheetNumbers: number[] = [];
-  const knownPages: KnownPage[] = [];
-  await forEachInBatches(pages, ROW_BATCH_SIZE, yieldIfDue, (_, index) => {
-    const sheets = (sheetsByGap[index] ?? []).filter(({ length }) => length >= MIN_SHEET_ROW_COUNT);
-    sheetNumbers.push((sheetNumbers[index - 1] ?? 0) + sheets.length + 1);
-    const number = printed?.numbers[index];
-    if (number) knownPages.push({ index, page: number.value });
-  });
+): Promise<(number | null)[]> {
+  if (!structure.printed) return countSheets(fragments, structure);
+  const pageNumbers = fragments.map(({ printedPage }) => printedPage);
+  const foreignIndexes = removeForeignNumbers(pageNumbers, fragments);
 
-  if (knownPages.length === 0) {
-    if (!hasFilingStamps && isPagedByFormFeeds(structure)) return sheetNumbers;
+  let previousIndex = -1;
+  let unknownIndexes: number[] = [];
+  for (const [index, fragment] of fragments.entries()) {
+    if (fragment.printedLabel !== null || foreignIndexes.has(index)) continue;
+    if (pageNumbers[index] === null) {
+      if (!isAttachment(fragment)) unknownIndexes.push(index);
+      continue;
+    }
+    if (unknownIndexes.length > 0) {
+      const unknown = unknownIndexes.map((unknownIndex) => fragments[unknownIndex] as PageFragment);
+      const inferred = inferPageNumbers(fragments[previousIndex], unknown, fragment);
+      unknownIndexes.forEach((unknownIndex, offset) => {
+        pageNumbers[unknownIndex] = inferred[offset] ?? null;
+      });
+      unknownIndexes = [];
+      await yieldIfDue();
+    }
+    previousIndex = index;
+  }
+
+  const printedCount = structure.printed.numbers.filter(Boolean).length;
+  const unnumberedCount = structure.pages.length - printedCount;
+  if (unnumberedCount > MAX_FOREIGN_PAGE_COUNT + printedCount * MAX_UNNUMBERED_PAGE_RATIO) {
+    throw new TranscriptRejectionError(
+      'pageNumbersAmbiguous',
+      `Only ${printedCount} of ${structure.pages.length} pages have a page number`,
+    );
+  }
+  return pageNumbers;
+}
+
+/** Returns the least step in page number from `first` to `second`: 0 if they can share a page. */
+export function getMinPageStep(first: PageFragment | undefined, second: PageFragment): number {
+  return (first?.lines.at(-1)?.line ?? Infinity) < (second.lines[0]?.line ?? 0) ? 0 : 1;
+}
+
+/** False for a cover, an index or a certificate. A page within one long answer has no speaker mark. */
+export function isTestimony(fragment: PageFragment): boolean {
+  const { lines } = fragment;
+  if (lines.some(({ text }) => isSpeech(text))) return true;
+  if (lines[0]?.line !== 1) return true;
+  return !isAttachment(fragment) && !lines.some(({ text }) => FRONT_OR_BACK_MATTER.test(text));
+}
+
+function isAttachment({ textBefore, lines }: PageFragment): boolean {
+  const heading = textBefore?.split('\n').slice(-MAX_HEADING_ROW_COUNT) ?? [];
+  return lines[0]?.line === 1 && isAttachmentText([...heading, ...lines.map(({ text }) => text)]);
+}
+
+/** Counts up from `previous` and down from `next`. A fragment's page is known where the two agree. */
+function inferPageNumbers(
+  previous: PageFragment | undefined,
+  unknown: readonly PageFragment[],
+  next: PageFragment,
+): (number | null)[] {
+  const run = [...unknown, next];
+  // Whether a sheet without line numbers takes up a page number differs between reporters. It can
+  // only be counted in an unbroken run, because a gap in the line numbers can hide any page.
+  const isUnbroken = run.every(({ lines }) => lines[0]?.line === 1);
+  for (const includeSheets of isUnbroken ? [false, true] : [false]) {
+    let page = previous?.printedPage ?? 0;
+    const lowestPages = run.map((fragment, index) => {
+      page += getMinPageStep(index === 0 ? previous : run[index - 1], fragment);
+      if (includeSheets) page += fragment.precedingSheetCount;
+      return page;
+    });
+    // Any number to spare could be skipped before any of the fragments.
+    if (page === next.printedPage) return lowestPages;
+  }
+  return [];
+}
+
+/**
+ * Clears the numbers of attached papers, and those that do not rise with the testimony's on pages
+ * without testimony, and returns their indexes. Throws if the testimony's own numbers do not rise.
+ */
+function removeForeignNumbers(
+  pageNumbers: (number | null)[],
+  fragments: readonly PageFragment[],
+): Set<number> {
+  const foreignIndexes = new Set<number>();
+  // A filing's cover sheet has its own numbers, unless they count on from the page beside it.
+  fragments.forEach((fragment, index) => {
+    const page = fragment.printedPage;
+    if (page === null || pageNumbers[index - 1] === page - 1) return;
+    if (pageNumbers[index + 1] === page + 1 && !isAttachment(fragments[index + 1] as PageFragment))
+      return;
+    if (!isAttachment(fragment)) return;
+    pageNumbers[index] = null;
+    foreignIndexes.add(index);
+  });
+  const rejection = findOrderRejection(pageNumbers);
+  if (!rejection) return foreignIndexes;
+
+  let lastTestimonyPage = 0;
+  const lowerBounds = fragments.map((fragment) => {
+    if (fragment.printedPage === null || !isTestimony(fragment)) return lastTestimonyPage;
+    lastTestimonyPage = fragment.printedPage;
+    return null;
+  });
+  let upperBound = Infinity;
+  for (let index = fragments.length - 1; index >= 0; index -= 1) {
+    const [page = null, lowerBound = null] = [pageNumbers[index], lowerBounds[index]];
+    if (page === null) continue;
+    if (lowerBound === null || (page > lowerBound && page < upperBound)) {
+      upperBound = page;
+    } else {
+      pageNumbers[index] = null;
+      foreignIndexes.add(index);
+    }
+  }
+  if (foreignIndexes.size > MAX_FOREIGN_PAGE_COUNT || findOrderRejection(pageNumbers)) {
+    throw rejection;
+  }
+  return foreignIndexes;
+}
+
+function findOrderRejection(pageNumbers: (number | null)[]): TranscriptRejectionError | null {
+  let previousPage = 0;
+  for (const page of pageNumbers) {
+    if (page === null) continue;
+    if (page <= previousPage) {
+      return new TranscriptRejectionError(
+        page === previousPage ? 'pageNumberRepeats' : 'pageNumbersRestart',
+        `Page ${page} follows page ${previousPage}`,
+        { previousPage, page },
+      );
+    }
+    previousPage = page;
+  }
+  return null;
+}
+
+/** Numbers the sheets from 1, if form feeds separate whole pages and nothing between them counts up. */
+function countSheets(fragments: readonly PageFragment[], structure: PageStructure): number[] {
+  const { pages, gaps, hasFilingStamps } = structure;
+  if (hasFilingStamps || hasRisingNumber(structure)) {
+    throw new TranscriptRejectionError(
+      'onlyStamps',
+      `A number rises between the ${pages.length} pages, but it is not a page number`,
+    );
+  }
+  const isPagedByFormFeeds = pages.every(
+    ([{ row }], index) => index === 0 || [row, ...(gaps[index] ?? [])].some((r) => r.startsSheet),
+  );
+  if (pages.length < 2 || !isPagedByFormFeeds || fragments.some((f) => f.lines[0]?.line !== 1)) {
     throw new TranscriptRejectionError(
       'noPageNumbers',
       `None of ${pages.length} pages has a page number`,
     );
   }
-  if (pages.length - knownPages.length > Math.max(MAX_INFERRED_PAGE_COUNT, knownPages.length)) {
-    throw new TranscriptRejectionError(
-      'pageNumbersAmbiguous',
-      `Only ${knownPages.length} of ${pages.length} pages have a page number`,
-    );
-  }
-  knownPages.forEach(({ page }, index) => assertRising(knownPages[index - 1]?.page ?? 0, page));
+  let page = 0;
+  return fragments.map(({ precedingSheetCount }) => (page += precedingSheetCount + 1));
+}
 
-  // Whether a sheet without line numbers takes up a page number differs between reporters.
-  const sheetDistance: Distance = (from, to) => (sheetNumbers[to] ?? 0) - (sheetNumbers[from] ?? 0);
-  let nextKnownIndex = 0;
-  return pages.map((page, index) => {
-    const next = knownPages[nextKnownIndex];
-    if (next?.index === index) {
-      nextKnownIndex += 1;
-      return next.page;
-    }
-    const pageNumber = inferPageNumber(index, knownPages[nextKnownIndex - 1], next, sheetDistance);
-    if (pageNumber === null || (pageNumber < 1 && hasSpeech(page)))
-      throw createMissingNumberError(page);
-    return pageNumber;
+/** True if two consecutive gaps have rows that differ only in digits, with a higher number in the second. */
+function hasRisingNumber({ gaps }: PageStructure): boolean {
+  const getNumbers = (text: string): number[] => (text.match(/\d+/g) ?? []).map(Number);
+  let previousTexts = new Map<string, string>();
+  return gaps.some((gap) => {
+    const texts = new Map(gap.map(({ text }) => [text.replace(/[\d\s]+/g, ''), text]));
+    const isRising = [...texts].some(([words, text]) => {
+      const previousNumbers = getNumbers(previousTexts.get(words) ?? '');
+      return getNumbers(text).some((value, index) => value > (previousNumbers[index] ?? Infinity));
+    });
+    previousTexts = texts;
+    return isRising;
   });
-}
-
-function inferPageNumber(
-  index: number,
-  previous: KnownPage | undefined,
-  next: KnownPage | undefined,
-  sheetDistance: Distance,
-): number | null {
-  const distances = [sheetDistance, pageDistance];
-  if (previous && next) {
-    const distance = distances.find(
-      (measure) => previous.page + measure(previous.index, next.index) === next.page,
-    );
-    return distance ? previous.page + distance(previous.index, index) : null;
-  }
-  if (previous) return previous.page + sheetDistance(previous.index, index);
-  if (!next) return null;
-  const distance = sheetDistance(0, next.index) < next.page ? sheetDistance : pageDistance;
-  return next.page - distance(index, next.index);
-}
-
-function hasSpeech(page: PageRows): boolean {
-  return page.some(({ row }) => isSpeech(getTextAfterPrefix(row)));
-}
-
-function isPagedByFormFeeds({ pages, gaps }: PageStructure): boolean {
-  const startsOnNewSheet = (page: PageRows, index: number): boolean =>
-    index === 0 ||
-    page[0].row.startsSheet ||
-    (gaps[index] ?? []).some(({ startsSheet }) => startsSheet);
-  return pages.length > 1 && pages.every(startsOnNewSheet);
-}
-
-function assertRising(previousPage: number, page: number): void {
-  if (page > previousPage) return;
-  throw new TranscriptRejectionError(
-    page === previousPage ? 'pageNumberRepeats' : 'pageNumbersRestart',
-    `Page ${page} follows page ${previousPage}`,
-    { previousPage, page },
-  );
-}
-
-function createMissingNumberError([{ row }]: PageRows): TranscriptRejectionError {
-  const { rowNumber } = row;
-  return new TranscriptRejectionError(
-    'pageNumberMissing',
-    `The number of the page at row ${rowNumber} cannot be inferred`,
-    { rowNumber },
-  );
 }

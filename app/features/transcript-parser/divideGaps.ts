@@ -2,12 +2,14 @@ import { forEachInBatches, PAGE_BATCH_SIZE } from '@/data/core/forEachInBatches'
 import type { YieldPoint } from '@/data/core/progress';
 import { isSpeech } from './findRunningRows';
 import type { PageStructure } from './findPageStructure';
-import { readPageNumbers } from './findPageNumberCandidates';
 import type { LineRows, Row } from './parserTypes';
+import { readPrintedNumbers } from './readMarginRow';
 import { getLastLine } from './splitPages';
 
 /** More unnumbered rows than this after a page's last line are a page of their own. */
 const MAX_CONTINUATION_ROW_COUNT = 3;
+/** A page number and a footer of five rows. */
+const MAX_BLANK_SHEET_ROW_COUNT = 6;
 
 /**
  * Removes headers, footers and page numbers from each gap, and gives a page's last line the rows that
@@ -72,9 +74,11 @@ function trimRows(rows: readonly Row[], isRemovable: (row: Row) => boolean): Row
   return rows.slice(Math.max(0, rows.findIndex(isKept)), rows.findLastIndex(isKept) + 1);
 }
 
-/** A number with next to nothing around it is the page number of a blank sheet or of the word index. */
+/** A number on a sheet of at most MAX_BLANK_SHEET_ROW_COUNT rows is the page number of a blank sheet or of the word index. */
 function isLoneNumber(row: Row, sheet: readonly Row[]): boolean {
   return (
-    sheet.length <= 6 && /^\s*(?:page )?\d+$/i.test(row.text) && readPageNumbers(row).length > 0
+    sheet.length <= MAX_BLANK_SHEET_ROW_COUNT &&
+    /^\s*(?:page )?\d+$/i.test(row.text) &&
+    readPrintedNumbers(row).length > 0
   );
 }

@@ -1,30 +1,95 @@
-import { forEachInBatches, PAGE_BATCH_SIZE } from '@/data/core/forEachInBatches';
+import { forEachInBatches, PAGE_BATCH_SIZE, ROW_BATCH_SIZE } from '@/data/core/forEachInBatches';
 import type { YieldPoint } from '@/data/core/progress';
-import { isColumnShifted } from './markLineRows';
-import { readPageNumbers, type PageNumberCandidate } from './findPageNumberCandidates';
-import { getSignature, isSpeech, MAX_RUNNING_ROW_LENGTH } from './findRunningRows';
+import { isIndexHeading } from './caption/headings';
+import { isColumnShifted, MAX_COLUMN_DRIFT } from './markLineRows';
+import { isPrintedAlike } from './findPageNumberSeries';
+import { getSignature, isSpeech } from './findRunningRows';
 import { getTextAfterPrefix } from './parseLinePrefix';
 import type { PageLayout, PageRows, Row } from './parserTypes';
+import { MAX_MARGIN_ROW_LENGTH, readPrintedNumbers } from './readMarginRow';
 import type { PrintedPageNumbers } from './readPrintedPageNumbers';
 import { getLastLine, getUsualLineCount } from './splitPages';
 import { Tally } from './Tally';
 
-const MAX_COLUMN_DRIFT = 2;
+/** This many rows, spread over the file, show the column of its line numbers. */
+const COLUMN_SAMPLE_ROW_COUNT = 500;
+/** A heading is followed by at most this many rows of column titles. */
+const MAX_HEADING_DISTANCE = 5;
+
+/**
+ * Clears the prefix of each row that begins with a number in another column and stands between two
+ * consecutive line numbers. The entries of an exhibit index count up too, and could pass for lines.
+ */
+export async function excludeInterleavedEntries(
+  rows: readonly Row[],
+  yieldIfDue: YieldPoint,
+): Promise<void> {
+  const endOffsets = new Tally<number>();
+  const step = rows.length / COLUMN_SAMPLE_ROW_COUNT;
+  for (let position = 0; position < rows.length; position += Math.max(1, step)) {
+    const prefix = rows[Math.floor(position)]?.prefix;
+    if (prefix) endOffsets.add(prefix.endOffset);
+  }
+  const lineColumn = endOffsets.getMode() ?? 0;
+  let previousLine = -1;
+  let entryRows: Row[] = [];
+  for (let index = 0; index < rows.length; index += 1) {
+    if (index % ROW_BATCH_SIZE === 0) await yieldIfDue();
+    const row = rows[index] as Row;
+    const { prefix } = row;
+    if (!prefix) continue;
+    const shift = prefix.endOffset - lineColumn;
+    const isShifted = shift > MAX_COLUMN_DRIFT || shift < -MAX_COLUMN_DRIFT;
+    if (isShifted && prefix.timestamp === null && prefix.page === null) {
+      entryRows.push(row);
+      continue;
+    }
+    if (entryRows.length > 0) {
+      const isInterleaved = prefix.line === previousLine + 1;
+      if (isInterleaved && !entryRows.some(hasSpeech)) entryRows.forEach(markAsListEntry);
+      entryRows = [];
+    }
+    previousLine = prefix.line;
+  }
+}
+
+function hasSpeech(row: Row): boolean {
+  return isSpeech(getTextAfterPrefix(row));
+}
+
+function markAsListEntry(row: Row): void {
+  row.prefix = null;
+  row.isListEntry = true;
+}
+
+/** True if `page` consists of the entries of an index that is printed without line numbers. */
+function isIndexList(page: PageRows, gap: readonly Row[], usualLineCount: number): boolean {
+  return (
+    getLastLine(page).row.prefix.line !== usualLineCount &&
+    gap.slice(-MAX_HEADING_DISTANCE).some(({ text }) => isIndexHeading(text)) &&
+    page.every(({ row }) => getTextAfterPrefix(row) !== '' && !hasSpeech(row))
+  );
+}
 
 /**
  * Returns rows that were taken for a page's first or last line but stand between pages: a header or
- * footer that begins with a number, and an address that happens to count on past a full page.
+ * footer that begins with a number, the entries of an index, and an address that happens to count on past a full page.
  */
 export async function findFalseLineRows(
   { pages, gaps }: PageLayout,
   yieldIfDue: YieldPoint,
 ): Promise<Row[]> {
   const usualLineCount = getUsualLineCount(pages.filter((page) => page.length > 1));
-  const addressRows: Row[] = [];
+  const falseRows: Row[] = [];
   const signatures = new Tally<string>();
 
   await forEachInBatches(gaps, PAGE_BATCH_SIZE, yieldIfDue, (gap, gapIndex) => {
-    const [lastRow, previousRow] = [-1, -2].map((index) => pages[gapIndex]?.at(index)?.row);
+    const page = pages[gapIndex];
+    if (page && isIndexList(page, gap, usualLineCount)) {
+      for (const { row } of page) row.isListEntry = true;
+      falseRows.push(...page.map(({ row }) => row));
+    }
+    const [lastRow, previousRow] = [page?.at(-1)?.row, page?.at(-2)?.row];
     const isOutsideRun = lastRow && previousRow?.prefix.line !== lastRow.prefix.line - 1;
     for (const row of (isOutsideRun ? [...gap, lastRow] : gap).filter(couldBeMarginText)) {
       signatures.add(getSignature(row.text));
@@ -35,10 +100,10 @@ export async function findFalseLineRows(
       lastRow.prefix.line > usualLineCount &&
       isColumnShifted(previousRow.prefix, lastRow.prefix)
     ) {
-      addressRows.push(lastRow);
+      falseRows.push(lastRow);
     }
   });
-  if (signatures.counts.size === 0) return addressRows;
+  if (signatures.counts.size === 0) return falseRows;
 
   const isMarginText = (row: Row): boolean =>
     couldBeMarginText(row) && signatures.getCount(getSignature(row.text)) > 1;
@@ -49,11 +114,11 @@ export async function findFalseLineRows(
     marginRows.push(...[...gap, ...edgeRows].filter((row) => row.prefix && isMarginText(row)));
   });
   // The recurrences in the gaps go too, or the next reading would take them in place of these.
-  return marginRows.some(({ isLine }) => isLine) ? addressRows.concat(marginRows) : addressRows;
+  return marginRows.some(({ isLine }) => isLine) ? falseRows.concat(marginRows) : falseRows;
 }
 
 function couldBeMarginText(row: Row): boolean {
-  if (row.text.length > MAX_RUNNING_ROW_LENGTH || !/^\s*\d+\s/.test(row.text)) return false;
+  if (row.text.length > MAX_MARGIN_ROW_LENGTH || !/^\s*\d+\s/.test(row.text)) return false;
   const text = getTextAfterPrefix(row);
   return /[a-z]/i.test(text) && !isSpeech(text);
 }
@@ -68,34 +133,33 @@ export async function findInnerPageNumberRows(
   yieldIfDue: YieldPoint,
 ): Promise<Row[]> {
   const innerRows: Row[] = [];
+  const anyNumber = numbers.find(Boolean);
   await forEachInBatches(pages, PAGE_BATCH_SIZE, yieldIfDue, (page, pageIndex) => {
-    const ownNumber = numbers[pageIndex];
-    if (!ownNumber) return;
-    const [lowerBound, upperBound] =
-      side === 'above'
-        ? [ownNumber.value, numbers[pageIndex + 1]?.value ?? Infinity]
-        : [numbers[pageIndex - 1]?.value ?? 0, ownNumber.value];
-    if (upperBound - lowerBound <= 1) return;
-    for (const row of page.flatMap(({ continuationRows }) => continuationRows)) {
-      const isPageNumber = readPageNumbers(row).some(
-        (number) =>
-          number.form === form &&
-          number.value > lowerBound &&
-          number.value < upperBound &&
-          isPrintedAlike(number, ownNumber),
-      );
-      if (isPageNumber) innerRows.push(row);
+    const reference = numbers[pageIndex] ?? anyNumber;
+    const [lowerIndex, upperIndex] =
+      side === 'above' ? [pageIndex, pageIndex + 1] : [pageIndex - 1, pageIndex];
+    const lowerBound = (numbers[lowerIndex] ?? numbers[lowerIndex - 1])?.value ?? 0;
+    const upperBound = (numbers[upperIndex] ?? numbers[upperIndex + 1])?.value ?? Infinity;
+    if (!reference || upperBound - lowerBound <= 1) return;
+    // The number of an adjacent page that has none is displaced, and does not start a page here.
+    const adjacentIndex = side === 'above' ? pageIndex + 1 : pageIndex - 1;
+    const displacedValue =
+      numbers[pageIndex] && numbers[adjacentIndex] === null
+        ? reference.value + adjacentIndex - pageIndex
+        : null;
+    for (const { continuationRows } of page) {
+      for (const row of continuationRows) {
+        const isPageNumber = readPrintedNumbers(row).some(
+          (number) =>
+            number.form === form &&
+            number.value !== displacedValue &&
+            number.value > lowerBound &&
+            number.value < upperBound &&
+            isPrintedAlike(number, reference),
+        );
+        if (isPageNumber) innerRows.push(row);
+      }
     }
   });
   return innerRows;
-}
-
-function isPrintedAlike({ row }: PageNumberCandidate, reference: PageNumberCandidate): boolean {
-  if (
-    /[a-z]/i.test(reference.row.text) &&
-    getSignature(row.text) === getSignature(reference.row.text)
-  )
-    return true;
-  if (reference.form === 'rowStart' || reference.form === 'rowMiddle') return false;
-  return Math.abs(row.text.length - reference.row.text.length) <= MAX_COLUMN_DRIFT;
 }

@@ -1,16 +1,30 @@
 import { forEachInBatches, ROW_BATCH_SIZE } from '@/data/core/forEachInBatches';
 import type { YieldPoint } from '@/data/core/progress';
-import { findFalseLineRows, findInnerPageNumberRows } from './findMisreadRows';
+import {
+  excludeInterleavedEntries,
+  findFalseLineRows,
+  findInnerPageNumberRows,
+} from './findMisreadRows';
+import type { SideContext } from './findPossibleSides';
 import { findRunningRows } from './findRunningRows';
 import { markLineRows } from './markLineRows';
 import type { PageLayout, Row } from './parserTypes';
-import { readPrintedPageNumbers, type PrintedPageNumbers } from './readPrintedPageNumbers';
+import {
+  readPrintedPageNumbers,
+  selectReading,
+  type PrintedPageNumbers,
+} from './readPrintedPageNumbers';
 import { removeWordIndex } from './removeWordIndex';
 import { splitPages } from './splitPages';
-import { assertLineNumbering, assertMostRowsAreLines, assertSingleColumn } from './validateLayout';
+import {
+  assertLineNumbering,
+  assertMostRowsAreLines,
+  assertNoDisplacedPageNumbers,
+  assertSingleColumn,
+} from './validateLayout';
 
-export interface PageStructure extends PageLayout {
-  runningRows: ReadonlySet<Row>;
+export interface PageStructure extends SideContext {
+  /** Null if the file prints no page numbers. */
   printed: PrintedPageNumbers | null;
 }
 
@@ -24,8 +38,10 @@ const NO_ROWS: ReadonlySet<Row> = new Set();
  */
 export async function findPageStructure(
   allRows: readonly Row[],
+  { hasFilingStamps, readingId }: { hasFilingStamps: boolean; readingId: string | undefined },
   yieldIfDue: YieldPoint,
 ): Promise<PageStructure> {
+  await excludeInterleavedEntries(allRows, yieldIfDue);
   await markLineRows(allRows, yieldIfDue);
   const wordIndex = await removeWordIndex(allRows, yieldIfDue);
   const rows = wordIndex?.rows ?? allRows;
@@ -43,18 +59,17 @@ export async function findPageStructure(
     return splitPages(rows, pageNumberRows, yieldIfDue);
   }
 
-  async function readStructure(
+  async function readNumbers(
     layout: PageLayout,
     includeLineRows: boolean,
-  ): Promise<PageStructure> {
+  ): Promise<{ context: SideContext; readings: PrintedPageNumbers[] }> {
     const runningRows = await findRunningRows(layout.gaps, yieldIfDue);
     // A file that is no transcript gets that message, and none about its page numbers.
     await assertMostRowsAreLines(layout, runningRows, yieldIfDue);
-    const options = { runningRows, wordIndexEndRowNumber, includeLineRows };
+    const context = { ...layout, runningRows, hasFilingStamps, wordIndexEndRowNumber };
     return {
-      ...layout,
-      runningRows,
-      printed: await readPrintedPageNumbers(layout, options, yieldIfDue),
+      context,
+      readings: await readPrintedPageNumbers(context, includeLineRows, yieldIfDue),
     };
   }
 
@@ -66,20 +81,19 @@ export async function findPageStructure(
     layout = await excludeFromLines(falseLineRows, NO_ROWS);
   }
 
-  let structure = await readStructure(layout, true);
-  if (structure.printed) {
-    const { numbers } = structure.printed;
-    const misreadRows = [
-      ...numbers.flatMap((number) => (number?.isLineRow ? [number.row] : [])),
-      ...(await findInnerPageNumberRows(layout.pages, structure.printed, yieldIfDue)),
-    ];
-    if (misreadRows.length > 0) {
-      structure = await readStructure(
-        await excludeFromLines(misreadRows, new Set(misreadRows)),
-        false,
-      );
+  let { context, readings } = await readNumbers(layout, true);
+  const misreadRows = new Set<Row>();
+  for (const reading of readings) {
+    await assertNoDisplacedPageNumbers(layout.pages, reading, yieldIfDue);
+    for (const number of reading.numbers) if (number?.isLineRow) misreadRows.add(number.row);
+    for (const row of await findInnerPageNumberRows(layout.pages, reading, yieldIfDue)) {
+      misreadRows.add(row);
     }
   }
-  await assertLineNumbering(structure, yieldIfDue);
-  return structure;
+  if (misreadRows.size > 0) {
+    layout = await excludeFromLines([...misreadRows], misreadRows);
+    ({ context, readings } = await readNumbers(layout, false));
+  }
+  await assertLineNumbering(layout, yieldIfDue);
+  return { ...context, printed: selectReading(readings, readingId, layout.pages) };
 }

@@ -1,9 +1,10 @@
 import { forEachInBatches, PAGE_BATCH_SIZE, ROW_BATCH_SIZE } from '@/data/core/forEachInBatches';
 import type { YieldPoint } from '@/data/core/progress';
 import { findSpeakerMark } from '@/data/core/speakers';
+import { readLegend } from './legends/readLegend';
 import type { Row } from './parserTypes';
+import { blankStamps, MAX_MARGIN_ROW_LENGTH } from './readMarginRow';
 
-export const MAX_RUNNING_ROW_LENGTH = 200;
 const MIN_CONSECUTIVE_GAP_COUNT = 3;
 
 interface Recurrence {
@@ -16,7 +17,8 @@ interface Recurrence {
 
 /**
  * Returns the running headers and footers: rows that recur between half of the pages with only their
- * digits changing, or unchanged on several pages in a row (`Doe - direct`).
+ * digits changing, or unchanged on several pages in a row (`Doe - direct`). A stamp or a
+ * confidentiality legend counts even if it occurs once.
  */
 export async function findRunningRows(
   gaps: readonly (readonly Row[])[],
@@ -26,7 +28,7 @@ export async function findRunningRows(
   const occurrences: { row: Row; recurrence: Recurrence }[] = [];
   await forEachInBatches(gaps, PAGE_BATCH_SIZE, yieldIfDue, (gap, gapIndex) => {
     for (const row of gap) {
-      if (row.text.length > MAX_RUNNING_ROW_LENGTH || isSpeech(row.text)) continue;
+      if (row.text.length > MAX_MARGIN_ROW_LENGTH || isSpeech(row.text)) continue;
       const signature = getSignature(row.text);
       const recurrence = recurrences.get(signature) ?? createRecurrence();
       recurrences.set(signature, recurrence);
@@ -38,9 +40,16 @@ export async function findRunningRows(
   const minGapCount = Math.max(2, (gaps.length - 1) / 2);
   const runningRows = new Set<Row>();
   await forEachInBatches(occurrences, ROW_BATCH_SIZE, yieldIfDue, ({ row, recurrence }) => {
-    if (recurrence.hasRun || recurrence.gapCount >= minGapCount) runningRows.add(row);
+    const isRunning = recurrence.hasRun || recurrence.gapCount >= minGapCount;
+    if (isRunning || isStampOrLegend(row.text)) runningRows.add(row);
   });
   return runningRows;
+}
+
+function isStampOrLegend(text: string): boolean {
+  const legendText = readLegend(text, false)?.text ?? '';
+  const otherText = blankStamps(text).replace(/\s+/g, ' ').replace(legendText, '');
+  return /\w/.test(text) && !/\w/.test(otherText);
 }
 
 /** `BY MR. REYES:` can follow the last line of many pages, and is content every time. */

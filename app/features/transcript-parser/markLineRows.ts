@@ -1,6 +1,8 @@
 import { forEachInBatches, ROW_BATCH_SIZE } from '@/data/core/forEachInBatches';
 import type { YieldPoint } from '@/data/core/progress';
 import { MAX_LINE_NUMBER } from '@/data/core/transcriptText';
+import { isSpeech } from './findRunningRows';
+import { getTextAfterPrefix } from './parseLinePrefix';
 import type { LinePrefix, PrefixedRow, Row } from './parserTypes';
 
 // A row earns points by being a line, and the step from the previous line costs points unless it is
@@ -19,10 +21,12 @@ const SKIPPED_NUMBERS_COST = 70;
 const MARKED_PAGE_BREAK_COST = 60;
 /** Less than it costs to pass off the page's first line as its page number. */
 const UNMARKED_PAGE_BREAK_COST = 110;
+/** Less than TEXT_POINTS, so that a single line after a splice is kept apart from the line above. */
+const SPLICE_COST = 90;
 const IMPOSSIBLE_PAGE_BREAK_COST = 250;
 
 const STANDARD_LINE_COUNT = 25;
-const MAX_COLUMN_DRIFT = 2;
+export const MAX_COLUMN_DRIFT = 2;
 const NUMBER_AT_EITHER_END = /^\s*\d|\d$/;
 
 /** The best sequence of lines that ends at `row`. */
@@ -81,7 +85,7 @@ function extendSequence(
   }
 
   let previous = best;
-  let points = (best?.points ?? 0) - getPageBreakCost(prefix, best, lastMarkerIndex);
+  let points = (best?.points ?? 0) - getPageBreakCost(row, best, lastMarkerIndex);
   // Past line 25 nothing may be skipped: `28 Harbor Square` under the last line is an address.
   const lowestLine = prefix.line > STANDARD_LINE_COUNT ? prefix.line - 1 : 1;
   for (let line = prefix.line - 1; line >= lowestLine; line -= 1) {
@@ -97,25 +101,43 @@ function extendSequence(
   return { row, rowIndex, points: points + rowPoints, previous };
 }
 
-function getRowPoints({ text, prefix }: PrefixedRow): number {
+function getRowPoints(row: PrefixedRow): number {
+  const { text, prefix } = row;
   if (text.length === prefix.endOffset)
     return prefix.line > STANDARD_LINE_COUNT ? EXTRA_EMPTY_LINE_POINTS : EMPTY_LINE_POINTS;
-  const isGapNarrow = text[prefix.endOffset] === ' ' && text[prefix.endOffset + 1] !== ' ';
-  return isGapNarrow ? TEXT_POINTS - NARROW_GAP_COST : TEXT_POINTS;
+  return isGapNarrow(row) ? TEXT_POINTS - NARROW_GAP_COST : TEXT_POINTS;
 }
 
 function getPageBreakCost(
-  prefix: LinePrefix,
+  row: PrefixedRow,
   best: Sequence | null,
   lastMarkerIndex: number,
 ): number {
+  const { prefix } = row;
   if (prefix.page !== null) return 0;
   if (prefix.line > MAX_LINE_NUMBER) return IMPOSSIBLE_PAGE_BREAK_COST;
-  if (prefix.line > STANDARD_LINE_COUNT) return UNMARKED_PAGE_BREAK_COST;
+  if (prefix.line > STANDARD_LINE_COUNT) {
+    return isSplice(row, best) ? SPLICE_COST : UNMARKED_PAGE_BREAK_COST;
+  }
   if (best === null) return MARKED_PAGE_BREAK_COST;
-  const breakCost =
-    lastMarkerIndex > best.rowIndex ? MARKED_PAGE_BREAK_COST : UNMARKED_PAGE_BREAK_COST;
+  let breakCost = MARKED_PAGE_BREAK_COST;
+  if (lastMarkerIndex <= best.rowIndex) {
+    breakCost = isSplice(row, best) ? SPLICE_COST : UNMARKED_PAGE_BREAK_COST;
+  }
   return prefix.line === 1 ? breakCost : breakCost + getShiftCost(best.row.prefix, prefix);
+}
+
+/** True if `row` is speech, or is set like the line above. An address has its own column or spacing. */
+function isSplice(row: PrefixedRow, best: Sequence | null): boolean {
+  const isSetAlike =
+    best !== null &&
+    !isColumnShifted(best.row.prefix, row.prefix) &&
+    (!isGapNarrow(row) || isGapNarrow(best.row));
+  return isSetAlike || isSpeech(getTextAfterPrefix(row));
+}
+
+function isGapNarrow({ text, prefix }: PrefixedRow): boolean {
+  return text[prefix.endOffset] === ' ' && text[prefix.endOffset + 1] !== ' ';
 }
 
 function getShiftCost(first: LinePrefix, second: LinePrefix): number {
@@ -130,14 +152,14 @@ export function isColumnShifted(first: LinePrefix, second: LinePrefix): boolean 
 }
 
 // Of two rows numbered 1 with no line between them, the earlier is the page number, whatever its text.
-function isBetterSequence(sequence: Sequence, rival: Sequence | undefined): boolean {
-  if (!rival) return true;
+function isBetterSequence(sequence: Sequence, alternative: Sequence | undefined): boolean {
+  if (!alternative) return true;
   const { prefix } = sequence.row;
-  if (prefix.line > 1 || sequence.previous !== rival.previous)
-    return sequence.points > rival.points;
+  if (prefix.line > 1 || sequence.previous !== alternative.previous)
+    return sequence.points > alternative.points;
   return (
-    !rival.previous ||
-    getShiftCost(rival.previous.row.prefix, prefix) <=
-      getShiftCost(rival.previous.row.prefix, rival.row.prefix)
+    !alternative.previous ||
+    getShiftCost(alternative.previous.row.prefix, prefix) <=
+      getShiftCost(alternative.previous.row.prefix, alternative.row.prefix)
   );
 }

@@ -21,7 +21,7 @@ const parseWithText = (textByPosition, layout = {}) =>
 describe('page numbers', () => {
   test.each([
     ['rightAligned', [1]],
-    ['belowRightAligned', [4]],
+    ['belowRightAligned', [3]],
     ['startingFooter', [1, 2]],
     ['zeroPadded', [3]],
   ])('a missing number is inferred: %s, pages %j', async (pageNumberStyle, pagesWithoutNumber) => {
@@ -72,7 +72,9 @@ describe('page numbers', () => {
       renderTranscript([...titlePage, ...PAGES], { pagesWithoutNumber: [0] }),
     );
     expect(listLines(pages)).toEqual(listLines(PAGES));
-    expect(pages[0].textBefore).toBe('CERTIFIED COPY\nSmith v. Acme\nExhibits bound apart');
+    expect(pages[0].textBefore).toBe(
+      ' 1  CERTIFIED COPY\n 3  Smith v. Acme\n 5  Exhibits bound apart',
+    );
   });
 
   test.each([
@@ -260,8 +262,6 @@ describe('rejections', () => {
     ['DOCX content', 'doe.txt', 'PK\x03\x04\x14\0\0\0'],
     ['an empty file', 'doe.txt', ''],
     ['pages without line numbers', 'doe.txt', repeatPages('THE CLERK:  All rise.\nBe seated.')],
-    ['a bill', 'doe.txt', repeatPages(numberRows(32, (line) => `${line}  the law is amended`))],
-    ['a program listing', 'doe.txt', numberRows(400, (line) => `${line}  total += step;`)],
     [
       'line numbers in their own block',
       'doe.txt',
@@ -294,9 +294,14 @@ describe('rejections', () => {
       /two columns/,
     ],
     [
-      'a page that could have several numbers',
-      renderTranscript(renumberPages([1, 2, 7, 20, 21]), { pagesWithoutNumber: [7] }),
-      /row 53 .* no page number/,
+      'a bill',
+      repeatPages(numberRows(32, (line) => `${line}  the law is amended`)),
+      /^Not a court-reporter transcript .* more than 30 numbered lines/,
+    ],
+    [
+      'a program listing',
+      numberRows(400, (line) => `${line}  total += step;`),
+      /^Not a court-reporter transcript/,
     ],
     [
       'no page numbers',
@@ -310,7 +315,7 @@ describe('rejections', () => {
         hasFilingStamp: true,
         pagesWithoutNumber: [1, 2, 3, 4],
       }),
-      /its pages are not/,
+      /only stamps/,
     ],
     [
       'swapped lines',
@@ -333,7 +338,7 @@ describe('rejections', () => {
     [
       'run-together lines of which one has lost its number',
       transcript.replace(/\n11 (.*)\n12 (.*)\n13 (.*)\n14 /, ' 11 $1 $2 13 $3 14 '),
-      /lines of page 1 have run together/,
+      /page that starts at row 2 .* run together/,
     ],
     [
       'replacement characters',

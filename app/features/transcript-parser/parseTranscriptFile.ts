@@ -1,14 +1,15 @@
 import { createYieldPoint } from '@/data/core/progress';
+import { applyTypedPageNumbers, assemblePages, listUncitedStretches } from './assemblePages';
 import { assignPageNumbers } from './assignPageNumbers';
-import { buildPages } from './buildPages';
+import { buildFragments, joinSheets } from './buildFragments';
 import { extractCaption } from './caption/extractCaption';
 import { decodeText } from './decodeText';
 import { divideGaps } from './divideGaps';
 import { findPageStructure } from './findPageStructure';
+import { addLegends, createKeywordPattern } from './legends/findLegends';
 import type { ParseOptions, ParseResult } from './parseResult';
 import { splitRows } from './splitRows';
 import { TranscriptRejectionError } from './TranscriptRejectionError';
-import { assertNoDisplacedPageNumbers } from './validateLayout';
 
 const MAX_FILE_MEGABYTES = 25;
 const MAX_FILE_SIZE = MAX_FILE_MEGABYTES * 1024 * 1024;
@@ -31,7 +32,7 @@ export function assertImportableFile({ name, size }: { name: string; size: numbe
 export async function parseTranscriptFile(
   fileName: string,
   bytes: Uint8Array,
-  { signal, onProgress, convert }: ParseOptions = {},
+  { signal, onProgress, convert, readingId, typedPageNumbers }: ParseOptions = {},
 ): Promise<ParseResult> {
   assertImportableFile({ name: fileName, size: bytes.length });
   const yieldIfDue = createYieldPoint(signal);
@@ -40,12 +41,18 @@ export async function parseTranscriptFile(
   await yieldIfDue();
   const { rows, hasFilingStamps } = await splitRows(text, yieldIfDue);
   onProgress?.(0.3);
-  const structure = await findPageStructure(rows, yieldIfDue);
+  const structure = await findPageStructure(rows, { hasFilingStamps, readingId }, yieldIfDue);
   onProgress?.(0.7);
   const sheetsByGap = await divideGaps(structure, yieldIfDue);
-  const pageNumbers = await assignPageNumbers(structure, sheetsByGap, hasFilingStamps, yieldIfDue);
-  await assertNoDisplacedPageNumbers(structure.pages, pageNumbers, yieldIfDue);
-  const pages = await buildPages(structure, pageNumbers, sheetsByGap, yieldIfDue);
+  const fragments = await buildFragments(structure, sheetsByGap, yieldIfDue);
+  const establishedNumbers = await assignPageNumbers(fragments, structure, yieldIfDue);
+  const pageNumbers = applyTypedPageNumbers(fragments, establishedNumbers, typedPageNumbers);
+  const spans = assemblePages(fragments, pageNumbers, joinSheets(sheetsByGap.at(-1)));
+  const pages = await addLegends(spans, createKeywordPattern(text), rows, yieldIfDue);
   onProgress?.(1);
-  return { caption: extractCaption(pages), pages, uncitedStretches: [] };
+  return {
+    caption: extractCaption(fragments),
+    pages,
+    uncitedStretches: listUncitedStretches(fragments, pageNumbers),
+  };
 }

@@ -1,3 +1,5 @@
+import type { TranscriptLine } from '@/data/core/transcriptText';
+
 /** What stands before the text of a row that could be a numbered line. */
 export interface LinePrefix {
   line: number;
@@ -21,6 +23,8 @@ export interface Row {
   prefix: LinePrefix | null;
   /** Set by markLineRows: the prefix is a line number. */
   isLine: boolean;
+  /** The row begins with the number of an entry in a list, such as an exhibit index. */
+  isListEntry?: true;
 }
 
 export interface PrefixedRow extends Row {
@@ -42,4 +46,19 @@ export interface PageLayout {
    * footers, page numbers, headers and pages without line numbers. One more gap follows the last page.
    */
   gaps: Row[][];
+}
+
+/** Lines with consecutive numbers. After a gap in the line numbers, the page can be another one. */
+export interface PageFragment {
+  lines: TranscriptLine[];
+  printedPage: number | null;
+  /** What is printed in place of a page number, such as `ii` or `45A`. */
+  printedLabel: string | null;
+  /** The last line has the number with which most pages end, or a higher one. */
+  reachesPageEnd: boolean;
+  /** The text and the count of the sheets without line numbers that precede the fragment. */
+  textBefore: string | null;
+  precedingSheetCount: number;
+  firstRowNumber: number;
+  lastRowNumber: number;
 }

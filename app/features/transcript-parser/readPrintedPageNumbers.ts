@@ -1,118 +1,129 @@
 import { forEachInBatches, PAGE_BATCH_SIZE } from '@/data/core/forEachInBatches';
 import type { YieldPoint } from '@/data/core/progress';
-import { decidePageNumberSide, type PageNumberSide } from './decidePageNumberSide';
 import {
-  findPageNumberCandidates,
-  isExplicitForm,
+  findPageNumberSeries,
   type PageNumberCandidate,
-  type PageNumberForm,
-} from './findPageNumberCandidates';
-import type { PageLayout, Row } from './parserTypes';
-import { isPlausibleAlone, selectPageNumberForm } from './selectPageNumberForm';
+  type PageNumberSeries,
+} from './findPageNumberSeries';
+import { findPossibleSides, type PageNumberSide, type SideContext } from './findPossibleSides';
+import { isSpeech } from './findRunningRows';
+import { getTextAfterPrefix } from './parseLinePrefix';
+import { AmbiguousReadingError } from './parseResult';
+import type { PageRows, Row } from './parserTypes';
+import { readPageLabel, type PageNumberForm } from './readMarginRow';
 
+/** One reading of the file's page numbers. */
 export interface PrintedPageNumbers {
+  id: string;
   form: PageNumberForm;
   side: PageNumberSide;
   /** For each page, its printed number, or null if it has none. */
   numbers: (PageNumberCandidate | null)[];
-  /** The rows of all page numbers, also those of pages without numbered lines. */
+  /** By page index, what a page prints in place of a number, such as `ii` or `45A`. */
+  labels: Map<number, string>;
+  /** The rows of all page numbers and labels, also those of pages without numbered lines. */
   rows: Set<Row>;
-}
-
-interface ReadOptions {
-  runningRows: ReadonlySet<Row>;
-  wordIndexEndRowNumber: number;
-  /** Whether a page's first or last line may turn out to be a page number. */
-  includeLineRows: boolean;
 }
 
 /** A header or footer can put this many other rows between a page number and its page. */
 const MAX_ROWS_BETWEEN = 2;
 
-/** Finds the number that each page carries. Returns null if the file prints no page numbers. */
+/** Returns the readings that fit the file and differ in a citation: none if it prints no numbers. */
 export async function readPrintedPageNumbers(
-  layout: PageLayout,
-  { runningRows, wordIndexEndRowNumber, includeLineRows }: ReadOptions,
+  context: SideContext,
+  includeLineRows: boolean,
   yieldIfDue: YieldPoint,
-): Promise<PrintedPageNumbers | null> {
-  const candidatesByGap = await findPageNumberCandidates(
-    layout,
-    runningRows,
-    includeLineRows,
-    yieldIfDue,
-  );
-  const form = await selectPageNumberForm(candidatesByGap, runningRows, yieldIfDue);
-  if (form === null) return null;
-
-  const numbersByGap: PageNumberCandidate[][] = [];
-  const rows = new Set<Row>();
-  await forEachInBatches(candidatesByGap, PAGE_BATCH_SIZE, yieldIfDue, (candidates) => {
-    numbersByGap.push(selectNumbers(candidates, form, runningRows));
-  });
-  const side = await decidePageNumberSide(
-    { layout, form, numbersByGap, runningRows, wordIndexEndRowNumber },
-    yieldIfDue,
-  );
-
-  const numbers: (PageNumberCandidate | null)[] = [];
-  await forEachInBatches(numbersByGap, PAGE_BATCH_SIZE, yieldIfDue, (gapNumbers, gapIndex) => {
-    const nearestNumber = side === 'above' ? gapNumbers.at(-1) : gapNumbers[0];
-    const numberBeyondPage =
-      side === 'above' ? numbersByGap[gapIndex + 1]?.[0] : numbersByGap[gapIndex - 1]?.at(-1);
-    const isOwnNumber =
-      nearestNumber &&
-      (isBesidePage(nearestNumber, layout.gaps[gapIndex] ?? [], side, runningRows) ||
-        (numberBeyondPage
-          ? Math.abs(numberBeyondPage.value - nearestNumber.value) === 1
-          : nearestNumber.isInSequence));
-    const pageIndex = side === 'above' ? gapIndex : gapIndex - 1;
-    if (layout.pages[pageIndex]) numbers.push(isOwnNumber ? nearestNumber : null);
-    for (const number of gapNumbers) rows.add(number.row);
-  });
-  return { form, side, numbers, rows };
-}
-
-/**
- * Keeps the gap's numbers that are in sequence, with those of pages without line numbers that count
- * on from them. A gap with none keeps what is plausible alone: a page of an excerpt.
- */
-function selectNumbers(
-  candidates: readonly PageNumberCandidate[],
-  form: PageNumberForm,
-  runningRows: ReadonlySet<Row>,
-): PageNumberCandidate[] {
-  const sameForm = candidates.filter((candidate) => candidate.form === form);
-  if (!sameForm.some(({ isInSequence }) => isInSequence)) {
-    const plausible = sameForm.filter(
-      (candidate) => form === 'firstLineEnd' || isPlausibleAlone(candidate, runningRows),
-    );
-    return plausible.length > 0 || form === 'joined'
-      ? plausible
-      : candidates.filter((candidate) => isExplicitForm(candidate.form) && !candidate.isLineRow);
-  }
-  const selected = new Set(sameForm.filter(({ isInSequence }) => isInSequence));
-  for (const [ordered, step] of [
-    [sameForm, 1],
-    [[...sameForm].reverse(), -1],
-  ] as const) {
-    let expectedValue: number | null = null;
-    for (const candidate of ordered) {
-      if (candidate.value === expectedValue) selected.add(candidate);
-      if (selected.has(candidate)) expectedValue = candidate.value + step;
+): Promise<PrintedPageNumbers[]> {
+  const { runningRows } = context;
+  const allSeries = await findPageNumberSeries(context, runningRows, includeLineRows, yieldIfDue);
+  const readings: PrintedPageNumbers[] = [];
+  for (const [seriesIndex, series] of allSeries.entries()) {
+    for (const side of await findPossibleSides(series, context, yieldIfDue)) {
+      const id = `${side}-${seriesIndex}`;
+      const reading = { id, ...(await attachNumbers(series, side, context, yieldIfDue)) };
+      if (!reading.numbers.some(Boolean)) continue;
+      // A page can print its number both above and below.
+      const duplicate = readings.find((other) => hasSameNumbers(other, reading));
+      if (duplicate) reading.rows.forEach((row) => duplicate.rows.add(row));
+      else readings.push(reading);
     }
   }
-  return sameForm.filter((candidate) => selected.has(candidate));
+  return readings;
 }
 
-/** False if so much text lies between the number and the lines that it may be a page of its own. */
-function isBesidePage(
-  { row }: PageNumberCandidate,
-  gap: readonly Row[],
-  side: PageNumberSide,
-  runningRows: ReadonlySet<Row>,
-): boolean {
-  const rowsBetween = gap.filter(({ rowNumber }) =>
-    side === 'above' ? rowNumber > row.rowNumber : rowNumber < row.rowNumber,
+/** Returns the only reading or the one with `readingId`. Throws an AmbiguousReadingError otherwise. */
+export function selectReading(
+  readings: readonly PrintedPageNumbers[],
+  readingId: string | undefined,
+  pages: readonly PageRows[],
+): PrintedPageNumbers | null {
+  const selected = readings.length > 1 ? readings.find(({ id }) => id === readingId) : readings[0];
+  if (selected || readings.length === 0) return selected ?? null;
+
+  // With a single number between two pages, no page has a number in both readings.
+  const getPage = ({ numbers }: PrintedPageNumbers, pageIndex: number): number | undefined =>
+    numbers[pageIndex]?.value ??
+    (numbers[pageIndex - 1] ? (numbers[pageIndex - 1]?.value ?? 0) + 1 : undefined);
+  const pageIndexes = [...pages.keys()].filter((pageIndex) => {
+    const values = new Set(readings.map((reading) => getPage(reading, pageIndex)));
+    return values.size > 1 && !values.has(undefined);
+  });
+  const findLine = (pageIndex: number, isSample: (text: string) => boolean): Row | undefined =>
+    pages[pageIndex]?.find(({ row }) => isSample(getTextAfterPrefix(row)))?.row;
+  const pageIndex = pageIndexes.find((index) => findLine(index, isSpeech)) ?? pageIndexes[0] ?? 0;
+  const row = findLine(pageIndex, isSpeech) ?? findLine(pageIndex, (text) => /\w/.test(text));
+  throw new AmbiguousReadingError(
+    row ? getTextAfterPrefix(row).replace(/\s+/g, ' ').trim() : '',
+    readings.map((reading) => ({
+      id: reading.id,
+      page: getPage(reading, pageIndex) ?? reading.numbers.find(Boolean)?.value ?? 0,
+      line: row?.prefix?.line ?? 1,
+    })),
   );
-  return rowsBetween.filter((between) => !runningRows.has(between)).length <= MAX_ROWS_BETWEEN;
+}
+
+function hasSameNumbers(first: PrintedPageNumbers, second: PrintedPageNumbers): boolean {
+  const matches = first.numbers.flatMap((number, pageIndex) => {
+    const other = second.numbers[pageIndex];
+    return number && other ? [number.value === other.value] : [];
+  });
+  return matches.length > 0 && matches.every(Boolean);
+}
+
+/** Gives each page the nearest number or label on its `side`. */
+async function attachNumbers(
+  { form, numbersByGap }: PageNumberSeries,
+  side: PageNumberSide,
+  { pages, gaps, runningRows }: SideContext,
+  yieldIfDue: YieldPoint,
+): Promise<Omit<PrintedPageNumbers, 'id'>> {
+  const numbers: (PageNumberCandidate | null)[] = [];
+  const labels = new Map<number, string>();
+  const rows = new Set<Row>();
+  const isAbove = side === 'above';
+  await forEachInBatches(numbersByGap, PAGE_BATCH_SIZE, yieldIfDue, (gapNumbers, gapIndex) => {
+    for (const number of gapNumbers) rows.add(number.row);
+    const pageIndex = isAbove ? gapIndex : gapIndex - 1;
+    if (!pages[pageIndex]) return;
+    const nearest = gapNumbers.at(isAbove ? -1 : 0);
+    const beyondPage = numbersByGap[isAbove ? gapIndex + 1 : gapIndex - 1]?.at(isAbove ? 0 : -1);
+    const rowsBetween = (gaps[gapIndex] ?? []).filter(
+      (row) =>
+        !runningRows.has(row) &&
+        (!nearest || (row.rowNumber - nearest.row.rowNumber) * (isAbove ? 1 : -1) > 0),
+    );
+    const labelRow = (isAbove ? [...rowsBetween].reverse() : rowsBetween)
+      .slice(0, MAX_ROWS_BETWEEN + 1)
+      .find(readPageLabel);
+    // More text between a number and the lines can be a page without line numbers, which owns it.
+    const isOwnNumber =
+      nearest &&
+      (rowsBetween.length <= MAX_ROWS_BETWEEN ||
+        (!labelRow && beyondPage && Math.abs(beyondPage.value - nearest.value) === 1));
+    numbers.push(isOwnNumber ? nearest : null);
+    if (isOwnNumber || !labelRow) return;
+    labels.set(pageIndex, readPageLabel(labelRow) ?? '');
+    rows.add(labelRow);
+  });
+  return { form, side, numbers, labels, rows };
 }

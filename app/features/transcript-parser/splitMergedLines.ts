@@ -9,20 +9,25 @@ const MAX_MERGED_LENGTH = 4000;
 /**
  * A word processor can run two rows together: `15  who attended the 16  meeting`. Where lines are
  * missing after a line, and its text holds all of their numbers in order, it is split at them.
+ * `rowNumber` is the first row of the page, for the rejection's message.
  */
 export function splitMergedLines(
-  page: number,
   lines: TranscriptLine[],
   usualLineCount: number,
+  rowNumber: number,
 ): TranscriptLine[] {
   const lastLine = lines.at(-1);
   if (lines.length === lastLine?.line && lastLine.line >= usualLineCount) return lines;
   return lines.flatMap((line, index) =>
-    splitLine(page, line, lines[index + 1]?.line ?? usualLineCount + 1),
+    splitLine(line, lines[index + 1]?.line ?? usualLineCount + 1, rowNumber),
   );
 }
 
-function splitLine(page: number, line: TranscriptLine, nextLineNumber: number): TranscriptLine[] {
+function splitLine(
+  line: TranscriptLine,
+  nextLineNumber: number,
+  rowNumber: number,
+): TranscriptLine[] {
   if (line.text.length > MAX_MERGED_LENGTH) return [line];
   const parts: TranscriptLine[] = [];
   let current = line;
@@ -35,8 +40,8 @@ function splitLine(page: number, line: TranscriptLine, nextLineNumber: number): 
       if (!isMerged) return [line];
       throw new TranscriptRejectionError(
         'linesMerged',
-        `Line ${page}:${line.line} holds several lines, and the start of line ${lineNumber} is uncertain`,
-        { page },
+        `Line ${line.line} of the page at row ${rowNumber} holds several lines, and the start of line ${lineNumber} is uncertain`,
+        { rowNumber },
       );
     }
     parts.push({ ...current, text: current.text.slice(0, offset).trimEnd() });

@@ -1,17 +1,19 @@
 import { forEachInBatches, PAGE_BATCH_SIZE } from '@/data/core/forEachInBatches';
 import type { YieldPoint } from '@/data/core/progress';
 import { MAX_LINE_NUMBER } from '@/data/core/transcriptText';
+import { isIndexHeading } from './caption/headings';
 import { isColumnShifted } from './markLineRows';
-import { readPageNumbers } from './findPageNumberCandidates';
 import { isSpeech } from './findRunningRows';
 import { getTextAfterPrefix } from './parseLinePrefix';
 import type { PageLayout, PageRows, Row } from './parserTypes';
+import { readPrintedNumbers } from './readMarginRow';
+import type { PrintedPageNumbers } from './readPrintedPageNumbers';
 import { getLastLine } from './splitPages';
 import { TranscriptRejectionError } from './TranscriptRejectionError';
 
 const MIN_NUMBERED_SHARE = 0.8;
 
-/** At least 80% of the body rows are numbered. Page numbers, headers and footers are not body rows. */
+/** At least 80% of the body rows are numbered. Page numbers, headers, footers and the numbered entries of an index are not body rows. */
 export async function assertMostRowsAreLines(
   { pages, gaps }: PageLayout,
   runningRows: ReadonlySet<Row>,
@@ -21,13 +23,14 @@ export async function assertMostRowsAreLines(
   let textLineCount = 0;
   let unnumberedCount = 0;
   await forEachInBatches(gaps, PAGE_BATCH_SIZE, yieldIfDue, (gap, gapIndex) => {
-    const otherRows = gap.filter((row) => !runningRows.has(row));
-    const hasPageNumberRow = otherRows.some((row) => readPageNumbers(row).length > 0);
+    const otherRows = gap.filter((row) => !runningRows.has(row) && !row.isListEntry);
+    const hasPageNumberRow = otherRows.some((row) => readPrintedNumbers(row).length > 0);
     unnumberedCount += otherRows.length - Number(hasPageNumberRow);
     for (const { row, continuationRows } of pages[gapIndex] ?? []) {
       lineCount += 1;
       if (row.text.length > row.prefix.endOffset) textLineCount += 1;
-      unnumberedCount += continuationRows.length;
+      if (continuationRows.length === 0) continue;
+      unnumberedCount += continuationRows.filter(({ isListEntry }) => !isListEntry).length;
     }
   });
   const bodyRowCount = lineCount + unnumberedCount;
@@ -53,7 +56,8 @@ export async function assertSingleColumn(
   let consecutiveCount = 0;
   let longestRun = 0;
   await forEachInBatches(pages, PAGE_BATCH_SIZE, yieldIfDue, (page) => {
-    const isTwoColumn = hasSecondColumn(page);
+    const isTwoColumn =
+      hasSecondColumn(page) && !page.some(({ row }) => isIndexHeading(getTextAfterPrefix(row)));
     twoColumnPageCount += Number(isTwoColumn);
     consecutiveCount = isTwoColumn ? consecutiveCount + 1 : 0;
     longestRun = Math.max(longestRun, consecutiveCount);
@@ -90,8 +94,9 @@ export async function assertLineNumbering(
     const { row: lastRow } = getLastLine(page);
     if (lastRow.prefix.line > MAX_LINE_NUMBER) {
       throw new TranscriptRejectionError(
-        'notTranscript',
+        'tooManyLines',
         `Line number ${lastRow.prefix.line} at row ${lastRow.rowNumber} exceeds ${MAX_LINE_NUMBER}`,
+        { maxLineCount: MAX_LINE_NUMBER },
       );
     }
     const strayRow =
@@ -144,13 +149,16 @@ const MAX_DISPLACED_COUNT = 1;
 /** Text extracted from a PDF can have its page numbers among the lines, where their page is uncertain. */
 export async function assertNoDisplacedPageNumbers(
   pages: readonly PageRows[],
-  pageNumbers: readonly number[],
+  { numbers }: PrintedPageNumbers,
   yieldIfDue: YieldPoint,
 ): Promise<void> {
   let displacedCount = 0;
+  let expectedPage = 0;
   await forEachInBatches(pages, PAGE_BATCH_SIZE, yieldIfDue, (page, pageIndex) => {
+    expectedPage = numbers[pageIndex]?.value ?? expectedPage + 1;
+    if (numbers[pageIndex]) return;
     const isNearPageNumber = ({ text }: Row): boolean =>
-      Math.abs(Number(LONE_NUMBER.exec(text)?.[1]) - (pageNumbers[pageIndex] ?? 0)) <= 1;
+      Math.abs(Number(LONE_NUMBER.exec(text)?.[1]) - expectedPage) <= 1;
     if (page.some(({ continuationRows }) => continuationRows.some(isNearPageNumber)))
       displacedCount += 1;
   });

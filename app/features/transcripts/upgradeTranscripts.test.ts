@@ -25,6 +25,23 @@ test('gives an outdated transcript the pages of a new import', async () => {
   expect(await getPages(data.database, first.id)).toEqual(expectedPages);
 });
 
+test('recovers a legend from the original file', async () => {
+  const { data, first } = await createOutdatedCase();
+  const text = '0007\nCONFIDENTIAL\n 1  BY MR. ROE:\n 2  Q.  Paid?\n 3  A.  No.\n 4  (Recess.)\n';
+  await data.files.fileSystem.writeBytes(data.files.getUri(first.filePath), Buffer.from(text));
+  await upgradeTranscripts(data);
+  expect(await getPages(data.database, first.id)).toMatchObject([
+    { page: 7, legend: { text: 'CONFIDENTIAL', level: 'confidential' } },
+  ]);
+});
+
+test('upgrades a transcript whose original file is missing', async () => {
+  const { data, first, expectedPages } = await createOutdatedCase();
+  await data.files.fileSystem.deleteFile(data.files.getUri(first.filePath));
+  await upgradeTranscripts(data);
+  expect(await getPages(data.database, first.id)).toEqual(expectedPages);
+});
+
 test('reports progress after each transcript', async () => {
   const { data } = await createOutdatedCase();
   const onProgress = jest.fn();

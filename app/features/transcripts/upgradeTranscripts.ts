@@ -1,36 +1,46 @@
 import { sumBy } from 'es-toolkit';
 import type { DataContext } from '@/data/dataContext';
-import type { SqlTransaction } from '@/data/database/Database';
+import { getTranscript } from '@/data/repositories/transcriptRepository';
 import {
   deleteTranscriptText,
   getPages,
   insertTranscriptText,
   listOutdatedTranscripts,
 } from '@/data/repositories/transcriptTextRepository';
+import { recoverLegends } from '@/features/transcript-parser/legends/recoverLegends';
 
-/** Stores the same pages again. The reporter's file is not parsed, so no citation can move. */
-async function upgradeTranscript(transaction: SqlTransaction, transcriptId: string): Promise<void> {
-  const pages = await getPages(transaction, transcriptId);
-  await deleteTranscriptText(transaction, transcriptId);
-  await insertTranscriptText(transaction, transcriptId, pages);
+/** Stores the same pages again. The reporter's file only adds legends, so no citation can move. */
+async function upgradeTranscript(
+  { database, files }: DataContext,
+  transcriptId: string,
+): Promise<void> {
+  const { filePath } = await getTranscript(database, transcriptId);
+  // The stored text is complete without the file, so its loss must not keep the app from starting.
+  const bytes = await files.fileSystem.readBytes(files.getUri(filePath)).catch(() => null);
+  await database.write(async (transaction) => {
+    const storedPages = await getPages(transaction, transcriptId);
+    const pages = bytes ? await recoverLegends(storedPages, bytes) : storedPages;
+    await deleteTranscriptText(transaction, transcriptId);
+    await insertTranscriptText(transaction, transcriptId, pages);
+  });
 }
 
 /**
- * Derives the line tags and the search index again for each transcript below ANALYSIS_VERSION.
+ * Derives the legends, the line tags and the search index again for each transcript below ANALYSIS_VERSION.
  * Each has its own transaction, so an interrupted run resumes with the remaining ones.
  * `onProgress` receives the completed fraction, and is not called if no transcript is outdated.
  */
 export async function upgradeTranscripts(
-  { database }: DataContext,
+  data: DataContext,
   onProgress?: (fraction: number) => void,
 ): Promise<void> {
-  const transcripts = await listOutdatedTranscripts(database);
+  const transcripts = await listOutdatedTranscripts(data.database);
   if (transcripts.length === 0) return;
   const totalPageCount = sumBy(transcripts, ({ pageCount }) => pageCount);
   let completedPageCount = 0;
   onProgress?.(0);
   for (const { id, pageCount } of transcripts) {
-    await database.write((transaction) => upgradeTranscript(transaction, id));
+    await upgradeTranscript(data, id);
     completedPageCount += pageCount;
     onProgress?.(completedPageCount / totalPageCount);
   }

@@ -1,7 +1,15 @@
+import { previewConversion } from '@/features/transcript-parser/decodeText';
+import { recoverLegends } from '@/features/transcript-parser/legends/recoverLegends';
+import type { AmbiguousReadingError, ParseOptions } from '@/features/transcript-parser/parseResult';
 import { parseTranscriptFile } from '@/features/transcript-parser/parseTranscriptFile';
 import { SAMPLE_WITNESSES } from '../../../dev/sample-case/sampleWitnesses';
 import { typesetTranscript } from '../../../dev/sample-case/typesetTranscript';
 import type { ScenarioContext } from '../harness/scenario';
+
+function renderLines(firstLine: number, lastLine: number): string {
+  const renderLine = (_: unknown, index: number) => `${firstLine + index}   Q.  Who signed?\n`;
+  return Array.from({ length: lastLine - firstLine + 1 }, renderLine).join('');
+}
 
 export async function runScenario({ compare }: ScenarioContext) {
   for (const { fileName, deposition, layoutName } of Object.values(SAMPLE_WITNESSES)) {
@@ -10,4 +18,32 @@ export async function runScenario({ compare }: ScenarioContext) {
     compare(`caption of ${fileName}`, caption);
     compare(`pages of ${fileName}`, pages);
   }
+
+  const parseText = (text: string, options?: ParseOptions) =>
+    parseTranscriptFile('doe.txt', new TextEncoder().encode(text), options);
+  const excerpt =
+    `ACME 000101\n0002\nCONFIDENTIAL\n${renderLines(1, 12)}${renderLines(20, 25)}` +
+    `ACME 000102\n0041\n${renderLines(1, 25)}`;
+  const parsed = await parseText(excerpt);
+  compare('excerpt', parsed);
+  const typedPageNumbers = { [parsed.uncitedStretches[0]!.id]: 40 };
+  compare('typed page', await parseText(excerpt, { typedPageNumbers }));
+  const storedPages = parsed.pages.map(({ legend: _, ...page }) => page);
+  compare(
+    'recovered legends',
+    await recoverLegends(storedPages, new TextEncoder().encode(excerpt)),
+  );
+
+  const cutText = `${renderLines(9, 25)}Page 1,093\n${renderLines(1, 25)}Page 1,094\n${renderLines(1, 5)}`;
+  compare(
+    'readings',
+    await parseText(cutText).catch((error: AmbiguousReadingError) => error.readings),
+  );
+
+  const windowsBytes = Uint8Array.from(
+    `0001\n${renderLines(1, 25)}`.replace('Who', 'Ren\xe9\x92s'),
+    (character) => character.charCodeAt(0),
+  );
+  compare('converted', await parseTranscriptFile('doe.txt', windowsBytes, { convert: true }));
+  compare('UTF-16', previewConversion(Uint8Array.of(0xff, 0xfe, 0xe9, 0, 0x19, 0x20)));
 }

@@ -1,43 +1,37 @@
-import type { ProceedingKind, TranscriptCaption, TranscriptPage } from '@/data/core/transcriptText';
+import type { TranscriptCaption, TranscriptPage } from '@/data/core/transcriptText';
 import { findSpeakerMark } from '@/data/core/speakers';
+import { findVolumes } from '@/features/citations/findVolumes';
 import { findDate } from './findDate';
 import { findDeponent } from './findDeponent';
-import { findVolume } from './findVolume';
+import { isAttachmentText, isIndexHeading } from './headings';
+import { findProceeding } from './findProceeding';
 
 const MAX_CAPTION_PAGE_COUNT = 8;
 const MAX_CAPTION_ROW_COUNT = 120;
 const MAX_CAPTION_ROW_LENGTH = 200;
 
-const DEPOSITION_TITLE =
-  /\bdeposition\b|\bdeponent\b|examination (?:before trial|under oath)|sworn statement/i;
-// `Jury trial demanded` and `trial deposition` occur on a deposition's cover.
-const TRIAL_TITLE =
-  /^\s*(?:(?:reporter's |daily |partial )?transcript of |excerpt of )?(?:the )?(?:jury |bench |court |non-?jury )?trial(?: transcript| proceedings| on the merits)?(?:\W*$|\W+(?:day|vol|before|morning|afternoon))/im;
-const HEARING_TITLE =
-  /\b(?:hearing|before the hon|oral argument|argument before|transcript of proceedings|session|conference|senate|committee|inquiry|arbitration)/i;
+// `7   Letter of May 5` or `Letter of May 5 . . . . 29`
+const INDEX_ENTRY =
+  /^\s*(?:exhibit |ex\. |no\. )?\d{1,4}[A-Z]?\s{2,}\S|(?:\. ?){4}\s*\d+$|\S\s{3,}\d{1,4}$/i;
 
-/** Reads the caption: the text before anyone speaks. An earlier page outranks a later one. */
-export function extractCaption(pages: readonly TranscriptPage[]): TranscriptCaption {
+type CaptionPage = Pick<TranscriptPage, 'lines' | 'textBefore'>;
+
+/**
+ * Reads the caption: the text before anyone speaks, without the indexes and any filing's cover sheet.
+ * An earlier page outranks a later one.
+ */
+export function extractCaption(pages: readonly CaptionPage[]): TranscriptCaption {
   const captionPages = getCaptionPages(pages);
-  const proceeding = findFirst(captionPages, findProceeding);
-  const isDeposition = proceeding === null || proceeding === 'deposition';
+  const proceeding = findProceeding(captionPages, pages);
   return {
-    // A trial's index names several witnesses, and depositions that were read in.
-    deponent: isDeposition ? findFirst(captionPages, findDeponent) : null,
+    deponent: proceeding === 'deposition' ? findDeponent(captionPages) : null,
     date: findDate(captionPages),
-    volume: findFirst(captionPages.slice(0, 2), findVolume),
-    proceeding: proceeding ?? 'deposition',
+    volume: captionPages.slice(0, 2).flatMap(findVolumes)[0]?.volume ?? null,
+    proceeding,
   };
 }
 
-function findFirst<Value>(
-  texts: readonly string[],
-  find: (text: string) => Value | null,
-): Value | null {
-  return texts.map(find).find((value) => value !== null) ?? null;
-}
-
-function getCaptionPages(pages: readonly TranscriptPage[]): string[] {
+function getCaptionPages(pages: readonly CaptionPage[]): string[] {
   const texts = pages
     .slice(0, MAX_CAPTION_PAGE_COUNT)
     .flatMap(({ textBefore, lines }) => [
@@ -45,14 +39,24 @@ function getCaptionPages(pages: readonly TranscriptPage[]): string[] {
       lines.map(({ text }) => text).join('\n'),
     ]);
   const captionPages: string[] = [];
+  let isInIndex = false;
   for (const text of texts) {
     const rows = text
       .split('\n', MAX_CAPTION_ROW_COUNT)
       .map((row) => row.slice(0, MAX_CAPTION_ROW_LENGTH))
       .filter((row) => row.trim() !== '');
     const speechIndex = rows.findIndex(isSpeechStart);
-    if (rows.length > 0)
-      captionPages.push(rows.slice(0, speechIndex === -1 ? rows.length : speechIndex).join('\n'));
+    if (speechIndex !== -1) rows.length = speechIndex;
+    if (rows.length > 0) {
+      const headingIndex = rows.findIndex(isIndexHeading);
+      // An index can go on for pages without its heading.
+      const continuesIndex: boolean = isInIndex && rows.some((row) => INDEX_ENTRY.test(row));
+      isInIndex = continuesIndex || headingIndex !== -1;
+      const captionRows = headingIndex === -1 ? rows : rows.slice(0, headingIndex);
+      if (captionRows.length > 0 && !continuesIndex && !isAttachmentText(captionRows)) {
+        captionPages.push(captionRows.join('\n'));
+      }
+    }
     if (speechIndex !== -1) break;
   }
   return captionPages;
@@ -66,11 +70,4 @@ function isSpeechStart(row: string): boolean {
     mark.role === 'question' ||
     /^\s*(?:MR|MS|MRS|THE (?:COURT|VIDEOGRAPHER|CLERK))\b[^:]{0,25}: +\S/.test(row)
   );
-}
-
-function findProceeding(text: string): ProceedingKind | null {
-  if (TRIAL_TITLE.test(text)) return 'trial';
-  if (DEPOSITION_TITLE.test(text)) return 'deposition';
-  if (/\b(?:jury|bench) trial\b/i.test(text)) return 'trial';
-  return HEARING_TITLE.test(text) ? 'hearing' : null;
 }

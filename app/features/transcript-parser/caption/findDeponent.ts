@@ -1,10 +1,18 @@
+const DEPOSITION_MANNER =
+  'upon|oral|examination|transcript|testimony|under|oath|via|by|taken|held|conducted|remote(?:ly)?|' +
+  'video(?:taped?)?|(?:video-?|tele|web-?)?conference|zoom|webex|telephone|written|questions|de|bene|esse';
 // In order of certainty. The name follows on the same row or on a later one.
 const NAME_INTRODUCTIONS = [
   /^\s*(?:the |name of )?deponent(?:'s name)? ?:/gim,
-  /\b(?:deposition|examination before trial|examination under oath|sworn statement)(?:\s+(?:upon oral examination|transcript|testimony|under oath))?\s+of\b ?:?/gi,
+  new RegExp(
+    String.raw`\b(?:deposition|examination before trial|examination under oath|sworn statement)(?:\s+\(?(?:${DEPOSITION_MANNER})\b\)?){0,7}\s+of\b ?:?`,
+    'gi',
+  ),
   /^\s*(?:name of )?witness ?:/gim,
   /\b(?:oral examination|testimony) of\b ?:?/gi,
 ];
+// `ON BEHALF OF THE` / `DEPONENT:` introduces a lawyer.
+const COUNSEL_INTRODUCTION = /\b(?:for|behalf of|representing)(?:\s+the)?\s*$/i;
 const LEADING_WORDS =
   /^[\s:*_-]*(?:(?:the |a )?(?:non-?party |expert )?(?:witness|plaintiff|defendant|claimant|respondent|petitioner)\b,?\s+)?(?:(?:mr|mrs|ms|dr|prof)\b\.? )?/i;
 const COLUMN_DIVIDER = /(?:^|[\s,.])(?:\)\(?|[:|§*])(?=\s|$)/;
@@ -23,15 +31,27 @@ const NON_NAME_WORD =
 const ORGANIZATION_SUFFIX = /^, ?(?:inc|llc|llp|ltd|l\.l\.c|l\.p|n\.a|p\.c|corp)\b/i;
 const MAX_NAME_WORD_COUNT = 6;
 
-/** Returns the deponent that a caption page names, as `Jordan Doe`, or null if it names no person. */
-export function findDeponent(text: string): string | null {
-  for (const introduction of NAME_INTRODUCTIONS) {
-    for (const match of text.matchAll(introduction)) {
-      const name = readName(getTextAfter(text, match).replace(LEADING_WORDS, ''));
-      if (name !== null) return name;
+/**
+ * Returns the deponent, as `Jordan Doe`, from the first of `captionPages` that names one. Returns null
+ * if none names a person, or if that page names two.
+ */
+export function findDeponent(captionPages: readonly string[]): string | null {
+  for (const text of captionPages) {
+    for (const introduction of NAME_INTRODUCTIONS) {
+      const names = [...text.matchAll(introduction)]
+        .filter(
+          ({ index }) => !COUNSEL_INTRODUCTION.test(text.slice(Math.max(0, index - 40), index)),
+        )
+        .flatMap((match) => readName(getTextAfter(text, match).replace(LEADING_WORDS, '')) ?? []);
+      if (names.length > 0)
+        return new Set(names.map(getSurname)).size === 1 ? (names[0] ?? null) : null;
     }
   }
   return null;
+}
+
+function getSurname(name: string): string | undefined {
+  return name.split(',')[0]?.split(' ').at(-1)?.toLowerCase();
 }
 
 /** A caption has the parties on the left of a column of brackets. The name stays on its own side. */

@@ -1,15 +1,17 @@
 import { forEachInBatches, PAGE_BATCH_SIZE } from '@/data/core/forEachInBatches';
 import type { YieldPoint } from '@/data/core/progress';
-import type { TranscriptLine, TranscriptPage } from '@/data/core/transcriptText';
+import type { TranscriptLine } from '@/data/core/transcriptText';
 import { detectTimestamps, extractTimestamp, type TimestampLayout } from './detectTimestamps';
-import { NUMBER_AT_LINE_END } from './findPageNumberCandidates';
 import type { PageStructure } from './findPageStructure';
 import { TIME_PATTERN } from './parseLinePrefix';
-import type { LineRows, PageRows, Row } from './parserTypes';
+import type { LineRows, PageFragment, PageRows, Row } from './parserTypes';
+import { NUMBER_AT_LINE_END } from './readMarginRow';
 import { splitMergedLines } from './splitMergedLines';
 import { getUsualLineCount } from './splitPages';
 import { Tally } from './Tally';
 
+/** Fewer rows are a stray header or a line that spilled over, and not a page. */
+const MIN_SHEET_ROW_COUNT = 3;
 const TAB_SPACES = '    ';
 const STAMP_AT_ROW_START = new RegExp(String.raw`^ {0,2}${TIME_PATTERN}(?=\s\s|\t|$)`);
 /** The text margin is the smallest indentation that more than a stray line has. */
@@ -24,52 +26,54 @@ interface TextLayout {
   marginWidth: number;
 }
 
-/** Builds the stored pages: each line's text without its number, time stamp and margin. */
-export async function buildPages(
+/**
+ * Builds each line's text without its number, time stamp and margin, and splits each page at the
+ * gaps in its line numbers. `sheetsByGap` holds the sheets without line numbers.
+ */
+export async function buildFragments(
   { pages, printed }: PageStructure,
-  pageNumbers: readonly number[],
   sheetsByGap: readonly (readonly Row[][])[],
   yieldIfDue: YieldPoint,
-): Promise<TranscriptPage[]> {
+): Promise<PageFragment[]> {
   for (const number of printed?.form === 'firstLineEnd' ? printed.numbers : []) {
     if (number) number.row.text = number.row.text.replace(NUMBER_AT_LINE_END, '').trimEnd();
   }
   const textLayout = await detectTextLayout(pages, yieldIfDue);
   const usualLineCount = getUsualLineCount(pages);
-  const builtPages: TranscriptPage[] = [];
-  await forEachInBatches(pages, PAGE_BATCH_SIZE, yieldIfDue, (page, index) => {
-    const pageNumber = pageNumbers[index] as number;
-    builtPages.push({
-      page: pageNumber,
-      lines: splitMergedLines(
-        pageNumber,
-        page.map((line) => buildLine(line, textLayout)),
-        usualLineCount,
-      ),
-      textBefore: joinSheets(sheetsByGap[index]),
-      textAfter: index === pages.length - 1 ? joinSheets(sheetsByGap[index + 1]) : null,
+  const fragments: PageFragment[] = [];
+  await forEachInBatches(pages, PAGE_BATCH_SIZE, yieldIfDue, (page, pageIndex) => {
+    const pageLines = page.map((line) => buildLine(line, textLayout));
+    const runs = splitAtLineGaps(
+      splitMergedLines(pageLines, usualLineCount, page[0].row.rowNumber),
+    );
+    const numberedRunIndex = printed?.side === 'below' ? runs.length - 1 : 0;
+    runs.forEach((lines, runIndex) => {
+      const hasNumber = runIndex === numberedRunIndex;
+      const sheets = (runIndex === 0 && sheetsByGap[pageIndex]) || [];
+      const [firstLine, lastLine] = [lines[0]?.line, lines.at(-1)?.line ?? 0];
+      fragments.push({
+        lines,
+        printedPage: (hasNumber && printed?.numbers[pageIndex]?.value) || null,
+        printedLabel: (hasNumber && printed?.labels.get(pageIndex)) || null,
+        reachesPageEnd: lastLine >= usualLineCount,
+        textBefore: joinSheets(sheets),
+        precedingSheetCount: sheets.filter(({ length }) => length >= MIN_SHEET_ROW_COUNT).length,
+        firstRowNumber: page.find(({ row }) => row.prefix.line === firstLine)?.row.rowNumber ?? 0,
+        lastRowNumber: page.findLast(({ row }) => row.prefix.line <= lastLine)?.row.rowNumber ?? 0,
+      });
     });
   });
-  return mergeTitlePages(builtPages);
+  return fragments;
 }
 
-/** Pages that precede page 1 cannot be cited, so they join the text before it. */
-function mergeTitlePages(pages: TranscriptPage[]): TranscriptPage[] {
-  const titlePages = pages.splice(
-    0,
-    pages.findIndex(({ page }) => page >= 1),
-  );
-  const [firstPage] = pages;
-  if (titlePages.length === 0 || !firstPage) return pages;
-  const texts = titlePages.flatMap(({ textBefore, lines }) => [
-    textBefore,
-    lines
-      .map(({ text }) => text)
-      .filter(Boolean)
-      .join('\n'),
-  ]);
-  firstPage.textBefore = [...texts, firstPage.textBefore].filter(Boolean).join('\n\n');
-  return pages;
+function splitAtLineGaps(lines: TranscriptLine[]): TranscriptLine[][] {
+  if ((lines.at(-1)?.line ?? 0) - (lines[0]?.line ?? 0) < lines.length) return [lines];
+  const runs: TranscriptLine[][] = [];
+  lines.forEach((line, index) => {
+    if (lines[index - 1]?.line === line.line - 1) runs.at(-1)?.push(line);
+    else runs.push([line]);
+  });
+  return runs;
 }
 
 async function detectTextLayout(
@@ -124,7 +128,7 @@ function removeMargin(text: string, marginWidth: number): string {
   return spacedText.slice(Math.min(marginWidth, spacedText.length - spacedText.trimStart().length));
 }
 
-function joinSheets(sheets: readonly (readonly Row[])[] = []): string | null {
+export function joinSheets(sheets: readonly (readonly Row[])[] = []): string | null {
   if (sheets.length === 0) return null;
   return sheets.map(joinRows).join('\n\n');
 }

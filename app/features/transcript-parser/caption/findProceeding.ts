@@ -1,0 +1,48 @@
+import type { ProceedingKind, TranscriptPage } from '@/data/core/transcriptText';
+
+/** The jury comes in, or the first witness is called, within this many pages of most trial days. */
+const MAX_SCANNED_PAGE_COUNT = 80;
+
+// A row that begins with the title: `JURY TRIAL, Volume VIII` or `(Trial - Jordan Doe)`.
+const TRIAL_TITLE =
+  /^[\s(*]*(?:(?:reporter's |daily |partial |official )?transcript of |excerpts? (?:of|from) )?(?:the )?(?:day \w+ (?:of |- )(?:the )?)?(?:jury |bench |court |non-?jury )?trial(?: transcript| proceedings| on the merits)?(?:[^\w\n]*$|[^\w\n]+(?:day|vol|before|morning|afternoon)| [-–] )/im;
+// These occur on the covers of depositions and hearings.
+const OTHER_USE_OF_TRIAL =
+  /\b(?:pre-?|post-?|new |before\s+|for (?:use at )?|demand for jury\s+)trial\b|\btrial\s+(?:by jury )?(?:is )?(?:demand|request|deposition|preservation|attorney|counsel|lawyer|court|division|date|judge|setting|group|technician|consultant|services)|\btrial:/gi;
+const DEPOSITION_TITLE =
+  /\bdeposition\b|\bdeponent\b|examination (?:before trial|under oath)|sworn statement/i;
+const HEARING_TITLE =
+  /\b(?:hearing|oral argument|argument before|conference|senate|committee|inquiry|arbitration|sentencing|arraignment|motions?\b)/i;
+// These say that a tribunal sat, and leave open whether for a trial.
+const COURT_TITLE =
+  /\b(?:before:? the hon|transcript of (?:\w+ )?proceedings|session\b|judge presiding)/i;
+const JUDGE_MARK = /^\s*THE COURT:/;
+const TRIAL_EVENT =
+  /\b(?:(?:bring (?:in|back)|members of|gentlemen of|presence of) the jury|bring the jur|jur(?:y|ors) (?:enter|exit|present|not present|in\b|out\b))|^\s*(?:DIRECT|CROSS)[ -]EXAMINATION/i;
+
+/**
+ * Returns the kind of proceeding. The first of `captionPages` that states a kind decides. Under a
+ * general title such as `Transcript of Proceedings`, a jury or an examination in `pages` shows a trial.
+ */
+export function findProceeding(
+  captionPages: readonly string[],
+  pages: readonly Pick<TranscriptPage, 'lines'>[],
+): ProceedingKind {
+  const hasLine = (pattern: RegExp, pageCount: number): boolean =>
+    pages.slice(0, pageCount).some(({ lines }) => lines.some(({ text }) => pattern.test(text)));
+  const hasJudge = hasLine(JUDGE_MARK, captionPages.length + 10);
+
+  let hasCourtTitle = false;
+  for (const pageText of captionPages) {
+    const text = pageText.replace(OTHER_USE_OF_TRIAL, ' other ');
+    hasCourtTitle ||= COURT_TITLE.test(text);
+    if (TRIAL_TITLE.test(text)) return 'trial';
+    // A deposition that the cover of a court's session names is played or read there.
+    if (DEPOSITION_TITLE.test(pageText) && !(hasCourtTitle && hasJudge)) return 'deposition';
+    if (/\b(?:jury|bench) trial\b/i.test(text)) return 'trial';
+    if (HEARING_TITLE.test(text)) return 'hearing';
+    if (/\btrial\b/i.test(text)) return 'trial';
+  }
+  if (!hasCourtTitle && !hasJudge) return 'deposition';
+  return hasLine(TRIAL_EVENT, MAX_SCANNED_PAGE_COUNT) ? 'trial' : 'hearing';
+}

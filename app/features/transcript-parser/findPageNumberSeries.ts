@@ -1,0 +1,281 @@
+import { forEachInBatches, PAGE_BATCH_SIZE } from '@/data/core/forEachInBatches';
+import type { YieldPoint } from '@/data/core/progress';
+import { getTextAfterPrefix } from './parseLinePrefix';
+import type { PageLayout, Row } from './parserTypes';
+import {
+  isExplicitForm,
+  readFirstLineNumbers,
+  readPrintedNumbers,
+  type PageNumberForm,
+  type PrintedNumber,
+} from './readMarginRow';
+import { getLastLine, getUsualLineCount } from './splitPages';
+
+export interface PageNumberCandidate extends PrintedNumber {
+  /** Numbers with the same style (form and volume prefix) can belong to one series. */
+  style: string;
+  /** The row is the first or last line of a page, unless this number proves to be a page number. */
+  isLineRow: boolean;
+  /** A neighbouring gap has the preceding or the following number in the same style. */
+  isInSequence: boolean;
+}
+
+/** For each gap, its numbers in file order. */
+type NumbersByGap = PageNumberCandidate[][];
+
+/** Numbers of one style that rise through the file. */
+export interface PageNumberSeries {
+  form: PageNumberForm;
+  numbersByGap: NumbersByGap;
+}
+
+const WIDE_GAP_BEFORE_NUMBER = /\s\s\S+$/;
+/** A centred or right-aligned number moves by up to this many columns as it gains digits. */
+const MAX_COLUMN_DRIFT = 3;
+
+/**
+ * Returns the series that could be the page numbers: the one that covers the most gaps, and each
+ * other that rises beside it. `includeLineRows` allows a bare first or last line of
+ * a page to be a page number.
+ */
+export async function findPageNumberSeries(
+  layout: PageLayout,
+  runningRows: ReadonlySet<Row>,
+  includeLineRows: boolean,
+  yieldIfDue: YieldPoint,
+): Promise<PageNumberSeries[]> {
+  const candidatesByGap = await findCandidates(layout, runningRows, includeLineRows, yieldIfDue);
+  const gapCounts = new Map<string, number>();
+  await forEachInBatches(candidatesByGap, PAGE_BATCH_SIZE, yieldIfDue, (candidates) => {
+    const plausible = candidates.filter((candidate) => isPlausible(candidate, runningRows));
+    for (const style of new Set(plausible.map(({ style }) => style))) {
+      gapCounts.set(style, (gapCounts.get(style) ?? 0) + 1);
+    }
+  });
+
+  const risingSeries: NumbersByGap[] = [];
+  const hasJoinedNumbers = gapCounts.has('joined');
+  // A file has a few styles. The limit bounds the work for one that has thousands of prefixes.
+  const styles = [...gapCounts].sort((first, second) => second[1] - first[1]).slice(0, 8);
+  for (const [style] of styles) {
+    if (hasJoinedNumbers && style !== 'joined') continue;
+    const numbersByGap = selectNumbers(candidatesByGap, style, runningRows);
+    const twoSeries = splitInterleaved(candidatesByGap, style, runningRows);
+    risingSeries.push(
+      ...(twoSeries ?? [numbersByGap].filter((series) => isRising(series, runningRows))),
+    );
+    await yieldIfDue();
+  }
+
+  const [longest] = risingSeries.sort((first, second) => countGaps(second) - countGaps(first));
+  if (!longest) return [];
+  const isInRunningRow = (series: NumbersByGap): boolean =>
+    series.some(([number]) => number && runningRows.has(number.row));
+  // A series that covers other pages than the longest is no alternative to it.
+  const runsBesideLongest = (series: NumbersByGap): boolean => {
+    const overlapCount = countGaps(series.filter((_, gapIndex) => longest[gapIndex]?.length));
+    const isStray = countGaps(series) === 1 && countGaps(longest) > 2 && !isInRunningRow(series);
+    return overlapCount >= countGaps(series) / 2 && !isStray;
+  };
+  return risingSeries
+    .filter((series) => series === longest || runsBesideLongest(series))
+    .map((series) => ({
+      form: (series.find(({ length }) => length > 0)?.[0] as PageNumberCandidate).form,
+      numbersByGap: extendSeries(series, candidatesByGap),
+    }));
+}
+
+async function findCandidates(
+  { pages, gaps }: PageLayout,
+  runningRows: ReadonlySet<Row>,
+  includeLineRows: boolean,
+  yieldIfDue: YieldPoint,
+): Promise<NumbersByGap> {
+  const candidatesByGap: NumbersByGap = [];
+  const keysByGap: Set<string>[] = [];
+  await forEachInBatches(gaps, PAGE_BATCH_SIZE, yieldIfDue, (gap, gapIndex) => {
+    const candidates: PageNumberCandidate[] = [];
+    const keys = new Set<string>();
+    function addCandidates(numbers: readonly PrintedNumber[], isLineRow: boolean): void {
+      for (const { row, value, form, volumePrefix, isZeroPadded } of numbers) {
+        // Many addresses begin with a number, so these forms count only in a row that recurs.
+        if ((form === 'rowStart' || form === 'rowMiddle') && !runningRows.has(row)) continue;
+        const style = form + volumePrefix;
+        const number = { row, value, form, volumePrefix, isZeroPadded };
+        candidates.push(Object.assign(number, { style, isLineRow, isInSequence: false }));
+        if (!isLineRow) keys.add(`${style} ${value}`);
+      }
+    }
+    // A bare page number that happens to continue the line numbers is first taken for an empty line.
+    function addEmptyLine(row: Row | undefined): void {
+      if (!includeLineRows || !row || row.text.length !== row.prefix?.endOffset) return;
+      if (/^\s*\d+$/.test(row.text)) addCandidates(readPrintedNumbers(row), true);
+    }
+    const previousPage = pages[gapIndex - 1];
+    const nextRow = pages[gapIndex]?.[0].row;
+    addEmptyLine(previousPage && getLastLine(previousPage).row);
+    for (const row of gap) addCandidates(readPrintedNumbers(row), false);
+    addEmptyLine(nextRow);
+    if (nextRow) addCandidates(readFirstLineNumbers(nextRow), false);
+    candidatesByGap.push(candidates);
+    keysByGap.push(keys);
+  });
+
+  const usualLineCount = getUsualLineCount(pages);
+  await forEachInBatches(candidatesByGap, PAGE_BATCH_SIZE, yieldIfDue, (candidates, gapIndex) => {
+    const hasNumber = (gapOffset: number, style: string, value: number): boolean =>
+      keysByGap[gapIndex + gapOffset]?.has(`${style} ${value}`) ?? false;
+    candidatesByGap[gapIndex] = candidates.filter((candidate) => {
+      const { style, value } = candidate;
+      candidate.isInSequence = hasNumber(-1, style, value - 1) || hasNumber(1, style, value + 1);
+      // A footer's suite number is the same on every page.
+      if (!isExplicitForm(candidate.form)) {
+        return !hasNumber(-1, style, value) && !hasNumber(1, style, value);
+      }
+      if (!candidate.isLineRow) return true;
+      if (candidate.isInSequence) return !hasNumber(0, style, value);
+      // The last of several empty lines is a line, as on pleading paper with 28 of them.
+      const rowAbove = pages[gapIndex - 1]?.at(-2)?.row;
+      return (
+        value > usualLineCount &&
+        !(rowAbove?.prefix.line === value - 1 && getTextAfterPrefix(rowAbove) === '') &&
+        !candidates.some((other) => other.style === style && !other.isLineRow)
+      );
+    });
+  });
+  return candidatesByGap;
+}
+
+function isPlausible(
+  { row, form, isInSequence }: PageNumberCandidate,
+  runningRows: ReadonlySet<Row>,
+): boolean {
+  if (isInSequence || isExplicitForm(form)) return true;
+  if (form === 'firstLineEnd') return false;
+  return runningRows.has(row) || (form === 'rowEnd' && WIDE_GAP_BEFORE_NUMBER.test(row.text));
+}
+
+/**
+ * Keeps each gap's numbers of `style` that are in sequence. A gap without any, such as one in an
+ * excerpt, keeps the numbers that are printed like those in sequence.
+ */
+function selectNumbers(
+  candidatesByGap: NumbersByGap,
+  style: string,
+  runningRows: ReadonlySet<Row>,
+): NumbersByGap {
+  const referencesByWidth = new Map<number, PageNumberCandidate>();
+  const inSequenceByGap = candidatesByGap.map((candidates) =>
+    candidates.filter((candidate) => candidate.style === style && candidate.isInSequence),
+  );
+  for (const [number] of inSequenceByGap) {
+    if (number) referencesByWidth.set(number.row.text.length, number);
+  }
+  const references = [...referencesByWidth.values()];
+  const isSelected = (candidate: PageNumberCandidate): boolean =>
+    candidate.style === style &&
+    (candidate.form === 'firstLineEnd' || isPlausible(candidate, runningRows)) &&
+    (references.length === 0 || references.some((other) => isPrintedAlike(candidate, other)));
+  return inSequenceByGap.map((numbers, gapIndex) =>
+    numbers.length > 0 ? numbers : (candidatesByGap[gapIndex] ?? []).filter(isSelected),
+  );
+}
+
+/** True if two numbers of one form have the same padding, decoration (`- 12 -`) and column. */
+export function isPrintedAlike(first: PrintedNumber, second: PrintedNumber): boolean {
+  if (first.form === 'joined' || first.form === 'firstLineEnd') return true;
+  const [firstText, secondText] = [first.row.text, second.row.text];
+  const getWords = (text: string): string => text.replace(/[\d\s,.]+/g, '');
+  if (getWords(firstText) === getWords(secondText)) {
+    if (/[a-z]/i.test(firstText)) return true;
+    const isEitherPadded = first.isZeroPadded || second.isZeroPadded;
+    if (isEitherPadded && firstText.trim().length > secondText.trim().length) {
+      return !first.isZeroPadded;
+    }
+    if (isEitherPadded && firstText.trim().length < secondText.trim().length) {
+      return !second.isZeroPadded;
+    }
+    if (first.form === 'margin') return true;
+  } else if (first.form !== 'rowEnd' && first.form !== 'labelled') {
+    // Only a header changes its words, as from `Doe - direct` to `Doe - cross`.
+    return false;
+  }
+  return Math.abs(firstText.length - secondText.length) <= MAX_COLUMN_DRIFT;
+}
+
+/** Returns two series if most gaps have two numbers of `style` and both rise, and otherwise null. */
+function splitInterleaved(
+  candidatesByGap: NumbersByGap,
+  style: string,
+  runningRows: ReadonlySet<Row>,
+): NumbersByGap[] | null {
+  const pairsByGap = candidatesByGap.map((candidates) => {
+    if (candidates.length < 2) return [];
+    const numbers = candidates.filter((candidate) => candidate.style === style);
+    return numbers.length === 2 ? numbers : [];
+  });
+  if (countGaps(pairsByGap) < Math.max(2, (pairsByGap.length - 2) / 2)) return null;
+  const twoSeries = [0, 1].map((index) => pairsByGap.map((pair) => pair.slice(index, index + 1)));
+  return twoSeries.every((series) => isRising(series, runningRows)) ? twoSeries : null;
+}
+
+function countGaps(numbersByGap: NumbersByGap): number {
+  return numbersByGap.filter(({ length }) => length > 0).length;
+}
+
+/** True if at least half of the steps rise, and the numbers are not a few strays in a long file. */
+function isRising(numbersByGap: NumbersByGap, runningRows: ReadonlySet<Row>): boolean {
+  const numbers = numbersByGap.filter(({ length }) => length > 0).map(([number]) => number);
+  const risingCount = numbers.filter(
+    (number, index) => (number?.value ?? 0) > (numbers[index - 1]?.value ?? Infinity),
+  ).length;
+  const isStray =
+    numbers.length < (numbersByGap.length - 2) / 2 &&
+    !numbers.some(
+      (number) =>
+        number && (number.isInSequence || number.isZeroPadded || runningRows.has(number.row)),
+    );
+  return numbers.length > 0 && risingCount >= (numbers.length - 1) / 2 && !isStray;
+}
+
+/**
+ * Adds each candidate that counts on from a number of the series: that of a page without line
+ * numbers, or one that is printed in another form, as on a cover.
+ */
+function extendSeries(series: NumbersByGap, candidatesByGap: NumbersByGap): NumbersByGap {
+  const extended = [...series];
+  for (const step of [1, -1]) {
+    let last: PageNumberCandidate | undefined;
+    for (let count = 0; count < extended.length; count += 1) {
+      const gapIndex = step === 1 ? count : extended.length - 1 - count;
+      const numbers = extended[gapIndex] ?? [];
+      const candidates = candidatesByGap[gapIndex] ?? [];
+      if (numbers.length < candidates.length) {
+        const selected = new Set(numbers);
+        for (const candidate of step === 1 ? candidates : [...candidates].reverse()) {
+          const isNext = last && isNextNumber(last, candidate, step, numbers.length === 0);
+          if (isNext && !numbers.some(({ value }) => value === candidate.value)) {
+            selected.add(candidate);
+          }
+          if (selected.has(candidate)) last = candidate;
+        }
+        extended[gapIndex] = candidates.filter((candidate) => selected.has(candidate));
+      }
+      last = extended[gapIndex]?.at(step === 1 ? -1 : 0);
+    }
+  }
+  return extended;
+}
+
+function isNextNumber(
+  last: PageNumberCandidate,
+  candidate: PageNumberCandidate,
+  step: number,
+  allowOtherForm: boolean,
+): boolean {
+  if (candidate.value !== last.value + step) return false;
+  // `3-100` before page 101 of a file without volume prefixes is a range of pages.
+  if ((candidate.volumePrefix === '') !== (last.volumePrefix === '')) return false;
+  if (candidate.form === last.form) return true;
+  return allowOtherForm && isExplicitForm(candidate.form) && !candidate.isLineRow;
+}

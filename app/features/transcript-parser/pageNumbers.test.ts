@@ -1,0 +1,232 @@
+import { buildPages } from '../../../test/helpers/fixtures';
+import {
+  listLines,
+  parseText,
+  renderPleadingPage,
+  renderTranscript,
+} from '../../../test/helpers/parserLayouts';
+
+function buildPage(page, firstLine = 1, lastLine = 25) {
+  const [built] = buildPages({ pageCount: 1, firstPage: page });
+  return { ...built, lines: built.lines.slice(firstLine - 1, lastLine) };
+}
+const renderLines = (page) => renderTranscript([page], { pagesWithoutNumber: [page.page] });
+const renderWithMargins = (pageNumbers, getHeader, getFooter = () => '') =>
+  pageNumbers
+    .map((page, index) => {
+      const lines = renderLines(buildPage(page));
+      return `${getHeader(page, index + 1)}\n${lines}${getFooter(page, index + 1)}\n`;
+    })
+    .join('');
+const listPages = (pageNumbers) => listLines(pageNumbers.map((page) => buildPage(page)));
+const parseLines = async (text, options) =>
+  listLines((await parseText(text, 'doe.txt', options)).pages);
+
+describe('an excerpt that resumes in the middle of a page', () => {
+  const [before, resumed, after] = [buildPage(2, 1, 12), buildPage(40, 20), buildPage(41)];
+  const text = renderTranscript([buildPage(1), before, resumed, after], {
+    pagesWithoutNumber: [40],
+  });
+
+  test('leaves the resumed lines uncited', async () => {
+    expect(await parseLines(text)).toEqual(listLines([buildPage(1), before, after]));
+  });
+
+  test('shows them with their line numbers before the next page', async () => {
+    const { pages } = await parseText(text);
+    expect(pages[2].textBefore).toMatch(/^20 {2}A\. .*hour 20\.\n21 [^]*\n25 .*hour 25\?$/);
+  });
+
+  test('reports their count and the pages that they could be on', async () => {
+    expect((await parseText(text)).uncitedStretches).toMatchObject([
+      { testimonyLineCount: 6, previousPage: 2, nextPage: 41, possiblePages: { min: 2, max: 40 } },
+    ]);
+  });
+
+  test.each([40, 2])('cites them on the typed page %i', async (page) => {
+    const [{ id }] = (await parseText(text)).uncitedStretches;
+    expect(await parseLines(text, { typedPageNumbers: { [id]: page } })).toEqual(
+      listLines([buildPage(1), before, { ...resumed, page }, after]),
+    );
+  });
+
+  test.each([1, 41, 2.5])('refuses the typed page %d', async (page) => {
+    const [{ id }] = (await parseText(text)).uncitedStretches;
+    await expect(parseLines(text, { typedPageNumbers: { [id]: page } })).rejects.toMatchObject({
+      reason: 'typedPageNumberInvalid',
+    });
+  });
+});
+
+describe('a page without a number', () => {
+  test.each([
+    ['between pages that leave several', [1, 2, 7, 20, 21], 7],
+    ['after the last number', [1, 2, 3, 4], 4],
+    ['before a first number that does not count back to 1', [509, 510, 511], 509],
+  ])('is uncited %s', async (_, pageNumbers, unnumberedPage) => {
+    const pages = pageNumbers.map((page) => buildPage(page));
+    expect(
+      await parseLines(renderTranscript(pages, { pagesWithoutNumber: [unnumberedPage] })),
+    ).toEqual(listPages(pageNumbers.filter((page) => page !== unnumberedPage)));
+  });
+
+  test('is cited after a gap in the line numbers if the next page leaves no other number', async () => {
+    const pages = [buildPage(2, 1, 12), buildPage(2, 20), buildPage(3)];
+    const text =
+      renderTranscript([pages[0]]) + renderLines(pages[1]) + renderTranscript([pages[2]]);
+    expect(await parseLines(text)).toEqual(listLines(pages));
+  });
+
+  test('typed numbers of two stretches must rise', async () => {
+    const pages = [buildPage(1), buildPage(5, 4, 9), buildPage(8, 2, 6), buildPage(20)];
+    const text = renderTranscript(pages, { pagesWithoutNumber: [5, 8] });
+    const [first, second] = (await parseText(text)).uncitedStretches;
+    await expect(
+      parseLines(text, { typedPageNumbers: { [first.id]: 8, [second.id]: 5 } }),
+    ).rejects.toMatchObject({ reason: 'typedPageNumberInvalid' });
+  });
+});
+
+test.each(['45A', '45-A', 'Page 45a', '45.1', '45(a)'])('page %s is not page 46', async (label) => {
+  const text = renderWithMargins([44, 45, 46, 47], (page) =>
+    (page === 46 ? label : String(page)).padStart(60),
+  );
+  expect(await parseLines(text)).toEqual(listPages([44, 45, 47]));
+});
+
+test('pages i and ii are uncited, and their caption is read', async () => {
+  const cover = renderPleadingPage(['DEPOSITION OF', 'JORDAN DOE'], 25);
+  const front = `${'i'.padStart(40)}\n${cover}${'ii'.padStart(40)}\n${renderPleadingPage(['INDEX'], 25)}`;
+  const parsed = await parseText(front + renderWithMargins([1, 2], (p) => `${p}`.padStart(40)));
+  expect(listLines(parsed.pages)).toEqual(listPages([1, 2]));
+  expect(parsed.caption.deponent).toBe('Jordan Doe');
+});
+
+test('a filing with its own page numbers neither shifts nor blocks the transcript', async () => {
+  const cover = `0001\n${renderPleadingPage(['NOTICE OF LODGING'])}`;
+  const certificate = `0002\n${renderPleadingPage(['CERTIFICATE OF SERVICE'])}`;
+  const text = cover + renderTranscript([1, 2, 3].map((page) => buildPage(page))) + certificate;
+  expect(await parseLines(text)).toEqual(listPages([1, 2, 3]));
+});
+
+test.each([
+  ['3-1201', (page) => `3-${page}`],
+  ['III - 1201', (page) => `III - ${page}`],
+  ['1,201', (page) => page.toLocaleString('en-US')],
+  ['Page 1,201', (page) => `Page ${page.toLocaleString('en-US')}`],
+  ['Doe - direct  3-1201', (page) => `Doe - direct      3-${page}`],
+])('%s is page 1201', async (_, formatPage) => {
+  const text = renderWithMargins(
+    [1201, 1202, 1203],
+    (page) => `\f${formatPage(page).padStart(60)}`,
+  );
+  expect(await parseLines(text)).toEqual(listPages([1201, 1202, 1203]));
+});
+
+describe.each([
+  ['Page 1 of 3', (_, sheet) => `Page ${sheet} of 3`],
+  ['Exhibit 4, Page 1', (_, sheet) => `Exhibit 4, Page ${sheet}`],
+  ['ACME 000101', (_, sheet) => `ACME 00010${sheet}`],
+  ['000101', (_, sheet) => `00010${sheet}`.padStart(60)],
+  ['JA 51', (_, sheet) => `JA 5${sheet}`.padStart(40)],
+])('the stamp %s', (_, formatStamp) => {
+  test('is not the page number', async () => {
+    const text = renderWithMargins(
+      [12, 40, 97],
+      (page) => `Doe - direct      ${page}`,
+      formatStamp,
+    );
+    expect(await parseLines(text)).toEqual(listPages([12, 40, 97]));
+  });
+
+  test('keeps sheets without page numbers from being counted', async () => {
+    await expect(
+      parseText(renderWithMargins([12, 13, 14], () => '\f', formatStamp)),
+    ).rejects.toMatchObject({ reason: 'onlyStamps' });
+  });
+});
+
+describe('two readings', () => {
+  const cutPages = [buildPage(92, 9), buildPage(93), buildPage(94), buildPage(95, 1, 13)];
+  const cutText = renderTranscript(cutPages, {
+    pageNumberStyle: 'rightAligned',
+    pagesWithoutNumber: [92],
+  });
+
+  test('a file that is cut at both ends gives one line with each citation', async () => {
+    await expect(parseText(cutText)).rejects.toMatchObject({
+      sampleText: 'Q. What happened on day 93, hour 1?',
+      readings: [
+        { page: 93, line: 1 },
+        { page: 94, line: 1 },
+      ],
+    });
+  });
+
+  test('the chosen reading numbers the pages', async () => {
+    const { readings } = await parseText(cutText).catch((error) => error);
+    expect(await parseLines(cutText, { readingId: readings[0].id })).toEqual(
+      listLines(cutPages.slice(1)),
+    );
+  });
+
+  test.each([
+    ['another form', (_, sheet) => String(sheet).padStart(36)],
+    ['the same form', (_, sheet) => String(sheet).padStart(70)],
+  ])('a second series in %s is a question', async (_, getFooter) => {
+    const getHeader = (page) => `\f${String(page).padStart(70)}`;
+    const error = await parseText(renderWithMargins([12, 13, 40, 41], getHeader, getFooter)).catch(
+      (rejection) => rejection,
+    );
+    expect(error.readings).toHaveLength(2);
+  });
+
+  test('the same number above and below a page is no question', async () => {
+    const text = renderWithMargins(
+      [7, 8, 9],
+      (page) => `Page ${page}`,
+      (page) => `${page}`.padStart(36),
+    );
+    expect(await parseLines(text)).toEqual(listPages([7, 8, 9]));
+  });
+});
+
+describe('an exhibit index with its own numbers', () => {
+  const formatEntry = (exhibit, indent) =>
+    `${' '.repeat(indent)}${String(exhibit).padStart(2)}     Letter . . . . . ${exhibit + 10}\n`;
+  const listEntries = (count, indent) =>
+    Array.from({ length: count }, (_, index) => formatEntry(index + 1, indent));
+
+  test.each([5, 22])(
+    'of %i entries between numbered lines leaves the lines as they are',
+    async (count) => {
+      const entries = listEntries(count, 8);
+      const index = renderPleadingPage(['E X H I B I T S'], 25).replace(
+        /^ ?(\d+) +\n/gm,
+        (row, line) => row + (entries[line - 3] ?? ''),
+      );
+      const { pages } = await parseText(
+        `${renderTranscript([buildPage(1)])}0002\n${index}${renderTranscript([buildPage(3)])}`,
+      );
+      expect(pages.map(({ page, lines }) => [page, lines.length])).toEqual([
+        [1, 25],
+        [2, 25],
+        [3, 25],
+      ]);
+    },
+  );
+
+  test.each([0, 8])(
+    'of 45 entries without line numbers, indented by %i, is uncited',
+    async (indent) => {
+      const index = `0003\nINDEX OF EXHIBITS\n${listEntries(45, indent).join('')}`;
+      const [before, after] = [
+        [buildPage(1), buildPage(2)],
+        [buildPage(4), buildPage(5)],
+      ];
+      expect(await parseLines(renderTranscript(before) + index + renderTranscript(after))).toEqual(
+        listPages([1, 2, 4, 5]),
+      );
+    },
+  );
+});

@@ -1,0 +1,103 @@
+// What a row between two pages can print: a page number, a stamp or a page label.
+import type { Row } from './parserTypes';
+
+export const MAX_MARGIN_ROW_LENGTH = 200;
+
+/** Where a number stands on its row. */
+export type PageNumberForm =
+  | 'joined' // 00012:01
+  | 'labelled' // Page 12
+  | 'margin' // alone, at the left margin
+  | 'centred' // alone
+  | 'rightAligned' // alone
+  | 'rowEnd' // Doe - direct      12
+  | 'rowStart' // 12 HARBOR REPORTING
+  | 'rowMiddle' // JORDAN DOE      12      03/03/2026
+  | 'firstLineEnd'; // at the right margin of line 1
+
+/** A number that could be a page number. */
+export interface PrintedNumber {
+  row: Row;
+  value: number;
+  form: PageNumberForm;
+  /** The `3-` of `3-1201`, or an empty string. */
+  volumePrefix: string;
+  isZeroPadded: boolean;
+}
+
+// `12`, `1,201`, `3-1201` or `III - 1201`. The groups are the volume prefix and the digits.
+const NUMBER = String.raw`((?:[IVX]{1,5}|\d\d?)(?: ?[-–] ?|[:/.](?=\d{4})))?(\d\d?[,.]\d{3}|\d{1,6})`;
+const BARE_NUMBER = new RegExp(String.raw`^(?:[-–—[(] ?)?${NUMBER}(?: ?[-–—\])])?$`);
+const LABELLED_NUMBER = new RegExp(
+  String.raw`(?:^|\s)(?:page|pg\.?|p\.)(?: no\.)?[ :#]{0,6}${NUMBER}(?![\w:,(-]|\.\d)`,
+  'i',
+);
+const NUMBER_AT_START = new RegExp(String.raw`^${NUMBER}\s`);
+const NUMBER_AT_END = new RegExp(String.raw`\s${NUMBER}$`);
+const NUMBER_IN_MIDDLE = new RegExp(String.raw`\s\s${NUMBER}\s\s`);
+export const NUMBER_AT_LINE_END = new RegExp(String.raw`\s{4}(?:[Pp]age |PAGE )?${NUMBER}$`);
+const MAX_MARGIN_INDENT = 3;
+/** Rows are 60 to 80 columns wide, so a centred number ends near column 40. */
+const MAX_CENTRED_ROW_LENGTH = 50;
+
+// `Page 1 of 3`, `Exhibit 4, Page 1` and `Ex. A - 12` count the sheets of a filing.
+const SHEET_STAMP =
+  /(?:\b(?:page|pg\.?):? {0,3})?\b\d+ {1,3}of {1,3}\d+\b|\bpage \d+ ?\/ ?\d+|\b(?:exhibit|exh?\.?|attachment|appendix) [\w-]{1,6}(?:[ ,:–-]{1,4}(?:page|pg\.?|p\.) ?| ?[-–] ?)\d+/gi;
+// `ACME000123`, `Acme 000123`, an appendix's `JA 123` or `A-123`, and an indented `000123`.
+const BATES_NUMBER =
+  /\b(?!Page|PAGE)[A-Z][\w.-]{0,20}?(?:[ _-]?0\d{3,}|[A-Z_]\d{3,})\b|\b(?:J\.?A\.?|S?ER|AR|App(?:x|endix)?\.?|APPX?\.?)[ -]?\d+\b|(?<![\w-])[A-HJ-UWYZ]-\d+$|(?<=\s{4})0\d{5,}$/g;
+// `ii`, `45A`, `45.1` or `3-100`, alone or at the end of a header.
+const PAGE_LABEL =
+  /(?:^|\s\s|\b(?:Page|PAGE) )\s?[-([]? ?([ivx]{1,6}|[IVX]{1,6}|\d{1,5}(?:[ -]?[A-Za-z]|\([a-z]\)|\.\d\d?| ?[-–] ?\d{1,5}))(?: ?[-)\]])?$/;
+
+/** Returns `text` with spaces in place of each stamp that a filing or a production added. */
+export function blankStamps(text: string): string {
+  if (!/[A-Za-z]|\d{6}/.test(text) || !/\d/.test(text)) return text;
+  const blank = (stamp: string): string => ' '.repeat(stamp.length);
+  return text.replace(SHEET_STAMP, blank).replace(BATES_NUMBER, blank).trimEnd();
+}
+
+/** Returns what `row` prints in place of a whole page number, or null. */
+export function readPageLabel({ text }: Row): string | null {
+  return text.length > MAX_MARGIN_ROW_LENGTH ? null : (PAGE_LABEL.exec(text)?.[1] ?? null);
+}
+
+/** True if a number of this `form` has no other likely meaning, even without a neighbour in sequence. */
+export function isExplicitForm(form: PageNumberForm): boolean {
+  return !form.startsWith('row') && form !== 'firstLineEnd';
+}
+
+export function readPrintedNumbers(row: Row): PrintedNumber[] {
+  if (row.text.length > MAX_MARGIN_ROW_LENGTH || !/\d/.test(row.text)) return [];
+  const rowText = blankStamps(row.text);
+  const text = rowText.trimStart();
+  const bare = BARE_NUMBER.exec(text);
+  if (bare) {
+    if (rowText.length - text.length <= MAX_MARGIN_INDENT) return toNumbers(row, 'margin', bare);
+    const isCentred = rowText.length <= MAX_CENTRED_ROW_LENGTH;
+    return toNumbers(row, isCentred ? 'centred' : 'rightAligned', bare);
+  }
+  const labelled = LABELLED_NUMBER.exec(text);
+  if (labelled) return toNumbers(row, 'labelled', labelled);
+  return [
+    ...toNumbers(row, 'rowStart', NUMBER_AT_START.exec(text)),
+    ...toNumbers(row, 'rowMiddle', NUMBER_IN_MIDDLE.exec(text)),
+    ...toNumbers(row, 'rowEnd', NUMBER_AT_END.exec(text)),
+  ];
+}
+
+/** Reads the page number that the first line of a page can carry. */
+export function readFirstLineNumbers(row: Row): PrintedNumber[] {
+  const value = row.prefix?.page;
+  if (value) return [{ row, value, form: 'joined', volumePrefix: '', isZeroPadded: true }];
+  if (!/\d$/.test(row.text.slice(-1))) return [];
+  const text = row.text.slice(row.prefix?.endOffset);
+  return toNumbers(row, 'firstLineEnd', NUMBER_AT_LINE_END.exec(text.slice(-24)));
+}
+
+function toNumbers(row: Row, form: PageNumberForm, match: RegExpExecArray | null): PrintedNumber[] {
+  const digits = match?.[2] ?? '';
+  const value = Number(digits.replace(/[,.]/, ''));
+  if (value === 0) return [];
+  return [{ row, value, form, volumePrefix: match?.[1] ?? '', isZeroPadded: digits[0] === '0' }];
+}
