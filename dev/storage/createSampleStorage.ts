@@ -31,6 +31,7 @@ async function addSampleCase(storage: FakeStorage): Promise<void> {
 function addStateExamples(storage: FakeStorage): void {
   const content = typesetWitness(SAMPLE_WITNESSES.raman);
   storage.setNode('States/Empty', {});
+  storage.setNode('States/Missing permission', { permanentFault: 'scopeMissing' });
   storage.setNode('States/No permission', { permanentFault: 'forbidden' });
   storage.setNode('States/Server goes down', { permanentFault: 'unreachable' });
   storage.setNode('States/Sign-in expires', { faults: ['authExpired'] });

@@ -3,6 +3,8 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { insertMarkups, updateMarkup } from '@/data/repositories/markupRepository';
 import { createCase, deleteCase } from '@/features/cases/caseActions';
+import { applyReplacement } from '@/features/transcript-replace/applyReplacement';
+import { planReplacement } from '@/features/transcript-replace/planReplacement';
 import { createNodeDataServices } from '../../dev/node/nodeDataServices';
 import { exportPackage } from '../helpers/casePackages';
 import {
@@ -10,10 +12,12 @@ import {
   addIssueCode,
   addMarkup,
   addTranscript,
+  buildPages,
   buildPagesFromTexts,
+  buildTranscriptText,
   parseRange,
 } from '../helpers/fixtures';
-import { addExhibit, PDF_CONTENT } from '../helpers/importFiles';
+import { addExhibit, createPickedFile, PDF_CONTENT } from '../helpers/importFiles';
 import { createTemporaryDirectory, createTestData } from '../helpers/testData';
 
 // Its three-letter pieces are searched for too, since the index stores trigrams.
@@ -83,6 +87,13 @@ test('a deleted case leaves none of its text in the database, its log, the files
     await addMarkup(data, transcript.id, 'note', '1:2', SECRET_WORD.repeat(2000));
     await addMarkup(data, (await addTranscript(data, otherCaseId)).id, 'note', '1:2', 'Other note');
   }
+  const replacedTranscript = await addTranscript(data, caseId, { pages });
+  const finalFile = await createPickedFile(data, 'final.txt', buildTranscriptText(buildPages()));
+  await applyReplacement(
+    data,
+    await planReplacement(data, replacedTranscript.id, finalFile),
+    new Map(),
+  );
   await addExhibit(data, caseId, SECRET_WORD, null, PDF_CONTENT + SECRET_WORD);
   await exportPackage(data, caseId);
   expect(listFilesWithSecret(rootDirectory).length).toBeGreaterThan(5);

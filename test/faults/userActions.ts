@@ -4,6 +4,7 @@ import { fileURLToPath } from 'node:url';
 import { listCases } from '@/data/repositories/caseRepository';
 import { listDesignations } from '@/data/repositories/designationRepository';
 import { listIssueCodes } from '@/data/repositories/issueCodeRepository';
+import { listReplacedVersions } from '@/data/repositories/replacedVersionRepository';
 import { listTranscripts } from '@/data/repositories/transcriptRepository';
 import { editDesignation } from '@/features/annotations/designationActions';
 import { createMarkup } from '@/features/annotations/markupActions';
@@ -18,8 +19,11 @@ import { saveReport } from '@/features/reports/savedReports';
 import { codeHits } from '@/features/search/codeHits';
 import { searchTranscripts } from '@/features/search/searchTranscripts';
 import { importTranscript } from '@/features/transcript-import/importTranscript';
-import { applyReplacement } from '@/features/transcript-replace/applyReplacement';
-import { planReplacement } from '@/features/transcript-replace/planReplacement';
+import {
+  applyReplacement,
+  deleteReplacedVersion,
+} from '@/features/transcript-replace/applyReplacement';
+import { planReplacement, planRestoration } from '@/features/transcript-replace/planReplacement';
 import { deleteTranscript } from '@/features/transcripts/deleteTranscript';
 import { extendDesignations } from '@/features/trial-designations/extendDesignations';
 import { exportPackage } from '../helpers/casePackages';
@@ -114,6 +118,14 @@ export const USER_ACTIONS = {
       await planReplacement(data, transcriptId, pickFile('final.txt')),
       new Map(),
     );
+  },
+  async restoreVersion({ data, transcriptId }) {
+    const [version] = await listReplacedVersions(data.database, transcriptId);
+    await applyReplacement(data, await planRestoration(data, version), new Map());
+  },
+  async deleteReplacedVersion({ data, transcriptId }) {
+    const [version] = await listReplacedVersions(data.database, transcriptId);
+    await deleteReplacedVersion(data, version);
   },
   async saveReport({ data, caseId }) {
     await saveReport(data, await generateReport(data, null, { ...REPORT_REQUEST, caseId }));

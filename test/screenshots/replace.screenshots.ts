@@ -26,7 +26,7 @@ test('replace: ranges to review', async ({ page }) => {
   await captureScreenshot(page, 'replace-choose-lines-found');
   await tapControl(page, 'Close');
   await tapControl(page, /^Delete Notice 30:/);
-  await page.getByText('Wording corrected').scrollIntoViewIfNeeded();
+  await page.getByText('Read each difference').scrollIntoViewIfNeeded();
   await captureScreenshot(page, 'replace-deleted-and-corrected');
 });
 
@@ -42,4 +42,21 @@ test('replace: everything matched, and a failed save', async ({ page }) => {
   await tapControl(page, 'Cancel');
   await pickNewVersion(page, typesetTranscript(raman, 'zeroPadded'), 'Raman.txt');
   await captureScreenshot(page, 'replace-other-witness');
+});
+
+test('replace: changed wording, and going back', async ({ page }) => {
+  await openSampleCase(page);
+  const changeWording = (paragraphs) =>
+    paragraphs.map((paragraph) => paragraph.replace('replacement program', 'recall program'));
+  await pickNewVersion(page, buildFinalVersion(changeWording), LONG_FILE_NAME);
+  await captureScreenshot(page, 'replace-wording-changed');
+  await tapControl(page, 'Replace');
+  await tapControl(page, 'Undo');
+  await expect(page.getByText('Earlier version restored')).toBeVisible();
+  await tapControl(page, 'Dismiss');
+  await tapControl(page, /^Actions for Deposition of Jordan Doe/);
+  await tapControl(page, 'Earlier versions');
+  await captureScreenshot(page, 'replace-earlier-versions');
+  await tapControl(page, /^Delete 2026/);
+  await captureScreenshot(page, 'replace-delete-version');
 });

@@ -55,3 +55,25 @@ test('remote sources', async ({ page, context }) => {
   await expect(page.getByText(/Downloading, [1-9]/).first()).toBeVisible();
   await captureScreenshot(page, 'remote-downloading');
 });
+
+test('storage: a case package from an account', async ({ page }) => {
+  await launchApp(page, { isEmpty: true });
+  await tapControl(page, 'Settings');
+  await tapControl(page, /^Dropbox/);
+  await tapControl(page, /^OneDrive/);
+  await expect(page.getByText('Connected to OneDrive')).toBeVisible();
+  await tapControl(page, 'Dismiss');
+  await tapControl(page, 'Actions for OneDrive');
+  await tapControl(page, 'Disconnect');
+  await captureScreenshot(page, 'storage-withdraw-access');
+  await tapControl(page, 'Cancel');
+  await tapControl(page, 'Back');
+  await page
+    .getByRole('button', { name: /^Import.* package/ })
+    .first()
+    .tap();
+  await captureScreenshot(page, 'storage-package-sources');
+  await tapControl(page, /^Dropbox/);
+  await openDirectories(page, 'States', 'Missing permission');
+  await captureScreenshot(page, 'storage-missing-permission');
+});

@@ -23,12 +23,12 @@ export function Excerpt({ label, parts, change, numberOfLines, style }: ExcerptP
       <AppText variant="caption" isSemibold color="textSecondary">
         {label}
       </AppText>
-      {parts?.some(({ text }) => text !== '') ? (
+      {parts && parts.length > 0 ? (
         <AppText variant="secondary" numberOfLines={numberOfLines}>
-          {parts.map(({ text, isChanged }, index) => (
+          {parts.map(({ text, isChanged, isContext }, index) => (
             <Fragment key={index}>
               {index > 0 && ' '}
-              {isChanged ? <Text style={styles[change]}>{text}</Text> : text}
+              <Text style={[isContext && styles.context, isChanged && styles[change]]}>{text}</Text>
             </Fragment>
           ))}
         </AppText>
@@ -49,6 +49,15 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: RADIUS.control,
     backgroundColor: colors.fill,
   },
-  removed: { backgroundColor: getTint(colors.danger, 0.18), textDecorationLine: 'line-through' },
-  added: { backgroundColor: getTint(colors.success, 0.2), textDecorationLine: 'underline' },
+  context: { color: colors.textSecondary },
+  removed: {
+    color: colors.text,
+    backgroundColor: getTint(colors.danger, 0.18),
+    textDecorationLine: 'line-through',
+  },
+  added: {
+    color: colors.text,
+    backgroundColor: getTint(colors.success, 0.2),
+    textDecorationLine: 'underline',
+  },
 }));

@@ -17,12 +17,11 @@ import type { PositionedLine } from '@/data/repositories/transcriptTextRepositor
 import { createStyles } from '@/design/theme';
 import { SPACING } from '@/design/tokens';
 import { useSizeClass } from '@/design/useSizeClass';
-import { getAnnotationName } from '@/features/annotations/annotationLabels';
 import { parseLineReference } from '@/features/citations/findRanges';
 import { extendSelection } from '@/features/reader/pageNavigation';
 import type { Alignment } from '@/features/transcript-replace/Alignment';
-import { compareExcerpts, getRangeText } from '@/features/transcript-replace/compareExcerpts';
-import type { AnnotationMatch } from '@/features/transcript-replace/planReplacement';
+import { createExcerpt } from '@/features/transcript-replace/compareExcerpts';
+import type { RecordMatch } from '@/features/transcript-replace/planReplacement';
 import { t } from '@/i18n';
 import { FooterBar, FooterButton } from '@/components/ui/FooterBar';
 import { IconButton } from '@/components/ui/IconButton';
@@ -33,16 +32,16 @@ import { useIsCompactHeight } from '@/components/ui/useIsCompactHeight';
 import { Excerpt } from './Excerpt';
 
 interface LineChooserSheetProps {
-  item: AnnotationMatch;
+  item: RecordMatch;
   alignment: Alignment;
   onClose: (range?: LineRange) => void;
 }
 
 const LEADING_LINE_COUNT = 2;
 
-/** The new version's lines, opened where the annotation is likely to belong. */
+/** The new version's lines, opened where the range is likely to belong. */
 export function LineChooserSheet({
-  item: { annotation, match },
+  item: { record, match },
   alignment,
   onClose,
 }: LineChooserSheetProps): ReactNode {
@@ -51,7 +50,7 @@ export function LineChooserSheet({
   const excerptLineCount = useIsCompactHeight() ? 2 : 4;
   const { oldWords, newWords } = alignment;
   const listRef = useRef<FlashListRef<PositionedLine>>(null);
-  const likelyPosition = match.range?.start ?? alignment.mapPosition(annotation.range.start);
+  const likelyPosition = match.range?.start ?? alignment.mapPosition(record.range.start);
   const lastMatchIndexRef = useRef(newWords.getWordSpan(createLineRange(likelyPosition)).start - 1);
   const [selection, setSelection] = useState(match.range);
   const numbering = useMemo(
@@ -64,10 +63,7 @@ export function LineChooserSheet({
   const metrics = useExcerptMetrics({ lastPage: numbering.at(-1)?.page, isSelectable: true });
   const [query, setQuery] = useState('');
   const [isNotFound, setIsNotFound] = useState(false);
-  const { oldParts } = useMemo(
-    () => compareExcerpts(getRangeText(oldWords, annotation.range), null),
-    [oldWords, annotation],
-  );
+  const oldParts = useMemo(() => createExcerpt(oldWords, record.range), [oldWords, record]);
 
   const getScrollIndex = (position: LinePosition): number =>
     Math.max(0, newWords.findLineIndex(position) - LEADING_LINE_COUNT);
@@ -97,7 +93,7 @@ export function LineChooserSheet({
   return (
     <Sheet
       title={t('replace.chooser.title')}
-      subtitle={isShort ? undefined : getAnnotationName(annotation)}
+      subtitle={isShort ? undefined : record.name}
       size="full"
       width={680}
       onDismiss={() => onClose()}
@@ -127,7 +123,7 @@ export function LineChooserSheet({
         <Excerpt
           label={t('replace.item.labeledCitation', {
             label: t('replace.currentVersion'),
-            citation: formatCitation(annotation.range),
+            citation: formatCitation(record.range),
           })}
           parts={oldParts}
           change="removed"

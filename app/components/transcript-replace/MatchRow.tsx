@@ -3,11 +3,9 @@ import { View } from 'react-native';
 import { formatCitation, type LineRange } from '@/data/ranges/lineRange';
 import { createStyles } from '@/design/theme';
 import { SPACING } from '@/design/tokens';
-import { getAnnotationName } from '@/features/annotations/annotationLabels';
-import { getNoteText, isDesignation } from '@/features/annotations/annotations';
 import type { Alignment } from '@/features/transcript-replace/Alignment';
-import { compareExcerpts, getRangeText } from '@/features/transcript-replace/compareExcerpts';
-import type { AnnotationMatch } from '@/features/transcript-replace/planReplacement';
+import { compareExcerpts } from '@/features/transcript-replace/compareExcerpts';
+import type { RecordMatch } from '@/features/transcript-replace/planReplacement';
 import { needsReview, type Resolution } from '@/features/transcript-replace/resolutions';
 import { t } from '@/i18n';
 import { AppText } from '@/components/ui/AppText';
@@ -19,16 +17,16 @@ import { useTextSizeClass } from '@/components/ui/useTextSizeClass';
 import { Excerpt } from './Excerpt';
 
 interface MatchRowProps {
-  item: AnnotationMatch;
+  item: RecordMatch;
   alignment: Alignment;
+  newVersionLabel: string;
   /** The user's decision, or null if there is none. */
   resolution: Resolution | null;
   onResolve: (resolution: Resolution | null) => void;
   onChooseLines: () => void;
 }
 
-function getNewVersionLabel(range: LineRange | null, isSuggestion: boolean): string {
-  const label = t('replace.newVersion');
+function getNewVersionLabel(label: string, range: LineRange | null, isSuggestion: boolean): string {
   if (!range) return label;
   const citation = formatCitation(range);
   return isSuggestion
@@ -36,29 +34,26 @@ function getNewVersionLabel(range: LineRange | null, isSuggestion: boolean): str
     : t('replace.item.labeledCitation', { label, citation });
 }
 
-/** An annotation's old text beside the text on which it would land. */
+/** A range's old text beside the text on which it would land. */
 export function MatchRow({
   item,
   alignment,
+  newVersionLabel,
   resolution,
   onResolve,
   onChooseLines,
 }: MatchRowProps): ReactNode {
   const styles = useStyles();
   const { isCompact } = useTextSizeClass();
-  const { annotation, match } = item;
+  const { record, match } = item;
   const newRange = resolution !== null && resolution !== 'delete' ? resolution : match.range;
-  const { oldParts, newParts } = useMemo(
-    () =>
-      compareExcerpts(
-        getRangeText(alignment.oldWords, annotation.range),
-        newRange && getRangeText(alignment.newWords, newRange),
-      ),
-    [alignment, annotation, newRange],
+  const { oldParts, newParts, omittedEditCount } = useMemo(
+    () => compareExcerpts(alignment, record.range, newRange),
+    [alignment, record, newRange],
   );
-  const oldCitation = formatCitation(annotation.range);
-  const name = `${getAnnotationName(annotation)} ${oldCitation}`;
-  const note = getNoteText(annotation);
+  const oldCitation = formatCitation(record.range);
+  const name = `${record.name} ${oldCitation}`;
+  const note = record.note;
   const isUndecided = resolution === null && needsReview(item);
   const citation = newRange ? formatCitation(newRange) : '';
   const excerptStyle = !isCompact && styles.column;
@@ -66,9 +61,9 @@ export function MatchRow({
   return (
     <View style={styles.row}>
       <View style={styles.heading}>
-        {isDesignation(annotation) && <ColorDot color={annotation.issueCode.color} />}
+        {record.color !== null && <ColorDot color={record.color} />}
         <AppText isSemibold numberOfLines={2} style={styles.name}>
-          {getAnnotationName(annotation)}
+          {record.name}
         </AppText>
         {isUndecided && (
           <IconButton
@@ -96,12 +91,17 @@ export function MatchRow({
           style={excerptStyle}
         />
         <Excerpt
-          label={getNewVersionLabel(newRange, isUndecided)}
+          label={getNewVersionLabel(newVersionLabel, newRange, isUndecided)}
           parts={newRange && newParts}
           change="added"
           style={excerptStyle}
         />
       </View>
+      {omittedEditCount > 0 && (
+        <AppText variant="secondary" color="textSecondary">
+          {t('replace.item.moreDifferences', { count: omittedEditCount })}
+        </AppText>
+      )}
       {isUndecided ? (
         <View style={styles.actions}>
           {match.range && (

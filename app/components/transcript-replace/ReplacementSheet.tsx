@@ -1,15 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import type { TranscriptDetails } from '@/data/core/entities';
 import type { LineRange } from '@/data/ranges/lineRange';
+import type { ReplacedVersion } from '@/data/repositories/replacedVersionRepository';
 import { SPACING } from '@/design/tokens';
 import type { Alignment } from '@/features/transcript-replace/Alignment';
 import { applyReplacement } from '@/features/transcript-replace/applyReplacement';
-import type {
-  AnnotationMatch,
-  ReplacementPlan,
-} from '@/features/transcript-replace/planReplacement';
+import type { RecordMatch, ReplacementPlan } from '@/features/transcript-replace/planReplacement';
 import {
   getOutcome,
   needsReview,
@@ -35,50 +32,46 @@ import { ReplacementSummary } from './ReplacementSummary';
 interface ReplacementSheetProps {
   plan: ReplacementPlan;
   alignment: Alignment;
-  details: TranscriptDetails | undefined;
-  onClose: (isReplaced?: true) => void;
+  onClose: (replacedVersion?: ReplacedVersion) => void;
 }
 
 type ListItem =
-  AnnotationMatch | { section: 'review' | 'reworded'; count: number } | 'useAllSuggestions';
+  RecordMatch | { section: 'review' | 'reworded'; count: number } | 'useAllSuggestions';
 
 /** The preview of a replacement, in which the user decides on each range that is not certain. */
-export function ReplacementSheet({
-  plan,
-  alignment,
-  details,
-  onClose,
-}: ReplacementSheetProps): ReactNode {
+export function ReplacementSheet({ plan, alignment, onClose }: ReplacementSheetProps): ReactNode {
   const data = useData();
   const openOverlay = useOverlay();
   const { runWithProgress } = useDialogs();
   const [resolutions, setResolutions] = useState<ResolutionsById>(new Map());
+  const mode = plan.source.kind;
   const items = useMemo(() => getListItems(plan.matches, alignment.isRelated), [plan, alignment]);
   const undecided = plan.matches.filter((item) => getOutcome(item, resolutions) === null);
-  const suggestions = undecided.flatMap(({ annotation, match }) =>
-    match.range ? [[annotation.id, match.range] as const] : [],
+  const suggestions = undecided.flatMap(({ record, match }) =>
+    match.range ? [[record.id, match.range] as const] : [],
   );
 
-  function resolve({ annotation }: AnnotationMatch, resolution: Resolution | null): void {
+  function setResolution({ record }: RecordMatch, resolution: Resolution | null): void {
     setResolutions((current) => {
       const next = new Map(current);
-      if (resolution === null) next.delete(annotation.id);
-      else next.set(annotation.id, resolution);
+      if (resolution === null) next.delete(record.id);
+      else next.set(record.id, resolution);
       return next;
     });
   }
 
-  const chooseLines = useAction(async (item: AnnotationMatch) => {
+  const chooseLines = useAction(async (item: RecordMatch) => {
     const range = await openOverlay<LineRange>((close) => (
       <LineChooserSheet item={item} alignment={alignment} onClose={close} />
     ));
-    if (range) resolve(item, range);
+    if (range) setResolution(item, range);
   });
   const { submit, errorMessage } = useSubmit(async () => {
-    await runWithProgress({ title: t('replace.saving'), isCancellable: false }, () =>
-      applyReplacement(data, plan, resolutions, details),
+    onClose(
+      await runWithProgress({ title: t(`replace.${mode}.saving`), isCancellable: false }, () =>
+        applyReplacement(data, plan, resolutions),
+      ),
     );
-    onClose(true);
   });
   const dismiss = useGuardedDismiss(resolutions.size > 0, onClose);
 
@@ -108,8 +101,9 @@ export function ReplacementSheet({
       <MatchRow
         item={item}
         alignment={alignment}
-        resolution={resolutions.get(item.annotation.id) ?? null}
-        onResolve={(resolution) => resolve(item, resolution)}
+        newVersionLabel={t(`replace.${mode}.versionLabel`)}
+        resolution={resolutions.get(item.record.id) ?? null}
+        onResolve={(resolution) => setResolution(item, resolution)}
         onChooseLines={() => chooseLines(item)}
       />
     );
@@ -118,17 +112,20 @@ export function ReplacementSheet({
   const summary = <ReplacementSummary plan={plan} isRelated={alignment.isRelated} />;
   return (
     <Sheet
-      title={t('replace.title')}
+      title={t(`replace.${mode}.title`)}
       subtitle={formatTranscriptLabel(plan.transcript)}
       size={items.length === 0 ? 'content' : 'full'}
       width={items.length === 0 ? 560 : 820}
       onDismiss={dismiss}
       dismissesOnOutsideTap={false}
       footer={
-        <FooterBar status={getStatus(undecided.length, resolutions)} errorMessage={errorMessage}>
+        <FooterBar
+          status={getStatus(undecided.length, resolutions) ?? t(`replace.${mode}.ready`)}
+          errorMessage={errorMessage}
+        >
           <FooterButton variant="secondary" label={t('common.cancel')} onPress={() => dismiss()} />
           <FooterButton
-            label={t('replace.confirm')}
+            label={t(`replace.${mode}.confirm`)}
             disabled={undecided.length > 0}
             onPress={() => submit()}
           />
@@ -151,7 +148,7 @@ export function ReplacementSheet({
   );
 }
 
-function getListItems(matches: readonly AnnotationMatch[], isRelated: boolean): ListItem[] {
+function getListItems(matches: readonly RecordMatch[], isRelated: boolean): ListItem[] {
   const toReview = matches.filter(needsReview);
   const reworded = matches.filter(({ match }) => match.kind === 'reworded');
   // The button follows the suggestions, so that it is reached by scrolling past them.
@@ -172,14 +169,12 @@ function getItemType(item: ListItem): string {
   return 'section' in item ? 'section' : 'match';
 }
 
-function getStatus(undecidedCount: number, resolutions: ResolutionsById): string {
+function getStatus(undecidedCount: number, resolutions: ResolutionsById): string | null {
   if (undecidedCount > 0) return t('replace.status.remaining', { count: undecidedCount });
   const deletedCount = [...resolutions.values()].filter(
     (resolution) => resolution === 'delete',
   ).length;
-  return deletedCount > 0
-    ? t('replace.status.deleting', { count: deletedCount })
-    : t('replace.status.ready');
+  return deletedCount > 0 ? t('replace.status.deleting', { count: deletedCount }) : null;
 }
 
 const styles = StyleSheet.create({

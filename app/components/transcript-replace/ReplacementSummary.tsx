@@ -3,10 +3,10 @@ import { View } from 'react-native';
 import { compareLineRanges } from '@/data/ranges/lineRange';
 import { createStyles } from '@/design/theme';
 import { RADIUS, SPACING, type ColorName } from '@/design/tokens';
-import { isDesignation } from '@/features/annotations/annotations';
+import type { CaptionConflict } from '@/features/transcript-replace/findCaptionConflicts';
 import type { ReplacementPlan } from '@/features/transcript-replace/planReplacement';
 import { countMatches } from '@/features/transcript-replace/resolutions';
-import { splitWords } from '@/features/transcript-replace/WordSequence';
+import { formatCalendarDate } from '@/features/transcripts/transcriptLabels';
 import { t } from '@/i18n';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
@@ -18,24 +18,26 @@ interface ReplacementSummaryProps {
   isRelated: boolean;
 }
 
+function describeConflict(conflict: CaptionConflict): string {
+  const formatValue = (value: string | number): string =>
+    conflict.field === 'date' ? formatCalendarDate(String(value)) : String(value);
+  return t(`replace.summary.conflicts.${conflict.field}`, {
+    currentValue: formatValue(conflict.currentValue),
+    newValue: formatValue(conflict.newValue),
+  });
+}
+
 /** The two files, how many ranges move, and any reason to doubt the new file. */
 export function ReplacementSummary({ plan, isRelated }: ReplacementSummaryProps): ReactNode {
   const styles = useStyles();
   const { isCompact } = useTextSizeClass();
-  const { transcript, matches, captionDeponent } = plan;
-  const { movedCount, unmovedCount, reviewCount } = countMatches(matches);
-  // The user may have typed "J. Doe" for Jordan Doe, so one shared name is enough.
-  const namesOtherWitness =
-    captionDeponent !== null &&
-    !splitWords(captionDeponent).some(
-      (word) => word.length > 1 && splitWords(transcript.deponent).includes(word),
-    );
+  const { transcript, source, matches, conflicts } = plan;
+  const { movedCount, unmovedCount, changedCount, reviewCount } = countMatches(matches);
   const movesTrialSet = matches.some(
-    ({ annotation, match }) =>
-      isDesignation(annotation) &&
-      annotation.issueCode.trialSet &&
+    ({ record, match }) =>
+      record.isTrialDesignation &&
       match.range &&
-      compareLineRanges(annotation.range, match.range) !== 0,
+      compareLineRanges(record.range, match.range) !== 0,
   );
 
   return (
@@ -48,17 +50,14 @@ export function ReplacementSummary({ plan, isRelated }: ReplacementSummaryProps)
         />
         {!isCompact && <Icon name="arrow-forward" size={20} color="textSecondary" />}
         <Version
-          label={t('replace.newVersion')}
-          fileName={plan.sourceFileName}
-          pageCount={plan.pages.length}
+          label={t(`replace.${source.kind}.versionLabel`)}
+          fileName={source.fileName}
+          pageCount={plan.newText.pages.length}
         />
       </View>
-      {namesOtherWitness && (
-        <Notice
-          tone="warning"
-          message={t('replace.summary.otherDeponent', { deponent: captionDeponent })}
-        />
-      )}
+      {conflicts.map((conflict) => (
+        <Notice key={conflict.field} tone="warning" message={describeConflict(conflict)} />
+      ))}
       {!isRelated && <Notice tone="warning" message={t('replace.summary.unrelated')} />}
       {matches.length === 0 ? (
         <Notice message={t('replace.summary.noAnnotations')} />
@@ -67,13 +66,18 @@ export function ReplacementSummary({ plan, isRelated }: ReplacementSummaryProps)
           <Count label={t('replace.summary.moved')} count={movedCount} color="text" />
           <Count label={t('replace.summary.unmoved')} count={unmovedCount} color="text" />
           <Count
+            label={t('replace.summary.changed')}
+            count={changedCount}
+            color={changedCount > 0 ? 'warning' : 'text'}
+          />
+          <Count
             label={t('replace.summary.toReview')}
             count={reviewCount}
             color={reviewCount > 0 ? 'warning' : 'text'}
           />
         </View>
       )}
-      {matches.length > 0 && reviewCount === 0 && (
+      {matches.length > 0 && changedCount + reviewCount + conflicts.length === 0 && (
         <Notice tone="success" message={t('replace.summary.allMatched')} />
       )}
       {movesTrialSet && isRelated && <Notice message={t('replace.summary.servedSets')} />}
@@ -114,9 +118,14 @@ function Count({
   color: ColorName;
 }): ReactNode {
   const styles = useStyles();
+  const { isCompact } = useTextSizeClass();
   const countText = count.toLocaleString('en-US');
   return (
-    <View style={styles.count} accessible aria-label={`${label}: ${countText}`}>
+    <View
+      style={[styles.count, isCompact && styles.compactCount]}
+      accessible
+      aria-label={`${label}: ${countText}`}
+    >
       <AppText variant="heading" color={color}>
         {countText}
       </AppText>
@@ -138,9 +147,12 @@ const useStyles = createStyles(({ colors }) => ({
   },
   sideBySide: { flexDirection: 'row', alignItems: 'center' },
   column: { flex: 1, alignSelf: 'flex-start' },
-  counts: { flexDirection: 'row', gap: SPACING.sm },
+  counts: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  // Two counts in each row.
+  compactCount: { flexBasis: '40%' },
   count: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: 0,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.control,

@@ -107,3 +107,52 @@ test('a file that is no transcript is refused with its message', async () => {
   await screen.findByText(/^Not a court-reporter transcript/);
   expect(await readState()).toEqual(['doe.txt', '3:9']);
 });
+
+test('a changed answer is counted as changed, not as matched', async () => {
+  const texts = ROUGH_TEXTS.with(5, `${ROUGH_TEXTS[5]} Not really.`);
+  await pickNewVersion(['1:5-1:6'], buildTranscriptText(buildPagesFromTexts(texts)));
+  await screen.findByLabelText('Wording changed: 1');
+  expect(screen.getByText('Not really.')).toBeOnTheScreen();
+  expect(screen.queryByText(/^Every designation/)).toBeNull();
+});
+
+test('the preview warns of another witness', async () => {
+  const texts = ['DEPOSITION OF SAM DOE', ...ROUGH_TEXTS];
+  await pickNewVersion([], buildTranscriptText(buildPagesFromTexts(texts)));
+  expect(await screen.findByText(/names Sam Doe, not J\. Doe/)).toBeOnTheScreen();
+});
+
+test('Undo restores the replaced version', async () => {
+  const { readState } = await pickNewVersion(['3:9']);
+  await confirmReplacement();
+  await pressControl('Undo');
+  await screen.findByText('Earlier version restored');
+  expect(await readState()).toEqual(['doe.txt', '3:9']);
+});
+
+describe('Earlier versions, after a restart,', () => {
+  async function openEarlierVersions() {
+    const context = await pickNewVersion(['3:9']);
+    await confirmReplacement();
+    screen.unmount();
+    await openCase(context.services);
+    await pressControl(/^Actions for Deposition of J\. Doe/);
+    await pressControl('Earlier versions');
+    return context;
+  }
+
+  test('restores a version', async () => {
+    const { readState } = await openEarlierVersions();
+    await pressControl('Restore doe.txt');
+    await screen.findByText('Earlier version restored');
+    expect(await readState()).toEqual(['doe.txt', '3:9']);
+  });
+
+  test('deletes a version', async () => {
+    const { readState } = await openEarlierVersions();
+    await pressControl('Delete doe.txt');
+    await pressControl('Delete');
+    await screen.findByText('No earlier version is kept.');
+    expect(await readState()).toEqual(['final.txt', '3:7']);
+  });
+});

@@ -1,52 +1,80 @@
-import { useCallback } from 'react';
+import { useDialogs } from '@/components/overlays/useDialogs';
 import type { Transcript, TranscriptDetails } from '@/data/core/entities';
 import { CancellationError } from '@/data/core/errors';
+import type { ProgressOptions } from '@/data/core/progress';
+import type { ReplacedVersion } from '@/data/repositories/replacedVersionRepository';
 import { applyReplacement } from '@/features/transcript-replace/applyReplacement';
-import { planReplacement } from '@/features/transcript-replace/planReplacement';
+import {
+  planReplacement,
+  planRestoration,
+  type ReplacementPlan,
+} from '@/features/transcript-replace/planReplacement';
 import { useData } from '@/hooks/appContext';
 import { useOverlay } from '@/hooks/useOverlay';
+import { useToast } from '@/hooks/useToast';
 import { t } from '@/i18n';
 import type { PickedFile } from '@/platform/fileSystem';
-import { useDialogs } from '@/components/overlays/useDialogs';
 import { ReplacementSheet } from './ReplacementSheet';
 
-/**
- * Replaces at once if the text is identical, and otherwise shows the preview first. `details` are saved
- * with the new text. Resolves with false if the user cancels, and rejects if the file is refused.
- */
-type ReplaceTranscript = (
-  transcript: Transcript,
-  file: PickedFile,
-  details?: TranscriptDetails,
-) => Promise<boolean>;
+/** Both resolve with false if the user cancels, and otherwise show a toast with Undo. */
+interface ReplaceActions {
+  /** `details` are saved with the new text. Rejects if `file` is refused. */
+  replaceTranscript: (
+    transcript: Transcript,
+    file: PickedFile,
+    details?: TranscriptDetails,
+  ) => Promise<boolean>;
+  restoreVersion: (version: ReplacedVersion) => Promise<boolean>;
+}
 
-export function useReplaceTranscript(): ReplaceTranscript {
+/** A new file is previewed if its text differs, and an earlier version if it has a range to list. */
+function needsPreview({ source, matches }: ReplacementPlan): boolean {
+  return source.kind === 'file' || matches.some(({ match }) => match.kind !== 'same');
+}
+
+export function useReplaceTranscript(): ReplaceActions {
   const data = useData();
   const openOverlay = useOverlay();
   const { runWithProgress } = useDialogs();
+  const { showToast } = useToast();
 
-  return useCallback<ReplaceTranscript>(
-    async (transcript, file, details) => {
-      const plan = await runWithProgress({ title: t('replace.comparing') }, (options) =>
-        planReplacement(data, transcript.id, file, options),
-      ).catch((error: unknown) => {
+  function confirmAndApply(plan: ReplacementPlan): Promise<ReplacedVersion | undefined> {
+    const { alignment, source } = plan;
+    if (alignment && needsPreview(plan)) {
+      return openOverlay<ReplacedVersion>((close) => (
+        <ReplacementSheet plan={plan} alignment={alignment} onClose={close} />
+      ));
+    }
+    return runWithProgress(
+      { title: t(`replace.${source.kind}.saving`), isCancellable: false },
+      () => applyReplacement(data, plan, new Map()),
+    );
+  }
+
+  async function runReplacement(
+    createPlan: (options: ProgressOptions) => Promise<ReplacementPlan>,
+  ): Promise<boolean> {
+    const plan = await runWithProgress({ title: t('replace.comparing') }, createPlan).catch(
+      (error: unknown) => {
         if (error instanceof CancellationError) return null;
         throw error;
-      });
-      if (!plan) return false;
+      },
+    );
+    const replacedVersion = plan && (await confirmAndApply(plan));
+    if (!plan || !replacedVersion) return false;
+    showToast(t(`replace.${plan.source.kind}.done`), {
+      undo: () => restoreVersion(replacedVersion),
+    });
+    return true;
+  }
 
-      const { alignment } = plan;
-      if (!alignment) {
-        await runWithProgress({ title: t('replace.saving'), isCancellable: false }, () =>
-          applyReplacement(data, plan, new Map(), details),
-        );
-        return true;
-      }
-      const isReplaced = await openOverlay<true>((close) => (
-        <ReplacementSheet plan={plan} alignment={alignment} details={details} onClose={close} />
-      ));
-      return isReplaced ?? false;
-    },
-    [data, openOverlay, runWithProgress],
-  );
+  function restoreVersion(version: ReplacedVersion): Promise<boolean> {
+    return runReplacement((options) => planRestoration(data, version, options));
+  }
+
+  return {
+    replaceTranscript: ({ id }, file, details) =>
+      runReplacement((options) => planReplacement(data, id, file, { ...options, details })),
+    restoreVersion,
+  };
 }

@@ -8,6 +8,8 @@ export async function listReferencedFilePaths(
   const rows = await sql.getAll<{ file_path: string }>(
     `SELECT file_path FROM (
        SELECT case_id, file_path FROM transcripts
+       UNION ALL SELECT case_id, versions.file_path FROM replaced_versions versions
+         JOIN transcripts ON transcripts.id = transcript_id
        UNION ALL SELECT case_id, file_path FROM exhibits
        UNION ALL SELECT case_id, file_path FROM reports
      ) WHERE case_id = coalesce(?, case_id)`,

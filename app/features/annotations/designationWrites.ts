@@ -107,10 +107,14 @@ function revertFields(current: Designation, before: Designation, after: Designat
   return { ...(fields as unknown as Designation), answeredIds };
 }
 
-/** Undoes a write. A restored designation is combined with an identical one made since. */
+/**
+ * Undoes a write, and applies `moves` at the same time. A restored designation is combined with an
+ * identical one made since.
+ */
 export async function revertDesignations(
   transaction: SqlTransaction,
   { before, after }: DesignationDiff,
+  moves: readonly DesignationMove[] = [],
 ): Promise<void> {
   await deleteDesignationRows(transaction, difference(after.map(getId), before.map(getId)));
   const afterById = indexById(after);
@@ -121,5 +125,10 @@ export async function revertDesignations(
     const current = currentById.get(designation.id);
     return current ? [revertFields(current, designation, written)] : [];
   });
-  await putDesignations(transaction, restored);
+  const moveById = indexById(moves);
+  const moved = await listDesignationsById(transaction, moves.map(getId));
+  await putDesignations(
+    transaction,
+    uniqBy([...restored, ...moved], getId).map((item) => ({ ...item, ...moveById.get(item.id) })),
+  );
 }

@@ -6,6 +6,7 @@ import { countCaseFiles, getCase } from '@/data/repositories/caseRepository';
 import { countDesignations } from '@/data/repositories/designationRepository';
 import { listFolderItems, listFolders } from '@/data/repositories/folderRepository';
 import { listIssueCodes, type IssueCodeWithUsage } from '@/data/repositories/issueCodeRepository';
+import { listReplacedTranscriptIds } from '@/data/repositories/replacedVersionRepository';
 import { listTranscripts } from '@/data/repositories/transcriptRepository';
 import { loadExcerpt } from '@/features/testimony/loadExcerpt';
 
@@ -23,6 +24,8 @@ export interface IssueShare {
 export interface CaseOverview {
   case: Case;
   transcripts: Transcript[];
+  /** The transcripts that have an earlier version. */
+  replacedTranscriptIds: string[];
   folders: Folder[];
   folderItems: FolderItem[];
   /** The most used first. */
@@ -74,6 +77,7 @@ export async function loadCaseOverview(sql: SqlReader, caseId: string): Promise<
   return {
     case: await getCase(sql, caseId),
     transcripts,
+    replacedTranscriptIds: await listReplacedTranscriptIds(sql, caseId),
     folders: await listFolders(sql, caseId),
     folderItems: await listFolderItems(sql, caseId),
     issueCodes,

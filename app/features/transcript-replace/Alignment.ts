@@ -3,13 +3,14 @@ import { findFirstIndex } from '@/data/core/findFirstIndex';
 import { compareLineRanges, type LinePosition, type LineRange } from '@/data/ranges/lineRange';
 import { createYieldPoint, type ProgressOptions } from '@/data/core/progress';
 import type { TranscriptPage } from '@/data/core/transcriptText';
-import { findEdits, type Edit } from './findEdits';
-import { PhraseSet } from './PhraseSet';
+import { findEdits, getNewSpan, getOldSpan, type Edit } from './findEdits';
+import { RepeatDetector } from './RepeatDetector';
 import { getShiftRange, MAX_SHIFT_LENGTH, shiftEditsToLines } from './shiftEditsToLines';
 import { WordSequence, type Span } from './WordSequence';
 
 /**
- * `same`: the same words. `reworded`: certainly the same testimony, with corrections.
+ * `same`: the turns that the range touches have the same words, figures and speakers.
+ * `reworded`: certainly the same testimony, with corrections in those turns.
  * `uncertain`: `range` is only a suggestion. `missing`: the testimony was not found.
  */
 export type RangeMatch =
@@ -19,10 +20,13 @@ export type RangeMatch =
 const MAX_CORRECTION_LENGTH = 4;
 /** Deep inside a range, whose ends are then not in doubt, an edit can be as long as a parenthetical. */
 const MAX_INNER_EDIT_LENGTH = 12;
+/** A range in which a smaller share of the words is equal was rewritten, not corrected. */
 const MIN_SIMILARITY = 0.6;
 /** Fewer words, such as "Yes.", are told from their repetitions only by what precedes them. */
 const MIN_DISTINCTIVE_LENGTH = 12;
+/** About one line of testimony. */
 const CONTEXT_LENGTH = 10;
+/** Drafts of one testimony share far more than half of their words, and unrelated ones far fewer. */
 const MIN_VERSION_SIMILARITY = 0.5;
 
 /** The correspondence between the words of two versions of a transcript. */
@@ -33,9 +37,9 @@ export class Alignment {
   private constructor(
     readonly oldWords: WordSequence,
     readonly newWords: WordSequence,
-    private readonly edits: readonly Edit[],
-    private readonly cutPhrases: PhraseSet,
-    private readonly addedPhrases: PhraseSet,
+    readonly edits: readonly Edit[],
+    private readonly cutText: RepeatDetector,
+    private readonly addedText: RepeatDetector,
   ) {
     const [oldLength, newLength] = [oldWords.wordIds.length, newWords.wordIds.length];
     const equalCount = oldLength - sumBy(edits, (edit) => edit.oldEnd - edit.oldStart);
@@ -55,11 +59,9 @@ export class Alignment {
     onProgress?.(0.6);
     const edits = await findEdits(oldWords.wordIds, newWords.wordIds, yieldIfDue);
     await shiftEditsToLines(edits, oldWords, newWords, yieldIfDue);
-    const cutSpans = edits.map((edit) => ({ start: edit.oldStart, end: edit.oldEnd }));
-    const addedSpans = edits.map((edit) => ({ start: edit.newStart, end: edit.newEnd }));
-    const cutPhrases = await PhraseSet.create(oldWords, cutSpans, yieldIfDue);
-    const addedPhrases = await PhraseSet.create(newWords, addedSpans, yieldIfDue);
-    return new Alignment(oldWords, newWords, edits, cutPhrases, addedPhrases);
+    const cutText = await RepeatDetector.create(oldWords, edits.map(getOldSpan), yieldIfDue);
+    const addedText = await RepeatDetector.create(newWords, edits.map(getNewSpan), yieldIfDue);
+    return new Alignment(oldWords, newWords, edits, cutText, addedText);
   }
 
   /** Returns the nearest position, which is all that a reading position needs. */
@@ -76,7 +78,7 @@ export class Alignment {
       const position = this.mapPosition(oldRange.start);
       return { kind: 'uncertain', range: { start: position, end: position } };
     }
-    const newSpan = { start: this.mapStart(span.start), end: this.mapEnd(span.end) };
+    const mappedSpan = { start: this.mapStart(span.start), end: this.mapEnd(span.end) };
     const edits = this.getEditsWithin(span);
     const isReplacedWhole = edits.some(
       (edit) =>
@@ -84,12 +86,30 @@ export class Alignment {
         edit.oldEnd >= span.end &&
         getLength(edit) > MAX_INNER_EDIT_LENGTH,
     );
-    if (newSpan.end <= newSpan.start || isReplacedWhole) return { kind: 'missing', range: null };
+    if (mappedSpan.end <= mappedSpan.start || isReplacedWhole)
+      return { kind: 'missing', range: null };
 
+    // A range that reached the end of a turn takes in the words that were added to that turn.
+    const newSpan = this.oldWords.isTurnBoundary(span.end)
+      ? { ...mappedSpan, end: this.newWords.getTurnSpan(mappedSpan).end }
+      : mappedSpan;
     const range = this.keepBlankLines(oldRange, span, this.newWords.getLineRange(newSpan));
-    if (!this.isRelated || !this.isCertain(span, newSpan, edits))
-      return { kind: 'uncertain', range };
-    return { kind: edits.length === 0 ? 'same' : 'reworded', range };
+    const isCertain =
+      this.isRelated &&
+      newSpan.end - mappedSpan.end <= MAX_CORRECTION_LENGTH &&
+      this.isCertain(span, mappedSpan, edits);
+    if (!isCertain) return { kind: 'uncertain', range };
+    return { kind: this.hasEqualTurns(span, newSpan) ? 'same' : 'reworded', range };
+  }
+
+  private hasEqualTurns(span: Span, newSpan: Span): boolean {
+    const oldTurns = this.oldWords.getTurnSpan(span);
+    const newTurns = this.newWords.getTurnSpan(newSpan);
+    return (
+      this.getEditsWithin(oldTurns).length === 0 &&
+      this.mapStart(oldTurns.start) === newTurns.start &&
+      this.mapEnd(oldTurns.end) === newTurns.end
+    );
   }
 
   private isCertain(span: Span, newSpan: Span, edits: readonly Edit[]): boolean {
@@ -121,11 +141,7 @@ export class Alignment {
 
   /** True if most of the span repeats in text that was added or cut: which copy it is cannot be told. */
   private isInRepeatedText(span: Span): boolean {
-    const nearbyEdits = this.getEditsWithin({
-      start: span.start - MAX_SHIFT_LENGTH,
-      end: span.end + MAX_SHIFT_LENGTH,
-    });
-    return nearbyEdits.some((edit) => {
+    return this.getEditsWithin(widenSpan(span)).some((edit) => {
       const shift = getShiftRange(edit, this.oldWords, this.newWords);
       if (!shift) return false;
       const overlap =
@@ -135,11 +151,18 @@ export class Alignment {
     });
   }
 
-  /** True if the words have a copy, at any distance, that the diff could as well have paired them with. */
+  /** True if the words have a copy that the diff could as well have paired them with. */
   private hasUnmatchedCopy(span: Span, newSpan: Span): boolean {
+    const { oldWords, newWords, addedText, cutText } = this;
+    if (addedText.hasExactCopy(oldWords, span) || cutText.hasExactCopy(newWords, newSpan))
+      return true;
+    const nearbyEdits = this.getEditsWithin(widenSpan(span));
+    if (nearbyEdits.every((edit) => getLength(edit) <= MAX_CORRECTION_LENGTH)) return false;
+    const addedSpans = nearbyEdits.map((edit) => clipSpan(getNewSpan(edit), widenSpan(newSpan)));
+    const cutSpans = nearbyEdits.map((edit) => clipSpan(getOldSpan(edit), widenSpan(span)));
     return (
-      this.addedPhrases.occursAtEnds(this.oldWords, span) ||
-      this.cutPhrases.occursAtEnds(this.newWords, newSpan)
+      addedText.hasSimilarCopy(oldWords, span, addedSpans) ||
+      cutText.hasSimilarCopy(newWords, newSpan, cutSpans)
     );
   }
 
@@ -193,6 +216,14 @@ export class Alignment {
       keptSpan.end === newSpan.end;
     return isUnmoved ? oldRange : newRange;
   }
+}
+
+function widenSpan({ start, end }: Span): Span {
+  return { start: start - MAX_SHIFT_LENGTH, end: end + MAX_SHIFT_LENGTH };
+}
+
+function clipSpan(span: Span, bounds: Span): Span {
+  return { start: Math.max(span.start, bounds.start), end: Math.min(span.end, bounds.end) };
 }
 
 function getLength(edit: Edit): number {

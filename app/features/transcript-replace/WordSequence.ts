@@ -7,7 +7,10 @@ import {
   type LineRange,
 } from '@/data/ranges/lineRange';
 import type { YieldPoint } from '@/data/core/progress';
+import { findSpeakerMark } from '@/data/core/speakers';
 import type { TranscriptPage } from '@/data/core/transcriptText';
+import { getLineTag, isContentRole, type LineRole, type LineTag } from '@/data/exchanges/lineTags';
+import { tagLines } from '@/data/exchanges/tagLines';
 import type { PositionedLine } from '@/data/repositories/transcriptTextRepository';
 
 /** The indexes from `start` up to, and not including, `end`. */
@@ -16,23 +19,64 @@ export interface Span {
   end: number;
 }
 
-// Every turn starts with one of these marks, so they would only blur where a turn was added or removed.
-const QUESTION_OR_ANSWER_MARK = /^\s*[QA](?:[.:]|(?=\s\s|$))/;
-const WORD = /[a-z\d\u00c0-\u1fff\u3040-\ud7ff]+(?:'[a-z]+)?/g;
+const LETTER = 'a-z\\u00c0-\\u00d6\\u00d8-\\u00f6\\u00f8-\\u1fff';
+const WORD_PATTERN = new RegExp(
+  [
+    `[${LETTER}][${LETTER}\\d]*(?:'[a-z]+)*`,
+    // A figure in parentheses, which is negative in accounts: (20)
+    '\\(\\$?\\d[\\d.,]*\\)',
+    // A figure with its separators and unit: .5, 1,500, 9:30, 5', 3rd
+    `(?:(?<![a-z\\d.])\\.)?\\d+(?:[.,:/-]\\d+)*['"]?[a-z]*`,
+    // A minus sign, as opposed to a hyphen or the dash "--"
+    '(?<![a-z\\d-])-(?=[$€£]?\\.?\\d)',
+    // Any other symbol that is not sentence punctuation: $, %, °, §
+    `[^\\s.,;:!?'"()[\\]/*_…—·-]`,
+  ].join('|'),
+  'g',
+);
+const PLAIN_CHARACTERS: Record<string, string> = {
+  '‘': "'",
+  '’': "'",
+  '“': '"',
+  '”': '"',
+  '–': '-',
+  '−': '-',
+};
+const TYPOGRAPHIC_CHARACTER_PATTERN = /[‘’“”–−]/g;
+const LETTER_MARK_PATTERN = /^\s*[QA][.:]?$/;
 
-/** Returns the words that are compared. Letter case, punctuation and spacing differ between drafts. */
-export function splitWords(text: string): string[] {
-  return (
-    text.replace(QUESTION_OR_ANSWER_MARK, '').toLowerCase().replaceAll('’', "'").match(WORD) ?? []
-  );
+/** Each turn starts with one more word, the marker of its role. Its id is the index in this list. */
+const MARKER_ROLES: readonly LineRole[] = ['question', 'answer', 'other', 'note'];
+
+export function isTurnMarker(wordId: number | undefined): boolean {
+  return wordId !== undefined && wordId < MARKER_ROLES.length;
 }
 
-/** A transcript as one run of words, without its line and page breaks. */
+/**
+ * Returns the words, figures and symbols that are compared. Letter case, sentence punctuation and
+ * spacing are left out, because they differ between drafts.
+ */
+export function splitWords(text: string): string[] {
+  const plainText = text
+    .toLowerCase()
+    .replace(TYPOGRAPHIC_CHARACTER_PATTERN, (character) => PLAIN_CHARACTERS[character] as string);
+  return plainText.match(WORD_PATTERN) ?? [];
+}
+
+/** Removes `Q.` or `A.`, whose spelling varies and which the turn's marker replaces. */
+function removeLetterMark(text: string): string {
+  const markLength = findSpeakerMark(text)?.endOffset ?? 0;
+  return LETTER_MARK_PATTERN.test(text.slice(0, markLength)) ? text.slice(markLength) : text;
+}
+
+/** A transcript as one sequence of words, without line breaks, page breaks and running headers. */
 export class WordSequence {
   readonly lines: PositionedLine[] = [];
   readonly wordIds: number[] = [];
-  /** The index of each line's first word. A blank line has the index of the next word. */
+  /** The index of each line's first word. A line without words has the index of the next word. */
   private readonly lineOffsets: number[] = [];
+  /** The index of each turn's marker. */
+  private readonly turnOffsets: number[] = [];
 
   /** Sequences that are to be compared share `idByWord`. */
   private constructor(private readonly idByWord: Map<string, number>) {}
@@ -43,21 +87,49 @@ export class WordSequence {
     yieldIfDue: YieldPoint,
   ): Promise<WordSequence> {
     const sequence = new WordSequence(idByWord);
-    await forEachInBatches(pages, PAGE_BATCH_SIZE, yieldIfDue, ({ page, lines }) => {
-      for (const { line, text, timestamp } of lines)
-        sequence.addLine({ page, line, text, timestamp });
-    });
+    const taggedPages = await tagLines(pages);
+    await forEachInBatches(
+      taggedPages,
+      PAGE_BATCH_SIZE,
+      yieldIfDue,
+      ({ page, lines, lineTags }) => {
+        lines.forEach(({ line, text, timestamp }, index) =>
+          sequence.addLine({ page, line, text, timestamp }, getLineTag(lineTags, index)),
+        );
+      },
+    );
     return sequence;
   }
 
-  private addLine(line: PositionedLine): void {
+  private addLine(line: PositionedLine, { role, startsTurn }: LineTag): void {
     const { idByWord, wordIds } = this;
     this.lines.push(line);
     this.lineOffsets.push(wordIds.length);
-    for (const word of splitWords(line.text)) {
-      if (!idByWord.has(word)) idByWord.set(word, idByWord.size);
+    if (!isContentRole(role)) return;
+    if (startsTurn) {
+      this.turnOffsets.push(wordIds.length);
+      wordIds.push(MARKER_ROLES.indexOf(role));
+    }
+    for (const word of splitWords(startsTurn ? removeLetterMark(line.text) : line.text)) {
+      if (!idByWord.has(word)) idByWord.set(word, MARKER_ROLES.length + idByWord.size);
       wordIds.push(idByWord.get(word) as number);
     }
+  }
+
+  /** Widens a span that is not empty to the whole turns that it touches. */
+  getTurnSpan({ start, end }: Span): Span {
+    const { turnOffsets } = this;
+    const findTurnIndex = (minOffset: number): number =>
+      findFirstIndex(turnOffsets.length, (index) => (turnOffsets[index] as number) >= minOffset);
+    return {
+      start: turnOffsets[findTurnIndex(start + 1) - 1] ?? 0,
+      end: turnOffsets[findTurnIndex(end)] ?? this.wordIds.length,
+    };
+  }
+
+  /** True at a turn's marker, and at the end of the sequence. */
+  isTurnBoundary(wordIndex: number): boolean {
+    return wordIndex === this.wordIds.length || isTurnMarker(this.wordIds[wordIndex]);
   }
 
   /** Returns the index of the line at `position` or, if there is none, of the next line. */

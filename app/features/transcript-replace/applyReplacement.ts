@@ -1,105 +1,172 @@
-import type { TranscriptDetails } from '@/data/core/entities';
+import { mapValues, pick } from 'es-toolkit';
+import type { Transcript, TranscriptDetails } from '@/data/core/entities';
 import { UserFacingError } from '@/data/core/errors';
-import { compareLineRanges } from '@/data/ranges/lineRange';
-import { createYieldPoint } from '@/data/core/progress';
 import { countLines } from '@/data/core/transcriptText';
 import type { DataContext } from '@/data/dataContext';
 import type { SqlTransaction } from '@/data/database/Database';
-import { deleteDesignationRows } from '@/data/repositories/designationRepository';
-import { deleteMarkupRow, updateMarkup } from '@/data/repositories/markupRepository';
+import { compareLineRanges } from '@/data/ranges/lineRange';
+import { RANGE_TABLES, type RangeChanges } from '@/data/repositories/rangeTables';
+import {
+  deleteReplacedVersionRow,
+  insertReplacedVersion,
+  type ReplacedVersion,
+  type UndoLog,
+} from '@/data/repositories/replacedVersionRepository';
 import { getTranscript, updateTranscript } from '@/data/repositories/transcriptRepository';
 import {
   deleteTranscriptText,
   insertTranscriptText,
 } from '@/data/repositories/transcriptTextRepository';
-import { t } from '@/i18n';
-import { isDesignation, listAnnotations } from '@/features/annotations/annotations';
-import { moveDesignations, type DesignationMove } from '@/features/annotations/designationWrites';
 import { getWitnessSpelling } from '@/features/transcripts/witnessNames';
+import { t } from '@/i18n';
 import type { ReplacementPlan } from './planReplacement';
+import { listRangeRecords, RANGE_HANDLERS } from './rangeHandlers';
 import { getOutcome, type ResolutionsById } from './resolutions';
 
 /**
- * Replaces the text and moves every range in one transaction. The transcript and its annotations keep
- * their ids, so folders, exhibits, issue codes, objections and counter links need no change.
+ * Replaces the text and moves every range in one transaction, and returns the version that it
+ * supersedes. The transcript and its ranges keep their ids, so folders, exhibits and issue codes
+ * need no change.
  */
-export async function applyReplacement(
-  data: DataContext,
+export function applyReplacement(
+  { database, files, generateId }: DataContext,
   plan: ReplacementPlan,
   resolutions: ResolutionsById,
-  details?: TranscriptDetails,
-): Promise<void> {
-  const { id, caseId, filePath: previousFilePath } = plan.transcript;
-  await data.files.writeWithRollback(async (createFilePath) => {
-    const filePath = createFilePath('txt');
-    await data.files.fileSystem.writeBytes(data.files.getUri(filePath), plan.sourceBytes);
-    await data.database.write(async (transaction) => {
-      await assertPlanIsCurrent(transaction, plan);
-      await moveAnnotations(transaction, plan, resolutions);
-      await deleteTranscriptText(transaction, id);
-      await insertTranscriptText(transaction, id, plan.pages);
-      const { lastPosition } = await getTranscript(transaction, id);
-      await updateTranscript(transaction, id, {
-        ...(details && {
-          ...details,
-          deponent: await getWitnessSpelling(transaction, caseId, details.deponent),
-        }),
-        sourceFileName: plan.sourceFileName,
-        filePath,
-        pageCount: plan.pages.length,
-        lineCount: countLines(plan.pages),
-        importedAt: new Date().toISOString(),
-        lastPosition: lastPosition && (plan.alignment?.mapPosition(lastPosition) ?? lastPosition),
+): Promise<ReplacedVersion> {
+  const { source, oldText, newText, alignment } = plan;
+  return files.writeWithRollback(async (createFilePath) => {
+    const now = new Date().toISOString();
+    const { filePath, importedAt } =
+      source.kind === 'file'
+        ? { filePath: createFilePath('txt'), importedAt: now }
+        : source.version;
+    if (source.kind === 'file')
+      await files.fileSystem.writeBytes(files.getUri(filePath), source.bytes);
+
+    return database.write(async (transaction) => {
+      const transcript = await getTranscript(transaction, plan.transcript.id);
+      const { id, caseId, lastPosition } = transcript;
+      await assertPlanIsCurrent(transaction, plan, transcript);
+      if (
+        source.kind === 'replacedVersion' &&
+        !(await deleteReplacedVersionRow(transaction, source.version.id))
+      ) {
+        throw createOutdatedError(transcript);
+      }
+
+      const details = getNewDetails(transcript, source);
+      details.deponent = await getWitnessSpelling(transaction, caseId, details.deponent);
+      const replacedVersion = {
+        ...pick(transcript, ['sourceFileName', 'filePath', 'pageCount', 'importedAt']),
+        id: generateId(),
+        transcriptId: id,
+        textHash: oldText.textHash,
+        replacedAt: now,
+      };
+      await insertReplacedVersion(transaction, replacedVersion, oldText.pages, {
+        successorHash: newText.textHash,
+        details: { before: getDetails(transcript), after: details },
+        ...(await moveRanges(transaction, plan, resolutions)),
       });
+
+      await deleteTranscriptText(transaction, id);
+      await insertTranscriptText(transaction, id, newText.pages);
+      await updateTranscript(transaction, id, {
+        ...details,
+        sourceFileName: source.fileName,
+        filePath,
+        importedAt,
+        pageCount: newText.pages.length,
+        lineCount: countLines(newText.pages),
+        lastPosition: lastPosition && (alignment?.mapPosition(lastPosition) ?? lastPosition),
+      });
+      return replacedVersion;
     });
   });
-  await data.files.deleteFiles([previousFilePath]);
 }
 
-/** An annotation that the plan does not know would stay at its old citation, on different words. */
-async function assertPlanIsCurrent(
-  transaction: SqlTransaction,
-  plan: ReplacementPlan,
+/** Deletes a replaced version with its file. The Replace that superseded it can then not be undone. */
+export async function deleteReplacedVersion(
+  { database, files }: DataContext,
+  version: ReplacedVersion,
 ): Promise<void> {
-  const transcript = await getTranscript(transaction, plan.transcript.id);
-  const annotations = await listAnnotations(transaction, transcript);
-  const plannedRanges = new Map(
-    plan.matches.map(({ annotation }) => [annotation.id, annotation.range]),
+  const isDeleted = await database.write((transaction) =>
+    deleteReplacedVersionRow(transaction, version.id),
   );
-  const isCurrent =
-    transcript.filePath === plan.transcript.filePath &&
-    annotations.length === plannedRanges.size &&
-    annotations.every(({ id, range }) => {
-      const plannedRange = plannedRanges.get(id);
-      return plannedRange && compareLineRanges(plannedRange, range) === 0;
-    });
-  if (isCurrent) return;
-  throw new UserFacingError(
-    `Transcript ${transcript.id} changed after the replacement was planned`,
+  // If the version was restored in the meantime, its file is the transcript's again.
+  if (isDeleted) await files.deleteFiles([version.filePath]);
+  // The version is deleted even if this fails, and start-up repeats it.
+  await database.truncateLog().catch(() => undefined);
+}
+
+function getDetails(details: TranscriptDetails): TranscriptDetails {
+  return pick(details, ['deponent', 'date', 'volume', 'proceeding']);
+}
+
+/** A restoration reverts each detail that its Replace changed, unless the user has edited it since. */
+function getNewDetails(
+  transcript: Transcript,
+  source: ReplacementPlan['source'],
+): TranscriptDetails {
+  if (source.kind === 'file') return getDetails(source.details ?? transcript);
+  const { before, after } = source.undoLog.details;
+  return mapValues(getDetails(transcript), (value, field) =>
+    value === after[field] ? before[field] : value,
+  ) as TranscriptDetails;
+}
+
+function createOutdatedError({ id }: Transcript): UserFacingError {
+  return new UserFacingError(
+    `Transcript ${id} changed after the replacement was planned`,
     t('replace.errors.outdated'),
   );
 }
 
-async function moveAnnotations(
+/** A range that `plan` does not know would stay at its old citation, on different words. */
+async function assertPlanIsCurrent(
   transaction: SqlTransaction,
-  { matches }: ReplacementPlan,
-  resolutions: ResolutionsById,
+  plan: ReplacementPlan,
+  transcript: Transcript,
 ): Promise<void> {
-  const yieldIfDue = createYieldPoint();
-  const moves: DesignationMove[] = [];
-  for (const item of matches) {
-    const { annotation } = item;
-    const outcome = getOutcome(item, resolutions);
-    if (outcome === null) throw new Error(`Annotation ${annotation.id} has no resolution`);
-    if (outcome === 'delete') {
-      await (isDesignation(annotation)
-        ? deleteDesignationRows(transaction, [annotation.id])
-        : deleteMarkupRow(transaction, annotation.id));
-    } else if (compareLineRanges(outcome, annotation.range) !== 0) {
-      if (isDesignation(annotation)) moves.push({ id: annotation.id, range: outcome });
-      else await updateMarkup(transaction, annotation.id, { range: outcome });
+  const records = await listRangeRecords(transaction, transcript);
+  const plannedRanges = new Map(plan.matches.map(({ record }) => [record.id, record.range]));
+  const isCurrent =
+    transcript.textVersion === plan.transcript.textVersion &&
+    records.length === plannedRanges.size &&
+    records.every(({ id, range }) => {
+      const plannedRange = plannedRanges.get(id);
+      return plannedRange && compareLineRanges(plannedRange, range) === 0;
+    });
+  if (!isCurrent) throw createOutdatedError(transcript);
+}
+
+async function moveRanges(
+  transaction: SqlTransaction,
+  { transcript, source, matches }: ReplacementPlan,
+  resolutions: ResolutionsById,
+): Promise<Pick<UndoLog, 'ranges' | 'removedData'>> {
+  const ranges: UndoLog['ranges'] = [];
+  const removedData: UndoLog['removedData'] = {};
+  for (const table of RANGE_TABLES) {
+    const changes: RangeChanges = { moves: [], deletedIds: [] };
+    for (const item of matches.filter(({ record }) => record.table === table)) {
+      const { id, range } = item.record;
+      const outcome = getOutcome(item, resolutions);
+      if (outcome === null) throw new Error(`Row ${id} of ${table} has no resolution`);
+      if (outcome === 'delete') {
+        changes.deletedIds.push(id);
+      } else {
+        changes.moves.push({ id, range: outcome });
+        ranges.push({ id, before: range, after: outcome });
+      }
     }
-    await yieldIfDue();
+    const restoredData = source.kind === 'file' ? undefined : source.undoLog.removedData[table];
+    removedData[table] = await RANGE_HANDLERS[table].applyChanges(
+      transaction,
+      transcript,
+      changes,
+      restoredData,
+    );
   }
-  await moveDesignations(transaction, moves);
+  return { ranges, removedData };
 }

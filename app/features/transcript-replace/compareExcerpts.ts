@@ -1,63 +1,129 @@
-import { diffArrays } from 'diff';
-import type { LineRange } from '@/data/ranges/lineRange';
-import { collapseWhitespace } from '@/data/core/names';
-import { splitWords, type WordSequence } from './WordSequence';
+import { range as listIndexes, sum, uniq } from 'es-toolkit';
+import type { PositionedLine } from '@/data/repositories/transcriptTextRepository';
+import { createLineRange, type LineRange } from '@/data/ranges/lineRange';
+import type { Alignment } from './Alignment';
+import { diffRegion, getNewSpan, getOldSpan, type Edit } from './findEdits';
+import { splitWords, type Span, type WordSequence } from './WordSequence';
 
 export interface ExcerptPart {
   text: string;
   /** The other version does not have these words. */
   isChanged: boolean;
+  /** The words are outside the range, in a turn that it touches. */
+  isContext: boolean;
 }
 
-const MAX_LINE_COUNT = 200;
-const MAX_EDIT_LENGTH = 120;
-/** A longer stretch is shortened to its two ends. */
-const MAX_PART_WORD_COUNT = 44;
+export interface ExcerptComparison {
+  oldParts: ExcerptPart[];
+  newParts: ExcerptPart[];
+  /** The number of differences after the first MAX_SHOWN_EDIT_COUNT. */
+  omittedEditCount: number;
+}
+
+/** A long range shows this many lines at each end, besides the lines around its differences. */
+const END_LINE_COUNT = 4;
+/** Keeps the row of a range that spans many pages short enough to render at once. */
+const MAX_SHOWN_EDIT_COUNT = 40;
 const ELLIPSIS = '[…]';
 
-/** Returns the text of a range; of a long range, its start and its end. */
-export function getRangeText(words: WordSequence, range: LineRange): string {
+function getTurnSpan(words: WordSequence, range: LineRange): Span {
+  const span = words.getWordSpan(range);
+  return span.start === span.end ? span : words.getTurnSpan(span);
+}
+
+/** Lists the lines at both ends of `range`, and those around both ends of each changed span. */
+function listShownLineIndexes(
+  words: WordSequence,
+  range: LineRange,
+  changedSpans: readonly Span[],
+): number[] {
   const { start, end } = words.getLineSpan(range);
-  const join = (from: number, to: number): string =>
-    words.lines
-      .slice(from, to)
-      .map(({ text }) => text)
-      .join(' ');
-  const halfCount = MAX_LINE_COUNT / 2;
-  return collapseWhitespace(
-    end - start <= MAX_LINE_COUNT
-      ? join(start, end)
-      : `${join(start, start + halfCount)} ${ELLIPSIS} ${join(end - halfCount, end)}`,
+  const turnLines = words.getLineSpan(words.getLineRange(getTurnSpan(words, range)));
+  const changedIndexes = changedSpans.flatMap((span) => {
+    const lines = words.getLineSpan(words.getLineRange(span));
+    return [lines.start, lines.end - 1].flatMap((index) => [index - 1, index, index + 1]);
+  });
+  return uniq([
+    ...listIndexes(start, Math.min(end, start + END_LINE_COUNT)),
+    ...listIndexes(Math.max(start, end - END_LINE_COUNT), end),
+    ...changedIndexes.filter((index) => index >= turnLines.start && index < turnLines.end),
+  ]).sort((first, second) => first - second);
+}
+
+/** Splits a line at its spaces, and gives each piece the span of the words that it holds. */
+function splitLine(words: WordSequence, line: PositionedLine): (Span & { text: string })[] {
+  const { start, end } = words.getWordSpan(createLineRange(line));
+  const texts = start === end ? [] : (line.text.match(/\S+/g) ?? []);
+  const wordCounts = texts.map((text) => splitWords(text).length);
+  // The first piece also holds a turn's marker, so its count is what the other pieces leave.
+  wordCounts[0] = end - start - sum(wordCounts.slice(1));
+  let offset = start;
+  return texts.map((text, index) => {
+    const pieceStart = offset;
+    offset += wordCounts[index] as number;
+    return { text, start: pieceStart, end: offset };
+  });
+}
+
+/** Returns the text of `range`, shortened if it is long, with `changedSpans` marked. */
+export function createExcerpt(
+  words: WordSequence,
+  range: LineRange,
+  changedSpans: readonly Span[] = [],
+): ExcerptPart[] {
+  const rangeLines = words.getLineSpan(range);
+  const parts: ExcerptPart[] = [];
+  function appendText(text: string, isChanged: boolean, isContext: boolean): void {
+    const lastPart = parts.at(-1);
+    if (lastPart?.isChanged === isChanged && lastPart.isContext === isContext) {
+      lastPart.text += ` ${text}`;
+    } else {
+      parts.push({ text, isChanged, isContext });
+    }
+  }
+
+  const lineIndexes = listShownLineIndexes(words, range, changedSpans);
+  lineIndexes.forEach((lineIndex, index) => {
+    const isContext = lineIndex < rangeLines.start || lineIndex >= rangeLines.end;
+    if (index > 0 && lineIndexes[index - 1] !== lineIndex - 1) appendText(ELLIPSIS, false, true);
+    for (const { text, start, end } of splitLine(words, words.lines[lineIndex] as PositionedLine)) {
+      const isChanged = changedSpans.some(
+        (span) => Math.max(span.start, start) < Math.min(span.end, end),
+      );
+      appendText(text, isChanged, isContext);
+    }
+  });
+  return parts;
+}
+
+function findTurnEdits(alignment: Alignment, oldRange: LineRange, newRange: LineRange): Edit[] {
+  const { oldWords, newWords } = alignment;
+  const { start: oldStart, end: oldEnd } = getTurnSpan(oldWords, oldRange);
+  const { start: newStart, end: newEnd } = getTurnSpan(newWords, newRange);
+  // The user can choose lines that the alignment did not pair, so short turns are diffed again.
+  return (
+    diffRegion(oldWords.wordIds, newWords.wordIds, { oldStart, oldEnd, newStart, newEnd }) ??
+    alignment.edits.filter(
+      (edit) =>
+        (edit.oldStart < oldEnd && edit.oldEnd > oldStart) ||
+        (edit.newStart < newEnd && edit.newEnd > newStart),
+    )
   );
 }
 
-/** Returns both texts in parts, with the words that differ marked. */
+/** Returns both ranges' texts with the differences of the whole turns that they touch. */
 export function compareExcerpts(
-  oldText: string,
-  newText: string | null,
-): Record<'oldParts' | 'newParts', ExcerptPart[]> {
-  const [oldWords, newWords] = [oldText.split(' '), (newText ?? '').split(' ')];
-  const getKey = (word: string): string => splitWords(word).join();
-  const changes =
-    newText === null
-      ? undefined
-      : diffArrays(oldWords.map(getKey), newWords.map(getKey), { maxEditLength: MAX_EDIT_LENGTH });
-  if (!changes)
-    return { oldParts: [createPart(oldWords, false)], newParts: [createPart(newWords, false)] };
-
-  const [oldParts, newParts]: [ExcerptPart[], ExcerptPart[]] = [[], []];
-  for (const { added, removed, count } of changes) {
-    if (!added) oldParts.push(createPart(oldWords.splice(0, count), removed));
-    if (!removed) newParts.push(createPart(newWords.splice(0, count), added));
-  }
-  return { oldParts, newParts };
-}
-
-function createPart(words: readonly string[], isChanged: boolean): ExcerptPart {
-  const halfCount = MAX_PART_WORD_COUNT / 2 - 2;
-  const shownWords =
-    words.length <= MAX_PART_WORD_COUNT
-      ? words
-      : [...words.slice(0, halfCount), ELLIPSIS, ...words.slice(-halfCount)];
-  return { text: shownWords.join(' '), isChanged };
+  alignment: Alignment,
+  oldRange: LineRange,
+  newRange: LineRange | null,
+): ExcerptComparison {
+  const edits = newRange ? findTurnEdits(alignment, oldRange, newRange) : [];
+  const shownEdits = edits.slice(0, MAX_SHOWN_EDIT_COUNT);
+  return {
+    oldParts: createExcerpt(alignment.oldWords, oldRange, shownEdits.map(getOldSpan)),
+    newParts: newRange
+      ? createExcerpt(alignment.newWords, newRange, shownEdits.map(getNewSpan))
+      : [],
+    omittedEditCount: edits.length - shownEdits.length,
+  };
 }

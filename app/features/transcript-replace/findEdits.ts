@@ -1,6 +1,7 @@
 import { diffArrays } from 'diff';
 import type { YieldPoint } from '@/data/core/progress';
 import { findAnchors, type AnchorOptions } from './findAnchors';
+import { isTurnMarker, type Span } from './WordSequence';
 
 /** The old words from `oldStart` up to `oldEnd` became the new ones from `newStart` up to `newEnd`. */
 export interface Edit {
@@ -10,18 +11,47 @@ export interface Edit {
   newEnd: number;
 }
 
+export const getOldSpan = (edit: Edit): Span => ({ start: edit.oldStart, end: edit.oldEnd });
+export const getNewSpan = (edit: Edit): Span => ({ start: edit.newStart, end: edit.newEnd });
+
 // A diff takes time in proportion to length times edits. The text is therefore first cut at phrases
 // that both versions hold once, coarsely and then finely, and only the pieces are diffed.
 const ANCHOR_LEVELS: readonly AnchorOptions[] = [
   { phraseLength: 6, samplingInterval: 16 },
   { phraseLength: 4, samplingInterval: 1 },
 ];
+/** Bounds the size of the hash maps, which block the thread when they grow. */
 const MAX_SAMPLED_PHRASE_COUNT = 100_000;
+// One diff cannot yield. These two limits keep it within a few milliseconds.
 const MAX_DIFF_WORD_COUNT = 2000;
 const MAX_DIFF_EDIT_LENGTH = 80;
 const YIELD_INTERVAL = 32_768;
-/** Edits this close are one: a lone "the" between two rewritten phrases matches by chance. */
-const MAX_CHANCE_MATCH_LENGTH = 1;
+
+/** Returns the edits within `region`, or null if it is too long or too different to diff. */
+export function diffRegion(
+  oldIds: readonly number[],
+  newIds: readonly number[],
+  { oldStart, oldEnd, newStart, newEnd }: Edit,
+): Edit[] | null {
+  if (oldEnd - oldStart + newEnd - newStart > MAX_DIFF_WORD_COUNT) return null;
+  const changes = diffArrays(oldIds.slice(oldStart, oldEnd), newIds.slice(newStart, newEnd), {
+    maxEditLength: MAX_DIFF_EDIT_LENGTH,
+  });
+  if (!changes) return null;
+  const edits: Edit[] = [];
+  let [oldIndex, newIndex] = [oldStart, newStart];
+  for (const { added, removed, count } of changes) {
+    const edit = {
+      oldStart: oldIndex,
+      oldEnd: oldIndex + (added ? 0 : count),
+      newStart: newIndex,
+      newEnd: newIndex + (removed ? 0 : count),
+    };
+    [oldIndex, newIndex] = [edit.oldEnd, edit.newEnd];
+    if (added || removed) edits.push(edit);
+  }
+  return edits;
+}
 
 /** Returns the differences between two versions in order. Everything between two edits is equal. */
 export async function findEdits(
@@ -33,7 +63,10 @@ export async function findEdits(
 
   function addEdit(edit: Edit): void {
     const previous = edits.at(-1);
-    if (previous && edit.oldStart - previous.oldEnd <= MAX_CHANCE_MATCH_LENGTH) {
+    const gapLength = previous ? edit.oldStart - previous.oldEnd : Infinity;
+    // One equal word between two edits, such as "the" in a rewritten phrase, matches by chance.
+    const isChanceMatch = gapLength === 1 && !isTurnMarker(oldIds[edit.oldStart - 1]);
+    if (previous && (gapLength === 0 || isChanceMatch)) {
       Object.assign(previous, { oldEnd: edit.oldEnd, newEnd: edit.newEnd });
     } else {
       edits.push(edit);
@@ -55,26 +88,6 @@ export async function findEdits(
     return { oldStart, oldEnd, newStart, newEnd };
   }
 
-  /** Returns false if the region is too long or too different to diff. */
-  function addDiffEdits({ oldStart, oldEnd, newStart, newEnd }: Edit): boolean {
-    if (oldEnd - oldStart + newEnd - newStart > MAX_DIFF_WORD_COUNT) return false;
-    const changes = diffArrays(oldIds.slice(oldStart, oldEnd), newIds.slice(newStart, newEnd), {
-      maxEditLength: MAX_DIFF_EDIT_LENGTH,
-    });
-    let [oldIndex, newIndex] = [oldStart, newStart];
-    for (const { added, removed, count } of changes ?? []) {
-      const edit = {
-        oldStart: oldIndex,
-        oldEnd: oldIndex + (added ? 0 : count),
-        newStart: newIndex,
-        newEnd: newIndex + (removed ? 0 : count),
-      };
-      [oldIndex, newIndex] = [edit.oldEnd, edit.newEnd];
-      if (added || removed) addEdit(edit);
-    }
-    return changes !== undefined;
-  }
-
   async function alignRegion(untrimmedRegion: Edit, levelIndex: number): Promise<void> {
     const region = await trimEqualEnds(untrimmedRegion);
     const [oldLength, newLength] = [
@@ -83,7 +96,8 @@ export async function findEdits(
     ];
     if (oldLength === 0 && newLength === 0) return;
     const isSimpleEdit = Math.min(oldLength, newLength) === 0 || oldLength + newLength === 2;
-    if (!isSimpleEdit && addDiffEdits(region)) return;
+    const diffEdits = isSimpleEdit ? null : diffRegion(oldIds, newIds, region);
+    if (diffEdits) return diffEdits.forEach(addEdit);
     const level = ANCHOR_LEVELS[levelIndex];
     if (isSimpleEdit || !level) return addEdit(region);
 

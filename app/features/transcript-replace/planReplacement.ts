@@ -1,84 +1,138 @@
-import type { Transcript } from '@/data/core/entities';
+import { computeTextHash } from '@/data/core/computeTextHash';
+import type { Transcript, TranscriptDetails } from '@/data/core/entities';
 import { createYieldPoint, type ProgressOptions } from '@/data/core/progress';
 import type { TranscriptPage } from '@/data/core/transcriptText';
 import type { DataContext } from '@/data/dataContext';
+import { compareLineRanges } from '@/data/ranges/lineRange';
+import {
+  getReplacedPages,
+  getUndoLog,
+  type ReplacedVersion,
+  type UndoLog,
+} from '@/data/repositories/replacedVersionRepository';
 import { getTranscript } from '@/data/repositories/transcriptRepository';
 import { getPages } from '@/data/repositories/transcriptTextRepository';
-import type { PickedFile } from '@/platform/fileSystem';
-import { listAnnotations, type Annotation } from '@/features/annotations/annotations';
 import { readTranscriptFile } from '@/features/transcript-import/readTranscriptFile';
+import { extractCaption } from '@/features/transcript-parser/caption/extractCaption';
+import type { PickedFile } from '@/platform/fileSystem';
 import { Alignment, type RangeMatch } from './Alignment';
+import { findCaptionConflicts, type CaptionConflict } from './findCaptionConflicts';
+import { listRangeRecords, type RangeRecord } from './rangeHandlers';
 
-export interface AnnotationMatch {
-  annotation: Annotation;
+export interface RecordMatch {
+  record: RangeRecord;
   match: RangeMatch;
 }
 
-/** What replacing a transcript with a file would do. Making a plan changes nothing. */
-export interface ReplacementPlan {
-  transcript: Transcript;
-  sourceFileName: string;
-  sourceBytes: Uint8Array;
+interface VersionText {
   pages: TranscriptPage[];
-  /** The deponent that the new file's caption names. */
-  captionDeponent: string | null;
-  /** Null if both versions have the same text on every page and line. */
-  alignment: Alignment | null;
-  matches: AnnotationMatch[];
+  textHash: string;
 }
 
-const PARSING_SHARE = 0.3;
+/** What replacing a transcript's text would do. Making a plan changes nothing. */
+export interface ReplacementPlan {
+  transcript: Transcript;
+  source:
+    | { kind: 'file'; fileName: string; bytes: Uint8Array; details: TranscriptDetails | undefined }
+    | { kind: 'replacedVersion'; fileName: string; version: ReplacedVersion; undoLog: UndoLog };
+  oldText: VersionText;
+  newText: VersionText;
+  conflicts: CaptionConflict[];
+  /** Null if both versions have the same text on every page and line. */
+  alignment: Alignment | null;
+  matches: RecordMatch[];
+}
 
+type ReplacementOptions = Parameters<typeof readTranscriptFile>[2] & {
+  /** Saved with the new text. */
+  details?: TranscriptDetails;
+};
+
+/** The share of the progress bar for reading the new version; the comparison has the rest. */
+const READING_SHARE = 0.3;
+
+/** Plans replacing the text of `transcriptId` with `file`. */
 export async function planReplacement(
   data: DataContext,
   transcriptId: string,
   file: PickedFile,
-  { signal, onProgress }: ProgressOptions = {},
+  { details, ...options }: ReplacementOptions = {},
 ): Promise<ReplacementPlan> {
   const { pages, bytes, caption } = await readTranscriptFile(data, file, {
-    signal,
-    onProgress: (fraction) => onProgress?.(fraction * PARSING_SHARE),
+    ...options,
+    onProgress: (fraction) => options.onProgress?.(fraction * READING_SHARE),
   });
-  const transcript = await getTranscript(data.database, transcriptId);
-  const oldPages = await getPages(data.database, transcriptId);
-  const yieldIfDue = createYieldPoint(signal);
-
-  let isIdentical = oldPages.length === pages.length;
-  for (let index = 0; isIdentical && index < pages.length; index += 1) {
-    isIdentical = hasEqualLines(oldPages[index] as TranscriptPage, pages[index] as TranscriptPage);
-    await yieldIfDue();
-  }
-  const alignment = isIdentical
-    ? null
-    : await Alignment.create(oldPages, pages, {
-        signal,
-        onProgress: (fraction) => onProgress?.(PARSING_SHARE + fraction * (1 - PARSING_SHARE)),
-      });
-
-  const matches: AnnotationMatch[] = [];
-  for (const annotation of await listAnnotations(data.database, transcript)) {
-    const { range } = annotation;
-    matches.push({ annotation, match: alignment?.matchRange(range) ?? { kind: 'same', range } });
-    await yieldIfDue();
-  }
-  return {
-    transcript,
-    sourceFileName: file.name,
-    sourceBytes: bytes,
-    pages,
-    captionDeponent: caption.deponent,
-    alignment,
-    matches,
-  };
+  const source = { kind: 'file', fileName: file.name, bytes, details } as const;
+  const plan = await createPlan(data, transcriptId, source, pages, options);
+  const conflicts = findCaptionConflicts(
+    plan.transcript,
+    extractCaption(plan.oldText.pages).deponent,
+    {
+      deponent: caption.deponent ?? details?.deponent ?? null,
+      date: caption.date ?? details?.date ?? null,
+      volume: caption.volume ?? details?.volume ?? null,
+    },
+  );
+  return { ...plan, conflicts };
 }
 
-function hasEqualLines(first: TranscriptPage, second: TranscriptPage): boolean {
-  return (
-    first.page === second.page &&
-    first.lines.length === second.lines.length &&
-    first.lines.every(
-      ({ line, text }, index) =>
-        line === second.lines[index]?.line && text === second.lines[index].text,
-    )
+/**
+ * Plans undoing the Replace that superseded `version`. A range that is still where that Replace put
+ * it returns to its earlier lines. A range that was added or changed since is matched by its words.
+ */
+export async function planRestoration(
+  data: DataContext,
+  version: ReplacedVersion,
+  options: ProgressOptions = {},
+): Promise<ReplacementPlan> {
+  const undoLog = await getUndoLog(data.database, version.id);
+  const pages = await getReplacedPages(data.database, version.id);
+  const source = {
+    kind: 'replacedVersion',
+    fileName: version.sourceFileName,
+    version,
+    undoLog,
+  } as const;
+  return createPlan(data, version.transcriptId, source, pages, options);
+}
+
+async function createPlan(
+  { database }: DataContext,
+  transcriptId: string,
+  source: ReplacementPlan['source'],
+  newPages: TranscriptPage[],
+  { signal, onProgress }: ProgressOptions,
+): Promise<ReplacementPlan> {
+  const transcript = await getTranscript(database, transcriptId);
+  const oldPages = await getPages(database, transcriptId);
+  const oldText = { pages: oldPages, textHash: await computeTextHash(oldPages, signal) };
+  const newText = { pages: newPages, textHash: await computeTextHash(newPages, signal) };
+  const alignment =
+    oldText.textHash === newText.textHash
+      ? null
+      : await Alignment.create(oldPages, newPages, {
+          signal,
+          onProgress: (fraction) => onProgress?.(READING_SHARE + fraction * (1 - READING_SHARE)),
+        });
+
+  // After a further Replace, the logged ranges refer to a text that is no longer the current one.
+  const isLogValid =
+    source.kind === 'replacedVersion' && source.undoLog.successorHash === oldText.textHash;
+  const loggedMoves = new Map(
+    isLogValid ? source.undoLog.ranges.map((move) => [move.id, move]) : [],
   );
+  function matchRecord({ id, range }: RangeRecord): RangeMatch {
+    const move = loggedMoves.get(id);
+    if (move && compareLineRanges(move.after, range) === 0)
+      return { kind: 'same', range: move.before };
+    return alignment?.matchRange(range) ?? { kind: 'same', range };
+  }
+
+  const yieldIfDue = createYieldPoint(signal);
+  const matches: RecordMatch[] = [];
+  for (const record of await listRangeRecords(database, transcript)) {
+    matches.push({ record, match: matchRecord(record) });
+    await yieldIfDue();
+  }
+  return { transcript, source, oldText, newText, conflicts: [], alignment, matches };
 }

@@ -1,30 +1,31 @@
 import { compareLineRanges, type LineRange } from '@/data/ranges/lineRange';
-import type { AnnotationMatch } from './planReplacement';
+import type { RecordMatch } from './planReplacement';
 
-/** The user's decision on an annotation: its lines in the new version, or to delete it. */
+/** The user's decision on a range: its lines in the new version, or to delete it. */
 export type Resolution = LineRange | 'delete';
 export type ResolutionsById = ReadonlyMap<string, Resolution>;
 
-export function needsReview({ match }: AnnotationMatch): boolean {
+export function needsReview({ match }: RecordMatch): boolean {
   return match.kind === 'uncertain' || match.kind === 'missing';
 }
 
-/** Returns null while the annotation still needs a decision. A suggestion is never applied unasked. */
-export function getOutcome(item: AnnotationMatch, resolutions: ResolutionsById): Resolution | null {
-  return resolutions.get(item.annotation.id) ?? (needsReview(item) ? null : item.match.range);
+/** Returns null while the range still needs a decision. A suggestion is never applied unasked. */
+export function getOutcome(item: RecordMatch, resolutions: ResolutionsById): Resolution | null {
+  return resolutions.get(item.record.id) ?? (needsReview(item) ? null : item.match.range);
 }
 
+/** Each range is in one count. Only those with the same words count as moved or unmoved. */
 export function countMatches(
-  matches: readonly AnnotationMatch[],
-): Record<'movedCount' | 'unmovedCount' | 'reviewCount', number> {
-  const certainMatches = matches.filter((item) => !needsReview(item));
-  const unmovedCount = certainMatches.filter(
-    ({ annotation, match }) =>
-      match.range && compareLineRanges(annotation.range, match.range) === 0,
+  matches: readonly RecordMatch[],
+): Record<'movedCount' | 'unmovedCount' | 'changedCount' | 'reviewCount', number> {
+  const equalMatches = matches.filter(({ match }) => match.kind === 'same');
+  const unmovedCount = equalMatches.filter(
+    ({ record, match }) => match.range && compareLineRanges(record.range, match.range) === 0,
   ).length;
   return {
-    movedCount: certainMatches.length - unmovedCount,
+    movedCount: equalMatches.length - unmovedCount,
     unmovedCount,
-    reviewCount: matches.length - certainMatches.length,
+    changedCount: matches.filter(({ match }) => match.kind === 'reworded').length,
+    reviewCount: matches.filter(needsReview).length,
   };
 }

@@ -1,3 +1,4 @@
+import { rangeRight } from 'es-toolkit';
 import { forEachInBatches, ROW_BATCH_SIZE } from '@/data/core/forEachInBatches';
 import type { YieldPoint } from '@/data/core/progress';
 import type { Edit } from './findEdits';
@@ -40,7 +41,7 @@ export function getShiftRange(
   return { words, start, end, backward, forward };
 }
 
-/** Moves each such edit to where it covers whole lines, as an added or cut exchange does. */
+/** Moves each such edit to where it covers whole turns, or else whole lines. */
 export async function shiftEditsToLines(
   edits: Edit[],
   oldWords: WordSequence,
@@ -59,15 +60,18 @@ export async function shiftEditsToLines(
       range.forward,
       (edits[index + 1]?.oldStart ?? Infinity) - 1 - edit.oldEnd,
     );
-    for (let shift = maxShift; shift >= minShift; shift -= 1) {
-      if (!words.startsLine(start + shift) || !words.startsLine(end + shift)) continue;
-      edits[index] = {
-        oldStart: edit.oldStart + shift,
-        oldEnd: edit.oldEnd + shift,
-        newStart: edit.newStart + shift,
-        newEnd: edit.newEnd + shift,
-      };
-      return;
-    }
+    const shifts = rangeRight(minShift, Math.max(minShift, maxShift + 1));
+    const findShift = (isBoundary: (wordIndex: number) => boolean): number | undefined =>
+      shifts.find((shift) => isBoundary(start + shift) && isBoundary(end + shift));
+    const shift =
+      findShift((wordIndex) => words.isTurnBoundary(wordIndex)) ??
+      findShift((wordIndex) => words.startsLine(wordIndex)) ??
+      0;
+    edits[index] = {
+      oldStart: edit.oldStart + shift,
+      oldEnd: edit.oldEnd + shift,
+      newStart: edit.newStart + shift,
+      newEnd: edit.newEnd + shift,
+    };
   });
 }

@@ -1,15 +1,17 @@
 import type { DataContext } from '@/data/dataContext';
 import { listExhibits, updateExhibit } from '@/data/repositories/exhibitRepository';
+import { listReplacedVersions } from '@/data/repositories/replacedVersionRepository';
 import { deleteTranscriptRow, getTranscript } from '@/data/repositories/transcriptRepository';
 import { deleteTranscriptText } from '@/data/repositories/transcriptTextRepository';
 import { t } from '@/i18n';
 
 /**
- * Deletes a transcript with its text, markup, designations and transcript-scoped issue codes. Its
- * exhibits become case-wide, with a label prefix that keeps other transcripts from linking to them.
+ * Deletes a transcript with its text, replaced versions, ranges and transcript-scoped issue codes.
+ * Its exhibits become case-wide, with a label prefix that keeps other transcripts from linking to
+ * them.
  */
 export async function deleteTranscript(data: DataContext, transcriptId: string): Promise<void> {
-  const filePath = await data.database.write(async (transaction) => {
+  const filePaths = await data.database.write(async (transaction) => {
     const transcript = await getTranscript(transaction, transcriptId);
     for (const exhibit of await listExhibits(transaction, transcript.caseId, transcriptId)) {
       if (exhibit.transcriptId === null) continue;
@@ -19,11 +21,12 @@ export async function deleteTranscript(data: DataContext, transcriptId: string):
       });
       await updateExhibit(transaction, exhibit.id, { label, transcriptId: null });
     }
+    const versions = await listReplacedVersions(transaction, transcriptId);
     await deleteTranscriptText(transaction, transcriptId);
     await deleteTranscriptRow(transaction, transcriptId);
-    return transcript.filePath;
+    return [transcript, ...versions].map(({ filePath }) => filePath);
   });
-  await data.files.deleteFiles([filePath]);
+  await data.files.deleteFiles(filePaths);
   // The transcript is deleted even if this fails, and start-up repeats it.
   await data.database.truncateLog().catch(() => undefined);
 }

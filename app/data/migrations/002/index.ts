@@ -2,6 +2,7 @@ import type { Migration } from '@/data/migrations/migration';
 import { ADD_LINE_TAGS } from './addLineTags';
 import { ADD_PAGE_LEGENDS } from './addPageLegends';
 import { LABEL_REPORTS } from './labelReports';
+import { REPLACED_VERSION_SCHEMA } from './replacedVersions';
 import { TEXT_VERSION_SCHEMA } from './textVersion';
 import { makeDesignationsUnique } from './uniqueDesignations';
 
@@ -11,4 +12,5 @@ export const VERSION_2_MIGRATION: Migration = [
   ADD_LINE_TAGS,
   LABEL_REPORTS,
   makeDesignationsUnique,
+  REPLACED_VERSION_SCHEMA,
 ];

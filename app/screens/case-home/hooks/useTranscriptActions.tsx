@@ -3,8 +3,10 @@ import { useFileQuestions } from '@/components/file-questions/useFileQuestions';
 import { getAnchor } from '@/components/overlays/Sheet';
 import { useDialogs } from '@/components/overlays/useDialogs';
 import { useEditTranscriptDetails } from '@/components/transcript-details/useEditTranscriptDetails';
+import { EarlierVersionsSheet } from '@/components/transcript-replace/EarlierVersionsSheet';
 import { useReplaceTranscript } from '@/components/transcript-replace/useReplaceTranscript';
 import type { Transcript } from '@/data/core/entities';
+import type { ReplacedVersion } from '@/data/repositories/replacedVersionRepository';
 import type { CaseOverview } from '@/features/cases/loadCaseOverview';
 import type { TranscriptNode } from '@/features/folders/caseTree';
 import { setTranscriptFolders } from '@/features/folders/folderActions';
@@ -20,6 +22,7 @@ import { FolderMembershipSheet } from '@/screens/case-home/components/FolderMemb
 /** Returns the function that shows a transcript's action list. */
 export function useTranscriptActions({
   folderItems,
+  replacedTranscriptIds,
 }: CaseOverview): (node: TranscriptNode, event: GestureResponderEvent) => Promise<void> {
   const data = useData();
   const navigation = useAppNavigation();
@@ -27,7 +30,7 @@ export function useTranscriptActions({
   const openOverlay = useOverlay();
   const { showToast } = useToast();
   const services = useServices();
-  const replaceTranscript = useReplaceTranscript();
+  const { replaceTranscript, restoreVersion } = useReplaceTranscript();
   const { reviewTranscriptFile } = useFileQuestions();
   const editTranscriptDetails = useEditTranscriptDetails();
 
@@ -62,11 +65,17 @@ export function useTranscriptActions({
     if (!file) return;
     try {
       const reviewedFile = await reviewTranscriptFile(file);
-      if (!reviewedFile) return;
-      if (await replaceTranscript(transcript, reviewedFile)) showToast(t('replace.done'));
+      if (reviewedFile) await replaceTranscript(transcript, reviewedFile);
     } finally {
       await data.files.discardFile(file.uri);
     }
+  }
+
+  async function showEarlierVersions(transcript: Transcript): Promise<void> {
+    const version = await openOverlay<ReplacedVersion>((close) => (
+      <EarlierVersionsSheet transcript={transcript} onClose={close} />
+    ));
+    if (version) await restoreVersion(version);
   }
 
   async function confirmAndDelete(transcript: Transcript): Promise<void> {
@@ -132,9 +141,14 @@ export function useTranscriptActions({
           run: () => navigation.navigate('ExportCase', { caseId, transcriptId }),
         },
         {
-          label: t('replace.title'),
+          label: t('replace.file.title'),
           icon: 'swap-horizontal-outline',
           run: () => pickNewVersion(transcript),
+        },
+        replacedTranscriptIds.includes(transcriptId) && {
+          label: t('replace.versions.title'),
+          icon: 'time-outline',
+          run: () => showEarlierVersions(transcript),
         },
         {
           label: t('caseHome.transcript.delete'),

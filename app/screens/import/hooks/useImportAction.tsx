@@ -15,7 +15,7 @@ export function useImportAction(queue: ImportQueue, caseId: string): () => Promi
   const data = useData();
   const navigation = useAppNavigation();
   const openOverlay = useOverlay();
-  const replaceTranscript = useReplaceTranscript();
+  const { replaceTranscript } = useReplaceTranscript();
   const { showToast } = useToast();
 
   return useAction(async () => {

@@ -1,0 +1,42 @@
+import { createYieldPoint } from '@/data/core/progress';
+import type { SqlTransaction } from '@/data/database/Database';
+import { insertRows } from '@/data/database/insertRows';
+import { updateRow } from '@/data/database/updateRow';
+import type { LineRange } from '@/data/ranges/lineRange';
+import type { SqlValue } from '@/platform/sqlDatabase';
+import { toRangeColumns } from './rangeColumns';
+
+/**
+ * Every table that stores a range of a transcript. Each has an `id`, the RangeColumns, and a
+ * `transcript_id` with ON DELETE CASCADE. Code that must treat every range, such as Replace, keeps
+ * a `Record<RangeTable, …>`, so that a table that it does not handle is a type error.
+ */
+export const RANGE_TABLES = ['designations', 'markups'] as const;
+export type RangeTable = (typeof RANGE_TABLES)[number];
+
+export type RawRow = Record<string, SqlValue>;
+
+export interface RangeChanges {
+  moves: { id: string; range: LineRange }[];
+  deletedIds: string[];
+}
+
+/** Applies `changes` and inserts `restoredRows`. Returns the deleted rows, for a later call. */
+export async function changeRangeRows(
+  transaction: SqlTransaction,
+  table: RangeTable,
+  { moves, deletedIds }: RangeChanges,
+  restoredRows: readonly RawRow[] = [],
+): Promise<RawRow[]> {
+  const source = `FROM ${table} WHERE id IN (SELECT value FROM json_each(?))`;
+  const parameters = [JSON.stringify(deletedIds)];
+  const deletedRows = await transaction.getAll<RawRow>(`SELECT * ${source}`, parameters);
+  await transaction.run(`DELETE ${source}`, parameters);
+  const yieldIfDue = createYieldPoint();
+  for (const { id, range } of moves) {
+    await updateRow(transaction, table, id, toRangeColumns(range));
+    await yieldIfDue();
+  }
+  await insertRows(transaction, table, restoredRows, (row) => row);
+  return deletedRows;
+}

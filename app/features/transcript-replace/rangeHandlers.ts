@@ -1,0 +1,130 @@
+import { isEqual, omit, uniqBy } from 'es-toolkit';
+import type { Designation, Transcript } from '@/data/core/entities';
+import { forEachInBatches, ROW_BATCH_SIZE } from '@/data/core/forEachInBatches';
+import { createYieldPoint } from '@/data/core/progress';
+import type { SqlReader, SqlTransaction } from '@/data/database/Database';
+import { compareLineRanges, type LineRange } from '@/data/ranges/lineRange';
+import {
+  deleteDesignationRows,
+  listCounterDesignations,
+  listDesignations,
+  listDesignationsById,
+} from '@/data/repositories/designationRepository';
+import { listIssueCodes } from '@/data/repositories/issueCodeRepository';
+import {
+  changeRangeRows,
+  RANGE_TABLES,
+  type RangeChanges,
+  type RangeTable,
+  type RawRow,
+} from '@/data/repositories/rangeTables';
+import { getAnnotationName } from '@/features/annotations/annotationLabels';
+import {
+  getNoteText,
+  isDesignation,
+  listAnnotations,
+  type Annotation,
+} from '@/features/annotations/annotations';
+import { revertDesignations, type DesignationDiff } from '@/features/annotations/designationWrites';
+
+/** A stored range, with what the preview shows of it. */
+export interface RangeRecord {
+  table: RangeTable;
+  id: string;
+  range: LineRange;
+  name: string;
+  note: string | null;
+  color: string | null;
+  /** Its citation may have been served on another party. */
+  isTrialDesignation: boolean;
+}
+
+/** How Replace reads and moves the ranges of one table. */
+interface RangeHandler<RemovedData = unknown> {
+  listRecords(sql: SqlReader, transcript: Transcript): Promise<Omit<RangeRecord, 'table'>[]>;
+  /**
+   * Applies `changes`, and returns JSON data about the rows that it removed. When the replaced
+   * version is restored, that data comes back as `removedData`, and the rows are inserted again.
+   */
+  applyChanges(
+    transaction: SqlTransaction,
+    transcript: Transcript,
+    changes: RangeChanges,
+    removedData: RemovedData | undefined,
+  ): Promise<RemovedData>;
+}
+
+function toRecord(annotation: Annotation): Omit<RangeRecord, 'table'> {
+  const issueCode = isDesignation(annotation) ? annotation.issueCode : null;
+  return {
+    id: annotation.id,
+    range: annotation.range,
+    name: getAnnotationName(annotation),
+    note: getNoteText(annotation),
+    color: issueCode?.color ?? null,
+    isTrialDesignation: Boolean(issueCode?.trialSet),
+  };
+}
+
+const getId = ({ id }: { id: string }): string => id;
+
+/** Leaves out the designations that only moved, so that the log holds no copies of their notes. */
+async function diffContents(before: Designation[], after: Designation[]): Promise<DesignationDiff> {
+  const afterById = new Map(after.map((designation) => [designation.id, designation]));
+  const diff: DesignationDiff = { before: [], after: [] };
+  await forEachInBatches(before, ROW_BATCH_SIZE, createYieldPoint(), (designation) => {
+    const written = afterById.get(designation.id);
+    if (written && isEqual(omit(written, ['range']), omit(designation, ['range']))) return;
+    diff.before.push(designation);
+    if (written) diff.after.push(written);
+  });
+  return diff;
+}
+
+/** Designations that come to coincide are combined, and a deleted one loses its counter links. */
+const designationHandler: RangeHandler<DesignationDiff> = {
+  listRecords: async (sql, transcript) =>
+    (await listAnnotations(sql, transcript)).filter(isDesignation).map(toRecord),
+
+  async applyChanges(transaction, { id, caseId }, { moves, deletedIds }, removedData) {
+    const designations = await listDesignations(transaction, id);
+    const counters = await listCounterDesignations(transaction, designations.map(getId));
+    const before = uniqBy([...designations, ...counters], getId);
+
+    // A designation does not return if its issue code was deleted since, or no longer applies here.
+    const issueCodeIds = new Set((await listIssueCodes(transaction, caseId, id)).map(getId));
+    const { before: removed = [], after = [] } = removedData ?? {};
+    const restorable = removed.filter(
+      (designation) =>
+        issueCodeIds.has(designation.issueCodeId) || after.some(({ id }) => id === designation.id),
+    );
+    await deleteDesignationRows(transaction, deletedIds);
+    await revertDesignations(transaction, { before: restorable, after }, moves);
+    return diffContents(before, await listDesignationsById(transaction, before.map(getId)));
+  },
+};
+
+const markupHandler: RangeHandler<RawRow[]> = {
+  listRecords: async (sql, transcript) =>
+    (await listAnnotations(sql, transcript)).filter((item) => !isDesignation(item)).map(toRecord),
+  applyChanges: (transaction, _transcript, changes, removedRows) =>
+    changeRangeRows(transaction, 'markups', changes, removedRows),
+};
+
+export const RANGE_HANDLERS: Record<RangeTable, RangeHandler> = {
+  designations: designationHandler,
+  markups: markupHandler,
+};
+
+/** Lists the ranges of every table in page order. */
+export async function listRangeRecords(
+  sql: SqlReader,
+  transcript: Transcript,
+): Promise<RangeRecord[]> {
+  const lists: RangeRecord[][] = [];
+  for (const table of RANGE_TABLES) {
+    const records = await RANGE_HANDLERS[table].listRecords(sql, transcript);
+    lists.push(records.map((record) => ({ ...record, table })));
+  }
+  return lists.flat().sort((first, second) => compareLineRanges(first.range, second.range));
+}
