@@ -18,6 +18,12 @@ function toZipFile(name, buffer) {
   return { name, mimeType: 'application/zip', buffer };
 }
 
+/** The sample data has connected accounts, so the app first asks where the package is. */
+async function pickPackage(page, buttonName, file) {
+  await tapControl(page, buttonName);
+  await pickFiles(page, () => tapControl(page, 'This device'), file);
+}
+
 async function exportPackage(page) {
   const [download] = await Promise.all([
     page.waitForEvent('download'),
@@ -50,7 +56,7 @@ test('export and import', async ({ page }) => {
   await captureScreenshot(page, 'export-case-codes');
   await tapControl(page, 'Whole case', 'radio');
   await tapControl(page, /^Everything/, 'radio');
-  await page.getByText(/^It has the issue codes checked here/).scrollIntoViewIfNeeded();
+  await page.getByText(/^It leaves out notes/).scrollIntoViewIfNeeded();
   await captureScreenshot(page, 'export-case-everything');
 
   await setDatabaseMode(page, 'failing');
@@ -67,12 +73,12 @@ test('export and import', async ({ page }) => {
 
   await launchApp(page);
   const truncatedFile = toZipFile(`${LONG_CASE_NAME}.zip`, buffer.subarray(0, 2000));
-  await pickFiles(page, () => tapControl(page, 'Import a case package'), truncatedFile);
+  await pickPackage(page, 'Import a case package', truncatedFile);
   await expect(page.getByText(/is incomplete/)).toBeVisible();
   await captureScreenshot(page, 'import-package-refused');
   await setDatabaseMode(page, 'stalled');
   const file = toZipFile('Smith v. Acme (with notes).zip', buffer);
-  await pickFiles(page, () => tapControl(page, 'Choose Another File'), file);
+  await pickPackage(page, 'Choose Another File', file);
   await expect(page.getByText('Reading the package…')).toBeVisible();
   await captureScreenshot(page, 'import-package-loading');
   await setDatabaseMode(page, 'normal');

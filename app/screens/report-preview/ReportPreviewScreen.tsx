@@ -73,7 +73,7 @@ export function ReportPreviewScreen({
       {params.kind === 'request' && (
         <RequestPreview request={params.request} onClose={() => navigation.goBack()} />
       )}
-      {params.kind === 'saved' && <SavedReportPreview reportId={params.report.id} />}
+      {params.kind === 'saved' && <SavedReportPreview report={params.report} />}
       {params.kind === 'generated' && <TemporaryFilePreview file={params.file} />}
     </Screen>
   );

@@ -35,6 +35,13 @@ async function openSavedList() {
   return device;
 }
 
+async function renameSavedReport(title) {
+  await pressControl('Actions for Summary Report (with notes)');
+  await pressText('Rename');
+  await fireEvent.changeText(await screen.findByLabelText('Report name'), title);
+  await pressControl('Save');
+}
+
 test('a report is previewed in the default format, with its notes', async () => {
   await openReports();
   await pressControl('Generate');
@@ -63,11 +70,21 @@ test('a saved report is reopened and shared', async () => {
 
 test('a renamed report keeps its work product suffix', async () => {
   await openSavedList();
-  await pressControl('Actions for Summary Report (with notes)');
-  await pressText('Rename');
-  await fireEvent.changeText(await screen.findByLabelText('Report name'), 'Notice');
-  await pressControl('Save');
+  await renameSavedReport('Notice');
   expect(await screen.findByText('Notice (with notes)')).toBeOnTheScreen();
+});
+
+test('on a tablet, the preview shares a renamed report under its new name', async () => {
+  const { services } = await openReports(TABLET_SIZE);
+  await pressControl('Generate');
+  await pressControl('Save');
+  await pressControl('Saved (1)', 'radio');
+  await screen.findByRole('button', { name: 'Saved' });
+  await renameSavedReport('Notice');
+  await screen.findByText('Notice (with notes)');
+  await pressControl('Share');
+  await waitFor(() => expect(services.sharedFiles).toHaveLength(1));
+  expect(services.sharedFiles[0].uri).toMatch(/Notice/);
 });
 
 test('a saved report is deleted', async () => {

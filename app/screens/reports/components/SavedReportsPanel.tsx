@@ -55,7 +55,7 @@ export function SavedReportsPanel({ reports, onCreateReport }: SavedReportsPanel
   }
 
   return (
-    <PreviewLayout preview={<SavedReportPreview reportId={selectedReport.id} />}>
+    <PreviewLayout preview={<SavedReportPreview report={selectedReport} />}>
       <FlashList
         data={reports}
         keyExtractor={({ id }) => id}
