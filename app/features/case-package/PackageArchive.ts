@@ -20,7 +20,10 @@ function indexEntries(entries: readonly JSZip.JSZipObject[]): Map<string, JSZip.
   const [manifest, otherManifest] = manifestPaths;
   if (!manifest) throw new PackageError('notPackage', 'The archive has no case.json');
   if (otherManifest) {
-    throw new PackageError('severalCases', `The archive has ${manifestPaths.length} of case.json`);
+    throw new PackageError(
+      'severalCases',
+      `Expected 1 case.json in the archive, found ${manifestPaths.length}`,
+    );
   }
   const rootPath = manifest.path.slice(0, -MANIFEST_FILE_NAME.length);
   return new Map(
@@ -56,7 +59,7 @@ export class PackageArchive {
     return checksum.size;
   }
 
-  /** Stops as soon as an entry exceeds its declared size, so the limit on the sizes holds. */
+  /** Throws as soon as an entry exceeds its declared size, which enforces the `unpackedSize` limit. */
   async streamBytes(name: string, onChunk: ChunkHandler): Promise<void> {
     const expected = this.checksumByName.get(name);
     let actual = createEmptyChecksum(name);

@@ -19,7 +19,7 @@ import { listTranscripts } from '@/data/repositories/transcriptRepository';
 
 export type WithFileSize<Entity> = Entity & { fileSize: number };
 
-/** The rows of a case that can travel in a package. Saved reports never do. */
+/** The rows of a case that a package can contain, which exclude saved reports. */
 export interface CaseContents {
   caseName: string;
   transcripts: WithFileSize<Transcript>[];

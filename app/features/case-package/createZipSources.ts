@@ -1,13 +1,13 @@
-import { chunk } from 'es-toolkit';
-import type { DataContext } from '@/data/dataContext';
+import { chunk, deburr } from 'es-toolkit';
+import type { Exhibit, Transcript } from '@/data/core/entities';
 import { throwIfCancelled } from '@/data/core/errors';
 import { createYieldPoint } from '@/data/core/progress';
+import type { DataContext } from '@/data/dataContext';
 import { readFileInChunks } from '@/data/files/readFileInChunks';
 import { getNumbering, getPages } from '@/data/repositories/transcriptTextRepository';
 import { formatTranscriptLabel } from '@/features/transcripts/transcriptLabels';
 import type { CaseContents } from './caseContents';
 import { encodeManifest, encodeRows } from './encodeEntries';
-import { addExhibitEntryName, addTranscriptEntryNames } from './entryNames';
 import {
   FORMAT_NAME,
   FORMAT_VERSION,
@@ -23,6 +23,39 @@ import type { ZipSource } from './writeZip';
 
 const PAGES_PER_QUERY = 100;
 
+const MAX_TITLE_LENGTH = 60;
+
+/**
+ * Names an entry for a recipient who unzips the package: `003 Exhibit 7 Inspection report`. The
+ * number keeps names distinct, and zip tools do not re-encode or normalize ASCII.
+ */
+function createBaseName(index: number, title: string): string {
+  const asciiTitle = deburr(title)
+    .replace(/[^A-Za-z0-9-]+/g, ' ')
+    .trim()
+    .slice(0, MAX_TITLE_LENGTH);
+  return `${String(index + 1).padStart(3, '0')} ${asciiTitle}`.trim();
+}
+
+function addTranscriptEntryNames<Item extends Transcript>(
+  transcript: Item,
+  index: number,
+): Item & { sourceEntry: string; pagesEntry: string } {
+  const baseName = createBaseName(index, `${transcript.deponent} ${transcript.date}`);
+  return {
+    ...transcript,
+    sourceEntry: `transcripts/${baseName}.txt`,
+    pagesEntry: `pages/${baseName}.jsonl`,
+  };
+}
+
+function addExhibitEntryName<Item extends Exhibit>(
+  exhibit: Item,
+  index: number,
+): Item & { entry: string } {
+  return { ...exhibit, entry: `exhibits/${createBaseName(index, exhibit.label)}.pdf` };
+}
+
 /** Returns the entries of a package. They pass the checks that import makes, or reading them throws. */
 export async function createZipSources(
   { database, files }: DataContext,
@@ -31,7 +64,7 @@ export async function createZipSources(
 ): Promise<ZipSource[]> {
   const transcripts = contents.transcripts.map(addTranscriptEntryNames);
   const exhibits = contents.exhibits.map(addExhibitEntryName);
-  // Parsing keeps only the schema's fields, so file paths and other device data stay behind.
+  // Parsing keeps only the schema's fields, so file paths and other device data are omitted.
   const manifest = await parseManifest(
     {
       ...contents,

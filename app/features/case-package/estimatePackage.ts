@@ -11,8 +11,11 @@ export interface PackageEstimate {
 
 // Measured on court reporters' files, which compress to between 0.23 and 0.35 of their size.
 const TEXT_COMPRESSION_RATIO = 0.37;
+// The size of one line in a pages entry, before compression.
 const PAGE_BYTES_PER_LINE = 52;
+// A designation or markup in case.json, most of which is its random id.
 const COMPRESSED_BYTES_PER_RECORD = 60;
+// An entry's local header and central directory record, each of which has its name.
 const HEADER_BYTES_PER_FILE = 300;
 
 /** Exhibits count with their exact size. The estimate for compressed text errs on the high side. */

@@ -67,14 +67,14 @@ test('entries have names that a recipient without the app can read', async () =>
   ]);
 });
 
-test('the file name says whether the package holds notes', async () => {
-  const withNotes = await exportPackage(data, sample.caseId);
-  const withoutNotes = await exportPackage(data, sample.caseId, {
-    transcriptId: sample.doe.id,
-    audience: 'expert',
-  });
-  expect(withNotes.name).toBe('Smith v. Acme (with notes).zip');
-  expect(withoutNotes.name).toBe('Smith v. Acme - J. Doe.zip');
+test('the file name of a package for the team ends in "(with notes)"', async () => {
+  expect((await exportPackage(data, sample.caseId)).name).toBe('Smith v. Acme (with notes).zip');
+});
+
+test('the file name of one transcript for an expert has the deponent and no suffix', async () => {
+  const selection = { transcriptId: sample.doe.id, audience: 'expert' };
+  const { name } = await exportPackage(data, sample.caseId, selection);
+  expect(name).toBe('Smith v. Acme - J. Doe.zip');
 });
 
 test('a package holds no device path', async () => {
@@ -139,7 +139,7 @@ test('cancelling leaves no file', async () => {
   expect(listTemporaryFiles(data)).toEqual([]);
 });
 
-test('a full disk is named and leaves no file', async () => {
+test('a full disk gives the out-of-storage message and leaves no file', async () => {
   const { fileSystem } = data.files;
   const { openWriter } = fileSystem;
   fileSystem.openWriter = async (uri) => ({
@@ -150,7 +150,7 @@ test('a full disk is named and leaves no file', async () => {
   expect(listTemporaryFiles(data)).toEqual([]);
 });
 
-test('an exhibit whose file is gone is named', async () => {
+test('the error for a missing exhibit file has its label', async () => {
   const { filePath } = await addExhibit(data, sample.caseId, 'Exhibit 9');
   rmSync(fileURLToPath(data.files.getUri(filePath)));
   expect(await exportPackage(data, sample.caseId).catch(getUserMessage)).toContain('“Exhibit 9”');

@@ -1,17 +1,18 @@
 import { sumBy } from 'es-toolkit';
+import { combineDesignations } from '@/data/core/combineDesignations';
 import {
   MAX_CASE_NAME_LENGTH,
   type Case,
   type Exhibit,
   type StoredTranscript,
 } from '@/data/core/entities';
-import { combineDesignations } from '@/data/core/combineDesignations';
 import { requireName } from '@/data/core/names';
-import { createPageNumbering, hasPosition } from '@/data/ranges/pageNumbering';
 import { createYieldPoint, type ProgressOptions } from '@/data/core/progress';
-import type { DataContext } from '@/data/dataContext';
+import { countLines, type TranscriptPage } from '@/data/core/transcriptText';
 import type { SqlTransaction } from '@/data/database/Database';
+import type { DataContext } from '@/data/dataContext';
 import { writeFileInChunks } from '@/data/files/writeFileInChunks';
+import { createPageNumbering, hasPosition } from '@/data/ranges/pageNumbering';
 import { insertCase } from '@/data/repositories/caseRepository';
 import { insertDesignations } from '@/data/repositories/designationRepository';
 import { insertExhibits } from '@/data/repositories/exhibitRepository';
@@ -21,13 +22,14 @@ import { insertMarkups } from '@/data/repositories/markupRepository';
 import { insertTranscript } from '@/data/repositories/transcriptRepository';
 import { insertTranscriptText } from '@/data/repositories/transcriptTextRepository';
 import { recoverLegends } from '@/features/transcript-parser/legends/recoverLegends';
-import { decodeTranscriptPages } from './decodeTranscriptPages';
+import type { ChunkHandler } from './drainStream';
 import { findUnusedCaseName } from './findUnusedCaseName';
 import { MANIFEST_FILE_NAME, type ManifestTranscript } from './manifestSchema';
 import type { CasePackage } from './openCasePackage';
+import { PackageError } from './PackageError';
+import { decodePage } from './pageCodec';
 import { regenerateIds } from './regenerateIds';
 import { createRangeValidator } from './validateRanges';
-import type { ChunkHandler } from './drainStream';
 
 /** A byte of pages is also validated and indexed, which takes about this many times as long. */
 const PAGES_COST_FACTOR = 15;
@@ -70,6 +72,34 @@ function unpackFile(job: ImportJob, entryName: string, filePath: string): Promis
       await trackChunk(bytes);
     }),
   );
+}
+
+/** Decodes a transcript's pages entry, and checks it against the transcript's record. */
+async function decodeTranscriptPages(
+  text: string,
+  { pagesEntry, pageCount, lineCount }: ManifestTranscript,
+  signal?: AbortSignal,
+): Promise<TranscriptPage[]> {
+  const yieldIfDue = createYieldPoint(signal);
+  const pages: TranscriptPage[] = [];
+  for (const row of text.trimEnd().split('\n')) {
+    const location = `${pagesEntry} › ${pages.length}`;
+    const page = decodePage(row, location);
+    if (page.page <= (pages.at(-1)?.page ?? -1)) {
+      throw new PackageError(
+        'invalidData',
+        `Page number ${page.page} does not exceed the previous one`,
+        { location },
+      );
+    }
+    pages.push(page);
+    await yieldIfDue();
+  }
+  if (pages.length !== pageCount || countLines(pages) !== lineCount) {
+    const message = `${pagesEntry} does not have pageCount ${pageCount} and lineCount ${lineCount}`;
+    throw new PackageError('invalidData', message, { location: pagesEntry });
+  }
+  return pages;
 }
 
 async function insertTranscripts(

@@ -8,7 +8,7 @@ import { textWithoutNul } from './manifestSchema';
 import { parseJson, parseValue } from './parseJson';
 
 // A package holds each transcript's parsed pages, one JSON object per row, and import never parses
-// the reporter's file. A later parser therefore cannot move the words that a range points at.
+// the reporter's file. A later parser therefore cannot change the text that a range refers to.
 
 function isRising(numbers: readonly number[]): boolean {
   return numbers.every((number, index) => number > (numbers[index - 1] ?? 0));

@@ -22,7 +22,7 @@ export interface PackageSelection {
   excludedIssueCodeIds?: ReadonlySet<string>;
 }
 
-/** Folders and other case-wide exhibits are left out, since they can tell of other witnesses. */
+/** Folders and other case-wide exhibits are left out, since they can identify other witnesses. */
 function narrowToTranscript(
   contents: CaseContents,
   transcriptId: string,

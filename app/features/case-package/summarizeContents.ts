@@ -37,7 +37,7 @@ export function summarizeContents(contents: CaseContents | Manifest): ContentsSu
   for (const { note, flagged, objections, response, ruling } of designations) {
     if (note) summary.noteCount += 1;
     if (flagged) summary.flagCount += 1;
-    // A response or a ruling can outlast the objection that it answered.
+    // A response or a ruling counts as one objection, even if the objection itself was deleted.
     summary.objectionCount += objections.length || Number(Boolean(response ?? ruling));
   }
   for (const { kind, text } of markups) {

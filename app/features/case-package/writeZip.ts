@@ -4,7 +4,7 @@ import { drainStream } from './drainStream';
 export interface ZipSource {
   name: string;
   isCompressed: boolean;
-  /** Called when the entry's turn comes, so that one entry is in memory at a time. */
+  /** Called just before the entry is written, so that only one entry is in memory at a time. */
   readContent: () => Promise<Uint8Array>;
 }
 

@@ -1,22 +1,40 @@
 import { format } from 'date-fns/format';
+import { chunk, escape } from 'es-toolkit';
 import type { ReportFormat } from '@/data/core/entities';
 import type { ProgressOptions } from '@/data/core/progress';
 import type { DataContext } from '@/data/dataContext';
 import { formatOutputFileName } from '@/features/outputs/outputNames';
 import type { Printer } from '@/platform/printer';
 import { writeDocument } from './generateReport';
+import { MONOSPACE_FONT } from './pdf/htmlDocument';
 import { layOutTables } from './pdf/layOutTables';
-import { layOutTextLines } from './pdf/layOutTextLines';
+import { PORTRAIT_PAGE } from './pdf/pageSetups';
 import { addLegendToPdf } from './pdf/pageStamp';
 import { printPdf } from './pdf/printPdf';
 import { readTextLines } from './readTextLines';
-import type { ReportContent, ReportFile } from './reportDocument';
+import type { PdfContent, ReportContent, ReportFile } from './reportDocument';
 
 export const REPORT_MIME_TYPES: Record<ReportFormat, string> = {
   pdf: 'application/pdf',
   txt: 'text/plain',
   xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
 };
+
+const LINE_HEIGHT = 12;
+const LINES_PER_BLOCK = 200;
+
+/** Lays out a TXT report for printing. */
+function layOutTextLines(lines: readonly string[]): PdfContent {
+  return {
+    format: 'pdf',
+    pageSetup: PORTRAIT_PAGE,
+    css: `.multiline{font:9pt/${LINE_HEIGHT}pt ${MONOSPACE_FONT}}`,
+    blocks: chunk(lines, LINES_PER_BLOCK).map((blockLines) => ({
+      height: blockLines.length * LINE_HEIGHT,
+      renderHtml: () => `<div class="multiline">${escape(blockLines.join('\n'))}\n</div>`,
+    })),
+  };
+}
 
 function createExportUri(
   data: DataContext,

@@ -84,7 +84,7 @@ test('on a tablet, the preview shares a renamed report under its new name', asyn
   await screen.findByText('Notice (with notes)');
   await pressControl('Share');
   await waitFor(() => expect(services.sharedFiles).toHaveLength(1));
-  expect(services.sharedFiles[0].uri).toMatch(/Notice/);
+  expect(services.sharedFiles[0].name).toMatch(/Notice/);
 });
 
 test('a saved report is deleted', async () => {

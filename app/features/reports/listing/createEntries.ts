@@ -28,6 +28,7 @@ interface EntryOptions {
   yieldIfDue: YieldPoint;
 }
 
+// In characters: about two rows of a Summary PDF.
 const MIN_EXCERPT_LENGTH = 130;
 const RANGES_PER_READ = 200;
 

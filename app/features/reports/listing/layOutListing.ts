@@ -18,9 +18,11 @@ import {
 
 const HEADING_HEIGHT = 32;
 const CHARACTERS_PER_ROW = 80;
-// A short entry stays on one page. A longer one keeps its citation with its first lines.
+// An entry up to this height, under a third of a page, is not split across pages. A taller one
+// keeps its citation with its first LEADING_LINE_COUNT lines.
 const MAX_UNBROKEN_HEIGHT = 200;
 const LEADING_LINE_COUNT = 3;
+// A long quotation is several blocks, so that no block exceeds a print batch.
 const LINES_PER_BLOCK = 100;
 
 function estimateNotesHeight({ notes }: ListingEntry): number {

@@ -24,6 +24,7 @@ export interface Panel {
   underlines: LineRange[];
 }
 
+// In points: the least by which a row is taller than its font size.
 const MIN_LEADING = 0.25;
 
 // Quarters are exact in floating point, so dividing the height by the result gives a row count.
@@ -51,7 +52,7 @@ export async function createPanels(
   const findMarks = createRangeIndex(transcript.marks);
   const findHighlights = createRangeIndex(transcript.highlights.map((range) => ({ range })));
   const findUnderlines = createRangeIndex(transcript.underlines.map((range) => ({ range })));
-  // A full panel leaves room for the pointer to its notes.
+  // Reserves the height of the note that refers the reader to overflowing notes.
   const maxRowsHeight = layout.bodyHeight - layout.noteRowHeight - layout.noteSpacing;
 
   function splitRows(heading: string, rows: readonly PanelRow[], font = layout.font): Panel[] {

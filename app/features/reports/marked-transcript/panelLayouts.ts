@@ -22,7 +22,7 @@ export interface PanelLayout {
   rowHeight: number;
   /** A page with many rows, such as a list of appearances, is tightened to this before it is split. */
   minRowHeight: number;
-  /** The distance between numbered lines when the page has room to spare. */
+  /** The distance between numbered lines when the rows do not fill the panel. */
   maxLinePitch: number;
   notePlacement: 'margin' | 'footer';
   noteWidth: number;
@@ -32,7 +32,7 @@ export interface PanelLayout {
 }
 
 const PDF_PAGE_WIDTH = getContentWidth(WIDE_PORTRAIT_PAGE);
-// A block that filled the PDF page exactly could spill onto a blank one through rounding.
+// A block that filled the PDF page exactly could overflow onto a blank page through rounding.
 const PDF_PAGE_HEIGHT = getContentHeight(WIDE_PORTRAIT_PAGE) - 8;
 
 export const FULL_SIZE_LAYOUT: PanelLayout = {

@@ -50,7 +50,7 @@ export function createNotes(
   });
 }
 
-/** Keeps the notes that fit in `maxHeight`, followed by a pointer to the others. */
+/** Keeps the notes that fit in `maxHeight`, followed by a notice that more notes follow. */
 export function partitionNotes(
   notes: readonly PanelNote[],
   maxHeight: number,
@@ -61,11 +61,11 @@ export function partitionNotes(
     return { fittingNotes: [...notes], overflowingNotes: [] };
   }
   const label = t('reports.document.notesFollow');
-  const pointer = measureNote(
+  const overflowNotice = measureNote(
     { position: lastPosition, color: null, label, citation: '', text: '' },
     layout,
   );
-  let remainingHeight = maxHeight - pointer.height;
+  let remainingHeight = maxHeight - overflowNotice.height;
   const reserveHeight = (height: number): boolean => {
     if (height > remainingHeight) return false;
     remainingHeight -= height;
@@ -77,7 +77,7 @@ export function partitionNotes(
     .filter(({ heading }) => reserveHeight(heading.height))
     .map(({ note, heading }) => (reserveHeight(note.height - heading.height) ? note : heading));
   return {
-    fittingNotes: [...fittingNotes, pointer],
+    fittingNotes: [...fittingNotes, overflowNotice],
     overflowingNotes: difference(notes, fittingNotes),
   };
 }

@@ -11,7 +11,7 @@ import { getContentHeight } from './pageSetups';
 import { renderStampPage } from './pageStamp';
 import { PdfMerger } from './PdfMerger';
 
-// The device's web renderer dies on very large documents.
+// The device's web renderer process crashes on very large documents.
 const PAGES_PER_CALL = 100;
 // The merged file is held in memory.
 const MAX_PAGE_COUNT = 10_000;

@@ -5,13 +5,55 @@ import type { Worksheet, WorksheetCell } from '@/data/core/report';
 import { t } from '@/i18n';
 import { NUMBER_FORMATS } from './cellStyles';
 import { completeWorkbook } from './completeWorkbook';
-import { splitLongCells } from './splitLongCells';
 
 const MAX_WORKSHEET_NAME_LENGTH = 31;
 const MILLISECONDS_PER_DAY = 86_400_000;
 const SERIAL_DATE_EPOCH = Date.UTC(1899, 11, 30);
 // The share of the progress bar that filling the cells takes; serializing takes the rest.
 const FILL_FRACTION = 0.3;
+
+// A cell holds 32,767 UTF-16 code units. This leaves room for the continuation mark.
+const MAX_PART_LENGTH = 32_000;
+
+function findSplitOffset(text: string): number {
+  const lineEndOffset = text.lastIndexOf('\n', MAX_PART_LENGTH - 1) + 1;
+  if (lineEndOffset > 0) return lineEndOffset;
+  const isWithinSurrogatePair = (text.codePointAt(MAX_PART_LENGTH - 1) ?? 0) > 0xffff;
+  return MAX_PART_LENGTH - Number(isWithinSurrogatePair);
+}
+
+function splitText(text: string): string[] {
+  const parts: string[] = [];
+  let remainder = text;
+  while (remainder.length > MAX_PART_LENGTH) {
+    const offset = findSplitOffset(remainder);
+    parts.push(remainder.slice(0, offset));
+    remainder = remainder.slice(offset);
+  }
+  return [...parts, remainder].map((part, index) =>
+    index === 0 ? part : `${t('reports.document.cellContinued')}\n${part}`,
+  );
+}
+
+function isTooLong(cell: WorksheetCell): cell is string {
+  return typeof cell === 'string' && cell.length > MAX_PART_LENGTH;
+}
+
+/**
+ * Continues text past the cell limit in further rows. They repeat the other cells, so that sorting
+ * and filtering keep the rows together.
+ */
+function splitLongCells(row: WorksheetCell[]): WorksheetCell[][] {
+  if (!row.some(isTooLong)) return [row];
+  const partsByColumn = row.map((cell) => (isTooLong(cell) ? splitText(cell) : null));
+  const rowCount = Math.max(...partsByColumn.map((parts) => parts?.length ?? 1));
+  return Array.from({ length: rowCount }, (_, rowIndex) =>
+    row.map((cell, columnIndex) => {
+      const parts = partsByColumn[columnIndex];
+      return parts ? (parts[rowIndex] ?? '') : cell;
+    }),
+  );
+}
 
 interface WorkbookOptions extends ProgressOptions {
   /** Printed at the top of each page of each worksheet. */

@@ -13,7 +13,7 @@ import {
   type ServedDesignation,
 } from './servedCase';
 
-/** The columns that the user can tick. The designation column is always present. */
+/** The columns that the user can check. The designation column is always present. */
 export const OPTIONAL_COLUMNS = [
   'objection',
   'response',
@@ -86,7 +86,7 @@ function formatAnswered({ range, set }: AnsweredDesignation, key: ColumnKey): st
 
 function listColumns(
   servedCase: ServedCase,
-  ticked: readonly OptionalColumn[],
+  checkedColumns: readonly OptionalColumn[],
 ): ColumnDefinition[] {
   const counters = servedCase.transcripts
     .flatMap(({ designations }) => designations)
@@ -94,7 +94,7 @@ function listColumns(
   const hasSeveralParties = (kind: string): boolean =>
     new Set(servedCase.sets.filter((set) => set.kind === kind).map((set) => set.partyName)).size >
     1;
-  const isTicked = (column: OptionalColumn): boolean => ticked.includes(column);
+  const isChecked = (column: OptionalColumn): boolean => checkedColumns.includes(column);
 
   const defineColumn = (
     key: ColumnKey,
@@ -104,7 +104,7 @@ function listColumns(
   ): ColumnDefinition => {
     if (key.startsWith('counter')) {
       const formatCell = ({ counter }: ChartRow): string => (counter ? format(counter) : '');
-      return { key, width, isShown: isShown && isTicked('counter'), formatCell };
+      return { key, width, isShown: isShown && isChecked('counter'), formatCell };
     }
     const isRepeated = key === 'designation' || key === 'party';
     const formatCell = ({ designation, answered, isContinuation }: ChartRow): string => {
@@ -113,31 +113,31 @@ function listColumns(
     };
     return { key, width, isShown, formatCell };
   };
-  // The party columns and a counter's response and ruling appear only where they say something.
+  // The party columns and a counter's response and ruling appear only if one of their cells has a value.
   const hasResponse = counters.some(({ response }) => response !== null);
   const hasRuling = counters.some(({ ruling }) => ruling !== null);
   return [
     defineColumn('party', 16, hasSeveralParties('affirmative'), formatParty),
     defineColumn('designation', 18, true, formatRange),
-    defineColumn('objection', 32, isTicked('objection'), formatObjectionCell),
-    defineColumn('response', 32, isTicked('response'), formatResponse),
+    defineColumn('objection', 32, isChecked('objection'), formatObjectionCell),
+    defineColumn('response', 32, isChecked('response'), formatResponse),
     defineColumn('counterParty', 16, hasSeveralParties('counter'), formatParty),
     defineColumn('counter', 21, true, formatRange),
-    defineColumn('counterObjection', 28, isTicked('counterObjection'), formatObjectionCell),
-    defineColumn('counterResponse', 28, isTicked('response') && hasResponse, formatResponse),
-    defineColumn('ruling', 14, isTicked('ruling'), formatRulingCell),
-    defineColumn('counterRuling', 14, isTicked('ruling') && hasRuling, formatRulingCell),
+    defineColumn('counterObjection', 28, isChecked('counterObjection'), formatObjectionCell),
+    defineColumn('counterResponse', 28, isChecked('response') && hasResponse, formatResponse),
+    defineColumn('ruling', 14, isChecked('ruling'), formatRulingCell),
+    defineColumn('counterRuling', 14, isChecked('ruling') && hasRuling, formatRulingCell),
   ].filter((column) => column.isShown);
 }
 
 /** Builds one worksheet for each transcript, with each counter beside the designation that it answers. */
 export async function buildChart(
   servedCase: ServedCase,
-  tickedColumns: readonly OptionalColumn[],
+  checkedColumns: readonly OptionalColumn[],
   signal?: AbortSignal,
 ): Promise<Worksheet[]> {
   const yieldIfDue = createYieldPoint(signal);
-  const columns = listColumns(servedCase, tickedColumns);
+  const columns = listColumns(servedCase, checkedColumns);
   const worksheetColumns = columns.map(({ key, width }) => ({
     header: t(`trial.chart.columns.${key}`),
     width,
@@ -155,7 +155,7 @@ export async function buildChart(
     for (const row of createChartRows(
       transcript.designations,
       otherDesignationById,
-      tickedColumns.includes('counter'),
+      checkedColumns.includes('counter'),
     )) {
       rows.push(columns.map((column) => column.formatCell(row)));
       await yieldIfDue();

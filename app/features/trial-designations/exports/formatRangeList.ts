@@ -102,8 +102,9 @@ function formatSection(
 }
 
 /**
- * Returns the file's lines. Only the plain list states what was left out: the tools accept no other rows. TrialDirector's
- * format cannot name a transcript, so it holds one.
+ * Returns the file's lines. Only the plain format states `sustainedCount`, since OnCue and
+ * TrialDirector accept no other rows. TrialDirector's format cannot name a transcript, so it throws
+ * for more than one section.
  */
 export function formatRangeList(
   { sections, sustainedCount }: RangeList,
@@ -112,7 +113,7 @@ export function formatRangeList(
 ): string[] {
   if (format === 'trialDirector' && sections.length > 1) {
     throw new UserFacingError(
-      `A TrialDirector list holds one transcript, not ${sections.length}`,
+      `Expected 1 section for format trialDirector, found ${sections.length}`,
       t('trial.export.oneTranscriptOnly'),
     );
   }

@@ -24,7 +24,7 @@ import { RangeListOptions } from './RangeListOptions';
 
 interface ExportWorkspaceProps {
   caseId: string;
-  /** The only set that starts ticked, since the others can be unserved drafts. */
+  /** The only set that starts checked, since the others can be unserved drafts. */
   initialSetId: string | undefined;
   sources: ExportSources;
 }
