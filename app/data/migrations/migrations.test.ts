@@ -64,6 +64,13 @@ describe('a version 1 database', () => {
     ]);
   });
 
+  test('gets line tags for a search by speaker', async () => {
+    const { data, overview } = await openFixture();
+    const request = { query: 'written notice', isWholeWord: true, role: 'question' };
+    const { hits } = await searchTranscripts(data, overview.transcripts, request);
+    expect(hits).toMatchObject([{ range: parseRange('2:3') }]);
+  });
+
   test('can be searched', async () => {
     const { data, overview } = await openFixture();
     const request = { query: 'ritten notice', isWholeWord: false, role: null };

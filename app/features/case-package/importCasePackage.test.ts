@@ -303,7 +303,12 @@ test('a package of format version 1 imports', async () => {
   });
   expect(doe).toMatchObject({ deponent: 'J. Doe', date: '2026-03-03', volume: 2, pageCount: 3 });
   expect(designation).toMatchObject({ note: 'PRIVATE note', flagged: true });
-  expect(lines[4]).toMatchObject({ page: 2, line: 3, text: 'Q.  Was there written notice?' });
+  expect(lines[4]).toMatchObject({
+    page: 2,
+    line: 3,
+    text: 'Q.  Was there written notice?',
+    tag: { role: 'question', startsTurn: true },
+  });
   expect(imported.counter_links[0].answered_id).toMatchObject({
     objections: '["PRIVATE hearsay"]',
     ruling: 'sustained',

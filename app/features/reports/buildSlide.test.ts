@@ -32,6 +32,13 @@ test('a slide is one landscape page with the testimony and citation, and no note
   expect(pages[0].text).not.toMatch(/Private|Damages/);
 });
 
+test('a slide joins a word that wraps at its hyphen', async () => {
+  const textByPosition = { '2:1': 'Q.  Did you sign the non-', '2:2': 'disclosure agreement?' };
+  const { data, transcriptId } = await createReportCase({ pages: buildPages({ textByPosition }) });
+  const { content } = await buildSlide(data, createRequest(transcriptId, '2:1-2:2'));
+  expect(content.blocks[0].renderHtml()).toContain('the non-disclosure agreement?');
+});
+
 test('the longest range that is accepted still fits one page, below a long name', async () => {
   const reportCase = await createReportCase({ deponent: 'Wilhelmina '.repeat(9).trim() });
   const { data, transcriptId } = reportCase;
