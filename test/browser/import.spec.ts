@@ -28,3 +28,33 @@ test('an imported transcript links to its password-protected exhibit after a rel
 
   await expect(page.getByText(/^Page 1 of 2 · (mentioned once|1 mention)$/)).toBeVisible();
 });
+
+test('a double tap on Import does not cancel the batch', async ({ page }) => {
+  await openNewCase(page);
+  await openImport(page, 'Transcript');
+  const text = buildDepositionText({ pageCount: 150 });
+  await pickDeviceFiles(
+    page,
+    Array.from({ length: 7 }, (_, index) => createUpload(`${index}.txt`, text)),
+  );
+  const button = page.getByRole('button', { name: 'Import 7 Transcripts' });
+  const { x, y, width, height } = await button.boundingBox();
+
+  // Explicit timestamps keep the interval of the taps independent of the machine's load.
+  const session = await page.context().newCDPSession(page);
+  const startSeconds = Date.now() / 1000;
+  async function tapAt(timestamp) {
+    const touchPoints = [{ x: x + width - 30, y: y + height / 2 }];
+    await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints, timestamp });
+    await session.send('Input.dispatchTouchEvent', {
+      type: 'touchEnd',
+      touchPoints: [],
+      timestamp: timestamp + 0.03,
+    });
+  }
+  await tapAt(startSeconds);
+  await page.getByRole('button', { name: 'Cancel' }).waitFor();
+  await tapAt(startSeconds + 0.2);
+
+  await expect(page.getByText('7 transcripts imported')).toBeVisible();
+});

@@ -38,3 +38,23 @@ export async function addExhibit(data, caseId, label, transcriptId = null, conte
   const file = await createPickedFile(data, 'exhibit.pdf', content);
   return importExhibit(data, { caseId, transcriptId, label, file });
 }
+
+/** Builds a deposition whose pages 1 and 2 are followed by lines 14 to 25 of page 5, then page 9. */
+export function buildUncitedText() {
+  const [firstPart, secondPart] = [5, 9].map((firstPage) =>
+    buildPages({ firstPage, pageCount: 1 }),
+  );
+  const resumedRows = buildTranscriptText(firstPart).split('\n').slice(14);
+  return (
+    buildDepositionText({ pageCount: 2 }) + resumedRows.join('\n') + buildTranscriptText(secondPart)
+  );
+}
+
+/** Builds an excerpt in which each page number can belong to the page above it or below it. */
+export function buildAmbiguousText() {
+  const rows = buildTranscriptText(buildPages({ firstPage: 40, pageCount: 4 })).split('\n');
+  return rows
+    .slice(9, -12)
+    .map((row) => row.replace(/^00(\d\d)$/, (_, page) => page.padStart(60)))
+    .join('\n');
+}

@@ -6,11 +6,28 @@ import {
   sendIncomingFile,
 } from '../browser/importActions';
 import { openSampleCase, setDatabaseMode, tapControl } from '../browser/previewActions';
-import { buildDepositionText, PDF_CONTENT } from '../helpers/importFiles';
+import { buildZip } from '../helpers/buildZip';
+import {
+  buildAmbiguousText,
+  buildDepositionText,
+  buildUncitedText,
+  PDF_CONTENT,
+} from '../helpers/importFiles';
 import { captureScreenshot } from './captureScreenshot';
 
 const LONG_FILE_NAME =
   '2026-04-21 Smith Marine v Acme Valve 30(b)(6) Whitlock-Featherstonehaugh FINAL ASCII with errata.txt';
+
+const WINDOWS_CONTENT = Buffer.from(
+  buildDepositionText({
+    deponent: 'LENA BRANDT',
+    textByPosition: {
+      '2:4': 'A.  We met at the caf\xe9 on Harbor Street.',
+      '3:9': 'Q.  You didn\x92t call Ren\xe9e?',
+    },
+  }),
+  'latin1',
+);
 
 function createDeposition(name, options = {}) {
   return createUpload(name, buildDepositionText({ pageCount: 12, ...options }));
@@ -112,4 +129,68 @@ test('incoming file and transcript details', async ({ page }) => {
   await setDatabaseMode(page, 'diskFull');
   await tapControl(page, 'Save');
   await captureScreenshot(page, 'transcript-details-failed');
+});
+
+test('questions about one file', async ({ page }) => {
+  async function captureFile(upload, expectedText, screenshotName) {
+    await openSampleCase(page);
+    await openImport(page, 'Transcript');
+    await pickDeviceFiles(page, [upload]);
+    await expect(page.getByText(expectedText).first()).toBeVisible();
+    await captureScreenshot(page, screenshotName);
+  }
+  await captureFile(createUpload('Okafor.ptx', 'binary'), /RealLegal/, 'import-vendor-format');
+  await captureFile(createUpload('Okafor.txt', WINDOWS_CONTENT), /will read/, 'import-convert');
+  await captureFile(
+    createUpload('Excerpt.txt', buildAmbiguousText()),
+    /^Which citation/,
+    'import-reading',
+  );
+  await captureFile(
+    createUpload('Excerpts.txt', buildUncitedText()),
+    /no page number/,
+    'import-uncited',
+  );
+  await tapControl(page, 'Enter Page Number');
+  await page.getByRole('textbox', { name: 'Page' }).fill('50');
+  await tapControl(page, 'Save');
+  await captureScreenshot(page, 'import-page-number');
+  await page.getByRole('textbox', { name: 'Page' }).fill('5');
+  await tapControl(page, 'Save');
+  await expect(page.getByText(/^You entered/)).toBeVisible();
+  await captureScreenshot(page, 'import-page-number-entered');
+});
+
+test('a reporter’s delivery', async ({ page }) => {
+  await openSampleCase(page);
+  await openImport(page, 'Transcript');
+  const zip = await buildZip({
+    'Okafor.txt': buildDepositionText({ deponent: 'ADA OKAFOR' }),
+    'Okafor.pdf': PDF_CONTENT,
+    'Okafor.ptx': 'binary',
+    'Brandt.txt': WINDOWS_CONTENT,
+    'Haddad.txt': WINDOWS_CONTENT,
+    'Exhibits/Okafor Ex 1.pdf': PDF_CONTENT,
+    'Exhibits/Ex 2 Invoice.pdf': PDF_CONTENT,
+  });
+  await pickDeviceFiles(page, [createUpload('Job 4412.zip', zip)]);
+  await expect(page.getByRole('button', { name: 'Convert All' })).toBeVisible();
+  await captureScreenshot(page, 'import-delivery');
+  await tapControl(page, 'Convert All');
+  await tapControl(page, 'Link');
+  await captureScreenshot(page, 'import-delivery-link');
+  await tapControl(page, /^Ada Okafor/, 'radio');
+  await captureScreenshot(page, 'import-delivery-ready');
+});
+
+test('duplicates of two volumes', async ({ page }) => {
+  await openSampleCase(page);
+  await openImport(page, 'Transcript');
+  const createVolume = (heading) =>
+    createDeposition('Chen.txt', { deponent: 'IVY CHEN', textByPosition: { '1:6': heading } });
+  await pickDeviceFiles(page, ['VOLUME I', 'VOLUME II', ''].map(createVolume));
+  await tapControl(page, 'Import 3 Transcripts');
+  await tapControl(page, 'Keep both');
+  await expect(page.getByText(/which would it replace/)).toBeVisible();
+  await captureScreenshot(page, 'import-duplicate-volumes');
 });

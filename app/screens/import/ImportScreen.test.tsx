@@ -2,18 +2,25 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildZip } from '../../../test/helpers/buildZip';
 import { addDesignation, addIssueCode, addTranscript } from '../../../test/helpers/fixtures';
 import { pickTranscripts } from '../../../test/helpers/importActions';
-import { buildDepositionText, PDF_CONTENT } from '../../../test/helpers/importFiles';
+import {
+  buildAmbiguousText,
+  buildDepositionText,
+  buildUncitedText,
+  PDF_CONTENT,
+} from '../../../test/helpers/importFiles';
 import {
   createDeviceWithCase,
   enterText,
   openCase,
   pressControl,
+  pressElement,
   pressText,
   renderApp,
   TABLET_SIZE,
 } from '../../../test/helpers/renderApp';
 import { listExhibits } from '@/data/repositories/exhibitRepository';
 import { listTranscripts } from '@/data/repositories/transcriptRepository';
+import { getPages } from '@/data/repositories/transcriptTextRepository';
 import { parseTranscriptFile } from '@/features/transcript-parser/parseTranscriptFile';
 
 const DOE_FILE = { name: 'doe.txt', content: buildDepositionText() };
@@ -213,4 +220,31 @@ test('an exhibit that names a witness is linked to that witness’s transcript',
   await pressControl('Import Exhibit');
   await screen.findByText('Exhibit imported');
   expect(await listExhibits(data.database, caseId)).toMatchObject([{ transcriptId: id }]);
+});
+
+test('the row counts the uncited testimony', async () => {
+  await pickTranscripts(services, [
+    { name: 'excerpts.txt', content: buildUncitedText() },
+    DOE_FILE,
+  ]);
+  expect(await screen.findByText('12 lines of testimony have no page number')).toBeOnTheScreen();
+});
+
+test('a typed page number makes the uncited testimony citable', async () => {
+  await pickTranscripts(services, [{ name: 'excerpts.txt', content: buildUncitedText() }]);
+  await pressControl('Enter Page Number');
+  await enterText('Page', '5');
+  await pressControl('Save');
+  await screen.findByText('You entered page number 5.');
+  await pressControl('Import Transcript');
+  await screen.findByText('Transcript imported');
+  const [{ id }] = await listCaseTranscripts();
+  expect((await getPages(data.database, id)).map(({ page }) => page)).toEqual([1, 2, 5, 9]);
+});
+
+test('a file with two readings takes the citation that the user chooses', async () => {
+  await pickTranscripts(services, [{ name: 'excerpt.txt', content: buildAmbiguousText() }]);
+  const [, secondReading] = await screen.findAllByRole('button', { name: /^Page \d+, line \d+$/ });
+  await pressElement(secondReading);
+  expect(await screen.findByText(/^Pages 41–43/)).toBeOnTheScreen();
 });
