@@ -31,7 +31,7 @@ const REFERENCE_PATTERN = new RegExp(
   'gi',
 );
 // Without a keyword, only the next word distinguishes `People's 12 is` from `People's 12 witnesses`.
-const AFTER_PARTY_NUMBER = String.raw`\s*(?:$|[,;:?!)·–—-]|\.(?!\d))|\s+(?:and|or|through|is|was|are|were|has|have|had|will|be|in|into|for|to|as|at|on|up|with|which|that|there|here|please|again|now|marked|admitted|received)\b`;
+const AFTER_PARTY_NUMBER = String.raw`\s*(?:$|[,;?!)·–—]|[.:](?!\d)|-(?![a-z]))|\s+(?:and|or|through|is|was|are|were|has|have|had|will|be|in|into|for|to|as|at|on|up|with|which|that|there|here|please|again|now|marked|admitted|received)\b`;
 const PARTY_REFERENCE_PATTERN = new RegExp(
   String.raw`\b(${PARTY_NAME})\s{1,160}(?:(?:no\.?|number|#)\s{0,160})?(${NUMERIC_NUMBER}|${LETTER_NUMBER})(?=${AFTER_PARTY_NUMBER})`,
   'gi',

@@ -39,6 +39,7 @@ test.each([
   ["I offer People's 12 and 13, and Defense B.", ['12', '13', 'B']],
   ["Plaintiff's PX-7.", ['7']],
   ["the Defendant's 12 employees", []],
+  ["the Defendant's 10:30 call and the State's 12-page brief", []],
   ["Plaintiff's 30(b)(6) notice", []],
   ['in Court 3, with the people 12 in all', []],
   ['Annex 7 and Exhibit Number', []],
