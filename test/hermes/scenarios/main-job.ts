@@ -25,7 +25,7 @@ import { SAMPLE_WITNESSES } from '../../../dev/sample-case/sampleWitnesses';
 import { typesetTranscript } from '../../../dev/sample-case/typesetTranscript';
 import type { ScenarioContext } from '../harness/scenario';
 
-const QUERY = 'that';
+const QUERY = 'the';
 /** Keeps the PDFs of a long transcript short. */
 const MAX_CODED_HIT_COUNT = 20;
 
