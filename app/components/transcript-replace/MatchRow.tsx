@@ -13,6 +13,7 @@ import { Button } from '@/components/ui/Button';
 import { ColorDot } from '@/components/ui/ColorDot';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
+import { useChangeAnnouncement } from '@/components/ui/useAnnouncement';
 import { useTextSizeClass } from '@/components/ui/useTextSizeClass';
 import { Excerpt } from './Excerpt';
 
@@ -56,6 +57,11 @@ export function MatchRow({
   const note = record.note;
   const isUndecided = resolution === null && needsReview(item);
   const citation = newRange ? formatCitation(newRange) : '';
+  const outcomeText =
+    resolution === 'delete'
+      ? t('replace.item.willBeDeleted')
+      : t(citation === oldCitation ? 'replace.item.staysAt' : 'replace.item.movesTo', { citation });
+  useChangeAnnouncement(isUndecided ? null : outcomeText, record.id);
   const excerptStyle = !isCompact && styles.column;
 
   return (
@@ -125,12 +131,8 @@ export function MatchRow({
             size={20}
             color={resolution === 'delete' ? 'danger' : 'success'}
           />
-          <AppText variant="secondary" isSemibold aria-live="polite" style={styles.outcomeText}>
-            {resolution === 'delete'
-              ? t('replace.item.willBeDeleted')
-              : t(citation === oldCitation ? 'replace.item.staysAt' : 'replace.item.movesTo', {
-                  citation,
-                })}
+          <AppText variant="secondary" isSemibold style={styles.outcomeText}>
+            {outcomeText}
           </AppText>
           {resolution === null ? (
             <Button

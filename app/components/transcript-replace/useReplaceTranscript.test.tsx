@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import {
   addDesignation,
   addIssueCode,
@@ -59,6 +60,12 @@ test('the preview counts the ranges, and Replace moves them', async () => {
   expect(await readState()).toEqual(['doe.txt', '3:3–3:6', '3:9']);
   await confirmReplacement();
   expect(await readState()).toEqual(['final.txt', '3:1–3:4', '3:7']);
+});
+
+test('a screen reader hears the outcome of a decision', async () => {
+  await pickNewVersion(['1:6']);
+  await pressControl('Delete Damages 1:6');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Will be deleted');
 });
 
 test('identical text is replaced without a preview', async () => {

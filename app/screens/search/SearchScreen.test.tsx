@@ -1,5 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { DeviceEventEmitter } from 'react-native';
+import { AccessibilityInfo, DeviceEventEmitter } from 'react-native';
 import {
   addIssueCode,
   addTranscript,
@@ -45,6 +45,13 @@ async function searchNotice(options) {
   await screen.findByText('3 matches in 1 transcript');
   return device;
 }
+
+test('a screen reader hears the number of matches', async () => {
+  await searchNotice();
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    '3 matches in 1 transcript',
+  );
+});
 
 test('narrows the hits by speaker', async () => {
   await searchNotice({ size: TABLET_SIZE });
