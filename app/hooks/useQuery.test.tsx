@@ -1,6 +1,6 @@
-import { QueryClientProvider } from '@tanstack/react-query';
+import { QueryClientProvider, useQueryClient } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { useEffect } from 'react';
+import { useEffect, useLayoutEffect } from 'react';
 import { Text } from 'react-native';
 import { createTestData } from '../../test/helpers/testData';
 import { QueryView } from '@/components/ui/QueryView';
@@ -10,6 +10,7 @@ import { createCase } from '@/features/cases/caseActions';
 import { AppContext } from './appContext';
 import { createQueryClient, invalidateOnWrite } from './queryClient';
 import { useQuery, useQueryValue } from './useQuery';
+import { useTask } from './useTask';
 import { ToastContext } from './useToast';
 
 let data;
@@ -75,6 +76,19 @@ test('Retry repeats a failed reload', async () => {
   await failReload();
   fireEvent.press(await screen.findByRole('button', { name: 'Retry' }));
   expect(await screen.findByText('1 cases')).toBeOnTheScreen();
+});
+
+test('a task runs once if its query is garbage-collected before the component mounts', async () => {
+  const runTask = jest.fn(async () => 'Finished');
+  function TaskResult() {
+    const task = useTask('key', runTask);
+    const queryClient = useQueryClient();
+    useLayoutEffect(() => queryClient.clear(), [queryClient]);
+    return <Text>{task.value}</Text>;
+  }
+  renderWithClient(<TaskResult />);
+  await screen.findByText('Finished');
+  expect(runTask).toHaveBeenCalledTimes(1);
 });
 
 test('useQueryValue reports a failed load', async () => {

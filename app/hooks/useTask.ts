@@ -1,5 +1,6 @@
 import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useId } from 'react';
+import { throwIfCancelled } from '@/data/core/errors';
 import { toQuery, type Query } from './useQuery';
 
 interface Task<Value> extends Query<Value> {
@@ -31,10 +32,15 @@ export function useTask<Value>(
 ): Task<Value> {
   const result = useQuery<Value>({
     queryKey: [useId(), key],
-    queryFn: ({ client, queryKey, signal }) =>
-      runTask(signal, (value) => {
+    queryFn: async ({ client, queryKey, signal }) => {
+      // If the query is garbage-collected between render and mount, TanStack Query starts it and
+      // at once restarts it. Only the second start may run, since a task can delete its input.
+      await Promise.resolve();
+      throwIfCancelled(signal);
+      return runTask(signal, (value) => {
         if (!signal.aborted) client.setQueryData(queryKey, value);
-      }),
+      });
+    },
     placeholderData: keepsPreviousValue ? keepPreviousData : undefined,
     structuralSharing: false,
   });

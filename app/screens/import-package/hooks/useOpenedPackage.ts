@@ -1,4 +1,3 @@
-import { useEffect, useState } from 'react';
 import { getUserMessage } from '@/data/core/errors';
 import type { DataContext } from '@/data/dataContext';
 import { findUnusedCaseName } from '@/features/case-package/findUnusedCaseName';
@@ -6,6 +5,7 @@ import { openCasePackage, type CasePackage } from '@/features/case-package/openC
 import { PackageError } from '@/features/case-package/PackageError';
 import { isZipArchive } from '@/features/deliveries/unpackDelivery';
 import { useData } from '@/hooks/appContext';
+import { useTask } from '@/hooks/useTask';
 import type { PickedFile } from '@/platform/fileSystem';
 
 type OpenResult =
@@ -40,19 +40,8 @@ async function openFile(
 
 /** Opens the picked file and deletes it. Returns null while it is being read. */
 export function useOpenedPackage(file: PickedFile): OpenResult | null {
-  const { uri } = file;
   const data = useData();
-  const [state, setState] = useState<{ uri: string; result: OpenResult } | null>(null);
-  // Releases the previous package, of up to 400 MB, before the next one is read.
-  if (state !== null && state.uri !== uri) setState(null);
-
-  useEffect(() => {
-    const controller = new AbortController();
-    void openFile(data, file, controller.signal).then((result) => {
-      if (!controller.signal.aborted) setState({ uri: file.uri, result });
-    });
-    return () => controller.abort();
-  }, [data, file]);
-
-  return state?.uri === uri ? state.result : null;
+  const task = useTask(file.uri, (signal) => openFile(data, file, signal));
+  if (task.error !== undefined) return { status: 'refused', message: getUserMessage(task.error) };
+  return task.value ?? null;
 }
