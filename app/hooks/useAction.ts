@@ -1,7 +1,7 @@
 import { useToast } from './useToast';
 import { useSubmit } from './useSubmit';
 
-/** Returns a stable press handler that runs `action` once at a time and shows a failure as a toast. */
+/** Returns a stable press handler that runs `action` as `useSubmit` does, with a toast on failure. */
 export function useAction<Parameters extends unknown[]>(
   action: (...parameters: Parameters) => Promise<unknown>,
 ): (...parameters: Parameters) => Promise<void> {

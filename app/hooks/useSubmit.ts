@@ -9,7 +9,7 @@ export interface Submission<Parameters extends unknown[]> {
   clearError: () => void;
 }
 
-/** Runs a form's action once at a time and keeps its failure for display beside the form. */
+/** Runs `action` without concurrent calls, and exposes its failure as `errorMessage`. */
 export function useSubmit<Parameters extends unknown[]>(
   action: (...parameters: Parameters) => Promise<unknown>,
 ): Submission<Parameters> {

@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
-import type { Transcript } from '@/data/core/entities';
 import type { SqlReader } from '@/data/database/Database';
 import { listIssueCodes, type IssueCodeWithUsage } from '@/data/repositories/issueCodeRepository';
 import { listTranscripts } from '@/data/repositories/transcriptRepository';
-import { describeIssueCode } from '@/features/issue-codes/describeIssueCode';
+import type { IssueCode, Transcript } from '@/data/core/entities';
+import { formatTranscriptLabel } from '@/features/transcripts/transcriptLabels';
 import {
   filterIssueCodes,
   MAX_UNFILTERED_CODE_COUNT,
@@ -22,6 +22,19 @@ import { QueryView } from '@/components/ui/QueryView';
 import { CountLabel } from '@/components/ui/SectionHeader';
 import { useIssueCodeActions } from './useIssueCodeActions';
 import { useIssueCodeForm } from './useIssueCodeForm';
+
+/** Formats the code's scope and, for a trial set, its kind and `partyName`. */
+function describeIssueCode(
+  { transcriptId, trialSet }: IssueCode,
+  transcripts: readonly Transcript[],
+): string {
+  const transcript = transcripts.find(({ id }) => id === transcriptId);
+  const scope = transcript
+    ? t('issueCodes.onlyIn', { transcript: formatTranscriptLabel(transcript) })
+    : t('issueCodes.caseWide');
+  if (!trialSet) return scope;
+  return `${scope} · ${t(`issueCodes.trialSet.${trialSet.kind}`, { partyName: trialSet.partyName })}`;
+}
 
 interface IssueCodeListProps {
   issueCodes: IssueCodeWithUsage[];

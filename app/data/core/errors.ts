@@ -26,7 +26,7 @@ export function throwIfCancelled(signal: AbortSignal | undefined): void {
   if (signal?.aborted) throw new CancellationError();
 }
 
-/** Stops waiting for `promise` on cancellation. The work behind it goes on. */
+/** Rejects with CancellationError when `signal` aborts. The operation of `promise` keeps running. */
 export function rejectOnCancellation<Result>(
   promise: Promise<Result>,
   signal: AbortSignal | undefined,

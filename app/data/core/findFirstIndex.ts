@@ -1,10 +1,13 @@
-/** Returns the first index below `length` that passes `isReached`, which must not turn false again. */
-export function findFirstIndex(length: number, isReached: (index: number) => boolean): number {
+/**
+ * Binary search: returns the first index for which `predicate` is true, or `length`. `predicate`
+ * must be true for every later index too.
+ */
+export function findFirstIndex(length: number, predicate: (index: number) => boolean): number {
   let low = 0;
   let high = length;
   while (low < high) {
     const middle = (low + high) >>> 1;
-    if (isReached(middle)) high = middle;
+    if (predicate(middle)) high = middle;
     else low = middle + 1;
   }
   return low;

@@ -4,7 +4,7 @@ import type { YieldPoint } from './progress';
 export const ROW_BATCH_SIZE = 512;
 export const PAGE_BATCH_SIZE = 4;
 
-/** Visits every item, and awaits the yield point once per batch because an await is not free. */
+/** Calls `visit` for every item. It awaits `yieldIfDue` once per batch, since each await allocates. */
 export async function forEachInBatches<Item>(
   items: readonly Item[],
   batchSize: number,

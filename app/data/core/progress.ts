@@ -9,6 +9,7 @@ export interface ProgressOptions {
 
 export type YieldPoint = () => Promise<void>;
 
+// Short enough that a tap gets a prompt response, and long enough that timers add little overhead.
 const TIME_SLICE_MS = 25;
 
 /**

@@ -83,7 +83,7 @@ describe('subscribers', () => {
   });
 });
 
-test('a database from a newer version is refused and left byte for byte', async () => {
+test('a database from a newer version is refused and not modified', async () => {
   const rootDirectory = createTemporaryDirectory();
   const databasePath = getDatabasePath(rootDirectory);
   mkdirSync(path.dirname(databasePath));

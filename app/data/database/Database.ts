@@ -50,7 +50,7 @@ export class Database implements SqlReader {
 
   /**
    * Runs `action` as one transaction, then tells subscribers which tables it changed.
-   * Calling `write` inside `action` deadlocks: pass the transaction on.
+   * Calling `write` inside `action` deadlocks; use its `transaction` parameter instead.
    */
   write<Result>(action: (transaction: SqlTransaction) => Promise<Result>): Promise<Result> {
     return this.enqueue(async () => {
@@ -66,7 +66,7 @@ export class Database implements SqlReader {
     });
   }
 
-  /** Runs statements that SQLite does not allow in a transaction, in turn with the writes. */
+  /** Runs statements that SQLite does not allow in a transaction, through the write queue. */
   runOutsideTransaction(action: (writer: SqlTransaction) => Promise<void>): Promise<void> {
     return this.enqueue(() => {
       // A change of PRAGMA temp_store drops every temporary trigger.

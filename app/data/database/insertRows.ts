@@ -4,8 +4,9 @@ import { forEachInBatches } from '@/data/core/forEachInBatches';
 import { createYieldPoint } from '@/data/core/progress';
 import type { SqlTransaction } from './Database';
 
+// Far below SQLite's limit of 32,766 parameters, and few enough to convert without a visible pause.
 const ROWS_PER_STATEMENT = 250;
-// A row can be a whole transcript page.
+// Lower than ROWS_PER_STATEMENT, because `toRow` can serialize a whole transcript page.
 const ROWS_PER_YIELD = 25;
 
 type Row = Record<string, SqlValue | undefined>;

@@ -44,7 +44,7 @@ export class FileStore {
     }
   }
 
-  /** Never throws: the rows are gone by now, and start-up removes a file that remains. */
+  /** Never throws: no row refers to `filePaths`, so `deleteOrphans` retries at start-up. */
   async deleteFiles(filePaths: readonly string[]): Promise<void> {
     for (const filePath of filePaths) await this.discardFile(this.getUri(filePath));
   }

@@ -36,33 +36,37 @@ function getAdjacentPosition(
     const line = lines.at(step === 1 ? 0 : -1);
     if (line !== undefined) return { page, line };
   }
-  throw new Error(`No line at step ${step} from ${position.page}:${position.line}`);
+  throw new Error(`No adjacent line: step ${step}, position ${position.page}:${position.line}`);
 }
 
-/** Splits `ranges` into the lines outside and inside `cuts`. Both come from `mergeOverlaps`. */
+/** Splits `ranges` into the lines outside and inside `excludedRanges`. Both come from `mergeOverlaps`. */
 export function subtractRanges(
   ranges: readonly LineRange[],
-  cuts: readonly LineRange[],
+  excludedRanges: readonly LineRange[],
   numbering: readonly PageNumbering[],
 ): { remainingRanges: LineRange[]; removedRanges: LineRange[] } {
   const remainingRanges: LineRange[] = [];
   const removedRanges: LineRange[] = [];
-  let cutIndex = 0;
+  let excludedIndex = 0;
   for (const range of ranges) {
     let start: LinePosition | null = range.start;
-    for (let cut = cuts[cutIndex]; cut && start; cut = cuts[cutIndex]) {
-      if (compareLinePositions(cut.start, range.end) > 0) break;
-      if (compareLinePositions(cut.end, start) < 0) {
-        cutIndex += 1;
+    for (
+      let excluded = excludedRanges[excludedIndex];
+      excluded && start;
+      excluded = excludedRanges[excludedIndex]
+    ) {
+      if (compareLinePositions(excluded.start, range.end) > 0) break;
+      if (compareLinePositions(excluded.end, start) < 0) {
+        excludedIndex += 1;
         continue;
       }
-      if (compareLinePositions(start, cut.start) < 0) {
-        remainingRanges.push({ start, end: getAdjacentPosition(numbering, cut.start, -1) });
-        start = cut.start;
+      if (compareLinePositions(start, excluded.start) < 0) {
+        remainingRanges.push({ start, end: getAdjacentPosition(numbering, excluded.start, -1) });
+        start = excluded.start;
       }
-      const reachesEnd = compareLinePositions(cut.end, range.end) >= 0;
-      removedRanges.push({ start, end: reachesEnd ? range.end : cut.end });
-      start = reachesEnd ? null : getAdjacentPosition(numbering, cut.end, 1);
+      const reachesEnd = compareLinePositions(excluded.end, range.end) >= 0;
+      removedRanges.push({ start, end: reachesEnd ? range.end : excluded.end });
+      start = reachesEnd ? null : getAdjacentPosition(numbering, excluded.end, 1);
     }
     if (start) remainingRanges.push({ start, end: range.end });
   }

@@ -74,7 +74,7 @@ async function selectDesignations(
   return rows.map(toDesignation);
 }
 
-/** This and the other lists are in page order. */
+/** Lists in page order, as every list function of this module does. */
 export function listDesignations(sql: SqlReader, transcriptId: string): Promise<Designation[]> {
   return selectDesignations(sql, 'transcript_id = ?', transcriptId);
 }

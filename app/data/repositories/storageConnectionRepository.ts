@@ -32,7 +32,7 @@ export async function upsertStorageConnection(
   );
 }
 
-/** Selects by `credentialRef`, so that a late reply to an earlier sign-in changes nothing. */
+/** Selects by `credentialRef`, so that a response to a request made with an earlier one updates no row. */
 export async function updateStorageConnectionState(
   transaction: SqlTransaction,
   credentialRef: string,

@@ -10,7 +10,7 @@ export type NoteTarget = Annotation | { kind: 'newNote'; transcriptId: string; r
 
 /**
  * A note that is being typed. It can be saved any number of times, such as when the app goes to the
- * background and may be ended, and still be discarded afterwards.
+ * background and may be terminated, and still be discarded afterwards.
  */
 export class NoteDraft {
   readonly initialText: string;
@@ -25,7 +25,7 @@ export class NoteDraft {
     this.newNoteId = data.generateId();
   }
 
-  /** A note on its own needs text. On a designation, empty text removes the note. */
+  /** A standalone note requires text. On a designation, blank `typedText` removes the note. */
   canSave(typedText: string): boolean {
     return typedText.trim() !== '' || this.target.kind === 'designation';
   }

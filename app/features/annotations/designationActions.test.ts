@@ -38,23 +38,22 @@ test('one reversed range rejects the whole batch', async () => {
   expect(await listStored()).toEqual([]);
 });
 
-test('an edit of the range or the code cannot duplicate another designation', async () => {
+test.each([
+  ['code', '1:1-1:4', true],
+  ['range', '1:1-1:6', false],
+])('an edit of the %s cannot duplicate another designation', async (_, citation, hasOtherCode) => {
   const { data, caseId, createDraft, listStored } = await setUpTranscript();
   const otherCode = await addIssueCode(data, caseId, { name: 'Notice' });
   const designations = await createDesignations(data, [
     createDraft('1:1-1:4'),
-    createDraft('1:1-1:4', { issueCodeId: otherCode.id }),
-    createDraft('1:1-1:6'),
+    createDraft(citation, hasOtherCode ? { issueCodeId: otherCode.id } : {}),
   ]);
-  const [{ issueCodeId, range }, otherCodeDesignation, longerDesignation] = designations;
-  const expectedError = { userMessage: '1:1–1:4 is already designated as Damages.' };
+  const [{ issueCodeId, range }, edited] = designations;
+  const changes = hasOtherCode ? { issueCodeId } : { range };
 
-  await expect(
-    editDesignation(data, otherCodeDesignation.id, { issueCodeId }),
-  ).rejects.toMatchObject(expectedError);
-  await expect(editDesignation(data, longerDesignation.id, { range })).rejects.toMatchObject(
-    expectedError,
-  );
+  await expect(editDesignation(data, edited.id, changes)).rejects.toMatchObject({
+    userMessage: '1:1–1:4 is already designated as Damages.',
+  });
   expect(await listStored()).toEqual(designations);
 });
 

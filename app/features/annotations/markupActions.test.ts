@@ -87,8 +87,11 @@ test('discarding restores the earlier note of a designation', async () => {
   expect(await listNoteTexts()).toEqual(['Original']);
 });
 
-test('blank text removes the note of a designation, and cannot be a note on its own', async () => {
+test('blank text removes the note of a designation', async () => {
   await new NoteDraft(data, await addCodedDesignation({ note: 'Original' })).save(' ');
   expect(await listNoteTexts()).toEqual([null]);
+});
+
+test('a standalone note cannot be blank', () => {
   expect(createNewNoteDraft().canSave(' ')).toBe(false);
 });

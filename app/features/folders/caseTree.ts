@@ -8,7 +8,7 @@ export interface TranscriptNode {
   kind: 'transcript';
   key: string;
   transcript: Transcript;
-  /** The user folder in which this node stands, if any. */
+  /** The user folder that contains this node, if any. */
   folderId: string | null;
 }
 

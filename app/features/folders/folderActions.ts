@@ -69,7 +69,9 @@ export function moveFolder(
     const folders = await listFolders(transaction, folder.caseId);
     const subtreeIds = [folder.id, ...flattenFolders(folders, folder.id).map(({ id }) => id)];
     if (parentId !== null && subtreeIds.includes(parentId)) {
-      throw new Error(`Invalid move: parentId ${parentId} lies within folderId ${folder.id}`);
+      throw new Error(
+        `Invalid move: parentId ${parentId} is in the subtree of folderId ${folder.id}`,
+      );
     }
     assertUniqueName(folders, { ...folder, parentId });
     await updateFolder(transaction, folder.id, { parentId, sortOrder: getNextSortOrder(folders) });

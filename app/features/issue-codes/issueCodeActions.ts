@@ -23,7 +23,7 @@ import {
 
 export type IssueCodeFieldName = 'name' | 'scope' | 'partyName';
 
-/** Names the form field that the message belongs beside. */
+/** `fieldName` identifies the form field that shows `userMessage`. */
 export class IssueCodeFieldError extends UserFacingError {
   constructor(
     readonly fieldName: IssueCodeFieldName,
@@ -53,7 +53,7 @@ function normalizeFields(fields: IssueCodeFields): IssueCodeFields {
   return { name, transcriptId, color, description: description?.trim() || null, trialSet };
 }
 
-/** A case-wide code shares a picker with every code; a scoped one with those of its transcript. */
+/** Throws if another code that can appear in the same picker has the name of `issueCode`. */
 async function assertUniqueName(sql: SqlReader, issueCode: IssueCode): Promise<void> {
   const nameKey = getNameKey(issueCode.name);
   const visibleCodes = await listIssueCodes(sql, issueCode.caseId, issueCode.transcriptId);

@@ -118,15 +118,20 @@ describe('issue codes', () => {
     expect(screen.getByText('Key admission')).toBeOnTheScreen();
   });
 
-  test('the form refuses a name in use and saves another', async () => {
-    const { services, data, caseId } = await createCodedCase();
-    await openCase(services);
+  test('the form refuses a duplicate name', async () => {
+    await openCase((await createCodedCase()).services);
     await pressControl('Issue Codes');
     await pressControl('New issue code');
     await enterText('Name', 'damages');
     await pressControl('Create');
-    await screen.findByText('There is already a code called “Damages”.');
+    expect(await screen.findByText('There is already a code called “Damages”.')).toBeOnTheScreen();
+  });
 
+  test('the form saves a name and a color', async () => {
+    const { services, data, caseId } = await createCodedCase();
+    await openCase(services);
+    await pressControl('Issue Codes');
+    await pressControl('New issue code');
     await enterText('Name', 'Credibility');
     await pressControl('Teal', 'radio');
     await pressControl('Create');

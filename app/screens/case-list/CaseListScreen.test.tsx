@@ -28,16 +28,22 @@ test('a case can be renamed', async () => {
   expect(await screen.findByText('Smith v. Apex')).toBeOnTheScreen();
 });
 
-test('a case is deleted only after confirmation', async () => {
+async function openDeletionDialog() {
   const { services, data } = await createDeviceWithCase();
   await renderApp(services);
   await pressControl('Actions for Smith v. Acme');
   await pressControl('Delete Case');
+  return data;
+}
+
+test('cancelling a deletion keeps the case', async () => {
+  const data = await openDeletionDialog();
   await pressControl('Cancel');
   expect(await listCases(data.database)).toHaveLength(1);
+});
 
-  await pressControl('Actions for Smith v. Acme');
-  await pressControl('Delete Case');
+test('confirming a deletion removes the case', async () => {
+  await openDeletionDialog();
   await pressControl('Delete');
   expect(await screen.findByText('No cases yet')).toBeOnTheScreen();
 });
