@@ -5,7 +5,7 @@ import {
   pickDeviceFiles,
   sendIncomingFile,
 } from '../browser/importActions';
-import { openSampleCase, setDatabaseMode, tapControl } from '../browser/previewActions';
+import { openSampleCase, pickFiles, setDatabaseMode, tapControl } from '../browser/previewActions';
 import { buildZip } from '../helpers/buildZip';
 import {
   buildAmbiguousText,
@@ -193,4 +193,22 @@ test('duplicates of two volumes', async ({ page }) => {
   await tapControl(page, 'Keep both');
   await expect(page.getByText(/which would it replace/)).toBeVisible();
   await captureScreenshot(page, 'import-duplicate-volumes');
+});
+
+test('questions about a new version', async ({ page }) => {
+  async function captureSheet(upload, title, screenshotName) {
+    await tapControl(page, /^Actions for Deposition of Jordan Doe/);
+    await pickFiles(page, () => tapControl(page, 'Replace with a new version'), [upload]);
+    await expect(page.getByRole('dialog', { name: title })).toBeVisible();
+    await captureScreenshot(page, screenshotName);
+    await tapControl(page, 'Close');
+  }
+  await openSampleCase(page);
+  await captureSheet(createUpload('final.txt', WINDOWS_CONTENT), /^Convert/, 'replace-convert');
+  await captureSheet(
+    createUpload('final.txt', buildUncitedText()),
+    /^Testimony/,
+    'replace-uncited',
+  );
+  await captureSheet(createUpload('final.lef', 'binary'), /^This file/, 'replace-vendor-format');
 });

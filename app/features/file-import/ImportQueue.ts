@@ -87,12 +87,12 @@ export class ImportQueue {
     );
   }
 
-  /** Checks the items again with the answer to their question, and without another download. */
+  /** Checks the items again with a new or withdrawn answer, and without another download. */
   answerQuestion(itemIds: readonly string[], choices: ParseChoices): Promise<void> {
     return this.checkItems(
       itemIds.flatMap((id) => {
         const item = this.itemsById.get(id);
-        if (item?.status !== 'question') return [];
+        if (item?.status !== 'question' && item?.status !== 'valid') return [];
         return { ...item, source: toSourceFile(addChoices(item.file, choices)) };
       }),
     );

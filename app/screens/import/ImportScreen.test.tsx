@@ -248,3 +248,10 @@ test('a file with two readings takes the citation that the user chooses', async 
   await pressElement(secondReading);
   expect(await screen.findByText(/^Pages 41–43/)).toBeOnTheScreen();
 });
+
+test('a chosen reading can be changed', async () => {
+  await pickTranscripts(services, [{ name: 'excerpt.txt', content: buildAmbiguousText() }]);
+  await pressControl('Page 42, line 1');
+  await pressControl('Change');
+  expect(await screen.findByRole('button', { name: 'Page 41, line 1' })).toBeOnTheScreen();
+});

@@ -7,7 +7,9 @@ import { ButtonGroup } from '@/components/ui/ButtonGroup';
 import { ListMessage } from '@/components/ui/ListMessage';
 import { ListToolbar } from '@/components/ui/ListToolbar';
 import { Notice } from '@/components/ui/Notice';
+import { useFontScale } from '@/components/ui/useFontScale';
 import type { Transcript } from '@/data/core/entities';
+import { SPACING } from '@/design/tokens';
 import { formatExhibitOwner } from '@/features/exhibits/caseExhibits';
 import {
   findDuplicateItemIds,
@@ -21,7 +23,7 @@ import type { ImportQueue } from '@/features/file-import/ImportQueue';
 import { useAction } from '@/hooks/useAction';
 import { t } from '@/i18n';
 import { useExhibitLinking } from '@/screens/import/hooks/useExhibitLinking';
-import { ImportItemRow } from './ImportItemRow';
+import { ImportItemRow, MAX_INLINE_BUTTON_SCALE } from './ImportItemRow';
 
 const MAX_UNFILTERED_ITEM_COUNT = 6;
 
@@ -49,11 +51,13 @@ function describeOwner(
 }
 
 function BulkAction({ message, ...buttonProps }: { message: string } & ButtonProps): ReactNode {
+  const isInline = useFontScale() <= MAX_INLINE_BUTTON_SCALE;
   return (
     <ListToolbar>
       <Notice tone="warning" message={message}>
-        <Button {...buttonProps} />
+        {isInline && <Button {...buttonProps} />}
       </Notice>
+      {!isInline && <Button {...buttonProps} style={{ marginTop: SPACING.sm }} />}
     </ListToolbar>
   );
 }

@@ -9,6 +9,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { preventLineBreaks } from '@/components/ui/preventLineBreaks';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Touchable } from '@/components/ui/Touchable';
+import { useFontScale } from '@/components/ui/useFontScale';
 import { useTheme } from '@/design/theme';
 import { FONTS, RADIUS, SPACING, TOUCH_TARGET } from '@/design/tokens';
 import {
@@ -26,6 +27,8 @@ import { t } from '@/i18n';
 import { describeItemStatus } from '@/screens/import/describeItemStatus';
 
 const PREVIEW_ROW_COUNT = 2;
+/** Above this font scale, a button beside a text leaves the text one word a line. */
+export const MAX_INLINE_BUTTON_SCALE = 1.3;
 
 interface ItemControlsProps {
   queue: ImportQueue;
@@ -68,6 +71,7 @@ function ItemControls({ queue, item, onLink }: ItemControlsProps): ReactNode {
     id,
     source: { name },
   } = item;
+  const fontScale = useFontScale();
   const exhibit = isPendingExhibit(item) ? item : null;
   return (
     <>
@@ -80,7 +84,7 @@ function ItemControls({ queue, item, onLink }: ItemControlsProps): ReactNode {
           onPress={() => queue.retryItems(id)}
         />
       )}
-      {needsConversion(item) && (
+      {needsConversion(item) && fontScale <= MAX_INLINE_BUTTON_SCALE && (
         <Button
           variant="plain"
           label={t('fileImport.convert.action')}

@@ -94,6 +94,17 @@ export function TranscriptPanel({ queue, itemId, transcripts }: TranscriptPanelP
       {findDuplicateItemIds(items, transcripts).has(itemId) && (
         <Notice tone="warning" icon="copy-outline" message={t('fileImport.panel.duplicate')} />
       )}
+      {item.file.choices?.readingId !== undefined && (
+        <Notice message={t('fileImport.reading.chosen')}>
+          <Button
+            variant="plain"
+            label={t('fileImport.reading.change')}
+            onPress={() =>
+              queue.answerQuestion([itemId], { readingId: undefined, typedPageNumbers: {} })
+            }
+          />
+        </Notice>
+      )}
       <UncitedTestimony
         file={item.file}
         summary={draft.summary}
