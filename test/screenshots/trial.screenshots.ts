@@ -130,7 +130,7 @@ test('list import of a chart with several parties', async ({ page }) => {
   await tapControl(page, 'Import a list');
   await page.getByLabel('Page:line list').fill(SERVED_CHART);
   await tapControl(page, 'Preview');
-  await expect(page.getByText('Whose designations to import')).toBeVisible();
+  await expect(page.getByText(/^Whose designations/)).toBeVisible();
   await captureScreenshot(page, 'trial-import-parties');
   await tapControl(page, /^Harbor Freightways/, 'checkbox');
   await tapControl(page, /^6:1\s6:9/);
