@@ -133,7 +133,7 @@ test('list import of a chart with several parties', async ({ page }) => {
   await expect(page.getByText(/^Whose designations/)).toBeVisible();
   await captureScreenshot(page, 'trial-import-parties');
   await tapControl(page, /^Harbor Freightways/, 'checkbox');
-  await tapControl(page, /^6:1\s6:9/);
+  await tapControl(page, /^6:1-6:9/);
   await expect(page.getByRole('button', { name: /^Use 6:1/ })).toBeVisible();
   await captureScreenshot(page, 'trial-import-remark');
   await tapControl(page, 'Leave out');

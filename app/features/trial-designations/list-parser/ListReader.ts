@@ -28,7 +28,7 @@ import { listTextColumns, readRowDetails, type TextColumn } from './textColumns'
 const NUMERIC_DATE = /^\d+([-/.])\d+\1\d+$/;
 const TOTAL_LABEL = /^(?:grand |sub-? ?)?totals?:?$/i;
 const DITTO = /^(?:"*|''|id\.?|same|ditto)$/i;
-const OPEN_RANGE = /\d ?(?:-+|to|thru|through)$/i;
+const OPEN_RANGE = /\d\s?(?:-+|to|thru|through)(?:\t|$)/i;
 // `[Transcript=…]`, `[ID=…]` and `[hl=…]`; `!(transcript)`, `C(clip name)` and `D(description)`
 const ON_CUE_DIRECTIVE = /^\[ ?(transcript|id|hl) ?= ?(.*?)\]?$/i;
 const CLIP_SCRIPT_DIRECTIVE = /^([!CD]) ?\((.*)\)$/;
@@ -310,7 +310,7 @@ export class ListReader {
       this.sections.hasOpenSection() &&
       (lastEntry?.problem === 'twoPositions' ||
         (lastEntry?.problem === 'unreadable' &&
-          OPEN_RANGE.test(lastEntry.text.split('\t')[0] ?? '')));
+          OPEN_RANGE.test(lastEntry.text)));
     const entry = {
       ...(mayContinue
         ? requireConfirmation(parsedEntry, 'partialRange', parsedEntry.text)

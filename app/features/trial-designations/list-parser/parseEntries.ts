@@ -69,12 +69,14 @@ interface Source {
 /** Reads one range with the text that follows it, up to `tailEndOffset`. */
 function readMatch(source: Source, match: RangeMatch, tailEndOffset: number): ParsedEntry[] {
   const { range } = match;
-  const rangeText = source.text.slice(match.startOffset, match.endOffset);
+  const sourceText = source.text.slice(match.startOffset, match.endOffset);
+  // A start and an end from two columns are shown with a dash between them.
+  const rangeText = sourceText.replace(/(?<=\d)\s(?=\d+[:.]\d)/, '-');
   const tail = source.text.slice(match.endOffset, tailEndOffset);
   const maskedTail = source.maskedText.slice(match.endOffset, tailEndOffset);
   const entry: ParsedEntry = { problem: null, text: rangeText, range, remark: null };
 
-  if (rangeText.split(/\s/).some(mayHaveLostTrailingZero)) {
+  if (sourceText.split(/\s/).some(mayHaveLostTrailingZero)) {
     return [createProblem('spreadsheetValue', rangeText + tail, [[range]])];
   }
   if (SEPARATORS_ONLY.test(tail)) return [entry];

@@ -31,7 +31,11 @@ const DURATIONS =
   /(?<=[^\s-]\s)\(?(?:running )?(?:00?:\d\d(?::\d\d)?|0\d:\d\d:(?!00)\d\d)(?:[.:]\d+)?\)?(?![\d:-])(?:\s(?:\d\d:\d\d:\d\d|\p{L}[\w.-]*\d\S*))*/giu;
 const CLIP_COUNT = /\s\d+ clips?$/i;
 const SEGMENT_COUNT = /\b\d+ segments? \(running/i;
-const NUMBERED_LINE = /^(?:(\d{1,6}):)?(\d{1,3})(?:\s(?!-|(?:to|thru|through) \d)(.*))?$/i;
+// The label above the testimony, and the exhibits that a clip shows beside it.
+const REPORT_LABEL = /^(?:annotation:$|(?:link|clear) ?>)/i;
+const NUMBERED_LINE = /^(?:(\d{1,6}): ?)?(\d{1,3})(?:\s(?!-|(?:to|thru|through) \d)(.*))?$/i;
+// A question mark or a word in lower case tells it from the heading `Q. Doe`.
+const UNNUMBERED_QUESTION = /^Q[.:]? (?:.*\?|.* \p{Ll})/u;
 const TRAILING_CONNECTOR = /\d,? ?(?::|lines?|(?:-|to|thru|through)(?: ?page)?)$/i;
 const LEADING_CONNECTOR = /^(?:[-:]|to\b|thru\b|through\b)/i;
 const WRAPPED_REMARK = /^(?:\(|except|exclud|omit|but\b|minus)/;
@@ -90,33 +94,44 @@ function* markReportRows(rows: Iterable<ListRow>): Generator<ListRow> {
   let range: LineRange | undefined;
   let position: LinePosition | null = null;
   let followsTestimony = false;
+  let awaitsAnswer = false;
+  const labelRows: ListRow[] = [];
   for (const row of rows) {
     const { text } = row;
     if (text === '') continue;
-    if (previousRow && !previousRow.isIgnored && /\d/.test(previousRow.text)) {
-      // Only the row after a range needs that range, and most rows after one are ranges too.
-      const mayBeTestimony = NUMBERED_LINE.test(text) || /^Q[.:]? /.test(text);
+    if (REPORT_LABEL.test(text)) {
+      row.isIgnored = true;
+      labelRows.push(row);
+      continue;
+    }
+    if (previousRow && !previousRow.isIgnored) {
+      // Most rows after a range are ranges too, and then that range need not be parsed here.
+      const mayBeTestimony = NUMBERED_LINE.test(text);
       const [match] = mayBeTestimony ? findTypedRanges(maskOtherNumbers(previousRow.text)) : [];
-      if (match) [range, position] = [match.range, null];
+      // Printed lines continue after a page footer, but they start only directly under their range.
+      if (match || position === null) [range, position] = [match?.range, null];
     }
     const printedPosition: LinePosition | null = range
       ? findPrintedPosition(text, range, position)
       : null;
     position = printedPosition ?? position;
-    const isUnnumberedTestimony: boolean =
-      (range !== undefined && /^Q[.:]? .{8}/.test(text)) ||
-      (followsTestimony && position === null && /^A[.:]? /.test(text));
+    const isQuestion = UNNUMBERED_QUESTION.test(text);
+    // Without a question before it, `A. Doe` is a heading.
+    const isAnswer: boolean = awaitsAnswer && /^A[.:]? /.test(text);
+    awaitsAnswer = isQuestion || (awaitsAnswer && !isAnswer && !/\d:\d/.test(text));
     row.followsTestimony = followsTestimony;
-    followsTestimony = printedPosition !== null || isUnnumberedTestimony;
+    followsTestimony = printedPosition !== null || isQuestion || isAnswer;
     row.isIgnored = followsTestimony || SEGMENT_COUNT.test(text);
     // TrialDirector prints a clip's opening words above its name and segment count.
     if (previousRow && SEGMENT_COUNT.test(text) && /(?:\.\.\.|\?)$/.test(previousRow.text)) {
       previousRow.isIgnored = true;
     }
     if (previousRow) yield previousRow;
+    yield* labelRows.splice(0);
     previousRow = row;
   }
   if (previousRow) yield previousRow;
+  yield* labelRows;
 }
 
 /** Returns the two texts as one if a range, or a remark that limits it, wraps into `nextText`. */

@@ -119,6 +119,8 @@ describe('a list whose witnesses are certain', () => {
     'Designation,Objection\nOkafor Dep. 4:2-9,\n6:1-5 (Brandt Dep.),802',
     'Okafor Dep. 4:2-9; Brandt Dep. 6:1-5',
     'Okafor\n4:2-9; Brandt 6:1-5',
+    'Okafor: 4:2-9. Brandt: 6:1-5.',
+    'Okafor at 4:2-9 and Brandt at 6:1-5',
     '4:2-9 (Okafor), 6:1-5 (Brandt)',
     'A. Ada M. Okafor (Acme Corp.)\n4:2-9 Hearsay, LF\nB. Emil Brandt, Chief Financial Officer\n6:1-5 (gate log)',
     'Okafor\nClip 1: 4:2-9\nBrandt (by video)\nPage/Line\nId. at 6:1-5',
@@ -166,6 +168,7 @@ describe('a range that wraps', () => {
     'Start\nEnd\n4:2\n4:9\n5:4\n6:9',
     '4:2\n4:9\n5:4',
     '4:2-\nPage 1 of 2\n5:9',
+    '4:2\t-\n5:9',
     'Designation\tObjection\n4:2-\t802\n5:9\t',
     'Designation,Objection\n"4:2\n5:9",802',
     'Start,End\n"4:2\n5:4",4:9',
@@ -225,6 +228,10 @@ Brandt, Emil (Vol. 01) - 03/10/2026    1 CLIP  (RUNNING 00:00:04.000)
       02   A. Once.`,
     ],
     [
+      'labels and exhibit links',
+      'Okafor\nPg: 4 Ln: 24 - Pg: 5 Ln: 1\nAnnotation:\n4:24 Q. Who?\nLink > P12.1\n25 A. It was\nPage 1 of 2\n5: 1 Emil Brandt.\nBrandt\nPg: 6 Ln: 1 - 2\nAnnotation:\n6: 1 Q. When?\n2 A. Once.',
+    ],
+    [
       'no numbers',
       'Okafor\n4:24-5:1\nQ. Who signed at 9:30?\nA. Emil Brandt.\nEmil Brandt\n6:1-2\nQ. Did you read it?\nA. Once.',
     ],
@@ -234,6 +241,22 @@ Brandt, Emil (Vol. 01) - 03/10/2026    1 CLIP  (RUNNING 00:00:04.000)
     ],
   ])('gives only its ranges with %s', async (_, text) => {
     expect(await describeList(text)).toBe('Okafor 4:24–5:1, Brandt 6:1–6:2');
+  });
+
+  test('does not take the range of the next witness for testimony', async () => {
+    expect(await describeList('Okafor\n4:2-9\n4:5\nBrandt\n4:2 hearsay')).toBe(
+      'Okafor 4:2–4:9, Okafor 4:5, Brandt 4:2',
+    );
+  });
+
+  test('takes no witness from the answer to a wrapped question', async () => {
+    const text = 'Okafor\n4:2-4\nQ. Who signed the\nlog?\nA. Emil Brandt.\n6:1-2';
+    expect(await describeList(text)).toBe('Okafor 4:2–4:4, ? 6:1–6:2');
+  });
+
+  test('does not take a heading with the initial Q or A for testimony', async () => {
+    const text = 'Brandt\n4:2-4\nQ. Who signed?\nA. I did.\nA. Okafor\n5:1-2\nQ. Lindqvist\n6:1-2';
+    expect(await describeList(text)).toBe('Brandt 4:2–4:4, Okafor 5:1–5:2, ? 6:1–6:2');
   });
 
   test('takes no witness from a wrapped answer', async () => {

@@ -9,6 +9,10 @@ export interface WitnessText {
   trailingLabel: string | null;
 }
 
+// Between two ranges, it matches from the character that divides the words of one from the other's:
+// the last semicolon or line break, a leading comma, or the start of `. Roe:` and ` and Roe at`.
+const WITNESS_SEPARATOR = /[;\n][^;\n]*$|(?<=^|\)),.*$|^[. ].*(?::|\bat|\bDep\.) ?$/;
+
 function findLabel(gap: string, sections: SectionBuilder): string | null {
   if (!/\p{L}|\d[/-]\d+[/-]\d/u.test(gap)) return null;
   const phrases = gap.split(/[\t;\n]/).map((phrase) => phrase.replace(/^[\s,.-]+|[\s,:-]$/g, ''));
@@ -38,8 +42,7 @@ export function splitByWitness(text: string, sections: SectionBuilder): WitnessT
   matches.forEach(({ endOffset }, index) => {
     const nextMatch = matches[index + 1];
     const gap = text.slice(endOffset, nextMatch?.startOffset);
-    // Between two ranges, the last semicolon or line break divides the words of one from the other's.
-    const separator = nextMatch ? /[;\n][^;\n]*$|(?<=^|\)),.*$/.exec(gap) : null;
+    const separator = nextMatch ? WITNESS_SEPARATOR.exec(gap) : null;
     const ownLabel = findLabel(gap.slice(0, separator?.index), sections);
     if (ownLabel !== null) {
       trailingLabel = trailingLabel === null ? ownLabel : `${trailingLabel}, ${ownLabel}`;
