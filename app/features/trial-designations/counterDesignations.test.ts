@@ -18,21 +18,26 @@ async function setUpCase() {
   };
 }
 
-test('links a new counter to its designation, and deletes it on undo', async () => {
-  const { designation, addCounter, listLinks } = await setUpCase();
-  const undo = await addCounter();
-  expect(await listLinks()).toEqual([[designation.id]]);
-  await undo();
-  expect(await listLinks()).toEqual([]);
-});
+describe.each([
+  ['a new counter', false, []],
+  ['a counter that the set already has', true, [[]]],
+])('%s', (_, isStored, expectedLinksAfterUndo) => {
+  async function linkCounter() {
+    const testCase = await setUpCase();
+    if (isStored) await testCase.addUnlinkedCounter();
+    return { ...testCase, undo: await testCase.addCounter() };
+  }
 
-test('links a counter that the set already has, and only unlinks it on undo', async () => {
-  const { designation, addCounter, addUnlinkedCounter, listLinks } = await setUpCase();
-  await addUnlinkedCounter();
-  const undo = await addCounter();
-  expect(await listLinks()).toEqual([[designation.id]]);
-  await undo();
-  expect(await listLinks()).toEqual([[]]);
+  test('is linked to its designation', async () => {
+    const { designation, listLinks } = await linkCounter();
+    expect(await listLinks()).toEqual([[designation.id]]);
+  });
+
+  test('returns to its previous state on undo', async () => {
+    const { undo, listLinks } = await linkCounter();
+    await undo();
+    expect(await listLinks()).toEqual(expectedLinksAfterUndo);
+  });
 });
 
 test('refuses a range that already answers this designation', async () => {

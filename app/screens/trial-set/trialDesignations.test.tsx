@@ -141,38 +141,58 @@ test('a messy 200-range list is imported, objected to, countered and exported as
   expect(readChartRows(1)).toEqual(EXPECTED_CITATIONS.map(toPlainRow));
 });
 
-test('a CSV file with a problem is imported after a question, and Undo removes it', async () => {
-  const { services, listCitations } = await openTrialSet();
-  services.queuePickedFiles({
-    name: 'list.csv',
-    content: 'Witness,Start,End\nDoe,2:1,2:4\nDoe,x,3:4',
+describe('a CSV file with a problem', () => {
+  async function importFile() {
+    const trialSet = await openTrialSet();
+    trialSet.services.queuePickedFiles({
+      name: 'list.csv',
+      content: 'Witness,Start,End\nDoe,2:1,2:4\nDoe,x,3:4',
+    });
+    await openImport();
+    await pressControl('TXT or CSV file');
+    await pressControl('Import 1 range');
+    await screen.findByText('Leave out 1 entry?');
+    await pressControl('Import the rest');
+    await screen.findByText('Imported 1 designation');
+    return trialSet;
+  }
+
+  test('is imported after a confirmation', async () => {
+    const { listCitations } = await importFile();
+    expect(await listCitations()).toEqual(['2:1–2:4']);
   });
-  await openImport();
-  await pressControl('TXT or CSV file');
-  await pressControl('Import 1 range');
-  await screen.findByText('Leave out 1 entry?');
-  await pressControl('Import the rest');
-  await screen.findByText('Imported 1 designation');
-  expect(await listCitations()).toEqual(['2:1–2:4']);
 
-  await pressControl('Undo');
+  test('is removed by Undo', async () => {
+    const { listCitations } = await importFile();
+    await pressControl('Undo');
 
-  await screen.findByText('No designations yet');
-  expect(await listCitations()).toEqual([]);
+    await screen.findByText('No designations yet');
+    expect(await listCitations()).toEqual([]);
+  });
 });
 
-test('an import that fails keeps its preview, and leaving it asks first', async () => {
-  const { services, listCitations } = await openTrialSet();
-  await pasteList('Doe\n2:1-4');
-  services.isDiskFull = true;
-  await pressControl('Import 1 range');
-  await screen.findByText(/out of storage space/);
-  expect(await listCitations()).toEqual([]);
+describe('an import that fails', () => {
+  async function failImport() {
+    const trialSet = await openTrialSet();
+    await pasteList('Doe\n2:1-4');
+    trialSet.services.isDiskFull = true;
+    await pressControl('Import 1 range');
+    await screen.findByText(/out of storage space/);
+    return trialSet;
+  }
 
-  await pressControl('Back');
-  await pressControl('Keep editing');
+  test('adds no designation', async () => {
+    const { listCitations } = await failImport();
+    expect(await listCitations()).toEqual([]);
+  });
 
-  expect(screen.getByText('2:1–2:4')).toBeOnTheScreen();
+  test('keeps its preview, and asks before it is discarded', async () => {
+    await failImport();
+    await pressControl('Back');
+    await pressControl('Keep editing');
+
+    expect(screen.getByText('2:1–2:4')).toBeOnTheScreen();
+  });
 });
 
 test('an objection that cannot be saved keeps its text', async () => {
@@ -202,22 +222,30 @@ test('a question without its answer is pointed out, and changed only by its fix'
   expect(await listCitations()).toEqual(['1:1–1:4']);
 });
 
-test('a typed counter is checked against the transcript, then linked', async () => {
-  const { data, counterSet, listSet } = await openSetWith('1:1-1:4');
-  await pressControl('Review');
-  await pressControl('Type a range');
-  await pressControl('Our counters');
-  await enterText('Page and line numbers', '30:1-26');
-  await pressControl('Add');
-  await screen.findByText('Page 30 has no line 26.');
+describe('a typed counter', () => {
+  async function typeCounter(text) {
+    const trialSet = await openSetWith('1:1-1:4');
+    await pressControl('Review');
+    await pressControl('Type a range');
+    await pressControl('Our counters');
+    await enterText('Page and line numbers', text);
+    await pressControl('Add');
+    return trialSet;
+  }
 
-  await enterText('Page and line numbers', '30:1-25');
-  await pressControl('Add');
+  test('is checked against the transcript', async () => {
+    await typeCounter('30:1-26');
+    expect(await screen.findByText('Page 30 has no line 26.')).toBeOnTheScreen();
+  });
 
-  await screen.findByRole('button', { name: 'Delete counter 30:1–30:25' });
-  expect(await listDesignationsOfCode(data.database, counterSet.id)).toMatchObject([
-    { range: parseRange('30:1-30:25'), answeredIds: [(await listSet())[0].id] },
-  ]);
+  test('is linked to its designation', async () => {
+    const { data, counterSet, listSet } = await typeCounter('30:1-25');
+
+    await screen.findByRole('button', { name: 'Delete counter 30:1–30:25' });
+    expect(await listDesignationsOfCode(data.database, counterSet.id)).toMatchObject([
+      { range: parseRange('30:1-30:25'), answeredIds: [(await listSet())[0].id] },
+    ]);
+  });
 });
 
 test('a row of a list is moved to another transcript', async () => {

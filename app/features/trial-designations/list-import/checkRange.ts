@@ -50,7 +50,7 @@ export function checkRange(
   numbering: readonly PageNumbering[],
 ): RangeProblem | null {
   if (hasRange(numbering, range)) return null;
-  const suggest = (...candidates: LineRange[]): LineRange[][] =>
+  const listSuggestions = (...candidates: LineRange[]): LineRange[][] =>
     candidates.filter((candidate) => hasRange(numbering, candidate)).map((match) => [match]);
 
   const { start, end } = range;
@@ -58,13 +58,16 @@ export function checkRange(
     return {
       cause: 'reversed',
       message: t('common.errors.reversedRange'),
-      suggestions: suggest(expandEndPage(range), createLineRange(start, end)),
+      suggestions: listSuggestions(expandEndPage(range), createLineRange(start, end)),
     };
   }
   const lastLine = getLastLine(numbering, end.page) ?? end.line;
   return {
     cause: 'outOfRange',
     message: describeMissingPosition(numbering, hasPosition(numbering, start) ? end : start),
-    suggestions: suggest({ start, end: { page: end.page, line: Math.min(end.line, lastLine) } }),
+    suggestions: listSuggestions({
+      start,
+      end: { page: end.page, line: Math.min(end.line, lastLine) },
+    }),
   };
 }

@@ -62,15 +62,24 @@ test('adds neither a repeat nor a range that the code already has, and keeps nes
   expect(await listCitations()).toEqual(['2:1–2:4', '3:1–3:9', '3:3–3:4']);
 });
 
-test('imports corrections in place of their entries, and undoes only the import', async () => {
+test('imports corrections instead of their entries', async () => {
   const { data, doe, plaintiffSet, previewList, listCitations } = await setUpCase();
   await addDesignation(data, doe.id, plaintiffSet.id, '1:1');
   const rangesByEntry = { 0: [parseRange('8:1-9:5'), parseRange('10:1')], 1: [] };
   const preview = await previewList('Doe\n9:5-8:1\n3:1-9', { rangesByEntry });
 
-  const { undo } = await importDesignationList(data, plaintiffSet, preview);
+  await importDesignationList(data, plaintiffSet, preview);
+
   expect(await listCitations()).toEqual(['1:1', '8:1–9:5', '10:1']);
+});
+
+test('undoes only the import', async () => {
+  const { data, doe, plaintiffSet, previewList, listCitations } = await setUpCase();
+  await addDesignation(data, doe.id, plaintiffSet.id, '1:1');
+  const { undo } = await importDesignationList(data, plaintiffSet, await previewList('Doe\n3:1-9'));
+
   await undo();
+
   expect(await listCitations()).toEqual(['1:1']);
 });
 

@@ -1,5 +1,5 @@
 import { UserFacingError } from '@/data/core/errors';
-import type { LineRange } from '@/data/ranges/lineRange';
+import { formatCitation, type LineRange } from '@/data/ranges/lineRange';
 import type { PageNumbering } from '@/data/ranges/pageNumbering';
 import { t } from '@/i18n';
 import { normalizeListText } from '@/features/trial-designations/list-parser/normalizeListText';
@@ -11,11 +11,18 @@ export function parseTypedRanges(text: string, numbering: readonly PageNumbering
   const entries = [...parseEntries(normalizeListText(text)).entries];
   const ranges = entries.flatMap((entry) => (entry.problem === null ? [entry.range] : []));
   if (ranges.length === 0 || ranges.length < entries.length) {
-    throw new UserFacingError('Typed text is not a list of ranges', t('trial.rangeFormatHint'));
+    throw new UserFacingError(
+      `Expected only ranges in text, found ${ranges.length} in ${entries.length} entries`,
+      t('trial.rangeFormatHint'),
+    );
   }
   for (const range of ranges) {
     const problem = checkRange(range, numbering);
-    if (problem) throw new UserFacingError(`Invalid range: ${problem.cause}`, problem.message);
+    if (problem)
+      throw new UserFacingError(
+        `Invalid range ${formatCitation(range)}: ${problem.cause}`,
+        problem.message,
+      );
   }
   return ranges;
 }

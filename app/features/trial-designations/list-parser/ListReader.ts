@@ -309,8 +309,7 @@ export class ListReader {
       isEqual(parsedEntry.range.start, parsedEntry.range.end) &&
       this.sections.hasOpenSection() &&
       (lastEntry?.problem === 'twoPositions' ||
-        (lastEntry?.problem === 'unreadable' &&
-          OPEN_RANGE.test(lastEntry.text)));
+        (lastEntry?.problem === 'unreadable' && OPEN_RANGE.test(lastEntry.text)));
     const entry = {
       ...(mayContinue
         ? requireConfirmation(parsedEntry, 'partialRange', parsedEntry.text)

@@ -4,7 +4,7 @@ export function normalizeListText(text: string): string {
     ? text
         .normalize('NFKC')
         .replace(/[\u200B-\u200F\u2060\uFEFF]/g, '')
-        // U+FFFD between digits is the en dash of a file in a Windows code page.
+        // U+FFFD between digits is an en dash that another program decoded wrongly.
         .replace(/[\u00AD\u001E\u2010-\u2015\u2212]|(?<=\d ?)\uFFFD(?= ?\d)/g, '-')
         .replace(/[“”]/g, '"')
         .replace(/[‘’]/g, "'")

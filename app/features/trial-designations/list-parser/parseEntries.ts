@@ -132,16 +132,16 @@ function* readMatches(
   matchIterator: Iterator<RangeMatch>,
   first: RangeMatch,
 ): Generator<ParsedEntry> {
-  const takeMatch = (): RangeMatch[] => {
+  const readNextMatch = (): RangeMatch[] => {
     const result = matchIterator.next();
     return result.done ? [] : [result.value];
   };
-  const queue = [first, ...takeMatch(), ...takeMatch()];
+  const queue = [first, ...readNextMatch(), ...readNextMatch()];
   const pairEntries = readPositionPair(source, queue);
   if (pairEntries) {
     yield* pairEntries;
     queue.splice(0, 2);
-    queue.push(...takeMatch());
+    queue.push(...readNextMatch());
   }
   let isInList = !pairEntries;
   for (let match = queue.shift(); match; match = queue.shift()) {
@@ -150,11 +150,11 @@ function* readMatches(
       yield isInList ? entry : requireConfirmation(entry, 'followsText', entry.text);
     }
     isInList &&= continuesList(source.maskedText.slice(match.endOffset, tailEndOffset));
-    queue.push(...takeMatch());
+    queue.push(...readNextMatch());
   }
 }
 
-/** `Version 2.1` and `Taken 3/3/2026 9:15` hold a position only by accident. */
+/** `Version 2.1` and `Taken 3/3/2026 9:15` match the position syntax, but are not citations. */
 function isPositionInProse(label: string, match: RangeMatch, rangeText: string): boolean {
   if (!match.isSinglePosition || !/[\p{L}\d]/u.test(label)) return false;
   if (/\b(?:depo?|tr)\b/i.test(label)) return false;
@@ -188,8 +188,8 @@ function suggestRestoredText(
 }
 
 /**
- * Reads the ranges of one row or cell. Every digit ends up in a range, in a problem, or in a date,
- * case number or similar: whatever has more than one reading is a problem for the user to settle.
+ * Reads the ranges of one row or cell. Every digit of `text` becomes part of a range, of a problem
+ * entry, or of a masked number such as a date. Ambiguous text gives a problem entry.
  */
 export function parseEntries(text: string): ParsedText {
   const spreadsheetValue = detectSpreadsheetValue(text);
@@ -222,7 +222,7 @@ export function parseEntries(text: string): ParsedText {
   const labelOffset = LIST_NUMBER.exec(source.maskedText.slice(0, first.startOffset))?.[0].length;
   const label = trimSeparators(text.slice(labelOffset ?? 0, first.startOffset));
   const maskedLabel = source.maskedText.slice(labelOffset ?? 0, first.startOffset);
-  const confirmAll = (): Iterable<ParsedEntry> =>
+  const requireAllConfirmed = (): Iterable<ParsedEntry> =>
     mapEntries(entries, (entry) =>
       requireConfirmation(entry, 'qualifyingRemark', `${label.slice(-80)} ${entry.text}`),
     );
@@ -230,7 +230,10 @@ export function parseEntries(text: string): ParsedText {
   if (/\d/.test(maskedLabel) && resemblesRange(maskedLabel)) {
     return { label: '', entries: prependEntry(createProblem('unreadable', label), entries) };
   }
-  if (QUALIFIER.test(maskedLabel)) return { label, entries: confirmAll() };
+  if (QUALIFIER.test(maskedLabel)) return { label, entries: requireAllConfirmed() };
   const rangeText = text.slice(first.startOffset, first.endOffset);
-  return { label, entries: isPositionInProse(label, first, rangeText) ? confirmAll() : entries };
+  return {
+    label,
+    entries: isPositionInProse(label, first, rangeText) ? requireAllConfirmed() : entries,
+  };
 }

@@ -3,11 +3,12 @@ import { normalizeListText } from './normalizeListText';
 import { countKnownHeaders, isHeaderRow } from './tableLayout';
 
 const DELIMITERS = ['\t', ',', ';', '|'];
+/** Several pages of caption can precede the header row. The limit bounds the time spent searching. */
 const HEADER_SEARCH_LENGTH = 20_000;
 
 function parseRows(text: string, delimiter: string): string[][] {
   const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: '\n' });
-  // An unbalanced quote is a typed character. As a CSV quote it would swallow the following rows.
+  // An unbalanced quote is a typed character. As a CSV quote it would make the following rows one cell.
   return errors.length === 0 ? data : text.split('\n').map((line) => line.split(delimiter));
 }
 

@@ -24,6 +24,7 @@ interface RangeHeader {
   name: string;
 }
 
+/** A longer cell is an objection or testimony, not a column name. */
 const MAX_HEADER_LENGTH = 80;
 const START_WORD = /^(?:start(?:ing)?|beg(?:in(?:ning)?)?|from|first)$/;
 const END_WORD = /^(?:end(?:ing)?|to|thru|through|stop|last)$/;
@@ -52,7 +53,7 @@ export function getWords(header: string): string[] {
 function parseRangeHeader(header: string): RangeHeader | null {
   const words = getWords(header);
   if (ANSWERED_NAME.test(words.join(' '))) return { edge: null, unit: null, name: 'answered' };
-  const has = (pattern: RegExp): boolean => words.some((word) => pattern.test(word));
+  const hasWord = (pattern: RegExp): boolean => words.some((word) => pattern.test(word));
   const name = words
     .filter(
       (word) =>
@@ -63,17 +64,18 @@ function parseRangeHeader(header: string): RangeHeader | null {
     .join(' ');
   if (OTHER_NAME.test(name)) return null;
 
-  const edge = has(START_WORD) === has(END_WORD) ? null : has(START_WORD) ? 'start' : 'end';
-  if (has(PAGE_WORD) && has(LINE_WORD)) return { edge, unit: '', name };
-  if (has(PAGE_WORD) || has(LINE_WORD)) {
-    return { edge, unit: has(PAGE_WORD) ? 'Page' : 'Line', name };
+  const edge =
+    hasWord(START_WORD) === hasWord(END_WORD) ? null : hasWord(START_WORD) ? 'start' : 'end';
+  if (hasWord(PAGE_WORD) && hasWord(LINE_WORD)) return { edge, unit: '', name };
+  if (hasWord(PAGE_WORD) || hasWord(LINE_WORD)) {
+    return { edge, unit: hasWord(PAGE_WORD) ? 'Page' : 'Line', name };
   }
   // "Designation No." numbers the rows.
   if (/#|\bno\b|number/i.test(header)) return null;
   if (edge && words.length <= 3 && (name === '' || RANGE_NAME.test(name))) {
     return { edge, unit: '', name };
   }
-  const isRangeName = RANGE_NAME.test(name) || (has(START_WORD) && has(END_WORD));
+  const isRangeName = RANGE_NAME.test(name) || (hasWord(START_WORD) && hasWord(END_WORD));
   return isRangeName ? { edge: null, unit: null, name } : null;
 }
 

@@ -13,7 +13,7 @@ import { useCounterDesignation } from '@/screens/trial-review/hooks/useCounterDe
 import { ReviewPanel } from './ReviewPanel';
 import { TestimonyPane } from './TestimonyPane';
 
-/** The hint shares its pane with the testimony, which needs the room. */
+/** Limits the hint's font scale, since its height is taken from the testimony list. */
 const HINT_FONT_SCALE = 1.2;
 
 interface ReviewBodyProps {

@@ -21,7 +21,9 @@ import { extendSelection } from '@/features/reader/pageNavigation';
 import type { LinkedDesignation } from '@/features/trial-designations/loadTrialSet';
 import { useQuery } from '@/hooks/useQuery';
 
+/** Pages on each side of the range. A counter that lies further away is typed. */
 const CONTEXT_PAGE_COUNT = 3;
+/** Lines above the range at the initial scroll position, enough to show what precedes it. */
 const LEADING_LINE_COUNT = 2;
 
 interface TestimonyPaneProps {
@@ -43,7 +45,7 @@ export function TestimonyPane({
 }: TestimonyPaneProps): ReactNode {
   const { width } = useWindowDimensions();
   const leadingLineCount = useIsCompactHeight() ? 1 : LEADING_LINE_COUNT;
-  // A fix changes the range by a few lines; reloading for it would lose the scroll position.
+  // Extend changes `range` by a few lines, and loading the pages again would reset the scroll position.
   const [initialRange] = useState(range);
   const lastPage = initialRange.end.page + CONTEXT_PAGE_COUNT;
   const pagesQuery = useQuery(

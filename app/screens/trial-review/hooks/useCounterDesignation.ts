@@ -13,7 +13,7 @@ import { useToast } from '@/hooks/useToast';
 import { t } from '@/i18n';
 
 export interface CounterDesignation {
-  /** The set that takes the counters. Null until the user picks it, at the first counter. */
+  /** The set to which new counters are added. Null until the user picks one. */
   counterSet: IssueCode | null;
   selectedRange: LineRange | null;
   selectRange: (range: LineRange | null) => void;
@@ -90,7 +90,7 @@ export function useCounterDesignation(
           );
           if (!range || otherRanges.length > 0) {
             throw new UserFacingError(
-              'Typed text has several ranges',
+              `Expected 1 range in text, found ${otherRanges.length + 1}`,
               t('trial.review.oneRangeOnly'),
             );
           }
