@@ -1,5 +1,5 @@
 import { expect, test } from '@playwright/test';
-import { openNewCase, tapControl } from '../browser/previewActions';
+import { launchApp, openNewCase, tapControl } from '../browser/previewActions';
 import { openDirectories, submitWebDavForm } from '../browser/storageActions';
 import { captureScreenshot } from './captureScreenshot';
 
