@@ -295,6 +295,21 @@ describe('whole turns', () => {
     ]);
   });
 
+  test('an answer that goes on in an added turn is listed and shown', async () => {
+    const alignment = await Alignment.create(
+      buildPagesFromTexts(buildTexts('A.  I did.')),
+      buildPagesFromTexts(buildTexts('A.  I did --', '(Interruption.)', 'A.  -- not.')),
+    );
+    const range = parseRange('1:3-1:4');
+
+    expect(alignment.matchRange(range)).toEqual({ kind: 'reworded', range });
+    expect(compareExcerpts(alignment, range, range).newParts.at(-1)).toEqual({
+      text: 'not.',
+      isChanged: true,
+      isContext: true,
+    });
+  });
+
   test('a change outside the range, far into its turn, is listed and shown', async () => {
     const answer = Array.from({ length: 300 }, (_, index) => `and then came part number ${index}`);
     const [rough, final] = [answer, answer.with(150, 'and then never came part number 150')].map(

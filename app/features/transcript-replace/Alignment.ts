@@ -99,7 +99,21 @@ export class Alignment {
       newSpan.end - mappedSpan.end <= MAX_CORRECTION_LENGTH &&
       this.isCertain(span, mappedSpan, edits);
     if (!isCertain) return { kind: 'uncertain', range };
-    return { kind: this.hasEqualTurns(span, newSpan) ? 'same' : 'reworded', range };
+    const isSame = this.hasEqualTurns(span, newSpan) && !this.findAddedContinuation(span);
+    return { kind: isSame ? 'same' : 'reworded', range };
+  }
+
+  /**
+   * Returns the edit that adds turns directly after `span`, unless they start a new question. They
+   * can qualify its testimony: an objection, or the rest of an interrupted answer.
+   */
+  findAddedContinuation({ end }: Span): Edit | undefined {
+    const edit = this.edits[this.findEditIndex(({ oldStart }) => oldStart >= end)];
+    if (edit?.oldStart !== end || edit.newStart === edit.newEnd) return undefined;
+    const { newWords } = this;
+    const isContinuation =
+      newWords.isTurnBoundary(edit.newStart) && !newWords.startsQuestion(edit.newStart);
+    return isContinuation ? edit : undefined;
   }
 
   private hasEqualTurns(span: Span, newSpan: Span): boolean {

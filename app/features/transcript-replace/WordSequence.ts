@@ -127,6 +127,10 @@ export class WordSequence {
     };
   }
 
+  startsQuestion(wordIndex: number): boolean {
+    return this.wordIds[wordIndex] === MARKER_ROLES.indexOf('question');
+  }
+
   /** True at a turn's marker, and at the end of the sequence. */
   isTurnBoundary(wordIndex: number): boolean {
     return wordIndex === this.wordIds.length || isTurnMarker(this.wordIds[wordIndex]);

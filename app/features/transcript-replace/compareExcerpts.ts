@@ -41,12 +41,16 @@ function listShownLineIndexes(
   const turnLines = words.getLineSpan(words.getLineRange(getTurnSpan(words, range)));
   const changedIndexes = changedSpans.flatMap((span) => {
     const lines = words.getLineSpan(words.getLineRange(span));
-    return [lines.start, lines.end - 1].flatMap((index) => [index - 1, index, index + 1]);
+    const endIndexes = [lines.start, lines.end - 1];
+    const nearbyIndexes = endIndexes
+      .flatMap((index) => [index - 1, index, index + 1])
+      .filter((index) => index >= turnLines.start && index < turnLines.end);
+    return span.start === span.end ? nearbyIndexes : [...endIndexes, ...nearbyIndexes];
   });
   return uniq([
     ...listIndexes(start, Math.min(end, start + END_LINE_COUNT)),
     ...listIndexes(Math.max(start, end - END_LINE_COUNT), end),
-    ...changedIndexes.filter((index) => index >= turnLines.start && index < turnLines.end),
+    ...changedIndexes,
   ]).sort((first, second) => first - second);
 }
 
@@ -101,14 +105,16 @@ function findTurnEdits(alignment: Alignment, oldRange: LineRange, newRange: Line
   const { start: oldStart, end: oldEnd } = getTurnSpan(oldWords, oldRange);
   const { start: newStart, end: newEnd } = getTurnSpan(newWords, newRange);
   // The user can choose lines that the alignment did not pair, so short turns are diffed again.
-  return (
+  const edits =
     diffRegion(oldWords.wordIds, newWords.wordIds, { oldStart, oldEnd, newStart, newEnd }) ??
     alignment.edits.filter(
       (edit) =>
         (edit.oldStart < oldEnd && edit.oldEnd > oldStart) ||
         (edit.newStart < newEnd && edit.newEnd > newStart),
-    )
-  );
+    );
+  const continuation = alignment.findAddedContinuation(oldWords.getWordSpan(oldRange));
+  // Its old side is emptied, because any words that it replaced belong to the next turn.
+  return continuation?.newStart === newEnd ? [...edits, { ...continuation, oldEnd }] : edits;
 }
 
 /** Returns both ranges' texts with the differences of the whole turns that they touch. */
