@@ -47,14 +47,14 @@ describe.each([dropboxProvider, googleDriveProvider, oneDriveProvider])('$name',
     expect(harness.queuedReplies).toEqual([]);
   });
 
-  test('does not take a lasting rate limit for an expired sign-in', async () => {
+  test('reports a persistent rate limit as rateLimited', async () => {
     const { queuedReplies, listPath } = await createCloudHarness(provider, TREE);
     queuedReplies.push(...Array(4).fill(provider.replies.rateLimit));
 
     await expect(listPath('')).rejects.toMatchObject({ reason: 'rateLimited' });
   });
 
-  test('does not take one forbidden file for an expired sign-in', async () => {
+  test('reports a refused file as forbidden', async () => {
     const harness = await createCloudHarness(provider, TREE);
     const file = await harness.findEntry('Doe.txt');
     harness.queuedReplies.push(provider.replies.forbiddenFile);
@@ -70,7 +70,7 @@ describe.each([dropboxProvider, googleDriveProvider, oneDriveProvider])('$name',
     await expect(listPath('')).rejects.toMatchObject({ reason: 'authExpired' });
   });
 
-  test('keeps tokens out of its errors', async () => {
+  test('includes no token in its errors', async () => {
     const harness = await createCloudHarness(provider, TREE);
     await harness.listPath('');
     harness.environment.fetch = (_url, init) => Promise.reject(new Error(inspect(init)));

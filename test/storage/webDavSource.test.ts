@@ -165,7 +165,7 @@ describe('redirects', () => {
     expect(otherServer.requests).toEqual([]);
   });
 
-  test('does not take a 401 from another origin for an expired sign-in', async () => {
+  test('reports a 401 from another origin as forbidden', async () => {
     const otherServer = await startHttpServer(() => ({ status: 401 }));
     const { downloadEntry } = await connectToServer(({ method }) =>
       method === 'GET'
@@ -184,7 +184,7 @@ describe('redirects', () => {
   });
 });
 
-test('leaves no file when the connection breaks during a download', async () => {
+test('leaves no file when the connection closes during a download', async () => {
   const { downloadEntry, listDownloadedFiles } = await connectToServer((_request, response) => {
     response.writeHead(200, { 'Content-Length': 1000 });
     response.write('Half of it', () => response.destroy());

@@ -18,6 +18,7 @@ import { DirectoryContent } from './DirectoryContent';
 import { useDirectoryListing } from './useDirectoryListing';
 import { useIsOnline } from './useIsOnline';
 
+// A shorter listing fits on about one screen, and needs no filter field.
 const MIN_FILTERED_ENTRY_COUNT = 15;
 
 interface DirectoryBrowserSheetProps {
@@ -101,7 +102,7 @@ export function DirectoryBrowserSheet({
       dismissesOnOutsideTap={count === 0}
       onDismiss={onClose}
       footer={
-        // A failure has its own button, which needs the room on a low screen.
+        // The error state has its own button, which needs the footer's height in a short window.
         error === undefined && (
           <FooterBar>
             {allowsMultiple && visibleFiles.length > 1 && (

@@ -43,7 +43,7 @@ export function useWebDavForm(
   const [fieldErrors, setFieldErrors] = useState<FieldErrors>({});
   const controllerRef = useRef<AbortController>(null);
 
-  // Closing the form cancels the test, so that nothing is connected afterwards.
+  // Closing the form aborts the sign-in request, so that no connection is stored afterwards.
   useEffect(() => () => controllerRef.current?.abort(), []);
 
   const submission = useSubmit(async () => {

@@ -27,7 +27,7 @@ function describeConflict(conflict: CaptionConflict): string {
   });
 }
 
-/** The two files, how many ranges move, and any reason to doubt the new file. */
+/** The two files, how many ranges move, and the warnings about the new file. */
 export function ReplacementSummary({ plan, isRelated }: ReplacementSummaryProps): ReactNode {
   const styles = useStyles();
   const { isCompact } = useTextSizeClass();

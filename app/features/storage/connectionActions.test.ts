@@ -60,7 +60,7 @@ describe('connecting', () => {
     expect([...storage.secrets.keys()]).toEqual([connections[0].credentialRef]);
   });
 
-  test('keeps two accounts of one WebDAV server apart', async () => {
+  test('stores two accounts of one WebDAV server separately', async () => {
     await connectWebDavServer(context, LOGIN);
     await connectWebDavServer(context, { ...LOGIN, username: 'sam' });
 
@@ -89,12 +89,19 @@ describe('connecting', () => {
 });
 
 describe('connection state', () => {
-  test('becomes expired on a refusal, and a new sign-in restores the same connection', async () => {
+  test('becomes expired on a refusal', async () => {
     const { id } = await connectCloudAccount(context, 'dropbox');
     storage.fake.expireSignIns();
 
     await expect(listRemoteDirectory(context, id, null)).rejects.toThrow('authExpired');
+
     expect(await listStates()).toEqual(['expired']);
+  });
+
+  test('becomes connected, under the same id, after a new sign-in', async () => {
+    const { id } = await connectCloudAccount(context, 'dropbox');
+    storage.fake.expireSignIns();
+    await refreshConnectionStates(context);
 
     await connectCloudAccount(context, 'dropbox');
     expect(await listRemoteDirectory(context, id, null)).toEqual([]);
@@ -115,8 +122,17 @@ describe('connection state', () => {
     storage.fake.setNode('', { faults: ['unreachable'] });
 
     await refreshConnectionStates(context);
+
     expect(await listStates()).toEqual(['error']);
+  });
+
+  test('becomes connected when the server is reachable again', async () => {
+    await connectWebDavServer(context, LOGIN);
+    storage.fake.setNode('', { faults: ['unreachable'] });
     await refreshConnectionStates(context);
+
+    await refreshConnectionStates(context);
+
     expect(await listStates()).toEqual(['connected']);
   });
 

@@ -7,7 +7,7 @@ import { getConnectionSource } from './connectionSources';
 import type { StorageContext } from './storageContext';
 import { getAuthStateOfFailure, StorageError } from './StorageError';
 
-/** Runs `action` with the connection's current sign-in, and records what it shows about it. */
+/** Runs `action` with the connection's current sign-in, and records the resulting AuthState. */
 async function runWithSource<Result>(
   context: StorageContext,
   connectionId: string,

@@ -16,13 +16,13 @@ import { WordSequence, type Span } from './WordSequence';
 export type RangeMatch =
   { kind: 'same' | 'reworded' | 'uncertain'; range: LineRange } | { kind: 'missing'; range: null };
 
-/** A reporter's correction changes this many words at most. More is added, cut or rewritten text. */
+/** The word count of a typical correction. A longer edit is added, cut or rewritten text. */
 const MAX_CORRECTION_LENGTH = 4;
-/** Deep inside a range, whose ends are then not in doubt, an edit can be as long as a parenthetical. */
+/** The limit for an edit at least CONTEXT_LENGTH words from both ends: about one parenthetical. */
 const MAX_INNER_EDIT_LENGTH = 12;
 /** A range in which a smaller share of the words is equal was rewritten, not corrected. */
 const MIN_SIMILARITY = 0.6;
-/** Fewer words, such as "Yes.", are told from their repetitions only by what precedes them. */
+/** A shorter range, such as "Yes.", is not unique, so the words before it must match too. */
 const MIN_DISTINCTIVE_LENGTH = 12;
 /** About one line of testimony. */
 const CONTEXT_LENGTH = 10;
@@ -31,7 +31,7 @@ const MIN_VERSION_SIMILARITY = 0.5;
 
 /** The correspondence between the words of two versions of a transcript. */
 export class Alignment {
-  /** False if the two share so little that they may be different testimony. Nothing is then certain. */
+  /** False below MIN_VERSION_SIMILARITY, in which case no match is certain. */
   readonly isRelated: boolean;
 
   private constructor(
@@ -64,7 +64,7 @@ export class Alignment {
     return new Alignment(oldWords, newWords, edits, cutText, addedText);
   }
 
-  /** Returns the nearest position, which is all that a reading position needs. */
+  /** Returns the new line nearest to the old `position`, without checking the match. */
   mapPosition(position: LinePosition): LinePosition {
     const start = this.mapStart(
       this.oldWords.getWordSpan({ start: position, end: position }).start,
@@ -89,7 +89,7 @@ export class Alignment {
     if (mappedSpan.end <= mappedSpan.start || isReplacedWhole)
       return { kind: 'missing', range: null };
 
-    // A range that reached the end of a turn takes in the words that were added to that turn.
+    // A range that reached the end of a turn includes the words that were added to that turn.
     const newSpan = this.oldWords.isTurnBoundary(span.end)
       ? { ...mappedSpan, end: this.newWords.getTurnSpan(mappedSpan).end }
       : mappedSpan;
@@ -147,13 +147,13 @@ export class Alignment {
 
   private isContextIntact({ start }: Span): boolean {
     const context = { start: Math.max(0, start - CONTEXT_LENGTH), end: start };
-    // One word more takes in text that was added directly before the span.
+    // `start + 1` includes an insertion directly before the span.
     const edits = this.getEditsWithin({ start: context.start, end: start + 1 });
     if (edits.some((edit) => getLength(edit) > MAX_CORRECTION_LENGTH)) return false;
     return countEqualWords(context, edits) >= (context.end - context.start) * MIN_SIMILARITY;
   }
 
-  /** True if most of the span repeats in text that was added or cut: which copy it is cannot be told. */
+  /** True if an insertion or deletion could equally be placed over more than half of `span`. */
   private isInRepeatedText(span: Span): boolean {
     return this.getEditsWithin(widenSpan(span)).some((edit) => {
       const shift = getShiftRange(edit, this.oldWords, this.newWords);
@@ -192,7 +192,7 @@ export class Alignment {
     return findFirstIndex(this.edits.length, (index) => isReached(this.edits[index] as Edit));
   }
 
-  /** Inside an edit, a start keeps its distance from the edit's end, and an end from the edit's start. */
+  /** Maps a span's start. Inside an edit, it keeps its distance from the edit's end. */
   private mapStart(oldIndex: number): number {
     const edit = this.edits[this.findEditIndex(({ oldStart }) => oldStart > oldIndex) - 1];
     if (!edit) return oldIndex;
@@ -205,6 +205,7 @@ export class Alignment {
       : Math.max(edit.newStart, edit.newEnd + oldIndex - edit.oldEnd);
   }
 
+  /** Maps a span's end. Inside an edit, it keeps its distance from the edit's start. */
   private mapEnd(oldIndex: number): number {
     const edit = this.edits[this.findEditIndex(({ oldStart }) => oldStart >= oldIndex) - 1];
     if (!edit) return oldIndex;
@@ -213,7 +214,7 @@ export class Alignment {
     return Math.min(edit.newEnd, edit.newStart + oldIndex - edit.oldStart);
   }
 
-  /** A range whose words have not moved stays as it is, with any blank lines at its ends. */
+  /** Returns `oldRange`, with any blank lines at its ends, if its words have not moved. */
   private keepBlankLines(oldRange: LineRange, span: Span, newRange: LineRange): LineRange {
     const countLines = (words: WordSequence): number => {
       const { start, end } = words.getLineSpan(oldRange);

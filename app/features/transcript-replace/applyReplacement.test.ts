@@ -46,7 +46,7 @@ function createFile(text) {
   return { uri: pathToFileURL(filePath).href, name: 'final.txt', size: text.length };
 }
 
-async function setUp() {
+async function createFixture() {
   const services = createNodeDataServices(createTemporaryDirectory());
   const data = await createTestData(services);
   const { id: caseId } = await createCase(data, 'Smith v. Acme');
@@ -58,7 +58,7 @@ async function setUp() {
     code,
     caseId,
     transcript,
-    designate: (citation, fields) => addDesignation(data, transcript.id, code.id, citation, fields),
+    createDesignation: (citation, fields) => addDesignation(data, transcript.id, code.id, citation, fields),
     createPlan: (pages = FINAL_PAGES, options) =>
       planReplacement(data, transcript.id, createFile(buildTranscriptText(pages)), options),
   };
@@ -82,9 +82,9 @@ async function readState(data) {
 }
 
 test('designations move with their notes, objections and counter links', async () => {
-  const { data, transcript, designate, createPlan } = await setUp();
-  const { id } = await designate('1:21-1:24', { note: 'Key', flagged: true });
-  const counter = await designate('2:1-2:2');
+  const { data, transcript, createDesignation, createPlan } = await createFixture();
+  const { id } = await createDesignation('1:21-1:24', { note: 'Key', flagged: true });
+  const counter = await createDesignation('2:1-2:2');
   await data.database.write(async (transaction) => {
     await updateDesignation(transaction, id, { objections: ['802 Hearsay'], ruling: 'overruled' });
     await upsertDesignations(transaction, [{ ...counter, answeredIds: [id] }]);
@@ -98,7 +98,7 @@ test('designations move with their notes, objections and counter links', async (
 });
 
 test('markup and the reading position move', async () => {
-  const { data, transcript, createPlan } = await setUp();
+  const { data, transcript, createPlan } = await createFixture();
   const note = await addMarkup(data, transcript.id, 'note', '2:3', 'Check the log');
   await data.database.write((transaction) =>
     updateTranscript(transaction, transcript.id, { lastPosition: { page: 2, line: 22 } }),
@@ -114,8 +114,8 @@ test('markup and the reading position move', async () => {
 });
 
 test('folders, exhibits and transcript-scoped codes stay attached', async () => {
-  const { data, caseId, transcript, designate, createPlan } = await setUp();
-  await designate('1:3');
+  const { data, caseId, transcript, createDesignation, createPlan } = await createFixture();
+  await createDesignation('1:3');
   await data.database.write(async (transaction) => {
     await transaction.run("INSERT INTO folders VALUES ('f', ?, NULL, 'Liability', 0)", [caseId]);
     await transaction.run("INSERT INTO folder_items VALUES ('f', ?)", [transcript.id]);
@@ -132,7 +132,7 @@ test('folders, exhibits and transcript-scoped codes stay attached', async () => 
 });
 
 test('the text, the stored file and the details become the new ones', async () => {
-  const { data, transcript, createPlan } = await setUp();
+  const { data, transcript, createPlan } = await createFixture();
   const details = {
     deponent: 'Jordan Doe',
     date: '2026-03-04',
@@ -149,8 +149,8 @@ test('the text, the stored file and the details become the new ones', async () =
 });
 
 test('identical text needs no alignment', async () => {
-  const { designate, createPlan } = await setUp();
-  await designate('1:3');
+  const { createDesignation, createPlan } = await createFixture();
+  await createDesignation('1:3');
   const plan = await createPlan(buildPages());
   expect(plan.alignment).toBeNull();
   expect(countMatches(plan.matches)).toEqual({
@@ -162,8 +162,8 @@ test('identical text needs no alignment', async () => {
 });
 
 test("the user's decisions are applied", async () => {
-  const { data, transcript, designate, createPlan } = await setUp();
-  const designation = await designate('3:12-3:13');
+  const { data, transcript, createDesignation, createPlan } = await createFixture();
+  const designation = await createDesignation('3:12-3:13');
   const flag = await addMarkup(data, transcript.id, 'flag', '3:14');
   await applyReplacement(
     data,
@@ -180,9 +180,9 @@ test("the user's decisions are applied", async () => {
 });
 
 test('an undecided range stops the replacement, and nothing changes', async () => {
-  const { data, designate, createPlan } = await setUp();
-  await designate('1:3');
-  await designate('3:12-3:13');
+  const { data, createDesignation, createPlan } = await createFixture();
+  await createDesignation('1:3');
+  await createDesignation('3:12-3:13');
   const expectedState = await readState(data);
   await expect(applyReplacement(data, await createPlan(), new Map())).rejects.toThrow(
     'no resolution',
@@ -191,8 +191,8 @@ test('an undecided range stops the replacement, and nothing changes', async () =
 });
 
 test('a failure at the last step changes nothing', async () => {
-  const { data, designate, createPlan } = await setUp();
-  await designate('1:3');
+  const { data, createDesignation, createPlan } = await createFixture();
+  await createDesignation('1:3');
   const expectedState = await readState(data);
   const details = { deponent: 'J. Doe', date: 'no date', volume: null, proceeding: 'deposition' };
   const plan = await createPlan(FINAL_PAGES, { details });
@@ -203,16 +203,16 @@ test('a failure at the last step changes nothing', async () => {
 });
 
 test('a designation made after the plan stops the replacement', async () => {
-  const { data, designate, createPlan } = await setUp();
+  const { data, createDesignation, createPlan } = await createFixture();
   const plan = await createPlan();
-  await designate('1:3');
+  await createDesignation('1:3');
   await expect(applyReplacement(data, plan, new Map())).rejects.toMatchObject({
     userMessage: expect.stringContaining('nothing was replaced'),
   });
 });
 
 test('planning can be cancelled', async () => {
-  const { createPlan } = await setUp();
+  const { createPlan } = await createFixture();
   const controller = new AbortController();
   const onProgress = (fraction) => fraction > 0.4 && controller.abort();
   await expect(
@@ -221,9 +221,9 @@ test('planning can be cancelled', async () => {
 });
 
 test('designations that come to coincide are combined', async () => {
-  const { data, transcript, designate, createPlan } = await setUp();
-  await designate('1:3', { note: 'First' });
-  const { id } = await designate('3:12', { note: 'Second' });
+  const { data, transcript, createDesignation, createPlan } = await createFixture();
+  await createDesignation('1:3', { note: 'First' });
+  const { id } = await createDesignation('3:12', { note: 'Second' });
   await applyReplacement(data, await createPlan(), new Map([[id, parseRange('1:8')]]));
   expect(await listDesignations(data.database, transcript.id)).toMatchObject([
     { range: parseRange('1:8'), note: expect.stringMatching(/First[^]*Second/) },
@@ -231,7 +231,7 @@ test('designations that come to coincide are combined', async () => {
 });
 
 test('the plan names what the new caption contradicts', async () => {
-  const { createPlan } = await setUp();
+  const { createPlan } = await createFixture();
   const caption = ['DEPOSITION OF JANE ROE', 'VOLUME 2', 'Taken on March 9, 2026'];
   const { conflicts } = await createPlan(buildPagesFromTexts([...caption, ...ROUGH_TEXTS]));
   expect(conflicts.map(({ newValue }) => newValue)).toEqual(['Jane Roe', '2026-03-09', 2]);
@@ -257,11 +257,11 @@ describe('restoring the replaced version', () => {
   }
 
   test('after a restart returns the text, the file, and deleted and combined ranges', async () => {
-    const { services, data, transcript, designate, createPlan } = await setUp();
-    await designate('1:3', { note: 'First' });
-    const combined = await designate('3:12', { note: 'Second', flagged: true });
-    const deleted = await designate('3:13-3:14', { note: 'Third' });
-    const counter = await designate('2:1');
+    const { services, data, transcript, createDesignation, createPlan } = await createFixture();
+    await createDesignation('1:3', { note: 'First' });
+    const combined = await createDesignation('3:12', { note: 'Second', flagged: true });
+    const deleted = await createDesignation('3:13-3:14', { note: 'Third' });
+    const counter = await createDesignation('2:1');
     await data.database.write((transaction) =>
       upsertDesignations(transaction, [
         { ...counter, answeredIds: [combined.id, deleted.id].sort() },
@@ -289,17 +289,17 @@ describe('restoring the replaced version', () => {
   });
 
   test('keeps later edits, and moves later ranges to their words', async () => {
-    const { data, transcript, designate, createPlan } = await setUp();
-    const edited = await designate('1:3');
-    const extended = await designate('1:11');
-    const deleted = await designate('1:21');
+    const { data, transcript, createDesignation, createPlan } = await createFixture();
+    const edited = await createDesignation('1:3');
+    const extended = await createDesignation('1:11');
+    const deleted = await createDesignation('1:21');
     const version = await applyReplacement(data, await createPlan(), new Map());
     await editDesignation(data, edited.id, { note: 'Later note' });
     await data.database.write((transaction) =>
       updateDesignation(transaction, extended.id, { range: parseRange('1:16-1:19') }),
     );
     await deleteDesignations(data, [deleted.id]);
-    await designate('1:13');
+    await createDesignation('1:13');
 
     await restoreVersion(data, version);
 
@@ -311,15 +311,15 @@ describe('restoring the replaced version', () => {
   });
 
   test('needs a decision on a later range whose words the version lacks', async () => {
-    const { data, designate, createPlan } = await setUp();
+    const { data, createDesignation, createPlan } = await createFixture();
     const version = await applyReplacement(data, await createPlan(), new Map());
-    await designate('1:2');
+    await createDesignation('1:2');
     expect(countMatches((await planRestoration(data, version)).matches).reviewCount).toBe(1);
   });
 
   test('leaves out a deleted designation whose issue code no longer exists', async () => {
-    const { data, code, transcript, designate, createPlan } = await setUp();
-    const { id } = await designate('3:12');
+    const { data, code, transcript, createDesignation, createPlan } = await createFixture();
+    const { id } = await createDesignation('3:12');
     const version = await applyReplacement(data, await createPlan(), new Map([[id, 'delete']]));
     await deleteIssueCode(data, code.id, null);
     await restoreVersion(data, version);
@@ -327,8 +327,8 @@ describe('restoring the replaced version', () => {
   });
 
   test('can itself be undone', async () => {
-    const { data, transcript, designate, createPlan } = await setUp();
-    await designate('1:3');
+    const { data, transcript, createDesignation, createPlan } = await createFixture();
+    await createDesignation('1:3');
     const roughVersion = await applyReplacement(data, await createPlan(), new Map());
     const expectedContent = await readContent(data, transcript.id);
     await restoreVersion(data, await restoreVersion(data, roughVersion));
@@ -336,8 +336,8 @@ describe('restoring the replaced version', () => {
   });
 
   test('matches by words after a further Replace', async () => {
-    const { data, transcript, designate, createPlan } = await setUp();
-    await designate('1:3');
+    const { data, transcript, createDesignation, createPlan } = await createFixture();
+    await createDesignation('1:3');
     const roughVersion = await applyReplacement(data, await createPlan(), new Map());
     await applyReplacement(data, await createPlan(buildPagesFromTexts(ROUGH_TEXTS, 7)), new Map());
     await restoreVersion(data, roughVersion);
@@ -345,7 +345,7 @@ describe('restoring the replaced version', () => {
   });
 
   test('is refused if the version was deleted after the plan', async () => {
-    const { data, createPlan } = await setUp();
+    const { data, createPlan } = await createFixture();
     const version = await applyReplacement(data, await createPlan(), new Map());
     const plan = await planRestoration(data, version);
     await deleteReplacedVersion(data, version);
@@ -358,7 +358,7 @@ test.each([
   ['the transcript', ({ data, transcript }) => deleteTranscript(data, transcript.id)],
   ['the case', ({ data, caseId }) => deleteCase(data, caseId)],
 ])('deleting %s deletes the replaced pages and file', async (_target, deleteTarget) => {
-  const context = await setUp();
+  const context = await createFixture();
   const { data, createPlan } = context;
   const version = await applyReplacement(data, await createPlan(), new Map());
   await deleteTarget(context, version);

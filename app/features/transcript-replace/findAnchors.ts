@@ -3,7 +3,7 @@ import { forEachInBatches, ROW_BATCH_SIZE } from '@/data/core/forEachInBatches';
 import type { YieldPoint } from '@/data/core/progress';
 import type { Span } from './WordSequence';
 
-/** A word that is the same word in both versions. */
+/** The indexes of one word in the old and the new version. */
 export interface Anchor {
   oldIndex: number;
   newIndex: number;
@@ -15,12 +15,14 @@ export interface WordRegion extends Span {
 
 export interface AnchorOptions {
   phraseLength: number;
-  /** One phrase in this many is looked at. Its hash decides, so both versions pick the same ones. */
+  /** One phrase in this many is indexed. It is selected by its hash, and so in both versions. */
   samplingInterval: number;
 }
 
+// The FNV-1 prime, and the golden-ratio multiplier that spreads a hash over its high bits.
 const HASH_BASE = 0x01000193;
 const HASH_MIXER = 0x9e3779b1;
+/** Stored in place of the index of a phrase that occurs more than once. */
 const REPEATED = -1;
 const YIELD_INTERVAL = 8192;
 

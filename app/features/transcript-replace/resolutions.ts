@@ -9,7 +9,7 @@ export function needsReview({ match }: RecordMatch): boolean {
   return match.kind === 'uncertain' || match.kind === 'missing';
 }
 
-/** Returns null while the range still needs a decision. A suggestion is never applied unasked. */
+/** Returns null while the range still needs a decision. A suggestion needs one too. */
 export function getOutcome(item: RecordMatch, resolutions: ResolutionsById): Resolution | null {
   return resolutions.get(item.record.id) ?? (needsReview(item) ? null : item.match.range);
 }

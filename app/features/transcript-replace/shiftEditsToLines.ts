@@ -4,6 +4,7 @@ import type { YieldPoint } from '@/data/core/progress';
 import type { Edit } from './findEdits';
 import type { WordSequence } from './WordSequence';
 
+/** About one page of words. It bounds the work for each edit in repetitive text. */
 export const MAX_SHIFT_LENGTH = 200;
 
 interface ShiftRange {
@@ -16,8 +17,8 @@ interface ShiftRange {
 }
 
 /**
- * Text that was only added or only cut can begin or end like its neighbour ("Did you …"), and the edit
- * could then as well lie some words earlier or later. Returns how many, or null for a replacement.
+ * Returns by how many words an insertion or deletion can move without changing the result, because
+ * it starts or ends like the adjacent text ("Did you …"). Returns null if `edit` is a replacement.
  */
 export function getShiftRange(
   edit: Edit,
@@ -41,7 +42,7 @@ export function getShiftRange(
   return { words, start, end, backward, forward };
 }
 
-/** Moves each such edit to where it covers whole turns, or else whole lines. */
+/** Moves each insertion and deletion to where it covers whole turns, or else whole lines. */
 export async function shiftEditsToLines(
   edits: Edit[],
   oldWords: WordSequence,

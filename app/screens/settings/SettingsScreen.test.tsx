@@ -75,11 +75,18 @@ describe('preferences', () => {
 });
 
 describe('cloud accounts', () => {
-  test('connect and disconnect, which deletes the secret', async () => {
+  test('connect, which stores one secret', async () => {
     await openSettings();
+
     await pressText('Dropbox');
+
     await screen.findByText(TEST_ACCOUNT_NAME);
     expect(services.storage.secrets.size).toBe(1);
+  });
+
+  test('disconnect, which deletes the secret', async () => {
+    await connectCloudAccount({ data, storage: services.storage }, 'dropbox');
+    await openSettings();
 
     await pressControl('Actions for Dropbox');
     await pressControl('Disconnect');
@@ -152,16 +159,20 @@ describe('WebDAV form', () => {
     expect(signIn).not.toHaveBeenCalled();
   });
 
-  test('names each cause of a failure, keeps the text, and then connects', async () => {
-    for (const [fields, reason] of [
-      [{ password: 'other' }, 'wrongPassword'],
-      [{ url: 'website.test' }, 'notWebDav'],
-      [{ url: 'certificate.test' }, 'untrustedCertificate'],
-      [{ url: 'digest.test' }, 'digestOnly'],
-    ]) {
-      await submitWebDavForm(fields);
-      await screen.findByText(t(`storage.errors.${reason}`));
-    }
+  test.each([
+    ['wrongPassword', { password: 'other' }],
+    ['notWebDav', { url: 'website.test' }],
+    ['untrustedCertificate', { url: 'certificate.test' }],
+    ['digestOnly', { url: 'digest.test' }],
+  ])('shows the message for %s', async (reason, fields) => {
+    await submitWebDavForm(fields);
+
+    expect(await screen.findByText(t(`storage.errors.${reason}`))).toBeOnTheScreen();
+  });
+
+  test('keeps the login after a failure, and connects to a corrected address', async () => {
+    await submitWebDavForm({ url: 'digest.test' });
+    await screen.findByText(t('storage.errors.digestOnly'));
 
     await enterText('Server address', ' files.firm.test/dav ');
     await pressControl('Connect');
@@ -182,7 +193,7 @@ describe('WebDAV form', () => {
     expect(services.storage.secrets.size).toBe(0);
   });
 
-  test('cancels the test when it is closed', async () => {
+  test('aborts the sign-in request when it is closed', async () => {
     const signIn = jest.spyOn(services.storage.webDavConnector, 'signIn');
     signIn.mockReturnValue(new Promise(() => {}));
     await submitWebDavForm({});

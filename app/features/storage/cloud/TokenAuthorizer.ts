@@ -2,6 +2,7 @@ import type { Credential } from '@/platform/storageServices';
 import type { Authorizer } from '@/features/storage/http/ApiClient';
 import type { TokenReply } from './createTokenRequester';
 
+// A token is refreshed this long before its expiry, so that it cannot expire during a request.
 const EXPIRY_MARGIN_MS = 60_000;
 
 /**

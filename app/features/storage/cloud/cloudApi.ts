@@ -12,7 +12,7 @@ export interface OAuthDescription {
   declinableScope?: string;
 }
 
-/** What differs between the cloud providers. createCloudConnector does the rest. */
+/** The provider-specific requests and replies, on which createCloudConnector builds a connector. */
 export interface CloudApi extends ApiDescription {
   oauth: OAuthDescription;
   getAccountName(client: ApiClient): Promise<string>;

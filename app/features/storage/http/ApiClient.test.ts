@@ -128,7 +128,7 @@ describe('rate limit', () => {
     expect(requestTimes).toEqual([0, expectedDelayMs]);
   });
 
-  test('backs off exponentially without Retry-After, then gives up', async () => {
+  test('backs off exponentially without Retry-After, then fails', async () => {
     const { fetch, requestTimes } = createScriptedFetch(...Array(9).fill({ status: 429 }));
 
     const outcome = await runToOutcome(createClient(fetch).client.send(REQUEST));
@@ -137,7 +137,7 @@ describe('rate limit', () => {
     expect(requestTimes).toEqual([0, 1000, 3000, 7000]);
   });
 
-  test('reports a long wait, and sends nothing until it is over', async () => {
+  test('sends no request until a long Retry-After has elapsed', async () => {
     const reply = { status: 429, headers: { 'Retry-After': '300' } };
     const { fetch, requestTimes } = createScriptedFetch(reply);
     const { client } = createClient(fetch);

@@ -56,7 +56,7 @@ export class ApiClient {
     }
     for (let retryCount = 0; ; retryCount++) {
       await this.waitForRateLimit(request.signal);
-      const response = await this.sendAuthorized(request);
+      const response = await this.sendWithAuthorization(request);
       if (response.status === 200 || response.status === 207) return response;
 
       const reason = this.getFailureReason(response);
@@ -86,7 +86,7 @@ export class ApiClient {
     if (waitMs > 0) await rejectOnCancellation(delay(waitMs, { signal }), signal);
   }
 
-  private async sendAuthorized(request: HttpRequest, isRetry = false): Promise<HttpResponse> {
+  private async sendWithAuthorization(request: HttpRequest, isRetry = false): Promise<HttpResponse> {
     if (!this.authorizer) return sendRequest(this.environment, request);
     throwIfCancelled(request.signal);
     // After a cancellation, a token refresh goes on for the other requests.
@@ -102,7 +102,7 @@ export class ApiClient {
       response.status === 401 && this.getFailureReason(response) === 'authExpired';
     if (!isTokenRefused || isRetry || !this.authorizer.invalidateAuthorization) return response;
     this.authorizer.invalidateAuthorization(authorization);
-    return this.sendAuthorized(request, true);
+    return this.sendWithAuthorization(request, true);
   }
 
   private getFailureReason(response: HttpResponse): StorageFailureReason {

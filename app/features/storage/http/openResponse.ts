@@ -12,7 +12,7 @@ export interface StreamedResponse extends Omit<HttpResponse, 'text'> {
 
 /**
  * On React Native, axios's own adapters hold the whole body in memory, and XMLHttpRequest follows
- * redirects with platform-dependent headers. Expo's fetch streams and can leave redirects to us.
+ * redirects with platform-dependent headers. Expo's fetch streams and supports `redirect: 'manual'`.
  */
 function createStreamingAdapter(fetch: Fetch): AxiosAdapter {
   return async (config) => {
@@ -29,7 +29,7 @@ function createStreamingAdapter(fetch: Fetch): AxiosAdapter {
   };
 }
 
-async function sendOnce(fetch: Fetch, request: HttpRequest): Promise<StreamedResponse> {
+async function sendWithoutRedirects(fetch: Fetch, request: HttpRequest): Promise<StreamedResponse> {
   const { status, headers, data } = await axios.request<StreamedResponse['body']>({
     adapter: createStreamingAdapter(fetch),
     method: request.method,
@@ -65,13 +65,13 @@ function getRedirectedRequest(request: HttpRequest, location: string): HttpReque
 export async function openResponse(fetch: Fetch, request: HttpRequest): Promise<StreamedResponse> {
   let currentRequest = request;
   for (let redirectCount = 0; redirectCount <= MAX_REDIRECT_COUNT; redirectCount++) {
-    const response = await sendOnce(fetch, currentRequest);
+    const response = await sendWithoutRedirects(fetch, currentRequest);
     const { location } = response.headers;
     if (REDIRECT_STATUSES.includes(response.status) && location) {
       currentRequest = getRedirectedRequest(currentRequest, location);
       continue;
     }
-    // A server that never received the credentials says nothing about their validity.
+    // The credentials were not sent to this origin, so its refusal does not make them expired.
     if ([401, 403].includes(response.status) && currentRequest.headers !== request.headers) {
       throw new StorageError('forbidden', `status ${response.status} from another origin`);
     }

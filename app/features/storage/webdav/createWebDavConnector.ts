@@ -14,7 +14,7 @@ import { parseMultistatus } from './parseMultistatus';
 const PROPFIND_BODY = `<?xml version="1.0" encoding="utf-8"?>
 <propfind xmlns="DAV:"><prop><resourcetype/><getcontentlength/><getlastmodified/></prop></propfind>`;
 
-/** What a failure means while the address and password are still untested. */
+/** Maps a request's failure reason to the reason that applies during the first sign-in. */
 const SIGN_IN_REASONS: Partial<Record<StorageFailureReason, StorageFailureReason>> = {
   authExpired: 'wrongPassword',
   forbidden: 'addressRefused',
@@ -29,7 +29,7 @@ function getFailureReason({ status, headers }: HttpResponse): StorageFailureReas
   }
   // Nextcloud's brute-force protection, which lasts up to 30 minutes.
   if (status === 429 && !headers['retry-after']) return 'lockedOut';
-  // What web servers answer to a method that they do not know.
+  // The statuses with which a web server without WebDAV answers PROPFIND.
   return [400, 405, 501].includes(status) ? 'notWebDav' : null;
 }
 
