@@ -1,12 +1,15 @@
 const TEST_FILE = '\\.test\\.tsx?$';
 
+/** Every layer throws these types. */
+const ERROR_TYPES_FILE = '^app/data/core/errors\\.ts$';
+
 /** Each layer of app/ may import only from itself and the layers after it. */
 const LAYERS = ['screens', 'components', 'hooks', 'features', 'data', 'platform'];
 
 const layerRules = LAYERS.slice(1).map((layer, index) => ({
   name: `${layer}-imports-only-lower-layers`,
   from: { path: `^app/${layer}/`, pathNot: TEST_FILE },
-  to: { path: `^app/(${LAYERS.slice(0, index + 1).join('|')})/` },
+  to: { path: `^app/(${LAYERS.slice(0, index + 1).join('|')})/`, pathNot: ERROR_TYPES_FILE },
 }));
 
 const rules = [

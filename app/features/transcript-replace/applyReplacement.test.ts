@@ -58,7 +58,8 @@ async function createFixture() {
     code,
     caseId,
     transcript,
-    createDesignation: (citation, fields) => addDesignation(data, transcript.id, code.id, citation, fields),
+    createDesignation: (citation, fields) =>
+      addDesignation(data, transcript.id, code.id, citation, fields),
     createPlan: (pages = FINAL_PAGES, options) =>
       planReplacement(data, transcript.id, createFile(buildTranscriptText(pages)), options),
   };

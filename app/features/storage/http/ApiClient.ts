@@ -86,7 +86,10 @@ export class ApiClient {
     if (waitMs > 0) await rejectOnCancellation(delay(waitMs, { signal }), signal);
   }
 
-  private async sendWithAuthorization(request: HttpRequest, isRetry = false): Promise<HttpResponse> {
+  private async sendWithAuthorization(
+    request: HttpRequest,
+    isRetry = false,
+  ): Promise<HttpResponse> {
     if (!this.authorizer) return sendRequest(this.environment, request);
     throwIfCancelled(request.signal);
     // After a cancellation, a token refresh goes on for the other requests.
