@@ -109,7 +109,8 @@ function buildLine({ row, continuationRows }: LineRows, layout: TextLayout): Tra
     (layout.isNumberLeftAligned && line < 10 && row.text[endOffset] === ' ' ? 1 : 0);
   const content = extractTimestamp(row.text, endOffset, layout.timestamps);
   let text = removeMargin(content.text, marginWidth);
-  for (const continuationRow of continuationRows) {
+  for (let index = 0; index < continuationRows.length; index += 1) {
+    const continuationRow = continuationRows[index] as Row;
     const rowText =
       row.prefix.timestamp === null ? continuationRow.text : blankStamp(continuationRow.text);
     const continuationText = extractTimestamp(rowText, 0, layout.timestamps).text.trimEnd();
@@ -125,7 +126,8 @@ function blankStamp(rowText: string): string {
 
 function removeMargin(text: string, marginWidth: number): string {
   const spacedText = text.includes('\t') ? text.replaceAll('\t', TAB_SPACES) : text;
-  return spacedText.slice(Math.min(marginWidth, spacedText.length - spacedText.trimStart().length));
+  const words = spacedText.trimStart();
+  return spacedText.length - words.length > marginWidth ? spacedText.slice(marginWidth) : words;
 }
 
 export function joinSheets(sheets: readonly (readonly Row[])[] = []): string | null {

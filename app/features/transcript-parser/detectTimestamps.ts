@@ -2,7 +2,7 @@ import { sumBy } from 'es-toolkit';
 import { forEachInBatches, PAGE_BATCH_SIZE } from '@/data/core/forEachInBatches';
 import type { YieldPoint } from '@/data/core/progress';
 import { TIME_PATTERN } from './parseLinePrefix';
-import type { PageRows } from './parserTypes';
+import type { LineRows, PageRows } from './parserTypes';
 import { Tally } from './Tally';
 
 /** A time at one end of a row's text. */
@@ -52,7 +52,8 @@ export async function detectTimestamps(
   let lineCount = 0;
   await forEachInBatches(pages, PAGE_BATCH_SIZE, yieldIfDue, (page) => {
     lineCount += page.length;
-    for (const { row } of page) {
+    for (let index = 0; index < page.length; index += 1) {
+      const { row } = page[index] as LineRows;
       if (!row.text.includes(':', row.prefix.endOffset)) continue;
       const trailingMatch = matchTrailingTime(row.text, row.prefix.endOffset);
       if (trailingMatch) addEvidence(trailing, trailingMatch);

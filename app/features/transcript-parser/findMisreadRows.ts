@@ -118,7 +118,7 @@ export async function findFalseLineRows(
 }
 
 function couldBeMarginText(row: Row): boolean {
-  if (row.text.length > MAX_MARGIN_ROW_LENGTH || !/^\s*\d+\s/.test(row.text)) return false;
+  if (row.text.length > MAX_MARGIN_ROW_LENGTH || !/^\d+\s/.test(row.text.trimStart())) return false;
   const text = getTextAfterPrefix(row);
   return /[a-z]/i.test(text) && !isSpeech(text);
 }

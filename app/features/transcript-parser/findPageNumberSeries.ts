@@ -29,6 +29,8 @@ export interface PageNumberSeries {
   numbersByGap: NumbersByGap;
 }
 
+/** A file of several volumes or excerpts can repeat a page number, which must then be seen. */
+const MAX_REPEAT_COUNT = 4;
 const WIDE_GAP_BEFORE_NUMBER = /\s\s\S+$/;
 /** A centred or right-aligned number moves by up to this many columns as it gains digits. */
 const MAX_COLUMN_DRIFT = 3;
@@ -93,6 +95,7 @@ async function findCandidates(
 ): Promise<NumbersByGap> {
   const candidatesByGap: NumbersByGap = [];
   const keysByGap: Set<string>[] = [];
+  const repeatCounts = new Map<string, number>();
   await forEachInBatches(gaps, PAGE_BATCH_SIZE, yieldIfDue, (gap, gapIndex) => {
     const candidates: PageNumberCandidate[] = [];
     const keys = new Set<string>();
@@ -114,7 +117,13 @@ async function findCandidates(
     const previousPage = pages[gapIndex - 1];
     const nextRow = pages[gapIndex]?.[0].row;
     addEmptyLine(previousPage && getLastLine(previousPage).row);
-    for (const row of gap) addCandidates(readPrintedNumbers(row), false);
+    for (const row of gap) {
+      // A row that is identical between several pages has no page number.
+      const repeatCount = repeatCounts.get(row.text) ?? 0;
+      if (repeatCount >= MAX_REPEAT_COUNT) continue;
+      repeatCounts.set(row.text, repeatCount + 1);
+      addCandidates(readPrintedNumbers(row), false);
+    }
     addEmptyLine(nextRow);
     if (nextRow) addCandidates(readFirstLineNumbers(nextRow), false);
     candidatesByGap.push(candidates);

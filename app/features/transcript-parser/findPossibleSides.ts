@@ -5,7 +5,7 @@ import type { PageNumberSeries } from './findPageNumberSeries';
 import { isSpeech } from './findRunningRows';
 import { getTextAfterPrefix } from './parseLinePrefix';
 import type { PageLayout, Row } from './parserTypes';
-import { readPageLabel } from './readMarginRow';
+import { isExplicitForm, readPageLabel } from './readMarginRow';
 import { getLastLine, getUsualLineCount } from './splitPages';
 
 export type PageNumberSide = 'above' | 'below';
@@ -43,7 +43,8 @@ export async function findPossibleSides(
   }
 
   const endSide = findSideFromFileEnds(series, context);
-  const sides = new Set([sheetSide, await findSide(compareRowWords), endSide]);
+  const wordSide = isExplicitForm(series.form) && series.form !== 'labelled' ? null : await findSide(compareRowWords);
+  const sides = new Set([sheetSide, wordSide, endSide]);
   sides.add(findSideFromPageOne(series, context));
   // A cut can fall beside a page number by chance. Blank rows never decide, but they raise a doubt.
   if (endSide && !sheetSide && isCutAtOtherEnd(endSide, context)) {

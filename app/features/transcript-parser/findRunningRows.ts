@@ -25,13 +25,27 @@ export async function findRunningRows(
   yieldIfDue: YieldPoint,
 ): Promise<Set<Row>> {
   const recurrences = new Map<string, Recurrence>();
+  // Most rows repeat a header or footer exactly, so each distinct text is classified once.
+  const recurrencesByText = new Map<string, Recurrence | null>();
+  function getRecurrence(text: string): Recurrence | null {
+    if (text.length > MAX_MARGIN_ROW_LENGTH) return null;
+    const signature = getSignature(text);
+    if (!recurrences.has(signature)) {
+      if (isSpeech(text)) return null;
+      recurrences.set(signature, createRecurrence());
+    }
+    return recurrences.get(signature) ?? null;
+  }
+
   const occurrences: { row: Row; recurrence: Recurrence }[] = [];
   await forEachInBatches(gaps, PAGE_BATCH_SIZE, yieldIfDue, (gap, gapIndex) => {
     for (const row of gap) {
-      if (row.text.length > MAX_MARGIN_ROW_LENGTH || isSpeech(row.text)) continue;
-      const signature = getSignature(row.text);
-      const recurrence = recurrences.get(signature) ?? createRecurrence();
-      recurrences.set(signature, recurrence);
+      let recurrence = recurrencesByText.get(row.text);
+      if (recurrence === undefined) {
+        recurrence = getRecurrence(row.text);
+        recurrencesByText.set(row.text, recurrence);
+      }
+      if (!recurrence) continue;
       occurrences.push({ row, recurrence });
       countOccurrence(recurrence, gapIndex, row.text.trimStart());
     }
@@ -47,19 +61,21 @@ export async function findRunningRows(
 }
 
 function isStampOrLegend(text: string): boolean {
-  const legendText = readLegend(text, false)?.text ?? '';
-  const otherText = blankStamps(text).replace(/\s+/g, ' ').replace(legendText, '');
-  return /\w/.test(text) && !/\w/.test(otherText);
+  const legendText = readLegend(text.trimStart(), false)?.text;
+  const unstampedText = blankStamps(text);
+  if (legendText === undefined) return unstampedText === '';
+  return !/\w/.test(unstampedText.replace(/\s+/g, ' ').replace(legendText, ''));
 }
 
 /** `BY MR. REYES:` can follow the last line of many pages, and is content every time. */
 export function isSpeech(text: string): boolean {
-  return (findSpeakerMark(text)?.endOffset ?? 0) > 0;
+  return (findSpeakerMark(text.trimStart())?.endOffset ?? 0) > 0;
 }
 
 /** What stays the same from page to page. A row without letters keeps its digits: it may be a postcode. */
 export function getSignature(text: string): string {
-  return text.replace(/[A-Za-z]/.test(text) ? /[\d\s]+/g : /\s+/g, '');
+  const words = text.trimStart();
+  return words.replace(/[A-Za-z]/.test(words) ? /[\d\s]+/g : /\s+/g, '');
 }
 
 function createRecurrence(): Recurrence {

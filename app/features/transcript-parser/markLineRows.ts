@@ -27,7 +27,6 @@ const IMPOSSIBLE_PAGE_BREAK_COST = 250;
 
 const STANDARD_LINE_COUNT = 25;
 export const MAX_COLUMN_DRIFT = 2;
-const NUMBER_AT_EITHER_END = /^\s*\d|\d$/;
 
 /** The best sequence of lines that ends at `row`. */
 interface Sequence {
@@ -62,13 +61,17 @@ export async function markLineRows(rows: readonly Row[], yieldIfDue: YieldPoint)
       if (isBetterSequence(sequence, bestByLineNumber[line])) bestByLineNumber[line] = sequence;
       if (sequence.points > (best?.points ?? 0)) best = sequence;
     }
-    if (row.prefix || NUMBER_AT_EITHER_END.test(row.text)) lastMarkerIndex = rowIndex;
+    if (row.prefix || hasNumberAtEitherEnd(row.text)) lastMarkerIndex = rowIndex;
   });
 
   for (let sequence = best; sequence; sequence = sequence.previous) {
     sequence.row.isLine = true;
     if (sequence.rowIndex % ROW_BATCH_SIZE === 0) await yieldIfDue();
   }
+}
+
+function hasNumberAtEitherEnd(text: string): boolean {
+  return /\d/.test(text.trimStart().charAt(0) + text.slice(-1));
 }
 
 function extendSequence(

@@ -5,7 +5,7 @@ export const TIME_PATTERN = String.raw`\d{1,2}:\d\d(?::\d\d(?:[.:]\d{2,3})?)?(?:
 
 // Two digits reach past the highest line number, so that a bill's 50 lines are seen as lines and
 // rejected, and are not taken for text under line 30.
-const PLAIN_PREFIX = /^[ \t]{0,20}(\d\d?)(?![^ \t])/;
+const PLAIN_PREFIX = /[ \t]{0,20}\d\d?(?![^ \t])/y;
 const JOINED_PREFIX = /^[ \t]{0,20}(\d{3,6}):(\d\d?)(?![^ \t])/;
 const TIMESTAMP_PREFIX = new RegExp(
   String.raw`^[ \t]{0,20}[[(]?(${TIME_PATTERN})[\])]?(?:[ \t]{1,20}|(?<=:\d\d:\d\d))(?:(\d{3,6}):)?(\d\d?)(?![^ \t])`,
@@ -13,8 +13,14 @@ const TIMESTAMP_PREFIX = new RegExp(
 
 /** Reads what could be a line number, with the page number or time stamp that can precede it. */
 export function parseLinePrefix(text: string): LinePrefix | null {
-  const plain = PLAIN_PREFIX.exec(text);
-  if (plain) return createPrefix(plain[0], plain[1]);
+  // Nearly every row has the plain form. `test` with `lastIndex` allocates no match.
+  PLAIN_PREFIX.lastIndex = 0;
+  if (PLAIN_PREFIX.test(text)) {
+    const endOffset = PLAIN_PREFIX.lastIndex;
+    const line = Number(text.slice(endOffset > 2 ? endOffset - 2 : 0, endOffset));
+    return line === 0 ? null : { line, page: null, timestamp: null, endOffset };
+  }
+  if (!text.includes(':')) return null;
   const joined = JOINED_PREFIX.exec(text);
   if (joined) return createPrefix(joined[0], joined[2], joined[1]);
   const stamped = TIMESTAMP_PREFIX.exec(text);

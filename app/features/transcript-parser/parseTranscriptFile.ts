@@ -6,7 +6,7 @@ import { extractCaption } from './caption/extractCaption';
 import { decodeText } from './decodeText';
 import { divideGaps } from './divideGaps';
 import { findPageStructure } from './findPageStructure';
-import { addLegends, createKeywordPattern } from './legends/findLegends';
+import { addLegends, findKeywords } from './legends/findLegends';
 import type { ParseOptions, ParseResult } from './parseResult';
 import { splitRows } from './splitRows';
 import { TranscriptRejectionError } from './TranscriptRejectionError';
@@ -48,7 +48,7 @@ export async function parseTranscriptFile(
   const establishedNumbers = await assignPageNumbers(fragments, structure, yieldIfDue);
   const pageNumbers = applyTypedPageNumbers(fragments, establishedNumbers, typedPageNumbers);
   const spans = assemblePages(fragments, pageNumbers, joinSheets(sheetsByGap.at(-1)));
-  const pages = await addLegends(spans, createKeywordPattern(text), rows, yieldIfDue);
+  const pages = await addLegends(spans, findKeywords(text), rows, yieldIfDue);
   onProgress?.(1);
   return {
     caption: extractCaption(fragments),

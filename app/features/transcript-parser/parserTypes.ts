@@ -34,7 +34,7 @@ export interface PrefixedRow extends Row {
 export interface LineRows {
   row: PrefixedRow;
   /** The unnumbered rows that belong to the line. */
-  continuationRows: Row[];
+  continuationRows: readonly Row[];
 }
 
 export type PageRows = [LineRows, ...LineRows[]];

@@ -45,16 +45,22 @@ const SHEET_STAMP =
   /(?:\b(?:page|pg\.?):? {0,3})?\b\d+ {1,3}of {1,3}\d+\b|\bpage \d+ ?\/ ?\d+|\b(?:exhibit|exh?\.?|attachment|appendix) [\w-]{1,6}(?:[ ,:–-]{1,4}(?:page|pg\.?|p\.) ?| ?[-–] ?)\d+/gi;
 // `ACME000123`, `Acme 000123`, an appendix's `JA 123` or `A-123`, and an indented `000123`.
 const BATES_NUMBER =
-  /\b(?!Page|PAGE)[A-Z][\w.-]{0,20}?(?:[ _-]?0\d{3,}|[A-Z_]\d{3,})\b|\b(?:J\.?A\.?|S?ER|AR|App(?:x|endix)?\.?|APPX?\.?)[ -]?\d+\b|(?<![\w-])[A-HJ-UWYZ]-\d+$|(?<=\s{4})0\d{5,}$/g;
+  /\b(?!Page|PAGE)[A-Z][\w.-]{0,20}?(?:[ _-]?0\d{3,}|[A-Z_]\d{3,})\b|\b(?:J\.?A\.?|S?ER|AR|App(?:x|endix)?\.?|APPX?\.?)[ -]?\d+\b|(?<![\w-])[A-HJ-UWYZ]-\d+$|\s{4}0\d{5,}$/g;
+const BARE_BATES_NUMBER = /^0\d{5,}$/;
+const PLAIN_PAGE_NUMBER = /^(?:page )?\d{1,5}$/i;
 // `ii`, `45A`, `45.1` or `3-100`, alone or at the end of a header.
 const PAGE_LABEL =
   /(?:^|\s\s|\b(?:Page|PAGE) )\s?[-([]? ?([ivx]{1,6}|[IVX]{1,6}|\d{1,5}(?:[ -]?[A-Za-z]|\([a-z]\)|\.\d\d?| ?[-–] ?\d{1,5}))(?: ?[-)\]])?$/;
 
 /** Returns `text` with spaces in place of each stamp that a filing or a production added. */
 export function blankStamps(text: string): string {
-  if (!/[A-Za-z]|\d{6}/.test(text) || !/\d/.test(text)) return text;
+  // The patterns skip the indentation, where each would otherwise be tried at every column.
+  const words = text.trimStart();
+  const indentation = text.slice(0, text.length - words.length);
+  if (PLAIN_PAGE_NUMBER.test(words)) return text;
   const blank = (stamp: string): string => ' '.repeat(stamp.length);
-  return text.replace(SHEET_STAMP, blank).replace(BATES_NUMBER, blank).trimEnd();
+  if (BARE_BATES_NUMBER.test(words)) return indentation.length > MAX_MARGIN_INDENT ? '' : text;
+  return (indentation + words.replace(SHEET_STAMP, blank).replace(BATES_NUMBER, blank)).trimEnd();
 }
 
 /** Returns what `row` prints in place of a whole page number, or null. */
@@ -68,7 +74,7 @@ export function isExplicitForm(form: PageNumberForm): boolean {
 }
 
 export function readPrintedNumbers(row: Row): PrintedNumber[] {
-  if (row.text.length > MAX_MARGIN_ROW_LENGTH || !/\d/.test(row.text)) return [];
+  if (row.text.length > MAX_MARGIN_ROW_LENGTH) return [];
   const rowText = blankStamps(row.text);
   const text = rowText.trimStart();
   const bare = BARE_NUMBER.exec(text);
@@ -79,6 +85,7 @@ export function readPrintedNumbers(row: Row): PrintedNumber[] {
   }
   const labelled = LABELLED_NUMBER.exec(text);
   if (labelled) return toNumbers(row, 'labelled', labelled);
+  if (!/\d/.test(text)) return [];
   return [
     ...toNumbers(row, 'rowStart', NUMBER_AT_START.exec(text)),
     ...toNumbers(row, 'rowMiddle', NUMBER_IN_MIDDLE.exec(text)),
@@ -96,8 +103,9 @@ export function readFirstLineNumbers(row: Row): PrintedNumber[] {
 }
 
 function toNumbers(row: Row, form: PageNumberForm, match: RegExpExecArray | null): PrintedNumber[] {
-  const digits = match?.[2] ?? '';
+  if (!match) return [];
+  const digits = match[2] ?? '';
   const value = Number(digits.replace(/[,.]/, ''));
   if (value === 0) return [];
-  return [{ row, value, form, volumePrefix: match?.[1] ?? '', isZeroPadded: digits[0] === '0' }];
+  return [{ row, value, form, volumePrefix: match[1] ?? '', isZeroPadded: digits[0] === '0' }];
 }

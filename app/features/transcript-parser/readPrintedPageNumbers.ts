@@ -112,16 +112,18 @@ async function attachNumbers(
         !runningRows.has(row) &&
         (!nearest || (row.rowNumber - nearest.row.rowNumber) * (isAbove ? 1 : -1) > 0),
     );
-    const labelRow = (isAbove ? [...rowsBetween].reverse() : rowsBetween)
+    if (nearest && rowsBetween.length <= MAX_ROWS_BETWEEN) {
+      numbers.push(nearest);
+      return;
+    }
+    const labelRow = (isAbove ? rowsBetween.reverse() : rowsBetween)
       .slice(0, MAX_ROWS_BETWEEN + 1)
       .find(readPageLabel);
     // More text between a number and the lines can be a page without line numbers, which owns it.
     const isOwnNumber =
-      nearest &&
-      (rowsBetween.length <= MAX_ROWS_BETWEEN ||
-        (!labelRow && beyondPage && Math.abs(beyondPage.value - nearest.value) === 1));
+      nearest && beyondPage && !labelRow && Math.abs(beyondPage.value - nearest.value) === 1;
     numbers.push(isOwnNumber ? nearest : null);
-    if (isOwnNumber || !labelRow) return;
+    if (!labelRow) return;
     labels.set(pageIndex, readPageLabel(labelRow) ?? '');
     rows.add(labelRow);
   });

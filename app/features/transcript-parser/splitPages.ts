@@ -9,6 +9,8 @@ const MAX_UNNUMBERED_ROW_COUNT = 1000;
 /** A longer row counts as several, which bounds the work that later stages do for one page. */
 const COUNTED_ROW_LENGTH = 120;
 
+const NO_ROWS: readonly Row[] = [];
+
 /** Groups the rows into pages. A page starts where the line numbers stop rising, and at each of `pageNumberRows`. */
 export async function splitPages(
   rows: readonly Row[],
@@ -32,7 +34,7 @@ export async function splitPages(
         `More than ${MAX_UNNUMBERED_ROW_COUNT} unnumbered rows precede row ${row.rowNumber}`,
       );
     }
-    const line: LineRows = { row: row as PrefixedRow, continuationRows: [] };
+    const line: LineRows = { row: row as PrefixedRow, continuationRows: NO_ROWS };
     if (
       page &&
       previousLine &&

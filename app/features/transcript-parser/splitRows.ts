@@ -8,7 +8,7 @@ const MAX_ROW_COUNT = 1_000_000;
 const MAX_ROW_COUNT_WITH_BLANKS = 3 * MAX_ROW_COUNT;
 const CHUNK_LENGTH = 16_384;
 
-const UNUSUAL_CHARACTER = /[^\t\n\f\r -~]/;
+const PLAIN_TEXT = /^[ -~\t\n\f]*$/;
 const UNICODE_SPACE = /[\u00a0\u2000-\u200a\u202f\u205f\u3000]/g;
 // Some programs write a middle dot for every other space: `·1· · · ·Q.· Yes?`
 const DOTTED_LINE_NUMBER = /\d· ·/;
@@ -71,9 +71,15 @@ export async function splitRows(text: string, yieldIfDue: YieldPoint): Promise<S
     offset += chunk.length;
     const rawRows = normalizeCharacters(chunk).split('\n');
     if (offset < text.length) rawRows.pop();
-    for (const rawRow of rawRows) {
+    const hasFormFeed = chunk.includes('\f');
+    for (let index = 0; index < rawRows.length; index += 1) {
+      const rawRow = rawRows[index] as string;
       rowNumber += 1;
-      if (!rawRow.includes('\f')) {
+      if (rawRow === '') {
+        blankRowsBefore += 1;
+        continue;
+      }
+      if (!hasFormFeed || !rawRow.includes('\f')) {
         addRow(rawRow);
         continue;
       }
@@ -106,7 +112,7 @@ function getChunk(text: string, offset: number): string {
 
 function normalizeCharacters(chunk: string): string {
   const text = chunk.includes('\r') ? chunk.replace(/\r\n?/g, '\n') : chunk;
-  if (!UNUSUAL_CHARACTER.test(text)) return text;
+  if (PLAIN_TEXT.test(text)) return text;
   if (text.includes('\ufffd')) {
     throw new TranscriptRejectionError('damagedCharacters', 'The text contains U+FFFD');
   }

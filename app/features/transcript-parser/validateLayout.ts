@@ -5,7 +5,7 @@ import { isIndexHeading } from './caption/headings';
 import { isColumnShifted } from './markLineRows';
 import { isSpeech } from './findRunningRows';
 import { getTextAfterPrefix } from './parseLinePrefix';
-import type { PageLayout, PageRows, Row } from './parserTypes';
+import type { LineRows, PageLayout, PageRows, Row } from './parserTypes';
 import { readPrintedNumbers } from './readMarginRow';
 import type { PrintedPageNumbers } from './readPrintedPageNumbers';
 import { getLastLine } from './splitPages';
@@ -20,24 +20,26 @@ export async function assertMostRowsAreLines(
   yieldIfDue: YieldPoint,
 ): Promise<void> {
   let lineCount = 0;
-  let textLineCount = 0;
+  let hasText = false;
   let unnumberedCount = 0;
+  const isBodyRow = (row: Row): boolean => !row.isListEntry && !runningRows.has(row);
   await forEachInBatches(gaps, PAGE_BATCH_SIZE, yieldIfDue, (gap, gapIndex) => {
-    const otherRows = gap.filter((row) => !runningRows.has(row) && !row.isListEntry);
+    const otherRows = gap.filter(isBodyRow);
     const hasPageNumberRow = otherRows.some((row) => readPrintedNumbers(row).length > 0);
     unnumberedCount += otherRows.length - Number(hasPageNumberRow);
-    for (const { row, continuationRows } of pages[gapIndex] ?? []) {
-      lineCount += 1;
-      if (row.text.length > row.prefix.endOffset) textLineCount += 1;
-      if (continuationRows.length === 0) continue;
+    const page = pages[gapIndex];
+    if (!page) return;
+    lineCount += page.length;
+    hasText ||= page.some(({ row }) => row.text.length > row.prefix.endOffset);
+    for (const { continuationRows } of page.filter(hasContinuationRows)) {
       unnumberedCount += continuationRows.filter(({ isListEntry }) => !isListEntry).length;
     }
   });
   const bodyRowCount = lineCount + unnumberedCount;
-  if (textLineCount > 0 && lineCount >= bodyRowCount * MIN_NUMBERED_SHARE) return;
+  if (hasText && lineCount >= bodyRowCount * MIN_NUMBERED_SHARE) return;
   throw new TranscriptRejectionError(
     'notTranscript',
-    `${lineCount} of ${bodyRowCount} body rows carry a line number, and ${textLineCount} of them text`,
+    `${lineCount} of ${bodyRowCount} body rows carry a line number; hasText is ${hasText}`,
   );
 }
 
@@ -121,8 +123,7 @@ const OBSCURED_LINE_NUMBER = /^\s{0,20}\S{0,20}[^\d\s-](\d\d?)\s/;
 // that the page lacks.
 function findStrayRow(page: PageRows): Row | undefined {
   const hasLine = (line: number): boolean => page.some(({ row }) => row.prefix.line === line);
-  for (const { row: lineRow, continuationRows } of page) {
-    if (continuationRows.length === 0) continue;
+  for (const { row: lineRow, continuationRows } of page.filter(hasContinuationRows)) {
     const strayRow = continuationRows.find((row) => {
       const { prefix } = row;
       const nextLine = lineRow.prefix.line + 1;
@@ -137,6 +138,10 @@ function findStrayRow(page: PageRows): Row | undefined {
     if (strayRow) return strayRow;
   }
   return undefined;
+}
+
+function hasContinuationRows(line: LineRows): boolean {
+  return line.continuationRows.length > 0;
 }
 
 function isNumberedSpeech(row: Row): boolean {

@@ -17,7 +17,7 @@ export interface PageRowSpan {
 
 // Parts of the keywords. `includes` finds them many times faster than a pattern does.
 const KEYWORD_PARTS =
-  'onfidential|ONFIDENTIAL|s Only|S ONLY|l Only|L ONLY|-ONLY|yes only|AEO|rotective|ROTECTIVE|Seal|SEAL|nder seal'.split(
+  'fidential|FIDENTIAL|Only|ONLY|yes only|AEO|Protective|PROTECTIVE|protective order|Seal|SEAL|Under seal'.split(
     '|',
   );
 const TIME_AT_EITHER_END = new RegExp(String.raw`^\s*${TIME_PATTERN}|\s\s${TIME_PATTERN}$`, 'g');
@@ -27,10 +27,9 @@ const MAX_NOTE_ROW_COUNT = 4;
 /** A page has a legend of at most this many rows. */
 const MAX_PHRASE_COUNT = 3;
 
-/** Returns a pattern for the rows of `text` that can hold a legend, or null if none can. */
-export function createKeywordPattern(text: string): RegExp | null {
-  const parts = KEYWORD_PARTS.filter((part) => text.includes(part));
-  return parts.length > 0 ? new RegExp(parts.join('|')) : null;
+/** Returns the KEYWORD_PARTS that occur in `text`. Only a row with one of them can hold a legend. */
+export function findKeywords(text: string): string[] {
+  return KEYWORD_PARTS.filter((part) => text.includes(part));
 }
 
 /**
@@ -39,11 +38,17 @@ export function createKeywordPattern(text: string): RegExp | null {
  */
 export async function addLegends(
   spans: readonly PageRowSpan[],
-  keywordPattern: RegExp | null,
+  keywords: readonly string[],
   rows: readonly Row[],
   yieldIfDue: YieldPoint,
 ): Promise<TranscriptPage[]> {
-  if (!keywordPattern) return spans.map(({ page }) => page);
+  if (keywords.length === 0) return spans.map(({ page }) => page);
+  function hasKeyword({ text }: Row): boolean {
+    for (let index = 0; index < keywords.length; index += 1) {
+      if (text.includes(keywords[index] as string)) return true;
+    }
+    return false;
+  }
   const legendsByPage = spans.map((): PageLegend[] => []);
   const portionMarks: (PortionMark & { pageIndex: number })[] = [];
   // The first page whose last line is not before the current row, and the first row after the page before it.
@@ -56,7 +61,7 @@ export async function addLegends(
       gapStartIndex = rowIndex;
       gap = null;
     }
-    if (row.text.length > MAX_MARGIN_ROW_LENGTH || !keywordPattern.test(row.text)) return;
+    if (row.text.length > MAX_MARGIN_ROW_LENGTH || !hasKeyword(row)) return;
     const isInGap = row.rowNumber < (spans[pageIndex]?.firstRowNumber ?? Infinity);
     if (isInGap) gap ??= findGapBoundaries(rows, gapStartIndex, spans, pageIndex);
     const ownerIndexes = gap && isInGap ? findOwners(row, gap, pageIndex, spans) : [pageIndex];

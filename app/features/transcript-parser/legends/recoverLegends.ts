@@ -5,7 +5,7 @@ import { decodeText } from '../decodeText';
 import type { Row } from '../parserTypes';
 import { splitRows } from '../splitRows';
 import { TranscriptRejectionError } from '../TranscriptRejectionError';
-import { addLegends, createKeywordPattern, type PageRowSpan } from './findLegends';
+import { addLegends, findKeywords, type PageRowSpan } from './findLegends';
 
 /** More than the unnumbered rows and title pages that can precede a stored line. */
 const MAX_SEARCH_ROW_COUNT = 2000;
@@ -22,12 +22,12 @@ export async function recoverLegends<Page extends TranscriptPage>(
   originalBytes: Uint8Array,
 ): Promise<Page[]> {
   const yieldIfDue = createYieldPoint();
-  let keywordPattern: RegExp | null;
+  let keywords: string[];
   let rows: Row[];
   try {
     const text = decodeText(originalBytes);
-    keywordPattern = createKeywordPattern(text);
-    if (!keywordPattern) return [...pages];
+    keywords = findKeywords(text);
+    if (keywords.length === 0) return [...pages];
     ({ rows } = await splitRows(text, yieldIfDue));
   } catch (error) {
     // A file that is not text cannot be the source of `pages`, and holds no legends for them.
@@ -49,7 +49,7 @@ export async function recoverLegends<Page extends TranscriptPage>(
     if (firstRowNumber && lastRowNumber) spans.push({ page, firstRowNumber, lastRowNumber });
   });
 
-  const markedPages = await addLegends(spans, keywordPattern, rows, yieldIfDue);
+  const markedPages = await addLegends(spans, keywords, rows, yieldIfDue);
   const legends = new Map(markedPages.map(({ page, legend }) => [page, legend]));
   return pages.map((page) => {
     const legend = legends.get(page.page);
