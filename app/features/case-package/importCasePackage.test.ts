@@ -15,7 +15,7 @@ import { createTestData } from '../../../test/helpers/testData';
 import { CancellationError, getUserMessage } from '@/data/core/errors';
 import { listDesignations } from '@/data/repositories/designationRepository';
 import { listTranscripts } from '@/data/repositories/transcriptRepository';
-import { getLinesOfRanges } from '@/data/repositories/transcriptTextRepository';
+import { getLinesOfRanges, getPages } from '@/data/repositories/transcriptTextRepository';
 import { deleteCase, renameCase } from '@/features/cases/caseActions';
 import { searchTranscripts } from '@/features/search/searchTranscripts';
 import { openCasePackage } from './openCasePackage';
@@ -280,6 +280,23 @@ test.each([0.01, 0.5, 1])('cancelling at progress %d stores nothing', async (can
     importPackageBytes(recipient, bytes, { signal: controller.signal, onProgress }),
   ).rejects.toBeInstanceOf(CancellationError);
   await expectNothingStored();
+});
+
+test('a package of format version 1 gets the legends of its original files', async () => {
+  const fixturePath = path.join(__dirname, '../../../test/fixtures/case-packages/version-1.zip');
+  const bytes = await editPackage(readFileSync(fixturePath), async (manifest, zip) => {
+    zip.remove('checksums.json');
+    for (const { sourceEntry, pagesEntry } of manifest.transcripts) {
+      const [firstRow] = (await zip.file(pagesEntry).async('string')).split('\n');
+      const { lines, texts } = JSON.parse(firstRow);
+      const rows = lines.map((line, index) => `${line}  ${texts[index]}`);
+      zip.file(sourceEntry, ['CONFIDENTIAL', ...rows].join('\n'), { createFolders: false });
+    }
+  });
+  const { id } = await importPackageBytes(recipient, bytes);
+  const [transcript] = await listTranscripts(recipient.database, id);
+  const [firstPage] = await getPages(recipient.database, transcript.id);
+  expect(firstPage.legend).toEqual({ text: 'CONFIDENTIAL', level: 'confidential' });
 });
 
 // The fixture stands for the packages that users have kept. Never regenerate it.

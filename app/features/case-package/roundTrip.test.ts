@@ -43,6 +43,7 @@ const pages = fc
       page: fc.integer({ min: 1, max: 3000 }),
       lines,
       textBefore: fc.option(multilineText),
+      legend: fc.constantFrom(undefined, { text: 'EYES ONLY', level: 'attorneysEyesOnly' }),
     }),
     { selector: ({ page }) => page, minLength: 1, maxLength: 4 },
   )

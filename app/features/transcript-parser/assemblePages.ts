@@ -95,7 +95,7 @@ function findStretches(
 /** True if nothing in the file shows a break between the fragment at `index` and the one before. */
 function continuesStretch(fragments: readonly PageFragment[], index: number): boolean {
   const [previous, fragment] = [fragments[index - 1], fragments[index]];
-  if (!previous?.reachesPageEnd || fragment?.lines[0]?.line !== 1) return false;
+  if (!previous || previous.extraLineCount < 0 || fragment?.lines[0]?.line !== 1) return false;
   if ((previous.printedLabel ?? fragment.printedLabel ?? fragment.textBefore) !== null)
     return false;
   return isTestimony(previous) === isTestimony(fragment);

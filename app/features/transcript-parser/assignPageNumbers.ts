@@ -1,8 +1,10 @@
 import type { YieldPoint } from '@/data/core/progress';
 import { isAttachmentText } from './caption/headings';
 import type { PageStructure } from './findPageStructure';
+import type { PageNumberSide } from './findPossibleSides';
 import { isSpeech } from './findRunningRows';
 import type { PageFragment } from './parserTypes';
+import { readPageLabel } from './readMarginRow';
 import { TranscriptRejectionError } from './TranscriptRejectionError';
 
 /** A filing's cover sheets and certificates, or an index, have at most this many pages. */
@@ -25,7 +27,10 @@ export async function assignPageNumbers(
   yieldIfDue: YieldPoint,
 ): Promise<(number | null)[]> {
   if (!structure.printed) return countSheets(fragments, structure);
-  const pageNumbers = fragments.map(({ printedPage }) => printedPage);
+  const { side } = structure.printed;
+  const pageNumbers = fragments.map(({ printedPage }, index) =>
+    isNumberLeftByCut(fragments, index, side) ? null : printedPage,
+  );
   const foreignIndexes = removeForeignNumbers(pageNumbers, fragments);
 
   let previousIndex = -1;
@@ -59,6 +64,30 @@ export async function assignPageNumbers(
   return pageNumbers;
 }
 
+/**
+ * A cut directly beside a page number joins it to lines of another page. This is possible if the
+ * lines next to the number are missing, and the number counts on only from its far side.
+ */
+function isNumberLeftByCut(
+  fragments: readonly PageFragment[],
+  index: number,
+  side: PageNumberSide,
+): boolean {
+  const { printedPage, lines, extraLineCount } = fragments[index] as PageFragment;
+  const hasLinesMissing = side === 'above' ? lines[0]?.line !== 1 : extraLineCount < 0;
+  if (printedPage === null || !hasLinesMissing) return false;
+  const step = side === 'above' ? 1 : -1;
+  const [beyondNumber, beyondLines] = [fragments[index - step], fragments[index + step]];
+  const isWhole =
+    side === 'above' ? beyondNumber?.extraLineCount === 0 : beyondNumber?.lines[0]?.line === 1;
+  // The first page of a file can be a short cover.
+  if (!isWhole || (side === 'below' && !beyondLines)) return false;
+  return (
+    beyondNumber?.printedPage === printedPage - step &&
+    beyondLines?.printedPage !== printedPage + step
+  );
+}
+
 /** Returns the least step in page number from `first` to `second`: 0 if they can share a page. */
 export function getMinPageStep(first: PageFragment | undefined, second: PageFragment): number {
   return (first?.lines.at(-1)?.line ?? Infinity) < (second.lines[0]?.line ?? 0) ? 0 : 1;
@@ -72,9 +101,12 @@ export function isTestimony(fragment: PageFragment): boolean {
   return !isAttachment(fragment) && !lines.some(({ text }) => FRONT_OR_BACK_MATTER.test(text));
 }
 
-function isAttachment({ textBefore, lines }: PageFragment): boolean {
+function isAttachment({ textBefore, lines, extraLineCount }: PageFragment): boolean {
   const heading = textBefore?.split('\n').slice(-MAX_HEADING_ROW_COUNT) ?? [];
-  return lines[0]?.line === 1 && isAttachmentText([...heading, ...lines.map(({ text }) => text)]);
+  return (
+    lines[0]?.line === 1 &&
+    isAttachmentText([...heading, ...lines.map(({ text }) => text)], extraLineCount)
+  );
 }
 
 /** Counts up from `previous` and down from `next`. A fragment's page is known where the two agree. */
@@ -111,7 +143,7 @@ function removeForeignNumbers(
   const foreignIndexes = new Set<number>();
   // A filing's cover sheet has its own numbers, unless they count on from the page beside it.
   fragments.forEach((fragment, index) => {
-    const page = fragment.printedPage;
+    const page = pageNumbers[index] ?? null;
     if (page === null || pageNumbers[index - 1] === page - 1) return;
     if (pageNumbers[index + 1] === page + 1 && !isAttachment(fragments[index + 1] as PageFragment))
       return;
@@ -123,9 +155,10 @@ function removeForeignNumbers(
   if (!rejection) return foreignIndexes;
 
   let lastTestimonyPage = 0;
-  const lowerBounds = fragments.map((fragment) => {
-    if (fragment.printedPage === null || !isTestimony(fragment)) return lastTestimonyPage;
-    lastTestimonyPage = fragment.printedPage;
+  const lowerBounds = fragments.map((fragment, index) => {
+    const page = pageNumbers[index] ?? null;
+    if (page === null || !isTestimony(fragment)) return lastTestimonyPage;
+    lastTestimonyPage = page;
     return null;
   });
   let upperBound = Infinity;
@@ -163,7 +196,7 @@ function findOrderRejection(pageNumbers: (number | null)[]): TranscriptRejection
 
 /** Numbers the sheets from 1, if form feeds separate whole pages and nothing between them counts up. */
 function countSheets(fragments: readonly PageFragment[], structure: PageStructure): number[] {
-  const { pages, gaps, hasFilingStamps } = structure;
+  const { pages, gaps, runningRows, hasFilingStamps } = structure;
   if (hasFilingStamps || hasRisingNumber(structure)) {
     throw new TranscriptRejectionError(
       'onlyStamps',
@@ -171,9 +204,14 @@ function countSheets(fragments: readonly PageFragment[], structure: PageStructur
     );
   }
   const isPagedByFormFeeds = pages.every(
-    ([{ row }], index) => index === 0 || [row, ...(gaps[index] ?? [])].some((r) => r.startsSheet),
+    ([{ row }], index) =>
+      index === 0 || [row, ...(gaps[index] ?? [])].some(({ startsSheet }) => startsSheet),
   );
-  if (pages.length < 2 || !isPagedByFormFeeds || fragments.some((f) => f.lines[0]?.line !== 1)) {
+  const isExcerpt = fragments.some(({ lines }) => lines[0]?.line !== 1);
+  const hasLabels = gaps.some((gap) =>
+    gap.some((row) => !runningRows.has(row) && readPageLabel(row)),
+  );
+  if (pages.length < 2 || !isPagedByFormFeeds || isExcerpt || hasLabels) {
     throw new TranscriptRejectionError(
       'noPageNumbers',
       `None of ${pages.length} pages has a page number`,

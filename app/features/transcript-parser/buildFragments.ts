@@ -7,11 +7,13 @@ import { TIME_PATTERN } from './parseLinePrefix';
 import type { LineRows, PageFragment, PageRows, Row } from './parserTypes';
 import { NUMBER_AT_LINE_END } from './readMarginRow';
 import { splitMergedLines } from './splitMergedLines';
-import { getUsualLineCount } from './splitPages';
 import { Tally } from './Tally';
 
 /** Fewer rows are a stray header or a line that spilled over, and not a page. */
 const MIN_SHEET_ROW_COUNT = 3;
+// An unnumbered row that stands for omitted pages. On the last page, asterisks end the proceeding.
+const OMISSION_NOTE = /\n\s*[[(].*\b(?:omitted|omission)\b/i;
+const OMISSION_MARK = new RegExp(`${OMISSION_NOTE.source}|\\n\\s*(?:[*.] *){3,}$`, 'i');
 const TAB_SPACES = '    ';
 const STAMP_AT_ROW_START = new RegExp(String.raw`^ {0,2}${TIME_PATTERN}(?=\s\s|\t|$)`);
 /** The text margin is the smallest indentation that more than a stray line has. */
@@ -28,10 +30,10 @@ interface TextLayout {
 
 /**
  * Builds each line's text without its number, time stamp and margin, and splits each page at the
- * gaps in its line numbers. `sheetsByGap` holds the sheets without line numbers.
+ * gaps in its line numbers and at marks of omission. `sheetsByGap` holds the sheets without line numbers.
  */
 export async function buildFragments(
-  { pages, printed }: PageStructure,
+  { pages, printed, usualLineCount }: PageStructure,
   sheetsByGap: readonly (readonly Row[][])[],
   yieldIfDue: YieldPoint,
 ): Promise<PageFragment[]> {
@@ -39,12 +41,13 @@ export async function buildFragments(
     if (number) number.row.text = number.row.text.replace(NUMBER_AT_LINE_END, '').trimEnd();
   }
   const textLayout = await detectTextLayout(pages, yieldIfDue);
-  const usualLineCount = getUsualLineCount(pages);
   const fragments: PageFragment[] = [];
   await forEachInBatches(pages, PAGE_BATCH_SIZE, yieldIfDue, (page, pageIndex) => {
     const pageLines = page.map((line) => buildLine(line, textLayout));
-    const runs = splitAtLineGaps(
+    const omissionMark = pageIndex < pages.length - 1 ? OMISSION_MARK : OMISSION_NOTE;
+    const runs = splitAtOmissions(
       splitMergedLines(pageLines, usualLineCount, page[0].row.rowNumber),
+      omissionMark,
     );
     const numberedRunIndex = printed?.side === 'below' ? runs.length - 1 : 0;
     runs.forEach((lines, runIndex) => {
@@ -55,7 +58,7 @@ export async function buildFragments(
         lines,
         printedPage: (hasNumber && printed?.numbers[pageIndex]?.value) || null,
         printedLabel: (hasNumber && printed?.labels.get(pageIndex)) || null,
-        reachesPageEnd: lastLine >= usualLineCount,
+        extraLineCount: lastLine - usualLineCount,
         textBefore: joinSheets(sheets),
         precedingSheetCount: sheets.filter(({ length }) => length >= MIN_SHEET_ROW_COUNT).length,
         firstRowNumber: page.find(({ row }) => row.prefix.line === firstLine)?.row.rowNumber ?? 0,
@@ -66,13 +69,16 @@ export async function buildFragments(
   return fragments;
 }
 
-function splitAtLineGaps(lines: TranscriptLine[]): TranscriptLine[][] {
-  if ((lines.at(-1)?.line ?? 0) - (lines[0]?.line ?? 0) < lines.length) return [lines];
+function splitAtOmissions(lines: TranscriptLine[], omissionMark: RegExp): TranscriptLine[][] {
   const runs: TranscriptLine[][] = [];
-  lines.forEach((line, index) => {
-    if (lines[index - 1]?.line === line.line - 1) runs.at(-1)?.push(line);
-    else runs.push([line]);
-  });
+  let startIndex = 0;
+  for (let index = 0; index < lines.length; index += 1) {
+    const { line, text } = lines[index] as TranscriptLine;
+    const hasMark = text.includes('\n') && omissionMark.test(text);
+    if (lines[index + 1]?.line === line + 1 && !hasMark) continue;
+    runs.push(lines.slice(startIndex, index + 1));
+    startIndex = index + 1;
+  }
   return runs;
 }
 
@@ -107,8 +113,10 @@ function buildLine({ row, continuationRows }: LineRows, layout: TextLayout): Tra
   const marginWidth =
     layout.marginWidth +
     (layout.isNumberLeftAligned && line < 10 && row.text[endOffset] === ' ' ? 1 : 0);
-  const content = extractTimestamp(row.text, endOffset, layout.timestamps);
-  let text = removeMargin(content.text, marginWidth);
+  const { afterNumber, rightMargin } = layout.timestamps;
+  const content =
+    (afterNumber ?? rightMargin) && extractTimestamp(row.text, endOffset, layout.timestamps);
+  let text = removeMargin(content ? content.text : row.text.slice(endOffset), marginWidth);
   for (let index = 0; index < continuationRows.length; index += 1) {
     const continuationRow = continuationRows[index] as Row;
     const rowText =
@@ -117,7 +125,7 @@ function buildLine({ row, continuationRows }: LineRows, layout: TextLayout): Tra
     if (continuationText !== '')
       text += `\n${removeMargin(continuationText, endOffset + marginWidth)}`;
   }
-  return { line, text, timestamp: row.prefix.timestamp ?? content.timestamp };
+  return { line, text, timestamp: row.prefix.timestamp ?? content?.timestamp ?? null };
 }
 
 function blankStamp(rowText: string): string {

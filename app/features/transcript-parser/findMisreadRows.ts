@@ -1,7 +1,7 @@
 import { forEachInBatches, PAGE_BATCH_SIZE, ROW_BATCH_SIZE } from '@/data/core/forEachInBatches';
 import type { YieldPoint } from '@/data/core/progress';
 import { isIndexHeading } from './caption/headings';
-import { isColumnShifted, MAX_COLUMN_DRIFT } from './markLineRows';
+import { isColumnShifted } from './markLineRows';
 import { isPrintedAlike } from './findPageNumberSeries';
 import { getSignature, isSpeech } from './findRunningRows';
 import { getTextAfterPrefix } from './parseLinePrefix';
@@ -39,7 +39,8 @@ export async function excludeInterleavedEntries(
     const { prefix } = row;
     if (!prefix) continue;
     const shift = prefix.endOffset - lineColumn;
-    const isShifted = shift > MAX_COLUMN_DRIFT || shift < -MAX_COLUMN_DRIFT;
+    // Left-aligned line numbers end one column later from line 10.
+    const isShifted = shift > 1 || shift < -1;
     if (isShifted && prefix.timestamp === null && prefix.page === null) {
       entryRows.push(row);
       continue;

@@ -139,7 +139,8 @@ async function findCandidates(
       candidate.isInSequence = hasNumber(-1, style, value - 1) || hasNumber(1, style, value + 1);
       // A footer's suite number is the same on every page.
       if (!isExplicitForm(candidate.form)) {
-        return !hasNumber(-1, style, value) && !hasNumber(1, style, value);
+        const isRepeated = (repeatCounts.get(candidate.row.text) ?? 0) > 1;
+        return !isRepeated && !hasNumber(-1, style, value) && !hasNumber(1, style, value);
       }
       if (!candidate.isLineRow) return true;
       if (candidate.isInSequence) return !hasNumber(0, style, value);

@@ -15,7 +15,8 @@ import {
   type PrintedPageNumbers,
 } from './readPrintedPageNumbers';
 import { removeWordIndex } from './removeWordIndex';
-import { splitPages } from './splitPages';
+import { getUsualLineCount, splitPages } from './splitPages';
+import type { SplitRowsResult } from './splitRows';
 import {
   assertLineNumbering,
   assertMostRowsAreLines,
@@ -37,8 +38,8 @@ const NO_ROWS: ReadonlySet<Row> = new Set();
  * one before took a row for something that it is not, in which case the rows are read again.
  */
 export async function findPageStructure(
-  allRows: readonly Row[],
-  { hasFilingStamps, readingId }: { hasFilingStamps: boolean; readingId: string | undefined },
+  { rows: allRows, hasFilingStamps }: SplitRowsResult,
+  readingId: string | undefined,
   yieldIfDue: YieldPoint,
 ): Promise<PageStructure> {
   await excludeInterleavedEntries(allRows, yieldIfDue);
@@ -66,7 +67,14 @@ export async function findPageStructure(
     const runningRows = await findRunningRows(layout.gaps, yieldIfDue);
     // A file that is no transcript gets that message, and none about its page numbers.
     await assertMostRowsAreLines(layout, runningRows, yieldIfDue);
-    const context = { ...layout, runningRows, hasFilingStamps, wordIndexEndRowNumber };
+    const usualLineCount = getUsualLineCount(layout.pages);
+    const context = {
+      ...layout,
+      runningRows,
+      hasFilingStamps,
+      usualLineCount,
+      wordIndexEndRowNumber,
+    };
     return {
       context,
       readings: await readPrintedPageNumbers(context, includeLineRows, yieldIfDue),

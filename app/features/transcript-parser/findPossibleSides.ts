@@ -6,13 +6,15 @@ import { isSpeech } from './findRunningRows';
 import { getTextAfterPrefix } from './parseLinePrefix';
 import type { PageLayout, Row } from './parserTypes';
 import { isExplicitForm, readPageLabel } from './readMarginRow';
-import { getLastLine, getUsualLineCount } from './splitPages';
+import { getLastLine } from './splitPages';
 
 export type PageNumberSide = 'above' | 'below';
 
 export interface SideContext extends PageLayout {
   runningRows: ReadonlySet<Row>;
   hasFilingStamps: boolean;
+  /** The number with which most pages end. */
+  usualLineCount: number;
   /** The row number at which a removed word index ended, or 0. */
   wordIndexEndRowNumber: number;
 }
@@ -43,12 +45,18 @@ export async function findPossibleSides(
   }
 
   const endSide = findSideFromFileEnds(series, context);
-  const wordSide = isExplicitForm(series.form) && series.form !== 'labelled' ? null : await findSide(compareRowWords);
+  const wordSide =
+    isExplicitForm(series.form) && series.form !== 'labelled'
+      ? null
+      : await findSide(compareRowWords);
   const sides = new Set([sheetSide, wordSide, endSide]);
   sides.add(findSideFromPageOne(series, context));
-  // A cut can fall beside a page number by chance. Blank rows never decide, but they raise a doubt.
+  // A cut can fall beside a page number by chance. Blank rows alone never decide, but they raise a doubt.
   if (endSide && !sheetSide && isCutAtOtherEnd(endSide, context)) {
     sides.add(await findSide(compareSpacing));
+  }
+  if (!endSide && isCutOnlyAtStart(context) && (await findSide(compareSheetMargins)) === 'above') {
+    sides.add('above');
   }
   if (sides.has('above') === sides.has('below')) return ['above', 'below'];
   return [sides.has('above') ? 'above' : 'below'];
@@ -76,6 +84,10 @@ const compareSpacing: GetBalance = (rowsUpTo, rowsAfter) => {
     Math.max(0, ...rows.map(({ blankRowsBefore }) => blankRowsBefore));
   return getMaxSpacing(rowsUpTo) - getMaxSpacing(rowsAfter);
 };
+
+// Double spacing alone accounts for a difference of one blank row.
+const compareSheetMargins: GetBalance = (rowsUpTo, rowsAfter) =>
+  Math.trunc(compareSpacing(rowsUpTo, rowsAfter) / 2);
 
 /** Returns the side that `getBalance` gives for most of the numbers between two pages, or null. */
 async function findMajoritySide(
@@ -133,11 +145,12 @@ function isRomanLabel(row: Row): boolean {
   return /^[ivx]+$/i.test(readPageLabel(row) ?? '');
 }
 
-function isAttachment(pageIndex: number, { pages, gaps }: PageLayout): boolean {
+function isAttachment(pageIndex: number, { pages, gaps, usualLineCount }: SideContext): boolean {
   const page = pages[pageIndex];
   if (page?.[0].row.prefix.line !== 1) return false;
   const rows = [...(gaps[pageIndex] ?? []), ...page.map(({ row }) => row)];
-  return isAttachmentText(rows.map(getTextAfterPrefix));
+  const extraLineCount = getLastLine(page).row.prefix.line - usualLineCount;
+  return isAttachmentText(rows.map(getTextAfterPrefix), extraLineCount);
 }
 
 /** Returns the side on which the first page of the file is page 1, if that page bears this out. */
@@ -160,10 +173,17 @@ function findSideFromPageOne(
   return isCover || (isUncut && numbersByGap.at(-1)?.length === 0) ? 'above' : null;
 }
 
-function isCutAtOtherEnd(side: PageNumberSide, context: PageLayout): boolean {
+/** True if the first page is partial, and the last is a whole page of testimony. */
+function isCutOnlyAtStart(context: SideContext): boolean {
+  const lastPage = context.pages.findLast((_, pageIndex) => !isAttachment(pageIndex, context));
+  const hasSpeech = lastPage?.some(({ row }) => isSpeech(getTextAfterPrefix(row))) ?? false;
+  return hasSpeech && isCutAtOtherEnd('below', context) && !isCutAtOtherEnd('above', context);
+}
+
+function isCutAtOtherEnd(side: PageNumberSide, context: SideContext): boolean {
   const { pages } = context;
   const isOwnPage = (_: unknown, pageIndex: number): boolean => !isAttachment(pageIndex, context);
   if (side === 'below') return pages.find(isOwnPage)?.[0].row.prefix.line !== 1;
   const lastPage = pages.findLast(isOwnPage);
-  return !!lastPage && getLastLine(lastPage).row.prefix.line < getUsualLineCount(pages);
+  return !!lastPage && getLastLine(lastPage).row.prefix.line < context.usualLineCount;
 }

@@ -26,7 +26,7 @@ const SPLICE_COST = 90;
 const IMPOSSIBLE_PAGE_BREAK_COST = 250;
 
 const STANDARD_LINE_COUNT = 25;
-export const MAX_COLUMN_DRIFT = 2;
+const MAX_COLUMN_DRIFT = 2;
 
 /** The best sequence of lines that ends at `row`. */
 interface Sequence {
@@ -58,7 +58,13 @@ export async function markLineRows(rows: readonly Row[], yieldIfDue: YieldPoint)
         lastMarkerIndex,
       );
       const { line } = row.prefix;
-      if (isBetterSequence(sequence, bestByLineNumber[line])) bestByLineNumber[line] = sequence;
+      const alternative = bestByLineNumber[line];
+      if (
+        !alternative ||
+        (line > 1 ? sequence.points > alternative.points : isBetterFirstLine(sequence, alternative))
+      ) {
+        bestByLineNumber[line] = sequence;
+      }
       if (sequence.points > (best?.points ?? 0)) best = sequence;
     }
     if (row.prefix || hasNumberAtEitherEnd(row.text)) lastMarkerIndex = rowIndex;
@@ -155,11 +161,9 @@ export function isColumnShifted(first: LinePrefix, second: LinePrefix): boolean 
 }
 
 // Of two rows numbered 1 with no line between them, the earlier is the page number, whatever its text.
-function isBetterSequence(sequence: Sequence, alternative: Sequence | undefined): boolean {
-  if (!alternative) return true;
+function isBetterFirstLine(sequence: Sequence, alternative: Sequence): boolean {
   const { prefix } = sequence.row;
-  if (prefix.line > 1 || sequence.previous !== alternative.previous)
-    return sequence.points > alternative.points;
+  if (sequence.previous !== alternative.previous) return sequence.points > alternative.points;
   return (
     !alternative.previous ||
     getShiftCost(alternative.previous.row.prefix, prefix) <=

@@ -77,6 +77,17 @@ describe('a page without a number', () => {
     expect(await parseLines(text)).toEqual(listLines(pages));
   });
 
+  test.each([
+    ['a mark of omission', `0002\n${renderLines(buildPage(2, 1, 12))}  * * *\n`, 13],
+    ['the number of the page that was cut', `0002\n${renderLines(buildPage(2))}0003\n`, 20],
+  ])('is uncited after %s', async (_, textBefore, firstLine) => {
+    const text =
+      textBefore + renderLines(buildPage(40, firstLine)) + renderTranscript([buildPage(41)]);
+    expect((await parseText(text)).uncitedStretches).toMatchObject([
+      { testimonyLineCount: 26 - firstLine, previousPage: 2, nextPage: 41 },
+    ]);
+  });
+
   test('typed numbers of two stretches must rise', async () => {
     const pages = [buildPage(1), buildPage(5, 4, 9), buildPage(8, 2, 6), buildPage(20)];
     const text = renderTranscript(pages, { pagesWithoutNumber: [5, 8] });
@@ -113,6 +124,8 @@ test.each([
   ['3-1201', (page) => `3-${page}`],
   ['III - 1201', (page) => `III - ${page}`],
   ['1,201', (page) => page.toLocaleString('en-US')],
+  ['1 201', (page) => `1 ${page - 1000}`],
+  ['[Page 1201]', (page) => `[Page ${page}]`],
   ['Page 1,201', (page) => `Page ${page.toLocaleString('en-US')}`],
   ['Doe - direct  3-1201', (page) => `Doe - direct      3-${page}`],
 ])('%s is page 1201', async (_, formatPage) => {
@@ -128,6 +141,7 @@ describe.each([
   ['Exhibit 4, Page 1', (_, sheet) => `Exhibit 4, Page ${sheet}`],
   ['ACME 000101', (_, sheet) => `ACME 00010${sheet}`],
   ['000101', (_, sheet) => `00010${sheet}`.padStart(60)],
+  ['ACME 4411', (_, sheet) => `ACME 441${sheet}`],
   ['JA 51', (_, sheet) => `JA 5${sheet}`.padStart(40)],
 ])('the stamp %s', (_, formatStamp) => {
   test('is not the page number', async () => {

@@ -3,9 +3,8 @@ import type { LinePrefix, Row } from './parserTypes';
 /** `10:28`, `10:28:30`, `10:28:30.120` or `10:28AM`. */
 export const TIME_PATTERN = String.raw`\d{1,2}:\d\d(?::\d\d(?:[.:]\d{2,3})?)?(?: ?[AaPp][Mm]?)?`;
 
-// Two digits reach past the highest line number, so that a bill's 50 lines are seen as lines and
-// rejected, and are not taken for text under line 30.
-const PLAIN_PREFIX = /[ \t]{0,20}\d\d?(?![^ \t])/y;
+const ZERO_CODE = 48;
+const MAX_INDENTATION = 20;
 const JOINED_PREFIX = /^[ \t]{0,20}(\d{3,6}):(\d\d?)(?![^ \t])/;
 const TIMESTAMP_PREFIX = new RegExp(
   String.raw`^[ \t]{0,20}[[(]?(${TIME_PATTERN})[\])]?(?:[ \t]{1,20}|(?<=:\d\d:\d\d))(?:(\d{3,6}):)?(\d\d?)(?![^ \t])`,
@@ -13,12 +12,20 @@ const TIMESTAMP_PREFIX = new RegExp(
 
 /** Reads what could be a line number, with the page number or time stamp that can precede it. */
 export function parseLinePrefix(text: string): LinePrefix | null {
-  // Nearly every row has the plain form. `test` with `lastIndex` allocates no match.
-  PLAIN_PREFIX.lastIndex = 0;
-  if (PLAIN_PREFIX.test(text)) {
-    const endOffset = PLAIN_PREFIX.lastIndex;
-    const line = Number(text.slice(endOffset > 2 ? endOffset - 2 : 0, endOffset));
-    return line === 0 ? null : { line, page: null, timestamp: null, endOffset };
+  // Nearly every row has the plain form. Character codes read it faster than a pattern does.
+  const indentation = text.length - text.trimStart().length;
+  const firstDigit = text.charCodeAt(indentation) - ZERO_CODE;
+  if (firstDigit >= 0 && firstDigit <= 9 && indentation <= MAX_INDENTATION) {
+    const secondDigit = text.charCodeAt(indentation + 1) - ZERO_CODE;
+    // Two digits reach past the highest line number, so that a bill's 50 lines are seen as lines
+    // and rejected, and are not taken for text under line 30.
+    const hasTwoDigits = secondDigit >= 0 && secondDigit <= 9;
+    const line = hasTwoDigits ? firstDigit * 10 + secondDigit : firstDigit;
+    const endOffset = indentation + (hasTwoDigits ? 2 : 1);
+    const next = text[endOffset];
+    if (next === ' ' || next === undefined || next === '\t') {
+      return line === 0 ? null : { line, page: null, timestamp: null, endOffset };
+    }
   }
   if (!text.includes(':')) return null;
   const joined = JOINED_PREFIX.exec(text);

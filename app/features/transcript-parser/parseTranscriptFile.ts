@@ -6,7 +6,7 @@ import { extractCaption } from './caption/extractCaption';
 import { decodeText } from './decodeText';
 import { divideGaps } from './divideGaps';
 import { findPageStructure } from './findPageStructure';
-import { addLegends, findKeywords } from './legends/findLegends';
+import { addLegends } from './legends/findLegends';
 import type { ParseOptions, ParseResult } from './parseResult';
 import { splitRows } from './splitRows';
 import { TranscriptRejectionError } from './TranscriptRejectionError';
@@ -39,16 +39,16 @@ export async function parseTranscriptFile(
 
   const text = decodeText(bytes, { convert });
   await yieldIfDue();
-  const { rows, hasFilingStamps } = await splitRows(text, yieldIfDue);
+  const split = await splitRows(text, yieldIfDue);
   onProgress?.(0.3);
-  const structure = await findPageStructure(rows, { hasFilingStamps, readingId }, yieldIfDue);
+  const structure = await findPageStructure(split, readingId, yieldIfDue);
   onProgress?.(0.7);
   const sheetsByGap = await divideGaps(structure, yieldIfDue);
   const fragments = await buildFragments(structure, sheetsByGap, yieldIfDue);
   const establishedNumbers = await assignPageNumbers(fragments, structure, yieldIfDue);
   const pageNumbers = applyTypedPageNumbers(fragments, establishedNumbers, typedPageNumbers);
   const spans = assemblePages(fragments, pageNumbers, joinSheets(sheetsByGap.at(-1)));
-  const pages = await addLegends(spans, findKeywords(text), rows, yieldIfDue);
+  const pages = await addLegends(spans, split, yieldIfDue);
   onProgress?.(1);
   return {
     caption: extractCaption(fragments),

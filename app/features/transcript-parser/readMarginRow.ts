@@ -27,9 +27,10 @@ export interface PrintedNumber {
 
 // `12`, `1,201`, `3-1201` or `III - 1201`. The groups are the volume prefix and the digits.
 const NUMBER = String.raw`((?:[IVX]{1,5}|\d\d?)(?: ?[-–] ?|[:/.](?=\d{4})))?(\d\d?[,.]\d{3}|\d{1,6})`;
-const BARE_NUMBER = new RegExp(String.raw`^(?:[-–—[(] ?)?${NUMBER}(?: ?[-–—\])])?$`);
+const BARE_NUMBER = new RegExp(String.raw`^(?:[-–—[(] ?)?${NUMBER}(?: ?[-–—\]).])?$`);
+const SPACED_THOUSANDS = /^(\d\d?) (\d{3})$/;
 const LABELLED_NUMBER = new RegExp(
-  String.raw`(?:^|\s)(?:page|pg\.?|p\.)(?: no\.)?[ :#]{0,6}${NUMBER}(?![\w:,(-]|\.\d)`,
+  String.raw`(?:^|[\s[(-])(?:page|pg\.?|p\.)(?: no\.)?[ :#]{0,6}${NUMBER}(?![\w:,(-]|\.\d)`,
   'i',
 );
 const NUMBER_AT_START = new RegExp(String.raw`^${NUMBER}\s`);
@@ -43,9 +44,9 @@ const MAX_CENTRED_ROW_LENGTH = 50;
 // `Page 1 of 3`, `Exhibit 4, Page 1` and `Ex. A - 12` count the sheets of a filing.
 const SHEET_STAMP =
   /(?:\b(?:page|pg\.?):? {0,3})?\b\d+ {1,3}of {1,3}\d+\b|\bpage \d+ ?\/ ?\d+|\b(?:exhibit|exh?\.?|attachment|appendix) [\w-]{1,6}(?:[ ,:–-]{1,4}(?:page|pg\.?|p\.) ?| ?[-–] ?)\d+/gi;
-// `ACME000123`, `Acme 000123`, an appendix's `JA 123` or `A-123`, and an indented `000123`.
+// `ACME000123`, `Acme 000123`, `ACME 4410`, an appendix's `JA 123` or `A-123`, and an indented `000123`.
 const BATES_NUMBER =
-  /\b(?!Page|PAGE)[A-Z][\w.-]{0,20}?(?:[ _-]?0\d{3,}|[A-Z_]\d{3,})\b|\b(?:J\.?A\.?|S?ER|AR|App(?:x|endix)?\.?|APPX?\.?)[ -]?\d+\b|(?<![\w-])[A-HJ-UWYZ]-\d+$|\s{4}0\d{5,}$/g;
+  /\b(?!Page|PAGE)[A-Z][\w.-]{0,20}?(?:[ _-]?0\d{3,}|[A-Z_]\d{3,})\b|(?<=^|\s\s)(?!PAGE|TR|RT)[A-Z][A-Z_-]{1,20} \d{4,}$|\b(?:J\.?A\.?|S?ER|AR|App(?:x|endix)?\.?|APPX?\.?)[ -]?\d+\b|(?<![\w-])[A-HJ-UWYZ]-\d+$|\s{4}0\d{5,}$/g;
 const BARE_BATES_NUMBER = /^0\d{5,}$/;
 const PLAIN_PAGE_NUMBER = /^(?:page )?\d{1,5}$/i;
 // `ii`, `45A`, `45.1` or `3-100`, alone or at the end of a header.
@@ -77,7 +78,7 @@ export function readPrintedNumbers(row: Row): PrintedNumber[] {
   if (row.text.length > MAX_MARGIN_ROW_LENGTH) return [];
   const rowText = blankStamps(row.text);
   const text = rowText.trimStart();
-  const bare = BARE_NUMBER.exec(text);
+  const bare = BARE_NUMBER.exec(text.replace(SPACED_THOUSANDS, '$1,$2'));
   if (bare) {
     if (rowText.length - text.length <= MAX_MARGIN_INDENT) return toNumbers(row, 'margin', bare);
     const isCentred = rowText.length <= MAX_CENTRED_ROW_LENGTH;

@@ -35,10 +35,16 @@ export async function splitPages(
       );
     }
     const line: LineRows = { row: row as PrefixedRow, continuationRows: NO_ROWS };
+    const { prefix } = line.row;
+    // Nearly every line directly follows the one before it, which spares the call.
+    const isNextLine =
+      pendingRows.length === 0 &&
+      prefix.page === null &&
+      prefix.line - 1 === previousLine?.row.prefix.line;
     if (
       page &&
       previousLine &&
-      !startsPage(line.row, previousLine.row, page, pendingRows, pageNumberRows)
+      (isNextLine || !startsPage(line.row, previousLine.row, page, pendingRows, pageNumberRows))
     ) {
       if (pendingRows.length > 0) previousLine.continuationRows = pendingRows;
       page.push(line);

@@ -1,4 +1,5 @@
 import type { YieldPoint } from '@/data/core/progress';
+import { LEGEND_KEYWORD_PARTS } from './legends/readLegend';
 import { parseLinePrefix } from './parseLinePrefix';
 import type { Row } from './parserTypes';
 import { TranscriptRejectionError } from './TranscriptRejectionError';
@@ -28,12 +29,15 @@ const BARE_NUMBER = /^\s*\d+$/;
 
 export interface SplitRowsResult {
   rows: Row[];
+  /** The indexes in `rows` of those that can hold a confidentiality legend. */
+  keywordRowIndexes: number[];
   hasFilingStamps: boolean;
 }
 
 /** Returns the non-blank rows, classified by their prefix, without control characters and filing stamps. */
 export async function splitRows(text: string, yieldIfDue: YieldPoint): Promise<SplitRowsResult> {
   const rows: Row[] = [];
+  const keywordRowIndexes: number[] = [];
   let hasFilingStamps = false;
   let rowNumber = 0;
   let blankRowsBefore = 0;
@@ -47,9 +51,11 @@ export async function splitRows(text: string, yieldIfDue: YieldPoint): Promise<S
       return;
     }
     if (rowText.length > MAX_ROW_LENGTH) throw createLongRowError(rowNumber);
-    const isWrappedStamp = wrappedStampPattern?.test(rowText);
-    wrappedStampPattern = null;
-    if (isWrappedStamp) return;
+    if (wrappedStampPattern) {
+      const isWrappedStamp = wrappedStampPattern.test(rowText);
+      wrappedStampPattern = null;
+      if (isWrappedStamp) return;
+    }
 
     const prefix = parseLinePrefix(rowText);
     const stamp = prefix || !rowText.includes(' of ') ? null : FILING_STAMP.exec(rowText);
@@ -71,6 +77,7 @@ export async function splitRows(text: string, yieldIfDue: YieldPoint): Promise<S
     offset += chunk.length;
     const rawRows = normalizeCharacters(chunk).split('\n');
     if (offset < text.length) rawRows.pop();
+    const firstRowIndex = rows.length;
     const hasFormFeed = chunk.includes('\f');
     for (let index = 0; index < rawRows.length; index += 1) {
       const rawRow = rawRows[index] as string;
@@ -88,10 +95,15 @@ export async function splitRows(text: string, yieldIfDue: YieldPoint): Promise<S
         if (part !== '') addRow(part);
       });
     }
+    const keywords = LEGEND_KEYWORD_PARTS.filter((part) => chunk.includes(part));
+    for (let index = firstRowIndex; keywords.length > 0 && index < rows.length; index += 1) {
+      const { text: rowText } = rows[index] as Row;
+      if (keywords.some((part) => rowText.includes(part))) keywordRowIndexes.push(index);
+    }
     assertRowCount(rows.length, rowNumber);
     await yieldIfDue();
   }
-  return { rows, hasFilingStamps };
+  return { rows, keywordRowIndexes, hasFilingStamps };
 }
 
 /** Returns the whole rows that start at `offset` and fit in a chunk. */

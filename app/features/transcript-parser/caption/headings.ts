@@ -15,15 +15,21 @@ export function isIndexHeading(text: string): boolean {
   return !/\d/.test(text) && INDEX_HEADING.test(text.toUpperCase().replace(/[^A-Z]+/g, ''));
 }
 
+/** Pleading paper has 28 lines and a transcript 25. A reporter's own page can run one line over. */
+const MIN_EXTRA_LINE_COUNT = 2;
 const ATTACHMENT_TITLE =
-  /\b(?:errata|notice of (?:filing|lodging)|(?:declaration|affidavit) of|in (?:support of|opposition to)|(?:proof|certificate) of service)\b/i;
+  /\b(?:errata|exhibit \w{1,3} to|notice of (?:filing|lodging)|(?:declaration|affidavit) of|in (?:support of|opposition to)|(?:proof|certificate) of service)\b/i;
 
 // A reporter's cover can mention a motion's papers or the errata too.
 const COVER_ROW = /^\s*(?:reported by|(?:reporter's )?transcript of|before the hon)/i;
 
-/** True for the rows of a paper that is filed or bound with a transcript and is no part of it. */
-export function isAttachmentText(rows: readonly string[]): boolean {
+/**
+ * True for the rows of a paper that is filed or bound with a transcript and is no part of it. Its
+ * title shows this, or `extraLineCount`, the lines that it has beyond the transcript's usual page.
+ */
+export function isAttachmentText(rows: readonly string[], extraLineCount = 0): boolean {
   // Testimony can mention such a paper, but seldom with a capital at the start of its title.
   const hasTitle = (row: string): boolean => /^[A-Z]/.test(ATTACHMENT_TITLE.exec(row)?.[0] ?? '');
-  return rows.some(hasTitle) && !rows.some((row) => COVER_ROW.test(row) || isSpeech(row));
+  const isOtherPaper = rows.some(hasTitle) || extraLineCount >= MIN_EXTRA_LINE_COUNT;
+  return isOtherPaper && !rows.some((row) => COVER_ROW.test(row) || isSpeech(row));
 }

@@ -1,10 +1,11 @@
-import { forEachInBatches, ROW_BATCH_SIZE } from '@/data/core/forEachInBatches';
+import { forEachInBatches, PAGE_BATCH_SIZE } from '@/data/core/forEachInBatches';
 import type { YieldPoint } from '@/data/core/progress';
 import type { PageLegend, TranscriptPage } from '@/data/core/transcriptText';
 import { isSpeech } from '../findRunningRows';
 import { getTextAfterPrefix, TIME_PATTERN } from '../parseLinePrefix';
 import type { Row } from '../parserTypes';
 import { MAX_MARGIN_ROW_LENGTH, readPrintedNumbers } from '../readMarginRow';
+import type { SplitRowsResult } from '../splitRows';
 import { readLegend, readPortionMark, type PortionMark } from './readLegend';
 
 /** A page, with the row numbers of its first and last line in the file. */
@@ -15,11 +16,6 @@ export interface PageRowSpan {
   followsUncitedLines?: boolean;
 }
 
-// Parts of the keywords. `includes` finds them many times faster than a pattern does.
-const KEYWORD_PARTS =
-  'fidential|FIDENTIAL|Only|ONLY|yes only|AEO|Protective|PROTECTIVE|protective order|Seal|SEAL|Under seal'.split(
-    '|',
-  );
 const TIME_AT_EITHER_END = new RegExp(String.raw`^\s*${TIME_PATTERN}|\s\s${TIME_PATTERN}$`, 'g');
 const PARTIAL_DESIGNATION = /\b(?:portions?|contains?)\b/i;
 /** A reporter's note wraps over at most this many rows. */
@@ -27,43 +23,30 @@ const MAX_NOTE_ROW_COUNT = 4;
 /** A page has a legend of at most this many rows. */
 const MAX_PHRASE_COUNT = 3;
 
-/** Returns the KEYWORD_PARTS that occur in `text`. Only a row with one of them can hold a legend. */
-export function findKeywords(text: string): string[] {
-  return KEYWORD_PARTS.filter((part) => text.includes(part));
-}
-
 /**
  * Returns the pages of `spans`, each with the legend that applies to it. The rules are
  * listed in docs/transcript-layouts.md.
  */
 export async function addLegends(
   spans: readonly PageRowSpan[],
-  keywords: readonly string[],
-  rows: readonly Row[],
+  { rows, keywordRowIndexes }: SplitRowsResult,
   yieldIfDue: YieldPoint,
 ): Promise<TranscriptPage[]> {
-  if (keywords.length === 0) return spans.map(({ page }) => page);
-  function hasKeyword({ text }: Row): boolean {
-    for (let index = 0; index < keywords.length; index += 1) {
-      if (text.includes(keywords[index] as string)) return true;
-    }
-    return false;
-  }
+  if (keywordRowIndexes.length === 0) return spans.map(({ page }) => page);
   const legendsByPage = spans.map((): PageLegend[] => []);
   const portionMarks: (PortionMark & { pageIndex: number })[] = [];
-  // The first page whose last line is not before the current row, and the first row after the page before it.
+  // The first page whose last line is not before the current row, and the gap before that page.
   let pageIndex = 0;
-  let gapStartIndex = 0;
   let gap: GapBoundaries | null = null;
-  await forEachInBatches(rows, ROW_BATCH_SIZE, yieldIfDue, (row, rowIndex) => {
+  await forEachInBatches(keywordRowIndexes, PAGE_BATCH_SIZE, yieldIfDue, (rowIndex) => {
+    const row = rows[rowIndex] as Row;
     while (row.rowNumber > (spans[pageIndex]?.lastRowNumber ?? Infinity)) {
       pageIndex += 1;
-      gapStartIndex = rowIndex;
       gap = null;
     }
-    if (row.text.length > MAX_MARGIN_ROW_LENGTH || !hasKeyword(row)) return;
+    if (row.text.length > MAX_MARGIN_ROW_LENGTH) return;
     const isInGap = row.rowNumber < (spans[pageIndex]?.firstRowNumber ?? Infinity);
-    if (isInGap) gap ??= findGapBoundaries(rows, gapStartIndex, spans, pageIndex);
+    if (isInGap) gap ??= findGapBoundaries(rows, rowIndex, spans, pageIndex);
     const ownerIndexes = gap && isInGap ? findOwners(row, gap, pageIndex, spans) : [pageIndex];
 
     const mark = readPortionMark(getNoteText(rows, rowIndex));
@@ -110,15 +93,18 @@ interface GapBoundaries {
   nextStart: number;
 }
 
+/** `rowIndex` is that of any row in the gap before the page at `nextPageIndex`. */
 function findGapBoundaries(
   rows: readonly Row[],
-  startIndex: number,
+  rowIndex: number,
   spans: readonly PageRowSpan[],
   nextPageIndex: number,
 ): GapBoundaries {
   const [previous, next] = [spans[nextPageIndex - 1], spans[nextPageIndex]];
   const boundaries = { previousEnd: 0, nextStart: Infinity };
   if (!previous || !next) return boundaries;
+  let startIndex = rowIndex;
+  while ((rows[startIndex - 1]?.rowNumber ?? 0) > previous.lastRowNumber) startIndex -= 1;
   for (let index = startIndex; index < rows.length; index += 1) {
     const row = rows[index] as Row;
     if (row.startsSheet) return { previousEnd: row.rowNumber - 1, nextStart: row.rowNumber };

@@ -1,8 +1,14 @@
 import type { PageLegend } from '@/data/core/transcriptText';
 import { findSpeakerMark } from '@/data/core/speakers';
 
+/** A row with a legend holds one of these. `includes` finds them many times faster than a pattern. */
+export const LEGEND_KEYWORD_PARTS =
+  'fidential|FIDENTIAL|Only|ONLY|yes only|AEO|Protective|PROTECTIVE|protective order|Seal|SEAL|Under seal'.split(
+    '|',
+  );
+
 /** Every legend holds one of these. `NON-CONFIDENTIAL` and `UNSEALED` do not count. */
-export const LEGEND_KEYWORD =
+const LEGEND_KEYWORD =
   /(?<!non-? ?|not )\bconfidential\b|eyes[ -]only|counsel(?:['’]?s)? only|\bAEO\b|protective order|under seal|\bsealed\b/i;
 // Protective orders use `HIGHLY CONFIDENTIAL` for the tier that only counsel may see.
 const HIGHEST_LEVEL = /eyes[ -]only|counsel(?:['’]?s)? only|\bAEO\b|highly/i;

@@ -3,9 +3,9 @@ import { createYieldPoint } from '@/data/core/progress';
 import type { TranscriptLine, TranscriptPage } from '@/data/core/transcriptText';
 import { decodeText } from '../decodeText';
 import type { Row } from '../parserTypes';
-import { splitRows } from '../splitRows';
+import { splitRows, type SplitRowsResult } from '../splitRows';
 import { TranscriptRejectionError } from '../TranscriptRejectionError';
-import { addLegends, findKeywords, type PageRowSpan } from './findLegends';
+import { addLegends, type PageRowSpan } from './findLegends';
 
 /** More than the unnumbered rows and title pages that can precede a stored line. */
 const MAX_SEARCH_ROW_COUNT = 2000;
@@ -22,18 +22,17 @@ export async function recoverLegends<Page extends TranscriptPage>(
   originalBytes: Uint8Array,
 ): Promise<Page[]> {
   const yieldIfDue = createYieldPoint();
-  let keywords: string[];
-  let rows: Row[];
+  let split: SplitRowsResult;
   try {
-    const text = decodeText(originalBytes);
-    keywords = findKeywords(text);
-    if (keywords.length === 0) return [...pages];
-    ({ rows } = await splitRows(text, yieldIfDue));
+    split = await splitRows(decodeText(originalBytes), yieldIfDue);
   } catch (error) {
     // A file that is not text cannot be the source of `pages`, and holds no legends for them.
     if (error instanceof TranscriptRejectionError) return [...pages];
     throw error;
   }
+
+  const { rows, keywordRowIndexes } = split;
+  if (keywordRowIndexes.length === 0) return [...pages];
 
   const spans: PageRowSpan[] = [];
   let rowIndex = -1;
@@ -49,7 +48,7 @@ export async function recoverLegends<Page extends TranscriptPage>(
     if (firstRowNumber && lastRowNumber) spans.push({ page, firstRowNumber, lastRowNumber });
   });
 
-  const markedPages = await addLegends(spans, keywords, rows, yieldIfDue);
+  const markedPages = await addLegends(spans, split, yieldIfDue);
   const legends = new Map(markedPages.map(({ page, legend }) => [page, legend]));
   return pages.map((page) => {
     const legend = legends.get(page.page);
