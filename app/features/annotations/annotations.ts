@@ -24,10 +24,6 @@ export function isDesignation(annotation: Annotation): annotation is CodedDesign
   return annotation.kind === 'designation';
 }
 
-export function getNoteText(annotation: Annotation): string | null {
-  return annotation.note;
-}
-
 interface AnnotationRows {
   designations: Designation[];
   issueCodes: IssueCode[];

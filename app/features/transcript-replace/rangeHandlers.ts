@@ -20,7 +20,6 @@ import {
 } from '@/data/repositories/rangeTables';
 import { getAnnotationName } from '@/features/annotations/annotationLabels';
 import {
-  getNoteText,
   isDesignation,
   listAnnotations,
   type Annotation,
@@ -60,7 +59,7 @@ function toRecord(annotation: Annotation): Omit<RangeRecord, 'table'> {
     id: annotation.id,
     range: annotation.range,
     name: getAnnotationName(annotation),
-    note: getNoteText(annotation),
+    note: annotation.note,
     color: issueCode?.color ?? null,
     isTrialDesignation: Boolean(issueCode?.trialSet),
   };
