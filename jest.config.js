@@ -35,6 +35,8 @@ module.exports = {
   // With an empty cache, a test also waits for the libraries that it uses to be compiled.
   testTimeout: 300_000,
   maxWorkers: '100%',
+  // A worker's heap grows with each test file, and Jest allows it only 500 ms to free that and exit.
+  workerIdleMemoryLimit: '768MB',
   projects: [
     createProject('logic', 'ts'),
     createPlatformProject('ios'),
