@@ -18,12 +18,6 @@ function toZipFile(name, buffer) {
   return { name, mimeType: 'application/zip', buffer };
 }
 
-/** The sample data has connected accounts, so the app first asks where the package is. */
-async function pickPackage(page, buttonName, file) {
-  await tapControl(page, buttonName);
-  await pickFiles(page, () => tapControl(page, 'This device'), file);
-}
-
 async function exportPackage(page) {
   const [download] = await Promise.all([
     page.waitForEvent('download'),
@@ -73,12 +67,16 @@ test('export and import', async ({ page }) => {
 
   await launchApp(page);
   const truncatedFile = toZipFile(`${LONG_CASE_NAME}.zip`, buffer.subarray(0, 2000));
-  await pickPackage(page, 'Import a case package', truncatedFile);
+  await pickFiles(page, () => tapControl(page, 'Import a case package'), truncatedFile);
   await expect(page.getByText(/is incomplete/)).toBeVisible();
   await captureScreenshot(page, 'import-package-refused');
+  // The app reads the connected accounts before it opens the picker, so reads stall only after that.
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    tapControl(page, 'Choose Another File'),
+  ]);
   await setDatabaseMode(page, 'stalled');
-  const file = toZipFile('Smith v. Acme (with notes).zip', buffer);
-  await pickPackage(page, 'Choose Another File', file);
+  await fileChooser.setFiles(toZipFile('Smith v. Acme (with notes).zip', buffer));
   await expect(page.getByText('Reading the package…')).toBeVisible();
   await captureScreenshot(page, 'import-package-loading');
   await setDatabaseMode(page, 'normal');
