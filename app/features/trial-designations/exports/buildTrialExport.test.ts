@@ -282,6 +282,21 @@ describe('range lists', () => {
   });
 });
 
+test.each([
+  { type: 'designationChart' },
+  { type: 'markedTranscript' },
+  { type: 'rangeList', listFormat: 'plain' },
+  { type: 'rangeList', listFormat: 'onCue' },
+])('%j names which of two transcripts with equal details it means', async (changes) => {
+  const { data, caseId, plaintiffSet, buildDocument } = await setUpCase();
+  const duplicate = await addTranscript(data, caseId, { deponent: 'Jordan Doe' });
+  await addDesignation(data, duplicate.id, plaintiffSet.id, '1:1');
+  const { details, content } = await buildDocument(changes);
+  const parts = content.blocks?.map((block) => block.renderHtml()) ?? content;
+  expect(details.subject).toBe('Jordan Doe, File 2');
+  expect(JSON.stringify(parts)).toContain('File 2');
+});
+
 describe('private text', () => {
   test.each([
     { type: 'designationChart', format: 'xlsx' },
