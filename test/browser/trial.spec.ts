@@ -15,3 +15,17 @@ test('review opens each designation at its first line', async ({ page }) => {
     await tapControl(page, 'Next');
   }
 });
+
+test('review shows the top of its panel after Next', async ({ page }) => {
+  await page.setViewportSize({ width: 390, height: 640 });
+  await openSampleCase(page);
+  await openTrialSet(page);
+  await tapControl(page, 'Review');
+  const editButton = page.getByRole('button', { name: 'Text and ruling' });
+  await page.getByRole('button', { name: 'Type a range' }).scrollIntoViewIfNeeded();
+  await expect(editButton).not.toBeInViewport();
+
+  await tapControl(page, 'Next');
+
+  await expect(editButton).toBeInViewport();
+});
