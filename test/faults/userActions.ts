@@ -26,6 +26,10 @@ import {
 import { planReplacement, planRestoration } from '@/features/transcript-replace/planReplacement';
 import { deleteTranscript } from '@/features/transcripts/deleteTranscript';
 import { extendDesignations } from '@/features/trial-designations/extendDesignations';
+import { buildImportPreview } from '@/features/trial-designations/list-import/buildImportPreview';
+import { createDefaultChoices } from '@/features/trial-designations/list-import/importChoices';
+import { importDesignationList } from '@/features/trial-designations/list-import/importDesignationList';
+import { parseDesignationList } from '@/features/trial-designations/list-parser/parseDesignationList';
 import { exportPackage } from '../helpers/casePackages';
 import { parseRange } from '../helpers/fixtures';
 
@@ -109,6 +113,13 @@ export const USER_ACTIONS = {
   async extendDesignations({ data, transcriptId }) {
     const [first, second] = await listDesignations(data.database, transcriptId);
     await extendDesignations(data, [{ designationId: second.id, fixedRange: first.range }]);
+  },
+  async importList({ data, caseId, transcripts }) {
+    const [issueCode] = await listIssueCodes(data.database, caseId);
+    const list = await parseDesignationList('Doe 1:1-2; Roe 1:1-3', transcripts);
+    const choices = createDefaultChoices(list, issueCode, transcripts);
+    const preview = await buildImportPreview(data.database, issueCode.id, list, choices);
+    await importDesignationList(data, issueCode, preview);
   },
   createNote: ({ data, transcriptId }) =>
     createMarkup(data, { transcriptId, kind: 'note', range: parseRange('2:3'), text: 'Ask Roe' }),
