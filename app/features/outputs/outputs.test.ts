@@ -54,7 +54,9 @@ const MARKERS = {
 };
 
 const VARIANTS = Object.entries(OUTPUTS).flatMap(([type, { formats, audiences }]) =>
-  formats.flatMap((format) => audiences.map((audience) => ({ type, format, audience }))),
+  formats.flatMap((format) =>
+    audiences.map((audience) => ({ type, format, audience, isFiltered: false })),
+  ),
 );
 
 async function addMarkedCase(data) {
