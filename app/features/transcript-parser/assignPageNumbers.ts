@@ -73,19 +73,23 @@ function isNumberLeftByCut(
   index: number,
   side: PageNumberSide,
 ): boolean {
-  const { printedPage, lines, extraLineCount } = fragments[index] as PageFragment;
-  const hasLinesMissing = side === 'above' ? lines[0]?.line !== 1 : extraLineCount < 0;
-  if (printedPage === null || !hasLinesMissing) return false;
   const step = side === 'above' ? 1 : -1;
+  const fragment = fragments[index] as PageFragment;
   const [beyondNumber, beyondLines] = [fragments[index - step], fragments[index + step]];
-  const isWhole =
-    side === 'above' ? beyondNumber?.extraLineCount === 0 : beyondNumber?.lines[0]?.line === 1;
-  // The first page of a file can be a short cover.
-  if (!isWhole || (side === 'below' && !beyondLines)) return false;
-  return (
-    beyondNumber?.printedPage === printedPage - step &&
-    beyondLines?.printedPage !== printedPage + step
-  );
+  const lacksStart = ({ lines }: PageFragment): boolean => lines[0]?.line !== 1;
+  const lacksEnd = ({ extraLineCount }: PageFragment): boolean => extraLineCount < 0;
+  const [lacksNumberedEdge, lacksOtherEdge] =
+    side === 'above' ? [lacksStart, lacksEnd] : [lacksEnd, lacksStart];
+  const page = fragment.printedPage;
+  if (page === null || !lacksNumberedEdge(fragment)) return false;
+  // Without `beyondLines`, a short page above its number is the file's cover.
+  if (!beyondNumber || lacksOtherEdge(beyondNumber) || (side === 'below' && !beyondLines))
+    return false;
+  const canCountOn =
+    beyondNumber.printedPage === null
+      ? lacksNumberedEdge(beyondNumber)
+      : beyondNumber.printedPage === page - step;
+  return canCountOn && beyondLines?.printedPage !== page + step;
 }
 
 /** Returns the least step in page number from `first` to `second`: 0 if they can share a page. */

@@ -1,27 +1,12 @@
 import { forEachInBatches, PAGE_BATCH_SIZE } from '@/data/core/forEachInBatches';
 import type { YieldPoint } from '@/data/core/progress';
-import { getTextAfterPrefix } from './parseLinePrefix';
-import type { PageLayout, Row } from './parserTypes';
 import {
-  isExplicitForm,
-  readFirstLineNumbers,
-  readPrintedNumbers,
-  type PageNumberForm,
-  type PrintedNumber,
-} from './readMarginRow';
-import { getLastLine, getUsualLineCount } from './splitPages';
-
-export interface PageNumberCandidate extends PrintedNumber {
-  /** Numbers with the same style (form and volume prefix) can belong to one series. */
-  style: string;
-  /** The row is the first or last line of a page, unless this number proves to be a page number. */
-  isLineRow: boolean;
-  /** A neighbouring gap has the preceding or the following number in the same style. */
-  isInSequence: boolean;
-}
-
-/** For each gap, its numbers in file order. */
-type NumbersByGap = PageNumberCandidate[][];
+  findPageNumberCandidates,
+  type NumbersByGap,
+  type PageNumberCandidate,
+} from './findPageNumberCandidates';
+import type { PageLayout, Row } from './parserTypes';
+import { isExplicitForm, type PageNumberForm, type PrintedNumber } from './readMarginRow';
 
 /** Numbers of one style that rise through the file. */
 export interface PageNumberSeries {
@@ -29,8 +14,8 @@ export interface PageNumberSeries {
   numbersByGap: NumbersByGap;
 }
 
-/** A file of several volumes or excerpts can repeat a page number, which must then be seen. */
-const MAX_REPEAT_COUNT = 4;
+/** A file has a few styles. The limit bounds the work for one with thousands of volume prefixes. */
+const MAX_STYLE_COUNT = 8;
 const WIDE_GAP_BEFORE_NUMBER = /\s\s\S+$/;
 /** A centred or right-aligned number moves by up to this many columns as it gains digits. */
 const MAX_COLUMN_DRIFT = 3;
@@ -46,7 +31,12 @@ export async function findPageNumberSeries(
   includeLineRows: boolean,
   yieldIfDue: YieldPoint,
 ): Promise<PageNumberSeries[]> {
-  const candidatesByGap = await findCandidates(layout, runningRows, includeLineRows, yieldIfDue);
+  const candidatesByGap = await findPageNumberCandidates(
+    layout,
+    runningRows,
+    includeLineRows,
+    yieldIfDue,
+  );
   const gapCounts = new Map<string, number>();
   await forEachInBatches(candidatesByGap, PAGE_BATCH_SIZE, yieldIfDue, (candidates) => {
     const plausible = candidates.filter((candidate) => isPlausible(candidate, runningRows));
@@ -57,8 +47,9 @@ export async function findPageNumberSeries(
 
   const risingSeries: NumbersByGap[] = [];
   const hasJoinedNumbers = gapCounts.has('joined');
-  // A file has a few styles. The limit bounds the work for one that has thousands of prefixes.
-  const styles = [...gapCounts].sort((first, second) => second[1] - first[1]).slice(0, 8);
+  const styles = [...gapCounts]
+    .sort((first, second) => second[1] - first[1])
+    .slice(0, MAX_STYLE_COUNT);
   for (const [style] of styles) {
     if (hasJoinedNumbers && style !== 'joined') continue;
     const numbersByGap = selectNumbers(candidatesByGap, style, runningRows);
@@ -85,75 +76,6 @@ export async function findPageNumberSeries(
       form: (series.find(({ length }) => length > 0)?.[0] as PageNumberCandidate).form,
       numbersByGap: extendSeries(series, candidatesByGap),
     }));
-}
-
-async function findCandidates(
-  { pages, gaps }: PageLayout,
-  runningRows: ReadonlySet<Row>,
-  includeLineRows: boolean,
-  yieldIfDue: YieldPoint,
-): Promise<NumbersByGap> {
-  const candidatesByGap: NumbersByGap = [];
-  const keysByGap: Set<string>[] = [];
-  const repeatCounts = new Map<string, number>();
-  await forEachInBatches(gaps, PAGE_BATCH_SIZE, yieldIfDue, (gap, gapIndex) => {
-    const candidates: PageNumberCandidate[] = [];
-    const keys = new Set<string>();
-    function addCandidates(numbers: readonly PrintedNumber[], isLineRow: boolean): void {
-      for (const { row, value, form, volumePrefix, isZeroPadded } of numbers) {
-        // Many addresses begin with a number, so these forms count only in a row that recurs.
-        if ((form === 'rowStart' || form === 'rowMiddle') && !runningRows.has(row)) continue;
-        const style = form + volumePrefix;
-        const number = { row, value, form, volumePrefix, isZeroPadded };
-        candidates.push(Object.assign(number, { style, isLineRow, isInSequence: false }));
-        if (!isLineRow) keys.add(`${style} ${value}`);
-      }
-    }
-    // A bare page number that happens to continue the line numbers is first taken for an empty line.
-    function addEmptyLine(row: Row | undefined): void {
-      if (!includeLineRows || !row || row.text.length !== row.prefix?.endOffset) return;
-      if (/^\s*\d+$/.test(row.text)) addCandidates(readPrintedNumbers(row), true);
-    }
-    const previousPage = pages[gapIndex - 1];
-    const nextRow = pages[gapIndex]?.[0].row;
-    addEmptyLine(previousPage && getLastLine(previousPage).row);
-    for (const row of gap) {
-      // A row that is identical between several pages has no page number.
-      const repeatCount = repeatCounts.get(row.text) ?? 0;
-      if (repeatCount >= MAX_REPEAT_COUNT) continue;
-      repeatCounts.set(row.text, repeatCount + 1);
-      addCandidates(readPrintedNumbers(row), false);
-    }
-    addEmptyLine(nextRow);
-    if (nextRow) addCandidates(readFirstLineNumbers(nextRow), false);
-    candidatesByGap.push(candidates);
-    keysByGap.push(keys);
-  });
-
-  const usualLineCount = getUsualLineCount(pages);
-  await forEachInBatches(candidatesByGap, PAGE_BATCH_SIZE, yieldIfDue, (candidates, gapIndex) => {
-    const hasNumber = (gapOffset: number, style: string, value: number): boolean =>
-      keysByGap[gapIndex + gapOffset]?.has(`${style} ${value}`) ?? false;
-    candidatesByGap[gapIndex] = candidates.filter((candidate) => {
-      const { style, value } = candidate;
-      candidate.isInSequence = hasNumber(-1, style, value - 1) || hasNumber(1, style, value + 1);
-      // A footer's suite number is the same on every page.
-      if (!isExplicitForm(candidate.form)) {
-        const isRepeated = (repeatCounts.get(candidate.row.text) ?? 0) > 1;
-        return !isRepeated && !hasNumber(-1, style, value) && !hasNumber(1, style, value);
-      }
-      if (!candidate.isLineRow) return true;
-      if (candidate.isInSequence) return !hasNumber(0, style, value);
-      // The last of several empty lines is a line, as on pleading paper with 28 of them.
-      const rowAbove = pages[gapIndex - 1]?.at(-2)?.row;
-      return (
-        value > usualLineCount &&
-        !(rowAbove?.prefix.line === value - 1 && getTextAfterPrefix(rowAbove) === '') &&
-        !candidates.some((other) => other.style === style && !other.isLineRow)
-      );
-    });
-  });
-  return candidatesByGap;
 }
 
 function isPlausible(

@@ -55,9 +55,9 @@ export async function findPossibleSides(
   if (endSide && !sheetSide && isCutAtOtherEnd(endSide, context)) {
     sides.add(await findSide(compareSpacing));
   }
-  if (!endSide && isCutOnlyAtStart(context) && (await findSide(compareSheetMargins)) === 'above') {
-    sides.add('above');
-  }
+  // A wide margin before each number confirms a cut start, and contradicts a number at the file's end.
+  const isMarginRelevant = endSide ? endSide === 'below' && !sheetSide : isCutOnlyAtStart(context);
+  if (isMarginRelevant && (await findSide(compareSheetMargins)) === 'above') sides.add('above');
   if (sides.has('above') === sides.has('below')) return ['above', 'below'];
   return [sides.has('above') ? 'above' : 'below'];
 }

@@ -5,8 +5,8 @@ import { isSpeech } from './findRunningRows';
 import { getTextAfterPrefix } from './parseLinePrefix';
 import type { LinePrefix, PrefixedRow, Row } from './parserTypes';
 
-// A row earns points by being a line, and the step from the previous line costs points unless it is
-// simply to the next number. The values encode which single row is worth which irregularity.
+// A sequence's score is the sum of its rows' points, less a cost for each step that is not to the
+// next line number in the same column. Each cost is set relative to TEXT_POINTS.
 const TEXT_POINTS = 100;
 /** Less than any irregular step costs: a bare number is a line only as part of a run. */
 const EMPTY_LINE_POINTS = 55;
@@ -14,15 +14,19 @@ const EMPTY_LINE_POINTS = 55;
 const EXTRA_EMPTY_LINE_POINTS = 10;
 /** `2 Harbor Square` has one space where most layouts have several. It only breaks ties. */
 const NARROW_GAP_COST = 1;
+/** Twice this, into a column and back, is more than an empty line's points and less than TEXT_POINTS. */
 const COLUMN_SHIFT_COST = 45;
+/** A shift that a time stamp or a joined page number causes. It only breaks ties. */
 const EXPLAINED_SHIFT_COST = 2;
+/** Between EMPTY_LINE_POINTS and TEXT_POINTS: only a line with text can follow missing numbers alone. */
 const SKIPPED_NUMBERS_COST = 70;
-/** A new page after something that could be a page number. One line of text pays for it. */
+/** A new page after a row that could be a page number. Below TEXT_POINTS, so one line can be a page. */
 const MARKED_PAGE_BREAK_COST = 60;
-/** Less than it costs to pass off the page's first line as its page number. */
+/** Above TEXT_POINTS, and below the cost of reading the page's first line as its page number. */
 const UNMARKED_PAGE_BREAK_COST = 110;
 /** Less than TEXT_POINTS, so that a single line after a splice is kept apart from the line above. */
 const SPLICE_COST = 90;
+/** A page that starts above MAX_LINE_NUMBER. It takes three lines of text to exceed this. */
 const IMPOSSIBLE_PAGE_BREAK_COST = 250;
 
 const STANDARD_LINE_COUNT = 25;

@@ -177,6 +177,15 @@ describe('two readings', () => {
     });
   });
 
+  test('a file that is cut after a number at the top of a page is a question', async () => {
+    const text = renderWithMargins(
+      [7, 8, 9],
+      () => '',
+      (page) => `\n\n\n${`${page + 1}`.padStart(60)}`,
+    );
+    await expect(parseText(text)).rejects.toMatchObject({ reason: 'ambiguousReading' });
+  });
+
   test('the chosen reading numbers the pages', async () => {
     const { readings } = await parseText(cutText).catch((error) => error);
     expect(await parseLines(cutText, { readingId: readings[0].id })).toEqual(

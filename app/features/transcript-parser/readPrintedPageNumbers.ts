@@ -1,10 +1,7 @@
 import { forEachInBatches, PAGE_BATCH_SIZE } from '@/data/core/forEachInBatches';
 import type { YieldPoint } from '@/data/core/progress';
-import {
-  findPageNumberSeries,
-  type PageNumberCandidate,
-  type PageNumberSeries,
-} from './findPageNumberSeries';
+import type { PageNumberCandidate } from './findPageNumberCandidates';
+import { findPageNumberSeries, type PageNumberSeries } from './findPageNumberSeries';
 import { findPossibleSides, type PageNumberSide, type SideContext } from './findPossibleSides';
 import { isSpeech } from './findRunningRows';
 import { getTextAfterPrefix } from './parseLinePrefix';

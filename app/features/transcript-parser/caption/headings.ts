@@ -1,4 +1,4 @@
-import { isSpeech } from '../findRunningRows';
+import { isSpeech } from '@/features/transcript-parser/findRunningRows';
 
 // These apply to a row's letters alone, because reporters space headings out: `I N D E X`.
 const OWNER = '(?:(?:PLAINTIFF|DEFENDANT|DEFENSE|DEPOSITION|TRIAL|JOINT|PREVIOUSLYMARKED)S?)?';

@@ -1,11 +1,14 @@
 import { forEachInBatches, PAGE_BATCH_SIZE } from '@/data/core/forEachInBatches';
 import type { YieldPoint } from '@/data/core/progress';
 import type { PageLegend, TranscriptPage } from '@/data/core/transcriptText';
-import { isSpeech } from '../findRunningRows';
-import { getTextAfterPrefix, TIME_PATTERN } from '../parseLinePrefix';
-import type { Row } from '../parserTypes';
-import { MAX_MARGIN_ROW_LENGTH, readPrintedNumbers } from '../readMarginRow';
-import type { SplitRowsResult } from '../splitRows';
+import { isSpeech } from '@/features/transcript-parser/findRunningRows';
+import { getTextAfterPrefix, TIME_PATTERN } from '@/features/transcript-parser/parseLinePrefix';
+import type { Row } from '@/features/transcript-parser/parserTypes';
+import {
+  MAX_MARGIN_ROW_LENGTH,
+  readPrintedNumbers,
+} from '@/features/transcript-parser/readMarginRow';
+import type { SplitRowsResult } from '@/features/transcript-parser/splitRows';
 import { readLegend, readPortionMark, type PortionMark } from './readLegend';
 
 /** A page, with the row numbers of its first and last line in the file. */

@@ -1,10 +1,10 @@
 import { forEachInBatches, PAGE_BATCH_SIZE } from '@/data/core/forEachInBatches';
 import { createYieldPoint } from '@/data/core/progress';
 import type { TranscriptLine, TranscriptPage } from '@/data/core/transcriptText';
-import { decodeText } from '../decodeText';
-import type { Row } from '../parserTypes';
-import { splitRows, type SplitRowsResult } from '../splitRows';
-import { TranscriptRejectionError } from '../TranscriptRejectionError';
+import { decodeText } from '@/features/transcript-parser/decodeText';
+import type { Row } from '@/features/transcript-parser/parserTypes';
+import { splitRows, type SplitRowsResult } from '@/features/transcript-parser/splitRows';
+import { TranscriptRejectionError } from '@/features/transcript-parser/TranscriptRejectionError';
 import { addLegends, type PageRowSpan } from './findLegends';
 
 /** More than the unnumbered rows and title pages that can precede a stored line. */
