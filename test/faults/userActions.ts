@@ -18,6 +18,7 @@ import { generateReport } from '@/features/reports/generateReport';
 import { saveReport } from '@/features/reports/savedReports';
 import { codeHits } from '@/features/search/codeHits';
 import { searchTranscripts } from '@/features/search/searchTranscripts';
+import { restrictTestimony } from '@/features/testimony/restrictionActions';
 import { importTranscript } from '@/features/transcript-import/importTranscript';
 import {
   applyReplacement,
@@ -31,7 +32,7 @@ import { createDefaultChoices } from '@/features/trial-designations/list-import/
 import { importDesignationList } from '@/features/trial-designations/list-import/importDesignationList';
 import { parseDesignationList } from '@/features/trial-designations/list-parser/parseDesignationList';
 import { exportPackage } from '../helpers/casePackages';
-import { parseRange } from '../helpers/fixtures';
+import { addErratum, parseRange } from '../helpers/fixtures';
 
 const CASE_NAME = 'Fault case';
 const DETAILS = { deponent: 'J. Doe', date: '2026-03-03', volume: null, proceeding: 'deposition' };
@@ -123,6 +124,13 @@ export const USER_ACTIONS = {
   },
   createNote: ({ data, transcriptId }) =>
     createMarkup(data, { transcriptId, kind: 'note', range: parseRange('2:3'), text: 'Ask Roe' }),
+  restrictTestimony: ({ data, transcriptId }) =>
+    restrictTestimony(data, transcriptId, 'confidential', [
+      parseRange('2:1-2:4'),
+      parseRange('3:1'),
+    ]),
+  createErratum: ({ data, transcriptId }) =>
+    addErratum(data, transcriptId, '2:2', 'Nothing', 'Little'),
   async replaceTranscript({ data, transcriptId, pickFile }) {
     await applyReplacement(
       data,

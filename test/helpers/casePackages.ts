@@ -127,6 +127,8 @@ const ROW_CONDITIONS = {
   counter_links: `counter_id IN (
     SELECT id FROM designations WHERE issue_code_id IN (SELECT id FROM issue_codes WHERE case_id = ?))`,
   markups: 'transcript_id IN (SELECT id FROM transcripts WHERE case_id = ?)',
+  restrictions: 'transcript_id IN (SELECT id FROM transcripts WHERE case_id = ?)',
+  errata: 'transcript_id IN (SELECT id FROM transcripts WHERE case_id = ?)',
   exhibits: 'case_id = ?',
 };
 

@@ -2,6 +2,8 @@ import { chunk } from 'es-toolkit';
 import { insertIssueCodes } from '@/data/repositories/issueCodeRepository';
 import { insertMarkups } from '@/data/repositories/markupRepository';
 import { createDesignations } from '@/features/annotations/designationActions';
+import { createErratum } from '@/features/testimony/erratumActions';
+import { restrictTestimony } from '@/features/testimony/restrictionActions';
 import { saveTranscript } from '@/features/transcripts/saveTranscript';
 
 /** Parses `5:3` or `5:3-6:2`. */
@@ -85,6 +87,24 @@ export async function addDesignation(data, transcriptId, issueCodeId, citation, 
   const draft = { transcriptId, issueCodeId, range: parseRange(citation), ...fields };
   const [designation] = await createDesignations(data, [draft]);
   return designation;
+}
+
+/** Restricts `citation`, or the whole transcript if it is null. */
+export async function addRestriction(data, transcriptId, citation, level = 'confidential') {
+  const ranges = citation && [parseRange(citation)];
+  return (await restrictTestimony(data, transcriptId, level, ranges))[0];
+}
+
+export function addErratum(
+  data,
+  transcriptId,
+  citation,
+  originalText,
+  correctedText,
+  reason = null,
+) {
+  const range = parseRange(citation);
+  return createErratum(data, transcriptId, { range, originalText, correctedText, reason });
 }
 
 export async function addMarkup(data, transcriptId, kind, citation, text = null) {

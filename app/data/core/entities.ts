@@ -1,5 +1,5 @@
 import type { LinePosition, LineRange } from '@/data/ranges/lineRange';
-import type { ProceedingKind } from './transcriptText';
+import type { ProceedingKind, RestrictionLevel } from './transcriptText';
 
 // Timestamps (`createdAt` and the like) are ISO 8601 strings in UTC.
 
@@ -119,6 +119,29 @@ export interface Markup {
   kind: MarkupKind;
   range: LineRange;
   text: string | null;
+  createdAt: string;
+}
+
+/** Testimony that a party designated under a protective order after the reporter delivered it. */
+export interface Restriction {
+  id: string;
+  transcriptId: string;
+  level: RestrictionLevel;
+  /** Null for the whole transcript, including any text that a later version adds. */
+  range: LineRange | null;
+  createdAt: string;
+}
+
+/** A witness's correction. The transcript's text stays as the reporter wrote it. */
+export interface Erratum {
+  id: string;
+  transcriptId: string;
+  /** The lines that contain `originalText`. */
+  range: LineRange;
+  originalText: string;
+  /** Empty if the witness deleted the words. */
+  correctedText: string;
+  reason: string | null;
   createdAt: string;
 }
 

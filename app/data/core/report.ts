@@ -1,4 +1,6 @@
+import type { LineRange } from '@/data/ranges/lineRange';
 import type { ReportFormat, Scope } from './entities';
+import type { RestrictionLevel } from './transcriptText';
 
 export type ReportType =
   | 'summary'
@@ -9,6 +11,26 @@ export type ReportType =
   | 'designationChart'
   | 'markedTranscript'
   | 'rangeList';
+
+/** The lines of one transcript that a report quotes. */
+export interface QuotedTranscript {
+  transcriptId: string;
+  /** The version of the text that `ranges` refer to. */
+  textVersion: number;
+  ranges: LineRange[];
+  /** The corrections that the report prints. */
+  errataTexts: string[];
+}
+
+/** What a report quotes, which is checked against the case's restrictions each time it is shared. */
+export interface QuotedTestimony {
+  /** Without redacted lines. */
+  transcripts: QuotedTranscript[];
+  /** The strictest level among the quoted lines. Every page of the report states it. */
+  level: RestrictionLevel | null;
+  restrictedLineCount: number;
+  isRedacted: boolean;
+}
 
 /** What a report covers, with the names that applied when it was generated. */
 export interface ReportDetails {
@@ -25,6 +47,8 @@ export interface ReportDetails {
   title: string;
   /** Tells the report from others of its type in lists and file names: a witness or a query. */
   subject: string;
+  /** Set by buildOutput. Absent from a report that was saved with schema version 1. */
+  quotedTestimony?: QuotedTestimony;
   createdAt: string;
 }
 

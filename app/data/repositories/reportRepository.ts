@@ -1,19 +1,20 @@
 import type { Scope } from '@/data/core/entities';
-import type { Report, Worksheet } from '@/data/core/report';
+import type { QuotedTestimony, Report, Worksheet } from '@/data/core/report';
 import type { SqlReader, SqlTransaction } from '@/data/database/Database';
 import { insertRows } from '@/data/database/insertRows';
 
 type JsonField = 'scope' | 'issueCodeIds';
 type BooleanField = 'includeMarkup' | 'hasWorkProduct' | 'isLegendMissing';
-type ReportRow = Omit<Report, JsonField | BooleanField> &
+type ReportRow = Omit<Report, JsonField | BooleanField | 'quotedTestimony'> &
   Record<JsonField, string> &
-  Record<BooleanField, number>;
+  Record<BooleanField, number> & { quotedTestimony: string | null };
 
 const SELECT_REPORTS = `
   SELECT id, case_id AS caseId, case_name AS caseName, type, format, scope,
     issue_code_ids AS issueCodeIds, include_markup AS includeMarkup, title, subject,
     has_work_product AS hasWorkProduct, is_legend_missing AS isLegendMissing,
-    page_count AS pageCount, file_path AS filePath, created_at AS createdAt
+    quoted_testimony AS quotedTestimony, page_count AS pageCount,
+    file_path AS filePath, created_at AS createdAt
   FROM reports`;
 
 function toReport(row: ReportRow): Report {
@@ -23,6 +24,10 @@ function toReport(row: ReportRow): Report {
     issueCodeIds: JSON.parse(row.issueCodeIds) as string[],
     includeMarkup: row.includeMarkup === 1,
     hasWorkProduct: row.hasWorkProduct === 1,
+    quotedTestimony:
+      row.quotedTestimony === null
+        ? undefined
+        : (JSON.parse(row.quotedTestimony) as QuotedTestimony),
     isLegendMissing: row.isLegendMissing === 1,
   };
 }
@@ -71,6 +76,7 @@ export function insertReport(
     is_legend_missing: Number(report.isLegendMissing),
     title: report.title,
     subject: report.subject,
+    quoted_testimony: report.quotedTestimony ? JSON.stringify(report.quotedTestimony) : null,
     page_count: report.pageCount,
     file_path: report.filePath,
     created_at: report.createdAt,

@@ -1,20 +1,24 @@
 import type {
   Designation,
+  Erratum,
   Exhibit,
   Folder,
   FolderItem,
   IssueCode,
   Markup,
+  Restriction,
   Transcript,
 } from '@/data/core/entities';
 import { createYieldPoint } from '@/data/core/progress';
 import type { DataContext } from '@/data/dataContext';
 import { getCase } from '@/data/repositories/caseRepository';
 import { listDesignations } from '@/data/repositories/designationRepository';
+import { listErrata } from '@/data/repositories/erratumRepository';
 import { listExhibits } from '@/data/repositories/exhibitRepository';
 import { listFolderItems, listFolders } from '@/data/repositories/folderRepository';
 import { listIssueCodes } from '@/data/repositories/issueCodeRepository';
 import { listMarkups } from '@/data/repositories/markupRepository';
+import { listRestrictions } from '@/data/repositories/restrictionRepository';
 import { listTranscripts } from '@/data/repositories/transcriptRepository';
 
 export type WithFileSize<Entity> = Entity & { fileSize: number };
@@ -28,6 +32,8 @@ export interface CaseContents {
   issueCodes: IssueCode[];
   designations: Designation[];
   markups: Markup[];
+  restrictions: Restriction[];
+  errata: Erratum[];
   exhibits: WithFileSize<Exhibit>[];
 }
 
@@ -51,9 +57,13 @@ export async function loadCaseContents(data: DataContext, caseId: string): Promi
   const transcripts = await addFileSizes(await listTranscripts(database, caseId));
   const designationLists = [];
   const markupLists = [];
+  const restrictionLists = [];
+  const erratumLists = [];
   for (const { id } of transcripts) {
     designationLists.push(await listDesignations(database, id));
     markupLists.push(await listMarkups(database, id));
+    restrictionLists.push(await listRestrictions(database, id));
+    erratumLists.push(await listErrata(database, id));
     await yieldIfDue();
   }
   return {
@@ -64,6 +74,8 @@ export async function loadCaseContents(data: DataContext, caseId: string): Promi
     issueCodes: await listIssueCodes(database, caseId),
     designations: designationLists.flat(),
     markups: markupLists.flat(),
+    restrictions: restrictionLists.flat(),
+    errata: erratumLists.flat(),
     exhibits: await addFileSizes(await listExhibits(database, caseId)),
   };
 }

@@ -2,9 +2,9 @@ import { chunk, deburr } from 'es-toolkit';
 import type { Exhibit, Transcript } from '@/data/core/entities';
 import { throwIfCancelled } from '@/data/core/errors';
 import { createYieldPoint } from '@/data/core/progress';
-import type { DataContext } from '@/data/dataContext';
 import { readFileInChunks } from '@/data/files/readFileInChunks';
 import { getNumbering, getPages } from '@/data/repositories/transcriptTextRepository';
+import type { OutputContext } from '@/features/testimony/quoteLines';
 import { formatTranscriptLabel } from '@/features/transcripts/transcriptLabels';
 import type { CaseContents } from './caseContents';
 import { encodeManifest, encodeRows } from './encodeEntries';
@@ -58,7 +58,7 @@ function addExhibitEntryName<Item extends Exhibit>(
 
 /** Returns the entries of a package. They pass the checks that import makes, or reading them throws. */
 export async function createZipSources(
-  { database, files }: DataContext,
+  { database, files }: OutputContext,
   contents: CaseContents,
   signal?: AbortSignal,
 ): Promise<ZipSource[]> {

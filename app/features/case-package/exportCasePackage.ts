@@ -1,7 +1,7 @@
 import { createYieldPoint, type ProgressOptions } from '@/data/core/progress';
-import type { DataContext } from '@/data/dataContext';
 import { writeFileInChunks } from '@/data/files/writeFileInChunks';
 import { formatOutputFileName } from '@/features/outputs/outputNames';
+import type { OutputContext } from '@/features/testimony/quoteLines';
 import type { PickedFile } from '@/platform/fileSystem';
 import type { CaseContents } from './caseContents';
 import { CHECKSUMS_FILE_NAME, computeChecksum, type Checksum } from './checksums';
@@ -54,7 +54,7 @@ function appendChecksums(sources: readonly ZipSource[], signal?: AbortSignal): Z
  * cancellation no file remains.
  */
 export async function exportCasePackage(
-  data: DataContext,
+  data: OutputContext,
   request: PackageRequest,
   { signal, onProgress }: ProgressOptions = {},
 ): Promise<PickedFile> {

@@ -316,6 +316,8 @@ test('a package of format version 1 imports', async () => {
     designations: 5,
     counter_links: 1,
     markups: 5,
+    restrictions: 0,
+    errata: 0,
     exhibits: 3,
   });
   expect(doe).toMatchObject({ deponent: 'J. Doe', date: '2026-03-03', volume: 2, pageCount: 3 });

@@ -15,10 +15,12 @@ import { writeFileInChunks } from '@/data/files/writeFileInChunks';
 import { createPageNumbering, hasPosition } from '@/data/ranges/pageNumbering';
 import { insertCase } from '@/data/repositories/caseRepository';
 import { insertDesignations } from '@/data/repositories/designationRepository';
+import { insertErrata } from '@/data/repositories/erratumRepository';
 import { insertExhibits } from '@/data/repositories/exhibitRepository';
 import { insertFolderItems, insertFolders } from '@/data/repositories/folderRepository';
 import { insertIssueCodes } from '@/data/repositories/issueCodeRepository';
 import { insertMarkups } from '@/data/repositories/markupRepository';
+import { insertRestrictions } from '@/data/repositories/restrictionRepository';
 import { insertTranscript } from '@/data/repositories/transcriptRepository';
 import { insertTranscriptText } from '@/data/repositories/transcriptTextRepository';
 import { recoverLegends } from '@/features/transcript-parser/legends/recoverLegends';
@@ -166,6 +168,8 @@ async function storeCase(
     await insertIssueCodes(transaction, manifest.issueCodes.map(addCaseId));
     await insertDesignations(transaction, combineDesignations(manifest.designations));
     await insertMarkups(transaction, manifest.markups);
+    await insertRestrictions(transaction, manifest.restrictions);
+    await insertErrata(transaction, manifest.errata);
     // Verified last, so that the checks above can name a more exact cause.
     await job.archive.streamBytes(MANIFEST_FILE_NAME, createYieldPoint(job.signal));
     return newCase;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { MAX_CASE_NAME_LENGTH, MAX_ISSUE_CODE_NAME_LENGTH } from '@/data/core/entities';
+import { RESTRICTION_LEVELS } from '@/data/core/transcriptText';
 
 // The schema of case.json. docs/package-format.md describes it, and says when to raise the version.
 
@@ -80,6 +81,22 @@ export const recordSchemas = {
     kind: z.enum(['highlight', 'underline', 'flag', 'note']),
     range,
     text: optionalText,
+    createdAt: timestamp,
+  }),
+  restrictions: z.object({
+    id,
+    transcriptId: id,
+    level: z.enum(RESTRICTION_LEVELS),
+    range: range.nullable(),
+    createdAt: timestamp,
+  }),
+  errata: z.object({
+    id,
+    transcriptId: id,
+    range,
+    originalText: name,
+    correctedText: z.string(),
+    reason: optionalText,
     createdAt: timestamp,
   }),
   exhibits: z.object({

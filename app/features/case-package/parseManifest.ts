@@ -39,6 +39,8 @@ export async function parseManifest(value: unknown, signal?: AbortSignal): Promi
     issueCodes: await parseRecords('issueCodes', recordSchemas.issueCodes),
     designations: await parseRecords('designations', recordSchemas.designations),
     markups: await parseRecords('markups', recordSchemas.markups),
+    restrictions: await parseRecords('restrictions', recordSchemas.restrictions),
+    errata: await parseRecords('errata', recordSchemas.errata),
     exhibits: await parseRecords('exhibits', recordSchemas.exhibits),
   };
   await validateReferences(manifest, signal);

@@ -2,6 +2,8 @@ import { memoize } from 'es-toolkit';
 import { createYieldPoint } from '@/data/core/progress';
 import type { Manifest } from './manifestSchema';
 
+type OwnIds = Record<'id' | 'transcriptId', string>;
+
 /** Returns a manifest whose records have new ids and refer to each other as before. */
 export async function regenerateIds(
   manifest: Manifest,
@@ -15,7 +17,7 @@ export async function regenerateIds(
 
   async function mapList<Item>(
     records: readonly Item[],
-    getChanges: (record: Item) => Partial<Item>,
+    getChanges: (record: NoInfer<Item>) => Partial<NoInfer<Item>>,
   ): Promise<Item[]> {
     const mappedRecords = [];
     for (const record of records) {
@@ -24,6 +26,11 @@ export async function regenerateIds(
     }
     return mappedRecords;
   }
+
+  const mapOwnIds = ({ id, transcriptId }: OwnIds): OwnIds => ({
+    id: mapId(id),
+    transcriptId: mapId(transcriptId),
+  });
 
   return {
     ...manifest,
@@ -46,10 +53,9 @@ export async function regenerateIds(
       issueCodeId: mapId(designation.issueCodeId),
       answeredIds: designation.answeredIds.map((id) => mapId(id)),
     })),
-    markups: await mapList(manifest.markups, ({ id, transcriptId }) => ({
-      id: mapId(id),
-      transcriptId: mapId(transcriptId),
-    })),
+    markups: await mapList(manifest.markups, mapOwnIds),
+    restrictions: await mapList(manifest.restrictions, mapOwnIds),
+    errata: await mapList(manifest.errata, mapOwnIds),
     exhibits: await mapList(manifest.exhibits, ({ id, transcriptId }) => ({
       id: mapId(id),
       transcriptId: mapOptionalId(transcriptId),

@@ -1,9 +1,11 @@
 import {
   discloseDesignations,
+  discloseErrata,
   discloseExhibits,
   discloseFolders,
   discloseIssueCodes,
   discloseMarkups,
+  discloseRestrictions,
   discloseTranscripts,
   type Audience,
 } from '@/features/outputs/audiences';
@@ -17,28 +19,28 @@ export interface PackageSelection {
   transcriptId: string | null;
   /** Case-wide exhibits to add to a package of one transcript. */
   addedExhibitIds?: readonly string[];
+  /** These transcripts are left out together with everything that belongs to them. */
+  excludedTranscriptIds?: ReadonlySet<string>;
   excludedExhibitIds?: ReadonlySet<string>;
   /** These codes are left out together with their designations. */
   excludedIssueCodeIds?: ReadonlySet<string>;
 }
 
-/** Folders and other case-wide exhibits are left out, since they can identify other witnesses. */
-function narrowToTranscript(
+/** Keeps the records of `transcriptIds`, and those that belong to the whole case. */
+function narrowToTranscripts(
   contents: CaseContents,
-  transcriptId: string,
-  addedExhibitIds: readonly string[],
+  transcriptIds: ReadonlySet<string>,
 ): CaseContents {
-  const isOwn = (record: { transcriptId: string | null }): boolean =>
-    record.transcriptId === transcriptId;
-  const designations = contents.designations.filter(isOwn);
+  const isKept = ({ transcriptId }: { transcriptId: string | null }): boolean =>
+    transcriptId === null || transcriptIds.has(transcriptId);
+  const designations = contents.designations.filter(isKept);
   const designationIds = new Set(designations.map(({ id }) => id));
-  const issueCodeIds = new Set(designations.map(({ issueCodeId }) => issueCodeId));
   return {
     caseName: contents.caseName,
-    transcripts: contents.transcripts.filter(({ id }) => id === transcriptId),
-    folders: [],
-    folderItems: [],
-    issueCodes: contents.issueCodes.filter(({ id }) => issueCodeIds.has(id)),
+    transcripts: contents.transcripts.filter(({ id }) => transcriptIds.has(id)),
+    folders: contents.folders,
+    folderItems: contents.folderItems.filter(isKept),
+    issueCodes: contents.issueCodes.filter(isKept),
     designations: designations.map((designation) =>
       designation.answeredIds.every((id) => designationIds.has(id))
         ? designation
@@ -47,10 +49,26 @@ function narrowToTranscript(
             answeredIds: designation.answeredIds.filter((id) => designationIds.has(id)),
           },
     ),
-    markups: contents.markups.filter(isOwn),
+    markups: contents.markups.filter(isKept),
+    restrictions: contents.restrictions.filter(isKept),
+    errata: contents.errata.filter(isKept),
+    exhibits: contents.exhibits.filter(isKept),
+  };
+}
+
+/** Folders and other case-wide exhibits are left out, since they can identify other witnesses. */
+function omitCaseWideRecords(
+  contents: CaseContents,
+  addedExhibitIds: readonly string[],
+): CaseContents {
+  const issueCodeIds = new Set(contents.designations.map(({ issueCodeId }) => issueCodeId));
+  return {
+    ...contents,
+    folders: [],
+    folderItems: [],
+    issueCodes: contents.issueCodes.filter(({ id }) => issueCodeIds.has(id)),
     exhibits: contents.exhibits.filter(
-      (exhibit) =>
-        isOwn(exhibit) || (exhibit.transcriptId === null && addedExhibitIds.includes(exhibit.id)),
+      ({ id, transcriptId }) => transcriptId !== null || addedExhibitIds.includes(id),
     ),
   };
 }
@@ -61,10 +79,14 @@ export function selectContents(
   selection: PackageSelection,
 ): CaseContents {
   const { audience, transcriptId, addedExhibitIds = [] } = selection;
+  const transcriptIds = allContents.transcripts
+    .map(({ id }) => id)
+    .filter((id) => id === (transcriptId ?? id) && !selection.excludedTranscriptIds?.has(id));
+  const narrowedContents = narrowToTranscripts(allContents, new Set(transcriptIds));
   const contents =
     transcriptId === null
-      ? allContents
-      : narrowToTranscript(allContents, transcriptId, addedExhibitIds);
+      ? narrowedContents
+      : omitCaseWideRecords(narrowedContents, addedExhibitIds);
   const issueCodes = discloseIssueCodes(contents.issueCodes, audience).filter(
     ({ id }) => !selection.excludedIssueCodeIds?.has(id),
   );
@@ -78,6 +100,8 @@ export function selectContents(
     issueCodes,
     designations: discloseDesignations(contents.designations, issueCodes, audience),
     markups: discloseMarkups(contents.markups, audience),
+    restrictions: discloseRestrictions(contents.restrictions, audience),
+    errata: discloseErrata(contents.errata, audience),
     exhibits: discloseExhibits(contents.exhibits, audience).filter(
       ({ id }) => !selection.excludedExhibitIds?.has(id),
     ),

@@ -11,17 +11,20 @@ type RangeValidator = (transcript: ManifestTranscript, numbering: readonly PageN
 export function createRangeValidator({
   designations,
   markups,
+  restrictions,
+  errata,
   transcripts,
 }: Manifest): RangeValidator {
   // Keyed by index, because an id from a package can be any string, `__proto__` included.
   const indexById = new Map(transcripts.map(({ id }, index) => [id, index]));
   const getIndex = (id: string): number => indexById.get(id) ?? -1;
-  const recordsByIndex = groupBy([...designations, ...markups], (record) =>
-    getIndex(record.transcriptId),
+  const recordsByIndex = groupBy(
+    [...designations, ...markups, ...restrictions, ...errata],
+    (record) => getIndex(record.transcriptId),
   );
   return (transcript, numbering) => {
     for (const { range } of recordsByIndex[getIndex(transcript.id)] ?? []) {
-      if (hasRange(numbering, range)) continue;
+      if (range === null || hasRange(numbering, range)) continue;
       const citation = formatCitation(range);
       const message = `Range ${citation} is not in transcript ${transcript.id}`;
       throw new PackageError('rangeOutside', message, {

@@ -53,6 +53,8 @@ export async function validateReferences(manifest: Manifest, signal?: AbortSigna
     issueCodes: await collectIds('issueCodes'),
     designations: await collectIds('designations'),
     markups: await collectIds('markups'),
+    restrictions: await collectIds('restrictions'),
+    errata: await collectIds('errata'),
     exhibits: await collectIds('exhibits'),
   };
 
@@ -83,6 +85,8 @@ export async function validateReferences(manifest: Manifest, signal?: AbortSigna
   await assertResolved('designations', 'issueCodes', (designation) => designation.issueCodeId);
   await assertResolved('designations', 'designations', (designation) => designation.answeredIds);
   await assertResolved('markups', 'transcripts', (markup) => markup.transcriptId);
+  await assertResolved('restrictions', 'transcripts', (restriction) => restriction.transcriptId);
+  await assertResolved('errata', 'transcripts', (erratum) => erratum.transcriptId);
   await assertResolved('exhibits', 'transcripts', (exhibit) => exhibit.transcriptId);
 
   const scopeByCodeId = new Map(manifest.issueCodes.map((code) => [code.id, code.transcriptId]));

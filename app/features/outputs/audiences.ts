@@ -1,10 +1,12 @@
 import type {
   Designation,
+  Erratum,
   Exhibit,
   Folder,
   IssueCode,
   Markup,
   MarkupKind,
+  Restriction,
   Transcript,
 } from '@/data/core/entities';
 import { sanitizeFileName } from '@/data/files/sanitizeFileName';
@@ -94,6 +96,25 @@ const MARKUP_FIELDS: FieldRules<Markup> = {
   createdAt: 'everyone',
 };
 
+// Restrictions and errata are part of the record, which every party has.
+const RESTRICTION_FIELDS: FieldRules<Restriction> = {
+  id: 'everyone',
+  transcriptId: 'everyone',
+  level: 'everyone',
+  range: 'everyone',
+  createdAt: 'everyone',
+};
+
+const ERRATUM_FIELDS: FieldRules<Erratum> = {
+  id: 'everyone',
+  transcriptId: 'everyone',
+  range: 'everyone',
+  originalText: 'everyone',
+  correctedText: 'everyone',
+  reason: 'everyone',
+  createdAt: 'everyone',
+};
+
 const EXHIBIT_FIELDS: FieldRules<Exhibit> = {
   id: 'everyone',
   caseId: 'everyone',
@@ -163,6 +184,17 @@ export function discloseDesignations<Item extends Designation>(
 export function discloseMarkups(markups: readonly Markup[], audience: Audience): Markup[] {
   const allowedMarkups = markups.filter(({ kind }) => MARKUP_AUDIENCES[kind].includes(audience));
   return applyFieldRules(MARKUP_FIELDS, allowedMarkups, audience);
+}
+
+export function discloseRestrictions(
+  restrictions: readonly Restriction[],
+  audience: Audience,
+): Restriction[] {
+  return applyFieldRules(RESTRICTION_FIELDS, restrictions, audience);
+}
+
+export function discloseErrata(errata: readonly Erratum[], audience: Audience): Erratum[] {
+  return applyFieldRules(ERRATUM_FIELDS, errata, audience);
 }
 
 export function discloseExhibits<Item extends Exhibit>(

@@ -1,5 +1,6 @@
-import { maxBy, sumBy } from 'es-toolkit';
+import { compact, maxBy, sumBy } from 'es-toolkit';
 import type { ReportDetails } from '@/data/core/report';
+import type { RestrictionLevel } from '@/data/core/transcriptText';
 import { MAX_BASE_NAME_BYTES, sanitizeFileName } from '@/data/files/sanitizeFileName';
 import { t } from '@/i18n';
 
@@ -11,6 +12,23 @@ export function formatOutputTitle({
   hasWorkProduct,
 }: Pick<ReportDetails, 'title' | 'hasWorkProduct'>): string {
   return hasWorkProduct ? t('reports.workProduct.title', { title }) : title;
+}
+
+/** `Contains testimony designated CONFIDENTIAL` */
+export function formatRestrictionLegend(level: RestrictionLevel): string {
+  return t('testimony.documentLegend', { legend: t(`testimony.legends.${level}`) });
+}
+
+/** Returns what every page of an output states at its top, or null if nothing applies. */
+export function formatOutputLegend({
+  hasWorkProduct,
+  quotedTestimony,
+}: ReportDetails): string | null {
+  const legends = compact([
+    hasWorkProduct && t('reports.workProduct.legend'),
+    quotedTestimony?.level && formatRestrictionLegend(quotedTestimony.level),
+  ]);
+  return legends.join(' · ') || null;
 }
 
 /**

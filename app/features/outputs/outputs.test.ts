@@ -4,9 +4,12 @@ import { PDFDocument } from '@cantoo/pdf-lib';
 import JSZip from 'jszip';
 import {
   addDesignation,
+  addErratum,
   addIssueCode,
   addMarkup,
+  addRestriction,
   addTranscript,
+  buildPages,
   parseRange,
 } from '../../../test/helpers/fixtures';
 import { addExhibit } from '../../../test/helpers/importFiles';
@@ -59,10 +62,38 @@ const VARIANTS = Object.entries(OUTPUTS).flatMap(([type, { formats, audiences }]
   ),
 );
 
+// Every output that quotes testimony has one of these exchanges.
+const MARKED_LINES = {
+  '1:1': 'Q.  Was it zoriginal?',
+  '1:2': 'A.  The zsecret failed.',
+  '2:21': 'Q.  Was it zoriginal again?',
+  '2:22': 'A.  The zsecret failed again.',
+};
+
+/** Restricts each marked answer, corrects each marked line, and repeats `zsecret` in typed text. */
+async function restrictMarkedCase(data, { transcriptId, codeIds, setId }) {
+  for (const [citation, text] of Object.entries(MARKED_LINES)) {
+    if (text.includes('zsecret')) {
+      await addRestriction(data, transcriptId, citation, 'attorneysEyesOnly');
+      await addErratum(data, transcriptId, citation, 'zsecret', 'zsecretfix', 'zsecretreason');
+    } else {
+      await addErratum(data, transcriptId, citation, 'zoriginal', 'zcorrected', 'See zsecret');
+    }
+  }
+  await addMarkup(data, transcriptId, 'note', '1:4', 'Compare "The zsecret failed"');
+  await addMarkup(data, transcriptId, 'note', '1:2', 'zsecretparaphrase');
+  const texts = { objections: ['Misstates zsecret'], response: 'He said zsecret' };
+  await addDesignation(data, transcriptId, setId, '3:1', texts);
+  await data.database.write((transaction) =>
+    transaction.run("UPDATE issue_codes SET name = 'On zsecret' WHERE id = ?", [codeIds[0]]),
+  );
+}
+
 async function addMarkedCase(data) {
   const { id: caseId } = await createCase(data, 'Smith v. Acme');
   const { id: transcriptId } = await addTranscript(data, caseId, {
     sourceFileName: 'zfilename.txt',
+    pages: buildPages({ textByPosition: MARKED_LINES }),
   });
   const addCode = (fields) => addIssueCode(data, caseId, fields);
   const code = await addCode({ name: 'zcodename', description: 'zcodedescription' });
@@ -110,12 +141,14 @@ async function addMarkedCase(data) {
 
 /** One request with the fields of every output, each set to disclose as much as it can. */
 async function createRequest(data, variant) {
-  const { caseId, transcriptId, codeIds, setId } = await addMarkedCase(data);
+  const markedCase = await addMarkedCase(data);
+  if (variant.isRestricted) await restrictMarkedCase(data, markedCase);
+  const { caseId, transcriptId, codeIds, setId } = markedCase;
   const search = { query: 'day 1, hour 3', isWholeWord: false, role: null };
   return {
     ...createDefaultRequest(caseId, [codeIds[0], setId]),
     ...(await searchTranscripts(data, [{ id: transcriptId, caseId }], search)),
-    query: search.query,
+    query: variant.isRestricted ? `${search.query} zsecret` : search.query,
     optionLabels: [],
     hasDesignatedPagesOnly: false,
     issueCodeIds: variant.isFiltered ? codeIds : [],
@@ -140,7 +173,11 @@ async function readParts(bytes, format) {
 
 async function readPdfMetadata(bytes) {
   const pdf = await PDFDocument.load(bytes, { updateMetadata: false });
-  return [pdf.getTitle(), pdf.getAuthor(), pdf.getSubject(), pdf.getKeywords()];
+  // The title, bookmarks and annotations are all strings in a dictionary.
+  return pdf.context
+    .enumerateIndirectObjects()
+    .flatMap(([, object]) => object.values?.() ?? [])
+    .flatMap((value) => (value.asBytes && value.asString ? (value.decodeText?.() ?? []) : []));
 }
 
 /** Makes the file that the share sheet would receive, and lists the markers anywhere in it. */
@@ -159,6 +196,13 @@ async function shareOutput(variant) {
   const text = [fileName, ...parts, ...metadata, ...printer.renderedHtml].join('\n');
   const markerNames = Object.keys(MARKERS).filter((name) => MARKERS[name].pattern.test(text));
   return { fileName, parts, text, markerNames };
+}
+
+/** A package has no pages. Of a workbook's parts, only the worksheets are printed. */
+function selectPages(parts, format) {
+  return parts.filter(
+    (part) => format !== 'zip' && (format !== 'xlsx' || /^xl\/worksheets\//.test(part)),
+  );
 }
 
 test('every marker is found in the package for the team', async () => {
@@ -184,14 +228,45 @@ test.each(VARIANTS.filter(({ audience }) => audience === 'team'))(
   async (variant) => {
     const { fileName, parts, markerNames } = await shareOutput(variant);
     const isPrivate = markerNames.some((name) => !MARKERS[name].outsiders.includes('expert'));
-    // A package has no pages. Of a workbook's parts, only the worksheets are printed.
-    const pages = parts.filter(
-      (part) =>
-        variant.format !== 'zip' && (variant.format !== 'xlsx' || /^xl\/worksheets\//.test(part)),
-    );
+    const pages = selectPages(parts, variant.format);
     expect(fileName.endsWith(` (with notes).${variant.format}`)).toBe(isPrivate);
     expect(pages.map((page) => page.includes('Attorney work product'))).toEqual(
       pages.map(() => isPrivate),
     );
+  },
+);
+
+const DOCUMENT_VARIANTS = VARIANTS.filter(({ format }) => format !== 'zip');
+
+test.each(DOCUMENT_VARIANTS)(
+  '$type as $format for $audience has the legend and the correction exactly if it quotes testimony',
+  async (variant) => {
+    const { parts, text } = await shareOutput({ ...variant, isRestricted: true });
+    const quotesTestimony = /Was it/.test(text);
+    const pages = selectPages(parts, variant.format);
+    expect(pages.map((page) => page.includes('EYES ONLY'))).toEqual(
+      pages.map(() => quotesTestimony),
+    );
+    expect(parts.join().includes('zcorrected')).toBe(quotesTestimony);
+  },
+);
+
+test.each(
+  DOCUMENT_VARIANTS.filter(({ format }) => format === 'pdf').map((variant) => ({
+    ...variant,
+    isFiltered: variant.audience !== 'court',
+  })),
+)('$type as a redacted PDF for $audience has no restricted word', async (variant) => {
+  const { text } = await shareOutput({ ...variant, isRestricted: true, isRedacted: true });
+  expect(text.match(/.{0,40}zsecret.{0,40}/gi)).toBeNull();
+  expect(text.includes('zcorrected')).toBe(/Was it/.test(text));
+});
+
+test.each(OUTPUTS.casePackage.audiences)(
+  'a package for %s has the restrictions and errata',
+  async (audience) => {
+    const variant = { type: 'casePackage', format: 'zip', audience, isRestricted: true };
+    const { text } = await shareOutput(variant);
+    expect(text).toMatch(/"level":"attorneysEyesOnly"[^]*"correctedText":"zcorrected"/);
   },
 );

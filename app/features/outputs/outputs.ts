@@ -1,6 +1,7 @@
 import type { ReportFormat } from '@/data/core/entities';
 import type { ProgressOptions } from '@/data/core/progress';
 import type { DataContext } from '@/data/dataContext';
+import { getTranscript } from '@/data/repositories/transcriptRepository';
 import { exportCasePackage, type PackageRequest } from '@/features/case-package/exportCasePackage';
 import { buildSearchReport, type SearchReportRequest } from '@/features/reports/buildSearchReport';
 import { buildSlide, type SlideRequest } from '@/features/reports/buildSlide';
@@ -8,18 +9,25 @@ import { buildDesignationReport } from '@/features/reports/listing/buildDesignat
 import { buildAnnotatedTranscript } from '@/features/reports/marked-transcript/buildAnnotatedTranscript';
 import type { ReportDocument } from '@/features/reports/reportDocument';
 import type { ReportRequest } from '@/features/reports/reportRequest';
+import { TextRedactor } from '@/features/testimony/TextRedactor';
+import { OutputReader, type OutputContext } from '@/features/testimony/quoteLines';
 import {
   buildChartExport,
   buildMarkedTranscriptExport,
   buildRangeListExport,
   type TrialExportRequest,
 } from '@/features/trial-designations/exports/buildTrialExport';
+import { t } from '@/i18n';
 import type { PickedFile } from '@/platform/fileSystem';
 import type { Audience } from './audiences';
 
 /** A request for an output that generateReport writes, and that can be previewed and saved. */
-export type DocumentRequest =
-  ReportRequest | SlideRequest | SearchReportRequest | TrialExportRequest;
+export type DocumentRequest = (
+  ReportRequest | SlideRequest | SearchReportRequest | TrialExportRequest
+) & {
+  /** Removes restricted testimony, and any other text that repeats its words. */
+  isRedacted?: boolean;
+};
 
 export type OutputRequest = DocumentRequest | PackageRequest;
 
@@ -36,7 +44,7 @@ interface OutputDefinition<Type extends OutputType> {
   /** With several, the request has an `audience`. */
   audiences: readonly Audience[];
   build: (
-    data: DataContext,
+    data: OutputContext,
     request: OutputRequest & { type: Type },
     options: ProgressOptions,
   ) => Promise<BuiltOutput<Type>>;
@@ -65,11 +73,35 @@ export const OUTPUTS: { [Type in OutputType]: OutputDefinition<Type> } = {
   casePackage: { formats: ['zip'], audiences: ['team', 'expert'], build: exportCasePackage },
 };
 
-export function buildOutput<Type extends OutputType>(
+async function loadRedactor(
+  { database }: DataContext,
+  request: DocumentRequest,
+  signal?: AbortSignal,
+): Promise<TextRedactor> {
+  const { caseId } =
+    'caseId' in request ? request : await getTranscript(database, request.transcriptId);
+  return TextRedactor.load(database, caseId, signal);
+}
+
+/** Builds an output, and records in a document's details which testimony it quotes. */
+export async function buildOutput<Type extends OutputType>(
   data: DataContext,
   request: OutputRequest & { type: Type },
   options: ProgressOptions = {},
 ): Promise<BuiltOutput<Type>> {
   const definition: OutputDefinition<Type> = OUTPUTS[request.type as Type];
-  return definition.build(data, request, options);
+  const anyRequest: OutputRequest = request;
+  const redactor =
+    anyRequest.type !== 'casePackage' && anyRequest.isRedacted
+      ? await loadRedactor(data, anyRequest, options.signal)
+      : null;
+  const reader = new OutputReader(data.database, redactor);
+  const output = await definition.build({ ...data, database: reader }, request, options);
+  const anyOutput: BuiltOutput<OutputType> = output;
+  if (anyOutput && 'details' in anyOutput) {
+    const { details } = anyOutput;
+    details.quotedTestimony = await reader.summarizeQuotations();
+    if (redactor) details.subject = t('testimony.redactedSubject', { subject: details.subject });
+  }
+  return output;
 }

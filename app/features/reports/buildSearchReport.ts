@@ -1,10 +1,15 @@
 import { chunk, compact, groupBy, sumBy } from 'es-toolkit';
 import type { ReportFormat, Scope, Transcript } from '@/data/core/entities';
 import type { ProgressOptions } from '@/data/core/progress';
-import type { DataContext } from '@/data/dataContext';
 import { t } from '@/i18n';
 import type { SearchHit } from '@/features/search/findHits';
 import { loadHitContexts, type ContextLine } from '@/features/search/loadHitContexts';
+import {
+  isRedacting,
+  loadQuoter,
+  type OutputContext,
+  type QuotedLines,
+} from '@/features/testimony/quoteLines';
 import { formatListing } from './listing/formatListing';
 import type { ListingEntry, ListingSection } from './listing/listing';
 import { formatTranscriptHeading, loadReportScope } from './loadReportScope';
@@ -25,7 +30,11 @@ export interface SearchReportRequest {
 
 const HITS_PER_READ = 200;
 
-function createEntry(transcript: Transcript, hit: SearchHit, lines: ContextLine[]): ListingEntry {
+function createEntry(
+  transcript: Transcript,
+  hit: SearchHit,
+  { lines, legend }: QuotedLines<ContextLine>,
+): ListingEntry {
   return {
     transcript,
     range: hit.range,
@@ -35,22 +44,24 @@ function createEntry(transcript: Transcript, hit: SearchHit, lines: ContextLine[
     flagRanges: [],
     highlightRanges: [],
     underlineRanges: [],
-    lines: lines.map(({ page, line, text, matches, isInHit }) => ({
+    lines: lines.map(({ page, line, text, matches, isInHit, errata }) => ({
       page,
       line,
       text,
       matches,
+      errata,
       isContext: !isInHit,
       isHighlighted: false,
       isUnderlined: false,
     })),
+    legend,
     isTruncated: false,
   };
 }
 
 /** Quotes each hit with its context. It reads no annotations and creates none. */
 export async function buildSearchReport(
-  data: DataContext,
+  data: OutputContext,
   { type, format, caseId, scope, query, optionLabels, isCapped, hits }: SearchReportRequest,
   { signal, onProgress }: ProgressOptions,
 ): Promise<ReportDocument | null> {
@@ -64,10 +75,17 @@ export async function buildSearchReport(
   const sections: ListingSection[] = [];
   for (const [index, transcript] of transcripts.entries()) {
     const entries: ListingEntry[] = [];
-    for (const batch of chunk(hitsByTranscriptId[transcript.id] ?? [], HITS_PER_READ)) {
+    const transcriptHits = hitsByTranscriptId[transcript.id];
+    if (!transcriptHits) continue;
+    const { quoteLines, isRedacted } = await loadQuoter(data.database, transcript.id);
+    // Listing a hit, even as a redaction mark, would say that the query occurs on its lines.
+    const disclosedHits = transcriptHits.filter(({ range }) => !isRedacted(range));
+    for (const batch of chunk(disclosedHits, HITS_PER_READ)) {
       const contexts = await loadHitContexts(data, batch, signal);
       entries.push(
-        ...batch.map((hit, hitIndex) => createEntry(transcript, hit, contexts[hitIndex] ?? [])),
+        ...batch.map((hit, hitIndex) =>
+          createEntry(transcript, hit, quoteLines(contexts[hitIndex] ?? [])),
+        ),
       );
     }
     if (entries.length > 0) {
@@ -77,12 +95,17 @@ export async function buildSearchReport(
   }
   if (sections.length === 0) return null;
 
-  const quotedQuery = t('reports.facts.query', { query });
+  const isRedacted = isRedacting(data.database);
+  const quotedQuery = isRedacted ? t('testimony.redacted') : t('reports.facts.query', { query });
   const count = sumBy(sections, (section) => section.entries.length);
   const headerFields = compact([
     { label: t('reports.facts.search'), value: [quotedQuery, ...optionLabels].join(' · ') },
     scopeField,
     { label: t('reports.facts.contents'), value: t('reports.counts.match', { count }) },
+    isRedacted && {
+      label: t('reports.facts.redaction'),
+      value: t('reports.facts.redactedMatches'),
+    },
     isCapped && { label: t('reports.facts.limit'), value: t('reports.facts.capped') },
   ]);
   return formatListing(

@@ -1,19 +1,21 @@
 import { escape, sumBy } from 'es-toolkit';
 import { UserFacingError } from '@/data/core/errors';
 import { formatCitation, type LineRange } from '@/data/ranges/lineRange';
-import type { DataContext } from '@/data/dataContext';
 import { getTranscript } from '@/data/repositories/transcriptRepository';
 import { t } from '@/i18n';
 import { formatBriefCitation } from '@/features/citations/formatBriefCitation';
+import { formatErratum } from '@/features/testimony/errata';
 import {
   formatParagraph,
   loadQuotation,
   splitIntoParagraphs,
   type Paragraph,
 } from '@/features/testimony/quotations';
+import type { OutputContext } from '@/features/testimony/quoteLines';
 import { formatTranscriptTitle } from '@/features/transcripts/transcriptLabels';
 import { loadReportScope } from './loadReportScope';
 import { SERIF_FONT } from './pdf/htmlDocument';
+import { renderErrata, renderLegend } from './pdf/htmlParts';
 import { getContentHeight, getContentWidth, LANDSCAPE_PAGE } from './pdf/pageSetups';
 import { wrapText } from './pdf/textMetrics';
 import type { ReportDocument } from './reportDocument';
@@ -26,10 +28,11 @@ export interface SlideRequest {
 
 const MIN_FONT_SIZE = 13;
 const MAX_FONT_SIZE = 38;
-// These three are in ems.
+// These four are in ems.
 const LINE_HEIGHT = 1.25;
 const PARAGRAPH_SPACING = 0.45;
 const MARK_WIDTH = 1.7;
+const ERRATUM_SIZE = 0.8;
 // The rest of the page holds the title and the citation, each of which may wrap once.
 const TESTIMONY_HEIGHT = getContentHeight(LANDSCAPE_PAGE) - 132;
 // No more can fit, so a longer range is refused without being read.
@@ -43,6 +46,8 @@ h1{font:bold 19pt/1.2 ${SERIF_FONT};padding-bottom:9pt;border-bottom:2pt solid}
 .testimony p{display:flex}
 .testimony p+p{margin-top:${PARAGRAPH_SPACING}em}
 .testimony b{flex:0 0 ${MARK_WIDTH}em}
+.testimony .erratum{padding:0 0 0 ${MARK_WIDTH / ERRATUM_SIZE}em;font-size:${ERRATUM_SIZE}em}
+footer .restriction{float:left;max-width:45%;font-size:12pt;text-align:left}
 footer{font:bold 17pt/1.2 ${SERIF_FONT};padding-top:9pt;border-top:.75pt solid;text-align:right}`;
 
 /** Only `Q.` and `A.` fit in the margin. A speaker's name stays at the start of the text. */
@@ -81,7 +86,7 @@ function createTooLongError(range: LineRange): UserFacingError {
 
 /** Builds one landscape page with the testimony in the largest type that fits, and its citation. */
 export async function buildSlide(
-  { database }: DataContext,
+  { database }: OutputContext,
   { transcriptId, range }: SlideRequest,
 ): Promise<ReportDocument | null> {
   if (range.end.page - range.start.page > MAX_PAGE_SPAN) throw createTooLongError(range);
@@ -89,7 +94,8 @@ export async function buildSlide(
   const quotation = await loadQuotation(database, transcriptId, range);
   const paragraphs = splitIntoParagraphs(quotation).map(keepLetterMark);
   if (paragraphs.length === 0) return null;
-  const fontSize = chooseFontSize(paragraphs);
+  const errata = quotation.errata.map((erratum) => ({ mark: '', text: formatErratum(erratum) }));
+  const fontSize = chooseFontSize([...paragraphs, ...errata]);
   if (fontSize === null) throw createTooLongError(range);
 
   const { details } = await loadReportScope(database, {
@@ -103,8 +109,9 @@ export async function buildSlide(
   );
   const html =
     `<div class="slide"><h1>${escape(formatTranscriptTitle(transcript))}</h1>` +
-    `<div class="testimony" style="font-size:${fontSize}pt">${paragraphsHtml.join('')}</div>` +
-    `<footer>${escape(formatBriefCitation(transcript, range))}</footer></div>`;
+    `<div class="testimony" style="font-size:${fontSize}pt">${paragraphsHtml.join('')}` +
+    `${renderErrata(quotation.errata)}</div><footer>${renderLegend(quotation.legend)}` +
+    `${escape(formatBriefCitation(transcript, range))}</footer></div>`;
   const block = { height: getContentHeight(LANDSCAPE_PAGE), renderHtml: () => html };
   return {
     details: { ...details, subject: `${details.subject}, ${formatCitation(range)}` },

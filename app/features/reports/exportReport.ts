@@ -3,7 +3,7 @@ import { chunk, escape } from 'es-toolkit';
 import type { ReportFormat } from '@/data/core/entities';
 import type { ProgressOptions } from '@/data/core/progress';
 import type { DataContext } from '@/data/dataContext';
-import { formatOutputFileName } from '@/features/outputs/outputNames';
+import { formatOutputFileName, formatOutputLegend } from '@/features/outputs/outputNames';
 import type { Printer } from '@/platform/printer';
 import { writeDocument } from './generateReport';
 import { MONOSPACE_FONT } from './pdf/htmlDocument';
@@ -54,7 +54,8 @@ async function copyWithLegend(
 ): Promise<void> {
   const { fileSystem } = data.files;
   if (file.format === 'pdf') {
-    return fileSystem.writeBytes(uri, await addLegendToPdf(await fileSystem.readBytes(file.uri)));
+    const bytes = await fileSystem.readBytes(file.uri);
+    return fileSystem.writeBytes(uri, await addLegendToPdf(bytes, formatOutputLegend(file) ?? ''));
   }
   const content: ReportContent = file.worksheets
     ? { format: 'xlsx', worksheets: file.worksheets }

@@ -3,8 +3,8 @@ import { throwIfCancelled } from '@/data/core/errors';
 import { createYieldPoint, type ProgressOptions } from '@/data/core/progress';
 import type { DataContext } from '@/data/dataContext';
 import { writeFileInChunks } from '@/data/files/writeFileInChunks';
+import { formatOutputLegend } from '@/features/outputs/outputNames';
 import { buildOutput, type DocumentRequest } from '@/features/outputs/outputs';
-import { t } from '@/i18n';
 import type { Printer } from '@/platform/printer';
 import { printPdf } from './pdf/printPdf';
 import type { ReportDocument, ReportFile } from './reportDocument';
@@ -57,7 +57,7 @@ export async function generateReport(
 }
 
 /**
- * Writes a document to `uri`, with the work product legend if its details call for it. Returns the
+ * Writes a document to `uri`, with the legends that its details call for. Returns the
  * page count of a PDF, and null for the other formats.
  */
 export async function writeDocument(
@@ -68,7 +68,7 @@ export async function writeDocument(
   options: ProgressOptions,
 ): Promise<number | null> {
   const { fileSystem } = data.files;
-  const legend = details.hasWorkProduct ? t('reports.workProduct.legend') : null;
+  const legend = formatOutputLegend(details);
   switch (content.format) {
     case 'pdf': {
       const { bytes, pageCount } = await printPdf(data.files, printer, details, content, options);

@@ -10,6 +10,7 @@ import { listIssueCodes } from '@/data/repositories/issueCodeRepository';
 import {
   isDesignation,
   listAnnotations,
+  type Annotation,
   type CodedDesignation,
   type MarkupAnnotation,
 } from '@/features/annotations/annotations';
@@ -18,6 +19,7 @@ import {
   discloseIssueCodes,
   discloseMarkups,
 } from '@/features/outputs/audiences';
+import { loadQuoter, redactText } from '@/features/testimony/quoteLines';
 import { t } from '@/i18n';
 import type { ReportHeaderField } from './reportDocument';
 import type { ReportRequest } from './reportRequest';
@@ -43,9 +45,9 @@ export async function loadIssueCodeFilter(
 ): Promise<IssueCodeFilter> {
   const selectedIds = new Set(issueCodeIds);
   const isActive = selectedIds.size > 0;
-  const issueCodes = discloseIssueCodes(await listIssueCodes(sql, caseId), audience).filter(
-    ({ id }) => !isActive || selectedIds.has(id),
-  );
+  const issueCodes = discloseIssueCodes(await listIssueCodes(sql, caseId), audience)
+    .filter(({ id }) => !isActive || selectedIds.has(id))
+    .map((issueCode) => ({ ...issueCode, name: redactText(sql, issueCode.name) }));
   const value = isActive
     ? issueCodes.map(({ name }) => name).join(', ')
     : t('reports.facts.allIssueCodes');
@@ -111,11 +113,16 @@ export async function loadAnnotations(
     designations: discloseDesignations(rows.designations, issueCodes, audience),
     markups: discloseMarkups(rows.markups, audience),
   }));
+  const { redactComment } = await loadQuoter(sql, transcriptId);
+  const discloseNote = ({ note, range }: Annotation): string | null => {
+    const text = includeNotes ? normalizeNote(note) : null;
+    return text && redactComment(text, range);
+  };
   await yieldIfDue();
   const [designations, allMarkups] = partition(
     annotations.map((annotation) => ({
       ...annotation,
-      note: includeNotes ? normalizeNote(annotation.note) : null,
+      note: discloseNote(annotation),
       flagged: includeNotes && annotation.flagged,
     })),
     isDesignation,

@@ -103,7 +103,7 @@ async function getPagesOfHits(
 
 /** Returns the lines of each hit and CONTEXT_LINE_COUNT more on each side. It does not yield. */
 export async function loadHitContexts(
-  { database }: DataContext,
+  { database }: { database: SqlReader },
   hits: readonly SearchHit[],
   signal?: AbortSignal,
 ): Promise<ContextLine[][]> {

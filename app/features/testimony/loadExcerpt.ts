@@ -1,7 +1,9 @@
 import { MAX_LINE_NUMBER } from '@/data/core/transcriptText';
 import type { SqlReader } from '@/data/database/Database';
+import { isContentRole } from '@/data/exchanges/lineTags';
 import type { LineRange } from '@/data/ranges/lineRange';
-import { joinLines, loadQuotation } from './quotations';
+import { getLinesOfRanges } from '@/data/repositories/transcriptTextRepository';
+import { joinLines } from './quotations';
 
 /** More than the widest row of a list can show. */
 const EXCERPT_LINE_COUNT = 14;
@@ -13,12 +15,13 @@ export function limitToOpeningPages({ start, end }: LineRange): LineRange {
     : { start, end: { page: start.page + 1, line: MAX_LINE_NUMBER } };
 }
 
-/** Returns the opening words of a range. Each row of a long list loads its own. */
+/** Returns the opening words of a range for a screen, never an output. Each row of a long list loads its own. */
 export async function loadExcerpt(
   sql: SqlReader,
   transcriptId: string,
   range: LineRange,
 ): Promise<string> {
-  const { contentLines } = await loadQuotation(sql, transcriptId, limitToOpeningPages(range));
+  const [lines = []] = await getLinesOfRanges(sql, transcriptId, [limitToOpeningPages(range)]);
+  const contentLines = lines.filter(({ tag }) => isContentRole(tag.role));
   return joinLines(contentLines.slice(0, EXCERPT_LINE_COUNT));
 }

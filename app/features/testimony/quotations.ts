@@ -1,18 +1,29 @@
 import { collapseWhitespace } from '@/data/core/names';
+import { createYieldPoint } from '@/data/core/progress';
 import { findSpeakerMark } from '@/data/core/speakers';
+import type { TranscriptPage } from '@/data/core/transcriptText';
 import type { SqlReader } from '@/data/database/Database';
 import { isContentRole } from '@/data/exchanges/lineTags';
-import type { LineRange } from '@/data/ranges/lineRange';
-import { getLinesOfRanges, type TaggedLine } from '@/data/repositories/transcriptTextRepository';
+import type { LinePosition, LineRange } from '@/data/ranges/lineRange';
+import {
+  getLinesOfRanges,
+  getPages,
+  type TaggedLine,
+} from '@/data/repositories/transcriptTextRepository';
+import { loadQuoter, type QuotedLine, type QuotedLines } from './quoteLines';
+import { createPageRange } from './TestimonyStatus';
 
 /** Everything that a quotation of a range shows. */
-export interface Quotation {
+export interface Quotation extends QuotedLines<TaggedLine> {
   range: LineRange;
-  /** Every line as printed, for output that numbers its lines. */
-  lines: TaggedLine[];
   /** `lines` without blank lines and running headers, for running text. */
-  contentLines: TaggedLine[];
+  contentLines: QuotedLine<TaggedLine>[];
 }
+
+export interface QuotedPage
+  extends
+    QuotedLines<LinePosition & { text: string }>,
+    Pick<TranscriptPage, 'page' | 'textBefore' | 'textAfter'> {}
 
 /** One turn as running text. */
 export interface Paragraph {
@@ -22,17 +33,35 @@ export interface Paragraph {
   text: string;
 }
 
-/** Returns a quotation of each of `ranges`, in their order. All quoted testimony is loaded here. */
+/** In running text, one redaction mark stands for a run of redacted lines. */
+function selectContentLines(lines: readonly QuotedLine<TaggedLine>[]): QuotedLine<TaggedLine>[] {
+  return lines
+    .filter(({ tag }) => isContentRole(tag.role))
+    .filter(
+      (line, index, contentLines) => !(line.isRedacted && contentLines[index - 1]?.isRedacted),
+    );
+}
+
+/**
+ * Returns a quotation of each of `ranges`, in their order. `selectLines` shortens each to an
+ * excerpt, so that its legend and errata are those of the lines that it shows.
+ */
 export async function loadQuotations(
   sql: SqlReader,
   transcriptId: string,
   ranges: readonly LineRange[],
+  selectLines: (lines: TaggedLine[], index: number) => TaggedLine[] = (lines) => lines,
 ): Promise<Quotation[]> {
   const linesOfRanges = await getLinesOfRanges(sql, transcriptId, ranges);
-  return ranges.map((range, index) => {
-    const lines = linesOfRanges[index] ?? [];
-    return { range, lines, contentLines: lines.filter(({ tag }) => isContentRole(tag.role)) };
-  });
+  const { quoteLines } = await loadQuoter(sql, transcriptId);
+  const yieldIfDue = createYieldPoint();
+  const quotations: Quotation[] = [];
+  for (const [index, range] of ranges.entries()) {
+    const quoted = quoteLines(selectLines(linesOfRanges[index] ?? [], index));
+    quotations.push({ ...quoted, range, contentLines: selectContentLines(quoted.lines) });
+    await yieldIfDue();
+  }
+  return quotations;
 }
 
 export async function loadQuotation(
@@ -42,6 +71,31 @@ export async function loadQuotation(
 ): Promise<Quotation> {
   const [quotation] = await loadQuotations(sql, transcriptId, [range]);
   return quotation as Quotation;
+}
+
+/** Returns whole pages, by default all, for an output that reproduces the reporter's layout. */
+export async function loadQuotedPages(
+  sql: SqlReader,
+  transcriptId: string,
+  pageNumbers?: ReadonlySet<number>,
+): Promise<QuotedPage[]> {
+  const { status, quoteLines, redactComment } = await loadQuoter(sql, transcriptId);
+  const yieldIfDue = createYieldPoint();
+  const quotedPages: QuotedPage[] = [];
+  for (const { page, lines, textBefore, textAfter } of await getPages(sql, transcriptId)) {
+    if (pageNumbers && !pageNumbers.has(page)) continue;
+    // The reporter's errata sheet or index can repeat restricted words from any page.
+    const redactUnnumbered = (text: string | null): string | null =>
+      text && status.legend ? redactComment(text, createPageRange(page)) : text;
+    quotedPages.push({
+      ...quoteLines(lines.map(({ line, text }) => ({ page, line, text }))),
+      page,
+      textBefore: redactUnnumbered(textBefore),
+      textAfter: redactUnnumbered(textAfter),
+    });
+    await yieldIfDue();
+  }
+  return quotedPages;
 }
 
 // Reporting software also writes a printed hyphen as a soft one (U+00AD).

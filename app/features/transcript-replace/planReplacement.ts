@@ -3,7 +3,8 @@ import type { Transcript, TranscriptDetails } from '@/data/core/entities';
 import { createYieldPoint, type ProgressOptions } from '@/data/core/progress';
 import type { TranscriptPage } from '@/data/core/transcriptText';
 import type { DataContext } from '@/data/dataContext';
-import { compareLineRanges } from '@/data/ranges/lineRange';
+import { compareLineRanges, containsPosition, type LineRange } from '@/data/ranges/lineRange';
+import { findPageIndex } from '@/data/ranges/pageNumbering';
 import {
   getReplacedPages,
   getUndoLog,
@@ -11,7 +12,8 @@ import {
   type UndoLog,
 } from '@/data/repositories/replacedVersionRepository';
 import { getTranscript } from '@/data/repositories/transcriptRepository';
-import { getPages } from '@/data/repositories/transcriptTextRepository';
+import { getPages, listPositionedLines } from '@/data/repositories/transcriptTextRepository';
+import { findWords } from '@/features/testimony/errata';
 import { readTranscriptFile } from '@/features/transcript-import/readTranscriptFile';
 import { extractCaption } from '@/features/transcript-parser/caption/extractCaption';
 import type { PickedFile } from '@/platform/fileSystem';
@@ -96,6 +98,15 @@ export async function planRestoration(
   return createPlan(data, version.transcriptId, source, pages, options);
 }
 
+function countOccurrences(pages: TranscriptPage[], range: LineRange, words: string): number {
+  const rangePages = pages.slice(
+    findPageIndex(pages, range.start.page),
+    findPageIndex(pages, range.end.page + 1),
+  );
+  const lines = listPositionedLines(rangePages).filter((line) => containsPosition(range, line));
+  return findWords(lines, words).length;
+}
+
 async function createPlan(
   { database }: DataContext,
   transcriptId: string,
@@ -121,11 +132,17 @@ async function createPlan(
   const loggedMoves = new Map(
     isLogValid ? source.undoLog.ranges.map((move) => [move.id, move]) : [],
   );
-  function matchRecord({ id, range }: RangeRecord): RangeMatch {
+  function matchRecord({ id, range, requiredText }: RangeRecord): RangeMatch {
     const move = loggedMoves.get(id);
     if (move && compareLineRanges(move.after, range) === 0)
       return { kind: 'same', range: move.before };
-    return alignment?.matchRange(range) ?? { kind: 'same', range };
+    if (!alignment) return { kind: 'same', range };
+    const match = alignment.matchRange(range);
+    return match.range &&
+      requiredText &&
+      countOccurrences(newPages, match.range, requiredText) !== 1
+      ? { kind: 'uncertain', range: match.range }
+      : match;
   }
 
   const yieldIfDue = createYieldPoint(signal);

@@ -10,6 +10,7 @@ import {
   listDesignations,
   listDesignationsById,
 } from '@/data/repositories/designationRepository';
+import { listErrata } from '@/data/repositories/erratumRepository';
 import { listIssueCodes } from '@/data/repositories/issueCodeRepository';
 import {
   changeRangeRows,
@@ -18,6 +19,7 @@ import {
   type RangeTable,
   type RawRow,
 } from '@/data/repositories/rangeTables';
+import { listRestrictions } from '@/data/repositories/restrictionRepository';
 import { getAnnotationName } from '@/features/annotations/annotationLabels';
 import {
   isDesignation,
@@ -25,6 +27,8 @@ import {
   type Annotation,
 } from '@/features/annotations/annotations';
 import { revertDesignations, type DesignationDiff } from '@/features/annotations/designationWrites';
+import { formatCorrection } from '@/features/testimony/errata';
+import { t } from '@/i18n';
 
 /** A stored range, with what the preview shows of it. */
 export interface RangeRecord {
@@ -36,6 +40,8 @@ export interface RangeRecord {
   color: string | null;
   /** Its citation may have been served on another party. */
   isTrialDesignation: boolean;
+  /** Words that must occur exactly once in the range's new lines, or the user decides. */
+  requiredText?: string;
 }
 
 /** How Replace reads and moves the ranges of one table. */
@@ -110,9 +116,37 @@ const markupHandler: RangeHandler<RawRow[]> = {
     changeRangeRows(transaction, 'markups', changes, removedRows),
 };
 
+const restrictionHandler: RangeHandler<RawRow[]> = {
+  // A restriction of the whole transcript has no range, and also covers the new version.
+  listRecords: async (sql, transcript) =>
+    (await listRestrictions(sql, transcript.id)).flatMap(({ id, range, level }) => {
+      const name = t(`testimony.levels.${level}`);
+      return range ? { id, range, name, note: null, color: null, isTrialDesignation: false } : [];
+    }),
+  applyChanges: (transaction, _transcript, changes, removedRows) =>
+    changeRangeRows(transaction, 'restrictions', changes, removedRows),
+};
+
+const erratumHandler: RangeHandler<RawRow[]> = {
+  listRecords: async (sql, transcript) =>
+    (await listErrata(sql, transcript.id)).map((erratum) => ({
+      id: erratum.id,
+      range: erratum.range,
+      name: t('testimony.erratum.name'),
+      note: formatCorrection(erratum),
+      color: null,
+      isTrialDesignation: false,
+      requiredText: erratum.originalText,
+    })),
+  applyChanges: (transaction, _transcript, changes, removedRows) =>
+    changeRangeRows(transaction, 'errata', changes, removedRows),
+};
+
 export const RANGE_HANDLERS: Record<RangeTable, RangeHandler> = {
   designations: designationHandler,
   markups: markupHandler,
+  restrictions: restrictionHandler,
+  errata: erratumHandler,
 };
 
 /** Lists the ranges of every table in page order. */

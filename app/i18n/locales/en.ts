@@ -13,6 +13,7 @@ import reports from './en/reports.json';
 import search from './en/search.json';
 import settings from './en/settings.json';
 import storage from './en/storage.json';
+import testimony from './en/testimony.json';
 import trial from './en/trial.json';
 
 export const en = {
@@ -31,5 +32,6 @@ export const en = {
   search,
   settings,
   storage,
+  testimony,
   trial,
 };

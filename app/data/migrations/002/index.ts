@@ -3,6 +3,7 @@ import { ADD_LINE_TAGS } from './addLineTags';
 import { ADD_PAGE_LEGENDS } from './addPageLegends';
 import { LABEL_REPORTS } from './labelReports';
 import { REPLACED_VERSION_SCHEMA } from './replacedVersions';
+import { RESTRICTIONS_AND_ERRATA_SCHEMA } from './restrictionsAndErrata';
 import { TEXT_VERSION_SCHEMA } from './textVersion';
 import { makeDesignationsUnique } from './uniqueDesignations';
 
@@ -13,4 +14,5 @@ export const VERSION_2_MIGRATION: Migration = [
   LABEL_REPORTS,
   makeDesignationsUnique,
   REPLACED_VERSION_SCHEMA,
+  RESTRICTIONS_AND_ERRATA_SCHEMA,
 ];

@@ -1,6 +1,5 @@
 import { compact, groupBy } from 'es-toolkit';
 import { createYieldPoint, type ProgressOptions } from '@/data/core/progress';
-import type { DataContext } from '@/data/dataContext';
 import { t } from '@/i18n';
 import {
   addFilterDetails,
@@ -12,6 +11,7 @@ import {
 import { formatTranscriptHeading, loadReportScope } from '@/features/reports/loadReportScope';
 import type { ReportDocument, ReportHeaderField } from '@/features/reports/reportDocument';
 import type { ReportRequest } from '@/features/reports/reportRequest';
+import type { OutputContext } from '@/features/testimony/quoteLines';
 import { createEntries } from './createEntries';
 import { formatListing } from './formatListing';
 import type { Listing, ListingEntry, ListingSection } from './listing';
@@ -47,7 +47,7 @@ function hasWorkProduct({ issueCode, notes, isFlagged, flagRanges }: ListingEntr
 
 /** Builds a Summary or Detailed report. Returns null if it has no entry. */
 export async function buildDesignationReport(
-  { database }: DataContext,
+  { database }: OutputContext,
   request: ReportRequest,
   { signal, onProgress }: ProgressOptions,
 ): Promise<ReportDocument | null> {

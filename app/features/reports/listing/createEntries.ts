@@ -3,6 +3,7 @@ import type { Transcript } from '@/data/core/entities';
 import { compareLineRanges, containsPosition, type LineRange } from '@/data/ranges/lineRange';
 import type { YieldPoint } from '@/data/core/progress';
 import type { SqlReader } from '@/data/database/Database';
+import { isContentRole } from '@/data/exchanges/lineTags';
 import type { TaggedLine } from '@/data/repositories/transcriptTextRepository';
 import { mergeOverlaps } from '@/data/ranges/rangeAlgebra';
 import { limitToOpeningPages } from '@/features/testimony/loadExcerpt';
@@ -79,12 +80,12 @@ async function collectSources(
   return sources.sort((first, second) => compareLineRanges(first.range, second.range));
 }
 
-function takeExcerptLines(lines: TaggedLine[]): TaggedLine[] {
+function takeExcerptLines(contentLines: TaggedLine[]): TaggedLine[] {
   let length = 0;
-  const lastIndex = lines.findIndex(
+  const lastIndex = contentLines.findIndex(
     ({ text }) => (length += text.trim().length) >= MIN_EXCERPT_LENGTH,
   );
-  return lastIndex < 0 ? lines : lines.slice(0, lastIndex + 1);
+  return lastIndex < 0 ? contentLines : contentLines.slice(0, lastIndex + 1);
 }
 
 function getNotesAndFlags({
@@ -116,12 +117,11 @@ export async function createEntries(
   const findHighlights = createRangeIndex(annotations.highlights);
   const findUnderlines = createRangeIndex(annotations.underlines);
 
-  function createEntry(source: EntrySource, quotation: Quotation): ListingEntry {
+  function createEntry(source: EntrySource, quotation: Quotation, isCut: boolean): ListingEntry {
     const { range, designation } = source;
     const highlightRanges = findHighlights(range).map((markup) => markup.range);
     const underlineRanges = findUnderlines(range).map((markup) => markup.range);
-    const textLines = isExcerpt ? quotation.contentLines : quotation.lines;
-    const lines = isExcerpt ? takeExcerptLines(textLines) : textLines;
+    const lines = isExcerpt ? quotation.contentLines : quotation.lines;
     return {
       ...getNotesAndFlags(source),
       transcript,
@@ -138,18 +138,26 @@ export async function createEntries(
         isUnderlined: underlineRanges.some((markupRange) => containsPosition(markupRange, line)),
         matches: [],
         isContext: false,
+        errata: line.errata,
       })),
-      isTruncated:
-        isExcerpt && (lines.length < textLines.length || range.end.page > range.start.page + 1),
+      legend: quotation.legend,
+      isTruncated: isExcerpt && (isCut || range.end.page > range.start.page + 1),
     };
   }
 
   const entries: ListingEntry[] = [];
   for (const sources of chunk(await collectSources(annotations, options), RANGES_PER_READ)) {
     const ranges = sources.map(({ range }) => (isExcerpt ? limitToOpeningPages(range) : range));
-    const quotations = await loadQuotations(sql, transcript.id, ranges);
+    const cutIndexes = new Set<number>();
+    const quotations = await loadQuotations(sql, transcript.id, ranges, (lines, index) => {
+      if (!isExcerpt) return lines;
+      const contentLines = lines.filter(({ tag }) => isContentRole(tag.role));
+      const excerptLines = takeExcerptLines(contentLines);
+      if (excerptLines.length < contentLines.length) cutIndexes.add(index);
+      return excerptLines;
+    });
     for (const [index, source] of sources.entries()) {
-      entries.push(createEntry(source, quotations[index] as Quotation));
+      entries.push(createEntry(source, quotations[index] as Quotation, cutIndexes.has(index)));
       await options.yieldIfDue();
     }
   }

@@ -1,8 +1,8 @@
-import type { IssueCode, Transcript } from '@/data/core/entities';
+import type { Erratum, IssueCode, Transcript } from '@/data/core/entities';
 import type { LinePosition, LineRange } from '@/data/ranges/lineRange';
 import type { LineTag } from '@/data/exchanges/lineTags';
 import type { ReportDetails } from '@/data/core/report';
-import type { TextSpan } from '@/data/core/transcriptText';
+import type { PageLegend, TextSpan } from '@/data/core/transcriptText';
 import type { Emphasis } from '@/features/reports/pdf/htmlParts';
 import type { ReportHeaderField } from '@/features/reports/reportDocument';
 
@@ -14,6 +14,8 @@ export interface ListingLine extends LinePosition, Emphasis {
   matches: readonly TextSpan[];
   /** True for the lines around a search hit. */
   isContext: boolean;
+  /** Printed below the line, or below the excerpt that has it. */
+  errata: readonly Erratum[];
 }
 
 /** A note, or a statement such as `Highlighted: 5:4`, below an entry's citation. */
@@ -36,6 +38,7 @@ export interface ListingEntry {
   highlightRanges: LineRange[];
   underlineRanges: LineRange[];
   lines: ListingLine[];
+  legend: PageLegend | null;
   /** True if `lines` stops before the end of `range`. */
   isTruncated: boolean;
 }

@@ -8,7 +8,13 @@ import {
   SECONDARY_COLOR,
   SERIF_FONT,
 } from '@/features/reports/pdf/htmlDocument';
-import { renderEmphasis, renderSwatch, renderTestimony } from '@/features/reports/pdf/htmlParts';
+import {
+  renderEmphasis,
+  renderErrata,
+  renderLegend,
+  renderSwatch,
+  renderTestimony,
+} from '@/features/reports/pdf/htmlParts';
 import { listRemarks } from './describeEntry';
 import type { ListingEntry, ListingLine, ListingSection } from './listing';
 import { splitAtMatches } from './splitAtMatches';
@@ -76,14 +82,16 @@ export function renderSummaryRow(entry: ListingEntry, source: string): string {
   return (
     `<div class="summary-row"><div><p class="citation">${formatCitation(entry.range)}</p>` +
     `<p class="source">${escape(source)}</p></div><div>${renderLabels(entry)}` +
-    `<p class="excerpt">${excerptHtml}</p>${renderRemarks(entry)}</div></div>`
+    `${renderLegend(entry.legend)}<p class="excerpt">${excerptHtml}</p>` +
+    `${renderErrata(entry.lines.flatMap((line) => line.errata))}${renderRemarks(entry)}</div></div>`
   );
 }
 
 export function renderEntryHeading(entry: ListingEntry, source: string): string {
   return (
     `<div class="entry-heading"><span class="citation">${formatCitation(entry.range)}</span>` +
-    `${renderLabels(entry)}<span class="source">${escape(source)}</span></div>`
+    `${renderLabels(entry)}<span class="source">${escape(source)}</span></div>` +
+    renderLegend(entry.legend)
   );
 }
 
@@ -95,7 +103,7 @@ export function renderQuotation(
   const linesHtml = lines.map(
     (line) =>
       `<div class="line${line.isContext ? ' secondary' : ''}"><div>${formatLinePosition(line)}</div>` +
-      `<div>${renderLineText(line)}</div></div>`,
+      `<div>${renderLineText(line)}${renderErrata(line.errata)}</div></div>`,
   );
   return `<div class="quotation"${style}>${linesHtml.join('')}</div>`;
 }

@@ -2,6 +2,7 @@ import { formatLinePosition } from '@/data/ranges/lineRange';
 import { joinLines } from '@/features/testimony/quotations';
 import { t } from '@/i18n';
 import type { ReportHeaderField } from '@/features/reports/reportDocument';
+import { formatErratum } from '@/features/testimony/errata';
 import type { Listing, ListingEntry, ListingLine } from './listing';
 import { splitAtMatches } from './splitAtMatches';
 
@@ -33,15 +34,14 @@ function formatLineText(line: ListingLine): string {
 }
 
 export function formatPlainExcerpt({ lines, isTruncated }: ListingEntry): string {
-  return joinLines(lines, formatLineText) + (isTruncated ? ' …' : '');
+  const excerpt = joinLines(lines, formatLineText) + (isTruncated ? ' …' : '');
+  return [excerpt, ...lines.flatMap(({ errata }) => errata.map(formatErratum))].join('\n');
 }
 
-/** Returns a line's rows: `12:4  text`, then its unnumbered rows aligned below the text. */
+/** Returns a line's rows: `12:4  text`, then its unnumbered rows and errata aligned below the text. */
 export function formatPlainLine(line: ListingLine, positionWidth: number): string[] {
   const position = formatLinePosition(line).padStart(positionWidth);
-  return formatLineText(line)
-    .split('\n')
-    .map((row, index) =>
-      `${index === 0 ? position : ' '.repeat(position.length)}  ${row}`.trimEnd(),
-    );
+  return [...formatLineText(line).split('\n'), ...line.errata.map(formatErratum)].map(
+    (row, index) => `${index === 0 ? position : ' '.repeat(position.length)}  ${row}`.trimEnd(),
+  );
 }

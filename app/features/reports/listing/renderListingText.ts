@@ -46,6 +46,7 @@ export async function renderListingText(
         formatSource(entry.transcript),
       ];
       lines.push('', compact(headingParts).join('  |  '));
+      if (entry.legend) lines.push(INDENTATION + entry.legend.text);
       if (testimonyStyle === 'excerpt') {
         appendLines(formatParagraph(formatPlainExcerpt(entry)));
       } else {

@@ -11,7 +11,7 @@ import type { Listing, ListingEntry, ListingRemark } from './listing';
 import { formatPlainExcerpt, formatPlainLine, listPlainHeaderFields } from './plainTestimony';
 
 interface ListingColumn {
-  key: 'deponent' | 'date' | 'start' | 'end' | 'issueCode' | 'note' | 'flagged' | 'text';
+  key: 'deponent' | 'date' | 'start' | 'end' | 'issueCode' | 'note' | 'flagged' | 'text' | 'legend';
   /** In characters. */
   width: number;
   getCell: (entry: ListingEntry) => WorksheetCell;
@@ -62,8 +62,12 @@ export async function renderListingWorksheets(
   const columns = allColumns.filter(
     ({ key }) => !omittedColumns.some((omitted) => omitted === key),
   );
+  const entries = sections.flatMap((section) => section.entries);
+  if (entries.some(({ legend }) => legend)) {
+    columns.push({ key: 'legend', width: 26, getCell: ({ legend }) => legend?.text ?? '' });
+  }
   const rows: WorksheetCell[][] = [];
-  for (const entry of sections.flatMap((section) => section.entries)) {
+  for (const entry of entries) {
     rows.push(columns.map(({ getCell }) => getCell(entry)));
     await yieldIfDue();
   }

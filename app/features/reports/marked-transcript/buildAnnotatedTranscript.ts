@@ -1,7 +1,5 @@
 import { compact, sumBy } from 'es-toolkit';
 import { createYieldPoint, type ProgressOptions } from '@/data/core/progress';
-import type { DataContext } from '@/data/dataContext';
-import { getPages } from '@/data/repositories/transcriptTextRepository';
 import { t } from '@/i18n';
 import {
   addFilterDetails,
@@ -13,6 +11,8 @@ import { formatTranscriptHeading, loadReportScope } from '@/features/reports/loa
 import { assertPageCountWithinLimit } from '@/features/reports/pdf/printPdf';
 import type { ReportDocument } from '@/features/reports/reportDocument';
 import type { ReportRequest } from '@/features/reports/reportRequest';
+import { loadQuotedPages } from '@/features/testimony/quotations';
+import type { OutputContext } from '@/features/testimony/quoteLines';
 import { layOutMarkedTranscripts } from './layOutMarkedTranscripts';
 import type { MarkedTranscript, TranscriptMark } from './markedTranscript';
 
@@ -44,7 +44,7 @@ function createMarks({ designations, notesAndFlags }: Annotations): TranscriptMa
 
 /** Prints every page in scope, marked or not, unless an issue code filter matches nothing. */
 export async function buildAnnotatedTranscript(
-  { database }: DataContext,
+  { database }: OutputContext,
   request: ReportRequest,
   { signal, onProgress }: ProgressOptions,
 ): Promise<ReportDocument | null> {
@@ -74,7 +74,7 @@ export async function buildAnnotatedTranscript(
       marks,
       highlights: annotations.highlights.map(({ range }) => range),
       underlines: annotations.underlines.map(({ range }) => range),
-      pages: await getPages(database, transcript.id),
+      pages: await loadQuotedPages(database, transcript.id),
     });
     onProgress?.(markedTranscripts.length / transcripts.length);
   }

@@ -1,10 +1,12 @@
 import { chunk } from 'es-toolkit';
 import { compareLineRanges, type LineRange } from '@/data/ranges/lineRange';
 import type { YieldPoint } from '@/data/core/progress';
-import type { TranscriptPage } from '@/data/core/transcriptText';
+import type { PageLegend } from '@/data/core/transcriptText';
 import { t } from '@/i18n';
 import { createRangeIndex } from '@/data/ranges/createRangeIndex';
 import type { FontKind } from '@/features/reports/pdf/textMetrics';
+import { formatErratum } from '@/features/testimony/errata';
+import type { QuotedPage } from '@/features/testimony/quotations';
 import type { MarkedTranscript, TranscriptMark } from './markedTranscript';
 import type { PanelLayout } from './panelLayouts';
 import { createNotes, partitionNotes, type PanelNote } from './panelNotes';
@@ -14,6 +16,7 @@ import { chooseFontSize, createRows, type PanelRow } from './panelRows';
 export interface Panel {
   title: string;
   heading: string;
+  legend: PageLegend | null;
   font: FontKind;
   fontSize: number;
   rowHeight: number;
@@ -63,6 +66,7 @@ export async function createPanels(
         : Math.min(layout.rowHeight, tightRowHeight);
     return chunk(rows, Math.floor(maxRowsHeight / rowHeight)).map((panelRows, index) => ({
       title,
+      legend: null,
       heading: index === 0 ? heading : t('reports.document.continued', { text: heading }),
       font,
       fontSize: Math.min(fontSize, rowHeight - MIN_LEADING),
@@ -81,10 +85,13 @@ export async function createPanels(
       : [];
   }
 
-  function createNumberedPanels({ page, lines }: TranscriptPage): Panel[] {
-    const rows = lines.flatMap(({ line, text }) =>
-      createRows(text, { page, line }, layout, fontSize),
-    );
+  function createNumberedPanels({ page, lines }: QuotedPage): Panel[] {
+    const rows = lines.flatMap(({ line, text, errata }) => [
+      ...createRows(text, { page, line }, layout, fontSize),
+      ...errata
+        .flatMap((erratum) => createRows(formatErratum(erratum), { page, line }, layout, fontSize))
+        .map((row) => ({ ...row, isNumbered: false, isErratum: true })),
+    ]);
     return splitRows(t('reports.document.transcriptPage', { page }), rows).flatMap((panel) => {
       const range = getRowRange(panel.rows);
       if (!range) return panel;
@@ -115,11 +122,12 @@ export async function createPanels(
   const unnumberedHeading = t('reports.document.unnumberedPage');
   const panels: Panel[] = [];
   for (const page of pages) {
-    panels.push(
+    const pagePanels = [
       ...createTextPanels(unnumberedHeading, page.textBefore),
       ...createNumberedPanels(page),
       ...createTextPanels(unnumberedHeading, page.textAfter),
-    );
+    ];
+    panels.push(...pagePanels.map((panel) => ({ ...panel, legend: page.legend })));
     await yieldIfDue();
   }
   return panels;

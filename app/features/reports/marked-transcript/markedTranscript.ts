@@ -1,5 +1,5 @@
 import type { LineRange } from '@/data/ranges/lineRange';
-import type { TranscriptPage } from '@/data/core/transcriptText';
+import type { QuotedPage } from '@/features/testimony/quotations';
 
 /** A range that is named, with its citation, beside the testimony. */
 export interface TranscriptMark {
@@ -15,7 +15,7 @@ export interface MarkedTranscript {
   /** Heads every page. */
   title: string;
   /** The pages to print. They need not be consecutive. */
-  pages: readonly TranscriptPage[];
+  pages: readonly QuotedPage[];
   marks: readonly TranscriptMark[];
   highlights: readonly LineRange[];
   underlines: readonly LineRange[];

@@ -1,7 +1,7 @@
 import { clamp } from 'es-toolkit';
 import type { LinePosition } from '@/data/ranges/lineRange';
-import type { TranscriptPage } from '@/data/core/transcriptText';
 import { measureText, wrapText } from '@/features/reports/pdf/textMetrics';
+import type { QuotedPage } from '@/features/testimony/quotations';
 import type { PanelLayout } from './panelLayouts';
 
 /** One printed row. A transcript line has several if it wraps or has unnumbered rows. */
@@ -10,13 +10,15 @@ export interface PanelRow {
   /** Null for text that has no citation. */
   position: LinePosition | null;
   isNumbered: boolean;
+  /** True for the witness's correction below a line. */
+  isErratum?: boolean;
 }
 
 const SAMPLED_PAGE_COUNT = 20;
 // The few widest lines wrap, rather than shrink the type of the whole transcript.
 const FITTED_LINE_FRACTION = 0.98;
 
-export function chooseFontSize(pages: readonly TranscriptPage[], layout: PanelLayout): number {
+export function chooseFontSize(pages: readonly QuotedPage[], layout: PanelLayout): number {
   const pageStep = Math.ceil(pages.length / SAMPLED_PAGE_COUNT);
   const widths = pages
     .filter((_, pageIndex) => pageIndex % pageStep === 0)

@@ -1,8 +1,18 @@
 import { escape, sumBy } from 'es-toolkit';
 import { compareLinePositions, containsPosition, type LineRange } from '@/data/ranges/lineRange';
 import { groupIntoLanes } from '@/data/ranges/groupIntoLanes';
-import { MONOSPACE_FONT, RULE_COLOR, SECONDARY_COLOR } from '@/features/reports/pdf/htmlDocument';
-import { renderEmphasis, renderSwatch, renderTestimony } from '@/features/reports/pdf/htmlParts';
+import {
+  MONOSPACE_FONT,
+  RULE_COLOR,
+  SECONDARY_COLOR,
+  WARNING_COLOR,
+} from '@/features/reports/pdf/htmlDocument';
+import {
+  renderEmphasis,
+  renderLegend,
+  renderSwatch,
+  renderTestimony,
+} from '@/features/reports/pdf/htmlParts';
 import type { Panel } from './createPanels';
 import type { TranscriptMark } from './markedTranscript';
 import type { PanelLayout } from './panelLayouts';
@@ -27,6 +37,8 @@ export function createPanelCss(layout: PanelLayout): string {
 .panel header{display:flex;justify-content:space-between;align-items:baseline;
   min-height:${layout.headerHeight - 5}pt;font-size:${isCondensed ? 6.5 : 9}pt;line-height:1.15}
 .panel header b{flex:none;margin-left:8pt;font-size:1.2em}
+.panel .restriction{padding:0;text-align:center;font-size:${isCondensed ? 6 : 9}pt}
+.correction{font-style:italic;color:${WARNING_COLOR}}
 .body,.row,.bars{display:flex}
 .bars{flex:0 0 ${layout.barsWidth}pt}
 .bars i{width:var(--lane);border-left:calc(var(--lane)*.7) solid transparent}
@@ -55,13 +67,13 @@ function renderRow(row: PanelRow, panel: Panel, lanes: TranscriptMark[][]): stri
   const text = row.text.trimStart();
   const indentation = row.text.slice(0, row.text.length - text.length);
   const textHtml = renderEmphasis(row.isNumbered ? renderTestimony(text) : escape(text), {
-    isHighlighted: text !== '' && panel.highlights.some(isInRange),
-    isUnderlined: panel.underlines.some(isInRange),
+    isHighlighted: text !== '' && !row.isErratum && panel.highlights.some(isInRange),
+    isUnderlined: !row.isErratum && panel.underlines.some(isInRange),
   });
   return (
     `<div class="row${row.isNumbered ? '' : ' wrapped'}"${tintStyle}><div class="bars">${barsHtml.join('')}</div>` +
     `<div class="number">${row.isNumbered ? row.position?.line : ''}</div>` +
-    `<div class="text">${indentation}${textHtml}</div></div>`
+    `<div class="text${row.isErratum ? ' correction' : ''}">${indentation}${textHtml}</div></div>`
   );
 }
 
@@ -116,6 +128,7 @@ export function renderPanel(panel: Panel, layout: PanelLayout): string {
     `<section class="panel"><header><span class="secondary">${escape(panel.title)}</span>` +
     `<b>${escape(panel.heading)}</b></header><div class="body"><div class="${panel.font}" style="${style}">` +
     panel.rows.map((row) => renderRow(row, panel, lanes)).join('') +
-    `</div>${renderNotes(panel, layout, lineSpacing)}</div></section>`
+    `</div>${renderNotes(panel, layout, lineSpacing)}</div>` +
+    `${renderLegend(panel.legend)}</section>`
   );
 }

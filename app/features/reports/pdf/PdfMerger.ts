@@ -8,7 +8,7 @@ import {
 } from '@cantoo/pdf-lib';
 import type { YieldPoint } from '@/data/core/progress';
 import type { ReportDetails } from '@/data/core/report';
-import { formatOutputTitle } from '@/features/outputs/outputNames';
+import { formatOutputLegend, formatOutputTitle } from '@/features/outputs/outputNames';
 import { t } from '@/i18n';
 import type { PageSetup } from '@/platform/printer';
 import { createLegendStamper, createPageStamper, type PageStamper } from './pageStamp';
@@ -24,7 +24,7 @@ export class PdfMerger {
 
   private constructor(
     private readonly target: PDFDocument,
-    private readonly hasWorkProduct: boolean,
+    private readonly legend: string | null,
     private readonly pageSetup: PageSetup,
     private readonly yieldIfDue: YieldPoint,
   ) {}
@@ -37,7 +37,7 @@ export class PdfMerger {
     const target = await PDFDocument.create();
     target.setTitle(`${details.caseName} – ${formatOutputTitle(details)}`);
     target.setCreator(t('reports.document.creator'));
-    return new PdfMerger(target, details.hasWorkProduct, pageSetup, yieldIfDue);
+    return new PdfMerger(target, formatOutputLegend(details), pageSetup, yieldIfDue);
   }
 
   async append(bytes: Uint8Array): Promise<void> {
@@ -67,7 +67,7 @@ export class PdfMerger {
   async finish(): Promise<{ bytes: Uint8Array; pageCount: number }> {
     const pageCount = this.pages.length;
     if (!this.stampPage || pageCount === 0) throw new Error('The printer returned no pages');
-    const stampLegend = this.hasWorkProduct ? await createLegendStamper(this.target) : null;
+    const stampLegend = this.legend ? await createLegendStamper(this.target, this.legend) : null;
     for (const [pageIndex, page] of this.pages.entries()) {
       stampLegend?.(page);
       this.stampPage(page, pageIndex + 1, pageCount);

@@ -8,6 +8,7 @@ export const MONOSPACE_FONT = 'Menlo,"Liberation Mono","Droid Sans Mono",monospa
 
 const TEXT_COLOR = '#16191d';
 export const SECONDARY_COLOR = '#555c66';
+export const WARNING_COLOR = '#8f3f00';
 export const RULE_COLOR = '#c9cdd3';
 
 // iOS can drop backgrounds and some readers print in black and white, so a highlight also has a
@@ -22,6 +23,8 @@ mark{color:inherit;background:#ffe680;outline:.5pt solid #b89400}
 u{text-decoration-thickness:.9pt;text-underline-offset:1.6pt;text-decoration-skip-ink:none}
 .swatch{display:inline-block;border:.36em solid;margin-right:.4em}
 .secondary{color:${SECONDARY_COLOR}}
+.restriction{padding:1pt 0 2pt;font:bold 8pt/1.25 ${SANS_FONT};color:${WARNING_COLOR}}
+.erratum{padding:1pt 0;font:italic 9pt/1.3 ${SANS_FONT};color:${WARNING_COLOR}}
 .multiline{white-space:pre-wrap}
 .unbroken{break-inside:avoid;page-break-inside:avoid}
 .new-page{break-before:page;page-break-before:always}

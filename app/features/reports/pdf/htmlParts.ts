@@ -1,12 +1,15 @@
 import { escape, sumBy } from 'es-toolkit';
 import type { ReportDetails } from '@/data/core/report';
+import type { Erratum } from '@/data/core/entities';
 import { findSpeakerMark } from '@/data/core/speakers';
+import type { PageLegend } from '@/data/core/transcriptText';
 import { formatOutputTitle } from '@/features/outputs/outputNames';
 import {
   appendDateField,
   type PdfBlock,
   type ReportHeaderField,
 } from '@/features/reports/reportDocument';
+import { formatErratum } from '@/features/testimony/errata';
 import type { PageSetup } from '@/platform/printer';
 import { getContentWidth } from './pageSetups';
 import { estimateTextHeight } from './textMetrics';
@@ -28,6 +31,16 @@ export function renderTestimony(text: string): string {
   const mark = findSpeakerMark(text);
   if (!mark || mark.role === 'other') return escape(text);
   return `<b>${escape(text.slice(0, mark.endOffset))}</b>${escape(text.slice(mark.endOffset))}`;
+}
+
+export function renderLegend(legend: PageLegend | null): string {
+  return legend ? `<p class="restriction">${escape(legend.text)}</p>` : '';
+}
+
+export function renderErrata(errata: readonly Erratum[]): string {
+  return errata
+    .map((erratum) => `<p class="erratum">${escape(formatErratum(erratum))}</p>`)
+    .join('');
 }
 
 export interface Emphasis {

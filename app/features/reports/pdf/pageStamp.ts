@@ -28,6 +28,8 @@ const FIRST_BASELINE = NAME_TOP - 7.6;
 // From the top edge of the page. It lies within the smallest top margin, and clear of the strip
 // that office printers cannot reach.
 const LEGEND_BASELINE = 30;
+// From the bottom edge of the page, between the content and the case name.
+const BOTTOM_LEGEND_BASELINE = NAME_TOP + 5;
 const LEGEND_FONT_SIZE = 9;
 
 const LEGEND_FONT_KEY = PDFName.of('LegendFont');
@@ -52,12 +54,13 @@ function appendOperators(page: PDFPageLeaf, operators: PDFOperator[]): void {
   page.addContentStream(page.context.register(stream));
 }
 
-/** Returns a function that prints the work product legend in the top margin of a page. */
+/** Returns a function that prints `text` in the top or bottom margin of a page. */
 export async function createLegendStamper(
   target: PDFDocument,
+  text: string,
+  margin: 'top' | 'bottom' = 'top',
 ): Promise<(page: PDFPageLeaf) => void> {
   const font = await target.embedFont(StandardFonts.HelveticaBold);
-  const text = t('reports.workProduct.legend');
   const textWidth = font.widthOfTextAtSize(text, LEGEND_FONT_SIZE);
   return (page) => {
     const { width, height } = page.MediaBox().asRectangle();
@@ -67,7 +70,7 @@ export async function createLegendStamper(
       drawText(font.encodeText(text), {
         ...NO_ROTATION,
         x: (width - textWidth) / 2,
-        y: height - LEGEND_BASELINE,
+        y: margin === 'top' ? height - LEGEND_BASELINE : BOTTOM_LEGEND_BASELINE,
         font: LEGEND_FONT_KEY,
         size: LEGEND_FONT_SIZE,
         color: grayscale(0),
@@ -76,10 +79,10 @@ export async function createLegendStamper(
   };
 }
 
-/** Returns a finished PDF with the work product legend on each page. */
-export async function addLegendToPdf(bytes: Uint8Array): Promise<Uint8Array> {
+/** Returns a finished PDF with `legend` on each page, at the bottom, since the top may have one. */
+export async function addLegendToPdf(bytes: Uint8Array, legend: string): Promise<Uint8Array> {
   const pdf = await PDFDocument.load(bytes);
-  const stampLegend = await createLegendStamper(pdf);
+  const stampLegend = await createLegendStamper(pdf, legend, 'bottom');
   for (const page of pdf.getPages()) stampLegend(page.node);
   return pdf.save({ useObjectStreams: false });
 }

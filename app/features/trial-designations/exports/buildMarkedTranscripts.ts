@@ -2,9 +2,8 @@ import { sumBy } from 'es-toolkit';
 import { formatCitation } from '@/data/ranges/lineRange';
 import type { PageNumbering } from '@/data/ranges/pageNumbering';
 import { createYieldPoint } from '@/data/core/progress';
-import type { TranscriptPage } from '@/data/core/transcriptText';
 import type { SqlReader } from '@/data/database/Database';
-import { getNumbering, getPages } from '@/data/repositories/transcriptTextRepository';
+import { getNumbering } from '@/data/repositories/transcriptTextRepository';
 import { t } from '@/i18n';
 import type {
   MarkedTranscript,
@@ -12,6 +11,7 @@ import type {
 } from '@/features/reports/marked-transcript/markedTranscript';
 import { assertPageCountWithinLimit } from '@/features/reports/pdf/printPdf';
 import { mergeOverlaps } from '@/data/ranges/rangeAlgebra';
+import { loadQuotedPages } from '@/features/testimony/quotations';
 import { describeTrialRecord } from '@/features/trial-designations/trialRecord';
 import type { OptionalColumn } from './buildChart';
 import {
@@ -97,11 +97,9 @@ export async function buildMarkedTranscripts(
       );
       await yieldIfDue();
     }
-    const pages = (await getPages(sql, transcript.id))
-      .filter(({ page }) => pageNumbers.has(page))
-      .map((page): TranscriptPage => {
-        return hasDesignatedPagesOnly ? { ...page, textBefore: null, textAfter: null } : page;
-      });
+    const pages = (await loadQuotedPages(sql, transcript.id, pageNumbers)).map((page) =>
+      hasDesignatedPagesOnly ? { ...page, textBefore: null, textAfter: null } : page,
+    );
     const title = formatDatedTitle(transcript);
     markedTranscripts.push({ title, pages, marks, highlights: [], underlines: [] });
   }

@@ -2,7 +2,6 @@ import { countBy, uniq } from 'es-toolkit';
 import { getWitnessKey } from '@/data/core/names';
 import type { ProgressOptions } from '@/data/core/progress';
 import type { ReportDetails } from '@/data/core/report';
-import type { DataContext } from '@/data/dataContext';
 import { t } from '@/i18n';
 import { layOutMarkedTranscripts } from '@/features/reports/marked-transcript/layOutMarkedTranscripts';
 import type { LegendEntry } from '@/features/reports/marked-transcript/markedTranscript';
@@ -12,6 +11,7 @@ import type {
   ReportDocument,
   ReportHeaderField,
 } from '@/features/reports/reportDocument';
+import type { OutputContext } from '@/features/testimony/quoteLines';
 import { formatDeponentAndVolume } from '@/features/transcripts/transcriptLabels';
 import { formatTrialSetLabel } from '@/features/trial-designations/trialSets';
 import { buildChart, OPTIONAL_COLUMNS, type OptionalColumn } from './buildChart';
@@ -56,7 +56,7 @@ export function createDefaultRequest(caseId: string, setIds: string[]): TrialExp
 }
 
 interface ExportContext {
-  data: DataContext;
+  data: OutputContext;
   request: TrialExportRequest;
   servedCase: ServedCase;
   details: ReportDetails;
@@ -170,7 +170,7 @@ function createDetails(
 
 /** Resolves to null if the export would be empty. */
 type ExportBuilder = (
-  data: DataContext,
+  data: OutputContext,
   request: TrialExportRequest,
   options: ProgressOptions,
 ) => Promise<ReportDocument | null>;

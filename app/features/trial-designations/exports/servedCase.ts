@@ -15,7 +15,9 @@ import {
   discloseIssueCodes,
   discloseTranscripts,
 } from '@/features/outputs/audiences';
+import { isRedacting, loadQuoter } from '@/features/testimony/quoteLines';
 import { formatCalendarDate, formatTranscriptTitle } from '@/features/transcripts/transcriptLabels';
+import { listFederalGrounds } from '@/features/trial-designations/trialRecord';
 import { listTrialSets, type TrialSetCode } from '@/features/trial-designations/trialSets';
 
 export type ServedSet = TrialSet & { color: string };
@@ -76,6 +78,23 @@ async function loadAnsweredDesignations(
   );
 }
 
+/** A response or a typed objection can quote the testimony. A default ground cannot. */
+async function redactArguments(
+  sql: SqlReader,
+  transcriptId: string,
+  designations: readonly ServedDesignation[],
+): Promise<void> {
+  const { redactComment } = await loadQuoter(sql, transcriptId);
+  const defaultGrounds = listFederalGrounds();
+  for (const designation of designations) {
+    const { range, objections, response } = designation;
+    designation.response = response && redactComment(response, range);
+    designation.objections = uniq(
+      objections.map((text) => (defaultGrounds.includes(text) ? text : redactComment(text, range))),
+    );
+  }
+}
+
 export async function loadServedCase(
   sql: SqlReader,
   { caseId, setIds, scope }: ServedSelection,
@@ -116,7 +135,8 @@ export async function loadServedCase(
         ?.designations.push({ id, set, range, objections, response, ruling, answeredIds });
     }
   }
-  for (const { designations } of transcripts) {
+  for (const { id, designations } of transcripts) {
+    if (isRedacting(sql) && designations.length > 0) await redactArguments(sql, id, designations);
     await yieldIfDue();
     designations.sort((first, second) => compareLineRanges(first.range, second.range));
   }
