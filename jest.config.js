@@ -2,7 +2,7 @@ const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 const PROJECT_SOURCE_PATTERN = '^(?!.*node_modules).+\\.tsx?$';
 // These libraries ship only ES modules, which Jest loads only after Babel has compiled them.
-const ES_MODULE_LIBRARIES = '@exodus/bytes|stemmer';
+const ES_MODULE_LIBRARIES = '@exodus/bytes|fractional-indexing|stemmer';
 
 function createProject(displayName, testFileExtension, babelOptions) {
   // A library loads on first use, as it does in the app. Loading them all takes longer than most tests.
