@@ -11,7 +11,10 @@ export const CHUNK_WORD_COUNT = 128;
 /** A chunk repeats at least this many of the words that follow it, unless the transcript ends. */
 export const OVERLAP_WORD_COUNT = 12;
 
-/** Consecutive whole lines as one folded string. Chunks take no account of page breaks. */
+/** About 20 pages. A longer passage counts as several, which bounds the size of a chunk. */
+const MAX_PASSAGE_LINE_COUNT = 500;
+
+/** Consecutive whole passages as one folded string. Chunks take no account of page breaks. */
 export interface SearchChunk {
   text: string;
   /** Length of `text` without the overlap. */
@@ -61,13 +64,12 @@ function encodeLineMap(lines: readonly FoldedLine[]): string {
   return JSON.stringify(entries);
 }
 
-/** Returns the lines that hold a chunk's text from `fromOffset` up to `toOffset`. */
-export function decodeLineMap(lineMap: string, fromOffset: number, toOffset: number): ChunkLine[] {
+export function decodeLineMap(lineMap: string): ChunkLine[] {
   const entries = JSON.parse(lineMap) as number[];
   const lines: ChunkLine[] = [];
   let page = 0;
   let endOffset = 0;
-  for (let index = 0; index < entries.length && endOffset < toOffset; index += 1) {
+  for (let index = 0; index < entries.length; index += 1) {
     const entry = entries[index] as number;
     if (entry <= 0) {
       page = Math.abs(entry);
@@ -75,7 +77,6 @@ export function decodeLineMap(lineMap: string, fromOffset: number, toOffset: num
     }
     const startOffset = endOffset;
     endOffset += entry >> LENGTH_SHIFT;
-    if (endOffset <= fromOffset) continue;
     const role = ROLES[(entry >> ROLE_SHIFT) & ROLE_MASK] as SpeakerRole;
     const startsPassage = (entry & STARTS_PASSAGE) !== 0;
     const line = entry & LINE_NUMBER_MASK;
@@ -111,17 +112,20 @@ export async function foldPages(
   const texts: string[] = [];
   const lines: FoldedLine[] = [];
   let endOffset = 0;
+  let passageIndex = 0;
   for (const { page, lines: pageLines, lineTags } of pages) {
     for (let index = 0; index < pageLines.length; index += 1) {
       const { line, text } = pageLines[index] as TranscriptLine;
       const { role, startsPassage } = getLineTag(lineTags, index);
       const foldedText = role === 'header' ? '' : foldLine(text);
+      if (startsPassage || lines.length - passageIndex >= MAX_PASSAGE_LINE_COUNT) {
+        passageIndex = lines.length;
+      }
       if (foldedText === '') continue;
       endOffset += foldedText.length;
       texts.push(foldedText);
-      const roleBits =
-        ROLES.indexOf(role === 'question' || role === 'answer' ? role : 'other') << ROLE_SHIFT;
-      const passageBit = startsPassage ? STARTS_PASSAGE : 0;
+      const roleBits = (role === 'question' ? 1 : role === 'answer' ? 2 : 0) << ROLE_SHIFT;
+      const passageBit = passageIndex === lines.length ? STARTS_PASSAGE : 0;
       lines.push({
         page,
         line,
@@ -152,7 +156,8 @@ export async function splitIntoChunks(pages: readonly TaggedPage[]): Promise<Sea
   const chunks: SearchChunk[] = [];
   let startIndex = 0;
   while (startIndex < lines.length) {
-    const overlapIndex = skipWords(startIndex, OWN_WORDS);
+    let overlapIndex = skipWords(startIndex, OWN_WORDS);
+    while (!((lines[overlapIndex]?.bitField ?? STARTS_PASSAGE) & STARTS_PASSAGE)) overlapIndex += 1;
     const endIndex = skipWords(overlapIndex, OVERLAP_WORDS);
     chunks.push({
       text: text.slice(getStartOffset(startIndex), getStartOffset(endIndex)),

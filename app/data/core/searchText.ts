@@ -1,4 +1,5 @@
 import { findFirstIndex } from './findFirstIndex';
+import type { TextSpan } from './transcriptText';
 
 // Transcripts and queries are compared in a folded form. The stored index holds folded text, so a
 // change to these rules needs a higher ANALYSIS_VERSION.
@@ -101,10 +102,26 @@ export function isInsideWord(foldedText: string, offset: number): boolean {
   return isInnerApostrophe(foldedText, offset) && !isPossessive(foldedText, offset);
 }
 
+/** A whole-word search finds `Smith` in `Smith's`, so the two are one word. `It's` stays. */
+export function removePossessive(word: string): string {
+  if (!/['’]s$/i.test(word)) return word;
+  const foldedWord = foldText(word);
+  return isInsideWord(foldedWord, foldedWord.length - 2) ? word : word.slice(0, -2);
+}
+
 /** Returns the length of the shortest start of `text` that folds to `foldedLength` or more. */
-export function getUnfoldedLength(text: string, foldedLength: number): number {
+function getUnfoldedLength(text: string, foldedLength: number): number {
   return findFirstIndex(
     text.length,
     (length) => foldText(text.slice(0, length)).length >= foldedLength,
   );
+}
+
+/** Maps `span`, which has offsets into `foldText(text)`, to offsets into `text`. */
+export function unfoldSpan(text: string, { startOffset, endOffset }: TextSpan): TextSpan {
+  const trimmedText = text.trimEnd();
+  return {
+    startOffset: getUnfoldedLength(trimmedText, startOffset + 1) - 1,
+    endOffset: getUnfoldedLength(trimmedText, endOffset),
+  };
 }

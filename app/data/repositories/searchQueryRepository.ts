@@ -18,11 +18,11 @@ export interface TokenPattern {
 /** Every group is required, and any one token satisfies its group. */
 export type TokenGroups = readonly (readonly string[])[];
 
-/** Requires `text` in a chunk itself or in one of the `followingCount` chunks after it. */
-export interface ChunkCondition {
-  text: string;
-  followingCount: number;
-}
+/** Any one of its token groups satisfies a requirement. */
+export type TokenRequirement = readonly TokenGroups[];
+
+/** Any one of its texts satisfies a condition. */
+export type ChunkCondition = readonly string[];
 
 const TRIGRAM_LENGTH = 3;
 
@@ -57,7 +57,7 @@ export function findTokens(
   sql: SqlReader,
   caseId: string,
   { token, isStartOpen, isEndOpen }: TokenPattern,
-  limit: number,
+  limit = Number.MAX_SAFE_INTEGER,
 ): Promise<string[]> {
   const { tokens, tokenIndex } = getSearchTables(caseId);
   const selectTokens = (clauses: string, parameters: string[]): Promise<string[]> =>
@@ -89,19 +89,22 @@ export function findTokens(
   );
 }
 
-/** Returns the ids in `idRange` of the chunks that satisfy `groups`, in ascending order. */
+/** Returns the ids in `idRange` of the chunks that satisfy `requirements`, in ascending order. */
 export function findChunkIds(
   sql: SqlReader,
   caseId: string,
-  groups: TokenGroups,
+  requirements: readonly TokenRequirement[],
   idRange: [number, number],
 ): Promise<number[]> {
   const { chunkIndex } = getSearchTables(caseId);
+  const expression = requirements
+    .map((alternatives) => `((${alternatives.map(toMatchExpression).join(') OR (')}))`)
+    .join(' AND ');
   return selectJson(
     sql,
     `SELECT json_group_array(rowid) AS json FROM ${chunkIndex}
      WHERE ${chunkIndex} MATCH ? AND ${ROWID_RANGE}`,
-    [toMatchExpression(groups), ...idRange],
+    [expression, ...idRange],
   );
 }
 
@@ -118,25 +121,31 @@ export async function findLastChunkId(
   return row?.id ?? null;
 }
 
-/** Returns the chunks among `ids` that meet every condition, in the order of `ids`. */
+/**
+ * Returns the chunks among `ids`, in that order, for which each condition is met in the chunk itself
+ * or in one of the `lookaheadCount` chunks after it.
+ */
 export function getChunks(
   sql: SqlReader,
   caseId: string,
   ids: readonly number[],
   conditions: readonly ChunkCondition[] = [],
+  lookaheadCount = 0,
 ): Promise<StoredChunk[]> {
   const { chunks } = getSearchTables(caseId);
-  const clauses = conditions.map(({ followingCount }) =>
-    followingCount === 0
-      ? 'AND chunk.text GLOB ?'
-      : `AND EXISTS (SELECT 1 FROM ${chunks} nearby WHERE nearby.text GLOB ?
-           AND nearby.id BETWEEN chunk.id AND chunk.id + ${followingCount})`,
-  );
+  const clauses = conditions.map((texts) => {
+    const buildTest = (alias: string): string =>
+      `(${texts.map(() => `${alias}.text GLOB ?`).join(' OR ')})`;
+    return lookaheadCount === 0
+      ? `AND ${buildTest('chunk')}`
+      : `AND EXISTS (SELECT 1 FROM ${chunks} nearby WHERE ${buildTest('nearby')}
+           AND nearby.id BETWEEN chunk.id AND chunk.id + ${lookaheadCount})`;
+  });
   // CROSS JOIN fixes the order of the loops, and with it the order of the rows.
   return sql.getAll(
     `SELECT chunk.id, own_length AS ownLength, line_map AS lineMap, text
      FROM json_each(?) request CROSS JOIN ${chunks} chunk
      WHERE chunk.id = request.value ${clauses.join(' ')}`,
-    [JSON.stringify(ids), ...conditions.map(({ text }) => toGlobPattern(text))],
+    [JSON.stringify(ids), ...conditions.flat().map(toGlobPattern)],
   );
 }

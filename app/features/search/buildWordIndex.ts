@@ -1,7 +1,7 @@
 import { forEachInBatches } from '@/data/core/forEachInBatches';
 import { createYieldPoint } from '@/data/core/progress';
 import { foldPages } from '@/data/core/searchChunks';
-import { foldText, isInsideWord } from '@/data/core/searchText';
+import { foldText, isInsideWord, removePossessive } from '@/data/core/searchText';
 import type { SqlReader } from '@/data/database/Database';
 import { getLineTag } from '@/data/exchanges/lineTags';
 import type { TaggedPage } from '@/data/exchanges/tagLines';
@@ -35,13 +35,6 @@ export interface WordIndexEntry {
 interface EntryOccurrence {
   entry: WordIndexEntry;
   offset: number;
-}
-
-/** A whole-word search finds `Smith` in `Smith's`, so the index lists it there. `It's` stays. */
-function removePossessive(word: string): string {
-  if (!/['’]s$/i.test(word)) return word;
-  const foldedWord = foldText(word);
-  return isInsideWord(foldedWord, foldedWord.length - 2) ? word : word.slice(0, -2);
 }
 
 /** Returns the text that the key of an entry must contain to match what the user typed. */

@@ -1,8 +1,8 @@
-import { minBy, range } from 'es-toolkit';
+import { range } from 'es-toolkit';
 import type { SqlReader } from '@/data/database/Database';
 import { CHUNK_ID_STRIDE, getChunkIdRange } from '@/data/repositories/searchIndexRepository';
 import { findChunkIds, findLastChunkId } from '@/data/repositories/searchQueryRepository';
-import type { IndexLookup } from './planSearch';
+import type { SearchPlan } from './planSearch';
 
 export function getTranscriptKey(chunkId: number): number {
   return Math.floor(chunkId / CHUNK_ID_STRIDE);
@@ -17,6 +17,15 @@ function addPrecedingIds(ids: readonly number[], count: number): readonly number
     for (nextId = Math.max(nextId, id - count); nextId <= id; nextId += 1) allIds.push(nextId);
   }
   return allIds;
+}
+
+/** Returns the ids that are in both ascending lists. */
+function intersectIds(firstIds: readonly number[], secondIds: readonly number[]): number[] {
+  let index = 0;
+  return firstIds.filter((id) => {
+    while ((secondIds[index] ?? Infinity) < id) index += 1;
+    return secondIds[index] === id;
+  });
 }
 
 /** Returns the ascending chunk `ids` that lie in `transcriptKeys`, sorted in that order of keys. */
@@ -38,10 +47,10 @@ function orderByTranscript(ids: readonly number[], transcriptKeys: readonly numb
 
 /** Divides transcripts into the groups for which `findCandidates` is called in turn. */
 export function splitIntoStages(
-  lookups: readonly IndexLookup[],
+  { requirements }: SearchPlan,
   transcriptKeys: readonly number[],
 ): number[][] {
-  if (lookups.length === 0) return transcriptKeys.map((key) => [key]);
+  if (requirements.length === 0) return transcriptKeys.map((key) => [key]);
   // For a frequent word, the first transcript alone gives FIRST_HIT_COUNT hits, which can then be
   // shown before the slower lookup in the other transcripts.
   return [transcriptKeys.slice(0, 1), transcriptKeys.slice(1)].filter((keys) => keys.length > 0);
@@ -51,23 +60,22 @@ export function splitIntoStages(
 export async function findCandidates(
   sql: SqlReader,
   caseId: string,
-  lookups: readonly IndexLookup[],
+  { requirements, lookaheadCount }: SearchPlan,
   transcriptKeys: readonly number[],
 ): Promise<number[]> {
   const idRange = getChunkIdRange(Math.min(...transcriptKeys), Math.max(...transcriptKeys));
-  const results = await Promise.all(
-    lookups.map(async ({ groups, followingCount }) => ({
-      ids: await findChunkIds(sql, caseId, groups, idRange),
-      followingCount,
-    })),
-  );
-  const smallestResult = minBy(results, ({ ids }) => ids.length);
-  if (smallestResult) {
-    const ids = addPrecedingIds(smallestResult.ids, smallestResult.followingCount);
-    return orderByTranscript(ids, transcriptKeys);
+  if (requirements.length > 0) {
+    // With a lookahead, each requirement can be met in a different chunk.
+    const lookups = lookaheadCount === 0 ? [requirements] : requirements.map((item) => [item]);
+    const idsOfLookups = await Promise.all(
+      lookups.map(async (lookup) =>
+        addPrecedingIds(await findChunkIds(sql, caseId, lookup, idRange), lookaheadCount),
+      ),
+    );
+    return orderByTranscript(idsOfLookups.reduce(intersectIds), transcriptKeys);
   }
 
-  // Without a lookup, a stage is one transcript and all its chunks are candidates.
+  // Without a requirement, a stage is one transcript and all its chunks are candidates.
   const lastId = await findLastChunkId(sql, caseId, idRange);
   return lastId === null ? [] : range(idRange[0], lastId + 1);
 }

@@ -1,46 +1,112 @@
-import { compareLinePositions, type LinePosition, type LineRange } from '@/data/ranges/lineRange';
 import { decodeLineMap, type ChunkLine, type SearchChunk } from '@/data/core/searchChunks';
-import { findMatches, type Match, type Occurrence } from './findMatches';
-import type { ParsedQuery } from './parseQuery';
+import type { TextSpan } from '@/data/core/transcriptText';
+import type { LineRange } from '@/data/ranges/lineRange';
+import {
+  compareStarts,
+  countSpaces,
+  findLineIndex,
+  findMatches,
+  findMatchesOfClauses,
+  type SearchText,
+} from './findMatches';
+import type { Clause, ParsedQuery } from './parseQuery';
 
-/** Matched characters of one line, as offsets into the line's folded text. */
-interface FoldedSpan extends LinePosition {
-  startOffset: number;
-  endOffset: number;
-}
-
-/** All the matches that start on one line. */
+/** The matches that start on one line. For several clauses, their closest matches in one passage. */
 export interface SearchHit {
   transcriptId: string;
   range: LineRange;
-  /** In no particular order; they can overlap. */
-  spans: FoldedSpan[];
+  /** Shared by all hits of a search. `loadHitContexts` marks its terms. */
+  query: ParsedQuery;
+  /** Set if `query` has several clauses. */
+  passage?: {
+    range: LineRange;
+    /** The number of words from the first of the closest matches to the last. */
+    wordCount: number;
+  };
 }
 
-function addOccurrence(
-  hit: SearchHit,
-  occurrence: Occurrence,
-  lines: readonly ChunkLine[],
-  firstIndex: number,
-): void {
-  for (let index = firstIndex; index < lines.length; index += 1) {
-    const { page, line, startOffset, endOffset } = lines[index] as ChunkLine;
-    if (startOffset >= occurrence.endOffset) return;
-    if (endOffset <= occurrence.startOffset) continue;
-    const span = {
-      page,
-      line,
-      startOffset: Math.max(occurrence.startOffset, startOffset) - startOffset,
-      endOffset: Math.min(occurrence.endOffset, endOffset) - startOffset,
-    };
-    hit.spans.push(span);
-    if (compareLinePositions(span, hit.range.end) > 0) hit.range.end = { page, line };
+function toSearchText({ text, lineMap }: SearchChunk): SearchText {
+  let lines: ChunkLine[] | undefined;
+  return { text, getLines: () => (lines ??= decodeLineMap(lineMap)) };
+}
+
+function toLineRange(first: ChunkLine, last: ChunkLine): LineRange {
+  return {
+    start: { page: first.page, line: first.line },
+    end: { page: last.page, line: last.line },
+  };
+}
+
+function findLineHits(transcriptId: string, chunk: SearchChunk, query: ParsedQuery): SearchHit[] {
+  const source = toSearchText(chunk);
+  const bounds = { startOffset: 0, endOffset: chunk.text.length };
+  const matches = findMatches(source, query.clauses[0] as Clause, query, bounds, chunk.ownLength);
+  const hits: SearchHit[] = [];
+  if (matches.length === 0) return hits;
+
+  const lines = source.getLines();
+  for (let matchIndex = 0, firstIndex = 0; matchIndex < matches.length; firstIndex += 1) {
+    const firstLine = lines[firstIndex] as ChunkLine;
+    let endOffset = 0;
+    for (; (matches[matchIndex]?.startOffset ?? Infinity) < firstLine.endOffset; matchIndex += 1) {
+      const match = matches[matchIndex] as TextSpan;
+      if (match.endOffset > endOffset) endOffset = match.endOffset;
+    }
+    if (endOffset === 0) continue;
+    let lastIndex = firstIndex;
+    while ((lines[lastIndex] as ChunkLine).endOffset < endOffset) lastIndex += 1;
+    hits.push({ transcriptId, range: toLineRange(firstLine, lines[lastIndex] as ChunkLine), query });
   }
+  return hits;
 }
 
-function listOccurrences(matches: readonly Match[]): readonly Occurrence[] {
-  if (!matches[0]?.nearbyOccurrences) return matches;
-  return [...new Set([...matches, ...matches.flatMap((match) => match.nearbyOccurrences ?? [])])];
+/** Returns the first of the spans with the fewest words that hold a match of every clause. */
+export function findClosestSpan(
+  text: string,
+  matchesOfClauses: readonly TextSpan[][],
+): TextSpan & { wordCount: number } {
+  let closestSpan = { startOffset: 0, endOffset: 0, wordCount: Infinity };
+  const nextIndexes = matchesOfClauses.map(() => 0);
+  for (const { startOffset } of matchesOfClauses.flat().sort(compareStarts)) {
+    let endOffset = 0;
+    for (let clauseIndex = 0; clauseIndex < matchesOfClauses.length; clauseIndex += 1) {
+      const matches = matchesOfClauses[clauseIndex] as TextSpan[];
+      let index = nextIndexes[clauseIndex] as number;
+      while ((matches[index]?.startOffset ?? Infinity) < startOffset) index += 1;
+      const match = matches[index];
+      if (!match) return closestSpan;
+      nextIndexes[clauseIndex] = index;
+      endOffset = Math.max(endOffset, match.endOffset);
+    }
+    const wordCount = countSpaces(text, startOffset, endOffset) + 1;
+    if (wordCount < closestSpan.wordCount) closestSpan = { startOffset, endOffset, wordCount };
+  }
+  return closestSpan;
+}
+
+function findPassageHits(transcriptId: string, chunk: SearchChunk, query: ParsedQuery): SearchHit[] {
+  const source = toSearchText(chunk);
+  const lines = source.getLines();
+  const hits: SearchHit[] = [];
+  let endIndex = 0;
+  while ((lines[endIndex]?.startOffset ?? Infinity) < chunk.ownLength) {
+    const firstLine = lines[endIndex] as ChunkLine;
+    do endIndex += 1;
+    while (lines[endIndex]?.startsPassage === false);
+    const lastLine = lines[endIndex - 1] as ChunkLine;
+    const bounds = { startOffset: firstLine.startOffset, endOffset: lastLine.endOffset };
+    const matchesOfClauses = findMatchesOfClauses(source, query, bounds);
+    if (!matchesOfClauses) continue;
+    const { startOffset, endOffset, wordCount } = findClosestSpan(chunk.text, matchesOfClauses);
+    const getLine = (offset: number): ChunkLine => lines[findLineIndex(lines, offset)] as ChunkLine;
+    hits.push({
+      transcriptId,
+      range: toLineRange(getLine(startOffset), getLine(endOffset - 1)),
+      query,
+      passage: { range: toLineRange(firstLine, lastLine), wordCount },
+    });
+  }
+  return hits;
 }
 
 /** Returns the hits that start in a chunk's own text, in order. */
@@ -49,29 +115,5 @@ export function findHits(
   chunk: SearchChunk,
   query: ParsedQuery,
 ): SearchHit[] {
-  const matches = findMatches(chunk, query);
-  if (matches.length === 0) return [];
-  const fromOffset = (matches[0] as Match).startOffset;
-  const toOffset =
-    query.terms.length === 1 ? (matches[matches.length - 1] as Match).endOffset : chunk.text.length;
-  const lines = decodeLineMap(chunk.lineMap, fromOffset, toOffset);
-
-  const hits: SearchHit[] = [];
-  let lineIndex = 0;
-  let matchIndex = 0;
-  while (matchIndex < matches.length) {
-    const { page, line, endOffset } = lines[lineIndex] as ChunkLine;
-    const firstMatchIndex = matchIndex;
-    while ((matches[matchIndex]?.startOffset ?? Infinity) < endOffset) matchIndex += 1;
-    if (matchIndex > firstMatchIndex) {
-      const position = { page, line };
-      const hit = { transcriptId, range: { start: position, end: position }, spans: [] };
-      for (const occurrence of listOccurrences(matches.slice(firstMatchIndex, matchIndex))) {
-        addOccurrence(hit, occurrence, lines, lineIndex);
-      }
-      hits.push(hit);
-    }
-    lineIndex += 1;
-  }
-  return hits;
+  return (query.clauses.length > 1 ? findPassageHits : findLineHits)(transcriptId, chunk, query);
 }

@@ -1,50 +1,91 @@
-import { decodeLineMap, type SearchChunk } from '@/data/core/searchChunks';
+import { findFirstIndex } from '@/data/core/findFirstIndex';
+import type { ChunkLine } from '@/data/core/searchChunks';
 import { isInsideWord } from '@/data/core/searchText';
 import { findSpeakerMark, type SpeakerRole } from '@/data/core/speakers';
-import type { ParsedQuery } from './parseQuery';
+import type { TextSpan } from '@/data/core/transcriptText';
+import { listTerms, type Clause, type ParsedQuery, type Term } from './parseQuery';
 
-/** One appearance of a term, as offsets into a chunk's text. */
-export interface Occurrence {
-  startOffset: number;
-  endOffset: number;
+/** Folded text to match against. */
+export interface SearchText {
+  text: string;
+  /** Returns the lines of `text`. Only a query with a `role` calls it. */
+  getLines: () => readonly ChunkLine[];
 }
 
-export interface Match extends Occurrence {
-  /** In a proximity query, the occurrences of the other term that follow within the distance. */
-  nearbyOccurrences?: Occurrence[];
+type MatchOptions = Pick<ParsedQuery, 'isWholeWord' | 'role'>;
+
+// The loops in this file use an index: without a JIT, an iterator doubles their time.
+
+/** Returns the index of the line that holds `offset`. */
+export function findLineIndex(lines: readonly ChunkLine[], offset: number): number {
+  return findFirstIndex(lines.length, (index) => (lines[index] as ChunkLine).endOffset > offset);
 }
 
-/** Returns whether `role` spoke all of the occurrence. A speaker's mark is not speech. */
-function isSpokenBy(role: SpeakerRole, chunk: SearchChunk, occurrence: Occurrence): boolean {
-  const lines = decodeLineMap(chunk.lineMap, occurrence.startOffset, occurrence.endOffset);
-  if (!lines[0] || lines.some((line) => line.role !== role)) return false;
-  const { startOffset, endOffset } = lines[0];
-  const mark = findSpeakerMark(chunk.text.slice(startOffset, endOffset).toUpperCase());
+/** Returns whether `role` spoke all of `span`. A speaker's mark is not speech. */
+function isSpokenBy(role: SpeakerRole, { text, getLines }: SearchText, span: TextSpan): boolean {
+  const lines = getLines();
+  const firstIndex = findLineIndex(lines, span.startOffset);
+  for (let index = firstIndex; (lines[index]?.startOffset ?? Infinity) < span.endOffset; index++) {
+    if (lines[index]?.role !== role) return false;
+  }
+  const { startOffset, endOffset } = lines[firstIndex] as ChunkLine;
+  const mark = findSpeakerMark(text.slice(startOffset, endOffset).toUpperCase());
   // Folding loses letter case, so `Mr. Roe told me:` also parses as a mark here. It is not one
   // unless its role equals the role of the line.
-  return occurrence.endOffset > startOffset + (mark?.role === role ? mark.endOffset : 0);
+  return span.endOffset > startOffset + (mark?.role === role ? mark.endOffset : 0);
 }
 
-function findOccurrences(
-  chunk: SearchChunk,
-  term: string,
-  { isWholeWord, role }: ParsedQuery,
-  maxStartOffset: number,
-): Occurrence[] {
-  const { text } = chunk;
-  const occurrences: Occurrence[] = [];
-  let startOffset = text.indexOf(term);
-  while (startOffset >= 0 && startOffset < maxStartOffset) {
-    const occurrence = { startOffset, endOffset: startOffset + term.length };
-    const splitsWord =
-      isWholeWord && (isInsideWord(text, startOffset) || isInsideWord(text, occurrence.endOffset));
-    if (!splitsWord && (!role || isSpokenBy(role, chunk, occurrence))) occurrences.push(occurrence);
-    startOffset = text.indexOf(term, startOffset + 1);
+/** A word with a wildcard matches from its first letter: `pet!` does not find `compete`. */
+export function startsWithWildcardWord(term: Term): boolean {
+  return term.length > 1 && !term[0]?.includes(' ');
+}
+
+/** Returns the end of `term`, whose first segment ends at `offset`, or -1 if the rest differs. */
+function matchWildcards(text: string, term: Term, offset: number): number {
+  let endOffset = offset;
+  for (let index = 1; index < term.length; index += 1) {
+    const segment = term[index] as string;
+    while (isInsideWord(text, endOffset)) endOffset += 1;
+    if (!text.startsWith(segment, endOffset)) return -1;
+    endOffset += segment.length;
   }
-  return occurrences;
+  return endOffset;
 }
 
-/** Returns the offset at which the `wordCount`-th word after the one at `offset` ends. */
+/** Returns the occurrences of any of `terms` that lie within `bounds`, in order of their start. */
+function findOccurrences(
+  source: SearchText,
+  terms: readonly Term[],
+  { isWholeWord, role }: MatchOptions,
+  bounds: TextSpan,
+): TextSpan[] {
+  const { text } = source;
+  // indexOf has no end parameter, and would read on to the end of the text for each passage.
+  const boundedText = bounds.endOffset < text.length ? text.slice(0, bounds.endOffset) : text;
+  const occurrences: TextSpan[] = [];
+  for (let termIndex = 0; termIndex < terms.length; termIndex += 1) {
+    const term = terms[termIndex] as Term;
+    const segment = term[0] as string;
+    let startOffset = boundedText.indexOf(segment, bounds.startOffset);
+    const isAnchored = startOffset >= 0 && (isWholeWord || startsWithWildcardWord(term));
+    for (; startOffset >= 0; startOffset = boundedText.indexOf(segment, startOffset + 1)) {
+      if (isAnchored && text[startOffset - 1] !== ' ' && isInsideWord(text, startOffset)) continue;
+      let endOffset = startOffset + segment.length;
+      if (term.length > 1) endOffset = matchWildcards(boundedText, term, endOffset);
+      if (endOffset < 0) continue;
+      if (isWholeWord && text[endOffset] !== ' ' && isInsideWord(text, endOffset)) continue;
+      const occurrence = { startOffset, endOffset };
+      if (!role || isSpokenBy(role, source, occurrence)) occurrences.push(occurrence);
+    }
+  }
+  return terms.length > 1 ? occurrences.sort(compareStarts) : occurrences;
+}
+
+export function compareStarts(first: TextSpan, second: TextSpan): number {
+  return first.startOffset - second.startOffset;
+}
+
+/** Returns the offset of the space that ends the `wordCount`-th word after the one at `offset`. */
 function findEndOfWords(text: string, offset: number, wordCount: number): number {
   let spaceOffset = offset - 1;
   for (let index = 0; index <= wordCount; index += 1) {
@@ -54,41 +95,114 @@ function findEndOfWords(text: string, offset: number, wordCount: number): number
   return spaceOffset;
 }
 
+export function countSpaces(text: string, startOffset: number, endOffset: number): number {
+  let count = 0;
+  let offset = text.indexOf(' ', startOffset);
+  for (; offset >= 0 && offset < endOffset; offset = text.indexOf(' ', offset + 1)) count += 1;
+  return count;
+}
+
 /**
- * Pairs each of `firstTermMatches` with the `secondTermMatches` that start within `maxDistance`
- * words after it.
+ * Extends each of `earlierSpans` that starts before `maxStartOffset` over the `laterSpans` that
+ * start within `maxDistance` words after it, and drops it if there are none.
  */
 function findPairs(
-  { text, ownLength }: SearchChunk,
-  firstTermMatches: readonly Occurrence[],
-  secondTermMatches: readonly Occurrence[],
+  text: string,
+  earlierSpans: readonly TextSpan[],
+  laterSpans: readonly TextSpan[],
   maxDistance: number,
-): Match[] {
-  const matches: Match[] = [];
+  maxStartOffset: number,
+): TextSpan[] {
+  const matches: TextSpan[] = [];
+  // The window of `laterSpans` moves along with `earlierSpans`, so each word is counted only twice.
   let firstIndex = 0;
   let endIndex = 0;
-  for (let index = 0; index < firstTermMatches.length; index += 1) {
-    const { startOffset, endOffset } = firstTermMatches[index] as Occurrence;
-    while ((secondTermMatches[firstIndex]?.startOffset ?? Infinity) < endOffset) firstIndex += 1;
-    if (startOffset >= ownLength || firstIndex === secondTermMatches.length) break;
-    const limitOffset = findEndOfWords(text, endOffset, maxDistance);
-    while ((secondTermMatches[endIndex]?.startOffset ?? Infinity) < limitOffset) endIndex += 1;
-    if (endIndex > firstIndex) {
-      const nearbyOccurrences = secondTermMatches.slice(firstIndex, endIndex);
-      matches.push({ startOffset, endOffset, nearbyOccurrences });
+  let windowStartOffset = 0;
+  let windowEndOffset = -1;
+  let maxLength = 0;
+  for (let index = 0; index < earlierSpans.length; index += 1) {
+    const { startOffset, endOffset } = earlierSpans[index] as TextSpan;
+    if (startOffset >= maxStartOffset) break;
+    // A shorter alternative can end before the one that precedes it.
+    if (endOffset < windowStartOffset) [firstIndex, endIndex, windowEndOffset] = [0, 0, -1];
+    if (endOffset > windowEndOffset) {
+      windowEndOffset = findEndOfWords(text, endOffset, maxDistance);
+    } else {
+      const stepCount = countSpaces(text, windowStartOffset, endOffset);
+      windowEndOffset = findEndOfWords(text, windowEndOffset, stepCount);
     }
+    windowStartOffset = endOffset;
+    while ((laterSpans[firstIndex]?.startOffset ?? Infinity) < endOffset) firstIndex += 1;
+    for (; (laterSpans[endIndex]?.startOffset ?? Infinity) < windowEndOffset; endIndex += 1) {
+      const span = laterSpans[endIndex] as TextSpan;
+      if (span.endOffset - span.startOffset > maxLength) {
+        maxLength = span.endOffset - span.startOffset;
+      }
+    }
+    let matchEndOffset = 0;
+    for (let laterIndex = endIndex - 1; laterIndex >= firstIndex; laterIndex -= 1) {
+      const span = laterSpans[laterIndex] as TextSpan;
+      if (span.startOffset + maxLength <= matchEndOffset) break;
+      if (span.endOffset > matchEndOffset) matchEndOffset = span.endOffset;
+    }
+    if (matchEndOffset > 0) matches.push({ startOffset, endOffset: matchEndOffset });
   }
   return matches;
 }
 
-/** Returns the matches that start in a chunk's own text, in order. */
-export function findMatches(chunk: SearchChunk, query: ParsedQuery): Match[] {
-  const { terms, maxDistance } = query;
-  if (terms.length === 1) return findOccurrences(chunk, terms[0], query, chunk.ownLength);
+/**
+ * Returns the matches of `clause` that lie within `bounds` and start before `maxStartOffset`, in
+ * order of their start. This function alone decides what matches.
+ */
+export function findMatches(
+  source: SearchText,
+  { sides, maxDistance }: Clause,
+  options: MatchOptions,
+  bounds: TextSpan,
+  maxStartOffset = bounds.endOffset,
+): TextSpan[] {
+  const firstSpans = findOccurrences(source, sides[0], options, bounds);
+  if (!sides[1] || firstSpans.length === 0) {
+    while ((firstSpans[firstSpans.length - 1]?.startOffset ?? -1) >= maxStartOffset) {
+      firstSpans.pop();
+    }
+    return firstSpans;
+  }
+  const secondSpans = findOccurrences(source, sides[1], options, bounds);
+  if (secondSpans.length === 0) return secondSpans;
+  const { text } = source;
+  const forwardMatches = findPairs(text, firstSpans, secondSpans, maxDistance, maxStartOffset);
+  const backwardMatches = findPairs(text, secondSpans, firstSpans, maxDistance, maxStartOffset);
+  if (backwardMatches.length === 0) return forwardMatches;
+  return forwardMatches.concat(backwardMatches).sort(compareStarts);
+}
 
-  const firstOccurrences = findOccurrences(chunk, terms[0], query, chunk.text.length);
-  const secondOccurrences = findOccurrences(chunk, terms[1], query, chunk.text.length);
-  return findPairs(chunk, firstOccurrences, secondOccurrences, maxDistance)
-    .concat(findPairs(chunk, secondOccurrences, firstOccurrences, maxDistance))
-    .sort((first, second) => first.startOffset - second.startOffset);
+/** Returns the matches of each clause within `bounds`, or null if a clause has none. */
+export function findMatchesOfClauses(
+  source: SearchText,
+  query: ParsedQuery,
+  bounds: TextSpan,
+): TextSpan[][] | null {
+  const matchesOfClauses: TextSpan[][] = [];
+  for (let index = 0; index < query.clauses.length; index += 1) {
+    const matches = findMatches(source, query.clauses[index] as Clause, query, bounds);
+    if (matches.length === 0) return null;
+    matchesOfClauses.push(matches);
+  }
+  return matchesOfClauses;
+}
+
+/** Returns the text to mark in a hit: every occurrence of a term, in order and without overlap. */
+export function findMarkedSpans(source: SearchText, query: ParsedQuery): TextSpan[] {
+  const bounds = { startOffset: 0, endOffset: source.text.length };
+  const spans: TextSpan[] = [];
+  for (const span of findOccurrences(source, listTerms(query.clauses), query, bounds)) {
+    const previous = spans.at(-1);
+    if (previous && span.startOffset <= previous.endOffset) {
+      previous.endOffset = Math.max(previous.endOffset, span.endOffset);
+    } else {
+      spans.push(span);
+    }
+  }
+  return spans;
 }

@@ -1,8 +1,11 @@
-import { chunk } from 'es-toolkit';
+import { chunk, once } from 'es-toolkit';
 import { throwIfCancelled } from '@/data/core/errors';
-import { compareLinePositions, containsPosition, type LinePosition } from '@/data/ranges/lineRange';
+import { compareLinePositions, type LinePosition } from '@/data/ranges/lineRange';
 import { createYieldPoint } from '@/data/core/progress';
-import { getUnfoldedLength } from '@/data/core/searchText';
+import { findFirstIndex } from '@/data/core/findFirstIndex';
+import type { ChunkLine } from '@/data/core/searchChunks';
+import { foldLine, unfoldSpan } from '@/data/core/searchText';
+import { getLineTag } from '@/data/exchanges/lineTags';
 import type { TextSpan } from '@/data/core/transcriptText';
 import type { DataContext } from '@/data/dataContext';
 import type { SqlReader } from '@/data/database/Database';
@@ -10,8 +13,11 @@ import {
   getPagesOfSpans,
   type PageSpan,
   type StoredPage,
+  type TaggedLine,
 } from '@/data/repositories/transcriptTextRepository';
 import type { SearchHit } from './findHits';
+import { findMarkedSpans } from './findMatches';
+import type { ParsedQuery } from './parseQuery';
 
 const CONTEXT_LINE_COUNT = 2;
 /** Limits the pages that are in memory at once. */
@@ -27,58 +33,55 @@ export interface ContextLine extends LinePosition {
   matches: MatchedText[];
 }
 
-function getMatches(hit: SearchHit, page: number, line: number, text: string): MatchedText[] {
-  const mergedSpans: MatchedText[] = [];
-  const lineSpans = hit.spans
-    .filter((span) => span.page === page && span.line === line)
-    .sort((first, second) => first.startOffset - second.startOffset);
-  for (const span of lineSpans) {
-    const previous = mergedSpans.at(-1);
-    if (previous && span.startOffset <= previous.endOffset) {
-      previous.endOffset = Math.max(previous.endOffset, span.endOffset);
-    } else {
-      mergedSpans.push({ ...span });
-    }
-  }
-  const trimmedText = text.trimEnd();
-  return mergedSpans.map(({ startOffset, endOffset }) => ({
-    page,
-    line,
-    startOffset: getUnfoldedLength(trimmedText, startOffset + 1) - 1,
-    endOffset: getUnfoldedLength(trimmedText, endOffset),
-  }));
+/** Returns the characters to mark in each of `hitLines`, as offsets into its printed text. */
+function findMatchedText(query: ParsedQuery, hitLines: readonly TaggedLine[]): MatchedText[][] {
+  let text = '';
+  const foldedLines = hitLines.map(({ page, line, text: lineText, tag }): ChunkLine => {
+    const startOffset = text.length;
+    if (tag.role !== 'header') text += foldLine(lineText);
+    const role = tag.role === 'question' || tag.role === 'answer' ? tag.role : 'other';
+    return { page, line, role, startsPassage: false, startOffset, endOffset: text.length };
+  });
+  const getLines = (): ChunkLine[] => foldedLines.filter((line) => line.endOffset > line.startOffset);
+  const spans = findMarkedSpans({ text, getLines: once(getLines) }, query);
+  return foldedLines.map(({ page, line, startOffset, endOffset }, index) =>
+    spans
+      .filter((span) => Math.max(span.startOffset, startOffset) < Math.min(span.endOffset, endOffset))
+      .map((span) => ({
+        page,
+        line,
+        ...unfoldSpan(hitLines[index]?.text ?? '', {
+          startOffset: Math.max(0, span.startOffset - startOffset),
+          endOffset: span.endOffset - startOffset,
+        }),
+      })),
+  );
 }
 
 function selectContext(
-  hit: SearchHit,
+  { range, query }: SearchHit,
   pages: readonly StoredPage[],
   contextLineCount: number,
 ): ContextLine[] {
-  const { start, end } = hit.range;
-  const lines = pages.flatMap(({ page, lines: pageLines }) =>
-    pageLines.map(({ line, text }) => ({ page, line, text })),
+  const lines = pages.flatMap(({ page, lines: pageLines, lineTags }) =>
+    pageLines.map(({ line, text, timestamp }, index) => ({
+      page,
+      line,
+      text,
+      timestamp,
+      tag: getLineTag(lineTags, index),
+    })),
   );
-  const firstIndex = lines.findIndex((line) => compareLinePositions(line, start) >= 0);
-  if (firstIndex < 0) return [];
-  let endIndex = firstIndex;
-  while (
-    endIndex < lines.length &&
-    compareLinePositions(lines[endIndex] as LinePosition, end) <= 0
-  ) {
-    endIndex += 1;
-  }
-  return lines
-    .slice(Math.max(0, firstIndex - contextLineCount), endIndex + contextLineCount)
-    .map(({ page, line, text }) => {
-      const isInHit = containsPosition(hit.range, { page, line });
-      return {
-        page,
-        line,
-        text,
-        isInHit,
-        matches: isInHit ? getMatches(hit, page, line, text) : [],
-      };
-    });
+  const findIndex = (isAfter: (line: LinePosition) => boolean): number =>
+    findFirstIndex(lines.length, (index) => isAfter(lines[index] as LinePosition));
+  const firstIndex = findIndex((line) => compareLinePositions(line, range.start) >= 0);
+  const endIndex = findIndex((line) => compareLinePositions(line, range.end) > 0);
+  const matchesOfLines = findMatchedText(query, lines.slice(firstIndex, endIndex));
+  const startIndex = Math.max(0, firstIndex - contextLineCount);
+  return lines.slice(startIndex, endIndex + contextLineCount).map(({ page, line, text }, index) => {
+    const matches = matchesOfLines[startIndex + index - firstIndex];
+    return { page, line, text, isInHit: matches !== undefined, matches: matches ?? [] };
+  });
 }
 
 /** Returns the pages of each hit. Consecutive hits on the same pages share one read. */

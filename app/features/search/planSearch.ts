@@ -1,4 +1,4 @@
-import { sumBy, uniq, uniqBy } from 'es-toolkit';
+import { sumBy, uniqBy } from 'es-toolkit';
 import { CHUNK_WORD_COUNT, OVERLAP_WORD_COUNT } from '@/data/core/searchChunks';
 import { isTokenCharacter, splitIntoTokens } from '@/data/core/searchText';
 import type { SqlReader } from '@/data/database/Database';
@@ -6,79 +6,92 @@ import {
   findTokens,
   type ChunkCondition,
   type TokenGroups,
+  type TokenRequirement,
 } from '@/data/repositories/searchQueryRepository';
-import type { ParsedQuery } from './parseQuery';
+import { startsWithWildcardWord } from './findMatches';
+import type { Clause, ParsedQuery, Term } from './parseQuery';
 
 // A fragment that is part of more tokens than this is quicker to scan for than to look up.
 const MAX_TOKENS_PER_GROUP = 200;
 
-/** Tokens that some chunk holds at or within `followingCount` chunks after the start of a match. */
-export interface IndexLookup {
-  groups: TokenGroups;
-  followingCount: number;
-}
-
 /** Necessary conditions for a match to start in a chunk. They narrow the candidates; `findMatches` decides. */
 export interface SearchPlan {
-  /** Any one of these gives all the candidates. With none, every chunk is a candidate. */
-  lookups: IndexLookup[];
+  /** With none, every chunk is a candidate. */
+  requirements: TokenRequirement[];
   conditions: ChunkCondition[];
   /** The number of chunks after its own that a match can extend into. */
   followingCount: number;
+  /** The number of chunks after a match's own in which a requirement or condition can be met. */
+  lookaheadCount: number;
 }
 
-/** Returns the start of `term` that always lies within the chunk in which the term starts. */
-function getAnchor(term: string): string {
-  return term.split(' ').slice(0, OVERLAP_WORD_COUNT).join(' ');
+interface TermPlan {
+  /** The start of the term, which always lies within the chunk in which the term starts. */
+  anchor: string;
+  /** Empty if the index cannot narrow the term. */
+  groups: TokenGroups;
+  /** True if every chunk that satisfies `groups` holds `anchor`. */
+  isImplied: boolean;
 }
 
-/** Without `isWholeWord`, the first token can be a suffix of a token and the last a prefix. */
-async function findTokenGroups(
+/** Returns null if the case lacks a token that `term` needs. */
+async function planTerm(
   sql: SqlReader,
   caseId: string,
-  anchor: string,
+  term: Term,
   isWholeWord: boolean,
-): Promise<string[][]> {
+): Promise<TermPlan | null> {
+  const anchor = (term[0] as string).split(' ').slice(0, OVERLAP_WORD_COUNT).join(' ');
   const tokens = splitIntoTokens(anchor);
-  const groups: string[][] = [];
+  // On an open side, the token in the transcript can be longer than the one in the anchor.
+  const hasOpenStart = !isWholeWord && !startsWithWildcardWord(term) && isTokenCharacter(anchor, 0);
+  const hasOpenEnd =
+    (!isWholeWord || term.length > 1) && isTokenCharacter(anchor, anchor.length - 1);
+  const allGroups: string[][] = [];
   for (const [index, token] of tokens.entries()) {
-    const isStartOpen = !isWholeWord && index === 0 && isTokenCharacter(anchor, 0);
-    const isEndOpen =
-      !isWholeWord && index === tokens.length - 1 && isTokenCharacter(anchor, anchor.length - 1);
-    const pattern = { token, isStartOpen, isEndOpen };
-    groups.push(
+    const isStartOpen = hasOpenStart && index === 0;
+    const isEndOpen = hasOpenEnd && index === tokens.length - 1;
+    const group =
       isStartOpen || isEndOpen
-        ? await findTokens(sql, caseId, pattern, MAX_TOKENS_PER_GROUP + 1)
-        : [token],
-    );
+        ? await findTokens(sql, caseId, { token, isStartOpen, isEndOpen }, MAX_TOKENS_PER_GROUP + 1)
+        : [token];
+    if (group.length === 0) return null;
+    allGroups.push(group);
   }
-  return uniqBy(groups, String).filter((group) => group.length <= MAX_TOKENS_PER_GROUP);
+  const groups = uniqBy(allGroups, String).filter((group) => group.length <= MAX_TOKENS_PER_GROUP);
+  return { anchor, groups, isImplied: groups.length > 0 && tokens[0] === anchor };
+}
+
+function getFollowingCount({ sides, maxDistance }: Clause): number {
+  const countGaps = (term: Term): number => term.join('').split(' ').length - 1;
+  const maxWordCount = sumBy(sides, (terms) => Math.max(...terms.map(countGaps))) + maxDistance + 1;
+  return Math.ceil(Math.max(0, maxWordCount - OVERLAP_WORD_COUNT) / CHUNK_WORD_COUNT);
 }
 
 /** Returns null if the case lacks a token that the query needs, so that nothing can match. */
 export async function planSearch(
   sql: SqlReader,
   caseId: string,
-  { terms, maxDistance, isWholeWord }: ParsedQuery,
+  { clauses, isWholeWord }: ParsedQuery,
 ): Promise<SearchPlan | null> {
-  const maxWordCount = sumBy(terms, (term) => term.split(' ').length - 1) + maxDistance + 1;
-  const followingCount = Math.ceil(
-    Math.max(0, maxWordCount - OVERLAP_WORD_COUNT) / CHUNK_WORD_COUNT,
-  );
-  const anchors = uniq(terms.map(getAnchor));
-  const groupsOfAnchors = await Promise.all(
-    anchors.map((anchor) => findTokenGroups(sql, caseId, anchor, isWholeWord)),
-  );
-  if (groupsOfAnchors.flat().some((group) => group.length === 0)) return null;
-
-  // Either term of a proximity query can come second, and then start in a following chunk.
-  const anchorFollowingCount = anchors.length > 1 ? followingCount : 0;
-  const groupsOfLookups = anchorFollowingCount === 0 ? [groupsOfAnchors.flat()] : groupsOfAnchors;
-  return {
-    lookups: groupsOfLookups
-      .filter((groups) => groups.length > 0)
-      .map((groups) => ({ groups, followingCount: anchorFollowingCount })),
-    conditions: anchors.map((text) => ({ text, followingCount: anchorFollowingCount })),
-    followingCount,
-  };
+  const requirements: TokenRequirement[] = [];
+  const conditions: ChunkCondition[] = [];
+  for (const terms of uniqBy(clauses.flatMap(({ sides }) => sides), (side) => JSON.stringify(side))) {
+    const termPlans = (
+      await Promise.all(terms.map((term) => planTerm(sql, caseId, term, isWholeWord)))
+    ).filter((termPlan) => termPlan !== null);
+    if (termPlans.length === 0) return null;
+    if (termPlans.every(({ groups }) => groups.length > 0)) {
+      requirements.push(termPlans.map(({ groups }) => groups));
+    }
+    if (!termPlans.every(({ isImplied }) => isImplied)) {
+      conditions.push(termPlans.map(({ anchor }) => anchor));
+    }
+  }
+  const [firstClause] = clauses as [Clause];
+  // A passage lies within one chunk's own text.
+  const followingCount = clauses.length > 1 ? 0 : getFollowingCount(firstClause);
+  // Either side of a distance can come second, and then start in a following chunk.
+  const lookaheadCount = firstClause.sides.length > 1 ? followingCount : 0;
+  return { requirements, conditions, followingCount, lookaheadCount };
 }

@@ -1,18 +1,22 @@
+import { escapeRegExp, groupBy } from 'es-toolkit';
 import fc from 'fast-check';
 import { addTranscript } from '../../../test/helpers/fixtures';
 import { createTestData } from '../../../test/helpers/testData';
 import { formatCitation } from '@/data/ranges/lineRange';
 import { findSpeakerMark } from '@/data/core/speakers';
+import { getLineTag } from '@/data/exchanges/lineTags';
 import { listTranscripts } from '@/data/repositories/transcriptRepository';
 import {
   deleteTranscriptText,
+  getPages,
   insertTranscriptText,
 } from '@/data/repositories/transcriptTextRepository';
 import { createCase } from '@/features/cases/caseActions';
 import { deleteTranscript } from '@/features/transcripts/deleteTranscript';
 import { searchTranscripts } from './searchTranscripts';
 
-// The reference shares no code with the index: it scans one string for each whole transcript.
+// The reference shares no code with the index: it scans one string for each whole transcript. It
+// takes only the starts of passages from the stored tags.
 
 function normalize(text) {
   return text
@@ -30,19 +34,23 @@ function flattenPages(pages) {
   let text = '';
   const sources = [];
   let role = 'other';
-  for (const { page, lines } of pages) {
-    for (const line of lines) {
+  let passage = 0;
+  for (const { page, lines, lineTags } of pages) {
+    for (const [lineIndex, line] of lines.entries()) {
+      if (getLineTag(lineTags, lineIndex).startsPassage) passage += 1;
       const mark = findSpeakerMark(line.text);
       role = mark?.role ?? role;
       const markLength = normalize(line.text.slice(0, mark?.endOffset ?? 0)).length;
       const lineText = normalize(line.text).replace(/[^-]$/, '$& ');
       text += lineText;
       for (let index = 0; index < lineText.length; index += 1) {
-        sources.push({ page, line: line.line, role, isMark: index < markLength });
+        sources.push({ page, line: line.line, role, passage, isMark: index < markLength });
       }
     }
   }
-  return { text, sources };
+  const wordIndexes = [0];
+  for (const character of text) wordIndexes.push(wordIndexes.at(-1) + (character === ' ' ? 1 : 0));
+  return { text, sources, wordIndexes };
 }
 
 const INSIDE_WORD = /(?<=[a-z0-9])(?=[a-z0-9]|'[a-z])|(?<=[a-z0-9]')(?=[a-z])/y;
@@ -52,10 +60,14 @@ function scanTerm({ text, sources }, term, { isWholeWord, role }) {
     INSIDE_WORD.lastIndex = index;
     return INSIDE_WORD.test(text);
   };
+  const segments = normalize(term).split('!');
+  const pattern = new RegExp(segments.map(escapeRegExp).join("(?:[a-z0-9]|'[a-z])*(?![a-z0-9]|'[a-z])"), 'y');
+  const startsWithRoot = segments.length > 1 && !segments[0].includes(' ');
   const occurrences = [];
   for (let start = 0; start < text.length; start += 1) {
-    const end = start + term.length;
-    if (!text.startsWith(term, start)) continue;
+    pattern.lastIndex = start;
+    if (!pattern.test(text) || (startsWithRoot && splitsWord(start))) continue;
+    const end = pattern.lastIndex;
     if (isWholeWord && (splitsWord(start) || splitsWord(end))) continue;
     const covered = sources.slice(start, end);
     const isSpoken = covered.every((source) => source.role === role);
@@ -65,13 +77,18 @@ function scanTerm({ text, sources }, term, { isWholeWord, role }) {
   return occurrences;
 }
 
-function scanPages(pages, terms, distance, options) {
-  const flatText = flattenPages(pages);
-  const [first, second] = terms.map((term) => scanTerm(flatText, normalize(term), options));
-  const wordIndexes = [0];
-  for (const character of flatText.text) {
-    wordIndexes.push(wordIndexes.at(-1) + (character === ' ' ? 1 : 0));
-  }
+function scanTermOnce(flatText, term, options) {
+  const key = JSON.stringify([term, options.isWholeWord, options.role]);
+  return (flatText[key] ??= scanTerm(flatText, term, options));
+}
+
+function scanClause(flatText, { sides, distance }, options, passage) {
+  const { sources, wordIndexes } = flatText;
+  const isInPassage = ({ start, end }) =>
+    !passage || (sources[start].passage === passage && sources[end - 1].passage === passage);
+  const [first, second] = sides.map((terms) =>
+    terms.flatMap((term) => scanTermOnce(flatText, term, options)).filter(isInPassage),
+  );
   const findPairs = (firstTermMatches, secondTermMatches) =>
     firstTermMatches.flatMap((firstMatch) =>
       secondTermMatches
@@ -79,7 +96,20 @@ function scanPages(pages, terms, distance, options) {
         .filter(({ start }) => wordIndexes[start] - wordIndexes[firstMatch.end] <= distance)
         .map(({ end }) => ({ start: firstMatch.start, end })),
     );
-  const matches = second ? [...findPairs(first, second), ...findPairs(second, first)] : first;
+  return second ? [...findPairs(first, second), ...findPairs(second, first)] : first;
+}
+
+/** Returns the citation of each passage in which every clause matches. */
+function scanPassages(flatText, clauses, options) {
+  return Object.values(groupBy(flatText.sources, ({ passage }) => passage))
+    .filter(([{ passage }]) =>
+      clauses.every((clause) => scanClause(flatText, clause, options, passage).length > 0),
+    )
+    .map((sources) => formatCitation({ start: sources[0], end: sources.at(-1) }));
+}
+
+function scanLines(flatText, clause, options) {
+  const matches = scanClause(flatText, clause, options);
   const hitByLine = new Map();
   for (const { start, end } of matches.sort((a, b) => a.start - b.start)) {
     const { page, line } = flatText.sources[start];
@@ -95,6 +125,16 @@ const WORDS = [
   ...['notice', 'Notices', 'unnoticed', 'defect', 'the', 'then', 'he', 'it', 'CAFÉ', 'café,'],
   ...['don’t', "don't", 'con\u00adtract', 'contract.', 'cross-', 'x-ray', '--', '5%', '§12', '12'],
   ...['"AND"', 'OR', 'x_y', '*', '(see', 'NEAR', '[sic]?', '^'],
+  ...['told', 'Telling', 'teller', 'deny', 'denied,'],
+];
+const INFLECTIONS = [
+  ['notice', 'notices'],
+  ['tell', 'told', 'telling'],
+  ['deny', 'denied'],
+  ['defect', 'defects'],
+  ['the'],
+  ["don't"],
+  ['12'],
 ];
 const wordArbitrary = fc.oneof(
   { weight: 5, arbitrary: fc.constantFrom(...WORDS) },
@@ -128,37 +168,85 @@ const termArbitrary = fc.record({
   position: fc.noBias(fc.nat(100_000)),
   length: fc.constantFrom(1, 2, 3, 5, 8, 8, 13, 13, 30, 90, 450),
 });
-const queryArbitrary = fc.record({
-  terms: fc.array(termArbitrary, { minLength: 1, maxLength: 2 }),
-  gap: fc.constantFrom(0, 10, 60, 300),
+// A short term is also drawn from the vocabulary, so that every form gets hits and misses.
+const ROOTS = ['not!', 'the', 'tel!', 'item1!', 'don!', 'con! the', 'the it!', 'he', 'e', 'defect'];
+const sideArbitrary = fc.array(fc.oneof(termArbitrary, fc.constantFrom(...ROOTS)), {
+  minLength: 1,
+  maxLength: 2,
+});
+const clauseArbitrary = fc.record({
+  sides: fc.array(sideArbitrary, { minLength: 1, maxLength: 2 }),
   distance: fc.constantFrom(1, 3, 10, 11, 12, 25, 100),
+});
+const queryArbitrary = fc.record({
+  clauses: fc.oneof(fc.tuple(clauseArbitrary), fc.tuple(clauseArbitrary, clauseArbitrary)),
+  gap: fc.constantFrom(0, 0, 10, 60, 300),
+  words: fc.shuffledSubarray(INFLECTIONS, { minLength: 2, maxLength: 3 }),
   isWholeWord: fc.boolean(),
   role: fc.constantFrom(null, null, null, 'question', 'answer'),
 });
 
-function cutTerms(pages, { terms, gap }) {
+/** Replaces each drawn term with its text. A quoted phrase can hold any operator but its own marks. */
+function cutTerms(pages, clauses, gap) {
   const text = pages
     .flatMap(({ lines }) => lines.map((line) => line.text.replaceAll('\u00ad', '')))
     .join(' ');
-  let offset = terms[0].position % (text.length + 1);
-  return terms.map(({ length }) => {
-    const term = text.slice(offset, offset + length);
+  let offset;
+  const cutTerm = (term) => {
+    if (typeof term === 'string') return term;
+    offset ??= term.position % (text.length + 1);
+    const length = clauses.length > 1 ? Math.min(term.length, 8) : term.length;
+    const termText = text.slice(offset, offset + length);
     offset += length + gap;
-    return term.trim() || 'notice';
-  });
+    return termText.split('"')[0].trim().slice(0, 230) || 'notice';
+  };
+  return clauses.map((clause) => ({
+    ...clause,
+    sides: clause.sides.map((terms) => terms.map(cutTerm)),
+  }));
 }
 
-async function expectReferenceHits(data, caseId, pagesById, sourcePages, queries) {
+function formatQuery(clauses) {
+  const formatSide = (terms) =>
+    terms.map((term) => (ROOTS.includes(term) ? term : `"${term}"`)).join(' OR ');
+  return clauses
+    .map(({ sides, distance }) =>
+      sides.map(formatSide).join(distance % 2 === 0 ? ` /${distance} ` : `/${distance} `),
+    )
+    .join(' AND ');
+}
+
+async function expectReferenceHits(data, caseId, sourcePages, queries) {
   const transcripts = await listTranscripts(data.database, caseId);
-  for (const { distance, isWholeWord, role, ...query } of queries) {
-    const terms = cutTerms(sourcePages, query);
-    const request = { query: terms.join(` /${distance} `), isWholeWord, role };
-    const { hits } = await searchTranscripts(data, transcripts, request);
-    const expectedHits = transcripts.flatMap(({ id }) =>
-      scanPages(pagesById.get(id), terms, distance, request).map((citation) => [id, citation]),
+  const flatTexts = await Promise.all(
+    transcripts.map(async ({ id }) => flattenPages(await getPages(data.database, id))),
+  );
+  const expectHits = (request, { hits }, scanText) => {
+    const expectedHits = transcripts.flatMap(({ id }, index) =>
+      scanText(flatTexts[index]).map((citation) => [id, citation]),
     );
-    const actualHits = hits.map((hit) => [hit.transcriptId, formatCitation(hit.range)]);
+    const actualHits = hits.map((hit) => [
+      hit.transcriptId,
+      formatCitation(hit.passage?.range ?? hit.range),
+    ]);
     expect({ request, hits: actualHits }).toEqual({ request, hits: expectedHits });
+  };
+
+  for (const { clauses: drawnClauses, gap, words, ...options } of queries) {
+    const clauses = cutTerms(sourcePages, drawnClauses, gap);
+    const request = { query: formatQuery(clauses), ...options };
+    expectHits(request, await searchTranscripts(data, transcripts, request), (flatText) =>
+      clauses.length > 1
+        ? scanPassages(flatText, clauses, options)
+        : scanLines(flatText, clauses[0], options),
+    );
+
+    const query = words.map((forms) => forms[gap % forms.length]).join(' ');
+    const wordRequest = { query, ...options, mode: 'allWords' };
+    const wordClauses = words.map((forms) => ({ sides: [forms] }));
+    expectHits(wordRequest, await searchTranscripts(data, transcripts, wordRequest), (flatText) =>
+      scanPassages(flatText, wordClauses, { ...options, isWholeWord: true }),
+    );
   }
 }
 
@@ -169,21 +257,20 @@ test('finds what a plain scan finds, also after replacing and deleting transcrip
     fc.array(queryArbitrary, { minLength: 12, maxLength: 12 }),
     async ([newPages, ...pagesOfTranscripts], queries) => {
       const { id: caseId } = await createCase(data, 'Smith v. Acme');
-      const pagesById = new Map();
+      const transcriptIds = [];
       for (const [index, pages] of pagesOfTranscripts.entries()) {
         const { id } = await addTranscript(data, caseId, { pages, date: `2026-03-0${9 - index}` });
-        pagesById.set(id, pages);
+        transcriptIds.push(id);
       }
-      await expectReferenceHits(data, caseId, pagesById, pagesOfTranscripts[0], queries);
+      await expectReferenceHits(data, caseId, pagesOfTranscripts[0], queries);
 
-      const [replacedId, deletedId] = pagesById.keys();
+      const [replacedId, deletedId] = transcriptIds;
       await data.database.write(async (transaction) => {
         await deleteTranscriptText(transaction, replacedId);
         await insertTranscriptText(transaction, replacedId, newPages);
       });
-      pagesById.set(replacedId, newPages);
       await deleteTranscript(data, deletedId);
-      await expectReferenceHits(data, caseId, pagesById, newPages, queries);
+      await expectReferenceHits(data, caseId, newPages, queries);
     },
   );
   await fc.assert(property, {

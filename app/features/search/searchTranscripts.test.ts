@@ -6,7 +6,7 @@ import { listTranscripts } from '@/data/repositories/transcriptRepository';
 import { createCase } from '@/features/cases/caseActions';
 import { codeHits } from './codeHits';
 import { loadHitContexts } from './loadHitContexts';
-import { searchTranscripts } from './searchTranscripts';
+import { searchPassages, searchTranscripts } from './searchTranscripts';
 
 /** Creates a case with a transcript for each list of pages, dated in reverse order of import. */
 async function createSearchableCase(...pagesOfTranscripts) {
@@ -123,6 +123,71 @@ test('finds two terms within the distance, in either order', async () => {
   expect(await findCitations(texts, 'notice /3 defect')).toEqual(['1:1', '1:3–1:4']);
 });
 
+test.each([
+  ['"killer app"', ['1:1', '1:2']],
+  ['browser OR navigator', ['1:3', '1:4']],
+  ['compet!', ['1:3', '1:4']],
+  ['compet* browser', ['1:3']],
+  ['killer AND no', ['1:2']],
+  ['navigator AND app', []],
+  ['navigator/2 compet!', ['1:4']],
+  ['5/22/96', ['1:5']],
+])('finds %s', async (query, expectedCitations) => {
+  const texts = [
+    ...['Q.  Was it a “killer app”?', 'A.  No killer apps.', 'Q.  A competing browser?'],
+    ...['A.  Navigator competes.', 'Q.  Was he incompetent on 5/22/96?'],
+  ];
+  expect(await findCitations(texts, query)).toEqual(expectedCitations);
+});
+
+async function findPassages(texts, query) {
+  const { data, transcripts, search } = await createSearchableCase(buildPagesFromTexts(texts));
+  const request = { query, isWholeWord: false, role: null };
+  const { hits } = await searchPassages(data, transcripts, request, (await search(query)).hits);
+  return hits.map(({ passage }) => formatCitation(passage.range));
+}
+
+test('lists the passages that hold all the words, closest first', async () => {
+  const texts = [
+    ...['Q.  Did Smith come to the office?', 'A.  He told me about the reports.'],
+    ...['Q.  And the report?', 'A.  I lost it.'],
+    ...['Q.  Did you tell Smith?', 'MR. REYES:  Objection.', 'A.  I reported it.'],
+  ];
+  expect(await findPassages(texts, 'report told smith')).toEqual(['1:5–1:7', '1:1–1:2']);
+});
+
+test.each([
+  ['telling', 'told', true],
+  ['was', 'were', true],
+  ['denied', 'deny', true],
+  ['hope', 'hoping', true],
+  ['possible', 'possibility', true],
+  ['tries', 'trying', true],
+  ['child', 'children', true],
+  ["Smith's", 'Smith', true],
+  ['“don’t,”', "don't", true],
+  ['Doe', 'does', false],
+  ['port', 'report', false],
+])('treats the typed word %s and the spoken word %s as one: %j', async (typed, spoken, isMatch) => {
+  const passages = await findPassages([`A.  Valve, ${spoken}.`], `${typed} valve`);
+  expect(passages).toEqual(isMatch ? ['1:1'] : []);
+});
+
+test('lists no passage that holds an exact hit', async () => {
+  const texts = ['Q.  Market share?', 'Q.  A share of the market?'];
+  expect(await findPassages(texts, 'market share')).toEqual(['1:2']);
+});
+
+test('lists no passages for a query with many hits', async () => {
+  const texts = [...Array(11).fill('Q.  Market share?'), 'Q.  A share of the market?'];
+  expect(await findPassages(texts, 'market share')).toEqual([]);
+});
+
+test('finds words that are pages apart in one answer', async () => {
+  const texts = ['Q.  The valve?', 'A.  Well,', ...Array(98).fill('and so on and on'), 'it leaked.'];
+  expect(await findPassages(texts, 'leak valves')).toEqual(['1:1–5:1']);
+});
+
 test('counts THE WITNESS as an answer, but not the mark itself', async () => {
   const texts = [
     'Q.  Any witness?',
@@ -181,7 +246,7 @@ test('gives two lines of context on each side, across short pages', async () => 
 test('marks the printed characters of a match', async () => {
   const texts = ['    Q.  The ﬁrst  “CAFÉ”,   written', '  no\u00adtice — right?'];
   const { data, search } = await createSearchableCase(buildPagesFromTexts(texts));
-  const [context] = await loadHitContexts(data, (await search('"cafe", written notice')).hits);
+  const [context] = await loadHitContexts(data, (await search('"cafe", written notice', { mode: 'literal' })).hits);
   const markedTexts = context.flatMap(({ text, matches }) =>
     matches.map(({ startOffset, endOffset }) => text.slice(startOffset, endOffset)),
   );

@@ -4,18 +4,25 @@ import { createYieldPoint } from '@/data/core/progress';
 import { joinChunks } from '@/data/core/searchChunks';
 import type { DataContext } from '@/data/dataContext';
 import type { SqlReader } from '@/data/database/Database';
+import { hasOverlap } from '@/data/ranges/lineRange';
 import {
+  findTokens,
   getChunks,
   getTranscriptKeys,
   type StoredChunk,
 } from '@/data/repositories/searchQueryRepository';
+import { acceptsAllWords, buildAllWordsQuery } from './allWords';
 import { findCandidates, getTranscriptKey, splitIntoStages } from './findCandidates';
 import { findHits, type SearchHit } from './findHits';
-import { parseQuery, type SearchRequest } from './parseQuery';
+import { parseQuery, type ParsedQuery, type SearchRequest } from './parseQuery';
 import { planSearch, type SearchPlan } from './planSearch';
 
 export const MAX_HIT_COUNT = 5000;
 export const FIRST_HIT_COUNT = 50;
+/** With more hits than fill a few screens, the user has found the wording and needs no passages. */
+const MAX_HIT_COUNT_FOR_PASSAGES = 10;
+/** More passages than anyone reads. It bounds the time of a query that has only common words. */
+export const MAX_PASSAGE_COUNT = 500;
 
 // The batch size doubles from MIN_BATCH_SIZE, so that the first hits come early. A running statement
 // cannot be cancelled, so MAX_BATCH_SIZE keeps each one to a few milliseconds.
@@ -25,12 +32,13 @@ const MAX_BATCH_SIZE = 1024;
 export interface SearchResult {
   /** In the order of the transcripts, then by page and line. */
   hits: SearchHit[];
-  /** True if there are more hits than the first MAX_HIT_COUNT. */
+  /** True if there are more hits than the first `maxHitCount`. */
   isCapped: boolean;
 }
 
 interface SearchOptions {
   signal?: AbortSignal;
+  maxHitCount?: number;
   /** Receives the first FIRST_HIT_COUNT hits as soon as they are known, if there are so many. */
   onFirstHits?: (hits: SearchHit[]) => void | Promise<void>;
 }
@@ -40,9 +48,9 @@ async function readChunks(
   sql: SqlReader,
   caseId: string,
   ids: readonly number[],
-  { conditions, followingCount }: SearchPlan,
+  { conditions, followingCount, lookaheadCount }: SearchPlan,
 ): Promise<StoredChunk[]> {
-  const chunks = await getChunks(sql, caseId, ids, conditions);
+  const chunks = await getChunks(sql, caseId, ids, conditions, lookaheadCount);
   if (followingCount === 0) return chunks;
 
   const getFollowingIds = ({ id }: StoredChunk): number[] => range(id + 1, id + followingCount + 1);
@@ -55,18 +63,30 @@ async function readChunks(
   });
 }
 
+async function buildQuery(
+  sql: SqlReader,
+  caseId: string,
+  request: SearchRequest,
+): Promise<ParsedQuery | null> {
+  const query = parseQuery(request);
+  if (request.mode !== 'allWords') return query;
+  const findTokensWithPrefix = (token: string): Promise<string[]> =>
+    findTokens(sql, caseId, { token, isStartOpen: false, isEndOpen: true });
+  return (await buildAllWordsQuery(request, findTokensWithPrefix)) ?? query;
+}
+
 /** Searches transcripts of one case. docs/search-index.md describes the steps. */
 export async function searchTranscripts(
   { database }: DataContext,
   transcripts: readonly Pick<Transcript, 'id' | 'caseId'>[],
   request: SearchRequest,
-  { signal, onFirstHits }: SearchOptions = {},
+  { signal, maxHitCount = MAX_HIT_COUNT, onFirstHits }: SearchOptions = {},
 ): Promise<SearchResult> {
   const yieldIfDue = createYieldPoint(signal);
   const hits: SearchHit[] = [];
-  const query = parseQuery(request);
   const caseId = transcripts[0]?.caseId;
-  const plan = query && caseId && (await planSearch(database, caseId, query));
+  const query = caseId && (await buildQuery(database, caseId, request));
+  const plan = query && (await planSearch(database, caseId, query));
   if (!plan) return { hits, isCapped: false };
 
   const keyById = await getTranscriptKeys(database, caseId);
@@ -74,9 +94,9 @@ export async function searchTranscripts(
   const keys = [...idByKey.keys()].filter((key) => key !== undefined);
 
   let batchSize = MIN_BATCH_SIZE;
-  for (const stageKeys of splitIntoStages(plan.lookups, keys)) {
+  for (const stageKeys of splitIntoStages(plan, keys)) {
     await yieldIfDue();
-    const candidateIds = await findCandidates(database, caseId, plan.lookups, stageKeys);
+    const candidateIds = await findCandidates(database, caseId, plan, stageKeys);
     while (candidateIds.length > 0) {
       await yieldIfDue();
       const batchIds = candidateIds.splice(0, batchSize);
@@ -91,11 +111,43 @@ export async function searchTranscripts(
         if (previousHitCount < FIRST_HIT_COUNT && hits.length >= FIRST_HIT_COUNT) {
           await onFirstHits?.(hits.slice(0, FIRST_HIT_COUNT));
         }
-        if (hits.length > MAX_HIT_COUNT)
-          return { hits: hits.slice(0, MAX_HIT_COUNT), isCapped: true };
+        if (hits.length > maxHitCount)
+          return { hits: hits.slice(0, maxHitCount), isCapped: true };
         await yieldIfDue();
       }
     }
   }
   return { hits, isCapped: false };
+}
+
+/**
+ * Returns the passages that hold all the words of a plain query, closest first, without those that
+ * hold one of its `exactHits`. A query with operators or with many hits has none.
+ */
+export async function searchPassages(
+  data: DataContext,
+  transcripts: readonly Pick<Transcript, 'id' | 'caseId'>[],
+  request: SearchRequest,
+  exactHits: readonly SearchHit[],
+  options: Pick<SearchOptions, 'signal'> = {},
+): Promise<SearchResult> {
+  if (exactHits.length > MAX_HIT_COUNT_FOR_PASSAGES || !acceptsAllWords(request)) {
+    return { hits: [], isCapped: false };
+  }
+  const { hits, isCapped } = await searchTranscripts(
+    data,
+    transcripts,
+    { ...request, mode: 'allWords' },
+    { ...options, maxHitCount: MAX_PASSAGE_COUNT },
+  );
+  const isNewPassage = ({ transcriptId, passage }: SearchHit): boolean =>
+    passage !== undefined &&
+    !exactHits.some(
+      (hit) => hit.transcriptId === transcriptId && hasOverlap(hit.range, passage.range),
+    );
+  const getWordCount = ({ passage }: SearchHit): number => passage?.wordCount ?? 0;
+  return {
+    hits: hits.filter(isNewPassage).sort((first, second) => getWordCount(first) - getWordCount(second)),
+    isCapped,
+  };
 }

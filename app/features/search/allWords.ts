@@ -1,0 +1,82 @@
+import { uniq, uniqBy } from 'es-toolkit';
+import { stemmer } from 'stemmer';
+import { foldText, removePossessive } from '@/data/core/searchText';
+import { IRREGULAR_FORMS } from './irregularForms';
+import { listTerms, parseQuery, type Clause, type ParsedQuery, type SearchRequest } from './parseQuery';
+import { STOP_WORDS } from './stopWords';
+
+/** About two remembered sentences. Each word costs a lookup in the vocabulary. */
+const MAX_WORD_COUNT = 40;
+
+/** From a word's first letter or digit to its last, so that `don't` and `5/22/96` stay whole. */
+const WORD = /[a-z0-9\u0080-\uffff](?:[^ ]*[a-z0-9\u0080-\uffff])?/g;
+
+const FORMS_BY_WORD = new Map(
+  IRREGULAR_FORMS.flatMap((forms) => forms.map((form) => [form, forms] as const)),
+);
+
+/** Returns the known tokens that start with `prefix`. */
+type TokenSource = (prefix: string) => Promise<readonly string[]>;
+
+/** Returns the distinct words of `query`, or none if it has too few or too many for `allWords`. */
+function listQueryWords(query: string): string[] {
+  const foldedText = foldText(query.replaceAll('\0', ' ')).replaceAll('--', ' ');
+  const words = uniq((foldedText.match(WORD) ?? []).map(removePossessive));
+  return words.length > 1 && words.length <= MAX_WORD_COUNT ? words : [];
+}
+
+/** Returns whether `request` is one phrase of several words, with or without quotation marks. */
+export function acceptsAllWords(request: SearchRequest): boolean {
+  const terms = listTerms(parseQuery(request)?.clauses ?? []);
+  return terms.flat().length === 1 && listQueryWords(request.query).length > 0;
+}
+
+/** Returns null for a word that has no regular inflections. `does` would share a stem with `Doe`. */
+function getStem(word: string): string | null {
+  return /^[a-z]{2,}$/.test(word) && !STOP_WORDS.has(word) ? stemmer(word) : null;
+}
+
+/** The stemmer changes at most the last letter that it keeps: `hoping`, `deny`, `possibility`. */
+function listPrefixes(stem: string): string[] {
+  const originalLetter = { e: 'i', i: 'y', l: 'i' }[stem.slice(-1)];
+  return originalLetter ? [stem, stem.slice(0, -1) + originalLetter] : [stem];
+}
+
+/** Returns `word` and its inflections, sorted. */
+async function findInflections(word: string, findTokens: TokenSource): Promise<string[]> {
+  const stem = getStem(word);
+  const ownForms = FORMS_BY_WORD.get(word) ?? [word];
+  const stems = uniq([stem, getStem(ownForms[0] as string)]).filter((item) => item !== null);
+  const inflections = [...ownForms];
+  for (const candidate of stems) {
+    for (const prefix of listPrefixes(candidate)) {
+      const tokens = await findTokens(prefix);
+      inflections.push(...tokens.filter((token) => getStem(token) === candidate));
+      // `telling` finds `told` through `tell`, whether or not the case has that word.
+      for (const forms of IRREGULAR_FORMS) {
+        const baseForm = forms[0] as string;
+        if (baseForm.startsWith(prefix) && getStem(baseForm) === candidate) {
+          inflections.push(...forms);
+        }
+      }
+    }
+  }
+  return uniq(inflections).sort();
+}
+
+/** Returns a query with one clause for each word, or null if `request` has no such words. */
+export async function buildAllWordsQuery(
+  { query, role }: SearchRequest,
+  findTokens: TokenSource,
+): Promise<ParsedQuery | null> {
+  // A long word tends to be rare, and so rejects a passage before the other words are looked for.
+  const words = listQueryWords(query).sort((first, second) => second.length - first.length);
+  const inflectionsOfWords = await Promise.all(
+    words.map((word) => findInflections(word, findTokens)),
+  );
+  const clauses = uniqBy(inflectionsOfWords, String).map(
+    (inflections): Clause => ({ sides: [inflections.map((form) => [form])], maxDistance: 0 }),
+  );
+  // Two forms of one word, as in `tell told`, leave nothing to look for in one passage.
+  return clauses.length > 1 ? { clauses, isWholeWord: true, role } : null;
+}
