@@ -2,7 +2,13 @@ import { uniq, uniqBy } from 'es-toolkit';
 import { stemmer } from 'stemmer';
 import { foldText, removePossessive } from '@/data/core/searchText';
 import { IRREGULAR_FORMS } from './irregularForms';
-import { listTerms, parseQuery, type Clause, type ParsedQuery, type SearchRequest } from './parseQuery';
+import {
+  listTerms,
+  parseQuery,
+  type Clause,
+  type ParsedQuery,
+  type SearchRequest,
+} from './parseQuery';
 import { STOP_WORDS } from './stopWords';
 
 /** About two remembered sentences. Each word costs a lookup in the vocabulary. */
@@ -74,9 +80,10 @@ export async function buildAllWordsQuery(
   const inflectionsOfWords = await Promise.all(
     words.map((word) => findInflections(word, findTokens)),
   );
-  const clauses = uniqBy(inflectionsOfWords, String).map(
-    (inflections): Clause => ({ sides: [inflections.map((form) => [form])], maxDistance: 0 }),
-  );
+  const clauses = uniqBy(inflectionsOfWords, String).map((inflections): Clause => ({
+    sides: [inflections.map((form) => [form])],
+    maxDistance: 0,
+  }));
   // Two forms of one word, as in `tell told`, leave nothing to look for in one passage.
   return clauses.length > 1 ? { clauses, isWholeWord: true, role } : null;
 }

@@ -55,7 +55,11 @@ function findLineHits(transcriptId: string, chunk: SearchChunk, query: ParsedQue
     if (endOffset === 0) continue;
     let lastIndex = firstIndex;
     while ((lines[lastIndex] as ChunkLine).endOffset < endOffset) lastIndex += 1;
-    hits.push({ transcriptId, range: toLineRange(firstLine, lines[lastIndex] as ChunkLine), query });
+    hits.push({
+      transcriptId,
+      range: toLineRange(firstLine, lines[lastIndex] as ChunkLine),
+      query,
+    });
   }
   return hits;
 }
@@ -84,7 +88,11 @@ export function findClosestSpan(
   return closestSpan;
 }
 
-function findPassageHits(transcriptId: string, chunk: SearchChunk, query: ParsedQuery): SearchHit[] {
+function findPassageHits(
+  transcriptId: string,
+  chunk: SearchChunk,
+  query: ParsedQuery,
+): SearchHit[] {
   const source = toSearchText(chunk);
   const lines = source.getLines();
   const hits: SearchHit[] = [];

@@ -42,11 +42,14 @@ function findMatchedText(query: ParsedQuery, hitLines: readonly TaggedLine[]): M
     const role = tag.role === 'question' || tag.role === 'answer' ? tag.role : 'other';
     return { page, line, role, startsPassage: false, startOffset, endOffset: text.length };
   });
-  const getLines = (): ChunkLine[] => foldedLines.filter((line) => line.endOffset > line.startOffset);
+  const getLines = (): ChunkLine[] =>
+    foldedLines.filter((line) => line.endOffset > line.startOffset);
   const spans = findMarkedSpans({ text, getLines: once(getLines) }, query);
   return foldedLines.map(({ page, line, startOffset, endOffset }, index) =>
     spans
-      .filter((span) => Math.max(span.startOffset, startOffset) < Math.min(span.endOffset, endOffset))
+      .filter(
+        (span) => Math.max(span.startOffset, startOffset) < Math.min(span.endOffset, endOffset),
+      )
       .map((span) => ({
         page,
         line,

@@ -124,7 +124,9 @@ function removeParentheses(tokens: readonly QueryToken[]): QueryToken[] {
       const outerPrecedence = Math.max(getPrecedence(openIndex - 1), getPrecedence(index + 1));
       const isRegrouped = tokens
         .slice(openIndex, index)
-        .some((inner, step) => !isOperand(inner) && getPrecedence(openIndex + step) < outerPrecedence);
+        .some(
+          (inner, step) => !isOperand(inner) && getPrecedence(openIndex + step) < outerPrecedence,
+        );
       if (isRegrouped) throw createQueryError('parentheses', 'parentheses change the precedence');
       text = text.slice(0, -1).trim();
     }
@@ -205,7 +207,9 @@ export function describeQuery({ clauses }: ParsedQuery): string {
   const describeTerm = (term: Term): string => {
     const text = term.join('…').replaceAll('\u0001', '');
     const isStem = term.length === 2 && term[1] === '' && !text.includes(' ');
-    return isStem ? t('search.reading.stem', { text: term[0] }) : t('search.reading.term', { text });
+    return isStem
+      ? t('search.reading.stem', { text: term[0] })
+      : t('search.reading.term', { text });
   };
   const descriptions = clauses.map(({ sides, maxDistance }) => {
     const [first, second] = sides.map((terms) => {

@@ -76,7 +76,10 @@ export async function planSearch(
 ): Promise<SearchPlan | null> {
   const requirements: TokenRequirement[] = [];
   const conditions: ChunkCondition[] = [];
-  for (const terms of uniqBy(clauses.flatMap(({ sides }) => sides), (side) => JSON.stringify(side))) {
+  for (const terms of uniqBy(
+    clauses.flatMap(({ sides }) => sides),
+    (side) => JSON.stringify(side),
+  )) {
     const termPlans = (
       await Promise.all(terms.map((term) => planTerm(sql, caseId, term, isWholeWord)))
     ).filter((termPlan) => termPlan !== null);

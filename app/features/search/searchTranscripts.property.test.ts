@@ -61,7 +61,10 @@ function scanTerm({ text, sources }, term, { isWholeWord, role }) {
     return INSIDE_WORD.test(text);
   };
   const segments = normalize(term).split('!');
-  const pattern = new RegExp(segments.map(escapeRegExp).join("(?:[a-z0-9]|'[a-z])*(?![a-z0-9]|'[a-z])"), 'y');
+  const pattern = new RegExp(
+    segments.map(escapeRegExp).join("(?:[a-z0-9]|'[a-z])*(?![a-z0-9]|'[a-z])"),
+    'y',
+  );
   const startsWithRoot = segments.length > 1 && !segments[0].includes(' ');
   const occurrences = [];
   for (let start = 0; start < text.length; start += 1) {

@@ -165,7 +165,7 @@ test.each([
   ['tries', 'trying', true],
   ['child', 'children', true],
   ["Smith's", 'Smith', true],
-  ['“don’t,”', "don't", true],
+  ['(don’t),', "don't", true],
   ['Doe', 'does', false],
   ['port', 'report', false],
 ])('treats the typed word %s and the spoken word %s as one: %j', async (typed, spoken, isMatch) => {
@@ -184,7 +184,12 @@ test('lists no passages for a query with many hits', async () => {
 });
 
 test('finds words that are pages apart in one answer', async () => {
-  const texts = ['Q.  The valve?', 'A.  Well,', ...Array(98).fill('and so on and on'), 'it leaked.'];
+  const texts = [
+    'Q.  The valve?',
+    'A.  Well,',
+    ...Array(98).fill('and so on and on'),
+    'it leaked.',
+  ];
   expect(await findPassages(texts, 'leak valves')).toEqual(['1:1–5:1']);
 });
 
@@ -246,7 +251,10 @@ test('gives two lines of context on each side, across short pages', async () => 
 test('marks the printed characters of a match', async () => {
   const texts = ['    Q.  The ﬁrst  “CAFÉ”,   written', '  no\u00adtice — right?'];
   const { data, search } = await createSearchableCase(buildPagesFromTexts(texts));
-  const [context] = await loadHitContexts(data, (await search('"cafe", written notice', { mode: 'literal' })).hits);
+  const [context] = await loadHitContexts(
+    data,
+    (await search('"cafe", written notice', { mode: 'literal' })).hits,
+  );
   const markedTexts = context.flatMap(({ text, matches }) =>
     matches.map(({ startOffset, endOffset }) => text.slice(startOffset, endOffset)),
   );

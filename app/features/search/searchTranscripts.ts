@@ -111,8 +111,7 @@ export async function searchTranscripts(
         if (previousHitCount < FIRST_HIT_COUNT && hits.length >= FIRST_HIT_COUNT) {
           await onFirstHits?.(hits.slice(0, FIRST_HIT_COUNT));
         }
-        if (hits.length > maxHitCount)
-          return { hits: hits.slice(0, maxHitCount), isCapped: true };
+        if (hits.length > maxHitCount) return { hits: hits.slice(0, maxHitCount), isCapped: true };
         await yieldIfDue();
       }
     }
@@ -147,7 +146,9 @@ export async function searchPassages(
     );
   const getWordCount = ({ passage }: SearchHit): number => passage?.wordCount ?? 0;
   return {
-    hits: hits.filter(isNewPassage).sort((first, second) => getWordCount(first) - getWordCount(second)),
+    hits: hits
+      .filter(isNewPassage)
+      .sort((first, second) => getWordCount(first) - getWordCount(second)),
     isCapped,
   };
 }
