@@ -18,6 +18,8 @@ const lightColors = {
   highlight: '#FFE680',
   success: '#1A7546',
   warning: '#B45309',
+  /** Behind a confidentiality legend. It is opaque, so `warning` text keeps its contrast. */
+  warningTint: '#FFF4E5',
   danger: '#C62828',
   inverseBackground: '#25292E',
   inverseText: '#FFFFFF',
@@ -49,6 +51,7 @@ export const COLORS: Record<ColorScheme, Record<ColorName, string>> = {
     highlight: '#5E4E0C',
     success: '#4CC38A',
     warning: '#F5A524',
+    warningTint: '#3A2A10',
     danger: '#FF6B60',
     inverseBackground: '#F2F3F5',
     inverseText: '#1F2328',

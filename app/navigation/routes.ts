@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { StackNavigationProp, StackScreenProps } from '@react-navigation/stack';
 import type { Report } from '@/data/core/report';
 import type { LineRange } from '@/data/ranges/lineRange';
+import type { DocumentRequest } from '@/features/outputs/outputs';
 import type { SearchReportRequest } from '@/features/reports/buildSearchReport';
 import type { SlideRequest } from '@/features/reports/buildSlide';
 import type { ReportFile } from '@/features/reports/reportDocument';
@@ -35,7 +36,7 @@ export type RouteParams = {
     | { kind: 'request'; request: SlideRequest | Omit<SearchReportRequest, 'format'> }
     | { kind: 'saved'; report: Report }
     /** A file from `generateReport`, or null if there was nothing to report. */
-    | { kind: 'generated'; file: ReportFile | null };
+    | { kind: 'generated'; file: ReportFile | null; request: DocumentRequest };
   ExportCase: { caseId: string; transcriptId?: string };
   ImportPackage: { file: PickedFile };
   TrialSet: { issueCodeId: string };

@@ -4,6 +4,8 @@ import { insertDesignations } from '@/data/repositories/designationRepository';
 import { insertMarkups } from '@/data/repositories/markupRepository';
 import { updateTranscript } from '@/data/repositories/transcriptRepository';
 import { getPages } from '@/data/repositories/transcriptTextRepository';
+import { createErratum } from '@/features/testimony/erratumActions';
+import { restrictTestimony } from '@/features/testimony/restrictionActions';
 import { importTranscript } from '@/features/transcript-import/importTranscript';
 import { findQuotedRange } from './findQuotedRange';
 import type { SampleCodeKey } from './sampleIssueCodes';
@@ -11,7 +13,7 @@ import type { SampleWitness } from './sampleWitnesses';
 import { typesetTranscript } from './typesetTranscript';
 import { writeTemporaryFile } from './writeTemporaryFile';
 
-/** Imports a witness's deposition, adds its designations and markup, and returns its id. */
+/** Imports a witness's deposition, adds its annotations, restrictions and errata, and returns its id. */
 export async function addSampleTranscript(
   data: DataContext,
   caseId: string,
@@ -60,5 +62,12 @@ export async function addSampleTranscript(
       lastReadAt: importedAt,
     });
   });
+  const restrictedRanges = (witness.restrictions ?? []).map((quotation) =>
+    findQuotedRange(pages, quotation),
+  );
+  await restrictTestimony(data, transcriptId, 'confidential', restrictedRanges);
+  for (const { quotation, ...texts } of witness.errata ?? []) {
+    await createErratum(data, transcriptId, { ...texts, range: findQuotedRange(pages, quotation) });
+  }
   return transcriptId;
 }

@@ -1,4 +1,4 @@
-import type { Designation, MarkupKind, TranscriptDetails } from '@/data/core/entities';
+import type { Designation, Erratum, MarkupKind, TranscriptDetails } from '@/data/core/entities';
 import doe from './depositions/doe.json';
 import lindqvist from './depositions/lindqvist.json';
 import raman from './depositions/raman.json';
@@ -22,6 +22,9 @@ export interface SampleWitness {
   details: TranscriptDetails;
   designations: SampleDesignation[];
   markups: { kind: MarkupKind; quotation: string; text?: string }[];
+  /** Quotations of the testimony that is marked Confidential. */
+  restrictions?: string[];
+  errata?: ({ quotation: string } & Pick<Erratum, 'originalText' | 'correctedText' | 'reason'>)[];
   readingPosition?: string;
 }
 
@@ -97,6 +100,15 @@ const DOE: SampleWitness = {
       text: 'Not produced. Send Ms. Okafor a letter this week.',
     },
     { kind: 'underline', quotation: 'It says "any test result … defect."' },
+  ],
+  restrictions: ['What was Halvorsen charging … Yes, for the pair.'],
+  errata: [
+    {
+      quotation: 'Around twelve hundred.',
+      originalText: 'twelve hundred',
+      correctedText: 'two hundred',
+      reason: 'misspoke',
+    },
   ],
   readingPosition: 'When did you first read that report',
 };

@@ -73,7 +73,7 @@ export function GeneratedReportPreview({
   onClose,
 }: GeneratedReportPreviewProps): ReactNode {
   const { state, retry } = useGeneratedReport(request);
-  if (state.status === 'finished') return <ReportFilePreview file={state.file} />;
+  if (state.status === 'finished') return <ReportFilePreview file={state.file} request={request} />;
 
   if (state.status === 'running') {
     const title = t('reports.preview.generating');

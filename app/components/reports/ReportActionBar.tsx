@@ -20,12 +20,18 @@ async function isReportSaved(sql: SqlReader, reportId: string | null): Promise<b
   return reportId !== null && (await findReport(sql, reportId)) !== null;
 }
 
+interface ReportActionBarProps {
+  file: ReportFile | null;
+  /** Replaces `file` with a redacted one. */
+  onRedact?: () => Promise<void>;
+}
+
 /** Save, Share and Print. Without a file they are disabled. */
-export function ReportActionBar({ file }: { file: ReportFile | null }): ReactNode {
+export function ReportActionBar({ file, onRedact }: ReportActionBarProps): ReactNode {
   const data = useData();
   const { isCompact } = useSizeClass();
   const { showToast } = useToast();
-  const { shareReport, printReport } = useReportExport();
+  const { shareReport, printReport } = useReportExport(onRedact);
   const isSaved = useQueryValue(useQuery(isReportSaved, file?.id ?? null)) ?? false;
 
   // One at a time, because iOS cannot present the print dialog over the share sheet.

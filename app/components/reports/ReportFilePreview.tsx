@@ -1,13 +1,22 @@
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { createStyles } from '@/design/theme';
-import type { ReportFile } from '@/features/reports/reportDocument';
-import { t } from '@/i18n';
+import { useDialogs } from '@/components/overlays/useDialogs';
+import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { Notice } from '@/components/ui/Notice';
+import { createStyles } from '@/design/theme';
+import { SPACING, TOUCH_TARGET } from '@/design/tokens';
+import type { DocumentRequest } from '@/features/outputs/outputs';
+import { generateReport } from '@/features/reports/generateReport';
+import type { ReportFile } from '@/features/reports/reportDocument';
+import { useData, useServices } from '@/hooks/appContext';
+import { useAction } from '@/hooks/useAction';
+import { t } from '@/i18n';
 import { PdfPreview } from './PdfPreview';
 import { ReportActionBar } from './ReportActionBar';
 import { WorkbookPreview } from './WorkbookPreview';
 import { TextPreview } from './TextPreview';
+import { describeRestrictedAmount } from './useReportExport';
 
 function renderContent(file: ReportFile | null): ReactNode {
   if (!file) {
@@ -23,18 +32,90 @@ function renderContent(file: ReportFile | null): ReactNode {
   return file.format === 'pdf' ? <PdfPreview uri={file.uri} /> : <TextPreview uri={file.uri} />;
 }
 
-/** Shows the file itself above Save, Share and Print. Null means that there is nothing to report. */
-export function ReportFilePreview({ file }: { file: ReportFile | null }): ReactNode {
+interface ReportFilePreviewProps {
+  /** Null means that there is nothing to report. */
+  file: ReportFile | null;
+  /** What `file` was generated from. A saved report has none, and cannot be redacted. */
+  request?: DocumentRequest;
+}
+
+interface Redaction {
+  sourceId: string;
+  /** Null if nothing remains to report. */
+  file: ReportFile | null;
+}
+
+/**
+ * Shows the file itself above Save, Share and Print, and offers to redact a generated PDF that has
+ * restricted testimony.
+ */
+export function ReportFilePreview({
+  file: sourceFile,
+  request,
+}: ReportFilePreviewProps): ReactNode {
   const styles = useStyles();
+  const data = useData();
+  const { printer } = useServices();
+  const { runWithProgress } = useDialogs();
+  const [redaction, setRedaction] = useState<Redaction | null>(null);
+  const isRedacted = redaction !== null && redaction.sourceId === sourceFile?.id;
+  const file = isRedacted ? redaction.file : sourceFile;
+  const redactedUri = redaction?.file?.uri;
+  useEffect(() => {
+    if (redactedUri !== undefined) return () => void data.files.discardFile(redactedUri);
+  }, [data, redactedUri]);
+
+  const canRedact = request !== undefined && sourceFile?.format === 'pdf' && !isRedacted;
+  const redact = useAction(async () => {
+    if (!request || !sourceFile) return;
+    const redactedFile = await runWithProgress(
+      { title: t('testimony.disclosure.redacting') },
+      (options) => generateReport(data, printer, { ...request, isRedacted: true }, options),
+    );
+    setRedaction({ sourceId: sourceFile.id, file: redactedFile });
+  });
+
+  const { level, restrictedLineCount: lineCount = 0 } = file?.quotedTestimony ?? {};
   return (
     <View key={file?.id} style={styles.preview}>
+      {level && (
+        <Notice
+          tone="warning"
+          icon="lock-closed-outline"
+          message={describeRestrictedAmount({ level, lineCount })}
+          style={styles.notice}
+        >
+          {canRedact && (
+            <Button
+              label={t('testimony.disclosure.redact')}
+              variant="plain"
+              onPress={() => redact()}
+            />
+          )}
+        </Notice>
+      )}
+      {isRedacted && (
+        <Notice tone="success" message={t('testimony.disclosure.redacted')} style={styles.notice}>
+          <Button
+            label={t('testimony.disclosure.restore')}
+            variant="plain"
+            onPress={() => setRedaction(null)}
+          />
+        </Notice>
+      )}
       <View style={styles.content}>{renderContent(file)}</View>
-      <ReportActionBar file={file} />
+      <ReportActionBar file={file} onRedact={canRedact ? redact : undefined} />
     </View>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
   preview: { flex: 1, backgroundColor: colors.background },
+  notice: {
+    borderRadius: 0,
+    paddingVertical: SPACING.xs,
+    paddingLeft: SPACING.lg,
+    minHeight: TOUCH_TARGET,
+  },
   content: { flex: 1, backgroundColor: colors.surface },
 }));

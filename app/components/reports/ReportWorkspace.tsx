@@ -41,7 +41,7 @@ export function ReportWorkspace({ request, children }: ReportWorkspaceProps): Re
     const file = await runWithProgress({ title: t('reports.preview.generating') }, (options) =>
       generateReport(data, printer, request, options),
     );
-    navigation.navigate('ReportPreview', { kind: 'generated', file });
+    navigation.navigate('ReportPreview', { kind: 'generated', file, request });
   });
 
   const preview = previewedRequest ? (

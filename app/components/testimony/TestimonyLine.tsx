@@ -18,7 +18,7 @@ const BAR_FRACTION = 0.7;
  * is yellow; the Reader, where yellow means a highlight, uses the blue `match` and `currentMatch`.
  */
 export interface LineSpan extends TextSpan {
-  kind: 'highlight' | 'underline' | 'link' | 'hit' | 'match' | 'currentMatch';
+  kind: 'highlight' | 'underline' | 'link' | 'erratum' | 'hit' | 'match' | 'currentMatch';
   onPress?: () => void;
 }
 
@@ -67,6 +67,7 @@ export function TestimonyLine(props: TestimonyLineProps): ReactNode {
       segment.part === 'speakerLetter' && metrics.speakerStyle,
       ((isBody && highlight) || findSpan('hit')) && styles.highlight,
       isBody && findSpan('underline') && styles.underline,
+      isBody && findSpan('erratum') && styles.erratum,
       // The link color has too little contrast on a highlight or a match.
       link && (highlight ?? match) && styles.textColor,
       match && (match.kind === 'currentMatch' ? styles.currentMatch : styles.match),
@@ -201,6 +202,12 @@ const useStyles = createStyles(({ colors }) => ({
   contextColor: { color: colors.textSecondary },
   highlight: { backgroundColor: colors.highlight },
   underline: { textDecorationLine: 'underline' },
+  // Android ignores the style and the color, and draws a plain underline.
+  erratum: {
+    textDecorationLine: 'underline',
+    textDecorationStyle: 'dotted',
+    textDecorationColor: colors.warning,
+  },
   // An opaque background keeps the link's contrast on a tinted or selected line.
   link: {
     color: colors.primary,

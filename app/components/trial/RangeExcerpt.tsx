@@ -4,6 +4,7 @@ import type { LineRange } from '@/data/ranges/lineRange';
 import { TYPOGRAPHY } from '@/design/tokens';
 import { loadExcerpt } from '@/features/testimony/loadExcerpt';
 import { useQueryValue, useTextQuery } from '@/hooks/useQuery';
+import { TestimonyNotices } from '@/components/testimony/TestimonyNotices';
 import { AppText } from '@/components/ui/AppText';
 
 interface RangeExcerptProps {
@@ -15,9 +16,12 @@ interface RangeExcerptProps {
 export function RangeExcerpt({ transcriptId, range }: RangeExcerptProps): ReactNode {
   const excerpt = useQueryValue(useTextQuery(loadExcerpt, transcriptId, range)) ?? '';
   return (
-    <AppText variant="secondary" color="textSecondary" numberOfLines={2} style={styles.excerpt}>
-      {excerpt}
-    </AppText>
+    <>
+      <AppText variant="secondary" color="textSecondary" numberOfLines={2} style={styles.excerpt}>
+        {excerpt}
+      </AppText>
+      <TestimonyNotices transcriptId={transcriptId} range={range} />
+    </>
   );
 }
 

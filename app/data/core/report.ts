@@ -30,6 +30,8 @@ export interface QuotedTestimony {
   level: RestrictionLevel | null;
   restrictedLineCount: number;
   isRedacted: boolean;
+  /** Set only on an exported copy of a report that lacks errata recorded after it was made. */
+  hasLaterErrata?: boolean;
 }
 
 /** What a report covers, with the names that applied when it was generated. */

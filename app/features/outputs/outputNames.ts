@@ -27,6 +27,7 @@ export function formatOutputLegend({
   const legends = compact([
     hasWorkProduct && t('reports.workProduct.legend'),
     quotedTestimony?.level && formatRestrictionLegend(quotedTestimony.level),
+    quotedTestimony?.hasLaterErrata && t('testimony.laterErrata'),
   ]);
   return legends.join(' · ') || null;
 }

@@ -2,8 +2,11 @@ import type { Transcript } from '@/data/core/entities';
 import type { SqlReader } from '@/data/database/Database';
 import { getCase } from '@/data/repositories/caseRepository';
 import { getTranscript } from '@/data/repositories/transcriptRepository';
+import { getLinesOfRanges } from '@/data/repositories/transcriptTextRepository';
 import { AnnotationIndex } from '@/features/annotations/AnnotationIndex';
 import { listAnnotations } from '@/features/annotations/annotations';
+import { loadTestimonyStatus, type TestimonyStatus } from '@/features/testimony/TestimonyStatus';
+import { findErratumSpans, type WordSpan } from '@/features/testimony/errata';
 
 interface ReaderDetails {
   /** Without its reading position, whose saves would otherwise render the Reader on each page. */
@@ -11,8 +14,14 @@ interface ReaderDetails {
   caseName: string;
 }
 
+interface ReaderStatus {
+  status: TestimonyStatus;
+  /** The original words of each erratum, or null if they are no longer on its lines. */
+  spansByErratumId: ReadonlyMap<string, WordSpan[] | null>;
+}
+
 /** What the Reader shows that a write can change. The text is loaded separately, by window. */
-export interface ReaderContent extends ReaderDetails {
+export interface ReaderContent extends ReaderDetails, ReaderStatus {
   annotationIndex: AnnotationIndex;
 }
 
@@ -23,6 +32,22 @@ export async function loadReaderDetails(
   const transcript = await getTranscript(sql, transcriptId);
   const { name: caseName } = await getCase(sql, transcript.caseId);
   return { transcript: { ...transcript, lastPosition: null, lastReadAt: null }, caseName };
+}
+
+export async function loadReaderStatus(
+  sql: SqlReader,
+  transcriptId: string,
+): Promise<ReaderStatus> {
+  const status = await loadTestimonyStatus(sql, transcriptId);
+  const ranges = status.errata.map(({ range }) => range);
+  const linesOfErrata = await getLinesOfRanges(sql, transcriptId, ranges);
+  const spansByErratumId = new Map(
+    status.errata.map((erratum, index) => [
+      erratum.id,
+      findErratumSpans(erratum, linesOfErrata[index] ?? []),
+    ]),
+  );
+  return { status, spansByErratumId };
 }
 
 export async function loadAnnotationIndex(

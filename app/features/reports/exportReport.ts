@@ -2,8 +2,10 @@ import { format } from 'date-fns/format';
 import { chunk, escape } from 'es-toolkit';
 import type { ReportFormat } from '@/data/core/entities';
 import type { ProgressOptions } from '@/data/core/progress';
+import type { QuotedTestimony } from '@/data/core/report';
 import type { DataContext } from '@/data/dataContext';
 import { formatOutputFileName, formatOutputLegend } from '@/features/outputs/outputNames';
+import { reviewDisclosure } from '@/features/outputs/reviewDisclosure';
 import type { Printer } from '@/platform/printer';
 import { writeDocument } from './generateReport';
 import { MONOSPACE_FONT } from './pdf/htmlDocument';
@@ -46,6 +48,22 @@ function createExportUri(
   return data.files.createTemporaryUri(formatOutputFileName(names, hasWorkProduct, extension));
 }
 
+/** Adds to a report's legend the restrictions and errata that were recorded after it was made. */
+async function updateLegend({ database }: DataContext, file: ReportFile): Promise<ReportFile> {
+  const { restricted, laterErratumCount } = await reviewDisclosure(database, file);
+  const quotedTestimony: QuotedTestimony = {
+    transcripts: [],
+    isRedacted: false,
+    ...file.quotedTestimony,
+    level: restricted?.level ?? null,
+    restrictedLineCount: restricted?.lineCount ?? 0,
+    hasLaterErrata: laterErratumCount > 0,
+  };
+  const updatedFile = { ...file, quotedTestimony };
+  const isChanged = formatOutputLegend(updatedFile) !== formatOutputLegend(file);
+  return isChanged ? { ...updatedFile, isLegendMissing: true } : file;
+}
+
 async function copyWithLegend(
   data: DataContext,
   printer: Printer,
@@ -70,8 +88,9 @@ async function copyWithLegend(
 export async function createExportCopy(
   data: DataContext,
   printer: Printer,
-  file: ReportFile,
+  storedFile: ReportFile,
 ): Promise<string> {
+  const file = await updateLegend(data, storedFile);
   const uri = await createExportUri(data, file, file.format);
   if (file.isLegendMissing) await copyWithLegend(data, printer, file, uri);
   else await data.files.fileSystem.copy(file.uri, uri);
@@ -89,7 +108,8 @@ export async function createPrintableCopy(
   const content = file.worksheets
     ? await layOutTables(file, [], file.worksheets, options.signal)
     : layOutTextLines(await readTextLines(data, file.uri, options.signal));
-  const { bytes } = await printPdf(data.files, printer, file, content, options);
+  const details = await updateLegend(data, file);
+  const { bytes } = await printPdf(data.files, printer, details, content, options);
   const uri = await createExportUri(data, file, 'pdf');
   await data.files.fileSystem.writeBytes(uri, bytes);
   return uri;

@@ -1,4 +1,4 @@
-import { maxBy } from 'es-toolkit';
+import { maxBy, sumBy } from 'es-toolkit';
 import type { Erratum, Restriction } from '@/data/core/entities';
 import {
   MAX_LINE_NUMBER,
@@ -8,7 +8,7 @@ import {
 } from '@/data/core/transcriptText';
 import type { SqlReader } from '@/data/database/Database';
 import { createRangeIndex } from '@/data/ranges/createRangeIndex';
-import type { LineRange } from '@/data/ranges/lineRange';
+import { createLineRange, type LinePosition, type LineRange } from '@/data/ranges/lineRange';
 import { listErrata } from '@/data/repositories/erratumRepository';
 import { listPageLegends, listRestrictions } from '@/data/repositories/restrictionRepository';
 import { t } from '@/i18n';
@@ -16,6 +16,8 @@ import { t } from '@/i18n';
 /** A legend, and the lines that it covers. */
 export interface LegendRange extends PageLegend {
   range: LineRange;
+  /** True for the reporter's legend, which covers whole pages. */
+  isPrinted: boolean;
 }
 
 /** Returns the first of `items` with the highest level. */
@@ -25,7 +27,7 @@ export function findStrictest<Item extends { level: RestrictionLevel }>(
   return maxBy(items, ({ level }) => RESTRICTION_LEVELS.indexOf(level)) ?? null;
 }
 
-export function createLegend(level: RestrictionLevel): PageLegend {
+function createLegend(level: RestrictionLevel): PageLegend {
   return { level, text: t(`testimony.legends.${level}`) };
 }
 
@@ -38,7 +40,7 @@ export class TestimonyStatus {
   /** The strictest legend on any line. */
   readonly legend: PageLegend | null;
   /** The strictest restriction of the whole transcript. */
-  readonly transcriptLegend: PageLegend | null;
+  private readonly transcriptLegend: PageLegend | null;
   readonly findErrata: (range: LineRange) => Erratum[];
   private readonly findLegendRanges: (range: LineRange) => LegendRange[];
 
@@ -51,7 +53,7 @@ export class TestimonyStatus {
     const legendRanges = [
       ...printedLegends,
       ...restrictions.flatMap(({ level, range }) =>
-        range ? { ...createLegend(level), range } : [],
+        range ? { ...createLegend(level), range, isPrinted: false } : [],
       ),
     ];
     const transcriptRestriction = findStrictest(restrictions.filter(({ range }) => !range));
@@ -64,6 +66,24 @@ export class TestimonyStatus {
   /** Returns the strictest legend on any line of `range`. */
   getLegend(range: LineRange): PageLegend | null {
     return this.legend && this.chooseLegend(this.findLegendRanges(range));
+  }
+
+  /** True if the user restricted a range that contains `position`. */
+  hasRangeRestriction(position: LinePosition): boolean {
+    return this.findLegendRanges(createLineRange(position)).some(({ isPrinted }) => !isPrinted);
+  }
+
+  /** True if `legend` covers all `pageCount` pages of the transcript. */
+  isWhollyRestricted(pageCount: number): boolean {
+    const level = this.legend?.level;
+    const printedPageCount = sumBy(
+      this.printedLegends.filter((legend) => legend.level === level),
+      ({ range }) => range.end.page - range.start.page + 1,
+    );
+    return (
+      printedPageCount === pageCount ||
+      (level !== undefined && this.transcriptLegend?.level === level)
+    );
   }
 
   private chooseLegend(legends: readonly PageLegend[]): PageLegend | null {
@@ -83,7 +103,7 @@ async function loadPrintedLegends(sql: SqlReader, transcriptId: string): Promise
     if (previous?.text === text && previous.range.end.page === page - 1) {
       previous.range.end = range.end;
     } else {
-      legends.push({ level, text, range });
+      legends.push({ level, text, range, isPrinted: true });
     }
   }
   return legends;

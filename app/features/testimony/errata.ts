@@ -1,7 +1,7 @@
 import type { Erratum } from '@/data/core/entities';
 import type { TextSpan } from '@/data/core/transcriptText';
 import { isContentRole, type LineTag } from '@/data/exchanges/lineTags';
-import { formatCitation, type LinePosition } from '@/data/ranges/lineRange';
+import { containsPosition, formatCitation, type LinePosition } from '@/data/ranges/lineRange';
 import { t } from '@/i18n';
 
 export type WordSpan = LinePosition & TextSpan;
@@ -66,6 +66,18 @@ export function findWords(
     occurrences.push(spans);
   }
   return occurrences;
+}
+
+/** Returns the spans of the original words in `lines`, or null unless they occur exactly once. */
+export function findErratumSpans(
+  { range, originalText }: Erratum,
+  lines: Parameters<typeof findWords>[0],
+): WordSpan[] | null {
+  const [spans, ...others] = findWords(
+    lines.filter((line) => containsPosition(range, line)),
+    originalText,
+  );
+  return spans && others.length === 0 ? spans : null;
 }
 
 /** `Erratum 22:13` */

@@ -12,7 +12,7 @@ import {
 } from '@/data/ranges/lineRange';
 import { getTranscript } from '@/data/repositories/transcriptRepository';
 import { t } from '@/i18n';
-import { formatErratum } from './errata';
+import { formatCorrection } from './errata';
 import { findStrictest, loadTestimonyStatus, type TestimonyStatus } from './TestimonyStatus';
 import type { TextRedactor } from './TextRedactor';
 
@@ -96,7 +96,7 @@ export class OutputReader implements SqlReader {
       }
       if (ranges.length === 0) continue;
       const { textVersion } = await getTranscript(this, transcriptId);
-      const errataTexts = [...errata].map(formatErratum);
+      const errataTexts = [...errata].map(formatCorrection);
       summary.transcripts.push({ transcriptId, textVersion, ranges, errataTexts });
     }
     summary.level = findStrictest(legends)?.level ?? null;

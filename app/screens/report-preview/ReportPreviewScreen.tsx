@@ -11,7 +11,6 @@ import { createStyles } from '@/design/theme';
 import { SPACING } from '@/design/tokens';
 import { formatOutputTitle } from '@/features/outputs/outputNames';
 import { OUTPUTS } from '@/features/outputs/outputs';
-import type { ReportFile } from '@/features/reports/reportDocument';
 import { useData, useSettings } from '@/hooks/appContext';
 import { t } from '@/i18n';
 import type { RouteParams, ScreenProps } from '@/navigation/routes';
@@ -57,10 +56,13 @@ function RequestPreview({ request, onClose }: RequestPreviewProps): ReactNode {
 }
 
 /** Shows a file that the previous screen generated, and deletes it when the user leaves. */
-function TemporaryFilePreview({ file }: { file: ReportFile | null }): ReactNode {
+function TemporaryFilePreview({
+  file,
+  request,
+}: Extract<PreviewParams, { kind: 'generated' }>): ReactNode {
   const { files } = useData();
   useEffect(() => () => void (file && files.discardFile(file.uri)), [files, file]);
-  return <ReportFilePreview file={file} />;
+  return <ReportFilePreview file={file} request={request} />;
 }
 
 export function ReportPreviewScreen({
@@ -74,7 +76,7 @@ export function ReportPreviewScreen({
         <RequestPreview request={params.request} onClose={() => navigation.goBack()} />
       )}
       {params.kind === 'saved' && <SavedReportPreview report={params.report} />}
-      {params.kind === 'generated' && <TemporaryFilePreview file={params.file} />}
+      {params.kind === 'generated' && <TemporaryFilePreview {...params} />}
     </Screen>
   );
 }

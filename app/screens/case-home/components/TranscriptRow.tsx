@@ -2,6 +2,7 @@ import { format } from 'date-fns/format';
 import { sumBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { LegendBadge, useTestimonyStatus } from '@/components/testimony/TestimonyNotices';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
@@ -30,6 +31,7 @@ export function TranscriptRow({
 }: TranscriptRowProps): ReactNode {
   const navigation = useAppNavigation();
   const { isCompact } = useTextSizeClass();
+  const status = useTestimonyStatus(transcript.id);
   const details = [
     transcript.deponent,
     formatCalendarDate(transcript.date),
@@ -65,6 +67,12 @@ export function TranscriptRow({
       onPress={() => navigation.navigate('Reader', { transcriptId: transcript.id })}
       onShowActions={onShowActions}
     >
+      {status?.legend && (
+        <LegendBadge
+          legend={status.legend}
+          isPartial={!status.isWhollyRestricted(transcript.pageCount)}
+        />
+      )}
       {transcript.duplicateNumber !== null && (
         <AppText variant="secondary" color="textSecondary">
           {t('caseHome.transcript.source', {

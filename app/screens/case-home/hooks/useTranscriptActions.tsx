@@ -2,6 +2,7 @@ import type { GestureResponderEvent } from 'react-native';
 import { useFileQuestions } from '@/components/file-questions/useFileQuestions';
 import { getAnchor } from '@/components/overlays/Sheet';
 import { useDialogs } from '@/components/overlays/useDialogs';
+import { RestrictionsSheet } from '@/components/testimony/RestrictionsSheet';
 import { useEditTranscriptDetails } from '@/components/transcript-details/useEditTranscriptDetails';
 import { EarlierVersionsSheet } from '@/components/transcript-replace/EarlierVersionsSheet';
 import { useReplaceTranscript } from '@/components/transcript-replace/useReplaceTranscript';
@@ -124,6 +125,12 @@ export function useTranscriptActions({
           label: t('caseHome.transcript.wordIndex'),
           icon: 'text-outline',
           run: () => navigation.navigate('WordIndex', { transcriptId }),
+        },
+        {
+          label: t('testimony.restriction.title'),
+          icon: 'lock-closed-outline',
+          run: () =>
+            openOverlay((close) => <RestrictionsSheet transcript={transcript} onClose={close} />),
         },
         {
           label: t('caseHome.transcript.importExhibits'),

@@ -1,5 +1,8 @@
+import { compact } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { usePackageTask } from '@/components/case-package/usePackageTask';
+import { Dialog } from '@/components/overlays/Dialog';
+import { DetailLine } from '@/components/ui/DetailLine';
 import { FooterBar, FooterButton } from '@/components/ui/FooterBar';
 import type { CaseContents } from '@/features/case-package/caseContents';
 import { estimatePackage, type PackageEstimate } from '@/features/case-package/estimatePackage';
@@ -8,7 +11,10 @@ import { formatFileSize } from '@/data/files/formatFileSize';
 import { PACKAGE_LIMITS } from '@/features/case-package/packageLimits';
 import type { PackageAudience } from '@/features/case-package/selectContents';
 import { buildOutput } from '@/features/outputs/outputs';
+import { listRestrictedTranscripts } from '@/features/outputs/reviewDisclosure';
+import { formatTranscriptLabel } from '@/features/transcripts/transcriptLabels';
 import { useData, useServices } from '@/hooks/appContext';
+import { useOverlay } from '@/hooks/useOverlay';
 import { useSubmit } from '@/hooks/useSubmit';
 import { t } from '@/i18n';
 import type { PickedFile } from '@/platform/fileSystem';
@@ -44,18 +50,60 @@ function describeStatus(audience: PackageAudience | null, size: number, isReady:
 export function ExportFooter({ request, contents, hasAudience }: ExportFooterProps): ReactNode {
   const data = useData();
   const { shareFile } = useServices();
+  const openOverlay = useOverlay();
   const runPackageTask = usePackageTask();
   // Kept with the request that it was built from, so that a change of options never shares it.
   const [attempt, setAttempt] = useState<{ request: PackageRequest; file?: PickedFile }>();
   const isAttemptCurrent = attempt?.request === request;
   const readyFile = isAttemptCurrent ? attempt.file : undefined;
 
+  /** Asks before an outsider receives restricted testimony. Returns null if the user cancels. */
+  async function confirmRequest(): Promise<PackageRequest | null> {
+    if (request.audience === 'team') return request;
+    const items = await listRestrictedTranscripts(data.database, contents.transcripts);
+    if (items.length === 0) return request;
+    const excludedTranscriptIds = new Set(items.map(({ transcript }) => transcript.id));
+    const rows = items.map(({ transcript, level, lineCount }) =>
+      t('testimony.disclosure.packageRow', {
+        transcript: formatTranscriptLabel(transcript),
+        lines: t('testimony.disclosure.lineCount', { count: lineCount }),
+        level: t(`testimony.levels.${level}`),
+      }),
+    );
+    const confirmedRequest = await openOverlay<PackageRequest>((close) => (
+      <Dialog
+        title={t('testimony.disclosure.title')}
+        message={t('testimony.disclosure.package')}
+        onDismiss={() => close()}
+        buttons={compact([
+          items.length < contents.transcripts.length && {
+            label: t('testimony.disclosure.leaveOut', { count: items.length }),
+            onPress: () => close({ ...request, excludedTranscriptIds }),
+          },
+          {
+            label: t('testimony.disclosure.include'),
+            variant: 'secondary',
+            onPress: () => close(request),
+          },
+          { label: t('common.cancel'), variant: 'secondary', onPress: () => close() },
+        ])}
+      >
+        {rows.map((text) => (
+          <DetailLine key={text} icon="lock-closed-outline" color="warning" text={text} />
+        ))}
+      </Dialog>
+    ));
+    return confirmedRequest ?? null;
+  }
+
   const { submit, isPending, errorMessage } = useSubmit(async () => {
     setAttempt({ request, file: readyFile });
+    const confirmedRequest = readyFile ? request : await confirmRequest();
+    if (!confirmedRequest) return;
     const file =
       readyFile ??
       (await runPackageTask(t('casePackage.export.progress'), (options) =>
-        buildOutput(data, request, options),
+        buildOutput(data, confirmedRequest, options),
       ));
     setAttempt({ request, file });
     // The receiving app can read the file after the sheet has closed, so start-up deletes it.

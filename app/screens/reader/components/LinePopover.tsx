@@ -6,7 +6,12 @@ import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet, type Anchor } from '@/components/overlays/Sheet';
 import { TrialRecordSummary } from '@/components/trial/TrialRecordSummary';
-import { formatCitation, formatLinePosition, type LinePosition } from '@/data/ranges/lineRange';
+import {
+  createLineRange,
+  formatCitation,
+  formatLinePosition,
+  type LinePosition,
+} from '@/data/ranges/lineRange';
 import { createStyles } from '@/design/theme';
 import { SPACING } from '@/design/tokens';
 import { getAnnotationName } from '@/features/annotations/annotationLabels';
@@ -15,6 +20,7 @@ import { t } from '@/i18n';
 import { useAnnotationTools } from '@/screens/reader/hooks/useAnnotationTools';
 import { useContent, useReaderStores } from '@/screens/reader/stores/readerStores';
 import { AnnotationSymbol } from './AnnotationSymbol';
+import { ErratumItem } from './ErratumItem';
 import { ToolRow } from './ToolRow';
 
 interface LinePopoverProps {
@@ -27,6 +33,7 @@ interface LinePopoverProps {
 export function LinePopover({ position, anchor, onClose }: LinePopoverProps): ReactNode {
   const { selection } = useReaderStores();
   const { annotations } = useContent((content) => content.annotationIndex).getDecoration(position);
+  const errata = useContent((content) => content.status).findErrata(createLineRange(position));
 
   return (
     <Sheet
@@ -35,6 +42,9 @@ export function LinePopover({ position, anchor, onClose }: LinePopoverProps): Re
       width={420}
       onDismiss={onClose}
     >
+      {errata.map((erratum) => (
+        <ErratumItem key={erratum.id} erratum={erratum} closePopover={onClose} />
+      ))}
       {annotations.map((annotation) => (
         <AnnotationItem key={annotation.id} annotation={annotation} closePopover={onClose} />
       ))}

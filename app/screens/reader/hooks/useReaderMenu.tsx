@@ -1,9 +1,11 @@
 import type { Anchor } from '@/components/overlays/Sheet';
 import { useDialogs } from '@/components/overlays/useDialogs';
+import { RestrictionsSheet } from '@/components/testimony/RestrictionsSheet';
 import { useEditTranscriptDetails } from '@/components/transcript-details/useEditTranscriptDetails';
 import { useSizeClass } from '@/design/useSizeClass';
 import { formatDateAndVolume } from '@/features/transcripts/transcriptLabels';
 import { useAction } from '@/hooks/useAction';
+import { useOverlay } from '@/hooks/useOverlay';
 import { t } from '@/i18n';
 import { useAppNavigation } from '@/navigation/routes';
 import { pauseHandsFree } from '@/screens/reader/stores/panelStore';
@@ -17,6 +19,7 @@ export function useReaderMenu(): (anchor?: Anchor) => Promise<void> {
   const { showActions } = useDialogs();
   const { transcriptId, content, panels } = useReaderStores();
   const { openSidebarSheet, openTextSettings, openGoTo } = useReaderSheets();
+  const openOverlay = useOverlay();
   const editTranscriptDetails = useEditTranscriptDetails();
 
   return useAction((anchor?: Anchor) => {
@@ -44,6 +47,12 @@ export function useReaderMenu(): (anchor?: Anchor) => Promise<void> {
           label: t('reader.menu.issueCodes'),
           icon: 'pricetags-outline',
           run: () => navigation.navigate('IssueCodes', { caseId }),
+        },
+        {
+          label: t('testimony.restriction.title'),
+          icon: 'lock-closed-outline',
+          run: () =>
+            openOverlay((close) => <RestrictionsSheet transcript={transcript} onClose={close} />),
         },
         {
           label: t('reader.menu.reports'),

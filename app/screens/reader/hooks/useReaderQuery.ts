@@ -1,5 +1,9 @@
 import { useEffect, useMemo } from 'react';
-import { loadAnnotationIndex, loadReaderDetails } from '@/features/reader/loadReaderContent';
+import {
+  loadAnnotationIndex,
+  loadReaderDetails,
+  loadReaderStatus,
+} from '@/features/reader/loadReaderContent';
 import { useData } from '@/hooks/appContext';
 import { useQuery, type Query } from '@/hooks/useQuery';
 import { useTask } from '@/hooks/useTask';
@@ -11,11 +15,14 @@ export function useReaderQuery(params: RouteParams['Reader']): Query<ReaderStore
   const data = useData();
   const detailsQuery = useQuery(loadReaderDetails, params.transcriptId);
   const annotationsQuery = useQuery(loadAnnotationIndex, params.transcriptId);
+  const statusQuery = useQuery(loadReaderStatus, params.transcriptId);
+  const status = statusQuery.value;
   const details = detailsQuery.value;
   const annotationIndex = annotationsQuery.value;
   const content = useMemo(
-    () => (details && annotationIndex ? { ...details, annotationIndex } : null),
-    [details, annotationIndex],
+    () =>
+      details && status && annotationIndex ? { ...details, ...status, annotationIndex } : null,
+    [details, status, annotationIndex],
   );
   const storesTask = useTask(
     [params, content?.transcript.textVersion],
@@ -27,6 +34,8 @@ export function useReaderQuery(params: RouteParams['Reader']): Query<ReaderStore
   }, [content, stores]);
 
   // After a failed reload the markup on screen could be out of date, so the error replaces it.
-  const failedQuery = [detailsQuery, annotationsQuery].find(({ error }) => error !== undefined);
+  const failedQuery = [detailsQuery, annotationsQuery, statusQuery].find(
+    ({ error }) => error !== undefined,
+  );
   return failedQuery ? { ...failedQuery, value: undefined } : { ...storesTask, value: stores };
 }

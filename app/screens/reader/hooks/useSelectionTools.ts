@@ -1,3 +1,4 @@
+import { useDialogs } from '@/components/overlays/useDialogs';
 import { formatCitation, type LineRange } from '@/data/ranges/lineRange';
 import { createMarkup } from '@/features/annotations/markupActions';
 import { formatQuotation } from '@/features/citations/formatQuotation';
@@ -8,6 +9,7 @@ import type { Tool } from '@/screens/reader/components/ToolRow';
 import { useReaderStores } from '@/screens/reader/stores/readerStores';
 import { useEditNote } from './useEditNote';
 import { useOpenSlide } from './useOpenSlide';
+import { useRecordActions } from './useRecordActions';
 
 /** Returns the selection bar's tools besides Designate. One that succeeds clears the selection. */
 export function useSelectionTools(range: LineRange): Tool[] {
@@ -17,6 +19,8 @@ export function useSelectionTools(range: LineRange): Tool[] {
   const { showToast } = useToast();
   const editNote = useEditNote();
   const openSlide = useOpenSlide();
+  const { showActions } = useDialogs();
+  const recordActions = useRecordActions(range);
   const { clearSelection } = selection.getState();
 
   async function addMarkup(kind: 'highlight' | 'underline' | 'flag'): Promise<void> {
@@ -53,6 +57,11 @@ export function useSelectionTools(range: LineRange): Tool[] {
       hint: t('reader.tools.slideHint'),
       icon: 'easel-outline',
       run: () => openSlide(range),
+    },
+    {
+      label: t('testimony.more'),
+      icon: 'ellipsis-horizontal',
+      run: () => showActions({ title: formatCitation(range), actions: recordActions }),
     },
   ];
 }

@@ -11,10 +11,11 @@ import type { SidebarTab } from '@/screens/reader/stores/panelStore';
 import { usePanels, useReaderStores } from '@/screens/reader/stores/readerStores';
 import { AnnotationList } from './AnnotationList';
 import { CodeFilterList } from './CodeFilterList';
+import { ErratumList } from './ErratumList';
 
-const TABS: readonly SidebarTab[] = ['designations', 'notes', 'codes'];
+const TABS: readonly SidebarTab[] = ['designations', 'notes', 'codes', 'errata'];
 
-/** The transcript's designations, notes and codes. `onJump` follows a tap on an entry. */
+/** The transcript's designations, notes, codes and errata. `onJump` follows a tap on an entry. */
 export function Sidebar({ onJump }: { onJump?: () => void }): ReactNode {
   const styles = useStyles();
   const { panels } = useReaderStores();
@@ -31,9 +32,9 @@ export function Sidebar({ onJump }: { onJump?: () => void }): ReactNode {
           onChange={(sidebarTab) => panels.setState({ sidebarTab })}
         />
       </View>
-      {tab === 'codes' ? (
-        <CodeFilterList />
-      ) : (
+      {tab === 'codes' && <CodeFilterList />}
+      {tab === 'errata' && <ErratumList onJump={onJump} />}
+      {(tab === 'designations' || tab === 'notes') && (
         <AnnotationList key={tab} tab={tab} onJump={onJump} />
       )}
       {filterCodeCount > 0 && (
@@ -56,7 +57,7 @@ export function Sidebar({ onJump }: { onJump?: () => void }): ReactNode {
 const useStyles = createStyles(({ colors }) => ({
   sidebar: { flex: 1 },
   tabs: {
-    paddingHorizontal: SPACING.lg,
+    paddingHorizontal: SPACING.md,
     paddingBottom: 10,
     borderBottomWidth: 1,
     borderBottomColor: colors.border,

@@ -4,7 +4,7 @@ import type { LinePosition } from '@/data/ranges/lineRange';
 import type { MatchedText } from '@/features/search/loadHitContexts';
 import type { ViewportSnapshot } from './viewportStore';
 
-export type SidebarTab = 'designations' | 'notes' | 'codes';
+export type SidebarTab = 'designations' | 'notes' | 'codes' | 'errata';
 
 export interface MatchSpan extends MatchedText {
   isCurrent: boolean;

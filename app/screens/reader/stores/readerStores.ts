@@ -51,16 +51,20 @@ export function useContent<Value>(selectValue: (state: ReaderContent) => Value):
   return useStore(useReaderStores().content, selectValue);
 }
 
-/** Renders again only when the decoration of the line at `position` differs. */
-export function useLineDecoration(position: LinePosition): LineDecoration {
-  const previousRef = useRef<LineDecoration | null>(null);
-  return useContent(({ annotationIndex }) => {
-    const decoration = annotationIndex.getDecoration(position);
-    if (!previousRef.current || !isEqual(previousRef.current, decoration)) {
-      previousRef.current = decoration;
+/** As useContent, for a selector that builds its value. It renders again only if that differs. */
+export function useDerivedContent<Value>(selectValue: (state: ReaderContent) => Value): Value {
+  const previousRef = useRef<{ value: Value } | null>(null);
+  return useContent((content) => {
+    const value = selectValue(content);
+    if (!previousRef.current || !isEqual(previousRef.current.value, value)) {
+      previousRef.current = { value };
     }
-    return previousRef.current;
+    return previousRef.current.value;
   });
+}
+
+export function useLineDecoration(position: LinePosition): LineDecoration {
+  return useDerivedContent(({ annotationIndex }) => annotationIndex.getDecoration(position));
 }
 
 export function useViewport<Value>(selectValue: (state: ViewportState) => Value): Value {

@@ -1,21 +1,30 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { LegendBadge } from '@/components/testimony/TestimonyNotices';
 import { AppText, HEADER_FONT_SCALE } from '@/components/ui/AppText';
 import { createStyles } from '@/design/theme';
 import { SPACING } from '@/design/tokens';
 import type { PageHeading } from '@/features/reader/readerRows';
+import { createPageRange } from '@/features/testimony/TestimonyStatus';
 import { t } from '@/i18n';
-import { useViewport } from '@/screens/reader/stores/readerStores';
+import { useDerivedContent, useViewport } from '@/screens/reader/stores/readerStores';
 
 interface PageBandProps {
   heading: PageHeading;
+  /** For text without a page number, the page whose legend covers it. */
+  legendPage: number;
   isPinned?: boolean;
 }
 
 /** Names a page. Its height does not depend on `heading`, so the pinned band never moves the list. */
-export function PageBand({ heading: { page, examiner }, isPinned }: PageBandProps): ReactNode {
+export function PageBand({
+  heading: { page, examiner },
+  legendPage,
+  isPinned,
+}: PageBandProps): ReactNode {
   const styles = useStyles();
   const examination = examiner && t('reader.examination', { examiner });
+  const legend = useDerivedContent(({ status }) => status.getLegend(createPageRange(legendPage)));
   return (
     <View
       accessible
@@ -26,6 +35,7 @@ export function PageBand({ heading: { page, examiner }, isPinned }: PageBandProp
       <AppText variant="caption" isSemibold maxFontSizeMultiplier={HEADER_FONT_SCALE}>
         {page === null ? t('reader.unnumbered.title') : t('reader.page', { page })}
       </AppText>
+      {legend && <LegendBadge legend={legend} />}
       <AppText
         variant="caption"
         color="textSecondary"
@@ -41,7 +51,9 @@ export function PageBand({ heading: { page, examiner }, isPinned }: PageBandProp
 
 /** The band of the page that the top row belongs to. */
 export function PinnedPageBand(): ReactNode {
-  return <PageBand heading={useViewport((state) => state.topRow.heading)} isPinned />;
+  const heading = useViewport((state) => state.topRow.heading);
+  const legendPage = useViewport((state) => state.topRow.position.page);
+  return <PageBand heading={heading} legendPage={legendPage} isPinned />;
 }
 
 const useStyles = createStyles(({ colors }) => ({

@@ -3,11 +3,18 @@ import { Pressable, Text, View } from 'react-native';
 import { TestimonyLine, type LineSpan } from '@/components/testimony/TestimonyLine';
 import { Icon } from '@/components/ui/Icon';
 import { getAnchor } from '@/components/overlays/Sheet';
-import { containsPosition, formatLinePosition } from '@/data/ranges/lineRange';
+import {
+  compareLinePositions,
+  containsPosition,
+  createLineRange,
+  formatLinePosition,
+} from '@/data/ranges/lineRange';
 import { createStyles } from '@/design/theme';
 import { SPACING } from '@/design/tokens';
 import type { LineRow } from '@/features/reader/readerRows';
 import {
+  useContent,
+  useDerivedContent,
   useLineDecoration,
   usePanels,
   useSelection,
@@ -31,6 +38,13 @@ export function TranscriptLineRow({ row }: { row: LineRow }): ReactNode {
     ({ focusRange }) => focusRange !== null && containsPosition(focusRange, position),
   );
   const decoration = useLineDecoration(position);
+  const errata = useDerivedContent(({ status, spansByErratumId }) =>
+    status
+      .findErrata(createLineRange(position))
+      .map((erratum) => ({ erratum, spans: spansByErratumId.get(erratum.id) ?? [] })),
+  );
+  // The band names the level for the page. The lock shows which of its lines a letter restricted.
+  const isRestricted = useContent(({ status }) => status.hasRangeRestriction(position));
   const links = row.mentions.filter(({ mention }) => isLinked(mention));
   const { tintColor, hasFlag, hasNote, objectedDesignations } = decoration;
   const matches = usePanels((state) => state.searchMatchesByLineKey[row.key]) ?? [];
@@ -46,13 +60,24 @@ export function TranscriptLineRow({ row }: { row: LineRow }): ReactNode {
       ...match,
       kind: match.isCurrent ? 'currentMatch' : 'match',
     })),
+    ...errata
+      .flatMap((item) => item.spans)
+      .filter((span) => compareLinePositions(span, position) === 0)
+      .map((span): LineSpan => ({ ...span, kind: 'erratum' })),
   ];
   if (decoration.isHighlighted) spans.push({ ...wholeLine, kind: 'highlight' });
   if (decoration.isUnderlined) spans.push({ ...wholeLine, kind: 'underline' });
 
   return (
     <Pressable
-      {...getLineAccessibilityProps({ row, decoration, links, isSelected, actions })}
+      {...getLineAccessibilityProps({
+        row,
+        decoration,
+        errata: errata.map(({ erratum }) => erratum),
+        links,
+        isSelected,
+        actions,
+      })}
       testID={`transcript-line-${formatLinePosition(position)}`}
       delayLongPress={LONG_PRESS_DELAY_MS}
       onPress={(event) => actions.pressText(position, getAnchor(event))}
@@ -74,8 +99,14 @@ export function TranscriptLineRow({ row }: { row: LineRow }): ReactNode {
           <ObjectionTag key={designation.id} designation={designation} />
         ))}
       >
-        {(hasFlag || hasNote) && (
+        {(hasFlag || hasNote || isRestricted || errata.length > 0) && (
           <View style={[styles.icons, { height: metrics.textStyle.lineHeight }]}>
+            {errata.length > 0 && (
+              <Icon name="create-outline" size={metrics.iconSize} color="warning" />
+            )}
+            {isRestricted && (
+              <Icon name="lock-closed-outline" size={metrics.iconSize} color="textSecondary" />
+            )}
             {hasNote && <Icon name="chatbox" size={metrics.iconSize} color="primary" />}
             {hasFlag && <Icon name="flag" size={metrics.iconSize} color="warning" />}
           </View>

@@ -1,28 +1,32 @@
 import { compact, uniq } from 'es-toolkit';
 import type { AccessibilityProps } from 'react-native';
+import type { Erratum } from '@/data/core/entities';
 import { collapseWhitespace } from '@/data/core/names';
 import type { LineDecoration } from '@/features/annotations/AnnotationIndex';
 import { formatObjectionTag, getAnnotationName } from '@/features/annotations/annotationLabels';
 import type { LineMention, LineRow } from '@/features/reader/readerRows';
+import { formatErratum } from '@/features/testimony/errata';
 import { t } from '@/i18n';
 import type { LineActions } from './rowContext';
 
 interface LineState {
   row: LineRow;
   decoration: LineDecoration;
+  errata: readonly Erratum[];
   links: readonly LineMention[];
   isSelected: boolean;
   actions: LineActions;
 }
 
-function describeLine({ row, decoration }: LineState): string {
+function describeLine({ row, decoration, errata }: LineState): string {
   const line = t('reader.line.label', { ...row.position, text: collapseWhitespace(row.text) });
-  if (decoration.annotations.length === 0) return line;
+  if (decoration.annotations.length + errata.length === 0) return line;
   const names = compact([
     ...decoration.annotations.map(getAnnotationName),
     decoration.hasFlag && t('reader.markup.flag'),
     decoration.hasNote && t('reader.markup.note'),
     ...decoration.objectedDesignations.map(formatObjectionTag),
+    ...errata.map(formatErratum),
   ]);
   return t('reader.line.markedLabel', { line, names: uniq(names).join(', ') });
 }

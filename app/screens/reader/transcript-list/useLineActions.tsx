@@ -59,10 +59,11 @@ export function useLineActions(
       pressText: (position, anchor) =>
         handlePress(() => {
           const { range, selectLine } = selection.getState();
-          const { annotations } = content.getState().annotationIndex.getDecoration(position);
-          return !range && annotations.length > 0
-            ? openPopover(position, anchor)
-            : selectLine(position);
+          const { annotationIndex, status } = content.getState();
+          const isMarked =
+            annotationIndex.getDecoration(position).annotations.length > 0 ||
+            status.findErrata(createLineRange(position)).length > 0;
+          return !range && isMarked ? openPopover(position, anchor) : selectLine(position);
         }),
       selectLine: (position) => handlePress(() => selection.getState().selectLine(position)),
       selectQuestionAndAnswer: (position) => handlePress(() => selectQuestionAndAnswer(position)),

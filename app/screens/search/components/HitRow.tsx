@@ -1,6 +1,8 @@
+import { compact } from 'es-toolkit';
 import { memo, useEffect, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useStore } from 'zustand';
+import { useTestimonyStatus } from '@/components/testimony/TestimonyNotices';
 import { AppText } from '@/components/ui/AppText';
 import { CheckMark } from '@/components/ui/ChoiceRow';
 import { Touchable } from '@/components/ui/Touchable';
@@ -10,6 +12,7 @@ import { collapseWhitespace } from '@/data/core/names';
 import { createStyles } from '@/design/theme';
 import { SPACING, TOUCH_TARGET } from '@/design/tokens';
 import type { SearchHit } from '@/features/search/findHits';
+import { formatErratum } from '@/features/testimony/errata';
 import { t } from '@/i18n';
 import { useAppNavigation } from '@/navigation/routes';
 import { selectContext, type ResultStore } from '@/screens/search/stores/resultStore';
@@ -27,6 +30,7 @@ export const HitRow = memo(function HitRow(props: HitRowProps): ReactNode {
   const styles = useStyles();
   const { isCompact } = useTextSizeClass();
   const navigation = useAppNavigation();
+  const status = useTestimonyStatus(hit.transcriptId);
   const isChecked = useStore(store, (state) => !state.uncheckedHits.has(hit));
   const context = useStore(store, (state) => selectContext(state, hitIndex));
   useEffect(() => void store.getState().loadContext(hitIndex), [store, hitIndex]);
@@ -53,7 +57,11 @@ export const HitRow = memo(function HitRow(props: HitRowProps): ReactNode {
         <CheckMark isChecked={isChecked} />
       </Touchable>
       <Touchable
-        aria-label={t('search.hit', { deponent, citation, text })}
+        aria-label={compact([
+          t('search.hit', { deponent, citation, text }),
+          status?.getLegend(hit.range)?.text,
+          ...(status?.findErrata(hit.range).map(formatErratum) ?? []),
+        ]).join(' ')}
         accessibilityHint={t('search.hitHint')}
         onPress={openHit}
         style={[styles.content, !isCompact && styles.regularContent]}
@@ -62,7 +70,9 @@ export const HitRow = memo(function HitRow(props: HitRowProps): ReactNode {
           {citation}
         </AppText>
         <View style={!isCompact && styles.linesColumn}>
-          {Array.isArray(context) && <ContextLines lines={context} />}
+          {Array.isArray(context) && (
+            <ContextLines transcriptId={hit.transcriptId} lines={context} />
+          )}
           {context === undefined && <ContextPlaceholder />}
           {context === 'failed' && (
             <AppText color="textSecondary">{t('search.contextFailed')}</AppText>

@@ -1,14 +1,24 @@
 import { FlashList } from '@shopify/flash-list';
+import { compact } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useExcerptMetrics } from '@/components/testimony/lineMetrics';
 import { SelectableLine } from '@/components/testimony/TestimonyLine';
+import {
+  ErratumLine,
+  getErratumLineSpans,
+  LegendBadge,
+  useTestimonyStatus,
+} from '@/components/testimony/TestimonyNotices';
 import { QueryView } from '@/components/ui/QueryView';
 import { useIsCompactHeight } from '@/components/ui/useIsCompactHeight';
+import type { PageLegend } from '@/data/core/transcriptText';
 import {
   compareLinePositions,
   containsPosition,
+  createLineRange,
   formatLinePosition,
+  type LinePosition,
   type LineRange,
 } from '@/data/ranges/lineRange';
 import { createPageNumbering } from '@/data/ranges/pageNumbering';
@@ -18,6 +28,7 @@ import {
   type StoredPage,
 } from '@/data/repositories/transcriptTextRepository';
 import { extendSelection } from '@/features/reader/pageNavigation';
+import { formatErratum } from '@/features/testimony/errata';
 import type { LinkedDesignation } from '@/features/trial-designations/loadTrialSet';
 import { useQuery } from '@/hooks/useQuery';
 
@@ -54,6 +65,7 @@ export function TestimonyPane({
     initialRange.start.page - CONTEXT_PAGE_COUNT,
     lastPage,
   );
+  const status = useTestimonyStatus(transcriptId);
   const metrics = useExcerptMetrics({ lastPage, isSelectable: true, fontSize: 16 });
 
   function renderPages(pages: readonly StoredPage[]): ReactNode {
@@ -67,17 +79,45 @@ export function TestimonyPane({
         // Lines wrap differently at another width, so the list starts again at the designation.
         key={width}
         data={lines}
+        extraData={status}
         initialScrollIndex={Math.max(0, startIndex - leadingLineCount)}
         keyExtractor={formatLinePosition}
-        renderItem={({ item: line }) => {
+        renderItem={({ item: line, index }) => {
           const sets = marks
             .filter((mark) => containsPosition(mark.range, line))
             .map(({ set }) => set);
+          const getLegend = (position?: LinePosition): PageLegend | null | undefined =>
+            position && status?.getLegend(createLineRange(position));
+          const legend = getLegend(line);
+          // The legend is repeated on each page, and where the list opens.
+          const showsLegend =
+            index === startIndex ||
+            lines[index - 1]?.page !== line.page ||
+            getLegend(lines[index - 1])?.level !== legend?.level;
+          const errata = status?.findErrata(createLineRange(line)) ?? [];
+          const endingErrata = errata.filter(
+            (item) => compareLinePositions(item.range.end, line) === 0,
+          );
           return (
             <SelectableLine
               line={line}
               metrics={metrics}
-              markNames={sets.map(({ name }) => name)}
+              spans={getErratumLineSpans(errata, lines, line)}
+              tags={
+                <>
+                  {legend && showsLegend && <LegendBadge legend={legend} />}
+                  {endingErrata.map((erratum) => (
+                    <View key={erratum.id} style={styles.erratum}>
+                      <ErratumLine erratum={erratum} />
+                    </View>
+                  ))}
+                </>
+              }
+              markNames={compact([
+                ...sets.map(({ name }) => name),
+                legend?.text,
+                ...endingErrata.map(formatErratum),
+              ])}
               bars={sets.map(({ color }, lane) => ({ color, lane }))}
               laneCount={sets.length}
               tintColor={sets[0]?.color}
@@ -93,3 +133,5 @@ export function TestimonyPane({
 
   return <QueryView query={pagesQuery}>{renderPages}</QueryView>;
 }
+
+const styles = StyleSheet.create({ erratum: { width: '100%' } });
