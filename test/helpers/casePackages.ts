@@ -120,6 +120,8 @@ export async function editPackage(bytes, edit) {
 
 const ROW_CONDITIONS = {
   transcripts: 'case_id = ?',
+  witnesses: 'case_id = ?',
+  examinations: 'transcript_id IN (SELECT id FROM transcripts WHERE case_id = ?)',
   folders: 'case_id = ?',
   folder_items: 'folder_id IN (SELECT id FROM folders WHERE case_id = ?)',
   issue_codes: 'case_id = ?',

@@ -1,10 +1,12 @@
 import { maxBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { Scope, Transcript } from '@/data/core/entities';
-import { getWitnessKey } from '@/data/core/names';
-import { isInScope } from '@/data/core/scope';
-import { groupByWitness } from '@/features/transcripts/witnesses';
+import { formatCitation } from '@/data/ranges/lineRange';
+import { SPACING } from '@/design/tokens';
+import { isInScope, listScopeExaminations } from '@/data/core/scope';
+import { formatDateAndVolume } from '@/features/transcripts/transcriptLabels';
+import { formatExamination, formatNamedExamination, listWitnessNames } from '@/features/witnesses/witnessLabels';
 import { t } from '@/i18n';
 import { ButtonGroup } from '@/components/ui/ButtonGroup';
 import { OptionPicker } from '@/components/ui/OptionPicker';
@@ -18,6 +20,8 @@ interface ScopeSelectorProps {
 }
 
 const SCOPE_KINDS = ['case', 'witness', 'transcript'] as const;
+/** The picker's value for a scope without an `examinationId`. */
+const ALL_EXAMINATIONS = 'all';
 
 /** Case, Witness or Transcript. A narrower scope starts at the current one's last-read transcript. */
 export function ScopeKindSelector({
@@ -26,17 +30,24 @@ export function ScopeKindSelector({
   onChange,
   style,
 }: ScopeSelectorProps & { style?: StyleProp<ViewStyle> }): ReactNode {
+  const witnesses = listWitnessNames(transcripts);
+
   function selectKind(kind: Scope['kind']): void {
     const transcript = maxBy(
       transcripts.filter((candidate) => isInScope(candidate, scope)),
       ({ lastReadAt }) => (lastReadAt === null ? 0 : Date.parse(lastReadAt)),
     );
-    if (kind === 'case' || !transcript) onChange({ kind: 'case' });
-    else if (kind === 'witness') onChange({ kind, deponent: transcript.deponent });
-    else onChange({ kind, transcriptId: transcript.id });
+    const [witness] = [...listWitnessNames(transcript ? [transcript] : []), ...witnesses];
+    if (kind === 'witness' && witness) onChange({ kind, witnessId: witness.id });
+    else if (kind === 'transcript' && transcript) onChange({ kind, transcriptId: transcript.id });
+    else onChange({ kind: 'case' });
   }
 
-  const options = SCOPE_KINDS.map((kind) => ({ value: kind, label: t(`common.scope.${kind}`) }));
+  // A case of hearings alone can have no witness.
+  const kinds = SCOPE_KINDS.filter(
+    (kind) => kind !== 'witness' || witnesses.length > 0 || transcripts.length === 0,
+  );
+  const options = kinds.map((kind) => ({ value: kind, label: t(`common.scope.${kind}`) }));
   return (
     <ButtonGroup
       label={t('common.scope.label')}
@@ -48,27 +59,57 @@ export function ScopeKindSelector({
   );
 }
 
-/** Picks the witness or the transcript of a scope. It shows nothing for the whole case. */
-export function ScopeTargetPicker({ transcripts, scope, onChange }: ScopeSelectorProps): ReactNode {
+/** Limits a witness or transcript scope to one examination. It shows nothing unless there are several. */
+export function ExaminationPicker({ transcripts, scope, onChange }: ScopeSelectorProps): ReactNode {
   if (scope.kind === 'case') return null;
-  if (scope.kind === 'transcript') {
-    return (
-      <TranscriptPicker
-        transcripts={transcripts}
-        transcriptId={scope.transcriptId}
-        onChange={(transcriptId) => onChange({ kind: 'transcript', transcriptId })}
-      />
-    );
-  }
-
-  const witnesses = groupByWitness(transcripts);
-  const witnessKey = getWitnessKey(scope.deponent);
+  const { examinationId, ...wholeScope } = scope;
+  const options = transcripts.flatMap((transcript) =>
+    listScopeExaminations(transcript, wholeScope).map((examination) => ({
+      value: examination.id,
+      label: [
+        scope.kind === 'witness'
+          ? `${formatExamination(examination)} · ${formatDateAndVolume(transcript)}`
+          : formatNamedExamination(examination),
+        formatCitation(examination.range),
+      ].join(' · '),
+    })),
+  );
+  if (options.length < 2 && examinationId === undefined) return null;
   return (
     <OptionPicker
-      label={t('common.scope.witness')}
-      options={witnesses.map(({ name }) => ({ value: name, label: name }))}
-      value={witnesses.find(({ key }) => key === witnessKey)?.name ?? scope.deponent}
-      onChange={(deponent) => onChange({ kind: 'witness', deponent })}
+      label={t('witnesses.examination')}
+      options={[{ value: ALL_EXAMINATIONS, label: t('witnesses.allTestimony') }, ...options]}
+      value={examinationId ?? ALL_EXAMINATIONS}
+      onChange={(value) =>
+        onChange(value === ALL_EXAMINATIONS ? wholeScope : { ...wholeScope, examinationId: value })
+      }
     />
   );
 }
+
+/** Picks the witness or transcript of a scope, and its examination. It shows nothing for the case. */
+export function ScopeTargetPicker(props: ScopeSelectorProps): ReactNode {
+  const { transcripts, scope, onChange } = props;
+  if (scope.kind === 'case') return null;
+  return (
+    <View style={styles.pickers}>
+      {scope.kind === 'transcript' ? (
+        <TranscriptPicker
+          transcripts={transcripts}
+          transcriptId={scope.transcriptId}
+          onChange={(transcriptId) => onChange({ kind: 'transcript', transcriptId })}
+        />
+      ) : (
+        <OptionPicker
+          label={t('common.scope.witness')}
+          options={listWitnessNames(transcripts).map(({ id, name }) => ({ value: id, label: name }))}
+          value={scope.witnessId}
+          onChange={(witnessId) => onChange({ kind: 'witness', witnessId })}
+        />
+      )}
+      <ExaminationPicker {...props} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ pickers: { gap: SPACING.sm } });

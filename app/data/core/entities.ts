@@ -4,11 +4,15 @@ import type { ProceedingKind, RestrictionLevel } from './transcriptText';
 // Timestamps (`createdAt` and the like) are ISO 8601 strings in UTC.
 
 export const MAX_CASE_NAME_LENGTH = 100;
+export const MAX_CASE_NUMBER_LENGTH = 60;
+export const MAX_WITNESS_NAME_LENGTH = 100;
 export const MAX_ISSUE_CODE_NAME_LENGTH = 60;
 
 export interface Case {
   id: string;
   name: string;
+  /** The court's docket number. */
+  caseNumber: string | null;
   createdAt: string;
   updatedAt: string;
   lastOpenedAt: string | null;
@@ -28,8 +32,53 @@ export interface FolderItem {
   transcriptId: string;
 }
 
+/** A person who testified. No two witnesses of a case have the same name, by getWitnessKey. */
+export interface Witness {
+  id: string;
+  caseId: string;
+  name: string;
+  /** The name in citations. Null stands for the surname in `name`. */
+  citedName: string | null;
+  /** The witnesses with a similar name whom the user keeps apart. Either side can list the other. */
+  distinctIds: string[];
+}
+
+/** In the order in which they occur while one witness is on the stand. */
+export const EXAMINATION_KINDS = [
+  'examination',
+  'direct',
+  'voirDire',
+  'cross',
+  'redirect',
+  'recross',
+] as const;
+export type ExaminationKind = (typeof EXAMINATION_KINDS)[number];
+
+/** One lawyer's questioning of one witness. */
+export interface Examination {
+  id: string;
+  transcriptId: string;
+  /** Null in a deposition, whose witness is the transcript's, and while the witness is uncertain. */
+  witnessId: string | null;
+  kind: ExaminationKind;
+  /** Such as `Mr. Reyes`. */
+  examiner: string | null;
+  range: LineRange;
+  /** The witness's name in the printed heading. */
+  printedName: string | null;
+  /** True if the user added or edited it. It is then never read from the text again. */
+  isCorrected: boolean;
+}
+
+/** An examination with the `name` and `citedName` of its witness, which are null if it has none. */
+export interface NamedExamination extends Examination {
+  witnessName: string | null;
+  citedName: string | null;
+}
+
 /** The fields of a transcript that the user confirms on import and can edit. */
 export interface TranscriptDetails {
+  /** The current name of a deposition's witness, or the name of a trial or hearing day. */
   deponent: string;
   /** Calendar date, `YYYY-MM-DD`. It never passes through a time zone. */
   date: string;
@@ -40,6 +89,14 @@ export interface TranscriptDetails {
 export interface Transcript extends TranscriptDetails {
   id: string;
   caseId: string;
+  /** The deponent. Null for a trial or hearing day, whose witnesses are in `examinations`. */
+  witnessId: string | null;
+  /** The name under which it was imported, which stays when its witness is combined with another. */
+  filedName: string;
+  /** The deponent's `citedName`. It is derived on each read, like `examinations`. */
+  citedName: string | null;
+  /** In page order. */
+  examinations: NamedExamination[];
   sourceFileName: string;
   /** The reporter's original file, relative to the file store. */
   filePath: string;
@@ -59,7 +116,7 @@ export interface Transcript extends TranscriptDetails {
 }
 
 /** The fields of a transcript that an import supplies. */
-export type StoredTranscript = Omit<Transcript, 'duplicateNumber' | 'textVersion'>;
+export type StoredTranscript = Omit<Transcript, 'deponent' | 'citedName' | 'examinations' | 'duplicateNumber' | 'textVersion'>;
 
 export interface Exhibit {
   id: string;
@@ -147,8 +204,8 @@ export interface Erratum {
 
 export type ReportFormat = 'pdf' | 'txt' | 'xlsx';
 
-/** The transcripts of a case that a search or a report covers. */
+/** The testimony that a search or a report covers. scope.ts resolves it to ranges. */
 export type Scope =
   | { kind: 'case' }
-  | { kind: 'witness'; deponent: string }
-  | { kind: 'transcript'; transcriptId: string };
+  | { kind: 'witness'; witnessId: string; examinationId?: string }
+  | { kind: 'transcript'; transcriptId: string; examinationId?: string };

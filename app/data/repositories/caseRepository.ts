@@ -8,7 +8,7 @@ export interface CaseSummary extends Case {
 }
 
 const CASE_COLUMNS =
-  'id, name, created_at AS createdAt, updated_at AS updatedAt, last_opened_at AS lastOpenedAt';
+  'id, name, case_number AS caseNumber, created_at AS createdAt, updated_at AS updatedAt, last_opened_at AS lastOpenedAt';
 
 /** Lists the most recently used case first. */
 export function listCases(sql: SqlReader): Promise<CaseSummary[]> {
@@ -27,18 +27,20 @@ export async function getCase(sql: SqlReader, caseId: string): Promise<Case> {
 
 export async function insertCase(transaction: SqlTransaction, newCase: Case): Promise<void> {
   await transaction.run(
-    'INSERT INTO cases (id, name, created_at, updated_at, last_opened_at) VALUES (?, ?, ?, ?, ?)',
-    [newCase.id, newCase.name, newCase.createdAt, newCase.updatedAt, newCase.lastOpenedAt],
+    `INSERT INTO cases (id, name, case_number, created_at, updated_at, last_opened_at)
+     VALUES (?, ?, ?, ?, ?, ?)`,
+    [newCase.id, newCase.name, newCase.caseNumber, newCase.createdAt, newCase.updatedAt, newCase.lastOpenedAt],
   );
 }
 
 export function updateCase(
   transaction: SqlTransaction,
   caseId: string,
-  changes: Partial<Pick<Case, 'name' | 'updatedAt' | 'lastOpenedAt'>>,
+  changes: Partial<Pick<Case, 'name' | 'caseNumber' | 'updatedAt' | 'lastOpenedAt'>>,
 ): Promise<void> {
   return updateRow(transaction, 'cases', caseId, {
     name: changes.name,
+    case_number: changes.caseNumber,
     updated_at: changes.updatedAt,
     last_opened_at: changes.lastOpenedAt,
   });

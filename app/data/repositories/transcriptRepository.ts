@@ -1,4 +1,4 @@
-import type { Scope, StoredTranscript, Transcript } from '@/data/core/entities';
+import type { NamedExamination, Scope, StoredTranscript, Transcript } from '@/data/core/entities';
 import { compareNames } from '@/data/core/names';
 import { isInScope } from '@/data/core/scope';
 import type { SqlReader, SqlTransaction } from '@/data/database/Database';
@@ -7,25 +7,46 @@ import { updateRow } from '@/data/database/updateRow';
 import type { SqlValue } from '@/platform/sqlDatabase';
 import { RowNotFoundError } from '@/data/core/errors';
 
-type TranscriptRow = Omit<Transcript, 'lastPosition'> & {
+type TranscriptRow = Omit<Transcript, 'lastPosition' | 'examinations'> & {
+  examinations: string;
   lastPage: number | null;
   lastLine: number | null;
 };
 
+const EXAMINATIONS_AS_JSON = `
+  SELECT json_group_array(json_object(
+    'id', examinations.id, 'transcriptId', transcript_id, 'witnessId', examinations.witness_id,
+    'kind', kind, 'examiner', examiner, 'printedName', printed_name,
+    'isCorrected', json(iif(is_corrected, 'true', 'false')),
+    'range', json_object('start', json_object('page', start_page, 'line', start_line),
+      'end', json_object('page', end_page, 'line', end_line)),
+    'witnessName', examined.name, 'citedName', examined.cited_name
+  ) ORDER BY start_page, start_line)
+  FROM examinations LEFT JOIN witnesses examined ON examined.id = examinations.witness_id
+  WHERE transcript_id = transcripts.id`;
+
 // duplicateNumber counts the rows that pass the WHERE clause, so that clause must keep whole dates.
 const SELECT_TRANSCRIPTS = `
-  SELECT id, case_id AS caseId, deponent, date, volume, proceeding,
-    source_file_name AS sourceFileName, file_path AS filePath, page_count AS pageCount,
+  SELECT id, case_id AS caseId, coalesce(witness_name, deponent) AS deponent,
+    deponent AS filedName, witness_id AS witnessId, cited_name AS citedName, date, volume,
+    proceeding, source_file_name AS sourceFileName, file_path AS filePath, page_count AS pageCount,
     line_count AS lineCount, imported_at AS importedAt, last_page AS lastPage,
     last_line AS lastLine, last_read_at AS lastReadAt, text_version AS textVersion,
-    CASE WHEN count(*) OVER (PARTITION BY date, deponent, volume) > 1
-      THEN row_number() OVER (PARTITION BY date, deponent, volume ORDER BY key)
-    END AS duplicateNumber
-  FROM transcripts`;
+    CASE WHEN count(*) OVER (PARTITION BY date, coalesce(witness_name, deponent), volume) > 1
+      THEN row_number() OVER (PARTITION BY date, coalesce(witness_name, deponent), volume ORDER BY key)
+    END AS duplicateNumber,
+    (${EXAMINATIONS_AS_JSON}) AS examinations
+  FROM transcripts
+  LEFT JOIN (SELECT id AS witness_id, name AS witness_name, cited_name FROM witnesses)
+    USING (witness_id)`;
 
 function toTranscript({ lastPage, lastLine, ...fields }: TranscriptRow): Transcript {
   const hasPosition = lastPage !== null && lastLine !== null;
-  return { ...fields, lastPosition: hasPosition ? { page: lastPage, line: lastLine } : null };
+  return {
+    ...fields,
+    lastPosition: hasPosition ? { page: lastPage, line: lastLine } : null,
+    examinations: JSON.parse(fields.examinations) as NamedExamination[],
+  };
 }
 
 function compareTranscripts(first: Transcript, second: Transcript): number {
@@ -48,18 +69,9 @@ export async function listTranscripts(
     [caseId, scope.kind === 'transcript' ? scope.transcriptId : null],
   );
   return rows
-    .filter((row) => isInScope(row, scope))
     .map(toTranscript)
+    .filter((transcript) => isInScope(transcript, scope))
     .sort(compareTranscripts);
-}
-
-/** Lists each spelling of a deponent once, in import order. */
-export async function listDeponents(sql: SqlReader, caseId: string): Promise<string[]> {
-  const rows = await sql.getAll<{ deponent: string }>(
-    'SELECT deponent FROM transcripts WHERE case_id = ? GROUP BY deponent ORDER BY min(key)',
-    [caseId],
-  );
-  return rows.map(({ deponent }) => deponent);
 }
 
 export async function getTranscript(sql: SqlReader, transcriptId: string): Promise<Transcript> {
@@ -87,7 +99,8 @@ type TranscriptChanges = Partial<Omit<StoredTranscript, 'id' | 'caseId'>>;
 
 function toColumns(fields: TranscriptChanges): Record<string, SqlValue | undefined> {
   return {
-    deponent: fields.deponent,
+    deponent: fields.filedName,
+    witness_id: fields.witnessId,
     date: fields.date,
     volume: fields.volume,
     proceeding: fields.proceeding,

@@ -1,6 +1,7 @@
 import type {
   Designation,
   Erratum,
+  Examination,
   Exhibit,
   Folder,
   FolderItem,
@@ -8,6 +9,7 @@ import type {
   Markup,
   Restriction,
   Transcript,
+  Witness,
 } from '@/data/core/entities';
 import { createYieldPoint } from '@/data/core/progress';
 import type { DataContext } from '@/data/dataContext';
@@ -20,12 +22,16 @@ import { listIssueCodes } from '@/data/repositories/issueCodeRepository';
 import { listMarkups } from '@/data/repositories/markupRepository';
 import { listRestrictions } from '@/data/repositories/restrictionRepository';
 import { listTranscripts } from '@/data/repositories/transcriptRepository';
+import { listWitnesses } from '@/data/repositories/witnessRepository';
 
 export type WithFileSize<Entity> = Entity & { fileSize: number };
 
 /** The rows of a case that a package can contain, which exclude saved reports. */
 export interface CaseContents {
   caseName: string;
+  caseNumber: string | null;
+  witnesses: Witness[];
+  examinations: Examination[];
   transcripts: WithFileSize<Transcript>[];
   folders: Folder[];
   folderItems: FolderItem[];
@@ -66,8 +72,12 @@ export async function loadCaseContents(data: DataContext, caseId: string): Promi
     erratumLists.push(await listErrata(database, id));
     await yieldIfDue();
   }
+  const { name: caseName, caseNumber } = await getCase(database, caseId);
   return {
-    caseName: (await getCase(database, caseId)).name,
+    caseName,
+    caseNumber,
+    witnesses: await listWitnesses(database, caseId),
+    examinations: transcripts.flatMap(({ examinations }) => examinations),
     transcripts,
     folders: await listFolders(database, caseId),
     folderItems: await listFolderItems(database, caseId),

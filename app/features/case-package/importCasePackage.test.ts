@@ -310,6 +310,8 @@ test('a package of format version 1 imports', async () => {
 
   expect(mapValues(imported, (rows) => rows.length)).toEqual({
     transcripts: 2,
+    witnesses: 2,
+    examinations: 2,
     folders: 2,
     folder_items: 3,
     issue_codes: 5,

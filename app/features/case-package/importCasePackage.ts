@@ -23,6 +23,9 @@ import { insertMarkups } from '@/data/repositories/markupRepository';
 import { insertRestrictions } from '@/data/repositories/restrictionRepository';
 import { insertTranscript } from '@/data/repositories/transcriptRepository';
 import { insertTranscriptText } from '@/data/repositories/transcriptTextRepository';
+import { putExaminations, putWitnesses } from '@/data/repositories/witnessRepository';
+import { findDeponentId } from '@/features/transcripts/updateTranscriptDetails';
+import { storeExaminations } from '@/features/witnesses/storeExaminations';
 import { recoverLegends } from '@/features/transcript-parser/legends/recoverLegends';
 import type { ChunkHandler } from './drainStream';
 import { findUnusedCaseName } from './findUnusedCaseName';
@@ -124,10 +127,15 @@ async function insertTranscripts(
     const { lastPosition } = transcript;
     await insertTranscript(transaction, {
       ...transcript,
+      witnessId:
+ transcript.proceeding === 'deposition' && transcript.witnessId !== null ? transcript.witnessId : await findDeponentId(transaction, job.data.generateId, transcript.caseId, transcript),
       lastPosition: lastPosition && hasPosition(numbering, lastPosition) ? lastPosition : null,
     });
     await insertTranscriptText(transaction, transcript.id, pages);
   }
+  if (job.formatVersion > 1) return;
+  // After every deposition, so that a trial day finds the witnesses who were deposed.
+  for (const { id } of transcripts) await storeExaminations(transaction, job.data.generateId, id);
 }
 
 async function storeCase(
@@ -156,12 +164,15 @@ async function storeCase(
     const newCase: Case = {
       id: caseId,
       name: await findUnusedCaseName(transaction, name),
+      caseNumber: manifest.caseNumber,
       createdAt,
       updatedAt: createdAt,
       lastOpenedAt: null,
     };
     await insertCase(transaction, newCase);
+    await putWitnesses(transaction, manifest.witnesses.map(addCaseId));
     await insertTranscripts(transaction, job, transcripts);
+    await putExaminations(transaction, manifest.examinations);
     await insertExhibits(transaction, exhibits);
     await insertFolders(transaction, manifest.folders.map(addCaseId));
     await insertFolderItems(transaction, manifest.folderItems);

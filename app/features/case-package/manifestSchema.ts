@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { MAX_CASE_NAME_LENGTH, MAX_ISSUE_CODE_NAME_LENGTH } from '@/data/core/entities';
+import { EXAMINATION_KINDS, MAX_CASE_NAME_LENGTH, MAX_ISSUE_CODE_NAME_LENGTH } from '@/data/core/entities';
 import { RESTRICTION_LEVELS } from '@/data/core/transcriptText';
 
 // The schema of case.json. docs/package-format.md describes it, and says when to raise the version.
@@ -31,6 +31,7 @@ export const versionSchema = z.object({
 export const headerSchema = versionSchema.extend({
   exportedAt: timestamp,
   caseName: limitName(MAX_CASE_NAME_LENGTH),
+  caseNumber: name.nullable(),
 });
 
 /** The schema of one record of each list in case.json. */
@@ -38,6 +39,8 @@ export const recordSchemas = {
   transcripts: z.object({
     id,
     deponent: name,
+    filedName: name,
+    witnessId: id.nullable(),
     date: z.iso.date(),
     volume: z.int().positive().nullable(),
     proceeding: z.enum(['deposition', 'trial', 'hearing']),
@@ -49,6 +52,17 @@ export const recordSchemas = {
     importedAt: timestamp,
     lastPosition: position.nullable(),
     lastReadAt: timestamp.nullable(),
+  }),
+  witnesses: z.object({ id, name, citedName: name.nullable(), distinctIds: z.array(id) }),
+  examinations: z.object({
+    id,
+    transcriptId: id,
+    witnessId: id.nullable(),
+    kind: z.enum(EXAMINATION_KINDS),
+    examiner: name.nullable(),
+    range,
+    printedName: name.nullable(),
+    isCorrected: z.boolean(),
   }),
   folders: z.object({ id, name, parentId: id.nullable(), sortOrder: z.int() }),
   folderItems: z.object({ folderId: id, transcriptId: id }),

@@ -34,6 +34,8 @@ export async function parseManifest(value: unknown, signal?: AbortSignal): Promi
   const manifest: Manifest = {
     ...parseValue(headerSchema, json, MANIFEST_FILE_NAME),
     transcripts: await parseRecords('transcripts', recordSchemas.transcripts),
+    witnesses: await parseRecords('witnesses', recordSchemas.witnesses),
+    examinations: await parseRecords('examinations', recordSchemas.examinations),
     folders: await parseRecords('folders', recordSchemas.folders),
     folderItems: await parseRecords('folderItems', recordSchemas.folderItems),
     issueCodes: await parseRecords('issueCodes', recordSchemas.issueCodes),

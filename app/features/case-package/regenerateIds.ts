@@ -34,7 +34,18 @@ export async function regenerateIds(
 
   return {
     ...manifest,
-    transcripts: await mapList(manifest.transcripts, ({ id }) => ({ id: mapId(id) })),
+    transcripts: await mapList(manifest.transcripts, ({ id, witnessId }) => ({
+      id: mapId(id),
+      witnessId: mapOptionalId(witnessId),
+    })),
+    witnesses: await mapList(manifest.witnesses, ({ id, distinctIds }) => ({
+      id: mapId(id),
+      distinctIds: distinctIds.map((distinctId) => mapId(distinctId)),
+    })),
+    examinations: await mapList(manifest.examinations, (examination) => ({
+      ...mapOwnIds(examination),
+      witnessId: mapOptionalId(examination.witnessId),
+    })),
     folders: await mapList(manifest.folders, ({ id, parentId }) => ({
       id: mapId(id),
       parentId: mapOptionalId(parentId),

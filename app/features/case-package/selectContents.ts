@@ -1,12 +1,14 @@
 import {
   discloseDesignations,
   discloseErrata,
+  discloseExaminations,
   discloseExhibits,
   discloseFolders,
   discloseIssueCodes,
   discloseMarkups,
   discloseRestrictions,
   discloseTranscripts,
+  discloseWitnesses,
   type Audience,
 } from '@/features/outputs/audiences';
 import type { CaseContents } from './caseContents';
@@ -37,6 +39,9 @@ function narrowToTranscripts(
   const designationIds = new Set(designations.map(({ id }) => id));
   return {
     caseName: contents.caseName,
+    caseNumber: contents.caseNumber,
+    witnesses: contents.witnesses,
+    examinations: contents.examinations.filter(isKept),
     transcripts: contents.transcripts.filter(({ id }) => transcriptIds.has(id)),
     folders: contents.folders,
     folderItems: contents.folderItems.filter(isKept),
@@ -73,6 +78,14 @@ function omitCaseWideRecords(
   };
 }
 
+/** Keeps the witnesses who testify in the transcripts of `contents`, with no trace of the others. */
+function selectWitnesses({ witnesses, transcripts, examinations }: CaseContents): CaseContents['witnesses'] {
+  const ids = new Set([...transcripts, ...examinations].map(({ witnessId }) => witnessId));
+  return witnesses
+    .filter(({ id }) => ids.has(id))
+    .map((witness) => ({ ...witness, distinctIds: witness.distinctIds.filter((id) => ids.has(id)) }));
+}
+
 /** Returns what a package holds. It names each list, so that an unclassified one is a type error. */
 export function selectContents(
   allContents: CaseContents,
@@ -94,6 +107,9 @@ export function selectContents(
   const folderIds = new Set(folders.map(({ id }) => id));
   return {
     caseName: contents.caseName,
+    caseNumber: contents.caseNumber,
+    witnesses: discloseWitnesses(selectWitnesses(contents), audience),
+    examinations: discloseExaminations(contents.examinations, audience),
     transcripts: discloseTranscripts(contents.transcripts, audience),
     folders,
     folderItems: contents.folderItems.filter(({ folderId }) => folderIds.has(folderId)),

@@ -1,9 +1,10 @@
+import { getWitnessKey } from '@/data/core/names';
 import { createYieldPoint } from '@/data/core/progress';
 import { t } from '@/i18n';
 import { MANIFEST_FILE_NAME, type ListName, type Manifest } from './manifestSchema';
 import { PackageError } from './PackageError';
 
-type TargetName = 'transcripts' | 'folders' | 'issueCodes' | 'designations';
+type TargetName = 'transcripts' | 'witnesses' | 'folders' | 'issueCodes' | 'designations';
 
 /** Lists the zip entries that a manifest refers to. */
 export function listEntryNames({ transcripts, exhibits }: Manifest): string[] {
@@ -49,6 +50,8 @@ export async function validateReferences(manifest: Manifest, signal?: AbortSigna
 
   const idsByList = {
     transcripts: await collectIds('transcripts'),
+    witnesses: await collectIds('witnesses'),
+    examinations: await collectIds('examinations'),
     folders: await collectIds('folders'),
     issueCodes: await collectIds('issueCodes'),
     designations: await collectIds('designations'),
@@ -60,7 +63,7 @@ export async function validateReferences(manifest: Manifest, signal?: AbortSigna
 
   function createDanglingError(listName: ListName, target: TargetName, id: string): PackageError {
     return new PackageError('danglingReference', `${listName} refers to ${target} id ${id}`, {
-      source: t(`casePackage.referenceSources.${listName as Exclude<ListName, 'transcripts'>}`),
+      source: t(`casePackage.referenceSources.${listName}`),
       target: t(`casePackage.referenceTargets.${target}`),
     });
   }
@@ -77,6 +80,10 @@ export async function validateReferences(manifest: Manifest, signal?: AbortSigna
     await yieldIfDue();
   }
 
+  await assertResolved('transcripts', 'witnesses', (transcript) => transcript.witnessId);
+  await assertResolved('witnesses', 'witnesses', (witness) => witness.distinctIds);
+  await assertResolved('examinations', 'transcripts', (examination) => examination.transcriptId);
+  await assertResolved('examinations', 'witnesses', (examination) => examination.witnessId);
   await assertResolved('folders', 'folders', (folder) => folder.parentId);
   await assertResolved('folderItems', 'folders', (item) => item.folderId);
   await assertResolved('folderItems', 'transcripts', (item) => item.transcriptId);
@@ -96,6 +103,7 @@ export async function validateReferences(manifest: Manifest, signal?: AbortSigna
     }
   }
   assertAcyclic(manifest.folders);
+  assertUnique('witnesses', manifest.witnesses.map(({ name }) => getWitnessKey(name)));
   assertUnique(
     'folderItems',
     manifest.folderItems.map((item) => JSON.stringify([item.folderId, item.transcriptId])),

@@ -1,16 +1,23 @@
-import { MAX_CASE_NAME_LENGTH, type Case } from '@/data/core/entities';
-import { requireName } from '@/data/core/names';
+import { MAX_CASE_NAME_LENGTH, MAX_CASE_NUMBER_LENGTH, type Case } from '@/data/core/entities';
+import { collapseWhitespace, requireName } from '@/data/core/names';
 import type { DataContext } from '@/data/dataContext';
 import { eraseDeletedCases } from '@/data/database/eraseDeletedCases';
 import { deleteCaseRow, insertCase, updateCase } from '@/data/repositories/caseRepository';
 import { listReferencedFilePaths } from '@/data/repositories/storedFileRepository';
 import { deleteCaseText } from '@/data/repositories/transcriptTextRepository';
 
-export async function createCase(data: DataContext, name: string): Promise<Case> {
+/** The app prints `No.` itself, so a typed one is removed. */
+function parseCaseNumber(typedNumber: string): string | null {
+  const caseNumber = collapseWhitespace(typedNumber).replace(/^(?:case )?no[.: ]+/i, '');
+  return caseNumber === '' ? null : requireName(caseNumber, MAX_CASE_NUMBER_LENGTH);
+}
+
+export async function createCase(data: DataContext, name: string, caseNumber = ''): Promise<Case> {
   const createdAt = new Date().toISOString();
   const newCase: Case = {
     id: data.generateId(),
     name: requireName(name, MAX_CASE_NAME_LENGTH),
+    caseNumber: parseCaseNumber(caseNumber),
     createdAt,
     updatedAt: createdAt,
     lastOpenedAt: null,
@@ -19,10 +26,12 @@ export async function createCase(data: DataContext, name: string): Promise<Case>
   return newCase;
 }
 
-export function renameCase(data: DataContext, caseId: string, name: string): Promise<void> {
+/** Without `caseNumber`, the stored one stays. */
+export function renameCase(data: DataContext, caseId: string, name: string, caseNumber?: string): Promise<void> {
   return data.database.write((transaction) =>
     updateCase(transaction, caseId, {
       name: requireName(name, MAX_CASE_NAME_LENGTH),
+      caseNumber: caseNumber === undefined ? undefined : parseCaseNumber(caseNumber),
       updatedAt: new Date().toISOString(),
     }),
   );

@@ -1,7 +1,8 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-import type { TranscriptDetails } from '@/data/core/entities';
-import { formatCitation, type LineRange } from '@/data/ranges/lineRange';
+import { uniq } from 'es-toolkit';
+import type { Transcript, TranscriptDetails } from '@/data/core/entities';
+import { formatCitation, hasOverlap, type LineRange } from '@/data/ranges/lineRange';
 import { t } from '@/i18n';
 import { getCitedName } from './getCitedName';
 
@@ -19,11 +20,25 @@ function formatPinpoint(range: LineRange): string {
   return isWithinPage ? `${start.page}:${start.line}–${end.line}` : formatCitation(range);
 }
 
-/** Formats a citation by Indigo Book R24: `Doe Dep. vol. 2, 12:4–13:2, Mar. 3, 2026`. */
-export function formatBriefCitation(details: TranscriptDetails, range: LineRange): string {
-  const { deponent, date, volume, proceeding } = details;
-  const source = t(`reader.citation.${proceeding}`, { name: getCitedName(deponent) });
+type CitedTranscript = TranscriptDetails & Partial<Pick<Transcript, 'citedName' | 'examinations'>>;
+
+/** Returns ` (Doe)` for testimony in court, and nothing unless every witness in `range` is known. */
+function formatWitnesses({ examinations = [] }: CitedTranscript, range: LineRange): string {
+  const names = examinations
+    .filter((examination) => hasOverlap(examination.range, range))
+    .map(({ witnessName, citedName }) => witnessName && (citedName ?? getCitedName(witnessName)));
+  return names.length > 0 && !names.includes(null) ? ` (${uniq(names).join(', ')})` : '';
+}
+
+/**
+ * Formats a citation by Indigo Book R24: `Doe Dep. vol. 2, 12:4–13:2, Mar. 3, 2026`, or
+ * `Trial Tr. 412:3–9 (Doe), Oct. 6, 2026`.
+ */
+export function formatBriefCitation(transcript: CitedTranscript, range: LineRange): string {
+  const { deponent, citedName, date, volume, proceeding } = transcript;
+  const source = t(`reader.citation.${proceeding}`, { name: citedName ?? getCitedName(deponent) });
   const sourceWithVolume =
     volume === null ? source : t('reader.citation.withVolume', { source, volume });
-  return `${sourceWithVolume} ${formatPinpoint(range)}, ${formatLegalDate(date)}`;
+  const pinpoint = formatPinpoint(range) + formatWitnesses(transcript, range);
+  return `${sourceWithVolume} ${pinpoint}, ${formatLegalDate(date)}`;
 }

@@ -6,14 +6,28 @@ const ORGANIZATION_PATTERN =
 const SUFFIX_PATTERN =
   /^(?:Jr|JR|Sr|SR|II|III|IV|Esq|ESQ|Ph\.?D|MD|RN|CPA|DDS|[A-Z](?:\.[A-Z])+)\.?$/;
 const PARTICLE_PATTERN = /^(?:van|von|de|del|della|der|den|di|da|dos|du|la|le|st\.)$/i;
+const ROLE = String.raw`C[A-Z]O|[SE]?VP|PM[KQ]|(?:Vice )?President|Director|Manager|Expert|Designee`;
+const SESSION = String.raw`(?:Vol(?:ume)?|Day|Part|Session)\.? ?(?:\d|[IVX]+\b|One\b|Two\b|Three\b)`;
+const VERSION = String.raw`Rough|Final|Draft|Continued|Depo?|Deposition|Transcript|Errata`;
+// What users type after a name to tell its files apart. It is removed with all that follows it.
+const DESCRIPTION_PATTERN = new RegExp(
+  String.raw`(?<=\S),? (?:[-–—] |\(?(?:${SESSION}|(?:${ROLE}|${VERSION})\b|#?\d+(?:$|[/.-]\d))).*`,
+  'i',
+);
+
+/** `Jordan Doe Vol. 2` and `Jordan Doe, CFO` give `Jordan Doe`. */
+export function removeDescription(name: string): string {
+  return collapseWhitespace(name).replace(DESCRIPTION_PATTERN, '');
+}
 
 /** Returns the surname of a person, or the whole name of an organization. */
 export function getCitedName(deponent: string): string {
-  const name = collapseWhitespace(deponent);
+  const name = removeDescription(deponent);
   if (ORGANIZATION_PATTERN.test(name)) return name;
 
   // A comma precedes a degree (`Jordan Doe, M.D.`) or the given name (`Doe, Jordan`).
-  const words = (name.split(/,| \(/)[0] ?? name).trim().split(' ');
+  const fullName = name.replace(/ ["“(][^"”)]*["”)](?= \p{Lu})/u, '');
+  const words = (fullName.split(/,| \(/)[0] ?? name).trim().split(' ');
   while (words.length > 1 && SUFFIX_PATTERN.test(words.at(-1) ?? '')) words.pop();
 
   // The first word is a given name, unless it is a particle in lower case (`van Dyke`).

@@ -55,7 +55,7 @@ test('By Deponent groups by witness, ignoring case and spacing, then by date', a
     '  Ana Roe (1)',
     '    May 1, 2026 (1)',
     '      roe.txt',
-    '  J.DOE (2)',
+    '  J. Doe (2)',
     '    Mar 3, 2026 (1)',
     '      first.txt',
     '    Apr 9, 2026 (1)',

@@ -1,6 +1,7 @@
 import type {
   Designation,
   Erratum,
+  Examination,
   Exhibit,
   Folder,
   IssueCode,
@@ -8,6 +9,7 @@ import type {
   MarkupKind,
   Restriction,
   Transcript,
+  Witness,
 } from '@/data/core/entities';
 import { sanitizeFileName } from '@/data/files/sanitizeFileName';
 
@@ -43,6 +45,11 @@ const TRANSCRIPT_FIELDS: FieldRules<Transcript> = {
   id: 'everyone',
   caseId: 'everyone',
   deponent: 'everyone',
+  witnessId: 'everyone',
+  // The user may have combined the witness to be rid of this name.
+  filedName: { audiences: TEAM, getSubstitute: ({ deponent }) => deponent },
+  citedName: 'everyone',
+  examinations: 'everyone',
   date: 'everyone',
   volume: 'everyone',
   proceeding: 'everyone',
@@ -59,6 +66,25 @@ const TRANSCRIPT_FIELDS: FieldRules<Transcript> = {
   importedAt: 'everyone',
   lastPosition: allowOnly(TEAM, null),
   lastReadAt: allowOnly(TEAM, null),
+};
+
+const WITNESS_FIELDS: FieldRules<Witness> = {
+  id: 'everyone',
+  caseId: 'everyone',
+  name: 'everyone',
+  citedName: 'everyone',
+  distinctIds: 'everyone',
+};
+
+const EXAMINATION_FIELDS: FieldRules<Examination> = {
+  id: 'everyone',
+  transcriptId: 'everyone',
+  witnessId: 'everyone',
+  kind: 'everyone',
+  examiner: 'everyone',
+  range: 'everyone',
+  printedName: 'everyone',
+  isCorrected: 'everyone',
 };
 
 const ISSUE_CODE_FIELDS: FieldRules<IssueCode> = {
@@ -157,6 +183,14 @@ export function discloseTranscripts<Item extends Transcript>(
   audience: Audience,
 ): Item[] {
   return applyFieldRules(TRANSCRIPT_FIELDS, transcripts, audience);
+}
+
+export function discloseWitnesses(witnesses: readonly Witness[], audience: Audience): Witness[] {
+  return applyFieldRules(WITNESS_FIELDS, witnesses, audience);
+}
+
+export function discloseExaminations(examinations: readonly Examination[], audience: Audience): Examination[] {
+  return applyFieldRules(EXAMINATION_FIELDS, examinations, audience);
 }
 
 /** An expert receives no trial set: its ranges alone show what a party means to offer at trial. */

@@ -2,11 +2,13 @@ import { partition } from 'es-toolkit';
 import type { Designation, IssueCode, MarkupKind } from '@/data/core/entities';
 import type { YieldPoint } from '@/data/core/progress';
 import type { ReportDetails } from '@/data/core/report';
+import { getScopeRanges, isRangeInScope } from '@/data/core/scope';
 import type { SqlReader } from '@/data/database/Database';
 import { createRangeIndex } from '@/data/ranges/createRangeIndex';
 import { compareLinePositions, type LineRange } from '@/data/ranges/lineRange';
 import { mergeOverlaps } from '@/data/ranges/rangeAlgebra';
 import { listIssueCodes } from '@/data/repositories/issueCodeRepository';
+import { getTranscript } from '@/data/repositories/transcriptRepository';
 import {
   isDesignation,
   listAnnotations,
@@ -108,10 +110,13 @@ export async function loadAnnotations(
   yieldIfDue: YieldPoint,
 ): Promise<Annotations> {
   const { audience, includeMarkup, includeNotes } = request;
+  const scopeRanges = getScopeRanges(await getTranscript(sql, transcriptId), request.scope);
+  const selectInScope = <Item extends { range: LineRange }>(items: readonly Item[]): Item[] =>
+    items.filter(({ range }) => isRangeInScope(scopeRanges, range));
   const annotations = await listAnnotations(sql, { id: transcriptId }, (rows) => ({
     issueCodes,
-    designations: discloseDesignations(rows.designations, issueCodes, audience),
-    markups: discloseMarkups(rows.markups, audience),
+    designations: discloseDesignations(selectInScope(rows.designations), issueCodes, audience),
+    markups: discloseMarkups(selectInScope(rows.markups), audience),
   }));
   const { redactComment } = await loadQuoter(sql, transcriptId);
   const discloseNote = ({ note, range }: Annotation): string | null => {

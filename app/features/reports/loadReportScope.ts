@@ -1,9 +1,11 @@
 import type { Scope, Transcript } from '@/data/core/entities';
 import type { ReportDetails, ReportType } from '@/data/core/report';
+import { listScopeExaminations } from '@/data/core/scope';
 import type { SqlReader } from '@/data/database/Database';
 import { getCase } from '@/data/repositories/caseRepository';
 import { listTranscripts } from '@/data/repositories/transcriptRepository';
 import { discloseTranscripts, type Audience } from '@/features/outputs/audiences';
+import { formatExamination, formatNamedExamination, listWitnessNames } from '@/features/witnesses/witnessLabels';
 import { t } from '@/i18n';
 import {
   formatCalendarDate,
@@ -39,11 +41,26 @@ function describeScope(
   transcripts: readonly Transcript[],
 ): { subject: string; description: string } {
   const [firstTranscript] = transcripts;
+  const witnessName =
+    scope.kind === 'witness'
+      ? listWitnessNames(transcripts).find(({ id }) => id === scope.witnessId)?.name
+      : undefined;
+  const [examination] =
+    firstTranscript && scope.kind !== 'case' && scope.examinationId !== undefined
+      ? listScopeExaminations(firstTranscript, scope)
+      : [];
+  if (firstTranscript && examination) {
+    const name = examination.witnessName ?? formatDeponentAndVolume(firstTranscript);
+    return {
+      subject: `${name}, ${formatExamination(examination)}`,
+      description: `${formatTranscriptHeading(firstTranscript)} · ${formatNamedExamination(examination)}`,
+    };
+  }
   if (scope.kind === 'transcript' && firstTranscript) {
     const subject = formatDeponentAndVolume(firstTranscript);
     return { subject, description: formatTranscriptHeading(firstTranscript) };
   }
-  const subject = scope.kind === 'witness' ? scope.deponent : t('reports.facts.wholeCase');
+  const subject = witnessName ?? t('reports.facts.wholeCase');
   const description = t('reports.facts.scopeWithCount', { subject, count: transcripts.length });
   return { subject, description };
 }

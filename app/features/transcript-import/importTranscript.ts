@@ -3,7 +3,6 @@ import { throwIfCancelled } from '@/data/core/errors';
 import type { ProgressOptions } from '@/data/core/progress';
 import type { DataContext } from '@/data/dataContext';
 import { saveTranscript } from '@/features/transcripts/saveTranscript';
-import { getWitnessSpelling } from '@/features/transcripts/witnessNames';
 import { readTranscriptFile, type TranscriptFile } from './readTranscriptFile';
 
 interface TranscriptImport {
@@ -19,11 +18,10 @@ export async function importTranscript(
   options: ProgressOptions = {},
 ): Promise<Transcript> {
   const { bytes, pages } = await readTranscriptFile(data, file, options);
-  const deponent = await getWitnessSpelling(data.database, caseId, details.deponent);
   throwIfCancelled(options.signal);
   const transcript = await saveTranscript(data, {
     caseId,
-    details: { ...details, deponent },
+    details,
     sourceFileName: file.name,
     sourceBytes: bytes,
     pages,

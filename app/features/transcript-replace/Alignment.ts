@@ -72,6 +72,12 @@ export class Alignment {
     return this.newWords.getLineRange({ start, end: start }).start;
   }
 
+  /** Returns the new lines nearest to `oldRange`, even if its words are gone. */
+  mapRange(oldRange: LineRange): LineRange {
+    const start = this.mapPosition(oldRange.start);
+    return this.matchRange(oldRange).range ?? { start, end: start };
+  }
+
   matchRange(oldRange: LineRange): RangeMatch {
     const span = this.oldWords.getWordSpan(oldRange);
     if (span.start === span.end) {

@@ -17,7 +17,8 @@ import {
   deleteTranscriptText,
   insertTranscriptText,
 } from '@/data/repositories/transcriptTextRepository';
-import { getWitnessSpelling } from '@/features/transcripts/witnessNames';
+import { writeTranscriptDetails } from '@/features/transcripts/updateTranscriptDetails';
+import { listRemovedRanges, storeExaminations } from '@/features/witnesses/storeExaminations';
 import { t } from '@/i18n';
 import type { ReplacementPlan } from './planReplacement';
 import { listRangeRecords, RANGE_HANDLERS } from './rangeHandlers';
@@ -45,7 +46,7 @@ export function applyReplacement(
 
     return database.write(async (transaction) => {
       const transcript = await getTranscript(transaction, plan.transcript.id);
-      const { id, caseId, lastPosition } = transcript;
+      const { id, lastPosition } = transcript;
       await assertPlanIsCurrent(transaction, plan, transcript);
       if (
         source.kind === 'replacedVersion' &&
@@ -54,8 +55,9 @@ export function applyReplacement(
         throw createOutdatedError(transcript);
       }
 
-      const details = getNewDetails(transcript, source);
-      details.deponent = await getWitnessSpelling(transaction, caseId, details.deponent);
+      const removedRanges = await listRemovedRanges(transaction, transcript);
+      await writeTranscriptDetails(transaction, generateId, transcript, getNewDetails(transcript, source));
+      const details = getDetails(await getTranscript(transaction, id));
       const replacedVersion = {
         ...pick(transcript, ['sourceFileName', 'filePath', 'pageCount', 'importedAt']),
         id: generateId(),
@@ -72,7 +74,6 @@ export function applyReplacement(
       await deleteTranscriptText(transaction, id);
       await insertTranscriptText(transaction, id, newText.pages);
       await updateTranscript(transaction, id, {
-        ...details,
         sourceFileName: source.fileName,
         filePath,
         importedAt,
@@ -80,6 +81,7 @@ export function applyReplacement(
         lineCount: countLines(newText.pages),
         lastPosition: lastPosition && (alignment?.mapPosition(lastPosition) ?? lastPosition),
       });
+      await storeExaminations(transaction, generateId, id, removedRanges.map((range) => alignment?.mapRange(range) ?? range));
       return replacedVersion;
     });
   });
@@ -142,7 +144,7 @@ async function assertPlanIsCurrent(
 
 async function moveRanges(
   transaction: SqlTransaction,
-  { transcript, source, matches }: ReplacementPlan,
+  { transcript, source, matches, alignment }: ReplacementPlan,
   resolutions: ResolutionsById,
 ): Promise<Pick<UndoLog, 'ranges' | 'removedData'>> {
   const ranges: UndoLog['ranges'] = [];
@@ -166,6 +168,7 @@ async function moveRanges(
       transcript,
       changes,
       restoredData,
+      alignment,
     );
   }
   return { ranges, removedData };

@@ -29,6 +29,7 @@ import {
 import { revertDesignations, type DesignationDiff } from '@/features/annotations/designationWrites';
 import { formatCorrection } from '@/features/testimony/errata';
 import { t } from '@/i18n';
+import type { Alignment } from './Alignment';
 
 /** A stored range, with what the preview shows of it. */
 export interface RangeRecord {
@@ -56,6 +57,7 @@ interface RangeHandler<RemovedData = unknown> {
     transcript: Transcript,
     changes: RangeChanges,
     removedData: RemovedData | undefined,
+    alignment: Alignment | null,
   ): Promise<RemovedData>;
 }
 
@@ -142,11 +144,30 @@ const erratumHandler: RangeHandler<RawRow[]> = {
     changeRangeRows(transaction, 'errata', changes, removedRows),
 };
 
+/**
+ * Examinations need no review: a corrected one follows its words as closely as it can, and
+ * applyReplacement reads the others from the new text. The log holds each move, to reverse it exactly.
+ */
+const examinationHandler: RangeHandler<{ id: string; before: LineRange; after: LineRange }[]> = {
+  listRecords: () => Promise.resolve([]),
+
+  async applyChanges(transaction, { examinations }, _changes, loggedMoves, alignment) {
+    const log = examinations.map(({ id, range }) => {
+      const move = loggedMoves?.find((logged) => logged.id === id && isEqual(logged.after, range));
+      return { id, before: range, after: move?.before ?? alignment?.mapRange(range) ?? range };
+    });
+    const moves = log.map(({ id, after }) => ({ id, range: after }));
+    await changeRangeRows(transaction, 'examinations', { moves, deletedIds: [] });
+    return log;
+  },
+};
+
 export const RANGE_HANDLERS: Record<RangeTable, RangeHandler> = {
   designations: designationHandler,
   markups: markupHandler,
   restrictions: restrictionHandler,
   errata: erratumHandler,
+  examinations: examinationHandler,
 };
 
 /** Lists the ranges of every table in page order. */

@@ -3,6 +3,7 @@ import { listExhibits, updateExhibit } from '@/data/repositories/exhibitReposito
 import { listReplacedVersions } from '@/data/repositories/replacedVersionRepository';
 import { deleteTranscriptRow, getTranscript } from '@/data/repositories/transcriptRepository';
 import { deleteTranscriptText } from '@/data/repositories/transcriptTextRepository';
+import { deleteUnusedWitnesses } from '@/data/repositories/witnessRepository';
 import { t } from '@/i18n';
 
 /**
@@ -24,6 +25,7 @@ export async function deleteTranscript(data: DataContext, transcriptId: string):
     const versions = await listReplacedVersions(transaction, transcriptId);
     await deleteTranscriptText(transaction, transcriptId);
     await deleteTranscriptRow(transaction, transcriptId);
+    await deleteUnusedWitnesses(transaction, transcript.caseId);
     return [transcript, ...versions].map(({ filePath }) => filePath);
   });
   await data.files.deleteFiles(filePaths);

@@ -3,6 +3,8 @@ import { countLines, type TranscriptPage } from '@/data/core/transcriptText';
 import type { DataContext } from '@/data/dataContext';
 import { getTranscript, insertTranscript } from '@/data/repositories/transcriptRepository';
 import { insertTranscriptText } from '@/data/repositories/transcriptTextRepository';
+import { storeExaminations } from '@/features/witnesses/storeExaminations';
+import { findDeponentId } from './updateTranscriptDetails';
 
 export interface NewTranscript {
   caseId: string;
@@ -15,8 +17,9 @@ export interface NewTranscript {
 
 export function saveTranscript(data: DataContext, input: NewTranscript): Promise<Transcript> {
   return data.files.writeWithRollback(async (createFilePath) => {
-    const transcript: StoredTranscript = {
+    const transcript: Omit<StoredTranscript, 'witnessId'> = {
       ...input.details,
+      filedName: input.details.deponent,
       id: data.generateId(),
       caseId: input.caseId,
       sourceFileName: input.sourceFileName,
@@ -32,8 +35,10 @@ export function saveTranscript(data: DataContext, input: NewTranscript): Promise
       input.sourceBytes,
     );
     return data.database.write(async (transaction) => {
-      await insertTranscript(transaction, transcript);
+      const witnessId = await findDeponentId(transaction, data.generateId, input.caseId, input.details);
+      await insertTranscript(transaction, { ...transcript, witnessId });
       await insertTranscriptText(transaction, transcript.id, input.pages);
+      await storeExaminations(transaction, data.generateId, transcript.id);
       return getTranscript(transaction, transcript.id);
     });
   });

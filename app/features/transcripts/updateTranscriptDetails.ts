@@ -1,35 +1,67 @@
-import type { TranscriptDetails } from '@/data/core/entities';
-import { getWitnessKey } from '@/data/core/names';
+import type { Transcript, TranscriptDetails } from '@/data/core/entities';
 import type { DataContext } from '@/data/dataContext';
+import type { SqlTransaction } from '@/data/database/Database';
+import { getTranscript, updateTranscript } from '@/data/repositories/transcriptRepository';
 import {
-  getTranscript,
-  listTranscripts,
-  updateTranscript,
-} from '@/data/repositories/transcriptRepository';
-import { getWitnessSpelling } from './witnessNames';
+  deleteUnusedWitnesses,
+  listWitnesses,
+  putExaminations,
+  putWitnesses,
+} from '@/data/repositories/witnessRepository';
+import {
+  findOrCreateWitness,
+  findWitnessByName,
+  storeExaminations,
+} from '@/features/witnesses/storeExaminations';
 
-/**
- * A witness has one spelling in a case. A change of letter case or spacing applies to all of the
- * witness's transcripts; a change to another existing witness takes that witness's spelling.
- */
+/** Returns the id of a deposition's witness, who is added if new. A day in court has none. */
+export async function findDeponentId(
+  transaction: SqlTransaction,
+  generateId: () => string,
+  caseId: string,
+  { deponent, proceeding }: Pick<TranscriptDetails, 'deponent' | 'proceeding'>,
+): Promise<string | null> {
+  if (proceeding !== 'deposition') return null;
+  return (await findOrCreateWitness(transaction, generateId, caseId, deponent)).id;
+}
+
+/** Stores `details`, and moves a deposition to the witness whom they name. */
+export async function writeTranscriptDetails(
+  transaction: SqlTransaction,
+  generateId: () => string,
+  transcript: Transcript,
+  details: TranscriptDetails,
+): Promise<void> {
+  const { id, caseId } = transcript;
+  const { deponent, date, volume, proceeding } = details;
+  const witnessId = await findDeponentId(transaction, generateId, caseId, details);
+  const keepsWitness = witnessId !== null && witnessId === transcript.witnessId;
+  const filedName = keepsWitness ? transcript.filedName : deponent;
+  await updateTranscript(transaction, id, { filedName, witnessId, date, volume, proceeding });
+  if (witnessId !== null && transcript.witnessId === null) {
+    // The examinations of a deposition belong to its deponent.
+    const examinations = transcript.examinations.map((item) => ({ ...item, witnessId: null }));
+    await putExaminations(transaction, examinations);
+  }
+  await deleteUnusedWitnesses(transaction, caseId);
+}
+
+/** A change of only the letter case or spacing of a deponent's name respells the witness. */
 export function updateTranscriptDetails(
-  data: DataContext,
+  { database, generateId }: DataContext,
   transcriptId: string,
   details: TranscriptDetails,
 ): Promise<void> {
-  return data.database.write(async (transaction) => {
-    const { caseId, deponent: previousDeponent } = await getTranscript(transaction, transcriptId);
-    let { deponent } = details;
-    if (getWitnessKey(deponent) === getWitnessKey(previousDeponent)) {
-      for (const { id } of await listTranscripts(transaction, caseId, {
-        kind: 'witness',
-        deponent,
-      })) {
-        await updateTranscript(transaction, id, { deponent });
-      }
-    } else {
-      deponent = await getWitnessSpelling(transaction, caseId, deponent);
+  return database.write(async (transaction) => {
+    const transcript = await getTranscript(transaction, transcriptId);
+    const witnesses = await listWitnesses(transaction, transcript.caseId);
+    const witness = findWitnessByName(witnesses, details.deponent);
+    if (witness?.id === transcript.witnessId) {
+      await putWitnesses(transaction, [{ ...witness, name: details.deponent }]);
     }
-    await updateTranscript(transaction, transcriptId, { ...details, deponent });
+    await writeTranscriptDetails(transaction, generateId, transcript, details);
+    if ((details.proceeding === 'deposition') !== (transcript.proceeding === 'deposition')) {
+      await storeExaminations(transaction, generateId, transcriptId);
+    }
   });
 }

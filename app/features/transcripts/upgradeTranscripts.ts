@@ -8,13 +8,14 @@ import {
   listOutdatedTranscripts,
 } from '@/data/repositories/transcriptTextRepository';
 import { recoverLegends } from '@/features/transcript-parser/legends/recoverLegends';
+import { storeExaminations } from '@/features/witnesses/storeExaminations';
 
 /** Stores the same pages again. The reporter's file only adds legends, so no citation can move. */
 async function upgradeTranscript(
-  { database, files }: DataContext,
+  { database, files, generateId }: DataContext,
   transcriptId: string,
 ): Promise<void> {
-  const { filePath } = await getTranscript(database, transcriptId);
+  const { filePath, examinations } = await getTranscript(database, transcriptId);
   // The stored text is complete without the file, so its loss must not keep the app from starting.
   const bytes = await files.fileSystem.readBytes(files.getUri(filePath)).catch(() => null);
   await database.write(async (transaction) => {
@@ -22,11 +23,13 @@ async function upgradeTranscript(
     const pages = bytes ? await recoverLegends(storedPages, bytes) : storedPages;
     await deleteTranscriptText(transaction, transcriptId);
     await insertTranscriptText(transaction, transcriptId, pages);
+    // Stored examinations stay as they are, since the user may have removed one.
+    if (examinations.length === 0) await storeExaminations(transaction, generateId, transcriptId);
   });
 }
 
 /**
- * Derives the legends, the line tags and the search index again for each transcript below ANALYSIS_VERSION.
+ * Derives the legends, the line tags, the examinations and the search index again for each transcript below ANALYSIS_VERSION.
  * Each has its own transaction, so an interrupted run resumes with the remaining ones.
  * `onProgress` receives the completed fraction, and is not called if no transcript is outdated.
  */

@@ -1,24 +1,11 @@
 import { uniqBy } from 'es-toolkit';
 import type { TranscriptDetails } from '@/data/core/entities';
 import { compareNames, getNameKey, getWitnessKey } from '@/data/core/names';
-import type { SqlReader } from '@/data/database/Database';
-import { listDeponents } from '@/data/repositories/transcriptRepository';
 import { t } from '@/i18n';
 
 const MAX_SUGGESTION_COUNT = 4;
 
 export type NamedProceeding = Pick<TranscriptDetails, 'deponent' | 'proceeding'>;
-
-/** Returns the case's spelling of a name that differs only in letter case or spacing. */
-export async function getWitnessSpelling(
-  sql: SqlReader,
-  caseId: string,
-  deponent: string,
-): Promise<string> {
-  const witnessKey = getWitnessKey(deponent);
-  const knownNames = await listDeponents(sql, caseId);
-  return knownNames.find((name) => getWitnessKey(name) === witnessKey) ?? deponent;
-}
 
 function getNameWords(name: string): string[] {
   return getNameKey(name)

@@ -15,6 +15,7 @@ import settings from './en/settings.json';
 import storage from './en/storage.json';
 import testimony from './en/testimony.json';
 import trial from './en/trial.json';
+import witnesses from './en/witnesses.json';
 
 export const en = {
   caseHome,
@@ -34,4 +35,5 @@ export const en = {
   storage,
   testimony,
   trial,
+  witnesses,
 };

@@ -14,14 +14,7 @@ import { CaseHomeHeader } from './components/CaseHomeHeader';
 import { CaseSidebar } from './components/CaseSidebar';
 import { CaseTree } from './components/CaseTree';
 import { useNewFolderPrompt } from './hooks/useNewFolderPrompt';
-import type { SectionName } from './sections';
-
-const ROUTE_BY_SECTION = {
-  exhibits: 'Exhibits',
-  issueCodes: 'IssueCodes',
-  reports: 'Reports',
-  export: 'ExportCase',
-} as const;
+import { SECTIONS, type SectionName } from './sections';
 
 export function CaseHomeScreen({ navigation, route }: ScreenProps<'CaseHome'>): ReactNode {
   const { caseId } = route.params;
@@ -48,8 +41,9 @@ export function CaseHomeScreen({ navigation, route }: ScreenProps<'CaseHome'>): 
   function openSection(section: SectionName): void {
     setNewFolderId(undefined);
     const isPanel = isWide && (section === 'exhibits' || section === 'issueCodes');
-    if (section === 'transcripts' || isPanel) setSelectedPanel(section);
-    else navigation.navigate(ROUTE_BY_SECTION[section], { caseId });
+    const { route: routeName } = SECTIONS[section];
+    if (routeName === null || isPanel) setSelectedPanel(section);
+    else navigation.navigate(routeName, { caseId });
   }
 
   return (

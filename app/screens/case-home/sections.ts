@@ -1,8 +1,42 @@
 import type { IconName } from '@/components/ui/Icon';
 import type { CaseOverview } from '@/features/cases/loadCaseOverview';
 import { t } from '@/i18n';
+import type { RouteParams } from '@/navigation/routes';
 
-export type SectionName = 'transcripts' | 'exhibits' | 'issueCodes' | 'reports' | 'export';
+/** The routes that need only a case's id. */
+type CaseRoute = {
+  [Name in keyof RouteParams]: { caseId: string } extends RouteParams[Name] ? Name : never;
+}[keyof RouteParams];
+
+interface SectionDefinition {
+  icon: IconName;
+  /** Null for the tree, which Case Home shows itself. */
+  route: CaseRoute | null;
+  getCount?: (overview: CaseOverview) => number;
+}
+
+/** The sidebar's entries in order, which are shortcuts on a narrower screen. */
+export const SECTIONS = {
+  transcripts: {
+    icon: 'folder-open-outline',
+    route: null,
+    getCount: ({ transcripts }) => transcripts.length,
+  },
+  exhibits: {
+    icon: 'documents-outline',
+    route: 'Exhibits',
+    getCount: ({ exhibitCount }) => exhibitCount,
+  },
+  issueCodes: {
+    icon: 'pricetags-outline',
+    route: 'IssueCodes',
+    getCount: ({ issueCodes }) => issueCodes.length,
+  },
+  reports: { icon: 'reader-outline', route: 'Reports', getCount: ({ reportCount }) => reportCount },
+  export: { icon: 'share-outline', route: 'ExportCase' },
+} satisfies Record<string, SectionDefinition>;
+
+export type SectionName = keyof typeof SECTIONS;
 
 export interface Section {
   name: SectionName;
@@ -11,14 +45,9 @@ export interface Section {
   count?: number;
 }
 
-/** The entries of the sidebar, which are shortcuts on a narrower screen. */
 export function listSections(overview: CaseOverview): Section[] {
-  const sections: Omit<Section, 'label'>[] = [
-    { name: 'transcripts', icon: 'folder-open-outline', count: overview.transcripts.length },
-    { name: 'exhibits', icon: 'documents-outline', count: overview.exhibitCount },
-    { name: 'issueCodes', icon: 'pricetags-outline', count: overview.issueCodes.length },
-    { name: 'reports', icon: 'reader-outline', count: overview.reportCount },
-    { name: 'export', icon: 'share-outline' },
-  ];
-  return sections.map((section) => ({ ...section, label: t(`caseHome.sections.${section.name}`) }));
+  return (Object.keys(SECTIONS) as SectionName[]).map((name) => {
+    const { icon, getCount }: SectionDefinition = SECTIONS[name];
+    return { name, label: t(`caseHome.sections.${name}`), icon, count: getCount?.(overview) };
+  });
 }

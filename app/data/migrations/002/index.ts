@@ -6,6 +6,7 @@ import { REPLACED_VERSION_SCHEMA } from './replacedVersions';
 import { RESTRICTIONS_AND_ERRATA_SCHEMA } from './restrictionsAndErrata';
 import { TEXT_VERSION_SCHEMA } from './textVersion';
 import { makeDesignationsUnique } from './uniqueDesignations';
+import { addWitnesses } from './witnesses';
 
 export const VERSION_2_MIGRATION: Migration = [
   ADD_PAGE_LEGENDS,
@@ -15,4 +16,5 @@ export const VERSION_2_MIGRATION: Migration = [
   makeDesignationsUnique,
   REPLACED_VERSION_SCHEMA,
   RESTRICTIONS_AND_ERRATA_SCHEMA,
+  addWitnesses,
 ];

@@ -3,6 +3,7 @@ import type { Scope, TranscriptDetails, TrialRecord, TrialSet } from '@/data/cor
 import { compareLineRanges, type LineRange } from '@/data/ranges/lineRange';
 import { getWitnessKey } from '@/data/core/names';
 import { createYieldPoint } from '@/data/core/progress';
+import { getScopeRanges, isRangeInScope } from '@/data/core/scope';
 import type { SqlReader } from '@/data/database/Database';
 import { getCase } from '@/data/repositories/caseRepository';
 import {
@@ -103,7 +104,9 @@ export async function loadServedCase(
   const getDayKey = ({ deponent, date }: Pick<TranscriptDetails, 'deponent' | 'date'>): string =>
     `${date} ${getWitnessKey(deponent)}`;
   const countByDay = countBy(await listTranscripts(sql, caseId), getDayKey);
-  const transcripts = discloseTranscripts(await listTranscripts(sql, caseId, scope), 'court').map(
+  const scopeTranscripts = await listTranscripts(sql, caseId, scope);
+  const scopeRangesById = new Map(scopeTranscripts.map((item) => [item.id, getScopeRanges(item, scope)]));
+  const transcripts = discloseTranscripts(scopeTranscripts, 'court').map(
     ({ id, deponent, date, volume, proceeding, duplicateNumber }): ServedTranscript => {
       const sharesDate = (countByDay[getDayKey({ deponent, date })] ?? 0) > 1;
       return {
@@ -130,6 +133,7 @@ export async function loadServedCase(
     await yieldIfDue();
     for (const designation of discloseDesignations(designations, setCodes, 'court')) {
       const { id, range, objections, response, ruling, answeredIds } = designation;
+      if (!isRangeInScope(scopeRangesById.get(designation.transcriptId) ?? null, range)) continue;
       transcriptById
         .get(designation.transcriptId)
         ?.designations.push({ id, set, range, objections, response, ruling, answeredIds });

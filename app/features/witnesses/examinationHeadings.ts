@@ -1,0 +1,147 @@
+import type { ExaminationKind } from '@/data/core/entities';
+import { collapseWhitespace } from '@/data/core/names';
+import { findLastExaminer, findSpeakerMark } from '@/data/core/speakers';
+import type { LineRole } from '@/data/exchanges/lineTags';
+import { findDeponent } from '@/features/transcript-parser/caption/findDeponent';
+
+export interface HeadingLine {
+  text: string;
+  role: LineRole;
+}
+
+export type ExaminationHeading =
+  /** A witness takes the stand. The heading starts `precedingLineCount` lines earlier. */
+  | { type: 'witness'; name: string | null; precedingLineCount: number }
+  | {
+      type: 'kind';
+      kind: ExaminationKind;
+      isContinued: boolean;
+      name: string | null;
+      examiner: string | null;
+    }
+  | { type: 'examiner'; examiner: string }
+  /** A deposition is played or read into the record. */
+  | { type: 'deposition'; name: string | null }
+  | { type: 'dismissal' };
+
+/** Rejects nearly every line with one test. */
+const KEYWORD = /exam|cross|direct|voir|sworn|affirm|witness|stand|deposition| down|BY |E X A/i;
+
+const CONTINUATION = String.raw`\(?(?:continued|continuing|cont(?:['’]d|\.)|resum(?:ed|es|ing))\)?`;
+const KIND_HEADING = new RegExp(
+  String.raw`^(?:(?:further|${CONTINUATION})[- ]+)*` +
+    String.raw`(?:(re-?direct|re-? ?cross|direct|cross|voir dire)(?:[- ]+examination)?|(?:re-?)?examination)` +
+    String.raw`(?:[-–—, ]+${CONTINUATION})?(?: of ([^\d]+?))?(?:,? (by(?: [^\d]+?)?))?(?:[-–—, ]+${CONTINUATION})?[:.]?$`,
+  'i',
+);
+const KIND_BY_WORD: Record<string, ExaminationKind> = {
+  direct: 'direct',
+  cross: 'cross',
+  redirect: 'redirect',
+  recross: 'recross',
+  voirdire: 'voirDire',
+};
+const COURT_LABEL = /^(?:Q[.:]? )?\(?BY THE COURT[:)]/i;
+
+const OATH =
+  /\b(?:sworn|affirmed|(?:re)?called as an? (?:\w+ )?witness|resume[ds] the (?:witness )?stand|(?:by|via) (?:video(?:taped?)? )?deposition)\b/i;
+const NAME_PREFIX = /^\(?(?:(?:where|there)upon[-,: ]+)?(?:(?:the )?witness,? (?=\p{Lu}))?/iu;
+// What follows the name in a heading. In speech, a name is followed by other words.
+const TEXT_AFTER_NAME =
+  /^[^,]+?(?:, ?(?:[JS]r|I+|Ph\.? ?D|[A-Z]\.?[A-Z])\.?)*,? \(?(?:having|being|after|was|is|(?:re)?called|produced|previously|duly|sworn|affirmed|resum|(?:presented |testif\w+ )?(?:by|via)\b|(?:\S+ ){0,3}witness\b)/i;
+const OTHER_OATH_TAKER = /\b(?:interpret|jur(?:y|or)|panel|bailiff|marshal)/i;
+const SPOKEN_WORD =
+  /\b(?:you|your|we|he|she|they|it|this|that|ladies|has|have|who|when|all|will|been)\b/i;
+/** The longest heading has a name line and two lines of description before the oath. */
+const MAX_PRECEDING_LINE_COUNT = 3;
+
+const DISMISSAL =
+  /\bmay (?:step|stand) down(?:[.,]|$)|\bwitness (?:is |was )?(?:excused|(?:step|stand)(?:s|ped)? down)|\bcall your next witness/i;
+const PLAYED_DEPOSITION = /\bdeposition\b.*\b(?:played|read)\b/i;
+
+/** Also joins letter-spaced words: `J O R D A N   D O E` gives `JORDAN DOE`. */
+function normalizeLine(text: string): string {
+  return collapseWhitespace(
+    /^\s*(?:[A-Z] ){3}/.test(text) ? text.replace(/(?<=[A-Z.-]) (?=\S)/g, '') : text,
+  );
+}
+
+function readName(text: string): string | null {
+  const name = findDeponent([`WITNESS: ${text.replace(/ \(?(?:SWORN|AFFIRMED|sworn).*/, '')}`]);
+  return name === null || SPOKEN_WORD.test(name.replace(/^Will\b|\bHe$/, '')) ? null : name;
+}
+
+function readKindHeading(text: string): ExaminationHeading | null {
+  const match = KIND_HEADING.exec(text);
+  if (!match) return null;
+  const [, kindWord = '', nameText, label] = match;
+  // A wrapped sentence can end in `cross-examination.` or `Direct.`, even in capitals.
+  if (!/^[A-Z]/.test(text) || (text.endsWith('.') && !/cont\.$/i.test(text))) return null;
+  if (!/EXAMINATION|Examination|DIRECT|CROSS|VOIR/.test(text)) return null;
+  const name = nameText === undefined ? null : readName(nameText);
+  if (nameText !== undefined && name === null) return null;
+  return {
+    type: 'kind',
+    kind: KIND_BY_WORD[kindWord.toLowerCase().replace(/[- ]/g, '')] ?? 'examination',
+    isContinued: /\b(?:cont(?:inu|['’.])|resum)/i.test(text),
+    name,
+    examiner: label === undefined ? null : readExaminer(`BY${label.slice(2)}:`),
+  };
+}
+
+function readExaminer(text: string): string | null {
+  if (COURT_LABEL.test(text)) return 'the Court';
+  return findLastExaminer(text.replace(/ \((?:continuing|continued|resuming)\)(?=:)/i, ''));
+}
+
+/** Reads the heading whose oath is at `index`: `JORDAN DOE,` / `having been duly sworn`. */
+function readWitnessHeading(
+  lines: readonly HeadingLine[],
+  index: number,
+): ExaminationHeading | null {
+  let text = '';
+  for (let count = 0; count <= MAX_PRECEDING_LINE_COUNT; count += 1) {
+    const line = lines[index - count];
+    if (!line) break;
+    const lineText = normalizeLine(line.text);
+    if (findSpeakerMark(lineText)) break;
+    text = `${lineText} ${text}`;
+    if (OTHER_OATH_TAKER.test(text)) return null;
+    const nameText = text.replace(NAME_PREFIX, '');
+    const name = TEXT_AFTER_NAME.test(nameText) ? readName(nameText) : null;
+    // A name in mixed case also starts a wrapped line of speech, which follows an unfinished one.
+    const isSeparate =
+      /^\S*\p{Lu}{2}|^\p{Lu}\. \p{Lu}{2}/u.test(nameText) ||
+      line.role === 'note' ||
+      /[.?):]\s*$/.test(lines[index - count - 1]?.text ?? '.');
+    if (name && isSeparate && !SPOKEN_WORD.test(text.replace(/\b(?:been|Will|WILL|who)\b/gi, ''))) {
+      return { type: 'witness', name, precedingLineCount: count };
+    }
+  }
+  const { text: oathText, role } = lines[index] as HeadingLine;
+  const isUnnamedOath = role === 'note' && /\bwitness\b.*\b(?:sworn|affirmed)/i.test(oathText);
+  return isUnnamedOath ? { type: 'witness', name: null, precedingLineCount: 0 } : null;
+}
+
+/** Returns what the line at `index` says about who is being examined, or null for most lines. */
+export function readExaminationHeading(
+  lines: readonly HeadingLine[],
+  index: number,
+): ExaminationHeading | null {
+  const { text: printedText, role } = lines[index] as HeadingLine;
+  if (!KEYWORD.test(printedText)) return null;
+  const text = normalizeLine(printedText);
+  const heading =
+    readKindHeading(text) ?? (OATH.test(text) ? readWitnessHeading(lines, index) : null);
+  if (heading) return heading;
+  const examiner = readExaminer(text);
+  if (examiner) return { type: 'examiner', examiner };
+  if (role === 'note' && /deposition/i.test(text)) {
+    const noteText = collapseWhitespace(`${text} ${lines[index + 1]?.text ?? ''}`).split(')')[0];
+    if (noteText && PLAYED_DEPOSITION.test(noteText)) {
+      return { type: 'deposition', name: findDeponent([noteText]) };
+    }
+  }
+  const isColloquy = role === 'other' || role === 'note';
+  return isColloquy && DISMISSAL.test(text) ? { type: 'dismissal' } : null;
+}
