@@ -6,7 +6,11 @@ import { formatCitation } from '@/data/ranges/lineRange';
 import { SPACING } from '@/design/tokens';
 import { isInScope, listScopeExaminations } from '@/data/core/scope';
 import { formatDateAndVolume } from '@/features/transcripts/transcriptLabels';
-import { formatExamination, formatNamedExamination, listWitnessNames } from '@/features/witnesses/witnessLabels';
+import {
+  formatExamination,
+  formatNamedExamination,
+  listWitnessNames,
+} from '@/features/witnesses/witnessLabels';
 import { t } from '@/i18n';
 import { ButtonGroup } from '@/components/ui/ButtonGroup';
 import { OptionPicker } from '@/components/ui/OptionPicker';
@@ -102,7 +106,10 @@ export function ScopeTargetPicker(props: ScopeSelectorProps): ReactNode {
       ) : (
         <OptionPicker
           label={t('common.scope.witness')}
-          options={listWitnessNames(transcripts).map(({ id, name }) => ({ value: id, label: name }))}
+          options={listWitnessNames(transcripts).map(({ id, name }) => ({
+            value: id,
+            label: name,
+          }))}
           value={scope.witnessId}
           onChange={(witnessId) => onChange({ kind: 'witness', witnessId })}
         />

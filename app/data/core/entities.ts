@@ -116,7 +116,10 @@ export interface Transcript extends TranscriptDetails {
 }
 
 /** The fields of a transcript that an import supplies. */
-export type StoredTranscript = Omit<Transcript, 'deponent' | 'citedName' | 'examinations' | 'duplicateNumber' | 'textVersion'>;
+export type StoredTranscript = Omit<
+  Transcript,
+  'deponent' | 'citedName' | 'examinations' | 'duplicateNumber' | 'textVersion'
+>;
 
 export interface Exhibit {
   id: string;

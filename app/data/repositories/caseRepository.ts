@@ -29,7 +29,14 @@ export async function insertCase(transaction: SqlTransaction, newCase: Case): Pr
   await transaction.run(
     `INSERT INTO cases (id, name, case_number, created_at, updated_at, last_opened_at)
      VALUES (?, ?, ?, ?, ?, ?)`,
-    [newCase.id, newCase.name, newCase.caseNumber, newCase.createdAt, newCase.updatedAt, newCase.lastOpenedAt],
+    [
+      newCase.id,
+      newCase.name,
+      newCase.caseNumber,
+      newCase.createdAt,
+      newCase.updatedAt,
+      newCase.lastOpenedAt,
+    ],
   );
 }
 

@@ -11,7 +11,13 @@ import { toRangeColumns } from './rangeColumns';
  * `transcript_id` with ON DELETE CASCADE. Code that must treat every range, such as Replace, keeps
  * a `Record<RangeTable, …>`, so that a table that it does not handle is a type error.
  */
-export const RANGE_TABLES = ['designations', 'markups', 'restrictions', 'errata', 'examinations'] as const;
+export const RANGE_TABLES = [
+  'designations',
+  'markups',
+  'restrictions',
+  'errata',
+  'examinations',
+] as const;
 export type RangeTable = (typeof RANGE_TABLES)[number];
 
 export type RawRow = Record<string, SqlValue>;

@@ -60,7 +60,7 @@ function compareTranscripts(first: Transcript, second: Transcript): number {
 export async function listTranscripts(
   sql: SqlReader,
   caseId: string,
-  scope: Scope = { kind: 'case' },
+  scope: Scope | { kind: 'witness'; deponent: string } = { kind: 'case' },
 ): Promise<Transcript[]> {
   const rows = await sql.getAll<TranscriptRow>(
     `${SELECT_TRANSCRIPTS}
@@ -70,7 +70,9 @@ export async function listTranscripts(
   );
   return rows
     .map(toTranscript)
-    .filter((transcript) => isInScope(transcript, scope))
+    .filter((transcript) =>
+      'deponent' in scope ? transcript.deponent === scope.deponent : isInScope(transcript, scope),
+    )
     .sort(compareTranscripts);
 }
 

@@ -128,7 +128,9 @@ async function insertTranscripts(
     await insertTranscript(transaction, {
       ...transcript,
       witnessId:
- transcript.proceeding === 'deposition' && transcript.witnessId !== null ? transcript.witnessId : await findDeponentId(transaction, job.data.generateId, transcript.caseId, transcript),
+        transcript.proceeding === 'deposition' && transcript.witnessId !== null
+          ? transcript.witnessId
+          : await findDeponentId(transaction, job.data.generateId, transcript.caseId, transcript),
       lastPosition: lastPosition && hasPosition(numbering, lastPosition) ? lastPosition : null,
     });
     await insertTranscriptText(transaction, transcript.id, pages);

@@ -1,5 +1,9 @@
 import { z } from 'zod';
-import { EXAMINATION_KINDS, MAX_CASE_NAME_LENGTH, MAX_ISSUE_CODE_NAME_LENGTH } from '@/data/core/entities';
+import {
+  EXAMINATION_KINDS,
+  MAX_CASE_NAME_LENGTH,
+  MAX_ISSUE_CODE_NAME_LENGTH,
+} from '@/data/core/entities';
 import { RESTRICTION_LEVELS } from '@/data/core/transcriptText';
 
 // The schema of case.json. docs/package-format.md describes it, and says when to raise the version.

@@ -79,11 +79,18 @@ function omitCaseWideRecords(
 }
 
 /** Keeps the witnesses who testify in the transcripts of `contents`, with no trace of the others. */
-function selectWitnesses({ witnesses, transcripts, examinations }: CaseContents): CaseContents['witnesses'] {
+function selectWitnesses({
+  witnesses,
+  transcripts,
+  examinations,
+}: CaseContents): CaseContents['witnesses'] {
   const ids = new Set([...transcripts, ...examinations].map(({ witnessId }) => witnessId));
   return witnesses
     .filter(({ id }) => ids.has(id))
-    .map((witness) => ({ ...witness, distinctIds: witness.distinctIds.filter((id) => ids.has(id)) }));
+    .map((witness) => ({
+      ...witness,
+      distinctIds: witness.distinctIds.filter((id) => ids.has(id)),
+    }));
 }
 
 /** Returns what a package holds. It names each list, so that an unclassified one is a type error. */

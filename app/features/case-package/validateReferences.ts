@@ -103,7 +103,10 @@ export async function validateReferences(manifest: Manifest, signal?: AbortSigna
     }
   }
   assertAcyclic(manifest.folders);
-  assertUnique('witnesses', manifest.witnesses.map(({ name }) => getWitnessKey(name)));
+  assertUnique(
+    'witnesses',
+    manifest.witnesses.map(({ name }) => getWitnessKey(name)),
+  );
   assertUnique(
     'folderItems',
     manifest.folderItems.map((item) => JSON.stringify([item.folderId, item.transcriptId])),

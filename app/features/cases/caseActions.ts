@@ -27,7 +27,12 @@ export async function createCase(data: DataContext, name: string, caseNumber = '
 }
 
 /** Without `caseNumber`, the stored one stays. */
-export function renameCase(data: DataContext, caseId: string, name: string, caseNumber?: string): Promise<void> {
+export function renameCase(
+  data: DataContext,
+  caseId: string,
+  name: string,
+  caseNumber?: string,
+): Promise<void> {
   return data.database.write((transaction) =>
     updateCase(transaction, caseId, {
       name: requireName(name, MAX_CASE_NAME_LENGTH),

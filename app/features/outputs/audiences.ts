@@ -189,7 +189,10 @@ export function discloseWitnesses(witnesses: readonly Witness[], audience: Audie
   return applyFieldRules(WITNESS_FIELDS, witnesses, audience);
 }
 
-export function discloseExaminations(examinations: readonly Examination[], audience: Audience): Examination[] {
+export function discloseExaminations(
+  examinations: readonly Examination[],
+  audience: Audience,
+): Examination[] {
   return applyFieldRules(EXAMINATION_FIELDS, examinations, audience);
 }
 

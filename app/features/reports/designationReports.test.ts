@@ -55,7 +55,9 @@ test('a witness scope leaves out the other witnesses', async () => {
   const other = await addTranscript(data, caseId, { deponent: 'Z. Roe' });
   await addDesignation(data, transcriptId, issueCodeId, '1:1');
   await addDesignation(data, other.id, issueCodeId, '1:2');
-  const rows = await generateRows(generate, { scope: { kind: 'witness', witnessId: other.witnessId } });
+  const rows = await generateRows(generate, {
+    scope: { kind: 'witness', witnessId: other.witnessId },
+  });
   expect(rows).toMatchObject([{ Deponent: 'Z. Roe', Start: '1:2' }]);
 });
 

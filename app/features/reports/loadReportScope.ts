@@ -5,7 +5,11 @@ import type { SqlReader } from '@/data/database/Database';
 import { getCase } from '@/data/repositories/caseRepository';
 import { listTranscripts } from '@/data/repositories/transcriptRepository';
 import { discloseTranscripts, type Audience } from '@/features/outputs/audiences';
-import { formatExamination, formatNamedExamination, listWitnessNames } from '@/features/witnesses/witnessLabels';
+import {
+  formatExamination,
+  formatNamedExamination,
+  listWitnessNames,
+} from '@/features/witnesses/witnessLabels';
 import { t } from '@/i18n';
 import {
   formatCalendarDate,

@@ -245,7 +245,11 @@ describe('restoring the replaced version', () => {
 
   async function readContent({ database }, transcriptId) {
     return {
-      transcript: { ...(await getTranscript(database, transcriptId)), textVersion: null, witnessId: null },
+      transcript: {
+        ...(await getTranscript(database, transcriptId)),
+        textVersion: null,
+        witnessId: null,
+      },
       pages: await getPages(database, transcriptId),
       designations: await listDesignations(database, transcriptId),
       markups: await listMarkups(database, transcriptId),

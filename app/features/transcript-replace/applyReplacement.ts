@@ -56,7 +56,12 @@ export function applyReplacement(
       }
 
       const removedRanges = await listRemovedRanges(transaction, transcript);
-      await writeTranscriptDetails(transaction, generateId, transcript, getNewDetails(transcript, source));
+      await writeTranscriptDetails(
+        transaction,
+        generateId,
+        transcript,
+        getNewDetails(transcript, source),
+      );
       const details = getDetails(await getTranscript(transaction, id));
       const replacedVersion = {
         ...pick(transcript, ['sourceFileName', 'filePath', 'pageCount', 'importedAt']),
@@ -81,7 +86,12 @@ export function applyReplacement(
         lineCount: countLines(newText.pages),
         lastPosition: lastPosition && (alignment?.mapPosition(lastPosition) ?? lastPosition),
       });
-      await storeExaminations(transaction, generateId, id, removedRanges.map((range) => alignment?.mapRange(range) ?? range));
+      await storeExaminations(
+        transaction,
+        generateId,
+        id,
+        removedRanges.map((range) => alignment?.mapRange(range) ?? range),
+      );
       return replacedVersion;
     });
   });

@@ -35,7 +35,12 @@ export function saveTranscript(data: DataContext, input: NewTranscript): Promise
       input.sourceBytes,
     );
     return data.database.write(async (transaction) => {
-      const witnessId = await findDeponentId(transaction, data.generateId, input.caseId, input.details);
+      const witnessId = await findDeponentId(
+        transaction,
+        data.generateId,
+        input.caseId,
+        input.details,
+      );
       await insertTranscript(transaction, { ...transcript, witnessId });
       await insertTranscriptText(transaction, transcript.id, input.pages);
       await storeExaminations(transaction, data.generateId, transcript.id);

@@ -201,7 +201,8 @@ export async function findExaminations(
   return drafts.flatMap((draft, index) => {
     const { startIndex, lastTestimonyIndex, hasHeading, hasAnswer, questionCount } = draft;
     // Judges' questions in an oral argument have no answers by a witness.
-    const isTestimony = isDeposition || hasHeading || (hasAnswer && questionCount >= MIN_UNHEADED_QUESTION_COUNT);
+    const isTestimony =
+      isDeposition || hasHeading || (hasAnswer && questionCount >= MIN_UNHEADED_QUESTION_COUNT);
     if (lastTestimonyIndex === null || !isTestimony) return [];
     const next = drafts[index + 1];
     const limitIndex = (next?.startIndex ?? lines.length) - 1;

@@ -105,7 +105,9 @@ export async function loadServedCase(
     `${date} ${getWitnessKey(deponent)}`;
   const countByDay = countBy(await listTranscripts(sql, caseId), getDayKey);
   const scopeTranscripts = await listTranscripts(sql, caseId, scope);
-  const scopeRangesById = new Map(scopeTranscripts.map((item) => [item.id, getScopeRanges(item, scope)]));
+  const scopeRangesById = new Map(
+    scopeTranscripts.map((item) => [item.id, getScopeRanges(item, scope)]),
+  );
   const transcripts = discloseTranscripts(scopeTranscripts, 'court').map(
     ({ id, deponent, date, volume, proceeding, duplicateNumber }): ServedTranscript => {
       const sharesDate = (countByDay[getDayKey({ deponent, date })] ?? 0) > 1;

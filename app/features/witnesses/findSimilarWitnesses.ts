@@ -1,0 +1,79 @@
+import { deburr } from 'es-toolkit';
+import type { Witness } from '@/data/core/entities';
+import { getCitedName, removeDescription } from '@/features/citations/getCitedName';
+
+interface NameParts {
+  /** In lower case without accents, titles or suffixes. */
+  words: string[];
+  surname: string | undefined;
+  /** Such as `jr` or `iii`. */
+  generation: string | undefined;
+}
+
+const TITLE = /^(?:mr|mrs|ms|mx|miss|dr|prof|professor|hon|judge|rev|sgt|officer|det|capt|lt)$/;
+const GENERATION = /^(?:jr|sr|ii|iii|iv)$/;
+// Without dots or capitals, Do and Pe are surnames.
+const DEGREE = /\b(?:[A-Z]\.){2,}$|\b(?:Ph\.? ?D|M\.?D|Esq|CPA|RN|DDS)\b\.?/g;
+
+function listWords(text: string): string[] {
+  return (
+    deburr(text.normalize('NFC'))
+      .toLowerCase()
+      .replace(/['’]/g, '')
+      .match(/[\p{L}\d]+/gu) ?? []
+  );
+}
+
+function parseName(name: string): NameParts {
+  const allWords = listWords(removeDescription(name).replace(DEGREE, ' '));
+  return {
+    words: allWords.filter((word) => !TITLE.test(word) && !GENERATION.test(word)),
+    surname: listWords(getCitedName(name)).at(-1),
+    generation: allWords.find((word) => GENERATION.test(word)),
+  };
+}
+
+function isInitialOf(initial: string, word: string): boolean {
+  return initial.length === 1 && word.startsWith(initial);
+}
+
+function isSimilar(first: NameParts, second: NameParts): boolean {
+  if (first.generation && second.generation && first.generation !== second.generation) return false;
+  const [shorter, longer] =
+    first.words.length <= second.words.length ? [first, second] : [second, first];
+  // The surnames differ if one name is in the other order: `Doe Jordan`, `Jordan Doe`.
+  const isSurnameShared =
+    first.surname === second.surname ||
+    (shorter.words.length > 1 &&
+      first.words.includes(second.surname ?? '') &&
+      second.words.includes(first.surname ?? ''));
+  if (!isSurnameShared || shorter.words.length === 0) return false;
+  const unmatchedWords = longer.words.filter((word) => !shorter.words.includes(word));
+  return shorter.words
+    .filter((word) => !longer.words.includes(word))
+    .every((word) => {
+      const index = unmatchedWords.findIndex(
+        (other) => isInitialOf(word, other) || isInitialOf(other, word),
+      );
+      return index >= 0 && unmatchedWords.splice(index, 1).length > 0;
+    });
+}
+
+/**
+ * Lists the pairs whose names differ only by an initial, a middle name, a title, a suffix, an accent
+ * or their order, unless the user keeps them apart.
+ */
+export function findSimilarWitnesses(witnesses: readonly Witness[]): [Witness, Witness][] {
+  const entries = witnesses.map((witness) => ({ witness, parts: parseName(witness.name) }));
+  return entries.flatMap(({ witness: first, parts }, index) =>
+    entries
+      .slice(index + 1)
+      .filter(
+        ({ witness: second, parts: secondParts }) =>
+          isSimilar(parts, secondParts) &&
+          !first.distinctIds.includes(second.id) &&
+          !second.distinctIds.includes(first.id),
+      )
+      .map(({ witness: second }): [Witness, Witness] => [first, second]),
+  );
+}
