@@ -1,5 +1,15 @@
-import { addErratum, addTranscript, buildPages, buildTranscriptText, parseRange } from '../../../test/helpers/fixtures';
-import { exportPackageBytes, importPackageBytes, readComparableCase } from '../../../test/helpers/casePackages';
+import {
+  addErratum,
+  addTranscript,
+  buildPages,
+  buildTranscriptText,
+  parseRange,
+} from '../../../test/helpers/fixtures';
+import {
+  exportPackageBytes,
+  importPackageBytes,
+  readComparableCase,
+} from '../../../test/helpers/casePackages';
 import { createPickedFile } from '../../../test/helpers/importFiles';
 import { createTestData } from '../../../test/helpers/testData';
 import { listErrata } from '@/data/repositories/erratumRepository';
@@ -36,7 +46,11 @@ test.each([
   ['twelve hundred', 1],
   ['hundred', 2],
 ])('findWords finds "%s" %i times', (words, expectedCount) => {
-  const lines = Object.values(TEXT_BY_POSITION).map((text, index) => ({ page: 1, line: 24 + index, text }));
+  const lines = Object.values(TEXT_BY_POSITION).map((text, index) => ({
+    page: 1,
+    line: 24 + index,
+    text,
+  }));
   expect(findWords(lines, words)).toHaveLength(expectedCount);
 });
 
@@ -44,7 +58,12 @@ test('an erratum has the lines and the spelling of its words in the transcript',
   const { data, transcript } = await createTranscript();
   await addErratum(data, transcript.id, '1:20-2:3', ' Twelve  hundred', 'two\nhundred ', ' ');
   expect(await listErrata(data.database, transcript.id)).toMatchObject([
-    { range: parseRange('1:24-1:25'), originalText: 'twelve hundred', correctedText: 'two hundred', reason: null },
+    {
+      range: parseRange('1:24-1:25'),
+      originalText: 'twelve hundred',
+      correctedText: 'two hundred',
+      reason: null,
+    },
   ]);
 });
 
@@ -54,14 +73,18 @@ test.each([
   ['twelve', 'twelve', /equals originalText/],
 ])('an erratum from "%s" to "%s" is refused', async (originalText, correctedText, message) => {
   const { data, transcript } = await createTranscript();
-  await expect(addErratum(data, transcript.id, '1:24-1:25', originalText, correctedText)).rejects.toThrow(message);
+  await expect(
+    addErratum(data, transcript.id, '1:24-1:25', originalText, correctedText),
+  ).rejects.toThrow(message);
 });
 
 test('an edit changes the correction', async () => {
   const { data, transcript } = await createTranscript();
   const erratum = await addErratum(data, transcript.id, '1:24', 'twelve', 'two');
   await editErratum(data, erratum, { ...erratum, correctedText: 'ten' });
-  expect(await listErrata(data.database, transcript.id)).toEqual([{ ...erratum, correctedText: 'ten' }]);
+  expect(await listErrata(data.database, transcript.id)).toEqual([
+    { ...erratum, correctedText: 'ten' },
+  ]);
 });
 
 test('copied text with one of an erratum’s lines has the original words and the correction', async () => {
@@ -75,19 +98,33 @@ test('copied text with one of an erratum’s lines has the original words and th
 test('an erratum follows its words through Replace', async () => {
   const { data, transcript } = await createTranscript();
   await addErratum(data, transcript.id, '1:24', 'twelve', 'two');
-  const pages = buildPages({ textByPosition: TEXT_BY_POSITION }).map((page) => ({ ...page, page: page.page + 4 }));
+  const pages = buildPages({ textByPosition: TEXT_BY_POSITION }).map((page) => ({
+    ...page,
+    page: page.page + 4,
+  }));
   const bytes = new TextEncoder().encode(buildTranscriptText(pages));
-  const plan = await planReplacement(data, transcript.id, await createPickedFile(data, 'final.txt', bytes));
+  const plan = await planReplacement(
+    data,
+    transcript.id,
+    await createPickedFile(data, 'final.txt', bytes),
+  );
   await applyReplacement(data, plan, new Map());
-  expect(await listErrata(data.database, transcript.id)).toMatchObject([{ range: parseRange('5:24') }]);
+  expect(await listErrata(data.database, transcript.id)).toMatchObject([
+    { range: parseRange('5:24') },
+  ]);
 });
 
 test('Replace lists an erratum whose original words no longer occur', async () => {
   const { data, transcript } = await createTranscript();
   await addErratum(data, transcript.id, '1:24', 'twelve', 'two');
-  const textByPosition = { ...TEXT_BY_POSITION, '1:24': TEXT_BY_POSITION['1:24'].replace('twelve', 'two') };
+  const textByPosition = {
+    ...TEXT_BY_POSITION,
+    '1:24': TEXT_BY_POSITION['1:24'].replace('twelve', 'two'),
+  };
   const plan = await planNewVersion(data, transcript, { textByPosition });
-  expect(plan.matches).toMatchObject([{ record: { name: 'Erratum' }, match: { kind: 'uncertain' } }]);
+  expect(plan.matches).toMatchObject([
+    { record: { name: 'Erratum' }, match: { kind: 'uncertain' } },
+  ]);
   await expect(applyReplacement(data, plan, new Map())).rejects.toThrow(/no resolution/);
 });
 
@@ -96,5 +133,7 @@ test('an erratum survives a package', async () => {
   await addErratum(data, transcript.id, '1:24', 'about', '', 'clarify');
   const imported = await importPackageBytes(data, await exportPackageBytes(data, caseId));
   const { errata } = await readComparableCase(data, imported.id);
-  expect(errata).toMatchObject([{ original_text: 'about', corrected_text: '', reason: 'clarify', start_line: 24 }]);
+  expect(errata).toMatchObject([
+    { original_text: 'about', corrected_text: '', reason: 'clarify', start_line: 24 },
+  ]);
 });

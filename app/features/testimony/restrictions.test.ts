@@ -1,5 +1,19 @@
-import { exportPackageBytes, importPackageBytes, readComparableCase } from '../../../test/helpers/casePackages';
-import { addDesignation, addErratum, addIssueCode, addMarkup, addRestriction, addTranscript, buildPages, buildTranscriptText, parseRange } from '../../../test/helpers/fixtures';
+import {
+  exportPackageBytes,
+  importPackageBytes,
+  readComparableCase,
+} from '../../../test/helpers/casePackages';
+import {
+  addDesignation,
+  addErratum,
+  addIssueCode,
+  addMarkup,
+  addRestriction,
+  addTranscript,
+  buildPages,
+  buildTranscriptText,
+  parseRange,
+} from '../../../test/helpers/fixtures';
 import { createPickedFile } from '../../../test/helpers/importFiles';
 import { readPdfPages, readSheetRows, readText } from '../../../test/helpers/reportFiles';
 import { createTestData } from '../../../test/helpers/testData';
@@ -22,7 +36,9 @@ import { loadTestimonyStatus } from './TestimonyStatus';
 
 const PRINTED_LEGEND = { level: 'attorneysEyesOnly', text: 'OUTSIDE COUNSEL ONLY' };
 const PAGES = buildPages({ textByPosition: { '1:2': 'A.  We add zirconia on day 3.' } });
-const PAGES_WITH_LEGEND = PAGES.map((page) => (page.page === 2 ? { ...page, legend: PRINTED_LEGEND } : page));
+const PAGES_WITH_LEGEND = PAGES.map((page) =>
+  page.page === 2 ? { ...page, legend: PRINTED_LEGEND } : page,
+);
 
 /** A case with designations at 1:1–1:4 and 3:1–3:2, and a function that generates its report. */
 async function createCodedCase(pages = PAGES) {
@@ -64,7 +80,8 @@ const renumberPages = (pages) => pages.map((page) => ({ ...page, page: page.page
 
 describe('parseRestrictedRanges', () => {
   const numbering = buildPages({ pageCount: 20 }).map(createPageNumbering);
-  const parseCitations = (text) => parseRestrictedRanges(text, 'confidential', numbering).map(formatCitation);
+  const parseCitations = (text) =>
+    parseRestrictedRanges(text, 'confidential', numbering).map(formatCitation);
 
   test.each([
     ['12:4-13:2; 14:1–9\n15:3', ['12:4–13:2', '14:1–14:9', '15:3']],
@@ -74,10 +91,16 @@ describe('parseRestrictedRanges', () => {
     expect(parseCitations(text)).toEqual(expectedCitations);
   });
 
-  test.each(['12:4-9, 15-17', 'Roe 12:4-9', '12:4-9 AEO', '12:4-30:1', 'pages 19-21', '13:2-12:4', '12:4 -\n\n\n13:2', 'all'])(
-    'refuses %j',
-    (text) => expect(() => parseCitations(text)).toThrow(),
-  );
+  test.each([
+    '12:4-9, 15-17',
+    'Roe 12:4-9',
+    '12:4-9 AEO',
+    '12:4-30:1',
+    'pages 19-21',
+    '13:2-12:4',
+    '12:4 -\n\n\n13:2',
+    'all',
+  ])('refuses %j', (text) => expect(() => parseCitations(text)).toThrow());
 });
 
 test.each([
@@ -99,7 +122,9 @@ test('a range is not restricted twice at one level', async () => {
 
 test('copied text starts with the legend', async () => {
   const { data, transcript } = await createCodedCase(PAGES_WITH_LEGEND);
-  expect(await formatQuotation(data, transcript, parseRange('2:1'))).toMatch(/^OUTSIDE COUNSEL ONLY\n/);
+  expect(await formatQuotation(data, transcript, parseRange('2:1'))).toMatch(
+    /^OUTSIDE COUNSEL ONLY\n/,
+  );
 });
 
 test('only a spreadsheet row that quotes restricted lines has the legend', async () => {
@@ -115,7 +140,9 @@ describe('a redacted PDF', () => {
     await addRestriction(data, transcript.id, '1:2');
     await addMarkup(data, transcript.id, 'note', '3:1', 'Ask what happened');
     const file = await generateFile({ format: 'pdf', audience: 'team', isRedacted: true });
-    expect(readPdfPages(file.uri).join(' ')).toMatch(/hour 1\? 1:2 \[Redacted\] 1:3 Q.*Ask what happened/);
+    expect(readPdfPages(file.uri).join(' ')).toMatch(
+      /hour 1\? 1:2 \[Redacted\] 1:3 Q.*Ask what happened/,
+    );
     expect((await reviewDisclosure(data.database, file)).restricted).toBeNull();
   });
 
@@ -124,7 +151,13 @@ describe('a redacted PDF', () => {
     await addRestriction(data, transcript.id, '1:2');
     const search = { query: 'zirconia', isWholeWord: false, role: null };
     const result = await searchTranscripts(data, [transcript], search);
-    const request = { ...result, ...search, type: 'searchResults', optionLabels: [], format: 'pdf' };
+    const request = {
+      ...result,
+      ...search,
+      type: 'searchResults',
+      optionLabels: [],
+      format: 'pdf',
+    };
     expect(result.hits).toHaveLength(1);
     expect(await generateFile({ ...request, isRedacted: true })).toBeNull();
   });
@@ -132,7 +165,13 @@ describe('a redacted PDF', () => {
   test('has no word of an erratum that spans a restricted and an unrestricted line', async () => {
     const { data, transcript, generateFile } = await createCodedCase();
     await addRestriction(data, transcript.id, '1:2');
-    await addErratum(data, transcript.id, '1:1-1:2', 'hour 1? A. We add zirconia', 'We add alumina');
+    await addErratum(
+      data,
+      transcript.id,
+      '1:1-1:2',
+      'hour 1? A. We add zirconia',
+      'We add alumina',
+    );
     const text = readPdfPages((await generateFile({ format: 'pdf', isRedacted: true })).uri).join();
     expect(text).toContain('Erratum 1:1–1:2');
     expect(text).not.toMatch(/zirconia|alumina/);
@@ -140,20 +179,25 @@ describe('a redacted PDF', () => {
 });
 
 describe('a saved report', () => {
-  test.each(['pdf', 'txt', 'xlsx'])('as %s is printed with a later restriction’s legend', async (format) => {
-    const { data, printer, transcript, generateFile } = await createCodedCase();
-    const file = await saveAndOpen(data, await generateFile({ format }));
-    await addRestriction(data, transcript.id, '1:3-2:5');
-    for (const page of readPdfPages(await createPrintableCopy(data, printer, file))) {
-      expect(page).toContain('designated CONFIDENTIAL');
-    }
-  });
+  test.each(['pdf', 'txt', 'xlsx'])(
+    'as %s is printed with a later restriction’s legend',
+    async (format) => {
+      const { data, printer, transcript, generateFile } = await createCodedCase();
+      const file = await saveAndOpen(data, await generateFile({ format }));
+      await addRestriction(data, transcript.id, '1:3-2:5');
+      for (const page of readPdfPages(await createPrintableCopy(data, printer, file))) {
+        expect(page).toContain('designated CONFIDENTIAL');
+      }
+    },
+  );
 
   test('is shared with a statement that it lacks a later erratum', async () => {
     const { data, printer, transcript, generateFile } = await createCodedCase();
     const file = await saveAndOpen(data, await generateFile());
     await addErratum(data, transcript.id, '1:2', 'zirconia', 'alumina');
-    expect(readText(await createExportCopy(data, printer, file))).toMatch(/^Later errata not shown/);
+    expect(readText(await createExportCopy(data, printer, file))).toMatch(
+      /^Later errata not shown/,
+    );
   });
 
   test('counts only the restricted lines and the missing errata that it quotes', async () => {
@@ -174,7 +218,10 @@ describe('a saved report', () => {
     const file = await saveAndOpen(data, await generateFile());
     await replaceText(data, transcript, renumberPages(PAGES));
     await addRestriction(data, transcript.id, '5:2');
-    expect(await reviewDisclosure(data.database, file)).toMatchObject({ restricted: { lineCount: 1 }, isEstimate: true });
+    expect(await reviewDisclosure(data.database, file)).toMatchObject({
+      restricted: { lineCount: 1 },
+      isEstimate: true,
+    });
   });
 
   test('stays restricted after its transcript is deleted', async () => {
@@ -191,20 +238,28 @@ test('restrictions follow their text through Replace', async () => {
   await addRestriction(data, transcript.id, null);
   await addRestriction(data, transcript.id, '1:1-1:4', 'attorneysEyesOnly');
   await replaceText(data, transcript, renumberPages(PAGES));
-  expect(await listRestrictions(data.database, transcript.id)).toMatchObject([{ range: null }, { range: parseRange('5:1-5:4') }]);
+  expect(await listRestrictions(data.database, transcript.id)).toMatchObject([
+    { range: null },
+    { range: parseRange('5:1-5:4') },
+  ]);
 });
 
 test('a printed legend that the new version lacks becomes a restriction', async () => {
   const { data, transcript } = await createCodedCase(PAGES_WITH_LEGEND);
   await replaceText(data, transcript, renumberPages(PAGES));
-  expect(await listRestrictions(data.database, transcript.id)).toMatchObject([{ level: 'attorneysEyesOnly', range: parseRange('6:1-6:25') }]);
+  expect(await listRestrictions(data.database, transcript.id)).toMatchObject([
+    { level: 'attorneysEyesOnly', range: parseRange('6:1-6:25') },
+  ]);
 });
 
 test('restrictions survive a package for an expert', async () => {
   const { data, caseId, transcript } = await createCodedCase();
   await addRestriction(data, transcript.id, null);
   await addRestriction(data, transcript.id, '1:2', 'attorneysEyesOnly');
-  const imported = await importPackageBytes(data, await exportPackageBytes(data, caseId, { audience: 'expert' }));
+  const imported = await importPackageBytes(
+    data,
+    await exportPackageBytes(data, caseId, { audience: 'expert' }),
+  );
   expect((await readComparableCase(data, imported.id)).restrictions).toMatchObject([
     { level: 'attorneysEyesOnly', start_line: 2 },
     { level: 'confidential', start_line: null },

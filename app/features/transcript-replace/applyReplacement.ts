@@ -19,7 +19,11 @@ import {
   deleteTranscriptText,
   insertTranscriptText,
 } from '@/data/repositories/transcriptTextRepository';
-import { findStrictest, loadTestimonyStatus, type LegendRange } from '@/features/testimony/TestimonyStatus';
+import {
+  findStrictest,
+  loadTestimonyStatus,
+  type LegendRange,
+} from '@/features/testimony/TestimonyStatus';
 import { writeTranscriptDetails } from '@/features/transcripts/updateTranscriptDetails';
 import { listRemovedRanges, storeExaminations } from '@/features/witnesses/storeExaminations';
 import { t } from '@/i18n';
@@ -82,7 +86,8 @@ export function applyReplacement(
       const { printedLegends } = await loadTestimonyStatus(transaction, id);
       await deleteTranscriptText(transaction, id);
       await insertTranscriptText(transaction, id, newText.pages);
-      if (source.kind === 'file') await keepDroppedLegends(transaction, plan, printedLegends, generateId);
+      if (source.kind === 'file')
+        await keepDroppedLegends(transaction, plan, printedLegends, generateId);
       await updateTranscript(transaction, id, {
         sourceFileName: source.fileName,
         filePath,

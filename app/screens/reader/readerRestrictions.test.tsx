@@ -1,8 +1,18 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
 import JSZip from 'jszip';
 import { addErratum, addRestriction, addTranscript } from '../../../test/helpers/fixtures';
-import { createDeviceWithTranscript, openReader, tapLines } from '../../../test/helpers/readerActions';
-import { enterText, openCase, pressControl, pressElement, TABLET_SIZE } from '../../../test/helpers/renderApp';
+import {
+  createDeviceWithTranscript,
+  openReader,
+  tapLines,
+} from '../../../test/helpers/readerActions';
+import {
+  enterText,
+  openCase,
+  pressControl,
+  pressElement,
+  TABLET_SIZE,
+} from '../../../test/helpers/renderApp';
 import { readPdfPages } from '../../../test/helpers/reportFiles';
 import { listErrata } from '@/data/repositories/erratumRepository';
 
@@ -55,12 +65,16 @@ test('Undo restores an erratum that was deleted in its line’s popover', async 
   await screen.findByText('Erratum deleted');
   expect(await listErrata(data.database, transcript.id)).toEqual([]);
   await pressControl('Undo');
-  await waitFor(async () => expect(await listErrata(data.database, transcript.id)).toEqual([erratum]));
+  await waitFor(async () =>
+    expect(await listErrata(data.database, transcript.id)).toEqual([erratum]),
+  );
 });
 
 test('a slide with restricted testimony is not shared if the user cancels', async () => {
   const services = await shareRestrictedSlide();
-  expect(screen.getByText(/^This file has 1 line of Confidential testimony. Send/)).toBeOnTheScreen();
+  expect(
+    screen.getByText(/^This file has 1 line of Confidential testimony. Send/),
+  ).toBeOnTheScreen();
   await pressControl('Cancel');
   expect(services.sharedFiles).toEqual([]);
 });
@@ -89,5 +103,7 @@ test('a package for an expert leaves out a restricted transcript on request', as
   await pressControl('Leave Out This Transcript');
   await waitFor(() => expect(services.sharedFiles).toHaveLength(1));
   const zip = await JSZip.loadAsync(services.sharedFiles[0].bytes);
-  expect(Object.keys(zip.files).join() + (await zip.file('case.json').async('string'))).not.toContain('Doe');
+  expect(
+    Object.keys(zip.files).join() + (await zip.file('case.json').async('string')),
+  ).not.toContain('Doe');
 });

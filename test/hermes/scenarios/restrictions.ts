@@ -12,13 +12,21 @@ import { addSampleCase } from '../sampleCase';
 
 export async function runScenario({ data, printer, compare }: ScenarioContext) {
   const lines = [{ page: 1, line: 1, text: "A.  İzmir can't ship 1,200 -- Müller’s 😀 café." }];
-  for (const words of ['İZMİR', 'can', '200', "— müller's 😀"]) compare(words, findWords(lines, words));
+  for (const words of ['İZMİR', 'can', '200', "— müller's 😀"])
+    compare(words, findWords(lines, words));
 
   const { caseId, transcripts, transcript } = await addSampleCase(data);
   const { database } = data;
   const numbering = await getNumbering(database, transcript.id);
-  const ranges = parseRestrictedRanges('1. 22:14–15 AEO\n2. pp. 30-31 and 33', 'attorneysEyesOnly', numbering);
-  compare('restrictions', await restrictTestimony(data, transcript.id, 'attorneysEyesOnly', ranges));
+  const ranges = parseRestrictedRanges(
+    '1. 22:14–15 AEO\n2. pp. 30-31 and 33',
+    'attorneysEyesOnly',
+    numbering,
+  );
+  compare(
+    'restrictions',
+    await restrictTestimony(data, transcript.id, 'attorneysEyesOnly', ranges),
+  );
   compare('amounts', await listRestrictedTranscripts(database, transcripts));
   compare('erratum spans', [...(await loadReaderStatus(database, transcript.id)).spansByErratumId]);
 
