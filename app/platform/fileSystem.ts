@@ -1,3 +1,5 @@
+import type { DownloadOptions } from './storageSource';
+
 export interface FileReader {
   /** Returns up to `length` bytes from the current offset; an empty array at the end of the file. */
   read(length: number): Promise<Uint8Array>;
@@ -13,10 +15,16 @@ export interface FileWriter {
 export interface FileSystem {
   /** Private to the app and included in device backups. */
   readonly dataDirectoryUri: string;
+  /** Private to the app, and left out of device backups and transfers. */
+  readonly mediaDirectoryUri: string;
   /** Private to the app; the system may purge it. */
   readonly temporaryDirectoryUri: string;
   /** Creates missing parents too, and does nothing if the directory exists. */
   createDirectory(uri: string): Promise<void>;
+  /** Creates `mediaDirectoryUri` if it is absent, and excludes it from backups. */
+  createMediaDirectory(): Promise<void>;
+  /** Returns the number of bytes that can still be written. */
+  getFreeSpace(): Promise<number>;
   listFileNames(directoryUri: string): Promise<string[]>;
   /** Throws if the file does not exist. */
   getSize(uri: string): Promise<number>;
@@ -46,5 +54,8 @@ export interface SelectedFile {
   name: string;
   /** Null when the file's provider does not report it. */
   size: number | null;
-  getLocalFile(): Promise<PickedFile>;
+  /** True if the picker has made the copy already, so that it takes no more space. */
+  isCopied?: boolean;
+  /** `options` as for a download. */
+  getLocalFile(options?: DownloadOptions): Promise<PickedFile>;
 }

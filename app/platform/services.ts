@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import type { FileSystem, PickedFile, SelectedFile } from './fileSystem';
+import type { MediaServices } from './media';
 import type { Printer } from './printer';
 import type { SqlDatabase } from './sqlDatabase';
 import type { StorageServices } from './storageServices';
@@ -53,6 +54,7 @@ export interface AppServices extends DataServices {
   shareFile(uri: string, mimeType: string): Promise<void>;
   copyText(text: string): Promise<void>;
   setScreenAwake(isAwake: boolean): Promise<void>;
+  media: MediaServices;
   printer: Printer;
   storage: StorageServices;
   PdfViewer: ComponentType<PdfViewerProps>;

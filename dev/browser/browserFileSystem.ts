@@ -23,6 +23,7 @@ export function createBrowserFileSystem(store: UseStore): BrowserFileSystem {
 
   return {
     dataDirectoryUri: 'preview:///data/',
+    mediaDirectoryUri: 'preview:///media/',
     temporaryDirectoryUri: TEMPORARY_DIRECTORY_URI,
     readBlob,
     async createTemporaryFile(blob) {
@@ -31,6 +32,11 @@ export function createBrowserFileSystem(store: UseStore): BrowserFileSystem {
       return uri;
     },
     createDirectory: async () => undefined,
+    createMediaDirectory: async () => undefined,
+    async getFreeSpace() {
+      const { quota = 0, usage = 0 } = await navigator.storage.estimate();
+      return quota - usage;
+    },
     listFileNames: async (directoryUri) =>
       (await listUris(directoryUri)).map((uri) => uri.slice(directoryUri.length)),
     getSize: async (uri) => (await readBlob(uri)).size,

@@ -6,6 +6,7 @@ import { addNativeDefaultStyles } from './addNativeDefaultStyles';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { createBrowserFileInputs } from './browserFileInputs';
 import { createBrowserFileSystem } from './browserFileSystem';
+import { createBrowserMedia } from './browserMedia';
 import { createBrowserPdfViewer } from './browserPdfViewer';
 import { createBrowserPrinter } from './browserPrinter';
 import { openBrowserSqlDatabase } from './browserSqlDatabase';
@@ -39,6 +40,7 @@ export async function createBrowserServices(dataDirectoryName: string): Promise<
     shareFile,
     copyText: (text) => navigator.clipboard.writeText(text),
     setScreenAwake: async (isAwake) => void (previewControls.isScreenAwake = isAwake),
+    media: createBrowserMedia(fileSystem),
     printer: createBrowserPrinter(fileSystem),
     storage: createBrowserStorageServices(fileSystem),
     PdfViewer: createBrowserPdfViewer(fileSystem),

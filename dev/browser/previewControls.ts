@@ -5,6 +5,8 @@ interface PreviewControls {
   /** `stalled` and `failing` affect reads; `diskFull` affects writes. */
   databaseMode: DatabaseMode;
   isScreenAwake: boolean;
+  /** The element of the latest player. It is not in the document. */
+  videoElement?: HTMLVideoElement;
 }
 
 declare global {

@@ -27,7 +27,14 @@ async function openWriter(uri: string): Promise<FileWriter> {
 
 export function createNodeFileSystem(rootDirectory: string): FileSystem {
   const temporaryDirectory = path.join(rootDirectory, 'temporary');
+  const mediaDirectory = path.join(rootDirectory, 'media');
   return {
+    mediaDirectoryUri: `${pathToFileURL(mediaDirectory).href}/`,
+    createMediaDirectory: async () => void (await fs.mkdir(mediaDirectory, { recursive: true })),
+    async getFreeSpace() {
+      const { bavail, bsize } = await fs.statfs(rootDirectory);
+      return bavail * bsize;
+    },
     dataDirectoryUri: `${pathToFileURL(path.join(rootDirectory, 'data')).href}/`,
     temporaryDirectoryUri: `${pathToFileURL(temporaryDirectory).href}/`,
     createDirectory: async (uri) => void (await fs.mkdir(fileURLToPath(uri), { recursive: true })),

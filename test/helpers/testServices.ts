@@ -3,6 +3,7 @@ import { fileURLToPath } from 'node:url';
 import { createNodeDataServices } from '../../dev/node/nodeDataServices';
 import { createTemporaryDirectory, registerCleanup } from './testData';
 import { createTestFileInputs } from './testFileInputs';
+import { createTestMedia } from './testMedia';
 import { TestDatePicker, TestPdfViewer } from './testPlatformViews';
 import { createTestPrinter } from './testPrinter';
 import { createTestStorageServices } from './testStorageServices';
@@ -41,6 +42,7 @@ export function createTestServices(rootDirectory = createTemporaryDirectory()) {
     },
     copyText: async (text) => void (services.clipboardText = text),
     setScreenAwake: async (isAwake) => void (services.isScreenAwake = isAwake),
+    media: createTestMedia(fileSystem),
     printer: createTestPrinter(fileSystem),
     storage: createTestStorageServices(fileSystem),
     PdfViewer: TestPdfViewer,

@@ -1,3 +1,4 @@
+import { MEDIA_EXTENSIONS } from '@/data/core/recording';
 import type { FileSystem } from '@/platform/fileSystem';
 import { sanitizeFileName } from './sanitizeFileName';
 
@@ -16,12 +17,19 @@ export class FileStore {
     this.directoryUri = `${fileSystem.dataDirectoryUri}files/`;
   }
 
-  createDirectory(): Promise<void> {
-    return this.fileSystem.createDirectory(this.directoryUri);
+  async createDirectory(): Promise<void> {
+    await this.fileSystem.createDirectory(this.directoryUri);
+    await this.fileSystem.createMediaDirectory();
   }
 
+  /** Media, which is too large for a backup, has a directory of its own. */
   getUri(filePath: string): string {
-    return this.directoryUri + filePath;
+    const isMedia = MEDIA_EXTENSIONS.some((extension) => filePath.endsWith(`.${extension}`));
+    return (isMedia ? this.fileSystem.mediaDirectoryUri : this.directoryUri) + filePath;
+  }
+
+  listMediaFilePaths(): Promise<string[]> {
+    return this.fileSystem.listFileNames(this.fileSystem.mediaDirectoryUri);
   }
 
   /**
@@ -56,7 +64,10 @@ export class FileStore {
 
   async deleteOrphans(referencedFilePaths: readonly string[]): Promise<void> {
     const referencedPathSet = new Set(referencedFilePaths);
-    const filePaths = await this.fileSystem.listFileNames(this.directoryUri);
+    const filePaths = [
+      ...(await this.fileSystem.listFileNames(this.directoryUri)),
+      ...(await this.listMediaFilePaths()),
+    ];
     await this.deleteFiles(filePaths.filter((filePath) => !referencedPathSet.has(filePath)));
   }
 

@@ -10,6 +10,8 @@ export async function listReferencedFilePaths(
        SELECT case_id, file_path FROM transcripts
        UNION ALL SELECT case_id, versions.file_path FROM replaced_versions versions
          JOIN transcripts ON transcripts.id = transcript_id
+       UNION ALL SELECT case_id, media.file_path FROM media_files media
+         JOIN transcripts ON transcripts.id = transcript_id WHERE media.file_path IS NOT NULL
        UNION ALL SELECT case_id, file_path FROM exhibits
        UNION ALL SELECT case_id, file_path FROM reports
      ) WHERE case_id = coalesce(?, case_id)`,

@@ -12,6 +12,7 @@ import type {
   Witness,
 } from '@/data/core/entities';
 import { createYieldPoint } from '@/data/core/progress';
+import type { MediaFile, PageTimes } from '@/data/core/recording';
 import type { DataContext } from '@/data/dataContext';
 import { getCase } from '@/data/repositories/caseRepository';
 import { listDesignations } from '@/data/repositories/designationRepository';
@@ -20,6 +21,7 @@ import { listExhibits } from '@/data/repositories/exhibitRepository';
 import { listFolderItems, listFolders } from '@/data/repositories/folderRepository';
 import { listIssueCodes } from '@/data/repositories/issueCodeRepository';
 import { listMarkups } from '@/data/repositories/markupRepository';
+import { listMediaFiles, listPageTimes } from '@/data/repositories/recordingRepository';
 import { listRestrictions } from '@/data/repositories/restrictionRepository';
 import { listTranscripts } from '@/data/repositories/transcriptRepository';
 import { listWitnesses } from '@/data/repositories/witnessRepository';
@@ -40,6 +42,9 @@ export interface CaseContents {
   markups: Markup[];
   restrictions: Restriction[];
   errata: Erratum[];
+  /** Their records only: no package holds a media file. */
+  mediaFiles: MediaFile[];
+  lineTimes: PageTimes[];
   exhibits: WithFileSize<Exhibit>[];
 }
 
@@ -65,11 +70,15 @@ export async function loadCaseContents(data: DataContext, caseId: string): Promi
   const markupLists = [];
   const restrictionLists = [];
   const erratumLists = [];
+  const mediaFileLists = [];
+  const pageTimeLists = [];
   for (const { id } of transcripts) {
     designationLists.push(await listDesignations(database, id));
     markupLists.push(await listMarkups(database, id));
     restrictionLists.push(await listRestrictions(database, id));
     erratumLists.push(await listErrata(database, id));
+    mediaFileLists.push(await listMediaFiles(database, id));
+    pageTimeLists.push(await listPageTimes(database, id));
     await yieldIfDue();
   }
   const { name: caseName, caseNumber } = await getCase(database, caseId);
@@ -86,6 +95,8 @@ export async function loadCaseContents(data: DataContext, caseId: string): Promi
     markups: markupLists.flat(),
     restrictions: restrictionLists.flat(),
     errata: erratumLists.flat(),
+    mediaFiles: mediaFileLists.flat(),
+    lineTimes: pageTimeLists.flat(),
     exhibits: await addFileSizes(await listExhibits(database, caseId)),
   };
 }

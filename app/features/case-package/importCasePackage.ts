@@ -20,6 +20,7 @@ import { insertExhibits } from '@/data/repositories/exhibitRepository';
 import { insertFolderItems, insertFolders } from '@/data/repositories/folderRepository';
 import { insertIssueCodes } from '@/data/repositories/issueCodeRepository';
 import { insertMarkups } from '@/data/repositories/markupRepository';
+import { insertMediaFiles, insertPageTimes } from '@/data/repositories/recordingRepository';
 import { insertRestrictions } from '@/data/repositories/restrictionRepository';
 import { insertTranscript } from '@/data/repositories/transcriptRepository';
 import { insertTranscriptText } from '@/data/repositories/transcriptTextRepository';
@@ -183,6 +184,8 @@ async function storeCase(
     await insertMarkups(transaction, manifest.markups);
     await insertRestrictions(transaction, manifest.restrictions);
     await insertErrata(transaction, manifest.errata);
+    await insertMediaFiles(transaction, manifest.mediaFiles);
+    await insertPageTimes(transaction, manifest.lineTimes);
     // Verified last, so that the checks above can name a more exact cause.
     await job.archive.streamBytes(MANIFEST_FILE_NAME, createYieldPoint(job.signal));
     return newCase;

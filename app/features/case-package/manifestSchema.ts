@@ -4,7 +4,8 @@ import {
   MAX_CASE_NAME_LENGTH,
   MAX_ISSUE_CODE_NAME_LENGTH,
 } from '@/data/core/entities';
-import { RESTRICTION_LEVELS } from '@/data/core/transcriptText';
+import { LINE_TIME_KINDS } from '@/data/core/recording';
+import { MAX_LINE_NUMBER, RESTRICTION_LEVELS } from '@/data/core/transcriptText';
 
 // The schema of case.json. docs/package-format.md describes it, and says when to raise the version.
 
@@ -116,6 +117,23 @@ export const recordSchemas = {
     correctedText: z.string(),
     reason: optionalText,
     createdAt: timestamp,
+  }),
+  mediaFiles: z.object({
+    transcriptId: id,
+    fileIndex: z.int().nonnegative(),
+    name: textWithoutNul,
+    size: z.int().nonnegative().nullable(),
+    durationMs: z.int().positive().nullable(),
+    hasVideo: z.boolean(),
+  }),
+  lineTimes: z.object({
+    transcriptId: id,
+    page: z.int(),
+    times: z
+      .array(
+        z.tuple([z.int(), z.enum(LINE_TIME_KINDS), z.int().nonnegative(), z.int().nonnegative()]),
+      )
+      .max(MAX_LINE_NUMBER * LINE_TIME_KINDS.length),
   }),
   exhibits: z.object({
     id,

@@ -43,6 +43,8 @@ export async function parseManifest(value: unknown, signal?: AbortSignal): Promi
     markups: await parseRecords('markups', recordSchemas.markups),
     restrictions: await parseRecords('restrictions', recordSchemas.restrictions),
     errata: await parseRecords('errata', recordSchemas.errata),
+    mediaFiles: await parseRecords('mediaFiles', recordSchemas.mediaFiles),
+    lineTimes: await parseRecords('lineTimes', recordSchemas.lineTimes),
     exhibits: await parseRecords('exhibits', recordSchemas.exhibits),
   };
   await validateReferences(manifest, signal);

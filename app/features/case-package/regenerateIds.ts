@@ -32,6 +32,10 @@ export async function regenerateIds(
     transcriptId: mapId(transcriptId),
   });
 
+  const mapTranscriptId = ({ transcriptId }: Omit<OwnIds, 'id'>): Omit<OwnIds, 'id'> => ({
+    transcriptId: mapId(transcriptId),
+  });
+
   return {
     ...manifest,
     transcripts: await mapList(manifest.transcripts, ({ id, witnessId }) => ({
@@ -67,6 +71,8 @@ export async function regenerateIds(
     markups: await mapList(manifest.markups, mapOwnIds),
     restrictions: await mapList(manifest.restrictions, mapOwnIds),
     errata: await mapList(manifest.errata, mapOwnIds),
+    mediaFiles: await mapList(manifest.mediaFiles, mapTranscriptId),
+    lineTimes: await mapList(manifest.lineTimes, mapTranscriptId),
     exhibits: await mapList(manifest.exhibits, ({ id, transcriptId }) => ({
       id: mapId(id),
       transcriptId: mapOptionalId(transcriptId),

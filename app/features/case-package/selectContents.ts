@@ -5,7 +5,9 @@ import {
   discloseExhibits,
   discloseFolders,
   discloseIssueCodes,
+  discloseLineTimes,
   discloseMarkups,
+  discloseMediaFiles,
   discloseRestrictions,
   discloseTranscripts,
   discloseWitnesses,
@@ -57,6 +59,8 @@ function narrowToTranscripts(
     markups: contents.markups.filter(isKept),
     restrictions: contents.restrictions.filter(isKept),
     errata: contents.errata.filter(isKept),
+    mediaFiles: contents.mediaFiles.filter(isKept),
+    lineTimes: contents.lineTimes.filter(isKept),
     exhibits: contents.exhibits.filter(isKept),
   };
 }
@@ -125,6 +129,8 @@ export function selectContents(
     markups: discloseMarkups(contents.markups, audience),
     restrictions: discloseRestrictions(contents.restrictions, audience),
     errata: discloseErrata(contents.errata, audience),
+    mediaFiles: discloseMediaFiles(contents.mediaFiles, audience),
+    lineTimes: discloseLineTimes(contents.lineTimes, audience),
     exhibits: discloseExhibits(contents.exhibits, audience).filter(
       ({ id }) => !selection.excludedExhibitIds?.has(id),
     ),

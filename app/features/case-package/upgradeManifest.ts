@@ -2,7 +2,14 @@ import { isPlainObject } from 'es-toolkit';
 import type { ListName, ManifestLists } from './manifestSchema';
 
 /** The lists that format version 2 added. A version 1 manifest gets each one empty. */
-const ADDED_LISTS: readonly ListName[] = ['restrictions', 'errata', 'witnesses', 'examinations'];
+const ADDED_LISTS: readonly ListName[] = [
+  'restrictions',
+  'errata',
+  'mediaFiles',
+  'lineTimes',
+  'witnesses',
+  'examinations',
+];
 
 /** The fields that format version 2 added to each list, with their values in a version 1 record. */
 const ADDED_FIELDS: { [Name in ListName]?: Partial<ManifestLists[Name][number]> } = {};

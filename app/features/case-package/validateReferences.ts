@@ -1,5 +1,5 @@
 import { getWitnessKey } from '@/data/core/names';
-import { createYieldPoint } from '@/data/core/progress';
+import { createYieldPoint, type YieldPoint } from '@/data/core/progress';
 import { t } from '@/i18n';
 import { MANIFEST_FILE_NAME, type ListName, type Manifest } from './manifestSchema';
 import { PackageError } from './PackageError';
@@ -35,11 +35,38 @@ function assertAcyclic(folders: Manifest['folders']): void {
   if (reachableIds.size < folders.length) throw createInvalidDataError('folders', 'has a cycle');
 }
 
+/** Each transcript's media files must be numbered from 0, and its line times must refer to them. */
+async function assertValidRecordings(
+  { mediaFiles, lineTimes }: Manifest,
+  yieldIfDue: YieldPoint,
+): Promise<void> {
+  const fileCounts = new Map<string, number>();
+  for (const { transcriptId, fileIndex } of mediaFiles) {
+    if (fileIndex !== (fileCounts.get(transcriptId) ?? 0)) {
+      throw createInvalidDataError('mediaFiles', `has fileIndex ${fileIndex} out of order`);
+    }
+    fileCounts.set(transcriptId, fileIndex + 1);
+  }
+  for (const { transcriptId, page, times } of lineTimes) {
+    const fileCount = fileCounts.get(transcriptId) ?? 0;
+    if (times.some((time) => time[2] >= fileCount)) {
+      throw createInvalidDataError('lineTimes', `of page ${page} refers to no media file`);
+    }
+    await yieldIfDue();
+  }
+  assertUnique(
+    'lineTimes',
+    lineTimes.map(({ transcriptId, page }) => `${page} ${transcriptId}`),
+  );
+}
+
 /** Throws unless ids are unique, every reference resolves, and the folders form a tree. */
 export async function validateReferences(manifest: Manifest, signal?: AbortSignal): Promise<void> {
   const yieldIfDue = createYieldPoint(signal);
 
-  async function collectIds(listName: Exclude<ListName, 'folderItems'>): Promise<Set<string>> {
+  async function collectIds(
+    listName: Exclude<ListName, 'folderItems' | 'mediaFiles' | 'lineTimes'>,
+  ): Promise<Set<string>> {
     const ids = new Set(manifest[listName].map(({ id }) => id));
     if (ids.size < manifest[listName].length) {
       throw createInvalidDataError(listName, 'has duplicate ids');
@@ -94,6 +121,8 @@ export async function validateReferences(manifest: Manifest, signal?: AbortSigna
   await assertResolved('markups', 'transcripts', (markup) => markup.transcriptId);
   await assertResolved('restrictions', 'transcripts', (restriction) => restriction.transcriptId);
   await assertResolved('errata', 'transcripts', (erratum) => erratum.transcriptId);
+  await assertResolved('mediaFiles', 'transcripts', (file) => file.transcriptId);
+  await assertResolved('lineTimes', 'transcripts', (page) => page.transcriptId);
   await assertResolved('exhibits', 'transcripts', (exhibit) => exhibit.transcriptId);
 
   const scopeByCodeId = new Map(manifest.issueCodes.map((code) => [code.id, code.transcriptId]));
@@ -103,6 +132,7 @@ export async function validateReferences(manifest: Manifest, signal?: AbortSigna
     }
   }
   assertAcyclic(manifest.folders);
+  await assertValidRecordings(manifest, yieldIfDue);
   assertUnique(
     'witnesses',
     manifest.witnesses.map(({ name }) => getWitnessKey(name)),

@@ -11,7 +11,9 @@ import type {
   Transcript,
   Witness,
 } from '@/data/core/entities';
+import type { LineTimeKind, MediaFile, PageTimes } from '@/data/core/recording';
 import { sanitizeFileName } from '@/data/files/sanitizeFileName';
+import { t } from '@/i18n';
 
 // The allowlists: which records and fields each audience can receive. Every output passes its
 // records through this module. Each table is exhaustive, so an unclassified field is a type error.
@@ -141,6 +143,28 @@ const ERRATUM_FIELDS: FieldRules<Erratum> = {
   createdAt: 'everyone',
 };
 
+const MEDIA_FILE_FIELDS: FieldRules<MediaFile> = {
+  transcriptId: 'everyone',
+  fileIndex: 'everyone',
+  name: {
+    audiences: TEAM,
+    getSubstitute: ({ fileIndex }) => t('video.unnamedFile', { number: fileIndex + 1 }),
+  },
+  size: 'everyone',
+  durationMs: 'everyone',
+  hasVideo: 'everyone',
+  filePath: 'everyone',
+};
+
+// The lines that a lawyer has tapped or trimmed show what a party means to play.
+const LINE_TIME_AUDIENCES: Record<LineTimeKind, readonly Audience[]> = {
+  syncFile: TEAM_AND_EXPERT,
+  tap: TEAM,
+  start: TEAM,
+  end: TEAM,
+  estimate: TEAM,
+};
+
 const EXHIBIT_FIELDS: FieldRules<Exhibit> = {
   id: 'everyone',
   caseId: 'everyone',
@@ -232,6 +256,17 @@ export function discloseRestrictions(
 
 export function discloseErrata(errata: readonly Erratum[], audience: Audience): Erratum[] {
   return applyFieldRules(ERRATUM_FIELDS, errata, audience);
+}
+
+export function discloseMediaFiles(files: readonly MediaFile[], audience: Audience): MediaFile[] {
+  return applyFieldRules(MEDIA_FILE_FIELDS, files, audience);
+}
+
+export function discloseLineTimes(pages: readonly PageTimes[], audience: Audience): PageTimes[] {
+  return pages.flatMap(({ transcriptId, page, times }) => {
+    const allowedTimes = times.filter((time) => LINE_TIME_AUDIENCES[time[1]].includes(audience));
+    return allowedTimes.length > 0 ? { transcriptId, page, times: allowedTimes } : [];
+  });
 }
 
 export function discloseExhibits<Item extends Exhibit>(

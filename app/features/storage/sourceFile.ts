@@ -14,6 +14,8 @@ export interface SourceFile {
   name: string;
   /** Null when the remote storage does not report it. */
   size: number | null;
+  /** True if the temporary copy exists already. */
+  isCopied?: boolean;
   /** Absent for a file on this device. */
   connectionId?: string;
   /**

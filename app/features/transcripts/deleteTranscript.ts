@@ -1,5 +1,6 @@
 import type { DataContext } from '@/data/dataContext';
 import { listExhibits, updateExhibit } from '@/data/repositories/exhibitRepository';
+import { listMediaFiles } from '@/data/repositories/recordingRepository';
 import { listReplacedVersions } from '@/data/repositories/replacedVersionRepository';
 import { deleteTranscriptRow, getTranscript } from '@/data/repositories/transcriptRepository';
 import { deleteTranscriptText } from '@/data/repositories/transcriptTextRepository';
@@ -7,8 +8,8 @@ import { deleteUnusedWitnesses } from '@/data/repositories/witnessRepository';
 import { t } from '@/i18n';
 
 /**
- * Deletes a transcript with its text, replaced versions, ranges and transcript-scoped issue codes.
- * Its exhibits become case-wide, with a label prefix that keeps other transcripts from linking to
+ * Deletes a transcript with its text, replaced versions, media, ranges and transcript-scoped issue
+ * codes. Its exhibits become case-wide, with a label prefix that keeps other transcripts from linking to
  * them.
  */
 export async function deleteTranscript(data: DataContext, transcriptId: string): Promise<void> {
@@ -23,10 +24,11 @@ export async function deleteTranscript(data: DataContext, transcriptId: string):
       await updateExhibit(transaction, exhibit.id, { label, transcriptId: null });
     }
     const versions = await listReplacedVersions(transaction, transcriptId);
+    const mediaFiles = await listMediaFiles(transaction, transcriptId);
     await deleteTranscriptText(transaction, transcriptId);
     await deleteTranscriptRow(transaction, transcriptId);
     await deleteUnusedWitnesses(transaction, transcript.caseId);
-    return [transcript, ...versions].map(({ filePath }) => filePath);
+    return [transcript, ...versions, ...mediaFiles].flatMap(({ filePath }) => filePath ?? []);
   });
   await data.files.deleteFiles(filePaths);
   // The transcript is deleted even if this fails, and start-up repeats it.

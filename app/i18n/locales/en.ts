@@ -15,6 +15,7 @@ import settings from './en/settings.json';
 import storage from './en/storage.json';
 import testimony from './en/testimony.json';
 import trial from './en/trial.json';
+import video from './en/video.json';
 import witnesses from './en/witnesses.json';
 
 export const en = {
@@ -35,5 +36,6 @@ export const en = {
   storage,
   testimony,
   trial,
+  video,
   witnesses,
 };

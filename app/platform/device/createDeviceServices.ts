@@ -8,6 +8,7 @@ import { createDeviceDataServices } from './deviceDataServices';
 import { DeviceDatePicker } from './DeviceDatePicker';
 import { createDeviceFilePicker } from './deviceFilePicker';
 import { createIncomingFileSubscriber } from './deviceIncomingFiles';
+import { deviceMedia } from './deviceMedia';
 import { DevicePdfViewer } from './DevicePdfViewer';
 import { devicePrinter } from './devicePrinter';
 
@@ -26,6 +27,7 @@ export function createDeviceServices(dataDirectoryName = 'Pageline'): Omit<AppSe
     copyText: async (text) => void (await setStringAsync(text)),
     setScreenAwake: (isAwake) =>
       isAwake ? activateKeepAwakeAsync(KEEP_AWAKE_TAG) : deactivateKeepAwake(KEEP_AWAKE_TAG),
+    media: deviceMedia,
     printer: devicePrinter,
     PdfViewer: DevicePdfViewer,
     DatePicker: DeviceDatePicker,

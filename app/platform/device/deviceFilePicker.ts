@@ -1,10 +1,14 @@
-import { getDocumentAsync } from 'expo-document-picker';
+import { randomUUID } from 'expo-crypto';
+import { getDocumentAsync, type DocumentPickerAsset } from 'expo-document-picker';
 import { Platform } from 'react-native';
-import { UserFacingError } from '@/data/core/errors';
+import { rejectOnCancellation, throwIfCancelled, UserFacingError } from '@/data/core/errors';
 import { t } from '@/i18n';
 import type { FileSystem, PickedFile, SelectedFile } from '@/platform/fileSystem';
 import type { AppServices } from '@/platform/services';
+import type { DownloadOptions } from '@/platform/storageSource';
 import { copyToTemporaryFile } from './deviceIncomingFiles';
+
+const PROGRESS_INTERVAL_MS = 250;
 
 export function createDeviceFilePicker(
   fileSystem: FileSystem,
@@ -13,12 +17,39 @@ export function createDeviceFilePicker(
   // failed. There it returns content URIs, which expo-file-system copies on an I/O thread.
   const isCopiedByPicker = Platform.OS !== 'android';
 
-  async function getLocalFile(uri: string, name: string): Promise<PickedFile> {
+  /** A native copy can be neither observed nor stopped, so its file is measured, or abandoned. */
+  async function copyWithProgress(
+    { uri, name, size }: DocumentPickerAsset,
+    { signal, onProgress }: DownloadOptions,
+  ): Promise<PickedFile> {
+    const targetUri = fileSystem.temporaryDirectoryUri + randomUUID();
+    const timer = setInterval(async () => {
+      const copiedSize = await fileSystem.getSize(targetUri).catch(() => 0);
+      if (size) onProgress?.(copiedSize / size);
+    }, PROGRESS_INTERVAL_MS);
+    const copying = copyToTemporaryFile(fileSystem, uri, name, targetUri);
+    try {
+      return await rejectOnCancellation(copying, signal);
+    } catch (error) {
+      // Start-up deletes the copy if this fails.
+      copying.then(() => fileSystem.deleteFile(targetUri)).catch(() => undefined);
+      throw error;
+    } finally {
+      clearInterval(timer);
+    }
+  }
+
+  async function getLocalFile(
+    asset: DocumentPickerAsset,
+    options: DownloadOptions,
+  ): Promise<PickedFile> {
+    const { uri, name } = asset;
     try {
       return isCopiedByPicker
         ? { uri, name, size: await fileSystem.getSize(uri) }
-        : await copyToTemporaryFile(fileSystem, uri, name);
+        : await copyWithProgress(asset, options);
     } catch (cause) {
+      throwIfCancelled(options.signal);
       throw new UserFacingError(`Cannot copy uri ${uri}`, t('fileImport.readFailed'), { cause });
     }
   }
@@ -30,10 +61,11 @@ export function createDeviceFilePicker(
       multiple: allowsMultiple,
       copyToCacheDirectory: isCopiedByPicker,
     });
-    return (assets ?? []).map(({ uri, name, size = null }) => ({
-      name,
-      size,
-      getLocalFile: () => getLocalFile(uri, name),
+    return (assets ?? []).map((asset) => ({
+      name: asset.name,
+      size: asset.size ?? null,
+      isCopied: isCopiedByPicker,
+      getLocalFile: (options = {}) => getLocalFile(asset, options),
     }));
   }
 

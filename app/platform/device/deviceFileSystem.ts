@@ -1,5 +1,6 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
+import ReactNativeBlobUtil from 'react-native-blob-util';
 import type { FileReader, FileSystem, FileWriter } from '@/platform/fileSystem';
 
 const TEMPORARY_DIRECTORY_NAME = 'Temporary';
@@ -51,8 +52,20 @@ async function openWriter(uri: string): Promise<FileWriter> {
   return { write: async (bytes) => handle.writeBytes(bytes), close: async () => handle.close() };
 }
 
+// Android backs up only the directory that the transfer rules name.
+async function createMediaDirectory(uri: string): Promise<void> {
+  new Directory(uri).create({ intermediates: true, idempotent: true });
+  if (Platform.OS !== 'ios') return;
+  // The library prepends `file://` to the path, which must therefore stay percent-encoded.
+  await ReactNativeBlobUtil.ios.excludeFromBackupKey(uri.slice('file://'.length));
+}
+
 export function createDeviceFileSystem(dataDirectoryName: string): FileSystem {
+  const mediaDirectoryUri = getDirectoryUri(getDataDirectory(`Media-${dataDirectoryName}`));
   return {
+    mediaDirectoryUri,
+    createMediaDirectory: () => createMediaDirectory(mediaDirectoryUri),
+    getFreeSpace: async () => Paths.availableDiskSpace,
     dataDirectoryUri: getDirectoryUri(getDataDirectory(dataDirectoryName)),
     temporaryDirectoryUri: getDirectoryUri(new Directory(Paths.cache, TEMPORARY_DIRECTORY_NAME)),
     createDirectory: async (uri) =>

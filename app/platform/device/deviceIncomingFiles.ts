@@ -25,8 +25,8 @@ export async function copyToTemporaryFile(
   fileSystem: FileSystem,
   sourceUri: string,
   name: string,
+  uri = fileSystem.temporaryDirectoryUri + randomUUID(),
 ): Promise<PickedFile> {
-  const uri = fileSystem.temporaryDirectoryUri + randomUUID();
   await fileSystem.createDirectory(fileSystem.temporaryDirectoryUri);
   try {
     await fileSystem.copy(sourceUri, uri);

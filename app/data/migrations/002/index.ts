@@ -2,6 +2,7 @@ import type { Migration } from '@/data/migrations/migration';
 import { ADD_LINE_TAGS } from './addLineTags';
 import { ADD_PAGE_LEGENDS } from './addPageLegends';
 import { LABEL_REPORTS } from './labelReports';
+import { RECORDING_SCHEMA } from './recordings';
 import { REPLACED_VERSION_SCHEMA } from './replacedVersions';
 import { RESTRICTIONS_AND_ERRATA_SCHEMA } from './restrictionsAndErrata';
 import { TEXT_VERSION_SCHEMA } from './textVersion';
@@ -17,4 +18,5 @@ export const VERSION_2_MIGRATION: Migration = [
   REPLACED_VERSION_SCHEMA,
   RESTRICTIONS_AND_ERRATA_SCHEMA,
   addWitnesses,
+  RECORDING_SCHEMA,
 ];

@@ -1,0 +1,106 @@
+import { findFirstIndex } from '@/data/core/findFirstIndex';
+import type { LineTime } from '@/data/core/recording';
+import { compareLinePositions, type LinePosition, type LineRange } from '@/data/ranges/lineRange';
+import { MS_PER_WORD, type SpeechLine } from './speechLines';
+
+/**
+ * `relative` is a time stamp that nothing has aligned with the recording yet. The difference
+ * between two such times is measured, but each one is an estimate.
+ */
+export type Precision = 'exact' | 'relative' | 'estimated';
+
+export interface Moment {
+  /** From the start of the first file, with all files played one after another. */
+  timeMs: number;
+  precision: Precision;
+}
+
+export interface TimeSpan {
+  start: Moment;
+  end: Moment;
+  /** The first and last lines of the range that are neither blank nor a header. */
+  speechRange: LineRange;
+}
+
+/** The best source of times that a transcript has. */
+export type SyncSource = 'syncFile' | 'timeCodes' | 'stamps' | 'taps' | 'none';
+
+export interface StretchStatus {
+  /** The first line with a stamp. A tap on a line without one makes the stretch an estimate. */
+  position: LinePosition;
+  isAligned: boolean;
+}
+
+export function findSpeechIndex(lines: readonly SpeechLine[], position: LinePosition): number {
+  return findFirstIndex(
+    lines.length,
+    (index) => compareLinePositions(lines[index] as SpeechLine, position) >= 0,
+  );
+}
+
+/** When each line of a transcript is spoken. Every lookup is a binary search. */
+export class Timeline {
+  constructor(
+    readonly lines: readonly SpeechLine[],
+    /** One for each of `lines`. The times never decrease. */
+    readonly starts: readonly Moment[],
+    /** The ends that the user has trimmed or confirmed, by line index. */
+    private readonly endMsByIndex: ReadonlyMap<number, number>,
+    /** The start of each file, and then the end of the last. */
+    readonly fileOffsets: readonly number[],
+    readonly source: SyncSource,
+    /** Empty unless the stamps are clock times. */
+    readonly stretches: readonly StretchStatus[],
+  ) {}
+
+  get durationMs(): number {
+    return this.fileOffsets.at(-1) ?? 0;
+  }
+
+  /** Returns the index of the line that is spoken at `timeMs`, or -1 before the first. */
+  findLineIndex(timeMs: number): number {
+    const { starts } = this;
+    return findFirstIndex(starts.length, (index) => (starts[index] as Moment).timeMs > timeMs) - 1;
+  }
+
+  /** Converts `timeMs` to a time within one file. A time on a boundary belongs to the later file. */
+  locateTime(timeMs: number): Pick<LineTime, 'fileIndex' | 'timeMs'> {
+    const { fileOffsets } = this;
+    const fileIndex = findFirstIndex(
+      fileOffsets.length - 2,
+      (index) => (fileOffsets[index + 1] as number) > timeMs,
+    );
+    return { fileIndex, timeMs: Math.max(0, Math.round(timeMs - (fileOffsets[fileIndex] ?? 0))) };
+  }
+
+  /** Returns null if nothing is written on the lines of `range`. */
+  getSpan({ start, end }: LineRange): TimeSpan | null {
+    const firstIndex = findSpeechIndex(this.lines, start);
+    const lastIndex = findSpeechIndex(this.lines, { page: end.page, line: end.line + 1 }) - 1;
+    if (lastIndex < firstIndex) return null;
+    const getPosition = (index: number): LinePosition => {
+      const { page, line } = this.lines[index] as SpeechLine;
+      return { page, line };
+    };
+    return {
+      start: this.starts[firstIndex] as Moment,
+      end: this.getEnd(lastIndex),
+      speechRange: { start: getPosition(firstIndex), end: getPosition(lastIndex) },
+    };
+  }
+
+  /** A line ends where the next one starts, unless the file or the transcript ends first. */
+  private getEnd(index: number): Moment {
+    const start = this.starts[index] as Moment;
+    const trimmedEndMs = this.endMsByIndex.get(index);
+    if (trimmedEndMs !== undefined && trimmedEndMs > start.timeMs) {
+      return { timeMs: trimmedEndMs, precision: 'exact' };
+    }
+    const next = this.starts[index + 1];
+    const getFileIndex = ({ timeMs }: Moment): number => this.locateTime(timeMs).fileIndex;
+    if (next && getFileIndex(next) === getFileIndex(start)) return next;
+    const spokenMs = (this.lines[index] as SpeechLine).wordCount * MS_PER_WORD;
+    const limitMs = next ? (this.fileOffsets[getFileIndex(start) + 1] as number) : Infinity;
+    return { timeMs: Math.min(start.timeMs + spokenMs, limitMs), precision: 'estimated' };
+  }
+}

@@ -1,0 +1,198 @@
+import { UserFacingError } from '@/data/core/errors';
+import { forEachInBatches, ROW_BATCH_SIZE } from '@/data/core/forEachInBatches';
+import { createYieldPoint, type ProgressOptions } from '@/data/core/progress';
+import type { LineTime, MediaFile } from '@/data/core/recording';
+import type { TranscriptPage } from '@/data/core/transcriptText';
+import type { DataContext } from '@/data/dataContext';
+import type { SqlTransaction } from '@/data/database/Database';
+import { readFileInChunks } from '@/data/files/readFileInChunks';
+import { compareLinePositions, formatLinePosition } from '@/data/ranges/lineRange';
+import { findPageIndex } from '@/data/ranges/pageNumbering';
+import {
+  listLineTimes,
+  listMediaFiles,
+  setLineTimes,
+  setMediaFiles,
+} from '@/data/repositories/recordingRepository';
+import { getPages } from '@/data/repositories/transcriptTextRepository';
+import { splitWords } from '@/features/transcript-replace/WordSequence';
+import { t } from '@/i18n';
+import type { PickedFile } from '@/platform/fileSystem';
+import { DURATION_TOLERANCE_MS, hasEqualDuration } from './mediaFiles';
+import { parseSyncFile, type SyncFile, type SyncLine, type SyncStream } from './parseSyncFile';
+import { formatTime } from './runTimes';
+
+/** Corrections change a few lines in a hundred. Another draft or witness changes most of them. */
+const MIN_MATCHING_SHARE = 0.9;
+// Comparing one line takes about 0.2 ms without a JIT.
+const LINE_BATCH_SIZE = ROW_BATCH_SIZE / 8;
+
+type StoredFile = Omit<MediaFile, 'transcriptId' | 'fileIndex'>;
+
+export interface SyncResult {
+  timedLineCount: number;
+  /** Lines whose words differ from the transcript's. They get no time from the file. */
+  skippedLineCount: number;
+}
+
+function hasEqualWords(syncText: string, printedText: string): boolean {
+  // The unnumbered rows below a printed line are separate lines of the sync file.
+  const [printedRow = ''] = printedText.split('\n');
+  if (syncText === printedRow.trim()) return true;
+  // Firms differ in whether `Q.` and `A.` are part of a line's text.
+  const removeMark = (text: string): string => text.replace(/^\s*[QA](?:[.:]|\s\s)/, '');
+  const joinWords = (text: string): string => splitWords(removeMark(text)).join('');
+  return joinWords(syncText) === joinWords(printedRow);
+}
+
+/** Returns the timed lines whose words are the transcript's. Throws if too few lines are. */
+async function matchLines(
+  lines: readonly SyncLine[],
+  pages: readonly TranscriptPage[],
+  signal: AbortSignal | undefined,
+): Promise<{ timedLines: SyncLine[]; skippedLineCount: number }> {
+  const timedLines: SyncLine[] = [];
+  const differingLines: SyncLine[] = [];
+  let comparedCount = 0;
+  await forEachInBatches(lines, LINE_BATCH_SIZE, createYieldPoint(signal), (line, index) => {
+    const previous = lines[index - 1];
+    if (line.text === '' || (previous && compareLinePositions(previous, line) === 0)) return;
+    const page = pages[findPageIndex(pages, line.page)];
+    // A cover page has no citation in the transcript, and no time in the sync file.
+    if (page?.page !== line.page && !line.time) return;
+    const printedLine =
+      page?.page === line.page && page.lines.find((other) => other.line === line.line);
+    comparedCount += 1;
+    if (!printedLine || !hasEqualWords(line.text, printedLine.text)) differingLines.push(line);
+    else if (line.time) timedLines.push(line);
+  });
+  const skippedLines = differingLines.filter(({ time }) => time);
+  const timedCount = timedLines.length + skippedLines.length;
+  const [example] = skippedLines.length > 0 ? skippedLines : differingLines;
+  const maxShare = 1 - MIN_MATCHING_SHARE;
+  if (
+    example &&
+    (differingLines.length > comparedCount * maxShare || skippedLines.length > timedCount / 2)
+  ) {
+    throw new UserFacingError(
+      `${differingLines.length} of ${comparedCount} lines differ from the transcript`,
+      t('video.errors.otherTranscript', { position: formatLinePosition(example) }),
+    );
+  }
+  if (timedLines.length === 0) {
+    throw new UserFacingError('No line has both Text and TimeMs', t('video.errors.noTimes'));
+  }
+  return { timedLines, skippedLineCount: skippedLines.length };
+}
+
+/** Returns the transcript's files in the order of `streams`, with a record for each that is missing. */
+function matchStreams(
+  streams: readonly SyncStream[],
+  storedFiles: readonly MediaFile[],
+): StoredFile[] {
+  // A record without a size came from an earlier sync file, which this one replaces.
+  const remainingFiles = storedFiles.filter(({ size }) => size !== null);
+  const files = streams.map(({ name, durationMs }, streamIndex): StoredFile => {
+    const candidates = remainingFiles.filter((file) =>
+      hasEqualDuration(file.durationMs, durationMs),
+    );
+    const file =
+      candidates.find((candidate) => candidate.name === name) ??
+      candidates.find((candidate) => !streams.some((stream) => stream.name === candidate.name));
+    if (file) return remainingFiles.splice(remainingFiles.indexOf(file), 1)[0] as MediaFile;
+    const defaultName = t('video.unnamedFile', { number: streamIndex + 1 });
+    return { name: name || defaultName, size: null, durationMs, hasVideo: true, filePath: null };
+  });
+  const [unmatchedFile] = remainingFiles;
+  const missingFile = files.find(({ size }) => size === null);
+  if (unmatchedFile && missingFile) {
+    throw new UserFacingError(
+      `No Stream has the durationMs ${unmatchedFile.durationMs} of an attached file`,
+      t('video.errors.otherMedia', {
+        name: unmatchedFile.name,
+        length: formatTime(unmatchedFile.durationMs ?? 0),
+        expectedLength: formatTime(missingFile.durationMs ?? 0),
+      }),
+    );
+  }
+  return [...files, ...remainingFiles];
+}
+
+/** The format does not say whether times restart with each file, so only one reading may fit. */
+function convertTimes(timedLines: readonly SyncLine[], files: readonly StoredFile[]): LineTime[] {
+  const lineTimes = timedLines.flatMap(({ page, line, time }): LineTime[] =>
+    time
+      ? [{ page, line, kind: 'syncFile', fileIndex: time.streamIndex, timeMs: time.timeMs }]
+      : [],
+  );
+  const fitsFile = ({ fileIndex, timeMs }: LineTime): boolean =>
+    timeMs >= -DURATION_TOLERANCE_MS &&
+    timeMs <= (files[fileIndex]?.durationMs ?? Infinity) + DURATION_TOLERANCE_MS;
+  const fitsRestarting = lineTimes.every(fitsFile);
+  const hasRestart = lineTimes.some(({ fileIndex, timeMs }, index) => {
+    const previous = lineTimes[index - 1];
+    return previous && fileIndex > previous.fileIndex && timeMs < previous.timeMs;
+  });
+  const isOneFile = lineTimes.every(({ fileIndex }) => fileIndex === 0);
+  if (fitsRestarting && (hasRestart || isOneFile)) return lineTimes;
+
+  if (!hasRestart && !isOneFile && files.some(({ durationMs }) => durationMs === null)) {
+    throw new UserFacingError('Several Streams lack DurationMs', t('video.errors.mediaFirst'));
+  }
+  const offsets = [0];
+  files.forEach(({ durationMs }, index) => offsets.push((offsets[index] ?? 0) + (durationMs ?? 0)));
+  const runningTimes = lineTimes.map((time) => ({
+    ...time,
+    timeMs: time.timeMs - (offsets[time.fileIndex] ?? 0),
+  }));
+  if (fitsRestarting === runningTimes.every(fitsFile)) {
+    throw new UserFacingError(
+      `TimeMs fits ${fitsRestarting ? 'both' : 'neither'} of the two readings`,
+      t('video.errors.timesDoNotFit'),
+    );
+  }
+  if (fitsRestarting) return lineTimes;
+  return runningTimes.map((time) => ({ ...time, timeMs: Math.max(0, time.timeMs) }));
+}
+
+/** Reads a `.dvt` file and checks it against the transcript's text. It changes nothing. */
+export async function readSyncFile(
+  data: DataContext,
+  transcriptId: string,
+  file: PickedFile,
+  options: ProgressOptions = {},
+): Promise<CheckedSyncFile> {
+  const bytes = await readFileInChunks(data.files.fileSystem, file.uri, options.signal);
+  const { lines, streams } = await parseSyncFile(bytes, options);
+  const pages = await getPages(data.database, transcriptId);
+  return { streams, ...(await matchLines(lines, pages, options.signal)) };
+}
+
+export interface CheckedSyncFile extends Pick<SyncFile, 'streams'> {
+  timedLines: SyncLine[];
+  skippedLineCount: number;
+}
+
+/**
+ * Replaces the times of any earlier sync file, and the user's taps. Their nudges and trims stay
+ * with the files to which they refer.
+ */
+export async function storeSyncFile(
+  transaction: SqlTransaction,
+  transcriptId: string,
+  { streams, timedLines, skippedLineCount }: CheckedSyncFile,
+): Promise<SyncResult> {
+  const storedFiles = await listMediaFiles(transaction, transcriptId);
+  const files = matchStreams(streams, storedFiles);
+  const corrections = (await listLineTimes(transaction, transcriptId)).flatMap((time) => {
+    if (time.kind !== 'start' && time.kind !== 'end') return [];
+    const fileIndex = files.indexOf(storedFiles[time.fileIndex] as MediaFile);
+    return fileIndex === -1 ? [] : { ...time, fileIndex };
+  });
+  await setMediaFiles(transaction, transcriptId, files);
+  await setLineTimes(transaction, transcriptId, [
+    ...convertTimes(timedLines, files),
+    ...corrections,
+  ]);
+  return { timedLineCount: timedLines.length, skippedLineCount };
+}

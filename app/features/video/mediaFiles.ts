@@ -1,0 +1,71 @@
+import type { MediaExtension, MediaFile } from '@/data/core/recording';
+import type { DataContext } from '@/data/dataContext';
+import {
+  clearMediaFilePaths,
+  listLineTimes,
+  listMediaFiles,
+  setLineTimes,
+  setMediaFiles,
+} from '@/data/repositories/recordingRepository';
+
+/** Two encodings of one recording differ in length by a few frames, and stated lengths are rounded. */
+export const DURATION_TOLERANCE_MS = 2000;
+
+export const SIGNATURE_LENGTH = 16;
+
+/** The containers that both platforms play, by the first SIGNATURE_LENGTH bytes of a file. */
+const SIGNATURES: readonly [MediaExtension, RegExp][] = [
+  ['mov', /^[^]{4}(?:ftypqt|moov|mdat|wide|free|skip)/],
+  ['mp4', /^[^]{4}ftyp/],
+  ['wav', /^RIFF[^]{4}WAVE/],
+  ['flac', /^fLaC/],
+  ['aac', /^\xff[\xf0\xf1\xf8\xf9]/],
+  ['mp3', /^(?:ID3|\xff[\xe2\xe3\xf2\xf3\xfa\xfb])/],
+];
+
+/** Returns null for any other content, such as MPEG-1, whatever the file is named. */
+export function detectMediaExtension(firstBytes: Uint8Array): MediaExtension | null {
+  const signature = String.fromCharCode(...firstBytes);
+  return SIGNATURES.find(([, pattern]) => pattern.test(signature))?.[0] ?? null;
+}
+
+/** An unknown duration equals any other. */
+export function hasEqualDuration(firstMs: number | null, secondMs: number | null): boolean {
+  return (
+    firstMs === null || secondMs === null || Math.abs(firstMs - secondMs) <= DURATION_TOLERANCE_MS
+  );
+}
+
+/** Frees the space of a media file. Its record and the line times stay, for when it is attached again. */
+export async function removeMediaFile(data: DataContext, { filePath }: MediaFile): Promise<void> {
+  if (filePath === null) return;
+  await data.database.write((transaction) => clearMediaFilePaths(transaction, [filePath]));
+  await data.files.deleteFiles([filePath]);
+}
+
+/**
+ * Keeps the files at `fileIndexes`, in that order, each with its line times. The others are deleted
+ * with theirs.
+ */
+export async function arrangeMediaFiles(
+  data: DataContext,
+  transcriptId: string,
+  fileIndexes: readonly number[],
+): Promise<void> {
+  const deletedPaths = await data.database.write(async (transaction) => {
+    const files = await listMediaFiles(transaction, transcriptId);
+    const lineTimes = (await listLineTimes(transaction, transcriptId))
+      .map((time) => ({ ...time, fileIndex: fileIndexes.indexOf(time.fileIndex) }))
+      .filter(({ fileIndex }) => fileIndex !== -1);
+    await setMediaFiles(
+      transaction,
+      transcriptId,
+      fileIndexes.flatMap((index) => files[index] ?? []),
+    );
+    await setLineTimes(transaction, transcriptId, lineTimes);
+    return files.flatMap(({ fileIndex, filePath }) =>
+      fileIndexes.includes(fileIndex) ? [] : (filePath ?? []),
+    );
+  });
+  await data.files.deleteFiles(deletedPaths);
+}

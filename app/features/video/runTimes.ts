@@ -1,0 +1,78 @@
+import { groupBy, sumBy } from 'es-toolkit';
+import type { LineRange } from '@/data/ranges/lineRange';
+import { t } from '@/i18n';
+import type { Timeline } from './Timeline';
+
+export interface RunTime {
+  durationMs: number;
+  isEstimated: boolean;
+}
+
+/** Formats `0:48` or `1:02:07`, and with `showsTenths` `0:48.3`. It rounds down, as a clock does. */
+export function formatTime(timeMs: number, { showsTenths = false } = {}): string {
+  const tenths = Math.floor(Math.max(0, timeMs) / 100);
+  const seconds = Math.floor(tenths / 10);
+  const hours = Math.floor(seconds / 3600);
+  const minutes = Math.floor(seconds / 60) % 60;
+  const padNumber = (value: number): string => String(value).padStart(2, '0');
+  const prefix = hours > 0 ? `${hours}:${padNumber(minutes)}` : minutes;
+  return `${prefix}:${padNumber(seconds % 60)}${showsTenths ? `.${tenths % 10}` : ''}`;
+}
+
+/** `7:42`, or `7:42 est.` */
+export function formatRunTime({ durationMs, isEstimated }: RunTime): string {
+  const time = formatTime(Math.round(durationMs / 1000) * 1000);
+  return isEstimated ? t('video.estimatedTime', { time }) : time;
+}
+
+export function getRunTime(timeline: Timeline, range: LineRange): RunTime {
+  const span = timeline.getSpan(range);
+  if (!span) return { durationMs: 0, isEstimated: false };
+  const { start, end } = span;
+  return {
+    durationMs: Math.max(0, end.timeMs - start.timeMs),
+    // The difference between an aligned time and an unaligned stamp is not measured either.
+    isEstimated: start.precision === 'estimated' || start.precision !== end.precision,
+  };
+}
+
+export function sumRunTimes(runTimes: readonly RunTime[]): RunTime {
+  return {
+    durationMs: sumBy(runTimes, ({ durationMs }) => durationMs),
+    isEstimated: runTimes.some(({ isEstimated }) => isEstimated),
+  };
+}
+
+/** What one transcript contributes to the totals. */
+export interface TranscriptRunTime {
+  witnessId: string;
+  witnessName: string;
+  /** The lines of all parties, each counted once. */
+  total: RunTime;
+  /** In the order of `RunTimeTable.partyNames`. */
+  partyTimes: RunTime[];
+}
+
+export interface RunTimeTable {
+  partyNames: string[];
+  witnessRows: TranscriptRunTime[];
+  totalRow: Pick<TranscriptRunTime, 'total' | 'partyTimes'>;
+}
+
+export function createRunTimeTable(
+  partyNames: string[],
+  transcriptRows: readonly TranscriptRunTime[],
+): RunTimeTable {
+  const sumRows = (rows: readonly TranscriptRunTime[]): RunTimeTable['totalRow'] => ({
+    total: sumRunTimes(rows.map(({ total }) => total)),
+    partyTimes: partyNames.map((_name, index) =>
+      sumRunTimes(rows.map(({ partyTimes }) => partyTimes[index] as RunTime)),
+    ),
+  });
+  const rowLists = Object.values(groupBy(transcriptRows, ({ witnessId }) => witnessId));
+  return {
+    partyNames,
+    witnessRows: rowLists.map((rows) => ({ ...(rows[0] as TranscriptRunTime), ...sumRows(rows) })),
+    totalRow: sumRows(transcriptRows),
+  };
+}
