@@ -11,6 +11,7 @@ import type { ConversionPreview } from '@/features/transcript-parser/decodeText'
 import type { ParseChoices } from '@/features/transcript-parser/parseResult';
 import { t } from '@/i18n';
 import { RawLines } from './RawLines';
+import { StretchForm } from './UncitedTestimony';
 
 function ConvertedLines({ affectedRowCount, sampleRows }: ConversionPreview): ReactNode {
   const omittedCount = affectedRowCount - sampleRows.length;
@@ -37,9 +38,14 @@ export function QuestionForm({ question, onAnswer }: QuestionFormProps): ReactNo
   return (
     <View style={styles.form}>
       <AppText color="textSecondary">{t(`fileImport.${question.kind}.message`)}</AppText>
-      {question.kind === 'convert' ? (
-        <ConvertedLines {...question} />
-      ) : (
+      {question.kind === 'convert' && <ConvertedLines {...question} />}
+      {question.kind === 'firstPage' && (
+        <StretchForm
+          stretch={question.stretch}
+          onSubmit={(page) => onAnswer({ typedPageNumbers: { [question.stretch.id]: page } })}
+        />
+      )}
+      {question.kind === 'reading' && (
         <View style={styles.readings}>
           <RawLines rows={[question.sampleText.trim()]} />
           {question.readings.map(({ id, page, line }) => (

@@ -41,28 +41,24 @@ function describeStretch(stretch: UncitedStretch): string {
     .join(' · ');
 }
 
-/** Lists a file's testimony without a page number, and reads the file again with a typed one. */
-export function UncitedTestimony({
-  file,
-  summary,
-  onChange,
-}: SummarizedFile & { onChange: (result: SummarizedFile) => void }): ReactNode {
-  const data = useData();
+interface StretchFormProps {
+  stretch: UncitedStretch;
+  onSubmit: (firstPage: number) => Promise<void> | void;
+}
+
+/** Shows the first lines of `stretch`, and asks for the number of their page. */
+export function StretchForm({ stretch, onSubmit }: StretchFormProps): ReactNode {
   const { promptForText } = useDialogs();
-  const typedPageNumbers = file.choices?.typedPageNumbers ?? {};
-  const typedPages = Object.values(typedPageNumbers);
-  const uncitedCount = countUncitedLines(summary);
-
-  async function applyPageNumbers(pageNumbers: Record<number, number>): Promise<void> {
-    const newFile = addChoices(file, { typedPageNumbers: pageNumbers });
-    onChange({ file: newFile, summary: await summarizeTranscriptFile(data, newFile) });
-  }
-
-  const clearPageNumbers = useAction(() => applyPageNumbers({}));
-  const enterPageNumber = useAction((stretchId: number, range: { min: number; max: number }) =>
+  const { sampleLines, possiblePages, pageCount, previousPage, nextPage } = stretch;
+  const enterPageNumber = useAction((range: { min: number; max: number }) =>
     promptForText({
       title: t('fileImport.uncited.promptTitle'),
-      message: t('fileImport.uncited.range', range),
+      message: [
+        (previousPage ?? nextPage) !== null && t('fileImport.uncited.range', range),
+        t('fileImport.uncited.pages', { count: pageCount }),
+      ]
+        .filter(Boolean)
+        .join(' '),
       label: t('fileImport.uncited.label'),
       confirmLabel: t('common.save'),
       inputProps: { inputMode: 'numeric' },
@@ -74,10 +70,55 @@ export function UncitedTestimony({
             t('fileImport.uncited.invalid', range),
           );
         }
-        await applyPageNumbers({ ...typedPageNumbers, [stretchId]: page });
+        await onSubmit(page);
       },
     }),
   );
+  return (
+    <View style={styles.stretch}>
+      <AppText variant="secondary" isSemibold color="textSecondary" role="heading">
+        {describeStretch(stretch)}
+      </AppText>
+      <RawLines
+        rows={sampleLines.map(({ line, text }) => `${line}  ${collapseWhitespace(text)}`)}
+      />
+      {possiblePages ? (
+        <Button
+          variant="secondary"
+          label={t('fileImport.uncited.enter')}
+          onPress={() => enterPageNumber(possiblePages)}
+        />
+      ) : (
+        <AppText variant="caption" color="textSecondary">
+          {t('fileImport.uncited.noRoom')}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+interface UncitedTestimonyProps extends SummarizedFile {
+  onChange: (result: SummarizedFile) => void;
+  /** Checks the file again without typed numbers, which can raise a question. */
+  onClear: () => void;
+}
+
+/** Lists a file's testimony without a page number, and reads the file again with a typed one. */
+export function UncitedTestimony({
+  file,
+  summary,
+  onChange,
+  onClear,
+}: UncitedTestimonyProps): ReactNode {
+  const data = useData();
+  const typedPageNumbers = file.choices?.typedPageNumbers ?? {};
+  const typedPages = Object.values(typedPageNumbers);
+  const uncitedCount = countUncitedLines(summary);
+
+  async function applyPageNumbers(pageNumbers: Record<number, number>): Promise<void> {
+    const newFile = addChoices(file, { typedPageNumbers: pageNumbers });
+    onChange({ file: newFile, summary: await summarizeTranscriptFile(data, newFile) });
+  }
 
   if (uncitedCount === 0 && typedPages.length === 0) return null;
   return (
@@ -90,11 +131,7 @@ export function UncitedTestimony({
             pages: typedPages.join(', '),
           })}
         >
-          <Button
-            variant="plain"
-            label={t('fileImport.uncited.clear')}
-            onPress={clearPageNumbers}
-          />
+          <Button variant="plain" label={t('fileImport.uncited.clear')} onPress={onClear} />
         </Notice>
       )}
       {uncitedCount > 0 && (
@@ -103,30 +140,13 @@ export function UncitedTestimony({
           message={`${t('fileImport.status.uncited', { count: uncitedCount })}. ${t('fileImport.uncited.hint')}`}
         />
       )}
-      {summary.uncitedStretches.slice(0, MAX_SHOWN_STRETCH_COUNT).map((stretch) => {
-        const { id, sampleLines, possiblePages } = stretch;
-        return (
-          <View key={id} style={styles.stretch}>
-            <AppText variant="secondary" isSemibold color="textSecondary" role="heading">
-              {describeStretch(stretch)}
-            </AppText>
-            <RawLines
-              rows={sampleLines.map(({ line, text }) => `${line}  ${collapseWhitespace(text)}`)}
-            />
-            {possiblePages ? (
-              <Button
-                variant="secondary"
-                label={t('fileImport.uncited.enter')}
-                onPress={() => enterPageNumber(id, possiblePages)}
-              />
-            ) : (
-              <AppText variant="caption" color="textSecondary">
-                {t('fileImport.uncited.noRoom')}
-              </AppText>
-            )}
-          </View>
-        );
-      })}
+      {summary.uncitedStretches.slice(0, MAX_SHOWN_STRETCH_COUNT).map((stretch) => (
+        <StretchForm
+          key={stretch.id}
+          stretch={stretch}
+          onSubmit={(page) => applyPageNumbers({ ...typedPageNumbers, [stretch.id]: page })}
+        />
+      ))}
     </View>
   );
 }

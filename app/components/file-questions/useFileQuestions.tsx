@@ -60,17 +60,22 @@ export function useFileQuestions(): FileQuestions {
       return choices && reviewTranscriptFile(addChoices(file, choices));
     }
     if (countUncitedLines(result.summary) === 0) return file;
-    return openOverlay<TranscriptFile>((close) => (
+    const answer = await openOverlay<UncitedAnswer>((close) => (
       <UncitedSheet initialResult={{ file, ...result }} onClose={close} />
     ));
+    return answer === 'clear'
+      ? reviewTranscriptFile(addChoices(file, { typedPageNumbers: {} }))
+      : answer;
   }
 
   return { askQuestion, reviewTranscriptFile };
 }
 
+type UncitedAnswer = TranscriptFile | 'clear';
+
 interface UncitedSheetProps {
   initialResult: SummarizedFile;
-  onClose: (file?: TranscriptFile) => void;
+  onClose: (answer?: UncitedAnswer) => void;
 }
 
 function UncitedSheet({ initialResult, onClose }: UncitedSheetProps): ReactNode {
@@ -91,7 +96,7 @@ function UncitedSheet({ initialResult, onClose }: UncitedSheetProps): ReactNode 
       }
     >
       <View style={styles.content}>
-        <UncitedTestimony {...result} onChange={setResult} />
+        <UncitedTestimony {...result} onChange={setResult} onClear={() => onClose('clear')} />
       </View>
     </Sheet>
   );

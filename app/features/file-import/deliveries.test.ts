@@ -185,3 +185,13 @@ test.each([
   const file = await createPickedFile(data, name, await buildZip(contentByPath));
   expect(await detectFileKind(data, file)).toBe(expectedKind);
 });
+
+test.each([
+  ['package', { 'case.json': '{}', 'doe.txt': DOE_TEXT }],
+  ['delivery', { 'doe.txt': DOE_TEXT }],
+])('a truncated zip goes to the %s importer', async (expectedKind, contentByPath) => {
+  const bytes = (await buildZip(contentByPath)).subarray(0, 200);
+  expect(await detectFileKind(data, await createPickedFile(data, 'a.zip', bytes))).toBe(
+    expectedKind,
+  );
+});

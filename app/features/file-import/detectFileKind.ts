@@ -1,5 +1,6 @@
 import type { DataContext } from '@/data/dataContext';
 import { loadZip } from '@/features/case-package/loadZip';
+import { MANIFEST_FILE_NAME } from '@/features/case-package/manifestSchema';
 import { PackageError } from '@/features/case-package/PackageError';
 import { hasCaseManifest, isZipArchive } from '@/features/deliveries/unpackDelivery';
 import { isPdfHeader, readFileHeader } from '@/features/exhibits/validateExhibitFile';
@@ -18,8 +19,9 @@ export async function detectFileKind(
     const entries = await loadZip(data.files.fileSystem, file.uri);
     return hasCaseManifest(entries) ? 'package' : 'delivery';
   } catch (error) {
-    // The package screen names the cause of an unreadable zip without asking for a case first.
-    if (error instanceof PackageError) return 'package';
-    throw error;
+    if (!(error instanceof PackageError)) throw error;
+    // A package's first entry is its manifest, whose name survives truncation and encryption.
+    const header = await readFileHeader(data, file);
+    return header.includes(MANIFEST_FILE_NAME) ? 'package' : 'delivery';
   }
 }

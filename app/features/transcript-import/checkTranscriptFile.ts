@@ -11,6 +11,7 @@ import type { PositionedLine } from '@/data/repositories/transcriptTextRepositor
 import { previewConversion, type ConversionPreview } from '@/features/transcript-parser/decodeText';
 import {
   AmbiguousReadingError,
+  UnknownPagesError,
   type PageNumberReading,
   type UncitedStretch,
 } from '@/features/transcript-parser/parseResult';
@@ -36,7 +37,8 @@ export interface TranscriptSummary {
 /** What the user has to decide before a file can be read. */
 export type FileQuestion =
   | ({ kind: 'convert' } & ConversionPreview)
-  | { kind: 'reading'; sampleText: string; readings: readonly PageNumberReading[] };
+  | { kind: 'reading'; sampleText: string; readings: readonly PageNumberReading[] }
+  | { kind: 'firstPage'; stretch: UncitedStretch };
 
 export function countUncitedLines({ uncitedStretches }: TranscriptSummary): number {
   return sumBy(uncitedStretches, ({ testimonyLineCount }) => testimonyLineCount);
@@ -54,6 +56,9 @@ export async function checkTranscriptFile(
     if (error instanceof AmbiguousReadingError) {
       const { sampleText, readings } = error;
       return { question: structuredClone({ kind: 'reading', sampleText, readings }) };
+    }
+    if (error instanceof UnknownPagesError) {
+      return { question: structuredClone({ kind: 'firstPage', stretch: error.stretch }) };
     }
     if (!(error instanceof TranscriptRejectionError && error.reason === 'notUtf8')) throw error;
     const preview = previewConversion(await data.files.fileSystem.readBytes(file.uri));

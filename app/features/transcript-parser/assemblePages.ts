@@ -96,6 +96,7 @@ function findStretches(
 function continuesStretch(fragments: readonly PageFragment[], index: number): boolean {
   const [previous, fragment] = [fragments[index - 1], fragments[index]];
   if (!previous || previous.extraLineCount < 0 || fragment?.lines[0]?.line !== 1) return false;
+  if (fragment.followsStampJump) return false;
   if ((previous.printedLabel ?? fragment.printedLabel ?? fragment.textBefore) !== null)
     return false;
   return isTestimony(previous) === isTestimony(fragment);

@@ -4,7 +4,7 @@ import type { PageStructure } from './findPageStructure';
 import type { PageNumberSide } from './findPossibleSides';
 import { isSpeech } from './findRunningRows';
 import type { PageFragment } from './parserTypes';
-import { readPageLabel } from './readMarginRow';
+import { getStampSteps, readPageLabel } from './readMarginRow';
 import { TranscriptRejectionError } from './TranscriptRejectionError';
 
 /** A filing's cover sheets and certificates, or an index, have at most this many pages. */
@@ -198,14 +198,17 @@ function findOrderRejection(pageNumbers: (number | null)[]): TranscriptRejection
   return null;
 }
 
-/** Numbers the sheets from 1, if form feeds separate whole pages and nothing between them counts up. */
-function countSheets(fragments: readonly PageFragment[], structure: PageStructure): number[] {
+/**
+ * Numbers the sheets from 1, if form feeds separate whole pages and nothing between them counts up.
+ * If stamps are the only numbers, every page is unknown.
+ */
+function countSheets(
+  fragments: readonly PageFragment[],
+  structure: PageStructure,
+): (number | null)[] {
   const { pages, gaps, runningRows, hasFilingStamps } = structure;
-  if (hasFilingStamps || hasRisingNumber(structure)) {
-    throw new TranscriptRejectionError(
-      'onlyStamps',
-      `A number rises between the ${pages.length} pages, but it is not a page number`,
-    );
+  if (hasFilingStamps || getStampSteps(gaps).some((step) => step > 0)) {
+    return fragments.map(() => null);
   }
   const isPagedByFormFeeds = pages.every(
     ([{ row }], index) =>
@@ -223,19 +226,4 @@ function countSheets(fragments: readonly PageFragment[], structure: PageStructur
   }
   let page = 0;
   return fragments.map(({ precedingSheetCount }) => (page += precedingSheetCount + 1));
-}
-
-/** True if two consecutive gaps have rows that differ only in digits, with a higher number in the second. */
-function hasRisingNumber({ gaps }: PageStructure): boolean {
-  const getNumbers = (text: string): number[] => (text.match(/\d+/g) ?? []).map(Number);
-  let previousTexts = new Map<string, string>();
-  return gaps.some((gap) => {
-    const texts = new Map(gap.map(({ text }) => [text.replace(/[\d\s]+/g, ''), text]));
-    const isRising = [...texts].some(([words, text]) => {
-      const previousNumbers = getNumbers(previousTexts.get(words) ?? '');
-      return getNumbers(text).some((value, index) => value > (previousNumbers[index] ?? Infinity));
-    });
-    previousTexts = texts;
-    return isRising;
-  });
 }

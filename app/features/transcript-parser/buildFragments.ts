@@ -5,7 +5,7 @@ import { detectTimestamps, extractTimestamp, type TimestampLayout } from './dete
 import type { PageStructure } from './findPageStructure';
 import { TIME_PATTERN } from './parseLinePrefix';
 import type { LineRows, PageFragment, PageRows, Row } from './parserTypes';
-import { NUMBER_AT_LINE_END } from './readMarginRow';
+import { getStampSteps, NUMBER_AT_LINE_END } from './readMarginRow';
 import { splitMergedLines } from './splitMergedLines';
 import { Tally } from './Tally';
 
@@ -33,7 +33,7 @@ interface TextLayout {
  * gaps in its line numbers and at marks of omission. `sheetsByGap` holds the sheets without line numbers.
  */
 export async function buildFragments(
-  { pages, printed, usualLineCount }: PageStructure,
+  { pages, gaps, printed, usualLineCount }: PageStructure,
   sheetsByGap: readonly (readonly Row[][])[],
   yieldIfDue: YieldPoint,
 ): Promise<PageFragment[]> {
@@ -41,6 +41,7 @@ export async function buildFragments(
     if (number) number.row.text = number.row.text.replace(NUMBER_AT_LINE_END, '').trimEnd();
   }
   const textLayout = await detectTextLayout(pages, yieldIfDue);
+  const isStampJump = printed ? [] : getStampSteps(gaps).map((step) => step < 0 || step > 1);
   const fragments: PageFragment[] = [];
   await forEachInBatches(pages, PAGE_BATCH_SIZE, yieldIfDue, (page, pageIndex) => {
     const pageLines = page.map((line) => buildLine(line, textLayout));
@@ -58,6 +59,8 @@ export async function buildFragments(
         lines,
         printedPage: (hasNumber && printed?.numbers[pageIndex]?.value) || null,
         printedLabel: (hasNumber && printed?.labels.get(pageIndex)) || null,
+        // A stamp can stand above or below its page, so a jump has two possible positions.
+        followsStampJump: Boolean(isStampJump[pageIndex] || isStampJump[pageIndex + 1]),
         extraLineCount: lastLine - usualLineCount,
         textBefore: joinSheets(sheets),
         precedingSheetCount: sheets.filter(({ length }) => length >= MIN_SHEET_ROW_COUNT).length,

@@ -143,6 +143,14 @@ describe.each([
   ['000101', (_, sheet) => `00010${sheet}`.padStart(60)],
   ['ACME 4411', (_, sheet) => `ACME 441${sheet}`],
   ['JA 51', (_, sheet) => `JA 5${sheet}`.padStart(40)],
+  ['A-201', (_, sheet) => `A-20${sheet}`.padStart(40)],
+  ['Ex. 4 at 1', (_, sheet) => `Ex. 4 at ${sheet}`],
+  ['EXHIBIT A  1', (_, sheet) => `EXHIBIT A      ${sheet}`],
+  ['PageID #: 4501', (_, sheet) => `PageID #: 450${sheet}`],
+  ['Bates No. 301', (_, sheet) => `Bates No. 30${sheet}`],
+  ['Sheet 1', (_, sheet) => `Sheet ${sheet}`],
+  ['P.001', (_, sheet) => `03/04/2026 FAX 555-0100   P.00${sheet}`],
+  ['CT 301', (_, sheet) => `CT 30${sheet}`.padStart(60)],
 ])('the stamp %s', (_, formatStamp) => {
   test('is not the page number', async () => {
     const text = renderWithMargins(
@@ -157,6 +165,22 @@ describe.each([
     await expect(
       parseText(renderWithMargins([12, 13, 14], () => '\f', formatStamp)),
     ).rejects.toMatchObject({ reason: 'onlyStamps' });
+  });
+});
+
+describe('a file whose only numbers are stamps', () => {
+  async function parseWithFirstPage(pageNumbers, firstPage) {
+    const text = renderWithMargins(pageNumbers, (page) => `\fA-${page + 300}`);
+    const { stretch } = await parseText(text).catch((error) => error);
+    return parseLines(text, { typedPageNumbers: { [stretch.id]: firstPage } });
+  }
+
+  test('is numbered from the typed page', async () => {
+    expect(await parseWithFirstPage([12, 13, 14], 12)).toEqual(listPages([12, 13, 14]));
+  });
+
+  test('is not numbered past a jump in the stamps', async () => {
+    expect(await parseWithFirstPage([12, 13, 14, 40, 41], 12)).toEqual(listPages([12, 13]));
   });
 });
 
@@ -184,6 +208,11 @@ describe('two readings', () => {
       (page) => `\n\n\n${`${page + 1}`.padStart(60)}`,
     );
     await expect(parseText(text)).rejects.toMatchObject({ reason: 'ambiguousReading' });
+  });
+
+  test('the sample line is not a short answer, which could stand at both citations', async () => {
+    const text = cutText.replace(/Q\. +What happened on day 93, hour 1\?/, 'A. Yes.');
+    await expect(parseText(text)).rejects.toMatchObject({ readings: [{ line: 2 }, { line: 2 }] });
   });
 
   test('the chosen reading numbers the pages', async () => {

@@ -58,3 +58,10 @@ export class AmbiguousReadingError extends TranscriptRejectionError {
     });
   }
 }
+
+/** Stamps are the file's only numbers. Parse it again with a typed page number for `stretch`. */
+export class UnknownPagesError extends TranscriptRejectionError {
+  constructor(readonly stretch: UncitedStretch) {
+    super('onlyStamps', `No page has a page number, and none is typed for stretch ${stretch.id}`);
+  }
+}

@@ -6,8 +6,10 @@ import { extractCaption } from './caption/extractCaption';
 import { decodeText } from './decodeText';
 import { divideGaps } from './divideGaps';
 import { findPageStructure } from './findPageStructure';
+import { isSpeech } from './findRunningRows';
 import { addLegends } from './legends/findLegends';
-import type { ParseOptions, ParseResult } from './parseResult';
+import { UnknownPagesError, type ParseOptions, type ParseResult } from './parseResult';
+import type { PageFragment } from './parserTypes';
 import { splitRows } from './splitRows';
 import { TranscriptRejectionError } from './TranscriptRejectionError';
 
@@ -26,6 +28,21 @@ export function assertImportableFile({ name, size }: { name: string; size: numbe
       { maxMegabytes: MAX_FILE_MEGABYTES },
     );
   }
+}
+
+function createUnknownPagesError(
+  fragments: readonly PageFragment[],
+  stretches: readonly UncitedStretch[],
+): TranscriptRejectionError {
+  const stretch = stretches.find(({ testimonyLineCount }) => testimonyLineCount > 0);
+  // A stamped filing in which nobody speaks is no transcript.
+  const hasSpeech = fragments.some(({ lines }) => lines.some(({ text }) => isSpeech(text)));
+  return stretch && hasSpeech
+    ? new UnknownPagesError(stretch)
+    : new TranscriptRejectionError(
+        'onlyStamps',
+        `None of ${fragments.length} fragments has a page number`,
+      );
 }
 
 /** Parses a court reporter's text file, or throws a TranscriptRejectionError that names the cause. */
@@ -48,11 +65,13 @@ export async function parseTranscriptFile(
   const establishedNumbers = await assignPageNumbers(fragments, structure, yieldIfDue);
   const pageNumbers = applyTypedPageNumbers(fragments, establishedNumbers, typedPageNumbers);
   const spans = assemblePages(fragments, pageNumbers, joinSheets(sheetsByGap.at(-1)));
+  const uncitedStretches = listUncitedStretches(fragments, pageNumbers);
+  if (spans.length === 0) throw createUnknownPagesError(fragments, uncitedStretches);
   const pages = await addLegends(spans, split, yieldIfDue);
   onProgress?.(1);
   return {
     caption: extractCaption(fragments),
     pages,
-    uncitedStretches: listUncitedStretches(fragments, pageNumbers),
+    uncitedStretches,
   };
 }

@@ -54,6 +54,8 @@ export interface PageFragment {
   printedPage: number | null;
   /** What is printed in place of a page number, such as `ii` or `45A`. */
   printedLabel: string | null;
+  /** In a file without page numbers: the stamps show that pages can be missing before this one. */
+  followsStampJump: boolean;
   /** The last line's number minus the number with which most pages end. Negative if it ends early. */
   extraLineCount: number;
   /** The text and the count of the sheets without line numbers that precede the fragment. */

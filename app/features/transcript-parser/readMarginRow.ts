@@ -1,4 +1,5 @@
 // What a row between two pages can print: a page number, a stamp or a page label.
+import { maxBy } from 'es-toolkit';
 import type { Row } from './parserTypes';
 
 export const MAX_MARGIN_ROW_LENGTH = 200;
@@ -41,9 +42,13 @@ const MAX_MARGIN_INDENT = 3;
 /** Rows are 60 to 80 columns wide, so a centred number ends near column 40. */
 const MAX_CENTRED_ROW_LENGTH = 50;
 
-// `Page 1 of 3`, `Exhibit 4, Page 1` and `Ex. A - 12` count the sheets of a filing.
+// `Page 1 of 3`, `Exhibit 4, Page 1`, `Ex. 4 at 1` and `Ex. A - 12` count the sheets of a filing.
 const SHEET_STAMP =
-  /(?:\b(?:page|pg\.?):? {0,3})?\b\d+ {1,3}of {1,3}\d+\b|\bpage \d+ ?\/ ?\d+|\b(?:exhibit|exh?\.?|attachment|appendix) [\w-]{1,6}(?:[ ,:–-]{1,4}(?:page|pg\.?|p\.) ?| ?[-–] ?)\d+/gi;
+  /(?:\b(?:page|pg\.?):? {0,3})?\b\d+ {1,3}of {1,3}\d+\b|\bpage \d+ ?\/ ?\d+|^(?:exhibit|exh?\.?|attachment|appendix) \w{1,3} +\d+$|\b(?:exhibit|exh?\.?|attachment|appendix) [\w-]{1,6}(?:[ ,:–-]{1,4}(?:page|pg\.?|p\.|at) ?| ?[-–] ?)\d+/gi;
+// A number with a label that no reporter uses for a page: `PageID #: 4501`, `Bates No. 301`,
+// `Sheet 2`, a fax machine's `P.002`, and a record's or a party's abbreviation such as `CT 301`.
+const LABELLED_STAMP =
+  /\b(?:Page ?ID|PAGE ?ID|Bates|BATES|Sheet|SHEET)(?: N[Oo]\.?)?[ #:]{1,4}\d+|\bP\. ?0\d+$|(?:^|(?<=\s\s))(?:R\.|CT|CP|CR|ROA|PLTF?|DEFT?|PLF|DEX|PEX)\.? \d+$/g;
 // `ACME000123`, `Acme 000123`, `ACME 4410`, an appendix's `JA 123` or `A-123`, and an indented `000123`.
 const BATES_NUMBER =
   /\b(?!Page|PAGE)[A-Z][\w.-]{0,20}?(?:[ _-]?0\d{3,}|[A-Z_]\d{3,})\b|(?<=^|\s\s)(?!PAGE|TR|RT)[A-Z][A-Z_-]{1,20} \d{4,}$|\b(?:J\.?A\.?|S?ER|AR|App(?:x|endix)?\.?|APPX?\.?)[ -]?\d+\b|(?<![\w-])[A-HJ-UWYZ]-\d+$|\s{4}0\d{5,}$/g;
@@ -61,7 +66,10 @@ export function blankStamps(text: string): string {
   if (PLAIN_PAGE_NUMBER.test(words)) return text;
   const blank = (stamp: string): string => ' '.repeat(stamp.length);
   if (BARE_BATES_NUMBER.test(words)) return indentation.length > MAX_MARGIN_INDENT ? '' : text;
-  return (indentation + words.replace(SHEET_STAMP, blank).replace(BATES_NUMBER, blank)).trimEnd();
+  return (
+    indentation +
+    words.replace(SHEET_STAMP, blank).replace(LABELLED_STAMP, blank).replace(BATES_NUMBER, blank)
+  ).trimEnd();
 }
 
 /** Returns what `row` prints in place of a whole page number, or null. */
@@ -109,4 +117,22 @@ function toNumbers(row: Row, form: PageNumberForm, match: RegExpExecArray | null
   const value = Number(digits.replace(/[,.]/, ''));
   if (value === 0) return [];
   return [{ row, value, form, volumePrefix: match[1] ?? '', isZeroPadded: digits[0] === '0' }];
+}
+
+/**
+ * Returns for each gap by how much a number has changed since the previous gap, in a row that differs
+ * only in its digits. The largest change counts, and 0 means that no number changed.
+ */
+export function getStampSteps(gaps: readonly (readonly Row[])[]): number[] {
+  const getNumbers = (text = ''): number[] => (text.match(/\d+/g) ?? []).map(Number);
+  let previousTexts = new Map<string, string>();
+  return gaps.map((gap) => {
+    const texts = new Map(gap.map(({ text }) => [text.replace(/[\d\s]+/g, ''), text]));
+    const steps = [...texts].flatMap(([words, text]) => {
+      const previousNumbers = getNumbers(previousTexts.get(words));
+      return getNumbers(text).map((value, index) => value - (previousNumbers[index] ?? value));
+    });
+    previousTexts = texts;
+    return maxBy(steps, Math.abs) ?? 0;
+  });
 }

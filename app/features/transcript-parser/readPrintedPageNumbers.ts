@@ -1,4 +1,5 @@
 import { forEachInBatches, PAGE_BATCH_SIZE } from '@/data/core/forEachInBatches';
+import { collapseWhitespace } from '@/data/core/names';
 import type { YieldPoint } from '@/data/core/progress';
 import type { PageNumberCandidate } from './findPageNumberCandidates';
 import { findPageNumberSeries, type PageNumberSeries } from './findPageNumberSeries';
@@ -24,6 +25,8 @@ export interface PrintedPageNumbers {
 
 /** A header or footer can put this many other rows between a page number and its page. */
 const MAX_ROWS_BETWEEN = 2;
+/** A shorter line, such as `A. Yes, that's correct.`, can stand at both citations. */
+const MIN_SAMPLE_LENGTH = 30;
 
 /** Returns the readings that fit the file and differ in a citation: none if it prints no numbers. */
 export async function readPrintedPageNumbers(
@@ -65,12 +68,17 @@ export function selectReading(
     const values = new Set(readings.map((reading) => getPage(reading, pageIndex)));
     return values.size > 1 && !values.has(undefined);
   });
-  const findLine = (pageIndex: number, isSample: (text: string) => boolean): Row | undefined =>
-    pages[pageIndex]?.find(({ row }) => isSample(getTextAfterPrefix(row)))?.row;
-  const pageIndex = pageIndexes.find((index) => findLine(index, isSpeech)) ?? pageIndexes[0] ?? 0;
-  const row = findLine(pageIndex, isSpeech) ?? findLine(pageIndex, (text) => /\w/.test(text));
+  const findLine = (pageIndex: number, isMatch: (text: string) => boolean): Row | undefined =>
+    pages[pageIndex]?.find(({ row }) => isMatch(getTextAfterPrefix(row)))?.row;
+  const isLong = (text: string): boolean => collapseWhitespace(text).length >= MIN_SAMPLE_LENGTH;
+  const isSample = (text: string): boolean => isLong(text) && isSpeech(text);
+  const pageIndex = pageIndexes.find((index) => findLine(index, isSample)) ?? pageIndexes[0] ?? 0;
+  const row =
+    findLine(pageIndex, isSample) ??
+    findLine(pageIndex, isLong) ??
+    findLine(pageIndex, (text) => /\w/.test(text));
   throw new AmbiguousReadingError(
-    row ? getTextAfterPrefix(row).replace(/\s+/g, ' ').trim() : '',
+    row ? collapseWhitespace(getTextAfterPrefix(row)) : '',
     readings.map((reading) => ({
       id: reading.id,
       page: getPage(reading, pageIndex) ?? reading.numbers.find(Boolean)?.value ?? 0,

@@ -255,3 +255,22 @@ test('a chosen reading can be changed', async () => {
   await pressControl('Change');
   expect(await screen.findByRole('button', { name: 'Page 41, line 1' })).toBeOnTheScreen();
 });
+
+describe('a file whose only numbers are stamps', () => {
+  beforeEach(async () => {
+    const content = DOE_FILE.content.replace(/^0*(\d)(?<=\d{4})$/gm, 'A-20$1');
+    await pickTranscripts(services, [{ name: 'appendix.txt', content }]);
+    await pressControl('Enter Page Number');
+    await enterText('Page', '41');
+    await pressControl('Save');
+  });
+
+  test('is numbered from the typed page', async () => {
+    expect(await screen.findByText(/^Pages 41–4\d/)).toBeOnTheScreen();
+  });
+
+  test('asks again after Clear', async () => {
+    await pressControl('Clear');
+    expect(await screen.findByText('Which page is this?')).toBeOnTheScreen();
+  });
+});

@@ -28,6 +28,15 @@ test.each([
   ['30(b)(6) DEPOSITION OF ACME PUMPS, INC.', null],
   ['DEPOSITION OF THE CORPORATE REPRESENTATIVE', null],
   ['DEPOSITION OF:\nTAKEN ON:', null],
+  ['DEPOSITION OF HARBOR FREIGHT LINES\nTHROUGH ITS DESIGNEE JORDAN DOE', null],
+  ['30(b)(6) Deposition of Northwind Traders, by Jordan Doe', null],
+  ['DEPOSITION OF JORDAN DOE AND MARY ROE', null],
+  ['DEPOSITION OF JORDAN DOE\nBY VIDEOCONFERENCE', 'Jordan Doe'],
+  ['DEPOSITION OF SGT. JORDAN DOE', 'Jordan Doe'],
+  ['the deposition of JORDAN LEE\nDOE, a witness', 'Jordan Lee Doe'],
+  ['the deposition of MARY ANNE\nVAN DYKE was taken', 'Mary Anne Van Dyke'],
+  ['DEPOSITION OF JORDAN DOE\nVOLUME II, taken at', 'Jordan Doe'],
+  ['Under the Notice of Deposition of Acme Holdings\nWITNESS: JORDAN DOE', 'Jordan Doe'],
   ['TRANSCRIPT OF JURY TRIAL\nWITNESS:  JORDAN DOE', null],
   ['TRANSCRIPT OF JURY TRIAL\nVideo deposition of JORDAN DOE played', null],
   ['Q.  Did you read the deposition of Priya Raman?', null],
@@ -47,6 +56,9 @@ test.each([
   'commencing on March\n3, 2026, at 9:00',
   'THE DOE TRUST DATED JUNE 1, 1999\nMarch 3, 2026',
   'Complaint of May 5, 2025\ntaken on March 3, 2026',
+  'continued from Monday, March 2, 2026\nMarch 3, 2026',
+  'ESTATE OF AL ROE, deceased January 5, 2020\nMarch 3, 2026',
+  `IN RE HARBOR FIRE ON APRIL 20, 2020${'\n'.repeat(25)}taken on March 3, 2026`,
 ])('date in %j', (text) => {
   expect(readCaption(text).date).toBe('2026-03-03');
 });
@@ -105,4 +117,15 @@ test('a cover without line numbers is read too', () => {
     volume: 2,
     proceeding: 'deposition',
   });
+});
+
+test.each([
+  ['trial', 'TRANSCRIPT OF PROCEEDINGS\nBEFORE THE HONORABLE ANN ROE, and a jury'],
+  ['trial', 'CREDITORS COMMITTEE v. ACME\nTHE COURT:  Good morning.\n(Jury enters.)'],
+  ['trial', 'Deposition of Jordan Doe\nTHE COURT:  Proceed.\n(The jury returned.)'],
+  ['trial', 'Deposition of Jordan Doe read\nTHE COURT:  Proceed.\nDIRECT EXAMINATION'],
+  ['hearing', 'HEARING ON MOTION FOR JURY TRIAL\nTHE COURT:  We bring in the jury in May.'],
+  ['deposition', 'TESTIMONY OF JORDAN DOE\nin the conference room of Roe LLP'],
+])('a cover with misleading words gives a %s: %j', (expectedProceeding, text) => {
+  expect(readCaption(text).proceeding).toBe(expectedProceeding);
 });

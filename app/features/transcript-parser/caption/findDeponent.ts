@@ -11,10 +11,10 @@ const NAME_INTRODUCTIONS = [
   /^\s*(?:name of )?witness ?:/gim,
   /\b(?:oral examination|testimony) of\b ?:?/gi,
 ];
-// `ON BEHALF OF THE` / `DEPONENT:` introduces a lawyer.
-const COUNSEL_INTRODUCTION = /\b(?:for|behalf of|representing)(?:\s+the)?\s*$/i;
+// `ON BEHALF OF THE` / `DEPONENT:` introduces a lawyer, and `Notice of` a document's title.
+const OTHER_INTRODUCTION = /\b(?:for|behalf of|representing|notice of)(?:\s+the)?\s*$/i;
 const LEADING_WORDS =
-  /^[\s:*_-]*(?:(?:the |a )?(?:non-?party |expert )?(?:witness|plaintiff|defendant|claimant|respondent|petitioner)\b,?\s+)?(?:(?:mr|mrs|ms|dr|prof)\b\.? )?/i;
+  /^[\s:*_-]*(?:(?:the |a )?(?:non-?party |expert )?(?:witness|plaintiff|defendant|claimant|respondent|petitioner|expert)\b,?\s+)?(?:(?:mr|mrs|ms|dr|prof|officer|detective|det|deputy|sergeant|sgt|lieutenant|lt|captain|capt|trooper|(?:special )?agent)\b\.? )?/i;
 const COLUMN_DIVIDER = /(?:^|[\s,.])(?:\)\(?|[:|§*])(?=\s|$)/;
 const MONTH_BEFORE_DAY =
   /\s(?:jan|febr|march|april|may|june|july|august|sept|octo|novem|decem)[a-z]* \d.*/i;
@@ -24,11 +24,19 @@ const SUFFIX = /^(?:jr|sr|ii|iii|iv)\.?$/i;
 
 // A name ends before one of these.
 const STOP_WORD =
-  /^(?:taken|held|was|is|on|at|in|by|via|called|produced|conducted|pursuant|volume|vol|appearing|having|being|individually|as|before|for|and|m\.?d|ph\.?d|d\.o|esq|date|(?:mon|tues|wednes|thurs|fri|satur|sun)day)\.?$/i;
+  /^(?:taken|held|was|is|on|at|in|by|through|via|called|produced|conducted|pursuant|volume|vol|appearing|having|being|individually|as|before|for|and|m\.?d|ph\.?d|d\.o|esq|date|(?:mon|tues|wednes|thurs|fri|satur|sun)day)\.?$/i;
 // One of these shows that the words are an organization, a role or a heading.
 const NON_NAME_WORD =
   /^(?:the|of|inc|llc|llp|ltd|l\.l\.c|l\.p|co|corp|corporation|corporate|company|bank|county|city|state|department|hospital|university|group|services|representative|designee|custodian|person|witness|witnesses|plaintiffs?|defendants?|examination|exhibits?|deposition|direct|index|name|confidential|taken)\.?$/i;
 const ORGANIZATION_SUFFIX = /^, ?(?:inc|llc|llp|ltd|l\.l\.c|l\.p|n\.a|p\.c|corp)\b/i;
+// A name that `BY JORDAN DOE` or `THROUGH ITS DESIGNEE` follows is an organization's.
+const DESIGNEE_INTRODUCTION = new RegExp(
+  String.raw`^,?\s*(?:by and through|through|by)\s+(?!(?:and|the|an?|mr|mrs|ms|his|her|counsel|agreement|notice|stipulation|subpoena|means|plaintiffs?|defendants?|interpreter|${DEPOSITION_MANNER})\b)\w`,
+  'i',
+);
+const SECOND_DEPONENT = /^ ?(?:&|(?:and|AND) \p{Lu}\S* \p{Lu})/u;
+// The end of a name that wraps in running text: `DOE, a witness` or `VAN DER BERG was taken`.
+const WRAPPED_NAME_END = /^\s*(?:[\p{Lu}'’.-]+ ){0,2}[\p{Lu}'’-]+(?:, [a-z]| was | taken )/u;
 const MAX_NAME_WORD_COUNT = 6;
 
 /**
@@ -39,9 +47,7 @@ export function findDeponent(captionPages: readonly string[]): string | null {
   for (const text of captionPages) {
     for (const introduction of NAME_INTRODUCTIONS) {
       const names = [...text.matchAll(introduction)]
-        .filter(
-          ({ index }) => !COUNSEL_INTRODUCTION.test(text.slice(Math.max(0, index - 40), index)),
-        )
+        .filter(({ index }) => !OTHER_INTRODUCTION.test(text.slice(Math.max(0, index - 40), index)))
         .flatMap((match) => readName(getTextAfter(text, match).replace(LEADING_WORDS, '')) ?? []);
       if (names.length > 0)
         return new Set(names.map(getSurname)).size === 1 ? (names[0] ?? null) : null;
@@ -67,10 +73,8 @@ function readName(text: string): string | null {
   const [firstRow = '', secondRow = ''] = text.split('\n', 2);
   let name = readNameWords(firstRow);
   // In running text the name can wrap: `deposition of JORDAN` / `DOE, a witness`.
-  if (
-    name.rest === '' &&
-    (name.words.length === 1 || /^\p{Lu}\.$/u.test(name.words.at(-1) ?? ''))
-  ) {
+  const isIncomplete = name.words.length === 1 || /^\p{Lu}\.$/u.test(name.words.at(-1) ?? '');
+  if (name.rest === '' && (isIncomplete || WRAPPED_NAME_END.test(secondRow))) {
     name = readNameWords(`${firstRow.trim()} ${secondRow.trim()}`);
   }
   const { words, rest } = name;
@@ -78,7 +82,8 @@ function readName(text: string): string | null {
   if (
     words.some((word) => NON_NAME_WORD.test(word)) ||
     ORGANIZATION_SUFFIX.test(rest) ||
-    /^ ?&/.test(rest)
+    SECOND_DEPONENT.test(rest) ||
+    DESIGNEE_INTRODUCTION.test(`${rest} ${secondRow}`)
   )
     return null;
 

@@ -8,21 +8,34 @@ const TRIAL_TITLE =
   /^[\s(*]*(?:(?:reporter's |daily |partial |official )?transcript of |excerpts? (?:of|from) )?(?:the )?(?:day \w+ (?:of |- )(?:the )?)?(?:jury |bench |court |non-?jury )?trial(?: transcript| proceedings| on the merits)?(?:[^\w\n]*$|[^\w\n]+(?:day|vol|before|morning|afternoon)| [-–] )/im;
 // These occur on the covers of depositions and hearings.
 const OTHER_USE_OF_TRIAL =
-  /\b(?:pre-?|post-?|new |before\s+|for (?:use at )?|demand for jury\s+)trial\b|\btrial\s+(?:by jury )?(?:is )?(?:demand|request|deposition|preservation|attorney|counsel|lawyer|court|division|date|judge|setting|group|technician|consultant|services)|\btrial:/gi;
+  /\b(?:pre-?|post-?|new |before\s+|for (?:use at )?|(?:demand|motion) for (?:a )?jury\s+)trial\b|\btrial\s+(?:by jury )?(?:is )?(?:demand|request|deposition|preservation|attorney|counsel|lawyer|court|division|date|judge|setting|group|technician|consultant|services)|\btrial:/gi;
+// These name a room or a medium, and no kind of proceeding.
+const OTHER_USE_OF_HEARING = /\b(?:video|tele|web)[ -]conference|\b(?:conference|hearing) room/gi;
 const DEPOSITION_TITLE =
-  /\bdeposition\b|\bdeponent\b|examination (?:before trial|under oath)|sworn statement/i;
+  /\bdeposition\b|\bdeponent\b|oral examination|examination (?:before trial|under oath)|sworn statement/i;
+const PLAYED_DEPOSITION = /\bdeposition\b.*\b(?:played|read)\b/i;
 const HEARING_TITLE =
   /\b(?:hearing|oral argument|argument before|conference|senate|committee|inquiry|arbitration|sentencing|arraignment|motions?\b)/i;
 // These say that a tribunal sat, and leave open whether for a trial.
 const COURT_TITLE =
   /\b(?:before:? the hon|transcript of (?:\w+ )?proceedings|session\b|judge presiding)/i;
 const JUDGE_MARK = /^\s*THE COURT:/;
+// The reporter's own note, which counsel's talk of a future jury cannot match.
+const JURY_NOTE =
+  /\([^)]*\b(?:jur(?:y|ors) (?:panel )?(?:(?:is|was|are|were) )?(?:not )?(?:enter|exit|return|retire|present|seated|excused|le(?:ft|aves?)|in\b|out\b)|presence of the jury)/i;
 const TRIAL_EVENT =
   /\b(?:(?:bring (?:in|back)|members of|gentlemen of|presence of) the jury|bring the jur|jur(?:y|ors) (?:enter|exit|present|not present|in\b|out\b))|^\s*(?:DIRECT|CROSS)[ -]EXAMINATION/i;
 
+function hasJuryNote(pages: readonly Pick<TranscriptPage, 'lines'>[]): boolean {
+  return pages
+    .slice(0, MAX_SCANNED_PAGE_COUNT)
+    .some(({ lines }) => lines.some(({ text }) => text.includes('(') && JURY_NOTE.test(text)));
+}
+
 /**
- * Returns the kind of proceeding. The first of `captionPages` that states a kind decides. Under a
- * general title such as `Transcript of Proceedings`, a jury or an examination in `pages` shows a trial.
+ * Returns the kind of proceeding. A judge and a note about the jury show a trial, whatever words the
+ * cover has. Otherwise the first of `captionPages` that states a kind decides. Under a general title
+ * such as `Transcript of Proceedings`, a jury or an examination in `pages` shows a trial.
  */
 export function findProceeding(
   captionPages: readonly string[],
@@ -31,15 +44,19 @@ export function findProceeding(
   const hasLine = (pattern: RegExp, pageCount: number): boolean =>
     pages.slice(0, pageCount).some(({ lines }) => lines.some(({ text }) => pattern.test(text)));
   const hasJudge = hasLine(JUDGE_MARK, captionPages.length + 10);
+  if (hasJudge && hasJuryNote(pages)) return 'trial';
 
   let hasCourtTitle = false;
   for (const pageText of captionPages) {
-    const text = pageText.replace(OTHER_USE_OF_TRIAL, ' other ');
+    const text = pageText
+      .replace(OTHER_USE_OF_TRIAL, ' other ')
+      .replace(OTHER_USE_OF_HEARING, ' other ');
     hasCourtTitle ||= COURT_TITLE.test(text);
     if (TRIAL_TITLE.test(text)) return 'trial';
     // A deposition that the cover of a court's session names is played or read there.
-    if (DEPOSITION_TITLE.test(pageText) && !(hasCourtTitle && hasJudge)) return 'deposition';
-    if (/\b(?:jury|bench) trial\b/i.test(text)) return 'trial';
+    const isPlayed = hasJudge && (hasCourtTitle || PLAYED_DEPOSITION.test(pageText));
+    if (DEPOSITION_TITLE.test(pageText) && !isPlayed) return 'deposition';
+    if (/\b(?:jury|bench) trial\b|\band a jury\b/i.test(text)) return 'trial';
     if (HEARING_TITLE.test(text)) return 'hearing';
     if (/\btrial\b/i.test(text)) return 'trial';
   }

@@ -109,6 +109,7 @@ export function TranscriptPanel({ queue, itemId, transcripts }: TranscriptPanelP
         file={item.file}
         summary={draft.summary}
         onChange={({ file, summary }) => queue.updateDraft(itemId, { ...draft, summary }, file)}
+        onClear={() => queue.answerQuestion([itemId], { typedPageNumbers: {} })}
       />
       <TranscriptDetailsForm
         draft={draft.details}
