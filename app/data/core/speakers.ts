@@ -86,7 +86,9 @@ const EXAMINER_LINE = new RegExp(
 /** Returns the last examining lawyer that `text` introduces: `BY MR. REYES:` gives `Mr. Reyes`. */
 export function findLastExaminer(text: string): string | null {
   if (!text.includes('BY ') && !text.includes('By ')) return null;
-  const match = [...text.matchAll(EXAMINER_LINE)].at(-1);
+  // The pattern is slow, so it reads only the rows that can hold a label.
+  const rows = text.split('\n').filter((row) => row.includes('BY ') || row.includes('By '));
+  const match = [...rows.join('\n').matchAll(EXAMINER_LINE)].at(-1);
   if (!match) return null;
   return `${match[1]}. ${match[2]}`.replace(/(?<=\p{Lu})\p{Lu}+/gu, (letters) =>
     letters.toLowerCase(),

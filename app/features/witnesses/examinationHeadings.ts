@@ -1,4 +1,5 @@
 import type { ExaminationKind } from '@/data/core/entities';
+import { findFirstIndex } from '@/data/core/findFirstIndex';
 import { collapseWhitespace } from '@/data/core/names';
 import { findLastExaminer, findSpeakerMark } from '@/data/core/speakers';
 import type { LineRole } from '@/data/exchanges/lineTags';
@@ -24,8 +25,8 @@ export type ExaminationHeading =
   | { type: 'deposition'; name: string | null }
   | { type: 'dismissal' };
 
-/** Rejects nearly every line with one test. */
-const KEYWORD = /exam|cross|direct|voir|sworn|affirm|witness|stand|deposition| down|BY |E X A/i;
+/** Every heading has one of these, in any letter case, and nearly every other line has none. */
+const KEYWORDS = 'exam|cross|direct|voir|sworn|affirm|witness|stand|deposition| down|by |e x a'.split('|');
 
 const CONTINUATION = String.raw`\(?(?:continued|continuing|cont(?:['’]d|\.)|resum(?:ed|es|ing))\)?`;
 const KIND_HEADING = new RegExp(
@@ -123,13 +124,29 @@ function readWitnessHeading(
   return isUnnamedOath ? { type: 'witness', name: null, precedingLineCount: 0 } : null;
 }
 
-/** Returns what the line at `index` says about who is being examined, or null for most lines. */
+/** Returns the indexes of the lines that can hold a heading. */
+export function findKeywordLineIndexes(lines: readonly HeadingLine[]): Set<number> {
+  // Without a JIT, searching the whole text is several times faster than a pattern for each line.
+  const texts = lines.map(({ text }) => text.toLowerCase());
+  const wholeText = texts.join('');
+  let endOffset = 0;
+  const endOffsets = texts.map((text) => (endOffset += text.length));
+  const indexes = new Set<number>();
+  for (const keyword of KEYWORDS) {
+    let offset = wholeText.indexOf(keyword);
+    for (; offset >= 0; offset = wholeText.indexOf(keyword, offset + 1)) {
+      indexes.add(findFirstIndex(lines.length, (index) => (endOffsets[index] as number) > offset));
+    }
+  }
+  return indexes;
+}
+
+/** Returns what the line at `index` says about who is being examined, or null. */
 export function readExaminationHeading(
   lines: readonly HeadingLine[],
   index: number,
 ): ExaminationHeading | null {
   const { text: printedText, role } = lines[index] as HeadingLine;
-  if (!KEYWORD.test(printedText)) return null;
   const text = normalizeLine(printedText);
   const heading =
     readKindHeading(text) ?? (OATH.test(text) ? readWitnessHeading(lines, index) : null);

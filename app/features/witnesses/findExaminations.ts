@@ -6,6 +6,7 @@ import { getLineTag, isContentRole } from '@/data/exchanges/lineTags';
 import type { TaggedPage } from '@/data/exchanges/tagLines';
 import { createLineRange, type LinePosition } from '@/data/ranges/lineRange';
 import {
+  findKeywordLineIndexes,
   readExaminationHeading,
   type ExaminationHeading,
   type HeadingLine,
@@ -188,10 +189,11 @@ export async function findExaminations(
   const yieldIfDue = createYieldPoint();
   const isDeposition = proceeding === 'deposition';
   const lines = listContentLines(pages);
+  const keywordLineIndexes = findKeywordLineIndexes(lines);
   const builder = new DraftBuilder(isDeposition);
   for (let index = 0; index < lines.length; index += 1) {
     const line = lines[index] as Line;
-    const heading = readExaminationHeading(lines, index);
+    const heading = keywordLineIndexes.has(index) && readExaminationHeading(lines, index);
     if (heading) builder.addHeading(heading, index);
     if (line.role === 'question' || line.role === 'answer') builder.addTestimony(line, index);
     if (index % LINES_PER_YIELD === 0) await yieldIfDue();

@@ -68,16 +68,18 @@ function excludeRanges(
 /**
  * Reads the examinations from a transcript's stored text and stores them. Corrected examinations
  * stay, and none is added in `removedRanges`. Any other that is found again keeps its id and witness.
+ * A caller that has just stored the text passes it as `storedPages`, which saves reading it back.
  */
 export async function storeExaminations(
   transaction: SqlTransaction,
   generateId: () => string,
   transcriptId: string,
   removedRanges: readonly LineRange[] = [],
+  storedPages?: readonly TaggedPage[],
 ): Promise<void> {
   const transcript = await getTranscript(transaction, transcriptId);
   const { caseId, proceeding } = transcript;
-  const pages = await getPages(transaction, transcriptId);
+  const pages = storedPages ?? (await getPages(transaction, transcriptId));
   const correctedRanges = transcript.examinations.flatMap(({ isCorrected, range }) =>
     isCorrected ? range : [],
   );
