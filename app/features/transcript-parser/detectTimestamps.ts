@@ -8,16 +8,16 @@ import { Tally } from './Tally';
 /** A time at one end of a row's text. */
 interface TimeMatch {
   timestamp: string;
-  /** The time with its digits masked, which tells `10:28:30` from `10:28 AM`. */
-  shape: string;
+  /** The time with its digits masked, which distinguishes `10:28:30` from `10:28 AM`. */
+  format: string;
   startOffset: number;
   endOffset: number;
-  /** More than one space parts it from the text. */
-  isSetOff: boolean;
+  /** More than one space separates it from the text. */
+  hasWideGap: boolean;
 }
 
 interface TimestampColumn {
-  shape: string;
+  format: string;
   /** The offset at which most stamps start. */
   startOffset: number;
   /** Text extracted from a PDF, and stamps at a fixed distance from the text, are not aligned. */
@@ -36,19 +36,28 @@ const LEADING_TIME = new RegExp(
   String.raw`^([ \t]{0,12})[[(]?(${TIME_PATTERN})[\])]?(?=(\s\s|\t|$)|\s)`,
 );
 const TRAILING_TIME = new RegExp(String.raw`(\s\s|\t|\s)[[(]?(${TIME_PATTERN})[\])]?$`);
-const MAX_TAIL_LENGTH = 20;
+/** Holds the longest time, `[10:28:30.120 AM]`, and the gap before it. */
+const MAX_SUFFIX_LENGTH = 20;
 const ONLY_SPEAKER_MARK = /^\s*(?:[QA][.:]?|[A-Z. ]{3,30}:)$/;
-/** A caption or an index has a few times set off like stamps, but seldom with seconds. */
+/** A caption or an index has a few times after a wide gap, but seldom with seconds. */
 const MIN_SHARE_WITHOUT_SECONDS = 0.03;
+const MIN_COUNT_WITHOUT_SECONDS = 4;
+/** One time with seconds can be spoken. */
+const MIN_COUNT_WITH_SECONDS = 2;
+/** Allows for a few spoken times to the left of the column. */
 const MIN_ALIGNED_SHARE = 0.95;
+/** No stamp at the right margin starts within this many columns of the line number. */
+const MIN_RIGHT_MARGIN_OFFSET = 30;
+/** A time with less indentation on an empty line is a stamp after the line number. */
+const MIN_EMPTY_LINE_INDENTATION = 5;
 
 /** A time is a stamp only if the file has a column of such times. Any other time was spoken. */
 export async function detectTimestamps(
   pages: readonly PageRows[],
   yieldIfDue: YieldPoint,
 ): Promise<TimestampLayout> {
-  const leading = createEvidence();
-  const trailing = createEvidence();
+  const leadingCounts = createTimeCounts();
+  const trailingCounts = createTimeCounts();
   let lineCount = 0;
   await forEachInBatches(pages, PAGE_BATCH_SIZE, yieldIfDue, (page) => {
     lineCount += page.length;
@@ -56,17 +65,17 @@ export async function detectTimestamps(
       const { row } = page[index] as LineRows;
       if (!row.text.includes(':', row.prefix.endOffset)) continue;
       const trailingMatch = matchTrailingTime(row.text, row.prefix.endOffset);
-      if (trailingMatch) addEvidence(trailing, trailingMatch);
-      else addEvidence(leading, matchLeadingTime(row.text, row.prefix.endOffset));
+      if (trailingMatch) countTime(trailingCounts, trailingMatch);
+      else countTime(leadingCounts, matchLeadingTime(row.text, row.prefix.endOffset));
     }
   });
   return {
-    afterNumber: findColumn(leading, lineCount),
-    rightMargin: findColumn(trailing, lineCount),
+    afterNumber: findColumn(leadingCounts, lineCount),
+    rightMargin: findColumn(trailingCounts, lineCount),
   };
 }
 
-/** Parts a row's text, which starts at `textOffset`, from its stamp. The text keeps its indentation. */
+/** Splits `rowText`, from `textOffset` on, into text and time stamp. The text keeps its indentation. */
 export function extractTimestamp(
   rowText: string,
   textOffset: number,
@@ -81,7 +90,7 @@ export function extractTimestamp(
       };
     }
     const leading = afterNumber && matchLeadingTime(rowText, textOffset);
-    if (leading && leading.shape === afterNumber.shape) {
+    if (leading && leading.format === afterNumber.format) {
       const padding = ' '.repeat(leading.endOffset - textOffset);
       return {
         text: (padding + rowText.slice(leading.endOffset)).trimEnd(),
@@ -93,12 +102,12 @@ export function extractTimestamp(
 }
 
 function isInColumn(match: TimeMatch, column: TimestampColumn): boolean {
-  if (match.shape !== column.shape) return false;
-  // A full line pushes its stamp to the right, and line numbers of one digit can pull it to the left.
+  if (match.format !== column.format) return false;
+  // The offset is higher after a full line, and can be 1 lower after a line number of one digit.
   const distance = match.startOffset - column.startOffset;
   return column.isAligned
     ? distance >= -1
-    : match.isSetOff || column.isOnMostLines || distance === 0;
+    : match.hasWideGap || column.isOnMostLines || distance === 0;
 }
 
 function matchLeadingTime(rowText: string, textOffset: number): TimeMatch | null {
@@ -108,81 +117,81 @@ function matchLeadingTime(rowText: string, textOffset: number): TimeMatch | null
   const startOffset = textOffset + indentation.length;
   return {
     timestamp,
-    shape: getShape(timestamp),
+    format: getTimeFormat(timestamp),
     startOffset,
     endOffset: textOffset + matchedText.length,
-    isSetOff: wideGap !== undefined,
+    hasWideGap: wideGap !== undefined,
   };
 }
 
 function matchTrailingTime(rowText: string, textOffset: number): TimeMatch | null {
-  const tailOffset = Math.max(textOffset, rowText.length - MAX_TAIL_LENGTH);
-  const match = TRAILING_TIME.exec(rowText.slice(tailOffset));
+  const suffixOffset = Math.max(textOffset, rowText.length - MAX_SUFFIX_LENGTH);
+  const match = TRAILING_TIME.exec(rowText.slice(suffixOffset));
   if (!match) return null;
   const [, gap = '', timestamp = ''] = match;
-  const startOffset = tailOffset + match.index + gap.length;
+  const startOffset = suffixOffset + match.index + gap.length;
   // `A.   10:28:30` is an answer, and a time directly after the line number is not at the right margin.
   const textBefore = rowText.slice(textOffset, startOffset);
   if (
-    textBefore.length < 30 &&
+    textBefore.length < MIN_RIGHT_MARGIN_OFFSET &&
     (textBefore.trim() === ''
-      ? textBefore.length < 5
+      ? textBefore.length < MIN_EMPTY_LINE_INDENTATION
       : ONLY_SPEAKER_MARK.test(textBefore.trimEnd()))
   )
     return null;
   return {
     timestamp,
-    shape: getShape(timestamp),
+    format: getTimeFormat(timestamp),
     startOffset,
     endOffset: rowText.length,
-    isSetOff: gap !== ' ',
+    hasWideGap: gap !== ' ',
   };
 }
 
-function getShape(timestamp: string): string {
+function getTimeFormat(timestamp: string): string {
   return timestamp.replace(/\d+/g, '0').replace(/[ap]/i, 'a');
 }
 
-function hasSeconds(shape: string): boolean {
-  return shape.startsWith('0:0:0');
+function hasSeconds(format: string): boolean {
+  return format.startsWith('0:0:0');
 }
 
-interface Evidence {
-  shapes: Tally<string>;
+interface TimeCounts {
+  formats: Tally<string>;
   startOffsets: Tally<number>;
-  /** Also of the times that are not set off. */
-  allShapes: Tally<string>;
+  /** Also counts the times without a wide gap. */
+  allFormats: Tally<string>;
 }
 
-function createEvidence(): Evidence {
-  return { shapes: new Tally(), startOffsets: new Tally(), allShapes: new Tally() };
+function createTimeCounts(): TimeCounts {
+  return { formats: new Tally(), startOffsets: new Tally(), allFormats: new Tally() };
 }
 
-function addEvidence(evidence: Evidence, match: TimeMatch | null): void {
-  if (match) evidence.allShapes.add(match.shape);
-  if (!match?.isSetOff) return;
-  evidence.shapes.add(match.shape);
-  evidence.startOffsets.add(match.startOffset);
+function countTime(counts: TimeCounts, match: TimeMatch | null): void {
+  if (match) counts.allFormats.add(match.format);
+  if (!match?.hasWideGap) return;
+  counts.formats.add(match.format);
+  counts.startOffsets.add(match.startOffset);
 }
 
 function findColumn(
-  { shapes, startOffsets, allShapes }: Evidence,
+  { formats, startOffsets, allFormats }: TimeCounts,
   lineCount: number,
 ): TimestampColumn | null {
-  const shape = shapes.getMode() ?? allShapes.getMode();
-  if (shape === undefined) return null;
+  const format = formats.getMode() ?? allFormats.getMode();
+  if (format === undefined) return null;
   const startOffset = startOffsets.getMode() ?? 0;
-  const isOnMostLines = allShapes.getCount(shape) > lineCount / 2;
-  const count = shapes.getCount(shape);
-  if (
-    !isOnMostLines &&
-    count < (hasSeconds(shape) ? 2 : Math.max(4, lineCount * MIN_SHARE_WITHOUT_SECONDS))
-  )
-    return null;
+  const isOnMostLines = allFormats.getCount(format) > lineCount / 2;
+  const stampCount = formats.getCount(format);
+  const minCount = hasSeconds(format)
+    ? MIN_COUNT_WITH_SECONDS
+    : Math.max(MIN_COUNT_WITHOUT_SECONDS, lineCount * MIN_SHARE_WITHOUT_SECONDS);
+  if (!isOnMostLines && stampCount < minCount) return null;
   const alignedCount = sumBy([...startOffsets.counts], ([offset, offsetCount]) =>
     offset >= startOffset - 1 ? offsetCount : 0,
   );
   const isAligned =
-    startOffsets.getCount(startOffset) > count / 2 && alignedCount >= count * MIN_ALIGNED_SHARE;
-  return { shape, startOffset, isAligned, isOnMostLines };
+    startOffsets.getCount(startOffset) > stampCount / 2 &&
+    alignedCount >= stampCount * MIN_ALIGNED_SHARE;
+  return { format, startOffset, isAligned, isOnMostLines };
 }

@@ -8,7 +8,12 @@ import { divideGaps } from './divideGaps';
 import { findPageStructure } from './findPageStructure';
 import { isSpeech } from './findRunningRows';
 import { addLegends } from './legends/findLegends';
-import { UnknownPagesError, type ParseOptions, type ParseResult, type UncitedStretch } from './parseResult';
+import {
+  UnknownPagesError,
+  type ParseOptions,
+  type ParseResult,
+  type UncitedStretch,
+} from './parseResult';
 import type { PageFragment } from './parserTypes';
 import { splitRows } from './splitRows';
 import { TranscriptRejectionError } from './TranscriptRejectionError';

@@ -12,9 +12,18 @@ const ENTRY_FOR_NUMBER = /^[\s\d:/,;()[\]]+(?:$|\s\s)/;
 // `12:4  red  read`
 const ERRATA_ENTRY = /^\s*\d+[:/]\d+\s+[^\d\s]/;
 const PROSE = /\b[a-z]+,? [a-z]+,? [a-z]+/i;
+/** About one printed page of an index. */
 const MAX_LEADING_ROW_COUNT = 60;
+/** Wider than an index of five columns. It bounds the cost of the patterns. */
 const MAX_INDEX_ROW_LENGTH = 250;
-const MIN_INDEX_POINTS = 3;
+/** An unnumbered entry scores 1. Two rows with references can be times on a certificate. */
+const MIN_INDEX_SCORE = 3;
+/** One line of testimony cancels two entries, so that the index never extends into testimony. */
+const TESTIMONY_LINE_PENALTY = 2;
+/** An empty line, or a line with references, is weaker evidence of testimony. */
+const UNCERTAIN_LINE_PENALTY = 0.5;
+/** An entry has a headword and at most a count or a note for each reference. */
+const MAX_WORDS_PER_REFERENCE = 2;
 /** The search stops after this many lines of testimony, counted from the end of the file. */
 const MAX_TRAILING_LINE_COUNT = 100;
 
@@ -26,14 +35,15 @@ export interface WordIndexRemoval {
 
 /**
  * Removes the word index at the end of a file, or returns null if there is none. The index is the
- * stretch in which unnumbered rows of page:line references most outweigh numbered lines.
+ * range of `rows` with the highest score: unnumbered rows of page:line references add to the score,
+ * and numbered lines subtract from it.
  */
 export async function removeWordIndex(
   rows: readonly Row[],
   yieldIfDue: YieldPoint,
 ): Promise<WordIndexRemoval | null> {
-  const best = { points: 0, startIndex: 0, endIndex: 0 };
-  let points = 0;
+  const bestRange = { score: 0, startIndex: 0, endIndex: 0 };
+  let score = 0;
   let endIndex: number | null = null;
   let testimonyLineCount = 0;
 
@@ -48,24 +58,26 @@ export async function removeWordIndex(
     if (isEntry) endIndex ??= index + 1;
     if (!row.isLine) {
       // A certificate between the testimony and the index is no part of it.
-      points = isEntry ? points + 1 : Math.max(0, points - Number(isProse(text)));
-      if (points === 0 && isProse(text)) endIndex = null;
+      score = isEntry ? score + 1 : Math.max(0, score - Number(isProse(text)));
+      if (score === 0 && isProse(text)) endIndex = null;
     } else if (isEntry || text === '') {
-      // The index's entries for numbers can pass for a run of lines.
-      if (!ENTRY_FOR_NUMBER.test(text)) points = Math.max(0, points - 0.5);
+      // The index's entries for numbers can be misread as consecutive lines.
+      if (!ENTRY_FOR_NUMBER.test(text)) score = Math.max(0, score - UNCERTAIN_LINE_PENALTY);
     } else {
-      points = Math.max(0, points - 2);
+      score = Math.max(0, score - TESTIMONY_LINE_PENALTY);
       testimonyLineCount += 1;
-      if (points === 0) endIndex = null;
+      if (score === 0) endIndex = null;
     }
-    if (points > best.points) Object.assign(best, { points, startIndex: index, endIndex });
+    if (score > bestRange.score) Object.assign(bestRange, { score, startIndex: index, endIndex });
     if (index % ROW_BATCH_SIZE === 0) await yieldIfDue();
   }
-  if (best.points < MIN_INDEX_POINTS) return null;
+  if (bestRange.score < MIN_INDEX_SCORE) return null;
 
   return {
-    rows: rows.slice(0, findStartIndex(rows, best.startIndex)).concat(rows.slice(best.endIndex)),
-    lastRowNumber: rows[best.endIndex - 1]?.rowNumber ?? 0,
+    rows: rows
+      .slice(0, findStartIndex(rows, bestRange.startIndex))
+      .concat(rows.slice(bestRange.endIndex)),
+    lastRowNumber: rows[bestRange.endIndex - 1]?.rowNumber ?? 0,
   };
 }
 
@@ -73,17 +85,18 @@ function isProse(text: string): boolean {
   return PROSE.test(text.slice(0, MAX_INDEX_ROW_LENGTH));
 }
 
-/** Returns 0 for text that is no index entry. An entry has few words for each reference. */
+/** Returns the number of page:line references in `text`, or 0 if it is not an index entry. */
 function countReferences(text: string): number {
   if (text.length > MAX_INDEX_ROW_LENGTH) return 0;
   const referenceCount = text.match(REFERENCE)?.length ?? 0;
   if (referenceCount === 1 && ERRATA_ENTRY.test(text)) return 0;
-  return referenceCount > 0 && (text.match(WORD)?.length ?? 0) <= referenceCount * 2
+  return referenceCount > 0 &&
+    (text.match(WORD)?.length ?? 0) <= referenceCount * MAX_WORDS_PER_REFERENCE
     ? referenceCount
     : 0;
 }
 
-/** Moves the start up over the index's heading and its first entries, which can pass for lines. */
+/** Returns the index of the heading or first entry before `entryIndex`, which can be misread as a line. */
 function findStartIndex(rows: readonly Row[], entryIndex: number): number {
   let startIndex = entryIndex;
   for (

@@ -26,7 +26,8 @@ export type ExaminationHeading =
   | { type: 'dismissal' };
 
 /** Every heading has one of these, in any letter case, and nearly every other line has none. */
-const KEYWORDS = 'exam|cross|direct|voir|sworn|affirm|witness|stand|deposition| down|by |e x a'.split('|');
+const KEYWORDS =
+  'exam|cross|direct|voir|sworn|affirm|witness|stand|deposition| down|by |e x a'.split('|');
 
 const CONTINUATION = String.raw`\(?(?:continued|continuing|cont(?:['’]d|\.)|resum(?:ed|es|ing))\)?`;
 const KIND_HEADING = new RegExp(
