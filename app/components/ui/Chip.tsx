@@ -10,11 +10,14 @@ interface ChipProps extends TouchableProps {
   label: string;
   /** Makes the chip a toggle. Without it, the chip is a button. */
   isChecked?: boolean;
+  /** Makes the chip a button that opens a choice. It is tinted while that choice narrows something. */
+  menu?: { isActive: boolean };
   leading?: ReactNode;
 }
 
-export function Chip({ label, isChecked, leading, style, ...props }: ChipProps): ReactNode {
+export function Chip({ label, isChecked, menu, leading, style, ...props }: ChipProps): ReactNode {
   const styles = useStyles();
+  const isTinted = isChecked ?? menu?.isActive;
   return (
     <Touchable
       role={isChecked === undefined ? 'button' : 'checkbox'}
@@ -24,17 +27,18 @@ export function Chip({ label, isChecked, leading, style, ...props }: ChipProps):
       {...props}
       style={[styles.target, style]}
     >
-      <View style={[styles.chip, isChecked && styles.checkedChip]}>
+      <View style={[styles.chip, isTinted && styles.checkedChip]}>
         {leading}
         {isChecked && <Icon name="checkmark" size={16} color="primary" />}
         <AppText
           variant="secondary"
-          color={isChecked ? 'primary' : 'text'}
+          color={isTinted ? 'primary' : 'text'}
           numberOfLines={1}
           style={styles.label}
         >
           {label}
         </AppText>
+        {menu && <Icon name="chevron-down" size={14} color={isTinted ? 'primary' : 'textSecondary'} />}
       </View>
     </Touchable>
   );

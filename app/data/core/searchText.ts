@@ -117,11 +117,19 @@ function getUnfoldedLength(text: string, foldedLength: number): number {
   );
 }
 
-/** Maps `span`, which has offsets into `foldText(text)`, to offsets into `text`. */
-export function unfoldSpan(text: string, { startOffset, endOffset }: TextSpan): TextSpan {
+/** Maps `spans`, which have offsets into `foldText(text)`, to offsets into `text`. */
+export function unfoldSpans(text: string, spans: readonly TextSpan[]): TextSpan[] {
+  if (spans.length === 0) return [];
   const trimmedText = text.trimEnd();
-  return {
-    startOffset: getUnfoldedLength(trimmedText, startOffset + 1) - 1,
-    endOffset: getUnfoldedLength(trimmedText, endOffset),
-  };
+  const indentLength = trimmedText.length - trimmedText.trimStart().length;
+  // In most lines, folding only removes the indentation and changes letter case.
+  const isAligned = foldText(text) === trimmedText.slice(indentLength).toLowerCase();
+  const unfoldLength = (foldedLength: number): number =>
+    isAligned
+      ? Math.min(indentLength + foldedLength, trimmedText.length)
+      : getUnfoldedLength(trimmedText, foldedLength);
+  return spans.map(({ startOffset, endOffset }) => ({
+    startOffset: unfoldLength(startOffset + 1) - 1,
+    endOffset: unfoldLength(endOffset),
+  }));
 }

@@ -1,5 +1,7 @@
 import { uniq } from 'es-toolkit';
 import type { SearchChunk } from '@/data/core/searchChunks';
+import type { TranscriptPage } from '@/data/core/transcriptText';
+import type { PageNumbering } from '@/data/ranges/pageNumbering';
 import type { SqlReader } from '@/data/database/Database';
 import { getSearchTables } from '@/data/migrations/001-initial/transcriptTextSchema';
 import { ROWID_RANGE } from './searchIndexRepository';
@@ -147,5 +149,21 @@ export function getChunks(
      FROM json_each(?) request CROSS JOIN ${chunks} chunk
      WHERE chunk.id = request.value ${clauses.join(' ')}`,
     [JSON.stringify(ids), ...conditions.flat().map(toGlobPattern)],
+  );
+}
+
+type UncitedPage = PageNumbering &
+  Pick<TranscriptPage, 'textBefore' | 'textAfter'> & { transcriptId: string };
+
+/** Lists the pages of a case that have text without a citation before or after them. */
+export function listUncitedPages(sql: SqlReader, caseId: string): Promise<UncitedPage[]> {
+  return sql.getAll(
+    `SELECT transcripts.id AS transcriptId, page, line_mask AS lineMask,
+       text_before AS textBefore, text_after AS textAfter
+     FROM transcripts CROSS JOIN transcript_pages INDEXED BY pages_with_uncited_text
+     WHERE case_id = ? AND transcript_key = transcripts.key
+       AND (text_before IS NOT NULL OR text_after IS NOT NULL)
+     ORDER BY page`,
+    [caseId],
   );
 }

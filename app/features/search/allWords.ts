@@ -11,6 +11,8 @@ import {
 } from './parseQuery';
 import { STOP_WORDS } from './stopWords';
 
+/** With more hits than fill a few screens, the user has found the wording and needs no passages. */
+export const MAX_HIT_COUNT_FOR_ALL_WORDS = 10;
 /** About two remembered sentences. Each word costs a lookup in the vocabulary. */
 const MAX_WORD_COUNT = 40;
 

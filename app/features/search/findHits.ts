@@ -1,4 +1,4 @@
-import { decodeLineMap, type ChunkLine, type SearchChunk } from '@/data/core/searchChunks';
+import type { ChunkLine } from '@/data/core/searchChunks';
 import type { TextSpan } from '@/data/core/transcriptText';
 import type { LineRange } from '@/data/ranges/lineRange';
 import {
@@ -25,11 +25,6 @@ export interface SearchHit {
   };
 }
 
-function toSearchText({ text, lineMap }: SearchChunk): SearchText {
-  let lines: ChunkLine[] | undefined;
-  return { text, getLines: () => (lines ??= decodeLineMap(lineMap)) };
-}
-
 function toLineRange(first: ChunkLine, last: ChunkLine): LineRange {
   return {
     start: { page: first.page, line: first.line },
@@ -37,10 +32,9 @@ function toLineRange(first: ChunkLine, last: ChunkLine): LineRange {
   };
 }
 
-function findLineHits(transcriptId: string, chunk: SearchChunk, query: ParsedQuery): SearchHit[] {
-  const source = toSearchText(chunk);
-  const bounds = { startOffset: 0, endOffset: chunk.text.length };
-  const matches = findMatches(source, query.clauses[0] as Clause, query, bounds, chunk.ownLength);
+function findLineHits(transcriptId: string, source: SearchText, ownLength: number, query: ParsedQuery): SearchHit[] {
+  const bounds = { startOffset: 0, endOffset: source.text.length };
+  const matches = findMatches(source, query.clauses[0] as Clause, query, bounds, ownLength);
   const hits: SearchHit[] = [];
   if (matches.length === 0) return hits;
 
@@ -65,7 +59,7 @@ function findLineHits(transcriptId: string, chunk: SearchChunk, query: ParsedQue
 }
 
 /** Returns the first of the spans with the fewest words that hold a match of every clause. */
-export function findClosestSpan(
+function findClosestSpan(
   text: string,
   matchesOfClauses: readonly TextSpan[][],
 ): TextSpan & { wordCount: number } {
@@ -90,14 +84,13 @@ export function findClosestSpan(
 
 function findPassageHits(
   transcriptId: string,
-  chunk: SearchChunk,
+  source: SearchText, ownLength: number,
   query: ParsedQuery,
 ): SearchHit[] {
-  const source = toSearchText(chunk);
   const lines = source.getLines();
   const hits: SearchHit[] = [];
   let endIndex = 0;
-  while ((lines[endIndex]?.startOffset ?? Infinity) < chunk.ownLength) {
+  while ((lines[endIndex]?.startOffset ?? Infinity) < ownLength) {
     const firstLine = lines[endIndex] as ChunkLine;
     do endIndex += 1;
     while (lines[endIndex]?.startsPassage === false);
@@ -105,7 +98,7 @@ function findPassageHits(
     const bounds = { startOffset: firstLine.startOffset, endOffset: lastLine.endOffset };
     const matchesOfClauses = findMatchesOfClauses(source, query, bounds);
     if (!matchesOfClauses) continue;
-    const { startOffset, endOffset, wordCount } = findClosestSpan(chunk.text, matchesOfClauses);
+    const { startOffset, endOffset, wordCount } = findClosestSpan(source.text, matchesOfClauses);
     const getLine = (offset: number): ChunkLine => lines[findLineIndex(lines, offset)] as ChunkLine;
     hits.push({
       transcriptId,
@@ -117,11 +110,11 @@ function findPassageHits(
   return hits;
 }
 
-/** Returns the hits that start in a chunk's own text, in order. */
+/** Returns the hits that start in the first `ownLength` characters of `source`, in order. */
 export function findHits(
   transcriptId: string,
-  chunk: SearchChunk,
+  source: SearchText, ownLength: number,
   query: ParsedQuery,
 ): SearchHit[] {
-  return (query.clauses.length > 1 ? findPassageHits : findLineHits)(transcriptId, chunk, query);
+  return (query.clauses.length > 1 ? findPassageHits : findLineHits)(transcriptId, source, ownLength, query);
 }

@@ -1,6 +1,6 @@
 import { findFirstIndex } from '@/data/core/findFirstIndex';
 import type { ChunkLine } from '@/data/core/searchChunks';
-import { isInsideWord } from '@/data/core/searchText';
+import { foldLine, isInsideWord, unfoldSpans } from '@/data/core/searchText';
 import { findSpeakerMark, type SpeakerRole } from '@/data/core/speakers';
 import type { TextSpan } from '@/data/core/transcriptText';
 import { listTerms, type Clause, type ParsedQuery, type Term } from './parseQuery';
@@ -8,7 +8,7 @@ import { listTerms, type Clause, type ParsedQuery, type Term } from './parseQuer
 /** Folded text to match against. */
 export interface SearchText {
   text: string;
-  /** Returns the lines of `text`. Only a query with a `role` calls it. */
+  /** Returns the lines of `text`. A chunk decodes them on the first call. */
   getLines: () => readonly ChunkLine[];
 }
 
@@ -26,7 +26,8 @@ function isSpokenBy(role: SpeakerRole, { text, getLines }: SearchText, span: Tex
   const lines = getLines();
   const firstIndex = findLineIndex(lines, span.startOffset);
   for (let index = firstIndex; (lines[index]?.startOffset ?? Infinity) < span.endOffset; index++) {
-    if (lines[index]?.role !== role) return false;
+    const line = lines[index] as ChunkLine;
+    if (line.role !== role && line.endOffset > line.startOffset) return false;
   }
   const { startOffset, endOffset } = lines[firstIndex] as ChunkLine;
   const mark = findSpeakerMark(text.slice(startOffset, endOffset).toUpperCase());
@@ -192,8 +193,28 @@ export function findMatchesOfClauses(
   return matchesOfClauses;
 }
 
-/** Returns the text to mark in a hit: every occurrence of a term, in order and without overlap. */
-export function findMarkedSpans(source: SearchText, query: ParsedQuery): TextSpan[] {
+/** Folds printed lines that are not in the index. */
+export function foldLines(
+  printedLines: readonly (Omit<ChunkLine, keyof TextSpan> & { text: string })[],
+): SearchText {
+  let text = '';
+  const lines = printedLines.map(({ page, line, role, startsPassage, text: lineText }) => {
+    const startOffset = text.length;
+    text += foldLine(lineText);
+    return { page, line, role, startsPassage, startOffset, endOffset: text.length };
+  });
+  return { text, getLines: () => lines };
+}
+
+/**
+ * Returns the characters to mark in each of `printedTexts`, which are the lines of `source`: every
+ * occurrence of a term, in order and without overlap.
+ */
+export function findMarkedSpans(
+  source: SearchText,
+  printedTexts: readonly string[],
+  query: ParsedQuery,
+): TextSpan[][] {
   const bounds = { startOffset: 0, endOffset: source.text.length };
   const spans: TextSpan[] = [];
   for (const span of findOccurrences(source, listTerms(query.clauses), query, bounds)) {
@@ -204,5 +225,15 @@ export function findMarkedSpans(source: SearchText, query: ParsedQuery): TextSpa
       spans.push(span);
     }
   }
-  return spans;
+  return source.getLines().map(({ startOffset, endOffset }, index) =>
+    unfoldSpans(
+      printedTexts[index] ?? '',
+      spans
+        .filter((span) => Math.max(span.startOffset, startOffset) < Math.min(span.endOffset, endOffset))
+        .map((span) => ({
+          startOffset: Math.max(0, span.startOffset - startOffset),
+          endOffset: span.endOffset - startOffset,
+        })),
+    ),
+  );
 }

@@ -1,10 +1,8 @@
-import { chunk, once } from 'es-toolkit';
+import { chunk } from 'es-toolkit';
 import { throwIfCancelled } from '@/data/core/errors';
 import { compareLinePositions, type LinePosition } from '@/data/ranges/lineRange';
 import { createYieldPoint } from '@/data/core/progress';
 import { findFirstIndex } from '@/data/core/findFirstIndex';
-import type { ChunkLine } from '@/data/core/searchChunks';
-import { foldLine, unfoldSpan } from '@/data/core/searchText';
 import { getLineTag } from '@/data/exchanges/lineTags';
 import type { TextSpan } from '@/data/core/transcriptText';
 import type { DataContext } from '@/data/dataContext';
@@ -16,7 +14,7 @@ import {
   type TaggedLine,
 } from '@/data/repositories/transcriptTextRepository';
 import type { SearchHit } from './findHits';
-import { findMarkedSpans } from './findMatches';
+import { findMarkedSpans, foldLines } from './findMatches';
 import type { ParsedQuery } from './parseQuery';
 
 const CONTEXT_LINE_COUNT = 2;
@@ -35,29 +33,19 @@ export interface ContextLine extends LinePosition {
 
 /** Returns the characters to mark in each of `hitLines`, as offsets into its printed text. */
 function findMatchedText(query: ParsedQuery, hitLines: readonly TaggedLine[]): MatchedText[][] {
-  let text = '';
-  const foldedLines = hitLines.map(({ page, line, text: lineText, tag }): ChunkLine => {
-    const startOffset = text.length;
-    if (tag.role !== 'header') text += foldLine(lineText);
-    const role = tag.role === 'question' || tag.role === 'answer' ? tag.role : 'other';
-    return { page, line, role, startsPassage: false, startOffset, endOffset: text.length };
-  });
-  const getLines = (): ChunkLine[] =>
-    foldedLines.filter((line) => line.endOffset > line.startOffset);
-  const spans = findMarkedSpans({ text, getLines: once(getLines) }, query);
-  return foldedLines.map(({ page, line, startOffset, endOffset }, index) =>
-    spans
-      .filter(
-        (span) => Math.max(span.startOffset, startOffset) < Math.min(span.endOffset, endOffset),
-      )
-      .map((span) => ({
-        page,
-        line,
-        ...unfoldSpan(hitLines[index]?.text ?? '', {
-          startOffset: Math.max(0, span.startOffset - startOffset),
-          endOffset: span.endOffset - startOffset,
-        }),
-      })),
+  const source = foldLines(
+    hitLines.map(({ page, line, text, tag: { role } }) => ({
+      page,
+      line,
+      text: role === 'header' ? '' : text,
+      role: role === 'question' || role === 'answer' ? role : 'other',
+      startsPassage: false,
+    })),
+  );
+  const printedTexts = hitLines.map(({ text }) => text);
+  const spansOfLines = findMarkedSpans(source, printedTexts, query);
+  return hitLines.map(({ page, line }, index) =>
+    (spansOfLines[index] ?? []).map((span) => ({ page, line, ...span })),
   );
 }
 

@@ -1,7 +1,8 @@
 import { range } from 'es-toolkit';
-import type { Transcript } from '@/data/core/entities';
+import type { Scope, Transcript } from '@/data/core/entities';
 import { createYieldPoint } from '@/data/core/progress';
-import { joinChunks } from '@/data/core/searchChunks';
+import { getScopeRanges, isRangeInScope } from '@/data/core/scope';
+import { decodeLineMap, joinChunks, type ChunkLine } from '@/data/core/searchChunks';
 import type { DataContext } from '@/data/dataContext';
 import type { SqlReader } from '@/data/database/Database';
 import { hasOverlap } from '@/data/ranges/lineRange';
@@ -11,7 +12,7 @@ import {
   getTranscriptKeys,
   type StoredChunk,
 } from '@/data/repositories/searchQueryRepository';
-import { acceptsAllWords, buildAllWordsQuery } from './allWords';
+import { acceptsAllWords, buildAllWordsQuery, MAX_HIT_COUNT_FOR_ALL_WORDS } from './allWords';
 import { findCandidates, getTranscriptKey, splitIntoStages } from './findCandidates';
 import { findHits, type SearchHit } from './findHits';
 import { parseQuery, type ParsedQuery, type SearchRequest } from './parseQuery';
@@ -19,10 +20,8 @@ import { planSearch, type SearchPlan } from './planSearch';
 
 export const MAX_HIT_COUNT = 5000;
 export const FIRST_HIT_COUNT = 50;
-/** With more hits than fill a few screens, the user has found the wording and needs no passages. */
-const MAX_HIT_COUNT_FOR_PASSAGES = 10;
 /** More passages than anyone reads. It bounds the time of a query that has only common words. */
-export const MAX_PASSAGE_COUNT = 500;
+const MAX_PASSAGE_COUNT = 500;
 
 // The batch size doubles from MIN_BATCH_SIZE, so that the first hits come early. A running statement
 // cannot be cancelled, so MAX_BATCH_SIZE keeps each one to a few milliseconds.
@@ -38,6 +37,8 @@ export interface SearchResult {
 
 interface SearchOptions {
   signal?: AbortSignal;
+  /** Limits the hits to the ranges that it covers in each transcript. */
+  scope?: Scope;
   maxHitCount?: number;
   /** Receives the first FIRST_HIT_COUNT hits as soon as they are known, if there are so many. */
   onFirstHits?: (hits: SearchHit[]) => void | Promise<void>;
@@ -78,9 +79,9 @@ async function buildQuery(
 /** Searches transcripts of one case. docs/search-index.md describes the steps. */
 export async function searchTranscripts(
   { database }: DataContext,
-  transcripts: readonly Pick<Transcript, 'id' | 'caseId'>[],
+  transcripts: readonly Transcript[],
   request: SearchRequest,
-  { signal, maxHitCount = MAX_HIT_COUNT, onFirstHits }: SearchOptions = {},
+  { signal, scope = { kind: 'case' }, maxHitCount = MAX_HIT_COUNT, onFirstHits }: SearchOptions = {},
 ): Promise<SearchResult> {
   const yieldIfDue = createYieldPoint(signal);
   const hits: SearchHit[] = [];
@@ -90,8 +91,20 @@ export async function searchTranscripts(
   if (!plan) return { hits, isCapped: false };
 
   const keyById = await getTranscriptKeys(database, caseId);
-  const idByKey = new Map(transcripts.map(({ id }) => [keyById[id], id]));
-  const keys = [...idByKey.keys()].filter((key) => key !== undefined);
+  const transcriptByKey = new Map(
+    transcripts.map((item) => [keyById[item.id], { id: item.id, ranges: getScopeRanges(item, scope) }]),
+  );
+  const keys = [...transcriptByKey.keys()].filter((key) => key !== undefined);
+
+  function findChunkHits({ id, text, ownLength, lineMap }: StoredChunk): SearchHit[] {
+    const transcript = transcriptByKey.get(getTranscriptKey(id));
+    if (!transcript || !query) return [];
+    let lines: ChunkLine[] | undefined;
+    const source = { text, getLines: () => (lines ??= decodeLineMap(lineMap)) };
+    const chunkHits = findHits(transcript.id, source, ownLength, query);
+    const { ranges } = transcript;
+    return ranges ? chunkHits.filter((hit) => isRangeInScope(ranges, hit.range)) : chunkHits;
+  }
 
   let batchSize = MIN_BATCH_SIZE;
   for (const stageKeys of splitIntoStages(plan, keys)) {
@@ -106,8 +119,7 @@ export async function searchTranscripts(
       );
       for (const chunk of await readChunks(database, caseId, batchIds, plan)) {
         const previousHitCount = hits.length;
-        const transcriptId = idByKey.get(getTranscriptKey(chunk.id)) as string;
-        hits.push(...findHits(transcriptId, chunk, query));
+        hits.push(...findChunkHits(chunk));
         if (previousHitCount < FIRST_HIT_COUNT && hits.length >= FIRST_HIT_COUNT) {
           await onFirstHits?.(hits.slice(0, FIRST_HIT_COUNT));
         }
@@ -125,12 +137,12 @@ export async function searchTranscripts(
  */
 export async function searchPassages(
   data: DataContext,
-  transcripts: readonly Pick<Transcript, 'id' | 'caseId'>[],
+  transcripts: readonly Transcript[],
   request: SearchRequest,
   exactHits: readonly SearchHit[],
-  options: Pick<SearchOptions, 'signal'> = {},
+  options: Pick<SearchOptions, 'signal' | 'scope'> = {},
 ): Promise<SearchResult> {
-  if (exactHits.length > MAX_HIT_COUNT_FOR_PASSAGES || !acceptsAllWords(request)) {
+  if (exactHits.length > MAX_HIT_COUNT_FOR_ALL_WORDS || !acceptsAllWords(request)) {
     return { hits: [], isCapped: false };
   }
   const { hits, isCapped } = await searchTranscripts(

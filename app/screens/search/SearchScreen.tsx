@@ -1,52 +1,125 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { Header } from '@/components/ui/Header';
 import { LoadingState, QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
-import type { Scope } from '@/data/core/entities';
+import type { Scope, Transcript } from '@/data/core/entities';
+import { isInScope } from '@/data/core/scope';
+import type { SqlReader } from '@/data/database/Database';
+import { getSearchHistory, type SearchHistory } from '@/data/repositories/searchHistoryRepository';
 import { listTranscripts } from '@/data/repositories/transcriptRepository';
+import { resolveQueryCitation } from '@/features/citations/typedCitations';
 import type { SearchRequest } from '@/features/search/parseQuery';
+import { clearRecentSearches, rememberSearch } from '@/features/search/searchHistory';
+import { useData } from '@/hooks/appContext';
+import { useAction } from '@/hooks/useAction';
 import { useQuery } from '@/hooks/useQuery';
 import { t } from '@/i18n';
-import type { ScreenProps } from '@/navigation/routes';
+import { useAppNavigation, type RouteParams, type ScreenProps } from '@/navigation/routes';
 import { SearchControls } from './components/SearchControls';
 import { SearchResults } from './components/SearchResults';
 import { NoMatches, NoTranscripts, SearchFailure } from './components/SearchStates';
 import { SearchTips } from './components/SearchTips';
 import { useCaseSearch } from './hooks/useCaseSearch';
 
+const CASE_SCOPE: Scope = { kind: 'case' };
+
+interface SearchContent {
+  transcripts: Transcript[];
+  history: SearchHistory;
+}
+
+async function loadSearchContent(sql: SqlReader, caseId: string): Promise<SearchContent> {
+  return {
+    transcripts: await listTranscripts(sql, caseId),
+    history: await getSearchHistory(sql, caseId),
+  };
+}
+
 export function SearchScreen({ route }: ScreenProps<'Search'>): ReactNode {
-  const { caseId, query = '', transcriptId, isWholeWord = false } = route.params;
-  const [request, setRequest] = useState<SearchRequest>({ query, isWholeWord, role: null });
-  const [scope, setScope] = useState<Scope>(
-    transcriptId ? { kind: 'transcript', transcriptId } : { kind: 'case' },
+  const contentQuery = useQuery(loadSearchContent, route.params.caseId);
+  const hasTranscripts = Boolean(contentQuery.value?.transcripts.length);
+  return (
+    <Screen>
+      {!hasTranscripts && <Header title={t('search.title')} />}
+      <QueryView query={contentQuery}>
+        {(content) =>
+          hasTranscripts ? (
+            <CaseSearch {...content} params={route.params} />
+          ) : (
+            <NoTranscripts caseId={route.params.caseId} />
+          )
+        }
+      </QueryView>
+    </Screen>
   );
-  const transcriptsQuery = useQuery(listTranscripts, caseId);
-  const task = useCaseSearch(caseId, transcriptsQuery.value, scope, request);
+}
+
+function CaseSearch(props: SearchContent & { params: RouteParams['Search'] }): ReactNode {
+  const { transcripts, history, params } = props;
+  const { caseId, isWholeWord = false } = params;
+  const data = useData();
+  const navigation = useAppNavigation();
+  const [request, setRequest] = useState<SearchRequest>({
+    query: params.query ?? (params.scope ? '' : history.query),
+    isWholeWord,
+    role: null,
+  });
+  const [chosenScope, setScope] = useState(params.scope ?? history.scope);
+  // A kept scope can name a witness, transcript or examination that has been deleted since.
+  const scope = transcripts.some((item) => isInScope(item, chosenScope)) ? chosenScope : CASE_SCOPE;
+  const task = useCaseSearch(caseId, transcripts, scope, request);
   const inputs = { request, scope, onRequestChange: setRequest, onScopeChange: setScope };
+
+  // The history is a convenience, so a failure to store it is not worth an interruption.
+  const saveSearch = (): void =>
+    void rememberSearch(data, caseId, request.query, scope).catch(() => undefined);
+  const saveLatestSearch = useEffectEvent(saveSearch);
+  useEffect(() => navigation.addListener('blur', () => saveLatestSearch()), [navigation]);
+  useEffect(() => navigation.addListener('beforeRemove', () => saveLatestSearch()), [navigation]);
+
+  const submitQuery = useAction(async () => {
+    saveSearch();
+    const citation = await resolveQueryCitation(data.database, transcripts, scope, request.query);
+    const [transcript, otherTranscript] = citation?.transcripts ?? [];
+    if (transcript && !otherTranscript) {
+      navigation.navigate('Reader', { transcriptId: transcript.id, range: citation?.range });
+    }
+  });
+  const clearRecent = useAction(() => clearRecentSearches(data, caseId));
 
   function renderOutcome(): ReactNode {
     const { value: store, error, isSearching } = task;
     if (error !== undefined) return <SearchFailure error={error} onRetry={task.retry} />;
-    if (store && store.getState().hits.length > 0) {
+    if (store) {
       return (
-        <SearchResults key={store.getState().input.key} store={store} isSearching={isSearching} />
+        <SearchResults
+          key={store.getState().input.key}
+          store={store}
+          isSearching={isSearching}
+          emptyState={<NoMatches {...inputs} />}
+        />
       );
     }
     if (isSearching) return <LoadingState message={t('search.searching')} />;
-    return store ? <NoMatches {...inputs} /> : <SearchTips scope={scope} />;
+    return (
+      <SearchTips
+        scope={scope}
+        recentQueries={history.recentQueries}
+        onSelectQuery={(query) => setRequest({ ...request, query })}
+        onClearRecent={() => clearRecent()}
+      />
+    );
   }
 
   return (
-    <Screen>
+    <>
       <SearchControls
         {...inputs}
-        transcripts={transcriptsQuery.value ?? []}
-        autoFocus={query === ''}
+        transcripts={transcripts}
+        autoFocus={params.query === undefined}
+        onSubmit={() => submitQuery()}
       />
-      <QueryView query={transcriptsQuery}>
-        {(transcripts) =>
-          transcripts.length === 0 ? <NoTranscripts caseId={caseId} /> : renderOutcome()
-        }
-      </QueryView>
-    </Screen>
+      {renderOutcome()}
+    </>
   );
 }

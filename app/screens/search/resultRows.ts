@@ -1,34 +1,93 @@
 import type { Transcript } from '@/data/core/entities';
+import type { LineRange } from '@/data/ranges/lineRange';
+import type { Note } from '@/data/repositories/noteRepository';
 import type { SearchHit } from '@/features/search/findHits';
+import type { TextMatch, TextSearchResult, UncitedText } from '@/features/search/searchOtherTexts';
+import { formatDateAndVolume } from '@/features/transcripts/transcriptLabels';
+import { t } from '@/i18n';
+import type { ResultState } from './stores/resultStore';
 
-export interface TranscriptRow {
-  kind: 'transcript';
-  transcript: Transcript;
-  hitCount: number;
+export interface HeadingRow {
+  kind: 'heading';
+  /** A transcript's id, or the name of another group. */
+  id: string;
+  title: string;
+  detail?: string;
+  count: number;
   rowIndex: number;
 }
 
-export type ResultRow =
-  TranscriptRow | { kind: 'hit'; transcript: Transcript; hit: SearchHit; hitIndex: number };
+type ItemRow = { transcript: Transcript } & (
+  | { kind: 'citation'; range: LineRange }
+  | { kind: 'hit' | 'passage'; hit: SearchHit; hitIndex: number }
+  | { kind: 'note'; match: TextMatch<Note> }
+  | { kind: 'uncited'; match: TextMatch<UncitedText> }
+);
 
-/** Puts a heading before the hits of each transcript. */
+export type ResultRow = HeadingRow | ItemRow;
+
+export interface ResultGroups extends Pick<ResultState, 'citation' | 'hits' | 'passages'> {
+  notes?: TextSearchResult<Note>;
+  uncitedPages?: TextSearchResult<UncitedText>;
+}
+
+/** Lists each group under a heading: a citation, each transcript's hits, passages, notes, uncited pages. */
 export function buildResultRows(
   transcripts: readonly Transcript[],
-  hits: readonly SearchHit[],
-): { rows: ResultRow[]; transcriptRows: TranscriptRow[] } {
+  { citation, hits, passages, notes, uncitedPages }: ResultGroups,
+): { rows: ResultRow[]; headings: HeadingRow[] } {
   const transcriptById = new Map(transcripts.map((transcript) => [transcript.id, transcript]));
   const rows: ResultRow[] = [];
-  const transcriptRows: TranscriptRow[] = [];
-  let heading: TranscriptRow | undefined;
+  const headings: HeadingRow[] = [];
+
+  function addRow(id: string, row: ItemRow, getLabels: () => Pick<HeadingRow, 'title' | 'detail'>): void {
+    let heading = headings.at(-1);
+    if (heading?.id !== id) {
+      heading = { kind: 'heading', id, ...getLabels(), count: 0, rowIndex: rows.length };
+      rows.push(heading);
+      headings.push(heading);
+    }
+    heading.count += 1;
+    rows.push(row);
+  }
+
+  for (const transcript of citation?.transcripts ?? []) {
+    const row = { kind: 'citation' as const, transcript, range: citation?.range as LineRange };
+    addRow('citation', row, () => ({ title: t('search.groups.citation') }));
+  }
   hits.forEach((hit, hitIndex) => {
     const transcript = transcriptById.get(hit.transcriptId) as Transcript;
-    if (heading?.transcript !== transcript) {
-      heading = { kind: 'transcript', transcript, hitCount: 0, rowIndex: rows.length };
-      rows.push(heading);
-      transcriptRows.push(heading);
-    }
-    heading.hitCount += 1;
-    rows.push({ kind: 'hit', transcript, hit, hitIndex });
+    addRow(transcript.id, { kind: 'hit', transcript, hit, hitIndex }, () => ({
+      title: transcript.deponent,
+      detail: formatDateAndVolume(transcript),
+    }));
   });
-  return { rows, transcriptRows };
+  passages.hits.forEach((hit, index) => {
+    const transcript = transcriptById.get(hit.transcriptId) as Transcript;
+    addRow('passages', { kind: 'passage', transcript, hit, hitIndex: hits.length + index }, () => ({
+      title: t('search.groups.passages'),
+      detail: t(passages.isCapped ? 'search.groups.cappedPassages' : 'search.groups.closestFirst'),
+    }));
+  });
+
+  // These two load apart from the hits, so they can name a transcript that the hits do not know yet.
+  const getCapDetail = (isCapped?: boolean): string | undefined =>
+    isCapped ? t('search.groups.capped') : undefined;
+  for (const match of notes?.results ?? []) {
+    const transcript = transcriptById.get(match.source.transcriptId);
+    if (!transcript) continue;
+    addRow('notes', { kind: 'note', transcript, match }, () => ({
+      title: t('search.groups.notes'),
+      detail: getCapDetail(notes?.isCapped),
+    }));
+  }
+  for (const match of uncitedPages?.results ?? []) {
+    const transcript = transcriptById.get(match.source.transcriptId);
+    if (!transcript) continue;
+    addRow('uncited', { kind: 'uncited', transcript, match }, () => ({
+      title: t('search.groups.uncited'),
+      detail: getCapDetail(uncitedPages?.isCapped),
+    }));
+  }
+  return { rows, headings };
 }

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { Chip } from '@/components/ui/Chip';
 import { Header } from '@/components/ui/Header';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
@@ -29,15 +30,23 @@ async function loadWordIndex(
 export function WordIndexScreen({ route }: ScreenProps<'WordIndex'>): ReactNode {
   const { isCompact } = useSizeClass();
   const [filterText, setFilterText] = useState('');
+  const [hasStopWords, setHasStopWords] = useState(false);
   const indexQuery = useQuery(loadWordIndex, route.params.transcriptId);
   const transcript = indexQuery.value?.transcript;
   const filterField = (
-    <SearchField
-      label={t('search.wordIndex.filter')}
-      value={filterText}
-      onChangeText={setFilterText}
-      containerStyle={isCompact ? styles.compactField : styles.regularField}
-    />
+    <View style={[styles.filters, isCompact ? styles.compactFilters : styles.regularFilters]}>
+      <SearchField
+        label={t('search.wordIndex.filter')}
+        value={filterText}
+        onChangeText={setFilterText}
+        containerStyle={styles.field}
+      />
+      <Chip
+        label={t('search.wordIndex.stopWords')}
+        isChecked={hasStopWords}
+        onPress={() => setHasStopWords(!hasStopWords)}
+      />
+    </View>
   );
   return (
     <Screen>
@@ -49,13 +58,15 @@ export function WordIndexScreen({ route }: ScreenProps<'WordIndex'>): ReactNode 
       </Header>
       {isCompact && filterField}
       <QueryView query={indexQuery}>
-        {(wordIndex) => <WordList {...wordIndex} filterText={filterText.trim()} />}
+        {(wordIndex) => <WordList {...wordIndex} filterText={filterText.trim()} hasStopWords={hasStopWords} />}
       </QueryView>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  compactField: { marginHorizontal: SPACING.lg, marginVertical: SPACING.sm },
-  regularField: { width: 320, marginRight: SPACING.sm },
+  filters: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  compactFilters: { marginHorizontal: SPACING.lg, marginVertical: SPACING.sm },
+  regularFilters: { width: 440, marginRight: SPACING.sm },
+  field: { flex: 1, minWidth: 160 },
 });

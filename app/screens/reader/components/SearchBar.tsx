@@ -29,6 +29,8 @@ interface SearchBarProps {
   isWholeWord?: boolean;
   /** The speaker filter of the search whose hit opened the Reader. The user can turn it off. */
   role?: SearchRequest['role'];
+  /** The mode of that search, which the user can turn off too. */
+  mode?: SearchRequest['mode'];
   /** The first hit at or after this position becomes the current one when the query changes. */
   getPosition: () => LinePosition;
   onMatchesChange: (spans: readonly MatchSpan[]) => void;
@@ -59,9 +61,10 @@ export function SearchBar(props: SearchBarProps): ReactNode {
   const [query, setQuery] = useState(initialQuery);
   const [isWholeWord, setIsWholeWord] = useState(props.isWholeWord ?? false);
   const [role, setRole] = useState(props.role ?? null);
+  const [mode, setMode] = useState(props.mode);
   const [selection, setSelection] = useState<{ result: ReaderResult; index: number } | null>(null);
 
-  const request = { query: query.trim(), isWholeWord, role };
+  const request = { query: query.trim(), isWholeWord, role, mode };
   const key = request.query === '' ? null : JSON.stringify([request, transcript.textVersion]);
   const task = useSearchTask<ReaderResult>(key, async (signal) => {
     const { hits, isCapped } = await searchTranscripts(data, [transcript], request, { signal });
@@ -114,6 +117,13 @@ export function SearchBar(props: SearchBarProps): ReactNode {
         style={isCompact ? styles.compactFilters : styles.filters}
         contentContainerStyle={styles.row}
       >
+        {props.mode && (
+          <Chip
+            label={t(`search.modes.${props.mode}`)}
+            isChecked={mode !== undefined}
+            onPress={() => setMode(mode ? undefined : props.mode)}
+          />
+        )}
         {props.role && (
           <Chip
             label={t(`search.roles.${props.role}`)}

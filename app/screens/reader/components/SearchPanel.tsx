@@ -32,7 +32,7 @@ export function SearchPanel(): ReactNode {
         transcript={transcript}
         initialQuery={search.query}
         isWholeWord={search.isWholeWord}
-        role={search.role}
+        role={search.role} mode={search.mode}
         {...callbacks}
       />
     )

@@ -1,50 +1,87 @@
-import { compact } from 'es-toolkit';
+import { compact, uniqBy } from 'es-toolkit';
 import { memo, useEffect, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useTestimonyStatus } from '@/components/testimony/TestimonyNotices';
 import { AppText } from '@/components/ui/AppText';
 import { CheckMark } from '@/components/ui/ChoiceRow';
+import { ColorDot } from '@/components/ui/ColorDot';
 import { Touchable } from '@/components/ui/Touchable';
 import { useTextSizeClass } from '@/components/ui/useTextSizeClass';
-import { formatCitation } from '@/data/ranges/lineRange';
+import type { IssueCode, Transcript } from '@/data/core/entities';
+import { containsPosition, formatCitation, hasOverlap, type LineRange } from '@/data/ranges/lineRange';
 import { collapseWhitespace } from '@/data/core/names';
 import { createStyles } from '@/design/theme';
 import { SPACING, TOUCH_TARGET } from '@/design/tokens';
+import { isDesignation, listAnnotations } from '@/features/annotations/annotations';
 import type { SearchHit } from '@/features/search/findHits';
 import { formatErratum } from '@/features/testimony/errata';
+import { formatTranscriptLabel } from '@/features/transcripts/transcriptLabels';
+import { formatNamedExamination } from '@/features/witnesses/witnessLabels';
+import { useQuery, useQueryValue } from '@/hooks/useQuery';
 import { t } from '@/i18n';
 import { useAppNavigation } from '@/navigation/routes';
-import { selectContext, type ResultStore } from '@/screens/search/stores/resultStore';
+import type { ResultStore } from '@/screens/search/stores/resultStore';
 import { ContextLines, ContextPlaceholder } from './ContextLines';
 
 interface HitRowProps {
   store: ResultStore;
-  deponent: string;
+  transcript: Transcript;
   hit: SearchHit;
   hitIndex: number;
+  /** True for a passage with all the words, which has no transcript heading above it. */
+  isPassage: boolean;
+}
+
+/** Names the witness and examination of a hit, and the codes that are already on its lines. */
+function useHitLabels(transcript: Transcript, range: LineRange, isPassage: boolean): { source: string; issueCodes: IssueCode[] } {
+  const annotations = useQueryValue(useQuery(listAnnotations, { id: transcript.id }));
+  const issueCodes = (annotations ?? []).flatMap((annotation) =>
+    isDesignation(annotation) && hasOverlap(annotation.range, range) ? [annotation.issueCode] : [],
+  );
+  const examination = transcript.examinations.find((item) => hasOverlap(item.range, range));
+  const sourceParts = [
+    isPassage && formatTranscriptLabel(transcript),
+    examination && formatNamedExamination(examination),
+  ];
+  return { source: compact(sourceParts).join(' · '), issueCodes: uniqBy(issueCodes, ({ id }) => id) };
 }
 
 export const HitRow = memo(function HitRow(props: HitRowProps): ReactNode {
-  const { store, deponent, hit, hitIndex } = props;
+  const { store, transcript, hit, hitIndex, isPassage } = props;
+  const { deponent } = transcript;
+  const citedRange = (isPassage && hit.passage?.range) || hit.range;
   const styles = useStyles();
   const { isCompact } = useTextSizeClass();
   const navigation = useAppNavigation();
   const status = useTestimonyStatus(hit.transcriptId);
-  const isChecked = useStore(store, (state) => !state.uncheckedHits.has(hit));
-  const context = useStore(store, (state) => selectContext(state, hitIndex));
+  const { source, issueCodes } = useHitLabels(transcript, citedRange, isPassage);
+  const isChecked = useStore(store, (state) =>
+    isPassage ? state.checkedPassages.has(hit) : !state.uncheckedHits.has(hit),
+  );
+  const loadedContext = useStore(store, (state) => state.contextByHit.get(hit));
   useEffect(() => void store.getState().loadContext(hitIndex), [store, hitIndex]);
+  // A passage shows the lines around its closest words, but none of its neighbors' lines.
+  const context =
+    isPassage && Array.isArray(loadedContext)
+      ? loadedContext.flatMap((line) => (containsPosition(citedRange, line) ? [{ ...line, isInHit: true }] : []))
+      : loadedContext;
 
   function openHit(): void {
     const { request } = store.getState().input;
     const { transcriptId, range } = hit;
     Keyboard.dismiss();
-    navigation.navigate('Reader', { transcriptId, range, ...request });
+    navigation.navigate('Reader', { transcriptId, range, ...request, ...(isPassage && { mode: 'allWords' }) });
   }
 
-  const citation = formatCitation(hit.range);
+  const citation = formatCitation(citedRange);
   const hitLines = Array.isArray(context) ? context.filter((line) => line.isInHit) : [];
   const text = collapseWhitespace(hitLines.map((line) => line.text).join(' '));
+  const citationText = (
+    <AppText isSemibold color="primary" style={!isCompact && styles.citationColumn}>
+      {citation}
+    </AppText>
+  );
   return (
     <View style={styles.row}>
       <Touchable
@@ -59,6 +96,8 @@ export const HitRow = memo(function HitRow(props: HitRowProps): ReactNode {
       <Touchable
         aria-label={compact([
           t('search.hit', { deponent, citation, text }),
+          source,
+          ...issueCodes.map(({ name }) => name),
           status?.getLegend(hit.range)?.text,
           ...(status?.findErrata(hit.range).map(formatErratum) ?? []),
         ]).join(' ')}
@@ -66,10 +105,24 @@ export const HitRow = memo(function HitRow(props: HitRowProps): ReactNode {
         onPress={openHit}
         style={[styles.content, !isCompact && styles.regularContent]}
       >
-        <AppText isSemibold color="primary" style={!isCompact && styles.citationColumn}>
-          {citation}
-        </AppText>
+        {!isCompact && citationText}
         <View style={!isCompact && styles.linesColumn}>
+          {(isCompact || source !== '' || issueCodes.length > 0) && (
+            <View style={styles.labels}>
+              {isCompact && citationText}
+              <AppText variant="caption" color="textSecondary" style={styles.source}>
+                {source}
+              </AppText>
+              {issueCodes.map(({ id, name, color }) => (
+                <View key={id} style={styles.code}>
+                  <ColorDot color={color} size={10} />
+                  <AppText variant="caption" color="textSecondary" numberOfLines={1} style={styles.codeName}>
+                    {name}
+                  </AppText>
+                </View>
+              ))}
+            </View>
+          )}
           {Array.isArray(context) && (
             <ContextLines transcriptId={hit.transcriptId} lines={context} />
           )}
@@ -90,4 +143,8 @@ const useStyles = createStyles(({ colors }) => ({
   regularContent: { flexDirection: 'row', gap: SPACING.sm },
   citationColumn: { minWidth: 112 },
   linesColumn: { flex: 1 },
+  labels: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm, minHeight: 22, marginBottom: 2 },
+  source: { flexGrow: 1, flexShrink: 1 },
+  code: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, maxWidth: '100%' },
+  codeName: { flexShrink: 1 },
 }));

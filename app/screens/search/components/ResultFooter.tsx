@@ -8,7 +8,7 @@ import { useSizeClass } from '@/design/useSizeClass';
 import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 import { t } from '@/i18n';
 import { useResultActions } from '@/screens/search/hooks/useResultActions';
-import type { ResultStore } from '@/screens/search/stores/resultStore';
+import { countCheckedHits, type ResultStore } from '@/screens/search/stores/resultStore';
 
 interface ResultFooterProps {
   store: ResultStore;
@@ -18,8 +18,8 @@ interface ResultFooterProps {
 export function ResultFooter({ store, isSearching }: ResultFooterProps): ReactNode {
   const { isCompact, isShort } = useSizeClass();
   const { codeAllHits, showReport } = useResultActions(store);
-  const count = useStore(store, (state) => state.hits.length);
-  const selectedCount = count - useStore(store, (state) => state.uncheckedHits.size);
+  const count = useStore(store, (state) => state.hits.length + state.passages.hits.length);
+  const selectedCount = useStore(store, countCheckedHits);
   // At compact width, the footer is hidden while the keyboard is open, to leave height for the hits.
   const isKeyboardVisible = useIsKeyboardVisible();
   if (isKeyboardVisible && (isCompact || isShort)) return null;

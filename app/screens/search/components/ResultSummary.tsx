@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { compact } from 'es-toolkit';
+import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { AppText } from '@/components/ui/AppText';
@@ -9,29 +10,34 @@ import { createStyles } from '@/design/theme';
 import { SPACING, TOUCH_TARGET } from '@/design/tokens';
 import { useSizeClass } from '@/design/useSizeClass';
 import { t } from '@/i18n';
-import type { ResultStore } from '@/screens/search/stores/resultStore';
+import { countCheckedHits, type ResultStore } from '@/screens/search/stores/resultStore';
 
 interface ResultSummaryProps {
   store: ResultStore;
-  transcriptCount: number;
   isSearching: boolean;
 }
 
 export function ResultSummary({
   store,
-  transcriptCount,
   isSearching,
 }: ResultSummaryProps): ReactNode {
   const styles = useStyles();
 
   const { isCompact } = useSizeClass();
-  const { hits, isCapped, uncheckedHits, setAllChecked } = useStore(store);
+  const state = useStore(store);
+  const { hits, isCapped, passages, uncheckedHits, setAllChecked } = state;
   const isAllChecked = uncheckedHits.size === 0;
-  const matchCountText = t(isCapped ? 'search.firstMatches' : 'search.matchCount', {
-    count: hits.length,
-  });
-  const transcriptCountText = t('search.inTranscripts', { count: transcriptCount });
-  useAnnouncement(isSearching ? null : `${matchCountText} ${transcriptCountText}`);
+  const checkedCount = countCheckedHits(state);
+  const transcriptCount = useMemo(() => new Set(hits.map((hit) => hit.transcriptId)).size, [hits]);
+  const hasHits = hits.length > 0;
+  const hasPassages = passages.hits.length > 0;
+  const headline = hasHits
+    ? t(isCapped ? 'search.firstMatches' : 'search.matchCount', { count: hits.length })
+    : t(hasPassages ? 'search.noExactMatches' : 'search.noTestimonyMatches');
+  const detail = hasHits
+    ? t('search.inTranscripts', { count: transcriptCount })
+    : hasPassages && t('search.passageCount', { count: passages.hits.length });
+  useAnnouncement(isSearching ? null : compact([headline, detail]).join(' '));
 
   if (isSearching) {
     return (
@@ -44,16 +50,18 @@ export function ResultSummary({
   return (
     <View style={styles.summary}>
       <AppText variant="secondary" color="textSecondary" style={styles.counts}>
-        <AppText isSemibold>{matchCountText}</AppText>{' '}
-        {isCompact && !isAllChecked
-          ? t('search.selectedCount', { count: hits.length - uncheckedHits.size })
-          : transcriptCountText}
+        <AppText isSemibold variant={hasHits ? 'body' : 'secondary'}>{headline}</AppText>{' '}
+        {isCompact && (!isAllChecked || checkedCount > hits.length)
+          ? t('search.selectedCount', { count: checkedCount })
+          : detail}
       </AppText>
-      <Touchable feedback="fade" onPress={() => setAllChecked(!isAllChecked)} style={styles.button}>
-        <AppText variant="secondary" color="primary" isSemibold>
-          {t(isAllChecked ? 'search.selectNone' : 'search.selectAll')}
-        </AppText>
-      </Touchable>
+      {hasHits && (
+        <Touchable feedback="fade" onPress={() => setAllChecked(!isAllChecked)} style={styles.button}>
+          <AppText variant="secondary" color="primary" isSemibold>
+            {t(isAllChecked ? 'search.selectNone' : 'search.selectAll')}
+          </AppText>
+        </Touchable>
+      )}
     </View>
   );
 }

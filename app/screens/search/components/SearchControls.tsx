@@ -1,16 +1,21 @@
-import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { attempt } from 'es-toolkit';
+import { useState, type ReactNode } from 'react';
+import { Keyboard, ScrollView, View } from 'react-native';
+import { useDialogs } from '@/components/overlays/useDialogs';
+import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
 import { Header } from '@/components/ui/Header';
 import { ScopeKindSelector, ScopeTargetPicker } from '@/components/scope/ScopeSelector';
 import { SearchField } from '@/components/ui/SearchField';
+import { Touchable } from '@/components/ui/Touchable';
 import { useTextSizeClass } from '@/components/ui/useTextSizeClass';
 import type { Scope, Transcript } from '@/data/core/entities';
 import { createStyles } from '@/design/theme';
-import { SPACING } from '@/design/tokens';
+import { SPACING, TOUCH_TARGET } from '@/design/tokens';
 import { useSizeClass } from '@/design/useSizeClass';
-import type { SearchRequest } from '@/features/search/parseQuery';
+import { describeQuery, hasOperators, parseQuery, type SearchRequest } from '@/features/search/parseQuery';
 import { t } from '@/i18n';
+import { ScopeChip } from './ScopeChip';
 
 const ROLES = ['question', 'answer'] as const;
 
@@ -24,29 +29,78 @@ export interface SearchInputs {
 interface SearchControlsProps extends SearchInputs {
   transcripts: readonly Transcript[];
   autoFocus: boolean;
+  onSubmit: () => void;
+}
+
+/** Says how a query with operators was read, and switches to its literal text and back. */
+function QueryReading({ request, onRequestChange }: SearchInputs): ReactNode {
+  const styles = useStyles();
+  const isLiteral = request.mode === 'literal';
+  const operatorRequest = { ...request, mode: undefined };
+  const [error, query] = attempt(() => parseQuery(operatorRequest));
+  if (!error && !(query && hasOperators(operatorRequest, query))) return null;
+
+  const reading = query ? t('search.reading.label', { text: describeQuery(query) }) : '';
+  return (
+    <View style={[styles.band, styles.reading]}>
+      <AppText variant="secondary" color="textSecondary" numberOfLines={3} style={styles.readingText}>
+        {isLiteral ? t('search.reading.literal') : reading}
+      </AppText>
+      <Touchable
+        feedback="fade"
+        onPress={() => onRequestChange({ ...request, mode: isLiteral ? undefined : 'literal' })}
+        style={styles.readingButton}
+      >
+        <AppText variant="secondary" color="primary" isSemibold>
+          {t(isLiteral ? 'search.reading.useOperators' : 'search.reading.useLiteral')}
+        </AppText>
+      </Touchable>
+    </View>
+  );
 }
 
 /** The header with the query field, and the scope and filter controls beside or below it. */
 export function SearchControls(props: SearchControlsProps): ReactNode {
   const { request, scope, transcripts, autoFocus, onRequestChange, onScopeChange } = props;
   const styles = useStyles();
+  const dialogs = useDialogs();
   const { isCompact } = useSizeClass();
   const { isWide } = useTextSizeClass();
+  const [initialQuery] = useState(request.query);
   const scopeProps = { transcripts, scope, onChange: onScopeChange };
 
+  function changeQuery(query: string): void {
+    onRequestChange({ ...request, query, mode: query === '' ? undefined : request.mode });
+  }
+
+  function chooseRole(): Promise<void> {
+    Keyboard.dismiss();
+    return dialogs.showActions({
+      title: t('search.speakerTitle'),
+      actions: [null, ...ROLES].map((role) => ({
+        label: t(`search.roles.${role ?? 'all'}`),
+        icon: role === request.role ? 'radio-button-on' : 'radio-button-off',
+        run: () => onRequestChange({ ...request, role }),
+      })),
+    });
+  }
+
+  const wholeWordChip = (
+    <Chip
+      label={t('search.wholeWord')}
+      isChecked={request.isWholeWord}
+      onPress={() => onRequestChange({ ...request, isWholeWord: !request.isWholeWord })}
+    />
+  );
   const filters = (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.filters}
-      contentContainerStyle={[styles.chips, isCompact && styles.gutters]}
+      contentContainerStyle={styles.chips}
     >
-      <Chip
-        label={t('search.wholeWord')}
-        isChecked={request.isWholeWord}
-        onPress={() => onRequestChange({ ...request, isWholeWord: !request.isWholeWord })}
-      />
+      {wholeWordChip}
       {ROLES.map((role) => (
         <Chip
           key={role}
@@ -58,7 +112,7 @@ export function SearchControls(props: SearchControlsProps): ReactNode {
     </ScrollView>
   );
   const targetPicker = scope.kind !== 'case' && (
-    <View style={isCompact ? styles.gutters : styles.regularTarget}>
+    <View style={styles.regularTarget}>
       <ScopeTargetPicker {...scopeProps} />
     </View>
   );
@@ -70,7 +124,10 @@ export function SearchControls(props: SearchControlsProps): ReactNode {
           <SearchField
             label={t('search.field')}
             value={request.query}
-            onChangeText={(query) => onRequestChange({ ...request, query })}
+            onChangeText={changeQuery}
+ onSubmitEditing={props.onSubmit}
+ // Typing then replaces the query that was kept from the last search.
+ selectTextOnFocus={request.query === initialQuery}
             autoFocus={autoFocus}
             containerStyle={styles.field}
           />
@@ -79,10 +136,16 @@ export function SearchControls(props: SearchControlsProps): ReactNode {
         </View>
       </Header>
       {isCompact && (
-        <View style={[styles.band, styles.compactBand]}>
-          <ScopeKindSelector {...scopeProps} style={styles.compactScope} />
-          {targetPicker}
-          {filters}
+        <View style={[styles.band, styles.compactBand, styles.gutters]}>
+          <ScopeChip {...scopeProps} />
+          {wholeWordChip}
+          <Chip
+            label={t(`search.shortRoles.${request.role ?? 'all'}`)}
+            aria-label={`${t('search.speakerTitle')}: ${t(`search.roles.${request.role ?? 'all'}`)}`}
+            menu={{ isActive: request.role !== null }}
+            onPress={chooseRole}
+            style={styles.shrinkingChip}
+          />
         </View>
       )}
       {!isCompact && (!isWide || targetPicker) && (
@@ -91,6 +154,7 @@ export function SearchControls(props: SearchControlsProps): ReactNode {
           {targetPicker}
         </View>
       )}
+      <QueryReading {...props} />
     </>
   );
 }
@@ -105,9 +169,12 @@ const useStyles = createStyles(({ colors }) => ({
   },
   field: { flex: 1, minWidth: 180 },
   regularScope: { minWidth: 270, flexShrink: 1 },
-  compactScope: { marginHorizontal: SPACING.lg },
   band: { borderBottomWidth: 1, borderBottomColor: colors.border, paddingVertical: SPACING.xs },
-  compactBand: { gap: 6, paddingTop: SPACING.sm },
+  compactBand: { flexDirection: 'row', gap: 6, paddingVertical: 2 },
+  shrinkingChip: { flexShrink: 0.1 },
+  reading: { flexDirection: 'row', alignItems: 'center', paddingVertical: 0, paddingLeft: SPACING.lg },
+  readingText: { flex: 1, paddingVertical: SPACING.xs },
+  readingButton: { minHeight: TOUCH_TARGET, maxWidth: '50%', justifyContent: 'center', paddingHorizontal: SPACING.lg },
   regularBand: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   gutters: { paddingHorizontal: SPACING.lg },
   regularTarget: { flex: 1, minWidth: 220, maxWidth: 480, paddingVertical: 2 },

@@ -1,61 +1,113 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
+import { Chip } from '@/components/ui/Chip';
 import { Notice } from '@/components/ui/Notice';
+import { LoadingState } from '@/components/ui/QueryView';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { useIsCompactHeight } from '@/components/ui/useIsCompactHeight';
 import { useTextSizeClass } from '@/components/ui/useTextSizeClass';
 import { createStyles } from '@/design/theme';
 import { SPACING } from '@/design/tokens';
-import { formatDateAndVolume } from '@/features/transcripts/transcriptLabels';
+import { searchNotes, searchUncitedPages } from '@/features/search/searchOtherTexts';
+import { useQuery, useQueryValue } from '@/hooks/useQuery';
 import { t } from '@/i18n';
-import { buildResultRows, type ResultRow, type TranscriptRow } from '@/screens/search/resultRows';
+import { buildResultRows, type HeadingRow, type ResultRow } from '@/screens/search/resultRows';
 import type { ResultStore } from '@/screens/search/stores/resultStore';
+import { GroupSidebar } from './GroupSidebar';
 import { HitRow } from './HitRow';
+import { CitationRow, NoteResultRow, UncitedResultRow } from './OtherResultRows';
 import { ResultFooter } from './ResultFooter';
 import { ResultSummary } from './ResultSummary';
-import { TranscriptSidebar } from './TranscriptSidebar';
+import { SearchFailure } from './SearchStates';
 
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 50, minimumViewTime: 0 };
+/** A phone shows about four hits, so this many rows are within two swipes. */
+const MAX_NEARBY_ROW_INDEX = 12;
 
 interface SearchResultsProps {
   store: ResultStore;
   /** True while these hits are incomplete, or a newer search is about to replace them. */
   isSearching: boolean;
+  /** Shown if no group has a result. */
+  emptyState: ReactNode;
 }
 
-export function SearchResults({ store, isSearching }: SearchResultsProps): ReactNode {
+export function SearchResults({ store, isSearching, emptyState }: SearchResultsProps): ReactNode {
   const styles = useStyles();
   const { isWide } = useTextSizeClass();
   const isCompactHeight = useIsCompactHeight();
   const listRef = useRef<FlashListRef<ResultRow>>(null);
-  const [visibleTranscriptId, setVisibleTranscriptId] = useState<string>();
+  const [visibleRowIndex, setVisibleRowIndex] = useState(0);
   const hits = useStore(store, (state) => state.hits);
+  const passages = useStore(store, (state) => state.passages);
   const isCapped = useStore(store, (state) => state.isCapped);
-  const { transcripts } = store.getState().input;
-  const { rows, transcriptRows, headingIndexes } = useMemo(() => {
-    const layout = buildResultRows(transcripts, hits);
-    return { ...layout, headingIndexes: layout.transcriptRows.map((row) => row.rowIndex) };
-  }, [transcripts, hits]);
+  const { citation, input } = store.getState();
+  const { caseId, scope, request, transcripts } = input;
+  const notesQuery = useQuery(searchNotes, caseId, scope, request);
+  const uncitedQuery = useQuery(searchUncitedPages, caseId, scope, request);
+  const notes = useQueryValue(notesQuery);
+  const uncitedPages = useQueryValue(uncitedQuery);
+  const { rows, headings, headingIndexes } = useMemo(() => {
+    const layout = buildResultRows(transcripts, { citation, hits, passages, notes, uncitedPages });
+    return { ...layout, headingIndexes: layout.headings.map((row) => row.rowIndex) };
+  }, [transcripts, citation, hits, passages, notes, uncitedPages]);
 
-  async function scrollToTranscript({ rowIndex, transcript }: TranscriptRow): Promise<void> {
-    await listRef.current?.scrollToIndex({ index: rowIndex });
-    setVisibleTranscriptId(transcript.id);
+  if (rows.length === 0) {
+    const failedQuery = [notesQuery, uncitedQuery].find(({ error }) => error !== undefined);
+    if (failedQuery) return <SearchFailure error={failedQuery.error} onRetry={failedQuery.retry} />;
+    const isLoading = isSearching || !notes || !uncitedPages;
+    return isLoading ? <LoadingState message={t('search.searching')} /> : emptyState;
   }
 
-  const summary = (
-    <ResultSummary
-      store={store}
-      transcriptCount={transcriptRows.length}
-      isSearching={isSearching}
-    />
+  async function scrollToGroup({ rowIndex }: HeadingRow): Promise<void> {
+    await listRef.current?.scrollToIndex({ index: rowIndex });
+    setVisibleRowIndex(rowIndex);
+  }
+
+  function renderRow({ item: row }: { item: ResultRow }): ReactElement {
+    switch (row.kind) {
+      case 'heading':
+        return <SectionHeader title={row.title} detail={row.detail} count={isWide ? undefined : row.count} />;
+      case 'citation':
+        return <CitationRow transcript={row.transcript} range={row.range} />;
+      case 'note':
+        return <NoteResultRow transcript={row.transcript} match={row.match} />;
+      case 'uncited':
+        return <UncitedResultRow transcript={row.transcript} match={row.match} />;
+      default: {
+        const { kind, ...props } = row;
+        return <HitRow store={store} isPassage={kind === 'passage'} {...props} />;
+      }
+    }
+  }
+
+  const hasTestimony = hits.length + passages.hits.length > 0;
+  // Without a sidebar, the groups at the end of a long list need a shortcut.
+  const distantGroups = headings.filter(
+    ({ id, rowIndex }) => ['notes', 'uncited'].includes(id) && rowIndex > MAX_NEARBY_ROW_INDEX,
+  );
+  const summary = (hits.length > 0 || !citation) && (
+    <ResultSummary store={store} isSearching={isSearching} />
   );
   // FlashList draws the first sticky heading over its list header, so the two are never combined.
   // At compact height, the list header scrolls with the rows and no heading is sticky.
   const header = (
     <>
       {!isWide && summary}
+      {!isWide && distantGroups.length > 0 && (
+        <View style={styles.shortcuts}>
+          {distantGroups.map((heading) => (
+            <Chip
+              key={heading.id}
+              label={`${heading.title} · ${heading.count}`}
+              accessibilityHint={t('search.groupHint')}
+              onPress={() => scrollToGroup(heading)}
+            />
+          ))}
+        </View>
+      )}
       {isCapped && (
         <Notice
           tone="warning"
@@ -70,10 +122,10 @@ export function SearchResults({ store, isSearching }: SearchResultsProps): React
       {isWide && (
         <View style={styles.sidebar}>
           {summary}
-          <TranscriptSidebar
-            rows={transcriptRows}
-            selectedId={visibleTranscriptId ?? transcriptRows[0]?.transcript.id}
-            onSelect={scrollToTranscript}
+          <GroupSidebar
+            rows={headings}
+            selectedId={headings.filter(({ rowIndex }) => rowIndex <= visibleRowIndex).at(-1)?.id}
+            onSelect={scrollToGroup}
           />
         </View>
       )}
@@ -91,26 +143,11 @@ export function SearchResults({ store, isSearching }: SearchResultsProps): React
           keyboardDismissMode="on-drag"
           viewabilityConfig={VIEWABILITY_CONFIG}
           onViewableItemsChanged={({ viewableItems }) =>
-            setVisibleTranscriptId(viewableItems[0]?.item.transcript.id)
+            setVisibleRowIndex(viewableItems[0]?.index ?? 0)
           }
-          renderItem={({ item: row }) =>
-            row.kind === 'transcript' ? (
-              <SectionHeader
-                title={row.transcript.deponent}
-                detail={formatDateAndVolume(row.transcript)}
-                count={isWide ? undefined : row.hitCount}
-              />
-            ) : (
-              <HitRow
-                store={store}
-                deponent={row.transcript.deponent}
-                hit={row.hit}
-                hitIndex={row.hitIndex}
-              />
-            )
-          }
+          renderItem={renderRow}
         />
-        <ResultFooter store={store} isSearching={isSearching} />
+        {hasTestimony && <ResultFooter store={store} isSearching={isSearching} />}
       </View>
     </View>
   );
@@ -120,5 +157,6 @@ const useStyles = createStyles(({ colors }) => ({
   columns: { flex: 1, flexDirection: 'row' },
   sidebar: { width: 320, borderRightWidth: 1, borderRightColor: colors.border },
   results: { flex: 1 },
+  shortcuts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm, paddingHorizontal: SPACING.lg, borderBottomWidth: 1, borderBottomColor: colors.border },
   notice: { borderRadius: 0, paddingVertical: SPACING.sm, paddingHorizontal: SPACING.lg },
 }));

@@ -25,12 +25,11 @@ export function NoTranscripts({ caseId }: { caseId: string }): ReactNode {
 
 export function NoMatches(inputs: SearchInputs): ReactNode {
   const { request, scope, onRequestChange, onScopeChange } = inputs;
-  const hasQuotes = /["“”]/.test(request.query);
   return (
     <EmptyState
       icon="search-outline"
       title={t('search.noMatches.title')}
-      message={t(hasQuotes ? 'search.noMatches.quotesMessage' : 'search.noMatches.message')}
+      message={t('search.noMatches.message')}
     >
       {scope.kind !== 'case' && (
         <Button

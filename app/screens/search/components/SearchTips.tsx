@@ -1,53 +1,84 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { Icon } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
+import { SectionHeader } from '@/components/ui/SectionHeader';
 import type { Scope } from '@/data/core/entities';
 import { createStyles } from '@/design/theme';
-import { FONTS, RADIUS, SPACING } from '@/design/tokens';
+import { FONTS, SPACING } from '@/design/tokens';
 import { t } from '@/i18n';
 import { useAppNavigation } from '@/navigation/routes';
 
-const TIPS = ['phrase', 'part', 'proximity'] as const;
+const TIPS = ['phrase', 'words', 'operators', 'proximity', 'root', 'citation'] as const;
 
-/** The state before anything is typed. */
-export function SearchTips({ scope }: { scope: Scope }): ReactNode {
+interface SearchTipsProps {
+  scope: Scope;
+  recentQueries: readonly string[];
+  onSelectQuery: (query: string) => void;
+  onClearRecent: () => void;
+}
+
+/** The state before anything is typed: the recent searches, and what can be typed. */
+export function SearchTips(props: SearchTipsProps): ReactNode {
+  const { scope, recentQueries, onSelectQuery, onClearRecent } = props;
   const styles = useStyles();
   const navigation = useAppNavigation();
   return (
-    <EmptyState
-      icon="search-outline"
-      title={t(`search.initial.title.${scope.kind}`)}
-      message={t('search.initial.message')}
-    >
+    <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag">
       {scope.kind === 'transcript' && (
-        <Button
-          label={t('search.wordIndex.title')}
-          icon="list-outline"
-          variant="secondary"
+        <ListRow
+          title={t('search.wordIndex.title')}
+          titleColor="primary"
+          leading={<Icon name="list-outline" size={20} color="primary" />}
           onPress={() => navigation.navigate('WordIndex', { transcriptId: scope.transcriptId })}
         />
       )}
-      <View style={styles.tips}>
-        {TIPS.map((tip, index) => (
-          <View key={tip} accessible style={[styles.tip, index > 0 && styles.separator]}>
-            <AppText variant="secondary" style={styles.example}>
-              {t(`search.initial.${tip}Example`)}
-            </AppText>
-            <AppText variant="secondary" color="textSecondary">
-              {t(`search.initial.${tip}Tip`)}
-            </AppText>
-          </View>
-        ))}
-      </View>
-    </EmptyState>
+      {recentQueries.length > 0 && (
+        <>
+          <SectionHeader title={t('search.recent.title')} />
+          {recentQueries.map((query) => (
+            <ListRow
+              key={query}
+              title={query}
+              titleLineCount={1}
+              leading={<Icon name="time-outline" size={20} color="textSecondary" />}
+              onPress={() => onSelectQuery(query)}
+            />
+          ))}
+          <ListRow
+            title={t('search.recent.clear')}
+            titleColor="primary"
+            leading={<Icon name="close-circle-outline" size={20} color="primary" />}
+            onPress={onClearRecent}
+          />
+        </>
+      )}
+      <SectionHeader title={t(`search.initial.title.${scope.kind}`)} detail={t('search.initial.message')} />
+      {TIPS.map((tip) => (
+        <View key={tip} accessible style={styles.tip}>
+          <AppText variant="secondary" style={styles.example}>
+            {t(`search.initial.${tip}Example`)}
+          </AppText>
+          <AppText variant="secondary" color="textSecondary">
+            {t(`search.initial.${tip}Tip`)}
+          </AppText>
+        </View>
+      ))}
+    </ScrollView>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  tips: { borderRadius: RADIUS.control, borderWidth: 1, borderColor: colors.border },
-  tip: { gap: 2, paddingHorizontal: SPACING.lg, paddingVertical: 10 },
-  separator: { borderTopWidth: 1, borderTopColor: colors.border },
-  example: { fontFamily: FONTS.monoSemibold },
+  tip: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: 2,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: 10,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
+  // On a phone, the explanation wraps below an example of this width.
+  example: { width: 280, maxWidth: '100%', fontFamily: FONTS.monoSemibold },
 }));

@@ -1,11 +1,12 @@
 import { useMemo } from 'react';
 import type { Scope, Transcript } from '@/data/core/entities';
 import { isInScope } from '@/data/core/scope';
+import { resolveQueryCitation } from '@/features/citations/typedCitations';
 import type { SearchRequest } from '@/features/search/parseQuery';
-import { searchTranscripts, type SearchResult } from '@/features/search/searchTranscripts';
+import { searchPassages, searchTranscripts } from '@/features/search/searchTranscripts';
 import { useData } from '@/hooks/appContext';
 import { useSearchTask, type SearchTask } from '@/hooks/useSearchTask';
-import { createResultStore, type ResultStore } from '@/screens/search/stores/resultStore';
+import { createResultStore, type ResultState, type ResultStore } from '@/screens/search/stores/resultStore';
 
 /**
  * Searches as the inputs change. Of the transcripts, only their text and labels count as an input,
@@ -13,13 +14,13 @@ import { createResultStore, type ResultStore } from '@/screens/search/stores/res
  */
 export function useCaseSearch(
   caseId: string,
-  caseTranscripts: readonly Transcript[] | undefined,
+  caseTranscripts: readonly Transcript[],
   scope: Scope,
   typedRequest: SearchRequest,
 ): SearchTask<ResultStore> {
   const data = useData();
   const { transcripts, scopeKey } = useMemo(() => {
-    const scopedTranscripts = (caseTranscripts ?? []).filter((transcript) =>
+    const scopedTranscripts = caseTranscripts.filter((transcript) =>
       isInScope(transcript, scope),
     );
     const versions = scopedTranscripts.map((item) => [
@@ -28,24 +29,30 @@ export function useCaseSearch(
       item.deponent,
       item.date,
       item.volume,
+      item.examinations,
     ]);
     return { transcripts: scopedTranscripts, scopeKey: JSON.stringify([scope, versions]) };
   }, [caseTranscripts, scope]);
   const request = { ...typedRequest, query: typedRequest.query.trim() };
   const key = JSON.stringify(request) + scopeKey;
 
-  const canSearch = caseTranscripts !== undefined && request.query !== '';
+  const canSearch = request.query !== '';
   return useSearchTask<ResultStore>(canSearch ? key : null, async (signal, publishValue) => {
     const store = createResultStore(data, { key, caseId, request, scope, transcripts });
-    const showResult = async (result: SearchResult): Promise<ResultStore> => {
+    const showResult = async (result: Partial<ResultState>): Promise<ResultStore> => {
       store.setState(result);
       await store.getState().loadContext(0);
       return store;
     };
+    const citation = await resolveQueryCitation(data.database, caseTranscripts, scope, request.query);
+    store.setState({ citation });
     const result = await searchTranscripts(data, transcripts, request, {
       signal,
-      onFirstHits: async (hits) => publishValue(await showResult({ hits, isCapped: false })),
+      scope,
+      onFirstHits: async (hits) => publishValue(await showResult({ hits })),
     });
-    return showResult(result);
+    if (result.hits.length > 0) publishValue(await showResult(result));
+    const options = { signal, scope };
+    return showResult({ passages: await searchPassages(data, transcripts, request, result.hits, options) });
   });
 }

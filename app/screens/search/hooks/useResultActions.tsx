@@ -96,8 +96,11 @@ export function useResultActions(store: ResultStore): ResultActions {
         optionLabels: [
           ...(request.isWholeWord ? [t('search.wholeWord')] : []),
           ...(request.role ? [t(`search.roles.${request.role}`)] : []),
-          ...(hits.length < state.hits.length
-            ? [t('search.selected', { selectedCount: hits.length, count: state.hits.length })]
+          ...(state.checkedPassages.size > 0
+            ? [t('search.report.passages', { count: state.checkedPassages.size })]
+            : []),
+          ...(state.uncheckedHits.size > 0
+            ? [t('search.selected', { selectedCount: state.hits.length - state.uncheckedHits.size, count: state.hits.length })]
             : []),
         ],
         isCapped: state.isCapped,

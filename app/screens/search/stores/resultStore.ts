@@ -1,13 +1,12 @@
 import { createStore, type StoreApi } from 'zustand';
 import type { Scope, Transcript } from '@/data/core/entities';
 import type { DataContext } from '@/data/dataContext';
+import { compareLineRanges } from '@/data/ranges/lineRange';
+import type { resolveQueryCitation } from '@/features/citations/typedCitations';
 import type { SearchHit } from '@/features/search/findHits';
 import { loadHitContexts, type ContextLine } from '@/features/search/loadHitContexts';
 import type { SearchRequest } from '@/features/search/parseQuery';
 import { FIRST_HIT_COUNT, type SearchResult } from '@/features/search/searchTranscripts';
-
-// Block 0 then holds exactly the hits of `onFirstHits`, and stays valid for the complete result.
-const CONTEXT_BLOCK_SIZE = FIRST_HIT_COUNT;
 
 /** The inputs of one search. The controls on screen can already hold those of the next. */
 export interface SearchInput {
@@ -16,60 +15,86 @@ export interface SearchInput {
   caseId: string;
   request: SearchRequest;
   scope: Scope;
+  /** The transcripts that `scope` covers. */
   transcripts: readonly Transcript[];
 }
 
 export interface ResultState extends SearchResult {
   input: SearchInput;
+  /** Set if the query is a citation. */
+  citation: Awaited<ReturnType<typeof resolveQueryCitation>>;
+  /** The passages that hold all the words. They follow `hits`, and start unchecked. */
+  passages: SearchResult;
   uncheckedHits: ReadonlySet<SearchHit>;
-  /** Context by block of hits. It is read when a row of the block first appears. */
-  contextBlocks: Record<number, ContextLine[][] | 'failed'>;
+  checkedPassages: ReadonlySet<SearchHit>;
+  contextByHit: ReadonlyMap<SearchHit, ContextLine[] | 'failed'>;
   toggleHit: (hit: SearchHit) => void;
+  /** Selecting all leaves the passages as they are, since each needs the user's own check. */
   setAllChecked: (isChecked: boolean) => void;
+  /** Reads the context of the block of hits that holds `hitIndex`, which counts on into `passages`. */
   loadContext: (hitIndex: number) => Promise<void>;
 }
 
 export type ResultStore = StoreApi<ResultState>;
 
-export function selectContext(
-  { contextBlocks }: ResultState,
-  hitIndex: number,
-): ContextLine[] | 'failed' | undefined {
-  const block = contextBlocks[Math.floor(hitIndex / CONTEXT_BLOCK_SIZE)];
-  return block === 'failed' ? block : block?.[hitIndex % CONTEXT_BLOCK_SIZE];
+/** Returns what is to be coded or reported, in page order. A passage counts with all its lines. */
+export function getCheckedHits({ hits, uncheckedHits, checkedPassages }: ResultState): SearchHit[] {
+  return [
+    ...hits.filter((hit) => !uncheckedHits.has(hit)),
+    ...[...checkedPassages].map((hit) => ({ ...hit, range: hit.passage?.range ?? hit.range })),
+  ].sort((first, second) => compareLineRanges(first.range, second.range));
 }
 
-export function getCheckedHits({ hits, uncheckedHits }: ResultState): SearchHit[] {
-  return hits.filter((hit) => !uncheckedHits.has(hit));
+export function countCheckedHits({ hits, uncheckedHits, checkedPassages }: ResultState): number {
+  return hits.length - uncheckedHits.size + checkedPassages.size;
+}
+
+function toggleMember(hits: ReadonlySet<SearchHit>, hit: SearchHit): Set<SearchHit> {
+  const newHits = new Set(hits);
+  if (!newHits.delete(hit)) newHits.add(hit);
+  return newHits;
 }
 
 /** The state of one search's result. Rows are recycled, so they keep none of it themselves. */
 export function createResultStore(data: DataContext, input: SearchInput): ResultStore {
-  const requestedBlockIndexes = new Set<number>();
+  const requestedHits = new Set<SearchHit>();
   return createStore<ResultState>((set, get) => ({
     input,
+    citation: null,
     hits: [],
     isCapped: false,
+    passages: { hits: [], isCapped: false },
     uncheckedHits: new Set(),
-    contextBlocks: {},
-    toggleHit: (hit) => {
-      const uncheckedHits = new Set(get().uncheckedHits);
-      if (!uncheckedHits.delete(hit)) uncheckedHits.add(hit);
-      set({ uncheckedHits });
-    },
-    setAllChecked: (isChecked) => set({ uncheckedHits: new Set(isChecked ? [] : get().hits) }),
+    checkedPassages: new Set(),
+    contextByHit: new Map(),
+    toggleHit: (hit) =>
+      set(({ passages, checkedPassages, uncheckedHits }) =>
+        passages.hits.includes(hit)
+          ? { checkedPassages: toggleMember(checkedPassages, hit) }
+          : { uncheckedHits: toggleMember(uncheckedHits, hit) },
+      ),
+    setAllChecked: (isChecked) =>
+      set(
+        isChecked
+          ? { uncheckedHits: new Set() }
+          : { uncheckedHits: new Set(get().hits), checkedPassages: new Set() },
+      ),
     loadContext: async (hitIndex) => {
-      const blockIndex = Math.floor(hitIndex / CONTEXT_BLOCK_SIZE);
-      if (requestedBlockIndexes.has(blockIndex)) return;
-      requestedBlockIndexes.add(blockIndex);
-      const startIndex = blockIndex * CONTEXT_BLOCK_SIZE;
-      const blockHits = get().hits.slice(startIndex, startIndex + CONTEXT_BLOCK_SIZE);
-      const block = await loadHitContexts(data, blockHits).catch(() => {
+      const { hits, passages } = get();
+      const startIndex = hitIndex - (hitIndex % FIRST_HIT_COUNT);
+      const blockHits = (passages.hits.length > 0 ? [...hits, ...passages.hits] : hits)
+        .slice(startIndex, startIndex + FIRST_HIT_COUNT)
+        .filter((hit) => !requestedHits.has(hit));
+      if (blockHits.length === 0) return;
+      blockHits.forEach((hit) => requestedHits.add(hit));
+      const contexts = await loadHitContexts(data, blockHits).catch(() => {
         // The block's rows show the failure, and the next row that mounts requests it again.
-        requestedBlockIndexes.delete(blockIndex);
-        return 'failed' as const;
+        blockHits.forEach((hit) => requestedHits.delete(hit));
+        return [];
       });
-      set({ contextBlocks: { ...get().contextBlocks, [blockIndex]: block } });
+      const contextByHit = new Map(get().contextByHit);
+      blockHits.forEach((hit, index) => contextByHit.set(hit, contexts[index] ?? 'failed'));
+      set({ contextByHit });
     },
   }));
 }

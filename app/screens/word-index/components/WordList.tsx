@@ -5,6 +5,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import type { Transcript } from '@/data/core/entities';
 import { getFilterKey, type WordIndexEntry } from '@/features/search/buildWordIndex';
+import { STOP_WORDS } from '@/features/search/stopWords';
 import { t } from '@/i18n';
 import { useAppNavigation } from '@/navigation/routes';
 import { WordRow } from './WordRow';
@@ -13,12 +14,15 @@ import { WordRow } from './WordRow';
 type WordListRow = string | WordIndexEntry;
 
 /** Groups the matching entries by initial. Numbers and amounts follow the words. */
-function buildRows(entries: readonly WordIndexEntry[], filterText: string): WordListRow[] {
+function buildRows(entries: readonly WordIndexEntry[], filterText: string, hasStopWords: boolean): WordListRow[] {
   const filterKey = getFilterKey(filterText);
   const wordRows: WordListRow[] = [];
   const numberRows: WordListRow[] = [];
   let currentInitial: string | undefined;
-  for (const entry of entries.filter(({ key }) => key.includes(filterKey))) {
+  // Typing a stop word asks for it too.
+  const isListed = ({ key }: WordIndexEntry): boolean =>
+    key.includes(filterKey) && (hasStopWords || key === filterKey || !STOP_WORDS.has(key));
+  for (const entry of entries.filter(isListed)) {
     const [initial = ''] = entry.key;
     if (initial <= '9') {
       numberRows.push(entry);
@@ -37,13 +41,15 @@ interface WordListProps {
   transcript: Transcript;
   entries: readonly WordIndexEntry[];
   filterText: string;
+  hasStopWords: boolean;
 }
 
-export function WordList({ transcript, entries, ...props }: WordListProps): ReactNode {
+export function WordList({ transcript, entries, hasStopWords, ...props }: WordListProps): ReactNode {
   const navigation = useAppNavigation();
   const filterText = useDeferredValue(props.filterText);
-  const rows = useMemo(() => buildRows(entries, filterText), [entries, filterText]);
-  const { caseId, id: transcriptId } = transcript;
+  const rows = useMemo(() => buildRows(entries, filterText, hasStopWords), [entries, filterText, hasStopWords]);
+  const { caseId } = transcript;
+  const scope = { kind: 'transcript', transcriptId: transcript.id } as const;
 
   if (entries.length === 0) {
     return (
@@ -64,14 +70,14 @@ export function WordList({ transcript, entries, ...props }: WordListProps): Reac
         <Button
           label={t('search.wordIndex.searchTranscript')}
           variant="secondary"
-          onPress={() => navigation.navigate('Search', { caseId, transcriptId, query: filterText })}
+          onPress={() => navigation.navigate('Search', { caseId, scope, query: filterText })}
         />
       </EmptyState>
     );
   }
 
   const searchWord = (query: string): void =>
-    navigation.navigate('Search', { caseId, transcriptId, query, isWholeWord: true });
+    navigation.navigate('Search', { caseId, scope, query, isWholeWord: true });
   return (
     <FlashList
       key={filterText}
