@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { addTranscript, buildPages } from '../helpers/fixtures';
-import { createDeviceWithCase, pressControl } from '../helpers/renderApp';
-import { enterQuery, getListedHits, openSearch } from '../helpers/searchActions';
+import { createDeviceWithCase } from '../helpers/renderApp';
+import { chooseScopeKind, enterQuery, getListedHits, openSearch } from '../helpers/searchActions';
 
 test('a search with Witness scope shows only that witness’s hits, with page:line and context', async () => {
   const { services, data, caseId } = await createDeviceWithCase();
@@ -17,7 +17,7 @@ test('a search with Witness scope shows only that witness’s hits, with page:li
   await enterQuery('contract');
   await screen.findByText('2 matches in 2 transcripts');
 
-  await pressControl('Witness', 'radio');
+  await chooseScopeKind('Witness');
 
   await screen.findByText('1 match in 1 transcript');
   expect(getListedHits()).toEqual(['J. Doe 2:10']);

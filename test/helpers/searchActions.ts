@@ -17,3 +17,16 @@ export function getListedHits() {
     .getAllByRole('checkbox', { name: /^Select / })
     .map((checkbox) => checkbox.props.accessibilityLabel.replace('Select ', ''));
 }
+
+/** Chooses Case, Witness or Transcript on a phone. */
+export async function chooseScopeKind(label) {
+  await pressControl(/^Scope: /);
+  await pressControl(label, 'radio');
+  await pressControl('Done');
+}
+
+/** Chooses a speaker filter on a phone. */
+export async function chooseSpeaker(label) {
+  await pressControl(/^Speaker: /);
+  await pressControl(label);
+}

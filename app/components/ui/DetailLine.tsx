@@ -8,7 +8,7 @@ import { useFontScale } from './useFontScale';
 
 const COLLAPSED_LINE_COUNT = 4;
 
-type DetailLineProps = { text: string; isExpanded?: boolean } & (
+type DetailLineProps = { text: ReactNode; isExpanded?: boolean } & (
   { icon: IconName; color: ColorName } | { dotColor: string }
 );
 

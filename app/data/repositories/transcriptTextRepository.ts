@@ -103,11 +103,12 @@ export async function deleteCaseText(transaction: SqlTransaction, caseId: string
   await deleteCaseIndex(transaction, caseId, transcriptKeys);
 }
 
-export function getNumbering(sql: SqlReader, transcriptId: string): Promise<PageNumbering[]> {
+/** Returns the numbering of every page, or with `page`, of that page alone if it exists. */
+export function getNumbering(sql: SqlReader, transcriptId: string, page?: number): Promise<PageNumbering[]> {
   return sql.getAll(
     `SELECT page, line_mask AS lineMask FROM transcript_pages
-     WHERE transcript_key = ${TRANSCRIPT_KEY} ORDER BY page`,
-    [transcriptId],
+     WHERE transcript_key = ${TRANSCRIPT_KEY} AND page BETWEEN ? AND ? ORDER BY page`,
+    [transcriptId, page ?? 0, page ?? Number.MAX_SAFE_INTEGER],
   );
 }
 

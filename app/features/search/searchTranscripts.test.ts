@@ -1,4 +1,4 @@
-import { addIssueCode, addTranscript, buildPagesFromTexts } from '../../../test/helpers/fixtures';
+import { addIssueCode, addTranscript, buildPagesFromTexts, parseRange } from '../../../test/helpers/fixtures';
 import { createTestData } from '../../../test/helpers/testData';
 import { CancellationError, UserFacingError } from '@/data/core/errors';
 import { formatCitation, formatLinePosition } from '@/data/ranges/lineRange';
@@ -269,4 +269,22 @@ test('adds no designation when the same hits are coded again', async () => {
   const { hits } = await search('leak');
   expect(await codeHits(data, hits, id, { isWidened: false })).toHaveLength(2);
   expect(await codeHits(data, hits, id, { isWidened: false })).toHaveLength(0);
+});
+
+test('limits the hits of a trial day to the ranges of a scope', async () => {
+  const { data, transcripts } = await createSearchableCase(buildPagesFromTexts(Array(4).fill('A.  Yes.')));
+  const examinations = [
+    { id: 'direct', witnessId: 'roe', range: parseRange('1:1-1:2') },
+    { id: 'cross', witnessId: 'roe', range: parseRange('1:3') },
+    { id: 'next', witnessId: 'doe', range: parseRange('1:4') },
+  ];
+  const trialDay = { ...transcripts[0], witnessId: null, examinations };
+  const findInScope = async (scope) => {
+    const request = { query: 'yes', isWholeWord: false, role: null };
+    const { hits } = await searchTranscripts(data, [trialDay], request, { scope });
+    return hits.map((hit) => formatCitation(hit.range));
+  };
+  const scope = { kind: 'witness', witnessId: 'roe' };
+  expect(await findInScope(scope)).toEqual(['1:1', '1:2', '1:3']);
+  expect(await findInScope({ ...scope, examinationId: 'cross' })).toEqual(['1:3']);
 });

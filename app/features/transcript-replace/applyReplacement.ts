@@ -19,6 +19,7 @@ import {
   deleteTranscriptText,
   insertTranscriptText,
 } from '@/data/repositories/transcriptTextRepository';
+import { markCitationsOutdated } from '@/features/citations/typedCitations';
 import {
   findStrictest,
   loadTestimonyStatus,
@@ -84,6 +85,7 @@ export function applyReplacement(
       });
 
       const { printedLegends } = await loadTestimonyStatus(transaction, id);
+      await markCitationsOutdated(transaction, transcript, oldText.textHash, newText.textHash);
       await deleteTranscriptText(transaction, id);
       await insertTranscriptText(transaction, id, newText.pages);
       if (source.kind === 'file')

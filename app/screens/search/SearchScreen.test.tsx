@@ -1,10 +1,11 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo, DeviceEventEmitter } from 'react-native';
 import {
   addIssueCode,
   addTranscript,
   buildPages,
   buildPagesFromTexts,
+  parseRange,
 } from '../../../test/helpers/fixtures';
 import {
   createDeviceWithCase,
@@ -12,9 +13,10 @@ import {
   pressControl,
   TABLET_SIZE,
 } from '../../../test/helpers/renderApp';
-import { enterQuery, getListedHits, openSearch } from '../../../test/helpers/searchActions';
+import { chooseScopeKind, chooseSpeaker, enterQuery, getListedHits, openSearch } from '../../../test/helpers/searchActions';
 import { formatCitation } from '@/data/ranges/lineRange';
 import { listDesignations } from '@/data/repositories/designationRepository';
+import { createMarkup } from '@/features/annotations/markupActions';
 
 const PAGES = buildPages({
   textByPosition: {
@@ -36,7 +38,7 @@ async function openSearchWithTranscript(pages = PAGES, options) {
     (await listDesignations(data.database, transcript.id)).map(({ range }) =>
       formatCitation(range),
     );
-  return { services, listCitations };
+  return { services, data, caseId, transcript, listCitations };
 }
 
 async function searchNotice(options) {
@@ -141,7 +143,7 @@ test('explains a query that it cannot run', async () => {
 
 test('leads from the word index into a whole-word search', async () => {
   await openSearchWithTranscript();
-  await pressControl('Transcript', 'radio');
+  await chooseScopeKind('Transcript');
   await pressControl('Word index');
   await enterText('Filter words', 'notic');
   expect(await screen.findByText('1:3, 2:1')).toBeOnTheScreen();
@@ -171,7 +173,7 @@ test('keeps the checked hits on return from the Reader', async () => {
 
 async function openAnswerHit() {
   await searchNotice();
-  await pressControl('Answers only', 'checkbox');
+  await chooseSpeaker('Answers only');
   await screen.findByText('1 match in 1 transcript');
   await pressControl(/^J\. Doe 3:4:/);
 }
@@ -186,4 +188,121 @@ test('turns Answers only off in the Reader', async () => {
   await screen.findByText('1 of 1');
   await pressControl('Answers only', 'checkbox');
   expect(await screen.findByText(/^\d of 3$/)).toBeOnTheScreen();
+});
+
+async function searchRememberedWords() {
+  const device = await openSearchWithTranscript();
+  await enterQuery('defects sent acme');
+  await screen.findByText('No matches in this scope. 1 passage has all the words.');
+  return device;
+}
+
+test('three remembered words reach the line with one tap', async () => {
+  await searchRememberedWords();
+  await pressControl(/^J\. Doe 1:25–2:2:/);
+  await screen.findByText('1 of 1');
+  const markedWords = screen.getAllByTestId('current-search-hit').map(({ children }) => children[0]);
+  expect(markedWords).toEqual(['Acme', 'send', 'defect']);
+});
+
+test('offers no action on a passage that is not checked', async () => {
+  await searchRememberedWords();
+  expect(screen.getByRole('button', { name: 'Code all hits' })).toBeDisabled();
+});
+
+test('codes the whole of a checked passage', async () => {
+  const { listCitations } = await searchRememberedWords();
+  await pressControl('Select J. Doe 1:25–2:2', 'checkbox');
+  await pressControl('Code all hits');
+  await pressControl('Notice');
+  await screen.findByText('1 designation added to Notice');
+  expect(await listCitations()).toEqual(['1:25–2:2']);
+});
+
+test('shows the codes that are on a hit', async () => {
+  await codeTwoHits();
+  expect(await screen.findByRole('button', { name: /^J\. Doe 3:4:.* Notice$/ })).toBeOnTheScreen();
+});
+
+test('says how it read a query', async () => {
+  await openSearchWithTranscript();
+  await enterQuery('leak OR defect');
+  await screen.findByText('2 matches in 1 transcript');
+  expect(screen.getByText('Searching for “leak” or “defect”')).toBeOnTheScreen();
+});
+
+test('searches for the literal text on request', async () => {
+  await openSearchWithTranscript(buildPagesFromTexts(['A.  A leak.', 'Q.  A leak or a drip?']));
+  await enterQuery('leak OR a drip');
+  await screen.findByText('2 matches in 1 transcript');
+  await pressControl('Exact text');
+  expect(await screen.findByText('1 match in 1 transcript')).toBeOnTheScreen();
+});
+
+test('opens a typed citation on Return', async () => {
+  await openSearchWithTranscript();
+  await enterQuery('Doe 3:4');
+  await screen.findByText('J. Doe 3:4');
+  fireEvent(screen.getByLabelText('Search testimony'), 'submitEditing');
+  expect(await screen.findByTestId('line-text-3:4')).toBeOnTheScreen();
+});
+
+async function searchNote(text) {
+  const { services, data, caseId } = await createDeviceWithCase();
+  const { id: transcriptId } = await addTranscript(data, caseId, { pages: PAGES });
+  for (const volume of [1, 2]) await addTranscript(data, caseId, { deponent: 'R. Roe', volume });
+  await createMarkup(data, { transcriptId, kind: 'note', range: parseRange('1:3'), text });
+  await openSearch(services);
+  await enterQuery('impeach');
+  await screen.findByText('In notes');
+}
+
+test('a citation in a note opens its line', async () => {
+  await searchNote('Impeach with 3:4');
+  await pressControl('3:4', 'link');
+  expect(await screen.findByTestId('line-text-3:4')).toBeOnTheScreen();
+});
+
+test('a citation in a note asks which volume is meant', async () => {
+  await searchNote('Impeach with Roe 2:5');
+  await pressControl('2:5', 'link');
+  expect(await screen.findAllByText(/^R\. Roe · .* · Vol\. [12]$/)).toHaveLength(2);
+});
+
+async function reopenSearch() {
+  await searchNotice();
+  await chooseScopeKind('Witness');
+  await pressControl('Back');
+  await pressControl('Search this case');
+  await screen.findByText('3 matches in 1 transcript');
+}
+
+test('keeps the last query and scope', async () => {
+  await reopenSearch();
+  expect(screen.getByRole('button', { name: 'Scope: J. Doe' })).toBeOnTheScreen();
+});
+
+test('offers recent searches', async () => {
+  await reopenSearch();
+  await pressControl('Clear');
+  await pressControl('notice');
+  expect(await screen.findByText('3 matches in 1 transcript')).toBeOnTheScreen();
+});
+
+async function filterWordIndex() {
+  await openSearchWithTranscript();
+  await chooseScopeKind('Transcript');
+  await pressControl('Word index');
+  await enterText('Filter words', 'yo');
+}
+
+test('the word index leaves out stop words', async () => {
+  await filterWordIndex();
+  expect(await screen.findByText('Not in the index')).toBeOnTheScreen();
+});
+
+test('the word index lists stop words on request', async () => {
+  await filterWordIndex();
+  await pressControl('Common words', 'checkbox');
+  expect(await screen.findByRole('button', { name: /^you, on/ })).toBeOnTheScreen();
 });

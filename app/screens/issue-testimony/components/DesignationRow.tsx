@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { NoteText } from '@/components/notes/NoteText';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
@@ -45,7 +46,7 @@ export function DesignationRow({
           <View style={styles.line}>
             <Icon name="chatbox" size={13} color="primary" />
             <AppText variant="secondary" numberOfLines={3} style={styles.note}>
-              {note}
+              <NoteText note={{ ...designation, text: note }} />
             </AppText>
           </View>
         )}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { NoteText } from '@/components/notes/NoteText';
 import { AppText } from '@/components/ui/AppText';
 import { DetailLine } from '@/components/ui/DetailLine';
 import { Icon } from '@/components/ui/Icon';
@@ -75,7 +76,7 @@ function AnnotationItem({
   const name = getAnnotationName(annotation);
   const citation = formatCitation(annotation.range);
   const designation = isDesignation(annotation) ? annotation : null;
-  const noteText = annotation.note;
+  const noteText = annotation.note !== null && <NoteText note={{ ...annotation, text: annotation.note }} onNavigate={closePopover} />;
 
   return (
     <View role="group" aria-label={`${name} ${citation}`} style={styles.item}>
@@ -92,7 +93,7 @@ function AnnotationItem({
         {!designation && <ToolRow tools={tools} />}
       </View>
       <View style={styles.details}>
-        {noteText !== null &&
+        {noteText &&
           (designation ? (
             <DetailLine icon="chatbox" color="primary" text={noteText} isExpanded />
           ) : (

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { NoteText } from '@/components/notes/NoteText';
 import { AppText } from '@/components/ui/AppText';
 import { DetailLine } from '@/components/ui/DetailLine';
 import { Icon } from '@/components/ui/Icon';
@@ -66,7 +67,7 @@ export function AnnotationRow({ annotation, onPress }: AnnotationRowProps): Reac
       <AppText variant="secondary" color="textSecondary" numberOfLines={2}>
         {excerpt ?? EXCERPT_PLACEHOLDER}
       </AppText>
-      {noteText !== null && <DetailLine icon="chatbox" color="primary" text={noteText} />}
+      {noteText !== null && <DetailLine icon="chatbox" color="primary" text={<NoteText note={{ ...annotation, text: noteText }} />} />}
       {designation?.issueCode.trialSet && <TrialRecordSummary designation={designation} />}
     </Touchable>
   );
