@@ -5,6 +5,7 @@ import { LABEL_REPORTS } from './labelReports';
 import { RECORDING_SCHEMA } from './recordings';
 import { REPLACED_VERSION_SCHEMA } from './replacedVersions';
 import { RESTRICTIONS_AND_ERRATA_SCHEMA } from './restrictionsAndErrata';
+import { SEARCH_SCHEMA } from './searchSchema';
 import { TEXT_VERSION_SCHEMA } from './textVersion';
 import { makeDesignationsUnique } from './uniqueDesignations';
 import { addWitnesses } from './witnesses';
@@ -19,4 +20,5 @@ export const VERSION_2_MIGRATION: Migration = [
   RESTRICTIONS_AND_ERRATA_SCHEMA,
   addWitnesses,
   RECORDING_SCHEMA,
+  SEARCH_SCHEMA,
 ];
