@@ -33,7 +33,11 @@ export function NoteText(props: NoteTextProps): ReactNode {
   const { text } = props.note;
   // Most notes cite nothing, and need no query.
   const hasCitation = useMemo(() => findRangesInProse(text).length > 0, [text]);
-  return hasCitation ? <LinkedText {...props} /> : <MarkedText text={text} matches={props.matches} />;
+  return hasCitation ? (
+    <LinkedText {...props} />
+  ) : (
+    <MarkedText text={text} matches={props.matches} />
+  );
 }
 
 function LinkedText({ note, matches, onNavigate }: NoteTextProps): ReactNode {
@@ -59,7 +63,9 @@ function LinkedText({ note, matches, onNavigate }: NoteTextProps): ReactNode {
       actions: [
         ...targets.map((target) => ({
           label: formatTranscriptLabel(target.transcript),
-          icon: target.isOutdated ? ('warning-outline' as const) : ('document-text-outline' as const),
+          icon: target.isOutdated
+            ? ('warning-outline' as const)
+            : ('document-text-outline' as const),
           run: () => openTarget(target),
         })),
         outdatedTargets.length > 0 && {
@@ -67,7 +73,9 @@ function LinkedText({ note, matches, onNavigate }: NoteTextProps): ReactNode {
           icon: 'checkmark',
           run: () =>
             Promise.all(
-              outdatedTargets.map(({ transcript }) => confirmCitation(data, note, range, transcript.id)),
+              outdatedTargets.map(({ transcript }) =>
+                confirmCitation(data, note, range, transcript.id),
+              ),
             ),
         },
       ],

@@ -38,7 +38,9 @@ export function Chip({ label, isChecked, menu, leading, style, ...props }: ChipP
         >
           {label}
         </AppText>
-        {menu && <Icon name="chevron-down" size={14} color={isTinted ? 'primary' : 'textSecondary'} />}
+        {menu && (
+          <Icon name="chevron-down" size={14} color={isTinted ? 'primary' : 'textSecondary'} />
+        )}
       </View>
     </Touchable>
   );

@@ -80,8 +80,8 @@ export async function deleteOutdatedCitationsOfText(
   transcriptId: string,
   textHash: string,
 ): Promise<void> {
-  await transaction.run('DELETE FROM outdated_citations WHERE transcript_id = ? AND text_hash = ?', [
-    transcriptId,
-    textHash,
-  ]);
+  await transaction.run(
+    'DELETE FROM outdated_citations WHERE transcript_id = ? AND text_hash = ?',
+    [transcriptId, textHash],
+  );
 }

@@ -104,7 +104,11 @@ export async function deleteCaseText(transaction: SqlTransaction, caseId: string
 }
 
 /** Returns the numbering of every page, or with `page`, of that page alone if it exists. */
-export function getNumbering(sql: SqlReader, transcriptId: string, page?: number): Promise<PageNumbering[]> {
+export function getNumbering(
+  sql: SqlReader,
+  transcriptId: string,
+  page?: number,
+): Promise<PageNumbering[]> {
   return sql.getAll(
     `SELECT page, line_mask AS lineMask FROM transcript_pages
      WHERE transcript_key = ${TRANSCRIPT_KEY} AND page BETWEEN ? AND ? ORDER BY page`,

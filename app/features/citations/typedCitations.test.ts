@@ -5,7 +5,12 @@ import { listTranscripts } from '@/data/repositories/transcriptRepository';
 import { createMarkup } from '@/features/annotations/markupActions';
 import { createCase } from '@/features/cases/caseActions';
 import { formatDeponentAndVolume } from '@/features/transcripts/transcriptLabels';
-import { confirmCitation, loadCitationLinks, markCitationsOutdated, resolveQueryCitation } from './typedCitations';
+import {
+  confirmCitation,
+  loadCitationLinks,
+  markCitationsOutdated,
+  resolveQueryCitation,
+} from './typedCitations';
 
 async function createCaseWithWitnesses() {
   const data = await createTestData();
@@ -22,7 +27,10 @@ test.each([
   ['See 2:7-9.', ['2:7–2:9 Jordan Doe']],
   ['But see Roe vol. 1 at 2:7', ['2:7 Ray Roe, Vol. 1']],
   ['contradicts R. Roe Dep. Vol. 2, 2:7', ['2:7 Ray Roe, Vol. 2']],
-  ['contradicts Roe, 5:1, 5:3 and Doe 1:1', ['5:1 Ray Roe, Vol. 2', '5:3 Ray Roe, Vol. 2', '1:1 Jordan Doe']],
+  [
+    'contradicts Roe, 5:1, 5:3 and Doe 1:1',
+    ['5:1 Ray Roe, Vol. 2', '5:3 Ray Roe, Vol. 2', '1:1 Jordan Doe'],
+  ],
   ['He blames Roe. 2:7', ['2:7 Jordan Doe']],
   ['see 5:1 (Roe)', ['5:1 Ray Roe, Vol. 2']],
   ['see Roe 2:7', ['2:7 Ray Roe, Vol. 1 or Ray Roe, Vol. 2?']],
@@ -34,7 +42,11 @@ test.each([
   ['Call at 2:15 p.m.', []],
 ])('links the citations of the note %j', async (text, expectedLinks) => {
   const { data, doe } = await createCaseWithWitnesses();
-  const links = await loadCitationLinks(data.database, { text, transcriptId: doe.id, createdAt: '' });
+  const links = await loadCitationLinks(data.database, {
+    text,
+    transcriptId: doe.id,
+    createdAt: '',
+  });
   const descriptions = links.map(({ range, targets, isCertain }) => {
     const names = targets.map(({ transcript }) => formatDeponentAndVolume(transcript));
     return `${formatCitation(range)} ${names.join(' or ')}${isCertain ? '' : '?'}`;
@@ -61,7 +73,9 @@ async function replaceCitedTranscript() {
   const replaceText = (oldHash, newHash) =>
     data.database.write((transaction) => markCitationsOutdated(transaction, doe, oldHash, newHash));
   const listOutdatedFlags = async (text = note.text) =>
-    (await loadCitationLinks(data.database, { ...note, text })).map(({ targets }) => targets[0].isOutdated);
+    (await loadCitationLinks(data.database, { ...note, text })).map(
+      ({ targets }) => targets[0].isOutdated,
+    );
   await replaceText('rough', 'final');
   return { data, doe, note, replaceText, listOutdatedFlags };
 }

@@ -87,7 +87,10 @@ export async function resolveQueryCitation(
 }
 
 /** Returns the source that `precedingText` names, or null for a name that fits no transcript. */
-function readSource(precedingText: string, fitsName: (name: string) => boolean): CitedSource | null {
+function readSource(
+  precedingText: string,
+  fitsName: (name: string) => boolean,
+): CitedSource | null {
   const lastRow = precedingText.slice(precedingText.lastIndexOf('\n') + 1);
   const words = lastRow.replace(/(?:\bat\s+|[([]\s*)$/, '').match(/\S+/g) ?? [];
   let startIndex = words.length;
@@ -125,7 +128,10 @@ export async function loadCitationLinks(sql: SqlReader, note: CitingNote): Promi
   for (const { range, startOffset, endOffset } of findRangesInProse(text)) {
     const precedingText = text.slice(previousEndOffset, startOffset);
     if (previousEndOffset === 0 || !CITATION_SEPARATOR.test(precedingText)) {
-      source = readSource(precedingText, (name) => findTranscriptsByName(transcripts, name).length > 0);
+      source = readSource(
+        precedingText,
+        (name) => findTranscriptsByName(transcripts, name).length > 0,
+      );
     }
     previousEndOffset = endOffset;
     if (!source || !isValidLineRange(range)) continue;
@@ -151,7 +157,9 @@ export async function loadCitationLinks(sql: SqlReader, note: CitingNote): Promi
             item.citation === citation,
         ),
       }))
-      .filter(({ transcript, isOutdated }) => isOutdated || transcriptsWithLine.includes(transcript));
+      .filter(
+        ({ transcript, isOutdated }) => isOutdated || transcriptsWithLine.includes(transcript),
+      );
     if (targets.length === 0) continue;
     const isCertain = source.isCertain && targets.length === 1;
     links.push({ range, startOffset, endOffset, targets, isCertain });

@@ -32,7 +32,12 @@ function toLineRange(first: ChunkLine, last: ChunkLine): LineRange {
   };
 }
 
-function findLineHits(transcriptId: string, source: SearchText, ownLength: number, query: ParsedQuery): SearchHit[] {
+function findLineHits(
+  transcriptId: string,
+  source: SearchText,
+  ownLength: number,
+  query: ParsedQuery,
+): SearchHit[] {
   const bounds = { startOffset: 0, endOffset: source.text.length };
   const matches = findMatches(source, query.clauses[0] as Clause, query, bounds, ownLength);
   const hits: SearchHit[] = [];
@@ -84,7 +89,8 @@ function findClosestSpan(
 
 function findPassageHits(
   transcriptId: string,
-  source: SearchText, ownLength: number,
+  source: SearchText,
+  ownLength: number,
   query: ParsedQuery,
 ): SearchHit[] {
   const lines = source.getLines();
@@ -113,8 +119,14 @@ function findPassageHits(
 /** Returns the hits that start in the first `ownLength` characters of `source`, in order. */
 export function findHits(
   transcriptId: string,
-  source: SearchText, ownLength: number,
+  source: SearchText,
+  ownLength: number,
   query: ParsedQuery,
 ): SearchHit[] {
-  return (query.clauses.length > 1 ? findPassageHits : findLineHits)(transcriptId, source, ownLength, query);
+  return (query.clauses.length > 1 ? findPassageHits : findLineHits)(
+    transcriptId,
+    source,
+    ownLength,
+    query,
+  );
 }

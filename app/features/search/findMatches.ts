@@ -229,7 +229,9 @@ export function findMarkedSpans(
     unfoldSpans(
       printedTexts[index] ?? '',
       spans
-        .filter((span) => Math.max(span.startOffset, startOffset) < Math.min(span.endOffset, endOffset))
+        .filter(
+          (span) => Math.max(span.startOffset, startOffset) < Math.min(span.endOffset, endOffset),
+        )
         .map((span) => ({
           startOffset: Math.max(0, span.startOffset - startOffset),
           endOffset: span.endOffset - startOffset,

@@ -4,7 +4,12 @@ import { createMarkup } from '@/features/annotations/markupActions';
 import { createCase } from '@/features/cases/caseActions';
 import { searchNotes, searchUncitedPages } from './searchOtherTexts';
 
-const UNCITED_TEXT = ['CAFÉ MARINE, INC.', '', ' 7   Q.  Who sent the written', ' 8   notice?'].join('\n');
+const UNCITED_TEXT = [
+  'CAFÉ MARINE, INC.',
+  '',
+  ' 7   Q.  Who sent the written',
+  ' 8   notice?',
+].join('\n');
 
 async function searchCase(searchGroup, query, getScope = () => ({ kind: 'case' })) {
   const data = await createTestData();

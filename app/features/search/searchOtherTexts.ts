@@ -155,7 +155,9 @@ function selectInScope<Source extends AttachedText>(
   const sourcesById = groupBy(sources, ({ transcriptId }) => transcriptId);
   return transcripts.flatMap((transcript) => {
     const scopeRanges = getScopeRanges(transcript, scope);
-    return (sourcesById[transcript.id] ?? []).filter(({ range }) => isRangeInScope(scopeRanges, range));
+    return (sourcesById[transcript.id] ?? []).filter(({ range }) =>
+      isRangeInScope(scopeRanges, range),
+    );
   });
 }
 

@@ -1,4 +1,9 @@
-import { addIssueCode, addTranscript, buildPagesFromTexts, parseRange } from '../../../test/helpers/fixtures';
+import {
+  addIssueCode,
+  addTranscript,
+  buildPagesFromTexts,
+  parseRange,
+} from '../../../test/helpers/fixtures';
 import { createTestData } from '../../../test/helpers/testData';
 import { CancellationError, UserFacingError } from '@/data/core/errors';
 import { formatCitation, formatLinePosition } from '@/data/ranges/lineRange';
@@ -272,7 +277,9 @@ test('adds no designation when the same hits are coded again', async () => {
 });
 
 test('limits the hits of a trial day to the ranges of a scope', async () => {
-  const { data, transcripts } = await createSearchableCase(buildPagesFromTexts(Array(4).fill('A.  Yes.')));
+  const { data, transcripts } = await createSearchableCase(
+    buildPagesFromTexts(Array(4).fill('A.  Yes.')),
+  );
   const examinations = [
     { id: 'direct', witnessId: 'roe', range: parseRange('1:1-1:2') },
     { id: 'cross', witnessId: 'roe', range: parseRange('1:3') },

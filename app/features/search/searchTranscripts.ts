@@ -81,7 +81,12 @@ export async function searchTranscripts(
   { database }: DataContext,
   transcripts: readonly Transcript[],
   request: SearchRequest,
-  { signal, scope = { kind: 'case' }, maxHitCount = MAX_HIT_COUNT, onFirstHits }: SearchOptions = {},
+  {
+    signal,
+    scope = { kind: 'case' },
+    maxHitCount = MAX_HIT_COUNT,
+    onFirstHits,
+  }: SearchOptions = {},
 ): Promise<SearchResult> {
   const yieldIfDue = createYieldPoint(signal);
   const hits: SearchHit[] = [];
@@ -92,7 +97,10 @@ export async function searchTranscripts(
 
   const keyById = await getTranscriptKeys(database, caseId);
   const transcriptByKey = new Map(
-    transcripts.map((item) => [keyById[item.id], { id: item.id, ranges: getScopeRanges(item, scope) }]),
+    transcripts.map((item) => [
+      keyById[item.id],
+      { id: item.id, ranges: getScopeRanges(item, scope) },
+    ]),
   );
   const keys = [...transcriptByKey.keys()].filter((key) => key !== undefined);
 

@@ -13,7 +13,13 @@ import {
   pressControl,
   TABLET_SIZE,
 } from '../../../test/helpers/renderApp';
-import { chooseScopeKind, chooseSpeaker, enterQuery, getListedHits, openSearch } from '../../../test/helpers/searchActions';
+import {
+  chooseScopeKind,
+  chooseSpeaker,
+  enterQuery,
+  getListedHits,
+  openSearch,
+} from '../../../test/helpers/searchActions';
 import { formatCitation } from '@/data/ranges/lineRange';
 import { listDesignations } from '@/data/repositories/designationRepository';
 import { createMarkup } from '@/features/annotations/markupActions';
@@ -201,7 +207,9 @@ test('three remembered words reach the line with one tap', async () => {
   await searchRememberedWords();
   await pressControl(/^J\. Doe 1:25–2:2:/);
   await screen.findByText('1 of 1');
-  const markedWords = screen.getAllByTestId('current-search-hit').map(({ children }) => children[0]);
+  const markedWords = screen
+    .getAllByTestId('current-search-hit')
+    .map(({ children }) => children[0]);
   expect(markedWords).toEqual(['Acme', 'send', 'defect']);
 });
 

@@ -56,15 +56,16 @@ export function SearchScreen({ route }: ScreenProps<'Search'>): ReactNode {
 
 function CaseSearch(props: SearchContent & { params: RouteParams['Search'] }): ReactNode {
   const { transcripts, history, params } = props;
-  const { caseId, isWholeWord = false } = params;
+  const { caseId, transcriptId, isWholeWord = false } = params;
+  const routeScope = transcriptId ? ({ kind: 'transcript', transcriptId } as const) : undefined;
   const data = useData();
   const navigation = useAppNavigation();
   const [request, setRequest] = useState<SearchRequest>({
-    query: params.query ?? (params.scope ? '' : history.query),
+    query: params.query ?? (routeScope ? '' : history.query),
     isWholeWord,
     role: null,
   });
-  const [chosenScope, setScope] = useState(params.scope ?? history.scope);
+  const [chosenScope, setScope] = useState(routeScope ?? history.scope);
   // A kept scope can name a witness, transcript or examination that has been deleted since.
   const scope = transcripts.some((item) => isInScope(item, chosenScope)) ? chosenScope : CASE_SCOPE;
   const task = useCaseSearch(caseId, transcripts, scope, request);

@@ -40,7 +40,11 @@ export function buildResultRows(
   const rows: ResultRow[] = [];
   const headings: HeadingRow[] = [];
 
-  function addRow(id: string, row: ItemRow, getLabels: () => Pick<HeadingRow, 'title' | 'detail'>): void {
+  function addRow(
+    id: string,
+    row: ItemRow,
+    getLabels: () => Pick<HeadingRow, 'title' | 'detail'>,
+  ): void {
     let heading = headings.at(-1);
     if (heading?.id !== id) {
       heading = { kind: 'heading', id, ...getLabels(), count: 0, rowIndex: rows.length };

@@ -58,7 +58,9 @@ export function WordIndexScreen({ route }: ScreenProps<'WordIndex'>): ReactNode 
       </Header>
       {isCompact && filterField}
       <QueryView query={indexQuery}>
-        {(wordIndex) => <WordList {...wordIndex} filterText={filterText.trim()} hasStopWords={hasStopWords} />}
+        {(wordIndex) => (
+          <WordList {...wordIndex} filterText={filterText.trim()} hasStopWords={hasStopWords} />
+        )}
       </QueryView>
     </Screen>
   );

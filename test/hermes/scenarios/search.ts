@@ -6,7 +6,19 @@ import { searchPassages, searchTranscripts } from '@/features/search/searchTrans
 import type { ScenarioContext } from '../harness/scenario';
 import { addSampleCase } from '../sampleCase';
 
-const QUERIES = ['REPORT', 'no', 'séal', 'didn’t', 'the March report', 'seal w/10 report', '$', '“written notice”', '(seal OR leak) AND fail!', 'notice/10 defect', 'report told smith'];
+const QUERIES = [
+  'REPORT',
+  'no',
+  'séal',
+  'didn’t',
+  'the March report',
+  'seal w/10 report',
+  '$',
+  '“written notice”',
+  '(seal OR leak) AND fail!',
+  'notice/10 defect',
+  'report told smith',
+];
 
 export async function runScenario({ data, compare }: ScenarioContext) {
   const { transcripts, transcript } = await addSampleCase(data);

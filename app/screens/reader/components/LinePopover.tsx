@@ -76,7 +76,9 @@ function AnnotationItem({
   const name = getAnnotationName(annotation);
   const citation = formatCitation(annotation.range);
   const designation = isDesignation(annotation) ? annotation : null;
-  const noteText = annotation.note !== null && <NoteText note={{ ...annotation, text: annotation.note }} onNavigate={closePopover} />;
+  const noteText = annotation.note !== null && (
+    <NoteText note={{ ...annotation, text: annotation.note }} onNavigate={closePopover} />
+  );
 
   return (
     <View role="group" aria-label={`${name} ${citation}`} style={styles.item}>

@@ -32,7 +32,8 @@ export function SearchPanel(): ReactNode {
         transcript={transcript}
         initialQuery={search.query}
         isWholeWord={search.isWholeWord}
-        role={search.role} mode={search.mode}
+        role={search.role}
+        mode={search.mode}
         {...callbacks}
       />
     )

@@ -67,7 +67,13 @@ export function AnnotationRow({ annotation, onPress }: AnnotationRowProps): Reac
       <AppText variant="secondary" color="textSecondary" numberOfLines={2}>
         {excerpt ?? EXCERPT_PLACEHOLDER}
       </AppText>
-      {noteText !== null && <DetailLine icon="chatbox" color="primary" text={<NoteText note={{ ...annotation, text: noteText }} />} />}
+      {noteText !== null && (
+        <DetailLine
+          icon="chatbox"
+          color="primary"
+          text={<NoteText note={{ ...annotation, text: noteText }} />}
+        />
+      )}
       {designation?.issueCode.trialSet && <TrialRecordSummary designation={designation} />}
     </Touchable>
   );

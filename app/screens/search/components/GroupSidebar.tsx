@@ -12,11 +12,7 @@ interface GroupSidebarProps {
 }
 
 /** The table of contents of the results. */
-export function GroupSidebar({
-  rows,
-  selectedId,
-  onSelect,
-}: GroupSidebarProps): ReactNode {
+export function GroupSidebar({ rows, selectedId, onSelect }: GroupSidebarProps): ReactNode {
   return (
     <FlashList
       data={rows}
@@ -26,7 +22,8 @@ export function GroupSidebar({
       renderItem={({ item: row }) => (
         <ListRow
           title={row.title}
-          subtitle={row.detail} isSemibold
+          subtitle={row.detail}
+          isSemibold
           trailing={<CountLabel count={row.count} />}
           isSelected={row.id === selectedId}
           aria-selected={row.id === selectedId}

@@ -9,7 +9,12 @@ import { ColorDot } from '@/components/ui/ColorDot';
 import { Touchable } from '@/components/ui/Touchable';
 import { useTextSizeClass } from '@/components/ui/useTextSizeClass';
 import type { IssueCode, Transcript } from '@/data/core/entities';
-import { containsPosition, formatCitation, hasOverlap, type LineRange } from '@/data/ranges/lineRange';
+import {
+  containsPosition,
+  formatCitation,
+  hasOverlap,
+  type LineRange,
+} from '@/data/ranges/lineRange';
 import { collapseWhitespace } from '@/data/core/names';
 import { createStyles } from '@/design/theme';
 import { SPACING, TOUCH_TARGET } from '@/design/tokens';
@@ -34,7 +39,11 @@ interface HitRowProps {
 }
 
 /** Names the witness and examination of a hit, and the codes that are already on its lines. */
-function useHitLabels(transcript: Transcript, range: LineRange, isPassage: boolean): { source: string; issueCodes: IssueCode[] } {
+function useHitLabels(
+  transcript: Transcript,
+  range: LineRange,
+  isPassage: boolean,
+): { source: string; issueCodes: IssueCode[] } {
   const annotations = useQueryValue(useQuery(listAnnotations, { id: transcript.id }));
   const issueCodes = (annotations ?? []).flatMap((annotation) =>
     isDesignation(annotation) && hasOverlap(annotation.range, range) ? [annotation.issueCode] : [],
@@ -44,7 +53,10 @@ function useHitLabels(transcript: Transcript, range: LineRange, isPassage: boole
     isPassage && formatTranscriptLabel(transcript),
     examination && formatNamedExamination(examination),
   ];
-  return { source: compact(sourceParts).join(' · '), issueCodes: uniqBy(issueCodes, ({ id }) => id) };
+  return {
+    source: compact(sourceParts).join(' · '),
+    issueCodes: uniqBy(issueCodes, ({ id }) => id),
+  };
 }
 
 export const HitRow = memo(function HitRow(props: HitRowProps): ReactNode {
@@ -64,14 +76,21 @@ export const HitRow = memo(function HitRow(props: HitRowProps): ReactNode {
   // A passage shows the lines around its closest words, but none of its neighbors' lines.
   const context =
     isPassage && Array.isArray(loadedContext)
-      ? loadedContext.flatMap((line) => (containsPosition(citedRange, line) ? [{ ...line, isInHit: true }] : []))
+      ? loadedContext.flatMap((line) =>
+          containsPosition(citedRange, line) ? [{ ...line, isInHit: true }] : [],
+        )
       : loadedContext;
 
   function openHit(): void {
     const { request } = store.getState().input;
     const { transcriptId, range } = hit;
     Keyboard.dismiss();
-    navigation.navigate('Reader', { transcriptId, range, ...request, ...(isPassage && { mode: 'allWords' }) });
+    navigation.navigate('Reader', {
+      transcriptId,
+      range,
+      ...request,
+      ...(isPassage && { mode: 'allWords' }),
+    });
   }
 
   const citation = formatCitation(citedRange);
@@ -116,7 +135,12 @@ export const HitRow = memo(function HitRow(props: HitRowProps): ReactNode {
               {issueCodes.map(({ id, name, color }) => (
                 <View key={id} style={styles.code}>
                   <ColorDot color={color} size={10} />
-                  <AppText variant="caption" color="textSecondary" numberOfLines={1} style={styles.codeName}>
+                  <AppText
+                    variant="caption"
+                    color="textSecondary"
+                    numberOfLines={1}
+                    style={styles.codeName}
+                  >
                     {name}
                   </AppText>
                 </View>
@@ -143,7 +167,14 @@ const useStyles = createStyles(({ colors }) => ({
   regularContent: { flexDirection: 'row', gap: SPACING.sm },
   citationColumn: { minWidth: 112 },
   linesColumn: { flex: 1 },
-  labels: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm, minHeight: 22, marginBottom: 2 },
+  labels: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    minHeight: 22,
+    marginBottom: 2,
+  },
   source: { flexGrow: 1, flexShrink: 1 },
   code: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, maxWidth: '100%' },
   codeName: { flexShrink: 1 },

@@ -11,7 +11,10 @@ import type { Note } from '@/data/repositories/noteRepository';
 import { createStyles } from '@/design/theme';
 import { SPACING } from '@/design/tokens';
 import type { TextMatch, UncitedText } from '@/features/search/searchOtherTexts';
-import { formatDateAndVolume, formatTranscriptLabel } from '@/features/transcripts/transcriptLabels';
+import {
+  formatDateAndVolume,
+  formatTranscriptLabel,
+} from '@/features/transcripts/transcriptLabels';
 import { t } from '@/i18n';
 import { useAppNavigation } from '@/navigation/routes';
 
@@ -51,7 +54,11 @@ interface TextRowProps extends RowTarget {
 function TextRow({ icon, caption, children, ...target }: TextRowProps): ReactNode {
   const styles = useStyles();
   return (
-    <Touchable accessibilityHint={t('search.hitHint')} onPress={useOpenTarget(target)} style={styles.row}>
+    <Touchable
+      accessibilityHint={t('search.hitHint')}
+      onPress={useOpenTarget(target)}
+      style={styles.row}
+    >
       <Icon name={icon} size={18} color="primary" />
       <View style={styles.texts}>
         <AppText>{children}</AppText>
@@ -63,7 +70,10 @@ function TextRow({ icon, caption, children, ...target }: TextRowProps): ReactNod
   );
 }
 
-export function NoteResultRow(props: { transcript: Transcript; match: TextMatch<Note> }): ReactNode {
+export function NoteResultRow(props: {
+  transcript: Transcript;
+  match: TextMatch<Note>;
+}): ReactNode {
   const { source, matches } = props.match;
   const caption = t('search.noteAt', { citation: formatCitation(source.range) });
   return (
@@ -73,11 +83,19 @@ export function NoteResultRow(props: { transcript: Transcript; match: TextMatch<
   );
 }
 
-export function UncitedResultRow(props: { transcript: Transcript; match: TextMatch<UncitedText> }): ReactNode {
+export function UncitedResultRow(props: {
+  transcript: Transcript;
+  match: TextMatch<UncitedText>;
+}): ReactNode {
   const { source, excerpt, matches } = props.match;
   const caption = t(`search.uncited.${source.side}`, { page: source.range.start.page });
   return (
-    <TextRow transcript={props.transcript} range={source.range} icon="document-outline" caption={caption}>
+    <TextRow
+      transcript={props.transcript}
+      range={source.range}
+      icon="document-outline"
+      caption={caption}
+    >
       <MarkedText text={excerpt} matches={matches} />
     </TextRow>
   );

@@ -17,10 +17,7 @@ interface ResultSummaryProps {
   isSearching: boolean;
 }
 
-export function ResultSummary({
-  store,
-  isSearching,
-}: ResultSummaryProps): ReactNode {
+export function ResultSummary({ store, isSearching }: ResultSummaryProps): ReactNode {
   const styles = useStyles();
 
   const { isCompact } = useSizeClass();
@@ -50,13 +47,19 @@ export function ResultSummary({
   return (
     <View style={styles.summary}>
       <AppText variant="secondary" color="textSecondary" style={styles.counts}>
-        <AppText isSemibold variant={hasHits ? 'body' : 'secondary'}>{headline}</AppText>{' '}
+        <AppText isSemibold variant={hasHits ? 'body' : 'secondary'}>
+          {headline}
+        </AppText>{' '}
         {isCompact && (!isAllChecked || checkedCount > hits.length)
           ? t('search.selectedCount', { count: checkedCount })
           : detail}
       </AppText>
       {hasHits && (
-        <Touchable feedback="fade" onPress={() => setAllChecked(!isAllChecked)} style={styles.button}>
+        <Touchable
+          feedback="fade"
+          onPress={() => setAllChecked(!isAllChecked)}
+          style={styles.button}
+        >
           <AppText variant="secondary" color="primary" isSemibold>
             {t(isAllChecked ? 'search.selectNone' : 'search.selectAll')}
           </AppText>

@@ -22,7 +22,9 @@ function formatScope(transcripts: readonly Transcript[], scope: Scope): string {
   if (scope.kind === 'case') return t('search.wholeCase');
   const [name = ''] =
     scope.kind === 'witness'
-      ? listWitnessNames(transcripts).flatMap((item) => (item.id === scope.witnessId ? item.name : []))
+      ? listWitnessNames(transcripts).flatMap((item) =>
+          item.id === scope.witnessId ? item.name : [],
+        )
       : transcripts.filter(({ id }) => id === scope.transcriptId).map(formatDeponentAndVolume);
   const [examination] = scope.examinationId
     ? transcripts.flatMap((transcript) => listScopeExaminations(transcript, scope))

@@ -13,7 +13,12 @@ import type { Scope, Transcript } from '@/data/core/entities';
 import { createStyles } from '@/design/theme';
 import { SPACING, TOUCH_TARGET } from '@/design/tokens';
 import { useSizeClass } from '@/design/useSizeClass';
-import { describeQuery, hasOperators, parseQuery, type SearchRequest } from '@/features/search/parseQuery';
+import {
+  describeQuery,
+  hasOperators,
+  parseQuery,
+  type SearchRequest,
+} from '@/features/search/parseQuery';
 import { t } from '@/i18n';
 import { ScopeChip } from './ScopeChip';
 
@@ -43,7 +48,12 @@ function QueryReading({ request, onRequestChange }: SearchInputs): ReactNode {
   const reading = query ? t('search.reading.label', { text: describeQuery(query) }) : '';
   return (
     <View style={[styles.band, styles.reading]}>
-      <AppText variant="secondary" color="textSecondary" numberOfLines={3} style={styles.readingText}>
+      <AppText
+        variant="secondary"
+        color="textSecondary"
+        numberOfLines={3}
+        style={styles.readingText}
+      >
         {isLiteral ? t('search.reading.literal') : reading}
       </AppText>
       <Touchable
@@ -125,9 +135,9 @@ export function SearchControls(props: SearchControlsProps): ReactNode {
             label={t('search.field')}
             value={request.query}
             onChangeText={changeQuery}
- onSubmitEditing={props.onSubmit}
- // Typing then replaces the query that was kept from the last search.
- selectTextOnFocus={request.query === initialQuery}
+            onSubmitEditing={props.onSubmit}
+            // Typing then replaces the query that was kept from the last search.
+            selectTextOnFocus={request.query === initialQuery}
             autoFocus={autoFocus}
             containerStyle={styles.field}
           />
@@ -172,9 +182,19 @@ const useStyles = createStyles(({ colors }) => ({
   band: { borderBottomWidth: 1, borderBottomColor: colors.border, paddingVertical: SPACING.xs },
   compactBand: { flexDirection: 'row', gap: 6, paddingVertical: 2 },
   shrinkingChip: { flexShrink: 0.1 },
-  reading: { flexDirection: 'row', alignItems: 'center', paddingVertical: 0, paddingLeft: SPACING.lg },
+  reading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: 0,
+    paddingLeft: SPACING.lg,
+  },
   readingText: { flex: 1, paddingVertical: SPACING.xs },
-  readingButton: { minHeight: TOUCH_TARGET, maxWidth: '50%', justifyContent: 'center', paddingHorizontal: SPACING.lg },
+  readingButton: {
+    minHeight: TOUCH_TARGET,
+    maxWidth: '50%',
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.lg,
+  },
   regularBand: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   gutters: { paddingHorizontal: SPACING.lg },
   regularTarget: { flex: 1, minWidth: 220, maxWidth: 480, paddingVertical: 2 },

@@ -69,7 +69,13 @@ export function SearchResults({ store, isSearching, emptyState }: SearchResultsP
   function renderRow({ item: row }: { item: ResultRow }): ReactElement {
     switch (row.kind) {
       case 'heading':
-        return <SectionHeader title={row.title} detail={row.detail} count={isWide ? undefined : row.count} />;
+        return (
+          <SectionHeader
+            title={row.title}
+            detail={row.detail}
+            count={isWide ? undefined : row.count}
+          />
+        );
       case 'citation':
         return <CitationRow transcript={row.transcript} range={row.range} />;
       case 'note':
@@ -157,6 +163,13 @@ const useStyles = createStyles(({ colors }) => ({
   columns: { flex: 1, flexDirection: 'row' },
   sidebar: { width: 320, borderRightWidth: 1, borderRightColor: colors.border },
   results: { flex: 1 },
-  shortcuts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm, paddingHorizontal: SPACING.lg, borderBottomWidth: 1, borderBottomColor: colors.border },
+  shortcuts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
   notice: { borderRadius: 0, paddingVertical: SPACING.sm, paddingHorizontal: SPACING.lg },
 }));

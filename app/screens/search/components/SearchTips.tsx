@@ -54,7 +54,10 @@ export function SearchTips(props: SearchTipsProps): ReactNode {
           />
         </>
       )}
-      <SectionHeader title={t(`search.initial.title.${scope.kind}`)} detail={t('search.initial.message')} />
+      <SectionHeader
+        title={t(`search.initial.title.${scope.kind}`)}
+        detail={t('search.initial.message')}
+      />
       {TIPS.map((tip) => (
         <View key={tip} accessible style={styles.tip}>
           <AppText variant="secondary" style={styles.example}>

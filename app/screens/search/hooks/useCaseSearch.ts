@@ -6,7 +6,11 @@ import type { SearchRequest } from '@/features/search/parseQuery';
 import { searchPassages, searchTranscripts } from '@/features/search/searchTranscripts';
 import { useData } from '@/hooks/appContext';
 import { useSearchTask, type SearchTask } from '@/hooks/useSearchTask';
-import { createResultStore, type ResultState, type ResultStore } from '@/screens/search/stores/resultStore';
+import {
+  createResultStore,
+  type ResultState,
+  type ResultStore,
+} from '@/screens/search/stores/resultStore';
 
 /**
  * Searches as the inputs change. Of the transcripts, only their text and labels count as an input,
@@ -20,9 +24,7 @@ export function useCaseSearch(
 ): SearchTask<ResultStore> {
   const data = useData();
   const { transcripts, scopeKey } = useMemo(() => {
-    const scopedTranscripts = caseTranscripts.filter((transcript) =>
-      isInScope(transcript, scope),
-    );
+    const scopedTranscripts = caseTranscripts.filter((transcript) => isInScope(transcript, scope));
     const versions = scopedTranscripts.map((item) => [
       item.id,
       item.textVersion,
@@ -44,7 +46,12 @@ export function useCaseSearch(
       await store.getState().loadContext(0);
       return store;
     };
-    const citation = await resolveQueryCitation(data.database, caseTranscripts, scope, request.query);
+    const citation = await resolveQueryCitation(
+      data.database,
+      caseTranscripts,
+      scope,
+      request.query,
+    );
     store.setState({ citation });
     const result = await searchTranscripts(data, transcripts, request, {
       signal,
@@ -53,6 +60,8 @@ export function useCaseSearch(
     });
     if (result.hits.length > 0) publishValue(await showResult(result));
     const options = { signal, scope };
-    return showResult({ passages: await searchPassages(data, transcripts, request, result.hits, options) });
+    return showResult({
+      passages: await searchPassages(data, transcripts, request, result.hits, options),
+    });
   });
 }

@@ -100,7 +100,12 @@ export function useResultActions(store: ResultStore): ResultActions {
             ? [t('search.report.passages', { count: state.checkedPassages.size })]
             : []),
           ...(state.uncheckedHits.size > 0
-            ? [t('search.selected', { selectedCount: state.hits.length - state.uncheckedHits.size, count: state.hits.length })]
+            ? [
+                t('search.selected', {
+                  selectedCount: state.hits.length - state.uncheckedHits.size,
+                  count: state.hits.length,
+                }),
+              ]
             : []),
         ],
         isCapped: state.isCapped,

@@ -14,7 +14,11 @@ import { WordRow } from './WordRow';
 type WordListRow = string | WordIndexEntry;
 
 /** Groups the matching entries by initial. Numbers and amounts follow the words. */
-function buildRows(entries: readonly WordIndexEntry[], filterText: string, hasStopWords: boolean): WordListRow[] {
+function buildRows(
+  entries: readonly WordIndexEntry[],
+  filterText: string,
+  hasStopWords: boolean,
+): WordListRow[] {
   const filterKey = getFilterKey(filterText);
   const wordRows: WordListRow[] = [];
   const numberRows: WordListRow[] = [];
@@ -44,10 +48,18 @@ interface WordListProps {
   hasStopWords: boolean;
 }
 
-export function WordList({ transcript, entries, hasStopWords, ...props }: WordListProps): ReactNode {
+export function WordList({
+  transcript,
+  entries,
+  hasStopWords,
+  ...props
+}: WordListProps): ReactNode {
   const navigation = useAppNavigation();
   const filterText = useDeferredValue(props.filterText);
-  const rows = useMemo(() => buildRows(entries, filterText, hasStopWords), [entries, filterText, hasStopWords]);
+  const rows = useMemo(
+    () => buildRows(entries, filterText, hasStopWords),
+    [entries, filterText, hasStopWords],
+  );
   const { caseId } = transcript;
   const scope = { kind: 'transcript', transcriptId: transcript.id } as const;
 
@@ -70,14 +82,25 @@ export function WordList({ transcript, entries, hasStopWords, ...props }: WordLi
         <Button
           label={t('search.wordIndex.searchTranscript')}
           variant="secondary"
-          onPress={() => navigation.navigate('Search', { caseId, scope, query: filterText })}
+          onPress={() =>
+            navigation.navigate('Search', {
+              caseId,
+              transcriptId: scope.transcriptId,
+              query: filterText,
+            })
+          }
         />
       </EmptyState>
     );
   }
 
   const searchWord = (query: string): void =>
-    navigation.navigate('Search', { caseId, scope, query, isWholeWord: true });
+    navigation.navigate('Search', {
+      caseId,
+      transcriptId: scope.transcriptId,
+      query,
+      isWholeWord: true,
+    });
   return (
     <FlashList
       key={filterText}
