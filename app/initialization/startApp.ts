@@ -1,7 +1,3 @@
-import { SourceCodePro_400Regular } from '@expo-google-fonts/source-code-pro/400Regular';
-import { SourceCodePro_600SemiBold } from '@expo-google-fonts/source-code-pro/600SemiBold';
-import { SourceSans3_400Regular } from '@expo-google-fonts/source-sans-3/400Regular';
-import { SourceSans3_600SemiBold } from '@expo-google-fonts/source-sans-3/600SemiBold';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { loadAsync } from 'expo-font';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
@@ -11,6 +7,7 @@ import { FONTS } from '@/design/tokens';
 import { loadSettingsStore } from '@/features/settings/settingsStore';
 import { upgradeTranscripts } from '@/features/transcripts/upgradeTranscripts';
 import type { AppRuntime } from '@/hooks/appContext';
+import { FONT_ASSETS } from '@/platform/fontAssets';
 import type { AppServices } from '@/platform/services';
 
 /** The completed fraction while start-up upgrades stored transcripts, and otherwise null. */
@@ -25,10 +22,10 @@ function showUpgradeProgress(fraction: number): void {
 function loadFonts(): Promise<void> {
   return loadAsync({
     ...Ionicons.font,
-    [FONTS.regular]: SourceSans3_400Regular,
-    [FONTS.semibold]: SourceSans3_600SemiBold,
-    [FONTS.mono]: SourceCodePro_400Regular,
-    [FONTS.monoSemibold]: SourceCodePro_600SemiBold,
+    [FONTS.regular]: FONT_ASSETS.regular,
+    [FONTS.semibold]: FONT_ASSETS.semibold,
+    [FONTS.mono]: FONT_ASSETS.mono,
+    [FONTS.monoSemibold]: FONT_ASSETS.monoSemibold,
   });
 }
 

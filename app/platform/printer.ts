@@ -5,7 +5,12 @@ export interface PageSetup {
   margins: { top: number; right: number; bottom: number; left: number };
 }
 
+/** The bundled fonts: Source Sans 3 and Source Code Pro, each in two weights. */
+export type FontName = 'regular' | 'semibold' | 'mono' | 'monoSemibold';
+
 export interface Printer {
+  /** Returns the TrueType file of a bundled font, for pages that the app draws itself. */
+  readFont(name: FontName): Promise<Uint8Array>;
   /** Renders a complete HTML document and returns the URI of a temporary PDF. */
   printToFile(html: string, pageSetup: PageSetup): Promise<string>;
   /**

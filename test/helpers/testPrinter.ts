@@ -8,6 +8,7 @@ export function createTestPrinter(fileSystem) {
   return {
     renderedHtml,
     printedUris,
+    readFont: nodePrinter.readFont,
     printToFile(html, pageSetup) {
       renderedHtml.push(html);
       return nodePrinter.printToFile(html, pageSetup);

@@ -4,7 +4,7 @@ import {
   addMarkup,
   addTranscript,
 } from '../../../test/helpers/fixtures';
-import { readSheetRows, readText } from '../../../test/helpers/reportFiles';
+import { inspectPdf, readSheetRows, readText } from '../../../test/helpers/reportFiles';
 import { createReportCase } from '../../../test/helpers/reportFixtures';
 
 async function generateRows(generate, changes) {
@@ -12,7 +12,10 @@ async function generateRows(generate, changes) {
   return rows.map((row) => Object.fromEntries(header.map((name, index) => [name, row[index]])));
 }
 
-function serializeContent({ content }) {
+/** Returns the HTML, lines or cells of a report. For a drawn PDF it returns the text of its pages. */
+async function serializeReport({ build, generate }, changes) {
+  const { content } = await build(changes);
+  if (content.drawPages) return JSON.stringify(inspectPdf((await generate(changes)).uri));
   return content.format === 'pdf'
     ? content.blocks.map((block) => block.renderHtml()).join('')
     : JSON.stringify(content);
@@ -135,14 +138,19 @@ test('a spreadsheet without notes and flags has no columns for them', async () =
 });
 
 test('a filtered annotated transcript highlights only the designated lines', async () => {
-  const { data, transcriptId, issueCodeId, build } = await createReportCase();
+  const { data, transcriptId, issueCodeId, generate } = await createReportCase();
   await addDesignation(data, transcriptId, issueCodeId, '1:1-1:4');
   await addMarkup(data, transcriptId, 'highlight', '1:4-1:9');
   await addMarkup(data, transcriptId, 'highlight', '3:1');
-  const html = serializeContent(
-    await build({ type: 'annotated', includeMarkup: true, issueCodeIds: [issueCodeId] }),
-  );
-  expect(html.match(/day \d, hour \d+(?=.<\/mark>)/g)).toEqual(['day 1, hour 4']);
+  const file = await generate({
+    type: 'annotated',
+    includeMarkup: true,
+    issueCodeIds: [issueCodeId],
+  });
+  const [, ...pages] = inspectPdf(file.uri);
+  expect(pages.flatMap((page) => page.highlights)).toEqual([
+    expect.stringContaining('day 1, hour 4'),
+  ]);
 });
 
 test('each of two transcripts with equal details is named by its file number', async () => {
@@ -169,8 +177,7 @@ describe.each(VARIANTS)('a %s report as %s', (type, format) => {
     await addMarkup(data, transcriptId, 'note', '3:2', 'secret three');
     await addMarkup(data, transcriptId, 'highlight', '1:1');
     await addMarkup(data, transcriptId, 'underline', '1:2');
-    const serialize = async (changes) =>
-      serializeContent(await reportCase.build({ type, format, ...changes }));
+    const serialize = (changes) => serializeReport(reportCase, { type, format, ...changes });
     return { ...reportCase, serialize };
   }
 
@@ -181,11 +188,11 @@ describe.each(VARIANTS)('a %s report as %s', (type, format) => {
   });
 
   test('with notes switched off has no flag and no work product label', async () => {
-    const { data, transcriptId, issueCodeId, build } = await createMarkedCase();
+    const { data, transcriptId, issueCodeId, build, serialize } = await createMarkedCase();
     await addDesignation(data, transcriptId, issueCodeId, '2:1', { flagged: true });
     await addMarkup(data, transcriptId, 'flag', '1:2');
     const report = await build({ type, format, includeNotes: false });
-    expect(serializeContent(report)).not.toContain('Flagged');
+    expect(await serialize({ includeNotes: false })).not.toContain('Flagged');
     expect(report.details.hasWorkProduct).toBe(false);
   });
 
@@ -206,9 +213,13 @@ describe.each(VARIANTS)('a %s report as %s', (type, format) => {
   test('has highlights and underlines only when they are switched on', async () => {
     const { serialize } = await createMarkedCase();
     expect(await serialize({ includeMarkup: true })).toMatch(
-      /(<mark><b>|\[H\])Q\..*(<u><b>|\[U\])A\./s,
+      type === 'annotated'
+        ? /Underlined testimony.*"highlights":\["Q\./
+        : /(<mark><b>|\[H\])Q\..*(<u><b>|\[U\])A\./s,
     );
-    expect(await serialize({ includeMarkup: false })).not.toMatch(/<mark>|<u>|\[[HU]\]/);
+    expect(await serialize({ includeMarkup: false })).not.toMatch(
+      /<mark>|<u>|\[[HU]\]|Underlined|"highlights":\["/,
+    );
   });
 
   test('with a filter has nothing of other codes, and no note that stands alone', async () => {

@@ -6,7 +6,7 @@ import { writeFileInChunks } from '@/data/files/writeFileInChunks';
 import { formatOutputLegend } from '@/features/outputs/outputNames';
 import { buildOutput, type DocumentRequest } from '@/features/outputs/outputs';
 import type { Printer } from '@/platform/printer';
-import { printPdf } from './pdf/printPdf';
+import { drawPdf, printPdf } from './pdf/printPdf';
 import type { ReportDocument, ReportFile } from './reportDocument';
 import { writeWorkbook } from './workbook/writeWorkbook';
 
@@ -71,7 +71,10 @@ export async function writeDocument(
   const legend = formatOutputLegend(details);
   switch (content.format) {
     case 'pdf': {
-      const { bytes, pageCount } = await printPdf(data.files, printer, details, content, options);
+      const { bytes, pageCount } =
+        'drawPages' in content
+          ? await drawPdf(data.files, printer, details, content, options)
+          : await printPdf(data.files, printer, details, content, options);
       await fileSystem.writeBytes(uri, bytes);
       return pageCount;
     }

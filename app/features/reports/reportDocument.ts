@@ -2,6 +2,7 @@ import { format } from 'date-fns/format';
 import type { Report, ReportDetails, Worksheet } from '@/data/core/report';
 import { t } from '@/i18n';
 import type { PageSetup } from '@/platform/printer';
+import type { DrawnPdf } from './pdf/DrawnPdf';
 
 /** One row of a title block, such as `Scope: Whole case`. */
 export interface ReportHeaderField {
@@ -16,15 +17,29 @@ export interface PdfBlock {
   renderHtml: () => string;
 }
 
+/** HTML that the platform's web renderer paginates. */
 export interface PdfContent {
   format: 'pdf';
   pageSetup: PageSetup;
   css: string;
   blocks: PdfBlock[];
+  /** By default each page ends with `Page 1 of 9`. */
+  hasPageNumbers?: false;
+}
+
+/** Pages that the app draws itself, on which each line has the same position on every platform. */
+export interface DrawnPdfContent {
+  format: 'pdf';
+  /** Whether each page ends with the case name and `Page 1 of 9`. */
+  hasFooter: boolean;
+  drawPages: (pdf: DrawnPdf, onProgress: (fraction: number) => void) => Promise<void>;
 }
 
 export type ReportContent =
-  PdfContent | { format: 'txt'; lines: string[] } | { format: 'xlsx'; worksheets: Worksheet[] };
+  | PdfContent
+  | DrawnPdfContent
+  | { format: 'txt'; lines: string[] }
+  | { format: 'xlsx'; worksheets: Worksheet[] };
 
 /** A report that is ready to be written to a file. */
 export interface ReportDocument {

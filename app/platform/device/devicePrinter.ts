@@ -1,6 +1,9 @@
 import { withTimeout } from 'es-toolkit';
+import { Asset } from 'expo-asset';
+import { File } from 'expo-file-system';
 import { printAsync, printToFileAsync, type FilePrintOptions } from 'expo-print';
 import { Platform } from 'react-native';
+import { FONT_ASSETS } from '@/platform/fontAssets';
 import { insertPageRule, type PageSetup, type Printer } from '@/platform/printer';
 
 // Neither platform rejects when its web renderer dies.
@@ -17,6 +20,13 @@ function createPrintOptions(html: string, pageSetup: PageSetup): FilePrintOption
 }
 
 export const devicePrinter: Printer = {
+  // The result is a file in the iOS app bundle, or a copy of the Android resource in the cache.
+  async readFont(name) {
+    const { localUri } = await Asset.fromModule(FONT_ASSETS[name]).downloadAsync();
+    if (localUri === null) throw new Error(`Font asset has no localUri: name ${name}`);
+    return new File(localUri).bytes();
+  },
+
   async printToFile(html, pageSetup) {
     const options = createPrintOptions(html, pageSetup);
     const { uri } = await withTimeout(() => printToFileAsync(options), RENDER_TIMEOUT_MS);

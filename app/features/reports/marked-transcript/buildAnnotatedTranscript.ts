@@ -1,5 +1,7 @@
 import { compact, sumBy } from 'es-toolkit';
 import { createYieldPoint, type ProgressOptions } from '@/data/core/progress';
+import { getScopeRanges } from '@/data/core/scope';
+import { getNumbering } from '@/data/repositories/transcriptTextRepository';
 import { t } from '@/i18n';
 import {
   addFilterDetails,
@@ -14,7 +16,7 @@ import type { ReportRequest } from '@/features/reports/reportRequest';
 import { loadQuotedPages } from '@/features/testimony/quotations';
 import type { OutputContext } from '@/features/testimony/quoteLines';
 import { layOutMarkedTranscripts } from './layOutMarkedTranscripts';
-import type { MarkedTranscript, TranscriptMark } from './markedTranscript';
+import { listTouchedPages, type MarkedTranscript, type TranscriptMark } from './markedTranscript';
 
 function hasWorkProduct({ designations, notesAndFlags }: Annotations): boolean {
   return (
@@ -53,7 +55,16 @@ export async function buildAnnotatedTranscript(
     scopeField,
     transcripts,
   } = await loadReportScope(database, request);
-  const pageCount = sumBy(transcripts, (transcript) => transcript.pageCount);
+  const pageNumberSets: (Set<number> | undefined)[] = [];
+  for (const transcript of transcripts) {
+    const ranges = getScopeRanges(transcript, request.scope);
+    const numbering = ranges && (await getNumbering(database, transcript.id));
+    pageNumberSets.push(numbering ? new Set(listTouchedPages(numbering, ranges)) : undefined);
+  }
+  const pageCount = sumBy(
+    transcripts,
+    (transcript, index) => pageNumberSets[index]?.size ?? transcript.pageCount,
+  );
   assertPageCountWithinLimit(pageCount);
 
   const yieldIfDue = createYieldPoint(signal);
@@ -61,7 +72,7 @@ export async function buildAnnotatedTranscript(
   const details = addFilterDetails(scopeDetails, filter);
   const countByCodeId = new Map<string, number>();
   const markedTranscripts: MarkedTranscript[] = [];
-  for (const transcript of transcripts) {
+  for (const [index, transcript] of transcripts.entries()) {
     const annotations = await loadAnnotations(database, transcript.id, request, filter, yieldIfDue);
     for (const { issueCodeId } of annotations.designations) {
       countByCodeId.set(issueCodeId, (countByCodeId.get(issueCodeId) ?? 0) + 1);
@@ -74,7 +85,7 @@ export async function buildAnnotatedTranscript(
       marks,
       highlights: annotations.highlights.map(({ range }) => range),
       underlines: annotations.underlines.map(({ range }) => range),
-      pages: await loadQuotedPages(database, transcript.id),
+      pages: await loadQuotedPages(database, transcript.id, pageNumberSets[index]),
     });
     onProgress?.(markedTranscripts.length / transcripts.length);
   }
@@ -96,9 +107,12 @@ export async function buildAnnotatedTranscript(
     filter.headerField,
     { label: t('reports.facts.contents'), value: contents },
   ];
-  const content = await layOutMarkedTranscripts(
-    { details, headerFields, legend, transcripts: markedTranscripts, isCondensed },
-    signal,
-  );
+  const content = layOutMarkedTranscripts({
+    details,
+    headerFields,
+    legend,
+    transcripts: markedTranscripts,
+    isCondensed,
+  });
   return { details, content };
 }

@@ -1,134 +1,155 @@
 import { chunk } from 'es-toolkit';
-import { compareLineRanges, type LineRange } from '@/data/ranges/lineRange';
-import type { YieldPoint } from '@/data/core/progress';
 import type { PageLegend } from '@/data/core/transcriptText';
-import { t } from '@/i18n';
 import { createRangeIndex } from '@/data/ranges/createRangeIndex';
-import type { FontKind } from '@/features/reports/pdf/textMetrics';
+import { compareLineRanges, createLineRange, type LineRange } from '@/data/ranges/lineRange';
+import type { EmbeddedFonts } from '@/features/reports/pdf/PageCanvas';
 import { formatErratum } from '@/features/testimony/errata';
 import type { QuotedPage } from '@/features/testimony/quotations';
+import { t } from '@/i18n';
+import type { FontName } from '@/platform/printer';
 import type { MarkedTranscript, TranscriptMark } from './markedTranscript';
 import type { PanelLayout } from './panelLayouts';
 import { createNotes, partitionNotes, type PanelNote } from './panelNotes';
-import { chooseFontSize, createRows, type PanelRow } from './panelRows';
+import {
+  chooseFontSize,
+  countRowsThatFit,
+  fitRows,
+  wrapRows,
+  type FittedRows,
+  type PanelRow,
+} from './panelRows';
+import { splitUnnumberedText } from './splitUnnumberedText';
 
-/** A transcript page, or as much of one as fits. Whatever does not fit gets further panels. */
-export interface Panel {
+/** One transcript page, whole. Unnumbered text and notes that overflow have panels of their own. */
+export interface Panel extends FittedRows {
   title: string;
   heading: string;
   legend: PageLegend | null;
-  font: FontKind;
-  fontSize: number;
-  rowHeight: number;
-  rows: PanelRow[];
+  font: FontName;
   marks: TranscriptMark[];
   notes: PanelNote[];
   highlights: LineRange[];
   underlines: LineRange[];
 }
 
-// In points: the least by which a row is taller than its font size.
-const MIN_LEADING = 0.25;
-
-// Quarters are exact in floating point, so dividing the height by the result gives a row count.
-const floorToQuarter = (value: number): number => Math.floor(value * 4) / 4;
-
-function getRowRange(rows: readonly PanelRow[]): LineRange | null {
-  const start = rows[0]?.position;
-  const end = rows.at(-1)?.position;
-  return start && end ? { start, end } : null;
+export interface PanelFactory {
+  /** The panel of a numbered page, followed by those of any notes that it has no room for. */
+  createPagePanels(page: QuotedPage): Panel[];
+  createUnnumberedPanel(text: string, legend: PageLegend | null): Panel;
+  /** As createPagePanels, between the panels of the page's `textBefore` and `textAfter`. */
+  createAllPanels(page: QuotedPage): Panel[];
 }
+
+const SAMPLED_PAGE_COUNT = 20;
 
 function formatNote({ label, citation, text }: PanelNote): string {
   return `${label} ${citation}\n${text}`.trimEnd();
 }
 
-export async function createPanels(
+function listPageRows({ lines }: QuotedPage, layout: PanelLayout): PanelRow[] {
+  const rows: PanelRow[] = [];
+  const footerRows: PanelRow[] = [];
+  for (const line of lines) {
+    rows.push({ text: line.text, position: line, kind: 'numbered' });
+    for (const erratum of line.errata) {
+      const text = formatErratum(erratum);
+      if (layout.errataPlacement === 'line') rows.push({ text, position: line, kind: 'erratum' });
+      else footerRows.push({ text, position: null, kind: 'erratum' });
+    }
+  }
+  return [...rows, ...footerRows];
+}
+
+export function createPanelFactory(
   transcript: MarkedTranscript,
   layout: PanelLayout,
-  yieldIfDue: YieldPoint,
-): Promise<Panel[]> {
+  fonts: EmbeddedFonts,
+): PanelFactory {
   const { title, pages } = transcript;
-  await yieldIfDue();
-  const fontSize = chooseFontSize(pages, layout);
-  await yieldIfDue();
+  const { measureText } = fonts[layout.font];
+  const pageStep = Math.ceil(pages.length / SAMPLED_PAGE_COUNT);
+  const sampleTexts = pages
+    .filter((_, pageIndex) => pageIndex % pageStep === 0)
+    .flatMap((page) => page.lines.map((line) => line.text));
+  const fontSize = chooseFontSize(sampleTexts, measureText, layout);
   const findMarks = createRangeIndex(transcript.marks);
   const findHighlights = createRangeIndex(transcript.highlights.map((range) => ({ range })));
   const findUnderlines = createRangeIndex(transcript.underlines.map((range) => ({ range })));
-  // Reserves the height of the note that refers the reader to overflowing notes.
-  const maxRowsHeight = layout.bodyHeight - layout.noteRowHeight - layout.noteSpacing;
+  // Footer notes keep at least the height of the notice that more notes follow.
+  const noticeHeight =
+    layout.notePlacement === 'footer' ? layout.noteRowHeight + layout.noteSpacing : 0;
+  const textArea = { width: layout.textWidth, height: layout.bodyHeight - noticeHeight };
 
-  function splitRows(heading: string, rows: readonly PanelRow[], font = layout.font): Panel[] {
-    const tightRowHeight = floorToQuarter(maxRowsHeight / rows.length);
-    const rowHeight =
-      tightRowHeight < layout.minRowHeight
-        ? layout.rowHeight
-        : Math.min(layout.rowHeight, tightRowHeight);
-    return chunk(rows, Math.floor(maxRowsHeight / rowHeight)).map((panelRows, index) => ({
-      title,
-      legend: null,
-      heading: index === 0 ? heading : t('reports.document.continued', { text: heading }),
-      font,
-      fontSize: Math.min(fontSize, rowHeight - MIN_LEADING),
-      rowHeight,
-      rows: panelRows,
-      marks: [],
-      notes: [],
-      highlights: [],
-      underlines: [],
-    }));
+  function createPanel(
+    heading: string,
+    legend: PageLegend | null,
+    lines: readonly PanelRow[],
+    font = layout.font,
+  ): Panel {
+    const fittedRows = fitRows(lines, fonts[font].measureText, fontSize, textArea);
+    const emptyLists = { marks: [], notes: [], highlights: [], underlines: [] };
+    return { ...fittedRows, ...emptyLists, title, heading, legend, font };
   }
 
-  function createTextPanels(heading: string, text: string | null, font = layout.font): Panel[] {
-    return text
-      ? splitRows(heading, createRows(text, null, { ...layout, font }, fontSize), font)
-      : [];
+  function createUnnumberedPanel(text: string, legend: PageLegend | null): Panel {
+    const heading = t('reports.document.unnumberedPage');
+    return createPanel(heading, legend, [{ text, position: null, kind: 'unnumbered' }]);
   }
 
-  function createNumberedPanels({ page, lines }: QuotedPage): Panel[] {
-    const rows = lines.flatMap(({ line, text, errata }) => [
-      ...createRows(text, { page, line }, layout, fontSize),
-      ...errata
-        .flatMap((erratum) => createRows(formatErratum(erratum), { page, line }, layout, fontSize))
-        .map((row) => ({ ...row, isNumbered: false, isErratum: true })),
-    ]);
-    return splitRows(t('reports.document.transcriptPage', { page }), rows).flatMap((panel) => {
-      const range = getRowRange(panel.rows);
-      if (!range) return panel;
-      const marks = findMarks(range).sort((first, second) =>
-        compareLineRanges(first.range, second.range),
-      );
-      const rowsHeight =
-        layout.notePlacement === 'footer' ? panel.rows.length * panel.rowHeight : 0;
-      const { fittingNotes, overflowingNotes } = partitionNotes(
-        createNotes(marks, range.start, layout),
-        layout.bodyHeight - rowsHeight,
-        range.end,
-        layout,
-      );
-      const markedPanel: Panel = {
-        ...panel,
-        marks,
-        notes: fittingNotes,
-        highlights: findHighlights(range).map((highlight) => highlight.range),
-        underlines: findUnderlines(range).map((underline) => underline.range),
-      };
-      const overflowText = overflowingNotes.map(formatNote).join('\n\n');
-      const notesHeading = t('reports.document.notesTo', { page });
-      return [markedPanel, ...createTextPanels(notesHeading, overflowText, 'sans')];
-    });
+  function createNotePanels({ page, legend }: QuotedPage, notes: readonly PanelNote[]): Panel[] {
+    if (notes.length === 0) return [];
+    const heading = t('reports.document.notesTo', { page });
+    const rows = wrapRows(
+      [{ text: notes.map(formatNote).join('\n\n'), position: null, kind: 'unnumbered' }],
+      fonts.regular.measureText,
+      textArea.width / fontSize,
+    );
+    return chunk(rows, countRowsThatFit(textArea.height, fontSize)).map((panelRows, index) =>
+      createPanel(
+        index === 0 ? heading : t('reports.document.continued', { text: heading }),
+        legend,
+        panelRows,
+        'regular',
+      ),
+    );
   }
 
-  const unnumberedHeading = t('reports.document.unnumberedPage');
-  const panels: Panel[] = [];
-  for (const page of pages) {
-    const pagePanels = [
-      ...createTextPanels(unnumberedHeading, page.textBefore),
-      ...createNumberedPanels(page),
-      ...createTextPanels(unnumberedHeading, page.textAfter),
+  function createPagePanels(page: QuotedPage): Panel[] {
+    const heading = t('reports.document.transcriptPage', { page: page.page });
+    const panel = createPanel(heading, page.legend, listPageRows(page, layout));
+    const [firstLine, lastLine] = [page.lines[0], page.lines.at(-1)];
+    if (!firstLine || !lastLine) return [panel];
+    const range = createLineRange(firstLine, lastLine);
+    const marks = findMarks(range).sort((first, second) =>
+      compareLineRanges(first.range, second.range),
+    );
+    const rowsHeight = layout.notePlacement === 'footer' ? panel.rows.length * panel.rowHeight : 0;
+    const { fittingNotes, overflowingNotes } = partitionNotes(
+      createNotes(marks, range.start, layout, fonts),
+      layout.bodyHeight - rowsHeight,
+      range.end,
+      layout,
+      fonts,
+    );
+    const markedPanel: Panel = {
+      ...panel,
+      marks,
+      notes: fittingNotes,
+      highlights: findHighlights(range).map((highlight) => highlight.range),
+      underlines: findUnderlines(range).map((underline) => underline.range),
+    };
+    return [markedPanel, ...createNotePanels(page, overflowingNotes)];
+  }
+
+  function createAllPanels(page: QuotedPage): Panel[] {
+    const createSheetPanels = (text: string | null): Panel[] =>
+      splitUnnumberedText(text).map((sheet) => createUnnumberedPanel(sheet, page.legend));
+    return [
+      ...createSheetPanels(page.textBefore),
+      ...createPagePanels(page),
+      ...createSheetPanels(page.textAfter),
     ];
-    panels.push(...pagePanels.map((panel) => ({ ...panel, legend: page.legend })));
-    await yieldIfDue();
   }
-  return panels;
+
+  return { createPagePanels, createUnnumberedPanel, createAllPanels };
 }

@@ -1,29 +1,34 @@
+import type { Rectangle } from '@/features/reports/pdf/PageCanvas';
 import {
   getContentHeight,
   getContentWidth,
   WIDE_PORTRAIT_PAGE,
 } from '@/features/reports/pdf/pageSetups';
-import type { FontKind } from '@/features/reports/pdf/textMetrics';
+import type { FontName } from '@/platform/printer';
 
 /** The geometry, in points, of a panel: the area that holds one transcript page. */
 export interface PanelLayout {
-  panelsPerPdfPage: 1 | 4;
-  width: number;
-  height: number;
+  /** The panels of one PDF page, in reading order. */
+  frames: readonly Rectangle[];
+  /** A framed panel has a border all round. Any other has a rule below its header. */
+  isFramed: boolean;
+  padding: number;
   headerHeight: number;
-  /** Leaves a reserve below it, in case the renderer wraps a row that was estimated to fit. */
+  headerFontSize: number;
+  /** The height between the header and the strip that holds the page's legend. */
   bodyHeight: number;
   barsWidth: number;
   numberWidth: number;
   textWidth: number;
-  font: FontKind;
+  font: FontName;
+  boldFont: FontName;
+  /** Only a page that does not fit its panel at this size is set smaller. */
   minFontSize: number;
   maxFontSize: number;
-  rowHeight: number;
-  /** A page with many rows, such as a list of appearances, is tightened to this before it is split. */
-  minRowHeight: number;
   /** The distance between numbered lines when the rows do not fill the panel. */
   maxLinePitch: number;
+  /** `footer` leaves the reporter's lines uninterrupted. */
+  errataPlacement: 'line' | 'footer';
   notePlacement: 'margin' | 'footer';
   noteWidth: number;
   noteFontSize: number;
@@ -31,51 +36,81 @@ export interface PanelLayout {
   noteSpacing: number;
 }
 
-const PDF_PAGE_WIDTH = getContentWidth(WIDE_PORTRAIT_PAGE);
-// A block that filled the PDF page exactly could overflow onto a blank page through rounding.
-const PDF_PAGE_HEIGHT = getContentHeight(WIDE_PORTRAIT_PAGE) - 8;
+export const CONTENT_AREA: Rectangle = {
+  x: WIDE_PORTRAIT_PAGE.margins.left,
+  y: WIDE_PORTRAIT_PAGE.margins.top,
+  width: getContentWidth(WIDE_PORTRAIT_PAGE),
+  height: getContentHeight(WIDE_PORTRAIT_PAGE),
+};
 
 export const FULL_SIZE_LAYOUT: PanelLayout = {
-  panelsPerPdfPage: 1,
-  width: PDF_PAGE_WIDTH,
-  height: PDF_PAGE_HEIGHT,
-  headerHeight: 30,
-  bodyHeight: PDF_PAGE_HEIGHT - 30 - 24,
+  frames: [CONTENT_AREA],
+  isFramed: false,
+  padding: 0,
+  headerHeight: 26,
+  headerFontSize: 9.5,
+  bodyHeight: CONTENT_AREA.height - 26 - 18,
   barsWidth: 16,
   numberWidth: 22,
   textWidth: 368,
-  font: 'monospace',
+  font: 'mono',
+  boldFont: 'monoSemibold',
   minFontSize: 7.5,
   maxFontSize: 10.5,
-  rowHeight: 12,
-  minRowHeight: 9,
   maxLinePitch: 25,
+  errataPlacement: 'line',
   notePlacement: 'margin',
   noteWidth: 116,
-  noteFontSize: 7.5,
+  noteFontSize: 8,
   noteRowHeight: 9.5,
   noteSpacing: 6,
 };
 
-// Like reporters' own condensed transcripts it has a proportional font, which stays legible.
-// Android's WebView prints nothing smaller than 6 points.
+// Courts ask for margins of one inch and type of 12 points. The court's own stamp goes above it.
+const FILING_FRAME: Rectangle = { x: 72, y: 60, width: 468, height: 690 };
+
+export const FILING_LAYOUT: PanelLayout = {
+  ...FULL_SIZE_LAYOUT,
+  frames: [FILING_FRAME],
+  headerFontSize: 10.5,
+  bodyHeight: FILING_FRAME.height - 26 - 18,
+  barsWidth: 0,
+  numberWidth: 26,
+  textWidth: FILING_FRAME.width - 26,
+  maxFontSize: 12,
+  errataPlacement: 'footer',
+};
+
+const QUARTER_WIDTH = CONTENT_AREA.width / 2;
+const QUARTER_HEIGHT = CONTENT_AREA.height / 2;
+
+// Like reporters' own condensed transcripts it reads down each column, and has a proportional font,
+// which stays legible.
 export const CONDENSED_LAYOUT: PanelLayout = {
-  panelsPerPdfPage: 4,
-  width: PDF_PAGE_WIDTH / 2,
-  height: PDF_PAGE_HEIGHT / 2,
+  frames: [0, 1].flatMap((column) =>
+    [0, 1].map((row) => ({
+      x: CONTENT_AREA.x + column * QUARTER_WIDTH,
+      y: CONTENT_AREA.y + row * QUARTER_HEIGHT,
+      width: QUARTER_WIDTH,
+      height: QUARTER_HEIGHT,
+    })),
+  ),
+  isFramed: true,
+  padding: 5,
   headerHeight: 17,
-  bodyHeight: PDF_PAGE_HEIGHT / 2 - 17 - 18,
+  headerFontSize: 7,
+  bodyHeight: QUARTER_HEIGHT - 17 - 12,
   barsWidth: 9,
   numberWidth: 14,
   textWidth: 232,
-  font: 'sans',
+  font: 'regular',
+  boldFont: 'semibold',
   minFontSize: 6,
-  maxFontSize: 8,
-  rowHeight: 8.25,
-  minRowHeight: 6.25,
+  maxFontSize: 8.5,
   maxLinePitch: 12,
+  errataPlacement: 'line',
   notePlacement: 'footer',
-  noteWidth: 252,
+  noteWidth: 254,
   noteFontSize: 6.5,
   noteRowHeight: 7.5,
   noteSpacing: 1.5,

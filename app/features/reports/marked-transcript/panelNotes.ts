@@ -1,51 +1,66 @@
 import { difference, sumBy } from 'es-toolkit';
 import { compareLinePositions, formatCitation, type LinePosition } from '@/data/ranges/lineRange';
 import { t } from '@/i18n';
+import type { EmbeddedFonts } from '@/features/reports/pdf/PageCanvas';
 import { wrapText } from '@/features/reports/pdf/textMetrics';
 import type { TranscriptMark } from './markedTranscript';
 import type { PanelLayout } from './panelLayouts';
 
-/** What is printed about a mark on one panel. */
-export interface PanelNote {
+interface NoteContent {
   /** The line beside which it belongs. */
   position: LinePosition;
   color: string | null;
   label: string;
   citation: string;
   text: string;
-  /** Estimated, in points. */
+}
+
+/** What is printed about a mark on one panel. */
+export interface PanelNote extends NoteContent {
+  labelRows: string[];
+  /** True if the citation does not fit after the label's last row. */
+  hasCitationRow: boolean;
+  textRows: string[];
+  /** In points. */
   height: number;
 }
 
-// Allows for the swatch and the bold label.
-const HEADING_WIDTH_FRACTION = 0.85;
+/** In ems: the indentation of a heading that has a swatch. */
+export const SWATCH_INDENT = 1.1;
 
-function measureNote(note: Omit<PanelNote, 'height'>, layout: PanelLayout): PanelNote {
+function measureNote(note: NoteContent, layout: PanelLayout, fonts: EmbeddedFonts): PanelNote {
+  const { regular, semibold } = fonts;
   const width = layout.noteWidth / layout.noteFontSize;
-  const heading = `${note.label} ${note.citation}`;
-  const rowCount =
-    wrapText(heading, 'sans', width * HEADING_WIDTH_FRACTION).length +
-    (note.text === '' ? 0 : wrapText(note.text, 'sans', width).length);
-  return { ...note, height: rowCount * layout.noteRowHeight + layout.noteSpacing };
+  const headingWidth = width - (note.color ? SWATCH_INDENT : 0);
+  const labelRows = wrapText(note.label, semibold.measureText, headingWidth);
+  const hasCitationRow =
+    semibold.measureText(labelRows.at(-1) ?? '') + regular.measureText(` ${note.citation}`) >
+    headingWidth;
+  const textRows = note.text === '' ? [] : wrapText(note.text, regular.measureText, width);
+  const rowCount = labelRows.length + Number(hasCitationRow) + textRows.length;
+  const height = rowCount * layout.noteRowHeight + layout.noteSpacing;
+  return { ...note, labelRows, hasCitationRow, textRows, height };
 }
 
-/** A bar that began on an earlier page is named again, so that no page relies on colour. */
+/** A bar that began on an earlier page is named again, so that no page relies on color. */
 export function createNotes(
   marks: readonly TranscriptMark[],
   firstPosition: LinePosition,
   layout: PanelLayout,
+  fonts: EmbeddedFonts,
 ): PanelNote[] {
   return marks.flatMap(({ range, color, label, paragraphs }) => {
     const citation = formatCitation(range);
     if (compareLinePositions(range.start, firstPosition) >= 0) {
       const text = paragraphs.join('\n');
-      return measureNote({ position: range.start, color, label, citation, text }, layout);
+      return measureNote({ position: range.start, color, label, citation, text }, layout, fonts);
     }
     if (color === null) return [];
     const continuedCitation = t('reports.document.continued', { text: citation });
     return measureNote(
       { position: firstPosition, color, label, citation: continuedCitation, text: '' },
       layout,
+      fonts,
     );
   });
 }
@@ -56,6 +71,7 @@ export function partitionNotes(
   maxHeight: number,
   lastPosition: LinePosition,
   layout: PanelLayout,
+  fonts: EmbeddedFonts,
 ): { fittingNotes: PanelNote[]; overflowingNotes: PanelNote[] } {
   if (sumBy(notes, (note) => note.height) <= maxHeight) {
     return { fittingNotes: [...notes], overflowingNotes: [] };
@@ -64,6 +80,7 @@ export function partitionNotes(
   const overflowNotice = measureNote(
     { position: lastPosition, color: null, label, citation: '', text: '' },
     layout,
+    fonts,
   );
   let remainingHeight = maxHeight - overflowNotice.height;
   const reserveHeight = (height: number): boolean => {
@@ -73,7 +90,7 @@ export function partitionNotes(
   };
   // Headings get space first, because they name the bars.
   const fittingNotes = notes
-    .map((note) => ({ note, heading: measureNote({ ...note, text: '' }, layout) }))
+    .map((note) => ({ note, heading: measureNote({ ...note, text: '' }, layout, fonts) }))
     .filter(({ heading }) => reserveHeight(heading.height))
     .map(({ note, heading }) => (reserveHeight(note.height - heading.height) ? note : heading));
   return {

@@ -1,7 +1,6 @@
 import { clamp } from 'es-toolkit';
 import type { LinePosition } from '@/data/ranges/lineRange';
-import { measureText, wrapText } from '@/features/reports/pdf/textMetrics';
-import type { QuotedPage } from '@/features/testimony/quotations';
+import { wrapText, type TextMeasurer } from '@/features/reports/pdf/textMetrics';
 import type { PanelLayout } from './panelLayouts';
 
 /** One printed row. A transcript line has several if it wraps or has unnumbered rows. */
@@ -9,45 +8,93 @@ export interface PanelRow {
   text: string;
   /** Null for text that has no citation. */
   position: LinePosition | null;
-  isNumbered: boolean;
-  /** True for the witness's correction below a line. */
-  isErratum?: boolean;
+  /** A `numbered` row is the first of its line. */
+  kind: 'numbered' | 'unnumbered' | 'erratum';
 }
 
-const SAMPLED_PAGE_COUNT = 20;
+export interface FittedRows {
+  rows: PanelRow[];
+  fontSize: number;
+  rowHeight: number;
+}
+
+const ROW_HEIGHT_IN_EMS = 1.15;
 // The few widest lines wrap, rather than shrink the type of the whole transcript.
 const FITTED_LINE_FRACTION = 0.98;
+// Each attempt to fit a crowded page reduces the font size at least by this factor.
+const SHRINK_FACTOR = 0.95;
+const TAB_WIDTH = 8;
 
-export function chooseFontSize(pages: readonly QuotedPage[], layout: PanelLayout): number {
-  const pageStep = Math.ceil(pages.length / SAMPLED_PAGE_COUNT);
-  const widths = pages
-    .filter((_, pageIndex) => pageIndex % pageStep === 0)
-    .flatMap((page) => page.lines.flatMap((line) => line.text.split('\n')))
-    .map((text) => measureText(text, layout.font))
+/** Returns the largest font size at which nearly all of `sampleTexts` fit the panel's width. */
+export function chooseFontSize(
+  sampleTexts: readonly string[],
+  measureText: TextMeasurer,
+  layout: PanelLayout,
+): number {
+  const widths = sampleTexts
+    .flatMap((text) => text.split('\n'))
+    .map(measureText)
     .sort((first, second) => first - second);
   const fittedWidth = widths[Math.floor(widths.length * FITTED_LINE_FRACTION)] ?? 0;
   const fontSize = Math.floor((layout.textWidth / fittedWidth) * 10) / 10;
   return clamp(fontSize, layout.minFontSize, layout.maxFontSize);
 }
 
-/** A row that is too wide gives up indentation and wide gaps before it wraps. */
-function fitRow(text: string, layout: PanelLayout, maxWidth: number): string[] {
-  const excessWidth = measureText(text, layout.font) - maxWidth;
-  if (excessWidth <= 0) return [text];
-  const indentLength = text.length - text.trimStart().length;
-  const excessLength = Math.ceil(excessWidth / measureText(' ', layout.font));
-  if (excessLength <= indentLength) return [text.slice(excessLength)];
-  return wrapText(text.trimStart().replace(/ {3,}/g, '  '), layout.font, maxWidth);
+function expandTabs(text: string): string {
+  if (!text.includes('\t')) return text;
+  return text.replace(
+    /([^\t]*)\t/g,
+    (_, cell: string) => cell + ' '.repeat(TAB_WIDTH - (cell.length % TAB_WIDTH)),
+  );
 }
 
-export function createRows(
-  text: string,
-  position: LinePosition | null,
-  layout: PanelLayout,
-  fontSize: number,
+/** A row that is too wide gives up indentation and wide gaps before it wraps. */
+function wrapRow(text: string, measureText: TextMeasurer, maxWidth: number): string[] {
+  const excessWidth = measureText(text) - maxWidth;
+  if (excessWidth <= 0) return [text];
+  const indentLength = text.length - text.trimStart().length;
+  const excessLength = Math.ceil(excessWidth / measureText(' '));
+  if (excessLength <= indentLength) return [text.slice(excessLength)];
+  return wrapText(text.trimStart().replace(/ {3,}/g, '  '), measureText, maxWidth);
+}
+
+/** Breaks each of `lines` into rows of at most `maxWidth` ems. */
+export function wrapRows(
+  lines: readonly PanelRow[],
+  measureText: TextMeasurer,
+  maxWidth: number,
 ): PanelRow[] {
-  return text
-    .split('\n')
-    .flatMap((row) => fitRow(row.trimEnd(), layout, layout.textWidth / fontSize))
-    .map((row, index) => ({ text: row, position, isNumbered: position !== null && index === 0 }));
+  const rows: PanelRow[] = [];
+  for (const { text, position, kind } of lines) {
+    let rowKind = kind;
+    for (const sourceRow of text.split('\n')) {
+      for (const rowText of wrapRow(expandTabs(sourceRow.trimEnd()), measureText, maxWidth)) {
+        rows.push({ text: rowText, position, kind: rowKind });
+        if (rowKind === 'numbered') rowKind = 'unnumbered';
+      }
+    }
+  }
+  return rows;
+}
+
+export function countRowsThatFit(height: number, fontSize: number): number {
+  return Math.floor(height / (fontSize * ROW_HEIGHT_IN_EMS));
+}
+
+/** Wraps `lines` at `maxFontSize`, or at the largest smaller size at which they fit the area. */
+export function fitRows(
+  lines: readonly PanelRow[],
+  measureText: TextMeasurer,
+  maxFontSize: number,
+  { width, height }: { width: number; height: number },
+): FittedRows {
+  let fontSize = maxFontSize;
+  for (;;) {
+    const rows = wrapRows(lines, measureText, width / fontSize);
+    const rowHeight = fontSize * ROW_HEIGHT_IN_EMS;
+    const heightRatio = height / (rows.length * rowHeight);
+    if (heightRatio >= 1) return { rows, fontSize, rowHeight };
+    // Smaller type also wraps less, so the height falls with up to the square of the size.
+    fontSize *= Math.min(SHRINK_FACTOR, Math.sqrt(heightRatio));
+  }
 }

@@ -14,8 +14,23 @@ import type { PageSetup } from '@/platform/printer';
 import { createLegendStamper, createPageStamper, type PageStamper } from './pageStamp';
 
 // pdf-lib yields to the event loop after this many objects.
-const PARSED_OBJECTS_PER_TICK = 10;
+export const PARSED_OBJECTS_PER_TICK = 10;
 const WRITTEN_OBJECTS_PER_TICK = 15;
+
+export async function createPdf(details: ReportDetails): Promise<PDFDocument> {
+  const pdf = await PDFDocument.create();
+  pdf.setTitle(`${details.caseName} – ${formatOutputTitle(details)}`);
+  pdf.setCreator(t('reports.document.creator'));
+  return pdf;
+}
+
+export function savePdf(pdf: PDFDocument): Promise<Uint8Array> {
+  return pdf.save({
+    addDefaultPage: false,
+    useObjectStreams: false,
+    objectsPerTick: WRITTEN_OBJECTS_PER_TICK,
+  });
+}
 
 /** Joins the PDFs of successive print calls. The first page of the first one is the stamp page. */
 export class PdfMerger {
@@ -34,9 +49,7 @@ export class PdfMerger {
     pageSetup: PageSetup,
     yieldIfDue: YieldPoint,
   ): Promise<PdfMerger> {
-    const target = await PDFDocument.create();
-    target.setTitle(`${details.caseName} – ${formatOutputTitle(details)}`);
-    target.setCreator(t('reports.document.creator'));
+    const target = await createPdf(details);
     return new PdfMerger(target, formatOutputLegend(details), pageSetup, yieldIfDue);
   }
 
@@ -64,20 +77,16 @@ export class PdfMerger {
     }
   }
 
-  async finish(): Promise<{ bytes: Uint8Array; pageCount: number }> {
+  async finish(hasPageNumbers: boolean): Promise<{ bytes: Uint8Array; pageCount: number }> {
     const pageCount = this.pages.length;
     if (!this.stampPage || pageCount === 0) throw new Error('The printer returned no pages');
     const stampLegend = this.legend ? await createLegendStamper(this.target, this.legend) : null;
     for (const [pageIndex, page] of this.pages.entries()) {
       stampLegend?.(page);
-      this.stampPage(page, pageIndex + 1, pageCount);
+      const pageLabel = t('reports.document.pageNumber', { pageNumber: pageIndex + 1, pageCount });
+      this.stampPage(page, hasPageNumbers ? pageLabel : '');
       await this.yieldIfDue();
     }
-    const bytes = await this.target.save({
-      addDefaultPage: false,
-      useObjectStreams: false,
-      objectsPerTick: WRITTEN_OBJECTS_PER_TICK,
-    });
-    return { bytes, pageCount };
+    return { bytes: await savePdf(this.target), pageCount };
   }
 }

@@ -6,10 +6,12 @@ const SANS_FONT = 'Helvetica,Arial,Roboto,sans-serif';
 export const SERIF_FONT = 'Georgia,"Times New Roman","Noto Serif",serif';
 export const MONOSPACE_FONT = 'Menlo,"Liberation Mono","Droid Sans Mono",monospace';
 
-const TEXT_COLOR = '#16191d';
+export const TEXT_COLOR = '#16191d';
 export const SECONDARY_COLOR = '#555c66';
 export const WARNING_COLOR = '#8f3f00';
 export const RULE_COLOR = '#c9cdd3';
+export const HIGHLIGHT_COLOR = '#ffe680';
+export const HIGHLIGHT_BORDER_COLOR = '#b89400';
 
 // iOS can drop backgrounds and some readers print in black and white, so a highlight also has a
 // border, and a swatch is nothing but a border.
@@ -19,7 +21,7 @@ html{-webkit-text-size-adjust:100%}
 body{margin:0;font:10pt/1.35 ${SANS_FONT};color:${TEXT_COLOR};overflow-wrap:anywhere;
   font-variant-ligatures:none}
 h1,h2,p{margin:0}
-mark{color:inherit;background:#ffe680;outline:.5pt solid #b89400}
+mark{color:inherit;background:${HIGHLIGHT_COLOR};outline:.5pt solid ${HIGHLIGHT_BORDER_COLOR}}
 u{text-decoration-thickness:.9pt;text-underline-offset:1.6pt;text-decoration-skip-ink:none}
 .swatch{display:inline-block;border:.36em solid;margin-right:.4em}
 .secondary{color:${SECONDARY_COLOR}}

@@ -12,25 +12,28 @@ import {
   type PDFPageLeaf,
 } from '@cantoo/pdf-lib';
 import { escape } from 'es-toolkit';
-import { t } from '@/i18n';
 import type { PageSetup } from '@/platform/printer';
 import { SECONDARY_COLOR } from './htmlDocument';
 import { getContentWidth } from './pageSetups';
 
-const FONT_SIZE = 8;
-const LINE_HEIGHT = 10;
-// A name of 100 full-width characters wraps to three lines.
-const NAME_HEIGHT = 3 * LINE_HEIGHT;
-const PAGE_NUMBER_WIDTH = 90;
-// Distances from the bottom edge of the page.
+// From the bottom edge of the page.
 const NAME_TOP = 46;
-const FIRST_BASELINE = NAME_TOP - 7.6;
+/** The case name and the page number. `firstBaseline` is from the bottom edge of the page. */
+export const FOOTER = {
+  fontSize: 8,
+  lineHeight: 10,
+  pageNumberWidth: 90,
+  firstBaseline: NAME_TOP - 7.6,
+};
+// A name of 100 full-width characters wraps to three lines.
+const NAME_HEIGHT = 3 * FOOTER.lineHeight;
 // From the top edge of the page. It lies within the smallest top margin, and clear of the strip
 // that office printers cannot reach.
-const LEGEND_BASELINE = 30;
+export const LEGEND_BASELINE = 30;
 // From the bottom edge of the page, between the content and the case name.
 const BOTTOM_LEGEND_BASELINE = NAME_TOP + 5;
-const LEGEND_FONT_SIZE = 9;
+export const LEGEND_FONT_SIZE = 9;
+const LEGEND_MARGIN = 40;
 
 const LEGEND_FONT_KEY = PDFName.of('LegendFont');
 const FONT_KEY = PDFName.of('StampFont');
@@ -43,8 +46,8 @@ const NO_ROTATION = { rotate: degrees(0), xSkew: degrees(0), ySkew: degrees(0) }
  */
 export function renderStampPage(caseName: string, pageSetup: PageSetup): string {
   const style =
-    `width:${getContentWidth(pageSetup) - PAGE_NUMBER_WIDTH}pt;color:${SECONDARY_COLOR};` +
-    `font-size:${FONT_SIZE}pt;line-height:${LINE_HEIGHT}pt;break-after:page;page-break-after:always`;
+    `width:${getContentWidth(pageSetup) - FOOTER.pageNumberWidth}pt;color:${SECONDARY_COLOR};` +
+    `font-size:${FOOTER.fontSize}pt;line-height:${FOOTER.lineHeight}pt;break-after:page;page-break-after:always`;
   return `<div style="${style}">${escape(caseName)}</div>`;
 }
 
@@ -61,18 +64,19 @@ export async function createLegendStamper(
   margin: 'top' | 'bottom' = 'top',
 ): Promise<(page: PDFPageLeaf) => void> {
   const font = await target.embedFont(StandardFonts.HelveticaBold);
-  const textWidth = font.widthOfTextAtSize(text, LEGEND_FONT_SIZE);
+  const widthInEms = font.widthOfTextAtSize(text, 1);
   return (page) => {
     const { width, height } = page.MediaBox().asRectangle();
+    const size = Math.min(LEGEND_FONT_SIZE, (width - 2 * LEGEND_MARGIN) / widthInEms);
     page.setFontDictionary(LEGEND_FONT_KEY, font.ref);
     appendOperators(
       page,
       drawText(font.encodeText(text), {
         ...NO_ROTATION,
-        x: (width - textWidth) / 2,
+        x: (width - widthInEms * size) / 2,
         y: margin === 'top' ? height - LEGEND_BASELINE : BOTTOM_LEGEND_BASELINE,
         font: LEGEND_FONT_KEY,
-        size: LEGEND_FONT_SIZE,
+        size,
         color: grayscale(0),
       }),
     );
@@ -87,7 +91,7 @@ export async function addLegendToPdf(bytes: Uint8Array, legend: string): Promise
   return pdf.save({ useObjectStreams: false });
 }
 
-export type PageStamper = (page: PDFPageLeaf, pageNumber: number, pageCount: number) => void;
+export type PageStamper = (page: PDFPageLeaf, pageLabel: string) => void;
 
 /** `stampPage` is the printed result of renderStampPage. */
 export async function createPageStamper(
@@ -104,16 +108,15 @@ export async function createPageStamper(
     bottom: top - NAME_HEIGHT,
   });
   const namePosition = { x: margins.left, y: NAME_TOP - NAME_HEIGHT };
-  return (page, pageNumber, pageCount) => {
-    const text = t('reports.document.pageNumber', { pageNumber, pageCount });
+  return (page, pageLabel) => {
     const operators = [
       ...drawPage(CASE_NAME_KEY, { ...NO_ROTATION, ...namePosition, xScale: 1, yScale: 1 }),
-      ...drawText(font.encodeText(text), {
+      ...drawText(font.encodeText(pageLabel), {
         ...NO_ROTATION,
-        x: width - margins.right - font.widthOfTextAtSize(text, FONT_SIZE),
-        y: FIRST_BASELINE,
+        x: width - margins.right - font.widthOfTextAtSize(pageLabel, FOOTER.fontSize),
+        y: FOOTER.firstBaseline,
         font: FONT_KEY,
-        size: FONT_SIZE,
+        size: FOOTER.fontSize,
         color: grayscale(0.35),
       }),
     ];

@@ -5,7 +5,8 @@ import type { ReportDetails } from '@/data/core/report';
 import type { FileStore } from '@/data/files/FileStore';
 import { t } from '@/i18n';
 import type { PageSetup, Printer } from '@/platform/printer';
-import type { PdfBlock, PdfContent } from '@/features/reports/reportDocument';
+import type { DrawnPdfContent, PdfBlock, PdfContent } from '@/features/reports/reportDocument';
+import { DrawnPdf } from './DrawnPdf';
 import { renderHtmlDocument } from './htmlDocument';
 import { getContentHeight } from './pageSetups';
 import { renderStampPage } from './pageStamp';
@@ -15,7 +16,7 @@ import { PdfMerger } from './PdfMerger';
 const PAGES_PER_CALL = 100;
 // The merged file is held in memory.
 const MAX_PAGE_COUNT = 10_000;
-// The share of the progress bar that printing takes; stamping and saving take the rest.
+// The share of the progress bar that printing or drawing takes; stamping and saving take the rest.
 const PRINT_FRACTION = 0.9;
 
 export function assertPageCountWithinLimit(pageCount: number): void {
@@ -26,14 +27,39 @@ export function assertPageCountWithinLimit(pageCount: number): void {
   );
 }
 
+interface PrintedPdf {
+  bytes: Uint8Array;
+  pageCount: number;
+}
+
+/** Draws `content`. Only text that the bundled fonts lack goes to the web renderer. */
+export async function drawPdf(
+  files: FileStore,
+  printer: Printer,
+  details: ReportDetails,
+  { hasFooter, drawPages }: DrawnPdfContent,
+  { signal, onProgress }: ProgressOptions,
+): Promise<PrintedPdf> {
+  const pdf = await DrawnPdf.create(printer, details, createYieldPoint(signal));
+  await drawPages(pdf, (fraction) => {
+    assertPageCountWithinLimit(pdf.pageCount);
+    onProgress?.(fraction * PRINT_FRACTION);
+  });
+  const bytes = await pdf.finish(
+    (html, pageSetup) => rejectOnCancellation(printHtml(files, printer, html, pageSetup), signal),
+    hasFooter,
+  );
+  return { bytes, pageCount: pdf.pageCount };
+}
+
 /** Prints `content` in batches, merges them, and stamps the case name and number on each page. */
 export async function printPdf(
   files: FileStore,
   printer: Printer,
   details: ReportDetails,
-  { pageSetup, css, blocks }: PdfContent,
+  { pageSetup, css, blocks, hasPageNumbers }: PdfContent,
   { signal, onProgress }: ProgressOptions,
-): Promise<{ bytes: Uint8Array; pageCount: number }> {
+): Promise<PrintedPdf> {
   const pageHeight = getContentHeight(pageSetup);
   assertPageCountWithinLimit(sumBy(blocks, (block) => block.height) / pageHeight);
 
@@ -50,7 +76,7 @@ export async function printPdf(
     );
     onProgress?.(((batchIndex + 1) / batches.length) * PRINT_FRACTION);
   }
-  return merger.finish();
+  return merger.finish(hasPageNumbers ?? true);
 }
 
 /** Splits `blocks` into runs of at most `maxHeight`. A block taller than that is a run by itself. */

@@ -1,7 +1,9 @@
 import { StandardFontEmbedder, StandardFonts } from '@cantoo/pdf-lib';
 import { memoize, once } from 'es-toolkit';
 
-export type FontKind = 'monospace' | 'sans';
+type FontKind = 'monospace' | 'sans';
+/** Returns the width of one row of text, in ems. */
+export type TextMeasurer = (text: string) => number;
 
 // Widths are in ems. They err on the wide side, since fonts differ a little between platforms.
 const MONOSPACE_WIDTH = 0.605;
@@ -48,27 +50,28 @@ export function measureText(text: string, font: FontKind): number {
 }
 
 /** Breaks text into rows of at most `maxWidth` ems: at line breaks, spaces, or within long words. */
-export function wrapText(text: string, font: FontKind, maxWidth: number): string[] {
-  return text.split('\n').flatMap((paragraph) => wrapParagraph(paragraph, font, maxWidth));
+export function wrapText(text: string, font: FontKind | TextMeasurer, maxWidth: number): string[] {
+  const getWidth = typeof font === 'string' ? (row: string) => measureText(row, font) : font;
+  return text.split('\n').flatMap((paragraph) => wrapParagraph(paragraph, getWidth, maxWidth));
 }
 
-function wrapParagraph(paragraph: string, font: FontKind, maxWidth: number): string[] {
-  if (measureText(paragraph, font) <= maxWidth) return [paragraph];
+function wrapParagraph(paragraph: string, getWidth: TextMeasurer, maxWidth: number): string[] {
+  if (getWidth(paragraph) <= maxWidth) return [paragraph];
   const words = paragraph.match(/\s*\S+/g) ?? [];
   const rows: string[] = [];
   let row = '';
   let rowWidth = 0;
   for (const word of words) {
-    const units = measureText(word, font) > maxWidth ? [...word] : [word];
+    const units = getWidth(word) > maxWidth ? [...word] : [word];
     for (const unit of units) {
-      const unitWidth = measureText(unit, font);
+      const unitWidth = getWidth(unit);
       if (rowWidth + unitWidth <= maxWidth) {
         row += unit;
         rowWidth += unitWidth;
       } else {
         rows.push(row);
         row = unit.trimStart();
-        rowWidth = measureText(row, font);
+        rowWidth = getWidth(row);
       }
     }
   }

@@ -1,16 +1,15 @@
 import { sumBy } from 'es-toolkit';
 import { formatCitation } from '@/data/ranges/lineRange';
-import type { PageNumbering } from '@/data/ranges/pageNumbering';
 import { createYieldPoint } from '@/data/core/progress';
 import type { SqlReader } from '@/data/database/Database';
 import { getNumbering } from '@/data/repositories/transcriptTextRepository';
 import { t } from '@/i18n';
-import type {
-  MarkedTranscript,
-  TranscriptMark,
+import {
+  listTouchedPages,
+  type MarkedTranscript,
+  type TranscriptMark,
 } from '@/features/reports/marked-transcript/markedTranscript';
 import { assertPageCountWithinLimit } from '@/features/reports/pdf/printPdf';
-import { mergeOverlaps } from '@/data/ranges/rangeAlgebra';
 import { loadQuotedPages } from '@/features/testimony/quotations';
 import { describeTrialRecord } from '@/features/trial-designations/trialRecord';
 import type { OptionalColumn } from './buildChart';
@@ -51,20 +50,6 @@ function createMark(
   };
 }
 
-function listDesignatedPages(
-  { designations }: ServedTranscript,
-  numbering: readonly PageNumbering[],
-): number[] {
-  const ranges = mergeOverlaps(designations.map(({ range }) => range));
-  let rangeIndex = 0;
-  return numbering
-    .map(({ page }) => page)
-    .filter((page) => {
-      while ((ranges[rangeIndex]?.end.page ?? page) < page) rangeIndex += 1;
-      return (ranges[rangeIndex]?.start.page ?? Infinity) <= page;
-    });
-}
-
 export async function buildMarkedTranscripts(
   sql: SqlReader,
   { transcripts }: ServedCase,
@@ -76,7 +61,10 @@ export async function buildMarkedTranscripts(
   for (const transcript of transcripts) {
     const numbering = await getNumbering(sql, transcript.id);
     const pageNumbers = hasDesignatedPagesOnly
-      ? listDesignatedPages(transcript, numbering)
+      ? listTouchedPages(
+          numbering,
+          transcript.designations.map(({ range }) => range),
+        )
       : numbering.map(({ page }) => page);
     selections.push({ transcript, pageNumbers: new Set(pageNumbers) });
     await yieldIfDue();

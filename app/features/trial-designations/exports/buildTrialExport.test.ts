@@ -7,7 +7,12 @@ import {
   addTranscript,
   buildPages,
 } from '../../../../test/helpers/fixtures';
-import { readPdfPages, readSheetRows, readText } from '../../../../test/helpers/reportFiles';
+import {
+  readPdfPages,
+  inspectPdf,
+  readSheetRows,
+  readText,
+} from '../../../../test/helpers/reportFiles';
 import { createTestData } from '../../../../test/helpers/testData';
 import { createTestPrinter } from '../../../../test/helpers/testPrinter';
 import { addTrialCase } from '../../../../test/helpers/trialFixtures';
@@ -282,19 +287,20 @@ describe('range lists', () => {
   });
 });
 
+const READERS = { pdf: inspectPdf, txt: readText, xlsx: readSheetRows };
+
 test.each([
   { type: 'designationChart' },
   { type: 'markedTranscript' },
   { type: 'rangeList', listFormat: 'plain' },
   { type: 'rangeList', listFormat: 'onCue' },
 ])('%j names which of two transcripts with equal details it means', async (changes) => {
-  const { data, caseId, plaintiffSet, buildDocument } = await setUpCase();
+  const { data, caseId, plaintiffSet, generateFile } = await setUpCase();
   const duplicate = await addTranscript(data, caseId, { deponent: 'Jordan Doe' });
   await addDesignation(data, duplicate.id, plaintiffSet.id, '1:1');
-  const { details, content } = await buildDocument(changes);
-  const parts = content.blocks?.map((block) => block.renderHtml()) ?? content;
-  expect(details.subject).toBe('Jordan Doe, File 2');
-  expect(JSON.stringify(parts)).toContain('File 2');
+  const file = await generateFile(changes);
+  expect(file.subject).toBe('Jordan Doe, File 2');
+  expect(JSON.stringify(READERS[file.format](file.uri))).toContain('File 2');
 });
 
 describe('private text', () => {
@@ -304,20 +310,13 @@ describe('private text', () => {
     { type: 'markedTranscript', hasDesignatedPagesOnly: false },
     ...RANGE_LIST_FORMATS.map((listFormat) => ({ type: 'rangeList', listFormat })),
   ])('does not reach or alter %j', async (changes) => {
-    const { data, caseId, doe, printer, generateFile } = await setUpCase();
+    const { data, caseId, doe, generateFile } = await setUpCase();
     const trialSet = { partyName: 'Smith Marine', kind: 'affirmative' };
     const record = { objections: ['802 Hearsay'], response: 'Party admission.' };
     /** Returns all that the export's file is made of. */
     async function readExport(setIds) {
-      printer.renderedHtml.length = 0;
       const { uri, format, title, subject } = await generateFile({ ...changes, setIds });
-      const content =
-        format === 'pdf'
-          ? printer.renderedHtml
-          : format === 'txt'
-            ? readText(uri)
-            : readSheetRows(uri);
-      return JSON.stringify([title, subject, content]);
+      return JSON.stringify([title, subject, READERS[format](uri)]);
     }
     const plainSet = await addIssueCode(data, caseId, { name: 'Plain', trialSet });
     await addDesignation(data, doe.id, plainSet.id, '2:1-2:4', record);

@@ -126,10 +126,13 @@ async function buildMarkedContent({
     },
   ];
   const legend = createLegend(servedCase);
-  return layOutMarkedTranscripts(
-    { details, headerFields, legend, transcripts, isCondensed: false },
-    signal,
-  );
+  return layOutMarkedTranscripts({
+    details,
+    headerFields,
+    legend,
+    transcripts,
+    isCondensed: false,
+  });
 }
 
 async function buildListContent({
