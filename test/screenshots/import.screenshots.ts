@@ -147,6 +147,11 @@ test('questions about one file', async ({ page }) => {
     'import-reading',
   );
   await captureFile(
+    createUpload('Appendix.txt', buildDepositionText().replace(/^000(\d)$/gm, 'A-20$1')),
+    /^Which page/,
+    'import-first-page',
+  );
+  await captureFile(
     createUpload('Excerpts.txt', buildUncitedText()),
     /no page number/,
     'import-uncited',

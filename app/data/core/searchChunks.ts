@@ -2,7 +2,7 @@ import { getLineTag } from '@/data/exchanges/lineTags';
 import type { TaggedPage } from '@/data/exchanges/tagLines';
 import type { LinePosition } from '@/data/ranges/lineRange';
 import { createYieldPoint } from './progress';
-import { foldLine, splitIntoTokens } from './searchText';
+import { foldLines, splitIntoTokens } from './searchText';
 import type { SpeakerRole } from './speakers';
 import type { TranscriptLine } from './transcriptText';
 
@@ -114,10 +114,11 @@ export async function foldPages(
   let endOffset = 0;
   let passageIndex = 0;
   for (const { page, lines: pageLines, lineTags } of pages) {
+    const foldedTexts = foldLines(pageLines.map(({ text }) => text));
     for (let index = 0; index < pageLines.length; index += 1) {
-      const { line, text } = pageLines[index] as TranscriptLine;
+      const { line } = pageLines[index] as TranscriptLine;
       const { role, startsPassage } = getLineTag(lineTags, index);
-      const foldedText = role === 'header' ? '' : foldLine(text);
+      const foldedText = role === 'header' ? '' : (foldedTexts[index] as string);
       if (startsPassage || lines.length - passageIndex >= MAX_PASSAGE_LINE_COUNT) {
         passageIndex = lines.length;
       }

@@ -5,6 +5,7 @@ import type { TextSpan } from './transcriptText';
 // change to these rules needs a higher ANALYSIS_VERSION.
 
 const PRINTABLE_ASCII = /^[ -~]*$/;
+const RARE_WHITESPACE = ['\t', '\v', '\r'];
 const SOFT_HYPHEN_INSIDE_WORD = /(?<=\p{L})\u00ad(?=\p{L})/gu;
 const INVISIBLE_OR_ACCENT = /[\u0300-\u036f]|[\u200b-\u200f\u202a-\u202e\u2060\ufeff]/g;
 const NON_ASCII_SYMBOL = /[^\s\p{ASCII}\p{L}\p{Nd}\p{M}]/gu;
@@ -45,7 +46,13 @@ function foldCharacters(text: string): string {
  * after a hyphen is dropped, so that `cross-` and `examination` on two lines match as typed.
  */
 export function foldText(text: string): string {
-  let foldedText = (PRINTABLE_ASCII.test(text) ? text.toLowerCase() : foldCharacters(text)).trim();
+  return foldSpaces(
+    (PRINTABLE_ASCII.test(text) ? text.toLowerCase() : foldCharacters(text)).trim(),
+  );
+}
+
+function foldSpaces(text: string): string {
+  let foldedText = text;
   // Without a JIT this is several times faster than a regular expression.
   while (foldedText.includes('  ')) foldedText = foldedText.replaceAll('  ', ' ');
   return foldedText.replaceAll('- ', '-');
@@ -55,6 +62,19 @@ export function foldText(text: string): string {
 export function foldLine(text: string): string {
   const foldedText = foldText(text);
   return foldedText === '' || foldedText.endsWith('-') ? foldedText : `${foldedText} `;
+}
+
+/** Returns `texts.map(foldLine)`. ASCII lines are folded as one string, which is faster without a JIT. */
+export function foldLines(texts: readonly string[]): string[] {
+  const text = `\f${texts.map((lineText) => lineText.trim()).join(' \f')} `;
+  const isAscii = new TextEncoder().encode(text).length === text.length;
+  if (!isAscii || RARE_WHITESPACE.some((character) => text.includes(character)))
+    return texts.map(foldLine);
+  const foldedTexts = foldSpaces(text.toLowerCase().replaceAll('\n', ' '))
+    .replaceAll('\f ', '\f')
+    .slice(1)
+    .split('\f');
+  return foldedTexts.length === texts.length ? foldedTexts : texts.map(foldLine);
 }
 
 /** Splits folded text as the index does: into runs of letters and digits. */

@@ -64,7 +64,8 @@ function findMark(
 /** Returns the index after the reporter's note that starts at `startIndex`, or null if none does. */
 function findNoteEnd(texts: readonly string[], startIndex: number): number | null {
   const firstText = texts[startIndex] as string;
-  if (!NOTE_START.test(firstText)) return null;
+  const hasBracket = firstText.includes('(') || firstText.includes('[');
+  if (!hasBracket || !NOTE_START.test(firstText)) return null;
   const followsSentence = startIndex === 0 || endsSentence(texts[startIndex - 1] as string);
   const isReadBack = READ_BACK_NOTE.test(`${firstText} ${texts[startIndex + 1]}`);
   const maxLineCount = isReadBack ? MAX_READ_BACK_LINE_COUNT : MAX_NOTE_LINE_COUNT;

@@ -58,11 +58,13 @@ async function tagTexts(texts: readonly string[]): Promise<string[]> {
     };
     tags.push(encodeLineTag(tag));
     tag.startsTurn = false;
+    tag.startsPassage = false;
+    const continuationTag = encodeLineTag(tag);
     let paragraphIndex = turn.startIndex;
     for (let index = turn.startIndex + 1; index < turn.endIndex; index += 1) {
       tag.startsPassage = hasParagraphs && startsParagraph(texts, index, index - paragraphIndex);
       if (tag.startsPassage) paragraphIndex = index;
-      tags.push(encodeLineTag(tag));
+      tags.push(tag.startsPassage ? encodeLineTag(tag) : continuationTag);
     }
     if (turnIndex % TURNS_PER_YIELD === 0) await yieldIfDue();
   }

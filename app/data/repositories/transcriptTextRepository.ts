@@ -46,12 +46,12 @@ function findLocator(sql: SqlReader, transcriptId: string): Promise<TranscriptLo
   );
 }
 
-/** Tags, stores and indexes the text of a transcript whose row exists and has no text. */
+/** Tags, stores and indexes the text of a transcript whose row has none, and returns the tagged pages. */
 export async function insertTranscriptText(
   transaction: SqlTransaction,
   transcriptId: string,
   pages: readonly TranscriptPage[],
-): Promise<void> {
+): Promise<TaggedPage[]> {
   const locator = await findLocator(transaction, transcriptId);
   if (!locator) throw new Error(`Transcript not found: transcriptId ${transcriptId}`);
   const taggedPages = await tagLines(pages);
@@ -65,16 +65,31 @@ export async function insertTranscriptText(
     'UPDATE transcripts SET text_version = text_version + 1, analysis_version = ? WHERE id = ?',
     [ANALYSIS_VERSION, transcriptId],
   );
+  return taggedPages;
 }
+
+/** The analysis version of a transcript whose legends are still to be read from its original file. */
+export const VERSION_WITHOUT_LEGENDS = 0;
 
 /** Returns the transcripts whose tags and index were derived by rules before ANALYSIS_VERSION. */
 export function listOutdatedTranscripts(
   sql: SqlReader,
-): Promise<{ id: string; pageCount: number }[]> {
+): Promise<{ id: string; pageCount: number; analysisVersion: number }[]> {
   return sql.getAll(
-    'SELECT id, page_count AS pageCount FROM transcripts WHERE analysis_version < ? ORDER BY key',
+    `SELECT id, page_count AS pageCount, analysis_version AS analysisVersion FROM transcripts
+     WHERE analysis_version < ? ORDER BY key`,
     [ANALYSIS_VERSION],
   );
+}
+
+export async function markLegendsUnread(
+  transaction: SqlTransaction,
+  transcriptId: string,
+): Promise<void> {
+  await transaction.run('UPDATE transcripts SET analysis_version = ? WHERE id = ?', [
+    VERSION_WITHOUT_LEGENDS,
+    transcriptId,
+  ]);
 }
 
 async function deletePages(transaction: SqlTransaction, transcriptKey: number): Promise<void> {

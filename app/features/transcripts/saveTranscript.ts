@@ -42,8 +42,8 @@ export function saveTranscript(data: DataContext, input: NewTranscript): Promise
         input.details,
       );
       await insertTranscript(transaction, { ...transcript, witnessId });
-      await insertTranscriptText(transaction, transcript.id, input.pages);
-      await storeExaminations(transaction, data.generateId, transcript.id);
+      const pages = await insertTranscriptText(transaction, transcript.id, input.pages);
+      await storeExaminations(transaction, data.generateId, transcript.id, [], pages);
       return getTranscript(transaction, transcript.id);
     });
   });

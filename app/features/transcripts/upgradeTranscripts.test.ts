@@ -2,7 +2,11 @@ import { addTranscript, buildPagesFromTexts } from '../../../test/helpers/fixtur
 import { createTestData } from '../../../test/helpers/testData';
 import { getPages, listOutdatedTranscripts } from '@/data/repositories/transcriptTextRepository';
 import { createCase } from '@/features/cases/caseActions';
-import { upgradeTranscripts } from './upgradeTranscripts';
+import { listTranscriptsWithUnreadLegends, upgradeTranscripts } from './upgradeTranscripts';
+
+const ORIGINAL_BYTES = Buffer.from(
+  '0007\nCONFIDENTIAL\n 1  BY MR. ROE:\n 2  Q.  Paid?\n 3  A.  No.\n 4  (Recess.)\n',
+);
 
 /** Stores two transcripts, and leaves them as the migration from version 1 does. */
 async function createOutdatedCase() {
@@ -27,8 +31,7 @@ test('gives an outdated transcript the pages of a new import', async () => {
 
 test('recovers a legend from the original file', async () => {
   const { data, first } = await createOutdatedCase();
-  const text = '0007\nCONFIDENTIAL\n 1  BY MR. ROE:\n 2  Q.  Paid?\n 3  A.  No.\n 4  (Recess.)\n';
-  await data.files.fileSystem.writeBytes(data.files.getUri(first.filePath), Buffer.from(text));
+  await data.files.fileSystem.writeBytes(data.files.getUri(first.filePath), ORIGINAL_BYTES);
   await upgradeTranscripts(data);
   expect(await getPages(data.database, first.id)).toMatchObject([
     { page: 7, legend: { text: 'CONFIDENTIAL', level: 'confidential' } },
@@ -40,6 +43,26 @@ test('upgrades a transcript whose original file is missing', async () => {
   await data.files.fileSystem.deleteFile(data.files.getUri(first.filePath));
   await upgradeTranscripts(data);
   expect(await getPages(data.database, first.id)).toEqual(expectedPages);
+});
+
+test('lists a transcript whose original file could not be read', async () => {
+  const { data, first } = await createOutdatedCase();
+  await data.files.fileSystem.deleteFile(data.files.getUri(first.filePath));
+  await upgradeTranscripts(data);
+  expect(await listTranscriptsWithUnreadLegends(data.database, first.caseId)).toMatchObject([
+    { id: first.id },
+  ]);
+});
+
+test('recovers a legend at the next start after a failed read', async () => {
+  const { data, first } = await createOutdatedCase();
+  await data.files.fileSystem.deleteFile(data.files.getUri(first.filePath));
+  await upgradeTranscripts(data);
+  await data.files.fileSystem.writeBytes(data.files.getUri(first.filePath), ORIGINAL_BYTES);
+  await upgradeTranscripts(data);
+  expect(await getPages(data.database, first.id)).toMatchObject([
+    { legend: { text: 'CONFIDENTIAL' } },
+  ]);
 });
 
 test('reports progress after each transcript', async () => {

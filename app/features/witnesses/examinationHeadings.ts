@@ -25,9 +25,11 @@ export type ExaminationHeading =
   | { type: 'deposition'; name: string | null }
   | { type: 'dismissal' };
 
-/** Every heading has one of these, in any letter case, and nearly every other line has none. */
-const KEYWORDS =
-  'exam|cross|direct|voir|sworn|affirm|witness|stand|deposition| down|by |e x a'.split('|');
+/**
+ * Every heading has one of these, in any letter case, and most other lines have none. Some lack their
+ * first letters, because `indexOf` stops at each occurrence of the first character.
+ */
+const KEYWORDS = 'xam|x a|cross|direct|voir|worn|ffirm|witness|stand|position|down|by '.split('|');
 
 const CONTINUATION = String.raw`\(?(?:continued|continuing|cont(?:['’]d|\.)|resum(?:ed|es|ing))\)?`;
 const KIND_HEADING = new RegExp(

@@ -13,6 +13,7 @@ import type { ScreenProps } from '@/navigation/routes';
 import { CaseHomeHeader } from './components/CaseHomeHeader';
 import { CaseSidebar } from './components/CaseSidebar';
 import { CaseTree } from './components/CaseTree';
+import { UnreadLegendsNotice } from './components/UnreadLegendsNotice';
 import { useNewFolderPrompt } from './hooks/useNewFolderPrompt';
 import { SECTIONS, type SectionName } from './sections';
 
@@ -64,6 +65,7 @@ export function CaseHomeScreen({ navigation, route }: ScreenProps<'CaseHome'>): 
               />
             )}
             <View style={styles.panel}>
+              {panel === 'transcripts' && <UnreadLegendsNotice caseId={caseId} />}
               {panel === 'transcripts' && (
                 <CaseTree
                   overview={overview}

@@ -1,6 +1,10 @@
 import { previewConversion } from '@/features/transcript-parser/decodeText';
 import { recoverLegends } from '@/features/transcript-parser/legends/recoverLegends';
-import type { AmbiguousReadingError, ParseOptions } from '@/features/transcript-parser/parseResult';
+import type {
+  AmbiguousReadingError,
+  ParseOptions,
+  UnknownPagesError,
+} from '@/features/transcript-parser/parseResult';
 import { parseTranscriptFile } from '@/features/transcript-parser/parseTranscriptFile';
 import { SAMPLE_WITNESSES } from '../../../dev/sample-case/sampleWitnesses';
 import { typesetTranscript } from '../../../dev/sample-case/typesetTranscript';
@@ -39,6 +43,10 @@ export async function runScenario({ compare }: ScenarioContext) {
     'readings',
     await parseText(cutText).catch((error: AmbiguousReadingError) => error.readings),
   );
+
+  const stampedText = [201, 202, 240].map((stamp) => `A-${stamp}\n${renderLines(1, 25)}`).join('');
+  const { stretch } = (await parseText(stampedText).catch((error) => error)) as UnknownPagesError;
+  compare('stamps only', await parseText(stampedText, { typedPageNumbers: { [stretch.id]: 7 } }));
 
   const windowsBytes = Uint8Array.from(
     `0001\n${renderLines(1, 25)}`.replace('Who', 'Ren\xe9\x92s'),
