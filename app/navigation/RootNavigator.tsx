@@ -28,6 +28,7 @@ import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { TrialExportScreen } from '@/screens/trial-export/TrialExportScreen';
 import { TrialReviewScreen } from '@/screens/trial-review/TrialReviewScreen';
 import { TrialSetScreen } from '@/screens/trial-set/TrialSetScreen';
+import { TrialSetsScreen } from '@/screens/trial-sets/TrialSetsScreen';
 import { WordIndexScreen } from '@/screens/word-index/WordIndexScreen';
 import type { RouteParams } from './routes';
 
@@ -82,6 +83,7 @@ export function RootNavigator(): ReactNode {
             <Stack.Screen name="ReportPreview" component={ReportPreviewScreen} />
             <Stack.Screen name="ExportCase" component={ExportCaseScreen} />
             <Stack.Screen name="ImportPackage" component={ImportPackageScreen} />
+            <Stack.Screen name="TrialSets" component={TrialSetsScreen} />
             <Stack.Screen name="TrialSet" component={TrialSetScreen} />
             <Stack.Screen name="TrialReview" component={TrialReviewScreen} />
             <Stack.Screen name="ImportDesignationList" component={ImportDesignationListScreen} />

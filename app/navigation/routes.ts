@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { StackNavigationProp, StackScreenProps } from '@react-navigation/stack';
+import type { Scope } from '@/data/core/entities';
 import type { Report } from '@/data/core/report';
 import type { LineRange } from '@/data/ranges/lineRange';
 import type { DocumentRequest } from '@/features/outputs/outputs';
@@ -24,10 +25,17 @@ export type RouteParams = {
   ExhibitViewer: { exhibitId: string };
   IssueCodes: { caseId: string };
   IssueTestimony: { issueCodeId: string };
-  Search: { caseId: string; query?: string; transcriptId?: string; isWholeWord?: boolean };
+  Search: {
+    caseId: string;
+    scope?: Scope;
+    query?: string;
+    transcriptId?: string;
+    isWholeWord?: boolean;
+  };
   WordIndex: { transcriptId: string };
   Reports: {
     caseId: string;
+    scope?: Scope;
     transcriptId?: string;
     type?: 'summary' | 'detailed' | 'annotated';
     issueCodeIds?: string[];
@@ -39,6 +47,7 @@ export type RouteParams = {
     | { kind: 'generated'; file: ReportFile | null; request: DocumentRequest };
   ExportCase: { caseId: string; transcriptId?: string };
   ImportPackage: { file: PickedFile };
+  TrialSets: { caseId: string };
   TrialSet: { issueCodeId: string };
   /** `designationIds` limits the review to those designations. */
   TrialReview: { issueCodeId: string; designationId?: string; designationIds?: string[] };

@@ -12,11 +12,18 @@ async function loadTranscripts(data) {
   return listTranscripts(data.database, id);
 }
 
-test('loads three depositions, one of 40 pages with a reading position', async () => {
+test('loads three depositions, one of 40 pages with a reading position, and a trial day', async () => {
   expect(await loadTranscripts(await createTestData())).toMatchObject([
     { deponent: 'Jordan Doe', pageCount: 40, lastPosition: { page: 22, line: 1 } },
     { deponent: 'Nils Lindqvist', pageCount: 8 },
     { deponent: 'Priya Raman', pageCount: 8 },
+    {
+      deponent: 'Trial, day 2',
+      examinations: [
+        ...Array(3).fill({ witnessName: 'Jordan Doe' }),
+        ...Array(2).fill({ witnessName: 'Omar Teague' }),
+      ],
+    },
   ]);
 });
 
@@ -41,6 +48,6 @@ test('replaces the remains of an interrupted load, and adds nothing on later cal
   await loadSampleCase(data);
 
   expect(await listCases(data.database)).toMatchObject([
-    { name: 'Smith v. Acme', transcriptCount: 3 },
+    { name: 'Smith v. Acme', transcriptCount: 4 },
   ]);
 });

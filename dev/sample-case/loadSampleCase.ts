@@ -9,7 +9,7 @@ import { addSampleTranscript } from './addSampleTranscript';
 import { drawExhibitPdf } from './drawExhibitPdf';
 import { SAMPLE_EXHIBITS } from './sampleExhibits';
 import { SAMPLE_ISSUE_CODES, type SampleCodeKey } from './sampleIssueCodes';
-import { SAMPLE_WITNESSES, type SampleWitnessKey } from './sampleWitnesses';
+import { SAMPLE_TRIAL_DAY, SAMPLE_WITNESSES, type SampleWitnessKey } from './sampleWitnesses';
 import { writeTemporaryFile } from './writeTemporaryFile';
 
 const CASE_NAME = 'Smith v. Acme';
@@ -81,7 +81,8 @@ export async function loadSampleCase(data: DataContext): Promise<void> {
     lindqvist: await addSampleTranscript(data, caseId, lindqvist, issueCodeIds),
     raman: await addSampleTranscript(data, caseId, raman, issueCodeIds),
   };
+  await addSampleTranscript(data, caseId, SAMPLE_TRIAL_DAY, issueCodeIds);
   await addFolders(data, caseId, transcriptIds);
   await addExhibits(data, caseId, transcriptIds);
-  await renameCase(data, caseId, CASE_NAME);
+  await renameCase(data, caseId, CASE_NAME, '25-cv-04417');
 }

@@ -2,6 +2,7 @@ import type { Designation, Erratum, MarkupKind, TranscriptDetails } from '@/data
 import doe from './depositions/doe.json';
 import lindqvist from './depositions/lindqvist.json';
 import raman from './depositions/raman.json';
+import trial from './depositions/trial.json';
 import type { SampleCodeKey } from './sampleIssueCodes';
 import type { Deposition, LayoutName } from './typesetTranscript';
 
@@ -162,6 +163,15 @@ const RAMAN: SampleWitness = {
     { code: 'damages', quotation: 'What would it have cost … nine thousand dollars.' },
   ],
   markups: [{ kind: 'highlight', quotation: 'My sister takes that ferry to work.' }],
+};
+
+export const SAMPLE_TRIAL_DAY: SampleWitness = {
+  fileName: 'Trial 2026-10-06 Day 2.txt',
+  deposition: trial,
+  layoutName: 'zeroPadded',
+  details: { deponent: 'Trial, day 2', date: '2026-10-06', volume: null, proceeding: 'trial' },
+  designations: [],
+  markups: [],
 };
 
 export const SAMPLE_WITNESSES = { doe: DOE, lindqvist: LINDQVIST, raman: RAMAN };

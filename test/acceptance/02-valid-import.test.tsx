@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { listTranscripts } from '@/data/repositories/transcriptRepository';
 import { pickTranscripts } from '../helpers/importActions';
 import { buildDepositionText } from '../helpers/importFiles';
@@ -14,12 +14,14 @@ test('a 40-page transcript appears under By Deponent, its deponent and its date'
   await enterText('Deponent', 'J. Doe');
   await pressControl('Import Transcript');
 
-  for (const groupName of ['By Deponent', 'J. Doe', 'Mar 3, 2026']) {
+  for (const groupName of ['By Deponent', 'J. Doe']) {
     expect(
       await screen.findByRole('button', { name: `${groupName}, 1 transcript` }),
     ).toBeOnTheScreen();
   }
-  expect(screen.getByText('J. Doe · Mar 3, 2026 · 40 pages')).toBeOnTheScreen();
+  const row = screen.getByRole('button', { name: /^Deposition of J\. Doe/ });
+  expect(within(row).getByText('Mar 3, 2026')).toBeOnTheScreen();
+  expect(within(row).getByText('40 pages')).toBeOnTheScreen();
   expect(await listTranscripts(data.database, caseId)).toMatchObject([
     { deponent: 'J. Doe', date: '2026-03-03', pageCount: 40, lineCount: 1000 },
   ]);

@@ -67,7 +67,7 @@ test('export and import', async ({ page }) => {
 
   await launchApp(page);
   const truncatedFile = toZipFile(`${LONG_CASE_NAME}.zip`, buffer.subarray(0, 2000));
-  await pickFiles(page, () => tapControl(page, 'Import a case package'), truncatedFile);
+  await pickFiles(page, () => tapControl(page, /^Import (Package|a case package)$/), truncatedFile);
   await expect(page.getByText(/is incomplete/)).toBeVisible();
   await captureScreenshot(page, 'import-package-refused');
   // The app reads the connected accounts before it opens the picker, so reads stall only after that.

@@ -30,7 +30,7 @@ test('start-up failure', async ({ page }) => {
 
 test('case list', async ({ page }) => {
   await launchApp(page);
-  await tapControl(page, 'New case');
+  await tapControl(page, 'New Case');
   await captureScreenshot(page, 'case-list-new');
   await page.getByLabel('Case name').fill(LONG_CASE_NAME);
   await setDatabaseMode(page, 'diskFull');

@@ -18,7 +18,7 @@ test('a dialog that opens over a visible keyboard stays above it', async () => {
   await renderApp();
   await showKeyboard('keyboard-avoider');
 
-  await pressControl('New case');
+  await pressControl('Create Case');
 
   const keyboardAvoider = screen.getByTestId('keyboard-avoider');
   expect(keyboardAvoider).toHaveStyle({ paddingBottom: KEYBOARD_HEIGHT });
@@ -33,7 +33,7 @@ test('the toast layer follows the keyboard before a toast appears', async () => 
 
 test('the error of a field is announced', async () => {
   await renderApp();
-  await pressControl('New case');
+  await pressControl('Create Case');
 
   await pressControl('Create');
 

@@ -60,7 +60,7 @@ function compareTranscripts(first: Transcript, second: Transcript): number {
 export async function listTranscripts(
   sql: SqlReader,
   caseId: string,
-  scope: Scope | { kind: 'witness'; deponent: string } = { kind: 'case' },
+  scope: Scope = { kind: 'case' },
 ): Promise<Transcript[]> {
   const rows = await sql.getAll<TranscriptRow>(
     `${SELECT_TRANSCRIPTS}
@@ -70,10 +70,17 @@ export async function listTranscripts(
   );
   return rows
     .map(toTranscript)
-    .filter((transcript) =>
-      'deponent' in scope ? transcript.deponent === scope.deponent : isInScope(transcript, scope),
-    )
+    .filter((transcript) => isInScope(transcript, scope))
     .sort(compareTranscripts);
+}
+
+/** Lists, across all cases, the `count` transcripts that were read last. */
+export async function listRecentlyReadIds(sql: SqlReader, count: number): Promise<string[]> {
+  const rows = await sql.getAll<{ id: string }>(
+    `SELECT id FROM transcripts WHERE last_read_at IS NOT NULL
+     ORDER BY last_read_at DESC LIMIT ${count}`,
+  );
+  return rows.map(({ id }) => id);
 }
 
 export async function getTranscript(sql: SqlReader, transcriptId: string): Promise<Transcript> {

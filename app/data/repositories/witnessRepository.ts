@@ -22,6 +22,25 @@ export async function listWitnesses(sql: SqlReader, caseId: string): Promise<Wit
     .sort((first, second) => compareNames(first.name, second.name));
 }
 
+/** Counts, by code, the designations that overlap each witness's part of each day in court. */
+export function countExaminedDesignations(
+  sql: SqlReader,
+  caseId: string,
+): Promise<
+  (Record<'transcriptId' | 'witnessId' | 'issueCodeId', string> & { designationCount: number })[]
+> {
+  return sql.getAll(
+    `SELECT part.transcript_id AS transcriptId, part.witness_id AS witnessId,
+       issue_code_id AS issueCodeId, count(DISTINCT marked.id) AS designationCount
+     FROM witnesses JOIN examinations part ON part.witness_id = witnesses.id
+     JOIN designations marked ON marked.transcript_id = part.transcript_id
+       AND (marked.start_page, marked.start_line) <= (part.end_page, part.end_line)
+       AND (part.start_page, part.start_line) <= (marked.end_page, marked.end_line)
+     WHERE witnesses.case_id = ? GROUP BY 1, 2, 3`,
+    [caseId],
+  );
+}
+
 /** Inserts `witnesses`, or updates those whose id is stored. */
 export function putWitnesses(
   transaction: SqlTransaction,

@@ -2,10 +2,11 @@ import { format } from 'date-fns/format';
 import { isThisYear } from 'date-fns/isThisYear';
 import { isToday } from 'date-fns/isToday';
 import { isYesterday } from 'date-fns/isYesterday';
-import type { CaseSummary } from '@/data/repositories/caseRepository';
+import type { Case } from '@/data/core/entities';
 import { t } from '@/i18n';
+import type { ListedCase } from './loadCaseList';
 
-function formatLastOpened(lastOpenedAt: string | null): string {
+export function formatLastOpened(lastOpenedAt: string | null): string {
   if (lastOpenedAt === null) return t('caseList.neverOpened');
   if (isToday(lastOpenedAt)) return t('caseList.openedToday');
   if (isYesterday(lastOpenedAt)) return t('caseList.openedYesterday');
@@ -13,11 +14,14 @@ function formatLastOpened(lastOpenedAt: string | null): string {
   return t('caseList.openedOn', { date });
 }
 
-/** `6 transcripts · Opened today` */
-export function formatCaseSummary({ transcriptCount, lastOpenedAt }: CaseSummary): string {
-  const contents =
-    transcriptCount === 0
-      ? t('caseList.noTranscripts')
-      : t('common.transcriptCount', { count: transcriptCount });
-  return `${contents} · ${formatLastOpened(lastOpenedAt)}`;
+export function formatCaseNumber({ caseNumber }: Case): string | undefined {
+  return caseNumber === null ? undefined : t('caseList.numberLabel', { caseNumber });
+}
+
+/** `6 transcripts · 71 designations` */
+export function formatCaseSummary({ transcriptCount, designationCount }: ListedCase): string {
+  if (transcriptCount === 0) return t('caseList.noTranscripts');
+  const transcripts = t('common.transcriptCount', { count: transcriptCount });
+  if (designationCount === 0) return transcripts;
+  return `${transcripts} · ${t('common.designationCount', { count: designationCount })}`;
 }

@@ -1,5 +1,5 @@
 import { maxBy } from 'es-toolkit';
-import type { Case, Folder, FolderItem, Transcript } from '@/data/core/entities';
+import type { Case, Folder, FolderItem, Transcript, Witness } from '@/data/core/entities';
 import { createLineRange, type LinePosition } from '@/data/ranges/lineRange';
 import type { SqlReader } from '@/data/database/Database';
 import { countCaseFiles, getCase } from '@/data/repositories/caseRepository';
@@ -8,6 +8,7 @@ import { listFolderItems, listFolders } from '@/data/repositories/folderReposito
 import { listIssueCodes, type IssueCodeWithUsage } from '@/data/repositories/issueCodeRepository';
 import { listReplacedTranscriptIds } from '@/data/repositories/replacedVersionRepository';
 import { listTranscripts } from '@/data/repositories/transcriptRepository';
+import { countExaminedDesignations, listWitnesses } from '@/data/repositories/witnessRepository';
 import { loadExcerpt } from '@/features/testimony/loadExcerpt';
 
 export interface ReadingProgress {
@@ -17,21 +18,22 @@ export interface ReadingProgress {
 }
 
 export interface IssueShare {
-  issueCode: IssueCodeWithUsage;
+  color: string;
   designationCount: number;
 }
 
 export interface CaseOverview {
   case: Case;
   transcripts: Transcript[];
+  witnesses: Witness[];
   /** The transcripts that have an earlier version. */
   replacedTranscriptIds: string[];
   folders: Folder[];
   folderItems: FolderItem[];
   /** The most used first. */
   issueCodes: IssueCodeWithUsage[];
-  /** For each transcript, its designations by issue, in the order of `issueCodes`. */
-  issueSharesByTranscriptId: ReadonlyMap<string, IssueShare[]>;
+  /** The designations by issue, in the order of `issueCodes`. The keys come from getShareKey. */
+  issueSharesByKey: ReadonlyMap<string, IssueShare[]>;
   exhibitCount: number;
   reportCount: number;
   readingProgress: ReadingProgress | null;
@@ -50,23 +52,32 @@ async function loadReadingProgress(
   return { transcript, position, excerpt };
 }
 
+/** Identifies a transcript or, with `witnessId`, that witness's part of a day in court. */
+export function getShareKey(transcriptId: string, witnessId?: string): string {
+  return witnessId === undefined ? transcriptId : `${transcriptId}/${witnessId}`;
+}
+
 async function loadIssueShares(
   sql: SqlReader,
   caseId: string,
   issueCodes: readonly IssueCodeWithUsage[],
 ): Promise<Map<string, IssueShare[]>> {
   const indexById = new Map(issueCodes.map(({ id }, index) => [id, index]));
-  const counts = (await countDesignations(sql, caseId))
+  const counts = [
+    ...(await countDesignations(sql, caseId)).map((count) => ({ ...count, witnessId: undefined })),
+    ...(await countExaminedDesignations(sql, caseId)),
+  ]
     .map((count) => ({ ...count, codeIndex: indexById.get(count.issueCodeId) ?? -1 }))
     .sort((first, second) => first.codeIndex - second.codeIndex);
-  const sharesByTranscriptId = new Map<string, IssueShare[]>();
-  for (const { transcriptId, codeIndex, designationCount } of counts) {
+  const sharesByKey = new Map<string, IssueShare[]>();
+  for (const { transcriptId, witnessId, codeIndex, designationCount } of counts) {
+    const key = getShareKey(transcriptId, witnessId);
     const issueCode = issueCodes[codeIndex];
-    const shares = sharesByTranscriptId.get(transcriptId) ?? [];
-    if (issueCode) shares.push({ issueCode, designationCount });
-    sharesByTranscriptId.set(transcriptId, shares);
+    const shares = sharesByKey.get(key) ?? [];
+    if (issueCode) shares.push({ color: issueCode.color, designationCount });
+    sharesByKey.set(key, shares);
   }
-  return sharesByTranscriptId;
+  return sharesByKey;
 }
 
 export async function loadCaseOverview(sql: SqlReader, caseId: string): Promise<CaseOverview> {
@@ -77,11 +88,12 @@ export async function loadCaseOverview(sql: SqlReader, caseId: string): Promise<
   return {
     case: await getCase(sql, caseId),
     transcripts,
+    witnesses: await listWitnesses(sql, caseId),
     replacedTranscriptIds: await listReplacedTranscriptIds(sql, caseId),
     folders: await listFolders(sql, caseId),
     folderItems: await listFolderItems(sql, caseId),
     issueCodes,
-    issueSharesByTranscriptId: await loadIssueShares(sql, caseId, issueCodes),
+    issueSharesByKey: await loadIssueShares(sql, caseId, issueCodes),
     ...(await countCaseFiles(sql, caseId)),
     readingProgress: await loadReadingProgress(sql, transcripts),
   };

@@ -1,8 +1,9 @@
-import { groupBy, maxBy } from 'es-toolkit';
-import type { Folder, FolderItem, Transcript } from '@/data/core/entities';
+import { deburr, groupBy } from 'es-toolkit';
+import type { Folder, FolderItem, Transcript, Witness } from '@/data/core/entities';
+import { getNameKey } from '@/data/core/names';
+import type { LineRange } from '@/data/ranges/lineRange';
 import { t } from '@/i18n';
-import { formatCalendarDate } from '@/features/transcripts/transcriptLabels';
-import { groupByWitness } from '@/features/transcripts/witnesses';
+import { formatDateAndVolume } from '@/features/transcripts/transcriptLabels';
 
 export interface TranscriptNode {
   kind: 'transcript';
@@ -10,15 +11,19 @@ export interface TranscriptNode {
   transcript: Transcript;
   /** The user folder that contains this node, if any. */
   folderId: string | null;
+  /** The witness whom the node is listed under, if any. */
+  witnessId: string | null;
+  /** That witness's part of a day in court, with a range for each time on the stand. */
+  ranges: LineRange[] | null;
 }
 
 export interface GroupNode {
-  kind: 'byDeponent' | 'witness' | 'date' | 'folder';
+  kind: 'byDeponent' | 'courtDays' | 'witness' | 'folder';
   /** A user folder's key is its id. */
   key: string;
   title: string;
   folder?: Folder;
-  isExpandedByDefault: boolean;
+  witness?: Witness;
   /** The transcripts in the group and below it, each once. */
   transcriptIds: ReadonlySet<string>;
   children: TreeNode[];
@@ -26,10 +31,16 @@ export interface GroupNode {
 
 type TreeNode = TranscriptNode | GroupNode;
 
-export type TreeRow = { depth: number } & (TranscriptNode | (GroupNode & { isExpanded: boolean }));
+export type TreeRow = { depth: number } & (
+  (TranscriptNode & { isLastChild: boolean }) | (GroupNode & { isExpanded: boolean })
+);
 
-/** In a larger case, only the witness last read or imported starts expanded. */
-const MAX_FULLY_EXPANDED_TRANSCRIPT_COUNT = 5;
+interface TreeContents {
+  transcripts: readonly Transcript[];
+  witnesses: readonly Witness[];
+  folders: readonly Folder[];
+  folderItems: readonly FolderItem[];
+}
 
 function createGroup(fields: Omit<GroupNode, 'transcriptIds'>): GroupNode {
   const transcriptIds = fields.children.flatMap((child) =>
@@ -38,49 +49,40 @@ function createGroup(fields: Omit<GroupNode, 'transcriptIds'>): GroupNode {
   return { ...fields, transcriptIds: new Set(transcriptIds) };
 }
 
-function createTranscriptNode(transcript: Transcript, folderId: string | null): TranscriptNode {
-  return { kind: 'transcript', key: `${folderId}/${transcript.id}`, transcript, folderId };
+function createTranscriptNode(
+  transcript: Transcript,
+  { folderId = null, witnessId = null, ranges = null }: Partial<TranscriptNode> = {},
+): TranscriptNode {
+  const key = `${folderId ?? witnessId}/${transcript.id}`;
+  return { kind: 'transcript', key, transcript, folderId, witnessId, ranges };
 }
 
-function buildDeponentGroup(transcripts: readonly Transcript[]): GroupNode {
-  const latestTranscript = maxBy(transcripts, ({ lastReadAt, importedAt }) =>
-    Date.parse(lastReadAt ?? importedAt),
-  );
-  const witnessGroups = groupByWitness(transcripts).map((witness) =>
-    createGroup({
-      kind: 'witness',
-      key: `witness/${witness.key}`,
-      title: witness.name,
-      isExpandedByDefault:
-        transcripts.length <= MAX_FULLY_EXPANDED_TRANSCRIPT_COUNT ||
-        witness.transcripts.some((transcript) => transcript === latestTranscript),
-      children: Object.entries(groupBy(witness.transcripts, ({ date }) => date)).map(
-        ([date, transcriptsOfDate]) =>
-          createGroup({
-            kind: 'date',
-            key: `date/${witness.key}/${date}`,
-            title: formatCalendarDate(date),
-            isExpandedByDefault: true,
-            children: transcriptsOfDate.map((transcript) => createTranscriptNode(transcript, null)),
-          }),
-      ),
-    }),
-  );
-  return createGroup({
-    kind: 'byDeponent',
-    key: 'byDeponent',
-    title: t('folders.byDeponent'),
-    isExpandedByDefault: true,
-    children: witnessGroups,
+/** Returns a node for the deponent, or one for each witness of a day in court. */
+function createWitnessNodes(transcript: Transcript): TranscriptNode[] {
+  const { witnessId: deponentId, examinations } = transcript;
+  if (deponentId !== null) return [createTranscriptNode(transcript, { witnessId: deponentId })];
+  const rangesByWitnessId = new Map<string, LineRange[]>();
+  examinations.forEach(({ witnessId, range }, index) => {
+    if (witnessId === null) return;
+    const ranges = rangesByWitnessId.get(witnessId) ?? [];
+    const continued = examinations[index - 1]?.witnessId === witnessId ? ranges.pop() : undefined;
+    rangesByWitnessId.set(witnessId, [
+      ...ranges,
+      { start: (continued ?? range).start, end: range.end },
+    ]);
   });
+  return [...rangesByWitnessId].map(([witnessId, ranges]) =>
+    createTranscriptNode(transcript, { witnessId, ranges }),
+  );
 }
 
-/** Builds By Deponent (deponent → date → transcript), followed by the user's folders. */
-export function buildCaseTree(
-  transcripts: readonly Transcript[],
-  folders: readonly Folder[],
-  folderItems: readonly FolderItem[],
-): GroupNode[] {
+/** Builds By Deponent (witness → date), the trial and hearing days if any, and the user's folders. */
+export function buildCaseTree({
+  transcripts,
+  witnesses,
+  folders,
+  folderItems,
+}: TreeContents): GroupNode[] {
   const foldersByParentId = groupBy(folders, (folder) => String(folder.parentId));
   const itemsByFolderId = groupBy(folderItems, (item) => item.folderId);
 
@@ -89,31 +91,91 @@ export function buildCaseTree(
       const memberIds = new Set(itemsByFolderId[folder.id]?.map((item) => item.transcriptId));
       const transcriptNodes = transcripts
         .filter(({ id }) => memberIds.has(id))
-        .map((transcript) => createTranscriptNode(transcript, folder.id));
+        .map((transcript) => createTranscriptNode(transcript, { folderId: folder.id }));
       return createGroup({
         kind: 'folder',
         key: folder.id,
         title: folder.name,
         folder,
-        isExpandedByDefault: false,
         children: [...transcriptNodes, ...buildFolderGroups(folder.id)],
       });
     });
   }
 
-  return [buildDeponentGroup(transcripts), ...buildFolderGroups(null)];
+  const nodesByWitnessId = groupBy(transcripts.flatMap(createWitnessNodes), (node) =>
+    String(node.witnessId),
+  );
+  const byDeponent = createGroup({
+    kind: 'byDeponent',
+    key: 'byDeponent',
+    title: t('folders.byDeponent'),
+    children: witnesses.map((witness) =>
+      createGroup({
+        kind: 'witness',
+        key: `witness/${witness.id}`,
+        title: witness.name,
+        witness,
+        children: nodesByWitnessId[witness.id] ?? [],
+      }),
+    ),
+  });
+  const courtDays = createGroup({
+    kind: 'courtDays',
+    key: 'courtDays',
+    title: t('caseHome.courtDays'),
+    children: transcripts
+      .filter(({ witnessId }) => witnessId === null)
+      .map((transcript) => createTranscriptNode(transcript)),
+  });
+  return [
+    byDeponent,
+    ...(courtDays.children.length > 0 ? [courtDays] : []),
+    ...buildFolderGroups(null),
+  ];
 }
 
-/** Lists the visible rows. `expansionByKey` holds the groups that the user has toggled. */
+function foldText(text: string): string {
+  return deburr(getNameKey(text));
+}
+
+/**
+ * Keeps the transcripts for which every word of `filterText` is in their name, date or volume, or in
+ * the name of a witness or folder above them.
+ */
+export function filterCaseTree(groups: readonly GroupNode[], filterText: string): GroupNode[] {
+  const words = foldText(filterText).split(/[ ,]+/).filter(Boolean);
+  // A number matches only whole, so that `Mar 3` does not match Mar 13 or 2023.
+  const isMatch = (text: string): boolean =>
+    words.every((word) =>
+      /^\d+$/.test(word) ? text.split(/\D+/).includes(word) : text.includes(word),
+    );
+
+  function filterGroup(group: GroupNode, ancestorText: string): GroupNode[] {
+    const text = group.witness || group.folder ? `${ancestorText} ${group.title}` : ancestorText;
+    const children = group.children.flatMap((child): TreeNode[] => {
+      if (child.kind !== 'transcript') return filterGroup(child, text);
+      const { transcript } = child;
+      return isMatch(foldText(`${text} ${transcript.deponent} ${formatDateAndVolume(transcript)}`))
+        ? [child]
+        : [];
+    });
+    return children.length > 0 ? [createGroup({ ...group, children })] : [];
+  }
+
+  return groups.flatMap((group) => filterGroup(group, ''));
+}
+
+/** Lists the visible rows: those below the groups for which `getIsExpanded` returns true. */
 export function listTreeRows(
   nodes: readonly TreeNode[],
-  expansionByKey: Readonly<Record<string, boolean>>,
+  getIsExpanded: (group: GroupNode) => boolean,
   depth = 0,
 ): TreeRow[] {
-  return nodes.flatMap((node): TreeRow[] => {
-    if (node.kind === 'transcript') return [{ ...node, depth }];
-    const isExpanded = expansionByKey[node.key] ?? node.isExpandedByDefault;
-    const childRows = isExpanded ? listTreeRows(node.children, expansionByKey, depth + 1) : [];
+  return nodes.flatMap((node, index): TreeRow[] => {
+    if (node.kind === 'transcript')
+      return [{ ...node, depth, isLastChild: index === nodes.length - 1 }];
+    const isExpanded = getIsExpanded(node);
+    const childRows = isExpanded ? listTreeRows(node.children, getIsExpanded, depth + 1) : [];
     return [{ ...node, depth, isExpanded }, ...childRows];
   });
 }

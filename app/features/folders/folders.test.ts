@@ -1,8 +1,9 @@
 import { addTranscript } from '../../../test/helpers/fixtures';
 import { createTestData } from '../../../test/helpers/testData';
+import { addTrialDay } from '../../../test/helpers/trialDay';
 import { createCase } from '@/features/cases/caseActions';
 import { loadCaseOverview } from '@/features/cases/loadCaseOverview';
-import { buildCaseTree, listTreeRows } from './caseTree';
+import { buildCaseTree, filterCaseTree, listTreeRows } from './caseTree';
 import {
   createFolder,
   deleteFolder,
@@ -12,16 +13,14 @@ import {
   swapFolders,
 } from './folderActions';
 
-const ALL_EXPANDED = new Proxy({}, { get: () => true });
-
 async function setUpCase() {
   const data = await createTestData();
   const caseId = (await createCase(data, 'Smith v. Acme')).id;
   const addFolder = (name, parentId = null) => createFolder(data, { caseId, parentId, name });
 
-  async function describeTree(expansionByKey = ALL_EXPANDED) {
-    const { transcripts, folders, folderItems } = await loadCaseOverview(data.database, caseId);
-    return listTreeRows(buildCaseTree(transcripts, folders, folderItems), expansionByKey).map(
+  async function describeTree(filterText) {
+    const tree = buildCaseTree(await loadCaseOverview(data.database, caseId));
+    return listTreeRows(filterText ? filterCaseTree(tree, filterText) : tree, () => true).map(
       (row) =>
         '  '.repeat(row.depth) +
         (row.kind === 'transcript'
@@ -53,21 +52,47 @@ test('By Deponent groups by witness, ignoring case and spacing, then by date', a
   expect(await describeTree()).toEqual([
     'By Deponent (3)',
     '  Ana Roe (1)',
-    '    May 1, 2026 (1)',
-    '      roe.txt',
+    '    roe.txt',
     '  J. Doe (2)',
-    '    Mar 3, 2026 (1)',
-    '      first.txt',
-    '    Apr 9, 2026 (1)',
-    '      second.txt',
+    '    first.txt',
+    '    second.txt',
   ]);
 });
 
-test('in a large case only one witness starts expanded', async () => {
+test('a trial day is listed under each of its witnesses and in its own section', async () => {
   const { data, caseId, describeTree } = await setUpCase();
-  for (const deponent of 'ABCDEF') await addTranscript(data, caseId, { deponent });
-  expect((await describeTree({})).filter((row) => row.endsWith('.txt'))).toHaveLength(1);
+  await addTrialDay(data, caseId);
+  expect(await describeTree()).toEqual([
+    'By Deponent (1)',
+    '  Ana Roe (1)',
+    '    trial.txt',
+    '  Jordan Doe (1)',
+    '    trial.txt',
+    'Trial and hearing days (1)',
+    '  trial.txt',
+  ]);
 });
+
+test('the filter matches a witness and a whole day of the month', async () => {
+  const { data, caseId, describeTree } = await setUpCase();
+  await addTranscript(data, caseId);
+  await addTranscript(data, caseId, { date: '2026-03-13' });
+  await addTranscript(data, caseId, { deponent: 'Ana Roe' });
+  expect(await describeTree('DOE mar 3')).toEqual([
+    'By Deponent (1)',
+    '  J. Doe (1)',
+    '    doe.txt',
+  ]);
+});
+
+test.each(['by deponent', 'Trial and Hearing Days'])(
+  'a top-level folder cannot be named %s',
+  async (name) => {
+    await expect((await setUpCase()).addFolder(name)).rejects.toThrow(
+      'Reserved top-level folder name',
+    );
+  },
+);
 
 test('a transcript in a folder and in its subfolder counts once', async () => {
   const { data, caseId, addFolder, describeTree } = await setUpCase();
@@ -76,7 +101,7 @@ test('a transcript in a folder and in its subfolder counts once', async () => {
   const child = await addFolder('Damages', parent.id);
   await setTranscriptFolders(data, transcript.id, [parent.id, child.id]);
 
-  expect((await describeTree()).slice(4)).toEqual([
+  expect((await describeTree()).slice(3)).toEqual([
     'Experts (1)',
     '  doe.txt',
     '  Damages (1)',

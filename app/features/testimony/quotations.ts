@@ -136,7 +136,11 @@ export function joinLines<Line extends { text: string; tag?: { startsTurn: boole
 }
 
 /** Returns a quotation as running text, with one paragraph for each turn. */
-export function splitIntoParagraphs({ contentLines }: Quotation): Paragraph[] {
+export function splitIntoParagraphs({
+  contentLines,
+}: {
+  contentLines: readonly TaggedLine[];
+}): Paragraph[] {
   const linesOfTurns: TaggedLine[][] = [];
   for (const line of contentLines) {
     if (line.tag.startsTurn || linesOfTurns.length === 0) linesOfTurns.push([]);

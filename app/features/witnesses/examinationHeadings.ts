@@ -66,7 +66,7 @@ const PLAYED_DEPOSITION = /\bdeposition\b.*\b(?:played|read)\b/i;
 /** Also joins letter-spaced words: `J O R D A N   D O E` gives `JORDAN DOE`. */
 function normalizeLine(text: string): string {
   return collapseWhitespace(
-    /^\s*(?:[A-Z] ){3}/.test(text) ? text.replace(/(?<=[A-Z.-]) (?=\S)/g, '') : text,
+    /^\s*(?:[A-Z] ){3}/.test(text) ? text.replace(/(?<=[A-Z.'’-]) (?=\S)/g, '') : text,
   );
 }
 

@@ -25,8 +25,9 @@ async function createCodedCase() {
 describe('transcripts', () => {
   test('a row shows the deponent, date, page count and designation count', async () => {
     await openCase((await createCodedCase()).services);
-    expect(await screen.findByText('J. Doe · Mar 3, 2026 · 3 pages')).toBeOnTheScreen();
-    expect(screen.getByText('1 designation')).toBeOnTheScreen();
+    for (const text of ['J. Doe', 'Mar 3, 2026', '3 pages', '1 designation']) {
+      expect(await screen.findByText(text)).toBeOnTheScreen();
+    }
   });
 
   test('only transcripts with the same deponent, date and volume show their file names', async () => {
@@ -37,7 +38,7 @@ describe('transcripts', () => {
     await openCase(services);
     expect(await screen.findByText(/^morning\.txt · imported/)).toBeOnTheScreen();
     expect(screen.getByText(/^afternoon\.txt · imported/)).toBeOnTheScreen();
-    expect(screen.getByText('Deposition of J. Doe, File 2')).toBeOnTheScreen();
+    expect(screen.getByText('File 2 · 3 pages')).toBeOnTheScreen();
     expect(screen.queryByText(/^volume-2\.txt/)).toBeNull();
   });
 

@@ -32,6 +32,11 @@ export const SECTIONS = {
     route: 'IssueCodes',
     getCount: ({ issueCodes }) => issueCodes.length,
   },
+  trialSets: {
+    icon: 'swap-horizontal-outline',
+    route: 'TrialSets',
+    getCount: ({ issueCodes }) => issueCodes.filter(({ trialSet }) => trialSet).length,
+  },
   reports: { icon: 'reader-outline', route: 'Reports', getCount: ({ reportCount }) => reportCount },
   export: { icon: 'share-outline', route: 'ExportCase' },
 } satisfies Record<string, SectionDefinition>;

@@ -10,13 +10,35 @@ import {
 } from '../../../test/helpers/renderApp';
 import { App } from '@/App';
 import { listCases } from '@/data/repositories/caseRepository';
+import { updateTranscript } from '@/data/repositories/transcriptRepository';
 
 test('a case shows its transcript count and when it was last opened', async () => {
   const { services, data, caseId } = await createDeviceWithCase();
   await addTranscript(data, caseId);
   await openCase(services);
   await pressControl('Back');
-  expect(await screen.findByText('1 transcript · Opened today')).toBeOnTheScreen();
+  expect(await screen.findByText('Opened today')).toBeOnTheScreen();
+  expect(screen.getByText('1 transcript')).toBeOnTheScreen();
+});
+
+test('a case shows the number that was typed for it', async () => {
+  await renderApp((await createDeviceWithCase()).services);
+  await pressControl('New Case');
+  await enterText('Case name', 'Roe v. Apex');
+  await enterText('Case number (optional)', 'No. 24-CV-5530');
+  await pressControl('Create');
+  expect(await screen.findByText('No. 24-CV-5530 · Not opened yet')).toBeOnTheScreen();
+});
+
+test('Continue reading shows the exchange last read, and opens the Reader there', async () => {
+  const { services, data, caseId } = await createDeviceWithCase();
+  const { id } = await addTranscript(data, caseId);
+  const changes = { lastPosition: { page: 1, line: 4 }, lastReadAt: '2026-05-01T10:00:00.000Z' };
+  await data.database.write((transaction) => updateTranscript(transaction, id, changes));
+  await renderApp(services);
+  await screen.findByText(/What happened on day 1, hour 3/);
+  await pressControl(/^Continue reading J\. Doe/);
+  expect(await screen.findByTestId('reading-position')).toHaveTextContent(/^1:4/);
 });
 
 test('a case can be renamed', async () => {

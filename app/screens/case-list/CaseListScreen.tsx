@@ -1,42 +1,92 @@
 import type { ReactNode } from 'react';
-import { FlatList } from 'react-native';
-import { Button } from '@/components/ui/Button';
+import { FlatList, View } from 'react-native';
 import { useCaseDialogs } from '@/components/cases/useCaseDialogs';
 import { usePickPackage } from '@/components/storage/usePickPackage';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { FooterBar, FooterButton } from '@/components/ui/FooterBar';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
-import { listCases } from '@/data/repositories/caseRepository';
+import { useTextSizeClass } from '@/components/ui/useTextSizeClass';
+import { createStyles } from '@/design/theme';
+import { SPACING } from '@/design/tokens';
+import { loadCaseList, type RecentReading } from '@/features/cases/loadCaseList';
 import { useAction } from '@/hooks/useAction';
 import { useQuery } from '@/hooks/useQuery';
 import { t } from '@/i18n';
 import type { ScreenProps } from '@/navigation/routes';
 import { CaseRow } from './components/CaseRow';
+import { ReadingCard } from './components/ReadingCard';
+
+function ListHeader({ readings }: { readings: readonly RecentReading[] }): ReactNode {
+  const styles = useStyles();
+  const { isCompact } = useTextSizeClass();
+  const renderHeading = (title: string): ReactNode => (
+    <AppText
+      variant="caption"
+      isSemibold
+      color="textSecondary"
+      role="heading"
+      style={styles.heading}
+    >
+      {title}
+    </AppText>
+  );
+  return (
+    <View style={styles.header}>
+      {readings.length > 0 && (
+        <>
+          {renderHeading(t('caseList.continueReading'))}
+          <View style={styles.cards}>
+            {(isCompact ? readings.slice(0, 1) : readings).map((reading) => (
+              <ReadingCard key={reading.transcript.id} reading={reading} />
+            ))}
+          </View>
+        </>
+      )}
+      {renderHeading(t('caseList.allCases'))}
+    </View>
+  );
+}
 
 export function CaseListScreen({ navigation }: ScreenProps<'CaseList'>): ReactNode {
-  const casesQuery = useQuery(listCases);
+  const styles = useStyles();
+  const { isCompact } = useTextSizeClass();
+  const listQuery = useQuery(loadCaseList);
   const createCase = useAction(useCaseDialogs().promptToCreateCase);
   const importPackage = usePickPackage((file) => navigation.navigate('ImportPackage', { file }));
+  const importProps = {
+    label: t('caseList.importPackageButton'),
+    icon: 'download-outline',
+    variant: 'secondary',
+    onPress: importPackage,
+  } as const;
+  const createProps = {
+    label: t('caseList.newCaseButton'),
+    icon: 'add',
+    onPress: createCase,
+  } as const;
 
   return (
     <Screen>
       <Header title={t('caseList.title')} hasBackButton={false}>
-        <IconButton icon="add-circle-outline" label={t('caseList.newCase')} onPress={createCase} />
-        <IconButton
-          icon="download-outline"
-          label={t('caseList.importPackage')}
-          onPress={importPackage}
-        />
+        {!isCompact && (
+          <View style={styles.headerButtons}>
+            <Button {...importProps} />
+            <Button {...createProps} />
+          </View>
+        )}
         <IconButton
           icon="settings-outline"
           label={t('caseList.settings')}
           onPress={() => navigation.navigate('Settings')}
         />
       </Header>
-      <QueryView query={casesQuery}>
-        {(cases) =>
+      <QueryView query={listQuery}>
+        {({ cases, readings }) =>
           cases.length === 0 ? (
             <EmptyState
               icon="briefcase-outline"
@@ -47,10 +97,31 @@ export function CaseListScreen({ navigation }: ScreenProps<'CaseList'>): ReactNo
               <Button label={t('caseList.importPackage')} variant="plain" onPress={importPackage} />
             </EmptyState>
           ) : (
-            <FlatList data={cases} renderItem={({ item }) => <CaseRow caseSummary={item} />} />
+            <>
+              <FlatList
+                data={cases}
+                contentContainerStyle={styles.list}
+                ListHeaderComponent={<ListHeader readings={readings} />}
+                renderItem={({ item }) => <CaseRow caseSummary={item} />}
+              />
+              {isCompact && (
+                <FooterBar>
+                  <FooterButton {...importProps} />
+                  <FooterButton {...createProps} />
+                </FooterBar>
+              )}
+            </>
           )
         }
       </QueryView>
     </Screen>
   );
 }
+
+const useStyles = createStyles(({ colors }) => ({
+  headerButtons: { flexDirection: 'row', gap: SPACING.md, marginRight: SPACING.xs },
+  list: { width: '100%', maxWidth: 912, alignSelf: 'center' },
+  header: { paddingHorizontal: SPACING.lg, borderBottomWidth: 1, borderBottomColor: colors.border },
+  heading: { marginTop: SPACING.xl, marginBottom: SPACING.sm, textTransform: 'uppercase' },
+  cards: { flexDirection: 'row', gap: SPACING.lg },
+}));

@@ -122,7 +122,7 @@ test('a transcript sent with Open in Pageline is imported into the chosen case',
   await act(() => services.sendIncomingFile(DOE_FILE));
   await pressControl('Import into Smith v. Acme');
   await pressControl('Import Transcript');
-  expect(await screen.findByText('Deposition of Jordan Doe')).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Jordan Doe, 1 transcript' })).toBeOnTheScreen();
 });
 
 test('a PDF sent with Open in Pageline is offered as an exhibit', async () => {
@@ -145,7 +145,7 @@ test('the tree follows edited details, and a failed save keeps them', async () =
   services.isDiskFull = false;
   await pressControl('Save');
   expect(
-    await screen.findByRole('button', { name: 'Trial, day 3, 1 transcript' }),
+    await screen.findByRole('button', { name: 'Trial and hearing days, 1 transcript' }),
   ).toBeOnTheScreen();
 });
 

@@ -1,8 +1,8 @@
-import { listCases } from '@/data/repositories/caseRepository';
 import { deleteCase } from '@/features/cases/caseActions';
 import { formatCaseSummary } from '@/features/cases/formatCaseSummary';
+import { loadCaseList } from '@/features/cases/loadCaseList';
 import { loadCaseOverview } from '@/features/cases/loadCaseOverview';
-import { buildCaseTree } from '@/features/folders/caseTree';
+import { buildCaseTree, filterCaseTree } from '@/features/folders/caseTree';
 import { createFolder } from '@/features/folders/folderActions';
 import { filterIssueCodes } from '@/features/issue-codes/filterIssueCodes';
 import { loadIssueTestimony } from '@/features/issue-codes/loadIssueTestimony';
@@ -18,13 +18,16 @@ export async function runScenario({ data, compare }: ScenarioContext) {
     await createFolder(data, { caseId, parentId: null, name });
   }
   const overview = await loadCaseOverview(data.database, caseId);
-  const { transcripts, folders, folderItems, issueCodes } = overview;
+  const { transcripts, issueCodes } = overview;
   compare('overview', overview);
-  compare('tree', buildCaseTree(transcripts, folders, folderItems));
+  compare('tree', buildCaseTree(overview));
+  compare('filtered tree', filterCaseTree(buildCaseTree(overview), 'DOE mar 3'));
   compare('labels', transcripts.map(formatTranscriptLabel));
   compare('filtered codes', filterIssueCodes(issueCodes, 'PLAINTIFF’S'));
   compare('testimony', await loadIssueTestimony(data.database, issueCodes[0]!.id));
-  compare('summaries', (await listCases(data.database)).map(formatCaseSummary));
+  const caseList = await loadCaseList(data.database);
+  compare('case list', caseList);
+  compare('summaries', caseList.cases.map(formatCaseSummary));
 
   const settingsStore = await loadSettingsStore({
     getItem: async () => '{"theme":"dark","readerFontSize":999}',

@@ -13,6 +13,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useTextSizeClass } from '@/components/ui/useTextSizeClass';
 import { createStyles } from '@/design/theme';
 import { RADIUS, SPACING, TOUCH_TARGET } from '@/design/tokens';
+import { formatCaseNumber } from '@/features/cases/formatCaseSummary';
 import type { CaseOverview } from '@/features/cases/loadCaseOverview';
 import { t } from '@/i18n';
 import { useAppNavigation, type RouteParams } from '@/navigation/routes';
@@ -80,7 +81,12 @@ export function CaseHomeHeader({
     });
 
   return (
-    <Header title={name} subtitle={formatContents(overview)}>
+    <Header
+      title={name}
+      subtitle={[formatCaseNumber(overview.case), formatContents(overview)]
+        .filter(Boolean)
+        .join(' · ')}
+    >
       {isCompact ? (
         <>
           <IconButton icon="search-outline" label={t('caseHome.search')} onPress={openSearch} />

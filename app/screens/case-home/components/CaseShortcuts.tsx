@@ -1,4 +1,3 @@
-import { chunk } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
@@ -6,12 +5,16 @@ import { Chip } from '@/components/ui/Chip';
 import { ColorDot } from '@/components/ui/ColorDot';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
+import { useFontScale } from '@/components/ui/useFontScale';
 import { createStyles } from '@/design/theme';
 import { RADIUS, SPACING } from '@/design/tokens';
 import type { CaseOverview } from '@/features/cases/loadCaseOverview';
 import { useAppNavigation } from '@/navigation/routes';
 import { listSections, type Section, type SectionName } from '@/screens/case-home/sections';
 import { formatIssueLabel, listTopIssues } from '@/screens/case-home/topIssues';
+
+/** Four shortcuts fit in a row of a 360-point phone. With large text, fewer do. */
+const SHORTCUT_WIDTH = 76;
 
 interface CaseShortcutsProps {
   overview: CaseOverview;
@@ -21,6 +24,7 @@ interface CaseShortcutsProps {
 /** The sidebar's entries and counts by issue, for a screen too narrow for the sidebar. */
 export function CaseShortcuts({ overview, onOpenSection }: CaseShortcutsProps): ReactNode {
   const styles = useStyles();
+  const fontScale = useFontScale();
   const navigation = useAppNavigation();
   const topIssues = listTopIssues(overview);
   const sections = listSections(overview).filter(({ name }) => name !== 'transcripts');
@@ -31,7 +35,7 @@ export function CaseShortcuts({ overview, onOpenSection }: CaseShortcutsProps): 
         key={name}
         aria-label={label}
         onPress={() => onOpenSection(name)}
-        style={styles.shortcut}
+        style={[styles.shortcut, { flexBasis: SHORTCUT_WIDTH * Math.max(fontScale, 1) }]}
       >
         <View style={styles.iconRow}>
           <Icon name={icon} color="primary" />
@@ -41,19 +45,15 @@ export function CaseShortcuts({ overview, onOpenSection }: CaseShortcutsProps): 
             </AppText>
           )}
         </View>
-        <AppText variant="caption">{label}</AppText>
+        <AppText variant="caption" style={styles.label}>
+          {label}
+        </AppText>
       </Touchable>
     );
   }
   return (
     <View style={styles.container}>
-      <View style={styles.shortcuts}>
-        {chunk(sections, 2).map((pair, pairIndex) => (
-          <View key={pairIndex} style={styles.pair}>
-            {pair.map(renderShortcut)}
-          </View>
-        ))}
-      </View>
+      <View style={styles.shortcuts}>{sections.map(renderShortcut)}</View>
       {topIssues.length > 0 && (
         <ScrollView
           horizontal
@@ -79,19 +79,18 @@ export function CaseShortcuts({ overview, onOpenSection }: CaseShortcutsProps): 
 const useStyles = createStyles(({ colors }) => ({
   container: { gap: SPACING.sm },
   shortcuts: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, paddingHorizontal: SPACING.lg },
-  // With large text the pairs wrap, which leaves two shortcuts in each row.
-  pair: { flexGrow: 1, flexDirection: 'row', gap: 6 },
   shortcut: {
     flexGrow: 1,
-    minWidth: 64,
     alignItems: 'center',
+    justifyContent: 'center',
     gap: 2,
-    paddingVertical: 10,
+    paddingVertical: SPACING.sm,
     paddingHorizontal: 2,
     borderRadius: RADIUS.control,
     backgroundColor: colors.fill,
   },
-  iconRow: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  label: { textAlign: 'center' },
+  iconRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   issues: { gap: 6, paddingHorizontal: SPACING.lg },
   issue: { maxWidth: 260 },
 }));

@@ -1,23 +1,36 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { ListMessage } from '@/components/ui/ListMessage';
+import { ListToolbar } from '@/components/ui/ListToolbar';
+import { SearchField } from '@/components/ui/SearchField';
 import { useTextSizeClass } from '@/components/ui/useTextSizeClass';
 import { createStyles } from '@/design/theme';
 import { SPACING } from '@/design/tokens';
-import type { CaseOverview } from '@/features/cases/loadCaseOverview';
-import { buildCaseTree, listTreeRows, type TreeRow } from '@/features/folders/caseTree';
+import { getShareKey, type CaseOverview } from '@/features/cases/loadCaseOverview';
+import {
+  buildCaseTree,
+  filterCaseTree,
+  listTreeRows,
+  type TreeRow,
+} from '@/features/folders/caseTree';
 import { t } from '@/i18n';
 import { useAppNavigation } from '@/navigation/routes';
 import { getIndent } from '@/screens/case-home/getIndent';
 import { useFolderActions } from '@/screens/case-home/hooks/useFolderActions';
 import { useTranscriptActions } from '@/screens/case-home/hooks/useTranscriptActions';
+import { useWitnessActions } from '@/screens/case-home/hooks/useWitnessActions';
 import type { SectionName } from '@/screens/case-home/sections';
 import { CaseShortcuts } from './CaseShortcuts';
 import { ContinueReadingCard } from './ContinueReadingCard';
-import { GroupRow } from './GroupRow';
+import { GroupRow, WitnessRow } from './GroupRow';
 import { TranscriptRow } from './TranscriptRow';
+import { WitnessQuestions } from './WitnessQuestions';
+
+/** Fewer transcripts fit on about two screens of a phone. */
+const MIN_FILTERED_TRANSCRIPT_COUNT = 12;
 
 interface CaseTreeProps {
   overview: CaseOverview;
@@ -43,13 +56,22 @@ export function CaseTree({
     onExpandedChange(key, true),
   );
   const showTranscriptActions = useTranscriptActions(overview);
+  const { showWitnessActions } = useWitnessActions(overview);
+  const [filterText, setFilterText] = useState('');
+  const isFiltering = filterText.trim() !== '';
+  // A group that was collapsed earlier must not hide a match, so each filter has its own toggles.
+  const keyPrefix = isFiltering ? `${filterText}/` : '';
 
-  const { transcripts, folders, folderItems, readingProgress } = overview;
-  const tree = useMemo(
-    () => buildCaseTree(transcripts, folders, folderItems),
-    [transcripts, folders, folderItems],
+  const { transcripts, folders, readingProgress } = overview;
+  const tree = useMemo(() => buildCaseTree(overview), [overview]);
+  const rows = useMemo(
+    () =>
+      listTreeRows(
+        isFiltering ? filterCaseTree(tree, filterText) : tree,
+        ({ key, kind }) => expansionByKey[keyPrefix + key] ?? (isFiltering || kind !== 'folder'),
+      ),
+    [tree, expansionByKey, filterText, isFiltering, keyPrefix],
   );
-  const rows = useMemo(() => listTreeRows(tree, expansionByKey), [tree, expansionByKey]);
 
   const listRef = useRef<FlashListRef<TreeRow>>(null);
   const listedNewFolderId = folders.find(({ id }) => id === newFolderId)?.id;
@@ -59,35 +81,50 @@ export function CaseTree({
   }, [listedNewFolderId]);
 
   function renderRow({ item: row }: { item: TreeRow }): ReactElement {
-    const indent = getIndent(row.depth, isCompact ? SPACING.md : 20);
+    const levelWidth = isCompact ? SPACING.md : 20;
     if (row.kind === 'transcript') {
+      const shareKey = getShareKey(row.transcript.id, (row.ranges && row.witnessId) ?? undefined);
       return (
         <TranscriptRow
-          transcript={row.transcript}
-          issueShares={overview.issueSharesByTranscriptId.get(row.transcript.id) ?? []}
-          indent={indent}
+          node={row}
+          issueShares={overview.issueSharesByKey.get(shareKey) ?? []}
+          indent={row.witnessId ? 0 : getIndent(row.depth - 1, levelWidth)}
+          hasSeparator={row.isLastChild || row.witnessId === null}
           onShowActions={(event) => showTranscriptActions(row, event)}
         />
       );
     }
-    const { folder } = row;
-    return (
+    const { folder, witness, isExpanded } = row;
+    const onToggle = (): void => onExpandedChange(keyPrefix + row.key, !isExpanded);
+    return witness ? (
+      <WitnessRow
+        group={row}
+        isExpanded={isExpanded}
+        onToggle={onToggle}
+        onShowActions={(event) => showWitnessActions(witness, event)}
+      />
+    ) : (
       <GroupRow
         group={row}
-        isExpanded={row.isExpanded}
+        isExpanded={isExpanded}
         isTopLevel={row.depth === 0}
-        indent={indent}
-        onToggle={() => onExpandedChange(row.key, !row.isExpanded)}
+        indent={getIndent(row.depth, levelWidth)}
+        onToggle={onToggle}
         onShowActions={folder && ((event) => showFolderActions(folder, event))}
       />
     );
   }
 
-  const header = (readingProgress || !isWide) && (
-    <View style={styles.header}>
-      {readingProgress && <ContinueReadingCard {...readingProgress} />}
-      {!isWide && <CaseShortcuts overview={overview} onOpenSection={onOpenSection} />}
-    </View>
+  const header = !isFiltering && (
+    <>
+      <WitnessQuestions overview={overview} />
+      {(readingProgress || !isWide) && (
+        <View style={styles.header}>
+          {readingProgress && <ContinueReadingCard {...readingProgress} />}
+          {!isWide && <CaseShortcuts overview={overview} onOpenSection={onOpenSection} />}
+        </View>
+      )}
+    </>
   );
   const footer = transcripts.length === 0 && (
     <View style={styles.emptyState}>
@@ -107,24 +144,38 @@ export function CaseTree({
   );
 
   return (
-    <FlashList
-      ref={listRef}
-      data={rows}
-      renderItem={renderRow}
-      keyExtractor={(row) => row.key}
-      getItemType={(row) => row.kind}
-      maintainVisibleContentPosition={{ disabled: true }}
-      ListHeaderComponent={header || null}
-      ListFooterComponent={footer || null}
-    />
+    <>
+      {(transcripts.length >= MIN_FILTERED_TRANSCRIPT_COUNT || filterText !== '') && (
+        <ListToolbar>
+          <SearchField
+            label={t('caseHome.filter')}
+            returnKeyType="done"
+            value={filterText}
+            onChangeText={setFilterText}
+          />
+        </ListToolbar>
+      )}
+      <FlashList
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        ListEmptyComponent={<ListMessage text={t('caseHome.noMatches', { filterText })} />}
+        ref={listRef}
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={(row) => row.key}
+        getItemType={(row) => row.kind}
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={header || null}
+        ListFooterComponent={footer || null}
+      />
+    </>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
   header: {
     gap: SPACING.md,
-    paddingTop: SPACING.lg,
-    paddingBottom: SPACING.md,
+    paddingVertical: SPACING.md,
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
   },

@@ -1,20 +1,15 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
-import { Icon, type IconName } from '@/components/ui/Icon';
+import { Icon } from '@/components/ui/Icon';
+import { InitialsTile } from '@/components/ui/InitialsTile';
 import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
 import { CountLabel } from '@/components/ui/SectionHeader';
 import { createStyles } from '@/design/theme';
 import { SPACING } from '@/design/tokens';
+import { getCitedName } from '@/features/citations/getCitedName';
 import type { GroupNode } from '@/features/folders/caseTree';
 import { t } from '@/i18n';
-
-const ICONS: Record<GroupNode['kind'], IconName> = {
-  byDeponent: 'albums',
-  witness: 'person-outline',
-  date: 'calendar-outline',
-  folder: 'folder-outline',
-};
 
 interface GroupRowProps extends Pick<ListRowProps, 'onShowActions'> {
   group: GroupNode;
@@ -22,6 +17,46 @@ interface GroupRowProps extends Pick<ListRowProps, 'onShowActions'> {
   isTopLevel: boolean;
   indent: number;
   onToggle: () => void;
+}
+
+function formatGroupLabel({ title, transcriptIds }: GroupNode): string {
+  return `${title}, ${t('common.transcriptCount', { count: transcriptIds.size })}`;
+}
+
+/** Heads a witness's dates. It shows their count only while they are hidden. */
+export function WitnessRow({
+  group,
+  isExpanded,
+  onToggle,
+  onShowActions,
+}: Omit<GroupRowProps, 'isTopLevel' | 'indent'>): ReactNode {
+  const styles = useStyles();
+  const { title, transcriptIds } = group;
+  const surname = getCitedName(title);
+  return (
+    <ListRow
+      title={title}
+      aria-label={formatGroupLabel(group)}
+      aria-expanded={isExpanded}
+      isSemibold
+      hasSeparator={!isExpanded}
+      leading={
+        <View style={styles.initials}>
+          <InitialsTile isRound words={title.startsWith(surname) ? [title] : [title, surname]} />
+        </View>
+      }
+      trailing={
+        !isExpanded && (
+          <View style={styles.icons}>
+            <CountLabel count={transcriptIds.size} />
+            <Icon name="chevron-forward" size={16} color="textSecondary" />
+          </View>
+        )
+      }
+      onPress={onToggle}
+      onShowActions={onShowActions}
+    />
+  );
 }
 
 export function GroupRow({
@@ -38,9 +73,9 @@ export function GroupRow({
     <View>
       <ListRow
         title={title}
-        aria-label={`${title}, ${t('common.transcriptCount', { count: transcriptIds.size })}`}
+        aria-label={formatGroupLabel(group)}
         aria-expanded={isExpanded}
-        isSemibold={kind !== 'date'}
+        isSemibold
         indent={indent}
         leading={
           <View style={styles.icons}>
@@ -49,10 +84,10 @@ export function GroupRow({
               size={16}
               color="textSecondary"
             />
-            <Icon name={ICONS[kind]} size={18} color="textSecondary" />
+            {kind === 'folder' && <Icon name="folder-outline" size={18} color="textSecondary" />}
           </View>
         }
-        trailing={kind !== 'date' && <CountLabel count={transcriptIds.size} />}
+        trailing={<CountLabel count={transcriptIds.size} />}
         onPress={onToggle}
         onShowActions={onShowActions}
         style={isTopLevel && styles.topLevelRow}
@@ -72,6 +107,8 @@ export function GroupRow({
 
 const useStyles = createStyles(({ colors }) => ({
   icons: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, marginRight: -SPACING.xs },
+  // The tile is taller than the name, and must not make the row taller.
+  initials: { marginVertical: -SPACING.xs },
   topLevelRow: { backgroundColor: colors.surface },
   emptyHint: { padding: SPACING.md, borderBottomWidth: 1, borderBottomColor: colors.border },
 }));

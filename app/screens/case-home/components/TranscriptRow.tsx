@@ -1,94 +1,157 @@
 import { format } from 'date-fns/format';
-import { sumBy } from 'es-toolkit';
+import { compact, sumBy, uniq } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View, type GestureResponderEvent } from 'react-native';
+import { IssueShareBar } from '@/components/cases/IssueShareBar';
 import { LegendBadge, useTestimonyStatus } from '@/components/testimony/TestimonyNotices';
 import { AppText } from '@/components/ui/AppText';
-import { Icon } from '@/components/ui/Icon';
-import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
+import { IconButton } from '@/components/ui/IconButton';
 import { preventLineBreaks } from '@/components/ui/preventLineBreaks';
+import { Touchable } from '@/components/ui/Touchable';
 import { useTextSizeClass } from '@/components/ui/useTextSizeClass';
 import type { Transcript } from '@/data/core/entities';
-import { SPACING } from '@/design/tokens';
+import { createLineRange, formatCitation } from '@/data/ranges/lineRange';
+import { createStyles } from '@/design/theme';
+import { SPACING, TOUCH_TARGET } from '@/design/tokens';
 import type { IssueShare } from '@/features/cases/loadCaseOverview';
+import type { TranscriptNode } from '@/features/folders/caseTree';
 import { formatCalendarDate, formatTranscriptTitle } from '@/features/transcripts/transcriptLabels';
 import { t } from '@/i18n';
 import { useAppNavigation } from '@/navigation/routes';
 
-const MAX_SEGMENT_COUNT = 12;
+/** Aligns a date with the witness's name above it. */
+const WITNESS_INDENT = 58;
+/** Aligns a title with that of its section. */
+const SECTION_INDENT = 40;
 
-interface TranscriptRowProps extends Pick<ListRowProps, 'onShowActions'> {
-  transcript: Transcript;
+interface TranscriptRowProps {
+  node: TranscriptNode;
   issueShares: readonly IssueShare[];
   indent: number;
+  hasSeparator: boolean;
+  onShowActions: (event: GestureResponderEvent) => void;
 }
 
-export function TranscriptRow({
-  transcript,
-  issueShares,
-  indent,
-  onShowActions,
-}: TranscriptRowProps): ReactNode {
-  const navigation = useAppNavigation();
-  const { isCompact } = useTextSizeClass();
+/** Under a witness the row leads with its date, and elsewhere with the transcript's title. */
+function describeNode({ transcript, witnessId, ranges }: TranscriptNode): {
+  title: string;
+  details: string[];
+} {
+  const { deponent, volume, duplicateNumber, pageCount } = transcript;
+  const date = formatCalendarDate(transcript.date);
+  const pages = t('common.pageCount', { count: pageCount });
+  if (witnessId === null)
+    return { title: formatTranscriptTitle(transcript), details: [date, pages] };
+  return {
+    title: date,
+    details: compact([
+      ranges && deponent,
+      volume !== null && t('common.volume', { volume }),
+      duplicateNumber !== null && t('common.fileNumber', { number: duplicateNumber }),
+      ranges ? ranges.map(formatCitation).join(', ') : pages,
+    ]),
+  };
+}
+
+function Badges({ transcript }: { transcript: Transcript }): ReactNode {
   const status = useTestimonyStatus(transcript.id);
-  const details = [
-    transcript.deponent,
-    formatCalendarDate(transcript.date),
-    preventLineBreaks(t('common.pageCount', { count: transcript.pageCount })),
-  ];
-  const designationCount = sumBy(issueShares, (share) => share.designationCount);
-
-  const designationSummary = (
-    <View style={styles.summary}>
-      {designationCount > 0 && (
-        <View style={[styles.bar, isCompact && styles.compactBar]}>
-          {issueShares.slice(0, MAX_SEGMENT_COUNT).map((share) => (
-            <View
-              key={share.issueCode.id}
-              style={{ flex: share.designationCount, backgroundColor: share.issueCode.color }}
-            />
-          ))}
-        </View>
-      )}
-      <AppText variant="secondary" color="textSecondary" style={!isCompact && styles.count}>
-        {t('common.designationCount', { count: designationCount })}
-      </AppText>
-    </View>
-  );
-
   return (
-    <ListRow
-      title={formatTranscriptTitle(transcript)}
-      subtitle={details.join(' · ')}
-      indent={indent}
-      leading={<Icon name="document-text-outline" size={20} color="primary" />}
-      trailing={!isCompact && designationSummary}
-      onPress={() => navigation.navigate('Reader', { transcriptId: transcript.id })}
-      onShowActions={onShowActions}
-    >
+    <>
       {status?.legend && (
         <LegendBadge
           legend={status.legend}
           isPartial={!status.isWhollyRestricted(transcript.pageCount)}
         />
       )}
-      {transcript.duplicateNumber !== null && (
-        <AppText variant="secondary" color="textSecondary">
-          {t('caseHome.transcript.source', {
-            fileName: transcript.sourceFileName,
-            time: format(transcript.importedAt, 'MMM d, h:mm\u00a0a'),
-          })}
-        </AppText>
-      )}
-      {isCompact && designationSummary}
-    </ListRow>
+    </>
   );
 }
 
-const styles = StyleSheet.create({
+export function TranscriptRow({
+  node,
+  issueShares,
+  indent,
+  hasSeparator,
+  onShowActions,
+}: TranscriptRowProps): ReactNode {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const { isCompact } = useTextSizeClass();
+  const { transcript, witnessId, ranges } = node;
+  const { title, details } = describeNode(node);
+  const name = formatTranscriptTitle(transcript);
+  const designationCount = sumBy(issueShares, (share) => share.designationCount);
+  const countText = t('common.designationCount', { count: designationCount });
+  const range = ranges?.[0] && createLineRange(ranges[0].start);
+
+  const designationSummary = (
+    <View style={styles.summary}>
+      {designationCount > 0 && <IssueShareBar shares={issueShares} width={isCompact ? 72 : 110} />}
+      <AppText variant="secondary" color="textSecondary" style={!isCompact && styles.count}>
+        {countText}
+      </AppText>
+    </View>
+  );
+
+  return (
+    <View style={[styles.row, hasSeparator && styles.separator]}>
+      <Touchable
+        aria-label={uniq([name, title, ...details, countText]).join(', ')}
+        onPress={() => navigation.navigate('Reader', { transcriptId: transcript.id, range })}
+        onLongPress={onShowActions}
+        style={[
+          styles.content,
+          { paddingLeft: witnessId === null ? SECTION_INDENT + indent : WITNESS_INDENT },
+        ]}
+      >
+        <View style={styles.texts}>
+          <View style={styles.line}>
+            <AppText numberOfLines={3} style={[styles.text, !isCompact && styles.titleColumn]}>
+              {title}
+            </AppText>
+            <AppText variant="secondary" color="textSecondary" style={styles.text}>
+              {details.map((detail) => (ranges ? detail : preventLineBreaks(detail))).join(' · ')}
+            </AppText>
+            <Badges transcript={transcript} />
+          </View>
+          {transcript.duplicateNumber !== null && (
+            <AppText variant="secondary" color="textSecondary">
+              {t('caseHome.transcript.source', {
+                fileName: transcript.sourceFileName,
+                time: format(transcript.importedAt, 'MMM d, h:mm\u00a0a'),
+              })}
+            </AppText>
+          )}
+          {isCompact && designationSummary}
+        </View>
+        {!isCompact && designationSummary}
+      </Touchable>
+      <IconButton
+        icon="ellipsis-horizontal"
+        size={20}
+        color="textSecondary"
+        label={t('common.actionsFor', { name: ranges ? `${name}, ${details.at(-1)}` : name })}
+        onPress={onShowActions}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.xs },
+  separator: { borderBottomWidth: 1, borderBottomColor: colors.border },
+  content: {
+    flex: 1,
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingVertical: SPACING.sm,
+  },
+  texts: { flex: 1 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.md },
+  text: { flexShrink: 1 },
+  titleColumn: { minWidth: 104 },
   summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
-  bar: { width: 110, height: 6, flexDirection: 'row', gap: 1, overflow: 'hidden', borderRadius: 3 },
-  compactBar: { width: 72 },
   count: { minWidth: 112, textAlign: 'right' },
-});
+}));

@@ -18,7 +18,7 @@ export function useReaderMenu(): (anchor?: Anchor) => Promise<void> {
   const { isCompact } = useSizeClass();
   const { showActions } = useDialogs();
   const { transcriptId, content, panels } = useReaderStores();
-  const { openSidebarSheet, openTextSettings, openGoTo } = useReaderSheets();
+  const { openContents, openSidebarSheet, openTextSettings, openGoTo } = useReaderSheets();
   const openOverlay = useOverlay();
   const editTranscriptDetails = useEditTranscriptDetails();
 
@@ -31,6 +31,7 @@ export function useReaderMenu(): (anchor?: Anchor) => Promise<void> {
       subtitle: formatDateAndVolume(transcript),
       anchor,
       actions: [
+        { label: t('witnesses.contents.title'), icon: 'people-outline', run: openContents },
         isCompact && {
           label: t('reader.sidebar.title'),
           icon: 'list-outline',

@@ -1,6 +1,7 @@
 import { Sheet, type Anchor } from '@/components/overlays/Sheet';
 import { useAction } from '@/hooks/useAction';
 import { t } from '@/i18n';
+import { ContentsList } from '@/screens/reader/components/ContentsList';
 import { GoToDialog } from '@/screens/reader/components/GoToDialog';
 import { TextSettingsSheet } from '@/screens/reader/components/TextSettingsSheet';
 import { Sidebar } from '@/screens/reader/sidebar/Sidebar';
@@ -8,6 +9,7 @@ import { useReaderOverlay } from './useReaderOverlay';
 
 interface ReaderSheets {
   openSidebarSheet(): Promise<void>;
+  openContents(): Promise<void>;
   openTextSettings(anchor?: Anchor): Promise<void>;
   openGoTo(): Promise<void>;
 }
@@ -20,6 +22,13 @@ export function useReaderSheets(): ReaderSheets {
       openOverlay((close) => (
         <Sheet title={t('reader.sidebar.title')} size="tall" onDismiss={close}>
           <Sidebar onJump={close} />
+        </Sheet>
+      )),
+    ),
+    openContents: useAction(() =>
+      openOverlay((close) => (
+        <Sheet title={t('witnesses.contents.title')} size="tall" onDismiss={close}>
+          <ContentsList onJump={close} />
         </Sheet>
       )),
     ),

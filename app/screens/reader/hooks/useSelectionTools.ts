@@ -1,6 +1,7 @@
 import { useDialogs } from '@/components/overlays/useDialogs';
 import { formatCitation, type LineRange } from '@/data/ranges/lineRange';
 import { createMarkup } from '@/features/annotations/markupActions';
+import { formatBriefCitation } from '@/features/citations/formatBriefCitation';
 import { formatQuotation } from '@/features/citations/formatQuotation';
 import { useData, useServices } from '@/hooks/appContext';
 import { useToast } from '@/hooks/useToast';
@@ -35,7 +36,11 @@ export function useSelectionTools(range: LineRange): Tool[] {
   async function copyQuotation(): Promise<void> {
     await services.copyText(await formatQuotation(data, content.getState().transcript, range));
     clearSelection();
-    showToast(t('reader.selection.copied', { citation: formatCitation(range) }));
+    showToast(
+      t('reader.selection.copied', {
+        citation: formatBriefCitation(content.getState().transcript, range),
+      }),
+    );
   }
 
   return [

@@ -11,6 +11,7 @@ export interface ReportRequestState {
 export function useReportRequest({
   caseId,
   transcriptId,
+  scope = transcriptId ? { kind: 'transcript', transcriptId } : { kind: 'case' },
   type = 'summary',
   issueCodeIds = [],
 }: RouteParams['Reports']): ReportRequestState {
@@ -20,7 +21,7 @@ export function useReportRequest({
     type,
     audience: 'team',
     format: defaultFormat,
-    scope: transcriptId ? { kind: 'transcript', transcriptId } : { kind: 'case' },
+    scope,
     issueCodeIds,
     includeMarkup: true,
     includeNotes: true,

@@ -1,9 +1,11 @@
 import type { Case } from '@/data/core/entities';
-import { createCase, deleteCase, renameCase } from '@/features/cases/caseActions';
+import { deleteCase } from '@/features/cases/caseActions';
 import { useData } from '@/hooks/appContext';
+import { useOverlay } from '@/hooks/useOverlay';
 import { useToast } from '@/hooks/useToast';
 import { t } from '@/i18n';
 import { useDialogs } from '@/components/overlays/useDialogs';
+import { CaseDialog } from './CaseDialog';
 
 interface CaseDialogs {
   promptToCreateCase: () => Promise<Case | undefined>;
@@ -14,25 +16,12 @@ interface CaseDialogs {
 export function useCaseDialogs(): CaseDialogs {
   const data = useData();
   const dialogs = useDialogs();
+  const openOverlay = useOverlay();
   const { showToast } = useToast();
   return {
-    promptToCreateCase: () =>
-      dialogs.promptForText({
-        title: t('caseList.newCase'),
-        label: t('caseList.caseName'),
-        confirmLabel: t('common.create'),
-        inputProps: { placeholder: t('caseList.caseNameExample'), autoCorrect: false },
-        onSubmit: (name) => createCase(data, name),
-      }),
-    promptToRenameCase: ({ id, name }) =>
-      dialogs.promptForText({
-        title: t('caseList.renameCase'),
-        label: t('caseList.caseName'),
-        initialText: name,
-        confirmLabel: t('common.save'),
-        inputProps: { autoCorrect: false },
-        onSubmit: (newName) => renameCase(data, id, newName),
-      }),
+    promptToCreateCase: () => openOverlay<Case>((close) => <CaseDialog onClose={close} />),
+    promptToRenameCase: (existingCase) =>
+      openOverlay((close) => <CaseDialog existingCase={existingCase} onClose={() => close()} />),
     async confirmAndDeleteCase({ id, name }) {
       const isConfirmed = await dialogs.confirm({
         title: t('caseList.deleteTitle', { name }),

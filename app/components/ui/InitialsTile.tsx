@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { createStyles } from '@/design/theme';
+import { RADIUS } from '@/design/tokens';
+import { AppText } from './AppText';
+
+/** The first letters of the first and the last of `words`, in a circle for a person. */
+export function InitialsTile({
+  words,
+  isRound,
+}: {
+  words: readonly string[];
+  isRound?: boolean;
+}): ReactNode {
+  const styles = useStyles();
+  const letters = words.flatMap((word) => /[\p{L}\p{N}]/u.exec(word)?.[0] ?? []);
+  const initials = letters.length > 1 ? `${letters[0]}${letters.at(-1)}` : (letters[0] ?? '');
+  return (
+    <View aria-hidden style={[styles.tile, isRound && styles.roundTile]}>
+      <AppText
+        variant={isRound ? 'caption' : 'body'}
+        isSemibold
+        color="primary"
+        maxFontSizeMultiplier={1}
+      >
+        {initials.toUpperCase()}
+      </AppText>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  tile: {
+    width: 46,
+    height: 46,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.primaryTint,
+  },
+  roundTile: { width: 30, height: 30, borderRadius: 15 },
+}));

@@ -1,0 +1,217 @@
+import fc from 'fast-check';
+import { buildPagesFromTexts } from '../../../test/helpers/fixtures';
+import { TRIAL_DAY_TEXTS } from '../../../test/helpers/trialDay';
+import { tagLines } from '@/data/exchanges/tagLines';
+import { formatCitation } from '@/data/ranges/lineRange';
+import { findExaminations } from './findExaminations';
+
+const EXCHANGE = ['Q.  Did the seal fail?', 'A.  It did.'];
+const DOE_DIRECT = ['JORDAN DOE, SWORN', 'DIRECT EXAMINATION', 'BY MR. REYES:', ...EXCHANGE];
+const DISMISSAL = 'THE COURT:  You may step down.';
+
+async function readExaminations(texts, proceeding = 'trial') {
+  return findExaminations(await tagLines(buildPagesFromTexts(texts)), proceeding);
+}
+
+async function describeExaminations(texts, proceeding) {
+  return (await readExaminations(texts, proceeding)).map(
+    ({ printedName, kind, examiner }) => `${printedName}, ${kind}, ${examiner}`,
+  );
+}
+
+test('an examination runs from its heading to the next, and the last to its last answer', async () => {
+  const examinations = await readExaminations(TRIAL_DAY_TEXTS);
+  expect(examinations.map(({ range }) => formatCitation(range))).toEqual([
+    '1:2–1:6',
+    '1:7–1:10',
+    '1:12–1:17',
+  ]);
+});
+
+const OATHS = [
+  (name) => [`${name.toUpperCase()}, DEFENDANTS' WITNESS, SWORN`],
+  (name) => [`${name.toUpperCase()}, PLAINTIFF'S WITNESS, PREVIOUSLY SWORN`],
+  (name) => [`${name.toUpperCase()}, SWORN`],
+  (name) => [`${name.toUpperCase()}, WITNESS FOR THE PLAINTIFF, SWORN`],
+  (name) => [
+    '(Witness sworn.)',
+    'THE COURT:  Proceed.',
+    `${name.toUpperCase()}, GOVERNMENT WITNESS, SWORN`,
+  ],
+  (name) => [`${name.toUpperCase()},`, 'having been first duly sworn, testified as follows:'],
+  (name) => [
+    `${name.toUpperCase()}, M.D.,`,
+    'called as a witness by the Government,',
+    'having been duly sworn, testified as follows:',
+  ],
+  (name) => [
+    'Whereupon,',
+    `${name.toUpperCase()},`,
+    'a witness herein, was duly affirmed and testified:',
+  ],
+  (name) => [
+    `${name.toUpperCase()}`,
+    'was called as a witness and, having been duly',
+    'sworn, testified as follows:',
+  ],
+  (name) => [
+    `${[...name.toUpperCase()].join(' ')}, called as a witness,`,
+    'was sworn and testified as follows:',
+  ],
+  (name) => [`(${name}, sworn.)`],
+  (name) => [
+    `(The witness, ${name}, was sworn.)`,
+    'THE CLERK:  State your name.',
+    `THE WITNESS:  ${name}.`,
+  ],
+  (name) => [`${name.toUpperCase()}, resumed the stand.`],
+];
+const HEADINGS = {
+  direct: ['DIRECT EXAMINATION', 'Direct Examination'],
+  cross: [
+    'CROSS-EXAMINATION',
+    'CROSS EXAMINATION',
+    'Cross-Examination',
+    'C R O S S - E X A M I N A T I O N',
+  ],
+  redirect: ['REDIRECT EXAMINATION', 'RE-DIRECT EXAMINATION', 'FURTHER REDIRECT EXAMINATION'],
+  recross: ['RECROSS-EXAMINATION', 'RE-CROSS EXAMINATION', 'RECROSS'],
+};
+const LABELS = [
+  (heading, examiner) => [heading, `BY ${examiner.toUpperCase()}:`, ...EXCHANGE],
+  (heading, examiner) => [heading, `Q.  (By ${examiner})  Ready?`, 'A.  Yes.'],
+  (heading, examiner) => [heading, `Q.  BY ${examiner.toUpperCase()}:  Ready?`, 'A.  Yes.'],
+  (heading, examiner) => [heading, `QUESTIONS BY ${examiner.toUpperCase()}:`, ...EXCHANGE],
+];
+const FILLERS = [
+  EXCHANGE,
+  [
+    'MS. OKAFOR:  Objection.  That is beyond the',
+    'direct examination.',
+    'THE COURT:  Overruled.',
+    ...EXCHANGE,
+  ],
+  [
+    'Q.  You remember that you were deposed, and',
+    'Mary Major, having been sworn, said otherwise?',
+    'A.  I do.',
+  ],
+  [
+    'THE COURT:  Ladies and gentlemen, you have been',
+    'sworn as jurors.  You are excused for lunch.',
+    ...EXCHANGE,
+  ],
+  ['MARIA LOPEZ, INTERPRETER, SWORN', ...EXCHANGE],
+];
+
+test('generated days with several witnesses match their printed headings', async () => {
+  const examinationArbitrary = fc.record({
+    headingIndex: fc.nat(11),
+    label: fc.constantFrom(...LABELS),
+    fillers: fc.array(fc.constantFrom(...FILLERS), { maxLength: 4 }),
+  });
+  const witnessArbitrary = fc.record({
+    name: fc.constantFrom('Jordan Doe', 'Nils E. Lindqvist', "Will O'Brien", 'Ana Ruiz-Roe'),
+    oath: fc.constantFrom(...OATHS),
+    examinations: fc.array(examinationArbitrary, { minLength: 1, maxLength: 4 }),
+    isDismissed: fc.boolean(),
+  });
+  const property = fc.asyncProperty(
+    fc.array(witnessArbitrary, { minLength: 2, maxLength: 4 }),
+    async (witnesses) => {
+      const texts = ['INDEX', 'DIRECT EXAMINATION BY MR. REYES      5', 'THE COURT:  Be seated.'];
+      const expected = [];
+      for (const { name, oath, examinations, isDismissed } of witnesses) {
+        texts.push('MR. REYES:  We call our next witness.', ...oath(name));
+        examinations.forEach(({ headingIndex, label, fillers }, index) => {
+          const [kind, headings] = Object.entries(HEADINGS)[index];
+          const examiner = index % 2 === 0 ? 'Mr. Reyes' : 'Ms. Okafor';
+          const start = { page: Math.floor(texts.length / 25) + 1, line: (texts.length % 25) + 1 };
+          // The first examination starts at the oath, whose form decides the line.
+          expected.push({
+            printedName: name,
+            kind,
+            examiner,
+            ...(index > 0 && { range: { start } }),
+          });
+          texts.push(
+            ...label(headings[headingIndex % headings.length], examiner),
+            ...fillers.flat(),
+          );
+        });
+        if (isDismissed) texts.push(DISMISSAL);
+      }
+      expect(await readExaminations(texts)).toMatchObject(expected);
+    },
+  );
+  await fc.assert(property, { seed: 19, numRuns: 300 });
+});
+
+test.each([
+  ['a day that starts with a cross', [], ['CROSS-EXAMINATION (Continued)', ...EXCHANGE]],
+  ['a direct under no name', DOE_DIRECT, ['DIRECT EXAMINATION', ...EXCHANGE]],
+  ['an oath without a name', DOE_DIRECT, ['(Witness sworn.)', 'EXAMINATION', ...EXCHANGE]],
+  [
+    'testimony after the witness stepped down',
+    DOE_DIRECT,
+    [DISMISSAL, ...Array(10).fill(EXCHANGE).flat()],
+  ],
+  [
+    'a deposition played during an examination',
+    DOE_DIRECT,
+    ['(The deposition of Sam Lee was played.)', ...EXCHANGE],
+  ],
+])('the witness is left open for %s', async (_title, earlierTexts, texts) => {
+  expect((await readExaminations([...earlierTexts, ...texts])).at(-1).printedName).toBeNull();
+});
+
+test('a deposition played between witnesses belongs to its deponent', async () => {
+  const texts = [...DOE_DIRECT, DISMISSAL, '(The deposition of Sam Lee was played.)', ...EXCHANGE];
+  expect((await describeExaminations(texts))[1]).toBe('Sam Lee, examination, null');
+});
+
+test('a heading that continues an examination adds none', async () => {
+  const texts = [
+    ...DOE_DIRECT,
+    DISMISSAL,
+    'DIRECT EXAMINATION (CONTINUED)',
+    'BY MR. REYES:',
+    ...EXCHANGE,
+  ];
+  expect(await describeExaminations(texts)).toEqual(['Jordan Doe, direct, Mr. Reyes']);
+});
+
+test('the direct resumes after a voir dire', async () => {
+  const texts = [
+    ...DOE_DIRECT,
+    'VOIR DIRE EXAMINATION BY MS. OKAFOR:',
+    ...EXCHANGE,
+    'BY MR. REYES:',
+    ...EXCHANGE,
+  ];
+  expect(await describeExaminations(texts)).toEqual([
+    'Jordan Doe, direct, Mr. Reyes',
+    'Jordan Doe, voirDire, Ms. Okafor',
+    'Jordan Doe, direct, Mr. Reyes',
+  ]);
+});
+
+test('questions quoted in an opening statement are no examination', async () => {
+  expect(await readExaminations(['MR. REYES:  Listen to this.', ...EXCHANGE])).toEqual([]);
+});
+
+test('in a deposition, a new examiner starts a new examination', async () => {
+  const texts = [
+    'EXAMINATION',
+    'BY MR. REYES:',
+    ...EXCHANGE,
+    'BY MR. REYES:',
+    ...EXCHANGE,
+    'BY MS. OKAFOR:',
+    ...EXCHANGE,
+  ];
+  expect(await describeExaminations(texts, 'deposition')).toEqual([
+    'null, examination, Mr. Reyes',
+    'null, examination, Ms. Okafor',
+  ]);
+});
