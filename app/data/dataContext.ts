@@ -12,6 +12,7 @@ export interface DataContext {
   database: Database;
   files: FileStore;
   generateId: () => string;
+  computeSha256: DataServices['computeSha256'];
 }
 
 /** A restored backup has the records of media files, but not the files. */
@@ -26,7 +27,7 @@ async function detachMissingMedia(database: Database, files: FileStore): Promise
 
 /** Opens and migrates the database, and deletes the files that an earlier run left behind. */
 export async function openDataContext(services: DataServices): Promise<DataContext> {
-  const { fileSystem, generateId } = services;
+  const { fileSystem, generateId, computeSha256 } = services;
   const files = new FileStore(fileSystem, generateId);
   await files.createDirectory();
   const database = await openDatabase(services.openDatabaseConnection);
@@ -35,7 +36,7 @@ export async function openDataContext(services: DataServices): Promise<DataConte
     await detachMissingMedia(database, files);
     await fileSystem.clearTemporaryFiles();
     await eraseDeletedCases(database);
-    return { database, files, generateId };
+    return { database, files, generateId, computeSha256 };
   } catch (error) {
     await database.close();
     throw error;

@@ -35,6 +35,8 @@ export interface DataServices {
   openDatabaseConnection(): Promise<SqlDatabase>;
   fileSystem: FileSystem;
   generateId(): string;
+  /** Returns the SHA-256 of `text` in UTF-8, as lowercase hexadecimal digits. */
+  computeSha256(text: string): Promise<string>;
 }
 
 /** Everything that differs between a device, a test and the browser preview. */

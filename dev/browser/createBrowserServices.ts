@@ -1,3 +1,4 @@
+import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createStore } from 'idb-keyval';
 import appConfig from '../../app.json';
@@ -34,6 +35,7 @@ export async function createBrowserServices(dataDirectoryName: string): Promise<
     openDatabaseConnection: async () => connection,
     fileSystem,
     generateId: () => crypto.randomUUID(),
+    computeSha256: (text) => digestStringAsync(CryptoDigestAlgorithm.SHA256, text),
     appVersion: appConfig.expo.version,
     keyValueStore: AsyncStorage,
     ...createBrowserFileInputs(fileSystem),

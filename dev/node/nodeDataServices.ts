@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 import path from 'node:path';
 import type { DataServices } from '@/platform/services';
 import { createNodeFileSystem } from './nodeFileSystem';
@@ -14,5 +14,6 @@ export function createNodeDataServices(rootDirectory: string): DataServices {
     openDatabaseConnection: async () => openNodeSqlDatabase(getDatabasePath(rootDirectory)),
     fileSystem: createNodeFileSystem(rootDirectory),
     generateId: () => randomUUID(),
+    computeSha256: async (text) => createHash('sha256').update(text).digest('hex'),
   };
 }

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import JSZip from 'jszip';
 import { getPages } from '@/data/repositories/transcriptTextRepository';
-import { loadCaseContents } from '@/features/case-package/caseContents';
+import { loadCaseForExport } from '@/features/merging/packageHistory';
 import { computeChecksum } from '@/features/case-package/checksums';
 import { importCasePackage } from '@/features/case-package/importCasePackage';
 import { openCasePackage } from '@/features/case-package/openCasePackage';
@@ -81,9 +81,10 @@ export async function addCompleteCase(data, name = 'Smith v. Acme') {
 
 /** `selection` overrides the default: the whole case, for the team. */
 export async function exportPackage(data, caseId, { signal, onProgress, ...selection } = {}) {
-  const caseContents = await loadCaseContents(data, caseId);
+  const caseContents = await loadCaseForExport(data, caseId);
   const request = {
     type: 'casePackage',
+    author: 'Mara Reyes',
     caseContents,
     audience: 'team',
     transcriptId: null,

@@ -35,6 +35,8 @@ const WORK_PRODUCT_NAMES: CountName[] = [
   'folderCount',
 ];
 
+const FILE_NAMES: CountName[] = ['transcriptCount', 'pageCount', 'exhibitCount'];
+
 const OTHER_NAMES = (Object.keys(ICONS) as CountName[]).filter(
   (name) => !WORK_PRODUCT_NAMES.includes(name),
 );
@@ -49,6 +51,8 @@ const WORK_PRODUCT_STATES = {
 type WorkProductState = keyof typeof WORK_PRODUCT_STATES;
 
 interface PackageContentsProps {
+  /** A review file has no transcripts or exhibits. */
+  isReview?: boolean;
   summary: ContentsSummary;
   /** The counts of notes and the like, which are listed even when they are left out. */
   workProduct: ContentsSummary;
@@ -57,6 +61,7 @@ interface PackageContentsProps {
 
 /** What a package holds, with the private part set apart. */
 export function PackageContents({
+  isReview = false,
   summary,
   workProduct,
   workProductState,
@@ -65,10 +70,10 @@ export function PackageContents({
   const { icon, color } = WORK_PRODUCT_STATES[workProductState];
   const workProductNames = WORK_PRODUCT_NAMES.filter((name) => workProduct[name] > 0);
   return (
-    <FormSection title={t('casePackage.contents.title')}>
+    <FormSection title={t(isReview ? 'merging.export.contents' : 'casePackage.contents.title')}>
       <Card>
         <View style={styles.group}>
-          {OTHER_NAMES.map((name) => (
+          {OTHER_NAMES.filter((name) => !isReview || !FILE_NAMES.includes(name)).map((name) => (
             <CountRow key={name} name={name} count={summary[name]} />
           ))}
         </View>

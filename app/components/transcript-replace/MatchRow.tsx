@@ -20,7 +20,10 @@ import { Excerpt } from './Excerpt';
 interface MatchRowProps {
   item: RecordMatch;
   alignment: Alignment;
+  oldVersionLabel?: string;
   newVersionLabel: string;
+  /** The range is not stored yet, so it is left out instead of deleted. */
+  isIncoming?: boolean;
   /** The user's decision, or null if there is none. */
   resolution: Resolution | null;
   onResolve: (resolution: Resolution | null) => void;
@@ -39,7 +42,9 @@ function getNewVersionLabel(label: string, range: LineRange | null, isSuggestion
 export function MatchRow({
   item,
   alignment,
+  oldVersionLabel = t('replace.currentVersion'),
   newVersionLabel,
+  isIncoming = false,
   resolution,
   onResolve,
   onChooseLines,
@@ -59,7 +64,7 @@ export function MatchRow({
   const citation = newRange ? formatCitation(newRange) : '';
   const outcomeText =
     resolution === 'delete'
-      ? t('replace.item.willBeDeleted')
+      ? t(isIncoming ? 'merging.moved.leftOut' : 'replace.item.willBeDeleted')
       : t(citation === oldCitation ? 'replace.item.staysAt' : 'replace.item.movesTo', { citation });
   useChangeAnnouncement(isUndecided ? null : outcomeText, record.id);
   const excerptStyle = !isCompact && styles.column;
@@ -75,7 +80,7 @@ export function MatchRow({
           <IconButton
             icon="trash-outline"
             color="danger"
-            label={t('replace.item.deleteFor', { name })}
+            label={t(isIncoming ? 'merging.moved.leaveOutFor' : 'replace.item.deleteFor', { name })}
             onPress={() => onResolve('delete')}
             style={styles.delete}
           />
@@ -89,7 +94,7 @@ export function MatchRow({
       <View style={[styles.excerpts, !isCompact && styles.sideBySide]}>
         <Excerpt
           label={t('replace.item.labeledCitation', {
-            label: t('replace.currentVersion'),
+            label: oldVersionLabel,
             citation: oldCitation,
           })}
           parts={oldParts}

@@ -4,7 +4,7 @@ import { t } from '@/i18n';
 import type { Designation, Ruling } from './entities';
 
 /** The most restrictive ruling comes first, so that combining never admits excluded testimony. */
-const RULING_PRECEDENCE: readonly Ruling[] = ['sustained', 'reserved', 'overruled'];
+export const RULING_PRECEDENCE: readonly Ruling[] = ['sustained', 'reserved', 'overruled'];
 
 /** The fields that combining reads. The migration has no others. */
 type Combinable = Pick<

@@ -1,23 +1,44 @@
-import { str as updateCrc32 } from 'crc-32';
+import type { DataServices } from '@/platform/services';
 import { forEachInBatches, PAGE_BATCH_SIZE } from './forEachInBatches';
 import { createYieldPoint } from './progress';
 import type { TranscriptPage } from './transcriptText';
 
+type Hasher = Pick<DataServices, 'computeSha256'>;
+
+async function hashPages(
+  { computeSha256 }: Hasher,
+  pages: readonly TranscriptPage[],
+  formatPage: (page: TranscriptPage) => string,
+  signal?: AbortSignal,
+): Promise<string> {
+  const parts: string[] = [];
+  await forEachInBatches(pages, PAGE_BATCH_SIZE, createYieldPoint(signal), (page) =>
+    parts.push(formatPage(page)),
+  );
+  return computeSha256(parts.join(''));
+}
+
 /**
  * Identifies a version of a transcript by the text, page and line number of each numbered line, so
- * a range means the same in two versions with equal hashes. It is equal on every device. A CRC-32
- * with the length is enough to tell the few versions of one transcript apart, and is fast on Hermes.
+ * a range means the same in two versions with equal hashes. It is equal on every device.
  */
-export async function computeTextHash(
+export function computeTextHash(
+  hasher: Hasher,
   pages: readonly TranscriptPage[],
   signal?: AbortSignal,
 ): Promise<string> {
-  let checksum = 0;
-  let length = 0;
-  await forEachInBatches(pages, PAGE_BATCH_SIZE, createYieldPoint(signal), ({ page, lines }) => {
-    const content = lines.map(({ line, text }) => `${page}:${line} ${text}\f`).join('');
-    checksum = updateCrc32(content, checksum);
-    length += content.length;
-  });
-  return `${length}-${(checksum >>> 0).toString(16)}`;
+  const formatPage = ({ page, lines }: TranscriptPage): string =>
+    lines.map(({ line, text }) => `${page}:${line} ${text}\n`).join('');
+  return hashPages(hasher, pages, formatPage, signal);
+}
+
+/** As computeTextHash without the numbers, so it is equal for a text that is numbered differently. */
+export function computeWordHash(
+  hasher: Hasher,
+  pages: readonly TranscriptPage[],
+  signal?: AbortSignal,
+): Promise<string> {
+  const formatPage = ({ lines }: TranscriptPage): string =>
+    lines.map(({ text }) => `${text}\n`).join('');
+  return hashPages(hasher, pages, formatPage, signal);
 }

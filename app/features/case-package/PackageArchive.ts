@@ -37,10 +37,16 @@ function createDamageError(name: string, problem: string, cause?: Error): Packag
   return new PackageError('damagedFile', `Entry ${name} ${problem}`, { name, cause });
 }
 
+function assertMatch(actual: Checksum | undefined, expected: Checksum): void {
+  if (actual?.size === expected.size && actual.crc32 === expected.crc32) return;
+  throw createDamageError(expected.name, 'does not match its size and checksum');
+}
+
 /** The entries of a package. An entry's name is only ever a key here, never a file path. */
 export class PackageArchive {
   private readonly entryByName: Map<string, JSZip.JSZipObject>;
   private checksumByName = new Map<string, Checksum>();
+  private readonly uncheckedReads = new Map<string, Checksum>();
 
   constructor(entries: readonly JSZip.JSZipObject[]) {
     this.entryByName = indexEntries(entries);
@@ -51,12 +57,26 @@ export class PackageArchive {
     this.checksumByName = new Map(checksums.map((checksum) => [checksum.name, checksum]));
   }
 
-  /** Returns the declared size. Throws if the entry or its checksum is missing. */
-  getSize(name: string): number {
+  hasChecksum(name: string): boolean {
+    return this.checksumByName.has(name);
+  }
+
+  /** Throws if the entry or its checksum is missing. */
+  getChecksum(name: string): Checksum {
     this.getEntry(name);
     const checksum = this.checksumByName.get(name);
     if (!checksum) throw createDamageError(name, 'has no checksum');
-    return checksum.size;
+    return checksum;
+  }
+
+  /** Returns the declared size. */
+  getSize(name: string): number {
+    return this.getChecksum(name).size;
+  }
+
+  /** Verifies an entry that was read before `setChecksums`. */
+  verifyReadEntry(name: string): void {
+    assertMatch(this.uncheckedReads.get(name), this.getChecksum(name));
   }
 
   /** Throws as soon as an entry exceeds its declared size, which enforces the `unpackedSize` limit. */
@@ -66,15 +86,14 @@ export class PackageArchive {
     await drainStream(this.getEntry(name).internalStream('uint8array'), {
       mapError: (error) => createDamageError(name, 'cannot be unpacked', error),
       onChunk: (bytes) => {
-        if (!expected) return onChunk(bytes);
         actual = extendChecksum(actual, bytes);
-        if (actual.size > expected.size) throw createDamageError(name, 'exceeds its declared size');
+        if (expected && actual.size > expected.size)
+          throw createDamageError(name, 'exceeds its declared size');
         return onChunk(bytes);
       },
     });
-    if (expected && (actual.size !== expected.size || actual.crc32 !== expected.crc32)) {
-      throw createDamageError(name, 'does not match its size and checksum');
-    }
+    if (expected) assertMatch(actual, expected);
+    else this.uncheckedReads.set(name, actual);
   }
 
   /** Decodes in chunks, with `onChunk` awaited after each: the device's TextDecoder is JavaScript. */

@@ -13,6 +13,7 @@ import type {
 } from '@/data/core/entities';
 import { createYieldPoint } from '@/data/core/progress';
 import type { MediaFile, PageTimes } from '@/data/core/recording';
+import type { SqlReader } from '@/data/database/Database';
 import type { DataContext } from '@/data/dataContext';
 import { getCase } from '@/data/repositories/caseRepository';
 import { listDesignations } from '@/data/repositories/designationRepository';
@@ -48,7 +49,10 @@ export interface CaseContents {
   exhibits: WithFileSize<Exhibit>[];
 }
 
-export async function loadCaseContents(data: DataContext, caseId: string): Promise<CaseContents> {
+export async function loadCaseContents(
+  data: Pick<DataContext, 'files'> & { database: SqlReader },
+  caseId: string,
+): Promise<CaseContents> {
   const { database, files } = data;
   const yieldIfDue = createYieldPoint();
 

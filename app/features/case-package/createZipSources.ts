@@ -7,7 +7,8 @@ import { getNumbering, getPages } from '@/data/repositories/transcriptTextReposi
 import type { OutputContext } from '@/features/testimony/quoteLines';
 import { formatTranscriptLabel } from '@/features/transcripts/transcriptLabels';
 import type { CaseContents } from './caseContents';
-import { encodeManifest, encodeRows } from './encodeEntries';
+import { encodeLists, encodeRows } from './encodeEntries';
+import { HISTORY_FILE_NAME, type PackageHistory } from './historySchema';
 import {
   FORMAT_NAME,
   FORMAT_VERSION,
@@ -60,6 +61,7 @@ function addExhibitEntryName<Item extends Exhibit>(
 export async function createZipSources(
   { database, files }: OutputContext,
   contents: CaseContents,
+  history: PackageHistory,
   signal?: AbortSignal,
 ): Promise<ZipSource[]> {
   const transcripts = contents.transcripts.map(addTranscriptEntryNames);
@@ -99,12 +101,21 @@ export async function createZipSources(
     });
   }
 
-  return [
+  const recordSources = [
     {
       name: MANIFEST_FILE_NAME,
       isCompressed: true,
-      readContent: () => encodeManifest(manifest, createYieldPoint(signal)),
+      readContent: () => encodeLists(manifest, createYieldPoint(signal)),
     },
+    {
+      name: HISTORY_FILE_NAME,
+      isCompressed: true,
+      readContent: () => encodeLists(history, createYieldPoint(signal)),
+    },
+  ];
+  if (history.isReview) return recordSources;
+  return [
+    ...recordSources,
     ...transcripts.flatMap((transcript) => [
       {
         name: transcript.sourceEntry,

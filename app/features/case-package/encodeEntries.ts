@@ -1,7 +1,6 @@
 import { chunk, sumBy } from 'es-toolkit';
 import { forEachInBatches, ROW_BATCH_SIZE } from '@/data/core/forEachInBatches';
 import type { YieldPoint } from '@/data/core/progress';
-import type { Manifest } from './manifestSchema';
 import { assertWithinLimit } from './packageLimits';
 
 /** Returns the rows as UTF-8, each followed by a line feed. */
@@ -31,12 +30,9 @@ function getSeparator(index: number, items: readonly unknown[]): string {
 }
 
 /** Writes a record per row, which is readable in an editor and lets the loop yield. */
-export async function encodeManifest(
-  manifest: Manifest,
-  yieldIfDue: YieldPoint,
-): Promise<Uint8Array> {
+export async function encodeLists(content: object, yieldIfDue: YieldPoint): Promise<Uint8Array> {
   const rows = ['{'];
-  const members = Object.entries(manifest);
+  const members = Object.entries(content);
   for (const [memberIndex, [key, value]] of members.entries()) {
     const separator = getSeparator(memberIndex, members);
     if (!Array.isArray(value)) {

@@ -55,6 +55,7 @@ test('entries have names that a recipient without the app can read', async () =>
   const zip = await JSZip.loadAsync(await exportPackageBytes(data, sample.caseId));
   expect(Object.keys(zip.files)).toEqual([
     'case.json',
+    'history.json',
     'transcripts/001 J Doe 2026-03-03.txt',
     'pages/001 J Doe 2026-03-03.jsonl',
     'transcripts/002 Nils Lindqvist 2026-03-18.txt',

@@ -3,29 +3,35 @@ import { writeFileInChunks } from '@/data/files/writeFileInChunks';
 import { formatOutputFileName } from '@/features/outputs/outputNames';
 import type { OutputContext } from '@/features/testimony/quoteLines';
 import type { PickedFile } from '@/platform/fileSystem';
+import { createPackageHistory, type ExportableCase } from '@/features/merging/packageHistory';
+import { t } from '@/i18n';
 import type { CaseContents } from './caseContents';
 import { CHECKSUMS_FILE_NAME, computeChecksum, type Checksum } from './checksums';
 import { createZipSources } from './createZipSources';
 import { estimatePackage } from './estimatePackage';
 import { assertWithinLimit } from './packageLimits';
-import { selectContents, type PackageAudience, type PackageSelection } from './selectContents';
+import { selectContents, type PackageSelection } from './selectContents';
 import { writeZip, type ZipSource } from './writeZip';
 
 export const PACKAGE_MIME_TYPE = 'application/zip';
 
 export interface PackageRequest extends PackageSelection {
-  type: 'casePackage';
+  /** A review file has the work alone, without transcripts or exhibits. */
+  type: 'casePackage' | 'reviewFile';
+  /** The user's name. */
+  author: string | null;
   /** The case as the user saw it when choosing, so that nothing added since is sent unseen. */
-  caseContents: CaseContents;
+  caseContents: ExportableCase;
 }
 
 /** A package for the team always has work product: at least the lawyer's own file names. */
 function createFileName(
   { caseName, transcripts }: CaseContents,
-  audience: PackageAudience,
+  { type, audience }: PackageRequest,
 ): string {
   const deponents = transcripts.length === 1 ? transcripts.map(({ deponent }) => deponent) : [];
-  return formatOutputFileName([caseName, ...deponents], audience === 'team', 'zip');
+  const suffixes = type === 'reviewFile' ? [t('merging.reviewFileName')] : [];
+  return formatOutputFileName([caseName, ...deponents, ...suffixes], audience === 'team', 'zip');
 }
 
 /** Adds the last entry, which lists the size and checksum of each entry before it. */
@@ -59,12 +65,13 @@ export async function exportCasePackage(
   { signal, onProgress }: ProgressOptions = {},
 ): Promise<PickedFile> {
   const contents = selectContents(request.caseContents, request);
-  const estimate = estimatePackage(contents);
+  const estimate = estimatePackage(contents, request.type === 'reviewFile');
   assertWithinLimit('packageSize', estimate.size);
   assertWithinLimit('fileCount', estimate.fileCount);
 
-  const sources = appendChecksums(await createZipSources(data, contents, signal), signal);
-  const name = createFileName(contents, request.audience);
+  const history = await createPackageHistory(data, request, contents, signal);
+  const sources = appendChecksums(await createZipSources(data, contents, history, signal), signal);
+  const name = createFileName(contents, request);
   const uri = await data.files.createTemporaryUri(name);
   const yieldIfDue = createYieldPoint(signal);
   let size = 0;

@@ -28,9 +28,12 @@ import { putExaminations, putWitnesses } from '@/data/repositories/witnessReposi
 import { findDeponentId } from '@/features/transcripts/updateTranscriptDetails';
 import { storeExaminations } from '@/features/witnesses/storeExaminations';
 import { recoverLegends } from '@/features/transcript-parser/legends/recoverLegends';
+import { isPdfHeader, readFileHeader } from '@/features/exhibits/validateExhibitFile';
+import { EMPTY_HISTORY, writeHistory, type CaseHistory } from '@/features/merging/caseState';
+import { convertPackageHistory } from '@/features/merging/packageHistory';
 import type { ChunkHandler } from './drainStream';
 import { findUnusedCaseName } from './findUnusedCaseName';
-import { MANIFEST_FILE_NAME, type ManifestTranscript } from './manifestSchema';
+import { MANIFEST_FILE_NAME, type Manifest, type ManifestTranscript } from './manifestSchema';
 import type { CasePackage } from './openCasePackage';
 import { PackageError } from './PackageError';
 import { decodePage } from './pageCodec';
@@ -42,7 +45,7 @@ const PAGES_COST_FACTOR = 15;
 
 type UnpackedTranscript = ManifestTranscript & StoredTranscript;
 
-interface ImportJob extends CasePackage {
+export interface ImportJob extends CasePackage {
   data: DataContext;
   signal: AbortSignal | undefined;
   /** Returns a chunk handler that advances the progress, yields and checks for cancellation. */
@@ -69,7 +72,16 @@ function createProgressTracker(
   };
 }
 
-function unpackFile(job: ImportJob, entryName: string, filePath: string): Promise<void> {
+export function createImportJob(
+  data: DataContext,
+  casePackage: CasePackage,
+  options: ProgressOptions,
+): ImportJob {
+  const trackChunks = createProgressTracker(casePackage, options);
+  return { ...casePackage, data, signal: options.signal, trackChunks };
+}
+
+export function unpackFile(job: ImportJob, entryName: string, filePath: string): Promise<void> {
   const { files } = job.data;
   const trackChunk = job.trackChunks(1);
   return writeFileInChunks(files.fileSystem, files.getUri(filePath), (writeChunk) =>
@@ -80,8 +92,23 @@ function unpackFile(job: ImportJob, entryName: string, filePath: string): Promis
   );
 }
 
+export async function unpackExhibit(
+  job: ImportJob,
+  { entry, label }: Manifest['exhibits'][number],
+  filePath: string,
+): Promise<void> {
+  await unpackFile(job, entry, filePath);
+  const file = {
+    uri: job.data.files.getUri(filePath),
+    name: entry,
+    size: job.archive.getSize(entry),
+  };
+  if (isPdfHeader(await readFileHeader(job.data, file))) return;
+  throw new PackageError('exhibitNotPdf', `Entry ${entry} has no PDF header`, { name: label });
+}
+
 /** Decodes a transcript's pages entry, and checks it against the transcript's record. */
-async function decodeTranscriptPages(
+export async function decodeTranscriptPages(
   text: string,
   { pagesEntry, pageCount, lineCount }: ManifestTranscript,
   signal?: AbortSignal,
@@ -108,6 +135,22 @@ async function decodeTranscriptPages(
   return pages;
 }
 
+/** `filePath` is the unpacked source file, from which the legends of format version 1 are read. */
+export async function readTranscriptPages(
+  job: ImportJob,
+  transcript: ManifestTranscript,
+  filePath: string,
+): Promise<TranscriptPage[]> {
+  const text = await job.archive.readText(
+    transcript.pagesEntry,
+    job.trackChunks(PAGES_COST_FACTOR),
+  );
+  const pages = await decodeTranscriptPages(text, transcript, job.signal);
+  if (job.formatVersion > 1) return pages;
+  const { files } = job.data;
+  return recoverLegends(pages, await files.fileSystem.readBytes(files.getUri(filePath)));
+}
+
 async function insertTranscripts(
   transaction: SqlTransaction,
   job: ImportJob,
@@ -115,14 +158,7 @@ async function insertTranscripts(
 ): Promise<void> {
   const validateRanges = createRangeValidator(job.manifest);
   for (const transcript of transcripts) {
-    const trackChunk = job.trackChunks(PAGES_COST_FACTOR);
-    const text = await job.archive.readText(transcript.pagesEntry, trackChunk);
-    let pages = await decodeTranscriptPages(text, transcript, job.signal);
-    if (job.formatVersion === 1) {
-      const { files } = job.data;
-      const bytes = await files.fileSystem.readBytes(files.getUri(transcript.filePath));
-      pages = await recoverLegends(pages, bytes);
-    }
+    const pages = await readTranscriptPages(job, transcript, transcript.filePath);
     const numbering = pages.map(createPageNumbering);
     validateRanges(transcript, numbering);
     const { lastPosition } = transcript;
@@ -144,6 +180,7 @@ async function insertTranscripts(
 async function storeCase(
   job: ImportJob,
   name: string,
+  history: CaseHistory,
   createFilePath: (extension: string) => string,
 ): Promise<Case> {
   const { data, manifest } = job;
@@ -158,7 +195,7 @@ async function storeCase(
   const exhibits: Exhibit[] = [];
   for (const exhibit of manifest.exhibits) {
     const filePath = createFilePath('pdf');
-    await unpackFile(job, exhibit.entry, filePath);
+    await unpackExhibit(job, exhibit, filePath);
     exhibits.push({ ...exhibit, caseId, filePath });
   }
 
@@ -186,8 +223,9 @@ async function storeCase(
     await insertErrata(transaction, manifest.errata);
     await insertMediaFiles(transaction, manifest.mediaFiles);
     await insertPageTimes(transaction, manifest.lineTimes);
+    await writeHistory(transaction, caseId, EMPTY_HISTORY, history);
     // Verified last, so that the checks above can name a more exact cause.
-    await job.archive.streamBytes(MANIFEST_FILE_NAME, createYieldPoint(job.signal));
+    job.archive.verifyReadEntry(MANIFEST_FILE_NAME);
     return newCase;
   });
 }
@@ -203,16 +241,21 @@ export async function importCasePackage(
   options: ProgressOptions = {},
 ): Promise<Case> {
   const name = requireName(typedName, MAX_CASE_NAME_LENGTH);
-  const job: ImportJob = {
-    ...casePackage,
-    data,
-    signal: options.signal,
-    manifest: await regenerateIds(casePackage.manifest, data.generateId, options.signal),
-    trackChunks: createProgressTracker(casePackage, options),
-  };
+  const { signal } = options;
+  const manifest = await regenerateIds(casePackage.manifest, data.generateId, signal);
+  const history = casePackage.history
+    ? await convertPackageHistory(
+        casePackage.history,
+        casePackage.manifest,
+        manifest,
+        data.generateId,
+        signal,
+      )
+    : EMPTY_HISTORY;
+  const job = createImportJob(data, { ...casePackage, manifest }, options);
   try {
     return await data.files.writeWithRollback((createFilePath) =>
-      storeCase(job, name, createFilePath),
+      storeCase(job, name, history, createFilePath),
     );
   } finally {
     // The log now has the size of the case, even after a rollback. Start-up repeats this.

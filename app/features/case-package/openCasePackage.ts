@@ -2,6 +2,7 @@ import { sum } from 'es-toolkit';
 import { createYieldPoint } from '@/data/core/progress';
 import type { DataContext } from '@/data/dataContext';
 import { checksumSchema, CHECKSUMS_FILE_NAME } from './checksums';
+import { HISTORY_FILE_NAME, parseHistory, type PackageHistory } from './historySchema';
 import { loadZip } from './loadZip';
 import { MANIFEST_FILE_NAME, versionSchema, type Manifest } from './manifestSchema';
 import { PackageArchive } from './PackageArchive';
@@ -16,6 +17,8 @@ export interface CasePackage {
   manifest: Manifest;
   /** The version in which the package was written. `manifest` is always in the current one. */
   formatVersion: number;
+  /** Null in format version 1. */
+  history: PackageHistory | null;
 }
 
 /** Validates case.json, and checks that the files it names exist. It changes nothing. */
@@ -38,9 +41,12 @@ export async function openCasePackage(
   const { formatVersion } = versionSchema.parse(manifestJson);
   const checksums = await readJson(CHECKSUMS_FILE_NAME);
   archive.setChecksums(await parseList(checksumSchema, checksums, CHECKSUMS_FILE_NAME, signal));
-  const entryNames = listEntryNames(manifest);
+  const history = archive.hasChecksum(HISTORY_FILE_NAME)
+    ? await parseHistory(await readJson(HISTORY_FILE_NAME), signal)
+    : null;
+  const entryNames = history?.isReview ? [] : listEntryNames(manifest);
   assertWithinLimit('fileCount', entryNames.length);
   const sizes = [MANIFEST_FILE_NAME, ...entryNames].map((name) => archive.getSize(name));
   assertWithinLimit('unpackedSize', sum(sizes));
-  return { archive, manifest, formatVersion };
+  return { archive, manifest, formatVersion, history };
 }

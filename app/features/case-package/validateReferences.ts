@@ -1,6 +1,7 @@
 import { getWitnessKey } from '@/data/core/names';
 import { createYieldPoint, type YieldPoint } from '@/data/core/progress';
 import { t } from '@/i18n';
+import { findMisplacedFolderIds, MAX_FOLDER_DEPTH } from '@/features/folders/folderDepth';
 import { MANIFEST_FILE_NAME, type ListName, type Manifest } from './manifestSchema';
 import { PackageError } from './PackageError';
 
@@ -23,7 +24,7 @@ function assertUnique(subject: string, keys: readonly string[]): void {
   if (new Set(keys).size !== keys.length) throw createInvalidDataError(subject, 'has duplicates');
 }
 
-function assertAcyclic(folders: Manifest['folders']): void {
+function assertFolderTree(folders: Manifest['folders']): void {
   const childIds = new Map<string | null, string[]>();
   for (const { id, parentId } of folders) {
     const siblingIds = childIds.get(parentId) ?? [];
@@ -33,6 +34,10 @@ function assertAcyclic(folders: Manifest['folders']): void {
   const reachableIds = new Set(childIds.get(null));
   for (const id of reachableIds) childIds.get(id)?.forEach((childId) => reachableIds.add(childId));
   if (reachableIds.size < folders.length) throw createInvalidDataError('folders', 'has a cycle');
+  if (findMisplacedFolderIds(folders).length === 0) return;
+  throw new PackageError('folderDepth', `Folders are nested more than ${MAX_FOLDER_DEPTH} deep`, {
+    limit: MAX_FOLDER_DEPTH,
+  });
 }
 
 /** Each transcript's media files must be numbered from 0, and its line times must refer to them. */
@@ -131,7 +136,10 @@ export async function validateReferences(manifest: Manifest, signal?: AbortSigna
       throw createDanglingError('designations', 'issueCodes', issueCodeId);
     }
   }
-  assertAcyclic(manifest.folders);
+  assertFolderTree(manifest.folders);
+  if (manifest.designations.some(({ id, answeredIds }) => answeredIds.includes(id))) {
+    throw new PackageError('selfCounter', 'A designation has its own id in answeredIds');
+  }
   await assertValidRecordings(manifest, yieldIfDue);
   assertUnique(
     'witnesses',

@@ -12,6 +12,7 @@ import {
 } from '@/data/repositories/folderRepository';
 import { t } from '@/i18n';
 import { flattenFolders } from './flattenFolders';
+import { findMisplacedFolderIds, MAX_FOLDER_DEPTH } from './folderDepth';
 
 const MAX_FOLDER_NAME_LENGTH = 100;
 
@@ -26,6 +27,17 @@ function assertUniqueName(folders: readonly Folder[], folder: Folder): void {
   throw new UserFacingError(
     `Duplicate folder name: folderId ${conflict.id} has the same name and parentId`,
     t('folders.errors.nameUsed', { name: conflict.name }),
+  );
+}
+
+/** A package with deeper folders would be refused. */
+function assertDepth(folders: readonly Folder[], folder: Folder): void {
+  const otherFolders = folders.filter(({ id }) => id !== folder.id);
+  const countTooDeep = (items: readonly Folder[]): number => findMisplacedFolderIds(items).length;
+  if (countTooDeep([...otherFolders, folder]) <= countTooDeep(folders)) return;
+  throw new UserFacingError(
+    `Invalid parentId ${folder.parentId}: the depth would exceed ${MAX_FOLDER_DEPTH}`,
+    t('folders.errors.tooDeep', { limit: MAX_FOLDER_DEPTH }),
   );
 }
 
@@ -46,6 +58,7 @@ export function createFolder(
       sortOrder: getNextSortOrder(folders),
     };
     assertUniqueName(folders, folder);
+    assertDepth(folders, folder);
     await insertFolders(transaction, [folder]);
     return folder;
   });
@@ -74,6 +87,7 @@ export function moveFolder(
       );
     }
     assertUniqueName(folders, { ...folder, parentId });
+    assertDepth(folders, { ...folder, parentId });
     await updateFolder(transaction, folder.id, { parentId, sortOrder: getNextSortOrder(folders) });
   });
 }

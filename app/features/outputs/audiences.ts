@@ -14,6 +14,7 @@ import type {
 import type { LineTimeKind, MediaFile, PageTimes } from '@/data/core/recording';
 import { sanitizeFileName } from '@/data/files/sanitizeFileName';
 import { t } from '@/i18n';
+import type { ListName } from '@/features/case-package/manifestSchema';
 
 // The allowlists: which records and fields each audience can receive. Every output passes its
 // records through this module. Each table is exhaustive, so an unclassified field is a type error.
@@ -181,6 +182,33 @@ const MARKUP_AUDIENCES: Record<MarkupKind, readonly Audience[]> = {
   flag: TEAM,
   note: TEAM,
 };
+
+/** Null for a list that only the team receives. */
+const FIELD_RULES_BY_LIST: Record<
+  ListName,
+  Record<string, 'everyone' | { audiences: readonly Audience[] }> | null
+> = {
+  witnesses: WITNESS_FIELDS,
+  transcripts: TRANSCRIPT_FIELDS,
+  exhibits: EXHIBIT_FIELDS,
+  folders: null,
+  folderItems: null,
+  issueCodes: ISSUE_CODE_FIELDS,
+  designations: DESIGNATION_FIELDS,
+  markups: MARKUP_FIELDS,
+  restrictions: RESTRICTION_FIELDS,
+  errata: ERRATUM_FIELDS,
+  examinations: EXAMINATION_FIELDS,
+  mediaFiles: MEDIA_FILE_FIELDS,
+  // discloseLineTimes filters `times`, and a filtered value has no version.
+  lineTimes: { transcriptId: 'everyone', times: 'everyone' },
+};
+
+/** A field's version goes only where the field goes: it would show that a note was written. */
+export function isFieldDisclosed(list: ListName, field: string, audience: Audience): boolean {
+  const rule = FIELD_RULES_BY_LIST[list]?.[field] ?? { audiences: TEAM };
+  return rule === 'everyone' || rule.audiences.includes(audience);
+}
 
 /** Returns `records` with a substitute in each field that `audience` cannot receive. */
 function applyFieldRules<Entity, Item extends Entity>(

@@ -18,7 +18,7 @@ import { createTestData } from '../../../test/helpers/testData';
 import { createTestPrinter } from '../../../test/helpers/testPrinter';
 import { insertFolderItems, insertFolders } from '@/data/repositories/folderRepository';
 import { updateTranscript } from '@/data/repositories/transcriptRepository';
-import { loadCaseContents } from '@/features/case-package/caseContents';
+import { loadCaseForExport } from '@/features/merging/packageHistory';
 import { createCase } from '@/features/cases/caseActions';
 import { createExportCopy } from '@/features/reports/exportReport';
 import { generateReport } from '@/features/reports/generateReport';
@@ -158,7 +158,8 @@ async function createRequest(data, variant) {
     isCondensed: false,
     transcriptId: variant.type === 'casePackage' && !variant.isFiltered ? null : transcriptId,
     range: parseRange('1:1-1:4'),
-    caseContents: await loadCaseContents(data, caseId),
+    author: 'Mara Reyes',
+    caseContents: await loadCaseForExport(data, caseId),
     ...variant,
   };
 }

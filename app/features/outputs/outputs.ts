@@ -34,7 +34,7 @@ export type OutputRequest = DocumentRequest | PackageRequest;
 type OutputType = OutputRequest['type'];
 
 /** A package is streamed to its file. A document is null if there is nothing to report. */
-type BuiltOutput<Type extends OutputType> = Type extends 'casePackage'
+type BuiltOutput<Type extends OutputType> = Type extends PackageRequest['type']
   ? PickedFile
   : ReportDocument | null;
 
@@ -71,6 +71,7 @@ export const OUTPUTS: { [Type in OutputType]: OutputDefinition<Type> } = {
   markedTranscript: { formats: ['pdf'], audiences: ['court'], build: buildMarkedTranscriptExport },
   rangeList: { formats: ['txt'], audiences: ['court'], build: buildRangeListExport },
   casePackage: { formats: ['zip'], audiences: ['team', 'expert'], build: exportCasePackage },
+  reviewFile: { formats: ['zip'], audiences: ['team', 'expert'], build: exportCasePackage },
 };
 
 async function loadRedactor(
@@ -92,7 +93,7 @@ export async function buildOutput<Type extends OutputType>(
   const definition: OutputDefinition<Type> = OUTPUTS[request.type as Type];
   const anyRequest: OutputRequest = request;
   const redactor =
-    anyRequest.type !== 'casePackage' && anyRequest.isRedacted
+    !('caseContents' in anyRequest) && anyRequest.isRedacted
       ? await loadRedactor(data, anyRequest, options.signal)
       : null;
   const reader = new OutputReader(data.database, redactor);

@@ -7,6 +7,8 @@ export const FONT_SIZE_RANGE = { min: 13, max: 26 } as const;
 export const HANDS_FREE_SPEED_RANGE = { min: 1, max: 10 } as const;
 
 const settingsSchema = z.object({
+  /** Shown to others as the author of the user's work. */
+  authorName: z.string().nullable().catch(null),
   theme: z.enum(['system', 'light', 'dark']).catch('system'),
   readerFontSize: z.int().min(FONT_SIZE_RANGE.min).max(FONT_SIZE_RANGE.max).catch(15),
   showsTimestamps: z.boolean().catch(false),

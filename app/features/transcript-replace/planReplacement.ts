@@ -107,17 +107,30 @@ function countOccurrences(pages: TranscriptPage[], range: LineRange, words: stri
   return findWords(lines, words).length;
 }
 
+/** Matches a range in `newPages`. It is uncertain unless its `requiredText` occurs there once. */
+export function matchRecordRange(
+  alignment: Alignment,
+  { range, requiredText }: RangeRecord,
+  newPages: TranscriptPage[],
+): RangeMatch {
+  const match = alignment.matchRange(range);
+  return match.range && requiredText && countOccurrences(newPages, match.range, requiredText) !== 1
+    ? { kind: 'uncertain', range: match.range }
+    : match;
+}
+
 async function createPlan(
-  { database }: DataContext,
+  data: DataContext,
   transcriptId: string,
   source: ReplacementPlan['source'],
   newPages: TranscriptPage[],
   { signal, onProgress }: ProgressOptions,
 ): Promise<ReplacementPlan> {
+  const { database } = data;
   const transcript = await getTranscript(database, transcriptId);
   const oldPages = await getPages(database, transcriptId);
-  const oldText = { pages: oldPages, textHash: await computeTextHash(oldPages, signal) };
-  const newText = { pages: newPages, textHash: await computeTextHash(newPages, signal) };
+  const oldText = { pages: oldPages, textHash: await computeTextHash(data, oldPages, signal) };
+  const newText = { pages: newPages, textHash: await computeTextHash(data, newPages, signal) };
   const alignment =
     oldText.textHash === newText.textHash
       ? null
@@ -132,17 +145,12 @@ async function createPlan(
   const loggedMoves = new Map(
     isLogValid ? source.undoLog.ranges.map((move) => [move.id, move]) : [],
   );
-  function matchRecord({ id, range, requiredText }: RangeRecord): RangeMatch {
+  function matchRecord(record: RangeRecord): RangeMatch {
+    const { id, range } = record;
     const move = loggedMoves.get(id);
     if (move && compareLineRanges(move.after, range) === 0)
       return { kind: 'same', range: move.before };
-    if (!alignment) return { kind: 'same', range };
-    const match = alignment.matchRange(range);
-    return match.range &&
-      requiredText &&
-      countOccurrences(newPages, match.range, requiredText) !== 1
-      ? { kind: 'uncertain', range: match.range }
-      : match;
+    return alignment ? matchRecordRange(alignment, record, newPages) : { kind: 'same', range };
   }
 
   const yieldIfDue = createYieldPoint(signal);

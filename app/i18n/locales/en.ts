@@ -6,6 +6,7 @@ import exhibits from './en/exhibits.json';
 import folders from './en/folders.json';
 import fileImport from './en/fileImport.json';
 import issueCodes from './en/issueCodes.json';
+import merging from './en/merging.json';
 import parser from './en/parser.json';
 import reader from './en/reader.json';
 import replace from './en/replace.json';
@@ -27,6 +28,7 @@ export const en = {
   folders,
   fileImport,
   issueCodes,
+  merging,
   parser,
   reader,
   replace,

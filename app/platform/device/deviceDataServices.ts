@@ -1,5 +1,5 @@
 import { Mutex } from 'es-toolkit';
-import { randomUUID } from 'expo-crypto';
+import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
 import { openDatabaseAsync } from 'expo-sqlite';
 import type { DataServices } from '@/platform/services';
 import type { SqlDatabase } from '@/platform/sqlDatabase';
@@ -39,6 +39,7 @@ export function createDeviceDataServices(dataDirectoryName: string): DataService
   return {
     fileSystem,
     generateId: randomUUID,
+    computeSha256: (text) => digestStringAsync(CryptoDigestAlgorithm.SHA256, text),
     openDatabaseConnection: async () =>
       serializeStatements(
         await openDatabaseAsync('pageline.db', CONNECTION_OPTIONS, fileSystem.dataDirectoryUri),

@@ -4,7 +4,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
-import { loadCaseContents } from '@/features/case-package/caseContents';
+import { loadCaseForExport } from '@/features/merging/packageHistory';
 import { useData } from '@/hooks/appContext';
 import { useTask } from '@/hooks/useTask';
 import { t } from '@/i18n';
@@ -14,7 +14,7 @@ import { ExportForm } from './components/ExportForm';
 export function ExportCaseScreen({ route, navigation }: ScreenProps<'ExportCase'>): ReactNode {
   const { caseId, transcriptId = null } = route.params;
   const data = useData();
-  const query = useTask(caseId, () => loadCaseContents(data, caseId));
+  const query = useTask(caseId, () => loadCaseForExport(data, caseId));
   return (
     <Screen>
       <Header title={t('casePackage.export.title')} subtitle={query.value?.caseName} />

@@ -1,11 +1,13 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { CaseChoiceSheet } from '@/components/incoming-files/CaseChoiceSheet';
 import { usePickPackage } from '@/components/storage/usePickPackage';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { FormScrollView } from '@/components/ui/FormScrollView';
 import { Header } from '@/components/ui/Header';
 import { LoadingState } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
+import type { Case } from '@/data/core/entities';
 import { withZipExtension } from '@/features/deliveries/unpackDelivery';
 import { useAction } from '@/hooks/useAction';
 import { useOverlay } from '@/hooks/useOverlay';
@@ -13,6 +15,8 @@ import { t } from '@/i18n';
 import type { ScreenProps } from '@/navigation/routes';
 import { PackagePreview } from './components/PackagePreview';
 import { useOpenedPackage } from './hooks/useOpenedPackage';
+import { MergeOffer } from './merge/MergeOffer';
+import { MergePreview } from './merge/MergePreview';
 
 export function ImportPackageScreen({
   route,
@@ -31,11 +35,45 @@ export function ImportPackageScreen({
   });
   const chooseAnotherFile = usePickPackage((newFile) => navigation.setParams({ file: newFile }));
 
+  const [choice, setChoice] = useState<{ uri: string; target: Case }>();
+  const merge = result?.status === 'opened' ? result.merge : null;
+  const isReview = merge?.incoming.isReview ?? false;
+  // A review file can only be merged, so there is nothing to ask if its own case is here once.
+  const onlyTarget =
+    isReview && merge?.targets.isSameCase && merge.targets.cases.length === 1
+      ? merge.targets.cases[0]
+      : undefined;
+  const target = choice?.uri === file.uri ? choice.target : onlyTarget;
+
+  if (merge && target) {
+    return (
+      <Screen>
+        <Header
+          title={t('merging.title')}
+          subtitle={t('merging.subtitle', { name: target.name })}
+        />
+        <MergePreview caseId={target.id} incoming={merge.incoming} />
+      </Screen>
+    );
+  }
+
+  const mergeOffer = merge && (
+    <MergeOffer
+      targets={merge.targets}
+      onChoose={(target) => setChoice({ uri: file.uri, target })}
+    />
+  );
   return (
     <Screen>
-      <Header title={t('casePackage.import.title')} subtitle={file.name} />
+      <Header
+        title={t(isReview ? 'merging.title' : 'casePackage.import.title')}
+        subtitle={file.name}
+      />
       {result === null && <LoadingState message={t('casePackage.import.reading')} />}
-      {result?.status === 'opened' && <PackagePreview {...result} fileSize={file.size} />}
+      {isReview && <FormScrollView>{mergeOffer}</FormScrollView>}
+      {result?.status === 'opened' && !isReview && (
+        <PackagePreview {...result} fileSize={file.size} mergeOffer={mergeOffer} />
+      )}
       {result?.status === 'delivery' && (
         <EmptyState
           icon="archive-outline"

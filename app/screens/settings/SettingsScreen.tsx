@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
+import { useAuthorNamePrompt } from '@/components/authors/useAuthorNamePrompt';
 import { AppText } from '@/components/ui/AppText';
 import { ButtonGroup } from '@/components/ui/ButtonGroup';
 import { Card } from '@/components/ui/Card';
 import { FormScrollView } from '@/components/ui/FormScrollView';
 import { FormSection } from '@/components/ui/FormSection';
 import { Header } from '@/components/ui/Header';
+import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import {
@@ -13,6 +15,7 @@ import {
   type Settings,
 } from '@/features/settings/settingsStore';
 import { useServices, useSettings } from '@/hooks/appContext';
+import { useAction } from '@/hooks/useAction';
 import { useToast } from '@/hooks/useToast';
 import { t } from '@/i18n';
 import { AccountList } from './components/AccountList';
@@ -33,6 +36,7 @@ export function SettingsScreen(): ReactNode {
   const { appVersion } = useServices();
   const settings = useSettings((state) => state);
   const { showError } = useToast();
+  const editName = useAction(useAuthorNamePrompt(t('common.save')));
 
   function changeSettings(changes: Partial<Settings>): void {
     settings.updateSettings(changes).catch(showError);
@@ -76,6 +80,18 @@ export function SettingsScreen(): ReactNode {
             value={settings.defaultReportFormat}
             onChange={(defaultReportFormat) => changeSettings({ defaultReportFormat })}
           />
+        </FormSection>
+        <FormSection title={t('merging.name.section')} hint={t('merging.name.message')}>
+          <Card>
+            <ListRow
+              title={t('merging.name.title')}
+              subtitle={settings.authorName ?? t('merging.name.empty')}
+              isSemibold={false}
+              trailing={<Icon name="chevron-forward" size={18} color="textSecondary" />}
+              hasSeparator={false}
+              onPress={() => editName()}
+            />
+          </Card>
         </FormSection>
         <FormSection title={t('settings.accounts.title')} hint={t('settings.accounts.hint')}>
           <Card>

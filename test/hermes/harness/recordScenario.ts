@@ -18,9 +18,11 @@ export interface NodeRun {
 }
 
 function createHostServices(rootDirectory: string, transcriptPaths: string[]): HostServices {
-  const { openDatabaseConnection, fileSystem } = createNodeDataServices(rootDirectory);
+  const { openDatabaseConnection, computeSha256, fileSystem } =
+    createNodeDataServices(rootDirectory);
   return {
     openDatabaseConnection,
+    computeSha256,
     fileSystem,
     printer: createNodePrinter(fileSystem),
     readExtraTranscripts: () =>

@@ -6,7 +6,10 @@ import { writeTemporaryFile } from '../../../dev/sample-case/writeTemporaryFile'
 import { decodeValue, encodeValue, type SendCall } from './encoding';
 
 /** The I/O that Node performs for a scenario. Hermes receives the recorded results. */
-export interface HostServices extends Pick<DataServices, 'openDatabaseConnection'> {
+export interface HostServices extends Pick<
+  DataServices,
+  'openDatabaseConnection' | 'computeSha256'
+> {
   fileSystem: FileSystem;
   printer: Printer;
   readExtraTranscripts(): Promise<{ name: string; bytes: Uint8Array }[]>;

@@ -4,7 +4,7 @@ import { getUserMessage } from '@/data/core/errors';
 import { getPages } from '@/data/repositories/transcriptTextRepository';
 import { editDesignation } from '@/features/annotations/designationActions';
 import { createMarkup } from '@/features/annotations/markupActions';
-import { loadCaseContents } from '@/features/case-package/caseContents';
+import { loadCaseForExport } from '@/features/merging/packageHistory';
 import { importCasePackage } from '@/features/case-package/importCasePackage';
 import { openCasePackage } from '@/features/case-package/openCasePackage';
 import { createCase } from '@/features/cases/caseActions';
@@ -110,12 +110,13 @@ async function writeOutputs(
 async function transferPackage({ data, compare }: ScenarioContext, caseId: string) {
   const { uri } = await buildOutput(data, {
     type: 'casePackage',
-    caseContents: await loadCaseContents(data, caseId),
+    author: 'Mara Reyes',
+    caseContents: await loadCaseForExport(data, caseId),
     audience: 'team',
     transcriptId: null,
   });
   const importedCase = await importCasePackage(data, await openCasePackage(data, uri), caseId);
-  compare('imported case', await loadCaseContents(data, importedCase.id));
+  compare('imported case', await loadCaseForExport(data, importedCase.id));
 }
 
 /** Import, exhibit links, search, designations, each output, and a package out and in. */

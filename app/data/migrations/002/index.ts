@@ -3,6 +3,7 @@ import { ADD_LINE_TAGS } from './addLineTags';
 import { ADD_PAGE_LEGENDS } from './addPageLegends';
 import { LABEL_REPORTS } from './labelReports';
 import { RECORDING_SCHEMA } from './recordings';
+import { RECORD_VERSION_SCHEMA } from './recordVersions';
 import { REPLACED_VERSION_SCHEMA } from './replacedVersions';
 import { RESTRICTIONS_AND_ERRATA_SCHEMA } from './restrictionsAndErrata';
 import { SEARCH_SCHEMA } from './searchSchema';
@@ -21,4 +22,5 @@ export const VERSION_2_MIGRATION: Migration = [
   addWitnesses,
   RECORDING_SCHEMA,
   SEARCH_SCHEMA,
+  RECORD_VERSION_SCHEMA,
 ];

@@ -14,6 +14,8 @@ import { useOverlay } from '@/hooks/useOverlay';
 import { t } from '@/i18n';
 
 interface ExhibitChoiceProps {
+  /** A review file has only the labels. */
+  isReview: boolean;
   exhibits: CaseContents['exhibits'];
   transcripts: readonly Transcript[];
   /** It can also hold exhibits that the current scope does not offer. */
@@ -22,14 +24,16 @@ interface ExhibitChoiceProps {
 }
 
 function describeSelection(
-  exhibits: CaseContents['exhibits'],
+  { exhibits, isReview }: Pick<ExhibitChoiceProps, 'exhibits' | 'isReview'>,
   excludedIds: ReadonlySet<string>,
 ): string {
   const selectedExhibits = exhibits.filter(({ id }) => !excludedIds.has(id));
   return t('casePackage.export.exhibits.selection', {
     selectedCount: selectedExhibits.length,
     totalCount: exhibits.length,
-    size: formatFileSize(sumBy(selectedExhibits, ({ fileSize }) => fileSize)),
+    size: isReview
+      ? t('merging.export.labelsOnly')
+      : formatFileSize(sumBy(selectedExhibits, ({ fileSize }) => fileSize)),
   });
 }
 
@@ -41,7 +45,7 @@ export function ExhibitChoice(props: ExhibitChoiceProps): ReactNode {
     <FormSection title={title}>
       <FieldButton
         label={title}
-        text={describeSelection(props.exhibits, props.excludedIds)}
+        text={describeSelection(props, props.excludedIds)}
         onPress={() => openOverlay((close) => <ExhibitSheet {...props} onClose={() => close()} />)}
       />
     </FormSection>
@@ -50,6 +54,7 @@ export function ExhibitChoice(props: ExhibitChoiceProps): ReactNode {
 
 /** Each change applies at once, so every way of closing the sheet keeps it. */
 function ExhibitSheet({
+  isReview,
   exhibits,
   transcripts,
   excludedIds: initialExcludedIds,
@@ -73,7 +78,7 @@ function ExhibitSheet({
   return (
     <Sheet
       title={t('casePackage.export.exhibits.title')}
-      subtitle={describeSelection(exhibits, excludedIds)}
+      subtitle={describeSelection({ exhibits, isReview }, excludedIds)}
       size="tall"
       onDismiss={onClose}
       footer={

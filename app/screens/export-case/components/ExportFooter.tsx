@@ -1,5 +1,6 @@
 import { compact } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
+import { useAuthorNamePrompt } from '@/components/authors/useAuthorNamePrompt';
 import { usePackageTask } from '@/components/case-package/usePackageTask';
 import { Dialog } from '@/components/overlays/Dialog';
 import { DetailLine } from '@/components/ui/DetailLine';
@@ -13,14 +14,16 @@ import type { PackageAudience } from '@/features/case-package/selectContents';
 import { buildOutput } from '@/features/outputs/outputs';
 import { listRestrictedTranscripts } from '@/features/outputs/reviewDisclosure';
 import { formatTranscriptLabel } from '@/features/transcripts/transcriptLabels';
-import { useData, useServices } from '@/hooks/appContext';
+import { useData, useServices, useSettings } from '@/hooks/appContext';
 import { useOverlay } from '@/hooks/useOverlay';
 import { useSubmit } from '@/hooks/useSubmit';
 import { t } from '@/i18n';
 import type { PickedFile } from '@/platform/fileSystem';
 
+type UnsignedRequest = Omit<PackageRequest, 'author'>;
+
 interface ExportFooterProps {
-  request: PackageRequest;
+  request: UnsignedRequest;
   /** What `request` selects. */
   contents: CaseContents;
   /** False until the user has chosen the audience. */
@@ -51,14 +54,16 @@ export function ExportFooter({ request, contents, hasAudience }: ExportFooterPro
   const data = useData();
   const { shareFile } = useServices();
   const openOverlay = useOverlay();
+  const authorName = useSettings((state) => state.authorName);
+  const askForName = useAuthorNamePrompt(t('merging.name.confirm'));
   const runPackageTask = usePackageTask();
   // Kept with the request that it was built from, so that a change of options never shares it.
-  const [attempt, setAttempt] = useState<{ request: PackageRequest; file?: PickedFile }>();
+  const [attempt, setAttempt] = useState<{ request: UnsignedRequest; file?: PickedFile }>();
   const isAttemptCurrent = attempt?.request === request;
   const readyFile = isAttemptCurrent ? attempt.file : undefined;
 
   /** Asks before an outsider receives restricted testimony. Returns null if the user cancels. */
-  async function confirmRequest(): Promise<PackageRequest | null> {
+  async function confirmRequest(): Promise<UnsignedRequest | null> {
     if (request.audience === 'team') return request;
     const items = await listRestrictedTranscripts(data.database, contents.transcripts);
     if (items.length === 0) return request;
@@ -70,7 +75,7 @@ export function ExportFooter({ request, contents, hasAudience }: ExportFooterPro
         level: t(`testimony.levels.${level}`),
       }),
     );
-    const confirmedRequest = await openOverlay<PackageRequest>((close) => (
+    const confirmedRequest = await openOverlay<UnsignedRequest>((close) => (
       <Dialog
         title={t('testimony.disclosure.title')}
         message={t('testimony.disclosure.package')}
@@ -98,12 +103,14 @@ export function ExportFooter({ request, contents, hasAudience }: ExportFooterPro
 
   const { submit, isPending, errorMessage } = useSubmit(async () => {
     setAttempt({ request, file: readyFile });
+    const author = authorName ?? (await askForName());
+    if (author === undefined) return;
     const confirmedRequest = readyFile ? request : await confirmRequest();
     if (!confirmedRequest) return;
     const file =
       readyFile ??
       (await runPackageTask(t('casePackage.export.progress'), (options) =>
-        buildOutput(data, confirmedRequest, options),
+        buildOutput(data, { ...confirmedRequest, author }, options),
       ));
     setAttempt({ request, file });
     // The receiving app can read the file after the sheet has closed, so start-up deletes it.
@@ -114,7 +121,7 @@ export function ExportFooter({ request, contents, hasAudience }: ExportFooterPro
     });
   });
 
-  const estimate = estimatePackage(contents);
+  const estimate = estimatePackage(contents, request.type === 'reviewFile');
   return (
     <FooterBar
       status={describeStatus(

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { ButtonGroup } from '@/components/ui/ButtonGroup';
 import { Card } from '@/components/ui/Card';
 import { PackageContents } from '@/components/case-package/PackageContents';
 import { FormSection } from '@/components/ui/FormSection';
@@ -8,7 +9,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { useTextSizeClass } from '@/components/ui/useTextSizeClass';
 import { SPACING } from '@/design/tokens';
-import type { CaseContents } from '@/features/case-package/caseContents';
+import type { ExportableCase } from '@/features/merging/packageHistory';
 import { t } from '@/i18n';
 import { useAppNavigation } from '@/navigation/routes';
 import { useExportOptions } from '@/screens/export-case/hooks/useExportOptions';
@@ -20,11 +21,12 @@ import { MentionedExhibitsSwitch } from './MentionedExhibitsSwitch';
 import { ScopeChoice } from './ScopeChoice';
 
 const MAX_CONTENT_WIDTH = 980;
+const FILE_TYPES = ['casePackage', 'reviewFile'] as const;
 const WORK_PRODUCT_STATES = { team: 'included', expert: 'excluded' } as const;
 
 interface ExportFormProps {
   caseId: string;
-  contents: CaseContents;
+  contents: ExportableCase;
   initialTranscriptId: string | null;
 }
 
@@ -55,6 +57,17 @@ export function ExportForm({ caseId, contents, initialTranscriptId }: ExportForm
     <>
       <ScrollView contentContainerStyle={[styles.content, !isCompact && styles.regularContent]}>
         <View style={columnStyle}>
+          <FormSection
+            title={t('merging.export.title')}
+            hint={t(`merging.export.${choices.type}Hint`)}
+          >
+            <ButtonGroup
+              label={t('merging.export.title')}
+              options={FILE_TYPES.map((value) => ({ value, label: t(`merging.export.${value}`) }))}
+              value={choices.type}
+              onChange={(type) => updateChoices({ type })}
+            />
+          </FormSection>
           <ScopeChoice
             transcripts={transcripts}
             transcriptId={transcriptId}
@@ -81,6 +94,7 @@ export function ExportForm({ caseId, contents, initialTranscriptId }: ExportForm
             />
           )}
           <ExhibitChoice
+            isReview={choices.type === 'reviewFile'}
             exhibits={availableContents.exhibits}
             transcripts={transcripts}
             excludedIds={choices.excludedExhibitIds}
@@ -89,6 +103,7 @@ export function ExportForm({ caseId, contents, initialTranscriptId }: ExportForm
         </View>
         <View style={columnStyle}>
           <PackageContents
+            isReview={choices.type === 'reviewFile'}
             summary={options.selectedSummary}
             workProduct={options.completeSummary}
             workProductState={audience ? WORK_PRODUCT_STATES[audience] : 'undecided'}

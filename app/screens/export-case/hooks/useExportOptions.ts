@@ -3,8 +3,10 @@ import type { CaseContents } from '@/features/case-package/caseContents';
 import type { PackageRequest } from '@/features/case-package/exportCasePackage';
 import { selectContents, type PackageAudience } from '@/features/case-package/selectContents';
 import { summarizeContents, type ContentsSummary } from '@/features/case-package/summarizeContents';
+import type { ExportableCase } from '@/features/merging/packageHistory';
 
 interface ExportChoices {
+  type: PackageRequest['type'];
   /** Null until the user chooses. */
   audience: PackageAudience | null;
   /** Null for the whole case. */
@@ -18,7 +20,7 @@ interface ExportOptions {
   choices: ExportChoices;
   updateChoices: (changes: Partial<ExportChoices>) => void;
   /** Until the user chooses an audience, this and the contents are those for an expert. */
-  request: PackageRequest;
+  request: Omit<PackageRequest, 'author'>;
   /** The contents before the user unchecks any code or exhibit. */
   availableContents: CaseContents;
   selectedContents: CaseContents;
@@ -28,10 +30,11 @@ interface ExportOptions {
 }
 
 export function useExportOptions(
-  caseContents: CaseContents,
+  caseContents: ExportableCase,
   initialTranscriptId: string | null,
 ): ExportOptions {
   const [choices, setChoices] = useState<ExportChoices>({
+    type: 'casePackage',
     audience: null,
     transcriptId: initialTranscriptId,
     addedExhibitIds: [],
@@ -50,9 +53,8 @@ export function useExportOptions(
     [caseContents, audience, transcriptId, addedExhibitIds],
   );
   const selection = useMemo(() => {
-    const request: PackageRequest = {
+    const request: ExportOptions['request'] = {
       ...choices,
-      type: 'casePackage',
       caseContents,
       audience,
       // The team's package has no checkboxes for codes, and holds all of them.

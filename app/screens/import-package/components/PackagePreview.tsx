@@ -30,12 +30,15 @@ interface PackagePreviewProps {
   casePackage: CasePackage;
   suggestedName: string;
   fileSize: number;
+  /** Shown if the package can be merged into a case instead. */
+  mergeOffer: ReactNode;
 }
 
 export function PackagePreview({
   casePackage,
   suggestedName,
   fileSize,
+  mergeOffer,
 }: PackagePreviewProps): ReactNode {
   const styles = useStyles();
   const { isCompact } = useTextSizeClass();
@@ -74,16 +77,17 @@ export function PackagePreview({
           </AppText>
         </View>
       </View>
+      {mergeOffer}
       <View style={styles.nameSection}>
         <TextField
-          label={t('casePackage.import.name')}
+          label={t(mergeOffer ? 'merging.offer.newCaseName' : 'casePackage.import.name')}
           value={name}
           onChangeText={setName}
           maxLength={MAX_CASE_NAME_LENGTH}
           returnKeyType="done"
           errorMessage={isNameEmpty ? t('common.errors.nameRequired') : null}
         />
-        {suggestedName !== manifest.caseName && (
+        {suggestedName !== manifest.caseName && !mergeOffer && (
           <Notice message={t('casePackage.import.nameInUse')} />
         )}
       </View>

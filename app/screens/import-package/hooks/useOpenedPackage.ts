@@ -1,18 +1,43 @@
 import { getUserMessage } from '@/data/core/errors';
 import type { DataContext } from '@/data/dataContext';
+import { listCases } from '@/data/repositories/caseRepository';
 import { findUnusedCaseName } from '@/features/case-package/findUnusedCaseName';
 import { openCasePackage, type CasePackage } from '@/features/case-package/openCasePackage';
 import { PackageError } from '@/features/case-package/PackageError';
 import { isZipArchive } from '@/features/deliveries/unpackDelivery';
+import { readIncomingCase, type IncomingCase } from '@/features/merging/incomingCase';
+import { findMergeTargets, type MergeTargets } from '@/features/merging/matchFiles';
 import { useData } from '@/hooks/appContext';
 import { useTask } from '@/hooks/useTask';
 import type { PickedFile } from '@/platform/fileSystem';
 
+interface MergeOption {
+  incoming: IncomingCase;
+  targets: MergeTargets;
+}
+
 type OpenResult =
-  | { status: 'opened'; casePackage: CasePackage; suggestedName: string }
+  | { status: 'opened'; casePackage: CasePackage; suggestedName: string; merge: MergeOption | null }
   /** A zip without case.json. Its file is kept for the Import screen. */
   | { status: 'delivery' }
   | { status: 'refused'; message: string };
+
+/** Returns null if no case can take the package. Throws if no case can take a review file. */
+async function findMergeOption(
+  data: DataContext,
+  casePackage: CasePackage,
+  signal: AbortSignal,
+): Promise<MergeOption | null> {
+  if ((await listCases(data.database)).length > 0) {
+    const incoming = await readIncomingCase(data, casePackage, signal);
+    const targets = await findMergeTargets(data, incoming, signal);
+    if (targets.cases.length > 0) return { incoming, targets };
+  }
+  if (!casePackage.history?.isReview) return null;
+  throw new PackageError('foreignReview', 'No case has an origin or a text of the review file', {
+    name: casePackage.manifest.caseName,
+  });
+}
 
 async function openFile(
   data: DataContext,
@@ -23,7 +48,8 @@ async function openFile(
   try {
     const casePackage = await openCasePackage(data, file.uri, signal);
     const suggestedName = await findUnusedCaseName(data.database, casePackage.manifest.caseName);
-    return { status: 'opened', casePackage, suggestedName };
+    const merge = await findMergeOption(data, casePackage, signal);
+    return { status: 'opened', casePackage, suggestedName, merge };
   } catch (error) {
     isDelivery =
       error instanceof PackageError &&

@@ -1,0 +1,81 @@
+import type { SqlReader, SqlTransaction } from '@/data/database/Database';
+import { insertRows } from '@/data/database/insertRows';
+
+/** The edits that one copy of a case made between two exchanges. */
+export interface Revision {
+  id: string;
+  /** Null if the name was withheld, or has not been entered yet. */
+  author: string | null;
+  /** True if it was made in this copy. */
+  isLocal: boolean;
+}
+
+export interface VersionRow {
+  recordId: string;
+  transcriptId: string | null;
+  content: string;
+}
+
+export async function listCaseOrigins(sql: SqlReader, caseId: string): Promise<string[]> {
+  const rows = await sql.getAll<{ origin: string }>(
+    'SELECT origin FROM case_origins WHERE case_id = ? ORDER BY origin',
+    [caseId],
+  );
+  return rows.map(({ origin }) => origin);
+}
+
+export async function listRevisions(sql: SqlReader, caseId: string): Promise<Revision[]> {
+  const rows = await sql.getAll<Omit<Revision, 'isLocal'> & { isLocal: number }>(
+    'SELECT id, author, is_local AS isLocal FROM revisions WHERE case_id = ? ORDER BY id',
+    [caseId],
+  );
+  return rows.map((row) => ({ ...row, isLocal: row.isLocal === 1 }));
+}
+
+/** Lists the versions of a case's records or, with `transcriptId`, of one transcript's. */
+export function listVersionRows(
+  sql: SqlReader,
+  caseId: string,
+  transcriptId?: string,
+): Promise<VersionRow[]> {
+  return sql.getAll(
+    `SELECT record_id AS recordId, transcript_id AS transcriptId, content FROM record_versions
+     WHERE case_id = ? ${transcriptId ? 'AND transcript_id = ?' : ''} ORDER BY rowid`,
+    transcriptId ? [caseId, transcriptId] : [caseId],
+  );
+}
+
+export async function replaceOriginsAndRevisions(
+  transaction: SqlTransaction,
+  caseId: string,
+  origins: readonly string[],
+  revisions: readonly Revision[],
+): Promise<void> {
+  await transaction.run('DELETE FROM case_origins WHERE case_id = ?', [caseId]);
+  await transaction.run('DELETE FROM revisions WHERE case_id = ?', [caseId]);
+  await insertRows(transaction, 'case_origins', origins, (origin) => ({ case_id: caseId, origin }));
+  await insertRows(transaction, 'revisions', revisions, ({ id, author, isLocal }) => ({
+    case_id: caseId,
+    id,
+    author,
+    is_local: Number(isLocal),
+  }));
+}
+
+export async function changeVersionRows(
+  transaction: SqlTransaction,
+  caseId: string,
+  deletedRecordIds: readonly string[],
+  insertedRows: readonly VersionRow[],
+): Promise<void> {
+  await transaction.run(
+    'DELETE FROM record_versions WHERE record_id IN (SELECT value FROM json_each(?))',
+    [JSON.stringify(deletedRecordIds)],
+  );
+  await insertRows(transaction, 'record_versions', insertedRows, (row) => ({
+    record_id: row.recordId,
+    case_id: caseId,
+    transcript_id: row.transcriptId,
+    content: row.content,
+  }));
+}

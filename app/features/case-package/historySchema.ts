@@ -1,0 +1,61 @@
+import { z } from 'zod';
+import { recordSchemas, textWithoutNul, type ListName } from './manifestSchema';
+import { parseList, parseValue } from './parseJson';
+
+// The schema of history.json. docs/package-format.md describes it.
+
+export const HISTORY_FILE_NAME = 'history.json';
+export const MAX_AUTHOR_NAME_LENGTH = 60;
+
+const id = textWithoutNul.min(1);
+const authorName = textWithoutNul
+  .refine((text) => text.trim() !== '' && [...text].length <= MAX_AUTHOR_NAME_LENGTH)
+  .nullable();
+const hash = z.string().regex(/^[0-9a-f]{64}$/);
+
+const isIdList = (value: unknown): boolean =>
+  Array.isArray(value) && value.every((item) => typeof item === 'string' && !item.includes('\0'));
+
+const headerSchema = z.object({
+  /** A review file has no transcripts or exhibits, only the work on them. */
+  isReview: z.boolean(),
+  sender: authorName,
+  origins: z.array(id),
+  revisions: z.array(z.object({ id, author: authorName })),
+  texts: z.array(
+    z.object({
+      transcriptId: id,
+      textHash: hash,
+      wordHash: hash,
+      pages: z.array(z.int().nonnegative()),
+      lineMasks: z.array(z.int()),
+    }),
+  ),
+  exhibitSizes: z.array(z.object({ exhibitId: id, size: z.int().nonnegative() })),
+});
+
+const versionSchema = z.object({
+  list: z.enum(Object.keys(recordSchemas) as ListName[]),
+  /** Null for a tombstone. */
+  recordId: id.nullable(),
+  transcriptId: id.nullable(),
+  // z.record and z.array cost several times as much, and there is a version for each record.
+  origins: z.custom<readonly string[]>((value) => isIdList(value) && (value as []).length > 0),
+  fields: z.custom<Partial<Record<string, readonly string[]>>>(
+    (value) => typeof value === 'object' && value !== null && Object.values(value).every(isIdList),
+  ),
+  isPrivate: z.boolean(),
+});
+
+export type PackageHistory = z.infer<typeof headerSchema> & {
+  versions: z.infer<typeof versionSchema>[];
+};
+
+export type TextIdentity = PackageHistory['texts'][number];
+
+export async function parseHistory(json: unknown, signal?: AbortSignal): Promise<PackageHistory> {
+  const header = parseValue(headerSchema, json, HISTORY_FILE_NAME);
+  const { versions } = json as { versions: unknown };
+  const location = `${HISTORY_FILE_NAME} › versions`;
+  return { ...header, versions: await parseList(versionSchema, versions, location, signal) };
+}

@@ -1,0 +1,235 @@
+import {
+  createCopy,
+  describeCopy,
+  exportCopy,
+  loadCopy,
+  mergeBytes,
+  sendReview,
+} from '../../../test/helpers/caseCopies';
+import { addCompleteCase } from '../../../test/helpers/casePackages';
+import {
+  addDesignation,
+  addIssueCode,
+  addMarkup,
+  addRestriction,
+  parseRange,
+} from '../../../test/helpers/fixtures';
+import { createTestData } from '../../../test/helpers/testData';
+import { expectIntegrity } from '../../../test/faults/expectIntegrity';
+import { updateIssueCode } from '@/data/repositories/issueCodeRepository';
+import { editDesignation, deleteDesignations } from '@/features/annotations/designationActions';
+import { deleteMarkup, editMarkup } from '@/features/annotations/markupActions';
+import {
+  createFolder,
+  deleteFolder,
+  moveFolder,
+  renameFolder,
+  setTranscriptFolders,
+} from '@/features/folders/folderActions';
+import { flattenFolders } from '@/features/folders/flattenFolders';
+
+const SEED_COUNT = Number(process.env.SEED_COUNT ?? 6);
+const FIRST_SEED = Number(process.env.FIRST_SEED ?? 1);
+const STEP_COUNT = 90;
+
+function createRandom(seed) {
+  let state = seed * 2654435761;
+  const next = (limit) => {
+    state = (Math.imul(state, 1664525) + 1013904223) >>> 0;
+    return Math.floor((state / 2 ** 32) * limit);
+  };
+  return { next, pick: (items) => items[next(items.length)] };
+}
+
+/** Every typed text is a unique word such as `T17x`. */
+function findTexts(value) {
+  return new Set(JSON.stringify(value).match(/T\d+x/g));
+}
+
+function createEdits({ next, pick }, typeText) {
+  // Few ranges and names, so that the copies often make identical records.
+  const pickCitation = () => `1:${1 + next(3)}-1:4`;
+  const withRecord = (list, edit) => (copy, contents) =>
+    contents[list].length > 0 && edit(copy.data, pick(contents[list]), contents, copy.caseId);
+  const editCode = (getChanges) =>
+    withRecord('issueCodes', (data, code, contents) =>
+      data.database.write((transaction) =>
+        updateIssueCode(transaction, code.id, { ...code, ...getChanges(code, contents) }),
+      ),
+    );
+  const designate = withRecord('issueCodes', (data, code, { transcripts, designations }) => {
+    const [{ id }] = transcripts;
+    const citation = pickCitation();
+    const isTaken = designations.some(
+      (item) =>
+        item.issueCodeId === code.id && item.range.start.line === parseRange(citation).start.line,
+    );
+    if (isTaken || (code.transcriptId ?? id) !== id) return false;
+    return addDesignation(data, id, code.id, citation, { note: next(2) ? typeText() : null });
+  });
+  const editAny = (getChanges) =>
+    withRecord('designations', (data, item, contents) =>
+      editDesignation(data, item.id, getChanges(item, contents)),
+    );
+  return [
+    designate,
+    designate,
+    editAny(() => ({ note: typeText() })),
+    editAny(() => ({ note: typeText() })),
+    editAny(() => ({ note: null })),
+    editAny(({ flagged }) => ({ flagged: !flagged })),
+    editAny(() => ({ response: typeText(), ruling: pick(['sustained', 'overruled']) })),
+    editAny(({ objections }) => ({ objections: [...objections, typeText()] })),
+    editAny(({ range }) => (range.start.page > 500 ? {} : { range: parseRange(pickCitation()) })),
+    withRecord('designations', (data, { id }) => deleteDesignations(data, [id])),
+    ({ data }, { transcripts }) =>
+      addMarkup(data, transcripts[0].id, 'note', pickCitation(), typeText()),
+    ({ data }, { transcripts }) => addMarkup(data, transcripts[0].id, 'highlight', pickCitation()),
+    ({ data }, { transcripts }) => addRestriction(data, transcripts[0].id, `3:${1 + next(20)}`),
+    withRecord(
+      'markups',
+      (data, { id, kind }) => kind === 'note' && editMarkup(data, id, { text: typeText() }),
+    ),
+    withRecord('markups', (data, { id }) => deleteMarkup(data, id)),
+    ({ data, caseId }, { issueCodes }) => {
+      const name = pick(['Damages', 'Bias', 'Causation']);
+      return (
+        !issueCodes.some((code) => code.name === name) &&
+        addIssueCode(data, caseId, { name, description: typeText() })
+      );
+    },
+    editCode(() => ({ name: typeText() })),
+    editCode(() => ({ description: typeText(), color: pick(['#111111', '#222222']) })),
+    editCode(({ trialSet }) => ({
+      trialSet: trialSet ? null : { partyName: 'Acme', kind: 'affirmative' },
+    })),
+    editCode(({ id }, { designations, transcripts }) => {
+      const transcriptId = transcripts[1].id;
+      const isUsedElsewhere = designations.some(
+        (item) => item.issueCodeId === id && item.transcriptId !== transcriptId,
+      );
+      return { transcriptId: isUsedElsewhere ? null : transcriptId };
+    }),
+    withRecord('issueCodes', (data, { id }) =>
+      data.database.write((transaction) =>
+        transaction.run('DELETE FROM issue_codes WHERE id = ?', [id]),
+      ),
+    ),
+    ({ data, caseId }, { folders }) =>
+      createFolder(data, {
+        caseId,
+        name: typeText(),
+        parentId: pick([...folders, null])?.id ?? null,
+      }),
+    withRecord('folders', (data, folder) => renameFolder(data, folder, typeText())),
+    withRecord('folders', (data, folder, { folders }) => {
+      const parent = pick(folders);
+      const subtree = [folder, ...flattenFolders(folders, folder.id)];
+      return !subtree.some(({ id }) => id === parent.id) && moveFolder(data, folder, parent.id);
+    }),
+    withRecord('folders', (data, { id }) => deleteFolder(data, id)),
+    withRecord('folders', (data, { id }, { transcripts }) =>
+      setTranscriptFolders(data, pick(transcripts).id, [id]),
+    ),
+  ];
+}
+
+afterEach(() => jest.useRealTimers());
+
+test.each(Array.from({ length: SEED_COUNT }, (_, index) => FIRST_SEED + index))(
+  'three copies converge without losing text, seed %i',
+  async (seed) => {
+    jest.useFakeTimers({ doNotFake: ['setTimeout', 'setImmediate', 'nextTick', 'queueMicrotask'] });
+    const random = createRandom(seed);
+    const { next, pick } = random;
+    const data = await createTestData();
+    const lawyer = { data, caseId: (await addCompleteCase(data)).caseId, author: 'Mara Reyes' };
+    const copies = [
+      lawyer,
+      await createCopy(lawyer, pick(['Mara Reyes', 'Tom Okoro'])),
+      await createCopy(lawyer, 'Ada Okafor', { audience: 'expert' }),
+    ];
+    let textCount = 0;
+    const edits = createEdits(random, () => `T${textCount++}x`);
+    const storedTexts = new Set();
+    const deletedTexts = new Set();
+    const files = [];
+
+    /** Runs `action`. If `isDeliberate` returns true for its result, the user removed what is gone. */
+    async function trackTexts(copy, action, isDeliberate = () => true) {
+      const before = await loadCopy(copy);
+      const result = await action(before);
+      const after = findTexts(await loadCopy(copy));
+      after.forEach((text) => storedTexts.add(text));
+      if (!isDeliberate(result)) return result;
+      findTexts(before).forEach((text) => after.has(text) || deletedTexts.add(text));
+      return result;
+    }
+
+    function chooseAtRandom(conflict) {
+      const choice = next(4) === 0 ? pick(conflict.choices) : conflict.defaultChoice;
+      if (choice === conflict.defaultChoice) return choice;
+      const discarded = { yours: conflict.theirs, theirs: conflict.yours, delete: conflict.record }[
+        choice
+      ];
+      findTexts(discarded ?? null).forEach((text) => deletedTexts.add(text));
+      return choice;
+    }
+
+    async function mergeTwice(copy, bytes) {
+      const hasDeletion = ({ choices }) => [...choices.values()].includes('delete');
+      const merge = () => mergeBytes(copy, bytes, { choose: chooseAtRandom });
+      const outcome = await trackTexts(copy, merge, hasDeletion);
+      // Deleting a code or folder also deletes what the file has in it.
+      if (hasDeletion(outcome)) {
+        const kept = findTexts(await loadCopy(copy));
+        findTexts(outcome.plan.incoming.records).forEach(
+          (text) => kept.has(text) || deletedTexts.add(text),
+        );
+      }
+      const merged = await loadCopy(copy);
+      const { summary } = await mergeBytes(copy, bytes);
+      expect(summary.changeCount).toBe(0);
+      expect(await loadCopy(copy)).toEqual(merged);
+    }
+
+    for (let step = 0; step < STEP_COUNT; step += 1) {
+      jest.setSystemTime(Date.UTC(1990 + next(80), next(12)));
+      const copy = pick(copies);
+      const action = next(10);
+      if (action < 6) {
+        await trackTexts(copy, (contents) => pick(edits)(copy, contents));
+      } else if (action < 8 || files.length === 0) {
+        const { transcripts } = await loadCopy(copy);
+        files.push(
+          await exportCopy(copy, {
+            type: pick(['reviewFile', 'reviewFile', 'casePackage']),
+            audience: pick(['team', 'team', 'expert']),
+            transcriptId: next(5) === 0 ? pick(transcripts).id : null,
+          }),
+        );
+      } else {
+        await mergeTwice(copy, pick(files.slice(-4)));
+      }
+    }
+    for (const [sender, recipient] of [
+      [0, 1],
+      [1, 2],
+      [2, 0],
+      [0, 1],
+      [1, 2],
+    ]) {
+      await sendReview(copies[sender], copies[recipient]);
+    }
+
+    const description = await describeCopy(copies[0]);
+    expect(await describeCopy(copies[1])).toEqual(description);
+    expect(await describeCopy(copies[2])).toEqual(description);
+    const finalTexts = findTexts(description);
+    expect(
+      [...storedTexts].filter((text) => !finalTexts.has(text) && !deletedTexts.has(text)),
+    ).toEqual([]);
+    for (const copy of copies) await expectIntegrity(copy.data);
+  },
+  120_000,
+);

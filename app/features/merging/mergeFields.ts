@@ -1,0 +1,149 @@
+import { isEqual } from 'es-toolkit';
+import type { ListName } from '@/features/case-package/manifestSchema';
+import type { MergedField, Values } from './recordType';
+import type { ListType } from './recordTypes';
+import {
+  EXISTENCE,
+  includesVersion,
+  isEmptyValue,
+  uniteVersions,
+  type RecordVersion,
+  type Version,
+} from './versions';
+
+export type Choice = 'both' | 'yours' | 'theirs' | 'keep' | 'delete';
+
+export type ChoicesById = ReadonlyMap<string, Choice>;
+
+export interface Conflict {
+  id: string;
+  list: ListName;
+  record: Values;
+  /** Null if one side deleted a record that the other changed or still uses. */
+  field: string | null;
+  /** The two values of `field` or, for a deletion, whether each side has the record. */
+  yours: unknown;
+  theirs: unknown;
+  theirEditId: string | undefined;
+  choices: readonly Choice[];
+  defaultChoice: Choice;
+}
+
+/** A record's values with the versions of its fields. */
+export interface VersionedValues {
+  values: Values;
+  fields: RecordVersion['fields'];
+}
+
+/** The second record of a "Keep both". */
+export interface SplitRecord {
+  list: ListName;
+  values: Values;
+  /** The edit that wrote the value. */
+  editId: string;
+}
+
+export interface MergeContext {
+  createEditId: () => string;
+  isSameAuthor: (editId: string, otherEditId: string) => boolean;
+  /** Records a conflict, and returns the user's choice or its default. */
+  resolveConflict: (conflict: Conflict) => Choice;
+  splitRecords: SplitRecord[];
+}
+
+export function uniteFields(
+  fields: RecordVersion['fields'],
+  other: RecordVersion['fields'],
+): RecordVersion['fields'] {
+  const united = { ...fields };
+  for (const [field, version] of Object.entries(other)) {
+    united[field] = uniteVersions(fields[field], version);
+  }
+  return united;
+}
+
+/** Any typed text outranks an empty field. */
+function getRank(rule: MergedField, value: unknown): number {
+  return rule.getRank?.(value) ?? Number(!isEmptyValue(value));
+}
+
+/** Merges two states of one record, field by field. It returns `yours` if that includes `theirs`. */
+export function mergeFields(
+  type: ListType,
+  origin: string,
+  yours: VersionedValues,
+  theirs: VersionedValues,
+  context: MergeContext,
+): VersionedValues {
+  let { values, fields } = yours;
+  function setField(field: string, version: Version, value = values[field]): void {
+    if (value !== values[field]) values = { ...values, [field]: value };
+    if (version !== fields[field] && version.length > 0) fields = { ...fields, [field]: version };
+  }
+
+  function resolveField(field: string, rule: MergedField): void {
+    const [yourValue, theirValue] = [yours.values[field], theirs.values[field]];
+    const [yourVersion = [], theirVersion = []] = [yours.fields[field], theirs.fields[field]];
+    const [yourEditId = '', theirEditId = ''] = [yourVersion[0], theirVersion[0]];
+    const hasBoth = !isEmptyValue(yourValue) && !isEmptyValue(theirValue);
+    const isSplit =
+      hasBoth &&
+      rule.createSibling &&
+      !(rule.combine && context.isSameAuthor(yourEditId, theirEditId));
+    const combined = hasBoth && !isSplit ? rule.combine?.(yourValue, theirValue) : undefined;
+    const canKeepBoth = isSplit || combined !== undefined;
+    const preferredSide = getRank(rule, theirValue) > getRank(rule, yourValue) ? 'theirs' : 'yours';
+    const defaultChoice = canKeepBoth ? 'both' : preferredSide;
+    const choice = rule.isEquivalent?.(yourValue, theirValue)
+      ? 'yours'
+      : rule.isSilent
+        ? defaultChoice
+        : context.resolveConflict({
+            id: `${origin} ${field} ${yourEditId} ${theirEditId}`,
+            list: type.list,
+            record: yours.values,
+            field,
+            yours: yourValue,
+            theirs: theirValue,
+            theirEditId,
+            choices: canKeepBoth ? ['both', 'yours', 'theirs'] : ['yours', 'theirs'],
+            defaultChoice,
+          });
+
+    // The decision is an edit too, so that it prevails in a copy that has seen both values.
+    const decision = [context.createEditId()];
+    if (choice === 'theirs') {
+      setField(field, uniteVersions(theirVersion, [...yourVersion, ...decision]), theirValue);
+    } else if (choice === 'both' && combined !== undefined) {
+      const version = uniteVersions(yourVersion, theirVersion);
+      // The combined text is new, but its author is the same.
+      setField(
+        field,
+        uniteVersions([`${yourEditId}+${decision[0]}`], [...version, ...decision]),
+        combined,
+      );
+    } else {
+      setField(field, uniteVersions(yourVersion, [...theirVersion, ...decision]));
+      const split = choice === 'both' && rule.createSibling?.(theirs.values, theirValue);
+      if (split) context.splitRecords.push({ ...(split as SplitRecord), editId: theirEditId });
+    }
+  }
+
+  setField(EXISTENCE, uniteVersions(fields[EXISTENCE], theirs.fields[EXISTENCE]));
+  for (const [field, rule] of type.mergedFields) {
+    const [yourVersion, theirVersion] = [yours.fields[field], theirs.fields[field]];
+    const hasTheirEdits = includesVersion(yourVersion, theirVersion);
+    const hasYourEdits = includesVersion(theirVersion, yourVersion);
+    if (hasTheirEdits && !hasYourEdits) continue;
+    const [yourValue, theirValue] = [yours.values[field], theirs.values[field]];
+    const isSameValue = yourValue === theirValue || isEqual(yourValue, theirValue);
+    if (hasYourEdits && !hasTheirEdits) {
+      setField(field, theirVersion ?? [], isSameValue ? yourValue : theirValue);
+    } else if (isSameValue) {
+      setField(field, uniteVersions(yourVersion, theirVersion));
+    } else {
+      resolveField(field, rule);
+    }
+  }
+  return values === yours.values && fields === yours.fields ? yours : { values, fields };
+}

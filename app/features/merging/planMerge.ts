@@ -1,0 +1,249 @@
+import { forEachInBatches, ROW_BATCH_SIZE } from '@/data/core/forEachInBatches';
+import { createYieldPoint } from '@/data/core/progress';
+import type { DataContext } from '@/data/dataContext';
+import type { LineRange } from '@/data/ranges/lineRange';
+import type { RangeTable } from '@/data/repositories/rangeTables';
+import { createRangeValidator } from '@/features/case-package/validateRanges';
+import type { RecordMatch } from '@/features/transcript-replace/planReplacement';
+import { matchRecordRange } from '@/features/transcript-replace/planReplacement';
+import { getOutcome, type ResolutionsById } from '@/features/transcript-replace/resolutions';
+import { createAuthorLookup, type AuthorLookup } from './authors';
+import { loadCaseState, uniteHistories, type CaseHistory, type CaseState } from './caseState';
+import type { IncomingCase } from './incomingCase';
+import {
+  listMergeableRecordings,
+  matchExhibits,
+  matchTranscripts,
+  toNumbering,
+  type TranscriptMatch,
+} from './matchFiles';
+import type { ChoicesById } from './mergeFields';
+import { mergeRecords, type MergeResult } from './mergeRecords';
+import { createEntries, type Entry } from './recordGroups';
+import type { GetTarget, Values } from './recordType';
+import { getRecordType, indexRecords } from './recordTypes';
+import { includesVersion, isEmptyValue, uniteVersions } from './versions';
+
+/** An incoming range that is on another version of its transcript, with its match in this one. */
+export interface MovedRange extends RecordMatch {
+  transcriptMatch: Extract<TranscriptMatch, { kind: 'aligned' }>;
+}
+
+/** A file compared with a case. Making a plan changes nothing. */
+export interface MergePlan {
+  caseId: string;
+  incoming: IncomingCase;
+  local: CaseState;
+  /** The origins and revisions of the merged case. */
+  history: Omit<CaseHistory, 'versions'>;
+  getAuthor: AuthorLookup;
+  /** By incoming id. */
+  transcriptMatches: Map<string, TranscriptMatch>;
+  /** The incoming transcripts and exhibits that the merge adds. */
+  addedFileIds: Set<string>;
+  localEntries: Entry[];
+  incomingEntries: Entry[];
+  movedRanges: MovedRange[];
+  /** Work on a transcript or exhibit that this case does not have. */
+  omittedEntries: Entry[];
+}
+
+export interface MergeDecisions {
+  choices: ChoicesById;
+  /** For `movedRanges`. A range that needs a decision and has none is left out. */
+  resolutions: ResolutionsById;
+}
+
+export const DEFAULT_DECISIONS: MergeDecisions = { choices: new Map(), resolutions: new Map() };
+
+export function createTargetLookup(...maps: ReadonlyMap<string, Values>[]): GetTarget {
+  return ((_list, id) => maps.map((map) => map.get(id)).find(Boolean)) as GetTarget;
+}
+
+/** Splits off the entries in `omittedIds`, and those that depend on one. */
+function omitDependents(
+  entries: readonly Entry[],
+  omittedIds: Set<unknown>,
+): Record<'kept' | 'omitted', Entry[]> {
+  if (omittedIds.size === 0) return { kept: [...entries], omitted: [] };
+  const dependsOnOmitted = ({ version, values }: Entry): boolean => {
+    const { hasFile, references } = getRecordType(version.list);
+    if (omittedIds.has(version.transcriptId)) return true;
+    return !hasFile && references.some(([field]) => omittedIds.has(values?.[field]));
+  };
+  for (let count = -1; count < omittedIds.size;) {
+    count = omittedIds.size;
+    for (const entry of entries)
+      if (dependsOnOmitted(entry)) omittedIds.add(entry.version.recordId);
+  }
+
+  /** A reference that is left out counts as withheld, so it has no version. */
+  function withholdReferences(entry: Entry): Entry {
+    let { values, version } = entry;
+    for (const [field] of getRecordType(version.list).references) {
+      const value = values?.[field];
+      if (![value].flat().some((id) => omittedIds.has(id))) continue;
+      const keptValue = Array.isArray(value) ? value.filter((id) => !omittedIds.has(id)) : null;
+      values = { ...values, [field]: keptValue };
+      version = { ...version, fields: { ...version.fields, [field]: [] } };
+    }
+    return { ...entry, values, version };
+  }
+  const isOmitted = ({ version }: Entry): boolean => omittedIds.has(version.recordId);
+  return {
+    kept: entries.filter((entry) => !isOmitted(entry)).map(withholdReferences),
+    omitted: entries.filter((entry) => isOmitted(entry) && entry.values),
+  };
+}
+
+/** Compares a file with the case `caseId`. `ownName` is the user's name in Settings. */
+export async function planMerge(
+  data: DataContext,
+  caseId: string,
+  incoming: IncomingCase,
+  ownName: string | null,
+  signal?: AbortSignal,
+): Promise<MergePlan> {
+  const validateRanges = createRangeValidator(incoming.records);
+  incoming.records.transcripts.forEach((transcript, index) => {
+    const text = incoming.texts[index];
+    validateRanges(transcript, text ? toNumbering(text) : []);
+  });
+
+  const local = await loadCaseState(data, data.database, caseId, signal);
+  const localEntries = createEntries(local.contents, local.history.versions, true);
+  const entries = createEntries(incoming.records, incoming.history.versions, false);
+  const localEntryByOrigin = new Map<string, Entry>();
+  const fileOriginsById = new Map<string, readonly string[]>();
+  for (const entry of [...localEntries, ...entries]) {
+    const { list, recordId, origins } = entry.version;
+    if (entry.isLocal) origins.forEach((origin) => localEntryByOrigin.set(origin, entry));
+    if (list === 'transcripts' || list === 'exhibits') fileOriginsById.set(recordId, origins);
+  }
+  const getOrigins = (recordId: string): readonly string[] => fileOriginsById.get(recordId) ?? [];
+
+  const { transcripts, exhibits } = local.contents;
+  const transcriptMatches = await matchTranscripts(
+    data,
+    incoming.texts,
+    transcripts,
+    getOrigins,
+    signal,
+  );
+  const localIdByFileId = await matchExhibits(data, incoming, exhibits, getOrigins, signal);
+  const omittedIds = new Set<unknown>();
+  for (const [id, match] of transcriptMatches) {
+    if (match.kind === 'otherVersion') omittedIds.add(id);
+    else if (match.kind !== 'absent') localIdByFileId.set(id, match.transcript.id);
+  }
+
+  const addedFileIds = new Set<string>();
+  /** A file is one record with its match, and with no other, whatever origins they share. */
+  function placeFile({ version, ...entry }: Entry): Entry {
+    const { recordId } = version;
+    const localId = localIdByFileId.get(recordId);
+    if (localId === undefined && !omittedIds.has(recordId)) {
+      (incoming.isReview ? omittedIds : addedFileIds).add(recordId);
+    }
+    const unknownOrigins = version.origins.filter((origin) => !localEntryByOrigin.has(origin));
+    const origins = uniteVersions(getOrigins(localId ?? ''), unknownOrigins);
+    return {
+      ...entry,
+      version: { ...version, origins: origins.length > 0 ? origins : [`/${recordId}`] },
+    };
+  }
+
+  const movedRanges: MovedRange[] = [];
+  const skippedIds = new Set<unknown>();
+  const getTarget = createTargetLookup(indexRecords(incoming.records));
+  function placeRange(entry: Entry, values: Values): Entry {
+    const { list, recordId, origins, fields } = entry.version;
+    const transcriptMatch = transcriptMatches.get(values.transcriptId as string);
+    const own = origins.map((origin) => localEntryByOrigin.get(origin)).find(Boolean);
+    const ownTranscriptId = own?.values?.transcriptId;
+    // Merging the two could put the range of one transcript on another.
+    if (ownTranscriptId && ownTranscriptId !== localIdByFileId.get(values.transcriptId as string)) {
+      omittedIds.add(recordId);
+      return entry;
+    }
+    if (transcriptMatch?.kind !== 'aligned') return entry;
+
+    const type = getRecordType(list);
+    const isSeen = (field: string): boolean =>
+      includesVersion(own?.version.fields[field], fields[field]);
+    if (ownTranscriptId && isSeen('range'))
+      return { ...entry, values: { ...values, range: own?.values?.range } };
+    if (type.isDerived?.(values) || (own && !own.values && Object.keys(fields).every(isSeen))) {
+      skippedIds.add(recordId);
+      return entry;
+    }
+    const record = {
+      table: type.table as RangeTable,
+      id: recordId,
+      range: values.range as LineRange,
+      name: type.getLabel(values, getTarget),
+      note: type.getText?.(values) ?? null,
+      color: null,
+      isTrialDesignation: false,
+      requiredText: type.getRequiredText?.(values),
+    };
+    const match = matchRecordRange(transcriptMatch.alignment, record, transcriptMatch.pages);
+    movedRanges.push({ record, match, transcriptMatch });
+    return entry;
+  }
+
+  const recordingIds = listMergeableRecordings(incoming, local.contents, transcriptMatches);
+  const placedEntries: Entry[] = [];
+  await forEachInBatches(entries, ROW_BATCH_SIZE, createYieldPoint(signal), (entry) => {
+    const { list, recordId, transcriptId } = entry.version;
+    const { hasFile, fields, isPartOfRecording } = getRecordType(list);
+    if (isPartOfRecording && !recordingIds.has(transcriptId)) omittedIds.add(recordId);
+    let { values } = entry;
+    if (values && 'caseId' in fields) values = { ...values, caseId };
+    if (hasFile) placedEntries.push(placeFile({ ...entry, values }));
+    else if (values && !isEmptyValue(values.range)) placedEntries.push(placeRange(entry, values));
+    else placedEntries.push({ ...entry, values });
+  });
+  const { kept, omitted } = omitDependents(placedEntries, omittedIds);
+
+  const history = uniteHistories(local.history, incoming.history);
+  return {
+    caseId,
+    incoming,
+    local,
+    history,
+    getAuthor: createAuthorLookup(history.revisions, ownName),
+    transcriptMatches,
+    addedFileIds,
+    localEntries,
+    incomingEntries: omitDependents(kept, skippedIds).kept,
+    movedRanges: movedRanges.filter(({ record }) => !omittedIds.has(record.id)),
+    omittedEntries: omitted,
+  };
+}
+
+/** Returns the merged case for `decisions`, without storing it. */
+export function computeMerge(
+  plan: MergePlan,
+  { choices, resolutions }: MergeDecisions = DEFAULT_DECISIONS,
+  signal?: AbortSignal,
+): Promise<MergeResult> {
+  const omittedIds = new Set<unknown>();
+  const rangeById = new Map<string, LineRange>();
+  for (const movedRange of plan.movedRanges) {
+    const outcome = getOutcome(movedRange, resolutions);
+    if (outcome === null || outcome === 'delete') omittedIds.add(movedRange.record.id);
+    else rangeById.set(movedRange.record.id, outcome);
+  }
+  const incomingEntries = omitDependents(plan.incomingEntries, omittedIds).kept.map((entry) => {
+    const range = rangeById.get(entry.version.recordId);
+    return range ? { ...entry, values: { ...entry.values, range } } : entry;
+  });
+  return mergeRecords({
+    entries: [...plan.localEntries, ...incomingEntries],
+    revisionId: plan.local.revisionId,
+    choices,
+    isSameAuthor: (editId, otherId) => plan.getAuthor(editId) === plan.getAuthor(otherId),
+    yieldIfDue: createYieldPoint(signal),
+  });
+}

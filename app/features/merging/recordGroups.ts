@@ -1,0 +1,103 @@
+import { forEachInBatches, ROW_BATCH_SIZE } from '@/data/core/forEachInBatches';
+import type { YieldPoint } from '@/data/core/progress';
+import type { ListName } from '@/features/case-package/manifestSchema';
+import type { VersionedValues } from './mergeFields';
+import type { Values } from './recordType';
+import { getRecordId, indexRecords, type ListType } from './recordTypes';
+import { computeFingerprints, getOwnerId, uniteVersions, type RecordVersion } from './versions';
+
+/** One copy's state of a record. `values` is null for a tombstone. */
+export interface Entry {
+  values: Values | null;
+  version: RecordVersion;
+  isLocal: boolean;
+}
+
+/** The entries that are one record, and the result of merging them. */
+export interface RecordGroup {
+  type: ListType;
+  id: string;
+  origins: readonly string[];
+  /** A stored record, if there is one, comes first. */
+  entries: Entry[];
+  /** Null if the record is deleted. */
+  live: VersionedValues | null;
+  deletedFields?: RecordVersion['fields'];
+  /** What the record held before it was deleted, for the preview. */
+  lastValues?: Values;
+}
+
+export function createEntries(
+  records: Record<ListName, object[]>,
+  versions: readonly RecordVersion[],
+  isLocal: boolean,
+): Entry[] {
+  const recordById = indexRecords(records);
+  return versions.map((version) => ({
+    values: (version.fingerprints && recordById.get(version.recordId)) ?? null,
+    version,
+    isLocal,
+  }));
+}
+
+function getPriority({ isLocal, values }: Entry): number {
+  return (isLocal ? 0 : 2) + (values ? 0 : 1);
+}
+
+/** Groups the entries that share an origin, directly or through other entries. */
+export async function createGroups(
+  type: ListType,
+  entries: readonly Entry[],
+  yieldIfDue: YieldPoint,
+): Promise<RecordGroup[]> {
+  const groupByOrigin = new Map<string, RecordGroup>();
+  const groups = new Set<RecordGroup>();
+  const sortedEntries = [0, 1, 2, 3].flatMap((priority) =>
+    entries.filter((entry) => getPriority(entry) === priority),
+  );
+  await forEachInBatches(sortedEntries, ROW_BATCH_SIZE, yieldIfDue, (entry) => {
+    const { origins, recordId } = entry.version;
+    let group: RecordGroup = { type, id: recordId, origins, entries: [entry], live: null };
+    for (const origin of origins) {
+      const other = groupByOrigin.get(origin);
+      if (!other || other === group) continue;
+      const isOtherFirst =
+        getPriority(other.entries[0] as Entry) <= getPriority(group.entries[0] as Entry);
+      const [survivor, absorbed] = isOtherFirst ? [other, group] : [group, other];
+      survivor.entries.push(...absorbed.entries);
+      survivor.origins = uniteVersions(survivor.origins, absorbed.origins);
+      groups.delete(absorbed);
+      for (const sharedOrigin of survivor.origins) groupByOrigin.set(sharedOrigin, survivor);
+      group = survivor;
+    }
+    groups.add(group);
+    for (const origin of origins) groupByOrigin.set(origin, group);
+  });
+  return [...groups];
+}
+
+/** Returns the version to store for `group`, which is the stored object if nothing changed. */
+export function createVersion(
+  { type, id, origins, entries, live, deletedFields = {} }: RecordGroup,
+  mapTranscriptId: (transcriptId: string) => string | null,
+): RecordVersion {
+  const [first] = entries;
+  const fields = live?.fields ?? deletedFields;
+  if (first?.isLocal && first.values === (live?.values ?? null)) {
+    const isSame =
+      entries.length === 1 ||
+      (fields === first.version.fields && origins === first.version.origins);
+    if (isSame && (live || !first.version.fingerprints)) return first.version;
+  }
+  const ownerId = first?.version.transcriptId ?? null;
+  return {
+    list: type.list,
+    // A composite key can be used again by a new record, so its tombstone is stored by origin.
+    recordId: live ? getRecordId(type, live.values) : type.keyFields ? `${id} ${origins[0]}` : id,
+    transcriptId: live ? getOwnerId(type, live.values) : ownerId && mapTranscriptId(ownerId),
+    origins,
+    fields,
+    fingerprints: live && computeFingerprints(type, live.values),
+    isPrivate: first?.version.isPrivate ?? true,
+  };
+}

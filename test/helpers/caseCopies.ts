@@ -1,0 +1,84 @@
+import { loadCaseContents } from '@/features/case-package/caseContents';
+import { importCasePackage } from '@/features/case-package/importCasePackage';
+import { openCasePackage } from '@/features/case-package/openCasePackage';
+import { applyMerge } from '@/features/merging/applyMerge';
+import { summarizeMerge } from '@/features/merging/describeMerge';
+import { readIncomingCase } from '@/features/merging/incomingCase';
+import { computeMerge, planMerge } from '@/features/merging/planMerge';
+import { getRecordType, indexRecords, RECORD_TYPES } from '@/features/merging/recordTypes';
+import { exportPackageBytes } from './casePackages';
+import { createPickedFile } from './importFiles';
+import { createTestData } from './testData';
+
+// A copy is `{ data, caseId, author }`: one case on one person's device.
+
+export function exportCopy({ data, caseId, author }, options = {}) {
+  return exportPackageBytes(data, caseId, { type: 'reviewFile', author, ...options });
+}
+
+export async function openBytes(data, bytes) {
+  return openCasePackage(data, (await createPickedFile(data, 'review.zip', bytes)).uri);
+}
+
+/** Imports a package of `copy` on a new device. */
+export async function createCopy(copy, author, options = {}) {
+  const data = await createTestData();
+  const bytes = await exportCopy(copy, { type: 'casePackage', ...options });
+  const { id } = await importCasePackage(data, await openBytes(data, bytes), 'Smith v. Acme');
+  return { data, caseId: id, author };
+}
+
+export async function previewMerge({ data, caseId, author }, bytes) {
+  const incoming = await readIncomingCase(data, await openBytes(data, bytes));
+  const plan = await planMerge(data, caseId, incoming, author);
+  const result = await computeMerge(plan);
+  return { plan, result, summary: await summarizeMerge(plan, result) };
+}
+
+/** `choose(conflict)` and `resolve(movedRange)` return a decision, or undefined for the default. */
+export async function mergeBytes(copy, bytes, { choose, resolve } = {}) {
+  const preview = await previewMerge(copy, bytes);
+  const { plan } = preview;
+  const choices = new Map(
+    preview.result.conflicts.map((item) => [item.id, choose?.(item) ?? item.defaultChoice]),
+  );
+  const resolutions = new Map(plan.movedRanges.map((item) => [item.record.id, resolve?.(item)]));
+  const undo = await applyMerge(
+    copy.data,
+    plan,
+    await computeMerge(plan, { choices, resolutions }),
+  );
+  return { ...preview, choices, undo };
+}
+
+export async function sendReview(sender, recipient, { choose, resolve, ...options } = {}) {
+  return mergeBytes(recipient, await exportCopy(sender, options), { choose, resolve });
+}
+
+export function loadCopy({ data, caseId }) {
+  return loadCaseContents(data, caseId);
+}
+
+/** Returns the merged fields of every record, with the content of its target for each reference. */
+export async function describeCopy(copy) {
+  const contents = await loadCopy(copy);
+  const recordById = indexRecords(contents);
+  function describe(list, record, hasArrays) {
+    const fields = getRecordType(list).mergedFields.map(([field, { target }]) => {
+      const value = record[field];
+      if (!target || value === null) return [field, value];
+      if (!Array.isArray(value)) return [field, describe(target, recordById.get(value), false)];
+      const targets = hasArrays
+        ? value.map((id) => describe(target, recordById.get(id), false))
+        : [];
+      return [field, targets.map((item) => JSON.stringify(item)).sort()];
+    });
+    return { kind: record.kind, ...Object.fromEntries(fields) };
+  }
+  return Object.fromEntries(
+    RECORD_TYPES.map(({ list }) => [
+      list,
+      contents[list].map((record) => JSON.stringify(describe(list, record, true))).sort(),
+    ]),
+  );
+}
