@@ -12,6 +12,7 @@ import { ToastProvider } from '@/components/overlays/ToastProvider';
 import { useTheme } from '@/design/theme';
 import { CaseHomeScreen } from '@/screens/case-home/CaseHomeScreen';
 import { CaseListScreen } from '@/screens/case-list/CaseListScreen';
+import { CiteCheckScreen } from '@/screens/cite-check/CiteCheckScreen';
 import { ExhibitViewerScreen } from '@/screens/exhibit-viewer/ExhibitViewerScreen';
 import { ExhibitsScreen } from '@/screens/exhibits/ExhibitsScreen';
 import { ExportCaseScreen } from '@/screens/export-case/ExportCaseScreen';
@@ -78,6 +79,7 @@ export function RootNavigator(): ReactNode {
             <Stack.Screen name="IssueCodes" component={IssueCodesScreen} />
             <Stack.Screen name="IssueTestimony" component={IssueTestimonyScreen} />
             <Stack.Screen name="Search" component={SearchScreen} />
+            <Stack.Screen name="CiteCheck" component={CiteCheckScreen} />
             <Stack.Screen name="WordIndex" component={WordIndexScreen} />
             <Stack.Screen name="Reports" component={ReportsScreen} />
             <Stack.Screen name="ReportPreview" component={ReportPreviewScreen} />

@@ -4,6 +4,7 @@ import type { Scope } from '@/data/core/entities';
 import type { Report } from '@/data/core/report';
 import type { LineRange } from '@/data/ranges/lineRange';
 import type { DocumentRequest } from '@/features/outputs/outputs';
+import type { CiteCheckReportRequest } from '@/features/cite-check/buildCiteCheckReport';
 import type { SearchReportRequest } from '@/features/reports/buildSearchReport';
 import type { SlideRequest } from '@/features/reports/buildSlide';
 import type { ReportFile } from '@/features/reports/reportDocument';
@@ -32,6 +33,7 @@ export type RouteParams = {
     transcriptId?: string;
     isWholeWord?: boolean;
   };
+  CiteCheck: { caseId: string };
   WordIndex: { transcriptId: string };
   Reports: {
     caseId: string;
@@ -41,7 +43,13 @@ export type RouteParams = {
     issueCodeIds?: string[];
   };
   ReportPreview:
-    | { kind: 'request'; request: SlideRequest | Omit<SearchReportRequest, 'format'> }
+    | {
+        kind: 'request';
+        request:
+          | SlideRequest
+          | Omit<SearchReportRequest, 'format'>
+          | Omit<CiteCheckReportRequest, 'format'>;
+      }
     | { kind: 'saved'; report: Report }
     /** A file from `generateReport`, or null if there was nothing to report. */
     | { kind: 'generated'; file: ReportFile | null; request: DocumentRequest };

@@ -8,6 +8,7 @@ export type ReportType =
   | 'annotated'
   | 'slide'
   | 'searchResults'
+  | 'citeCheck'
   | 'designationChart'
   | 'markedTranscript'
   | 'rangeList';

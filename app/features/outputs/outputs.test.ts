@@ -20,6 +20,8 @@ import { insertFolderItems, insertFolders } from '@/data/repositories/folderRepo
 import { updateTranscript } from '@/data/repositories/transcriptRepository';
 import { loadCaseForExport } from '@/features/merging/packageHistory';
 import { createCase } from '@/features/cases/caseActions';
+import { parseBriefText } from '@/features/cite-check/brief';
+import { checkCitations, findTestimonyCitations } from '@/features/cite-check/checkBrief';
 import { createExportCopy } from '@/features/reports/exportReport';
 import { generateReport } from '@/features/reports/generateReport';
 import { searchTranscripts } from '@/features/search/searchTranscripts';
@@ -144,12 +146,17 @@ async function createRequest(data, variant) {
   const markedCase = await addMarkedCase(data);
   if (variant.isRestricted) await restrictMarkedCase(data, markedCase);
   const { caseId, transcriptId, codeIds, setId } = markedCase;
+  const brief = parseBriefText(
+    `On zstandalonenote: "The ${variant.isRestricted ? 'zsecret' : 'seal'} held." Doe Dep. 1:1-4.`,
+  );
   const search = { query: 'day 1, hour 3', isWholeWord: false, role: null };
   return {
     ...createDefaultRequest(caseId, [codeIds[0], setId]),
     ...(await searchTranscripts(data, [{ id: transcriptId, caseId }], search)),
     query: variant.isRestricted ? `${search.query} zsecret` : search.query,
     optionLabels: [],
+    briefName: 'Opposition',
+    findings: await checkCitations(data, caseId, await findTestimonyCitations(brief), {}),
     hasDesignatedPagesOnly: false,
     issueCodeIds: variant.isFiltered ? codeIds : [],
     includeMarkup: true,

@@ -3,6 +3,10 @@ import type { ProgressOptions } from '@/data/core/progress';
 import type { DataContext } from '@/data/dataContext';
 import { getTranscript } from '@/data/repositories/transcriptRepository';
 import { exportCasePackage, type PackageRequest } from '@/features/case-package/exportCasePackage';
+import {
+  buildCiteCheckReport,
+  type CiteCheckReportRequest,
+} from '@/features/cite-check/buildCiteCheckReport';
 import { buildSearchReport, type SearchReportRequest } from '@/features/reports/buildSearchReport';
 import { buildSlide, type SlideRequest } from '@/features/reports/buildSlide';
 import { buildDesignationReport } from '@/features/reports/listing/buildDesignationReport';
@@ -23,7 +27,7 @@ import type { Audience } from './audiences';
 
 /** A request for an output that generateReport writes, and that can be previewed and saved. */
 export type DocumentRequest = (
-  ReportRequest | SlideRequest | SearchReportRequest | TrialExportRequest
+  ReportRequest | SlideRequest | SearchReportRequest | CiteCheckReportRequest | TrialExportRequest
 ) & {
   /** Removes restricted testimony, and any other text that repeats its words. */
   isRedacted?: boolean;
@@ -66,6 +70,7 @@ export const OUTPUTS: { [Type in OutputType]: OutputDefinition<Type> } = {
   },
   annotated: { formats: ['pdf'], audiences: ['team', 'expert'], build: buildAnnotatedTranscript },
   searchResults: { formats: LISTING_FORMATS, audiences: ['team'], build: buildSearchReport },
+  citeCheck: { formats: LISTING_FORMATS, audiences: ['team'], build: buildCiteCheckReport },
   slide: { formats: ['pdf'], audiences: ['court'], build: buildSlide },
   designationChart: { formats: ['xlsx', 'pdf'], audiences: ['court'], build: buildChartExport },
   markedTranscript: { formats: ['pdf'], audiences: ['court'], build: buildMarkedTranscriptExport },

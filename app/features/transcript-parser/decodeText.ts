@@ -1,4 +1,5 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import { CancellationError } from '@/data/core/errors';
 import { TranscriptRejectionError } from './TranscriptRejectionError';
 
 const SIGNATURE_LENGTH = 1024;
@@ -54,4 +55,21 @@ export function previewConversion(bytes: Uint8Array): ConversionPreview {
       .slice(0, MAX_PREVIEW_ROW_COUNT)
       .map((row) => row.slice(0, MAX_PREVIEW_ROW_LENGTH).replace(/\s+/g, ' ').trim()),
   };
+}
+
+/** Resolves with false if the user declines. */
+export type ConfirmConversion = (preview: ConversionPreview) => Promise<boolean>;
+
+/** Decodes a list or a brief, and converts it if it is not UTF-8 and the user agrees. */
+export async function decodeWithConsent(
+  bytes: Uint8Array,
+  confirmConversion: ConfirmConversion,
+): Promise<string> {
+  try {
+    return decodeText(bytes);
+  } catch (error) {
+    if (!(error instanceof TranscriptRejectionError && error.reason === 'notUtf8')) throw error;
+    if (!(await confirmConversion(previewConversion(bytes)))) throw new CancellationError();
+    return decodeText(bytes, { convert: true });
+  }
 }

@@ -1,6 +1,7 @@
 import caseHome from './en/caseHome.json';
 import caseList from './en/caseList.json';
 import casePackage from './en/casePackage.json';
+import citeCheck from './en/citeCheck.json';
 import common from './en/common.json';
 import exhibits from './en/exhibits.json';
 import folders from './en/folders.json';
@@ -23,6 +24,7 @@ export const en = {
   caseHome,
   caseList,
   casePackage,
+  citeCheck,
   common,
   exhibits,
   folders,

@@ -37,6 +37,7 @@ export const SECTIONS = {
     route: 'TrialSets',
     getCount: ({ issueCodes }) => issueCodes.filter(({ trialSet }) => trialSet).length,
   },
+  citeCheck: { icon: 'checkmark-done-outline', route: 'CiteCheck' },
   reports: { icon: 'reader-outline', route: 'Reports', getCount: ({ reportCount }) => reportCount },
   export: { icon: 'share-outline', route: 'ExportCase' },
 } satisfies Record<string, SectionDefinition>;

@@ -23,7 +23,9 @@ function getTitles(params: PreviewParams): Pick<HeaderProps, 'title' | 'subtitle
     const subtitle =
       request.type === 'slide'
         ? formatCitation(request.range)
-        : t('reports.facts.query', { query: request.query });
+        : request.type === 'citeCheck'
+          ? request.briefName
+          : t('reports.facts.query', { query: request.query });
     return { title: t(`reports.titles.${request.type}`), subtitle };
   }
   const details = params.kind === 'saved' ? params.report : params.file;

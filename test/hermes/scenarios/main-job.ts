@@ -13,6 +13,9 @@ import { importExhibit } from '@/features/exhibits/exhibitActions';
 import { listExhibitMentions } from '@/features/exhibits/listExhibitMentions';
 import { groupMentionRanges } from '@/features/exhibits/mentionRanges';
 import { createIssueCode } from '@/features/issue-codes/issueCodeActions';
+import { formatCitation } from '@/data/ranges/lineRange';
+import { parseBriefText } from '@/features/cite-check/brief';
+import { checkCitations, findTestimonyCitations } from '@/features/cite-check/checkBrief';
 import { buildOutput, OUTPUTS, type DocumentRequest } from '@/features/outputs/outputs';
 import { generateReport } from '@/features/reports/generateReport';
 import { saveReport } from '@/features/reports/savedReports';
@@ -89,11 +92,15 @@ async function writeOutputs(
   issueCode: IssueCode,
   result: SearchResult,
 ) {
+  const brief = parseBriefText(`He said "the" once. Tr. ${formatCitation(result.hits[0]!.range)}.`);
+  const citations = await findTestimonyCitations(brief);
+  const findings = await checkCitations(data, caseId, citations, { tr: transcriptId });
   // The fields of every request type, so that an output added to OUTPUTS is covered too.
   const fields = {
     ...createDefaultRequest(caseId, [issueCode.id]),
     ...{ issueCodeIds: [], includeMarkup: true, includeNotes: true, isCondensed: true },
     ...{ groupBy: 'transcript', query: QUERY, optionLabels: [], ...result },
+    ...{ briefName: 'Opposition', findings },
     ...{ transcriptId, range: result.hits[0]!.range },
   };
   for (const [type, { formats, audiences }] of Object.entries(OUTPUTS)) {

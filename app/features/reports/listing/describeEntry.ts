@@ -38,6 +38,7 @@ export function listEmphasisRemarks(entry: ListingEntry): ListingRemark[] {
 
 export function listRemarks(entry: ListingEntry): ListingRemark[] {
   return [
+    ...(entry.remarks ?? []),
     ...listNoteRemarks(entry),
     ...createRangeRemarks('flagged', entry.flagRanges),
     ...listEmphasisRemarks(entry),

@@ -21,9 +21,10 @@ const formatRemark = ({ label, text }: ListingRemark): string => `${label}: ${te
 
 /** A note on the entry's own lines needs no label in the Note column. */
 function formatNotes(entry: ListingEntry): string {
-  return listNoteRemarks(entry)
-    .map((remark, index) => (entry.notes[index]?.range ? formatRemark(remark) : remark.text))
-    .join('\n');
+  const notes = listNoteRemarks(entry).map((remark, index) =>
+    entry.notes[index]?.range ? formatRemark(remark) : remark.text,
+  );
+  return [...(entry.remarks ?? []).map(formatRemark), ...notes].join('\n');
 }
 
 function formatText(entry: ListingEntry, testimonyStyle: Listing['testimonyStyle']): string {

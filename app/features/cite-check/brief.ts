@@ -1,0 +1,92 @@
+import { UserFacingError } from '@/data/core/errors';
+import { t } from '@/i18n';
+
+const MAX_TEXT_MEGABYTES = 5;
+const MAX_TEXT_LENGTH = MAX_TEXT_MEGABYTES * 1024 * 1024;
+/** Text that was wrapped to a page has shorter rows, so a longer row is a whole paragraph. */
+const MAX_WRAPPED_ROW_LENGTH = 110;
+
+/** Starts a paragraph that Word formats as a block quotation. It is a private-use character. */
+export const BLOCK_MARKER = '\uE000';
+/** Stands where the body refers to its next footnote. It is a private-use character. */
+export const FOOTNOTE_MARKER = '\uE001';
+
+export interface Footnote {
+  number: number;
+  text: string;
+}
+
+/** The text of a brief, with a line feed between paragraphs and none inside one. */
+export interface Brief {
+  body: string;
+  /** One for each FOOTNOTE_MARKER in `body`, in order. */
+  footnotes: Footnote[];
+}
+
+export function assertBriefLength(length: number): void {
+  if (length <= MAX_TEXT_LENGTH) return;
+  throw new UserFacingError(
+    `Brief length ${length} exceeds ${MAX_TEXT_LENGTH}`,
+    t('citeCheck.errors.tooLong', { maxMegabytes: MAX_TEXT_MEGABYTES }),
+  );
+}
+
+/** Removes invisible characters and the markers, and turns other spaces into plain ones. */
+export function normalizeBriefText(text: string): string {
+  return text
+    .replace(/[\0\u00ad\u200b-\u200f\u2060\ufeff\uE000\uE001]/g, '')
+    .replace(/[\u00a0\u2002-\u200a\u202f]/g, ' ');
+}
+
+const SENTENCE_END = /(?:[.?!:]["”’')\]]*|\[\d+\])$/;
+const CITATION_ABBREVIATION = /\b(?:Dep|Depo|Tr|Exh?|[Vv]ol|Mrs?|Ms|Dr|No|v|[A-Z])\.$/;
+const PARAGRAPH_OPENING = /^(?:\s|[QA][.:]\s|\[\d+\]\s)/;
+
+/** Joins the rows of text that was copied from a PDF or saved with line breaks. */
+function joinWrappedRows(text: string): string[] {
+  const rows = text.split(/\r\n|[\r\n\f\v\u2028\u2029]/);
+  const isWrapped = rows.every((row) => row.length <= MAX_WRAPPED_ROW_LENGTH);
+  const paragraphs: string[] = [];
+  let previousRow = '';
+  let followsBlankRow = false;
+  for (const row of rows) {
+    const trimmedRow = row.trim();
+    if (trimmedRow !== '') {
+      const ending = previousRow.slice(-12);
+      const endsSentence = SENTENCE_END.test(ending) && !CITATION_ABBREVIATION.test(ending);
+      const startsParagraph =
+        previousRow === '' ||
+        previousRow.length > MAX_WRAPPED_ROW_LENGTH ||
+        /^(?:Q[.:]|\[\d+\])\s/.test(trimmedRow) ||
+        (endsSentence && (!isWrapped || followsBlankRow || PARAGRAPH_OPENING.test(row)));
+      paragraphs.push(startsParagraph ? trimmedRow : `${paragraphs.pop()} ${trimmedRow}`);
+      previousRow = trimmedRow;
+    }
+    followsBlankRow = trimmedRow === '';
+  }
+  return paragraphs;
+}
+
+/**
+ * Reads pasted or saved text. Word writes a footnote's reference as `[3]`, and the footnote as a
+ * paragraph at the end that starts with `[3]`. Other footnotes are read as part of the body.
+ */
+export function parseBriefText(text: string): Brief {
+  assertBriefLength(text.length);
+  const paragraphs = joinWrappedRows(normalizeBriefText(text));
+  const firstIndex = paragraphs.findLastIndex((paragraph) => paragraph.startsWith('[1] '));
+  const body = paragraphs.slice(0, Math.max(0, firstIndex)).join('\n');
+  if (!body.includes('[1]')) return { body: paragraphs.join('\n'), footnotes: [] };
+
+  const footnoteTexts = paragraphs.slice(firstIndex).join('\n');
+  const unreferenced = footnoteTexts.split(/^\[\d+\] /m).slice(1);
+  const footnotes: Footnote[] = [];
+  const markedBody = body.replace(/\[(\d+)\]/g, (reference, digits: string) => {
+    const number = footnotes.length + 1;
+    const footnoteText = unreferenced[number - 1];
+    if (Number(digits) !== number || footnoteText === undefined) return reference;
+    footnotes.push({ number, text: footnoteText.trim() });
+    return FOOTNOTE_MARKER;
+  });
+  return { body: [markedBody, ...unreferenced.slice(footnotes.length)].join('\n'), footnotes };
+}

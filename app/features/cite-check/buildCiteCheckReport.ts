@@ -1,0 +1,169 @@
+import { compact, groupBy, uniq } from 'es-toolkit';
+import type { ReportFormat } from '@/data/core/entities';
+import { createYieldPoint, type ProgressOptions } from '@/data/core/progress';
+import { formatListing } from '@/features/reports/listing/formatListing';
+import type { ListingEntry, ListingRemark } from '@/features/reports/listing/listing';
+import { loadReportScope } from '@/features/reports/loadReportScope';
+import type { ReportDocument } from '@/features/reports/reportDocument';
+import { loadQuotations } from '@/features/testimony/quotations';
+import { loadQuoter, redactText, type OutputContext } from '@/features/testimony/quoteLines';
+import { createPageRange } from '@/features/testimony/TestimonyStatus';
+import { t } from '@/i18n';
+import type { Finding } from './checkBrief';
+import type { TextPart } from './compareQuotation';
+import {
+  describeAlteration,
+  describeMissingLines,
+  formatFindingLabel,
+  formatStatus,
+  getVerdict,
+  listWarnings,
+  needsAttention,
+} from './describeFinding';
+
+export interface CiteCheckReportRequest {
+  type: 'citeCheck';
+  format: ReportFormat;
+  caseId: string;
+  briefName: string;
+  findings: readonly Finding[];
+}
+
+/** A citation of many pages is quoted only this far. */
+const MAX_QUOTED_LINE_COUNT = 50;
+
+function formatParts(parts: readonly TextPart[]): string {
+  return parts.map(({ text, isChanged }) => (isChanged ? `«${text}»` : text)).join(' ');
+}
+
+function listRemarks(finding: Finding): ListingRemark[] {
+  const createRemark = (
+    key: 'citation' | 'result' | 'sentence' | 'brief' | 'transcript' | 'change' | 'warning',
+    text: string,
+  ): ListingRemark => ({
+    label: t(`citeCheck.report.${key}`),
+    text,
+  });
+  return [
+    createRemark('citation', formatFindingLabel(finding)),
+    createRemark(
+      'result',
+      finding.status === 'noLines' ? describeMissingLines(finding) : formatStatus(finding),
+    ),
+    createRemark('sentence', finding.sentence),
+    ...finding.checks.flatMap(({ comparison, alterations }) => [
+      ...(comparison?.transcriptParts.length
+        ? [
+            createRemark('brief', formatParts(comparison.briefParts)),
+            createRemark('transcript', formatParts(comparison.transcriptParts)),
+          ]
+        : []),
+      ...alterations.map((alteration) => createRemark('change', describeAlteration(alteration))),
+    ]),
+    ...listWarnings(finding).map(({ message }) => createRemark('warning', message)),
+  ];
+}
+
+/** Returns the entries of each finding: one for each cited range, with the remarks on the first. */
+async function createEntries(
+  { database }: OutputContext,
+  findings: readonly Finding[],
+  signal?: AbortSignal,
+): Promise<Map<Finding, ListingEntry[]>> {
+  const yieldIfDue = createYieldPoint(signal);
+  const entriesByFinding = new Map<Finding, ListingEntry[]>();
+  for (const group of Object.values(groupBy(findings, ({ transcript }) => transcript?.id ?? ''))) {
+    const transcript = group[0]?.transcript;
+    if (!transcript) continue;
+    const { isRedacted } = await loadQuoter(database, transcript.id);
+    const allRanges = group.flatMap(({ ranges }) => ranges);
+    const quotations = await loadQuotations(database, transcript.id, allRanges, (lines) =>
+      lines.slice(0, MAX_QUOTED_LINE_COUNT),
+    );
+    for (const finding of group) {
+      // The brief's sentence and the comparison repeat the testimony, so they are withheld with it.
+      const isWithheld = finding.ranges.some(isRedacted);
+      const remarks = listRemarks(finding).map(({ label, text }, index) => ({
+        label,
+        text: isWithheld && index > 1 ? t('testimony.redacted') : redactText(database, text),
+      }));
+      const [missing] = finding.missingPinpoints;
+      const missingRange =
+        missing && ('range' in missing ? missing.range : createPageRange(missing.firstPage));
+      const quoted = quotations.splice(0, finding.ranges.length);
+      const parts =
+        quoted.length > 0 || !missingRange
+          ? quoted
+          : [{ range: missingRange, lines: [], legend: null }];
+      entriesByFinding.set(
+        finding,
+        parts.map(({ range, lines, legend }, index) => ({
+          ...{ transcript, range, legend, issueCode: null, isFlagged: false },
+          ...{ notes: [], flagRanges: [], highlightRanges: [], underlineRanges: [] },
+          remarks: index === 0 ? remarks : remarks.slice(0, 1),
+          lines: lines.map((line) => ({
+            ...line,
+            matches: [],
+            isContext: false,
+            isHighlighted: false,
+            isUnderlined: false,
+          })),
+          isTruncated: lines.length === MAX_QUOTED_LINE_COUNT,
+        })),
+      );
+      await yieldIfDue();
+    }
+  }
+  return entriesByFinding;
+}
+
+/** Lists the findings that need attention and then the others, each with its cited lines. */
+export async function buildCiteCheckReport(
+  data: OutputContext,
+  { type, format, caseId, briefName, findings }: CiteCheckReportRequest,
+  { signal }: ProgressOptions,
+): Promise<ReportDocument | null> {
+  const { details } = await loadReportScope(data.database, {
+    caseId,
+    type,
+    scope: { kind: 'case' },
+    audience: 'team',
+  });
+  const entriesByFinding = await createEntries(data, findings, signal);
+  if (entriesByFinding.size === 0) return null;
+  const sections = [true, false].map((isToCheck) => ({
+    title: t(isToCheck ? 'citeCheck.report.toCheck' : 'citeCheck.report.others'),
+    color: null,
+    entries: findings
+      .filter((finding) => needsAttention(getVerdict(finding)) === isToCheck)
+      .flatMap((finding) => entriesByFinding.get(finding) ?? []),
+  }));
+  const unresolvedLabels = uniq(
+    findings.filter(({ transcript }) => !transcript).map(formatFindingLabel),
+  );
+  const subject = redactText(data.database, briefName);
+  return formatListing(
+    {
+      // What a lawyer found wrong in a brief is private work.
+      details: { ...details, subject, hasWorkProduct: true },
+      headerFields: compact([
+        { label: t('citeCheck.report.briefName'), value: subject },
+        {
+          label: t('reports.facts.contents'),
+          value: t('citeCheck.citationCount', { count: findings.length }),
+        },
+        unresolvedLabels.length > 0 && {
+          label: t('citeCheck.report.unresolved'),
+          value: redactText(data.database, unresolvedLabels.join('; ')),
+        },
+        { label: t('reports.facts.limit'), value: t('citeCheck.disclaimer') },
+      ]),
+      testimonyStyle: 'lines',
+      omittedColumns: ['issueCode', 'flagged'],
+      emphasis: null,
+      sections: sections.filter(({ entries }) => entries.length > 0),
+    },
+    format,
+    signal,
+  );
+}

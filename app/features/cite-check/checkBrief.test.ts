@@ -1,0 +1,300 @@
+import {
+  addErratum,
+  addRestriction,
+  addTranscript,
+  buildPages,
+} from '../../../test/helpers/fixtures';
+import { createTestData } from '../../../test/helpers/testData';
+import { formatCitation } from '@/data/ranges/lineRange';
+import { createCase } from '@/features/cases/caseActions';
+import { parseBriefText } from './brief';
+import { checkCitations, findTestimonyCitations } from './checkBrief';
+import { describeAlteration, getVerdict } from './describeFinding';
+
+const DOE_LINES = {
+  '2:1': 'Q.  When did you first read that report?',
+  '2:2': 'A.  The morning it came in.  March 4th.',
+  '2:3': 'Q.  And it told you the seals were failing at',
+  '2:4': 'half the rated pressure, correct?',
+  '2:5': 'MS. OKAFOR:  Object to the form.',
+  '2:6': 'THE WITNESS:  It said three of the ten had',
+  '2:7': 'failed, but the test was not complete.',
+  '2:8': 'Q.  Did you tell anyone at Smith Marine?',
+  '2:9': "A.  I did not tell them.  We couldn't be sure.",
+  '2:10': 'Q.  How many units shipped?',
+  '2:11': 'A.  Around twelve hundred units, at $1,500 each.',
+  '2:12': 'Q.  Any complaints?',
+  '2:13': 'A.  No, problems came later.  He called it a',
+  '2:14': '"minor leak" and was unable to fix the non-',
+  '2:15': 'return valve.',
+  '2:16': 'Q.  Go back to the first test.',
+  '9:3': 'A.  We were still investigating the whole summer.',
+};
+
+let data, caseId, doe;
+
+beforeEach(async () => {
+  data = await createTestData();
+  caseId = (await createCase(data, 'Smith v. Acme')).id;
+  doe = await addWitness('Jordan Doe', { textByPosition: DOE_LINES });
+  await addWitness('Priya Raman', {
+    textByPosition: { '3:2': 'A.  I recommended holding every shipment.' },
+  });
+});
+
+function addWitness(deponent, pageOptions, details) {
+  return addTranscript(data, caseId, {
+    deponent,
+    ...details,
+    pages: buildPages({ pageCount: 14, ...pageOptions }),
+  });
+}
+
+async function checkText(text, answers = {}) {
+  return checkCitations(data, caseId, await findTestimonyCitations(parseBriefText(text)), answers);
+}
+
+const checkQuotation = async (quotation, citation) =>
+  (await checkText(`He said “${quotation}” Doe Dep. ${citation}.`))[0];
+const summarize = ({ transcript, ranges, status }) =>
+  `${transcript?.deponent.split(' ')[1] ?? status} ${ranges.map(formatCitation).join(', ')}`.trim();
+
+describe('citations', () => {
+  test.each([
+    ['It failed. Doe Dep. 12:4–13:2.', ['Doe 12:4–13:2']],
+    ['It failed (Doe Dep. at 12:4-9).', ['Doe 12:4–12:9']],
+    ['He told Acme. See Doe Depo. Tr. 12:4.', ['Doe 12:4']],
+    ['It failed. J. Doe Tr. (Vol. I) 12:4.', ['Doe 12:4']],
+    ['It failed. Doe Dep. 12:4–9, Mar. 3, 2026.', ['Doe 12:4–12:9']],
+    ['It failed. Doe Dep. (Mar. 3, 2026) at p. 12, ll. 4-9.', ['Doe 12:4–12:9']],
+    [
+      'It failed. Deposition of Jordan Doe (“JD”) at 12:4. It leaked. JD at 13:1.',
+      ['Doe 12:4', 'Doe 13:1'],
+    ],
+    [
+      'It failed. Ex. B (Doe Dep.) at 12:4. See Raman Dep. 1:1. It leaked. Ex. B at 14:1.',
+      ['Doe 12:4', 'Raman 1:1', 'Doe 14:1'],
+    ],
+    [
+      'It failed. Lee Decl., Ex. 3, Doe Dep. 12:4. It leaked. Exhibit 3 at 13.',
+      ['Doe 12:4', 'Doe 13:1–13:25'],
+    ],
+    [
+      'It failed. Doe Dep. 12:4. It leaked. Id. It sank. Id. at 13:2.',
+      ['Doe 12:4', 'Doe 12:4', 'Doe 13:2'],
+    ],
+    [
+      'It failed. Doe Dep. 12:4-9, 14:1-3; Raman Dep. 7:2.',
+      ['Doe 12:4–12:9, 14:1–14:3', 'Raman 7:2'],
+    ],
+    ['It failed. Doe Dep. 12:4; id. at 13:1.', ['Doe 12:4', 'Doe 13:1']],
+    ['It failed. Doe Dep. 12–13.', ['Doe 12:1–13:25']],
+    ['It failed. (Doe 12:4.)', ['Doe 12:4']],
+    ['It failed. Doe\nDep. 12:4-\n13:2.', ['Doe 12:4–13:2']],
+    ['It failed. Okafor Dep. 14:2–9.', ['noTranscript']],
+    ['It failed. Jane Doe Dep. 12:4.', ['noTranscript']],
+    ['It failed. Ex. C at 12:4.', ['noTranscript']],
+    [
+      'It failed. Doe Dep. 12:4; Raman Dep. 7:2. It leaked. Id. at 8:1.',
+      ['Doe 12:4', 'Raman 7:2', 'severalTranscripts'],
+    ],
+    [
+      'It failed. Doe Dep. 12:4. So held. Roe v. Marsh, 12 F.3d 4, 6 (9th Cir. 1990). Id. at 7.',
+      ['Doe 12:4'],
+    ],
+    ['It failed. Doe Dep. 12:4. It was pleaded. Compl. 3:4-9. Id. at 5:1.', ['Doe 12:4']],
+    ['It failed. Doe Dep. 12:4. He wrote so. Doe Dep. Ex. 4 at 2. Id.', ['Doe 12:4']],
+    ['He called Doe at 10:15 and again at 11:20 a.m. At his Deposition 12 people came.', []],
+  ])('%j cites %j', async (text, expectedCitations) => {
+    expect((await checkText(text)).map(summarize)).toEqual(expectedCitations);
+  });
+
+  test.each(['15:1', '12:26', '13:2–12:4', '14–15'])('%s does not exist', async (pinpoint) => {
+    expect(await checkText(`It failed. Doe Dep. ${pinpoint}.`)).toMatchObject([
+      { status: 'noLines' },
+    ]);
+  });
+
+  test('numbers that can be lines or pages are not guessed', async () => {
+    const [finding] = await checkText('It failed. Doe Dep. 12:4-9, 13-14.');
+    expect([summarize(finding), getVerdict(finding).label]).toEqual([
+      'Doe 12:4–12:9',
+      'Lines or pages?',
+    ]);
+  });
+
+  test('one answer resolves every citation of a name that fits two volumes', async () => {
+    const { id } = await addWitness('Jordan Doe', {}, { volume: 2 });
+    const text = 'It failed. Doe Dep. 12:4. It leaked. Id. It sank. Doe Dep. at 3:1.';
+    const [{ source, status }] = await checkText(text);
+    const findings = await checkText(text, { [source.key]: id });
+    expect([status, ...findings.map(({ transcript }) => transcript.id)]).toEqual([
+      'severalTranscripts',
+      id,
+      id,
+      id,
+    ]);
+  });
+
+  test('volumes with continuous page numbers are told apart by the page', async () => {
+    const { id } = await addWitness('Jordan Doe', { firstPage: 15 }, { volume: 2 });
+    const findings = await checkText('It failed. Doe Dep. 12:4. It leaked. Doe Dep. 20:1.');
+    expect(findings.map(({ transcript }) => transcript.id)).toEqual([doe.id, id]);
+  });
+
+  test('a trial day is not taken from the witness’s deposition', async () => {
+    const { id } = await addWitness('Trial Day 1', {}, { proceeding: 'trial' });
+    expect(await checkText('It failed. Trial Tr. 12:3–9.')).toMatchObject([{ transcript: { id } }]);
+  });
+
+  test('more than 5,000 citations are refused', async () => {
+    await expect(checkText('It failed. Doe Dep. 1:1. '.repeat(5001))).rejects.toThrow(
+      'more than 5000',
+    );
+  });
+});
+
+describe('quotations', () => {
+  test.each([
+    ['said three of the ten had failed.', '2:6–7'],
+    ['The morning it came in. March 4th,', '2:2'],
+    ['We couldn’t be sure.', '2:9'],
+    ['He called it a ‘minor leak’', '2:13–14'],
+    ['unable to fix the non-return valve', '2:14–15'],
+    ['Q. How many units shipped? A. Around twelve hundred units', '2:10–11'],
+    ['A. It said three of the ten had failed', '2:6–7'],
+  ])('“%s” matches %s', async (quotation, citation) => {
+    expect(getVerdict(await checkQuotation(quotation, citation)).label).toBe('Matches');
+  });
+
+  test.each([
+    ['It said three . . . had failed', '2:6–7', 'The ellipsis hides “of the ten”.'],
+    ['[t]he morning it came in', '2:2', '[t]he stands for “The”.'],
+    ['The morning [the report] came in', '2:2', '[the report] stands for “it”.'],
+    ['three of the ten had fail[]', '2:6–7', 'fail[] stands for “failed”.'],
+    [
+      'Q. And it told you the seals were failing at half the rated pressure, correct? A. It said three',
+      '2:3–6',
+      'Left out without an ellipsis: “MS. OKAFOR: Object to the form”.',
+    ],
+  ])('“%s” matches %s as altered', async (quotation, citation, expectedChange) => {
+    const { status, checks } = await checkQuotation(quotation, citation);
+    expect([status, ...checks[0].alterations.map(describeAlteration)]).toEqual([
+      'altered',
+      expectedChange,
+    ]);
+  });
+
+  test.each([
+    ['I did tell them', '2:9'],
+    ['I did . . . tell them', '2:9'],
+    ['I did [] tell them', '2:9'],
+    ['We [could] be sure', '2:9'],
+    ['We could[] be sure', '2:9'],
+    ['three of the ten had [not] failed', '2:6–7'],
+    ['was []able to fix', '2:14'],
+    ['units, at $1.500 each', '2:11'],
+    ['units, at $500 each', '2:11'],
+    ['Around twelve . . . units', '2:11'],
+    ['Around [two thousand] units', '2:11'],
+    ['No problems came later', '2:13'],
+    ['A. How many units shipped?', '2:10'],
+    ['three of the ten might have failed', '2:6–7'],
+    ['nothing of the kind was ever said', '2:6–7'],
+  ])('“%s” differs from %s', async (quotation, citation) => {
+    expect((await checkQuotation(quotation, citation)).status).toBe('differs');
+  });
+
+  test.each([
+    ['I did.', '2:9', 'Leaves out a negation'],
+    ['tell them', '2:9', 'Leaves out a negation'],
+    ['complete', '2:7', 'Leaves out a negation'],
+    ['Around twelve', '2:11', 'Cuts a figure'],
+    ['the seals were failing', '2:3', 'Not the witness’s words'],
+    ['The morning it came in . . . . It said three', '2:2–6', 'Joins two answers'],
+    ['three of the ten had failed', '2:6', 'Quotation is at 2:6–2:7'],
+    ['still investigating the whole summer', '2:6', 'Quotation is at 9:3'],
+    ['recommended holding every shipment', '2:6', 'Quotation is at Raman Dep. 3:2, Mar. 3, 2026'],
+  ])('“%s” at %s: %s', async (quotation, citation, expectedLabel) => {
+    expect(getVerdict(await checkQuotation(quotation, citation)).label).toBe(expectedLabel);
+  });
+
+  test('the differing words are marked on both sides', async () => {
+    const { comparison } = (
+      await checkQuotation('said three of the ten might have failed', '2:3–7')
+    ).checks[0];
+    const format = (parts) =>
+      parts.map(({ text, isChanged }) => (isChanged ? `<${text}>` : text)).join(' ');
+    expect([format(comparison.briefParts), format(comparison.transcriptParts)]).toEqual([
+      'said three of the ten <might have> failed',
+      'said three of the ten <had> failed',
+    ]);
+  });
+
+  test('a quotation that stops short has the rest of the answer', async () => {
+    const { checks } = await checkQuotation('three of the ten had failed', '2:6–7');
+    expect(checks[0].restOfAnswer).toBe('but the test was not complete.');
+  });
+
+  test('a corrected line does not pass', async () => {
+    await addErratum(data, doe.id, '2:11', 'twelve hundred', 'two hundred');
+    expect(getVerdict(await checkQuotation('Around twelve hundred units', '2:11')).label).toBe(
+      'Changed by errata',
+    );
+  });
+
+  test('a restricted line has its legend', async () => {
+    await addRestriction(data, doe.id, '2:11', 'confidential');
+    expect((await checkQuotation('Around twelve hundred units', '2:11')).legend.level).toBe(
+      'confidential',
+    );
+  });
+});
+
+describe('which citation a quotation belongs to', () => {
+  test.each([
+    ['He knew. Doe Dep. 2:6–7 (“three of the ten had failed”).', ['matches']],
+    ['He knew. Doe Dep. 2:6–7 (“Two had failed”).', ['differs']],
+    ['At Doe Dep. 2:2, he said "The morning it came in."', ['matches']],
+    ['The valve (the “Product”) failed. Doe Dep. 2:6.', ['noQuotation']],
+    [
+      'Notice must be “prompt.” Roe v. Marsh, 12 F.3d 4 (1990). Doe gave none. Doe Dep. 2:9.',
+      ['noQuotation'],
+    ],
+    [
+      'She “recommended holding every shipment.” Doe Dep. 2:6; Raman Dep. 3:2.',
+      ['noQuotation', 'matches'],
+    ],
+    [
+      'He said “three of the ten” failed and “I did not tell them.” Doe Dep. 2:6, 2:9.',
+      ['matches'],
+    ],
+    [
+      'He testified:\n\nQ. How many units shipped?\nA. Around twelve hundred units.\n\nDoe Dep. 2:10–11.',
+      ['matches'],
+    ],
+    [
+      'He testified:\n\nQ. How many units shipped?\nA. Around two hundred units. (Doe Dep. 2:10–11.)',
+      ['differs'],
+    ],
+    ['He testified:\n\nThe morning it left. March 4th.\n\nDoe Dep. 2:2.', ['differs']],
+    ['He read it “[t]he morning it came in.”[1] He waited.\n\n[1] Doe Dep. 2:2.', ['altered']],
+    ['He waited.[1]\n\n[1] He said “We could be sure.” Doe Dep. 2:9.', ['differs']],
+  ])('%j gives %j', async (text, expectedStatuses) => {
+    expect((await checkText(text)).map(({ status }) => status)).toEqual(expectedStatuses);
+  });
+
+  test('an earlier quotation of the paragraph that is not in the lines keeps a match from passing', async () => {
+    const [finding] = await checkText(
+      'He called it “wholly safe.” Then “three of the ten had failed.” Doe Dep. 2:6–7.',
+    );
+    expect(getVerdict(finding).label).toBe('Other quotation not found');
+  });
+
+  test('a citation has the sentence before it', async () => {
+    const [{ sentence }] = await checkText(
+      'Acme shipped. Mr. Doe of Acme Inc. knew. See Doe Dep. 2:6.',
+    );
+    expect(sentence).toBe('Mr. Doe of Acme Inc. knew.');
+  });
+});

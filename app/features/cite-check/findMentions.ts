@@ -1,0 +1,224 @@
+import { collapseWhitespace } from '@/data/core/names';
+import type { TextSpan } from '@/data/core/transcriptText';
+import type { LineRange } from '@/data/ranges/lineRange';
+import { findDates } from '@/features/citations/findDates';
+import { findTypedRanges } from '@/features/citations/findRanges';
+import { findVolumes } from '@/features/citations/findVolumes';
+import { maskOtherNumbers } from '@/features/citations/maskOtherNumbers';
+
+/** Lines as written, or whole pages. Either can be reversed or lie outside the transcript. */
+export type Pinpoint = { range: LineRange } | { firstPage: number; lastPage: number };
+
+/** One citation, as far as its own words tell. `Id.` and defined names are resolved later. */
+export interface Mention extends TextSpan {
+  /** `name` is a page and line after words that may be a witness or a defined name. */
+  kind: 'transcript' | 'exhibit' | 'name' | 'id' | 'other';
+  /** The words that name the source: `J. Doe Tr. Vol. II`, `Ex. B`. */
+  source: string;
+  /** The short names and exhibit labels that the citation defines for its source. */
+  definedNames: string[];
+  pinpoints: Pinpoint[];
+  /** The `14-16` of `12:4-9, 14-16`, which can be lines of page 12 or pages. */
+  ambiguousText: string | null;
+}
+
+/** No citation's name or list of pinpoints is longer. It bounds the cost of each citation. */
+const LOOKBEHIND_LENGTH = 90;
+const LOOKAHEAD_LENGTH = 160;
+const MAX_LINE_NUMBER_TEXT = 30;
+
+const KEYWORD = String.raw`(?:Dep(?:o|osition)?|Tr(?:ans(?:cript)?)?|Test(?:imony|(?=\.))|DEP(?:O|OSITION)?|TR)\b\.?`;
+const EXHIBIT = String.raw`(?:Exhibit|Exh?\.?)\s?(?:No\.\s?)?(?:[A-Z]{1,3}(?:-?\d+)?|\d+[A-Z]?(?:-\w+)?)\b`;
+const OTHER_SOURCE = String.raw`§|¶|\b(?:v\.|supra\b|ECF\b|WL\s\d|(?:Decl|Aff|Compl|Dkt|Doc|Mot|Br|Opp|Opp['’]n|Mem|Rep|Fed|Stat|Resp|App|Stip)\.|[A-Z]{2,}[-_]?\d{4}|(?:U\.\s?S\.|[A-Z]\.\s?\d(?:d|th|st)|Supp\.(?:\s?\dd)?|Ct\.|F\.R\.D\.)\s\d|at\s\*?\d+[.,;)–-](?!\d*:))`;
+const ANCHOR_PATTERN = new RegExp(
+  String.raw`\b(?:(${KEYWORD})|([Ii](?:bi)?d\.)|(${EXHIBIT})|(\d{1,6}:\d))|${OTHER_SOURCE}`,
+  'g',
+);
+
+const SIGNAL_WORDS =
+  'See|Also|Cf|Compare|Accord|Contra|But|And|With|In|At|As|On|The|Per|From|Citing|Quoting|E\\.g|Id|His|Her|Their';
+const PARTICLE = String.raw`(?:d[aeiou]|del|l[ae]|v[ao]n|der|bin|al)`;
+// A word with a period ends the previous sentence, unless it is an initial or a title.
+const NAME_WORD = String.raw`(?!(?:${SIGNAL_WORDS})\b)(?:(?:[A-Z]|Mrs?|Ms|Dr|Jr|Sr|St|Prof|Vol|Evid|Prelim|Inj)\.|[A-ZÀ-Þ][\wÀ-ɏ'’-]*|${PARTICLE}(?=\s[A-Zdl]))`;
+const NAME_BEFORE = new RegExp(
+  String.raw`(?<![\wÀ-ɏ'’.-])(?:(?:${NAME_WORD}|\(?~+\)?|(?<=Day\s)\d+),?\s+){1,6}$`,
+);
+const EXHIBIT_BEFORE = new RegExp(String.raw`\b(${EXHIBIT})(?:,\s*|\s*[(\[]|\s+(?:[–—]\s*)?)$`);
+const NAME_AFTER = String.raw`of\s+(?:(?:Plaintiff|Defendant)\s+)?${NAME_WORD}(?:\s${NAME_WORD}){0,4}`;
+const DEFINITION = String.raw`[(\[](?:(?:hereinafter|hereafter|the),?\s+)*["“]([^"”]{1,40})["”][)\]]`;
+const QUALIFIER = new RegExp(
+  String.raw`^[\s,]*(?:${DEFINITION}|(\(?(?:attached\s(?:hereto\s)?as\s|filed\sas\s)?(${EXHIBIT})\)?)|${KEYWORD}|${NAME_AFTER}|\(?Day\s\d+\)?|\((?:[~\s,]|${NAME_WORD})+\)|(?:(?:taken|dated|on)\s+)*~+|[)\]](?=\s*,?\s*(?:at\s|\d)))`,
+);
+const PINPOINT_PREFIX = /^[\s,:]*(?:at\s+)?/;
+const PINPOINT_SEPARATOR = /^(?:\s*[,;&]\s*|\s+)(?:and\s+|&\s*)?(?:at\s+)?/;
+const WHOLE_PAGES =
+  /^(?:(?:pages?|pp?\.)\s?)?(\d{1,6})(?:\s?[-‐-―]{1,2}\s?(\d{1,6}))?(?=\s*(?:$|[;)\]("“&\n\uE001]|[.,](?!\d)|and\s\d|with\s))/;
+const TRAILER = new RegExp(String.raw`^(?:,\s*~+|\s*\((?:[~\s,]|${NAME_WORD}){1,60}\))`);
+// What precedes a citation, as opposed to a time or an exhibit that a sentence speaks of.
+const CITATION_POSITION =
+  /(?:[.?!:]["”’)]*\s|[;(\n\uE001]|\b(?:[Ss]ee(?:\salso)?|e\.g\.,|[Cc]f\.|[Aa]ccord|[Cc]ompare|with))\s*$/;
+
+/** Completes the last page of `112–13`. */
+function expandLastPage(firstText: string, lastText: string): number {
+  return Number(firstText.slice(0, Math.max(0, firstText.length - lastText.length)) + lastText);
+}
+
+type PinpointList = Pick<Mention, 'pinpoints' | 'ambiguousText' | 'endOffset'>;
+
+function readPinpoints(text: string, startOffset: number): PinpointList {
+  const list: PinpointList = { pinpoints: [], ambiguousText: null, endOffset: startOffset };
+  for (let gapPattern = PINPOINT_PREFIX; ; gapPattern = PINPOINT_SEPARATOR) {
+    const gap = gapPattern.exec(text.slice(list.endOffset, list.endOffset + 20))?.[0];
+    if (gap === undefined) return list;
+    const offset = list.endOffset + gap.length;
+    const ahead = text.slice(offset, offset + 50);
+    if (!/^(?:[Pp][a-z]{0,4}\.?\s?)?\d/.test(ahead)) return list;
+    const [match] = findTypedRanges(ahead);
+    // The typed grammar also reads `12, 14, 15, 16` as a range, which in a brief lists pages.
+    if (match?.startOffset === 0 && /[:.a-z]/i.test(ahead.slice(0, match.endOffset))) {
+      list.pinpoints.push({ range: match.range });
+      list.endOffset = offset + match.endOffset;
+      continue;
+    }
+    const [pagesText, firstText, lastText] = WHOLE_PAGES.exec(ahead) ?? [];
+    if (!pagesText || !firstText || gap.includes(';')) return list;
+    const canBeLines = Number(lastText ?? firstText) <= MAX_LINE_NUMBER_TEXT && /^\d/.test(ahead);
+    if (canBeLines && list.pinpoints.some((pinpoint) => 'range' in pinpoint)) {
+      list.ambiguousText = list.ambiguousText ? `${list.ambiguousText}, ${pagesText}` : pagesText;
+    } else {
+      const lastPage = expandLastPage(firstText, lastText ?? firstText);
+      list.pinpoints.push({ firstPage: Number(firstText), lastPage });
+    }
+    list.endOffset = offset + pagesText.length;
+  }
+}
+
+/** Masks dates and volumes, which can stand anywhere in a name, and keeps exhibit labels. */
+function maskQualifiers(text: string): string {
+  if (!/\d[\d/(]|\d, \d|vol/i.test(text)) return text;
+  const labels = text.split(/((?:Exhibit|Exh?\.?)\s?\d+)/);
+  return labels.map((part, index) => (index % 2 === 1 ? part : maskOtherNumbers(part))).join('');
+}
+
+/** Returns the offset at which the name that ends at `offset` starts. */
+function findNameStart(text: string, offset: number, minOffset: number): number {
+  const before = text.slice(Math.max(minOffset, offset - LOOKBEHIND_LENGTH), offset);
+  const lastSentence = before.slice(before.search(/[^\n;]*$/));
+  const name = NAME_BEFORE.exec(maskQualifiers(lastSentence))?.[0] ?? '';
+  // A comma parts a name from the sentence (`According to Acme, Doe Dep.`), but not from a date.
+  const commaIndex = name.search(/,\s+[^,]*[A-Za-z][^,]*$/);
+  const start = commaIndex === -1 ? 0 : commaIndex + name.slice(commaIndex).search(/[^,\s]/);
+  return offset - name.length + start;
+}
+
+function isInCitationPosition(text: string, offset: number): boolean {
+  return offset === 0 || CITATION_POSITION.test(text.slice(Math.max(0, offset - 16), offset));
+}
+
+function hasLines({ pinpoints }: PinpointList): boolean {
+  return pinpoints.some((pinpoint) => 'range' in pinpoint);
+}
+
+/** Reads the citation around the keyword (`Dep.`, `Tr.`) at `keywordOffset`. */
+function readTranscriptMention(text: string, keywordOffset: number, minOffset: number): Mention {
+  const nameStart = findNameStart(text, keywordOffset, minOffset);
+  const before = text.slice(Math.max(minOffset, nameStart - 30), nameStart);
+  const [exhibitPrefix = '', leadingExhibit] = EXHIBIT_BEFORE.exec(before) ?? [];
+  const definedNames = leadingExhibit ? [leadingExhibit] : [];
+  const ahead = text.slice(keywordOffset, keywordOffset + LOOKAHEAD_LENGTH);
+  const maskedAhead = maskQualifiers(ahead);
+  let source = text.slice(nameStart, keywordOffset);
+  let length = 0;
+  let namesDocument = false;
+  for (let match; (match = QUALIFIER.exec(maskedAhead.slice(length))); length += match[0].length) {
+    const [qualifier, definedName, exhibitClause, exhibit] = match;
+    if (definedName ?? exhibit) definedNames.push(definedName ?? exhibit ?? '');
+    else source += ahead.slice(length, length + qualifier.length);
+    // `Doe Dep. Ex. 4` is a document that the witness was shown.
+    namesDocument ||= exhibitClause !== undefined && exhibitClause === exhibit;
+  }
+
+  const list = readPinpoints(text, keywordOffset + length);
+  if (list.pinpoints.length > 0) {
+    const after = text.slice(list.endOffset, list.endOffset + 70);
+    const trailer = /^(?:,\s*[A-Z\d]|\s*\([A-Z\dv])/.test(after) ? readTrailer(after) : '';
+    source += trailer;
+    list.endOffset += trailer.length;
+  }
+  const isDocument = namesDocument && !hasLines(list);
+  return {
+    ...list,
+    kind: isDocument ? 'other' : 'transcript',
+    source: collapseWhitespace(source.replace(/[()[\]]/g, ' ')).replace(/ ,/g, ','),
+    definedNames: isDocument ? [] : definedNames,
+    startOffset: nameStart - exhibitPrefix.length,
+  };
+}
+
+/** Returns the start of `after` that adds a witness, date or volume: `(Doe)`, `, Mar. 3, 2026`. */
+function readTrailer(after: string): string {
+  const hasDetails = findDates(after).length > 0 || findVolumes(after).length > 0;
+  const maskedAfter = hasDetails ? maskOtherNumbers(after) : after;
+  let length = 0;
+  for (let match; (match = TRAILER.exec(maskedAfter.slice(length)));) {
+    if (/\((?:Ex|Dkt|ECF|Doc|Emphasis)/.test(after.slice(length, length + match[0].length))) break;
+    length += match[0].length;
+  }
+  return after.slice(0, length);
+}
+
+function readMention(text: string, match: RegExpExecArray, minOffset: number): Mention | null {
+  const [anchor, keyword, id, exhibit, position] = match;
+  const startOffset = match.index;
+  const fields = { startOffset, source: anchor, definedNames: [] };
+  if (keyword) {
+    const mention = readTranscriptMention(text, startOffset, minOffset);
+    const isProse = !keyword.endsWith('.') || /^(?:deposition|transcript|testimony)/i.test(keyword);
+    const isEmpty = mention.pinpoints.length === 0 && mention.definedNames.length === 0;
+    return isProse && isEmpty && mention.kind === 'transcript' ? null : mention;
+  }
+  if (position) {
+    const at = /\bat\s+$/.exec(text.slice(Math.max(0, startOffset - 6), startOffset))?.[0] ?? '';
+    const nameEnd = startOffset - at.length;
+    const start = findNameStart(text, nameEnd, minOffset);
+    const list = readPinpoints(text, startOffset);
+    const isTime = /^\s?(?:[ap]\.?m\b|o.clock)/i.test(
+      text.slice(list.endOffset, list.endOffset + 10),
+    );
+    if (isTime || !hasLines(list) || !isInCitationPosition(text, start)) return null;
+    const source = collapseWhitespace(text.slice(start, nameEnd)).replace(/,$/, '');
+    return { ...fields, ...list, kind: 'name', source, startOffset: start };
+  }
+  const list = readPinpoints(text, startOffset + anchor.length);
+  if (id) {
+    // `Id. ¶ 4` and `Id. § 2` are not transcripts, whatever precedes them.
+    const isOther = /^[\s,]*(?:at\s)?(?:[¶§]|Ex)/.test(
+      text.slice(list.endOffset, list.endOffset + 8),
+    );
+    return { ...fields, ...list, kind: isOther && list.pinpoints.length === 0 ? 'other' : 'id' };
+  }
+  if (exhibit) {
+    const isProse = exhibit.startsWith('Exhibit') && !isInCitationPosition(text, startOffset);
+    return isProse && !hasLines(list) ? null : { ...fields, ...list, kind: 'exhibit' };
+  }
+  // The page and line of a pleading belong to it, and must not be read as a citation of their own.
+  return { ...fields, ...list, kind: 'other', pinpoints: [] };
+}
+
+/** Finds the citations in `text`, in order and without overlap. `text` has its quotations masked. */
+export function* findMentions(text: string): Generator<Mention> {
+  const pattern = new RegExp(ANCHOR_PATTERN);
+  let previous: Mention | null = null;
+  for (let match; (match = pattern.exec(text));) {
+    // An exhibit without a pinpoint can turn out to be the start of `Ex. B (Doe Dep.)`.
+    const isPrefix: boolean = previous?.kind === 'exhibit' && previous.pinpoints.length === 0;
+    const minOffset: number =
+      (isPrefix && match[1] ? previous?.startOffset : previous?.endOffset) ?? 0;
+    const mention: Mention | null = readMention(text, match, minOffset);
+    if (!mention) continue;
+    if (previous && previous.endOffset <= mention.startOffset) yield previous;
+    previous = mention;
+    pattern.lastIndex = Math.max(pattern.lastIndex, mention.endOffset);
+  }
+  if (previous) yield previous;
+}

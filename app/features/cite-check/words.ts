@@ -1,0 +1,100 @@
+import { foldText } from '@/data/core/searchText';
+import { EXAMINER_LABEL, findSpeakerMark } from '@/data/core/speakers';
+import type { TextSpan } from '@/data/core/transcriptText';
+import { isContentRole } from '@/data/exchanges/lineTags';
+import type { TaggedLine } from '@/data/repositories/transcriptTextRepository';
+
+/** The strongest punctuation between a word and the next. */
+export type Pause = 'none' | 'clause' | 'sentence';
+
+/** A word of testimony, with its offsets in `line.text`. */
+export interface Word extends TextSpan {
+  /** What is compared: the word in lower case, without accents. */
+  key: string;
+  pause: Pause;
+  line: TaggedLine;
+  /** Part of a speaker's label: `Q.`, `THE WITNESS:`, `(By Mr. Reyes)`. */
+  isMark: boolean;
+  startsTurn: boolean;
+  /** False for the words around the cited lines. */
+  isCited: boolean;
+}
+
+// A figure keeps its sign, currency, separators and percent sign, since each changes its value.
+const FIGURE = String.raw`(?:(?<![\w.,)–—−-])[-−](?=[$\d.]\d|\d))?[$€£]?(?:(?<![\w.])\.)?\d+(?:[.,:/]\d+)*(?:%|[A-Za-z]+)?`;
+export const LETTER = 'A-Za-zÀ-ÖØ-öø-ÿĀ-ӿ\\u0300-\\u036f\\u3040-\\ud7a3';
+export const WORD_SOURCE = String.raw`${FIGURE}|[${LETTER}][${LETTER}\d]*(?:['’‘][${LETTER}]+)*|[%&]`;
+const WORD_PATTERN = new RegExp(WORD_SOURCE, 'g');
+const EXAMINER_PREFIX = new RegExp(`^\\s*${EXAMINER_LABEL}`);
+
+const NEGATION =
+  /^(?:not?|never|nope|non|none|nor|neither|nobody|nothing|nowhere|cannot|without|unable|hardly|barely|scarcely|den(?:y|ie[sd])|nay|nuh|huh|incorrect|untrue|false|.+n't)$/;
+const NUMBER_WORD =
+  /\d|^(?:%|percent|zero|one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|[a-z]+teen|(?:twen|thir|for|fif|six|seven|eigh|nine)ty|hundred|thousand|[mb]illion|trillion|dozen|half|minus|negative)$/;
+
+export const isNegation = (key: string): boolean => NEGATION.test(key);
+export const isFigure = (key: string): boolean => NUMBER_WORD.test(key);
+
+export function getPause(gap: string): Pause {
+  if (gap === ' ') return 'none';
+  if (/[.?!]/.test(gap)) return 'sentence';
+  return /[,;:()—–]|--/.test(gap) ? 'clause' : 'none';
+}
+
+function getMarkLength({ text, tag }: TaggedLine): number {
+  const speakerLength = tag.startsTurn ? (findSpeakerMark(text)?.endOffset ?? 0) : 0;
+  if (!text.includes('B')) return speakerLength;
+  return speakerLength + (EXAMINER_PREFIX.exec(text.slice(speakerLength))?.[0].length ?? 0);
+}
+
+/** Splits consecutive lines into words, and skips running headers. */
+export function splitIntoWords(
+  lines: readonly TaggedLine[],
+  isCitedLine: (line: TaggedLine) => boolean,
+): Word[] {
+  const words: Word[] = [];
+  for (const line of lines) {
+    if (!isContentRole(line.tag.role)) continue;
+    const { text } = line;
+    const isAscii = /^[ -~\n]*$/.test(text);
+    const markLength = getMarkLength(line);
+    const isCited = isCitedLine(line);
+    let previous: Word | undefined;
+    WORD_PATTERN.lastIndex = 0;
+    for (let match; (match = WORD_PATTERN.exec(text));) {
+      const { 0: wordText, index: startOffset } = match;
+      if (previous) previous.pause = getPause(text.slice(previous.endOffset, startOffset));
+      previous = {
+        key: isAscii ? wordText.toLowerCase() : foldText(wordText),
+        pause: 'none',
+        line,
+        startOffset,
+        endOffset: startOffset + wordText.length,
+        isMark: startOffset < markLength,
+        startsTurn: previous === undefined && line.tag.startsTurn,
+        isCited,
+      };
+      words.push(previous);
+    }
+    if (previous) previous.pause = getPause(text.slice(previous.endOffset));
+  }
+  return words;
+}
+
+/** Returns consecutive words as printed, with the punctuation between them. */
+export function joinWords(words: readonly Word[]): string {
+  let text = '';
+  words.forEach((word, index) => {
+    const next = words[index + 1];
+    const isLastOnLine = next?.line !== word.line;
+    const endOffset = isLastOnLine ? undefined : next.startOffset;
+    const part = word.line.text.slice(word.startOffset, next ? endOffset : word.endOffset);
+    text +=
+      isLastOnLine && next && !/\w-\s*$/.test(part)
+        ? `${part} `
+        : isLastOnLine
+          ? part.trimEnd()
+          : part;
+  });
+  return text.replace(/\s+/g, ' ');
+}

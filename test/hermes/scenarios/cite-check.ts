@@ -1,0 +1,41 @@
+import JSZip from 'jszip';
+import { parseBriefText } from '@/features/cite-check/brief';
+import { checkCitations, findTestimonyCitations } from '@/features/cite-check/checkBrief';
+import { getVerdict } from '@/features/cite-check/describeFinding';
+import { readBriefFile } from '@/features/cite-check/readBriefFile';
+import { generateBrief } from '../../../bench/corpus/generateBrief';
+import { createRandom } from '../../../bench/corpus/random';
+import type { ScenarioContext } from '../harness/scenario';
+import { addSampleCase } from '../sampleCase';
+
+const DOCUMENT_XML =
+  '<w:document><w:body><w:p><w:r><w:t>He said “three of the ten &amp; more.” Doe Dep. 22:3–6.</w:t></w:r></w:p></w:body></w:document>';
+
+export async function runScenario({ data, compare }: ScenarioContext) {
+  const { caseId, transcripts } = await addSampleCase(data);
+  const { text } = await generateBrief(
+    data.database,
+    transcripts.filter(({ proceeding }) => proceeding === 'deposition'),
+    { citationCount: 60, errorCount: 12, getRandom: createRandom(2).getFraction },
+  );
+  const findings = await checkCitations(
+    data,
+    caseId,
+    await findTestimonyCitations(parseBriefText(text)),
+    {},
+  );
+  compare('findings', findings);
+  compare('verdicts', findings.map(getVerdict));
+
+  const zip = new JSZip().file('word/document.xml', DOCUMENT_XML, {
+    date: new Date(2026, 0, 2),
+    createFolders: false,
+  });
+  const bytes = await zip.generateAsync({ type: 'uint8array', compression: 'DEFLATE' });
+  const uri = data.files.getUri('brief.docx');
+  await data.files.fileSystem.writeBytes(uri, bytes);
+  compare(
+    'Word file',
+    await readBriefFile(data, { uri, name: 'brief.docx', size: bytes.length }, async () => false),
+  );
+}

@@ -1,0 +1,45 @@
+import { expect, test } from '@playwright/test';
+import { openSampleCase, tapControl } from '../browser/previewActions';
+import { captureScreenshot } from './captureScreenshot';
+
+const BRIEF = [
+  'Doe explained that the report “said three of the ten might have failed.” Doe Dep. 22:3–6.',
+  'Acme was “still investigating” throughout the summer. Id. at 23:19–20.',
+  'Only about twelve hundred units shipped afterward. Doe Dep. 22:12–13.',
+  'He read it “[t]he morning it came in.” Id. at 22:1–2.',
+  'The yard never logged the delivery. Okafor Dep. 14:2–9.',
+].join('\n\n');
+
+async function closeDetails(page) {
+  if (await page.getByRole('dialog').isVisible()) await tapControl(page, 'Close');
+}
+
+test('cite check', async ({ page }) => {
+  await openSampleCase(page);
+  await page.getByText('Cite Check', { exact: true }).tap();
+  await expect(page.getByLabel('Brief', { exact: true })).toBeVisible();
+  await captureScreenshot(page, 'cite-check-input');
+  await page.getByLabel('Brief', { exact: true }).fill(BRIEF);
+  await tapControl(page, 'Check');
+  await expect(page.getByText('Quotation differs')).toBeVisible();
+  await captureScreenshot(page, 'cite-check-results');
+
+  await tapControl(page, /^Doe Dep\. 22:3/);
+  await expect(page.getByText('Open in Reader')).toBeVisible();
+  await captureScreenshot(page, 'cite-check-differs');
+  await closeDetails(page);
+  await tapControl(page, /^All /, 'radio');
+  await tapControl(page, /^Id\. at 22:1/);
+  await expect(page.getByText(/stands for/)).toBeVisible();
+  await captureScreenshot(page, 'cite-check-altered');
+  await closeDetails(page);
+  await tapControl(page, /^Okafor Dep\./);
+  await tapControl(page, 'Choose Transcript');
+  await expect(page.getByText('Not testimony')).toBeVisible();
+  await captureScreenshot(page, 'cite-check-choose-transcript');
+  await tapControl(page, 'Not testimony');
+
+  await tapControl(page, 'Report');
+  await expect(page.getByRole('button', { name: 'Share' })).toBeEnabled();
+  await captureScreenshot(page, 'cite-check-report');
+});
