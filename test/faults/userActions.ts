@@ -26,6 +26,8 @@ import {
 } from '@/features/transcript-replace/applyReplacement';
 import { planReplacement, planRestoration } from '@/features/transcript-replace/planReplacement';
 import { deleteTranscript } from '@/features/transcripts/deleteTranscript';
+import { saveExamination } from '@/features/witnesses/examinationActions';
+import { combineWitnesses, separateWitness } from '@/features/witnesses/witnessActions';
 import { extendDesignations } from '@/features/trial-designations/extendDesignations';
 import { buildImportPreview } from '@/features/trial-designations/list-import/buildImportPreview';
 import { createDefaultChoices } from '@/features/trial-designations/list-import/importChoices';
@@ -131,6 +133,17 @@ export const USER_ACTIONS = {
     ]),
   createErratum: ({ data, transcriptId }) =>
     addErratum(data, transcriptId, '2:1', 'Nothing', 'Little'),
+  correctExamination: ({ data, transcriptId }) =>
+    saveExamination(data, transcriptId, null, {
+      witnessName: '',
+      kind: 'cross',
+      examiner: 'Ms. Okafor',
+      rangeText: '2:1-2:10',
+    }),
+  combineWitnesses: ({ data, caseId, transcripts: [first, second] }) =>
+    combineWitnesses(data, { caseId, id: first.witnessId }, { caseId, id: second.witnessId }),
+  separateWitness: ({ data, caseId, transcripts: [, { id, witnessId }] }) =>
+    separateWitness(data, { caseId, id: witnessId }, [id], 'R. Roe'),
   async replaceTranscript({ data, transcriptId, pickFile }) {
     await applyReplacement(
       data,

@@ -17,6 +17,15 @@ import { findMisplacedFolderIds, MAX_FOLDER_DEPTH } from './folderDepth';
 const MAX_FOLDER_NAME_LENGTH = 100;
 
 function assertUniqueName(folders: readonly Folder[], folder: Folder): void {
+  const reservedName = [t('folders.byDeponent'), t('caseHome.courtDays')].find(
+    (name) => folder.parentId === null && getNameKey(name) === getNameKey(folder.name),
+  );
+  if (reservedName) {
+    throw new UserFacingError(
+      `Reserved top-level folder name: ${reservedName}`,
+      t('caseHome.reservedFolderName', { name: reservedName }),
+    );
+  }
   const conflict = folders.find(
     ({ id, parentId, name }) =>
       id !== folder.id &&

@@ -1,10 +1,8 @@
 import { z } from 'zod';
-import type { TranscriptDetails } from '@/data/core/entities';
+import { MAX_WITNESS_NAME_LENGTH, type TranscriptDetails } from '@/data/core/entities';
 import { collapseWhitespace } from '@/data/core/names';
 import type { ProceedingKind, TranscriptCaption } from '@/data/core/transcriptText';
 import { t } from '@/i18n';
-
-const MAX_DEPONENT_LENGTH = 100;
 
 /** The form values of a transcript's details, before validation. */
 export interface DetailsDraft {
@@ -21,7 +19,10 @@ const detailsSchema = z.object({
     .string()
     .overwrite(collapseWhitespace)
     .min(1, t('common.errors.nameRequired'))
-    .max(MAX_DEPONENT_LENGTH, t('common.errors.nameTooLong', { maxLength: MAX_DEPONENT_LENGTH })),
+    .max(
+      MAX_WITNESS_NAME_LENGTH,
+      t('common.errors.nameTooLong', { maxLength: MAX_WITNESS_NAME_LENGTH }),
+    ),
   date: z.iso.date(t('fileImport.details.dateRequired')),
   volume: z
     .string()

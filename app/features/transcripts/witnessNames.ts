@@ -1,6 +1,7 @@
 import { uniqBy } from 'es-toolkit';
 import type { TranscriptDetails } from '@/data/core/entities';
 import { compareNames, getNameKey, getWitnessKey } from '@/data/core/names';
+import { isSimilarName } from '@/features/witnesses/findSimilarWitnesses';
 import { t } from '@/i18n';
 
 const MAX_SUGGESTION_COUNT = 4;
@@ -14,7 +15,7 @@ function getNameWords(name: string): string[] {
 }
 
 /**
- * Suggests known names that contain `typedName` or end in the same word, so that `J. Doe` offers
+ * Suggests known names that contain `typedName`, end in the same word or resemble it, so that `J. Doe` offers
  * `Jordan Doe`. Suggests nothing once the typed name is a known one.
  */
 function suggestWitnessNames(knownNames: readonly string[], typedName: string): string[] {
@@ -24,7 +25,9 @@ function suggestWitnessNames(knownNames: readonly string[], typedName: string): 
   return uniqBy(knownNames, getWitnessKey)
     .filter(
       (name) =>
-        getWitnessKey(name).includes(typedKey) || getNameWords(name).at(-1) === lastTypedWord,
+        getWitnessKey(name).includes(typedKey) ||
+        getNameWords(name).at(-1) === lastTypedWord ||
+        isSimilarName(name, typedName),
     )
     .sort(compareNames)
     .slice(0, MAX_SUGGESTION_COUNT);

@@ -59,10 +59,12 @@ function isSimilar(first: NameParts, second: NameParts): boolean {
     });
 }
 
-/**
- * Lists the pairs whose names differ only by an initial, a middle name, a title, a suffix, an accent
- * or their order, unless the user keeps them apart.
- */
+/** True if the names differ only by an initial, a middle name, a title, a suffix, an accent or order. */
+export function isSimilarName(first: string, second: string): boolean {
+  return isSimilar(parseName(first), parseName(second));
+}
+
+/** Lists the pairs with similar names that the user does not keep apart. */
 export function findSimilarWitnesses(witnesses: readonly Witness[]): [Witness, Witness][] {
   const entries = witnesses.map((witness) => ({ witness, parts: parseName(witness.name) }));
   return entries.flatMap(({ witness: first, parts }, index) =>
