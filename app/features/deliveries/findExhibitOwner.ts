@@ -1,5 +1,6 @@
 import { maxBy } from 'es-toolkit';
 import type { TranscriptDetails } from '@/data/core/entities';
+import { getNameKey } from '@/data/core/names';
 import { parseExhibitLabel, suggestExhibitLabel } from '@/features/exhibits/exhibitLabels';
 import { findNamedTranscripts } from '@/features/exhibits/exhibitLinks';
 import { splitPath } from './classifyEntries';
@@ -12,6 +13,10 @@ export interface DeliveredTranscript extends Pick<TranscriptDetails, 'deponent' 
 // `Exhibits`, `Scanned Exhibits 1-20` or `PDF`: a name that belongs to no witness.
 const GENERIC_DIRECTORY_PATTERN =
   /^(?:[\d\W_]|exhibits?|exh?s?|pdfs?|files?|scanned|linked|marked|original|depo(?:sition)?|trial)*$/i;
+const PARTY_PATTERN =
+  /^(?:plaintiff|defendant|defense|petitioner|respondent|claimant|joint|vol(?:ume)?)s?$/;
+// Shorter words are initials and abbreviations.
+const NAME_WORD_PATTERN = /\p{L}{3,}/gu;
 
 /** Returns the transcripts below the closest ancestor of `directories` that has any. */
 function findClosestTranscripts(
@@ -45,6 +50,29 @@ function findByFileName(
   return transcripts.filter((transcript) => getStem(transcript) === longestStem);
 }
 
+/** True if `prefix`, as in `Roe Exhibit 3`, has a name and none that belongs to `transcript`. */
+function namesOtherWitness(prefix: string, transcript: DeliveredTranscript): boolean {
+  if (transcript.proceeding !== 'deposition') return false;
+  const names = (getNameKey(prefix).match(NAME_WORD_PATTERN) ?? []).filter(
+    (word) => !GENERIC_DIRECTORY_PATTERN.test(word) && !PARTY_PATTERN.test(word),
+  );
+  const ownText = getNameKey(`${transcript.deponent} ${transcript.path}`);
+  return names.length > 0 && !names.some((name) => ownText.includes(name));
+}
+
+/** A transcript whose deponent is not read yet can be a namesake's, if its path has the surname. */
+function findByWitness(
+  text: string,
+  transcripts: readonly DeliveredTranscript[],
+): DeliveredTranscript[] {
+  const named = findNamedTranscripts(text, transcripts);
+  const hasNamesake = transcripts.some(
+    ({ deponent, path }) =>
+      deponent === '' && findNamedTranscripts(splitPath(path).stem, named).length > 0,
+  );
+  return hasNamesake ? [] : named;
+}
+
 /**
  * Returns the id of the transcript to which a delivered exhibit belongs, if the zip's directories or
  * names leave exactly one. Exhibit numbers restart with each witness, so anything less is undefined.
@@ -61,7 +89,9 @@ export function findExhibitOwner(
   const prefix = parseExhibitLabel(suggestExhibitLabel(name))?.prefix ?? '';
   const candidateLists =
     witnessDirectories.length > 0
-      ? [findNamedTranscripts(witnessDirectories.join(' '), candidates)]
-      : [candidates, findByFileName(stem, candidates), findNamedTranscripts(prefix, candidates)];
-  return candidateLists.find((list) => list.length === 1)?.[0]?.id;
+      ? [findByWitness(witnessDirectories.join(' '), candidates)]
+      : [candidates, findByFileName(stem, candidates), findByWitness(prefix, candidates)];
+  const owner = candidateLists.find((list) => list.length === 1)?.[0];
+  // A delivery can include an exhibit that was marked at another witness's deposition.
+  return owner && !namesOtherWitness(prefix, owner) ? owner.id : undefined;
 }

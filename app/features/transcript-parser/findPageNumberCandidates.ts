@@ -86,12 +86,15 @@ export async function findPageNumberCandidates(
         return !isRepeated && !hasNumber(-1, style, value) && !hasNumber(1, style, value);
       }
       if (!candidate.isLineRow) return true;
-      if (candidate.isInSequence) return !hasNumber(0, style, value);
       // The last of several empty lines is a line, as on pleading paper with 28 of them.
       const rowAbove = pages[gapIndex - 1]?.at(-2)?.row;
+      const followsEmptyLine =
+        rowAbove?.prefix.line === value - 1 && getTextAfterPrefix(rowAbove) === '';
+      if (followsEmptyLine && value > usualLineCount + 1) return false;
+      if (candidate.isInSequence) return !hasNumber(0, style, value);
       return (
         value > usualLineCount &&
-        !(rowAbove?.prefix.line === value - 1 && getTextAfterPrefix(rowAbove) === '') &&
+        !followsEmptyLine &&
         !candidates.some((other) => other.style === style && !other.isLineRow)
       );
     });

@@ -113,6 +113,19 @@ test('pages i and ii are uncited, and their caption is read', async () => {
   expect(parsed.caption.deponent).toBe('Jordan Doe');
 });
 
+test("a cover sheet's line 28 is not the page number before page 29", async () => {
+  const cover = renderPleadingPage(['DECLARATION OF ANA REYES']);
+  const text =
+    cover +
+    renderWithMargins(
+      [29, 30, 31, 32],
+      () => '',
+      (page) => `${page}`,
+    );
+  const { pages } = await parseText(text, 'doe.txt', { readingId: 'below-0' });
+  expect(pages.map(({ page }) => page)).toEqual([29, 30, 31, 32]);
+});
+
 test('a filing with its own page numbers neither shifts nor blocks the transcript', async () => {
   const cover = `0001\n${renderPleadingPage(['NOTICE OF LODGING'])}`;
   const certificate = `0002\n${renderPleadingPage(['CERTIFICATE OF SERVICE'])}`;
@@ -215,6 +228,16 @@ describe('two readings', () => {
     await expect(parseText(text)).rejects.toMatchObject({
       sampleText: 'Q. What happened on day 93, hour 3?',
     });
+  });
+
+  test('the sample line is on a page that has a printed number in both readings', async () => {
+    const pages = [buildPage(40), buildPage(41), buildPage(42, 1, 13)];
+    const shortPage = `${'8'.padStart(60)}\n${[1, 2, 3].map((line) => ` ${line}  A. No.\n`).join('')}`;
+    const text =
+      renderLines(buildPage(7, 9)) +
+      shortPage +
+      renderTranscript(pages, { pageNumberStyle: 'rightAligned', pagesWithoutNumber: [40] });
+    await expect(parseText(text)).rejects.toMatchObject({ readings: [{ page: 41 }, { page: 42 }] });
   });
 
   test('the chosen reading numbers the pages', async () => {

@@ -60,14 +60,19 @@ export function selectReading(
   const selected = readings.length > 1 ? readings.find(({ id }) => id === readingId) : readings[0];
   if (selected || readings.length === 0) return selected ?? null;
 
-  // With a single number between two pages, no page has a number in both readings.
   const getPage = ({ numbers }: PrintedPageNumbers, pageIndex: number): number | undefined =>
     numbers[pageIndex]?.value ??
     (numbers[pageIndex - 1] ? (numbers[pageIndex - 1]?.value ?? 0) + 1 : undefined);
-  const pageIndexes = [...pages.keys()].filter((pageIndex) => {
+  const differingIndexes = [...pages.keys()].filter((pageIndex) => {
     const values = new Set(readings.map((reading) => getPage(reading, pageIndex)));
     return values.size > 1 && !values.has(undefined);
   });
+  const printedIndexes = differingIndexes.filter((pageIndex) =>
+    readings.every(({ numbers }) => numbers[pageIndex]),
+  );
+  // Counting on from the previous number is wrong after omitted pages. It is needed only if a single
+  // number stands between two pages, so that no page has a number in every reading.
+  const pageIndexes = printedIndexes.length > 0 ? printedIndexes : differingIndexes;
   const findLine = (pageIndex: number, isMatch: (text: string) => boolean): Row | undefined =>
     pages[pageIndex]?.find(({ row }) => isMatch(getTextAfterPrefix(row)))?.row;
   const isLong = (text: string): boolean => collapseWhitespace(text).length >= MIN_SAMPLE_LENGTH;
