@@ -1,9 +1,15 @@
 import { createContext, useEffect } from 'react';
 import { useRequiredContext } from './appContext';
 
+export interface ToastOptions {
+  undo?: () => Promise<unknown>;
+  /** A button for a next step. */
+  action?: { label: string; run: () => unknown };
+}
+
 export interface ToastControls {
-  /** With `undo`, the toast has an Undo button and stays longer. */
-  showToast: (message: string, options?: { undo?: () => Promise<unknown> }) => void;
+  /** A toast with a button stays longer. */
+  showToast: (message: string, options?: ToastOptions) => void;
   /** Shows the user's message for `error`, or else `defaultMessage`. A cancellation shows nothing. */
   showError: (error: unknown, defaultMessage?: string) => void;
   /** See useToastClearance. */

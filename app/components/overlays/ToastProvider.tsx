@@ -6,7 +6,7 @@ import { createStyles } from '@/design/theme';
 import { OVERLAY_SHADOW, RADIUS, SPACING, TOUCH_TARGET } from '@/design/tokens';
 import { useSizeClass } from '@/design/useSizeClass';
 import { useSubmit } from '@/hooks/useSubmit';
-import { ToastContext, type ToastControls } from '@/hooks/useToast';
+import { ToastContext, type ToastControls, type ToastOptions } from '@/hooks/useToast';
 import { t } from '@/i18n';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
@@ -21,10 +21,9 @@ const BOTTOM_OFFSETS = { compact: 104, regular: 76 };
 /** How much that bar grows with the largest text. */
 const MAX_OFFSET_SCALE = 1.4;
 
-interface Toast {
+interface Toast extends ToastOptions {
   message: string;
   isError?: boolean;
-  undo?: () => Promise<unknown>;
 }
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
@@ -50,7 +49,8 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
   useEffect(() => {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const duration = toast.undo || toast.isError ? LONG_DURATION_MS : SHORT_DURATION_MS;
+    const duration =
+      toast.undo || toast.action || toast.isError ? LONG_DURATION_MS : SHORT_DURATION_MS;
     const timer = setTimeout(() => setToast(null), duration);
     return () => clearTimeout(timer);
   }, [toast]);
@@ -62,6 +62,23 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
       setToast({ message: getUserMessage(error), isError: true, undo }),
     );
   });
+
+  async function runAction({ action }: Toast): Promise<void> {
+    setToast(null);
+    try {
+      await action?.run();
+    } catch (error) {
+      controls.showError(error);
+    }
+  }
+
+  const renderButton = (label: string, onPress: () => void): ReactNode => (
+    <Touchable feedback="fade" onPress={onPress} style={styles.button}>
+      <AppText isSemibold color="inversePrimary">
+        {label}
+      </AppText>
+    </Touchable>
+  );
 
   return (
     <ToastContext value={controls}>
@@ -82,13 +99,8 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
             >
               {toast.message}
             </AppText>
-            {toast.undo && (
-              <Touchable feedback="fade" onPress={() => runUndo(toast)} style={styles.undoButton}>
-                <AppText isSemibold color="inversePrimary">
-                  {t('common.undo')}
-                </AppText>
-              </Touchable>
-            )}
+            {toast.action && renderButton(toast.action.label, () => runAction(toast))}
+            {toast.undo && renderButton(t('common.undo'), () => runUndo(toast))}
             <IconButton
               icon="close"
               size={18}
@@ -120,7 +132,7 @@ const useStyles = createStyles(({ colors }) => ({
     boxShadow: OVERLAY_SHADOW,
   },
   message: { flexShrink: 1, paddingVertical: SPACING.md, paddingHorizontal: 6 },
-  undoButton: {
+  button: {
     minHeight: TOUCH_TARGET,
     minWidth: TOUCH_TARGET,
     justifyContent: 'center',

@@ -97,6 +97,8 @@ export interface Transcript extends TranscriptDetails {
   citedName: string | null;
   /** In page order. */
   examinations: NamedExamination[];
+  /** The `B` of `Ex. B`, if the transcript is an exhibit to a brief. */
+  briefExhibit?: string | null;
   sourceFileName: string;
   /** The reporter's original file, relative to the file store. */
   filePath: string;

@@ -8,7 +8,8 @@ import { toRangeColumns } from './rangeColumns';
 
 /**
  * Every table that stores a range of a transcript. Each has an `id`, the RangeColumns, and a
- * `transcript_id` with ON DELETE CASCADE. Code that must treat every range, such as Replace, keeps
+ * `transcript_id` with ON DELETE CASCADE, or SET NULL for an outline's citation.
+ * Code that must treat every range, such as Replace, keeps
  * a `Record<RangeTable, …>`, so that a table that it does not handle is a type error.
  */
 export const RANGE_TABLES = [
@@ -16,6 +17,7 @@ export const RANGE_TABLES = [
   'markups',
   'restrictions',
   'errata',
+  'outline_citations',
   'examinations',
 ] as const;
 export type RangeTable = (typeof RANGE_TABLES)[number];

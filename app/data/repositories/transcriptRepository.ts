@@ -32,6 +32,7 @@ const SELECT_TRANSCRIPTS = `
     proceeding, source_file_name AS sourceFileName, file_path AS filePath, page_count AS pageCount,
     line_count AS lineCount, imported_at AS importedAt, last_page AS lastPage,
     last_line AS lastLine, last_read_at AS lastReadAt, text_version AS textVersion,
+    brief_exhibit AS briefExhibit,
     CASE WHEN count(*) OVER (PARTITION BY date, coalesce(witness_name, deponent), volume) > 1
       THEN row_number() OVER (PARTITION BY date, coalesce(witness_name, deponent), volume ORDER BY key)
     END AS duplicateNumber,
@@ -113,6 +114,7 @@ function toColumns(fields: TranscriptChanges): Record<string, SqlValue | undefin
     date: fields.date,
     volume: fields.volume,
     proceeding: fields.proceeding,
+    brief_exhibit: fields.briefExhibit,
     source_file_name: fields.sourceFileName,
     file_path: fields.filePath,
     page_count: fields.pageCount,

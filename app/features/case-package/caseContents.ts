@@ -11,6 +11,7 @@ import type {
   Transcript,
   Witness,
 } from '@/data/core/entities';
+import type { Outline, OutlineCitation, OutlineItem } from '@/data/core/outline';
 import { createYieldPoint } from '@/data/core/progress';
 import type { MediaFile, PageTimes } from '@/data/core/recording';
 import type { SqlReader } from '@/data/database/Database';
@@ -22,6 +23,11 @@ import { listExhibits } from '@/data/repositories/exhibitRepository';
 import { listFolderItems, listFolders } from '@/data/repositories/folderRepository';
 import { listIssueCodes } from '@/data/repositories/issueCodeRepository';
 import { listMarkups } from '@/data/repositories/markupRepository';
+import {
+  listOutlineCitations,
+  listOutlineItems,
+  listOutlines,
+} from '@/data/repositories/outlineRepository';
 import { listMediaFiles, listPageTimes } from '@/data/repositories/recordingRepository';
 import { listRestrictions } from '@/data/repositories/restrictionRepository';
 import { listTranscripts } from '@/data/repositories/transcriptRepository';
@@ -47,6 +53,9 @@ export interface CaseContents {
   mediaFiles: MediaFile[];
   lineTimes: PageTimes[];
   exhibits: WithFileSize<Exhibit>[];
+  outlines: Outline[];
+  outlineItems: OutlineItem[];
+  outlineCitations: OutlineCitation[];
 }
 
 export async function loadCaseContents(
@@ -102,5 +111,8 @@ export async function loadCaseContents(
     mediaFiles: mediaFileLists.flat(),
     lineTimes: pageTimeLists.flat(),
     exhibits: await addFileSizes(await listExhibits(database, caseId)),
+    outlines: await listOutlines(database, caseId),
+    outlineItems: await listOutlineItems(database, { caseId }),
+    outlineCitations: await listOutlineCitations(database, { caseId }),
   };
 }

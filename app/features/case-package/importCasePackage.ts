@@ -20,6 +20,11 @@ import { insertExhibits } from '@/data/repositories/exhibitRepository';
 import { insertFolderItems, insertFolders } from '@/data/repositories/folderRepository';
 import { insertIssueCodes } from '@/data/repositories/issueCodeRepository';
 import { insertMarkups } from '@/data/repositories/markupRepository';
+import {
+  insertOutlineCitations,
+  insertOutlineItems,
+  insertOutlines,
+} from '@/data/repositories/outlineRepository';
 import { insertMediaFiles, insertPageTimes } from '@/data/repositories/recordingRepository';
 import { insertRestrictions } from '@/data/repositories/restrictionRepository';
 import { insertTranscript } from '@/data/repositories/transcriptRepository';
@@ -224,6 +229,9 @@ async function storeCase(
     await insertMediaFiles(transaction, manifest.mediaFiles);
     await insertPageTimes(transaction, manifest.lineTimes);
     await writeHistory(transaction, caseId, EMPTY_HISTORY, history);
+    await insertOutlines(transaction, manifest.outlines.map(addCaseId));
+    await insertOutlineItems(transaction, manifest.outlineItems);
+    await insertOutlineCitations(transaction, manifest.outlineCitations);
     // Verified last, so that the checks above can name a more exact cause.
     job.archive.verifyReadEntry(MANIFEST_FILE_NAME);
     return newCase;

@@ -4,8 +4,12 @@ import {
   MAX_CASE_NAME_LENGTH,
   MAX_ISSUE_CODE_NAME_LENGTH,
 } from '@/data/core/entities';
+import { MAX_OUTLINE_TITLE_LENGTH, OUTLINE_KINDS } from '@/data/core/outline';
 import { LINE_TIME_KINDS } from '@/data/core/recording';
 import { MAX_LINE_NUMBER, RESTRICTION_LEVELS } from '@/data/core/transcriptText';
+import { isValidLineRange } from '@/data/ranges/lineRange';
+import { isPartialDate } from '@/features/outlines/partialDates';
+import { isSortKey } from '@/features/outlines/sortKeys';
 
 // The schema of case.json. docs/package-format.md describes it, and says when to raise the version.
 
@@ -20,6 +24,7 @@ const id = z.string().min(1);
 const entryName = z.string().min(1);
 const name = textWithoutNul.refine((text) => text.trim() !== '');
 const timestamp = z.iso.datetime();
+const sortKey = z.string().refine(isSortKey);
 const optionalText = z.string().nullable();
 const position = z.object({ page: z.int(), line: z.int() });
 const range = z.object({ start: position, end: position });
@@ -49,6 +54,7 @@ export const recordSchemas = {
     date: z.iso.date(),
     volume: z.int().positive().nullable(),
     proceeding: z.enum(['deposition', 'trial', 'hearing']),
+    briefExhibit: name.nullish(),
     sourceFileName: z.string(),
     sourceEntry: entryName,
     pagesEntry: entryName,
@@ -143,6 +149,34 @@ export const recordSchemas = {
     pageCount: z.int().nonnegative().nullable(),
     addedAt: timestamp,
   }),
+  outlines: z.object({
+    id,
+    title: limitName(MAX_OUTLINE_TITLE_LENGTH),
+    kind: z.enum(OUTLINE_KINDS),
+    createdAt: timestamp,
+  }),
+  outlineItems: z.object({
+    id,
+    outlineId: id,
+    kind: z.enum(['heading', 'item']),
+    text: textWithoutNul,
+    date: z.string().refine(isPartialDate).nullable(),
+    isChecked: z.boolean(),
+    sortKey,
+    createdAt: timestamp,
+  }),
+  outlineCitations: z
+    .object({
+      id,
+      itemId: id,
+      transcriptId: id.nullable(),
+      range: range.refine(isValidLineRange).nullable(),
+      exhibitId: id.nullable(),
+      deletedSourceName: optionalText,
+      sortKey,
+      createdAt: timestamp,
+    })
+    .refine((citation) => (citation.range ? citation.exhibitId : citation.transcriptId) === null),
 };
 
 export type ListName = keyof typeof recordSchemas;

@@ -46,6 +46,9 @@ export async function parseManifest(value: unknown, signal?: AbortSignal): Promi
     mediaFiles: await parseRecords('mediaFiles', recordSchemas.mediaFiles),
     lineTimes: await parseRecords('lineTimes', recordSchemas.lineTimes),
     exhibits: await parseRecords('exhibits', recordSchemas.exhibits),
+    outlines: await parseRecords('outlines', recordSchemas.outlines),
+    outlineItems: await parseRecords('outlineItems', recordSchemas.outlineItems),
+    outlineCitations: await parseRecords('outlineCitations', recordSchemas.outlineCitations),
   };
   await validateReferences(manifest, signal);
   return manifest;

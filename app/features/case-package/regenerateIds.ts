@@ -73,6 +73,17 @@ export async function regenerateIds(
     errata: await mapList(manifest.errata, mapOwnIds),
     mediaFiles: await mapList(manifest.mediaFiles, mapTranscriptId),
     lineTimes: await mapList(manifest.lineTimes, mapTranscriptId),
+    outlines: await mapList(manifest.outlines, ({ id }) => ({ id: mapId(id) })),
+    outlineItems: await mapList(manifest.outlineItems, ({ id, outlineId }) => ({
+      id: mapId(id),
+      outlineId: mapId(outlineId),
+    })),
+    outlineCitations: await mapList(manifest.outlineCitations, (citation) => ({
+      id: mapId(citation.id),
+      itemId: mapId(citation.itemId),
+      transcriptId: mapOptionalId(citation.transcriptId),
+      exhibitId: mapOptionalId(citation.exhibitId),
+    })),
     exhibits: await mapList(manifest.exhibits, ({ id, transcriptId }) => ({
       id: mapId(id),
       transcriptId: mapOptionalId(transcriptId),

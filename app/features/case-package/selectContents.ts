@@ -8,6 +8,7 @@ import {
   discloseLineTimes,
   discloseMarkups,
   discloseMediaFiles,
+  discloseOutlineRecords,
   discloseRestrictions,
   discloseTranscripts,
   discloseWitnesses,
@@ -39,6 +40,10 @@ function narrowToTranscripts(
     transcriptId === null || transcriptIds.has(transcriptId);
   const designations = contents.designations.filter(isKept);
   const designationIds = new Set(designations.map(({ id }) => id));
+  // An item's text can repeat the testimony that it cites, so it is left out with the transcript.
+  const omittedItemIds = new Set(
+    contents.outlineCitations.filter((citation) => !isKept(citation)).map(({ itemId }) => itemId),
+  );
   return {
     caseName: contents.caseName,
     caseNumber: contents.caseNumber,
@@ -62,10 +67,13 @@ function narrowToTranscripts(
     mediaFiles: contents.mediaFiles.filter(isKept),
     lineTimes: contents.lineTimes.filter(isKept),
     exhibits: contents.exhibits.filter(isKept),
+    outlines: contents.outlines,
+    outlineItems: contents.outlineItems.filter(({ id }) => !omittedItemIds.has(id)),
+    outlineCitations: contents.outlineCitations.filter(({ itemId }) => !omittedItemIds.has(itemId)),
   };
 }
 
-/** Folders and other case-wide exhibits are left out, since they can identify other witnesses. */
+/** Folders, outlines and case-wide exhibits are left out, since they can identify other witnesses. */
 function omitCaseWideRecords(
   contents: CaseContents,
   addedExhibitIds: readonly string[],
@@ -75,6 +83,9 @@ function omitCaseWideRecords(
     ...contents,
     folders: [],
     folderItems: [],
+    outlines: [],
+    outlineItems: [],
+    outlineCitations: [],
     issueCodes: contents.issueCodes.filter(({ id }) => issueCodeIds.has(id)),
     exhibits: contents.exhibits.filter(
       ({ id, transcriptId }) => transcriptId !== null || addedExhibitIds.includes(id),
@@ -115,6 +126,10 @@ export function selectContents(
     ({ id }) => !selection.excludedIssueCodeIds?.has(id),
   );
   const folders = discloseFolders(contents.folders, audience);
+  const exhibits = discloseExhibits(contents.exhibits, audience).filter(
+    ({ id }) => !selection.excludedExhibitIds?.has(id),
+  );
+  const exhibitIds = new Set(exhibits.map(({ id }) => id));
   const folderIds = new Set(folders.map(({ id }) => id));
   return {
     caseName: contents.caseName,
@@ -131,8 +146,11 @@ export function selectContents(
     errata: discloseErrata(contents.errata, audience),
     mediaFiles: discloseMediaFiles(contents.mediaFiles, audience),
     lineTimes: discloseLineTimes(contents.lineTimes, audience),
-    exhibits: discloseExhibits(contents.exhibits, audience).filter(
-      ({ id }) => !selection.excludedExhibitIds?.has(id),
+    exhibits,
+    outlines: discloseOutlineRecords(contents.outlines, audience),
+    outlineItems: discloseOutlineRecords(contents.outlineItems, audience),
+    outlineCitations: discloseOutlineRecords(contents.outlineCitations, audience).filter(
+      ({ exhibitId }) => exhibitId === null || exhibitIds.has(exhibitId),
     ),
   };
 }

@@ -5,6 +5,9 @@ import type { ListName, ManifestLists } from './manifestSchema';
 const ADDED_LISTS: readonly ListName[] = [
   'restrictions',
   'errata',
+  'outlines',
+  'outlineItems',
+  'outlineCitations',
   'mediaFiles',
   'lineTimes',
   'witnesses',

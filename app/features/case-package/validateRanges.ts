@@ -13,14 +13,15 @@ export function createRangeValidator({
   markups,
   restrictions,
   errata,
+  outlineCitations,
   examinations,
   transcripts,
 }: Manifest): RangeValidator {
   // Keyed by index, because an id from a package can be any string, `__proto__` included.
   const indexById = new Map(transcripts.map(({ id }, index) => [id, index]));
-  const getIndex = (id: string): number => indexById.get(id) ?? -1;
+  const getIndex = (id: string | null): number => indexById.get(id ?? '') ?? -1;
   const recordsByIndex = groupBy(
-    [...designations, ...markups, ...restrictions, ...errata, ...examinations],
+    [...designations, ...markups, ...restrictions, ...errata, ...outlineCitations, ...examinations],
     (record) => getIndex(record.transcriptId),
   );
   return (transcript, numbering) => {

@@ -5,7 +5,15 @@ import { findMisplacedFolderIds, MAX_FOLDER_DEPTH } from '@/features/folders/fol
 import { MANIFEST_FILE_NAME, type ListName, type Manifest } from './manifestSchema';
 import { PackageError } from './PackageError';
 
-type TargetName = 'transcripts' | 'witnesses' | 'folders' | 'issueCodes' | 'designations';
+type TargetName =
+  | 'transcripts'
+  | 'witnesses'
+  | 'folders'
+  | 'issueCodes'
+  | 'exhibits'
+  | 'outlines'
+  | 'outlineItems'
+  | 'designations';
 
 /** Lists the zip entries that a manifest refers to. */
 export function listEntryNames({ transcripts, exhibits }: Manifest): string[] {
@@ -91,6 +99,9 @@ export async function validateReferences(manifest: Manifest, signal?: AbortSigna
     restrictions: await collectIds('restrictions'),
     errata: await collectIds('errata'),
     exhibits: await collectIds('exhibits'),
+    outlines: await collectIds('outlines'),
+    outlineItems: await collectIds('outlineItems'),
+    outlineCitations: await collectIds('outlineCitations'),
   };
 
   function createDanglingError(listName: ListName, target: TargetName, id: string): PackageError {
@@ -129,6 +140,10 @@ export async function validateReferences(manifest: Manifest, signal?: AbortSigna
   await assertResolved('mediaFiles', 'transcripts', (file) => file.transcriptId);
   await assertResolved('lineTimes', 'transcripts', (page) => page.transcriptId);
   await assertResolved('exhibits', 'transcripts', (exhibit) => exhibit.transcriptId);
+  await assertResolved('outlineItems', 'outlines', (item) => item.outlineId);
+  await assertResolved('outlineCitations', 'outlineItems', (citation) => citation.itemId);
+  await assertResolved('outlineCitations', 'transcripts', (citation) => citation.transcriptId);
+  await assertResolved('outlineCitations', 'exhibits', (citation) => citation.exhibitId);
 
   const scopeByCodeId = new Map(manifest.issueCodes.map((code) => [code.id, code.transcriptId]));
   for (const { transcriptId, issueCodeId } of manifest.designations) {

@@ -14,13 +14,14 @@ function formatLegalDate(date: string): string {
 }
 
 /** A range within one page names the page once: `5:3–9`. */
-function formatPinpoint(range: LineRange): string {
+export function formatPinpoint(range: LineRange): string {
   const { start, end } = range;
   const isWithinPage = start.page === end.page && start.line !== end.line;
   return isWithinPage ? `${start.page}:${start.line}–${end.line}` : formatCitation(range);
 }
 
-type CitedTranscript = TranscriptDetails & Partial<Pick<Transcript, 'citedName' | 'examinations'>>;
+type CitedTranscript = TranscriptDetails &
+  Partial<Pick<Transcript, 'citedName' | 'examinations' | 'briefExhibit'>>;
 
 /** Returns ` (Doe)` for testimony in court, and nothing unless every witness in `range` is known. */
 function formatWitnesses({ examinations = [] }: CitedTranscript, range: LineRange): string {
@@ -30,15 +31,45 @@ function formatWitnesses({ examinations = [] }: CitedTranscript, range: LineRang
   return names.length > 0 && !names.includes(null) ? ` (${uniq(names).join(', ')})` : '';
 }
 
+function formatSource({ deponent, citedName, volume, proceeding }: CitedTranscript): string {
+  const source = t(`reader.citation.${proceeding}`, { name: citedName ?? getCitedName(deponent) });
+  return volume === null ? source : t('reader.citation.withVolume', { source, volume });
+}
+
+/** `Doe Dep. vol. 2, 12:4–13:2` */
+export function formatUndatedCitation(transcript: CitedTranscript, range: LineRange): string {
+  return `${formatSource(transcript)} ${formatPinpoint(range)}${formatWitnesses(transcript, range)}`;
+}
+
 /**
  * Formats a citation by Indigo Book R24: `Doe Dep. vol. 2, 12:4–13:2, Mar. 3, 2026`, or
  * `Trial Tr. 412:3–9 (Doe), Oct. 6, 2026`.
  */
 export function formatBriefCitation(transcript: CitedTranscript, range: LineRange): string {
-  const { deponent, citedName, date, volume, proceeding } = transcript;
-  const source = t(`reader.citation.${proceeding}`, { name: citedName ?? getCitedName(deponent) });
-  const sourceWithVolume =
-    volume === null ? source : t('reader.citation.withVolume', { source, volume });
-  const pinpoint = formatPinpoint(range) + formatWitnesses(transcript, range);
-  return `${sourceWithVolume} ${pinpoint}, ${formatLegalDate(date)}`;
+  return `${formatUndatedCitation(transcript, range)}, ${formatLegalDate(transcript.date)}`;
+}
+
+/** As formatBriefCitation, after the transcript's exhibit letter, which means nothing to a jury. */
+export function formatCitationForBrief(transcript: CitedTranscript, range: LineRange): string {
+  const citation = formatBriefCitation(transcript, range);
+  const letter = transcript.briefExhibit;
+  return letter ? t('reader.citation.withExhibit', { letter, citation }) : citation;
+}
+
+/** The form for a later reference: `Ex. B at 12:4–9`, or without a letter `Doe Dep. 12:4–9`. */
+export function formatShortCitation(transcript: CitedTranscript, range: LineRange): string {
+  const letter = transcript.briefExhibit;
+  return letter
+    ? t('reader.citation.exhibitAt', { letter, pinpoint: formatPinpoint(range) })
+    : formatUndatedCitation(transcript, range);
+}
+
+/** For a label on screen: `Doe 12:4–9`. It names the volume only from the second on. */
+export function formatCompactCitation(transcript: CitedTranscript, range: LineRange): string {
+  const { deponent, citedName, volume, proceeding } = transcript;
+  if (proceeding !== 'deposition') return formatUndatedCitation(transcript, range);
+  const name = citedName ?? getCitedName(deponent);
+  const source =
+    (volume ?? 1) > 1 ? t('reader.citation.withVolume', { source: name, volume }) : name;
+  return `${source} ${formatPinpoint(range)}`;
 }

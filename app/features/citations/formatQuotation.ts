@@ -8,7 +8,7 @@ import {
   loadQuotation,
   splitIntoParagraphs,
 } from '@/features/testimony/quotations';
-import { formatBriefCitation } from './formatBriefCitation';
+import { formatCitationForBrief } from './formatBriefCitation';
 
 /** Returns `range` for a brief: its legend, a paragraph for each turn, its errata and its citation. */
 export async function formatQuotation(
@@ -22,5 +22,5 @@ export async function formatQuotation(
     ...splitIntoParagraphs(quotation).map(formatParagraph),
     ...quotation.errata.map(formatErratum),
   ]).join('\n');
-  return `${text}\n\n${formatBriefCitation(transcript, range)}`.trimStart();
+  return `${text}\n\n${formatCitationForBrief(transcript, range)}`.trimStart();
 }

@@ -200,11 +200,13 @@ export function describeChange(
 ): string[] {
   if (!before || !fields) return compact([getRecordType(list).getText?.(values)]);
   return fields.map((field) =>
-    t('merging.values.change', {
-      field: formatFieldName(field),
-      before: formatFieldValue(list, field, before[field], getTarget),
-      after: formatFieldValue(list, field, values[field], getTarget),
-    }),
+    field === 'sortKey'
+      ? t('merging.values.moved')
+      : t('merging.values.change', {
+          field: formatFieldName(field),
+          before: formatFieldValue(list, field, before[field], getTarget),
+          after: formatFieldValue(list, field, values[field], getTarget),
+        }),
   );
 }
 

@@ -3,6 +3,7 @@ import { keyBy, omit, pick, union, unionBy } from 'es-toolkit';
 import { getDuplicateKey, RULING_PRECEDENCE } from '@/data/core/combineDesignations';
 import { MAX_ISSUE_CODE_NAME_LENGTH, type Designation, type Markup } from '@/data/core/entities';
 import { getNameKey, getWitnessKey } from '@/data/core/names';
+import { MAX_OUTLINE_TITLE_LENGTH } from '@/data/core/outline';
 import { formatCitation, hasOverlap } from '@/data/ranges/lineRange';
 import { insertDesignations, upsertDesignations } from '@/data/repositories/designationRepository';
 import { insertFolderItems } from '@/data/repositories/folderRepository';
@@ -68,6 +69,7 @@ const DECLARATIONS: { [List in ListName]: RecordType<Records[List][number]> } = 
       date: {},
       volume: {},
       proceeding: {},
+      briefExhibit: {},
       sourceFileName: 'fixed',
       filePath: 'fixed',
       fileSize: 'fixed',
@@ -337,6 +339,61 @@ const DECLARATIONS: { [List in ListName]: RecordType<Records[List][number]> } = 
     },
     getLabel: () => t('merging.lists.examinations'),
     getText: ({ examiner }) => examiner,
+  },
+
+  outlines: {
+    table: 'outlines',
+    fields: {
+      id: 'fixed',
+      caseId: 'fixed',
+      title: { combine: (yours, theirs) => joinNames(yours, theirs, MAX_OUTLINE_TITLE_LENGTH) },
+      kind: { isSilent: true },
+      createdAt: 'fixed',
+    },
+    getLabel: ({ title }) => title,
+  },
+
+  outlineItems: {
+    table: 'outline_items',
+    fields: {
+      id: 'fixed',
+      outlineId: { target: 'outlines' },
+      kind: 'fixed',
+      text: { combine: joinParagraphs },
+      date: {},
+      isChecked: { isSilent: true, getRank: Number },
+      sortKey: { isSilent: true },
+      createdAt: 'fixed',
+    },
+    getLabel: ({ outlineId }, getTarget) => getTarget('outlines', outlineId).title,
+    getText: ({ text }) => text,
+  },
+
+  outlineCitations: {
+    table: 'outline_citations',
+    fields: {
+      id: 'fixed',
+      itemId: { target: 'outlineItems' },
+      transcriptId: { target: 'transcripts', isOptional: true },
+      range: {},
+      exhibitId: { target: 'exhibits', isOptional: true },
+      deletedSourceName: 'fixed',
+      sortKey: { isSilent: true },
+      createdAt: 'fixed',
+    },
+    getContentKey: ({ itemId, transcriptId, range, exhibitId, deletedSourceName }) =>
+      JSON.stringify([
+        itemId,
+        transcriptId ?? exhibitId ?? deletedSourceName,
+        range && formatCitation(range),
+      ]),
+    // Another copy can bring back the transcript or exhibit that this one deleted.
+    repair: ({ outlineCitations }) =>
+      outlineCitations
+        .filter((item) => item.deletedSourceName !== null && (item.transcriptId ?? item.exhibitId))
+        .map(({ id }) => ({ id, changes: { deletedSourceName: null } })),
+    getLabel: ({ itemId }, getTarget) =>
+      getTarget('outlines', getTarget('outlineItems', itemId).outlineId).title,
   },
 };
 

@@ -56,6 +56,7 @@ const TRANSCRIPT_FIELDS: FieldRules<Transcript> = {
   date: 'everyone',
   volume: 'everyone',
   proceeding: 'everyone',
+  briefExhibit: allowOnly(TEAM_AND_COURT, null),
   duplicateNumber: 'everyone',
   // Lawyers rename a reporter's file to say what they think of it.
   sourceFileName: {
@@ -191,6 +192,9 @@ const FIELD_RULES_BY_LIST: Record<
   witnesses: WITNESS_FIELDS,
   transcripts: TRANSCRIPT_FIELDS,
   exhibits: EXHIBIT_FIELDS,
+  outlines: null,
+  outlineItems: null,
+  outlineCitations: null,
   folders: null,
   folderItems: null,
   issueCodes: ISSUE_CODE_FIELDS,
@@ -307,4 +311,9 @@ export function discloseExhibits<Item extends Exhibit>(
 /** A folder's name and members both show how the lawyer has organized the case. */
 export function discloseFolders(folders: readonly Folder[], audience: Audience): Folder[] {
   return TEAM.includes(audience) ? [...folders] : [];
+}
+
+/** Outlines, their items and their citations are attorney work product in every field. */
+export function discloseOutlineRecords<Item>(records: readonly Item[], audience: Audience): Item[] {
+  return TEAM.includes(audience) ? [...records] : [];
 }

@@ -14,6 +14,9 @@ const settingsSchema = z.object({
   showsTimestamps: z.boolean().catch(false),
   handsFreeSpeed: z.int().min(HANDS_FREE_SPEED_RANGE.min).max(HANDS_FREE_SPEED_RANGE.max).catch(2),
   defaultReportFormat: z.enum(['pdf', 'txt', 'xlsx']).catch('pdf'),
+  copyForm: z.enum(['quotation', 'citation', 'short']).catch('quotation'),
+  /** The outline that Add to Outline offers first. */
+  lastOutlineId: z.string().nullable().catch(null),
   /** The one-tap objection grounds. Null stands for the federal ones. */
   objectionGrounds: z.array(z.string()).nullable().catch(null),
 });

@@ -12,6 +12,7 @@ import {
 } from '@/data/repositories/designationRepository';
 import { listErrata } from '@/data/repositories/erratumRepository';
 import { listIssueCodes } from '@/data/repositories/issueCodeRepository';
+import { listOutlineItems, listTranscriptCitations } from '@/data/repositories/outlineRepository';
 import {
   changeRangeRows,
   RANGE_TABLES,
@@ -162,11 +163,30 @@ const examinationHandler: RangeHandler<{ id: string; before: LineRange; after: L
   },
 };
 
+const outlineCitationHandler: RangeHandler<RawRow[]> = {
+  listRecords: async (sql, transcript) =>
+    (await listTranscriptCitations(sql, transcript.id)).map((citation) => ({
+      id: citation.id,
+      range: citation.range,
+      name: citation.outlineTitle,
+      note: citation.itemText || null,
+      color: null,
+      isTrialDesignation: false,
+    })),
+  async applyChanges(transaction, { caseId }, changes, removedRows = []) {
+    // A citation does not return if its item was deleted since.
+    const itemIds = new Set((await listOutlineItems(transaction, { caseId })).map(getId));
+    const restorableRows = removedRows.filter((row) => itemIds.has(row.item_id as string));
+    return changeRangeRows(transaction, 'outline_citations', changes, restorableRows);
+  },
+};
+
 export const RANGE_HANDLERS: Record<RangeTable, RangeHandler> = {
   designations: designationHandler,
   markups: markupHandler,
   restrictions: restrictionHandler,
   errata: erratumHandler,
+  outline_citations: outlineCitationHandler,
   examinations: examinationHandler,
 };
 
