@@ -3,6 +3,7 @@ import { listCases } from '@/data/repositories/caseRepository';
 import { addCompleteCase, readComparableCase } from '../helpers/casePackages';
 import {
   createTestDevice,
+  enterText,
   openCase,
   pressControl,
   pressText,
@@ -16,6 +17,8 @@ test('a case that is exported and imported on a second device matches', async ()
   await pressControl(/^Export/);
   await pressControl(/^Everything/, 'radio');
   await pressControl('Export and Share');
+  await enterText('First and last name', 'Mara Reyes');
+  await pressControl('Continue');
   await screen.findByRole('button', { name: 'Share Again', busy: false });
   const [{ name, bytes }] = sender.services.sharedFiles;
   screen.unmount();

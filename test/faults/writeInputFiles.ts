@@ -1,7 +1,14 @@
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { listDesignations } from '@/data/repositories/designationRepository';
+import { deleteDesignations, editDesignation } from '@/features/annotations/designationActions';
 import { addCompleteCase, exportPackageBytes } from '../helpers/casePackages';
-import { buildPages, buildPagesFromTexts, buildTranscriptText } from '../helpers/fixtures';
+import {
+  addMarkup,
+  buildPages,
+  buildPagesFromTexts,
+  buildTranscriptText,
+} from '../helpers/fixtures';
 import { PDF_CONTENT } from '../helpers/importFiles';
 import { createTemporaryDirectory, createTestData } from '../helpers/testData';
 
@@ -10,11 +17,18 @@ export async function writeInputFiles() {
   const roughPages = buildPages({ pageCount: 12 });
   const roughTexts = roughPages.flatMap(({ lines }) => lines.map(({ text }) => text));
   const sender = await createTestData();
+  const { caseId, doe } = await addCompleteCase(sender);
+  const packageBytes = await exportPackageBytes(sender, caseId);
+  const [edited, deleted] = await listDesignations(sender.database, doe.id);
+  await editDesignation(sender, edited.id, { note: 'Edited by the sender' });
+  await deleteDesignations(sender, [deleted.id]);
+  await addMarkup(sender, doe.id, 'note', '3:3', 'Added by the sender');
   const contentByName = {
     'rough.txt': buildTranscriptText(roughPages),
     'final.txt': buildTranscriptText(buildPagesFromTexts(['PROCEEDINGS', '', '', ...roughTexts])),
     'exhibit.pdf': PDF_CONTENT,
-    'package.zip': await exportPackageBytes(sender, (await addCompleteCase(sender)).caseId),
+    'package.zip': packageBytes,
+    'review.zip': await exportPackageBytes(sender, caseId, { type: 'reviewFile' }),
   };
   const inputDirectory = createTemporaryDirectory();
   for (const [name, content] of Object.entries(contentByName))

@@ -135,7 +135,7 @@ test('identical designations are combined', async () => {
 test('an entry name never becomes a path', async () => {
   const editedBytes = await editPackage(bytes, ({ exhibits }, zip) => {
     exhibits[0].entry = 'exhibits/%2E%2E/escaped.pdf';
-    zip.file(exhibits[0].entry, 'content').file('../../escaped.txt', 'content');
+    zip.file(exhibits[0].entry, '%PDF-1.7').file('../../escaped.txt', 'content');
   });
   await importPackageBytes(recipient, editedBytes);
   const rootDirectory = path.dirname(fileURLToPath(recipient.files.fileSystem.dataDirectoryUri));

@@ -334,8 +334,9 @@ describe('a version 1 package', () => {
     const copy = await importVersion1('Mara Reyes');
     const before = await loadCopy(copy);
 
-    const { summary } = await mergeBytes(copy, bytes);
+    const { result, summary } = await mergeBytes(copy, bytes);
 
+    expect(result.conflicts).toEqual([]);
     expect(summary.changeCount).toBe(0);
     expect(await loadCopy(copy)).toEqual(before);
   });

@@ -11,6 +11,7 @@ async function openExportScreen(prepareCase = async () => undefined) {
   const { services, data } = await createTestDevice();
   const { caseId } = await addCompleteCase(data);
   await prepareCase(data, caseId);
+  await services.keyValueStore.setItem('settings', JSON.stringify({ authorName: 'Mara Reyes' }));
   await openCase(services);
   await pressControl(/^Export/);
   await screen.findByText('In the package');
