@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 import { buildDepositionText } from '../helpers/importFiles';
 import { buildPdf, createUpload, openImport, pickDeviceFiles } from './importActions';
-import { openNewCase, tapControl } from './previewActions';
+import { openNewCase, tapControl, tapTwice } from './previewActions';
 
 test('an imported transcript links to its password-protected exhibit after a reload', async ({
   page,
@@ -40,21 +40,7 @@ test('a double tap on Import does not cancel the batch', async ({ page }) => {
   const button = page.getByRole('button', { name: 'Import 7 Transcripts' });
   const { x, y, width, height } = await button.boundingBox();
 
-  // Explicit timestamps keep the interval of the taps independent of the machine's load.
-  const session = await page.context().newCDPSession(page);
-  const startSeconds = Date.now() / 1000;
-  async function tapAt(timestamp) {
-    const touchPoints = [{ x: x + width - 30, y: y + height / 2 }];
-    await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints, timestamp });
-    await session.send('Input.dispatchTouchEvent', {
-      type: 'touchEnd',
-      touchPoints: [],
-      timestamp: timestamp + 0.03,
-    });
-  }
-  await tapAt(startSeconds);
-  await page.getByRole('button', { name: 'Cancel' }).waitFor();
-  await tapAt(startSeconds + 0.2);
+  await tapTwice(page, { x: x + width - 30, y: y + height / 2 }, () => page.getByRole('button', { name: 'Cancel' }).waitFor());
 
   await expect(page.getByText('7 transcripts imported')).toBeVisible();
 });

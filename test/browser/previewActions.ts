@@ -59,3 +59,17 @@ export function waitForFrames(page, frameCount = 6) {
     for (let index = 0; index < count; index += 1) await new Promise(requestAnimationFrame);
   }, frameCount);
 }
+
+/** A double tap at `point`, whose second tap comes after `waitBetweenTaps` has resolved. */
+export async function tapTwice(page, point, waitBetweenTaps) {
+  // Explicit timestamps keep the interval of the taps independent of the machine's load.
+  const session = await page.context().newCDPSession(page);
+  const startSeconds = Date.now() / 1000;
+  async function tapAt(timestamp) {
+    await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [point], timestamp });
+    await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [], timestamp: timestamp + 0.03 });
+  }
+  await tapAt(startSeconds);
+  await waitBetweenTaps();
+  await tapAt(startSeconds + 0.2);
+}

@@ -1,5 +1,5 @@
 import { expect, test } from '@playwright/test';
-import { openSampleCase, tapControl } from './previewActions';
+import { openSampleCase, tapControl, tapTwice } from './previewActions';
 import { getLine } from './readerActions';
 
 async function searchSampleCase(page, query) {
@@ -38,4 +38,17 @@ test('the sidebar jumps to the hits of a transcript', async ({ page, viewport })
   await expect(
     page.getByRole('button', { name: /^Priya Raman 2:3: For the/ }).first(),
   ).toBeInViewport();
+});
+
+test('a double tap on Code all hits leaves the picker open', async ({ page }) => {
+  await searchSampleCase(page, 'written notice');
+  const button = page.getByRole('button', { name: 'Code all hits' });
+  const { x, y, width, height } = await button.boundingBox();
+  const picker = page.getByRole('dialog', { name: 'Code 7 hits' });
+
+  await tapTwice(page, { x: x + width / 2, y: y + height / 2 }, () => picker.waitFor());
+
+  await tapControl(page, 'Whole question and answer', 'switch');
+  await expect(page.getByRole('dialog')).toHaveCount(1);
+  await expect(picker).toBeVisible();
 });

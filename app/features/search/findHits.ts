@@ -95,12 +95,19 @@ function findPassageHits(
 ): SearchHit[] {
   const lines = source.getLines();
   const hits: SearchHit[] = [];
+  // Only the passages in which the first clause starts are tested.
+  const ownBounds = { startOffset: 0, endOffset: ownLength };
+  const firstMatches = findMatches(source, query.clauses[0] as Clause, query, ownBounds);
+  let matchIndex = 0;
   let endIndex = 0;
-  while ((lines[endIndex]?.startOffset ?? Infinity) < ownLength) {
+  while (matchIndex < firstMatches.length) {
     const firstLine = lines[endIndex] as ChunkLine;
     do endIndex += 1;
     while (lines[endIndex]?.startsPassage === false);
     const lastLine = lines[endIndex - 1] as ChunkLine;
+    const previousMatchIndex = matchIndex;
+    while ((firstMatches[matchIndex]?.startOffset ?? Infinity) < lastLine.endOffset) matchIndex += 1;
+    if (matchIndex === previousMatchIndex) continue;
     const bounds = { startOffset: firstLine.startOffset, endOffset: lastLine.endOffset };
     const matchesOfClauses = findMatchesOfClauses(source, query, bounds);
     if (!matchesOfClauses) continue;

@@ -121,9 +121,11 @@ function findPairs(
   let windowStartOffset = 0;
   let windowEndOffset = -1;
   let maxLength = 0;
+  const lastLaterOffset = (laterSpans[laterSpans.length - 1] as TextSpan).startOffset;
   for (let index = 0; index < earlierSpans.length; index += 1) {
     const { startOffset, endOffset } = earlierSpans[index] as TextSpan;
     if (startOffset >= maxStartOffset) break;
+    if (endOffset > lastLaterOffset) continue;
     // A shorter alternative can end before the one that precedes it.
     if (endOffset < windowStartOffset) [firstIndex, endIndex, windowEndOffset] = [0, 0, -1];
     if (endOffset > windowEndOffset) {

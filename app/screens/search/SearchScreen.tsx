@@ -56,16 +56,14 @@ export function SearchScreen({ route }: ScreenProps<'Search'>): ReactNode {
 
 function CaseSearch(props: SearchContent & { params: RouteParams['Search'] }): ReactNode {
   const { transcripts, history, params } = props;
-  const { caseId, transcriptId, isWholeWord = false } = params;
-  const routeScope = transcriptId ? ({ kind: 'transcript', transcriptId } as const) : undefined;
+  const { caseId, isWholeWord = false } = params;
   const data = useData();
   const navigation = useAppNavigation();
-  const [request, setRequest] = useState<SearchRequest>({
-    query: params.query ?? (routeScope ? '' : history.query),
-    isWholeWord,
-    role: null,
-  });
-  const [chosenScope, setScope] = useState(routeScope ?? history.scope);
+  const [typedRequest, setRequest] = useState<SearchRequest | null>(null);
+  const [selectedScope, setScope] = useState(params.scope);
+  const initialQuery = params.query ?? (params.scope ? '' : history.query);
+  const request = typedRequest ?? { query: initialQuery, isWholeWord, role: null };
+  const chosenScope = selectedScope ?? history.scope;
   // A kept scope can name a witness, transcript or examination that has been deleted since.
   const scope = transcripts.some((item) => isInScope(item, chosenScope)) ? chosenScope : CASE_SCOPE;
   const task = useCaseSearch(caseId, transcripts, scope, request);
@@ -118,6 +116,7 @@ function CaseSearch(props: SearchContent & { params: RouteParams['Search'] }): R
         {...inputs}
         transcripts={transcripts}
         autoFocus={params.query === undefined}
+        isQueryKept={typedRequest === null}
         onSubmit={() => submitQuery()}
       />
       {renderOutcome()}

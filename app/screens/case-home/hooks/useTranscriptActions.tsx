@@ -119,7 +119,7 @@ export function useTranscriptActions({
         {
           label: t('caseHome.transcript.search'),
           icon: 'search-outline',
-          run: () => navigation.navigate('Search', { caseId, transcriptId }),
+          run: () => navigation.navigate('Search', { caseId, scope: { kind: 'transcript', transcriptId } }),
         },
         {
           label: t('caseHome.transcript.wordIndex'),

@@ -1,5 +1,5 @@
 import { attempt } from 'es-toolkit';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Keyboard, ScrollView, View } from 'react-native';
 import { useDialogs } from '@/components/overlays/useDialogs';
 import { AppText } from '@/components/ui/AppText';
@@ -34,6 +34,8 @@ export interface SearchInputs {
 interface SearchControlsProps extends SearchInputs {
   transcripts: readonly Transcript[];
   autoFocus: boolean;
+  /** True until the user edits the last search's query, which typing then replaces. */
+  isQueryKept: boolean;
   onSubmit: () => void;
 }
 
@@ -76,7 +78,6 @@ export function SearchControls(props: SearchControlsProps): ReactNode {
   const dialogs = useDialogs();
   const { isCompact } = useSizeClass();
   const { isWide } = useTextSizeClass();
-  const [initialQuery] = useState(request.query);
   const scopeProps = { transcripts, scope, onChange: onScopeChange };
 
   function changeQuery(query: string): void {
@@ -136,8 +137,7 @@ export function SearchControls(props: SearchControlsProps): ReactNode {
             value={request.query}
             onChangeText={changeQuery}
             onSubmitEditing={props.onSubmit}
-            // Typing then replaces the query that was kept from the last search.
-            selectTextOnFocus={request.query === initialQuery}
+            selectTextOnFocus={props.isQueryKept}
             autoFocus={autoFocus}
             containerStyle={styles.field}
           />

@@ -85,7 +85,7 @@ export function WordList({
           onPress={() =>
             navigation.navigate('Search', {
               caseId,
-              transcriptId: scope.transcriptId,
+              scope,
               query: filterText,
             })
           }
@@ -97,7 +97,7 @@ export function WordList({
   const searchWord = (query: string): void =>
     navigation.navigate('Search', {
       caseId,
-      transcriptId: scope.transcriptId,
+      scope,
       query,
       isWholeWord: true,
     });
