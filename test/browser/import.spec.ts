@@ -40,7 +40,9 @@ test('a double tap on Import does not cancel the batch', async ({ page }) => {
   const button = page.getByRole('button', { name: 'Import 7 Transcripts' });
   const { x, y, width, height } = await button.boundingBox();
 
-  await tapTwice(page, { x: x + width - 30, y: y + height / 2 }, () => page.getByRole('button', { name: 'Cancel' }).waitFor());
+  await tapTwice(page, { x: x + width - 30, y: y + height / 2 }, () =>
+    page.getByRole('button', { name: 'Cancel' }).waitFor(),
+  );
 
   await expect(page.getByText('7 transcripts imported')).toBeVisible();
 });

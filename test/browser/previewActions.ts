@@ -66,8 +66,16 @@ export async function tapTwice(page, point, waitBetweenTaps) {
   const session = await page.context().newCDPSession(page);
   const startSeconds = Date.now() / 1000;
   async function tapAt(timestamp) {
-    await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [point], timestamp });
-    await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [], timestamp: timestamp + 0.03 });
+    await session.send('Input.dispatchTouchEvent', {
+      type: 'touchStart',
+      touchPoints: [point],
+      timestamp,
+    });
+    await session.send('Input.dispatchTouchEvent', {
+      type: 'touchEnd',
+      touchPoints: [],
+      timestamp: timestamp + 0.03,
+    });
   }
   await tapAt(startSeconds);
   await waitBetweenTaps();

@@ -106,7 +106,8 @@ function findPassageHits(
     while (lines[endIndex]?.startsPassage === false);
     const lastLine = lines[endIndex - 1] as ChunkLine;
     const previousMatchIndex = matchIndex;
-    while ((firstMatches[matchIndex]?.startOffset ?? Infinity) < lastLine.endOffset) matchIndex += 1;
+    while ((firstMatches[matchIndex]?.startOffset ?? Infinity) < lastLine.endOffset)
+      matchIndex += 1;
     if (matchIndex === previousMatchIndex) continue;
     const bounds = { startOffset: firstLine.startOffset, endOffset: lastLine.endOffset };
     const matchesOfClauses = findMatchesOfClauses(source, query, bounds);

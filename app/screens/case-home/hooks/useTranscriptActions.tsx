@@ -119,7 +119,8 @@ export function useTranscriptActions({
         {
           label: t('caseHome.transcript.search'),
           icon: 'search-outline',
-          run: () => navigation.navigate('Search', { caseId, scope: { kind: 'transcript', transcriptId } }),
+          run: () =>
+            navigation.navigate('Search', { caseId, scope: { kind: 'transcript', transcriptId } }),
         },
         {
           label: t('caseHome.transcript.wordIndex'),
