@@ -96,13 +96,8 @@ class BriefChecker {
     }
     if (source.isAmbiguous || candidates.length <= 1)
       return source.isAmbiguous ? null : (candidates[0] ?? null);
-    const isOneProceeding =
-      uniq(
-        candidates.map((item) =>
-          item.proceeding === 'deposition' ? item.witnessId : item.proceeding,
-        ),
-      ).length === 1;
-    if (!isOneProceeding) return null;
+    const depositions = candidates.filter(({ proceeding }) => proceeding === 'deposition');
+    if (uniq(depositions.map(({ witnessId }) => witnessId)).length > 1) return null;
     const spans = [];
     for (const transcript of candidates) {
       const numbering = await this.loadNumbering(transcript.id);
