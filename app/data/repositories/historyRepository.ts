@@ -24,24 +24,42 @@ export async function listCaseOrigins(sql: SqlReader, caseId: string): Promise<s
   return rows.map(({ origin }) => origin);
 }
 
-export async function listRevisions(sql: SqlReader, caseId: string): Promise<Revision[]> {
+const CASE_OF_TRANSCRIPT = '(SELECT case_id FROM transcripts WHERE id = ?)';
+const SELECT_VERSIONS =
+  'SELECT record_id AS recordId, transcript_id AS transcriptId, content FROM record_versions';
+
+async function selectRevisions(
+  sql: SqlReader,
+  caseId: string,
+  parameter: string,
+): Promise<Revision[]> {
   const rows = await sql.getAll<Omit<Revision, 'isLocal'> & { isLocal: number }>(
-    'SELECT id, author, is_local AS isLocal FROM revisions WHERE case_id = ? ORDER BY id',
-    [caseId],
+    `SELECT id, author, is_local AS isLocal FROM revisions WHERE case_id = ${caseId} ORDER BY id`,
+    [parameter],
   );
   return rows.map((row) => ({ ...row, isLocal: row.isLocal === 1 }));
 }
 
-/** Lists the versions of a case's records or, with `transcriptId`, of one transcript's. */
-export function listVersionRows(
+export function listRevisions(sql: SqlReader, caseId: string): Promise<Revision[]> {
+  return selectRevisions(sql, '?', caseId);
+}
+
+/** Lists the revisions of the transcript's case. */
+export function listTranscriptRevisions(sql: SqlReader, transcriptId: string): Promise<Revision[]> {
+  return selectRevisions(sql, CASE_OF_TRANSCRIPT, transcriptId);
+}
+
+export function listVersionRows(sql: SqlReader, caseId: string): Promise<VersionRow[]> {
+  return sql.getAll(`${SELECT_VERSIONS} WHERE case_id = ? ORDER BY rowid`, [caseId]);
+}
+
+export function listTranscriptVersionRows(
   sql: SqlReader,
-  caseId: string,
-  transcriptId?: string,
+  transcriptId: string,
 ): Promise<VersionRow[]> {
   return sql.getAll(
-    `SELECT record_id AS recordId, transcript_id AS transcriptId, content FROM record_versions
-     WHERE case_id = ? ${transcriptId ? 'AND transcript_id = ?' : ''} ORDER BY rowid`,
-    transcriptId ? [caseId, transcriptId] : [caseId],
+    `${SELECT_VERSIONS} WHERE case_id = ${CASE_OF_TRANSCRIPT} AND transcript_id = ?`,
+    [transcriptId, transcriptId],
   );
 }
 

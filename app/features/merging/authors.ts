@@ -1,8 +1,10 @@
-import { getNameKey } from '@/data/core/names';
+import { uniq } from 'es-toolkit';
+import { compareNames, getNameKey } from '@/data/core/names';
 import type { SqlReader } from '@/data/database/Database';
 import {
   listRevisions,
-  listVersionRows,
+  listTranscriptRevisions,
+  listTranscriptVersionRows,
   type Revision,
 } from '@/data/repositories/historyRepository';
 import type { Annotation } from '@/features/annotations/annotations';
@@ -45,22 +47,41 @@ export interface Authorship {
   noteAuthor: Author | null;
 }
 
-/** Returns who made an annotation and its note, or null if the case has only the user's work. */
-export type AuthorshipLookup = ((annotation: Annotation) => Authorship) | null;
+export interface AuthorIndex {
+  /** The case's authors, the user first. Names are shown only if there are two or more. */
+  authors: Author[];
+  getAuthorship: (annotation: Annotation) => Authorship;
+}
 
-export async function loadAuthorship(
+function listDistinctAuthors(revisions: readonly Revision[], getAuthor: AuthorLookup): Author[] {
+  const others = revisions.map(({ id }) => getAuthor(`${id}/`));
+  return uniq([
+    getAuthor(),
+    ...others.sort((first, second) => compareNames(first.name, second.name)),
+  ]);
+}
+
+export async function listAuthors(
   sql: SqlReader,
   caseId: string,
+  ownName: string | null,
+): Promise<Author[]> {
+  const revisions = await listRevisions(sql, caseId);
+  return listDistinctAuthors(revisions, createAuthorLookup(revisions, ownName));
+}
+
+export async function loadAuthorIndex(
+  sql: SqlReader,
   transcriptId: string,
   ownName: string | null,
-): Promise<AuthorshipLookup> {
-  const revisions = await listRevisions(sql, caseId);
+): Promise<AuthorIndex> {
+  const revisions = await listTranscriptRevisions(sql, transcriptId);
   const getAuthor = createAuthorLookup(revisions, ownName);
-  if (revisions.every(({ id }) => getAuthor(`${id}/`).kind === 'own')) return null;
-
-  const rows = await listVersionRows(sql, caseId, transcriptId);
+  const authors = listDistinctAuthors(revisions, getAuthor);
+  const rows = authors.length > 1 ? await listTranscriptVersionRows(sql, transcriptId) : [];
   const contentById = new Map(rows.map(({ recordId, content }) => [recordId, content]));
-  return ({ id, kind, note }) => {
+
+  function getAuthorship({ id, kind, note }: Annotation): Authorship {
     const version = JSON.parse(contentById.get(id) ?? 'null') as RecordVersion | null;
     const field = kind === 'designation' ? 'note' : 'text';
     // A note that differs from its last version was written here since.
@@ -69,5 +90,19 @@ export async function loadAuthorship(
       author: getAuthor(version?.origins[0]),
       noteAuthor: note ? getAuthor(isVersioned ? version?.fields[field]?.[0] : undefined) : null,
     };
-  };
+  }
+  return { authors, getAuthorship };
+}
+
+/** Keeps what the author made or wrote a note on. A null `authorKey` keeps everything. */
+export function filterByAuthor<Item extends Annotation>(
+  annotations: readonly Item[],
+  { getAuthorship }: AuthorIndex,
+  authorKey: string | null,
+): readonly Item[] {
+  if (authorKey === null) return annotations;
+  return annotations.filter((annotation) => {
+    const { author, noteAuthor } = getAuthorship(annotation);
+    return author.key === authorKey || noteAuthor?.key === authorKey;
+  });
 }

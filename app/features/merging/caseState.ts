@@ -40,12 +40,8 @@ export interface CaseState {
   history: CaseHistory;
 }
 
-export async function listVersions(
-  sql: SqlReader,
-  caseId: string,
-  transcriptId?: string,
-): Promise<RecordVersion[]> {
-  const rows = await listVersionRows(sql, caseId, transcriptId);
+async function listVersions(sql: SqlReader, caseId: string): Promise<RecordVersion[]> {
+  const rows = await listVersionRows(sql, caseId);
   const versions: RecordVersion[] = [];
   await forEachInBatches(rows, ROW_BATCH_SIZE, createYieldPoint(), ({ content }) =>
     versions.push(JSON.parse(content) as RecordVersion),

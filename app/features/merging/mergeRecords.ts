@@ -217,6 +217,7 @@ class MergePass implements MergeContext {
 
     const candidatesByKey = new Map<string, RecordGroup[]>();
     const remainingGroups: RecordGroup[] = [];
+    const survivorByGroup = new Map<RecordGroup, RecordGroup>();
     await this.visit(groups, (group) => {
       if (!group.live) return void remainingGroups.push(group);
       const key = getContentKey(group.live.values);
@@ -231,10 +232,18 @@ class MergePass implements MergeContext {
         if (isUnique || isOnlyIn(group, true)) candidatesByKey.set(key, [...candidates, group]);
         return void remainingGroups.push(group);
       }
-      survivor.live = mergeFields(type, survivor.id, survivor.live, group.live, this);
+      survivorByGroup.set(group, survivor);
       survivor.origins = uniteVersions(survivor.origins, group.origins);
       survivor.entries.push(...group.entries);
       for (const { version } of group.entries) this.groupById.set(version.recordId, survivor);
+    });
+    // References within the list are comparable only now that every survivor is known.
+    await this.visit([...survivorByGroup.keys()], (group) => {
+      const survivor = survivorByGroup.get(group) as RecordGroup;
+      const [yours, theirs] = [survivor, group].map(({ live }) =>
+        this.mapReferences(type, live as VersionedValues),
+      ) as [VersionedValues, VersionedValues];
+      survivor.live = mergeFields(type, survivor.id, yours, theirs, this);
     });
     return remainingGroups;
   }

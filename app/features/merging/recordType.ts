@@ -27,6 +27,8 @@ export interface MergedField<Item = Values, Value = unknown> {
   isSilent?: true;
   /** True if the values differ only in spelling, in which case yours stays without a question. */
   isEquivalent?(yours: Value, theirs: Value): boolean;
+  /** Removes what deleting the record's transcript adds to the value, which is no edit. */
+  removeDetachedMark?(value: Value): Value;
   /** Without `combine` and `createSibling`, the default is the higher rank, and otherwise yours. */
   getRank?(value: Value): number;
 }

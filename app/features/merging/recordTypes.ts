@@ -99,7 +99,7 @@ const DECLARATIONS: { [List in ListName]: RecordType<Records[List][number]> } = 
       id: 'fixed',
       caseId: 'fixed',
       transcriptId: { target: 'transcripts', isOptional: true },
-      label: { combine: joinNames },
+      label: { combine: joinNames, removeDetachedMark: (label) => label.replace(/^.*?: /, '') },
       filePath: 'fixed',
       fileSize: 'fixed',
       pageCount: 'fixed',

@@ -158,7 +158,13 @@ export async function updateVersions(update: VersionUpdate): Promise<RecordVersi
     for (const field of editedFields.filter((name) => isLostFile(previous, name, record))) {
       // As if it were withheld, so that a copy that still has the file keeps its reference.
       delete fields[field];
-      if (field === 'transcriptId') delete fields.range;
+      if (field !== 'transcriptId') continue;
+      delete fields.range;
+      for (const [name, rule] of type.mergedFields) {
+        const value = rule.removeDetachedMark?.(record[name]);
+        if (value && computeFingerprint(name, value) === previous?.fingerprints?.[name])
+          delete fields[name];
+      }
     }
     const origins = previous?.origins ?? edit;
     const transcriptId = getOwnerId(type, record);

@@ -5,6 +5,7 @@ import { getTranscript } from '@/data/repositories/transcriptRepository';
 import { getLinesOfRanges } from '@/data/repositories/transcriptTextRepository';
 import { AnnotationIndex } from '@/features/annotations/AnnotationIndex';
 import { listAnnotations } from '@/features/annotations/annotations';
+import type { AuthorIndex } from '@/features/merging/authors';
 import { loadTestimonyStatus, type TestimonyStatus } from '@/features/testimony/TestimonyStatus';
 import { findErratumSpans, type WordSpan } from '@/features/testimony/errata';
 
@@ -23,6 +24,7 @@ interface ReaderStatus {
 /** What the Reader shows that a write can change. The text is loaded separately, by window. */
 export interface ReaderContent extends ReaderDetails, ReaderStatus {
   annotationIndex: AnnotationIndex;
+  authorIndex: AuthorIndex;
 }
 
 export async function loadReaderDetails(

@@ -16,6 +16,7 @@ import {
   type CodedDesignation,
   type MarkupAnnotation,
 } from '@/features/annotations/annotations';
+import { filterByAuthor, listAuthors, loadAuthorIndex } from '@/features/merging/authors';
 import {
   discloseDesignations,
   discloseIssueCodes,
@@ -26,10 +27,13 @@ import { t } from '@/i18n';
 import type { ReportHeaderField } from './reportDocument';
 import type { ReportRequest } from './reportRequest';
 
+/** `authorName` is null unless the report is for the team and the case has several authors. */
+export type Signed<Item> = Item & { authorName: string | null };
+
 /** What a request's audience, filter and options let into a report. */
 export interface Annotations {
-  designations: CodedDesignation[];
-  notesAndFlags: MarkupAnnotation[];
+  designations: Signed<CodedDesignation>[];
+  notesAndFlags: Signed<MarkupAnnotation>[];
   highlights: MarkupAnnotation[];
   underlines: MarkupAnnotation[];
 }
@@ -39,11 +43,13 @@ export interface IssueCodeFilter {
   issueCodes: IssueCode[];
   isActive: boolean;
   headerField: ReportHeaderField;
+  /** Empty unless the report is limited to one author. */
+  authorFields: ReportHeaderField[];
 }
 
 export async function loadIssueCodeFilter(
   sql: SqlReader,
-  { caseId, issueCodeIds, audience }: ReportRequest,
+  { caseId, issueCodeIds, audience, authorKey, ownName = null }: ReportRequest,
 ): Promise<IssueCodeFilter> {
   const selectedIds = new Set(issueCodeIds);
   const isActive = selectedIds.size > 0;
@@ -53,19 +59,25 @@ export async function loadIssueCodeFilter(
   const value = isActive
     ? issueCodes.map(({ name }) => name).join(', ')
     : t('reports.facts.allIssueCodes');
-  return { issueCodes, isActive, headerField: { label: t('reports.facts.issueCodes'), value } };
+  const authors = audience === 'team' && authorKey ? await listAuthors(sql, caseId, ownName) : [];
+  const authorFields = authors
+    .filter(({ key }) => key === authorKey)
+    .map(({ name }) => ({ label: t('merging.authors.filter'), value: name }));
+  const headerField = { label: t('reports.facts.issueCodes'), value };
+  return { issueCodes, isActive, headerField, authorFields };
 }
 
-/** Names an active filter in the subject, and labels a report that names a trial set in it. */
+/** Names an active filter in the subject, and labels a report that names a trial set or an author in it. */
 export function addFilterDetails(
   details: ReportDetails,
-  { isActive, issueCodes, headerField }: IssueCodeFilter,
+  { isActive, issueCodes, headerField, authorFields }: IssueCodeFilter,
 ): ReportDetails {
-  if (!isActive) return details;
+  const fields = isActive ? [headerField, ...authorFields] : authorFields;
+  const hasTrialSet = isActive && issueCodes.some(({ trialSet }) => trialSet);
   return {
     ...details,
-    subject: `${details.subject} – ${headerField.value}`,
-    hasWorkProduct: details.hasWorkProduct || issueCodes.some(({ trialSet }) => trialSet),
+    subject: [details.subject, ...fields.map(({ value }) => value)].join(' – '),
+    hasWorkProduct: details.hasWorkProduct || hasTrialSet || authorFields.length > 0,
   };
 }
 
@@ -86,9 +98,9 @@ function intersectRanges(first: LineRange, second: LineRange): LineRange {
 
 /** Keeps the markups that overlap `designations`, and cuts highlights and underlines to their lines. */
 function limitToDesignations(
-  markups: readonly MarkupAnnotation[],
+  markups: readonly Signed<MarkupAnnotation>[],
   designations: readonly Designation[],
-): MarkupAnnotation[] {
+): Signed<MarkupAnnotation>[] {
   const designatedRanges = mergeOverlaps(designations.map(({ range }) => range));
   const findDesignated = createRangeIndex(designatedRanges.map((range) => ({ range })));
   return markups.flatMap((markup) => {
@@ -106,7 +118,7 @@ export async function loadAnnotations(
   sql: SqlReader,
   transcriptId: string,
   request: ReportRequest,
-  { issueCodes, isActive }: IssueCodeFilter,
+  { issueCodes, isActive, authorFields }: IssueCodeFilter,
   yieldIfDue: YieldPoint,
 ): Promise<Annotations> {
   const { audience, includeMarkup, includeNotes } = request;
@@ -119,18 +131,31 @@ export async function loadAnnotations(
     markups: discloseMarkups(selectInScope(rows.markups), audience),
   }));
   const { redactComment } = await loadQuoter(sql, transcriptId);
-  const discloseNote = ({ note, range }: Annotation): string | null => {
-    const text = includeNotes ? normalizeNote(note) : null;
-    return text && redactComment(text, range);
-  };
+  const authorIndex = await loadAuthorIndex(sql, transcriptId, request.ownName ?? null);
+  // Who works on a case can be privileged, so only the team sees names.
+  const showsAuthors = audience === 'team' && authorIndex.authors.length > 1;
+  const authorKey = (authorFields.length > 0 && request.authorKey) || null;
+  function discloseAnnotation(annotation: Annotation): Signed<Annotation> {
+    const { author, noteAuthor } = showsAuthors
+      ? authorIndex.getAuthorship(annotation)
+      : { author: null, noteAuthor: null };
+    const isNoteIncluded = includeNotes && (authorKey === null || noteAuthor?.key === authorKey);
+    const typedText = isNoteIncluded ? normalizeNote(annotation.note) : null;
+    const text = typedText && redactComment(typedText, annotation.range);
+    return {
+      ...annotation,
+      note:
+        text && noteAuthor
+          ? t('merging.authors.signedNote', { text, name: noteAuthor.name })
+          : text,
+      flagged: includeNotes && annotation.flagged,
+      authorName: author?.name ?? null,
+    };
+  }
   await yieldIfDue();
   const [designations, allMarkups] = partition(
-    annotations.map((annotation) => ({
-      ...annotation,
-      note: discloseNote(annotation),
-      flagged: includeNotes && annotation.flagged,
-    })),
-    isDesignation,
+    filterByAuthor(annotations, authorIndex, authorKey).map(discloseAnnotation),
+    (annotation): annotation is Signed<CodedDesignation> => isDesignation(annotation),
   );
   const markups = isActive ? limitToDesignations(allMarkups, designations) : allMarkups;
   const selectEmphasis = (kind: MarkupKind): MarkupAnnotation[] =>

@@ -11,6 +11,10 @@ export interface ReportRequest {
   scope: Scope;
   /** Empty means every code. */
   issueCodeIds: string[];
+  /** Limits a report for the team to one author's work. */
+  authorKey?: string | null;
+  /** The user's name, for a case with several authors. */
+  ownName?: string | null;
   /** Highlights and underlines. */
   includeMarkup: boolean;
   /** Notes and flags. An expert receives neither, whatever this says. */

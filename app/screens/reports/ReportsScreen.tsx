@@ -16,8 +16,9 @@ import { useReportRequest } from './hooks/useReportRequest';
 
 export function ReportsScreen({ route }: ScreenProps<'Reports'>): ReactNode {
   const { isCompact } = useSizeClass();
-  const overviewQuery = useQuery(loadReportsOverview, route.params.caseId);
   const requestState = useReportRequest(route.params);
+  const { caseId, ownName = null } = requestState.request;
+  const overviewQuery = useQuery(loadReportsOverview, caseId, ownName);
   const [panel, setPanel] = useState<'new' | 'saved'>('new');
   const savedCount = overviewQuery.value?.savedReports.length ?? 0;
 

@@ -41,8 +41,16 @@ function createContentsField(entries: readonly ListingEntry[]): ReportHeaderFiel
   return { label: t('reports.facts.contents'), value: parts.join('; ') };
 }
 
-function hasWorkProduct({ issueCode, notes, isFlagged, flagRanges }: ListingEntry): boolean {
-  return Boolean(issueCode?.trialSet) || isFlagged || notes.length + flagRanges.length > 0;
+function hasWorkProduct({
+  issueCode,
+  authorName,
+  notes,
+  isFlagged,
+  flagRanges,
+}: ListingEntry): boolean {
+  return (
+    Boolean(issueCode?.trialSet ?? authorName) || isFlagged || notes.length + flagRanges.length > 0
+  );
 }
 
 /** Builds a Summary or Detailed report. Returns null if it has no entry. */
@@ -79,7 +87,12 @@ export async function buildDesignationReport(
       { ...details, hasWorkProduct: allEntries.some(hasWorkProduct) },
       filter,
     ),
-    headerFields: [scopeField, filter.headerField, createContentsField(allEntries)],
+    headerFields: [
+      scopeField,
+      filter.headerField,
+      ...filter.authorFields,
+      createContentsField(allEntries),
+    ],
     testimonyStyle,
     omittedColumns: includesNotes(request) ? [] : ['note', 'flagged'],
     emphasis: request.includeMarkup ? 'markup' : null,

@@ -10,13 +10,13 @@ import { limitToOpeningPages } from '@/features/testimony/loadExcerpt';
 import { loadQuotations, type Quotation } from '@/features/testimony/quotations';
 import { createRangeIndex } from '@/data/ranges/createRangeIndex';
 import type { CodedDesignation, MarkupAnnotation } from '@/features/annotations/annotations';
-import type { Annotations } from '@/features/reports/loadAnnotations';
+import type { Annotations, Signed } from '@/features/reports/loadAnnotations';
 import type { Listing, ListingEntry } from './listing';
 
 /** A designation, or markup outside the designations. */
 interface EntrySource {
   range: LineRange;
-  designation: CodedDesignation | null;
+  designation: Signed<CodedDesignation> | null;
   notesAndFlags: MarkupAnnotation[];
 }
 
@@ -58,7 +58,10 @@ async function collectSources(
   const findNotesAndFlags = createRangeIndex(notesAndFlags);
   const standaloneMarkups = new Set(includeStandaloneNotes ? notesAndFlags : []);
   const sources: EntrySource[] = [];
-  async function addSource(range: LineRange, designation: CodedDesignation | null): Promise<void> {
+  async function addSource(
+    range: LineRange,
+    designation: Signed<CodedDesignation> | null,
+  ): Promise<void> {
     const overlappingMarkups = findNotesAndFlags(range);
     overlappingMarkups.forEach((markup) => standaloneMarkups.delete(markup));
     sources.push({ range, designation, notesAndFlags: overlappingMarkups });
@@ -127,6 +130,7 @@ export async function createEntries(
       transcript,
       range,
       issueCode: designation?.issueCode ?? null,
+      authorName: designation?.authorName,
       highlightRanges: isExcerpt ? highlightRanges : [],
       underlineRanges: isExcerpt ? underlineRanges : [],
       lines: lines.map((line) => ({

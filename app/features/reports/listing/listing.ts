@@ -29,6 +29,8 @@ export interface ListingEntry {
   range: LineRange;
   /** Null for a search hit, and for markup outside the designations. */
   issueCode: Pick<IssueCode, 'id' | 'name' | 'color' | 'trialSet'> | null;
+  /** Who made the designation, in a team's report on a case with several authors. */
+  authorName?: string | null;
   isFlagged: boolean;
   /** `range` is null for a note on exactly the entry's lines. */
   notes: { range: LineRange | null; text: string }[];

@@ -21,7 +21,10 @@ import { listTouchedPages, type MarkedTranscript, type TranscriptMark } from './
 function hasWorkProduct({ designations, notesAndFlags }: Annotations): boolean {
   return (
     notesAndFlags.length > 0 ||
-    designations.some(({ note, flagged, issueCode }) => note || flagged || issueCode.trialSet)
+    designations.some(
+      ({ note, flagged, issueCode, authorName }) =>
+        note || flagged || authorName || issueCode.trialSet,
+    )
   );
 }
 
@@ -29,10 +32,12 @@ function createMarks({ designations, notesAndFlags }: Annotations): TranscriptMa
   const flagLabel = t('reports.document.flagged');
   const noteLabel = t('reports.document.note');
   return [
-    ...designations.map(({ range, issueCode, flagged, note }) => ({
+    ...designations.map(({ range, issueCode, flagged, note, authorName }) => ({
       range,
       color: issueCode.color,
-      label: issueCode.name,
+      label: authorName
+        ? t('merging.authors.signedLabel', { label: issueCode.name, name: authorName })
+        : issueCode.name,
       paragraphs: compact([flagged && flagLabel, note]),
     })),
     ...notesAndFlags.map(({ range, flagged, note }) => ({
@@ -105,6 +110,7 @@ export async function buildAnnotatedTranscript(
   const headerFields = [
     scopeField,
     filter.headerField,
+    ...filter.authorFields,
     { label: t('reports.facts.contents'), value: contents },
   ];
   const content = layOutMarkedTranscripts({

@@ -20,6 +20,7 @@ import { isDesignation, type Annotation } from '@/features/annotations/annotatio
 import { t } from '@/i18n';
 import { useAnnotationTools } from '@/screens/reader/hooks/useAnnotationTools';
 import { useContent, useReaderStores } from '@/screens/reader/stores/readerStores';
+import { AnnotationAuthors } from './AnnotationAuthors';
 import { AnnotationSymbol } from './AnnotationSymbol';
 import { ErratumItem } from './ErratumItem';
 import { ToolRow } from './ToolRow';
@@ -102,6 +103,7 @@ function AnnotationItem({
             <AppText variant="secondary">{noteText}</AppText>
           ))}
         {designation?.issueCode.trialSet && <TrialRecordSummary designation={designation} />}
+        <AnnotationAuthors annotation={annotation} />
       </View>
       {designation && <ToolRow tools={tools} isStretched />}
     </View>

@@ -14,7 +14,7 @@ import { useData } from '@/hooks/appContext';
 import { useToast } from '@/hooks/useToast';
 import { t } from '@/i18n';
 import type { Tool } from '@/screens/reader/components/ToolRow';
-import { useReaderStores } from '@/screens/reader/stores/readerStores';
+import { useContent, useReaderStores } from '@/screens/reader/stores/readerStores';
 import { useEditNote } from './useEditNote';
 import { useOpenSlide } from './useOpenSlide';
 
@@ -27,6 +27,7 @@ export function useAnnotationTools(annotation: Annotation, closePopover: () => v
   const editNote = useEditNote();
   const editTrialRecord = useEditTrialRecord();
   const openSlide = useOpenSlide();
+  const { noteAuthor } = useContent((content) => content.authorIndex).getAuthorship(annotation);
   const citation = formatCitation(annotation.range);
 
   async function changeIssueCode({ id, issueCode: { caseId } }: CodedDesignation): Promise<void> {
@@ -47,11 +48,20 @@ export function useAnnotationTools(annotation: Annotation, closePopover: () => v
       selection.getState().editRange(annotation);
     },
   };
-  const noteTool: Tool = {
-    label: t(annotation.kind === 'note' ? 'common.edit' : 'reader.markup.note'),
-    icon: 'chatbox-outline',
-    run: () => editNote(annotation),
-  };
+  // A note is its author's, so another author's note cannot be edited.
+  const noteTool: Tool =
+    noteAuthor?.kind === 'other'
+      ? {
+          label: t('merging.authors.reply'),
+          hint: t('merging.authors.replyHint'),
+          icon: 'arrow-undo-outline',
+          run: () => editNote({ kind: 'newNote', transcriptId, range: annotation.range }),
+        }
+      : {
+          label: t(annotation.kind === 'note' ? 'common.edit' : 'reader.markup.note'),
+          icon: 'chatbox-outline',
+          run: () => editNote(annotation),
+        };
   const deleteTool: Tool = {
     label: t('common.delete'),
     icon: 'trash-outline',

@@ -4,7 +4,8 @@ import {
   loadReaderDetails,
   loadReaderStatus,
 } from '@/features/reader/loadReaderContent';
-import { useData } from '@/hooks/appContext';
+import { loadAuthorIndex } from '@/features/merging/authors';
+import { useData, useSettings } from '@/hooks/appContext';
 import { useQuery, type Query } from '@/hooks/useQuery';
 import { useTask } from '@/hooks/useTask';
 import type { RouteParams } from '@/navigation/routes';
@@ -16,13 +17,18 @@ export function useReaderQuery(params: RouteParams['Reader']): Query<ReaderStore
   const detailsQuery = useQuery(loadReaderDetails, params.transcriptId);
   const annotationsQuery = useQuery(loadAnnotationIndex, params.transcriptId);
   const statusQuery = useQuery(loadReaderStatus, params.transcriptId);
+  const ownName = useSettings((settings) => settings.authorName);
+  const authorsQuery = useQuery(loadAuthorIndex, params.transcriptId, ownName);
+  const authorIndex = authorsQuery.value;
   const status = statusQuery.value;
   const details = detailsQuery.value;
   const annotationIndex = annotationsQuery.value;
   const content = useMemo(
     () =>
-      details && status && annotationIndex ? { ...details, ...status, annotationIndex } : null,
-    [details, status, annotationIndex],
+      details && status && annotationIndex && authorIndex
+        ? { ...details, ...status, annotationIndex, authorIndex }
+        : null,
+    [details, status, annotationIndex, authorIndex],
   );
   const storesTask = useTask(
     [params, content?.transcript.textVersion],
@@ -34,7 +40,7 @@ export function useReaderQuery(params: RouteParams['Reader']): Query<ReaderStore
   }, [content, stores]);
 
   // After a failed reload the markup on screen could be out of date, so the error replaces it.
-  const failedQuery = [detailsQuery, annotationsQuery, statusQuery].find(
+  const failedQuery = [detailsQuery, annotationsQuery, statusQuery, authorsQuery].find(
     ({ error }) => error !== undefined,
   );
   return failedQuery ? { ...failedQuery, value: undefined } : { ...storesTask, value: stores };

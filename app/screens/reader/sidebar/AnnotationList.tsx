@@ -1,8 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { AuthorFilter } from '@/components/authors/AuthorFilter';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { createStyles } from '@/design/theme';
+import { SPACING } from '@/design/tokens';
 import { filterByIssueCodes, hasNoteOrFlag } from '@/features/annotations/annotationFilters';
 import type { Annotation } from '@/features/annotations/annotations';
+import { filterByAuthor } from '@/features/merging/authors';
 import { useToast } from '@/hooks/useToast';
 import { t } from '@/i18n';
 import { pauseHandsFree } from '@/screens/reader/stores/panelStore';
@@ -20,18 +25,52 @@ interface AnnotationListProps {
   onJump?: () => void;
 }
 
-export function AnnotationList({ tab, onJump }: AnnotationListProps): ReactNode {
+/** The designations or notes, below a filter by author if the case has several. */
+export function AnnotationList(props: AnnotationListProps): ReactNode {
+  const styles = useStyles();
+  const { authors } = useContent((content) => content.authorIndex);
+  const [filterKey, setFilterKey] = useState<string | null>(null);
+  // Undoing a merge can remove the chosen author.
+  const authorKey =
+    authors.length > 1 && authors.some(({ key }) => key === filterKey) ? filterKey : null;
+  return (
+    <>
+      {authors.length > 1 && (
+        <View style={styles.filter}>
+          <AuthorFilter
+            authors={authors}
+            authorKey={authorKey}
+            onChange={setFilterKey}
+            contentStyle={styles.filterContent}
+          />
+        </View>
+      )}
+      <FilteredList {...props} authorKey={authorKey} />
+    </>
+  );
+}
+
+function FilteredList({
+  tab,
+  onJump,
+  authorKey,
+}: AnnotationListProps & { authorKey: string | null }): ReactNode {
   const { viewport, panels } = useReaderStores();
   const { showError } = useToast();
   const annotationIndex = useContent((content) => content.annotationIndex);
+  const authorIndex = useContent((content) => content.authorIndex);
   const filterCodeIds = usePanels((state) => state.filterCodeIds);
   const annotations = useMemo(() => {
     const items =
       tab === 'notes'
         ? annotationIndex.annotations.filter(hasNoteOrFlag)
         : annotationIndex.designations;
-    return filterByIssueCodes<Annotation>(items, filterCodeIds);
-  }, [annotationIndex, filterCodeIds, tab]);
+    return filterByAuthor(
+      filterByIssueCodes<Annotation>(items, filterCodeIds),
+      authorIndex,
+      authorKey,
+    );
+  }, [annotationIndex, authorIndex, authorKey, filterCodeIds, tab]);
 
   function jumpToAnnotation({ range }: Annotation): void {
     pauseHandsFree(panels);
@@ -39,6 +78,15 @@ export function AnnotationList({ tab, onJump }: AnnotationListProps): ReactNode 
     onJump?.();
   }
 
+  if (annotations.length === 0 && authorKey !== null) {
+    return (
+      <EmptyState
+        icon="person-outline"
+        title={t('merging.authors.empty.title')}
+        message={t('merging.authors.empty.message')}
+      />
+    );
+  }
   if (annotations.length === 0) {
     const reason = filterCodeIds.length > 0 ? 'filtered' : tab;
     return (
@@ -60,3 +108,8 @@ export function AnnotationList({ tab, onJump }: AnnotationListProps): ReactNode 
     />
   );
 }
+
+const useStyles = createStyles(({ colors }) => ({
+  filter: { borderBottomWidth: 1, borderBottomColor: colors.border },
+  filterContent: { paddingHorizontal: SPACING.md },
+}));

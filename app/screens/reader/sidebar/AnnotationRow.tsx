@@ -15,6 +15,7 @@ import { isDesignation, type Annotation } from '@/features/annotations/annotatio
 import { loadExcerpt } from '@/features/testimony/loadExcerpt';
 import { useQueryValue, useTextQuery } from '@/hooks/useQuery';
 import { t } from '@/i18n';
+import { AnnotationAuthors } from '@/screens/reader/components/AnnotationAuthors';
 import { AnnotationSymbol } from '@/screens/reader/components/AnnotationSymbol';
 import { useViewport } from '@/screens/reader/stores/readerStores';
 import { getCurrentPosition } from '@/screens/reader/stores/viewportStore';
@@ -75,6 +76,7 @@ export function AnnotationRow({ annotation, onPress }: AnnotationRowProps): Reac
         />
       )}
       {designation?.issueCode.trialSet && <TrialRecordSummary designation={designation} />}
+      <AnnotationAuthors annotation={annotation} />
     </Touchable>
   );
 }

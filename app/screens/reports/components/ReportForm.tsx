@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { AuthorFilter } from '@/components/authors/AuthorFilter';
 import { ButtonGroup } from '@/components/ui/ButtonGroup';
 import { FormSection } from '@/components/ui/FormSection';
 import { FormatSelector } from '@/components/reports/FormatSelector';
@@ -68,6 +69,16 @@ export function ReportForm({ overview, request, updateRequest }: ReportFormProps
           />
         )}
       </FormSection>
+
+      {request.audience === 'team' && overview.authors.length > 1 && (
+        <FormSection title={t('merging.authors.filter')}>
+          <AuthorFilter
+            authors={overview.authors}
+            authorKey={request.authorKey ?? null}
+            onChange={(authorKey) => updateRequest({ authorKey })}
+          />
+        </FormSection>
+      )}
 
       {isAnnotated ? (
         <FormSection title={t('reports.form.pageLayout')}>

@@ -16,6 +16,7 @@ export function useReportRequest({
   issueCodeIds = [],
 }: RouteParams['Reports']): ReportRequestState {
   const defaultFormat = useSettings((settings) => settings.defaultReportFormat);
+  const ownName = useSettings((settings) => settings.authorName);
   const [choices, setChoices] = useState<ReportRequest>({
     caseId,
     type,
@@ -23,6 +24,8 @@ export function useReportRequest({
     format: defaultFormat,
     scope,
     issueCodeIds,
+    authorKey: null,
+    ownName,
     includeMarkup: true,
     includeNotes: true,
     groupBy: 'transcript',
