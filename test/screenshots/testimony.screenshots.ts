@@ -26,10 +26,11 @@ test('errata', async ({ page }) => {
   await captureScreenshot(page, 'erratum-form-error');
   await page.getByLabel('Original words').fill('forty');
   await tapControl(page, 'Save');
+  await expect(page.getByLabel('Original words')).toBeHidden();
 
   if (!(await page.getByRole('radio', { name: 'Errata' }).isVisible())) {
     if (page.viewportSize().width < 700) await tapControl(page, 'More actions');
-    await tapControl(page, /Designations and [Nn]otes/);
+    await tapControl(page, /[Dd]esignations and notes/);
   }
   await tapControl(page, 'Errata', 'radio');
   await expect(page.getByText('Reason: misspoke')).toBeVisible();

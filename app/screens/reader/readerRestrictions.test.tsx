@@ -102,6 +102,7 @@ test('a package for an expert leaves out a restricted transcript on request', as
   await screen.findByText(/3 lines, Confidential$/);
   await pressControl('Leave Out This Transcript');
   await waitFor(() => expect(services.sharedFiles).toHaveLength(1));
+  expect(await screen.findByText(/1 restricted transcript left out$/)).toBeOnTheScreen();
   const zip = await JSZip.loadAsync(services.sharedFiles[0].bytes);
   expect(
     Object.keys(zip.files).join() + (await zip.file('case.json').async('string')),

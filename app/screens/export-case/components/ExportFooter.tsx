@@ -58,7 +58,11 @@ export function ExportFooter({ request, contents, hasAudience }: ExportFooterPro
   const askForName = useAuthorNamePrompt(t('merging.name.confirm'));
   const runPackageTask = usePackageTask();
   // Kept with the request that it was built from, so that a change of options never shares it.
-  const [attempt, setAttempt] = useState<{ request: UnsignedRequest; file?: PickedFile }>();
+  const [attempt, setAttempt] = useState<{
+    request: UnsignedRequest;
+    file?: PickedFile;
+    excludedCount?: number;
+  }>();
   const isAttemptCurrent = attempt?.request === request;
   const readyFile = isAttemptCurrent ? attempt.file : undefined;
 
@@ -102,7 +106,7 @@ export function ExportFooter({ request, contents, hasAudience }: ExportFooterPro
   }
 
   const { submit, isPending, errorMessage } = useSubmit(async () => {
-    setAttempt({ request, file: readyFile });
+    if (!readyFile) setAttempt({ request });
     const author = authorName ?? (await askForName());
     if (author === undefined) return;
     const confirmedRequest = readyFile ? request : await confirmRequest();
@@ -112,7 +116,8 @@ export function ExportFooter({ request, contents, hasAudience }: ExportFooterPro
       (await runPackageTask(t('casePackage.export.progress'), (options) =>
         buildOutput(data, { ...confirmedRequest, author }, options),
       ));
-    setAttempt({ request, file });
+    const excludedCount = confirmedRequest.excludedTranscriptIds?.size;
+    if (!readyFile) setAttempt({ request, file, excludedCount });
     // The receiving app can read the file after the sheet has closed, so start-up deletes it.
     await shareFile(file.uri, PACKAGE_MIME_TYPE).catch((error: unknown) => {
       // The system may have purged the file.
@@ -122,13 +127,18 @@ export function ExportFooter({ request, contents, hasAudience }: ExportFooterPro
   });
 
   const estimate = estimatePackage(contents, request.type === 'reviewFile');
+  const count = readyFile && attempt?.excludedCount;
+  const statusParts = compact([
+    describeStatus(
+      hasAudience ? request.audience : null,
+      readyFile?.size ?? estimate.size,
+      Boolean(readyFile),
+    ),
+    count && t('testimony.disclosure.leftOut', { count }),
+  ]);
   return (
     <FooterBar
-      status={describeStatus(
-        hasAudience ? request.audience : null,
-        readyFile?.size ?? estimate.size,
-        Boolean(readyFile),
-      )}
+      status={statusParts.join(' · ')}
       errorMessage={describeExceededLimit(estimate) ?? (isAttemptCurrent ? errorMessage : null)}
     >
       <FooterButton
