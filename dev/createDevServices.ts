@@ -1,3 +1,4 @@
+import { Asset } from 'expo-asset';
 import { Platform } from 'react-native';
 import { openDataContext } from '@/data/dataContext';
 import { createStorageServices } from '@/features/storage/createStorageServices';
@@ -26,9 +27,14 @@ async function createPlatformServices(): Promise<AppServices> {
   }
 }
 
+async function readSampleRecording(): Promise<Uint8Array> {
+  const response = await fetch(Asset.fromModule(require('./sample-case/doe.mp4')).uri);
+  return new Uint8Array(await response.arrayBuffer());
+}
+
 async function addSampleCaseIfEmpty(services: AppServices): Promise<void> {
   const data = await openDataContext(services);
-  await loadSampleCase(data);
+  await loadSampleCase(data, readSampleRecording);
   await data.database.close();
 }
 

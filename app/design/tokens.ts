@@ -61,6 +61,14 @@ export const COLORS: Record<ColorScheme, Record<ColorName, string>> = {
   },
 };
 
+/** A picture is on black in both themes. */
+export const VIDEO_COLORS = {
+  background: '#000000',
+  captionBackground: 'rgba(0, 0, 0, 0.8)',
+  text: '#FFFFFF',
+  legend: COLORS.dark.warning,
+};
+
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 export const RADIUS = { control: 10, overlay: 14 } as const;
 export const TOUCH_TARGET = 44;

@@ -13,6 +13,7 @@ import { useTheme } from '@/design/theme';
 import { CaseHomeScreen } from '@/screens/case-home/CaseHomeScreen';
 import { CaseListScreen } from '@/screens/case-list/CaseListScreen';
 import { CiteCheckScreen } from '@/screens/cite-check/CiteCheckScreen';
+import { ClipsScreen } from '@/screens/clips/ClipsScreen';
 import { ExhibitViewerScreen } from '@/screens/exhibit-viewer/ExhibitViewerScreen';
 import { ExhibitsScreen } from '@/screens/exhibits/ExhibitsScreen';
 import { ExportCaseScreen } from '@/screens/export-case/ExportCaseScreen';
@@ -74,6 +75,7 @@ export function RootNavigator(): ReactNode {
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="Import" component={ImportScreen} />
             <Stack.Screen name="Reader" component={ReaderScreen} options={READER_OPTIONS} />
+            <Stack.Screen name="Clips" component={ClipsScreen} />
             <Stack.Screen name="Exhibits" component={ExhibitsScreen} />
             <Stack.Screen name="ExhibitViewer" component={ExhibitViewerScreen} />
             <Stack.Screen name="IssueCodes" component={IssueCodesScreen} />

@@ -9,6 +9,7 @@ import type { SearchReportRequest } from '@/features/reports/buildSearchReport';
 import type { SlideRequest } from '@/features/reports/buildSlide';
 import type { ReportFile } from '@/features/reports/reportDocument';
 import type { SearchRequest } from '@/features/search/parseQuery';
+import type { Citation } from '@/features/video/clips';
 import type { PickedFile } from '@/platform/fileSystem';
 
 export type RouteParams = {
@@ -21,7 +22,15 @@ export type RouteParams = {
     transcriptId?: string;
     files?: PickedFile[];
   };
-  Reader: { transcriptId: string; range?: LineRange } & Partial<SearchRequest>;
+  /** A code or set, in the case or in one transcript, or else a list of citations. */
+  Clips: { caseId: string } & (
+    { issueCodeId: string; transcriptId?: string } | { title: string; citations: Citation[] }
+  );
+  Reader: {
+    transcriptId: string;
+    range?: LineRange;
+    opensVideo?: boolean;
+  } & Partial<SearchRequest>;
   Exhibits: { caseId: string };
   ExhibitViewer: { exhibitId: string };
   IssueCodes: { caseId: string };

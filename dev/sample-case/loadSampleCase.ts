@@ -5,6 +5,7 @@ import { insertFolderItems, insertFolders } from '@/data/repositories/folderRepo
 import { insertIssueCodes } from '@/data/repositories/issueCodeRepository';
 import { createCase, deleteCase, renameCase } from '@/features/cases/caseActions';
 import { importExhibit, saveExhibitPageCount } from '@/features/exhibits/exhibitActions';
+import { addSampleRecording } from './addSampleRecording';
 import { addSampleTranscript } from './addSampleTranscript';
 import { drawExhibitPdf } from './drawExhibitPdf';
 import { SAMPLE_EXHIBITS } from './sampleExhibits';
@@ -65,9 +66,12 @@ async function addExhibits(data: DataContext, caseId: string, ids: TranscriptIds
 
 /**
  * Adds the fictional sample case if the database holds no case. Call it at every launch: it first
- * deletes what an interrupted load left.
+ * deletes what an interrupted load left. Without `readRecording`, the case has no video.
  */
-export async function loadSampleCase(data: DataContext): Promise<void> {
+export async function loadSampleCase(
+  data: DataContext,
+  readRecording?: () => Promise<Uint8Array>,
+): Promise<void> {
   for (const { id, name } of await listCases(data.database)) {
     if (name === INCOMPLETE_CASE_NAME) await deleteCase(data, id);
   }
@@ -84,5 +88,9 @@ export async function loadSampleCase(data: DataContext): Promise<void> {
   await addSampleTranscript(data, caseId, SAMPLE_TRIAL_DAY, issueCodeIds);
   await addFolders(data, caseId, transcriptIds);
   await addExhibits(data, caseId, transcriptIds);
+  if (readRecording) {
+    const { firstTestimonyPage } = doe.deposition;
+    await addSampleRecording(data, transcriptIds.doe, firstTestimonyPage, await readRecording());
+  }
   await renameCase(data, caseId, CASE_NAME, '25-cv-04417');
 }

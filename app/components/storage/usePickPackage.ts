@@ -1,26 +1,22 @@
 import { useDialogs } from '@/components/overlays/useDialogs';
 import type { StorageConnection } from '@/data/core/storageConnection';
-import { listStorageConnections } from '@/data/repositories/storageConnectionRepository';
 import { assertWithinLimit } from '@/features/case-package/packageLimits';
-import { getAccountLabel, getConnectionTitle } from '@/features/storage/storageLabels';
-import { useData, useServices } from '@/hooks/appContext';
+import { useServices } from '@/hooks/appContext';
 import { useAction } from '@/hooks/useAction';
 import { t } from '@/i18n';
 import type { PickedFile } from '@/platform/fileSystem';
-import { PROVIDER_ICONS } from './StorageAccountRow';
 import { useBrowseConnection } from './useBrowseConnection';
-import { useIsOnline } from './useIsOnline';
+import { useChooseSource } from './useChooseSource';
 
 /**
  * Returns a press handler that lets the user choose a case package on this device or in a connected
  * account, and passes its temporary copy to `onPicked`.
  */
 export function usePickPackage(onPicked: (file: PickedFile) => void): () => Promise<void> {
-  const { database } = useData();
-  const { pickFile, storage } = useServices();
-  const { showActions, runWithProgress } = useDialogs();
+  const { pickFile } = useServices();
+  const { runWithProgress } = useDialogs();
   const browseConnection = useBrowseConnection();
-  const isOnline = useIsOnline();
+  const chooseSource = useChooseSource();
 
   async function pickFromDevice(): Promise<void> {
     const file = await pickFile();
@@ -39,21 +35,7 @@ export function usePickPackage(onPicked: (file: PickedFile) => void): () => Prom
     );
   }
 
-  return useAction(async () => {
-    const connections = (await listStorageConnections(database)).filter(
-      ({ provider }) => provider === 'webdav' || storage.cloudConnectors[provider] !== null,
-    );
-    if (!isOnline || connections.length === 0) return pickFromDevice();
-    await showActions({
-      title: t('storage.sources.packageTitle'),
-      actions: [
-        { label: t('storage.sources.device'), icon: 'folder-open-outline', run: pickFromDevice },
-        ...connections.map((connection) => ({
-          label: `${getConnectionTitle(connection)} · ${getAccountLabel(connection)}`,
-          icon: PROVIDER_ICONS[connection.provider],
-          run: () => pickFromAccount(connection),
-        })),
-      ],
-    });
-  });
+  return useAction(() =>
+    chooseSource({ title: t('storage.sources.packageTitle'), pickFromDevice, pickFromAccount }),
+  );
 }

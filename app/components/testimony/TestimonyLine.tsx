@@ -39,6 +39,8 @@ interface TestimonyLineProps {
   isSelected?: boolean;
   /** Marks the number of a line that a jump led to. */
   isFocused?: boolean;
+  /** Outlines the line that the video is at. */
+  isSpoken?: boolean;
   /** Grays a line that is shown only as context. */
   isContext?: boolean;
   /** Views that follow the text, and wrap below it where they do not fit. */
@@ -50,7 +52,7 @@ interface TestimonyLineProps {
 /** One numbered line of a transcript. Every screen draws testimony with this component. */
 export function TestimonyLine(props: TestimonyLineProps): ReactNode {
   const { line, metrics, spans = [], bars = [], laneCount = 1, tintColor = null } = props;
-  const { isSelected, isFocused, isContext, tags, children } = props;
+  const { isSelected, isFocused, isSpoken, isContext, tags, children } = props;
   const styles = useStyles();
   const citation = formatLinePosition(line);
   const laneWidth = Math.min(MAX_LANE_WIDTH, metrics.barsWidth / Math.max(2, laneCount));
@@ -104,7 +106,7 @@ export function TestimonyLine(props: TestimonyLineProps): ReactNode {
           style={[
             metrics.numberStyle,
             styles.number,
-            isFocused && styles.focusedNumber,
+            (isFocused || isSpoken) && styles.focusedNumber,
             isSelected && styles.selectedNumber,
           ]}
         >
@@ -147,6 +149,7 @@ export function TestimonyLine(props: TestimonyLineProps): ReactNode {
           {tags}
         </View>
         {children}
+        {isSpoken && <View testID="spoken-line" style={styles.spokenOutline} />}
       </View>
     </View>
   );
@@ -188,6 +191,14 @@ const useStyles = createStyles(({ colors }) => ({
   focusedNumber: { color: colors.primary },
   selectedNumber: { color: colors.onPrimary },
   selected: { backgroundColor: getTint(colors.primary, 0.15) },
+  spokenOutline: {
+    position: 'absolute',
+    inset: 0,
+    borderWidth: 2,
+    borderRadius: 5,
+    borderColor: colors.primary,
+    pointerEvents: 'none',
+  },
   bar: { position: 'absolute', top: 0, bottom: 0 },
   content: { flex: 1, flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.xs },
   textAndTags: {

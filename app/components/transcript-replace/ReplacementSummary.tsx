@@ -1,6 +1,7 @@
+import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { compareLineRanges } from '@/data/ranges/lineRange';
+import { compareLineRanges, formatLinePosition } from '@/data/ranges/lineRange';
 import { createStyles } from '@/design/theme';
 import { RADIUS, SPACING, type ColorName } from '@/design/tokens';
 import type { CaptionConflict } from '@/features/transcript-replace/findCaptionConflicts';
@@ -12,6 +13,8 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
 import { useTextSizeClass } from '@/components/ui/useTextSizeClass';
+
+const MAX_LISTED_POSITION_COUNT = 20;
 
 interface ReplacementSummaryProps {
   plan: ReplacementPlan;
@@ -80,9 +83,29 @@ export function ReplacementSummary({ plan, isRelated }: ReplacementSummaryProps)
       {matches.length > 0 && changedCount + reviewCount + conflicts.length === 0 && (
         <Notice tone="success" message={t('replace.summary.allMatched')} />
       )}
+      <LineTimeNotice plan={plan} />
       {movesTrialSet && isRelated && <Notice message={t('replace.summary.servedSets')} />}
     </View>
   );
+}
+
+/** Says what becomes of the video's line times, and lists the lines that lose theirs. */
+function LineTimeNotice({ plan }: { plan: ReplacementPlan }): ReactNode {
+  const { lineTimes, estimatedCount, lostPositions } = plan.lineTimes;
+  const keptCount = lineTimes.length - estimatedCount;
+  const listedText = lostPositions
+    .slice(0, MAX_LISTED_POSITION_COUNT)
+    .map(formatLinePosition)
+    .join(', ');
+  const total = lostPositions.length - MAX_LISTED_POSITION_COUNT;
+  const citations = total > 0 ? t('trial.export.andMore', { text: listedText, total }) : listedText;
+  const message = compact([
+    keptCount > 0 && t('video.replace.kept', { count: keptCount }),
+    estimatedCount > 0 && t('video.replace.estimated', { count: estimatedCount }),
+    lostPositions.length > 0 && t('video.replace.lost', { count: lostPositions.length, citations }),
+  ]).join(' ');
+  const tone = estimatedCount + lostPositions.length > 0 ? 'warning' : 'info';
+  return message !== '' && <Notice tone={tone} icon="videocam-outline" message={message} />;
 }
 
 function Version({

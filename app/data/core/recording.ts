@@ -62,3 +62,6 @@ export function unpackLineTimes(pages: readonly PageTimes[]): LineTime[] {
     })),
   );
 }
+
+/** The stored times before and after a Replace. */
+export type LineTimeLog = Record<'before' | 'after', PageTimes[]>;

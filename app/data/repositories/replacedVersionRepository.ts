@@ -2,6 +2,7 @@ import type { Transcript, TranscriptDetails } from '@/data/core/entities';
 import { RowNotFoundError } from '@/data/core/errors';
 import { forEachInBatches, PAGE_BATCH_SIZE } from '@/data/core/forEachInBatches';
 import { createYieldPoint } from '@/data/core/progress';
+import type { LineTimeLog } from '@/data/core/recording';
 import type { TranscriptPage } from '@/data/core/transcriptText';
 import type { SqlReader, SqlTransaction } from '@/data/database/Database';
 import { insertRows } from '@/data/database/insertRows';
@@ -26,6 +27,7 @@ export interface UndoLog {
   successorHash: string;
   details: Record<'before' | 'after', TranscriptDetails>;
   ranges: { id: string; before: LineRange; after: LineRange }[];
+  lineTimes: LineTimeLog;
   /** For each table, what is needed to restore the rows that were deleted or combined. */
   removedData: Partial<Record<RangeTable, unknown>>;
 }

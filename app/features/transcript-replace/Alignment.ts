@@ -199,7 +199,7 @@ export class Alignment {
   }
 
   /** Maps a span's start. Inside an edit, it keeps its distance from the edit's end. */
-  private mapStart(oldIndex: number): number {
+  mapStart(oldIndex: number): number {
     const edit = this.edits[this.findEditIndex(({ oldStart }) => oldStart > oldIndex) - 1];
     if (!edit) return oldIndex;
     const isWholeCorrection =
@@ -212,7 +212,7 @@ export class Alignment {
   }
 
   /** Maps a span's end. Inside an edit, it keeps its distance from the edit's start. */
-  private mapEnd(oldIndex: number): number {
+  mapEnd(oldIndex: number): number {
     const edit = this.edits[this.findEditIndex(({ oldStart }) => oldStart >= oldIndex) - 1];
     if (!edit) return oldIndex;
     const isWholeCorrection = oldIndex === edit.oldEnd && getLength(edit) <= MAX_CORRECTION_LENGTH;

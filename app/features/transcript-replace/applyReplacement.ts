@@ -1,4 +1,4 @@
-import { mapValues, pick } from 'es-toolkit';
+import { isEqual, mapValues, pick } from 'es-toolkit';
 import type { Transcript, TranscriptDetails } from '@/data/core/entities';
 import { UserFacingError } from '@/data/core/errors';
 import { countLines } from '@/data/core/transcriptText';
@@ -7,6 +7,7 @@ import type { SqlTransaction } from '@/data/database/Database';
 import { compareLineRanges, createLineRange, type LinePosition } from '@/data/ranges/lineRange';
 import { findPageIndex } from '@/data/ranges/pageNumbering';
 import { RANGE_TABLES, type RangeChanges } from '@/data/repositories/rangeTables';
+import { listPageTimes, setLineTimes } from '@/data/repositories/recordingRepository';
 import {
   deleteReplacedVersionRow,
   insertReplacedVersion,
@@ -81,8 +82,10 @@ export function applyReplacement(
       await insertReplacedVersion(transaction, replacedVersion, oldText.pages, {
         successorHash: newText.textHash,
         details: { before: getDetails(transcript), after: details },
+        lineTimes: pick(plan.lineTimes, ['before', 'after']),
         ...(await moveRanges(transaction, plan, resolutions)),
       });
+      await setLineTimes(transaction, id, plan.lineTimes.lineTimes);
 
       const { printedLegends } = await loadTestimonyStatus(transaction, id);
       await markCitationsOutdated(transaction, transcript, oldText.textHash, newText.textHash);
@@ -187,6 +190,7 @@ async function assertPlanIsCurrent(
   const plannedRanges = new Map(plan.matches.map(({ record }) => [record.id, record.range]));
   const isCurrent =
     transcript.textVersion === plan.transcript.textVersion &&
+    isEqual(await listPageTimes(transaction, transcript.id), plan.lineTimes.before) &&
     records.length === plannedRanges.size &&
     records.every(({ id, range }) => {
       const plannedRange = plannedRanges.get(id);

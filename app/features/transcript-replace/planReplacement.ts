@@ -16,6 +16,7 @@ import { getPages, listPositionedLines } from '@/data/repositories/transcriptTex
 import { findWords } from '@/features/testimony/errata';
 import { readTranscriptFile } from '@/features/transcript-import/readTranscriptFile';
 import { extractCaption } from '@/features/transcript-parser/caption/extractCaption';
+import { planLineTimes, type LineTimePlan } from '@/features/video/moveLineTimes';
 import type { PickedFile } from '@/platform/fileSystem';
 import { Alignment, type RangeMatch } from './Alignment';
 import { findCaptionConflicts, type CaptionConflict } from './findCaptionConflicts';
@@ -43,6 +44,7 @@ export interface ReplacementPlan {
   /** Null if both versions have the same text on every page and line. */
   alignment: Alignment | null;
   matches: RecordMatch[];
+  lineTimes: LineTimePlan;
 }
 
 type ReplacementOptions = Parameters<typeof readTranscriptFile>[2] & {
@@ -159,5 +161,10 @@ async function createPlan(
     matches.push({ record, match: matchRecord(record) });
     await yieldIfDue();
   }
-  return { transcript, source, oldText, newText, conflicts: [], alignment, matches };
+  const undoLog = isLogValid ? source.undoLog.lineTimes : undefined;
+  const lineTimes = await planLineTimes(database, transcriptId, newPages, alignment, {
+    undoLog,
+    signal,
+  });
+  return { transcript, source, oldText, newText, conflicts: [], alignment, matches, lineTimes };
 }

@@ -1,4 +1,4 @@
-import { groupBy, sumBy } from 'es-toolkit';
+import { sumBy, uniq } from 'es-toolkit';
 import type { LineRange } from '@/data/ranges/lineRange';
 import { t } from '@/i18n';
 import type { Timeline } from './Timeline';
@@ -25,6 +25,17 @@ export function formatRunTime({ durationMs, isEstimated }: RunTime): string {
   return isEstimated ? t('video.estimatedTime', { time }) : time;
 }
 
+/** Formats `7 min 42 s`. Beside a citation, `7:42` would read as a page and line. */
+export function formatRunTimeInWords({ durationMs, isEstimated }: RunTime): string {
+  const totalSeconds = Math.round(durationMs / 1000);
+  const minutes = Math.floor(totalSeconds / 60);
+  const time = t(minutes > 0 ? 'video.runTime.minutes' : 'video.runTime.seconds', {
+    minutes,
+    seconds: totalSeconds % 60,
+  });
+  return isEstimated ? t('video.estimatedTime', { time }) : time;
+}
+
 export function getRunTime(timeline: Timeline, range: LineRange): RunTime {
   const span = timeline.getSpan(range);
   if (!span) return { durationMs: 0, isEstimated: false };
@@ -45,7 +56,7 @@ export function sumRunTimes(runTimes: readonly RunTime[]): RunTime {
 
 /** What one transcript contributes to the totals. */
 export interface TranscriptRunTime {
-  witnessId: string;
+  /** No two witnesses of a case have the same name. */
   witnessName: string;
   /** The lines of all parties, each counted once. */
   total: RunTime;
@@ -69,7 +80,9 @@ export function createRunTimeTable(
       sumRunTimes(rows.map(({ partyTimes }) => partyTimes[index] as RunTime)),
     ),
   });
-  const rowLists = Object.values(groupBy(transcriptRows, ({ witnessId }) => witnessId));
+  const rowLists = uniq(transcriptRows.map(({ witnessName }) => witnessName)).map((name) =>
+    transcriptRows.filter(({ witnessName }) => witnessName === name),
+  );
   return {
     partyNames,
     witnessRows: rowLists.map((rows) => ({ ...(rows[0] as TranscriptRunTime), ...sumRows(rows) })),

@@ -34,6 +34,13 @@ export function IssueTestimonyScreen({
           leading={<ColorDot color={issueCode.color} size={16} />}
         >
           <IconButton
+            icon="videocam-outline"
+            label={t('video.playClips')}
+            onPress={() =>
+              navigation.navigate('Clips', { caseId: issueCode.caseId, issueCodeId: issueCode.id })
+            }
+          />
+          <IconButton
             icon="ellipsis-horizontal"
             label={t('common.moreActions')}
             onPress={(event) => showIssueCodeActions(issueCode, event)}

@@ -1,6 +1,7 @@
 import { formatCitation } from '@/data/ranges/lineRange';
 import { createYieldPoint } from '@/data/core/progress';
 import type { Worksheet } from '@/data/core/report';
+import { formatRunTimeInWords, type RunTime } from '@/features/video/runTimes';
 import { t } from '@/i18n';
 import { formatDeponentAndVolume } from '@/features/transcripts/transcriptLabels';
 import { groupByAnsweredId } from '@/features/trial-designations/counterDesignations';
@@ -34,7 +35,14 @@ interface ChartRow {
 }
 
 type ColumnKey =
-  OptionalColumn | 'designation' | 'party' | 'counterParty' | 'counterResponse' | 'counterRuling';
+  | OptionalColumn
+  | 'designation'
+  | 'party'
+  | 'counterParty'
+  | 'counterResponse'
+  | 'counterRuling'
+  | 'runTime'
+  | 'counterRunTime';
 
 interface ColumnDefinition {
   key: ColumnKey;
@@ -87,6 +95,7 @@ function formatAnswered({ range, set }: AnsweredDesignation, key: ColumnKey): st
 function listColumns(
   servedCase: ServedCase,
   checkedColumns: readonly OptionalColumn[],
+  runTimeById: ReadonlyMap<string, RunTime>,
 ): ColumnDefinition[] {
   const counters = servedCase.transcripts
     .flatMap(({ designations }) => designations)
@@ -113,16 +122,20 @@ function listColumns(
     };
     return { key, width, isShown, formatCell };
   };
+  const formatRunTime: CellFormatter = ({ id }) =>
+    formatRunTimeInWords(runTimeById.get(id) as RunTime);
   // The party columns and a counter's response and ruling appear only if one of their cells has a value.
   const hasResponse = counters.some(({ response }) => response !== null);
   const hasRuling = counters.some(({ ruling }) => ruling !== null);
   return [
     defineColumn('party', 16, hasSeveralParties('affirmative'), formatParty),
     defineColumn('designation', 18, true, formatRange),
+    defineColumn('runTime', 16, runTimeById.size > 0, formatRunTime),
     defineColumn('objection', 32, isChecked('objection'), formatObjectionCell),
     defineColumn('response', 32, isChecked('response'), formatResponse),
     defineColumn('counterParty', 16, hasSeveralParties('counter'), formatParty),
     defineColumn('counter', 21, true, formatRange),
+    defineColumn('counterRunTime', 16, runTimeById.size > 0, formatRunTime),
     defineColumn('counterObjection', 28, isChecked('counterObjection'), formatObjectionCell),
     defineColumn('counterResponse', 28, isChecked('response') && hasResponse, formatResponse),
     defineColumn('ruling', 14, isChecked('ruling'), formatRulingCell),
@@ -130,14 +143,15 @@ function listColumns(
   ].filter((column) => column.isShown);
 }
 
-/** Builds one worksheet for each transcript, with each counter beside the designation that it answers. */
+/** Builds one worksheet for each transcript, with each counter beside the designation that it answers. `runTimeById` is empty, or has every designation. */
 export async function buildChart(
   servedCase: ServedCase,
   checkedColumns: readonly OptionalColumn[],
   signal?: AbortSignal,
+  runTimeById: ReadonlyMap<string, RunTime> = new Map(),
 ): Promise<Worksheet[]> {
   const yieldIfDue = createYieldPoint(signal);
-  const columns = listColumns(servedCase, checkedColumns);
+  const columns = listColumns(servedCase, checkedColumns, runTimeById);
   const worksheetColumns = columns.map(({ key, width }) => ({
     header: t(`trial.chart.columns.${key}`),
     width,

@@ -24,6 +24,7 @@ import {
   type ServedSelection,
   type ServedTranscript,
 } from './servedCase';
+import { loadChartRunTimes } from './servedRunTimes';
 
 export const TRIAL_EXPORT_TYPES = ['designationChart', 'markedTranscript', 'rangeList'] as const;
 
@@ -33,6 +34,8 @@ export interface TrialExportRequest extends ServedSelection {
   columns: readonly OptionalColumn[];
   /** For the chart. */
   format: 'xlsx' | 'pdf';
+  /** For the chart. */
+  showsRunTimes: boolean;
   hasDesignatedPagesOnly: boolean;
   listFormat: RangeListFormat;
   onCueIds: OnCueIds;
@@ -48,6 +51,7 @@ export function createDefaultRequest(caseId: string, setIds: string[]): TrialExp
     scope: { kind: 'case' },
     columns: OPTIONAL_COLUMNS,
     format: 'xlsx',
+    showsRunTimes: false,
     hasDesignatedPagesOnly: true,
     listFormat: 'plain',
     onCueIds: {},
@@ -72,13 +76,22 @@ function listPartyFields({ sets }: ServedCase): ReportHeaderField[] {
 }
 
 async function buildChartContent({
+  data,
   request,
   servedCase,
   details,
   signal,
 }: ExportContext): Promise<ReportContent | null> {
-  const worksheets = await buildChart(servedCase, request.columns, signal);
+  const runTimes = request.showsRunTimes
+    ? await loadChartRunTimes(
+        data.database,
+        servedCase.transcripts,
+        request.columns.includes('counter'),
+      )
+    : null;
+  const worksheets = await buildChart(servedCase, request.columns, signal, runTimes?.runTimeById);
   if (worksheets.length === 0) return null;
+  if (runTimes) worksheets.push(runTimes.worksheet);
   const sets = servedCase.sets.filter(
     ({ kind }) => kind === 'affirmative' || request.columns.includes('counter'),
   );

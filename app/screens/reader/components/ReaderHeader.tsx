@@ -18,7 +18,7 @@ export function ReaderHeader(): ReactNode {
   const { transcript, caseName } = useContent((content) => content);
   const showsSearch = usePanels((state) => state.search !== null);
   const showsExhibits = usePanels((state) => state.exhibitPane !== null);
-  const { hasRoomForSidebar, showsSidebar } = usePaneLayout();
+  const { hasRoomForSidebar, showsSidebar, showsVideo } = usePaneLayout();
   const { openSidebarSheet, openTextSettings } = useReaderSheets();
   const openMenu = useReaderMenu();
   const { closePane } = useExhibitPane();
@@ -39,6 +39,12 @@ export function ReaderHeader(): ReactNode {
     pauseHandsFree(panels);
     if (showsExhibits) closePane();
     else panels.setState({ exhibitPane: { exhibitId: null } });
+  }
+
+  function toggleVideo(): void {
+    pauseHandsFree(panels);
+    if (showsExhibits) closePane();
+    panels.setState(({ videoPane }) => ({ videoPane: showsVideo ? null : (videoPane ?? {}) }));
   }
 
   return (
@@ -62,6 +68,12 @@ export function ReaderHeader(): ReactNode {
         label={t('reader.header.search')}
         isActive={showsSearch}
         onPress={toggleSearch}
+      />
+      <IconButton
+        icon="videocam-outline"
+        label={t('video.title')}
+        isActive={showsVideo}
+        onPress={toggleVideo}
       />
       <IconButton
         icon="documents-outline"

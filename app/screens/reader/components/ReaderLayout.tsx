@@ -6,6 +6,7 @@ import { SIDEBAR_WIDTH, usePaneLayout } from '@/screens/reader/hooks/usePaneLayo
 import { useReadingPosition } from '@/screens/reader/hooks/useReadingPosition';
 import { useScreenAwake } from '@/screens/reader/hooks/useScreenAwake';
 import { Sidebar } from '@/screens/reader/sidebar/Sidebar';
+import { VideoPanel } from '@/screens/reader/video/VideoPanel';
 import { ExhibitPanel } from './ExhibitPanel';
 import { ReaderHeader } from './ReaderHeader';
 import { SearchPanel } from './SearchPanel';
@@ -14,7 +15,7 @@ import { TranscriptPane } from './TranscriptPane';
 /** Each pane keeps its place in the tree at every width, so rotation remounts none of them. */
 export function ReaderLayout(): ReactNode {
   const styles = useStyles();
-  const { showsSidebar, isStacked, transcriptWidth } = usePaneLayout();
+  const { showsSidebar, isStacked, isVideoAbove, transcriptWidth } = usePaneLayout();
   useReadingPosition();
   useScreenAwake();
   useBackButton();
@@ -23,16 +24,28 @@ export function ReaderLayout(): ReactNode {
     <>
       <ReaderHeader />
       <SearchPanel />
-      <View style={[styles.panes, isStacked && styles.stackedPanes]}>
+      <View
+        style={[
+          styles.panes,
+          isStacked && styles.stackedPanes,
+          isVideoAbove && styles.reversedPanes,
+        ]}
+      >
         {showsSidebar && (
           <View style={styles.sidebar}>
             <Sidebar />
           </View>
         )}
-        <View style={isStacked ? styles.stackedTranscript : { width: transcriptWidth }}>
+        <View
+          style={[
+            isStacked ? styles.stackedTranscript : { width: transcriptWidth },
+            isVideoAbove && styles.lowerTranscript,
+          ]}
+        >
           <TranscriptPane width={transcriptWidth} hasPositionBar={!isStacked} />
         </View>
         <ExhibitPanel isStacked={isStacked} />
+        <VideoPanel />
       </View>
     </>
   );
@@ -41,6 +54,8 @@ export function ReaderLayout(): ReactNode {
 const useStyles = createStyles(({ colors }) => ({
   panes: { flex: 1, flexDirection: 'row', overflow: 'hidden' },
   stackedPanes: { flexDirection: 'column' },
+  reversedPanes: { flexDirection: 'column-reverse' },
+  lowerTranscript: { flex: 1 },
   sidebar: {
     width: SIDEBAR_WIDTH,
     paddingTop: 10,

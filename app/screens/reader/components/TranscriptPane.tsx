@@ -8,6 +8,7 @@ import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 import { useToastClearance } from '@/hooks/useToast';
 import { usePanels, useSelection } from '@/screens/reader/stores/readerStores';
 import { TranscriptList } from '@/screens/reader/transcript-list/TranscriptList';
+import { FollowButton } from '@/screens/reader/video/FollowButton';
 import { HandsFreeBar } from './HandsFreeBar';
 import { PositionBar } from './PositionBar';
 import { ReturnButton } from './ReturnButton';
@@ -43,6 +44,7 @@ export function TranscriptPane({ width, hasPositionBar }: TranscriptPaneProps): 
           onLayout={({ nativeEvent }) => setFloatingHeight(nativeEvent.layout.height)}
         >
           {!hasSelection && !isTypingQuery && hasPositionBar && <ReturnButton />}
+          {!hasSelection && !isTypingQuery && <FollowButton />}
           {isBarFloating && <SelectionBar isFloating />}
         </View>
       </View>
@@ -67,6 +69,7 @@ const styles = StyleSheet.create({
     right: SPACING.md,
     bottom: SPACING.lg,
     alignItems: 'center',
+    gap: SPACING.sm,
     pointerEvents: 'box-none',
   },
 });

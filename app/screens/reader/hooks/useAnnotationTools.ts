@@ -15,6 +15,7 @@ import { useToast } from '@/hooks/useToast';
 import { t } from '@/i18n';
 import type { Tool } from '@/screens/reader/components/ToolRow';
 import { useContent, useReaderStores } from '@/screens/reader/stores/readerStores';
+import { usePlayTool } from '@/screens/reader/video/usePlayTool';
 import { useEditNote } from './useEditNote';
 import { useOpenSlide } from './useOpenSlide';
 
@@ -28,6 +29,7 @@ export function useAnnotationTools(annotation: Annotation, closePopover: () => v
   const editTrialRecord = useEditTrialRecord();
   const openSlide = useOpenSlide();
   const { noteAuthor } = useContent((content) => content.authorIndex).getAuthorship(annotation);
+  const playTool = usePlayTool(annotation.range, closePopover);
   const citation = formatCitation(annotation.range);
 
   async function changeIssueCode({ id, issueCode: { caseId } }: CodedDesignation): Promise<void> {
@@ -108,6 +110,7 @@ export function useAnnotationTools(annotation: Annotation, closePopover: () => v
         openSlide(range);
       },
     },
+    playTool,
     deleteTool,
   ]);
 }

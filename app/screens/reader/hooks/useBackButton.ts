@@ -5,7 +5,7 @@ import { closeSearch } from '@/screens/reader/stores/panelStore';
 import { useReaderStores } from '@/screens/reader/stores/readerStores';
 import { useExhibitPane } from './useExhibitPane';
 
-/** Makes Android's back button close the selection, the exhibits and the search before the Reader. */
+/** Makes Android's back button close the selection, the panes and the search before the Reader. */
 export function useBackButton(): void {
   const { selection, panels } = useReaderStores();
   const { closePane } = useExhibitPane();
@@ -13,10 +13,11 @@ export function useBackButton(): void {
   useFocusEffect(
     useCallback(() => {
       const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        const { exhibitPane, search } = panels.getState();
+        const { exhibitPane, videoPane, search } = panels.getState();
         if (selection.getState().range) selection.getState().clearSelection();
         else if (exhibitPane) closePane();
         else if (search) closeSearch(panels);
+        else if (videoPane) panels.setState({ videoPane: null });
         else return false;
         return true;
       });

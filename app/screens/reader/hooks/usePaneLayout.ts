@@ -4,7 +4,8 @@ import { useSizeClass } from '@/design/useSizeClass';
 import { usePanels } from '@/screens/reader/stores/readerStores';
 
 export const SIDEBAR_WIDTH = 320;
-const EXHIBIT_PANE_FRACTION = 0.44;
+/** The share of the width for the exhibit pane or the video pane. */
+const SIDE_PANE_FRACTION = 0.44;
 
 export interface PaneLayout {
   /** Without room beside the transcript, the sidebar opens as a sheet. */
@@ -12,6 +13,9 @@ export interface PaneLayout {
   showsSidebar: boolean;
   /** At compact width the exhibit pane lies below the transcript. */
   isStacked: boolean;
+  showsVideo: boolean;
+  /** At compact width the video pane lies above the transcript. */
+  isVideoAbove: boolean;
   transcriptWidth: number;
 }
 
@@ -22,14 +26,18 @@ export function usePaneLayout(): PaneLayout {
   const width = useWindowDimensions().width - insets.left - insets.right;
   const isSidebarOpen = usePanels((state) => state.isSidebarOpen);
   const showsExhibits = usePanels((state) => state.exhibitPane !== null);
+  const showsVideo = usePanels((state) => state.videoPane !== null) && !showsExhibits;
 
-  const hasRoomForSidebar = isWide && !showsExhibits;
+  const hasSidePane = (showsExhibits || showsVideo) && !isCompact;
+  const hasRoomForSidebar = isWide && !hasSidePane;
   const showsSidebar = hasRoomForSidebar && isSidebarOpen;
-  const exhibitWidth = showsExhibits && !isCompact ? Math.round(width * EXHIBIT_PANE_FRACTION) : 0;
+  const sidePaneWidth = hasSidePane ? Math.round(width * SIDE_PANE_FRACTION) : 0;
   return {
     hasRoomForSidebar,
     showsSidebar,
     isStacked: showsExhibits && isCompact,
-    transcriptWidth: width - exhibitWidth - (showsSidebar ? SIDEBAR_WIDTH : 0),
+    showsVideo,
+    isVideoAbove: showsVideo && isCompact,
+    transcriptWidth: width - sidePaneWidth - (showsSidebar ? SIDEBAR_WIDTH : 0),
   };
 }

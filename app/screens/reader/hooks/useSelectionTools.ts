@@ -8,6 +8,7 @@ import { useToast } from '@/hooks/useToast';
 import { t } from '@/i18n';
 import type { Tool } from '@/screens/reader/components/ToolRow';
 import { useReaderStores } from '@/screens/reader/stores/readerStores';
+import { usePlayTool } from '@/screens/reader/video/usePlayTool';
 import { useEditNote } from './useEditNote';
 import { useOpenSlide } from './useOpenSlide';
 import { useRecordActions } from './useRecordActions';
@@ -23,6 +24,7 @@ export function useSelectionTools(range: LineRange): Tool[] {
   const { showActions } = useDialogs();
   const recordActions = useRecordActions(range);
   const { clearSelection } = selection.getState();
+  const playTool = usePlayTool(range, clearSelection);
 
   async function addMarkup(kind: 'highlight' | 'underline' | 'flag'): Promise<void> {
     await createMarkup(data, { transcriptId, kind, range, text: null });
@@ -63,6 +65,7 @@ export function useSelectionTools(range: LineRange): Tool[] {
       icon: 'easel-outline',
       run: () => openSlide(range),
     },
+    ...(playTool ? [playTool] : []),
     {
       label: t('testimony.more'),
       icon: 'ellipsis-horizontal',

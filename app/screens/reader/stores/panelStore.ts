@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 import type { SearchRequest } from '@/features/search/parseQuery';
-import type { LinePosition } from '@/data/ranges/lineRange';
+import type { LinePosition, LineRange } from '@/data/ranges/lineRange';
 import type { MatchedText } from '@/features/search/loadHitContexts';
 import type { ViewportSnapshot } from './viewportStore';
 
@@ -20,6 +20,14 @@ export interface PanelState {
   exhibitPane: { exhibitId: string | null; mentionPosition?: LinePosition } | null;
   /** The viewport before the exhibit pane first moved it. */
   exhibitOrigin: ViewportSnapshot | null;
+  /** `range` is played as a clip. An open exhibit pane hides this one. */
+  videoPane: { range?: LineRange } | null;
+  /** The line that the video is at. */
+  spokenLine: LinePosition | null;
+  /** Each new object asks the list to bring `position` into view. */
+  revealRequest: { position: LinePosition } | null;
+  /** Set while a player is open. It returns false if the press should do what it otherwise does. */
+  handleVideoLinePress: ((position: LinePosition) => boolean) | null;
   search: (Partial<SearchRequest> & { query: string }) | null;
   searchMatchesByLineKey: Record<number, MatchSpan[]>;
   /** The speed control stays while hands-free reading is paused. */
@@ -30,13 +38,17 @@ export interface PanelState {
 
 export type PanelStore = StoreApi<PanelState>;
 
-export function createPanelStore(search: PanelState['search']): PanelStore {
+export function createPanelStore(search: PanelState['search'], opensVideo = false): PanelStore {
   return createStore<PanelState>(() => ({
     isSidebarOpen: true,
     sidebarTab: 'designations',
     filterCodeIds: [],
     exhibitPane: null,
     exhibitOrigin: null,
+    videoPane: opensVideo ? {} : null,
+    spokenLine: null,
+    revealRequest: null,
+    handleVideoLinePress: null,
     search,
     searchMatchesByLineKey: {},
     handsFreeMode: 'off',

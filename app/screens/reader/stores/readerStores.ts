@@ -27,7 +27,7 @@ export interface ReaderStores {
 export async function createReaderStores(
   data: DataContext,
   content: ReaderContent,
-  { transcriptId, range, query, isWholeWord, role, mode }: RouteParams['Reader'],
+  { transcriptId, range, query, isWholeWord, role, mode, opensVideo }: RouteParams['Reader'],
 ): Promise<ReaderStores> {
   const numbering = await getNumbering(data.database, transcriptId);
   const { lastPosition } = await getTranscript(data.database, transcriptId);
@@ -37,7 +37,10 @@ export async function createReaderStores(
     content: createStore(() => content),
     viewport: await createViewportStore(data, { transcriptId, numbering }, { lastPosition, range }),
     selection: createSelectionStore(numbering),
-    panels: createPanelStore(query === undefined ? null : { query, isWholeWord, role, mode }),
+    panels: createPanelStore(
+      query === undefined ? null : { query, isWholeWord, role, mode },
+      opensVideo,
+    ),
   };
 }
 

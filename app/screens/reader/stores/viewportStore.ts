@@ -77,16 +77,18 @@ export interface ViewportStart {
   range?: LineRange;
 }
 
+export function isLineInView(
+  { topRow, bottomRowKey }: ViewportState,
+  position: LinePosition,
+): boolean {
+  const key = getLineKey(position);
+  return topRow.key <= key && (bottomRowKey === null || key <= bottomRowKey);
+}
+
 /** The line that the last jump led to while it is in view, or else the top line. */
-export function getCurrentPosition({
-  focusRange,
-  topRow,
-  bottomRowKey,
-}: ViewportState): LinePosition {
-  if (!focusRange) return topRow.position;
-  const focusKey = getLineKey(focusRange.start);
-  const isInView = topRow.key <= focusKey && (bottomRowKey === null || focusKey <= bottomRowKey);
-  return isInView ? focusRange.start : topRow.position;
+export function getCurrentPosition(state: ViewportState): LinePosition {
+  const { focusRange, topRow } = state;
+  return focusRange && isLineInView(state, focusRange.start) ? focusRange.start : topRow.position;
 }
 
 type WindowStart = Pick<ViewportState, 'rowWindow' | 'topRow' | 'bottomRowKey'>;

@@ -7,6 +7,7 @@ import { SPACING } from '@/design/tokens';
 import type { ReaderRow } from '@/features/reader/readerRows';
 import { t } from '@/i18n';
 import type { RowWindow } from '@/screens/reader/stores/viewportStore';
+import { useRevealSpokenLine } from '@/screens/reader/video/useRevealSpokenLine';
 import { Gutter } from './Gutter';
 import { useRowEnvironment } from './rowContext';
 import { TranscriptRow } from './TranscriptRow';
@@ -51,6 +52,7 @@ export function RowWindowList({
   );
   useHandsFreeScroll(scroller, isSettled);
   useRevealTappedLine(scroller, viewportHeight - coveredHeight);
+  useRevealSpokenLine(scroller, viewportHeight);
 
   function handleScrollEvent({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     handleScroll(nativeEvent.contentOffset.y);

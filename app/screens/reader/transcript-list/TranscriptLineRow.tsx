@@ -37,6 +37,9 @@ export function TranscriptLineRow({ row }: { row: LineRow }): ReactNode {
   const isFocused = useViewport(
     ({ focusRange }) => focusRange !== null && containsPosition(focusRange, position),
   );
+  const isSpoken = usePanels(
+    ({ spokenLine }) => spokenLine !== null && compareLinePositions(spokenLine, position) === 0,
+  );
   const decoration = useLineDecoration(position);
   const errata = useDerivedContent(({ status, spansByErratumId }) =>
     status
@@ -95,6 +98,7 @@ export function TranscriptLineRow({ row }: { row: LineRow }): ReactNode {
         tintColor={tintColor}
         isSelected={isSelected}
         isFocused={isFocused}
+        isSpoken={isSpoken}
         tags={objectedDesignations.map((designation) => (
           <ObjectionTag key={designation.id} designation={designation} />
         ))}

@@ -59,6 +59,7 @@ export function useLineActions(
       pressText: (position, anchor) =>
         handlePress(() => {
           const { range, selectLine } = selection.getState();
+          if (!range && panels.getState().handleVideoLinePress?.(position)) return;
           const { annotationIndex, status } = content.getState();
           const isMarked =
             annotationIndex.getDecoration(position).annotations.length > 0 ||

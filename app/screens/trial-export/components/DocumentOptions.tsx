@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ButtonGroup } from '@/components/ui/ButtonGroup';
 import { Chip } from '@/components/ui/Chip';
 import { FormSection } from '@/components/ui/FormSection';
+import { SwitchRow } from '@/components/ui/SwitchRow';
 import { SPACING } from '@/design/tokens';
 import { OPTIONAL_COLUMNS } from '@/features/trial-designations/exports/buildChart';
 import type { TrialExportRequest } from '@/features/trial-designations/exports/buildTrialExport';
@@ -38,6 +39,14 @@ export function DocumentOptions({ request, onChange }: OptionsProps): ReactNode 
             );
           })}
         </View>
+        {isChart && (
+          <SwitchRow
+            label={t('video.runTime.chartOption')}
+            hint={t('video.runTime.chartHint')}
+            value={request.showsRunTimes}
+            onChange={(showsRunTimes) => onChange({ showsRunTimes })}
+          />
+        )}
       </FormSection>
       {isChart ? (
         <FormSection title={t('trial.export.format')}>

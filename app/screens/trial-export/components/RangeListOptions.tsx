@@ -4,6 +4,7 @@ import { FormSection } from '@/components/ui/FormSection';
 import { Notice } from '@/components/ui/Notice';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { TextField } from '@/components/ui/TextField';
+import { RunTimeList, useRunTimes } from '@/components/video/RunTimes';
 import { formatCitation } from '@/data/ranges/lineRange';
 import type { SqlReader } from '@/data/database/Database';
 import {
@@ -23,6 +24,8 @@ import {
   loadServedCase,
   type ServedSelection,
 } from '@/features/trial-designations/exports/servedCase';
+import { admitServedTestimony } from '@/features/trial-designations/exports/servedRunTimes';
+import type { AdmittedTestimony } from '@/features/video/clips';
 import { useQuery, useQueryValue } from '@/hooks/useQuery';
 import { t } from '@/i18n';
 import type { OptionsProps } from './DocumentOptions';
@@ -31,6 +34,15 @@ const MAX_LISTED_RANGE_COUNT = 6;
 
 async function loadRangeList(sql: SqlReader, selection: ServedSelection): Promise<RangeList> {
   return buildRangeList(sql, await loadServedCase(sql, selection), { keepsSharedLines: false });
+}
+
+async function loadListedTestimony(
+  sql: SqlReader,
+  selection: ServedSelection,
+  keepsSharedLines: boolean,
+): Promise<AdmittedTestimony[]> {
+  const { transcripts } = await loadServedCase(sql, selection);
+  return admitServedTestimony(sql, transcripts, { keepsSharedLines });
 }
 
 function formatSharedLines({ sections }: RangeList): string {
@@ -71,6 +83,10 @@ function OnCueIdFields({
 export function RangeListOptions({ request, onChange }: OptionsProps): ReactNode {
   const { caseId, setIds, scope, listFormat, keepsSharedLines } = request;
   const rangeList = useQueryValue(useQuery(loadRangeList, { caseId, setIds, scope }));
+  const testimony = useQueryValue(
+    useQuery(loadListedTestimony, { caseId, setIds, scope }, keepsSharedLines),
+  );
+  const runTimes = useQueryValue(useRunTimes(testimony));
   const sharedLines = rangeList ? formatSharedLines(rangeList) : '';
   const needsOneTranscript =
     listFormat === 'trialDirector' && (rangeList?.sections.length ?? 0) > 1;
@@ -107,6 +123,11 @@ export function RangeListOptions({ request, onChange }: OptionsProps): ReactNode
               onChange={(cutsSharedLines) => onChange({ keepsSharedLines: !cutsSharedLines })}
             />
           )}
+        </FormSection>
+      )}
+      {runTimes && runTimes.witnessRows.length > 0 && (
+        <FormSection title={t('video.runTime.title')} hint={t('video.runTime.listExplanation')}>
+          <RunTimeList table={runTimes} />
         </FormSection>
       )}
     </>

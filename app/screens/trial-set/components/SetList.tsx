@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { countBy } from 'es-toolkit';
+import { countBy, uniq } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FooterBar, FooterButton } from '@/components/ui/FooterBar';
@@ -10,8 +10,11 @@ import { useCompleteness } from '@/components/trial/useCompleteness';
 import type { Transcript } from '@/data/core/entities';
 import { formatDateAndVolume } from '@/features/transcripts/transcriptLabels';
 import type { SetItem, TrialSetContents } from '@/features/trial-designations/loadTrialSet';
+import { loadRecordings } from '@/features/video/recordings';
+import { useQuery, useQueryValue } from '@/hooks/useQuery';
 import { t } from '@/i18n';
 import { useAppNavigation } from '@/navigation/routes';
+import { RunTimeBar } from './RunTimeBar';
 import { SetRow } from './SetRow';
 
 const FILTERS = ['all', 'objected', 'incomplete'] as const;
@@ -32,6 +35,8 @@ export function SetList({ issueCode, items }: TrialSetContents): ReactNode {
   const navigation = useAppNavigation();
   const [filter, setFilter] = useState<Filter>('all');
   const { query, getFinding, applyFixes } = useCompleteness(issueCode.id, null);
+  const transcriptIds = uniq(items.map(({ transcript }) => transcript.id));
+  const recordings = useQueryValue(useQuery(loadRecordings, transcriptIds));
   const itemsByFilter: Record<Filter, SetItem[]> = {
     all: items,
     objected: items.filter(({ designation }) => designation.objections.length > 0),
@@ -61,6 +66,7 @@ export function SetList({ issueCode, items }: TrialSetContents): ReactNode {
       return (
         <SetRow
           item={item}
+          recording={recordings?.get(item.transcript.id)}
           onReview={openReview}
           finding={getFinding(item.designation)}
           onFix={applyFixes}
@@ -102,6 +108,7 @@ export function SetList({ issueCode, items }: TrialSetContents): ReactNode {
   return (
     <>
       <FilterBar options={filterOptions} value={filter} onChange={setFilter} />
+      <RunTimeBar issueCode={issueCode} />
       {filter === 'incomplete' ? <QueryView query={query}>{renderList}</QueryView> : renderList()}
       <FooterBar>
         {filter === 'incomplete' && visibleItems.length > 1 ? (

@@ -17,6 +17,8 @@ import { createStyles } from '@/design/theme';
 import { SPACING } from '@/design/tokens';
 import type { CompletenessFinding } from '@/features/trial-designations/checkCompleteness';
 import type { SetItem } from '@/features/trial-designations/loadTrialSet';
+import { hasStoredMedia, type Recording } from '@/features/video/recordings';
+import { formatRunTimeInWords, getRunTime } from '@/features/video/runTimes';
 import { t } from '@/i18n';
 import { useAppNavigation } from '@/navigation/routes';
 
@@ -24,13 +26,15 @@ const CITATION_COLUMN_WIDTH = 124;
 
 interface SetRowProps {
   item: SetItem;
+  /** Undefined while it loads. */
+  recording: Recording | undefined;
   finding: CompletenessFinding | undefined;
   onReview: (designationId: string) => void;
   onFix: (findings: CompletenessFinding[]) => void;
 }
 
 /** Stacked at compact width; otherwise in columns, like the chart. */
-export function SetRow({ item, finding, onReview, onFix }: SetRowProps): ReactNode {
+export function SetRow({ item, recording, finding, onReview, onFix }: SetRowProps): ReactNode {
   const styles = useStyles();
   const { isCompact } = useTextSizeClass();
   const navigation = useAppNavigation();
@@ -56,6 +60,16 @@ export function SetRow({ item, finding, onReview, onFix }: SetRowProps): ReactNo
           icon: 'book-outline',
           run: () => navigation.navigate('Reader', { transcriptId, range }),
         },
+        hasStoredMedia(recording?.files ?? []) && {
+          label: t('video.playClips'),
+          icon: 'play-outline',
+          run: () =>
+            navigation.navigate('Clips', {
+              caseId: item.transcript.caseId,
+              title: citation,
+              citations: [{ transcriptId, range }],
+            }),
+        },
         {
           label: t('trial.set.delete'),
           icon: 'trash-outline',
@@ -73,9 +87,12 @@ export function SetRow({ item, finding, onReview, onFix }: SetRowProps): ReactNo
           onLongPress={showRowActions}
           style={[styles.content, !isCompact && styles.columns]}
         >
-          <AppText isSemibold style={!isCompact && styles.citationColumn}>
-            {citation}
-          </AppText>
+          <View style={isCompact ? styles.citationLine : styles.citationColumn}>
+            <AppText isSemibold>{citation}</AppText>
+            <AppText variant="secondary" color="textSecondary">
+              {recording ? formatRunTimeInWords(getRunTime(recording.timeline, range)) : ' '}
+            </AppText>
+          </View>
           <View style={!isCompact && styles.excerptColumn}>
             <RangeExcerpt transcriptId={transcriptId} range={range} />
           </View>
@@ -121,6 +138,12 @@ const useStyles = createStyles(({ colors }) => ({
   main: { flexDirection: 'row', paddingRight: SPACING.xs },
   content: { flex: 1, gap: 2, paddingVertical: SPACING.md, paddingLeft: SPACING.lg },
   columns: { flexDirection: 'row', gap: SPACING.lg },
+  citationLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: SPACING.sm,
+  },
   citationColumn: { minWidth: CITATION_COLUMN_WIDTH },
   excerptColumn: { flex: 3 },
   details: { gap: 2 },

@@ -1,0 +1,67 @@
+import type { Worksheet } from '@/data/core/report';
+import type { SqlReader } from '@/data/database/Database';
+import { admitTestimony, computeRunTimes, type AdmittedTestimony } from '@/features/video/clips';
+import { loadRecordings, type Recording } from '@/features/video/recordings';
+import {
+  formatRunTimeInWords,
+  getRunTime,
+  type RunTime,
+  type RunTimeTable,
+} from '@/features/video/runTimes';
+import { t } from '@/i18n';
+import type { ServedTranscript } from './servedCase';
+
+export async function admitServedTestimony(
+  sql: SqlReader,
+  transcripts: readonly ServedTranscript[],
+  options?: { keepsSharedLines: boolean },
+): Promise<AdmittedTestimony[]> {
+  const testimony: AdmittedTestimony[] = [];
+  for (const { id, deponent, designations } of transcripts) {
+    const offeredRanges = designations.map(({ range, ruling, set }) => ({
+      range,
+      ruling,
+      partyName: set.partyName,
+    }));
+    testimony.push(await admitTestimony(sql, { id, deponent }, offeredRanges, options));
+  }
+  return testimony;
+}
+
+function buildRunTimeWorksheet({ partyNames, witnessRows, totalRow }: RunTimeTable): Worksheet {
+  const rows = [...witnessRows, { ...totalRow, witnessName: t('video.runTime.allWitnesses') }];
+  return {
+    name: t('video.runTime.title'),
+    titleRows: [`${t('video.runTime.title')}. ${t('video.runTime.explanation')}`],
+    columns: [t('video.runTime.witness'), ...partyNames, t('video.runTime.total')].map(
+      (header) => ({ header, width: 24 }),
+    ),
+    rows: rows.map(({ witnessName, partyTimes, total }) => [
+      witnessName,
+      ...[...partyTimes, total].map(formatRunTimeInWords),
+    ]),
+  };
+}
+
+/** Returns each designation's run time, and the worksheet of totals, with or without the counters. */
+export async function loadChartRunTimes(
+  sql: SqlReader,
+  transcripts: readonly ServedTranscript[],
+  showsCounters: boolean,
+): Promise<{ runTimeById: Map<string, RunTime>; worksheet: Worksheet }> {
+  const recordings = await loadRecordings(
+    sql,
+    transcripts.map(({ id }) => id),
+  );
+  const runTimeById = new Map<string, RunTime>();
+  const shownTranscripts = transcripts.flatMap((transcript) => {
+    const { timeline } = recordings.get(transcript.id) as Recording;
+    const designations = transcript.designations.filter(
+      ({ set }) => showsCounters || set.kind === 'affirmative',
+    );
+    for (const { id, range } of designations) runTimeById.set(id, getRunTime(timeline, range));
+    return designations.length > 0 ? { ...transcript, designations } : [];
+  });
+  const table = computeRunTimes(await admitServedTestimony(sql, shownTranscripts), recordings);
+  return { runTimeById, worksheet: buildRunTimeWorksheet(table) };
+}
