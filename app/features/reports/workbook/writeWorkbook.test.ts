@@ -26,6 +26,16 @@ test('text that looks like a character escape is itself escaped', async () => {
   expect(await archive.file('xl/sharedStrings.xml').async('string')).toContain('a_x005F_x0041_b');
 });
 
+test('control characters and line breaks survive', async () => {
+  const text = 'one\u0001two\nthree\r';
+  expect((await writeAndReadSheet(createSheet([[text]]))).A2.v).toBe(text);
+});
+
+test('rows that span several batches keep their order and their repeated values', async () => {
+  const rows = Array.from({ length: 3000 }, (_, index) => [`${index} é😀`, `code ${index % 3}`]);
+  expect(readSheetRows(await writeWorkbook([createSheet(rows)])).slice(1)).toEqual(rows);
+});
+
 test('a date is a whole serial number with a date format', async () => {
   const { A2: cell } = await writeAndReadSheet(createSheet([[{ date: '2026-03-03' }]]));
   expect(cell).toMatchObject({ t: 'n', v: 46084, w: 'Mar 3, 2026' });

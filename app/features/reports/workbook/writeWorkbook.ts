@@ -1,123 +1,34 @@
-import { delay, sumBy } from 'es-toolkit';
-import { utils, write, type CellObject, type WorkSheet } from 'xlsx';
-import { createYieldPoint, type ProgressOptions, type YieldPoint } from '@/data/core/progress';
-import type { Worksheet, WorksheetCell } from '@/data/core/report';
+import { escape } from 'es-toolkit';
+import JSZip from 'jszip';
+import { utils, write, type WorkSheet } from 'xlsx';
+import { createYieldPoint, type ProgressOptions } from '@/data/core/progress';
+import type { Worksheet } from '@/data/core/report';
+import { drainStream } from '@/features/case-package/drainStream';
 import { t } from '@/i18n';
-import { NUMBER_FORMATS } from './cellStyles';
-import { completeWorkbook } from './completeWorkbook';
+import { addCellStyles } from './cellStyles';
+import { concatenateBytes, SharedStrings, writeRows, type XmlBuffer } from './worksheetRows';
 
 const MAX_WORKSHEET_NAME_LENGTH = 31;
-const MILLISECONDS_PER_DAY = 86_400_000;
-const SERIAL_DATE_EPOCH = Date.UTC(1899, 11, 30);
-// The share of the progress bar that filling the cells takes; serializing takes the rest.
-const FILL_FRACTION = 0.3;
-
-// A cell holds 32,767 UTF-16 code units. This leaves room for the continuation mark.
-const MAX_PART_LENGTH = 32_000;
-
-function findSplitOffset(text: string): number {
-  const lineEndOffset = text.lastIndexOf('\n', MAX_PART_LENGTH - 1) + 1;
-  if (lineEndOffset > 0) return lineEndOffset;
-  const isWithinSurrogatePair = (text.codePointAt(MAX_PART_LENGTH - 1) ?? 0) > 0xffff;
-  return MAX_PART_LENGTH - Number(isWithinSurrogatePair);
-}
-
-function splitText(text: string): string[] {
-  const parts: string[] = [];
-  let remainder = text;
-  while (remainder.length > MAX_PART_LENGTH) {
-    const offset = findSplitOffset(remainder);
-    parts.push(remainder.slice(0, offset));
-    remainder = remainder.slice(offset);
-  }
-  return [...parts, remainder].map((part, index) =>
-    index === 0 ? part : `${t('reports.document.cellContinued')}\n${part}`,
-  );
-}
-
-function isTooLong(cell: WorksheetCell): cell is string {
-  return typeof cell === 'string' && cell.length > MAX_PART_LENGTH;
-}
-
-/**
- * Continues text past the cell limit in further rows. They repeat the other cells, so that sorting
- * and filtering keep the rows together.
- */
-function splitLongCells(row: WorksheetCell[]): WorksheetCell[][] {
-  if (!row.some(isTooLong)) return [row];
-  const partsByColumn = row.map((cell) => (isTooLong(cell) ? splitText(cell) : null));
-  const rowCount = Math.max(...partsByColumn.map((parts) => parts?.length ?? 1));
-  return Array.from({ length: rowCount }, (_, rowIndex) =>
-    row.map((cell, columnIndex) => {
-      const parts = partsByColumn[columnIndex];
-      return parts ? (parts[rowIndex] ?? '') : cell;
-    }),
-  );
-}
+// The share of the progress bar that writing the rows takes; zipping takes the rest.
+const ROWS_FRACTION = 0.6;
+const SHARED_STRINGS_START =
+  '<?xml version="1.0" encoding="UTF-8" standalone="yes"?>' +
+  '<sst xmlns="http://schemas.openxmlformats.org/spreadsheetml/2006/main">';
 
 interface WorkbookOptions extends ProgressOptions {
   /** Printed at the top of each page of each worksheet. */
   pageHeader?: string | null;
 }
 
-/** Writes an XLSX file with a filter row on each worksheet. No string becomes a number or a formula. */
-export async function writeWorkbook(
-  worksheets: readonly Worksheet[],
-  { signal, onProgress, pageHeader = null }: WorkbookOptions = {},
-): Promise<Uint8Array> {
-  const yieldIfDue = createYieldPoint(signal);
-  const totalRowCount = sumBy(worksheets, (worksheet) => worksheet.rows.length);
-  const workbook = utils.book_new();
-  let filledRowCount = 0;
-  for (const worksheet of worksheets) {
-    const cells = await createDenseCells(worksheet, yieldIfDue);
-    utils.book_append_sheet(
-      workbook,
-      cells,
-      createWorksheetName(worksheet.name, workbook.SheetNames),
-    );
-    filledRowCount += worksheet.rows.length;
-    onProgress?.((FILL_FRACTION * filledRowCount) / Math.max(1, totalRowCount));
-  }
-  // The next call blocks, so the progress so far is drawn first.
-  await delay(0);
-  // Numbers and Quick Look on iOS need the shared string table.
-  const buffer = write(workbook, { type: 'array', bookType: 'xlsx', bookSST: true }) as ArrayBuffer;
-  await yieldIfDue();
-  return completeWorkbook(new Uint8Array(buffer), pageHeader);
-}
-
-async function createDenseCells(
-  { titleRows, columns, rows }: Worksheet,
-  yieldIfDue: YieldPoint,
-): Promise<WorkSheet> {
-  const cellRows: CellObject[][] = [
-    ...titleRows.map((title): CellObject[] => [{ t: 's', v: title, z: NUMBER_FORMATS.title }]),
-    columns.map(({ header }) => ({ t: 's', v: header, z: NUMBER_FORMATS.header })),
-  ];
-  for (const row of rows) {
-    for (const part of splitLongCells(row.map(escapeCell))) cellRows.push(part.map(createCell));
-    await yieldIfDue();
-  }
-  const lastCell = { r: cellRows.length - 1, c: columns.length - 1 };
-  // An array of rows is SheetJS's dense worksheet.
-  return Object.assign(cellRows, {
+/** Returns a SheetJS worksheet with the size, the filter and the column widths, and one empty cell. */
+function createEmptyWorksheet({ titleRows, columns }: Worksheet, rowCount: number): WorkSheet {
+  const lastCell = { r: rowCount - 1, c: columns.length - 1 };
+  // An array of rows is SheetJS's dense worksheet. Without a string, it would omit the string table.
+  return Object.assign([[{ t: 's', v: '' }]], {
     '!ref': utils.encode_range({ r: 0, c: 0 }, lastCell),
     '!autofilter': { ref: utils.encode_range({ r: titleRows.length, c: 0 }, lastCell) },
     '!cols': columns.map(({ width }) => ({ wch: width })),
   });
-}
-
-// Spreadsheet programs read `_x0041_` as the character with that code, and SheetJS leaves it as is.
-function escapeCell(cell: WorksheetCell): WorksheetCell {
-  return typeof cell === 'string' ? cell.replace(/_(?=x[0-9a-f]{4}_)/gi, '_x005F_') : cell;
-}
-
-function createCell(cell: WorksheetCell): CellObject {
-  if (typeof cell === 'string') return { t: 's', v: cell, z: NUMBER_FORMATS.text };
-  // Date.parse reads `YYYY-MM-DD` as UTC, so the serial number is whole in every time zone.
-  const serialDate = (Date.parse(cell.date) - SERIAL_DATE_EPOCH) / MILLISECONDS_PER_DAY;
-  return { t: 'n', v: serialDate, z: NUMBER_FORMATS.date };
 }
 
 /** Excel limits a name's length and characters, and ignores letter case when comparing names. */
@@ -135,4 +46,83 @@ function createWorksheetName(requestedName: string, usedNames: readonly string[]
     const name = prefix.replace(/[\ud800-\udbff]$/, '').trimEnd() + suffix;
     if (!usedKeys.has(name.toLowerCase())) return name;
   }
+}
+
+// This version of SheetJS names a filter's range by relative reference, which breaks sorting in Excel.
+function makeFilterRangesAbsolute(workbookXml: string): string {
+  return workbookXml.replace(/![A-Z]+\d+:[A-Z]+\d+(?=<\/definedName>)/g, (reference) =>
+    reference.replace(/[A-Z]+|\d+/g, (part) => `$${part}`),
+  );
+}
+
+// The schema puts headerFooter before ignoredErrors, which SheetJS writes last.
+function insertPageHeader(worksheetXml: string, text: string): string {
+  // In a header, `&C` centers, `&B` sets bold, and `&&` is an ampersand.
+  const headerCode = `&C&B${text.replaceAll('&', '&&')}`;
+  const headerXml = `<headerFooter><oddHeader>${escape(headerCode)}</oddHeader></headerFooter>`;
+  return worksheetXml.replace(/<ignoredErrors>|<\/worksheet>/, (tag) => headerXml + tag);
+}
+
+function insertRows(worksheetXml: string, rowsXml: XmlBuffer): Uint8Array {
+  const [prefix, suffix] = worksheetXml.split(/<sheetData>.*<\/sheetData>/);
+  if (suffix === undefined) throw new Error('Expected a sheetData element in worksheetXml');
+  return rowsXml.takeBytes(`${prefix}<sheetData>`, `</sheetData>${suffix}`);
+}
+
+async function rewritePart(
+  archive: JSZip,
+  path: string,
+  rewrite: (xml: string) => string | Uint8Array,
+): Promise<void> {
+  const xml = await archive.file(path)?.async('string');
+  if (xml === undefined) throw new Error(`Invalid workbook: part ${path} is missing`);
+  archive.file(path, rewrite(xml), { createFolders: false });
+}
+
+/**
+ * Writes an XLSX file with a filter row on each worksheet. No string becomes a number or a formula.
+ * SheetJS makes the workbook without cells, because it would write them in one blocking call.
+ */
+export async function writeWorkbook(
+  worksheets: readonly Worksheet[],
+  { signal, onProgress, pageHeader = null }: WorkbookOptions = {},
+): Promise<Uint8Array> {
+  const yieldIfDue = createYieldPoint(signal);
+  const workbook = utils.book_new();
+  const sharedStrings = new SharedStrings();
+  const rowsXmlList: XmlBuffer[] = [];
+  for (const worksheet of worksheets) {
+    const { xml, rowCount } = await writeRows(worksheet, sharedStrings, yieldIfDue);
+    const name = createWorksheetName(worksheet.name, workbook.SheetNames);
+    utils.book_append_sheet(workbook, createEmptyWorksheet(worksheet, rowCount), name);
+    rowsXmlList.push(xml);
+    onProgress?.((ROWS_FRACTION * rowsXmlList.length) / worksheets.length);
+  }
+
+  const buffer = write(workbook, { type: 'array', bookType: 'xlsx', bookSST: true }) as ArrayBuffer;
+  await yieldIfDue();
+  const archive = await JSZip.loadAsync(buffer);
+  await rewritePart(archive, 'xl/styles.xml', addCellStyles);
+  await rewritePart(archive, 'xl/workbook.xml', makeFilterRangesAbsolute);
+  await rewritePart(archive, 'xl/sharedStrings.xml', () =>
+    sharedStrings.xml.takeBytes(SHARED_STRINGS_START, '</sst>'),
+  );
+  for (const [index, rowsXml] of rowsXmlList.entries()) {
+    await rewritePart(archive, `xl/worksheets/sheet${index + 1}.xml`, (xml) =>
+      insertRows(pageHeader === null ? xml : insertPageHeader(xml, pageHeader), rowsXml),
+    );
+    await yieldIfDue();
+  }
+  // SheetJS leaves the entries' dates invalid.
+  archive.forEach((_, entry) => void (entry.date = new Date()));
+
+  const chunks: Uint8Array[] = [];
+  await drainStream(archive.generateInternalStream({ type: 'uint8array' }), {
+    onChunk: async (bytes, { percent }) => {
+      chunks.push(bytes);
+      onProgress?.(ROWS_FRACTION + ((1 - ROWS_FRACTION) * percent) / 100);
+      await yieldIfDue();
+    },
+  });
+  return concatenateBytes(chunks);
 }
