@@ -7,6 +7,7 @@ export type ReportType =
   | 'detailed'
   | 'annotated'
   | 'slide'
+  | 'excerpts'
   | 'searchResults'
   | 'citeCheck'
   | 'designationChart'

@@ -165,6 +165,16 @@ async function createRequest(data, variant) {
     isCondensed: false,
     transcriptId: variant.type === 'casePackage' && !variant.isFiltered ? null : transcriptId,
     range: parseRange('1:1-1:4'),
+    citations: [{ transcriptId, range: parseRange('1:1-1:4') }],
+    contextPageCount: 10,
+    isHighlighted: true,
+    partsByTranscriptId: {
+      [transcriptId]: {
+        slipSheetText: variant.isRestricted ? 'Exhibit zsecret' : 'Exhibit B',
+        captionSheetIds: ['1'],
+        certificateSheetIds: ['3'],
+      },
+    },
     author: 'Mara Reyes',
     caseContents: await loadCaseForExport(data, caseId),
     ...variant,

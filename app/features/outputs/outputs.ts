@@ -7,6 +7,7 @@ import {
   buildCiteCheckReport,
   type CiteCheckReportRequest,
 } from '@/features/cite-check/buildCiteCheckReport';
+import { buildExcerpts, type ExcerptsRequest } from '@/features/excerpts/buildExcerpts';
 import { buildSearchReport, type SearchReportRequest } from '@/features/reports/buildSearchReport';
 import { buildSlide, type SlideRequest } from '@/features/reports/buildSlide';
 import { buildDesignationReport } from '@/features/reports/listing/buildDesignationReport';
@@ -27,7 +28,12 @@ import type { Audience } from './audiences';
 
 /** A request for an output that generateReport writes, and that can be previewed and saved. */
 export type DocumentRequest = (
-  ReportRequest | SlideRequest | SearchReportRequest | CiteCheckReportRequest | TrialExportRequest
+  | ReportRequest
+  | SlideRequest
+  | ExcerptsRequest
+  | SearchReportRequest
+  | CiteCheckReportRequest
+  | TrialExportRequest
 ) & {
   /** Removes restricted testimony, and any other text that repeats its words. */
   isRedacted?: boolean;
@@ -72,6 +78,7 @@ export const OUTPUTS: { [Type in OutputType]: OutputDefinition<Type> } = {
   searchResults: { formats: LISTING_FORMATS, audiences: ['team'], build: buildSearchReport },
   citeCheck: { formats: LISTING_FORMATS, audiences: ['team'], build: buildCiteCheckReport },
   slide: { formats: ['pdf'], audiences: ['court'], build: buildSlide },
+  excerpts: { formats: ['pdf'], audiences: ['court'], build: buildExcerpts },
   designationChart: { formats: ['xlsx', 'pdf'], audiences: ['court'], build: buildChartExport },
   markedTranscript: { formats: ['pdf'], audiences: ['court'], build: buildMarkedTranscriptExport },
   rangeList: { formats: ['txt'], audiences: ['court'], build: buildRangeListExport },
@@ -98,7 +105,7 @@ export async function buildOutput<Type extends OutputType>(
   const definition: OutputDefinition<Type> = OUTPUTS[request.type as Type];
   const anyRequest: OutputRequest = request;
   const redactor =
-    !('caseContents' in anyRequest) && anyRequest.isRedacted
+    'isRedacted' in anyRequest && anyRequest.isRedacted
       ? await loadRedactor(data, anyRequest, options.signal)
       : null;
   const reader = new OutputReader(data.database, redactor);

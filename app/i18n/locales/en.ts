@@ -3,6 +3,7 @@ import caseList from './en/caseList.json';
 import casePackage from './en/casePackage.json';
 import citeCheck from './en/citeCheck.json';
 import common from './en/common.json';
+import excerpts from './en/excerpts.json';
 import exhibits from './en/exhibits.json';
 import folders from './en/folders.json';
 import fileImport from './en/fileImport.json';
@@ -26,6 +27,7 @@ export const en = {
   casePackage,
   citeCheck,
   common,
+  excerpts,
   exhibits,
   folders,
   fileImport,

@@ -67,7 +67,7 @@ export const FULL_SIZE_LAYOUT: PanelLayout = {
 };
 
 // Courts ask for margins of one inch and type of 12 points. The court's own stamp goes above it.
-const FILING_FRAME: Rectangle = { x: 72, y: 60, width: 468, height: 690 };
+export const FILING_FRAME: Rectangle = { x: 72, y: 60, width: 468, height: 690 };
 
 export const FILING_LAYOUT: PanelLayout = {
   ...FULL_SIZE_LAYOUT,

@@ -141,9 +141,13 @@ export async function writeRows(
   }
 
   for (const title of titleRows) appendRow([escapeCell(title)], CELL_STYLE_INDEXES.title);
-  appendRow(columns.map(({ header }) => escapeCell(header)), CELL_STYLE_INDEXES.header);
+  appendRow(
+    columns.map(({ header }) => escapeCell(header)),
+    CELL_STYLE_INDEXES.header,
+  );
   for (const row of rows) {
-    for (const part of splitLongCells(row)) appendRow(part.map(escapeCell), CELL_STYLE_INDEXES.text);
+    for (const part of splitLongCells(row))
+      appendRow(part.map(escapeCell), CELL_STYLE_INDEXES.text);
     await yieldIfDue();
   }
   return { xml, rowCount };

@@ -1,0 +1,167 @@
+import { groupBy, partition } from 'es-toolkit';
+import type { Transcript } from '@/data/core/entities';
+import { compareNames } from '@/data/core/names';
+import { createYieldPoint } from '@/data/core/progress';
+import type { SqlReader } from '@/data/database/Database';
+import { hasOverlap, type LineRange } from '@/data/ranges/lineRange';
+import { hasRange, type PageNumbering } from '@/data/ranges/pageNumbering';
+import { mergeOverlaps, subtractRanges } from '@/data/ranges/rangeAlgebra';
+import { listTranscripts } from '@/data/repositories/transcriptRepository';
+import { getNumbering, getPages } from '@/data/repositories/transcriptTextRepository';
+import { listTouchedPages } from '@/features/reports/marked-transcript/markedTranscript';
+import { t } from '@/i18n';
+import { findCaption, findCertificate, listSheets, type Sheet } from './sheets';
+
+export interface ExcerptCitation {
+  transcriptId: string;
+  range: LineRange;
+  /** True for a trial designation to which an objection was sustained. */
+  isSustained?: boolean;
+}
+
+/** What an excerpt of one transcript has besides its cited pages. */
+export interface ExcerptParts {
+  /** Such as `Exhibit B`. Empty for no slip sheet. */
+  slipSheetText: string;
+  captionSheetIds: string[];
+  certificateSheetIds: string[];
+}
+
+export interface ExcerptSource {
+  transcript: Transcript;
+  numbering: PageNumbering[];
+  citations: ExcerptCitation[];
+  /** The sheets from which the user chooses the caption, and the certificate. */
+  firstSheets: Sheet[];
+  lastSheets: Sheet[];
+  proposedParts: ExcerptParts;
+}
+
+export interface ExcerptSources {
+  /** One for each cited transcript, in report order. */
+  sources: ExcerptSource[];
+  /** The citations whose transcript or lines do not exist. */
+  missingCount: number;
+}
+
+export interface WitnessCitations {
+  id: string;
+  name: string;
+  citations: ExcerptCitation[];
+}
+
+// Appearances and an index follow the caption. Errata sheets and exhibit lists can follow the
+// certificate.
+const FIRST_PAGE_COUNT = 5;
+const LAST_PAGE_COUNT = 15;
+
+async function loadSource(
+  sql: SqlReader,
+  transcript: Transcript,
+  citations: readonly ExcerptCitation[],
+): Promise<ExcerptSource> {
+  const numbering = await getNumbering(sql, transcript.id);
+  async function loadSheets(pages: readonly PageNumbering[]): Promise<Sheet[]> {
+    return (await getPages(sql, transcript.id, pages[0]?.page, pages.at(-1)?.page)).flatMap(
+      listSheets,
+    );
+  }
+  const firstSheets = await loadSheets(numbering.slice(0, FIRST_PAGE_COUNT));
+  const lastSheets = await loadSheets(numbering.slice(-LAST_PAGE_COUNT));
+  const letter = transcript.briefExhibit;
+  return {
+    transcript,
+    numbering,
+    citations: citations.filter(({ range }) => hasRange(numbering, range)),
+    firstSheets,
+    lastSheets,
+    proposedParts: {
+      slipSheetText: letter ? t('excerpts.exhibit', { letter }) : '',
+      captionSheetIds: findCaption(firstSheets).map(({ id }) => id),
+      certificateSheetIds: findCertificate(lastSheets).map(({ id }) => id),
+    },
+  };
+}
+
+export async function loadExcerptSources(
+  sql: SqlReader,
+  caseId: string,
+  citations: readonly ExcerptCitation[],
+): Promise<ExcerptSources> {
+  const yieldIfDue = createYieldPoint();
+  const citationsByTranscriptId = groupBy(citations, ({ transcriptId }) => transcriptId);
+  const sources: ExcerptSource[] = [];
+  let missingCount = citations.length;
+  for (const transcript of await listTranscripts(sql, caseId)) {
+    const transcriptCitations = citationsByTranscriptId[transcript.id];
+    const source = transcriptCitations && (await loadSource(sql, transcript, transcriptCitations));
+    if (!source || source.citations.length === 0) continue;
+    sources.push(source);
+    missingCount -= source.citations.length;
+    await yieldIfDue();
+  }
+  return { sources, missingCount };
+}
+
+/** Lines that a sustained designation shares with another go too, as in a range list. */
+export function removeSustained({
+  transcript,
+  numbering,
+  citations,
+}: ExcerptSource): ExcerptCitation[] {
+  const [sustained, admitted] = partition(citations, ({ isSustained }) => isSustained === true);
+  if (sustained.length === 0) return admitted;
+  const mergeRanges = (items: ExcerptCitation[]): LineRange[] =>
+    mergeOverlaps(items.map(({ range }) => range));
+  const { remainingRanges } = subtractRanges(
+    mergeRanges(admitted),
+    mergeRanges(sustained),
+    numbering,
+  );
+  return remainingRanges.map((range) => ({ transcriptId: transcript.id, range }));
+}
+
+/** In a day in court, lines outside any known witness's examination go under the day's name. */
+function findWitness(
+  transcript: Transcript,
+  range: LineRange,
+): Omit<WitnessCitations, 'citations'> {
+  const examination = transcript.examinations.find(
+    (candidate) => candidate.witnessId !== null && hasOverlap(candidate.range, range),
+  );
+  return {
+    id: transcript.witnessId ?? examination?.witnessId ?? transcript.id,
+    name: examination?.witnessName ?? transcript.deponent,
+  };
+}
+
+/** Returns the witnesses in name order. */
+export function groupCitationsByWitness(
+  sources: readonly Pick<ExcerptSource, 'transcript' | 'citations'>[],
+): WitnessCitations[] {
+  const witnessById = new Map<string, WitnessCitations>();
+  for (const { transcript, citations } of sources) {
+    for (const citation of citations) {
+      const { id, name } = findWitness(transcript, citation.range);
+      const witness = witnessById.get(id) ?? { id, name, citations: [] };
+      witness.citations.push(citation);
+      witnessById.set(id, witness);
+    }
+  }
+  return [...witnessById.values()].sort((first, second) => compareNames(first.name, second.name));
+}
+
+/** Returns the cited pages with `contextPageCount` more on each side, where the transcript has them. */
+export function listExcerptPages(
+  numbering: readonly PageNumbering[],
+  ranges: readonly LineRange[],
+  contextPageCount: number,
+): number[] {
+  const citedPages = new Set(listTouchedPages(numbering, ranges));
+  const pages = numbering.map(({ page }) => page);
+  return pages.filter((_, index) =>
+    pages
+      .slice(Math.max(0, index - contextPageCount), index + contextPageCount + 1)
+      .some((page) => citedPages.has(page)),
+  );
+}
