@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { pickFiles, tapControl } from './previewActions';
+import { openSampleCase, pickFiles, tapControl } from './previewActions';
 
 /** Answers the question that the first export asks. */
 export async function enterAuthorName(page, name = 'Mara Reyes') {
@@ -20,4 +20,18 @@ export async function downloadExport(page, answerQuestions = async () => undefin
 /** Opens a package or review file from the Case List. */
 export function openPackageFile(page, file) {
   return pickFiles(page, () => tapControl(page, /^Import (Package|a case package)$/), file);
+}
+
+/** Exports the sample case without notes, and returns to the Case List. */
+export async function exportForExpert(page) {
+  await openSampleCase(page);
+  await tapControl(page, /^Export/);
+  await tapControl(page, /^Without my notes/, 'radio');
+  const file = await downloadExport(page, async () => {
+    await enterAuthorName(page);
+    await tapControl(page, /^Include/);
+  });
+  await tapControl(page, 'Back');
+  await tapControl(page, 'Back');
+  return file;
 }

@@ -27,6 +27,8 @@ import {
   setTranscriptFolders,
 } from '@/features/folders/folderActions';
 import { flattenFolders } from '@/features/folders/flattenFolders';
+import { insertOutlineCitations, insertOutlineItems, insertOutlines, updateOutlineItem } from '@/data/repositories/outlineRepository';
+import { renameExhibit } from '@/features/exhibits/exhibitActions';
 
 const SEED_COUNT = Number(process.env.SEED_COUNT ?? 6);
 const FIRST_SEED = Number(process.env.FIRST_SEED ?? 1);
@@ -47,6 +49,7 @@ function findTexts(value) {
 }
 
 function createEdits({ next, pick }, typeText) {
+  const createIds = (data) => ({ id: data.generateId(), createdAt: new Date().toISOString() });
   // Few ranges and names, so that the copies often make identical records.
   const pickCitation = () => `1:${1 + next(3)}-1:4`;
   const withRecord = (list, edit) => (copy, contents) =>
@@ -127,6 +130,27 @@ function createEdits({ next, pick }, typeText) {
       const subtree = [folder, ...flattenFolders(folders, folder.id)];
       return !subtree.some(({ id }) => id === parent.id) && moveFolder(data, folder, parent.id);
     }),
+    ({ data, caseId }) =>
+      data.database.write((transaction) =>
+        insertOutlines(transaction, [{ ...createIds(data), caseId, title: typeText(), kind: 'facts' }]),
+      ),
+    withRecord('outlines', (data, { id: outlineId }, { transcripts, exhibits }) =>
+      data.database.write(async (transaction) => {
+        const item = { ...createIds(data), outlineId, kind: 'item', text: typeText(), date: null, isChecked: false, sortKey: 'a0' };
+        const source = next(2)
+          ? { transcriptId: transcripts[0].id, range: parseRange(pickCitation()), exhibitId: null }
+          : { transcriptId: null, range: null, exhibitId: pick(exhibits).id };
+        await insertOutlineItems(transaction, [item]);
+        await insertOutlineCitations(transaction, [{ ...createIds(data), ...source, itemId: item.id, deletedSourceName: null, sortKey: 'a0' }]);
+      }),
+    ),
+    withRecord('outlineItems', (data, { id }) =>
+      data.database.write((transaction) => updateOutlineItem(transaction, id, { text: typeText() })),
+    ),
+    withRecord('outlines', (data, { id }) =>
+      data.database.write((transaction) => transaction.run('DELETE FROM outlines WHERE id = ?', [id])),
+    ),
+    withRecord('exhibits', (data, { id }) => renameExhibit(data, id, typeText())),
     withRecord('folders', (data, { id }) => deleteFolder(data, id)),
     withRecord('folders', (data, { id }, { transcripts }) =>
       setTranscriptFolders(data, pick(transcripts).id, [id]),

@@ -36,6 +36,7 @@ import { listAnnotations } from '@/features/annotations/annotations';
 import { deleteDesignations, editDesignation } from '@/features/annotations/designationActions';
 import { createCase } from '@/features/cases/caseActions';
 import { renameExhibit } from '@/features/exhibits/exhibitActions';
+import { generateReport } from '@/features/reports/generateReport';
 import { applyReplacement } from '@/features/transcript-replace/applyReplacement';
 import { planReplacement } from '@/features/transcript-replace/planReplacement';
 import { deleteTranscript } from '@/features/transcripts/deleteTranscript';
@@ -155,6 +156,37 @@ describe('an expert’s review', () => {
       name: 'Notice',
       trialSet: null,
     });
+  });
+});
+
+describe('a report on a case with two authors', () => {
+  async function readReport(changes) {
+    const expert = await createExpert();
+    await addDesignation(expert.data, (await findDoe(expert)).id, (await findNotice(expert)).id, '3:20', { note: 'The seals failed.' });
+    await sendReview(expert, lawyer);
+    const { data, caseId, author: ownName } = lawyer;
+    const request = { caseId, ownName, type: 'summary', audience: 'team', format: 'txt', scope: { kind: 'case' }, issueCodeIds: [], includeMarkup: true, includeNotes: true, groupBy: 'transcript', ...changes };
+    const { uri } = await generateReport(data, null, request);
+    return new TextDecoder().decode(await data.files.fileSystem.readBytes(uri));
+  }
+
+  test('names the author of each note and designation', async () => {
+    const text = await readReport();
+
+    expect(text).toContain('PRIVATE note — Mara Reyes');
+    expect(text).toContain('The seals failed. — Ada Okafor');
+    expect(text).toContain('Designated by: Ada Okafor');
+  });
+
+  test('can be limited to one author', async () => {
+    const text = await readReport({ authorKey: 'name ada okafor' });
+
+    expect(text).toContain('The seals failed.');
+    expect(text).not.toMatch(/PRIVATE|Mara/);
+  });
+
+  test('names nobody to an expert', async () => {
+    expect(await readReport({ audience: 'expert', authorKey: 'name ada okafor' })).not.toMatch(/Ada|Mara/);
   });
 });
 
