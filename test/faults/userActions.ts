@@ -14,6 +14,9 @@ import { createCase, deleteCase } from '@/features/cases/caseActions';
 import { importExhibit } from '@/features/exhibits/exhibitActions';
 import { createFolder } from '@/features/folders/folderActions';
 import { createIssueCode, deleteIssueCode } from '@/features/issue-codes/issueCodeActions';
+import { applyMerge } from '@/features/merging/applyMerge';
+import { readIncomingCase } from '@/features/merging/incomingCase';
+import { computeMerge, planMerge } from '@/features/merging/planMerge';
 import { generateReport } from '@/features/reports/generateReport';
 import { saveReport } from '@/features/reports/savedReports';
 import { codeHits } from '@/features/search/codeHits';
@@ -78,6 +81,12 @@ export async function loadActionContext(data, inputDirectory) {
     issueCodeId: issueCode?.id,
     pickFile,
   };
+}
+
+async function mergeFile(data, caseId, uri) {
+  const incoming = await readIncomingCase(data, await openCasePackage(data, uri));
+  const plan = await planMerge(data, caseId, incoming, 'Tom Okoro');
+  await applyMerge(data, plan, await computeMerge(plan));
 }
 
 /** A user's actions in order. Each builds on the ones before it. */
@@ -170,6 +179,9 @@ export const USER_ACTIONS = {
       'Imported case',
     );
   },
+  mergePackage: ({ data, caseId, pickFile }) =>
+    mergeFile(data, caseId, pickFile('package.zip').uri),
+  mergeReview: ({ data, caseId, pickFile }) => mergeFile(data, caseId, pickFile('review.zip').uri),
   deleteTranscript: ({ data, transcriptId }) => deleteTranscript(data, transcriptId),
   deleteIssueCode: ({ data, issueCodeId }) => deleteIssueCode(data, issueCodeId, null),
   deleteCase: ({ data, caseId }) => deleteCase(data, caseId),

@@ -22,9 +22,20 @@ async function createReview(packageFile, type, edit) {
   const { uri } = await writeTemporaryFile(data, 'package.zip', packageFile.buffer);
   const { id: caseId } = await importCasePackage(data, await openCasePackage(data, uri), 'Copy');
   const contents = await loadCaseContents(data, caseId);
-  await edit(data, caseId, contents.transcripts.find(({ deponent }) => deponent === 'Jordan Doe'), contents);
+  await edit(
+    data,
+    caseId,
+    contents.transcripts.find(({ deponent }) => deponent === 'Jordan Doe'),
+    contents,
+  );
   const caseContents = await loadCaseForExport(data, caseId);
-  const request = { type, caseContents, author: 'Ada Okafor', audience: 'team', transcriptId: null };
+  const request = {
+    type,
+    caseContents,
+    author: 'Ada Okafor',
+    audience: 'team',
+    transcriptId: null,
+  };
   const file = await exportCasePackage(data, request);
   const buffer = Buffer.from(await data.files.fileSystem.readBytes(file.uri));
   await data.database.close();
@@ -33,10 +44,19 @@ async function createReview(packageFile, type, edit) {
 
 async function reviewDoe(data, caseId, doe, { designations }) {
   const own = designations.filter(({ transcriptId }) => transcriptId === doe.id);
-  const [noted, ...others] = [...own].sort((first, second) => Math.abs(first.range.start.page - 22) - Math.abs(second.range.start.page - 22));
+  const [noted, ...others] = [...own].sort(
+    (first, second) =>
+      Math.abs(first.range.start.page - 22) - Math.abs(second.range.start.page - 22),
+  );
   await editDesignation(data, noted.id, { note: 'Save for closing; he will explain it.' });
-  await editDesignation(data, others[0].id, { flagged: true, note: 'The contract’s five days are not usual in the trade.' });
-  await deleteDesignations(data, others.slice(1).map(({ id }) => id));
+  await editDesignation(data, others[0].id, {
+    flagged: true,
+    note: 'The contract’s five days are not usual in the trade.',
+  });
+  await deleteDesignations(
+    data,
+    others.slice(1).map(({ id }) => id),
+  );
   const code = await addIssueCode(data, caseId, { name: 'Seal design', color: '#8E4EC6' });
   await addDesignation(data, doe.id, code.id, '22:3-22:6', { note: 'Half the rated pressure.' });
   await addMarkup(data, doe.id, 'highlight', '23:4');
@@ -96,11 +116,19 @@ test('merge work on other texts', async ({ page }) => {
   await tapControl(page, 'Back');
 
   const review = await createReview(packageFile, 'reviewFile', async (data, caseId, doe) => {
-    const pages = (await getPages(data.database, doe.id)).map((item) => ({ ...item, page: item.page + 100 }));
+    const pages = (await getPages(data.database, doe.id)).map((item) => ({
+      ...item,
+      page: item.page + 100,
+    }));
     await deleteTranscript(data, doe.id);
     const renumbered = await addTranscript(data, caseId, { deponent: 'Jordan Doe', pages });
     await addMarkup(data, renumbered.id, 'note', '122:3-122:6', 'Half the rated pressure.');
-    await addMarkup(data, (await addTranscript(data, caseId, { deponent: 'Rosa Vega' })).id, 'flag', '1:1');
+    await addMarkup(
+      data,
+      (await addTranscript(data, caseId, { deponent: 'Rosa Vega' })).id,
+      'flag',
+      '1:1',
+    );
   });
   await openPackageFile(page, review);
   await expect(page.getByText('Left out')).toBeVisible();

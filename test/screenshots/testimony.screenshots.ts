@@ -3,6 +3,7 @@ import { openSampleCase, tapControl } from '../browser/previewActions';
 import { goToLine, openSampleTranscript, tapLine } from '../browser/readerActions';
 import { waitForPdfPreview } from '../browser/reportActions';
 import { captureScreenshot } from './captureScreenshot';
+import { enterAuthorName } from '../browser/mergeActions';
 
 async function chooseSelectionAction(page, citation, label) {
   await tapLine(page, citation);
@@ -79,6 +80,7 @@ test('restricted testimony in a case', async ({ page }) => {
   await tapControl(page, /^Export/);
   await tapControl(page, /^Without my notes/, 'radio');
   await tapControl(page, 'Export and Share');
+  await enterAuthorName(page);
   await expect(page.getByText('Include restricted testimony?')).toBeVisible();
   await captureScreenshot(page, 'restriction-package-question');
 });

@@ -27,7 +27,12 @@ import {
   setTranscriptFolders,
 } from '@/features/folders/folderActions';
 import { flattenFolders } from '@/features/folders/flattenFolders';
-import { insertOutlineCitations, insertOutlineItems, insertOutlines, updateOutlineItem } from '@/data/repositories/outlineRepository';
+import {
+  insertOutlineCitations,
+  insertOutlineItems,
+  insertOutlines,
+  updateOutlineItem,
+} from '@/data/repositories/outlineRepository';
 import { renameExhibit } from '@/features/exhibits/exhibitActions';
 
 const SEED_COUNT = Number(process.env.SEED_COUNT ?? 6);
@@ -132,23 +137,45 @@ function createEdits({ next, pick }, typeText) {
     }),
     ({ data, caseId }) =>
       data.database.write((transaction) =>
-        insertOutlines(transaction, [{ ...createIds(data), caseId, title: typeText(), kind: 'facts' }]),
+        insertOutlines(transaction, [
+          { ...createIds(data), caseId, title: typeText(), kind: 'facts' },
+        ]),
       ),
     withRecord('outlines', (data, { id: outlineId }, { transcripts, exhibits }) =>
       data.database.write(async (transaction) => {
-        const item = { ...createIds(data), outlineId, kind: 'item', text: typeText(), date: null, isChecked: false, sortKey: 'a0' };
+        const item = {
+          ...createIds(data),
+          outlineId,
+          kind: 'item',
+          text: typeText(),
+          date: null,
+          isChecked: false,
+          sortKey: 'a0',
+        };
         const source = next(2)
           ? { transcriptId: transcripts[0].id, range: parseRange(pickCitation()), exhibitId: null }
           : { transcriptId: null, range: null, exhibitId: pick(exhibits).id };
         await insertOutlineItems(transaction, [item]);
-        await insertOutlineCitations(transaction, [{ ...createIds(data), ...source, itemId: item.id, deletedSourceName: null, sortKey: 'a0' }]);
+        await insertOutlineCitations(transaction, [
+          {
+            ...createIds(data),
+            ...source,
+            itemId: item.id,
+            deletedSourceName: null,
+            sortKey: 'a0',
+          },
+        ]);
       }),
     ),
     withRecord('outlineItems', (data, { id }) =>
-      data.database.write((transaction) => updateOutlineItem(transaction, id, { text: typeText() })),
+      data.database.write((transaction) =>
+        updateOutlineItem(transaction, id, { text: typeText() }),
+      ),
     ),
     withRecord('outlines', (data, { id }) =>
-      data.database.write((transaction) => transaction.run('DELETE FROM outlines WHERE id = ?', [id])),
+      data.database.write((transaction) =>
+        transaction.run('DELETE FROM outlines WHERE id = ?', [id]),
+      ),
     ),
     withRecord('exhibits', (data, { id }) => renameExhibit(data, id, typeText())),
     withRecord('folders', (data, { id }) => deleteFolder(data, id)),

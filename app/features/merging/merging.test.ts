@@ -162,10 +162,28 @@ describe('an expert’s review', () => {
 describe('a report on a case with two authors', () => {
   async function readReport(changes) {
     const expert = await createExpert();
-    await addDesignation(expert.data, (await findDoe(expert)).id, (await findNotice(expert)).id, '3:20', { note: 'The seals failed.' });
+    await addDesignation(
+      expert.data,
+      (await findDoe(expert)).id,
+      (await findNotice(expert)).id,
+      '3:20',
+      { note: 'The seals failed.' },
+    );
     await sendReview(expert, lawyer);
     const { data, caseId, author: ownName } = lawyer;
-    const request = { caseId, ownName, type: 'summary', audience: 'team', format: 'txt', scope: { kind: 'case' }, issueCodeIds: [], includeMarkup: true, includeNotes: true, groupBy: 'transcript', ...changes };
+    const request = {
+      caseId,
+      ownName,
+      type: 'summary',
+      audience: 'team',
+      format: 'txt',
+      scope: { kind: 'case' },
+      issueCodeIds: [],
+      includeMarkup: true,
+      includeNotes: true,
+      groupBy: 'transcript',
+      ...changes,
+    };
     const { uri } = await generateReport(data, null, request);
     return new TextDecoder().decode(await data.files.fileSystem.readBytes(uri));
   }
@@ -186,7 +204,9 @@ describe('a report on a case with two authors', () => {
   });
 
   test('names nobody to an expert', async () => {
-    expect(await readReport({ audience: 'expert', authorKey: 'name ada okafor' })).not.toMatch(/Ada|Mara/);
+    expect(await readReport({ audience: 'expert', authorKey: 'name ada okafor' })).not.toMatch(
+      /Ada|Mara/,
+    );
   });
 });
 

@@ -95,6 +95,7 @@ test('a package for an expert leaves out a restricted transcript on request', as
   const { services, data, caseId, transcript } = await createDeviceWithTranscript();
   await addTranscript(data, caseId, { deponent: 'R. Roe' });
   await addRestriction(data, transcript.id, '1:2-1:4');
+  await services.keyValueStore.setItem('settings', JSON.stringify({ authorName: 'Mara Reyes' }));
   await openCase(services);
   await pressControl(/^Export/);
   await pressControl(/^Without my notes/, 'radio');
