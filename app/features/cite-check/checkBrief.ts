@@ -28,6 +28,8 @@ import { resolveSources, type Source, type TestimonyCitation } from './resolveSo
 
 /** The lines of this many citations are in memory at once. */
 const CITATIONS_PER_BATCH = 100;
+/** A later volume can number its cover from 1, but has this page only if its testimony restarts too. */
+const FIRST_PAGE_AFTER_COVER = 10;
 
 /** The transcript that the user chose for each `Source.key`. Null means that it is not testimony. */
 export type SourceAnswers = Readonly<Record<string, string | null>>;
@@ -98,22 +100,15 @@ class BriefChecker {
       return source.isAmbiguous ? null : (candidates[0] ?? null);
     const depositions = candidates.filter(({ proceeding }) => proceeding === 'deposition');
     if (uniq(depositions.map(({ witnessId }) => witnessId)).length > 1) return null;
-    const spans = [];
-    for (const transcript of candidates) {
-      const numbering = await this.loadNumbering(transcript.id);
-      spans.push({
-        transcript,
-        firstPage: numbering[0]?.page ?? 0,
-        lastPage: numbering.at(-1)?.page ?? 0,
+    const numberings = await Promise.all(candidates.map(({ id }) => this.loadNumbering(id)));
+    const findHolders = (pageNumber: number): Transcript[] =>
+      candidates.filter((_, index) => {
+        const numbering = numberings[index] ?? [];
+        return numbering[findPageIndex(numbering, pageNumber)]?.page === pageNumber;
       });
-    }
-    spans.sort((first, second) => first.firstPage - second.firstPage);
-    const isContinuous = spans.every(
-      ({ firstPage }, index, all) => firstPage > (all[index - 1]?.lastPage ?? -1),
-    );
-    return isContinuous
-      ? ((spans.findLast(({ firstPage }) => firstPage <= page) ?? spans[0])?.transcript ?? null)
-      : null;
+    const [holder = null, ...otherHolders] = findHolders(page);
+    const isContinuous = findHolders(FIRST_PAGE_AFTER_COVER).length <= 1;
+    return isContinuous && otherHolders.length === 0 ? holder : null;
   }
 
   async createFinding(

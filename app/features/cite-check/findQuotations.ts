@@ -11,6 +11,9 @@ export interface QuotedSpan extends TextSpan {
 
 const MASK_CHARACTER = '\uE002';
 const DEFINITION_OPENING = /[([](?:(?:hereinafter|hereafter|the|collectively|together),?\s+)*$/;
+const DEFINED_NAME = /^[A-Z\d]\S*(?: \S+){0,4}$/;
+const PINPOINT_BEFORE_PARENTHESIS =
+  /(?::\d+|\b(?:at|Dep\.|Tr\.) \d+|[Ii]d\.)[-–—\d:, ]*(?:, [A-Z][a-z.]+ \d+, \d{4})?(?: ?\([^()]*\))? ?\($/;
 const QUOTATION_MARK = /["“”„‘’'\n]/g;
 
 function isOpeningMark(text: string, index: number): boolean {
@@ -26,16 +29,13 @@ export function findInlineQuotations(text: string): QuotedSpan[] {
   function closeQuotation(endIndex: number, markLength: number): void {
     depth = 0;
     const quotedText = text.slice(startOffset + 1, endIndex);
-    // `("Doe Dep.")` defines a name. After a page number, a parenthesis quotes the page.
-    const before = text.slice(Math.max(0, startOffset - 30), startOffset);
+    const before = text.slice(Math.max(0, startOffset - 50), startOffset);
+    // `("Doe Dep.")` defines a name, but a parenthesis after a pinpoint quotes the cited lines.
     const isDefinition =
-      DEFINITION_OPENING.test(before) &&
       /[)\]]/.test(text[endIndex + 1] ?? '') &&
-      !/(?::\d+(?:\s?[-–—]\s?\d+)?|\bat \d+|[Ii]d\.|\d–\d+|\d\))\s\($/.test(
-        before.replace(/, [A-Z][a-z.]+ \d+, \d{4}/, ''),
-      ) &&
-      /^[A-Z\d]/.test(quotedText) &&
-      quotedText.split(' ').length <= 5;
+      DEFINED_NAME.test(quotedText) &&
+      DEFINITION_OPENING.test(before) &&
+      !PINPOINT_BEFORE_PARENTHESIS.test(before);
     if (isDefinition || !/[\p{L}\d]/u.test(quotedText)) return;
     spans.push({ startOffset, endOffset: endIndex + markLength, text: quotedText, isBlock: false });
   }
