@@ -45,6 +45,7 @@ test('search beyond the exact text', async ({ page }) => {
   await captureQuery(page, 'Doe 22:7', 'Go to', 'search-citation');
   await captureQuery(page, 'the', 'In notes', 'search-groups');
   await tapControl(page, /^In notes/);
+  await expect(page.getByText(/^Note at/).first()).toBeInViewport();
   await captureScreenshot(page, 'search-notes');
   await tapControl(page, 'Clear');
   await captureScreenshot(page, 'search-recent');

@@ -4,7 +4,7 @@ import type { LinePosition } from '@/data/ranges/lineRange';
 import { createYieldPoint } from './progress';
 import { foldLines, splitIntoTokens } from './searchText';
 import type { SpeakerRole } from './speakers';
-import type { TranscriptLine } from './transcriptText';
+import type { TextSpan, TranscriptLine } from './transcriptText';
 
 /** Every chunk but a transcript's last has at least this many words of its own. */
 export const CHUNK_WORD_COUNT = 128;
@@ -83,6 +83,25 @@ export function decodeLineMap(lineMap: string): ChunkLine[] {
     lines.push({ page, line, role, startsPassage, startOffset, endOffset });
   }
   return lines;
+}
+
+/** Returns the passages of a chunk's text, without the cost of decoding its lines. */
+export function decodePassages(lineMap: string): TextSpan[] {
+  const entries = JSON.parse(lineMap) as number[];
+  const passages: TextSpan[] = [];
+  let startOffset = 0;
+  let endOffset = 0;
+  for (let index = 0, count = entries.length; index < count; index += 1) {
+    const entry = entries[index] as number;
+    if (entry <= 0) continue;
+    if (entry & STARTS_PASSAGE && endOffset > 0) {
+      passages.push({ startOffset, endOffset });
+      startOffset = endOffset;
+    }
+    endOffset += entry >> LENGTH_SHIFT;
+  }
+  passages.push({ startOffset, endOffset });
+  return passages;
 }
 
 /** Returns `chunk` with the whole of the chunks that follow it as its overlap. */

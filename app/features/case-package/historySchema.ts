@@ -32,6 +32,10 @@ const headerSchema = z.object({
     }),
   ),
   exhibitSizes: z.array(z.object({ exhibitId: id, size: z.int().nonnegative() })),
+  /** The citations in notes that predate a replaced transcript. */
+  outdatedCitations: z.array(
+    z.object({ transcriptId: id, noteCreatedAt: id, citation: id, textHash: id }),
+  ),
 });
 
 const versionSchema = z.object({

@@ -20,6 +20,7 @@ import { insertExhibits } from '@/data/repositories/exhibitRepository';
 import { insertFolderItems, insertFolders } from '@/data/repositories/folderRepository';
 import { insertIssueCodes } from '@/data/repositories/issueCodeRepository';
 import { insertMarkups } from '@/data/repositories/markupRepository';
+import { insertOutdatedCitations, type OutdatedCitation } from '@/data/repositories/noteRepository';
 import {
   insertOutlineCitations,
   insertOutlineItems,
@@ -186,6 +187,7 @@ async function storeCase(
   job: ImportJob,
   name: string,
   history: CaseHistory,
+  outdatedCitations: readonly OutdatedCitation[],
   createFilePath: (extension: string) => string,
 ): Promise<Case> {
   const { data, manifest } = job;
@@ -224,6 +226,7 @@ async function storeCase(
     await insertIssueCodes(transaction, manifest.issueCodes.map(addCaseId));
     await insertDesignations(transaction, combineDesignations(manifest.designations));
     await insertMarkups(transaction, manifest.markups);
+    await insertOutdatedCitations(transaction, outdatedCitations);
     await insertRestrictions(transaction, manifest.restrictions);
     await insertErrata(transaction, manifest.errata);
     await insertMediaFiles(transaction, manifest.mediaFiles);
@@ -260,10 +263,17 @@ export async function importCasePackage(
         signal,
       )
     : EMPTY_HISTORY;
+  const newIdById = new Map(
+    casePackage.manifest.transcripts.map(({ id }, index) => [id, manifest.transcripts[index]?.id]),
+  );
+  const outdatedCitations = (casePackage.history?.outdatedCitations ?? []).flatMap((citation) => {
+    const transcriptId = newIdById.get(citation.transcriptId);
+    return transcriptId ? { ...citation, transcriptId } : [];
+  });
   const job = createImportJob(data, { ...casePackage, manifest }, options);
   try {
     return await data.files.writeWithRollback((createFilePath) =>
-      storeCase(job, name, history, createFilePath),
+      storeCase(job, name, history, outdatedCitations, createFilePath),
     );
   } finally {
     // The log now has the size of the case, even after a rollback. Start-up repeats this.

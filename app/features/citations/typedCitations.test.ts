@@ -1,8 +1,12 @@
+import { exportPackage } from '../../../test/helpers/casePackages';
 import { addTranscript, buildPages, parseRange } from '../../../test/helpers/fixtures';
 import { createTestData } from '../../../test/helpers/testData';
 import { formatCitation } from '@/data/ranges/lineRange';
+import { listNotes } from '@/data/repositories/noteRepository';
 import { listTranscripts } from '@/data/repositories/transcriptRepository';
 import { createMarkup } from '@/features/annotations/markupActions';
+import { importCasePackage } from '@/features/case-package/importCasePackage';
+import { openCasePackage } from '@/features/case-package/openCasePackage';
 import { createCase } from '@/features/cases/caseActions';
 import { formatDeponentAndVolume } from '@/features/transcripts/transcriptLabels';
 import {
@@ -100,4 +104,20 @@ test('confirming a citation makes it current', async () => {
   const { data, doe, note, listOutdatedFlags } = await replaceCitedTranscript();
   await confirmCitation(data, note, parseRange('2:7'), doe.id);
   expect(await listOutdatedFlags()).toEqual([false, false]);
+});
+
+test('a citation stays outdated in an imported package', async () => {
+  const { data, doe, note } = await replaceCitedTranscript();
+  const casePackage = await openCasePackage(data, (await exportPackage(data, doe.caseId)).uri);
+  const { id: caseId } = await importCasePackage(data, casePackage, 'Copy');
+  const [importedNote] = await listNotes(data.database, caseId);
+  const links = await loadCitationLinks(data.database, importedNote);
+  expect(importedNote.transcriptId).not.toBe(note.transcriptId);
+  expect(links.map(({ targets }) => targets[0].isOutdated)).toEqual([true, false]);
+});
+
+test('a package without notes names none of their citations', async () => {
+  const { data, doe } = await replaceCitedTranscript();
+  const file = await exportPackage(data, doe.caseId, { audience: 'expert' });
+  expect((await openCasePackage(data, file.uri)).history.outdatedCitations).toEqual([]);
 });

@@ -6,6 +6,7 @@ import type { TranscriptPage } from '@/data/core/transcriptText';
 import type { SqlReader } from '@/data/database/Database';
 import type { DataContext } from '@/data/dataContext';
 import { createPageNumbering } from '@/data/ranges/pageNumbering';
+import { listOutdatedCitations, type OutdatedCitation } from '@/data/repositories/noteRepository';
 import { getPages } from '@/data/repositories/transcriptTextRepository';
 import type { CaseContents } from '@/features/case-package/caseContents';
 import type { PackageHistory, TextIdentity } from '@/features/case-package/historySchema';
@@ -98,6 +99,21 @@ async function discloseVersions(
   return versions;
 }
 
+/** Keeps those of the notes and transcripts in `contents`, so that a withheld note leaves no trace. */
+async function selectOutdatedCitations(
+  sql: SqlReader,
+  { transcripts, designations, markups }: CaseContents,
+): Promise<OutdatedCitation[]> {
+  const transcriptIds = new Set(transcripts.map(({ id }) => id));
+  const noteTimes = new Set([
+    ...designations.flatMap(({ note, createdAt }) => (note === null ? [] : createdAt)),
+    ...markups.flatMap(({ text, createdAt }) => (text === null ? [] : createdAt)),
+  ]);
+  return (await listOutdatedCitations(sql, transcripts[0]?.caseId ?? '')).filter(
+    (item) => transcriptIds.has(item.transcriptId) && noteTimes.has(item.noteCreatedAt),
+  );
+}
+
 /** Returns the history of `contents`, which is the part of the case that `request` selects. */
 export async function createPackageHistory(
   data: Pick<DataContext, 'computeSha256'> & { database: SqlReader },
@@ -132,6 +148,7 @@ export async function createPackageHistory(
     revisions,
     texts,
     exhibitSizes: contents.exhibits.map(({ id, fileSize }) => ({ exhibitId: id, size: fileSize })),
+    outdatedCitations: await selectOutdatedCitations(data.database, contents),
     versions,
   };
 }

@@ -6,7 +6,6 @@ import {
   countSpaces,
   findLineIndex,
   findMatches,
-  findMatchesOfClauses,
   type SearchText,
 } from './findMatches';
 import type { Clause, ParsedQuery } from './parseQuery';
@@ -30,6 +29,11 @@ function toLineRange(first: ChunkLine, last: ChunkLine): LineRange {
     start: { page: first.page, line: first.line },
     end: { page: last.page, line: last.line },
   };
+}
+
+function getRangeOfSpan(lines: readonly ChunkLine[], span: TextSpan): LineRange {
+  const getLine = (offset: number): ChunkLine => lines[findLineIndex(lines, offset)] as ChunkLine;
+  return toLineRange(getLine(span.startOffset), getLine(span.endOffset - 1));
 }
 
 function findLineHits(
@@ -87,38 +91,40 @@ function findClosestSpan(
   return closestSpan;
 }
 
-function findPassageHits(
-  transcriptId: string,
-  source: SearchText,
-  ownLength: number,
-  query: ParsedQuery,
-): SearchHit[] {
-  const lines = source.getLines();
-  const hits: SearchHit[] = [];
-  // Only the passages in which the first clause starts are tested.
-  const ownBounds = { startOffset: 0, endOffset: ownLength };
-  const firstMatches = findMatches(source, query.clauses[0] as Clause, query, ownBounds);
-  let matchIndex = 0;
-  let endIndex = 0;
-  while (matchIndex < firstMatches.length) {
-    const firstLine = lines[endIndex] as ChunkLine;
-    do endIndex += 1;
-    while (lines[endIndex]?.startsPassage === false);
-    const lastLine = lines[endIndex - 1] as ChunkLine;
-    const previousMatchIndex = matchIndex;
-    while ((firstMatches[matchIndex]?.startOffset ?? Infinity) < lastLine.endOffset)
+/** Returns the `passages` in which one of `matches` starts. Both are in order. */
+function selectPassages(passages: readonly TextSpan[], matches: readonly TextSpan[]): TextSpan[] {
+  const selectedPassages: TextSpan[] = [];
+  for (let index = 0, matchIndex = 0; index < passages.length && matchIndex < matches.length; ) {
+    const passage = passages[index] as TextSpan;
+    const offset = (matches[matchIndex] as TextSpan).startOffset;
+    if (offset < passage.startOffset) {
       matchIndex += 1;
-    if (matchIndex === previousMatchIndex) continue;
-    const bounds = { startOffset: firstLine.startOffset, endOffset: lastLine.endOffset };
-    const matchesOfClauses = findMatchesOfClauses(source, query, bounds);
-    if (!matchesOfClauses) continue;
-    const { startOffset, endOffset, wordCount } = findClosestSpan(source.text, matchesOfClauses);
-    const getLine = (offset: number): ChunkLine => lines[findLineIndex(lines, offset)] as ChunkLine;
+      continue;
+    }
+    if (offset < passage.endOffset) selectedPassages.push(passage);
+    index += 1;
+  }
+  return selectedPassages;
+}
+
+function findPassageHits(transcriptId: string, source: SearchText, ownLength: number, query: ParsedQuery): SearchHit[] {
+  const hits: SearchHit[] = [];
+  const bounds = { startOffset: 0, endOffset: ownLength };
+  let passages = source.getPassages();
+  for (let index = 0; index < query.clauses.length && passages.length > 0; index += 1) {
+    passages = selectPassages(passages, findMatches(source, query.clauses[index] as Clause, query, bounds));
+  }
+  for (let index = 0; index < passages.length; index += 1) {
+    const passage = passages[index] as TextSpan;
+    // A phrase or a distance that starts in the passage can end outside it.
+    const matchesOfClauses = query.clauses.map((clause) => findMatches(source, clause, query, passage));
+    if (matchesOfClauses.some((matches) => matches.length === 0)) continue;
+    const closestSpan = findClosestSpan(source.text, matchesOfClauses);
     hits.push({
       transcriptId,
-      range: toLineRange(getLine(startOffset), getLine(endOffset - 1)),
+      range: getRangeOfSpan(source.getLines(), closestSpan),
       query,
-      passage: { range: toLineRange(firstLine, lastLine), wordCount },
+      passage: { range: getRangeOfSpan(source.getLines(), passage), wordCount: closestSpan.wordCount },
     });
   }
   return hits;

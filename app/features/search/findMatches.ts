@@ -10,6 +10,7 @@ export interface SearchText {
   text: string;
   /** Returns the lines of `text`. A chunk decodes them on the first call. */
   getLines: () => readonly ChunkLine[];
+  getPassages: () => readonly TextSpan[];
 }
 
 type MatchOptions = Pick<ParsedQuery, 'isWholeWord' | 'role'>;
@@ -121,7 +122,8 @@ function findPairs(
   let windowStartOffset = 0;
   let windowEndOffset = -1;
   let maxLength = 0;
-  const lastLaterOffset = (laterSpans[laterSpans.length - 1] as TextSpan).startOffset;
+  const laterCount = laterSpans.length;
+  const lastLaterOffset = (laterSpans[laterCount - 1] as TextSpan).startOffset;
   for (let index = 0; index < earlierSpans.length; index += 1) {
     const { startOffset, endOffset } = earlierSpans[index] as TextSpan;
     if (startOffset >= maxStartOffset) break;
@@ -135,9 +137,12 @@ function findPairs(
       windowEndOffset = findEndOfWords(text, windowEndOffset, stepCount);
     }
     windowStartOffset = endOffset;
-    while ((laterSpans[firstIndex]?.startOffset ?? Infinity) < endOffset) firstIndex += 1;
-    for (; (laterSpans[endIndex]?.startOffset ?? Infinity) < windowEndOffset; endIndex += 1) {
+    while ((laterSpans[firstIndex] as TextSpan).startOffset < endOffset) firstIndex += 1;
+    if ((laterSpans[firstIndex] as TextSpan).startOffset >= windowEndOffset) continue;
+    if (endIndex < firstIndex) endIndex = firstIndex;
+    for (; endIndex < laterCount; endIndex += 1) {
       const span = laterSpans[endIndex] as TextSpan;
+      if (span.startOffset >= windowEndOffset) break;
       if (span.endOffset - span.startOffset > maxLength) {
         maxLength = span.endOffset - span.startOffset;
       }
@@ -148,7 +153,7 @@ function findPairs(
       if (span.startOffset + maxLength <= matchEndOffset) break;
       if (span.endOffset > matchEndOffset) matchEndOffset = span.endOffset;
     }
-    if (matchEndOffset > 0) matches.push({ startOffset, endOffset: matchEndOffset });
+    matches.push({ startOffset, endOffset: matchEndOffset });
   }
   return matches;
 }
@@ -166,7 +171,8 @@ export function findMatches(
 ): TextSpan[] {
   const firstSpans = findOccurrences(source, sides[0], options, bounds);
   if (!sides[1] || firstSpans.length === 0) {
-    while ((firstSpans[firstSpans.length - 1]?.startOffset ?? -1) >= maxStartOffset) {
+    for (let index = firstSpans.length - 1; index >= 0; index -= 1) {
+      if ((firstSpans[index] as TextSpan).startOffset < maxStartOffset) break;
       firstSpans.pop();
     }
     return firstSpans;
@@ -180,21 +186,6 @@ export function findMatches(
   return forwardMatches.concat(backwardMatches).sort(compareStarts);
 }
 
-/** Returns the matches of each clause within `bounds`, or null if a clause has none. */
-export function findMatchesOfClauses(
-  source: SearchText,
-  query: ParsedQuery,
-  bounds: TextSpan,
-): TextSpan[][] | null {
-  const matchesOfClauses: TextSpan[][] = [];
-  for (let index = 0; index < query.clauses.length; index += 1) {
-    const matches = findMatches(source, query.clauses[index] as Clause, query, bounds);
-    if (matches.length === 0) return null;
-    matchesOfClauses.push(matches);
-  }
-  return matchesOfClauses;
-}
-
 /** Folds printed lines that are not in the index. */
 export function foldLines(
   printedLines: readonly (Omit<ChunkLine, keyof TextSpan> & { text: string })[],
@@ -205,7 +196,14 @@ export function foldLines(
     text += foldLine(lineText);
     return { page, line, role, startsPassage, startOffset, endOffset: text.length };
   });
-  return { text, getLines: () => lines };
+  const getPassages = (): TextSpan[] =>
+    lines
+      .filter(({ startsPassage }) => startsPassage)
+      .map(({ startOffset }, index, firstLines) => ({
+        startOffset,
+        endOffset: firstLines[index + 1]?.startOffset ?? text.length,
+      }));
+  return { text, getLines: () => lines, getPassages };
 }
 
 /**

@@ -13,6 +13,8 @@ import type { Clause, ParsedQuery, Term } from './parseQuery';
 
 // A fragment that is part of more tokens than this is quicker to scan for than to look up.
 const MAX_TOKENS_PER_GROUP = 200;
+/** In English text, the most frequent first. */
+const COMMON_CHARACTERS = ' etaoinshrdlu.cmywfgp,bvk';
 
 /** Necessary conditions for a match to start in a chunk. They narrow the candidates; `findMatches` decides. */
 export interface SearchPlan {
@@ -62,6 +64,18 @@ async function planTerm(
   return { anchor, groups, isImplied: groups.length > 0 && tokens[0] === anchor };
 }
 
+/**
+ * SQLite skips to each occurrence of a pattern's first character and compares from there, so the
+ * result starts at the rarest character in the first quarter of `anchor`.
+ */
+function trimToRareCharacter(anchor: string): string {
+  const characters = [...anchor];
+  const ranks = characters
+    .slice(0, Math.ceil(characters.length / 4))
+    .map((character) => `${COMMON_CHARACTERS}${character}`.indexOf(character));
+  return characters.slice(ranks.indexOf(Math.max(...ranks))).join('');
+}
+
 function getFollowingCount({ sides, maxDistance }: Clause): number {
   const countGaps = (term: Term): number => term.join('').split(' ').length - 1;
   const maxWordCount = sumBy(sides, (terms) => Math.max(...terms.map(countGaps))) + maxDistance + 1;
@@ -88,7 +102,7 @@ export async function planSearch(
       requirements.push(termPlans.map(({ groups }) => groups));
     }
     if (!termPlans.every(({ isImplied }) => isImplied)) {
-      conditions.push(termPlans.map(({ anchor }) => anchor));
+      conditions.push(termPlans.map(({ anchor }) => trimToRareCharacter(anchor)));
     }
   }
   const [firstClause] = clauses as [Clause];

@@ -2,7 +2,7 @@ import { range } from 'es-toolkit';
 import type { Scope, Transcript } from '@/data/core/entities';
 import { createYieldPoint } from '@/data/core/progress';
 import { getScopeRanges, isRangeInScope } from '@/data/core/scope';
-import { decodeLineMap, joinChunks, type ChunkLine } from '@/data/core/searchChunks';
+import { decodeLineMap, decodePassages, joinChunks, type ChunkLine } from '@/data/core/searchChunks';
 import type { DataContext } from '@/data/dataContext';
 import type { SqlReader } from '@/data/database/Database';
 import { hasOverlap } from '@/data/ranges/lineRange';
@@ -27,6 +27,8 @@ const MAX_PASSAGE_COUNT = 500;
 // cannot be cancelled, so MAX_BATCH_SIZE keeps each one to a few milliseconds.
 const MIN_BATCH_SIZE = 64;
 const MAX_BATCH_SIZE = 1024;
+/** An await costs a tenth of what an ordinary chunk does. */
+const CHUNKS_PER_YIELD = 16;
 
 export interface SearchResult {
   /** In the order of the transcripts, then by page and line. */
@@ -108,7 +110,7 @@ export async function searchTranscripts(
     const transcript = transcriptByKey.get(getTranscriptKey(id));
     if (!transcript || !query) return [];
     let lines: ChunkLine[] | undefined;
-    const source = { text, getLines: () => (lines ??= decodeLineMap(lineMap)) };
+    const source = { text, getLines: () => (lines ??= decodeLineMap(lineMap)), getPassages: () => decodePassages(lineMap) };
     const chunkHits = findHits(transcript.id, source, ownLength, query);
     const { ranges } = transcript;
     return ranges ? chunkHits.filter((hit) => isRangeInScope(ranges, hit.range)) : chunkHits;
@@ -125,14 +127,17 @@ export async function searchTranscripts(
         batchIds.length === batchSize ? batchSize * 2 : batchSize,
         MAX_BATCH_SIZE,
       );
-      for (const chunk of await readChunks(database, caseId, batchIds, plan)) {
+      const chunks = await readChunks(database, caseId, batchIds, plan);
+      for (let index = 0; index < chunks.length; index += 1) {
+        if (index % CHUNKS_PER_YIELD === 0) await yieldIfDue();
+        const chunkHits = findChunkHits(chunks[index] as StoredChunk);
+        if (chunkHits.length === 0) continue;
         const previousHitCount = hits.length;
-        hits.push(...findChunkHits(chunk));
+        hits.push(...chunkHits);
         if (previousHitCount < FIRST_HIT_COUNT && hits.length >= FIRST_HIT_COUNT) {
           await onFirstHits?.(hits.slice(0, FIRST_HIT_COUNT));
         }
         if (hits.length > maxHitCount) return { hits: hits.slice(0, maxHitCount), isCapped: true };
-        await yieldIfDue();
       }
     }
   }
