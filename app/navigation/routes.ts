@@ -39,7 +39,6 @@ export type RouteParams = {
     caseId: string;
     scope?: Scope;
     query?: string;
-    transcriptId?: string;
     isWholeWord?: boolean;
   };
   CiteCheck: { caseId: string };

@@ -20,6 +20,7 @@ import { createStyles } from '@/design/theme';
 import { SPACING, TOUCH_TARGET } from '@/design/tokens';
 import { isDesignation, listAnnotations } from '@/features/annotations/annotations';
 import type { SearchHit } from '@/features/search/findHits';
+import type { ContextLine } from '@/features/search/loadHitContexts';
 import { formatErratum } from '@/features/testimony/errata';
 import { formatTranscriptLabel } from '@/features/transcripts/transcriptLabels';
 import { formatNamedExamination } from '@/features/witnesses/witnessLabels';
@@ -29,6 +30,9 @@ import { useAppNavigation } from '@/navigation/routes';
 import type { ResultStore } from '@/screens/search/stores/resultStore';
 import { ContextLines, ContextPlaceholder } from './ContextLines';
 
+/** More lines would fill a phone's screen with one hit. */
+const MAX_UNABRIDGED_LINE_COUNT = 20;
+
 interface HitRowProps {
   store: ResultStore;
   transcript: Transcript;
@@ -36,6 +40,20 @@ interface HitRowProps {
   hitIndex: number;
   /** True for a passage with all the words, which has no transcript heading above it. */
   isPassage: boolean;
+}
+
+/**
+ * A passage is shown without its neighbors' lines. Matches that are far apart are shown with one
+ * line on each side, and the line numbers tell of the gap.
+ */
+function selectShownLines(lines: ContextLine[], passageRange: LineRange | null): ContextLine[] {
+  const ownLines = passageRange
+    ? lines.filter((line) => containsPosition(passageRange, line)).map((line) => ({ ...line, isInHit: true }))
+    : lines;
+  if (ownLines.length <= MAX_UNABRIDGED_LINE_COUNT) return ownLines;
+  return ownLines.filter(
+    ({ isInHit }, index) => !isInHit || [-1, 0, 1].some((step) => ownLines[index + step]?.matches.length),
+  );
 }
 
 /** Names the witness and examination of a hit, and the codes that are already on its lines. */
@@ -73,13 +91,9 @@ export const HitRow = memo(function HitRow(props: HitRowProps): ReactNode {
   );
   const loadedContext = useStore(store, (state) => state.contextByHit.get(hit));
   useEffect(() => void store.getState().loadContext(hitIndex), [store, hitIndex]);
-  // A passage shows the lines around its closest words, but none of its neighbors' lines.
-  const context =
-    isPassage && Array.isArray(loadedContext)
-      ? loadedContext.flatMap((line) =>
-          containsPosition(citedRange, line) ? [{ ...line, isInHit: true }] : [],
-        )
-      : loadedContext;
+  const context = Array.isArray(loadedContext)
+    ? selectShownLines(loadedContext, isPassage ? citedRange : null)
+    : loadedContext;
 
   function openHit(): void {
     const { request } = store.getState().input;
