@@ -6,6 +6,7 @@ import { listFolders } from '@/data/repositories/folderRepository';
 import { listIssueCodes } from '@/data/repositories/issueCodeRepository';
 import { listMarkups } from '@/data/repositories/markupRepository';
 import { listReports } from '@/data/repositories/reportRepository';
+import { getSearchHistory } from '@/data/repositories/searchHistoryRepository';
 import { listReferencedFilePaths } from '@/data/repositories/storedFileRepository';
 import { listTranscripts } from '@/data/repositories/transcriptRepository';
 import { getPages } from '@/data/repositories/transcriptTextRepository';
@@ -37,6 +38,7 @@ async function describeCase(data, { id, name }) {
     folders: await listFolders(database, id),
     exhibits: await listExhibits(database, id),
     reports: await listReports(database, id),
+    searchHistory: await getSearchHistory(database, id),
     fileSizes: fileSizes.sort(),
     hits: await searchTranscripts(data, transcripts, {
       query: 'othing on',

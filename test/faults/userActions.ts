@@ -20,6 +20,7 @@ import { computeMerge, planMerge } from '@/features/merging/planMerge';
 import { generateReport } from '@/features/reports/generateReport';
 import { saveReport } from '@/features/reports/savedReports';
 import { codeHits } from '@/features/search/codeHits';
+import { rememberSearch } from '@/features/search/searchHistory';
 import { searchTranscripts } from '@/features/search/searchTranscripts';
 import { restrictTestimony } from '@/features/testimony/restrictionActions';
 import { importTranscript } from '@/features/transcript-import/importTranscript';
@@ -118,6 +119,7 @@ export const USER_ACTIONS = {
     });
     await codeHits(data, hits, issueCodeId, { isWidened: true });
   },
+  rememberSearch: ({ data, caseId }) => rememberSearch(data, caseId, 'notice', { kind: 'case' }),
   async editNote({ data, transcriptId }) {
     const [designation] = await listDesignations(data.database, transcriptId);
     await editDesignation(data, designation.id, { note: 'Key admission' });

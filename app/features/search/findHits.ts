@@ -94,7 +94,7 @@ function findClosestSpan(
 /** Returns the `passages` in which one of `matches` starts. Both are in order. */
 function selectPassages(passages: readonly TextSpan[], matches: readonly TextSpan[]): TextSpan[] {
   const selectedPassages: TextSpan[] = [];
-  for (let index = 0, matchIndex = 0; index < passages.length && matchIndex < matches.length; ) {
+  for (let index = 0, matchIndex = 0; index < passages.length && matchIndex < matches.length;) {
     const passage = passages[index] as TextSpan;
     const offset = (matches[matchIndex] as TextSpan).startOffset;
     if (offset < passage.startOffset) {
@@ -107,24 +107,37 @@ function selectPassages(passages: readonly TextSpan[], matches: readonly TextSpa
   return selectedPassages;
 }
 
-function findPassageHits(transcriptId: string, source: SearchText, ownLength: number, query: ParsedQuery): SearchHit[] {
+function findPassageHits(
+  transcriptId: string,
+  source: SearchText,
+  ownLength: number,
+  query: ParsedQuery,
+): SearchHit[] {
   const hits: SearchHit[] = [];
   const bounds = { startOffset: 0, endOffset: ownLength };
   let passages = source.getPassages();
   for (let index = 0; index < query.clauses.length && passages.length > 0; index += 1) {
-    passages = selectPassages(passages, findMatches(source, query.clauses[index] as Clause, query, bounds));
+    passages = selectPassages(
+      passages,
+      findMatches(source, query.clauses[index] as Clause, query, bounds),
+    );
   }
   for (let index = 0; index < passages.length; index += 1) {
     const passage = passages[index] as TextSpan;
     // A phrase or a distance that starts in the passage can end outside it.
-    const matchesOfClauses = query.clauses.map((clause) => findMatches(source, clause, query, passage));
+    const matchesOfClauses = query.clauses.map((clause) =>
+      findMatches(source, clause, query, passage),
+    );
     if (matchesOfClauses.some((matches) => matches.length === 0)) continue;
     const closestSpan = findClosestSpan(source.text, matchesOfClauses);
     hits.push({
       transcriptId,
       range: getRangeOfSpan(source.getLines(), closestSpan),
       query,
-      passage: { range: getRangeOfSpan(source.getLines(), passage), wordCount: closestSpan.wordCount },
+      passage: {
+        range: getRangeOfSpan(source.getLines(), passage),
+        wordCount: closestSpan.wordCount,
+      },
     });
   }
   return hits;

@@ -2,7 +2,12 @@ import { range } from 'es-toolkit';
 import type { Scope, Transcript } from '@/data/core/entities';
 import { createYieldPoint } from '@/data/core/progress';
 import { getScopeRanges, isRangeInScope } from '@/data/core/scope';
-import { decodeLineMap, decodePassages, joinChunks, type ChunkLine } from '@/data/core/searchChunks';
+import {
+  decodeLineMap,
+  decodePassages,
+  joinChunks,
+  type ChunkLine,
+} from '@/data/core/searchChunks';
 import type { DataContext } from '@/data/dataContext';
 import type { SqlReader } from '@/data/database/Database';
 import { hasOverlap } from '@/data/ranges/lineRange';
@@ -110,7 +115,11 @@ export async function searchTranscripts(
     const transcript = transcriptByKey.get(getTranscriptKey(id));
     if (!transcript || !query) return [];
     let lines: ChunkLine[] | undefined;
-    const source = { text, getLines: () => (lines ??= decodeLineMap(lineMap)), getPassages: () => decodePassages(lineMap) };
+    const source = {
+      text,
+      getLines: () => (lines ??= decodeLineMap(lineMap)),
+      getPassages: () => decodePassages(lineMap),
+    };
     const chunkHits = findHits(transcript.id, source, ownLength, query);
     const { ranges } = transcript;
     return ranges ? chunkHits.filter((hit) => isRangeInScope(ranges, hit.range)) : chunkHits;

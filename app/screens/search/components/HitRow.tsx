@@ -48,11 +48,14 @@ interface HitRowProps {
  */
 function selectShownLines(lines: ContextLine[], passageRange: LineRange | null): ContextLine[] {
   const ownLines = passageRange
-    ? lines.filter((line) => containsPosition(passageRange, line)).map((line) => ({ ...line, isInHit: true }))
+    ? lines
+        .filter((line) => containsPosition(passageRange, line))
+        .map((line) => ({ ...line, isInHit: true }))
     : lines;
   if (ownLines.length <= MAX_UNABRIDGED_LINE_COUNT) return ownLines;
   return ownLines.filter(
-    ({ isInHit }, index) => !isInHit || [-1, 0, 1].some((step) => ownLines[index + step]?.matches.length),
+    ({ isInHit }, index) =>
+      !isInHit || [-1, 0, 1].some((step) => ownLines[index + step]?.matches.length),
   );
 }
 

@@ -47,7 +47,9 @@ function QueryReading({ request, onRequestChange }: SearchInputs): ReactNode {
   const [error, query] = attempt(() => parseQuery(operatorRequest));
   if (!error && !(query && hasOperators(operatorRequest, query))) return null;
 
-  const reading = query ? t('search.reading.label', { text: describeQuery(query) }) : t('search.reading.invalid');
+  const reading = query
+    ? t('search.reading.label', { text: describeQuery(query) })
+    : t('search.reading.invalid');
   return (
     <View style={[styles.band, styles.reading]}>
       <AppText
