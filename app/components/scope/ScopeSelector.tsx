@@ -1,5 +1,5 @@
 import { maxBy } from 'es-toolkit';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { Scope, Transcript } from '@/data/core/entities';
 import { formatCitation } from '@/data/ranges/lineRange';
@@ -27,7 +27,10 @@ const SCOPE_KINDS = ['case', 'witness', 'transcript'] as const;
 /** The picker's value for a scope without an `examinationId`. */
 const ALL_EXAMINATIONS = 'all';
 
-/** Case, Witness or Transcript. A narrower scope starts at the current one's last-read transcript. */
+/**
+ * Case, Witness or Transcript. A narrower scope starts at the current one's last-read transcript.
+ * Leaving Case returns to the scope that was chosen before it.
+ */
 export function ScopeKindSelector({
   transcripts,
   scope,
@@ -35,10 +38,17 @@ export function ScopeKindSelector({
   style,
 }: ScopeSelectorProps & { style?: StyleProp<ViewStyle> }): ReactNode {
   const witnesses = listWitnessNames(transcripts);
+  const [previousScope, setPreviousScope] = useState(scope);
 
   function selectKind(kind: Scope['kind']): void {
+    const isRestorable =
+      scope.kind === 'case' && transcripts.some((candidate) => isInScope(candidate, previousScope));
+    const baseScope = isRestorable ? previousScope : scope;
+    setPreviousScope(baseScope);
+    if (baseScope.kind === kind) return onChange(baseScope);
+
     const transcript = maxBy(
-      transcripts.filter((candidate) => isInScope(candidate, scope)),
+      transcripts.filter((candidate) => isInScope(candidate, baseScope)),
       ({ lastReadAt }) => (lastReadAt === null ? 0 : Date.parse(lastReadAt)),
     );
     const [witness] = [...listWitnessNames(transcript ? [transcript] : []), ...witnesses];

@@ -19,7 +19,7 @@ type SheetSource = Pick<TranscriptPage, 'page' | 'textBefore' | 'textAfter'> & {
 // A cover can follow a reporter's notice or a blank page.
 const MAX_CAPTION_INDEX = 3;
 const CAPTION_WORDS =
-  /\b(?:court|plaintiffs?|defendants?|petitioners?|claimants?|in re|matter of|deposition|arbitration|hearing|senate|assembly|legislature)\b/i;
+  /\b(?:court|plaintiffs?|defendants?|petitioners?|claimants?|in re|matter of|deposition|arbitration|hearing)\b/i;
 const CERTIFYING_WORDS = /\b(?:hereby|further|I|we|do) certify\b|\bcertif(?:y|ies) that\b/i;
 const REPORTER_WORDS = /\b(?:reporter|notary|stenograph|shorthand|transcri|[CR][SPM]R\b)/i;
 // The second page of a certificate can have only this declaration.

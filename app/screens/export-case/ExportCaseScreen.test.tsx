@@ -3,6 +3,7 @@ import { fileURLToPath } from 'node:url';
 import { screen, waitFor } from '@testing-library/react-native';
 import JSZip from 'jszip';
 import { addCompleteCase } from '../../../test/helpers/casePackages';
+import { chooseLastOption, getPickerField } from '../../../test/helpers/chooseOption';
 import { addTranscript, buildPages } from '../../../test/helpers/fixtures';
 import { addExhibit } from '../../../test/helpers/importFiles';
 import { createTestDevice, openCase, pressControl } from '../../../test/helpers/renderApp';
@@ -48,6 +49,15 @@ test('a package with notes is not shared again after the choice changes', async 
   expect(firstManifest).toContain('PRIVATE');
   expect(await shareManifest(services)).not.toContain('PRIVATE');
   expect(services.isScreenAwake).toBe(false);
+});
+
+test('the chosen transcript is remembered after Whole case', async () => {
+  await openExportScreen();
+  await pressControl('One transcript', 'radio');
+  const label = await chooseLastOption('Transcript');
+  await pressControl('Whole case', 'radio');
+  await pressControl('One transcript', 'radio');
+  expect(getPickerField('Transcript', label)).toBeTruthy();
 });
 
 test('one transcript is exported alone', async () => {

@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { chooseLastOption, getPickerField } from '../../../test/helpers/chooseOption';
 import { addDesignation, addIssueCode, addTranscript } from '../../../test/helpers/fixtures';
 import {
   createDeviceWithCase,
@@ -12,10 +13,11 @@ import { readText } from '../../../test/helpers/reportFiles';
 import { listTemporaryFiles } from '../../../test/helpers/testData';
 import { listReports } from '@/data/repositories/reportRepository';
 
-async function openReports(size = PHONE_SIZE) {
+async function openReports(size = PHONE_SIZE, otherDeponents = []) {
   const device = await createDeviceWithCase();
   const { services, data, caseId } = device;
   const transcript = await addTranscript(data, caseId);
+  for (const deponent of otherDeponents) await addTranscript(data, caseId, { deponent });
   const issueCode = await addIssueCode(data, caseId);
   await addIssueCode(data, caseId, { name: 'Bias' });
   await addDesignation(data, transcript.id, issueCode.id, '1:3-1:4', { note: 'Key admission' });
@@ -85,6 +87,27 @@ test('on a tablet, the preview shares a renamed report under its new name', asyn
   await pressControl('Share');
   await waitFor(() => expect(services.sharedFiles).toHaveLength(1));
   expect(services.sharedFiles[0].name).toMatch(/Notice/);
+});
+
+test('on a tablet, a generated report is still there after a look at the saved ones', async () => {
+  const { data } = await openReports(TABLET_SIZE);
+  await pressControl('Generate');
+  await screen.findByText(/Note: Key admission/);
+  const fileNames = listTemporaryFiles(data);
+  await pressControl('Saved', 'radio');
+  await screen.findByText('No saved reports');
+  await pressControl('New', 'radio');
+  expect(screen.getByText(/Note: Key admission/)).toBeOnTheScreen();
+  expect(listTemporaryFiles(data)).toEqual(fileNames);
+});
+
+test('the chosen witness is remembered after Case', async () => {
+  await openReports(PHONE_SIZE, ['Z. Zell']);
+  await pressControl('Witness', 'radio');
+  await chooseLastOption('Witness');
+  await pressControl('Case', 'radio');
+  await pressControl('Witness', 'radio');
+  expect(getPickerField('Witness', 'Z. Zell')).toBeTruthy();
 });
 
 test('a saved report is deleted', async () => {

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ButtonGroup } from '@/components/ui/ButtonGroup';
 import { Header } from '@/components/ui/Header';
 import { QueryView } from '@/components/ui/QueryView';
@@ -37,22 +37,25 @@ export function ReportsScreen({ route }: ScreenProps<'Reports'>): ReactNode {
         />
       </Header>
       <QueryView query={overviewQuery}>
-        {(overview) =>
-          panel === 'new' ? (
-            <NewReportPanel overview={overview} {...requestState} />
-          ) : (
-            <SavedReportsPanel
-              reports={overview.savedReports}
-              onCreateReport={() => setPanel('new')}
-            />
-          )
-        }
+        {(overview) => (
+          <>
+            {/* It stays mounted, since unmounting deletes the generated report. */}
+            <View style={panel === 'new' ? styles.panel : styles.hiddenPanel}>
+              <NewReportPanel overview={overview} {...requestState} />
+            </View>
+            {panel === 'saved' && (
+              <SavedReportsPanel reports={overview.savedReports} onCreateReport={() => setPanel('new')} />
+            )}
+          </>
+        )}
       </QueryView>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  panel: { flex: 1 },
+  hiddenPanel: { display: 'none' },
   compactSelector: { minWidth: 156, marginRight: SPACING.sm },
   regularSelector: { minWidth: 240, marginRight: SPACING.sm },
 });

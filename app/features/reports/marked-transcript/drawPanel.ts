@@ -35,11 +35,12 @@ export function drawHighlight(
   canvas: PageCanvas,
   text: Omit<Rectangle, 'y'>,
   baseline: number,
+  hasBorder = true,
 ): void {
   const { x, width, height } = text;
   const area = { x: x - 1, y: baseline - 0.86 * height, width: width + 2, height: 1.12 * height };
   canvas.fillRectangle(area, HIGHLIGHT_COLOR);
-  canvas.drawOutline(area, HIGHLIGHT_BORDER_COLOR, 0.3);
+  if (hasBorder) canvas.drawOutline(area, HIGHLIGHT_BORDER_COLOR, 0.3);
 }
 
 export function drawUnderline(
@@ -168,6 +169,7 @@ function drawRows(
         canvas,
         { x, width: canvas.measureText(text, textStyle), height: size },
         baseline,
+        layout.hasHighlightBorder,
       );
     }
     const mark = isNumbered ? findSpeakerMark(text) : null;

@@ -27,6 +27,7 @@ export interface PanelLayout {
   maxFontSize: number;
   /** The distance between numbered lines when the rows do not fill the panel. */
   maxLinePitch: number;
+  hasHighlightBorder: boolean;
   /** `footer` leaves the reporter's lines uninterrupted. */
   errataPlacement: 'line' | 'footer';
   notePlacement: 'margin' | 'footer';
@@ -58,6 +59,7 @@ export const FULL_SIZE_LAYOUT: PanelLayout = {
   minFontSize: 7.5,
   maxFontSize: 10.5,
   maxLinePitch: 25,
+  hasHighlightBorder: true,
   errataPlacement: 'line',
   notePlacement: 'margin',
   noteWidth: 116,
@@ -66,7 +68,7 @@ export const FULL_SIZE_LAYOUT: PanelLayout = {
   noteSpacing: 6,
 };
 
-// Courts ask for margins of one inch and type of 12 points. The court's own stamp goes above it.
+// Courts ask for side margins of one inch and type of 12 points, and stamp the top margin.
 export const FILING_FRAME: Rectangle = { x: 72, y: 60, width: 468, height: 690 };
 
 export const FILING_LAYOUT: PanelLayout = {
@@ -78,6 +80,7 @@ export const FILING_LAYOUT: PanelLayout = {
   numberWidth: 26,
   textWidth: FILING_FRAME.width - 26,
   maxFontSize: 12,
+  hasHighlightBorder: false,
   errataPlacement: 'footer',
 };
 
@@ -108,6 +111,7 @@ export const CONDENSED_LAYOUT: PanelLayout = {
   minFontSize: 6,
   maxFontSize: 8.5,
   maxLinePitch: 12,
+  hasHighlightBorder: true,
   errataPlacement: 'line',
   notePlacement: 'footer',
   noteWidth: 254,

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ButtonGroup } from '@/components/ui/ButtonGroup';
 import { FormSection } from '@/components/ui/FormSection';
 import { TranscriptPicker } from '@/components/scope/TranscriptPicker';
@@ -22,8 +22,9 @@ export function ScopeChoice({
   onChange,
   children,
 }: ScopeChoiceProps): ReactNode {
-  const [firstTranscript] = transcripts;
-  if (!firstTranscript) return null;
+  const [previousId, setPreviousId] = useState(transcriptId);
+  const previousTranscript = transcripts.find(({ id }) => id === previousId) ?? transcripts[0];
+  if (!previousTranscript) return null;
   const title = t('casePackage.export.scope.title');
   const kind = transcriptId === null ? 'case' : 'transcript';
   return (
@@ -35,9 +36,11 @@ export function ScopeChoice({
           label: t(`casePackage.export.scope.${value}`),
         }))}
         value={kind}
-        onChange={(newKind) =>
-          onChange(newKind === 'case' ? null : (transcriptId ?? firstTranscript.id))
-        }
+        onChange={(newKind) => {
+          const chosenId = transcriptId ?? previousTranscript.id;
+          setPreviousId(chosenId);
+          onChange(newKind === 'case' ? null : chosenId);
+        }}
       />
       {transcriptId !== null && (
         <TranscriptPicker

@@ -1,0 +1,20 @@
+import { expect, test } from '@playwright/test';
+import { openSampleCase, tapControl } from '../browser/previewActions';
+import { generatePdfPreview } from '../browser/reportActions';
+import { openTrialSet } from '../browser/trialActions';
+import { captureScreenshot } from './captureScreenshot';
+
+test('excerpts from a trial set', async ({ page }) => {
+  await openSampleCase(page);
+  await openTrialSet(page);
+  await tapControl(page, 'Excerpts for filing');
+  await expect(page.getByText(/of testimony/).first()).toBeVisible();
+  await captureScreenshot(page, 'excerpts-form');
+  await page.getByLabel('Slip sheet').first().fill('Exhibit B');
+  await tapControl(page, /^Reporter’s certificate/);
+  await captureScreenshot(page, 'excerpts-certificate');
+  await tapControl(page, 'Done');
+  await captureScreenshot(page, 'excerpts-parts');
+  await generatePdfPreview(page);
+  await captureScreenshot(page, 'excerpts-preview');
+});
