@@ -7,7 +7,9 @@ import { pressControl } from './renderApp';
 export async function chooseLastOption(label) {
   const hasWheel = Platform.OS === 'ios';
   if (hasWheel) await pressControl(new RegExp(`^${label}: `));
-  const { props } = screen.UNSAFE_getAllByType(Picker).find((picker) => picker.props.accessibilityLabel === label);
+  const { props } = screen
+    .UNSAFE_getAllByType(Picker)
+    .find((picker) => picker.props.accessibilityLabel === label);
   const option = props.children.at(-1).props;
   await act(async () => props.onValueChange(option.value));
   if (hasWheel) await pressControl('Done');

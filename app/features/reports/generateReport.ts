@@ -79,9 +79,8 @@ export async function writeDocument(
       return pageCount;
     }
     case 'xlsx':
-      await fileSystem.writeBytes(
-        uri,
-        await writeWorkbook(content.worksheets, { ...options, pageHeader: legend }),
+      await writeFileInChunks(fileSystem, uri, (writeChunk) =>
+        writeWorkbook(content.worksheets, writeChunk, { ...options, pageHeader: legend }),
       );
       return null;
     case 'txt': {

@@ -44,7 +44,10 @@ export function ReportsScreen({ route }: ScreenProps<'Reports'>): ReactNode {
               <NewReportPanel overview={overview} {...requestState} />
             </View>
             {panel === 'saved' && (
-              <SavedReportsPanel reports={overview.savedReports} onCreateReport={() => setPanel('new')} />
+              <SavedReportsPanel
+                reports={overview.savedReports}
+                onCreateReport={() => setPanel('new')}
+              />
             )}
           </>
         )}

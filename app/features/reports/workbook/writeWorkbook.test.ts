@@ -8,8 +8,14 @@ function createSheet(rows, fields = {}) {
   return { name: 'Report', titleRows: [], columns, rows, ...fields };
 }
 
+async function writeBytes(worksheets) {
+  const chunks = [];
+  await writeWorkbook(worksheets, async (bytes) => void chunks.push(bytes));
+  return Buffer.concat(chunks);
+}
+
 async function writeAndReadSheet(worksheet) {
-  return readWorkbook(await writeWorkbook([worksheet])).Sheets.Report;
+  return readWorkbook(await writeBytes([worksheet])).Sheets.Report;
 }
 
 test.each(['5:3', '=SUM(A1)', '+1', '007', '3/4', '<b>&amp;</b>', '山田 é', '  indented'])(
@@ -22,7 +28,7 @@ test.each(['5:3', '=SUM(A1)', '+1', '007', '3/4', '<b>&amp;</b>', '山田 é', '
 );
 
 test('text that looks like a character escape is itself escaped', async () => {
-  const archive = await JSZip.loadAsync(await writeWorkbook([createSheet([['a_x0041_b']])]));
+  const archive = await JSZip.loadAsync(await writeBytes([createSheet([['a_x0041_b']])]));
   expect(await archive.file('xl/sharedStrings.xml').async('string')).toContain('a_x005F_x0041_b');
 });
 
@@ -33,7 +39,7 @@ test('control characters and line breaks survive', async () => {
 
 test('rows that span several batches keep their order and their repeated values', async () => {
   const rows = Array.from({ length: 3000 }, (_, index) => [`${index} é😀`, `code ${index % 3}`]);
-  expect(readSheetRows(await writeWorkbook([createSheet(rows)])).slice(1)).toEqual(rows);
+  expect(readSheetRows(await writeBytes([createSheet(rows)])).slice(1)).toEqual(rows);
 });
 
 test('a date is a whole serial number with a date format', async () => {
@@ -50,12 +56,12 @@ test('the filter starts at the header row, and columns have their widths', async
 });
 
 test('the name of the filter range is an absolute reference', async () => {
-  const { Workbook } = readWorkbook(await writeWorkbook([createSheet([['a', 'b']])]));
+  const { Workbook } = readWorkbook(await writeBytes([createSheet([['a', 'b']])]));
   expect(Workbook.Names).toMatchObject([{ Ref: "'Report'!$A$1:$B$2" }]);
 });
 
 test('the header is bold and cells wrap', async () => {
-  const bytes = await writeWorkbook([createSheet([['text']])]);
+  const bytes = await writeBytes([createSheet([['text']])]);
   const archive = await JSZip.loadAsync(bytes);
   const parser = new XMLParser({ ignoreAttributes: false, attributeNamePrefix: '' });
   const parsePart = async (path) => parser.parse(await archive.file(path).async('string'), true);
@@ -73,7 +79,7 @@ test.each([
   ['lines', Array.from({ length: 3000 }, (_, index) => `${index} of the testimony`).join('\n')],
   ['surrogate pairs', `x${'😀'.repeat(20_000)}`],
 ])('%s past the cell limit continue in further rows', async (_, text) => {
-  const [, ...rows] = readSheetRows(await writeWorkbook([createSheet([['5:3', text]])]));
+  const [, ...rows] = readSheetRows(await writeBytes([createSheet([['5:3', text]])]));
   expect(rows.length).toBeGreaterThan(1);
   expect(rows.every(([citation]) => citation === '5:3')).toBe(true);
   expect(rows.map(([, part]) => part.replace('[continued]\n', '')).join('')).toBe(text);
@@ -81,7 +87,7 @@ test.each([
 
 test('worksheet names become valid and unique', async () => {
   const names = ['A/B [2026]', 'a b 2026', "O'Neil", 'x'.repeat(40), 'x'.repeat(41), '?'];
-  const bytes = await writeWorkbook(names.map((name) => createSheet([['text']], { name })));
+  const bytes = await writeBytes(names.map((name) => createSheet([['text']], { name })));
   expect(readWorkbook(bytes).SheetNames).toEqual([
     'A B 2026',
     'a b 2026 (2)',

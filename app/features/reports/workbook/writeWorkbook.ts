@@ -6,7 +6,7 @@ import type { Worksheet } from '@/data/core/report';
 import { drainStream } from '@/features/case-package/drainStream';
 import { t } from '@/i18n';
 import { addCellStyles } from './cellStyles';
-import { concatenateBytes, SharedStrings, writeRows, type XmlBuffer } from './worksheetRows';
+import { SharedStrings, writeRows, type XmlBuffer } from './worksheetRows';
 
 const MAX_WORKSHEET_NAME_LENGTH = 31;
 // The share of the progress bar that writing the rows takes; zipping takes the rest.
@@ -85,8 +85,9 @@ async function rewritePart(
  */
 export async function writeWorkbook(
   worksheets: readonly Worksheet[],
+  writeChunk: (bytes: Uint8Array) => Promise<void>,
   { signal, onProgress, pageHeader = null }: WorkbookOptions = {},
-): Promise<Uint8Array> {
+): Promise<void> {
   const yieldIfDue = createYieldPoint(signal);
   const workbook = utils.book_new();
   const sharedStrings = new SharedStrings();
@@ -116,13 +117,11 @@ export async function writeWorkbook(
   // SheetJS leaves the entries' dates invalid.
   archive.forEach((_, entry) => void (entry.date = new Date()));
 
-  const chunks: Uint8Array[] = [];
   await drainStream(archive.generateInternalStream({ type: 'uint8array' }), {
     onChunk: async (bytes, { percent }) => {
-      chunks.push(bytes);
+      await writeChunk(bytes);
       onProgress?.(ROWS_FRACTION + ((1 - ROWS_FRACTION) * percent) / 100);
       await yieldIfDue();
     },
   });
-  return concatenateBytes(chunks);
 }
