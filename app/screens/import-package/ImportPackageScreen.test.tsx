@@ -19,7 +19,7 @@ async function pickOwnPackage(getContent = (bytes) => bytes) {
   const bytes = await exportPackageBytes(data, (await addCompleteCase(data)).caseId);
   await renderApp(services);
   services.queuePickedFiles({ name: 'Smith.zip', content: getContent(bytes) });
-  await pressControl(/Import.* package/);
+  await pressControl('Import Package');
   return { services, data, bytes };
 }
 
@@ -102,7 +102,7 @@ test('a package imports from a connected account', async () => {
   await connectCloudAccount({ data, storage: services.storage }, 'dropbox');
   await renderApp(services);
 
-  await pressControl(/Import.* package/);
+  await pressControl('Import Package');
   await pressControl(/^Dropbox/);
   await pressText('Smith.zip');
   await pressControl('Open');
