@@ -14,6 +14,7 @@ import { CaseHomeScreen } from '@/screens/case-home/CaseHomeScreen';
 import { CaseListScreen } from '@/screens/case-list/CaseListScreen';
 import { CiteCheckScreen } from '@/screens/cite-check/CiteCheckScreen';
 import { ClipsScreen } from '@/screens/clips/ClipsScreen';
+import { ExcerptsScreen } from '@/screens/excerpts/ExcerptsScreen';
 import { ExhibitViewerScreen } from '@/screens/exhibit-viewer/ExhibitViewerScreen';
 import { ExhibitsScreen } from '@/screens/exhibits/ExhibitsScreen';
 import { ExportCaseScreen } from '@/screens/export-case/ExportCaseScreen';
@@ -85,6 +86,7 @@ export function RootNavigator(): ReactNode {
             <Stack.Screen name="WordIndex" component={WordIndexScreen} />
             <Stack.Screen name="Reports" component={ReportsScreen} />
             <Stack.Screen name="ReportPreview" component={ReportPreviewScreen} />
+            <Stack.Screen name="Excerpts" component={ExcerptsScreen} />
             <Stack.Screen name="ExportCase" component={ExportCaseScreen} />
             <Stack.Screen name="ImportPackage" component={ImportPackageScreen} />
             <Stack.Screen name="TrialSets" component={TrialSetsScreen} />

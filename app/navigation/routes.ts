@@ -5,6 +5,7 @@ import type { Report } from '@/data/core/report';
 import type { LineRange } from '@/data/ranges/lineRange';
 import type { DocumentRequest } from '@/features/outputs/outputs';
 import type { CiteCheckReportRequest } from '@/features/cite-check/buildCiteCheckReport';
+import type { ExcerptCitation } from '@/features/excerpts/excerptSources';
 import type { SearchReportRequest } from '@/features/reports/buildSearchReport';
 import type { SlideRequest } from '@/features/reports/buildSlide';
 import type { ReportFile } from '@/features/reports/reportDocument';
@@ -61,6 +62,8 @@ export type RouteParams = {
     | { kind: 'saved'; report: Report }
     /** A file from `generateReport`, or null if there was nothing to report. */
     | { kind: 'generated'; file: ReportFile | null; request: DocumentRequest };
+  /** `title` names the source of the citations on the screen. It never reaches the file. */
+  Excerpts: { caseId: string; title: string; citations: ExcerptCitation[] };
   ExportCase: { caseId: string; transcriptId?: string };
   ImportPackage: { file: PickedFile };
   TrialSets: { caseId: string };

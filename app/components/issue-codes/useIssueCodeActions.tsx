@@ -10,6 +10,7 @@ import { getAnchor } from '@/components/overlays/Sheet';
 import { useDialogs } from '@/components/overlays/useDialogs';
 import { DeleteIssueCodeDialog } from './DeleteIssueCodeDialog';
 import { useIssueCodeForm } from './useIssueCodeForm';
+import { useOpenExcerpts } from './useOpenExcerpts';
 
 /** Returns the function that shows an issue code's action list. */
 export function useIssueCodeActions(
@@ -21,6 +22,7 @@ export function useIssueCodeActions(
   const { showActions } = useDialogs();
   const { showToast } = useToast();
   const { showEditCodeForm } = useIssueCodeForm();
+  const openExcerpts = useOpenExcerpts();
 
   async function confirmAndDelete(issueCode: IssueCodeWithUsage): Promise<void> {
     const targets = await listReassignmentTargets(database, issueCode.id);
@@ -43,6 +45,11 @@ export function useIssueCodeActions(
           label: t('issueCodes.testimony.openTrialSet'),
           icon: 'swap-horizontal-outline',
           run: () => navigation.navigate('TrialSet', params),
+        },
+        issueCode.usageCount > 0 && {
+          label: t('excerpts.open'),
+          icon: 'documents-outline',
+          run: () => openExcerpts(issueCode),
         },
         {
           label: t('issueCodes.testimony.importList'),

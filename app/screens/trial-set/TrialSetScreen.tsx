@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useOpenExcerpts } from '@/components/issue-codes/useOpenExcerpts';
 import { ColorDot } from '@/components/ui/ColorDot';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
@@ -7,6 +8,7 @@ import { Screen } from '@/components/ui/Screen';
 import { EmptySet } from '@/components/trial/EmptySet';
 import { loadTrialSet } from '@/features/trial-designations/loadTrialSet';
 import { formatTrialSetLabel } from '@/features/trial-designations/trialSets';
+import { useAction } from '@/hooks/useAction';
 import { useQuery } from '@/hooks/useQuery';
 import { t } from '@/i18n';
 import type { ScreenProps } from '@/navigation/routes';
@@ -16,6 +18,7 @@ export function TrialSetScreen({ navigation, route }: ScreenProps<'TrialSet'>): 
   const { issueCodeId } = route.params;
   const setQuery = useQuery(loadTrialSet, issueCodeId);
   const issueCode = setQuery.value?.issueCode;
+  const openExcerpts = useAction(useOpenExcerpts());
   return (
     <Screen>
       <Header
@@ -23,6 +26,13 @@ export function TrialSetScreen({ navigation, route }: ScreenProps<'TrialSet'>): 
         subtitle={issueCode?.trialSet ? formatTrialSetLabel(issueCode.trialSet) : undefined}
         leading={issueCode && <ColorDot color={issueCode.color} size={16} />}
       >
+        {issueCode && setQuery.value?.items.length !== 0 && (
+          <IconButton
+            icon="documents-outline"
+            label={t('excerpts.open')}
+            onPress={() => openExcerpts(issueCode)}
+          />
+        )}
         <IconButton
           icon="download-outline"
           label={t('trial.import.title')}

@@ -1,0 +1,80 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { addDesignation, buildPages } from '../../../test/helpers/fixtures';
+import {
+  createTestDevice,
+  enterText,
+  openCase,
+  pressControl,
+  pressText,
+} from '../../../test/helpers/renderApp';
+import { readPdfPages } from '../../../test/helpers/reportFiles';
+import { addTrialCase } from '../../../test/helpers/trialFixtures';
+import { updateTranscript } from '@/data/repositories/transcriptRepository';
+
+/** Opens the screen for a set that cites Doe 5 and, with a sustained objection, 9, and Lindqvist 7. */
+async function openExcerpts() {
+  const { services, data } = await createTestDevice();
+  const pages = buildPages({ pageCount: 12 });
+  pages[0].textBefore = 'UNITED STATES DISTRICT COURT';
+  const { doe, lindqvist, plaintiffSet } = await addTrialCase(data, { pages });
+  await addDesignation(data, doe.id, plaintiffSet.id, '5:1-5:4', { note: 'Private' });
+  await addDesignation(data, doe.id, plaintiffSet.id, '9:1', { ruling: 'sustained' });
+  await addDesignation(data, lindqvist.id, plaintiffSet.id, '7:1');
+  await data.database.write((transaction) =>
+    updateTranscript(transaction, doe.id, { briefExhibit: 'B' }),
+  );
+  await openCase(services);
+  await pressControl(/^Issue Codes/);
+  await pressControl('Actions for Their list');
+  await pressText('Excerpts for filing');
+  await screen.findByText('1 page of testimony: 5');
+  return services;
+}
+
+/** Returns the slip sheet's text or the heading of each page of the shared file. */
+async function shareHeadings(services) {
+  await pressControl('Generate');
+  await pressControl('Share');
+  await waitFor(() => expect(services.sharedFiles).toHaveLength(1));
+  const [{ name, bytes }] = services.sharedFiles;
+  const pages = readPdfPages(bytes);
+  expect([name, ...pages].join()).not.toMatch(/Their list|Smith Marine|Private/);
+  return pages.map((text) => /Transcript page \d+|Unnumbered page/.exec(text)?.[0] ?? text);
+}
+
+test('the first witness’s file has the exhibit letter, the caption and no sustained page', async () => {
+  const services = await openExcerpts();
+  expect(await shareHeadings(services)).toEqual([
+    'Exhibit B',
+    'Unnumbered page',
+    'Transcript page 5',
+  ]);
+});
+
+test('sustained designations are included on request', async () => {
+  await openExcerpts();
+  await pressControl('Include sustained designations', 'switch');
+  expect(screen.getByText('2 pages of testimony: 5, 9')).toBeOnTheScreen();
+});
+
+test('all witnesses go into one file', async () => {
+  const services = await openExcerpts();
+  await pressControl('All in one', 'radio');
+  expect(await shareHeadings(services)).toEqual(
+    expect.arrayContaining(['Transcript page 5', 'Transcript page 7']),
+  );
+});
+
+test('the user removes the slip sheet and chooses a certificate that was not found', async () => {
+  const services = await openExcerpts();
+  await screen.findByText(/^No certificate was found/);
+  await enterText('Slip sheet', '');
+  await pressControl('Reporter’s certificate: Not included');
+  await pressText('Page 12');
+  await pressControl('Done');
+  expect(await shareHeadings(services)).toEqual([
+    'Unnumbered page',
+    'Transcript page 5',
+    'Transcript page 12',
+  ]);
+});
