@@ -34,6 +34,7 @@ import {
   updateOutlineItem,
 } from '@/data/repositories/outlineRepository';
 import { renameExhibit } from '@/features/exhibits/exhibitActions';
+import { moveDesignations } from '@/features/annotations/designationWrites';
 
 const SEED_COUNT = Number(process.env.SEED_COUNT ?? 6);
 const FIRST_SEED = Number(process.env.FIRST_SEED ?? 1);
@@ -88,7 +89,14 @@ function createEdits({ next, pick }, typeText) {
     editAny(({ flagged }) => ({ flagged: !flagged })),
     editAny(() => ({ response: typeText(), ruling: pick(['sustained', 'overruled']) })),
     editAny(({ objections }) => ({ objections: [...objections, typeText()] })),
-    editAny(({ range }) => (range.start.page > 500 ? {} : { range: parseRange(pickCitation()) })),
+    withRecord(
+      'designations',
+      (data, { id, range }) =>
+        range.start.page < 500 &&
+        data.database.write((transaction) =>
+          moveDesignations(transaction, [{ id, range: parseRange(pickCitation()) }]),
+        ),
+    ),
     withRecord('designations', (data, { id }) => deleteDesignations(data, [id])),
     ({ data }, { transcripts }) =>
       addMarkup(data, transcripts[0].id, 'note', pickCitation(), typeText()),

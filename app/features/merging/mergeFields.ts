@@ -136,7 +136,7 @@ export function mergeFields(
     const hasYourEdits = includesVersion(theirVersion, yourVersion);
     if (hasTheirEdits && !hasYourEdits) continue;
     const [yourValue, theirValue] = [yours.values[field], theirs.values[field]];
-    const isSameValue = yourValue === theirValue || isEqual(yourValue, theirValue);
+    const isSameValue = yourValue === theirValue || isEqual(yourValue ?? null, theirValue ?? null);
     if (hasYourEdits && !hasTheirEdits) {
       setField(field, theirVersion ?? [], isSameValue ? yourValue : theirValue);
     } else if (isSameValue) {

@@ -321,6 +321,18 @@ describe('two copies', () => {
     await expectIntegrity(lawyer.data);
   });
 
+  test('make one of two designations that a third copy has combined', async () => {
+    const [second, third] = [await createColleague(), await createColleague('Rosa Vega')];
+    const [doe, notice] = [await findDoe(second), await findNotice(second)];
+    await addDesignation(second.data, doe.id, notice.id, '3:5', { note: 'Second' });
+    await editNoted(third, { range: parseRange('3:5') });
+    await sendReview(second, third);
+
+    await sendReview(third, second);
+
+    expect(await describeCopy(second)).toEqual(await describeCopy(third));
+  });
+
   test('list a deletion under its author', async () => {
     const colleague = await createColleague();
     await deleteDesignations(colleague.data, [(await findNoted(colleague)).id]);

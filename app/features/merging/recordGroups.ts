@@ -58,20 +58,18 @@ export async function createGroups(
   await forEachInBatches(sortedEntries, ROW_BATCH_SIZE, yieldIfDue, (entry) => {
     const { origins, recordId } = entry.version;
     let group: RecordGroup = { type, id: recordId, origins, entries: [entry], live: null };
-    for (const origin of origins) {
-      const other = groupByOrigin.get(origin);
-      if (!other || other === group) continue;
+    for (const other of new Set(origins.map((origin) => groupByOrigin.get(origin)))) {
+      if (!other) continue;
       const isOtherFirst =
         getPriority(other.entries[0] as Entry) <= getPriority(group.entries[0] as Entry);
       const [survivor, absorbed] = isOtherFirst ? [other, group] : [group, other];
       survivor.entries.push(...absorbed.entries);
       survivor.origins = uniteVersions(survivor.origins, absorbed.origins);
       groups.delete(absorbed);
-      for (const sharedOrigin of survivor.origins) groupByOrigin.set(sharedOrigin, survivor);
       group = survivor;
     }
     groups.add(group);
-    for (const origin of origins) groupByOrigin.set(origin, group);
+    for (const origin of group.origins) groupByOrigin.set(origin, group);
   });
   return [...groups];
 }

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { AuthorFilter } from '@/components/authors/AuthorFilter';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -28,8 +28,9 @@ interface AnnotationListProps {
 /** The designations or notes, below a filter by author if the case has several. */
 export function AnnotationList(props: AnnotationListProps): ReactNode {
   const styles = useStyles();
+  const { panels } = useReaderStores();
   const { authors } = useContent((content) => content.authorIndex);
-  const [filterKey, setFilterKey] = useState<string | null>(null);
+  const filterKey = usePanels((state) => state.filterAuthorKey);
   // Undoing a merge can remove the chosen author.
   const authorKey =
     authors.length > 1 && authors.some(({ key }) => key === filterKey) ? filterKey : null;
@@ -40,7 +41,7 @@ export function AnnotationList(props: AnnotationListProps): ReactNode {
           <AuthorFilter
             authors={authors}
             authorKey={authorKey}
-            onChange={setFilterKey}
+            onChange={(filterAuthorKey) => panels.setState({ filterAuthorKey })}
             contentStyle={styles.filterContent}
           />
         </View>

@@ -16,6 +16,8 @@ export interface PanelState {
   sidebarTab: SidebarTab;
   /** Limits the sidebar's lists and the slider's marks. Empty means all codes. */
   filterCodeIds: string[];
+  /** Limits the sidebar's lists. Null means everyone. */
+  filterAuthorKey: string | null;
   /** A null `exhibitId` shows the list of exhibits. `mentionPosition` is the tapped link's line. */
   exhibitPane: { exhibitId: string | null; mentionPosition?: LinePosition } | null;
   /** The viewport before the exhibit pane first moved it. */
@@ -43,6 +45,7 @@ export function createPanelStore(search: PanelState['search'], opensVideo = fals
     isSidebarOpen: true,
     sidebarTab: 'designations',
     filterCodeIds: [],
+    filterAuthorKey: null,
     exhibitPane: null,
     exhibitOrigin: null,
     videoPane: opensVideo ? {} : null,
