@@ -6,7 +6,7 @@ import { endsSentence, findTurns, isIndented, type TextTurn } from './findTurns'
 import { encodeLineTag } from './lineTags';
 
 /**
- * The version of what is derived from a transcript's text: line tags, examiners and the search
+ * The version of what is derived from a transcript's text: line tags and the search
  * index. Raise it when their rules change, and start-up derives them again for stored transcripts.
  */
 export const ANALYSIS_VERSION = 2;

@@ -4,16 +4,12 @@ import type { RestrictionLevel } from '@/data/core/transcriptText';
 import type { TaggedPage } from '@/data/exchanges/tagLines';
 
 /** A page with what was derived from the whole transcript, so that it can be read on its own. */
-export interface StoredPage extends TaggedPage {
-  /** The lawyer who is examining at the end of the page, such as `Mr. Reyes`. */
-  examiner: string | null;
-}
+export type StoredPage = TaggedPage;
 
 export interface PageRow extends Record<string, SqlValue> {
   page: number;
   line_mask: number;
   line_tags: string;
-  examiner: string | null;
   line_texts: string;
   line_timestamps: string | null;
   text_before: string | null;
@@ -37,7 +33,6 @@ export function toPageRow(storedPage: StoredPage): PageRow {
     page,
     line_mask: numbering.lineMask,
     line_tags: storedPage.lineTags,
-    examiner: storedPage.examiner,
     line_texts: lines.map(({ text }) => text.replaceAll(LINE_SEPARATOR, ' ')).join(LINE_SEPARATOR),
     line_timestamps: hasTimestamps
       ? lines.map(({ timestamp }) => timestamp ?? '').join(LINE_SEPARATOR)
@@ -63,6 +58,5 @@ export function toStoredPage(row: PageRow): StoredPage {
     textAfter: row.text_after,
     ...(row.legend_level && { legend: { text: row.legend_text ?? '', level: row.legend_level } }),
     lineTags: row.line_tags,
-    examiner: row.examiner,
   };
 }

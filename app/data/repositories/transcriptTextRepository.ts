@@ -2,7 +2,6 @@ import { chunk } from 'es-toolkit';
 import { containsPosition, type LinePosition, type LineRange } from '@/data/ranges/lineRange';
 import { findPageIndex, type PageNumbering } from '@/data/ranges/pageNumbering';
 import { createYieldPoint } from '@/data/core/progress';
-import { findLastExaminer } from '@/data/core/speakers';
 import type { TranscriptLine, TranscriptPage } from '@/data/core/transcriptText';
 import type { SqlReader, SqlTransaction } from '@/data/database/Database';
 import { insertRows } from '@/data/database/insertRows';
@@ -55,11 +54,8 @@ export async function insertTranscriptText(
   const locator = await findLocator(transaction, transcriptId);
   if (!locator) throw new Error(`Transcript not found: transcriptId ${transcriptId}`);
   const taggedPages = await tagLines(pages);
-  let examiner: string | null = null;
-  await insertRows(transaction, 'transcript_pages', taggedPages, (page) => {
-    examiner = findLastExaminer(page.lines.map((line) => line.text).join('\n')) ?? examiner;
-    return { transcript_key: locator.transcriptKey, ...toPageRow({ ...page, examiner }) };
-  });
+  await insertRows(transaction, 'transcript_pages', taggedPages, (page) => ({
+ transcript_key: locator.transcriptKey, ...toPageRow(page) }));
   await indexTranscript(transaction, locator, taggedPages);
   await transaction.run(
     'UPDATE transcripts SET text_version = text_version + 1, analysis_version = ? WHERE id = ?',

@@ -14,10 +14,9 @@ export interface LineMention {
 export interface PageHeading {
   /** Null for text without a page number. */
   page: number | null;
-  examiner: string | null;
 }
 
-const UNNUMBERED_HEADING: PageHeading = { page: null, examiner: null };
+const UNNUMBERED_HEADING: PageHeading = { page: null };
 
 interface RowFields {
   heading: PageHeading;
@@ -87,9 +86,9 @@ function findMentionsByLineKey(pages: readonly StoredPage[]): Map<number, LineMe
 /** Builds the rows of consecutive pages. */
 export function buildReaderRows(pages: readonly StoredPage[]): ReaderRow[] {
   const mentionsByKey = findMentionsByLineKey(pages);
-  return pages.flatMap(({ page, lines, examiner, textBefore, textAfter }): ReaderRow[] => {
+  return pages.flatMap(({ page, lines, textBefore, textAfter }): ReaderRow[] => {
     const headerKey = getPageHeaderKey(page);
-    const heading = { page, examiner };
+    const heading = { page };
     const firstPosition = { page, line: lines[0]?.line ?? 1 };
     const lastPosition = { page, line: lines.at(-1)?.line ?? 1 };
     const lineRows = lines.map(({ line, text, timestamp }): LineRow => {

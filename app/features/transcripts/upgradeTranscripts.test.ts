@@ -17,7 +17,7 @@ async function createOutdatedCase() {
   const second = await addTranscript(data, caseId, { pages });
   const expectedPages = await getPages(data.database, first.id);
   await data.database.write(async (transaction) => {
-    await transaction.run("UPDATE transcript_pages SET line_tags = '', examiner = NULL");
+    await transaction.run("UPDATE transcript_pages SET line_tags = ''");
     await transaction.run('UPDATE transcripts SET analysis_version = 0');
   });
   return { data, first, second, expectedPages };

@@ -1,6 +1,7 @@
-import { uniqBy } from 'es-toolkit';
+import { uniq, uniqBy } from 'es-toolkit';
 import type { Examination, NamedExamination, Transcript, Witness } from '@/data/core/entities';
 import { compareNames } from '@/data/core/names';
+import { hasOverlap, type LineRange } from '@/data/ranges/lineRange';
 import { t } from '@/i18n';
 
 export type WitnessName = Pick<Witness, 'id' | 'name'>;
@@ -31,4 +32,12 @@ export function formatExamination({
 /** `Jordan Doe · Cross by Ms. Okafor` in a day in court, and without the name in a deposition. */
 export function formatNamedExamination(examination: NamedExamination): string {
   return [examination.witnessName, formatExamination(examination)].filter(Boolean).join(' · ');
+}
+
+/** Names who testifies in `range` of a day in court. It is empty if nobody does, or one is unknown. */
+export function formatWitnessesOfRange({ examinations }: Transcript, range: LineRange): string {
+  const names = examinations
+    .filter((examination) => hasOverlap(examination.range, range))
+    .map(({ witnessName }) => witnessName);
+  return names.includes(null) ? '' : uniq(names).join(', ');
 }

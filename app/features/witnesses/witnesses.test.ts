@@ -104,6 +104,7 @@ describe('scopes', () => {
     const { columns, rows } = content.worksheets[0];
     const startIndex = columns.findIndex(({ header }) => header === 'Start');
     expect(rows.map((row) => row[startIndex])).toEqual(expectedStarts);
+    expect(rows[0][0]).toBe('Jordan Doe (Trial, day 2)');
   });
 });
 

@@ -5,6 +5,7 @@ import type { SqlTransaction } from '@/data/database/Database';
 
 const WITNESS_SCHEMA = `
 ALTER TABLE cases ADD COLUMN case_number TEXT;
+ALTER TABLE transcript_pages DROP COLUMN examiner;
 
 CREATE TABLE witnesses (
   id TEXT PRIMARY KEY,

@@ -6,6 +6,7 @@ import {
   formatCalendarDate,
   formatDeponentAndVolume,
 } from '@/features/transcripts/transcriptLabels';
+import { formatWitnessesOfRange } from '@/features/witnesses/witnessLabels';
 import type { ListingEntry, ListingRemark } from './listing';
 
 /** Returns a function that gives `Jordan Doe, Vol. 1 · Mar 3, 2026`, formatted once a transcript. */
@@ -37,7 +38,9 @@ export function listEmphasisRemarks(entry: ListingEntry): ListingRemark[] {
 }
 
 export function listRemarks(entry: ListingEntry): ListingRemark[] {
+  const witnesses = formatWitnessesOfRange(entry.transcript, entry.range);
   return [
+    ...(witnesses ? [{ label: t('common.scope.witness'), text: witnesses }] : []),
     ...(entry.remarks ?? []),
     ...listNoteRemarks(entry),
     ...createRangeRemarks('flagged', entry.flagRanges),

@@ -6,6 +6,7 @@ import { t } from '@/i18n';
 import { formatOutputTitle } from '@/features/outputs/outputNames';
 import { formatDeponentAndVolume } from '@/features/transcripts/transcriptLabels';
 import { appendDateField } from '@/features/reports/reportDocument';
+import { formatWitnessesOfRange } from '@/features/witnesses/witnessLabels';
 import { formatCitations, listEmphasisRemarks, listNoteRemarks } from './describeEntry';
 import type { Listing, ListingEntry, ListingRemark } from './listing';
 import { formatPlainExcerpt, formatPlainLine, listPlainHeaderFields } from './plainTestimony';
@@ -50,8 +51,13 @@ export async function renderListingWorksheets(
     return flagRanges.length > 0 ? `${yesText} (${formatCitations(flagRanges)})` : noText;
   }
 
+  function formatSource({ transcript, range }: ListingEntry): string {
+    const witnesses = formatWitnessesOfRange(transcript, range);
+    return witnesses ? `${witnesses} (${formatDeponent(transcript)})` : formatDeponent(transcript);
+  }
+
   const allColumns: ListingColumn[] = [
-    { key: 'deponent', width: 24, getCell: (entry) => formatDeponent(entry.transcript) },
+    { key: 'deponent', width: 24, getCell: formatSource },
     { key: 'date', width: 14, getCell: (entry) => ({ date: entry.transcript.date }) },
     { key: 'start', width: 9, getCell: (entry) => formatLinePosition(entry.range.start) },
     { key: 'end', width: 9, getCell: (entry) => formatLinePosition(entry.range.end) },

@@ -83,7 +83,7 @@ export function CaseHomeHeader({
   return (
     <Header
       title={name}
-      subtitle={[formatCaseNumber(overview.case), formatContents(overview)]
+      subtitle={[!isCompact && formatCaseNumber(overview.case), formatContents(overview)]
         .filter(Boolean)
         .join(' · ')}
     >

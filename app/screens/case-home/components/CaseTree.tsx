@@ -88,6 +88,7 @@ export function CaseTree({
         <TranscriptRow
           node={row}
           issueShares={overview.issueSharesByKey.get(shareKey) ?? []}
+          hasVideo={overview.playableTranscriptIds.includes(row.transcript.id)}
           indent={row.witnessId ? 0 : getIndent(row.depth - 1, levelWidth)}
           hasSeparator={row.isLastChild || row.witnessId === null}
           onShowActions={(event) => showTranscriptActions(row, event)}

@@ -27,6 +27,7 @@ const SECTION_INDENT = 40;
 interface TranscriptRowProps {
   node: TranscriptNode;
   issueShares: readonly IssueShare[];
+  hasVideo: boolean;
   indent: number;
   hasSeparator: boolean;
   onShowActions: (event: GestureResponderEvent) => void;
@@ -53,23 +54,35 @@ function describeNode({ transcript, witnessId, ranges }: TranscriptNode): {
   };
 }
 
-function Badges({ transcript }: { transcript: Transcript }): ReactNode {
+function Badges({ transcript, hasVideo }: { transcript: Transcript; hasVideo: boolean }): ReactNode {
+  const styles = useStyles();
   const status = useTestimonyStatus(transcript.id);
+  const erratumCount = status?.errata.length ?? 0;
+  const labels = compact([
+    hasVideo && t('witnesses.badges.video'),
+    erratumCount > 0 && t('witnesses.badges.errata', { count: erratumCount }),
+  ]);
+  if (!status?.legend && labels.length === 0) return null;
   return (
-    <>
+    <View style={styles.badges}>
+      {labels.map((label) => (
+        <View key={label} style={styles.badge}>
+          <AppText variant="caption" color="textSecondary">
+            {label}
+          </AppText>
+        </View>
+      ))}
       {status?.legend && (
-        <LegendBadge
-          legend={status.legend}
-          isPartial={!status.isWhollyRestricted(transcript.pageCount)}
-        />
+        <LegendBadge legend={status.legend} isPartial={!status.isWhollyRestricted(transcript.pageCount)} />
       )}
-    </>
+    </View>
   );
 }
 
 export function TranscriptRow({
   node,
   issueShares,
+  hasVideo,
   indent,
   hasSeparator,
   onShowActions,
@@ -84,9 +97,9 @@ export function TranscriptRow({
   const countText = t('common.designationCount', { count: designationCount });
   const range = ranges?.[0] && createLineRange(ranges[0].start);
 
-  const designationSummary = (
+  const designationSummary = designationCount > 0 && (
     <View style={styles.summary}>
-      {designationCount > 0 && <IssueShareBar shares={issueShares} width={isCompact ? 72 : 110} />}
+      <IssueShareBar shares={issueShares} width={isCompact ? 72 : 110} />
       <AppText variant="secondary" color="textSecondary" style={!isCompact && styles.count}>
         {countText}
       </AppText>
@@ -112,7 +125,7 @@ export function TranscriptRow({
             <AppText variant="secondary" color="textSecondary" style={styles.text}>
               {details.map((detail) => (ranges ? detail : preventLineBreaks(detail))).join(' · ')}
             </AppText>
-            <Badges transcript={transcript} />
+            <Badges transcript={transcript} hasVideo={hasVideo} />
           </View>
           {transcript.duplicateNumber !== null && (
             <AppText variant="secondary" color="textSecondary">
@@ -151,6 +164,8 @@ const useStyles = createStyles(({ colors }) => ({
   texts: { flex: 1 },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.md },
   text: { flexShrink: 1 },
+  badges: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', gap: 6, paddingVertical: 2 },
+  badge: { paddingHorizontal: 6, borderRadius: 6, backgroundColor: colors.fill },
   titleColumn: { minWidth: 104 },
   summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
   count: { minWidth: 112, textAlign: 'right' },

@@ -2,29 +2,37 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { LegendBadge } from '@/components/testimony/TestimonyNotices';
 import { AppText, HEADER_FONT_SCALE } from '@/components/ui/AppText';
+import { compareLinePositions, type LinePosition } from '@/data/ranges/lineRange';
 import { createStyles } from '@/design/theme';
 import { SPACING } from '@/design/tokens';
 import type { PageHeading } from '@/features/reader/readerRows';
 import { createPageRange } from '@/features/testimony/TestimonyStatus';
+import { formatNamedExamination } from '@/features/witnesses/witnessLabels';
 import { t } from '@/i18n';
-import { useDerivedContent, useViewport } from '@/screens/reader/stores/readerStores';
+import { useContent, useDerivedContent, useViewport } from '@/screens/reader/stores/readerStores';
 
 interface PageBandProps {
   heading: PageHeading;
-  /** For text without a page number, the page whose legend covers it. */
-  legendPage: number;
+  /** The line at or next to the band, whose legend and examination it shows. */
+  position: LinePosition;
   isPinned?: boolean;
 }
 
 /** Names a page. Its height does not depend on `heading`, so the pinned band never moves the list. */
 export function PageBand({
-  heading: { page, examiner },
-  legendPage,
+  heading: { page },
+  position,
   isPinned,
 }: PageBandProps): ReactNode {
   const styles = useStyles();
-  const examination = examiner && t('reader.examination', { examiner });
-  const legend = useDerivedContent(({ status }) => status.getLegend(createPageRange(legendPage)));
+  const examination = useContent(({ transcript }) =>
+    transcript.examinations.find(
+      ({ range }) => range.start.page <= position.page && compareLinePositions(position, range.end) <= 0,
+    ),
+  );
+  // An examination of no kind, examiner or witness says nothing about the page.
+  const isDescribed = examination && (examination.kind !== 'examination' || (examination.examiner ?? examination.witnessName) !== null);
+  const legend = useDerivedContent(({ status }) => status.getLegend(createPageRange(position.page)));
   return (
     <View
       accessible
@@ -43,7 +51,7 @@ export function PageBand({
         maxFontSizeMultiplier={HEADER_FONT_SCALE}
         style={styles.detail}
       >
-        {page === null ? t('reader.unnumbered.detail') : examination}
+        {page === null ? t('reader.unnumbered.detail') : isDescribed && formatNamedExamination(examination)}
       </AppText>
     </View>
   );
@@ -52,8 +60,8 @@ export function PageBand({
 /** The band of the page that the top row belongs to. */
 export function PinnedPageBand(): ReactNode {
   const heading = useViewport((state) => state.topRow.heading);
-  const legendPage = useViewport((state) => state.topRow.position.page);
-  return <PageBand heading={heading} legendPage={legendPage} isPinned />;
+  const position = useViewport((state) => state.topRow.position);
+  return <PageBand heading={heading} position={position} isPinned />;
 }
 
 const useStyles = createStyles(({ colors }) => ({

@@ -12,7 +12,7 @@ export function TranscriptRow({ row }: { row: ReaderRow }): ReactNode {
     case 'line':
       return <TranscriptLineRow row={row} />;
     case 'band':
-      return <PageBand heading={row.heading} legendPage={row.position.page} />;
+      return <PageBand heading={row.heading} position={row.position} />;
     case 'unnumberedText':
       return <UnnumberedTextRow text={row.text} />;
   }
