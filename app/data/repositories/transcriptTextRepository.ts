@@ -55,7 +55,9 @@ export async function insertTranscriptText(
   if (!locator) throw new Error(`Transcript not found: transcriptId ${transcriptId}`);
   const taggedPages = await tagLines(pages);
   await insertRows(transaction, 'transcript_pages', taggedPages, (page) => ({
- transcript_key: locator.transcriptKey, ...toPageRow(page) }));
+    transcript_key: locator.transcriptKey,
+    ...toPageRow(page),
+  }));
   await indexTranscript(transaction, locator, taggedPages);
   await transaction.run(
     'UPDATE transcripts SET text_version = text_version + 1, analysis_version = ? WHERE id = ?',

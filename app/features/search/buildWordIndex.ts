@@ -1,5 +1,6 @@
 import { forEachInBatches } from '@/data/core/forEachInBatches';
 import { createYieldPoint } from '@/data/core/progress';
+import { isRangeInScope, type ScopeRanges } from '@/data/core/scope';
 import { foldPages } from '@/data/core/searchChunks';
 import { foldText, isInsideWord, removePossessive } from '@/data/core/searchText';
 import type { SqlReader } from '@/data/database/Database';
@@ -110,6 +111,7 @@ function findEntries(
 export async function buildWordIndex(
   sql: SqlReader,
   transcriptId: string,
+  scopeRanges: ScopeRanges = null,
 ): Promise<WordIndexEntry[]> {
   const pages = await getPages(sql, transcriptId);
   const entryByKey = await createEntries(pages);
@@ -123,10 +125,11 @@ export async function buildWordIndex(
     while ((lines[lineIndex]?.endOffset ?? Infinity) <= offset) lineIndex += 1;
     if (lastLineIndexByEntry.get(entry) === lineIndex) return;
     lastLineIndexByEntry.set(entry, lineIndex);
+    const position = lines[lineIndex] as LinePosition;
+    if (scopeRanges && !isRangeInScope(scopeRanges, { start: position, end: position })) return;
     entry.hitCount += 1;
     if (entry.hitCount > MAX_LISTED_POSITION_COUNT) return;
-    const { page, line } = lines[lineIndex] as LinePosition;
-    entry.positions.push({ page, line });
+    entry.positions.push({ page: position.page, line: position.line });
   }
 
   for (let wordOffset = 0, wordCount = 1; wordOffset < text.length; wordCount += 1) {

@@ -21,6 +21,7 @@ import { listWitnesses } from '@/data/repositories/witnessRepository';
 import { createCase } from '@/features/cases/caseActions';
 import { formatBriefCitation } from '@/features/citations/formatBriefCitation';
 import { buildOutput } from '@/features/outputs/outputs';
+import { buildWordIndex } from '@/features/search/buildWordIndex';
 import { applyReplacement } from '@/features/transcript-replace/applyReplacement';
 import { planReplacement, planRestoration } from '@/features/transcript-replace/planReplacement';
 import { deleteTranscript } from '@/features/transcripts/deleteTranscript';
@@ -68,6 +69,11 @@ async function addVariant() {
 }
 
 describe('scopes', () => {
+  test('the word index counts only the lines in scope', async () => {
+    const entries = await buildWordIndex(data.database, trialDay.id, [parseRange('1:7-1:10')]);
+    expect(entries.find(({ key }) => key === 'seal').positions).toEqual([{ page: 1, line: 10 }]);
+  });
+
   test('a witness covers their deposition and their part of a trial day', async () => {
     const scope = { kind: 'witness', witnessId: deposition.witnessId };
     const transcripts = await listTranscripts(data.database, caseId, scope);

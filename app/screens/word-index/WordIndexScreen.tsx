@@ -1,18 +1,20 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ExaminationPicker } from '@/components/scope/ScopeSelector';
 import { Chip } from '@/components/ui/Chip';
 import { Header } from '@/components/ui/Header';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
-import type { Transcript } from '@/data/core/entities';
+import type { Scope, Transcript } from '@/data/core/entities';
+import { getScopeRanges } from '@/data/core/scope';
 import type { SqlReader } from '@/data/database/Database';
 import { getTranscript } from '@/data/repositories/transcriptRepository';
 import { SPACING } from '@/design/tokens';
 import { useSizeClass } from '@/design/useSizeClass';
 import { buildWordIndex, type WordIndexEntry } from '@/features/search/buildWordIndex';
 import { formatTranscriptLabel } from '@/features/transcripts/transcriptLabels';
-import { useQuery } from '@/hooks/useQuery';
+import { useQuery, useQueryValue } from '@/hooks/useQuery';
 import { t } from '@/i18n';
 import type { ScreenProps } from '@/navigation/routes';
 import { WordList } from './components/WordList';
@@ -20,19 +22,21 @@ import { WordList } from './components/WordList';
 async function loadWordIndex(
   sql: SqlReader,
   transcriptId: string,
+  scope: Scope,
 ): Promise<{ transcript: Transcript; entries: WordIndexEntry[] }> {
-  return {
-    transcript: await getTranscript(sql, transcriptId),
-    entries: await buildWordIndex(sql, transcriptId),
-  };
+  const transcript = await getTranscript(sql, transcriptId);
+  const entries = await buildWordIndex(sql, transcriptId, getScopeRanges(transcript, scope));
+  return { transcript, entries };
 }
 
 export function WordIndexScreen({ route }: ScreenProps<'WordIndex'>): ReactNode {
   const { isCompact } = useSizeClass();
   const [filterText, setFilterText] = useState('');
   const [hasStopWords, setHasStopWords] = useState(false);
-  const indexQuery = useQuery(loadWordIndex, route.params.transcriptId);
-  const transcript = indexQuery.value?.transcript;
+  const { transcriptId } = route.params;
+  const [scope, setScope] = useState<Scope>({ kind: 'transcript', transcriptId });
+  const indexQuery = useQuery(loadWordIndex, transcriptId, scope);
+  const transcript = useQueryValue(useQuery(getTranscript, transcriptId));
   const filterField = (
     <View style={[styles.filters, isCompact ? styles.compactFilters : styles.regularFilters]}>
       <SearchField
@@ -57,9 +61,19 @@ export function WordIndexScreen({ route }: ScreenProps<'WordIndex'>): ReactNode 
         {!isCompact && filterField}
       </Header>
       {isCompact && filterField}
+      {transcript && transcript.examinations.length > 1 && (
+        <View style={styles.compactFilters}>
+          <ExaminationPicker transcripts={[transcript]} scope={scope} onChange={setScope} />
+        </View>
+      )}
       <QueryView query={indexQuery}>
         {(wordIndex) => (
-          <WordList {...wordIndex} filterText={filterText.trim()} hasStopWords={hasStopWords} />
+          <WordList
+            {...wordIndex}
+            scope={scope}
+            filterText={filterText.trim()}
+            hasStopWords={hasStopWords}
+          />
         )}
       </QueryView>
     </Screen>

@@ -7,6 +7,7 @@ import { ListMessage } from '@/components/ui/ListMessage';
 import { ListToolbar } from '@/components/ui/ListToolbar';
 import { SearchField } from '@/components/ui/SearchField';
 import { useTextSizeClass } from '@/components/ui/useTextSizeClass';
+import { listPlayableTranscriptIds } from '@/data/repositories/recordingRepository';
 import { createStyles } from '@/design/theme';
 import { SPACING } from '@/design/tokens';
 import { getShareKey, type CaseOverview } from '@/features/cases/loadCaseOverview';
@@ -16,6 +17,7 @@ import {
   listTreeRows,
   type TreeRow,
 } from '@/features/folders/caseTree';
+import { useQuery, useQueryValue } from '@/hooks/useQuery';
 import { t } from '@/i18n';
 import { useAppNavigation } from '@/navigation/routes';
 import { getIndent } from '@/screens/case-home/getIndent';
@@ -57,6 +59,7 @@ export function CaseTree({
   );
   const showTranscriptActions = useTranscriptActions(overview);
   const { showWitnessActions } = useWitnessActions(overview);
+  const playableIds = useQueryValue(useQuery(listPlayableTranscriptIds, overview.case.id));
   const [filterText, setFilterText] = useState('');
   const isFiltering = filterText.trim() !== '';
   // A group that was collapsed earlier must not hide a match, so each filter has its own toggles.
@@ -88,7 +91,7 @@ export function CaseTree({
         <TranscriptRow
           node={row}
           issueShares={overview.issueSharesByKey.get(shareKey) ?? []}
-          hasVideo={overview.playableTranscriptIds.includes(row.transcript.id)}
+          hasVideo={playableIds?.includes(row.transcript.id) ?? false}
           indent={row.witnessId ? 0 : getIndent(row.depth - 1, levelWidth)}
           hasSeparator={row.isLastChild || row.witnessId === null}
           onShowActions={(event) => showTranscriptActions(row, event)}

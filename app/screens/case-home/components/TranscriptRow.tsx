@@ -54,7 +54,13 @@ function describeNode({ transcript, witnessId, ranges }: TranscriptNode): {
   };
 }
 
-function Badges({ transcript, hasVideo }: { transcript: Transcript; hasVideo: boolean }): ReactNode {
+function Badges({
+  transcript,
+  hasVideo,
+}: {
+  transcript: Transcript;
+  hasVideo: boolean;
+}): ReactNode {
   const styles = useStyles();
   const status = useTestimonyStatus(transcript.id);
   const erratumCount = status?.errata.length ?? 0;
@@ -73,7 +79,10 @@ function Badges({ transcript, hasVideo }: { transcript: Transcript; hasVideo: bo
         </View>
       ))}
       {status?.legend && (
-        <LegendBadge legend={status.legend} isPartial={!status.isWhollyRestricted(transcript.pageCount)} />
+        <LegendBadge
+          legend={status.legend}
+          isPartial={!status.isWhollyRestricted(transcript.pageCount)}
+        />
       )}
     </View>
   );

@@ -19,20 +19,22 @@ interface PageBandProps {
 }
 
 /** Names a page. Its height does not depend on `heading`, so the pinned band never moves the list. */
-export function PageBand({
-  heading: { page },
-  position,
-  isPinned,
-}: PageBandProps): ReactNode {
+export function PageBand({ heading: { page }, position, isPinned }: PageBandProps): ReactNode {
   const styles = useStyles();
   const examination = useContent(({ transcript }) =>
     transcript.examinations.find(
-      ({ range }) => range.start.page <= position.page && compareLinePositions(position, range.end) <= 0,
+      ({ range }) =>
+        range.start.page <= position.page && compareLinePositions(position, range.end) <= 0,
     ),
   );
   // An examination of no kind, examiner or witness says nothing about the page.
-  const isDescribed = examination && (examination.kind !== 'examination' || (examination.examiner ?? examination.witnessName) !== null);
-  const legend = useDerivedContent(({ status }) => status.getLegend(createPageRange(position.page)));
+  const isDescribed =
+    examination &&
+    (examination.kind !== 'examination' ||
+      (examination.examiner ?? examination.witnessName) !== null);
+  const legend = useDerivedContent(({ status }) =>
+    status.getLegend(createPageRange(position.page)),
+  );
   return (
     <View
       accessible
@@ -51,7 +53,9 @@ export function PageBand({
         maxFontSizeMultiplier={HEADER_FONT_SCALE}
         style={styles.detail}
       >
-        {page === null ? t('reader.unnumbered.detail') : isDescribed && formatNamedExamination(examination)}
+        {page === null
+          ? t('reader.unnumbered.detail')
+          : isDescribed && formatNamedExamination(examination)}
       </AppText>
     </View>
   );

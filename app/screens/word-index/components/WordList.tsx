@@ -3,7 +3,7 @@ import { useDeferredValue, useMemo, type ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import type { Transcript } from '@/data/core/entities';
+import type { Scope, Transcript } from '@/data/core/entities';
 import { getFilterKey, type WordIndexEntry } from '@/features/search/buildWordIndex';
 import { STOP_WORDS } from '@/features/search/stopWords';
 import { t } from '@/i18n';
@@ -43,6 +43,8 @@ function buildRows(
 
 interface WordListProps {
   transcript: Transcript;
+  /** What a search for a word covers. */
+  scope: Scope;
   entries: readonly WordIndexEntry[];
   filterText: string;
   hasStopWords: boolean;
@@ -50,6 +52,7 @@ interface WordListProps {
 
 export function WordList({
   transcript,
+  scope,
   entries,
   hasStopWords,
   ...props
@@ -61,7 +64,6 @@ export function WordList({
     [entries, filterText, hasStopWords],
   );
   const { caseId } = transcript;
-  const scope = { kind: 'transcript', transcriptId: transcript.id } as const;
 
   if (entries.length === 0) {
     return (
