@@ -12,14 +12,9 @@ import { searchTranscripts } from '@/features/search/searchTranscripts';
 import { joinLines } from '@/features/testimony/quotations';
 import { createPageRange } from '@/features/testimony/TestimonyStatus';
 import { compareQuotation, getWordSpans, type Comparison, type WordSpan } from './compareQuotation';
-import {
-  changesMeaning,
-  matchQuotation,
-  parseQuotation,
-  type Alteration,
-  type QuotationMatch,
-  type Segment,
-} from './matchQuotation';
+import { changesMeaning, type Alteration, type QuotationMatch } from './alterations';
+import { matchQuotation } from './matchQuotation';
+import { parseQuotation, type Segment } from './parseQuotation';
 import type { BriefQuotation } from './parseBrief';
 import { splitIntoWords, type Word } from './words';
 

@@ -2,7 +2,7 @@ import { diffArrays } from 'diff';
 import { groupBy, maxBy } from 'es-toolkit';
 import type { TextSpan } from '@/data/core/transcriptText';
 import type { LinePosition } from '@/data/ranges/lineRange';
-import type { Segment, Term } from './matchQuotation';
+import type { Segment, Term } from './parseQuotation';
 import { joinWords, type Word } from './words';
 
 /** Words that a misquotation can add or drop and still be compared with the same passage. */

@@ -5,7 +5,7 @@ import { t } from '@/i18n';
 import type { Finding } from './checkBrief';
 import type { QuotationCheck } from './checkQuotation';
 import type { Pinpoint } from './findMentions';
-import type { Alteration } from './matchQuotation';
+import type { Alteration } from './alterations';
 
 export interface Verdict {
   label: string;

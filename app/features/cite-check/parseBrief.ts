@@ -13,7 +13,7 @@ import {
   type QuotedSpan,
 } from './findQuotations';
 
-export const MAX_CITATION_COUNT = 5000;
+const MAX_CITATION_COUNT = 5000;
 const MAX_SENTENCE_LENGTH = 2000;
 
 export interface BriefQuotation {
@@ -61,7 +61,7 @@ function findIndexFrom(spans: readonly TextSpan[], offset: number): number {
 /** The body or one footnote. */
 class BriefPart {
   readonly citations: BriefCitation[] = [];
-  readonly groups: Group[] = [];
+  readonly citationGroups: Group[] = [];
   private quotations: QuotedSpan[] = [];
   private maskedText = '';
   /** The offset at which each sentence starts, in order. */
@@ -95,7 +95,7 @@ class BriefPart {
 
     for (const mention of mentions.filter(isOutsideBlocks)) {
       const { startOffset, endOffset } = mention;
-      const last = this.groups.at(-1);
+      const last = this.citationGroups.at(-1);
       const gap =
         last &&
         startOffset - last.endOffset < 600 &&
@@ -112,8 +112,8 @@ class BriefPart {
       };
       this.citations.push(citation);
       if (!sibling)
-        this.groups.push({ startOffset, endOffset, members: [], canCiteTestimony: false });
-      const group = this.groups.at(-1) as Group;
+        this.citationGroups.push({ startOffset, endOffset, members: [], canCiteTestimony: false });
+      const group = this.citationGroups.at(-1) as Group;
       group.members.push(citation);
       group.endOffset = endOffset;
       group.canCiteTestimony ||= canCiteTestimony(mention);
@@ -123,28 +123,28 @@ class BriefPart {
 
   /** Returns the group with which this part starts, if it does. */
   getLeadingGroup(): Group | undefined {
-    const [group] = this.groups;
+    const [group] = this.citationGroups;
     return group && SIGNAL.test(this.text.slice(0, group.startOffset)) ? group : undefined;
   }
 
   /** Lets the leading group of a footnote stand at its reference, unless the body cites there itself. */
   addFootnoteGroups(groupByOffset: ReadonlyMap<number, Group>): void {
     const footnoteGroups = [...groupByOffset].flatMap(([offset, group]) => {
-      const index = findIndexFrom(this.groups, offset);
-      const [previous, next] = [this.groups[index - 1], this.groups[index]];
+      const index = findIndexFrom(this.citationGroups, offset);
+      const [previous, next] = [this.citationGroups[index - 1], this.citationGroups[index]];
       const isCitedInBody =
         (next?.canCiteTestimony && this.isSignal(offset, next.startOffset)) ||
         (previous && offset - previous.endOffset < 4);
       return isCitedInBody ? [] : [{ ...group, startOffset: offset, endOffset: offset + 1 }];
     });
-    this.groups.push(...footnoteGroups);
-    this.groups.sort((first, second) => first.startOffset - second.startOffset);
+    this.citationGroups.push(...footnoteGroups);
+    this.citationGroups.sort((first, second) => first.startOffset - second.startOffset);
   }
 
   /** Gives each citation its sentence and the quotations that it is cited for. */
   async attachContext(yieldIfDue: YieldPoint): Promise<void> {
-    for (const [index, group] of this.groups.entries()) {
-      const sentence = this.getSentence(group, this.groups[index - 1]);
+    for (const [index, group] of this.citationGroups.entries()) {
+      const sentence = this.getSentence(group, this.citationGroups[index - 1]);
       for (const member of group.members) member.sentence ||= sentence;
       await yieldIfDue();
     }
@@ -204,8 +204,8 @@ class BriefPart {
       return;
     }
 
-    const index = findIndexFrom(this.groups, endOffset);
-    const [previous, next] = [this.groups[index - 1], this.groups[index]];
+    const index = findIndexFrom(this.citationGroups, endOffset);
+    const [previous, next] = [this.citationGroups[index - 1], this.citationGroups[index]];
     const sentence = this.getSentenceSpan(startOffset);
     const isAdjacent = (group: Group | undefined): boolean =>
       group !== undefined &&
@@ -218,7 +218,7 @@ class BriefPart {
     };
 
     if (next && isAdjacent(next)) {
-      const following = this.groups[index + 1];
+      const following = this.citationGroups[index + 1];
       if (next.canCiteTestimony) attach(next, true);
       else if (isAdjacent(following)) attach(following, false);
     } else if (

@@ -201,6 +201,12 @@ export function CiteCheckResults({ caseId, brief, onRestart }: CiteCheckResultsP
                 disabled={!actions.hasRanges}
                 onPress={actions.codeAll}
               />
+              <FooterButton
+                icon={isCompact ? undefined : 'document-text-outline'}
+                label={t('citeCheck.actions.excerpts')}
+                disabled={!actions.hasRanges}
+                onPress={actions.openExcerpts}
+              />
             </FooterBar>
           </>
         )}

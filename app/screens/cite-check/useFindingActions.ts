@@ -17,6 +17,7 @@ import { useAppNavigation } from '@/navigation/routes';
 interface FindingActions {
   hasRanges: boolean;
   codeAll: () => Promise<void>;
+  openExcerpts: () => Promise<void>;
   openReport: () => void;
   /** Asks which transcript every citation with the source of `finding` means. */
   chooseSource: (finding: Finding) => Promise<void>;
@@ -83,6 +84,10 @@ export function useFindingActions(
         showToast(t('search.code.created', { count: ids.length, name }), {
           undo: () => deleteDesignations(data, ids),
         });
+    }),
+    openExcerpts: useAction(async () => {
+      if (await confirmIncomplete())
+        navigation.navigate('Excerpts', { caseId, title: briefName, citations });
     }),
     openReport: () =>
       navigation.navigate('ReportPreview', {
