@@ -25,6 +25,7 @@ function createTestPlayer(probeFile, listener) {
     /** `{ uri, startMs, endMs }` for each update that played with sound. */
     audibleSpans: [],
     async load(uri) {
+      pendingSeek = null;
       Object.assign(player, { uri, timeMs: 0, isPlaying: false });
       ({ durationMs } = await probeFile(uri));
     },

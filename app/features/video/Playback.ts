@@ -271,9 +271,10 @@ export class Playback {
     const { filePath } = file;
 
     const startSeek = (): void => {
+      // A file that was just loaded is at its start.
+      if (filePath === this.loadedPath || target.timeMs > 0) this.player.seek(target.timeMs);
       this.loadedPath = filePath;
       this.fileIndex = target.fileIndex;
-      this.player.seek(target.timeMs);
       if (this.state.isPlaying) this.player.play();
     };
     if (filePath === this.loadedPath) return startSeek();
