@@ -7,14 +7,15 @@ const OUTPUT_PATH = path.join(__dirname, '../sample-case/doe.mp4');
 const FONT_PATH =
   require.resolve('@expo-google-fonts/source-code-pro/600SemiBold/SourceCodePro_600SemiBold.ttf');
 
-const isInHead = 'lt(hypot(X-160,Y-68),26)';
-const isInShoulders = 'lt(hypot((X-160)/54,(Y-150)/50),1)*lt(Y,150)';
+const isInHead = 'lt(hypot(X-960,Y-400),156)';
+const isInShoulders = 'lt(hypot((X-960)/324,(Y-890)/300),1)*lt(Y,890)';
 const filters = [
-  'color=c=0x26303c:s=320x180:r=1:d=1',
+  'color=s=1920x1080:r=1:d=1',
   `geq=lum='if(${isInHead}+${isInShoulders},120,56)':cb=136:cr=123`,
+  'scale=640:360',
   // The silhouette is computed once, and repeated for each second.
   'loop=loop=-1:size=1',
-  `drawtext=fontfile='${FONT_PATH}':text='%{pts\\:gmtime\\:0\\:%M\\\\\\:%S}':fontsize=15:fontcolor=white:x=w-tw-8:y=8`,
+  `drawtext=fontfile='${FONT_PATH}':text='%{pts\\:gmtime\\:0\\:%M\\\\\\:%S}':fontsize=24:fontcolor=white:x=w-tw-16:y=16`,
 ];
 
 // One frame a second and few key frames keep 40 minutes small.
@@ -23,7 +24,7 @@ execFileSync(
   [
     ['-y', '-v', 'error', '-f', 'lavfi', '-i', filters.join(',')],
     ['-t', String(SAMPLE_RECORDING_DURATION_MS / 1000)],
-    ['-c:v', 'libx264', '-preset', 'veryslow', '-crf', '34', '-g', '120', '-bf', '0'],
+    ['-c:v', 'libx264', '-preset', 'veryslow', '-crf', '32', '-g', '120', '-bf', '0'],
     ['-pix_fmt', 'yuv420p', '-movflags', '+faststart', '-map_metadata', '-1', OUTPUT_PATH],
   ].flat(),
   { stdio: 'inherit' },

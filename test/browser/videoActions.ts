@@ -22,12 +22,12 @@ export function addVideoFiles(page, uploads) {
   return pickFiles(page, () => tapControl(page, 'Add files'), uploads);
 }
 
-/** Logs the target of each seek, and the media time whenever the element can be heard or seen. */
+/** Logs the time at which each seek ends, and the media time whenever the element can be heard or seen. */
 export function recordPlayback(page) {
   return page.evaluate(() => {
     const { videoElement } = globalThis.previewControls;
-    const log = (globalThis.playbackLog = { exposedTimes: [], seekTimes: [] });
-    videoElement.addEventListener('seeking', () => log.seekTimes.push(videoElement.currentTime));
+    const log = (globalThis.playbackLog = { exposedTimes: [], seekedTimes: [] });
+    videoElement.addEventListener('seeked', () => log.seekedTimes.push(videoElement.currentTime));
     setInterval(() => {
       const isVisible = !document.querySelector('[data-testid=video-cover]');
       const isExposed = !videoElement.muted || isVisible;

@@ -5,6 +5,7 @@ import { listExhibits } from '@/data/repositories/exhibitRepository';
 import { listFolders } from '@/data/repositories/folderRepository';
 import { listIssueCodes } from '@/data/repositories/issueCodeRepository';
 import { listMarkups } from '@/data/repositories/markupRepository';
+import { listLineTimes, listMediaFiles } from '@/data/repositories/recordingRepository';
 import { listReports } from '@/data/repositories/reportRepository';
 import { getSearchHistory } from '@/data/repositories/searchHistoryRepository';
 import { listReferencedFilePaths } from '@/data/repositories/storedFileRepository';
@@ -34,6 +35,8 @@ async function describeCase(data, { id, name }) {
     pages: await loadForTranscripts(getPages),
     designations: await loadForTranscripts(listDesignations),
     markups: await loadForTranscripts(listMarkups),
+    mediaFiles: await loadForTranscripts(listMediaFiles),
+    lineTimes: await loadForTranscripts(listLineTimes),
     issueCodes: await listIssueCodes(database, id),
     folders: await listFolders(database, id),
     exhibits: await listExhibits(database, id),

@@ -4,6 +4,9 @@ import { listReferencedFilePaths } from '@/data/repositories/storedFileRepositor
 export async function expectIntegrity({ database, files }) {
   expect(await database.getAll('PRAGMA integrity_check')).toEqual([{ integrity_check: 'ok' }]);
   expect(await database.getAll('PRAGMA foreign_key_check')).toEqual([]);
-  const storedFilePaths = await files.fileSystem.listFileNames(files.getUri(''));
+  const storedFilePaths = [
+    ...(await files.fileSystem.listFileNames(files.getUri(''))),
+    ...(await files.listMediaFilePaths()),
+  ];
   expect(storedFilePaths.sort()).toEqual((await listReferencedFilePaths(database)).sort());
 }

@@ -4,6 +4,7 @@ import { fileURLToPath } from 'node:url';
 import { listCases } from '@/data/repositories/caseRepository';
 import { listDesignations } from '@/data/repositories/designationRepository';
 import { listIssueCodes } from '@/data/repositories/issueCodeRepository';
+import { listMediaFiles } from '@/data/repositories/recordingRepository';
 import { listReplacedVersions } from '@/data/repositories/replacedVersionRepository';
 import { listTranscripts } from '@/data/repositories/transcriptRepository';
 import { editDesignation } from '@/features/annotations/designationActions';
@@ -22,6 +23,7 @@ import { saveReport } from '@/features/reports/savedReports';
 import { codeHits } from '@/features/search/codeHits';
 import { rememberSearch } from '@/features/search/searchHistory';
 import { searchTranscripts } from '@/features/search/searchTranscripts';
+import { toSourceFile } from '@/features/storage/sourceFile';
 import { restrictTestimony } from '@/features/testimony/restrictionActions';
 import { importTranscript } from '@/features/transcript-import/importTranscript';
 import {
@@ -30,6 +32,10 @@ import {
 } from '@/features/transcript-replace/applyReplacement';
 import { planReplacement, planRestoration } from '@/features/transcript-replace/planReplacement';
 import { deleteTranscript } from '@/features/transcripts/deleteTranscript';
+import { attachFiles } from '@/features/video/attachFiles';
+import { markLineTimes } from '@/features/video/lineTimeActions';
+import { removeMediaFile } from '@/features/video/mediaFiles';
+import { loadRecording } from '@/features/video/recordings';
 import { saveExamination } from '@/features/witnesses/examinationActions';
 import { combineWitnesses, separateWitness } from '@/features/witnesses/witnessActions';
 import { extendDesignations } from '@/features/trial-designations/extendDesignations';
@@ -39,6 +45,7 @@ import { importDesignationList } from '@/features/trial-designations/list-import
 import { parseDesignationList } from '@/features/trial-designations/list-parser/parseDesignationList';
 import { exportPackage } from '../helpers/casePackages';
 import { addErratum, parseRange } from '../helpers/fixtures';
+import { createTestMedia } from '../helpers/testMedia';
 
 const CASE_NAME = 'Fault case';
 const DETAILS = { deponent: 'J. Doe', date: '2026-03-03', volume: null, proceeding: 'deposition' };
@@ -155,6 +162,17 @@ export const USER_ACTIONS = {
     combineWitnesses(data, { caseId, id: first.witnessId }, { caseId, id: second.witnessId }),
   separateWitness: ({ data, caseId, transcripts: [, { id, witnessId }] }) =>
     separateWitness(data, { caseId, id: witnessId }, [id], 'R. Roe'),
+  attachVideo: ({ data, transcriptId, pickFile }) =>
+    attachFiles(
+      data,
+      createTestMedia(data.files.fileSystem),
+      transcriptId,
+      [pickFile('doe.mp4'), pickFile('doe.dvt')].map(toSourceFile),
+    ),
+  async trimClip({ data, transcriptId }) {
+    const marks = [{ position: { page: 2, line: 1 }, kind: 'end', timeMs: 51_700 }];
+    await markLineTimes(data, await loadRecording(data.database, transcriptId), marks);
+  },
   async replaceTranscript({ data, transcriptId, pickFile }) {
     await applyReplacement(
       data,
@@ -169,6 +187,9 @@ export const USER_ACTIONS = {
   async deleteReplacedVersion({ data, transcriptId }) {
     const [version] = await listReplacedVersions(data.database, transcriptId);
     await deleteReplacedVersion(data, version);
+  },
+  async removeMediaFile({ data, transcriptId }) {
+    await removeMediaFile(data, (await listMediaFiles(data.database, transcriptId))[0]);
   },
   async saveReport({ data, caseId }) {
     await saveReport(data, await generateReport(data, null, { ...REPORT_REQUEST, caseId }));

@@ -11,6 +11,8 @@ import {
 } from '../helpers/fixtures';
 import { PDF_CONTENT } from '../helpers/importFiles';
 import { createTemporaryDirectory, createTestData } from '../helpers/testData';
+import { buildMediaBytes } from '../helpers/testMedia';
+import { createSyncInput } from '../helpers/videoFixtures';
 
 /** Writes the files that USER_ACTIONS picks, and returns their directory. */
 export async function writeInputFiles() {
@@ -26,6 +28,8 @@ export async function writeInputFiles() {
   const contentByName = {
     'rough.txt': buildTranscriptText(roughPages),
     'final.txt': buildTranscriptText(buildPagesFromTexts(['PROCEEDINGS', '', '', ...roughTexts])),
+    'doe.mp4': buildMediaBytes(600_000),
+    'doe.dvt': createSyncInput(roughPages, [{ name: 'doe.mp4', durationMs: 600_000 }]).content,
     'exhibit.pdf': PDF_CONTENT,
     'package.zip': packageBytes,
     'review.zip': await exportPackageBytes(sender, caseId, { type: 'reviewFile' }),

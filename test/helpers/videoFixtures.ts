@@ -39,8 +39,16 @@ export async function attachInputs(data, transcriptId, inputs, options) {
 }
 
 /** Attaches a file of each of `durations`, by default one for all `pages`, and their sync file. */
-export function addRecording(data, transcriptId, pages, durations = [pages.length * 25 * MS_PER_LINE]) {
-  const streams = durations.map((durationMs, index) => ({ name: `doe ${index + 1}.mp4`, durationMs }));
+export function addRecording(
+  data,
+  transcriptId,
+  pages,
+  durations = [pages.length * 25 * MS_PER_LINE],
+) {
+  const streams = durations.map((durationMs, index) => ({
+    name: `doe ${index + 1}.mp4`,
+    durationMs,
+  }));
   return attachInputs(data, transcriptId, [
     ...streams.map(({ name, durationMs }) => createMediaInput(name, durationMs)),
     createSyncInput(pages, streams),

@@ -3,7 +3,12 @@ import { createUpload } from '../browser/importActions';
 import { openSampleCase, tapControl } from '../browser/previewActions';
 import { goToLine, openSampleTranscript, tapLine } from '../browser/readerActions';
 import { openTrialSet } from '../browser/trialActions';
-import { addVideoFiles, chooseVideoOption, createSampleUpload, openVideoPane } from '../browser/videoActions';
+import {
+  addVideoFiles,
+  chooseVideoOption,
+  createSampleUpload,
+  openVideoPane,
+} from '../browser/videoActions';
 import { captureScreenshot } from './captureScreenshot';
 
 test('watching in the Reader', async ({ page }) => {

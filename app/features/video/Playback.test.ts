@@ -33,7 +33,8 @@ async function setUpPlayback() {
     return spans;
   }
 
-  const createClips = (...citations) => citations.map((citation) => createClip(recording, parseRange(citation)));
+  const createClips = (...citations) =>
+    citations.map((citation) => createClip(recording, parseRange(citation)));
   return { ...videoCase, media, recording, createPlayback, createClips, listAudibleSpans };
 }
 
@@ -42,25 +43,42 @@ test('clips play in order, across files, and nothing between them', async () => 
   const playback = createPlayback();
   playback.playClips(createClips('1:2-1:3', '1:4', '1:25-2:1', '3:1'));
   await media.player.advance(20_000);
-  expect(listAudibleSpans()).toEqual([[2050, 7900], [48_050, 50_000], [50_050, 51_900], [100_050, 101_900]]);
-  expect(playback.store.getState()).toMatchObject({ isPlaying: false, isStopped: true, isCovered: true });
+  expect(listAudibleSpans()).toEqual([
+    [2050, 7900],
+    [48_050, 50_000],
+    [50_050, 51_900],
+    [100_050, 101_900],
+  ]);
+  expect(playback.store.getState()).toMatchObject({
+    isPlaying: false,
+    isStopped: true,
+    isCovered: true,
+  });
 });
 
 test('no rate, seek delay or order of clips makes other testimony audible', async () => {
   const { media, createPlayback, createClips, listAudibleSpans } = await setUpPlayback();
-  const citationArbitrary = fc.tuple(fc.integer({ min: 1, max: 3 }), fc.integer({ min: 1, max: 25 })).map((parts) => parts.join(':'));
+  const citationArbitrary = fc
+    .tuple(fc.integer({ min: 1, max: 3 }), fc.integer({ min: 1, max: 25 }))
+    .map((parts) => parts.join(':'));
   await fc.assert(
-    fc.asyncProperty(fc.array(citationArbitrary, { minLength: 1, maxLength: 5 }), fc.constantFrom(...PLAYBACK_RATES), fc.nat(30), async (citations, rate, seekUpdateCount) => {
-      const playback = createPlayback();
-      const clips = createClips(...citations);
-      media.player.seekUpdateCount = seekUpdateCount;
-      playback.setRate(rate);
-      playback.playClips(clips);
-      await media.player.advance(40_000);
-      const isInClip = (timeMs) => clips.some(({ start, end }) => start.timeMs <= timeMs && timeMs <= end.timeMs);
-      expect(listAudibleSpans().filter((span) => !span.every(isInClip))).toEqual([]);
-      expect(playback.store.getState().isStopped).toBe(true);
-    }),
+    fc.asyncProperty(
+      fc.array(citationArbitrary, { minLength: 1, maxLength: 5 }),
+      fc.constantFrom(...PLAYBACK_RATES),
+      fc.nat(30),
+      async (citations, rate, seekUpdateCount) => {
+        const playback = createPlayback();
+        const clips = createClips(...citations);
+        media.player.seekUpdateCount = seekUpdateCount;
+        playback.setRate(rate);
+        playback.playClips(clips);
+        await media.player.advance(40_000);
+        const isInClip = (timeMs) =>
+          clips.some(({ start, end }) => start.timeMs <= timeMs && timeMs <= end.timeMs);
+        expect(listAudibleSpans().filter((span) => !span.every(isInClip))).toEqual([]);
+        expect(playback.store.getState().isStopped).toBe(true);
+      },
+    ),
     { seed: 1, numRuns: 150 },
   );
 });
@@ -128,8 +146,15 @@ test('a removed file is named, and its clips are not playable', async () => {
   const playback = createPlayback();
   playback.setRecording(changedRecording);
   playback.playFrom(60_000);
-  expect(playback.store.getState()).toMatchObject({ isPlaying: false, errorMessage: 'doe 2.mp4 is not on this device.' });
-  expect(['1:24', '1:25-2:1'].map((citation) => createClip(changedRecording, parseRange(citation)).isPlayable)).toEqual([true, false]);
+  expect(playback.store.getState()).toMatchObject({
+    isPlaying: false,
+    errorMessage: 'doe 2.mp4 is not on this device.',
+  });
+  expect(
+    ['1:24', '1:25-2:1'].map(
+      (citation) => createClip(changedRecording, parseRange(citation)).isPlayable,
+    ),
+  ).toEqual([true, false]);
 });
 
 describe('a set', () => {
@@ -137,24 +162,42 @@ describe('a set', () => {
     const { data, caseId, transcriptId, addRecording } = await setUpVideoCase();
     await addRecording();
     const addSet = async (partyName, kind, designations) => {
-      const { id } = await addIssueCode(data, caseId, { name: partyName, trialSet: { partyName, kind } });
-      for (const [citation, ruling = null] of designations) await addDesignation(data, transcriptId, id, citation, { ruling });
+      const { id } = await addIssueCode(data, caseId, {
+        name: partyName,
+        trialSet: { partyName, kind },
+      });
+      for (const [citation, ruling = null] of designations)
+        await addDesignation(data, transcriptId, id, citation, { ruling });
       return id;
     };
-    const setId = await addSet('Smith', 'affirmative', [['2:1-2:10'], ['1:1-1:5'], ['1:4-1:6'], ['2:4-2:5', 'sustained']]);
+    const setId = await addSet('Smith', 'affirmative', [
+      ['2:1-2:10'],
+      ['1:1-1:5'],
+      ['1:4-1:6'],
+      ['2:4-2:5', 'sustained'],
+    ]);
     const counterId = await addSet('Acme', 'counter', [['1:6-1:8'], ['2:5']]);
     return { sql: data.database, transcriptId, setId, counterId };
   }
-  const formatCitations = (testimony) => listCitations(testimony).map(({ range }) => formatCitation(range));
+  const formatCitations = (testimony) =>
+    listCitations(testimony).map(({ range }) => formatCitation(range));
 
   test('plays in page order, without overlaps or sustained lines', async () => {
     const { sql, setId } = await setUpSets();
-    expect(formatCitations(await loadAdmittedTestimony(sql, [setId]))).toEqual(['1:1–1:6', '2:1–2:3', '2:6–2:10']);
+    expect(formatCitations(await loadAdmittedTestimony(sql, [setId]))).toEqual([
+      '1:1–1:6',
+      '2:1–2:3',
+      '2:6–2:10',
+    ]);
   });
 
   test('plays with a checked counter set, which cannot bring a sustained line back', async () => {
     const { sql, setId, counterId } = await setUpSets();
-    expect(formatCitations(await loadAdmittedTestimony(sql, [setId, counterId]))).toEqual(['1:1–1:8', '2:1–2:3', '2:6–2:10']);
+    expect(formatCitations(await loadAdmittedTestimony(sql, [setId, counterId]))).toEqual([
+      '1:1–1:8',
+      '2:1–2:3',
+      '2:6–2:10',
+    ]);
   });
 
   test('counts a shared line for each party, and once in the total', async () => {
@@ -162,7 +205,9 @@ describe('a set', () => {
     const testimony = await loadAdmittedTestimony(sql, [setId, counterId]);
     expect(computeRunTimes(testimony, await loadRecordings(sql, [transcriptId]))).toMatchObject({
       partyNames: ['Smith', 'Acme'],
-      witnessRows: [{ witnessName: 'J. Doe', partyTimes: [{ durationMs: 28_000 }, { durationMs: 6000 }] }],
+      witnessRows: [
+        { witnessName: 'J. Doe', partyTimes: [{ durationMs: 28_000 }, { durationMs: 6000 }] },
+      ],
       totalRow: { total: { durationMs: 32_000, isEstimated: false } },
     });
   });

@@ -1,8 +1,18 @@
 import { buildSyncFile } from '../../../test/helpers/buildSyncFile';
 import { exportPackageBytes, importPackageBytes } from '../../../test/helpers/casePackages';
 import { addTranscript, buildPages, buildPagesFromTexts } from '../../../test/helpers/fixtures';
-import { createTemporaryDirectory, createTestData, listTemporaryFiles } from '../../../test/helpers/testData';
-import { addRecording, attachInputs, createMediaInput, createSyncInput, setUpVideoCase } from '../../../test/helpers/videoFixtures';
+import {
+  createTemporaryDirectory,
+  createTestData,
+  listTemporaryFiles,
+} from '../../../test/helpers/testData';
+import {
+  addRecording,
+  attachInputs,
+  createMediaInput,
+  createSyncInput,
+  setUpVideoCase,
+} from '../../../test/helpers/videoFixtures';
 import { createNodeDataServices } from '../../../dev/node/nodeDataServices';
 import { CancellationError } from '@/data/core/errors';
 import { listLineTimes, listMediaFiles } from '@/data/repositories/recordingRepository';
@@ -33,19 +43,36 @@ describe('media files', () => {
 
   test.each([
     ['MPEG-1 by its name', 'doe.MPG', '', /MPEG-1.*H\.264 MP4/],
-    ['MPEG-1 under another name', 'doe.mp4', Uint8Array.of(0, 0, 1, 0xba, 0x21), /MPEG-1.*H\.264 MP4/],
-    ['an MP4 without a decoder', 'doe.mp4', '\0\0\0\x18ftypisom', /cannot play doe\.mp4.*H\.264 MP4/],
+    [
+      'MPEG-1 under another name',
+      'doe.mp4',
+      Uint8Array.of(0, 0, 1, 0xba, 0x21),
+      /MPEG-1.*H\.264 MP4/,
+    ],
+    [
+      'an MP4 without a decoder',
+      'doe.mp4',
+      '\0\0\0\x18ftypisom',
+      /cannot play doe\.mp4.*H\.264 MP4/,
+    ],
     ['an empty file', 'doe.mp4', '', /cannot play/],
     ['another sync format', 'doe.mdb', 'x', /MDB.*\.dvt/],
   ])('refuses %s, and keeps none of the others', async (_case, name, content, pattern) => {
     const videoCase = await setUpVideoCase();
-    await expectRefusal(videoCase.attach(createMediaInput('a.mp4', 5000), { name, content }), pattern);
+    await expectRefusal(
+      videoCase.attach(createMediaInput('a.mp4', 5000), { name, content }),
+      pattern,
+    );
     await expectNoFiles(videoCase);
   });
 
   test('that do not fit are refused before any download', async () => {
     const { data, transcriptId } = await setUpVideoCase();
-    const source = { name: 'doe.mp4', size: await data.files.fileSystem.getFreeSpace(), getLocalFile: jest.fn() };
+    const source = {
+      name: 'doe.mp4',
+      size: await data.files.fileSystem.getFreeSpace(),
+      getLocalFile: jest.fn(),
+    };
     await expectRefusal(attachFiles(data, {}, transcriptId, [source]), /need .* free/);
     expect(source.getLocalFile).not.toHaveBeenCalled();
   });
@@ -64,7 +91,9 @@ describe('media files', () => {
     const videoCase = await setUpVideoCase();
     const { data, transcriptId } = videoCase;
     const inputs = [createMediaInput('a.mp4', 5000)];
-    await expect(attachInputs(data, transcriptId, inputs, { signal: AbortSignal.abort() })).rejects.toThrow(CancellationError);
+    await expect(
+      attachInputs(data, transcriptId, inputs, { signal: AbortSignal.abort() }),
+    ).rejects.toThrow(CancellationError);
     await expectNoFiles(videoCase);
     expect(listTemporaryFiles(data)).toEqual([]);
   });
@@ -129,18 +158,30 @@ describe('media files', () => {
 });
 
 describe('a sync file', () => {
-  const createInput = (lines, streams = STREAMS) => ({ name: 'doe.DVT', content: buildSyncFile(lines, streams) });
-  const listTimedLines = (pages) => listPositionedLines(pages).map((line, index) => ({ ...line, timeMs: index * 2000 }));
+  const createInput = (lines, streams = STREAMS) => ({
+    name: 'doe.DVT',
+    content: buildSyncFile(lines, streams),
+  });
+  const listTimedLines = (pages) =>
+    listPositionedLines(pages).map((line, index) => ({ ...line, timeMs: index * 2000 }));
 
   test('gives run times before any media is attached', async () => {
     const { attach, pages, getSpan, load } = await setUpVideoCase();
-    expect(await attach(createSyncInput(pages, STREAMS))).toEqual({ mediaFileCount: 0, sync: { timedLineCount: 75, skippedLineCount: 0 } });
-    expect(await getSpan('2:1-2:3')).toMatchObject({ start: { timeMs: 50_000 }, end: { timeMs: 56_000, precision: 'exact' } });
+    expect(await attach(createSyncInput(pages, STREAMS))).toEqual({
+      mediaFileCount: 0,
+      sync: { timedLineCount: 75, skippedLineCount: 0 },
+    });
+    expect(await getSpan('2:1-2:3')).toMatchObject({
+      start: { timeMs: 50_000 },
+      end: { timeMs: 56_000, precision: 'exact' },
+    });
     expect((await load()).files).toMatchObject([{ name: 'doe.mp4', filePath: null }]);
   });
 
   test('is read in its declared encoding, with 0xA0 for spaces and an unnumbered row', async () => {
-    const { attach, getSpan } = await setUpVideoCase(buildPagesFromTexts(["Q.  Señor O'Neil & <who>?\nBY MR. REYES:", 'A.  Sí.']));
+    const { attach, getSpan } = await setUpVideoCase(
+      buildPagesFromTexts(["Q.  Señor O'Neil & <who>?\nBY MR. REYES:", 'A.  Sí.']),
+    );
     const lines = [
       { page: 1, line: 1, text: "Señor\xa0O'Neil\xa0&\xa0<who>?", timeMs: 1000 },
       { page: 1, line: 1, text: 'BY MR. REYES:', timeMs: 3000 },
@@ -153,25 +194,64 @@ describe('a sync file', () => {
 
   test('with few timed lines leaves the others as estimates', async () => {
     const { attach, pages, getSpan } = await setUpVideoCase();
-    await attach(createInput(listTimedLines(pages).map((line) => (line.line === 1 ? line : { ...line, timeMs: undefined }))));
-    expect(await getSpan('2:1-2:4')).toMatchObject({ start: { precision: 'exact' }, end: { precision: 'estimated' } });
+    await attach(
+      createInput(
+        listTimedLines(pages).map((line) =>
+          line.line === 1 ? line : { ...line, timeMs: undefined },
+        ),
+      ),
+    );
+    expect(await getSpan('2:1-2:4')).toMatchObject({
+      start: { precision: 'exact' },
+      end: { precision: 'estimated' },
+    });
   });
 
   test('gives no time to a line whose words differ', async () => {
     const { attach, getSpan } = await setUpVideoCase();
-    const { sync } = await attach(createSyncInput(buildPages({ textByPosition: { '2:2': 'Q.  Other.' } }), STREAMS));
+    const { sync } = await attach(
+      createSyncInput(buildPages({ textByPosition: { '2:2': 'Q.  Other.' } }), STREAMS),
+    );
     expect(sync.skippedLineCount).toBe(1);
     expect((await getSpan('2:2')).start.precision).toBe('estimated');
   });
 
   test.each([
-    ['another transcript', () => createSyncInput(buildPagesFromTexts(Array(75).fill('Q.  Who are you?')), STREAMS), /another transcript.*1:1/],
-    ['another volume', () => createSyncInput(buildPages({ firstPage: 200 }), STREAMS), /another transcript/],
-    ['a draft that is one line off', (pages) => createInput(listTimedLines(pages).map((line) => ({ ...line, line: line.line + 1 }))), /another transcript/],
+    [
+      'another transcript',
+      () => createSyncInput(buildPagesFromTexts(Array(75).fill('Q.  Who are you?')), STREAMS),
+      /another transcript.*1:1/,
+    ],
+    [
+      'another volume',
+      () => createSyncInput(buildPages({ firstPage: 200 }), STREAMS),
+      /another transcript/,
+    ],
+    [
+      'a draft that is one line off',
+      (pages) =>
+        createInput(listTimedLines(pages).map((line) => ({ ...line, line: line.line + 1 }))),
+      /another transcript/,
+    ],
     ['no times', (pages) => createInput(listPositionedLines(pages)), /no timed text/],
-    ['a missing end', (pages) => ({ name: 'doe.dvt', content: createSyncInput(pages, STREAMS).content.slice(0, 3000) }), /incomplete/],
-    ['an unknown stream', (pages) => createInput(listTimedLines(pages).map((line) => ({ ...line, stream: 4 }))), /incomplete/],
-    ['times past the end of its video', (pages) => createInput(listTimedLines(pages), [{ name: 'a.mp4', durationMs: 9000 }]), /cannot be matched/],
+    [
+      'a missing end',
+      (pages) => ({
+        name: 'doe.dvt',
+        content: createSyncInput(pages, STREAMS).content.slice(0, 3000),
+      }),
+      /incomplete/,
+    ],
+    [
+      'an unknown stream',
+      (pages) => createInput(listTimedLines(pages).map((line) => ({ ...line, stream: 4 }))),
+      /incomplete/,
+    ],
+    [
+      'times past the end of its video',
+      (pages) => createInput(listTimedLines(pages), [{ name: 'a.mp4', durationMs: 9000 }]),
+      /cannot be matched/,
+    ],
   ])('of or with %s is refused', async (_case, createFile, pattern) => {
     const videoCase = await setUpVideoCase();
     await expectRefusal(videoCase.attach(createFile(videoCase.pages)), pattern);
@@ -186,8 +266,14 @@ describe('a sync file', () => {
 
   test('orders the attached files as its streams', async () => {
     const { attach, pages, load } = await setUpVideoCase();
-    const streams = [{ name: 'morning.mp4', durationMs: 100_000 }, { name: 'afternoon.mp4', durationMs: 100_000 }];
-    await attach(...streams.map(({ name }) => createMediaInput(name, 100_000)), createSyncInput(pages, streams));
+    const streams = [
+      { name: 'morning.mp4', durationMs: 100_000 },
+      { name: 'afternoon.mp4', durationMs: 100_000 },
+    ];
+    await attach(
+      ...streams.map(({ name }) => createMediaInput(name, 100_000)),
+      createSyncInput(pages, streams),
+    );
     expect((await load()).files.map(({ name }) => name)).toEqual(['morning.mp4', 'afternoon.mp4']);
   });
 
@@ -201,7 +287,10 @@ describe('a sync file', () => {
     test('is converted to the times of each file', async () => {
       const { data, transcriptId, attach, pages } = await setUpVideoCase();
       await attach(createRunningInput(pages, [50_000, 100_000]));
-      expect((await listLineTimes(data.database, transcriptId))[26]).toMatchObject({ fileIndex: 1, timeMs: 2000 });
+      expect((await listLineTimes(data.database, transcriptId))[26]).toMatchObject({
+        fileIndex: 1,
+        timeMs: 2000,
+      });
     });
 
     test.each([
@@ -228,7 +317,10 @@ describe('a package', () => {
     await sender.addRecording();
     await sender.markTime('1:2', 'end', 3700);
     const data = await createTestData();
-    const { id: caseId } = await importPackageBytes(data, await exportPackageBytes(sender.data, sender.caseId, selection));
+    const { id: caseId } = await importPackageBytes(
+      data,
+      await exportPackageBytes(sender.data, sender.caseId, selection),
+    );
     const [{ id }] = await listTranscripts(data.database, caseId);
     return { sender, data, id };
   }
@@ -244,7 +336,9 @@ describe('a package', () => {
 
   test('for an expert has neither the trims nor the file names', async () => {
     const { data, id } = await sendPackage({ audience: 'expert' });
-    expect(new Set((await listLineTimes(data.database, id)).map(({ kind }) => kind))).toEqual(new Set(['syncFile']));
+    expect(new Set((await listLineTimes(data.database, id)).map(({ kind }) => kind))).toEqual(
+      new Set(['syncFile']),
+    );
     expect(await listMediaFiles(data.database, id)).toMatchObject([{ name: 'Recording 1' }]);
   });
 });

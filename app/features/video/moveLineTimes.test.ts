@@ -1,5 +1,9 @@
 import { writeTemporaryFile } from '../../../dev/sample-case/writeTemporaryFile';
-import { buildPages, buildPagesFromTexts, buildTranscriptText } from '../../../test/helpers/fixtures';
+import {
+  buildPages,
+  buildPagesFromTexts,
+  buildTranscriptText,
+} from '../../../test/helpers/fixtures';
 import { editWords, generateTurns, layOutTurns } from '../../../test/helpers/replaceVersions';
 import { createMediaInput, MS_PER_LINE, setUpVideoCase } from '../../../test/helpers/videoFixtures';
 import { listLineTimes } from '@/data/repositories/recordingRepository';
@@ -36,7 +40,12 @@ test('the time of a removed line is listed as lost', async () => {
   await videoCase.addRecording();
   const texts = listTexts(videoCase.pages).filter((_text, index) => index !== 30 && index !== 31);
   const { lineTimes } = await planPages(videoCase, buildPagesFromTexts(texts));
-  expect(lineTimes.lostPositions).toEqual(expect.arrayContaining([{ page: 2, line: 6 }, { page: 2, line: 7 }]));
+  expect(lineTimes.lostPositions).toEqual(
+    expect.arrayContaining([
+      { page: 2, line: 6 },
+      { page: 2, line: 7 },
+    ]),
+  );
 });
 
 test('after a reflow with edits, every exact time is on a line that starts with its word', async () => {
@@ -61,11 +70,16 @@ test('after a reflow with edits, every exact time is on a line that starts with 
 
 test('the time codes of a draft survive a final version without any', async () => {
   const pages = buildPages({ pageCount: 2 });
-  pages.flatMap(({ lines }) => lines).forEach((line, index) => (line.timestamp = `00:00:${10 + index}`));
+  pages
+    .flatMap(({ lines }) => lines)
+    .forEach((line, index) => (line.timestamp = `00:00:${10 + index}`));
   const videoCase = await setUpVideoCase(pages);
   await videoCase.attach(createMediaInput('doe.mp4', 90_000));
   await replacePages(videoCase, shiftPages(pages));
-  expect((await videoCase.getSpan('1:5')).start).toMatchObject({ timeMs: 11_000, precision: 'exact' });
+  expect((await videoCase.getSpan('1:5')).start).toMatchObject({
+    timeMs: 11_000,
+    precision: 'exact',
+  });
 });
 
 test('restoring the earlier version brings back the lost times', async () => {

@@ -10,20 +10,30 @@ const ANSWER = 'A.  It failed in March.';
 
 /** Each row is a time stamp or null, or a `[timestamp, text]` pair. Lines have four words. */
 async function setUpStamps(rows, durations = [3_600_000]) {
-  const pairs = rows.map((row, index) => (Array.isArray(row) ? row : [row, index % 2 ? ANSWER : QUESTION]));
+  const pairs = rows.map((row, index) =>
+    Array.isArray(row) ? row : [row, index % 2 ? ANSWER : QUESTION],
+  );
   const pages = buildPagesFromTexts(pairs.map(([, text]) => text));
   pages.flatMap(({ lines }) => lines).forEach((line, index) => (line.timestamp = pairs[index][0]));
   const videoCase = await setUpVideoCase(pages);
   if (durations.length > 0) {
-    await videoCase.attach(...durations.map((duration, index) => createMediaInput(`${index}.mp4`, duration)));
+    await videoCase.attach(
+      ...durations.map((duration, index) => createMediaInput(`${index}.mp4`, duration)),
+    );
   }
   return {
     ...videoCase,
     /** An estimate has `~` before it. */
     listStarts: async () =>
-      (await videoCase.load()).timeline.starts.map(({ timeMs, precision }) => (precision === 'exact' ? timeMs : `~${timeMs}`)),
-    listStretches: async () => (await videoCase.load()).timeline.stretches.map(({ position }) => formatLinePosition(position)),
-    formatRange: async (citation) => formatRunTime(getRunTime((await videoCase.load()).timeline, parseRange(citation))),
+      (await videoCase.load()).timeline.starts.map(({ timeMs, precision }) =>
+        precision === 'exact' ? timeMs : `~${timeMs}`,
+      ),
+    listStretches: async () =>
+      (await videoCase.load()).timeline.stretches.map(({ position }) =>
+        formatLinePosition(position),
+      ),
+    formatRange: async (citation) =>
+      formatRunTime(getRunTime((await videoCase.load()).timeline, parseRange(citation))),
   };
 }
 
@@ -35,7 +45,10 @@ describe('time codes', () => {
   });
 
   test('that restart belong to the next file', async () => {
-    const { listStarts } = await setUpStamps(['00:00:05', '00:00:50', '00:00:03', '00:00:08'], [60_000, 60_000]);
+    const { listStarts } = await setUpStamps(
+      ['00:00:05', '00:00:50', '00:00:03', '00:00:08'],
+      [60_000, 60_000],
+    );
     expect(await listStarts()).toEqual([5000, 50_000, 63_000, 68_000]);
   });
 
@@ -48,7 +61,10 @@ describe('time codes', () => {
   test('run through several files', async () => {
     const { load } = await setUpStamps(['00:00:05', '00:01:10'], [60_000, 60_000]);
     const { timeline } = await load();
-    expect(timeline.locateTime(timeline.starts[1].timeMs)).toEqual({ fileIndex: 1, timeMs: 10_000 });
+    expect(timeline.locateTime(timeline.starts[1].timeMs)).toEqual({
+      fileIndex: 1,
+      timeMs: 10_000,
+    });
   });
 
   test('lose only the one that is out of order', async () => {
@@ -58,12 +74,26 @@ describe('time codes', () => {
 });
 
 describe('time-of-day stamps', () => {
-  const TWO_STRETCHES = ['10:02:00', '10:02:04', ['10:02:08', '(Recess taken.)'], '10:20:00', '10:20:05'];
+  const TWO_STRETCHES = [
+    '10:02:00',
+    '10:02:04',
+    ['10:02:08', '(Recess taken.)'],
+    '10:20:00',
+    '10:20:05',
+  ];
 
   test.each([
     ['a recess note', TWO_STRETCHES, ['1:1', '1:4']],
-    ['a short discussion off the record', ['10:02:00', [null, '(Discussion off the record.)'], '10:02:09'], ['1:1', '1:3']],
-    ['an announcement', [['10:02:00', 'MR. REYES:  Off the record.'], '10:02:40', '10:02:44'], ['1:1', '1:2']],
+    [
+      'a short discussion off the record',
+      ['10:02:00', [null, '(Discussion off the record.)'], '10:02:09'],
+      ['1:1', '1:3'],
+    ],
+    [
+      'an announcement',
+      [['10:02:00', 'MR. REYES:  Off the record.'], '10:02:40', '10:02:44'],
+      ['1:1', '1:2'],
+    ],
     ['a long silence', ['10:02:00', '10:02:04', '10:09:00'], ['1:1', '1:3']],
     ['a pause to read', ['10:02:00', '10:02:04', '10:03:00'], ['1:1']],
     ['testimony about a lunch', [['10:02:00', 'Q.  Who was at lunch?'], '10:02:04'], ['1:1']],

@@ -1,7 +1,10 @@
 import { Directory, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
+import ReactNativeBlobUtil from 'react-native-blob-util';
 import { FileStore } from '@/data/files/FileStore';
 import { createDeviceFileSystem } from './deviceFileSystem';
+
+jest.mock('react-native-blob-util', () => ({ ios: { excludeFromBackupKey: jest.fn() } }));
 
 // jest-expo runs expo-file-system's JavaScript on the library's own in-memory native module.
 const fileSystem = createDeviceFileSystem('Pageline');
@@ -22,6 +25,15 @@ test('data lies outside the iOS Documents directory, and in the Android transfer
       ios: 'file:///mock/Library/Application%20Support/Pageline/',
       android: 'file:///mock/document/Pageline/',
     }),
+  );
+});
+
+test('media lies outside the Android transfer path, and is excluded from iOS backups', async () => {
+  await fileSystem.createMediaDirectory();
+
+  expect(files.getUri('doe.mp4')).not.toContain('/Pageline/');
+  expect(ReactNativeBlobUtil.ios.excludeFromBackupKey.mock.lastCall).toEqual(
+    Platform.select({ ios: ['/mock/Library/Application%20Support/Media-Pageline/'] }),
   );
 });
 

@@ -24,7 +24,9 @@ async function loadSource(player: VideoPlayer, uri: string): Promise<VideoTrack[
       if (tracks && player.status === 'readyToPlay') resolve(tracks);
     };
     subscriptions.push(
-      player.addListener('sourceLoad', ({ availableVideoTracks }) => {
+      player.addListener('sourceLoad', ({ videoSource, availableVideoTracks }) => {
+        // iOS also reports the empty source with which the player was created.
+        if (!videoSource) return;
         tracks = availableVideoTracks;
         resolveIfReady();
       }),

@@ -16,9 +16,16 @@ async function buildWorksheets() {
   const { id } = await addDesignation(data, doe.id, plaintiffSet.id, '1:1-2:10');
   await addDesignation(data, doe.id, counterSet.id, '2:9-2:12', { answeredIds: [id] });
   await addDesignation(data, lindqvist.id, plaintiffSet.id, '1:2');
-  const request = { ...createDefaultRequest(caseId, [plaintiffSet.id, counterSet.id]), columns: ['counter'], showsRunTimes: true };
+  const request = {
+    ...createDefaultRequest(caseId, [plaintiffSet.id, counterSet.id]),
+    columns: ['counter'],
+    showsRunTimes: true,
+  };
   const { worksheets } = (await buildOutput(data, request)).content;
-  const tables = worksheets.map(({ columns, rows }) => [columns.map(({ header }) => header), ...rows]);
+  const tables = worksheets.map(({ columns, rows }) => [
+    columns.map(({ header }) => header),
+    ...rows,
+  ]);
   return { tables, doe };
 }
 
@@ -40,6 +47,11 @@ test('the chart ends with totals by witness and party, in which estimates are la
 
 test('a chart with run times imports with the same ranges', async () => {
   const { tables, doe } = await buildWorksheets();
-  const listRanges = async (rows) => JSON.stringify(await parseDesignationList(Papa.unparse(rows), [doe]), (key, value) => (key === 'range' && value ? formatCitation(value) : value)).match(/"range":"[^"]+"/g);
-  expect(await listRanges([...tables[0], [], ...tables.at(-1)])).toEqual(await listRanges(tables[0].map((row) => [row[0], row[2]])));
+  const listRanges = async (rows) =>
+    JSON.stringify(await parseDesignationList(Papa.unparse(rows), [doe]), (key, value) =>
+      key === 'range' && value ? formatCitation(value) : value,
+    ).match(/"range":"[^"]+"/g);
+  expect(await listRanges([...tables[0], [], ...tables.at(-1)])).toEqual(
+    await listRanges(tables[0].map((row) => [row[0], row[2]])),
+  );
 });

@@ -18,7 +18,7 @@ import { useReaderStores, useSelection } from '@/screens/reader/stores/readerSto
 import { BAR_FONT_SCALE, ToolRow } from './ToolRow';
 
 /** The width, at the default text size, that the bar needs to float in one row. */
-export const FLOATING_BAR_WIDTH = 740;
+export const FLOATING_BAR_WIDTH = 800;
 
 /** One row that floats over the text or, without the room, two rows at the bottom edge. */
 export function SelectionBar({ isFloating }: { isFloating: boolean }): ReactNode {

@@ -25,6 +25,7 @@ export function TranscriptPane({ width, hasPositionBar }: TranscriptPaneProps): 
   const { isShort } = useSizeClass();
   const hasSelection = useSelection((state) => state.range !== null);
   const isSearchOpen = usePanels((state) => state.search !== null);
+  const hasSpokenLine = usePanels((state) => state.spokenLine !== null);
   const isTypingQuery = useIsKeyboardVisible() && isSearchOpen;
   const isBarFloating = width >= FLOATING_BAR_WIDTH * Math.max(1, fontScale);
   const isBarDocked = hasSelection && !isBarFloating;
@@ -43,7 +44,7 @@ export function TranscriptPane({ width, hasPositionBar }: TranscriptPaneProps): 
           style={styles.floatingControls}
           onLayout={({ nativeEvent }) => setFloatingHeight(nativeEvent.layout.height)}
         >
-          {!hasSelection && !isTypingQuery && hasPositionBar && <ReturnButton />}
+          {!hasSelection && !isTypingQuery && hasPositionBar && !hasSpokenLine && <ReturnButton />}
           {!hasSelection && !isTypingQuery && <FollowButton />}
           {isBarFloating && <SelectionBar isFloating />}
         </View>

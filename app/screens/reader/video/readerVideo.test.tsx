@@ -1,0 +1,167 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import {
+  addDesignation,
+  addIssueCode,
+  addRestriction,
+  buildPages,
+} from '../../../../test/helpers/fixtures';
+import {
+  createDeviceWithTranscript,
+  moveAppToBackground,
+  openReader,
+  tapLines,
+} from '../../../../test/helpers/readerActions';
+import { pressControl, TABLET_SIZE } from '../../../../test/helpers/renderApp';
+import {
+  addRecording,
+  attachInputs,
+  createMediaInput,
+  createSyncInput,
+} from '../../../../test/helpers/videoFixtures';
+import { TestimonyLine } from '@/components/testimony/TestimonyLine';
+import { listLineTimes } from '@/data/repositories/recordingRepository';
+
+jest.mock('@/components/testimony/TestimonyLine', () => {
+  const actualModule = jest.requireActual('@/components/testimony/TestimonyLine');
+  return { ...actualModule, TestimonyLine: jest.fn(actualModule.TestimonyLine) };
+});
+
+const PAGES = buildPages();
+
+async function openVideoPane(addRows) {
+  const device = await createDeviceWithTranscript(PAGES);
+  const { services } = device;
+  await addRows?.(device);
+  await openReader(services, TABLET_SIZE);
+  await pressControl('Video');
+  await screen.findByRole('button', { name: /^(Play video|Add files)$/ });
+  return { ...device, advance: (elapsedMs) => act(() => services.media.player.advance(elapsedMs)) };
+}
+
+const addSyncedRecording = ({ data, transcript }) => addRecording(data, transcript.id, PAGES);
+const addUnsyncedRecording = ({ data, transcript }) =>
+  attachInputs(data, transcript.id, [createMediaInput('doe.mp4', 600_000)]);
+
+test('a picked video and sync file play from a tapped line, with its caption', async () => {
+  const { services, advance } = await openVideoPane();
+  services.queuePickedFiles(
+    createMediaInput('doe.mp4', 150_000),
+    createSyncInput(PAGES, [{ name: 'doe.mp4', durationMs: 150_000 }]),
+  );
+  await pressControl('Add files');
+  await screen.findByText('Added 1 file. Synced 75 lines.');
+  await screen.findByRole('button', { name: 'Play video' });
+  await tapLines('1:5');
+  await advance(2500);
+  expect(await screen.findByTestId('video-caption')).toHaveTextContent(
+    'A. Nothing on day 1, hour 6.',
+  );
+});
+
+test('a time update renders only the two lines that change', async () => {
+  const { advance } = await openVideoPane(addSyncedRecording);
+  await tapLines('1:3');
+  await advance(500);
+  await screen.findByTestId('video-caption');
+  TestimonyLine.mockClear();
+  await advance(2000);
+  expect(TestimonyLine.mock.calls.map(([{ line }]) => line.line)).toEqual([3, 4]);
+});
+
+test('restricted testimony shows its legend, also without captions', async () => {
+  const { advance } = await openVideoPane(async (device) => {
+    await addSyncedRecording(device);
+    await addRestriction(device.data, device.transcript.id, '1:4', 'attorneysEyesOnly');
+  });
+  await pressControl('Hide captions');
+  await tapLines('1:4');
+  await advance(500);
+  await waitFor(() => expect(screen.getByTestId('video-pane')).toHaveTextContent(/EYES ONLY/));
+});
+
+test('the screen stays awake while it plays, and leaving the app pauses it', async () => {
+  const { services, advance } = await openVideoPane(addSyncedRecording);
+  await pressControl('Play video');
+  await advance(500);
+  const wasAwake = services.isScreenAwake;
+  await moveAppToBackground();
+  expect([wasAwake, services.isScreenAwake, services.media.player.isPlaying]).toEqual([
+    true,
+    false,
+    false,
+  ]);
+});
+
+test('opening another screen pauses it', async () => {
+  const { services, advance } = await openVideoPane(addSyncedRecording);
+  await pressControl('Play video');
+  await advance(500);
+  await pressControl('More actions');
+  await pressControl(/^Word index/i);
+  await waitFor(() => expect(services.media.player.isPlaying).toBe(false));
+});
+
+test('closing the pane releases the player', async () => {
+  const { services } = await openVideoPane(addSyncedRecording);
+  await pressControl('Video');
+  expect(services.media.player.isReleased).toBe(true);
+});
+
+test('a tap while syncing stores the time of its line', async () => {
+  const { data, transcript, advance } = await openVideoPane(addUnsyncedRecording);
+  await pressControl('Sync');
+  await pressControl('Play video');
+  await advance(3000);
+  await tapLines('1:5');
+  await screen.findByText('1:5 starts at 0:03.0.');
+  expect(await listLineTimes(data.database, transcript.id)).toMatchObject([
+    { line: 5, kind: 'tap', timeMs: 3000 },
+  ]);
+});
+
+test('a trim changes the run time of its clip', async () => {
+  await openVideoPane(async (device) => {
+    const { data, caseId, transcript } = device;
+    await addSyncedRecording(device);
+    await addDesignation(data, transcript.id, (await addIssueCode(data, caseId)).id, '1:3-1:4');
+  });
+  await pressControl('Trim 1:3–1:4');
+  await pressControl('End of 1:4: 1 second earlier');
+  await pressControl('Save');
+  expect(await screen.findByRole('button', { name: 'Play 1:3–1:4, 0:03' })).toBeOnTheScreen();
+});
+
+describe('a set with estimated ends', () => {
+  beforeEach(async () => {
+    await openVideoPane(async (device) => {
+      const { data, caseId, transcript } = device;
+      await addUnsyncedRecording(device);
+      const trialSet = { partyName: 'Smith', kind: 'affirmative' };
+      await addDesignation(
+        data,
+        transcript.id,
+        (await addIssueCode(data, caseId, { trialSet })).id,
+        '1:3-1:4',
+      );
+    });
+    await pressControl('Sync');
+    await tapLines('1:1');
+    await pressControl('Done');
+    await pressControl(/^Play 1:3–1:4, .* est\.$/);
+    await pressControl('Full screen');
+    await pressControl('Check ends');
+    await pressControl('Confirm the Start of 1:3');
+  });
+
+  test('cannot be saved until both are confirmed', () => {
+    expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+  });
+
+  test('plays in full screen once both are confirmed', async () => {
+    await pressControl('Confirm the End of 1:4');
+    await pressControl('Save');
+    await screen.findByRole('button', { name: /^Play 1:3–1:4, [\d:]+$/ });
+    await pressControl('Full screen');
+    expect(await screen.findByRole('button', { name: 'Exit full screen' })).toBeOnTheScreen();
+  });
+});
