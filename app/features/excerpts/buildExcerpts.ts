@@ -13,7 +13,7 @@ import type { MarkedTranscript } from '@/features/reports/marked-transcript/mark
 import { FILING_FRAME, FILING_LAYOUT } from '@/features/reports/marked-transcript/panelLayouts';
 import type { DrawnPdf } from '@/features/reports/pdf/DrawnPdf';
 import { TEXT_COLOR } from '@/features/reports/pdf/htmlDocument';
-import type { TextStyle } from '@/features/reports/pdf/PageCanvas';
+import type { TextStyle } from '@/features/reports/pdf/EmbeddedFont';
 import { assertPageCountWithinLimit } from '@/features/reports/pdf/printPdf';
 import { wrapText } from '@/features/reports/pdf/textMetrics';
 import type { ReportDocument } from '@/features/reports/reportDocument';

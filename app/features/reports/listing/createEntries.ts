@@ -33,6 +33,8 @@ interface EntryOptions {
 // In characters: about two rows of a Summary PDF.
 const MIN_EXCERPT_LENGTH = 130;
 const RANGES_PER_READ = 200;
+// Shared, since a large report has hundreds of thousands of lines.
+const NO_MATCHES: never[] = [];
 
 /** Returns the merged ranges of the highlights and underlines that no one designation contains. */
 function listUndesignatedEmphasis({
@@ -144,7 +146,7 @@ export async function createEntries(
         tag: line.tag,
         isHighlighted: highlightRanges.some((markupRange) => containsPosition(markupRange, line)),
         isUnderlined: underlineRanges.some((markupRange) => containsPosition(markupRange, line)),
-        matches: [],
+        matches: NO_MATCHES,
         isContext: false,
         errata: line.errata,
       })),

@@ -2,7 +2,7 @@ import type { ReportDetails } from '@/data/core/report';
 import { formatOutputTitle } from '@/features/outputs/outputNames';
 import type { DrawnPdf } from '@/features/reports/pdf/DrawnPdf';
 import { RULE_COLOR, SECONDARY_COLOR, TEXT_COLOR } from '@/features/reports/pdf/htmlDocument';
-import type { TextStyle } from '@/features/reports/pdf/PageCanvas';
+import type { TextStyle } from '@/features/reports/pdf/EmbeddedFont';
 import { wrapText } from '@/features/reports/pdf/textMetrics';
 import { appendDateField, type ReportHeaderField } from '@/features/reports/reportDocument';
 import { t } from '@/i18n';

@@ -2,6 +2,7 @@ import { sumBy } from 'es-toolkit';
 import { findSpeakerMark } from '@/data/core/speakers';
 import { groupIntoLanes } from '@/data/ranges/groupIntoLanes';
 import { compareLinePositions, containsPosition, type LineRange } from '@/data/ranges/lineRange';
+import type { TextStyle } from '@/features/reports/pdf/EmbeddedFont';
 import {
   HIGHLIGHT_BORDER_COLOR,
   HIGHLIGHT_COLOR,
@@ -10,7 +11,7 @@ import {
   TEXT_COLOR,
   WARNING_COLOR,
 } from '@/features/reports/pdf/htmlDocument';
-import type { PageCanvas, Rectangle, TextStyle } from '@/features/reports/pdf/PageCanvas';
+import type { PageCanvas, Rectangle } from '@/features/reports/pdf/PageCanvas';
 import type { Panel } from './createPanels';
 import type { PanelLayout } from './panelLayouts';
 import { resolveNoteTops, SWATCH_INDENT, type PanelNote } from './panelNotes';

@@ -3,6 +3,13 @@ import { chunk } from 'es-toolkit';
 import type { FontName } from '@/platform/printer';
 import { measureText } from './textMetrics';
 
+export interface TextStyle {
+  font: FontName;
+  size: number;
+  /** `#rrggbb` */
+  color: string;
+}
+
 /** A part of one row of text. */
 export interface TextRun {
   text: string;

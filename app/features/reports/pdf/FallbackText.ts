@@ -2,8 +2,8 @@ import { PDFDocument, PDFName, type PDFDict } from '@cantoo/pdf-lib';
 import { chunk, escape } from 'es-toolkit';
 import type { YieldPoint } from '@/data/core/progress';
 import type { PageSetup } from '@/platform/printer';
+import type { TextStyle } from './EmbeddedFont';
 import { renderHtmlDocument } from './htmlDocument';
-import type { TextStyle } from './PageCanvas';
 import { LANDSCAPE_PAGE } from './pageSetups';
 import { PARSED_OBJECTS_PER_TICK } from './PdfMerger';
 

@@ -1,16 +1,9 @@
 import { memoize } from 'es-toolkit';
 import type { FontName } from '@/platform/printer';
-import type { EmbeddedFont } from './EmbeddedFont';
+import type { EmbeddedFont, TextStyle } from './EmbeddedFont';
 import type { FallbackText } from './FallbackText';
 
 export type EmbeddedFonts = Record<FontName, EmbeddedFont>;
-
-export interface TextStyle {
-  font: FontName;
-  size: number;
-  /** `#rrggbb` */
-  color: string;
-}
 
 /** In points, from the top left corner of the page. */
 export interface Rectangle {
