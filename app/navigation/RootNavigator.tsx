@@ -23,11 +23,16 @@ import { ImportDesignationListScreen } from '@/screens/import-designation-list/I
 import { ImportPackageScreen } from '@/screens/import-package/ImportPackageScreen';
 import { IssueCodesScreen } from '@/screens/issue-codes/IssueCodesScreen';
 import { IssueTestimonyScreen } from '@/screens/issue-testimony/IssueTestimonyScreen';
+import { OutlineExportScreen } from '@/screens/outline-export/OutlineExportScreen';
+import { OutlineStepsScreen } from '@/screens/outline-steps/OutlineStepsScreen';
+import { OutlineCitationScreen, OutlineScreen } from '@/screens/outline/OutlineScreen';
+import { OutlinesScreen } from '@/screens/outlines/OutlinesScreen';
 import { ReaderScreen } from '@/screens/reader/ReaderScreen';
 import { ReportPreviewScreen } from '@/screens/report-preview/ReportPreviewScreen';
 import { ReportsScreen } from '@/screens/reports/ReportsScreen';
 import { SearchScreen } from '@/screens/search/SearchScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
+import { ShowTestimonyScreen } from '@/screens/show-testimony/ShowTestimonyScreen';
 import { TrialExportScreen } from '@/screens/trial-export/TrialExportScreen';
 import { TrialReviewScreen } from '@/screens/trial-review/TrialReviewScreen';
 import { TrialSetScreen } from '@/screens/trial-set/TrialSetScreen';
@@ -50,6 +55,9 @@ const SCREEN_OPTIONS: StackNavigationOptions = {
 
 // iOS's back swipe starts on the line numbers, where a drag selects lines.
 const READER_OPTIONS: StackNavigationOptions = { gestureEnabled: false };
+
+// A witness holds the device, and a back swipe would reveal the private screen below.
+const SHOW_OPTIONS: StackNavigationOptions = { gestureEnabled: false, animation: 'none' };
 
 export function RootNavigator(): ReactNode {
   const { colors, colorScheme } = useTheme();
@@ -87,6 +95,16 @@ export function RootNavigator(): ReactNode {
             <Stack.Screen name="Reports" component={ReportsScreen} />
             <Stack.Screen name="ReportPreview" component={ReportPreviewScreen} />
             <Stack.Screen name="Excerpts" component={ExcerptsScreen} />
+            <Stack.Screen name="Outlines" component={OutlinesScreen} />
+            <Stack.Screen name="Outline" component={OutlineScreen} />
+            <Stack.Screen name="OutlineCitation" component={OutlineCitationScreen} />
+            <Stack.Screen name="OutlineSteps" component={OutlineStepsScreen} />
+            <Stack.Screen name="OutlineExport" component={OutlineExportScreen} />
+            <Stack.Screen
+              name="ShowTestimony"
+              component={ShowTestimonyScreen}
+              options={SHOW_OPTIONS}
+            />
             <Stack.Screen name="ExportCase" component={ExportCaseScreen} />
             <Stack.Screen name="ImportPackage" component={ImportPackageScreen} />
             <Stack.Screen name="TrialSets" component={TrialSetsScreen} />

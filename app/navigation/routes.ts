@@ -3,6 +3,8 @@ import type { StackNavigationProp, StackScreenProps } from '@react-navigation/st
 import type { Scope } from '@/data/core/entities';
 import type { Report } from '@/data/core/report';
 import type { LineRange } from '@/data/ranges/lineRange';
+import type { OutlineOrder } from '@/features/outlines/loadOutline';
+import type { Passage } from '@/features/outlines/outlineActions';
 import type { DocumentRequest } from '@/features/outputs/outputs';
 import type { CiteCheckReportRequest } from '@/features/cite-check/buildCiteCheckReport';
 import type { ExcerptCitation } from '@/features/excerpts/excerptSources';
@@ -64,6 +66,13 @@ export type RouteParams = {
     | { kind: 'generated'; file: ReportFile | null; request: DocumentRequest };
   /** `title` names the source of the citations on the screen. It never reaches the file. */
   Excerpts: { caseId: string; title: string; citations: ExcerptCitation[] };
+  Outlines: { caseId: string };
+  /** Opens at `itemId`, with `citationId` selected. */
+  Outline: { outlineId: string; itemId?: string; citationId?: string };
+  OutlineCitation: { outlineId: string; citationId: string };
+  OutlineSteps: { outlineId: string; order: OutlineOrder };
+  OutlineExport: { outlineId: string; order: OutlineOrder };
+  ShowTestimony: { passages: Passage[] };
   ExportCase: { caseId: string; transcriptId?: string };
   ImportPackage: { file: PickedFile };
   TrialSets: { caseId: string };

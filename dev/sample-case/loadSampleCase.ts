@@ -10,6 +10,7 @@ import { addSampleTranscript } from './addSampleTranscript';
 import { drawExhibitPdf } from './drawExhibitPdf';
 import { SAMPLE_EXHIBITS } from './sampleExhibits';
 import { SAMPLE_ISSUE_CODES, type SampleCodeKey } from './sampleIssueCodes';
+import { addSampleOutlines } from './sampleOutlines';
 import { SAMPLE_TRIAL_DAY, SAMPLE_WITNESSES, type SampleWitnessKey } from './sampleWitnesses';
 import { writeTemporaryFile } from './writeTemporaryFile';
 
@@ -92,5 +93,6 @@ export async function loadSampleCase(
     const { firstTestimonyPage } = doe.deposition;
     await addSampleRecording(data, transcriptIds.doe, firstTestimonyPage, await readRecording());
   }
+  await addSampleOutlines(data, caseId, transcriptIds);
   await renameCase(data, caseId, CASE_NAME, '25-cv-04417');
 }

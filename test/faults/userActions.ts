@@ -5,6 +5,7 @@ import { listCases } from '@/data/repositories/caseRepository';
 import { listDesignations } from '@/data/repositories/designationRepository';
 import { listIssueCodes } from '@/data/repositories/issueCodeRepository';
 import { listMediaFiles } from '@/data/repositories/recordingRepository';
+import { listOutlineItems, listOutlines } from '@/data/repositories/outlineRepository';
 import { listReplacedVersions } from '@/data/repositories/replacedVersionRepository';
 import { listTranscripts } from '@/data/repositories/transcriptRepository';
 import { editDesignation } from '@/features/annotations/designationActions';
@@ -18,6 +19,12 @@ import { createIssueCode, deleteIssueCode } from '@/features/issue-codes/issueCo
 import { applyMerge } from '@/features/merging/applyMerge';
 import { readIncomingCase } from '@/features/merging/incomingCase';
 import { computeMerge, planMerge } from '@/features/merging/planMerge';
+import {
+  addItemsFromIssueCode,
+  createOutline,
+  deleteFromOutline,
+  moveItems,
+} from '@/features/outlines/outlineActions';
 import { generateReport } from '@/features/reports/generateReport';
 import { saveReport } from '@/features/reports/savedReports';
 import { codeHits } from '@/features/search/codeHits';
@@ -172,6 +179,20 @@ export const USER_ACTIONS = {
   async trimClip({ data, transcriptId }) {
     const marks = [{ position: { page: 2, line: 1 }, kind: 'end', timeMs: 51_700 }];
     await markLineTimes(data, await loadRecording(data.database, transcriptId), marks);
+  createOutline: ({ data, caseId }) =>
+    createOutline(data, caseId, { title: 'Facts', kind: 'facts' }),
+  async fillOutline({ data, caseId, issueCodeId }) {
+    const [outline] = await listOutlines(data.database, caseId);
+    await addItemsFromIssueCode(data, outline, issueCodeId);
+  },
+  async moveOutlineItems({ data, caseId }) {
+    const [first, second] = await listOutlineItems(data.database, { caseId });
+    await moveItems(data, first.outlineId, [second.id, first.id], null);
+  },
+  async deleteOutlineItem({ data, caseId }) {
+    const [outline] = await listOutlines(data.database, caseId);
+    const [item] = await listOutlineItems(data.database, { caseId });
+    await deleteFromOutline(data, outline, 'outline_items', [item.id]);
   },
   async replaceTranscript({ data, transcriptId, pickFile }) {
     await applyReplacement(

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
-import type { ReportFormat } from '@/data/core/entities';
+import type { ListingFormat } from '@/data/core/entities';
 import { t } from '@/i18n';
 import { ButtonGroup } from '@/components/ui/ButtonGroup';
 
 const FORMATS = ['pdf', 'txt', 'xlsx'] as const;
 
 interface FormatSelectorProps {
-  value: ReportFormat;
-  onChange: (format: ReportFormat) => void;
+  value: ListingFormat;
+  onChange: (format: ListingFormat) => void;
 }
 
 export function FormatSelector({ value, onChange }: FormatSelectorProps): ReactNode {

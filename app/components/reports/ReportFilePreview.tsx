@@ -6,6 +6,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
 import { createStyles } from '@/design/theme';
 import { SPACING, TOUCH_TARGET } from '@/design/tokens';
+import { formatOutputLegend } from '@/features/outputs/outputNames';
 import type { DocumentRequest } from '@/features/outputs/outputs';
 import { generateReport } from '@/features/reports/generateReport';
 import type { ReportFile } from '@/features/reports/reportDocument';
@@ -14,6 +15,7 @@ import { useAction } from '@/hooks/useAction';
 import { t } from '@/i18n';
 import { PdfPreview } from './PdfPreview';
 import { ReportActionBar } from './ReportActionBar';
+import { WordPreview } from './WordPreview';
 import { WorkbookPreview } from './WorkbookPreview';
 import { TextPreview } from './TextPreview';
 import { describeRestrictedAmount } from './useReportExport';
@@ -28,6 +30,8 @@ function renderContent(file: ReportFile | null): ReactNode {
       />
     );
   }
+  if (file.wordContent)
+    return <WordPreview content={file.wordContent} legend={formatOutputLegend(file)} />;
   if (file.worksheets) return <WorkbookPreview worksheets={file.worksheets} />;
   return file.format === 'pdf' ? <PdfPreview uri={file.uri} /> : <TextPreview uri={file.uri} />;
 }
@@ -46,7 +50,7 @@ interface Redaction {
 }
 
 /**
- * Shows the file itself above Save, Share and Print, and offers to redact a generated PDF that has
+ * Shows the file itself above Save, Share and Print, and offers to redact a generated PDF or Word file that has
  * restricted testimony.
  */
 export function ReportFilePreview({
@@ -65,7 +69,10 @@ export function ReportFilePreview({
     if (redactedUri !== undefined) return () => void data.files.discardFile(redactedUri);
   }, [data, redactedUri]);
 
-  const canRedact = request !== undefined && sourceFile?.format === 'pdf' && !isRedacted;
+  const canRedact =
+    request !== undefined &&
+    (sourceFile?.format === 'pdf' || sourceFile?.format === 'docx') &&
+    !isRedacted;
   const redact = useAction(async () => {
     if (!request || !sourceFile) return;
     const redactedFile = await runWithProgress(

@@ -207,7 +207,10 @@ export interface Erratum {
   createdAt: string;
 }
 
-export type ReportFormat = 'pdf' | 'txt' | 'xlsx';
+/** The formats of a list of testimony, among which the user chooses. */
+export type ListingFormat = 'pdf' | 'txt' | 'xlsx';
+
+export type ReportFormat = ListingFormat | 'docx';
 
 /** The testimony that a search or a report covers. scope.ts resolves it to ranges. */
 export type Scope =

@@ -6,6 +6,8 @@ export type ReportType =
   | 'summary'
   | 'detailed'
   | 'annotated'
+  | 'digest'
+  | 'outline'
   | 'slide'
   | 'excerpts'
   | 'searchResults'

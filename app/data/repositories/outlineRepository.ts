@@ -1,3 +1,4 @@
+import { RowNotFoundError } from '@/data/core/errors';
 import type { Outline, OutlineCitation, OutlineItem } from '@/data/core/outline';
 import type { SqlReader, SqlTransaction } from '@/data/database/Database';
 import { insertRows } from '@/data/database/insertRows';
@@ -57,8 +58,13 @@ export function listOutlineSummaries(sql: SqlReader, caseId: string): Promise<Ou
   );
 }
 
-export function findOutline(sql: SqlReader, outlineId: string): Promise<Outline | null> {
-  return sql.getFirst<Outline>(`SELECT ${OUTLINE_COLUMNS} FROM outlines WHERE id = ?`, [outlineId]);
+export async function getOutline(sql: SqlReader, outlineId: string): Promise<Outline> {
+  const outline = await sql.getFirst<Outline>(
+    `SELECT ${OUTLINE_COLUMNS} FROM outlines WHERE id = ?`,
+    [outlineId],
+  );
+  if (!outline) throw new RowNotFoundError(`Outline not found: outlineId ${outlineId}`);
+  return outline;
 }
 
 /** Lists the items of each outline in the user's order. */

@@ -1,5 +1,6 @@
 import type { Scope } from '@/data/core/entities';
 import type { QuotedTestimony, Report, Worksheet } from '@/data/core/report';
+import type { WordContent } from '@/data/core/wordContent';
 import type { SqlReader, SqlTransaction } from '@/data/database/Database';
 import { insertRows } from '@/data/database/insertRows';
 
@@ -58,10 +59,23 @@ export async function getReportWorksheets(
   return row?.sheets ? (JSON.parse(row.sheets) as Worksheet[]) : null;
 }
 
+/** Returns undefined unless the report is a Word file. */
+export async function getReportWordContent(
+  sql: SqlReader,
+  reportId: string,
+): Promise<WordContent | undefined> {
+  const row = await sql.getFirst<{ json: string | null }>(
+    'SELECT word_content AS json FROM reports WHERE id = ?',
+    [reportId],
+  );
+  return row?.json ? (JSON.parse(row.json) as WordContent) : undefined;
+}
+
 export function insertReport(
   transaction: SqlTransaction,
   report: Report,
   worksheets: readonly Worksheet[] | null,
+  wordContent?: WordContent,
 ): Promise<void> {
   return insertRows(transaction, 'reports', [report], () => ({
     id: report.id,
@@ -81,6 +95,7 @@ export function insertReport(
     file_path: report.filePath,
     created_at: report.createdAt,
     sheets: worksheets && JSON.stringify(worksheets),
+    word_content: wordContent && JSON.stringify(wordContent),
   }));
 }
 

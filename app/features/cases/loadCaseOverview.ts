@@ -6,6 +6,7 @@ import { countCaseFiles, getCase } from '@/data/repositories/caseRepository';
 import { countDesignations } from '@/data/repositories/designationRepository';
 import { listFolderItems, listFolders } from '@/data/repositories/folderRepository';
 import { listIssueCodes, type IssueCodeWithUsage } from '@/data/repositories/issueCodeRepository';
+import { listOutlines } from '@/data/repositories/outlineRepository';
 import { listReplacedTranscriptIds } from '@/data/repositories/replacedVersionRepository';
 import { listTranscripts } from '@/data/repositories/transcriptRepository';
 import { countExaminedDesignations, listWitnesses } from '@/data/repositories/witnessRepository';
@@ -35,6 +36,7 @@ export interface CaseOverview {
   /** The designations by issue, in the order of `issueCodes`. The keys come from getShareKey. */
   issueSharesByKey: ReadonlyMap<string, IssueShare[]>;
   exhibitCount: number;
+  outlineCount: number;
   reportCount: number;
   readingProgress: ReadingProgress | null;
 }
@@ -94,6 +96,7 @@ export async function loadCaseOverview(sql: SqlReader, caseId: string): Promise<
     folderItems: await listFolderItems(sql, caseId),
     issueCodes,
     issueSharesByKey: await loadIssueShares(sql, caseId, issueCodes),
+    outlineCount: (await listOutlines(sql, caseId)).length,
     ...(await countCaseFiles(sql, caseId)),
     readingProgress: await loadReadingProgress(sql, transcripts),
   };

@@ -1,5 +1,5 @@
 import { compact, groupBy, uniq } from 'es-toolkit';
-import type { ReportFormat } from '@/data/core/entities';
+import type { ListingFormat } from '@/data/core/entities';
 import { createYieldPoint, type ProgressOptions } from '@/data/core/progress';
 import { formatListing } from '@/features/reports/listing/formatListing';
 import type { ListingEntry, ListingRemark } from '@/features/reports/listing/listing';
@@ -23,7 +23,7 @@ import {
 
 export interface CiteCheckReportRequest {
   type: 'citeCheck';
-  format: ReportFormat;
+  format: ListingFormat;
   caseId: string;
   briefName: string;
   findings: readonly Finding[];

@@ -13,6 +13,7 @@ import {
   parseRange,
 } from '../../../test/helpers/fixtures';
 import { addExhibit } from '../../../test/helpers/importFiles';
+import { addOutline } from '../../../test/helpers/outlineFixtures';
 import { readPdfPages, readText } from '../../../test/helpers/reportFiles';
 import { createTestData } from '../../../test/helpers/testData';
 import { createTestPrinter } from '../../../test/helpers/testPrinter';
@@ -47,6 +48,8 @@ const MARKERS = {
   setDescription: { pattern: /zsetdescription/i, outsiders: [] },
   setNote: { pattern: /zsetnote/i, outsiders: [] },
   unservedSet: { pattern: /zunserved/i, outsiders: [] },
+  outlineTitle: { pattern: /zoutlinetitle/i, outsiders: [] },
+  outlineText: { pattern: /zoutlinetext/i, outsiders: [] },
   codeName: { pattern: /zcodename/i, outsiders: ['expert'] },
   exhibitLabel: { pattern: /zexhibit/i, outsiders: ['expert'] },
   highlight: { pattern: /<mark>|Highlighted|\[H\]|"highlight"/, outsiders: ['expert'] },
@@ -149,12 +152,28 @@ async function createRequest(data, variant) {
   const brief = parseBriefText(
     `On zstandalonenote: "The ${variant.isRestricted ? 'zsecret' : 'seal'} held." Doe Dep. 1:1-4.`,
   );
+  const { outline } = await addOutline(
+    data,
+    caseId,
+    [
+      '# zoutlinetext',
+      {
+        text: variant.isRestricted ? 'zsecretparaphrase' : 'zoutlinetext',
+        targets: [{ transcriptId, range: parseRange('1:1-1:4') }],
+      },
+    ],
+    { title: variant.isRestricted ? 'On zsecret' : 'zoutlinetitle' },
+  );
   const search = { query: 'day 1, hour 3', isWholeWord: false, role: null };
   return {
     ...createDefaultRequest(caseId, [codeIds[0], setId]),
     ...(await searchTranscripts(data, [{ id: transcriptId, caseId }], search)),
     query: variant.isRestricted ? `${search.query} zsecret` : search.query,
     optionLabels: [],
+    outlineId: outline.id,
+    layout: 'facts',
+    order: 'user',
+    includesQuotations: true,
     briefName: 'Opposition',
     findings: await checkCitations(data, caseId, await findTestimonyCitations(brief), {}),
     hasDesignatedPagesOnly: false,
@@ -218,6 +237,8 @@ async function shareOutput(variant) {
 
 /** A package has no pages. Of a workbook's parts, only the worksheets are printed. */
 function selectPages(parts, format) {
+  // Word repeats its one header on every page.
+  if (format === 'docx') return parts.filter((part) => part.startsWith('word/header'));
   return parts.filter(
     (part) => format !== 'zip' && (format !== 'xlsx' || /^xl\/worksheets\//.test(part)),
   );
@@ -270,11 +291,13 @@ test.each(DOCUMENT_VARIANTS)(
 );
 
 test.each(
-  DOCUMENT_VARIANTS.filter(({ format }) => format === 'pdf').map((variant) => ({
-    ...variant,
-    isFiltered: variant.audience !== 'court',
-  })),
-)('$type as a redacted PDF for $audience has no restricted word', async (variant) => {
+  DOCUMENT_VARIANTS.filter(({ format }) => format === 'pdf' || format === 'docx').map(
+    (variant) => ({
+      ...variant,
+      isFiltered: variant.audience !== 'court',
+    }),
+  ),
+)('$type as redacted $format for $audience has no restricted word', async (variant) => {
   const { text } = await shareOutput({ ...variant, isRestricted: true, isRedacted: true });
   expect(text.match(/.{0,40}zsecret.{0,40}/gi)).toBeNull();
   expect(text.includes('zcorrected')).toBe(/Was it/.test(text));

@@ -8,12 +8,17 @@ import {
   type CiteCheckReportRequest,
 } from '@/features/cite-check/buildCiteCheckReport';
 import { buildExcerpts, type ExcerptsRequest } from '@/features/excerpts/buildExcerpts';
+import {
+  buildOutlineDocument,
+  type OutlineRequest,
+} from '@/features/outlines/buildOutlineDocument';
 import { buildSearchReport, type SearchReportRequest } from '@/features/reports/buildSearchReport';
 import { buildSlide, type SlideRequest } from '@/features/reports/buildSlide';
 import { buildDesignationReport } from '@/features/reports/listing/buildDesignationReport';
 import { buildAnnotatedTranscript } from '@/features/reports/marked-transcript/buildAnnotatedTranscript';
 import type { ReportDocument } from '@/features/reports/reportDocument';
 import type { ReportRequest } from '@/features/reports/reportRequest';
+import { buildDigest } from '@/features/reports/word/buildDigest';
 import { TextRedactor } from '@/features/testimony/TextRedactor';
 import { OutputReader, type OutputContext } from '@/features/testimony/quoteLines';
 import {
@@ -29,6 +34,7 @@ import type { Audience } from './audiences';
 /** A request for an output that generateReport writes, and that can be previewed and saved. */
 export type DocumentRequest = (
   | ReportRequest
+  | OutlineRequest
   | SlideRequest
   | ExcerptsRequest
   | SearchReportRequest
@@ -75,11 +81,17 @@ export const OUTPUTS: { [Type in OutputType]: OutputDefinition<Type> } = {
     build: buildDesignationReport,
   },
   annotated: { formats: ['pdf'], audiences: ['team', 'expert'], build: buildAnnotatedTranscript },
+  digest: { formats: ['docx'], audiences: ['team', 'expert'], build: buildDigest },
+  outline: { formats: ['docx'], audiences: ['team'], build: buildOutlineDocument },
   searchResults: { formats: LISTING_FORMATS, audiences: ['team'], build: buildSearchReport },
   citeCheck: { formats: LISTING_FORMATS, audiences: ['team'], build: buildCiteCheckReport },
   slide: { formats: ['pdf'], audiences: ['court'], build: buildSlide },
   excerpts: { formats: ['pdf'], audiences: ['court'], build: buildExcerpts },
-  designationChart: { formats: ['xlsx', 'pdf'], audiences: ['court'], build: buildChartExport },
+  designationChart: {
+    formats: ['xlsx', 'docx', 'pdf'],
+    audiences: ['court'],
+    build: buildChartExport,
+  },
   markedTranscript: { formats: ['pdf'], audiences: ['court'], build: buildMarkedTranscriptExport },
   rangeList: { formats: ['txt'], audiences: ['court'], build: buildRangeListExport },
   casePackage: { formats: ['zip'], audiences: ['team', 'expert'], build: exportCasePackage },

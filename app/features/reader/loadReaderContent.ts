@@ -1,6 +1,12 @@
 import type { Transcript } from '@/data/core/entities';
 import type { SqlReader } from '@/data/database/Database';
+import { createRangeIndex } from '@/data/ranges/createRangeIndex';
+import type { LineRange } from '@/data/ranges/lineRange';
 import { getCase } from '@/data/repositories/caseRepository';
+import {
+  listTranscriptCitations,
+  type TranscriptCitation,
+} from '@/data/repositories/outlineRepository';
 import { getTranscript } from '@/data/repositories/transcriptRepository';
 import { getLinesOfRanges } from '@/data/repositories/transcriptTextRepository';
 import { AnnotationIndex } from '@/features/annotations/AnnotationIndex';
@@ -25,6 +31,7 @@ interface ReaderStatus {
 export interface ReaderContent extends ReaderDetails, ReaderStatus {
   annotationIndex: AnnotationIndex;
   authorIndex: AuthorIndex;
+  findOutlineCitations: (range: LineRange) => TranscriptCitation[];
 }
 
 export async function loadReaderDetails(
@@ -50,6 +57,15 @@ export async function loadReaderStatus(
     ]),
   );
   return { status, spansByErratumId };
+}
+
+export async function loadOutlineCitationIndex(
+  sql: SqlReader,
+  transcriptId: string,
+): Promise<Pick<ReaderContent, 'findOutlineCitations'>> {
+  return {
+    findOutlineCitations: createRangeIndex(await listTranscriptCitations(sql, transcriptId)),
+  };
 }
 
 export async function loadAnnotationIndex(

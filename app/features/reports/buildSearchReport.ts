@@ -1,5 +1,5 @@
 import { chunk, compact, groupBy, sumBy } from 'es-toolkit';
-import type { ReportFormat, Scope, Transcript } from '@/data/core/entities';
+import type { ListingFormat, Scope, Transcript } from '@/data/core/entities';
 import type { ProgressOptions } from '@/data/core/progress';
 import { t } from '@/i18n';
 import type { SearchHit } from '@/features/search/findHits';
@@ -17,7 +17,7 @@ import type { ReportDocument } from './reportDocument';
 
 export interface SearchReportRequest {
   type: 'searchResults';
-  format: ReportFormat;
+  format: ListingFormat;
   caseId: string;
   query: string;
   scope: Scope;

@@ -14,7 +14,7 @@ async function printSlide({ data, printer, transcriptId }, citation) {
   );
 }
 
-test('a slide is one landscape page with the testimony and citation, and no note or code', async () => {
+test('a slide is one 16:9 page with the testimony and citation, and no note, code or page number', async () => {
   const textByPosition = {
     '2:1': '    Q.  Did you send',
     '2:2': 'the <notice>?',
@@ -25,11 +25,22 @@ test('a slide is one landscape page with the testimony and citation, and no note
   await addDesignation(data, transcriptId, issueCodeId, '2:1-2:3', { note: 'Private' });
 
   const pages = await printSlide(reportCase, '2:1-2:3');
-  expect(pages).toMatchObject([{ width: 792, height: 612 }]);
+  expect(pages).toMatchObject([{ width: 960, height: 540 }]);
   expect(pages[0].text).toMatch(
     /Q\. ?Did you send the <notice>\? A\. ?No\. Doe Dep\. vol\. 2, 2:1–3/,
   );
-  expect(pages[0].text).not.toMatch(/Private|Damages/);
+  expect(pages[0].text).not.toMatch(/Private|Damages|Page 1/);
+});
+
+test('two passages share one slide, each with its citation', async () => {
+  const { data, printer, transcriptId } = await createReportCase();
+  const secondPassage = createRequest(transcriptId, '3:1-3:10');
+  const request = { ...createRequest(transcriptId, '1:1-1:2'), secondPassage };
+
+  const pages = await inspectPdf((await generateReport(data, printer, request)).uri);
+
+  expect(pages).toHaveLength(1);
+  expect(pages[0].text).toMatch(/day 1, hour 2.*Doe Dep\. 1:1–2.*day 3, hour 10.*Doe Dep\. 3:1–10/);
 });
 
 test('a slide joins a word that wraps at its hyphen', async () => {

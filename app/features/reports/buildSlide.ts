@@ -1,7 +1,9 @@
-import { escape, sumBy } from 'es-toolkit';
+import { compact, escape, sumBy } from 'es-toolkit';
 import { UserFacingError } from '@/data/core/errors';
+import type { SqlReader } from '@/data/database/Database';
 import { formatCitation, type LineRange } from '@/data/ranges/lineRange';
 import { getTranscript } from '@/data/repositories/transcriptRepository';
+import type { Passage } from '@/features/outlines/outlineActions';
 import { t } from '@/i18n';
 import { formatBriefCitation } from '@/features/citations/formatBriefCitation';
 import { formatErratum } from '@/features/testimony/errata';
@@ -10,22 +12,38 @@ import {
   loadQuotation,
   splitIntoParagraphs,
   type Paragraph,
+  type Quotation,
 } from '@/features/testimony/quotations';
 import type { OutputContext } from '@/features/testimony/quoteLines';
 import { formatTranscriptTitle } from '@/features/transcripts/transcriptLabels';
+import type { PageSetup } from '@/platform/printer';
 import { loadReportScope } from './loadReportScope';
 import { SERIF_FONT } from './pdf/htmlDocument';
 import { renderErrata, renderLegend } from './pdf/htmlParts';
-import { getContentHeight, getContentWidth, LANDSCAPE_PAGE } from './pdf/pageSetups';
+import { getContentHeight, getContentWidth } from './pdf/pageSetups';
 import { wrapText } from './pdf/textMetrics';
 import type { ReportDocument } from './reportDocument';
 
-export interface SlideRequest {
+export interface SlideRequest extends Passage {
   type: 'slide';
-  transcriptId: string;
-  range: LineRange;
+  /** Shown beside the first, such as the answer at trial beside the deposition. */
+  secondPassage?: Passage;
 }
 
+/** All that a slide or the Show screen says about one passage. */
+export interface ShownPassage {
+  title: string;
+  citation: string;
+  quotation: Quotation;
+}
+
+// 16:9, the size of a widescreen slide in PowerPoint and Keynote.
+const SLIDE_PAGE: PageSetup = {
+  width: 960,
+  height: 540,
+  margins: { top: 36, right: 54, bottom: 62, left: 54 },
+};
+const COLUMN_GAP = 40;
 const MIN_FONT_SIZE = 13;
 const MAX_FONT_SIZE = 38;
 // These four are in ems.
@@ -34,21 +52,23 @@ const PARAGRAPH_SPACING = 0.45;
 const MARK_WIDTH = 1.7;
 const ERRATUM_SIZE = 0.8;
 // The rest of the page holds the title and the citation, each of which may wrap once.
-const TESTIMONY_HEIGHT = getContentHeight(LANDSCAPE_PAGE) - 132;
+const TESTIMONY_HEIGHT = getContentHeight(SLIDE_PAGE) - 132;
 // No more can fit, so a longer range is refused without being read.
 const MAX_PAGE_SPAN = 10;
 const MAX_LETTER_MARK_LENGTH = 2;
 
 const CSS = `
-.slide{display:flex;flex-direction:column;min-height:${getContentHeight(LANDSCAPE_PAGE) - 8}pt}
+.slide{display:flex}
+.passage+.passage{margin-left:${COLUMN_GAP}pt}
+.passage{flex:1 1 0;display:flex;flex-direction:column;min-height:${getContentHeight(SLIDE_PAGE) - 8}pt}
 h1{font:bold 19pt/1.2 ${SERIF_FONT};padding-bottom:9pt;border-bottom:2pt solid}
 .testimony{margin:auto 0;padding:8pt 0;line-height:${LINE_HEIGHT}}
 .testimony p{display:flex}
 .testimony p+p{margin-top:${PARAGRAPH_SPACING}em}
 .testimony b{flex:0 0 ${MARK_WIDTH}em}
 .testimony .erratum{padding:0 0 0 ${MARK_WIDTH / ERRATUM_SIZE}em;font-size:${ERRATUM_SIZE}em}
-footer .restriction{float:left;max-width:45%;font-size:12pt;text-align:left}
-footer{font:bold 17pt/1.2 ${SERIF_FONT};padding-top:9pt;border-top:.75pt solid;text-align:right}`;
+footer .restriction{font-size:11pt}
+footer{font:bold 15pt/1.2 ${SERIF_FONT};padding-top:9pt;border-top:.75pt solid;text-align:right}`;
 
 /** Only `Q.` and `A.` fit in the margin. A speaker's name stays at the start of the text. */
 function keepLetterMark(paragraph: Paragraph): Paragraph {
@@ -57,18 +77,22 @@ function keepLetterMark(paragraph: Paragraph): Paragraph {
     : { mark: '', text: formatParagraph(paragraph) };
 }
 
-function fitsOnSlide(paragraphs: readonly Paragraph[], fontSize: number): boolean {
-  const width = getContentWidth(LANDSCAPE_PAGE) / fontSize - MARK_WIDTH;
+function fitsOnSlide(
+  paragraphs: readonly Paragraph[],
+  fontSize: number,
+  columnWidth: number,
+): boolean {
+  const width = columnWidth / fontSize - MARK_WIDTH;
   const rowCount = sumBy(paragraphs, ({ text }) => wrapText(text, 'sans', width).length);
   const height = rowCount * LINE_HEIGHT + (paragraphs.length - 1) * PARAGRAPH_SPACING;
   return height * fontSize <= TESTIMONY_HEIGHT;
 }
 
-function chooseFontSize(paragraphs: readonly Paragraph[]): number | null {
+function chooseFontSize(paragraphs: readonly Paragraph[], columnWidth: number): number | null {
   let fittingSize: number | null = null;
   for (
     let size = MIN_FONT_SIZE;
-    size <= MAX_FONT_SIZE && fitsOnSlide(paragraphs, size);
+    size <= MAX_FONT_SIZE && fitsOnSlide(paragraphs, size, columnWidth);
     size += 1
   ) {
     fittingSize = size;
@@ -84,37 +108,80 @@ function createTooLongError(range: LineRange): UserFacingError {
   );
 }
 
-/** Builds one landscape page with the testimony in the largest type that fits, and its citation. */
+export async function loadShownPassages(
+  sql: SqlReader,
+  passages: readonly Passage[],
+): Promise<ShownPassage[]> {
+  const shownPassages: ShownPassage[] = [];
+  for (const { transcriptId, range } of passages) {
+    const transcript = await getTranscript(sql, transcriptId);
+    shownPassages.push({
+      title: formatTranscriptTitle(transcript),
+      citation: formatBriefCitation(transcript, range),
+      quotation: await loadQuotation(sql, transcriptId, range),
+    });
+  }
+  return shownPassages;
+}
+
+function renderPassage({ title, citation, quotation }: ShownPassage, fontSize: number): string {
+  const paragraphsHtml = splitIntoParagraphs(quotation)
+    .map(keepLetterMark)
+    .map(({ mark, text }) => `<p><b>${escape(mark)}</b><span>${escape(text)}</span></p>`);
+  return (
+    `<div class="passage"><h1>${escape(title)}</h1>` +
+    `<div class="testimony" style="font-size:${fontSize}pt">${paragraphsHtml.join('')}` +
+    `${renderErrata(quotation.errata)}</div>` +
+    `<footer>${renderLegend(quotation.legend)}${escape(citation)}</footer></div>`
+  );
+}
+
+/** Builds one page with one or two passages in the largest type that fits both, and their citations. */
 export async function buildSlide(
   { database }: OutputContext,
-  { transcriptId, range }: SlideRequest,
+  request: SlideRequest,
 ): Promise<ReportDocument | null> {
-  if (range.end.page - range.start.page > MAX_PAGE_SPAN) throw createTooLongError(range);
-  const transcript = await getTranscript(database, transcriptId);
-  const quotation = await loadQuotation(database, transcriptId, range);
-  const paragraphs = splitIntoParagraphs(quotation).map(keepLetterMark);
-  if (paragraphs.length === 0) return null;
-  const errata = quotation.errata.map((erratum) => ({ mark: '', text: formatErratum(erratum) }));
-  const fontSize = chooseFontSize([...paragraphs, ...errata]);
-  if (fontSize === null) throw createTooLongError(range);
+  const passages = compact([request, request.secondPassage]);
+  const longPassage = passages.find(
+    ({ range }) => range.end.page - range.start.page > MAX_PAGE_SPAN,
+  );
+  if (longPassage) throw createTooLongError(longPassage.range);
+  const shownPassages = await loadShownPassages(database, passages);
+  if (shownPassages.some(({ quotation }) => splitIntoParagraphs(quotation).length === 0))
+    return null;
 
+  const columnWidth = (getContentWidth(SLIDE_PAGE) + COLUMN_GAP) / passages.length - COLUMN_GAP;
+  const fontSizes = shownPassages.map(({ quotation }) => {
+    const paragraphs = splitIntoParagraphs(quotation).map(keepLetterMark);
+    const errata = quotation.errata.map((erratum) => ({ mark: '', text: formatErratum(erratum) }));
+    const fontSize = chooseFontSize([...paragraphs, ...errata], columnWidth);
+    if (fontSize === null) throw createTooLongError(quotation.range);
+    return fontSize;
+  });
+  const passagesHtml = shownPassages.map((passage) =>
+    renderPassage(passage, Math.min(...fontSizes)),
+  );
+
+  const { transcriptId } = request;
+  const { caseId } = await getTranscript(database, transcriptId);
   const { details } = await loadReportScope(database, {
-    caseId: transcript.caseId,
+    caseId,
     type: 'slide',
     audience: 'court',
     scope: { kind: 'transcript', transcriptId },
   });
-  const paragraphsHtml = paragraphs.map(
-    ({ mark, text }) => `<p><b>${escape(mark)}</b><span>${escape(text)}</span></p>`,
-  );
-  const html =
-    `<div class="slide"><h1>${escape(formatTranscriptTitle(transcript))}</h1>` +
-    `<div class="testimony" style="font-size:${fontSize}pt">${paragraphsHtml.join('')}` +
-    `${renderErrata(quotation.errata)}</div><footer>${renderLegend(quotation.legend)}` +
-    `${escape(formatBriefCitation(transcript, range))}</footer></div>`;
-  const block = { height: getContentHeight(LANDSCAPE_PAGE), renderHtml: () => html };
+  const block = {
+    height: getContentHeight(SLIDE_PAGE),
+    renderHtml: () => `<div class="slide">${passagesHtml.join('')}</div>`,
+  };
   return {
-    details: { ...details, subject: `${details.subject}, ${formatCitation(range)}` },
-    content: { format: 'pdf', pageSetup: LANDSCAPE_PAGE, css: CSS, blocks: [block] },
+    details: { ...details, subject: `${details.subject}, ${formatCitation(request.range)}` },
+    content: {
+      format: 'pdf',
+      pageSetup: SLIDE_PAGE,
+      css: CSS,
+      blocks: [block],
+      hasPageNumbers: false,
+    },
   };
 }

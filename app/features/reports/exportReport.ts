@@ -15,10 +15,12 @@ import { addLegendToPdf } from './pdf/pageStamp';
 import { printPdf } from './pdf/printPdf';
 import { readTextLines } from './readTextLines';
 import type { PdfContent, ReportContent, ReportFile } from './reportDocument';
+import { layOutWordContent } from './word/layOutWordContent';
 
 export const REPORT_MIME_TYPES: Record<ReportFormat, string> = {
   pdf: 'application/pdf',
   txt: 'text/plain',
+  docx: 'application/vnd.openxmlformats-officedocument.wordprocessingml.document',
   xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
 };
 
@@ -64,6 +66,28 @@ async function updateLegend({ database }: DataContext, file: ReportFile): Promis
   return isChanged ? { ...updatedFile, isLegendMissing: true } : file;
 }
 
+/** Returns the content of a file that is not a PDF. */
+async function readContent(
+  data: DataContext,
+  { uri, worksheets, wordContent }: ReportFile,
+  signal?: AbortSignal,
+): Promise<Exclude<ReportContent, { format: 'pdf' }>> {
+  if (worksheets) return { format: 'xlsx', worksheets };
+  if (wordContent) return { format: 'docx', wordContent };
+  return { format: 'txt', lines: await readTextLines(data, uri, signal) };
+}
+
+async function layOutForPrinting(
+  data: DataContext,
+  file: ReportFile,
+  signal?: AbortSignal,
+): Promise<PdfContent> {
+  const content = await readContent(data, file, signal);
+  if (content.format === 'xlsx') return layOutTables(file, [], content.worksheets, signal);
+  if (content.format === 'docx') return layOutWordContent(file, content.wordContent, signal);
+  return layOutTextLines(content.lines);
+}
+
 async function copyWithLegend(
   data: DataContext,
   printer: Printer,
@@ -75,9 +99,7 @@ async function copyWithLegend(
     const bytes = await fileSystem.readBytes(file.uri);
     return fileSystem.writeBytes(uri, await addLegendToPdf(bytes, formatOutputLegend(file) ?? ''));
   }
-  const content: ReportContent = file.worksheets
-    ? { format: 'xlsx', worksheets: file.worksheets }
-    : { format: 'txt', lines: await readTextLines(data, file.uri) };
+  const content = await readContent(data, file);
   await writeDocument(data, printer, { details: file, content }, uri, {});
 }
 
@@ -105,9 +127,7 @@ export async function createPrintableCopy(
   options: ProgressOptions = {},
 ): Promise<string> {
   if (file.format === 'pdf') return createExportCopy(data, printer, file);
-  const content = file.worksheets
-    ? await layOutTables(file, [], file.worksheets, options.signal)
-    : layOutTextLines(await readTextLines(data, file.uri, options.signal));
+  const content = await layOutForPrinting(data, file, options.signal);
   const details = await updateLegend(data, file);
   const { bytes } = await printPdf(data.files, printer, details, content, options);
   const uri = await createExportUri(data, file, 'pdf');

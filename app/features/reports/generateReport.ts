@@ -8,6 +8,7 @@ import { buildOutput, type DocumentRequest } from '@/features/outputs/outputs';
 import type { Printer } from '@/platform/printer';
 import { drawPdf, printPdf } from './pdf/printPdf';
 import type { ReportDocument, ReportFile } from './reportDocument';
+import { writeWordFile } from './word/writeWordFile';
 import { writeWorkbook } from './workbook/writeWorkbook';
 
 // The share of the progress bar that reading and laying out the report takes.
@@ -48,6 +49,7 @@ export async function generateReport(
       pageCount,
       isLegendMissing: false,
       worksheets,
+      wordContent: content.format === 'docx' ? content.wordContent : undefined,
       uri,
     };
   } catch (error) {
@@ -82,6 +84,9 @@ export async function writeDocument(
       await writeFileInChunks(fileSystem, uri, (writeChunk) =>
         writeWorkbook(content.worksheets, writeChunk, { ...options, pageHeader: legend }),
       );
+      return null;
+    case 'docx':
+      await fileSystem.writeBytes(uri, await writeWordFile(details, content.wordContent, options));
       return null;
     case 'txt': {
       const lines = legend ? [legend, '', ...content.lines, '', legend] : content.lines;

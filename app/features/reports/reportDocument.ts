@@ -1,5 +1,6 @@
 import { format } from 'date-fns/format';
 import type { Report, ReportDetails, Worksheet } from '@/data/core/report';
+import type { WordContent } from '@/data/core/wordContent';
 import { t } from '@/i18n';
 import type { PageSetup } from '@/platform/printer';
 import type { DrawnPdf } from './pdf/DrawnPdf';
@@ -39,7 +40,8 @@ export type ReportContent =
   | PdfContent
   | DrawnPdfContent
   | { format: 'txt'; lines: string[] }
-  | { format: 'xlsx'; worksheets: Worksheet[] };
+  | { format: 'xlsx'; worksheets: Worksheet[] }
+  | { format: 'docx'; wordContent: WordContent };
 
 /** A report that is ready to be written to a file. */
 export interface ReportDocument {
@@ -52,6 +54,8 @@ export interface ReportFile extends Omit<Report, 'filePath'> {
   uri: string;
   /** Null unless the format is a spreadsheet. */
   worksheets: Worksheet[] | null;
+  /** Present if the format is Word. */
+  wordContent?: WordContent;
 }
 
 /** Adds the date of preparation, with which every title block ends. */

@@ -1,13 +1,13 @@
-import type { ReportFormat, Scope } from '@/data/core/entities';
+import type { ListingFormat, Scope } from '@/data/core/entities';
 import type { Audience } from '@/features/outputs/audiences';
 
 /** The choices of the Reports form. */
 export interface ReportRequest {
   caseId: string;
-  type: 'summary' | 'detailed' | 'annotated';
+  type: 'summary' | 'detailed' | 'annotated' | 'digest';
   audience: Extract<Audience, 'team' | 'expert'>;
-  /** An annotated transcript is always a PDF. */
-  format: ReportFormat;
+  /** An annotated transcript is always a PDF, and a digest a Word file. */
+  format: ListingFormat;
   scope: Scope;
   /** Empty means every code. */
   issueCodeIds: string[];

@@ -5,6 +5,7 @@ import type { DataContext } from '@/data/dataContext';
 import {
   deleteReportRow,
   findReport,
+  getReportWordContent,
   getReportWorksheets,
   insertReport,
   updateReportTitle,
@@ -16,13 +17,13 @@ const MAX_TITLE_LENGTH = 100;
 
 /** Stores a copy of a generated report in its case. Saving the same report again does nothing. */
 export function saveReport(data: DataContext, file: ReportFile): Promise<void> {
-  const { uri, worksheets, ...fields } = file;
+  const { uri, worksheets, wordContent, ...fields } = file;
   return data.files.writeWithRollback(async (createFilePath) => {
     const filePath = createFilePath(file.format);
     await data.files.fileSystem.copy(uri, data.files.getUri(filePath));
     const isInserted = await data.database.write(async (transaction) => {
       if (await findReport(transaction, file.id)) return false;
-      await insertReport(transaction, { ...fields, filePath }, worksheets);
+      await insertReport(transaction, { ...fields, filePath }, worksheets, wordContent);
       return true;
     });
     if (!isInserted) await data.files.deleteFiles([filePath]);
@@ -39,7 +40,8 @@ export async function openSavedReport(data: DataContext, reportId: string): Prom
   }
   const { filePath, ...fields } = report;
   const worksheets = await getReportWorksheets(data.database, reportId);
-  return { ...fields, worksheets, uri: data.files.getUri(filePath) };
+  const wordContent = await getReportWordContent(data.database, reportId);
+  return { ...fields, worksheets, wordContent, uri: data.files.getUri(filePath) };
 }
 
 /** Changes the title in the Saved list and in exported file names. The stored file is unchanged. */

@@ -1,5 +1,6 @@
 import { groupBy, uniq } from 'es-toolkit';
 import type { Scope, Transcript } from '@/data/core/entities';
+import type { Outline } from '@/data/core/outline';
 import { createYieldPoint } from '@/data/core/progress';
 import { getScopeRanges, isRangeInScope } from '@/data/core/scope';
 import { isTokenCharacter } from '@/data/core/searchText';
@@ -9,6 +10,11 @@ import type { SqlReader } from '@/data/database/Database';
 import { createLineRange, type LineRange } from '@/data/ranges/lineRange';
 import { getLineNumbers } from '@/data/ranges/pageNumbering';
 import { listNotes, type Note } from '@/data/repositories/noteRepository';
+import {
+  listOutlineCitations,
+  listOutlineItems,
+  listOutlines,
+} from '@/data/repositories/outlineRepository';
 import { listUncitedPages } from '@/data/repositories/searchQueryRepository';
 import { listTranscripts } from '@/data/repositories/transcriptRepository';
 import { acceptsAllWords, buildAllWordsQuery, MAX_HIT_COUNT_FOR_ALL_WORDS } from './allWords';
@@ -30,6 +36,13 @@ interface AttachedText {
 /** Pages without a citation. `range` is the numbered line next to them. */
 export interface UncitedText extends AttachedText {
   side: 'before' | 'after';
+}
+
+/** The text of an item or, without `itemId`, the title of an outline. */
+export interface OutlineText {
+  outline: Outline;
+  itemId?: string;
+  text: string;
 }
 
 export interface TextMatch<Source> {
@@ -106,7 +119,7 @@ function createMatch<Source>(
 }
 
 /** Searches `sources` by the rules of testimony: exact matches, then all the words if those are few. */
-async function searchTexts<Source extends AttachedText>(
+async function searchTexts<Source extends { text: string }>(
   sources: readonly Source[],
   splitIntoRows: (text: string) => string[],
   request: SearchRequest,
@@ -124,8 +137,8 @@ async function searchTexts<Source extends AttachedText>(
     const matchedSources = new Set(results.map(({ source }) => source));
     for (const item of foldedSources) {
       if (!query || matchedSources.has(item.source)) continue;
-      const { searchText, source } = item;
-      for (const hit of findHits(source.transcriptId, searchText, searchText.text.length, query)) {
+      const { searchText } = item;
+      for (const hit of findHits('', searchText, searchText.text.length, query)) {
         if (results.length > MAX_RESULT_COUNT) return;
         results.push(createMatch(item, hit.range, query));
       }
@@ -147,7 +160,7 @@ async function searchTexts<Source extends AttachedText>(
 }
 
 /** Returns the `sources` that lie in `scope`, in the order of `transcripts`. */
-function selectInScope<Source extends AttachedText>(
+function selectInScope<Source extends Omit<AttachedText, 'text'>>(
   sources: readonly Source[],
   transcripts: readonly Transcript[],
   scope: Scope,
@@ -161,20 +174,42 @@ function selectInScope<Source extends AttachedText>(
   });
 }
 
-/**
- * Searches what the team wrote. Any other text of the team's joins `notes` here, and gets its row
- * in `NoteResultRow`. A search of questions or answers alone finds none.
- */
+/** Lists the case's outline texts or, in a narrower scope, the items that cite testimony in it. */
+async function listOutlineTexts(
+  sql: SqlReader,
+  caseId: string,
+  transcripts: readonly Transcript[],
+  scope: Scope,
+): Promise<OutlineText[]> {
+  const itemsByOutlineId = groupBy(
+    await listOutlineItems(sql, { caseId }),
+    (item) => item.outlineId,
+  );
+  const texts = (await listOutlines(sql, caseId)).flatMap((outline) => [
+    { outline, text: outline.title },
+    ...(itemsByOutlineId[outline.id] ?? []).map(({ id, text }) => ({ outline, itemId: id, text })),
+  ]);
+  if (scope.kind === 'case') return texts;
+  const passages = (await listOutlineCitations(sql, { caseId })).flatMap(
+    ({ itemId, transcriptId, range }) =>
+      transcriptId && range ? { itemId, transcriptId, range } : [],
+  );
+  const itemIds = new Set(selectInScope(passages, transcripts, scope).map(({ itemId }) => itemId));
+  return texts.filter((text) => 'itemId' in text && itemIds.has(text.itemId));
+}
+
+/** Searches the team's notes and outlines. A search of questions or answers alone finds none. */
 export async function searchNotes(
   sql: SqlReader,
   caseId: string,
   scope: Scope,
   request: SearchRequest,
-): Promise<TextSearchResult<Note>> {
+): Promise<TextSearchResult<Note | OutlineText>> {
   if (request.role) return { results: [], isCapped: false };
   const transcripts = await listTranscripts(sql, caseId);
   const notes = selectInScope(await listNotes(sql, caseId), transcripts, scope);
-  return searchTexts(notes, (text) => [text], request);
+  const outlineTexts = await listOutlineTexts(sql, caseId, transcripts, scope);
+  return searchTexts([...notes, ...outlineTexts], (text) => [text], request);
 }
 
 export async function searchUncitedPages(

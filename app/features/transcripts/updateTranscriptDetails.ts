@@ -1,4 +1,5 @@
 import type { Transcript, TranscriptDetails } from '@/data/core/entities';
+import { collapseWhitespace } from '@/data/core/names';
 import type { DataContext } from '@/data/dataContext';
 import type { SqlTransaction } from '@/data/database/Database';
 import { getTranscript, updateTranscript } from '@/data/repositories/transcriptRepository';
@@ -46,11 +47,17 @@ export async function writeTranscriptDetails(
   await deleteUnusedWitnesses(transaction, caseId);
 }
 
+/** `Ex. b` and `Exhibit B` give `B`. Blank text gives null. */
+export function parseBriefExhibit(typedText: string): string | null {
+  const text = collapseWhitespace(typedText).replace(/^ex(?:h|hibit)?(?:\. ?| )/i, '');
+  return text.toUpperCase() || null;
+}
+
 /** A change of only the letter case or spacing of a deponent's name respells the witness. */
 export function updateTranscriptDetails(
   { database, generateId }: DataContext,
   transcriptId: string,
-  details: TranscriptDetails,
+  details: TranscriptDetails & Pick<Transcript, 'briefExhibit'>,
 ): Promise<void> {
   return database.write(async (transaction) => {
     const transcript = await getTranscript(transaction, transcriptId);
@@ -60,6 +67,7 @@ export function updateTranscriptDetails(
       await putWitnesses(transaction, [{ ...witness, name: details.deponent }]);
     }
     await writeTranscriptDetails(transaction, generateId, transcript, details);
+    await updateTranscript(transaction, transcriptId, { briefExhibit: details.briefExhibit });
     if ((details.proceeding === 'deposition') !== (transcript.proceeding === 'deposition')) {
       await storeExaminations(transaction, generateId, transcriptId);
     }

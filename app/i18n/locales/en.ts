@@ -9,6 +9,7 @@ import folders from './en/folders.json';
 import fileImport from './en/fileImport.json';
 import issueCodes from './en/issueCodes.json';
 import merging from './en/merging.json';
+import outlines from './en/outlines.json';
 import parser from './en/parser.json';
 import reader from './en/reader.json';
 import replace from './en/replace.json';
@@ -33,6 +34,7 @@ export const en = {
   fileImport,
   issueCodes,
   merging,
+  outlines,
   parser,
   reader,
   replace,

@@ -38,6 +38,11 @@ export const SECTIONS = {
     getCount: ({ issueCodes }) => issueCodes.filter(({ trialSet }) => trialSet).length,
   },
   citeCheck: { icon: 'checkmark-done-outline', route: 'CiteCheck' },
+  outlines: {
+    icon: 'list-outline',
+    route: 'Outlines',
+    getCount: ({ outlineCount }) => outlineCount,
+  },
   reports: { icon: 'reader-outline', route: 'Reports', getCount: ({ reportCount }) => reportCount },
   export: { icon: 'share-outline', route: 'ExportCase' },
 } satisfies Record<string, SectionDefinition>;

@@ -1,6 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import { useCopyTestimony } from '@/components/testimony/useCopyTestimony';
 import { Button } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Chip';
 import { ColorDot } from '@/components/ui/ColorDot';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FooterBar, FooterButton } from '@/components/ui/FooterBar';
@@ -11,9 +14,18 @@ import { ListMessage } from '@/components/ui/ListMessage';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { loadIssueTestimony, type IssueTestimony } from '@/features/issue-codes/loadIssueTestimony';
+import type { Designation, Scope, Transcript } from '@/data/core/entities';
+import { createStyles } from '@/design/theme';
+import { SPACING } from '@/design/tokens';
+import {
+  loadIssueTestimony,
+  selectInScope,
+  type IssueTestimony,
+  type TranscriptDesignations,
+} from '@/features/issue-codes/loadIssueTestimony';
 import { formatDateAndVolume } from '@/features/transcripts/transcriptLabels';
 import { useQuery } from '@/hooks/useQuery';
+import { useSubmit } from '@/hooks/useSubmit';
 import { t } from '@/i18n';
 import { useAppNavigation, type ScreenProps } from '@/navigation/routes';
 import { DesignationRow } from './components/DesignationRow';
@@ -52,57 +64,140 @@ export function IssueTestimonyScreen({
       <QueryView query={testimonyQuery}>
         {(testimony) => <TestimonyList {...testimony} />}
       </QueryView>
-      {issueCode?.trialSet && (
-        <FooterBar>
-          <FooterButton
-            label={t('issueCodes.testimony.openTrialSet')}
-            icon="swap-horizontal-outline"
-            onPress={() => navigation.navigate('TrialSet', route.params)}
-          />
-        </FooterBar>
-      )}
     </Screen>
   );
 }
 
-function TestimonyList({ issueCode, rows }: IssueTestimony): ReactNode {
+type Row = { transcript: Transcript } & (
+  { designation: Designation } | { designationCount: number }
+);
+
+function listRows(groups: readonly TranscriptDesignations[]): Row[] {
+  return groups.flatMap(({ transcript, designations }) => [
+    { transcript, designationCount: designations.length },
+    ...designations.map((designation) => ({ transcript, designation })),
+  ]);
+}
+
+function TestimonyList({ issueCode, groups, witnesses }: IssueTestimony): ReactNode {
+  const styles = useStyles();
   const navigation = useAppNavigation();
-  if (rows.length === 0) {
-    return (
-      <EmptyState
-        icon="pricetag-outline"
-        title={t('issueCodes.testimony.emptyTitle')}
-        message={t('issueCodes.testimony.emptyMessage')}
-      >
-        <Button
-          label={t('issueCodes.testimony.importList')}
-          variant="secondary"
-          onPress={() =>
-            navigation.navigate('ImportDesignationList', { issueCodeId: issueCode.id })
-          }
-        />
-      </EmptyState>
-    );
-  }
-  return (
-    <FlashList
-      data={rows}
-      keyExtractor={(row) => row.id}
-      getItemType={(row) => row.kind}
-      ListHeaderComponent={
-        issueCode.description ? <ListMessage text={issueCode.description} /> : null
-      }
-      renderItem={({ item: row }) =>
-        row.kind === 'transcript' ? (
-          <SectionHeader
-            title={row.transcript.deponent}
-            detail={formatDateAndVolume(row.transcript)}
-            count={row.designationCount}
-          />
-        ) : (
-          <DesignationRow designation={row.designation} color={issueCode.color} />
-        )
-      }
+  const [chosenId, setChosenId] = useState<string | null>(null);
+  // The filter lapses if its witness's last designation is deleted.
+  const witnessId = witnesses.find(({ id }) => id === chosenId)?.id ?? null;
+  const scope: Scope = witnessId === null ? { kind: 'case' } : { kind: 'witness', witnessId };
+  const rows = listRows(selectInScope(groups, scope));
+  const copyTestimony = useCopyTestimony();
+  const copyAll = useSubmit(() =>
+    copyTestimony(
+      rows.flatMap((row) =>
+        'designation' in row ? { transcript: row.transcript, range: row.designation.range } : [],
+      ),
+    ),
+  );
+  const { id: issueCodeId, caseId } = issueCode;
+  const trialSetButton = issueCode.trialSet && (
+    <FooterButton
+      label={t('issueCodes.testimony.openTrialSet')}
+      icon="swap-horizontal-outline"
+      onPress={() => navigation.navigate('TrialSet', { issueCodeId })}
     />
   );
+
+  if (groups.length === 0) {
+    return (
+      <>
+        <EmptyState
+          icon="pricetag-outline"
+          title={t('issueCodes.testimony.emptyTitle')}
+          message={t('issueCodes.testimony.emptyMessage')}
+        >
+          <Button
+            label={t('issueCodes.testimony.importList')}
+            variant="secondary"
+            onPress={() => navigation.navigate('ImportDesignationList', { issueCodeId })}
+          />
+        </EmptyState>
+        {trialSetButton && <FooterBar>{trialSetButton}</FooterBar>}
+      </>
+    );
+  }
+
+  const everyone = {
+    id: null,
+    name: t('outlines.issue.everyone'),
+    designationCount: issueCode.usageCount,
+  };
+  return (
+    <>
+      {witnesses.length > 1 && (
+        <ScrollView
+          horizontal
+          role="radiogroup"
+          aria-label={t('outlines.issue.witness')}
+          showsHorizontalScrollIndicator={false}
+          style={styles.filterBar}
+          contentContainerStyle={styles.chips}
+        >
+          {[everyone, ...witnesses].map(({ id, name, designationCount }) => (
+            <Chip
+              key={id ?? ''}
+              role="radio"
+              label={t('trial.labelWithCount', { label: name, total: designationCount })}
+              isChecked={id === witnessId}
+              onPress={() => setChosenId(id)}
+            />
+          ))}
+        </ScrollView>
+      )}
+      <FlashList
+        key={witnessId}
+        data={rows}
+        keyExtractor={(row) => ('designation' in row ? row.designation.id : row.transcript.id)}
+        getItemType={(row) => Number('designation' in row)}
+        ListHeaderComponent={
+          issueCode.description ? <ListMessage text={issueCode.description} /> : null
+        }
+        renderItem={({ item: row }) =>
+          'designation' in row ? (
+            <DesignationRow {...row} color={issueCode.color} />
+          ) : (
+            <SectionHeader
+              title={row.transcript.deponent}
+              detail={formatDateAndVolume(row.transcript)}
+              count={row.designationCount}
+            />
+          )
+        }
+      />
+      <FooterBar errorMessage={copyAll.errorMessage}>
+        <FooterButton
+          label={t('outlines.issue.copyAll')}
+          icon="copy-outline"
+          variant="secondary"
+          isPending={copyAll.isPending}
+          onPress={() => copyAll.submit()}
+        />
+        <FooterButton
+          label={t('outlines.issue.report')}
+          icon="reader-outline"
+          variant={trialSetButton ? 'secondary' : 'primary'}
+          onPress={() =>
+            navigation.navigate('Reports', {
+              caseId,
+              scope,
+              type: 'detailed',
+              issueCodeIds: [issueCodeId],
+            })
+          }
+        />
+        {trialSetButton}
+      </FooterBar>
+    </>
+  );
 }
+
+const useStyles = createStyles(({ colors }) => ({
+  filterBar: { flexGrow: 0, flexShrink: 0, borderBottomWidth: 1, borderBottomColor: colors.border },
+  chips: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
+}));

@@ -2,7 +2,12 @@ import type { Transcript } from '@/data/core/entities';
 import type { LineRange } from '@/data/ranges/lineRange';
 import type { Note } from '@/data/repositories/noteRepository';
 import type { SearchHit } from '@/features/search/findHits';
-import type { TextMatch, TextSearchResult, UncitedText } from '@/features/search/searchOtherTexts';
+import type {
+  OutlineText,
+  TextMatch,
+  TextSearchResult,
+  UncitedText,
+} from '@/features/search/searchOtherTexts';
 import { formatDateAndVolume } from '@/features/transcripts/transcriptLabels';
 import { t } from '@/i18n';
 import type { ResultState } from './stores/resultStore';
@@ -17,17 +22,19 @@ export interface HeadingRow {
   rowIndex: number;
 }
 
-type ItemRow = { transcript: Transcript } & (
+type TranscriptRow = { transcript: Transcript } & (
   | { kind: 'citation'; range: LineRange }
   | { kind: 'hit' | 'passage'; hit: SearchHit; hitIndex: number }
   | { kind: 'note'; match: TextMatch<Note> }
   | { kind: 'uncited'; match: TextMatch<UncitedText> }
 );
 
+type ItemRow = TranscriptRow | { kind: 'outline'; match: TextMatch<OutlineText> };
+
 export type ResultRow = HeadingRow | ItemRow;
 
 export interface ResultGroups extends Pick<ResultState, 'citation' | 'hits' | 'passages'> {
-  notes?: TextSearchResult<Note>;
+  notes?: TextSearchResult<Note | OutlineText>;
   uncitedPages?: TextSearchResult<UncitedText>;
 }
 
@@ -77,13 +84,15 @@ export function buildResultRows(
   // These two load apart from the hits, so they can name a transcript that the hits do not know yet.
   const getCapDetail = (isCapped?: boolean): string | undefined =>
     isCapped ? t('search.groups.capped') : undefined;
-  for (const match of notes?.results ?? []) {
-    const transcript = transcriptById.get(match.source.transcriptId);
+  const noteLabels = { title: t('search.groups.notes'), detail: getCapDetail(notes?.isCapped) };
+  for (const { source, ...match } of notes?.results ?? []) {
+    if ('outline' in source) {
+      addRow('notes', { kind: 'outline', match: { ...match, source } }, () => noteLabels);
+      continue;
+    }
+    const transcript = transcriptById.get(source.transcriptId);
     if (!transcript) continue;
-    addRow('notes', { kind: 'note', transcript, match }, () => ({
-      title: t('search.groups.notes'),
-      detail: getCapDetail(notes?.isCapped),
-    }));
+    addRow('notes', { kind: 'note', transcript, match: { ...match, source } }, () => noteLabels);
   }
   for (const match of uncitedPages?.results ?? []) {
     const transcript = transcriptById.get(match.source.transcriptId);

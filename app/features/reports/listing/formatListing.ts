@@ -1,4 +1,4 @@
-import type { ReportFormat } from '@/data/core/entities';
+import type { ListingFormat } from '@/data/core/entities';
 import { createYieldPoint } from '@/data/core/progress';
 import type { ReportDocument } from '@/features/reports/reportDocument';
 import { layOutListing } from './layOutListing';
@@ -8,7 +8,7 @@ import { renderListingText } from './renderListingText';
 
 export async function formatListing(
   listing: Listing,
-  format: ReportFormat,
+  format: ListingFormat,
   signal?: AbortSignal,
 ): Promise<ReportDocument> {
   const yieldIfDue = createYieldPoint(signal);

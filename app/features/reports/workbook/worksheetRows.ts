@@ -52,7 +52,7 @@ function splitLongCells(row: WorksheetCell[]): WorksheetCell[][] {
   );
 }
 
-function concatenateBytes(parts: readonly Uint8Array[]): Uint8Array {
+export function concatenateBytes(parts: readonly Uint8Array[]): Uint8Array {
   const bytes = new Uint8Array(sumBy(parts, (part) => part.length));
   let offset = 0;
   for (const part of parts) {

@@ -2,6 +2,8 @@ import { countBy, uniq } from 'es-toolkit';
 import { getWitnessKey } from '@/data/core/names';
 import type { ProgressOptions } from '@/data/core/progress';
 import type { ReportDetails } from '@/data/core/report';
+import type { WordContent } from '@/data/core/wordContent';
+import { formatCell } from '@/features/reports/workbook/formatCell';
 import { t } from '@/i18n';
 import { layOutMarkedTranscripts } from '@/features/reports/marked-transcript/layOutMarkedTranscripts';
 import type { LegendEntry } from '@/features/reports/marked-transcript/markedTranscript';
@@ -33,7 +35,7 @@ export interface TrialExportRequest extends ServedSelection {
   /** For the chart and the marked transcript. */
   columns: readonly OptionalColumn[];
   /** For the chart. */
-  format: 'xlsx' | 'pdf';
+  format: 'xlsx' | 'docx' | 'pdf';
   /** For the chart. */
   showsRunTimes: boolean;
   hasDesignatedPagesOnly: boolean;
@@ -99,6 +101,20 @@ async function buildChartContent({
     return layOutTables(details, listPartyFields({ ...servedCase, sets }), worksheets, signal);
   }
   const captionRows = [servedCase.caseName, uniq(sets.map(formatTrialSetLabel)).join('; ')];
+  if (request.format === 'docx') {
+    const wordContent: WordContent = {
+      title: details.title,
+      subtitles: captionRows,
+      isLandscape: true,
+      repeatsHeadings: true,
+      columns: worksheets[0]?.columns ?? null,
+      sections: worksheets.map(({ titleRows, rows }) => ({
+        heading: titleRows.join(' '),
+        rows: rows.map((row) => row.map((cell) => [{ style: 'body', text: formatCell(cell) }])),
+      })),
+    };
+    return { format: 'docx', wordContent };
+  }
   return {
     format: 'xlsx',
     worksheets: worksheets.map((worksheet) => ({

@@ -1,57 +1,101 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { NoteText } from '@/components/notes/NoteText';
+import { useAddToOutline } from '@/components/outlines/useAddToOutline';
+import { QuotationText } from '@/components/testimony/QuotationText';
+import { useCopyTestimony } from '@/components/testimony/useCopyTestimony';
 import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
 import { Touchable } from '@/components/ui/Touchable';
-import type { Designation } from '@/data/core/entities';
-import { formatCitation } from '@/data/ranges/lineRange';
+import type { Designation, Transcript } from '@/data/core/entities';
+import { compareLinePositions, formatCitation } from '@/data/ranges/lineRange';
 import { createStyles } from '@/design/theme';
-import { SPACING, TYPOGRAPHY } from '@/design/tokens';
-import { loadExcerpt } from '@/features/testimony/loadExcerpt';
+import { SPACING, TOUCH_TARGET, TYPOGRAPHY } from '@/design/tokens';
+import { loadWholeExchanges } from '@/features/issue-codes/loadIssueTestimony';
+import { limitToOpeningPages } from '@/features/testimony/loadExcerpt';
+import { useAction } from '@/hooks/useAction';
 import { useQueryValue, useTextQuery } from '@/hooks/useQuery';
 import { t } from '@/i18n';
 import { useAppNavigation } from '@/navigation/routes';
 
-export function DesignationRow({
-  designation,
-  color,
-}: {
+interface DesignationRowProps {
+  transcript: Transcript;
   designation: Designation;
   color: string;
-}): ReactNode {
+}
+
+/** A designation with its whole questions and answers. One of many pages starts collapsed. */
+export function DesignationRow({ transcript, designation, color }: DesignationRowProps): ReactNode {
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const { transcriptId, range, flagged, note } = designation;
-  const excerpt = useQueryValue(useTextQuery(loadExcerpt, transcriptId, range)) ?? '';
+  const copyTestimony = useAction(useCopyTestimony());
+  const addToOutline = useAction(useAddToOutline());
+  const { id, transcriptId, range, flagged, note } = designation;
+  // An id and not a boolean, since the list recycles this component.
+  const [expandedId, setExpandedId] = useState<string | null>(null);
+  const shownRange = expandedId === id ? range : limitToOpeningPages(range);
+  const quotation = useQueryValue(useTextQuery(loadWholeExchanges, transcriptId, shownRange));
   const citation = formatCitation(range);
+  const openReader = (): void => navigation.navigate('Reader', { transcriptId, range });
   return (
-    <Touchable
-      aria-label={[citation, flagged && t('issueCodes.testimony.flagged'), excerpt, note]
-        .filter(Boolean)
-        .join(', ')}
-      onPress={() => navigation.navigate('Reader', { transcriptId, range })}
-      style={styles.row}
-    >
+    <View style={styles.row}>
       <View style={[styles.bar, { backgroundColor: color }]} />
       <View style={styles.texts}>
-        <View style={styles.line}>
-          <AppText isSemibold>{citation}</AppText>
-          {flagged && <Icon name="flag" size={14} color="warning" />}
+        <View style={styles.titleRow}>
+          <Touchable
+            aria-label={flagged ? `${citation}, ${t('issueCodes.testimony.flagged')}` : citation}
+            feedback="fade"
+            onPress={openReader}
+            style={styles.title}
+          >
+            <AppText isSemibold color="primary">
+              {citation}
+            </AppText>
+            {flagged && <Icon name="flag" size={14} color="warning" />}
+          </Touchable>
+          <IconButton
+            icon="copy-outline"
+            size={20}
+            color="textSecondary"
+            label={t('outlines.issue.copyOne', { citation })}
+            onPress={() => copyTestimony([{ transcript, range }])}
+          />
+          <IconButton
+            icon="list-outline"
+            size={20}
+            color="textSecondary"
+            label={t('outlines.issue.addOne', { citation })}
+            onPress={() => addToOutline(designation, note)}
+          />
         </View>
-        <AppText variant="secondary" color="textSecondary" numberOfLines={4} style={styles.excerpt}>
-          {excerpt}
-        </AppText>
+        <Touchable feedback="fade" onPress={openReader} style={styles.quotation}>
+          {quotation && (
+            <QuotationText
+              quotation={quotation}
+              focusRange={range}
+              fontSize={TYPOGRAPHY.body.fontSize}
+            />
+          )}
+        </Touchable>
+        {compareLinePositions(shownRange.end, range.end) < 0 && (
+          <Button
+            label={t('outlines.show.showAll')}
+            variant="plain"
+            onPress={() => setExpandedId(id)}
+          />
+        )}
         {note !== null && (
-          <View style={styles.line}>
+          <View style={styles.note}>
             <Icon name="chatbox" size={13} color="primary" />
-            <AppText variant="secondary" numberOfLines={3} style={styles.note}>
+            <AppText variant="secondary" style={styles.noteText}>
               <NoteText note={{ ...designation, text: note }} />
             </AppText>
           </View>
         )}
       </View>
-    </Touchable>
+    </View>
   );
 }
 
@@ -60,13 +104,21 @@ const useStyles = createStyles(({ colors }) => ({
     flexDirection: 'row',
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
+    paddingBottom: SPACING.md,
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
   },
-  bar: { width: 4, borderRadius: 2 },
-  texts: { flex: 1, maxWidth: 760, gap: 2 },
-  line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  excerpt: { minHeight: TYPOGRAPHY.secondary.lineHeight },
-  note: { flex: 1 },
+  bar: { width: 4, marginTop: SPACING.md, borderRadius: 2 },
+  texts: { flex: 1, maxWidth: 760 },
+  titleRow: { flexDirection: 'row', marginRight: -SPACING.md },
+  title: {
+    flex: 1,
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+  },
+  quotation: { minHeight: TOUCH_TARGET },
+  note: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.sm, paddingTop: SPACING.sm },
+  noteText: { flex: 1 },
 }));

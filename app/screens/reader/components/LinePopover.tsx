@@ -23,6 +23,7 @@ import { useContent, useReaderStores } from '@/screens/reader/stores/readerStore
 import { AnnotationAuthors } from './AnnotationAuthors';
 import { AnnotationSymbol } from './AnnotationSymbol';
 import { ErratumItem } from './ErratumItem';
+import { OutlineCitationItem } from './OutlineCitationItem';
 import { ToolRow } from './ToolRow';
 
 interface LinePopoverProps {
@@ -36,6 +37,9 @@ export function LinePopover({ position, anchor, onClose }: LinePopoverProps): Re
   const { selection } = useReaderStores();
   const { annotations } = useContent((content) => content.annotationIndex).getDecoration(position);
   const errata = useContent((content) => content.status).findErrata(createLineRange(position));
+  const citations = useContent((content) => content.findOutlineCitations)(
+    createLineRange(position),
+  );
 
   return (
     <Sheet
@@ -49,6 +53,9 @@ export function LinePopover({ position, anchor, onClose }: LinePopoverProps): Re
       ))}
       {annotations.map((annotation) => (
         <AnnotationItem key={annotation.id} annotation={annotation} closePopover={onClose} />
+      ))}
+      {citations.map((citation) => (
+        <OutlineCitationItem key={citation.id} citation={citation} closePopover={onClose} />
       ))}
       <ListRow
         title={t('reader.popover.selectLine')}

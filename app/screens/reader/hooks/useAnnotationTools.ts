@@ -1,5 +1,7 @@
 import { compact } from 'es-toolkit';
 import { useIssueCodePicker } from '@/components/issue-codes/useIssueCodePicker';
+import { useAddToOutline } from '@/components/outlines/useAddToOutline';
+import { useCopyTestimony } from '@/components/testimony/useCopyTestimony';
 import { useEditTrialRecord } from '@/components/trial/useEditTrialRecord';
 import { formatCitation } from '@/data/ranges/lineRange';
 import { getAnnotationName } from '@/features/annotations/annotationLabels';
@@ -22,12 +24,14 @@ import { useOpenSlide } from './useOpenSlide';
 /** Returns the popover's tools for one annotation. */
 export function useAnnotationTools(annotation: Annotation, closePopover: () => void): Tool[] {
   const data = useData();
-  const { transcriptId, selection } = useReaderStores();
+  const { transcriptId, content, selection } = useReaderStores();
   const { showToast } = useToast();
   const pickIssueCode = useIssueCodePicker();
   const editNote = useEditNote();
   const editTrialRecord = useEditTrialRecord();
   const openSlide = useOpenSlide();
+  const copyTestimony = useCopyTestimony();
+  const addToOutline = useAddToOutline();
   const { noteAuthor } = useContent((content) => content.authorIndex).getAuthorship(annotation);
   const playTool = usePlayTool(annotation.range, closePopover);
   const citation = formatCitation(annotation.range);
@@ -101,6 +105,23 @@ export function useAnnotationTools(annotation: Annotation, closePopover: () => v
       run: () => editTrialRecord(annotation),
     },
     rangeTool,
+    {
+      label: t('reader.tools.copy'),
+      icon: 'copy-outline',
+      run() {
+        closePopover();
+        return copyTestimony([{ transcript: content.getState().transcript, range }]);
+      },
+    },
+    {
+      label: t('outlines.add.tool'),
+      hint: t('outlines.add.title'),
+      icon: 'list-outline',
+      run() {
+        closePopover();
+        return addToOutline(annotation, annotation.note);
+      },
+    },
     {
       label: t('reader.tools.slide'),
       hint: t('reader.tools.slideHint'),

@@ -1,6 +1,7 @@
 import { useEffect, useMemo } from 'react';
 import {
   loadAnnotationIndex,
+  loadOutlineCitationIndex,
   loadReaderDetails,
   loadReaderStatus,
 } from '@/features/reader/loadReaderContent';
@@ -20,15 +21,17 @@ export function useReaderQuery(params: RouteParams['Reader']): Query<ReaderStore
   const ownName = useSettings((settings) => settings.authorName);
   const authorsQuery = useQuery(loadAuthorIndex, params.transcriptId, ownName);
   const authorIndex = authorsQuery.value;
+  const citationsQuery = useQuery(loadOutlineCitationIndex, params.transcriptId);
+  const citationIndex = citationsQuery.value;
   const status = statusQuery.value;
   const details = detailsQuery.value;
   const annotationIndex = annotationsQuery.value;
   const content = useMemo(
     () =>
-      details && status && annotationIndex && authorIndex
-        ? { ...details, ...status, annotationIndex, authorIndex }
+      details && status && annotationIndex && authorIndex && citationIndex
+        ? { ...details, ...status, ...citationIndex, annotationIndex, authorIndex }
         : null,
-    [details, status, annotationIndex, authorIndex],
+    [details, status, annotationIndex, authorIndex, citationIndex],
   );
   const storesTask = useTask(
     [params, content?.transcript.textVersion],
@@ -40,8 +43,12 @@ export function useReaderQuery(params: RouteParams['Reader']): Query<ReaderStore
   }, [content, stores]);
 
   // After a failed reload the markup on screen could be out of date, so the error replaces it.
-  const failedQuery = [detailsQuery, annotationsQuery, statusQuery, authorsQuery].find(
-    ({ error }) => error !== undefined,
-  );
+  const failedQuery = [
+    detailsQuery,
+    annotationsQuery,
+    statusQuery,
+    authorsQuery,
+    citationsQuery,
+  ].find(({ error }) => error !== undefined);
   return failedQuery ? { ...failedQuery, value: undefined } : { ...storesTask, value: stores };
 }

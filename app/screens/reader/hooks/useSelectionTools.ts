@@ -1,10 +1,9 @@
+import { useAddToOutline } from '@/components/outlines/useAddToOutline';
 import { useDialogs } from '@/components/overlays/useDialogs';
+import { useCopyTestimony } from '@/components/testimony/useCopyTestimony';
 import { formatCitation, type LineRange } from '@/data/ranges/lineRange';
 import { createMarkup } from '@/features/annotations/markupActions';
-import { formatBriefCitation } from '@/features/citations/formatBriefCitation';
-import { formatQuotation } from '@/features/citations/formatQuotation';
-import { useData, useServices } from '@/hooks/appContext';
-import { useToast } from '@/hooks/useToast';
+import { useData } from '@/hooks/appContext';
 import { t } from '@/i18n';
 import type { Tool } from '@/screens/reader/components/ToolRow';
 import { useReaderStores } from '@/screens/reader/stores/readerStores';
@@ -16,9 +15,9 @@ import { useRecordActions } from './useRecordActions';
 /** Returns the selection bar's tools besides Designate. One that succeeds clears the selection. */
 export function useSelectionTools(range: LineRange): Tool[] {
   const data = useData();
-  const services = useServices();
   const { transcriptId, content, selection } = useReaderStores();
-  const { showToast } = useToast();
+  const copyTestimony = useCopyTestimony();
+  const addToOutline = useAddToOutline();
   const editNote = useEditNote();
   const openSlide = useOpenSlide();
   const { showActions } = useDialogs();
@@ -36,13 +35,12 @@ export function useSelectionTools(range: LineRange): Tool[] {
   }
 
   async function copyQuotation(): Promise<void> {
-    await services.copyText(await formatQuotation(data, content.getState().transcript, range));
+    await copyTestimony([{ transcript: content.getState().transcript, range }]);
     clearSelection();
-    showToast(
-      t('reader.selection.copied', {
-        citation: formatBriefCitation(content.getState().transcript, range),
-      }),
-    );
+  }
+
+  async function citeInOutline(): Promise<void> {
+    if (await addToOutline({ transcriptId, range })) clearSelection();
   }
 
   return [
@@ -59,6 +57,12 @@ export function useSelectionTools(range: LineRange): Tool[] {
     { label: t('reader.markup.flag'), icon: 'flag-outline', run: () => addMarkup('flag') },
     { label: t('reader.markup.note'), icon: 'chatbox-outline', run: addNote },
     { label: t('reader.tools.copy'), icon: 'copy-outline', run: copyQuotation },
+    {
+      label: t('outlines.add.tool'),
+      hint: t('outlines.add.title'),
+      icon: 'list-outline',
+      run: citeInOutline,
+    },
     {
       label: t('reader.tools.slide'),
       hint: t('reader.tools.slideHint'),

@@ -48,6 +48,9 @@ export function TranscriptLineRow({ row }: { row: LineRow }): ReactNode {
   );
   // The band names the level for the page. The lock shows which of its lines a letter restricted.
   const isRestricted = useContent(({ status }) => status.hasRangeRestriction(position));
+  const outlineTitles = useDerivedContent(({ findOutlineCitations }) =>
+    findOutlineCitations(createLineRange(position)).map(({ outlineTitle }) => outlineTitle),
+  );
   const links = row.mentions.filter(({ mention }) => isLinked(mention));
   const { tintColor, hasFlag, hasNote, objectedDesignations } = decoration;
   const matches = usePanels((state) => state.searchMatchesByLineKey[row.key]) ?? [];
@@ -77,6 +80,7 @@ export function TranscriptLineRow({ row }: { row: LineRow }): ReactNode {
         row,
         decoration,
         errata: errata.map(({ erratum }) => erratum),
+        outlineTitles,
         links,
         isSelected,
         actions,
@@ -103,13 +107,16 @@ export function TranscriptLineRow({ row }: { row: LineRow }): ReactNode {
           <ObjectionTag key={designation.id} designation={designation} />
         ))}
       >
-        {(hasFlag || hasNote || isRestricted || errata.length > 0) && (
+        {(hasFlag || hasNote || isRestricted || errata.length > 0 || outlineTitles.length > 0) && (
           <View style={[styles.icons, { height: metrics.textStyle.lineHeight }]}>
             {errata.length > 0 && (
               <Icon name="create-outline" size={metrics.iconSize} color="warning" />
             )}
             {isRestricted && (
               <Icon name="lock-closed-outline" size={metrics.iconSize} color="textSecondary" />
+            )}
+            {outlineTitles.length > 0 && (
+              <Icon name="list-outline" size={metrics.iconSize} color="textSecondary" />
             )}
             {hasNote && <Icon name="chatbox" size={metrics.iconSize} color="primary" />}
             {hasFlag && <Icon name="flag" size={metrics.iconSize} color="warning" />}

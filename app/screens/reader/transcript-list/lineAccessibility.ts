@@ -13,20 +13,23 @@ interface LineState {
   row: LineRow;
   decoration: LineDecoration;
   errata: readonly Erratum[];
+  /** The outlines that cite the line. */
+  outlineTitles: readonly string[];
   links: readonly LineMention[];
   isSelected: boolean;
   actions: LineActions;
 }
 
-function describeLine({ row, decoration, errata }: LineState): string {
+function describeLine({ row, decoration, errata, outlineTitles }: LineState): string {
   const line = t('reader.line.label', { ...row.position, text: collapseWhitespace(row.text) });
-  if (decoration.annotations.length + errata.length === 0) return line;
+  if (decoration.annotations.length + errata.length + outlineTitles.length === 0) return line;
   const names = compact([
     ...decoration.annotations.map(getAnnotationName),
     decoration.hasFlag && t('reader.markup.flag'),
     decoration.hasNote && t('reader.markup.note'),
     ...decoration.objectedDesignations.map(formatObjectionTag),
     ...errata.map(formatErratum),
+    ...outlineTitles.map((title) => t('outlines.add.citedIn', { title })),
   ]);
   return t('reader.line.markedLabel', { line, names: uniq(names).join(', ') });
 }

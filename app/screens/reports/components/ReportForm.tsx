@@ -13,7 +13,7 @@ import { t } from '@/i18n';
 import type { ReportRequestState } from '@/screens/reports/hooks/useReportRequest';
 import { IssueCodeFilterField } from './IssueCodeFilterField';
 
-const TYPES = ['summary', 'detailed', 'annotated'] as const;
+const TYPES = ['summary', 'detailed', 'annotated', 'digest'] as const;
 const AUDIENCES = ['team', 'expert'] as const;
 const PAGE_LAYOUTS = ['fullSize', 'condensed'] as const;
 
@@ -21,13 +21,14 @@ type ReportFormProps = ReportRequestState & { overview: ReportsOverview };
 
 export function ReportForm({ overview, request, updateRequest }: ReportFormProps): ReactNode {
   const isAnnotated = request.type === 'annotated';
+  const isListing = request.type === 'summary' || request.type === 'detailed';
   const scopeProps = {
     transcripts: overview.transcripts,
     scope: request.scope,
     onChange: (scope: Scope) => updateRequest({ scope }),
   };
   const issueCodes = discloseIssueCodes(overview.issueCodes, request.audience);
-  const usesTags = !isAnnotated && request.format !== 'pdf';
+  const usesTags = isListing && request.format !== 'pdf';
   return (
     <>
       <FormSection
@@ -80,7 +81,7 @@ export function ReportForm({ overview, request, updateRequest }: ReportFormProps
         </FormSection>
       )}
 
-      {isAnnotated ? (
+      {isAnnotated && (
         <FormSection title={t('reports.form.pageLayout')}>
           <ButtonGroup
             label={t('reports.form.pageLayout')}
@@ -89,26 +90,29 @@ export function ReportForm({ overview, request, updateRequest }: ReportFormProps
             onChange={(layout) => updateRequest({ isCondensed: layout === 'condensed' })}
           />
         </FormSection>
-      ) : (
+      )}
+      {isListing && (
         <FormSection title={t('reports.form.format')}>
           <FormatSelector value={request.format} onChange={(format) => updateRequest({ format })} />
         </FormSection>
       )}
 
       <FormSection title={t('reports.form.options')}>
-        <SwitchRow
-          label={t('reports.form.includeMarkup')}
-          hint={usesTags && request.includeMarkup ? t('reports.form.tagHint') : undefined}
-          value={request.includeMarkup}
-          onChange={(includeMarkup) => updateRequest({ includeMarkup })}
-        />
+        {request.type !== 'digest' && (
+          <SwitchRow
+            label={t('reports.form.includeMarkup')}
+            hint={usesTags && request.includeMarkup ? t('reports.form.tagHint') : undefined}
+            value={request.includeMarkup}
+            onChange={(includeMarkup) => updateRequest({ includeMarkup })}
+          />
+        )}
         <SwitchRow
           label={t('reports.form.includeNotes')}
           value={includesNotes(request)}
           disabled={request.audience !== 'team'}
           onChange={(includeNotes) => updateRequest({ includeNotes })}
         />
-        {!isAnnotated && (
+        {isListing && (
           <SwitchRow
             label={t('reports.form.groupByIssueCode')}
             value={request.groupBy === 'issueCode'}

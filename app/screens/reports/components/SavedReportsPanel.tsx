@@ -21,6 +21,7 @@ const FORMAT_ICONS: Record<ReportFormat, IconName> = {
   pdf: 'reader-outline',
   txt: 'text-outline',
   xlsx: 'grid-outline',
+  docx: 'document-text-outline',
 };
 
 const MAX_TITLE_LINE_COUNT = 8;

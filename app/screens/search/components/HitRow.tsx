@@ -2,10 +2,12 @@ import { compact, uniqBy } from 'es-toolkit';
 import { memo, useEffect, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useStore } from 'zustand';
+import { useAddToOutline } from '@/components/outlines/useAddToOutline';
 import { useTestimonyStatus } from '@/components/testimony/TestimonyNotices';
 import { AppText } from '@/components/ui/AppText';
 import { CheckMark } from '@/components/ui/ChoiceRow';
 import { ColorDot } from '@/components/ui/ColorDot';
+import { IconButton } from '@/components/ui/IconButton';
 import { Touchable } from '@/components/ui/Touchable';
 import { useTextSizeClass } from '@/components/ui/useTextSizeClass';
 import type { IssueCode, Transcript } from '@/data/core/entities';
@@ -22,8 +24,11 @@ import { isDesignation, listAnnotations } from '@/features/annotations/annotatio
 import type { SearchHit } from '@/features/search/findHits';
 import type { ContextLine } from '@/features/search/loadHitContexts';
 import { formatErratum } from '@/features/testimony/errata';
+import { expandToQuestionAndAnswer } from '@/features/testimony/expandToQuestionAndAnswer';
 import { formatTranscriptLabel } from '@/features/transcripts/transcriptLabels';
 import { formatNamedExamination } from '@/features/witnesses/witnessLabels';
+import { useData } from '@/hooks/appContext';
+import { useAction } from '@/hooks/useAction';
 import { useQuery, useQueryValue } from '@/hooks/useQuery';
 import { t } from '@/i18n';
 import { useAppNavigation } from '@/navigation/routes';
@@ -110,6 +115,17 @@ export const HitRow = memo(function HitRow(props: HitRowProps): ReactNode {
     });
   }
 
+  const data = useData();
+  const addToOutline = useAddToOutline();
+  // A hit can be a single line, but a fact needs the whole question and answer.
+  const citeInOutline = useAction(async () => {
+    Keyboard.dismiss();
+    const [range = citedRange] = await expandToQuestionAndAnswer(data.database, transcript.id, [
+      citedRange,
+    ]);
+    await addToOutline({ transcriptId: transcript.id, range });
+  });
+
   const citation = formatCitation(citedRange);
   const hitLines = Array.isArray(context) ? context.filter((line) => line.isInHit) : [];
   const text = collapseWhitespace(hitLines.map((line) => line.text).join(' '));
@@ -173,6 +189,13 @@ export const HitRow = memo(function HitRow(props: HitRowProps): ReactNode {
           )}
         </View>
       </Touchable>
+      <IconButton
+        icon="list-outline"
+        size={20}
+        color="textSecondary"
+        label={t('outlines.issue.addOne', { citation: `${deponent} ${citation}` })}
+        onPress={() => citeInOutline()}
+      />
     </View>
   );
 });
@@ -180,7 +203,7 @@ export const HitRow = memo(function HitRow(props: HitRowProps): ReactNode {
 const useStyles = createStyles(({ colors }) => ({
   row: { flexDirection: 'row', borderBottomWidth: 1, borderBottomColor: colors.border },
   checkbox: { width: TOUCH_TARGET + 2, paddingLeft: SPACING.lg - 2, paddingTop: 10 },
-  content: { flex: 1, gap: 2, paddingVertical: 10, paddingRight: SPACING.lg },
+  content: { flex: 1, gap: 2, paddingVertical: 10 },
   regularContent: { flexDirection: 'row', gap: SPACING.sm },
   citationColumn: { minWidth: 112 },
   linesColumn: { flex: 1 },

@@ -4,13 +4,13 @@ import { MarkedText, NoteText } from '@/components/notes/NoteText';
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
-import { Touchable } from '@/components/ui/Touchable';
+import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
 import type { Transcript } from '@/data/core/entities';
 import { formatCitation, type LineRange } from '@/data/ranges/lineRange';
 import type { Note } from '@/data/repositories/noteRepository';
 import { createStyles } from '@/design/theme';
 import { SPACING } from '@/design/tokens';
-import type { TextMatch, UncitedText } from '@/features/search/searchOtherTexts';
+import type { OutlineText, TextMatch, UncitedText } from '@/features/search/searchOtherTexts';
 import {
   formatDateAndVolume,
   formatTranscriptLabel,
@@ -45,25 +45,21 @@ export function CitationRow(target: RowTarget): ReactNode {
   );
 }
 
-interface TextRowProps extends RowTarget {
+interface TextRowProps extends Pick<TouchableProps, 'onPress' | 'accessibilityHint'> {
   icon: IconName;
   caption: string;
   children: ReactNode;
 }
 
-function TextRow({ icon, caption, children, ...target }: TextRowProps): ReactNode {
+function TextRow({ icon, caption, children, ...props }: TextRowProps): ReactNode {
   const styles = useStyles();
   return (
-    <Touchable
-      accessibilityHint={t('search.hitHint')}
-      onPress={useOpenTarget(target)}
-      style={styles.row}
-    >
+    <Touchable accessibilityHint={t('search.hitHint')} {...props} style={styles.row}>
       <Icon name={icon} size={18} color="primary" />
       <View style={styles.texts}>
         <AppText>{children}</AppText>
         <AppText variant="caption" color="textSecondary">
-          {caption} · {formatTranscriptLabel(target.transcript)}
+          {caption}
         </AppText>
       </View>
     </Touchable>
@@ -77,8 +73,30 @@ export function NoteResultRow(props: {
   const { source, matches } = props.match;
   const caption = t('search.noteAt', { citation: formatCitation(source.range) });
   return (
-    <TextRow transcript={props.transcript} range={source.range} icon="chatbox" caption={caption}>
+    <TextRow
+      icon="chatbox"
+      caption={`${caption} · ${formatTranscriptLabel(props.transcript)}`}
+      onPress={useOpenTarget({ transcript: props.transcript, range: source.range })}
+    >
       <NoteText note={source} matches={matches} />
+    </TextRow>
+  );
+}
+
+export function OutlineResultRow({ match }: { match: TextMatch<OutlineText> }): ReactNode {
+  const navigation = useAppNavigation();
+  const { outline, itemId, text } = match.source;
+  return (
+    <TextRow
+      icon="list-outline"
+      caption={`${t('outlines.add.tool')} · ${outline.title}`}
+      accessibilityHint={t('outlines.openHint')}
+      onPress={() => {
+        Keyboard.dismiss();
+        navigation.navigate('Outline', { outlineId: outline.id, itemId });
+      }}
+    >
+      <MarkedText text={text} matches={match.matches} />
     </TextRow>
   );
 }
@@ -91,10 +109,9 @@ export function UncitedResultRow(props: {
   const caption = t(`search.uncited.${source.side}`, { page: source.range.start.page });
   return (
     <TextRow
-      transcript={props.transcript}
-      range={source.range}
       icon="document-outline"
-      caption={caption}
+      caption={`${caption} · ${formatTranscriptLabel(props.transcript)}`}
+      onPress={useOpenTarget({ transcript: props.transcript, range: source.range })}
     >
       <MarkedText text={excerpt} matches={matches} />
     </TextRow>

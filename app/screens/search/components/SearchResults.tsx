@@ -17,7 +17,7 @@ import { buildResultRows, type HeadingRow, type ResultRow } from '@/screens/sear
 import type { ResultStore } from '@/screens/search/stores/resultStore';
 import { GroupSidebar } from './GroupSidebar';
 import { HitRow } from './HitRow';
-import { CitationRow, NoteResultRow, UncitedResultRow } from './OtherResultRows';
+import { CitationRow, NoteResultRow, OutlineResultRow, UncitedResultRow } from './OtherResultRows';
 import { ResultFooter } from './ResultFooter';
 import { ResultSummary } from './ResultSummary';
 import { SearchFailure } from './SearchStates';
@@ -80,6 +80,8 @@ export function SearchResults({ store, isSearching, emptyState }: SearchResultsP
         return <CitationRow transcript={row.transcript} range={row.range} />;
       case 'note':
         return <NoteResultRow transcript={row.transcript} match={row.match} />;
+      case 'outline':
+        return <OutlineResultRow match={row.match} />;
       case 'uncited':
         return <UncitedResultRow transcript={row.transcript} match={row.match} />;
       default: {

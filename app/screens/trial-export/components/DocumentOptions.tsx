@@ -10,7 +10,7 @@ import { OPTIONAL_COLUMNS } from '@/features/trial-designations/exports/buildCha
 import type { TrialExportRequest } from '@/features/trial-designations/exports/buildTrialExport';
 import { t } from '@/i18n';
 
-const CHART_FORMATS = ['xlsx', 'pdf'] as const;
+const CHART_FORMATS = ['xlsx', 'docx', 'pdf'] as const;
 const PAGE_CHOICES = ['designatedPages', 'allPages'] as const;
 
 export interface OptionsProps {

@@ -1,0 +1,107 @@
+import { createCopy, loadCopy, sendReview } from '../../../test/helpers/caseCopies';
+import { addTranscript, buildPages, buildTranscriptText } from '../../../test/helpers/fixtures';
+import { createPickedFile } from '../../../test/helpers/importFiles';
+import { addOutline, createPassage, readOutline } from '../../../test/helpers/outlineFixtures';
+import { createTestData } from '../../../test/helpers/testData';
+import { createCase } from '@/features/cases/caseActions';
+import { applyReplacement } from '@/features/transcript-replace/applyReplacement';
+import { planReplacement } from '@/features/transcript-replace/planReplacement';
+import { deleteTranscript } from '@/features/transcripts/deleteTranscript';
+import { addCitations, addItems, deleteFromOutline, editItem, moveItems } from './outlineActions';
+
+async function addRecords(copy) {
+  const { outlines, outlineItems: items, transcripts } = await loadCopy(copy);
+  const [outline] = outlines;
+  return {
+    ...copy,
+    outline,
+    items,
+    doe: transcripts[0],
+    read: () => readOutline(copy.data, outline.id),
+  };
+}
+
+/** Two copies of a case whose outline has the items `a`, with a citation, `b` and `c`. */
+async function createCopies() {
+  const data = await createTestData();
+  const { id: caseId } = await createCase(data, 'Smith v. Acme');
+  const doe = await addTranscript(data, caseId);
+  await addOutline(data, caseId, [{ text: 'a', targets: [createPassage(doe, '1:3')] }, 'b', 'c']);
+  const lawyer = { data, caseId, author: 'Mara Reyes' };
+  return [await addRecords(lawyer), await addRecords(await createCopy(lawyer, 'Ada Okafor'))];
+}
+
+async function exchangeReviews(first, second) {
+  await sendReview(first, second);
+  await sendReview(second, first);
+}
+
+test('a move in one copy and an edit of the same item in the other both apply', async () => {
+  const [lawyer, associate] = await createCopies();
+  await moveItems(lawyer.data, lawyer.outline.id, [lawyer.items[2].id], lawyer.items[0].id);
+  await editItem(associate.data, associate.items[2].id, { text: 'c, edited' });
+
+  await exchangeReviews(lawyer, associate);
+
+  const expectedItems = ['c, edited', 'a | Doe 1:3', 'b'];
+  expect([await lawyer.read(), await associate.read()]).toEqual([expectedItems, expectedItems]);
+});
+
+test('groups inserted at one index stay whole, in the same order in both copies', async () => {
+  const [lawyer, associate] = await createCopies();
+  for (const [{ data, outline, items }, prefix] of [
+    [lawyer, 'x'],
+    [associate, 'y'],
+  ]) {
+    const drafts = [1, 2].map((number) => ({ kind: 'item', text: `${prefix}${number}` }));
+    await addItems(data, outline.id, drafts, items[1].id);
+  }
+
+  await exchangeReviews(lawyer, associate);
+
+  expect((await lawyer.read()).join(' ')).toMatch(/ b (x1 x2 y1 y2|y1 y2 x1 x2) c$/);
+  expect(await associate.read()).toEqual(await lawyer.read());
+});
+
+test('a citation that both copies add appears once', async () => {
+  const copies = await createCopies();
+  for (const { data, items, doe } of copies)
+    await addCitations(data, items[1].id, [createPassage(doe, '2:2')]);
+  await exchangeReviews(...copies);
+  expect((await copies[0].read())[1]).toBe('b | Doe 2:2');
+});
+
+test('a deleted item is deleted in the other copy', async () => {
+  const [lawyer, associate] = await createCopies();
+  await deleteFromOutline(associate.data, associate.outline, 'outline_items', [
+    associate.items[0].id,
+  ]);
+  await sendReview(associate, lawyer);
+  expect(await lawyer.read()).toEqual(['b', 'c']);
+});
+
+test('deleting a transcript from one copy leaves the citation in the other', async () => {
+  const [lawyer, associate] = await createCopies();
+  await deleteTranscript(associate.data, associate.doe.id);
+
+  await exchangeReviews(associate, lawyer);
+
+  expect((await lawyer.read())[0]).toBe('a | Doe 1:3');
+  expect((await associate.read())[0]).toBe('a | J. Doe 1:3 (transcript deleted)');
+});
+
+test('a citation of the rough draft moves to the final transcript', async () => {
+  const [lawyer, associate] = await createCopies();
+  const pages = buildPages().map((page) => ({ ...page, page: page.page + 10 }));
+  const file = await createPickedFile(lawyer.data, 'final.txt', buildTranscriptText(pages));
+  await applyReplacement(
+    lawyer.data,
+    await planReplacement(lawyer.data, lawyer.doe.id, file),
+    new Map(),
+  );
+  await addCitations(associate.data, associate.items[1].id, [createPassage(associate.doe, '2:2')]);
+
+  await sendReview(associate, lawyer);
+
+  expect(await lawyer.read()).toEqual(['a | Doe 11:3', 'b | Doe 12:2', 'c']);
+});

@@ -1,0 +1,60 @@
+import { listOutlines } from '@/data/repositories/outlineRepository';
+import { COPY_FORMS, formatCopiedText } from '@/features/citations/formatCopiedText';
+import { formatSourceLabel } from '@/features/outlines/citationLabels';
+import { ItemEditor } from '@/features/outlines/ItemEditor';
+import { arrangeItems, listTestimonyCitations, loadOutline } from '@/features/outlines/loadOutline';
+import { addItems, deleteFromOutline, moveItems } from '@/features/outlines/outlineActions';
+import { parseTypedCitations } from '@/features/outlines/parseTypedCitations';
+import { parsePartialDate } from '@/features/outlines/partialDates';
+import { planNumberMove } from '@/features/outlines/planMove';
+import { generateReport } from '@/features/reports/generateReport';
+import type { ScenarioContext } from '../harness/scenario';
+import { addSampleCase } from '../sampleCase';
+
+export async function runScenario({ data, printer, compare }: ScenarioContext) {
+  compare('dates', ['3/4/25', 'Sept. 2025', '9/2025', '2025', 'March 4'].map(parsePartialDate));
+
+  const { caseId } = await addSampleCase(data);
+  const typedCitations = await parseTypedCitations(
+    data.database,
+    caseId,
+    'Doe 22:1-8, 23:2; Ex. 7',
+  );
+  compare(
+    'typed',
+    typedCitations.map(({ candidates }) => candidates.map(formatSourceLabel)),
+  );
+
+  for (const outline of await listOutlines(data.database, caseId)) {
+    const { id: outlineId, kind } = outline;
+    await new ItemEditor(data, { outlineId, kind: 'item' }).save({
+      text: 'Añadido <😀>\u0001',
+      date: '2024',
+    });
+    // Enough items that the Word file is written in several batches.
+    await addItems(
+      data,
+      outlineId,
+      Array.from({ length: 320 }, () => ({ kind: 'item', text: 'Más' })),
+    );
+    const { items } = await loadOutline(data.database, outlineId);
+    const move = planNumberMove(items, 1, 4);
+    if (move) await moveItems(data, outlineId, move.itemIds, move.nextItemId);
+    await (
+      await deleteFromOutline(data, outline, 'outlines', [outlineId])
+    )();
+    compare('by date', arrangeItems(items, 'date'));
+    for (const form of COPY_FORMS) {
+      compare(form, await formatCopiedText(data, listTestimonyCitations(items), form));
+    }
+    const file = await generateReport(data, printer, {
+      type: 'outline',
+      caseId,
+      outlineId,
+      layout: kind,
+      order: 'user',
+      includesQuotations: true,
+    });
+    compare('Word content', file?.wordContent);
+  }
+}
