@@ -179,6 +179,7 @@ export const USER_ACTIONS = {
   async trimClip({ data, transcriptId }) {
     const marks = [{ position: { page: 2, line: 1 }, kind: 'end', timeMs: 51_700 }];
     await markLineTimes(data, await loadRecording(data.database, transcriptId), marks);
+  },
   createOutline: ({ data, caseId }) =>
     createOutline(data, caseId, { title: 'Facts', kind: 'facts' }),
   async fillOutline({ data, caseId, issueCodeId }) {
