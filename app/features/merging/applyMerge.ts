@@ -4,6 +4,7 @@ import { forEachInBatches, ROW_BATCH_SIZE } from '@/data/core/forEachInBatches';
 import { createYieldPoint, type ProgressOptions } from '@/data/core/progress';
 import type { SqlTransaction } from '@/data/database/Database';
 import type { DataContext } from '@/data/dataContext';
+import { insertOutdatedCitations } from '@/data/repositories/noteRepository';
 import {
   deleteTranscriptText,
   insertTranscriptText,
@@ -28,6 +29,7 @@ import {
   type CaseHistory,
   type CaseState,
 } from './caseState';
+import { listOutdatedIncomingCitations } from './outdatedCitations';
 import { listLiveRecords, type MergeResult } from './mergeRecords';
 import type { MergePlan } from './planMerge';
 import { createVersion } from './recordGroups';
@@ -139,12 +141,14 @@ export function applyMerge(
       transcripts: liveRecords.transcripts.map(addFilePath),
       exhibits: liveRecords.exhibits.map(addFilePath),
     };
+    const outdatedCitations = listOutdatedIncomingCitations(plan, result);
     let history = await createHistory(plan, result);
 
     await data.database.write(async (transaction) => {
       await requireUnchangedCase(data, transaction, plan, local.history.versions, 'merge');
       await writeRecords(transaction, local.contents, records);
       await writeHistory(transaction, caseId, local.storedHistory, history);
+      await insertOutdatedCitations(transaction, outdatedCitations);
       if (transcripts.length === 0) return;
 
       const validateRanges = createRangeValidator(incoming.records);

@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit';
 import { forEachInBatches, ROW_BATCH_SIZE } from '@/data/core/forEachInBatches';
 import type { YieldPoint } from '@/data/core/progress';
 import {
@@ -143,7 +144,10 @@ class MergePass implements MergeContext {
 
   private mergeEntries(group: RecordGroup): void {
     const { type, entries } = group;
-    for (const { values, version } of entries) {
+    // If the file has made one record of two stored ones, it includes both, and must come between
+    // them so that they do not conflict with each other.
+    const [incomingEntries, localEntries] = partition(entries, ({ isLocal }) => !isLocal);
+    for (const { values, version } of [...localEntries.slice(0, 1), ...incomingEntries, ...localEntries.slice(1)]) {
       if (!values) {
         group.deletedFields = uniteFields(group.deletedFields ?? {}, version.fields);
         continue;

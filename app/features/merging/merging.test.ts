@@ -31,6 +31,7 @@ import {
 import { addExhibit, createPickedFile, PDF_CONTENT } from '../../../test/helpers/importFiles';
 import { createTestData } from '../../../test/helpers/testData';
 import { updateIssueCode } from '@/data/repositories/issueCodeRepository';
+import { listOutdatedCitations } from '@/data/repositories/noteRepository';
 import { setLineTimes, setMediaFiles } from '@/data/repositories/recordingRepository';
 import { listAnnotations } from '@/features/annotations/annotations';
 import { deleteDesignations, editDesignation } from '@/features/annotations/designationActions';
@@ -354,6 +355,16 @@ describe('another version of the text', () => {
 
     const { markups } = await loadCopy(lawyer);
     expect(markups.find(({ text }) => text === 'Key question').range).toEqual(parseRange('102:3'));
+  });
+
+  test('marks a citation in a note that was written on the replaced version', async () => {
+    const expert = await createExpert();
+    await addNote(expert, '2:3', 'Compare 3:4.');
+    await replaceDoe(lawyer, renumber(buildDoePages()));
+
+    await sendReview(expert, lawyer, { resolve: ({ match }) => match.range });
+
+    expect(await listOutdatedCitations(lawyer.data.database, lawyer.caseId)).toMatchObject([{ citation: '3:4' }]);
   });
 
   test('moves work on the same text with other page numbers', async () => {
