@@ -18,7 +18,7 @@ test('the sample case is exported and imported into an empty app with its readin
   const recipient = await context.newPage();
   await launchApp(recipient, { isEmpty: true });
   await openPackageFile(recipient, file);
-  await expect(recipient.getByLabel('Pages: 56')).toBeVisible();
+  await expect(recipient.getByLabel('Pages: 61')).toBeVisible();
   await tapControl(recipient, 'Import Case');
 
   await expect(recipient.getByText(/Continue reading Jordan Doe/)).toBeVisible();

@@ -147,7 +147,11 @@ class MergePass implements MergeContext {
     // If the file has made one record of two stored ones, it includes both, and must come between
     // them so that they do not conflict with each other.
     const [incomingEntries, localEntries] = partition(entries, ({ isLocal }) => !isLocal);
-    for (const { values, version } of [...localEntries.slice(0, 1), ...incomingEntries, ...localEntries.slice(1)]) {
+    for (const { values, version } of [
+      ...localEntries.slice(0, 1),
+      ...incomingEntries,
+      ...localEntries.slice(1),
+    ]) {
       if (!values) {
         group.deletedFields = uniteFields(group.deletedFields ?? {}, version.fields);
         continue;

@@ -364,7 +364,9 @@ describe('another version of the text', () => {
 
     await sendReview(expert, lawyer, { resolve: ({ match }) => match.range });
 
-    expect(await listOutdatedCitations(lawyer.data.database, lawyer.caseId)).toMatchObject([{ citation: '3:4' }]);
+    expect(await listOutdatedCitations(lawyer.data.database, lawyer.caseId)).toMatchObject([
+      { citation: '3:4' },
+    ]);
   });
 
   test('moves work on the same text with other page numbers', async () => {

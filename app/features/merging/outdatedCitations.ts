@@ -22,9 +22,13 @@ export function listOutdatedIncomingCitations(
   );
   const texts = incoming.texts.flatMap(({ transcriptId: id, textHash }, index) => {
     const match = transcriptMatches.get(id);
-    const transcriptId = match && 'transcript' in match ? match.transcript.id : addedFileIds.has(id) && id;
-    const otherHash = match?.kind === 'aligned' || match?.kind === 'otherVersion' ? textHash : undefined;
-    return transcriptId ? { transcriptId, packageId: manifest.transcripts[index]?.id, otherHash } : [];
+    const transcriptId =
+      match && 'transcript' in match ? match.transcript.id : addedFileIds.has(id) && id;
+    const otherHash =
+      match?.kind === 'aligned' || match?.kind === 'otherVersion' ? textHash : undefined;
+    return transcriptId
+      ? { transcriptId, packageId: manifest.transcripts[index]?.id, otherHash }
+      : [];
   });
   if (markedHashByKey.size === 0 && !texts.some(({ otherHash }) => otherHash)) return [];
 
@@ -36,7 +40,8 @@ export function listOutdatedIncomingCitations(
     return findRangesInProse(note).flatMap(({ range }) =>
       texts.flatMap(({ transcriptId, packageId, otherHash }) => {
         const citation = formatCitation(range);
-        const textHash = markedHashByKey.get(getKey(packageId, noteCreatedAt, citation)) ?? otherHash;
+        const textHash =
+          markedHashByKey.get(getKey(packageId, noteCreatedAt, citation)) ?? otherHash;
         return textHash ? { transcriptId, noteCreatedAt, citation, textHash } : [];
       }),
     );
