@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { listPositionedLines } from '@/data/repositories/transcriptTextRepository';
-import { parseTranscriptFile } from '@/features/transcript-parser/parseResult';
+import { parseTranscriptFile } from '@/features/transcript-parser/parseTranscriptFile';
 import { SAMPLE_RECORDING_DURATION_MS } from '../../dev/sample-case/addSampleRecording';
 import { SAMPLE_WITNESSES } from '../../dev/sample-case/sampleWitnesses';
 import { typesetTranscript } from '../../dev/sample-case/typesetTranscript';

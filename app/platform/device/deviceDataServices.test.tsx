@@ -4,6 +4,7 @@ import { createDeviceDataServices } from './deviceDataServices';
 
 let mockRootDirectory;
 
+jest.mock('react-native-blob-util', () => ({ ios: { excludeFromBackupKey: jest.fn() } }));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 // expo-sqlite's own JavaScript runs, on a fake of its native module.
 jest.mock('expo', () => ({
