@@ -27,6 +27,7 @@ export interface MediaPlayer {
   pause(): void;
   setMuted(isMuted: boolean): void;
   setRate(rate: number): void;
+  /** Later calls to the other methods do nothing. */
   release(): void;
   /** Fills its parent with the picture. At most one is mounted at a time. */
   View: ComponentType;

@@ -13,6 +13,8 @@ export interface Moment {
   /** From the start of the first file, with all files played one after another. */
   timeMs: number;
   precision: Precision;
+  /** On a start that the user has moved: where the line before it ends. */
+  previousEnd?: Moment;
 }
 
 export interface TimeSpan {
@@ -98,7 +100,7 @@ export class Timeline {
     }
     const next = this.starts[index + 1];
     const getFileIndex = ({ timeMs }: Moment): number => this.locateTime(timeMs).fileIndex;
-    if (next && getFileIndex(next) === getFileIndex(start)) return next;
+    if (next && getFileIndex(next) === getFileIndex(start)) return next.previousEnd ?? next;
     const spokenMs = (this.lines[index] as SpeechLine).wordCount * MS_PER_WORD;
     const limitMs = next ? (this.fileOffsets[getFileIndex(start) + 1] as number) : Infinity;
     return { timeMs: Math.min(start.timeMs + spokenMs, limitMs), precision: 'estimated' };

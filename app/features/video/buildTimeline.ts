@@ -160,6 +160,16 @@ function computeStampTimes(
   return { aligned: alignedLists.flat(), provisional: provisionalLists.flat(), stretches };
 }
 
+/** Words that the user cut from the start of a line must not become the end of the line before. */
+function addPreviousEnd(start: Point, syncedPoints: readonly Point[]): Point {
+  const synced = syncedPoints[findPointIndex(syncedPoints, start.index)];
+  const previousEnd: Moment =
+    synced?.index === start.index
+      ? { timeMs: Math.min(synced.timeMs, start.timeMs), precision: synced.precision }
+      : { timeMs: start.timeMs, precision: 'estimated' };
+  return { ...start, previousEnd };
+}
+
 function getSource(
   speech: Speech,
   points: Record<LineTimeKind, Point[]>,
@@ -207,11 +217,15 @@ export async function buildTimeline(
     wordOffsets,
     fileOffsets,
   );
-  let points = stored.start;
-  for (const candidates of [stored.tap, stored.syncFile, aligned, stored.estimate, provisional]) {
+  let points = stored.tap;
+  for (const candidates of [stored.syncFile, aligned, stored.estimate, provisional]) {
     await yieldIfDue();
     points = mergePoints(points, candidates);
   }
+  points = mergePoints(
+    stored.start.map((start) => addPreviousEnd(start, points)),
+    points,
+  );
 
   const starts: Moment[] = [];
   let pointIndex = 0;

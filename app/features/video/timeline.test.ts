@@ -179,6 +179,14 @@ test('a transcript without times has a labeled estimate from its word count', as
   expect(await formatRange('1:1-1:20')).toBe('0:30 est.');
 });
 
+test('a later start does not lengthen the line before, which would play the cut words', async () => {
+  const { markTime, getSpan } = await setUpStamps(['00:00:02', '00:00:05', '00:00:09']);
+  await markTime('1:2', 'start', 6500);
+  expect([(await getSpan('1:1')).end.timeMs, (await getSpan('1:2')).start.timeMs]).toEqual([
+    5000, 6500,
+  ]);
+});
+
 test('a range of blank lines has no span', async () => {
   const { getSpan } = await setUpStamps([null, [null, ''], [null, ''], null]);
   expect(await getSpan('1:2-1:3')).toBeNull();

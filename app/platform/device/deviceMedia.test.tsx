@@ -84,3 +84,12 @@ test('times are converted between seconds and milliseconds', () => {
   nativePlayer.emit('timeUpdate', { currentTime: nativePlayer.currentTime });
   expect([nativePlayer.currentTime, onTime.mock.lastCall[0]]).toEqual([4.95, 4950]);
 });
+
+test('a released player is not called again', () => {
+  const nativePlayer = mockPlayer();
+  const player = deviceMedia.createPlayer({});
+  player.release();
+  nativePlayer.pause.mockClear();
+  player.pause();
+  expect(nativePlayer.pause).not.toHaveBeenCalled();
+});

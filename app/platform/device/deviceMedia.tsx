@@ -77,27 +77,34 @@ function createPlayer(listener: MediaListener): MediaPlayer {
       if (status === 'error') listener.onError(new Error(`Playback failed: ${error?.message}`));
     }),
   ];
+  // A released native player throws, and effects clean up in no guaranteed order.
+  let activePlayer: VideoPlayer | null = player;
   return {
     async load(uri) {
-      player.pause();
-      await loadSource(player, uri);
+      activePlayer?.pause();
+      if (activePlayer) await loadSource(activePlayer, uri);
     },
-    seek: (timeMs) => void (player.currentTime = timeMs / 1000),
+    seek(timeMs) {
+      if (activePlayer) activePlayer.currentTime = timeMs / 1000;
+    },
     play() {
-      player.playbackRate = playbackRate;
-      player.play();
+      if (activePlayer) activePlayer.playbackRate = playbackRate;
+      activePlayer?.play();
     },
-    pause: () => player.pause(),
-    setMuted: (isMuted) => void (player.muted = isMuted),
+    pause: () => activePlayer?.pause(),
+    setMuted(isMuted) {
+      if (activePlayer) activePlayer.muted = isMuted;
+    },
     setRate(rate) {
       playbackRate = rate;
       // On iOS, setting the rate starts a paused player.
-      if (player.playing) player.playbackRate = rate;
+      if (activePlayer?.playing) activePlayer.playbackRate = rate;
     },
     release() {
       subscriptions.forEach((subscription) => subscription.remove());
-      player.pause();
-      player.release();
+      activePlayer?.pause();
+      activePlayer?.release();
+      activePlayer = null;
     },
     View: () => (
       <VideoView

@@ -33,12 +33,15 @@ interface ClipPlayerProps {
   citations: readonly Citation[];
 
   citationsQuery: Query<unknown>;
+  /** A code waits instead, so that the user can check its counter sets first. */
+  playsAtOnce: boolean;
   sustainedCount: number;
   listHeader: ReactElement | null;
 }
 
 function ClipPlayer(props: ClipPlayerProps): ReactNode {
-  const { playback, caseId, citations, citationsQuery, sustainedCount, listHeader } = props;
+  const { playback, caseId, citations, citationsQuery, playsAtOnce, sustainedCount, listHeader } =
+    props;
   const styles = useStyles();
   const navigation = useAppNavigation();
   const { width, height } = useWindowDimensions();
@@ -55,8 +58,12 @@ function ClipPlayer(props: ClipPlayerProps): ReactNode {
     [citations, recordings],
   );
   const playableClips = usePlayableClips(playback, clips);
-  const cueClips = useEffectEvent(() => playback.cueClips(playableClips));
-  useEffect(() => cueClips(), []);
+  const hasRecordings = recordings !== undefined;
+  const startClips = useEffectEvent(() => {
+    playback.cueClips(playableClips);
+    if (playsAtOnce) playback.play();
+  });
+  useEffect(() => startClips(), [hasRecordings]);
 
   function renderContent(): ReactNode {
     const [firstClip] = clips;
@@ -159,6 +166,7 @@ export function ClipsScreen({ route: { params } }: ScreenProps<'Clips'>): ReactN
               caseId={params.caseId}
               citations={'citations' in params ? params.citations : citations}
               citationsQuery={query}
+              playsAtOnce={'citations' in params}
               sustainedCount={sustainedCount}
               listHeader={counterChips}
             />

@@ -11,6 +11,7 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { QueryView } from '@/components/ui/QueryView';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { usePlayTestimony } from '@/components/video/usePlayTestimony';
 import type { Transcript } from '@/data/core/entities';
 import type { LineRange } from '@/data/ranges/lineRange';
 import { createStyles } from '@/design/theme';
@@ -43,6 +44,7 @@ function Testimony({ source, item }: { source: TestimonySource; item: ResolvedIt
   const styles = useStyles();
   const { isCompact } = useSizeClass();
   const { showPassages, showSideBySide } = useShowTestimony();
+  const { hasVideo, playTestimony } = usePlayTestimony(source.transcript.caseId);
   const quotationQuery = useTextQuery(loadQuotation, source.transcript.id, source.range);
   return (
     <>
@@ -72,6 +74,15 @@ function Testimony({ source, item }: { source: TestimonySource; item: ResolvedIt
           style={styles.button}
           onPress={() => showSideBySide(source, item)}
         />
+        {hasVideo(source) && (
+          <Button
+            label={t('video.playClips')}
+            icon="play-outline"
+            variant="secondary"
+            style={styles.button}
+            onPress={() => playTestimony(source)}
+          />
+        )}
       </View>
     </>
   );

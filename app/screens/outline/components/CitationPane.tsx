@@ -11,6 +11,7 @@ import { AppText, HEADER_FONT_SCALE } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
+import { usePlayTestimony } from '@/components/video/usePlayTestimony';
 import type { Outline } from '@/data/core/outline';
 import { hasOverlap } from '@/data/ranges/lineRange';
 import { createStyles } from '@/design/theme';
@@ -49,6 +50,7 @@ export function CitationPane({ outline, item, citation, onClose }: CitationPaneP
   const { showToast } = useToast();
   const { showPassages, showSideBySide } = useShowTestimony();
   const copyTestimony = useAction(useCopyTestimony());
+  const { hasVideo, playTestimony } = usePlayTestimony(outline.caseId);
   const label = formatSourceLabel(citation);
 
   const removeCitation = useAction(async () => {
@@ -160,6 +162,14 @@ export function CitationPane({ outline, item, citation, onClose }: CitationPaneP
         formatUndatedCitation(transcript, range),
         compact(subtitleParts).join(' · '),
         <>
+          {hasVideo(citation) && (
+            <IconButton
+              icon="play-outline"
+              color="primary"
+              label={t('video.playClips')}
+              onPress={() => playTestimony(citation)}
+            />
+          )}
           <IconButton
             icon="copy-outline"
             color="primary"

@@ -27,12 +27,13 @@ function useSpokenLine(playback: Playback, isSyncing: boolean): void {
       if (state.isPlaying) pauseHandsFree(panels);
       const hasJumped = state.jumpCount !== previous.jumpCount;
       if (spokenLine === previous.spokenLine && !hasJumped) return;
-      const isFollowing =
-        hasJumped ||
+      const wasFollowing =
         isSuspended ||
-        (state.isPlaying && previous.spokenLine === null) ||
-        (previous.spokenLine !== null && isLineInView(viewport.getState(), previous.spokenLine)) ||
+        previous.spokenLine === null ||
+        isLineInView(viewport.getState(), previous.spokenLine) ||
         Date.now() - revealTime < SCROLL_LAG_MS;
+      // While paused, the line also changes when the sync does, which must not move the text.
+      const isFollowing = hasJumped || (state.isPlaying && wasFollowing);
       // The text holds still under the user's finger while lines are selected or tapped to sync.
       isSuspended = isFollowing && selection.getState().range !== null;
       const reveals = spokenLine !== null && isFollowing && !isSuspended && !isSyncing;
