@@ -180,6 +180,18 @@ test('a write that fails halfway leaves no file', async () => {
     await writeBytes(uri, bytes.subarray(0, 10));
     throw new Error('ENOSPC');
   };
+  await expect(generate({ type: 'annotated' })).rejects.toThrow('ENOSPC');
+  expect(listTemporaryFiles(data)).toEqual([]);
+});
+
+test('a spreadsheet whose stream fails leaves no file', async () => {
+  const { data, transcriptId, issueCodeId, generate } = await createReportCase();
+  await addDesignation(data, transcriptId, issueCodeId, '1:1');
+  const { openWriter } = data.files.fileSystem;
+  data.files.fileSystem.openWriter = async (uri) => ({
+    ...(await openWriter(uri)),
+    write: () => Promise.reject(new Error('ENOSPC')),
+  });
   await expect(generate({ format: 'xlsx' })).rejects.toThrow('ENOSPC');
   expect(listTemporaryFiles(data)).toEqual([]);
 });
