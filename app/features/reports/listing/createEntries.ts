@@ -34,7 +34,7 @@ interface EntryOptions {
 const MIN_EXCERPT_LENGTH = 130;
 const RANGES_PER_READ = 200;
 // Shared, since a large report has hundreds of thousands of lines.
-const NO_MATCHES: never[] = [];
+const EMPTY_LIST: never[] = [];
 
 /** Returns the merged ranges of the highlights and underlines that no one designation contains. */
 function listUndesignatedEmphasis({
@@ -146,9 +146,9 @@ export async function createEntries(
         tag: line.tag,
         isHighlighted: highlightRanges.some((markupRange) => containsPosition(markupRange, line)),
         isUnderlined: underlineRanges.some((markupRange) => containsPosition(markupRange, line)),
-        matches: NO_MATCHES,
+        matches: EMPTY_LIST,
         isContext: false,
-        errata: line.errata,
+        errata: line.errata.length > 0 ? line.errata : EMPTY_LIST,
       })),
       legend: quotation.legend,
       isTruncated: isExcerpt && (isCut || range.end.page > range.start.page + 1),
