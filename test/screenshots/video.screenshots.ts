@@ -72,8 +72,30 @@ test('a trial set', async ({ page }) => {
   await expect(page.getByText('All witnesses')).toBeVisible();
   await captureScreenshot(page, 'video-run-time');
   await tapControl(page, 'Close');
+  await tapControl(page, 'Export');
+  await tapControl(page, 'Range list', 'radio');
+  await page.getByText('All witnesses').scrollIntoViewIfNeeded();
+  await captureScreenshot(page, 'video-range-list');
+  await tapControl(page, 'Back');
   await tapControl(page, 'Play video');
   await tapControl(page, /^Play 15:/);
   await expect(page.getByTestId('video-caption')).toBeVisible();
   await captureScreenshot(page, 'video-clips');
+});
+
+test('a removed video', async ({ page }) => {
+  await openSampleTranscript(page);
+  await openVideoPane(page);
+  await chooseVideoOption(page, 'Files and sync');
+  await tapControl(page, /^Actions for Doe/);
+  await tapControl(page, 'Remove to free space');
+  await tapControl(page, 'Remove');
+  await expect(page.getByText(/Not on this device/)).toBeVisible();
+  await tapControl(page, 'Close');
+  await captureScreenshot(page, 'video-removed');
+  await tapControl(page, 'Back');
+  await openTrialSet(page);
+  await tapControl(page, 'Play video');
+  await expect(page.getByText('No video for these lines')).toBeVisible();
+  await captureScreenshot(page, 'video-clips-missing');
 });
