@@ -20,6 +20,7 @@ import {
   countKnownHeaders,
   createTableLayout,
   getOtherColumn,
+  hasOtherWords,
   isHeaderRow,
   type TableLayout,
 } from './tableLayout';
@@ -28,6 +29,7 @@ import { listTextColumns, readRowDetails, type TextColumn } from './textColumns'
 const NUMERIC_DATE = /^\d+([-/.])\d+\1\d+$/;
 const TOTAL_LABEL = /^(?:grand |sub-? ?)?totals?:?$/i;
 const DITTO = /^(?:"*|''|id\.?|same|ditto)$/i;
+const TOPIC_HEADER = /\b(?:topic|issue|subject|categor|exhibit)/i;
 const OPEN_RANGE = /\d\s?(?:-+|to|thru|through)(?:\t|$)/i;
 // `[Transcript=…]`, `[ID=…]` and `[hl=…]`; `!(transcript)`, `C(clip name)` and `D(description)`
 const ON_CUE_DIRECTIVE = /^\[ ?(transcript|id|hl) ?= ?(.*?)\]?$/i;
@@ -131,7 +133,7 @@ export class ListReader {
       .flatMap((column) => Object.values(column.cellIndexBySlot));
     const names = cells.filter((cell, cellIndex) =>
       rangeIndexes.includes(cellIndex)
-        ? this.sections.hasName(cell) && this.sections.mayNameWitness(cell)
+        ? hasOtherWords(cell) && this.sections.hasName(cell) && this.sections.mayNameWitness(cell)
         : !/object|counter|respon/i.test(cell) && this.sections.namesWitness(cell),
     );
     if (names.length > 0) this.sections.addHeading(names.join(', '));
@@ -183,6 +185,8 @@ export class ListReader {
   }
 
   private isHeadingInTable(layout: TableLayout, cells: readonly string[], text: string): boolean {
+    // Most rows hold a range, and this test spares them the others.
+    if (/\d[:.]\d/.test(text) && cells.filter(Boolean).length > 1) return false;
     const filledIndexes = cells.flatMap((cell, index) => (cell === '' ? [] : [index]));
     const firstIndex = filledIndexes.find((index) => /\p{L}/u.test(cells[index] ?? '')) ?? 0;
     const firstCell = cells[firstIndex] ?? '';
@@ -201,9 +205,9 @@ export class ListReader {
   }
 
   /** An empty label cell repeats the one above, unless a cell to its left has changed. */
-  private readLabelCells({ labelCells }: TableLayout, cells: readonly string[]): void {
+  private readLabelCells(layout: TableLayout, cells: readonly string[]): void {
     let hasChanged = false;
-    this.labelTexts = labelCells.map(({ cellIndex, kind }, index) => {
+    this.labelTexts = layout.labelCells.map(({ cellIndex, kind }, index) => {
       const cell = cells[cellIndex] ?? '';
       const previousText = this.labelTexts[index] ?? '';
       if (DITTO.test(cell)) return hasChanged ? '' : previousText;
@@ -212,25 +216,34 @@ export class ListReader {
       return text;
     });
     if (!hasChanged) return;
-    const isWitness = labelCells.some(
-      ({ kind }, index) => kind === 'witness' && this.labelTexts[index],
-    );
+    const isWitness = this.hasWitnessLabel(layout);
     this.sections.addHeading(this.labelTexts.filter(Boolean).join(', '), { isWitness });
   }
 
-  /** Finds a witness in a column whose header does not announce one. */
-  private findRowLabel(cells: readonly string[]): string | null {
-    for (const { cellIndex, role } of this.textColumns) {
+  private hasWitnessLabel({ labelCells }: TableLayout): boolean {
+    return labelCells.some(({ kind }, index) => kind === 'witness' && this.labelTexts[index]);
+  }
+
+  /** Applies a witness in a column whose header does not announce one. */
+  private readRowLabel(layout: TableLayout, cells: readonly string[]): void {
+    const { sections } = this;
+    const hasWitnessCell = this.hasWitnessLabel(layout);
+    let hasUnknownName = false;
+    for (const { cellIndex, role, label } of this.textColumns) {
       const cell = cells[cellIndex] ?? '';
-      if (!['remark', 'number'].includes(role) || !/\p{L}/u.test(cell)) continue;
-      if (this.sections.namesWitness(cell)) this.witnessCellIndexes.add(cellIndex);
-      // Elsewhere, a capitalized word is more likely a topic than a witness whom the case lacks.
-      const isCandidate =
+      if ((role !== 'remark' && role !== 'number') || !/\p{L}/u.test(cell)) continue;
+      if (sections.namesWitness(cell)) this.witnessCellIndexes.add(cellIndex);
+      const isLabel =
         role === 'number' || this.witnessCellIndexes.has(cellIndex) || /\bvol/i.test(cell);
-      if (isCandidate && this.sections.mayNameTranscript(cell)) return cell;
-      if (this.sections.mayNameWitness(cell)) this.sections.noteUnknownName();
+      if (isLabel && sections.mayNameTranscript(cell)) {
+        sections.addRowLabel(cell);
+        return;
+      }
+      hasUnknownName ||=
+        !hasWitnessCell && !TOPIC_HEADER.test(label) && sections.mayNameWitness(cell);
     }
-    return null;
+    // It may be a remark, and a section for each remark would each need a transcript.
+    if (hasUnknownName) sections.endSection();
   }
 
   private *readTableRow(layout: TableLayout, cells: readonly string[]): Generator<ListEntry> {
@@ -240,15 +253,14 @@ export class ListReader {
       const headers = cells.map((_, index) => layout.headers[index] ?? '');
       this.textColumns = listTextColumns({ ...layout, headers });
     }
-    const rowLabel = this.findRowLabel(cells);
-    if (rowLabel !== null) this.sections.addRowLabel(rowLabel);
+    this.readRowLabel(layout, cells);
     const unreadIndexes = new Set(cells.keys());
     let answeredRanges: LineRange[] = [];
 
     // The primary column comes first, since the others depend on its ranges and its label.
     for (const column of partition(layout.rangeColumns, ({ kind }) => kind === 'primary').flat()) {
       Object.values(column.cellIndexBySlot).forEach((index) => unreadIndexes.delete(index));
-      const { isQualified, ...details } = readRowDetails(cells, this.textColumns, column);
+      const details = readRowDetails(cells, this.textColumns, column);
       for (const parts of readRangeColumn(cells, column, this.sections)) {
         const { label, trailingLabel, entries } = parts;
         if (column.kind === 'primary' || this.sections.hasName(label) || trailingLabel !== null) {
@@ -262,7 +274,9 @@ export class ListReader {
         }
         for (const entry of entries) {
           yield this.addEntry(
-            isQualified ? requireConfirmation(entry, 'qualifyingRemark', entry.text) : entry,
+            details.isQualified
+              ? requireConfirmation(entry, 'qualifyingRemark', entry.text)
+              : entry,
             column,
             details,
             column.kind === 'counter' ? answeredRanges : [],
@@ -288,8 +302,9 @@ export class ListReader {
   }
 
   private countEntryInColumn({ key, label, kind }: ListColumn): void {
-    const entryCount = (this.columnByKey.get(key)?.entryCount ?? 0) + 1;
-    this.columnByKey.set(key, { key, label, kind, entryCount });
+    const column = this.columnByKey.get(key);
+    if (column) column.entryCount += 1;
+    else this.columnByKey.set(key, { key, label, kind, entryCount: 1 });
   }
 
   private addEntry(
@@ -306,19 +321,23 @@ export class ListReader {
     const { lastEntry } = this;
     const mayContinue =
       parsedEntry.problem === null &&
-      isEqual(parsedEntry.range.start, parsedEntry.range.end) &&
-      this.sections.hasOpenSection() &&
       (lastEntry?.problem === 'twoPositions' ||
-        (lastEntry?.problem === 'unreadable' && OPEN_RANGE.test(lastEntry.text)));
+        (lastEntry?.problem === 'unreadable' && OPEN_RANGE.test(lastEntry.text))) &&
+      isEqual(parsedEntry.range.start, parsedEntry.range.end) &&
+      this.sections.hasOpenSection();
+    // Fields are listed, since each further spread is slow without a JIT.
     const entry = {
+      id: (lastEntry?.id ?? -1) + 1,
+      rowNumber: this.rowNumbers.rowNumber,
+      lastRowNumber: this.rowNumbers.lastRowNumber,
+      party: details.party,
+      remarks: details.remarks,
+      objectionsByColumn: details.objectionsByColumn,
+      columnKey: column?.key ?? null,
+      answeredRanges,
       ...(mayContinue
         ? requireConfirmation(parsedEntry, 'partialRange', parsedEntry.text)
         : parsedEntry),
-      ...details,
-      id: (lastEntry?.id ?? -1) + 1,
-      ...this.rowNumbers,
-      columnKey: column?.key ?? null,
-      answeredRanges,
     };
     this.lastEntry = entry;
     this.followsTranscriptDirective = false;

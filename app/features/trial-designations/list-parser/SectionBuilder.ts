@@ -1,4 +1,4 @@
-import { intersection, memoize } from 'es-toolkit';
+import { difference, intersection, memoize } from 'es-toolkit';
 import type { Transcript } from '@/data/core/entities';
 import { collapseWhitespace } from '@/data/core/names';
 import type { ListEntry, ListSection } from './designationList';
@@ -67,10 +67,18 @@ export class SectionBuilder {
     return heading.introducesWitness || this.witnesses.findByName(heading).length > 0;
   }
 
-  /** True also for what merely looks like a name, since the case may lack that witness. */
+  /** True also for a sentence with another witness's surname, and for a name that the case may lack. */
   mayNameWitness(text: string): boolean {
     if (QUOTED_TESTIMONY.test(text)) return false;
-    return this.namesWitness(text) || resemblesName(text, this.parseHeading(text));
+    const heading = this.parseHeading(text);
+    const { nameWords } = heading;
+    const isInitials = nameWords.length === 1 && this.witnesses.hasInitials(nameWords);
+    return (
+      isInitials ||
+      resemblesName(text, heading) ||
+      this.witnesses.hasSurname(difference(nameWords, this.heading.nameWords)) ||
+      this.namesWitness(text)
+    );
   }
 
   /** True also for a volume or a date without other words. */
@@ -136,11 +144,6 @@ export class SectionBuilder {
     this.rowHeading = { ...rowHeading, isUncertain };
     this.hasRowWitnesses ||= !isDetail && !isInConflict;
     this.section = null;
-  }
-
-  /** Keeps the section's heading, but rules out the only transcript of a case as its default. */
-  noteUnknownName(): void {
-    if (this.heading.nameTitle === null) this.endSection();
   }
 
   /** The rows after a row label can belong to that label or to the heading. */

@@ -9,7 +9,7 @@ const COLUMN_WORDS = `and at begin beginning by cite cites citation citations cl
   to`;
 
 const OBJECTION_WORDS = `answer answered argumentative asked calls completeness compound conclusion
-  cumulative form foundation fre hearsay improper incomplete irrelevant knowledge lack lacks lay
+  cumulative form foundation fre hearsay improper incomplete irrelevant knowledge lack lacks
   leading legal misstates nonresponsive opinion overruled personal prejudice prejudicial privilege
   relevance reserved scope speculation sustained vague`;
 
@@ -21,6 +21,12 @@ const HEADING_WORDS = `additional affirmative all also amended audio counter cou
 
 const JOB_TITLE_WORDS = `ceo cfo chief coo corporate cto designee director executive expert financial
   former manager officer president rep representative vice vp`;
+
+const OBJECTION_CODES = `aa af arg bs cmp cs fd fn fo hs ic inc io irr lc ld lf lo lof lpk mil mis mt
+  nr obj os pk pr priv rel sp spec va vg`;
+
+const COMMENT_WORDS = `about add after as before but cut ends except excluding first if is it last not
+  omit or question re sentence skip starts stop that this until was with without word words`;
 
 const HONORIFIC_WORDS = 'dr miss mr mrs ms';
 
@@ -35,6 +41,9 @@ export const GENERIC_WORDS = createWordSet(
   JOB_TITLE_WORDS,
   HONORIFIC_WORDS,
 );
+
+/** Beside a range, these are no name. Any other word may be one, in any letter case. */
+export const REMARK_WORDS = createWordSet(OBJECTION_CODES, COMMENT_WORDS);
 
 /** The word after one of these is a name even if it is generic: `Dr. Page`. */
 export const HONORIFICS = createWordSet(HONORIFIC_WORDS);

@@ -4,7 +4,7 @@ import { findDates } from '@/features/citations/findDates';
 import { findVolumes } from '@/features/citations/findVolumes';
 import { getCitedName } from '@/features/citations/getCitedName';
 import { maskOtherNumbers } from '@/features/citations/maskOtherNumbers';
-import { GENERIC_WORDS, HONORIFICS, NEUTRAL_WORDS } from './headingWords';
+import { GENERIC_WORDS, HONORIFICS, NEUTRAL_WORDS, REMARK_WORDS } from './headingWords';
 
 /** What a heading says about the transcript that the following ranges cite. */
 export interface Heading {
@@ -33,6 +33,9 @@ const POSSESSIVE_MARK = 'ʼ';
 
 const WITNESS_INTRODUCTION =
   /\b(?:(?:deposition|depo\.?|testimony|transcript|designations?) (?:of|for|from)\b|(?:witness|deponent|transcript) ?[:=-])/i;
+// `N.L.`, `(Lindqvist's)`, `王`, and `Lindqvist transcript` within a sentence
+const NAME_FORM =
+  /^\W*(?:\p{Lu}\. ?\p{Lu}\.?|(?![Pp]laintiff|[Dd]efendant)\p{L}{3,}'s|\p{Lo})\W*$|\p{Ll} \p{Lu}\p{Ll}+(?:'s)? (?:transcript|deposition|testimony)/u;
 const SOURCE_ABBREVIATION = /\b(?:depo?|tr)\b/i;
 const SUBJECT_WORD = /\b(?:counter|objection|rebuttal|withdrawn|plaintiff|defendant|defense)/i;
 const CASE_NAME = /\s(?:v|vs)\.?\s/i;
@@ -40,15 +43,15 @@ const CANCELLATION = /\b(?:withdr[ae]w|stricken|exclud|omit|not\b|none\b)/i;
 // The name after "by" is counsel's or a party's, and a witness can share it.
 const AGENT_INTRODUCTION = /^[^(]*\bby (?!video|depo)/i;
 const ITEM_NUMBER = /^\W*\d+[.)]\s|\b(?:clip|segment|scene|designation|no)\.? ?#?\d+/gi;
-// Page footers, court filing stamps, totals and Excel's delimiter hint.
+// Page footers, court filing stamps, totals (but not `Total Logistics`) and Excel's delimiter hint.
 const HEADER_FOOTER_PATTERN =
-  /^\W*(?:page \d+ of \d+|case \d:\d\d\b.*|sep=.?|(?:sub)?total\b.*)\W*$/i;
+  /^\W*(?:page \d+ of \d+|case \d:\d\d\b.*|sep=.?|(?:sub)?total(?: (?:time|run|number|design|clip|page|line|length|duration|of\b|for\b).*|\W*(?:\d.*)?))\W*$/i;
 
 function getWords(text: string): string[] {
   // A possessive names the party that serves the list, except in "Doe's deposition".
   const markedText = deburr(text.toLowerCase())
     .replace(/(\p{L})['’]s?(?!\p{L})(?! (?:dep|testimony))/gu, `$1${POSSESSIVE_MARK}`)
-    .replace(/['’]s\b|\bcont['’]d|\b(?:m|ph)\.d\b/g, '');
+    .replace(/['’]s\b|\bcont['’]d|\b(?:m|ph)\.d\b|\blay (?=opinion|witness|testimony)/g, '');
   return markedText.match(/\p{L}+/gu) ?? [];
 }
 
@@ -103,21 +106,18 @@ export function isNeutralText(text: string, heading: Heading): boolean {
 }
 
 /** True if `heading` has a name that is not a possessive or a single letter. */
-export function hasName({ nameWords }: Heading): boolean {
+export function hasName({ nameWords }: Pick<Heading, 'nameWords'>): boolean {
   return nameWords.some((word) => word.length > 1 && !word.endsWith(POSSESSIVE_MARK));
 }
 
-/** True if the name words of `text` are few and capitalized, unlike those of a comment. */
+/**
+ * True if `heading` has few words that may be a name, unlike a sentence. Letter case is no evidence:
+ * `lindqvist` and `NL` can be a witness, and only a dictionary could tell them from `gate log`.
+ */
 export function resemblesName(text: string, heading: Heading): boolean {
-  if (!hasName(heading) || heading.nameWords.length > MAX_NAME_WORD_COUNT) return false;
-  // Two capitals alone are an objection code, such as LF. A particle such as "van" has no capital.
-  const capitalizedWords = getWords(
-    (text.match(/\p{Lu}(?:\p{Ll}|['’\p{L}]{2})['’\p{L}]*/gu) ?? []).join(' '),
-  );
-  return (
-    heading.nameWords.every((word) => word.length <= 3 || capitalizedWords.includes(word)) &&
-    heading.nameWords.some((word) => capitalizedWords.includes(word))
-  );
+  if (NAME_FORM.test(text)) return true;
+  const nameWords = heading.nameWords.filter((word) => !REMARK_WORDS.has(word));
+  return nameWords.length <= MAX_NAME_WORD_COUNT && hasName({ nameWords });
 }
 
 interface IndexedWitness {
@@ -125,6 +125,8 @@ interface IndexedWitness {
   surnameWords: string[];
   /** The given name, then any middle names and suffixes. */
   otherWords: string[];
+  /** Of the given name and the surname. */
+  initials: string;
 }
 
 function isSameName(first: string, second: string): boolean {
@@ -143,13 +145,19 @@ export class WitnessIndex {
       const otherWords = getNameWords(getWords(maskOtherNumbers(transcript.deponent))).filter(
         (word) => !surnameWords.includes(word),
       );
-      return { transcript, surnameWords, otherWords };
+      const initials = `${otherWords[0]?.[0] ?? ''}${surnameWords.at(-1)?.[0] ?? ''}`;
+      return { transcript, surnameWords, otherWords, initials };
     });
   }
 
   /** True if `words` include the surname of any witness. */
   hasSurname(words: readonly string[]): boolean {
     return this.witnesses.some((witness) => this.hasSurnameOf(witness, words));
+  }
+
+  /** True if one of `words` is the initials of a witness, even if it is also an objection code. */
+  hasInitials(words: readonly string[]): boolean {
+    return this.witnesses.some(({ initials }) => words.includes(initials));
   }
 
   /** Lists the transcripts of the witness that `heading` names, whatever their volume and date. */

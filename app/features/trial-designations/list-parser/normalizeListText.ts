@@ -10,6 +10,7 @@ export function normalizeListText(text: string): string {
         .replace(/[‘’]/g, "'")
         .replace(/[^\S\t\n]/g, ' ')
     : text;
+  if (!asciiText.includes('  ')) return asciiText.trim();
   // A wide gap between numbers separates the columns of a table that is laid out with spaces.
   return asciiText
     .replace(/(?<=\d) {3,}(?=\d)/g, '\t')

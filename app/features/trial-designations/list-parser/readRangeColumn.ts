@@ -9,6 +9,7 @@ const EMPTY_CELL = /^(?:-*|none\.?|n\/?a)$/i;
 /** Returns an empty string for a cell that says it has no value. */
 export function getCell(cells: readonly string[], cellIndex: number | undefined): string {
   const cell = cellIndex === undefined ? '' : (cells[cellIndex] ?? '');
+  if (/^\d[\d:-]*$/.test(cell)) return cell;
   if (EMPTY_CELL.test(cell)) return '';
   // Spreadsheets write whole numbers as 12.0, and guard text with ' or ="…".
   return cell.replace(/^(?:'|=")(.*?)"?$/, '$1').replace(/^(\d+)[.,]0+$/, '$1');

@@ -40,6 +40,8 @@ describe('a row that could name another witness', () => {
     'Designated by Emil Brandt',
     'Dr. Page',
     'Witness 2',
+    'Lay',
+    'Total Logistics 30(b)(6)',
     'Deposition #2',
     'Next witness:',
     '王伟',
@@ -122,7 +124,7 @@ describe('a list whose witnesses are certain', () => {
     'Okafor: 4:2-9. Brandt: 6:1-5.',
     'Okafor at 4:2-9 and Brandt at 6:1-5',
     '4:2-9 (Okafor), 6:1-5 (Brandt)',
-    'A. Ada M. Okafor (Acme Corp.)\n4:2-9 Hearsay, LF\nB. Emil Brandt, Chief Financial Officer\n6:1-5 (gate log)',
+    'A. Ada M. Okafor (Acme Corp.)\n4:2-9 Hearsay, LF\nB. Emil Brandt, Chief Financial Officer\n6:1-5 (spec)',
     'Okafor\nClip 1: 4:2-9\nBrandt (by video)\nPage/Line\nId. at 6:1-5',
     '[ID=V1 Okafor Clips]\n[Transcript=Okafor, Ada 2026-03-03]\n[hl=2]\n4:2 - 4:9\n[ID=V2 Okafor rebuttal]\n[transcript=Brandt, Emil 2026-03-10]\n[hl=Pl Aff Designations]\n6:1 - 6:5',
     '!(Okafor, Ada (Vol. 01) - 03/03/2026)\nC(Brandt 001)\nD(Meets Brandt at 9:30)\n00004:02 - 00004:09\n\n!(Brandt, Emil (Vol. 1) 3/10/2026)\nC()\nD()\n00006:01 - 00006:05',
@@ -322,5 +324,57 @@ describe('the other columns of a table', () => {
   ])('give a counter every range that it answers in %j', async (text) => {
     const counter = (await listEntries(text)).at(-1);
     expect(counter.answeredRanges.map(formatCitation)).toEqual(['4:2–4:9', '4:12–4:15']);
+  });
+});
+
+describe('a name that the case lacks, under a matched heading', () => {
+  test.each([
+    '6:1-4 lindqvist',
+    '6:1-4 (nils lindqvist)',
+    '6:1-4\tlindqvist',
+    '6:1-4 (NL)',
+    '6:1-4 NG',
+    '6:1-4 - wu',
+    '6:1-4 Hearsay, per lindqvist',
+    '6:1-4 (gate log)',
+    '6:1-4 (N.L.)',
+    "6:1-4 (Lindqvist's)",
+    '6:1-4 (王)',
+    '6:1-4 (this is Brandt talking about gate logs and night shifts)',
+  ])('leaves %j and the next row without a transcript', async (row) => {
+    expect(await describeList(`Okafor\n4:2-9\n${row}\n5:1-3`)).toBe(
+      'Okafor 4:2–4:9, ? 6:1–6:4, ? 5:1–5:3',
+    );
+  });
+
+  test.each([
+    ['Who', 'Lindqvist'],
+    ['Speaker', 'nils lindqvist'],
+    ['Notes', 'NL'],
+    ['Notes', 'from the Lindqvist transcript rather than hers so please check'],
+    ['Testimony of', 'Lindqvist'],
+    ['Testifying party', 'Lindqvist'],
+    ['Description', 'Nils Lindqvist'],
+  ])('ends the section in the column %j with %j', async (header, cell) => {
+    const text = `Okafor\nStart,End,${header}\n4:2,4:9,\n6:1,6:4,${cell}\n5:1,5:3,`;
+    expect(await describeList(text)).toBe('Okafor 4:2–4:9, ? 6:1–6:4, ? 5:1–5:3');
+  });
+
+  test('is assumed for an objection code that is also the initials of a witness', async () => {
+    const transcripts = [...TRANSCRIPTS, { id: 'Foss', deponent: 'Lars Foss', date: '2026-05-05' }];
+    expect(await describeList('Okafor\n4:2-9 (LF)', transcripts)).toBe('? 4:2–4:9');
+  });
+
+  test.each([
+    'Okafor\n4:2-9 LF, PK, spec',
+    'Okafor\nTotal running time\n4:2-9 lay opinion',
+    'Okafor\n4:2-9 (Okafor explains how the night foreman kept the gate log)',
+    'Okafor\nStart,End,Topic\n4:2,4:9,Gate Log',
+    'Okafor\nStart,End,Objection\n4:2,4:9,NL',
+    'Witness,Start,End,Notes\nOkafor,4:2,4:9,Gate Log',
+    'Okafor\nStartPage,StartLine,EndPage,EndLine\n4,2,4,9',
+    'Okafor\nbeg_pg,beg_ln,last_pg,last_ln\n4,2,4,9',
+  ])('is not found in %j', async (text) => {
+    expect(await describeList(text)).toBe('Okafor 4:2–4:9');
   });
 });

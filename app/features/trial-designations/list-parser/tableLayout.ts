@@ -79,6 +79,11 @@ function parseRangeHeader(header: string): RangeHeader | null {
   return isRangeName ? { edge: null, unit: null, name } : null;
 }
 
+/** False for a header that only names a part of a range: `StartPage`, `beg_ln`. */
+export function hasOtherWords(header: string): boolean {
+  return parseRangeHeader(header)?.name !== '' || /[^ -~]/.test(header);
+}
+
 function getLabelKind(header: string): LabelKind | null {
   const name = getWords(header).join(' ');
   if (/^(?:(?:depo(?:sition)?|transcript) )?vol(?:ume)?(?: no| number)?$/.test(name))
@@ -90,6 +95,7 @@ function getLabelKind(header: string): LabelKind | null {
   ) {
     return 'date';
   }
+  if (/^(?:testimony (?:of|by|from)|testifying \w+)$/.test(name)) return 'witness';
   if (WITNESS_WORD.test(name)) {
     return /\b(?:objection|testimony|role|title|type|party)/.test(name) ? null : 'witness';
   }

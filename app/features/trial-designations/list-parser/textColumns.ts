@@ -89,8 +89,12 @@ export function readRowDetails(
   textColumns: readonly TextColumn[],
   rangeColumn: RangeColumn,
 ): RowDetails & { isQualified: boolean } {
-  const details: RowDetails = { party: null, remarks: [], objectionsByColumn: {} };
-  let isQualified = false;
+  const details: RowDetails & { isQualified: boolean } = {
+    party: null,
+    remarks: [],
+    objectionsByColumn: {},
+    isQualified: false,
+  };
   for (const column of textColumns) {
     const { role, label, subject } = column;
     if (subject && subject !== rangeColumn) continue;
@@ -98,7 +102,7 @@ export function readRowDetails(
     if (role === 'party') details.party ||= cell;
     if (cell === '' || role === 'party' || role === 'testimony') continue;
     const isCellQualifying = isQualifyingCell(cell, column);
-    isQualified ||= isCellQualifying;
+    details.isQualified ||= isCellQualifying;
     if (role === 'objection') {
       const objections = cell.split(/[;\n]/).map((objection) => objection.trim());
       details.objectionsByColumn[column.key] = objections.filter(
@@ -108,5 +112,5 @@ export function readRowDetails(
       details.remarks.push(label ? `${label}: ${cell}` : cell);
     }
   }
-  return { ...details, isQualified };
+  return details;
 }
