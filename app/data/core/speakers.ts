@@ -19,8 +19,12 @@ const LETTER_MARK =
 
 const PARTICLE =
   "(?:(?:d[aeiou]|de[lnr]|della|dos|l[ae]|v[ao]n|te[nr]|bin|[ae]l|St\\.)[ -]?|d['’])";
-const UPPER_CASE_NAME = `${PARTICLE}{0,2}(?:Ma?c|De|Di|Du|La|Le|Van)?[A-ZÀ-Þ][A-ZÀ-Þ.'’-]*`;
-const MIXED_CASE_NAME = `${PARTICLE}{0,2}[A-ZÀ-Þ][A-Za-zÀ-ÿ.'’-]*`;
+// The blocks for Polish, Czech, Turkish and Vietnamese alternate cases, so both are accepted.
+const CAPITAL = 'A-ZÀ-Þ\\u0100-\\u024f\\u1e00-\\u1eff';
+const UPPER_CASE_NAME = `${PARTICLE}{0,2}(?:Ma?c|De|Di|Du|La|Le|Van)?[${CAPITAL}][${CAPITAL}.'’-]*`;
+const MIXED_CASE_NAME = `${PARTICLE}{0,2}[${CAPITAL}][${CAPITAL}a-zß-ÿ.'’-]*`;
+/** `, JR.`, `(via Zoom)` and the colon. */
+const LABEL_END = '(?:, (?:[JS][Rr]|I{2,3}|IV)\\.?)?(?: \\([^)]*\\))? ?:';
 const TITLE =
   'MR|MS|MRS|MX|DR|MISS|JUDGE|(?:CHIEF )?JUSTICE|SENATOR|ATTORNEY|GENERAL|COMMISSIONER|' +
   'CHAIR(?:MAN|WOMAN|PERSON)?|(?:ASSEMBLY|COUNCIL) ?(?:MEMBER|MAN|WOMAN)|REPRESENTATIVE|ARBITRATOR';
@@ -28,14 +32,17 @@ const MIXED_CASE_TITLE = 'Mr|Ms|Mrs|Mx|Dr|Miss|Judge';
 const OFFICE =
   'WITNESS|DEPONENT|COURT|REPORTER|VIDEOGRAPHER|OPERATOR|TECHNICIAN|INTERPRETER|CLERK|BAILIFF|' +
   'OFFICER|DEPUTY|FOREPERSON|(?:PROSPECTIVE )?JUROR(?: (?:NO\\. ?)?\\d+)?|ARBITRATOR|MASTER|' +
-  'DEFENDANT|SECRETARY|MODERATOR';
+  'DEFENDANT|PLAINTIFF|SECRETARY|MODERATOR|' +
+  "(?:(?:PLAINTIFF|DEFENDANT)['’]?S['’]? |DEFENSE |ALL )?COUNSEL|" +
+  '(?:UNIDENTIFIED|UNKNOWN) (?:(?:FE)?MALE )?(?:SPEAKER|VOICE|PERSON|ATTORNEY)';
+const TITLED_NAME = `(?:${TITLE}|${MIXED_CASE_TITLE})\\.?(?:\\s+${UPPER_CASE_NAME}){1,3}`;
 const TITLED_MARK = new RegExp(
-  `^\\s*(?:(?:BY )?(?:${TITLE}|${MIXED_CASE_TITLE})\\.?(?:\\s+${UPPER_CASE_NAME}){1,3}:` +
-    `|(?:THE )?(?:(?:COURT|COURTROOM|SECURITY|HEARING|SPECIAL|VIDEO|VIDEOTAPE) )*(?:${OFFICE})(?: \\([^)]*\\))?:` +
+  `^\\s*(?:(?:BY )?${TITLED_NAME}(?: AND ${TITLED_NAME})?${LABEL_END}` +
+    `|(?:THE )?(?:(?:COURT|COURTROOM|SECURITY|HEARING|SPECIAL|VIDEO|VIDEOTAPE) )*(?:${OFFICE})${LABEL_END}` +
     '|(?:QUESTION|ANSWER|The (?:Witness|Deponent|Court|Reporter|Videographer|Interpreter|Clerk)):)',
 );
 const MIXED_CASE_MARK = new RegExp(
-  `^\\s*(?:B[Yy] )?(?:${MIXED_CASE_TITLE}|${TITLE})\\.?(?:\\s+${MIXED_CASE_NAME}){1,3}:`,
+  `^\\s*(?:B[Yy] )?(?:${MIXED_CASE_TITLE}|${TITLE})\\.?(?:\\s+${MIXED_CASE_NAME}){1,3}${LABEL_END}`,
 );
 // In a transcript that is all capitals, a wrapped sentence can also end in a colon. A label without
 // a title therefore needs a sentence in mixed case after it.
@@ -72,7 +79,8 @@ export function findSpeakerMark(text: string): SpeakerMark | null {
 }
 
 function getLabelRole(label: string): SpeakerRole {
-  if (/WITNESS|DEPONENT|ANSWER/i.test(label)) return 'answer';
+  // `MR. REYES (to the witness):` is counsel.
+  if (/^[^(]*(?:WITNESS|DEPONENT|ANSWER)/i.test(label)) return 'answer';
   return label.includes('QUESTION') ? 'question' : 'other';
 }
 
