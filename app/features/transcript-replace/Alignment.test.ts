@@ -270,6 +270,9 @@ describe('whole turns', () => {
     ['A.  It was -20 outside.', ['A.  It was 20 outside.'], '1:3–1:4'],
     ['A.  It was -$20.', ['A.  It was $20.'], '1:3–1:4'],
     ['A.  For $1,500.', ['A.  For $1.500.'], '1:3–1:4'],
+    ['A.  It was - 20 outside.', ['A.  It was 20 outside.'], '1:3–1:4'],
+    ['A.  It was rated BBB-.', ['A.  It was rated BBB.'], '1:3–1:4'],
+    ['A.  It was 3 * 4.', ['A.  It was 3 / 4.'], '1:3–1:4'],
     ['A.  For $15.', ['A.  For 15%.'], '1:3–1:4'],
     ["A.  It was 5' long.", ['A.  It was 5" long.'], '1:3–1:4'],
   ])('"%s" that became %j is listed as changed', async (oldText, newTexts, expectedCitation) => {

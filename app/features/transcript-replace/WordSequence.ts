@@ -28,7 +28,11 @@ const WORD_PATTERN = new RegExp(
     // A figure with its separators and unit: .5, 1,500, 9:30, 5', 3rd
     `(?:(?<![a-z\\d.])\\.)?\\d+(?:[.,:/-]\\d+)*['"]?[a-z]*`,
     // A minus sign, as opposed to a hyphen or the dash "--"
-    '(?<![a-z\\d-])-(?=[$€£]?\\.?\\d)',
+    '(?<![a-z\\d-])-(?= ?[$€£]?\\.?\\d)',
+    // A minus sign after a grade or an amount: A-, 20-
+    '(?<=[a-z\\d])-(?=[.,;?)])',
+    // An operator between figures: 3 * 4, 3 / 4
+    '(?<=\\d ?)[*/](?= ?\\d)',
     // Any other symbol that is not sentence punctuation: $, %, °, §
     `[^\\s.,;:!?'"()[\\]/*_…—·-]`,
   ].join('|'),

@@ -36,6 +36,10 @@ test('another middle initial is another person', () => {
   ]);
 });
 
+test('Mrs. Doe is another person than Mr. Doe', () => {
+  expect(listFields({ deponent: 'Mrs. Doe' }, { deponent: 'Mr. Doe' })).toEqual(['deponent']);
+});
+
 test('the current caption decides where the user typed an initial', () => {
   expect(listFields({ deponent: 'Jane Doe' }, { deponent: 'J. Doe' }, 'Jordan Doe')).toEqual([
     'deponent',

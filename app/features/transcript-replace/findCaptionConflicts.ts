@@ -32,6 +32,9 @@ function parseName(name: string): {
 /** An initial fits any name that starts with it, and a given or middle name may be left out. */
 function canBeSamePerson(firstName: string, secondName: string): boolean {
   const [first, second] = [parseName(firstName), parseName(secondName)];
+  const hasTitle = (pattern: RegExp): boolean =>
+    pattern.test(firstName) || pattern.test(secondName);
+  if (hasTitle(/^mr\b/i) && hasTitle(/^mr?s\b/i)) return false;
   return (
     first.surname === second.surname &&
     first.generation === second.generation &&
