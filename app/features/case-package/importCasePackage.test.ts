@@ -20,6 +20,8 @@ import { deleteCase, renameCase } from '@/features/cases/caseActions';
 import { searchTranscripts } from '@/features/search/searchTranscripts';
 import { openCasePackage } from './openCasePackage';
 import { PACKAGE_LIMITS } from './packageLimits';
+import { loadCaseContents } from './caseContents';
+import { summarizeContents } from './summarizeContents';
 
 let sender;
 let recipient;
@@ -130,6 +132,13 @@ test('identical designations are combined', async () => {
     designations: { length: (await readComparableCase(sender, caseId)).designations.length },
     counter_links: [{ answered_id: { ruling: 'sustained', flagged: 1 } }],
   });
+});
+
+test('the summary counts identical designations once', async () => {
+  const contents = await loadCaseContents(sender, caseId);
+  const copies = contents.designations.map((item) => ({ ...item, id: `copy of ${item.id}` }));
+  const designations = [...contents.designations, ...copies];
+  expect(summarizeContents({ ...contents, designations })).toEqual(summarizeContents(contents));
 });
 
 test('an entry name never becomes a path', async () => {

@@ -1,4 +1,5 @@
 import { sumBy } from 'es-toolkit';
+import { combineDesignations } from '@/data/core/combineDesignations';
 import type { CaseContents } from './caseContents';
 import type { Manifest } from './manifestSchema';
 
@@ -19,7 +20,9 @@ export interface ContentsSummary {
 
 /** `highlightCount` includes underlines. Notes and flags include those on designations. */
 export function summarizeContents(contents: CaseContents | Manifest): ContentsSummary {
-  const { transcripts, issueCodes, designations, markups } = contents;
+  const { transcripts, issueCodes, markups } = contents;
+  // A package can hold identical designations, which its import combines.
+  const designations = combineDesignations<Manifest['designations'][number]>(contents.designations);
   const summary: ContentsSummary = {
     transcriptCount: transcripts.length,
     pageCount: sumBy<{ pageCount: number }>(transcripts, ({ pageCount }) => pageCount),
