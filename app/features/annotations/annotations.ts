@@ -1,13 +1,13 @@
 import type { Designation, IssueCode, Markup, Transcript } from '@/data/core/entities';
-import { compareLineRanges, type LineRange } from '@/data/ranges/lineRange';
+import { compareLineRanges } from '@/data/ranges/lineRange';
 import { createYieldPoint } from '@/data/core/progress';
 import type { DataContext } from '@/data/dataContext';
 import type { SqlReader } from '@/data/database/Database';
 import { listDesignations } from '@/data/repositories/designationRepository';
 import { listUsedIssueCodes } from '@/data/repositories/issueCodeRepository';
 import { listMarkups } from '@/data/repositories/markupRepository';
-import { deleteDesignations, editDesignation } from './designationActions';
-import { deleteMarkup, editMarkup } from './markupActions';
+import { deleteDesignations } from './designationActions';
+import { deleteMarkup } from './markupActions';
 
 export interface CodedDesignation extends Designation {
   kind: 'designation';
@@ -60,16 +60,6 @@ export async function listAnnotations(
   return [...codedDesignations, ...markupAnnotations].sort((first, second) =>
     compareLineRanges(first.range, second.range),
   );
-}
-
-export function changeAnnotationRange(
-  data: DataContext,
-  annotation: Annotation,
-  range: LineRange,
-): Promise<void> {
-  return isDesignation(annotation)
-    ? editDesignation(data, annotation.id, { range })
-    : editMarkup(data, annotation.id, { range });
 }
 
 /** Deletes an annotation and returns the function that restores it. */

@@ -2,7 +2,7 @@ import { addIssueCode, addTranscript, parseRange } from '../../../test/helpers/f
 import { createTestData } from '../../../test/helpers/testData';
 import { listDesignations } from '@/data/repositories/designationRepository';
 import { createCase } from '@/features/cases/caseActions';
-import { createDesignations, deleteDesignations, editDesignation } from './designationActions';
+import { createDesignations, deleteDesignations, moveDesignation } from './designationActions';
 
 async function setUpTranscript() {
   const data = await createTestData();
@@ -38,23 +38,33 @@ test('one reversed range rejects the whole batch', async () => {
   expect(await listStored()).toEqual([]);
 });
 
-test.each([
+describe.each([
   ['code', '1:1-1:4', true],
   ['range', '1:1-1:6', false],
-])('an edit of the %s cannot duplicate another designation', async (_, citation, hasOtherCode) => {
-  const { data, caseId, createDraft, listStored } = await setUpTranscript();
-  const otherCode = await addIssueCode(data, caseId, { name: 'Notice' });
-  const designations = await createDesignations(data, [
-    createDraft('1:1-1:4'),
-    createDraft(citation, hasOtherCode ? { issueCodeId: otherCode.id } : {}),
-  ]);
-  const [{ issueCodeId, range }, edited] = designations;
-  const changes = hasOtherCode ? { issueCodeId } : { range };
+])('a change of the %s to that of another designation', (_, citation, hasOtherCode) => {
+  async function moveToDuplicate() {
+    const { data, caseId, createDraft, listStored } = await setUpTranscript();
+    const otherCode = await addIssueCode(data, caseId, { name: 'Notice' });
+    const designations = await createDesignations(data, [
+      createDraft('1:1-1:4', { note: 'First', flagged: true }),
+      createDraft(citation, { note: 'Second', ...(hasOtherCode && { issueCodeId: otherCode.id }) }),
+    ]);
+    const [{ issueCodeId, range }, { id }] = designations;
+    const write = await moveDesignation(data, hasOtherCode ? { id, issueCodeId } : { id, range });
+    return { write, designations, listStored };
+  }
 
-  await expect(editDesignation(data, edited.id, changes)).rejects.toMatchObject({
-    userMessage: '1:1–1:4 is already designated as Damages.',
+  test('combines the two', async () => {
+    const { write, listStored } = await moveToDuplicate();
+    expect(write.isCombined).toBe(true);
+    expect(await listStored()).toMatchObject([{ note: 'Second\n\nFirst', flagged: true }]);
   });
-  expect(await listStored()).toEqual(designations);
+
+  test('can be undone', async () => {
+    const { write, designations, listStored } = await moveToDuplicate();
+    await write.undo();
+    expect(await listStored()).toEqual(expect.arrayContaining(designations));
+  });
 });
 
 test('undoing a deletion restores the note and the flag', async () => {

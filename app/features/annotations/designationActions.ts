@@ -1,24 +1,21 @@
 import { getDuplicateKey } from '@/data/core/combineDesignations';
 import type { Designation } from '@/data/core/entities';
-import { UserFacingError } from '@/data/core/errors';
-import { formatCitation } from '@/data/ranges/lineRange';
 import { createYieldPoint } from '@/data/core/progress';
 import type { DataContext } from '@/data/dataContext';
 import type { SqlReader, SqlTransaction } from '@/data/database/Database';
 import {
   insertDesignations,
   listDesignations,
-  listDesignationsById,
   updateDesignation,
   type DesignationChanges,
 } from '@/data/repositories/designationRepository';
-import { getIssueCode } from '@/data/repositories/issueCodeRepository';
-import { t } from '@/i18n';
 import {
+  moveDesignations,
   putDesignations,
   removeDesignations,
   revertDesignations,
   type DesignationDiff,
+  type DesignationMove,
 } from './designationWrites';
 
 export type DesignationDraft = Pick<Designation, 'transcriptId' | 'issueCodeId' | 'range'> &
@@ -108,36 +105,26 @@ export function createDesignations(
   });
 }
 
-async function assertNoDuplicate(
-  sql: SqlReader,
-  designationId: string,
-  changes: DesignationChanges,
-): Promise<void> {
-  const [designation] = await listDesignationsById(sql, [designationId]);
-  if (!designation) return;
-  const draft = { ...designation, ...changes };
-  const key = getDuplicateKey(draft);
-  if (key === getDuplicateKey(designation) || !(await loadDuplicateKeys(sql, [draft])).has(key))
-    return;
-
-  const citation = formatCitation(draft.range);
-  const { name } = await getIssueCode(sql, draft.issueCodeId);
-  throw new UserFacingError(
-    `Duplicate designation: range ${citation} already has issueCodeId ${draft.issueCodeId}`,
-    t('reader.selection.alreadyDesignated', { citation, name }),
-  );
-}
-
-/** Rejects `changes` that would give the designation the code and range of another. */
+/** Changes the fields that cannot make the designation identical to another. */
 export function editDesignation(
   data: DataContext,
   designationId: string,
-  changes: DesignationChanges,
+  changes: Omit<DesignationChanges, keyof DesignationMove>,
 ): Promise<void> {
-  return data.database.write(async (transaction) => {
-    await assertNoDuplicate(transaction, designationId, changes);
-    await updateDesignation(transaction, designationId, changes);
-  });
+  return data.database.write((transaction) =>
+    updateDesignation(transaction, designationId, changes),
+  );
+}
+
+/** Changes a designation's range or code. `isCombined` is true if it absorbed an identical one. */
+export async function moveDesignation(
+  data: DataContext,
+  move: DesignationMove,
+): Promise<DesignationWrite & { isCombined: boolean }> {
+  const write = await writeDesignations(data, (transaction) =>
+    moveDesignations(transaction, [move]),
+  );
+  return { ...write, isCombined: write.after.length < write.before.length };
 }
 
 /** Deletes designations and returns the function that restores them with their counter links. */

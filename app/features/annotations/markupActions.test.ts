@@ -8,8 +8,8 @@ import {
 import { createTestData } from '../../../test/helpers/testData';
 import { listMarkups } from '@/data/repositories/markupRepository';
 import { createCase } from '@/features/cases/caseActions';
-import { changeAnnotationRange, deleteAnnotation, listAnnotations } from './annotations';
-import { createMarkup } from './markupActions';
+import { deleteAnnotation, listAnnotations } from './annotations';
+import { createMarkup, editMarkup } from './markupActions';
 import { NoteDraft } from './NoteDraft';
 
 let data;
@@ -60,7 +60,7 @@ test('undo restores deleted markup as it was', async () => {
 
 test('a reversed range is refused and changes nothing', async () => {
   const markup = await addMarkup(data, transcript.id, 'flag', '1:3');
-  await expect(changeAnnotationRange(data, markup, parseRange('2:1-1:1'))).rejects.toThrow(
+  await expect(editMarkup(data, markup.id, { range: parseRange('2:1-1:1') })).rejects.toThrow(
     'Invalid line range',
   );
   expect(await listMarkups(data.database, transcript.id)).toEqual([markup]);

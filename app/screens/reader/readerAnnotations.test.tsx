@@ -183,6 +183,21 @@ describe('notes', () => {
 });
 
 describe('popover', () => {
+  test('it says that a new code combined two designations, and offers Undo', async () => {
+    const { transcriptId } = await addCodedDesignation('1:3-1:6');
+    const { id } = await addIssueCode(device.data, device.caseId, { name: 'Notice' });
+    await openReader(device.services);
+    await tapLines('1:4');
+    await pressControl('Code');
+    await addDesignation(device.data, transcriptId, id, '1:3-1:6', { note: 'Key admission' });
+
+    fireEvent.press(await screen.findByRole('button', { name: /^Notice(?! 1:3)/ }));
+
+    await screen.findByText('Combined with the identical designation at 1:3–1:6');
+    expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+    await expectStoredAnnotations([{ issueCodeId: id, note: 'Key admission' }]);
+  });
+
   test("it changes a designation's code, flag, note and range", async () => {
     await addCodedDesignation('1:3-1:6');
     await addIssueCode(device.data, device.caseId, { name: 'Notice', color: '#F76B15' });

@@ -7,12 +7,14 @@ import { formatCitation, type LineRange } from '@/data/ranges/lineRange';
 import { createStyles } from '@/design/theme';
 import { OVERLAY_SHADOW, RADIUS, SPACING } from '@/design/tokens';
 import { getAnnotationName } from '@/features/annotations/annotationLabels';
-import { changeAnnotationRange, type Annotation } from '@/features/annotations/annotations';
+import { isDesignation, type Annotation } from '@/features/annotations/annotations';
+import { editMarkup } from '@/features/annotations/markupActions';
 import { countLinesInRange } from '@/features/reader/pageNavigation';
 import { useData } from '@/hooks/appContext';
 import { useAction } from '@/hooks/useAction';
 import { t } from '@/i18n';
 import { useDesignateSelection } from '@/screens/reader/hooks/useDesignateSelection';
+import { useMoveDesignation } from '@/screens/reader/hooks/useMoveDesignation';
 import { useSelectionTools } from '@/screens/reader/hooks/useSelectionTools';
 import { useReaderStores, useSelection } from '@/screens/reader/stores/readerStores';
 import { BAR_FONT_SCALE, ToolRow } from './ToolRow';
@@ -33,9 +35,11 @@ function RangeBar({ range, isFloating }: { range: LineRange; isFloating: boolean
   const editedAnnotation = useSelection((state) => state.editedAnnotation);
   const tools = useSelectionTools(range);
   const designateSelection = useDesignateSelection();
+  const moveDesignation = useMoveDesignation();
   const { clearSelection } = selection.getState();
   const saveRange = useAction(async (annotation: Annotation) => {
-    await changeAnnotationRange(data, annotation, range);
+    if (isDesignation(annotation)) await moveDesignation(annotation, { range });
+    else await editMarkup(data, annotation.id, { range });
     clearSelection();
   });
   const citation = formatCitation(range);

@@ -19,6 +19,7 @@ import type { Tool } from '@/screens/reader/components/ToolRow';
 import { useContent, useReaderStores } from '@/screens/reader/stores/readerStores';
 import { usePlayTool } from '@/screens/reader/video/usePlayTool';
 import { useEditNote } from './useEditNote';
+import { useMoveDesignation } from './useMoveDesignation';
 import { useOpenSlide } from './useOpenSlide';
 
 /** Returns the popover's tools for one annotation. */
@@ -29,6 +30,7 @@ export function useAnnotationTools(annotation: Annotation, closePopover: () => v
   const pickIssueCode = useIssueCodePicker();
   const editNote = useEditNote();
   const editTrialRecord = useEditTrialRecord();
+  const moveDesignation = useMoveDesignation();
   const openSlide = useOpenSlide();
   const copyTestimony = useCopyTestimony();
   const addToOutline = useAddToOutline();
@@ -36,13 +38,13 @@ export function useAnnotationTools(annotation: Annotation, closePopover: () => v
   const playTool = usePlayTool(annotation.range, closePopover);
   const citation = formatCitation(annotation.range);
 
-  async function changeIssueCode({ id, issueCode: { caseId } }: CodedDesignation): Promise<void> {
+  async function changeIssueCode(designation: CodedDesignation): Promise<void> {
     const issueCode = await pickIssueCode({
-      caseId,
+      caseId: designation.issueCode.caseId,
       transcriptId,
       title: t('reader.popover.codeTitle', { citation }),
     });
-    if (issueCode) await editDesignation(data, id, { issueCodeId: issueCode.id });
+    if (issueCode) await moveDesignation(designation, { issueCodeId: issueCode.id });
   }
 
   const rangeTool: Tool = {
