@@ -3,6 +3,7 @@ import { Text, View } from 'react-native';
 import { Touchable } from '@/components/ui/Touchable';
 import { collapseWhitespace } from '@/data/core/names';
 import type { TextSpan } from '@/data/core/transcriptText';
+import type { LineTag } from '@/data/exchanges/lineTags';
 import { formatLinePosition, type LinePosition } from '@/data/ranges/lineRange';
 import { createStyles } from '@/design/theme';
 import { getTint, SPACING } from '@/design/tokens';
@@ -29,7 +30,7 @@ export interface LineBar {
 }
 
 interface TestimonyLineProps {
-  line: LinePosition & { text: string };
+  line: LinePosition & { text: string; tag?: LineTag };
   metrics: LineMetrics;
   spans?: readonly LineSpan[];
   bars?: readonly LineBar[];
@@ -144,7 +145,7 @@ export function TestimonyLine(props: TestimonyLineProps): ReactNode {
               { minHeight: metrics.textStyle.lineHeight },
             ]}
           >
-            {splitLineText(line.text, spans, metrics.keepsLayout).map(renderSegment)}
+            {splitLineText(line.text, spans, metrics.keepsLayout, line.tag).map(renderSegment)}
           </Text>
           {tags}
         </View>

@@ -17,6 +17,11 @@ test('a sentence that starts with "A" has no speaker letter', () => {
   expect(splitLineText('A week later.', [], true)).toMatchObject([{ part: 'body' }]);
 });
 
+test('the initial in a running header is no speaker letter', () => {
+  const tag = { role: 'header', startsTurn: false };
+  expect(splitLineText('A. SMITH - DIRECT', [], true, tag)).toMatchObject([{ part: 'body' }]);
+});
+
 test('spans keep their characters when the layout is collapsed', () => {
   const text = '    Q.  See  Exhibit 7.  Yes?';
   const links = [{ startOffset: text.indexOf('Exhibit'), endOffset: text.indexOf('.  Yes') }];

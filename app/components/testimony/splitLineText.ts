@@ -1,6 +1,6 @@
 import { uniq } from 'es-toolkit';
-import { findSpeakerMark } from '@/data/core/speakers';
 import type { TextSpan } from '@/data/core/transcriptText';
+import { findTestimonyMarkEnd, type LineTag } from '@/data/exchanges/lineTags';
 
 /** A run of characters that share one style. */
 export interface TextSegment<Span> {
@@ -28,9 +28,10 @@ export function splitLineText<Span extends TextSpan>(
   text: string,
   spans: readonly Span[],
   keepsLayout: boolean,
+  tag?: LineTag,
 ): TextSegment<Span>[] {
   const indentEnd = findTextOffset(text, 0);
-  const markEnd = findSpeakerMark(text)?.endOffset ?? 0;
+  const markEnd = findTestimonyMarkEnd(text, tag);
   const letterEnd = /^[QA][.:]?$/.test(text.slice(indentEnd, markEnd)) ? markEnd : indentEnd;
   const bodyStart = findTextOffset(text, letterEnd);
   const spanOffsets = spans.flatMap((span) => [span.startOffset, span.endOffset]);

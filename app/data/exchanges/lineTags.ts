@@ -1,4 +1,4 @@
-import type { SpeakerRole } from '@/data/core/speakers';
+import { findSpeakerMark, type SpeakerRole } from '@/data/core/speakers';
 
 /** `note` is the reporter's own parenthetical, and `header` a running header on a numbered line. */
 export type LineRole = SpeakerRole | 'note' | 'header' | 'blank';
@@ -46,4 +46,15 @@ export function getLineTag(lineTags: string, lineIndex: number): LineTag {
 /** False for the lines that quotations and search skip. */
 export function isContentRole(role: LineRole): boolean {
   return role !== 'blank' && role !== 'header';
+}
+
+/**
+ * Returns the offset in `text` at which the mark of a question or an answer ends, or 0. Only `tag`
+ * tells a mark from a quoted label or a header of the same form; without one, the form decides.
+ */
+export function findTestimonyMarkEnd(text: string, tag?: LineTag): number {
+  if (tag && !tag.startsTurn) return 0;
+  const mark = findSpeakerMark(text);
+  const role = tag?.role ?? mark?.role;
+  return mark && (role === 'question' || role === 'answer') ? mark.endOffset : 0;
 }

@@ -1,5 +1,6 @@
 import type { LinePosition } from '@/data/ranges/lineRange';
 import { MAX_LINE_NUMBER } from '@/data/core/transcriptText';
+import { getLineTag, type LineTag } from '@/data/exchanges/lineTags';
 import { listPositionedLines, type StoredPage } from '@/data/repositories/transcriptTextRepository';
 import { findExhibitMentions, type ExhibitMention } from '@/features/exhibits/findExhibitMentions';
 
@@ -29,6 +30,7 @@ interface RowFields {
 export interface LineRow extends RowFields {
   kind: 'line';
   text: string;
+  tag: LineTag;
   timestamp: string | null;
   mentions: LineMention[];
 }
@@ -86,15 +88,25 @@ function findMentionsByLineKey(pages: readonly StoredPage[]): Map<number, LineMe
 /** Builds the rows of consecutive pages. */
 export function buildReaderRows(pages: readonly StoredPage[]): ReaderRow[] {
   const mentionsByKey = findMentionsByLineKey(pages);
-  return pages.flatMap(({ page, lines, textBefore, textAfter }): ReaderRow[] => {
+  return pages.flatMap(({ page, lines, lineTags, textBefore, textAfter }): ReaderRow[] => {
     const headerKey = getPageHeaderKey(page);
     const heading = { page };
     const firstPosition = { page, line: lines[0]?.line ?? 1 };
     const lastPosition = { page, line: lines.at(-1)?.line ?? 1 };
-    const lineRows = lines.map(({ line, text, timestamp }): LineRow => {
+    const lineRows = lines.map(({ line, text, timestamp }, index): LineRow => {
+      const tag = getLineTag(lineTags, index);
       const key = headerKey + line;
       const mentions = mentionsByKey.get(key) ?? [];
-      return { kind: 'line', key, position: { page, line }, text, timestamp, mentions, heading };
+      return {
+        kind: 'line',
+        key,
+        position: { page, line },
+        text,
+        tag,
+        timestamp,
+        mentions,
+        heading,
+      };
     });
     return [
       ...buildUnnumberedRows(textBefore, page * KEYS_PER_PAGE, firstPosition),

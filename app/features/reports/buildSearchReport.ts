@@ -44,10 +44,11 @@ function createEntry(
     flagRanges: [],
     highlightRanges: [],
     underlineRanges: [],
-    lines: lines.map(({ page, line, text, matches, isInHit, errata }) => ({
+    lines: lines.map(({ page, line, text, tag, matches, isInHit, errata }) => ({
       page,
       line,
       text,
+      tag,
       matches,
       errata,
       isContext: !isInHit,

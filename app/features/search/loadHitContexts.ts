@@ -3,7 +3,7 @@ import { throwIfCancelled } from '@/data/core/errors';
 import { compareLinePositions, type LinePosition } from '@/data/ranges/lineRange';
 import { createYieldPoint } from '@/data/core/progress';
 import { findFirstIndex } from '@/data/core/findFirstIndex';
-import { getLineTag } from '@/data/exchanges/lineTags';
+import { getLineTag, type LineTag } from '@/data/exchanges/lineTags';
 import type { TextSpan } from '@/data/core/transcriptText';
 import type { DataContext } from '@/data/dataContext';
 import type { SqlReader } from '@/data/database/Database';
@@ -25,6 +25,7 @@ export type MatchedText = LinePosition & TextSpan;
 
 export interface ContextLine extends LinePosition {
   text: string;
+  tag: LineTag;
   /** False for the lines before and after the hit. */
   isInHit: boolean;
   /** In order and without overlap. */
@@ -69,10 +70,12 @@ function selectContext(
   const endIndex = findIndex((line) => compareLinePositions(line, range.end) > 0);
   const matchesOfLines = findMatchedText(query, lines.slice(firstIndex, endIndex));
   const startIndex = Math.max(0, firstIndex - contextLineCount);
-  return lines.slice(startIndex, endIndex + contextLineCount).map(({ page, line, text }, index) => {
-    const matches = matchesOfLines[startIndex + index - firstIndex];
-    return { page, line, text, isInHit: matches !== undefined, matches: matches ?? [] };
-  });
+  return lines
+    .slice(startIndex, endIndex + contextLineCount)
+    .map(({ page, line, text, tag }, index) => {
+      const matches = matchesOfLines[startIndex + index - firstIndex];
+      return { page, line, text, tag, isInHit: matches !== undefined, matches: matches ?? [] };
+    });
 }
 
 /** Returns the pages of each hit. Consecutive hits on the same pages share one read. */

@@ -3,7 +3,7 @@ import { createYieldPoint } from '@/data/core/progress';
 import { findSpeakerMark } from '@/data/core/speakers';
 import type { TranscriptPage } from '@/data/core/transcriptText';
 import type { SqlReader } from '@/data/database/Database';
-import { isContentRole } from '@/data/exchanges/lineTags';
+import { getLineTag, isContentRole, type LineTag } from '@/data/exchanges/lineTags';
 import type { LinePosition, LineRange } from '@/data/ranges/lineRange';
 import {
   getLinesOfRanges,
@@ -22,7 +22,7 @@ export interface Quotation extends QuotedLines<TaggedLine> {
 
 export interface QuotedPage
   extends
-    QuotedLines<LinePosition & { text: string }>,
+    QuotedLines<LinePosition & { text: string; tag: LineTag }>,
     Pick<TranscriptPage, 'page' | 'textBefore' | 'textAfter'> {}
 
 /** One turn as running text. */
@@ -82,13 +82,21 @@ export async function loadQuotedPages(
   const { status, quoteLines, redactComment } = await loadQuoter(sql, transcriptId);
   const yieldIfDue = createYieldPoint();
   const quotedPages: QuotedPage[] = [];
-  for (const { page, lines, textBefore, textAfter } of await getPages(sql, transcriptId)) {
+  const pages = await getPages(sql, transcriptId);
+  for (const { page, lines, lineTags, textBefore, textAfter } of pages) {
     if (pageNumbers && !pageNumbers.has(page)) continue;
     // The reporter's errata sheet or index can repeat restricted words from any page.
     const redactUnnumbered = (text: string | null): string | null =>
       text && status.legend ? redactComment(text, createPageRange(page)) : text;
     quotedPages.push({
-      ...quoteLines(lines.map(({ line, text }) => ({ page, line, text }))),
+      ...quoteLines(
+        lines.map(({ line, text }, index) => ({
+          page,
+          line,
+          text,
+          tag: getLineTag(lineTags, index),
+        })),
+      ),
       page,
       textBefore: redactUnnumbered(textBefore),
       textAfter: redactUnnumbered(textAfter),

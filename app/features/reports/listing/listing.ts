@@ -8,8 +8,7 @@ import type { ReportHeaderField } from '@/features/reports/reportDocument';
 
 export interface ListingLine extends LinePosition, Emphasis {
   text: string;
-  /** Absent in a search report, which has no running text. */
-  tag?: LineTag;
+  tag: LineTag;
   /** The characters that a search matched, in order. */
   matches: readonly TextSpan[];
   /** True for the lines around a search hit. */

@@ -74,7 +74,7 @@ function renderLineText(line: ListingLine): string {
   const text = line.text.trimStart();
   if (text === '') return '';
   const indentation = line.text.slice(0, line.text.length - text.length);
-  return indentation + renderEmphasis(renderTestimony(text), line);
+  return indentation + renderEmphasis(renderTestimony(text, line.tag), line);
 }
 
 export function renderSummaryRow(entry: ListingEntry, source: string): string {

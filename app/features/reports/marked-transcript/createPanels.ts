@@ -50,7 +50,7 @@ function listPageRows({ lines }: QuotedPage, layout: PanelLayout): PanelRow[] {
   const rows: PanelRow[] = [];
   const footerRows: PanelRow[] = [];
   for (const line of lines) {
-    rows.push({ text: line.text, position: line, kind: 'numbered' });
+    rows.push({ text: line.text, position: line, kind: 'numbered', tag: line.tag });
     for (const erratum of line.errata) {
       const text = formatErratum(erratum);
       if (layout.errataPlacement === 'line') rows.push({ text, position: line, kind: 'erratum' });

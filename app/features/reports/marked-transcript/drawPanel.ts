@@ -1,5 +1,5 @@
 import { sumBy } from 'es-toolkit';
-import { findSpeakerMark } from '@/data/core/speakers';
+import { findTestimonyMarkEnd } from '@/data/exchanges/lineTags';
 import { groupIntoLanes } from '@/data/ranges/groupIntoLanes';
 import { compareLinePositions, containsPosition, type LineRange } from '@/data/ranges/lineRange';
 import type { TextStyle } from '@/features/reports/pdf/EmbeddedFont';
@@ -173,8 +173,7 @@ function drawRows(
         layout.hasHighlightBorder,
       );
     }
-    const mark = isNumbered ? findSpeakerMark(text) : null;
-    const markLength = mark && mark.role !== 'other' ? mark.endOffset : 0;
+    const markLength = isNumbered ? findTestimonyMarkEnd(text, row.tag) : 0;
     const markRight =
       markLength > 0 ? canvas.drawText(text.slice(0, markLength), x, baseline, markStyle) : x;
     const right = canvas.drawText(text.slice(markLength), markRight, baseline, textStyle);

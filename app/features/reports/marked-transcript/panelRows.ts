@@ -1,4 +1,5 @@
 import { clamp } from 'es-toolkit';
+import type { LineTag } from '@/data/exchanges/lineTags';
 import type { LinePosition } from '@/data/ranges/lineRange';
 import { wrapText, type TextMeasurer } from '@/features/reports/pdf/textMetrics';
 import type { PanelLayout } from './panelLayouts';
@@ -10,6 +11,8 @@ export interface PanelRow {
   position: LinePosition | null;
   /** A `numbered` row is the first of its line. */
   kind: 'numbered' | 'unnumbered' | 'erratum';
+  /** Of the transcript line. */
+  tag?: LineTag;
 }
 
 export interface FittedRows {
@@ -65,11 +68,11 @@ export function wrapRows(
   maxWidth: number,
 ): PanelRow[] {
   const rows: PanelRow[] = [];
-  for (const { text, position, kind } of lines) {
+  for (const { text, position, kind, tag } of lines) {
     let rowKind = kind;
     for (const sourceRow of text.split('\n')) {
       for (const rowText of wrapRow(expandTabs(sourceRow.trimEnd()), measureText, maxWidth)) {
-        rows.push({ text: rowText, position, kind: rowKind });
+        rows.push({ text: rowText, position, kind: rowKind, tag });
         if (rowKind === 'numbered') rowKind = 'unnumbered';
       }
     }

@@ -1,8 +1,8 @@
 import { escape, sumBy } from 'es-toolkit';
 import type { ReportDetails } from '@/data/core/report';
 import type { Erratum } from '@/data/core/entities';
-import { findSpeakerMark } from '@/data/core/speakers';
 import type { PageLegend } from '@/data/core/transcriptText';
+import { findTestimonyMarkEnd, type LineTag } from '@/data/exchanges/lineTags';
 import { formatOutputTitle } from '@/features/outputs/outputNames';
 import {
   appendDateField,
@@ -27,10 +27,10 @@ export function renderSwatch(color: string): string {
 }
 
 /** Escapes a line of testimony, and sets the `Q.` or `A.` that opens it in bold. */
-export function renderTestimony(text: string): string {
-  const mark = findSpeakerMark(text);
-  if (!mark || mark.role === 'other') return escape(text);
-  return `<b>${escape(text.slice(0, mark.endOffset))}</b>${escape(text.slice(mark.endOffset))}`;
+export function renderTestimony(text: string, tag: LineTag): string {
+  const markEnd = findTestimonyMarkEnd(text, tag);
+  if (markEnd === 0) return escape(text);
+  return `<b>${escape(text.slice(0, markEnd))}</b>${escape(text.slice(markEnd))}`;
 }
 
 export function renderLegend(legend: PageLegend | null): string {

@@ -91,7 +91,7 @@ export function TranscriptLineRow({ row }: { row: LineRow }): ReactNode {
       onLongPress={() => actions.selectQuestionAndAnswer(position)}
     >
       <TestimonyLine
-        line={{ ...position, text: row.text }}
+        line={{ ...position, text: row.text, tag: row.tag }}
         metrics={metrics}
         spans={spans}
         bars={decoration.bars.map(({ designation, lane }) => ({
