@@ -1,4 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { delay } from 'es-toolkit';
 import { useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -25,6 +26,10 @@ import { SearchFailure } from './SearchStates';
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 50, minimumViewTime: 0 };
 /** A phone shows about four hits, so this many rows are within two swipes. */
 const MAX_NEARBY_ROW_INDEX = 12;
+/** FlashList ignores scroll events for 100 ms after a jump. */
+const JUMP_CONFIRMATION_DELAY_MS = 150;
+/** A heading near the end of the list never reaches the top. */
+const MAX_JUMP_COUNT = 4;
 
 interface SearchResultsProps {
   store: ResultStore;
@@ -62,7 +67,18 @@ export function SearchResults({ store, isSearching, emptyState }: SearchResultsP
   }
 
   async function scrollToGroup({ rowIndex }: HeadingRow): Promise<void> {
-    await listRef.current?.scrollToIndex({ index: rowIndex });
+    // The rows on both sides of the heading get their final heights from their context.
+    await Promise.all(
+      [rows[rowIndex - 1], rows[rowIndex + 1]].flatMap((row) =>
+        row && 'hitIndex' in row ? [store.getState().loadContext(row.hitIndex)] : [],
+      ),
+    );
+    // A jump uses estimated heights, and the next one those that it has measured.
+    for (let jumpCount = 0; jumpCount < MAX_JUMP_COUNT; jumpCount += 1) {
+      await listRef.current?.scrollToIndex({ index: rowIndex });
+      await delay(JUMP_CONFIRMATION_DELAY_MS);
+      if (listRef.current?.getFirstVisibleIndex() === rowIndex) break;
+    }
     setVisibleRowIndex(rowIndex);
   }
 
