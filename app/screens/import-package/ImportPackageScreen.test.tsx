@@ -48,7 +48,7 @@ test('a double tap adds one case, with a name of its own', async () => {
 
 test('a full disk keeps the typed name, and a retry succeeds', async () => {
   const { services, data } = await pickOwnPackage();
-  await enterText('Case name', 'Expert copy');
+  await enterText(/^Or import it as a new case/, 'Expert copy');
   services.isDiskFull = true;
   await pressControl('Import Case');
   await screen.findByText(/out of storage space/);

@@ -11,7 +11,6 @@ import { loadQuotations, type Quotation } from '@/features/testimony/quotations'
 import { createRangeIndex } from '@/data/ranges/createRangeIndex';
 import type { CodedDesignation, MarkupAnnotation } from '@/features/annotations/annotations';
 import type { Annotations, Signed } from '@/features/reports/loadAnnotations';
-import { t } from '@/i18n';
 import type { Listing, ListingEntry } from './listing';
 
 /** A designation, or markup outside the designations. */
@@ -134,9 +133,6 @@ export async function createEntries(
       range,
       issueCode: designation?.issueCode ?? null,
       authorName: designation?.authorName,
-      remarks: designation?.authorName
-        ? [{ label: t('merging.authors.designatedBy'), text: designation.authorName }]
-        : undefined,
       highlightRanges: isExcerpt ? highlightRanges : [],
       underlineRanges: isExcerpt ? underlineRanges : [],
       lines: lines.map((line) => ({

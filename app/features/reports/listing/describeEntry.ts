@@ -42,6 +42,9 @@ export function listRemarks(entry: ListingEntry): ListingRemark[] {
   return [
     ...(witnesses ? [{ label: t('common.scope.witness'), text: witnesses }] : []),
     ...(entry.remarks ?? []),
+    ...(entry.authorName
+      ? [{ label: t('merging.authors.designatedBy'), text: entry.authorName }]
+      : []),
     ...listNoteRemarks(entry),
     ...createRangeRemarks('flagged', entry.flagRanges),
     ...listEmphasisRemarks(entry),

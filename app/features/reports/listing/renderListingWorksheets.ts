@@ -12,7 +12,17 @@ import type { Listing, ListingEntry, ListingRemark } from './listing';
 import { formatPlainExcerpt, formatPlainLine, listPlainHeaderFields } from './plainTestimony';
 
 interface ListingColumn {
-  key: 'deponent' | 'date' | 'start' | 'end' | 'issueCode' | 'note' | 'flagged' | 'text' | 'legend';
+  key:
+    | 'deponent'
+    | 'date'
+    | 'start'
+    | 'end'
+    | 'issueCode'
+    | 'note'
+    | 'flagged'
+    | 'text'
+    | 'legend'
+    | 'author';
   /** In characters. */
   width: number;
   getCell: (entry: ListingEntry) => WorksheetCell;
@@ -70,6 +80,9 @@ export async function renderListingWorksheets(
     ({ key }) => !omittedColumns.some((omitted) => omitted === key),
   );
   const entries = sections.flatMap((section) => section.entries);
+  if (entries.some(({ authorName }) => authorName)) {
+    columns.push({ key: 'author', width: 20, getCell: ({ authorName }) => authorName ?? '' });
+  }
   if (entries.some(({ legend }) => legend)) {
     columns.push({ key: 'legend', width: 26, getCell: ({ legend }) => legend?.text ?? '' });
   }
