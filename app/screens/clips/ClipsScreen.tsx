@@ -83,7 +83,7 @@ function ClipPlayer(props: ClipPlayerProps): ReactNode {
     return (
       <View style={[styles.fill, isSideBySide && styles.columns]}>
         {playableClips.length === 0 ? (
-          <View style={styles.fill}>
+          <View style={isSideBySide ? styles.fill : styles.stackedMessage}>
             <EmptyState
               icon="videocam-off-outline"
               title={t('video.clips.noVideoTitle')}
@@ -181,6 +181,7 @@ const useStyles = createStyles(({ colors }) => ({
   fill: { flex: 1 },
   columns: { flexDirection: 'row' },
   stackedSurface: { width: '100%', aspectRatio: 16 / 9 },
+  stackedMessage: { height: 330, maxHeight: '65%' },
   stackedList: { flex: 1, borderTopWidth: 1, borderTopColor: colors.border },
   sideList: { borderLeftWidth: 1, borderLeftColor: colors.border },
   summary: { paddingTop: SPACING.md, paddingBottom: SPACING.sm, paddingHorizontal: SPACING.lg },

@@ -78,6 +78,6 @@ export function VideoPanel(): ReactNode {
 const useStyles = createStyles(({ colors }) => ({
   sidePane: { flex: 1, borderLeftWidth: 1, borderLeftColor: colors.border },
   upperPane: { borderBottomWidth: 1, borderBottomColor: colors.border },
-  upperMessage: { height: '50%' },
+  upperMessage: { height: 410, maxHeight: '80%' },
   hidden: { display: 'none' },
 }));

@@ -31,13 +31,18 @@ import { useOverlay } from '@/hooks/useOverlay';
 import { useQuery, useQueryValue } from '@/hooks/useQuery';
 import { t } from '@/i18n';
 import { useAppNavigation } from '@/navigation/routes';
+import { usePaneLayout } from '@/screens/reader/hooks/usePaneLayout';
 import { useReaderStores } from '@/screens/reader/stores/readerStores';
 import { FilesSheet } from './FilesSheet';
 import { SyncNotice, useSyncTap } from './SyncNotice';
 import { useTranscriptPlayback } from './useTranscriptPlayback';
 
-/** The picture takes this share of the window's height, to leave room for text or clips. */
+/** The picture takes at most this share of the window's height, to leave room for text or clips. */
 const SURFACE_FRACTIONS = { above: 0.25, beside: 0.4 };
+/** Older depositions were recorded at 4:3. */
+const MIN_ASPECT_RATIO = 4 / 3;
+/** On a lower phone, the picture and the sync instructions together would leave no lines to tap. */
+const MIN_SYNC_PICTURE_WINDOW_HEIGHT = 700;
 
 interface PaneProps {
   playback: Playback;
@@ -142,7 +147,8 @@ export function VideoPlayerPane({ playback, recording }: PaneProps): ReactNode {
   const openOverlay = useOverlay();
   const { showActions } = useDialogs();
   const { isCompact, isShort } = useSizeClass();
-  const { height } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
+  const { transcriptWidth } = usePaneLayout();
   const { transcriptId, selection } = useReaderStores();
   const [isSyncing, setIsSyncing] = useState(false);
   const hasClips = useStore(playback.store, (state) => state.clips !== null);
@@ -204,12 +210,15 @@ export function VideoPlayerPane({ playback, recording }: PaneProps): ReactNode {
     });
   }
 
-  const surfaceHeight = height * SURFACE_FRACTIONS[isCompact ? 'above' : 'beside'];
+  const surfaceHeight = isCompact
+    ? height * SURFACE_FRACTIONS.above
+    : Math.min(height * SURFACE_FRACTIONS.beside, (width - transcriptWidth) / MIN_ASPECT_RATIO);
+  const hidesSurface = isSyncing && isCompact && height < MIN_SYNC_PICTURE_WINDOW_HEIGHT;
   return (
     <>
       <VideoSurface
         playback={playback}
-        style={isShort && !isCompact ? styles.fill : { height: surfaceHeight }}
+        style={isShort && !isCompact ? styles.fill : { height: hidesSurface ? 0 : surfaceHeight }}
       />
       <PlayerControls playback={playback} onToggleFullScreen={openFullScreen}>
         <IconButton
