@@ -20,6 +20,7 @@ import {
   pressText,
   TABLET_SIZE,
 } from '../../../test/helpers/renderApp';
+import { enterQuery, openSearch } from '../../../test/helpers/searchActions';
 
 async function createDevice() {
   const device = await createDeviceWithCase();
@@ -142,6 +143,29 @@ test('a cited line in the Reader leads to its outline', async () => {
   await tapLines('1:4');
   await pressText('Cited in Facts');
   expect(await screen.findByRole('button', { name: 'Item 1, You did nothing?' })).toBeOnTheScreen();
+});
+
+describe('Search', () => {
+  async function searchCase(query) {
+    const device = await createDeviceWithOutline();
+    await openSearch(device.services);
+    await enterQuery(query);
+    return device;
+  }
+
+  test('finds the text of an item, and opens its outline', async () => {
+    await searchCase('later');
+    await pressText('Outline · Facts');
+    expect(await screen.findByRole('button', { name: 'Item 2, And later?' })).toBeOnTheScreen();
+  });
+
+  test('cites the whole exchange of a hit', async () => {
+    const { data, outline } = await searchCase('"day 1, hour 10"');
+    await pressControl('Add Ann Roe 1:10 to an outline');
+    await pressControl(/^And later/);
+    await screen.findByText('Added to the outline');
+    expect((await readOutline(data, outline.id))[1]).toBe('And later? | Doe 3:1–2 | Roe 1:9–10');
+  });
 });
 
 describe('stepping through', () => {
