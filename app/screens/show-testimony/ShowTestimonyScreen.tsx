@@ -16,6 +16,8 @@ import { useScreenAwake } from '@/hooks/useScreenAwake';
 import { t } from '@/i18n';
 import type { ScreenProps } from '@/navigation/routes';
 
+// The title and the citation are large already, and must leave the testimony its room.
+const MAX_LABEL_SCALE = 1.1;
 const FONT_SIZE_RANGE = [18, 52] as const;
 // The area that one character takes in running text, in square ems, with the line spacing.
 const CHARACTER_AREA = 0.72;
@@ -43,10 +45,8 @@ function Panes({ passages }: { passages: readonly ShownPassage[] }): ReactNode {
   const isSideBySide = width > height;
   const paneWidth = isSideBySide ? width / passages.length : width;
   const paneHeight = isSideBySide ? height : height / passages.length;
-  const fontSize = Math.max(
-    FONT_SIZE_RANGE[0],
-    chooseFontSize(passages, paneWidth, paneHeight) / fontScale,
-  );
+  // The size is chosen to fill the pane, so it cancels the system text size.
+  const fontSize = chooseFontSize(passages, paneWidth, paneHeight) / fontScale;
   return (
     <View
       style={[styles.panes, isSideBySide && styles.row]}
@@ -54,7 +54,7 @@ function Panes({ passages }: { passages: readonly ShownPassage[] }): ReactNode {
     >
       {passages.map(({ title, citation, quotation }, index) => (
         <View key={index} style={styles.pane}>
-          <AppText variant="heading" role="heading" numberOfLines={2} style={styles.title}>
+          <AppText variant="heading" role="heading" numberOfLines={2} maxFontSizeMultiplier={MAX_LABEL_SCALE} style={styles.title}>
             {title}
           </AppText>
           <ScrollView contentContainerStyle={styles.testimony}>
@@ -66,11 +66,11 @@ function Panes({ passages }: { passages: readonly ShownPassage[] }): ReactNode {
           </ScrollView>
           {/* The legend is outside the scrolled text, so that it stays in view. */}
           {quotation.legend && (
-            <AppText isSemibold color="warning" style={styles.citation}>
+            <AppText isSemibold color="warning" maxFontSizeMultiplier={MAX_LABEL_SCALE} style={styles.citation}>
               {quotation.legend.text}
             </AppText>
           )}
-          <AppText variant="title" style={styles.citation}>
+          <AppText variant="title" maxFontSizeMultiplier={MAX_LABEL_SCALE} style={styles.citation}>
             {citation}
           </AppText>
         </View>
