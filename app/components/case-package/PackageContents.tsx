@@ -24,6 +24,7 @@ const ICONS: Record<CountName, IconName> = {
   descriptionCount: 'reader-outline',
   trialSetCount: 'people-outline',
   objectionCount: 'hand-left-outline',
+  outlineCount: 'list-outline',
 };
 
 const WORK_PRODUCT_NAMES: CountName[] = [
@@ -32,6 +33,7 @@ const WORK_PRODUCT_NAMES: CountName[] = [
   'descriptionCount',
   'trialSetCount',
   'objectionCount',
+  'outlineCount',
   'folderCount',
 ];
 

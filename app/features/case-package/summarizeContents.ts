@@ -16,6 +16,7 @@ export interface ContentsSummary {
   descriptionCount: number;
   trialSetCount: number;
   objectionCount: number;
+  outlineCount: number;
 }
 
 /** `highlightCount` includes underlines. Notes and flags include those on designations. */
@@ -36,6 +37,7 @@ export function summarizeContents(contents: CaseContents | Manifest): ContentsSu
     descriptionCount: issueCodes.filter(({ description }) => description).length,
     trialSetCount: issueCodes.filter(({ trialSet }) => trialSet).length,
     objectionCount: 0,
+    outlineCount: contents.outlines.length,
   };
   for (const { note, flagged, objections, response, ruling } of designations) {
     if (note) summary.noteCount += 1;

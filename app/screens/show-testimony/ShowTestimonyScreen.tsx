@@ -54,7 +54,13 @@ function Panes({ passages }: { passages: readonly ShownPassage[] }): ReactNode {
     >
       {passages.map(({ title, citation, quotation }, index) => (
         <View key={index} style={styles.pane}>
-          <AppText variant="heading" role="heading" numberOfLines={2} maxFontSizeMultiplier={MAX_LABEL_SCALE} style={styles.title}>
+          <AppText
+            variant="heading"
+            role="heading"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_LABEL_SCALE}
+            style={styles.title}
+          >
             {title}
           </AppText>
           <ScrollView contentContainerStyle={styles.testimony}>
@@ -66,7 +72,12 @@ function Panes({ passages }: { passages: readonly ShownPassage[] }): ReactNode {
           </ScrollView>
           {/* The legend is outside the scrolled text, so that it stays in view. */}
           {quotation.legend && (
-            <AppText isSemibold color="warning" maxFontSizeMultiplier={MAX_LABEL_SCALE} style={styles.citation}>
+            <AppText
+              isSemibold
+              color="warning"
+              maxFontSizeMultiplier={MAX_LABEL_SCALE}
+              style={styles.citation}
+            >
               {quotation.legend.text}
             </AppText>
           )}
