@@ -1,5 +1,11 @@
 import { expect, test } from '@playwright/test';
-import { openSampleCase, setDatabaseMode, tapControl, waitForFrames } from './previewActions';
+import {
+  openSampleCase,
+  setDatabaseMode,
+  tapControl,
+  tapTwice,
+  waitForFrames,
+} from './previewActions';
 import {
   expectLineAtTop,
   getLine,
@@ -152,6 +158,39 @@ test('the selection bar does not cover the line that was just tapped', async ({ 
   await expect
     .poll(() => measureOverlap(getLine(page, citation), getSelectionBar(page)))
     .toBeLessThan(1);
+});
+
+test('a popover covers no line of its testimony', async ({ page }) => {
+  await openSampleTranscript(page);
+  await goToLine(page, '21:12');
+  await waitForRowsAbove(page);
+  await tapLine(page, '22:2', { isOnText: true });
+  async function isCovered(citation) {
+    const line = await getLine(page, citation).boundingBox();
+    const popover = await page.getByRole('dialog').boundingBox();
+    const isBeside = popover.x >= line.x + line.width || popover.x + popover.width <= line.x;
+    return !isBeside && popover.y < line.y + line.height;
+  }
+  await expect.poll(() => isCovered('22:8')).toBe(false);
+  await expect(getLine(page, '22:1')).toBeInViewport();
+});
+
+test('a double tap on Highlight does not select the line under the bar', async ({ page }) => {
+  await openSampleTranscript(page);
+  await tapLine(page, '22:12');
+  const { x, y } = await page.getByRole('button', { name: 'Highlight', exact: true }).boundingBox();
+  await tapTwice(page, { x: x + 20, y: y + 20 }, () => expect(getSelectionBar(page)).toBeHidden());
+  await waitForFrames(page, 20);
+  await expect(getSelectionBar(page)).toBeHidden();
+});
+
+test("the selection bar's tools stay in one row at 320 points", async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openSampleTranscript(page);
+  await tapLine(page, '22:3');
+  const getToolBox = (name) =>
+    getSelectionBar(page).getByRole('button', { name, exact: true }).boundingBox();
+  expect((await getToolBox('More')).y).toBe((await getToolBox('Highlight')).y);
 });
 
 test('a toast does not cover the selection bar', async ({ page }) => {

@@ -175,3 +175,24 @@ test('a new transcript, and long names', async ({ page }) => {
   await tapControl(page, 'Saved (1)', 'radio');
   await captureScreenshot(page, 'reports-saved-long-names');
 });
+
+test('the margin, and six overlapping designations', async ({ page }) => {
+  await openSampleTranscript(page);
+  if (!isSidebarSheet(page)) await tapControl(page, 'Designations and notes');
+  await expect(getLine(page, '22:1')).toBeVisible();
+  await captureScreenshot(page, 'reader-margin');
+  for (const [index, name] of [
+    'Damages',
+    'Contract terms',
+    'Notice',
+    'Damages',
+    'Notice',
+  ].entries()) {
+    for (const citation of ['22:2', `22:${3 + index}`]) await tapLine(page, citation);
+    await tapControl(page, 'Designate');
+    await tapControl(page, name);
+    if (index === 0) await captureScreenshot(page, 'reader-designated');
+    await tapControl(page, 'Dismiss');
+  }
+  await captureScreenshot(page, 'reader-six-bars');
+});

@@ -8,6 +8,10 @@ import {
   IssueCodeFieldError,
   type IssueCodeFieldName,
 } from '@/features/issue-codes/issueCodeActions';
+import {
+  suggestScopeTranscriptId,
+  type ScopeConstraints,
+} from '@/features/issue-codes/issueCodeScopes';
 import { useSubmit } from '@/hooks/useSubmit';
 import { t } from '@/i18n';
 import { FormSection } from '@/components/ui/FormSection';
@@ -21,6 +25,7 @@ interface IssueCodeFormSheetProps {
   isNew: boolean;
   initialFields: IssueCodeFields;
   transcripts: readonly Transcript[];
+  scopeConstraints: ScopeConstraints;
   onSave: (fields: IssueCodeFields) => Promise<IssueCode>;
   onClose: (issueCode?: IssueCode) => void;
 }
@@ -29,6 +34,7 @@ export function IssueCodeFormSheet({
   isNew,
   initialFields,
   transcripts,
+  scopeConstraints,
   onSave,
   onClose,
 }: IssueCodeFormSheetProps): ReactNode {
@@ -52,6 +58,21 @@ export function IssueCodeFormSheet({
   function changeFields(changes: Partial<IssueCodeFields>): void {
     setFields({ ...fields, ...changes });
     setFieldError(null);
+  }
+
+  function limitToTranscript(): void {
+    const transcriptIds = transcripts.map(({ id }) => id);
+    const transcriptId =
+      fields.transcriptId ?? suggestScopeTranscriptId(fields.name, transcriptIds, scopeConstraints);
+    if (transcriptId !== null) return changeFields({ transcriptId });
+    const count = scopeConstraints.usedTranscriptIds.length;
+    setFieldError(
+      new IssueCodeFieldError(
+        'scope',
+        `Invalid scope: usedTranscriptIds has ${count} entries`,
+        t('issueCodes.errors.usedInSeveral', { count }),
+      ),
+    );
   }
 
   const getFieldMessage = (fieldName: IssueCodeFieldName): string | null =>
@@ -82,6 +103,7 @@ export function IssueCodeFormSheet({
         transcripts={transcripts}
         transcriptId={fields.transcriptId}
         errorMessage={getFieldMessage('scope')}
+        onLimit={limitToTranscript}
         onChange={(transcriptId) => changeFields({ transcriptId })}
       />
       <TextField

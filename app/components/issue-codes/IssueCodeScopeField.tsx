@@ -11,6 +11,8 @@ interface IssueCodeScopeFieldProps {
   transcripts: readonly Transcript[];
   transcriptId: string | null;
   errorMessage: string | null;
+  /** Called for One transcript. The caller chooses which one. */
+  onLimit: () => void;
   onChange: (transcriptId: string | null) => void;
 }
 
@@ -18,10 +20,10 @@ export function IssueCodeScopeField({
   transcripts,
   transcriptId,
   errorMessage,
+  onLimit,
   onChange,
 }: IssueCodeScopeFieldProps): ReactNode {
-  const [firstTranscript] = transcripts;
-  if (!firstTranscript) return null;
+  if (transcripts.length === 0) return null;
   const hasChoice = transcripts.length > 1;
   return (
     <FormSection title={t('issueCodes.form.scope')}>
@@ -37,7 +39,7 @@ export function IssueCodeScopeField({
           },
         ]}
         value={transcriptId === null ? 'case' : 'transcript'}
-        onChange={(kind) => onChange(kind === 'case' ? null : (transcriptId ?? firstTranscript.id))}
+        onChange={(kind) => (kind === 'case' ? onChange(null) : onLimit())}
       />
       {hasChoice && transcriptId !== null && (
         <TranscriptPicker

@@ -1,5 +1,9 @@
 import type { IssueCode } from '@/data/core/entities';
-import { listIssueCodes, type IssueCodeFields } from '@/data/repositories/issueCodeRepository';
+import {
+  listIssueCodes,
+  listTranscriptIdsOfCode,
+  type IssueCodeFields,
+} from '@/data/repositories/issueCodeRepository';
 import { listTranscripts } from '@/data/repositories/transcriptRepository';
 import { createIssueCode, editIssueCode } from '@/features/issue-codes/issueCodeActions';
 import { suggestColor } from '@/features/issue-codes/palette';
@@ -39,6 +43,7 @@ export function useIssueCodeForm(): IssueCodeForm {
             ...initialFields,
           }}
           transcripts={transcripts.filter(({ id }) => scopeTranscriptIds?.includes(id) ?? true)}
+          scopeConstraints={{ usedTranscriptIds: [], otherCodes: issueCodes }}
           onSave={(fields) => createIssueCode(data, caseId, fields)}
           onClose={close}
         />
@@ -46,11 +51,17 @@ export function useIssueCodeForm(): IssueCodeForm {
     },
     async showEditCodeForm(issueCode) {
       const transcripts = await listTranscripts(data.database, issueCode.caseId);
+      const issueCodes = await listIssueCodes(data.database, issueCode.caseId);
+      const scopeConstraints = {
+        usedTranscriptIds: await listTranscriptIdsOfCode(data.database, issueCode.id),
+        otherCodes: issueCodes.filter(({ id }) => id !== issueCode.id),
+      };
       return openOverlay((close) => (
         <IssueCodeFormSheet
           isNew={false}
           initialFields={issueCode}
           transcripts={transcripts}
+          scopeConstraints={scopeConstraints}
           onSave={(fields) => editIssueCode(data, issueCode.id, fields)}
           onClose={close}
         />

@@ -26,6 +26,8 @@ interface OverlayFrameProps {
   cardStyle: StyleProp<ViewStyle>;
   /** The height of the spacer before the card. The spacer shrinks before the card does. */
   offset?: number;
+  /** Below 1, the screen behind the card stays readable. */
+  scrimOpacity?: number;
   children: ReactNode;
 }
 
@@ -37,6 +39,7 @@ export function OverlayFrame({
   containerStyle,
   cardStyle,
   offset,
+  scrimOpacity = 1,
   children,
 }: OverlayFrameProps): ReactNode {
   const styles = useStyles();
@@ -53,7 +56,7 @@ export function OverlayFrame({
     entryProgress.set(withTiming(1, { duration: ENTRY_DURATION_MS }));
   }, [entryProgress]);
 
-  const scrimAnimation = useAnimatedStyle(() => ({ opacity: entryProgress.get() }));
+  const scrimAnimation = useAnimatedStyle(() => ({ opacity: entryProgress.get() * scrimOpacity }));
   const cardAnimation = useAnimatedStyle(() => ({
     opacity: entryProgress.get(),
     transform: [{ translateY: (1 - entryProgress.get()) * ENTRY_DISTANCE }],

@@ -5,7 +5,9 @@ import { t } from '@/i18n';
 import { AppText, HEADER_FONT_SCALE } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { OverlayFrame } from './OverlayFrame';
-import { useSheetLayout } from './useSheetLayout';
+import { useSheetLayout, type WindowArea } from './useSheetLayout';
+
+const READABLE_SCRIM_OPACITY = 0.35;
 
 /** A point in the window, beside which a sheet opens as a popover at regular width. */
 export interface Anchor {
@@ -30,6 +32,8 @@ interface SheetProps {
   size?: 'content' | 'tall' | 'full';
   /** Only a `content` sheet becomes a popover: a list with a filter needs the full height above the keyboard. */
   anchor?: Anchor;
+  /** Stays visible: the sheet opens beside it or below it. */
+  uncoveredArea?: WindowArea;
   /** Card width in points at regular width. */
   width?: number;
   /** Set false while the sheet holds typed text, so that a stray tap loses nothing. */
@@ -48,6 +52,7 @@ export function Sheet({
   onDismiss,
   size = 'content',
   anchor,
+  uncoveredArea,
   width = size === 'full' ? 760 : 480,
   dismissesOnOutsideTap = true,
   headerButton,
@@ -57,6 +62,7 @@ export function Sheet({
   const { containerStyle, cardStyle, offset } = useSheetLayout(
     width,
     size === 'content' ? anchor : undefined,
+    uncoveredArea,
   );
   return (
     <OverlayFrame
@@ -65,6 +71,7 @@ export function Sheet({
       dismissesOnOutsideTap={dismissesOnOutsideTap}
       containerStyle={containerStyle}
       offset={offset}
+      scrimOpacity={uncoveredArea && READABLE_SCRIM_OPACITY}
       cardStyle={[cardStyle, size !== 'content' && styles[size]]}
     >
       <View style={styles.header}>

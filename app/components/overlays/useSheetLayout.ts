@@ -11,15 +11,45 @@ interface SheetLayout {
   offset?: number;
 }
 
-/** Positions a sheet: at the bottom, centred, or as a popover at `anchor`. */
+/** In points from the window's top left corner. */
+export interface WindowArea {
+  left: number;
+  right: number;
+  top: number;
+  bottom: number;
+}
+
+/** The width of the narrowest phone, which every sheet supports. */
+const MIN_SIDE_WIDTH = 320;
+/** Holds a sheet's header and one item. */
+const MIN_SHEET_HEIGHT = 180;
+
+/** Returns the width that a popover has on the wider side of `area`, or 0 if that is too little. */
+export function getSideWidth(
+  area: Pick<WindowArea, 'left' | 'right'>,
+  windowWidth: number,
+): number {
+  const width = Math.max(area.left, windowWidth - area.right) - 2 * SPACING.sm;
+  return width >= MIN_SIDE_WIDTH ? width : 0;
+}
+
+/**
+ * Positions a sheet: at the bottom, centered, as a popover at `anchor`, or beside or below
+ * `uncoveredArea`.
+ */
 export function useSheetLayout(
   width: number,
   anchor: { x: number; y: number } | undefined,
+  uncoveredArea: WindowArea | undefined,
 ): SheetLayout {
   const { isCompact, isShort } = useSizeClass();
   const { width: windowWidth, height: windowHeight } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const paddingTop = insets.top + SPACING.md;
+  const sideWidth = uncoveredArea ? Math.min(width, getSideWidth(uncoveredArea, windowWidth)) : 0;
+  const paddingTop =
+    uncoveredArea && sideWidth === 0
+      ? Math.min(uncoveredArea.bottom + SPACING.sm, windowHeight - MIN_SHEET_HEIGHT)
+      : insets.top + SPACING.md;
 
   if (isCompact) {
     return {
@@ -38,6 +68,17 @@ export function useSheetLayout(
   const paddingHorizontal = Math.max(insets.left, insets.right) + SPACING.md;
   const margins = { paddingTop, paddingBottom, paddingHorizontal };
   const cardStyle = { width, maxWidth: '100%' } as const;
+  if (uncoveredArea && sideWidth > 0) {
+    const { left, right, top } = uncoveredArea;
+    const marginLeft =
+      left > windowWidth - right ? left - SPACING.sm - sideWidth : right + SPACING.sm;
+    return {
+      containerStyle: { paddingTop, paddingBottom },
+      cardStyle: { width: sideWidth, marginLeft },
+      offset: Math.max(top - paddingTop, 0),
+    };
+  }
+  if (uncoveredArea) return { containerStyle: { ...margins, alignItems: 'center' }, cardStyle };
   if (!anchor || isShort) {
     return {
       containerStyle: { ...margins, alignItems: 'center', justifyContent: 'center' },

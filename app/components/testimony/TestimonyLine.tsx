@@ -3,7 +3,7 @@ import { Text, View } from 'react-native';
 import { Touchable } from '@/components/ui/Touchable';
 import { collapseWhitespace } from '@/data/core/names';
 import type { TextSpan } from '@/data/core/transcriptText';
-import type { LineTag } from '@/data/exchanges/lineTags';
+import type { LineRole, LineTag } from '@/data/exchanges/lineTags';
 import { formatLinePosition, type LinePosition } from '@/data/ranges/lineRange';
 import { createStyles } from '@/design/theme';
 import { getTint, SPACING } from '@/design/tokens';
@@ -13,6 +13,7 @@ import { splitLineText, type TextSegment } from './splitLineText';
 const MAX_LANE_WIDTH = 6;
 /** The share of a lane that its bar fills. The rest separates it from the next bar. */
 const BAR_FRACTION = 0.7;
+const COLLOQUY_ROLES: readonly LineRole[] = ['other', 'note', 'header'];
 
 /**
  * A styled part of a line. A highlight or underline skips the indentation and `Q.` or `A.`. A `hit`
@@ -56,7 +57,18 @@ export function TestimonyLine(props: TestimonyLineProps): ReactNode {
   const { isSelected, isFocused, isSpoken, isContext, tags, children } = props;
   const styles = useStyles();
   const citation = formatLinePosition(line);
-  const laneWidth = Math.min(MAX_LANE_WIDTH, metrics.barsWidth / Math.max(2, laneCount));
+  // Whole points keep the bars of equal width and the gaps between them open.
+  const laneWidth = Math.min(MAX_LANE_WIDTH, Math.floor(metrics.barsWidth / laneCount));
+  const barWidth = Math.round(laneWidth * BAR_FRACTION);
+  const hasMarkColumn = metrics.markWidth > 0;
+  const styledRole = hasMarkColumn ? line.tag?.role : undefined;
+  const isGray = isContext || (styledRole !== undefined && COLLOQUY_ROLES.includes(styledRole));
+  const textStyle = [
+    metrics.textStyle,
+    styledRole === 'question' && metrics.speakerStyle,
+    isGray && !isSelected ? styles.contextColor : styles.textColor,
+  ];
+  const segments = splitLineText(line.text, spans, metrics.keepsLayout, line.tag);
 
   function renderSegment(segment: TextSegment<LineSpan>, index: number): ReactNode {
     const findSpan = (kind: LineSpan['kind']): LineSpan | undefined =>
@@ -71,8 +83,8 @@ export function TestimonyLine(props: TestimonyLineProps): ReactNode {
       ((isBody && highlight) || findSpan('hit')) && styles.highlight,
       isBody && findSpan('underline') && styles.underline,
       isBody && findSpan('erratum') && styles.erratum,
-      // The link color has too little contrast on a highlight or a match.
-      link && (highlight ?? match) && styles.textColor,
+      // Gray and the link color have too little contrast on a highlight or a match.
+      (link || isGray) && (highlight ?? match) && styles.textColor,
       match && (match.kind === 'currentMatch' ? styles.currentMatch : styles.match),
     ];
     if (!style.some(Boolean)) return segment.text;
@@ -121,7 +133,7 @@ export function TestimonyLine(props: TestimonyLineProps): ReactNode {
             testID="designation-bar"
             style={[
               styles.bar,
-              { left: lane * laneWidth, width: laneWidth * BAR_FRACTION, backgroundColor: color },
+              { right: (lane + 1) * laneWidth - barWidth, width: barWidth, backgroundColor: color },
             ]}
           />
         ))}
@@ -131,21 +143,24 @@ export function TestimonyLine(props: TestimonyLineProps): ReactNode {
         style={[
           styles.content,
           { paddingVertical: metrics.rowPadding, paddingHorizontal: metrics.textInset },
-          tintColor !== null && { backgroundColor: getTint(tintColor) },
           isSelected && styles.selected,
+          tintColor !== null && { backgroundColor: getTint(tintColor) },
         ]}
       >
+        {hasMarkColumn && (
+          <Text
+            allowFontScaling={false}
+            style={[textStyle, { minWidth: metrics.markWidth - SPACING.xs }]}
+          >
+            {segments.filter(({ part }) => part === 'speakerLetter').map(renderSegment)}
+          </Text>
+        )}
         <View style={styles.textAndTags}>
           <Text
             allowFontScaling={false}
-            style={[
-              metrics.textStyle,
-              styles.text,
-              isContext && !isSelected ? styles.contextColor : styles.textColor,
-              { minHeight: metrics.textStyle.lineHeight },
-            ]}
+            style={[textStyle, styles.text, { minHeight: metrics.textStyle.lineHeight }]}
           >
-            {splitLineText(line.text, spans, metrics.keepsLayout, line.tag).map(renderSegment)}
+            {segments.filter(({ part }) => !hasMarkColumn || part === 'body').map(renderSegment)}
           </Text>
           {tags}
         </View>
@@ -191,7 +206,8 @@ const useStyles = createStyles(({ colors }) => ({
   number: { textAlign: 'right', color: colors.textSecondary },
   focusedNumber: { color: colors.primary },
   selectedNumber: { color: colors.onPrimary },
-  selected: { backgroundColor: getTint(colors.primary, 0.15) },
+  // Not a tint of the primary color, which would look like a blue issue code.
+  selected: { backgroundColor: colors.fill },
   spokenOutline: {
     position: 'absolute',
     inset: 0,

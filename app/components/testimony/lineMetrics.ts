@@ -13,6 +13,12 @@ const TIMESTAMP_COLUMN_COUNT = 9;
 /** Time stamps stop growing with the text at this share of the width. */
 const MAX_TIMESTAMP_FRACTION = 0.2;
 const MIN_PAGE_MARGIN = 16;
+/** The margin with codes and notes, at the default system text size. */
+const MARGIN_WIDTH = 320;
+/** Each holds six lanes, of 3 and of 4 points. */
+const BARS_WIDTHS = { compact: 18, regular: 24 };
+/** The width of `Q.` and the gap after it, as a multiple of the font size. */
+const MARK_WIDTH_RATIO = 1.4;
 
 /** The sizes, in points, that all lines of a list share. */
 export interface LineMetrics {
@@ -22,6 +28,8 @@ export interface LineMetrics {
   showsPage: boolean;
   numberWidth: number;
   barsWidth: number;
+  /** Above 0, `Q.` and `A.` hang in a column of this width and a line's role sets its style. */
+  markWidth: number;
   textInset: number;
   rowPadding: number;
   textStyle: TextStyle;
@@ -31,8 +39,10 @@ export interface LineMetrics {
 
 export interface ReaderMetrics extends LineMetrics {
   showsTimestamps: boolean;
-  /** The space on each side of the page. */
+  /** The empty space on each side. */
   pageMargin: number;
+  /** The column of codes and notes on the right of the page, or 0 without room for it. */
+  marginWidth: number;
   iconSize: number;
   /** The height of a line that does not wrap. */
   rowHeight: number;
@@ -81,7 +91,8 @@ export function useExcerptMetrics({
     keepsLayout: false,
     showsPage: lastPage !== undefined,
     numberWidth: getNumberWidth(scaledFontSize, labelLength) + (isSelectable ? 16 : 7),
-    barsWidth: isSelectable ? 12 : 0,
+    barsWidth: isSelectable ? BARS_WIDTHS.compact : 0,
+    markWidth: 0,
     textInset: 6,
     rowPadding: isSelectable ? 8 : 2,
   };
@@ -92,6 +103,7 @@ interface ReaderMetricsInput {
   isCompact: boolean;
   /** In points, with the system text size applied. */
   fontSize: number;
+  fontScale: number;
   showsTimestamps: boolean;
 }
 
@@ -99,6 +111,7 @@ export function getReaderMetrics({
   width,
   isCompact,
   fontSize,
+  fontScale,
   showsTimestamps,
 }: ReaderMetricsInput): ReaderMetrics {
   const characterWidth = fontSize * MONO_CHARACTER_WIDTH;
@@ -107,8 +120,8 @@ export function getReaderMetrics({
   const iconSize = Math.min(fontSize, 22);
 
   const columns = isCompact
-    ? { numberWidth: digitsWidth + 15, barsWidth: 10, textInset: 5 }
-    : { numberWidth: digitsWidth + 29, barsWidth: 16, textInset: 10 };
+    ? { numberWidth: digitsWidth + 11, barsWidth: BARS_WIDTHS.compact, textInset: 5 }
+    : { numberWidth: digitsWidth + 21, barsWidth: BARS_WIDTHS.regular, textInset: 10 };
   const timestampWidth = showsTimestamps ? TIMESTAMP_COLUMN_COUNT * characterWidth : 0;
   const timestampFontSize = Math.min(
     getNumberFontSize(fontSize),
@@ -117,7 +130,10 @@ export function getReaderMetrics({
   const fixedWidth =
     columns.numberWidth + columns.barsWidth + 2 * columns.textInset + iconSize + timestampWidth;
   const keepsLayout = !isCompact && width - fixedWidth >= MIN_MONO_COLUMN_COUNT * characterWidth;
-  const spareMargin = Math.floor((width - fixedWidth - PAGE_COLUMN_COUNT * characterWidth) / 2);
+  const spareWidth = width - fixedWidth - PAGE_COLUMN_COUNT * characterWidth;
+  const fullMarginWidth = Math.round(MARGIN_WIDTH * Math.max(1, fontScale));
+  const marginWidth = keepsLayout && spareWidth >= fullMarginWidth ? fullMarginWidth : 0;
+  const spareMargin = Math.floor((spareWidth - marginWidth) / 2);
   const textStyles = getTextStyles(fontSize, keepsLayout);
 
   return {
@@ -127,6 +143,8 @@ export function getReaderMetrics({
     showsPage: false,
     showsTimestamps,
     pageMargin: spareMargin >= MIN_PAGE_MARGIN ? spareMargin : 0,
+    marginWidth,
+    markWidth: keepsLayout ? 0 : Math.round(fontSize * MARK_WIDTH_RATIO),
     iconSize,
     rowHeight: getLineHeight(fontSize) + 2 * rowPadding,
     rowPadding,

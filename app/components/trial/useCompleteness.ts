@@ -20,7 +20,7 @@ export interface Completeness {
   applyFixes: (findings: readonly CompletenessFinding[]) => Promise<void>;
 }
 
-/** Checks a set in the background; with `transcriptId`, only its part in that transcript. */
+/** Checks a code's designations in the background; with `transcriptId`, only its part in that transcript. */
 export function useCompleteness(issueCodeId: string, transcriptId: string | null): Completeness {
   const data = useData();
   const queryClient = useQueryClient();

@@ -27,6 +27,18 @@ function isStraySecondTap(tap: Tap): boolean {
   );
 }
 
+/** As the guard of useDoubleTapGuard, for a touch that starts outside any guarded control. */
+export function isStraySecondTouch(event: GestureResponderEvent | undefined): boolean {
+  const touch = event?.nativeEvent?.touches?.[0];
+  if (!touch) return false;
+  return isStraySecondTap({
+    controlKey: '',
+    timeStamp: event.timeStamp,
+    x: touch.pageX,
+    y: touch.pageY,
+  });
+}
+
 /**
  * Wraps `onPress` so that it ignores the second tap of a double tap that began on another control:
  * the first tap put this control under the finger. A new `label` counts as another control, because

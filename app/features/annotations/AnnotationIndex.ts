@@ -51,7 +51,7 @@ function findNewest(designations: readonly CodedDesignation[]): CodedDesignation
 export class AnnotationIndex {
   readonly designations: readonly CodedDesignation[];
   private readonly laneById: Map<string, number>;
-  private readonly findOverlapping: (range: LineRange) => Annotation[];
+  readonly findOverlapping: (range: LineRange) => Annotation[];
 
   /** `annotations` must be in page order. */
   constructor(readonly annotations: readonly Annotation[]) {

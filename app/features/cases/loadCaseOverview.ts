@@ -5,7 +5,8 @@ import type { SqlReader } from '@/data/database/Database';
 import { countCaseFiles, getCase } from '@/data/repositories/caseRepository';
 import { countDesignations } from '@/data/repositories/designationRepository';
 import { listFolderItems, listFolders } from '@/data/repositories/folderRepository';
-import { listIssueCodes, type IssueCodeWithUsage } from '@/data/repositories/issueCodeRepository';
+import type { IssueCodeWithUsage } from '@/data/repositories/issueCodeRepository';
+import { listLabeledIssueCodes } from '@/features/issue-codes/issueCodeScopes';
 import { listOutlines } from '@/data/repositories/outlineRepository';
 import { listReplacedTranscriptIds } from '@/data/repositories/replacedVersionRepository';
 import { listTranscripts } from '@/data/repositories/transcriptRepository';
@@ -84,7 +85,7 @@ async function loadIssueShares(
 
 export async function loadCaseOverview(sql: SqlReader, caseId: string): Promise<CaseOverview> {
   const transcripts = await listTranscripts(sql, caseId);
-  const issueCodes = (await listIssueCodes(sql, caseId)).sort(
+  const issueCodes = (await listLabeledIssueCodes(sql, caseId)).sort(
     (first, second) => second.usageCount - first.usageCount,
   );
   return {

@@ -14,6 +14,8 @@ import {
   type IssueCodeFields,
   type IssueCodeWithUsage,
 } from '@/data/repositories/issueCodeRepository';
+import { getTranscript } from '@/data/repositories/transcriptRepository';
+import { formatTranscriptLabel } from '@/features/transcripts/transcriptLabels';
 import { t } from '@/i18n';
 import {
   moveDesignations,
@@ -61,12 +63,16 @@ async function assertUniqueName(sql: SqlReader, issueCode: IssueCode): Promise<v
     ({ id, name }) => id !== issueCode.id && getNameKey(name) === nameKey,
   );
   if (!conflict) return;
-  const isInOtherScope = issueCode.transcriptId === null && conflict.transcriptId !== null;
+  const owner =
+    issueCode.transcriptId === null && conflict.transcriptId !== null
+      ? await getTranscript(sql, conflict.transcriptId)
+      : null;
   throw new IssueCodeFieldError(
     'name',
     `Duplicate issue code name: issueCodeId ${conflict.id} has the same name`,
-    t(isInOtherScope ? 'issueCodes.errors.nameUsedInTranscript' : 'issueCodes.errors.nameUsed', {
+    t(owner ? 'issueCodes.errors.nameUsedInTranscript' : 'issueCodes.errors.nameUsed', {
       name: conflict.name,
+      transcript: owner && formatTranscriptLabel(owner),
     }),
   );
 }

@@ -1,13 +1,14 @@
 import type { TrialSet } from '@/data/core/entities';
 import type { SqlReader } from '@/data/database/Database';
-import { listIssueCodes, type IssueCodeWithUsage } from '@/data/repositories/issueCodeRepository';
+import type { IssueCodeWithUsage } from '@/data/repositories/issueCodeRepository';
+import { listLabeledIssueCodes } from '@/features/issue-codes/issueCodeScopes';
 import { t } from '@/i18n';
 
 export type TrialSetCode = IssueCodeWithUsage & { trialSet: TrialSet };
 
 /** Lists a case's issue codes that are trial designation sets, affirmative sets first. */
 export async function listTrialSets(sql: SqlReader, caseId: string): Promise<TrialSetCode[]> {
-  return (await listIssueCodes(sql, caseId))
+  return (await listLabeledIssueCodes(sql, caseId))
     .filter((issueCode): issueCode is TrialSetCode => issueCode.trialSet !== null)
     .sort((first, second) => first.trialSet.kind.localeCompare(second.trialSet.kind));
 }

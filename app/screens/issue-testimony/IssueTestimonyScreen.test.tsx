@@ -52,3 +52,19 @@ test('Report opens the form with the code and the witness', async () => {
   expect(await screen.findByRole('radio', { name: 'Witness', checked: true })).toBeOnTheScreen();
   expect(screen.getByText('Damages')).toBeOnTheScreen();
 });
+
+test('Incomplete lists an answer without its question, and Extend completes it', async () => {
+  await openIssue();
+  await pressControl(/^Incomplete/, 'checkbox');
+  await pressControl('Extend to 1:3–1:4');
+  expect(await screen.findByText(/^No designation starts or ends inside/)).toBeOnTheScreen();
+});
+
+test('a code that two transcripts use says at once why it cannot be limited to one', async () => {
+  await openIssue();
+  await pressControl('More actions');
+  await pressControl('Edit');
+  await pressControl('One transcript', 'radio');
+  expect(await screen.findByText(/has designations in 2 transcripts/)).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: 'Whole case', checked: true })).toBeOnTheScreen();
+});

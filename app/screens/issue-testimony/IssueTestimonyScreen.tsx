@@ -1,7 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useCopyTestimony } from '@/components/testimony/useCopyTestimony';
+import { useCompleteness } from '@/components/trial/useCompleteness';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { ColorDot } from '@/components/ui/ColorDot';
@@ -86,7 +87,16 @@ function TestimonyList({ issueCode, groups, witnesses }: IssueTestimony): ReactN
   // The filter lapses if its witness's last designation is deleted.
   const witnessId = witnesses.find(({ id }) => id === chosenId)?.id ?? null;
   const scope: Scope = witnessId === null ? { kind: 'case' } : { kind: 'witness', witnessId };
-  const rows = listRows(selectInScope(groups, scope));
+  const [showsIncomplete, setShowsIncomplete] = useState(false);
+  const { query: completenessQuery, getFinding, applyFixes } = useCompleteness(issueCode.id, null);
+  const scopeGroups = selectInScope(groups, scope);
+  const incompleteGroups = scopeGroups
+    .map((group) => ({ ...group, designations: group.designations.filter(getFinding) }))
+    .filter(({ designations }) => designations.length > 0);
+  const findings = incompleteGroups.flatMap(({ designations }) =>
+    designations.flatMap((designation) => getFinding(designation) ?? []),
+  );
+  const rows = listRows(showsIncomplete ? incompleteGroups : scopeGroups);
   const copyTestimony = useCopyTestimony();
   const copyAll = useSubmit(() =>
     copyTestimony(
@@ -128,30 +138,18 @@ function TestimonyList({ issueCode, groups, witnesses }: IssueTestimony): ReactN
     name: t('outlines.issue.everyone'),
     designationCount: issueCode.usageCount,
   };
-  return (
-    <>
-      {witnesses.length > 1 && (
-        <ScrollView
-          horizontal
-          role="radiogroup"
-          aria-label={t('outlines.issue.witness')}
-          showsHorizontalScrollIndicator={false}
-          style={styles.filterBar}
-          contentContainerStyle={styles.chips}
-        >
-          {[everyone, ...witnesses].map(({ id, name, designationCount }) => (
-            <Chip
-              key={id ?? ''}
-              role="radio"
-              label={t('trial.labelWithCount', { label: name, total: designationCount })}
-              isChecked={id === witnessId}
-              onPress={() => setChosenId(id)}
-            />
-          ))}
-        </ScrollView>
-      )}
+  const incompleteLabel = t('trial.set.filters.incomplete');
+
+  const renderList = (): ReactNode =>
+    rows.length === 0 ? (
+      <EmptyState
+        icon="checkmark-done-outline"
+        title={t('trial.set.empty.incomplete.title')}
+        message={t('trial.set.empty.incomplete.message')}
+      />
+    ) : (
       <FlashList
-        key={witnessId}
+        key={`${witnessId} ${showsIncomplete}`}
         data={rows}
         keyExtractor={(row) => ('designation' in row ? row.designation.id : row.transcript.id)}
         getItemType={(row) => Number('designation' in row)}
@@ -160,7 +158,12 @@ function TestimonyList({ issueCode, groups, witnesses }: IssueTestimony): ReactN
         }
         renderItem={({ item: row }) =>
           'designation' in row ? (
-            <DesignationRow {...row} color={issueCode.color} />
+            <DesignationRow
+              {...row}
+              color={issueCode.color}
+              finding={showsIncomplete ? getFinding(row.designation) : undefined}
+              onFix={applyFixes}
+            />
           ) : (
             <SectionHeader
               title={row.transcript.deponent}
@@ -170,34 +173,89 @@ function TestimonyList({ issueCode, groups, witnesses }: IssueTestimony): ReactN
           )
         }
       />
-      <FooterBar errorMessage={copyAll.errorMessage}>
-        <FooterButton
-          label={t('outlines.issue.copyAll')}
-          icon="copy-outline"
-          variant="secondary"
-          isPending={copyAll.isPending}
-          onPress={() => copyAll.submit()}
-        />
-        <FooterButton
-          label={t('outlines.issue.report')}
-          icon="reader-outline"
-          variant={trialSetButton ? 'secondary' : 'primary'}
-          onPress={() =>
-            navigation.navigate('Reports', {
-              caseId,
-              scope,
-              type: 'detailed',
-              issueCodeIds: [issueCodeId],
-            })
+    );
+
+  return (
+    <>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.filterBar}
+        contentContainerStyle={styles.chips}
+      >
+        <Chip
+          label={
+            completenessQuery.value
+              ? t('trial.labelWithCount', { label: incompleteLabel, total: findings.length })
+              : incompleteLabel
           }
+          isChecked={showsIncomplete}
+          onPress={() => setShowsIncomplete(!showsIncomplete)}
         />
-        {trialSetButton}
-      </FooterBar>
+        {witnesses.length > 1 && (
+          <View
+            role="radiogroup"
+            aria-label={t('outlines.issue.witness')}
+            style={styles.witnessChips}
+          >
+            {[everyone, ...witnesses].map(({ id, name, designationCount }) => (
+              <Chip
+                key={id ?? ''}
+                role="radio"
+                label={t('trial.labelWithCount', { label: name, total: designationCount })}
+                isChecked={id === witnessId}
+                onPress={() => setChosenId(id)}
+              />
+            ))}
+          </View>
+        )}
+      </ScrollView>
+      {showsIncomplete ? (
+        <QueryView query={completenessQuery}>{renderList}</QueryView>
+      ) : (
+        renderList()
+      )}
+      {showsIncomplete ? (
+        findings.length > 1 && (
+          <FooterBar>
+            <FooterButton
+              icon="expand-outline"
+              label={t('trial.completeness.fixAll', { total: findings.length })}
+              onPress={() => applyFixes(findings)}
+            />
+          </FooterBar>
+        )
+      ) : (
+        <FooterBar errorMessage={copyAll.errorMessage}>
+          <FooterButton
+            label={t('outlines.issue.copyAll')}
+            icon="copy-outline"
+            variant="secondary"
+            isPending={copyAll.isPending}
+            onPress={() => copyAll.submit()}
+          />
+          <FooterButton
+            label={t('outlines.issue.report')}
+            icon="reader-outline"
+            variant={trialSetButton ? 'secondary' : 'primary'}
+            onPress={() =>
+              navigation.navigate('Reports', {
+                caseId,
+                scope,
+                type: 'detailed',
+                issueCodeIds: [issueCodeId],
+              })
+            }
+          />
+          {trialSetButton}
+        </FooterBar>
+      )}
     </>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
   filterBar: { flexGrow: 0, flexShrink: 0, borderBottomWidth: 1, borderBottomColor: colors.border },
+  witnessChips: { flexDirection: 'row', gap: SPACING.sm, marginLeft: SPACING.md },
   chips: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
 }));

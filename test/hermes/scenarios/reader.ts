@@ -5,6 +5,11 @@ import { findDates } from '@/features/citations/findDates';
 import { findRangesInProse } from '@/features/citations/findRanges';
 import { findVolumes } from '@/features/citations/findVolumes';
 import { formatBriefCitation } from '@/features/citations/formatBriefCitation';
+import {
+  listLabeledIssueCodes,
+  suggestScopeTranscriptId,
+} from '@/features/issue-codes/issueCodeScopes';
+import { layoutMargin } from '@/features/reader/layoutMargin';
 import { loadRowsFrom } from '@/features/reader/loadRows';
 import { expandToQuestionAndAnswer } from '@/features/testimony/expandToQuestionAndAnswer';
 import type { ScenarioContext } from '../harness/scenario';
@@ -30,5 +35,15 @@ export async function runScenario({ data, compare }: ScenarioContext) {
     compare('decoration', annotationIndex.getDecoration(range.start));
     compare('citation', formatBriefCitation(transcript, range));
   }
+  const marginItems = [0, 0, 1, 23, 24].map((lineIndex) => ({ lineIndex, textLineCount: 6 }));
+  compare(
+    'margin',
+    layoutMargin(marginItems, 25, (textLineCount) => 1 + textLineCount),
+  );
+  const otherCodes = await listLabeledIssueCodes(data.database, transcript.caseId);
+  compare(
+    'scope',
+    suggestScopeTranscriptId('Notice', [transcriptId], { usedTranscriptIds: [], otherCodes }),
+  );
   compare('exchanges', await expandToQuestionAndAnswer(data.database, transcriptId, ranges));
 }

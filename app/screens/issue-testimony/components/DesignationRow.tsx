@@ -4,6 +4,7 @@ import { NoteText } from '@/components/notes/NoteText';
 import { useAddToOutline } from '@/components/outlines/useAddToOutline';
 import { QuotationText } from '@/components/testimony/QuotationText';
 import { useCopyTestimony } from '@/components/testimony/useCopyTestimony';
+import { CompletenessNotice } from '@/components/trial/CompletenessNotice';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
@@ -15,6 +16,7 @@ import { createStyles } from '@/design/theme';
 import { SPACING, TOUCH_TARGET, TYPOGRAPHY } from '@/design/tokens';
 import { loadWholeExchanges } from '@/features/issue-codes/loadIssueTestimony';
 import { limitToOpeningPages } from '@/features/testimony/loadExcerpt';
+import type { CompletenessFinding } from '@/features/trial-designations/checkCompleteness';
 import { useAction } from '@/hooks/useAction';
 import { useQueryValue, useTextQuery } from '@/hooks/useQuery';
 import { t } from '@/i18n';
@@ -24,10 +26,18 @@ interface DesignationRowProps {
   transcript: Transcript;
   designation: Designation;
   color: string;
+  finding?: CompletenessFinding;
+  onFix: (findings: CompletenessFinding[]) => void;
 }
 
 /** A designation with its whole questions and answers. One of many pages starts collapsed. */
-export function DesignationRow({ transcript, designation, color }: DesignationRowProps): ReactNode {
+export function DesignationRow({
+  transcript,
+  designation,
+  color,
+  finding,
+  onFix,
+}: DesignationRowProps): ReactNode {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const copyTestimony = useAction(useCopyTestimony());
@@ -86,6 +96,13 @@ export function DesignationRow({ transcript, designation, color }: DesignationRo
             onPress={() => setExpandedId(id)}
           />
         )}
+        {finding && (
+          <CompletenessNotice
+            finding={finding}
+            onFix={() => onFix([finding])}
+            style={styles.notice}
+          />
+        )}
         {note !== null && (
           <View style={styles.note}>
             <Icon name="chatbox" size={13} color="primary" />
@@ -120,5 +137,6 @@ const useStyles = createStyles(({ colors }) => ({
   },
   quotation: { minHeight: TOUCH_TARGET },
   note: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.sm, paddingTop: SPACING.sm },
+  notice: { marginTop: SPACING.sm },
   noteText: { flex: 1 },
 }));

@@ -6,7 +6,7 @@ import { ColorDot } from '@/components/ui/ColorDot';
 import { ListMessage } from '@/components/ui/ListMessage';
 import { ListRow } from '@/components/ui/ListRow';
 import type { OutlineItem } from '@/data/core/outline';
-import { listIssueCodes } from '@/data/repositories/issueCodeRepository';
+import { listLabeledIssueCodes } from '@/features/issue-codes/issueCodeScopes';
 import {
   listTestimonyCitations,
   toPassage,
@@ -45,7 +45,7 @@ export function useOutlineCommands(
     openEditor({ outlineId, kind }, outline.kind);
 
   async function addFromCode(): Promise<void> {
-    const issueCodes = (await listIssueCodes(data.database, outline.caseId)).filter(
+    const issueCodes = (await listLabeledIssueCodes(data.database, outline.caseId)).filter(
       ({ usageCount }) => usageCount > 0,
     );
     const issueCodeId = await openOverlay<string>((close) => (

@@ -9,8 +9,8 @@ import { isDesignation, type Annotation } from '@/features/annotations/annotatio
 const SYMBOL_SIZE = 16;
 
 const MARKUP_ICONS: Record<MarkupKind, { name: IconName; color: ColorName }> = {
-  highlight: { name: 'color-wand', color: 'warning' },
-  underline: { name: 'remove', color: 'text' },
+  highlight: { name: 'highlight', color: 'text' },
+  underline: { name: 'underline', color: 'text' },
   flag: { name: 'flag', color: 'warning' },
   note: { name: 'chatbox', color: 'primary' },
 };

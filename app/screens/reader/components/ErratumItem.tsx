@@ -17,10 +17,23 @@ import { useContent } from '@/screens/reader/stores/readerStores';
 import { ErratumSheet } from './ErratumSheet';
 import { ToolRow, type Tool } from './ToolRow';
 
-/** The citation, the original words struck through, the corrected words and the reason. */
+/** The original words struck through, and the corrected words. */
+export function CorrectionText({ erratum }: { erratum: Erratum }): ReactNode {
+  const styles = useStyles();
+  return (
+    <AppText variant="secondary" aria-label={formatCorrection({ ...erratum, reason: null })}>
+      <AppText variant="secondary" color="textSecondary" style={styles.originalText}>
+        {erratum.originalText}
+      </AppText>
+      {` → ${erratum.correctedText || t('testimony.erratum.deletedWords')}`}
+    </AppText>
+  );
+}
+
+/** The citation, the correction and the reason. */
 export function ErratumSummary({ erratum }: { erratum: Erratum }): ReactNode {
   const styles = useStyles();
-  const { id, range, originalText, correctedText, reason } = erratum;
+  const { id, range, reason } = erratum;
   const isUnlocated = useContent((content) => content.spansByErratumId.get(id) === null);
   return (
     <View style={styles.summary}>
@@ -31,12 +44,7 @@ export function ErratumSummary({ erratum }: { erratum: Erratum }): ReactNode {
           {formatCitation(range)}
         </AppText>
       </View>
-      <AppText variant="secondary" aria-label={formatCorrection({ ...erratum, reason: null })}>
-        <AppText variant="secondary" color="textSecondary" style={styles.originalText}>
-          {originalText}
-        </AppText>
-        {` → ${correctedText || t('testimony.erratum.deletedWords')}`}
-      </AppText>
+      <CorrectionText erratum={erratum} />
       {reason !== null && (
         <AppText variant="caption" color="textSecondary">
           {t('testimony.erratum.reasonLine', { reason })}

@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { DetailLine } from '@/components/ui/DetailLine';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
-import { Sheet, type Anchor } from '@/components/overlays/Sheet';
+import { Sheet } from '@/components/overlays/Sheet';
 import { TrialRecordSummary } from '@/components/trial/TrialRecordSummary';
 import {
   createLineRange,
@@ -19,22 +19,26 @@ import { getAnnotationName } from '@/features/annotations/annotationLabels';
 import { isDesignation, type Annotation } from '@/features/annotations/annotations';
 import { t } from '@/i18n';
 import { useAnnotationTools } from '@/screens/reader/hooks/useAnnotationTools';
-import { useContent, useReaderStores } from '@/screens/reader/stores/readerStores';
+import { useContent, usePanels, useReaderStores } from '@/screens/reader/stores/readerStores';
 import { AnnotationAuthors } from './AnnotationAuthors';
 import { AnnotationSymbol } from './AnnotationSymbol';
+import { AnsweredDesignations } from './AnsweredDesignations';
 import { ErratumItem } from './ErratumItem';
 import { OutlineCitationItem } from './OutlineCitationItem';
 import { ToolRow } from './ToolRow';
 
+/** Keeps each tool's label whole at 320 points. */
+const MAX_COLUMN_COUNT = 5;
+
 interface LinePopoverProps {
   position: LinePosition;
-  anchor?: Anchor;
   onClose: () => void;
 }
 
 /** Lists everything on one line for editing. */
-export function LinePopover({ position, anchor, onClose }: LinePopoverProps): ReactNode {
+export function LinePopover({ position, onClose }: LinePopoverProps): ReactNode {
   const { selection } = useReaderStores();
+  const uncoveredArea = usePanels((state) => state.uncoveredArea);
   const { annotations } = useContent((content) => content.annotationIndex).getDecoration(position);
   const errata = useContent((content) => content.status).findErrata(createLineRange(position));
   const citations = useContent((content) => content.findOutlineCitations)(
@@ -44,7 +48,7 @@ export function LinePopover({ position, anchor, onClose }: LinePopoverProps): Re
   return (
     <Sheet
       title={t('reader.popover.title', { position: formatLinePosition(position) })}
-      anchor={anchor}
+      uncoveredArea={uncoveredArea ?? undefined}
       width={420}
       onDismiss={onClose}
     >
@@ -109,10 +113,13 @@ function AnnotationItem({
           ) : (
             <AppText variant="secondary">{noteText}</AppText>
           ))}
+        {designation?.issueCode.trialSet && <AnsweredDesignations counter={designation} />}
         {designation?.issueCode.trialSet && <TrialRecordSummary designation={designation} />}
         <AnnotationAuthors annotation={annotation} />
       </View>
-      {designation && <ToolRow tools={tools} isStretched />}
+      {designation && (
+        <ToolRow tools={tools} isStretched rowCount={Math.ceil(tools.length / MAX_COLUMN_COUNT)} />
+      )}
     </View>
   );
 }

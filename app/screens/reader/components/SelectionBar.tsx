@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { formatCitation, type LineRange } from '@/data/ranges/lineRange';
 import { createStyles } from '@/design/theme';
-import { OVERLAY_SHADOW, RADIUS, SPACING } from '@/design/tokens';
+import { OVERLAY_SHADOW, RADIUS, SPACING, TOUCH_TARGET } from '@/design/tokens';
 import { getAnnotationName } from '@/features/annotations/annotationLabels';
 import { isDesignation, type Annotation } from '@/features/annotations/annotations';
 import { editMarkup } from '@/features/annotations/markupActions';
@@ -17,23 +17,39 @@ import { useDesignateSelection } from '@/screens/reader/hooks/useDesignateSelect
 import { useMoveDesignation } from '@/screens/reader/hooks/useMoveDesignation';
 import { useSelectionTools } from '@/screens/reader/hooks/useSelectionTools';
 import { useReaderStores, useSelection } from '@/screens/reader/stores/readerStores';
+import { isMovable } from '@/screens/reader/stores/selectionStore';
 import { BAR_FONT_SCALE, ToolRow } from './ToolRow';
 
 /** The width, at the default text size, that the bar needs to float in one row. */
 export const FLOATING_BAR_WIDTH = 800;
 
-/** One row that floats over the text or, without the room, two rows at the bottom edge. */
-export function SelectionBar({ isFloating }: { isFloating: boolean }): ReactNode {
-  const range = useSelection((state) => state.range);
-  return range && <RangeBar range={range} isFloating={isFloating} />;
+/** Highlight and Underline are this much wider, together, than two touch targets. */
+const LONG_LABEL_WIDTH = 26;
+
+interface SelectionBarProps {
+  /** The width of the transcript pane. */
+  width: number;
+  isFloating: boolean;
 }
 
-function RangeBar({ range, isFloating }: { range: LineRange; isFloating: boolean }): ReactNode {
+/** One row that floats over the text or, without the room, two rows at the bottom edge. */
+export function SelectionBar(props: SelectionBarProps): ReactNode {
+  const range = useSelection((state) => state.range);
+  return range && <RangeBar {...props} range={range} />;
+}
+
+function RangeBar({
+  range,
+  width,
+  isFloating,
+}: SelectionBarProps & { range: LineRange }): ReactNode {
   const styles = useStyles();
   const data = useData();
   const { numbering, selection } = useReaderStores();
   const editedAnnotation = useSelection((state) => state.editedAnnotation);
-  const tools = useSelectionTools(range);
+  const isDesignating = useSelection((state) => state.isDesignating);
+  const maxToolCount = Math.floor((width - 2 * SPACING.xs - LONG_LABEL_WIDTH) / TOUCH_TARGET);
+  const tools = useSelectionTools(range, maxToolCount);
   const designateSelection = useDesignateSelection();
   const moveDesignation = useMoveDesignation();
   const { clearSelection } = selection.getState();
@@ -59,7 +75,9 @@ function RangeBar({ range, isFloating }: { range: LineRange; isFloating: boolean
       maxFontSizeMultiplier={BAR_FONT_SCALE}
       style={styles.hint}
     >
-      {t('reader.selection.editHint', { name: getAnnotationName(editedAnnotation) })}
+      {isMovable(editedAnnotation)
+        ? t('reader.selection.moveHint')
+        : t('reader.selection.editHint', { name: getAnnotationName(editedAnnotation) })}
     </AppText>
   ) : (
     <ToolRow tools={tools} isStretched={!isFloating} />
@@ -91,6 +109,7 @@ function RangeBar({ range, isFloating }: { range: LineRange; isFloating: boolean
           <Button
             label={t('reader.selection.designate')}
             icon="pricetag"
+            isPending={isDesignating}
             onPress={designateSelection}
           />
         )}

@@ -23,11 +23,17 @@ interface ToolRowProps {
   tools: readonly Tool[];
   /** Whether the tools share the row's whole width. */
   isStretched?: boolean;
+  /** Spreads the tools evenly over this many rows. */
+  rowCount?: number;
 }
 
 /** Icon buttons with labels, of which one runs at a time. They wrap when the text is large. */
-export function ToolRow({ tools, isStretched = false }: ToolRowProps): ReactNode {
+export function ToolRow({ tools, isStretched = false, rowCount = 1 }: ToolRowProps): ReactNode {
   const runTool = useAction(async (tool: Tool) => tool.run());
+  const columnStyle = rowCount > 1 && {
+    flexGrow: 0,
+    width: `${Math.floor(100 / Math.ceil(tools.length / rowCount))}%` as const,
+  };
   return (
     <View style={styles.row}>
       {tools.map((tool) => (
@@ -36,7 +42,7 @@ export function ToolRow({ tools, isStretched = false }: ToolRowProps): ReactNode
           aria-label={tool.label}
           accessibilityHint={tool.hint}
           onPress={() => runTool(tool)}
-          style={[styles.tool, isStretched ? styles.stretchedTool : styles.paddedTool]}
+          style={[styles.tool, isStretched ? styles.stretchedTool : styles.paddedTool, columnStyle]}
         >
           <Icon name={tool.icon} size={21} color={tool.color} />
           <AppText variant="caption" color={tool.color} maxFontSizeMultiplier={BAR_FONT_SCALE}>

@@ -46,11 +46,11 @@ export function TranscriptPane({ width, hasPositionBar }: TranscriptPaneProps): 
         >
           {!hasSelection && !isTypingQuery && hasPositionBar && !hasSpokenLine && <ReturnButton />}
           {!hasSelection && !isTypingQuery && <FollowButton />}
-          {isBarFloating && <SelectionBar isFloating />}
+          {isBarFloating && <SelectionBar width={width} isFloating />}
         </View>
       </View>
       <View onLayout={({ nativeEvent }) => setBottomBarsHeight(nativeEvent.layout.height)}>
-        {isBarDocked && <SelectionBar isFloating={false} />}
+        {isBarDocked && <SelectionBar width={width} isFloating={false} />}
         {showsPositionBar && (
           <>
             <HandsFreeBar />

@@ -1,12 +1,13 @@
-import { AccessibilityInfo } from 'react-native';
 import { useIssueCodePicker } from '@/components/issue-codes/useIssueCodePicker';
 import { formatCitation } from '@/data/ranges/lineRange';
+import { listAnnotations } from '@/features/annotations/annotations';
 import { createDesignations } from '@/features/annotations/designationActions';
 import { useData } from '@/hooks/appContext';
 import { useAction } from '@/hooks/useAction';
 import { useToast } from '@/hooks/useToast';
 import { t } from '@/i18n';
 import { useReaderStores } from '@/screens/reader/stores/readerStores';
+import { useEditNote } from './useEditNote';
 
 /** Asks for an issue code and designates the selected lines. A cancel or a failure keeps them selected. */
 export function useDesignateSelection(): () => Promise<void> {
@@ -14,6 +15,14 @@ export function useDesignateSelection(): () => Promise<void> {
   const { transcriptId, content, selection } = useReaderStores();
   const pickIssueCode = useIssueCodePicker();
   const { showToast } = useToast();
+  const editNote = useEditNote();
+
+  /** Reads the designation again, since it can have gained a note while the toast was shown. */
+  async function addNote(designationId: string): Promise<void> {
+    const annotations = await listAnnotations(data.database, { id: transcriptId });
+    const designation = annotations.find(({ id }) => id === designationId);
+    if (designation) await editNote(designation);
+  }
 
   return useAction(async () => {
     const { range, clearSelection } = selection.getState();
@@ -26,14 +35,15 @@ export function useDesignateSelection(): () => Promise<void> {
       title: t('reader.selection.designateTitle', { citation }),
     });
     if (!issueCode) return;
+    selection.setState({ isDesignating: true });
     const [designation] = await createDesignations(data, [
       { transcriptId, issueCodeId: issueCode.id, range },
-    ]);
+    ]).finally(() => selection.setState({ isDesignating: false }));
     clearSelection();
     const names = { citation, name: issueCode.name };
-    // The tint confirms a new designation; a toast would cover the next selection's bar.
-    if (designation)
-      AccessibilityInfo.announceForAccessibility(t('reader.selection.designated', names));
-    else showToast(t('reader.selection.alreadyDesignated', names));
+    if (!designation) return showToast(t('reader.selection.alreadyDesignated', names));
+    showToast(t('reader.selection.designated', names), {
+      action: { label: t('reader.selection.addNote'), run: () => addNote(designation.id) },
+    });
   });
 }

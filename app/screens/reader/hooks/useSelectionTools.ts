@@ -12,8 +12,11 @@ import { useEditNote } from './useEditNote';
 import { useOpenSlide } from './useOpenSlide';
 import { useRecordActions } from './useRecordActions';
 
-/** Returns the selection bar's tools besides Designate. One that succeeds clears the selection. */
-export function useSelectionTools(range: LineRange): Tool[] {
+/**
+ * Returns the selection bar's tools besides Designate. Those beyond `maxToolCount` move into More.
+ * One that succeeds clears the selection.
+ */
+export function useSelectionTools(range: LineRange, maxToolCount: number): Tool[] {
   const data = useData();
   const { transcriptId, content, selection } = useReaderStores();
   const copyTestimony = useCopyTestimony();
@@ -43,15 +46,15 @@ export function useSelectionTools(range: LineRange): Tool[] {
     if (await addToOutline({ transcriptId, range })) clearSelection();
   }
 
-  return [
+  const tools: Tool[] = [
     {
       label: t('reader.markup.highlight'),
-      icon: 'color-wand-outline',
+      icon: 'highlight',
       run: () => addMarkup('highlight'),
     },
     {
       label: t('reader.markup.underline'),
-      icon: 'remove-outline',
+      icon: 'underline',
       run: () => addMarkup('underline'),
     },
     { label: t('reader.markup.flag'), icon: 'flag-outline', run: () => addMarkup('flag') },
@@ -70,10 +73,14 @@ export function useSelectionTools(range: LineRange): Tool[] {
       run: () => openSlide(range),
     },
     ...(playTool ? [playTool] : []),
+  ];
+  const moreActions = [...tools.slice(maxToolCount - 1), ...recordActions];
+  return [
+    ...tools.slice(0, maxToolCount - 1),
     {
       label: t('testimony.more'),
       icon: 'ellipsis-horizontal',
-      run: () => showActions({ title: formatCitation(range), actions: recordActions }),
+      run: () => showActions({ title: formatCitation(range), actions: moreActions }),
     },
   ];
 }

@@ -17,6 +17,7 @@ import { useQueryValue, useTextQuery } from '@/hooks/useQuery';
 import { t } from '@/i18n';
 import { AnnotationAuthors } from '@/screens/reader/components/AnnotationAuthors';
 import { AnnotationSymbol } from '@/screens/reader/components/AnnotationSymbol';
+import { AnsweredDesignations } from '@/screens/reader/components/AnsweredDesignations';
 import { useViewport } from '@/screens/reader/stores/readerStores';
 import { getCurrentPosition } from '@/screens/reader/stores/viewportStore';
 
@@ -75,6 +76,7 @@ export function AnnotationRow({ annotation, onPress }: AnnotationRowProps): Reac
           text={<NoteText note={{ ...annotation, text: noteText }} />}
         />
       )}
+      {designation?.issueCode.trialSet && <AnsweredDesignations counter={designation} />}
       {designation?.issueCode.trialSet && <TrialRecordSummary designation={designation} />}
       <AnnotationAuthors annotation={annotation} />
     </Touchable>

@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand';
+import type { WindowArea } from '@/components/overlays/useSheetLayout';
 import type { SearchRequest } from '@/features/search/parseQuery';
 import type { LinePosition, LineRange } from '@/data/ranges/lineRange';
 import type { MatchedText } from '@/features/search/loadHitContexts';
@@ -30,6 +31,9 @@ export interface PanelState {
   revealRequest: { position: LinePosition } | null;
   /** Set while a player is open. It returns false if the press should do what it otherwise does. */
   handleVideoLinePress: ((position: LinePosition) => boolean) | null;
+  /** Each new object asks the list for the `uncoveredArea` of the popover of `position`. */
+  popoverRequest: { position: LinePosition } | null;
+  uncoveredArea: WindowArea | null;
   search: (Partial<SearchRequest> & { query: string }) | null;
   searchMatchesByLineKey: Record<number, MatchSpan[]>;
   /** The speed control stays while hands-free reading is paused. */
@@ -52,6 +56,8 @@ export function createPanelStore(search: PanelState['search'], opensVideo = fals
     spokenLine: null,
     revealRequest: null,
     handleVideoLinePress: null,
+    popoverRequest: null,
+    uncoveredArea: null,
     search,
     searchMatchesByLineKey: {},
     handsFreeMode: 'off',

@@ -11,12 +11,19 @@ export interface SelectionState {
   tappedPosition: LinePosition | null;
   /** The annotation whose range the selection will replace. */
   editedAnnotation: Annotation | null;
+  /** True while the designation of `range` is being written. */
+  isDesignating: boolean;
 
   /** Starts the selection at `position`, or moves its nearer end there. */
   selectLine(position: LinePosition): void;
   selectRange(range: LineRange, tappedPosition?: LinePosition): void;
   editRange(annotation: Annotation): void;
   clearSelection(): void;
+}
+
+/** A tap moves a one-line flag, where it would move only one end of any other range. */
+export function isMovable(annotation: Annotation | null): boolean {
+  return annotation?.kind === 'flag' && isEqual(annotation.range.start, annotation.range.end);
 }
 
 export function createSelectionStore(
@@ -26,9 +33,11 @@ export function createSelectionStore(
     range: null,
     tappedPosition: null,
     editedAnnotation: null,
+    isDesignating: false,
 
     selectLine(position) {
-      const range = extendSelection(numbering, get().range, position);
+      const base = isMovable(get().editedAnnotation) ? null : get().range;
+      const range = extendSelection(numbering, base, position);
       if (range) set({ range, tappedPosition: position });
       else if (!get().editedAnnotation) get().clearSelection();
     },

@@ -1,5 +1,5 @@
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { createStyles } from '@/design/theme';
@@ -15,6 +15,7 @@ import { useHandsFreeScroll } from './useHandsFreeScroll';
 import { useListScroller } from './useListScroller';
 import { useRevealTappedLine } from './useRevealTappedLine';
 import { useRowWindow } from './useRowWindow';
+import { useUncoveredArea } from './useUncoveredArea';
 
 const DRAW_DISTANCE = 400;
 
@@ -50,6 +51,8 @@ export function RowWindowList({
     scroller,
     metrics.rowHeight,
   );
+  const frameRef = useRef<View>(null);
+  useUncoveredArea(scroller, frameRef);
   useHandsFreeScroll(scroller, isSettled);
   useRevealTappedLine(scroller, viewportHeight - coveredHeight);
   useRevealSpokenLine(scroller, viewportHeight);
@@ -68,7 +71,7 @@ export function RowWindowList({
   );
 
   return (
-    <>
+    <View ref={frameRef} collapsable={false} style={styles.frame}>
       <FlashList
         ref={listRef}
         testID="transcript-list"
@@ -78,7 +81,10 @@ export function RowWindowList({
         keyExtractor={getRowKey}
         drawDistance={DRAW_DISTANCE}
         ListFooterComponent={rowWindow.hasRowsAfter ? null : footer}
-        contentContainerStyle={{ paddingHorizontal: metrics.pageMargin }}
+        contentContainerStyle={{
+          paddingLeft: metrics.pageMargin,
+          paddingRight: metrics.pageMargin + metrics.marginWidth,
+        }}
         showsVerticalScrollIndicator={false}
         scrollsToTop={false}
         keyboardDismissMode="on-drag"
@@ -93,11 +99,12 @@ export function RowWindowList({
         onMomentumScrollEnd={handleScrollEvent}
       />
       <Gutter scroller={scroller} />
-    </>
+    </View>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
+  frame: { flex: 1 },
   footer: {
     alignItems: 'center',
     padding: SPACING.xl,

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { Pressable, Text, View } from 'react-native';
 import { TestimonyLine, type LineSpan } from '@/components/testimony/TestimonyLine';
 import { Icon } from '@/components/ui/Icon';
-import { getAnchor } from '@/components/overlays/Sheet';
 import {
   compareLinePositions,
   containsPosition,
@@ -51,8 +50,17 @@ export function TranscriptLineRow({ row }: { row: LineRow }): ReactNode {
   const outlineTitles = useDerivedContent(({ findOutlineCitations }) =>
     findOutlineCitations(createLineRange(position)).map(({ outlineTitle }) => outlineTitle),
   );
+  // Like a flag, a citation has its icon on its first line.
+  const startsCitation = useContent(({ findOutlineCitations }) =>
+    findOutlineCitations(createLineRange(position)).some(
+      ({ range }) => compareLinePositions(range.start, position) === 0,
+    ),
+  );
   const links = row.mentions.filter(({ mention }) => isLinked(mention));
-  const { tintColor, hasFlag, hasNote, objectedDesignations } = decoration;
+  const { tintColor, objectedDesignations } = decoration;
+  // The margin's cards take the place of these icons.
+  const hasFlag = decoration.hasFlag && metrics.marginWidth === 0;
+  const hasNote = decoration.hasNote && metrics.marginWidth === 0;
   const matches = usePanels((state) => state.searchMatchesByLineKey[row.key]) ?? [];
 
   const wholeLine = { startOffset: 0, endOffset: row.text.length };
@@ -87,7 +95,7 @@ export function TranscriptLineRow({ row }: { row: LineRow }): ReactNode {
       })}
       testID={`transcript-line-${formatLinePosition(position)}`}
       delayLongPress={LONG_PRESS_DELAY_MS}
-      onPress={(event) => actions.pressText(position, getAnchor(event))}
+      onPress={() => actions.pressText(position)}
       onLongPress={() => actions.selectQuestionAndAnswer(position)}
     >
       <TestimonyLine
@@ -107,7 +115,7 @@ export function TranscriptLineRow({ row }: { row: LineRow }): ReactNode {
           <ObjectionTag key={designation.id} designation={designation} />
         ))}
       >
-        {(hasFlag || hasNote || isRestricted || errata.length > 0 || outlineTitles.length > 0) && (
+        {(hasFlag || hasNote || isRestricted || errata.length > 0 || startsCitation) && (
           <View style={[styles.icons, { height: metrics.textStyle.lineHeight }]}>
             {errata.length > 0 && (
               <Icon name="create-outline" size={metrics.iconSize} color="warning" />
@@ -115,7 +123,7 @@ export function TranscriptLineRow({ row }: { row: LineRow }): ReactNode {
             {isRestricted && (
               <Icon name="lock-closed-outline" size={metrics.iconSize} color="textSecondary" />
             )}
-            {outlineTitles.length > 0 && (
+            {startsCitation && (
               <Icon name="list-outline" size={metrics.iconSize} color="textSecondary" />
             )}
             {hasNote && <Icon name="chatbox" size={metrics.iconSize} color="primary" />}

@@ -21,8 +21,8 @@ function useReaderMetrics(width: number): ReaderMetrics {
   const showsTimestamps = useSettings((settings) => settings.showsTimestamps);
   const fontSize = Math.round(baseFontSize * fontScale);
   const metrics = useMemo(
-    () => getReaderMetrics({ width, isCompact, fontSize, showsTimestamps }),
-    [width, isCompact, fontSize, showsTimestamps],
+    () => getReaderMetrics({ width, isCompact, fontSize, fontScale, showsTimestamps }),
+    [width, isCompact, fontSize, fontScale, showsTimestamps],
   );
 
   const appliedMetricsRef = useRef(metrics);
@@ -49,12 +49,12 @@ export function TranscriptList({ width, coveredHeight }: TranscriptListProps): R
   const actions = useLineActions(chooseExhibit);
   const environment = useMemo(() => ({ metrics, actions, isLinked }), [metrics, actions, isLinked]);
   const [viewportHeight, setViewportHeight] = useState(useWindowDimensions().height);
-  const pageInset = metrics.pageMargin - 1;
+  const [marginLeft, marginRight] = [metrics.pageMargin, metrics.pageMargin + metrics.marginWidth];
 
   return (
     <View style={styles.container} onTouchStart={actions.handleTouchStart}>
-      <View style={[styles.page, { left: pageInset, right: pageInset }]} />
-      <View style={{ marginHorizontal: metrics.pageMargin }}>
+      <View style={[styles.page, { left: marginLeft - 1, right: marginRight - 1 }]} />
+      <View style={{ marginLeft, marginRight }}>
         <PinnedPageBand />
       </View>
       <View

@@ -1,5 +1,5 @@
 import { createContext } from 'react';
-import type { Anchor } from '@/components/overlays/Sheet';
+import type { GestureResponderEvent } from 'react-native';
 import type { LinePosition } from '@/data/ranges/lineRange';
 import type { ExhibitMention } from '@/features/exhibits/findExhibitMentions';
 import { useRequiredContext } from '@/hooks/appContext';
@@ -8,9 +8,10 @@ import type { ReaderMetrics } from '@/components/testimony/lineMetrics';
 /** What a touch on a line does. Each function keeps its identity. */
 export interface LineActions {
   /** Call at the start of every touch on the transcript. */
-  handleTouchStart(): void;
+  handleTouchStart(event: GestureResponderEvent): void;
   /** Opens the popover of marked text, or else selects. */
-  pressText(position: LinePosition, anchor?: Anchor): void;
+  pressText(position: LinePosition): void;
+  openPopover(position: LinePosition): void;
   selectLine(position: LinePosition): void;
   selectQuestionAndAnswer(position: LinePosition): void;
   designateSelection(): void;

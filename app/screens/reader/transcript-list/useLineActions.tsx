@@ -1,5 +1,6 @@
 import { useMemo, useRef } from 'react';
 import { Keyboard } from 'react-native';
+import { isStraySecondTouch } from '@/components/ui/useDoubleTapGuard';
 import { createLineRange, type LinePosition } from '@/data/ranges/lineRange';
 import type { ExhibitMention } from '@/features/exhibits/findExhibitMentions';
 import { expandToQuestionAndAnswer } from '@/features/testimony/expandToQuestionAndAnswer';
@@ -11,7 +12,6 @@ import { useExhibitPane } from '@/screens/reader/hooks/useExhibitPane';
 import { useReaderOverlay } from '@/screens/reader/hooks/useReaderOverlay';
 import { pauseHandsFree } from '@/screens/reader/stores/panelStore';
 import { useReaderStores } from '@/screens/reader/stores/readerStores';
-import type { Anchor } from '@/components/overlays/Sheet';
 import type { LineActions } from './rowContext';
 
 export function useLineActions(
@@ -22,11 +22,12 @@ export function useLineActions(
   const openOverlay = useReaderOverlay();
   const designateSelection = useDesignateSelection();
   const { openFromMention } = useExhibitPane();
-  const hasTouchPausedRef = useRef(false);
+  const isTouchIgnoredRef = useRef(false);
 
-  const openPopover = useAction((position: LinePosition, anchor?: Anchor) =>
-    openOverlay((close) => <LinePopover position={position} anchor={anchor} onClose={close} />),
-  );
+  const openPopover = useAction((position: LinePosition) => {
+    panels.setState({ popoverRequest: { position }, uncoveredArea: null });
+    return openOverlay((close) => <LinePopover position={position} onClose={close} />);
+  });
 
   const selectQuestionAndAnswer = useAction(async (position: LinePosition) => {
     const [range] = await expandToQuestionAndAnswer(data.database, transcriptId, [
@@ -42,21 +43,21 @@ export function useLineActions(
   });
 
   return useMemo(() => {
-    /** Runs `action` for a press, unless that press only paused hands-free reading. */
+    /** Runs `action` for a press, unless that press only paused hands-free reading or ends a double tap. */
     function handlePress(action: () => unknown): void {
-      const hasPaused = hasTouchPausedRef.current || pauseHandsFree(panels);
-      hasTouchPausedRef.current = false;
-      if (hasPaused) return;
+      const isIgnored = isTouchIgnoredRef.current || pauseHandsFree(panels);
+      isTouchIgnoredRef.current = false;
+      if (isIgnored) return;
       Keyboard.dismiss();
       viewport.getState().clearFocus();
       action();
     }
 
     return {
-      handleTouchStart() {
-        hasTouchPausedRef.current = pauseHandsFree(panels);
+      handleTouchStart(event) {
+        isTouchIgnoredRef.current = pauseHandsFree(panels) || isStraySecondTouch(event);
       },
-      pressText: (position, anchor) =>
+      pressText: (position) =>
         handlePress(() => {
           const { range, selectLine } = selection.getState();
           if (!range && panels.getState().handleVideoLinePress?.(position)) return;
@@ -65,8 +66,9 @@ export function useLineActions(
             annotationIndex.getDecoration(position).annotations.length > 0 ||
             findOutlineCitations(createLineRange(position)).length > 0 ||
             status.findErrata(createLineRange(position)).length > 0;
-          return !range && isMarked ? openPopover(position, anchor) : selectLine(position);
+          return !range && isMarked ? openPopover(position) : selectLine(position);
         }),
+      openPopover: (position) => handlePress(() => openPopover(position)),
       selectLine: (position) => handlePress(() => selection.getState().selectLine(position)),
       selectQuestionAndAnswer: (position) => handlePress(() => selectQuestionAndAnswer(position)),
       openMention: (mention) => handlePress(() => openMention(mention)),
