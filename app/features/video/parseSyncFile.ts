@@ -61,7 +61,7 @@ function parseElements(xml: string, tagName: string): XmlElement[] {
 
 /** Returns what lies between the start and end tags of the first `tagName` element. */
 function findContent(xml: string, tagName: string): string | null {
-  const startOffset = xml.indexOf(`<${tagName}`);
+  const startOffset = xml.search(new RegExp(`<${tagName}[\\s>]`));
   const endOffset = xml.lastIndexOf(`</${tagName}>`);
   if (startOffset === -1 || endOffset < startOffset) return null;
   return xml.slice(xml.indexOf('>', startOffset) + 1, endOffset);
