@@ -4,11 +4,12 @@ const ORGANIZATION_PATTERN =
   /30\s*\(b\)|\b(?:Inc|LLC|LLP|Ltd|Corp|Corporation|Company)\b|\bCo\.|&|\bof\b/i;
 // A suffix such as MD must be in capitals or dotted, since Do and Ma are also surnames.
 const SUFFIX_PATTERN =
-  /^(?:Jr|JR|Sr|SR|II|III|IV|Esq|ESQ|Ph\.?D|MD|RN|CPA|DDS|[A-Z](?:\.[A-Z])+)\.?$/;
+  /^(?:Jr|JR|Sr|SR|II|III|IV|Esq|ESQ|Ph\.?D|PH\.?D|Psy\.?D|Pharm\.?D|MD|RN|CPA|DDS|DMD|MBA|MPH|JD|CFA|FACS|[A-Z](?:\.[A-Z])+)\.?$/;
 const PARTICLE_PATTERN = /^(?:van|von|de|del|della|der|den|di|da|dos|du|la|le|st\.)$/i;
-const ROLE = String.raw`C[A-Z]O|[SE]?VP|PM[KQ]|(?:Vice )?President|Director|Manager|Expert|Designee`;
-const SESSION = String.raw`(?:Vol(?:ume)?|Day|Part|Session)\.? ?(?:\d|[IVX]+\b|One\b|Two\b|Three\b)`;
-const VERSION = String.raw`Rough|Final|Draft|Continued|Depo?|Deposition|Transcript|Errata`;
+// The officers are listed because `C?O` also matches the surnames Cho and Cao.
+const ROLE = String.raw`C(?:[EFOTIMR]|IS)O|[SE]?VP|PM[KQ]|(?:Vice )?President|Director|Manager|Expert|Designee|General Counsel|Corporate Rep\w*`;
+const SESSION = String.raw`(?:Vol(?:ume)?|Day|Part|Session)\.? ?(?:\d|[IVX]+\b|One\b|Two\b|Three\b)|V\.? ?\d|(?:Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)[a-z]*\.? \d\d?,? \d{4}|[AP]M$`;
+const VERSION = String.raw`Rough|Final|Draft|Continued|Depo?|Deposition|Transcript|Errata|Confidential`;
 // What users type after a name to tell its files apart. It is removed with all that follows it.
 const DESCRIPTION_PATTERN = new RegExp(
   String.raw`(?<=\S),? (?:[-–—] |\(?(?:${SESSION}|(?:${ROLE}|${VERSION})\b|#?\d+(?:$|[/.-]\d))).*`,
@@ -17,7 +18,7 @@ const DESCRIPTION_PATTERN = new RegExp(
 
 /** `Jordan Doe Vol. 2` and `Jordan Doe, CFO` give `Jordan Doe`. */
 export function removeDescription(name: string): string {
-  return collapseWhitespace(name).replace(DESCRIPTION_PATTERN, '');
+  return collapseWhitespace(name).replace(/^Deposition of /i, '').replace(DESCRIPTION_PATTERN, '');
 }
 
 /** Returns the surname of a person, or the whole name of an organization. */

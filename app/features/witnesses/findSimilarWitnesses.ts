@@ -10,10 +10,12 @@ interface NameParts {
   generation: string | undefined;
 }
 
-const TITLE = /^(?:mr|mrs|ms|mx|miss|dr|prof|professor|hon|judge|rev|sgt|officer|det|capt|lt)$/;
+const TITLE = /^(?:mr|mrs|ms|mx|miss|dr|prof|professor|hon|judge|rev|sgt|sergeant|officer|det|detective|capt|captain|lt|lieutenant|doctor|deputy|agent|special|trooper|col|colonel)$/;
 const GENERATION = /^(?:jr|sr|ii|iii|iv)$/;
 // Without dots or capitals, Do and Pe are surnames.
-const DEGREE = /\b(?:[A-Z]\.){2,}$|\b(?:Ph\.? ?D|M\.?D|Esq|CPA|RN|DDS)\b\.?/g;
+const DEGREE =
+  /\b(?:[A-Z]\.){2,}$|\b(?:P[hH]\.? ?D|M\.?D|Esq|CPA|RN|DDS|MBA|MPH)\b\.?|(?<=[a-z]{2} [^,]*[a-z]{2})(?:, [A-Z][A-Z.-]+)+$/g;
+const RULE_30_B_6 = /[, (]*30 ?\(b\) ?\(6\)\)?/i;
 
 function listWords(text: string): string[] {
   return (
@@ -24,7 +26,8 @@ function listWords(text: string): string[] {
   );
 }
 
-function parseName(name: string): NameParts {
+function parseName(filedName: string): NameParts {
+  const name = filedName.replace(RULE_30_B_6, '');
   const allWords = listWords(removeDescription(name).replace(DEGREE, ' '));
   return {
     words: allWords.filter((word) => !TITLE.test(word) && !GENERATION.test(word)),

@@ -123,10 +123,21 @@ describe('citations', () => {
     expect(formatBriefCitation(trialDay, parseRange(citation))).toBe(expectedCitation);
   });
 
+  test.each(['Cho', 'Cao', 'March'])('the surname %s is not taken for a description', (surname) => {
+    const transcript = { ...deposition, deponent: `Grace ${surname}` };
+    expect(formatBriefCitation(transcript, parseRange('1:1'))).toContain(`${surname} Dep.`);
+  });
+
   test.each([
     'Jordan Doe Vol. 2',
     'Jordan Doe CFO',
     'Jordan Doe, CFO',
+    'Jordan Doe CISO',
+    'Jordan Doe MBA',
+    'Jordan Doe V2',
+    'Jordan Doe General Counsel',
+    'Jordan Doe March 4, 2026',
+    'Deposition of Jordan Doe',
     'Jordan Doe - rough',
     'Jordan Doe Volume II',
     'Jordan Doe 3/4/26',
@@ -179,6 +190,11 @@ describe('similar names', () => {
     ['Doe Jordan', 'Jordan Doe', true],
     ['Jordan Doe Vol. 2', 'Jordan Doe', true],
     ['Qi "Peter" Li', 'Peter Li', true],
+    ['Jordan Doe, D.O., FACS', 'Jordan A. Doe', true],
+    ['Detective Jordan Doe', 'Sergeant Jordan Doe', true],
+    ['Jordan Doe 30(b)(6)', 'Jordan A. Doe', true],
+    ['Grace Cho', 'Grace H. Cho', true],
+    ['Grace Cho', 'Grace Cao', false],
     ['Jane Doe', 'Jordan Doe', false],
     ['Nils E. Lindqvist', 'Nils F. Lindqvist', false],
     ['Sam Lee, Jr.', 'Sam Lee, Sr.', false],
