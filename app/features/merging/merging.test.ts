@@ -36,6 +36,7 @@ import { setLineTimes, setMediaFiles } from '@/data/repositories/recordingReposi
 import { listAnnotations } from '@/features/annotations/annotations';
 import { deleteDesignations, editDesignation } from '@/features/annotations/designationActions';
 import { createCase } from '@/features/cases/caseActions';
+import { loadCitationLinks } from '@/features/citations/typedCitations';
 import { renameExhibit } from '@/features/exhibits/exhibitActions';
 import { generateReport } from '@/features/reports/generateReport';
 import { applyReplacement } from '@/features/transcript-replace/applyReplacement';
@@ -366,6 +367,22 @@ describe('another version of the text', () => {
 
     expect(await listOutdatedCitations(lawyer.data.database, lawyer.caseId)).toMatchObject([
       { citation: '3:4' },
+    ]);
+  });
+
+  test('keeps the outdated mark that a Replace gave to a note of the sender', async () => {
+    const colleague = await createColleague();
+    await addNote(colleague, '2:3', 'Compare 3:4.');
+    const finalPages = buildDoePages({ '3:20': 'A.  Nothing at all.' });
+    await replaceDoe(colleague, finalPages);
+    await replaceDoe(lawyer, finalPages);
+
+    await sendReview(colleague, lawyer);
+
+    const { markups } = await loadCopy(lawyer);
+    const note = markups.find(({ text }) => text === 'Compare 3:4.');
+    expect(await loadCitationLinks(lawyer.data.database, note)).toMatchObject([
+      { targets: [{ isOutdated: true }] },
     ]);
   });
 
