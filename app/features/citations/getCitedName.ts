@@ -18,7 +18,9 @@ const DESCRIPTION_PATTERN = new RegExp(
 
 /** `Jordan Doe Vol. 2` and `Jordan Doe, CFO` give `Jordan Doe`. */
 export function removeDescription(name: string): string {
-  return collapseWhitespace(name).replace(/^Deposition of /i, '').replace(DESCRIPTION_PATTERN, '');
+  return collapseWhitespace(name)
+    .replace(/^Deposition of /i, '')
+    .replace(DESCRIPTION_PATTERN, '');
 }
 
 /** Returns the surname of a person, or the whole name of an organization. */

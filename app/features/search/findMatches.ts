@@ -1,3 +1,4 @@
+import { escapeRegExp, sumBy } from 'es-toolkit';
 import { findFirstIndex } from '@/data/core/findFirstIndex';
 import type { ChunkLine } from '@/data/core/searchChunks';
 import { foldLine, isInsideWord, unfoldSpans } from '@/data/core/searchText';
@@ -14,6 +15,17 @@ export interface SearchText {
 }
 
 type MatchOptions = Pick<ParsedQuery, 'isWholeWord' | 'role'>;
+
+/** At longer distances, backtracking makes a pattern slower than listing the occurrences. */
+const MAX_PATTERN_DISTANCE = 3;
+
+interface PairFilter {
+  /** Matches wherever a match of the clause can start. It ignores word boundaries and roles. */
+  pattern: RegExp;
+  maxGapCount: number;
+}
+
+const pairFilterByClause = new WeakMap<Clause, PairFilter>();
 
 // The loops in this file use an index: without a JIT, an iterator doubles their time.
 
@@ -158,17 +170,64 @@ function findPairs(
   return matches;
 }
 
+/** Returns the most spaces that a match of a clause can hold. */
+export function countMaxGaps({ sides, maxDistance }: Clause): number {
+  const countGaps = (term: Term): number => term.join('').split(' ').length - 1;
+  return sumBy(sides, (terms) => Math.max(...terms.map(countGaps))) + maxDistance;
+}
+
+function createPairFilter(clause: Clause): PairFilter {
+  const { sides, maxDistance } = clause;
+  const [first, second] = sides.map(
+    (terms) => `(?:${terms.map((term) => term.map(escapeRegExp).join('[^ ]*')).join('|')})`,
+  );
+  const gap = `[^ ]*(?: [^ ]*){0,${maxDistance}}`;
+  const orders = new Set([`${first}${gap}${second}`, `${second}${gap}${first}`]);
+  return { pattern: new RegExp([...orders].join('|'), 'g'), maxGapCount: countMaxGaps(clause) };
+}
+
+/**
+ * Returns the part of `bounds` that can hold the matches of a short distance, or null if none can.
+ * Two common words occur in every chunk but are seldom adjacent, so most occurrences are skipped.
+ */
+function narrowBounds(
+  text: string,
+  clause: Clause,
+  bounds: TextSpan,
+  maxStartOffset: number,
+): TextSpan | null {
+  if (clause.sides.length === 1 || clause.maxDistance > MAX_PATTERN_DISTANCE) return bounds;
+  let filter = pairFilterByClause.get(clause);
+  if (!filter) pairFilterByClause.set(clause, (filter = createPairFilter(clause)));
+  const { pattern, maxGapCount } = filter;
+  let firstOffset = -1;
+  let lastOffset = -1;
+  pattern.lastIndex = bounds.startOffset;
+  for (let match = pattern.exec(text); match; match = pattern.exec(text)) {
+    if (match.index >= maxStartOffset) break;
+    lastOffset = match.index;
+    if (firstOffset < 0) firstOffset = lastOffset;
+    pattern.lastIndex = lastOffset + 1;
+  }
+  if (firstOffset < 0) return null;
+  const endOffset = Math.min(bounds.endOffset, findEndOfWords(text, lastOffset, maxGapCount));
+  return { startOffset: firstOffset, endOffset };
+}
+
 /**
  * Returns the matches of `clause` that lie within `bounds` and start before `maxStartOffset`, in
  * order of their start. This function alone decides what matches.
  */
 export function findMatches(
   source: SearchText,
-  { sides, maxDistance }: Clause,
+  clause: Clause,
   options: MatchOptions,
-  bounds: TextSpan,
-  maxStartOffset = bounds.endOffset,
+  outerBounds: TextSpan,
+  maxStartOffset = outerBounds.endOffset,
 ): TextSpan[] {
+  const { sides, maxDistance } = clause;
+  const bounds = narrowBounds(source.text, clause, outerBounds, maxStartOffset);
+  if (!bounds) return [];
   const firstSpans = findOccurrences(source, sides[0], options, bounds);
   if (!sides[1] || firstSpans.length === 0) {
     for (let index = firstSpans.length - 1; index >= 0; index -= 1) {

@@ -19,6 +19,11 @@ test.each([
   ['notice /10 defect', '“notice” within 10 words of “defect”'],
   ['notice/10 defect', '“notice” within 10 words of “defect”'],
   ['notice W/10 defect', '“notice” within 10 words of “defect”'],
+  ['notice near/10 defect', '“notice” within 10 words of “defect”'],
+  ['notice PRE/2 defect', '“notice” within 2 words of “defect”'],
+  ['near/3 plant', '“near” within 3 words of “plant”'],
+  ['notice /s defect', '“notice” and “defect” in one passage'],
+  ['notice w/p defect', '“notice” and “defect” in one passage'],
   ['law/3 firm', '“law” within 3 words of “firm”'],
   ['"a b"/3"c d"', '“a b” within 3 words of “c d”'],
   ['5/22/96 /5 memo', '“5/22/96” within 5 words of “memo”'],
@@ -45,6 +50,7 @@ test.each([
   '*',
   '5 * 3',
   'x/10',
+  'signed /s/ Jordan Doe',
   '(see',
 ])('reads %s as plain text', (query) => {
   const request = createRequest(query);
@@ -56,9 +62,12 @@ test('reads no operator in literal mode', () => {
   expect(query.clauses).toEqual([{ sides: [[['"a" or b! /5 c']]], maxDistance: 0 }]);
 });
 
-test.each(['a OR (b AND c)', '(a AND b) /5 c', '(a /5 b) OR c', Array(21).fill('a').join(' OR ')])(
-  'refuses %s',
-  (query) => {
-    expect(() => parseQuery(createRequest(query))).toThrow(UserFacingError);
-  },
-);
+test.each([
+  'a OR (b AND c)',
+  '(a AND b) /5 c',
+  '(a /5 b) OR c',
+  'a AND NOT b',
+  Array(21).fill('a').join(' OR '),
+])('refuses %s', (query) => {
+  expect(() => parseQuery(createRequest(query))).toThrow(UserFacingError);
+});

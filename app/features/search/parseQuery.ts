@@ -12,8 +12,15 @@ const MAX_TERM_COUNT = 20;
 // A mark after a letter or digit, as in `6" pipe`, opens no phrase. A phrase that is still being
 // typed has no closing mark.
 const QUOTED_PHRASE = /(?<=^|[\s(]|\/\d{1,3})["“”„]([^"“”„]*)(?:["“”„]|$)/g;
-// `/10` as in Westlaw, or `w/10` as in Lexis. A slash between digits is part of a date or fraction.
-const OPERATOR = /(?<=^|[\s)])(AND|OR)(?=[\s(]|$)|(?:(?<=^|\s)[wW]|(?<!\d))\/(\d+)(?=[\s(]|$)/g;
+// `/10` as in Westlaw, or `w/10`, `near/10` and `pre/10` as in Lexis. A slash between digits is part
+// of a date or fraction.
+const DISTANCE = String.raw`(?:(?<=^|\s)[wW]|(?<=\s)(?:[nN]|near|NEAR|pre|PRE)|(?<!\d))/(\d+)`;
+/** `/s` and `/p` ask for one sentence or paragraph. They are read as AND, whose passage holds both. */
+const SAME_PASSAGE = String.raw`(?<=\s)[wW]?/[spSP]`;
+const OPERATOR = new RegExp(
+  String.raw`(?:(?<=^|[\s)])((?:AND|BUT) NOT|AND|OR)|${DISTANCE}|${SAME_PASSAGE})(?=[\s(]|$)`,
+  'g',
+);
 const WILDCARD = /(?<=[a-z0-9\u0080-\uffff])[!*](?= |$)/;
 
 export interface SearchRequest {
@@ -45,7 +52,7 @@ export interface ParsedQuery extends Pick<SearchRequest, 'isWholeWord' | 'role'>
 
 type QueryToken =
   | { kind: 'text' | 'phrase'; text: string }
-  | { kind: 'AND' | 'OR' | 'distance'; text: string; distance?: number };
+  | { kind: 'AND' | 'OR' | 'NOT' | 'distance'; text: string; distance?: number };
 
 function isOperand(token: QueryToken | undefined): boolean {
   return token?.kind === 'text' || token?.kind === 'phrase';
@@ -68,9 +75,9 @@ function splitAtMatches(
 }
 
 function createOperator([text, word, distance]: RegExpExecArray): QueryToken {
-  return word
-    ? { kind: word as 'AND' | 'OR', text }
-    : { kind: 'distance', text, distance: Number(distance) };
+  if (distance) return { kind: 'distance', text, distance: Number(distance) };
+  if (word?.endsWith('NOT')) return { kind: 'NOT', text };
+  return { kind: word === 'OR' ? 'OR' : 'AND', text };
 }
 
 /** An operator counts only between two operands. Any other, as in `Portland, OR`, stays text. */
@@ -96,7 +103,7 @@ function tokenizeQuery(query: string): QueryToken[] {
 }
 
 function createQueryError(
-  reason: 'severalOperators' | 'distanceOutOfRange' | 'tooManyTerms' | 'parentheses',
+  reason: 'severalOperators' | 'distanceOutOfRange' | 'tooManyTerms' | 'parentheses' | 'exclusion',
   detail: string,
 ): UserFacingError {
   const limits = { maxDistance: MAX_WORD_DISTANCE, maxTermCount: MAX_TERM_COUNT };
@@ -139,6 +146,7 @@ function buildClauses(tokens: readonly QueryToken[]): Clause[] {
   const clauses: Clause[] = [];
   let operator: QueryToken | null = null;
   for (const [index, token] of tokens.entries()) {
+    if (token.kind === 'NOT') throw createQueryError('exclusion', `${token.text} is not supported`);
     if (!isOperand(token)) {
       operator = token;
       continue;

@@ -1,4 +1,4 @@
-import { sumBy, uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit';
 import { CHUNK_WORD_COUNT, OVERLAP_WORD_COUNT } from '@/data/core/searchChunks';
 import { isTokenCharacter, splitIntoTokens } from '@/data/core/searchText';
 import type { SqlReader } from '@/data/database/Database';
@@ -8,7 +8,7 @@ import {
   type TokenGroups,
   type TokenRequirement,
 } from '@/data/repositories/searchQueryRepository';
-import { startsWithWildcardWord } from './findMatches';
+import { countMaxGaps, startsWithWildcardWord } from './findMatches';
 import type { Clause, ParsedQuery, Term } from './parseQuery';
 
 // A fragment that is part of more tokens than this is quicker to scan for than to look up.
@@ -76,9 +76,8 @@ function trimToRareCharacter(anchor: string): string {
   return characters.slice(ranks.indexOf(Math.max(...ranks))).join('');
 }
 
-function getFollowingCount({ sides, maxDistance }: Clause): number {
-  const countGaps = (term: Term): number => term.join('').split(' ').length - 1;
-  const maxWordCount = sumBy(sides, (terms) => Math.max(...terms.map(countGaps))) + maxDistance + 1;
+function getFollowingCount(clause: Clause): number {
+  const maxWordCount = countMaxGaps(clause) + 1;
   return Math.ceil(Math.max(0, maxWordCount - OVERLAP_WORD_COUNT) / CHUNK_WORD_COUNT);
 }
 

@@ -12,6 +12,7 @@ import { createCase } from '@/features/cases/caseActions';
 import { codeHits } from './codeHits';
 import { loadHitContexts } from './loadHitContexts';
 import { searchPassages, searchTranscripts } from './searchTranscripts';
+import { suggestShorterQueries } from './suggestShorterQueries';
 
 /** Creates a case with a transcript for each list of pages, dated in reverse order of import. */
 async function createSearchableCase(...pagesOfTranscripts) {
@@ -151,6 +152,20 @@ async function findPassages(texts, query) {
   const { hits } = await searchPassages(data, transcripts, request, (await search(query)).hits);
   return hits.map(({ passage }) => formatCitation(passage.range));
 }
+
+test('suggests the queries with one word less that have results, the narrowest first', async () => {
+  const { data, transcripts } = await createSearchableCase(
+    buildPagesFromTexts([
+      ...['Q.  Your market share?', 'A.  Half.', 'Q.  Their market share?', 'A.  Less.'],
+      ...["Q.  And Acme's shares?", 'A.  None.'],
+    ]),
+  );
+  const request = { query: '"Acme market share"', isWholeWord: false, role: null };
+  expect(await suggestShorterQueries(data, transcripts, request)).toEqual([
+    { query: 'Acme share', hitCount: 1, isCapped: false },
+    { query: 'market share', hitCount: 2, isCapped: false },
+  ]);
+});
 
 test('lists the passages that hold all the words, closest first', async () => {
   const texts = [

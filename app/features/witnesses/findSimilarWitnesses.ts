@@ -10,7 +10,8 @@ interface NameParts {
   generation: string | undefined;
 }
 
-const TITLE = /^(?:mr|mrs|ms|mx|miss|dr|prof|professor|hon|judge|rev|sgt|sergeant|officer|det|detective|capt|captain|lt|lieutenant|doctor|deputy|agent|special|trooper|col|colonel)$/;
+const TITLE =
+  /^(?:mr|mrs|ms|mx|miss|dr|prof|professor|hon|judge|rev|sgt|sergeant|officer|det|detective|capt|captain|lt|lieutenant|doctor|deputy|agent|special|trooper|col|colonel)$/;
 const GENERATION = /^(?:jr|sr|ii|iii|iv)$/;
 // Without dots or capitals, Do and Pe are surnames.
 const DEGREE =

@@ -203,6 +203,13 @@ async function searchRememberedWords() {
   return device;
 }
 
+test('words that no passage holds together are offered with one word less', async () => {
+  await openSearchWithTranscript();
+  await enterQuery('acme defect leak');
+  await pressControl('acme defect · 1 match');
+  expect(await screen.findByText(/1 passage has all the words/)).toBeOnTheScreen();
+});
+
 test('three remembered words reach the line with one tap', async () => {
   await searchRememberedWords();
   await pressControl(/^J\. Doe 1:25–2:2:/);

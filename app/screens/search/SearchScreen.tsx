@@ -95,7 +95,7 @@ function CaseSearch(props: SearchContent & { params: RouteParams['Search'] }): R
           key={store.getState().input.key}
           store={store}
           isSearching={isSearching}
-          emptyState={<NoMatches {...inputs} />}
+          emptyState={<NoMatches {...inputs} input={store.getState().input} />}
         />
       );
     }

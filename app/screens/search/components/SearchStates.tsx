@@ -3,8 +3,13 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/QueryView';
 import { getUserMessage, UserFacingError } from '@/data/core/errors';
+import { suggestShorterQueries } from '@/features/search/suggestShorterQueries';
+import { useData } from '@/hooks/appContext';
+import { useQueryValue } from '@/hooks/useQuery';
+import { useTask } from '@/hooks/useTask';
 import { t } from '@/i18n';
 import { useAppNavigation } from '@/navigation/routes';
+import type { SearchInput } from '@/screens/search/stores/resultStore';
 import type { SearchInputs } from './SearchControls';
 
 export function NoTranscripts({ caseId }: { caseId: string }): ReactNode {
@@ -23,14 +28,31 @@ export function NoTranscripts({ caseId }: { caseId: string }): ReactNode {
   );
 }
 
-export function NoMatches(inputs: SearchInputs): ReactNode {
-  const { request, scope, onRequestChange, onScopeChange } = inputs;
+export function NoMatches(props: SearchInputs & { input: SearchInput }): ReactNode {
+  const { input, request, scope, onRequestChange, onScopeChange } = props;
+  const data = useData();
+  const task = useTask(input.key, (signal) =>
+    suggestShorterQueries(data, input.transcripts, input.request, { signal, scope: input.scope }),
+  );
+  const suggestions = useQueryValue(task) ?? [];
   return (
     <EmptyState
       icon="search-outline"
       title={t('search.noMatches.title')}
-      message={t('search.noMatches.message')}
+      message={t(`search.noMatches.${suggestions.length > 0 ? 'shorterMessage' : 'message'}`)}
     >
+      {suggestions.map(({ query, hitCount, isCapped }) => (
+        <Button
+          key={query}
+          label={t(`search.noMatches.${isCapped ? 'cappedShorterQuery' : 'shorterQuery'}`, {
+            query,
+            count: hitCount,
+          })}
+          icon="search-outline"
+          variant="secondary"
+          onPress={() => onRequestChange({ ...request, query })}
+        />
+      ))}
       {scope.kind !== 'case' && (
         <Button
           label={t('search.noMatches.searchCase')}
