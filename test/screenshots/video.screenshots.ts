@@ -99,3 +99,15 @@ test('a removed video', async ({ page }) => {
   await expect(page.getByText('No video for these lines')).toBeVisible();
   await captureScreenshot(page, 'video-clips-missing');
 });
+
+test('an outline’s citation at counsel’s table', async ({ page }) => {
+  await openSampleCase(page);
+  await tapControl(page, /^Outlines/);
+  await tapControl(page, /^Cross of Jordan Doe/);
+  await tapControl(page, /^Step through/i);
+  await expect(page.getByText(/^Page \d+, line/)).toBeVisible();
+  await captureScreenshot(page, 'video-outline-step');
+  await tapControl(page, 'Play video');
+  await expect(page.getByTestId('video-caption')).toBeVisible();
+  await captureScreenshot(page, 'video-citation');
+});

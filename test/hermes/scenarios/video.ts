@@ -1,11 +1,25 @@
 import type { Transcript } from '@/data/core/entities';
+import type { DataContext } from '@/data/dataContext';
 import { createLineRange } from '@/data/ranges/lineRange';
+import { listUsedIssueCodes } from '@/data/repositories/issueCodeRepository';
+import { listLineTimes } from '@/data/repositories/recordingRepository';
 import { getPages, listPositionedLines } from '@/data/repositories/transcriptTextRepository';
 import { toSourceFile } from '@/features/storage/sourceFile';
+import { Alignment } from '@/features/transcript-replace/Alignment';
 import { attachFiles } from '@/features/video/attachFiles';
+import {
+  computeRunTimes,
+  createClips,
+  listCitations,
+  loadAdmittedTestimony,
+  type Clip,
+} from '@/features/video/clips';
 import { markLineTimes } from '@/features/video/lineTimeActions';
-import { loadRecording } from '@/features/video/recordings';
+import { moveLineTimes } from '@/features/video/moveLineTimes';
+import { Playback } from '@/features/video/Playback';
+import { loadRecording, loadRecordings } from '@/features/video/recordings';
 import { formatRunTime, getRunTime } from '@/features/video/runTimes';
+import { TIME_UPDATE_INTERVAL_MS, type MediaListener } from '@/platform/media';
 import { buildSyncFile } from '../../helpers/buildSyncFile';
 import type { ScenarioContext } from '../harness/scenario';
 import { addSampleCase } from '../sampleCase';
@@ -37,4 +51,56 @@ export async function runScenario({ data, pickFile, compare }: ScenarioContext) 
     const runTimes = timeline.lines.map((line) => getRunTime(timeline, createLineRange(line)));
     compare('run times', runTimes.map(formatRunTime));
   }
+
+  const pages = await getPages(data.database, id);
+  const alignment = await Alignment.create(
+    pages,
+    pages.filter(({ page }) => page !== position.page),
+  );
+  compare('moved times', await moveLineTimes(alignment, await listLineTimes(data.database, id)));
+
+  const codeIds = (await listUsedIssueCodes(data.database, id)).map((code) => code.id);
+  const testimony = await loadAdmittedTestimony(data.database, codeIds, id);
+  const recordings = await loadRecordings(data.database, [id]);
+  compare('totals', computeRunTimes(testimony, recordings));
+  compare(
+    'played lines',
+    await listPlayedLines(data, createClips(recordings, listCitations(testimony))),
+  );
+}
+
+/** Plays `clips` on a player that seeks at once, and returns the lines that were uncovered. */
+async function listPlayedLines({ files }: DataContext, clips: Clip[]) {
+  let timeMs = 0;
+  let listener: MediaListener | undefined;
+  const ignoreCall = () => undefined;
+  const player = {
+    load: async () => undefined,
+    seek: (targetMs: number) => (timeMs = targetMs),
+    play: ignoreCall,
+    pause: ignoreCall,
+    setMuted: ignoreCall,
+    setRate: ignoreCall,
+    release: ignoreCall,
+    View: () => null,
+  };
+  const playback = new Playback(
+    {
+      probeFile: async () => null,
+      createPlayer(newListener) {
+        listener = newListener;
+        return player;
+      },
+    },
+    files,
+  );
+  playback.playClips(clips);
+  const playedLines = new Set<unknown>();
+  while (playback.store.getState().isPlaying) {
+    await Promise.resolve();
+    listener?.onTime((timeMs += TIME_UPDATE_INTERVAL_MS));
+    const { spokenLine, isCovered } = playback.store.getState();
+    if (!isCovered) playedLines.add(spokenLine);
+  }
+  return [...playedLines];
 }
