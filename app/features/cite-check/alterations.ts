@@ -1,9 +1,14 @@
 import { foldText } from '@/data/core/searchText';
 import type { Segment, Term } from './parseQuotation';
-import { isFigure, isNegation, joinWords, type Word } from './words';
+import { countNegations, isFigure, isNegation, joinWords, type Word } from './words';
 
-/** How far before a quotation a negation in the same clause still governs it: `not ever really`. */
-const NEGATION_REACH = 3;
+/** A negation governs no more words than this, even in a sentence that runs on. */
+const NEGATION_REACH = 20;
+/** A negation before one of these does not govern the words after it. */
+const CONJUNCTION = /^(?:but|because|although|however|except)$/;
+const CONJUNCTION_AFTER_COMMA = /^(?:and|so|i|we|he|she|they|it)$/;
+const RANGE_WORD = /^(?:to|or|through)$/;
+const BOUND_WORDS = /^(?:(?:less|fewer|more|greater) than|at (?:least|most)|up to)$/;
 const NEGATIVE_AFFIX = /^(?:un|i[nmrl]|dis|non|mis|less|n't|'t|not)$/;
 
 /** Something that a quotation hides or changes. */
@@ -29,7 +34,6 @@ export interface QuotationMatch {
   alterations: Alteration[];
 }
 
-const countNegations = (keys: readonly string[]): number => keys.filter(isNegation).length;
 export const isSpoken = ({ line: { tag } }: Word): boolean =>
   tag.role === 'question' || tag.role === 'answer';
 const getKeys = (words: readonly Word[]): string[] => words.map(({ key }) => key);
@@ -37,6 +41,7 @@ const getKeys = (words: readonly Word[]): string[] => words.map(({ key }) => key
 export function compareBracket(
   term: Term & { kind: 'bracket' },
   hiddenWords: readonly Word[],
+  [previousTerm, nextTerm]: [Term | undefined, Term | undefined],
 ): Alteration {
   const hiddenKeys = getKeys(hiddenWords.filter(({ isMark }) => !isMark));
   const [figures, hiddenFigures] = [term.keys, hiddenKeys].map((keys) =>
@@ -47,8 +52,17 @@ export function compareBracket(
     quotedText: term.text,
     hiddenText: joinWords(hiddenWords),
   };
+  // `$5 [million]` changes a figure without hiding one.
+  const extendsFigure =
+    (previousTerm?.pause === 'none' &&
+      isFigure(previousTerm.text.toLowerCase()) &&
+      isFigure(term.keys[0] ?? '')) ||
+    (term.pause === 'none' &&
+      isFigure(nextTerm?.text.toLowerCase() ?? '') &&
+      isFigure(term.keys.at(-1) ?? ''));
   if (countNegations(term.keys) !== countNegations(hiddenKeys)) alteration.fault = 'negation';
-  else if (hiddenFigures !== '' && figures !== hiddenFigures) alteration.fault = 'figure';
+  else if ((hiddenFigures !== '' || extendsFigure) && figures !== hiddenFigures)
+    alteration.fault = 'figure';
   return alteration;
 }
 
@@ -125,15 +139,33 @@ export function getClauseAfter(
   return count === -1 ? after : after.slice(0, count);
 }
 
-const splitsFigure = (words: readonly Word[], index: number): boolean => {
-  const [before, after] = [words[index - 1], words[index]];
-  return (
-    before?.pause === 'none' &&
-    after?.startsTurn === false &&
-    isFigure(before.key) &&
-    isFigure(after.key)
+/** Returns the words before `endIndex` from which a negation would govern the word at that index. */
+function getGoverningWords(words: readonly Word[], endIndex: number): Word[] {
+  let startIndex = endIndex;
+  for (; startIndex > endIndex - NEGATION_REACH; startIndex -= 1) {
+    const [previous, word] = [words[startIndex - 1], words[startIndex]];
+    if (!previous || !word || word.startsTurn || previous.isMark) break;
+    if (previous.pause === 'sentence' || CONJUNCTION.test(word.key)) break;
+    // The `No` of `No, the seal failed` answers the question and negates nothing after it.
+    const startsClause = previous.key === 'no' || CONJUNCTION_AFTER_COMMA.test(word.key);
+    if (previous.pause === 'clause' && startsClause) break;
+  }
+  return words.slice(startIndex, endIndex);
+}
+
+/** True if a cut before `index` divides `twelve hundred`, `5 to 10` or `less than 40`. */
+function splitsFigure(words: readonly Word[], index: number): boolean {
+  if (words[index - 1]?.pause !== 'none' || words[index]?.startsTurn !== false) return false;
+  const [first = '', before = '', after = '', last = ''] = [-2, -1, 0, 1].map(
+    (distance) => words[index + distance]?.key,
   );
-};
+  if (!isFigure(after)) return isFigure(before) && RANGE_WORD.test(after) && isFigure(last);
+  return (
+    isFigure(before) ||
+    (isFigure(first) && RANGE_WORD.test(before)) ||
+    BOUND_WORDS.test(`${first} ${before}`)
+  );
+}
 
 export function describeEllipsis(
   words: readonly Word[],
@@ -165,7 +197,7 @@ export function describeEllipsis(
   return alteration;
 }
 
-/** Finds a negation or the rest of a figure that directly precedes or follows the quoted words. */
+/** Finds a negation that governs the quoted words, or the rest of a figure at their edge. */
 export function describeEdges(
   words: readonly Word[],
   segments: readonly Segment[],
@@ -179,7 +211,7 @@ export function describeEdges(
     {
       term: firstTerm,
       index: startIndex,
-      clause: getClauseBefore(words, startIndex, NEGATION_REACH),
+      clause: getGoverningWords(words, startIndex),
     },
     { term: lastTerm, index: endIndex, clause: getClauseAfter(words, endIndex, 1) },
   ];

@@ -39,8 +39,9 @@ export function normalizeBriefText(text: string): string {
 }
 
 const SENTENCE_END = /(?:[.?!:]["”’')\]]*|\[\d+\])$/;
-const CITATION_ABBREVIATION = /\b(?:Dep|Depo|Tr|Exh?|[Vv]ol|Mrs?|Ms|Dr|No|v|[A-Z])\.$/;
-const PARAGRAPH_OPENING = /^(?:\s|[QA][.:]\s|\[\d+\]\s)/;
+const CITATION_ABBREVIATION = /\b(?:Dep|Depo|Tr|Exh?|[Vv]ol|Mrs?|Ms|Dr|v|[A-Z])\.$/;
+const PARAGRAPH_OPENING = /^(?:\s|[QA][.:]\s|Answer:|\[\d+\]\s)/;
+const PAGE_NUMBER = /^(?:[-–] ?)?\d{1,3}(?: ?[-–])?$/;
 
 /** Joins the rows of text that was copied from a PDF or saved with line breaks. */
 function joinWrappedRows(text: string): string[] {
@@ -48,19 +49,24 @@ function joinWrappedRows(text: string): string[] {
   const isWrapped = rows.every((row) => row.length <= MAX_WRAPPED_ROW_LENGTH);
   const paragraphs: string[] = [];
   let previousRow = '';
-  let followsBlankRow = false;
+  let [followsBlankRow, followsIndentedRow] = [false, false];
   for (const row of rows) {
     const trimmedRow = row.trim();
+    if (followsBlankRow && PAGE_NUMBER.test(trimmedRow)) continue;
     if (trimmedRow !== '') {
       const ending = previousRow.slice(-12);
-      const endsSentence = SENTENCE_END.test(ending) && !CITATION_ABBREVIATION.test(ending);
+      const endsInAbbreviation =
+        CITATION_ABBREVIATION.test(ending) || (ending.endsWith('No.') && /^\d/.test(trimmedRow));
+      const endsSentence = SENTENCE_END.test(ending) && !endsInAbbreviation;
       const startsParagraph =
         previousRow === '' ||
         previousRow.length > MAX_WRAPPED_ROW_LENGTH ||
-        /^(?:Q[.:]|\[\d+\])\s/.test(trimmedRow) ||
-        (endsSentence && (!isWrapped || followsBlankRow || PARAGRAPH_OPENING.test(row)));
+        /^(?:Q[.:]|Question:|\[\d+\])\s/.test(trimmedRow) ||
+        (endsSentence &&
+          (!isWrapped || followsBlankRow || followsIndentedRow || PARAGRAPH_OPENING.test(row)));
       paragraphs.push(startsParagraph ? trimmedRow : `${paragraphs.pop()} ${trimmedRow}`);
       previousRow = trimmedRow;
+      followsIndentedRow = /^\s/.test(row);
     }
     followsBlankRow = trimmedRow === '';
   }

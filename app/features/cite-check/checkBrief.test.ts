@@ -28,6 +28,15 @@ const DOE_LINES = {
   '2:14': '"minor leak" and was unable to fix the non-',
   '2:15': 'return valve.',
   '2:16': 'Q.  Go back to the first test.',
+  '4:1': 'Q.  Did you know about the leak?',
+  '4:2': 'A.  Later.',
+  '4:3': 'Q.  Did you sign the form?',
+  '4:4': 'A.  Yes.',
+  '4:5': 'Q.  Was it safe?',
+  '4:6': "A.  I don't think that anyone really believed",
+  '4:7': 'the seal was safe.  I never, ever approved it.',
+  '4:8': 'I failed to warn them.  It was 5 to 10 percent, or less',
+  '4:9': 'than 40 units.  No, the valve held.',
   '9:3': 'A.  We were still investigating the whole summer.',
 };
 
@@ -104,6 +113,37 @@ describe('citations', () => {
     ],
     ['It failed. Doe Dep. 12:4. It was pleaded. Compl. 3:4-9. Id. at 5:1.', ['Doe 12:4']],
     ['It failed. Doe Dep. 12:4. He wrote so. Doe Dep. Ex. 4 at 2. Id.', ['Doe 12:4']],
+    ['It failed. Doe Dep. (ECF No. 45) at 12:4.', ['Doe 12:4']],
+    ['It failed. Doe Dep. [Dkt. 45-3] at 12:4.', ['Doe 12:4']],
+    ['It failed. Doe Dep., supra, at 12:4.', ['Doe 12:4']],
+    ['It failed. Doe 30(b)(6) Dep. 12:4.', ['Doe 12:4']],
+    ['It failed. Doe Dep. I 12:4.', ['Doe 12:4']],
+    ['It failed (Doe deposition, p. 12, lines 4-9).', ['Doe 12:4–12:9']],
+    ['It failed. Doe Dep. at 12 to 13.', ['Doe 12:1–13:25']],
+    ['It failed. Doe Dep. 12:4.3 It leaked.', ['Doe 12:4']],
+    ['It failed. Doe Dep. 12:4 (on seals), 13:1 (on valves).', ['Doe 12:4', 'Doe 13:1']],
+    ['It failed. Doe Dep. 12:4. It leaked. Id at 13:1.', ['Doe 12:4', 'Doe 13:1']],
+    ['It failed. Doe Dep. 12:4 (discussing Ex. 4). Id. at 13:1.', ['Doe 12:4', 'Doe 13:1']],
+    [
+      'It failed. Doe Dep. 12:4 (quoting Raman Dep. 7:2). Id. at 13:1.',
+      ['Doe 12:4', 'Raman 7:2', 'Doe 13:1'],
+    ],
+    ['It failed. Doe Dep. 12:4. He left at 5. Id.', ['Doe 12:4', 'Doe 12:4']],
+    [
+      'It failed. Doe Dep. 12:4. In Roe v. Marsh he lied. Id. at 5:1.',
+      ['Doe 12:4', 'severalTranscripts'],
+    ],
+    ['It failed. Doe Dep. 12:4. He wrote so. PX-12. Id. at 2.', ['Doe 12:4']],
+    ['It failed. Doe Dep. 12:4. So held. In re Acme, 45 B.R. 100 (Bankr. 1996). Id.', ['Doe 12:4']],
+    [
+      'It failed. Doe Dep. 12:4. So claimed. ’123 Patent at 4:12-20. Id. at 5:1. Id. at 6:1.',
+      ['Doe 12:4'],
+    ],
+    ['He said at page 12, lines 4-9 that it failed.', ['noTranscript']],
+    ['He said “it failed. Doe Dep. 12:4. It leaked. Raman Dep. 7:2.', ['Doe 12:4', 'Raman 7:2']],
+    ['He said “it failed“ Doe Dep. 12:4. It leaked. Raman Dep. 7:2.', ['Doe 12:4', 'Raman 7:2']],
+    ["He told 'em so. Doe Dep. 12:4. The workers' view differs.", ['Doe 12:4']],
+    ['The ratio was 3:1 from 9:30-10:15, at his deposition at 11:20.', []],
     ['He called Doe at 10:15 and again at 11:20 a.m. At his Deposition 12 people came.', []],
   ])('%j cites %j', async (text, expectedCitations) => {
     expect((await checkText(text)).map(summarize)).toEqual(expectedCitations);
@@ -147,6 +187,23 @@ describe('citations', () => {
     expect(await checkText('It failed. Trial Tr. 12:3–9.')).toMatchObject([{ transcript: { id } }]);
   });
 
+  test.each([
+    'It failed. Pl.’s Dep. 2:1. It held. Def.’s Dep. 3:1.',
+    'Doe testified at 2:1 that it failed. Raman testified at 3:1 that it held.',
+  ])('one answer does not cover both citations of %j', async (text) => {
+    const [first, second] = await checkText(text);
+    expect(first.source.key).not.toBe(second.source.key);
+  });
+
+  test.each([
+    ['ellipses', `“${'a . . . '.repeat(300)}” Doe Dep. 1:1.`],
+    ['characters', `“${'a '.repeat(20_000)}” Doe Dep. 1:1.`],
+    ['ranges', `Doe Dep. ${'1:1, '.repeat(300)}2:1.`],
+    ['comparisons', `${'“a” '.repeat(300)}${'Doe Dep. 1:1; '.repeat(300)}`],
+  ])('a passage with too many %s is refused', async (_, text) => {
+    await expect(checkText(text)).rejects.toThrow('exceeds a limit');
+  });
+
   test('more than 5,000 citations are refused', async () => {
     await expect(checkText('It failed. Doe Dep. 1:1. '.repeat(5001))).rejects.toThrow(
       'more than 5000',
@@ -163,6 +220,8 @@ describe('quotations', () => {
     ['unable to fix the non-return valve', '2:14–15'],
     ['Q. How many units shipped? A. Around twelve hundred units', '2:10–11'],
     ['A. It said three of the ten had failed', '2:6–7'],
+    ['the valve held', '4:9'],
+    ['Question: Did you sign the form? Answer: Yes.', '4:3–4'],
   ])('“%s” matches %s', async (quotation, citation) => {
     expect(getVerdict(await checkQuotation(quotation, citation)).label).toBe('Matches');
   });
@@ -200,6 +259,13 @@ describe('quotations', () => {
     ['No problems came later', '2:13'],
     ['A. How many units shipped?', '2:10'],
     ['three of the ten might have failed', '2:6–7'],
+    ['[I never said] . . . three of the ten had failed', '2:6–7'],
+    ['three of the ten [objection, not] had failed', '2:6–7'],
+    ['at $1,500 [million] each', '2:11'],
+    ['at >$1,500 each', '2:11'],
+    ['said three½ of the ten', '2:6'],
+    ['I . . . warn them', '4:8'],
+    ['It was . . . 10 percent', '4:8'],
     ['nothing of the kind was ever said', '2:6–7'],
   ])('“%s” differs from %s', async (quotation, citation) => {
     expect((await checkQuotation(quotation, citation)).status).toBe('differs');
@@ -209,14 +275,25 @@ describe('quotations', () => {
     ['I did.', '2:9', 'Leaves out a negation'],
     ['tell them', '2:9', 'Leaves out a negation'],
     ['complete', '2:7', 'Leaves out a negation'],
+    ['the seal was safe', '4:7', 'Leaves out a negation'],
+    ['approved it', '4:7', 'Leaves out a negation'],
     ['Around twelve', '2:11', 'Cuts a figure'],
+    ['10 percent', '4:8', 'Cuts a figure'],
+    ['40 units', '4:9', 'Cuts a figure'],
+    ['Q. Did you know about the leak? . . . A. Yes.', '4:1, 4:4', 'Joins two exchanges'],
     ['the seals were failing', '2:3', 'Not the witness’s words'],
-    ['The morning it came in . . . . It said three', '2:2–6', 'Joins two answers'],
+    ['The morning it came in . . . . It said three', '2:2–6', 'Joins two exchanges'],
     ['three of the ten had failed', '2:6', 'Quotation is at 2:6–2:7'],
     ['still investigating the whole summer', '2:6', 'Quotation is at 9:3'],
     ['recommended holding every shipment', '2:6', 'Quotation is at Raman Dep. 3:2, Mar. 3, 2026'],
   ])('“%s” at %s: %s', async (quotation, citation, expectedLabel) => {
     expect(getVerdict(await checkQuotation(quotation, citation)).label).toBe(expectedLabel);
+  });
+
+  test('many brackets between repeated words are not tried in every combination', async () => {
+    await addWitness('Lee Kim', { textByPosition: { '1:1': `A.  ${'so '.repeat(150)}` } });
+    const [{ status }] = await checkText(`“${'so [it] '.repeat(40)}ended” Kim Dep. 1:1.`);
+    expect(status).toBe('differs');
   });
 
   test('the differing words are marked on both sides', async () => {
@@ -278,6 +355,20 @@ describe('which citation a quotation belongs to', () => {
       ['differs'],
     ],
     ['He testified:\n\nThe morning it left. March 4th.\n\nDoe Dep. 2:2.', ['differs']],
+    ['He testified:\n\n  I did not tell them.\n  We could be sure.\n\nDoe Dep. 2:9.', ['differs']],
+    ['He testified:\n  I did tell them.\nDoe Dep. 2:9.', ['differs']],
+    ['He agreed:\n\n- It was late.\n\n- It leaked.\n\nDoe Dep. 2:9.', ['noQuotation']],
+    [
+      'He swore (Doe Dep. 4:3–4):\n\nQ. Did you sign the form?\nA. No.\n\nSo it is. Raman Dep. 3:2.',
+      ['differs', 'noQuotation'],
+    ],
+    ['He said “I did tell them.\n\n“We couldn’t be sure.” Doe Dep. 2:9.', ['differs']],
+    ['He said “I did not\n\n12\n\ntell them.” Doe Dep. 2:9.', ['matches']],
+    ['He said:"I did tell them." Doe Dep. 2:9.', ['differs']],
+    ['He said ”I did tell them.” Doe Dep. 2:9.', ['differs']],
+    ['He said “I did tell them.” SUF ¶ 12 (citing Doe Dep. 2:9).', ['differs']],
+    ['He said “I did tell them.” Lee Decl. Ex. A (Doe Dep.) at 2:9.', ['differs']],
+    ['He said “I did not tell them.” Doe Dep. 2:9. He added “We could be sure.”', ['differs']],
     ['He read it “[t]he morning it came in.”[1] He waited.\n\n[1] Doe Dep. 2:2.', ['altered']],
     ['He waited.[1]\n\n[1] He said “We could be sure.” Doe Dep. 2:9.', ['differs']],
   ])('%j gives %j', async (text, expectedStatuses) => {

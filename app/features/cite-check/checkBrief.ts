@@ -96,8 +96,8 @@ class BriefChecker {
     if (Object.hasOwn(this.answers, source.key)) {
       return this.transcripts.find(({ id }) => id === this.answers[source.key]) ?? null;
     }
-    if (source.isAmbiguous || candidates.length <= 1)
-      return source.isAmbiguous ? null : (candidates[0] ?? null);
+    if (source.isAmbiguous) return null;
+    if (candidates.length <= 1) return candidates[0] ?? null;
     const depositions = candidates.filter(({ proceeding }) => proceeding === 'deposition');
     if (uniq(depositions.map(({ witnessId }) => witnessId)).length > 1) return null;
     const numberings = await Promise.all(candidates.map(({ id }) => this.loadNumbering(id)));
@@ -122,23 +122,26 @@ class BriefChecker {
       getFirstPage(pinpoints[0] as Pinpoint),
     );
     const finding: Finding = {
-      ...{ index, label, sentence, footnoteNumber, source, ambiguousText, transcript, candidates },
+      index,
+      label,
+      sentence,
+      footnoteNumber,
+      source,
+      ambiguousText,
+      transcript,
+      candidates,
       status: candidates.length === 0 ? 'noTranscript' : 'severalTranscripts',
-      ...{
-        ranges: [],
-        missingPinpoints: [],
-        checks: [],
-        unmatchedQuotations: [],
-        legend: null,
-        errata: [],
-      },
+      ranges: [],
+      missingPinpoints: [],
+      checks: [],
+      unmatchedQuotations: [],
+      legend: null,
+      errata: [],
     };
     if (!transcript) return finding;
 
-    const [numbering, status] = [
-      await this.loadNumbering(transcript.id),
-      await this.loadStatus(transcript.id),
-    ];
+    const numbering = await this.loadNumbering(transcript.id);
+    const status = await this.loadStatus(transcript.id);
     for (const pinpoint of pinpoints) {
       const range = toRange(pinpoint, numbering);
       if (range) finding.ranges.push(range);
@@ -187,6 +190,7 @@ class BriefChecker {
       const check = cited && checkInCitedLines(quotation, cited);
       return check ? { finding, cited, check } : [];
     });
+    // A similarity is at most 1, so any reading that fits the words ranks above it.
     const best = maxBy(
       attempts,
       ({ check }) => check.comparison?.similarity ?? 2 + STATUSES.indexOf(check.status),

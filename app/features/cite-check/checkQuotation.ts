@@ -48,7 +48,10 @@ export interface QuotationCheck extends BriefQuotation {
   hasOthersWords: boolean;
 }
 
-/** Returns the cited words, with those of one line on each side for the check of the edges. */
+/**
+ * Returns the cited words, with the lines that a negation before them or a figure after them can be
+ * on, and the first line of each question between two ranges, which an ellipsis can hide.
+ */
 function getCitedWords({ ranges, nearbyLines }: CitedLines): Word[] {
   const citedLines = new Set(
     nearbyLines.filter((line) => ranges.some((range) => containsPosition(range, line))),
@@ -56,10 +59,12 @@ function getCitedWords({ ranges, nearbyLines }: CitedLines): Word[] {
   const contentLines = nearbyLines.filter(
     ({ tag }) => tag.role !== 'blank' && tag.role !== 'header',
   );
-  const lines = contentLines.filter((line, index) =>
-    [contentLines[index - 1], line, contentLines[index + 1]].some(
-      (other) => other && citedLines.has(other),
-    ),
+  const isCited = contentLines.map((line) => citedLines.has(line));
+  const [firstIndex, lastIndex] = [isCited.indexOf(true), isCited.lastIndexOf(true)];
+  const lines = contentLines.filter(
+    ({ tag }, index) =>
+      isCited.slice(Math.max(0, index - 1), index + 3).includes(true) ||
+      (tag.startsPassage && index > firstIndex && index < lastIndex),
   );
   return splitIntoWords(lines, (line) => citedLines.has(line));
 }

@@ -35,7 +35,8 @@ export function formatLocation({ location }: QuotationCheck, finding: Finding): 
 }
 
 export function describeAlteration({ kind, quotedText, hiddenText, fault }: Alteration): string {
-  const key = kind === 'bracket' && hiddenText === '' ? 'insertion' : kind;
+  const keyWithoutText = kind === 'bracket' ? 'insertion' : 'uncitedLines';
+  const key = hiddenText === '' ? keyWithoutText : kind;
   const description = t(`citeCheck.alterations.${key}`, { quotedText, hiddenText });
   return fault ? `${description} ${t(`citeCheck.faults.${fault}`)}` : description;
 }

@@ -27,11 +27,25 @@ const LOOKBEHIND_LENGTH = 90;
 const LOOKAHEAD_LENGTH = 160;
 const MAX_LINE_NUMBER_TEXT = 30;
 
-const KEYWORD = String.raw`(?:Dep(?:o|osition)?|Tr(?:ans(?:cript)?)?|Test(?:imony|(?=\.))|DEP(?:O|OSITION)?|TR)\b\.?`;
+const KEYWORD = String.raw`(?:[Dd]ep(?:o|osition)?|Tr(?:ans(?:cript)?)?|Test(?:imony|(?=\.))|DEP(?:O|OSITION)?|TR)\b\.?`;
+const ID = String.raw`(?:[Ii](?:bi)?d|ID)(?:\.|(?=,?\sat\s\d))[*_]?`;
+const POSITION = String.raw`\d{1,6}:\d|[Pp](?:age|g?\.)\s?\d{1,6},?\s[Ll](?:ines?|l?\.)\s?\d`;
+/** Where a transcript was filed: `ECF No. 45-3`, `[Dkt. 45]`, `supra`. */
+const DOCKET_ENTRY = String.raw`[(\[]?(?:(?:ECF|Dkt|Doc|D\.I)\.?\s?(?:No\.\s?|#)?\d+(?:-\d+)?|supra(?:\snote\s\d+)?)[)\]]?`;
 const EXHIBIT = String.raw`(?:Exhibit|Exh?\.?)\s?(?:No\.\s?)?(?:[A-Z]{1,3}(?:-?\d+)?|\d+[A-Z]?(?:-\w+)?)\b`;
-const OTHER_SOURCE = String.raw`§|¶|\b(?:v\.|supra\b|ECF\b|WL\s\d|(?:Decl|Aff|Compl|Dkt|Doc|Mot|Br|Opp|Opp['’]n|Mem|Rep|Fed|Stat|Resp|App|Stip)\.|[A-Z]{2,}[-_]?\d{4}|(?:U\.\s?S\.|[A-Z]\.\s?\d(?:d|th|st)|Supp\.(?:\s?\dd)?|Ct\.|F\.R\.D\.)\s\d|at\s\*?\d+[.,;)–-](?!\d*:))`;
+const OTHER_SOURCES = [
+  String.raw`§|¶|\b(?:v\.|supra\b|ECF\b|WL\s\d)`,
+  // Court papers and correspondence.
+  String.raw`\b(?:(?:Decl|Aff|Compl|Dkt|Doc|Mot|Br|Opp|Opp['’]n|Mem|Rep|Fed|Stat|Resp|App|Stip)\.|(?:Answer|Reply|Order)\s(?=\d)|(?:Letter|E-?mail)\sfrom\b)`,
+  // Bates numbers, trial exhibits, and the columns and lines of a patent.
+  String.raw`\b(?:[A-Z]{2,}[-_]?\d{4}|[PDJ]T?X[- ]?\d|(?:[Pp]atent|cols?\.)(?=,?\s(?:at\s)?\d+:))`,
+  // Law reports, and the year of a decision.
+  String.raw`\b(?:U\.\s?S\.|[A-Z]\.\s?\d(?:d|th|st)|Supp\.(?:\s?\dd)?|Ct\.|F\.R\.D\.)\s\d|(?:\(|\.\s)(?:19|20)\d\d\)`,
+  // A page of anything else: `Lee Report at 4.`
+  String.raw`\bat\s(?<=(?:[A-Z][\w.'’]{0,20}|[\d)]),?\sat\s)\*?\d+[.,;)–-](?!\d*:)`,
+];
 const ANCHOR_PATTERN = new RegExp(
-  String.raw`\b(?:(${KEYWORD})|([Ii](?:bi)?d\.)|(${EXHIBIT})|(\d{1,6}:\d))|${OTHER_SOURCE}`,
+  String.raw`\b(?:(${KEYWORD})|(${ID})|(${EXHIBIT})|(${POSITION}))|${OTHER_SOURCES.join('|')}`,
   'g',
 );
 
@@ -39,7 +53,7 @@ const SIGNAL_WORDS =
   'See|Also|Cf|Compare|Accord|Contra|But|And|With|In|At|As|On|The|Per|From|Citing|Quoting|E\\.g|Id|His|Her|Their';
 const PARTICLE = String.raw`(?:d[aeiou]|del|l[ae]|v[ao]n|der|bin|al)`;
 // A word with a period ends the previous sentence, unless it is an initial or a title.
-const NAME_WORD = String.raw`(?!(?:${SIGNAL_WORDS})\b)(?:(?:[A-Z]|Mrs?|Ms|Dr|Jr|Sr|St|Prof|Vol|Evid|Prelim|Inj)\.|[A-ZÀ-Þ][\wÀ-ɏ'’-]*|${PARTICLE}(?=\s[A-Zdl]))`;
+const NAME_WORD = String.raw`(?!(?:${SIGNAL_WORDS})\b)(?:(?:Pls?|Defs?)\.['’]s?|(?:[A-Z]|Mrs?|Ms|Dr|Jr|Sr|St|Prof|Vol|Evid|Prelim|Inj)\.|[A-ZÀ-Þ][\wÀ-ɏ'’-]*|${PARTICLE}(?=\s[A-Zdl]))`;
 const NAME_BEFORE = new RegExp(
   String.raw`(?<![\wÀ-ɏ'’.-])(?:(?:${NAME_WORD}|\(?~+\)?|(?<=Day\s)\d+),?\s+){1,6}$`,
 );
@@ -47,12 +61,17 @@ const EXHIBIT_BEFORE = new RegExp(String.raw`\b(${EXHIBIT})(?:,\s*|\s*[(\[]|\s+(
 const NAME_AFTER = String.raw`of\s+(?:(?:Plaintiff|Defendant)\s+)?${NAME_WORD}(?:\s${NAME_WORD}){0,4}`;
 const DEFINITION = String.raw`[(\[](?:(?:hereinafter|hereafter|the),?\s+)*["“]([^"”]{1,40})["”][)\]]`;
 const QUALIFIER = new RegExp(
-  String.raw`^[\s,]*(?:${DEFINITION}|(\(?(?:attached\s(?:hereto\s)?as\s|filed\sas\s)?(${EXHIBIT})\)?)|${KEYWORD}|${NAME_AFTER}|\(?Day\s\d+\)?|\((?:[~\s,]|${NAME_WORD})+\)|(?:(?:taken|dated|on)\s+)*~+|[)\]](?=\s*,?\s*(?:at\s|\d)))`,
+  String.raw`^[\s,]*(?:${DEFINITION}|(\(?(?:attached\s(?:hereto\s)?as\s|filed\sas\s)?(${EXHIBIT})\)?)|(${DOCKET_ENTRY})|([IV]{1,4}\b(?!\.))|${KEYWORD}|${NAME_AFTER}|\(?Day\s\d+\)?|\((?:[~\s,]|${NAME_WORD})+\)|(?:(?:taken|dated|on)\s+)*~+|[)\]](?=\s*,?\s*(?:at\s|\d)))`,
 );
 const PINPOINT_PREFIX = /^[\s,:]*(?:at\s+)?/;
 const PINPOINT_SEPARATOR = /^(?:\s*[,;&]\s*|\s+)(?:and\s+|&\s*)?(?:at\s+)?/;
 const WHOLE_PAGES =
-  /^(?:(?:pages?|pp?\.)\s?)?(\d{1,6})(?:\s?[-‐-―]{1,2}\s?(\d{1,6}))?(?=\s*(?:$|[;)\]("“&\n\uE001]|[.,](?!\d)|and\s\d|with\s))/;
+  /^(?:(?:pages?|pp?\.)\s?)?(\d{1,6})(?:(?:\s?[-‐-―]{1,2}\s?|\sto\s)(\d{1,6}))?(?=\s*(?:$|[;)\]("“&\n\uE001]|[.,](?!\d)|(?:and|with|shows?|where)\s|n\.))/;
+/** Text from a PDF has a footnote's number directly after the period: `12:4-9.3`. */
+const FOOTNOTE_AFTER_LINE = /(:\d+(?:[-–]\d+)?\.)\d{1,2}(?=\s|$)/;
+/** What lies between a citation and more lines of its source: `12:4 (on notice), 14:1`. */
+const CONTINUATION_GAP = /^\s*(?:\([^()\n]*\)\s*)*[,;]\s*(?:(?:see|also|and|but|cf\.|at)\s+)*$/;
+const MAX_CONTINUATION_GAP_LENGTH = 600;
 const TRAILER = new RegExp(String.raw`^(?:,\s*~+|\s*\((?:[~\s,]|${NAME_WORD}){1,60}\))`);
 // What precedes a citation, as opposed to a time or an exhibit that a sentence speaks of.
 const CITATION_POSITION =
@@ -71,7 +90,7 @@ function readPinpoints(text: string, startOffset: number): PinpointList {
     const gap = gapPattern.exec(text.slice(list.endOffset, list.endOffset + 20))?.[0];
     if (gap === undefined) return list;
     const offset = list.endOffset + gap.length;
-    const ahead = text.slice(offset, offset + 50);
+    const ahead = text.slice(offset, offset + 50).replace(FOOTNOTE_AFTER_LINE, '$1');
     if (!/^(?:[Pp][a-z]{0,4}\.?\s?)?\d/.test(ahead)) return list;
     const [match] = findTypedRanges(ahead);
     // The typed grammar also reads `12, 14, 15, 16` as a range, which in a brief lists pages.
@@ -93,10 +112,10 @@ function readPinpoints(text: string, startOffset: number): PinpointList {
   }
 }
 
-/** Masks dates and volumes, which can stand anywhere in a name, and keeps exhibit labels. */
+/** Masks dates and volumes, which can stand anywhere in a name, and keeps exhibit and docket numbers. */
 function maskQualifiers(text: string): string {
   if (!/\d[\d/(]|\d, \d|vol/i.test(text)) return text;
-  const labels = text.split(/((?:Exhibit|Exh?\.?)\s?\d+)/);
+  const labels = text.split(/((?:Exhibit|Exh?\.?|Dkt\.|Doc\.)\s?(?:No\.\s?)?\d+)/);
   return labels.map((part, index) => (index % 2 === 1 ? part : maskOtherNumbers(part))).join('');
 }
 
@@ -115,7 +134,7 @@ function isInCitationPosition(text: string, offset: number): boolean {
   return offset === 0 || CITATION_POSITION.test(text.slice(Math.max(0, offset - 16), offset));
 }
 
-function hasLines({ pinpoints }: PinpointList): boolean {
+export function hasLines({ pinpoints }: { pinpoints: readonly Pinpoint[] }): boolean {
   return pinpoints.some((pinpoint) => 'range' in pinpoint);
 }
 
@@ -131,9 +150,10 @@ function readTranscriptMention(text: string, keywordOffset: number, minOffset: n
   let length = 0;
   let namesDocument = false;
   for (let match; (match = QUALIFIER.exec(maskedAhead.slice(length))); length += match[0].length) {
-    const [qualifier, definedName, exhibitClause, exhibit] = match;
+    const [qualifier, definedName, exhibitClause, exhibit, docketEntry, volume] = match;
     if (definedName ?? exhibit) definedNames.push(definedName ?? exhibit ?? '');
-    else source += ahead.slice(length, length + qualifier.length);
+    else if (volume) source += ` Vol. ${volume}`;
+    else if (!docketEntry) source += ahead.slice(length, length + qualifier.length);
     // `Doe Dep. Ex. 4` is a document that the witness was shown.
     namesDocument ||= exhibitClause !== undefined && exhibitClause === exhibit;
   }
@@ -149,7 +169,7 @@ function readTranscriptMention(text: string, keywordOffset: number, minOffset: n
   return {
     ...list,
     kind: isDocument ? 'other' : 'transcript',
-    source: collapseWhitespace(source.replace(/[()[\]]/g, ' ')).replace(/ ,/g, ','),
+    source: collapseWhitespace(source.replace(/30\(b\)\(6\)|[()[\]]/g, ' ')).replace(/ ,/g, ','),
     definedNames: isDocument ? [] : definedNames,
     startOffset: nameStart - exhibitPrefix.length,
   };
@@ -167,28 +187,60 @@ function readTrailer(after: string): string {
   return after.slice(0, length);
 }
 
-function readMention(text: string, match: RegExpExecArray, minOffset: number): Mention | null {
+/** Reads a page and line that has no keyword. Returns null if it can be a time of day. */
+function readPositionMention(
+  text: string,
+  offset: number,
+  previous: Mention | null,
+): Mention | null {
+  const list = readPinpoints(text, offset);
+  const isTime = /^\s?(?:[ap]\.?m\b|o.clock)/i.test(
+    text.slice(list.endOffset, list.endOffset + 10),
+  );
+  if (isTime || !hasLines(list)) return null;
+  const fields = { ...list, definedNames: [] };
+
+  const minOffset = previous?.endOffset ?? 0;
+  const continuesPrevious =
+    previous !== null &&
+    hasLines(previous) &&
+    offset - minOffset < MAX_CONTINUATION_GAP_LENGTH &&
+    CONTINUATION_GAP.test(text.slice(minOffset, offset));
+  if (continuesPrevious) return { ...fields, kind: 'id', source: '', startOffset: offset };
+
+  const before = text.slice(Math.max(0, offset - 20), offset);
+  const nameEnd = offset - (/\bat\s+$/.exec(before)?.[0].length ?? 0);
+  const startOffset = findNameStart(text, nameEnd, minOffset);
+  const canBeTime = /^(?:1?\d|2[0-3]):\d\d(?![-–]\d+(?![\d:]))/.test(
+    text.slice(offset, list.endOffset),
+  );
+  const isRatio = /^\d+:\d+$/.test(text.slice(offset, list.endOffset)) && nameEnd === offset;
+  const isCitation = isInCitationPosition(text, startOffset) || /testi\w+ at $/.test(before);
+  if (!isCitation && (canBeTime || isRatio)) return null;
+  const source = collapseWhitespace(text.slice(startOffset, nameEnd)).replace(/,$/, '');
+  return { ...fields, kind: 'name', source, startOffset };
+}
+
+function readMention(
+  text: string,
+  match: RegExpExecArray,
+  previous: Mention | null,
+): Mention | null {
   const [anchor, keyword, id, exhibit, position] = match;
   const startOffset = match.index;
   const fields = { startOffset, source: anchor, definedNames: [] };
   if (keyword) {
+    // An exhibit without a pinpoint can turn out to be the start of `Ex. B (Doe Dep.)`.
+    const isPrefix = previous?.kind === 'exhibit' && previous.pinpoints.length === 0;
+    const minOffset = (isPrefix ? previous.startOffset : previous?.endOffset) ?? 0;
     const mention = readTranscriptMention(text, startOffset, minOffset);
+    // `At his deposition on March 3 at 10:15`
+    if (keyword === 'deposition' && !/^[A-Z]|\bof [A-Z]/.test(mention.source)) return null;
     const isProse = !keyword.endsWith('.') || /^(?:deposition|transcript|testimony)/i.test(keyword);
     const isEmpty = mention.pinpoints.length === 0 && mention.definedNames.length === 0;
     return isProse && isEmpty && mention.kind === 'transcript' ? null : mention;
   }
-  if (position) {
-    const at = /\bat\s+$/.exec(text.slice(Math.max(0, startOffset - 6), startOffset))?.[0] ?? '';
-    const nameEnd = startOffset - at.length;
-    const start = findNameStart(text, nameEnd, minOffset);
-    const list = readPinpoints(text, startOffset);
-    const isTime = /^\s?(?:[ap]\.?m\b|o.clock)/i.test(
-      text.slice(list.endOffset, list.endOffset + 10),
-    );
-    if (isTime || !hasLines(list) || !isInCitationPosition(text, start)) return null;
-    const source = collapseWhitespace(text.slice(start, nameEnd)).replace(/,$/, '');
-    return { ...fields, ...list, kind: 'name', source, startOffset: start };
-  }
+  if (position) return readPositionMention(text, startOffset, previous);
   const list = readPinpoints(text, startOffset + anchor.length);
   if (id) {
     // `Id. ¶ 4` and `Id. § 2` are not transcripts, whatever precedes them.
@@ -202,7 +254,7 @@ function readMention(text: string, match: RegExpExecArray, minOffset: number): M
     return isProse && !hasLines(list) ? null : { ...fields, ...list, kind: 'exhibit' };
   }
   // The page and line of a pleading belong to it, and must not be read as a citation of their own.
-  return { ...fields, ...list, kind: 'other', pinpoints: [] };
+  return { ...fields, ...list, kind: 'other' };
 }
 
 /** Finds the citations in `text`, in order and without overlap. `text` has its quotations masked. */
@@ -210,11 +262,7 @@ export function* findMentions(text: string): Generator<Mention> {
   const pattern = new RegExp(ANCHOR_PATTERN);
   let previous: Mention | null = null;
   for (let match; (match = pattern.exec(text));) {
-    // An exhibit without a pinpoint can turn out to be the start of `Ex. B (Doe Dep.)`.
-    const isPrefix: boolean = previous?.kind === 'exhibit' && previous.pinpoints.length === 0;
-    const minOffset: number =
-      (isPrefix && match[1] ? previous?.startOffset : previous?.endOffset) ?? 0;
-    const mention: Mention | null = readMention(text, match, minOffset);
+    const mention: Mention | null = readMention(text, match, previous);
     if (!mention) continue;
     if (previous && previous.endOffset <= mention.startOffset) yield previous;
     previous = mention;

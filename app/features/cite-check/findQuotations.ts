@@ -1,7 +1,7 @@
 import { findFirstIndex } from '@/data/core/findFirstIndex';
 import type { TextSpan } from '@/data/core/transcriptText';
 import { BLOCK_MARKER } from './brief';
-import type { Mention } from './findMentions';
+import { findMentions, type Mention } from './findMentions';
 
 export interface QuotedSpan extends TextSpan {
   /** Without the enclosing quotation marks. */
@@ -14,14 +14,36 @@ const DEFINITION_OPENING = /[([](?:(?:hereinafter|hereafter|the|collectively|tog
 const DEFINED_NAME = /^[A-Z\d]\S*(?: \S+){0,4}$/;
 const PINPOINT_BEFORE_PARENTHESIS =
   /(?::\d+|\b(?:at|Dep\.|Tr\.) \d+|[Ii]d\.)[-–—\d:, ]*(?:, [A-Z][a-z.]+ \d+, \d{4})?(?: ?\([^()]*\))? ?\($/;
-const QUOTATION_MARK = /["“”„‘’'\n]/g;
+// Besides the marks, what ends a quotation whose closing mark is missing: a paragraph or a citation.
+const QUOTATION_TOKEN = /["“”„‘’'\n]|\b(?:Depo?|Tr|Id)\.,? (?:at )?\d+:\d/g;
+const CITATION_NAME_LENGTH = 90;
 
+/** The position of a double mark counts before its shape, which word processors often get wrong. */
 function isOpeningMark(text: string, index: number): boolean {
-  const isAfterGap = /^[\s([—–\uE000-]?$/.test(text[index - 1] ?? '');
-  return /[“„‘]/.test(text[index] as string) || (isAfterGap && /\S/.test(text[index + 1] ?? ''));
+  const mark = text[index] as string;
+  const followsGap = /^[\s([:—–\uE000-]?$/.test(text[index - 1] ?? '');
+  const precedesGap = /^[\s),;\uE001]?$/.test(text[index + 1] ?? '');
+  if (followsGap !== precedesGap && !/[—–-]/.test(text[index - 1] ?? ''))
+    return followsGap && mark !== '’';
+  return /[“„‘]/.test(mark) || (followsGap && /["']/.test(mark) && !precedesGap);
 }
 
-/** Finds the outermost quotations in quotation marks. One left open ends with its paragraph. */
+/** True if the paragraph at `offset` continues a quotation: it opens one again, or closes one first. */
+function continuesQuotation(text: string, offset: number): boolean {
+  const pattern = /["“”\n]|$/g;
+  pattern.lastIndex = offset;
+  const { 0: mark, index } = pattern.exec(text) as RegExpExecArray;
+  return mark.trim() !== '' && (index === offset || !isOpeningMark(text, index));
+}
+
+/** Returns the offset of the name of the citation that ends at `endOffset`, from `minOffset` on. */
+function findCitationStart(text: string, minOffset: number, endOffset: number): number {
+  const offset = Math.max(minOffset, endOffset - CITATION_NAME_LENGTH);
+  const mention = [...findMentions(text.slice(offset, endOffset))].at(-1);
+  return offset + text.slice(offset, offset + (mention?.startOffset ?? 0)).trimEnd().length;
+}
+
+/** Finds the outermost quotations in quotation marks. */
 export function findInlineQuotations(text: string): QuotedSpan[] {
   const spans: QuotedSpan[] = [];
   let [depth, startOffset, isSingle] = [0, 0, false];
@@ -40,21 +62,23 @@ export function findInlineQuotations(text: string): QuotedSpan[] {
     spans.push({ startOffset, endOffset: endIndex + markLength, text: quotedText, isBlock: false });
   }
 
-  for (const { 0: mark, index } of `${text}\n`.matchAll(QUOTATION_MARK)) {
-    const isSingleMark = "‘’'".includes(mark);
-    if (mark === '\n') {
-      // A single mark that never closes is an apostrophe, as in `'90s`.
-      if (depth > 0 && !isSingle) closeQuotation(index, 0);
-      depth = 0;
+  for (const { 0: token, index } of `${text}\n`.matchAll(QUOTATION_TOKEN)) {
+    const isSingleMark = "‘’'".includes(token);
+    if (token === '\n' || token.length > 1) {
+      // A single mark that never closes is an apostrophe, as in `'em`.
+      if (depth === 0 || isSingle) depth = 0;
+      else if (token !== '\n')
+        closeQuotation(findCitationStart(text, startOffset + 1, index + token.length), 0);
+      else if (!continuesQuotation(text, index + 1)) closeQuotation(index, 0);
     } else if (depth === 0 || (isSingle && !isSingleMark)) {
-      if (mark === '’' || mark === '”' || !isOpeningMark(text, index)) continue;
+      const isDetached = token === '"' && text[index - 1] === ' ';
+      if (!isDetached && !isOpeningMark(text, index)) continue;
       if (isSingleMark && /\d/.test(text[index + 1] ?? '')) continue;
       [depth, startOffset, isSingle] = [1, index, isSingleMark];
     } else if (isSingle) {
       if (!/[\p{L}\d]/u.test(text[index + 1] ?? '')) closeQuotation(index, 1);
-    } else if (!isSingleMark) {
-      const isNested =
-        mark !== '”' && isOpeningMark(text, index) && !/[—–-]/.test(text[index - 1] ?? '');
+    } else if (!isSingleMark && text[index - 1] !== '\n') {
+      const isNested = isOpeningMark(text, index) && !/[—–-]/.test(text[index - 1] ?? '');
       depth += isNested ? 1 : -1;
       if (depth === 0) closeQuotation(index, 1);
     }
@@ -73,11 +97,16 @@ export function maskQuotations(text: string, spans: readonly QuotedSpan[]): stri
   return maskedText + text.slice(maskedText.length);
 }
 
+/** Unformatted paragraphs that run on longer than this before a citation are the brief's own. */
+const MAX_PLAIN_BLOCK_LENGTH = 3000;
+const QUESTION_OPENING = /^(?:Q[.:]?|Question:)\s/;
+const TURN_OPENING = /^(?:A[.:\t]|Answer:|[A-Z][A-Z. ]+:|[.*…\s]+$|\[)/;
+const LIST_OR_QUOTATION_OPENING = /^(?:["“•●▪-]|\(?\w[.)]\s)/;
 const CITATION_LEAD = /^[\s(\uE000]*(?:(?:See|also|e\.g\.|Accord)[\s,]*)*$/;
 
 /**
  * Finds block quotations: paragraphs that Word formats as one, a run of paragraphs from a `Q.` on,
- * and a paragraph between a colon and a citation. A block ends where a citation starts.
+ * and paragraphs between a colon and a citation. A block ends where a citation starts.
  */
 export function findBlockQuotations(text: string, mentions: readonly Mention[]): QuotedSpan[] {
   const cited = mentions.filter(({ kind, pinpoints }) => pinpoints.length > 0 || kind === 'id');
@@ -94,21 +123,27 @@ export function findBlockQuotations(text: string, mentions: readonly Mention[]):
     const paragraphEnd = offset + paragraph.length;
     const citationOffset = findNextMention(offset)?.startOffset ?? Infinity;
     const hasCitation = citationOffset < paragraphEnd;
+    const leadsToCitation = (): boolean => {
+      if (hasCitation || citationOffset - offset > MAX_PLAIN_BLOCK_LENGTH) return false;
+      const before = text.slice(paragraphEnd, citationOffset);
+      return (
+        !before.includes(':\n') && startsWithCitation(paragraphEnd + before.lastIndexOf('\n') + 1)
+      );
+    };
+    const continuesBlock: boolean =
+      (isOpen || followsColon) &&
+      (TURN_OPENING.test(paragraph) ||
+        (!LIST_OR_QUOTATION_OPENING.test(paragraph) &&
+          !paragraph.endsWith(':') &&
+          leadsToCitation()));
     const isBlock: boolean =
       !startsWithCitation(offset) &&
-      (paragraph.startsWith(BLOCK_MARKER) ||
-        /^Q[.:]?\s/.test(paragraph) ||
-        ((isOpen || followsColon) &&
-          /^(?:A[.:]|A\t|[A-Z][A-Z. ]+:|[.*…\s]+$|\[)/.test(paragraph)) ||
-        (followsColon &&
-          !hasCitation &&
-          !/["“]/.test(paragraph[0] ?? '') &&
-          startsWithCitation(paragraphEnd + 1)));
+      (paragraph.startsWith(BLOCK_MARKER) || QUESTION_OPENING.test(paragraph) || continuesBlock);
     if (isBlock) {
       const startOffset = isOpen ? (blocks.pop() as TextSpan).startOffset : offset;
       const words = text.slice(offset, Math.min(paragraphEnd, citationOffset));
-      const endOffset = offset + words.replace(/(?:[\s(\uE001]|\bSee\b)+$/, '').length;
-      blocks.push({ startOffset, endOffset });
+      const [citationLead = ''] = /(?:[\s(\uE001]|\bSee\b)+$/.exec(words.slice(-40)) ?? [];
+      blocks.push({ startOffset, endOffset: offset + words.length - citationLead.length });
     }
     isOpen = isBlock && !hasCitation && !paragraph.endsWith('\uE001');
     followsColon = /:\uE001?$/.test(paragraph);

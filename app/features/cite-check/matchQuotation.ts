@@ -1,3 +1,4 @@
+import { findFirstIndex } from '@/data/core/findFirstIndex';
 import {
   changesMeaning,
   compareBracket,
@@ -16,18 +17,26 @@ import type { Word } from './words';
 
 /** A bracket replaces a pronoun, a name or a short phrase. More words need an ellipsis. */
 const MAX_REPLACED_WORD_COUNT = 6;
-/** Matches `terms` from `termIndex` on with `words` from `wordIndex` on, and extends `match`. */
+
+interface SegmentSearch {
+  terms: Segment;
+  words: readonly Word[];
+  /** Each `termIndex:wordIndex` at which a bracket has failed. Retrying them takes exponential time. */
+  failedPositions: Set<string>;
+}
+
+/** Matches the terms from `termIndex` on with the words from `wordIndex` on, and extends `match`. */
 function matchTerms(
-  terms: Segment,
-  words: readonly Word[],
+  search: SegmentSearch,
   [termIndex, wordIndex]: [number, number],
   match: QuotationMatch,
 ): QuotationMatch | null {
+  const { terms, words } = search;
   const { wordIndexes, alterations } = match;
   let skipStart = wordIndex;
   while (termIndex < terms.length) {
     const term = terms[termIndex] as Term;
-    if (term.kind === 'bracket') return matchBracket(terms, words, [termIndex, wordIndex], match);
+    if (term.kind === 'bracket') return matchBracket(search, [termIndex, wordIndex], match);
     const word = words[wordIndex];
     if (!word?.isCited) return null;
     const patternAlteration =
@@ -68,18 +77,20 @@ function matchTerms(
 }
 
 function matchBracket(
-  terms: Segment,
-  words: readonly Word[],
+  search: SegmentSearch,
   [termIndex, wordIndex]: [number, number],
   { wordIndexes, alterations }: QuotationMatch,
 ): QuotationMatch | null {
+  const { terms, words, failedPositions } = search;
+  const position = `${termIndex}:${wordIndex}`;
+  if (failedPositions.has(position)) return null;
   const term = terms[termIndex] as Term & { kind: 'bracket' };
   // At an edge, nothing shows how many words a bracket replaces: assume as many as it holds.
   const edgeCount = Math.max(1, term.keys.length);
   const isLeading = wordIndexes.length === 0;
   const isTrailing = terms.slice(termIndex).every(({ kind }) => kind === 'bracket');
   const maxCount = isLeading || isTrailing ? 0 : MAX_REPLACED_WORD_COUNT;
-  // Adjacent brackets would each try every count, which grows exponentially.
+  // The first of adjacent brackets stands for all the words that they replace.
   const followsBracket = terms[termIndex - 1]?.kind === 'bracket';
   for (let count = 0; count <= (followsBracket ? 0 : maxCount); count += 1) {
     let hiddenWords = words.slice(wordIndex, wordIndex + count);
@@ -93,22 +104,27 @@ function matchBracket(
       (isLeading || !nextWord?.startsTurn)
     )
       continue;
-    const match = matchTerms(terms, words, [termIndex + 1, wordIndex + count], {
+    const match = matchTerms(search, [termIndex + 1, wordIndex + count], {
       wordIndexes: [...wordIndexes],
-      alterations: [...alterations, compareBracket(term, hiddenWords)],
+      alterations: [
+        ...alterations,
+        compareBracket(term, hiddenWords, [terms[termIndex - 1], nextTerm]),
+      ],
     });
     if (match) return match;
   }
+  failedPositions.add(position);
   return null;
 }
 
 /** Returns every match of one segment, by its first word. */
 function matchSegment(terms: Segment, words: readonly Word[]): QuotationMatch[] {
   const [first] = terms;
+  const search = { terms, words, failedPositions: new Set<string>() };
   const matches: QuotationMatch[] = [];
   words.forEach((word, wordIndex) => {
     if (!word.isCited || (first?.kind === 'word' && first.key !== word.key && !word.isMark)) return;
-    const match = matchTerms(terms, words, [0, wordIndex], { wordIndexes: [], alterations: [] });
+    const match = matchTerms(search, [0, wordIndex], { wordIndexes: [], alterations: [] });
     if (match) matches.push(match);
   });
   return matches;
@@ -130,6 +146,31 @@ function getCost({ alterations, wordIndexes }: QuotationMatch, words: readonly W
   );
 }
 
+const getEndIndex = ({ wordIndexes }: QuotationMatch): number => (wordIndexes.at(-1) as number) + 1;
+
+/** Joins `chains` to the `matches` after them in the nearest pairs, which hide the fewest words. */
+function joinAtEllipsis(
+  chains: readonly QuotationMatch[],
+  matches: readonly QuotationMatch[],
+  words: readonly Word[],
+): QuotationMatch[] {
+  const joinedChains = new Set<QuotationMatch>();
+  return matches.flatMap((match) => {
+    const startIndex = match.wordIndexes[0] as number;
+    const endsLater = (index: number): boolean =>
+      getEndIndex(chains[index] as QuotationMatch) > startIndex;
+    const chain = chains[findFirstIndex(chains.length, endsLater) - 1];
+    if (!chain || joinedChains.has(chain)) return [];
+    joinedChains.add(chain);
+    const endIndex = getEndIndex(chain);
+    const ellipses = endIndex < startIndex ? [describeEllipsis(words, endIndex, startIndex)] : [];
+    return {
+      wordIndexes: [...chain.wordIndexes, ...match.wordIndexes],
+      alterations: [...chain.alterations, ...ellipses, ...match.alterations],
+    };
+  });
+}
+
 /** Returns the most faithful reading of a quotation in the cited words, or null if it has none. */
 export function matchQuotation(
   segments: readonly Segment[],
@@ -138,28 +179,7 @@ export function matchQuotation(
   const [firstSegment = [], ...otherSegments] = segments;
   let chains = matchSegment(firstSegment, words);
   for (const segment of otherSegments) {
-    const previousChains = chains;
-    chains = matchSegment(segment, words).flatMap((match) => {
-      const startIndex = match.wordIndexes[0] as number;
-      // The nearest earlier match hides the fewest words.
-      const previous = previousChains.findLast(
-        ({ wordIndexes }) => (wordIndexes.at(-1) as number) < startIndex,
-      );
-      if (!previous) return [];
-      const ellipsis = describeEllipsis(
-        words,
-        (previous.wordIndexes.at(-1) as number) + 1,
-        startIndex,
-      );
-      return {
-        wordIndexes: [...previous.wordIndexes, ...match.wordIndexes],
-        alterations: [
-          ...previous.alterations,
-          ...(ellipsis.hiddenText ? [ellipsis] : []),
-          ...match.alterations,
-        ],
-      };
-    });
+    chains = joinAtEllipsis(chains, matchSegment(segment, words), words);
   }
   const matches = chains.map((match) => ({
     ...match,

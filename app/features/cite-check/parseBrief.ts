@@ -14,7 +14,13 @@ import {
 } from './findQuotations';
 
 const MAX_CITATION_COUNT = 5000;
+/** One citation to a case or a document is several mentions, and some mentions are not citations. */
+const OTHER_MENTION_WEIGHT = 1 / 16;
 const MAX_SENTENCE_LENGTH = 2000;
+/** The longest run of sources before a transcript's, as in `Lee Decl. ¶ 4, Ex. A, ECF No. 45 (…)`. */
+const MAX_ENCLOSING_SOURCE_COUNT = 6;
+/** Quotations and parentheses between two citations are masked, but keep their length. */
+const MAX_GAP_LENGTH = 600;
 
 export interface BriefQuotation {
   text: string;
@@ -28,6 +34,8 @@ export interface BriefCitation extends Mention {
   label: string;
   sentence: string;
   footnoteNumber: number | null;
+  /** True in the explanatory parenthesis of testimony, to which a later `Id.` still refers. */
+  isParenthetical: boolean;
   /** The citations of one list (`A; B`) share this number and their sentence. */
   groupId: number;
   /** Those of the group are one shared array, since any member can be their source. */
@@ -49,6 +57,8 @@ const SIGNAL =
   /^(?:[\s([,;\uE000\uE001]|\b(?:see|also|but|cf|e\.g|accord|compare|generally|citing|quoting)\b\.?)*$/i;
 const LIST_GAP =
   /^[\s).,]*(?:\([^\n]*\)[\s.]*)?(?:;|,|\bwith\b|\band\b)\s*(?:(?:see|also|but|cf|e\.g|accord|and)\b[\s.,]*)*$/i;
+const OPEN_PARENTHESIS = /^,?\s*(?:\([^()\n]*\)\s*)*\([^()\n]*$/;
+const PROSE = /\n|(?<![\w'’])(?!(?:at|of|to|see|also|citing|quoting)\b)[a-z]{2}/;
 
 function canCiteTestimony({ kind, pinpoints }: Mention): boolean {
   return kind === 'id' || (kind !== 'other' && pinpoints.length > 0);
@@ -80,7 +90,8 @@ class BriefPart {
     let citationCount = 0;
     for (const mention of findMentions(maskQuotations(text, inlineQuotations))) {
       mentions.push(mention);
-      if (mention.kind === 'transcript') assertCitationCount((citationCount += 1));
+      citationCount += mention.kind === 'transcript' ? 1 : OTHER_MENTION_WEIGHT;
+      assertCitationCount(citationCount);
       await yieldIfDue();
     }
 
@@ -98,7 +109,7 @@ class BriefPart {
       const last = this.citationGroups.at(-1);
       const gap =
         last &&
-        startOffset - last.endOffset < 600 &&
+        startOffset - last.endOffset < MAX_GAP_LENGTH &&
         this.maskedText.slice(last.endOffset, startOffset);
       const sibling = gap && LIST_GAP.test(gap) ? last.members[0] : undefined;
       const citation: BriefCitation = {
@@ -106,6 +117,7 @@ class BriefPart {
         label: collapseWhitespace(text.slice(startOffset, endOffset)),
         sentence: '',
         footnoteNumber,
+        isParenthetical: Boolean(gap && last.canCiteTestimony && OPEN_PARENTHESIS.test(gap)),
         groupId: sibling?.groupId ?? createGroupId(),
         groupQuotations: sibling?.groupQuotations ?? [],
         ownQuotations: [],
@@ -194,12 +206,29 @@ class BriefPart {
     return /^,? [a-z]/.test(this.text.slice(endOffset, endOffset + 3));
   }
 
+  /** Returns the group at `index` or, past the papers that enclose or cite it, the one with testimony. */
+  private findTestimonyGroup(index: number): Group | undefined {
+    const groups = this.citationGroups.slice(index, index + MAX_ENCLOSING_SOURCE_COUNT + 1);
+    for (const [position, group] of groups.entries()) {
+      const gapOffset = groups[position - 1]?.endOffset ?? group.startOffset;
+      const isApart =
+        group.startOffset - gapOffset > MAX_GAP_LENGTH ||
+        PROSE.test(this.maskedText.slice(gapOffset, group.startOffset));
+      if (isApart) return undefined;
+      if (group.canCiteTestimony) return group;
+    }
+    return undefined;
+  }
+
   private attachQuotation({ text, startOffset, endOffset, isBlock }: QuotedSpan): void {
     const citation = this.citations[findIndexFrom(this.citations, startOffset) - 1];
     const gap =
       citation &&
-      this.maskedText.slice(citation.endOffset, Math.min(startOffset, citation.endOffset + 600));
-    if (gap && /^,?\s*(?:\([^()\n]*\)\s*)*\([^()\n]*$/.test(gap)) {
+      this.maskedText.slice(
+        citation.endOffset,
+        Math.min(startOffset, citation.endOffset + MAX_GAP_LENGTH),
+      );
+    if (gap && OPEN_PARENTHESIS.test(gap)) {
       citation.ownQuotations.push({ text, isAttributed: !/quoting/.test(gap) });
       return;
     }
@@ -207,27 +236,31 @@ class BriefPart {
     const index = findIndexFrom(this.citationGroups, endOffset);
     const [previous, next] = [this.citationGroups[index - 1], this.citationGroups[index]];
     const sentence = this.getSentenceSpan(startOffset);
-    const isAdjacent = (group: Group | undefined): boolean =>
-      group !== undefined &&
-      (group.startOffset < sentence.endOffset ||
-        this.isSignal(sentence.endOffset, group.startOffset));
     const attach = (group: Group | undefined, isAttributed: boolean): void => {
       // In a list with a case or a document, either can be the source.
       const isCertain = isAttributed && group?.members.every(canCiteTestimony);
       group?.members[0]?.groupQuotations.push({ text, isAttributed: isCertain === true });
     };
 
-    if (next && isAdjacent(next)) {
-      const following = this.citationGroups[index + 1];
-      if (next.canCiteTestimony) attach(next, true);
-      else if (isAdjacent(following)) attach(following, false);
-    } else if (
-      previous &&
-      previous.startOffset >= this.getSentenceSpan(startOffset - (isBlock ? 1 : 0)).startOffset
+    // The sentence before a block quotation introduces it.
+    const introduction = this.getSentenceSpan(startOffset - (isBlock ? 1 : 0));
+    const isNear = (fromOffset: number, toOffset: number): boolean =>
+      toOffset - fromOffset < MAX_SENTENCE_LENGTH &&
+      !this.text.slice(fromOffset, toOffset).includes('\n');
+
+    if (
+      next &&
+      (next.startOffset < sentence.endOffset || this.isSignal(sentence.endOffset, next.startOffset))
     ) {
+      attach(this.findTestimonyGroup(index), next.canCiteTestimony);
+    } else if (previous && previous.startOffset >= introduction.startOffset) {
       attach(previous, true);
-    } else if (next && next.startOffset - endOffset < MAX_SENTENCE_LENGTH) {
-      if (!this.text.slice(endOffset, next.startOffset).includes('\n')) attach(next, false);
+    } else if (next && isNear(endOffset + (isBlock ? 1 : 0), next.startOffset)) {
+      attach(this.findTestimonyGroup(index), false);
+    } else if (previous && isNear(previous.endOffset, startOffset)) {
+      // `… Doe Dep. 12:4. He added "…"` leaves the citation to be understood.
+      const sentenceBefore = this.getSentenceSpan(sentence.startOffset - 1);
+      if (previous.endOffset > sentenceBefore.startOffset) attach(previous, false);
     }
   }
 }

@@ -19,9 +19,10 @@ export type Term = TermFields &
 export type Segment = Term[];
 
 const ELLIPSIS = /\[?(?:(?:\.\s?){2,3}\.|…|\*\s?\*\s?\*)\]?/;
-const EDITORIAL_NOTE = /\[(?:sic|(?:objections?|colloquy|emphasis|citations?)\b[^\]]*)\]/gi;
+const EDITORIAL_NOTE =
+  /\[(?:sic|(?:objections?|colloquy|emphasis|citations?)(?:\s(?:and|by|of|to|in|the|form|counsel|colloquy|original|omitted|added|supplied))*)\.?\]/gi;
 const TERM_PATTERN = new RegExp(
-  String.raw`((?:[${LETTER}\d'’]*\[[${LETTER}\d'’]*\][${LETTER}\d'’]*)+)|\[([^\]]*)\]|${WORD_SOURCE}`,
+  String.raw`((?:[${LETTER}\d'’]{0,40}\[[${LETTER}\d'’]*\][${LETTER}\d'’]*)+)|\[([^\]]*)\]|${WORD_SOURCE}`,
   'g',
 );
 
@@ -33,7 +34,7 @@ function createTerm(match: RegExpExecArray, gapAfter: string): Term {
   const fields = { text, pause: getPause(gapAfter) };
   if (bracketedWord && !/^\[[^\]]*\]$/.test(text)) {
     const key = foldText(text.replace(/[[\]]/g, ''));
-    const literals = foldText(text).split(/\[[^\]]*\]/);
+    const literals = foldText(text).split(/(?:\[[^\]]*\])+/);
     const pattern = new RegExp(`^${literals.map(escapeRegExp).join('(.*)')}$`);
     return { ...fields, kind: 'pattern', key, pattern };
   }
@@ -45,17 +46,28 @@ function createTerm(match: RegExpExecArray, gapAfter: string): Term {
   return { ...fields, kind: 'word', key: foldText(text), canBeMark };
 }
 
-/** Splits a quotation at its ellipses. A segment without a word of testimony is left out. */
+function parseTerms(text: string): Term[] {
+  const matches = [...text.matchAll(TERM_PATTERN)];
+  return matches.map((match, index) =>
+    createTerm(match, text.slice(match.index + match[0].length, matches[index + 1]?.index)),
+  );
+}
+
+/** Splits a quotation at its ellipses. A part that has only brackets joins a part beside it. */
 export function parseQuotation(text: string): Segment[] {
-  return text
+  const parts = text
     .replace(EDITORIAL_NOTE, ' ')
+    .replace(/(^|[\n.?] *)(?:(Q)uestion|(A)nswer):/g, '$1$2$3.')
     .replaceAll('\uE001', '')
-    .split(ELLIPSIS)
-    .map((part) => {
-      const matches = [...part.matchAll(TERM_PATTERN)];
-      return matches.map((match, index) =>
-        createTerm(match, part.slice(match.index + match[0].length, matches[index + 1]?.index)),
-      );
-    })
-    .filter((terms) => terms.some(({ kind }) => kind !== 'bracket'));
+    .split(ELLIPSIS);
+  const segments: Segment[] = [];
+  let terms: Term[] = [];
+  for (const part of parts) {
+    terms.push(...parseTerms(part));
+    if (terms.every(({ kind }) => kind === 'bracket')) continue;
+    segments.push(terms);
+    terms = [];
+  }
+  segments.at(-1)?.push(...terms);
+  return segments;
 }

@@ -1,7 +1,17 @@
-import { uniq, uniqBy } from 'es-toolkit';
+import { compact, uniq, uniqBy } from 'es-toolkit';
+import { UserFacingError } from '@/data/core/errors';
 import { foldText } from '@/data/core/searchText';
-import type { Pinpoint } from './findMentions';
-import { assertCitationCount, type BriefCitation } from './parseBrief';
+import { t } from '@/i18n';
+import { hasLines, type Pinpoint } from './findMentions';
+import { assertCitationCount, type BriefCitation, type BriefQuotation } from './parseBrief';
+
+// Matching takes time in proportion to products of these numbers. No real brief comes near them.
+const MAX_RANGES_PER_CITATION = 200;
+const MAX_QUOTATION_LENGTH = 20_000;
+const MAX_ALTERATIONS_PER_QUOTATION = 200;
+const MAX_COMPARISON_COUNT = 50_000;
+/** An `Id.` after a longer list offers only its last sources. */
+const MAX_ANTECEDENT_COUNT = 20;
 
 /** What a brief calls one transcript. The user is asked at most once for each `key`. */
 export interface Source {
@@ -38,9 +48,16 @@ function combineSources(key: string, label: string, sources: readonly Source[]):
   return { key, label, names: uniq(sources.flatMap(({ names }) => names)), isAmbiguous: true };
 }
 
+/** Two citations that name no source need not have the same one, so each has its own key. */
+function createUnnamedSource(citation: BriefCitation, candidates: readonly Source[]): Source {
+  const key = `at ${citation.footnoteNumber} ${citation.startOffset}`;
+  return combineSources(key, citation.label, candidates);
+}
+
 class SourceResolver {
   private readonly sourceByDefinedKey = new Map<string, Source>();
   private last: Antecedent | undefined;
+  private lastSource: Source | undefined;
   /** Writers differ on whether `Id.` looks across the border between the body and footnotes. */
   private readonly lastByPart: { body?: Antecedent; footnotes?: Antecedent } = {};
 
@@ -53,15 +70,22 @@ class SourceResolver {
         : { source: this.resolveName(citation), pinpoints: citation.pinpoints };
     if (source) this.defineNames(citation.definedNames, source);
 
+    const result = source && pinpoints.length > 0 ? { ...citation, source, pinpoints } : null;
+    if (citation.isParenthetical) return result;
+
+    this.lastSource = source ?? this.lastSource;
     if (this.last?.groupId !== citation.groupId)
       this.last = { groupId: citation.groupId, members: [] };
     this.last.members.push({ source, pinpoints });
+    this.last.members = this.last.members.slice(-MAX_ANTECEDENT_COUNT);
     this.lastByPart[part] = this.last;
-    return source && pinpoints.length > 0 ? { ...citation, source, pinpoints } : null;
+    return result;
   }
 
-  private resolveName({ kind, source: name, pinpoints }: BriefCitation): Source | null {
+  private resolveName(citation: BriefCitation): Source | null {
+    const { kind, source: name } = citation;
     if (kind === 'other') return null;
+    if (name === '') return createUnnamedSource(citation, []);
     const keyWords = getKey(name).split(' ');
     for (let count = keyWords.length; count > 0; count -= 1) {
       const defined = this.sourceByDefinedKey.get(keyWords.slice(0, count).join(' '));
@@ -72,8 +96,7 @@ class SourceResolver {
         return createSource(`${defined.label} ${rest}`);
       }
     }
-    const hasLines = pinpoints.some((pinpoint) => 'range' in pinpoint);
-    return kind === 'exhibit' && !hasLines ? null : createSource(name);
+    return kind === 'exhibit' && !hasLines(citation) ? null : createSource(name);
   }
 
   private defineNames(names: readonly string[], source: Source): void {
@@ -104,21 +127,50 @@ class SourceResolver {
       ({ key }) => key,
     );
     const hasOther = members.some(({ source }) => source === null);
-    const hasLines = citation.pinpoints.some((pinpoint) => 'range' in pinpoint);
-    if (
-      sources.length === 0 ||
-      (previous?.source === null && !hasLines && members.length === last?.members.length)
-    ) {
-      return { source: null, pinpoints: [] };
+    // A case or a letter has no lines, so `Id. at 5:1` after one means an earlier source.
+    if (sources.length === 0 && hasLines(citation) && !members.some(hasLines)) {
+      const source = createUnnamedSource(citation, compact([this.lastSource]));
+      return { source, pinpoints: citation.pinpoints };
+    }
+    const followsOnlyOther = previous?.source === null && members.length === last?.members.length;
+    if (sources.length === 0 || (followsOnlyOther && !hasLines(citation))) {
+      return {
+        source: null,
+        pinpoints: citation.pinpoints.length > 0 ? citation.pinpoints : (previous?.pinpoints ?? []),
+      };
     }
     const inherited = members.findLast(({ source }) => source)?.pinpoints ?? [];
     const pinpoints = citation.pinpoints.length > 0 ? citation.pinpoints : inherited;
     const isCertain = sources.length === 1 && !hasOther;
-    const key = `id ${citation.footnoteNumber} ${citation.startOffset}`;
     return {
-      source: isCertain ? (sources[0] as Source) : combineSources(key, citation.label, sources),
+      source: isCertain ? (sources[0] as Source) : createUnnamedSource(citation, sources),
       pinpoints,
     };
+  }
+}
+
+function isTooLong({ text }: BriefQuotation): boolean {
+  return (
+    text.length > MAX_QUOTATION_LENGTH ||
+    text.split(/\[|…|[.*] ?[.*] ?[.*]/).length > MAX_ALTERATIONS_PER_QUOTATION
+  );
+}
+
+function assertWithinLimits(citations: readonly TestimonyCitation[]): void {
+  assertCitationCount(citations.length);
+  let comparisonCount = 0;
+  for (const { label, pinpoints, groupQuotations, ownQuotations } of citations) {
+    const quotations = [...groupQuotations, ...ownQuotations];
+    comparisonCount += (quotations.length + 1) * pinpoints.length;
+    const isRefused =
+      comparisonCount > MAX_COMPARISON_COUNT ||
+      pinpoints.length > MAX_RANGES_PER_CITATION ||
+      quotations.some(isTooLong);
+    if (!isRefused) continue;
+    throw new UserFacingError(
+      `A citation with ${pinpoints.length} ranges and ${quotations.length} quotations exceeds a limit`,
+      t('citeCheck.errors.tooComplex', { label: label.slice(0, 40) }),
+    );
   }
 }
 
@@ -128,6 +180,6 @@ export function resolveSources(citations: readonly BriefCitation[]): TestimonyCi
   const testimonyCitations = citations.flatMap(
     (citation) => resolver.resolveCitation(citation) ?? [],
   );
-  assertCitationCount(testimonyCitations.length);
+  assertWithinLimits(testimonyCitations);
   return testimonyCitations;
 }

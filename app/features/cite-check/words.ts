@@ -23,16 +23,22 @@ export interface Word extends TextSpan {
 // A figure keeps its sign, currency, separators and percent sign, since each changes its value.
 const FIGURE = String.raw`(?:(?<![\w.,)–—−-])[-−](?=[$\d.]\d|\d))?[$€£]?(?:(?<![\w.])\.)?\d+(?:[.,:/]\d+)*(?:%|[A-Za-z]+)?`;
 export const LETTER = 'A-Za-zÀ-ÖØ-öø-ÿĀ-ӿ\\u0300-\\u036f\\u3040-\\ud7a3';
-export const WORD_SOURCE = String.raw`${FIGURE}|[${LETTER}][${LETTER}\d]*(?:['’‘][${LETTER}]+)*|[%&]`;
+export const WORD_SOURCE = String.raw`${FIGURE}|[${LETTER}][${LETTER}\d]*(?:['’‘][${LETTER}]+)*|[%&¼-¾⅐-⅞]|[<>≤≥±](?=\s?[$\d])`;
 const WORD_PATTERN = new RegExp(WORD_SOURCE, 'g');
 const EXAMINER_PREFIX = new RegExp(`^\\s*${EXAMINER_LABEL}`);
 
 const NEGATION =
-  /^(?:not?|never|nope|non|none|nor|neither|nobody|nothing|nowhere|cannot|without|unable|hardly|barely|scarcely|den(?:y|ie[sd])|nay|nuh|huh|incorrect|untrue|false|.+n't)$/;
+  /^(?:not?|never|nope|non|un|none|nor|neither|nobody|nothing|nowhere|cannot|without|unable|unaware|unlikely|impossible|hardly|barely|scarcely|rarely|seldom|den(?:y|ie[sd])|nay|nuh|huh|incorrect|untrue|false|.+n't|(?:did|do|does|is|was|were|are|ca|[cw]ould|should|ha(?:s|d|ve))nt)$/;
+const NEGATING_VERB = /^(?:fail|refus|declin|neglect|forg[eo]t)/;
 const NUMBER_WORD =
-  /\d|^(?:%|percent|zero|one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|[a-z]+teen|(?:twen|thir|for|fif|six|seven|eigh|nine)ty|hundred|thousand|[mb]illion|trillion|dozen|half|minus|negative)$/;
+  /[\d¼-¾⅐-⅞]|^(?:%|percent|zero|one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|[a-z]+teen|(?:twen|thir|for|fif|six|seven|eigh|nine)ty|hundred|thousand|[mb]illion|trillion|dozen|half|minus|negative)$/;
 
 export const isNegation = (key: string): boolean => NEGATION.test(key);
+/** Also counts `failed to` and the like, whose verb negates only with its `to`. */
+export const countNegations = (keys: readonly string[]): number =>
+  keys.filter(
+    (key, index) => isNegation(key) || (keys[index + 1] === 'to' && NEGATING_VERB.test(key)),
+  ).length;
 export const isFigure = (key: string): boolean => NUMBER_WORD.test(key);
 
 export function getPause(gap: string): Pause {
@@ -83,18 +89,12 @@ export function splitIntoWords(
 
 /** Returns consecutive words as printed, with the punctuation between them. */
 export function joinWords(words: readonly Word[]): string {
-  let text = '';
-  words.forEach((word, index) => {
+  const parts = words.map(({ line, startOffset, endOffset }, index) => {
     const next = words[index + 1];
-    const isLastOnLine = next?.line !== word.line;
-    const endOffset = isLastOnLine ? undefined : next.startOffset;
-    const part = word.line.text.slice(word.startOffset, next ? endOffset : word.endOffset);
-    text +=
-      isLastOnLine && next && !/\w-\s*$/.test(part)
-        ? `${part} `
-        : isLastOnLine
-          ? part.trimEnd()
-          : part;
+    if (!next) return line.text.slice(startOffset, endOffset);
+    if (next.line === line) return line.text.slice(startOffset, next.startOffset);
+    const rest = line.text.slice(startOffset).trimEnd();
+    return /\w-$/.test(rest) ? rest : `${rest} `;
   });
-  return text.replace(/\s+/g, ' ');
+  return parts.join('').replace(/\s+/g, ' ');
 }

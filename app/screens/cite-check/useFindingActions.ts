@@ -43,7 +43,8 @@ export function useFindingActions(
 
   async function confirmIncomplete(): Promise<boolean> {
     const unusableCount = findings.filter(
-      ({ transcript, status }) => !transcript || status === 'noLines',
+      ({ transcript, status, ambiguousText }) =>
+        !transcript || status === 'noLines' || ambiguousText !== null,
     ).length;
     const misplacedCount = findings.filter(({ status }) => status === 'elsewhere').length;
     const messages = compact([
