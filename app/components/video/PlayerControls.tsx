@@ -31,7 +31,7 @@ function Scrubber({ playback }: { playback: Playback }): ReactNode {
       return {
         startMs,
         elapsedSeconds: Math.max(0, Math.floor((timeMs - startMs) / 1000)),
-        totalSeconds: Math.floor((endMs - startMs) / 1000),
+        totalSeconds: Math.round((endMs - startMs) / 1000),
       };
     }),
   );

@@ -10,6 +10,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ListMessage } from '@/components/ui/ListMessage';
 import { QueryView } from '@/components/ui/QueryView';
 import { Touchable } from '@/components/ui/Touchable';
+import { useFontScale } from '@/components/ui/useFontScale';
 import { ClipList, formatClipSummary } from '@/components/video/ClipList';
 import { CaptionsButton, PlayerControls } from '@/components/video/PlayerControls';
 import { useCodeTestimony } from '@/components/video/useCodeTestimony';
@@ -148,6 +149,7 @@ export function VideoPlayerPane({ playback, recording }: PaneProps): ReactNode {
   const { showActions } = useDialogs();
   const { isCompact, isShort } = useSizeClass();
   const { width, height } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { transcriptWidth } = usePaneLayout();
   const { transcriptId, selection } = useReaderStores();
   const [isSyncing, setIsSyncing] = useState(false);
@@ -213,7 +215,8 @@ export function VideoPlayerPane({ playback, recording }: PaneProps): ReactNode {
   const surfaceHeight = isCompact
     ? height * SURFACE_FRACTIONS.above
     : Math.min(height * SURFACE_FRACTIONS.beside, (width - transcriptWidth) / MIN_ASPECT_RATIO);
-  const hidesSurface = isSyncing && isCompact && height < MIN_SYNC_PICTURE_WINDOW_HEIGHT;
+  const hidesSurface =
+    isSyncing && isCompact && height / fontScale < MIN_SYNC_PICTURE_WINDOW_HEIGHT;
   return (
     <>
       <VideoSurface
