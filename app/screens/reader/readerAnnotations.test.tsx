@@ -237,7 +237,7 @@ describe('popover', () => {
     expect(screen.queryByText('Line 1:4')).toBeNull();
 
     await pressControl('Undo');
-    await expectStoredAnnotations([markup]);
+    await expectStoredAnnotations([{ id: markup.id, kind: 'highlight', range: markup.range }]);
   });
 
   test("a trial designation's objections show in the margin, the sidebar and the popover", async () => {

@@ -24,6 +24,7 @@ const TEXTS = [
   'WARNING NOTICE:  I can open the valve.',
   '      MR. de la CRUZ:  Move to strike.',
   '      Mr. Reyes:  Join.',
+  '      MR. ŁUKASZ, JR. (via Zoom):  Join.',
 ];
 
 const PAGES = [1, 2, 3].map((page): TranscriptPage => ({
