@@ -33,7 +33,7 @@ export interface ListingEntry {
   isFlagged: boolean;
   /** `range` is null for a note on exactly the entry's lines. */
   notes: { range: LineRange | null; text: string }[];
-  /** What a cite check found, or who made the designation. They precede the notes. */
+  /** What a cite check found. They precede the notes. */
   remarks?: ListingRemark[];
   /** Flags on some of the entry's lines only. */
   flagRanges: LineRange[];
