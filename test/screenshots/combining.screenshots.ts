@@ -17,7 +17,10 @@ test('designations combined by the Lines tool', async ({ page }) => {
     await expect(page.getByRole('dialog')).toBeHidden();
   }
   await tapLine(page, '9:2', { isOnText: true });
-  await page.getByLabel('Damages 9:2', { exact: true }).getByRole('button', { name: 'Lines' }).tap();
+  await page
+    .getByLabel('Damages 9:2', { exact: true })
+    .getByRole('button', { name: 'Lines' })
+    .tap();
   await tapLine(page, '9:3');
   await tapControl(page, 'Save');
   await expect(page.getByText(/^Combined with the identical/)).toBeVisible();

@@ -27,7 +27,9 @@ export async function runScenario({ data, pickFile, compare }: ScenarioContext) 
   );
   compare(
     'figures',
-    splitWords('A. It was -20°, or .5% -- “$1,500” (20) by 9:30 in Zoë’s A-20 log: BBB-, 3 * 4, - 2.'),
+    splitWords(
+      'A. It was -20°, or .5% -- “$1,500” (20) by 9:30 in Zoë’s A-20 log: BBB-, 3 * 4, - 2.',
+    ),
   );
   const caption = { deponent: 'DOE, Jáne, M.D.', date: '2026-01-02', volume: 3 };
   compare('conflicts', findCaptionConflicts(transcript, null, caption));

@@ -11,13 +11,15 @@ import type { ListScroller } from './useListScroller';
 export function useRevealTappedLine(scroller: ListScroller, uncoveredHeight: number): void {
   const { selection } = useReaderStores();
   const tappedPosition = useSelection((state) => state.tappedPosition);
-  const tapOffsetRef = useRef<number | null>(null);
+  /** From the offset at the last tap to the offset that this hook has scrolled to since. */
+  const ownScrollRef = useRef({ startOffset: NaN, endOffset: NaN });
 
   useEffect(
     () =>
       selection.subscribe((state, previous) => {
         if (state.tappedPosition === previous.tappedPosition) return;
-        tapOffsetRef.current = scroller.getScrollOffset();
+        const offset = scroller.getScrollOffset();
+        ownScrollRef.current = { startOffset: offset, endOffset: offset };
       }),
     [scroller, selection],
   );
@@ -25,13 +27,19 @@ export function useRevealTappedLine(scroller: ListScroller, uncoveredHeight: num
   useEffect(() => {
     const list = scroller.listRef.current;
     const scrollOffset = scroller.getScrollOffset();
-    // Once the list has scrolled, the tapped line is no longer what the user looks at.
-    if (!list || !tappedPosition || scrollOffset !== tapOffsetRef.current) return;
+    const ownScroll = ownScrollRef.current;
+    // Once the user has scrolled, the tapped line is no longer what they look at. The bar can
+    // still grow after this hook's own scroll has begun.
+    const isOwnScroll =
+      ownScroll.startOffset <= scrollOffset && scrollOffset <= ownScroll.endOffset;
+    if (!list || !tappedPosition || !isOwnScroll) return;
     const index = getRows(list).findIndex(({ key }) => key === getLineKey(tappedPosition));
     if (index === -1) return;
     const rowTop = getRowTop(list, index);
     const rowBottom = rowTop + (list.getLayout(index)?.height ?? 0);
     const offset = Math.min(rowTop, rowBottom - uncoveredHeight);
-    if (offset > scrollOffset) list.scrollToOffset({ offset, animated: true });
+    if (offset <= scrollOffset) return;
+    ownScroll.endOffset = Math.ceil(offset);
+    list.scrollToOffset({ offset, animated: true });
   }, [scroller, tappedPosition, uncoveredHeight]);
 }
