@@ -18,7 +18,7 @@ const ICONS: Record<CountName, IconName> = {
   folderCount: 'folder-outline',
   issueCodeCount: 'pricetags-outline',
   designationCount: 'bookmark-outline',
-  highlightCount: 'color-wand-outline',
+  highlightCount: 'highlight',
   noteCount: 'chatbox-outline',
   flagCount: 'flag-outline',
   descriptionCount: 'reader-outline',

@@ -6,6 +6,7 @@ import {
   listTranscriptRevisions,
   listTranscriptVersionRows,
   type Revision,
+  type VersionRow,
 } from '@/data/repositories/historyRepository';
 import type { Annotation } from '@/features/annotations/annotations';
 import { t } from '@/i18n';
@@ -70,15 +71,38 @@ export async function listAuthors(
   return listDistinctAuthors(revisions, createAuthorLookup(revisions, ownName));
 }
 
+interface AuthorRecords {
+  revisions: Revision[];
+  rows: VersionRow[];
+}
+
+/** Returns plain data, which keeps its identity when a query reloads it unchanged. */
+export async function loadAuthorRecords(
+  sql: SqlReader,
+  transcriptId: string,
+): Promise<AuthorRecords> {
+  const revisions = await listTranscriptRevisions(sql, transcriptId);
+  const hasOtherAuthors = revisions.some(({ isLocal }) => !isLocal);
+  return {
+    revisions,
+    rows: hasOtherAuthors ? await listTranscriptVersionRows(sql, transcriptId) : [],
+  };
+}
+
 export async function loadAuthorIndex(
   sql: SqlReader,
   transcriptId: string,
   ownName: string | null,
 ): Promise<AuthorIndex> {
-  const revisions = await listTranscriptRevisions(sql, transcriptId);
+  return createAuthorIndex(await loadAuthorRecords(sql, transcriptId), ownName);
+}
+
+export function createAuthorIndex(
+  { revisions, rows }: AuthorRecords,
+  ownName: string | null,
+): AuthorIndex {
   const getAuthor = createAuthorLookup(revisions, ownName);
   const authors = listDistinctAuthors(revisions, getAuthor);
-  const rows = authors.length > 1 ? await listTranscriptVersionRows(sql, transcriptId) : [];
   const contentById = new Map(rows.map(({ recordId, content }) => [recordId, content]));
 
   function getAuthorship({ id, kind, note }: Annotation): Authorship {

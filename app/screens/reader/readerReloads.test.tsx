@@ -8,6 +8,7 @@ import {
 } from '../../../test/helpers/readerActions';
 import { pressControl, TABLET_SIZE } from '../../../test/helpers/renderApp';
 import { TestimonyLine } from '@/components/testimony/TestimonyLine';
+import { AnnotationAuthors } from './components/AnnotationAuthors';
 import { listAnnotations } from '@/features/annotations/annotations';
 import { loadExcerpt } from '@/features/testimony/loadExcerpt';
 
@@ -26,6 +27,11 @@ jest.mock('@/features/testimony/loadExcerpt', () =>
   mockExport('@/features/testimony/loadExcerpt', 'loadExcerpt'),
 );
 
+// Each row of the sidebar renders this once.
+jest.mock('./components/AnnotationAuthors', () =>
+  mockExport('./components/AnnotationAuthors', 'AnnotationAuthors'),
+);
+
 const waitForReloads = () => act(() => new Promise((resolve) => setTimeout(resolve, 100)));
 
 beforeEach(async () => {
@@ -36,7 +42,9 @@ beforeEach(async () => {
   await screen.findByText(/hour 9\? .*hour 10/);
   await tapLines('1:3', '1:4');
   await waitForReloads();
-  [TestimonyLine, listAnnotations, loadExcerpt].forEach((mock) => mock.mockClear());
+  [TestimonyLine, AnnotationAuthors, listAnnotations, loadExcerpt].forEach((mock) =>
+    mock.mockClear(),
+  );
 });
 
 test('a highlight renders only its own lines again', async () => {
@@ -59,4 +67,13 @@ test('saving the reading position loads no annotation or excerpt again', async (
   await waitForReloads();
   expect(listAnnotations).not.toHaveBeenCalled();
   expect(loadExcerpt).not.toHaveBeenCalled();
+});
+
+test.each([
+  ['a highlight', () => pressControl('Highlight')],
+  ['saving the reading position', () => goToLine('7:1')],
+])('%s renders no unchanged row of the sidebar again', async (_, runAction) => {
+  await runAction();
+  await waitForReloads();
+  expect(AnnotationAuthors).not.toHaveBeenCalled();
 });

@@ -5,7 +5,7 @@ import {
   loadReaderDetails,
   loadReaderStatus,
 } from '@/features/reader/loadReaderContent';
-import { loadAuthorIndex } from '@/features/merging/authors';
+import { createAuthorIndex, loadAuthorRecords } from '@/features/merging/authors';
 import { useData, useSettings } from '@/hooks/appContext';
 import { useQuery, type Query } from '@/hooks/useQuery';
 import { useTask } from '@/hooks/useTask';
@@ -19,8 +19,13 @@ export function useReaderQuery(params: RouteParams['Reader']): Query<ReaderStore
   const annotationsQuery = useQuery(loadAnnotationIndex, params.transcriptId);
   const statusQuery = useQuery(loadReaderStatus, params.transcriptId);
   const ownName = useSettings((settings) => settings.authorName);
-  const authorsQuery = useQuery(loadAuthorIndex, params.transcriptId, ownName);
-  const authorIndex = authorsQuery.value;
+  const authorsQuery = useQuery(loadAuthorRecords, params.transcriptId);
+  const authorRecords = authorsQuery.value;
+  // Each saved reading position reloads the records. A new index would render the sidebar again.
+  const authorIndex = useMemo(
+    () => authorRecords && createAuthorIndex(authorRecords, ownName),
+    [authorRecords, ownName],
+  );
   const citationsQuery = useQuery(loadOutlineCitationIndex, params.transcriptId);
   const citationIndex = citationsQuery.value;
   const status = statusQuery.value;

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, type ReactNode } from 'react';
+import { useCallback, useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { AuthorFilter } from '@/components/authors/AuthorFilter';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -73,11 +73,14 @@ function FilteredList({
     );
   }, [annotationIndex, authorIndex, authorKey, filterCodeIds, tab]);
 
-  function jumpToAnnotation({ range }: Annotation): void {
-    pauseHandsFree(panels);
-    viewport.getState().jumpToRange(range).catch(showError);
-    onJump?.();
-  }
+  const jumpToAnnotation = useCallback(
+    ({ range }: Annotation) => {
+      pauseHandsFree(panels);
+      viewport.getState().jumpToRange(range).catch(showError);
+      onJump?.();
+    },
+    [onJump, panels, showError, viewport],
+  );
 
   if (annotations.length === 0 && authorKey !== null) {
     return (

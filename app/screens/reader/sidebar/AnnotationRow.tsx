@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { isEqual } from 'es-toolkit';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { NoteText } from '@/components/notes/NoteText';
 import { AppText } from '@/components/ui/AppText';
@@ -32,7 +33,11 @@ interface AnnotationRowProps {
   onPress: (annotation: Annotation) => void;
 }
 
-export function AnnotationRow({ annotation, onPress }: AnnotationRowProps): ReactNode {
+/** It compares its props by value, since any write to the markup reloads every annotation. */
+export const AnnotationRow = memo(function AnnotationRow({
+  annotation,
+  onPress,
+}: AnnotationRowProps): ReactNode {
   const styles = useStyles();
   const fontScale = useFontScale();
   const { transcriptId, range } = annotation;
@@ -81,7 +86,7 @@ export function AnnotationRow({ annotation, onPress }: AnnotationRowProps): Reac
       <AnnotationAuthors annotation={annotation} />
     </Touchable>
   );
-}
+}, isEqual);
 
 const useStyles = createStyles(({ colors }) => ({
   row: {
