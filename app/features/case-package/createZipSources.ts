@@ -8,6 +8,7 @@ import type { OutputContext } from '@/features/testimony/quoteLines';
 import { formatTranscriptLabel } from '@/features/transcripts/transcriptLabels';
 import type { CaseContents } from './caseContents';
 import { encodeLists, encodeRows } from './encodeEntries';
+import { estimatePagesSize, estimateRecordsSize } from './estimatePackage';
 import { HISTORY_FILE_NAME, type PackageHistory } from './historySchema';
 import {
   FORMAT_NAME,
@@ -104,12 +105,12 @@ export async function createZipSources(
   const recordSources = [
     {
       name: MANIFEST_FILE_NAME,
-      isCompressed: true,
+      textSize: estimateRecordsSize(contents) / 2,
       readContent: () => encodeLists(manifest, createYieldPoint(signal)),
     },
     {
       name: HISTORY_FILE_NAME,
-      isCompressed: true,
+      textSize: estimateRecordsSize(contents) / 2,
       readContent: () => encodeLists(history, createYieldPoint(signal)),
     },
   ];
@@ -119,19 +120,19 @@ export async function createZipSources(
     ...transcripts.flatMap((transcript) => [
       {
         name: transcript.sourceEntry,
-        isCompressed: true,
+        textSize: transcript.fileSize,
         readContent: () => readStoredFile(transcript.filePath, formatTranscriptLabel(transcript)),
       },
       {
         name: transcript.pagesEntry,
-        isCompressed: true,
+        textSize: estimatePagesSize(transcript),
         readContent: () => encodePages(transcript),
       },
     ]),
     ...exhibits.map(({ entry, filePath, label }) => ({
       name: entry,
       // PDFs are compressed already.
-      isCompressed: false,
+      textSize: 0,
       readContent: () => readStoredFile(filePath, label),
     })),
   ];

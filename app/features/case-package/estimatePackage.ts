@@ -1,4 +1,5 @@
-import { sumBy } from 'es-toolkit';
+import { clamp, sumBy } from 'es-toolkit';
+import type { Transcript } from '@/data/core/entities';
 import type { CaseContents } from './caseContents';
 import { PACKAGE_LIMITS } from './packageLimits';
 
@@ -7,34 +8,67 @@ export interface PackageEstimate {
   fileCount: number;
   /** The limit that the package would exceed. */
   exceededLimit: 'packageSize' | 'fileCount' | null;
+  /** The limit that compression keeps the package within: `emailSize` if it can, or `packageSize`. */
+  targetSize: number;
+  /** The share of the text, from 0 to 1, that must be compressed for that. */
+  compressedShare: number;
 }
 
 // Measured on court reporters' files, which compress to between 0.23 and 0.35 of their size.
-const TEXT_COMPRESSION_RATIO = 0.37;
+const MIN_TEXT_COMPRESSION_RATIO = 0.23;
+const MAX_TEXT_COMPRESSION_RATIO = 0.37;
 // The size of one line in a pages entry, before compression.
 const PAGE_BYTES_PER_LINE = 52;
-// A designation or markup in case.json and history.json, most of which is its random ids.
+// A designation or markup in case.json and history.json. Its random ids compress least.
+const BYTES_PER_RECORD = 800;
 const COMPRESSED_BYTES_PER_RECORD = 110;
 // An entry's local header and central directory record, each of which has its name.
 const HEADER_BYTES_PER_FILE = 300;
+// The share of the target size that is planned for, since an estimate can be low by 5% or so.
+const TARGET_SIZE_SHARE = 0.92;
 
-/** Exhibits count with their exact size. The estimate for compressed text errs on the high side. */
+export function estimatePagesSize({ lineCount }: Pick<Transcript, 'lineCount'>): number {
+  return lineCount * PAGE_BYTES_PER_LINE;
+}
+
+/** Returns the size of case.json and history.json together, before compression. */
+export function estimateRecordsSize({
+  transcripts,
+  exhibits,
+  designations,
+  markups,
+}: CaseContents): number {
+  return (
+    sumBy([transcripts, exhibits, designations, markups], ({ length }) => length) * BYTES_PER_RECORD
+  );
+}
+
+/**
+ * Exhibits count with their exact size. Without a JIT, compressing text takes over ten times as long
+ * as storing it, so the estimate plans no more compression than the target size needs.
+ */
 export function estimatePackage(contents: CaseContents, isReview = false): PackageEstimate {
-  const { designations, markups } = contents;
   const transcripts = isReview ? [] : contents.transcripts;
   const exhibits = isReview ? [] : contents.exhibits;
   const fileCount = 2 * transcripts.length + exhibits.length;
-  const textSize = sumBy(
-    transcripts,
-    ({ fileSize, lineCount }) => fileSize + lineCount * PAGE_BYTES_PER_LINE,
-  );
-  const size = Math.ceil(
-    sumBy(exhibits, ({ fileSize }) => fileSize) +
-      textSize * TEXT_COMPRESSION_RATIO +
-      (designations.length + markups.length) * COMPRESSED_BYTES_PER_RECORD +
-      (fileCount + 3) * HEADER_BYTES_PER_FILE,
-  );
-  if (size > PACKAGE_LIMITS.packageSize) return { size, fileCount, exceededLimit: 'packageSize' };
-  const exceededLimit = fileCount > PACKAGE_LIMITS.fileCount ? 'fileCount' : null;
-  return { size, fileCount, exceededLimit };
+  const textSize = sumBy(transcripts, (item) => item.fileSize + estimatePagesSize(item));
+  const recordsSize = estimateRecordsSize(contents);
+  const fixedSize =
+    sumBy(exhibits, ({ fileSize }) => fileSize) + (fileCount + 3) * HEADER_BYTES_PER_FILE;
+  const getCompressedSize = (textRatio: number): number =>
+    fixedSize +
+    textSize * textRatio +
+    (contents.designations.length + contents.markups.length) * COMPRESSED_BYTES_PER_RECORD;
+  const storedSize = fixedSize + textSize + recordsSize;
+  const compressedSize = getCompressedSize(MAX_TEXT_COMPRESSION_RATIO);
+
+  const { emailSize, packageSize } = PACKAGE_LIMITS;
+  const canFitEmail = getCompressedSize(MIN_TEXT_COMPRESSION_RATIO) <= emailSize;
+  const targetSize = canFitEmail ? Math.min(emailSize, packageSize) : packageSize;
+  const size = clamp(targetSize * TARGET_SIZE_SHARE, compressedSize, storedSize);
+  const compressedShare =
+    size < storedSize ? (storedSize - size) / (storedSize - compressedSize) : 0;
+  const exceededLimit =
+    size > packageSize ? 'packageSize' : fileCount > PACKAGE_LIMITS.fileCount ? 'fileCount' : null;
+  return { size: Math.ceil(size), fileCount, exceededLimit, targetSize, compressedShare };
 }

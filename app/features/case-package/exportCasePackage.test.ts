@@ -10,11 +10,13 @@ import {
   importPackageBytes,
   readComparableCase,
 } from '../../../test/helpers/casePackages';
-import { addDesignation, addIssueCode } from '../../../test/helpers/fixtures';
+import { addDesignation, addIssueCode, buildPages } from '../../../test/helpers/fixtures';
 import { addExhibit } from '../../../test/helpers/importFiles';
+import { renderTranscript } from '../../../test/helpers/parserLayouts';
 import { createTestData, listTemporaryFiles } from '../../../test/helpers/testData';
 import { CancellationError, getUserMessage } from '@/data/core/errors';
 import { listDesignations } from '@/data/repositories/designationRepository';
+import { saveTranscript } from '@/features/transcripts/saveTranscript';
 import { loadCaseContents } from './caseContents';
 import { estimatePackage } from './estimatePackage';
 import { PACKAGE_LIMITS } from './packageLimits';
@@ -121,6 +123,87 @@ describe('one transcript', () => {
     });
     const imported = await transferCase({ transcriptId: sample.lindqvist.id });
     expect(imported).toMatchObject({ designations: { length: 2 }, counter_links: [] });
+  });
+});
+
+describe('compression', () => {
+  const DEFLATE_METHOD = 8;
+
+  async function exportWithLimits(limits) {
+    const replacements = Object.entries(limits).map(([name, limit]) =>
+      jest.replaceProperty(PACKAGE_LIMITS, name, limit),
+    );
+    const bytes = await exportPackageBytes(data, sample.caseId).finally(() =>
+      replacements.forEach((replacement) => replacement.restore()),
+    );
+    // The central directory has the last copy of a name, 36 bytes after the compression method.
+    const buffer = Buffer.from(bytes);
+    const textNames = Object.keys((await JSZip.loadAsync(bytes)).files).filter(
+      (name) => !name.endsWith('.pdf'),
+    );
+    const compressedCount = textNames.filter(
+      (name) => buffer.readUInt16LE(buffer.lastIndexOf(name) - 36) === DEFLATE_METHOD,
+    ).length;
+    return { bytes, compressedCount, storedCount: textNames.length - compressedCount };
+  }
+
+  let storedSize;
+
+  beforeEach(async () => {
+    const pages = buildPages({ pageCount: 100 });
+    const sourceBytes = new TextEncoder().encode(renderTranscript(pages));
+    const details = {
+      deponent: 'Sam Roe',
+      date: '2026-04-01',
+      volume: null,
+      proceeding: 'deposition',
+    };
+    for (const sourceFileName of ['roe-1.txt', 'roe-2.txt']) {
+      await saveTranscript(data, {
+        caseId: sample.caseId,
+        details,
+        sourceFileName,
+        sourceBytes,
+        pages,
+      });
+    }
+    storedSize = (await exportWithLimits({})).bytes.length;
+  });
+
+  test('a package that can go by e-mail as it is has none', async () => {
+    expect((await exportWithLimits({})).compressedCount).toBe(0);
+  });
+
+  test('a package that cannot go by e-mail even when compressed has none', async () => {
+    expect((await exportWithLimits({ emailSize: 1000 })).compressedCount).toBe(0);
+  });
+
+  describe.each(['emailSize', 'packageSize'])('a package that would exceed %s', (limitName) => {
+    test.each([0.99, 0.8, 0.5])('fits within %d of its stored size', async (share) => {
+      const limit = Math.floor(storedSize * share);
+      const { bytes } = await exportWithLimits({ [limitName]: limit });
+      expect(bytes.length).toBeLessThanOrEqual(limit);
+    });
+
+    test('stores the text that it need not compress', async () => {
+      const { storedCount } = await exportWithLimits({ [limitName]: storedSize * 0.8 });
+      expect(storedCount).toBeGreaterThan(0);
+    });
+  });
+
+  test('a partly compressed package imports whole', async () => {
+    const { bytes } = await exportWithLimits({ emailSize: storedSize * 0.8 });
+    const recipient = await createTestData();
+    const { id } = await importPackageBytes(recipient, bytes);
+    expect(await readComparableCase(recipient, id)).toEqual(await transferCase());
+  });
+
+  test('all text is compressed if the estimate was too low', async () => {
+    const { id: codeId } = await addIssueCode(data, sample.caseId);
+    await addDesignation(data, sample.doe.id, codeId, '2:1', { note: 'Long. '.repeat(100_000) });
+    const { storedCount } = await exportWithLimits({ packageSize: storedSize * 1.2 });
+    expect(storedCount).toBe(0);
+    expect(listTemporaryFiles(data)).toHaveLength(2);
   });
 });
 

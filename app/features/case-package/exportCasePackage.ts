@@ -6,9 +6,8 @@ import type { PickedFile } from '@/platform/fileSystem';
 import { createPackageHistory, type ExportableCase } from '@/features/merging/packageHistory';
 import { t } from '@/i18n';
 import type { CaseContents } from './caseContents';
-import { CHECKSUMS_FILE_NAME, computeChecksum, type Checksum } from './checksums';
 import { createZipSources } from './createZipSources';
-import { estimatePackage } from './estimatePackage';
+import { estimatePackage, type PackageEstimate } from './estimatePackage';
 import { assertWithinLimit } from './packageLimits';
 import { selectContents, type PackageSelection } from './selectContents';
 import { writeZip, type ZipSource } from './writeZip';
@@ -34,25 +33,38 @@ function createFileName(
   return formatOutputFileName([caseName, ...deponents, ...suffixes], audience === 'team', 'zip');
 }
 
-/** Adds the last entry, which lists the size and checksum of each entry before it. */
-function appendChecksums(sources: readonly ZipSource[], signal?: AbortSignal): ZipSource[] {
-  const checksums: Checksum[] = [];
-  let unpackedSize = 0;
-  const readAndRecord = async ({ name, readContent }: ZipSource): Promise<Uint8Array> => {
-    const content = await readContent();
-    unpackedSize += content.length;
-    assertWithinLimit('unpackedSize', unpackedSize);
-    checksums.push(await computeChecksum(name, content, signal));
-    return content;
-  };
-  return [
-    ...sources.map((source) => ({ ...source, readContent: () => readAndRecord(source) })),
-    {
-      name: CHECKSUMS_FILE_NAME,
-      isCompressed: true,
-      readContent: async () => new TextEncoder().encode(JSON.stringify(checksums, null, 2)),
-    },
-  ];
+class TargetSizeExceededError extends Error {}
+
+/** Returns the size of the file. Unless all text is compressed, it stops past `targetSize`. */
+async function writePackageFile(
+  { files }: OutputContext,
+  uri: string,
+  sources: readonly ZipSource[],
+  { targetSize, compressedShare }: Pick<PackageEstimate, 'targetSize' | 'compressedShare'>,
+  { signal, onProgress }: ProgressOptions,
+): Promise<number> {
+  const yieldIfDue = createYieldPoint(signal);
+  let size = 0;
+  try {
+    await writeFileInChunks(files.fileSystem, uri, (writeChunk) =>
+      writeZip(sources, compressedShare, async (bytes, fraction) => {
+        size += bytes.length;
+        if (size > targetSize && compressedShare < 1) {
+          throw new TargetSizeExceededError(
+            `Package size ${size} exceeds targetSize ${targetSize}`,
+          );
+        }
+        assertWithinLimit('packageSize', size);
+        await writeChunk(bytes);
+        onProgress?.(fraction);
+        await yieldIfDue();
+      }),
+    );
+    return size;
+  } catch (error) {
+    await files.discardFile(uri);
+    throw error;
+  }
 }
 
 /**
@@ -62,32 +74,30 @@ function appendChecksums(sources: readonly ZipSource[], signal?: AbortSignal): Z
 export async function exportCasePackage(
   data: OutputContext,
   request: PackageRequest,
-  { signal, onProgress }: ProgressOptions = {},
+  options: ProgressOptions = {},
 ): Promise<PickedFile> {
   const contents = selectContents(request.caseContents, request);
   const estimate = estimatePackage(contents, request.type === 'reviewFile');
   assertWithinLimit('packageSize', estimate.size);
   assertWithinLimit('fileCount', estimate.fileCount);
 
-  const history = await createPackageHistory(data, request, contents, signal);
-  const sources = appendChecksums(await createZipSources(data, contents, history, signal), signal);
+  const history = await createPackageHistory(data, request, contents, options.signal);
+  const sources = await createZipSources(data, contents, history, options.signal);
   const name = createFileName(contents, request);
-  const uri = await data.files.createTemporaryUri(name);
-  const yieldIfDue = createYieldPoint(signal);
-  let size = 0;
-  try {
-    await writeFileInChunks(data.files.fileSystem, uri, (writeChunk) =>
-      writeZip(sources, async (bytes, fraction) => {
-        size += bytes.length;
-        assertWithinLimit('packageSize', size);
-        await writeChunk(bytes);
-        onProgress?.(fraction);
-        await yieldIfDue();
-      }),
+  const writeFile = async (compressedShare: number): Promise<PickedFile> => {
+    const uri = await data.files.createTemporaryUri(name);
+    const size = await writePackageFile(
+      data,
+      uri,
+      sources,
+      { ...estimate, compressedShare },
+      options,
     );
     return { uri, name, size };
-  } catch (error) {
-    await data.files.discardFile(uri);
+  };
+  return writeFile(estimate.compressedShare).catch((error: unknown) => {
+    // Long lines or notes can make the estimate too low.
+    if (error instanceof TargetSizeExceededError) return writeFile(1);
     throw error;
-  }
+  });
 }

@@ -28,15 +28,11 @@ export async function readZipFile(
   return readFileInChunks(fileSystem, uri, signal);
 }
 
-/** jszip's own decoder, which devices use, drops the characters that follow an invalid byte. */
-function decodeFileName(bytes: unknown): string {
-  return new TextDecoder().decode(bytes as Uint8Array);
-}
-
 /** Returns the entries of a zip without unpacking any. */
 export async function listZipEntries(archive: Uint8Array): Promise<JSZip.JSZipObject[]> {
-  // loadAsync visits every byte in one synchronous loop, so let the screen render before it.
-  await new Promise((resolve) => setTimeout(resolve, 0));
+  // jszip's own decoder, which devices use, drops the characters that follow an invalid byte.
+  const decoder = new TextDecoder();
+  const decodeFileName = (bytes: unknown): string => decoder.decode(bytes as Uint8Array);
   const zip = await JSZip.loadAsync(archive, { decodeFileName }).catch((cause: Error) => {
     const [reason] = REASON_PATTERNS.find(([, pattern]) => pattern.test(cause.message)) ?? [];
     throw new PackageError(reason ?? 'damaged', `Cannot load zip: ${cause.message}`, { cause });

@@ -6,6 +6,8 @@ const MEGABYTE = 1_000_000;
 /** Export and import check the same limits, so that every exported package can be imported. */
 export const PACKAGE_LIMITS = {
   packageSize: 400 * MEGABYTE,
+  /** Only a target for compression. Mail servers commonly accept 25 MB, and base64 adds 37%. */
+  emailSize: 18 * MEGABYTE,
   unpackedSize: 2000 * MEGABYTE,
   /** For `case.json` and each transcript's pages, which are parsed in memory. */
   jsonSize: 64 * MEGABYTE,
@@ -15,7 +17,10 @@ export const PACKAGE_LIMITS = {
   entryCount: 25_000,
 };
 
-export function assertWithinLimit(limitName: keyof typeof PACKAGE_LIMITS, value: number): void {
+export function assertWithinLimit(
+  limitName: Exclude<keyof typeof PACKAGE_LIMITS, 'emailSize'>,
+  value: number,
+): void {
   const limit = PACKAGE_LIMITS[limitName];
   if (value <= limit) return;
   throw new PackageError(limitName, `Package ${limitName} ${value} exceeds the limit ${limit}`, {

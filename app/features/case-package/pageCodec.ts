@@ -10,21 +10,34 @@ import { parseJson, parseValue } from './parseJson';
 // A package holds each transcript's parsed pages, one JSON object per row, and import never parses
 // the reporter's file. A later parser therefore cannot change the text that a range refers to.
 
-function isRising(numbers: readonly number[]): boolean {
-  return numbers.every((number, index) => number > (numbers[index - 1] ?? 0));
+function isLineNumberList(value: unknown): boolean {
+  return (
+    Array.isArray(value) &&
+    value.every((line, index) => Number.isInteger(line) && line > (value[index - 1] ?? 0)) &&
+    value.at(-1) <= MAX_LINE_NUMBER
+  );
 }
 
-// Parallel arrays are half the size of an object per line, and several times faster to validate.
+function isTextList(value: unknown): boolean {
+  return (
+    Array.isArray(value) &&
+    value.every((text) => typeof text === 'string') &&
+    !value.join('').includes('\0')
+  );
+}
+
+function isTimestampList(value: unknown): boolean {
+  return Array.isArray(value) && value.every((item) => item === null || typeof item === 'string');
+}
+
+// Parallel arrays are half the size of an object per line. Without a JIT, a predicate checks one
+// several times faster than z.array does.
 const pageSchema = z
   .object({
     page: z.int().nonnegative(),
-    lines: z
-      .array(z.number())
-      .min(1)
-      .refine((lines) => isRising(lines) && lines.every(Number.isInteger))
-      .refine((lines) => (lines.at(-1) ?? 0) <= MAX_LINE_NUMBER),
-    texts: z.array(z.string()).refine((texts) => !texts.join('').includes('\0')),
-    timestamps: z.array(z.string().nullable()).optional(),
+    lines: z.custom<number[]>(isLineNumberList),
+    texts: z.custom<string[]>(isTextList),
+    timestamps: z.custom<(string | null)[]>(isTimestampList).optional(),
     textBefore: textWithoutNul.optional(),
     textAfter: textWithoutNul.optional(),
     legend: z.object({ text: textWithoutNul, level: z.enum(RESTRICTION_LEVELS) }).optional(),
