@@ -13,6 +13,8 @@ const MAX_FOREIGN_PAGE_COUNT = 6;
 const MAX_UNNUMBERED_PAGE_RATIO = 4;
 /** A title and a row of column headings can stand above the numbered rows of an errata sheet. */
 const MAX_HEADING_ROW_COUNT = 2;
+const CERTIFICATE_ROW =
+  /^\s*(?:(?:[A-Z'’ ]{0,30}CERTIFICAT(?:E|ION)|(?:Reporter['’]s )?Certificate)(?: (?:OF|of) [A-Za-z ]+)?|C E R T I F I C A T [A-Z ]+)\s*$|\b(?:hereby (?:certify|CERTIFY)|HEREBY CERTIFY|I certify that the foregoing)\b/;
 const FRONT_OR_BACK_MATTER =
   /\b(?:COURT|CERTIFICAT\w+|INDEX|I N D E X|EXHIBITS?|E X H I B I T|APPEARANCES|ERRATA|DEPOSITION|DECLARATION|NOTICE OF|PROOF OF SERVICE|Attorneys? for|Certificate of|(?:I|hereby) (?:certify|declare))\b/;
 
@@ -29,7 +31,9 @@ export async function assignPageNumbers(
   if (!structure.printed) return countSheets(fragments, structure);
   const { side } = structure.printed;
   const pageNumbers = fragments.map(({ printedPage }, index) =>
-    isNumberLeftByCut(fragments, index, side) ? null : printedPage,
+    isNumberLeftByCut(fragments, index, side) || isPastedCertificate(fragments, index)
+      ? null
+      : printedPage,
   );
   const foreignIndexes = removeForeignNumbers(pageNumbers, fragments);
 
@@ -38,7 +42,7 @@ export async function assignPageNumbers(
   for (const [index, fragment] of fragments.entries()) {
     if (fragment.printedLabel !== null || foreignIndexes.has(index)) continue;
     if (pageNumbers[index] === null) {
-      if (!isAttachment(fragment)) unknownIndexes.push(index);
+      if (!isAttachment(fragment) && !isCertificate(fragment)) unknownIndexes.push(index);
       continue;
     }
     if (unknownIndexes.length > 0) {
@@ -111,6 +115,23 @@ function isAttachment({ textBefore, lines, extraLineCount }: PageFragment): bool
     lines[0]?.line === 1 &&
     isAttachmentText([...heading, ...lines.map(({ text }) => text)], extraLineCount)
   );
+}
+
+function isCertificate({ lines }: PageFragment): boolean {
+  if (lines[0]?.line !== 1 || lines.some(({ text }) => isSpeech(text))) return false;
+  // A long speech fills many pages. `includes` spares their lines the pattern.
+  const mayCertify = (text: string): boolean => text.includes('ertif') || text.includes('C');
+  return lines.some(({ text }) => mayCertify(text) && CERTIFICATE_ROW.test(text));
+}
+
+/**
+ * A reporter's certificate ends its volume. One that testimony follows was pasted in, so the number
+ * beside it can belong to the page that was cut there.
+ */
+function isPastedCertificate(fragments: readonly PageFragment[], index: number): boolean {
+  const next = fragments[index + 1];
+  if (!next || !isCertificate(fragments[index] as PageFragment)) return false;
+  return next.lines[0]?.line !== 1 || next.lines.some(({ text }) => isSpeech(text));
 }
 
 /** Counts up from `previous` and down from `next`. A fragment's page is known where the two agree. */

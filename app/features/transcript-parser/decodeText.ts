@@ -1,7 +1,10 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { CancellationError } from '@/data/core/errors';
+import { createYieldPoint, type YieldPoint } from '@/data/core/progress';
 import { TranscriptRejectionError } from './TranscriptRejectionError';
 
+// A device's TextDecoder is JavaScript, and takes up to 75 ms for this many bytes.
+const CHUNK_SIZE = 1024 * 1024;
 const SIGNATURE_LENGTH = 1024;
 // PDF allows bytes before its signature. The others are ZIP (DOCX), OLE (DOC) and RTF.
 const DOCUMENT_SIGNATURE = /%PDF-\d|^PK\x03\x04|^\xd0\xcf\x11\xe0|^(?:\xef\xbb\xbf)?\{\\rtf/;
@@ -14,27 +17,49 @@ const MAX_PREVIEW_ROW_LENGTH = 200;
  * byte-order mark selects UTF-16. Throws a TranscriptRejectionError: `notUtf8` if `convert` can
  * help, `unknownEncoding` if it did not, and `notTranscript` for a PDF or word-processor document.
  */
-export function decodeText(bytes: Uint8Array, { convert = false } = {}): string {
-  if (DOCUMENT_SIGNATURE.test(String.fromCharCode(...bytes.subarray(0, SIGNATURE_LENGTH)))) {
-    throw new TranscriptRejectionError(
-      'notTranscript',
-      'The content is a PDF or word-processor document',
-    );
-  }
-  const text = convert ? legacyHookDecode(bytes, 'windows-1252') : decodeUtf8(bytes);
-  // UTF-16 without a byte-order mark decodes without an error, with NUL as every other character.
-  if (text.includes('\0')) {
-    throw new TranscriptRejectionError('unknownEncoding', 'The decoded text contains NUL');
-  }
-  return text;
+export async function decodeText(
+  bytes: Uint8Array,
+  { convert = false, signal }: { convert?: boolean; signal?: AbortSignal } = {},
+): Promise<string> {
+  if (convert) return convertText(bytes);
+  assertNotDocument(bytes);
+  return requireNoNul(await decodeUtf8(bytes, createYieldPoint(signal)));
 }
 
-function decodeUtf8(bytes: Uint8Array): string {
-  try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-  } catch {
-    throw new TranscriptRejectionError('notUtf8', 'The bytes are not valid UTF-8');
+function convertText(bytes: Uint8Array): string {
+  assertNotDocument(bytes);
+  return requireNoNul(legacyHookDecode(bytes, 'windows-1252'));
+}
+
+function assertNotDocument(bytes: Uint8Array): void {
+  if (!DOCUMENT_SIGNATURE.test(String.fromCharCode(...bytes.subarray(0, SIGNATURE_LENGTH)))) return;
+  throw new TranscriptRejectionError(
+    'notTranscript',
+    'The content is a PDF or word-processor document',
+  );
+}
+
+/** UTF-16 without a byte-order mark decodes without an error, with NUL as every other character. */
+function requireNoNul(text: string): string {
+  if (!text.includes('\0')) return text;
+  throw new TranscriptRejectionError('unknownEncoding', 'The decoded text contains NUL');
+}
+
+async function decodeUtf8(bytes: Uint8Array, yieldIfDue: YieldPoint): Promise<string> {
+  const decoder = new TextDecoder('utf-8', { fatal: true });
+  let text = '';
+  for (let offset = 0; offset < bytes.length; offset += CHUNK_SIZE) {
+    const endOffset = offset + CHUNK_SIZE;
+    try {
+      text += decoder.decode(bytes.subarray(offset, endOffset), {
+        stream: endOffset < bytes.length,
+      });
+    } catch {
+      throw new TranscriptRejectionError('notUtf8', 'The bytes are not valid UTF-8');
+    }
+    await yieldIfDue();
   }
+  return text;
 }
 
 export interface ConversionPreview {
@@ -46,7 +71,7 @@ export interface ConversionPreview {
 
 /** Returns the rows that `decodeText` with `convert` changes. */
 export function previewConversion(bytes: Uint8Array): ConversionPreview {
-  const rows = decodeText(bytes, { convert: true })
+  const rows = convertText(bytes)
     .split(/[\r\n]+/)
     .filter((row) => NON_ASCII_CHARACTER.test(row));
   return {
@@ -66,10 +91,10 @@ export async function decodeWithConsent(
   confirmConversion: ConfirmConversion,
 ): Promise<string> {
   try {
-    return decodeText(bytes);
+    return await decodeText(bytes);
   } catch (error) {
     if (!(error instanceof TranscriptRejectionError && error.reason === 'notUtf8')) throw error;
     if (!(await confirmConversion(previewConversion(bytes)))) throw new CancellationError();
-    return decodeText(bytes, { convert: true });
+    return convertText(bytes);
   }
 }

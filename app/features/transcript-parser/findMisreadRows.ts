@@ -93,7 +93,7 @@ export async function findFalseLineRows(
     const [lastRow, previousRow] = [page?.at(-1)?.row, page?.at(-2)?.row];
     const isOutsideRun = lastRow && previousRow?.prefix.line !== lastRow.prefix.line - 1;
     for (const row of (isOutsideRun ? [...gap, lastRow] : gap).filter(couldBeMarginText)) {
-      signatures.add(getSignature(row.text));
+      signatures.add(getSignature(row));
     }
     if (
       previousRow &&
@@ -107,7 +107,7 @@ export async function findFalseLineRows(
   if (signatures.counts.size === 0) return falseRows;
 
   const isMarginText = (row: Row): boolean =>
-    couldBeMarginText(row) && signatures.getCount(getSignature(row.text)) > 1;
+    couldBeMarginText(row) && signatures.getCount(getSignature(row)) > 1;
   const marginRows: Row[] = [];
   await forEachInBatches(gaps, PAGE_BATCH_SIZE, yieldIfDue, (gap, gapIndex) => {
     const page = pages[gapIndex];

@@ -1,13 +1,8 @@
 import { forEachInBatches, PAGE_BATCH_SIZE } from '@/data/core/forEachInBatches';
 import type { YieldPoint } from '@/data/core/progress';
 import { getTextAfterPrefix } from './parseLinePrefix';
-import type { PageLayout, Row } from './parserTypes';
-import {
-  isExplicitForm,
-  readFirstLineNumbers,
-  readPrintedNumbers,
-  type PrintedNumber,
-} from './readMarginRow';
+import type { PageLayout, PrintedNumber, Row } from './parserTypes';
+import { isExplicitForm, readFirstLineNumbers, readPrintedNumbers } from './readMarginRow';
 import { getLastLine, getUsualLineCount } from './splitPages';
 import { Tally } from './Tally';
 

@@ -5,8 +5,8 @@ import {
   type NumbersByGap,
   type PageNumberCandidate,
 } from './findPageNumberCandidates';
-import type { PageLayout, Row } from './parserTypes';
-import { isExplicitForm, type PageNumberForm, type PrintedNumber } from './readMarginRow';
+import type { PageLayout, PageNumberForm, PrintedNumber, Row } from './parserTypes';
+import { isExplicitForm } from './readMarginRow';
 
 /** Numbers of one style that rise through the file. */
 export interface PageNumberSeries {

@@ -27,11 +27,11 @@ export async function findRunningRows(
   const recurrences = new Map<string, Recurrence>();
   // Most rows repeat a header or footer exactly, so each distinct text is classified once.
   const recurrencesByText = new Map<string, Recurrence | null>();
-  function getRecurrence(text: string): Recurrence | null {
-    if (text.length > MAX_MARGIN_ROW_LENGTH) return null;
-    const signature = getSignature(text);
+  function getRecurrence(row: Row): Recurrence | null {
+    if (row.text.length > MAX_MARGIN_ROW_LENGTH) return null;
+    const signature = getSignature(row);
     if (!recurrences.has(signature)) {
-      if (isSpeech(text)) return null;
+      if (isSpeech(row.text)) return null;
       recurrences.set(signature, createRecurrence());
     }
     return recurrences.get(signature) ?? null;
@@ -42,7 +42,7 @@ export async function findRunningRows(
     for (const row of gap) {
       let recurrence = recurrencesByText.get(row.text);
       if (recurrence === undefined) {
-        recurrence = getRecurrence(row.text);
+        recurrence = getRecurrence(row);
         recurrencesByText.set(row.text, recurrence);
       }
       if (!recurrence) continue;
@@ -73,9 +73,9 @@ export function isSpeech(text: string): boolean {
 }
 
 /** What stays the same from page to page. A row without letters keeps its digits: it may be a postcode. */
-export function getSignature(text: string): string {
-  const words = text.trimStart();
-  return words.replace(/[A-Za-z]/.test(words) ? /[\d\s]+/g : /\s+/g, '');
+export function getSignature(row: Row): string {
+  const words = row.text.trimStart();
+  return (row.signature ??= words.replace(/[A-Za-z]/.test(words) ? /[\d\s]+/g : /\s+/g, ''));
 }
 
 function createRecurrence(): Recurrence {

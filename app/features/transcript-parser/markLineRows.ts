@@ -1,4 +1,4 @@
-import { forEachInBatches, ROW_BATCH_SIZE } from '@/data/core/forEachInBatches';
+import { ROW_BATCH_SIZE } from '@/data/core/forEachInBatches';
 import type { YieldPoint } from '@/data/core/progress';
 import { MAX_LINE_NUMBER } from '@/data/core/transcriptText';
 import { isSpeech } from './findRunningRows';
@@ -50,18 +50,30 @@ export async function markLineRows(rows: readonly Row[], yieldIfDue: YieldPoint)
   let best = null as Sequence | null;
   let lastMarkerIndex = -1;
 
-  await forEachInBatches(rows, ROW_BATCH_SIZE, yieldIfDue, (row, rowIndex) => {
+  for (let rowIndex = 0; rowIndex < rows.length; rowIndex += 1) {
+    if (rowIndex % ROW_BATCH_SIZE === 0) await yieldIfDue();
+    const row = rows[rowIndex] as Row;
     row.isLine = false;
-    if (row.startsSheet) lastMarkerIndex = rowIndex;
-    if (row.prefix) {
+    if (!row.prefix) {
+      if (row.startsSheet || hasNumberAtEitherEnd(row.text)) lastMarkerIndex = rowIndex;
+      continue;
+    }
+    const prefixedRow = row as PrefixedRow;
+    const { line, endOffset } = row.prefix;
+    const bestPrefix: LinePrefix | undefined = best?.row.prefix;
+    if (best && bestPrefix?.line === line - 1 && bestPrefix.endOffset === endOffset) {
+      // The next number in the same column costs nothing, so no other sequence can do better.
+      const points: number = best.points + getRowPoints(prefixedRow);
+      best = bestByLineNumber[line] = { row: prefixedRow, rowIndex, points, previous: best };
+    } else {
+      if (row.startsSheet) lastMarkerIndex = rowIndex;
       const sequence = extendSequence(
-        row as PrefixedRow,
+        prefixedRow,
         rowIndex,
         best,
         bestByLineNumber,
         lastMarkerIndex,
       );
-      const { line } = row.prefix;
       const alternative = bestByLineNumber[line];
       if (
         !alternative ||
@@ -71,8 +83,8 @@ export async function markLineRows(rows: readonly Row[], yieldIfDue: YieldPoint)
       }
       if (sequence.points > (best?.points ?? 0)) best = sequence;
     }
-    if (row.prefix || hasNumberAtEitherEnd(row.text)) lastMarkerIndex = rowIndex;
-  });
+    lastMarkerIndex = rowIndex;
+  }
 
   for (let sequence = best; sequence; sequence = sequence.previous) {
     sequence.row.isLine = true;
@@ -92,11 +104,6 @@ function extendSequence(
   lastMarkerIndex: number,
 ): Sequence {
   const { prefix } = row;
-  const rowPoints = getRowPoints(row);
-  if (best?.row.prefix.line === prefix.line - 1 && best.row.prefix.endOffset === prefix.endOffset) {
-    return { row, rowIndex, points: best.points + rowPoints, previous: best };
-  }
-
   let previous = best;
   let points = (best?.points ?? 0) - getPageBreakCost(row, best, lastMarkerIndex);
   // Past line 25 nothing may be skipped: `28 Harbor Square` under the last line is an address.
@@ -111,7 +118,7 @@ function extendSequence(
     previous = candidate;
     points = candidatePoints;
   }
-  return { row, rowIndex, points: points + rowPoints, previous };
+  return { row, rowIndex, points: points + getRowPoints(row), previous };
 }
 
 function getRowPoints(row: PrefixedRow): number {

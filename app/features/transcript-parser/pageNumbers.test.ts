@@ -5,6 +5,7 @@ import {
   renderPleadingPage,
   renderTranscript,
 } from '../../../test/helpers/parserLayouts';
+import { UnknownPagesError } from './parseResult';
 
 function buildPage(page, firstLine = 1, lastLine = 25) {
   const [built] = buildPages({ pageCount: 1, firstPage: page });
@@ -194,6 +195,70 @@ describe('a file whose only numbers are stamps', () => {
 
   test('is not numbered past a jump in the stamps', async () => {
     expect(await parseWithFirstPage([12, 13, 14, 40, 41], 12)).toEqual(listPages([12, 13]));
+  });
+});
+
+describe.each([
+  ['Acme 1', (sheet) => `Acme ${sheet}`.padStart(60)],
+  ['Tab No. 1', (sheet) => `Tab No. ${sheet}`.padStart(60)],
+  ['doe.txt Page 1', (sheet) => `doe.txt      Page ${sheet}`],
+])('%s as the only number', (_, formatStamp) => {
+  const text = renderWithMargins([12, 13, 14], (_page, sheet) => `\f${formatStamp(sheet)}`);
+
+  test('is not taken as the page number', async () => {
+    await expect(parseText(text)).rejects.toBeInstanceOf(UnknownPagesError);
+  });
+
+  test('leaves the pages to be numbered from the typed one', async () => {
+    const { stretch } = await parseText(text).catch((error) => error);
+    const typedPageNumbers = { [stretch.id]: 12 };
+    expect(await parseLines(text, { typedPageNumbers })).toEqual(listPages([12, 13, 14]));
+  });
+});
+
+describe('a period in a page number', () => {
+  const renderWithPeriods = (pageNumbers) =>
+    renderWithMargins(pageNumbers, (page) => `\f${page.toLocaleString('de-DE').padStart(60)}`);
+
+  test('is a question: 2.201 is page 2201, or page 201 of volume 2', async () => {
+    const { readings } = await parseText(renderWithPeriods([2201, 2202])).catch((error) => error);
+    expect(readings.map(({ page }) => page)).toEqual([2201, 201]);
+  });
+
+  test('separates the volume in the reading that the user chooses', async () => {
+    const text = renderWithPeriods([2201, 2202]);
+    const { readings } = await parseText(text).catch((error) => error);
+    const { pages } = await parseText(text, 'doe.txt', { readingId: readings[1].id });
+    expect(pages.map(({ page }) => page)).toEqual([201, 202]);
+  });
+
+  test('separates thousands where the numbers pass 2.000', async () => {
+    const pageNumbers = [1999, 2000, 2001];
+    expect(await parseLines(renderWithPeriods(pageNumbers))).toEqual(listPages(pageNumbers));
+  });
+});
+
+describe('a certificate', () => {
+  const texts = ["REPORTER'S CERTIFICATE", 'I hereby certify that this is a true record.'];
+  const buildCertificate = (page) => ({
+    ...buildPage(page),
+    lines: buildPage(page).lines.map((line, index) => ({ ...line, text: texts[index] ?? '' })),
+  });
+
+  test('does not take the number of a page that was cut there', async () => {
+    const pages = [buildPage(11), buildCertificate(12), buildPage(40), buildPage(41)];
+    expect(await parseLines(renderTranscript(pages))).toEqual(listPages([11, 40, 41]));
+  });
+
+  test('does not take the only number between its neighbors', async () => {
+    const pages = [buildPage(11), buildCertificate(12), buildPage(13), buildPage(14)];
+    const text = renderTranscript(pages, { pagesWithoutNumber: [12] });
+    expect(await parseLines(text)).toEqual(listPages([11, 13, 14]));
+  });
+
+  test('keeps its own number after the testimony', async () => {
+    const pages = [buildPage(11), buildPage(12), buildCertificate(210)];
+    expect(await parseLines(renderTranscript(pages))).toEqual(listLines(pages));
   });
 });
 

@@ -10,6 +10,11 @@ const TIMESTAMP_PREFIX = new RegExp(
   String.raw`^[ \t]{0,20}[[(]?(${TIME_PATTERN})[\])]?(?:[ \t]{1,20}|(?<=:\d\d:\d\d))(?:(\d{3,6}):)?(\d\d?)(?![^ \t])`,
 );
 
+/** Rows share equal prefixes, which saves an object for each. The index is `endOffset * 100 + line`. */
+const plainPrefixes = new Array<LinePrefix | undefined>((MAX_INDENTATION + 3) * 100).fill(
+  undefined,
+);
+
 /** Reads what could be a line number, with the page number or time stamp that can precede it. */
 export function parseLinePrefix(text: string): LinePrefix | null {
   // Nearly every row has the plain form. Character codes read it faster than a pattern does.
@@ -24,14 +29,20 @@ export function parseLinePrefix(text: string): LinePrefix | null {
     const endOffset = indentation + (hasTwoDigits ? 2 : 1);
     const next = text[endOffset];
     if (next === ' ' || next === undefined || next === '\t') {
-      return line === 0 ? null : { line, page: null, timestamp: null, endOffset };
+      if (line === 0) return null;
+      return (plainPrefixes[endOffset * 100 + line] ??= {
+        line,
+        page: null,
+        timestamp: null,
+        endOffset,
+      });
     }
   }
   if (!text.includes(':')) return null;
-  const joined = JOINED_PREFIX.exec(text);
-  if (joined) return createPrefix(joined[0], joined[2], joined[1]);
   const stamped = TIMESTAMP_PREFIX.exec(text);
-  return stamped ? createPrefix(stamped[0], stamped[3], stamped[2], stamped[1]) : null;
+  if (stamped) return createPrefix(stamped[0], stamped[3], stamped[2], stamped[1]);
+  const joined = JOINED_PREFIX.exec(text);
+  return joined && createPrefix(joined[0], joined[2], joined[1]);
 }
 
 function createPrefix(

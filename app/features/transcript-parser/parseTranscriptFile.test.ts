@@ -1,7 +1,7 @@
 import { buildPages, buildPagesFromTexts } from '../../../test/helpers/fixtures';
 import { listLines, parseText, renderTranscript } from '../../../test/helpers/parserLayouts';
 import { CancellationError } from '@/data/core/errors';
-import { previewConversion } from './decodeText';
+import { decodeText, previewConversion } from './decodeText';
 import { assertImportableFile, parseTranscriptFile } from './parseTranscriptFile';
 
 const NOT_A_TRANSCRIPT = 'Not a court-reporter transcript (TXT with page/line numbers required)';
@@ -369,6 +369,11 @@ describe('rejections', () => {
     expect(listLines(parsed.pages)).toEqual(
       listLines((await parseText(transcript.replace('Nothing', 'Muñoz’s'))).pages),
     );
+  });
+
+  test('UTF-8 characters that span the chunks of a large file are decoded', async () => {
+    const text = '’'.repeat(800_000);
+    expect((await decodeText(Buffer.from(`\ufeff${text}`))) === text).toBe(true);
   });
 
   test('the conversion preview lists the rows with characters outside ASCII', () => {

@@ -59,8 +59,7 @@ export async function parseTranscriptFile(
   assertImportableFile({ name: fileName, size: bytes.length });
   const yieldIfDue = createYieldPoint(signal);
 
-  const text = decodeText(bytes, { convert });
-  await yieldIfDue();
+  const text = await decodeText(bytes, { convert, signal });
   const split = await splitRows(text, yieldIfDue);
   onProgress?.(0.3);
   const structure = await findPageStructure(split, readingId, yieldIfDue);

@@ -25,6 +25,9 @@ export interface Row {
   isLine: boolean;
   /** The row begins with the number of an entry in a list, such as an exhibit index. */
   isListEntry?: true;
+  /** Caches of `readPrintedNumbers` and `getSignature`, which several stages call for one row. */
+  printedNumbers?: readonly PrintedNumber[];
+  signature?: string;
 }
 
 export interface PrefixedRow extends Row {
@@ -63,4 +66,26 @@ export interface PageFragment {
   precedingSheetCount: number;
   firstRowNumber: number;
   lastRowNumber: number;
+}
+
+/** Where a number stands on its row. */
+export type PageNumberForm =
+  | 'joined' // 00012:01
+  | 'labelled' // Page 12
+  | 'margin' // alone, at the left margin
+  | 'centred' // alone
+  | 'rightAligned' // alone
+  | 'rowEnd' // Doe - direct      12
+  | 'rowStart' // 12 HARBOR REPORTING
+  | 'rowMiddle' // JORDAN DOE      12      03/03/2026
+  | 'firstLineEnd'; // at the right margin of line 1
+
+/** A number that could be a page number. */
+export interface PrintedNumber {
+  row: Row;
+  value: number;
+  form: PageNumberForm;
+  /** The `3-` of `3-1201`, or an empty string. */
+  volumePrefix: string;
+  isZeroPadded: boolean;
 }

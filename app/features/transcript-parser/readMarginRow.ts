@@ -1,30 +1,8 @@
 // What a row between two pages can print: a page number, a stamp or a page label.
 import { maxBy } from 'es-toolkit';
-import type { Row } from './parserTypes';
+import type { PageNumberForm, PrintedNumber, Row } from './parserTypes';
 
 export const MAX_MARGIN_ROW_LENGTH = 200;
-
-/** Where a number stands on its row. */
-export type PageNumberForm =
-  | 'joined' // 00012:01
-  | 'labelled' // Page 12
-  | 'margin' // alone, at the left margin
-  | 'centred' // alone
-  | 'rightAligned' // alone
-  | 'rowEnd' // Doe - direct      12
-  | 'rowStart' // 12 HARBOR REPORTING
-  | 'rowMiddle' // JORDAN DOE      12      03/03/2026
-  | 'firstLineEnd'; // at the right margin of line 1
-
-/** A number that could be a page number. */
-export interface PrintedNumber {
-  row: Row;
-  value: number;
-  form: PageNumberForm;
-  /** The `3-` of `3-1201`, or an empty string. */
-  volumePrefix: string;
-  isZeroPadded: boolean;
-}
 
 // `12`, `1,201`, `3-1201` or `III - 1201`. The groups are the volume prefix and the digits.
 const NUMBER = String.raw`((?:[IVX]{1,5}|\d\d?)(?: ?[-–] ?|[:/.](?=\d{4})))?(\d\d?[,.]\d{3}|\d{1,6})`;
@@ -52,6 +30,8 @@ const LABELLED_STAMP =
 // `ACME000123`, `Acme 000123`, `ACME 4410`, an appendix's `JA 123` or `A-123`, and an indented `000123`.
 const BATES_NUMBER =
   /\b(?!Page|PAGE)[A-Z][\w.-]{0,20}?(?:[ _-]?0\d{3,}|[A-Z_]\d{3,})\b|(?<=^|\s\s)(?!PAGE|TR|RT)[A-Z][A-Z_-]{1,20} \d{4,}$|\b(?:J\.?A\.?|S?ER|AR|App(?:x|endix)?\.?|APPX?\.?)[ -]?\d+\b|(?<![\w-])[A-HJ-UWYZ]-\d+$|\s{4}0\d{5,}$/g;
+// BATES_NUMBER is slow on a footer in capitals, whose phone number does not pass this test.
+const POSSIBLE_BATES_NUMBER = /0\d{3}|[A-Za-z._][ _-]?\d|- \d/;
 const BARE_BATES_NUMBER = /^0\d{5,}$/;
 const PLAIN_PAGE_NUMBER = /^(?:page )?\d{1,5}$/i;
 // `ii`, `45A`, `45.1` or `3-100`, alone or at the end of a header.
@@ -63,12 +43,13 @@ export function blankStamps(text: string): string {
   // The patterns skip the indentation, where each would otherwise be tried at every column.
   const words = text.trimStart();
   const indentation = text.slice(0, text.length - words.length);
-  if (PLAIN_PAGE_NUMBER.test(words)) return text;
+  if (PLAIN_PAGE_NUMBER.test(words) || !/\d/.test(words)) return text;
   const blank = (stamp: string): string => ' '.repeat(stamp.length);
   if (BARE_BATES_NUMBER.test(words)) return indentation.length > MAX_MARGIN_INDENT ? '' : text;
+  const unlabelled = words.replace(SHEET_STAMP, blank).replace(LABELLED_STAMP, blank);
+  const hasBatesNumber = POSSIBLE_BATES_NUMBER.test(unlabelled);
   return (
-    indentation +
-    words.replace(SHEET_STAMP, blank).replace(LABELLED_STAMP, blank).replace(BATES_NUMBER, blank)
+    indentation + (hasBatesNumber ? unlabelled.replace(BATES_NUMBER, blank) : unlabelled)
   ).trimEnd();
 }
 
@@ -82,7 +63,11 @@ export function isExplicitForm(form: PageNumberForm): boolean {
   return !form.startsWith('row') && form !== 'firstLineEnd';
 }
 
-export function readPrintedNumbers(row: Row): PrintedNumber[] {
+export function readPrintedNumbers(row: Row): readonly PrintedNumber[] {
+  return (row.printedNumbers ??= parsePrintedNumbers(row));
+}
+
+function parsePrintedNumbers(row: Row): PrintedNumber[] {
   if (row.text.length > MAX_MARGIN_ROW_LENGTH) return [];
   const rowText = blankStamps(row.text);
   const text = rowText.trimStart();

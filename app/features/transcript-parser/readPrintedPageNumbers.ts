@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { forEachInBatches, PAGE_BATCH_SIZE } from '@/data/core/forEachInBatches';
 import { collapseWhitespace } from '@/data/core/names';
 import type { YieldPoint } from '@/data/core/progress';
@@ -7,8 +8,8 @@ import { findPossibleSides, type PageNumberSide, type SideContext } from './find
 import { isSpeech } from './findRunningRows';
 import { getTextAfterPrefix } from './parseLinePrefix';
 import { AmbiguousReadingError } from './parseResult';
-import type { PageRows, Row } from './parserTypes';
-import { readPageLabel, type PageNumberForm } from './readMarginRow';
+import type { PageNumberForm, PageRows, Row } from './parserTypes';
+import { readPageLabel } from './readMarginRow';
 
 /** One reading of the file's page numbers. */
 export interface PrintedPageNumbers {
@@ -27,6 +28,10 @@ export interface PrintedPageNumbers {
 const MAX_ROWS_BETWEEN = 2;
 /** A shorter line, such as `A. Yes, that's correct.`, can stand at both citations. */
 const MIN_SAMPLE_LENGTH = 30;
+// A text editor prints `doe.txt  Page 1` on its own sheets, and a production stamps `Acme 12`. A
+// reporter's header has several words, or a wide gap before the number.
+const POSSIBLE_STAMP =
+  /\w\.(?:txt|asc|docx?|pdf|rtf)\b|^(?!(?:pa?ge?|p|tr|rt|proceedings|colloquy)\b)[a-z][\w.&'-]*(?: no\.| ?#)? \d+$/i;
 
 /** Returns the readings that fit the file and differ in a citation: none if it prints no numbers. */
 export async function readPrintedPageNumbers(
@@ -48,7 +53,25 @@ export async function readPrintedPageNumbers(
       else readings.push(reading);
     }
   }
-  return readings;
+  // Beside another series such a number is one reading to ask about. Alone, it is no evidence.
+  if (readings.every(isPossibleStamp)) return [];
+  return readings.flatMap((reading) => compact([reading, readAsVolumeAndPage(reading)]));
+}
+
+function isPossibleStamp({ numbers }: PrintedPageNumbers): boolean {
+  return numbers.every((number) => !number || POSSIBLE_STAMP.test(number.row.text.trimStart()));
+}
+
+/** `2.201` can be page 2201 or page 201 of volume 2, unless the numbers pass a multiple of 1,000. */
+function readAsVolumeAndPage(reading: PrintedPageNumbers): PrintedPageNumbers | null {
+  const volume = Math.floor((reading.numbers.find(Boolean)?.value ?? 0) / 1000);
+  const getPage = ({ value }: PageNumberCandidate): number => value - volume * 1000;
+  const hasVolume = (number: PageNumberCandidate): boolean =>
+    getPage(number) > 0 &&
+    number.row.text.includes(`${volume}.${String(getPage(number)).padStart(3, '0')}`);
+  if (volume === 0 || !reading.numbers.every((number) => !number || hasVolume(number))) return null;
+  const numbers = reading.numbers.map((number) => number && { ...number, value: getPage(number) });
+  return { ...reading, id: `${reading.id}-volume`, numbers };
 }
 
 /** Returns the only reading or the one with `readingId`. Throws an AmbiguousReadingError otherwise. */

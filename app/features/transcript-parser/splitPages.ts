@@ -1,4 +1,4 @@
-import { forEachInBatches, ROW_BATCH_SIZE } from '@/data/core/forEachInBatches';
+import { ROW_BATCH_SIZE } from '@/data/core/forEachInBatches';
 import type { YieldPoint } from '@/data/core/progress';
 import type { LineRows, PageLayout, PageRows, PrefixedRow, Row } from './parserTypes';
 import { Tally } from './Tally';
@@ -24,11 +24,13 @@ export async function splitPages(
   let pendingRows: Row[] = [];
   let unnumberedRowCount = 0;
 
-  await forEachInBatches(rows, ROW_BATCH_SIZE, yieldIfDue, (row) => {
+  for (let index = 0; index < rows.length; index += 1) {
+    if (index % ROW_BATCH_SIZE === 0) await yieldIfDue();
+    const row = rows[index] as Row;
     if (!row.isLine) {
       pendingRows.push(row);
       unnumberedRowCount += Math.ceil(row.text.length / COUNTED_ROW_LENGTH);
-      if (unnumberedRowCount <= MAX_UNNUMBERED_ROW_COUNT) return;
+      if (unnumberedRowCount <= MAX_UNNUMBERED_ROW_COUNT) continue;
       throw new TranscriptRejectionError(
         'notTranscript',
         `More than ${MAX_UNNUMBERED_ROW_COUNT} unnumbered rows precede row ${row.rowNumber}`,
@@ -37,7 +39,7 @@ export async function splitPages(
     const line: LineRows = { row: row as PrefixedRow, continuationRows: NO_ROWS };
     const { prefix } = line.row;
     // Nearly every line directly follows the one before it, which spares the call.
-    const isNextLine =
+    const isNextLine: boolean =
       pendingRows.length === 0 &&
       prefix.page === null &&
       prefix.line - 1 === previousLine?.row.prefix.line;
@@ -62,7 +64,7 @@ export async function splitPages(
     }
     previousLine = line;
     if (pendingRows.length > 0) pendingRows = [];
-  });
+  }
   gaps.push(pendingRows);
   return { pages, gaps };
 }

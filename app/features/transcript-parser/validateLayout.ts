@@ -31,7 +31,7 @@ export async function assertMostRowsAreLines(
     if (!page) return;
     lineCount += page.length;
     hasText ||= page.some(({ row }) => row.text.length > row.prefix.endOffset);
-    for (const { continuationRows } of page.filter(hasContinuationRows)) {
+    for (const { continuationRows } of listContinuedLines(page)) {
       unnumberedCount += continuationRows.filter(({ isListEntry }) => !isListEntry).length;
     }
   });
@@ -123,7 +123,7 @@ const OBSCURED_LINE_NUMBER = /^\s{0,20}\S{0,20}[^\d\s-](\d\d?)\s/;
 // that the page lacks.
 function findStrayRow(page: PageRows): Row | undefined {
   const hasLine = (line: number): boolean => page.some(({ row }) => row.prefix.line === line);
-  for (const { row: lineRow, continuationRows } of page.filter(hasContinuationRows)) {
+  for (const { row: lineRow, continuationRows } of listContinuedLines(page)) {
     const strayRow = continuationRows.find((row) => {
       const { prefix } = row;
       const nextLine = lineRow.prefix.line + 1;
@@ -140,8 +140,13 @@ function findStrayRow(page: PageRows): Row | undefined {
   return undefined;
 }
 
-function hasContinuationRows(line: LineRows): boolean {
-  return line.continuationRows.length > 0;
+function listContinuedLines(page: PageRows): LineRows[] {
+  const lines: LineRows[] = [];
+  for (let index = 0; index < page.length; index += 1) {
+    const line = page[index] as LineRows;
+    if (line.continuationRows.length > 0) lines.push(line);
+  }
+  return lines;
 }
 
 function isNumberedSpeech(row: Row): boolean {

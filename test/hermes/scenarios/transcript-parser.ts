@@ -1,4 +1,4 @@
-import { previewConversion } from '@/features/transcript-parser/decodeText';
+import { decodeText, previewConversion } from '@/features/transcript-parser/decodeText';
 import { recoverLegends } from '@/features/transcript-parser/legends/recoverLegends';
 import type {
   AmbiguousReadingError,
@@ -48,10 +48,28 @@ export async function runScenario({ compare }: ScenarioContext) {
   const { stretch } = (await parseText(stampedText).catch((error) => error)) as UnknownPagesError;
   compare('stamps only', await parseText(stampedText, { typedPageNumbers: { [stretch.id]: 7 } }));
 
+  const periodText = [2.201, 2.202].map((label) => `\f${label}\n${renderLines(1, 25)}`).join('');
+  compare(
+    'volume or thousands',
+    await parseText(periodText).catch((error: AmbiguousReadingError) => error.readings),
+  );
+  const pastedText = `0011\n${renderLines(1, 25)}0012\n1   CERTIFICATE\n2   I hereby certify\n0040\n${renderLines(1, 25)}`;
+  compare('pasted certificate', await parseText(pastedText));
+  for (const [firstRow, secondRow] of [
+    ['DEPOSITION OF', 'SAN DIEGO, CALIFORNIA'],
+    ['THE COURT:  We are here for a hearing.', 'DIRECT EXAMINATION'],
+  ]) {
+    const text = `0001\n1   ${firstRow}\n2   ${secondRow}\n${renderLines(3, 25)}`;
+    compare(`caption with ${secondRow}`, (await parseText(text)).caption);
+  }
+
   const windowsBytes = Uint8Array.from(
     `0001\n${renderLines(1, 25)}`.replace('Who', 'Ren\xe9\x92s'),
     (character) => character.charCodeAt(0),
   );
   compare('converted', await parseTranscriptFile('doe.txt', windowsBytes, { convert: true }));
+  const longText = '’'.repeat(400_000);
+  const decodedText = await decodeText(new TextEncoder().encode(`\ufeff${longText}`));
+  compare('a character across two chunks', decodedText === longText);
   compare('UTF-16', previewConversion(Uint8Array.of(0xff, 0xfe, 0xe9, 0, 0x19, 0x20)));
 }

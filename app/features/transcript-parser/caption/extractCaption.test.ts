@@ -20,6 +20,12 @@ test.each([
   ['SMITH,      ) DEPOSITION OF:\n  Plaintiff,  )\n  vs.       ) JORDAN DOE', 'Jordan Doe'],
   ['SMITH MARINE,     ) DEPOSITION OF\nHENRY SMITH,      ) JORDAN DOE', 'Jordan Doe'],
   ['DEPOSITION VIA REMOTE VIDEO CONFERENCE OF:\nJORDAN DOE, PH.D.', 'Jordan Doe'],
+  ['DEPOSITION OF ____________\nSANTA ROSA', null],
+  ['DEPOSITION OF\n\nSAN FRANCISCO, CALIFORNIA', null],
+  ['DEPONENT:\nNew York, NY 10007', null],
+  ['DEPOSITION OF\n____________\nJORDAN DOE', 'Jordan Doe'],
+  ['DEPOSITION OF JORDAN DOE, New York, New York', 'Jordan Doe'],
+  ['DEPOSITION OF JORDAN DOE, in person', 'Jordan Doe'],
   ['I N D E X\n7   Deposition of Mary Roe   29', null],
   ['EXHIBITS\n' + '\n'.repeat(24) + '7   Deposition of Mary Roe   29', null],
   ['DEPOSITION OF JORDAN DOE\nDEPOSITION OF MARY ROE', null],
@@ -106,6 +112,17 @@ test.each([
   ['HEARING ON MOTION FOR NEW TRIAL', 'hearing'],
 ])('proceeding of %j', (text, expectedProceeding) => {
   expect(readCaption(text).proceeding).toBe(expectedProceeding);
+});
+
+test.each([
+  ['hearing', 'We are here on the motion\nto suppress.'],
+  ['hearing', 'This is the time set for an\nevidentiary hearing.'],
+  ['hearing', "Today's hearing is about the injunction."],
+  ['trial', 'I ruled on that at the hearing in May.'],
+  ['trial', 'We are here for trial. This is a motion to strike?'],
+])('a witness under a general title is at a %s if the judge says %j', (expected, speech) => {
+  const text = `TRANSCRIPT OF PROCEEDINGS\nTHE COURT:  ${speech}\nDIRECT EXAMINATION`;
+  expect(readCaption(text).proceeding).toBe(expected);
 });
 
 test('a cover without line numbers is read too', () => {

@@ -29,6 +29,22 @@ const STOP_WORD =
 const NON_NAME_WORD =
   /^(?:the|of|inc|llc|llp|ltd|l\.l\.c|l\.p|co|corp|corporation|corporate|company|bank|county|city|state|department|hospital|university|group|services|representative|designee|custodian|person|witness|witnesses|plaintiffs?|defendants?|examination|exhibits?|deposition|direct|index|name|confidential|taken)\.?$/i;
 const ORGANIZATION_SUFFIX = /^, ?(?:inc|llc|llp|ltd|l\.l\.c|l\.p|n\.a|p\.c|corp)\b/i;
+const STATE_NAME =
+  'alabama|alaska|arizona|arkansas|california|colorado|connecticut|delaware|florida|georgia|hawaii|' +
+  'idaho|illinois|indiana|iowa|kansas|kentucky|louisiana|maine|maryland|massachusetts|michigan|' +
+  'minnesota|mississippi|missouri|montana|nebraska|nevada|new (?:hampshire|jersey|mexico|york)|' +
+  '(?:north|south) (?:carolina|dakota)|ohio|oklahoma|oregon|pennsylvania|puerto rico|rhode island|' +
+  'tennessee|texas|utah|vermont|(?:west )?virginia|washington|wisconsin|wyoming';
+// Without DC, MA, MD, MS, ND and PA, which are also degrees. Those count only before a ZIP code.
+const STATE_CODE =
+  'A[KLRZ]|C[AOT]|DE|FL|GA|HI|I[ADLN]|K[SY]|LA|M[EINOT]|N[CEHJMVY]|O[HKR]|RI|S[CD]|T[NX]|UT|V[AT]|W[AIVY]';
+// Words that a state follows are a city. In `JORDAN DOE, New York, New York` they are not.
+const STATE_SUFFIX = new RegExp(
+  String.raw`^, ?(?:(?:${STATE_NAME}|${STATE_CODE})(?=\.?$|\s\s| \d|[,;])(?!, (?:${STATE_NAME}|${STATE_CODE}|D\.?C)\b)|[a-z]{2} \d{5})`,
+  'i',
+);
+// `DEPOSITION OF ________`, on the same row. A row of its own can be the cover's ruled line.
+const BLANK_NAME = /^[ :]*_{3,}[ ,.]*(?:\n|$)/;
 // A name that `BY JORDAN DOE` or `THROUGH ITS DESIGNEE` follows is an organization's.
 const DESIGNEE_INTRODUCTION = new RegExp(
   String.raw`^,?\s*(?:by and through|through|by)\s+(?!(?:and|the|an?|mr|mrs|ms|his|her|counsel|agreement|notice|stipulation|subpoena|means|plaintiffs?|defendants?|interpreter|${DEPOSITION_MANNER})\b)\w`,
@@ -48,7 +64,9 @@ export function findDeponent(captionPages: readonly string[]): string | null {
     for (const introduction of NAME_INTRODUCTIONS) {
       const names = [...text.matchAll(introduction)]
         .filter(({ index }) => !OTHER_INTRODUCTION.test(text.slice(Math.max(0, index - 40), index)))
-        .flatMap((match) => readName(getTextAfter(text, match).replace(LEADING_WORDS, '')) ?? []);
+        .map((match) => getTextAfter(text, match))
+        .filter((textAfter) => !BLANK_NAME.test(textAfter))
+        .flatMap((textAfter) => readName(textAfter.replace(LEADING_WORDS, '')) ?? []);
       if (names.length > 0)
         return new Set(names.map(getSurname)).size === 1 ? (names[0] ?? null) : null;
     }
@@ -82,6 +100,7 @@ function readName(text: string): string | null {
   if (
     words.some((word) => NON_NAME_WORD.test(word)) ||
     ORGANIZATION_SUFFIX.test(rest) ||
+    STATE_SUFFIX.test(rest) ||
     SECOND_DEPONENT.test(rest) ||
     DESIGNEE_INTRODUCTION.test(`${rest} ${secondRow}`)
   )

@@ -1,7 +1,12 @@
+import { collapseWhitespace } from '@/data/core/names';
 import type { ProceedingKind, TranscriptPage } from '@/data/core/transcriptText';
 
 /** The jury comes in, or the first witness is called, within this many pages of most trial days. */
 const MAX_SCANNED_PAGE_COUNT = 80;
+/** The judge first speaks within this many pages after the caption. */
+const OPENING_PAGE_COUNT = 10;
+/** The last page of speech, and the certificate. */
+const CLOSING_PAGE_COUNT = 2;
 
 // A row that begins with the title: `JURY TRIAL, Volume VIII` or `(Trial - Jordan Doe)`.
 const TRIAL_TITLE =
@@ -23,8 +28,33 @@ const JUDGE_MARK = /^\s*THE COURT:/;
 // The reporter's own note, which counsel's talk of a future jury cannot match.
 const JURY_NOTE =
   /\([^)]*\b(?:jur(?:y|ors) (?:panel )?(?:(?:is|was|are|were) )?(?:not )?(?:enter|exit|return|retire|present|seated|excused|le(?:ft|aves?)|in\b|out\b)|presence of the jury)/i;
-const TRIAL_EVENT =
-  /\b(?:(?:bring (?:in|back)|members of|gentlemen of|presence of) the jury|bring the jur|jur(?:y|ors) (?:enter|exit|present|not present|in\b|out\b))|^\s*(?:DIRECT|CROSS)[ -]EXAMINATION/i;
+const JURY_EVENT =
+  /\b(?:(?:bring (?:in|back)|members of|gentlemen of|presence of) the jury|bring the jur|jur(?:y|ors) (?:enter|exit|present|not present|in\b|out\b))/i;
+const EXAMINATION_HEADING = /^\s*(?:DIRECT|CROSS)[ -]EXAMINATION/i;
+// How the court opens or closes a session. An earlier `Markman hearing` does not match.
+const SESSION_OPENING = String.raw`(?:(?:we(?: are|['’]re)|matter is|case is) (?:here|on|set|before the court)|(?:this is the|now is the) (?:time|date)|this is (?:an?|the)|comes? (?:on|before the court))`;
+const HEARING_ANNOUNCEMENT = new RegExp(
+  String.raw`\b${SESSION_OPENING} [^.?]{0,60}?\b(?:hearing|motions? (?:to|for)|sentencing)\b|\b(?:this|today['’]s) (?:\w+ )?hearing\b|\bhearing (?:is |was )?(?:adjourned|concluded)`,
+  'i',
+);
+const TRIAL_ANNOUNCEMENT = new RegExp(
+  String.raw`\b${SESSION_OPENING} (?:(?!hearing|motion)[^.?]){0,60}?(?<!pre-|new )\btrial\b|\bthis (?:bench )?trial\b|\bday (?:\w+ )?of (?:the )?(?:bench )?trial\b`,
+  'i',
+);
+
+/** True if the first or last pages call the session a hearing, and not a trial. */
+function isAnnouncedAsHearing(
+  pages: readonly Pick<TranscriptPage, 'lines'>[],
+  pageCount: number,
+): boolean {
+  const text = collapseWhitespace(
+    pages
+      .filter((_, index) => index < pageCount || index >= pages.length - CLOSING_PAGE_COUNT)
+      .flatMap(({ lines }) => lines.map((line) => line.text))
+      .join(' '),
+  );
+  return HEARING_ANNOUNCEMENT.test(text) && !TRIAL_ANNOUNCEMENT.test(text);
+}
 
 function hasJuryNote(pages: readonly Pick<TranscriptPage, 'lines'>[]): boolean {
   return pages
@@ -35,7 +65,8 @@ function hasJuryNote(pages: readonly Pick<TranscriptPage, 'lines'>[]): boolean {
 /**
  * Returns the kind of proceeding. A judge and a note about the jury show a trial, whatever words the
  * cover has. Otherwise the first of `captionPages` that states a kind decides. Under a general title
- * such as `Transcript of Proceedings`, a jury or an examination in `pages` shows a trial.
+ * such as `Transcript of Proceedings`, a jury in `pages` shows a trial, and so does an examination,
+ * unless the court calls the session a hearing.
  */
 export function findProceeding(
   captionPages: readonly string[],
@@ -43,7 +74,8 @@ export function findProceeding(
 ): ProceedingKind {
   const hasLine = (pattern: RegExp, pageCount: number): boolean =>
     pages.slice(0, pageCount).some(({ lines }) => lines.some(({ text }) => pattern.test(text)));
-  const hasJudge = hasLine(JUDGE_MARK, captionPages.length + 10);
+  const openingPageCount = captionPages.length + OPENING_PAGE_COUNT;
+  const hasJudge = hasLine(JUDGE_MARK, openingPageCount);
   if (hasJudge && hasJuryNote(pages)) return 'trial';
 
   let hasCourtTitle = false;
@@ -61,5 +93,7 @@ export function findProceeding(
     if (/\btrial\b/i.test(text)) return 'trial';
   }
   if (!hasCourtTitle && !hasJudge) return 'deposition';
-  return hasLine(TRIAL_EVENT, MAX_SCANNED_PAGE_COUNT) ? 'trial' : 'hearing';
+  if (hasLine(JURY_EVENT, MAX_SCANNED_PAGE_COUNT)) return 'trial';
+  const hasWitness = hasLine(EXAMINATION_HEADING, MAX_SCANNED_PAGE_COUNT);
+  return hasWitness && !isAnnouncedAsHearing(pages, openingPageCount) ? 'trial' : 'hearing';
 }

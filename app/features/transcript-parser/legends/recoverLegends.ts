@@ -24,7 +24,7 @@ export async function recoverLegends<Page extends TranscriptPage>(
   const yieldIfDue = createYieldPoint();
   let split: SplitRowsResult;
   try {
-    split = await splitRows(decodeText(originalBytes), yieldIfDue);
+    split = await splitRows(await decodeText(originalBytes), yieldIfDue);
   } catch (error) {
     // A file that is not text cannot be the source of `pages`, and holds no legends for them.
     if (error instanceof TranscriptRejectionError) return [...pages];
