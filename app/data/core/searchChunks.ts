@@ -2,7 +2,7 @@ import { getLineTag } from '@/data/exchanges/lineTags';
 import type { TaggedPage } from '@/data/exchanges/tagLines';
 import type { LinePosition } from '@/data/ranges/lineRange';
 import { createYieldPoint } from './progress';
-import { foldLines, splitIntoTokens } from './searchText';
+import { foldLines } from './searchText';
 import type { SpeakerRole } from './speakers';
 import type { TextSpan, TranscriptLine } from './transcriptText';
 
@@ -188,12 +188,4 @@ export async function splitIntoChunks(pages: readonly TaggedPage[]): Promise<Sea
     await yieldIfDue();
   }
   return chunks;
-}
-
-/** Returns the distinct tokens of `chunks`. */
-export function listTokens(chunks: readonly SearchChunk[]): string[] {
-  const text = chunks.map((chunk) => chunk.text.slice(0, chunk.ownLength)).join('');
-  // Removing repeated words first leaves the pattern a fifth of the text to read.
-  const distinctWords = [...new Set(text.split(' '))].join(' ');
-  return [...new Set(splitIntoTokens(distinctWords))];
 }

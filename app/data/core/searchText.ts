@@ -52,10 +52,7 @@ export function foldText(text: string): string {
 }
 
 function foldSpaces(text: string): string {
-  let foldedText = text;
-  // Without a JIT this is several times faster than a regular expression.
-  while (foldedText.includes('  ')) foldedText = foldedText.replaceAll('  ', ' ');
-  return foldedText.replaceAll('- ', '-');
+  return text.replace(/ {2,}/g, ' ').replaceAll('- ', '-');
 }
 
 /** Folds a line and appends what separates it from the next. A blank line gives an empty string. */

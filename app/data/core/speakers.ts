@@ -63,14 +63,16 @@ const POSSIBLE_MARK_WITHOUT_COLON = /^\s*(?:[QA]|[A-Z][A-Z ])/;
 
 /** Returns the speaker's label or the heading with which `text`, one line, starts. */
 export function findSpeakerMark(text: string): SpeakerMark | null {
-  if (!text.includes(':') && !POSSIBLE_MARK_WITHOUT_COLON.test(text)) return null;
+  const hasColon = text.includes(':');
+  if (!hasColon && !POSSIBLE_MARK_WITHOUT_COLON.test(text)) return null;
   const letterMark = LETTER_MARK.exec(text)?.[0];
   if (letterMark) {
     return { role: letterMark.includes('Q') ? 'question' : 'answer', endOffset: letterMark.length };
   }
-  const titledMark = TITLED_MARK.exec(text)?.[0];
+  const titledMark = hasColon && TITLED_MARK.exec(text)?.[0];
   if (titledMark) return { role: getLabelRole(titledMark), endOffset: titledMark.length };
   if (HEADING.test(text)) return { role: 'other', endOffset: 0 };
+  if (!hasColon) return null;
   const mixedCaseMark = MIXED_CASE_MARK.exec(text)?.[0];
   const label = mixedCaseMark ?? UNTITLED_MARK.exec(text)?.[0];
   if (!label) return null;

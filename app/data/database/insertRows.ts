@@ -34,10 +34,12 @@ export async function insertRows<Item>(
     const upsertClause = updatesExisting
       ? `ON CONFLICT (id) DO UPDATE SET ${assignments.join(',')}`
       : '';
+    const values: SqlValue[] = [];
+    for (const row of rows) values.push(...Object.values(row).map((value) => value ?? null));
     await transaction.run(
       `INSERT INTO ${table} (${columns.join(',')}) VALUES ${rows.map(() => placeholders).join(',')}
        ${upsertClause}`,
-      rows.flatMap((row) => Object.values(row).map((value) => value ?? null)),
+      values,
     );
   }
 }

@@ -20,11 +20,13 @@ function getCandidateSignature({ lines }: TranscriptPage, lineIndex: number): st
   const { line, text = '' } = lines[lineIndex] ?? {};
   if (line !== lineIndex + 1 || text.includes('\n') || SPEECH.test(text)) return null;
   const signature = getSignature(text);
-  // The rows of a table resemble each other, whereas a header differs from the lines below it.
-  const isTableRow = [1, 2].some(
-    (step) => getSignature(lines[lineIndex + step]?.text) === signature,
-  );
-  return /[A-Za-z]/.test(signature) && !isTableRow ? signature : null;
+  return /[A-Za-z]/.test(signature) ? signature : null;
+}
+
+/** The rows of a table resemble each other, whereas a header differs from the lines below it. */
+function isTableRow({ lines }: TranscriptPage, lineIndex: number): boolean {
+  const signature = getSignature(lines[lineIndex]?.text);
+  return [1, 2].some((step) => getSignature(lines[lineIndex + step]?.text) === signature);
 }
 
 function findRecurringSignatures(signatures: readonly (string | null)[]): Set<string> {
@@ -62,9 +64,13 @@ function classifySignatures(signatures: readonly (string | null)[]): boolean[] {
 export function countHeaderLines(pages: readonly TranscriptPage[]): number[] {
   let counts = pages.map(() => 0);
   for (let lineIndex = 0; lineIndex < MAX_HEADER_LINE_COUNT; lineIndex += 1) {
+    const signatures = pages.map((page, pageIndex) =>
+      counts[pageIndex] === lineIndex ? getCandidateSignature(page, lineIndex) : null,
+    );
+    if (findRecurringSignatures(signatures).size === 0) break;
     const isHeader = classifySignatures(
       pages.map((page, pageIndex) =>
-        counts[pageIndex] === lineIndex ? getCandidateSignature(page, lineIndex) : null,
+        signatures[pageIndex] && !isTableRow(page, lineIndex) ? signatures[pageIndex] : null,
       ),
     );
     counts = counts.map((count, pageIndex) => (isHeader[pageIndex] ? count + 1 : count));

@@ -24,6 +24,7 @@ const PROMPT_PHRASE =
   'do you (?:remember|recall|understand) (?:the|my) question';
 const ACKNOWLEDGMENT = 'okay|all right|right|yes|yeah|sure|(?:uh|mm|um) h[um]+|i see|thank you';
 const FILLER = "please|sir|ma'am|doctor|(?:mr|ms|mrs|dr) [a-z']+|and|so|well|now|just";
+const ASKING_PROMPT_WORDS = ['answer', 'question', 'sorry'];
 const PROMPT = new RegExp(`^(?:(?:${PROMPT_PHRASE}|${ACKNOWLEDGMENT}|${FILLER}) )+$`);
 
 /** Matches colloquy after which the witness goes on with the same answer. */
@@ -52,7 +53,8 @@ export function isPrompt(texts: readonly string[], turn: TextTurn): boolean {
   }
   const speech = getSpeech(texts, turn).toLowerCase();
   // "Right?" asks the witness to confirm something, unlike "Right."
-  if (speech.includes('?') && !/answer|question|sorry/.test(speech)) return false;
+  if (speech.includes('?') && !ASKING_PROMPT_WORDS.some((word) => speech.includes(word)))
+    return false;
   return PROMPT.test(
     `${speech
       .replaceAll('’', "'")

@@ -101,6 +101,12 @@ export async function findTurns(
   let resumedRole: TextTurn['role'] = 'other';
   for (let index = 0; index < texts.length; index += 1) {
     if (index % LINES_PER_YIELD === 0) await yieldIfDue();
+    const text = texts[index] as string;
+    // Most lines start in lower case, as no note does and only a label with a colon can.
+    if (openTurn && text.trimStart() >= 'a' && !text.includes(':')) {
+      openTurn.endIndex = index + 1;
+      continue;
+    }
     const noteEndIndex = findNoteEnd(texts, index);
     if (noteEndIndex !== null) {
       turns.push({ role: 'note', startIndex: index, endIndex: noteEndIndex, markLength: 0 });

@@ -37,8 +37,8 @@ function startsParagraph(texts: readonly string[], index: number, lineCount: num
   );
 }
 
-/** Returns one encoded tag for each of `texts`, the lines that are neither blank nor headers. */
-async function tagTexts(texts: readonly string[]): Promise<string[]> {
+/** Returns one character, an encoded tag, for each of `texts`, the lines that are neither blank nor headers. */
+async function tagTexts(texts: readonly string[]): Promise<string> {
   const yieldIfDue = createYieldPoint();
   const turns = await findTurns(texts, yieldIfDue);
   const exchanges = await findExchanges(texts, turns, yieldIfDue);
@@ -60,15 +60,19 @@ async function tagTexts(texts: readonly string[]): Promise<string[]> {
     tag.startsTurn = false;
     tag.startsPassage = false;
     const continuationTag = encodeLineTag(tag);
+    if (turnIndex % TURNS_PER_YIELD === 0) await yieldIfDue();
+    if (!hasParagraphs) {
+      tags.push(continuationTag.repeat(turn.endIndex - turn.startIndex - 1));
+      continue;
+    }
     let paragraphIndex = turn.startIndex;
     for (let index = turn.startIndex + 1; index < turn.endIndex; index += 1) {
-      tag.startsPassage = hasParagraphs && startsParagraph(texts, index, index - paragraphIndex);
+      tag.startsPassage = startsParagraph(texts, index, index - paragraphIndex);
       if (tag.startsPassage) paragraphIndex = index;
       tags.push(tag.startsPassage ? encodeLineTag(tag) : continuationTag);
     }
-    if (turnIndex % TURNS_PER_YIELD === 0) await yieldIfDue();
   }
-  return tags;
+  return tags.join('');
 }
 
 /**
@@ -79,23 +83,26 @@ export async function tagLines(pages: readonly TranscriptPage[]): Promise<Tagged
   const yieldIfDue = createYieldPoint();
   const headerCounts = countHeaderLines(pages);
   const texts: string[] = [];
-  // Null stands for the tag of the next of `texts`.
-  const tagsOfPages: (string | null)[][] = [];
+  // For each page, the indexes of its blank lines, and the end of its other lines in `texts`.
+  const layouts: { blankIndexes: number[]; endIndex: number }[] = [];
   for (const [pageIndex, { lines }] of pages.entries()) {
-    const tags: (string | null)[] = [];
-    for (let index = 0; index < lines.length; index += 1) {
+    const blankIndexes: number[] = [];
+    for (let index = headerCounts[pageIndex] as number; index < lines.length; index += 1) {
       const { text } = lines[index] as TranscriptLine;
-      const isHeader = index < (headerCounts[pageIndex] as number);
-      tags.push(isHeader ? HEADER_TAG : text.trim() === '' ? BLANK_TAG : null);
-      if (tags[index] === null) texts.push(text);
+      if (text.trim() === '') blankIndexes.push(index);
+      else texts.push(text);
     }
-    tagsOfPages.push(tags);
+    layouts.push({ blankIndexes, endIndex: texts.length });
     await yieldIfDue();
   }
   const textTags = await tagTexts(texts);
-  let textIndex = 0;
-  return pages.map((page, pageIndex) => ({
-    ...page,
-    lineTags: (tagsOfPages[pageIndex] ?? []).map((tag) => tag ?? textTags[textIndex++]).join(''),
-  }));
+  return layouts.map(({ blankIndexes, endIndex }, pageIndex) => {
+    let lineTags =
+      HEADER_TAG.repeat(headerCounts[pageIndex] as number) +
+      textTags.slice(layouts[pageIndex - 1]?.endIndex, endIndex);
+    for (const index of blankIndexes) {
+      lineTags = lineTags.slice(0, index) + BLANK_TAG + lineTags.slice(index);
+    }
+    return { ...(pages[pageIndex] as TranscriptPage), lineTags };
+  });
 }

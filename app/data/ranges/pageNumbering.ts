@@ -12,7 +12,12 @@ export function createPageNumbering({
   page,
   lines,
 }: Pick<TranscriptPage, 'page' | 'lines'>): PageNumbering {
-  return { page, lineMask: lines.reduce((mask, { line }) => mask | (1 << (line - 1)), 0) };
+  // Line numbers rise, so a page whose last number is its line count has every line.
+  const lineMask =
+    lines.at(-1)?.line === lines.length
+      ? 2 ** lines.length - 1
+      : lines.reduce((mask, { line }) => mask | (1 << (line - 1)), 0);
+  return { page, lineMask };
 }
 
 function hasLine(lineMask: number, line: number): boolean {

@@ -22,6 +22,7 @@ const LINE_SEPARATOR = '\f';
 
 export function toPageRow(storedPage: StoredPage): PageRow {
   const { page, lines } = storedPage;
+  const texts = lines.map(({ text }) => text);
   const numbering = createPageNumbering(storedPage);
   const lineNumbers = getLineNumbers(numbering);
   // The mask cannot express other numbering, and storing it anyway would shift citations.
@@ -29,11 +30,14 @@ export function toPageRow(storedPage: StoredPage): PageRow {
     throw new Error(`Invalid page ${page}: line numbers ${lines.map(({ line }) => line).join()}`);
   }
   const hasTimestamps = lines.some(({ timestamp }) => timestamp !== null);
+  const safeTexts = texts.join('').includes(LINE_SEPARATOR)
+    ? texts.map((text) => text.replaceAll(LINE_SEPARATOR, ' '))
+    : texts;
   return {
     page,
     line_mask: numbering.lineMask,
     line_tags: storedPage.lineTags,
-    line_texts: lines.map(({ text }) => text.replaceAll(LINE_SEPARATOR, ' ')).join(LINE_SEPARATOR),
+    line_texts: safeTexts.join(LINE_SEPARATOR),
     line_timestamps: hasTimestamps
       ? lines.map(({ timestamp }) => timestamp ?? '').join(LINE_SEPARATOR)
       : null,

@@ -1,6 +1,4 @@
-import { chunk as splitIntoBatches } from 'es-toolkit';
-import { createYieldPoint } from '@/data/core/progress';
-import { listTokens, splitIntoChunks, type SearchChunk } from '@/data/core/searchChunks';
+import { splitIntoChunks } from '@/data/core/searchChunks';
 import type { TaggedPage } from '@/data/exchanges/tagLines';
 import type { SqlTransaction } from '@/data/database/Database';
 import { insertRows } from '@/data/database/insertRows';
@@ -16,7 +14,12 @@ export const CHUNK_ID_STRIDE = 2 ** 20;
 // FTS5 cannot seek by a rowid that is bound as REAL.
 export const ROWID_RANGE = 'rowid BETWEEN CAST(? AS INTEGER) AND CAST(? AS INTEGER)';
 
-const CHUNKS_PER_TOKEN_BATCH = 250;
+// A scratch index lists a text's distinct tokens several times faster than JavaScript without a JIT.
+// The case's own index cannot serve, because reading its terms takes longer as the case grows.
+const TOKENIZER_SCHEMA = `
+CREATE VIRTUAL TABLE IF NOT EXISTS temp.tokenizer
+  USING fts5 (text, content = '', columnsize = 0, detail = none, tokenize = 'ascii');
+CREATE VIRTUAL TABLE IF NOT EXISTS temp.tokenizer_terms USING fts5vocab (tokenizer, row);`;
 
 export interface TranscriptLocator {
   caseId: string;
@@ -27,21 +30,22 @@ export function getChunkIdRange(firstKey: number, lastKey = firstKey): [number, 
   return [firstKey * CHUNK_ID_STRIDE, (lastKey + 1) * CHUNK_ID_STRIDE - 1];
 }
 
+/** Adds the tokens of the chunks in `idRange` to the vocabulary. */
 async function addTokens(
   transaction: SqlTransaction,
-  { tokens, tokenIndex }: SearchTables,
-  chunks: readonly SearchChunk[],
+  { chunks, tokens, tokenIndex }: SearchTables,
+  idRange: [number, number],
 ): Promise<void> {
-  const yieldIfDue = createYieldPoint();
-  let newTokenCount = 0;
-  for (const batch of splitIntoBatches(chunks, CHUNKS_PER_TOKEN_BATCH)) {
-    const { changes } = await transaction.run(
-      `INSERT OR IGNORE INTO ${tokens} (token) SELECT value FROM json_each(?)`,
-      [JSON.stringify(listTokens(batch))],
-    );
-    newTokenCount += changes;
-    await yieldIfDue();
-  }
+  await transaction.execute(TOKENIZER_SCHEMA);
+  await transaction.run(
+    `INSERT INTO temp.tokenizer (rowid, text)
+     SELECT 1, group_concat(text, ' ') FROM ${chunks} WHERE ${ROWID_RANGE}`,
+    idRange,
+  );
+  const { changes: newTokenCount } = await transaction.run(
+    `INSERT OR IGNORE INTO ${tokens} (token) SELECT term FROM temp.tokenizer_terms`,
+  );
+  await transaction.execute("INSERT INTO temp.tokenizer (tokenizer) VALUES ('delete-all')");
   // Tokens are never deleted, so the new ones have the highest ids.
   await transaction.run(
     `INSERT INTO ${tokenIndex} (rowid, token)
@@ -71,7 +75,7 @@ export async function indexTranscript(
      SELECT id, text FROM ${tables.chunks} WHERE ${ROWID_RANGE}`,
     idRange,
   );
-  await addTokens(transaction, tables, chunks);
+  await addTokens(transaction, tables, idRange);
 }
 
 export async function deleteTranscriptIndex(

@@ -70,6 +70,21 @@ test('invalid and incomplete files do not block the complete ones', async () => 
   expect(await listFileNames()).toEqual(['doe.txt']);
 });
 
+test('a checked file is imported without a second read', async () => {
+  await queue.addFiles([await createSource('doe.txt')]);
+  const readBytes = jest.spyOn(data.files.fileSystem, 'readBytes');
+  expect(await importReady()).toBe(1);
+  expect(readBytes).not.toHaveBeenCalled();
+});
+
+test('a file that is too large to keep in memory is read again for its import', async () => {
+  const padding = `${' '.repeat(1000)}\n`.repeat(5000);
+  await queue.addFiles([await createSource('doe.txt', buildDepositionText() + padding)]);
+  const readBytes = jest.spyOn(data.files.fileSystem, 'readBytes');
+  expect(await importReady()).toBe(1);
+  expect(readBytes).toHaveBeenCalledTimes(1);
+});
+
 test('300 files import with one action, and their items hold no pages', async () => {
   const names = Array.from({ length: 300 }, (_, index) => `volume-${index}.txt`);
   await queue.addFiles(await Promise.all(names.map((name) => createSource(name))));

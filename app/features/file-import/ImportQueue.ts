@@ -9,6 +9,7 @@ import { toSourceFile, type DownloadBatch, type SourceFile } from '@/features/st
 import { hasFailureReason } from '@/features/storage/StorageError';
 import { addChoices } from '@/features/transcript-import/readTranscriptFile';
 import type { ParseChoices } from '@/features/transcript-parser/parseResult';
+import { ParsedFileCache } from '@/features/transcript-import/readTranscriptFile';
 import { checkSourceFile, type SuggestOwner } from './checkSourceFile';
 import { createDeliveryItems, listDeliveredTranscripts } from './deliveryItems';
 import {
@@ -53,6 +54,7 @@ export class ImportQueue {
   /** Updated synchronously after a user action, and at most every PROGRESS_INTERVAL_MS otherwise. */
   readonly store = createStore<ImportQueueState>(() => ({ items: [], activity: null }));
 
+  readonly parsedFileCache = new ParsedFileCache();
   private readonly itemsById = new Map<string, ImportItem>();
   private activity: ImportActivity | null = null;
   private controller = new AbortController();
@@ -187,7 +189,12 @@ export class ImportQueue {
       reconnectOffers: new Map(),
       onReconnect: (connectionId) => void this.retryExpiredItems(connectionId),
     };
-    const options = { memoryLock: this.memoryLock, suggestOwner: this.suggestOwner, batch };
+    const options = {
+      memoryLock: this.memoryLock,
+      cache: this.parsedFileCache,
+      suggestOwner: this.suggestOwner,
+      batch,
+    };
     const yieldIfDue = createYieldPoint();
     for (const item of items) this.storeItem(item, { status: 'queued' });
     this.addSteps('checking', items.length);

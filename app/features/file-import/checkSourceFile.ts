@@ -11,7 +11,10 @@ import { suggestExhibitLabel } from '@/features/exhibits/exhibitLabels';
 import { assertExhibitSize, validateExhibitFile } from '@/features/exhibits/validateExhibitFile';
 import type { DownloadBatch } from '@/features/storage/sourceFile';
 import { checkTranscriptFile } from '@/features/transcript-import/checkTranscriptFile';
-import { assertTranscriptCandidate } from '@/features/transcript-import/readTranscriptFile';
+import {
+  assertTranscriptCandidate,
+  type ParsedFileCache,
+} from '@/features/transcript-import/readTranscriptFile';
 import { createDetailsDraft } from '@/features/transcripts/detailsDraft';
 import type { PickedFile } from '@/platform/fileSystem';
 import {
@@ -29,6 +32,7 @@ interface CheckOptions {
   batch: DownloadBatch;
   /** Held while a transcript or a zip is in memory. */
   memoryLock: Mutex;
+  cache: ParsedFileCache;
   suggestOwner: SuggestOwner;
   onProgress: (state: ItemState) => void;
 }
@@ -40,7 +44,7 @@ async function checkLocalFile(
   data: DataContext,
   { kind, delivery }: ItemIdentity,
   file: PickedFile,
-  { signal, memoryLock, suggestOwner, onProgress }: CheckOptions,
+  { signal, memoryLock, cache, suggestOwner, onProgress }: CheckOptions,
 ): Promise<CheckResult> {
   // A zip inside a zip is never unpacked, so that nesting cannot multiply the limits.
   const isZip = !delivery && (await isZipArchive(data, file));
@@ -67,7 +71,7 @@ async function checkLocalFile(
       await data.files.discardFile(file.uri);
       return { status: 'unpacked', files };
     }
-    const result = await checkTranscriptFile(data, file, { signal });
+    const result = await checkTranscriptFile(data, file, { signal, cache });
     if ('question' in result) return { status: 'question', file, question: result.question };
     const { summary } = result;
     const details = createDetailsDraft(summary.caption);

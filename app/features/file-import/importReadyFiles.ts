@@ -130,7 +130,11 @@ export async function importReadyFiles(
         return target.id;
       }
     }
-    const transcript = await importTranscript(data, { caseId, file, details }, { signal });
+    const transcript = await importTranscript(
+      data,
+      { caseId, file, details },
+      { signal, cache: queue.parsedFileCache },
+    );
     transcripts.push(transcript);
     return transcript.id;
   }

@@ -1,5 +1,4 @@
 import { sumBy } from 'es-toolkit';
-import type { ProgressOptions } from '@/data/core/progress';
 import { findSpeakerMark } from '@/data/core/speakers';
 import {
   countLines,
@@ -16,7 +15,7 @@ import {
   type UncitedStretch,
 } from '@/features/transcript-parser/parseResult';
 import { TranscriptRejectionError } from '@/features/transcript-parser/TranscriptRejectionError';
-import { readTranscriptFile, type TranscriptFile } from './readTranscriptFile';
+import { readTranscriptFile, type CacheOptions, type TranscriptFile } from './readTranscriptFile';
 
 const SAMPLE_LINE_COUNT = 5;
 const MAX_SAMPLE_LINE_LENGTH = 200;
@@ -48,7 +47,7 @@ export function countUncitedLines({ uncitedStretches }: TranscriptSummary): numb
 export async function checkTranscriptFile(
   data: DataContext,
   file: TranscriptFile,
-  options: ProgressOptions = {},
+  options: CacheOptions = {},
 ): Promise<{ summary: TranscriptSummary } | { question: FileQuestion }> {
   try {
     return { summary: await summarizeTranscriptFile(data, file, options) };
@@ -66,13 +65,15 @@ export async function checkTranscriptFile(
   }
 }
 
-/** Validates a file and keeps none of its pages, so that a batch holds one file at a time. */
+/** Validates a file. The summary keeps none of its pages, so that a batch's memory is bounded. */
 export async function summarizeTranscriptFile(
   data: DataContext,
   file: TranscriptFile,
-  options: ProgressOptions = {},
+  { cache, ...options }: CacheOptions = {},
 ): Promise<TranscriptSummary> {
-  const { caption, pages, uncitedStretches } = await readTranscriptFile(data, file, options);
+  const parsedFile = await readTranscriptFile(data, file, options);
+  cache?.add(file, parsedFile);
+  const { caption, pages, uncitedStretches } = parsedFile;
   // A substring can keep its whole source string in memory; a clone does not.
   return structuredClone({
     caption,

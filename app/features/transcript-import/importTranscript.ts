@@ -1,9 +1,8 @@
 import type { Transcript, TranscriptDetails } from '@/data/core/entities';
 import { throwIfCancelled } from '@/data/core/errors';
-import type { ProgressOptions } from '@/data/core/progress';
 import type { DataContext } from '@/data/dataContext';
 import { saveTranscript } from '@/features/transcripts/saveTranscript';
-import { readTranscriptFile, type TranscriptFile } from './readTranscriptFile';
+import { readTranscriptFile, type CacheOptions, type TranscriptFile } from './readTranscriptFile';
 
 interface TranscriptImport {
   caseId: string;
@@ -15,9 +14,9 @@ interface TranscriptImport {
 export async function importTranscript(
   data: DataContext,
   { caseId, file, details }: TranscriptImport,
-  options: ProgressOptions = {},
+  { cache, ...options }: CacheOptions = {},
 ): Promise<Transcript> {
-  const { bytes, pages } = await readTranscriptFile(data, file, options);
+  const { bytes, pages } = cache?.take(file) ?? (await readTranscriptFile(data, file, options));
   throwIfCancelled(options.signal);
   const transcript = await saveTranscript(data, {
     caseId,

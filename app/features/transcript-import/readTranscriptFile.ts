@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit';
 import type { ProgressOptions } from '@/data/core/progress';
 import type { DataContext } from '@/data/dataContext';
 import { isPdfHeader, toFileHeader } from '@/features/exhibits/validateExhibitFile';
@@ -25,11 +26,38 @@ export function assertTranscriptCandidate(file: { name: string; size: number | n
   assertImportableFile(file);
 }
 
+export type ParsedFile = ParseResult & { bytes: Uint8Array };
+
+/** About 15 depositions. Parsed pages take several times the file's size in memory. */
+const MAX_CACHED_SIZE = 5_000_000;
+
+/** Keeps the first files of a batch from their check to their import, which saves parsing them twice. */
+export class ParsedFileCache {
+  // New choices make a new TranscriptFile object, so an entry never outlives its answers.
+  private readonly parsedFiles = new Map<TranscriptFile, ParsedFile>();
+
+  add(file: TranscriptFile, parsedFile: ParsedFile): void {
+    const size = sumBy([...this.parsedFiles.values(), parsedFile], ({ bytes }) => bytes.length);
+    if (size <= MAX_CACHED_SIZE) this.parsedFiles.set(file, parsedFile);
+  }
+
+  /** Returns and removes the entry of `file`. */
+  take(file: TranscriptFile): ParsedFile | undefined {
+    const parsedFile = this.parsedFiles.get(file);
+    this.parsedFiles.delete(file);
+    return parsedFile;
+  }
+}
+
+export interface CacheOptions extends ProgressOptions {
+  cache?: ParsedFileCache;
+}
+
 export async function readTranscriptFile(
   data: DataContext,
   { name, uri, choices }: TranscriptFile,
   options: ProgressOptions,
-): Promise<ParseResult & { bytes: Uint8Array }> {
+): Promise<ParsedFile> {
   // The size that a picker or a server reports can be missing or wrong.
   assertTranscriptCandidate({ name, size: await data.files.fileSystem.getSize(uri) });
   const bytes = await data.files.fileSystem.readBytes(uri);

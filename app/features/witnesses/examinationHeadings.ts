@@ -25,11 +25,13 @@ export type ExaminationHeading =
   | { type: 'deposition'; name: string | null }
   | { type: 'dismissal' };
 
+/** Every heading that names a kind of examination or an examiner has one of these. */
+const EXAMINATION_KEYWORDS = 'XAM|Exam|X A|DIRECT|CROSS|VOIR|BY |By |(by '.split('|');
 /**
- * Every heading has one of these, in any letter case, and most other lines have none. Some lack their
- * first letters, because `indexOf` stops at each occurrence of the first character.
+ * Every heading that calls or dismisses a witness has one of these, in any letter case. Some lack
+ * their first letters, because `indexOf` stops at each occurrence of the first character.
  */
-const KEYWORDS = 'xam|x a|cross|direct|voir|worn|ffirm|witness|stand|position|down|by '.split('|');
+const WITNESS_KEYWORDS = 'worn|ffirm|witness|sume|position|down'.split('|');
 
 const CONTINUATION = String.raw`\(?(?:continued|continuing|cont(?:['’]d|\.)|resum(?:ed|es|ing))\)?`;
 const KIND_HEADING = new RegExp(
@@ -76,12 +78,11 @@ function readName(text: string): string | null {
 }
 
 function readKindHeading(text: string): ExaminationHeading | null {
-  const match = KIND_HEADING.exec(text);
+  const match = /EXAMINATION|Examination|DIRECT|CROSS|VOIR/.test(text) && KIND_HEADING.exec(text);
   if (!match) return null;
   const [, kindWord = '', nameText, label] = match;
   // A wrapped sentence can end in `cross-examination.` or `Direct.`, even in capitals.
   if (!/^[A-Z]/.test(text) || (text.endsWith('.') && !/cont\.$/i.test(text))) return null;
-  if (!/EXAMINATION|Examination|DIRECT|CROSS|VOIR/.test(text)) return null;
   const name = nameText === undefined ? null : readName(nameText);
   if (nameText !== undefined && name === null) return null;
   return {
@@ -127,20 +128,28 @@ function readWitnessHeading(
   return isUnnamedOath ? { type: 'witness', name: null, precedingLineCount: 0 } : null;
 }
 
-/** Returns the indexes of the lines that can hold a heading. */
-export function findKeywordLineIndexes(lines: readonly HeadingLine[]): Set<number> {
+/** Returns the indexes of the lines that can hold a heading. A deposition has no witness headings. */
+export function findKeywordLineIndexes(
+  lines: readonly HeadingLine[],
+  isDeposition: boolean,
+): Set<number> {
   // Without a JIT, searching the whole text is several times faster than a pattern for each line.
-  const texts = lines.map(({ text }) => text.toLowerCase());
+  const texts = lines.map(({ text }) => text);
   const wholeText = texts.join('');
   let endOffset = 0;
   const endOffsets = texts.map((text) => (endOffset += text.length));
   const indexes = new Set<number>();
-  for (const keyword of KEYWORDS) {
-    let offset = wholeText.indexOf(keyword);
-    for (; offset >= 0; offset = wholeText.indexOf(keyword, offset + 1)) {
+  function addMatches(text: string, keyword: string): void {
+    let offset = text.indexOf(keyword);
+    for (; offset >= 0; offset = text.indexOf(keyword, offset + 1)) {
       indexes.add(findFirstIndex(lines.length, (index) => (endOffsets[index] as number) > offset));
     }
   }
+  for (const keyword of EXAMINATION_KEYWORDS) addMatches(wholeText, keyword);
+  if (isDeposition) return indexes;
+  // U+0130 is the only letter whose lower case is longer, which would shift the offsets.
+  const lowerCaseText = wholeText.replaceAll('İ', 'I').toLowerCase();
+  for (const keyword of WITNESS_KEYWORDS) addMatches(lowerCaseText, keyword);
   return indexes;
 }
 

@@ -1,7 +1,7 @@
 import { EXAMINATION_KINDS, type Examination, type ExaminationKind } from '@/data/core/entities';
 import { getWitnessKey } from '@/data/core/names';
 import { createYieldPoint } from '@/data/core/progress';
-import type { ProceedingKind } from '@/data/core/transcriptText';
+import type { ProceedingKind, TranscriptLine } from '@/data/core/transcriptText';
 import { getLineTag, isContentRole } from '@/data/exchanges/lineTags';
 import type { TaggedPage } from '@/data/exchanges/tagLines';
 import { createLineRange, type LinePosition } from '@/data/ranges/lineRange';
@@ -63,7 +63,7 @@ class DraftBuilder {
   }
 
   addTestimony({ role, startsTurn }: Line, index: number): void {
-    let current = this.drafts.at(-1);
+    let current = this.drafts[this.drafts.length - 1];
     const startsQuestion = role === 'question' && startsTurn;
     if (!current || current.isDismissed) {
       if (!startsQuestion) return;
@@ -169,10 +169,11 @@ class DraftBuilder {
 function listContentLines(pages: readonly TaggedPage[]): Line[] {
   const contentLines: Line[] = [];
   for (const { page, lines, lineTags } of pages) {
-    lines.forEach(({ line, text }, index) => {
+    for (let index = 0; index < lines.length; index += 1) {
+      const { line, text } = lines[index] as TranscriptLine;
       const { role, startsTurn } = getLineTag(lineTags, index);
       if (isContentRole(role)) contentLines.push({ page, line, text, role, startsTurn });
-    });
+    }
   }
   return contentLines;
 }
@@ -189,7 +190,7 @@ export async function findExaminations(
   const yieldIfDue = createYieldPoint();
   const isDeposition = proceeding === 'deposition';
   const lines = listContentLines(pages);
-  const keywordLineIndexes = findKeywordLineIndexes(lines);
+  const keywordLineIndexes = findKeywordLineIndexes(lines, isDeposition);
   const builder = new DraftBuilder(isDeposition);
   for (let index = 0; index < lines.length; index += 1) {
     const line = lines[index] as Line;

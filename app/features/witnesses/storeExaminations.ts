@@ -54,6 +54,7 @@ function excludeRanges(
   excludedRanges: readonly LineRange[],
   pages: readonly TaggedPage[],
 ): PrintedExamination[] {
+  if (excludedRanges.length === 0) return [...examinations];
   const numbering = pages.map(createPageNumbering);
   const mergedRanges = mergeOverlaps(excludedRanges);
   return examinations.flatMap((examination) =>
