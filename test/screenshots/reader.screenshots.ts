@@ -196,3 +196,16 @@ test('the margin, and six overlapping designations', async ({ page }) => {
   }
   await captureScreenshot(page, 'reader-six-bars');
 });
+
+test("a code's incomplete designations", async ({ page }) => {
+  await openSampleTranscript(page);
+  await tapLine(page, '22:2');
+  await tapControl(page, 'Designate');
+  await tapControl(page, 'Damages');
+  await tapControl(page, 'Dismiss');
+  await tapControl(page, 'Back');
+  await tapControl(page, /^Damages/);
+  await tapControl(page, /^Incomplete/, 'checkbox');
+  await expect(page.getByRole('button', { name: /^Extend to 22:1/ })).toBeVisible();
+  await captureScreenshot(page, 'issue-testimony-incomplete');
+});
