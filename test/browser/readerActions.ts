@@ -89,6 +89,15 @@ export async function openTool(page, name) {
   await tapControl(page, name);
 }
 
+/** Presses a tool of the selection bar, which on a narrow screen can be under More. */
+export async function tapSelectionTool(page, name) {
+  const selectionBar = getSelectionBar(page);
+  await expect(selectionBar).toBeVisible();
+  const tool = selectionBar.getByRole('button', { name, exact: true });
+  if (!(await tool.isVisible())) await tapControl(page, 'More');
+  await tapControl(page, name);
+}
+
 /** Returns the reading position with the time at which the page showed it. */
 export function readPosition(page) {
   return getPositionButton(page).evaluate((button) => {

@@ -8,6 +8,7 @@ import {
   openSampleTranscript,
   scrollByWheel,
   tapLine,
+  tapSelectionTool,
 } from '../browser/readerActions';
 import { generatePdfPreview, leavePreview, waitForPdfPreview } from '../browser/reportActions';
 import { captureLoadStates } from './captureLoadStates';
@@ -97,7 +98,7 @@ test('impeachment slide', async ({ page }) => {
   await goToLine(page, '22:1');
   await tapLine(page, '22:1');
   await tapLine(page, '22:4');
-  await tapControl(page, 'Slide');
+  await tapSelectionTool(page, 'Slide');
   await waitForPdfPreview(page);
   await captureScreenshot(page, 'report-slide');
 
@@ -107,7 +108,7 @@ test('impeachment slide', async ({ page }) => {
   await expect(getLine(page, '22:4')).toBeHidden();
   const listBox = await getListBox(page);
   await page.touchscreen.tap(listBox.x + listBox.width / 2, listBox.y + listBox.height / 3);
-  await tapControl(page, 'Slide');
+  await tapSelectionTool(page, 'Slide');
   await expect(page.getByText(/too long to read on one slide/)).toBeVisible();
   await captureScreenshot(page, 'report-slide-too-long');
 });

@@ -1,6 +1,11 @@
 import { expect, test } from '@playwright/test';
 import { openSampleCase, tapControl } from '../browser/previewActions';
-import { goToLine, openSampleTranscript, tapLine } from '../browser/readerActions';
+import {
+  goToLine,
+  openSampleTranscript,
+  tapLine,
+  tapSelectionTool,
+} from '../browser/readerActions';
 import { waitForPdfPreview } from '../browser/reportActions';
 import { captureScreenshot } from './captureScreenshot';
 import { enterAuthorName } from '../browser/mergeActions';
@@ -50,7 +55,7 @@ test('restrictions', async ({ page }) => {
   await tapLine(page, '22:15');
   await captureScreenshot(page, 'restriction-reader');
 
-  await tapControl(page, 'Slide');
+  await tapSelectionTool(page, 'Slide');
   await waitForPdfPreview(page);
   await captureScreenshot(page, 'restriction-slide');
   await tapControl(page, 'Share');
