@@ -1,3 +1,4 @@
+import { listReplacedVersions } from '@/data/repositories/replacedVersionRepository';
 import { loadCaseContents } from '@/features/case-package/caseContents';
 import { importCasePackage } from '@/features/case-package/importCasePackage';
 import { openCasePackage } from '@/features/case-package/openCasePackage';
@@ -6,7 +7,10 @@ import { summarizeMerge } from '@/features/merging/describeMerge';
 import { readIncomingCase } from '@/features/merging/incomingCase';
 import { computeMerge, planMerge } from '@/features/merging/planMerge';
 import { getRecordType, indexRecords, RECORD_TYPES } from '@/features/merging/recordTypes';
+import { applyReplacement } from '@/features/transcript-replace/applyReplacement';
+import { planReplacement, planRestoration } from '@/features/transcript-replace/planReplacement';
 import { exportPackageBytes } from './casePackages';
+import { buildTranscriptText } from './fixtures';
 import { createPickedFile } from './importFiles';
 import { createTestData } from './testData';
 
@@ -53,6 +57,23 @@ export async function mergeBytes(copy, bytes, { choose, resolve } = {}) {
 
 export async function sendReview(sender, recipient, { choose, resolve, ...options } = {}) {
   return mergeBytes(recipient, await exportCopy(sender, options), { choose, resolve });
+}
+
+/** Accepts each suggested range, and deletes the ranges that have none. */
+function applyWithSuggestions(data, plan) {
+  const resolutions = plan.matches.map(({ record, match }) => [record.id, match.range ?? 'delete']);
+  return applyReplacement(data, plan, new Map(resolutions));
+}
+
+export async function replaceText({ data }, transcriptId, pages) {
+  const file = await createPickedFile(data, 'final.txt', buildTranscriptText(pages));
+  await applyWithSuggestions(data, await planReplacement(data, transcriptId, file));
+}
+
+/** Undoes the last Replace, if there was one. */
+export async function restoreText({ data }, transcriptId) {
+  const [version] = await listReplacedVersions(data.database, transcriptId);
+  if (version) await applyWithSuggestions(data, await planRestoration(data, version));
 }
 
 export function loadCopy({ data, caseId }) {

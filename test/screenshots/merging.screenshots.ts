@@ -1,5 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { openDataContext } from '@/data/dataContext';
+import { formatCitation } from '@/data/ranges/lineRange';
 import { getPages } from '@/data/repositories/transcriptTextRepository';
 import { deleteDesignations, editDesignation } from '@/features/annotations/designationActions';
 import { loadCaseContents } from '@/features/case-package/caseContents';
@@ -12,6 +13,7 @@ import { writeTemporaryFile } from '../../dev/sample-case/writeTemporaryFile';
 import { exportForExpert, openPackageFile } from '../browser/mergeActions';
 import { setDatabaseMode, tapControl } from '../browser/previewActions';
 import { getPositionButton, goToLine, openTool, tapLine } from '../browser/readerActions';
+import { buildFinalVersion, editTestimony, pickNewVersion } from '../browser/replaceActions';
 import { addDesignation, addIssueCode, addMarkup, addTranscript } from '../helpers/fixtures';
 import { deleteTranscript } from '@/features/transcripts/deleteTranscript';
 import { captureScreenshot } from './captureScreenshot';
@@ -61,6 +63,14 @@ async function reviewDoe(data, caseId, doe, { designations }) {
   await addDesignation(data, doe.id, code.id, '22:3-22:6', { note: 'Half the rated pressure.' });
   await addMarkup(data, doe.id, 'highlight', '23:4');
   await addMarkup(data, doe.id, 'note', '24:7', 'Ask for the test protocol.');
+}
+
+/** Accepts each suggestion, and taps the button named `removalName` for the other ranges. */
+async function decideRanges(page, removalName) {
+  for (const name of [/^Use \d/, removalName]) {
+    const buttons = page.getByRole('button', { name });
+    while ((await buttons.count()) > 0) await buttons.first().tap();
+  }
 }
 
 test('merge a review', async ({ page }) => {
@@ -135,4 +145,32 @@ test('merge work on other texts', async ({ page }) => {
   await captureScreenshot(page, 'merge-other-texts');
   await tapControl(page, /^On another version/);
   await captureScreenshot(page, 'merge-moved-ranges');
+});
+
+test('merge work on a replaced version', async ({ page }) => {
+  const packageFile = await exportForExpert(page);
+  const review = await createReview(packageFile, 'reviewFile', async (data, _, doe, contents) => {
+    for (const { transcriptId, range } of contents.designations) {
+      if (transcriptId !== doe.id || ![22, 30].includes(range.start.page)) continue;
+      await addMarkup(data, doe.id, 'note', formatCitation(range), 'Ask for the test protocol.');
+    }
+  });
+  await tapControl(page, /^Smith v. Acme/);
+  await pickNewVersion(page, buildFinalVersion(editTestimony));
+  await decideRanges(page, /^Delete .*\d$/);
+  await tapControl(page, 'Replace');
+  await expect(page.getByRole('button', { name: 'Undo', exact: true })).toBeVisible();
+  await tapControl(page, 'Back');
+
+  await openPackageFile(page, review);
+  await expect(page.getByText(/^Place or leave out/)).toBeVisible();
+  await captureScreenshot(page, 'merge-ranges-to-place');
+  await tapControl(page, 'Place the Ranges');
+  await captureScreenshot(page, 'merge-place-ranges');
+  await decideRanges(page, /^Leave out /);
+  await captureScreenshot(page, 'merge-ranges-placed');
+  await tapControl(page, 'Done');
+  await tapControl(page, /^Merge \d+ Change/);
+  await expect(page.getByText(/^Merged \d+ change/).first()).toBeVisible();
+  await captureScreenshot(page, 'merge-done');
 });

@@ -1,5 +1,6 @@
 import type { SqlReader, SqlTransaction } from '@/data/database/Database';
 import { insertRows } from '@/data/database/insertRows';
+import { formatCitation, type LineRange } from '@/data/ranges/lineRange';
 
 /** The edits that one copy of a case made between two exchanges. */
 export interface Revision {
@@ -96,4 +97,27 @@ export async function changeVersionRows(
     transcript_id: row.transcriptId,
     content: row.content,
   }));
+}
+
+/**
+ * Moves the range fingerprints of stored versions, so that a move does not count as an edit. A
+ * fingerprint other than `before` predates an edit, and is blanked so that it cannot equal `after`.
+ */
+export async function moveRangeFingerprints(
+  transaction: SqlTransaction,
+  moves: readonly { id: string; before: LineRange; after: LineRange }[],
+): Promise<void> {
+  const rows = moves.map(({ id, before, after }) => [
+    id,
+    formatCitation(before),
+    formatCitation(after),
+  ]);
+  await transaction.run(
+    `UPDATE record_versions
+     SET content = json_set(content, '$.fingerprints.range',
+       iif(content ->> '$.fingerprints.range' = move.value ->> 1, move.value ->> 2, ''))
+     FROM json_each(?) AS move
+     WHERE record_id = move.value ->> 0 AND json_type(content, '$.fingerprints') = 'object'`,
+    [JSON.stringify(rows)],
+  );
 }

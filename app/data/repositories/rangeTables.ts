@@ -29,7 +29,10 @@ export interface RangeChanges {
   deletedIds: string[];
 }
 
-/** Applies `changes` and inserts `restoredRows`. Returns the deleted rows, for a later call. */
+/**
+ * Applies `changes`, and inserts those of `restoredRows` that a merge has not brought back since.
+ * Returns the deleted rows, for a later call.
+ */
 export async function changeRangeRows(
   transaction: SqlTransaction,
   table: RangeTable,
@@ -45,6 +48,11 @@ export async function changeRangeRows(
     await updateRow(transaction, table, id, toRangeColumns(range));
     await yieldIfDue();
   }
-  await insertRows(transaction, table, restoredRows, (row) => row);
+  const storedRows = await transaction.getAll<RawRow>(`SELECT id ${source}`, [
+    JSON.stringify(restoredRows.map(({ id }) => id)),
+  ]);
+  const storedIds = new Set(storedRows.map(({ id }) => id));
+  const missingRows = restoredRows.filter(({ id }) => !storedIds.has(id));
+  await insertRows(transaction, table, missingRows, (row) => row);
   return deletedRows;
 }

@@ -118,11 +118,12 @@ export async function revertDesignations(
 ): Promise<void> {
   await deleteDesignationRows(transaction, difference(after.map(getId), before.map(getId)));
   const afterById = indexById(after);
-  const currentById = indexById(await listDesignationsById(transaction, after.map(getId)));
+  const currentById = indexById(await listDesignationsById(transaction, before.map(getId)));
   const restored = before.flatMap((designation) => {
     const written = afterById.get(designation.id);
-    if (!written) return [designation];
     const current = currentById.get(designation.id);
+    // A merge can have brought a deleted designation back, with later edits.
+    if (!written) return [current ?? designation];
     return current ? [revertFields(current, designation, written)] : [];
   });
   const moveById = indexById(moves);

@@ -1,15 +1,10 @@
-import { isEqual } from 'es-toolkit';
-import { UserFacingError } from '@/data/core/errors';
 import { forEachInBatches, ROW_BATCH_SIZE } from '@/data/core/forEachInBatches';
 import { createYieldPoint, type ProgressOptions } from '@/data/core/progress';
-import type { SqlTransaction } from '@/data/database/Database';
 import type { DataContext } from '@/data/dataContext';
 import { insertOutdatedCitations } from '@/data/repositories/noteRepository';
 import {
-  deleteTranscriptText,
   insertTranscriptText,
 } from '@/data/repositories/transcriptTextRepository';
-import { deleteUnusedWitnesses } from '@/data/repositories/witnessRepository';
 import {
   createImportJob,
   readTranscriptPages,
@@ -20,57 +15,21 @@ import {
 import { createRangeValidator } from '@/features/case-package/validateRanges';
 import { createPageNumbering } from '@/data/ranges/pageNumbering';
 import { storeExaminations } from '@/features/witnesses/storeExaminations';
-import { t } from '@/i18n';
 import {
   addLocalRevision,
   loadCaseState,
+  requireUnchangedCase,
   writeHistory,
   writeRecords,
   type CaseHistory,
-  type CaseState,
 } from './caseState';
 import { listOutdatedIncomingCitations } from './outdatedCitations';
 import { listLiveRecords, type MergeResult } from './mergeRecords';
 import type { MergePlan } from './planMerge';
 import { createVersion } from './recordGroups';
 import type { Records } from './recordType';
+import { createUndo, type Undo } from './undoMerge';
 import type { RecordVersion } from './versions';
-
-/** Throws unless the case has the records of `expectedVersions`, and the texts of `plan`. */
-async function requireUnchangedCase(
-  data: DataContext,
-  transaction: SqlTransaction,
-  { caseId, local }: MergePlan,
-  expectedVersions: readonly RecordVersion[],
-  action: 'merge' | 'undo',
-): Promise<CaseState> {
-  const state = await loadCaseState(data, transaction, caseId);
-  const fingerprintsById = new Map(
-    state.history.versions.map(({ recordId, fingerprints }) => [recordId, fingerprints]),
-  );
-  const countLive = (versions: readonly RecordVersion[]): number =>
-    versions.filter(({ fingerprints }) => fingerprints).length;
-  const textVersionById = new Map(
-    state.contents.transcripts.map((item) => [item.id, item.textVersion]),
-  );
-  const isUnchanged =
-    countLive(state.history.versions) === countLive(expectedVersions) &&
-    local.contents.transcripts.every(
-      ({ id, textVersion }) => textVersionById.get(id) === textVersion,
-    ) &&
-    // An export since the preview has stored versions that the plan does not know.
-    (action === 'undo' || isEqual(state.storedHistory.revisions, local.storedHistory.revisions)) &&
-    expectedVersions.every(
-      ({ recordId, fingerprints }) =>
-        !fingerprints ||
-        JSON.stringify(fingerprints) === JSON.stringify(fingerprintsById.get(recordId)),
-    );
-  if (isUnchanged) return state;
-  throw new UserFacingError(
-    `Cannot ${action}: case ${caseId} has changed`,
-    t(`merging.errors.${action}Outdated`),
-  );
-}
 
 /** Writes the files that the merge adds, and returns the path of each by its record's id. */
 async function unpackFiles(
@@ -120,7 +79,7 @@ export function applyMerge(
   plan: MergePlan,
   result: MergeResult,
   options: ProgressOptions = {},
-): Promise<() => Promise<void>> {
+): Promise<Undo> {
   const { caseId, local, incoming, addedFileIds } = plan;
   const isAdded = ({ id }: { id: string }): boolean => addedFileIds.has(id);
   const transcripts = incoming.records.transcripts.filter(isAdded);
@@ -145,7 +104,7 @@ export function applyMerge(
     let history = await createHistory(plan, result);
 
     await data.database.write(async (transaction) => {
-      await requireUnchangedCase(data, transaction, plan, local.history.versions, 'merge');
+      await requireUnchangedCase(data, transaction, caseId, local, local.history, 'merge');
       await writeRecords(transaction, local.contents, records);
       await writeHistory(transaction, caseId, local.storedHistory, history);
       await insertOutdatedCitations(transaction, outdatedCitations);
@@ -166,17 +125,14 @@ export function applyMerge(
       history = (await loadCaseState(data, transaction, caseId)).history;
     });
 
-    // Undo also restores the versions, so it deletes nothing from the sender's copy, and the same
-    // file can be merged again.
-    return async () => {
-      await data.database.write(async (transaction) => {
-        const state = await requireUnchangedCase(data, transaction, plan, history.versions, 'undo');
-        for (const { id } of transcripts) await deleteTranscriptText(transaction, id);
-        await writeRecords(transaction, records, local.contents);
-        await deleteUnusedWitnesses(transaction, caseId);
-        await writeHistory(transaction, caseId, state.storedHistory, local.history);
-      });
-      await data.files.deleteFiles([...filePathById.values()]);
-    };
+    return createUndo(data, {
+      caseId,
+      before: local,
+      records,
+      history,
+      conflicts: result.conflicts,
+      addedTranscriptIds: transcripts.map(({ id }) => id),
+      addedFilePaths: [...filePathById.values()],
+    });
   });
 }

@@ -1,4 +1,5 @@
-import { union } from 'es-toolkit';
+import { isEqual, union } from 'es-toolkit';
+import { UserFacingError } from '@/data/core/errors';
 import { forEachInBatches, ROW_BATCH_SIZE } from '@/data/core/forEachInBatches';
 import { createYieldPoint } from '@/data/core/progress';
 import type { SqlReader, SqlTransaction } from '@/data/database/Database';
@@ -15,6 +16,7 @@ import {
 import { deleteRecords, upsertRecords } from '@/data/repositories/recordRepository';
 import { loadCaseContents, type CaseContents } from '@/features/case-package/caseContents';
 import { selectContents } from '@/features/case-package/selectContents';
+import { t } from '@/i18n';
 import type { Records, Values } from './recordType';
 import { getRecordId, indexRecords, listRecords, RECORD_TYPES, type ListType } from './recordTypes';
 import { updateVersions, type RecordVersion } from './versions';
@@ -80,6 +82,46 @@ export async function loadCaseState(
   });
   const origins = storedHistory.origins.length > 0 ? storedHistory.origins : [caseId];
   return { contents, revisionId, storedHistory, history: { origins, revisions, versions } };
+}
+
+/** Throws unless the case has the records of `expected`, and the texts of `before`. */
+export async function requireUnchangedCase(
+  data: DataContext,
+  transaction: SqlTransaction,
+  caseId: string,
+  before: CaseState,
+  expected: CaseHistory,
+  action: 'merge' | 'undo',
+): Promise<CaseState> {
+  const state = await loadCaseState(data, transaction, caseId);
+  const fingerprintsById = new Map(
+    state.history.versions.map(({ recordId, fingerprints }) => [recordId, fingerprints]),
+  );
+  const countLive = (versions: readonly RecordVersion[]): number =>
+    versions.filter(({ fingerprints }) => fingerprints).length;
+  const textVersionById = new Map(
+    state.contents.transcripts.map((item) => [item.id, item.textVersion]),
+  );
+  const revisionIds = new Set(expected.revisions.map(({ id }) => id));
+  const isUnchanged =
+    countLive(state.history.versions) === countLive(expected.versions) &&
+    before.contents.transcripts.every(
+      ({ id, textVersion }) => textVersionById.get(id) === textVersion,
+    ) &&
+    // An export since then has stored edits that `expected` lacks, even if they were reverted.
+    (action === 'undo'
+      ? state.storedHistory.revisions.every(({ id, isLocal }) => !isLocal || revisionIds.has(id))
+      : isEqual(state.storedHistory.revisions, before.storedHistory.revisions)) &&
+    expected.versions.every(
+      ({ recordId, fingerprints }) =>
+        !fingerprints ||
+        JSON.stringify(fingerprints) === JSON.stringify(fingerprintsById.get(recordId)),
+    );
+  if (isUnchanged) return state;
+  throw new UserFacingError(
+    `Cannot ${action}: case ${caseId} has changed`,
+    t(`merging.errors.${action}Outdated`),
+  );
 }
 
 export function addLocalRevision(revisions: readonly Revision[], id: string): Revision[] {

@@ -81,7 +81,7 @@ export async function summarizeMerge(plan: MergePlan, result: MergeResult): Prom
     const [first] = entries;
     const before = first?.isLocal ? first.values : null;
     // A second record from "Keep both" has no entries, and is shown as its conflict.
-    if (!first || before === (live?.values ?? null)) return;
+    if (!first || group.isRedundant || before === (live?.values ?? null)) return;
 
     if (before && live) {
       const fields = type.mergedFields

@@ -26,16 +26,21 @@ export interface IncomingCase {
 
 /** Format version 1 names each deponent, and has no witnesses. */
 function addVersion1Witnesses(manifest: Manifest): Manifest {
-  const witnessById = new Map<string, Manifest['witnesses'][number]>();
+  const witnessByKey = new Map<string, Manifest['witnesses'][number]>();
   const transcripts = manifest.transcripts.map((transcript) => {
     if (transcript.proceeding !== 'deposition') return transcript;
-    const id = `${manifest.exportedAt} ${getWitnessKey(transcript.deponent)}`;
-    if (!witnessById.has(id)) {
-      witnessById.set(id, { id, name: transcript.deponent, citedName: null, distinctIds: [] });
-    }
-    return { ...transcript, witnessId: id };
+    const key = getWitnessKey(transcript.deponent);
+    // The id becomes an origin, which outlasts a rename, so it must not contain the name.
+    const witness = witnessByKey.get(key) ?? {
+      id: `${manifest.exportedAt} ${transcript.id}`,
+      name: transcript.deponent,
+      citedName: null,
+      distinctIds: [],
+    };
+    witnessByKey.set(key, witness);
+    return { ...transcript, witnessId: witness.id };
   });
-  return { ...manifest, transcripts, witnesses: [...witnessById.values()] };
+  return { ...manifest, transcripts, witnesses: [...witnessByKey.values()] };
 }
 
 /**

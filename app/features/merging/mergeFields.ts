@@ -41,11 +41,15 @@ export interface SplitRecord {
   values: Values;
   /** The edit that wrote the value. */
   editId: string;
+  /** The edit whose value stays in the first record. */
+  keptEditId: string;
 }
 
 export interface MergeContext {
   createEditId: () => string;
   isSameAuthor: (editId: string, otherEditId: string) => boolean;
+  /** True if an earlier "Keep both", in any copy, made a second record for this edit's value. */
+  hasSibling: (editId: string) => boolean;
   /** Records a conflict, and returns the user's choice or its default. */
   resolveConflict: (conflict: Conflict) => Choice;
   splitRecords: SplitRecord[];
@@ -94,7 +98,8 @@ export function mergeFields(
     const canKeepBoth = isSplit || combined !== undefined;
     const preferredSide = getRank(rule, theirValue) > getRank(rule, yourValue) ? 'theirs' : 'yours';
     const defaultChoice = canKeepBoth ? 'both' : preferredSide;
-    const choice = rule.isEquivalent?.(yourValue, theirValue)
+    const keepsYours = rule.isEquivalent?.(yourValue, theirValue) || rule.isHidden?.(yours.values);
+    const choice = keepsYours
       ? 'yours'
       : rule.isSilent
         ? defaultChoice
@@ -112,9 +117,7 @@ export function mergeFields(
 
     // The decision is an edit too, so that it prevails in a copy that has seen both values.
     const decision = [context.createEditId()];
-    if (choice === 'theirs') {
-      setField(field, uniteVersions(theirVersion, [...yourVersion, ...decision]), theirValue);
-    } else if (choice === 'both' && combined !== undefined) {
+    if (choice === 'both' && combined !== undefined) {
       const version = uniteVersions(yourVersion, theirVersion);
       // The combined text is new, but its author is the same.
       setField(
@@ -122,11 +125,21 @@ export function mergeFields(
         uniteVersions([`${yourEditId}+${decision[0]}`], [...version, ...decision]),
         combined,
       );
-    } else {
-      setField(field, uniteVersions(yourVersion, [...theirVersion, ...decision]));
-      const split = choice === 'both' && rule.createSibling?.(theirs.values, theirValue);
-      if (split) context.splitRecords.push({ ...(split as SplitRecord), editId: theirEditId });
+      return;
     }
+
+    // If two copies each kept their own value in the first record, both now pick the same one.
+    const keepsTheirs =
+      choice === 'both'
+        ? theirEditId < yourEditId && [yourEditId, theirEditId].every(context.hasSibling)
+        : choice === 'theirs';
+    const [kept, other] = keepsTheirs ? [theirs, yours] : [yours, theirs];
+    const [keptVersion = [], otherVersion = []] = [kept.fields[field], other.fields[field]];
+    setField(field, uniteVersions(keptVersion, [...otherVersion, ...decision]), kept.values[field]);
+    const split = choice === 'both' && rule.createSibling?.(other.values, other.values[field]);
+    if (!split) return;
+    const [keptEditId = '', editId = ''] = [keptVersion[0], otherVersion[0]];
+    context.splitRecords.push({ ...(split as SplitRecord), editId, keptEditId });
   }
 
   setField(EXISTENCE, uniteVersions(fields[EXISTENCE], theirs.fields[EXISTENCE]));

@@ -36,6 +36,9 @@ export interface MergeResult {
   hasEdits: boolean;
 }
 
+/** Appended to an edit id, it makes the origin of the second record that holds the edit's value. */
+const SIBLING_SUFFIX = '+';
+
 export function listLiveRecords(groups: readonly RecordGroup[]): Records {
   const lists = new Map(RECORD_TYPES.map(({ list }) => [list, [] as Values[]]));
   for (const { type, live } of groups) if (live) lists.get(type.list)?.push(live.values);
@@ -51,6 +54,7 @@ class MergePass implements MergeContext {
   private readonly groupById = new Map<unknown, RecordGroup>();
   private groups: RecordGroup[] = [];
   private editCount = 0;
+  private inputOrigins?: Set<string>;
 
   constructor(
     private readonly input: MergeInput,
@@ -63,6 +67,11 @@ class MergePass implements MergeContext {
   createEditId(): string {
     return `${this.input.revisionId}/${this.editCount++}`;
   }
+
+  readonly hasSibling = (editId: string): boolean => {
+    this.inputOrigins ??= new Set(this.input.entries.flatMap(({ version }) => version.origins));
+    return this.inputOrigins.has(editId + SIBLING_SUFFIX);
+  };
 
   resolveConflict(conflict: Conflict): Conflict['defaultChoice'] {
     this.conflicts.push(conflict);
@@ -259,17 +268,37 @@ class MergePass implements MergeContext {
   /** The origin derives from the edit, so two copies that both keep both make the same record. */
   private addSplitRecords(): void {
     if (this.splitRecords.length === 0) return;
-    const origins = new Set(this.groups.flatMap((group) => group.origins));
+    const groupByOrigin = new Map(
+      this.groups.flatMap((group) => group.origins.map((origin) => [origin, group])),
+    );
+    /** Skips the origins of deleted records, which cannot be used again. */
+    function getSiblingOrigin(editId: string): string {
+      let origin = editId + SIBLING_SUFFIX;
+      while (groupByOrigin.get(origin)?.live === null) origin += SIBLING_SUFFIX;
+      return origin;
+    }
+
+    for (const { keptEditId } of this.splitRecords) {
+      const origin = getSiblingOrigin(keptEditId);
+      const group = groupByOrigin.get(origin);
+      if (!group?.live) continue;
+      const versions = Object.values(group.live.fields);
+      if (!versions.every((version) => includesVersion([origin], version))) continue;
+      this.deleteRecord(group, group.live);
+      group.isRedundant = true;
+    }
+
     for (const { list, values, editId } of this.splitRecords) {
-      const origin = `${editId}+`;
-      if (origins.has(origin)) continue;
-      origins.add(origin);
+      const origin = getSiblingOrigin(editId);
+      if (groupByOrigin.has(origin)) continue;
       const type = getRecordType(list);
       const id = this.createEditId();
       const names = [EXISTENCE, ...Object.keys(computeFingerprints(type, values))];
       const fields = Object.fromEntries(names.map((field) => [field, [origin]]));
       const live = { values: { ...values, id }, fields };
-      this.groups.push({ type, id, origins: [origin], entries: [], live, lastValues: live.values });
+      const group = { type, id, origins: [origin], entries: [], live, lastValues: live.values };
+      groupByOrigin.set(origin, group);
+      this.groups.push(group);
     }
   }
 

@@ -23,6 +23,8 @@ export interface RecordGroup {
   /** Null if the record is deleted. */
   live: VersionedValues | null;
   deletedFields?: RecordVersion['fields'];
+  /** A second record from "Keep both" that is deleted because the first one holds its value. */
+  isRedundant?: true;
   /** What the record held before it was deleted, for the preview. */
   lastValues?: Values;
 }

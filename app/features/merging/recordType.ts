@@ -25,6 +25,8 @@ export interface MergedField<Item = Values, Value = unknown> {
   createSibling?(record: Item, theirs: Value): { list: ListName; values: object };
   /** A conflict takes its default without a question, because no text or testimony depends on it. */
   isSilent?: true;
+  /** True if this record shows the field nowhere, in which case yours stays without a question. */
+  isHidden?(record: Item): boolean;
   /** True if the values differ only in spelling, in which case yours stays without a question. */
   isEquivalent?(yours: Value, theirs: Value): boolean;
   /** Removes what deleting the record's transcript adds to the value, which is no edit. */

@@ -62,7 +62,8 @@ const DECLARATIONS: { [List in ListName]: RecordType<Records[List][number]> } = 
       id: 'fixed',
       caseId: 'fixed',
       deponent: 'fixed',
-      filedName: { isSilent: true },
+      // A deposition shows its witness's name, whereas a trial or a hearing shows this one.
+      filedName: { isHidden: ({ witnessId }) => witnessId !== null, combine: joinNames },
       witnessId: { target: 'witnesses', isOptional: true },
       citedName: 'fixed',
       examinations: 'fixed',

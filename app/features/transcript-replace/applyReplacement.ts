@@ -6,6 +6,7 @@ import type { DataContext } from '@/data/dataContext';
 import type { SqlTransaction } from '@/data/database/Database';
 import { compareLineRanges, createLineRange, type LinePosition } from '@/data/ranges/lineRange';
 import { findPageIndex } from '@/data/ranges/pageNumbering';
+import { moveRangeFingerprints } from '@/data/repositories/historyRepository';
 import { RANGE_TABLES, type RangeChanges } from '@/data/repositories/rangeTables';
 import { listPageTimes, setLineTimes } from '@/data/repositories/recordingRepository';
 import {
@@ -205,6 +206,7 @@ async function moveRanges(
   resolutions: ResolutionsById,
 ): Promise<Pick<UndoLog, 'ranges' | 'removedData'>> {
   const ranges: UndoLog['ranges'] = [];
+  const matchedMoves: UndoLog['ranges'] = [];
   const removedData: UndoLog['removedData'] = {};
   for (const table of RANGE_TABLES) {
     const changes: RangeChanges = { moves: [], deletedIds: [] };
@@ -216,7 +218,9 @@ async function moveRanges(
         changes.deletedIds.push(id);
       } else {
         changes.moves.push({ id, range: outcome });
-        ranges.push({ id, before: range, after: outcome });
+        const move = { id, before: range, after: outcome };
+        ranges.push(move);
+        if (isEqual(outcome, item.match.range)) matchedMoves.push(move);
       }
     }
     const restoredData = source.kind === 'file' ? undefined : source.undoLog.removedData[table];
@@ -228,5 +232,7 @@ async function moveRanges(
       alignment,
     );
   }
+  // A range that follows its words is no edit, so it conflicts with nothing that a merge brings.
+  await moveRangeFingerprints(transaction, matchedMoves);
   return { ranges, removedData };
 }

@@ -69,6 +69,19 @@ test('Undo reverts a merge', async () => {
   await waitFor(async () => expect(await loadCopy(lawyer)).toEqual(before));
 });
 
+test('the case’s menu offers Undo after the toast is gone', async () => {
+  const before = await loadCopy(lawyer);
+  await openExpertFile('reviewFile');
+  await pressControl('Merge 2 Changes');
+  await pressControl('Dismiss');
+
+  await pressControl('More actions');
+  await pressText('Undo last merge');
+
+  await screen.findByText('The merge was undone');
+  expect(await loadCopy(lawyer)).toEqual(before);
+});
+
 test('a package of a case that is here can be merged or imported', async () => {
   await openExpertFile('casePackage');
 

@@ -15,6 +15,9 @@ import { createStyles } from '@/design/theme';
 import { RADIUS, SPACING, TOUCH_TARGET } from '@/design/tokens';
 import { formatCaseNumber } from '@/features/cases/formatCaseSummary';
 import type { CaseOverview } from '@/features/cases/loadCaseOverview';
+import { getLastMergeUndo } from '@/features/merging/undoMerge';
+import { useData } from '@/hooks/appContext';
+import { useToast } from '@/hooks/useToast';
 import { t } from '@/i18n';
 import { useAppNavigation, type RouteParams } from '@/navigation/routes';
 
@@ -39,6 +42,8 @@ export function CaseHomeHeader({
   onNewFolder,
 }: CaseHomeHeaderProps): ReactNode {
   const styles = useStyles();
+  const data = useData();
+  const { showToast } = useToast();
   const navigation = useAppNavigation();
   const { isCompact } = useTextSizeClass();
   const { showActions } = useDialogs();
@@ -51,11 +56,21 @@ export function CaseHomeHeader({
   );
   const openImport = (kind: ImportKind): void => navigation.navigate('Import', { caseId, kind });
   const openSearch = (): void => navigation.navigate('Search', { caseId });
+  async function undoLastMerge(): Promise<void> {
+    await getLastMergeUndo(data, caseId)?.();
+    showToast(t('merging.undone'));
+  }
+  const undoAction = {
+    label: t('merging.undo'),
+    icon: 'arrow-undo-outline',
+    run: undoLastMerge,
+  } as const;
   const showCaseActions = (event: GestureResponderEvent): Promise<void> =>
     showActions({
       title: name,
       anchor: getAnchor(event),
       actions: [
+        ...(getLastMergeUndo(data, caseId) ? [undoAction] : []),
         {
           label: t('caseHome.importTranscript'),
           icon: 'document-text-outline',

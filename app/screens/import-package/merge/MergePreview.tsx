@@ -20,6 +20,7 @@ import {
   planMerge,
   type MergePlan,
 } from '@/features/merging/planMerge';
+import { setLastMergeUndo } from '@/features/merging/undoMerge';
 import { getOutcome, type ResolutionsById } from '@/features/transcript-replace/resolutions';
 import { useData, useSettings } from '@/hooks/appContext';
 import { useAction } from '@/hooks/useAction';
@@ -117,7 +118,9 @@ function MergeForm({ initialPreview }: { initialPreview: Preview }): ReactNode {
       ...StackActions.replace('CaseHome', { caseId: plan.caseId }),
       target: navigation.getState().key,
     });
-    if (count > 0) showToast(t('merging.done', { count }), { undo });
+    if (count === 0) return;
+    setLastMergeUndo(data, plan.caseId, undo);
+    showToast(t('merging.done', { count }), { undo });
   });
 
   const overview = (
