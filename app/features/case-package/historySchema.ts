@@ -42,11 +42,16 @@ const versionSchema = z.object({
   list: z.enum(Object.keys(recordSchemas) as ListName[]),
   /** Null for a tombstone. */
   recordId: id.nullable(),
+  /** The transcript that owned a tombstone's record. Null for a record, which names its own. */
   transcriptId: id.nullable(),
   // z.record and z.array cost several times as much, and there is a version for each record.
   origins: z.custom<readonly string[]>((value) => isIdList(value) && (value as []).length > 0),
-  fields: z.custom<Partial<Record<string, readonly string[]>>>(
-    (value) => typeof value === 'object' && value !== null && Object.values(value).every(isIdList),
+  /** `true` stands for `origins`, which is the version of most fields. */
+  fields: z.custom<Record<string, readonly string[] | true>>(
+    (value) =>
+      typeof value === 'object' &&
+      value !== null &&
+      Object.values(value).every((version) => version === true || isIdList(version)),
   ),
   isPrivate: z.boolean(),
 });

@@ -2,9 +2,7 @@ import { forEachInBatches, ROW_BATCH_SIZE } from '@/data/core/forEachInBatches';
 import { createYieldPoint, type ProgressOptions } from '@/data/core/progress';
 import type { DataContext } from '@/data/dataContext';
 import { insertOutdatedCitations } from '@/data/repositories/noteRepository';
-import {
-  insertTranscriptText,
-} from '@/data/repositories/transcriptTextRepository';
+import { insertTranscriptText } from '@/data/repositories/transcriptTextRepository';
 import {
   createImportJob,
   readTranscriptPages,

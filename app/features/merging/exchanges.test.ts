@@ -120,6 +120,17 @@ test('Replace can be undone after a merge has restored a designation that it del
   expect((await loadCopy(lawyer)).designations).toMatchObject([{ note: 'Edited' }]);
 });
 
+test('only new work on another version is listed as left out', async () => {
+  await replaceDoe(colleague, renumber(buildPages({ pageCount: 4 })));
+  await setNote(colleague, 'Theirs');
+
+  const { summary } = await sendReview(colleague, lawyer);
+
+  expect(summary.sections).toMatchObject([
+    { kind: 'omitted', changes: [{ values: { note: 'Theirs' } }] },
+  ]);
+});
+
 describe('files that cross', () => {
   test('leave each of two conflicting notes once', async () => {
     await setNote(lawyer, 'Mine');
@@ -210,18 +221,22 @@ describe('a report for the team', () => {
     const { transcripts, issueCodes } = await loadCopy(colleague);
     await addDesignation(colleague.data, transcripts[0].id, issueCodes[0].id, '3:20');
     await sendReview(colleague, lawyer);
-    const { uri } = await generateReport(lawyer.data, createTestPrinter(lawyer.data.files.fileSystem), {
-      caseId: lawyer.caseId,
-      ownName: lawyer.author,
-      audience: 'team',
-      scope: { kind: 'case' },
-      issueCodeIds: [],
-      includeMarkup: false,
-      includeNotes: false,
-      groupBy: 'transcript',
-      isCondensed: false,
-      ...changes,
-    });
+    const { uri } = await generateReport(
+      lawyer.data,
+      createTestPrinter(lawyer.data.files.fileSystem),
+      {
+        caseId: lawyer.caseId,
+        ownName: lawyer.author,
+        audience: 'team',
+        scope: { kind: 'case' },
+        issueCodeIds: [],
+        includeMarkup: false,
+        includeNotes: false,
+        groupBy: 'transcript',
+        isCondensed: false,
+        ...changes,
+      },
+    );
     return uri;
   }
 

@@ -1,4 +1,4 @@
-import { pickBy } from 'es-toolkit';
+import { mapValues, pickBy } from 'es-toolkit';
 import { computeTextHash, computeWordHash } from '@/data/core/computeTextHash';
 import { forEachInBatches, ROW_BATCH_SIZE } from '@/data/core/forEachInBatches';
 import { createYieldPoint } from '@/data/core/progress';
@@ -88,9 +88,9 @@ async function discloseVersions(
     versions.push({
       list,
       recordId: record ? recordId : null,
-      transcriptId,
+      transcriptId: record ? null : transcriptId,
       origins,
-      fields,
+      fields: mapValues(fields, (editIds = []) => editIds.join() === origins.join() || editIds),
       isPrivate,
     });
   };
@@ -126,7 +126,7 @@ export async function createPackageHistory(
   const revisionIds = new Set<string>();
   await forEachInBatches(versions, ROW_BATCH_SIZE, createYieldPoint(signal), (version) => {
     for (const editIds of [version.origins, ...Object.values(version.fields)]) {
-      editIds?.forEach((editId) => revisionIds.add(getRevisionId(editId)));
+      if (editIds !== true) editIds.forEach((editId) => revisionIds.add(getRevisionId(editId)));
     }
   });
   // An expert learns only the sender's name: who else works on a case can be privileged.
@@ -178,11 +178,13 @@ export async function convertPackageHistory(
   const visitedRecords = new Set<Values>();
   await forEachInBatches(history.versions, ROW_BATCH_SIZE, createYieldPoint(signal), (version) => {
     const type = getRecordType(version.list);
+    const fields = mapValues(version.fields, (item) => (item === true ? version.origins : item));
     if (version.recordId === null) {
       const transcript = recordByKey.get(`transcripts ${version.transcriptId}`);
       if (type.hasFile || (version.transcriptId !== null && !transcript)) return;
       const transcriptId = (transcript?.id as string | undefined) ?? null;
-      versions.push({ ...version, recordId: generateId(), transcriptId, fingerprints: null });
+      const recordId = generateId();
+      versions.push({ ...version, recordId, transcriptId, fields, fingerprints: null });
       return;
     }
     const record = recordByKey.get(`${type.list} ${version.recordId}`);
@@ -192,6 +194,7 @@ export async function convertPackageHistory(
       ...version,
       recordId: getRecordId(type, record),
       transcriptId: getOwnerId(type, record),
+      fields,
       fingerprints: computeFingerprints(type, record),
     });
   });

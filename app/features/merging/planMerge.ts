@@ -22,7 +22,7 @@ import { mergeRecords, type MergeResult } from './mergeRecords';
 import { createEntries, type Entry } from './recordGroups';
 import type { GetTarget, Values } from './recordType';
 import { getRecordType, indexRecords } from './recordTypes';
-import { includesVersion, isEmptyValue, uniteVersions } from './versions';
+import { getRevisionId, includesVersion, isEmptyValue, uniteVersions } from './versions';
 
 /** An incoming range that is on another version of its transcript, with its match in this one. */
 export interface MovedRange extends RecordMatch {
@@ -44,7 +44,7 @@ export interface MergePlan {
   localEntries: Entry[];
   incomingEntries: Entry[];
   movedRanges: MovedRange[];
-  /** Work on a transcript or exhibit that this case does not have. */
+  /** New work on a transcript, exhibit or recording that this case does not have. */
   omittedEntries: Entry[];
 }
 
@@ -206,6 +206,20 @@ export async function planMerge(
   });
   const { kept, omitted } = omitDependents(placedEntries, omittedIds);
 
+  const localRevisionIds = new Set(
+    local.history.revisions.filter(({ isLocal }) => isLocal).map(({ id }) => id),
+  );
+  function hasUnseenEdits({ version: { origins, fields } }: Entry): boolean {
+    const own = origins.map((origin) => localEntryByOrigin.get(origin)).find(Boolean);
+    return Object.entries(fields).some(([field, version = []]) =>
+      version.some(
+        (editId) =>
+          !localRevisionIds.has(getRevisionId(editId)) &&
+          !own?.version.fields[field]?.includes(editId),
+      ),
+    );
+  }
+
   const history = uniteHistories(local.history, incoming.history);
   return {
     caseId,
@@ -218,7 +232,7 @@ export async function planMerge(
     localEntries,
     incomingEntries: omitDependents(kept, skippedIds).kept,
     movedRanges: movedRanges.filter(({ record }) => !omittedIds.has(record.id)),
-    omittedEntries: omitted,
+    omittedEntries: omitted.filter(hasUnseenEdits),
   };
 }
 

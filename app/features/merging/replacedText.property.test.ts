@@ -158,7 +158,8 @@ test.each(Array.from({ length: SEED_COUNT }, (_, index) => FIRST_SEED + index))(
       ...Array(9).fill(edit),
       (copy) => replaceDoe(copy, pickItem(VERSIONS)),
       async (copy) => restoreText(copy, findDoe(await loadCopy(copy)).id),
-      async (copy) => files.push(await exportCopy(copy, { audience: pickItem(['team', 'expert']) })),
+      async (copy) =>
+        files.push(await exportCopy(copy, { audience: pickItem(['team', 'expert']) })),
       (copy) => mergeBytes(copy, pickItem(files), { resolve }),
       (copy) => sendReview(pickItem(copies), copy, { resolve }),
       async (copy) => {

@@ -44,7 +44,7 @@ export function getRevisionId(editId: string): string {
 }
 
 export function includesVersion(version: Version = [], other: Version = []): boolean {
-  return other.every((editId) => version.includes(editId));
+  return version === other || other.every((editId) => version.includes(editId));
 }
 
 /** The first edit of `version` stays first. */
