@@ -20,11 +20,12 @@ type MatchOptions = Pick<ParsedQuery, 'isWholeWord' | 'role'>;
 const MAX_PATTERN_DISTANCE = 3;
 
 interface PairFilter {
-  /** Matches wherever a match of the clause can start. It ignores word boundaries and roles. */
+  /** Matches wherever a match of the clause can start. It ignores word starts and roles. */
   pattern: RegExp;
   maxGapCount: number;
 }
 
+/** A clause belongs to one query, so its `isWholeWord` never changes. */
 const pairFilterByClause = new WeakMap<Clause, PairFilter>();
 
 // The loops in this file use an index: without a JIT, an iterator doubles their time.
@@ -176,11 +177,13 @@ export function countMaxGaps({ sides, maxDistance }: Clause): number {
   return sumBy(sides, (terms) => Math.max(...terms.map(countGaps))) + maxDistance;
 }
 
-function createPairFilter(clause: Clause): PairFilter {
+function createPairFilter(clause: Clause, isWholeWord: boolean): PairFilter {
   const { sides, maxDistance } = clause;
-  const [first, second] = sides.map(
-    (terms) => `(?:${terms.map((term) => term.map(escapeRegExp).join('[^ ]*')).join('|')})`,
-  );
+  const toSource = (term: Term): string => {
+    const source = term.map(escapeRegExp).join('[^ ]*');
+    return isWholeWord && /[a-z]$/.test(source) ? `${source}(?![a-z])` : source;
+  };
+  const [first, second] = sides.map((terms) => `(?:${terms.map(toSource).join('|')})`);
   const gap = `[^ ]*(?: [^ ]*){0,${maxDistance}}`;
   const orders = new Set([`${first}${gap}${second}`, `${second}${gap}${first}`]);
   return { pattern: new RegExp([...orders].join('|'), 'g'), maxGapCount: countMaxGaps(clause) };
@@ -193,12 +196,13 @@ function createPairFilter(clause: Clause): PairFilter {
 function narrowBounds(
   text: string,
   clause: Clause,
+  { isWholeWord }: MatchOptions,
   bounds: TextSpan,
   maxStartOffset: number,
 ): TextSpan | null {
   if (clause.sides.length === 1 || clause.maxDistance > MAX_PATTERN_DISTANCE) return bounds;
   let filter = pairFilterByClause.get(clause);
-  if (!filter) pairFilterByClause.set(clause, (filter = createPairFilter(clause)));
+  if (!filter) pairFilterByClause.set(clause, (filter = createPairFilter(clause, isWholeWord)));
   const { pattern, maxGapCount } = filter;
   let firstOffset = -1;
   let lastOffset = -1;
@@ -226,7 +230,7 @@ export function findMatches(
   maxStartOffset = outerBounds.endOffset,
 ): TextSpan[] {
   const { sides, maxDistance } = clause;
-  const bounds = narrowBounds(source.text, clause, outerBounds, maxStartOffset);
+  const bounds = narrowBounds(source.text, clause, options, outerBounds, maxStartOffset);
   if (!bounds) return [];
   const firstSpans = findOccurrences(source, sides[0], options, bounds);
   if (!sides[1] || firstSpans.length === 0) {

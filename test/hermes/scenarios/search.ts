@@ -3,6 +3,7 @@ import { buildWordIndex } from '@/features/search/buildWordIndex';
 import { loadHitContexts } from '@/features/search/loadHitContexts';
 import { searchNotes, searchUncitedPages } from '@/features/search/searchOtherTexts';
 import { searchPassages, searchTranscripts } from '@/features/search/searchTranscripts';
+import { suggestShorterQueries } from '@/features/search/suggestShorterQueries';
 import type { ScenarioContext } from '../harness/scenario';
 import { addSampleCase } from '../sampleCase';
 
@@ -18,6 +19,9 @@ const QUERIES = [
   '(seal OR leak) AND fail!',
   'notice/10 defect',
   'report told smith',
+  'the /1 seal OR $4!',
+  'notice /s defect',
+  'seal near/3 leak',
 ];
 
 export async function runScenario({ data, compare }: ScenarioContext) {
@@ -37,6 +41,8 @@ export async function runScenario({ data, compare }: ScenarioContext) {
       compare(`uncited ${query}`, await searchUncitedPages(database, caseId, scope, request));
     }
   }
+  const request = { query: 'written notice zeppelin', isWholeWord: false, role: null };
+  compare('shorter queries', await suggestShorterQueries(data, transcripts, request));
   const text = 'See 22:7, 22:9. But cf. J. Doe Dep. vol. 1 at 7:9 (Doe); Émile 3:4';
   compare('links', await loadCitationLinks(database, { text, transcriptId, createdAt: '' }));
   compare('citation', await resolveQueryCitation(database, transcripts, scope, 'doe 22:7'));
