@@ -1,7 +1,12 @@
 import { expect, test } from '@playwright/test';
 import { createUpload, pickDeviceFiles } from '../browser/importActions';
 import { launchApp, openNewCase, openSampleCase, tapControl } from '../browser/previewActions';
-import { getPositionButton, goToLine, openSampleTranscript, tapLine } from '../browser/readerActions';
+import {
+  getPositionButton,
+  goToLine,
+  openSampleTranscript,
+  tapLine,
+} from '../browser/readerActions';
 import { buildPagesFromTexts, buildTranscriptText } from '../helpers/fixtures';
 import { buildDepositionText } from '../helpers/importFiles';
 import { TRIAL_DAY_TEXTS } from '../helpers/trialDay';
@@ -85,7 +90,11 @@ test('a large case', async ({ page }) => {
 test('a day whose witness is not named', async ({ page }) => {
   await openNewCase(page);
   await tapControl(page, 'Import Transcripts');
-  const caption = ['SUPERIOR COURT OF HARBOR COUNTY', 'TRANSCRIPT OF JURY TRIAL', 'October 7, 2026'];
+  const caption = [
+    'SUPERIOR COURT OF HARBOR COUNTY',
+    'TRANSCRIPT OF JURY TRIAL',
+    'October 7, 2026',
+  ];
   const texts = [
     ...Array.from({ length: 25 }, (_, index) => caption[index] ?? ''),
     ...TRIAL_DAY_TEXTS.filter((text) => !text.includes('JORDAN DOE')),
@@ -94,7 +103,7 @@ test('a day whose witness is not named', async ({ page }) => {
   const text = `${buildTranscriptText(buildPagesFromTexts(texts))}\fINDEX OF EXHIBITS\nExhibit 4, seal inspection report\n`;
   await pickDeviceFiles(page, [createUpload('day-3.txt', text)]);
   await tapControl(page, 'Use Trial, day 1');
-  await tapControl(page, 'Import');
+  await tapControl(page, 'Import Transcript');
   await expect(page.getByText(/^Who testified at/)).toBeVisible();
   await captureScreenshot(page, 'witness-unnamed');
   await tapControl(page, 'Name the witness');

@@ -23,6 +23,8 @@ export type ExaminationHeading =
   | { type: 'examiner'; examiner: string }
   /** A deposition is played or read into the record. */
   | { type: 'deposition'; name: string | null }
+  /** Counsel calls a witness, whose name is not taken from speech. */
+  | { type: 'call' }
   | { type: 'dismissal' };
 
 /** Every heading that names a kind of examination or an examiner has one of these. */
@@ -31,13 +33,14 @@ const EXAMINATION_KEYWORDS = 'XAM|Exam|X A|DIRECT|CROSS|VOIR|BY |By |(by '.split
  * Every heading that calls or dismisses a witness has one of these, in any letter case. Some lack
  * their first letters, because `indexOf` stops at each occurrence of the first character.
  */
-const WITNESS_KEYWORDS = 'worn|ffirm|witness|sume|position|down'.split('|');
+const WITNESS_KEYWORDS =
+  'worn|ffirm|oath|witness|stand|sume|call|mony of|position|video|down|xcused'.split('|');
 
-const CONTINUATION = String.raw`\(?(?:continued|continuing|cont(?:['’]d|\.)|resum(?:ed|es|ing))\)?`;
+const CONTINUATION = String.raw`\(?(?:continued|continuing|cont(?:['’]d\.?|\.)|resum(?:ed|es|ing))\)?`;
 const KIND_HEADING = new RegExp(
-  String.raw`^(?:(?:further|${CONTINUATION})[- ]+)*` +
+  String.raw`^(?:(?:further|(?:sur)?rebuttal|adverse|${CONTINUATION})[- ]+)*` +
     String.raw`(?:(re-?direct|re-? ?cross|direct|cross|voir dire)(?:[- ]+examination)?|(?:re-?)?examination)` +
-    String.raw`(?:[-–—, ]+${CONTINUATION})?(?: of ([^\d]+?))?(?:,? (by(?: [^\d]+?)?))?(?:[-–—, ]+${CONTINUATION})?[:.]?$`,
+    String.raw`(?:[-–—, ]+${CONTINUATION})?(?: of ([^\d]+?))?(?:,? (by(?: [^\d]+?)?))?(?:[-–—, ]+${CONTINUATION})?(?:[:.]| \+)?$`,
   'i',
 );
 const KIND_BY_WORD: Record<string, ExaminationKind> = {
@@ -50,11 +53,13 @@ const KIND_BY_WORD: Record<string, ExaminationKind> = {
 const COURT_LABEL = /^(?:Q[.:]? )?\(?BY THE COURT[:)]/i;
 
 const OATH =
-  /\b(?:sworn|affirmed|(?:re)?called as an? (?:\w+ )?witness|resume[ds] the (?:witness )?stand|(?:by|via) (?:video(?:taped?)? )?deposition)\b/i;
+  /\b(?:sworn|affirmed|(?:re)?called as an? (?:\w+ )?witness|(?:resume[ds]|(?:re)?(?:takes|took)|re(?:turn(?:s|ed)|called) to) the (?:witness )?stand|(?:by|via) (?:video(?:taped?)? )?deposition|(?<=, )(?:recalled|resumed)(?=[.,)]*$))\b/i;
+const UNNAMED_OATH = /\bwitness\b.*\b(?:sworn|affirmed)|\boath (?:was )?administered/i;
+const TESTIMONY_TITLE = /^TESTIMONY OF (\D+)$/;
 const NAME_PREFIX = /^\(?(?:(?:where|there)upon[-,: ]+)?(?:(?:the )?witness,? (?=\p{Lu}))?/iu;
 // What follows the name in a heading. In speech, a name is followed by other words.
 const TEXT_AFTER_NAME =
-  /^[^,]+?(?:, ?(?:[JS]r|I+|Ph\.? ?D|[A-Z]\.?[A-Z])\.?)*,? \(?(?:having|being|after|was|is|(?:re)?called|produced|previously|duly|sworn|affirmed|resum|(?:presented |testif\w+ )?(?:by|via)\b|(?:\S+ ){0,3}witness\b)/i;
+  /^[^,]+?(?:, ?(?:[JS]r|I+|Ph\.? ?D|[A-Z]\.?[A-Z])\.?)*,? \(?(?:having|being|after|was|is|(?:re)?called|produced|previously|duly|sworn|affirmed|resum|return|(?:re)?t(?:akes|ook)|(?:presented |testif\w+ )?(?:by|via)\b|(?:\S+ ){0,3}witness\b)/i;
 const OTHER_OATH_TAKER = /\b(?:interpret|jur(?:y|or)|panel|bailiff|marshal)/i;
 const SPOKEN_WORD =
   /\b(?:you|your|we|he|she|they|it|this|that|ladies|has|have|who|when|all|will|been)\b/i;
@@ -62,8 +67,11 @@ const SPOKEN_WORD =
 const MAX_PRECEDING_LINE_COUNT = 3;
 
 const DISMISSAL =
-  /\bmay (?:step|stand) down(?:[.,]|$)|\bwitness (?:is |was )?(?:excused|(?:step|stand)(?:s|ped)? down)|\bcall your next witness/i;
-const PLAYED_DEPOSITION = /\bdeposition\b.*\b(?:played|read)\b/i;
+  /\bmay (?:step|stand) down(?:[.,]|$)|\bwitness (?:is |was )?(?:excused|(?:step|stand)(?:s|ped)? down)|\byou(?: are|['’]re) (?:now )?excused[.,]|\bcall your next witness/i;
+/** `We call Ana Roe`, `Plaintiff would recall Mr. Doe`, `calls as its next witness`. */
+const CALL =
+  /\b(?:[Ww]e|WE|[Pp]laintiffs?|[Dd]efen(?:se|dants?)|[Gg]overnment|States?|People|[Pp]rosecution)(?:['’]d)? (?:(?:would|like to|now|next) )*(?:re)?calls?,? (?:\p{Lu}|(?:as )?(?:its|our|their) (?:next|first)|to the stand|by )|\b(?:by|via) (?:video(?:taped?)? )?deposition\b/u;
+const PLAYED_DEPOSITION = /\bdeposition\b.*\b(?:played|read)\b|\bvideo.*\bplayed\b/i;
 
 /** Also joins letter-spaced words: `J O R D A N   D O E` gives `JORDAN DOE`. */
 function normalizeLine(text: string): string {
@@ -82,7 +90,7 @@ function readKindHeading(text: string): ExaminationHeading | null {
   if (!match) return null;
   const [, kindWord = '', nameText, label] = match;
   // A wrapped sentence can end in `cross-examination.` or `Direct.`, even in capitals.
-  if (!/^[A-Z]/.test(text) || (text.endsWith('.') && !/cont\.$/i.test(text))) return null;
+  if (!/^[A-Z]/.test(text) || (text.endsWith('.') && !/cont(?:['’]d)?\.$/i.test(text))) return null;
   const name = nameText === undefined ? null : readName(nameText);
   if (nameText !== undefined && name === null) return null;
   return {
@@ -124,8 +132,15 @@ function readWitnessHeading(
     }
   }
   const { text: oathText, role } = lines[index] as HeadingLine;
-  const isUnnamedOath = role === 'note' && /\bwitness\b.*\b(?:sworn|affirmed)/i.test(oathText);
+  const isUnnamedOath = role === 'note' && UNNAMED_OATH.test(oathText);
   return isUnnamedOath ? { type: 'witness', name: null, precedingLineCount: 0 } : null;
+}
+
+/** Reads `TESTIMONY OF JORDAN DOE` above a heading. In an index, `nextText` has a page number. */
+function readTestimonyTitle(text: string, nextText: string): ExaminationHeading | null {
+  const nameText = TESTIMONY_TITLE.exec(text)?.[1];
+  if (!nameText || !readKindHeading(normalizeLine(nextText))) return null;
+  return { type: 'witness', name: readName(nameText), precedingLineCount: 0 };
 }
 
 /** Returns the indexes of the lines that can hold a heading. A deposition has no witness headings. */
@@ -160,17 +175,26 @@ export function readExaminationHeading(
 ): ExaminationHeading | null {
   const { text: printedText, role } = lines[index] as HeadingLine;
   const text = normalizeLine(printedText);
+  const nextText = lines[index + 1]?.text ?? '';
+  const hasOath = OATH.test(text) || (role === 'note' && UNNAMED_OATH.test(text));
   const heading =
-    readKindHeading(text) ?? (OATH.test(text) ? readWitnessHeading(lines, index) : null);
+    readKindHeading(text) ??
+    readTestimonyTitle(text, nextText) ??
+    (hasOath ? readWitnessHeading(lines, index) : null);
   if (heading) return heading;
   const examiner = readExaminer(text);
   if (examiner) return { type: 'examiner', examiner };
-  if (role === 'note' && /deposition/i.test(text)) {
-    const noteText = collapseWhitespace(`${text} ${lines[index + 1]?.text ?? ''}`).split(')')[0];
+  if (role === 'note' && /deposition|video/i.test(text)) {
+    const noteText = collapseWhitespace(`${text} ${nextText}`).split(')')[0];
     if (noteText && PLAYED_DEPOSITION.test(noteText)) {
       return { type: 'deposition', name: findDeponent([noteText]) };
     }
   }
-  const isColloquy = role === 'other' || role === 'note';
-  return isColloquy && DISMISSAL.test(text) ? { type: 'dismissal' } : null;
+  if (role !== 'other' && role !== 'note') return null;
+  if (DISMISSAL.test(text)) return { type: 'dismissal' };
+  // A call can wrap on either side of its verb.
+  const [previous, next] = [lines[index - 1], lines[index + 1]].map((line) =>
+    line?.role === role ? line.text : '',
+  );
+  return CALL.test(collapseWhitespace(`${previous} ${text} ${next}`)) ? { type: 'call' } : null;
 }

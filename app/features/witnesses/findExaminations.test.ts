@@ -7,6 +7,8 @@ import { findExaminations } from './findExaminations';
 
 const EXCHANGE = ['Q.  Did the seal fail?', 'A.  It did.'];
 const DOE_DIRECT = ['JORDAN DOE, SWORN', 'DIRECT EXAMINATION', 'BY MR. REYES:', ...EXCHANGE];
+const ROE_DIRECT = ['ANA ROE, SWORN', ...DOE_DIRECT.slice(1)];
+const CROSS = ['CROSS-EXAMINATION', 'BY MS. OKAFOR:', ...EXCHANGE];
 const DISMISSAL = 'THE COURT:  You may step down.';
 
 async function readExaminations(texts, proceeding = 'trial') {
@@ -65,6 +67,9 @@ const OATHS = [
     `THE WITNESS:  ${name}.`,
   ],
   (name) => [`${name.toUpperCase()}, resumed the stand.`],
+  (name) => [`${name.toUpperCase()}, resumed.`],
+  (name) => [`${name.toUpperCase()}, RECALLED`],
+  (name) => [`(${name} retakes the stand.)`],
 ];
 const HEADINGS = {
   direct: ['DIRECT EXAMINATION', 'Direct Examination'],
@@ -161,6 +166,30 @@ test.each([
     DOE_DIRECT,
     ['(The deposition of Sam Lee was played.)', ...EXCHANGE],
   ],
+  [
+    'a video after counsel calls a witness',
+    DOE_DIRECT,
+    ['MR. REYES:  Plaintiff calls Ana Roe by video', 'deposition.', '(Video played.)', ...EXCHANGE],
+  ],
+  [
+    'the same examiner after a dismissal and a call',
+    DOE_DIRECT,
+    [DISMISSAL, 'MR. REYES:  Your Honor, we', 'call Ana Roe.', 'BY MR. REYES:', ...EXCHANGE],
+  ],
+  ['an adverse witness', DOE_DIRECT, ['MR. REYES:  We call Ana Roe adversely.', ...CROSS]],
+  ['an oath without the word sworn', DOE_DIRECT, ['(Oath administered.)', ...CROSS]],
+  ['a witness whom counsel recalls', ROE_DIRECT, ['MR. REYES:  We recall Mr. Doe.', ...CROSS]],
+  [
+    'a continued cross that the last witness never began',
+    [...DOE_DIRECT, ...CROSS, ...ROE_DIRECT],
+    ['CROSS-EXAMINATION (Resumed)', ...EXCHANGE],
+  ],
+  [
+    'a continued direct after a witness out of order',
+    [...DOE_DIRECT, ...ROE_DIRECT, DISMISSAL],
+    ['DIRECT EXAMINATION (Continued)', ...EXCHANGE],
+  ],
+  ['a few questions right after a dismissal', DOE_DIRECT, [DISMISSAL, ...EXCHANGE]],
 ])('the witness is left open for %s', async (_title, earlierTexts, texts) => {
   expect((await readExaminations([...earlierTexts, ...texts])).at(-1).printedName).toBeNull();
 });
@@ -168,6 +197,43 @@ test.each([
 test('a deposition played between witnesses belongs to its deponent', async () => {
   const texts = [...DOE_DIRECT, DISMISSAL, '(The deposition of Sam Lee was played.)', ...EXCHANGE];
   expect((await describeExaminations(texts))[1]).toBe('Sam Lee, examination, null');
+});
+
+test.each([
+  ['a call that is only discussed', ['MR. REYES:  We call Ana Roe after lunch.']],
+  ['a clip that impeaches the witness', ['(Video deposition of Jordan A. Doe played.)']],
+  ['a video that is an exhibit', ['(Video played.)']],
+])('the witness stays after %s', async (_title, texts) => {
+  expect(await describeExaminations([...DOE_DIRECT, ...texts, ...EXCHANGE, ...CROSS])).toEqual([
+    'Jordan Doe, direct, Mr. Reyes',
+    'Jordan Doe, cross, Ms. Okafor',
+  ]);
+});
+
+test.each([
+  ['TESTIMONY OF ANA ROE', 'DIRECT EXAMINATION'],
+  ['ANA ROE, SWORN', 'DIRECT EXAMINATION +'],
+  ['ANA ROE, SWORN', 'REBUTTAL DIRECT EXAMINATION'],
+  ['ANA ROE, PREVIOUSLY SWORN', "DIRECT EXAMINATION (CONT'D.)"],
+])('reads %s above %s', async (...headings) => {
+  const descriptions = await describeExaminations([...DOE_DIRECT, ...headings, ...EXCHANGE]);
+  expect(descriptions[1]).toBe('Ana Roe, direct, null');
+});
+
+test('an objection that speaks of a call does not end the examination', async () => {
+  const texts = [
+    ...DOE_DIRECT,
+    EXCHANGE[0],
+    'MS. OKAFOR:  That comes in by deposition.',
+    EXCHANGE[1],
+  ];
+  expect(formatCitation((await readExaminations(texts))[0].range)).toBe('1:1–1:8');
+});
+
+test('the questions of an oral argument are no examination', async () => {
+  const exchange = ['QUESTION:  Is that your position?', 'MR. REYES:  It is, Your Honor.'];
+  const texts = ['ORAL ARGUMENT OF MARA REYES', ...Array(20).fill(exchange).flat()];
+  expect(await readExaminations(texts, 'hearing')).toEqual([]);
 });
 
 test('a heading that continues an examination adds none', async () => {

@@ -11,6 +11,7 @@ import {
   type ExaminationHeading,
   type HeadingLine,
 } from './examinationHeadings';
+import { isSimilarName } from './findSimilarWitnesses';
 
 export type PrintedExamination = Pick<Examination, 'kind' | 'examiner' | 'printedName' | 'range'>;
 
@@ -24,16 +25,22 @@ interface Draft {
   examiner: string | null;
   /** True if the witness is that of the previous draft. */
   hasPreviousWitness: boolean;
-  hasHeading: boolean;
+  /** False if the questions can be a quotation. */
+  isTestimony: boolean;
   questionCount: number;
   hasAnswer: boolean;
+  isLastQuestionAnswered: boolean;
   /** The index of the last line of a question or an answer. */
   lastTestimonyIndex: number | null;
   isDismissed: boolean;
+  /** True if counsel has called a witness since the last question was answered. */
+  hasPendingCall: boolean;
 }
 
 /** In court, fewer questions under no heading are a quotation, as in an opening statement. */
 const MIN_UNHEADED_QUESTION_COUNT = 10;
+/** Questions within about a page of the last testimony continue it, or are another witness's. */
+const MAX_INTERRUPTION_LINE_COUNT = 25;
 const LINES_PER_YIELD = 1000;
 
 /** True if `kind` can follow `previousKind` while one witness is on the stand. */
@@ -59,7 +66,9 @@ class DraftBuilder {
     else if (this.isDeposition) return;
     else if (heading.type === 'witness') this.addWitness(heading, index, current);
     else if (heading.type === 'deposition') this.addDeposition(heading.name, index, current);
-    else if (current) current.isDismissed = true;
+    else if (!current) return;
+    else if (heading.type === 'call') current.hasPendingCall = current.isLastQuestionAnswered;
+    else current.isDismissed = true;
   }
 
   addTestimony({ role, startsTurn }: Line, index: number): void {
@@ -67,10 +76,22 @@ class DraftBuilder {
     const startsQuestion = role === 'question' && startsTurn;
     if (!current || current.isDismissed) {
       if (!startsQuestion) return;
-      current = this.startDraft(index, { hasHeading: false });
+      const gapLineCount = index - (current?.lastTestimonyIndex ?? -Infinity);
+      const isTestimony = current?.hasPendingCall || gapLineCount <= MAX_INTERRUPTION_LINE_COUNT;
+      current = this.startDraft(index, { isTestimony });
     }
-    if (startsQuestion) current.questionCount += 1;
-    if (role === 'answer') current.hasAnswer = true;
+    if (startsQuestion) {
+      current.questionCount += 1;
+      current.isLastQuestionAnswered = false;
+      // The call was only discussed, since the examination goes on without a heading.
+      current.hasPendingCall = false;
+    }
+    if (role === 'answer') {
+      current.hasAnswer = true;
+      current.isLastQuestionAnswered = current.questionCount > 0;
+    }
+    // An answer after a call is the next witness's oath.
+    if (current.hasPendingCall) return;
     // The lines of a heading have the role of the turn that precedes them.
     if (startsTurn || current.lastTestimonyIndex !== null) current.lastTestimonyIndex = index;
   }
@@ -82,11 +103,13 @@ class DraftBuilder {
       kind: null,
       examiner: null,
       hasPreviousWitness: false,
-      hasHeading: true,
+      isTestimony: true,
       questionCount: 0,
       hasAnswer: false,
+      isLastQuestionAnswered: false,
       lastTestimonyIndex: null,
       isDismissed: false,
+      hasPendingCall: false,
       ...fields,
     };
     this.drafts.push(draft);
@@ -112,12 +135,16 @@ class DraftBuilder {
     current: Draft | undefined,
   ): void {
     const namesOther = Boolean(name && current?.name && !isSameName(name, current.name));
-    if (!current || namesOther) {
+    if (!current || namesOther || current.hasPendingCall) {
       this.startDraft(index, { kind, name, examiner });
       return;
     }
     if (current.kind === null && current.questionCount === 0 && !current.isDismissed) {
-      Object.assign(current, { kind, name: current.name ?? name, examiner });
+      Object.assign(current, { kind, name: current.name ?? name, examiner, isTestimony: true });
+      return;
+    }
+    if (isContinued && name === null && this.canContinueOtherWitness(kind, current)) {
+      this.startDraft(index, { kind, examiner });
       return;
     }
     const previousKind = current.kind ?? 'examination';
@@ -140,11 +167,30 @@ class DraftBuilder {
     });
   }
 
+  /** True if a continued heading of `kind` can belong to a witness whom `current`'s interrupted. */
+  private canContinueOtherWitness(kind: ExaminationKind, current: Draft): boolean {
+    if (this.isDeposition || current.questionCount === 0) return false;
+    const { drafts } = this;
+    let firstIndex = drafts.length - 1;
+    while (drafts[firstIndex]?.hasPreviousWitness) firstIndex -= 1;
+    const hasStarted = drafts.slice(firstIndex).some((draft) => (draft.kind ?? kind) === kind);
+    const isOtherUnfinished = drafts
+      .slice(0, firstIndex)
+      .some(
+        (draft, index) =>
+          draft.kind === kind &&
+          draft.questionCount > 0 &&
+          !drafts[index + 1]?.hasPreviousWitness &&
+          !isSameName(draft.name, current.name),
+      );
+    return !hasStarted || (current.isDismissed && isOtherUnfinished);
+  }
+
   private addExaminer(examiner: string, index: number, current: Draft | undefined): void {
-    if (current?.examiner === examiner) {
+    if (current?.examiner === examiner && !(current.isDismissed && current.hasPendingCall)) {
       // The witness stepped down for a recess.
       current.isDismissed = false;
-    } else if (!current || current.isDismissed) {
+    } else if (!current || current.isDismissed || current.hasPendingCall) {
       this.startDraft(index, { examiner });
     } else if (current.examiner === null || current.questionCount === 0) {
       current.examiner = examiner;
@@ -157,9 +203,12 @@ class DraftBuilder {
   }
 
   private addDeposition(name: string | null, index: number, current: Draft | undefined): void {
-    if (!current || current.isDismissed) {
-      this.startDraft(index, { name, hasHeading: name !== null });
-    } else if (name !== null && !isSameName(name, current.name)) {
+    if (!current || current.isDismissed || current.hasPendingCall) {
+      this.startDraft(index, {
+        name,
+        isTestimony: name !== null || current?.hasPendingCall === true,
+      });
+    } else if (name !== null && !isSimilarName(name, current.name ?? '')) {
       // This is either the next witness or an exhibit to the current one's testimony.
       this.startDraft(index, {});
     }
@@ -202,10 +251,12 @@ export async function findExaminations(
 
   const { drafts } = builder;
   return drafts.flatMap((draft, index) => {
-    const { startIndex, lastTestimonyIndex, hasHeading, hasAnswer, questionCount } = draft;
+    const { startIndex, lastTestimonyIndex, hasAnswer, questionCount } = draft;
     // Judges' questions in an oral argument have no answers by a witness.
     const isTestimony =
-      isDeposition || hasHeading || (hasAnswer && questionCount >= MIN_UNHEADED_QUESTION_COUNT);
+      isDeposition ||
+      draft.isTestimony ||
+      (hasAnswer && questionCount >= MIN_UNHEADED_QUESTION_COUNT);
     if (lastTestimonyIndex === null || !isTestimony) return [];
     const next = drafts[index + 1];
     const limitIndex = (next?.startIndex ?? lines.length) - 1;
