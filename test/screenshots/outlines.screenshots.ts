@@ -107,3 +107,54 @@ test('citing and copying from the Reader', async ({ page }) => {
   await expect(page.getByText('New Item')).toBeVisible();
   await captureScreenshot(page, 'add-to-outline');
 });
+
+test('citations of an exhibit and of a deleted transcript', async ({ page }) => {
+  await openSampleCase(page);
+  await tapControl(page, /^Actions for Deposition of .*Lindqvist/);
+  await tapControl(page, 'Edit name, date and volume');
+  await page.getByLabel(/^Exhibit letter/).fill('B');
+  await captureScreenshot(page, 'exhibit-letter');
+  await tapControl(page, 'Save');
+  await tapControl(page, /^Actions for Deposition of .*Raman/);
+  await tapControl(page, 'Delete transcript');
+  await captureScreenshot(page, 'cited-transcript-delete');
+  await tapControl(page, 'Delete');
+  await openOutline(page);
+  await tapControl(page, 'Exhibit 7');
+  await expect(page.getByRole('button', { name: 'Open Exhibit' })).toBeVisible();
+  await captureScreenshot(page, 'outline-exhibit');
+  await closePaneScreen(page, 'Export to Word');
+  await captureScreenshot(page, 'outline-with-deleted-citation');
+  await tapControl(page, /\(transcript deleted\)$/);
+  await expect(page.getByText('No longer in this case')).toBeVisible();
+  await captureScreenshot(page, 'outline-deleted-citation');
+});
+
+test('outlines in Search', async ({ page }) => {
+  await openSampleCase(page);
+  await tapControl(page, 'Search this case');
+  await page.getByLabel('Search testimony').fill('shipping');
+  await expect(page.getByText(/^Outline · /).first()).toBeAttached();
+  await captureScreenshot(page, 'search-outline-text');
+  await page.getByLabel('Search testimony').fill('ten had failed');
+  await tapControl(page, /to an outline$/);
+  await expect(page.getByText('New Item')).toBeVisible();
+  await captureScreenshot(page, 'search-add-to-outline');
+});
+
+test('the digest of an issue', async ({ page }) => {
+  await openSampleCase(page);
+  await tapControl(page, /^Issue Codes/);
+  await tapControl(page, /^Notice, /);
+  await expect(page.getByText(/When did you first read/).last()).toBeVisible();
+  await captureScreenshot(page, 'issue-testimony-everyone');
+  await tapControl(page, /^Jordan Doe/, 'radio');
+  await tapControl(page, 'Copy All');
+  await captureScreenshot(page, 'issue-testimony-witness');
+  await tapControl(page, 'Report');
+  await tapControl(page, 'Digest', 'radio');
+  await captureScreenshot(page, 'digest-form');
+  await tapControl(page, 'Generate');
+  await expect(page.getByText('Page:Line').first()).toBeVisible();
+  await captureScreenshot(page, 'digest');
+});

@@ -31,7 +31,8 @@ function formatWitnesses({ examinations = [] }: CitedTranscript, range: LineRang
   return names.length > 0 && !names.includes(null) ? ` (${uniq(names).join(', ')})` : '';
 }
 
-function formatSource({ deponent, citedName, volume, proceeding }: CitedTranscript): string {
+/** `Doe Dep.`, or with a volume `Doe Dep. vol. 2,` */
+export function formatSource({ deponent, citedName, volume, proceeding }: CitedTranscript): string {
   const source = t(`reader.citation.${proceeding}`, { name: citedName ?? getCitedName(deponent) });
   return volume === null ? source : t('reader.citation.withVolume', { source, volume });
 }

@@ -43,7 +43,8 @@ export class ItemEditor {
     const text = fields.text.replaceAll('\0', '').trim();
     const typedDate = parsePartialDate(fields.date);
     const isDateInvalid = typedDate === null && fields.date.trim() !== '';
-    const date = isDateInvalid ? (storedItem?.date ?? null) : typedDate;
+    // Not the last saved date, which can be a prefix of the typed one: `3/4/20` of `3/4/202`.
+    const date = isDateInvalid ? parsePartialDate(this.initialFields.date) : typedDate;
     if (storedItem && (text !== storedItem.text || date !== storedItem.date)) {
       await editItem(data, storedItem.id, { text, date });
       this.storedItem = { ...storedItem, text, date };

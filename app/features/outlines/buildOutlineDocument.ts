@@ -6,7 +6,11 @@ import type { SqlReader } from '@/data/database/Database';
 import { loadReportScope } from '@/features/reports/loadReportScope';
 import type { ReportDocument } from '@/features/reports/reportDocument';
 import { formatErratum } from '@/features/testimony/errata';
-import { loadQuotations, splitIntoParagraphs } from '@/features/testimony/quotations';
+import {
+  loadQuotations,
+  splitIntoParagraphs,
+  type Quotation,
+} from '@/features/testimony/quotations';
 import {
   isRedacting,
   loadQuoter,
@@ -36,7 +40,9 @@ export interface OutlineRequest {
 
 interface CitedText {
   citation: string;
-  /** The legend, the testimony and its errata. Empty for an exhibit, or without quotations. */
+  /** Stated without quotations too, since the item's text can paraphrase the testimony. */
+  legend: WordParagraph[];
+  /** The testimony and its errata. Empty for an exhibit, or without quotations. */
   quotation: WordParagraph[];
 }
 
@@ -56,8 +62,9 @@ interface Layout {
 
 function createSourceCell(sources: readonly CitedText[]): WordParagraph[] {
   const hasQuotation = sources.some(({ quotation }) => quotation.length > 0);
-  return sources.flatMap(({ citation, quotation }) => [
+  return sources.flatMap(({ citation, legend, quotation }) => [
     { style: hasQuotation ? 'citation' : 'body', text: citation },
+    ...legend,
     ...quotation,
   ]);
 }
@@ -66,8 +73,10 @@ function createSourceCell(sources: readonly CitedText[]): WordParagraph[] {
 function createFactRow({ number, text, sources }: Entry): WordRow {
   const citations = sources.map(({ citation }) => citation).join('; ');
   const support = citations ? `(${citations.replace(/\.$/, '')}.)` : t('outlines.citationNeeded');
-  const quotations = sources.flatMap(({ citation, quotation }): WordParagraph[] =>
-    quotation.length > 0 ? [...quotation, { style: 'citation', text: `(${citation}.)` }] : [],
+  const quotations = sources.flatMap(({ citation, legend, quotation }): WordParagraph[] =>
+    quotation.length > 0
+      ? [...legend, ...quotation, { style: 'citation', text: `(${citation}.)` }]
+      : legend.map((paragraph) => ({ ...paragraph, text: `${paragraph.text}: ${citation}` })),
   );
   return [[{ style: 'numbered', number, text: `${text} ${support}`.trim() }, ...quotations]];
 }
@@ -91,31 +100,41 @@ const LAYOUTS: Record<OutlineKind, Layout> = {
   },
 };
 
+function createQuotationParagraphs(quotation: Quotation): WordParagraph[] {
+  return [
+    ...splitIntoParagraphs(quotation).map((turn) => ({ ...turn, style: 'quote' as const })),
+    ...quotation.errata.map((item) => ({ style: 'erratum' as const, text: formatErratum(item) })),
+  ];
+}
+
 /** Loads each transcript once. The result is keyed by citation id. */
-async function loadCitedQuotations(
+async function loadCitedTexts(
   sql: SqlReader,
   items: readonly ResolvedItem[],
+  includesQuotations: boolean,
   signal?: AbortSignal,
-): Promise<Map<string, WordParagraph[]>> {
+): Promise<Map<string, Omit<CitedText, 'citation'>>> {
   const yieldIfDue = createYieldPoint(signal);
-  const paragraphsById = new Map<string, WordParagraph[]>();
+  const textById = new Map<string, Omit<CitedText, 'citation'>>();
   const citationsByTranscriptId = groupBy(
     listTestimonyCitations(items),
     ({ transcript }) => transcript.id,
   );
   for (const [transcriptId, citations] of Object.entries(citationsByTranscriptId)) {
     const ranges = citations.map(({ range }) => range);
-    for (const [index, quotation] of (await loadQuotations(sql, transcriptId, ranges)).entries()) {
-      const { legend, errata } = quotation;
-      paragraphsById.set(citations[index]?.id ?? '', [
-        ...(legend ? [{ style: 'legend', text: legend.text } as const] : []),
-        ...splitIntoParagraphs(quotation).map((turn) => ({ ...turn, style: 'quote' as const })),
-        ...errata.map((erratum) => ({ style: 'erratum' as const, text: formatErratum(erratum) })),
-      ]);
+    const { status } = await loadQuoter(sql, transcriptId);
+    const quotations = includesQuotations ? await loadQuotations(sql, transcriptId, ranges) : [];
+    for (const [index, { id, range }] of citations.entries()) {
+      const legend = status.getLegend(range);
+      const quotation = quotations[index];
+      textById.set(id, {
+        legend: legend ? [{ style: 'legend', text: legend.text }] : [],
+        quotation: quotation ? createQuotationParagraphs(quotation) : [],
+      });
       await yieldIfDue();
     }
   }
-  return paragraphsById;
+  return textById;
 }
 
 /** A redacted file withholds the text of an item that cites restricted lines, as it does a note. */
@@ -137,11 +156,7 @@ export async function buildOutlineDocument(
   const yieldIfDue = createYieldPoint(signal);
   const { outline, items } = await loadOutline(database, outlineId);
   if (!items.some(({ kind }) => kind === 'item')) return null;
-  const quotationById = await loadCitedQuotations(
-    database,
-    includesQuotations ? items : [],
-    signal,
-  );
+  const textById = await loadCitedTexts(database, items, includesQuotations, signal);
   const { columnWidths, createRow } = LAYOUTS[layout];
 
   const sections: WordSection[] = [];
@@ -153,7 +168,7 @@ export async function buildOutlineDocument(
     if (number === null) continue;
     const sources = item.citations.map((citation) => ({
       citation: redactText(database, formatSourceForBrief(citation)),
-      quotation: quotationById.get(citation.id) ?? [],
+      ...(textById.get(citation.id) ?? { legend: [], quotation: [] }),
     }));
     const date = item.date ? formatPartialDate(item.date) : '';
     sections.at(-1)?.rows.push(createRow({ number, text, date, sources }));

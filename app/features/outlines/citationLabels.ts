@@ -5,17 +5,12 @@ import {
   formatPinpoint,
 } from '@/features/citations/formatBriefCitation';
 import { t } from '@/i18n';
-import type { CitedSource } from './loadOutline';
-
-/** `Exhibit 7 · Inspection report` gives `Exhibit 7`. */
-function getExhibitName(label: string): string {
-  return label.split(' · ')[0] ?? label;
-}
+import { getExhibitName, type CitedSource } from './loadOutline';
 
 /** For a screen: `Doe 22:1–8`, `Exhibit 7`, `Jordan Doe 22:1–8 (transcript deleted)`. */
 export function formatSourceLabel(source: CitedSource): string {
   if (source.kind === 'testimony') return formatCompactCitation(source.transcript, source.range);
-  if (source.kind === 'exhibit') return getExhibitName(source.exhibit.label);
+  if (source.kind === 'exhibit') return source.name;
   const { name, range } = source;
   return range
     ? t('outlines.deletedTranscript', { name, pinpoint: formatPinpoint(range) })

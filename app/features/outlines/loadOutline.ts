@@ -1,4 +1,4 @@
-import { groupBy, partition, sortBy } from 'es-toolkit';
+import { countBy, groupBy, partition, sortBy } from 'es-toolkit';
 import type { Exhibit, Transcript } from '@/data/core/entities';
 import type { Outline, OutlineCitation, OutlineItem } from '@/data/core/outline';
 import type { SqlReader } from '@/data/database/Database';
@@ -9,7 +9,9 @@ import {
   listOutlineCitations,
   listOutlineItems,
 } from '@/data/repositories/outlineRepository';
-import { loadCaseExhibits } from '@/features/exhibits/caseExhibits';
+import { formatSource } from '@/features/citations/formatBriefCitation';
+import { loadCaseExhibits, type CaseExhibits } from '@/features/exhibits/caseExhibits';
+import { parseExhibitLabel } from '@/features/exhibits/exhibitLabels';
 import { t } from '@/i18n';
 import type { Passage } from './outlineActions';
 
@@ -19,10 +21,15 @@ export interface TestimonySource {
   range: LineRange;
 }
 
+export interface ExhibitSource {
+  kind: 'exhibit';
+  exhibit: Exhibit;
+  /** `Exhibit 7`, or `Doe Dep. Exhibit 7` if the case has another Exhibit 7. */
+  name: string;
+}
+
 export type CitedSource =
-  | TestimonySource
-  | { kind: 'exhibit'; exhibit: Exhibit }
-  | { kind: 'deleted'; name: string; range: LineRange | null };
+  TestimonySource | ExhibitSource | { kind: 'deleted'; name: string; range: LineRange | null };
 
 export type ResolvedCitation = CitedSource & { id: string };
 
@@ -48,18 +55,37 @@ export interface OutlineRow {
 /** The id of the heading that the order by date adds above the items without a date. */
 const UNDATED_HEADING_ID = 'undated';
 
+/** `Exhibit 7 · Inspection report` gives `Exhibit 7`. */
+export function getExhibitName(label: string): string {
+  return label.split(' · ')[0] ?? label;
+}
+
+export function listExhibitSources({ exhibits, transcripts }: CaseExhibits): ExhibitSource[] {
+  const getKey = ({ label }: Exhibit): string =>
+    `exhibit ${parseExhibitLabel(label)?.number ?? getExhibitName(label)}`;
+  const countByKey = countBy(exhibits, getKey);
+  return exhibits.map((exhibit) => {
+    const name = getExhibitName(exhibit.label);
+    const isAmbiguous = countByKey[getKey(exhibit)] !== 1 && !parseExhibitLabel(name)?.prefix;
+    const owner = isAmbiguous && transcripts.find(({ id }) => id === exhibit.transcriptId);
+    return { kind: 'exhibit', exhibit, name: owner ? `${formatSource(owner)} ${name}` : name };
+  });
+}
+
 export async function loadOutline(sql: SqlReader, outlineId: string): Promise<OutlineContent> {
   const outline = await getOutline(sql, outlineId);
   const { transcripts, exhibits } = await loadCaseExhibits(sql, outline.caseId);
   const transcriptById = new Map(transcripts.map((transcript) => [transcript.id, transcript]));
-  const exhibitById = new Map(exhibits.map((exhibit) => [exhibit.id, exhibit]));
+  const sourceByExhibitId = new Map(
+    listExhibitSources({ exhibits, transcripts }).map((source) => [source.exhibit.id, source]),
+  );
 
   function resolveCitation(citation: OutlineCitation): ResolvedCitation {
     const { id, range } = citation;
     const transcript = transcriptById.get(citation.transcriptId ?? '');
     if (transcript && range) return { id, kind: 'testimony', transcript, range };
-    const exhibit = exhibitById.get(citation.exhibitId ?? '');
-    if (exhibit) return { id, kind: 'exhibit', exhibit };
+    const exhibitSource = sourceByExhibitId.get(citation.exhibitId ?? '');
+    if (exhibitSource) return { id, ...exhibitSource };
     return { id, kind: 'deleted', name: citation.deletedSourceName ?? '', range };
   }
 

@@ -1,6 +1,6 @@
 import { createCopy, loadCopy, sendReview } from '../../../test/helpers/caseCopies';
 import { addTranscript, buildPages, buildTranscriptText } from '../../../test/helpers/fixtures';
-import { createPickedFile } from '../../../test/helpers/importFiles';
+import { addExhibit, createPickedFile } from '../../../test/helpers/importFiles';
 import { addOutline, createPassage, readOutline } from '../../../test/helpers/outlineFixtures';
 import { createTestData } from '../../../test/helpers/testData';
 import { createCase } from '@/features/cases/caseActions';
@@ -104,4 +104,27 @@ test('a citation of the rough draft moves to the final transcript', async () => 
   await sendReview(associate, lawyer);
 
   expect(await lawyer.read()).toEqual(['a | Doe 11:3', 'b | Doe 12:2', 'c']);
+});
+
+test.each([
+  ['without a transcript', ({ doe }) => ({ excludedTranscriptIds: new Set([doe.id]) })],
+  ['without an exhibit', ({ exhibit }) => ({ excludedExhibitIds: new Set([exhibit.id]) })],
+  ['of one transcript', ({ doe }) => ({ transcriptId: doe.id })],
+  ['for an expert', () => ({ audience: 'expert' })],
+])('exchanging files %s deletes nothing', async (_name, createSelection) => {
+  const [lawyer, associate] = await createCopies();
+  const exhibit = await addExhibit(lawyer.data, lawyer.caseId, 'Exhibit 7');
+  await addTranscript(lawyer.data, lawyer.caseId, {
+    deponent: 'Ann Roe',
+    pages: buildPages({ firstPage: 9 }),
+  });
+  await addCitations(lawyer.data, lawyer.items[1].id, [{ exhibitId: exhibit.id }]);
+  await sendReview(lawyer, associate, { type: 'casePackage' });
+  const selection = createSelection({ doe: lawyer.doe, exhibit });
+
+  await sendReview(lawyer, associate, selection);
+  await sendReview(await createCopy(lawyer, 'Tom Okoro', selection), lawyer);
+
+  const expectedItems = ['a | Doe 1:3', 'b | Exhibit 7', 'c'];
+  expect([await lawyer.read(), await associate.read()]).toEqual([expectedItems, expectedItems]);
 });

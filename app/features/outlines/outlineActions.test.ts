@@ -62,6 +62,16 @@ describe('citations', () => {
     );
   });
 
+  test('an exhibit is cited with its deposition if another has the same number', async () => {
+    const { data, caseId, doe, roe, outline, items } = await createFixture();
+    await addExhibit(data, caseId, 'Ex. 1', doe.id);
+    const { id: exhibitId } = await addExhibit(data, caseId, 'Exhibit 1 · Map', roe.id);
+    await addCitations(data, items[1].id, [{ exhibitId }]);
+    expect((await readOutline(data, outline.id))[1]).toBe(
+      'Second | Roe 2:1–2 | Roe Dep. Exhibit 1',
+    );
+  });
+
   test('a citation follows Replace', async () => {
     const { data, doe, outline } = await createFixture();
     await replaceWithRenumbered(data, doe);
@@ -191,6 +201,14 @@ describe('typing', () => {
     expect((await readOutline(data, outline.id))[1]).toBe('Edited | Roe 2:1–2');
   });
 
+  test('a refused date does not leave a date that was saved while it was typed', async () => {
+    const { data, outline, items } = await createFixture();
+    const editor = new ItemEditor(data, items[0]);
+    await editor.save({ text: 'First', date: '3/4/20' });
+    await expect(editor.save({ text: 'First', date: '3/4/202' })).rejects.toThrow();
+    expect((await loadOutline(data.database, outline.id)).items[0].date).toBeNull();
+  });
+
   test.each([
     ['March 4, 2025', '2025-03-04'],
     ['3/4/25', '2025-03-04'],
@@ -202,6 +220,9 @@ describe('typing', () => {
     ['February 30, 2025', null],
     ['March 4', null],
     ['3/25', null],
+    ['6/1/49', null],
+    ['3/4/98', '1998-03-04'],
+    ['J 2025', null],
     ['2025-13', null],
     ['March 4-6, 2025', null],
   ])('the date %p reads as %p', (text, expectedDate) => {

@@ -1,4 +1,4 @@
-import type { Exhibit, Transcript } from '@/data/core/entities';
+import type { Transcript } from '@/data/core/entities';
 import { UserFacingError } from '@/data/core/errors';
 import { collapseWhitespace, getNameKey } from '@/data/core/names';
 import type { SqlReader } from '@/data/database/Database';
@@ -6,12 +6,14 @@ import { formatCitation, isValidLineRange, type LineRange } from '@/data/ranges/
 import { hasRange } from '@/data/ranges/pageNumbering';
 import { getNumbering } from '@/data/repositories/transcriptTextRepository';
 import { findTypedRanges } from '@/features/citations/findRanges';
-import { loadCaseExhibits } from '@/features/exhibits/caseExhibits';
+import { maskOtherNumbers } from '@/features/citations/maskOtherNumbers';
+import { loadCaseExhibits, type CaseExhibits } from '@/features/exhibits/caseExhibits';
 import { parseExhibitLabel } from '@/features/exhibits/exhibitLabels';
+import { findReferences } from '@/features/exhibits/exhibitReference';
 import { isSameSide } from '@/features/exhibits/parties';
 import { findTranscriptsByName } from '@/features/witnesses/findTranscriptsByName';
 import { t } from '@/i18n';
-import type { CitedSource } from './loadOutline';
+import { listExhibitSources, type CitedSource, type ExhibitSource } from './loadOutline';
 
 type ExistingSource = Exclude<CitedSource, { kind: 'deleted' }>;
 
@@ -23,9 +25,11 @@ export interface TypedCitation {
 
 const BRIEF_EXHIBIT_PATTERN = /^ex(?:h|hibit)?\b\.? ?([a-z0-9-]+)\b/i;
 const RANGE_SEPARATOR_PATTERN = /^[\s,&]*(?:and)?[\s,]*$/i;
+// The start of a further citation, or of the end of a range.
+const CONTINUATION_PATTERN = /^\s*(?:[-\u2010-\u2015]\s*$|(?:,|&|and\b)\s*[a-z]{1,2}$)/i;
 
 function createError(
-  reason: 'notUnderstood' | 'noTranscript' | 'noLines' | 'noExhibit',
+  reason: 'notUnderstood' | 'incomplete' | 'noTranscript' | 'noLines' | 'noExhibit',
   text: string,
 ): UserFacingError {
   return new UserFacingError(
@@ -34,14 +38,46 @@ function createError(
   );
 }
 
-function findExhibits(exhibits: readonly Exhibit[], text: string): Exhibit[] {
-  const namedExhibits = exhibits.filter(({ label }) => getNameKey(label) === getNameKey(text));
+/** Lists the numbers in `text` that are not part of a word, a date, a volume or a rule. */
+function listBareNumbers(text: string): string[] {
+  return maskOtherNumbers(text).match(/(?<![\p{L}\d])\d+(?![\p{L}\d])/gu) ?? [];
+}
+
+/** True if `suffix`, the text after a citation, cites something that would otherwise be dropped. */
+function hasFurtherCitation(suffix: string): boolean {
+  return (
+    CONTINUATION_PATTERN.test(suffix) ||
+    listBareNumbers(suffix).length > 0 ||
+    findReferences(suffix).length > 0
+  );
+}
+
+function findExhibits(caseExhibits: CaseExhibits, text: string): ExhibitSource[] {
+  const sources = listExhibitSources(caseExhibits);
   const typed = parseExhibitLabel(text);
-  if (!typed) return namedExhibits;
-  return exhibits.filter(({ label }) => {
+  const [match] = findReferences(text);
+  const prefix = text.slice(0, match?.startOffset ?? 0);
+  const suffix = text.slice(match?.endOffset ?? text.length);
+  const isIncomplete = listBareNumbers(prefix).length > 0 || hasFurtherCitation(suffix);
+  if (!typed || isIncomplete) {
+    const namedSources = sources.filter(
+      ({ exhibit }) => getNameKey(exhibit.label) === getNameKey(text),
+    );
+    if (isIncomplete && namedSources.length === 0) throw createError('incomplete', text);
+    return namedSources;
+  }
+
+  const listNamedIds = (name: string): string[] =>
+    findTranscriptsByName(caseExhibits.transcripts, name).map(({ id }) => id);
+  const typedOwnerIds = listNamedIds(prefix);
+  return sources.filter(({ exhibit: { label, transcriptId } }) => {
     const reference = parseExhibitLabel(label);
     if (reference?.number !== typed.number) return false;
-    return !typed.party || !reference.party || isSameSide(reference.party, typed.party);
+    if (typed.party && reference.party && !isSameSide(reference.party, typed.party)) return false;
+    // Depositions often number their exhibits separately, so `Roe Ex. 1` never means Doe's.
+    const ownerIds = transcriptId === null ? listNamedIds(reference.prefix) : [transcriptId];
+    const isUnqualified = typedOwnerIds.length === 0 || ownerIds.length === 0;
+    return isUnqualified || ownerIds.some((id) => typedOwnerIds.includes(id));
   });
 }
 
@@ -56,7 +92,22 @@ function findNamedTranscripts(
   );
   const name = typedName.slice(exhibitText.length);
   if (!/[\p{L}\p{N}]/u.test(name)) return letteredTranscripts;
-  return findTranscriptsByName(letteredTranscripts, name, range);
+  if (findReferences(name).length > 0) throw createError('incomplete', typedName);
+  const namedTranscripts = findTranscriptsByName(
+    letteredTranscripts,
+    name.replace(/[()]/g, ' '),
+    range,
+  );
+  // A number is part of the name, as in `Jane Doe 2`, or else a page that would be dropped.
+  const typedNumbers = listBareNumbers(name);
+  const numberedTranscripts = namedTranscripts.filter(({ deponent, citedName }) => {
+    const numbers = listBareNumbers(`${deponent} ${citedName ?? ''}`);
+    return typedNumbers.every((number) => numbers.includes(number));
+  });
+  if (namedTranscripts.length > 0 && numberedTranscripts.length === 0) {
+    throw createError('incomplete', typedName);
+  }
+  return numberedTranscripts;
 }
 
 /**
@@ -68,7 +119,7 @@ export async function parseTypedCitations(
   caseId: string,
   typedText: string,
 ): Promise<TypedCitation[]> {
-  const { transcripts, exhibits } = await loadCaseExhibits(sql, caseId);
+  const caseExhibits = await loadCaseExhibits(sql, caseId);
   const parts = typedText
     .split(/[;\n]/)
     .map((part) => collapseWhitespace(part).replace(/^\(|[.)]+$/g, ''))
@@ -81,9 +132,7 @@ export async function parseTypedCitations(
     const matches = [...findTypedRanges(text)];
     const [firstMatch, lastMatch] = [matches[0], matches.at(-1)];
     if (!firstMatch || !lastMatch) {
-      const candidates = findExhibits(exhibits, text).map(
-        (exhibit) => ({ kind: 'exhibit', exhibit }) as const,
-      );
+      const candidates = findExhibits(caseExhibits, text);
       if (candidates.length === 0) {
         throw createError(parseExhibitLabel(text) ? 'noExhibit' : 'notUnderstood', text);
       }
@@ -91,11 +140,11 @@ export async function parseTypedCitations(
       continue;
     }
 
-    // A date or `(Doe)` can follow the ranges. An exhibit there would be dropped, so it is refused.
+    // A date or `(Doe)` can follow the ranges. The `12-15` of `22:1, 12-15` can be lines or pages.
     const suffix = text.slice(lastMatch.endOffset);
-    if (parseExhibitLabel(suffix)) throw createError('notUnderstood', text);
+    if (hasFurtherCitation(suffix)) throw createError('incomplete', text);
     const nameText = `${text.slice(0, firstMatch.startOffset)} ${suffix}`;
-    name = collapseWhitespace(nameText.replace(/\bat\b|[()]/g, ' ')) || name;
+    name = collapseWhitespace(nameText.replace(/\bat\b/g, ' ')) || name;
     for (const [index, { range, startOffset }] of matches.entries()) {
       // Text between two ranges could be another witness's name.
       const separator = text.slice(matches[index - 1]?.endOffset ?? startOffset, startOffset);
@@ -103,7 +152,7 @@ export async function parseTypedCitations(
       if (!isValidLineRange(range)) {
         throw new UserFacingError(`Reversed range in ${text}`, t('common.errors.reversedRange'));
       }
-      const namedTranscripts = findNamedTranscripts(transcripts, name, range);
+      const namedTranscripts = findNamedTranscripts(caseExhibits.transcripts, name, range);
       if (namedTranscripts.length === 0) throw createError('noTranscript', text);
       const candidates: ExistingSource[] = [];
       for (const transcript of namedTranscripts) {

@@ -10,6 +10,8 @@ import { findDates } from '@/features/citations/findDates';
 
 const PARTIAL_DATE_PATTERN = /^[12]\d{3}(?:-\d\d){0,2}$/;
 const MONTH_FORMATS = ['MMM yyyy', 'MMMM yyyy', 'M/yyyy'];
+// findDates reads `6/1/30` as 1930, but an outline can date a future event, such as a lease's end.
+const MIN_ABBREVIATED_YEAR = '1950';
 
 export function isPartialDate(text: string): boolean {
   return PARTIAL_DATE_PATTERN.test(text) && isValid(parseISO(text));
@@ -22,9 +24,14 @@ export function parsePartialDate(typedText: string): string | null {
   const [day] = findDates(text);
   if (day) {
     const isWholeText = day.startOffset === 0 && day.endOffset === text.length;
-    return isWholeText && !day.hasFurtherDays && isPartialDate(day.date) ? day.date : null;
+    const isYearAmbiguous = day.isYearAbbreviated && day.date < MIN_ABBREVIATED_YEAR;
+    return isWholeText && !day.hasFurtherDays && !isYearAmbiguous && isPartialDate(day.date)
+      ? day.date
+      : null;
   }
   const monthText = text.replace(/[.,]/g, '').replace(/^sept /i, 'Sep ');
+  // date-fns accepts a month's initial, and reads `J` as January.
+  if (/^[a-z] /i.test(monthText)) return null;
   const month = MONTH_FORMATS.map((pattern) => parse(monthText, pattern, 0)).find(isValid);
   const partialDate = month && format(month, 'yyyy-MM');
   return partialDate && isPartialDate(partialDate) ? partialDate : null;

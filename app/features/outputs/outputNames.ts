@@ -19,17 +19,17 @@ export function formatRestrictionLegend(level: RestrictionLevel): string {
   return t('testimony.documentLegend', { legend: t(`testimony.legends.${level}`) });
 }
 
-/** Returns what every page of an output states at its top, or null if nothing applies. */
-export function formatOutputLegend({
-  hasWorkProduct,
-  quotedTestimony,
-}: ReportDetails): string | null {
-  const legends = compact([
+/** Lists what every page of an output states at its top. */
+export function listOutputLegends({ hasWorkProduct, quotedTestimony }: ReportDetails): string[] {
+  return compact([
     hasWorkProduct && t('reports.workProduct.legend'),
     quotedTestimony?.level && formatRestrictionLegend(quotedTestimony.level),
     quotedTestimony?.hasLaterErrata && t('testimony.laterErrata'),
   ]);
-  return legends.join(' · ') || null;
+}
+
+export function formatOutputLegend(details: ReportDetails): string | null {
+  return listOutputLegends(details).join(' · ') || null;
 }
 
 /**

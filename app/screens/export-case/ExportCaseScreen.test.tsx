@@ -6,6 +6,7 @@ import { addCompleteCase } from '../../../test/helpers/casePackages';
 import { chooseLastOption, getPickerField } from '../../../test/helpers/chooseOption';
 import { addTranscript, buildPages } from '../../../test/helpers/fixtures';
 import { addExhibit } from '../../../test/helpers/importFiles';
+import { addOutline } from '../../../test/helpers/outlineFixtures';
 import { createTestDevice, openCase, pressControl } from '../../../test/helpers/renderApp';
 
 async function openExportScreen(prepareCase = async () => undefined) {
@@ -107,6 +108,18 @@ test('past the size limit it says so, and exports once the exhibit is left out',
   const { exhibits } = JSON.parse(await shareManifest(services));
   expect(exhibits.map(({ label }) => label)).not.toContain('Drawings');
   expect(exhibits).toHaveLength(3);
+});
+
+test('leaving out a cited exhibit says that its citation is left out', async () => {
+  await openExportScreen(async (data, caseId) => {
+    const { id: exhibitId } = await addExhibit(data, caseId, 'Drawings');
+    await addOutline(data, caseId, [{ text: 'Approved', targets: [{ exhibitId }] }]);
+  });
+  await pressControl(/^Everything/, 'radio');
+  await pressControl(/^Exhibits: 4 of 4/);
+  await pressControl(/^Drawings/, 'checkbox');
+  await pressControl('Done');
+  expect(screen.getByText(/^1 citation in your outlines is left out/)).toBeOnTheScreen();
 });
 
 test('a full disk is shown, and nothing is shared', async () => {

@@ -12,18 +12,26 @@ import type { ScenarioContext } from '../harness/scenario';
 import { addSampleCase } from '../sampleCase';
 
 export async function runScenario({ data, printer, compare }: ScenarioContext) {
-  compare('dates', ['3/4/25', 'Sept. 2025', '9/2025', '2025', 'March 4'].map(parsePartialDate));
+  compare(
+    'dates',
+    ['3/4/25', 'Sept. 2025', '9/2025', '2025', 'March 4', '6/1/49', 'J 2025'].map(parsePartialDate),
+  );
 
   const { caseId } = await addSampleCase(data);
   const typedCitations = await parseTypedCitations(
     data.database,
     caseId,
-    'Doe 22:1-8, 23:2; Ex. 7',
+    'Doe 22:1-8, 23:2; Ex. 7; Doe Dep. Ex. 8',
   );
   compare(
     'typed',
     typedCitations.map(({ candidates }) => candidates.map(formatSourceLabel)),
   );
+
+  for (const text of ['Doe 22:1-8, 12-15', 'Doe 21, 22:1', 'Exs. 7, 8']) {
+    const result = parseTypedCitations(data.database, caseId, text);
+    compare(text, await result.catch((error: Error) => error.message));
+  }
 
   for (const outline of await listOutlines(data.database, caseId)) {
     const { id: outlineId, kind } = outline;

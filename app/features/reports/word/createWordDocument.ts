@@ -18,7 +18,7 @@ import {
 import { compact, sum, sumBy } from 'es-toolkit';
 import type { ReportDetails } from '@/data/core/report';
 import type { WordContent, WordParagraph, WordRow, WordSection } from '@/data/core/wordContent';
-import { formatOutputLegend } from '@/features/outputs/outputNames';
+import { listOutputLegends } from '@/features/outputs/outputNames';
 import { INCH, STYLE_IDS, STYLES } from './wordStyles';
 
 // Lengths are in twips (1/20 point).
@@ -30,7 +30,7 @@ const CELL_MARGIN = 100;
 const MAX_UNBROKEN_ROW_LENGTH = 900;
 
 // Packing this many takes under 100 ms without a JIT. Each batch also packs the styles, so fewer is slower.
-const PARAGRAPHS_PER_BATCH = 350;
+const PARAGRAPHS_PER_BATCH = 250;
 
 const RULE = { style: BorderStyle.SINGLE, size: 4, color: '999999' };
 const NO_RULE = { style: BorderStyle.NIL };
@@ -190,7 +190,7 @@ export function createWordDocument(
     new Paragraph({ style: 'Subtitle', children: createRuns(content.subtitles.join('\n')) }),
   ];
   const body = batch.flatMap((part) => createSectionPart(content, part));
-  const legend = formatOutputLegend(details);
+  const legends = listOutputLegends(details);
   const indent = content.columns ? TABLE_NUMBER_INDENT : PROSE_NUMBER_INDENT;
   const numberLevel = {
     level: 0,
@@ -200,7 +200,10 @@ export function createWordDocument(
   };
   const orientation = content.isLandscape ? PageOrientation.LANDSCAPE : PageOrientation.PORTRAIT;
   const margin = { top: INCH, right: INCH, bottom: INCH, left: INCH };
-  const header = new Paragraph({ style: 'Header', children: createRuns(legend ?? '') });
+  // One paragraph each, so that deleting the work product legend leaves a restriction's in place.
+  const headers = (legends.length > 0 ? legends : ['']).map(
+    (legend) => new Paragraph({ style: 'Header', children: createRuns(legend) }),
+  );
   const footer = new Paragraph({
     style: 'Footer',
     children: [new TextRun({ children: [PageNumber.CURRENT] })],
@@ -214,7 +217,7 @@ export function createWordDocument(
     sections: [
       {
         properties: { page: { size: { ...PAGE_SIZE, orientation }, margin } },
-        headers: { default: new Header({ children: [header] }) },
+        headers: { default: new Header({ children: headers }) },
         footers: { default: new Footer({ children: [footer] }) },
         children: hasTitle ? [...titles, ...body] : body,
       },

@@ -73,7 +73,18 @@ test('a quotation has its legend, its erratum and its citation with the exhibit 
     '[Erratum 1:2: “Nothing” should read “Little”]',
     `(Ex. B, ${CITATION}.)`,
   ]);
-  expect(header).toMatch(/work product.*CONFIDENTIAL/);
+  expect(header).toMatch(/work product.*\n.*CONFIDENTIAL/);
+});
+
+test.each([
+  ['facts', `CONFIDENTIAL: ${CITATION}`],
+  ['cross', 'CONFIDENTIAL'],
+  ['chronology', 'CONFIDENTIAL'],
+])('%s without quotations states the legend of cited lines', async (layout, expectedText) => {
+  const { data, doe, readReport } = await createFixture();
+  await addRestriction(data, doe.id, '1:2');
+  const { paragraphs } = await readReport({ layout });
+  expect(paragraphs.map(({ text }) => text)).toContain(expectedText);
 });
 
 test.each(['facts', 'cross'])('each style that %s uses is defined once', async (layout) => {

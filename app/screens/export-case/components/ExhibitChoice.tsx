@@ -20,6 +20,8 @@ interface ExhibitChoiceProps {
   transcripts: readonly Transcript[];
   /** It can also hold exhibits that the current scope does not offer. */
   excludedIds: ReadonlySet<string>;
+  /** The citations in outlines that `excludedIds` removes from the package. */
+  omittedCitationCount: number;
   onChange: (excludedIds: ReadonlySet<string>) => void;
 }
 
@@ -41,8 +43,10 @@ export function ExhibitChoice(props: ExhibitChoiceProps): ReactNode {
   const openOverlay = useOverlay();
   if (props.exhibits.length === 0) return null;
   const title = t('casePackage.export.exhibits.title');
+  const count = props.omittedCitationCount;
+  const hint = count > 0 ? t('casePackage.export.exhibits.omittedCitations', { count }) : undefined;
   return (
-    <FormSection title={title}>
+    <FormSection title={title} hint={hint}>
       <FieldButton
         label={title}
         text={describeSelection(props, props.excludedIds)}

@@ -98,6 +98,9 @@ export function ExportForm({ caseId, contents, initialTranscriptId }: ExportForm
             exhibits={availableContents.exhibits}
             transcripts={transcripts}
             excludedIds={choices.excludedExhibitIds}
+            omittedCitationCount={
+              availableContents.outlineCitations.length - selectedContents.outlineCitations.length
+            }
             onChange={(excludedExhibitIds) => updateChoices({ excludedExhibitIds })}
           />
         </View>
