@@ -18,7 +18,7 @@ export function createBrowserFileSystem(store: UseStore): BrowserFileSystem {
   }
   const listUris = async (prefix: string): Promise<string[]> =>
     (await keys<string>(store)).filter((uri) => uri.startsWith(prefix));
-  const copy = async (sourceUri: string, targetUri: string): Promise<void> =>
+  const copyFile = async (sourceUri: string, targetUri: string): Promise<void> =>
     set(targetUri, await readBlob(sourceUri), store);
 
   return {
@@ -61,8 +61,8 @@ export function createBrowserFileSystem(store: UseStore): BrowserFileSystem {
         close: () => set(uri, new Blob(parts), store),
       };
     },
-    copy,
-    move: (sourceUri, targetUri) => copy(sourceUri, targetUri).then(() => del(sourceUri, store)),
+    copy: copyFile,
+    move: (sourceUri, targetUri) => copyFile(sourceUri, targetUri).then(() => del(sourceUri, store)),
     deleteFile: (uri) => del(uri, store),
     clearTemporaryFiles: async () => delMany(await listUris(TEMPORARY_DIRECTORY_URI), store),
   };

@@ -8,7 +8,7 @@ export function createInterceptedServices(rootDirectory, beforeWrite) {
   const services = createNodeDataServices(rootDirectory);
   const { fileSystem } = services;
 
-  function intercept(target, methodNames) {
+  function interceptCall(target, methodNames) {
     const methods = methodNames.map((name) => [
       name,
       async (...parameters) => {
@@ -21,7 +21,7 @@ export function createInterceptedServices(rootDirectory, beforeWrite) {
 
   async function openWriter(uri) {
     beforeWrite('openWriter');
-    return intercept(await fileSystem.openWriter(uri), ['write']);
+    return interceptCall(await fileSystem.openWriter(uri), ['write']);
   }
 
   async function writeBytes(uri, bytes) {
@@ -37,11 +37,11 @@ export function createInterceptedServices(rootDirectory, beforeWrite) {
   return {
     ...services,
     fileSystem: {
-      ...intercept(fileSystem, ['createDirectory', 'copy', 'move', 'deleteFile']),
+      ...interceptCall(fileSystem, ['createDirectory', 'copy', 'move', 'deleteFile']),
       openWriter,
       writeBytes,
     },
     openDatabaseConnection: async () =>
-      intercept(await services.openDatabaseConnection(), ['execAsync', 'runAsync']),
+      interceptCall(await services.openDatabaseConnection(), ['execAsync', 'runAsync']),
   };
 }

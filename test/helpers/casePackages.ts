@@ -141,16 +141,16 @@ const ROW_CONDITIONS = {
  * does not carry therefore fails the comparison.
  */
 export async function readComparableCase(data, caseId) {
-  const hash = (content) => createHash('sha256').update(content).digest('hex');
+  const computeHash = (content) => createHash('sha256').update(content).digest('hex');
   const rowsByTable = {};
   for (const [table, condition] of Object.entries(ROW_CONDITIONS)) {
     const rows = await data.database.getAll(`SELECT * FROM ${table} WHERE ${condition}`, [caseId]);
     for (const row of rows) {
       if (table === 'transcripts') {
-        row.pages = hash(JSON.stringify(await getPages(data.database, row.id)));
+        row.pages = computeHash(JSON.stringify(await getPages(data.database, row.id)));
       }
       if (!row.file_path) continue;
-      row.file_path = hash(await data.files.fileSystem.readBytes(data.files.getUri(row.file_path)));
+      row.file_path = computeHash(await data.files.fileSystem.readBytes(data.files.getUri(row.file_path)));
     }
     rowsByTable[table] = rows;
   }

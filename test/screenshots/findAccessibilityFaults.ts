@@ -20,11 +20,11 @@ export function findControlFaults() {
 /** Compares each text with the backgrounds of its ancestors, by WCAG's formula. Disabled controls are exempt. */
 export function findContrastFaults() {
   const parseColor = (color) => color.match(/[\d.]+/g).map(Number);
-  const blend = (below, [red, green, blue, alpha = 1]) =>
+  const blendColors = (below, [red, green, blue, alpha = 1]) =>
     [red, green, blue].map((channel, index) => channel * alpha + below[index] * (1 - alpha));
   const getBackground = (element) =>
     element
-      ? blend(
+      ? blendColors(
           getBackground(element.parentElement),
           parseColor(getComputedStyle(element).backgroundColor),
         )
@@ -49,7 +49,7 @@ export function findContrastFaults() {
     const background = getBackground(element);
     const luminances = [
       background,
-      blend(background, parseColor(getComputedStyle(element).color)),
+      blendColors(background, parseColor(getComputedStyle(element).color)),
     ].map(getLuminance);
     const ratio = (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
     return ratio < 4.5

@@ -34,7 +34,7 @@ export function DeleteIssueCodeDialog({
     onClose(await deleteIssueCode(data, issueCode.id, choice === 'reassign' ? targetId : null)),
   );
 
-  function cancel(): void {
+  function cancelDeletion(): void {
     // A deletion that has started completes, and its Undo must reach the caller.
     if (!isPending) onClose();
   }
@@ -47,9 +47,9 @@ export function DeleteIssueCodeDialog({
           ? t('issueCodes.deletion.inUse', { count: issueCode.usageCount })
           : t('issueCodes.deletion.unused')
       }
-      onDismiss={cancel}
+      onDismiss={cancelDeletion}
       buttons={[
-        { label: t('common.cancel'), variant: 'secondary', onPress: cancel },
+        { label: t('common.cancel'), variant: 'secondary', onPress: cancelDeletion },
         {
           label: t('common.delete'),
           variant: 'danger',

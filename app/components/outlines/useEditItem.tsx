@@ -41,7 +41,7 @@ function ItemSheet({ editor, outlineKind, subtitle, onClose }: ItemSheetProps): 
   });
   const hasFailed = dateMessage !== null || submission.errorMessage !== null;
 
-  async function dismiss(): Promise<void> {
+  async function dismissEditor(): Promise<void> {
     if (!hasFailed) await submission.submit();
     else if (await confirmDiscard()) onClose();
   }
@@ -66,7 +66,7 @@ function ItemSheet({ editor, outlineKind, subtitle, onClose }: ItemSheetProps): 
       submitLabel={t('outlines.item.done')}
       submission={submission}
       hasChanges={false}
-      onClose={dismiss}
+      onClose={dismissEditor}
     >
       <TextField
         label={label}

@@ -24,7 +24,7 @@ export function useBrowseConnection(): (
   const { confirm } = useDialogs();
 
   return async (connection, { allowsMultiple } = { allowsMultiple: true }) => {
-    async function reconnect(): Promise<boolean> {
+    async function reconnectAccount(): Promise<boolean> {
       // An earlier reconnection may have changed the address or the username.
       const current = await findStorageConnection(context.data.database, connection.id);
       return (await signIn(connection.provider, current ?? connection)) !== undefined;
@@ -36,14 +36,14 @@ export function useBrowseConnection(): (
         message: t('storage.expired.downloadMessage', { name: getConnectionTitle(connection) }),
         confirmLabel: t('storage.reconnect'),
       });
-      return isAccepted && reconnect();
+      return isAccepted && reconnectAccount();
     }
 
     const entries = await openOverlay<SelectedEntry[]>((close) => (
       <DirectoryBrowserSheet
         connection={connection}
         allowsMultiple={allowsMultiple}
-        onReconnect={reconnect}
+        onReconnect={reconnectAccount}
         onClose={close}
       />
     ));

@@ -22,14 +22,14 @@ beforeEach(async () => {
   ({ doe, plaintiffSet, counterSet } = await addTrialCase(data));
 });
 
-const designate = (citation, fields) =>
+const designateRange = (citation, fields) =>
   addDesignation(data, doe.id, plaintiffSet.id, citation, fields);
 const addCounter = (citation, ...answered) =>
   addDesignation(data, doe.id, counterSet.id, citation, {
     answeredIds: answered.map(({ id }) => id),
   });
 const listStored = () => listDesignations(data.database, doe.id);
-const move = (...pairs) =>
+const moveRanges = (...pairs) =>
   writeDesignations(data, (transaction) =>
     moveDesignations(
       transaction,
@@ -38,7 +38,7 @@ const move = (...pairs) =>
   );
 
 test('the schema refuses an identical designation', async () => {
-  const copy = { ...(await designate('1:1-1:4')), id: 'copy' };
+  const copy = { ...(await designateRange('1:1-1:4')), id: 'copy' };
   await expect(
     data.database.write((transaction) => insertDesignations(transaction, [copy])),
   ).rejects.toMatchObject({
@@ -47,18 +47,18 @@ test('the schema refuses an identical designation', async () => {
 });
 
 test('combining keeps the notes, flags, objections and responses of both', async () => {
-  await designate('1:1-1:4', {
+  await designateRange('1:1-1:4', {
     note: 'First',
     objections: ['802', '402'],
     response: 'Admission',
     flagged: true,
   });
-  const moved = await designate('1:2', {
+  const moved = await designateRange('1:2', {
     note: 'Second',
     objections: ['402', '403'],
     response: 'Relevant',
   });
-  await move([moved, '1:1-1:4']);
+  await moveRanges([moved, '1:1-1:4']);
   expect(await listStored()).toMatchObject([
     {
       id: moved.id,
@@ -77,35 +77,35 @@ test.each([
   ['overruled', 'overruled', 'overruled', null],
   [null, 'overruled', 'overruled', null],
 ])('rulings %s and %s combine to %s', async (firstRuling, secondRuling, ruling, note) => {
-  const moved = await designate('1:2', { ruling: firstRuling });
-  await designate('1:1-1:4', { ruling: secondRuling });
-  await move([moved, '1:1-1:4']);
+  const moved = await designateRange('1:2', { ruling: firstRuling });
+  await designateRange('1:1-1:4', { ruling: secondRuling });
+  await moveRanges([moved, '1:1-1:4']);
   expect(await listStored()).toMatchObject([{ ruling, note, flagged: note !== null }]);
 });
 
 test('the counter of an absorbed designation answers the survivor', async () => {
-  const moved = await designate('1:2');
-  await addCounter('2:1', await designate('1:1-1:4'));
-  await move([moved, '1:1-1:4']);
+  const moved = await designateRange('1:2');
+  await addCounter('2:1', await designateRange('1:1-1:4'));
+  await moveRanges([moved, '1:1-1:4']);
   expect(await listStored()).toMatchObject([{ id: moved.id }, { answeredIds: [moved.id] }]);
 });
 
 test('combined counters answer the designations of both', async () => {
-  const [first, second] = [await designate('1:1'), await designate('1:3')];
+  const [first, second] = [await designateRange('1:1'), await designateRange('1:3')];
   const moved = await addCounter('2:1', first);
   await addCounter('2:1-2:2', second);
-  await move([moved, '2:1-2:2']);
+  await moveRanges([moved, '2:1-2:2']);
   expect((await listStored()).slice(2)).toMatchObject([{ answeredIds: [first.id, second.id] }]);
 });
 
 test('designations that exchange ranges stay apart', async () => {
-  const [first, second] = [await designate('1:1'), await designate('1:3')];
-  await move([first, '1:3'], [second, '1:1']);
+  const [first, second] = [await designateRange('1:1'), await designateRange('1:3')];
+  await moveRanges([first, '1:3'], [second, '1:1']);
   expect(await listStored()).toMatchObject([{ id: second.id }, { id: first.id }]);
 });
 
 test('a draft that is identical to a stored counter adds its link to that counter', async () => {
-  const [first, second] = [await designate('1:1'), await designate('1:3')];
+  const [first, second] = [await designateRange('1:1'), await designateRange('1:3')];
   const { id, transcriptId, issueCodeId, range } = await addCounter('2:1', first);
   await mergeDesignationDrafts(data, [
     { transcriptId, issueCodeId, range, answeredIds: [second.id] },
@@ -116,21 +116,21 @@ test('a draft that is identical to a stored counter adds its link to that counte
 test('reassigning a code combines identical designations and counts them once', async () => {
   const source = await addIssueCode(data, doe.caseId, { name: 'Source' });
   await addDesignation(data, doe.id, source.id, '1:1', { note: 'First' });
-  await designate('1:1', { note: 'Second' });
+  await designateRange('1:1', { note: 'Second' });
   await deleteIssueCode(data, source.id, plaintiffSet.id);
   expect(await listStored()).toMatchObject([{ note: 'First\n\nSecond' }]);
   expect(await getIssueCode(data.database, plaintiffSet.id)).toMatchObject({ usageCount: 1 });
 });
 
 test('undoing a deletion combines with the same designation made since', async () => {
-  const undo = await deleteDesignations(data, [(await designate('1:1', { note: 'Old' })).id]);
-  await designate('1:1', { note: 'New' });
+  const undo = await deleteDesignations(data, [(await designateRange('1:1', { note: 'Old' })).id]);
+  await designateRange('1:1', { note: 'New' });
   await undo();
   expect(await listStored()).toMatchObject([{ note: 'New\n\nOld' }]);
 });
 
 test('undoing a deletion drops a link to a designation deleted since', async () => {
-  const answered = await designate('1:1');
+  const answered = await designateRange('1:1');
   const undo = await deleteDesignations(data, [(await addCounter('2:1', answered)).id]);
   await deleteDesignations(data, [answered.id]);
   await undo();
@@ -138,9 +138,9 @@ test('undoing a deletion drops a link to a designation deleted since', async () 
 });
 
 test('undoing a combination keeps a response written since', async () => {
-  const moved = await designate('1:2');
-  const absorbed = await designate('1:1-1:4', { note: 'Key' });
-  const { undo } = await move([moved, '1:1-1:4']);
+  const moved = await designateRange('1:2');
+  const absorbed = await designateRange('1:1-1:4', { note: 'Key' });
+  const { undo } = await moveRanges([moved, '1:1-1:4']);
   await editDesignation(data, moved.id, { response: 'Later' });
   await undo();
   expect(await listStored()).toEqual([absorbed, { ...moved, response: 'Later' }]);
@@ -151,7 +151,7 @@ test('any moves keep every note, and their Undo restores every row', async () =>
   for (const [index, ruling] of ['sustained', 'overruled', null, null, 'reserved'].entries()) {
     const answeredIds = designations.slice(-2).map(({ id }) => id);
     designations.push(
-      await designate(`1:${index + 1}`, { note: `Note ${index}`, ruling, answeredIds }),
+      await designateRange(`1:${index + 1}`, { note: `Note ${index}`, ruling, answeredIds }),
     );
   }
   const sortLinks = (items) =>
@@ -159,7 +159,7 @@ test('any moves keep every note, and their Undo restores every row', async () =>
   const targetLines = fc.array(fc.integer({ min: 1, max: 6 }), { maxLength: 5 });
   await fc.assert(
     fc.asyncProperty(targetLines, async (lines) => {
-      const { undo } = await move(
+      const { undo } = await moveRanges(
         ...lines.map((line, index) => [designations[index], `1:${line}`]),
       );
       const notes = (await listStored()).map(({ note }) => note).join();
@@ -172,10 +172,10 @@ test('any moves keep every note, and their Undo restores every row', async () =>
 });
 
 test('an extension needs consent if it widens or joins a designation with a ruling', async () => {
-  const widened = await designate('1:2', { ruling: 'overruled' });
-  const joining = await designate('2:2');
-  await designate('2:1-2:4', { ruling: 'sustained' });
-  const unruled = await designate('3:2');
+  const widened = await designateRange('1:2', { ruling: 'overruled' });
+  const joining = await designateRange('2:2');
+  await designateRange('2:1-2:4', { ruling: 'sustained' });
+  const unruled = await designateRange('3:2');
   const extensions = [widened, joining, unruled].map(({ id }, index) => ({
     designationId: id,
     fixedRange: parseRange(`${index + 1}:1-${index + 1}:4`),

@@ -251,8 +251,8 @@ describe('refuses, and stores nothing of,', () => {
     const { openWriter } = fileSystem;
     fileSystem.openWriter = async (uri) => {
       const writer = await openWriter(uri);
-      const write = () => Promise.reject(new Error('ENOSPC: no space left on device'));
-      return uri.endsWith('.pdf') ? { ...writer, write } : writer;
+      const failWrite = () => Promise.reject(new Error('ENOSPC: no space left on device'));
+      return uri.endsWith('.pdf') ? { ...writer, write: failWrite } : writer;
     };
     await expectRefusal(bytes, /out of storage space/);
   });

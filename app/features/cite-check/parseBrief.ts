@@ -236,7 +236,7 @@ class BriefPart {
     const index = findIndexFrom(this.citationGroups, endOffset);
     const [previous, next] = [this.citationGroups[index - 1], this.citationGroups[index]];
     const sentence = this.getSentenceSpan(startOffset);
-    const attach = (group: Group | undefined, isAttributed: boolean): void => {
+    const attachToGroup = (group: Group | undefined, isAttributed: boolean): void => {
       // In a list with a case or a document, either can be the source.
       const isCertain = isAttributed && group?.members.every(canCiteTestimony);
       group?.members[0]?.groupQuotations.push({ text, isAttributed: isCertain === true });
@@ -252,15 +252,15 @@ class BriefPart {
       next &&
       (next.startOffset < sentence.endOffset || this.isSignal(sentence.endOffset, next.startOffset))
     ) {
-      attach(this.findTestimonyGroup(index), next.canCiteTestimony);
+      attachToGroup(this.findTestimonyGroup(index), next.canCiteTestimony);
     } else if (previous && previous.startOffset >= introduction.startOffset) {
-      attach(previous, true);
+      attachToGroup(previous, true);
     } else if (next && isNear(endOffset + (isBlock ? 1 : 0), next.startOffset)) {
-      attach(this.findTestimonyGroup(index), false);
+      attachToGroup(this.findTestimonyGroup(index), false);
     } else if (previous && isNear(previous.endOffset, startOffset)) {
       // `… Doe Dep. 12:4. He added "…"` leaves the citation to be understood.
       const sentenceBefore = this.getSentenceSpan(sentence.startOffset - 1);
-      if (previous.endOffset > sentenceBefore.startOffset) attach(previous, false);
+      if (previous.endOffset > sentenceBefore.startOffset) attachToGroup(previous, false);
     }
   }
 }

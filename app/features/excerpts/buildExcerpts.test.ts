@@ -29,11 +29,11 @@ async function createExcerptCase(textByPosition = {}) {
   pages[0].textBefore = CAPTION;
   pages[11].textAfter = `${WITNESS_CERTIFICATE}\n\n${CERTIFICATE}`;
   const { data, printer, caseId, transcriptId } = await createReportCase({ pages });
-  const cite = (citation, fields) => ({ transcriptId, range: parseRange(citation), ...fields });
+  const createCitations = (citation, fields) => ({ transcriptId, range: parseRange(citation), ...fields });
   const loadSources = (citations) => loadExcerptSources(data.database, caseId, citations);
 
   /** Accepts the proposed caption and certificate, as a user who changes nothing. */
-  async function generate(citations, { slipSheetTexts = {}, ...changes } = {}) {
+  async function generateExcerpts(citations, { slipSheetTexts = {}, ...changes } = {}) {
     const { sources } = await loadSources(citations);
     const partsByTranscriptId = Object.fromEntries(
       sources.map(({ transcript: { id }, proposedParts }) => [
@@ -50,14 +50,14 @@ async function createExcerptCase(textByPosition = {}) {
     };
     return generateReport(data, printer, { ...request, partsByTranscriptId, ...changes });
   }
-  return { data, caseId, transcriptId, pages, cite, loadSources, generate };
+  return { data, caseId, transcriptId, pages, cite: createCitations, loadSources, generate: generateExcerpts };
 }
 
-const collapse = (text) => text.replace(/\s+/g, ' ').trim();
+const collapseSpaces = (text) => text.replace(/\s+/g, ' ').trim();
 
 function formatExpectedPage({ page, lines }) {
   const rows = lines.map(({ line, text }) => `${line} ${text}`);
-  return collapse(`${HEADING} Transcript page ${page} ${rows.join(' ')}`);
+  return collapseSpaces(`${HEADING} Transcript page ${page} ${rows.join(' ')}`);
 }
 
 async function readBookmarks(data, uri) {
@@ -86,9 +86,9 @@ test('the text is exactly the slip sheet, caption, cited pages with their neighb
   });
   expect(readPdfPages(file.uri)).toEqual([
     'Exhibit B',
-    collapse(`${HEADING} Unnumbered page ${CAPTION}`),
+    collapseSpaces(`${HEADING} Unnumbered page ${CAPTION}`),
     ...[102, 103, 104, 107, 108, 109, 110].map((page) => formatExpectedPage(pages[page - 101])),
-    collapse(`${HEADING} Unnumbered page ${CERTIFICATE}`),
+    collapseSpaces(`${HEADING} Unnumbered page ${CERTIFICATE}`),
   ]);
 });
 

@@ -42,11 +42,11 @@ const STEP_COUNT = 90;
 
 function createRandom(seed) {
   let state = seed * 2654435761;
-  const next = (limit) => {
+  const getNextValue = (limit) => {
     state = (Math.imul(state, 1664525) + 1013904223) >>> 0;
     return Math.floor((state / 2 ** 32) * limit);
   };
-  return { next, pick: (items) => items[next(items.length)] };
+  return { next: getNextValue, pick: (items) => items[getNextValue(items.length)] };
 }
 
 /** Every typed text is a unique word such as `T17x`. */
@@ -237,8 +237,8 @@ test.each(Array.from({ length: SEED_COUNT }, (_, index) => FIRST_SEED + index))(
 
     async function mergeTwice(copy, bytes) {
       const hasDeletion = ({ choices }) => [...choices.values()].includes('delete');
-      const merge = () => mergeBytes(copy, bytes, { choose: chooseAtRandom });
-      const outcome = await trackTexts(copy, merge, hasDeletion);
+      const mergeFile = () => mergeBytes(copy, bytes, { choose: chooseAtRandom });
+      const outcome = await trackTexts(copy, mergeFile, hasDeletion);
       // Deleting a code or folder also deletes what the file has in it.
       if (hasDeletion(outcome)) {
         const kept = findTexts(await loadCopy(copy));

@@ -89,7 +89,7 @@ async function replaceDoe(copy, pages) {
 
 const buildDoePages = (textByPosition = {}) =>
   buildPages({ textByPosition: { '2:3': 'Q.  Was there written notice?', ...textByPosition } });
-const renumber = (pages) => pages.map((page) => ({ ...page, page: page.page + 100 }));
+const renumberPages = (pages) => pages.map((page) => ({ ...page, page: page.page + 100 }));
 
 describe('an expert’s review', () => {
   test('changes nothing if the expert did nothing', async () => {
@@ -350,7 +350,7 @@ describe('another version of the text', () => {
   test('moves work on a version that the case has replaced', async () => {
     const expert = await createExpert();
     await addNote(expert, '2:3', 'Key question');
-    await replaceDoe(lawyer, renumber(buildDoePages({ '3:20': 'A.  Nothing at all.' })));
+    await replaceDoe(lawyer, renumberPages(buildDoePages({ '3:20': 'A.  Nothing at all.' })));
 
     await sendReview(expert, lawyer, { resolve: ({ match }) => match.range });
 
@@ -361,7 +361,7 @@ describe('another version of the text', () => {
   test('marks a citation in a note that was written on the replaced version', async () => {
     const expert = await createExpert();
     await addNote(expert, '2:3', 'Compare 3:4.');
-    await replaceDoe(lawyer, renumber(buildDoePages()));
+    await replaceDoe(lawyer, renumberPages(buildDoePages()));
 
     await sendReview(expert, lawyer, { resolve: ({ match }) => match.range });
 
@@ -389,7 +389,7 @@ describe('another version of the text', () => {
   test('moves work on the same text with other page numbers', async () => {
     const data = await createTestData();
     const other = { data, caseId: (await createCase(data, 'Acme')).id, author: 'Ada Okafor' };
-    await addTranscript(data, other.caseId, { pages: renumber(buildDoePages()) });
+    await addTranscript(data, other.caseId, { pages: renumberPages(buildDoePages()) });
     await addNote(other, '102:3', 'Key question');
 
     await sendReview(other, lawyer, { resolve: ({ match }) => match.range });

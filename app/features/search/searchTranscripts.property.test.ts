@@ -18,7 +18,7 @@ import { searchTranscripts } from './searchTranscripts';
 // The reference shares no code with the index: it scans one string for each whole transcript. It
 // takes only the starts of passages from the stored tags.
 
-function normalize(text) {
+function normalizeText(text) {
   return text
     .toLowerCase()
     .replaceAll('é', 'e')
@@ -40,8 +40,8 @@ function flattenPages(pages) {
       if (getLineTag(lineTags, lineIndex).startsPassage) passage += 1;
       const mark = findSpeakerMark(line.text);
       role = mark?.role ?? role;
-      const markLength = normalize(line.text.slice(0, mark?.endOffset ?? 0)).length;
-      const lineText = normalize(line.text).replace(/[^-]$/, '$& ');
+      const markLength = normalizeText(line.text.slice(0, mark?.endOffset ?? 0)).length;
+      const lineText = normalizeText(line.text).replace(/[^-]$/, '$& ');
       text += lineText;
       for (let index = 0; index < lineText.length; index += 1) {
         sources.push({ page, line: line.line, role, passage, isMark: index < markLength });
@@ -60,7 +60,7 @@ function scanTerm({ text, sources }, term, { isWholeWord, role }) {
     INSIDE_WORD.lastIndex = index;
     return INSIDE_WORD.test(text);
   };
-  const segments = normalize(term).split('!');
+  const segments = normalizeText(term).split('!');
   const pattern = new RegExp(
     segments.map(escapeRegExp).join("(?:[a-z0-9]|'[a-z])*(?![a-z0-9]|'[a-z])"),
     'y',

@@ -22,14 +22,14 @@ async function createSearchableCase(...pagesOfTranscripts) {
     await addTranscript(data, caseId, { pages, date: `2026-03-0${9 - index}` });
   }
   const transcripts = await listTranscripts(data.database, caseId);
-  const search = (query, { signal, ...options } = {}) =>
+  const runSearch = (query, { signal, ...options } = {}) =>
     searchTranscripts(
       data,
       transcripts,
       { query, isWholeWord: false, role: null, ...options },
       { signal },
     );
-  return { data, caseId, transcripts, search };
+  return { data, caseId, transcripts, search: runSearch };
 }
 
 async function findCitations(texts, query, options) {
