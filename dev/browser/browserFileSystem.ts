@@ -62,7 +62,8 @@ export function createBrowserFileSystem(store: UseStore): BrowserFileSystem {
       };
     },
     copy: copyFile,
-    move: (sourceUri, targetUri) => copyFile(sourceUri, targetUri).then(() => del(sourceUri, store)),
+    move: (sourceUri, targetUri) =>
+      copyFile(sourceUri, targetUri).then(() => del(sourceUri, store)),
     deleteFile: (uri) => del(uri, store),
     clearTemporaryFiles: async () => delMany(await listUris(TEMPORARY_DIRECTORY_URI), store),
   };

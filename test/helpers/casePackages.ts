@@ -150,7 +150,9 @@ export async function readComparableCase(data, caseId) {
         row.pages = computeHash(JSON.stringify(await getPages(data.database, row.id)));
       }
       if (!row.file_path) continue;
-      row.file_path = computeHash(await data.files.fileSystem.readBytes(data.files.getUri(row.file_path)));
+      row.file_path = computeHash(
+        await data.files.fileSystem.readBytes(data.files.getUri(row.file_path)),
+      );
     }
     rowsByTable[table] = rows;
   }

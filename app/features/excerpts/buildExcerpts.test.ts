@@ -29,7 +29,11 @@ async function createExcerptCase(textByPosition = {}) {
   pages[0].textBefore = CAPTION;
   pages[11].textAfter = `${WITNESS_CERTIFICATE}\n\n${CERTIFICATE}`;
   const { data, printer, caseId, transcriptId } = await createReportCase({ pages });
-  const createCitations = (citation, fields) => ({ transcriptId, range: parseRange(citation), ...fields });
+  const createCitations = (citation, fields) => ({
+    transcriptId,
+    range: parseRange(citation),
+    ...fields,
+  });
   const loadSources = (citations) => loadExcerptSources(data.database, caseId, citations);
 
   /** Accepts the proposed caption and certificate, as a user who changes nothing. */
@@ -50,7 +54,15 @@ async function createExcerptCase(textByPosition = {}) {
     };
     return generateReport(data, printer, { ...request, partsByTranscriptId, ...changes });
   }
-  return { data, caseId, transcriptId, pages, cite: createCitations, loadSources, generate: generateExcerpts };
+  return {
+    data,
+    caseId,
+    transcriptId,
+    pages,
+    cite: createCitations,
+    loadSources,
+    generate: generateExcerpts,
+  };
 }
 
 const collapseSpaces = (text) => text.replace(/\s+/g, ' ').trim();
