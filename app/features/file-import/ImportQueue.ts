@@ -7,7 +7,7 @@ import { findExhibitOwner } from '@/features/deliveries/findExhibitOwner';
 import { discardDeliveredFiles, type DeliveredFile } from '@/features/deliveries/unpackDelivery';
 import { toSourceFile, type DownloadBatch, type SourceFile } from '@/features/storage/sourceFile';
 import { hasFailureReason } from '@/features/storage/StorageError';
-import { addChoices , ParsedFileCache } from '@/features/transcript-import/readTranscriptFile';
+import { addChoices, ParsedFileCache } from '@/features/transcript-import/readTranscriptFile';
 import type { ParseChoices } from '@/features/transcript-parser/parseResult';
 import { checkSourceFile, type SuggestOwner } from './checkSourceFile';
 import { createDeliveryItems, listDeliveredTranscripts } from './deliveryItems';
