@@ -5,6 +5,7 @@ import {
   setDatabaseMode,
   tapControl,
 } from '../browser/previewActions';
+import { goToLine, openSampleTranscript, tapLine } from '../browser/readerActions';
 import { openTrialSet, SERVED_LIST } from '../browser/trialActions';
 import { captureLoadStates } from './captureLoadStates';
 import { captureScreenshot } from './captureScreenshot';
@@ -205,4 +206,25 @@ test('empty, loading and error states of a set with long names', async ({ page }
   await tapControl(page, 'Review and export this set');
   await expect(page.getByText('No designations yet')).toBeVisible();
   await captureScreenshot(page, 'trial-set-empty');
+});
+
+test('trial review of restricted and corrected testimony', async ({ page }) => {
+  await openSampleTranscript(page);
+  await goToLine(page, '22:12');
+  await tapLine(page, '22:15');
+  await tapControl(page, 'More');
+  await tapControl(page, 'Mark as Confidential');
+  await page.getByLabel('Ranges', { exact: true }).fill('22:10-23:15');
+  await tapControl(page, 'Mark');
+  await tapControl(page, 'Back');
+  await openTrialSet(page);
+  await tapControl(page, /^23:14/);
+  await page.getByRole('checkbox', { name: /^23:14,/ }).hover();
+  const correctedLine = page.getByRole('checkbox', { name: /^22:13,.*Erratum/ });
+  await expect(async () => {
+    await page.mouse.wheel(0, -300);
+    await expect(correctedLine).toBeAttached({ timeout: 500 });
+  }).toPass();
+  await correctedLine.scrollIntoViewIfNeeded();
+  await captureScreenshot(page, 'trial-review-restricted');
 });

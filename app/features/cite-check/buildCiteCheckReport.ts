@@ -1,12 +1,13 @@
-import { compact, groupBy, uniq } from 'es-toolkit';
-import type { ListingFormat } from '@/data/core/entities';
+import { compact, uniq } from 'es-toolkit';
+import type { ListingFormat, Transcript } from '@/data/core/entities';
 import { createYieldPoint, type ProgressOptions } from '@/data/core/progress';
+import type { LineRange } from '@/data/ranges/lineRange';
 import { formatListing } from '@/features/reports/listing/formatListing';
 import type { ListingEntry, ListingRemark } from '@/features/reports/listing/listing';
 import { loadReportScope } from '@/features/reports/loadReportScope';
 import type { ReportDocument } from '@/features/reports/reportDocument';
-import { loadQuotations } from '@/features/testimony/quotations';
-import { loadQuoter, redactText, type OutputContext } from '@/features/testimony/quoteLines';
+import { loadQuotations, type Quotation } from '@/features/testimony/quotations';
+import { isRedacting, redactText, type OutputContext } from '@/features/testimony/quoteLines';
 import { createPageRange } from '@/features/testimony/TestimonyStatus';
 import { t } from '@/i18n';
 import type { Finding } from './checkBrief';
@@ -64,57 +65,60 @@ function listRemarks(finding: Finding): ListingRemark[] {
   ];
 }
 
-/** Returns the entries of each finding: one for each cited range, with the remarks on the first. */
-async function createEntries(
-  { database }: OutputContext,
-  findings: readonly Finding[],
-  signal?: AbortSignal,
-): Promise<Map<Finding, ListingEntry[]>> {
-  const yieldIfDue = createYieldPoint(signal);
-  const entriesByFinding = new Map<Finding, ListingEntry[]>();
-  for (const group of Object.values(groupBy(findings, ({ transcript }) => transcript?.id ?? ''))) {
-    const transcript = group[0]?.transcript;
-    if (!transcript) continue;
-    const { isRedacted } = await loadQuoter(database, transcript.id);
-    const allRanges = group.flatMap(({ ranges }) => ranges);
-    const quotations = await loadQuotations(database, transcript.id, allRanges, (lines) =>
-      lines.slice(0, MAX_QUOTED_LINE_COUNT),
+interface Passage {
+  transcript: Transcript;
+  range: LineRange;
+}
+
+/** Lists the cited ranges, or else one that does not exist, and then where quotations were found. */
+function listPassages({ transcript, ranges, missingPinpoints, checks }: Finding): Passage[] {
+  if (!transcript) return [];
+  const missingRanges = missingPinpoints.map((pinpoint) =>
+    'range' in pinpoint ? pinpoint.range : createPageRange(pinpoint.firstPage),
+  );
+  return [
+    ...(ranges.length > 0 ? ranges : missingRanges.slice(0, 1)).map((range) => ({ transcript, range })),
+    ...checks.flatMap(({ status, location }) => (status === 'elsewhere' && location) || []),
+  ];
+}
+
+/** Returns one entry for each passage of `finding`, with the remarks on the first. */
+async function createEntries({ database }: OutputContext, finding: Finding): Promise<ListingEntry[]> {
+  // The brief's sentence and the comparison repeat the testimony, so they are withheld with it.
+  const isWithheld = isRedacting(database) && finding.legend !== null;
+  const remarks = listRemarks(finding).map(({ label, text }, index) => ({
+    label,
+    text: isWithheld && index > 1 ? t('testimony.redacted') : redactText(database, text),
+  }));
+  const maxLineCount = finding.ranges.length > 0 ? MAX_QUOTED_LINE_COUNT : 0;
+  const entries: ListingEntry[] = [];
+  for (const { transcript, range } of listPassages(finding)) {
+    const [quotation] = await loadQuotations(database, transcript.id, [range], (lines) =>
+      lines.slice(0, maxLineCount),
     );
-    for (const finding of group) {
-      // The brief's sentence and the comparison repeat the testimony, so they are withheld with it.
-      const isWithheld = finding.ranges.some(isRedacted);
-      const remarks = listRemarks(finding).map(({ label, text }, index) => ({
-        label,
-        text: isWithheld && index > 1 ? t('testimony.redacted') : redactText(database, text),
-      }));
-      const [missing] = finding.missingPinpoints;
-      const missingRange =
-        missing && ('range' in missing ? missing.range : createPageRange(missing.firstPage));
-      const quoted = quotations.splice(0, finding.ranges.length);
-      const parts =
-        quoted.length > 0 || !missingRange
-          ? quoted
-          : [{ range: missingRange, lines: [], legend: null }];
-      entriesByFinding.set(
-        finding,
-        parts.map(({ range, lines, legend }, index) => ({
-          ...{ transcript, range, legend, issueCode: null, isFlagged: false },
-          ...{ notes: [], flagRanges: [], highlightRanges: [], underlineRanges: [] },
-          remarks: index === 0 ? remarks : remarks.slice(0, 1),
-          lines: lines.map((line) => ({
-            ...line,
-            matches: [],
-            isContext: false,
-            isHighlighted: false,
-            isUnderlined: false,
-          })),
-          isTruncated: lines.length === MAX_QUOTED_LINE_COUNT,
-        })),
-      );
-      await yieldIfDue();
-    }
+    const { lines, legend } = quotation as Quotation;
+    entries.push({
+      transcript,
+      range,
+      legend,
+      issueCode: null,
+      isFlagged: false,
+      notes: [],
+      flagRanges: [],
+      highlightRanges: [],
+      underlineRanges: [],
+      remarks: entries.length === 0 ? remarks : remarks.slice(0, 1),
+      lines: lines.map((line) => ({
+        ...line,
+        matches: [],
+        isContext: false,
+        isHighlighted: false,
+        isUnderlined: false,
+      })),
+      isTruncated: lines.length === MAX_QUOTED_LINE_COUNT,
+    });
   }
-  return entriesByFinding;
+  return entries;
 }
 
 /** Lists the findings that need attention and then the others, each with its cited lines. */
@@ -129,7 +133,12 @@ export async function buildCiteCheckReport(
     scope: { kind: 'case' },
     audience: 'team',
   });
-  const entriesByFinding = await createEntries(data, findings, signal);
+  const yieldIfDue = createYieldPoint(signal);
+  const entriesByFinding = new Map<Finding, ListingEntry[]>();
+  for (const finding of findings.filter(({ transcript }) => transcript)) {
+    entriesByFinding.set(finding, await createEntries(data, finding));
+    await yieldIfDue();
+  }
   if (entriesByFinding.size === 0) return null;
   const sections = [true, false].map((isToCheck) => ({
     title: t(isToCheck ? 'citeCheck.report.toCheck' : 'citeCheck.report.others'),

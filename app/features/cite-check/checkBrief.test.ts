@@ -6,6 +6,7 @@ import {
 } from '../../../test/helpers/fixtures';
 import { createTestData } from '../../../test/helpers/testData';
 import { formatCitation } from '@/data/ranges/lineRange';
+import { buildOutput } from '@/features/outputs/outputs';
 import { createCase } from '@/features/cases/caseActions';
 import { parseBriefText } from './brief';
 import { checkCitations, findTestimonyCitations } from './checkBrief';
@@ -318,6 +319,16 @@ describe('quotations', () => {
     expect(getVerdict(await checkQuotation('Around twelve hundred units', '2:11')).label).toBe(
       'Changed by errata',
     );
+  });
+
+  test('the report quotes the lines where a quotation was found, with their legend and erratum', async () => {
+    await addRestriction(data, doe.id, '9:3', 'confidential');
+    await addErratum(data, doe.id, '9:3', 'summer', 'spring');
+    const findings = [await checkQuotation('still investigating the whole summer', '2:6')];
+    const request = { type: 'citeCheck', format: 'txt', caseId, briefName: 'Reply', findings };
+    const { details, content } = await buildOutput(data, request);
+    expect([findings[0].legend.level, details.quotedTestimony.level]).toEqual(['confidential', 'confidential']);
+    expect(content.lines.join('\n')).toMatch(/CONFIDENTIAL[^]*9:3[^]*spring/);
   });
 
   test('a restricted line has its legend', async () => {

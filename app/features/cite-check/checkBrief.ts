@@ -1,4 +1,4 @@
-import { groupBy, maxBy, memoize, uniq, uniqBy } from 'es-toolkit';
+import { compact, groupBy, maxBy, memoize, uniq, uniqBy } from 'es-toolkit';
 import type { Erratum, Transcript } from '@/data/core/entities';
 import { createYieldPoint, type ProgressOptions } from '@/data/core/progress';
 import type { PageLegend } from '@/data/core/transcriptText';
@@ -141,18 +141,20 @@ class BriefChecker {
     if (!transcript) return finding;
 
     const numbering = await this.loadNumbering(transcript.id);
-    const status = await this.loadStatus(transcript.id);
     for (const pinpoint of pinpoints) {
       const range = toRange(pinpoint, numbering);
       if (range) finding.ranges.push(range);
       else finding.missingPinpoints.push(pinpoint);
     }
     finding.status = finding.missingPinpoints.length > 0 ? 'noLines' : 'noQuotation';
-    finding.legend = findStrictest(
-      finding.ranges.flatMap((range) => status.getLegend(range) ?? []),
-    );
-    finding.errata = uniq(finding.ranges.flatMap((range) => status.findErrata(range)));
+    for (const range of finding.ranges) await this.addLegendAndErrata(finding, transcript, range);
     return finding;
+  }
+
+  private async addLegendAndErrata(finding: Finding, { id }: Transcript, range: LineRange): Promise<void> {
+    const status = await this.loadStatus(id);
+    finding.legend = findStrictest(compact([finding.legend, status.getLegend(range)]));
+    finding.errata = uniq([...finding.errata, ...status.findErrata(range)]);
   }
 
   /** Returns the lines of each finding that has a transcript. */
@@ -203,9 +205,12 @@ class BriefChecker {
       finding.unmatchedQuotations.push(quotation.text);
       return;
     }
-    finding.checks.push(
-      await findElsewhere(this.data, check, cited, this.transcripts, this.signal),
-    );
+    const result = await findElsewhere(this.data, check, cited, this.transcripts, this.signal);
+    finding.checks.push(result);
+    const { location } = result;
+    if (location && result.status === 'elsewhere') {
+      await this.addLegendAndErrata(finding, location.transcript, location.range);
+    }
     if (finding.status === 'noLines') return;
     finding.status =
       STATUSES.find((status) => finding.checks.some((other) => other.status === status)) ??

@@ -1,5 +1,6 @@
 import { UserFacingError } from '@/data/core/errors';
 import { requireName } from '@/data/core/names';
+import type { ProgressOptions } from '@/data/core/progress';
 import type { Report } from '@/data/core/report';
 import type { DataContext } from '@/data/dataContext';
 import {
@@ -10,7 +11,10 @@ import {
   insertReport,
   updateReportTitle,
 } from '@/data/repositories/reportRepository';
+import type { DocumentRequest } from '@/features/outputs/outputs';
 import { t } from '@/i18n';
+import type { Printer } from '@/platform/printer';
+import { generateReport } from './generateReport';
 import type { ReportFile } from './reportDocument';
 
 const MAX_TITLE_LENGTH = 100;
@@ -28,6 +32,28 @@ export function saveReport(data: DataContext, file: ReportFile): Promise<void> {
     });
     if (!isInserted) await data.files.deleteFiles([filePath]);
   });
+}
+
+/** Saves a report for each of `requests`. All are generated first, so a cancellation saves none. */
+export async function saveReports(
+  data: DataContext,
+  printer: Printer,
+  requests: readonly DocumentRequest[],
+  { signal, onProgress }: ProgressOptions = {},
+): Promise<void> {
+  const files: ReportFile[] = [];
+  try {
+    for (const [index, request] of requests.entries()) {
+      const file = await generateReport(data, printer, request, {
+        signal,
+        onProgress: (fraction) => onProgress?.((index + fraction) / requests.length),
+      });
+      if (file) files.push(file);
+    }
+    for (const file of files) await saveReport(data, file);
+  } finally {
+    for (const { uri } of files) await data.files.discardFile(uri);
+  }
 }
 
 export async function openSavedReport(data: DataContext, reportId: string): Promise<ReportFile> {

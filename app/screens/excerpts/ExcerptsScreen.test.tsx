@@ -1,14 +1,14 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { addDesignation, buildPages } from '../../../test/helpers/fixtures';
 import {
   createTestDevice,
-  enterText,
   openCase,
   pressControl,
   pressText,
 } from '../../../test/helpers/renderApp';
 import { readPdfPages } from '../../../test/helpers/reportFiles';
 import { addTrialCase } from '../../../test/helpers/trialFixtures';
+import { listReports } from '@/data/repositories/reportRepository';
 import { updateTranscript } from '@/data/repositories/transcriptRepository';
 
 /** Opens the screen for a set that cites Doe 5 and, with a sustained objection, 9, and Lindqvist 7. */
@@ -16,7 +16,7 @@ async function openExcerpts() {
   const { services, data } = await createTestDevice();
   const pages = buildPages({ pageCount: 12 });
   pages[0].textBefore = 'UNITED STATES DISTRICT COURT';
-  const { doe, lindqvist, plaintiffSet } = await addTrialCase(data, { pages });
+  const { caseId, doe, lindqvist, plaintiffSet } = await addTrialCase(data, { pages });
   await addDesignation(data, doe.id, plaintiffSet.id, '5:1-5:4', { note: 'Private' });
   await addDesignation(data, doe.id, plaintiffSet.id, '9:1', { ruling: 'sustained' });
   await addDesignation(data, lindqvist.id, plaintiffSet.id, '7:1');
@@ -28,7 +28,7 @@ async function openExcerpts() {
   await pressControl('Actions for Their list');
   await pressText('Excerpts for filing');
   await screen.findByText('1 page of testimony: 5');
-  return services;
+  return { services, data, caseId };
 }
 
 /** Returns the slip sheet's text or the heading of each page of the shared file. */
@@ -43,7 +43,7 @@ async function shareHeadings(services) {
 }
 
 test('the first witness’s file has the exhibit letter, the caption and no sustained page', async () => {
-  const services = await openExcerpts();
+  const { services } = await openExcerpts();
   expect(await shareHeadings(services)).toEqual([
     'Exhibit B',
     'Unnumbered page',
@@ -57,8 +57,23 @@ test('sustained designations are included on request', async () => {
   expect(screen.getByText('2 pages of testimony: 5, 9')).toBeOnTheScreen();
 });
 
+test('Save All saves one PDF for each witness', async () => {
+  const { data, caseId } = await openExcerpts();
+  await pressControl('Save All 2 PDFs');
+  await screen.findByText(/^Saved 2 PDFs/);
+  const reports = await listReports(data.database, caseId);
+  const citedPages = reports.map(({ subject, filePath }) => [
+    subject,
+    ...readPdfPages(data.files.getUri(filePath)).join().match(/Transcript page \d+/g),
+  ]);
+  expect(citedPages.sort()).toEqual([
+    ['Jordan Doe', 'Transcript page 5'],
+    ['Nils Lindqvist', 'Transcript page 7'],
+  ]);
+});
+
 test('all witnesses go into one file', async () => {
-  const services = await openExcerpts();
+  const { services } = await openExcerpts();
   await pressControl('All in one', 'radio');
   expect(await shareHeadings(services)).toEqual(
     expect.arrayContaining(['Transcript page 5', 'Transcript page 7']),
@@ -66,10 +81,10 @@ test('all witnesses go into one file', async () => {
 });
 
 test('the user removes the slip sheet and chooses a certificate that was not found', async () => {
-  const services = await openExcerpts();
-  await screen.findByText(/^No certificate was found/);
-  await enterText('Slip sheet', '');
-  await pressControl('Reporter’s certificate: Not included');
+  const { services } = await openExcerpts();
+  await screen.findAllByText(/^No certificate was found/);
+  await fireEvent.changeText(screen.getAllByLabelText('Slip sheet')[0], '');
+  await fireEvent.press(screen.getAllByLabelText('Reporter’s certificate: Not included')[0]);
   await pressText('Page 12');
   await pressControl('Done');
   expect(await shareHeadings(services)).toEqual([

@@ -1,6 +1,8 @@
 import { groupBy, range } from 'es-toolkit';
 import { useMemo, useState, type ReactNode } from 'react';
 import { ReportWorkspace } from '@/components/reports/ReportWorkspace';
+import { useDialogs } from '@/components/overlays/useDialogs';
+import { Button } from '@/components/ui/Button';
 import { ButtonGroup } from '@/components/ui/ButtonGroup';
 import { FormSection } from '@/components/ui/FormSection';
 import { Notice } from '@/components/ui/Notice';
@@ -13,6 +15,10 @@ import {
   type ExcerptParts,
   type ExcerptSources,
 } from '@/features/excerpts/excerptSources';
+import { saveReports } from '@/features/reports/savedReports';
+import { useData, useServices } from '@/hooks/appContext';
+import { useAction } from '@/hooks/useAction';
+import { useToast } from '@/hooks/useToast';
 import { t } from '@/i18n';
 import { TranscriptParts } from './TranscriptParts';
 
@@ -26,6 +32,10 @@ export function ExcerptsWorkspace({
   sources,
   missingCount,
 }: ExcerptSources & { caseId: string }): ReactNode {
+  const data = useData();
+  const { printer } = useServices();
+  const { runWithProgress } = useDialogs();
+  const { showToast } = useToast();
   const [isCombined, setIsCombined] = useState(false);
   const [witnessId, setWitnessId] = useState<string | null>(null);
   const [includesSustained, setIncludesSustained] = useState(false);
@@ -43,13 +53,11 @@ export function ExcerptsWorkspace({
     [sources, includesSustained],
   );
   const witness = witnesses.find(({ id }) => id === witnessId) ?? witnesses[0];
-  const citations = useMemo(
-    () => (isCombined ? witnesses.flatMap((item) => item.citations) : (witness?.citations ?? [])),
-    [isCombined, witnesses, witness],
-  );
+  const allCitations = useMemo(() => witnesses.flatMap((item) => item.citations), [witnesses]);
+  const citations = isCombined || !witness ? allCitations : witness.citations;
   const citationsByTranscriptId = useMemo(
-    () => groupBy(citations, ({ transcriptId }) => transcriptId),
-    [citations],
+    () => groupBy(allCitations, ({ transcriptId }) => transcriptId),
+    [allCitations],
   );
   const request = useMemo((): ExcerptsRequest => {
     const proposedParts = sources.map((source) => [source.transcript.id, source.proposedParts]);
@@ -64,6 +72,14 @@ export function ExcerptsWorkspace({
     };
   }, [caseId, sources, citations, contextPageCount, isHighlighted, editedParts]);
   const hasSustained = sources.some((source) => source.citations.some((item) => item.isSustained));
+
+  const saveAll = useAction(async () => {
+    const requests = witnesses.map((item) => ({ ...request, citations: item.citations }));
+    await runWithProgress({ title: t('reports.preview.generating') }, (options) =>
+      saveReports(data, printer, requests, options),
+    );
+    showToast(t('excerpts.savedAll', { total: requests.length }));
+  });
 
   return (
     <ReportWorkspace request={witness ? request : null}>
@@ -147,6 +163,14 @@ export function ExcerptsWorkspace({
           )
         );
       })}
+      {!isCombined && witnesses.length > 1 && (
+        <Button
+          label={t('excerpts.saveAll', { total: witnesses.length })}
+          icon="bookmark-outline"
+          variant="secondary"
+          onPress={() => saveAll()}
+        />
+      )}
       <Notice icon="lock-closed-outline" message={t('excerpts.privacy')} />
     </ReportWorkspace>
   );
