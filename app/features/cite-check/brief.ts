@@ -41,6 +41,7 @@ export function normalizeBriefText(text: string): string {
 const SENTENCE_END = /(?:[.?!:]["”’')\]]*|\[\d+\])$/;
 const CITATION_ABBREVIATION = /\b(?:Dep|Depo|Tr|Exh?|[Vv]ol|Mrs?|Ms|Dr|v|[A-Z])\.$/;
 const PARAGRAPH_OPENING = /^(?:\s|[QA][.:]\s|Answer:|\[\d+\]\s)/;
+const HEADING = /^[^a-z]*[A-Z]{2}["”]?$/;
 const PAGE_NUMBER = /^(?:[-–] ?)?\d{1,3}(?: ?[-–])?$/;
 
 /** Joins the rows of text that was copied from a PDF or saved with line breaks. */
@@ -61,6 +62,7 @@ function joinWrappedRows(text: string): string[] {
       const startsParagraph =
         previousRow === '' ||
         previousRow.length > MAX_WRAPPED_ROW_LENGTH ||
+        (followsBlankRow && HEADING.test(previousRow)) ||
         /^(?:Q[.:]|Question:|\[\d+\])\s/.test(trimmedRow) ||
         (endsSentence &&
           (!isWrapped || followsBlankRow || followsIndentedRow || PARAGRAPH_OPENING.test(row)));

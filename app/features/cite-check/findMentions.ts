@@ -29,9 +29,13 @@ const MAX_LINE_NUMBER_TEXT = 30;
 
 const KEYWORD = String.raw`(?:[Dd]ep(?:o|osition)?|Tr(?:ans(?:cript)?)?|Test(?:imony|(?=\.))|DEP(?:O|OSITION)?|TR)\b\.?`;
 const ID = String.raw`(?:[Ii](?:bi)?d|ID)(?:\.|(?=,?\sat\s\d))[*_]?`;
-const POSITION = String.raw`\d{1,6}:\d|[Pp](?:age|g?\.)\s?\d{1,6},?\s[Ll](?:ines?|l?\.)\s?\d`;
-/** Where a transcript was filed: `ECF No. 45-3`, `[Dkt. 45]`, `supra`. */
-const DOCKET_ENTRY = String.raw`[(\[]?(?:(?:ECF|Dkt|Doc|D\.I)\.?\s?(?:No\.\s?|#)?\d+(?:-\d+)?|supra(?:\snote\s\d+)?)[)\]]?`;
+const POSITION = String.raw`\d{1,6}:\d(?!\d*-[a-z]{2}-)|[Pp](?:age|g?\.)\s?\d{1,6},?\s[Ll](?:ines?|l?\.)\s?\d`;
+// Where a transcript was filed: `ECF No. 45-3`, `supra`, `to the Lee Decl.`, `attached hereto`.
+const FILING_REFERENCE = [
+  String.raw`[(\[]?(?:(?:ECF|Dkt|Doc|D\.I)\.?\s?(?:No\.\s?|#)?\d+(?:-\d+)?|supra(?:\snote\s\d+)?)[)\]]?`,
+  String.raw`(?:\(|to\s(?:the\s)?)[A-Z][\w'’-]+\s(?:Declaration|Affidavit|Decl\.|Aff\.)\)?`,
+  String.raw`attached(?:\shereto)?`,
+].join('|');
 const EXHIBIT = String.raw`(?:Exhibit|Exh?\.?)\s?(?:No\.\s?)?(?:[A-Z]{1,3}(?:-?\d+)?|\d+[A-Z]?(?:-\w+)?)\b`;
 const OTHER_SOURCES = [
   String.raw`§|¶|\b(?:v\.|supra\b|ECF\b|WL\s\d)`,
@@ -61,7 +65,7 @@ const EXHIBIT_BEFORE = new RegExp(String.raw`\b(${EXHIBIT})(?:,\s*|\s*[(\[]|\s+(
 const NAME_AFTER = String.raw`of\s+(?:(?:Plaintiff|Defendant)\s+)?${NAME_WORD}(?:\s${NAME_WORD}){0,4}`;
 const DEFINITION = String.raw`[(\[](?:(?:hereinafter|hereafter|the),?\s+)*["“]([^"”]{1,40})["”][)\]]`;
 const QUALIFIER = new RegExp(
-  String.raw`^[\s,]*(?:${DEFINITION}|(\(?(?:attached\s(?:hereto\s)?as\s|filed\sas\s)?(${EXHIBIT})\)?)|(${DOCKET_ENTRY})|([IV]{1,4}\b(?!\.))|${KEYWORD}|${NAME_AFTER}|\(?Day\s\d+\)?|\((?:[~\s,]|${NAME_WORD})+\)|(?:(?:taken|dated|on)\s+)*~+|[)\]](?=\s*,?\s*(?:at\s|\d)))`,
+  String.raw`^[\s,]*(?:${DEFINITION}|(\(?(?:attached\s(?:hereto\s)?as\s|filed\sas\s)?(${EXHIBIT})\)?)|(${FILING_REFERENCE})|([IV]{1,4}\b(?!\.))|${KEYWORD}|${NAME_AFTER}|\(?Day\s\d+\)?|\((?:[~\s,]|${NAME_WORD})+\)|(?:(?:taken|dated|on)\s+)*~+|[)\]](?=\s*,?\s*(?:at\s|\d)))`,
 );
 const PINPOINT_PREFIX = /^[\s,:]*(?:at\s+)?/;
 const PINPOINT_SEPARATOR = /^(?:\s*[,;&]\s*|\s+)(?:and\s+|&\s*)?(?:at\s+)?/;
@@ -73,6 +77,8 @@ const FOOTNOTE_AFTER_LINE = /(:\d+(?:[-–]\d+)?\.)\d{1,2}(?=\s|$)/;
 const CONTINUATION_GAP = /^\s*(?:\([^()\n]*\)\s*)*[,;]\s*(?:(?:see|also|and|but|cf\.|at)\s+)*$/;
 const MAX_CONTINUATION_GAP_LENGTH = 600;
 const TRAILER = new RegExp(String.raw`^(?:,\s*~+|\s*\((?:[~\s,]|${NAME_WORD}){1,60}\))`);
+/** `10:15` and `9:30-10:15`, but not `10:15-18`. */
+const TIME_OF_DAY = /^(?:1?\d|2[0-3]):\d\d(?![-–]\d+(?![\d:]))/;
 // What precedes a citation, as opposed to a time or an exhibit that a sentence speaks of.
 const CITATION_POSITION =
   /(?:[.?!:]["”’)]*\s|[;(\n\uE001]|\b(?:[Ss]ee(?:\salso)?|e\.g\.,|[Cc]f\.|[Aa]ccord|[Cc]ompare|with))\s*$/;
@@ -150,10 +156,10 @@ function readTranscriptMention(text: string, keywordOffset: number, minOffset: n
   let length = 0;
   let namesDocument = false;
   for (let match; (match = QUALIFIER.exec(maskedAhead.slice(length))); length += match[0].length) {
-    const [qualifier, definedName, exhibitClause, exhibit, docketEntry, volume] = match;
+    const [qualifier, definedName, exhibitClause, exhibit, filingReference, volume] = match;
     if (definedName ?? exhibit) definedNames.push(definedName ?? exhibit ?? '');
     else if (volume) source += ` Vol. ${volume}`;
-    else if (!docketEntry) source += ahead.slice(length, length + qualifier.length);
+    else if (!filingReference) source += ahead.slice(length, length + qualifier.length);
     // `Doe Dep. Ex. 4` is a document that the witness was shown.
     namesDocument ||= exhibitClause !== undefined && exhibitClause === exhibit;
   }
@@ -211,12 +217,10 @@ function readPositionMention(
   const before = text.slice(Math.max(0, offset - 20), offset);
   const nameEnd = offset - (/\bat\s+$/.exec(before)?.[0].length ?? 0);
   const startOffset = findNameStart(text, nameEnd, minOffset);
-  const canBeTime = /^(?:1?\d|2[0-3]):\d\d(?![-–]\d+(?![\d:]))/.test(
-    text.slice(offset, list.endOffset),
-  );
-  const isRatio = /^\d+:\d+$/.test(text.slice(offset, list.endOffset)) && nameEnd === offset;
+  const pinpointText = text.slice(offset, list.endOffset);
+  const isRatio = nameEnd === offset && /^\d+:\d+$/.test(pinpointText);
   const isCitation = isInCitationPosition(text, startOffset) || /testi\w+ at $/.test(before);
-  if (!isCitation && (canBeTime || isRatio)) return null;
+  if (!isCitation && (isRatio || TIME_OF_DAY.test(pinpointText))) return null;
   const source = collapseWhitespace(text.slice(startOffset, nameEnd)).replace(/,$/, '');
   return { ...fields, kind: 'name', source, startOffset };
 }

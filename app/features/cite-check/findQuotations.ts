@@ -11,7 +11,7 @@ export interface QuotedSpan extends TextSpan {
 
 const MASK_CHARACTER = '\uE002';
 const DEFINITION_OPENING = /[([](?:(?:hereinafter|hereafter|the|collectively|together),?\s+)*$/;
-const DEFINED_NAME = /^[A-Z\d]\S*(?: \S+){0,4}$/;
+const DEFINED_NAME = /^[A-Z\d]\S*(?: (?:[A-Z\d&]\S*|of|the|and|dep\S*|transcript)){0,4}$/;
 const PINPOINT_BEFORE_PARENTHESIS =
   /(?::\d+|\b(?:at|Dep\.|Tr\.) \d+|[Ii]d\.)[-–—\d:, ]*(?:, [A-Z][a-z.]+ \d+, \d{4})?(?: ?\([^()]*\))? ?\($/;
 // Besides the marks, what ends a quotation whose closing mark is missing: a paragraph or a citation.

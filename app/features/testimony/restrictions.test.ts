@@ -252,6 +252,18 @@ test('a printed legend that the new version lacks becomes a restriction', async 
   ]);
 });
 
+test('a dropped legend is kept on the lines that no other restriction covers', async () => {
+  const { data, transcript } = await createCodedCase(PAGES_WITH_LEGEND);
+  await addRestriction(data, transcript.id, '2:4-2:5', 'attorneysEyesOnly');
+  await replaceText(data, transcript, renumberPages(PAGES));
+  const restrictions = await listRestrictions(data.database, transcript.id);
+  expect(restrictions.map(({ range }) => formatCitation(range)).sort()).toEqual([
+    '6:1–6:3',
+    '6:4–6:5',
+    '6:6–6:25',
+  ]);
+});
+
 test('restrictions survive a package for an expert', async () => {
   const { data, caseId, transcript } = await createCodedCase();
   await addRestriction(data, transcript.id, null);

@@ -11,6 +11,12 @@ import { addSampleCase } from '../sampleCase';
 const DOCUMENT_XML =
   '<w:document><w:body><w:p><w:r><w:t>He said “three of the ten &amp; more.” Doe Dep. 22:3–6.</w:t></w:r></w:p></w:body></w:document>';
 
+const IRREGULAR_BRIEF = [
+  'He said “three of the ten [seals] . . . failed. Doe Dep. (ECF No. 45) at 22:3–6 (on seals), 23:1.',
+  'So held. Lee Report at 4. Id. at 5:1. He left at 5. He said at page 22, lines 1-2 so.',
+  'He said “The morning\n\n“it came in.” SUF ¶ 4 (citing Doe deposition, p. 22, l. 2).',
+].join('\n\n');
+
 export async function runScenario({ data, compare }: ScenarioContext) {
   const { caseId, transcripts } = await addSampleCase(data);
   const { text } = await generateBrief(
@@ -21,7 +27,7 @@ export async function runScenario({ data, compare }: ScenarioContext) {
   const findings = await checkCitations(
     data,
     caseId,
-    await findTestimonyCitations(parseBriefText(text)),
+    await findTestimonyCitations(parseBriefText(`${text}\n\n${IRREGULAR_BRIEF}`)),
     {},
   );
   compare('findings', findings);
