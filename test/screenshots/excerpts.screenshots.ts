@@ -12,7 +12,10 @@ test('excerpts from a trial set', async ({ page }) => {
   await expect(page.getByText(/of testimony/).first()).toBeVisible();
   await captureScreenshot(page, 'excerpts-form');
   await page.getByLabel('Slip sheet').first().fill('Exhibit B');
-  await page.getByRole('button', { name: /^Reporter’s certificate/ }).first().tap();
+  await page
+    .getByRole('button', { name: /^Reporter’s certificate/ })
+    .first()
+    .tap();
   await captureScreenshot(page, 'excerpts-certificate');
   await tapControl(page, 'Done');
   await captureScreenshot(page, 'excerpts-parts');

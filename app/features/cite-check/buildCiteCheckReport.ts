@@ -77,13 +77,19 @@ function listPassages({ transcript, ranges, missingPinpoints, checks }: Finding)
     'range' in pinpoint ? pinpoint.range : createPageRange(pinpoint.firstPage),
   );
   return [
-    ...(ranges.length > 0 ? ranges : missingRanges.slice(0, 1)).map((range) => ({ transcript, range })),
+    ...(ranges.length > 0 ? ranges : missingRanges.slice(0, 1)).map((range) => ({
+      transcript,
+      range,
+    })),
     ...checks.flatMap(({ status, location }) => (status === 'elsewhere' && location) || []),
   ];
 }
 
 /** Returns one entry for each passage of `finding`, with the remarks on the first. */
-async function createEntries({ database }: OutputContext, finding: Finding): Promise<ListingEntry[]> {
+async function createEntries(
+  { database }: OutputContext,
+  finding: Finding,
+): Promise<ListingEntry[]> {
   // The brief's sentence and the comparison repeat the testimony, so they are withheld with it.
   const isWithheld = isRedacting(database) && finding.legend !== null;
   const remarks = listRemarks(finding).map(({ label, text }, index) => ({

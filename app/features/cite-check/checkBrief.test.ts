@@ -330,7 +330,10 @@ describe('quotations', () => {
     const findings = [await checkQuotation('still investigating the whole summer', '2:6')];
     const request = { type: 'citeCheck', format: 'txt', caseId, briefName: 'Reply', findings };
     const { details, content } = await buildOutput(data, request);
-    expect([findings[0].legend.level, details.quotedTestimony.level]).toEqual(['confidential', 'confidential']);
+    expect([findings[0].legend.level, details.quotedTestimony.level]).toEqual([
+      'confidential',
+      'confidential',
+    ]);
     expect(content.lines.join('\n')).toMatch(/CONFIDENTIAL[^]*9:3[^]*spring/);
   });
 

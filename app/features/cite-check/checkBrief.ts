@@ -151,7 +151,11 @@ class BriefChecker {
     return finding;
   }
 
-  private async addLegendAndErrata(finding: Finding, { id }: Transcript, range: LineRange): Promise<void> {
+  private async addLegendAndErrata(
+    finding: Finding,
+    { id }: Transcript,
+    range: LineRange,
+  ): Promise<void> {
     const status = await this.loadStatus(id);
     finding.legend = findStrictest(compact([finding.legend, status.getLegend(range)]));
     finding.errata = uniq([...finding.errata, ...status.findErrata(range)]);

@@ -4,8 +4,7 @@ import { UserFacingError } from '@/data/core/errors';
 import { countLines } from '@/data/core/transcriptText';
 import type { DataContext } from '@/data/dataContext';
 import type { SqlTransaction } from '@/data/database/Database';
-import { compareLineRanges, createLineRange, type LinePosition } from '@/data/ranges/lineRange';
-import { findPageIndex } from '@/data/ranges/pageNumbering';
+import { compareLineRanges } from '@/data/ranges/lineRange';
 import { moveRangeFingerprints } from '@/data/repositories/historyRepository';
 import { RANGE_TABLES, type RangeChanges } from '@/data/repositories/rangeTables';
 import { listPageTimes, setLineTimes } from '@/data/repositories/recordingRepository';
@@ -15,21 +14,17 @@ import {
   type ReplacedVersion,
   type UndoLog,
 } from '@/data/repositories/replacedVersionRepository';
-import { insertRestrictions } from '@/data/repositories/restrictionRepository';
 import { getTranscript, updateTranscript } from '@/data/repositories/transcriptRepository';
 import {
   deleteTranscriptText,
   insertTranscriptText,
 } from '@/data/repositories/transcriptTextRepository';
 import { markCitationsOutdated } from '@/features/citations/typedCitations';
-import {
-  findStrictest,
-  loadTestimonyStatus,
-  type LegendRange,
-} from '@/features/testimony/TestimonyStatus';
+import { loadTestimonyStatus } from '@/features/testimony/TestimonyStatus';
 import { writeTranscriptDetails } from '@/features/transcripts/updateTranscriptDetails';
 import { listRemovedRanges, storeExaminations } from '@/features/witnesses/storeExaminations';
 import { t } from '@/i18n';
+import { keepDroppedLegends } from './keepDroppedLegends';
 import type { ReplacementPlan } from './planReplacement';
 import { listRangeRecords, RANGE_HANDLERS } from './rangeHandlers';
 import { getOutcome, type ResolutionsById } from './resolutions';
@@ -125,37 +120,6 @@ export async function deleteReplacedVersion(
   if (isDeleted) await files.deleteFiles([version.filePath]);
   // The version is deleted even if this fails, and start-up repeats it.
   await database.truncateLog().catch(() => undefined);
-}
-
-/**
- * Adds a restriction for each run of pages whose printed legend the new file lacks, as a final
- * transcript can. Only the user can say that the testimony is no longer protected.
- */
-async function keepDroppedLegends(
-  transaction: SqlTransaction,
-  { transcript, oldText, alignment }: ReplacementPlan,
-  oldLegends: readonly LegendRange[],
-  generateId: () => string,
-): Promise<void> {
-  const status = await loadTestimonyStatus(transaction, transcript.id);
-  const getOldPosition = (page: number, lineIndex: 0 | -1): LinePosition => ({
-    page,
-    line: oldText.pages[findPageIndex(oldText.pages, page)]?.lines.at(lineIndex)?.line ?? 1,
-  });
-  const createdAt = new Date().toISOString();
-  const restrictions = oldLegends.flatMap((oldLegend) => {
-    const { level } = oldLegend;
-    const start = getOldPosition(oldLegend.range.start.page, 0);
-    const end = getOldPosition(oldLegend.range.end.page, -1);
-    const range = alignment
-      ? (alignment.matchRange({ start, end }).range ??
-        createLineRange(alignment.mapPosition(start), alignment.mapPosition(end)))
-      : { start, end };
-    const legend = status.getLegend(range);
-    if (legend && findStrictest([legend, oldLegend]) === legend) return [];
-    return { id: generateId(), transcriptId: transcript.id, level, range, createdAt };
-  });
-  await insertRestrictions(transaction, restrictions);
 }
 
 function getDetails(details: TranscriptDetails): TranscriptDetails {

@@ -1,6 +1,11 @@
 import type { TranscriptPage } from '@/data/core/transcriptText';
 import type { SqlTransaction } from '@/data/database/Database';
-import { containsPosition, createLineRange, type LinePosition, type LineRange } from '@/data/ranges/lineRange';
+import {
+  containsPosition,
+  createLineRange,
+  type LinePosition,
+  type LineRange,
+} from '@/data/ranges/lineRange';
 import { findPageIndex } from '@/data/ranges/pageNumbering';
 import { insertRestrictions } from '@/data/repositories/restrictionRepository';
 import {
@@ -62,9 +67,10 @@ export async function keepDroppedLegends(
   const status = await loadTestimonyStatus(transaction, transcriptId);
   const createdAt = new Date().toISOString();
   const restrictions = oldLegends.flatMap((legend) =>
-    findUnprotectedRanges(plan.newText.pages, status, { ...legend, range: mapPages(plan, legend.range) }).map(
-      (range) => ({ id: generateId(), transcriptId, level: legend.level, range, createdAt }),
-    ),
+    findUnprotectedRanges(plan.newText.pages, status, {
+      ...legend,
+      range: mapPages(plan, legend.range),
+    }).map((range) => ({ id: generateId(), transcriptId, level: legend.level, range, createdAt })),
   );
   await insertRestrictions(transaction, restrictions);
 }

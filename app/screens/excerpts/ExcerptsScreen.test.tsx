@@ -64,7 +64,9 @@ test('Save All saves one PDF for each witness', async () => {
   const reports = await listReports(data.database, caseId);
   const citedPages = reports.map(({ subject, filePath }) => [
     subject,
-    ...readPdfPages(data.files.getUri(filePath)).join().match(/Transcript page \d+/g),
+    ...readPdfPages(data.files.getUri(filePath))
+      .join()
+      .match(/Transcript page \d+/g),
   ]);
   expect(citedPages.sort()).toEqual([
     ['Jordan Doe', 'Transcript page 5'],
