@@ -1,7 +1,7 @@
 import { editDesignation } from '@/features/annotations/designationActions';
 import { loadCaseContents } from '@/features/case-package/caseContents';
 import { importCasePackage } from '@/features/case-package/importCasePackage';
-import { openCasePackage } from '@/features/case-package/openCasePackage';
+import { openCasePackage, type CasePackage } from '@/features/case-package/openCasePackage';
 import { applyMerge } from '@/features/merging/applyMerge';
 import { describeChange, describeRecord, summarizeMerge } from '@/features/merging/describeMerge';
 import { readIncomingCase } from '@/features/merging/incomingCase';
@@ -55,4 +55,15 @@ export async function runScenario({ data, compare }: ScenarioContext) {
   compare('merged', await loadCaseContents(data, caseId));
   await undo();
   compare('restored', await loadCaseContents(data, caseId));
+
+  // Two files cross, and then a third resolves the notes that both copies have kept twice.
+  async function mergeFile(id: string, casePackage: CasePackage, ownName: string): Promise<void> {
+    const filePlan = await planMerge(data, id, await readIncomingCase(data, casePackage), ownName);
+    await applyMerge(data, filePlan, await computeMerge(filePlan));
+  }
+  const crossingFile = await exportAndOpen(caseId, 'reviewFile', 'Mara Reyes');
+  await mergeFile(caseId, incoming.casePackage, 'Mara Reyes');
+  await mergeFile(copy.id, crossingFile, 'Ada Okafor');
+  await mergeFile(caseId, await exportAndOpen(copy.id, 'reviewFile', 'Ada Okafor'), 'Mara Reyes');
+  compare('crossed', await loadCaseContents(data, caseId));
 }
