@@ -70,7 +70,6 @@ export function CaseHomeHeader({
       title: name,
       anchor: getAnchor(event),
       actions: [
-        ...(getLastMergeUndo(data, caseId) ? [undoAction] : []),
         {
           label: t('caseHome.importTranscript'),
           icon: 'document-text-outline',
@@ -87,6 +86,7 @@ export function CaseHomeHeader({
           icon: 'pencil-outline',
           run: () => promptToRenameCase(overview.case),
         },
+        ...(getLastMergeUndo(data, caseId) ? [undoAction] : []),
         {
           label: t('caseList.settings'),
           icon: 'settings-outline',

@@ -34,6 +34,13 @@ import { ConflictRow } from './ConflictRow';
 import { MergeOverview } from './MergeOverview';
 import { MovedRangesSheet } from './MovedRangesSheet';
 
+const EMPTY_STATE_ICONS = {
+  upToDate: 'checkmark-circle-outline',
+  nothingToMerge: 'remove-circle-outline',
+  noConflicts: 'checkmark-circle-outline',
+  rangesToPlace: 'swap-vertical-outline',
+} as const;
+
 /** The merge with the default for each conflict. */
 interface Preview {
   plan: MergePlan;
@@ -132,10 +139,12 @@ function MergeForm({ initialPreview }: { initialPreview: Preview }): ReactNode {
     />
   );
   const hasOmissions = summary.sections.some(({ kind }) => kind === 'omitted');
-  const emptyKind = isUpToDate ? (hasOmissions ? 'nothingToMerge' : 'upToDate') : 'noConflicts';
+  const upToDateKind = hasOmissions ? 'nothingToMerge' : 'upToDate';
+  const pendingKind = undecidedCount > 0 ? 'rangesToPlace' : 'noConflicts';
+  const emptyKind = isUpToDate ? upToDateKind : pendingKind;
   const emptyState = (
     <EmptyState
-      icon={emptyKind === 'nothingToMerge' ? 'remove-circle-outline' : 'checkmark-circle-outline'}
+      icon={EMPTY_STATE_ICONS[emptyKind]}
       title={t(`merging.${emptyKind}.title`)}
       message={t(`merging.${emptyKind}.message`)}
     />
@@ -153,7 +162,7 @@ function MergeForm({ initialPreview }: { initialPreview: Preview }): ReactNode {
           )}
         </>
       }
-      ListEmptyComponent={isUpToDate ? emptyState : null}
+      ListEmptyComponent={isUpToDate || undecidedCount > 0 ? emptyState : null}
       renderItem={({ item }) => (
         <ConflictRow
           conflict={item}
