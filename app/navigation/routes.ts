@@ -27,7 +27,8 @@ export type RouteParams = {
   };
   /** A code or set, in the case or in one transcript, or else a list of citations. */
   Clips: { caseId: string } & (
-    { issueCodeId: string; transcriptId?: string } | { title: string; citations: Citation[] }
+    | { issueCodeId: string; transcriptId?: string; designationId?: string }
+    | { title: string; citations: Citation[] }
   );
   Reader: {
     transcriptId: string;

@@ -15,7 +15,7 @@ export function useRunTimes(
 ): Query<RunTimeTable> {
   const query = useQuery(
     loadRecordings,
-    (testimony ?? []).map(({ transcript }) => transcript.id),
+    (testimony ?? []).map(({ transcriptId }) => transcriptId),
   );
   const value = useMemo(
     () => testimony && query.value && computeRunTimes(testimony, query.value),

@@ -10,6 +10,7 @@ import {
   loadAdmittedTestimony,
   type AdmittedTestimony,
   type Citation,
+  type DesignationFilter,
 } from '@/features/video/clips';
 import { useQuery, type Query } from '@/hooks/useQuery';
 import { t } from '@/i18n';
@@ -26,7 +27,7 @@ interface CodeTestimony {
 export function useCodeTestimony(
   issueCode: IssueCode | undefined,
   issueCodes: readonly IssueCode[],
-  transcriptId: string | null,
+  filter: DesignationFilter = {},
 ): CodeTestimony {
   const [checkedIds, setCheckedIds] = useState<string[]>([]);
   const counterSets = issueCodes.filter(
@@ -34,7 +35,7 @@ export function useCodeTestimony(
   );
   const checkedSets = counterSets.filter(({ id }) => checkedIds.includes(id));
   const issueCodeIds = (issueCode ? [issueCode, ...checkedSets] : []).map(({ id }) => id);
-  const query = useQuery(loadAdmittedTestimony, issueCodeIds, transcriptId);
+  const query = useQuery(loadAdmittedTestimony, issueCodeIds, filter);
   return {
     query,
     citations: useMemo(() => listCitations(query.value ?? []), [query.value]),

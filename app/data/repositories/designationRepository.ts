@@ -93,6 +93,16 @@ export function listDesignationsById(
   return selectDesignations(sql, `id IN ${ID_LIST}`, JSON.stringify(ids));
 }
 
+/** A code that was once a trial set leaves rulings on ordinary designations, which do not count. */
+export function listSustainedDesignations(
+  sql: SqlReader,
+  transcriptId: string,
+): Promise<Designation[]> {
+  const condition = `transcript_id = ? AND ruling = 'sustained'
+    AND issue_code_id IN (SELECT id FROM issue_codes WHERE set_kind IS NOT NULL)`;
+  return selectDesignations(sql, condition, transcriptId);
+}
+
 /** Lists the counter-designations that answer any of `ids`. */
 export function listCounterDesignations(
   sql: SqlReader,

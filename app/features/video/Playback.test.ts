@@ -1,12 +1,15 @@
 import fc from 'fast-check';
 import { addDesignation, addIssueCode, parseRange } from '../../../test/helpers/fixtures';
 import { createTestMedia } from '../../../test/helpers/testMedia';
-import { setUpVideoCase } from '../../../test/helpers/videoFixtures';
+import { addTrialDay } from '../../../test/helpers/trialDay';
+import { createMediaInput, setUpVideoCase } from '../../../test/helpers/videoFixtures';
 import { formatCitation, formatLinePosition } from '@/data/ranges/lineRange';
+import { listDesignationsOfCode } from '@/data/repositories/designationRepository';
 import { computeRunTimes, createClip, listCitations, loadAdmittedTestimony } from './clips';
 import { removeMediaFile } from './mediaFiles';
 import { Playback, PLAYBACK_RATES } from './Playback';
 import { loadRecordings } from './recordings';
+import { MS_PER_WORD } from './speechLines';
 
 /** Page 1 is the first file, and pages 2 and 3 are the second. */
 async function setUpPlayback() {
@@ -157,6 +160,31 @@ test('a removed file is named, and its clips are not playable', async () => {
   ).toEqual([true, false]);
 });
 
+test('a clip that the video ends in the middle of is not playable', async () => {
+  const { attach, markTime, load } = await setUpVideoCase();
+  await attach(createMediaInput('doe.mp4', 10_000));
+  await markTime('1:1', 'tap', 1000);
+  expect(createClip(await load(), parseRange('1:1-1:25')).isPlayable).toBe(false);
+});
+
+test('the run time of a day in court is split by witness', async () => {
+  const { data, caseId } = await setUpVideoCase();
+  const { id } = await addTrialDay(data, caseId);
+  const trialSet = { partyName: 'Smith', kind: 'affirmative' };
+  const { id: setId } = await addIssueCode(data, caseId, { name: 'Smith', trialSet });
+  await addDesignation(data, id, setId, '1:9-1:17');
+  const { witnessRows } = computeRunTimes(
+    await loadAdmittedTestimony(data.database, [setId]),
+    await loadRecordings(data.database, [id]),
+  );
+  expect(witnessRows.map(({ witnessName }) => witnessName.toLowerCase())).toEqual([
+    'jordan doe',
+    'ana roe',
+    'trial, day 2',
+  ]);
+  expect(witnessRows[0].total.durationMs).toBe(8 * MS_PER_WORD);
+});
+
 describe('a set', () => {
   async function setUpSets() {
     const { data, caseId, transcriptId, addRecording } = await setUpVideoCase();
@@ -198,6 +226,20 @@ describe('a set', () => {
       '2:1–2:3',
       '2:6–2:10',
     ]);
+  });
+
+  test('does not play a line that is sustained in a set which is not checked', async () => {
+    const { sql, counterId } = await setUpSets();
+    const testimony = await loadAdmittedTestimony(sql, [counterId]);
+    expect([formatCitations(testimony), testimony[0].sustainedCount]).toEqual([['1:6–1:8'], 1]);
+  });
+
+  test('plays one of its designations without the sustained lines', async () => {
+    const { sql, setId } = await setUpSets();
+    const { id } = (await listDesignationsOfCode(sql, setId))[2];
+    expect(
+      formatCitations(await loadAdmittedTestimony(sql, [setId], { designationId: id })),
+    ).toEqual(['2:1–2:3', '2:6–2:10']);
   });
 
   test('counts a shared line for each party, and once in the total', async () => {

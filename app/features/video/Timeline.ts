@@ -1,7 +1,7 @@
 import { findFirstIndex } from '@/data/core/findFirstIndex';
 import type { LineTime } from '@/data/core/recording';
 import { compareLinePositions, type LinePosition, type LineRange } from '@/data/ranges/lineRange';
-import { MS_PER_WORD, type SpeechLine } from './speechLines';
+import { MAX_MS_PER_WORD, MS_PER_WORD, type SpeechLine } from './speechLines';
 
 /**
  * `relative` is a time stamp that nothing has aligned with the recording yet. The difference
@@ -51,7 +51,7 @@ export class Timeline {
     /** The start of each file, and then the end of the last. */
     readonly fileOffsets: readonly number[],
     readonly source: SyncSource,
-    /** Empty unless the stamps are clock times. */
+    /** Empty unless the stamps need taps: clock times, or time codes that do not fit the files. */
     readonly stretches: readonly StretchStatus[],
   ) {}
 
@@ -91,7 +91,15 @@ export class Timeline {
     };
   }
 
-  /** A line ends where the next one starts, unless the file or the transcript ends first. */
+  /** True if a stretch starts within the span. Stamps do not measure the time between stretches. */
+  spansStretches(start: Moment, end: Moment): boolean {
+    return this.stretches.slice(1).some(({ position }) => {
+      const { timeMs } = this.starts[findSpeechIndex(this.lines, position)] as Moment;
+      return start.timeMs < timeMs && timeMs <= end.timeMs;
+    });
+  }
+
+  /** A line ends where the next one starts, unless a recess or the end of a file comes first. */
   private getEnd(index: number): Moment {
     const start = this.starts[index] as Moment;
     const trimmedEndMs = this.endMsByIndex.get(index);
@@ -100,8 +108,15 @@ export class Timeline {
     }
     const next = this.starts[index + 1];
     const getFileIndex = ({ timeMs }: Moment): number => this.locateTime(timeMs).fileIndex;
-    if (next && getFileIndex(next) === getFileIndex(start)) return next.previousEnd ?? next;
-    const spokenMs = (this.lines[index] as SpeechLine).wordCount * MS_PER_WORD;
+    const { wordCount, precedesRecess } = this.lines[index] as SpeechLine;
+    if (next && getFileIndex(next) === getFileIndex(start)) {
+      const end = next.previousEnd ?? next;
+      const latestMs = start.timeMs + wordCount * MAX_MS_PER_WORD;
+      return precedesRecess && end.timeMs > latestMs
+        ? { timeMs: latestMs, precision: 'estimated' }
+        : end;
+    }
+    const spokenMs = wordCount * MS_PER_WORD;
     const limitMs = next ? (this.fileOffsets[getFileIndex(start) + 1] as number) : Infinity;
     return { timeMs: Math.min(start.timeMs + spokenMs, limitMs), precision: 'estimated' };
   }

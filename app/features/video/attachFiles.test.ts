@@ -277,6 +277,59 @@ describe('a sync file', () => {
     expect((await load()).files.map(({ name }) => name)).toEqual(['morning.mp4', 'afternoon.mp4']);
   });
 
+  test('matches accents that are stored as combining characters', async () => {
+    const { attach, pages } = await setUpVideoCase(buildPagesFromTexts(['Q.  Señor Núñez?']));
+    const lines = listTimedLines(pages).map((line) => ({
+      ...line,
+      text: line.text.normalize('NFD'),
+    }));
+    expect((await attach(createInput(lines, STREAMS))).sync.timedLineCount).toBe(1);
+  });
+
+  test('gives no exact time to a line that repeats the time of the line before', async () => {
+    const { attach, pages, getSpan } = await setUpVideoCase();
+    const lines = listTimedLines(pages);
+    lines[2].timeMs = lines[1].timeMs;
+    await attach(createInput(lines, STREAMS));
+    expect((await getSpan('1:3')).start.precision).toBe('estimated');
+  });
+
+  describe('for two videos of one length', () => {
+    const streams = ['Morning.mpg', 'Afternoon.mpg'].map((name) => ({ name, durationMs: 100_000 }));
+    const listNames = async (load) => (await load()).files.map(({ name }) => name);
+
+    test('recognizes converted files by their names', async () => {
+      const { attach, pages, load } = await setUpVideoCase();
+      await attach(
+        createMediaInput('afternoon.mp4', 100_000),
+        createMediaInput('morning.mp4', 100_000),
+        createSyncInput(pages, streams),
+      );
+      expect(await listNames(load)).toEqual(['morning.mp4', 'afternoon.mp4']);
+    });
+
+    test('recognizes a converted file that is added later', async () => {
+      const { attach, pages, load } = await setUpVideoCase();
+      await attach(createSyncInput(pages, streams));
+      await attach(createMediaInput('Afternoon.mp4', 100_000));
+      expect(await listNames(load)).toEqual(['Morning.mpg', 'Afternoon.mp4']);
+    });
+
+    test('is refused with one file that could be either', async () => {
+      const { attach, pages } = await setUpVideoCase();
+      await expectRefusal(
+        attach(createMediaInput('part.mp4', 100_000), createSyncInput(pages, streams)),
+        /part.mp4 could be Morning.mpg or Afternoon.mpg/,
+      );
+    });
+
+    test('refuses a later file that could be either', async () => {
+      const { attach, pages } = await setUpVideoCase();
+      await attach(createSyncInput(pages, streams));
+      await expectRefusal(attach(createMediaInput('part.mp4', 100_000)), /could be/);
+    });
+  });
+
   describe('whose times run on through its streams', () => {
     const createRunningInput = (pages, durations) =>
       createInput(

@@ -16,8 +16,7 @@ import {
   type CheckedSyncFile,
   type SyncResult,
 } from './importSyncFile';
-import { detectMediaExtension, hasEqualDuration, SIGNATURE_LENGTH } from './mediaFiles';
-import { formatTime } from './runTimes';
+import { detectMediaExtension, matchFiles, SIGNATURE_LENGTH } from './mediaFiles';
 
 /** Left free for the database and the system. */
 const RESERVED_SPACE = 200_000_000;
@@ -93,48 +92,24 @@ async function readExtension(
   return extension;
 }
 
-/**
- * Puts each new file in the position of the missing file that it is, or else at the end. While a
- * file is missing, one of another length is refused, since the line times would not fit it.
- */
-function placeFiles(storedFiles: readonly MediaFile[], newFiles: readonly NewFile[]): NewFile[] {
-  const files: NewFile[] = [...storedFiles];
-  const unplacedFiles: NewFile[] = [];
-  for (const file of newFiles) {
-    const { name, size, durationMs } = file;
-    const isSameFile = (other: NewFile): boolean =>
-      other.size === size && other.durationMs === durationMs;
-    if (
-      files.some((other) => other.filePath !== null && isSameFile(other) && other.name === name)
-    ) {
-      throw new UserFacingError(
-        `File ${name} is attached`,
-        t('video.errors.alreadyAttached', { name }),
-      );
-    }
-    const candidates = files.filter(
-      (other) => other.filePath === null && hasEqualDuration(other.durationMs, durationMs),
+/** Puts each of `newFiles` at the index of the missing file that it is, or else at the end. */
+function insertFiles(storedFiles: readonly MediaFile[], newFiles: readonly NewFile[]): NewFile[] {
+  const [missingFiles, presentFiles] = partition(storedFiles, ({ filePath }) => filePath === null);
+  newFiles.forEach(({ name, size, durationMs }, index) => {
+    const isDuplicate = [...presentFiles, ...newFiles.slice(0, index)].some(
+      (other) => other.name === name && other.size === size && other.durationMs === durationMs,
     );
-    const missingFile =
-      candidates.find((other) => other.name === name) ??
-      candidates.find(isSameFile) ??
-      candidates[0];
-    if (missingFile) files[files.indexOf(missingFile)] = file;
-    else unplacedFiles.push(file);
-  }
-  const [unplacedFile] = unplacedFiles;
-  const missingFile = files.find(({ filePath }) => filePath === null);
-  if (unplacedFile && missingFile) {
+    if (!isDuplicate) return;
     throw new UserFacingError(
-      `durationMs ${unplacedFile.durationMs} differs from that of every missing file`,
-      t('video.errors.otherMedia', {
-        name: unplacedFile.name,
-        length: formatTime(unplacedFile.durationMs ?? 0),
-        expectedLength: formatTime(missingFile.durationMs ?? 0),
-      }),
+      `File ${name} is attached`,
+      t('video.errors.alreadyAttached', { name }),
     );
-  }
-  return [...files, ...unplacedFiles];
+  });
+  const matches = matchFiles(missingFiles, newFiles);
+  return [
+    ...storedFiles.map((file) => matches[missingFiles.indexOf(file)] ?? file),
+    ...newFiles.filter((file) => !matches.includes(file)),
+  ];
 }
 
 /**
@@ -198,7 +173,7 @@ export async function attachFiles(
       }
       return database.write(async (transaction) => {
         const storedFiles = await listMediaFiles(transaction, transcriptId);
-        await setMediaFiles(transaction, transcriptId, placeFiles(storedFiles, newFiles));
+        await setMediaFiles(transaction, transcriptId, insertFiles(storedFiles, newFiles));
         const sync = syncFile ? await storeSyncFile(transaction, transcriptId, syncFile) : null;
         return { mediaFileCount: newFiles.length, sync };
       });

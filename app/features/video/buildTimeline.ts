@@ -3,6 +3,7 @@ import { forEachInBatches, ROW_BATCH_SIZE } from '@/data/core/forEachInBatches';
 import { createYieldPoint } from '@/data/core/progress';
 import type { LineTime, LineTimeKind, MediaFile } from '@/data/core/recording';
 import { compareLinePositions } from '@/data/ranges/lineRange';
+import { DURATION_TOLERANCE_MS } from './mediaFiles';
 import { MS_PER_WORD, type Speech, type SpeechLine, type Stretch } from './speechLines';
 import {
   findSpeechIndex,
@@ -114,6 +115,21 @@ function alignStamps(
   });
 }
 
+/** Time codes either run through all files, or restart with each one. None is past its video's end. */
+function doTimeCodesFit(speech: Speech, fileOffsets: readonly number[]): boolean {
+  const { stampKind, stretches } = speech;
+  const fileCount = fileOffsets.length - 1;
+  const isRunning = stretches.length === 1;
+  if (stampKind !== 'timeCode') return false;
+  if (fileCount === 0) return isRunning;
+  if (!isRunning && stretches.length !== fileCount) return false;
+  return stretches.every((stretch, index) => {
+    const endMs = fileOffsets[isRunning ? fileCount : index + 1] as number;
+    const lastStamp = listStamps(speech, stretch).at(-1) as Point;
+    return (fileOffsets[index] as number) + lastStamp.timeMs <= endMs + DURATION_TOLERANCE_MS;
+  });
+}
+
 interface StampTimes {
   aligned: Point[];
   /** The stamps of stretches without an anchor, laid directly after the stretch before. */
@@ -130,9 +146,7 @@ function computeStampTimes(
   const alignedLists: Point[][] = [];
   const provisionalLists: Point[][] = [];
   const stretches: StretchStatus[] = [];
-  // Time codes either run through all files, or restart with each one.
-  const fitsFiles =
-    speech.stretches.length === 1 || speech.stretches.length === fileOffsets.length - 1;
+  const fitsFiles = doTimeCodesFit(speech, fileOffsets);
   let lastPoint: Point | undefined;
   speech.stretches.forEach((stretch, stretchIndex) => {
     const stamps = listStamps(speech, stretch);
@@ -141,7 +155,7 @@ function computeStampTimes(
       findPointIndex(anchors, stretch.startIndex),
       findPointIndex(anchors, stretch.endIndex),
     );
-    if (speech.stampKind === 'timeCode' && fitsFiles && ownAnchors.length === 0) {
+    if (fitsFiles && ownAnchors.length === 0) {
       const fileOffset = fileOffsets[stretchIndex] ?? 0;
       ownAnchors.push({ index, timeMs: fileOffset + timeMs, precision: 'exact' });
     }
@@ -153,7 +167,7 @@ function computeStampTimes(
     const points = alignStamps(stamps, ownAnchors, wordOffsets);
     (isAligned ? alignedLists : provisionalLists).push(points);
     lastPoint = points.at(-1);
-    if (speech.stampKind === 'timeCode' && fitsFiles) return;
+    if (fitsFiles) return;
     const { page, line } = speech.lines[index] as SpeechLine;
     stretches.push({ position: { page, line }, isAligned });
   });
@@ -207,6 +221,11 @@ export async function buildTimeline(
     stored[lineTime.kind].push({ index, timeMs, precision });
   });
   for (const points of Object.values(stored)) points.sort(compareIndexes);
+  // A time that is repeated after spoken words is that of the first line of a passage.
+  stored.syncFile = stored.syncFile.filter(({ index, timeMs }, pointIndex, points) => {
+    const previous = points[pointIndex - 1];
+    return previous?.timeMs !== timeMs || wordOffsets[previous.index] === wordOffsets[index];
+  });
   await yieldIfDue();
 
   const anchors = mergePoints(mergePoints(stored.tap, stored.syncFile), stored.estimate);

@@ -1,13 +1,17 @@
-import { groupBy, partition, uniq } from 'es-toolkit';
-import type { Designation, Transcript } from '@/data/core/entities';
+import { groupBy, uniq } from 'es-toolkit';
+import type { Designation } from '@/data/core/entities';
 import { createYieldPoint } from '@/data/core/progress';
 import type { SqlReader } from '@/data/database/Database';
-import type { LineRange } from '@/data/ranges/lineRange';
+import { createLineRange, findOverlappingRange, type LineRange } from '@/data/ranges/lineRange';
 import { mergeOverlaps, subtractRanges } from '@/data/ranges/rangeAlgebra';
-import { listDesignationsOfCode } from '@/data/repositories/designationRepository';
+import {
+  listDesignationsOfCode,
+  listSustainedDesignations,
+} from '@/data/repositories/designationRepository';
 import { getIssueCode } from '@/data/repositories/issueCodeRepository';
-import { listTranscripts } from '@/data/repositories/transcriptRepository';
+import { getTranscript, listTranscripts } from '@/data/repositories/transcriptRepository';
 import { getNumbering } from '@/data/repositories/transcriptTextRepository';
+import { DURATION_TOLERANCE_MS } from './mediaFiles';
 import type { Recording, RecordingsById } from './recordings';
 import {
   createRunTimeTable,
@@ -28,7 +32,7 @@ export interface Clip extends TimeSpan {
   recording: Recording;
   range: LineRange;
   runTime: RunTime;
-  /** False unless the transcript is synced, and every file that the clip needs is on this device. */
+  /** False unless the transcript is synced, and the files on this device have every line of the clip. */
   isPlayable: boolean;
 }
 
@@ -43,6 +47,9 @@ export function createClip(recording: Recording, range: LineRange): Clip | null 
     timeline.locateTime(startMs).fileIndex,
     timeline.locateTime(endMs - 1).fileIndex + 1,
   );
+  const lastLineMs = timeline.getSpan(createLineRange(span.speechRange.end))?.start.timeMs ?? 0;
+  const startsBeforeVideo =
+    span.start.precision === 'exact' && span.start.timeMs < -DURATION_TOLERANCE_MS;
   return {
     recording,
     range,
@@ -53,6 +60,8 @@ export function createClip(recording: Recording, range: LineRange): Clip | null 
     isPlayable:
       timeline.source !== 'none' &&
       startMs < endMs &&
+      !startsBeforeVideo &&
+      lastLineMs < timeline.durationMs &&
       neededFiles.every(({ filePath }) => filePath !== null),
   };
 }
@@ -73,54 +82,102 @@ export interface OfferedRange extends Pick<Designation, 'range' | 'ruling'> {
   partyName: string | null;
 }
 
-/** One transcript's testimony that may be played. All ranges are disjoint and in page order. */
-export interface AdmittedTestimony {
-  transcript: Pick<Transcript, 'id' | 'deponent'>;
+interface WitnessTestimony {
+  witnessName: string;
   ranges: LineRange[];
   rangesByParty: ReadonlyMap<string | null, LineRange[]>;
+}
+
+/** One transcript's testimony that may be played. All ranges are disjoint and in page order. */
+export interface AdmittedTestimony {
+  transcriptId: string;
+  ranges: LineRange[];
+  /** The same lines. In a day in court, those of no known witness have the transcript's name. */
+  witnesses: WitnessTestimony[];
   sustainedCount: number;
 }
 
-/** Merges overlaps and, unless `keepsSharedLines`, cuts every line with a sustained objection. */
+/**
+ * Lists the sustained designations of all trial sets that overlap `offeredRanges`. A ruling applies
+ * to its lines in every set, since excluded testimony that a jury has heard cannot be taken back.
+ */
+export async function listSustainedRanges(
+  sql: SqlReader,
+  transcriptId: string,
+  offeredRanges: readonly { range: LineRange }[],
+): Promise<LineRange[]> {
+  const mergedRanges = mergeRanges(offeredRanges);
+  return (await listSustainedDesignations(sql, transcriptId))
+    .map(({ range }) => range)
+    .filter((range) => findOverlappingRange(mergedRanges, range) !== null);
+}
+
+function mergeRanges(items: readonly { range: LineRange }[]): LineRange[] {
+  return mergeOverlaps(items.map(({ range }) => range));
+}
+
+/** Merges overlaps and, unless `keepsSharedLines`, cuts a trial set's sustained lines. */
 export async function admitTestimony(
   sql: SqlReader,
-  transcript: AdmittedTestimony['transcript'],
+  transcriptId: string,
   offeredRanges: readonly OfferedRange[],
   { keepsSharedLines = false } = {},
 ): Promise<AdmittedTestimony> {
-  const [sustained, admitted] = partition(offeredRanges, ({ ruling }) => ruling === 'sustained');
-  const mergeRanges = (items: readonly OfferedRange[]): LineRange[] =>
-    mergeOverlaps(items.map(({ range }) => range));
-  const excludedRanges = keepsSharedLines ? [] : mergeRanges(sustained);
-  const numbering = await getNumbering(sql, transcript.id);
+  const { deponent, examinations } = await getTranscript(sql, transcriptId);
+  const numbering = await getNumbering(sql, transcriptId);
+  const setRanges = offeredRanges.filter(({ partyName }) => partyName !== null);
+  const sustainedRanges = await listSustainedRanges(sql, transcriptId, setRanges);
+  const admitted = offeredRanges.filter(({ ruling }) => ruling !== 'sustained');
+  const excludedRanges = keepsSharedLines ? [] : mergeOverlaps(sustainedRanges);
   const getRanges = (items: readonly OfferedRange[]): LineRange[] =>
     subtractRanges(mergeRanges(items), excludedRanges, numbering).remainingRanges;
-  const partyNames = uniq(admitted.map(({ partyName }) => partyName));
-  return {
-    transcript,
-    ranges: getRanges(admitted),
-    rangesByParty: new Map(
-      partyNames.map((name) => [
-        name,
-        getRanges(admitted.filter(({ partyName }) => partyName === name)),
-      ]),
-    ),
-    sustainedCount: sustained.length,
-  };
+  const ranges = getRanges(admitted);
+  const partyEntries = uniq(admitted.map(({ partyName }) => partyName)).map(
+    (name) => [name, getRanges(admitted.filter(({ partyName }) => partyName === name))] as const,
+  );
+
+  const namedExaminations = examinations.filter(({ witnessName }) => witnessName !== null);
+  function getWitnessTestimony(witnessName: string | null): WitnessTestimony {
+    const examinedRanges = mergeRanges(
+      namedExaminations.filter((item) => witnessName === null || item.witnessName === witnessName),
+    );
+    function selectRanges(allRanges: LineRange[]): LineRange[] {
+      const parts = subtractRanges(allRanges, examinedRanges, numbering);
+      return witnessName === null ? parts.remainingRanges : parts.removedRanges;
+    }
+    return {
+      witnessName: witnessName ?? deponent,
+      ranges: selectRanges(ranges),
+      rangesByParty: new Map(partyEntries.map(([name, all]) => [name, selectRanges(all)])),
+    };
+  }
+  const witnesses = [...uniq(namedExaminations.map(({ witnessName }) => witnessName)), null]
+    .map(getWitnessTestimony)
+    .filter((witness) => namedExaminations.length === 0 || witness.ranges.length > 0);
+  return { transcriptId, ranges, witnesses, sustainedCount: sustainedRanges.length };
 }
 
-/** Returns what the codes designate together, by transcript date, in all transcripts or in one. */
+/** Narrows the designations of some codes to those of one transcript, or to a single one. */
+export interface DesignationFilter {
+  transcriptId?: string;
+  designationId?: string;
+}
+
+/** Returns what the codes designate together, by transcript date. */
 export async function loadAdmittedTestimony(
   sql: SqlReader,
   issueCodeIds: readonly string[],
-  transcriptId: string | null = null,
+  filter: DesignationFilter = {},
 ): Promise<AdmittedTestimony[]> {
   const yieldIfDue = createYieldPoint();
   const issueCodes = await Promise.all(issueCodeIds.map((id) => getIssueCode(sql, id)));
   const offeredLists = [];
   for (const { id, trialSet } of issueCodes) {
+    const designations = (await listDesignationsOfCode(sql, id)).filter(
+      (designation) => designation.id === (filter.designationId ?? designation.id),
+    );
     offeredLists.push(
-      (await listDesignationsOfCode(sql, id)).map(({ transcriptId, range, ruling }) => ({
+      designations.map(({ transcriptId, range, ruling }) => ({
         transcriptId,
         range,
         // A code that was once a trial set leaves rulings on ordinary designations.
@@ -132,18 +189,18 @@ export async function loadAdmittedTestimony(
   }
   const offeredByTranscriptId = groupBy(offeredLists.flat(), (item) => item.transcriptId);
   const testimony: AdmittedTestimony[] = [];
-  for (const { id, deponent } of await listTranscripts(sql, issueCodes[0]?.caseId ?? '')) {
+  for (const { id } of await listTranscripts(sql, issueCodes[0]?.caseId ?? '')) {
     const offeredRanges = offeredByTranscriptId[id];
-    if (!offeredRanges || id !== (transcriptId ?? id)) continue;
-    testimony.push(await admitTestimony(sql, { id, deponent }, offeredRanges));
+    if (!offeredRanges || id !== (filter.transcriptId ?? id)) continue;
+    testimony.push(await admitTestimony(sql, id, offeredRanges));
     await yieldIfDue();
   }
   return testimony;
 }
 
 export function listCitations(testimony: readonly AdmittedTestimony[]): Citation[] {
-  return testimony.flatMap(({ transcript, ranges }) =>
-    ranges.map((range) => ({ transcriptId: transcript.id, range })),
+  return testimony.flatMap(({ transcriptId, ranges }) =>
+    ranges.map((range) => ({ transcriptId, range })),
   );
 }
 
@@ -153,20 +210,20 @@ export function computeRunTimes(
   recordings: RecordingsById,
 ): RunTimeTable {
   const partyNames = uniq(
-    testimony.flatMap(({ rangesByParty }) => [...rangesByParty.keys()]),
+    testimony
+      .flatMap(({ witnesses }) => witnesses)
+      .flatMap(({ rangesByParty }) => [...rangesByParty.keys()]),
   ).filter((name) => name !== null);
-  const rows = testimony.flatMap(({ transcript, ranges, rangesByParty }): TranscriptRunTime[] => {
-    const timeline = recordings.get(transcript.id)?.timeline;
+  const rows = testimony.flatMap(({ transcriptId, witnesses }): TranscriptRunTime[] => {
+    const timeline = recordings.get(transcriptId)?.timeline;
     if (!timeline) return [];
     const sumRanges = (summedRanges: readonly LineRange[] = []): RunTime =>
       sumRunTimes(summedRanges.map((range) => getRunTime(timeline, range)));
-    return [
-      {
-        witnessName: transcript.deponent,
-        total: sumRanges(ranges),
-        partyTimes: partyNames.map((name) => sumRanges(rangesByParty.get(name))),
-      },
-    ];
+    return witnesses.map(({ witnessName, ranges, rangesByParty }) => ({
+      witnessName,
+      total: sumRanges(ranges),
+      partyTimes: partyNames.map((name) => sumRanges(rangesByParty.get(name))),
+    }));
   });
   return createRunTimeTable(partyNames, rows);
 }

@@ -18,9 +18,8 @@ import { getPages } from '@/data/repositories/transcriptTextRepository';
 import { splitWords } from '@/features/transcript-replace/WordSequence';
 import { t } from '@/i18n';
 import type { PickedFile } from '@/platform/fileSystem';
-import { DURATION_TOLERANCE_MS, hasEqualDuration } from './mediaFiles';
+import { DURATION_TOLERANCE_MS, matchFiles } from './mediaFiles';
 import { parseSyncFile, type SyncFile, type SyncLine, type SyncStream } from './parseSyncFile';
-import { formatTime } from './runTimes';
 
 /** Corrections change a few lines in a hundred. Another draft or witness changes most of them. */
 const MIN_MATCHING_SHARE = 0.9;
@@ -41,7 +40,7 @@ function hasEqualWords(syncText: string, printedText: string): boolean {
   if (syncText === printedRow.trim()) return true;
   // Firms differ in whether `Q.` and `A.` are part of a line's text.
   const removeMark = (text: string): string => text.replace(/^\s*[QA](?:[.:]|\s\s)/, '');
-  const joinWords = (text: string): string => splitWords(removeMark(text)).join('');
+  const joinWords = (text: string): string => splitWords(removeMark(text.normalize())).join('');
   return joinWords(syncText) === joinWords(printedRow);
 }
 
@@ -91,31 +90,15 @@ function matchStreams(
   storedFiles: readonly MediaFile[],
 ): StoredFile[] {
   // A record without a size came from an earlier sync file, which this one replaces.
-  const remainingFiles = storedFiles.filter(({ size }) => size !== null);
-  const files = streams.map(({ name, durationMs }, streamIndex): StoredFile => {
-    const candidates = remainingFiles.filter((file) =>
-      hasEqualDuration(file.durationMs, durationMs),
+  const attachedFiles = storedFiles.filter(({ size }) => size !== null);
+  const matches = matchFiles(streams, attachedFiles);
+  const files = streams.map(({ name, durationMs }, index): StoredFile => {
+    const fileName = name || t('video.unnamedFile', { number: index + 1 });
+    return (
+      matches[index] ?? { name: fileName, size: null, durationMs, hasVideo: true, filePath: null }
     );
-    const file =
-      candidates.find((candidate) => candidate.name === name) ??
-      candidates.find((candidate) => !streams.some((stream) => stream.name === candidate.name));
-    if (file) return remainingFiles.splice(remainingFiles.indexOf(file), 1)[0] as MediaFile;
-    const defaultName = t('video.unnamedFile', { number: streamIndex + 1 });
-    return { name: name || defaultName, size: null, durationMs, hasVideo: true, filePath: null };
   });
-  const [unmatchedFile] = remainingFiles;
-  const missingFile = files.find(({ size }) => size === null);
-  if (unmatchedFile && missingFile) {
-    throw new UserFacingError(
-      `No Stream has the durationMs ${unmatchedFile.durationMs} of an attached file`,
-      t('video.errors.otherMedia', {
-        name: unmatchedFile.name,
-        length: formatTime(unmatchedFile.durationMs ?? 0),
-        expectedLength: formatTime(missingFile.durationMs ?? 0),
-      }),
-    );
-  }
-  return [...files, ...remainingFiles];
+  return [...files, ...attachedFiles.filter((file) => !matches.includes(file))];
 }
 
 /** The format does not say whether times restart with each file, so only one reading may fit. */

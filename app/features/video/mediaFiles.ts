@@ -1,3 +1,4 @@
+import { UserFacingError } from '@/data/core/errors';
 import type { MediaExtension, MediaFile } from '@/data/core/recording';
 import type { DataContext } from '@/data/dataContext';
 import {
@@ -7,6 +8,8 @@ import {
   setLineTimes,
   setMediaFiles,
 } from '@/data/repositories/recordingRepository';
+import { t } from '@/i18n';
+import { formatTime } from './runTimes';
 
 /** Two encodings of one recording differ in length by a few frames, and stated lengths are rounded. */
 export const DURATION_TOLERANCE_MS = 2000;
@@ -30,10 +33,65 @@ export function detectMediaExtension(firstBytes: Uint8Array): MediaExtension | n
 }
 
 /** An unknown duration equals any other. */
-export function hasEqualDuration(firstMs: number | null, secondMs: number | null): boolean {
+function hasEqualDuration(firstMs: number | null, secondMs: number | null): boolean {
   return (
     firstMs === null || secondMs === null || Math.abs(firstMs - secondMs) <= DURATION_TOLERANCE_MS
   );
+}
+
+type FileDescription = Pick<MediaFile, 'name' | 'durationMs'> & { size?: number | null };
+
+/** A firm converts `Doe 1.mpg` to `Doe 1.mp4` without changing the sync file. */
+function getBaseName({ name }: FileDescription): string {
+  return name.replace(/\.\w+$/, '').toLowerCase();
+}
+
+/**
+ * Returns, for each of `expectedFiles`, the one of `files` that it is, or undefined. Among files of
+ * equal duration it matches by name, then by size, then in order. While an expected file is
+ * unmatched, it throws if one of `files` matches none, or could be that one as well.
+ */
+export function matchFiles<File extends FileDescription>(
+  expectedFiles: readonly FileDescription[],
+  files: readonly File[],
+): (File | undefined)[] {
+  const matches = expectedFiles.map((): File | undefined => undefined);
+  const listUnmatchedFiles = (): File[] => files.filter((file) => !matches.includes(file));
+  function addMatches(isMatch: (file: File, expected: FileDescription) => boolean): void {
+    expectedFiles.forEach((expected, index) => {
+      matches[index] ??= listUnmatchedFiles().find(
+        (file) => hasEqualDuration(file.durationMs, expected.durationMs) && isMatch(file, expected),
+      );
+    });
+  }
+  addMatches((file, expected) => getBaseName(file) === getBaseName(expected));
+  addMatches((file, expected) => file.size === expected.size);
+  const unidentifiedFiles = listUnmatchedFiles();
+  addMatches(() => true);
+
+  const missingFiles = expectedFiles.filter((_expected, index) => !matches[index]);
+  for (const file of missingFiles.length > 0 ? unidentifiedFiles : []) {
+    const { name, durationMs } = file;
+    const matchedFile = expectedFiles[matches.indexOf(file)];
+    if (!matchedFile) {
+      throw new UserFacingError(
+        `durationMs ${durationMs} differs from that of every missing file`,
+        t('video.errors.otherMedia', {
+          name,
+          length: formatTime(durationMs ?? 0),
+          expectedLength: formatTime(missingFiles[0]?.durationMs ?? 0),
+        }),
+      );
+    }
+    const otherFile = missingFiles.find((other) => hasEqualDuration(other.durationMs, durationMs));
+    if (otherFile) {
+      throw new UserFacingError(
+        `durationMs ${durationMs} matches several expectedFiles`,
+        t('video.errors.ambiguousMedia', { name, first: matchedFile.name, second: otherFile.name }),
+      );
+    }
+  }
+  return matches;
 }
 
 /** Frees the space of a media file. Its record and the line times stay, for when it is attached again. */

@@ -1,3 +1,4 @@
+import { createYieldPoint } from '@/data/core/progress';
 import type { MediaFile } from '@/data/core/recording';
 import type { SqlReader } from '@/data/database/Database';
 import { listLineTimes, listMediaFiles } from '@/data/repositories/recordingRepository';
@@ -27,7 +28,11 @@ export async function loadRecordings(
   transcriptIds: readonly string[],
 ): Promise<RecordingsById> {
   const recordings = new Map<string, Recording>();
-  for (const id of transcriptIds) recordings.set(id, await loadRecording(sql, id));
+  const yieldIfDue = createYieldPoint();
+  for (const id of transcriptIds) {
+    recordings.set(id, await loadRecording(sql, id));
+    await yieldIfDue();
+  }
   return recordings;
 }
 

@@ -43,7 +43,10 @@ export function getRunTime(timeline: Timeline, range: LineRange): RunTime {
   return {
     durationMs: Math.max(0, end.timeMs - start.timeMs),
     // The difference between an aligned time and an unaligned stamp is not measured either.
-    isEstimated: start.precision === 'estimated' || start.precision !== end.precision,
+    isEstimated:
+      start.precision === 'estimated' ||
+      start.precision !== end.precision ||
+      (start.precision === 'relative' && timeline.spansStretches(start, end)),
   };
 }
 
@@ -54,7 +57,7 @@ export function sumRunTimes(runTimes: readonly RunTime[]): RunTime {
   };
 }
 
-/** What one transcript contributes to the totals. */
+/** What one witness of one transcript contributes to the totals. */
 export interface TranscriptRunTime {
   /** No two witnesses of a case have the same name. */
   witnessName: string;

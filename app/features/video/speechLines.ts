@@ -8,6 +8,9 @@ import type { LinePosition } from '@/data/ranges/lineRange';
 /** 160 words a minute with pauses, which is about the customary minute for a page of testimony. */
 export const MS_PER_WORD = 375;
 
+/** A slow speaker takes twice the average. */
+export const MAX_MS_PER_WORD = 2 * MS_PER_WORD;
+
 const HOUR_MS = 3_600_000;
 const FRAMES_PER_SECOND = 30;
 /** A longer silence counts as a recess even if the text names none. A false one costs one tap. */
@@ -27,6 +30,8 @@ export interface SpeechLine extends LinePosition {
   wordCount: number;
   /** The time stamp. Null if the line has none, or repeats the previous one. */
   stampMs: number | null;
+  /** True on the last spoken line before a recess, during which a camera may have kept running. */
+  precedesRecess: boolean;
 }
 
 /** The lines between two recesses, in which the clock and the recording advance together. */
@@ -78,8 +83,7 @@ function findStretches(
         startIndexes.push(0);
       } else {
         const elapsedMs = line.stampMs - previous.stampMs;
-        // A slow speaker takes twice the average.
-        const silenceMs = elapsedMs - roundingMs - 2 * wordCount * MS_PER_WORD;
+        const silenceMs = elapsedMs - roundingMs - wordCount * MAX_MS_PER_WORD;
         const isAnnounced = mentionIndex >= previous.index - ANNOUNCEMENT_LINE_COUNT;
         const isRecess =
           noteIndex > previous.index ||
@@ -104,6 +108,17 @@ function findStretches(
   }));
 }
 
+/** Marks the last spoken line before each recess note, and before each stretch but the first. */
+function markRecesses({ lines, stretches }: Speech, recessIndexes: ReadonlySet<number>): void {
+  const startIndexes = new Set(stretches.map(({ startIndex }) => startIndex));
+  let spokenLine: SpeechLine | undefined;
+  lines.forEach((line, index) => {
+    const isRecess = startIndexes.has(index) || (line.wordCount === 0 && recessIndexes.has(index));
+    if (isRecess && spokenLine) spokenLine.precedesRecess = true;
+    if (line.wordCount > 0) spokenLine = line;
+  });
+}
+
 /** Returns what a transcript's text alone says about time: word counts, stamps and recesses. */
 export async function analyzeSpeech(
   pages: readonly (TranscriptPage & { lineTags: string })[],
@@ -117,7 +132,8 @@ export async function analyzeSpeech(
     if (!match) return null;
     previousTimestamp = timestamp;
     const stampMs = parseTimestamp(match);
-    if (speech.stampKind === null) {
+    // Firms print 00:00:00 on the pages that were not recorded, also among clock times.
+    if (speech.stampKind === null && stampMs > 0) {
       speech.hasSeconds = match[3] !== undefined;
       // No deposition starts in the hour after midnight. An excerpt's time codes need a tap.
       speech.stampKind = speech.hasSeconds && !match[6] && stampMs < HOUR_MS ? 'timeCode' : 'clock';
@@ -141,8 +157,15 @@ export async function analyzeSpeech(
         line,
         wordCount,
         stampMs: isRecessNote ? null : readStamp(timestamp),
+        precedesRecess: false,
       });
     });
   });
-  return { ...speech, stretches: findStretches(speech, recessIndexes) };
+  if (speech.stampKind !== 'timeCode') {
+    for (const line of speech.lines) if (line.stampMs === 0) line.stampMs = null;
+  }
+  await yieldIfDue();
+  const analyzedSpeech = { ...speech, stretches: findStretches(speech, recessIndexes) };
+  markRecesses(analyzedSpeech, recessIndexes);
+  return analyzedSpeech;
 }

@@ -67,6 +67,14 @@ describe('time codes', () => {
     });
   });
 
+  test.each([
+    ['only the second of two files', ['00:00:05', '00:01:30'], [60_000]],
+    ['files in the wrong order', ['00:00:05', '00:01:30', '00:00:03'], [20_000, 100_000]],
+  ])('that outlast the video need taps, as with %s', async (_name, rows, durations) => {
+    const { load } = await setUpStamps(rows, durations);
+    expect((await load()).timeline.stretches[0]).toMatchObject({ isAligned: false });
+  });
+
   test('lose only the one that is out of order', async () => {
     const { listStarts } = await setUpStamps(['00:00:02', '00:00:09', '00:00:06', '00:00:08']);
     expect(await listStarts()).toEqual([2000, '~4000', 6000, 8000]);
@@ -98,6 +106,9 @@ describe('time-of-day stamps', () => {
     ['a pause to read', ['10:02:00', '10:02:04', '10:03:00'], ['1:1']],
     ['testimony about a lunch', [['10:02:00', 'Q.  Who was at lunch?'], '10:02:04'], ['1:1']],
     ['a twelve-hour clock', ['12:59:58', '01:00:02'], ['1:1']],
+    ['a lunch on a twelve-hour clock', ['11:58:00', '01:05:00', '01:05:04'], ['1:1', '1:2']],
+    ['zeros on the front pages', ['00:00:00', '09:32:10', '09:50:00'], ['1:2', '1:3']],
+    ['zeros on the last pages', ['09:32:10', '09:32:14', '00:00:00'], ['1:1']],
     ['noon', ['11:59AM', '12:00PM', '12:01PM'], ['1:1']],
   ])('with %s have the expected stretches', async (_name, rows, expectedPositions) => {
     expect(await (await setUpStamps(rows)).listStretches()).toEqual(expectedPositions);
@@ -128,9 +139,24 @@ describe('time-of-day stamps', () => {
     expect(await listStarts()).toEqual([1000, '~61000']);
   });
 
-  test('give a measured run time without any video, and leave the recess out', async () => {
+  test('give a measured run time without any video', async () => {
     const { formatRange } = await setUpStamps(TWO_STRETCHES, []);
-    expect(await formatRange('1:1-1:4')).toBe('0:11');
+    expect([await formatRange('1:1'), await formatRange('1:4')]).toEqual(['0:04', '0:05']);
+  });
+
+  test('leave a recess out of a run time, which makes it an estimate', async () => {
+    const { formatRange } = await setUpStamps(TWO_STRETCHES, []);
+    expect(await formatRange('1:1-1:4')).toBe('0:11 est.');
+  });
+
+  test.each([
+    ['a recess note', TWO_STRETCHES, '1:4'],
+    ['no note', ['10:02:00', '10:02:04', '10:20:00'], '1:3'],
+  ])('do not run a clip into a recorded recess with %s', async (_name, rows, resumedCitation) => {
+    const { markTime, getSpan } = await setUpStamps(rows);
+    await markTime('1:1', 'tap', 10_000);
+    await markTime(resumedCitation, 'tap', 400_000);
+    expect((await getSpan('1:2')).end).toEqual({ timeMs: 17_000, precision: 'estimated' });
   });
 
   test('are not shifted by a nudge of one line', async () => {

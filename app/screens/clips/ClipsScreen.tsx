@@ -18,7 +18,7 @@ import { listTranscripts } from '@/data/repositories/transcriptRepository';
 import { createStyles } from '@/design/theme';
 import { SPACING } from '@/design/tokens';
 import { useSizeClass } from '@/design/useSizeClass';
-import { createClips, type Citation } from '@/features/video/clips';
+import { createClips, type Citation, type DesignationFilter } from '@/features/video/clips';
 import type { Playback } from '@/features/video/Playback';
 import { loadRecordings } from '@/features/video/recordings';
 import { useQuery, useQueryValue, type Query } from '@/hooks/useQuery';
@@ -58,7 +58,7 @@ function ClipPlayer(props: ClipPlayerProps): ReactNode {
     [citations, recordings],
   );
   const playableClips = usePlayableClips(playback, clips);
-  const hasRecordings = recordings !== undefined;
+  const hasRecordings = citationsQuery.value !== undefined && recordings !== undefined;
   const startClips = useEffectEvent(() => {
     playback.cueClips(playableClips);
     if (playsAtOnce) playback.play();
@@ -147,10 +147,11 @@ export function ClipsScreen({ route: { params } }: ScreenProps<'Clips'>): ReactN
   const issueCode = issueCodes.find(
     ({ id }) => 'issueCodeId' in params && id === params.issueCodeId,
   );
+  const { transcriptId, designationId }: DesignationFilter = 'issueCodeId' in params ? params : {};
   const { query, citations, sustainedCount, counterChips } = useCodeTestimony(
     issueCode,
-    issueCodes,
-    ('issueCodeId' in params && params.transcriptId) || null,
+    designationId === undefined ? issueCodes : [],
+    { transcriptId, designationId },
   );
   return (
     <Screen>
@@ -166,7 +167,7 @@ export function ClipsScreen({ route: { params } }: ScreenProps<'Clips'>): ReactN
               caseId={params.caseId}
               citations={'citations' in params ? params.citations : citations}
               citationsQuery={query}
-              playsAtOnce={'citations' in params}
+              playsAtOnce={'citations' in params || designationId !== undefined}
               sustainedCount={sustainedCount}
               listHeader={counterChips}
             />

@@ -60,7 +60,7 @@ export async function runScenario({ data, pickFile, compare }: ScenarioContext) 
   compare('moved times', await moveLineTimes(alignment, await listLineTimes(data.database, id)));
 
   const codeIds = (await listUsedIssueCodes(data.database, id)).map((code) => code.id);
-  const testimony = await loadAdmittedTestimony(data.database, codeIds, id);
+  const testimony = await loadAdmittedTestimony(data.database, codeIds, { transcriptId: id });
   const recordings = await loadRecordings(data.database, [id]);
   compare('totals', computeRunTimes(testimony, recordings));
   compare(

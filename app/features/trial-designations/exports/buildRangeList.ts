@@ -1,9 +1,9 @@
-import { partition } from 'es-toolkit';
 import type { LineRange } from '@/data/ranges/lineRange';
 import { createYieldPoint } from '@/data/core/progress';
 import type { SqlReader } from '@/data/database/Database';
 import { getNumbering } from '@/data/repositories/transcriptTextRepository';
 import { mergeOverlaps, subtractRanges } from '@/data/ranges/rangeAlgebra';
+import { listSustainedRanges } from '@/features/video/clips';
 import type { ServedCase, ServedTranscript } from './servedCase';
 
 export interface RangeListSection {
@@ -18,11 +18,7 @@ export interface RangeList {
   sustainedCount: number;
 }
 
-/**
- * Merges each transcript's designations, without those that have a sustained objection. Lines that
- * such a designation shares with another are cut unless `keepsSharedLines` is set, since excluded
- * testimony that a jury has heard cannot be taken back.
- */
+/** Merges each transcript's designations, and cuts sustained lines unless `keepsSharedLines`. */
 export async function buildRangeList(
   sql: SqlReader,
   { transcripts }: ServedCase,
@@ -31,19 +27,20 @@ export async function buildRangeList(
   const yieldIfDue = createYieldPoint();
   const rangeList: RangeList = { sections: [], sustainedCount: 0 };
   for (const transcript of transcripts) {
-    const [sustained, admitted] = partition(
-      transcript.designations,
-      ({ ruling }) => ruling === 'sustained',
-    );
+    const { id, designations } = transcript;
+    const sustainedRanges = await listSustainedRanges(sql, id, designations);
+    const admitted = designations.filter(({ ruling }) => ruling !== 'sustained');
     const admittedRanges = mergeOverlaps(admitted.map(({ range }) => range));
-    const numbering = await getNumbering(sql, transcript.id);
+    const numbering = await getNumbering(sql, id);
     await yieldIfDue();
     const { remainingRanges, removedRanges } = subtractRanges(
       admittedRanges,
-      mergeOverlaps(sustained.map(({ range }) => range)),
+      mergeOverlaps(sustainedRanges),
       numbering,
     );
-    rangeList.sustainedCount += sustained.length;
+    rangeList.sustainedCount += keepsSharedLines
+      ? designations.length - admitted.length
+      : sustainedRanges.length;
     rangeList.sections.push({
       transcript,
       ranges: keepsSharedLines ? admittedRanges : remainingRanges,

@@ -222,6 +222,19 @@ describe('range lists', () => {
     },
   );
 
+  test('cuts lines that are sustained in a set which is not exported', async () => {
+    const { plaintiffSet, designate, addCounter, buildLines } = await setUpCase();
+    await designate('2:1-2:20');
+    await addCounter('2:5-2:6', { ruling: 'sustained' });
+    await addCounter('9:1', { ruling: 'sustained' });
+    expect((await buildLines({ setIds: [plaintiffSet.id] })).slice(1)).toEqual([
+      '2:1 - 2:4',
+      '2:7 - 2:20',
+      '',
+      'Leaves out 1 designation with a sustained objection.',
+    ]);
+  });
+
   test('refuses a TrialDirector list of two transcripts', async () => {
     const { data, lindqvist, plaintiffSet, designate, buildLines } = await setUpCase();
     await designate('2:1');

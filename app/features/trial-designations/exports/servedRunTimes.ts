@@ -17,13 +17,13 @@ export async function admitServedTestimony(
   options?: { keepsSharedLines: boolean },
 ): Promise<AdmittedTestimony[]> {
   const testimony: AdmittedTestimony[] = [];
-  for (const { id, deponent, designations } of transcripts) {
+  for (const { id, designations } of transcripts) {
     const offeredRanges = designations.map(({ range, ruling, set }) => ({
       range,
       ruling,
       partyName: set.partyName,
     }));
-    testimony.push(await admitTestimony(sql, { id, deponent }, offeredRanges, options));
+    testimony.push(await admitTestimony(sql, id, offeredRanges, options));
   }
   return testimony;
 }

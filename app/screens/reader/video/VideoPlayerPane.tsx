@@ -91,7 +91,7 @@ function CodeClips({ playback, recording, issueCodes, isVisible }: CodeClipsProp
   const { query, citations, sustainedCount, counterChips } = useCodeTestimony(
     issueCode,
     issueCodes,
-    recording.transcriptId,
+    { transcriptId: recording.transcriptId },
   );
   const clips = useMemo(
     () => citations.flatMap(({ range }) => createClip(recording, range) ?? []),

@@ -27,7 +27,7 @@ function RunTimeSheet({
 }): ReactNode {
   const styles = useStyles();
   const sets = useQueryValue(useQuery(listTrialSets, issueCode.caseId)) ?? [];
-  const { query, counterChips } = useCodeTestimony(issueCode, sets, null);
+  const { query, counterChips } = useCodeTestimony(issueCode, sets);
   const runTimesQuery = useRunTimes(query.value);
   return (
     <Sheet
@@ -56,7 +56,7 @@ export function RunTimeBar({ issueCode }: { issueCode: IssueCode }): ReactNode {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const openOverlay = useOverlay();
-  const testimony = useQueryValue(useCodeTestimony(issueCode, [], null).query);
+  const testimony = useQueryValue(useCodeTestimony(issueCode, []).query);
   const total = useQueryValue(useRunTimes(testimony))?.totalRow.total;
   return (
     <View style={styles.bar}>

@@ -66,8 +66,8 @@ export function SetRow({ item, recording, finding, onReview, onFix }: SetRowProp
           run: () =>
             navigation.navigate('Clips', {
               caseId: item.transcript.caseId,
-              title: citation,
-              citations: [{ transcriptId, range }],
+              issueCodeId: designation.issueCodeId,
+              designationId,
             }),
         },
         {
