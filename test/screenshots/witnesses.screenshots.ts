@@ -114,8 +114,8 @@ test('a day whose witness is not named', async ({ page }) => {
   await expect(page.getByText('In uncited pages').first()).toBeVisible();
   await captureScreenshot(page, 'search-uncited');
   await page.getByLabel('Search testimony').fill('harbormaster seal gauge');
-  await expect(page.getByText(/With one word less/)).toBeVisible();
-  await captureScreenshot(page, 'search-shorter-queries');
+  await expect(page.getByText(/These similar searches/)).toBeVisible();
+  await captureScreenshot(page, 'search-suggestions');
 });
 
 test('one examination in the word index and in a report', async ({ page }) => {
@@ -144,5 +144,5 @@ test('citations in a note', async ({ page }) => {
   await expect(page.getByRole('link', { name: '412:9' }).first()).toBeVisible();
   await captureScreenshot(page, 'note-links');
   await tapControl(page, '41:9', 'link');
-  await captureScreenshot(page, 'note-link-choice');
+  await captureScreenshot(page, 'note-link-opened');
 });

@@ -25,7 +25,7 @@ const MAX_NAME_WORD_COUNT = 10;
 const NAME_WORD =
   /^[([]?(?:[\p{Lu}\d]|(?:d[aeiu]|l[ae]|v[ao]n|der|of|depo?|deposition|testimony|tr|vol|volume|day)\b)/u;
 /** Matches a word that introduces a citation and names nobody. */
-const SIGNAL_WORD = /^[([]?(?:see|cf|compare|contra|but|also|accord|and|at|in|of|per|e\.g)\W*$/i;
+const SIGNAL_WORD = /^[([]?(?:see|cf|compare|contra(?:dicts?)?|confirms|corroborates|impeach(?:es)?|supports|check|use|but|also|accord|and|at|in|of|per|e\.g)\W*$/i;
 /** A full stop ends a sentence unless it follows an initial or an abbreviation such as `Vol.` */
 const CLAUSE_END = /(?:[;:!?]|(?<!\b(?:\p{L}|M[rsx]|Mrs|[DJS]r|Depo?|Tr|Vol|Hr.?g|cf))\.)$/iu;
 /** What stands between two citations of one transcript: `Doe 22:7, 33:9 and 40:1`. */
@@ -109,7 +109,7 @@ function readSource(
   }
   const name = words.slice(startIndex).join(' ');
   if (fitsName(name)) return { name, isCertain: true };
-  // The capital of a sentence's first word says nothing: `Contradicts Doe 22:7`, `Jane Doe 22:7`.
+  // The capital of a sentence's first word says nothing: `Undercuts Doe 22:7`, `Jane Doe 22:7`.
   if (startIndex > 0 && !CLAUSE_END.test(words[startIndex - 1] as string)) return null;
   const remainingName = words.slice(startIndex + 1).join(' ');
   if (remainingName === '') return { name: null, isCertain: false };

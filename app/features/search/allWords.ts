@@ -19,6 +19,9 @@ const MAX_WORD_COUNT = 40;
 /** From a word's first letter or digit to its last, so that `don't` and `5/22/96` stay whole. */
 const WORD = /[a-z0-9\u0080-\uffff](?:[^ ]*[a-z0-9\u0080-\uffff])?/g;
 
+/** Reporters and lawyers disagree about a hyphen after these: `e-mail`, `co-worker`. */
+const HYPHENATED_PREFIX = /^(e|co|non|pre|anti|multi)([a-z]{4,})$/;
+
 const FORMS_BY_WORD = new Map(
   IRREGULAR_FORMS.flatMap((forms) => forms.map((form) => [form, forms] as const)),
 );
@@ -72,6 +75,29 @@ async function findInflections(word: string, findTokens: TokenSource): Promise<s
   return uniq(inflections).sort();
 }
 
+/** Returns the folded `word` without its hyphens, or with one after its prefix, or else null. */
+export function toggleHyphen(word: string): string | null {
+  if (/^[a-z]+(?:-[a-z]+)+$/.test(word)) return word.replaceAll('-', '');
+  return HYPHENATED_PREFIX.test(word) ? word.replace(HYPHENATED_PREFIX, '$1-$2') : null;
+}
+
+/** Returns the inflections of `word` with and without a hyphen, sorted. */
+async function findForms(word: string, findTokens: TokenSource): Promise<string[]> {
+  const otherSpelling = toggleHyphen(word);
+  if (!otherSpelling) return findInflections(word, findTokens);
+  const forms = [word];
+  for (const spelling of [word, otherSpelling]) {
+    // Only the part after the last hyphen is inflected.
+    const offset = spelling.lastIndexOf('-') + 1;
+    const ending = spelling.slice(offset);
+    const inflections = await findInflections(ending, findTokens);
+    // `findInflections` returns `ending` even if the case lacks it, and each form slows the search.
+    const isUnknown = inflections.length === 1 && !(await findTokens(ending)).includes(ending);
+    if (!isUnknown) forms.push(...inflections.map((form) => spelling.slice(0, offset) + form));
+  }
+  return uniq(forms).sort();
+}
+
 /** Returns a query with one clause for each word, or null if `request` has no such words. */
 export async function buildAllWordsQuery(
   { query, role }: SearchRequest,
@@ -80,7 +106,7 @@ export async function buildAllWordsQuery(
   // A long word tends to be rare, and so rejects a passage before the other words are looked for.
   const words = listQueryWords(query).sort((first, second) => second.length - first.length);
   const inflectionsOfWords = await Promise.all(
-    words.map((word) => findInflections(word, findTokens)),
+    words.map((word) => findForms(word, findTokens)),
   );
   const clauses = uniqBy(inflectionsOfWords, String).map((inflections): Clause => ({
     sides: [inflections.map((form) => [form])],

@@ -19,6 +19,7 @@ const QUERIES = [
   '(seal OR leak) AND fail!',
   'notice/10 defect',
   'report told smith',
+  'email co-worker',
   'the /1 seal OR $4!',
   'notice /s defect',
   'seal near/3 leak',

@@ -39,12 +39,12 @@ export function NoMatches(props: SearchInputs & { input: SearchInput }): ReactNo
     <EmptyState
       icon="search-outline"
       title={t('search.noMatches.title')}
-      message={t(`search.noMatches.${suggestions.length > 0 ? 'shorterMessage' : 'message'}`)}
+      message={t(`search.noMatches.${suggestions.length > 0 ? 'suggestionsMessage' : 'message'}`)}
     >
       {suggestions.map(({ query, hitCount, isCapped }) => (
         <Button
           key={query}
-          label={t(`search.noMatches.${isCapped ? 'cappedShorterQuery' : 'shorterQuery'}`, {
+          label={t(`search.noMatches.${isCapped ? 'cappedSuggestion' : 'suggestion'}`, {
             query,
             count: hitCount,
           })}
