@@ -25,7 +25,8 @@ const MAX_NAME_WORD_COUNT = 10;
 const NAME_WORD =
   /^[([]?(?:[\p{Lu}\d]|(?:d[aeiu]|l[ae]|v[ao]n|der|of|depo?|deposition|testimony|tr|vol|volume|day)\b)/u;
 /** Matches a word that introduces a citation and names nobody. */
-const SIGNAL_WORD = /^[([]?(?:see|cf|compare|contra(?:dicts?)?|confirms|corroborates|impeach(?:es)?|supports|check|use|but|also|accord|and|at|in|of|per|e\.g)\W*$/i;
+const SIGNAL_WORD =
+  /^[([]?(?:see|cf|compare|contra(?:dicts?)?|confirms|corroborates|impeach(?:es)?|supports|check|use|but|also|accord|and|at|in|of|per|e\.g)\W*$/i;
 /** A full stop ends a sentence unless it follows an initial or an abbreviation such as `Vol.` */
 const CLAUSE_END = /(?:[;:!?]|(?<!\b(?:\p{L}|M[rsx]|Mrs|[DJS]r|Depo?|Tr|Vol|Hr.?g|cf))\.)$/iu;
 /** What stands between two citations of one transcript: `Doe 22:7, 33:9 and 40:1`. */

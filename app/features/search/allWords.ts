@@ -105,9 +105,7 @@ export async function buildAllWordsQuery(
 ): Promise<ParsedQuery | null> {
   // A long word tends to be rare, and so rejects a passage before the other words are looked for.
   const words = listQueryWords(query).sort((first, second) => second.length - first.length);
-  const inflectionsOfWords = await Promise.all(
-    words.map((word) => findForms(word, findTokens)),
-  );
+  const inflectionsOfWords = await Promise.all(words.map((word) => findForms(word, findTokens)));
   const clauses = uniqBy(inflectionsOfWords, String).map((inflections): Clause => ({
     sides: [inflections.map((form) => [form])],
     maxDistance: 0,

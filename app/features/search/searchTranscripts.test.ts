@@ -12,7 +12,7 @@ import { createCase } from '@/features/cases/caseActions';
 import { codeHits } from './codeHits';
 import { loadHitContexts } from './loadHitContexts';
 import { searchPassages, searchTranscripts } from './searchTranscripts';
-import { suggestShorterQueries } from './suggestShorterQueries';
+import { suggestQueries } from './suggestQueries';
 
 /** Creates a case with a transcript for each list of pages, dated in reverse order of import. */
 async function createSearchableCase(...pagesOfTranscripts) {
@@ -161,10 +161,16 @@ test('suggests the queries with one word less that have results, the narrowest f
     ]),
   );
   const request = { query: '"Acme market share"', isWholeWord: false, role: null };
-  expect(await suggestShorterQueries(data, transcripts, request)).toEqual([
+  expect(await suggestQueries(data, transcripts, request)).toEqual([
     { query: 'Acme share', hitCount: 1, isCapped: false },
     { query: 'market share', hitCount: 2, isCapped: false },
   ]);
+});
+
+test('suggests the hyphenated spelling of one word', async () => {
+  const { data, transcripts } = await createSearchableCase(buildPagesFromTexts(['A.  By e-mail.']));
+  const request = { query: 'Email', isWholeWord: false, role: null };
+  expect(await suggestQueries(data, transcripts, request)).toMatchObject([{ query: 'e-mail' }]);
 });
 
 test('lists the passages that hold all the words, closest first', async () => {

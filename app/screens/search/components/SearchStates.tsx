@@ -3,7 +3,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/QueryView';
 import { getUserMessage, UserFacingError } from '@/data/core/errors';
-import { suggestShorterQueries } from '@/features/search/suggestShorterQueries';
+import { suggestQueries } from '@/features/search/suggestQueries';
 import { useData } from '@/hooks/appContext';
 import { useQueryValue } from '@/hooks/useQuery';
 import { useTask } from '@/hooks/useTask';
@@ -32,7 +32,7 @@ export function NoMatches(props: SearchInputs & { input: SearchInput }): ReactNo
   const { input, request, scope, onRequestChange, onScopeChange } = props;
   const data = useData();
   const task = useTask(input.key, (signal) =>
-    suggestShorterQueries(data, input.transcripts, input.request, { signal, scope: input.scope }),
+    suggestQueries(data, input.transcripts, input.request, { signal, scope: input.scope }),
   );
   const suggestions = useQueryValue(task) ?? [];
   return (

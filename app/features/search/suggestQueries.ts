@@ -28,7 +28,7 @@ function listSimilarQueries(request: SearchRequest): string[] {
 }
 
 /** Lists the queries similar to `request` that have results, the fewest results first. */
-export async function suggestShorterQueries(
+export async function suggestQueries(
   data: DataContext,
   transcripts: readonly Transcript[],
   request: SearchRequest,
