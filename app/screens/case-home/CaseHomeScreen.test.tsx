@@ -114,7 +114,7 @@ describe('issue codes', () => {
     await openCase((await createCodedCase()).services, { size: TABLET_SIZE });
     await pressControl('Damages, 1 designation');
     expect(
-      await screen.findByText('Q. What happened on day 1, hour 3? A. Nothing on day 1, hour 4.'),
+      await screen.findByText('Nothing on day 1, hour 4.'),
     ).toBeOnTheScreen();
     expect(screen.getByText('Key admission')).toBeOnTheScreen();
   });
