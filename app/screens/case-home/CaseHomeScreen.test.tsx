@@ -113,9 +113,7 @@ describe('issue codes', () => {
   test('tapping a count by issue lists that code’s testimony with its notes', async () => {
     await openCase((await createCodedCase()).services, { size: TABLET_SIZE });
     await pressControl('Damages, 1 designation');
-    expect(
-      await screen.findByText('Nothing on day 1, hour 4.'),
-    ).toBeOnTheScreen();
+    expect(await screen.findByText('Nothing on day 1, hour 4.')).toBeOnTheScreen();
     expect(screen.getByText('Key admission')).toBeOnTheScreen();
   });
 
