@@ -219,12 +219,12 @@ test('trial review of restricted and corrected testimony', async ({ page }) => {
   await tapControl(page, 'Back');
   await openTrialSet(page);
   await tapControl(page, /^23:14/);
-  await page.getByRole('checkbox', { name: /^23:14,/ }).hover();
+  await page.getByRole('checkbox', { name: /^23:14,.*CONFIDENTIAL/ }).hover();
+  await captureScreenshot(page, 'trial-review-restricted');
   const correctedLine = page.getByRole('checkbox', { name: /^22:13,.*Erratum/ });
   await expect(async () => {
-    await page.mouse.wheel(0, -300);
-    await expect(correctedLine).toBeAttached({ timeout: 500 });
-  }).toPass();
-  await correctedLine.scrollIntoViewIfNeeded();
-  await captureScreenshot(page, 'trial-review-restricted');
+    await page.mouse.wheel(0, -150);
+    await expect(correctedLine).toBeInViewport({ ratio: 1, timeout: 500 });
+  }).toPass({ intervals: [100] });
+  await captureScreenshot(page, 'trial-review-erratum');
 });

@@ -118,6 +118,7 @@ describe('citations', () => {
     ['It failed. Doe Dep. [Dkt. 45-3] at 12:4.', ['Doe 12:4']],
     ['It failed. Doe Dep. (Lee Decl. Ex. A) at 12:4.', ['Doe 12:4']],
     ['It failed. Doe Dep., attached as Ex. A to the Lee Decl., at 12:4.', ['Doe 12:4']],
+    ['It failed. Doe Dep. 12:4. He said “it', ['Doe 12:4']],
     ['It is No. 2:24-cv-01234.', []],
     ['It failed. Doe Dep., supra, at 12:4.', ['Doe 12:4']],
     ['It failed. Doe 30(b)(6) Dep. 12:4.', ['Doe 12:4']],

@@ -30,10 +30,11 @@ function isOpeningMark(text: string, index: number): boolean {
 
 /** True if the paragraph at `offset` continues a quotation: it opens one again, or closes one first. */
 function continuesQuotation(text: string, offset: number): boolean {
-  const pattern = /["“”\n]|$/g;
+  const pattern = /["“”\n]/g;
   pattern.lastIndex = offset;
-  const { 0: mark, index } = pattern.exec(text) as RegExpExecArray;
-  return mark.trim() !== '' && (index === offset || !isOpeningMark(text, index));
+  const match = pattern.exec(text);
+  if (!match || match[0] === '\n') return false;
+  return match.index === offset || !isOpeningMark(text, match.index);
 }
 
 /** Returns the offset of the name of the citation that ends at `endOffset`, from `minOffset` on. */
