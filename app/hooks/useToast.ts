@@ -12,6 +12,7 @@ export interface ToastControls {
   showToast: (message: string, options?: ToastOptions) => void;
   /** Shows the user's message for `error`, or else `defaultMessage`. A cancellation shows nothing. */
   showError: (error: unknown, defaultMessage?: string) => void;
+  dismissToast: () => void;
   /** See useToastClearance. */
   setClearance: (height: number) => void;
 }

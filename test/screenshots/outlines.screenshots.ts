@@ -121,7 +121,7 @@ test('citations of an exhibit and of a deleted transcript', async ({ page }) => 
   await tapControl(page, 'Delete');
   await openOutline(page);
   await tapControl(page, 'Exhibit 7');
-  await expect(page.getByRole('button', { name: 'Open Exhibit' })).toBeVisible();
+  await expect(page.locator('canvas').first()).toBeVisible();
   await captureScreenshot(page, 'outline-exhibit');
   await closePaneScreen(page, 'Export to Word');
   await captureScreenshot(page, 'outline-with-deleted-citation');

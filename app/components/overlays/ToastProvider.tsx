@@ -37,6 +37,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
   const controls = useMemo<ToastControls>(
     () => ({
       setClearance,
+      dismissToast: () => setToast(null),
       showToast: (message, options) => setToast({ message, ...options }),
       showError: (error, defaultMessage) => {
         if (error instanceof CancellationError) return;

@@ -19,7 +19,7 @@ const MIN_TEXT_COMPRESSION_RATIO = 0.23;
 const MAX_TEXT_COMPRESSION_RATIO = 0.37;
 // The size of one line in a pages entry, before compression.
 const PAGE_BYTES_PER_LINE = 52;
-// A designation or markup in case.json and history.json. Its random ids compress least.
+// A designation, markup, outline item or citation in case.json and history.json. Its random ids compress least.
 const BYTES_PER_RECORD = 800;
 const COMPRESSED_BYTES_PER_RECORD = 110;
 // An entry's local header and central directory record, each of which has its name.
@@ -31,16 +31,15 @@ export function estimatePagesSize({ lineCount }: Pick<Transcript, 'lineCount'>):
   return lineCount * PAGE_BYTES_PER_LINE;
 }
 
+function countRecords(contents: CaseContents): number {
+  const { transcripts, exhibits, designations, markups, outlineItems, outlineCitations } = contents;
+  const lists = [transcripts, exhibits, designations, markups, outlineItems, outlineCitations];
+  return sumBy(lists, ({ length }) => length);
+}
+
 /** Returns the size of case.json and history.json together, before compression. */
-export function estimateRecordsSize({
-  transcripts,
-  exhibits,
-  designations,
-  markups,
-}: CaseContents): number {
-  return (
-    sumBy([transcripts, exhibits, designations, markups], ({ length }) => length) * BYTES_PER_RECORD
-  );
+export function estimateRecordsSize(contents: CaseContents): number {
+  return countRecords(contents) * BYTES_PER_RECORD;
 }
 
 /**
@@ -56,9 +55,7 @@ export function estimatePackage(contents: CaseContents, isReview = false): Packa
   const fixedSize =
     sumBy(exhibits, ({ fileSize }) => fileSize) + (fileCount + 3) * HEADER_BYTES_PER_FILE;
   const getCompressedSize = (textRatio: number): number =>
-    fixedSize +
-    textSize * textRatio +
-    (contents.designations.length + contents.markups.length) * COMPRESSED_BYTES_PER_RECORD;
+    fixedSize + textSize * textRatio + countRecords(contents) * COMPRESSED_BYTES_PER_RECORD;
   const storedSize = fixedSize + textSize + recordsSize;
   const compressedSize = getCompressedSize(MAX_TEXT_COMPRESSION_RATIO);
 

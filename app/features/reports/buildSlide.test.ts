@@ -1,4 +1,9 @@
-import { addDesignation, buildPages, parseRange } from '../../../test/helpers/fixtures';
+import {
+  addDesignation,
+  addRestriction,
+  buildPages,
+  parseRange,
+} from '../../../test/helpers/fixtures';
 import { inspectPdf } from '../../../test/helpers/reportFiles';
 import { createReportCase } from '../../../test/helpers/reportFixtures';
 import { buildSlide } from './buildSlide';
@@ -61,6 +66,23 @@ test('the longest range that is accepted still fits one page, below a long name'
   const pages = await printSlide(reportCase, `1:1-1:${lastLine}`);
   expect(pages).toHaveLength(1);
   expect(pages[0].text).toContain(`hour ${lastLine}`);
+});
+
+test('two of the longest passages fit one page, with a long name and a legend', async () => {
+  const deponent =
+    'Acme Marine Sealing Systems International by Marguerite Whitlock-Featherstonehaugh';
+  const { data, printer, transcriptId } = await createReportCase({ deponent, volume: 2 });
+  await addRestriction(data, transcriptId, '1:1', 'attorneysEyesOnly');
+  const createPairRequest = (line) => {
+    const request = createRequest(transcriptId, `1:1-1:${line}`);
+    return { ...request, secondPassage: request };
+  };
+  let lastLine = 25;
+  while (!(await buildSlide(data, createPairRequest(lastLine)).catch(() => null))) lastLine -= 1;
+
+  const file = await generateReport(data, printer, createPairRequest(lastLine));
+
+  expect(await inspectPdf(file.uri)).toHaveLength(1);
 });
 
 test('a range that is too long is refused with its citation', async () => {

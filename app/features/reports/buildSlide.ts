@@ -21,7 +21,7 @@ import { loadReportScope } from './loadReportScope';
 import { SERIF_FONT } from './pdf/htmlDocument';
 import { renderErrata, renderLegend } from './pdf/htmlParts';
 import { getContentHeight, getContentWidth } from './pdf/pageSetups';
-import { wrapText } from './pdf/textMetrics';
+import { estimateTextHeight, wrapText } from './pdf/textMetrics';
 import type { ReportDocument } from './reportDocument';
 
 export interface SlideRequest extends Passage {
@@ -51,8 +51,9 @@ const LINE_HEIGHT = 1.25;
 const PARAGRAPH_SPACING = 0.45;
 const MARK_WIDTH = 1.7;
 const ERRATUM_SIZE = 0.8;
-// The rest of the page holds the title and the citation, each of which may wrap once.
-const TESTIMONY_HEIGHT = getContentHeight(SLIDE_PAGE) - 132;
+const LABEL_FONT_SIZES = { title: 19, legend: 11, citation: 15 };
+// The rules and paddings of a passage, and a margin for rounding, in points.
+const PASSAGE_CHROME_HEIGHT = 48;
 // No more can fit, so a longer range is refused without being read.
 const MAX_PAGE_SPAN = 10;
 const MAX_LETTER_MARK_LENGTH = 2;
@@ -61,14 +62,14 @@ const CSS = `
 .slide{display:flex}
 .passage+.passage{margin-left:${COLUMN_GAP}pt}
 .passage{flex:1 1 0;display:flex;flex-direction:column;min-height:${getContentHeight(SLIDE_PAGE) - 8}pt}
-h1{font:bold 19pt/1.2 ${SERIF_FONT};padding-bottom:9pt;border-bottom:2pt solid}
+h1{font:bold ${LABEL_FONT_SIZES.title}pt/1.2 ${SERIF_FONT};padding-bottom:9pt;border-bottom:2pt solid}
 .testimony{margin:auto 0;padding:8pt 0;line-height:${LINE_HEIGHT}}
 .testimony p{display:flex}
 .testimony p+p{margin-top:${PARAGRAPH_SPACING}em}
 .testimony b{flex:0 0 ${MARK_WIDTH}em}
 .testimony .erratum{padding:0 0 0 ${MARK_WIDTH / ERRATUM_SIZE}em;font-size:${ERRATUM_SIZE}em}
-footer .restriction{font-size:11pt}
-footer{font:bold 15pt/1.2 ${SERIF_FONT};padding-top:9pt;border-top:.75pt solid;text-align:right}`;
+footer .restriction{font-size:${LABEL_FONT_SIZES.legend}pt}
+footer{font:bold ${LABEL_FONT_SIZES.citation}pt/1.2 ${SERIF_FONT};padding-top:9pt;border-top:.75pt solid;text-align:right}`;
 
 /** Only `Q.` and `A.` fit in the margin. A speaker's name stays at the start of the text. */
 function keepLetterMark(paragraph: Paragraph): Paragraph {
@@ -77,22 +78,35 @@ function keepLetterMark(paragraph: Paragraph): Paragraph {
     : { mark: '', text: formatParagraph(paragraph) };
 }
 
-function fitsOnSlide(
+function measureTestimonyHeight(
   paragraphs: readonly Paragraph[],
   fontSize: number,
   columnWidth: number,
-): boolean {
+): number {
   const width = columnWidth / fontSize - MARK_WIDTH;
   const rowCount = sumBy(paragraphs, ({ text }) => wrapText(text, 'sans', width).length);
   const height = rowCount * LINE_HEIGHT + (paragraphs.length - 1) * PARAGRAPH_SPACING;
-  return height * fontSize <= TESTIMONY_HEIGHT;
+  return height * fontSize;
 }
 
-function chooseFontSize(paragraphs: readonly Paragraph[], columnWidth: number): number | null {
+/** Returns the largest size at which the testimony fits between its labels, or null if none does. */
+function chooseFontSize(
+  { title, citation, quotation }: ShownPassage,
+  columnWidth: number,
+): number | null {
+  const paragraphs = [
+    ...splitIntoParagraphs(quotation).map(keepLetterMark),
+    ...quotation.errata.map((erratum) => ({ mark: '', text: formatErratum(erratum) })),
+  ];
+  const labelHeight =
+    estimateTextHeight(title, LABEL_FONT_SIZES.title, columnWidth) +
+    estimateTextHeight(quotation.legend?.text ?? '', LABEL_FONT_SIZES.legend, columnWidth) +
+    estimateTextHeight(citation, LABEL_FONT_SIZES.citation, columnWidth);
+  const maxHeight = getContentHeight(SLIDE_PAGE) - PASSAGE_CHROME_HEIGHT - labelHeight;
   let fittingSize: number | null = null;
   for (
     let size = MIN_FONT_SIZE;
-    size <= MAX_FONT_SIZE && fitsOnSlide(paragraphs, size, columnWidth);
+    size <= MAX_FONT_SIZE && measureTestimonyHeight(paragraphs, size, columnWidth) <= maxHeight;
     size += 1
   ) {
     fittingSize = size;
@@ -151,11 +165,9 @@ export async function buildSlide(
     return null;
 
   const columnWidth = (getContentWidth(SLIDE_PAGE) + COLUMN_GAP) / passages.length - COLUMN_GAP;
-  const fontSizes = shownPassages.map(({ quotation }) => {
-    const paragraphs = splitIntoParagraphs(quotation).map(keepLetterMark);
-    const errata = quotation.errata.map((erratum) => ({ mark: '', text: formatErratum(erratum) }));
-    const fontSize = chooseFontSize([...paragraphs, ...errata], columnWidth);
-    if (fontSize === null) throw createTooLongError(quotation.range);
+  const fontSizes = shownPassages.map((passage) => {
+    const fontSize = chooseFontSize(passage, columnWidth);
+    if (fontSize === null) throw createTooLongError(passage.quotation.range);
     return fontSize;
   });
   const passagesHtml = shownPassages.map((passage) =>

@@ -182,6 +182,16 @@ describe('stepping through', () => {
     expect([wasAwake, services.isScreenAwake]).toEqual([true, false]);
   });
 
+  test('Show dismisses the toast of an earlier screen', async () => {
+    await openOutline();
+    await runAccessibilityAction('Item 2, And later?', 'Delete');
+    await screen.findByText('Item deleted');
+    await pressControl('Step Through');
+    await pressControl('Show');
+    await screen.findByText('Doe Dep. 1:3–4, Mar. 3, 2026');
+    expect(screen.queryByText('Item deleted')).toBeNull();
+  });
+
   test('Show has two passages with their legend, and nothing of the outline', async () => {
     const { services, data, roe } = await createDeviceWithOutline();
     await addRestriction(data, roe.id, '2:2');

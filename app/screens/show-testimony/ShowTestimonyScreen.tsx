@@ -1,5 +1,5 @@
 import { clamp, sumBy } from 'es-toolkit';
-import { useState, type ReactNode } from 'react';
+import { useLayoutEffect, useState, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { QuotationText } from '@/components/testimony/QuotationText';
 import { AppText } from '@/components/ui/AppText';
@@ -13,6 +13,7 @@ import { loadShownPassages, type ShownPassage } from '@/features/reports/buildSl
 import { splitIntoParagraphs } from '@/features/testimony/quotations';
 import { useQuery } from '@/hooks/useQuery';
 import { useScreenAwake } from '@/hooks/useScreenAwake';
+import { useToast } from '@/hooks/useToast';
 import { t } from '@/i18n';
 import type { ScreenProps } from '@/navigation/routes';
 
@@ -99,6 +100,9 @@ export function ShowTestimonyScreen({
   const { passages } = route.params;
   const passagesQuery = useQuery(loadShownPassages, passages);
   useScreenAwake();
+  // A toast outlives its screen, and can name an issue code or offer to undo private work.
+  const { dismissToast } = useToast();
+  useLayoutEffect(dismissToast, [dismissToast]);
   const [passage, secondPassage] = passages;
   return (
     <Screen>

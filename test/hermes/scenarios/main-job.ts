@@ -16,6 +16,7 @@ import { createIssueCode } from '@/features/issue-codes/issueCodeActions';
 import { formatCitation } from '@/data/ranges/lineRange';
 import { parseBriefText } from '@/features/cite-check/brief';
 import { checkCitations, findTestimonyCitations } from '@/features/cite-check/checkBrief';
+import { addItems, createOutline } from '@/features/outlines/outlineActions';
 import { buildOutput, OUTPUTS, type DocumentRequest } from '@/features/outputs/outputs';
 import { generateReport } from '@/features/reports/generateReport';
 import { saveReport } from '@/features/reports/savedReports';
@@ -95,13 +96,18 @@ async function writeOutputs(
   const brief = parseBriefText(`He said "the" once. Tr. ${formatCitation(result.hits[0]!.range)}.`);
   const citations = await findTestimonyCitations(brief);
   const findings = await checkCitations(data, caseId, citations, { tr: transcriptId });
+  const outline = await createOutline(data, caseId, { title: 'Facts', kind: 'facts' });
+  const passage = { transcriptId, range: result.hits[0]!.range };
+  await addItems(data, outline.id, [{ kind: 'item', text: 'A fact.', targets: [passage] }]);
   // The fields of every request type, so that an output added to OUTPUTS is covered too.
   const fields = {
     ...createDefaultRequest(caseId, [issueCode.id]),
     ...{ issueCodeIds: [], includeMarkup: true, includeNotes: true, isCondensed: true },
     ...{ groupBy: 'transcript', query: QUERY, optionLabels: [], ...result },
     ...{ briefName: 'Opposition', findings },
-    ...{ transcriptId, range: result.hits[0]!.range },
+    ...{ outlineId: outline.id, layout: 'facts', order: 'user', includesQuotations: true },
+    ...{ citations: [passage], contextPageCount: 0, isHighlighted: true, partsByTranscriptId: {} },
+    ...passage,
   };
   for (const [type, { formats, audiences }] of Object.entries(OUTPUTS)) {
     for (const format of formats.filter((format) => format !== 'zip')) {

@@ -39,7 +39,7 @@ const NO_RULE = { style: BorderStyle.NIL };
 const INVALID_XML_CHARACTERS = /[^\t\n\u0020-\ud7ff\ue000-\ufffd\u{10000}-\u{10ffff}]/gu;
 
 function cleanText(text: string): string {
-  return text.replace(/\r\n?|[\v\f]/g, '\n').replace(INVALID_XML_CHARACTERS, '');
+  return text.replace(/\r\n?|[\v\f\u0085\u2028\u2029]/g, '\n').replace(INVALID_XML_CHARACTERS, '');
 }
 
 function createRuns(text: string): TextRun[] {

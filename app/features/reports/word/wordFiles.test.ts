@@ -127,6 +127,7 @@ test('a chronology is one table in date order', async () => {
 test.each([
   ['markup', '</w:t><b>A & B</b> "{{x}}" {items-0} $&', '</w:t><b>A & B</b> "{{x}}" {items-0} $&'],
   ['line breaks', 'One\r\nTwo\vThree', 'One\nTwo\nThree'],
+  ['Unicode line breaks', 'One\u2028Two\u2029Three\u0085Four', 'One\nTwo\nThree\nFour'],
   ['control characters', 'A\u0001B\uffff 😀 é', 'AB 😀 é'],
   ['a field name', 'CURRENT', 'CURRENT'],
 ])('text with %s stays text', async (_name, text, expectedText) => {
