@@ -13,7 +13,7 @@ import {
 import { listTranscripts } from '@/data/repositories/transcriptRepository';
 import { getLinesOfRanges, getNumbering } from '@/data/repositories/transcriptTextRepository';
 import { findStrictest, loadTestimonyStatus } from '@/features/testimony/TestimonyStatus';
-import { findTranscriptsByName } from '@/features/witnesses/findTranscriptsByName';
+import { createTranscriptFinder } from '@/features/witnesses/findTranscriptsByName';
 import type { Brief } from './brief';
 import {
   checkInCitedLines,
@@ -76,16 +76,16 @@ class BriefChecker {
   private readonly loadStatus = memoize((id: string) =>
     loadTestimonyStatus(this.data.database, id),
   );
-  private readonly findNamed = memoize((name: string) =>
-    findTranscriptsByName(this.transcripts, name),
-  );
+  private readonly findNamed: (name: string) => Transcript[];
 
   constructor(
     private readonly data: DataContext,
     private readonly transcripts: readonly Transcript[],
     private readonly answers: SourceAnswers,
     private readonly signal: AbortSignal | undefined,
-  ) {}
+  ) {
+    this.findNamed = createTranscriptFinder(transcripts);
+  }
 
   /** Volumes that continue each other's page numbers leave one reading. Otherwise the user is asked. */
   private async chooseTranscript(

@@ -1,10 +1,13 @@
 import { maxBy, sortBy } from 'es-toolkit';
 import type { Transcript } from '@/data/core/entities';
+import { findFirstIndex } from '@/data/core/findFirstIndex';
+import { isContentRole } from '@/data/exchanges/lineTags';
 import type { DataContext } from '@/data/dataContext';
 import {
-  containsPosition,
+  compareLinePositions,
   createLineRange,
   hasOverlap,
+  type LinePosition,
   type LineRange,
 } from '@/data/ranges/lineRange';
 import { getLinesOfRanges, type TaggedLine } from '@/data/repositories/transcriptTextRepository';
@@ -53,18 +56,25 @@ export interface QuotationCheck extends BriefQuotation {
  * on, and the first line of each question between two ranges, which an ellipsis can hide.
  */
 function getCitedWords({ ranges, nearbyLines }: CitedLines): Word[] {
+  const contentLines = nearbyLines.filter(({ tag }) => isContentRole(tag.role));
   const citedLines = new Set(
-    nearbyLines.filter((line) => ranges.some((range) => containsPosition(range, line))),
-  );
-  const contentLines = nearbyLines.filter(
-    ({ tag }) => tag.role !== 'blank' && tag.role !== 'header',
+    ranges.flatMap(({ start, end }) => {
+      const findIndex = (position: LinePosition, minOrder: number): number =>
+        findFirstIndex(
+          contentLines.length,
+          (index) => compareLinePositions(contentLines[index] as TaggedLine, position) >= minOrder,
+        );
+      return contentLines.slice(findIndex(start, 0), findIndex(end, 1));
+    }),
   );
   const isCited = contentLines.map((line) => citedLines.has(line));
   const [firstIndex, lastIndex] = [isCited.indexOf(true), isCited.lastIndexOf(true)];
   const lines = contentLines.filter(
     ({ tag }, index) =>
-      isCited.slice(Math.max(0, index - 1), index + 3).includes(true) ||
-      (tag.startsPassage && index > firstIndex && index < lastIndex),
+      index >= firstIndex - 2 &&
+      index <= lastIndex + 1 &&
+      (isCited.slice(Math.max(0, index - 1), index + 3).includes(true) ||
+        (tag.startsPassage && index > firstIndex && index < lastIndex)),
   );
   return splitIntoWords(lines, (line) => citedLines.has(line));
 }

@@ -28,8 +28,19 @@ const TERM_PATTERN = new RegExp(
 
 // `Q.`, `A Yes`, `MR. REYES:` and `(By Mr. Reyes)`, as opposed to `A week` and `The witness`.
 const MARK_START = /^(?:Q\b|A(?:[.:\t]|\s\s|\s[A-Z])|[A-Z][^:),?!]{0,40}[:)])/;
+/** Most words, which need neither folding nor the test for a label. */
+const LOWER_CASE_WORD = /^[a-z]+$/;
 
 function createTerm(match: RegExpExecArray, gapAfter: string): Term {
+  if (LOWER_CASE_WORD.test(match[0])) {
+    return {
+      kind: 'word',
+      text: match[0],
+      key: match[0],
+      pause: getPause(gapAfter),
+      canBeMark: false,
+    };
+  }
   const [text, bracketedWord, bracketText] = match;
   const fields = { text, pause: getPause(gapAfter) };
   if (bracketedWord && !/^\[[^\]]*\]$/.test(text)) {

@@ -23,7 +23,7 @@ export interface Word extends TextSpan {
 // A figure keeps its sign, currency, separators and percent sign, since each changes its value.
 const FIGURE = String.raw`(?:(?<![\w.,)–—−-])[-−](?=[$\d.]\d|\d))?[$€£]?(?:(?<![\w.])\.)?\d+(?:[.,:/]\d+)*(?:%|[A-Za-z]+)?`;
 export const LETTER = 'A-Za-zÀ-ÖØ-öø-ÿĀ-ӿ\\u0300-\\u036f\\u3040-\\ud7a3';
-export const WORD_SOURCE = String.raw`${FIGURE}|[${LETTER}][${LETTER}\d]*(?:['’‘][${LETTER}]+)*|[%&¼-¾⅐-⅞]|[<>≤≥±](?=\s?[$\d])`;
+export const WORD_SOURCE = String.raw`[${LETTER}][${LETTER}\d]*(?:['’‘][${LETTER}]+)*|${FIGURE}|[%&¼-¾⅐-⅞]|[<>≤≥±](?=\s?[$\d])`;
 const WORD_PATTERN = new RegExp(WORD_SOURCE, 'g');
 const EXAMINER_PREFIX = new RegExp(`^\\s*${EXAMINER_LABEL}`);
 
@@ -65,13 +65,21 @@ export function splitIntoWords(
     const isAscii = /^[ -~\n]*$/.test(text);
     const markLength = getMarkLength(line);
     const isCited = isCitedLine(line);
+    const keyText = isAscii ? text.toLowerCase() : text;
     let previous: Word | undefined;
     WORD_PATTERN.lastIndex = 0;
-    for (let match; (match = WORD_PATTERN.exec(text));) {
-      const { 0: wordText, index: startOffset } = match;
-      if (previous) previous.pause = getPause(text.slice(previous.endOffset, startOffset));
+    for (let match; (match = WORD_PATTERN.exec(keyText));) {
+      const wordText = match[0];
+      const startOffset = match.index;
+      // Most words follow one space, which is no pause.
+      if (
+        previous &&
+        !(startOffset === previous.endOffset + 1 && text[previous.endOffset] === ' ')
+      ) {
+        previous.pause = getPause(text.slice(previous.endOffset, startOffset));
+      }
       previous = {
-        key: isAscii ? wordText.toLowerCase() : foldText(wordText),
+        key: isAscii ? wordText : foldText(wordText),
         pause: 'none',
         line,
         startOffset,

@@ -1,3 +1,4 @@
+import { compact, memoize } from 'es-toolkit';
 import type { Transcript } from '@/data/core/entities';
 import type { ProceedingKind } from '@/data/core/transcriptText';
 import { hasOverlap, type LineRange } from '@/data/ranges/lineRange';
@@ -65,4 +66,29 @@ export function findTranscriptsByName(
     (transcript) =>
       ids.has(transcript.id) || (agreesWithNumbers(transcript) && hasCitedName(transcript)),
   );
+}
+
+/** As findTranscriptsByName, for many names: each is compared only with names that share a word. */
+export function createTranscriptFinder(
+  transcripts: readonly Transcript[],
+): (typedName: string) => Transcript[] {
+  const listWords = memoize((name: string) => parseHeading(name).words);
+  const entries = transcripts.map((transcript) => {
+    const { deponent, filedName, citedName } = transcript;
+    return {
+      transcript,
+      words: compact([deponent, filedName, citedName]).flatMap((name) => listWords(name)),
+    };
+  });
+  return memoize((typedName: string) => {
+    const typedWords = new Set(listWords(typedName));
+    const candidates = entries.filter(
+      ({ transcript, words }) =>
+        transcript.proceeding !== 'deposition' || words.some((word) => typedWords.has(word)),
+    );
+    return findTranscriptsByName(
+      candidates.map(({ transcript }) => transcript),
+      typedName,
+    );
+  });
 }
