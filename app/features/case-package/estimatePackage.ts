@@ -20,7 +20,7 @@ const MAX_TEXT_COMPRESSION_RATIO = 0.37;
 // The size of one line in a pages entry, before compression.
 const PAGE_BYTES_PER_LINE = 52;
 // A designation, markup, outline item or citation in case.json and history.json. Its random ids compress least.
-const BYTES_PER_RECORD = 800;
+const BYTES_PER_RECORD = 650;
 const COMPRESSED_BYTES_PER_RECORD = 110;
 // An entry's local header and central directory record, each of which has its name.
 const HEADER_BYTES_PER_FILE = 300;
