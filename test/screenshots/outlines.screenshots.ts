@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 import { openOutline, startItemDrag } from '../browser/outlineActions';
 import { openNewCase, openSampleCase, tapControl } from '../browser/previewActions';
-import { openSampleTranscript, tapLine } from '../browser/readerActions';
+import { openSampleTranscript, tapLine, tapSelectionTool } from '../browser/readerActions';
 import { captureLoadStates } from './captureLoadStates';
 import { captureScreenshot } from './captureScreenshot';
 
@@ -103,7 +103,7 @@ test('citing and copying from the Reader', async ({ page }) => {
   await tapControl(page, 'Close');
   await tapLine(page, '22:2');
   await captureScreenshot(page, 'reader-outline-tool');
-  await tapControl(page, 'Outline');
+  await tapSelectionTool(page, 'Outline');
   await expect(page.getByText('New Item')).toBeVisible();
   await captureScreenshot(page, 'add-to-outline');
 });

@@ -29,8 +29,8 @@ const CELL_MARGIN = 100;
 // A row with more text than this can exceed half a page, so it may break across pages.
 const MAX_UNBROKEN_ROW_LENGTH = 900;
 
-// Packing this many takes under 100 ms without a JIT. Each batch also packs the styles, so fewer is slower.
-const PARAGRAPHS_PER_BATCH = 250;
+// Packing this many takes about 50 ms without a JIT. Each batch also packs the styles, so fewer is slower.
+const PARAGRAPHS_PER_BATCH = 175;
 
 const RULE = { style: BorderStyle.SINGLE, size: 4, color: '999999' };
 const NO_RULE = { style: BorderStyle.NIL };
