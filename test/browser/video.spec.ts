@@ -15,6 +15,7 @@ import {
   tapLine,
   waitForRowsAbove,
 } from './readerActions';
+import { openTrialSet } from './trialActions';
 import {
   addVideoFiles,
   chooseVideoOption,
@@ -106,4 +107,13 @@ test('a set plays its clips in order, and nothing between them', async ({ page }
   expect(clipIndexes.filter((index, position) => index !== clipIndexes[position - 1])).toEqual([
     0, 1, 2, 3,
   ]);
+});
+
+test('a designation plays at once from its row in a set', async ({ page }) => {
+  await tapControl(page, 'Back');
+  await openTrialSet(page);
+  await tapControl(page, /^Actions for 15:19/);
+  await page.getByRole('dialog').getByRole('button', { name: 'Play video' }).tap();
+  await expect(page.getByText(/^1 clip ·/)).toBeVisible();
+  await expect(page.getByText('End of clips')).toBeVisible();
 });

@@ -90,12 +90,14 @@ export function RunTimeBar({ issueCode }: { issueCode: IssueCode }): ReactNode {
 const useStyles = createStyles(({ colors }) => ({
   bar: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
   },
   summary: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: TOUCH_TARGET,
     flexDirection: 'row',
     alignItems: 'center',
