@@ -8,7 +8,8 @@ import { collapseWhitespace } from '@/data/core/names';
 import { createLineRange, type LinePosition } from '@/data/ranges/lineRange';
 import { getPages } from '@/data/repositories/transcriptTextRepository';
 import { SPACING, VIDEO_COLORS } from '@/design/tokens';
-import type { Playback, PlaybackState } from '@/features/video/Playback';
+import type { Playback } from '@/features/video/Playback';
+import type { PlaybackState } from '@/features/video/playbackState';
 import { useQueryValue, useTextQuery } from '@/hooks/useQuery';
 import { t } from '@/i18n';
 

@@ -1,10 +1,10 @@
 import { clamp } from 'es-toolkit';
 import { createStore } from 'zustand';
 import type { FileStore } from '@/data/files/FileStore';
-import type { LinePosition } from '@/data/ranges/lineRange';
 import { t } from '@/i18n';
 import { TIME_UPDATE_INTERVAL_MS, type MediaPlayer, type MediaServices } from '@/platform/media';
 import type { Clip } from './clips';
+import { INITIAL_PLAYBACK_STATE, type PlaybackState } from './playbackState';
 import type { Recording } from './recordings';
 import { findSpeechIndex } from './Timeline';
 
@@ -19,48 +19,9 @@ const MAX_SEEK_PROGRESS_MS = 1000;
 /** After this many updates away from the target, about 2 s, the seek is made again. */
 const MAX_MISSED_UPDATE_COUNT = 40;
 
-export interface PlaybackState {
-  recording: Recording | null;
-  /** On the recording's timeline. */
-  timeMs: number;
-  /** The line at `timeMs`. It keeps its identity until the line changes. */
-  spokenLine: LinePosition | null;
-  /** True if the start of `spokenLine` is an estimate. */
-  isEstimated: boolean;
-  isPlaying: boolean;
-  /** While true, the player is muted and its picture must be hidden. */
-  isCovered: boolean;
-  rate: number;
-  /** Null while the whole recording plays. */
-  clips: readonly Clip[] | null;
-  clipIndex: number;
-  /** True before the clips have started, and after the last has ended. */
-  isStopped: boolean;
-  /** Increases whenever the user moves the playback. */
-  jumpCount: number;
-  errorMessage: string | null;
-  showsCaptions: boolean;
-  isFullScreen: boolean;
-}
-
 /** Plays a recording, or a list of clips and nothing between them. */
 export class Playback {
-  readonly store = createStore<PlaybackState>(() => ({
-    recording: null,
-    timeMs: 0,
-    spokenLine: null,
-    isEstimated: false,
-    isPlaying: false,
-    isCovered: false,
-    rate: 1,
-    clips: null,
-    clipIndex: 0,
-    isStopped: false,
-    jumpCount: 0,
-    errorMessage: null,
-    showsCaptions: true,
-    isFullScreen: false,
-  }));
+  readonly store = createStore(() => INITIAL_PLAYBACK_STATE);
 
   readonly player: MediaPlayer;
   /** The file in the player. Null while one is loading, and after a failure. */
