@@ -10,7 +10,7 @@ import { buildOutput } from '@/features/outputs/outputs';
 import { createCase } from '@/features/cases/caseActions';
 import { parseBriefText } from './brief';
 import { checkCitations, findTestimonyCitations } from './checkBrief';
-import { describeAlteration, getVerdict } from './describeFinding';
+import { describeAlteration, getVerdict, needsAttention } from './describeFinding';
 
 const DOE_LINES = {
   '2:1': 'Q.  When did you first read that report?',
@@ -38,6 +38,7 @@ const DOE_LINES = {
   '4:7': 'the seal was safe.  I never, ever approved it.',
   '4:8': 'I failed to warn them.  It was 5 to 10 percent, or less',
   '4:9': 'than 40 units.  No, the valve held.',
+  '8:2': 'A.  I approved it?',
   '9:3': 'A.  We were still investigating the whole summer.',
 };
 
@@ -66,7 +67,7 @@ async function checkText(text, answers = {}) {
 
 const checkQuotation = async (quotation, citation) =>
   (await checkText(`He said “${quotation}” Doe Dep. ${citation}.`))[0];
-const summarize = ({ transcript, ranges, status }) =>
+const summarizeFinding = ({ transcript, ranges, status }) =>
   `${transcript?.deponent.split(' ')[1] ?? status} ${ranges.map(formatCitation).join(', ')}`.trim();
 
 describe('citations', () => {
@@ -151,7 +152,7 @@ describe('citations', () => {
     ['The ratio was 3:1 from 9:30-10:15, at his deposition at 11:20.', []],
     ['He called Doe at 10:15 and again at 11:20 a.m. At his Deposition 12 people came.', []],
   ])('%j cites %j', async (text, expectedCitations) => {
-    expect((await checkText(text)).map(summarize)).toEqual(expectedCitations);
+    expect((await checkText(text)).map(summarizeFinding)).toEqual(expectedCitations);
   });
 
   test.each(['15:1', '12:26', '13:2–12:4', '14–15'])('%s does not exist', async (pinpoint) => {
@@ -162,10 +163,15 @@ describe('citations', () => {
 
   test('numbers that can be lines or pages are not guessed', async () => {
     const [finding] = await checkText('It failed. Doe Dep. 12:4-9, 13-14.');
-    expect([summarize(finding), getVerdict(finding).label]).toEqual([
+    expect([summarizeFinding(finding), getVerdict(finding).label]).toEqual([
       'Doe 12:4–12:9',
       'Lines or pages?',
     ]);
+  });
+
+  test.each(['2/9-10', '2-9:11'])('the unknown form %s is listed to check', async (pinpoint) => {
+    const findings = await checkText(`He said “I did.” Doe Dep. ${pinpoint}.`);
+    expect(findings.map((finding) => needsAttention(getVerdict(finding)))).toEqual([true]);
   });
 
   test('one answer resolves every citation of a name that fits two volumes', async () => {
@@ -282,6 +288,7 @@ describe('quotations', () => {
     ['complete', '2:7', 'Leaves out a negation'],
     ['the seal was safe', '4:7', 'Leaves out a negation'],
     ['approved it', '4:7', 'Leaves out a negation'],
+    ['I approved it.', '8:2', 'The witness was asking'],
     ['Around twelve', '2:11', 'Cuts a figure'],
     ['10 percent', '4:8', 'Cuts a figure'],
     ['40 units', '4:9', 'Cuts a figure'],

@@ -119,7 +119,7 @@ class BriefChecker {
     const transcript = await this.chooseTranscript(
       source,
       candidates,
-      getFirstPage(pinpoints[0] as Pinpoint),
+      pinpoints[0] ? getFirstPage(pinpoints[0]) : 0,
     );
     const finding: Finding = {
       index,

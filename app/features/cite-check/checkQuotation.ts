@@ -49,6 +49,8 @@ export interface QuotationCheck extends BriefQuotation {
   restOfAnswer: string | null;
   /** True if words that the quotation does not label as another's are not the witness's. */
   hasOthersWords: boolean;
+  /** True if the witness asked the words as a question, and the quotation has no question mark. */
+  dropsQuestionMark: boolean;
 }
 
 /**
@@ -109,7 +111,7 @@ function locateWords(transcript: Transcript, words: readonly Word[]): QuotationC
     : null;
 }
 
-type MatchDetails = Omit<QuotationCheck, keyof BriefQuotation | 'comparison'>;
+type MatchDetails = Omit<QuotationCheck, keyof BriefQuotation | 'comparison' | 'dropsQuestionMark'>;
 
 function describeMatch(
   { wordIndexes, alterations }: QuotationMatch,
@@ -148,7 +150,19 @@ export function checkInCitedLines(
   if (segments.length === 0) return null;
   const words = getCitedWords(cited);
   const match = matchQuotation(segments, words);
-  if (match) return { ...quotation, comparison: null, ...describeMatch(match, words, cited) };
+  if (match) {
+    const { line, endOffset } = words[match.wordIndexes.at(-1) as number] as Word;
+    const dropsQuestionMark =
+      line.tag.role === 'answer' &&
+      line.text[endOffset] === '?' &&
+      !quotation.text.trimEnd().endsWith('?');
+    return {
+      ...quotation,
+      comparison: null,
+      dropsQuestionMark,
+      ...describeMatch(match, words, cited),
+    };
+  }
   const { comparedWords, ...comparison } = compareQuotation(segments, words);
   const isSimilar = comparison.similarity >= MIN_SIMILARITY / 2;
   return {
@@ -165,6 +179,7 @@ export function checkInCitedLines(
     location: isSimilar ? locateWords(cited.transcript, comparedWords) : null,
     restOfAnswer: null,
     hasOthersWords: false,
+    dropsQuestionMark: false,
   };
 }
 

@@ -42,7 +42,14 @@ export function describeAlteration({ kind, quotedText, hiddenText, fault }: Alte
 }
 
 function createWarning(
-  key: 'negation' | 'figure' | 'joinsExchanges' | 'othersWords' | 'ambiguous' | 'unmatched',
+  key:
+    | 'negation'
+    | 'figure'
+    | 'joinsExchanges'
+    | 'othersWords'
+    | 'questionMark'
+    | 'ambiguous'
+    | 'unmatched',
   text = '',
 ): Warning {
   return {
@@ -59,6 +66,7 @@ export function listWarnings({ checks, ambiguousText, unmatchedQuotations }: Fin
     edges.some(({ fault }) => fault === 'figure') && createWarning('figure'),
     alterations.some(({ joinsExchanges }) => joinsExchanges) && createWarning('joinsExchanges'),
     checks.some(({ hasOthersWords }) => hasOthersWords) && createWarning('othersWords'),
+    checks.some(({ dropsQuestionMark }) => dropsQuestionMark) && createWarning('questionMark'),
     ambiguousText !== null && createWarning('ambiguous', ambiguousText),
     ...unmatchedQuotations.map((text) => createWarning('unmatched', text)),
   ]);

@@ -18,7 +18,7 @@ export interface Mention extends TextSpan {
   /** The short names and exhibit labels that the citation defines for its source. */
   definedNames: string[];
   pinpoints: Pinpoint[];
-  /** The `14-16` of `12:4-9, 14-16`, which can be lines of page 12 or pages. */
+  /** The `14-16` of `12:4-9, 14-16`, which can be lines of page 12 or pages, or an unknown form. */
   ambiguousText: string | null;
 }
 
@@ -88,6 +88,9 @@ function expandLastPage(firstText: string, lastText: string): number {
   return Number(firstText.slice(0, Math.max(0, firstText.length - lastText.length)) + lastText);
 }
 
+/** Numbers in a form that the grammar does not know: `2/9-10`, `2-9:11`. */
+const UNREAD_PINPOINT = /^\d+(?:[/:‐-―-]\d+)+/;
+
 type PinpointList = Pick<Mention, 'pinpoints' | 'ambiguousText' | 'endOffset'>;
 
 function readPinpoints(text: string, startOffset: number): PinpointList {
@@ -106,7 +109,12 @@ function readPinpoints(text: string, startOffset: number): PinpointList {
       continue;
     }
     const [pagesText, firstText, lastText] = WHOLE_PAGES.exec(ahead) ?? [];
-    if (!pagesText || !firstText || gap.includes(';')) return list;
+    if (!pagesText || !firstText || gap.includes(';')) {
+      const unreadText = UNREAD_PINPOINT.exec(ahead)?.[0];
+      // After a pinpoint, numbers without a colon are a date or the start of another citation.
+      if (!unreadText || (list.pinpoints.length > 0 && !unreadText.includes(':'))) return list;
+      return { ...list, ambiguousText: unreadText, endOffset: offset + unreadText.length };
+    }
     const canBeLines = Number(lastText ?? firstText) <= MAX_LINE_NUMBER_TEXT && /^\d/.test(ahead);
     if (canBeLines && list.pinpoints.some((pinpoint) => 'range' in pinpoint)) {
       list.ambiguousText = list.ambiguousText ? `${list.ambiguousText}, ${pagesText}` : pagesText;
@@ -241,7 +249,8 @@ function readMention(
     // `At his deposition on March 3 at 10:15`
     if (keyword === 'deposition' && !/^[A-Z]|\bof [A-Z]/.test(mention.source)) return null;
     const isProse = !keyword.endsWith('.') || /^(?:deposition|transcript|testimony)/i.test(keyword);
-    const isEmpty = mention.pinpoints.length === 0 && mention.definedNames.length === 0;
+    const isEmpty =
+      mention.pinpoints.length === 0 && !mention.ambiguousText && mention.definedNames.length === 0;
     return isProse && isEmpty && mention.kind === 'transcript' ? null : mention;
   }
   if (position) return readPositionMention(text, startOffset, previous);

@@ -70,7 +70,8 @@ class SourceResolver {
         : { source: this.resolveName(citation), pinpoints: citation.pinpoints };
     if (source) this.defineNames(citation.definedNames, source);
 
-    const result = source && pinpoints.length > 0 ? { ...citation, source, pinpoints } : null;
+    const hasPinpoint = pinpoints.length > 0 || citation.ambiguousText !== null;
+    const result = source && hasPinpoint ? { ...citation, source, pinpoints } : null;
     if (citation.isParenthetical) return result;
 
     this.lastSource = source ?? this.lastSource;
