@@ -1,4 +1,5 @@
 import { expect, test } from '@playwright/test';
+import { DOUBLE_TAP_INTERVAL_MS } from '@/components/ui/useDoubleTapGuard';
 import { openOutline, startItemDrag } from '../browser/outlineActions';
 import { openNewCase, openSampleCase, tapControl } from '../browser/previewActions';
 import { openSampleTranscript, tapLine, tapSelectionTool } from '../browser/readerActions';
@@ -81,6 +82,8 @@ test('an outline at counsel table', async ({ page }) => {
   await captureScreenshot(page, 'show');
   await tapControl(page, 'Close');
   await tapControl(page, 'Side by Side');
+  // On a tablet the choice opens under the button, where a prompt tap counts as a double tap.
+  await page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
   await page
     .getByRole('dialog')
     .getByRole('button', { name: /^Lindqvist/ })
