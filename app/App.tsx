@@ -1,14 +1,18 @@
 import { QueryClientProvider, useQueryClient } from '@tanstack/react-query';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState, type ReactNode } from 'react';
+import { Component, useEffect, useState, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { ErrorState } from './components/ui/QueryView';
+import { Screen } from './components/ui/Screen';
 import { ThemeProvider, useTheme } from './design/theme';
-import { AppContext, useData, useSettings } from './hooks/appContext';
+import { AppContext, useData, useSettings, type AppRuntime } from './hooks/appContext';
 import { createQueryClient, invalidateOnWrite } from './hooks/queryClient';
-import { ErrorBoundary } from './initialization/ErrorBoundary';
+import { useTask } from './hooks/useTask';
+import { t } from './i18n';
+import { startApp } from './initialization/startApp';
 import { StartupScreen } from './initialization/StartupScreen';
-import { useStartup } from './initialization/useStartup';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { AppServices } from './platform/services';
 
@@ -25,8 +29,20 @@ export function App({ services }: { services: AppServices }): ReactNode {
   );
 }
 
+// Android can recreate the activity, and so mount the app again, in a running JavaScript runtime.
+// A second start would open a second writer, and delete the files of an import under way as orphans.
+const startupByServices = new WeakMap<AppServices, Promise<AppRuntime>>();
+
+function startAppOnce(services: AppServices): Promise<AppRuntime> {
+  const startup = startupByServices.get(services) ?? startApp(services);
+  startupByServices.set(services, startup);
+  startup.catch(() => startupByServices.delete(services));
+  return startup;
+}
+
 function StartingApp({ services }: { services: AppServices }): ReactNode {
-  const { value: runtime, error, retry } = useStartup(services);
+  const startup = useTask('startup', () => startAppOnce(services).finally(hideSplashScreen));
+  const { value: runtime, error, retry } = startup;
   return runtime ? (
     <AppContext value={runtime}>
       <StartedApp />
@@ -37,6 +53,32 @@ function StartingApp({ services }: { services: AppServices }): ReactNode {
       <StartupScreen error={error} onRetry={retry} />
     </ThemeProvider>
   );
+}
+
+interface ErrorBoundaryState {
+  hasError: boolean;
+}
+
+/** Turns an error during rendering into a screen with Retry; a release build would otherwise exit. */
+class ErrorBoundary extends Component<{ children: ReactNode }, ErrorBoundaryState> {
+  override state: ErrorBoundaryState = { hasError: false };
+
+  static getDerivedStateFromError(): ErrorBoundaryState {
+    return { hasError: true };
+  }
+
+  override render(): ReactNode {
+    if (!this.state.hasError) return this.props.children;
+    return (
+      <Screen>
+        <ErrorState
+          title={t('common.crash.title')}
+          message={t('common.crash.message')}
+          onRetry={() => this.setState({ hasError: false })}
+        />
+      </Screen>
+    );
+  }
 }
 
 function StartedApp(): ReactNode {

@@ -1,3 +1,4 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { getNameKey } from '@/data/core/names';
@@ -5,9 +6,12 @@ import type { StorageConnection } from '@/data/core/storageConnection';
 import { SPACING } from '@/design/tokens';
 import { useSizeClass } from '@/design/useSizeClass';
 import type { SelectedEntry } from '@/features/storage/createRemoteSourceFiles';
+import { listRemoteDirectory } from '@/features/storage/remoteFiles';
 import { getAccountLabel, getConnectionTitle } from '@/features/storage/storageLabels';
 import { useAction } from '@/hooks/useAction';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
+import { toQuery, type Query } from '@/hooks/useQuery';
+import { useQueryKeyPrefix } from '@/hooks/useTask';
 import { t } from '@/i18n';
 import type { RemoteEntry } from '@/platform/storageSource';
 import { FooterBar, FooterButton } from '@/components/ui/FooterBar';
@@ -15,11 +19,29 @@ import { Sheet } from '@/components/overlays/Sheet';
 import { SearchField } from '@/components/ui/SearchField';
 import { Breadcrumb } from './Breadcrumb';
 import { DirectoryContent } from './DirectoryContent';
-import { useDirectoryListing } from './useDirectoryListing';
 import { useIsOnline } from './useIsOnline';
+import { useStorageContext } from './useStorageContext';
 
 // A shorter listing fits on about one screen, and needs no filter field.
 const MIN_FILTERED_ENTRY_COUNT = 15;
+
+/** Lists a directory while `isOnline`. Listings are kept until `retry`, so going up is instant. */
+function useDirectoryListing(
+  connectionId: string,
+  directoryId: string | null,
+  isOnline: boolean,
+): Query<RemoteEntry[]> {
+  const context = useStorageContext();
+  const queryClient = useQueryClient();
+  const prefix = useQueryKeyPrefix();
+  const result = useQuery({
+    queryKey: [prefix, connectionId, directoryId],
+    queryFn: ({ signal }) => listRemoteDirectory(context, connectionId, directoryId, signal),
+    enabled: isOnline,
+    gcTime: Infinity,
+  });
+  return { ...toQuery(result), retry: () => void queryClient.resetQueries({ queryKey: [prefix] }) };
+}
 
 interface DirectoryBrowserSheetProps {
   connection: StorageConnection;

@@ -6,12 +6,27 @@ import type { ExcerptPart } from '@/features/transcript-replace/compareExcerpts'
 import { t } from '@/i18n';
 import { AppText } from '@/components/ui/AppText';
 
+interface MarkedWordsProps {
+  parts: readonly { text: string; isChanged: boolean; isContext?: boolean }[];
+  /** How changed words are marked: struck through or underlined, besides their tint. */
+  change: 'removed' | 'added';
+}
+
+export function MarkedWords({ parts, change }: MarkedWordsProps): ReactNode {
+  const styles = useStyles();
+  return parts.map(({ text, isChanged, isContext }, index) => (
+    <Fragment key={index}>
+      {index > 0 && ' '}
+      <Text style={[isContext && styles.context, isChanged && styles[change]]}>{text}</Text>
+    </Fragment>
+  ));
+}
+
 interface ExcerptProps {
   label: string;
   /** Null if the version does not have the testimony. */
   parts: readonly ExcerptPart[] | null;
-  /** How changed words are marked: struck through or underlined, besides their tint. */
-  change: 'removed' | 'added';
+  change: MarkedWordsProps['change'];
   numberOfLines?: number;
   style?: StyleProp<ViewStyle>;
 }
@@ -25,12 +40,7 @@ export function Excerpt({ label, parts, change, numberOfLines, style }: ExcerptP
       </AppText>
       {parts && parts.length > 0 ? (
         <AppText variant="secondary" numberOfLines={numberOfLines}>
-          {parts.map(({ text, isChanged, isContext }, index) => (
-            <Fragment key={index}>
-              {index > 0 && ' '}
-              <Text style={[isContext && styles.context, isChanged && styles[change]]}>{text}</Text>
-            </Fragment>
-          ))}
+          <MarkedWords parts={parts} change={change} />
         </AppText>
       ) : (
         <AppText variant="secondary" color="textSecondary">

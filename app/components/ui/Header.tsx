@@ -39,28 +39,42 @@ export function Header({
       {leading}
       {title !== undefined && (
         <View style={[styles.titles, !hasBackButton && styles.rootTitles]}>
-          <AppText
-            variant="title"
-            role="heading"
-            numberOfLines={1}
-            maxFontSizeMultiplier={HEADER_FONT_SCALE}
-          >
-            {title}
-          </AppText>
-          {subtitle !== undefined && (
-            <AppText
-              variant="caption"
-              color="textSecondary"
-              numberOfLines={1}
-              maxFontSizeMultiplier={HEADER_FONT_SCALE}
-            >
-              {subtitle}
-            </AppText>
-          )}
+          <HeaderTitles title={title} subtitle={subtitle} />
         </View>
       )}
       {children}
     </View>
+  );
+}
+
+interface HeaderTitlesProps extends Pick<HeaderProps, 'title' | 'subtitle'> {
+  /** A pane's title is smaller than a screen's, and can wrap. */
+  isInPane?: boolean;
+}
+
+export function HeaderTitles({ title, subtitle, isInPane }: HeaderTitlesProps): ReactNode {
+  return (
+    <>
+      <AppText
+        variant={isInPane ? 'body' : 'title'}
+        isSemibold={isInPane}
+        role="heading"
+        numberOfLines={isInPane ? 2 : 1}
+        maxFontSizeMultiplier={HEADER_FONT_SCALE}
+      >
+        {title}
+      </AppText>
+      {subtitle !== undefined && (
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          numberOfLines={1}
+          maxFontSizeMultiplier={HEADER_FONT_SCALE}
+        >
+          {subtitle}
+        </AppText>
+      )}
+    </>
   );
 }
 

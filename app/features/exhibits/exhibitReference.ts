@@ -1,4 +1,4 @@
-import { NUMBER_IN_WORDS, parseNumberInWords } from './numberWords';
+import { NUMBER_WORDS } from '@/data/core/parseNumeral';
 import { parsePartyName, PARTY_NAME, type Party } from './parties';
 
 /** What a label or a mention in testimony says about an exhibit's identity. */
@@ -14,6 +14,34 @@ export interface ReferenceMatch extends ExhibitReference {
   /** `Exhibit`, `Ex.` or the like, as written. Empty in `PX-7` and `People's 7`. */
   keyword: string;
   writtenNumber: string;
+}
+
+const WORDS_TO_NINETEEN = [
+  ...NUMBER_WORDS,
+  ...'eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen'.split(' '),
+];
+const TENS_WORDS = 'twenty thirty forty fifty sixty seventy eighty ninety'.split(' ');
+
+const VALUE_BY_WORD = new Map([
+  ...WORDS_TO_NINETEEN.map((word, index) => [word, index + 1] as const),
+  ...TENS_WORDS.map((word, index) => [word, 10 * (index + 2)] as const),
+]);
+
+const NUMBER_WORD = [...VALUE_BY_WORD.keys()].join('|');
+const COMPOUND_NUMBER = String.raw`(?:${TENS_WORDS.join('|')})-\s{0,160}(?:${NUMBER_WORDS.slice(0, 9).join('|')})`;
+// What makes the words part of a longer number: `Seven-A`, `Seven A`, `One hundred`, `One oh five`.
+const NUMBER_CONTINUATION = String.raw`-(?!-)|\s{1,160}(?:${NUMBER_WORD}|hundred|thousand|zero|oh|point|dash|[a-z])\b`;
+
+/** The source of a case-insensitive pattern for `one` to `ninety-nine`. */
+const NUMBER_IN_WORDS = String.raw`(?:${COMPOUND_NUMBER}|${NUMBER_WORD})\b(?!${NUMBER_CONTINUATION})`;
+
+/** Returns the value of text that NUMBER_IN_WORDS matched, and null for a numeral or a letter. */
+function parseNumberInWords(text: string): number | null {
+  const [firstValue, unitValue = 0] = text
+    .toLowerCase()
+    .split(/-\s*/)
+    .map((word) => VALUE_BY_WORD.get(word));
+  return firstValue === undefined ? null : firstValue + unitValue;
 }
 
 const LETTER_OR_DIGIT = 'A-Za-z0-9À-ÿ';

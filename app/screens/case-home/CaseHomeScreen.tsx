@@ -2,20 +2,43 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ExhibitsPanel } from '@/components/exhibits/ExhibitsPanel';
 import { IssueCodesPanel } from '@/components/issue-codes/IssueCodesPanel';
+import { Notice } from '@/components/ui/Notice';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { useTextSizeClass } from '@/components/ui/useTextSizeClass';
+import { SPACING } from '@/design/tokens';
 import { markCaseOpened } from '@/features/cases/caseActions';
 import { loadCaseOverview } from '@/features/cases/loadCaseOverview';
+import { formatTranscriptLabel } from '@/features/transcripts/transcriptLabels';
+import { listTranscriptsWithUnreadLegends } from '@/features/transcripts/upgradeTranscripts';
 import { useData } from '@/hooks/appContext';
-import { useQuery } from '@/hooks/useQuery';
+import { useQuery, useQueryValue } from '@/hooks/useQuery';
+import { t } from '@/i18n';
 import type { ScreenProps } from '@/navigation/routes';
 import { CaseHomeHeader } from './components/CaseHomeHeader';
 import { CaseSidebar } from './components/CaseSidebar';
 import { CaseTree } from './components/CaseTree';
-import { UnreadLegendsNotice } from './components/UnreadLegendsNotice';
 import { useNewFolderPrompt } from './hooks/useNewFolderPrompt';
 import { SECTIONS, type SectionName } from './sections';
+
+/** Warns that confidentiality legends can be missing. It names the first affected transcript. */
+function UnreadLegendsNotice({ caseId }: { caseId: string }): ReactNode {
+  const [first, ...others] =
+    useQueryValue(useQuery(listTranscriptsWithUnreadLegends, caseId)) ?? [];
+  if (!first) return null;
+  const name = formatTranscriptLabel(first);
+  const subject =
+    others.length === 0
+      ? name
+      : t('fileImport.unreadLegends.andOthers', { name, count: others.length });
+  return (
+    <Notice
+      tone="warning"
+      message={t('fileImport.unreadLegends.message', { subject })}
+      style={styles.notice}
+    />
+  );
+}
 
 export function CaseHomeScreen({ navigation, route }: ScreenProps<'CaseHome'>): ReactNode {
   const { caseId } = route.params;
@@ -90,4 +113,5 @@ export function CaseHomeScreen({ navigation, route }: ScreenProps<'CaseHome'>): 
 const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row' },
   panel: { flex: 1 },
+  notice: { margin: SPACING.lg, marginBottom: 0 },
 });

@@ -1,7 +1,8 @@
-import { Fragment, type ReactNode } from 'react';
-import { ScrollView, Text, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
 import { useExcerptMetrics } from '@/components/testimony/lineMetrics';
 import { TestimonyLine } from '@/components/testimony/TestimonyLine';
+import { MarkedWords } from '@/components/transcript-replace/Excerpt';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
@@ -11,10 +12,10 @@ import type { SqlReader } from '@/data/database/Database';
 import { containsPosition, formatLinePosition, type LineRange } from '@/data/ranges/lineRange';
 import { getLinesOfRanges, type TaggedLine } from '@/data/repositories/transcriptTextRepository';
 import { createStyles, useTheme } from '@/design/theme';
-import { getTint, SPACING } from '@/design/tokens';
+import { SPACING } from '@/design/tokens';
 import type { Finding } from '@/features/cite-check/checkBrief';
 import { widenByOnePage, type QuotationCheck } from '@/features/cite-check/checkQuotation';
-import type { TextPart, WordSpan } from '@/features/cite-check/compareQuotation';
+import type { WordSpan } from '@/features/cite-check/compareQuotation';
 import {
   describeAlteration,
   describeMissingLines,
@@ -120,25 +121,19 @@ function LabeledText({ label, children }: { label: string; children: ReactNode }
 }
 
 function CheckDetails({ check, finding }: { check: QuotationCheck; finding: Finding }): ReactNode {
-  const styles = useStyles();
   const { comparison, status, alterations, restOfAnswer } = check;
-  const renderParts = (parts: readonly TextPart[], style: 'added' | 'removed'): ReactNode =>
-    parts.map(({ text, isChanged }, index) => (
-      <Fragment key={index}>
-        {index > 0 && ' '}
-        {isChanged ? <Text style={styles[style]}>{text}</Text> : text}
-      </Fragment>
-    ));
   return (
     <>
       {comparison && (
         <>
           <LabeledText label={t('citeCheck.details.brief')}>
-            “{renderParts(comparison.briefParts, 'removed')}”
+            “<MarkedWords parts={comparison.briefParts} change="removed" />”
           </LabeledText>
           <LabeledText label={t('citeCheck.details.transcript')}>
             {comparison.transcriptParts.length > 0 ? (
-              <>“{renderParts(comparison.transcriptParts, 'added')}”</>
+              <>
+                “<MarkedWords parts={comparison.transcriptParts} change="added" />”
+              </>
             ) : (
               t('citeCheck.details.notInLines')
             )}
@@ -250,8 +245,6 @@ const useStyles = createStyles(({ colors }) => ({
   fill: { flex: 1 },
   labeledText: { gap: 2 },
   label: { textTransform: 'uppercase' },
-  removed: { backgroundColor: getTint(colors.danger, 0.18), textDecorationLine: 'line-through' },
-  added: { backgroundColor: getTint(colors.success, 0.2), textDecorationLine: 'underline' },
   band: {
     flexDirection: 'row',
     alignItems: 'center',

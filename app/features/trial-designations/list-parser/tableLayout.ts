@@ -41,7 +41,7 @@ const WITNESS_WORD = /\b(?:witness|deponent|declarant|testifier)/;
 const ANSWERED_NAME =
   /\b(?:counters?|countered|responds?|responding|responsive|response) to$|^answers$/;
 
-export function getWords(header: string): string[] {
+export function getHeaderWords(header: string): string[] {
   return (
     header
       .replace(/([a-z])([A-Z])/g, '$1 $2')
@@ -51,7 +51,7 @@ export function getWords(header: string): string[] {
 }
 
 function parseRangeHeader(header: string): RangeHeader | null {
-  const words = getWords(header);
+  const words = getHeaderWords(header);
   if (ANSWERED_NAME.test(words.join(' '))) return { edge: null, unit: null, name: 'answered' };
   const hasWord = (pattern: RegExp): boolean => words.some((word) => pattern.test(word));
   const name = words
@@ -85,7 +85,7 @@ export function hasOtherWords(header: string): boolean {
 }
 
 function getLabelKind(header: string): LabelKind | null {
-  const name = getWords(header).join(' ');
+  const name = getHeaderWords(header).join(' ');
   if (/^(?:(?:depo(?:sition)?|transcript) )?vol(?:ume)?(?: no| number)?$/.test(name))
     return 'volume';
   if (

@@ -2,7 +2,7 @@ import { maskOtherNumbers } from '@/features/citations/maskOtherNumbers';
 import type { ListColumn, RowDetails } from './designationList';
 import { isQualifying } from './parseEntries';
 import { getCell } from './readRangeColumn';
-import { getWords, type RangeColumn, type TableLayout } from './tableLayout';
+import { getHeaderWords, type RangeColumn, type TableLayout } from './tableLayout';
 
 type TextRole = 'party' | 'objection' | 'argument' | 'status' | 'testimony' | 'number' | 'remark';
 
@@ -48,7 +48,7 @@ export function listTextColumns({ headers, rangeColumns, labelCells }: TableLayo
   const columns: TextColumn[] = [];
   headers.forEach((label, cellIndex) => {
     if (otherIndexes.has(cellIndex)) return;
-    const name = getWords(label).join(' ');
+    const name = getHeaderWords(label).join(' ');
     const role = ROLE_PATTERNS.find(([, pattern]) => pattern.test(name))?.[0] ?? 'remark';
     const counterToLeft = counters.filter((column) => getFirstCellIndex(column) < cellIndex).at(-1);
     let subject = ['party', 'objection', 'argument'].includes(role) ? primary : undefined;

@@ -7,9 +7,9 @@ import { getAnchor } from '@/components/overlays/Sheet';
 import { useDialogs } from '@/components/overlays/useDialogs';
 import { TestimonyNotices } from '@/components/testimony/TestimonyNotices';
 import { useCopyTestimony } from '@/components/testimony/useCopyTestimony';
-import { AppText, HEADER_FONT_SCALE } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { HeaderTitles } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { usePlayTestimony } from '@/components/video/usePlayTestimony';
 import type { Outline } from '@/data/core/outline';
@@ -92,24 +92,7 @@ export function CitationPane({ outline, item, citation, onClose }: CitationPaneP
     <View style={styles.header}>
       {onClose && <IconButton icon="chevron-back" label={t('common.back')} onPress={onClose} />}
       <View style={styles.titles}>
-        <AppText
-          isSemibold
-          role="heading"
-          numberOfLines={2}
-          maxFontSizeMultiplier={HEADER_FONT_SCALE}
-        >
-          {title}
-        </AppText>
-        {subtitle !== null && (
-          <AppText
-            variant="caption"
-            color="textSecondary"
-            numberOfLines={1}
-            maxFontSizeMultiplier={HEADER_FONT_SCALE}
-          >
-            {subtitle}
-          </AppText>
-        )}
+        <HeaderTitles title={title} subtitle={subtitle ?? undefined} isInPane />
       </View>
       {buttons}
       <IconButton

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
@@ -8,17 +8,40 @@ import { formatLinePosition } from '@/data/ranges/lineRange';
 import { findPageIndex } from '@/data/ranges/pageNumbering';
 import { createStyles } from '@/design/theme';
 import { RADIUS, SPACING, TOUCH_TARGET } from '@/design/tokens';
+import { filterByIssueCodes } from '@/features/annotations/annotationFilters';
+import { getSliderMarks } from '@/features/reader/getSliderMarks';
 import { getPageStart } from '@/features/reader/pageNavigation';
 import { useToast } from '@/hooks/useToast';
 import { t } from '@/i18n';
 import { useReaderSheets } from '@/screens/reader/hooks/useReaderSheets';
 import { pauseHandsFree } from '@/screens/reader/stores/panelStore';
-import { usePanels, useReaderStores, useViewport } from '@/screens/reader/stores/readerStores';
-import { DesignationMarks } from './DesignationMarks';
+import {
+  useContent,
+  usePanels,
+  useReaderStores,
+  useViewport,
+} from '@/screens/reader/stores/readerStores';
 import { PageSlider } from './PageSlider';
 import { BAR_FONT_SCALE } from './ToolRow';
 
 const LABEL_CHARACTER_WIDTH = 7;
+
+/** The designations above the position slider. It is memoized because its parent renders on each line. */
+const DesignationMarks = memo(function DesignationMarks(): ReactNode {
+  const styles = useStyles();
+  const { numbering } = useReaderStores();
+  const { designations } = useContent((content) => content.annotationIndex);
+  const filterCodeIds = usePanels((state) => state.filterCodeIds);
+  return getSliderMarks(numbering, filterByIssueCodes(designations, filterCodeIds)).map(
+    ({ fraction, color }) => (
+      <View
+        key={fraction}
+        testID="slider-mark"
+        style={[styles.mark, { left: `${100 * fraction}%`, backgroundColor: color }]}
+      />
+    ),
+  );
+});
 
 /** The hands-free button, the position slider and the current page:line. */
 export function PositionBar(): ReactNode {
@@ -92,6 +115,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderTopColor: colors.border,
     backgroundColor: colors.background,
   },
+  mark: { position: 'absolute', top: -11, width: 4, height: 8, marginLeft: -2, borderRadius: 1.5 },
   position: {
     minHeight: TOUCH_TARGET,
     alignItems: 'flex-end',

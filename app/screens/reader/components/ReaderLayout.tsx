@@ -1,23 +1,71 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, type ReactNode } from 'react';
+import { AppState, BackHandler, View } from 'react-native';
 import { createStyles } from '@/design/theme';
-import { useBackButton } from '@/screens/reader/hooks/useBackButton';
+import { useServices } from '@/hooks/appContext';
+import { useToast } from '@/hooks/useToast';
+import { useExhibitPane } from '@/screens/reader/hooks/useExhibitPane';
 import { SIDEBAR_WIDTH, usePaneLayout } from '@/screens/reader/hooks/usePaneLayout';
 import { useReadingPosition } from '@/screens/reader/hooks/useReadingPosition';
-import { useScreenAwake } from '@/screens/reader/hooks/useScreenAwake';
 import { Sidebar } from '@/screens/reader/sidebar/Sidebar';
+import { closeSearch, pauseHandsFree } from '@/screens/reader/stores/panelStore';
+import { usePanels, useReaderStores } from '@/screens/reader/stores/readerStores';
 import { VideoPanel } from '@/screens/reader/video/VideoPanel';
 import { ExhibitPanel } from './ExhibitPanel';
 import { ReaderHeader } from './ReaderHeader';
 import { SearchPanel } from './SearchPanel';
 import { TranscriptPane } from './TranscriptPane';
 
+/** Makes Android's back button close the selection, the panes and the search before the Reader. */
+function useBackButton(): void {
+  const { selection, panels } = useReaderStores();
+  const { closePane } = useExhibitPane();
+
+  useFocusEffect(
+    useCallback(() => {
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        const { exhibitPane, videoPane, search } = panels.getState();
+        if (selection.getState().range) selection.getState().clearSelection();
+        else if (exhibitPane) closePane();
+        else if (search) closeSearch(panels);
+        else if (videoPane) panels.setState({ videoPane: null });
+        else return false;
+        return true;
+      });
+      return () => subscription.remove();
+    }, [closePane, panels, selection]),
+  );
+}
+
+/** Keeps the screen awake while hands-free reading runs, and pauses it once the Reader is hidden. */
+function useHandsFreeScreenAwake(): void {
+  const services = useServices();
+  const { showError } = useToast();
+  const { panels } = useReaderStores();
+  const isRunning = usePanels((state) => state.handsFreeMode === 'running');
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!isRunning) return;
+      services.setScreenAwake(true).catch(showError);
+      const subscription = AppState.addEventListener('change', (status) => {
+        if (status !== 'active') pauseHandsFree(panels);
+      });
+      return () => {
+        subscription.remove();
+        pauseHandsFree(panels);
+        services.setScreenAwake(false).catch(showError);
+      };
+    }, [isRunning, panels, services, showError]),
+  );
+}
+
 /** Each pane keeps its place in the tree at every width, so rotation remounts none of them. */
 export function ReaderLayout(): ReactNode {
   const styles = useStyles();
   const { showsSidebar, isStacked, isVideoAbove, transcriptWidth } = usePaneLayout();
   useReadingPosition();
-  useScreenAwake();
+  useHandsFreeScreenAwake();
   useBackButton();
 
   return (
