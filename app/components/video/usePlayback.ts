@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 import type { Clip } from '@/features/video/clips';
 import { Playback } from '@/features/video/Playback';
 import { useData, useServices } from '@/hooks/appContext';
-import { useToast } from '@/hooks/useToast';
+import { useScreenAwake } from '@/hooks/useScreenAwake';
 
 /**
  * Returns a player that lives as long as the component, or null on its first render. It keeps the
@@ -12,14 +12,15 @@ import { useToast } from '@/hooks/useToast';
  */
 export function usePlayback(): Playback | null {
   const { files } = useData();
-  const { media, setScreenAwake } = useServices();
-  const { showError } = useToast();
+  const { media } = useServices();
+  const [isPlaying, setIsPlaying] = useState(false);
+  useScreenAwake(isPlaying);
   const [playback, setPlayback] = useState<Playback | null>(null);
 
   useEffect(() => {
     const newPlayback = new Playback(media, files);
-    newPlayback.store.subscribe(({ isPlaying }, previous) => {
-      if (isPlaying !== previous.isPlaying) setScreenAwake(isPlaying).catch(showError);
+    newPlayback.store.subscribe((state, previous) => {
+      if (state.isPlaying !== previous.isPlaying) setIsPlaying(state.isPlaying);
     });
     const subscription = AppState.addEventListener('change', (status) => {
       if (status !== 'active') newPlayback.pause();
@@ -30,7 +31,7 @@ export function usePlayback(): Playback | null {
       subscription.remove();
       newPlayback.release();
     };
-  }, [files, media, setScreenAwake, showError]);
+  }, [files, media]);
 
   useFocusEffect(useCallback(() => () => playback?.pause(), [playback]));
   return playback;

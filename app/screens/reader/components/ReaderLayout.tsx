@@ -2,8 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, type ReactNode } from 'react';
 import { AppState, BackHandler, View } from 'react-native';
 import { createStyles } from '@/design/theme';
-import { useServices } from '@/hooks/appContext';
-import { useToast } from '@/hooks/useToast';
+import { useScreenAwake } from '@/hooks/useScreenAwake';
 import { useExhibitPane } from '@/screens/reader/hooks/useExhibitPane';
 import { SIDEBAR_WIDTH, usePaneLayout } from '@/screens/reader/hooks/usePaneLayout';
 import { useReadingPosition } from '@/screens/reader/hooks/useReadingPosition';
@@ -39,24 +38,21 @@ function useBackButton(): void {
 
 /** Keeps the screen awake while hands-free reading runs, and pauses it once the Reader is hidden. */
 function useHandsFreeScreenAwake(): void {
-  const services = useServices();
-  const { showError } = useToast();
   const { panels } = useReaderStores();
   const isRunning = usePanels((state) => state.handsFreeMode === 'running');
+  useScreenAwake(isRunning);
 
   useFocusEffect(
     useCallback(() => {
       if (!isRunning) return;
-      services.setScreenAwake(true).catch(showError);
       const subscription = AppState.addEventListener('change', (status) => {
         if (status !== 'active') pauseHandsFree(panels);
       });
       return () => {
         subscription.remove();
         pauseHandsFree(panels);
-        services.setScreenAwake(false).catch(showError);
       };
-    }, [isRunning, panels, services, showError]),
+    }, [isRunning, panels]),
   );
 }
 
