@@ -52,17 +52,19 @@ function matchTerms(
     const isEqual =
       term.kind === 'word' && term.key === word.key && (term.canBeMark || !word.isMark);
     if (isEqual || isAnswerMark || patternAlteration) {
-      const followsMark = words[skipStart - 1]?.isMark && !words[skipStart]?.startsTurn;
-      const skippedWords = words.slice(skipStart, wordIndex);
-      if (skippedWords.length > 0 && !followsMark)
-        alterations.push(describeSkippedTurns(skippedWords, word));
+      if (skipStart < wordIndex) {
+        const followsMark = words[skipStart - 1]?.isMark && !words[skipStart]?.startsTurn;
+        if (!followsMark)
+          alterations.push(describeSkippedTurns(words.slice(skipStart, wordIndex), word));
+      }
       const previousTerm = terms[termIndex - 1];
       if (previousTerm && previousTerm.kind !== 'bracket' && skipStart === wordIndex) {
         alterations.push(...comparePause(previousTerm, words[wordIndex - 1] as Word, word));
       }
       if (patternAlteration) alterations.push(patternAlteration);
       wordIndexes.push(wordIndex);
-      [termIndex, wordIndex] = [termIndex + 1, wordIndex + 1];
+      termIndex += 1;
+      wordIndex += 1;
       skipStart = wordIndex;
     } else if (termIndex > 0 && word.startsTurn && !isSpoken(word)) {
       do wordIndex += 1;
@@ -123,7 +125,9 @@ function matchSegment(terms: Segment, words: readonly Word[]): QuotationMatch[] 
   const search = { terms, words, failedPositions: new Set<string>() };
   const matches: QuotationMatch[] = [];
   words.forEach((word, wordIndex) => {
-    if (!word.isCited || (first?.kind === 'word' && first.key !== word.key && !word.isMark)) return;
+    const canStart =
+      first?.kind !== 'word' || first.key === word.key || (word.isMark && first.canBeMark);
+    if (!word.isCited || !canStart) return;
     const match = matchTerms(search, [0, wordIndex], { wordIndexes: [], alterations: [] });
     if (match) matches.push(match);
   });
