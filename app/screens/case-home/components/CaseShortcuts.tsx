@@ -82,7 +82,6 @@ const useStyles = createStyles(({ colors }) => ({
   shortcut: {
     flexGrow: 1,
     alignItems: 'center',
-    justifyContent: 'center',
     gap: 2,
     paddingVertical: SPACING.sm,
     paddingHorizontal: 2,

@@ -18,10 +18,10 @@ import type { ListedCase } from '@/features/cases/loadCaseList';
 import { t } from '@/i18n';
 import { useAppNavigation } from '@/navigation/routes';
 
-/** The two sides of `Smith v. Acme`, or else the words of the name without `In re`. */
+/** The two sides of `Smith v. Acme`, or else the first two words of the name without `In re`. */
 function listPartyNames(caseName: string): string[] {
   const parties = caseName.split(/ vs?\.? /i);
-  return parties.length > 1 ? parties : caseName.replace(/^in re:? /i, '').split(' ');
+  return parties.length > 1 ? parties : caseName.replace(/^in re:? /i, '').split(' ', 2);
 }
 
 export function CaseRow({ caseSummary }: { caseSummary: ListedCase }): ReactNode {
