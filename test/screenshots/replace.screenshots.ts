@@ -14,7 +14,13 @@ test('replace: ranges to review', async ({ page }) => {
   await captureScreenshot(page, 'replace-review');
   await tapControl(page, /^Use \d/);
   await captureScreenshot(page, 'replace-suggestion-used');
-  await page.getByText('This testimony was not found').scrollIntoViewIfNeeded();
+  // The list is virtualized, so a row far below the viewport mounts only after a scroll.
+  const missingNotice = page.getByText('This testimony was not found').first();
+  await expect(async () => {
+    await page.getByRole('dialog').hover();
+    await page.mouse.wheel(0, 300);
+    await missingNotice.scrollIntoViewIfNeeded({ timeout: 500 });
+  }).toPass();
   await captureScreenshot(page, 'replace-missing');
   await tapControl(page, /^Choose lines for Notice 30:/);
   await captureScreenshot(page, 'replace-choose-lines');
@@ -26,8 +32,7 @@ test('replace: ranges to review', async ({ page }) => {
   await captureScreenshot(page, 'replace-choose-lines-found');
   await tapControl(page, 'Close');
   await tapControl(page, /^Delete Notice 30:/);
-  await page.getByText('Read each difference').scrollIntoViewIfNeeded();
-  await captureScreenshot(page, 'replace-deleted-and-corrected');
+  await captureScreenshot(page, 'replace-range-deleted');
 });
 
 test('replace: everything matched, and a failed save', async ({ page }) => {

@@ -37,7 +37,8 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
   const controls = useMemo<ToastControls>(
     () => ({
       setClearance,
-      dismissToast: () => setToast(null),
+      dismissToast: (options) =>
+        setToast((current) => (options?.keepsUndo && current?.undo ? current : null)),
       showToast: (message, options) => setToast({ message, ...options }),
       showError: (error, defaultMessage) => {
         if (error instanceof CancellationError) return;

@@ -46,13 +46,18 @@ export function IssueTestimonyScreen({
           subtitle={t('common.designationCount', { count: issueCode.usageCount })}
           leading={<ColorDot color={issueCode.color} size={16} />}
         >
-          {issueCode.usageCount > 0 && (<IconButton
-            icon="videocam-outline"
-            label={t('video.playClips')}
-            onPress={() =>
-              navigation.navigate('Clips', { caseId: issueCode.caseId, issueCodeId: issueCode.id })
-            }
-          />)}
+          {issueCode.usageCount > 0 && (
+            <IconButton
+              icon="videocam-outline"
+              label={t('video.playClips')}
+              onPress={() =>
+                navigation.navigate('Clips', {
+                  caseId: issueCode.caseId,
+                  issueCodeId: issueCode.id,
+                })
+              }
+            />
+          )}
           <IconButton
             icon="ellipsis-horizontal"
             label={t('common.moreActions')}

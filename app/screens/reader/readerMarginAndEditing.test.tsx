@@ -60,6 +60,34 @@ test('the toast after designating adds a note to the new designation', async () 
   await expectStoredAnnotations([{ kind: 'designation', note: 'Key admission' }]);
 });
 
+test('opening a popover dismisses the toast of a new designation', async () => {
+  await addIssueCode(device.data, device.caseId);
+  await openReader(device.services);
+  await tapLines('1:3');
+  await pressControl('Designate');
+  await pressText('Damages');
+  await screen.findByText('Add Note');
+
+  await tapLines('1:3');
+
+  await screen.findByText('Line 1:3');
+  expect(screen.queryByText('Add Note')).toBeNull();
+});
+
+test('opening a popover keeps a toast that offers Undo', async () => {
+  await addMarkup(device.data, device.transcript.id, 'highlight', '1:3');
+  await addMarkup(device.data, device.transcript.id, 'highlight', '1:6');
+  await openReader(device.services);
+  await tapLines('1:3');
+  await pressControl('Delete');
+  await screen.findByText('Undo');
+
+  await tapLines('1:6');
+
+  await screen.findByText('Line 1:6');
+  expect(screen.getByText('Undo')).toBeOnTheScreen();
+});
+
 test('a tap moves a one-line flag to another line', async () => {
   await addMarkup(device.data, device.transcript.id, 'flag', '1:3');
   await openReader(device.services);

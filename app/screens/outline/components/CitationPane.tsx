@@ -9,13 +9,16 @@ import { TestimonyNotices } from '@/components/testimony/TestimonyNotices';
 import { useCopyTestimony } from '@/components/testimony/useCopyTestimony';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { FooterBar, FooterButton } from '@/components/ui/FooterBar';
 import { HeaderTitles } from '@/components/ui/Header';
+import type { IconName } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { usePlayTestimony } from '@/components/video/usePlayTestimony';
 import type { Outline } from '@/data/core/outline';
 import { hasOverlap } from '@/data/ranges/lineRange';
 import { createStyles } from '@/design/theme';
 import { HEADER_HEIGHT, SPACING } from '@/design/tokens';
+import { useSizeClass } from '@/design/useSizeClass';
 import { formatUndatedCitation } from '@/features/citations/formatBriefCitation';
 import { formatSourceLabel } from '@/features/outlines/citationLabels';
 import {
@@ -44,6 +47,7 @@ interface CitationPaneProps {
 /** What a citation refers to: testimony in context, an exhibit, or a note that it was deleted. */
 export function CitationPane({ outline, item, citation, onClose }: CitationPaneProps): ReactNode {
   const styles = useStyles();
+  const { isCompact } = useSizeClass();
   const data = useData();
   const navigation = useAppNavigation();
   const { showActions } = useDialogs();
@@ -139,38 +143,42 @@ export function CitationPane({ outline, item, citation, onClose }: CitationPaneP
     formatCalendarDate(transcript.date),
     examination && formatNamedExamination(examination),
   ];
+  const tools = compact<{ icon: IconName; label: string; onPress: () => void } | false>([
+    hasVideo(citation) && {
+      icon: 'play-outline',
+      label: t('video.playClips'),
+      onPress: () => playTestimony(citation),
+    },
+    {
+      icon: 'copy-outline',
+      label: t('outlines.copy.action'),
+      onPress: () => copyTestimony([citation]),
+    },
+    {
+      icon: 'easel-outline',
+      label: t('outlines.show.action'),
+      onPress: () => showPassages(citation),
+    },
+  ]);
   return (
     <>
       {renderHeader(
         formatUndatedCitation(transcript, range),
         compact(subtitleParts).join(' · '),
-        <>
-          {hasVideo(citation) && (
-            <IconButton
-              icon="play-outline"
-              color="primary"
-              label={t('video.playClips')}
-              onPress={() => playTestimony(citation)}
-            />
-          )}
-          <IconButton
-            icon="copy-outline"
-            color="primary"
-            label={t('outlines.copy.action')}
-            onPress={() => copyTestimony([citation])}
-          />
-          <IconButton
-            icon="easel-outline"
-            color="primary"
-            label={t('outlines.show.action')}
-            onPress={() => showPassages(citation)}
-          />
-        </>,
+        !isCompact &&
+          tools.map((tool) => <IconButton key={tool.label} color="primary" {...tool} />),
       )}
       <View style={styles.notices}>
         <TestimonyNotices transcriptId={transcript.id} range={range} />
       </View>
       <TestimonyContext {...citation} />
+      {isCompact && (
+        <FooterBar>
+          {tools.map((tool) => (
+            <FooterButton key={tool.label} variant="secondary" {...tool} />
+          ))}
+        </FooterBar>
+      )}
     </>
   );
 }

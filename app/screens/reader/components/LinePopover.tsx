@@ -126,7 +126,7 @@ function AnnotationItem({
 
 const useStyles = createStyles(({ colors }) => ({
   item: {
-    gap: 2,
+    gap: SPACING.xs,
     paddingVertical: SPACING.sm,
     paddingHorizontal: SPACING.xs,
     borderBottomWidth: 1,

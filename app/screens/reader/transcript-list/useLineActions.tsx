@@ -6,6 +6,7 @@ import type { ExhibitMention } from '@/features/exhibits/findExhibitMentions';
 import { expandToQuestionAndAnswer } from '@/features/testimony/expandToQuestionAndAnswer';
 import { useData } from '@/hooks/appContext';
 import { useAction } from '@/hooks/useAction';
+import { useToast } from '@/hooks/useToast';
 import { LinePopover } from '@/screens/reader/components/LinePopover';
 import { useDesignateSelection } from '@/screens/reader/hooks/useDesignateSelection';
 import { useExhibitPane } from '@/screens/reader/hooks/useExhibitPane';
@@ -22,9 +23,12 @@ export function useLineActions(
   const openOverlay = useReaderOverlay();
   const designateSelection = useDesignateSelection();
   const { openFromMention } = useExhibitPane();
+  const { dismissToast } = useToast();
   const isTouchIgnoredRef = useRef(false);
 
   const openPopover = useAction((position: LinePosition) => {
+    // On a phone, the toast of a new designation would cover the popover's tools.
+    dismissToast({ keepsUndo: true });
     panels.setState({ popoverRequest: { position }, uncoveredArea: null });
     return openOverlay((close) => <LinePopover position={position} onClose={close} />);
   });

@@ -155,12 +155,12 @@ export const HitRow = memo(function HitRow(props: HitRowProps): ReactNode {
         ]).join(' ')}
         accessibilityHint={t('search.hitHint')}
         onPress={openHit}
-        style={[styles.content, !isCompact && styles.regularContent]}
+        style={[styles.content, isCompact ? styles.compactContent : styles.regularContent]}
       >
         {!isCompact && citationText}
         <View style={!isCompact && styles.linesColumn}>
           {(isCompact || source !== '' || issueCodes.length > 0) && (
-            <View style={styles.labels}>
+            <View style={[styles.labels, isCompact && styles.compactLabels]}>
               {isCompact && citationText}
               <AppText variant="caption" color="textSecondary" style={styles.source}>
                 {source}
@@ -189,13 +189,15 @@ export const HitRow = memo(function HitRow(props: HitRowProps): ReactNode {
           )}
         </View>
       </Touchable>
-      <IconButton
-        icon="list-outline"
-        size={20}
-        color="textSecondary"
-        label={t('outlines.issue.addOne', { citation: `${deponent} ${citation}` })}
-        onPress={() => citeInOutline()}
-      />
+      <View style={isCompact && styles.cornerButton}>
+        <IconButton
+          icon="list-outline"
+          size={20}
+          color="textSecondary"
+          label={t('outlines.issue.addOne', { citation: `${deponent} ${citation}` })}
+          onPress={() => citeInOutline()}
+        />
+      </View>
     </View>
   );
 });
@@ -204,6 +206,10 @@ const useStyles = createStyles(({ colors }) => ({
   row: { flexDirection: 'row', borderBottomWidth: 1, borderBottomColor: colors.border },
   checkbox: { width: TOUCH_TARGET + 2, paddingLeft: SPACING.lg - 2, paddingTop: 10 },
   content: { flex: 1, gap: 2, paddingVertical: 10 },
+  // At compact width the button overlays the corner, since its own column would wrap most lines.
+  cornerButton: { position: 'absolute', top: 0, right: 0 },
+  compactContent: { paddingRight: SPACING.sm },
+  compactLabels: { marginRight: TOUCH_TARGET - SPACING.sm },
   regularContent: { flexDirection: 'row', gap: SPACING.sm },
   citationColumn: { minWidth: 112 },
   linesColumn: { flex: 1 },
