@@ -11,6 +11,7 @@ import {
 } from '@/features/transcript-import/checkTranscriptFile';
 import { addChoices, type TranscriptFile } from '@/features/transcript-import/readTranscriptFile';
 import { UnsupportedFormatError } from '@/features/transcript-import/unsupportedFormats';
+import type { ConfirmConversion } from '@/features/transcript-parser/decodeText';
 import type { ParseChoices } from '@/features/transcript-parser/parseResult';
 import { useData } from '@/hooks/appContext';
 import { useOverlay } from '@/hooks/useOverlay';
@@ -21,7 +22,8 @@ import { UncitedTestimony, type SummarizedFile } from './UncitedTestimony';
 
 /** The import list's questions, as sheets for a single file. Undefined means that the user cancelled. */
 interface FileQuestions {
-  askQuestion(fileName: string, question: FileQuestion): Promise<ParseChoices | undefined>;
+  /** Returns the question that a list or a brief raises if it is not UTF-8. */
+  createConversionPrompt(fileName: string): ConfirmConversion;
   /** Asks every question that a transcript raises, and resolves with the file and the answers. */
   reviewTranscriptFile(file: TranscriptFile): Promise<TranscriptFile | undefined>;
 }
@@ -32,10 +34,17 @@ export function useFileQuestions(): FileQuestions {
   const { confirm, runWithProgress } = useDialogs();
   const copyFormatRequest = useCopyFormatRequest();
 
-  const askQuestion: FileQuestions['askQuestion'] = (fileName, question) =>
+  const askQuestion = (
+    fileName: string,
+    question: FileQuestion,
+  ): Promise<ParseChoices | undefined> =>
     openOverlay<ParseChoices>((close) => (
       <QuestionSheet fileName={fileName} question={question} onClose={close} />
     ));
+
+  function createConversionPrompt(fileName: string): ConfirmConversion {
+    return async (preview) => Boolean(await askQuestion(fileName, { kind: 'convert', ...preview }));
+  }
 
   async function offerRequest(fileName: string, error: UnsupportedFormatError): Promise<undefined> {
     const isAccepted = await confirm({
@@ -68,7 +77,7 @@ export function useFileQuestions(): FileQuestions {
       : answer;
   }
 
-  return { askQuestion, reviewTranscriptFile };
+  return { createConversionPrompt, reviewTranscriptFile };
 }
 
 type UncitedAnswer = TranscriptFile | 'clear';

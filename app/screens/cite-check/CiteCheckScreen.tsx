@@ -24,7 +24,7 @@ export function CiteCheckScreen({ route }: ScreenProps<'CiteCheck'>): ReactNode 
   const data = useData();
   const { pickFile } = useServices();
   const { runWithProgress } = useDialogs();
-  const { askQuestion } = useFileQuestions();
+  const { createConversionPrompt } = useFileQuestions();
   const [text, setText] = useState('');
   const [brief, setBrief] = useState<ParsedBrief | null>(null);
 
@@ -38,7 +38,7 @@ export function CiteCheckScreen({ route }: ScreenProps<'CiteCheck'>): ReactNode 
         const fileBrief = await readBriefFile(
           data,
           file,
-          async (preview) => Boolean(await askQuestion(file.name, { kind: 'convert', ...preview })),
+          createConversionPrompt(file.name),
           signal,
         );
         return findTestimonyCitations(fileBrief, signal);

@@ -1,16 +1,16 @@
 import { compact, uniq, uniqBy } from 'es-toolkit';
+import { useCodingToast } from '@/components/issue-codes/useCodingToast';
 import { useIssueCodePicker } from '@/components/issue-codes/useIssueCodePicker';
 import type { Action } from '@/components/overlays/ActionSheet';
 import { useDialogs } from '@/components/overlays/useDialogs';
 import type { Transcript } from '@/data/core/entities';
 import { formatCitation } from '@/data/ranges/lineRange';
 import { listTranscripts } from '@/data/repositories/transcriptRepository';
-import { createDesignations, deleteDesignations } from '@/features/annotations/designationActions';
+import { createDesignations } from '@/features/annotations/designationActions';
 import type { Finding } from '@/features/cite-check/checkBrief';
 import { formatTranscriptLabel } from '@/features/transcripts/transcriptLabels';
 import { useData } from '@/hooks/appContext';
 import { useAction } from '@/hooks/useAction';
-import { useToast } from '@/hooks/useToast';
 import { t } from '@/i18n';
 import { useAppNavigation } from '@/navigation/routes';
 
@@ -33,7 +33,7 @@ export function useFindingActions(
   const navigation = useAppNavigation();
   const { confirm, showActions, runWithProgress } = useDialogs();
   const pickIssueCode = useIssueCodePicker();
-  const { showToast } = useToast();
+  const showCodingToast = useCodingToast();
   const citations = uniqBy(
     findings.flatMap(({ transcript, ranges }) =>
       ranges.map((range) => ({ transcriptId: transcript?.id ?? '', range })),
@@ -70,21 +70,15 @@ export function useFindingActions(
         transcriptId: otherIds.length === 0 ? firstId : null,
       });
       if (!issueCode) return;
-      const { id: issueCodeId, name } = issueCode;
       const designations = await runWithProgress(
         { title: t('search.code.progress'), isCancellable: false },
         () =>
           createDesignations(
             data,
-            citations.map((citation) => ({ ...citation, issueCodeId })),
+            citations.map((citation) => ({ ...citation, issueCodeId: issueCode.id })),
           ),
       );
-      const ids = designations.map(({ id }) => id);
-      if (ids.length === 0) showToast(t('search.code.nothingNew', { name }));
-      else
-        showToast(t('search.code.created', { count: ids.length, name }), {
-          undo: () => deleteDesignations(data, ids),
-        });
+      showCodingToast(issueCode, designations);
     }),
     openExcerpts: useAction(async () => {
       if (await confirmIncomplete())

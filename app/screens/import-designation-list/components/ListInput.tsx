@@ -46,7 +46,7 @@ export function ListInput({
   const data = useData();
   const { pickFile } = useServices();
   const { runWithProgress } = useDialogs();
-  const { askQuestion } = useFileQuestions();
+  const { createConversionPrompt } = useFileQuestions();
 
   async function parseList(listText: string): Promise<void> {
     const list = await runWithProgress({ title: t('trial.import.reading') }, (options) =>
@@ -62,9 +62,7 @@ export function ListInput({
     if (source === 'text') return parseList(text);
     const file = await pickFile();
     if (!file) return;
-    const fileText = await readListFile(data, file, async (preview) =>
-      Boolean(await askQuestion(file.name, { kind: 'convert', ...preview })),
-    );
+    const fileText = await readListFile(data, file, createConversionPrompt(file.name));
     await parseList(fileText);
   });
 

@@ -1,15 +1,14 @@
 import { useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { useCodingToast } from '@/components/issue-codes/useCodingToast';
 import { useIssueCodePicker } from '@/components/issue-codes/useIssueCodePicker';
 import { useDialogs } from '@/components/overlays/useDialogs';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { SPACING } from '@/design/tokens';
-import { deleteDesignations } from '@/features/annotations/designationActions';
 import { codeHits } from '@/features/search/codeHits';
 import { MAX_HIT_COUNT } from '@/features/search/searchTranscripts';
 import { useData } from '@/hooks/appContext';
 import { useAction } from '@/hooks/useAction';
-import { useToast } from '@/hooks/useToast';
 import { t } from '@/i18n';
 import { useAppNavigation } from '@/navigation/routes';
 import { getCheckedHits, type ResultStore } from '@/screens/search/stores/resultStore';
@@ -42,7 +41,7 @@ export function useResultActions(store: ResultStore): ResultActions {
   const navigation = useAppNavigation();
   const dialogs = useDialogs();
   const pickIssueCode = useIssueCodePicker();
-  const { showToast } = useToast();
+  const showCodingToast = useCodingToast();
 
   const confirmCappedResult = (): Promise<boolean> =>
     dialogs.confirm({
@@ -71,14 +70,7 @@ export function useResultActions(store: ResultStore): ResultActions {
       { title: t('search.code.progress') },
       (options) => codeHits(data, hits, issueCode.id, { isWidened, ...options }),
     );
-    const { name } = issueCode;
-    const ids = designations.map(({ id }) => id);
-    if (ids.length === 0) showToast(t('search.code.nothingNew', { name }));
-    else {
-      showToast(t('search.code.created', { count: ids.length, name }), {
-        undo: () => deleteDesignations(data, ids),
-      });
-    }
+    showCodingToast(issueCode, designations);
   });
 
   function showReport(): void {
