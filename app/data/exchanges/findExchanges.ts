@@ -1,5 +1,5 @@
 import type { YieldPoint } from '@/data/core/progress';
-import { EXAMINER_LABEL } from '@/data/core/speakers';
+import { EXAMINER_LABEL } from './speakers';
 import { BREAK_NOTE, introducesReadBack, READ_BACK_NOTE, type TextTurn } from './findTurns';
 
 /** Counsel can argue over a pending question for pages before the witness answers it. */

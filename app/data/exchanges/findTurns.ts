@@ -1,5 +1,5 @@
 import type { YieldPoint } from '@/data/core/progress';
-import { findSpeakerMark, type SpeakerMark, type SpeakerRole } from '@/data/core/speakers';
+import { findSpeakerMark, type SpeakerMark, type SpeakerRole } from './speakers';
 
 /** A turn, as indexes into the texts of a transcript's lines. */
 export interface TextTurn {

@@ -1,4 +1,4 @@
-import { findSpeakerMark, type SpeakerRole } from '@/data/core/speakers';
+import { findSpeakerMark, type SpeakerRole } from './speakers';
 
 /** `note` is the reporter's own parenthetical, and `header` a running header on a numbered line. */
 export type LineRole = SpeakerRole | 'note' | 'header' | 'blank';

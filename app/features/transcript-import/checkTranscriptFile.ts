@@ -1,5 +1,5 @@
 import { sumBy } from 'es-toolkit';
-import { findSpeakerMark } from '@/data/core/speakers';
+import { findSpeakerMark } from '@/data/exchanges/speakers';
 import {
   countLines,
   type TranscriptCaption,

@@ -1,6 +1,6 @@
 import { forEachInBatches, PAGE_BATCH_SIZE, ROW_BATCH_SIZE } from '@/data/core/forEachInBatches';
 import type { YieldPoint } from '@/data/core/progress';
-import { findSpeakerMark } from '@/data/core/speakers';
+import { findSpeakerMark } from '@/data/exchanges/speakers';
 import { readLegend } from './legends/readLegend';
 import type { Row } from './parserTypes';
 import { blankStamps, MAX_MARGIN_ROW_LENGTH } from './readMarginRow';

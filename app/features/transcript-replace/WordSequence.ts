@@ -7,7 +7,7 @@ import {
   type LineRange,
 } from '@/data/ranges/lineRange';
 import type { YieldPoint } from '@/data/core/progress';
-import { findSpeakerMark } from '@/data/core/speakers';
+import { findSpeakerMark } from '@/data/exchanges/speakers';
 import type { TranscriptPage } from '@/data/core/transcriptText';
 import { getLineTag, isContentRole, type LineRole, type LineTag } from '@/data/exchanges/lineTags';
 import { tagLines } from '@/data/exchanges/tagLines';

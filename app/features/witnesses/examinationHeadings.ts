@@ -1,7 +1,7 @@
 import type { ExaminationKind } from '@/data/core/entities';
 import { findFirstIndex } from '@/data/core/findFirstIndex';
 import { collapseWhitespace } from '@/data/core/names';
-import { findLastExaminer, findSpeakerMark } from '@/data/core/speakers';
+import { findLastExaminer, findSpeakerMark } from '@/data/exchanges/speakers';
 import type { LineRole } from '@/data/exchanges/lineTags';
 import { findDeponent } from '@/features/transcript-parser/caption/findDeponent';
 

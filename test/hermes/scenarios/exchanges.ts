@@ -1,4 +1,4 @@
-import { findLastExaminer } from '@/data/core/speakers';
+import { findLastExaminer } from '@/data/exchanges/speakers';
 import type { TranscriptPage } from '@/data/core/transcriptText';
 import { getPages } from '@/data/repositories/transcriptTextRepository';
 import { formatQuotation } from '@/features/citations/formatQuotation';

@@ -1,5 +1,5 @@
 import type { TranscriptCaption, TranscriptPage } from '@/data/core/transcriptText';
-import { findSpeakerMark } from '@/data/core/speakers';
+import { findSpeakerMark } from '@/data/exchanges/speakers';
 import { findVolumes } from '@/features/citations/findVolumes';
 import { findDate } from './findDate';
 import { findDeponent } from './findDeponent';

@@ -1,5 +1,5 @@
 import type { PageLegend } from '@/data/core/transcriptText';
-import { findSpeakerMark } from '@/data/core/speakers';
+import { findSpeakerMark } from '@/data/exchanges/speakers';
 
 /** A row with a legend holds one of these. `includes` finds them many times faster than a pattern. */
 export const LEGEND_KEYWORD_PARTS =
