@@ -42,6 +42,12 @@ const DATE_PATTERNS = [
   String.raw`${NUMBER_START}(?<year>${FULL_YEAR})([/.-])(?<month>\d\d?)\2(?<day>\d\d?)${NUMBER_END}`,
 ].map((source) => new RegExp(source, 'gi'));
 
+// `March 4`, `March 2026` and `4 March`. In `Theresa May 30(b)(6)`, the number is a rule.
+const PARTIAL_DATE_PATTERN = new RegExp(
+  String.raw`\b${MONTH_NAME}\.? (?:\d\d?${ORDINAL_SUFFIX}|${FULL_YEAR})${NUMBER_END}(?! ?\(b\))|${NUMBER_START}\d\d?${ORDINAL_SUFFIX} ${MONTH_NAME}`,
+  'i',
+);
+
 /** Returns null for a day that does not exist. */
 function formatDate(groups: Record<string, string | undefined>): string | null {
   const { year: yearText = '', month: monthText = '', day: dayText = '' } = groups;
@@ -77,4 +83,9 @@ export function findDates(text: string): DateMatch[] {
     }
   }
   return matches.sort((first, second) => first.startOffset - second.startOffset);
+}
+
+/** Returns the offset of the first date in `text`, else of one that lacks its year or day, else -1. */
+export function findDateOffset(text: string): number {
+  return findDates(text)[0]?.startOffset ?? text.search(PARTIAL_DATE_PATTERN);
 }

@@ -7,9 +7,12 @@ export interface VolumeMatch {
   endOffset: number;
 }
 
+/** A pattern source for other grammars, which must treat the word as no part of a name. */
+export const VOLUME_WORD = 'vol(?:ume)?';
+
 // A spreadsheet writes volume 2 as 2.0. In `Vol. 12:4`, the number is a page.
 const VOLUME_PATTERN = new RegExp(
-  String.raw`\bvol(?:ume|\.)?\s{0,3}(?:no\.|number|#)?[ :-]{0,20}(?:(\d{1,3})(?:\.0)?(?![a-z]|[:.]?\d)|\b([ivxl]{1,7}|${NUMBER_WORDS.join('|')})\b)`,
+  String.raw`\b${VOLUME_WORD}\.?\s{0,3}(?:no\.|number|#)?[ :-]{0,20}(?:(\d{1,3})(?:\.0)?(?![a-z]|[:.]?\d)|\b([ivxl]{1,7}|${NUMBER_WORDS.join('|')})\b)`,
   'gi',
 );
 

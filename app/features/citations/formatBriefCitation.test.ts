@@ -34,6 +34,9 @@ test.each([
   ['Pieter van der Berg', 'van der Berg'],
   ['Van Nguyen', 'Nguyen'],
   ['Linh Do', 'Do'],
+  ['Ana May 3/4/26', 'May'],
+  ['Ana May 4 March 2026', 'May'],
+  ['Ana March March 4', 'March'],
   ['Mary Smith-Jones', 'Smith-Jones'],
   ['Acme Valve Co.', 'Acme Valve Co.'],
 ])('the deponent %s is cited as %s', (deponent, expectedName) => {

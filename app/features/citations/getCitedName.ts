@@ -1,4 +1,6 @@
 import { collapseWhitespace } from '@/data/core/names';
+import { findDateOffset } from './findDates';
+import { findVolumes } from './findVolumes';
 
 const ORGANIZATION_PATTERN =
   /30\s*\(b\)|\b(?:Inc|LLC|LLP|Ltd|Corp|Corporation|Company)\b|\bCo\.|&|\bof\b/i;
@@ -8,7 +10,7 @@ const SUFFIX_PATTERN =
 const PARTICLE_PATTERN = /^(?:van|von|de|del|della|der|den|di|da|dos|du|la|le|st\.)$/i;
 // The officers are listed because `C?O` also matches the surnames Cho and Cao.
 const ROLE = String.raw`C(?:[EFOTIMR]|IS)O|[SE]?VP|PM[KQ]|(?:Vice )?President|Director|Manager|Expert|Designee|General Counsel|Corporate Rep\w*`;
-const SESSION = String.raw`(?:Vol(?:ume)?|Day|Part|Session)\.? ?(?:\d|[IVX]+\b|One\b|Two\b|Three\b)|V\.? ?\d|(?:Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)[a-z]*\.? \d\d?,? \d{4}|[AP]M$`;
+const SESSION = String.raw`(?:Day|Part|Session)\.? ?(?:\d|[IVX]+\b|One\b|Two\b|Three\b)|V\.? ?\d|[AP]M$`;
 const VERSION = String.raw`Rough|Final|Draft|Continued|Depo?|Deposition|Transcript|Errata|Confidential`;
 // What users type after a name to tell its files apart. It is removed with all that follows it.
 const DESCRIPTION_PATTERN = new RegExp(
@@ -16,11 +18,22 @@ const DESCRIPTION_PATTERN = new RegExp(
   'i',
 );
 
-/** `Jordan Doe Vol. 2` and `Jordan Doe, CFO` give `Jordan Doe`. */
-export function removeDescription(name: string): string {
-  return collapseWhitespace(name)
-    .replace(/^Deposition of /i, '')
-    .replace(DESCRIPTION_PATTERN, '');
+/**
+ * Splits `text` before its first volume or date: `Doe Vol. 2` gives `['Doe ', 'Vol. 2']`. The second
+ * part is empty if `text` has neither.
+ */
+export function splitAtVolumeOrDate(text: string): [name: string, volumeOrDate: string] {
+  const volumeOffset = findVolumes(text)[0]?.startOffset ?? text.length;
+  const dateOffset = findDateOffset(text.slice(0, volumeOffset));
+  const offset = dateOffset === -1 ? volumeOffset : dateOffset;
+  return [text.slice(0, offset), text.slice(offset)];
+}
+
+/** `Jordan Doe Vol. 2`, `Jordan Doe March 4` and `Jordan Doe, CFO` give `Jordan Doe`. */
+export function removeDescription(filedName: string): string {
+  const text = collapseWhitespace(filedName).replace(/^Deposition of /i, '');
+  const name = splitAtVolumeOrDate(text)[0].replace(/[-–—,( ]+$/, '') || text;
+  return name.replace(DESCRIPTION_PATTERN, '');
 }
 
 /** Returns the surname of a person, or the whole name of an organization. */

@@ -17,18 +17,24 @@ import { getTranscript, listTranscripts } from '@/data/repositories/transcriptRe
 import { getNumbering } from '@/data/repositories/transcriptTextRepository';
 import { findTranscriptsByName } from '@/features/witnesses/findTranscriptsByName';
 import { findRangesInProse } from './findRanges';
+import { VOLUME_WORD } from './findVolumes';
 
 /** A title, three names, `Dep.`, a volume and a date. */
 const MAX_NAME_WORD_COUNT = 10;
 
 /** Matches a word that can belong to the name of a transcript: `J.`, `de`, `vol.`, `2`, `(Doe)`. */
-const NAME_WORD =
-  /^[([]?(?:[\p{Lu}\d]|(?:d[aeiu]|l[ae]|v[ao]n|der|of|depo?|deposition|testimony|tr|vol|volume|day)\b)/u;
+const NAME_WORD = new RegExp(
+  String.raw`^[([]?(?:[\p{Lu}\d]|(?:d[aeiu]|l[ae]|v[ao]n|der|of|depo?|deposition|testimony|tr|${VOLUME_WORD}|day)\b)`,
+  'u',
+);
 /** Matches a word that introduces a citation and names nobody. */
 const SIGNAL_WORD =
   /^[([]?(?:see|cf|compare|contra(?:dicts?)?|confirms|corroborates|impeach(?:es)?|supports|check|use|but|also|accord|and|at|in|of|per|e\.g)\W*$/i;
 /** A full stop ends a sentence unless it follows an initial or an abbreviation such as `Vol.` */
-const CLAUSE_END = /(?:[;:!?]|(?<!\b(?:\p{L}|M[rsx]|Mrs|[DJS]r|Depo?|Tr|Vol|Hr.?g|cf))\.)$/iu;
+const CLAUSE_END = new RegExp(
+  String.raw`(?:[;:!?]|(?<!\b(?:\p{L}|M[rsx]|Mrs|[DJS]r|Depo?|Tr|${VOLUME_WORD}|Hr.?g|cf))\.)$`,
+  'iu',
+);
 /** What stands between two citations of one transcript: `Doe 22:7, 33:9 and 40:1`. */
 const CITATION_SEPARATOR = /^[\s,;&]*(?:and\s+)?$/;
 const TRAILING_WITNESS = /^ ?\(\p{Lu}[^()]*\)/u;

@@ -1,3 +1,6 @@
+import { VOLUME_WORD } from '@/features/citations/findVolumes';
+import { splitAtVolumeOrDate } from '@/features/citations/getCitedName';
+
 const DEPOSITION_MANNER =
   'upon|oral|examination|transcript|testimony|under|oath|via|by|taken|held|conducted|remote(?:ly)?|' +
   'video(?:taped?)?|(?:video-?|tele|web-?)?conference|zoom|webex|telephone|written|questions|de|bene|esse';
@@ -16,15 +19,15 @@ const OTHER_INTRODUCTION = /\b(?:for|behalf of|representing|notice of)(?:\s+the)
 const LEADING_WORDS =
   /^[\s:*_-]*(?:(?:the |a )?(?:non-?party |expert )?(?:witness|plaintiff|defendant|claimant|respondent|petitioner|expert)\b,?\s+)?(?:(?:mr|mrs|ms|dr|prof|officer|detective|det|deputy|sergeant|sgt|lieutenant|lt|captain|capt|trooper|(?:special )?agent)\b\.? )?/i;
 const COLUMN_DIVIDER = /(?:^|[\s,.])(?:\)\(?|[:|§*])(?=\s|$)/;
-const MONTH_BEFORE_DAY =
-  /\s(?:jan|febr|march|april|may|june|july|august|sept|octo|novem|decem)[a-z]* \d.*/i;
 const NAME_WORD = /^\p{Lu}[\p{L}'’.-]*$|^["“(]\p{Lu}[\p{L}.]*["”)]$/u;
 const PARTICLE = /^(?:de|del|della|di|da|van|von|der|den|la|le|bin|al)$/;
 const SUFFIX = /^(?:jr|sr|ii|iii|iv)\.?$/i;
 
 // A name ends before one of these.
-const STOP_WORD =
-  /^(?:taken|held|was|is|on|at|in|by|through|via|called|produced|conducted|pursuant|volume|vol|appearing|having|being|individually|as|before|for|and|m\.?d|ph\.?d|d\.o|esq|date|(?:mon|tues|wednes|thurs|fri|satur|sun)day)\.?$/i;
+const STOP_WORD = new RegExp(
+  String.raw`^(?:taken|held|was|is|on|at|in|by|through|via|called|produced|conducted|pursuant|${VOLUME_WORD}|appearing|having|being|individually|as|before|for|and|m\.?d|ph\.?d|d\.o|esq|date|(?:mon|tues|wednes|thurs|fri|satur|sun)day)\.?$`,
+  'i',
+);
 // One of these shows that the words are an organization, a role or a heading.
 const NON_NAME_WORD =
   /^(?:the|of|inc|llc|llp|ltd|l\.l\.c|l\.p|co|corp|corporation|corporate|company|bank|county|city|state|department|hospital|university|group|services|representative|designee|custodian|person|witness|witnesses|plaintiffs?|defendants?|examination|exhibits?|deposition|direct|index|name|confidential|taken)\.?$/i;
@@ -116,7 +119,9 @@ function readName(text: string): string | null {
 
 /** Reads capitalized words up to a comma, a caption's next column or a word that no name holds. */
 function readNameWords(row: string): { words: string[]; rest: string } {
-  const text = row.trim().replace(MONTH_BEFORE_DAY, ',');
+  const [nameText, volumeOrDate] = splitAtVolumeOrDate(row.trim());
+  // The comma marks the name as complete, so that it is not joined with the next row.
+  const text = volumeOrDate === '' ? nameText : `${nameText},`;
   const phrase = text.split(/[,;:]| {3}| [-–—]+ |\s\(?\d/, 1)[0] ?? '';
   const words: string[] = [];
   for (const word of phrase.split(/ +/)) {
