@@ -1,7 +1,7 @@
 import type { Transcript } from '@/data/core/entities';
 import type { SqlReader } from '@/data/database/Database';
 import { createRangeIndex } from '@/data/ranges/createRangeIndex';
-import type { LineRange } from '@/data/ranges/lineRange';
+import type { LinePosition, LineRange } from '@/data/ranges/lineRange';
 import { getCase } from '@/data/repositories/caseRepository';
 import {
   listTranscriptCitations,
@@ -9,11 +9,16 @@ import {
 } from '@/data/repositories/outlineRepository';
 import { getTranscript } from '@/data/repositories/transcriptRepository';
 import { getLinesOfRanges } from '@/data/repositories/transcriptTextRepository';
-import { AnnotationIndex } from '@/features/annotations/AnnotationIndex';
-import { listAnnotations } from '@/features/annotations/annotations';
+import {
+  isDesignation,
+  listAnnotations,
+  type Annotation,
+  type CodedDesignation,
+} from '@/features/annotations/annotations';
 import type { AuthorIndex } from '@/features/merging/authors';
 import { loadTestimonyStatus, type TestimonyStatus } from '@/features/testimony/TestimonyStatus';
 import { findErratumSpans, type WordSpan } from '@/features/testimony/errata';
+import { createDecorationFinder, type LineDecoration } from './lineDecorations';
 
 interface ReaderDetails {
   /** Without its reading position, whose saves would otherwise render the Reader on each page. */
@@ -27,9 +32,15 @@ interface ReaderStatus {
   spansByErratumId: ReadonlyMap<string, WordSpan[] | null>;
 }
 
+interface ReaderAnnotations {
+  annotations: readonly Annotation[];
+  designations: readonly CodedDesignation[];
+  findAnnotations: (range: LineRange) => Annotation[];
+  getDecoration: (position: LinePosition) => LineDecoration;
+}
+
 /** What the Reader shows that a write can change. The text is loaded separately, by window. */
-export interface ReaderContent extends ReaderDetails, ReaderStatus {
-  annotationIndex: AnnotationIndex;
+export interface ReaderContent extends ReaderDetails, ReaderStatus, ReaderAnnotations {
   authorIndex: AuthorIndex;
   findOutlineCitations: (range: LineRange) => TranscriptCitation[];
 }
@@ -68,9 +79,15 @@ export async function loadOutlineCitationIndex(
   };
 }
 
-export async function loadAnnotationIndex(
+export async function loadReaderAnnotations(
   sql: SqlReader,
   transcriptId: string,
-): Promise<AnnotationIndex> {
-  return new AnnotationIndex(await listAnnotations(sql, { id: transcriptId }));
+): Promise<ReaderAnnotations> {
+  const annotations = await listAnnotations(sql, { id: transcriptId });
+  return {
+    annotations,
+    designations: annotations.filter(isDesignation),
+    findAnnotations: createRangeIndex(annotations),
+    getDecoration: createDecorationFinder(annotations),
+  };
 }

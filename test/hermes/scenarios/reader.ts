@@ -1,5 +1,4 @@
 import { getNumbering } from '@/data/repositories/transcriptTextRepository';
-import { AnnotationIndex } from '@/features/annotations/AnnotationIndex';
 import { listAnnotations } from '@/features/annotations/annotations';
 import { findDates } from '@/features/citations/findDates';
 import { findRangesInProse } from '@/features/citations/findRanges';
@@ -10,6 +9,7 @@ import {
   suggestScopeTranscriptId,
 } from '@/features/issue-codes/issueCodeScopes';
 import { layoutMargin } from '@/features/reader/layoutMargin';
+import { createDecorationFinder } from '@/features/reader/lineDecorations';
 import { loadRowsFrom } from '@/features/reader/loadRows';
 import { expandToQuestionAndAnswer } from '@/features/testimony/expandToQuestionAndAnswer';
 import type { ScenarioContext } from '../harness/scenario';
@@ -30,9 +30,9 @@ export async function runScenario({ data, compare }: ScenarioContext) {
 
   const annotations = await listAnnotations(data.database, transcript);
   const ranges = annotations.map(({ range }) => range);
-  const annotationIndex = new AnnotationIndex(annotations);
+  const getDecoration = createDecorationFinder(annotations);
   for (const range of ranges) {
-    compare('decoration', annotationIndex.getDecoration(range.start));
+    compare('decoration', getDecoration(range.start));
     compare('citation', formatBriefCitation(transcript, range));
   }
   const marginItems = [0, 0, 1, 23, 24].map((lineIndex) => ({ lineIndex, textLineCount: 6 }));

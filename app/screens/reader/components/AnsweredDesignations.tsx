@@ -7,9 +7,9 @@ import { useDerivedContent } from '@/screens/reader/stores/readerStores';
 
 /** A line for each designation that `counter` answers. */
 export function AnsweredDesignations({ counter }: { counter: Designation }): ReactNode {
-  const answeredDesignations = useDerivedContent(({ annotationIndex }) =>
+  const answeredDesignations = useDerivedContent(({ designations }) =>
     counter.answeredIds.flatMap(
-      (answeredId) => annotationIndex.designations.find(({ id }) => id === answeredId) ?? [],
+      (answeredId) => designations.find(({ id }) => id === answeredId) ?? [],
     ),
   );
   return answeredDesignations.map(({ id, issueCode, range }) => (

@@ -39,7 +39,7 @@ interface LinePopoverProps {
 export function LinePopover({ position, onClose }: LinePopoverProps): ReactNode {
   const { selection } = useReaderStores();
   const uncoveredArea = usePanels((state) => state.uncoveredArea);
-  const { annotations } = useContent((content) => content.annotationIndex).getDecoration(position);
+  const annotations = useContent((content) => content.findAnnotations)(createLineRange(position));
   const errata = useContent((content) => content.status).findErrata(createLineRange(position));
   const citations = useContent((content) => content.findOutlineCitations)(
     createLineRange(position),

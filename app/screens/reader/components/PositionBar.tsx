@@ -30,7 +30,7 @@ const LABEL_CHARACTER_WIDTH = 7;
 const DesignationMarks = memo(function DesignationMarks(): ReactNode {
   const styles = useStyles();
   const { numbering } = useReaderStores();
-  const { designations } = useContent((content) => content.annotationIndex);
+  const designations = useContent((content) => content.designations);
   const filterCodeIds = usePanels((state) => state.filterCodeIds);
   return getSliderMarks(numbering, filterByIssueCodes(designations, filterCodeIds)).map(
     ({ fraction, color }) => (

@@ -1,6 +1,6 @@
 import { useEffect, useMemo } from 'react';
 import {
-  loadAnnotationIndex,
+  loadReaderAnnotations,
   loadOutlineCitationIndex,
   loadReaderDetails,
   loadReaderStatus,
@@ -16,7 +16,7 @@ import { createReaderStores, type ReaderStores } from '@/screens/reader/stores/r
 export function useReaderQuery(params: RouteParams['Reader']): Query<ReaderStores> {
   const data = useData();
   const detailsQuery = useQuery(loadReaderDetails, params.transcriptId);
-  const annotationsQuery = useQuery(loadAnnotationIndex, params.transcriptId);
+  const annotationsQuery = useQuery(loadReaderAnnotations, params.transcriptId);
   const statusQuery = useQuery(loadReaderStatus, params.transcriptId);
   const ownName = useSettings((settings) => settings.authorName);
   const authorsQuery = useQuery(loadAuthorRecords, params.transcriptId);
@@ -30,13 +30,13 @@ export function useReaderQuery(params: RouteParams['Reader']): Query<ReaderStore
   const citationIndex = citationsQuery.value;
   const status = statusQuery.value;
   const details = detailsQuery.value;
-  const annotationIndex = annotationsQuery.value;
+  const annotations = annotationsQuery.value;
   const content = useMemo(
     () =>
-      details && status && annotationIndex && authorIndex && citationIndex
-        ? { ...details, ...status, ...citationIndex, annotationIndex, authorIndex }
+      details && status && annotations && authorIndex && citationIndex
+        ? { ...details, ...status, ...citationIndex, ...annotations, authorIndex }
         : null,
-    [details, status, annotationIndex, authorIndex, citationIndex],
+    [details, status, annotations, authorIndex, citationIndex],
   );
   const storesTask = useTask(
     [params, content?.transcript.textVersion],

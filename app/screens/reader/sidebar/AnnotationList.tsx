@@ -58,20 +58,19 @@ function FilteredList({
 }: AnnotationListProps & { authorKey: string | null }): ReactNode {
   const { viewport, panels } = useReaderStores();
   const { showError } = useToast();
-  const annotationIndex = useContent((content) => content.annotationIndex);
+  const source = useContent((content) =>
+    tab === 'notes' ? content.annotations : content.designations,
+  );
   const authorIndex = useContent((content) => content.authorIndex);
   const filterCodeIds = usePanels((state) => state.filterCodeIds);
   const annotations = useMemo(() => {
-    const items =
-      tab === 'notes'
-        ? annotationIndex.annotations.filter(hasNoteOrFlag)
-        : annotationIndex.designations;
+    const items = tab === 'notes' ? source.filter(hasNoteOrFlag) : source;
     return filterByAuthor(
       filterByIssueCodes<Annotation>(items, filterCodeIds),
       authorIndex,
       authorKey,
     );
-  }, [annotationIndex, authorIndex, authorKey, filterCodeIds, tab]);
+  }, [source, authorIndex, authorKey, filterCodeIds, tab]);
 
   const jumpToAnnotation = useCallback(
     ({ range }: Annotation) => {

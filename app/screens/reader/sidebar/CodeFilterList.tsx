@@ -14,7 +14,7 @@ import { useContent, usePanels, useReaderStores } from '@/screens/reader/stores/
 /** The codes that the transcript uses. Checked ones filter the other tabs and the slider's marks. */
 export function CodeFilterList(): ReactNode {
   const { panels } = useReaderStores();
-  const { designations } = useContent((content) => content.annotationIndex);
+  const designations = useContent((content) => content.designations);
   const filterCodeIds = usePanels((state) => state.filterCodeIds);
   const usages = useMemo(() => countByIssueCode(designations), [designations]);
 

@@ -6,7 +6,7 @@ import type { PageNumbering } from '@/data/ranges/pageNumbering';
 import type { DataContext } from '@/data/dataContext';
 import { getTranscript } from '@/data/repositories/transcriptRepository';
 import { getNumbering } from '@/data/repositories/transcriptTextRepository';
-import type { LineDecoration } from '@/features/annotations/AnnotationIndex';
+import type { LineDecoration } from '@/features/reader/lineDecorations';
 import type { ReaderContent } from '@/features/reader/loadReaderContent';
 import { useRequiredContext } from '@/hooks/appContext';
 import type { RouteParams } from '@/navigation/routes';
@@ -67,7 +67,7 @@ export function useDerivedContent<Value>(selectValue: (state: ReaderContent) => 
 }
 
 export function useLineDecoration(position: LinePosition): LineDecoration {
-  return useDerivedContent(({ annotationIndex }) => annotationIndex.getDecoration(position));
+  return useDerivedContent(({ getDecoration }) => getDecoration(position));
 }
 
 export function useViewport<Value>(selectValue: (state: ViewportState) => Value): Value {

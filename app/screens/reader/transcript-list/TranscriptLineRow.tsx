@@ -102,10 +102,7 @@ export function TranscriptLineRow({ row }: { row: LineRow }): ReactNode {
         line={{ ...position, text: row.text, tag: row.tag }}
         metrics={metrics}
         spans={spans}
-        bars={decoration.bars.map(({ designation, lane }) => ({
-          color: designation.issueCode.color,
-          lane,
-        }))}
+        bars={decoration.bars}
         laneCount={decoration.laneCount}
         tintColor={tintColor}
         isSelected={isSelected}

@@ -2,7 +2,7 @@ import { compact, uniq } from 'es-toolkit';
 import type { AccessibilityProps } from 'react-native';
 import type { Erratum } from '@/data/core/entities';
 import { collapseWhitespace } from '@/data/core/names';
-import type { LineDecoration } from '@/features/annotations/AnnotationIndex';
+import type { LineDecoration } from '@/features/reader/lineDecorations';
 import { formatObjectionTag, getAnnotationName } from '@/features/annotations/annotationLabels';
 import type { LineMention, LineRow } from '@/features/reader/readerRows';
 import { formatErratum } from '@/features/testimony/errata';

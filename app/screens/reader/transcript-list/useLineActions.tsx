@@ -65,9 +65,9 @@ export function useLineActions(
         handlePress(() => {
           const { range, selectLine } = selection.getState();
           if (!range && panels.getState().handleVideoLinePress?.(position)) return;
-          const { annotationIndex, status, findOutlineCitations } = content.getState();
+          const { findAnnotations, status, findOutlineCitations } = content.getState();
           const isMarked =
-            annotationIndex.getDecoration(position).annotations.length > 0 ||
+            findAnnotations(createLineRange(position)).length > 0 ||
             findOutlineCitations(createLineRange(position)).length > 0 ||
             status.findErrata(createLineRange(position)).length > 0;
           return !range && isMarked ? openPopover(position) : selectLine(position);

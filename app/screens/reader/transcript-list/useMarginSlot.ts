@@ -40,8 +40,8 @@ function listEntries(
 ): MarginEntry[] {
   const pageRange = createPageRange(page);
   const entries = [
-    ...content.annotationIndex
-      .findOverlapping(pageRange)
+    ...content
+      .findAnnotations(pageRange)
       .filter(({ kind }) => kind !== 'highlight' && kind !== 'underline')
       .map((annotation) => ({
         annotation,

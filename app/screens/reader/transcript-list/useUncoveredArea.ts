@@ -27,10 +27,10 @@ export function useUncoveredArea(scroller: ListScroller, frameRef: RefObject<Vie
       const rows = list ? getRows(list) : [];
       const index = rows.findIndex(({ key }) => key === getLineKey(position));
       if (!list || index === -1) return;
-      const { annotationIndex, status, findOutlineCitations } = content.getState();
+      const { findAnnotations, status, findOutlineCitations } = content.getState();
       const lineRange = createLineRange(position);
       const items = [
-        ...annotationIndex.findOverlapping(lineRange),
+        ...findAnnotations(lineRange),
         ...status.findErrata(lineRange),
         ...findOutlineCitations(lineRange),
       ];

@@ -1,5 +1,5 @@
 import { parseRange } from '../../../test/helpers/fixtures';
-import { AnnotationIndex } from './AnnotationIndex';
+import { createDecorationFinder } from './lineDecorations';
 
 function buildDesignation(citation, fields = {}) {
   return {
@@ -16,7 +16,7 @@ function buildDesignation(citation, fields = {}) {
 }
 
 function getDecoration(annotations, citation) {
-  return new AnnotationIndex(annotations).getDecoration(parseRange(citation).start);
+  return createDecorationFinder(annotations)(parseRange(citation).start);
 }
 
 const getLanes = (annotations, citation) =>

@@ -1,25 +1,20 @@
 import { createRangeIndex } from '@/data/ranges/createRangeIndex';
 import { groupIntoLanes } from '@/data/ranges/groupIntoLanes';
+import { compareLinePositions, createLineRange, type LinePosition } from '@/data/ranges/lineRange';
 import {
-  compareLinePositions,
-  createLineRange,
-  type LinePosition,
-  type LineRange,
-} from '@/data/ranges/lineRange';
-import { isDesignation, type Annotation, type CodedDesignation } from './annotations';
+  isDesignation,
+  type Annotation,
+  type CodedDesignation,
+} from '@/features/annotations/annotations';
+import { createPageRange } from '@/features/testimony/TestimonyStatus';
 
 /** Further overlapping designations share the last lane, since thinner bars would not be visible. */
 const MAX_LANE_COUNT = 6;
 
-export interface DesignationBar {
-  designation: CodedDesignation;
-  lane: number;
-}
-
 /** Everything that the Reader draws on one line. */
 export interface LineDecoration {
   annotations: Annotation[];
-  bars: DesignationBar[];
+  bars: { color: string; lane: number }[];
   /** The number of lanes in use on the line's page. */
   laneCount: number;
   /** The color of the newest designation. */
@@ -47,29 +42,28 @@ function findNewest(designations: readonly CodedDesignation[]): CodedDesignation
   );
 }
 
-/** Finds the annotations of a line. */
-export class AnnotationIndex {
-  readonly designations: readonly CodedDesignation[];
-  private readonly laneById: Map<string, number>;
-  readonly findOverlapping: (range: LineRange) => Annotation[];
+/** Returns a function that gives the decoration of a line. `allAnnotations` must be in page order. */
+export function createDecorationFinder(
+  allAnnotations: readonly Annotation[],
+): (position: LinePosition) => LineDecoration {
+  const findAnnotations = createRangeIndex(allAnnotations);
+  const laneById = assignLanes(allAnnotations.filter(isDesignation));
+  const getLane = ({ id }: Annotation): number => laneById.get(id) ?? 0;
 
-  /** `annotations` must be in page order. */
-  constructor(readonly annotations: readonly Annotation[]) {
-    this.designations = annotations.filter(isDesignation);
-    this.laneById = assignLanes(this.designations);
-    this.findOverlapping = createRangeIndex(annotations);
-  }
-
-  getDecoration(position: LinePosition): LineDecoration {
-    const annotations = this.findOverlapping(createLineRange(position));
+  return (position) => {
+    const annotations = findAnnotations(createLineRange(position));
     const designations = annotations.filter(isDesignation);
     const startingAnnotations = annotations.filter(
       ({ range }) => compareLinePositions(range.start, position) === 0,
     );
+    const pageAnnotations = findAnnotations(createPageRange(position.page));
     return {
       annotations,
-      bars: designations.map((designation) => ({ designation, lane: this.getLane(designation) })),
-      laneCount: this.countLanes(position.page),
+      bars: designations.map((designation) => ({
+        color: designation.issueCode.color,
+        lane: getLane(designation),
+      })),
+      laneCount: 1 + Math.max(0, ...pageAnnotations.map(getLane)),
       tintColor: findNewest(designations)?.issueCode.color ?? null,
       isHighlighted: annotations.some(({ kind }) => kind === 'highlight'),
       isUnderlined: annotations.some(({ kind }) => kind === 'underline'),
@@ -82,17 +76,5 @@ export class AnnotationIndex {
           ({ issueCode, objections }) => issueCode.trialSet !== null && objections.length > 0,
         ),
     };
-  }
-
-  private getLane({ id }: Annotation): number {
-    return this.laneById.get(id) ?? 0;
-  }
-
-  private countLanes(page: number): number {
-    const wholePage = { start: { page, line: 0 }, end: { page, line: Infinity } };
-    return this.findOverlapping(wholePage).reduce(
-      (count, item) => Math.max(count, this.getLane(item) + 1),
-      1,
-    );
-  }
+  };
 }
