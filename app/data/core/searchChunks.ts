@@ -3,7 +3,7 @@ import type { TaggedPage } from '@/data/exchanges/tagLines';
 import type { LinePosition } from '@/data/ranges/lineRange';
 import { createYieldPoint } from './progress';
 import { foldLines } from './searchText';
-import type { SpeakerRole } from './speakers';
+import type { SpeakerRole } from '@/data/exchanges/speakers';
 import type { TextSpan, TranscriptLine } from './transcriptText';
 
 /** Every chunk but a transcript's last has at least this many words of its own. */

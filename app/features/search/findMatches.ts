@@ -2,7 +2,7 @@ import { escapeRegExp, sumBy } from 'es-toolkit';
 import { findFirstIndex } from '@/data/core/findFirstIndex';
 import type { ChunkLine } from '@/data/core/searchChunks';
 import { foldLine, isInsideWord, unfoldSpans } from '@/data/core/searchText';
-import { findSpeakerMark, type SpeakerRole } from '@/data/core/speakers';
+import { findSpeakerMark, type SpeakerRole } from '@/data/exchanges/speakers';
 import type { TextSpan } from '@/data/core/transcriptText';
 import { listTerms, type Clause, type ParsedQuery, type Term } from './parseQuery';
 

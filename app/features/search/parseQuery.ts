@@ -1,6 +1,6 @@
 import { UserFacingError } from '@/data/core/errors';
 import { foldText } from '@/data/core/searchText';
-import type { SpeakerRole } from '@/data/core/speakers';
+import type { SpeakerRole } from '@/data/exchanges/speakers';
 import { t } from '@/i18n';
 
 const MAX_QUERY_LENGTH = 1000;

@@ -4,7 +4,7 @@ import type { Outline } from '@/data/core/outline';
 import { createYieldPoint } from '@/data/core/progress';
 import { getScopeRanges, isRangeInScope } from '@/data/core/scope';
 import { isTokenCharacter } from '@/data/core/searchText';
-import { findSpeakerMark } from '@/data/core/speakers';
+import { findSpeakerMark } from '@/data/exchanges/speakers';
 import type { TextSpan } from '@/data/core/transcriptText';
 import type { SqlReader } from '@/data/database/Database';
 import { createLineRange, type LineRange } from '@/data/ranges/lineRange';

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { addTranscript } from '../../../test/helpers/fixtures';
 import { createTestData } from '../../../test/helpers/testData';
 import { formatCitation } from '@/data/ranges/lineRange';
-import { findSpeakerMark } from '@/data/core/speakers';
+import { findSpeakerMark } from '@/data/exchanges/speakers';
 import { getLineTag } from '@/data/exchanges/lineTags';
 import { listTranscripts } from '@/data/repositories/transcriptRepository';
 import {
