@@ -60,7 +60,8 @@ export async function checkTranscriptFile(
       return { question: structuredClone({ kind: 'firstPage', stretch: error.stretch }) };
     }
     if (!(error instanceof TranscriptRejectionError && error.reason === 'notUtf8')) throw error;
-    const preview = previewConversion(await data.files.fileSystem.readBytes(file.uri));
+    const bytes = await data.files.fileSystem.readBytes(file.uri);
+    const preview = await previewConversion(bytes, options.signal);
     return { question: structuredClone({ kind: 'convert', ...preview }) };
   }
 }

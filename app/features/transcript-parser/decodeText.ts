@@ -1,14 +1,14 @@
-import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { CancellationError } from '@/data/core/errors';
 import { createYieldPoint, type YieldPoint } from '@/data/core/progress';
+import { decodeInChunks, decodeLegacyText } from '@/data/files/decodeInChunks';
 import { TranscriptRejectionError } from './TranscriptRejectionError';
 
-// A device's TextDecoder is JavaScript, and takes up to 75 ms for this many bytes.
-const CHUNK_SIZE = 1024 * 1024;
 const SIGNATURE_LENGTH = 1024;
 // PDF allows bytes before its signature. The others are ZIP (DOCX), OLE (DOC) and RTF.
 const DOCUMENT_SIGNATURE = /%PDF-\d|^PK\x03\x04|^\xd0\xcf\x11\xe0|^(?:\xef\xbb\xbf)?\{\\rtf/;
 const NON_ASCII_CHARACTER = /[^\0-\x7f]/;
+// Hermes splits this many characters into rows in about 10 ms.
+const PREVIEW_CHUNK_LENGTH = 64 * 1024;
 const MAX_PREVIEW_ROW_COUNT = 20;
 const MAX_PREVIEW_ROW_LENGTH = 200;
 
@@ -21,14 +21,13 @@ export async function decodeText(
   bytes: Uint8Array,
   { convert = false, signal }: { convert?: boolean; signal?: AbortSignal } = {},
 ): Promise<string> {
-  if (convert) return convertText(bytes);
   assertNotDocument(bytes);
-  return requireNoNul(await decodeUtf8(bytes, createYieldPoint(signal)));
-}
-
-function convertText(bytes: Uint8Array): string {
-  assertNotDocument(bytes);
-  return requireNoNul(legacyHookDecode(bytes, 'windows-1252'));
+  const yieldIfDue = createYieldPoint(signal);
+  return requireNoNul(
+    await (convert
+      ? decodeLegacyText(bytes, 'windows-1252', yieldIfDue)
+      : decodeUtf8(bytes, yieldIfDue)),
+  );
 }
 
 function assertNotDocument(bytes: Uint8Array): void {
@@ -45,21 +44,16 @@ function requireNoNul(text: string): string {
   throw new TranscriptRejectionError('unknownEncoding', 'The decoded text contains NUL');
 }
 
-async function decodeUtf8(bytes: Uint8Array, yieldIfDue: YieldPoint): Promise<string> {
+function decodeUtf8(bytes: Uint8Array, yieldIfDue: YieldPoint): Promise<string> {
   const decoder = new TextDecoder('utf-8', { fatal: true });
-  let text = '';
-  for (let offset = 0; offset < bytes.length; offset += CHUNK_SIZE) {
-    const endOffset = offset + CHUNK_SIZE;
+  function decodeChunk(chunk: Uint8Array, options: TextDecodeOptions): string {
     try {
-      text += decoder.decode(bytes.subarray(offset, endOffset), {
-        stream: endOffset < bytes.length,
-      });
+      return decoder.decode(chunk, options);
     } catch {
       throw new TranscriptRejectionError('notUtf8', 'The bytes are not valid UTF-8');
     }
-    await yieldIfDue();
   }
-  return text;
+  return decodeInChunks(bytes, decodeChunk, yieldIfDue);
 }
 
 export interface ConversionPreview {
@@ -70,10 +64,23 @@ export interface ConversionPreview {
 }
 
 /** Returns the rows that `decodeText` with `convert` changes. */
-export function previewConversion(bytes: Uint8Array): ConversionPreview {
-  const rows = convertText(bytes)
-    .split(/[\r\n]+/)
-    .filter((row) => NON_ASCII_CHARACTER.test(row));
+export async function previewConversion(
+  bytes: Uint8Array,
+  signal?: AbortSignal,
+): Promise<ConversionPreview> {
+  const text = await decodeText(bytes, { convert: true, signal });
+  const yieldIfDue = createYieldPoint(signal);
+  const rowBreak = /[\r\n]/g;
+  const rows: string[] = [];
+  for (let offset = 0; offset < text.length;) {
+    rowBreak.lastIndex = offset + PREVIEW_CHUNK_LENGTH;
+    const endOffset = rowBreak.exec(text)?.index ?? text.length;
+    for (const row of text.slice(offset, endOffset).split(/[\r\n]+/)) {
+      if (NON_ASCII_CHARACTER.test(row)) rows.push(row);
+    }
+    offset = endOffset;
+    await yieldIfDue();
+  }
   return {
     affectedRowCount: rows.length,
     sampleRows: rows
@@ -94,7 +101,7 @@ export async function decodeWithConsent(
     return await decodeText(bytes);
   } catch (error) {
     if (!(error instanceof TranscriptRejectionError && error.reason === 'notUtf8')) throw error;
-    if (!(await confirmConversion(previewConversion(bytes)))) throw new CancellationError();
-    return convertText(bytes);
+    if (!(await confirmConversion(await previewConversion(bytes)))) throw new CancellationError();
+    return decodeText(bytes, { convert: true });
   }
 }

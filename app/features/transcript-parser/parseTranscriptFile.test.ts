@@ -376,9 +376,20 @@ describe('rejections', () => {
     expect((await decodeText(Buffer.from(`\ufeff${text}`))) === text).toBe(true);
   });
 
-  test('the conversion preview lists the rows with characters outside ASCII', () => {
+  test.each(['\n', '\r', '\r\n'])(
+    'the conversion preview counts each row that ends in %j once',
+    async (rowBreak) => {
+      const bytes = Buffer.from(
+        ` 1  Q.  R\xe9sum\xe9 or r\xe9sum\xe9?${rowBreak}`.repeat(20_000),
+        'latin1',
+      );
+      expect((await previewConversion(bytes)).affectedRowCount).toBe(20_000);
+    },
+  );
+
+  test('the conversion preview lists the rows with characters outside ASCII', async () => {
     expect(
-      previewConversion(Buffer.from(' 1  Q.  R\xe9sum\xe9?\r\n 2  A.  No.', 'latin1')),
+      await previewConversion(Buffer.from(' 1  Q.  R\xe9sum\xe9?\r\n 2  A.  No.', 'latin1')),
     ).toEqual({
       affectedRowCount: 1,
       sampleRows: ['1 Q. Résumé?'],
