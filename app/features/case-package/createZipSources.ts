@@ -1,6 +1,7 @@
 import { chunk, deburr } from 'es-toolkit';
 import type { Exhibit, Transcript } from '@/data/core/entities';
 import { throwIfCancelled } from '@/data/core/errors';
+import { forEachInBatches, PAGE_BATCH_SIZE } from '@/data/core/forEachInBatches';
 import { createYieldPoint } from '@/data/core/progress';
 import { readFileInChunks } from '@/data/files/readFileInChunks';
 import { getNumbering, getPages } from '@/data/repositories/transcriptTextRepository';
@@ -8,17 +9,15 @@ import type { OutputContext } from '@/features/testimony/quoteLines';
 import { formatTranscriptLabel } from '@/features/transcripts/transcriptLabels';
 import type { CaseContents } from './caseContents';
 import { encodeLists, encodeRows } from './encodeEntries';
-import { estimatePagesSize, estimateRecordsSize } from './estimatePackage';
-import { HISTORY_FILE_NAME, type PackageHistory } from './historySchema';
 import {
-  FORMAT_NAME,
-  FORMAT_VERSION,
-  MANIFEST_FILE_NAME,
-  type Manifest,
-  type ManifestTranscript,
-} from './manifestSchema';
+  estimatePagesSaving,
+  estimateRecordsSaving,
+  estimateSourceSaving,
+} from './estimatePackage';
+import { HISTORY_FILE_NAME, type PackageHistory } from './historySchema';
+import { FORMAT_NAME, FORMAT_VERSION, MANIFEST_FILE_NAME, type Manifest } from './manifestSchema';
 import { PackageError } from './PackageError';
-import { encodePage } from './pageCodec';
+import { createSourceCursor, encodePage } from './pageCodec';
 import { parseManifest } from './parseManifest';
 import { createRangeValidator } from './validateRanges';
 import type { ZipSource } from './writeZip';
@@ -81,15 +80,17 @@ export async function createZipSources(
   );
   const validateRanges = createRangeValidator(manifest);
 
-  async function encodePages(transcript: ManifestTranscript): Promise<Uint8Array> {
+  async function encodePages(transcript: (typeof transcripts)[number]): Promise<Uint8Array> {
     const yieldIfDue = createYieldPoint(signal);
     const numbering = await getNumbering(database, transcript.id);
     validateRanges(transcript, numbering);
-    const rows = [];
+    const source = await createSourceCursor(await readSourceFile(transcript), yieldIfDue);
+    const rows: string[] = [];
     for (const batch of chunk(numbering, PAGES_PER_QUERY)) {
       const pages = await getPages(database, transcript.id, batch[0]?.page, batch.at(-1)?.page);
-      rows.push(...pages.map(encodePage));
-      await yieldIfDue();
+      await forEachInBatches(pages, PAGE_BATCH_SIZE, yieldIfDue, (page) =>
+        rows.push(encodePage(page, source)),
+      );
     }
     return encodeRows(rows, yieldIfDue);
   }
@@ -102,37 +103,40 @@ export async function createZipSources(
     });
   }
 
+  function readSourceFile(transcript: Transcript): Promise<Uint8Array> {
+    return readStoredFile(transcript.filePath, formatTranscriptLabel(transcript));
+  }
+
   const recordSources = [
     {
       name: MANIFEST_FILE_NAME,
-      textSize: estimateRecordsSize(contents) / 2,
+      savedSize: estimateRecordsSaving(contents) / 2,
       readContent: () => encodeLists(manifest, createYieldPoint(signal)),
     },
     {
       name: HISTORY_FILE_NAME,
-      textSize: estimateRecordsSize(contents) / 2,
+      savedSize: estimateRecordsSaving(contents) / 2,
       readContent: () => encodeLists(history, createYieldPoint(signal)),
     },
   ];
   if (history.isReview) return recordSources;
+  // writeZip compresses from the start. Pages shrink most, and their size is the least certain.
   return [
     ...recordSources,
-    ...transcripts.flatMap((transcript) => [
-      {
-        name: transcript.sourceEntry,
-        textSize: transcript.fileSize,
-        readContent: () => readStoredFile(transcript.filePath, formatTranscriptLabel(transcript)),
-      },
-      {
-        name: transcript.pagesEntry,
-        textSize: estimatePagesSize(transcript),
-        readContent: () => encodePages(transcript),
-      },
-    ]),
+    ...transcripts.map((transcript) => ({
+      name: transcript.pagesEntry,
+      savedSize: estimatePagesSaving(transcript),
+      readContent: () => encodePages(transcript),
+    })),
+    ...transcripts.map((transcript) => ({
+      name: transcript.sourceEntry,
+      savedSize: estimateSourceSaving(transcript),
+      readContent: () => readSourceFile(transcript),
+    })),
     ...exhibits.map(({ entry, filePath, label }) => ({
       name: entry,
       // PDFs are compressed already.
-      textSize: 0,
+      savedSize: 0,
       readContent: () => readStoredFile(filePath, label),
     })),
   ];

@@ -59,10 +59,10 @@ test('entries have names that a recipient without the app can read', async () =>
   expect(Object.keys(zip.files)).toEqual([
     'case.json',
     'history.json',
-    'transcripts/001 J Doe 2026-03-03.txt',
     'pages/001 J Doe 2026-03-03.jsonl',
-    'transcripts/002 Nils Lindqvist 2026-03-18.txt',
     'pages/002 Nils Lindqvist 2026-03-18.jsonl',
+    'transcripts/001 J Doe 2026-03-03.txt',
+    'transcripts/002 Nils Lindqvist 2026-03-18.txt',
     'exhibits/001 Muller Q A 2.pdf',
     'exhibits/002 Exhibit 1 Lindqvist log.pdf',
     'exhibits/003 Exhibit 2 Lindqvist contract.pdf',

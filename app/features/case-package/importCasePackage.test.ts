@@ -102,8 +102,13 @@ test('a name of the maximum length is shortened for its number', async () => {
 });
 
 test('the pages come from the package, not from parsing the reporter’s file', async () => {
-  const editedBytes = await editPackage(bytes, ({ transcripts }, zip) => {
-    zip.file(transcripts[0].sourceEntry, 'A layout that no parser reads');
+  const editedBytes = await editPackage(bytes, async ({ transcripts: [{ sourceEntry }] }, zip) => {
+    const text = await zip.file(sourceEntry).async('string');
+    // No parser reads a file without line numbers. Every other byte keeps its offset.
+    zip.file(
+      sourceEntry,
+      text.replace(/^ *\d+/gm, (number) => ' '.repeat(number.length)),
+    );
   });
   const { id } = await importPackageBytes(recipient, editedBytes);
   const listPageHashes = ({ transcripts }) => transcripts.map(({ pages }) => pages);
@@ -184,6 +189,11 @@ describe('refuses, and stores nothing of,', () => {
       /“case.json” in the package is damaged/,
     ],
     [
+      'a changed word in a reporter’s file',
+      () => replaceEntryText('transcripts/001 J Doe 2026-03-03.txt', 'written', 'printed'),
+      /“transcripts\/001 .*” in the package is damaged/,
+    ],
+    [
       'a changed byte in an exhibit',
       () => Buffer.from(Buffer.from(bytes).toString('latin1').replace('%%EOF', '%%EOX'), 'latin1'),
       /“exhibits\/001 .*” in the package is damaged/,
@@ -229,6 +239,11 @@ describe('refuses, and stores nothing of,', () => {
       /2:1–1:2 lies outside/,
     ],
     ['a missing page', (json, zip) => editPages(json, zip, (rows) => rows.slice(0, -1)), /pages\//],
+    [
+      'a reporter’s file that ends before its spans',
+      ({ transcripts }, zip) => zip.file(transcripts[0].sourceEntry, 'Short'),
+      /› 0 › spans/,
+    ],
     ['pages out of order', (json, zip) => editPages(json, zip, (rows) => rows.reverse()), /› 1/],
     [
       'a line number above 30',

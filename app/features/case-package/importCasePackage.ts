@@ -11,6 +11,7 @@ import { createYieldPoint, type ProgressOptions } from '@/data/core/progress';
 import { countLines, type TranscriptPage } from '@/data/core/transcriptText';
 import type { SqlTransaction } from '@/data/database/Database';
 import type { DataContext } from '@/data/dataContext';
+import { readFileInChunks } from '@/data/files/readFileInChunks';
 import { writeFileInChunks } from '@/data/files/writeFileInChunks';
 import { createPageNumbering, hasPosition } from '@/data/ranges/pageNumbering';
 import { insertCase } from '@/data/repositories/caseRepository';
@@ -42,7 +43,8 @@ import { findUnusedCaseName } from './findUnusedCaseName';
 import { MANIFEST_FILE_NAME, type Manifest, type ManifestTranscript } from './manifestSchema';
 import type { CasePackage } from './openCasePackage';
 import { PackageError } from './PackageError';
-import { decodePage } from './pageCodec';
+import { assertWithinLimit } from './packageLimits';
+import { createSourceCursor, decodePage } from './pageCodec';
 import { regenerateIds } from './regenerateIds';
 import { createRangeValidator } from './validateRanges';
 
@@ -113,17 +115,22 @@ export async function unpackExhibit(
   throw new PackageError('exhibitNotPdf', `Entry ${entry} has no PDF header`, { name: label });
 }
 
-/** Decodes a transcript's pages entry, and checks it against the transcript's record. */
+/**
+ * Decodes a transcript's pages entry, and checks it against the transcript's record. Format version
+ * 1 has no spans, so it needs no `sourceBytes`.
+ */
 export async function decodeTranscriptPages(
   text: string,
   { pagesEntry, pageCount, lineCount }: ManifestTranscript,
   signal?: AbortSignal,
+  sourceBytes: Uint8Array = new Uint8Array(),
 ): Promise<TranscriptPage[]> {
   const yieldIfDue = createYieldPoint(signal);
+  const source = await createSourceCursor(sourceBytes, yieldIfDue);
   const pages: TranscriptPage[] = [];
   for (const row of text.trimEnd().split('\n')) {
     const location = `${pagesEntry} › ${pages.length}`;
-    const page = decodePage(row, location);
+    const page = decodePage(row, source, location);
     if (page.page <= (pages.at(-1)?.page ?? -1)) {
       throw new PackageError(
         'invalidData',
@@ -141,7 +148,7 @@ export async function decodeTranscriptPages(
   return pages;
 }
 
-/** `filePath` is the unpacked source file, from which the legends of format version 1 are read. */
+/** `filePath` is the unpacked source file, which has the spans, or the legends of format version 1. */
 export async function readTranscriptPages(
   job: ImportJob,
   transcript: ManifestTranscript,
@@ -151,10 +158,11 @@ export async function readTranscriptPages(
     transcript.pagesEntry,
     job.trackChunks(PAGES_COST_FACTOR),
   );
-  const pages = await decodeTranscriptPages(text, transcript, job.signal);
-  if (job.formatVersion > 1) return pages;
   const { files } = job.data;
-  return recoverLegends(pages, await files.fileSystem.readBytes(files.getUri(filePath)));
+  assertWithinLimit('jsonSize', job.archive.getSize(transcript.sourceEntry));
+  const sourceBytes = await readFileInChunks(files.fileSystem, files.getUri(filePath), job.signal);
+  const pages = await decodeTranscriptPages(text, transcript, job.signal, sourceBytes);
+  return job.formatVersion > 1 ? pages : recoverLegends(pages, sourceBytes);
 }
 
 async function insertTranscripts(

@@ -9,7 +9,7 @@ export const PACKAGE_LIMITS = {
   /** Only a target for compression. Mail servers commonly accept 25 MB, and base64 adds 37%. */
   emailSize: 18 * MEGABYTE,
   unpackedSize: 2000 * MEGABYTE,
-  /** For `case.json` and each transcript's pages, which are parsed in memory. */
+  /** For every text entry, since it is decoded in memory. */
   jsonSize: 64 * MEGABYTE,
   /** Exhibits, and two files for each transcript. */
   fileCount: 10_000,

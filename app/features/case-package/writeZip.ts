@@ -6,8 +6,8 @@ import { assertWithinLimit } from './packageLimits';
 
 export interface ZipSource {
   name: string;
-  /** The estimated size of a text entry, or 0 for content that compression does not shrink. */
-  textSize: number;
+  /** The estimated number of bytes that compressing the entry saves. With 0 it is always stored. */
+  savedSize: number;
   /** Called just before the entry is written, so that only one entry is in memory at a time. */
   readContent: () => Promise<Uint8Array>;
 }
@@ -34,7 +34,7 @@ function readDataDescriptor(name: string, bytes: Uint8Array): Checksum {
 /**
  * Passes a zip archive of `sources` and their checksums to `onChunk` in pieces, with the completed
  * fraction of the entries. It compresses the first entries, until they make up `compressedShare`
- * (0 to 1) of the text, and stores the others.
+ * (0 to 1) of the total `savedSize`, and stores the others.
  */
 export async function writeZip(
   sources: readonly ZipSource[],
@@ -44,7 +44,7 @@ export async function writeZip(
   const checksums: Checksum[] = [];
   const checksumsSource: ZipSource = {
     name: CHECKSUMS_FILE_NAME,
-    textSize: 1,
+    savedSize: 1,
     readContent: async () => new TextEncoder().encode(JSON.stringify(checksums, null, 2)),
   };
   const entries = [...sources, checksumsSource];
@@ -54,17 +54,17 @@ export async function writeZip(
     compressedShare <= MAX_SHARE_AT_FASTEST_LEVEL
       ? FASTEST_COMPRESSION_LEVEL
       : FULL_COMPRESSION_LEVEL;
-  let sizeToCompress = compressedShare * sumBy(entries, ({ textSize }) => textSize);
-  for (const { name, textSize, readContent } of entries) {
+  let sizeToSave = compressedShare * sumBy(entries, ({ savedSize }) => savedSize);
+  for (const { name, savedSize, readContent } of entries) {
     const content = new Promise<Uint8Array>((resolve) => {
       contentLoaders.set(name, async () => resolve(await readContent()));
     });
     zip.file(name, content, {
-      compression: textSize > 0 && sizeToCompress > 0 ? 'DEFLATE' : 'STORE',
+      compression: savedSize > 0 && sizeToSave > 0 ? 'DEFLATE' : 'STORE',
       compressionOptions: { level },
       createFolders: false,
     });
-    sizeToCompress -= textSize;
+    sizeToSave -= savedSize;
   }
   // With streamFiles, jszip emits an entry's header before it waits for the content.
   const stream = zip.generateInternalStream({ type: 'uint8array', streamFiles: true });
