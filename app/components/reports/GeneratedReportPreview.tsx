@@ -1,4 +1,4 @@
-import { useCallback, useEffect, type ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -14,7 +14,7 @@ import { useData, useServices } from '@/hooks/appContext';
 import { getFunctionId } from '@/hooks/queryClient';
 import { useTask } from '@/hooks/useTask';
 import { t } from '@/i18n';
-import { ReportFilePreview } from './ReportFilePreview';
+import { ReportFilePreview, useTemporaryFile } from './ReportFilePreview';
 
 type GenerationState =
   | { status: 'running'; percentage: number }
@@ -51,10 +51,7 @@ function useGeneratedReport(request: DocumentRequest): {
     },
   );
 
-  const fileUri = value?.status === 'finished' ? value.file?.uri : undefined;
-  useEffect(() => {
-    if (fileUri !== undefined) return () => void data.files.discardFile(fileUri);
-  }, [data, fileUri]);
+  useTemporaryFile(value?.status === 'finished' ? value.file : null);
 
   if (error !== undefined && !isRunning) return { state: { status: 'failed', error }, retry };
   return { state: value ?? { status: 'running', percentage: 0 }, retry };

@@ -45,7 +45,6 @@ const styles = StyleSheet.create({
   pages: {
     flex: 1,
     width: '100%',
-
     alignSelf: 'center',
     paddingHorizontal: SPACING.md,
     paddingTop: SPACING.md,

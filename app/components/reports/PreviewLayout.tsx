@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
 import { createStyles } from '@/design/theme';
 import { useSizeClass } from '@/design/useSizeClass';
 
@@ -28,9 +28,21 @@ export function PreviewLayout({ preview, children }: PreviewLayoutProps): ReactN
   );
 }
 
+/** Gives a vertical list at least `width`, and scrolls horizontally if the view is narrower. */
+export function WideContent({ width, children }: PropsWithChildren<{ width: number }>): ReactNode {
+  const styles = useStyles();
+  return (
+    <ScrollView horizontal style={styles.scrollView} contentContainerStyle={styles.content}>
+      <View style={[styles.content, { width }]}>{children}</View>
+    </ScrollView>
+  );
+}
+
 const useStyles = createStyles(({ colors }) => ({
   layout: { flex: 1, flexDirection: 'row' },
   onlyColumn: { flex: 1 },
   sidebar: { width: SIDEBAR_WIDTH, borderRightWidth: 1, borderRightColor: colors.border },
   pane: { flex: 1, backgroundColor: colors.surface },
+  scrollView: { flex: 1, backgroundColor: colors.background },
+  content: { flexGrow: 1 },
 }));

@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { FooterBar } from '@/components/ui/FooterBar';
 import type { SqlReader } from '@/data/database/Database';
 import { findReport } from '@/data/repositories/reportRepository';
 import { SPACING } from '@/design/tokens';
 import { useSizeClass } from '@/design/useSizeClass';
+import { formatFileSummary } from '@/features/outputs/outputNames';
 import type { ReportFile } from '@/features/reports/reportDocument';
 import { saveReport } from '@/features/reports/savedReports';
 import { useData } from '@/hooks/appContext';
@@ -11,9 +14,6 @@ import { useAction } from '@/hooks/useAction';
 import { useQuery, useQueryValue } from '@/hooks/useQuery';
 import { useToast } from '@/hooks/useToast';
 import { t } from '@/i18n';
-import { Button } from '@/components/ui/Button';
-import { FooterBar } from '@/components/ui/FooterBar';
-import { formatFileSummary } from './formatFileSummary';
 import { useReportExport } from './useReportExport';
 
 async function isReportSaved(sql: SqlReader, reportId: string | null): Promise<boolean> {

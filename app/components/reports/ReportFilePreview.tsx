@@ -4,21 +4,34 @@ import { useDialogs } from '@/components/overlays/useDialogs';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
+import { QueryView } from '@/components/ui/QueryView';
+import type { Report } from '@/data/core/report';
 import { createStyles } from '@/design/theme';
 import { SPACING, TOUCH_TARGET } from '@/design/tokens';
 import { formatOutputLegend } from '@/features/outputs/outputNames';
 import type { DocumentRequest } from '@/features/outputs/outputs';
 import { generateReport } from '@/features/reports/generateReport';
 import type { ReportFile } from '@/features/reports/reportDocument';
+import { openSavedReport } from '@/features/reports/savedReports';
 import { useData, useServices } from '@/hooks/appContext';
 import { useAction } from '@/hooks/useAction';
+import { useTask } from '@/hooks/useTask';
 import { t } from '@/i18n';
 import { PdfPreview } from './PdfPreview';
 import { ReportActionBar } from './ReportActionBar';
-import { WordPreview } from './WordPreview';
-import { WorkbookPreview } from './WorkbookPreview';
 import { TextPreview } from './TextPreview';
 import { describeRestrictedAmount } from './useReportExport';
+import { WordPreview } from './WordPreview';
+import { WorkbookPreview } from './WorkbookPreview';
+
+/** Deletes `file` when the component unmounts or passes another file. */
+export function useTemporaryFile(file: ReportFile | null | undefined): void {
+  const { files } = useData();
+  const uri = file?.uri;
+  useEffect(() => {
+    if (uri !== undefined) return () => void files.discardFile(uri);
+  }, [files, uri]);
+}
 
 function renderContent(file: ReportFile | null): ReactNode {
   if (!file) {
@@ -50,8 +63,8 @@ interface Redaction {
 }
 
 /**
- * Shows the file itself above Save, Share and Print, and offers to redact a generated PDF or Word file that has
- * restricted testimony.
+ * Shows `file` above Save, Share and Print, and offers to redact a generated PDF or Word file that
+ * has restricted testimony.
  */
 export function ReportFilePreview({
   file: sourceFile,
@@ -64,10 +77,7 @@ export function ReportFilePreview({
   const [redaction, setRedaction] = useState<Redaction | null>(null);
   const isRedacted = redaction !== null && redaction.sourceId === sourceFile?.id;
   const file = isRedacted ? redaction.file : sourceFile;
-  const redactedUri = redaction?.file?.uri;
-  useEffect(() => {
-    if (redactedUri !== undefined) return () => void data.files.discardFile(redactedUri);
-  }, [data, redactedUri]);
+  useTemporaryFile(redaction?.file);
 
   const canRedact =
     request !== undefined &&
@@ -114,6 +124,13 @@ export function ReportFilePreview({
       <ReportActionBar file={file} onRedact={canRedact ? redact : undefined} />
     </View>
   );
+}
+
+export function SavedReportPreview({ report: { id, title } }: { report: Report }): ReactNode {
+  const data = useData();
+  // `title` is in the key, so that Share uses the new name after a rename.
+  const fileQuery = useTask([id, title], () => openSavedReport(data, id));
+  return <QueryView query={fileQuery}>{(file) => <ReportFilePreview file={file} />}</QueryView>;
 }
 
 const useStyles = createStyles(({ colors }) => ({

@@ -1,23 +1,45 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useDialogs } from '@/components/overlays/useDialogs';
+import { Button } from '@/components/ui/Button';
+import { ButtonGroup } from '@/components/ui/ButtonGroup';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { FooterBar } from '@/components/ui/FooterBar';
+import { FormScrollView } from '@/components/ui/FormScrollView';
+import type { ListingFormat } from '@/data/core/entities';
 import { SPACING } from '@/design/tokens';
+import { LISTING_FORMATS, type DocumentRequest } from '@/features/outputs/outputs';
 import { generateReport } from '@/features/reports/generateReport';
-import type { DocumentRequest } from '@/features/outputs/outputs';
 import { useData, useServices } from '@/hooks/appContext';
 import { useAction } from '@/hooks/useAction';
 import { t } from '@/i18n';
 import { useAppNavigation } from '@/navigation/routes';
-import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { FooterBar } from '@/components/ui/FooterBar';
-import { FormScrollView } from '@/components/ui/FormScrollView';
-import { useDialogs } from '@/components/overlays/useDialogs';
 import { GeneratedReportPreview } from './GeneratedReportPreview';
 import { PreviewLayout, SIDEBAR_WIDTH, useHasPreviewPane } from './PreviewLayout';
 
+interface FormatSelectorProps {
+  value: ListingFormat;
+  onChange: (format: ListingFormat) => void;
+}
+
+export function FormatSelector({ value, onChange }: FormatSelectorProps): ReactNode {
+  const options = LISTING_FORMATS.map((format) => ({
+    value: format,
+    label: t(`reports.formats.${format}`),
+  }));
+  return (
+    <ButtonGroup
+      label={t('reports.form.format')}
+      options={options}
+      value={value}
+      onChange={onChange}
+    />
+  );
+}
+
 interface ReportWorkspaceProps {
   /**
-   * Must be memoized. A new object clears the preview, so that the file on show always matches
+   * Must be memoized. A new object clears the preview, so that the displayed file always matches
    * the form. Null disables Generate.
    */
   request: DocumentRequest | null;

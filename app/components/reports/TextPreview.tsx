@@ -1,15 +1,16 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { FONTS, SPACING, TYPOGRAPHY } from '@/design/tokens';
-import { readTextLines } from '@/features/reports/readTextLines';
-import { useData } from '@/hooks/appContext';
-import { useTask } from '@/hooks/useTask';
 import { AppText } from '@/components/ui/AppText';
 import { QueryView } from '@/components/ui/QueryView';
 import { useFontScale } from '@/components/ui/useFontScale';
-import { WideContent } from './WideContent';
+import { FONTS, SPACING, TYPOGRAPHY } from '@/design/tokens';
+import { readTextLines } from '@/features/reports/textFile';
+import { useData } from '@/hooks/appContext';
+import { useTask } from '@/hooks/useTask';
+import { WideContent } from './PreviewLayout';
 
+// Fits the 78 characters of a TXT report's row. A monospaced character is 0.6 em wide.
 const COLUMN_COUNT = 82;
 const CHARACTER_WIDTH = TYPOGRAPHY.caption.fontSize * 0.6;
 

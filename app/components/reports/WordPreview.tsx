@@ -4,9 +4,9 @@ import { Platform, StyleSheet, Text, View } from 'react-native';
 import { useFontScale } from '@/components/ui/useFontScale';
 import type { WordContent, WordParagraph, WordRow } from '@/data/core/wordContent';
 import { COLORS, SPACING } from '@/design/tokens';
-import { WideContent } from './WideContent';
+import { WideContent } from './PreviewLayout';
 
-// A narrower table is scrolled sideways.
+// If the columns would be narrower than this, the table scrolls horizontally.
 const MIN_COLUMN_WIDTH = 110;
 
 type Block = { kind: 'heading'; text: string } | { kind: 'header' | 'row'; row: WordRow };
@@ -46,7 +46,7 @@ function renderParagraphs(paragraphs: readonly WordParagraph[], isInTable: boole
 
 interface WordPreviewProps {
   content: WordContent;
-  /** What the header of each page says. */
+  /** The text of each page's header. */
   legend: string | null;
 }
 
@@ -103,7 +103,7 @@ export function WordPreview({ content, legend }: WordPreviewProps): ReactNode {
 }
 
 // A document is black on white in both themes.
-const { paper, text: ink, textSecondary: ruleColor } = COLORS.light;
+const { paper, text: textColor, textSecondary: ruleColor } = COLORS.light;
 
 const styles = StyleSheet.create({
   paper: { flex: 1, backgroundColor: paper },
@@ -112,7 +112,7 @@ const styles = StyleSheet.create({
     fontFamily: Platform.select({ ios: 'Times New Roman', default: 'serif' }),
     fontSize: 15,
     lineHeight: 20,
-    color: ink,
+    color: textColor,
   },
   bold: { fontWeight: 'bold' },
   italic: { fontStyle: 'italic' },

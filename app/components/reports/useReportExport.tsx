@@ -23,8 +23,8 @@ export function describeRestrictedAmount({ level, lineCount }: RestrictedAmount)
 }
 
 /**
- * Each asks before restricted or uncorrected testimony leaves, and offers `redact` if it is given.
- * Neither announces success: the system does not say whether the user went through with it.
+ * Both functions ask before exporting restricted or uncorrected testimony, and offer `redact` if it
+ * is given. Neither shows a toast, since the system does not report whether the user cancelled.
  */
 export function useReportExport(redact?: () => Promise<void>): ReportExport {
   const data = useData();

@@ -3,7 +3,11 @@ import type { ListingFormat, Transcript } from '@/data/core/entities';
 import { createYieldPoint, type ProgressOptions } from '@/data/core/progress';
 import type { LineRange } from '@/data/ranges/lineRange';
 import { formatListing } from '@/features/reports/listing/formatListing';
-import type { ListingEntry, ListingRemark } from '@/features/reports/listing/listing';
+import {
+  UNANNOTATED_ENTRY_FIELDS,
+  type ListingEntry,
+  type ListingRemark,
+} from '@/features/reports/listing/listing';
 import { loadReportScope } from '@/features/reports/loadReportScope';
 import type { ReportDocument } from '@/features/reports/reportDocument';
 import { loadQuotations, type Quotation } from '@/features/testimony/quotations';
@@ -104,23 +108,12 @@ async function createEntries(
     );
     const { lines, legend } = quotation as Quotation;
     entries.push({
+      ...UNANNOTATED_ENTRY_FIELDS,
       transcript,
       range,
       legend,
-      issueCode: null,
-      isFlagged: false,
-      notes: [],
-      flagRanges: [],
-      highlightRanges: [],
-      underlineRanges: [],
       remarks: entries.length === 0 ? remarks : remarks.slice(0, 1),
-      lines: lines.map((line) => ({
-        ...line,
-        matches: [],
-        isContext: false,
-        isHighlighted: false,
-        isUnderlined: false,
-      })),
+      lines,
       isTruncated: lines.length === MAX_QUOTED_LINE_COUNT,
     });
   }

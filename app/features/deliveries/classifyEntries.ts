@@ -57,7 +57,7 @@ export function createEntryClassifier(paths: readonly string[]): (path: string) 
     if (extension === 'zip') return 'zip';
     if (extension === 'pdf') {
       if (isExhibit(file, textStems)) return 'exhibit';
-      // Without a text file, the row of a PDF transcript offers the request for one.
+      // If the zip has no text file, a PDF transcript is listed, so that its row can suggest requesting one.
       return textFiles.length === 0 && /transcript|depo/.test(stem) ? 'transcript' : 'otherPdf';
     }
     if (!findUnsupportedFormat(name)) return 'otherFile';

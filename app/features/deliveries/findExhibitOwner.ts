@@ -60,22 +60,22 @@ function namesOtherWitness(prefix: string, transcript: DeliveredTranscript): boo
   return names.length > 0 && !names.some((name) => ownText.includes(name));
 }
 
-/** A transcript whose deponent is not read yet can be a namesake's, if its path has the surname. */
+/** Returns no match if a transcript without a `deponent` has the same surname in its path. */
 function findByWitness(
   text: string,
   transcripts: readonly DeliveredTranscript[],
 ): DeliveredTranscript[] {
   const named = findNamedTranscripts(text, transcripts);
-  const hasNamesake = transcripts.some(
+  const isAmbiguous = transcripts.some(
     ({ deponent, path }) =>
       deponent === '' && findNamedTranscripts(splitPath(path).stem, named).length > 0,
   );
-  return hasNamesake ? [] : named;
+  return isAmbiguous ? [] : named;
 }
 
 /**
- * Returns the id of the transcript to which a delivered exhibit belongs, if the zip's directories or
- * names leave exactly one. Exhibit numbers restart with each witness, so anything less is undefined.
+ * Returns the id of the transcript to which `exhibitPath` belongs, if the zip's directories or names
+ * match exactly one. Exhibit numbers restart with each witness, so otherwise it returns undefined.
  */
 export function findExhibitOwner(
   exhibitPath: string,

@@ -51,6 +51,10 @@ export function readZipDirectory(archive: Uint8Array): DeclaredEntry[] {
     }
     return entries;
   } catch (cause) {
-    throw new PackageError('damaged', 'A central directory offset is out of bounds', { cause });
+    throw new PackageError(
+      'damaged',
+      `A central directory offset exceeds archive.length ${archive.length}`,
+      { cause },
+    );
   }
 }

@@ -26,7 +26,7 @@ import { readZipDirectory } from './readZipDirectory';
 
 /** An entry of a reporter's zip. One that is not importable has neither `file` nor `error`. */
 export interface DeliveredFile {
-  /** Only ever displayed and compared: a temporary copy has a name of the app's own. */
+  /** Only displayed and compared. It is never used as a path in the file system. */
   path: string;
   role: EntryRole;
   file?: PickedFile;
@@ -53,7 +53,7 @@ function createDeliveryError(
   return new UserFacingError(message, t(`fileImport.delivery.errors.${reason}`, { replace }));
 }
 
-/** The messages of the shared zip reader speak of a case package. */
+/** Replaces a PackageError of the shared zip reader, whose user message refers to a case package. */
 function toDeliveryError(error: unknown): unknown {
   if (!(error instanceof PackageError)) return error;
   switch (error.reason) {
@@ -117,7 +117,10 @@ class EntryUnpacker {
     assertWithinLimit('unpackedSize', this.declaredSize);
     // jszip keeps only the last of the entries with one name.
     if (declaredEntries.filter(({ size }) => size > 0).length > fileCount) {
-      throw createDeliveryError('sameName', `The zip has only ${fileCount} distinct entry names`);
+      throw createDeliveryError(
+        'sameName',
+        `The zip has duplicate names: ${declaredEntries.length} entries, fileCount ${fileCount}`,
+      );
     }
   }
 

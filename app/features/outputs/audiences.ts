@@ -49,7 +49,7 @@ const TRANSCRIPT_FIELDS: FieldRules<Transcript> = {
   caseId: 'everyone',
   deponent: 'everyone',
   witnessId: 'everyone',
-  // The user may have combined the witness to be rid of this name.
+  // The user may have combined witnesses in order to stop using this name.
   filedName: { audiences: TEAM, getSubstitute: ({ deponent }) => deponent },
   citedName: 'everyone',
   examinations: 'everyone',
@@ -58,7 +58,7 @@ const TRANSCRIPT_FIELDS: FieldRules<Transcript> = {
   proceeding: 'everyone',
   briefExhibit: allowOnly(TEAM_AND_COURT, null),
   duplicateNumber: 'everyone',
-  // Lawyers rename a reporter's file to say what they think of it.
+  // A lawyer can have renamed the reporter's file with a private comment.
   sourceFileName: {
     audiences: TEAM,
     getSubstitute: ({ deponent, date }) => sanitizeFileName(`${deponent} ${date}.txt`),
@@ -208,49 +208,41 @@ const FIELD_RULES_BY_LIST: Record<
   lineTimes: { transcriptId: 'everyone', times: 'everyone' },
 };
 
-/** A field's version goes only where the field goes: it would show that a note was written. */
+/** Decides whether a field's version is exported. A withheld note's version would show that it exists. */
 export function isFieldDisclosed(list: ListName, field: string, audience: Audience): boolean {
   const rule = FIELD_RULES_BY_LIST[list]?.[field] ?? { audiences: TEAM };
   return rule === 'everyone' || rule.audiences.includes(audience);
 }
 
 /** Returns `records` with a substitute in each field that `audience` cannot receive. */
-function applyFieldRules<Entity, Item extends Entity>(
-  rules: FieldRules<Entity>,
+type Discloser<Entity> = <Item extends Entity>(
   records: readonly Item[],
   audience: Audience,
-): Item[] {
-  const withheldFields = Object.entries(
-    rules as Record<string, 'everyone' | FieldRule<Entity, unknown>>,
-  ).flatMap(([field, rule]) =>
-    rule === 'everyone' || rule.audiences.includes(audience) ? [] : { field, ...rule },
-  );
-  if (withheldFields.length === 0) return [...records];
-  return records.map((record) => {
-    const substitutes: Record<string, unknown> = {};
-    for (const { field, getSubstitute } of withheldFields)
-      substitutes[field] = getSubstitute(record);
-    return { ...record, ...substitutes };
-  });
+) => Item[];
+
+function createDiscloser<Entity>(rules: FieldRules<Entity>): Discloser<Entity> {
+  const entries = Object.entries(rules as Record<string, 'everyone' | FieldRule<Entity, unknown>>);
+  return (records, audience) => {
+    const withheldFields = entries.flatMap(([field, rule]) =>
+      rule === 'everyone' || rule.audiences.includes(audience) ? [] : { field, ...rule },
+    );
+    if (withheldFields.length === 0) return [...records];
+    return records.map((record) => {
+      const substitutes: Record<string, unknown> = {};
+      for (const { field, getSubstitute } of withheldFields)
+        substitutes[field] = getSubstitute(record);
+      return { ...record, ...substitutes };
+    });
+  };
 }
 
-export function discloseTranscripts<Item extends Transcript>(
-  transcripts: readonly Item[],
-  audience: Audience,
-): Item[] {
-  return applyFieldRules(TRANSCRIPT_FIELDS, transcripts, audience);
-}
-
-export function discloseWitnesses(witnesses: readonly Witness[], audience: Audience): Witness[] {
-  return applyFieldRules(WITNESS_FIELDS, witnesses, audience);
-}
-
-export function discloseExaminations(
-  examinations: readonly Examination[],
-  audience: Audience,
-): Examination[] {
-  return applyFieldRules(EXAMINATION_FIELDS, examinations, audience);
-}
+export const discloseTranscripts = createDiscloser(TRANSCRIPT_FIELDS);
+export const discloseWitnesses = createDiscloser(WITNESS_FIELDS);
+export const discloseExaminations = createDiscloser(EXAMINATION_FIELDS);
+export const discloseRestrictions = createDiscloser(RESTRICTION_FIELDS);
+export const discloseErrata = createDiscloser(ERRATUM_FIELDS);
+export const discloseMediaFiles = createDiscloser(MEDIA_FILE_FIELDS);
+export const discloseExhibits = createDiscloser(EXHIBIT_FIELDS);
 
 /** An expert receives no trial set: its ranges alone show what a party means to offer at trial. */
 export function discloseIssueCodes<Item extends IssueCode>(
@@ -260,7 +252,7 @@ export function discloseIssueCodes<Item extends IssueCode>(
   const allowedCodes = issueCodes.filter(({ trialSet }) =>
     (trialSet ? TEAM_AND_COURT : TEAM_AND_EXPERT).includes(audience),
   );
-  return applyFieldRules(ISSUE_CODE_FIELDS, allowedCodes, audience);
+  return createDiscloser(ISSUE_CODE_FIELDS)(allowedCodes, audience);
 }
 
 /** Keeps the designations of `disclosedCodes`, which come from discloseIssueCodes. */
@@ -271,27 +263,12 @@ export function discloseDesignations<Item extends Designation>(
 ): Item[] {
   const codeIds = new Set(disclosedCodes.map(({ id }) => id));
   const allowedDesignations = designations.filter(({ issueCodeId }) => codeIds.has(issueCodeId));
-  return applyFieldRules(DESIGNATION_FIELDS, allowedDesignations, audience);
+  return createDiscloser(DESIGNATION_FIELDS)(allowedDesignations, audience);
 }
 
 export function discloseMarkups(markups: readonly Markup[], audience: Audience): Markup[] {
   const allowedMarkups = markups.filter(({ kind }) => MARKUP_AUDIENCES[kind].includes(audience));
-  return applyFieldRules(MARKUP_FIELDS, allowedMarkups, audience);
-}
-
-export function discloseRestrictions(
-  restrictions: readonly Restriction[],
-  audience: Audience,
-): Restriction[] {
-  return applyFieldRules(RESTRICTION_FIELDS, restrictions, audience);
-}
-
-export function discloseErrata(errata: readonly Erratum[], audience: Audience): Erratum[] {
-  return applyFieldRules(ERRATUM_FIELDS, errata, audience);
-}
-
-export function discloseMediaFiles(files: readonly MediaFile[], audience: Audience): MediaFile[] {
-  return applyFieldRules(MEDIA_FILE_FIELDS, files, audience);
+  return createDiscloser(MARKUP_FIELDS)(allowedMarkups, audience);
 }
 
 export function discloseLineTimes(pages: readonly PageTimes[], audience: Audience): PageTimes[] {
@@ -299,13 +276,6 @@ export function discloseLineTimes(pages: readonly PageTimes[], audience: Audienc
     const allowedTimes = times.filter((time) => LINE_TIME_AUDIENCES[time[1]].includes(audience));
     return allowedTimes.length > 0 ? { transcriptId, page, times: allowedTimes } : [];
   });
-}
-
-export function discloseExhibits<Item extends Exhibit>(
-  exhibits: readonly Item[],
-  audience: Audience,
-): Item[] {
-  return applyFieldRules(EXHIBIT_FIELDS, exhibits, audience);
 }
 
 /** A folder's name and members both show how the lawyer has organized the case. */

@@ -1,5 +1,5 @@
 import { compact, maxBy, sumBy } from 'es-toolkit';
-import type { ReportDetails } from '@/data/core/report';
+import type { Report, ReportDetails } from '@/data/core/report';
 import type { RestrictionLevel } from '@/data/core/transcriptText';
 import { MAX_BASE_NAME_BYTES, sanitizeFileName } from '@/data/files/sanitizeFileName';
 import { t } from '@/i18n';
@@ -58,4 +58,14 @@ export function formatOutputFileName(
   }
   const title = characterLists.map((characters) => characters.join('')).join(NAME_SEPARATOR);
   return sanitizeFileName(`${formatOutputTitle({ title, hasWorkProduct })}.${extension}`);
+}
+
+/** `PDF · 12 pages`, or `Spreadsheet`. */
+export function formatFileSummary({
+  format,
+  pageCount,
+}: Pick<Report, 'format' | 'pageCount'>): string {
+  const formatName = t(`reports.formats.${format}`);
+  if (pageCount === null) return formatName;
+  return `${formatName} · ${t('common.pageCount', { count: pageCount })}`;
 }

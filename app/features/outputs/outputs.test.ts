@@ -29,36 +29,36 @@ import { searchTranscripts } from '@/features/search/searchTranscripts';
 import { createDefaultRequest } from '@/features/trial-designations/exports/buildTrialExport';
 import { buildOutput, OUTPUTS } from './outputs';
 
-// What identifies each private field in a file, and the outsiders who may receive it. This is
-// written out here, not derived from audiences.ts, so that a wrong allowlist fails the test.
+// The pattern that identifies each private field in a file, and who besides the team may receive it.
+// It is not derived from audiences.ts, so that a wrong allowlist fails the test.
 const MARKERS = {
-  sourceFileName: { pattern: /zfilename/i, outsiders: [] },
-  readingPosition: { pattern: /"lastPosition":\{/, outsiders: [] },
-  readingTime: { pattern: /2031-01-02/, outsiders: [] },
-  folderName: { pattern: /zfolder/i, outsiders: [] },
-  codeDescription: { pattern: /zcodedescription/i, outsiders: [] },
-  designationNote: { pattern: /zdesignationnote/i, outsiders: [] },
-  designationFlag: { pattern: /Flagged(?!")|"flagged":true/, outsiders: [] },
-  standaloneNote: { pattern: /zstandalonenote/i, outsiders: [] },
-  standaloneFlag: { pattern: /\b3:17\b|"kind":"flag"/, outsiders: [] },
-  highlightText: { pattern: /zhighlighttext/i, outsiders: [] },
-  formerObjection: { pattern: /zformerobjection/i, outsiders: [] },
-  formerResponse: { pattern: /zformerresponse/i, outsiders: [] },
-  setName: { pattern: /zsetname/i, outsiders: [] },
-  setDescription: { pattern: /zsetdescription/i, outsiders: [] },
-  setNote: { pattern: /zsetnote/i, outsiders: [] },
-  unservedSet: { pattern: /zunserved/i, outsiders: [] },
-  outlineTitle: { pattern: /zoutlinetitle/i, outsiders: [] },
-  outlineText: { pattern: /zoutlinetext/i, outsiders: [] },
-  codeName: { pattern: /zcodename/i, outsiders: ['expert'] },
-  exhibitLabel: { pattern: /zexhibit/i, outsiders: ['expert'] },
-  highlight: { pattern: /<mark>|Highlighted|\[H\]|"highlight"/, outsiders: ['expert'] },
-  underline: { pattern: /<u>|Underlined|\[U\]|"underline"/, outsiders: ['expert'] },
-  setRange: { pattern: /2:21|"page":2,"line":21/, outsiders: ['court'] },
-  partyName: { pattern: /zparty/i, outsiders: ['court'] },
-  objection: { pattern: /zobjection/i, outsiders: ['court'] },
-  response: { pattern: /zresponse/i, outsiders: ['court'] },
-  ruling: { pattern: /overruled/i, outsiders: ['court'] },
+  sourceFileName: { pattern: /zfilename/i, audiences: [] },
+  readingPosition: { pattern: /"lastPosition":\{/, audiences: [] },
+  readingTime: { pattern: /2031-01-02/, audiences: [] },
+  folderName: { pattern: /zfolder/i, audiences: [] },
+  codeDescription: { pattern: /zcodedescription/i, audiences: [] },
+  designationNote: { pattern: /zdesignationnote/i, audiences: [] },
+  designationFlag: { pattern: /Flagged(?!")|"flagged":true/, audiences: [] },
+  standaloneNote: { pattern: /zstandalonenote/i, audiences: [] },
+  standaloneFlag: { pattern: /\b3:17\b|"kind":"flag"/, audiences: [] },
+  highlightText: { pattern: /zhighlighttext/i, audiences: [] },
+  formerObjection: { pattern: /zformerobjection/i, audiences: [] },
+  formerResponse: { pattern: /zformerresponse/i, audiences: [] },
+  setName: { pattern: /zsetname/i, audiences: [] },
+  setDescription: { pattern: /zsetdescription/i, audiences: [] },
+  setNote: { pattern: /zsetnote/i, audiences: [] },
+  unservedSet: { pattern: /zunserved/i, audiences: [] },
+  outlineTitle: { pattern: /zoutlinetitle/i, audiences: [] },
+  outlineText: { pattern: /zoutlinetext/i, audiences: [] },
+  codeName: { pattern: /zcodename/i, audiences: ['expert'] },
+  exhibitLabel: { pattern: /zexhibit/i, audiences: ['expert'] },
+  highlight: { pattern: /<mark>|Highlighted|\[H\]|"highlight"/, audiences: ['expert'] },
+  underline: { pattern: /<u>|Underlined|\[U\]|"underline"/, audiences: ['expert'] },
+  setRange: { pattern: /2:21|"page":2,"line":21/, audiences: ['court'] },
+  partyName: { pattern: /zparty/i, audiences: ['court'] },
+  objection: { pattern: /zobjection/i, audiences: ['court'] },
+  response: { pattern: /zresponse/i, audiences: ['court'] },
+  ruling: { pattern: /overruled/i, audiences: ['court'] },
 };
 
 const VARIANTS = Object.entries(OUTPUTS).flatMap(([type, { formats, audiences }]) =>
@@ -256,7 +256,7 @@ test.each(
   ),
 )('$type as $format for $audience has no private marker (filter: $isFiltered)', async (variant) => {
   const { fileName, text, markerNames } = await shareOutput(variant);
-  const isLeak = (name) => !MARKERS[name].outsiders.includes(variant.audience);
+  const isLeak = (name) => !MARKERS[name].audiences.includes(variant.audience);
   expect(fileName.endsWith(`.${variant.format}`)).toBe(true);
   expect(markerNames.filter(isLeak)).toEqual([]);
   expect(text).not.toMatch(/with notes|work product/);
@@ -266,7 +266,7 @@ test.each(VARIANTS.filter(({ audience }) => audience === 'team'))(
   '$type as $format for the team is labeled exactly if it has a private marker',
   async (variant) => {
     const { fileName, parts, markerNames } = await shareOutput(variant);
-    const isPrivate = markerNames.some((name) => !MARKERS[name].outsiders.includes('expert'));
+    const isPrivate = markerNames.some((name) => !MARKERS[name].audiences.includes('expert'));
     const pages = selectPages(parts, variant.format);
     expect(fileName.endsWith(` (with notes).${variant.format}`)).toBe(isPrivate);
     expect(pages.map((page) => page.includes('Attorney work product'))).toEqual(

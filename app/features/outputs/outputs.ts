@@ -16,11 +16,10 @@ import { buildSearchReport, type SearchReportRequest } from '@/features/reports/
 import { buildSlide, type SlideRequest } from '@/features/reports/buildSlide';
 import { buildDesignationReport } from '@/features/reports/listing/buildDesignationReport';
 import { buildAnnotatedTranscript } from '@/features/reports/marked-transcript/buildAnnotatedTranscript';
-import type { ReportDocument } from '@/features/reports/reportDocument';
-import type { ReportRequest } from '@/features/reports/reportRequest';
+import type { ReportDocument, ReportRequest } from '@/features/reports/reportDocument';
 import { buildDigest } from '@/features/reports/word/buildDigest';
-import { TextRedactor } from '@/features/testimony/TextRedactor';
 import { OutputReader, type OutputContext } from '@/features/testimony/quoteLines';
+import { TextRedactor } from '@/features/testimony/TextRedactor';
 import {
   buildChartExport,
   buildMarkedTranscriptExport,
@@ -55,9 +54,9 @@ type BuiltOutput<Type extends OutputType> = Type extends PackageRequest['type']
   : ReportDocument | null;
 
 interface OutputDefinition<Type extends OutputType> {
-  /** With several, the request has a `format`. */
+  /** If there are several, the request has a `format`. */
   formats: readonly (ReportFormat | 'zip')[];
-  /** With several, the request has an `audience`. */
+  /** If there are several, the request has an `audience`. */
   audiences: readonly Audience[];
   build: (
     data: OutputContext,
@@ -66,7 +65,7 @@ interface OutputDefinition<Type extends OutputType> {
   ) => Promise<BuiltOutput<Type>>;
 }
 
-const LISTING_FORMATS = ['pdf', 'txt', 'xlsx'] as const;
+export const LISTING_FORMATS = ['pdf', 'txt', 'xlsx'] as const;
 
 /** Every file that the app makes from a case. outputs.test.ts checks each entry for leaks. */
 export const OUTPUTS: { [Type in OutputType]: OutputDefinition<Type> } = {

@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact, sumBy } from 'es-toolkit';
 import type { Transcript } from '@/data/core/entities';
 import { createYieldPoint } from '@/data/core/progress';
 import type { QuotedTranscript, ReportDetails, ReportType } from '@/data/core/report';
@@ -36,7 +36,7 @@ const CITATION_ONLY_TYPES: readonly ReportType[] = ['designationChart', 'rangeLi
 
 function sumAmounts(amounts: readonly RestrictedAmount[]): RestrictedAmount | null {
   const level = findStrictest(amounts)?.level;
-  const lineCount = amounts.reduce((sum, amount) => sum + amount.lineCount, 0);
+  const lineCount = sumBy(amounts, (amount) => amount.lineCount);
   return level ? { level, lineCount } : null;
 }
 

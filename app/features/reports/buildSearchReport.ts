@@ -1,7 +1,6 @@
 import { chunk, compact, groupBy, sumBy } from 'es-toolkit';
 import type { ListingFormat, Scope, Transcript } from '@/data/core/entities';
 import type { ProgressOptions } from '@/data/core/progress';
-import { t } from '@/i18n';
 import type { SearchHit } from '@/features/search/findHits';
 import { loadHitContexts, type ContextLine } from '@/features/search/loadHitContexts';
 import {
@@ -10,8 +9,13 @@ import {
   type OutputContext,
   type QuotedLines,
 } from '@/features/testimony/quoteLines';
+import { t } from '@/i18n';
 import { formatListing } from './listing/formatListing';
-import type { ListingEntry, ListingSection } from './listing/listing';
+import {
+  UNANNOTATED_ENTRY_FIELDS,
+  type ListingEntry,
+  type ListingSection,
+} from './listing/listing';
 import { formatTranscriptHeading, loadReportScope } from './loadReportScope';
 import type { ReportDocument } from './reportDocument';
 
@@ -28,6 +32,7 @@ export interface SearchReportRequest {
   hits: readonly SearchHit[];
 }
 
+// Limits the transcript pages that are in memory at once.
 const HITS_PER_READ = 200;
 
 function createEntry(
@@ -36,25 +41,10 @@ function createEntry(
   { lines, legend }: QuotedLines<ContextLine>,
 ): ListingEntry {
   return {
+    ...UNANNOTATED_ENTRY_FIELDS,
     transcript,
     range: hit.range,
-    issueCode: null,
-    isFlagged: false,
-    notes: [],
-    flagRanges: [],
-    highlightRanges: [],
-    underlineRanges: [],
-    lines: lines.map(({ page, line, text, tag, matches, isInHit, errata }) => ({
-      page,
-      line,
-      text,
-      tag,
-      matches,
-      errata,
-      isContext: !isInHit,
-      isHighlighted: false,
-      isUnderlined: false,
-    })),
+    lines: lines.map((line) => ({ ...line, isContext: !line.isInHit })),
     legend,
     isTruncated: false,
   };

@@ -3,9 +3,8 @@ import { UserFacingError } from '@/data/core/errors';
 import type { SqlReader } from '@/data/database/Database';
 import { formatCitation, type LineRange } from '@/data/ranges/lineRange';
 import { getTranscript } from '@/data/repositories/transcriptRepository';
-import type { Passage } from '@/features/outlines/outlineActions';
-import { t } from '@/i18n';
 import { formatBriefCitation } from '@/features/citations/formatBriefCitation';
+import type { Passage } from '@/features/outlines/outlineActions';
 import { formatErratum } from '@/features/testimony/errata';
 import {
   formatParagraph,
@@ -16,11 +15,11 @@ import {
 } from '@/features/testimony/quotations';
 import type { OutputContext } from '@/features/testimony/quoteLines';
 import { formatTranscriptTitle } from '@/features/transcripts/transcriptLabels';
+import { t } from '@/i18n';
 import type { PageSetup } from '@/platform/printer';
 import { loadReportScope } from './loadReportScope';
-import { SERIF_FONT } from './pdf/htmlDocument';
+import { getContentHeight, getContentWidth, SERIF_FONT } from './pdf/htmlDocument';
 import { renderErrata, renderLegend } from './pdf/htmlParts';
-import { getContentHeight, getContentWidth } from './pdf/pageSetups';
 import { estimateTextHeight, wrapText } from './pdf/textMetrics';
 import type { ReportDocument } from './reportDocument';
 
@@ -30,7 +29,7 @@ export interface SlideRequest extends Passage {
   secondPassage?: Passage;
 }
 
-/** All that a slide or the Show screen says about one passage. */
+/** The text that a slide or the Show screen displays for one passage. */
 export interface ShownPassage {
   title: string;
   citation: string;
@@ -43,6 +42,7 @@ const SLIDE_PAGE: PageSetup = {
   height: 540,
   margins: { top: 36, right: 54, bottom: 62, left: 54 },
 };
+// These three are in points. Type below MIN_FONT_SIZE cannot be read across a courtroom.
 const COLUMN_GAP = 40;
 const MIN_FONT_SIZE = 13;
 const MAX_FONT_SIZE = 38;
@@ -52,11 +52,11 @@ const PARAGRAPH_SPACING = 0.45;
 const MARK_WIDTH = 1.7;
 const ERRATUM_SIZE = 0.8;
 const LABEL_FONT_SIZES = { title: 19, legend: 11, citation: 15 };
-// The rules and paddings of a passage, and a margin for rounding, in points.
-const PASSAGE_CHROME_HEIGHT = 48;
-// No more can fit, so a longer range is refused without being read.
+// In points: the borders and paddings of a passage, and a margin for rounding.
+const PASSAGE_SPACING = 48;
+// A range over more pages cannot fit, so it is refused before its lines are loaded.
 const MAX_PAGE_SPAN = 10;
-const MAX_LETTER_MARK_LENGTH = 2;
+const MAX_LETTER_MARK_LENGTH = 'Q.'.length;
 
 const CSS = `
 .slide{display:flex}
@@ -102,7 +102,7 @@ function chooseFontSize(
     estimateTextHeight(title, LABEL_FONT_SIZES.title, columnWidth) +
     estimateTextHeight(quotation.legend?.text ?? '', LABEL_FONT_SIZES.legend, columnWidth) +
     estimateTextHeight(citation, LABEL_FONT_SIZES.citation, columnWidth);
-  const maxHeight = getContentHeight(SLIDE_PAGE) - PASSAGE_CHROME_HEIGHT - labelHeight;
+  const maxHeight = getContentHeight(SLIDE_PAGE) - PASSAGE_SPACING - labelHeight;
   let fittingSize: number | null = null;
   for (
     let size = MIN_FONT_SIZE;

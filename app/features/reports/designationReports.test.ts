@@ -42,7 +42,7 @@ test('orders by date, page and line, and never interleaves transcripts of one da
   ]);
 });
 
-test('groups by issue code name, with notes and flags that stand alone last', async () => {
+test('groups by issue code name, with standalone notes and flags last', async () => {
   const { data, caseId, transcriptId, issueCodeId, generate } = await createReportCase();
   const bias = await addIssueCode(data, caseId, { name: 'Bias' });
   await addMarkup(data, transcriptId, 'flag', '1:1');
@@ -53,7 +53,7 @@ test('groups by issue code name, with notes and flags that stand alone last', as
   expect(rows.map((row) => row.Start)).toEqual(['2:5', '1:5', '3:5', '1:1']);
 });
 
-test('a witness scope leaves out the other witnesses', async () => {
+test('a witness scope excludes the other witnesses', async () => {
   const { data, caseId, transcriptId, issueCodeId, generate } = await createReportCase();
   const other = await addTranscript(data, caseId, { deponent: 'Z. Roe' });
   await addDesignation(data, transcriptId, issueCodeId, '1:1');
@@ -64,7 +64,7 @@ test('a witness scope leaves out the other witnesses', async () => {
   expect(rows).toMatchObject([{ Deponent: 'Z. Roe', Start: '1:2' }]);
 });
 
-test('a Summary merges a note and a flag that stand alone on the same lines', async () => {
+test('a Summary merges a standalone note and flag on the same lines', async () => {
   const { data, transcriptId, generate } = await createReportCase();
   await addMarkup(data, transcriptId, 'flag', '2:1-2:2');
   await addMarkup(data, transcriptId, 'note', '2:1-2:2', 'Check the date');
@@ -181,19 +181,32 @@ describe.each(VARIANTS)('a %s report as %s', (type, format) => {
     return { ...reportCase, serialize };
   }
 
-  test('has notes only when they are switched on', async () => {
+  test('with notes switched on has the notes', async () => {
     const { serialize } = await createMarkedCase();
     expect(await serialize({ includeNotes: true })).toMatch(/secret one.*secret two/s);
+  });
+
+  test('with notes switched off has no note', async () => {
+    const { serialize } = await createMarkedCase();
     expect(await serialize({ includeNotes: false })).not.toContain('secret');
   });
 
-  test('with notes switched off has no flag and no work product label', async () => {
-    const { data, transcriptId, issueCodeId, build, serialize } = await createMarkedCase();
+  async function createFlaggedCase() {
+    const markedCase = await createMarkedCase();
+    const { data, transcriptId, issueCodeId } = markedCase;
     await addDesignation(data, transcriptId, issueCodeId, '2:1', { flagged: true });
     await addMarkup(data, transcriptId, 'flag', '1:2');
-    const report = await build({ type, format, includeNotes: false });
+    return markedCase;
+  }
+
+  test('with notes switched off has no flag', async () => {
+    const { serialize } = await createFlaggedCase();
     expect(await serialize({ includeNotes: false })).not.toContain('Flagged');
-    expect(report.details.hasWorkProduct).toBe(false);
+  });
+
+  test('with notes switched off is not work product', async () => {
+    const { build } = await createFlaggedCase();
+    expect((await build({ type, format, includeNotes: false })).details.hasWorkProduct).toBe(false);
   });
 
   test('with a trial set is work product although notes are switched off', async () => {
@@ -210,19 +223,23 @@ describe.each(VARIANTS)('a %s report as %s', (type, format) => {
     expect(details.subject).toBe('Whole case – Damages');
   });
 
-  test('has highlights and underlines only when they are switched on', async () => {
+  test('with markup switched on has highlights and underlines', async () => {
     const { serialize } = await createMarkedCase();
     expect(await serialize({ includeMarkup: true })).toMatch(
       type === 'annotated'
         ? /Underlined testimony.*"highlights":\["Q\./
         : /(<mark><b>|\[H\])Q\..*(<u><b>|\[U\])A\./s,
     );
+  });
+
+  test('with markup switched off has no highlight or underline', async () => {
+    const { serialize } = await createMarkedCase();
     expect(await serialize({ includeMarkup: false })).not.toMatch(
       /<mark>|<u>|\[[HU]\]|Underlined|"highlights":\["/,
     );
   });
 
-  test('with a filter has nothing of other codes, and no note that stands alone', async () => {
+  test('with a filter has nothing of other codes, and no standalone note', async () => {
     const { data, caseId, transcriptId, issueCodeId, serialize } = await createMarkedCase();
     const bias = await addIssueCode(data, caseId, { name: 'Bias' });
     await addDesignation(data, transcriptId, bias.id, '2:1', { note: 'secret four' });

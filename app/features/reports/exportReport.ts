@@ -8,13 +8,12 @@ import { formatOutputFileName, formatOutputLegend } from '@/features/outputs/out
 import { reviewDisclosure } from '@/features/outputs/reviewDisclosure';
 import type { Printer } from '@/platform/printer';
 import { writeDocument } from './generateReport';
-import { MONOSPACE_FONT } from './pdf/htmlDocument';
+import { MONOSPACE_FONT, PORTRAIT_PAGE } from './pdf/htmlDocument';
 import { layOutTables } from './pdf/layOutTables';
-import { PORTRAIT_PAGE } from './pdf/pageSetups';
 import { addLegendToPdf } from './pdf/pageStamp';
 import { printPdf } from './pdf/printPdf';
-import { readTextLines } from './readTextLines';
 import type { PdfContent, ReportContent, ReportFile } from './reportDocument';
+import { readTextLines } from './textFile';
 import { layOutWordContent } from './word/layOutWordContent';
 
 export const REPORT_MIME_TYPES: Record<ReportFormat, string> = {
@@ -25,6 +24,7 @@ export const REPORT_MIME_TYPES: Record<ReportFormat, string> = {
 };
 
 const LINE_HEIGHT = 12;
+// About four pages, so that no block exceeds a print batch.
 const LINES_PER_BLOCK = 200;
 
 /** Lays out a TXT report for printing. */

@@ -12,6 +12,7 @@ import { listTemporaryFiles } from '../../../test/helpers/testData';
 import { CancellationError } from '@/data/core/errors';
 import { updateTranscript } from '@/data/repositories/transcriptRepository';
 import { createDesignations } from '@/features/annotations/designationActions';
+import { PageCanvas } from './pdf/PageCanvas';
 
 const listWords = (prefix, count) => range(count).map((index) => `${prefix}${index}z`);
 
@@ -30,17 +31,13 @@ test('a long listing is printed in batches, with the case name and number on eve
   );
 });
 
-test('an annotated transcript is drawn without the web renderer, one page to a page', async () => {
+test('an annotated transcript is drawn without the web renderer, one PDF page for each transcript page', async () => {
   const caseName = 'Müller v. Иванов <A/B>';
   const { printer, generate } = await createReportCase({
     caseName,
     pages: buildPages({ pageCount: 103, firstPage: 509 }),
   });
-  const fractions = [];
-  const file = await generate(
-    { type: 'annotated' },
-    { onProgress: (value) => fractions.push(value) },
-  );
+  const file = await generate({ type: 'annotated' });
 
   const pages = inspectPdf(file.uri);
   expect(printer.renderedHtml).toEqual([]);
@@ -50,6 +47,12 @@ test('an annotated transcript is drawn without the web renderer, one page to a p
     expect(text).toMatch(new RegExp(`${caseName} ?Page ${index + 1} of 104$`));
     if (index > 0) expect(text).toContain(`Transcript page ${508 + index}`);
   });
+});
+
+test('the progress of an annotated transcript increases to 1', async () => {
+  const { generate } = await createReportCase();
+  const fractions = [];
+  await generate({ type: 'annotated' }, { onProgress: (value) => fractions.push(value) });
   expect(fractions).toEqual([...fractions].sort((first, second) => first - second));
   expect(fractions.at(-1)).toBe(1);
 });
@@ -146,7 +149,7 @@ test('an annotated transcript past the page limit is refused before printing', a
   expect(printer.renderedHtml).toEqual([]);
 });
 
-test('cancelling does not wait for a renderer that never answers', async () => {
+test('cancelling does not wait for a renderer that never responds', async () => {
   // The bundled fonts lack Hebrew, so the case name goes to the renderer.
   const { data, printer, generate } = await createReportCase({ caseName: 'כהן v. Acme' });
   const controller = new AbortController();
@@ -194,4 +197,33 @@ test('a spreadsheet whose stream fails leaves no file', async () => {
   });
   await expect(generate({ format: 'xlsx' })).rejects.toThrow('ENOSPC');
   expect(listTemporaryFiles(data)).toEqual([]);
+});
+
+describe('a speaker label that the witness quotes', () => {
+  const pages = buildPages({
+    textByPosition: {
+      '1:2': 'A.  The form says',
+      '1:3': 'WITNESS STATEMENT:  The valve was open.',
+    },
+  });
+
+  afterEach(() => jest.restoreAllMocks());
+
+  test('is not bold in a listing', async () => {
+    const { data, transcriptId, issueCodeId, printer, generate } = await createReportCase({
+      pages,
+    });
+    await addDesignation(data, transcriptId, issueCodeId, '1:2-1:3');
+    await generate({ type: 'detailed', format: 'pdf' });
+    expect(printer.renderedHtml.join().match(/<b>(?:A\.|WITNESS).*?<\/b>/g)).toEqual(['<b>A.</b>']);
+  });
+
+  test('is not bold in an annotated transcript', async () => {
+    const drawText = jest.spyOn(PageCanvas.prototype, 'drawText');
+    await (await createReportCase({ pages })).generate({ type: 'annotated' });
+    const texts = drawText.mock.calls.map(([text]) => text);
+    expect(texts).toEqual(
+      expect.arrayContaining(['A.', 'WITNESS STATEMENT:  The valve was open.']),
+    );
+  });
 });

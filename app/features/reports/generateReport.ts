@@ -1,6 +1,5 @@
-import { chunk } from 'es-toolkit';
 import { throwIfCancelled } from '@/data/core/errors';
-import { createYieldPoint, type ProgressOptions } from '@/data/core/progress';
+import type { ProgressOptions } from '@/data/core/progress';
 import type { DataContext } from '@/data/dataContext';
 import { writeFileInChunks } from '@/data/files/writeFileInChunks';
 import { formatOutputLegend } from '@/features/outputs/outputNames';
@@ -8,12 +7,12 @@ import { buildOutput, type DocumentRequest } from '@/features/outputs/outputs';
 import type { Printer } from '@/platform/printer';
 import { drawPdf, printPdf } from './pdf/printPdf';
 import type { ReportDocument, ReportFile } from './reportDocument';
+import { writeTextLines } from './textFile';
 import { writeWordFile } from './word/writeWordFile';
 import { writeWorkbook } from './workbook/writeWorkbook';
 
 // The share of the progress bar that reading and laying out the report takes.
 const BUILD_FRACTION = 0.15;
-const LINES_PER_WRITE = 2000;
 
 /**
  * Builds a report and writes it to a temporary file, which the caller discards. Returns null if
@@ -59,7 +58,7 @@ export async function generateReport(
 }
 
 /**
- * Writes a document to `uri`, with the legends that its details call for. Returns the
+ * Writes `content` to `uri`, with the legends of `details`. Returns the
  * page count of a PDF, and null for the other formats.
  */
 export async function writeDocument(
@@ -94,23 +93,4 @@ export async function writeDocument(
       return null;
     }
   }
-}
-
-// Trial presentation tools and most law offices run on Windows, so lines end in CRLF.
-async function writeTextLines(
-  data: DataContext,
-  uri: string,
-  lines: readonly string[],
-  { signal, onProgress }: ProgressOptions,
-): Promise<void> {
-  const yieldIfDue = createYieldPoint(signal);
-  const encoder = new TextEncoder();
-  const batches = chunk(lines, LINES_PER_WRITE);
-  await writeFileInChunks(data.files.fileSystem, uri, async (writeChunk) => {
-    for (const [batchIndex, batch] of batches.entries()) {
-      await writeChunk(encoder.encode(`${batch.join('\r\n')}\r\n`));
-      onProgress?.((batchIndex + 1) / batches.length);
-      await yieldIfDue();
-    }
-  });
 }

@@ -24,22 +24,21 @@ import {
 } from '@/features/outputs/audiences';
 import { loadQuoter, redactText } from '@/features/testimony/quoteLines';
 import { t } from '@/i18n';
-import type { ReportHeaderField } from './reportDocument';
-import type { ReportRequest } from './reportRequest';
+import type { ReportHeaderField, ReportRequest } from './reportDocument';
 
 /** `authorName` is null unless the report is for the team and the case has several authors. */
-export type Signed<Item> = Item & { authorName: string | null };
+export type WithAuthor<Item> = Item & { authorName: string | null };
 
-/** What a request's audience, filter and options let into a report. */
+/** The annotations that remain after a request's audience, filter and options are applied. */
 export interface Annotations {
-  designations: Signed<CodedDesignation>[];
-  notesAndFlags: Signed<MarkupAnnotation>[];
+  designations: WithAuthor<CodedDesignation>[];
+  notesAndFlags: WithAuthor<MarkupAnnotation>[];
   highlights: MarkupAnnotation[];
   underlines: MarkupAnnotation[];
 }
 
 export interface IssueCodeFilter {
-  /** The codes that pass, in name order. */
+  /** The codes that match the filter, in name order. */
   issueCodes: IssueCode[];
   isActive: boolean;
   headerField: ReportHeaderField;
@@ -67,7 +66,7 @@ export async function loadIssueCodeFilter(
   return { issueCodes, isActive, headerField, authorFields };
 }
 
-/** Names an active filter in the subject, and labels a report that names a trial set or an author in it. */
+/** Appends an active filter to `subject`. Sets `hasWorkProduct` if it names a trial set or an author. */
 export function addFilterDetails(
   details: ReportDetails,
   { isActive, issueCodes, headerField, authorFields }: IssueCodeFilter,
@@ -98,9 +97,9 @@ function intersectRanges(first: LineRange, second: LineRange): LineRange {
 
 /** Keeps the markups that overlap `designations`, and cuts highlights and underlines to their lines. */
 function limitToDesignations(
-  markups: readonly Signed<MarkupAnnotation>[],
+  markups: readonly WithAuthor<MarkupAnnotation>[],
   designations: readonly Designation[],
-): Signed<MarkupAnnotation>[] {
+): WithAuthor<MarkupAnnotation>[] {
   const designatedRanges = mergeOverlaps(designations.map(({ range }) => range));
   const findDesignated = createRangeIndex(designatedRanges.map((range) => ({ range })));
   return markups.flatMap((markup) => {
@@ -113,7 +112,7 @@ function limitToDesignations(
   });
 }
 
-/** The only place where a report reads annotations, so no format can print one that is withheld. */
+/** Every report reads annotations through this function, so no format can print a withheld one. */
 export async function loadAnnotations(
   sql: SqlReader,
   transcriptId: string,
@@ -135,7 +134,7 @@ export async function loadAnnotations(
   // Who works on a case can be privileged, so only the team sees names.
   const showsAuthors = audience === 'team' && authorIndex.authors.length > 1;
   const authorKey = (authorFields.length > 0 && request.authorKey) || null;
-  function discloseAnnotation(annotation: Annotation): Signed<Annotation> {
+  function discloseAnnotation(annotation: Annotation): WithAuthor<Annotation> {
     const { author, noteAuthor } = showsAuthors
       ? authorIndex.getAuthorship(annotation)
       : { author: null, noteAuthor: null };
@@ -155,7 +154,7 @@ export async function loadAnnotations(
   await yieldIfDue();
   const [designations, allMarkups] = partition(
     filterByAuthor(annotations, authorIndex, authorKey).map(discloseAnnotation),
-    (annotation): annotation is Signed<CodedDesignation> => isDesignation(annotation),
+    (annotation): annotation is WithAuthor<CodedDesignation> => isDesignation(annotation),
   );
   const markups = isActive ? limitToDesignations(allMarkups, designations) : allMarkups;
   const selectEmphasis = (kind: MarkupKind): MarkupAnnotation[] =>

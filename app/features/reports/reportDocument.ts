@@ -1,9 +1,35 @@
 import { format } from 'date-fns/format';
+import type { ListingFormat, Scope } from '@/data/core/entities';
 import type { Report, ReportDetails, Worksheet } from '@/data/core/report';
 import type { WordContent } from '@/data/core/wordContent';
+import type { Audience } from '@/features/outputs/audiences';
 import { t } from '@/i18n';
 import type { PageSetup } from '@/platform/printer';
 import type { DrawnPdf } from './pdf/DrawnPdf';
+
+/** The choices of the Reports form. */
+export interface ReportRequest {
+  caseId: string;
+  type: 'summary' | 'detailed' | 'annotated' | 'digest';
+  audience: Extract<Audience, 'team' | 'expert'>;
+  /** An annotated transcript is always a PDF, and a digest a Word file. */
+  format: ListingFormat;
+  scope: Scope;
+  /** Empty means every code. */
+  issueCodeIds: string[];
+  /** Limits a report for the team to one author's work. */
+  authorKey?: string | null;
+  /** The user's name, for a case with several authors. */
+  ownName?: string | null;
+  /** Highlights and underlines. */
+  includeMarkup: boolean;
+  /** Notes and flags. It is ignored for the audience `expert`, who receives neither. */
+  includeNotes: boolean;
+  /** Applies to Summary and Detailed. */
+  groupBy: 'transcript' | 'issueCode';
+  /** Applies to the annotated transcript. */
+  isCondensed: boolean;
+}
 
 /** One row of a title block, such as `Scope: Whole case`. */
 export interface ReportHeaderField {

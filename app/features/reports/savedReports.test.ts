@@ -95,7 +95,7 @@ test('an empty title is refused', async () => {
 });
 
 test.each([
-  ['txt', (bytes) => readText(bytes)],
+  ['txt', readText],
   ['pdf', (bytes) => readPdfPages(bytes)[0]],
   [
     'xlsx',
@@ -103,7 +103,7 @@ test.each([
       (await JSZip.loadAsync(bytes)).file('xl/worksheets/sheet1.xml').async('string'),
   ],
 ])(
-  'a private %s report that was saved without the legend gains it on export',
+  'a private %s report that was saved without the legend has it when exported',
   async (format, readContent) => {
     const { data, printer, generate } = await createCaseWithReport(format);
     const file = await generate({ format, includeNotes: false });

@@ -1,9 +1,12 @@
-import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { FormatSelector } from '@/components/reports/FormatSelector';
 import { GeneratedReportPreview } from '@/components/reports/GeneratedReportPreview';
-import { ReportFilePreview } from '@/components/reports/ReportFilePreview';
-import { SavedReportPreview } from '@/components/reports/SavedReportPreview';
+import {
+  ReportFilePreview,
+  SavedReportPreview,
+  useTemporaryFile,
+} from '@/components/reports/ReportFilePreview';
+import { FormatSelector } from '@/components/reports/ReportWorkspace';
 import { Header, type HeaderProps } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { formatCitation } from '@/data/ranges/lineRange';
@@ -11,7 +14,7 @@ import { createStyles } from '@/design/theme';
 import { SPACING } from '@/design/tokens';
 import { formatOutputTitle } from '@/features/outputs/outputNames';
 import { OUTPUTS } from '@/features/outputs/outputs';
-import { useData, useSettings } from '@/hooks/appContext';
+import { useSettings } from '@/hooks/appContext';
 import { t } from '@/i18n';
 import type { RouteParams, ScreenProps } from '@/navigation/routes';
 
@@ -57,20 +60,11 @@ function RequestPreview({ request, onClose }: RequestPreviewProps): ReactNode {
   );
 }
 
-/** Shows a file that the previous screen generated, and deletes it when the user leaves. */
-function TemporaryFilePreview({
-  file,
-  request,
-}: Extract<PreviewParams, { kind: 'generated' }>): ReactNode {
-  const { files } = useData();
-  useEffect(() => () => void (file && files.discardFile(file.uri)), [files, file]);
-  return <ReportFilePreview file={file} request={request} />;
-}
-
 export function ReportPreviewScreen({
   navigation,
   route: { params },
 }: ScreenProps<'ReportPreview'>): ReactNode {
+  useTemporaryFile(params.kind === 'generated' ? params.file : null);
   return (
     <Screen>
       <Header {...getTitles(params)} />
@@ -78,7 +72,9 @@ export function ReportPreviewScreen({
         <RequestPreview request={params.request} onClose={() => navigation.goBack()} />
       )}
       {params.kind === 'saved' && <SavedReportPreview report={params.report} />}
-      {params.kind === 'generated' && <TemporaryFilePreview {...params} />}
+      {params.kind === 'generated' && (
+        <ReportFilePreview file={params.file} request={params.request} />
+      )}
     </Screen>
   );
 }

@@ -89,7 +89,7 @@ test('on a tablet, the preview shares a renamed report under its new name', asyn
   expect(services.sharedFiles[0].name).toMatch(/Notice/);
 });
 
-test('on a tablet, a generated report is still there after a look at the saved ones', async () => {
+test('on a tablet, a generated report is kept while the Saved panel is shown', async () => {
   const { data } = await openReports(TABLET_SIZE);
   await pressControl('Generate');
   await screen.findByText(/Note: Key admission/);
@@ -167,12 +167,22 @@ test('an annotated transcript starts for an expert, without notes and flags', as
   expect(screen.getByRole('switch', { name: 'Notes and flags' })).not.toBeChecked();
 });
 
-test('a failed save shows the error and can be repeated', async () => {
+async function saveOnFullDisk() {
   const { services } = await openReports();
   await pressControl('Generate');
   services.isDiskFull = true;
   await pressControl('Save');
+  return services;
+}
+
+test('a failed save shows the error', async () => {
+  await saveOnFullDisk();
   expect(await screen.findByText(/out of storage space/)).toBeOnTheScreen();
+});
+
+test('a failed save can be retried', async () => {
+  const services = await saveOnFullDisk();
+  await screen.findByText(/out of storage space/);
   services.isDiskFull = false;
   await pressControl('Save');
   expect(await screen.findByRole('button', { name: 'Saved' })).toBeOnTheScreen();
@@ -180,7 +190,7 @@ test('a failed save shows the error and can be repeated', async () => {
 
 test('after the renderer fails, Retry gives a PDF that prints', async () => {
   const { services } = await openReports(TABLET_SIZE);
-  jest.spyOn(services.printer, 'printToFile').mockRejectedValueOnce(new Error('Renderer died'));
+  jest.spyOn(services.printer, 'printToFile').mockRejectedValueOnce(new Error('Renderer crashed'));
   await pressControl('PDF', 'radio');
   await pressControl('Generate');
   await pressControl('Retry');

@@ -6,13 +6,12 @@ import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { SPACING } from '@/design/tokens';
 import { useSizeClass } from '@/design/useSizeClass';
-import { loadReportsOverview } from '@/features/reports/loadReportsOverview';
 import { useQuery } from '@/hooks/useQuery';
 import { t } from '@/i18n';
 import type { ScreenProps } from '@/navigation/routes';
 import { NewReportPanel } from './components/NewReportPanel';
 import { SavedReportsPanel } from './components/SavedReportsPanel';
-import { useReportRequest } from './hooks/useReportRequest';
+import { loadReportsOverview, useReportRequest } from './hooks/useReportRequest';
 
 export function ReportsScreen({ route }: ScreenProps<'Reports'>): ReactNode {
   const { isCompact } = useSizeClass();

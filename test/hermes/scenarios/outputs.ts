@@ -3,7 +3,7 @@ import { selectContents } from '@/features/case-package/selectContents';
 import { formatOutputFileName } from '@/features/outputs/outputNames';
 import { createExportCopy, createPrintableCopy } from '@/features/reports/exportReport';
 import { generateReport } from '@/features/reports/generateReport';
-import type { ReportRequest } from '@/features/reports/reportRequest';
+import type { ReportRequest } from '@/features/reports/reportDocument';
 import type { ScenarioContext } from '../harness/scenario';
 import { addSampleCase } from '../sampleCase';
 

@@ -1,5 +1,5 @@
 import { generateReport } from '@/features/reports/generateReport';
-import type { ReportRequest } from '@/features/reports/reportRequest';
+import type { ReportRequest } from '@/features/reports/reportDocument';
 import type { ScenarioContext } from '../harness/scenario';
 import { addSampleCase } from '../sampleCase';
 

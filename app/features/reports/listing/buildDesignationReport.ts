@@ -1,6 +1,5 @@
 import { compact, groupBy } from 'es-toolkit';
 import { createYieldPoint, type ProgressOptions } from '@/data/core/progress';
-import { t } from '@/i18n';
 import {
   addFilterDetails,
   includesNotes,
@@ -9,9 +8,13 @@ import {
   type IssueCodeFilter,
 } from '@/features/reports/loadAnnotations';
 import { formatTranscriptHeading, loadReportScope } from '@/features/reports/loadReportScope';
-import type { ReportDocument, ReportHeaderField } from '@/features/reports/reportDocument';
-import type { ReportRequest } from '@/features/reports/reportRequest';
+import type {
+  ReportDocument,
+  ReportHeaderField,
+  ReportRequest,
+} from '@/features/reports/reportDocument';
 import type { OutputContext } from '@/features/testimony/quoteLines';
+import { t } from '@/i18n';
 import { createEntries } from './createEntries';
 import { formatListing } from './formatListing';
 import type { Listing, ListingEntry, ListingSection } from './listing';
@@ -70,7 +73,7 @@ export async function buildDesignationReport(
     const entries = await createEntries(database, transcript, annotations, {
       testimonyStyle,
       includeStandaloneNotes: request.type === 'summary',
-      // An entry without a code cannot match a filter.
+      // An entry without an issue code cannot match a filter.
       includeStandaloneEmphasis: !filter.isActive,
       yieldIfDue,
     });

@@ -1,22 +1,22 @@
 import { chunk, compact } from 'es-toolkit';
 import type { Transcript } from '@/data/core/entities';
-import { compareLineRanges, containsPosition, type LineRange } from '@/data/ranges/lineRange';
 import type { YieldPoint } from '@/data/core/progress';
 import type { SqlReader } from '@/data/database/Database';
 import { isContentRole } from '@/data/exchanges/lineTags';
-import type { TaggedLine } from '@/data/repositories/transcriptTextRepository';
+import { createRangeIndex } from '@/data/ranges/createRangeIndex';
+import { compareLineRanges, containsPosition, type LineRange } from '@/data/ranges/lineRange';
 import { mergeOverlaps } from '@/data/ranges/rangeAlgebra';
+import type { TaggedLine } from '@/data/repositories/transcriptTextRepository';
+import type { CodedDesignation, MarkupAnnotation } from '@/features/annotations/annotations';
+import type { Annotations, WithAuthor } from '@/features/reports/loadAnnotations';
 import { limitToOpeningPages } from '@/features/testimony/loadExcerpt';
 import { loadQuotations, type Quotation } from '@/features/testimony/quotations';
-import { createRangeIndex } from '@/data/ranges/createRangeIndex';
-import type { CodedDesignation, MarkupAnnotation } from '@/features/annotations/annotations';
-import type { Annotations, Signed } from '@/features/reports/loadAnnotations';
 import type { Listing, ListingEntry } from './listing';
 
 /** A designation, or markup outside the designations. */
 interface EntrySource {
   range: LineRange;
-  designation: Signed<CodedDesignation> | null;
+  designation: WithAuthor<CodedDesignation> | null;
   notesAndFlags: MarkupAnnotation[];
 }
 
@@ -31,9 +31,10 @@ interface EntryOptions {
 
 // In characters: about two rows of a Summary PDF.
 const MIN_EXCERPT_LENGTH = 130;
+// Limits the transcript pages that are in memory at once.
 const RANGES_PER_READ = 200;
-// Shared, since a large report has hundreds of thousands of lines.
-const EMPTY_LIST: never[] = [];
+// One array for all lines without errata, since a large report has hundreds of thousands of them.
+const NO_ERRATA: never[] = [];
 
 /** Returns the merged ranges of the highlights and underlines that no one designation contains. */
 function listUndesignatedEmphasis({
@@ -51,7 +52,7 @@ function listUndesignatedEmphasis({
   return mergeOverlaps(ranges.filter((range) => !isDesignated(range)));
 }
 
-/** A note or flag goes with each entry that it overlaps, and otherwise stands alone. */
+/** Adds each note or flag to every source that it overlaps, or else to a source of its own. */
 async function collectSources(
   annotations: Annotations,
   { includeStandaloneNotes, includeStandaloneEmphasis, yieldIfDue }: EntryOptions,
@@ -62,7 +63,7 @@ async function collectSources(
   const sources: EntrySource[] = [];
   async function addSource(
     range: LineRange,
-    designation: Signed<CodedDesignation> | null,
+    designation: WithAuthor<CodedDesignation> | null,
   ): Promise<void> {
     const overlappingMarkups = findNotesAndFlags(range);
     overlappingMarkups.forEach((markup) => standaloneMarkups.delete(markup));
@@ -122,7 +123,11 @@ export async function createEntries(
   const findHighlights = createRangeIndex(annotations.highlights);
   const findUnderlines = createRangeIndex(annotations.underlines);
 
-  function createEntry(source: EntrySource, quotation: Quotation, isCut: boolean): ListingEntry {
+  function createEntry(
+    source: EntrySource,
+    quotation: Quotation,
+    isTruncated: boolean,
+  ): ListingEntry {
     const { range, designation } = source;
     const highlightRanges = findHighlights(range).map((markup) => markup.range);
     const underlineRanges = findUnderlines(range).map((markup) => markup.range);
@@ -142,28 +147,28 @@ export async function createEntries(
         tag: line.tag,
         isHighlighted: highlightRanges.some((markupRange) => containsPosition(markupRange, line)),
         isUnderlined: underlineRanges.some((markupRange) => containsPosition(markupRange, line)),
-        matches: EMPTY_LIST,
-        isContext: false,
-        errata: line.errata.length > 0 ? line.errata : EMPTY_LIST,
+        errata: line.errata.length > 0 ? line.errata : NO_ERRATA,
       })),
       legend: quotation.legend,
-      isTruncated: isExcerpt && (isCut || range.end.page > range.start.page + 1),
+      isTruncated: isExcerpt && (isTruncated || range.end.page > range.start.page + 1),
     };
   }
 
   const entries: ListingEntry[] = [];
   for (const sources of chunk(await collectSources(annotations, options), RANGES_PER_READ)) {
     const ranges = sources.map(({ range }) => (isExcerpt ? limitToOpeningPages(range) : range));
-    const cutIndexes = new Set<number>();
+    const truncatedIndexes = new Set<number>();
     const quotations = await loadQuotations(sql, transcript.id, ranges, (lines, index) => {
       if (!isExcerpt) return lines;
       const contentLines = lines.filter(({ tag }) => isContentRole(tag.role));
       const excerptLines = takeExcerptLines(contentLines);
-      if (excerptLines.length < contentLines.length) cutIndexes.add(index);
+      if (excerptLines.length < contentLines.length) truncatedIndexes.add(index);
       return excerptLines;
     });
     for (const [index, source] of sources.entries()) {
-      entries.push(createEntry(source, quotations[index] as Quotation, cutIndexes.has(index)));
+      entries.push(
+        createEntry(source, quotations[index] as Quotation, truncatedIndexes.has(index)),
+      );
       await options.yieldIfDue();
     }
   }

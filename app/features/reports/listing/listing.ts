@@ -1,18 +1,19 @@
 import type { Erratum, IssueCode, Transcript } from '@/data/core/entities';
-import type { LinePosition, LineRange } from '@/data/ranges/lineRange';
-import type { LineTag } from '@/data/exchanges/lineTags';
 import type { ReportDetails } from '@/data/core/report';
 import type { PageLegend, TextSpan } from '@/data/core/transcriptText';
-import type { Emphasis } from '@/features/reports/pdf/htmlParts';
+import type { LineTag } from '@/data/exchanges/lineTags';
+import type { LinePosition, LineRange } from '@/data/ranges/lineRange';
 import type { ReportHeaderField } from '@/features/reports/reportDocument';
 
-export interface ListingLine extends LinePosition, Emphasis {
+export interface ListingLine extends LinePosition {
   text: string;
   tag: LineTag;
+  isHighlighted?: boolean;
+  isUnderlined?: boolean;
   /** The characters that a search matched, in order. */
-  matches: readonly TextSpan[];
+  matches?: readonly TextSpan[];
   /** True for the lines around a search hit. */
-  isContext: boolean;
+  isContext?: boolean;
   /** Printed below the line, or below the excerpt that has it. */
   errata: readonly Erratum[];
 }
@@ -45,6 +46,16 @@ export interface ListingEntry {
   /** True if `lines` stops before the end of `range`. */
   isTruncated: boolean;
 }
+
+/** The fields of a ListingEntry that has no annotation: a search hit or a checked citation. */
+export const UNANNOTATED_ENTRY_FIELDS = {
+  issueCode: null,
+  isFlagged: false,
+  notes: [],
+  flagRanges: [],
+  highlightRanges: [],
+  underlineRanges: [],
+} satisfies Partial<ListingEntry>;
 
 export interface ListingSection {
   title: string;

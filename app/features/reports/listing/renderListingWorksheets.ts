@@ -93,7 +93,7 @@ export async function renderListingWorksheets(
   }
   return [
     {
-      // The tab stays in view, wherever the reader scrolls.
+      // The work product legend is the tab's name, which is visible at any scroll position.
       name: details.hasWorkProduct ? t('reports.workProduct.legend') : details.title,
       titleRows: [],
       columns: columns.map(({ key, width }) => ({ header: t(`reports.sheet.${key}`), width })),

@@ -2,7 +2,6 @@ import { compact, sumBy } from 'es-toolkit';
 import { createYieldPoint, type ProgressOptions } from '@/data/core/progress';
 import { getScopeRanges } from '@/data/core/scope';
 import { getNumbering } from '@/data/repositories/transcriptTextRepository';
-import { t } from '@/i18n';
 import {
   addFilterDetails,
   loadAnnotations,
@@ -11,10 +10,10 @@ import {
 } from '@/features/reports/loadAnnotations';
 import { formatTranscriptHeading, loadReportScope } from '@/features/reports/loadReportScope';
 import { assertPageCountWithinLimit } from '@/features/reports/pdf/printPdf';
-import type { ReportDocument } from '@/features/reports/reportDocument';
-import type { ReportRequest } from '@/features/reports/reportRequest';
+import type { ReportDocument, ReportRequest } from '@/features/reports/reportDocument';
 import { loadQuotedPages } from '@/features/testimony/quotations';
 import type { OutputContext } from '@/features/testimony/quoteLines';
+import { t } from '@/i18n';
 import { layOutMarkedTranscripts } from './layOutMarkedTranscripts';
 import { listTouchedPages, type MarkedTranscript, type TranscriptMark } from './markedTranscript';
 
@@ -55,11 +54,8 @@ export async function buildAnnotatedTranscript(
   request: ReportRequest,
   { signal, onProgress }: ProgressOptions,
 ): Promise<ReportDocument | null> {
-  const {
-    details: scopeDetails,
-    scopeField,
-    transcripts,
-  } = await loadReportScope(database, request);
+  const scope = await loadReportScope(database, request);
+  const { scopeField, transcripts } = scope;
   const pageNumberSets: (Set<number> | undefined)[] = [];
   for (const transcript of transcripts) {
     const ranges = getScopeRanges(transcript, request.scope);
@@ -74,7 +70,7 @@ export async function buildAnnotatedTranscript(
 
   const yieldIfDue = createYieldPoint(signal);
   const filter = await loadIssueCodeFilter(database, request);
-  const details = addFilterDetails(scopeDetails, filter);
+  const details = addFilterDetails(scope.details, filter);
   const countByCodeId = new Map<string, number>();
   const markedTranscripts: MarkedTranscript[] = [];
   for (const [index, transcript] of transcripts.entries()) {
@@ -101,12 +97,8 @@ export async function buildAnnotatedTranscript(
     return count ? { color, label: name, detail: t('common.designationCount', { count }) } : [];
   });
   const { isCondensed } = request;
-  const contents = t(
-    isCondensed ? 'reports.counts.condensedPage' : 'reports.counts.transcriptPage',
-    {
-      count: pageCount,
-    },
-  );
+  const countKey = isCondensed ? 'condensedPage' : 'transcriptPage';
+  const contents = t(`reports.counts.${countKey}`, { count: pageCount });
   const headerFields = [
     scopeField,
     filter.headerField,

@@ -40,6 +40,7 @@ export interface PanelFactory {
   createAllPanels(page: QuotedPage): Panel[];
 }
 
+// The font size is chosen from this many evenly spaced pages, since measuring every line is slow.
 const SAMPLED_PAGE_COUNT = 20;
 
 function formatNote({ label, citation, text }: PanelNote): string {

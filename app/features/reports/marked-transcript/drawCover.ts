@@ -17,6 +17,13 @@ export interface Cover {
   transcripts: readonly MarkedTranscript[];
 }
 
+interface ParagraphOptions {
+  indent?: number;
+  maxWidth?: number;
+  /** Draws on the first row, before its text. */
+  decorate?: (rowWidth: number) => void;
+}
+
 const BODY_STYLE: TextStyle = { font: 'regular', size: 10.5, color: TEXT_COLOR };
 const SECONDARY_STYLE: TextStyle = { ...BODY_STYLE, color: SECONDARY_COLOR };
 const BOLD_STYLE: TextStyle = { ...BODY_STYLE, font: 'semibold' };
@@ -34,7 +41,6 @@ export async function drawCover(
   let canvas = pdf.createCanvas();
   let baseline = top;
 
-  /** `decorate` draws on the first row, before its text. */
   async function drawParagraph(
     text: string,
     style: TextStyle,
@@ -100,10 +106,4 @@ export async function drawCover(
     drawRule(0.5, RULE_COLOR);
   }
   await pdf.addPage(canvas);
-}
-
-interface ParagraphOptions {
-  indent?: number;
-  maxWidth?: number;
-  decorate?: (rowWidth: number) => void;
 }

@@ -17,7 +17,9 @@ import type { PanelLayout } from './panelLayouts';
 import { resolveNoteTops, SWATCH_INDENT, type PanelNote } from './panelNotes';
 import type { PanelRow } from './panelRows';
 
+// Light enough that the testimony on it keeps its contrast.
 const TINT_OPACITY = 0.12;
+// With more lanes than this, each bar becomes narrower.
 const MAX_LANE_COUNT_AT_FULL_WIDTH = 3;
 // The rest of a lane is the gap to the next bar.
 const BAR_WIDTH_FRACTION = 0.7;
@@ -25,7 +27,7 @@ const RULE_THICKNESS = 0.5;
 // In ems: the distance from the middle of a row down to its baseline.
 const BASELINE_OFFSET = 0.32;
 
-interface PlacedRow {
+interface PositionedRow {
   row: PanelRow;
   top: number;
   height: number;
@@ -39,6 +41,7 @@ export function drawHighlight(
   hasBorder = true,
 ): void {
   const { x, width, height } = text;
+  // The rectangle covers the font's ascenders and descenders, with 1 point on each side.
   const area = { x: x - 1, y: baseline - 0.86 * height, width: width + 2, height: 1.12 * height };
   canvas.fillRectangle(area, HIGHLIGHT_COLOR);
   if (hasBorder) canvas.drawOutline(area, HIGHLIGHT_BORDER_COLOR, 0.3);
@@ -60,6 +63,7 @@ export function drawSwatch(
   baseline: number,
   fontSize: number,
 ): void {
+  // About the height of a capital letter.
   const size = 0.72 * fontSize;
   canvas.fillRectangle({ x, y: baseline - size, width: size, height: size }, color);
 }
@@ -88,11 +92,11 @@ function drawLegend(canvas: PageCanvas, text: string, layout: PanelLayout, area:
 }
 
 /** Spreads the numbered lines over the height that the rows and the footer notes leave. */
-function placeRows(
+function positionRows(
   { rows, notes, rowHeight }: Panel,
   layout: PanelLayout,
   top: number,
-): PlacedRow[] {
+): PositionedRow[] {
   const notesHeight = layout.notePlacement === 'footer' ? sumBy(notes, (note) => note.height) : 0;
   const spareHeight = Math.max(0, layout.bodyHeight - notesHeight - rows.length * rowHeight);
   const lineCount = rows.filter((row) => row.kind === 'numbered').length;
@@ -113,7 +117,7 @@ function isRowInRange({ position }: PanelRow, range: LineRange): boolean {
 function drawBars(
   canvas: PageCanvas,
   { marks }: Panel,
-  placedRows: readonly PlacedRow[],
+  positionedRows: readonly PositionedRow[],
   layout: PanelLayout,
   left: number,
 ): void {
@@ -121,8 +125,8 @@ function drawBars(
   const laneWidth = layout.barsWidth / Math.max(lanes.length, MAX_LANE_COUNT_AT_FULL_WIDTH);
   const bars = lanes.flatMap((lane, laneIndex) =>
     lane.flatMap(({ range, color }) => {
-      const first = placedRows.find(({ row }) => isRowInRange(row, range));
-      const last = placedRows.findLast(({ row }) => isRowInRange(row, range));
+      const first = positionedRows.find(({ row }) => isRowInRange(row, range));
+      const last = positionedRows.findLast(({ row }) => isRowInRange(row, range));
       if (!first || !last || color === null) return [];
       return { color, laneIndex, y: first.top, height: last.top + last.height - first.top };
     }),
@@ -140,7 +144,7 @@ function drawBars(
 function drawRows(
   canvas: PageCanvas,
   panel: Panel,
-  placedRows: readonly PlacedRow[],
+  positionedRows: readonly PositionedRow[],
   layout: PanelLayout,
   textLeft: number,
 ): void {
@@ -152,7 +156,7 @@ function drawRows(
   const numberRight = textLeft - layout.numberWidth / 3;
   const spaceWidth = canvas.measureText(' ', textStyle);
 
-  for (const { row, top, height } of placedRows) {
+  for (const { row, top, height } of positionedRows) {
     const baseline = top + height / 2 + BASELINE_OFFSET * size;
     const isNumbered = row.kind === 'numbered';
     if (isNumbered) {
@@ -217,17 +221,17 @@ function drawNote(
 function drawNotes(
   canvas: PageCanvas,
   { notes }: Panel,
-  placedRows: readonly PlacedRow[],
+  positionedRows: readonly PositionedRow[],
   layout: PanelLayout,
   body: Rectangle,
 ): void {
   const isFooter = layout.notePlacement === 'footer';
   function getPreferredTop({ position }: PanelNote): number {
-    const placedRow = placedRows.find(
+    const positionedRow = positionedRows.find(
       ({ row }) => row.position && compareLinePositions(row.position, position) >= 0,
     );
-    if (isFooter || !placedRow) return body.height;
-    return placedRow.top - body.y + (placedRow.height - layout.noteRowHeight) / 2;
+    if (isFooter || !positionedRow) return body.height;
+    return positionedRow.top - body.y + (positionedRow.height - layout.noteRowHeight) / 2;
   }
   const tops = resolveNoteTops(notes, getPreferredTop, body.height).map((top) => body.y + top);
   if (isFooter && tops[0] !== undefined) {
@@ -247,11 +251,11 @@ export function drawPanel(
 ): void {
   const area = { ...frame, x: frame.x + layout.padding, width: frame.width - 2 * layout.padding };
   const body = { ...area, y: area.y + layout.headerHeight, height: layout.bodyHeight };
-  const placedRows = placeRows(panel, layout, body.y);
+  const positionedRows = positionRows(panel, layout, body.y);
   if (layout.isFramed) canvas.drawOutline(frame, RULE_COLOR, RULE_THICKNESS);
   drawHeader(canvas, panel, layout, area);
-  drawBars(canvas, panel, placedRows, layout, body.x);
-  drawRows(canvas, panel, placedRows, layout, body.x + layout.barsWidth + layout.numberWidth);
-  drawNotes(canvas, panel, placedRows, layout, body);
+  drawBars(canvas, panel, positionedRows, layout, body.x);
+  drawRows(canvas, panel, positionedRows, layout, body.x + layout.barsWidth + layout.numberWidth);
+  drawNotes(canvas, panel, positionedRows, layout, body);
   if (panel.legend) drawLegend(canvas, panel.legend.text, layout, area);
 }

@@ -1,9 +1,9 @@
-import type { Rectangle } from '@/features/reports/pdf/PageCanvas';
 import {
   getContentHeight,
   getContentWidth,
   WIDE_PORTRAIT_PAGE,
-} from '@/features/reports/pdf/pageSetups';
+} from '@/features/reports/pdf/htmlDocument';
+import type { Rectangle } from '@/features/reports/pdf/PageCanvas';
 import type { FontName } from '@/platform/printer';
 
 /** The geometry, in points, of a panel: the area that holds one transcript page. */
@@ -87,8 +87,8 @@ export const FILING_LAYOUT: PanelLayout = {
 const QUARTER_WIDTH = CONTENT_AREA.width / 2;
 const QUARTER_HEIGHT = CONTENT_AREA.height / 2;
 
-// Like reporters' own condensed transcripts it reads down each column, and has a proportional font,
-// which stays legible.
+// As in reporters' condensed transcripts, the pages run down each column. A proportional font is
+// more legible at this size.
 export const CONDENSED_LAYOUT: PanelLayout = {
   frames: [0, 1].flatMap((column) =>
     [0, 1].map((row) => ({

@@ -42,7 +42,7 @@ function measureNote(note: NoteContent, layout: PanelLayout, fonts: EmbeddedFont
   return { ...note, labelRows, hasCitationRow, textRows, height };
 }
 
-/** A bar that began on an earlier page is named again, so that no page relies on color. */
+/** Repeats the label of a colored mark that starts before `firstPosition`, so no page relies on color. */
 export function createNotes(
   marks: readonly TranscriptMark[],
   firstPosition: LinePosition,

@@ -22,7 +22,7 @@ export interface FittedRows {
 }
 
 const ROW_HEIGHT_IN_EMS = 1.15;
-// The few widest lines wrap, rather than shrink the type of the whole transcript.
+// The widest 2% of lines wrap, so that they do not reduce the font size of the whole transcript.
 const FITTED_LINE_FRACTION = 0.98;
 // Each attempt to fit a crowded page reduces the font size at least by this factor.
 const SHRINK_FACTOR = 0.95;
@@ -51,7 +51,7 @@ function expandTabs(text: string): string {
   );
 }
 
-/** A row that is too wide gives up indentation and wide gaps before it wraps. */
+/** If `text` exceeds `maxWidth`, removes indentation and runs of spaces before wrapping it. */
 function wrapRow(text: string, measureText: TextMeasurer, maxWidth: number): string[] {
   const excessWidth = measureText(text) - maxWidth;
   if (excessWidth <= 0) return [text];

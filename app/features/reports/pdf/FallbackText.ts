@@ -3,8 +3,7 @@ import { chunk, escape } from 'es-toolkit';
 import type { YieldPoint } from '@/data/core/progress';
 import type { PageSetup } from '@/platform/printer';
 import type { TextStyle } from './EmbeddedFont';
-import { renderHtmlDocument } from './htmlDocument';
-import { LANDSCAPE_PAGE } from './pageSetups';
+import { LANDSCAPE_PAGE, renderHtmlDocument } from './htmlDocument';
 import { PARSED_OBJECTS_PER_TICK } from './PdfMerger';
 
 /** Renders an HTML document through the platform's printer, and returns the PDF. */

@@ -13,7 +13,7 @@ import { t } from '@/i18n';
 import type { PageSetup } from '@/platform/printer';
 import { createLegendStamper, createPageStamper, type PageStamper } from './pageStamp';
 
-// pdf-lib yields to the event loop after this many objects.
+// pdf-lib yields to the event loop after this many objects. Its defaults block too long without a JIT.
 export const PARSED_OBJECTS_PER_TICK = 10;
 const WRITTEN_OBJECTS_PER_TICK = 15;
 
@@ -79,7 +79,10 @@ export class PdfMerger {
 
   async finish(hasPageNumbers: boolean): Promise<{ bytes: Uint8Array; pageCount: number }> {
     const pageCount = this.pages.length;
-    if (!this.stampPage || pageCount === 0) throw new Error('The printer returned no pages');
+    if (!this.stampPage || pageCount === 0)
+      throw new Error(
+        `Expected a stamp page and content from the printer, found pageCount ${pageCount}`,
+      );
     const stampLegend = this.legend ? await createLegendStamper(this.target, this.legend) : null;
     for (const [pageIndex, page] of this.pages.entries()) {
       stampLegend?.(page);

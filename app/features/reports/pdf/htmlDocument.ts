@@ -1,5 +1,30 @@
 import type { PageSetup } from '@/platform/printer';
-import { getContentWidth } from './pageSetups';
+
+// US Letter. The bottom margin holds the stamp with the case name and the page number.
+export const PORTRAIT_PAGE: PageSetup = {
+  width: 612,
+  height: 792,
+  margins: { top: 54, right: 54, bottom: 62, left: 54 },
+};
+
+export const WIDE_PORTRAIT_PAGE: PageSetup = {
+  ...PORTRAIT_PAGE,
+  margins: { top: 42, right: 40, bottom: 62, left: 40 },
+};
+
+export const LANDSCAPE_PAGE: PageSetup = {
+  width: 792,
+  height: 612,
+  margins: { top: 46, right: 48, bottom: 62, left: 48 },
+};
+
+export function getContentWidth({ width, margins }: PageSetup): number {
+  return width - margins.left - margins.right;
+}
+
+export function getContentHeight({ height, margins }: PageSetup): number {
+  return height - margins.top - margins.bottom;
+}
 
 // System fonts only: Android starts printing without waiting for a font to load.
 const SANS_FONT = 'Helvetica,Arial,Roboto,sans-serif';
@@ -13,8 +38,8 @@ export const RULE_COLOR = '#c9cdd3';
 export const HIGHLIGHT_COLOR = '#ffe680';
 export const HIGHLIGHT_BORDER_COLOR = '#b89400';
 
-// iOS can drop backgrounds and some readers print in black and white, so a highlight also has a
-// border, and a swatch is nothing but a border.
+// iOS can omit backgrounds and some users print in black and white, so a highlight also has an
+// outline, and a swatch is drawn as a border.
 const BASE_CSS = `
 *{box-sizing:border-box;-webkit-print-color-adjust:exact;print-color-adjust:exact}
 html{-webkit-text-size-adjust:100%}
@@ -40,7 +65,7 @@ u{text-decoration-thickness:.9pt;text-underline-offset:1.6pt;text-decoration-ski
 `;
 
 /**
- * The content security policy keeps the renderer off the network. The fixed body width makes WebKit,
+ * The content security policy blocks all network requests. The fixed body width makes WebKit,
  * which otherwise prints CSS points about 7% larger than Chromium, shrink the page to the same scale.
  */
 export function renderHtmlDocument(pageSetup: PageSetup, css: string, bodyHtml: string): string {

@@ -1,8 +1,7 @@
 import { escape, sumBy } from 'es-toolkit';
-import type { ReportDetails } from '@/data/core/report';
 import type { Erratum } from '@/data/core/entities';
+import type { ReportDetails } from '@/data/core/report';
 import type { PageLegend } from '@/data/core/transcriptText';
-import { findTestimonyMarkEnd, type LineTag } from '@/data/exchanges/lineTags';
 import { formatOutputTitle } from '@/features/outputs/outputNames';
 import {
   appendDateField,
@@ -11,7 +10,7 @@ import {
 } from '@/features/reports/reportDocument';
 import { formatErratum } from '@/features/testimony/errata';
 import type { PageSetup } from '@/platform/printer';
-import { getContentWidth } from './pageSetups';
+import { getContentWidth } from './htmlDocument';
 import { estimateTextHeight } from './textMetrics';
 
 // These mirror the `.title-block` and `.field` rules in htmlDocument.ts, in points.
@@ -21,17 +20,6 @@ const TITLE_SPACING = 25;
 const FIELD_FONT_SIZE = 9.5;
 const FIELD_LABEL_WIDTH = 76;
 const FIELD_SPACING = 3;
-
-export function renderSwatch(color: string): string {
-  return `<span class="swatch" style="color:${escape(color)}"></span>`;
-}
-
-/** Escapes a line of testimony, and sets the `Q.` or `A.` that opens it in bold. */
-export function renderTestimony(text: string, tag: LineTag): string {
-  const markEnd = findTestimonyMarkEnd(text, tag);
-  if (markEnd === 0) return escape(text);
-  return `<b>${escape(text.slice(0, markEnd))}</b>${escape(text.slice(markEnd))}`;
-}
 
 export function renderLegend(legend: PageLegend | null): string {
   return legend ? `<p class="restriction">${escape(legend.text)}</p>` : '';
@@ -43,17 +31,7 @@ export function renderErrata(errata: readonly Erratum[]): string {
     .join('');
 }
 
-export interface Emphasis {
-  isHighlighted: boolean;
-  isUnderlined: boolean;
-}
-
-export function renderEmphasis(html: string, { isHighlighted, isUnderlined }: Emphasis): string {
-  const underlinedHtml = isUnderlined ? `<u>${html}</u>` : html;
-  return isHighlighted ? `<mark>${underlinedHtml}</mark>` : underlinedHtml;
-}
-
-/** The case, the title, `headerFields` and the date. Its height errs on the high side. */
+/** Returns a block with the case name, title, `headerFields` and date. Its height is an upper bound. */
 export function createTitleBlock(
   details: ReportDetails,
   headerFields: readonly ReportHeaderField[],

@@ -4,9 +4,14 @@ import type { ReportDetails, Worksheet, WorksheetCell } from '@/data/core/report
 import type { PdfBlock, PdfContent, ReportHeaderField } from '@/features/reports/reportDocument';
 import { formatCell } from '@/features/reports/workbook/formatCell';
 import { t } from '@/i18n';
-import { RULE_COLOR, SERIF_FONT } from './htmlDocument';
+import {
+  getContentHeight,
+  getContentWidth,
+  LANDSCAPE_PAGE,
+  RULE_COLOR,
+  SERIF_FONT,
+} from './htmlDocument';
 import { createTitleBlock } from './htmlParts';
-import { getContentHeight, getContentWidth, LANDSCAPE_PAGE } from './pageSetups';
 import { estimateTextHeight, wrapText } from './textMetrics';
 
 // WebKit neither repeats <thead> on later pages nor keeps a <tr> on one page. So this module wraps
@@ -20,7 +25,7 @@ const CELL_PADDING = 3.75;
 const ROW_SPACING = 2 * CELL_PADDING + 0.75;
 const TITLE_FONT_SIZE = 11.5;
 const TABLE_MARGIN = 12;
-// The reserve absorbs two lines that the renderer wraps although they were estimated to fit.
+// Two lines stay free, in case the renderer wraps lines that were estimated to fit.
 const PAGE_HEIGHT = getContentHeight(LANDSCAPE_PAGE) - 2 * LINE_HEIGHT;
 // A row with more lines is split, which avoids leaving over a third of a page empty before it.
 const MAX_UNBROKEN_LINE_COUNT = 14;

@@ -13,8 +13,7 @@ import {
 } from '@cantoo/pdf-lib';
 import { escape } from 'es-toolkit';
 import type { PageSetup } from '@/platform/printer';
-import { SECONDARY_COLOR } from './htmlDocument';
-import { getContentWidth } from './pageSetups';
+import { getContentWidth, SECONDARY_COLOR } from './htmlDocument';
 
 // From the bottom edge of the page.
 const NAME_TOP = 46;

@@ -3,12 +3,11 @@ import { rejectOnCancellation, UserFacingError } from '@/data/core/errors';
 import { createYieldPoint, type ProgressOptions, type YieldPoint } from '@/data/core/progress';
 import type { ReportDetails } from '@/data/core/report';
 import type { FileStore } from '@/data/files/FileStore';
+import type { DrawnPdfContent, PdfBlock, PdfContent } from '@/features/reports/reportDocument';
 import { t } from '@/i18n';
 import type { PageSetup, Printer } from '@/platform/printer';
-import type { DrawnPdfContent, PdfBlock, PdfContent } from '@/features/reports/reportDocument';
 import { DrawnPdf } from './DrawnPdf';
-import { renderHtmlDocument } from './htmlDocument';
-import { getContentHeight } from './pageSetups';
+import { getContentHeight, renderHtmlDocument } from './htmlDocument';
 import { renderStampPage } from './pageStamp';
 import { PdfMerger } from './PdfMerger';
 

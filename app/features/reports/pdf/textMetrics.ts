@@ -5,7 +5,7 @@ type FontKind = 'monospace' | 'sans';
 /** Returns the width of one row of text, in ems. */
 export type TextMeasurer = (text: string) => number;
 
-// Widths are in ems. They err on the wide side, since fonts differ a little between platforms.
+// Widths are in ems. They are upper estimates, since fonts differ a little between platforms.
 const MONOSPACE_WIDTH = 0.605;
 const SANS_TOLERANCE = 1.03;
 // Bold Georgia, the widest font of a heading, is up to this much wider than Helvetica.
@@ -13,6 +13,7 @@ const BOLD_SERIF_TOLERANCE = 1.15;
 const MAX_LINE_HEIGHT = 1.35;
 const FALLBACK_GLYPH_WIDTH = 1.05;
 const EMOJI_WIDTH = 1.4;
+// Scripts up to this code point are about as wide as Latin. Later ones, such as CJK, are full width.
 const LAST_NARROW_CODE_POINT = 0x10ff;
 const NARROW_PUNCTUATION = /[\u2010-\u2027]/;
 
@@ -82,11 +83,4 @@ function wrapParagraph(paragraph: string, getWidth: TextMeasurer, maxWidth: numb
 export function estimateTextHeight(text: string, fontSize: number, maxWidth: number): number {
   const rows = wrapText(text, 'sans', maxWidth / fontSize / BOLD_SERIF_TOLERANCE);
   return rows.length * fontSize * MAX_LINE_HEIGHT;
-}
-
-/** A cheap estimate of the rows that `text` wraps to, for sizing print batches. */
-export function estimateRowCount(text: string, charactersPerRow: number): number {
-  return text
-    .split('\n')
-    .reduce((rowCount, row) => rowCount + Math.max(1, Math.ceil(row.length / charactersPerRow)), 0);
 }

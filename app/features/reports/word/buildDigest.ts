@@ -10,8 +10,7 @@ import {
   loadIssueCodeFilter,
 } from '@/features/reports/loadAnnotations';
 import { formatTranscriptHeading, loadReportScope } from '@/features/reports/loadReportScope';
-import type { ReportDocument } from '@/features/reports/reportDocument';
-import type { ReportRequest } from '@/features/reports/reportRequest';
+import type { ReportDocument, ReportRequest } from '@/features/reports/reportDocument';
 import type { OutputContext } from '@/features/testimony/quoteLines';
 import { loadTestimonyStatus } from '@/features/testimony/TestimonyStatus';
 import { t } from '@/i18n';

@@ -38,12 +38,12 @@ const NO_RULE = { style: BorderStyle.NIL };
 // XML 1.0 forbids control characters and unpaired surrogates, and Word refuses a file with one.
 const INVALID_XML_CHARACTERS = /[^\t\n\u0020-\ud7ff\ue000-\ufffd\u{10000}-\u{10ffff}]/gu;
 
-function cleanText(text: string): string {
+function sanitizeText(text: string): string {
   return text.replace(/\r\n?|[\v\f\u0085\u2028\u2029]/g, '\n').replace(INVALID_XML_CHARACTERS, '');
 }
 
 function createRuns(text: string): TextRun[] {
-  return cleanText(text)
+  return sanitizeText(text)
     .split('\n')
     .map((line, index) => new TextRun({ text: line, break: index === 0 ? undefined : 1 }));
 }
@@ -54,7 +54,7 @@ function createParagraph(
   keepNext?: true,
 ): Paragraph {
   const { style, text, mark, number } = paragraph;
-  const markRuns = mark ? [new TextRun({ text: `${cleanText(mark)} `, style: 'Speaker' })] : [];
+  const markRuns = mark ? [new TextRun({ text: `${sanitizeText(mark)} `, style: 'Speaker' })] : [];
   return new Paragraph({
     style: STYLE_IDS[style][context],
     keepNext,
@@ -63,7 +63,7 @@ function createParagraph(
   });
 }
 
-/** A quotation's last paragraph stays on the page of the citation below it. */
+/** Sets `keepNext` on a paragraph before a citation, so that both are on one page. */
 function createProse(paragraphs: readonly WordParagraph[]): Paragraph[] {
   return paragraphs.map((paragraph, index) =>
     createParagraph(paragraph, 'prose', paragraphs[index + 1]?.style === 'citation' || undefined),
@@ -200,7 +200,7 @@ export function createWordDocument(
   };
   const orientation = content.isLandscape ? PageOrientation.LANDSCAPE : PageOrientation.PORTRAIT;
   const margin = { top: INCH, right: INCH, bottom: INCH, left: INCH };
-  // One paragraph each, so that deleting the work product legend leaves a restriction's in place.
+  // One paragraph each, so that deleting the work product legend keeps the restriction legend.
   const headers = (legends.length > 0 ? legends : ['']).map(
     (legend) => new Paragraph({ style: 'Header', children: createRuns(legend) }),
   );
@@ -209,7 +209,7 @@ export function createWordDocument(
     children: [new TextRun({ children: [PageNumber.CURRENT] })],
   });
   return new Document({
-    title: cleanText(content.title),
+    title: sanitizeText(content.title),
     creator: 'Pageline',
     lastModifiedBy: 'Pageline',
     styles: STYLES,

@@ -2,10 +2,9 @@ import { compact, escape, sumBy } from 'es-toolkit';
 import { createYieldPoint } from '@/data/core/progress';
 import type { ReportDetails } from '@/data/core/report';
 import type { WordContent, WordParagraph } from '@/data/core/wordContent';
-import { SERIF_FONT } from '@/features/reports/pdf/htmlDocument';
+import { getContentWidth, PORTRAIT_PAGE, SERIF_FONT } from '@/features/reports/pdf/htmlDocument';
 import { createTitleBlock } from '@/features/reports/pdf/htmlParts';
 import { layOutTables } from '@/features/reports/pdf/layOutTables';
-import { getContentWidth, PORTRAIT_PAGE } from '@/features/reports/pdf/pageSetups';
 import { estimateTextHeight } from '@/features/reports/pdf/textMetrics';
 import type { PdfBlock, PdfContent } from '@/features/reports/reportDocument';
 

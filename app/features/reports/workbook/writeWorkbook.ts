@@ -33,7 +33,7 @@ function createEmptyWorksheet({ titleRows, columns }: Worksheet, rowCount: numbe
 
 /** Excel limits a name's length and characters, and ignores letter case when comparing names. */
 function createWorksheetName(requestedName: string, usedNames: readonly string[]): string {
-  // SheetJS writes the name unescaped into the filter's range, so quotes and markup go too.
+  // SheetJS writes the name unescaped into the filter's range, so quotes and markup are also removed.
   const safeName =
     requestedName
       .replaceAll("'", '’')

@@ -1,18 +1,17 @@
 import { FlashList } from '@shopify/flash-list';
 import { format } from 'date-fns/format';
 import { useState, type ReactNode } from 'react';
+import { PreviewLayout, useHasPreviewPane } from '@/components/reports/PreviewLayout';
+import { SavedReportPreview } from '@/components/reports/ReportFilePreview';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import type { IconName } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
-import { formatFileSummary } from '@/components/reports/formatFileSummary';
-import { PreviewLayout, useHasPreviewPane } from '@/components/reports/PreviewLayout';
-import { SavedReportPreview } from '@/components/reports/SavedReportPreview';
 import type { ReportFormat } from '@/data/core/entities';
 import type { Report } from '@/data/core/report';
-import { formatOutputTitle } from '@/features/outputs/outputNames';
+import { formatFileSummary, formatOutputTitle } from '@/features/outputs/outputNames';
 import { t } from '@/i18n';
 import { useAppNavigation } from '@/navigation/routes';
 import { useSavedReportActions } from '@/screens/reports/hooks/useSavedReportActions';
@@ -24,6 +23,7 @@ const FORMAT_ICONS: Record<ReportFormat, IconName> = {
   docx: 'document-text-outline',
 };
 
+// Enough for the longest title, so that the work product suffix at its end is never truncated.
 const MAX_TITLE_LINE_COUNT = 8;
 
 interface SavedReportsPanelProps {
@@ -64,7 +64,6 @@ export function SavedReportsPanel({ reports, onCreateReport }: SavedReportsPanel
         renderItem={({ item: report }) => (
           <ListRow
             title={formatOutputTitle(report)}
-            // The title ends in the work product suffix.
             titleLineCount={MAX_TITLE_LINE_COUNT}
             subtitle={report.subject}
             leading={<IconTile icon={FORMAT_ICONS[report.format]} />}
