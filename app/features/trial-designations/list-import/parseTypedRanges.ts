@@ -2,8 +2,8 @@ import { UserFacingError } from '@/data/core/errors';
 import { formatCitation, type LineRange } from '@/data/ranges/lineRange';
 import type { PageNumbering } from '@/data/ranges/pageNumbering';
 import { t } from '@/i18n';
-import { normalizeListText } from '@/features/trial-designations/list-parser/normalizeListText';
 import { parseEntries } from '@/features/trial-designations/list-parser/parseEntries';
+import { normalizeListText } from '@/features/trial-designations/list-parser/splitRows';
 import { checkRange } from './checkRange';
 
 /** Parses the ranges typed into a field, or throws if any is unclear or not in the transcript. */

@@ -26,7 +26,7 @@ function formatTitle(text: string): string {
 
 /**
  * Groups entries under their headings. Text that could name another witness ends a section, and a
- * section has a transcript only if its headings leave no doubt.
+ * section has a transcript only if its headings match exactly one.
  */
 export class SectionBuilder {
   private readonly sections: ListSection[] = [];
@@ -39,11 +39,12 @@ export class SectionBuilder {
   private rowHeading: SectionHeading | null = null;
   /** The previous heading, if no entry has followed it. */
   private adjacentHeading: Heading | null = null;
+  /** True once a row label has named a witness, so that later labels are read as names too. */
   private hasRowWitnesses = false;
   /** The section of the last entry; null when a heading has followed it. */
   private section: ListSection | null = null;
-  private lastSectionKey: string | null = null;
-  private lastSection: ListSection | null = null;
+  /** The section that was opened last, which an identical heading continues. */
+  private lastOpened: { key: string; section: ListSection } | null = null;
 
   constructor(transcripts: readonly Transcript[]) {
     this.witnesses = new WitnessIndex(transcripts);
@@ -61,13 +62,13 @@ export class SectionBuilder {
     return hasName(this.parseHeading(text));
   }
 
-  /** True if `text` names a witness of the case, or says that it names a witness. */
+  /** True if `text` names a witness of the case, or introduces any witness: `Deposition of Roe`. */
   namesWitness(text: string): boolean {
     const heading = this.parseHeading(text);
     return heading.introducesWitness || this.witnesses.findByName(heading).length > 0;
   }
 
-  /** True also for a sentence with another witness's surname, and for a name that the case may lack. */
+  /** As `namesWitness`, and true for an unknown name or a sentence with another witness's surname. */
   mayNameWitness(text: string): boolean {
     if (QUOTED_TESTIMONY.test(text)) return false;
     const heading = this.parseHeading(text);
@@ -81,7 +82,7 @@ export class SectionBuilder {
     );
   }
 
-  /** True also for a volume or a date without other words. */
+  /** As `mayNameWitness`, and true for a volume or a date without other words. */
   mayNameTranscript(text: string): boolean {
     const { nameWords, volume, date } = this.parseHeading(text);
     return nameWords.length === 0 ? volume !== null || date !== null : this.mayNameWitness(text);
@@ -106,12 +107,12 @@ export class SectionBuilder {
       isWitness || isGenericSurname || heading.nameWords.length > 0
         ? this.startWitness(heading, text)
         : this.addDetail(heading, text);
-    if (this.heading.nameTitle !== previousTitle) this.lastSectionKey = null;
+    if (this.heading.nameTitle !== previousTitle) this.lastOpened = null;
     this.adjacentHeading = heading;
     this.section = null;
   }
 
-  /** Applies a name, volume or date that stands beside the ranges of one row to that row. */
+  /** Applies a name, volume or date beside the ranges of one row to that row. */
   addRowLabel(text: string): void {
     const { heading, witnesses } = this;
     const label = this.parseHeading(text);
@@ -131,7 +132,7 @@ export class SectionBuilder {
     const isExplicit = label.introducesWitness || label.volume !== null || label.date !== null;
     const namedTranscripts = witnesses.findByName(label);
     if (!isExplicit && namedTranscripts.length === 0 && !this.hasRowWitnesses) {
-      // It may be a topic, and a section for each topic would each need a transcript.
+      // `text` may be a topic. With one section for each topic, the user would assign them all.
       this.endSection();
       return;
     }
@@ -146,7 +147,7 @@ export class SectionBuilder {
     this.section = null;
   }
 
-  /** The rows after a row label can belong to that label or to the heading. */
+  /** Ends the section after a row label, since the next rows can belong to it or to the heading. */
   endRow(): void {
     if (!this.rowHeading) return;
     this.rowHeading = null;
@@ -154,7 +155,7 @@ export class SectionBuilder {
     this.endSection();
   }
 
-  /** Leaves the transcript of the following entries to the user, until a heading names one. */
+  /** Assigns no transcript to the following entries, until a heading names one. */
   endSection(): void {
     if (this.heading.isUncertain) return;
     this.heading = { ...this.heading, isUncertain: true };
@@ -216,9 +217,8 @@ export class SectionBuilder {
     const { nameTitle, detailTitles, volume, date, isUncertain } = heading;
     const title = [nameTitle, ...detailTitles].filter(Boolean).join(' · ') || null;
     const key = JSON.stringify([title, volume, date, isUncertain]);
-    const section = (key === this.lastSectionKey
-      ? this.lastSection
-      : this.sectionByKey.get(key)) ?? {
+    const { lastOpened } = this;
+    const section = (key === lastOpened?.key ? lastOpened.section : this.sectionByKey.get(key)) ?? {
       id: this.sections.length,
       title,
       matchedTranscriptId: this.witnesses.findCertain(heading)?.id ?? null,
@@ -230,8 +230,7 @@ export class SectionBuilder {
     if (section.matchedTranscriptId !== null || (heading.introducesWitness && !isUncertain)) {
       this.sectionByKey.set(key, section);
     }
-    this.lastSectionKey = key;
-    this.lastSection = section;
+    this.lastOpened = { key, section };
     return section;
   }
 }

@@ -28,7 +28,7 @@ export type ParsedEntry = { text: string } & (
 export interface RowDetails {
   /** The designating party or OnCue highlighter. Empty for a blank cell, null without either. */
   party: string | null;
-  /** `Status: withdrawn` */
+  /** The other cells with their headers, such as `Status: withdrawn`. */
   remarks: string[];
   /** By the key of the objection column. */
   objectionsByColumn: Record<string, string[]>;

@@ -42,7 +42,7 @@ export const GENERIC_WORDS = createWordSet(
   HONORIFIC_WORDS,
 );
 
-/** Beside a range, these are no name. Any other word may be one, in any letter case. */
+/** Further words that are not taken as a name when they follow a range. */
 export const REMARK_WORDS = createWordSet(OBJECTION_CODES, COMMENT_WORDS);
 
 /** The word after one of these is a name even if it is generic: `Dr. Page`. */

@@ -40,7 +40,7 @@ const SOURCE_ABBREVIATION = /\b(?:depo?|tr)\b/i;
 const SUBJECT_WORD = /\b(?:counter|objection|rebuttal|withdrawn|plaintiff|defendant|defense)/i;
 const CASE_NAME = /\s(?:v|vs)\.?\s/i;
 const CANCELLATION = /\b(?:withdr[ae]w|stricken|exclud|omit|not\b|none\b)/i;
-// The name after "by" is counsel's or a party's, and a witness can share it.
+// The name after "by" is that of counsel or a party, which a witness can also have.
 const AGENT_INTRODUCTION = /^[^(]*\bby (?!video|depo)/i;
 const ITEM_NUMBER = /^\W*\d+[.)]\s|\b(?:clip|segment|scene|designation|no)\.? ?#?\d+/gi;
 // Page footers, court filing stamps, totals (but not `Total Logistics`) and Excel's delimiter hint.
@@ -101,8 +101,8 @@ export function parseHeading(fullText: string): Heading {
 export function isNeutralText(text: string, heading: Heading): boolean {
   if (HEADER_FOOTER_PATTERN.test(text)) return true;
   const { words, volume, date, changesSubject, isUncertain } = heading;
-  const statesNothing = volume === null && date === null && !changesSubject && !isUncertain;
-  return statesNothing && words.every((word) => NEUTRAL_WORDS.has(word));
+  const hasNoDetails = volume === null && date === null && !changesSubject && !isUncertain;
+  return hasNoDetails && words.every((word) => NEUTRAL_WORDS.has(word));
 }
 
 /** True if `heading` has a name that is not a possessive or a single letter. */
@@ -191,7 +191,7 @@ export class WitnessIndex {
     return surnameWords.length > 0 && surnameWords.every((word) => words.includes(word));
   }
 
-  /** False if a word of `heading` may name somebody else: `Jane Doe`, `Jordan Doe and Roe`. */
+  /** False if a word of `heading` may name another person: `Jane Doe`, `Jordan Doe and Roe`. */
   private namesOnly(witness: IndexedWitness, heading: Heading): boolean {
     const { words, nameWords, parentheticalWords } = heading;
     if (!this.hasSurnameOf(witness, words)) return false;

@@ -7,8 +7,11 @@ import { ListReader } from './ListReader';
 import { prepareRows } from './prepareRows';
 import { splitRows } from './splitRows';
 
+// Served lists have at most a few thousand ranges. The limits bound the memory of the preview.
 const MAX_LIST_MEGABYTES = 1;
 export const MAX_ENTRY_COUNT = 20_000;
+/** One row can hold thousands of entries, so the loop also yields after this many. */
+const ENTRY_BATCH_SIZE = 100;
 
 export function assertListSize(size: number): void {
   if (size <= MAX_LIST_MEGABYTES * 1024 * 1024) return;
@@ -36,11 +39,11 @@ export async function parseDesignationList(
     for (const entry of reader.readRow(row)) {
       if (entry.id >= MAX_ENTRY_COUNT) {
         throw new UserFacingError(
-          `List has more than ${MAX_ENTRY_COUNT} entries`,
+          `Entry count exceeds ${MAX_ENTRY_COUNT} at rowNumber ${row.rowNumber}`,
           t('trial.import.errors.tooManyEntries', { maxCount: MAX_ENTRY_COUNT }),
         );
       }
-      if (entry.id % 100 === 99) {
+      if ((entry.id + 1) % ENTRY_BATCH_SIZE === 0) {
         onProgress?.(row.rowNumber / rows.length);
         await yieldIfDue();
       }

@@ -5,7 +5,7 @@ import { maskOtherNumbers } from '@/features/citations/maskOtherNumbers';
 import type { ParsedEntry, ParseProblem } from './designationList';
 import { detectSpreadsheetValue, mayHaveLostTrailingZero } from './spreadsheetValues';
 
-export interface ParsedText {
+interface ParsedText {
   /** Words before the first range, such as a witness's name. The whole text if it has no entry. */
   label: string;
   /** Lazy, since one row can hold thousands of ranges. */
@@ -24,6 +24,9 @@ const QUALIFIER =
   /\b(?:except|exclud|omit|withdr[ae]w|strik|stricken|struck|delet|remov|dropped|cancel|supersed|cut\b|skip|partial|minus|without|only\b|not\b|begin|start|end(?:s|ing)?\b|stop|until|through|thru|et seq|ff\b|counter|[ap]\.?m\b)|[*†‡]/i;
 const WHOLE_TRANSCRIPT =
   /^\W*(?:all|(?:the )?(?:entire|whole|full)\b.{0,30}|in (?:its )?entirety)\W*$/i;
+
+/** The preview shows an entry's text in two lines, which must also hold its range. */
+const MAX_SHOWN_LABEL_LENGTH = 80;
 
 function trimSeparators(text: string): string {
   return text.replace(/^[\s,;|"'=.)\]]+/, '').replace(/(?<![\s,;|"'=([])[\s,;|"'=([]+$/, '');
@@ -94,22 +97,23 @@ function readMatch(source: Source, match: RangeMatch, tailEndOffset: number): Pa
   return [{ ...entry, remark: trimSeparators(tail) }];
 }
 
-/** False if the next range stands in another column or inside a remark. */
+/** False if the next range is in another column or inside a remark. */
 function continuesList(maskedGap: string): boolean {
   if (/\t|[,;|]"{0,2}[,;|]/.test(maskedGap)) return false;
   const gap = maskedGap.replace(MORE_LINES, '').replace(SHORT_PARENTHETICAL, '');
   return SEPARATORS_ONLY.test(gap) || BROKEN_ENTRY.test(gap);
 }
 
+/** Converts a valid `entry` to a `problem` that suggests its range. */
 export function requireConfirmation(
   entry: ParsedEntry,
   problem: ParseProblem,
-  text: string,
+  text = entry.text,
 ): ParsedEntry {
   return entry.problem === null ? createProblem(problem, text, [[entry.range]]) : entry;
 }
 
-/** Two positions alone in a row are a start and an end if they stand in columns, else unclear. */
+/** Reads two single positions as one range if whitespace separates them, or else as a problem. */
 function readPositionPair(source: Source, matches: RangeMatch[]): ParsedEntry[] | null {
   const [first, second, third] = matches;
   if (!first?.isSinglePosition || !second?.isSinglePosition) return null;
@@ -147,7 +151,7 @@ function* readMatches(
   for (let match = queue.shift(); match; match = queue.shift()) {
     const tailEndOffset = queue[0]?.startOffset ?? source.text.length;
     for (const entry of readMatch(source, match, tailEndOffset)) {
-      yield isInList ? entry : requireConfirmation(entry, 'followsText', entry.text);
+      yield isInList ? entry : requireConfirmation(entry, 'followsText');
     }
     isInList &&= continuesList(source.maskedText.slice(match.endOffset, tailEndOffset));
     queue.push(...readNextMatch());
@@ -158,14 +162,18 @@ function* readMatches(
 function isPositionInProse(label: string, match: RangeMatch, rangeText: string): boolean {
   if (!match.isSinglePosition || !/[\p{L}\d]/u.test(label)) return false;
   if (/\b(?:depo?|tr)\b/i.test(label)) return false;
+  // A label of more than three words is a sentence, not a name.
   return /^\d+\.\d+$/.test(rangeText) || findDates(label).length > 0 || label.split(' ').length > 3;
 }
 
-function* mapEntries(
-  entries: Iterable<ParsedEntry>,
-  transform: (entry: ParsedEntry) => ParsedEntry,
-): Generator<ParsedEntry> {
-  for (const entry of entries) yield transform(entry);
+function* qualifyEntries(entries: Iterable<ParsedEntry>, label: string): Generator<ParsedEntry> {
+  for (const entry of entries) {
+    yield requireConfirmation(
+      entry,
+      'qualifyingRemark',
+      `${label.slice(-MAX_SHOWN_LABEL_LENGTH)} ${entry.text}`,
+    );
+  }
 }
 
 function* prependEntry(entry: ParsedEntry, entries: Iterable<ParsedEntry>): Generator<ParsedEntry> {
@@ -222,18 +230,10 @@ export function parseEntries(text: string): ParsedText {
   const labelOffset = LIST_NUMBER.exec(source.maskedText.slice(0, first.startOffset))?.[0].length;
   const label = trimSeparators(text.slice(labelOffset ?? 0, first.startOffset));
   const maskedLabel = source.maskedText.slice(labelOffset ?? 0, first.startOffset);
-  const requireAllConfirmed = (): Iterable<ParsedEntry> =>
-    mapEntries(entries, (entry) =>
-      requireConfirmation(entry, 'qualifyingRemark', `${label.slice(-80)} ${entry.text}`),
-    );
-
   if (/\d/.test(maskedLabel) && resemblesRange(maskedLabel)) {
     return { label: '', entries: prependEntry(createProblem('unreadable', label), entries) };
   }
-  if (QUALIFIER.test(maskedLabel)) return { label, entries: requireAllConfirmed() };
   const rangeText = text.slice(first.startOffset, first.endOffset);
-  return {
-    label,
-    entries: isPositionInProse(label, first, rangeText) ? requireAllConfirmed() : entries,
-  };
+  const isQualified = QUALIFIER.test(maskedLabel) || isPositionInProse(label, first, rangeText);
+  return { label, entries: isQualified ? qualifyEntries(entries, label) : entries };
 }

@@ -6,8 +6,8 @@ import {
 } from '@/data/ranges/lineRange';
 import { findTypedRanges } from '@/features/citations/findRanges';
 import { maskOtherNumbers } from '@/features/citations/maskOtherNumbers';
-import { normalizeListText } from './normalizeListText';
 import { isQualifying } from './parseEntries';
+import { normalizeListText } from './splitRows';
 
 export interface ListRow {
   /** One-based, as a spreadsheet or a text editor numbers rows. */
@@ -26,7 +26,8 @@ export interface ListRow {
 }
 
 const EMPTY_FIRST_COLUMN = /^(?:[\t,;]| {8})/;
-// No page is 0, and a spreadsheet's 01:02:00 has no seconds. A clip's id can follow: V1.2
+// Matches `0:09` and `01:02:07`, with any clip id after them (`V1.2`). It does not match `01:02:00`,
+// which is how a spreadsheet writes the position 1:2.
 const DURATIONS =
   /(?<=[^\s-]\s)\(?(?:running )?(?:00?:\d\d(?::\d\d)?|0\d:\d\d:(?!00)\d\d)(?:[.:]\d+)?\)?(?![\d:-])(?:\s(?:\d\d:\d\d:\d\d|\p{L}[\w.-]*\d\S*))*/giu;
 const CLIP_COUNT = /\s\d+ clips?$/i;
@@ -34,7 +35,7 @@ const SEGMENT_COUNT = /\b\d+ segments? \(running/i;
 // The label above the testimony, and the exhibits that a clip shows beside it.
 const REPORT_LABEL = /^(?:annotation:$|(?:link|clear) ?>)/i;
 const NUMBERED_LINE = /^(?:(\d{1,6}): ?)?(\d{1,3})(?:\s(?!-|(?:to|thru|through) \d)(.*))?$/i;
-// A question mark or a word in lower case tells it from the heading `Q. Doe`.
+// A question mark or a lowercase word distinguishes a question from the heading `Q. Doe`.
 const UNNUMBERED_QUESTION = /^Q[.:]? (?:.*\?|.* \p{Ll})/u;
 const TRAILING_CONNECTOR = /\d,? ?(?::|lines?|(?:-|to|thru|through)(?: ?page)?)$/i;
 const LEADING_CONNECTOR = /^(?:[-:]|to\b|thru\b|through\b)/i;
@@ -94,7 +95,7 @@ function* markReportRows(rows: Iterable<ListRow>): Generator<ListRow> {
   let range: LineRange | undefined;
   let position: LinePosition | null = null;
   let followsTestimony = false;
-  let awaitsAnswer = false;
+  let expectsAnswer = false;
   const labelRows: ListRow[] = [];
   for (const row of rows) {
     const { text } = row;
@@ -117,8 +118,8 @@ function* markReportRows(rows: Iterable<ListRow>): Generator<ListRow> {
     position = printedPosition ?? position;
     const isQuestion = UNNUMBERED_QUESTION.test(text);
     // Without a question before it, `A. Doe` is a heading.
-    const isAnswer: boolean = awaitsAnswer && /^A[.:]? /.test(text);
-    awaitsAnswer = isQuestion || (awaitsAnswer && !isAnswer && !/\d:\d/.test(text));
+    const isAnswer: boolean = expectsAnswer && /^A[.:]? /.test(text);
+    expectsAnswer = isQuestion || (expectsAnswer && !isAnswer && !/\d:\d/.test(text));
     row.followsTestimony = followsTestimony;
     followsTestimony = printedPosition !== null || isQuestion || isAnswer;
     row.isIgnored = followsTestimony || SEGMENT_COUNT.test(text);
@@ -155,17 +156,17 @@ function joinWrappedRange(text: string, nextText: string): string | null {
   return spansRows ? `${text} ${nextText}` : null;
 }
 
-function parseLonePosition(text: string): LinePosition | null {
+function parseSinglePosition(text: string): LinePosition | null {
   if (text.length > MAX_RANGE_LENGTH || text.includes('-')) return null;
   const [match] = findTypedRanges(text);
-  const isAlone = match?.startOffset === 0 && match.endOffset === text.length;
-  return isAlone && match.isSinglePosition ? match.range.start : null;
+  const isWholeText = match?.startOffset === 0 && match.endOffset === text.length;
+  return isWholeText && match.isSinglePosition ? match.range.start : null;
 }
 
-/** A table copied from a PDF has one cell a row, so two positions may be a start and an end. */
+/** A table copied from a PDF has one cell in each row, so two positions may be a start and an end. */
 function joinPositionPair(text: string, nextText: string): string | null {
-  const first = parseLonePosition(text);
-  const second = first && parseLonePosition(nextText);
+  const first = parseSinglePosition(text);
+  const second = first && parseSinglePosition(nextText);
   return second && compareLinePositions(first, second) <= 0 ? `${text}, ${nextText}` : null;
 }
 

@@ -1,17 +1,17 @@
 import type { ParsedEntry } from './designationList';
 import { parseEntries } from './parseEntries';
 import type { SectionBuilder } from './SectionBuilder';
-import { splitByWitness } from './splitByWitness';
 import type { RangeColumn } from './tableLayout';
+import { splitByWitness } from './witnessLabels';
 
 const EMPTY_CELL = /^(?:-*|none\.?|n\/?a)$/i;
 
-/** Returns an empty string for a cell that says it has no value. */
+/** Returns the cell's value, which is empty for `-`, `None` and `N/A`. */
 export function getCell(cells: readonly string[], cellIndex: number | undefined): string {
   const cell = cellIndex === undefined ? '' : (cells[cellIndex] ?? '');
   if (/^\d[\d:-]*$/.test(cell)) return cell;
   if (EMPTY_CELL.test(cell)) return '';
-  // Spreadsheets write whole numbers as 12.0, and guard text with ' or ="…".
+  // Spreadsheets write whole numbers as 12.0, and mark text with ' or ="…".
   return cell.replace(/^(?:'|=")(.*?)"?$/, '$1').replace(/^(\d+)[.,]0+$/, '$1');
 }
 
@@ -21,7 +21,7 @@ function getPageCell(cells: readonly string[], cellIndex: number | undefined): s
   return /^\d*$/.test(cell) ? cell : null;
 }
 
-/** Returns the range in the usual notation, or null if a part of it is missing. */
+/** Returns the range as `page:line-page:line`, or null if a part of it is missing. */
 function composeRangeText(
   cells: readonly string[],
   { cellIndexBySlot: slots }: RangeColumn,
@@ -46,7 +46,7 @@ function composeRangeText(
 
 /** Cells with equally many lines hold one range on each line. Returns null if the counts differ. */
 function composeRangeTexts(cells: readonly string[], column: RangeColumn): string | null {
-  const cellIndexes = Object.values(column.cellIndexBySlot);
+  const { cellIndexes } = column;
   const lineCounts = cellIndexes.map((index) => getCell(cells, index).split('\n').length);
   const lineCount = Math.max(...lineCounts);
   if (cellIndexes.length === 1 || lineCount === 1) return composeRangeText(cells, column);
@@ -67,7 +67,7 @@ export function readRangeColumn(
   column: RangeColumn,
   sections: SectionBuilder,
 ): { label: string; trailingLabel: string | null; entries: ParsedEntry[] }[] {
-  const cellTexts = Object.values(column.cellIndexBySlot).map((index) => getCell(cells, index));
+  const cellTexts = column.cellIndexes.map((index) => getCell(cells, index));
   if (cellTexts.every((text) => text === '')) return [];
   const parts = splitByWitness(composeRangeTexts(cells, column) ?? '', sections).map(
     ({ text, trailingLabel }) => {

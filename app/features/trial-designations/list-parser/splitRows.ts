@@ -1,10 +1,29 @@
 import Papa from 'papaparse';
-import { normalizeListText } from './normalizeListText';
 import { countKnownHeaders, isHeaderRow } from './tableLayout';
 
 const DELIMITERS = ['\t', ',', ';', '|'];
 /** Several pages of caption can precede the header row. The limit bounds the time spent searching. */
 const HEADER_SEARCH_LENGTH = 20_000;
+
+/** Reduces the dashes, quotes and spaces that word processors substitute to their ASCII forms. */
+export function normalizeListText(text: string): string {
+  const asciiText = /[^\t -~]/.test(text)
+    ? text
+        .normalize('NFKC')
+        .replace(/[\u200B-\u200F\u2060\uFEFF]/g, '')
+        // U+FFFD between digits is an en dash that another program decoded wrongly.
+        .replace(/[\u00AD\u001E\u2010-\u2015\u2212]|(?<=\d ?)\uFFFD(?= ?\d)/g, '-')
+        .replace(/[“”]/g, '"')
+        .replace(/[‘’]/g, "'")
+        .replace(/[^\S\t\n]/g, ' ')
+    : text;
+  if (!asciiText.includes('  ')) return asciiText.trim();
+  // A wide gap between numbers separates the columns of a table that is laid out with spaces.
+  return asciiText
+    .replace(/(?<=\d) {3,}(?=\d)/g, '\t')
+    .replace(/ {2,}/g, ' ')
+    .trim();
+}
 
 function parseRows(text: string, delimiter: string): string[][] {
   const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: '\n' });

@@ -6,12 +6,14 @@ type Slot = 'start' | 'end' | 'startPage' | 'startLine' | 'endPage' | 'endLine';
 /** One or more adjacent cells that together give a row's ranges. */
 export interface RangeColumn extends ListColumn {
   cellIndexBySlot: Partial<Record<Slot, number>>;
+  /** The values of `cellIndexBySlot`, in ascending order. */
+  cellIndexes: number[];
 }
 
 type LabelKind = 'witness' | 'volume' | 'date';
 
 export interface TableLayout {
-  headers: string[];
+  headers: readonly string[];
   rangeColumns: RangeColumn[];
   /** Cells that name the transcript. */
   labelCells: { cellIndex: number; kind: LabelKind }[];
@@ -20,7 +22,7 @@ export interface TableLayout {
 interface RangeHeader {
   edge: 'start' | 'end' | null;
   unit: 'Page' | 'Line' | '' | null;
-  /** The remaining words, which tell one range column from the next: `plaintiff designations`. */
+  /** The remaining words, which distinguish adjacent range columns: `plaintiff designations`. */
   name: string;
 }
 
@@ -31,11 +33,15 @@ const END_WORD = /^(?:end(?:ing)?|to|thru|through|stop|last)$/;
 const PAGE_WORD = /^(?:pages?|pgs?|pp?)$/;
 const LINE_WORD = /^(?:lines?|lns?|ll?)$/;
 const FILLER_WORD = /^(?:and|s|no|nos|numbers?)$/;
+const SLOT_WORDS = [START_WORD, END_WORD, PAGE_WORD, LINE_WORD, FILLER_WORD];
 const RANGE_NAME = /\b(?:designat(?:ions?|ed)|ranges?|cit(?:es?|ations?)|excerpts?|counters?)\b/;
 const OTHER_NAME =
   /\b(?:objections?|responses?|reply|rulings?|notes?|comments?|text|basis|grounds?|description|duration|time|party|by|type|id|issues?|total|count|name|date|exhibits?|status)\b|^(?:no|testimony)$/;
 const WITNESS_NAME =
   /^(?:(?:transcript|tr|deposition|depo?|name|surname|full|first|last|of|s|id|source|file) ?)+$/;
+const VOLUME_NAME = /^(?:(?:depo(?:sition)?|transcript) )?vol(?:ume)?(?: no| number)?$/;
+const DATE_NAME =
+  /^(?:(?:depo?|deposition|transcript|testimony) )?date(?: taken| of (?:depo|deposition|testimony))?$/;
 const WITNESS_WORD = /\b(?:witness|deponent|declarant|testifier)/;
 // A list of counter-designations gives the designation that each answers under such a header.
 const ANSWERED_NAME =
@@ -54,14 +60,7 @@ function parseRangeHeader(header: string): RangeHeader | null {
   const words = getHeaderWords(header);
   if (ANSWERED_NAME.test(words.join(' '))) return { edge: null, unit: null, name: 'answered' };
   const hasWord = (pattern: RegExp): boolean => words.some((word) => pattern.test(word));
-  const name = words
-    .filter(
-      (word) =>
-        ![START_WORD, END_WORD, PAGE_WORD, LINE_WORD, FILLER_WORD].some((pattern) =>
-          pattern.test(word),
-        ),
-    )
-    .join(' ');
+  const name = words.filter((word) => !SLOT_WORDS.some((pattern) => pattern.test(word))).join(' ');
   if (OTHER_NAME.test(name)) return null;
 
   const edge =
@@ -86,15 +85,8 @@ export function hasOtherWords(header: string): boolean {
 
 function getLabelKind(header: string): LabelKind | null {
   const name = getHeaderWords(header).join(' ');
-  if (/^(?:(?:depo(?:sition)?|transcript) )?vol(?:ume)?(?: no| number)?$/.test(name))
-    return 'volume';
-  if (
-    /^(?:(?:depo?|deposition|transcript|testimony) )?date(?: taken| of (?:depo|deposition|testimony))?$/.test(
-      name,
-    )
-  ) {
-    return 'date';
-  }
+  if (VOLUME_NAME.test(name)) return 'volume';
+  if (DATE_NAME.test(name)) return 'date';
   if (/^(?:testimony (?:of|by|from)|testifying \w+)$/.test(name)) return 'witness';
   if (WITNESS_WORD.test(name)) {
     return /\b(?:objection|testimony|role|title|type|party)/.test(name) ? null : 'witness';
@@ -104,6 +96,7 @@ function getLabelKind(header: string): LabelKind | null {
 
 interface RangeGroup {
   name: string;
+  /** True if no further cell can join the group. */
   isClosed: boolean;
   cellIndexBySlot: RangeColumn['cellIndexBySlot'];
 }
@@ -136,24 +129,18 @@ function groupRangeHeaders(headers: readonly string[]): RangeGroup[] {
   return groups;
 }
 
-/** Returns the column of a cell that no range column covers. */
-export function getOtherColumn(headers: readonly string[], cellIndex: number): ListColumn {
-  const label = headers[cellIndex] ?? '';
-  return { key: `${cellIndex} ${label}`, label, kind: 'other' };
-}
-
 function isTestimonyHeader(header: string): boolean {
   return /^(?:depo(?:sition)? )?testimony$/i.test(header.trim());
 }
 
-export function createTableLayout(headers: string[]): TableLayout {
+export function createTableLayout(headers: readonly string[]): TableLayout {
   const groups = groupRangeHeaders(headers);
+  const isCounter = (group: RangeGroup): boolean => group.name.includes('counter');
   // `Testimony` holds the ranges if no other column does, and otherwise their text.
   const testimonyIndex = headers.findIndex(isTestimonyHeader);
-  if (testimonyIndex >= 0 && groups.every(({ name }) => name.includes('counter'))) {
+  if (testimonyIndex >= 0 && groups.every(isCounter)) {
     groups.unshift({ name: '', isClosed: true, cellIndexBySlot: { start: testimonyIndex } });
   }
-  const isCounter = (group: RangeGroup): boolean => group.name.includes('counter');
   const primaryGroup = groups.find((group) => !isCounter(group));
   const rangeColumns = groups.map((group): RangeColumn => {
     const cellIndexes = Object.values(group.cellIndexBySlot);
@@ -163,12 +150,11 @@ export function createTableLayout(headers: string[]): TableLayout {
       label,
       kind: isCounter(group) ? 'counter' : group === primaryGroup ? 'primary' : 'other',
       cellIndexBySlot: group.cellIndexBySlot,
+      cellIndexes,
     };
   });
   const labelCells = headers.flatMap((header, cellIndex) => {
-    const isRangeCell = groups.some((group) =>
-      Object.values(group.cellIndexBySlot).includes(cellIndex),
-    );
+    const isRangeCell = rangeColumns.some(({ cellIndexes }) => cellIndexes.includes(cellIndex));
     const kind = isRangeCell ? null : getLabelKind(header);
     return kind === null ? [] : [{ cellIndex, kind }];
   });
@@ -177,10 +163,8 @@ export function createTableLayout(headers: string[]): TableLayout {
 
 /** Counts the cells that name a part of a range, or a witness, volume or date. */
 export function countKnownHeaders(cells: readonly string[]): number {
-  const { rangeColumns, labelCells } = createTableLayout([...cells]);
-  return (
-    rangeColumns.flatMap((column) => Object.keys(column.cellIndexBySlot)).length + labelCells.length
-  );
+  const { rangeColumns, labelCells } = createTableLayout(cells);
+  return rangeColumns.flatMap(({ cellIndexes }) => cellIndexes).length + labelCells.length;
 }
 
 /** True if the cells name two or more columns, one of them a range column. */

@@ -14,7 +14,7 @@ export interface TextColumn extends ListColumn {
   subject: RangeColumn | undefined;
 }
 
-/** The first match counts, so `Objecting party` and `Response to objection` hold no objections. */
+/** The first match applies, so `Objecting party` and `Response to objection` hold no objections. */
 const ROLE_PATTERNS: [TextRole, RegExp][] = [
   ['argument', /\b(?:objecting|objected by|respon|repl(?:y|ies)|ruling|decision)/],
   ['party', /\b(?:party|side|proponent|designator|(?:designated|offered|countered) by)\b/],
@@ -23,15 +23,11 @@ const ROLE_PATTERNS: [TextRole, RegExp][] = [
   ['testimony', /\b(?:text|testimony|quote|question|answer)\b/],
   ['number', /^$|\b(?:no|number|id|item|row|duration|time|length|count|total)\b/],
 ];
-// Not `Objections and counter-designations`, which are both to the designation.
+// Does not match `Objections and counter-designations`, both of which concern the designation.
 const ABOUT_COUNTER = /\b(?:to|on|re) (?:\w+ ){0,2}counter|^counter(?:ing|ed| obj| party| resp)/;
 const WITHDRAWAL = /(?<!objections? (?:is |are )?)\b(?:withdr[ae]w|stricken)/i;
 const ACTIVE_STATUS = /^(?:active|added|agreed|designated|final|included?|new|ok|served|yes)$/i;
 const NEGATIVE_VALUE = /^(?:no?|false)$/i;
-
-function getFirstCellIndex(column: RangeColumn): number {
-  return Math.min(...Object.values(column.cellIndexBySlot));
-}
 
 /** Returns `plaintiff` for `Plaintiff's Objections`. */
 function getOwner(header: string): string | undefined {
@@ -40,7 +36,7 @@ function getOwner(header: string): string | undefined {
 
 export function listTextColumns({ headers, rangeColumns, labelCells }: TableLayout): TextColumn[] {
   const otherIndexes = new Set([
-    ...rangeColumns.flatMap((column) => Object.values(column.cellIndexBySlot)),
+    ...rangeColumns.flatMap(({ cellIndexes }) => cellIndexes),
     ...labelCells.map(({ cellIndex }) => cellIndex),
   ]);
   const primary = rangeColumns.find(({ kind }) => kind === 'primary') ?? rangeColumns[0];
@@ -50,13 +46,16 @@ export function listTextColumns({ headers, rangeColumns, labelCells }: TableLayo
     if (otherIndexes.has(cellIndex)) return;
     const name = getHeaderWords(label).join(' ');
     const role = ROLE_PATTERNS.find(([, pattern]) => pattern.test(name))?.[0] ?? 'remark';
-    const counterToLeft = counters.filter((column) => getFirstCellIndex(column) < cellIndex).at(-1);
+    const counterToLeft = counters
+      .filter((item) => Math.min(...item.cellIndexes) < cellIndex)
+      .at(-1);
     let subject = ['party', 'objection', 'argument'].includes(role) ? primary : undefined;
     let isCertain = true;
     if (subject && ABOUT_COUNTER.test(name)) {
       subject = counterToLeft ?? counters[0] ?? primary;
     } else if (role === 'objection' && counterToLeft && counterToLeft !== primary) {
-      // A party objects to the other's ranges. Without owners, only a second column is the counter's.
+      // The party that owns the primary column objects to the counters. If the headers name no
+      // owners, only a second objection column concerns the counters.
       const [owner, primaryOwner] = [getOwner(label), getOwner(primary?.label ?? '')];
       const hasOwners = owner !== undefined && primaryOwner !== undefined;
       const isSecond = columns.some((column) => column.role === role && column.subject === primary);
@@ -74,7 +73,7 @@ function isQualifyingCell(cell: string, { role, label }: TextColumn): boolean {
   if (role === 'testimony' || role === 'party') return false;
   if (role === 'objection' || role === 'argument') return WITHDRAWAL.test(cell);
   if (role === 'status') return !ACTIVE_STATUS.test(cell);
-  // `Withdrawn: yes` and `Include: no` both cancel. A number under `Except lines` limits.
+  // `Withdrawn: yes` and `Include: no` cancel a range, and a number under `Except lines` limits it.
   if (isQualifying(label.replace(/\d/g, '')) && role === 'remark') {
     return !NEGATIVE_VALUE.test(cell);
   }
@@ -83,13 +82,15 @@ function isQualifyingCell(cell: string, { role, label }: TextColumn): boolean {
   return !/^[\d.]+$/.test(cell) && isQualifying(maskOtherNumbers(cell));
 }
 
+type QualifiedDetails = RowDetails & { isQualified: boolean };
+
 /** Reads what the text cells of a row say about the ranges in `rangeColumn`. */
 export function readRowDetails(
   cells: readonly string[],
   textColumns: readonly TextColumn[],
   rangeColumn: RangeColumn,
-): RowDetails & { isQualified: boolean } {
-  const details: RowDetails & { isQualified: boolean } = {
+): QualifiedDetails {
+  const details: QualifiedDetails = {
     party: null,
     remarks: [],
     objectionsByColumn: {},

@@ -1,18 +1,20 @@
 import { findTypedRanges } from '@/features/citations/findRanges';
 import { maskOtherNumbers } from '@/features/citations/maskOtherNumbers';
+import type { ParsedEntry } from './designationList';
 import type { SectionBuilder } from './SectionBuilder';
 
 /** A part of a row or cell whose ranges all cite one transcript. */
-export interface WitnessText {
+interface WitnessText {
   text: string;
   /** Words after the first range that may name the transcript: `(Doe)`, `Vol. 2`. */
   trailingLabel: string | null;
 }
 
-// Between two ranges, it matches from the character that divides the words of one from the other's:
-// the last semicolon or line break, a leading comma, or the start of `. Roe:` and ` and Roe at`.
+// In the text between two ranges, matches the part that belongs to the second: from the last
+// semicolon or line break, from a leading comma, or all of `. Roe:` and ` and Roe at`.
 const WITNESS_SEPARATOR = /[;\n][^;\n]*$|(?<=^|\)),.*$|^[. ].*(?::|\bat|\bDep\.) ?$/;
 
+/** Returns the words of `gap`, the text after a range, that may name a transcript. */
 function findLabel(gap: string, sections: SectionBuilder): string | null {
   if (!/\p{L}|\d[/-]\d+[/-]\d/u.test(gap)) return null;
   const phrases = gap.split(/[\t;\n]/).map((phrase) => phrase.replace(/^[\s,.-]+|[\s,:-]$/g, ''));
@@ -53,4 +55,30 @@ export function splitByWitness(text: string, sections: SectionBuilder): WitnessT
     trailingLabel = null;
   });
   return [...parts, { text: text.slice(partOffset).trim(), trailingLabel }];
+}
+
+/** Applies the words before a row's first range (`label`) and after it (`trailingLabel`). */
+export function applyLabels(
+  sections: SectionBuilder,
+  label: string,
+  trailingLabel: string | null,
+  isUncertain = false,
+): void {
+  if (trailingLabel !== null && sections.hasName(label) && !sections.hasName(trailingLabel)) {
+    // The date follows the range in `Doe Dep. 12:4–9, Mar. 3, 2026`.
+    sections.addHeading(`${label}, ${trailingLabel}`);
+    return;
+  }
+  if (label !== '') sections.addHeading(label, { isUncertain });
+  if (trailingLabel === null) return;
+  if (!sections.namesWitness(label) || sections.namesWitness(trailingLabel)) {
+    sections.addRowLabel(trailingLabel);
+  }
+}
+
+/** Ends the section at an unreadable entry that has a name, such as `Maria Alvarez (pp. 1-200)`. */
+export function applyUnreadableLabel(sections: SectionBuilder, entry: ParsedEntry): void {
+  if (entry.problem === 'unreadable' && sections.hasName(entry.text)) {
+    sections.addHeading(entry.text, { isUncertain: true });
+  }
 }
