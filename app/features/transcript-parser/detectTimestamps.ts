@@ -36,8 +36,8 @@ const LEADING_TIME = new RegExp(
   String.raw`^([ \t]{0,12})[[(]?(${TIME_PATTERN})[\])]?(?=(\s\s|\t|$)|\s)`,
 );
 const TRAILING_TIME = new RegExp(String.raw`(\s\s|\t|\s)[[(]?(${TIME_PATTERN})[\])]?$`);
-/** Holds the longest time, `[10:28:30.120 AM]`, and the gap before it. */
-const MAX_SUFFIX_LENGTH = 20;
+/** Holds the longest time, `[10:28:30.120 a.m.]`, and the gap before it. */
+const MAX_SUFFIX_LENGTH = 22;
 const ONLY_SPEAKER_MARK = /^\s*(?:[QA][.:]?|[A-Z. ]{3,30}:)$/;
 /** A caption or an index has a few times after a wide gap, but seldom with seconds. */
 const MIN_SHARE_WITHOUT_SECONDS = 0.03;
@@ -90,7 +90,7 @@ export function extractTimestamp(
       };
     }
     const leading = afterNumber && matchLeadingTime(rowText, textOffset);
-    if (leading && leading.format === afterNumber.format) {
+    if (leading && hasColumnFormat(leading, afterNumber)) {
       const padding = ' '.repeat(leading.endOffset - textOffset);
       return {
         text: (padding + rowText.slice(leading.endOffset)).trimEnd(),
@@ -101,8 +101,17 @@ export function extractTimestamp(
   return { text: rowText.slice(textOffset), timestamp: null };
 }
 
+/** A column of times with a.m. and p.m., in any spelling, also accepts `noon` in their position. */
+function hasColumnFormat({ format }: TimeMatch, column: TimestampColumn): boolean {
+  return (
+    format === column.format ||
+    (/noon$/i.test(format) &&
+      format.replace(/ ?noon$/i, '') === /^(.*0) ?a/.exec(column.format)?.[1])
+  );
+}
+
 function isInColumn(match: TimeMatch, column: TimestampColumn): boolean {
-  if (match.format !== column.format) return false;
+  if (!hasColumnFormat(match, column)) return false;
   // The offset is higher after a full line, and can be 1 lower after a line number of one digit.
   const distance = match.startOffset - column.startOffset;
   return column.isAligned

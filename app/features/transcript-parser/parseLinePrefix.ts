@@ -1,7 +1,7 @@
 import type { LinePrefix, Row } from './parserTypes';
 
-/** `10:28`, `10:28:30`, `10:28:30.120` or `10:28AM`. */
-export const TIME_PATTERN = String.raw`\d{1,2}:\d\d(?::\d\d(?:[.:]\d{2,3})?)?(?: ?[AaPp][Mm]?)?`;
+/** `10:28`, `10:28:30`, `10:28:30.120`, `10:28AM`, `10:28:30 a.m.` or `12:00 noon`. */
+export const TIME_PATTERN = String.raw`\d{1,2}:\d\d(?::\d\d(?:[.:]\d{2,3})?)?(?: ?(?:[AaPp](?:\.[Mm]\.?|[Mm])?|[Nn]oon|NOON))?`;
 
 const ZERO_CODE = 48;
 const MAX_INDENTATION = 20;

@@ -1,6 +1,6 @@
 import { forEachInBatches, PAGE_BATCH_SIZE } from '@/data/core/forEachInBatches';
 import { createYieldPoint } from '@/data/core/progress';
-import { findSpeakerMark } from '@/data/core/speakers';
+import { findSpeakerMark } from '@/data/exchanges/speakers';
 import type { TranscriptPage } from '@/data/core/transcriptText';
 import { getLineTag, isContentRole } from '@/data/exchanges/lineTags';
 import type { LinePosition } from '@/data/ranges/lineRange';

@@ -1,10 +1,12 @@
 import type { Transcript } from '@/data/core/entities';
 import type { DataContext } from '@/data/dataContext';
+import { tagLines } from '@/data/exchanges/tagLines';
 import { createLineRange } from '@/data/ranges/lineRange';
 import { listUsedIssueCodes } from '@/data/repositories/issueCodeRepository';
 import { listLineTimes } from '@/data/repositories/recordingRepository';
 import { getPages, listPositionedLines } from '@/data/repositories/transcriptTextRepository';
 import { toSourceFile } from '@/features/storage/sourceFile';
+import { parseTranscriptFile } from '@/features/transcript-parser/parseTranscriptFile';
 import { Alignment } from '@/features/transcript-replace/Alignment';
 import { attachFiles } from '@/features/video/attachFiles';
 import {
@@ -19,6 +21,7 @@ import { moveLineTimes } from '@/features/video/moveLineTimes';
 import { Playback } from '@/features/video/Playback';
 import { loadRecording, loadRecordings } from '@/features/video/recordings';
 import { formatRunTime, getRunTime } from '@/features/video/runTimes';
+import { analyzeSpeech } from '@/features/video/speechLines';
 import { TIME_UPDATE_INTERVAL_MS, type MediaListener } from '@/platform/media';
 import { buildSyncFile } from '../../helpers/buildSyncFile';
 import type { ScenarioContext } from '../harness/scenario';
@@ -51,6 +54,15 @@ export async function runScenario({ data, pickFile, compare }: ScenarioContext) 
     const runTimes = timeline.lines.map((line) => getRunTime(timeline, createLineRange(line)));
     compare('run times', runTimes.map(formatRunTime));
   }
+
+  const stampedText = ['11:59:58 a.m.', '12:00:00 noon', '1:00:02 p.m.']
+    .map((stamp, index) => `${index + 1}   ${'Q.  Who signed?'.padEnd(50)}${stamp}\n`)
+    .join('');
+  const parsed = await parseTranscriptFile(
+    'doe.txt',
+    new TextEncoder().encode(`0001\n${stampedText}`),
+  );
+  compare('clock times', await analyzeSpeech(await tagLines(parsed.pages)));
 
   const pages = await getPages(data.database, id);
   const alignment = await Alignment.create(
