@@ -1,17 +1,39 @@
 import type { Action } from '@/components/overlays/ActionSheet';
 import { useDialogs } from '@/components/overlays/useDialogs';
 import type { Outline } from '@/data/core/outline';
-import { deleteFromOutline } from '@/features/outlines/outlineActions';
+import { deleteFromOutline, type OutlineTable } from '@/features/outlines/outlineActions';
 import { useData } from '@/hooks/appContext';
 import { useToast } from '@/hooks/useToast';
 import { t } from '@/i18n';
 import { useOutlineForm } from './useOutlineForm';
 
+type DeleteRow = (
+  outline: Outline,
+  table: OutlineTable,
+  id: string,
+  message: string,
+) => Promise<void>;
+
+/** Returns a function that deletes an outline, item or citation, and shows `message` with Undo. */
+export function useDeleteFromOutline(): DeleteRow {
+  const data = useData();
+  const { showToast, showError } = useToast();
+  return async (outline, table, id, message) => {
+    const restoreRows = await deleteFromOutline(data, outline, table, [id]);
+    showToast(message, {
+      async undo() {
+        const { omittedCount: count } = await restoreRows();
+        // An error toast stays visible longer than a confirmation.
+        if (count > 0) showError(null, t('outlines.citationsNotRestored', { count }));
+      },
+    });
+  };
+}
+
 /** Returns a function that lists the actions with which every menu of an outline ends. */
 export function useOutlineActions(onDeleted?: () => void): (outline: Outline) => Action[] {
-  const data = useData();
   const showOutlineForm = useOutlineForm();
-  const { showToast } = useToast();
+  const deleteRow = useDeleteFromOutline();
   const { confirm } = useDialogs();
   return (outline) => [
     {
@@ -31,9 +53,8 @@ export function useOutlineActions(onDeleted?: () => void): (outline: Outline) =>
           isDestructive: true,
         });
         if (!isConfirmed) return;
-        const undo = await deleteFromOutline(data, outline, 'outlines', [outline.id]);
+        await deleteRow(outline, 'outlines', outline.id, t('outlines.outlineDeleted'));
         onDeleted?.();
-        showToast(t('outlines.outlineDeleted'), { undo });
       },
     },
   ];

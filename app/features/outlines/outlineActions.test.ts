@@ -119,6 +119,33 @@ describe('Undo', () => {
     },
   );
 
+  test.each([
+    ['transcript', ({ data, doe }) => deleteTranscript(data, doe.id), 'First | Exhibit 7'],
+    ['exhibit', ({ data, exhibit }) => deleteExhibit(data, exhibit), 'First | Doe 1:3–4'],
+  ])(
+    'omits the citation of a %s that was deleted since',
+    async (_name, deleteSource, expectedItem) => {
+      const fixture = await createFixture();
+      const { data, outline, items } = fixture;
+      const undo = await deleteFromOutline(data, outline, 'outline_items', [items[0].id]);
+      await deleteSource(fixture);
+
+      expect(await undo()).toEqual({ omittedCount: 1 });
+      expect(await readOutline(data, outline.id)).toEqual([expectedItem, FIXTURE_ITEMS[1]]);
+    },
+  );
+
+  test('restores a citation whose transcript was deleted before the item', async () => {
+    const { data, roe, outline, items } = await createFixture();
+    await deleteTranscript(data, roe.id);
+    const undo = await deleteFromOutline(data, outline, 'outline_items', [items[1].id]);
+
+    expect(await undo()).toEqual({ omittedCount: 0 });
+    expect((await readOutline(data, outline.id))[1]).toBe(
+      'Second | Ann Roe 2:1–2 (transcript deleted)',
+    );
+  });
+
   test('is refused after a cited transcript was replaced', async () => {
     const { data, doe, outline, items } = await createFixture();
     const undo = await deleteFromOutline(data, outline, 'outline_items', [items[0].id]);

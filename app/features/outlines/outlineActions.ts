@@ -8,10 +8,11 @@ import {
   type OutlineItem,
 } from '@/data/core/outline';
 import { createYieldPoint } from '@/data/core/progress';
-import type { SqlTransaction } from '@/data/database/Database';
+import type { SqlReader, SqlTransaction } from '@/data/database/Database';
 import type { DataContext } from '@/data/dataContext';
 import { formatCitation, type LineRange } from '@/data/ranges/lineRange';
 import { listDesignationsOfCode } from '@/data/repositories/designationRepository';
+import { listExhibitLabels } from '@/data/repositories/exhibitRepository';
 import {
   deleteOutlineRows,
   insertOutlineCitations,
@@ -42,7 +43,7 @@ export type ItemDraft = Pick<OutlineItem, 'kind' | 'text'> & {
 };
 
 type OutlineFields = Pick<Outline, 'title' | 'kind'>;
-type Undo = () => Promise<void>;
+export type OutlineTable = Parameters<typeof deleteOutlineRows>[1];
 
 export async function createOutline(
   { database, generateId }: DataContext,
@@ -205,7 +206,10 @@ export function moveItems(
 }
 
 /** Returns a function that checks the same items again. */
-export async function uncheckItems({ database }: DataContext, outlineId: string): Promise<Undo> {
+export async function uncheckItems(
+  { database }: DataContext,
+  outlineId: string,
+): Promise<() => Promise<void>> {
   const checkedItems = await database.write(async (transaction) => {
     const items = await listOutlineItems(transaction, { outlineId });
     await uncheckOutlineItems(transaction, outlineId);
@@ -245,15 +249,43 @@ export function moveCitationToStart(
   });
 }
 
-/** Deletes rows of `outline` with their dependents, and returns a function that restores them. */
+/**
+ * Returns the `citations` whose transcript or exhibit still exists. Throws if the text of a cited
+ * transcript differs from its entry in `textVersions`, since the range would cite different words.
+ */
+async function listRestorableCitations(
+  sql: SqlReader,
+  caseId: string,
+  citations: readonly OutlineCitation[],
+  textVersions: ReadonlyMap<string, number>,
+): Promise<OutlineCitation[]> {
+  const transcripts = await listTranscripts(sql, caseId);
+  for (const { id, textVersion } of transcripts) {
+    const expectedVersion = textVersions.get(id) ?? textVersion;
+    if (textVersion === expectedVersion) continue;
+    const message = `Transcript ${id} no longer has textVersion ${expectedVersion}`;
+    throw new UserFacingError(message, t('outlines.errors.undoOutdated'));
+  }
+  const sources = [...transcripts, ...(await listExhibitLabels(sql, caseId))];
+  const sourceIds = new Set(sources.map(({ id }) => id));
+  return citations.filter(({ transcriptId, exhibitId }) => {
+    const sourceId = transcriptId ?? exhibitId;
+    return sourceId === null || sourceIds.has(sourceId);
+  });
+}
+
+/**
+ * Deletes rows of `outline` with their dependents, and returns a function that restores them. That
+ * function omits, and counts, the citations of each transcript or exhibit that was deleted since.
+ */
 export async function deleteFromOutline(
   { database }: DataContext,
   outline: Outline,
-  table: Parameters<typeof deleteOutlineRows>[1],
+  table: OutlineTable,
   ids: readonly string[],
-): Promise<Undo> {
+): Promise<() => Promise<{ omittedCount: number }>> {
   const filter = { outlineId: outline.id };
-  const removed = await database.write(async (transaction) => {
+  const { items, citations, textVersions } = await database.write(async (transaction) => {
     const idSet = new Set(ids);
     const items = (await listOutlineItems(transaction, filter)).filter(
       ({ id, outlineId }) => idSet.has(id) || idSet.has(outlineId),
@@ -271,14 +303,15 @@ export async function deleteFromOutline(
   });
   return () =>
     database.write(async (transaction) => {
-      // After a Replace, the restored ranges would cite different words.
-      for (const [transcriptId, textVersion] of removed.textVersions) {
-        if ((await getTextVersion(transaction, transcriptId)) === textVersion) continue;
-        const message = `Transcript ${transcriptId} no longer has textVersion ${textVersion}`;
-        throw new UserFacingError(message, t('outlines.errors.undoOutdated'));
-      }
+      const restorable = await listRestorableCitations(
+        transaction,
+        outline.caseId,
+        citations,
+        textVersions,
+      );
       if (table === 'outlines') await insertOutlines(transaction, [outline]);
-      await insertOutlineItems(transaction, removed.items);
-      await insertOutlineCitations(transaction, removed.citations);
+      await insertOutlineItems(transaction, items);
+      await insertOutlineCitations(transaction, restorable);
+      return { omittedCount: citations.length - restorable.length };
     });
 }

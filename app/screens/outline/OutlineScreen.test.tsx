@@ -21,6 +21,7 @@ import {
   TABLET_SIZE,
 } from '../../../test/helpers/renderApp';
 import { enterQuery, openSearch } from '../../../test/helpers/searchActions';
+import { deleteTranscript } from '@/features/transcripts/deleteTranscript';
 
 async function createDevice() {
   const device = await createDeviceWithCase();
@@ -105,6 +106,18 @@ test('Undo restores a deleted item', async () => {
   await pressControl('Undo');
   await screen.findByText('Roe 2:2–3');
   expect(await readTexts()).toEqual(['You did nothing?', 'And later?']);
+});
+
+test('Undo says that the citation of a deleted transcript was not restored', async () => {
+  const { data, outline, roe } = await openOutline();
+  await runAccessibilityAction('Item 1, You did nothing?', 'Delete');
+  await screen.findByText('Item deleted');
+  await act(() => deleteTranscript(data, roe.id));
+
+  await pressControl('Undo');
+
+  expect(await screen.findByText(/^1 citation wasn’t restored/)).toBeOnTheScreen();
+  expect((await readOutline(data, outline.id))[0]).toBe('You did nothing? | Doe 1:3–4');
 });
 
 test.each([

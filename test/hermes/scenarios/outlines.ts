@@ -1,4 +1,6 @@
+import type { Outline } from '@/data/core/outline';
 import { listOutlines } from '@/data/repositories/outlineRepository';
+import { listTranscripts } from '@/data/repositories/transcriptRepository';
 import { COPY_FORMS, formatCopiedText } from '@/features/citations/formatCopiedText';
 import { formatSourceLabel } from '@/features/outlines/citationLabels';
 import { ItemEditor } from '@/features/outlines/ItemEditor';
@@ -8,6 +10,7 @@ import { parseTypedCitations } from '@/features/outlines/parseTypedCitations';
 import { parsePartialDate } from '@/features/outlines/partialDates';
 import { planNumberMove } from '@/features/outlines/planMove';
 import { generateReport } from '@/features/reports/generateReport';
+import { deleteTranscript } from '@/features/transcripts/deleteTranscript';
 import type { ScenarioContext } from '../harness/scenario';
 import { addSampleCase } from '../sampleCase';
 
@@ -48,9 +51,8 @@ export async function runScenario({ data, printer, compare }: ScenarioContext) {
     const { items } = await loadOutline(data.database, outlineId);
     const move = planNumberMove(items, 1, 4);
     if (move) await moveItems(data, outlineId, move.itemIds, move.nextItemId);
-    await (
-      await deleteFromOutline(data, outline, 'outlines', [outlineId])
-    )();
+    const restoreOutline = await deleteFromOutline(data, outline, 'outlines', [outlineId]);
+    await restoreOutline();
     compare('by date', arrangeItems(items, 'date'));
     for (const form of COPY_FORMS) {
       compare(form, await formatCopiedText(data, listTestimonyCitations(items), form));
@@ -65,4 +67,10 @@ export async function runScenario({ data, printer, compare }: ScenarioContext) {
     });
     compare('Word content', file?.wordContent);
   }
+
+  const [outline] = (await listOutlines(data.database, caseId)) as [Outline];
+  const restoreOutline = await deleteFromOutline(data, outline, 'outlines', [outline.id]);
+  for (const { id } of await listTranscripts(data.database, caseId))
+    await deleteTranscript(data, id);
+  compare('Undo after deleted transcripts', await restoreOutline());
 }

@@ -2,6 +2,7 @@ import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
 import { ExhibitDocument } from '@/components/exhibits/ExhibitDocument';
+import { useDeleteFromOutline } from '@/components/outlines/useOutlineActions';
 import { useShowTestimony } from '@/components/outlines/useShowTestimony';
 import { getAnchor } from '@/components/overlays/Sheet';
 import { useDialogs } from '@/components/overlays/useDialogs';
@@ -26,12 +27,11 @@ import {
   type ResolvedCitation,
   type ResolvedItem,
 } from '@/features/outlines/loadOutline';
-import { deleteFromOutline, moveCitationToStart } from '@/features/outlines/outlineActions';
+import { moveCitationToStart } from '@/features/outlines/outlineActions';
 import { formatCalendarDate } from '@/features/transcripts/transcriptLabels';
 import { formatNamedExamination } from '@/features/witnesses/witnessLabels';
 import { useData } from '@/hooks/appContext';
 import { useAction } from '@/hooks/useAction';
-import { useToast } from '@/hooks/useToast';
 import { t } from '@/i18n';
 import { useAppNavigation } from '@/navigation/routes';
 import { TestimonyContext } from './TestimonyContext';
@@ -51,16 +51,15 @@ export function CitationPane({ outline, item, citation, onClose }: CitationPaneP
   const data = useData();
   const navigation = useAppNavigation();
   const { showActions } = useDialogs();
-  const { showToast } = useToast();
+  const deleteRow = useDeleteFromOutline();
   const { showPassages, showSideBySide } = useShowTestimony();
   const copyTestimony = useAction(useCopyTestimony());
   const { hasVideo, playTestimony } = usePlayTestimony(outline.caseId);
   const label = formatSourceLabel(citation);
 
   const removeCitation = useAction(async () => {
-    const undo = await deleteFromOutline(data, outline, 'outline_citations', [citation.id]);
+    await deleteRow(outline, 'outline_citations', citation.id, t('outlines.citation.removed'));
     onClose?.();
-    showToast(t('outlines.citation.removed'), { undo });
   });
 
   const showMenu = (event: GestureResponderEvent): Promise<void> =>

@@ -1,6 +1,7 @@
 import { compact } from 'es-toolkit';
 import { AccessibilityInfo } from 'react-native';
 import { useEditItem } from '@/components/outlines/useEditItem';
+import { useDeleteFromOutline } from '@/components/outlines/useOutlineActions';
 import { useTypeCitations } from '@/components/outlines/useTypeCitations';
 import type { Action } from '@/components/overlays/ActionSheet';
 import { useDialogs } from '@/components/overlays/useDialogs';
@@ -11,12 +12,7 @@ import {
   type OutlineOrder,
   type ResolvedItem,
 } from '@/features/outlines/loadOutline';
-import {
-  addCitations,
-  deleteFromOutline,
-  editItem,
-  moveItems,
-} from '@/features/outlines/outlineActions';
+import { addCitations, editItem, moveItems } from '@/features/outlines/outlineActions';
 import {
   planNumberMove,
   planRowMove,
@@ -24,7 +20,6 @@ import {
   type Move,
 } from '@/features/outlines/planMove';
 import { useData } from '@/hooks/appContext';
-import { useToast } from '@/hooks/useToast';
 import { t } from '@/i18n';
 
 export interface ItemActions {
@@ -43,7 +38,7 @@ export function useItemActions(
   const openEditor = useEditItem();
   const typeCitations = useTypeCitations();
   const { promptForText } = useDialogs();
-  const { showToast } = useToast();
+  const deleteRow = useDeleteFromOutline();
   const outlineId = outline.id;
 
   const editText = (item: ResolvedItem): Promise<void> => openEditor(item, outline.kind);
@@ -123,6 +118,7 @@ export function useItemActions(
 
   function listActions(item: ResolvedItem): Action[] {
     const isItem = item.kind === 'item';
+    const deletedMessage = t(isItem ? 'outlines.item.deleted' : 'outlines.item.headingDeleted');
     return compact<Action | false>([
       { label: t('common.edit'), icon: 'pencil-outline', run: () => editText(item) },
       ...(order === 'user' ? listMoveActions(item, items.indexOf(item)) : []),
@@ -135,10 +131,7 @@ export function useItemActions(
         label: t('common.delete'),
         icon: 'trash-outline',
         isDestructive: true,
-        async run() {
-          const undo = await deleteFromOutline(data, outline, 'outline_items', [item.id]);
-          showToast(t(isItem ? 'outlines.item.deleted' : 'outlines.item.headingDeleted'), { undo });
-        },
+        run: () => deleteRow(outline, 'outline_items', item.id, deletedMessage),
       },
     ]);
   }
