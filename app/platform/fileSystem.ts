@@ -56,6 +56,6 @@ export interface SelectedFile {
   size: number | null;
   /** True if the picker has made the copy already, so that it takes no more space. */
   isCopied?: boolean;
-  /** `options` as for a download. */
+  /** Resolves with a temporary copy. `options` can cancel the copy and receive its progress. */
   getLocalFile(options?: DownloadOptions): Promise<PickedFile>;
 }

@@ -29,12 +29,12 @@ export interface MediaPlayer {
   setRate(rate: number): void;
   /** Later calls to the other methods do nothing. */
   release(): void;
-  /** Fills its parent with the picture. At most one is mounted at a time. */
+  /** Fills its parent with the video. At most one is mounted at a time. */
   View: ComponentType;
 }
 
 export interface MediaServices {
-  /** Returns null if this device cannot play the file, or can play only its sound. */
+  /** Returns null if this device cannot play the file, or can play only its audio. */
   probeFile(uri: string): Promise<MediaInfo | null>;
   createPlayer(listener: MediaListener): MediaPlayer;
 }

@@ -102,11 +102,18 @@ describe('token refresh', () => {
     expect(account.refreshCount).toBe(2);
   });
 
-  test('recovers from an outage of the token endpoint without a new sign-in', async () => {
+  test('reports an outage of the token endpoint as error', async () => {
     const { queuedTokenReplies, source } = await createCloudHarness(dropboxProvider);
     queuedTokenReplies.push({ status: 500, body: 'Internal Server Error' });
 
     expect(await source.getAuthState()).toBe('error');
+  });
+
+  test('recovers from an outage of the token endpoint without a new sign-in', async () => {
+    const { queuedTokenReplies, source } = await createCloudHarness(dropboxProvider);
+    queuedTokenReplies.push({ status: 500, body: 'Internal Server Error' });
+    await source.getAuthState();
+
     expect(await source.getAuthState()).toBe('connected');
   });
 
@@ -224,24 +231,28 @@ describe('Google Drive items', () => {
     await expect(connector.signIn()).rejects.toMatchObject({ reason: 'scopeDenied' });
   });
 
-  test('omits native documents, and downloads the target of a shortcut', async () => {
+  test('omits native documents', async () => {
+    const { queuedReplies, listPath } = await createCloudHarness(googleDriveProvider);
+    const mimeType = 'application/vnd.google-apps.document';
+    queuedReplies.push({ json: { files: [{ id: 'memo', name: 'Memo', mimeType }] } });
+
+    expect(await listPath('')).toEqual([]);
+  });
+
+  test('downloads the target of a shortcut', async () => {
     const harness = await createCloudHarness(googleDriveProvider, TREE);
     const targetId = harness.account.nodes.at(-1).id;
-    const files = [
-      { id: 'memo', name: 'Memo', mimeType: 'application/vnd.google-apps.document' },
-      {
-        id: 'link',
-        name: 'Link.txt',
-        mimeType: 'application/vnd.google-apps.shortcut',
-        shortcutDetails: { targetId, targetMimeType: 'text/plain', targetResourceKey: 'key' },
-      },
-    ];
-    harness.queuedReplies.push({ json: { files } });
+    const shortcut = {
+      id: 'link',
+      name: 'Link.txt',
+      mimeType: 'application/vnd.google-apps.shortcut',
+      shortcutDetails: { targetId, targetMimeType: 'text/plain', targetResourceKey: 'key' },
+    };
+    harness.queuedReplies.push({ json: { files: [shortcut] } });
 
-    const entries = await harness.listPath('');
+    const content = await harness.downloadEntry(await harness.findEntry('Link.txt'));
 
-    expect(entries.map(({ name }) => name)).toEqual(['Link.txt']);
-    expect(String(await harness.downloadEntry(entries[0]))).toBe('Testimony');
+    expect(String(content)).toBe('Testimony');
     const { headers } = harness.server.requests.at(-1);
     expect(headers['x-goog-drive-resource-keys']).toBe(`${targetId}/key`);
   });
@@ -298,18 +309,21 @@ describe('OneDrive items', () => {
     expect(downloadServer.requests).toEqual([]);
   });
 
-  test('omits notebooks, and opens a shortcut in its owner’s drive', async () => {
+  test('omits notebooks', async () => {
+    const { queuedReplies, listPath } = await createCloudHarness(oneDriveProvider);
+    const notebook = { id: 'notebook', name: 'Notes', package: { type: 'oneNote' } };
+    queuedReplies.push({ json: { value: [notebook] } });
+
+    expect(await listPath('')).toEqual([]);
+  });
+
+  test('opens a shortcut in its owner’s drive', async () => {
     const { queuedReplies, server, listPath } = await createCloudHarness(oneDriveProvider);
     const remoteItem = { id: 'target', folder: {}, parentReference: { driveId: 'owner' } };
-    const value = [
-      { id: 'notebook', name: 'Notes', package: { type: 'oneNote' } },
-      { id: 'link', name: 'Shared', remoteItem },
-    ];
-    queuedReplies.push({ json: { value } }, { json: { value } });
+    const reply = { json: { value: [{ id: 'link', name: 'Shared', remoteItem }] } };
+    queuedReplies.push(reply, reply);
 
-    const entries = await listPath('Shared');
-
-    expect(entries.map(({ name }) => name)).toEqual(['Shared']);
+    expect(await listPath('Shared')).toMatchObject([{ name: 'Shared' }]);
     expect(server.requests.at(-1).url.pathname).toBe('/v1.0/drives/owner/items/target/children');
   });
 });

@@ -1,6 +1,9 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { Sheet } from '@/components/overlays/Sheet';
+import { FooterBar, FooterButton } from '@/components/ui/FooterBar';
+import { SearchField } from '@/components/ui/SearchField';
 import { getNameKey } from '@/data/core/names';
 import type { StorageConnection } from '@/data/core/storageConnection';
 import { SPACING } from '@/design/tokens';
@@ -14,9 +17,6 @@ import { toQuery, type Query } from '@/hooks/useQuery';
 import { useQueryKeyPrefix } from '@/hooks/useTask';
 import { t } from '@/i18n';
 import type { RemoteEntry } from '@/platform/storageSource';
-import { FooterBar, FooterButton } from '@/components/ui/FooterBar';
-import { Sheet } from '@/components/overlays/Sheet';
-import { SearchField } from '@/components/ui/SearchField';
 import { Breadcrumb } from './Breadcrumb';
 import { DirectoryContent } from './DirectoryContent';
 import { useIsOnline } from './useIsOnline';
@@ -25,7 +25,7 @@ import { useStorageContext } from './useStorageContext';
 // A shorter listing fits on about one screen, and needs no filter field.
 const MIN_FILTERED_ENTRY_COUNT = 15;
 
-/** Lists a directory while `isOnline`. Listings are kept until `retry`, so going up is instant. */
+/** Lists a directory while `isOnline`. Listings are cached until `retry`, so a parent needs no request. */
 function useDirectoryListing(
   connectionId: string,
   directoryId: string | null,

@@ -1,13 +1,56 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
+import { Button } from '@/components/ui/Button';
+import { CheckMark } from '@/components/ui/ChoiceRow';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Icon } from '@/components/ui/Icon';
+import { IconTile } from '@/components/ui/IconTile';
+import { ListRow } from '@/components/ui/ListRow';
+import { ErrorState, LoadingState } from '@/components/ui/QueryView';
 import { getUserMessage } from '@/data/core/errors';
 import { hasFailureReason } from '@/features/storage/StorageError';
+import { formatFileDetails } from '@/features/storage/storageLabels';
 import { t } from '@/i18n';
 import type { RemoteEntry } from '@/platform/storageSource';
-import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { ErrorState, LoadingState } from '@/components/ui/QueryView';
-import { RemoteEntryRow } from './RemoteEntryRow';
+
+// Names in one directory often differ only at the end, as in "Vol 2.txt".
+const NAME_LINE_COUNT = 6;
+
+interface RemoteEntryRowProps {
+  entry: RemoteEntry;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function RemoteEntryRow({ entry, isSelected, onPress }: RemoteEntryRowProps): ReactNode {
+  if (entry.kind === 'directory') {
+    return (
+      <ListRow
+        title={entry.name}
+        titleLineCount={NAME_LINE_COUNT}
+        aria-label={t('storage.browser.directoryLabel', { name: entry.name })}
+        leading={<IconTile icon="folder" />}
+        trailing={<Icon name="chevron-forward" size={18} color="textSecondary" />}
+        onPress={onPress}
+      />
+    );
+  }
+  const icon = /\.txt$/i.test(entry.name) ? 'document-text-outline' : 'document-outline';
+  return (
+    <ListRow
+      role="checkbox"
+      aria-checked={isSelected}
+      title={entry.name}
+      titleLineCount={NAME_LINE_COUNT}
+      subtitle={formatFileDetails(entry)}
+      isSemibold={false}
+      isSelected={isSelected}
+      leading={<IconTile icon={icon} color="textSecondary" />}
+      trailing={<CheckMark isChecked={isSelected} />}
+      onPress={onPress}
+    />
+  );
+}
 
 interface DirectoryContentProps {
   /** Undefined while loading and after a failure. */
@@ -22,16 +65,8 @@ interface DirectoryContentProps {
 }
 
 /** A directory's entries, or the reason why there are none to show. */
-export function DirectoryContent({
-  entries,
-  error,
-  isOnline,
-  isFiltered,
-  selectedFiles,
-  onPressEntry,
-  onRetry,
-  onReconnect,
-}: DirectoryContentProps): ReactNode {
+export function DirectoryContent(props: DirectoryContentProps): ReactNode {
+  const { entries, error, isOnline, isFiltered, selectedFiles } = props;
   if (!isOnline) {
     return (
       <EmptyState
@@ -51,13 +86,13 @@ export function DirectoryContent({
         title={t(isExpired ? 'storage.expired.title' : 'storage.scopeMissingTitle')}
         message={isExpired ? t('storage.expired.browserMessage') : getUserMessage(error)}
       >
-        <Button label={t('storage.reconnect')} onPress={() => onReconnect()} />
+        <Button label={t('storage.reconnect')} onPress={() => props.onReconnect()} />
       </EmptyState>
     );
   }
   if (!entries && error !== undefined) {
     const title = t('storage.browser.loadFailed');
-    return <ErrorState title={title} message={getUserMessage(error)} onRetry={onRetry} />;
+    return <ErrorState title={title} message={getUserMessage(error)} onRetry={props.onRetry} />;
   }
   if (!entries) return <LoadingState />;
   if (entries.length === 0) {
@@ -82,7 +117,7 @@ export function DirectoryContent({
         <RemoteEntryRow
           entry={item}
           isSelected={selectedFiles.has(item.id)}
-          onPress={() => onPressEntry(item)}
+          onPress={() => props.onPressEntry(item)}
         />
       )}
     />

@@ -55,22 +55,30 @@ test('imports files that are selected in several directories', async () => {
   await expectImportedFiles(['Doe.txt', 'Roe.txt']);
 });
 
-test('rejects a remote PDF as a transcript and imports it as an exhibit', async () => {
-  fake.setNode('Exhibit 7.pdf', { content: new TextEncoder().encode(PDF_CONTENT) });
-  await openSource();
-  await pressText('Exhibit 7.pdf');
-  await pressControl('Add 1 File');
-  await screen.findAllByText(/Not a court-reporter transcript/);
+describe('a remote PDF', () => {
+  beforeEach(() =>
+    fake.setNode('Exhibit 7.pdf', { content: new TextEncoder().encode(PDF_CONTENT) }),
+  );
 
-  await pressControl('Back');
-  await pressControl('More actions');
-  await pressControl('Import Exhibit');
-  await pressText('Dropbox');
-  await pressText('Exhibit 7.pdf');
-  await pressControl('Add 1 File');
-  await pressControl('Import Exhibit');
+  test('is rejected as a transcript', async () => {
+    await openSource();
+    await pressText('Exhibit 7.pdf');
+    await pressControl('Add 1 File');
 
-  await waitFor(async () => expect(await listExhibits(data.database, caseId)).toHaveLength(1));
+    expect(await screen.findAllByText(/Not a court-reporter transcript/)).not.toEqual([]);
+  });
+
+  test('is imported as an exhibit', async () => {
+    await openCase(services);
+    await pressControl('More actions');
+    await pressControl('Import Exhibit');
+    await pressText('Dropbox');
+    await pressText('Exhibit 7.pdf');
+    await pressControl('Add 1 File');
+    await pressControl('Import Exhibit');
+
+    await waitFor(async () => expect(await listExhibits(data.database, caseId)).toHaveLength(1));
+  });
 });
 
 test('opens the system picker for a provider that cannot sign in', async () => {
@@ -126,26 +134,42 @@ test('resumes the downloads after Reconnect', async () => {
   await expectImportedFiles(['Poe.txt', 'Roe.txt']);
 });
 
-test('loads a directory that failed once the network returns', async () => {
-  fake.setNode('Cases', { faults: ['unreachable'] });
-  await openSource();
-  await pressControl('Cases, folder');
-  await screen.findByText(t('storage.errors.unreachable'));
+describe('a directory that failed to load', () => {
+  beforeEach(async () => {
+    fake.setNode('Cases', { faults: ['unreachable'] });
+    await openSource();
+    await pressControl('Cases, folder');
+    await screen.findByText(t('storage.errors.unreachable'));
+    act(() => services.storage.setOnline(false));
+  });
 
-  act(() => services.storage.setOnline(false));
-  expect(screen.getByText('You’re offline')).toBeOnTheScreen();
-  act(() => services.storage.setOnline(true));
+  test('shows the offline state without a network', () => {
+    expect(screen.getByText('You’re offline')).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByText('Roe.txt')).toBeOnTheScreen();
+  test('loads when the network returns', async () => {
+    act(() => services.storage.setOnline(true));
+
+    expect(await screen.findByText('Roe.txt')).toBeOnTheScreen();
+  });
 });
 
-test('goes up a directory on the Android back button before it closes', async () => {
-  const pressBack = mockHardwareBack();
-  await openSource();
-  await pressControl('Cases, folder');
+describe('the Android back button', () => {
+  let pressBack;
+  beforeEach(async () => {
+    pressBack = mockHardwareBack();
+    await openSource();
+    await pressControl('Cases, folder');
+    await pressBack();
+  });
 
-  await pressBack();
-  expect(screen.getByRole('button', { name: 'Cases, folder' })).toBeOnTheScreen();
-  await pressBack();
-  expect(screen.queryByText('All files')).toBeNull();
+  test('opens the parent directory', () => {
+    expect(screen.getByRole('button', { name: 'Cases, folder' })).toBeOnTheScreen();
+  });
+
+  test('closes the browser at the root', async () => {
+    await pressBack();
+
+    expect(screen.queryByText('All files')).toBeNull();
+  });
 });

@@ -1,14 +1,32 @@
-import { useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, View, type TextInput } from 'react-native';
-import type { StorageConnection } from '@/data/core/storageConnection';
-import { SPACING } from '@/design/tokens';
-import { t } from '@/i18n';
-import type { WebDavLogin } from '@/platform/storageServices';
-import { AppText } from '@/components/ui/AppText';
+import { isEqual, omit } from 'es-toolkit';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View, type TextInput } from 'react-native';
 import { FormSheet } from '@/components/overlays/FormSheet';
+import { AppText } from '@/components/ui/AppText';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { TextField } from '@/components/ui/TextField';
-import { useWebDavForm } from './useWebDavForm';
+import { getUserMessage } from '@/data/core/errors';
+import type { StorageConnection } from '@/data/core/storageConnection';
+import { SPACING } from '@/design/tokens';
+import { connectWebDavServer } from '@/features/storage/connectionActions';
+import { hasFailureReason, type StorageFailureReason } from '@/features/storage/StorageError';
+import { webDavLoginSchema } from '@/features/storage/webdav/webDavLoginSchema';
+import { useSubmit } from '@/hooks/useSubmit';
+import { t } from '@/i18n';
+import type { WebDavLogin } from '@/platform/storageServices';
+import { useStorageContext } from './useStorageContext';
+
+type FieldName = keyof WebDavLogin;
+type FieldErrors = Partial<Record<FieldName, string>>;
+
+/** These failures are shown beside the address. The others are shown above the Connect button. */
+const ADDRESS_FAILURE_REASONS: StorageFailureReason[] = [
+  'addressRefused',
+  'addressUnreachable',
+  'notWebDav',
+  'redirected',
+  'untrustedCertificate',
+];
 
 interface WebDavFormSheetProps {
   /** The connection to sign in to again, or undefined for a new one. */
@@ -17,29 +35,64 @@ interface WebDavFormSheetProps {
 }
 
 export function WebDavFormSheet({ connection, onClose }: WebDavFormSheetProps): ReactNode {
-  const form = useWebDavForm(connection, onClose);
+  const context = useStorageContext();
+  const initialLogin = {
+    url: connection?.baseUrl ?? '',
+    username: connection?.displayName ?? '',
+    password: '',
+  };
+  const [login, setLogin] = useState<WebDavLogin>(initialLogin);
+  const [fieldErrors, setFieldErrors] = useState<FieldErrors>({});
   const [isPasswordVisible, setIsPasswordVisible] = useState(false);
   const usernameRef = useRef<TextInput>(null);
   const passwordRef = useRef<TextInput>(null);
+  const controllerRef = useRef<AbortController>(null);
+
+  // Closing the form aborts the sign-in request, so that no connection is stored afterwards.
+  useEffect(() => () => controllerRef.current?.abort(), []);
+
+  const submission = useSubmit(async () => {
+    // On a small phone the keyboard would hide a field's error.
+    Keyboard.dismiss();
+    const result = webDavLoginSchema.safeParse(login);
+    const issues = result.error?.issues ?? [];
+    setFieldErrors(Object.fromEntries(issues.map(({ path, message }) => [path[0], message])));
+    if (!result.success) return;
+
+    controllerRef.current = new AbortController();
+    const options = { replacedConnectionId: connection?.id, signal: controllerRef.current.signal };
+    try {
+      onClose(await connectWebDavServer(context, result.data, options));
+    } catch (error) {
+      if (!hasFailureReason(error, ...ADDRESS_FAILURE_REASONS)) throw error;
+      setFieldErrors({ url: getUserMessage(error) });
+    }
+  });
+
+  function changeField(fieldName: FieldName, text: string): void {
+    setLogin((current) => ({ ...current, [fieldName]: text }));
+    setFieldErrors((current) => omit(current, [fieldName]));
+    submission.clearError();
+  }
 
   function getFieldProps(fieldName: keyof WebDavLogin): Parameters<typeof TextField>[0] {
     return {
       label: t(`storage.webDavForm.${fieldName}`),
-      value: form.login[fieldName],
-      errorMessage: form.fieldErrors[fieldName],
+      value: login[fieldName],
+      errorMessage: fieldErrors[fieldName],
       autoCapitalize: 'none',
       autoCorrect: false,
-      onChangeText: (text) => form.changeField(fieldName, text),
+      onChangeText: (text) => changeField(fieldName, text),
     };
   }
 
   return (
     <FormSheet
       title={t(connection ? 'storage.webDavForm.reconnectTitle' : 'storage.webDavForm.title')}
-      submitLabel={t(form.isPending ? 'storage.connecting' : 'storage.connect')}
-      submission={form}
+      submitLabel={t(submission.isPending ? 'storage.connecting' : 'storage.connect')}
+      submission={submission}
       // While the connection is being tested, closing cancels it at once.
-      hasChanges={form.hasChanges && !form.isPending}
+      hasChanges={!isEqual(login, initialLogin) && !submission.isPending}
       onClose={onClose}
     >
       <TextField
@@ -67,7 +120,7 @@ export function WebDavFormSheet({ connection, onClose }: WebDavFormSheetProps): 
           autoComplete="current-password"
           secureTextEntry={!isPasswordVisible}
           returnKeyType="go"
-          onSubmitEditing={() => form.submit()}
+          onSubmitEditing={() => submission.submit()}
         />
         <SwitchRow
           label={t('storage.webDavForm.showPassword')}

@@ -13,7 +13,7 @@ interface SourceChoice {
   pickFromAccount: (connection: StorageConnection) => Promise<void>;
 }
 
-/** Returns a function that offers this device and each account, or uses the device if it is alone. */
+/** Returns a function that asks for the device or an account. Offline or without one, it asks nothing. */
 export function useChooseSource(): (choice: SourceChoice) => Promise<void> {
   const { database } = useData();
   const { storage } = useServices();

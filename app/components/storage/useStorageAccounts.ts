@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import type { StorageConnection, StorageProvider } from '@/data/core/storageConnection';
 import { listStorageConnections } from '@/data/repositories/storageConnectionRepository';
 import { refreshConnectionStates } from '@/features/storage/connectionActions';
-import type { StorageContext } from '@/features/storage/storageContext';
+import type { StorageContext } from '@/features/storage/connectionSources';
 import { useQuery, type Query } from '@/hooks/useQuery';
 import { CLOUD_PROVIDERS } from '@/platform/storageServices';
 import { useStorageContext } from './useStorageContext';

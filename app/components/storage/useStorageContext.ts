@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import type { StorageContext } from '@/features/storage/storageContext';
+import type { StorageContext } from '@/features/storage/connectionSources';
 import { useData, useServices } from '@/hooks/appContext';
 
 export function useStorageContext(): StorageContext {

@@ -35,7 +35,7 @@ export type StorageFailureReason =
 
 /**
  * A failure of remote storage. It never has a `cause`, because HTTP errors carry the request
- * headers, and `detail` must not hold a header, a body or a URL, which can be signed.
+ * headers, and `detail` must not contain a header, a body or a download URL, which can be signed.
  */
 export class StorageError extends UserFacingError {
   constructor(
@@ -51,7 +51,7 @@ export function hasFailureReason(error: unknown, ...reasons: StorageFailureReaso
   return error instanceof StorageError && reasons.includes(error.reason);
 }
 
-/** Returns null for a failure that concerns one file or one moment, not the connection. */
+/** Returns null for a failure that concerns one file or is transient, and not the connection. */
 export function getAuthStateOfFailure(error: unknown): AuthState | null {
   if (hasFailureReason(error, 'authExpired')) return 'expired';
   const isUnusable = hasFailureReason(

@@ -10,8 +10,12 @@ import {
 } from '@/data/repositories/storageConnectionRepository';
 import type { CloudProvider, SignInResult, WebDavLogin } from '@/platform/storageServices';
 import type { AuthState } from '@/platform/storageSource';
-import { discardConnectionSource, findSecret, getConnectionSource } from './connectionSources';
-import type { StorageContext } from './storageContext';
+import {
+  discardConnectionSource,
+  findSecret,
+  getConnectionSource,
+  type StorageContext,
+} from './connectionSources';
 import { hasFailureReason } from './StorageError';
 
 /** Stores a sign-in. A sign-in to an account that is already listed keeps that connection's id. */
@@ -101,7 +105,7 @@ export async function disconnectAccount(
   }
 }
 
-/** Never throws: the state only labels the connection, and the next request finds it again. */
+/** Never throws: the state only labels the connection, and the next request detects it again. */
 export async function recordConnectionState(
   { data }: StorageContext,
   connection: StorageConnection,

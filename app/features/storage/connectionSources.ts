@@ -1,14 +1,19 @@
 import type { StorageConnection } from '@/data/core/storageConnection';
 import type { DataContext } from '@/data/dataContext';
-import type { Credential, SecretStore } from '@/platform/storageServices';
+import type { Credential, SecretStore, StorageServices } from '@/platform/storageServices';
 import type { StorageSource } from '@/platform/storageSource';
-import type { StorageContext } from './storageContext';
 import { StorageError } from './StorageError';
+
+/** The first parameter of the feature functions that use remote storage. */
+export interface StorageContext {
+  data: DataContext;
+  storage: StorageServices;
+}
 
 // A source holds an account's access token and rate limit, which all its requests must share.
 const sourceCaches = new WeakMap<DataContext, Map<string, StorageSource>>();
 
-/** Android throws for a value that it can no longer decrypt, which equals a missing one. */
+/** Android throws for a value that it can no longer decrypt, which is treated as a missing one. */
 export function findSecret(secretStore: SecretStore, key: string): Promise<string | null> {
   return secretStore.getSecret(key).catch(() => null);
 }
@@ -18,7 +23,8 @@ function createCredential(secretStore: SecretStore, key: string): Credential {
     readSecret: async () => {
       const secret = await findSecret(secretStore, key);
       // Secrets are not backed up, so this is the state after a move to a new device.
-      if (secret === null) throw new StorageError('authExpired', 'no stored secret');
+      if (secret === null)
+        throw new StorageError('authExpired', `secretStore has no value for key ${key}`);
       return secret;
     },
     replaceSecret: async (secret) => {

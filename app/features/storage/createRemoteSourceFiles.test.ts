@@ -29,7 +29,7 @@ async function connectAccount(fileCount) {
   return () => createRemoteSourceFiles(context, id, entries, offerReconnect);
 }
 
-const reconnect = async () => Boolean(await connectCloudAccount(context, 'dropbox'));
+const reconnectAccount = async () => Boolean(await connectCloudAccount(context, 'dropbox'));
 const getItems = () => queue.store.getState().items;
 const getStatuses = () => getItems().map(({ status }) => status);
 
@@ -46,7 +46,7 @@ describe('with an expired sign-in', () => {
   });
 
   test('the downloads share one offer to reconnect, and then finish', async () => {
-    offerReconnect.mockImplementation(reconnect);
+    offerReconnect.mockImplementation(reconnectAccount);
 
     await queue.addFiles(selectFiles());
 
@@ -70,7 +70,7 @@ describe('with an expired sign-in', () => {
     ['Retry on one file', () => getItems()[2].id],
   ])('one reconnection after %s downloads every file', async (_action, getItemId) => {
     await queue.addFiles(selectFiles());
-    offerReconnect.mockClear().mockImplementation(reconnect);
+    offerReconnect.mockClear().mockImplementation(reconnectAccount);
 
     await queue.retryItems(getItemId());
     await waitUntilIdle();
@@ -84,7 +84,7 @@ describe('with an expired sign-in', () => {
     const batch = { reconnectOffers: new Map() };
     const { secretStore } = context.storage;
     const { getSecret } = secretStore;
-    offerReconnect.mockImplementation(reconnect);
+    offerReconnect.mockImplementation(reconnectAccount);
     jest.spyOn(secretStore, 'getSecret').mockImplementationOnce(async (key) => {
       const expiredSecret = await getSecret(key);
       await connectCloudAccount(context, 'dropbox');
@@ -102,11 +102,11 @@ test('removing a file closes the connection of its download', async () => {
   const responseStarted = new Promise((resolve) =>
     cloud.queuedReplies.push((response) => response.write('1', () => resolve(response))),
   );
-  const checking = queue.addFiles(selectFiles());
+  const filesAdded = queue.addFiles(selectFiles());
   const connectionClosed = once(await responseStarted, 'close');
 
   await queue.removeItem(getItems()[0].id);
-  await Promise.all([checking, connectionClosed]);
+  await Promise.all([filesAdded, connectionClosed]);
 
   expect(queue.store.getState()).toEqual({ items: [], activity: null });
   expect(listTemporaryFiles(data)).toEqual([]);
@@ -115,23 +115,27 @@ test('removing a file closes the connection of its download', async () => {
 describe('a download that differs from the listing', () => {
   const body = '<!doctype html><form>Sign in</form>';
 
-  test.each([
+  describe.each([
     ['webPageReceived', { headers: { 'Content-Type': 'text/html; charset=utf-8' }, body }],
     ['sizeMismatch', { body }],
     ['sizeMismatch', (response) => response.write(body.repeat(999), () => response.end())],
-  ])('fails with %s, and Retry fetches the file (%#)', async (reason, reply) => {
-    const selectFiles = await connectAccount(1);
-    cloud.queuedReplies.push(reply);
-
-    await queue.addFiles(selectFiles());
-    const [failedItem] = getItems();
-    await queue.retryItems();
-
-    expect(failedItem).toMatchObject({
-      status: 'failed',
-      errorMessage: t(`storage.errors.${reason}`),
+  ])('with %s (%#)', (reason, reply) => {
+    beforeEach(async () => {
+      const selectFiles = await connectAccount(1);
+      cloud.queuedReplies.push(reply);
+      await queue.addFiles(selectFiles());
     });
-    expect(getStatuses()).toEqual(['valid']);
+
+    test('fails', () => {
+      const errorMessage = t(`storage.errors.${reason}`);
+      expect(getItems()).toMatchObject([{ status: 'failed', errorMessage }]);
+    });
+
+    test('succeeds on Retry', async () => {
+      await queue.retryItems();
+
+      expect(getStatuses()).toEqual(['valid']);
+    });
   });
 
   test('is accepted when a new listing shows that the file has changed', async () => {

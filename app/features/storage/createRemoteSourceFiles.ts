@@ -2,9 +2,9 @@ import { rejectOnCancellation } from '@/data/core/errors';
 import { findStorageConnection } from '@/data/repositories/storageConnectionRepository';
 import type { PickedFile } from '@/platform/fileSystem';
 import type { DownloadOptions, RemoteEntry } from '@/platform/storageSource';
+import type { StorageContext } from './connectionSources';
 import { downloadRemoteFile, listRemoteDirectory } from './remoteFiles';
 import type { DownloadBatch, SourceFile } from './sourceFile';
-import type { StorageContext } from './storageContext';
 import { hasFailureReason } from './StorageError';
 
 export interface SelectedEntry extends RemoteEntry {

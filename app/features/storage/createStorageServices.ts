@@ -1,7 +1,6 @@
 import type { FileSystem } from '@/platform/fileSystem';
 import type { CloudConnector, StorageAdapters, StorageServices } from '@/platform/storageServices';
-import type { CloudApi } from './cloud/cloudApi';
-import { createCloudConnector } from './cloud/createCloudConnector';
+import { createCloudConnector, type CloudApi } from './cloud/createCloudConnector';
 import { createDropboxApi, DROPBOX_ENDPOINTS } from './cloud/createDropboxApi';
 import { createGoogleDriveApi, GOOGLE_DRIVE_ENDPOINTS } from './cloud/createGoogleDriveApi';
 import { createOneDriveApi, ONE_DRIVE_ENDPOINTS } from './cloud/createOneDriveApi';

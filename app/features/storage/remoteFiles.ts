@@ -1,11 +1,36 @@
+import { deburr } from 'es-toolkit';
+import { forEachInBatches, ROW_BATCH_SIZE } from '@/data/core/forEachInBatches';
+import { padNumbers } from '@/data/core/names';
+import { createYieldPoint } from '@/data/core/progress';
 import { findStorageConnection } from '@/data/repositories/storageConnectionRepository';
 import type { PickedFile } from '@/platform/fileSystem';
 import type { DownloadOptions, RemoteEntry, StorageSource } from '@/platform/storageSource';
-import { arrangeEntries } from './arrangeEntries';
 import { recordConnectionState } from './connectionActions';
-import { getConnectionSource } from './connectionSources';
-import type { StorageContext } from './storageContext';
+import { getConnectionSource, type StorageContext } from './connectionSources';
 import { getAuthStateOfFailure, StorageError } from './StorageError';
+
+// Used in place of compareNames, whose collator takes half a second to sort 10,000 names.
+function getSortKey({ kind, name }: RemoteEntry): string {
+  const nameKey = padNumbers(deburr(name.toLowerCase()));
+  return `${kind === 'directory' ? 0 : 1}${nameKey}`;
+}
+
+/** Prepares a listing for display: directories first, in natural order, without hidden entries. */
+export async function arrangeEntries(
+  entries: readonly RemoteEntry[],
+  signal?: AbortSignal,
+): Promise<RemoteEntry[]> {
+  // An entry can appear on two pages when the directory changes during the listing.
+  const itemsById = new Map<string, { entry: RemoteEntry; sortKey: string }>();
+  await forEachInBatches(entries, ROW_BATCH_SIZE, createYieldPoint(signal), (entry) => {
+    if (!entry.name.startsWith('.')) itemsById.set(entry.id, { entry, sortKey: getSortKey(entry) });
+  });
+  return [...itemsById.values()]
+    .sort(
+      ({ sortKey: first }, { sortKey: second }) => Number(first > second) - Number(first < second),
+    )
+    .map(({ entry }) => entry);
+}
 
 /** Runs `action` with the connection's current sign-in, and records the resulting AuthState. */
 async function runWithSource<Result>(
@@ -14,9 +39,11 @@ async function runWithSource<Result>(
   action: (source: StorageSource) => Promise<Result>,
 ): Promise<Result> {
   const connection = await findStorageConnection(context.data.database, connectionId);
-  if (!connection) throw new StorageError('notFound', `no connection has id ${connectionId}`);
+  if (!connection)
+    throw new StorageError('notFound', `connectionId ${connectionId} does not exist`);
   // A batch of downloads would otherwise repeat a wrong password until the server locks the account.
-  if (connection.state === 'expired') throw new StorageError('authExpired', 'state is expired');
+  if (connection.state === 'expired')
+    throw new StorageError('authExpired', `connectionId ${connectionId} has state expired`);
   try {
     const result = await action(getConnectionSource(context, connection));
     await recordConnectionState(context, connection, 'connected');

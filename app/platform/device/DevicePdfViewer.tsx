@@ -3,7 +3,9 @@ import { StyleSheet } from 'react-native';
 import Pdf from 'react-native-pdf';
 import type { PdfViewerProps } from '@/platform/services';
 
+/** react-native-pdf's `fitPolicy` value. */
 const FIT_WIDTH = 0;
+// The default of 3 is too little to read the small print of a scan on a phone.
 const MAX_SCALE = 5;
 // Replaces the library's light grey, so that the theme's color shows between pages.
 const BACKGROUND_COLOR = 'transparent';

@@ -38,8 +38,10 @@ test('a read sees a committed write while an older read is still open', async ()
 test('a failed statement does not block the next one', async () => {
   const { database } = await openDeviceData();
 
-  await expect(database.getAll('SELECT * FROM absent')).rejects.toMatchObject({
-    message: 'no such table: absent',
-  });
-  expect(await database.getAll(CASE_NAMES_QUERY)).toEqual([]);
+  const results = await Promise.allSettled([
+    database.getAll('SELECT * FROM absent'),
+    database.getAll(CASE_NAMES_QUERY),
+  ]);
+
+  expect(results).toMatchObject([{ reason: { message: 'no such table: absent' } }, { value: [] }]);
 });

@@ -8,6 +8,7 @@ import type { AppServices } from '@/platform/services';
 import type { DownloadOptions } from '@/platform/storageSource';
 import { copyToTemporaryFile } from './deviceIncomingFiles';
 
+// Often enough that the progress bar moves smoothly.
 const PROGRESS_INTERVAL_MS = 250;
 
 export function createDeviceFilePicker(
@@ -17,7 +18,7 @@ export function createDeviceFilePicker(
   // failed. There it returns content URIs, which expo-file-system copies on an I/O thread.
   const isCopiedByPicker = Platform.OS !== 'android';
 
-  /** A native copy can be neither observed nor stopped, so its file is measured, or abandoned. */
+  /** A native copy reports no progress and cannot be cancelled, so this polls the target's size. */
   async function copyWithProgress(
     { uri, name, size }: DocumentPickerAsset,
     { signal, onProgress }: DownloadOptions,
@@ -27,12 +28,12 @@ export function createDeviceFilePicker(
       const copiedSize = await fileSystem.getSize(targetUri).catch(() => 0);
       if (size) onProgress?.(copiedSize / size);
     }, PROGRESS_INTERVAL_MS);
-    const copying = copyToTemporaryFile(fileSystem, uri, name, targetUri);
+    const pendingCopy = copyToTemporaryFile(fileSystem, uri, name, targetUri);
     try {
-      return await rejectOnCancellation(copying, signal);
+      return await rejectOnCancellation(pendingCopy, signal);
     } catch (error) {
-      // Start-up deletes the copy if this fails.
-      copying.then(() => fileSystem.deleteFile(targetUri)).catch(() => undefined);
+      // A cancelled copy is deleted when it ends or, if that fails, at the next launch.
+      pendingCopy.then(() => fileSystem.deleteFile(targetUri)).catch(() => undefined);
       throw error;
     } finally {
       clearInterval(timer);

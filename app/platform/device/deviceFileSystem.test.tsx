@@ -19,7 +19,7 @@ async function writeTemporaryFile(fileName) {
   return uri;
 }
 
-test('data lies outside the iOS Documents directory, and in the Android transfer path', () => {
+test('data is outside the iOS Documents directory, and in the Android transfer path', () => {
   expect(fileSystem.dataDirectoryUri).toBe(
     Platform.select({
       ios: 'file:///mock/Library/Application%20Support/Pageline/',
@@ -28,7 +28,7 @@ test('data lies outside the iOS Documents directory, and in the Android transfer
   );
 });
 
-test('media lies outside the Android transfer path, and is excluded from iOS backups', async () => {
+test('media is outside the Android transfer path, and is excluded from iOS backups', async () => {
   await fileSystem.createMediaDirectory();
 
   expect(files.getUri('doe.mp4')).not.toContain('/Pageline/');

@@ -7,7 +7,7 @@ const TEMPORARY_DIRECTORY_NAME = 'Temporary';
 // expo-document-picker and expo-print write to DocumentPicker and Print.
 const CACHE_DIRECTORY_NAMES = [TEMPORARY_DIRECTORY_NAME, 'DocumentPicker', 'Print'];
 
-// On iOS, cable import exposes all of Documents, so the app's data must be outside it.
+// On iOS, file sharing exposes all of Documents, so the app's data must be outside it.
 function getDataDirectory(directoryName: string): Directory {
   return Platform.OS === 'ios'
     ? new Directory(Paths.document.parentDirectory, 'Library', 'Application Support', directoryName)

@@ -19,6 +19,8 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn() },
 }));
 
+const isAndroid = Platform.OS === 'android';
+
 function createFileSystem() {
   return {
     temporaryDirectoryUri: 'file:///app/Caches/',
@@ -92,8 +94,6 @@ describe('incoming files', () => {
 });
 
 describe('the picker', () => {
-  const isAndroid = Platform.OS === 'android';
-
   function createPicker(fileSystem, names) {
     const directoryUri = isAndroid ? 'content://files/document/' : 'file:///DocumentPicker/';
     const assets = names?.map((name, index) => ({ uri: directoryUri + index, name })) ?? null;
@@ -151,18 +151,26 @@ describe('the picker', () => {
   });
 });
 
-test('the date picker works in local calendar dates, and only Android’s closes itself', () => {
-  const onChange = jest.fn();
-  const onDismiss = jest.fn();
-  render(<DeviceDatePicker value="2026-03-03" onChange={onChange} onDismiss={onDismiss} />);
-  const isAndroid = Platform.OS === 'android';
-  const { value, onValueChange } = isAndroid
-    ? DateTimePickerAndroid.open.mock.lastCall[0]
-    : screen.UNSAFE_getByType(DateTimePicker).props;
-  expect(value).toEqual(new Date(2026, 2, 3));
-  act(() => onValueChange({}, new Date(2026, 2, 4, 23, 59)));
-  expect(onChange.mock.calls).toEqual([['2026-03-04']]);
-  expect(onDismiss).toHaveBeenCalledTimes(isAndroid ? 1 : 0);
+describe('the date picker', () => {
+  const [onChange, onDismiss] = [jest.fn(), jest.fn()];
+  let nativeProps;
+  beforeEach(() => {
+    jest.clearAllMocks();
+    render(<DeviceDatePicker value="2026-03-03" onChange={onChange} onDismiss={onDismiss} />);
+    nativeProps = isAndroid
+      ? DateTimePickerAndroid.open.mock.lastCall[0]
+      : screen.UNSAFE_getByType(DateTimePicker).props;
+  });
+
+  test('shows its value as a local calendar date', () => {
+    expect(nativeProps.value).toEqual(new Date(2026, 2, 3));
+  });
+
+  test('reports a local calendar date, and closes itself only on Android', () => {
+    act(() => nativeProps.onValueChange({}, new Date(2026, 2, 4, 23, 59)));
+    expect(onChange.mock.calls).toEqual([['2026-03-04']]);
+    expect(onDismiss).toHaveBeenCalledTimes(isAndroid ? 1 : 0);
+  });
 });
 
 test.each([

@@ -3,7 +3,7 @@ import { deviceMedia } from './deviceMedia';
 
 jest.mock('expo-video', () => ({ createVideoPlayer: jest.fn() }));
 
-/** Stands in for the native player. `emitLoadEvents` runs after `replaceAsync` has resolved. */
+/** Installs a fake native player. `emitLoadEvents` runs after `replaceAsync` has resolved. */
 function mockPlayer(emitLoadEvents = () => {}) {
   const subscriptions = new Set();
   const player = {
@@ -43,16 +43,19 @@ function emitStatus(player, status) {
 
 test.each([
   ['a video', [{ isSupported: true }], { durationMs: 61_500, hasVideo: true }],
-  ['sound alone', [], { durationMs: 61_500, hasVideo: false }],
-  ['a picture without a decoder', [{ isSupported: false }], null],
-])('probing %s gives its details, and releases the player', async (_name, tracks, expectedInfo) => {
-  const player = mockPlayer(() => {
-    emitTracks(player, tracks);
-    emitStatus(player, 'readyToPlay');
-  });
-  expect(await deviceMedia.probeFile('file:///a.mp4')).toEqual(expectedInfo);
-  expect(player.release).toHaveBeenCalled();
-});
+  ['an audio file', [], { durationMs: 61_500, hasVideo: false }],
+  ['a video without a decoder', [{ isSupported: false }], null],
+])(
+  'probing %s returns its details and releases the player',
+  async (_name, tracks, expectedInfo) => {
+    const player = mockPlayer(() => {
+      emitTracks(player, tracks);
+      emitStatus(player, 'readyToPlay');
+    });
+    expect(await deviceMedia.probeFile('file:///a.mp4')).toEqual(expectedInfo);
+    expect(player.release).toHaveBeenCalled();
+  },
+);
 
 test('probing waits for tracks that follow the status, and ignores those of the empty source', async () => {
   mockPlayer((player) => {

@@ -18,7 +18,7 @@ const LOAD_TIMEOUT_MS = 20_000;
  */
 async function loadSource(player: VideoPlayer, uri: string): Promise<VideoTrack[]> {
   const subscriptions: { remove(): void }[] = [];
-  const loading = new Promise<VideoTrack[]>((resolve, reject) => {
+  const pendingLoad = new Promise<VideoTrack[]>((resolve, reject) => {
     let tracks: VideoTrack[] | null = null;
     const resolveIfReady = (): void => {
       if (tracks && player.status === 'readyToPlay') resolve(tracks);
@@ -38,7 +38,7 @@ async function loadSource(player: VideoPlayer, uri: string): Promise<VideoTrack[
     player.replaceAsync({ uri }).catch(reject);
   });
   try {
-    return await withTimeout(() => loading, LOAD_TIMEOUT_MS);
+    return await withTimeout(() => pendingLoad, LOAD_TIMEOUT_MS);
   } finally {
     subscriptions.forEach((subscription) => subscription.remove());
   }
@@ -51,7 +51,7 @@ async function probeFile(uri: string): Promise<MediaInfo | null> {
     if (!tracks) return null;
     const hasVideo = tracks.length > 0;
     const durationMs = Math.round(player.duration * 1000);
-    // Without a decoder for the picture, Android plays the sound and reports no error.
+    // Without a video decoder, Android plays the audio and reports no error.
     const hasDecoder = !hasVideo || tracks.some(({ isSupported }) => isSupported);
     return hasDecoder && durationMs > 0 ? { durationMs, hasVideo } : null;
   } finally {
@@ -63,7 +63,7 @@ function createPlayer(listener: MediaListener): MediaPlayer {
   const player = createVideoPlayer(null);
   // Android's default is false, which would change the witness's voice with the speed.
   player.preservesPitch = true;
-  // AirPlay would show the picture without the cover, the captions and the legend.
+  // AirPlay would show the video without the views that the app draws over it, such as the legend.
   player.allowsExternalPlayback = false;
   // With the default, muting between clips would hand the audio session to other apps.
   player.audioMixingMode = 'doNotMix';
@@ -74,7 +74,8 @@ function createPlayer(listener: MediaListener): MediaPlayer {
     player.addListener('playingChange', ({ isPlaying }) => listener.onPlayingChange(isPlaying)),
     player.addListener('playToEnd', () => listener.onFileEnd()),
     player.addListener('statusChange', ({ status, error }) => {
-      if (status === 'error') listener.onError(new Error(`Playback failed: ${error?.message}`));
+      if (status === 'error')
+        listener.onError(new Error(`Playback failed with error ${error?.message}`));
     }),
   ];
   // A released native player throws, and effects clean up in no guaranteed order.

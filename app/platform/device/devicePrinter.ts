@@ -6,7 +6,7 @@ import { Platform } from 'react-native';
 import { FONT_ASSETS } from '@/platform/fontAssets';
 import { insertPageRule, type PageSetup, type Printer } from '@/platform/printer';
 
-// Neither platform rejects when its web renderer dies.
+// Neither platform rejects when its web renderer crashes. A report renders in far less time.
 const RENDER_TIMEOUT_MS = 120_000;
 // iOS rejects with this code when the user dismisses the print dialog.
 const CANCELLATION_ERROR_CODE = 'ERR_PRINT_INCOMPLETE';

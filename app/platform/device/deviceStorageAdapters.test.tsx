@@ -129,7 +129,7 @@ test('has no connector for a provider without a client id', () => {
   ]);
 });
 
-test('is offline only without a connection, and never probes an outside host', () => {
+test('is offline only without a connection', () => {
   const listener = jest.fn();
   createServices().networkMonitor.subscribe(listener);
 
@@ -139,6 +139,11 @@ test('is offline only without a connection, and never probes an outside host', (
   emitState({ isConnected: false });
 
   expect(listener.mock.calls.flat()).toEqual([true, true, false]);
+});
+
+test('never probes an external host', () => {
+  createServices();
+
   expect(NetInfo.configure.mock.calls[0][0].reachabilityShouldRun()).toBe(false);
 });
 

@@ -1,5 +1,5 @@
-import { arrangeEntries } from '@/features/storage/arrangeEntries';
 import { createStorageServices } from '@/features/storage/createStorageServices';
+import { arrangeEntries } from '@/features/storage/remoteFiles';
 import { webDavLoginSchema } from '@/features/storage/webdav/webDavLoginSchema';
 import { CLOUD_PROVIDERS, type Fetch, type StorageAdapters } from '@/platform/storageServices';
 import type { StorageSource } from '@/platform/storageSource';

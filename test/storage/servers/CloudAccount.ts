@@ -1,5 +1,6 @@
 import { createHash, randomUUID } from 'node:crypto';
 
+// Small, so that most test directories have several pages.
 const PAGE_SIZE = 2;
 export const ACCOUNT_EMAIL = 'lawyer@example.com';
 export const MODIFIED_DATE = '2026-04-14T12:00:00Z';
@@ -42,7 +43,7 @@ export class CloudAccount {
     return { nodes: children.slice(offset, endOffset), nextOffset };
   }
 
-  /** Stands in for the browser step, in which the user approves the request. */
+  /** A fake of the browser step, in which the user approves the request. */
   requestAuthorizationCode = async (request) => {
     const codeVerifier = randomUUID();
     this.pendingGrant = { ...request, code: randomUUID(), challenge: hashVerifier(codeVerifier) };

@@ -22,7 +22,7 @@ async function startRclone(rootDirectory) {
     const [url] = /http:\/\/127\.0\.0\.1:\d+\//.exec(line) ?? [];
     if (url) return url;
   }
-  throw new Error('rclone exited before it printed its address');
+  throw new Error(`rclone exited before it served rootDirectory ${rootDirectory}`);
 }
 
 export async function startNodeWebDavServer(

@@ -1,17 +1,42 @@
 import { CancellationError } from '@/data/core/errors';
+import { ApiClient, type ApiDescription } from '@/features/storage/http/ApiClient';
+import type { HttpEnvironment, HttpRequest } from '@/features/storage/http/httpTypes';
+import { hasFailureReason, probeAuthState, StorageError } from '@/features/storage/StorageError';
 import type {
   CloudConnector,
   Credential,
   RequestAuthorizationCode,
   SignInResult,
 } from '@/platform/storageServices';
-import type { StorageSource } from '@/platform/storageSource';
-import { ApiClient } from '@/features/storage/http/ApiClient';
-import type { HttpEnvironment } from '@/features/storage/http/httpTypes';
-import { hasFailureReason, probeAuthState, StorageError } from '@/features/storage/StorageError';
-import type { CloudApi } from './cloudApi';
-import { createTokenRequester, getOAuthFailureReason } from './createTokenRequester';
-import { TokenAuthorizer } from './TokenAuthorizer';
+import type { RemoteEntry, StorageSource } from '@/platform/storageSource';
+import { createTokenRequester, getOAuthFailureReason, TokenAuthorizer } from './oauthTokens';
+
+interface OAuthDescription {
+  authorizationUrl: string;
+  tokenUrl: string;
+  scopes: string[];
+  /** Further query parameters of the sign-in page. */
+  extraParams: Record<string, string>;
+  /** Set where the user can finish the sign-in without granting this scope. */
+  declinableScope?: string;
+}
+
+/** The provider-specific requests and replies, on which createCloudConnector builds a connector. */
+export interface CloudApi extends ApiDescription {
+  oauth: OAuthDescription;
+  getAccountName(client: ApiClient): Promise<string>;
+  listDirectory(
+    client: ApiClient,
+    directoryId: string | null,
+    signal: AbortSignal | undefined,
+  ): Promise<RemoteEntry[]>;
+  buildDownloadRequest(fileId: string): HttpRequest;
+  /**
+   * Revokes the token that authorizes the request. Absent when the provider cannot revoke the token
+   * of one device: Google would end the account's sign-ins on every device.
+   */
+  buildRevocationRequest?(): HttpRequest;
+}
 
 interface OAuthRegistration {
   clientId: string;
@@ -44,7 +69,11 @@ export function createCloudConnector(
       code_verifier: codeVerifier,
       redirect_uri: registration.redirectUri,
     });
-    if (!reply.refresh_token) throw new StorageError('signInFailed', 'no refresh_token in reply');
+    if (!reply.refresh_token)
+      throw new StorageError(
+        'signInFailed',
+        `reply of tokenUrl ${oauth.tokenUrl} has no refresh_token`,
+      );
     if (oauth.declinableScope && !reply.scope?.split(' ').includes(oauth.declinableScope)) {
       throw new StorageError('scopeDenied', `scope ${oauth.declinableScope} was not granted`);
     }
@@ -60,13 +89,16 @@ export function createCloudConnector(
     if (grant.status === 'dismissed') throw new CancellationError();
     if (grant.status === 'failed') {
       const reason = getOAuthFailureReason(grant.errorCode, grant.description) ?? 'signInFailed';
-      throw new StorageError(reason, `authorization ended with error ${grant.errorCode}`);
+      throw new StorageError(reason, `authorization ended with errorCode ${grant.errorCode}`);
     }
     try {
       return await exchangeCode(grant.code, grant.codeVerifier);
     } catch (error) {
       if (!hasFailureReason(error, 'authExpired')) throw error;
-      throw new StorageError('signInFailed', 'the authorization code was refused');
+      throw new StorageError(
+        'signInFailed',
+        `tokenUrl ${oauth.tokenUrl} refused the authorization code`,
+      );
     }
   }
 
@@ -75,12 +107,7 @@ export function createCloudConnector(
     return {
       listDirectory: (directoryId, signal) => api.listDirectory(client, directoryId, signal),
       downloadFile: async (file, targetUri, { signal, onProgress } = {}) => {
-        const downloadTarget = {
-          uri: targetUri,
-          listedName: file.name,
-          listedSize: file.size,
-          onProgress,
-        };
+        const downloadTarget = { uri: targetUri, file, onProgress };
         await client.send({ ...api.buildDownloadRequest(file.id), signal, downloadTarget });
       },
       getAuthState: (onFailure) => probeAuthState(() => api.getAccountName(client), onFailure),

@@ -1,10 +1,14 @@
 import { z } from 'zod';
-import type { RemoteEntry } from '@/platform/storageSource';
-import type { ApiClient } from '@/features/storage/http/ApiClient';
+import {
+  parseModifiedTime,
+  parseReply,
+  tryParseReply,
+  type ApiClient,
+} from '@/features/storage/http/ApiClient';
 import type { HttpRequest, HttpResponse } from '@/features/storage/http/httpTypes';
-import { parseModifiedTime, parseReply, tryParseReply } from '@/features/storage/http/parseReply';
 import { hasFailureReason, type StorageFailureReason } from '@/features/storage/StorageError';
-import type { CloudApi } from './cloudApi';
+import type { RemoteEntry } from '@/platform/storageSource';
+import type { CloudApi } from './createCloudConnector';
 
 export const DROPBOX_ENDPOINTS = {
   authorizationUrl: 'https://www.dropbox.com/oauth2/authorize',
@@ -144,7 +148,7 @@ export function createDropboxApi(endpoints: typeof DROPBOX_ENDPOINTS): CloudApi 
       const headers = {
         ...buildPathRootHeader(location),
         'Dropbox-API-Arg': argument,
-        // Every GET has the same URL. A tag that matches no file keeps iOS from using its cache.
+        // Every download has the same URL. An ETag that matches no file bypasses the iOS URL cache.
         'If-None-Match': '"none"',
       };
       return { method: 'GET', url: `${contentUrl}/files/download`, headers };

@@ -1,11 +1,15 @@
 import { z } from 'zod';
+import {
+  parseModifiedTime,
+  parseReply,
+  tryParseReply,
+  type ApiClient,
+} from '@/features/storage/http/ApiClient';
+import type { HttpRequest, HttpResponse } from '@/features/storage/http/httpTypes';
+import type { StorageFailureReason } from '@/features/storage/StorageError';
 import { t } from '@/i18n';
 import type { RemoteEntry } from '@/platform/storageSource';
-import type { ApiClient } from '@/features/storage/http/ApiClient';
-import type { HttpRequest, HttpResponse } from '@/features/storage/http/httpTypes';
-import { parseModifiedTime, parseReply, tryParseReply } from '@/features/storage/http/parseReply';
-import type { StorageFailureReason } from '@/features/storage/StorageError';
-import type { CloudApi } from './cloudApi';
+import type { CloudApi } from './createCloudConnector';
 
 export const GOOGLE_DRIVE_ENDPOINTS = {
   authorizationUrl: 'https://accounts.google.com/o/oauth2/v2/auth',

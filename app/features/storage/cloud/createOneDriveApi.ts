@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import type { RemoteEntry } from '@/platform/storageSource';
+import { parseModifiedTime, parseReply } from '@/features/storage/http/ApiClient';
 import type { HttpResponse } from '@/features/storage/http/httpTypes';
-import { parseModifiedTime, parseReply } from '@/features/storage/http/parseReply';
 import type { StorageFailureReason } from '@/features/storage/StorageError';
-import type { CloudApi } from './cloudApi';
+import type { RemoteEntry } from '@/platform/storageSource';
+import type { CloudApi } from './createCloudConnector';
 
 export const ONE_DRIVE_ENDPOINTS = {
   authorizationUrl: 'https://login.microsoftonline.com/common/oauth2/v2.0/authorize',
@@ -58,12 +58,8 @@ function toRemoteEntries(item: z.infer<typeof itemSchema>): RemoteEntry[] {
   ];
 }
 
-function getFailureReason({
-  status,
-  url,
-  headers,
-  text,
-}: HttpResponse): StorageFailureReason | null {
+function getFailureReason(response: HttpResponse): StorageFailureReason | null {
+  const { status, url, headers, text } = response;
   if (status === 503 || status === 509) return 'rateLimited';
   // The code is in the challenge header or in the body, depending on the service behind Graph.
   const lacksClaims = `${headers['www-authenticate']} ${text}`.includes('insufficient_claims');

@@ -40,7 +40,7 @@ function createSlowFetch(delaysMs, headers = {}) {
   });
 }
 
-/** Returns a fetch that answers with each of `replies`, then with 200, and records when. */
+/** Returns a fetch that answers with each of `replies`, then with 200, and records each request's time. */
 function createScriptedFetch(...replies) {
   const startTime = Date.now();
   const requestTimes = [];
@@ -52,15 +52,15 @@ function createScriptedFetch(...replies) {
 }
 
 /** Runs the clock until `promise` settles, and returns its value or its error. */
-async function runToOutcome(promise) {
+async function runUntilSettled(promise) {
   const outcome = promise.catch((error) => error);
   await jest.runAllTimersAsync();
   return outcome;
 }
 
 function downloadFile(client, { listedSize = null, onProgress, signal } = {}) {
-  const downloadTarget = { uri: 'file', listedSize, onProgress };
-  return runToOutcome(client.send({ ...REQUEST, signal, downloadTarget }));
+  const downloadTarget = { uri: 'file', file: { size: listedSize }, onProgress };
+  return runUntilSettled(client.send({ ...REQUEST, signal, downloadTarget }));
 }
 
 describe('download', () => {
@@ -123,7 +123,7 @@ describe('rate limit', () => {
     const reply = { status: 429, headers: { 'Retry-After': retryAfter } };
     const { fetch, requestTimes } = createScriptedFetch(reply);
 
-    await runToOutcome(createClient(fetch).client.send(REQUEST));
+    await runUntilSettled(createClient(fetch).client.send(REQUEST));
 
     expect(requestTimes).toEqual([0, expectedDelayMs]);
   });
@@ -131,10 +131,18 @@ describe('rate limit', () => {
   test('backs off exponentially without Retry-After, then fails', async () => {
     const { fetch, requestTimes } = createScriptedFetch(...Array(9).fill({ status: 429 }));
 
-    const outcome = await runToOutcome(createClient(fetch).client.send(REQUEST));
+    const outcome = await runUntilSettled(createClient(fetch).client.send(REQUEST));
 
     expect(outcome).toMatchObject({ reason: 'rateLimited' });
     expect(requestTimes).toEqual([0, 1000, 3000, 7000]);
+  });
+
+  test('tells the user the duration of a long Retry-After', async () => {
+    const { fetch } = createScriptedFetch({ status: 429, headers: { 'Retry-After': '300' } });
+
+    const error = await runUntilSettled(createClient(fetch).client.send(REQUEST));
+
+    expect(getUserMessage(error)).toContain('in 5 minutes');
   });
 
   test('sends no request until a long Retry-After has elapsed', async () => {
@@ -142,10 +150,10 @@ describe('rate limit', () => {
     const { fetch, requestTimes } = createScriptedFetch(reply);
     const { client } = createClient(fetch);
 
-    expect(getUserMessage(await runToOutcome(client.send(REQUEST)))).toContain('in 5 minutes');
-    await runToOutcome(client.send(REQUEST));
+    await runUntilSettled(client.send(REQUEST));
+    await runUntilSettled(client.send(REQUEST));
     jest.advanceTimersByTime(300_000);
-    await runToOutcome(client.send(REQUEST));
+    await runUntilSettled(client.send(REQUEST));
 
     expect(requestTimes).toEqual([0, 300_000]);
   });
@@ -157,7 +165,7 @@ describe('rate limit', () => {
 
     const request = createClient(fetch).client.send({ ...REQUEST, signal: controller.signal });
 
-    expect(await runToOutcome(request)).toBeInstanceOf(CancellationError);
+    expect(await runUntilSettled(request)).toBeInstanceOf(CancellationError);
     expect(requestTimes).toEqual([0]);
   });
 });
@@ -172,7 +180,7 @@ test.each([
 ])('classifies the native error "%s" as %s', async (message, reason) => {
   const { client } = createClient(() => Promise.reject(new Error(`fetch failed: ${message}`)));
 
-  expect(await runToOutcome(client.send(REQUEST))).toMatchObject({ reason });
+  expect(await runUntilSettled(client.send(REQUEST))).toMatchObject({ reason });
 });
 
 test('does not follow a redirect from HTTPS to HTTP', async () => {

@@ -1,9 +1,11 @@
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
-import { delay } from 'es-toolkit';
+import { attempt, delay } from 'es-toolkit';
+import type { z } from 'zod';
 import { rejectOnCancellation, throwIfCancelled } from '@/data/core/errors';
-import { t } from '@/i18n';
 import { StorageError, type StorageFailureReason } from '@/features/storage/StorageError';
+import { t } from '@/i18n';
 import type { HttpEnvironment, HttpRequest, HttpResponse } from './httpTypes';
+import { describeRequest } from './openResponse';
 import { sendRequest } from './sendRequest';
 
 // Three retries after 1, 2 and 4 seconds keep the total wait below the idle timeout.
@@ -51,8 +53,12 @@ export class ApiClient {
   /** Resolves with a 200 or 207 reply, and throws StorageError for any other. */
   async send(request: HttpRequest): Promise<HttpResponse> {
     this.assertKnownOrigin(request.url);
-    if (Date.now() < this.lockoutPauseEndTime) {
-      throw new StorageError('lockedOut', 'request not sent during the pause after a lockout');
+    const pauseMs = this.lockoutPauseEndTime - Date.now();
+    if (pauseMs > 0) {
+      throw new StorageError(
+        'lockedOut',
+        `${describeRequest(request)} is blocked for ${pauseMs} ms`,
+      );
     }
     for (let retryCount = 0; ; retryCount++) {
       await this.waitForRateLimit(request.signal);
@@ -66,14 +72,17 @@ export class ApiClient {
         this.earliestRequestTime = Math.max(this.earliestRequestTime, Date.now() + retryDelayMs);
         if (retryCount < MAX_RETRY_COUNT) continue;
       }
-      throw new StorageError(reason, `${request.method} returned status ${response.status}`);
+      throw new StorageError(
+        reason,
+        `${describeRequest(request)} returned status ${response.status}`,
+      );
     }
   }
 
   private assertKnownOrigin(url: string): void {
     const { origin } = new URL(url);
     if (this.api.baseUrls.some((baseUrl) => new URL(baseUrl).origin === origin)) return;
-    throw new StorageError('redirected', `origin ${origin} must not receive credentials`);
+    throw new StorageError('redirected', `origin ${origin} is not in baseUrls`);
   }
 
   private async waitForRateLimit(signal: AbortSignal | undefined): Promise<void> {
@@ -81,7 +90,7 @@ export class ApiClient {
     if (waitMs > this.environment.idleTimeoutMs) {
       const duration = formatDistanceStrict(waitMs, 0, { roundingMethod: 'ceil' });
       const userMessage = t('storage.errors.rateLimitedFor', { duration });
-      throw new StorageError('rateLimited', `next request allowed in ${waitMs} ms`, userMessage);
+      throw new StorageError('rateLimited', `waitMs ${waitMs} exceeds idleTimeoutMs`, userMessage);
     }
     if (waitMs > 0) await rejectOnCancellation(delay(waitMs, { signal }), signal);
   }
@@ -92,7 +101,7 @@ export class ApiClient {
   ): Promise<HttpResponse> {
     if (!this.authorizer) return sendRequest(this.environment, request);
     throwIfCancelled(request.signal);
-    // After a cancellation, a token refresh goes on for the other requests.
+    // After a cancellation, a token refresh continues for the other requests.
     const authorization = await rejectOnCancellation(
       this.authorizer.getAuthorization(),
       request.signal,
@@ -123,4 +132,28 @@ function getRetryAfterMs({ headers }: HttpResponse): number | null {
   if (!value) return null;
   const delayMs = /^[\d.]+$/.test(value) ? Number(value) * 1000 : Date.parse(value) - Date.now();
   return Number.isFinite(delayMs) ? delayMs : null;
+}
+
+/** Returns undefined if the body is not JSON that matches `schema`. */
+export function tryParseReply<Reply>(
+  response: HttpResponse,
+  schema: z.ZodType<Reply>,
+): Reply | undefined {
+  const [, json] = attempt((): unknown => JSON.parse(response.text));
+  return schema.safeParse(json).data;
+}
+
+export function parseReply<Reply>(response: HttpResponse, schema: z.ZodType<Reply>): Reply {
+  const reply = tryParseReply(response, schema);
+  if (reply !== undefined) return reply;
+  const { origin } = new URL(response.url);
+  throw new StorageError(
+    'serverError',
+    `body of ${response.text.length} characters from ${origin} does not match its schema`,
+  );
+}
+
+/** Converts an ISO 8601 or RFC 1123 date to `RemoteEntry.modifiedTime`. */
+export function parseModifiedTime(date: string | undefined): number | null {
+  return (date && Date.parse(date)) || null;
 }

@@ -1,5 +1,6 @@
 import type { FileSystem } from '@/platform/fileSystem';
 import type { Fetch } from '@/platform/storageServices';
+import type { RemoteEntry } from '@/platform/storageSource';
 
 export interface HttpEnvironment {
   fetch: Fetch;
@@ -10,9 +11,8 @@ export interface HttpEnvironment {
 
 export interface DownloadTarget {
   uri: string;
-  listedName: string;
-  /** The size that the body must have. Null if the listing gives none. */
-  listedSize: number | null;
+  /** The file as it was listed. The body must have its `size`, unless that is null. */
+  file: Pick<RemoteEntry, 'name' | 'size'>;
   onProgress?: (fraction: number) => void;
 }
 

@@ -4,10 +4,16 @@ import type { Fetch } from '@/platform/storageServices';
 import type { HttpRequest, HttpResponse } from './httpTypes';
 
 const REDIRECT_STATUSES = [301, 302, 303, 307, 308];
+// A download takes one or two redirects, so a longer chain is a loop.
 const MAX_REDIRECT_COUNT = 5;
 
 export interface StreamedResponse extends Omit<HttpResponse, 'text'> {
   body: ReadableStream<Uint8Array> | null;
+}
+
+/** Names a request in an error message. The path and the query are omitted, since they can be signed. */
+export function describeRequest({ method, url }: HttpRequest): string {
+  return `${method} to ${new URL(url).origin}`;
 }
 
 /**
@@ -58,7 +64,10 @@ function getRedirectedRequest(request: HttpRequest, location: string): HttpReque
   if (request.method === 'GET' && nextUrl.protocol === currentUrl.protocol) {
     return { ...nextRequest, headers: undefined };
   }
-  throw new StorageError('redirected', `${request.method} was redirected to ${nextUrl.origin}`);
+  throw new StorageError(
+    'redirected',
+    `${describeRequest(request)} was redirected to ${nextUrl.origin}`,
+  );
 }
 
 /** Sends a request and follows redirects. Resolves when the final reply's headers arrive. */
@@ -73,9 +82,15 @@ export async function openResponse(fetch: Fetch, request: HttpRequest): Promise<
     }
     // The credentials were not sent to this origin, so its refusal does not make them expired.
     if ([401, 403].includes(response.status) && currentRequest.headers !== request.headers) {
-      throw new StorageError('forbidden', `status ${response.status} from another origin`);
+      throw new StorageError(
+        'forbidden',
+        `redirected ${describeRequest(currentRequest)} returned status ${response.status}`,
+      );
     }
     return response;
   }
-  throw new StorageError('redirected', `more than ${MAX_REDIRECT_COUNT} redirects`);
+  throw new StorageError(
+    'redirected',
+    `${describeRequest(request)} had more than ${MAX_REDIRECT_COUNT} redirects`,
+  );
 }

@@ -1,11 +1,12 @@
 import { rejectOnCancellation, throwIfCancelled } from '@/data/core/errors';
 import { createYieldPoint } from '@/data/core/progress';
 import { writeFileInChunks } from '@/data/files/writeFileInChunks';
-import type { FileSystem } from '@/platform/fileSystem';
 import { StorageError } from '@/features/storage/StorageError';
+import type { FileSystem } from '@/platform/fileSystem';
 import type { DownloadTarget, HttpEnvironment, HttpRequest, HttpResponse } from './httpTypes';
-import { openResponse, type StreamedResponse } from './openResponse';
+import { describeRequest, openResponse, type StreamedResponse } from './openResponse';
 
+/** Long enough for a slow mobile connection, or a server that must first wake its disks. */
 export const IDLE_TIMEOUT_MS = 30_000;
 
 // Native TLS failures arrive only as text: Foundation, Conscrypt, OkHttp and OpenSSL wording.
@@ -34,8 +35,11 @@ export async function sendRequest(
       return await rejectOnCancellation(operation, controller.signal);
     } catch (error) {
       throwIfCancelled(signal);
-      if (!controller.signal.aborted) throw toNetworkError(error);
-      throw new StorageError('timeout', `no data for ${idleTimeoutMs} ms`);
+      if (!controller.signal.aborted) throw toNetworkError(error, request);
+      throw new StorageError(
+        'timeout',
+        `${describeRequest(request)} received no data for idleTimeoutMs ${idleTimeoutMs}`,
+      );
     } finally {
       clearTimeout(timer);
     }
@@ -56,8 +60,8 @@ export async function sendRequest(
     if (!downloadTarget || response.status !== 200) {
       return { ...response, text: await readText(readChunk) };
     }
-    assertMatchesListing(response.headers, downloadTarget);
-    const expectedSize = getContentLength(response.headers) ?? downloadTarget.listedSize;
+    assertMatchesListing(response.headers, downloadTarget.file);
+    const expectedSize = getContentLength(response.headers) ?? downloadTarget.file.size;
     await writeFile(fileSystem, downloadTarget, expectedSize, readChunk);
     return { ...response, text: '' };
   } catch (error) {
@@ -69,12 +73,15 @@ export async function sendRequest(
   }
 }
 
-function toNetworkError(error: unknown): StorageError {
+function toNetworkError(error: unknown, request: HttpRequest): StorageError {
   if (error instanceof StorageError) return error;
   const { message, cause } = error as Error & { cause?: Error };
   return CERTIFICATE_FAILURE_PATTERN.test(`${message} ${cause?.message}`)
-    ? new StorageError('untrustedCertificate', 'TLS handshake failed')
-    : new StorageError('unreachable', 'connection failed');
+    ? new StorageError(
+        'untrustedCertificate',
+        `${describeRequest(request)} failed in the TLS handshake`,
+      )
+    : new StorageError('unreachable', `${describeRequest(request)} has no connection`);
 }
 
 function getContentLength(headers: StreamedResponse['headers']): number | null {
@@ -86,16 +93,22 @@ function getContentLength(headers: StreamedResponse['headers']): number | null {
 /** A sign-in page of a proxy or a gateway arrives with status 200, like the file itself. */
 function assertMatchesListing(
   headers: StreamedResponse['headers'],
-  { listedName, listedSize }: DownloadTarget,
+  { name: listedName, size: listedSize }: DownloadTarget['file'],
 ): void {
   const contentLength = getContentLength(headers);
   if (contentLength !== null && contentLength === listedSize) return;
   const isWebPage = /^text\/html/i.test(headers['content-type'] ?? '');
   if (isWebPage && !/\.html?$/i.test(listedName)) {
-    throw new StorageError('webPageReceived', 'Content-Type is text/html');
+    throw new StorageError(
+      'webPageReceived',
+      `Content-Type is text/html, but listedName is ${listedName}`,
+    );
   }
   if (contentLength !== null && listedSize !== null) {
-    throw new StorageError('sizeMismatch', `expected ${listedSize} bytes, found ${contentLength}`);
+    throw new StorageError(
+      'sizeMismatch',
+      `contentLength ${contentLength} differs from listedSize ${listedSize}`,
+    );
   }
 }
 
@@ -121,7 +134,10 @@ async function writeFile(
       for (let chunk = await readChunk(); chunk; chunk = await readChunk()) {
         writtenSize += chunk.length;
         if (expectedSize !== null && writtenSize > expectedSize) {
-          throw new StorageError('sizeMismatch', `body exceeds ${expectedSize} bytes`);
+          throw new StorageError(
+            'sizeMismatch',
+            `writtenSize ${writtenSize} exceeds expectedSize ${expectedSize}`,
+          );
         }
         await writeChunk(chunk);
         const percent = expectedSize ? Math.floor((100 * writtenSize) / expectedSize) : 0;
@@ -131,7 +147,10 @@ async function writeFile(
     });
     // A transcript cut at a page break would otherwise import as a shorter, valid one.
     if (expectedSize !== null && writtenSize < expectedSize) {
-      throw new StorageError('incompleteDownload', `${writtenSize} of ${expectedSize} bytes`);
+      throw new StorageError(
+        'incompleteDownload',
+        `writtenSize ${writtenSize} is below expectedSize ${expectedSize}`,
+      );
     }
   } catch (error) {
     await fileSystem.deleteFile(uri);

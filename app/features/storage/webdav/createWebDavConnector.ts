@@ -1,6 +1,4 @@
 import { fromByteArray } from 'base64-js';
-import type { SignInResult, WebDavConnector, WebDavLogin } from '@/platform/storageServices';
-import type { RemoteEntry, StorageSource } from '@/platform/storageSource';
 import { ApiClient } from '@/features/storage/http/ApiClient';
 import type { HttpEnvironment, HttpResponse } from '@/features/storage/http/httpTypes';
 import {
@@ -9,6 +7,8 @@ import {
   StorageError,
   type StorageFailureReason,
 } from '@/features/storage/StorageError';
+import type { SignInResult, WebDavConnector, WebDavLogin } from '@/platform/storageServices';
+import type { RemoteEntry, StorageSource } from '@/platform/storageSource';
 import { parseMultistatus } from './parseMultistatus';
 
 const PROPFIND_BODY = `<?xml version="1.0" encoding="utf-8"?>
@@ -47,7 +47,7 @@ async function listEntries(
     signal,
   });
   const { isDirectory, entries } = await parseMultistatus(response.text, response.url, signal);
-  if (!isDirectory) throw new StorageError('notWebDav', 'the URL does not name a collection');
+  if (!isDirectory) throw new StorageError('notWebDav', `url ${url} does not name a collection`);
   return entries;
 }
 
@@ -69,7 +69,9 @@ export function createWebDavConnector(environment: HttpEnvironment): WebDavConne
       await listEntries(client, url, '0', signal);
     } catch (error) {
       const reason = error instanceof StorageError && SIGN_IN_REASONS[error.reason];
-      throw reason ? new StorageError(reason, `sign-in failed with reason ${error.reason}`) : error;
+      throw reason
+        ? new StorageError(reason, `sign-in at url ${url} failed with reason ${error.reason}`)
+        : error;
     }
     return { displayName: username, baseUrl: url, secret };
   }
@@ -83,11 +85,11 @@ export function createWebDavConnector(environment: HttpEnvironment): WebDavConne
         await listEntries(client, baseUrl, '0', signal);
       } catch (error) {
         if (!hasFailureReason(error, 'forbidden')) throw error;
-        throw new StorageError('authExpired', 'status 403 for the base URL');
+        throw new StorageError('authExpired', `baseUrl ${baseUrl} returned status 403`);
       }
     }
 
-    /** A 403 refuses the sign-in only if the root is refused too. */
+    /** A 403 means that the sign-in has expired only if `baseUrl` returns 403 too. */
     async function rethrowFailure(error: unknown, signal?: AbortSignal): Promise<never> {
       if (hasFailureReason(error, 'forbidden')) await assertRootAccessible(signal);
       throw error;
@@ -99,12 +101,7 @@ export function createWebDavConnector(environment: HttpEnvironment): WebDavConne
           (error: unknown) => rethrowFailure(error, signal),
         ),
       downloadFile: async (file, targetUri, { signal, onProgress } = {}) => {
-        const downloadTarget = {
-          uri: targetUri,
-          listedName: file.name,
-          listedSize: file.size,
-          onProgress,
-        };
+        const downloadTarget = { uri: targetUri, file, onProgress };
         await client
           .send({ method: 'GET', url: toUrl(file.id), signal, downloadTarget })
           .catch((error: unknown) => rethrowFailure(error, signal));

@@ -73,7 +73,7 @@ test('omits entries that are not direct children', async () => {
   expect(await parseEntries('/other/Doe.txt', 'Deep/Doe.txt', '..', '/dav/')).toEqual([]);
 });
 
-test('refuses a reply that is cut short', async () => {
+test('refuses a reply that is truncated', async () => {
   const xml = buildMultistatus(buildResponse('A.txt'), buildResponse('B.txt')).slice(0, -40);
 
   await expect(parseMultistatus(xml, DIRECTORY_URL)).rejects.toMatchObject({ reason: 'notWebDav' });

@@ -2,9 +2,9 @@ import { attempt } from 'es-toolkit';
 import { XMLParser } from 'fast-xml-parser';
 import { z } from 'zod';
 import { createYieldPoint } from '@/data/core/progress';
-import type { RemoteEntry } from '@/platform/storageSource';
-import { parseModifiedTime } from '@/features/storage/http/parseReply';
+import { parseModifiedTime } from '@/features/storage/http/ApiClient';
 import { StorageError } from '@/features/storage/StorageError';
+import type { RemoteEntry } from '@/platform/storageSource';
 import { splitUrlPath } from './urlPaths';
 
 const RESPONSE_START_PATTERN = /<(?:[\w.-]+:)?response[\s>]/;
@@ -51,14 +51,18 @@ export interface DirectoryListing {
 /** Returns a resource for each `href` of one `response` element. */
 function parseResources(xml: string): Resource[] {
   const [, parsed] = attempt(() => responseSchema.parse(xmlParser.parse(xml)));
-  if (!parsed) throw new StorageError('notWebDav', 'malformed response element');
+  if (!parsed)
+    throw new StorageError(
+      'notWebDav',
+      `response element of ${xml.length} characters is malformed`,
+    );
   const { href: hrefs, propstat } = parsed.response;
   const successfulBlocks = propstat.filter(({ status }) => /\s2\d\d\b/.test(status));
   const properties = successfulBlocks.map(({ prop }) => prop);
   return hrefs.map((href) => ({ href, properties }));
 }
 
-/** Parses one element at a time, because a large directory would block the thread for seconds. */
+/** Splits `xml` for parsing in steps, since one call would block the thread for seconds. */
 function splitResponseElements(xml: string): string[] {
   const elements: string[] = [];
   let offset = 0;
@@ -68,7 +72,10 @@ function splitResponseElements(xml: string): string[] {
     offset += text.length;
   }
   if (MULTISTATUS_END_PATTERN.test(xml.slice(offset))) return elements;
-  throw new StorageError('notWebDav', 'body is not a complete multistatus element');
+  throw new StorageError(
+    'notWebDav',
+    `xml of ${xml.length} characters has no closing multistatus tag`,
+  );
 }
 
 /** Returns the still-encoded path. The origin is dropped: a proxy may report an internal one. */

@@ -19,16 +19,17 @@ test.each([
   expect(parseLogin({ url }).data.url).toBe('https://files.firm.test/dav/');
 });
 
-test.each([
+describe.each([
   ['nas.local:5006', 'https://nas.local:5006/'],
   ['[fd00::1]:8443/dav', 'https://[fd00::1]:8443/dav/'],
   ['a.test/Case files', 'https://a.test/Case%20files/'],
   ['a.test/Case%20files', 'https://a.test/Case%20files/'],
   ['a.test/Case #12/100%', 'https://a.test/Case%20%2312/100%25/'],
   ['a.test/files/zoë@firm.test', 'https://a.test/files/zo%C3%AB%40firm.test/'],
-])('reads %s as %s, and again unchanged', (url, expectedUrl) => {
-  expect(parseLogin({ url }).data.url).toBe(expectedUrl);
-  expect(parseLogin({ url: expectedUrl }).data.url).toBe(expectedUrl);
+])('the address %s', (typedUrl, url) => {
+  test(`is read as ${url}`, () => expect(parseLogin({ url: typedUrl }).data.url).toBe(url));
+
+  test('is unchanged by a second parse', () => expect(parseLogin({ url }).data.url).toBe(url));
 });
 
 test.each([

@@ -4,6 +4,7 @@ import { t } from '@/i18n';
 import type { WebDavLogin } from '@/platform/storageServices';
 import { splitUrlPath } from './urlPaths';
 
+// About the longest URL that web servers accept by default.
 const MAX_URL_LENGTH = 2000;
 // Keeps the Basic token within the secret store's limit of about 2 KB.
 const MAX_CREDENTIAL_LENGTH = 250;

@@ -1,8 +1,13 @@
 import { z } from 'zod';
-import { ApiClient } from '@/features/storage/http/ApiClient';
+import {
+  ApiClient,
+  parseReply,
+  tryParseReply,
+  type Authorizer,
+} from '@/features/storage/http/ApiClient';
 import type { HttpEnvironment, HttpResponse } from '@/features/storage/http/httpTypes';
-import { parseReply, tryParseReply } from '@/features/storage/http/parseReply';
 import type { StorageFailureReason } from '@/features/storage/StorageError';
+import type { Credential } from '@/platform/storageServices';
 
 const tokenReplySchema = z.object({
   access_token: z.string(),
@@ -31,9 +36,9 @@ const REASON_BY_OAUTH_ERROR: Partial<Record<string, StorageFailureReason>> = {
 // Microsoft names a conditional-access refusal only in the description, under several error codes.
 const CONDITIONAL_ACCESS_PATTERN = /\bAADSTS5300[0-3]\b/;
 
-export type TokenReply = z.infer<typeof tokenReplySchema>;
+type TokenReply = z.infer<typeof tokenReplySchema>;
 
-/** Classifies an `error` of the sign-in page or the token endpoint that has a cause of its own. */
+/** Returns the specific reason for an OAuth `errorCode` and `description`, or undefined if none. */
 export function getOAuthFailureReason(
   errorCode: string,
   description = '',
@@ -67,4 +72,44 @@ export function createTokenRequester(
     });
     return parseReply(response, tokenReplySchema);
   };
+}
+
+// A token is refreshed this long before its expiry, so that it cannot expire during a request.
+const EXPIRY_MARGIN_MS = 60_000;
+
+/**
+ * Supplies bearer tokens. The stored secret is the refresh token alone: access tokens stay in
+ * memory, and Microsoft's are too large for the secret store.
+ */
+export class TokenAuthorizer implements Authorizer {
+  private current: { authorization: string; expiryTime: number } | null = null;
+  private pendingRefresh: Promise<string> | null = null;
+
+  constructor(
+    private readonly credential: Credential,
+    private readonly refreshTokens: (refreshToken: string) => Promise<TokenReply>,
+  ) {}
+
+  async getAuthorization(): Promise<string> {
+    if (this.current && Date.now() < this.current.expiryTime) return this.current.authorization;
+    this.pendingRefresh ??= this.refreshAuthorization().finally(() => {
+      this.pendingRefresh = null;
+    });
+    return this.pendingRefresh;
+  }
+
+  /** Ignores a value that was already replaced, so that concurrent refusals cause one refresh. */
+  invalidateAuthorization(authorization: string): void {
+    if (this.current?.authorization === authorization) this.current = null;
+  }
+
+  private async refreshAuthorization(): Promise<string> {
+    const reply = await this.refreshTokens(await this.credential.readSecret());
+    if (reply.refresh_token) await this.credential.replaceSecret(reply.refresh_token);
+    this.current = {
+      authorization: `Bearer ${reply.access_token}`,
+      expiryTime: Date.now() + (reply.expires_in ?? Infinity) * 1000 - EXPIRY_MARGIN_MS,
+    };
+    return this.current.authorization;
+  }
 }
