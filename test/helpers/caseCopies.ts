@@ -2,6 +2,7 @@ import { listReplacedVersions } from '@/data/repositories/replacedVersionReposit
 import { loadCaseContents } from '@/features/case-package/caseContents';
 import { importCasePackage } from '@/features/case-package/importCasePackage';
 import { openCasePackage } from '@/features/case-package/openCasePackage';
+import { createCase } from '@/features/cases/caseActions';
 import { applyMerge } from '@/features/merging/applyMerge';
 import { summarizeMerge } from '@/features/merging/describeMerge';
 import { readIncomingCase } from '@/features/merging/incomingCase';
@@ -9,8 +10,8 @@ import { computeMerge, planMerge } from '@/features/merging/planMerge';
 import { getRecordType, indexRecords, RECORD_TYPES } from '@/features/merging/recordTypes';
 import { applyReplacement } from '@/features/transcript-replace/applyReplacement';
 import { planReplacement, planRestoration } from '@/features/transcript-replace/planReplacement';
-import { exportPackageBytes } from './casePackages';
-import { buildTranscriptText } from './fixtures';
+import { addCompleteCase, exportPackageBytes } from './casePackages';
+import { addMarkup, buildTranscriptText } from './fixtures';
 import { createPickedFile } from './importFiles';
 import { createTestData } from './testData';
 
@@ -102,4 +103,31 @@ export async function describeCopy(copy) {
       contents[list].map((record) => JSON.stringify(describe(list, record, true))).sort(),
     ]),
   );
+}
+
+/** Returns the copy of a lawyer whose case has one record of every kind. */
+export async function createLawyerCopy() {
+  const data = await createTestData();
+  return { data, caseId: (await addCompleteCase(data)).caseId, author: 'Mara Reyes' };
+}
+
+export async function createEmptyCopy(author) {
+  const data = await createTestData();
+  return { data, caseId: (await createCase(data, 'Empty')).id, author };
+}
+
+export async function findDoe(copy) {
+  return (await loadCopy(copy)).transcripts.find(({ deponent }) => deponent === 'J. Doe');
+}
+
+export async function addNote(copy, citation, text) {
+  return addMarkup(copy.data, (await findDoe(copy)).id, 'note', citation, text);
+}
+
+export async function replaceDoe(copy, pages) {
+  await replaceText(copy, (await findDoe(copy)).id, pages);
+}
+
+export function renumberPages(pages) {
+  return pages.map((page) => ({ ...page, page: page.page + 100 }));
 }

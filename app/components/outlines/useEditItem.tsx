@@ -12,6 +12,7 @@ import { useOverlay } from '@/hooks/useOverlay';
 import { useSubmit } from '@/hooks/useSubmit';
 import { t } from '@/i18n';
 
+// Longer than the interval between keystrokes, so that typing causes few writes.
 const AUTOSAVE_DELAY_MS = 1000;
 
 interface ItemSheetProps {

@@ -17,7 +17,7 @@ interface ShowControls {
   showSideBySide: (source: TestimonySource, item: ResolvedItem) => Promise<void>;
 }
 
-/** The second passage is chosen before Show opens, since the choices are private. */
+/** The second passage is chosen before Show opens, since a witness must not see the other citations. */
 export function useShowTestimony(): ShowControls {
   const navigation = useAppNavigation();
   const { showActions } = useDialogs();
@@ -37,7 +37,7 @@ export function useShowTestimony(): ShowControls {
         confirmLabel: t('outlines.show.action'),
         async onSubmit(sources) {
           if (sources.length === 1 && sources[0]?.kind === 'testimony') return sources[0];
-          const message = `Expected 1 range of testimony, found ${sources.length} sources`;
+          const message = `Expected 1 range of testimony in sources, found ${sources.length}`;
           throw new UserFacingError(message, t('outlines.errors.onePassage'));
         },
       });

@@ -163,8 +163,8 @@ describe('the Android back button', () => {
     await pressBack();
   });
 
-  test('opens the parent directory', () => {
-    expect(screen.getByRole('button', { name: 'Cases, folder' })).toBeOnTheScreen();
+  test('opens the parent directory', async () => {
+    expect(await screen.findByRole('button', { name: 'Cases, folder' })).toBeOnTheScreen();
   });
 
   test('closes the browser at the root', async () => {

@@ -1,7 +1,9 @@
 import { forEachInBatches, ROW_BATCH_SIZE } from '@/data/core/forEachInBatches';
 import { createYieldPoint, type ProgressOptions } from '@/data/core/progress';
 import type { DataContext } from '@/data/dataContext';
-import { insertOutdatedCitations } from '@/data/repositories/noteRepository';
+import { formatCitation } from '@/data/ranges/lineRange';
+import { createPageNumbering } from '@/data/ranges/pageNumbering';
+import { insertOutdatedCitations, type OutdatedCitation } from '@/data/repositories/noteRepository';
 import { insertTranscriptText } from '@/data/repositories/transcriptTextRepository';
 import {
   createImportJob,
@@ -11,7 +13,7 @@ import {
   type ImportJob,
 } from '@/features/case-package/importCasePackage';
 import { createRangeValidator } from '@/features/case-package/validateRanges';
-import { createPageNumbering } from '@/data/ranges/pageNumbering';
+import { findRangesInProse } from '@/features/citations/findRanges';
 import { storeExaminations } from '@/features/witnesses/storeExaminations';
 import {
   addLocalRevision,
@@ -21,10 +23,9 @@ import {
   writeRecords,
   type CaseHistory,
 } from './caseState';
-import { listOutdatedIncomingCitations } from './outdatedCitations';
-import { listLiveRecords, type MergeResult } from './mergeRecords';
+import type { MergeResult } from './mergeRecords';
 import type { MergePlan } from './planMerge';
-import { createVersion } from './recordGroups';
+import { createVersion, listLiveRecords } from './recordGroups';
 import type { Records } from './recordType';
 import { createUndo, type Undo } from './undoMerge';
 import type { RecordVersion } from './versions';
@@ -46,6 +47,50 @@ async function unpackFiles(
     await unpackExhibit(job, exhibit, filePath);
   }
   return filePathById;
+}
+
+/**
+ * Lists the citations in incoming notes that may not match the local text: those that the sender
+ * had not checked since a Replace, and all of them if the sender has another version.
+ */
+function listOutdatedIncomingCitations(
+  { incoming, transcriptMatches, addedFileIds }: MergePlan,
+  { groups }: MergeResult,
+): OutdatedCitation[] {
+  const { manifest, history } = incoming.casePackage;
+  const getKey = (...parts: unknown[]): string => parts.join(' ');
+  const markedHashByKey = new Map(
+    history?.outdatedCitations.map((item) => [
+      getKey(item.transcriptId, item.noteCreatedAt, item.citation),
+      item.textHash,
+    ]),
+  );
+  const texts = incoming.texts.flatMap(({ transcriptId: id, textHash }, index) => {
+    const match = transcriptMatches.get(id);
+    const transcriptId =
+      match && 'transcript' in match ? match.transcript.id : addedFileIds.has(id) && id;
+    const otherHash =
+      match?.kind === 'aligned' || match?.kind === 'otherVersion' ? textHash : undefined;
+    return transcriptId
+      ? { transcriptId, packageId: manifest.transcripts[index]?.id, otherHash }
+      : [];
+  });
+  if (markedHashByKey.size === 0 && !texts.some(({ otherHash }) => otherHash)) return [];
+
+  return groups.flatMap(({ type, live, entries: [first] }) => {
+    const field = { designations: 'note', markups: 'text' }[type.list as string];
+    const note = field && (live?.values[field] as string | null);
+    if (!note || (first?.isLocal && first.values?.[field] === note)) return [];
+    const noteCreatedAt = live?.values.createdAt as string;
+    return findRangesInProse(note).flatMap(({ range }) =>
+      texts.flatMap(({ transcriptId, packageId, otherHash }) => {
+        const citation = formatCitation(range);
+        const textHash =
+          markedHashByKey.get(getKey(packageId, noteCreatedAt, citation)) ?? otherHash;
+        return textHash ? { transcriptId, noteCreatedAt, citation, textHash } : [];
+      }),
+    );
+  });
 }
 
 async function createHistory(

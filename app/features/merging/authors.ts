@@ -16,7 +16,7 @@ export interface Author {
   /** Equal for the same person throughout a case. */
   key: string;
   name: string;
-  /** `unknown` stands for everyone whose name a file withheld or could not hold. */
+  /** `unknown` represents every author whose name a file withheld or, in version 1, lacks. */
   kind: 'own' | 'other' | 'unknown';
 }
 
@@ -76,7 +76,7 @@ interface AuthorRecords {
   rows: VersionRow[];
 }
 
-/** Returns plain data, which keeps its identity when a query reloads it unchanged. */
+/** Returns plain data, which stays the same object when a query reloads it unchanged. */
 export async function loadAuthorRecords(
   sql: SqlReader,
   transcriptId: string,
@@ -108,7 +108,7 @@ export function createAuthorIndex(
   function getAuthorship({ id, kind, note }: Annotation): Authorship {
     const version = JSON.parse(contentById.get(id) ?? 'null') as RecordVersion | null;
     const field = kind === 'designation' ? 'note' : 'text';
-    // A note that differs from its last version was written here since.
+    // A note that differs from its last version has been edited in this copy.
     const isVersioned = version?.fingerprints?.[field] === computeFingerprint(field, note);
     return {
       author: getAuthor(version?.origins[0]),
@@ -118,7 +118,7 @@ export function createAuthorIndex(
   return { authors, getAuthorship };
 }
 
-/** Keeps what the author made or wrote a note on. A null `authorKey` keeps everything. */
+/** Keeps the annotations whose author or note author has `authorKey`, or all if it is null. */
 export function filterByAuthor<Item extends Annotation>(
   annotations: readonly Item[],
   { getAuthorship }: AuthorIndex,

@@ -51,7 +51,7 @@ async function listVersions(sql: SqlReader, caseId: string): Promise<RecordVersi
   return versions;
 }
 
-/** Loads a case, and versions the edits since its last exchange. It writes nothing. */
+/** Loads a case, and versions the edits since its last export or merge. It writes nothing. */
 export async function loadCaseState(
   { files, generateId }: DataContext,
   sql: SqlReader,
@@ -75,7 +75,7 @@ export async function loadCaseState(
     createEditId: () => {
       if (revisions === storedHistory.revisions)
         revisions = addLocalRevision(revisions, revisionId);
-      // Random, since gaps in a count would show an expert how many records were withheld.
+      // Random, since gaps in a counter would show an expert how many records were withheld.
       return `${revisionId}/${generateId().slice(-EDIT_SUFFIX_LENGTH)}`;
     },
     yieldIfDue: createYieldPoint(signal),
@@ -84,7 +84,7 @@ export async function loadCaseState(
   return { contents, revisionId, storedHistory, history: { origins, revisions, versions } };
 }
 
-/** Throws unless the case has the records of `expected`, and the texts of `before`. */
+/** Throws unless the case has the fingerprints of `expected` and the text versions of `before`. */
 export async function requireUnchangedCase(
   data: DataContext,
   transaction: SqlTransaction,
@@ -97,14 +97,14 @@ export async function requireUnchangedCase(
   const fingerprintsById = new Map(
     state.history.versions.map(({ recordId, fingerprints }) => [recordId, fingerprints]),
   );
-  const countLive = (versions: readonly RecordVersion[]): number =>
+  const countLiveRecords = (versions: readonly RecordVersion[]): number =>
     versions.filter(({ fingerprints }) => fingerprints).length;
   const textVersionById = new Map(
     state.contents.transcripts.map((item) => [item.id, item.textVersion]),
   );
   const revisionIds = new Set(expected.revisions.map(({ id }) => id));
   const isUnchanged =
-    countLive(state.history.versions) === countLive(expected.versions) &&
+    countLiveRecords(state.history.versions) === countLiveRecords(expected.versions) &&
     before.contents.transcripts.every(
       ({ id, textVersion }) => textVersionById.get(id) === textVersion,
     ) &&
@@ -132,7 +132,7 @@ export function addLocalRevision(revisions: readonly Revision[], id: string): Re
 }
 
 /** Adds the origins and revisions of `other`. A name that `history` lacks is taken from it. */
-export function uniteHistories(
+export function mergeHistories(
   history: CaseHistory,
   other: CaseHistory,
 ): Omit<CaseHistory, 'versions'> {
@@ -176,9 +176,9 @@ export async function writeRecords(
   after: Records,
 ): Promise<void> {
   const diffs = RECORD_TYPES.map((type) => {
-    const index = (records: Records): Map<string, Values> =>
+    const indexById = (records: Records): Map<string, Values> =>
       new Map(listRecords(records, type.list).map((item) => [getRecordId(type, item), item]));
-    const [beforeById, afterById] = [index(before), index(after)];
+    const [beforeById, afterById] = [indexById(before), indexById(after)];
     // A row with a composite key is changed by deleting and inserting it.
     const isDeleted = (id: string, record: Values): boolean =>
       type.keyFields ? afterById.get(id) !== record : !afterById.has(id);
@@ -192,7 +192,7 @@ export async function writeRecords(
     };
   });
 
-  async function deleteAll(selectedDiffs: typeof diffs): Promise<void> {
+  async function deleteRemovedRecords(selectedDiffs: typeof diffs): Promise<void> {
     for (const { type, deleted } of selectedDiffs.filter((diff) => diff.deleted.length > 0)) {
       const keyFields = type.keyFields ?? ['id'];
       const keys = deleted.map((record) => keyFields.map((field) => record[field]));
@@ -200,12 +200,13 @@ export async function writeRecords(
     }
   }
 
-  // A deletion frees a unique key, but would cascade to records that are about to refer elsewhere.
-  await deleteAll(diffs.filter(({ type }) => !isReferenced(type)));
+  // Deleting first frees unique keys. Referenced rows are deleted last, since the deletion would
+  // cascade to records whose reference is about to change.
+  await deleteRemovedRecords(diffs.filter(({ type }) => !isReferenced(type)));
   for (const { type, written, storedIds } of diffs.filter((diff) => diff.written.length > 0)) {
     const fields = Object.keys(type.fields).filter((field) => field !== 'fileSize');
     await (type.write?.(transaction, written, storedIds) ??
       upsertRecords(transaction, type.table, fields, written));
   }
-  await deleteAll(diffs.filter(({ type }) => isReferenced(type)).reverse());
+  await deleteRemovedRecords(diffs.filter(({ type }) => isReferenced(type)).reverse());
 }

@@ -1,12 +1,14 @@
+import { createRandom } from '../../../bench/corpus/random';
+import { expectIntegrity } from '../../../test/faults/expectIntegrity';
 import {
   createCopy,
+  createLawyerCopy,
   describeCopy,
   exportCopy,
   loadCopy,
   mergeBytes,
   sendReview,
 } from '../../../test/helpers/caseCopies';
-import { addCompleteCase } from '../../../test/helpers/casePackages';
 import {
   addDesignation,
   addIssueCode,
@@ -14,11 +16,18 @@ import {
   addRestriction,
   parseRange,
 } from '../../../test/helpers/fixtures';
-import { createTestData } from '../../../test/helpers/testData';
-import { expectIntegrity } from '../../../test/faults/expectIntegrity';
 import { updateIssueCode } from '@/data/repositories/issueCodeRepository';
-import { editDesignation, deleteDesignations } from '@/features/annotations/designationActions';
+import {
+  insertOutlineCitations,
+  insertOutlineItems,
+  insertOutlines,
+  updateOutlineItem,
+} from '@/data/repositories/outlineRepository';
+import { deleteDesignations, editDesignation } from '@/features/annotations/designationActions';
+import { moveDesignations } from '@/features/annotations/designationWrites';
 import { deleteMarkup, editMarkup } from '@/features/annotations/markupActions';
+import { renameExhibit } from '@/features/exhibits/exhibitActions';
+import { flattenFolders } from '@/features/folders/flattenFolders';
 import {
   createFolder,
   deleteFolder,
@@ -26,69 +35,59 @@ import {
   renameFolder,
   setTranscriptFolders,
 } from '@/features/folders/folderActions';
-import { flattenFolders } from '@/features/folders/flattenFolders';
-import {
-  insertOutlineCitations,
-  insertOutlineItems,
-  insertOutlines,
-  updateOutlineItem,
-} from '@/data/repositories/outlineRepository';
-import { renameExhibit } from '@/features/exhibits/exhibitActions';
-import { moveDesignations } from '@/features/annotations/designationWrites';
 
 const SEED_COUNT = Number(process.env.SEED_COUNT ?? 6);
 const FIRST_SEED = Number(process.env.FIRST_SEED ?? 1);
 const STEP_COUNT = 90;
-
-function createRandom(seed) {
-  let state = seed * 2654435761;
-  const getNextValue = (limit) => {
-    state = (Math.imul(state, 1664525) + 1013904223) >>> 0;
-    return Math.floor((state / 2 ** 32) * limit);
-  };
-  return { next: getNextValue, pick: (items) => items[getNextValue(items.length)] };
-}
 
 /** Every typed text is a unique word such as `T17x`. */
 function findTexts(value) {
   return new Set(JSON.stringify(value).match(/T\d+x/g));
 }
 
-function createEdits({ next, pick }, typeText) {
+function createEdits({ getInteger, pickItem }, typeText) {
   const createIds = (data) => ({ id: data.generateId(), createdAt: new Date().toISOString() });
   // Few ranges and names, so that the copies often make identical records.
-  const pickCitation = () => `1:${1 + next(3)}-1:4`;
+  const pickCitation = () => `1:${getInteger(1, 3)}-1:4`;
   const withRecord = (list, edit) => (copy, contents) =>
-    contents[list].length > 0 && edit(copy.data, pick(contents[list]), contents, copy.caseId);
+    contents[list].length > 0 && edit(copy.data, pickItem(contents[list]), contents, copy.caseId);
   const editCode = (getChanges) =>
     withRecord('issueCodes', (data, code, contents) =>
       data.database.write((transaction) =>
         updateIssueCode(transaction, code.id, { ...code, ...getChanges(code, contents) }),
       ),
     );
-  const designate = withRecord('issueCodes', (data, code, { transcripts, designations }) => {
-    const [{ id }] = transcripts;
-    const citation = pickCitation();
-    const isTaken = designations.some(
-      (item) =>
-        item.issueCodeId === code.id && item.range.start.line === parseRange(citation).start.line,
-    );
-    if (isTaken || (code.transcriptId ?? id) !== id) return false;
-    return addDesignation(data, id, code.id, citation, { note: next(2) ? typeText() : null });
-  });
-  const editAny = (getChanges) =>
+  const addRandomDesignation = withRecord(
+    'issueCodes',
+    (data, code, { transcripts, designations }) => {
+      const [{ id }] = transcripts;
+      const citation = pickCitation();
+      const isTaken = designations.some(
+        (item) =>
+          item.issueCodeId === code.id && item.range.start.line === parseRange(citation).start.line,
+      );
+      if (isTaken || (code.transcriptId ?? id) !== id) return false;
+      return addDesignation(data, id, code.id, citation, {
+        note: getInteger(0, 1) ? typeText() : null,
+      });
+    },
+  );
+  const editRandomDesignation = (getChanges) =>
     withRecord('designations', (data, item, contents) =>
       editDesignation(data, item.id, getChanges(item, contents)),
     );
   return [
-    designate,
-    designate,
-    editAny(() => ({ note: typeText() })),
-    editAny(() => ({ note: typeText() })),
-    editAny(() => ({ note: null })),
-    editAny(({ flagged }) => ({ flagged: !flagged })),
-    editAny(() => ({ response: typeText(), ruling: pick(['sustained', 'overruled']) })),
-    editAny(({ objections }) => ({ objections: [...objections, typeText()] })),
+    addRandomDesignation,
+    addRandomDesignation,
+    editRandomDesignation(() => ({ note: typeText() })),
+    editRandomDesignation(() => ({ note: typeText() })),
+    editRandomDesignation(() => ({ note: null })),
+    editRandomDesignation(({ flagged }) => ({ flagged: !flagged })),
+    editRandomDesignation(() => ({
+      response: typeText(),
+      ruling: pickItem(['sustained', 'overruled']),
+    })),
+    editRandomDesignation(({ objections }) => ({ objections: [...objections, typeText()] })),
     withRecord(
       'designations',
       (data, { id, range }) =>
@@ -101,21 +100,22 @@ function createEdits({ next, pick }, typeText) {
     ({ data }, { transcripts }) =>
       addMarkup(data, transcripts[0].id, 'note', pickCitation(), typeText()),
     ({ data }, { transcripts }) => addMarkup(data, transcripts[0].id, 'highlight', pickCitation()),
-    ({ data }, { transcripts }) => addRestriction(data, transcripts[0].id, `3:${1 + next(20)}`),
+    ({ data }, { transcripts }) =>
+      addRestriction(data, transcripts[0].id, `3:${getInteger(1, 20)}`),
     withRecord(
       'markups',
       (data, { id, kind }) => kind === 'note' && editMarkup(data, id, { text: typeText() }),
     ),
     withRecord('markups', (data, { id }) => deleteMarkup(data, id)),
     ({ data, caseId }, { issueCodes }) => {
-      const name = pick(['Damages', 'Bias', 'Causation']);
+      const name = pickItem(['Damages', 'Bias', 'Causation']);
       return (
         !issueCodes.some((code) => code.name === name) &&
         addIssueCode(data, caseId, { name, description: typeText() })
       );
     },
     editCode(() => ({ name: typeText() })),
-    editCode(() => ({ description: typeText(), color: pick(['#111111', '#222222']) })),
+    editCode(() => ({ description: typeText(), color: pickItem(['#111111', '#222222']) })),
     editCode(({ trialSet }) => ({
       trialSet: trialSet ? null : { partyName: 'Acme', kind: 'affirmative' },
     })),
@@ -135,11 +135,11 @@ function createEdits({ next, pick }, typeText) {
       createFolder(data, {
         caseId,
         name: typeText(),
-        parentId: pick([...folders, null])?.id ?? null,
+        parentId: pickItem([...folders, null])?.id ?? null,
       }),
     withRecord('folders', (data, folder) => renameFolder(data, folder, typeText())),
     withRecord('folders', (data, folder, { folders }) => {
-      const parent = pick(folders);
+      const parent = pickItem(folders);
       const subtree = [folder, ...flattenFolders(folders, folder.id)];
       return !subtree.some(({ id }) => id === parent.id) && moveFolder(data, folder, parent.id);
     }),
@@ -160,9 +160,9 @@ function createEdits({ next, pick }, typeText) {
           isChecked: false,
           sortKey: 'a0',
         };
-        const source = next(2)
+        const source = getInteger(0, 1)
           ? { transcriptId: transcripts[0].id, range: parseRange(pickCitation()), exhibitId: null }
-          : { transcriptId: null, range: null, exhibitId: pick(exhibits).id };
+          : { transcriptId: null, range: null, exhibitId: pickItem(exhibits).id };
         await insertOutlineItems(transaction, [item]);
         await insertOutlineCitations(transaction, [
           {
@@ -188,7 +188,7 @@ function createEdits({ next, pick }, typeText) {
     withRecord('exhibits', (data, { id }) => renameExhibit(data, id, typeText())),
     withRecord('folders', (data, { id }) => deleteFolder(data, id)),
     withRecord('folders', (data, { id }, { transcripts }) =>
-      setTranscriptFolders(data, pick(transcripts).id, [id]),
+      setTranscriptFolders(data, pickItem(transcripts).id, [id]),
     ),
   ];
 }
@@ -200,12 +200,11 @@ test.each(Array.from({ length: SEED_COUNT }, (_, index) => FIRST_SEED + index))(
   async (seed) => {
     jest.useFakeTimers({ doNotFake: ['setTimeout', 'setImmediate', 'nextTick', 'queueMicrotask'] });
     const random = createRandom(seed);
-    const { next, pick } = random;
-    const data = await createTestData();
-    const lawyer = { data, caseId: (await addCompleteCase(data)).caseId, author: 'Mara Reyes' };
+    const { getInteger, pickItem } = random;
+    const lawyer = await createLawyerCopy();
     const copies = [
       lawyer,
-      await createCopy(lawyer, pick(['Mara Reyes', 'Tom Okoro'])),
+      await createCopy(lawyer, pickItem(['Mara Reyes', 'Tom Okoro'])),
       await createCopy(lawyer, 'Ada Okafor', { audience: 'expert' }),
     ];
     let textCount = 0;
@@ -214,7 +213,7 @@ test.each(Array.from({ length: SEED_COUNT }, (_, index) => FIRST_SEED + index))(
     const deletedTexts = new Set();
     const files = [];
 
-    /** Runs `action`. If `isDeliberate` returns true for its result, the user removed what is gone. */
+    /** Runs `action`. If `isDeliberate` returns true for its result, the missing texts count as deleted. */
     async function trackTexts(copy, action, isDeliberate = () => true) {
       const before = await loadCopy(copy);
       const result = await action(before);
@@ -226,7 +225,7 @@ test.each(Array.from({ length: SEED_COUNT }, (_, index) => FIRST_SEED + index))(
     }
 
     function chooseAtRandom(conflict) {
-      const choice = next(4) === 0 ? pick(conflict.choices) : conflict.defaultChoice;
+      const choice = getInteger(0, 3) === 0 ? pickItem(conflict.choices) : conflict.defaultChoice;
       if (choice === conflict.defaultChoice) return choice;
       const discarded = { yours: conflict.theirs, theirs: conflict.yours, delete: conflict.record }[
         choice
@@ -253,33 +252,25 @@ test.each(Array.from({ length: SEED_COUNT }, (_, index) => FIRST_SEED + index))(
     }
 
     for (let step = 0; step < STEP_COUNT; step += 1) {
-      jest.setSystemTime(Date.UTC(1990 + next(80), next(12)));
-      const copy = pick(copies);
-      const action = next(10);
+      jest.setSystemTime(Date.UTC(getInteger(1990, 2069), getInteger(0, 11)));
+      const copy = pickItem(copies);
+      const action = getInteger(0, 9);
       if (action < 6) {
-        await trackTexts(copy, (contents) => pick(edits)(copy, contents));
+        await trackTexts(copy, (contents) => pickItem(edits)(copy, contents));
       } else if (action < 8 || files.length === 0) {
         const { transcripts } = await loadCopy(copy);
         files.push(
           await exportCopy(copy, {
-            type: pick(['reviewFile', 'reviewFile', 'casePackage']),
-            audience: pick(['team', 'team', 'expert']),
-            transcriptId: next(5) === 0 ? pick(transcripts).id : null,
+            type: pickItem(['reviewFile', 'reviewFile', 'casePackage']),
+            audience: pickItem(['team', 'team', 'expert']),
+            transcriptId: getInteger(0, 4) === 0 ? pickItem(transcripts).id : null,
           }),
         );
       } else {
-        await mergeTwice(copy, pick(files.slice(-4)));
+        await mergeTwice(copy, pickItem(files.slice(-4)));
       }
     }
-    for (const [sender, recipient] of [
-      [0, 1],
-      [1, 2],
-      [2, 0],
-      [0, 1],
-      [1, 2],
-    ]) {
-      await sendReview(copies[sender], copies[recipient]);
-    }
+    for (const index of [0, 1, 2, 0, 1]) await sendReview(copies[index], copies[(index + 1) % 3]);
 
     const description = await describeCopy(copies[0]);
     expect(await describeCopy(copies[1])).toEqual(description);

@@ -16,8 +16,16 @@ import type { GetTarget, Values } from './recordType';
 import { getRecordType, indexRecords } from './recordTypes';
 import { EXISTENCE, isEmptyValue } from './versions';
 
-export type SectionKind =
-  'annotations' | 'changed' | 'deleted' | 'issueCodes' | 'files' | 'other' | 'omitted';
+const SECTION_ORDER = [
+  'annotations',
+  'changed',
+  'deleted',
+  'issueCodes',
+  'files',
+  'other',
+  'omitted',
+] as const;
+export type SectionKind = (typeof SECTION_ORDER)[number];
 
 export interface RecordChange {
   list: ListName;
@@ -42,17 +50,7 @@ export interface MergeSummary {
   getTarget: GetTarget;
 }
 
-const SECTION_ORDER: readonly SectionKind[] = [
-  'annotations',
-  'changed',
-  'deleted',
-  'issueCodes',
-  'files',
-  'other',
-  'omitted',
-];
-
-const NEW_SECTIONS: Partial<Record<ListName, SectionKind>> = {
+const SECTION_BY_ADDED_LIST: Partial<Record<ListName, SectionKind>> = {
   designations: 'annotations',
   markups: 'annotations',
   issueCodes: 'issueCodes',
@@ -99,7 +97,7 @@ export async function summarizeMerge(plan: MergePlan, result: MergeResult): Prom
       return;
     } else if (live) {
       if (type.existsOnlyIfUsed || type.isDerived?.(live.values)) return;
-      addChange(NEW_SECTIONS[list] ?? 'other', {
+      addChange(SECTION_BY_ADDED_LIST[list] ?? 'other', {
         list,
         values: live.values,
         author: plan.getAuthor(origins[0]),
@@ -134,13 +132,13 @@ export async function summarizeMerge(plan: MergePlan, result: MergeResult): Prom
   return { sections, changeCount, getTarget };
 }
 
-/** For keys that depend on a declaration. recordTypes.test.ts checks that each field has one. */
-function translate(key: string): string {
+/** Translates a key that is built from a list or field name. recordTypes.test.ts checks the fields. */
+function translateKey(key: string): string {
   return t(`merging.${key}` as 'merging.title', { defaultValue: '' });
 }
 
 export function formatFieldName(field: string): string {
-  return translate(`fields.${field}`);
+  return translateKey(`fields.${field}`);
 }
 
 export function formatFieldValue(
@@ -188,7 +186,7 @@ export function describeRecord(
   const citation = compact([deponent, range && formatCitation(range)]).join(' ');
   return {
     title: getRecordType(list).getLabel(values, getTarget),
-    location: compact([translate(`lists.${list}`), citation]).join(' · '),
+    location: compact([translateKey(`lists.${list}`), citation]).join(' · '),
     color: issueCodeId ? getTarget('issueCodes', issueCodeId).color : (color ?? null),
   };
 }
@@ -214,7 +212,7 @@ export function getConflictText({ list, record }: Conflict): string | null {
   return getRecordType(list).getText?.(record) ?? null;
 }
 
-/** Says why work is left out: a message for each of the file's texts that the case does not have. */
+/** Returns a message for each incoming transcript whose records are omitted, with the reason. */
 export function listOmissionReasons({
   incoming,
   transcriptMatches,

@@ -1,5 +1,6 @@
-import { createYieldPoint } from '@/data/core/progress';
+import { sumBy } from 'es-toolkit';
 import { getWitnessKey } from '@/data/core/names';
+import { createYieldPoint } from '@/data/core/progress';
 import type { DataContext } from '@/data/dataContext';
 import { HISTORY_FILE_NAME, type TextIdentity } from '@/features/case-package/historySchema';
 import { decodeTranscriptPages } from '@/features/case-package/importCasePackage';
@@ -30,7 +31,7 @@ function addVersion1Witnesses(manifest: Manifest): Manifest {
   const transcripts = manifest.transcripts.map((transcript) => {
     if (transcript.proceeding !== 'deposition') return transcript;
     const key = getWitnessKey(transcript.deponent);
-    // The id becomes an origin, which outlasts a rename, so it must not contain the name.
+    // The id becomes an origin, which is kept after a rename, so it must not contain the name.
     const witness = witnessByKey.get(key) ?? {
       id: `${manifest.exportedAt} ${transcript.id}`,
       name: transcript.deponent,
@@ -102,10 +103,10 @@ export async function readIncomingCase(
     texts.push(await computeTextIdentity(data, transcript.id, pages, signal));
   }
 
-  const recordCount = RECORD_TYPES.reduce((count, { list }) => count + records[list].length, 0);
+  const recordCount = sumBy(RECORD_TYPES, ({ list }) => records[list].length);
   const versionCount = history.versions.filter(({ fingerprints }) => fingerprints).length;
   if (versionCount !== recordCount || texts.length !== records.transcripts.length) {
-    const message = `Expected ${recordCount} versions and a text for each transcript, found ${versionCount} and ${texts.length}`;
+    const message = `Expected ${recordCount} versions and ${records.transcripts.length} texts, found ${versionCount} and ${texts.length}`;
     throw new PackageError('invalidData', message, { location: HISTORY_FILE_NAME });
   }
 

@@ -1,5 +1,5 @@
-import { intersection } from 'es-toolkit';
-import { computeTextHash, computeWordHash } from '@/data/core/computeTextHash';
+import { intersection, sumBy } from 'es-toolkit';
+import { computeTextHash } from '@/data/core/computeTextHash';
 import type { Case, Exhibit, Transcript } from '@/data/core/entities';
 import type { TranscriptPage } from '@/data/core/transcriptText';
 import type { DataContext } from '@/data/dataContext';
@@ -19,6 +19,7 @@ import type { TextIdentity } from '@/features/case-package/historySchema';
 import type { Manifest } from '@/features/case-package/manifestSchema';
 import { Alignment } from '@/features/transcript-replace/Alignment';
 import type { IncomingCase } from './incomingCase';
+import { computeTextIdentity } from './packageHistory';
 
 /** Returns the origins of a local or an incoming record. */
 type GetOrigins = (recordId: string) => readonly string[];
@@ -52,7 +53,7 @@ function renumberPages(pages: readonly TranscriptPage[], text: TextIdentity): Tr
 
 /** Compares the texts of a file with stored transcripts, and hashes each of those at most once. */
 class TextComparer {
-  private readonly hashesById = new Map<string, Pick<TextIdentity, 'textHash' | 'wordHash'>>();
+  private readonly identityById = new Map<string, TextIdentity>();
 
   constructor(
     private readonly data: DataContext,
@@ -60,7 +61,7 @@ class TextComparer {
   ) {}
 
   async isSame(transcript: Transcript, text: TextIdentity): Promise<boolean> {
-    return (await this.getHashes(transcript, text))?.textHash === text.textHash;
+    return (await this.getIdentity(transcript, text))?.textHash === text.textHash;
   }
 
   /** Returns the pages that `text` identifies, if `transcript` replaced or renumbered them. */
@@ -72,27 +73,27 @@ class TextComparer {
     const versions = await listReplacedVersions(database, transcript.id);
     const version = versions.find(({ textHash }) => textHash === text.textHash);
     if (version) return getReplacedPages(database, version.id);
-    if ((await this.getHashes(transcript, text))?.wordHash !== text.wordHash) return null;
+    if ((await this.getIdentity(transcript, text))?.wordHash !== text.wordHash) return null;
     const pages = renumberPages(await getPages(database, transcript.id), text);
     return (await computeTextHash(this.data, pages, this.signal)) === text.textHash ? pages : null;
   }
 
   /** Returns null, without reading the text, if the line counts differ. */
-  private async getHashes(
+  private async getIdentity(
     { id, lineCount }: Transcript,
     text: TextIdentity,
-  ): Promise<Pick<TextIdentity, 'textHash' | 'wordHash'> | null> {
+  ): Promise<TextIdentity | null> {
     if (lineCount !== countLines(text)) return null;
-    let hashes = this.hashesById.get(id);
-    if (!hashes) {
-      const pages = await getPages(this.data.database, id);
-      hashes = {
-        textHash: await computeTextHash(this.data, pages, this.signal),
-        wordHash: await computeWordHash(this.data, pages, this.signal),
-      };
-      this.hashesById.set(id, hashes);
-    }
-    return hashes;
+    const identity =
+      this.identityById.get(id) ??
+      (await computeTextIdentity(
+        this.data,
+        id,
+        await getPages(this.data.database, id),
+        this.signal,
+      ));
+    this.identityById.set(id, identity);
+    return identity;
   }
 }
 
@@ -100,8 +101,7 @@ const lineCountByText = new WeakMap<TextIdentity, number>();
 
 function countLines(text: TextIdentity): number {
   const lineCount =
-    lineCountByText.get(text) ??
-    toNumbering(text).reduce((count, numbering) => count + getLineNumbers(numbering).length, 0);
+    lineCountByText.get(text) ?? sumBy(toNumbering(text), (page) => getLineNumbers(page).length);
   lineCountByText.set(text, lineCount);
   return lineCount;
 }
@@ -169,15 +169,15 @@ export async function matchTranscripts(
   };
   const matchOther: Matcher = async (transcript) => ({ kind: 'otherVersion', transcript });
 
-  // A shared origin comes first, so that two files with the same text keep their own work.
-  const rounds: [Matcher, needsOrigin: boolean][] = [
+  // A shared origin comes first, so that two transcripts with the same text keep their own annotations.
+  const passes: [Matcher, needsOrigin: boolean][] = [
     [matchSame, true],
     [matchEarlier, true],
     [matchSame, false],
     [matchEarlier, false],
     [matchOther, true],
   ];
-  for (const [matcher, needsOrigin] of rounds) {
+  for (const [matcher, needsOrigin] of passes) {
     for (const text of texts.filter(({ transcriptId }) => !matchById.has(transcriptId))) {
       for (const transcript of unmatched) {
         if (needsOrigin && !isRelated(transcript, text)) continue;
@@ -241,7 +241,7 @@ export async function matchExhibits(
   return idByIncomingId;
 }
 
-/** Returns the incoming transcripts whose line times fit both the text and the media files here. */
+/** Returns the incoming transcripts whose line times match both the local text and the local media files. */
 export function listMergeableRecordings(
   { records }: IncomingCase,
   { mediaFiles }: CaseContents,

@@ -6,7 +6,7 @@ import {
   EXISTENCE,
   includesVersion,
   isEmptyValue,
-  uniteVersions,
+  mergeVersions,
   type RecordVersion,
   type Version,
 } from './versions';
@@ -36,7 +36,7 @@ export interface VersionedValues {
 }
 
 /** The second record of a "Keep both". */
-export interface SplitRecord {
+export interface Sibling {
   list: ListName;
   values: Values;
   /** The edit that wrote the value. */
@@ -52,21 +52,21 @@ export interface MergeContext {
   hasSibling: (editId: string) => boolean;
   /** Records a conflict, and returns the user's choice or its default. */
   resolveConflict: (conflict: Conflict) => Choice;
-  splitRecords: SplitRecord[];
+  siblings: Sibling[];
 }
 
-export function uniteFields(
+export function mergeFieldVersions(
   fields: RecordVersion['fields'],
   other: RecordVersion['fields'],
 ): RecordVersion['fields'] {
-  const united = { ...fields };
+  const merged = { ...fields };
   for (const [field, version] of Object.entries(other)) {
-    united[field] = uniteVersions(fields[field], version);
+    merged[field] = mergeVersions(fields[field], version);
   }
-  return united;
+  return merged;
 }
 
-/** Any typed text outranks an empty field. */
+/** By default, a value ranks above an empty field. */
 function getRank(rule: MergedField, value: unknown): number {
   return rule.getRank?.(value) ?? Number(!isEmptyValue(value));
 }
@@ -90,12 +90,12 @@ export function mergeFields(
     const [yourVersion = [], theirVersion = []] = [yours.fields[field], theirs.fields[field]];
     const [yourEditId = '', theirEditId = ''] = [yourVersion[0], theirVersion[0]];
     const hasBoth = !isEmptyValue(yourValue) && !isEmptyValue(theirValue);
-    const isSplit =
+    const needsSibling =
       hasBoth &&
       rule.createSibling &&
       !(rule.combine && context.isSameAuthor(yourEditId, theirEditId));
-    const combined = hasBoth && !isSplit ? rule.combine?.(yourValue, theirValue) : undefined;
-    const canKeepBoth = isSplit || combined !== undefined;
+    const combined = hasBoth && !needsSibling ? rule.combine?.(yourValue, theirValue) : undefined;
+    const canKeepBoth = needsSibling || combined !== undefined;
     const preferredSide = getRank(rule, theirValue) > getRank(rule, yourValue) ? 'theirs' : 'yours';
     const defaultChoice = canKeepBoth ? 'both' : preferredSide;
     const keepsYours = rule.isEquivalent?.(yourValue, theirValue) || rule.isHidden?.(yours.values);
@@ -115,14 +115,14 @@ export function mergeFields(
             defaultChoice,
           });
 
-    // The decision is an edit too, so that it prevails in a copy that has seen both values.
+    // The decision is an edit too, so that it takes precedence in a copy that has seen both values.
     const decision = [context.createEditId()];
     if (choice === 'both' && combined !== undefined) {
-      const version = uniteVersions(yourVersion, theirVersion);
-      // The combined text is new, but its author is the same.
+      const version = mergeVersions(yourVersion, theirVersion);
+      // The combined text needs a new edit id. It starts with `yourEditId`, which keeps the author.
       setField(
         field,
-        uniteVersions([`${yourEditId}+${decision[0]}`], [...version, ...decision]),
+        mergeVersions([`${yourEditId}+${decision[0]}`], [...version, ...decision]),
         combined,
       );
       return;
@@ -135,14 +135,14 @@ export function mergeFields(
         : choice === 'theirs';
     const [kept, other] = keepsTheirs ? [theirs, yours] : [yours, theirs];
     const [keptVersion = [], otherVersion = []] = [kept.fields[field], other.fields[field]];
-    setField(field, uniteVersions(keptVersion, [...otherVersion, ...decision]), kept.values[field]);
-    const split = choice === 'both' && rule.createSibling?.(other.values, other.values[field]);
-    if (!split) return;
+    setField(field, mergeVersions(keptVersion, [...otherVersion, ...decision]), kept.values[field]);
+    const sibling = choice === 'both' && rule.createSibling?.(other.values, other.values[field]);
+    if (!sibling) return;
     const [keptEditId = '', editId = ''] = [keptVersion[0], otherVersion[0]];
-    context.splitRecords.push({ ...(split as SplitRecord), editId, keptEditId });
+    context.siblings.push({ ...(sibling as Sibling), editId, keptEditId });
   }
 
-  setField(EXISTENCE, uniteVersions(fields[EXISTENCE], theirs.fields[EXISTENCE]));
+  setField(EXISTENCE, mergeVersions(fields[EXISTENCE], theirs.fields[EXISTENCE]));
   for (const [field, rule] of type.mergedFields) {
     const [yourVersion, theirVersion] = [yours.fields[field], theirs.fields[field]];
     const hasTheirEdits = includesVersion(yourVersion, theirVersion);
@@ -153,7 +153,7 @@ export function mergeFields(
     if (hasYourEdits && !hasTheirEdits) {
       setField(field, theirVersion ?? [], isSameValue ? yourValue : theirValue);
     } else if (isSameValue) {
-      setField(field, uniteVersions(yourVersion, theirVersion));
+      setField(field, mergeVersions(yourVersion, theirVersion));
     } else {
       resolveField(field, rule);
     }

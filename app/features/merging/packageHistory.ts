@@ -10,11 +10,10 @@ import { listOutdatedCitations, type OutdatedCitation } from '@/data/repositorie
 import { getPages } from '@/data/repositories/transcriptTextRepository';
 import type { CaseContents } from '@/features/case-package/caseContents';
 import type { PackageHistory, TextIdentity } from '@/features/case-package/historySchema';
-import type { ListName } from '@/features/case-package/manifestSchema';
 import type { PackageSelection } from '@/features/case-package/selectContents';
 import { isFieldDisclosed } from '@/features/outputs/audiences';
 import { loadCaseState, writeHistory, type CaseHistory } from './caseState';
-import type { Values } from './recordType';
+import type { RecordLists, Values } from './recordType';
 import { getRecordId, getRecordType, indexRecords, listRecords, RECORD_TYPES } from './recordTypes';
 import {
   computeFingerprint,
@@ -29,7 +28,7 @@ export interface ExportableCase extends CaseContents {
   history: CaseHistory;
 }
 
-/** Loads a case, and stores a version for each edit, which must exist before a file carries it. */
+/** Loads a case, and stores a version for each edit, which must be stored before it is exported. */
 export function loadCaseForExport(data: DataContext, caseId: string): Promise<ExportableCase> {
   return data.database.write(async (transaction) => {
     const { contents, storedHistory, history } = await loadCaseState(data, transaction, caseId);
@@ -99,7 +98,7 @@ async function discloseVersions(
   return versions;
 }
 
-/** Keeps those of the notes and transcripts in `contents`, so that a withheld note leaves no trace. */
+/** Selects only citations of the given notes and transcripts, so that a withheld note is not revealed. */
 async function selectOutdatedCitations(
   sql: SqlReader,
   { transcripts, designations, markups }: CaseContents,
@@ -153,16 +152,14 @@ export async function createPackageHistory(
   };
 }
 
-type Lists = Record<ListName, object[]>;
-
 /**
  * Returns the history of a file for `records`, which are `packageRecords` in the same order with
  * new ids. A record without a version in the file has none in the result.
  */
 export async function convertPackageHistory(
   history: PackageHistory,
-  packageRecords: Lists,
-  records: Lists,
+  packageRecords: RecordLists,
+  records: RecordLists,
   generateId: () => string,
   signal?: AbortSignal,
 ): Promise<CaseHistory> {

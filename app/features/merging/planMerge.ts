@@ -4,11 +4,10 @@ import type { DataContext } from '@/data/dataContext';
 import type { LineRange } from '@/data/ranges/lineRange';
 import type { RangeTable } from '@/data/repositories/rangeTables';
 import { createRangeValidator } from '@/features/case-package/validateRanges';
-import type { RecordMatch } from '@/features/transcript-replace/planReplacement';
-import { matchRecordRange } from '@/features/transcript-replace/planReplacement';
+import { matchRecordRange, type RecordMatch } from '@/features/transcript-replace/planReplacement';
 import { getOutcome, type ResolutionsById } from '@/features/transcript-replace/resolutions';
 import { createAuthorLookup, type AuthorLookup } from './authors';
-import { loadCaseState, uniteHistories, type CaseHistory, type CaseState } from './caseState';
+import { loadCaseState, mergeHistories, type CaseHistory, type CaseState } from './caseState';
 import type { IncomingCase } from './incomingCase';
 import {
   listMergeableRecordings,
@@ -22,7 +21,7 @@ import { mergeRecords, type MergeResult } from './mergeRecords';
 import { createEntries, type Entry } from './recordGroups';
 import type { GetTarget, Values } from './recordType';
 import { getRecordType, indexRecords } from './recordTypes';
-import { getRevisionId, includesVersion, isEmptyValue, uniteVersions } from './versions';
+import { getRevisionId, includesVersion, isEmptyValue, mergeVersions } from './versions';
 
 /** An incoming range that is on another version of its transcript, with its match in this one. */
 export interface MovedRange extends RecordMatch {
@@ -50,7 +49,7 @@ export interface MergePlan {
 
 export interface MergeDecisions {
   choices: ChoicesById;
-  /** For `movedRanges`. A range that needs a decision and has none is left out. */
+  /** For `movedRanges`. A range that needs a decision and has none is omitted. */
   resolutions: ResolutionsById;
 }
 
@@ -60,7 +59,7 @@ export function createTargetLookup(...maps: ReadonlyMap<string, Values>[]): GetT
   return ((_list, id) => maps.map((map) => map.get(id)).find(Boolean)) as GetTarget;
 }
 
-/** Splits off the entries in `omittedIds`, and those that depend on one. */
+/** Partitions `entries` by `omittedIds`, to which it first adds the ids of their dependents. */
 function omitDependents(
   entries: readonly Entry[],
   omittedIds: Set<unknown>,
@@ -77,7 +76,7 @@ function omitDependents(
       if (dependsOnOmitted(entry)) omittedIds.add(entry.version.recordId);
   }
 
-  /** A reference that is left out counts as withheld, so it has no version. */
+  /** An omitted reference counts as withheld, so it has no version. */
   function withholdReferences(entry: Entry): Entry {
     let { values, version } = entry;
     for (const [field] of getRecordType(version.list).references) {
@@ -121,6 +120,8 @@ export async function planMerge(
     if (list === 'transcripts' || list === 'exhibits') fileOriginsById.set(recordId, origins);
   }
   const getOrigins = (recordId: string): readonly string[] => fileOriginsById.get(recordId) ?? [];
+  const findLocalEntry = (origins: readonly string[]): Entry | undefined =>
+    origins.map((origin) => localEntryByOrigin.get(origin)).find(Boolean);
 
   const { transcripts, exhibits } = local.contents;
   const transcriptMatches = await matchTranscripts(
@@ -138,15 +139,15 @@ export async function planMerge(
   }
 
   const addedFileIds = new Set<string>();
-  /** A file is one record with its match, and with no other, whatever origins they share. */
-  function placeFile({ version, ...entry }: Entry): Entry {
+  /** Gives a transcript or exhibit the origins of its match, and none of another local record. */
+  function mapFileEntry({ version, ...entry }: Entry): Entry {
     const { recordId } = version;
     const localId = localIdByFileId.get(recordId);
     if (localId === undefined && !omittedIds.has(recordId)) {
       (incoming.isReview ? omittedIds : addedFileIds).add(recordId);
     }
     const unknownOrigins = version.origins.filter((origin) => !localEntryByOrigin.has(origin));
-    const origins = uniteVersions(getOrigins(localId ?? ''), unknownOrigins);
+    const origins = mergeVersions(getOrigins(localId ?? ''), unknownOrigins);
     return {
       ...entry,
       version: { ...version, origins: origins.length > 0 ? origins : [`/${recordId}`] },
@@ -156,13 +157,17 @@ export async function planMerge(
   const movedRanges: MovedRange[] = [];
   const skippedIds = new Set<unknown>();
   const getTarget = createTargetLookup(indexRecords(incoming.records));
-  function placeRange(entry: Entry, values: Values): Entry {
+  /** Adds an entry on another version of its text to `movedRanges`, `skippedIds` or `omittedIds`. */
+  function mapRangeEntry(entry: Entry, values: Values): Entry {
     const { list, recordId, origins, fields } = entry.version;
     const transcriptMatch = transcriptMatches.get(values.transcriptId as string);
-    const own = origins.map((origin) => localEntryByOrigin.get(origin)).find(Boolean);
-    const ownTranscriptId = own?.values?.transcriptId;
+    const localEntry = findLocalEntry(origins);
+    const localTranscriptId = localEntry?.values?.transcriptId;
     // Merging the two could put the range of one transcript on another.
-    if (ownTranscriptId && ownTranscriptId !== localIdByFileId.get(values.transcriptId as string)) {
+    if (
+      localTranscriptId &&
+      localTranscriptId !== localIdByFileId.get(values.transcriptId as string)
+    ) {
       omittedIds.add(recordId);
       return entry;
     }
@@ -170,10 +175,13 @@ export async function planMerge(
 
     const type = getRecordType(list);
     const isSeen = (field: string): boolean =>
-      includesVersion(own?.version.fields[field], fields[field]);
-    if (ownTranscriptId && isSeen('range'))
-      return { ...entry, values: { ...values, range: own?.values?.range } };
-    if (type.isDerived?.(values) || (own && !own.values && Object.keys(fields).every(isSeen))) {
+      includesVersion(localEntry?.version.fields[field], fields[field]);
+    if (localTranscriptId && isSeen('range'))
+      return { ...entry, values: { ...values, range: localEntry?.values?.range } };
+    if (
+      type.isDerived?.(values) ||
+      (localEntry && !localEntry.values && Object.keys(fields).every(isSeen))
+    ) {
       skippedIds.add(recordId);
       return entry;
     }
@@ -193,34 +201,35 @@ export async function planMerge(
   }
 
   const recordingIds = listMergeableRecordings(incoming, local.contents, transcriptMatches);
-  const placedEntries: Entry[] = [];
+  const mappedEntries: Entry[] = [];
   await forEachInBatches(entries, ROW_BATCH_SIZE, createYieldPoint(signal), (entry) => {
     const { list, recordId, transcriptId } = entry.version;
     const { hasFile, fields, isPartOfRecording } = getRecordType(list);
     if (isPartOfRecording && !recordingIds.has(transcriptId)) omittedIds.add(recordId);
     let { values } = entry;
     if (values && 'caseId' in fields) values = { ...values, caseId };
-    if (hasFile) placedEntries.push(placeFile({ ...entry, values }));
-    else if (values && !isEmptyValue(values.range)) placedEntries.push(placeRange(entry, values));
-    else placedEntries.push({ ...entry, values });
+    if (hasFile) mappedEntries.push(mapFileEntry({ ...entry, values }));
+    else if (values && !isEmptyValue(values.range))
+      mappedEntries.push(mapRangeEntry(entry, values));
+    else mappedEntries.push({ ...entry, values });
   });
-  const { kept, omitted } = omitDependents(placedEntries, omittedIds);
+  const { kept, omitted } = omitDependents(mappedEntries, omittedIds);
 
   const localRevisionIds = new Set(
     local.history.revisions.filter(({ isLocal }) => isLocal).map(({ id }) => id),
   );
   function hasUnseenEdits({ version: { origins, fields } }: Entry): boolean {
-    const own = origins.map((origin) => localEntryByOrigin.get(origin)).find(Boolean);
+    const localEntry = findLocalEntry(origins);
     return Object.entries(fields).some(([field, version = []]) =>
       version.some(
         (editId) =>
           !localRevisionIds.has(getRevisionId(editId)) &&
-          !own?.version.fields[field]?.includes(editId),
+          !localEntry?.version.fields[field]?.includes(editId),
       ),
     );
   }
 
-  const history = uniteHistories(local.history, incoming.history);
+  const history = mergeHistories(local.history, incoming.history);
   return {
     caseId,
     incoming,

@@ -1,10 +1,16 @@
 import { forEachInBatches, ROW_BATCH_SIZE } from '@/data/core/forEachInBatches';
 import type { YieldPoint } from '@/data/core/progress';
-import type { ListName } from '@/features/case-package/manifestSchema';
-import type { VersionedValues } from './mergeFields';
-import type { Values } from './recordType';
-import { getRecordId, indexRecords, type ListType } from './recordTypes';
-import { computeFingerprints, getOwnerId, uniteVersions, type RecordVersion } from './versions';
+import { mergeFieldVersions, type VersionedValues } from './mergeFields';
+import type { RecordLists, Records, Values } from './recordType';
+import { getRecordId, indexRecords, RECORD_TYPES, type ListType } from './recordTypes';
+import {
+  computeFingerprints,
+  EXISTENCE,
+  getOwnerId,
+  isEmptyValue,
+  mergeVersions,
+  type RecordVersion,
+} from './versions';
 
 /** One copy's state of a record. `values` is null for a tombstone. */
 export interface Entry {
@@ -30,7 +36,7 @@ export interface RecordGroup {
 }
 
 export function createEntries(
-  records: Record<ListName, object[]>,
+  records: RecordLists,
   versions: readonly RecordVersion[],
   isLocal: boolean,
 ): Entry[] {
@@ -42,6 +48,7 @@ export function createEntries(
   }));
 }
 
+/** Local entries sort before incoming ones, and on each side live records before tombstones. */
 function getPriority({ isLocal, values }: Entry): number {
   return (isLocal ? 0 : 2) + (values ? 0 : 1);
 }
@@ -66,7 +73,7 @@ export async function createGroups(
         getPriority(other.entries[0] as Entry) <= getPriority(group.entries[0] as Entry);
       const [survivor, absorbed] = isOtherFirst ? [other, group] : [group, other];
       survivor.entries.push(...absorbed.entries);
-      survivor.origins = uniteVersions(survivor.origins, absorbed.origins);
+      survivor.origins = mergeVersions(survivor.origins, absorbed.origins);
       groups.delete(absorbed);
       group = survivor;
     }
@@ -100,4 +107,40 @@ export function createVersion(
     fingerprints: live && computeFingerprints(type, live.values),
     isPrivate: first?.version.isPrivate ?? true,
   };
+}
+
+export function listLiveRecords(groups: readonly RecordGroup[]): Records {
+  const lists = new Map(RECORD_TYPES.map(({ list }) => [list, [] as Values[]]));
+  for (const { type, live } of groups) if (live) lists.get(type.list)?.push(live.values);
+  return Object.fromEntries(lists) as unknown as Records;
+}
+
+/** Replaces each reference in `state` with the id of its group, and drops those without one. */
+export function mapReferences(
+  type: ListType,
+  state: VersionedValues,
+  groupById: ReadonlyMap<unknown, RecordGroup>,
+): VersionedValues {
+  let { values } = state;
+  for (const [field] of type.references) {
+    const value = values[field];
+    if (isEmptyValue(value)) continue;
+    if (Array.isArray(value)) {
+      const ids = [...new Set(value.map((id) => groupById.get(id)?.id))].filter(
+        (id) => id !== undefined && id !== groupById.get(values.id)?.id,
+      );
+      if (ids.join() !== value.join()) values = { ...values, [field]: ids };
+    } else {
+      const id = groupById.get(value)?.id;
+      if (id !== value) values = { ...values, [field]: id };
+    }
+  }
+  return values === state.values ? state : { values, fields: state.fields };
+}
+
+/** Turns the live record of `group` into a tombstone, as the edit `editId`. */
+export function deleteRecord(group: RecordGroup, editId: string): void {
+  const fields = mergeFieldVersions({ [EXISTENCE]: [editId] }, group.live?.fields ?? {});
+  group.deletedFields = mergeFieldVersions(fields, group.deletedFields ?? {});
+  group.live = null;
 }

@@ -7,14 +7,17 @@ export type Values = Record<string, unknown>;
 
 export type Records = Pick<CaseContents, ListName>;
 
+/** The lists of a stored case or of a package. */
+export type RecordLists = Record<ListName, object[]>;
+
 /** Returns the record that an id refers to. */
 export type GetTarget = <List extends ListName>(list: List, id: string) => Records[List][number];
 
 /** A field that users edit. Each has its own version. */
 export interface MergedField<Item = Values, Value = unknown> {
   /**
-   * The list that this id, or array of ids, refers to. An id keeps its target from being deleted
-   * without a question; an array only loses the element.
+   * The list that this id, or array of ids, refers to. Deleting the target of an id is a conflict,
+   * whereas an array only loses the element.
    */
   target?: ListName;
   /** The record survives without its target, as with ON DELETE SET NULL. */
@@ -23,15 +26,15 @@ export interface MergedField<Item = Values, Value = unknown> {
   combine?(yours: Value, theirs: Value): Value | undefined;
   /** For "Keep both": returns a second record that holds the other value. */
   createSibling?(record: Item, theirs: Value): { list: ListName; values: object };
-  /** A conflict takes its default without a question, because no text or testimony depends on it. */
+  /** A conflict takes its default without a prompt, because no text or testimony depends on it. */
   isSilent?: true;
-  /** True if this record shows the field nowhere, in which case yours stays without a question. */
+  /** True if `record` does not display the field. The local value is then kept without a prompt. */
   isHidden?(record: Item): boolean;
-  /** True if the values differ only in spelling, in which case yours stays without a question. */
+  /** True if the values differ only in spelling. `yours` is then kept without a prompt. */
   isEquivalent?(yours: Value, theirs: Value): boolean;
-  /** Removes what deleting the record's transcript adds to the value, which is no edit. */
+  /** Removes the prefix that deleting the record's transcript adds to `value`, which is not an edit. */
   removeDetachedMark?(value: Value): Value;
-  /** Without `combine` and `createSibling`, the default is the higher rank, and otherwise yours. */
+  /** Without `combine` and `createSibling`, the default is the higher rank, or `yours` on a tie. */
   getRank?(value: Value): number;
 }
 
@@ -47,17 +50,17 @@ export interface RecordType<Item = Values> {
   isUnique?: true;
   /** A record whose identity changes counts as deleted and replaced by a new one. */
   getIdentity?(record: Item): string;
-  /** It is matched by its file, and deleting it affects this copy only. */
+  /** The record is matched by its file, and its deletion does not propagate to other copies. */
   hasFile?: true;
-  /** It merges only where the text and the media files are the same, and is deleted here only. */
+  /** The record merges only if the text and the media files match. Its deletion does not propagate. */
   isPartOfRecording?: true;
-  /** It is deleted, without a tombstone, when no record refers to it. */
+  /** The record is deleted, without a tombstone, when no record refers to it. */
   existsOnlyIfUsed?: true;
   /** True if the app read the record from the text, so it does not move to another version. */
   isDerived?(record: Item): boolean;
   /** Words that must be in the record's lines when it moves to another version of the text. */
   getRequiredText?(record: Item): string;
-  /** Returns the changes that restore a rule which edits from two copies break; null deletes. */
+  /** Returns the changes that restore an invariant after a merge. Null `changes` delete the record. */
   repair?(records: Records): { id: string; changes: Partial<Item> | null }[];
   /** Inserts or overwrites records. The default is `upsertRecords` with every field. */
   write?(transaction: SqlTransaction, records: Item[], storedIds: Set<string>): Promise<void>;
@@ -65,22 +68,4 @@ export interface RecordType<Item = Values> {
   getLabel(record: Item, getTarget: GetTarget): string;
   /** The typed text that the preview shows with the record. */
   getText?(record: Item): string | null;
-}
-
-const PARAGRAPH_SEPARATOR = '\n\n';
-
-/** Appends the paragraphs of `theirs` that `yours` lacks. */
-export function joinParagraphs(yours: string | null, theirs: string | null): string {
-  const paragraphs = yours?.split(PARAGRAPH_SEPARATOR) ?? [];
-  const additions = theirs?.split(PARAGRAPH_SEPARATOR).filter((text) => !paragraphs.includes(text));
-  return [...paragraphs, ...(additions ?? [])].join(PARAGRAPH_SEPARATOR);
-}
-
-const NAME_SEPARATOR = ' / ';
-
-/** Returns `Notice / Warnings`, or undefined if that exceeds `maxLength`. */
-export function joinNames(yours: string, theirs: string, maxLength = Infinity): string | undefined {
-  const parts = [yours, theirs].flatMap((name) => name.split(NAME_SEPARATOR));
-  const name = [...new Set(parts)].join(NAME_SEPARATOR);
-  return [...name].length <= maxLength ? name : undefined;
 }

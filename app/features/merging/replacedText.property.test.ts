@@ -59,7 +59,7 @@ async function loadLines(copy) {
   );
 }
 
-/** Every typed text names the word of its line, so that a misplaced range shows. */
+/** Every typed text names the word of its line, so that a wrong range is detected. */
 async function expectRangesOnTheirWords(copy) {
   const wordByCitation = new Map((await loadLines(copy)).map((item) => [item.citation, item.word]));
   const { designations, markups, errata, outlineCitations, outlineItems } = await loadCopy(copy);
@@ -73,7 +73,7 @@ async function expectRangesOnTheirWords(copy) {
 }
 
 function createEdits({ pickItem }, typeText) {
-  const retype = (record) => `${typeText()} ${JSON.stringify(record).match(/L\d+x/)[0]}`;
+  const createNewText = (record) => `${typeText()} ${JSON.stringify(record).match(/L\d+x/)[0]}`;
   const withRecord = (list, edit) => (copy, contents) =>
     contents[list].length > 0 && edit(copy.data, pickItem(contents[list]), contents);
   // Few lines, so that the copies often work on the same one.
@@ -97,18 +97,20 @@ function createEdits({ pickItem }, typeText) {
     ),
     withRecord(
       'designations',
-      (data, item) => item.note && editDesignation(data, item.id, { note: retype(item) }),
+      (data, item) => item.note && editDesignation(data, item.id, { note: createNewText(item) }),
     ),
     withRecord('designations', (data, { id }) => deleteDesignations(data, [id])),
-    withRecord('markups', (data, item) => editMarkup(data, item.id, { text: retype(item) })),
+    withRecord('markups', (data, item) => editMarkup(data, item.id, { text: createNewText(item) })),
     withRecord('markups', (data, { id }) => deleteMarkup(data, id)),
     withRecord('errata', (data, item) =>
-      editErratum(data, item, { ...item, correctedText: retype(item) }),
+      editErratum(data, item, { ...item, correctedText: createNewText(item) }),
     ),
     withRecord('errata', (data, item) => editErratum(data, item, { ...item, reason: typeText() })),
     withRecord('errata', deleteErratum),
     withRecord('restrictions', (data, item) => deleteRestrictions(data, [item])),
-    withRecord('outlineItems', (data, item) => editItem(data, item.id, { text: retype(item) })),
+    withRecord('outlineItems', (data, item) =>
+      editItem(data, item.id, { text: createNewText(item) }),
+    ),
     withRecord('witnesses', (data, witness, { witnesses }) => {
       const name = pickItem(['Jordan Doe', 'Jo Doe', 'Rosa Vega']);
       const isUsed = witnesses.some((other) => getNameKey(other.name) === getNameKey(name));
@@ -153,9 +155,9 @@ test.each(Array.from({ length: SEED_COUNT }, (_, index) => FIRST_SEED + index))(
 
     const replaceDoe = async (copy, pages) =>
       replaceText(copy, findDoe(await loadCopy(copy)).id, pages);
-    const edit = (copy) => editCopy(copy, pickItem(edits));
+    const editAtRandom = (copy) => editCopy(copy, pickItem(edits));
     const actions = [
-      ...Array(9).fill(edit),
+      ...Array(9).fill(editAtRandom),
       (copy) => replaceDoe(copy, pickItem(VERSIONS)),
       async (copy) => restoreText(copy, findDoe(await loadCopy(copy)).id),
       async (copy) =>

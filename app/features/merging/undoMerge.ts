@@ -11,7 +11,7 @@ import {
 } from './caseState';
 import type { Conflict } from './mergeFields';
 import type { Records } from './recordType';
-import { EXISTENCE, uniteVersions } from './versions';
+import { EXISTENCE, mergeVersions } from './versions';
 
 export type Undo = () => Promise<void>;
 
@@ -40,7 +40,7 @@ export function setLastMergeUndo(data: DataContext, caseId: string, undo: Undo):
 
 /**
  * Returns the versions from before the merge, with a new edit on each field that had a conflict. A
- * decision that was exported before Undo then comes back as a conflict, and overwrites nothing.
+ * decision that was exported before Undo then returns as a conflict, and overwrites nothing.
  */
 function createRevertedHistory(
   { before: { history, revisionId }, conflicts }: StoredMerge,
@@ -54,14 +54,14 @@ function createRevertedHistory(
     const fields = { ...version.fields };
     for (const { field } of recordConflicts) {
       const name = field ?? EXISTENCE;
-      fields[name] = uniteVersions(fields[name], edit);
+      fields[name] = mergeVersions(fields[name], edit);
     }
     return { ...version, fields };
   });
   return { ...history, versions };
 }
 
-/** Undo forgets the sender's edits, so it deletes nothing there, and the file can be merged again. */
+/** Undo removes the merged versions and adds no tombstones, so the file can be merged again. */
 export function createUndo(data: DataContext, merge: StoredMerge): Undo {
   const { caseId, before, records, history } = merge;
   return async function undo() {

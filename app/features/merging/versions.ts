@@ -3,7 +3,7 @@ import { forEachInBatches, ROW_BATCH_SIZE } from '@/data/core/forEachInBatches';
 import type { YieldPoint } from '@/data/core/progress';
 import { formatCitation, type LineRange } from '@/data/ranges/lineRange';
 import type { ListName } from '@/features/case-package/manifestSchema';
-import type { Values } from './recordType';
+import type { RecordLists, Values } from './recordType';
 import {
   getRecordId,
   getRecordType,
@@ -47,8 +47,8 @@ export function includesVersion(version: Version = [], other: Version = []): boo
   return version === other || other.every((editId) => version.includes(editId));
 }
 
-/** The first edit of `version` stays first. */
-export function uniteVersions(version: Version = [], other: Version = []): Version {
+/** Returns the union of both, in which the first edit of `version` stays first. */
+export function mergeVersions(version: Version = [], other: Version = []): Version {
   return includesVersion(version, other) ? version : [...new Set([...version, ...other])];
 }
 
@@ -83,7 +83,7 @@ export function getOwnerId(type: ListType, record: Values): string | null {
 }
 
 interface VersionUpdate {
-  records: Record<ListName, object[]>;
+  records: RecordLists;
   versions: readonly RecordVersion[];
   /** The ids of the records that an expert can receive. */
   disclosedIds: Pick<ReadonlySet<string>, 'has'>;
@@ -94,7 +94,7 @@ interface VersionUpdate {
 /**
  * Returns `versions` with an edit for each record that was created, changed or deleted since they
  * were stored. Edits are found by comparison, so no write to a case has to report them. A version
- * that does not change keeps its identity.
+ * that does not change is returned as the same object.
  */
 export async function updateVersions(update: VersionUpdate): Promise<RecordVersion[]> {
   const { records, disclosedIds, createEditId, yieldIfDue } = update;
@@ -110,7 +110,7 @@ export async function updateVersions(update: VersionUpdate): Promise<RecordVersi
       recordId: isIdReused ? editId : version.recordId,
       fields: {
         ...version.fields,
-        [EXISTENCE]: uniteVersions([editId], version.fields[EXISTENCE]),
+        [EXISTENCE]: mergeVersions([editId], version.fields[EXISTENCE]),
       },
       fingerprints: null,
     };
@@ -123,7 +123,11 @@ export async function updateVersions(update: VersionUpdate): Promise<RecordVersi
   );
 
   /** True if `field` was cleared because its transcript or exhibit was deleted from this copy. */
-  function isLostFile(previous: RecordVersion | undefined, field: string, record: Values): boolean {
+  function isClearedByFileDeletion(
+    previous: RecordVersion | undefined,
+    field: string,
+    record: Values,
+  ): boolean {
     const rule = previous && getRecordType(previous.list).fields[field];
     if (!rule || rule === 'fixed' || !rule.isOptional || !rule.target) return false;
     const previousId = previous.fingerprints?.[field];
@@ -154,8 +158,10 @@ export async function updateVersions(update: VersionUpdate): Promise<RecordVersi
     }
     const edit = [createEditId(recordId)];
     const fields = { ...previous?.fields };
-    for (const field of editedFields) fields[field] = uniteVersions(edit, fields[field]);
-    for (const field of editedFields.filter((name) => isLostFile(previous, name, record))) {
+    for (const field of editedFields) fields[field] = mergeVersions(edit, fields[field]);
+    for (const field of editedFields.filter((name) =>
+      isClearedByFileDeletion(previous, name, record),
+    )) {
       // As if it were withheld, so that a copy that still has the file keeps its reference.
       delete fields[field];
       if (field !== 'transcriptId') continue;
@@ -177,7 +183,7 @@ export async function updateVersions(update: VersionUpdate): Promise<RecordVersi
     );
   }
 
-  // Removing a transcript or an exhibit from one device deletes nobody else's work on it.
+  // Removing a transcript or an exhibit from one device creates no tombstones for it or its records.
   for (const version of unvisitedById.values()) {
     const type = getRecordType(version.list);
     if (type.hasFile || type.existsOnlyIfUsed || type.isPartOfRecording) continue;

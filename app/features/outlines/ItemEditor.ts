@@ -39,11 +39,12 @@ export class ItemEditor {
 
   private async writeFields(fields: TypedFields): Promise<void> {
     const { data, target, storedItem } = this;
-    // SQLite on iOS cuts text at a NUL character.
+    // SQLite on iOS truncates text at a NUL character.
     const text = fields.text.replaceAll('\0', '').trim();
     const typedDate = parsePartialDate(fields.date);
     const isDateInvalid = typedDate === null && fields.date.trim() !== '';
-    // Not the last saved date, which can be a prefix of the typed one: `3/4/20` of `3/4/202`.
+    // An invalid date restores the initial one, since an autosave may have stored a prefix of it,
+    // such as `3/4/20` of `3/4/202`.
     const date = isDateInvalid ? parsePartialDate(this.initialFields.date) : typedDate;
     if (storedItem && (text !== storedItem.text || date !== storedItem.date)) {
       await editItem(data, storedItem.id, { text, date });
@@ -58,6 +59,6 @@ export class ItemEditor {
 
 export class InvalidDateError extends UserFacingError {
   constructor(typedDate: string) {
-    super(`Invalid partial date: ${typedDate}`, t('outlines.errors.date'));
+    super(`Invalid partial date: typedDate ${typedDate}`, t('outlines.errors.date'));
   }
 }

@@ -72,13 +72,15 @@ function createSourceCell(sources: readonly CitedText[]): WordParagraph[] {
 /** `The seals failed. (Doe Dep. 22:1–8, Mar. 3, 2026; Exhibit 7.)`, and then each quotation. */
 function createFactRow({ number, text, sources }: Entry): WordRow {
   const citations = sources.map(({ citation }) => citation).join('; ');
-  const support = citations ? `(${citations.replace(/\.$/, '')}.)` : t('outlines.citationNeeded');
+  const citationText = citations
+    ? `(${citations.replace(/\.$/, '')}.)`
+    : t('outlines.citationNeeded');
   const quotations = sources.flatMap(({ citation, legend, quotation }): WordParagraph[] =>
     quotation.length > 0
       ? [...legend, ...quotation, { style: 'citation', text: `(${citation}.)` }]
       : legend.map((paragraph) => ({ ...paragraph, text: `${paragraph.text}: ${citation}` })),
   );
-  return [[{ style: 'numbered', number, text: `${text} ${support}`.trim() }, ...quotations]];
+  return [[{ style: 'numbered', number, text: `${text} ${citationText}`.trim() }, ...quotations]];
 }
 
 const LAYOUTS: Record<OutlineKind, Layout> = {

@@ -1,15 +1,19 @@
-import { createCopy, loadCopy, sendReview } from '../../../test/helpers/caseCopies';
-import { addTranscript, buildPages, buildTranscriptText } from '../../../test/helpers/fixtures';
-import { addExhibit, createPickedFile } from '../../../test/helpers/importFiles';
+import {
+  createCopy,
+  loadCopy,
+  renumberPages,
+  replaceText,
+  sendReview,
+} from '../../../test/helpers/caseCopies';
+import { addTranscript, buildPages } from '../../../test/helpers/fixtures';
+import { addExhibit } from '../../../test/helpers/importFiles';
 import { addOutline, createPassage, readOutline } from '../../../test/helpers/outlineFixtures';
 import { createTestData } from '../../../test/helpers/testData';
 import { createCase } from '@/features/cases/caseActions';
-import { applyReplacement } from '@/features/transcript-replace/applyReplacement';
-import { planReplacement } from '@/features/transcript-replace/planReplacement';
 import { deleteTranscript } from '@/features/transcripts/deleteTranscript';
 import { addCitations, addItems, deleteFromOutline, editItem, moveItems } from './outlineActions';
 
-async function addRecords(copy) {
+async function loadOutlineCopy(copy) {
   const { outlines, outlineItems: items, transcripts } = await loadCopy(copy);
   const [outline] = outlines;
   return {
@@ -17,7 +21,7 @@ async function addRecords(copy) {
     outline,
     items,
     doe: transcripts[0],
-    read: () => readOutline(copy.data, outline.id),
+    readItems: () => readOutline(copy.data, outline.id),
   };
 }
 
@@ -28,7 +32,10 @@ async function createCopies() {
   const doe = await addTranscript(data, caseId);
   await addOutline(data, caseId, [{ text: 'a', targets: [createPassage(doe, '1:3')] }, 'b', 'c']);
   const lawyer = { data, caseId, author: 'Mara Reyes' };
-  return [await addRecords(lawyer), await addRecords(await createCopy(lawyer, 'Ada Okafor'))];
+  return [
+    await loadOutlineCopy(lawyer),
+    await loadOutlineCopy(await createCopy(lawyer, 'Ada Okafor')),
+  ];
 }
 
 async function exchangeReviews(first, second) {
@@ -44,10 +51,13 @@ test('a move in one copy and an edit of the same item in the other both apply', 
   await exchangeReviews(lawyer, associate);
 
   const expectedItems = ['c, edited', 'a | Doe 1:3', 'b'];
-  expect([await lawyer.read(), await associate.read()]).toEqual([expectedItems, expectedItems]);
+  expect([await lawyer.readItems(), await associate.readItems()]).toEqual([
+    expectedItems,
+    expectedItems,
+  ]);
 });
 
-test('groups inserted at one index stay whole, in the same order in both copies', async () => {
+test('groups inserted at one index stay contiguous, in the same order in both copies', async () => {
   const [lawyer, associate] = await createCopies();
   for (const [{ data, outline, items }, prefix] of [
     [lawyer, 'x'],
@@ -59,8 +69,8 @@ test('groups inserted at one index stay whole, in the same order in both copies'
 
   await exchangeReviews(lawyer, associate);
 
-  expect((await lawyer.read()).join(' ')).toMatch(/ b (x1 x2 y1 y2|y1 y2 x1 x2) c$/);
-  expect(await associate.read()).toEqual(await lawyer.read());
+  expect((await lawyer.readItems()).join(' ')).toMatch(/ b (x1 x2 y1 y2|y1 y2 x1 x2) c$/);
+  expect(await associate.readItems()).toEqual(await lawyer.readItems());
 });
 
 test('a citation that both copies add appears once', async () => {
@@ -68,7 +78,7 @@ test('a citation that both copies add appears once', async () => {
   for (const { data, items, doe } of copies)
     await addCitations(data, items[1].id, [createPassage(doe, '2:2')]);
   await exchangeReviews(...copies);
-  expect((await copies[0].read())[1]).toBe('b | Doe 2:2');
+  expect((await copies[0].readItems())[1]).toBe('b | Doe 2:2');
 });
 
 test('a deleted item is deleted in the other copy', async () => {
@@ -77,7 +87,7 @@ test('a deleted item is deleted in the other copy', async () => {
     associate.items[0].id,
   ]);
   await sendReview(associate, lawyer);
-  expect(await lawyer.read()).toEqual(['b', 'c']);
+  expect(await lawyer.readItems()).toEqual(['b', 'c']);
 });
 
 test('deleting a transcript from one copy leaves the citation in the other', async () => {
@@ -86,24 +96,18 @@ test('deleting a transcript from one copy leaves the citation in the other', asy
 
   await exchangeReviews(associate, lawyer);
 
-  expect((await lawyer.read())[0]).toBe('a | Doe 1:3');
-  expect((await associate.read())[0]).toBe('a | J. Doe 1:3 (transcript deleted)');
+  expect((await lawyer.readItems())[0]).toBe('a | Doe 1:3');
+  expect((await associate.readItems())[0]).toBe('a | J. Doe 1:3 (transcript deleted)');
 });
 
 test('a citation of the rough draft moves to the final transcript', async () => {
   const [lawyer, associate] = await createCopies();
-  const pages = buildPages().map((page) => ({ ...page, page: page.page + 10 }));
-  const file = await createPickedFile(lawyer.data, 'final.txt', buildTranscriptText(pages));
-  await applyReplacement(
-    lawyer.data,
-    await planReplacement(lawyer.data, lawyer.doe.id, file),
-    new Map(),
-  );
+  await replaceText(lawyer, lawyer.doe.id, renumberPages(buildPages()));
   await addCitations(associate.data, associate.items[1].id, [createPassage(associate.doe, '2:2')]);
 
   await sendReview(associate, lawyer);
 
-  expect(await lawyer.read()).toEqual(['a | Doe 11:3', 'b | Doe 12:2', 'c']);
+  expect(await lawyer.readItems()).toEqual(['a | Doe 101:3', 'b | Doe 102:2', 'c']);
 });
 
 test.each([
@@ -126,5 +130,8 @@ test.each([
   await sendReview(await createCopy(lawyer, 'Tom Okoro', selection), lawyer);
 
   const expectedItems = ['a | Doe 1:3', 'b | Exhibit 7', 'c'];
-  expect([await lawyer.read(), await associate.read()]).toEqual([expectedItems, expectedItems]);
+  expect([await lawyer.readItems(), await associate.readItems()]).toEqual([
+    expectedItems,
+    expectedItems,
+  ]);
 });

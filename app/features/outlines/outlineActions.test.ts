@@ -1,20 +1,18 @@
 import fc from 'fast-check';
+import { renumberPages, replaceText } from '../../../test/helpers/caseCopies';
 import { exportPackageBytes, importPackageBytes } from '../../../test/helpers/casePackages';
 import {
   addDesignation,
   addIssueCode,
   addTranscript,
   buildPages,
-  buildTranscriptText,
 } from '../../../test/helpers/fixtures';
-import { addExhibit, createPickedFile } from '../../../test/helpers/importFiles';
+import { addExhibit } from '../../../test/helpers/importFiles';
 import { addOutline, createPassage, readOutline } from '../../../test/helpers/outlineFixtures';
 import { createTestData } from '../../../test/helpers/testData';
 import { listOutlines } from '@/data/repositories/outlineRepository';
 import { createCase } from '@/features/cases/caseActions';
 import { deleteExhibit } from '@/features/exhibits/exhibitActions';
-import { applyReplacement } from '@/features/transcript-replace/applyReplacement';
-import { planReplacement } from '@/features/transcript-replace/planReplacement';
 import { deleteTranscript } from '@/features/transcripts/deleteTranscript';
 import { ItemEditor } from './ItemEditor';
 import { arrangeItems, loadOutline } from './loadOutline';
@@ -43,12 +41,6 @@ async function createFixture() {
 
 const FIXTURE_ITEMS = ['First | Doe 1:3–4 | Exhibit 7', 'Second | Roe 2:1–2'];
 
-async function replaceWithRenumbered(data, transcript) {
-  const pages = buildPages().map((page) => ({ ...page, page: page.page + 10 }));
-  const file = await createPickedFile(data, 'final.txt', buildTranscriptText(pages));
-  await applyReplacement(data, await planReplacement(data, transcript.id, file), new Map());
-}
-
 describe('citations', () => {
   test('a passage that the item already cites is not added again', async () => {
     const { data, doe, outline, items } = await createFixture();
@@ -74,11 +66,11 @@ describe('citations', () => {
 
   test('a citation follows Replace', async () => {
     const { data, doe, outline } = await createFixture();
-    await replaceWithRenumbered(data, doe);
-    expect((await readOutline(data, outline.id))[0]).toBe('First | Doe 11:3–4 | Exhibit 7');
+    await replaceText({ data }, doe.id, renumberPages(buildPages()));
+    expect((await readOutline(data, outline.id))[0]).toBe('First | Doe 101:3–4 | Exhibit 7');
   });
 
-  test('a citation stays and says so when its transcript or exhibit is deleted', async () => {
+  test('a citation is marked as deleted when its transcript or exhibit is deleted', async () => {
     const { data, doe, exhibit, outline } = await createFixture();
     await deleteTranscript(data, doe.id);
     await deleteExhibit(data, exhibit);
@@ -149,7 +141,7 @@ describe('Undo', () => {
   test('is refused after a cited transcript was replaced', async () => {
     const { data, doe, outline, items } = await createFixture();
     const undo = await deleteFromOutline(data, outline, 'outline_items', [items[0].id]);
-    await replaceWithRenumbered(data, doe);
+    await replaceText({ data }, doe.id, renumberPages(buildPages()));
     await expect(undo()).rejects.toThrow('no longer has textVersion');
   });
 });
@@ -228,7 +220,7 @@ describe('typing', () => {
     expect((await readOutline(data, outline.id))[1]).toBe('Edited | Roe 2:1–2');
   });
 
-  test('a refused date does not leave a date that was saved while it was typed', async () => {
+  test('a refused date does not keep a prefix of it that was autosaved', async () => {
     const { data, outline, items } = await createFixture();
     const editor = new ItemEditor(data, items[0]);
     await editor.save({ text: 'First', date: '3/4/20' });
@@ -274,11 +266,11 @@ describe('packages', () => {
     return Promise.all(outlines.map((outline) => readOutline(data, outline.id)));
   }
 
-  test('an outline arrives whole', async () => {
+  test('an outline is imported unchanged', async () => {
     expect(await readAfterExport(await createFixture())).toEqual([FIXTURE_ITEMS]);
   });
 
-  test('a citation of a deleted transcript arrives as such', async () => {
+  test('a citation of a deleted transcript is imported as deleted', async () => {
     const fixture = await createFixture();
     await deleteTranscript(fixture.data, fixture.roe.id);
     expect((await readAfterExport(fixture))[0][1]).toBe(
@@ -286,7 +278,7 @@ describe('packages', () => {
     );
   });
 
-  test('an item is left out with a transcript that it cites', async () => {
+  test('an item is omitted with a transcript that it cites', async () => {
     const fixture = await createFixture();
     const selection = { excludedTranscriptIds: new Set([fixture.roe.id]) };
     expect(await readAfterExport(fixture, selection)).toEqual([[FIXTURE_ITEMS[0]]]);

@@ -42,6 +42,7 @@ export type ItemDraft = Pick<OutlineItem, 'kind' | 'text'> & {
   targets?: readonly CitationTarget[];
 };
 
+type TargetFields = Pick<OutlineCitation, 'transcriptId' | 'range' | 'exhibitId'>;
 type OutlineFields = Pick<Outline, 'title' | 'kind'>;
 export type OutlineTable = Parameters<typeof deleteOutlineRows>[1];
 
@@ -70,9 +71,7 @@ export async function editOutline(
   await database.write((transaction) => updateOutline(transaction, outlineId, changes));
 }
 
-function getTargetFields(
-  target: Partial<Pick<OutlineCitation, 'transcriptId' | 'range' | 'exhibitId'>>,
-): Pick<OutlineCitation, 'transcriptId' | 'range' | 'exhibitId'> {
+function getTargetFields(target: Partial<TargetFields>): TargetFields {
   const { transcriptId = null, range = null, exhibitId = null } = target;
   return { transcriptId, range, exhibitId };
 }
@@ -147,10 +146,7 @@ export function addItemsFromIssueCode(
   { id: outlineId, caseId }: Outline,
   issueCodeId: string,
 ): Promise<OutlineItem[]> {
-  const getKey = ({
-    transcriptId,
-    range,
-  }: Pick<OutlineCitation, 'transcriptId' | 'range'>): string =>
+  const getKey = ({ transcriptId, range }: Partial<TargetFields>): string =>
     `${transcriptId} ${range && formatCitation(range)}`;
   return data.database.write(async (transaction) => {
     const citedKeys = new Set((await listOutlineCitations(transaction, { outlineId })).map(getKey));
@@ -195,7 +191,7 @@ export function moveItems(
     );
     const index =
       nextItemId === null ? siblings.length : siblings.findIndex(({ id }) => id === nextItemId);
-    if (index < 0) throw new Error(`nextItemId ${nextItemId} is not in outline ${outlineId}`);
+    if (index < 0) throw new Error(`nextItemId ${nextItemId} is not in outlineId ${outlineId}`);
     const sortKeys = createSortKeys(siblings, index, itemIds.length, generateId());
     const yieldIfDue = createYieldPoint();
     for (const [keyIndex, itemId] of itemIds.entries()) {

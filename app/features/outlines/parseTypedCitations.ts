@@ -33,7 +33,7 @@ function createError(
   text: string,
 ): UserFacingError {
   return new UserFacingError(
-    `Cannot resolve typed citation (${reason}): ${text}`,
+    `Cannot resolve typed citation: reason ${reason}, text ${text}`,
     t(`outlines.errors.${reason}`, { text }),
   );
 }
@@ -140,7 +140,7 @@ export async function parseTypedCitations(
       continue;
     }
 
-    // A date or `(Doe)` can follow the ranges. The `12-15` of `22:1, 12-15` can be lines or pages.
+    // A date or `(Doe)` can follow the ranges. `22:1, 12-15` is refused: `12-15` can be lines or pages.
     const suffix = text.slice(lastMatch.endOffset);
     if (hasFurtherCitation(suffix)) throw createError('incomplete', text);
     const nameText = `${text.slice(0, firstMatch.startOffset)} ${suffix}`;
@@ -150,7 +150,10 @@ export async function parseTypedCitations(
       const separator = text.slice(matches[index - 1]?.endOffset ?? startOffset, startOffset);
       if (!RANGE_SEPARATOR_PATTERN.test(separator)) throw createError('notUnderstood', text);
       if (!isValidLineRange(range)) {
-        throw new UserFacingError(`Reversed range in ${text}`, t('common.errors.reversedRange'));
+        throw new UserFacingError(
+          `Reversed range in text ${text}`,
+          t('common.errors.reversedRange'),
+        );
       }
       const namedTranscripts = findNamedTranscripts(caseExhibits.transcripts, name, range);
       if (namedTranscripts.length === 0) throw createError('noTranscript', text);

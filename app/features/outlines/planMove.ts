@@ -23,7 +23,7 @@ export function planNumberMove(items: Items, index: number, number: number): Mov
   return planRowMove(items, index, targetIndex > index ? targetIndex + 1 : targetIndex);
 }
 
-/** Exchanges the heading at `index` and its items with the previous or the next section. */
+/** Swaps the heading at `index` and its items with the previous or the next section. */
 export function planSectionMove(items: Items, index: number, direction: -1 | 1): Move | null {
   const boundaries = items.flatMap(({ kind }, rowIndex) => (kind === 'heading' ? rowIndex : []));
   boundaries.push(items.length);

@@ -29,7 +29,7 @@ export function createSortKeys(
   return generateNKeysBetween(lowerKey, upperKey, count);
 }
 
-/** The library offers no check besides throwing on a malformed key. */
+/** fractional-indexing exports no validator, but generateKeyBetween throws on a malformed key. */
 export function isSortKey(key: string): boolean {
   try {
     generateKeyBetween(key, null);

@@ -27,6 +27,9 @@ import { t } from '@/i18n';
 import { useAppNavigation, type RouteParams, type ScreenProps } from '@/navigation/routes';
 import { Step } from './Step';
 
+/** The list opens with this many rows above the current one. */
+const LEADING_ROW_COUNT = 2;
+
 interface ItemListSheetProps {
   rows: readonly OutlineRow[];
   currentRow: OutlineRow;
@@ -38,7 +41,7 @@ function ItemListSheet({ rows, currentRow, onClose }: ItemListSheetProps): React
     <Sheet title={t('outlines.step.list')} size="tall" onDismiss={onClose}>
       <FlashList
         data={rows}
-        initialScrollIndex={Math.max(0, rows.indexOf(currentRow) - 2)}
+        initialScrollIndex={Math.max(0, rows.indexOf(currentRow) - LEADING_ROW_COUNT)}
         keyExtractor={({ item }) => item.id}
         getItemType={({ item }) => item.kind}
         renderItem={({ item: { item, number } }) =>
@@ -99,7 +102,7 @@ function Steps(props: OutlineContent & RouteParams['OutlineSteps']): ReactNode {
     editItem(data, item.id, { isChecked }).catch(showError);
   const heading = rows.slice(0, rows.indexOf(row)).findLast(({ number }) => number === null);
 
-  // It does not wait for the write: an examination must go on even if the disk is full.
+  // Does not await the write, so that the user can continue even if the disk is full.
   function checkAndAdvance(): void {
     void setChecked(true);
     if (nextRow) setItemId(nextRow.item.id);
@@ -148,7 +151,7 @@ function Steps(props: OutlineContent & RouteParams['OutlineSteps']): ReactNode {
   );
 }
 
-/** One item at a time, for counsel table. It starts at the first item that is not checked. */
+/** Shows one item at a time, for use in court. It starts at the first item that is not checked. */
 export function OutlineStepsScreen({ route: { params } }: ScreenProps<'OutlineSteps'>): ReactNode {
   const contentQuery = useQuery(loadOutline, params.outlineId);
   useScreenAwake();

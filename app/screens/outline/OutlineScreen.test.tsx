@@ -60,11 +60,8 @@ async function runAccessibilityAction(name, actionName) {
   await act(async () => fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName } }));
 }
 
-test('a statement of facts from two transcripts is shared as a Word file with its citations', async () => {
-  const { services, data, caseId, roe } = await createDevice();
-  const issueCode = await addIssueCode(data, caseId);
-  await addDesignation(data, roe.id, issueCode.id, '2:24-3:2', { note: 'Roe saw the damage.' });
-
+test('lines selected in the Reader become an item of a new outline', async () => {
+  const { services } = await createDevice();
   await openCase(services);
   await openTranscript();
   await tapLines('1:3', '1:4');
@@ -77,15 +74,39 @@ test('a statement of facts from two transcripts is shared as a Word file with it
   await pressControl('Back');
   await pressControl(/^Outlines/);
   await pressControl(/^Undisputed facts/);
-  await pressControl('Add a citation to item 1');
+
+  expect(await screen.findByRole('button', { name: 'Item 1, Doe did nothing.' })).toBeOnTheScreen();
+  expect(screen.getByText('Doe 1:3–4')).toBeOnTheScreen();
+});
+
+test('a typed citation is added to an item', async () => {
+  const { data, outline } = await openOutline();
+  await pressControl('Add a citation to item 2');
   await enterText('Citation', 'Roe 1:7-8');
   await pressControl('Add');
+
   await screen.findByText('Roe 1:7–8');
+  expect((await readOutline(data, outline.id))[1]).toBe('And later? | Doe 3:1–2 | Roe 1:7–8');
+});
+
+test('the designations of an issue code become items', async () => {
+  const { data, caseId, roe, outline } = await openOutline();
+  await act(async () => {
+    const issueCode = await addIssueCode(data, caseId);
+    await addDesignation(data, roe.id, issueCode.id, '2:24-3:2', { note: 'Roe saw it.' });
+  });
   await pressControl('More actions');
   await pressControl('Add from an Issue Code');
   await pressControl(/^Damages/);
-  await runAccessibilityAction('Item 2, Roe saw the damage.', 'Move Up');
-  await screen.findByRole('button', { name: 'Item 1, Roe saw the damage.' });
+
+  await screen.findByRole('button', { name: 'Item 3, Roe saw it.' });
+  expect((await readOutline(data, outline.id))[2]).toBe('Roe saw it. | Roe 2:24–3:2');
+});
+
+test('a statement of facts is shared as a Word file in the user’s order, with citations', async () => {
+  const { services } = await openOutline();
+  await runAccessibilityAction('Item 2, And later?', 'Move Up');
+  await screen.findByRole('button', { name: 'Item 1, And later?' });
   await pressControl('Export to Word');
   await pressControl('Generate');
   await pressControl('Share');
@@ -93,10 +114,10 @@ test('a statement of facts from two transcripts is shared as a Word file with it
   await waitFor(() => expect(services.sharedFiles).toHaveLength(1));
   const [{ name, bytes }] = services.sharedFiles;
   const { paragraphs } = await readWordFile(bytes);
-  expect(name).toMatch(/^Smith v\. Acme - Undisputed facts .*\.docx$/);
+  expect(name).toMatch(/^Smith v\. Acme - Facts .*\.docx$/);
   expect(paragraphs.filter(({ isNumbered }) => isNumbered).map(({ text }) => text)).toEqual([
-    'Roe saw the damage. (Roe Dep. 2:24–3:2, Apr. 1, 2026.)',
-    'Doe did nothing. (Doe Dep. 1:3–4, Mar. 3, 2026; Roe Dep. 1:7–8, Apr. 1, 2026.)',
+    'And later? (Doe Dep. 3:1–2, Mar. 3, 2026.)',
+    'You did nothing? (Doe Dep. 1:3–4, Mar. 3, 2026; Roe Dep. 2:2–3, Apr. 1, 2026.)',
   ]);
 });
 
@@ -182,17 +203,26 @@ describe('Search', () => {
 });
 
 describe('stepping through', () => {
-  test('Done checks an item off and shows the next, with the screen awake', async () => {
-    const { services } = await openOutline();
+  test('Done checks an item off and shows the next', async () => {
+    await openOutline();
     await pressControl('Step Through');
     await screen.findByText('Page 1, lines 3–4');
     await pressControl('Done, Next');
     await screen.findByText('Nothing on day 3, hour 2.');
+    await pressControl('Back');
+
+    const name = 'Item 1, You did nothing?, Checked off';
+    expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
+  });
+
+  test('keeps the screen awake until it is closed', async () => {
+    const { services } = await openOutline();
+    await pressControl('Step Through');
+    await screen.findByText('Page 1, lines 3–4');
     const wasAwake = services.isScreenAwake;
     await pressControl('Back');
 
-    await screen.findByRole('button', { name: 'Item 1, You did nothing?, Checked off' });
-    expect([wasAwake, services.isScreenAwake]).toEqual([true, false]);
+    await waitFor(() => expect([wasAwake, services.isScreenAwake]).toEqual([true, false]));
   });
 
   test('Show dismisses the toast of an earlier screen', async () => {

@@ -93,7 +93,12 @@ export async function startCloudProvider(provider, tree = {}) {
     requestAuthorizationCode: account.requestAuthorizationCode,
   };
   const registration = { clientId: 'test-client', redirectUri: 'pageline://oauth/test' };
-  const api = provider.createApi(server.origin);
+  const api = provider.createApi({
+    authorizationUrl: `${server.origin}/authorize`,
+    tokenUrl: `${server.origin}/token`,
+    apiUrl: server.origin + provider.apiPath,
+    contentUrl: server.origin + provider.apiPath,
+  });
   const connector = createCloudConnector(environment, api, registration);
   const replyQueues = { queuedReplies, queuedTokenReplies };
   return { account, server, downloadServer, environment, connector, ...replyQueues };

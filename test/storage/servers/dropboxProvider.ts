@@ -55,13 +55,8 @@ function handleRequest(account, request) {
 
 export const dropboxProvider = {
   name: 'Dropbox',
-  createApi: (origin) =>
-    createDropboxApi({
-      authorizationUrl: `${origin}/authorize`,
-      tokenUrl: `${origin}/token`,
-      apiUrl: `${origin}/2`,
-      contentUrl: `${origin}/2`,
-    }),
+  createApi: createDropboxApi,
+  apiPath: '/2',
   handleRequest,
   replies: {
     rateLimit: buildDropboxError(429, 'too_many_requests', { 'Retry-After': '0' }),

@@ -35,12 +35,8 @@ function handleRequest(account, request) {
 export const googleDriveProvider = {
   name: 'Google Drive',
   rootDirectoryName: 'My Drive',
-  createApi: (origin) =>
-    createGoogleDriveApi({
-      authorizationUrl: `${origin}/authorize`,
-      tokenUrl: `${origin}/token`,
-      apiUrl: `${origin}/drive/v3`,
-    }),
+  createApi: createGoogleDriveApi,
+  apiPath: '/drive/v3',
   handleRequest,
   replies: {
     rateLimit: buildGoogleError(403, 'userRateLimitExceeded', { 'Retry-After': '0' }),

@@ -40,12 +40,8 @@ function handleRequest(account, request, downloadOrigin) {
 export const oneDriveProvider = {
   name: 'OneDrive',
   rotatesRefreshToken: true,
-  createApi: (origin) =>
-    createOneDriveApi({
-      authorizationUrl: `${origin}/authorize`,
-      tokenUrl: `${origin}/token`,
-      apiUrl: `${origin}/v1.0`,
-    }),
+  createApi: createOneDriveApi,
+  apiPath: '/v1.0',
   handleRequest,
   replies: {
     rateLimit: buildError(503, 'serviceNotAvailable', { 'Retry-After': '0.001' }),

@@ -61,7 +61,7 @@ export function ItemRow(props: ItemRowProps): ReactNode {
     .minDistance(DRAG_THRESHOLD)
     .onBegin(({ absoluteY }) => drag.recordPress(absoluteY))
     .onStart(() => drag.start(index))
-    .onUpdate(({ absoluteY }) => drag.move(absoluteY))
+    .onUpdate(({ absoluteY }) => drag.updatePointer(absoluteY))
     .onEnd((_event, isCompleted) => {
       // By now this row can have been recycled, so the index comes from the drag.
       const state = drag.stop();

@@ -74,7 +74,7 @@ export function useItemActions(
       async onSubmit(text) {
         const number = Number(text);
         if (!Number.isInteger(number) || number < 1 || number > count) {
-          const message = `Item number ${text} is not between 1 and ${count}`;
+          const message = `Invalid item number: text ${text} is not between 1 and count ${count}`;
           throw new UserFacingError(message, t('outlines.errors.number', { count }));
         }
         await applyMove(planNumberMove(items, index, number));

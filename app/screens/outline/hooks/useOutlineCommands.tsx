@@ -24,7 +24,7 @@ import { useToast } from '@/hooks/useToast';
 import { t } from '@/i18n';
 import { useAppNavigation } from '@/navigation/routes';
 
-type CommandName = 'addItem' | 'addHeading' | 'addFromCode' | 'stepThrough' | 'exportToWord';
+type CommandName = 'addItem' | 'addFromCode' | 'stepThrough' | 'exportToWord';
 
 /** The commands on a whole outline, and the menu that lists those without a button of their own. */
 export type OutlineCommands = Record<CommandName, Action> & { menuActions: (Action | false)[] };
@@ -76,11 +76,6 @@ export function useOutlineCommands(
 
   const commands: Record<CommandName, Action> = {
     addItem: { label: t('outlines.addItem'), icon: 'add', run: () => addRow('item') },
-    addHeading: {
-      label: t('outlines.addHeading'),
-      icon: 'text-outline',
-      run: () => addRow('heading'),
-    },
     addFromCode: { label: t('outlines.addFromCode'), icon: 'pricetags-outline', run: addFromCode },
     stepThrough: {
       label: t('outlines.stepThrough'),
@@ -95,7 +90,11 @@ export function useOutlineCommands(
   };
   const passages = listTestimonyCitations(items).map(toPassage);
   const menuActions: OutlineCommands['menuActions'] = [
-    order === 'user' && commands.addHeading,
+    order === 'user' && {
+      label: t('outlines.addHeading'),
+      icon: 'text-outline',
+      run: () => addRow('heading'),
+    },
     commands.addFromCode,
     passages.length > 0 && {
       label: t('excerpts.open'),

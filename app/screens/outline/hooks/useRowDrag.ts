@@ -7,8 +7,9 @@ import type { OutlineRow } from '@/features/outlines/loadOutline';
 
 /** Within this many points of the list's top or bottom, a drag scrolls it. */
 const EDGE_HEIGHT = 64;
-/** The distance of one scroll step, in points, at the very edge. */
+/** The distance of one scroll step, in points, when the pointer is at the edge. */
 const MAX_SCROLL_STEP = 28;
+/** One frame at 60 Hz. */
 const SCROLL_INTERVAL_MS = 16;
 /** The center of a row's handle, in points from the top of the row. */
 const HANDLE_CENTER = 22;
@@ -50,7 +51,7 @@ export class RowDrag {
     this.intervalId = setInterval(() => this.scrollAtEdge(), SCROLL_INTERVAL_MS);
   }
 
-  move(windowY: number): void {
+  updatePointer(windowY: number): void {
     const state = this.store.getState();
     if (state) this.setPointer(state.index, this.startY + windowY - this.pressWindowY);
   }

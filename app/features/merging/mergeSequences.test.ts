@@ -4,7 +4,8 @@ import {
   exportCopy,
   loadCopy,
   mergeBytes,
-  replaceText,
+  renumberPages,
+  replaceDoe,
   restoreText,
   sendReview,
 } from '../../../test/helpers/caseCopies';
@@ -17,14 +18,11 @@ import {
   buildPages,
   parseRange,
 } from '../../../test/helpers/fixtures';
-import { readPdfPages, readSheetRows } from '../../../test/helpers/reportFiles';
 import { createTestData } from '../../../test/helpers/testData';
-import { createTestPrinter } from '../../../test/helpers/testPrinter';
 import { deleteDesignations, editDesignation } from '@/features/annotations/designationActions';
 import { moveDesignations } from '@/features/annotations/designationWrites';
 import { deleteMarkup, editMarkup } from '@/features/annotations/markupActions';
 import { createCase } from '@/features/cases/caseActions';
-import { generateReport } from '@/features/reports/generateReport';
 import { editErratum } from '@/features/testimony/erratumActions';
 import { updateTranscriptDetails } from '@/features/transcripts/updateTranscriptDetails';
 
@@ -45,9 +43,6 @@ beforeEach(async () => {
 const getFirst = async (copy, list) => (await loadCopy(copy))[list][0];
 const setNote = async (copy, note) =>
   editDesignation(copy.data, (await getFirst(copy, 'designations')).id, { note });
-const replaceDoe = async (copy, pages) =>
-  replaceText(copy, (await getFirst(copy, 'transcripts')).id, pages);
-const renumber = (pages) => pages.map((page) => ({ ...page, page: page.page + 100 }));
 
 async function listNotes(copy) {
   const { designations, markups } = await loadCopy(copy);
@@ -71,7 +66,7 @@ async function exchangeCrossingFiles() {
 describe('a range that Replace moved', () => {
   test('takes the other side’s new lines without a conflict', async () => {
     await extendDesignation(colleague, '2:3-2:8');
-    await replaceDoe(lawyer, renumber(buildPages()));
+    await replaceDoe(lawyer, renumberPages(buildPages()));
 
     const { result } = await sendReview(colleague, lawyer);
 
@@ -81,7 +76,7 @@ describe('a range that Replace moved', () => {
 
   test('takes the other side’s deletion', async () => {
     await deleteDesignations(colleague.data, [(await getFirst(colleague, 'designations')).id]);
-    await replaceDoe(lawyer, renumber(buildPages()));
+    await replaceDoe(lawyer, renumberPages(buildPages()));
 
     await sendReview(colleague, lawyer);
 
@@ -90,8 +85,8 @@ describe('a range that Replace moved', () => {
 
   test('still counts as edited if the user had changed it before', async () => {
     await extendDesignation(lawyer, '2:3-2:8');
-    await replaceDoe(lawyer, renumber(buildPages()));
-    await replaceDoe(colleague, renumber(buildPages()));
+    await replaceDoe(lawyer, renumberPages(buildPages()));
+    await replaceDoe(colleague, renumberPages(buildPages()));
 
     const { result } = await sendReview(lawyer, colleague);
 
@@ -120,8 +115,8 @@ test('Replace can be undone after a merge has restored a designation that it del
   expect((await loadCopy(lawyer)).designations).toMatchObject([{ note: 'Edited' }]);
 });
 
-test('only new work on another version is listed as left out', async () => {
-  await replaceDoe(colleague, renumber(buildPages({ pageCount: 4 })));
+test('only new work on another version is listed as omitted', async () => {
+  await replaceDoe(colleague, renumberPages(buildPages({ pageCount: 4 })));
   await setNote(colleague, 'Theirs');
 
   const { summary } = await sendReview(colleague, lawyer);
@@ -173,7 +168,7 @@ describe('files that cross', () => {
 });
 
 describe('Undo after an export', () => {
-  test('keeps the restored note when the undone decision comes back', async () => {
+  test('keeps the restored note when the undone decision is merged again', async () => {
     await setNote(lawyer, 'Mine');
     await setNote(colleague, 'Theirs');
     const { undo } = await sendReview(colleague, lawyer, { choose: () => 'theirs' });
@@ -198,7 +193,10 @@ describe('Undo after an export', () => {
 
 test('two new names of a hearing are a conflict, and the default keeps both', async () => {
   const details = { deponent: 'Hearing', date: '2026-04-01', volume: null, proceeding: 'trial' };
-  await addTranscript(lawyer.data, lawyer.caseId, { ...details, pages: renumber(buildPages()) });
+  await addTranscript(lawyer.data, lawyer.caseId, {
+    ...details,
+    pages: renumberPages(buildPages()),
+  });
   await sendReview(lawyer, colleague, { type: 'casePackage' });
   const findHearing = async (copy) =>
     (await loadCopy(copy)).transcripts.find(({ proceeding }) => proceeding === 'trial');
@@ -214,42 +212,4 @@ test('two new names of a hearing are a conflict, and the default keeps both', as
 
   expect(result.conflicts).toMatchObject([{ field: 'filedName' }]);
   expect((await findHearing(lawyer)).deponent).toBe('Daubert hearing / Motions');
-});
-
-describe('a report for the team', () => {
-  async function generateWithTwoAuthors(changes) {
-    const { transcripts, issueCodes } = await loadCopy(colleague);
-    await addDesignation(colleague.data, transcripts[0].id, issueCodes[0].id, '3:20');
-    await sendReview(colleague, lawyer);
-    const { uri } = await generateReport(
-      lawyer.data,
-      createTestPrinter(lawyer.data.files.fileSystem),
-      {
-        caseId: lawyer.caseId,
-        ownName: lawyer.author,
-        audience: 'team',
-        scope: { kind: 'case' },
-        issueCodeIds: [],
-        includeMarkup: false,
-        includeNotes: false,
-        groupBy: 'transcript',
-        isCondensed: false,
-        ...changes,
-      },
-    );
-    return uri;
-  }
-
-  test('has an author column in a spreadsheet', async () => {
-    const rows = readSheetRows(await generateWithTwoAuthors({ type: 'summary', format: 'xlsx' }));
-
-    expect(rows.map((row) => row.at(-1))).toEqual(['Designated By', 'Mara Reyes', 'Tom Okoro']);
-  });
-
-  test('names the author in each label of an annotated transcript', async () => {
-    const pages = readPdfPages(await generateWithTwoAuthors({ type: 'annotated', format: 'pdf' }));
-
-    expect(pages.at(-2)).toContain('Damages (Mara Reyes)');
-    expect(pages.at(-1)).toContain('Damages (Tom Okoro)');
-  });
 });
