@@ -5,6 +5,7 @@ import { createYieldPoint } from './progress';
 import { foldLines } from './searchText';
 import type { SpeakerRole } from '@/data/exchanges/speakers';
 import type { TextSpan, TranscriptLine } from './transcriptText';
+import { createPairTokenizer } from './wordPairs';
 
 /** Every chunk but a transcript's last has at least this many words of its own. */
 export const CHUNK_WORD_COUNT = 128;
@@ -21,9 +22,14 @@ export interface SearchChunk {
   ownLength: number;
   /**
    * A JSON array with the negated number of each page, followed by one bit field for each of the
-   * page's lines: its length in `text`, whether it starts a passage, its role and its number.
+   * page's lines: its length in `text`, whether it starts a turn and a passage, its role and its number.
    */
   lineMap: string;
+}
+
+export interface IndexedChunk extends SearchChunk {
+  /** What the index holds besides the tokens of `text`: role and pair tokens, separated by spaces. */
+  extraTokens: string;
 }
 
 export interface ChunkLine extends LinePosition {
@@ -31,6 +37,8 @@ export interface ChunkLine extends LinePosition {
   role: SpeakerRole;
   /** True on the first line of an exchange, or of a paragraph outside exchanges. */
   startsPassage: boolean;
+  /** Only such a line can begin with a speaker's mark. */
+  startsTurn: boolean;
   startOffset: number;
   endOffset: number;
 }
@@ -46,7 +54,8 @@ const LINE_NUMBER_MASK = 0b11111;
 const ROLE_SHIFT = 5;
 const ROLE_MASK = 0b11;
 const STARTS_PASSAGE = 1 << 7;
-const LENGTH_SHIFT = 8;
+const STARTS_TURN = 1 << 8;
+const LENGTH_SHIFT = 9;
 
 const OWN_WORDS = new RegExp(`(?:[^ ]* ){${CHUNK_WORD_COUNT}}`, 'y');
 const OVERLAP_WORDS = new RegExp(`(?:[^ ]* ){${OVERLAP_WORD_COUNT}}`, 'y');
@@ -79,8 +88,9 @@ export function decodeLineMap(lineMap: string): ChunkLine[] {
     endOffset += entry >> LENGTH_SHIFT;
     const role = ROLES[(entry >> ROLE_SHIFT) & ROLE_MASK] as SpeakerRole;
     const startsPassage = (entry & STARTS_PASSAGE) !== 0;
+    const startsTurn = (entry & STARTS_TURN) !== 0;
     const line = entry & LINE_NUMBER_MASK;
-    lines.push({ page, line, role, startsPassage, startOffset, endOffset });
+    lines.push({ page, line, role, startsPassage, startsTurn, startOffset, endOffset });
   }
   return lines;
 }
@@ -136,7 +146,7 @@ export async function foldPages(
     const foldedTexts = foldLines(pageLines.map(({ text }) => text));
     for (let index = 0; index < pageLines.length; index += 1) {
       const { line } = pageLines[index] as TranscriptLine;
-      const { role, startsPassage } = getLineTag(lineTags, index);
+      const { role, startsPassage, startsTurn } = getLineTag(lineTags, index);
       const foldedText = role === 'header' ? '' : (foldedTexts[index] as string);
       if (startsPassage || lines.length - passageIndex >= MAX_PASSAGE_LINE_COUNT) {
         passageIndex = lines.length;
@@ -146,10 +156,11 @@ export async function foldPages(
       texts.push(foldedText);
       const roleBits = (role === 'question' ? 1 : role === 'answer' ? 2 : 0) << ROLE_SHIFT;
       const passageBit = passageIndex === lines.length ? STARTS_PASSAGE : 0;
+      const turnBit = startsTurn ? STARTS_TURN : 0;
       lines.push({
         page,
         line,
-        bitField: (foldedText.length << LENGTH_SHIFT) | passageBit | roleBits | line,
+        bitField: (foldedText.length << LENGTH_SHIFT) | turnBit | passageBit | roleBits | line,
         endOffset,
       });
     }
@@ -158,7 +169,23 @@ export async function foldPages(
   return { text: texts.join(''), lines };
 }
 
-export async function splitIntoChunks(pages: readonly TaggedPage[]): Promise<SearchChunk[]> {
+/** Returns the token of every chunk that has a question, or an answer. See `joinPair` for the `§`. */
+export function getRoleToken(role: SpeakerRole): string {
+  return `§${role}`;
+}
+
+function listRoleTokens(lines: readonly FoldedLine[]): string {
+  // The roles of a question and of an answer have one bit each.
+  let bitField = 0;
+  for (let index = 0; index < lines.length; index += 1) {
+    bitField |= (lines[index] as FoldedLine).bitField;
+  }
+  return ROLES.filter((_, roleBit) => (bitField >> ROLE_SHIFT) & roleBit)
+    .map(getRoleToken)
+    .join(' ');
+}
+
+export async function splitIntoChunks(pages: readonly TaggedPage[]): Promise<IndexedChunk[]> {
   const { text, lines } = await foldPages(pages);
   const getStartOffset = (lineIndex: number): number => lines[lineIndex - 1]?.endOffset ?? 0;
 
@@ -173,16 +200,20 @@ export async function splitIntoChunks(pages: readonly TaggedPage[]): Promise<Sea
   }
 
   const yieldIfDue = createYieldPoint();
-  const chunks: SearchChunk[] = [];
+  const listPairTokens = createPairTokenizer();
+  const chunks: IndexedChunk[] = [];
   let startIndex = 0;
   while (startIndex < lines.length) {
     let overlapIndex = skipWords(startIndex, OWN_WORDS);
     while (!((lines[overlapIndex]?.bitField ?? STARTS_PASSAGE) & STARTS_PASSAGE)) overlapIndex += 1;
     const endIndex = skipWords(overlapIndex, OVERLAP_WORDS);
+    const chunkLines = lines.slice(startIndex, endIndex);
+    const chunkText = text.slice(getStartOffset(startIndex), getStartOffset(endIndex));
     chunks.push({
-      text: text.slice(getStartOffset(startIndex), getStartOffset(endIndex)),
+      text: chunkText,
       ownLength: getStartOffset(overlapIndex) - getStartOffset(startIndex),
-      lineMap: encodeLineMap(lines.slice(startIndex, endIndex)),
+      lineMap: encodeLineMap(chunkLines),
+      extraTokens: `${listRoleTokens(chunkLines)} ${listPairTokens(chunkText)}`,
     });
     startIndex = overlapIndex;
     await yieldIfDue();

@@ -72,8 +72,10 @@ export async function indexTranscript(
   }));
   await transaction.run(
     `INSERT INTO ${tables.chunkIndex} (rowid, text)
-     SELECT id, text FROM ${tables.chunks} WHERE ${ROWID_RANGE}`,
-    idRange,
+     SELECT chunk.id, chunk.text || ' ' || extra.value
+     FROM json_each(?) extra CROSS JOIN ${tables.chunks} chunk
+     WHERE chunk.id = CAST(? AS INTEGER) + extra.key`,
+    [JSON.stringify(chunks.map(({ extraTokens }) => extraTokens)), idRange[0]],
   );
   await addTokens(transaction, tables, idRange);
 }

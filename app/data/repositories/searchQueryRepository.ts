@@ -123,6 +123,22 @@ export async function findLastChunkId(
   return row?.id ?? null;
 }
 
+/** Returns the text of each chunk of `ids`, or an empty string for one that has been deleted. */
+export async function getChunkTexts(
+  sql: SqlReader,
+  caseId: string,
+  ids: readonly number[],
+): Promise<string[]> {
+  // Folded text has no line feed.
+  const row = await sql.getFirst<{ texts: string | null }>(
+    `SELECT group_concat(coalesce(text, ''), char(10)) AS texts
+     FROM json_each(?) request
+     LEFT JOIN ${getSearchTables(caseId).chunks} chunk ON chunk.id = request.value`,
+    [JSON.stringify(ids)],
+  );
+  return row?.texts?.split('\n') ?? [];
+}
+
 /**
  * Returns the chunks among `ids`, in that order, for which each condition is met in the chunk itself
  * or in one of the `lookaheadCount` chunks after it.

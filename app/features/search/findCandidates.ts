@@ -1,4 +1,5 @@
 import { range } from 'es-toolkit';
+import { findFirstIndex } from '@/data/core/findFirstIndex';
 import type { SqlReader } from '@/data/database/Database';
 import { CHUNK_ID_STRIDE, getChunkIdRange } from '@/data/repositories/searchIndexRepository';
 import { findChunkIds, findLastChunkId } from '@/data/repositories/searchQueryRepository';
@@ -30,19 +31,11 @@ function intersectIds(firstIds: readonly number[], secondIds: readonly number[])
 
 /** Returns the ascending chunk `ids` that lie in `transcriptKeys`, sorted in that order of keys. */
 function orderByTranscript(ids: readonly number[], transcriptKeys: readonly number[]): number[] {
-  const idsByKey = new Map<number, number[]>();
-  let transcriptIds: number[] = [];
-  let lastIdOfTranscript = -1;
-  for (const id of ids) {
-    if (id > lastIdOfTranscript) {
-      const key = getTranscriptKey(id);
-      transcriptIds = [];
-      idsByKey.set(key, transcriptIds);
-      lastIdOfTranscript = getChunkIdRange(key)[1];
-    }
-    transcriptIds.push(id);
-  }
-  return transcriptKeys.flatMap((key) => idsByKey.get(key) ?? []);
+  const findStartIndex = (key: number): number =>
+    findFirstIndex(ids.length, (index) => (ids[index] as number) >= key * CHUNK_ID_STRIDE);
+  return ([] as number[]).concat(
+    ...transcriptKeys.map((key) => ids.slice(findStartIndex(key), findStartIndex(key + 1))),
+  );
 }
 
 /** Divides transcripts into the groups for which `findCandidates` is called in turn. */

@@ -41,8 +41,8 @@ function findLineHits(
   source: SearchText,
   ownLength: number,
   query: ParsedQuery,
+  bounds: TextSpan,
 ): SearchHit[] {
-  const bounds = { startOffset: 0, endOffset: source.text.length };
   const matches = findMatches(source, query.clauses[0] as Clause, query, bounds, ownLength);
   const hits: SearchHit[] = [];
   if (matches.length === 0) return hits;
@@ -143,17 +143,18 @@ function findPassageHits(
   return hits;
 }
 
-/** Returns the hits that start in the first `ownLength` characters of `source`, in order. */
+/**
+ * Returns the hits that start in the first `ownLength` characters of `source`, in order. For a query
+ * of one clause, `bounds` is a part of the text that is known to hold all its matches.
+ */
 export function findHits(
   transcriptId: string,
   source: SearchText,
   ownLength: number,
   query: ParsedQuery,
+  bounds: TextSpan = { startOffset: 0, endOffset: source.text.length },
 ): SearchHit[] {
-  return (query.clauses.length > 1 ? findPassageHits : findLineHits)(
-    transcriptId,
-    source,
-    ownLength,
-    query,
-  );
+  return query.clauses.length > 1
+    ? findPassageHits(transcriptId, source, ownLength, query)
+    : findLineHits(transcriptId, source, ownLength, query, bounds);
 }

@@ -1,4 +1,4 @@
-import { escapeRegExp, sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit';
 import { findFirstIndex } from '@/data/core/findFirstIndex';
 import type { ChunkLine } from '@/data/core/searchChunks';
 import { foldLine, isInsideWord, unfoldSpans } from '@/data/core/searchText';
@@ -16,18 +16,6 @@ export interface SearchText {
 
 type MatchOptions = Pick<ParsedQuery, 'isWholeWord' | 'role'>;
 
-/** At longer distances, backtracking makes a pattern slower than listing the occurrences. */
-const MAX_PATTERN_DISTANCE = 3;
-
-interface PairFilter {
-  /** Matches wherever a match of the clause can start. It ignores word starts and roles. */
-  pattern: RegExp;
-  maxGapCount: number;
-}
-
-/** A clause belongs to one query, so its `isWholeWord` never changes. */
-const pairFilterByClause = new WeakMap<Clause, PairFilter>();
-
 // The loops in this file use an index: without a JIT, an iterator doubles their time.
 
 /** Returns the index of the line that holds `offset`. */
@@ -43,7 +31,8 @@ function isSpokenBy(role: SpeakerRole, { text, getLines }: SearchText, span: Tex
     const line = lines[index] as ChunkLine;
     if (line.role !== role && line.endOffset > line.startOffset) return false;
   }
-  const { startOffset, endOffset } = lines[firstIndex] as ChunkLine;
+  const { startsTurn, startOffset, endOffset } = lines[firstIndex] as ChunkLine;
+  if (!startsTurn) return true;
   const mark = findSpeakerMark(text.slice(startOffset, endOffset).toUpperCase());
   // Folding loses letter case, so `Mr. Roe told me:` also parses as a mark here. It is not one
   // unless its role equals the role of the line.
@@ -101,7 +90,7 @@ export function compareStarts(first: TextSpan, second: TextSpan): number {
 }
 
 /** Returns the offset of the space that ends the `wordCount`-th word after the one at `offset`. */
-function findEndOfWords(text: string, offset: number, wordCount: number): number {
+export function findEndOfWords(text: string, offset: number, wordCount: number): number {
   let spaceOffset = offset - 1;
   for (let index = 0; index <= wordCount; index += 1) {
     spaceOffset = text.indexOf(' ', spaceOffset + 1);
@@ -177,47 +166,6 @@ export function countMaxGaps({ sides, maxDistance }: Clause): number {
   return sumBy(sides, (terms) => Math.max(...terms.map(countGaps))) + maxDistance;
 }
 
-function createPairFilter(clause: Clause, isWholeWord: boolean): PairFilter {
-  const { sides, maxDistance } = clause;
-  const toSource = (term: Term): string => {
-    const source = term.map(escapeRegExp).join('[^ ]*');
-    return isWholeWord && /[a-z]$/.test(source) ? `${source}(?![a-z])` : source;
-  };
-  const [first, second] = sides.map((terms) => `(?:${terms.map(toSource).join('|')})`);
-  const gap = `[^ ]*(?: [^ ]*){0,${maxDistance}}`;
-  const orders = new Set([`${first}${gap}${second}`, `${second}${gap}${first}`]);
-  return { pattern: new RegExp([...orders].join('|'), 'g'), maxGapCount: countMaxGaps(clause) };
-}
-
-/**
- * Returns the part of `bounds` that can hold the matches of a short distance, or null if none can.
- * Two common words occur in every chunk but are seldom adjacent, so most occurrences are skipped.
- */
-function narrowBounds(
-  text: string,
-  clause: Clause,
-  { isWholeWord }: MatchOptions,
-  bounds: TextSpan,
-  maxStartOffset: number,
-): TextSpan | null {
-  if (clause.sides.length === 1 || clause.maxDistance > MAX_PATTERN_DISTANCE) return bounds;
-  let filter = pairFilterByClause.get(clause);
-  if (!filter) pairFilterByClause.set(clause, (filter = createPairFilter(clause, isWholeWord)));
-  const { pattern, maxGapCount } = filter;
-  let firstOffset = -1;
-  let lastOffset = -1;
-  pattern.lastIndex = bounds.startOffset;
-  for (let match = pattern.exec(text); match; match = pattern.exec(text)) {
-    if (match.index >= maxStartOffset) break;
-    lastOffset = match.index;
-    if (firstOffset < 0) firstOffset = lastOffset;
-    pattern.lastIndex = lastOffset + 1;
-  }
-  if (firstOffset < 0) return null;
-  const endOffset = Math.min(bounds.endOffset, findEndOfWords(text, lastOffset, maxGapCount));
-  return { startOffset: firstOffset, endOffset };
-}
-
 /**
  * Returns the matches of `clause` that lie within `bounds` and start before `maxStartOffset`, in
  * order of their start. This function alone decides what matches.
@@ -226,12 +174,10 @@ export function findMatches(
   source: SearchText,
   clause: Clause,
   options: MatchOptions,
-  outerBounds: TextSpan,
-  maxStartOffset = outerBounds.endOffset,
+  bounds: TextSpan,
+  maxStartOffset = bounds.endOffset,
 ): TextSpan[] {
   const { sides, maxDistance } = clause;
-  const bounds = narrowBounds(source.text, clause, options, outerBounds, maxStartOffset);
-  if (!bounds) return [];
   const firstSpans = findOccurrences(source, sides[0], options, bounds);
   if (!sides[1] || firstSpans.length === 0) {
     for (let index = firstSpans.length - 1; index >= 0; index -= 1) {
@@ -254,11 +200,13 @@ export function foldLines(
   printedLines: readonly (Omit<ChunkLine, keyof TextSpan> & { text: string })[],
 ): SearchText {
   let text = '';
-  const lines = printedLines.map(({ page, line, role, startsPassage, text: lineText }) => {
-    const startOffset = text.length;
-    text += foldLine(lineText);
-    return { page, line, role, startsPassage, startOffset, endOffset: text.length };
-  });
+  const lines = printedLines.map(
+    ({ page, line, role, startsPassage, startsTurn, text: lineText }) => {
+      const startOffset = text.length;
+      text += foldLine(lineText);
+      return { page, line, role, startsPassage, startsTurn, startOffset, endOffset: text.length };
+    },
+  );
   const getPassages = (): TextSpan[] =>
     lines
       .filter(({ startsPassage }) => startsPassage)

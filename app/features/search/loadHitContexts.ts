@@ -35,12 +35,13 @@ export interface ContextLine extends LinePosition {
 /** Returns the characters to mark in each of `hitLines`, as offsets into its printed text. */
 function findMatchedText(query: ParsedQuery, hitLines: readonly TaggedLine[]): MatchedText[][] {
   const source = foldLines(
-    hitLines.map(({ page, line, text, tag: { role } }) => ({
+    hitLines.map(({ page, line, text, tag: { role, startsTurn } }) => ({
       page,
       line,
       text: role === 'header' ? '' : text,
       role: role === 'question' || role === 'answer' ? role : 'other',
       startsPassage: false,
+      startsTurn,
     })),
   );
   const printedTexts = hitLines.map(({ text }) => text);

@@ -134,7 +134,11 @@ function removeParentheses(tokens: readonly QueryToken[]): QueryToken[] {
         .some(
           (inner, step) => !isOperand(inner) && getPrecedence(openIndex + step) < outerPrecedence,
         );
-      if (isRegrouped) throw createQueryError('parentheses', 'parentheses change the precedence');
+      if (isRegrouped)
+        throw createQueryError(
+          'parentheses',
+          `the parenthesis in ${token.text} changes the precedence`,
+        );
       text = text.slice(0, -1).trim();
     }
     return text === '' ? [] : [{ kind: 'text', text }];
@@ -162,7 +166,11 @@ function buildClauses(tokens: readonly QueryToken[]): Clause[] {
       clause.sides.at(-1)?.push(term);
     } else if (clause && operator?.kind === 'distance') {
       const { distance = 0 } = operator;
-      if (clause.sides.length > 1) throw createQueryError('severalOperators', 'chained distances');
+      if (clause.sides.length > 1)
+        throw createQueryError(
+          'severalOperators',
+          `second distance ${operator.text} in one clause`,
+        );
       if (distance < 1 || distance > MAX_WORD_DISTANCE) {
         const detail = `distance ${distance} is outside 1..${MAX_WORD_DISTANCE}`;
         throw createQueryError('distanceOutOfRange', detail);

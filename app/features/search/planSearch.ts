@@ -1,6 +1,7 @@
 import { uniqBy } from 'es-toolkit';
-import { CHUNK_WORD_COUNT, OVERLAP_WORD_COUNT } from '@/data/core/searchChunks';
+import { CHUNK_WORD_COUNT, getRoleToken, OVERLAP_WORD_COUNT } from '@/data/core/searchChunks';
 import { isTokenCharacter, splitIntoTokens } from '@/data/core/searchText';
+import { getPairToken } from '@/data/core/wordPairs';
 import type { SqlReader } from '@/data/database/Database';
 import {
   findTokens,
@@ -25,6 +26,8 @@ export interface SearchPlan {
   followingCount: number;
   /** The number of chunks after a match's own in which a requirement or condition can be met. */
   lookaheadCount: number;
+  /** The clause, if any, with which `findMatchBounds` discards chunks before they are read whole. */
+  narrowingClause: Clause | undefined;
 }
 
 interface TermPlan {
@@ -81,11 +84,34 @@ function getFollowingCount(clause: Clause): number {
   return Math.ceil(Math.max(0, maxWordCount - OVERLAP_WORD_COUNT) / CHUNK_WORD_COUNT);
 }
 
+/**
+ * Returns whether most chunks that hold the tokens of `clause` can lack a match. The index knows no
+ * distances, and takes the ending of a contraction, as in `don't`, for a word.
+ */
+function isSeldomMatched({ sides }: Clause, isWholeWord: boolean): boolean {
+  return (
+    sides.length > 1 || (isWholeWord && sides[0].some((term) => /^[tsdm]$/.test(term.join('*'))))
+  );
+}
+
+/** Returns the pair tokens of which a whole-word match of `clause` needs one, or null for no such need. */
+function listPairTokens({
+  sides: [firstTerms, secondTerms],
+  maxDistance,
+}: Clause): string[] | null {
+  if (!secondTerms || maxDistance > 1) return null;
+  const tokens = firstTerms.flatMap((first) =>
+    // A term with a wildcard is no common word once its segments are joined by one.
+    secondTerms.map((second) => getPairToken(first.join('*'), second.join('*'))),
+  );
+  return tokens.every((token) => token !== null) ? tokens : null;
+}
+
 /** Returns null if the case lacks a token that the query needs, so that nothing can match. */
 export async function planSearch(
   sql: SqlReader,
   caseId: string,
-  { clauses, isWholeWord }: ParsedQuery,
+  { clauses, isWholeWord, role }: ParsedQuery,
 ): Promise<SearchPlan | null> {
   const requirements: TokenRequirement[] = [];
   const conditions: ChunkCondition[] = [];
@@ -104,10 +130,17 @@ export async function planSearch(
       conditions.push(termPlans.map(({ anchor }) => trimToRareCharacter(anchor)));
     }
   }
+  if (role) requirements.push([[[getRoleToken(role)]]]);
+  for (const pairTokens of isWholeWord ? clauses.map(listPairTokens) : []) {
+    if (pairTokens) requirements.push([[pairTokens]]);
+  }
   const [firstClause] = clauses as [Clause];
   // A passage lies within one chunk's own text.
   const followingCount = clauses.length > 1 ? 0 : getFollowingCount(firstClause);
   // Either side of a distance can come second, and then start in a following chunk.
   const lookaheadCount = firstClause.sides.length > 1 ? followingCount : 0;
-  return { requirements, conditions, followingCount, lookaheadCount };
+  const narrowingClause = clauses.find(
+    (clause) => isSeldomMatched(clause, isWholeWord) && getFollowingCount(clause) === 0,
+  );
+  return { requirements, conditions, followingCount, lookaheadCount, narrowingClause };
 }

@@ -22,7 +22,7 @@ import { findHits } from './findHits';
 import { findMarkedSpans, foldLines, type SearchText } from './findMatches';
 import { parseQuery, type ParsedQuery, type SearchRequest } from './parseQuery';
 
-/** These groups follow the testimony, where a longer list would not be read. */
+/** Bounds the time spent on excerpts. These groups are listed below the hits in testimony. */
 const MAX_RESULT_COUNT = 200;
 const LEADING_NUMBER = /^\s*(\d{1,2})(?:\s+|$)/;
 
@@ -71,6 +71,7 @@ function foldRows(rows: readonly string[]): SearchText {
       line: index,
       text,
       role: 'other',
+      startsTurn: false,
       startsPassage: index === 0 || findSpeakerMark(text)?.role === 'question',
     })),
   );

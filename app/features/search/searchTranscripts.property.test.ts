@@ -1,6 +1,6 @@
 import { escapeRegExp, groupBy } from 'es-toolkit';
 import fc from 'fast-check';
-import { addTranscript } from '../../../test/helpers/fixtures';
+import { addTranscript, buildPagesFromTexts } from '../../../test/helpers/fixtures';
 import { createTestData } from '../../../test/helpers/testData';
 import { formatCitation } from '@/data/ranges/lineRange';
 import { findSpeakerMark } from '@/data/exchanges/speakers';
@@ -282,4 +282,46 @@ test('finds what a plain scan finds, also after replacing and deleting transcrip
     endOnFailure: true,
   });
   expect(await data.database.getAll('PRAGMA integrity_check')).toEqual([{ integrity_check: 'ok' }]);
+});
+
+// A line has mostly other words, so that a chunk often holds a pair only once, in one spelling.
+const COMMON_SPELLINGS = [
+  ...['the', 'The', 'the,', '(the', '_the_', 'to-the', 'x-ray-to', 'to-x-ray', 'a', 'a.', 'the--a'],
+  ...['to', 'to-', 'then', 'into', "don't", 't', "'t'", 'é-a', 'the§a'],
+];
+const commonLineArbitrary = fc
+  .tuple(
+    fc.constantFrom('', '', '', 'Q.  ', 'A.  '),
+    fc.array(fc.constantFrom(...COMMON_SPELLINGS, ...Array(60).fill('word')), { maxLength: 9 }),
+  )
+  .map(([mark, words]) => mark + words.join(' '));
+const commonQueryArbitrary = fc.record({
+  clauses: fc.tuple(
+    fc.record({
+      sides: fc.array(fc.subarray(['the', 'to', 'a', 't'], { minLength: 1, maxLength: 2 }), {
+        minLength: 1,
+        maxLength: 2,
+      }),
+      distance: fc.constantFrom(1, 1, 2),
+    }),
+  ),
+  gap: fc.constant(0),
+  words: fc.constant([['the'], ['word']]),
+  isWholeWord: fc.constantFrom(true, true, false),
+  role: fc.constantFrom(null, null, 'question', 'answer'),
+});
+
+test('finds what a plain scan finds for the most common words, with any punctuation', async () => {
+  const data = await createTestData();
+  const property = fc.asyncProperty(
+    fc.array(commonLineArbitrary, { minLength: 200, maxLength: 200 }),
+    fc.array(commonQueryArbitrary, { minLength: 20, maxLength: 20 }),
+    async (texts, queries) => {
+      const { id: caseId } = await createCase(data, data.generateId());
+      const pages = buildPagesFromTexts(texts);
+      await addTranscript(data, caseId, { pages });
+      await expectReferenceHits(data, caseId, pages, queries);
+    },
+  );
+  await fc.assert(property, { seed: 5, numRuns: 20, endOnFailure: true, unbiased: true });
 });

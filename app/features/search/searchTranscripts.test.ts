@@ -233,6 +233,7 @@ test.each([
   ['question', 'Q.  I will read to you what', 'Dr. Li testified: the seal failed.', 'testified'],
   ['answer', 'A.  At the meeting in June', 'Mr. Roe told me: stop the line.', 'roe'],
   ['answer', 'A.  That is what I said to', 'the court: it was unsafe.', 'court'],
+  ['answer', 'A.  That is what I said to', 'the witness: it was unsafe.', 'witness'],
 ])(
   'searches a wrapped %s line that resembles a speaker label',
   async (role, opening, text, query) => {
@@ -293,11 +294,17 @@ test('adds no designation when the same hits are coded again', async () => {
   );
   const { id } = await addIssueCode(data, caseId);
   const { hits } = await search('leak');
-  expect(await codeHits(data, hits, id, { isWidened: false })).toHaveLength(2);
-  expect(await codeHits(data, hits, id, { isWidened: false })).toHaveLength(0);
+  const createdCounts = [
+    (await codeHits(data, hits, id, { isWidened: false })).length,
+    (await codeHits(data, hits, id, { isWidened: false })).length,
+  ];
+  expect(createdCounts).toEqual([2, 0]);
 });
 
-test('limits the hits of a trial day to the ranges of a scope', async () => {
+test.each([
+  ['a witness', undefined, ['1:1', '1:2', '1:3']],
+  ['an examination', 'cross', ['1:3']],
+])('limits the hits of a trial day to %s', async (_, examinationId, expectedCitations) => {
   const { data, transcripts } = await createSearchableCase(
     buildPagesFromTexts(Array(4).fill('A.  Yes.')),
   );
@@ -307,12 +314,8 @@ test('limits the hits of a trial day to the ranges of a scope', async () => {
     { id: 'next', witnessId: 'doe', range: parseRange('1:4') },
   ];
   const trialDay = { ...transcripts[0], witnessId: null, examinations };
-  const findInScope = async (scope) => {
-    const request = { query: 'yes', isWholeWord: false, role: null };
-    const { hits } = await searchTranscripts(data, [trialDay], request, { scope });
-    return hits.map((hit) => formatCitation(hit.range));
-  };
-  const scope = { kind: 'witness', witnessId: 'roe' };
-  expect(await findInScope(scope)).toEqual(['1:1', '1:2', '1:3']);
-  expect(await findInScope({ ...scope, examinationId: 'cross' })).toEqual(['1:3']);
+  const request = { query: 'yes', isWholeWord: false, role: null };
+  const scope = { kind: 'witness', witnessId: 'roe', examinationId };
+  const { hits } = await searchTranscripts(data, [trialDay], request, { scope });
+  expect(hits.map((hit) => formatCitation(hit.range))).toEqual(expectedCitations);
 });

@@ -1,38 +1,28 @@
-import { range } from 'es-toolkit';
 import type { Scope, Transcript } from '@/data/core/entities';
 import { createYieldPoint } from '@/data/core/progress';
 import { getScopeRanges, isRangeInScope } from '@/data/core/scope';
-import {
-  decodeLineMap,
-  decodePassages,
-  joinChunks,
-  type ChunkLine,
-} from '@/data/core/searchChunks';
+import { decodeLineMap, decodePassages, type ChunkLine } from '@/data/core/searchChunks';
 import type { DataContext } from '@/data/dataContext';
 import type { SqlReader } from '@/data/database/Database';
 import { hasOverlap } from '@/data/ranges/lineRange';
-import {
-  findTokens,
-  getChunks,
-  getTranscriptKeys,
-  type StoredChunk,
-} from '@/data/repositories/searchQueryRepository';
+import { findTokens, getTranscriptKeys } from '@/data/repositories/searchQueryRepository';
 import { acceptsAllWords, buildAllWordsQuery, MAX_HIT_COUNT_FOR_ALL_WORDS } from './allWords';
 import { findCandidates, getTranscriptKey, splitIntoStages } from './findCandidates';
 import { findHits, type SearchHit } from './findHits';
 import { parseQuery, type ParsedQuery, type SearchRequest } from './parseQuery';
-import { planSearch, type SearchPlan } from './planSearch';
+import { planSearch } from './planSearch';
+import { readCandidates, type CandidateChunk } from './readCandidates';
 
 export const MAX_HIT_COUNT = 5000;
 export const FIRST_HIT_COUNT = 50;
-/** More passages than anyone reads. It bounds the time of a query that has only common words. */
+/** Bounds the time of a query that has only common words; a user refines a query long before this. */
 const MAX_PASSAGE_COUNT = 500;
 
 // The batch size doubles from MIN_BATCH_SIZE, so that the first hits come early. A running statement
 // cannot be cancelled, so MAX_BATCH_SIZE keeps each one to a few milliseconds.
 const MIN_BATCH_SIZE = 64;
 const MAX_BATCH_SIZE = 1024;
-/** An await costs a tenth of what an ordinary chunk does. */
+/** An await takes a tenth as long as matching one chunk, so yielding after each would add 10%. */
 const CHUNKS_PER_YIELD = 16;
 
 export interface SearchResult {
@@ -49,26 +39,6 @@ interface SearchOptions {
   maxHitCount?: number;
   /** Receives the first FIRST_HIT_COUNT hits as soon as they are known, if there are so many. */
   onFirstHits?: (hits: SearchHit[]) => void | Promise<void>;
-}
-
-/** Reads the chunks among `ids` that can hold a match, with as much overlap as a match can need. */
-async function readChunks(
-  sql: SqlReader,
-  caseId: string,
-  ids: readonly number[],
-  { conditions, followingCount, lookaheadCount }: SearchPlan,
-): Promise<StoredChunk[]> {
-  const chunks = await getChunks(sql, caseId, ids, conditions, lookaheadCount);
-  if (followingCount === 0) return chunks;
-
-  const getFollowingIds = ({ id }: StoredChunk): number[] => range(id + 1, id + followingCount + 1);
-  const chunkById = new Map(chunks.map((chunk) => [chunk.id, chunk]));
-  const missingIds = new Set(chunks.flatMap(getFollowingIds).filter((id) => !chunkById.has(id)));
-  for (const chunk of await getChunks(sql, caseId, [...missingIds])) chunkById.set(chunk.id, chunk);
-  return chunks.map((chunk) => {
-    const followingChunks = getFollowingIds(chunk).flatMap((id) => chunkById.get(id) ?? []);
-    return { ...joinChunks(chunk, followingChunks), id: chunk.id };
-  });
 }
 
 async function buildQuery(
@@ -111,7 +81,7 @@ export async function searchTranscripts(
   );
   const keys = [...transcriptByKey.keys()].filter((key) => key !== undefined);
 
-  function findChunkHits({ id, text, ownLength, lineMap }: StoredChunk): SearchHit[] {
+  function findChunkHits({ id, text, ownLength, lineMap, bounds }: CandidateChunk): SearchHit[] {
     const transcript = transcriptByKey.get(getTranscriptKey(id));
     if (!transcript || !query) return [];
     let lines: ChunkLine[] | undefined;
@@ -120,7 +90,7 @@ export async function searchTranscripts(
       getLines: () => (lines ??= decodeLineMap(lineMap)),
       getPassages: () => decodePassages(lineMap),
     };
-    const chunkHits = findHits(transcript.id, source, ownLength, query);
+    const chunkHits = findHits(transcript.id, source, ownLength, query, bounds);
     const { ranges } = transcript;
     return ranges ? chunkHits.filter((hit) => isRangeInScope(ranges, hit.range)) : chunkHits;
   }
@@ -136,10 +106,10 @@ export async function searchTranscripts(
         batchIds.length === batchSize ? batchSize * 2 : batchSize,
         MAX_BATCH_SIZE,
       );
-      const chunks = await readChunks(database, caseId, batchIds, plan);
+      const chunks = await readCandidates(database, caseId, batchIds, plan, query.isWholeWord);
       for (let index = 0; index < chunks.length; index += 1) {
         if (index % CHUNKS_PER_YIELD === 0) await yieldIfDue();
-        const chunkHits = findChunkHits(chunks[index] as StoredChunk);
+        const chunkHits = findChunkHits(chunks[index] as CandidateChunk);
         if (chunkHits.length === 0) continue;
         const previousHitCount = hits.length;
         hits.push(...chunkHits);

@@ -23,6 +23,9 @@ const QUERIES = [
   'the /1 seal OR $4!',
   'notice /s defect',
   'seal near/3 leak',
+  'of /1 the',
+  'the /2 not!',
+  't',
 ];
 
 export async function runScenario({ data, compare }: ScenarioContext) {
