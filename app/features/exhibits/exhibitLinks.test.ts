@@ -101,10 +101,44 @@ test.each([
   expect(resolveText(text, [exhibitId])).toEqual({ ambiguous: [exhibitId] });
 });
 
-test('a contraction names no party', () => {
-  expect(resolveText("That's Exhibit 7.", ['doe: Exhibit 7'])).toEqual({
-    direct: ['doe: Exhibit 7'],
+test.each([
+  'Acme Exhibit 7 is the report.',
+  'Q.  Acme Exhibit 7, please.',
+  'Thank you.  Acme Deposition Exhibit 7 is next.',
+  '(Acme Exhibit 7 marked.)',
+  'It says "Acme Exhibit 7" on top.',
+  'PLEASE SEE ACME EXHIBIT 7.',
+  'Please see IBM Exhibit 7.',
+  'Please see 3M Exhibit 7.',
+  'Please see McKay Exhibit 7.',
+  'Please see Müller Exhibit 7.',
+  'Please see O’Neil Exhibit 7.',
+  'Please see Acme Corp. Exhibit 7.',
+  'Please see Mark Exhibit 7.',
+])('%j asks before it opens an exhibit whose label names no owner', (text) => {
+  expect(resolveText(text, ['doe: Exhibit 7'])).toEqual({ ambiguous: ['doe: Exhibit 7'] });
+});
+
+test('an owner at the start of a line selects the exhibit with that owner', () => {
+  expect(resolveText('Acme Exhibit 7.', ['doe: Exhibit 7', 'case: Acme Exhibit 7'])).toEqual({
+    direct: ['case: Acme Exhibit 7'],
   });
+});
+
+test.each([
+  'Q.  Exhibit 7, please.',
+  'Q   Exhibit 7, please.',
+  'MR. REYES:  Exhibit 7.',
+  'See Exhibit 7.',
+  'Q.  Mark Exhibit 7, please.',
+  "That's Exhibit 7.",
+  'Q.  Isn’t Exhibit 7 yours?',
+  '(Whereupon Deposition Exhibit 7 was marked.)',
+  'I worked at Acme.  Exhibit 7 shows it.',
+  'I AM HANDING YOU EXHIBIT 7.',
+  'Doe Exhibit 7 is the report.',
+])('%j names no other owner, and opens the witness’s exhibit', (text) => {
+  expect(resolveText(text, ['doe: Exhibit 7'])).toEqual({ direct: ['doe: Exhibit 7'] });
 });
 
 test('a label that names the witness opens from the witness’s other volumes', () => {

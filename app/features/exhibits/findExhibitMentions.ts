@@ -2,6 +2,7 @@ import type { LinePosition } from '@/data/ranges/lineRange';
 import { findSpeakerMark } from '@/data/core/speakers';
 import type { TextSpan } from '@/data/core/transcriptText';
 import type { PositionedLine } from '@/data/repositories/transcriptTextRepository';
+import { STOP_WORDS } from '@/features/search/stopWords';
 import {
   findReferences,
   getQualifierText,
@@ -26,8 +27,25 @@ type TextMention = Omit<ExhibitMention, 'spans'> & { startOffset: number; endOff
 const PRECEDING_WORD_PATTERN = /(?:^|\s)\(?([^\s(]+?)(?:['’]s)?\s+$/;
 const POSSESSIVE_PATTERN =
   /\b(?!(?:it|that|he|she|here|there|what|where|who|how|let)['’])\w+(?:['’]s|s['’])\s+$/i;
-// A capital letter marks a name only in mixed case and after the start of a sentence.
+/** A capitalized word inside a sentence, which is a name even if it is also a common word. */
 const PROPER_NOUN_PATTERN = /[a-z,]\s+[A-Z][a-z]+\s+$/;
+/** Any other word before a period ends a sentence. */
+const COMPANY_SUFFIX_PATTERN = /\b(?:co|corp|inc|ltd|l\.?l\.?[cp])\.\s+$/i;
+const LAST_WORD_PATTERN = /[\p{L}\p{N}][\p{L}\p{N}&'’-]+(?=\s+$)/u;
+const CONTRACTION_ENDING_PATTERN = /n['’]t$|['’][a-z]+$/;
+/** Words that introduce an exhibit in testimony. Any other capitalized word can be its owner. */
+const INTRODUCTORY_WORDS = new Set([
+  ...STOP_WORDS,
+  ...`actually admit admitted admitting after again against alright although back because before
+  beside besides between both bring call called check compare comparing concerning consider display
+  down either examine finally find first get give given hand handed handing identified identify
+  including introduce jury last let like look looking mark marked marking maybe mean mentioned move
+  neither next no nor not now offer offered offering oh once only open over perhaps please plus
+  previously publish pull put read reading receive received recall recognize reference referencing
+  regarding remember review reviewed reviewing right saw say see seen show showed showing shown
+  since sorry specifically still sure take thereupon through today try under unless unlike until
+  use using well whereas whereupon whether while will within without witness yeah yes yet`.split(/\s+/),
+]);
 const DETERMINERS = new Set(['a', 'an', 'the', 'this', 'that', 'which', 'what', 'each', 'every']);
 const LIST_SEPARATOR_PATTERN = /^(?:,?\s+(and|or|through|&)|,)\s+/i;
 // Long enough for a separator, a line's indentation and one exhibit number.
@@ -85,13 +103,24 @@ function findMentionsInText(text: string): TextMention[] {
     const precedingWord = PRECEDING_WORD_PATTERN.exec(qualifierText)?.[1]?.toLowerCase() ?? '';
     if (isFalsePositive(match, precedingWord)) return [];
     const { keyword, number, party, startOffset, endOffset } = match;
-    const isQualified =
-      party === null &&
-      (POSSESSIVE_PATTERN.test(qualifierText) || PROPER_NOUN_PATTERN.test(qualifierText));
+    const isQualified = party === null && endsWithOwnerName(qualifierText);
     const mention = { number, party, startOffset, endOffset, precedingWord, isQualified };
     const startsList = keyword === '' || /s\.?$/i.test(keyword);
     return [mention, ...findListItems(text, mention, startsList)];
   });
+}
+
+/** Whether the last word of `qualifierText` can be the name of an exhibit's owner. */
+function endsWithOwnerName(qualifierText: string): boolean {
+  const namePatterns = [POSSESSIVE_PATTERN, PROPER_NOUN_PATTERN, COMPANY_SUFFIX_PATTERN];
+  if (namePatterns.some((pattern) => pattern.test(qualifierText))) return true;
+  // At the start of a sentence, or in all capitals, only INTRODUCTORY_WORDS tells `See` from `Acme`.
+  const word = LAST_WORD_PATTERN.exec(qualifierText)?.[0] ?? '';
+  const lowerCaseWord = word.toLowerCase();
+  return (
+    word !== lowerCaseWord &&
+    !INTRODUCTORY_WORDS.has(lowerCaseWord.replace(CONTRACTION_ENDING_PATTERN, ''))
+  );
 }
 
 /** Rules out `my ex 7 years ago`, `exhibit a tendency`, `exhibit two flaws` and `THE EXHIBIT I SAW`. */
