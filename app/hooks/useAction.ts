@@ -1,15 +1,22 @@
+import { useRef } from 'react';
 import { useToast } from './useToast';
 import { useSubmit } from './useSubmit';
 
-/** Returns a stable press handler that runs `action` as `useSubmit` does, with a toast on failure. */
+/**
+ * Returns a stable press handler that runs `action` as `useSubmit` does. A failure shows a toast,
+ * which the next attempt removes.
+ */
 export function useAction<Parameters extends unknown[]>(
   action: (...parameters: Parameters) => Promise<unknown>,
 ): (...parameters: Parameters) => Promise<void> {
-  const { showError } = useToast();
+  const { showError, dismissError } = useToast();
+  const errorRef = useRef<unknown>(undefined);
   return useSubmit(async (...parameters: Parameters) => {
+    if (errorRef.current !== undefined) dismissError(errorRef.current);
     try {
       await action(...parameters);
     } catch (error) {
+      errorRef.current = error;
       showError(error);
     }
   }).submit;

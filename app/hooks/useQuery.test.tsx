@@ -2,19 +2,19 @@ import { QueryClientProvider, useQueryClient } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useEffect, useLayoutEffect } from 'react';
 import { Text } from 'react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { createTestData } from '../../test/helpers/testData';
+import { ToastProvider } from '@/components/overlays/ToastProvider';
 import { QueryView } from '@/components/ui/QueryView';
 import { listCases } from '@/data/repositories/caseRepository';
-import { ThemeProvider } from '@/design/theme';
 import { createCase } from '@/features/cases/caseActions';
 import { AppContext } from './appContext';
 import { createQueryClient, invalidateOnWrite } from './queryClient';
+import { useAction } from './useAction';
 import { useQuery, useQueryValue } from './useQuery';
 import { useTask } from './useTask';
-import { ToastContext } from './useToast';
 
 let data;
-const showError = jest.fn();
 
 beforeEach(async () => {
   data = await createTestData();
@@ -35,9 +35,9 @@ function renderWithClient(children) {
     return (
       <QueryClientProvider client={queryClient}>
         <AppContext value={{ data }}>
-          <ToastContext value={{ showError }}>
-            <ThemeProvider preference="light">{children}</ThemeProvider>
-          </ToastContext>
+          <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
+            <ToastProvider>{children}</ToastProvider>
+          </SafeAreaInsetsContext>
         </AppContext>
       </QueryClientProvider>
     );
@@ -91,12 +91,35 @@ test('a task runs once if its query is garbage-collected before the component mo
   expect(runTask).toHaveBeenCalledTimes(1);
 });
 
-test('useQueryValue reports a failed load', async () => {
-  const error = new Error('Injected failure');
-  function FailingValue() {
-    return useQueryValue(useQuery(() => Promise.reject(error)));
+async function failFirstLoad() {
+  const loadCases = jest.fn(listCases).mockRejectedValueOnce(new Error('Injected failure'));
+  function CaseCountValue() {
+    const query = useQuery(loadCases);
+    return <Text onPress={query.retry}>{useQueryValue(query) ? 'Loaded' : 'Retry'}</Text>;
   }
-  renderWithClient(<FailingValue />);
-  await act(async () => undefined);
-  expect(showError).toHaveBeenCalledWith(error, expect.stringContaining('couldn’t be loaded'));
+  renderWithClient(<CaseCountValue />);
+  return screen.findByRole('alert');
+}
+
+test('useQueryValue reports a failed load', async () => {
+  expect(await failFirstLoad()).toHaveTextContent(/couldn’t be loaded/);
+});
+
+test('Retry removes the toast of a failed load', async () => {
+  await failFirstLoad();
+  fireEvent.press(screen.getByText('Retry'));
+  await screen.findByText('Loaded');
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
+test('a second attempt removes the toast of a failed action', async () => {
+  const action = jest.fn().mockRejectedValueOnce(new Error('Injected failure'));
+  function ActionButton() {
+    return <Text onPress={useAction(action)}>Run</Text>;
+  }
+  renderWithClient(<ActionButton />);
+  await act(() => fireEvent.press(screen.getByText('Run')));
+  await screen.findByRole('alert');
+  await act(() => fireEvent.press(screen.getByText('Run')));
+  expect(screen.queryByRole('alert')).toBeNull();
 });

@@ -131,11 +131,13 @@ export function useTextQuery<Parameters extends unknown[], Value>(
   return versionQuery.error === undefined ? textQuery : { ...versionQuery, value: textQuery.value };
 }
 
-/** Returns the value of a query that has no `QueryView`, and shows its failure as a toast. */
+/** Returns the value of a query that has no `QueryView`, with a toast for as long as it fails. */
 export function useQueryValue<Value>({ value, error }: Query<Value>): Value | undefined {
-  const { showError } = useToast();
+  const { showError, dismissError } = useToast();
   useEffect(() => {
-    if (error !== undefined) showError(error, t('common.errors.partialLoad'));
-  }, [error, showError]);
+    if (error === undefined) return;
+    showError(error, t('common.errors.partialLoad'));
+    return () => dismissError(error);
+  }, [error, showError, dismissError]);
   return value;
 }

@@ -12,6 +12,8 @@ export interface ToastControls {
   showToast: (message: string, options?: ToastOptions) => void;
   /** Shows the user's message for `error`, or else `defaultMessage`. A cancellation shows nothing. */
   showError: (error: unknown, defaultMessage?: string) => void;
+  /** Removes the toast that shows `error`, unless another has replaced it. */
+  dismissError: (error: unknown) => void;
   /** With `keepsUndo`, a toast that offers Undo stays. */
   dismissToast: (options?: { keepsUndo: boolean }) => void;
   /** See useToastClearance. */

@@ -31,8 +31,8 @@ test('extending a designation that has a ruling', async ({ page }) => {
   await expect(page.getByText(/may be out of date/).first()).toBeVisible();
   await captureScreenshot(page, 'trial-set-reload-error');
   await setDatabaseMode(page, 'normal');
-  await tapControl(page, 'Dismiss');
   await tapControl(page, 'Retry');
+  await expect(page.getByRole('alert')).toBeHidden();
   await tapControl(page, /^Extend all/);
   await expect(page.getByText('Extend despite the ruling?')).toBeVisible();
   await captureScreenshot(page, 'trial-extend-all-ruled');

@@ -79,7 +79,12 @@ test('search', async ({ page }) => {
   await tapControl(page, 'Notice');
   await expect(page.getByText('6 designations added to Notice')).toBeVisible();
   await captureScreenshot(page, 'search-coded');
+  await tapControl(page, /to an outline$/);
+  await captureScreenshot(page, 'search-toast-above-sheet');
+  const undoBox = await page.getByRole('button', { name: 'Undo' }).boundingBox();
+  expect(undoBox.y + undoBox.height).toBeLessThan((await page.getByRole('dialog').boundingBox()).y);
   await tapControl(page, 'Undo');
+  await tapControl(page, 'Close');
 
   await captureQuery(page, 'notice /500 defect', 'Check your search', 'search-invalid');
   await chooseScopeKind(page, 'Witness');
@@ -105,6 +110,18 @@ test('a hit among answers in the Reader', async ({ page }) => {
   await tapControl(page, /^Jordan Doe \d+:\d+:/);
   await expect(page.getByText(/^\d+ of \d+$/).first()).toBeVisible();
   await captureScreenshot(page, 'search-reader-answers');
+});
+
+test('several codes on a hit', async ({ page }) => {
+  await openSampleCase(page);
+  await tapControl(page, 'Search this case');
+  await page.getByLabel('Search testimony').fill('written notice');
+  for (const codeName of ['Damages', 'Credibility', 'Contract terms']) {
+    await tapControl(page, 'Code all hits');
+    await tapControl(page, codeName);
+    await tapControl(page, 'Dismiss');
+  }
+  await captureScreenshot(page, 'search-several-codes');
 });
 
 test('search in an empty case', async ({ page }) => {

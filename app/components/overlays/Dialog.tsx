@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '@/design/tokens';
 import { useSizeClass } from '@/design/useSizeClass';
 import { AppText } from '@/components/ui/AppText';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { OverlayFrame } from './OverlayFrame';
+import { useOverlayInsets } from './ToastProvider';
 
 const PADDING = 20;
 
@@ -20,7 +20,7 @@ interface DialogProps {
 
 /** A centred card for a name or a confirmation. A tap outside does not close it. */
 export function Dialog({ title, message, buttons, onDismiss, children }: DialogProps): ReactNode {
-  const insets = useSafeAreaInsets();
+  const insets = useOverlayInsets(true);
   const { isShort } = useSizeClass();
   const isStacked = buttons.length > 2 && !isShort;
 

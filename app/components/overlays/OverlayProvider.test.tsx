@@ -1,6 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, DeviceEventEmitter, Platform } from 'react-native';
-import { PHONE_SIZE, pressControl, renderApp } from '../../../test/helpers/renderApp';
+import {
+  createDeviceWithCase,
+  PHONE_SIZE,
+  pressControl,
+  renderApp,
+} from '../../../test/helpers/renderApp';
 
 const KEYBOARD_HEIGHT = 300;
 
@@ -39,4 +44,24 @@ test('the error of a field is announced', async () => {
 
   const { children } = (await screen.findByRole('alert')).props;
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(children);
+});
+
+describe('a toast', () => {
+  beforeEach(async () => {
+    await renderApp((await createDeviceWithCase()).services);
+    await pressControl('Actions for Smith v. Acme');
+    await pressControl('Delete Case');
+    await pressControl('Delete');
+    await screen.findByText('Case deleted');
+    await pressControl('Create Case');
+  });
+
+  test('moves to the top while an overlay is open', () => {
+    expect(screen.getByTestId('toast-layer')).toHaveStyle({ justifyContent: 'flex-start' });
+  });
+
+  test('returns to the bottom when the overlay closes', async () => {
+    await pressControl('Cancel');
+    expect(screen.getByTestId('toast-layer')).toHaveStyle({ justifyContent: 'flex-end' });
+  });
 });

@@ -1,10 +1,18 @@
-import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import {
+  createContext,
+  useEffect,
+  useLayoutEffect,
+  useMemo,
+  useState,
+  type ReactNode,
+} from 'react';
 import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets, type EdgeInsets } from 'react-native-safe-area-context';
 import { CancellationError, getUserMessage } from '@/data/core/errors';
 import { createStyles } from '@/design/theme';
 import { OVERLAY_SHADOW, RADIUS, SPACING, TOUCH_TARGET } from '@/design/tokens';
 import { useSizeClass } from '@/design/useSizeClass';
+import { useRequiredContext } from '@/hooks/appContext';
 import { useSubmit } from '@/hooks/useSubmit';
 import { ToastContext, type ToastControls, type ToastOptions } from '@/hooks/useToast';
 import { t } from '@/i18n';
@@ -24,6 +32,32 @@ const MAX_OFFSET_SCALE = 1.4;
 interface Toast extends ToastOptions {
   message: string;
   isError?: boolean;
+  /** The argument of `showError`, by which `dismissError` finds the toast. */
+  error?: unknown;
+}
+
+interface ToastLayout {
+  /** The height that a toast takes at the top of the window, and otherwise 0. */
+  topInset: number;
+  setOverlayCount: (update: (count: number) => number) => void;
+}
+
+const ToastLayoutContext = createContext<ToastLayout | null>(null);
+
+/**
+ * Moves toasts to the top of the window while the calling dialog or sheet is mounted, and returns
+ * insets that exclude the toast. With `isCentered`, both grow so that the card does not move.
+ */
+export function useOverlayInsets(isCentered: boolean): EdgeInsets {
+  const { topInset, setOverlayCount } = useRequiredContext(ToastLayoutContext);
+  const insets = useSafeAreaInsets();
+  const { isShort } = useSizeClass();
+  useLayoutEffect(() => {
+    setOverlayCount((count) => count + 1);
+    return () => setOverlayCount((count) => count - 1);
+  }, [setOverlayCount]);
+  const bottomInset = isCentered && !isShort ? topInset : 0;
+  return { ...insets, top: insets.top + topInset, bottom: insets.bottom + bottomInset };
 }
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
@@ -31,18 +65,27 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
   const bottomOffset = BOTTOM_OFFSETS[useSizeClass().isCompact ? 'compact' : 'regular'];
   const [clearance, setClearance] = useState(0);
   const footerOffset = bottomOffset * useFontScale(MAX_OFFSET_SCALE);
-  const marginBottom = useSafeAreaInsets().bottom + Math.max(footerOffset, clearance + SPACING.sm);
+  const insets = useSafeAreaInsets();
   const [toast, setToast] = useState<Toast | null>(null);
+  const [toastHeight, setToastHeight] = useState(0);
+  const [overlayCount, setOverlayCount] = useState(0);
+  const isAtTop = overlayCount > 0;
+  const margins = isAtTop
+    ? { marginTop: insets.top + SPACING.xs }
+    : { marginBottom: insets.bottom + Math.max(footerOffset, clearance + SPACING.sm) };
+  const topInset = toast && isAtTop ? toastHeight : 0;
+  const layout = useMemo(() => ({ topInset, setOverlayCount }), [topInset]);
 
   const controls = useMemo<ToastControls>(
     () => ({
       setClearance,
       dismissToast: (options) =>
         setToast((current) => (options?.keepsUndo && current?.undo ? current : null)),
+      dismissError: (error) => setToast((current) => (current?.error === error ? null : current)),
       showToast: (message, options) => setToast({ message, ...options }),
       showError: (error, defaultMessage) => {
         if (error instanceof CancellationError) return;
-        setToast({ message: getUserMessage(error, defaultMessage), isError: true });
+        setToast({ message: getUserMessage(error, defaultMessage), isError: true, error });
       },
     }),
     [],
@@ -84,15 +127,18 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
 
   return (
     <ToastContext value={controls}>
-      {children}
+      <ToastLayoutContext value={layout}>{children}</ToastLayoutContext>
       {/* Always mounted: KeyboardAvoidingView misses a keyboard that is open when it mounts. */}
       <KeyboardAvoidingView
         behavior="padding"
         testID="toast-layer"
-        style={[StyleSheet.absoluteFill, styles.layer]}
+        style={[StyleSheet.absoluteFill, styles.layer, isAtTop && styles.topLayer]}
       >
         {toast && (
-          <View style={[styles.toast, { marginBottom }]}>
+          <View
+            onLayout={({ nativeEvent }) => setToastHeight(nativeEvent.layout.height)}
+            style={[styles.toast, margins]}
+          >
             {toast.isError && <Icon name="alert-circle" size={20} color="inverseText" />}
             <AppText
               color="inverseText"
@@ -124,6 +170,7 @@ const useStyles = createStyles(({ colors }) => ({
     paddingHorizontal: SPACING.lg,
     pointerEvents: 'box-none',
   },
+  topLayer: { justifyContent: 'flex-start' },
   toast: {
     maxWidth: 520,
     flexDirection: 'row',

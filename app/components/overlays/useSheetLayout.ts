@@ -1,8 +1,8 @@
 import { clamp } from 'es-toolkit';
 import { useWindowDimensions, type ViewStyle } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '@/design/tokens';
 import { useSizeClass } from '@/design/useSizeClass';
+import { useOverlayInsets } from './ToastProvider';
 
 interface SheetLayout {
   containerStyle: ViewStyle;
@@ -44,7 +44,7 @@ export function useSheetLayout(
 ): SheetLayout {
   const { isCompact, isShort } = useSizeClass();
   const { width: windowWidth, height: windowHeight } = useWindowDimensions();
-  const insets = useSafeAreaInsets();
+  const insets = useOverlayInsets(!isCompact && !anchor && !uncoveredArea);
   const sideWidth = uncoveredArea ? Math.min(width, getSideWidth(uncoveredArea, windowWidth)) : 0;
   const paddingTop =
     uncoveredArea && sideWidth === 0
