@@ -165,19 +165,21 @@ export const HitRow = memo(function HitRow(props: HitRowProps): ReactNode {
               <AppText variant="caption" color="textSecondary" style={styles.source}>
                 {source}
               </AppText>
-              {issueCodes.map(({ id, name, color }) => (
-                <View key={id} style={styles.code}>
-                  <ColorDot color={color} size={10} />
-                  <AppText
-                    variant="caption"
-                    color="textSecondary"
-                    numberOfLines={1}
-                    style={styles.codeName}
-                  >
-                    {name}
-                  </AppText>
-                </View>
-              ))}
+              <View style={styles.codes}>
+                {issueCodes.map(({ id, name, color }) => (
+                  <View key={id} style={styles.code}>
+                    <ColorDot color={color} size={10} />
+                    <AppText
+                      variant="caption"
+                      color="textSecondary"
+                      numberOfLines={1}
+                      style={styles.codeName}
+                    >
+                      {name}
+                    </AppText>
+                  </View>
+                ))}{' '}
+              </View>
             </View>
           )}
           {Array.isArray(context) && (
@@ -221,7 +223,15 @@ const useStyles = createStyles(({ colors }) => ({
     minHeight: 22,
     marginBottom: 2,
   },
-  source: { flexGrow: 1, flexShrink: 1 },
+  source: { flexShrink: 1 },
+  codes: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: SPACING.sm,
+  },
   code: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, maxWidth: '100%' },
   codeName: { flexShrink: 1 },
 }));
