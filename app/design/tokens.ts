@@ -6,7 +6,7 @@ const lightColors = {
   background: '#FFFFFF',
   surface: '#F4F5F7',
   overlay: '#FFFFFF',
-  /** Fields and secondary buttons. It is translucent, so it suits every ground. */
+  /** Fields and secondary buttons. It is translucent, so it suits every background. */
   fill: 'rgba(31, 35, 40, 0.055)',
   /** The selected segment of a button group. */
   raised: '#FFFFFF',
@@ -61,7 +61,7 @@ export const COLORS: Record<ColorScheme, Record<ColorName, string>> = {
   },
 };
 
-/** A picture is on black in both themes. */
+/** Video has a black background in both themes. */
 export const VIDEO_COLORS = {
   background: '#000000',
   captionBackground: 'rgba(0, 0, 0, 0.8)',
@@ -94,7 +94,7 @@ export const TYPOGRAPHY = {
   caption: { fontFamily: FONTS.regular, fontSize: 13, lineHeight: 18 },
 } as const;
 
-/** Returns a translucent version of a `#RRGGBB` colour. The default is a designation's tint. */
+/** Returns a translucent version of a `#RRGGBB` color. The default is a designation's tint. */
 export function getTint(color: string, opacity = 0.13): string {
   const alpha = Math.round(opacity * 255).toString(16);
   return `${color}${alpha.padStart(2, '0')}`;

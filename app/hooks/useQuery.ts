@@ -28,7 +28,7 @@ type Loader<Parameters extends unknown[], Value> = (
   ...parameters: Parameters
 ) => Promise<Value>;
 
-/** The tables whose part in a text query is covered by the text version. */
+/** A write to these tables does not invalidate a text query, whose key has `textVersion` instead. */
 const TEXT_TABLES = ['transcripts', 'transcript_pages'];
 
 /** Every word of the SQL that a loader has run, which includes the names of its tables. */

@@ -42,13 +42,13 @@ import type { RouteParams } from './routes';
 
 const Stack = createStackNavigator<RouteParams>();
 
-const SLIDE = { animation: 'timing', config: { duration: 220 } } as const;
+const SLIDE_TRANSITION = { animation: 'timing', config: { duration: 220 } } as const;
 
 const SCREEN_OPTIONS: StackNavigationOptions = {
   headerShown: false,
   cardStyle: { flex: 1 },
   cardStyleInterpolator: CardStyleInterpolators.forHorizontalIOS,
-  transitionSpec: { open: SLIDE, close: SLIDE },
+  transitionSpec: { open: SLIDE_TRANSITION, close: SLIDE_TRANSITION },
   // A detached screen can measure as zero, and FlashList then renders every row and loses its offset.
   detachPreviousScreen: false,
 };

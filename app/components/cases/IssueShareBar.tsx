@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { createStyles } from '@/design/theme';
+import type { IssueShare } from '@/features/cases/loadCaseOverview';
 
 /** Narrower segments could not be told apart. */
 const MAX_SEGMENT_COUNT = 12;
 
 interface IssueShareBarProps {
-  shares: readonly { color: string; designationCount: number }[];
+  shares: readonly IssueShare[];
   width: number;
 }
 

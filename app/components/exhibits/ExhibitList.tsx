@@ -1,14 +1,16 @@
+import { sumBy } from 'es-toolkit';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import type { Exhibit } from '@/data/core/entities';
-import { getNameKey } from '@/data/core/names';
-import type { ExhibitGroup } from '@/features/exhibits/caseExhibits';
-import { t } from '@/i18n';
 import { FilterableList } from '@/components/ui/FilterableList';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
+import type { Exhibit } from '@/data/core/entities';
+import { getNameKey } from '@/data/core/names';
+import type { ExhibitGroup } from '@/features/exhibits/caseExhibits';
+import { t } from '@/i18n';
 import { useExhibitActions } from './useExhibitActions';
 
+/** This many rows fill about one screen of a phone, so they need no filter field. */
 const MAX_UNFILTERED_EXHIBIT_COUNT = 12;
 
 interface ExhibitListProps {
@@ -35,13 +37,13 @@ function createRows(
 export function ExhibitList({ groups, describeExhibit, onOpen }: ExhibitListProps): ReactNode {
   const showExhibitActions = useExhibitActions();
   const [filterText, setFilterText] = useState('');
-  const exhibitCount = groups.reduce((count, group) => count + group.exhibits.length, 0);
+  const exhibitCount = sumBy(groups, (group) => group.exhibits.length);
 
   function renderExhibit(exhibit: Exhibit): ReactElement {
     const { label, pageCount } = exhibit;
-    const length =
+    const lengthText =
       pageCount === null ? t('exhibits.pdf') : t('common.pageCount', { count: pageCount });
-    const subtitle = [length, describeExhibit(exhibit)].filter(Boolean).join(' · ');
+    const subtitle = [lengthText, describeExhibit(exhibit)].filter(Boolean).join(' · ');
     return (
       <ListRow
         title={label}

@@ -1,14 +1,12 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
+import { Sheet } from '@/components/overlays/Sheet';
+import { ChoiceRow } from '@/components/ui/ChoiceRow';
+import { FilterableList, MAX_UNFILTERED_ROW_COUNT } from '@/components/ui/FilterableList';
 import type { Transcript } from '@/data/core/entities';
 import { getNameKey } from '@/data/core/names';
 import { formatDateAndVolume } from '@/features/transcripts/transcriptLabels';
 import { groupByWitness } from '@/features/transcripts/witnesses';
 import { t } from '@/i18n';
-import { ChoiceRow } from '@/components/ui/ChoiceRow';
-import { FilterableList } from '@/components/ui/FilterableList';
-import { Sheet } from '@/components/overlays/Sheet';
-
-const MAX_UNFILTERED_TRANSCRIPT_COUNT = 8;
 
 export interface OwnerOption {
   transcriptId: string | null;
@@ -51,7 +49,7 @@ export function ExhibitOwnerSheet({
 }: ExhibitOwnerSheetProps): ReactNode {
   const [filterText, setFilterText] = useState('');
   const options = [...importOptions, ...createOptions(transcripts)];
-  const isLong = transcripts.length + importOptions.length > MAX_UNFILTERED_TRANSCRIPT_COUNT;
+  const isLong = transcripts.length + importOptions.length > MAX_UNFILTERED_ROW_COUNT;
   const filterKey = getNameKey(filterText);
   const renderOption = (option: OwnerOption): ReactElement => (
     <ChoiceRow

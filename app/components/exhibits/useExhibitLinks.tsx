@@ -1,14 +1,56 @@
-import { useMemo } from 'react';
+import { useMemo, type ReactNode } from 'react';
+import { Sheet } from '@/components/overlays/Sheet';
+import { IconTile } from '@/components/ui/IconTile';
+import { ListRow } from '@/components/ui/ListRow';
 import type { Transcript } from '@/data/core/entities';
-import { listExhibitLabels } from '@/data/repositories/exhibitRepository';
+import { listExhibitLabels, type ExhibitLabel } from '@/data/repositories/exhibitRepository';
 import { getTranscript } from '@/data/repositories/transcriptRepository';
-import { loadCaseExhibits } from '@/features/exhibits/caseExhibits';
+import { formatExhibitOwner, loadCaseExhibits } from '@/features/exhibits/caseExhibits';
 import { createExhibitMatcher, createLinkResolver } from '@/features/exhibits/exhibitLinks';
 import type { ExhibitMention } from '@/features/exhibits/findExhibitMentions';
 import { useData } from '@/hooks/appContext';
 import { useOverlay } from '@/hooks/useOverlay';
 import { useQuery, useQueryValue } from '@/hooks/useQuery';
-import { ExhibitChoiceSheet } from './ExhibitChoiceSheet';
+import { t } from '@/i18n';
+
+interface ExhibitChoiceSheetProps {
+  exhibitNumber: string;
+  candidates: readonly ExhibitLabel[];
+  transcripts: readonly Transcript[];
+  onClose: (exhibitId?: string) => void;
+}
+
+/** Asks which exhibit a mention means. */
+function ExhibitChoiceSheet({
+  exhibitNumber,
+  candidates,
+  transcripts,
+  onClose,
+}: ExhibitChoiceSheetProps): ReactNode {
+  const count = candidates.length;
+  return (
+    <Sheet
+      title={t('exhibits.choice.title', { count, number: exhibitNumber })}
+      subtitle={t('exhibits.choice.message', { count })}
+      onDismiss={onClose}
+    >
+      {candidates.map(({ id, label, transcriptId }, index) => {
+        const owner = formatExhibitOwner(transcriptId, transcripts);
+        return (
+          <ListRow
+            key={id}
+            title={label}
+            subtitle={owner}
+            aria-label={`${label}, ${owner}`}
+            leading={<IconTile icon="document-outline" />}
+            hasSeparator={index < count - 1}
+            onPress={() => onClose(id)}
+          />
+        );
+      })}
+    </Sheet>
+  );
+}
 
 export interface ExhibitLinks {
   isLinked: (mention: ExhibitMention) => boolean;

@@ -1,6 +1,12 @@
 import { isEqual } from 'es-toolkit';
 import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
+import { FormSheet } from '@/components/overlays/FormSheet';
+import { TranscriptPicker } from '@/components/scope/TranscriptPicker';
+import { ButtonGroup } from '@/components/ui/ButtonGroup';
+import { FormSection } from '@/components/ui/FormSection';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { FieldError, TextField } from '@/components/ui/TextField';
 import type { IssueCode, Transcript } from '@/data/core/entities';
 import { getUserMessage } from '@/data/core/errors';
 import type { IssueCodeFields } from '@/data/repositories/issueCodeRepository';
@@ -14,16 +20,15 @@ import {
 } from '@/features/issue-codes/issueCodeScopes';
 import { useSubmit } from '@/hooks/useSubmit';
 import { t } from '@/i18n';
-import { FormSection } from '@/components/ui/FormSection';
-import { FormSheet } from '@/components/overlays/FormSheet';
-import { TextField } from '@/components/ui/TextField';
 import { ColorPalette } from './ColorPalette';
-import { IssueCodeScopeField } from './IssueCodeScopeField';
-import { TrialSetFields } from './TrialSetFields';
+
+const SET_KINDS = ['affirmative', 'counter'] as const;
+const MAX_PARTY_NAME_LENGTH = 100;
 
 interface IssueCodeFormSheetProps {
   isNew: boolean;
   initialFields: IssueCodeFields;
+  /** The transcripts to which the code can be limited. */
   transcripts: readonly Transcript[];
   scopeConstraints: ScopeConstraints;
   onSave: (fields: IssueCodeFields) => Promise<IssueCode>;
@@ -77,6 +82,10 @@ export function IssueCodeFormSheet({
 
   const getFieldMessage = (fieldName: IssueCodeFieldName): string | null =>
     fieldError?.fieldName === fieldName ? getUserMessage(fieldError) : null;
+  const { trialSet } = fields;
+  const transcriptScopeLabel = t(
+    transcripts.length > 1 ? 'issueCodes.form.oneTranscript' : 'issueCodes.form.thisTranscript',
+  );
 
   return (
     <FormSheet
@@ -99,13 +108,29 @@ export function IssueCodeFormSheet({
       <FormSection title={t('issueCodes.form.color')}>
         <ColorPalette value={fields.color} onChange={(color) => changeFields({ color })} />
       </FormSection>
-      <IssueCodeScopeField
-        transcripts={transcripts}
-        transcriptId={fields.transcriptId}
-        errorMessage={getFieldMessage('scope')}
-        onLimit={limitToTranscript}
-        onChange={(transcriptId) => changeFields({ transcriptId })}
-      />
+      {transcripts.length > 0 && (
+        <FormSection title={t('issueCodes.form.scope')}>
+          <ButtonGroup
+            label={t('issueCodes.form.scope')}
+            options={[
+              { value: 'case', label: t('issueCodes.caseWide') },
+              { value: 'transcript', label: transcriptScopeLabel },
+            ]}
+            value={fields.transcriptId === null ? 'case' : 'transcript'}
+            onChange={(kind) =>
+              kind === 'case' ? changeFields({ transcriptId: null }) : limitToTranscript()
+            }
+          />
+          {transcripts.length > 1 && fields.transcriptId !== null && (
+            <TranscriptPicker
+              transcripts={transcripts}
+              transcriptId={fields.transcriptId}
+              onChange={(transcriptId) => changeFields({ transcriptId })}
+            />
+          )}
+          <FieldError message={getFieldMessage('scope')} />
+        </FormSection>
+      )}
       <TextField
         label={t('issueCodes.form.description')}
         multiline
@@ -113,12 +138,37 @@ export function IssueCodeFormSheet({
         value={fields.description ?? ''}
         onChangeText={(description) => changeFields({ description })}
       />
-      <TrialSetFields
-        partyNameRef={partyNameRef}
-        trialSet={fields.trialSet}
-        errorMessage={getFieldMessage('partyName')}
-        onChange={(trialSet) => changeFields({ trialSet })}
+      <SwitchRow
+        label={t('issueCodes.form.isTrialSet')}
+        hint={t('issueCodes.form.isTrialSetHint')}
+        value={trialSet !== null}
+        onChange={(isSet) =>
+          changeFields({ trialSet: isSet ? { partyName: '', kind: 'affirmative' } : null })
+        }
       />
+      {trialSet && (
+        <>
+          <TextField
+            ref={partyNameRef}
+            label={t('issueCodes.form.partyName')}
+            placeholder={t('issueCodes.form.partyExample')}
+            autoCapitalize="words"
+            maxLength={MAX_PARTY_NAME_LENGTH}
+            value={trialSet.partyName}
+            errorMessage={getFieldMessage('partyName')}
+            onChangeText={(partyName) => changeFields({ trialSet: { ...trialSet, partyName } })}
+          />
+          <ButtonGroup
+            label={t('issueCodes.form.kind')}
+            options={SET_KINDS.map((kind) => ({
+              value: kind,
+              label: t(`issueCodes.form.${kind}`),
+            }))}
+            value={trialSet.kind}
+            onChange={(kind) => changeFields({ trialSet: { ...trialSet, kind } })}
+          />
+        </>
+      )}
     </FormSheet>
   );
 }

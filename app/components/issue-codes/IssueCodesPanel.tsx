@@ -1,25 +1,22 @@
 import { useState, type ReactNode } from 'react';
-import type { SqlReader } from '@/data/database/Database';
-import { listIssueCodes, type IssueCodeWithUsage } from '@/data/repositories/issueCodeRepository';
-import { listTranscripts } from '@/data/repositories/transcriptRepository';
-import type { IssueCode, Transcript } from '@/data/core/entities';
-import { formatTranscriptLabel } from '@/features/transcripts/transcriptLabels';
-import {
-  filterIssueCodes,
-  MAX_UNFILTERED_CODE_COUNT,
-} from '@/features/issue-codes/filterIssueCodes';
-import { useAction } from '@/hooks/useAction';
-import { useQuery } from '@/hooks/useQuery';
-import { t } from '@/i18n';
-import { useAppNavigation } from '@/navigation/routes';
 import { Button } from '@/components/ui/Button';
 import { ColorDot } from '@/components/ui/ColorDot';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { FilterableList } from '@/components/ui/FilterableList';
+import { FilterableList, MAX_UNFILTERED_ROW_COUNT } from '@/components/ui/FilterableList';
 import { FooterBar, FooterButton } from '@/components/ui/FooterBar';
 import { ListRow } from '@/components/ui/ListRow';
 import { QueryView } from '@/components/ui/QueryView';
 import { CountLabel } from '@/components/ui/SectionHeader';
+import type { IssueCode, Transcript } from '@/data/core/entities';
+import type { SqlReader } from '@/data/database/Database';
+import { listIssueCodes, type IssueCodeWithUsage } from '@/data/repositories/issueCodeRepository';
+import { listTranscripts } from '@/data/repositories/transcriptRepository';
+import { filterIssueCodes } from '@/features/issue-codes/filterIssueCodes';
+import { formatTranscriptLabel } from '@/features/transcripts/transcriptLabels';
+import { useAction } from '@/hooks/useAction';
+import { useQuery } from '@/hooks/useQuery';
+import { t } from '@/i18n';
+import { useAppNavigation } from '@/navigation/routes';
 import { useIssueCodeActions } from './useIssueCodeActions';
 import { useIssueCodeForm } from './useIssueCodeForm';
 
@@ -91,7 +88,7 @@ function IssueCodeList({ issueCodes, transcripts }: IssueCodeListProps): ReactNo
       filterLabel={t('issueCodes.filter')}
       filterText={filterText}
       onFilterTextChange={setFilterText}
-      isLong={issueCodes.length > MAX_UNFILTERED_CODE_COUNT}
+      isLong={issueCodes.length > MAX_UNFILTERED_ROW_COUNT}
       data={filterIssueCodes(issueCodes, filterText)}
       keyExtractor={(issueCode) => issueCode.id}
       noMatchesText={t('issueCodes.noMatches')}

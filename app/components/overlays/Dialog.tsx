@@ -12,13 +12,13 @@ const PADDING = 20;
 interface DialogProps {
   title: string;
   message?: string;
-  /** Two stand side by side; more are stacked if the window is tall enough. */
+  /** Two share a row; more are stacked if the window is tall enough. */
   buttons: readonly ButtonProps[];
   onDismiss: () => void;
   children?: ReactNode;
 }
 
-/** A centred card for a name or a confirmation. A tap outside does not close it. */
+/** A centered card for a name or a confirmation. A tap outside does not close it. */
 export function Dialog({ title, message, buttons, onDismiss, children }: DialogProps): ReactNode {
   const insets = useOverlayInsets(true);
   const { isShort } = useSizeClass();

@@ -92,6 +92,7 @@ export function OverlayFrame({
 const useStyles = createStyles(({ colors }) => ({
   fill: { flex: 1 },
   scrim: { backgroundColor: colors.scrim },
+  // A flexShrink far above the card's makes the spacer give up its height first.
   offset: { flexShrink: 1000, pointerEvents: 'none' },
   card: {
     flexShrink: 1,

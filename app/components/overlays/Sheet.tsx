@@ -7,6 +7,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { OverlayFrame } from './OverlayFrame';
 import { useSheetLayout, type WindowArea } from './useSheetLayout';
 
+/** Low enough that the testimony in `uncoveredArea` stays readable. */
 const READABLE_SCRIM_OPACITY = 0.35;
 
 /** A point in the window, beside which a sheet opens as a popover at regular width. */
@@ -32,7 +33,7 @@ interface SheetProps {
   size?: 'content' | 'tall' | 'full';
   /** Only a `content` sheet becomes a popover: a list with a filter needs the full height above the keyboard. */
   anchor?: Anchor;
-  /** Stays visible: the sheet opens beside it or below it. */
+  /** An area that must stay visible. The sheet opens beside it or below it. */
   uncoveredArea?: WindowArea;
   /** Card width in points at regular width. */
   width?: number;
@@ -45,7 +46,7 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/** A bottom sheet at compact width; a centred card or a popover at regular width. */
+/** A bottom sheet at compact width; a centered card or a popover at regular width. */
 export function Sheet({
   title,
   subtitle,

@@ -22,11 +22,13 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Touchable } from '@/components/ui/Touchable';
 import { useFontScale } from '@/components/ui/useFontScale';
 
+/** Enough to read one line. */
 const SHORT_DURATION_MS = 3500;
+/** Enough to read an error, or to decide on a button and reach it. */
 const LONG_DURATION_MS = 9000;
 /** Clears a screen's FooterBar, which at compact width has its status above its buttons. */
 const BOTTOM_OFFSETS = { compact: 104, regular: 76 };
-/** How much that bar grows with the largest text. */
+/** The factor by which a FooterBar's height grows at the largest text size. */
 const MAX_OFFSET_SCALE = 1.4;
 
 interface Toast extends ToastOptions {
@@ -102,7 +104,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
 
   const { submit: runUndo } = useSubmit(async ({ undo }: Toast) => {
     setToast(null);
-    // A failed Undo is offered again, since it is the only way back.
+    // The error toast offers `undo` again, since no other control can revert the change.
     await undo?.().catch((error: unknown) =>
       setToast({ message: getUserMessage(error), isError: true, undo }),
     );

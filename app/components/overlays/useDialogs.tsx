@@ -1,13 +1,17 @@
-import { useMemo } from 'react';
-import { createStore } from 'zustand';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import type { TextInputProps } from 'react-native';
+import { createStore, useStore, type StoreApi } from 'zustand';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Spinner } from '@/components/ui/Spinner';
+import { TextField } from '@/components/ui/TextField';
 import type { ProgressOptions } from '@/data/core/progress';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { useOverlay, type OpenOverlay } from '@/hooks/useOverlay';
+import { useSubmit } from '@/hooks/useSubmit';
 import { useToast, type ToastControls } from '@/hooks/useToast';
 import { t } from '@/i18n';
 import { ActionSheet, type Action, type ActionListOptions } from './ActionSheet';
 import { Dialog } from './Dialog';
-import { ProgressDialog } from './ProgressDialog';
-import { PromptDialog, type PromptOptions } from './PromptDialog';
 
 interface ConfirmOptions {
   title: string;
@@ -34,14 +38,13 @@ export interface Dialogs {
 function createDialogs(openOverlay: OpenOverlay, toast: ToastControls): Dialogs {
   let isActionListOpen = false;
 
-  async function confirm(options: ConfirmOptions): Promise<boolean> {
-    const {
-      title,
-      message,
-      confirmLabel,
-      cancelLabel = t('common.cancel'),
-      isDestructive,
-    } = options;
+  async function confirm({
+    title,
+    message,
+    confirmLabel,
+    cancelLabel = t('common.cancel'),
+    isDestructive,
+  }: ConfirmOptions): Promise<boolean> {
     const isConfirmed = await openOverlay<true>((close) => (
       <Dialog
         title={title}
@@ -108,4 +111,97 @@ export function useDialogs(): Dialogs {
   const openOverlay = useOverlay();
   const toast = useToast();
   return useMemo(() => createDialogs(openOverlay, toast), [openOverlay, toast]);
+}
+
+interface PromptOptions<Result> {
+  title: string;
+  message?: string;
+  label: string;
+  initialText?: string;
+  confirmLabel: string;
+  inputProps?: TextInputProps;
+  /** If it throws, the dialog stays open with the typed text and shows the error. */
+  onSubmit: (text: string) => Promise<Result>;
+}
+
+function PromptDialog<Result>({
+  title,
+  message,
+  label,
+  initialText = '',
+  confirmLabel,
+  inputProps,
+  onSubmit,
+  onClose,
+}: PromptOptions<Result> & { onClose: (result?: Result) => void }): ReactNode {
+  const [text, setText] = useState(initialText);
+  const { submit, isPending, errorMessage, clearError } = useSubmit(async () =>
+    onClose(await onSubmit(text)),
+  );
+  return (
+    <Dialog
+      title={title}
+      message={message}
+      onDismiss={onClose}
+      buttons={[
+        { label: t('common.cancel'), variant: 'secondary', onPress: () => onClose() },
+        { label: confirmLabel, isPending, onPress: submit },
+      ]}
+    >
+      <TextField
+        label={label}
+        autoFocus
+        selectTextOnFocus
+        returnKeyType="done"
+        submitBehavior="submit"
+        {...inputProps}
+        value={text}
+        errorMessage={errorMessage}
+        onChangeText={(newText) => {
+          setText(newText);
+          clearError();
+        }}
+        onSubmitEditing={submit}
+      />
+    </Dialog>
+  );
+}
+
+/** A task that ends within this delay shows no dialog. The overlay blocks touches from the start. */
+const APPEARANCE_DELAY_MS = 300;
+
+interface ProgressDialogProps {
+  title: string;
+  /** The completed percentage, or null until the task reports one. */
+  percentageStore: StoreApi<number | null>;
+  onCancel?: () => void;
+}
+
+function ProgressDialog({ title, percentageStore, onCancel }: ProgressDialogProps): ReactNode {
+  const percentage = useStore(percentageStore);
+  const [isVisible, setIsVisible] = useState(false);
+  // Until the dialog appears, a back press would reach the screen or sheet that started the task.
+  useHardwareBack(() => true);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsVisible(true), APPEARANCE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  if (!isVisible) return null;
+  return (
+    <Dialog
+      title={title}
+      onDismiss={() => onCancel?.()}
+      buttons={
+        onCancel ? [{ label: t('common.cancel'), variant: 'secondary', onPress: onCancel }] : []
+      }
+    >
+      {percentage === null ? (
+        <Spinner label={title} />
+      ) : (
+        <ProgressBar label={title} fraction={percentage / 100} />
+      )}
+    </Dialog>
+  );
 }

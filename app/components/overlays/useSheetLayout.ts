@@ -21,10 +21,10 @@ export interface WindowArea {
 
 /** The width of the narrowest phone, which every sheet supports. */
 const MIN_SIDE_WIDTH = 320;
-/** Holds a sheet's header and one item. */
+/** The height of a sheet's header and one row. */
 const MIN_SHEET_HEIGHT = 180;
 
-/** Returns the width that a popover has on the wider side of `area`, or 0 if that is too little. */
+/** Returns the width that a popover has on the wider side of `area`, or 0 below MIN_SIDE_WIDTH. */
 export function getSideWidth(
   area: Pick<WindowArea, 'left' | 'right'>,
   windowWidth: number,

@@ -28,8 +28,8 @@ const SCOPE_KINDS = ['case', 'witness', 'transcript'] as const;
 const ALL_EXAMINATIONS = 'all';
 
 /**
- * Case, Witness or Transcript. A narrower scope starts at the current one's last-read transcript.
- * Leaving Case returns to the scope that was chosen before it.
+ * Selects `scope.kind`. A new witness or transcript scope is that of the last-read transcript in the
+ * current scope. A change from `case` restores the scope that was selected before it.
  */
 export function ScopeKindSelector({
   transcripts,

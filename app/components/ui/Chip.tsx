@@ -10,7 +10,7 @@ interface ChipProps extends TouchableProps {
   label: string;
   /** Makes the chip a toggle. Without it, the chip is a button. */
   isChecked?: boolean;
-  /** Makes the chip a button that opens a choice. It is tinted while that choice narrows something. */
+  /** Makes the chip a button that opens a choice. It is tinted while `isActive`. */
   menu?: { isActive: boolean };
   leading?: ReactNode;
 }

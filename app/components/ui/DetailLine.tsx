@@ -6,6 +6,7 @@ import { ColorDot } from './ColorDot';
 import { Icon, type IconName } from './Icon';
 import { useFontScale } from './useFontScale';
 
+/** Keeps a long note from pushing the next row off a phone's screen. */
 const COLLAPSED_LINE_COUNT = 4;
 
 type DetailLineProps = { text: ReactNode; isExpanded?: boolean } & (

@@ -15,7 +15,7 @@ interface EmptyStateProps {
   children?: ReactNode;
 }
 
-/** Fills its parent with a centred explanation, and scrolls if the content overflows. */
+/** Fills its parent with a centered explanation, and scrolls if the content overflows. */
 export function EmptyState({
   icon,
   iconColor,

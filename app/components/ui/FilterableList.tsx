@@ -4,6 +4,9 @@ import { ListMessage } from './ListMessage';
 import { ListToolbar } from './ListToolbar';
 import { SearchField } from './SearchField';
 
+/** This many rows fit in a sheet on a phone without scrolling, so they need no filter field. */
+export const MAX_UNFILTERED_ROW_COUNT = 8;
+
 interface FilterableListProps<Item> extends FlashListProps<Item> {
   filterLabel: string;
   filterText: string;

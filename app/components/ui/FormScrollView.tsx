@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { MAX_FORM_WIDTH, SPACING } from '@/design/tokens';
 
-/** A padded, centred column of form sections that stays usable while the keyboard is open. */
+/** A padded, centered column of form sections that stays usable while the keyboard is open. */
 export function FormScrollView({ children }: { children: ReactNode }): ReactNode {
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>

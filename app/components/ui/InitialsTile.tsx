@@ -4,14 +4,9 @@ import { createStyles } from '@/design/theme';
 import { RADIUS } from '@/design/tokens';
 import { AppText } from './AppText';
 
-/** The first letters of the first and the last of `words`, in a circle for a person. */
-export function InitialsTile({
-  words,
-  isRound,
-}: {
-  words: readonly string[];
-  isRound?: boolean;
-}): ReactNode {
+/** Shows the initials of the first and last of `words`. `isRound` is for a person. */
+export function InitialsTile(props: { words: readonly string[]; isRound?: boolean }): ReactNode {
+  const { words, isRound } = props;
   const styles = useStyles();
   const letters = words.flatMap((word) => /[\p{L}\p{N}]/u.exec(word)?.[0] ?? []);
   const initials = letters.length > 1 ? `${letters[0]}${letters.at(-1)}` : (letters[0] ?? '');

@@ -13,7 +13,7 @@ export interface IntegerSliderProps {
   onChange: (value: number) => void;
 }
 
-/** The system's slider in the theme's colours. It fills the rest of its row. */
+/** The system's slider in the theme's colors. It fills the rest of its row. */
 export function IntegerSlider({
   label,
   valueText,

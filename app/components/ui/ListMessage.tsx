@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { SPACING } from '@/design/tokens';
 import { AppText } from './AppText';
 
-/** A line of text in place of the rows of a short list. */
+/** The text that a list shows when it has no rows. */
 export function ListMessage({ text }: { text: string }): ReactNode {
   return (
     <AppText color="textSecondary" style={styles.message}>

@@ -14,7 +14,7 @@ export interface ListRowProps extends Omit<TouchableProps, 'children'> {
   title: string;
   subtitle?: string;
   titleColor?: ColorName;
-  /** Raise it where the end of a title matters, as in a file name. */
+  /** The title's maximum number of lines. Raise it where its end matters, as in a file name. */
   titleLineCount?: number;
   /** By default a title is semibold only above a subtitle. */
   isSemibold?: boolean;
@@ -30,6 +30,19 @@ export interface ListRowProps extends Omit<TouchableProps, 'children'> {
   hasSeparator?: boolean;
   /** Called by a long press and by a visible "…" button. */
   onShowActions?: (event: GestureResponderEvent) => void;
+}
+
+/** The "…" button that opens the action list of the row called `name`. */
+export function ActionsButton({ name, onPress }: TouchableProps & { name: string }): ReactNode {
+  return (
+    <IconButton
+      icon="ellipsis-horizontal"
+      size={20}
+      color="textSecondary"
+      label={t('common.actionsFor', { name })}
+      onPress={onPress}
+    />
+  );
 }
 
 /** A flat full-width row. Without `onPress` it is not a control. */
@@ -102,15 +115,7 @@ export function ListRow({
         <View style={contentStyle}>{content}</View>
       )}
       {accessory}
-      {onShowActions && (
-        <IconButton
-          icon="ellipsis-horizontal"
-          size={20}
-          color="textSecondary"
-          label={t('common.actionsFor', { name: title })}
-          onPress={onShowActions}
-        />
-      )}
+      {onShowActions && <ActionsButton name={title} onPress={onShowActions} />}
     </View>
   );
 }

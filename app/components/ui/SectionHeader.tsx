@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { createStyles } from '@/design/theme';
 import { SPACING } from '@/design/tokens';
-import { AppText } from './AppText';
+import { AppText, type AppTextProps } from './AppText';
 
 interface SectionHeaderProps {
   title: string;
@@ -28,6 +28,21 @@ export function SectionHeader({ title, detail, count }: SectionHeaderProps): Rea
       </View>
       {count !== undefined && <CountLabel count={count} />}
     </View>
+  );
+}
+
+/** An uppercase heading without the gray band of a SectionHeader. */
+export function CaptionHeading({ style, ...props }: AppTextProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <AppText
+      variant="caption"
+      isSemibold
+      color="textSecondary"
+      role="heading"
+      {...props}
+      style={[styles.captionHeading, style]}
+    />
   );
 }
 
@@ -58,4 +73,5 @@ const useStyles = createStyles(({ colors }) => ({
     columnGap: SPACING.sm,
   },
   text: { flexShrink: 1 },
+  captionHeading: { marginTop: SPACING.xl, marginBottom: SPACING.sm, textTransform: 'uppercase' },
 }));

@@ -10,7 +10,7 @@ interface SpinnerProps {
   color?: ColorName;
 }
 
-/** A labelled activity indicator. The native one ignores aria-label. */
+/** A labeled activity indicator. The native one ignores aria-label. */
 export function Spinner({ label, size = 'large', color = 'primary' }: SpinnerProps): ReactNode {
   const { colors } = useTheme();
   return (

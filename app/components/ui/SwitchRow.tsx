@@ -13,7 +13,7 @@ interface SwitchRowProps {
   disabled?: boolean;
 }
 
-/** A labelled switch for a form. The whole row is the control, so that its target is large. */
+/** A labeled switch for a form. The whole row is the control, so that its target is large. */
 export function SwitchRow({ label, hint, value, onChange, disabled }: SwitchRowProps): ReactNode {
   const styles = useStyles();
   return (

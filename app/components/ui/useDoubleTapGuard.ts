@@ -1,7 +1,7 @@
 import { useId } from 'react';
 import type { GestureResponderEvent } from 'react-native';
 
-/** From release to release: the platforms' 300 ms between two taps, plus the second touch. */
+/** Between two releases: the platforms' 300 ms double-tap timeout, plus 100 ms for the second touch. */
 export const DOUBLE_TAP_INTERVAL_MS = 400;
 /** Less than half a touch target, so that quick taps on two adjacent controls both count. */
 export const DOUBLE_TAP_DISTANCE = 20;
@@ -15,7 +15,7 @@ interface Tap {
   y: number;
 }
 
-// One for the whole app, because the two taps reach different controls.
+// Module state, because the two taps reach different controls.
 let previousTap: Tap | null = null;
 
 function isStraySecondTap(tap: Tap): boolean {
@@ -27,7 +27,7 @@ function isStraySecondTap(tap: Tap): boolean {
   );
 }
 
-/** As the guard of useDoubleTapGuard, for a touch that starts outside any guarded control. */
+/** Whether `event`, a touch outside any guarded control, is the second tap of a double tap on one. */
 export function isStraySecondTouch(event: GestureResponderEvent | undefined): boolean {
   const touch = event?.nativeEvent?.touches?.[0];
   if (!touch) return false;

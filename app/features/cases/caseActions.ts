@@ -26,7 +26,7 @@ export async function createCase(data: DataContext, name: string, caseNumber = '
   return newCase;
 }
 
-/** Without `caseNumber`, the stored one stays. */
+/** An undefined `caseNumber` leaves the stored number unchanged. */
 export function renameCase(
   data: DataContext,
   caseId: string,

@@ -18,7 +18,7 @@ export function formatCaseNumber({ caseNumber }: Case): string | undefined {
   return caseNumber === null ? undefined : t('caseList.numberLabel', { caseNumber });
 }
 
-/** `6 transcripts · 71 designations` */
+/** Returns text such as `6 transcripts · 71 designations`. */
 export function formatCaseSummary({ transcriptCount, designationCount }: ListedCase): string {
   if (transcriptCount === 0) return t('caseList.noTranscripts');
   const transcripts = t('common.transcriptCount', { count: transcriptCount });

@@ -11,6 +11,7 @@ import { loadPassageOpening } from '@/features/testimony/loadExcerpt';
 import type { Paragraph } from '@/features/testimony/quotations';
 import type { IssueShare } from './loadCaseOverview';
 
+/** Two cards fit side by side on a tablet. */
 const RECENT_READING_COUNT = 2;
 
 export interface ListedCase extends CaseSummary {

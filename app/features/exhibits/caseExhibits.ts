@@ -46,7 +46,7 @@ export function groupExhibits({ exhibits, transcripts }: CaseExhibits): ExhibitG
   ];
 }
 
-/** `Whole case`, or `Jordan Doe · Mar 3, 2026`. */
+/** Returns `Whole case` for a null `transcriptId`, or else a label such as `Jordan Doe · Mar 3, 2026`. */
 export function formatExhibitOwner(
   transcriptId: string | null,
   transcripts: readonly Transcript[],

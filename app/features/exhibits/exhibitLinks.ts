@@ -37,8 +37,10 @@ export function findNamedTranscripts<Item extends WitnessDetails>(
   transcripts: readonly Item[],
 ): Item[] {
   const words = splitWords(text);
-  const named = transcripts.filter((transcript) => words.includes(getSurnameKey(transcript) ?? ''));
-  return new Set(named.map(({ deponent }) => getWitnessKey(deponent))).size === 1 ? named : [];
+  const matches = transcripts.filter((transcript) =>
+    words.includes(getSurnameKey(transcript) ?? ''),
+  );
+  return new Set(matches.map(({ deponent }) => getWitnessKey(deponent))).size === 1 ? matches : [];
 }
 
 /** Whether the mention repeats the last word of the label's prefix, as `Acme's Exhibit 7` does. */
@@ -105,8 +107,8 @@ export function createLinkResolver(
     return splitWords(prefix).includes(surname ?? '');
   }
 
-  /** `Doe Exhibit 7` is the same exhibit in each of Doe's volumes. */
-  function isOwn(match: ExhibitMatch): boolean {
+  /** Whether `match` belongs to `transcript`, or is labeled like `Doe Exhibit 7` in another of Doe's. */
+  function isOwnedByTranscript(match: ExhibitMatch): boolean {
     const { transcriptId } = match;
     return (
       transcriptId === transcript.id ||
@@ -114,7 +116,7 @@ export function createLinkResolver(
     );
   }
 
-  /** Returns the matches that may open without a question if there is only one. */
+  /** Returns the `matches` that fit the mention's owner and party. A single one opens directly. */
   function selectLikelyMatches(mention: ExhibitMention, matches: ExhibitMatch[]): ExhibitMatch[] {
     const qualifier = splitWords(mention.precedingWord).at(-1) ?? '';
     if (otherSurnames.has(qualifier) || (mention.isQualified && qualifier !== surname)) {
@@ -124,10 +126,10 @@ export function createLinkResolver(
       (match) =>
         match.party &&
         match.party === mention.party &&
-        (match.transcriptId === null || isOwn(match)),
+        (match.transcriptId === null || isOwnedByTranscript(match)),
     );
     const eligibleMatches = partyMatches.length > 0 ? partyMatches : matches;
-    const ownMatches = eligibleMatches.filter(isOwn);
+    const ownMatches = eligibleMatches.filter(isOwnedByTranscript);
     if (ownMatches.length > 0) {
       return ownMatches.filter(
         (match) =>
@@ -157,7 +159,7 @@ export function getLinkedExhibits(link: ExhibitLink | null): ExhibitLabel[] {
   return link.kind === 'direct' ? [link.exhibit] : link.candidates;
 }
 
-/** `Gates Exhibit 337` belongs to Gates's first transcript, and opens from Gates's others too. */
+/** Returns the id of the first transcript of the witness whom the prefix of `label` names, or null. */
 export function suggestExhibitOwner(
   label: string,
   transcripts: readonly Transcript[],

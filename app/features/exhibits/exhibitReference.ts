@@ -64,7 +64,7 @@ const PARTY_REFERENCE_PATTERN = new RegExp(
   String.raw`\b(${PARTY_NAME})\s{1,160}(?:(?:no\.?|number|#)\s{0,160})?(${NUMERIC_NUMBER}|${LETTER_NUMBER})(?=${AFTER_PARTY_NUMBER})`,
   'gi',
 );
-// Capitalized and possessive, unlike `the people 12` or `Court 3`, or one of the usual adjectives.
+// A capitalized possessive, `Defense` or `Government`. It excludes `the people 12` and `Court 3`.
 const PARTY_WITHOUT_KEYWORD_PATTERN =
   /^(?=[A-Z])(?:.*['’][sS]?|D(?:efense|EFENSE)|G(?:overnment|OVERNMENT))$/;
 const LEADING_NUMBER_PATTERN = new RegExp(`^${NUMERIC_NUMBER}`, 'i');
@@ -81,6 +81,7 @@ const TRAILING_PARTY_PATTERN = new RegExp(
   'i',
 );
 const TRAILING_PROCEEDING_PATTERN = /\b(?:deposition|depo|dep|trial)\.?\s+$/i;
+/** Long enough for a line's indentation and an owner's name. It bounds the patterns' work. */
 const MAX_QUALIFIER_LENGTH = 200;
 
 function normalizeNumber(writtenNumber: string): string {

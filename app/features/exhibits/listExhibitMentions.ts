@@ -8,6 +8,7 @@ import {
 } from '@/data/repositories/transcriptTextRepository';
 import { findExhibitMentions, type ExhibitMention } from './findExhibitMentions';
 
+/** About 1,000 lines are scanned between two yield points. */
 const PAGES_PER_BATCH = 40;
 
 /** Lists the exhibit mentions of a whole transcript in reading order. */

@@ -8,7 +8,7 @@ const MAX_EXHIBIT_BYTES = MAX_EXHIBIT_MEGABYTES * 1024 * 1024;
 // PDF readers accept the header anywhere in the first 1,024 bytes.
 const HEADER_LENGTH = 1024;
 
-/** Call it before downloading. A null `size` is unknown and passes. */
+/** Throws if `size`, in bytes, exceeds the limit. A null `size` is unknown and passes. */
 export function assertExhibitSize(size: number | null): void {
   if (size === null || size <= MAX_EXHIBIT_BYTES) return;
   throw new UserFacingError(
@@ -32,7 +32,7 @@ export function isPdfHeader(header: string): boolean {
   return /%PDF-\d/.test(header);
 }
 
-/** Decides by content, whatever the file's name, and reads only the header. */
+/** Throws unless `file` is within the size limit and has a PDF header. Its name is ignored. */
 export async function validateExhibitFile(data: DataContext, file: PickedFile): Promise<void> {
   assertExhibitSize(await data.files.fileSystem.getSize(file.uri));
   const header = await readFileHeader(data, file);

@@ -65,10 +65,11 @@ function createWitnessNodes(transcript: Transcript): TranscriptNode[] {
   examinations.forEach(({ witnessId, range }, index) => {
     if (witnessId === null) return;
     const ranges = rangesByWitnessId.get(witnessId) ?? [];
-    const continued = examinations[index - 1]?.witnessId === witnessId ? ranges.pop() : undefined;
+    const previousRange =
+      examinations[index - 1]?.witnessId === witnessId ? ranges.pop() : undefined;
     rangesByWitnessId.set(witnessId, [
       ...ranges,
-      { start: (continued ?? range).start, end: range.end },
+      { start: (previousRange ?? range).start, end: range.end },
     ]);
   });
   return [...rangesByWitnessId].map(([witnessId, ranges]) =>

@@ -39,7 +39,7 @@ function assertUniqueName(folders: readonly Folder[], folder: Folder): void {
   );
 }
 
-/** A package with deeper folders would be refused. */
+/** Throws if `folder` would exceed MAX_FOLDER_DEPTH, above which an import refuses the package. */
 function assertDepth(folders: readonly Folder[], folder: Folder): void {
   const otherFolders = folders.filter(({ id }) => id !== folder.id);
   const countTooDeep = (items: readonly Folder[]): number => findMisplacedFolderIds(items).length;

@@ -20,7 +20,7 @@ export function findMisplacedFolderIds(
       path.add(id);
       id = parentIdById.get(id) ?? null;
     }
-    // A path that ends in itself is a cycle, which is cut at its last folder.
+    // An `id` without a depth is in `path`, which is then a cycle. Its last folder is reported.
     let depth = id === null ? 0 : (depthById.get(id) ?? MAX_FOLDER_DEPTH);
     for (const pathId of [...path].reverse()) {
       if (depth === MAX_FOLDER_DEPTH) misplacedIds.push(pathId);

@@ -20,7 +20,7 @@ export interface IssueTestimony {
   issueCode: IssueCodeWithUsage;
   /** In date order. */
   groups: TranscriptDesignations[];
-  /** Those whose testimony has the code. */
+  /** The witnesses whose testimony has a designation of `issueCode`. */
   witnesses: (WitnessName & { designationCount: number })[];
 }
 

@@ -18,7 +18,7 @@ import type { ScreenProps } from '@/navigation/routes';
 import { CaseHomeHeader } from './components/CaseHomeHeader';
 import { CaseSidebar } from './components/CaseSidebar';
 import { CaseTree } from './components/CaseTree';
-import { useNewFolderPrompt } from './hooks/useNewFolderPrompt';
+import { useNewFolderPrompt } from './hooks/useFolderActions';
 import { SECTIONS, type SectionName } from './sections';
 
 /** Warns that confidentiality legends can be missing. It names the first affected transcript. */

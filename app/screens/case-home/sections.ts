@@ -1,4 +1,5 @@
 import type { IconName } from '@/components/ui/Icon';
+import type { IssueCodeWithUsage } from '@/data/repositories/issueCodeRepository';
 import type { CaseOverview } from '@/features/cases/loadCaseOverview';
 import { t } from '@/i18n';
 import type { RouteParams } from '@/navigation/routes';
@@ -61,4 +62,15 @@ export function listSections(overview: CaseOverview): Section[] {
     const { icon, getCount }: SectionDefinition = SECTIONS[name];
     return { name, label: t(`caseHome.sections.${name}`), icon, count: getCount?.(overview) };
   });
+}
+
+/** About as many as a tablet's sidebar has height for. The Issue Codes list has the rest. */
+const MAX_TOP_ISSUE_COUNT = 12;
+
+export function listTopIssues({ issueCodes }: CaseOverview): IssueCodeWithUsage[] {
+  return issueCodes.filter(({ usageCount }) => usageCount > 0).slice(0, MAX_TOP_ISSUE_COUNT);
+}
+
+export function formatIssueLabel({ name, usageCount }: IssueCodeWithUsage): string {
+  return `${name}, ${t('common.designationCount', { count: usageCount })}`;
 }

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 import { useCaseDialogs } from '@/components/cases/useCaseDialogs';
 import { usePickPackage } from '@/components/storage/usePickPackage';
-import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FooterBar, FooterButton } from '@/components/ui/FooterBar';
@@ -10,6 +9,7 @@ import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
+import { CaptionHeading } from '@/components/ui/SectionHeader';
 import { useTextSizeClass } from '@/components/ui/useTextSizeClass';
 import { createStyles } from '@/design/theme';
 import { SPACING } from '@/design/tokens';
@@ -24,22 +24,11 @@ import { ReadingCard } from './components/ReadingCard';
 function ListHeader({ readings }: { readings: readonly RecentReading[] }): ReactNode {
   const styles = useStyles();
   const { isCompact } = useTextSizeClass();
-  const renderHeading = (title: string): ReactNode => (
-    <AppText
-      variant="caption"
-      isSemibold
-      color="textSecondary"
-      role="heading"
-      style={styles.heading}
-    >
-      {title}
-    </AppText>
-  );
   return (
     <View style={styles.header}>
       {readings.length > 0 && (
         <>
-          {renderHeading(t('caseList.continueReading'))}
+          <CaptionHeading>{t('caseList.continueReading')}</CaptionHeading>
           <View style={styles.cards}>
             {(isCompact ? readings.slice(0, 1) : readings).map((reading) => (
               <ReadingCard key={reading.transcript.id} reading={reading} />
@@ -47,7 +36,7 @@ function ListHeader({ readings }: { readings: readonly RecentReading[] }): React
           </View>
         </>
       )}
-      {renderHeading(t('caseList.allCases'))}
+      <CaptionHeading>{t('caseList.allCases')}</CaptionHeading>
     </View>
   );
 }
@@ -122,6 +111,5 @@ const useStyles = createStyles(({ colors }) => ({
   headerButtons: { flexDirection: 'row', gap: SPACING.md, marginRight: SPACING.xs },
   list: { width: '100%', maxWidth: 912, alignSelf: 'center' },
   header: { paddingHorizontal: SPACING.lg, borderBottomWidth: 1, borderBottomColor: colors.border },
-  heading: { marginTop: SPACING.xl, marginBottom: SPACING.sm, textTransform: 'uppercase' },
   cards: { flexDirection: 'row', gap: SPACING.lg },
 }));

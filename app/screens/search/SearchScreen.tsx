@@ -64,12 +64,12 @@ function CaseSearch(props: SearchContent & { params: RouteParams['Search'] }): R
   const initialQuery = params.query ?? (params.scope ? '' : history.query);
   const request = typedRequest ?? { query: initialQuery, isWholeWord, role: null };
   const chosenScope = selectedScope ?? history.scope;
-  // A kept scope can name a witness, transcript or examination that has been deleted since.
+  // A stored scope can name a witness, transcript or examination that has been deleted since.
   const scope = transcripts.some((item) => isInScope(item, chosenScope)) ? chosenScope : CASE_SCOPE;
   const task = useCaseSearch(caseId, transcripts, scope, request);
   const inputs = { request, scope, onRequestChange: setRequest, onScopeChange: setScope };
 
-  // The history is a convenience, so a failure to store it is not worth an interruption.
+  // A failed write is ignored, since it loses only the search history.
   const saveSearch = (): void =>
     void rememberSearch(data, caseId, request.query, scope).catch(() => undefined);
   const saveLatestSearch = useEffectEvent(saveSearch);
@@ -116,7 +116,7 @@ function CaseSearch(props: SearchContent & { params: RouteParams['Search'] }): R
         {...inputs}
         transcripts={transcripts}
         autoFocus={params.query === undefined}
-        isQueryKept={typedRequest === null}
+        isInitialQuery={typedRequest === null}
         onSubmit={() => submitQuery()}
       />
       {renderOutcome()}

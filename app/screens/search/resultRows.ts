@@ -81,7 +81,7 @@ export function buildResultRows(
     }));
   });
 
-  // These two load apart from the hits, so they can name a transcript that the hits do not know yet.
+  // `notes` and `uncitedPages` reload on their own, and can have an id that `transcripts` lacks.
   const getCapDetail = (isCapped?: boolean): string | undefined =>
     isCapped ? t('search.groups.capped') : undefined;
   const noteLabels = { title: t('search.groups.notes'), detail: getCapDetail(notes?.isCapped) };

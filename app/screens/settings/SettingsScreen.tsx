@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { useAuthorNamePrompt } from '@/components/authors/useAuthorNamePrompt';
+import { TestimonyExcerpt } from '@/components/testimony/TestimonyExcerpt';
 import { AppText } from '@/components/ui/AppText';
 import { ButtonGroup } from '@/components/ui/ButtonGroup';
 import { Card } from '@/components/ui/Card';
@@ -9,6 +11,8 @@ import { Header } from '@/components/ui/Header';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
+import { createStyles } from '@/design/theme';
+import { SPACING } from '@/design/tokens';
 import {
   FONT_SIZE_RANGE,
   HANDS_FREE_SPEED_RANGE,
@@ -20,7 +24,6 @@ import { useToast } from '@/hooks/useToast';
 import { t } from '@/i18n';
 import { AccountList } from './components/AccountList';
 import { SliderRow } from './components/SliderRow';
-import { TextSizePreview } from './components/TextSizePreview';
 
 const THEME_OPTIONS = (['system', 'light', 'dark'] as const).map((value) => ({
   value,
@@ -31,6 +34,20 @@ const REPORT_FORMAT_OPTIONS = (['pdf', 'txt', 'xlsx'] as const).map((value) => (
   value,
   label: t(`settings.reportFormat.${value}`),
 }));
+
+/** Two lines of testimony in the font that the Reader uses at this width. */
+function TextSizePreview({ fontSize }: { fontSize: number }): ReactNode {
+  const styles = useStyles();
+  const lines = [
+    { page: 1, line: 1, text: t('settings.reading.preview.question') },
+    { page: 1, line: 2, text: t('settings.reading.preview.answer') },
+  ];
+  return (
+    <View aria-hidden style={styles.preview}>
+      <TestimonyExcerpt lines={lines} fontSize={fontSize} />
+    </View>
+  );
+}
 
 export function SettingsScreen(): ReactNode {
   const { appVersion } = useServices();
@@ -111,3 +128,14 @@ export function SettingsScreen(): ReactNode {
     </Screen>
   );
 }
+
+const useStyles = createStyles(({ colors }) => ({
+  preview: {
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+    borderTopWidth: 1,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+}));

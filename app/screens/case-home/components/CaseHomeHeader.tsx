@@ -60,11 +60,6 @@ export function CaseHomeHeader({
     await getLastMergeUndo(data, caseId)?.();
     showToast(t('merging.undone'));
   }
-  const undoAction = {
-    label: t('merging.undo'),
-    icon: 'arrow-undo-outline',
-    run: undoLastMerge,
-  } as const;
   const showCaseActions = (event: GestureResponderEvent): Promise<void> =>
     showActions({
       title: name,
@@ -86,7 +81,11 @@ export function CaseHomeHeader({
           icon: 'pencil-outline',
           run: () => promptToRenameCase(overview.case),
         },
-        ...(getLastMergeUndo(data, caseId) ? [undoAction] : []),
+        Boolean(getLastMergeUndo(data, caseId)) && {
+          label: t('merging.undo'),
+          icon: 'arrow-undo-outline',
+          run: undoLastMerge,
+        },
         {
           label: t('caseList.settings'),
           icon: 'settings-outline',

@@ -10,8 +10,13 @@ import { createStyles } from '@/design/theme';
 import { RADIUS, SPACING } from '@/design/tokens';
 import type { CaseOverview } from '@/features/cases/loadCaseOverview';
 import { useAppNavigation } from '@/navigation/routes';
-import { listSections, type Section, type SectionName } from '@/screens/case-home/sections';
-import { formatIssueLabel, listTopIssues } from '@/screens/case-home/topIssues';
+import {
+  formatIssueLabel,
+  listSections,
+  listTopIssues,
+  type Section,
+  type SectionName,
+} from '@/screens/case-home/sections';
 
 /** Four shortcuts fit in a row of a 360-point phone. With large text, fewer do. */
 const SHORTCUT_WIDTH = 76;

@@ -3,7 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { ColorDot } from '@/components/ui/ColorDot';
 import { Icon } from '@/components/ui/Icon';
-import { CountLabel } from '@/components/ui/SectionHeader';
+import { CaptionHeading, CountLabel } from '@/components/ui/SectionHeader';
 import { Touchable } from '@/components/ui/Touchable';
 import type { IssueCodeWithUsage } from '@/data/repositories/issueCodeRepository';
 import { createStyles } from '@/design/theme';
@@ -11,8 +11,12 @@ import { RADIUS, SPACING, TOUCH_TARGET } from '@/design/tokens';
 import type { CaseOverview } from '@/features/cases/loadCaseOverview';
 import { t } from '@/i18n';
 import { useAppNavigation } from '@/navigation/routes';
-import { formatIssueLabel, listTopIssues } from '@/screens/case-home/topIssues';
-import { listSections, type SectionName } from '@/screens/case-home/sections';
+import {
+  formatIssueLabel,
+  listSections,
+  listTopIssues,
+  type SectionName,
+} from '@/screens/case-home/sections';
 
 interface CaseSidebarProps {
   overview: CaseOverview;
@@ -51,15 +55,7 @@ export function CaseSidebar({
           );
         })}
         {topIssues.length > 0 && (
-          <AppText
-            variant="caption"
-            isSemibold
-            color="textSecondary"
-            role="heading"
-            style={styles.heading}
-          >
-            {t('caseHome.byIssue')}
-          </AppText>
+          <CaptionHeading style={styles.heading}>{t('caseHome.byIssue')}</CaptionHeading>
         )}
         {topIssues.map((issueCode) => (
           <IssueBar key={issueCode.id} issueCode={issueCode} highestCount={highestCount} />
@@ -69,13 +65,8 @@ export function CaseSidebar({
   );
 }
 
-function IssueBar({
-  issueCode,
-  highestCount,
-}: {
-  issueCode: IssueCodeWithUsage;
-  highestCount: number;
-}): ReactNode {
+function IssueBar(props: { issueCode: IssueCodeWithUsage; highestCount: number }): ReactNode {
+  const { issueCode, highestCount } = props;
   const styles = useStyles();
   const navigation = useAppNavigation();
   const { id, name, color, usageCount } = issueCode;
@@ -117,12 +108,7 @@ const useStyles = createStyles(({ colors }) => ({
   },
   selectedEntry: { backgroundColor: colors.primaryTint },
   label: { flex: 1 },
-  heading: {
-    marginTop: SPACING.xl,
-    marginBottom: SPACING.xs,
-    paddingHorizontal: 10,
-    textTransform: 'uppercase',
-  },
+  heading: { marginBottom: SPACING.xs, paddingHorizontal: 10 },
   issue: {
     minHeight: 46,
     justifyContent: 'center',

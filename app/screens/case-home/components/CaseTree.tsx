@@ -3,14 +3,21 @@ import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { Icon } from '@/components/ui/Icon';
 import { ListMessage } from '@/components/ui/ListMessage';
+import { ListRow } from '@/components/ui/ListRow';
 import { ListToolbar } from '@/components/ui/ListToolbar';
 import { SearchField } from '@/components/ui/SearchField';
 import { useTextSizeClass } from '@/components/ui/useTextSizeClass';
+import { formatLinePosition } from '@/data/ranges/lineRange';
 import { listPlayableTranscriptIds } from '@/data/repositories/recordingRepository';
 import { createStyles } from '@/design/theme';
-import { SPACING } from '@/design/tokens';
-import { getShareKey, type CaseOverview } from '@/features/cases/loadCaseOverview';
+import { RADIUS, SPACING } from '@/design/tokens';
+import {
+  getShareKey,
+  type CaseOverview,
+  type ReadingProgress,
+} from '@/features/cases/loadCaseOverview';
 import {
   buildCaseTree,
   filterCaseTree,
@@ -20,19 +27,32 @@ import {
 import { useQuery, useQueryValue } from '@/hooks/useQuery';
 import { t } from '@/i18n';
 import { useAppNavigation } from '@/navigation/routes';
-import { getIndent } from '@/screens/case-home/getIndent';
 import { useFolderActions } from '@/screens/case-home/hooks/useFolderActions';
 import { useTranscriptActions } from '@/screens/case-home/hooks/useTranscriptActions';
 import { useWitnessActions } from '@/screens/case-home/hooks/useWitnessActions';
 import type { SectionName } from '@/screens/case-home/sections';
 import { CaseShortcuts } from './CaseShortcuts';
-import { ContinueReadingCard } from './ContinueReadingCard';
-import { GroupRow, WitnessRow } from './GroupRow';
+import { getIndent, GroupRow, WitnessRow } from './GroupRow';
 import { TranscriptRow } from './TranscriptRow';
 import { WitnessQuestions } from './WitnessQuestions';
 
-/** Fewer transcripts fit on about two screens of a phone. */
+/** Fewer transcripts than this fit on about two screens of a phone, and need no filter field. */
 const MIN_FILTERED_TRANSCRIPT_COUNT = 12;
+
+function ContinueReadingCard({ transcript, position, excerpt }: ReadingProgress): ReactNode {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  return (
+    <ListRow
+      title={t('caseHome.continueReading', { deponent: transcript.deponent })}
+      subtitle={[formatLinePosition(position), excerpt].filter(Boolean).join(' · ')}
+      leading={<Icon name="book-outline" size={26} color="primary" />}
+      trailing={<Icon name="chevron-forward" size={18} color="textSecondary" />}
+      onPress={() => navigation.navigate('Reader', { transcriptId: transcript.id })}
+      style={styles.readingCard}
+    />
+  );
+}
 
 interface CaseTreeProps {
   overview: CaseOverview;
@@ -62,7 +82,8 @@ export function CaseTree({
   const playableIds = useQueryValue(useQuery(listPlayableTranscriptIds, overview.case.id));
   const [filterText, setFilterText] = useState('');
   const isFiltering = filterText.trim() !== '';
-  // A group that was collapsed earlier must not hide a match, so each filter has its own toggles.
+  // A group that was collapsed earlier must not hide a match, so `expansionByKey` has
+  // separate keys for each `filterText`.
   const keyPrefix = isFiltering ? `${filterText}/` : '';
 
   const { transcripts, folders, readingProgress } = overview;
@@ -184,4 +205,11 @@ const useStyles = createStyles(({ colors }) => ({
     borderBottomColor: colors.border,
   },
   emptyState: { marginTop: SPACING.xl },
+  readingCard: {
+    marginHorizontal: SPACING.lg,
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: RADIUS.overlay,
+  },
 }));

@@ -1,10 +1,10 @@
 import { xor } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
+import { Sheet } from '@/components/overlays/Sheet';
+import { useGuardedDismiss } from '@/components/overlays/useGuardedDismiss';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { FooterBar, FooterButton } from '@/components/ui/FooterBar';
 import { ListMessage } from '@/components/ui/ListMessage';
-import { Sheet } from '@/components/overlays/Sheet';
-import { useGuardedDismiss } from '@/components/overlays/useGuardedDismiss';
 import { QueryView } from '@/components/ui/QueryView';
 import type { Transcript } from '@/data/core/entities';
 import { listFolders } from '@/data/repositories/folderRepository';
@@ -17,8 +17,8 @@ import { useAction } from '@/hooks/useAction';
 import { useQuery } from '@/hooks/useQuery';
 import { useSubmit } from '@/hooks/useSubmit';
 import { t } from '@/i18n';
-import { getIndent } from '@/screens/case-home/getIndent';
-import { useNewFolderPrompt } from '@/screens/case-home/hooks/useNewFolderPrompt';
+import { useNewFolderPrompt } from '@/screens/case-home/hooks/useFolderActions';
+import { getIndent } from './GroupRow';
 
 interface FolderMembershipSheetProps {
   transcript: Transcript;

@@ -11,6 +11,13 @@ import { getCitedName } from '@/features/citations/getCitedName';
 import type { GroupNode } from '@/features/folders/caseTree';
 import { t } from '@/i18n';
 
+/** Deeper levels are not indented further, so that their names keep some width. */
+const MAX_INDENT_DEPTH = 6;
+
+export function getIndent(depth: number, levelWidth: number): number {
+  return Math.min(depth, MAX_INDENT_DEPTH) * levelWidth;
+}
+
 interface GroupRowProps extends Pick<ListRowProps, 'onShowActions'> {
   group: GroupNode;
   isExpanded: boolean;
@@ -23,7 +30,7 @@ function formatGroupLabel({ title, transcriptIds }: GroupNode): string {
   return `${title}, ${t('common.transcriptCount', { count: transcriptIds.size })}`;
 }
 
-/** Heads a witness's dates. It shows their count only while they are hidden. */
+/** The heading of a witness's transcripts. It shows their count unless `isExpanded`. */
 export function WitnessRow({
   group,
   isExpanded,

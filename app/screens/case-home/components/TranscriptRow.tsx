@@ -5,7 +5,7 @@ import { View, type GestureResponderEvent } from 'react-native';
 import { IssueShareBar } from '@/components/cases/IssueShareBar';
 import { LegendBadge, useTestimonyStatus } from '@/components/testimony/TestimonyNotices';
 import { AppText } from '@/components/ui/AppText';
-import { IconButton } from '@/components/ui/IconButton';
+import { ActionsButton } from '@/components/ui/ListRow';
 import { preventLineBreaks } from '@/components/ui/preventLineBreaks';
 import { Touchable } from '@/components/ui/Touchable';
 import { useTextSizeClass } from '@/components/ui/useTextSizeClass';
@@ -33,7 +33,7 @@ interface TranscriptRowProps {
   onShowActions: (event: GestureResponderEvent) => void;
 }
 
-/** Under a witness the row leads with its date, and elsewhere with the transcript's title. */
+/** `title` is the date for a node with a `witnessId`, and otherwise the transcript's title. */
 function describeNode({ transcript, witnessId, ranges }: TranscriptNode): {
   title: string;
   details: string[];
@@ -54,13 +54,8 @@ function describeNode({ transcript, witnessId, ranges }: TranscriptNode): {
   };
 }
 
-function Badges({
-  transcript,
-  hasVideo,
-}: {
-  transcript: Transcript;
-  hasVideo: boolean;
-}): ReactNode {
+function Badges(props: { transcript: Transcript; hasVideo: boolean }): ReactNode {
+  const { transcript, hasVideo } = props;
   const styles = useStyles();
   const status = useTestimonyStatus(transcript.id);
   const erratumCount = status?.errata.length ?? 0;
@@ -148,13 +143,7 @@ export function TranscriptRow({
         </View>
         {!isCompact && designationSummary}
       </Touchable>
-      <IconButton
-        icon="ellipsis-horizontal"
-        size={20}
-        color="textSecondary"
-        label={t('common.actionsFor', { name: ranges ? `${name}, ${details.at(-1)}` : name })}
-        onPress={onShowActions}
-      />
+      <ActionsButton name={ranges ? `${name}, ${details.at(-1)}` : name} onPress={onShowActions} />
     </View>
   );
 }

@@ -56,12 +56,12 @@ export function WitnessQuestions({ overview }: { overview: CaseOverview }): Reac
     listUnnamedExaminations(transcript).map((examination) => ({ transcript, examination })),
   );
   const [pair] = pairs;
-  const [unnamed] = unnamedParts;
+  const [unnamedPart] = unnamedParts;
 
-  const keepApart = useAction(async (first: Witness, second: Witness) => {
+  const markAsDistinct = useAction(async (first: Witness, second: Witness) => {
     showToast(t('witnesses.keptApart'), { undo: await keepWitnessesApart(data, first, second) });
   });
-  const nameWitness = useAction((transcript: Transcript, examination: Examination) =>
+  const showExaminationForm = useAction((transcript: Transcript, examination: Examination) =>
     openOverlay((close) => (
       <ExaminationSheet transcript={transcript} examination={examination} onClose={close} />
     )),
@@ -85,7 +85,7 @@ export function WitnessQuestions({ overview }: { overview: CaseOverview }): Reac
           <Button
             label={t('witnesses.keepApart')}
             variant="plain"
-            onPress={() => keepApart(...pair)}
+            onPress={() => markAsDistinct(...pair)}
           />
           <Button
             label={t('witnesses.combine.confirm')}
@@ -94,19 +94,19 @@ export function WitnessQuestions({ overview }: { overview: CaseOverview }): Reac
           />
         </Banner>
       )}
-      {unnamed && (
+      {unnamedPart && (
         <Banner
           icon="help-circle-outline"
           questionCount={unnamedParts.length}
           message={t('witnesses.unnamedQuestion', {
-            citation: formatCitation(unnamed.examination.range),
-            transcript: unnamed.transcript.deponent,
+            citation: formatCitation(unnamedPart.examination.range),
+            transcript: unnamedPart.transcript.deponent,
           })}
         >
           <Button
             label={t('witnesses.nameWitness')}
             variant="plain"
-            onPress={() => nameWitness(unnamed.transcript, unnamed.examination)}
+            onPress={() => showExaminationForm(unnamedPart.transcript, unnamedPart.examination)}
           />
         </Banner>
       )}

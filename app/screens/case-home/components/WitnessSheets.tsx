@@ -1,10 +1,11 @@
+import { xor } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FormSheet } from '@/components/overlays/FormSheet';
 import { Sheet } from '@/components/overlays/Sheet';
 import { AppText } from '@/components/ui/AppText';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
-import { FilterableList } from '@/components/ui/FilterableList';
+import { FilterableList, MAX_UNFILTERED_ROW_COUNT } from '@/components/ui/FilterableList';
 import { ListRow } from '@/components/ui/ListRow';
 import { TextField } from '@/components/ui/TextField';
 import type { Transcript, Witness } from '@/data/core/entities';
@@ -19,7 +20,6 @@ import { useToast } from '@/hooks/useToast';
 import { t } from '@/i18n';
 
 const NAME_INPUT_PROPS = { autoCapitalize: 'words', autoCorrect: false } as const;
-const MIN_FILTERED_WITNESS_COUNT = 9;
 
 interface WitnessSheetProps {
   witness: Witness;
@@ -88,7 +88,7 @@ export function WitnessChoiceSheet({
         filterLabel={t('witnesses.combine.filter')}
         filterText={filterText}
         onFilterTextChange={setFilterText}
-        isLong={otherWitnesses.length >= MIN_FILTERED_WITNESS_COUNT}
+        isLong={otherWitnesses.length > MAX_UNFILTERED_ROW_COUNT}
         noMatchesText={t('witnesses.combine.noMatches')}
         data={otherWitnesses.filter(({ name }) =>
           getWitnessKey(name).includes(getWitnessKey(filterText)),
@@ -142,19 +142,14 @@ export function SeparateWitnessSheet({
       <View style={styles.rows}>
         {transcripts.map((transcript) => {
           const { id, witnessId, deponent } = transcript;
-          const isChecked = checkedIds.includes(id);
           const source = t('witnesses.separate.filedAs', { name: getOriginalName(transcript) });
           return (
             <ChoiceRow
               key={id}
               title={formatDateAndVolume(transcript)}
               subtitle={witnessId === null ? `${deponent} · ${source}` : source}
-              isChecked={isChecked}
-              onPress={() =>
-                setCheckedIds(
-                  isChecked ? checkedIds.filter((other) => other !== id) : [...checkedIds, id],
-                )
-              }
+              isChecked={checkedIds.includes(id)}
+              onPress={() => setCheckedIds(xor(checkedIds, [id]))}
             />
           );
         })}

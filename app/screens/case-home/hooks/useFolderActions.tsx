@@ -1,8 +1,13 @@
-import type { GestureResponderEvent } from 'react-native';
-import { getAnchor } from '@/components/overlays/Sheet';
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { getAnchor, Sheet } from '@/components/overlays/Sheet';
 import { useDialogs } from '@/components/overlays/useDialogs';
+import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import type { Folder } from '@/data/core/entities';
+import { SPACING } from '@/design/tokens';
+import { flattenFolders } from '@/features/folders/flattenFolders';
 import {
+  createFolder,
   deleteFolder,
   moveFolder,
   renameFolder,
@@ -12,8 +17,23 @@ import { useData } from '@/hooks/appContext';
 import { useOverlay } from '@/hooks/useOverlay';
 import { useToast } from '@/hooks/useToast';
 import { t } from '@/i18n';
-import { MoveFolderSheet } from '@/screens/case-home/components/MoveFolderSheet';
-import { useNewFolderPrompt } from './useNewFolderPrompt';
+import { getIndent } from '@/screens/case-home/components/GroupRow';
+
+export function useNewFolderPrompt(): (
+  caseId: string,
+  parentId: string | null,
+) => Promise<Folder | undefined> {
+  const data = useData();
+  const { promptForText } = useDialogs();
+  return (caseId, parentId) =>
+    promptForText({
+      title: t('folders.newFolder'),
+      label: t('folders.folderName'),
+      confirmLabel: t('common.create'),
+      inputProps: { placeholder: t('folders.nameExample') },
+      onSubmit: (name) => createFolder(data, { caseId, parentId, name }),
+    });
+}
 
 /** Returns the function that shows a folder's action list. */
 export function useFolderActions(
@@ -101,3 +121,35 @@ export function useFolderActions(
     });
   };
 }
+
+interface MoveFolderSheetProps {
+  folder: Folder;
+  folders: readonly Folder[];
+  /** Receives the new parent's id, null for the top level, or nothing on Cancel. */
+  onClose: (parentId?: string | null) => void;
+}
+
+function MoveFolderSheet({ folder, folders, onClose }: MoveFolderSheetProps): ReactNode {
+  // Without the folder itself, its subfolders are not reached either.
+  const otherFolders = flattenFolders(folders.filter(({ id }) => id !== folder.id));
+  const targets = [{ id: null, name: t('folders.topLevel'), depth: -1 }, ...otherFolders];
+  return (
+    <Sheet title={t('folders.moveTitle', { name: folder.name })} width={400} onDismiss={onClose}>
+      <View style={styles.list}>
+        {targets.map(({ id, name, depth }) => (
+          <ChoiceRow
+            key={id}
+            kind="radio"
+            title={name}
+            indent={getIndent(depth + 1, SPACING.xl)}
+            isChecked={id === folder.parentId}
+            hasSeparator={false}
+            onPress={() => onClose(id)}
+          />
+        ))}
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ list: { paddingBottom: SPACING.sm } });

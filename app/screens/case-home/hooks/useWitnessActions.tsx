@@ -37,12 +37,12 @@ export function useWitnessActions({ witnesses, transcripts }: CaseOverview): Wit
     return showActions({
       title: t('witnesses.combine.nameTitle'),
       anchor,
-      actions: pairs.map(([kept, removed]) => ({
-        label: kept.name,
+      actions: pairs.map(([targetWitness, sourceWitness]) => ({
+        label: targetWitness.name,
         icon: 'person-outline',
         run: async () => {
-          const undo = await combineWitnesses(data, kept, removed);
-          showToast(t('witnesses.combine.done', { name: kept.name }), { undo });
+          const undo = await combineWitnesses(data, targetWitness, sourceWitness);
+          showToast(t('witnesses.combine.done', { name: targetWitness.name }), { undo });
         },
       })),
     });
@@ -59,10 +59,10 @@ export function useWitnessActions({ witnesses, transcripts }: CaseOverview): Wit
   function showWitnessActions(witness: Witness, event: GestureResponderEvent): Promise<void> {
     const { caseId } = witness;
     const scope = { kind: 'witness', witnessId: witness.id } as const;
-    const ownTranscripts = transcripts.filter((transcript) => isInScope(transcript, scope));
+    const witnessTranscripts = transcripts.filter((transcript) => isInScope(transcript, scope));
     return showActions({
       title: witness.name,
-      subtitle: t('common.transcriptCount', { count: ownTranscripts.length }),
+      subtitle: t('common.transcriptCount', { count: witnessTranscripts.length }),
       anchor: getAnchor(event),
       actions: [
         {
@@ -86,14 +86,14 @@ export function useWitnessActions({ witnesses, transcripts }: CaseOverview): Wit
           icon: 'git-merge-outline',
           run: () => chooseAndCombine(witness),
         },
-        ownTranscripts.length > 1 && {
+        witnessTranscripts.length > 1 && {
           label: t('witnesses.separate.action'),
           icon: 'git-branch-outline',
           run: () =>
             openOverlay((close) => (
               <SeparateWitnessSheet
                 witness={witness}
-                transcripts={ownTranscripts}
+                transcripts={witnessTranscripts}
                 onClose={close}
               />
             )),

@@ -48,19 +48,19 @@ interface HitRowProps {
 }
 
 /**
- * A passage is shown without its neighbors' lines. Matches that are far apart are shown with one
- * line on each side, and the line numbers tell of the gap.
+ * Drops the lines outside `passageRange`, if there is one. Above MAX_UNABRIDGED_LINE_COUNT, it also
+ * drops each line of the hit that has no match and is not adjacent to a line with one.
  */
 function selectShownLines(lines: ContextLine[], passageRange: LineRange | null): ContextLine[] {
-  const ownLines = passageRange
+  const selectedLines = passageRange
     ? lines
         .filter((line) => containsPosition(passageRange, line))
         .map((line) => ({ ...line, isInHit: true }))
     : lines;
-  if (ownLines.length <= MAX_UNABRIDGED_LINE_COUNT) return ownLines;
-  return ownLines.filter(
+  if (selectedLines.length <= MAX_UNABRIDGED_LINE_COUNT) return selectedLines;
+  return selectedLines.filter(
     ({ isInHit }, index) =>
-      !isInHit || [-1, 0, 1].some((step) => ownLines[index + step]?.matches.length),
+      !isInHit || [-1, 0, 1].some((step) => selectedLines[index + step]?.matches.length),
   );
 }
 
@@ -117,7 +117,7 @@ export const HitRow = memo(function HitRow(props: HitRowProps): ReactNode {
 
   const data = useData();
   const addToOutline = useAddToOutline();
-  // A hit can be a single line, but a fact needs the whole question and answer.
+  // A hit can be a single line, but an outline item cites the whole question and answer.
   const citeInOutline = useAction(async () => {
     Keyboard.dismiss();
     const [range = citedRange] = await expandToQuestionAndAnswer(data.database, transcript.id, [

@@ -51,7 +51,7 @@ function ScopeSheet({ onClose, ...props }: ScopeChipProps & { onClose: () => voi
   );
 }
 
-/** Names the scope where its controls have no room, and opens them in a sheet. */
+/** Shows `scope` at compact width, and opens its controls in a sheet. */
 export function ScopeChip(props: ScopeChipProps): ReactNode {
   const openOverlay = useOverlay();
   const label = formatScope(props.transcripts, props.scope);

@@ -34,36 +34,36 @@ export interface SearchInputs {
 interface SearchControlsProps extends SearchInputs {
   transcripts: readonly Transcript[];
   autoFocus: boolean;
-  /** True until the user edits the last search's query, which typing then replaces. */
-  isQueryKept: boolean;
+  /** True until the user edits the query. Focus then selects it, so that typing replaces it. */
+  isInitialQuery: boolean;
   onSubmit: () => void;
 }
 
-/** Says how a query with operators was read, and switches to its literal text and back. */
-function QueryReading({ request, onRequestChange }: SearchInputs): ReactNode {
+/** Describes how a query with operators was parsed, with a button that toggles `request.mode`. */
+function QueryInterpretation({ request, onRequestChange }: SearchInputs): ReactNode {
   const styles = useStyles();
   const isLiteral = request.mode === 'literal';
   const operatorRequest = { ...request, mode: undefined };
   const [error, query] = attempt(() => parseQuery(operatorRequest));
   if (!error && !(query && hasOperators(operatorRequest, query))) return null;
 
-  const reading = query
+  const description = query
     ? t('search.reading.label', { text: describeQuery(query) })
     : t('search.reading.invalid');
   return (
-    <View style={[styles.band, styles.reading]}>
+    <View style={[styles.band, styles.interpretation]}>
       <AppText
         variant="secondary"
         color="textSecondary"
         numberOfLines={3}
-        style={styles.readingText}
+        style={styles.interpretationText}
       >
-        {isLiteral ? t('search.reading.literal') : reading}
+        {isLiteral ? t('search.reading.literal') : description}
       </AppText>
       <Touchable
         feedback="fade"
         onPress={() => onRequestChange({ ...request, mode: isLiteral ? undefined : 'literal' })}
-        style={styles.readingButton}
+        style={styles.modeButton}
       >
         <AppText variant="secondary" color="primary" isSemibold>
           {t(isLiteral ? 'search.reading.useOperators' : 'search.reading.useLiteral')}
@@ -139,7 +139,7 @@ export function SearchControls(props: SearchControlsProps): ReactNode {
             value={request.query}
             onChangeText={changeQuery}
             onSubmitEditing={props.onSubmit}
-            selectTextOnFocus={props.isQueryKept}
+            selectTextOnFocus={props.isInitialQuery}
             autoFocus={autoFocus}
             containerStyle={styles.field}
           />
@@ -148,7 +148,7 @@ export function SearchControls(props: SearchControlsProps): ReactNode {
         </View>
       </Header>
       {isCompact && (
-        <View style={[styles.band, styles.compactBand, styles.gutters]}>
+        <View style={[styles.band, styles.compactBand, styles.horizontalPadding]}>
           <ScopeChip {...scopeProps} />
           {wholeWordChip}
           <Chip
@@ -161,12 +161,12 @@ export function SearchControls(props: SearchControlsProps): ReactNode {
         </View>
       )}
       {!isCompact && (!isWide || targetPicker) && (
-        <View style={[styles.band, styles.regularBand, styles.gutters]}>
+        <View style={[styles.band, styles.regularBand, styles.horizontalPadding]}>
           {!isWide && filters}
           {targetPicker}
         </View>
       )}
-      <QueryReading {...props} />
+      <QueryInterpretation {...props} />
     </>
   );
 }
@@ -184,21 +184,21 @@ const useStyles = createStyles(({ colors }) => ({
   band: { borderBottomWidth: 1, borderBottomColor: colors.border, paddingVertical: SPACING.xs },
   compactBand: { flexDirection: 'row', gap: 6, paddingVertical: 2 },
   shrinkingChip: { flexShrink: 0.1 },
-  reading: {
+  interpretation: {
     flexDirection: 'row',
     alignItems: 'center',
     paddingVertical: 0,
     paddingLeft: SPACING.lg,
   },
-  readingText: { flex: 1, paddingVertical: SPACING.xs },
-  readingButton: {
+  interpretationText: { flex: 1, paddingVertical: SPACING.xs },
+  modeButton: {
     minHeight: TOUCH_TARGET,
     maxWidth: '50%',
     justifyContent: 'center',
     paddingHorizontal: SPACING.lg,
   },
   regularBand: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  gutters: { paddingHorizontal: SPACING.lg },
+  horizontalPadding: { paddingHorizontal: SPACING.lg },
   regularTarget: { flex: 1, minWidth: 220, maxWidth: 480, paddingVertical: 2 },
   filters: { flexGrow: 0 },
   chips: { gap: SPACING.sm },

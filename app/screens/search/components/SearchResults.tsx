@@ -4,9 +4,10 @@ import { useMemo, useRef, useState, type ReactElement, type ReactNode } from 're
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { Chip } from '@/components/ui/Chip';
+import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { LoadingState } from '@/components/ui/QueryView';
-import { SectionHeader } from '@/components/ui/SectionHeader';
+import { CountLabel, SectionHeader } from '@/components/ui/SectionHeader';
 import { useIsCompactHeight } from '@/components/ui/useIsCompactHeight';
 import { useTextSizeClass } from '@/components/ui/useTextSizeClass';
 import { createStyles } from '@/design/theme';
@@ -16,7 +17,6 @@ import { useQuery, useQueryValue } from '@/hooks/useQuery';
 import { t } from '@/i18n';
 import { buildResultRows, type HeadingRow, type ResultRow } from '@/screens/search/resultRows';
 import type { ResultStore } from '@/screens/search/stores/resultStore';
-import { GroupSidebar } from './GroupSidebar';
 import { HitRow } from './HitRow';
 import { CitationRow, NoteResultRow, OutlineResultRow, UncitedResultRow } from './OtherResultRows';
 import { ResultFooter } from './ResultFooter';
@@ -28,7 +28,7 @@ const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 50, minimumViewTime: 0
 const MAX_NEARBY_ROW_INDEX = 12;
 /** FlashList ignores scroll events for 100 ms after a jump. */
 const JUMP_CONFIRMATION_DELAY_MS = 150;
-/** A heading near the end of the list never reaches the top. */
+/** Limits the attempts, because a heading near the end of the list never becomes the first row. */
 const MAX_JUMP_COUNT = 4;
 
 interface SearchResultsProps {
@@ -73,7 +73,7 @@ export function SearchResults({ store, isSearching, emptyState }: SearchResultsP
         row && 'hitIndex' in row ? [store.getState().loadContext(row.hitIndex)] : [],
       ),
     );
-    // A jump uses estimated heights, and the next one those that it has measured.
+    // The first scrollToIndex uses estimated row heights. Each repeat uses the rows measured since.
     for (let jumpCount = 0; jumpCount < MAX_JUMP_COUNT; jumpCount += 1) {
       await listRef.current?.scrollToIndex({ index: rowIndex });
       await delay(JUMP_CONFIRMATION_DELAY_MS);
@@ -106,6 +106,20 @@ export function SearchResults({ store, isSearching, emptyState }: SearchResultsP
       }
     }
   }
+
+  const selectedId = headings.findLast(({ rowIndex }) => rowIndex <= visibleRowIndex)?.id;
+  const renderSidebarRow = ({ item: heading }: { item: HeadingRow }): ReactElement => (
+    <ListRow
+      title={heading.title}
+      subtitle={heading.detail}
+      isSemibold
+      trailing={<CountLabel count={heading.count} />}
+      isSelected={heading.id === selectedId}
+      aria-selected={heading.id === selectedId}
+      accessibilityHint={t('search.groupHint')}
+      onPress={() => scrollToGroup(heading)}
+    />
+  );
 
   const hasTestimony = hits.length + passages.hits.length > 0;
   // Without a sidebar, the groups at the end of a long list need a shortcut.
@@ -146,10 +160,12 @@ export function SearchResults({ store, isSearching, emptyState }: SearchResultsP
       {isWide && (
         <View style={styles.sidebar}>
           {summary}
-          <GroupSidebar
-            rows={headings}
-            selectedId={headings.filter(({ rowIndex }) => rowIndex <= visibleRowIndex).at(-1)?.id}
-            onSelect={scrollToGroup}
+          <FlashList
+            data={headings}
+            extraData={selectedId}
+            maintainVisibleContentPosition={{ disabled: true }}
+            keyboardShouldPersistTaps="handled"
+            renderItem={renderSidebarRow}
           />
         </View>
       )}

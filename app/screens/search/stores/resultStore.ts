@@ -31,7 +31,7 @@ export interface ResultState extends SearchResult {
   toggleHit: (hit: SearchHit) => void;
   /** Selecting all leaves the passages as they are, since each needs the user's own check. */
   setAllChecked: (isChecked: boolean) => void;
-  /** Reads the context of the block of hits that holds `hitIndex`, which counts on into `passages`. */
+  /** Loads the context of the batch that holds `hitIndex`, an index into `hits` and then `passages`. */
   loadContext: (hitIndex: number) => Promise<void>;
 }
 
@@ -82,18 +82,18 @@ export function createResultStore(data: DataContext, input: SearchInput): Result
     loadContext: async (hitIndex) => {
       const { hits, passages } = get();
       const startIndex = hitIndex - (hitIndex % FIRST_HIT_COUNT);
-      const blockHits = (passages.hits.length > 0 ? [...hits, ...passages.hits] : hits)
+      const batchHits = (passages.hits.length > 0 ? [...hits, ...passages.hits] : hits)
         .slice(startIndex, startIndex + FIRST_HIT_COUNT)
         .filter((hit) => !requestedHits.has(hit));
-      if (blockHits.length === 0) return;
-      blockHits.forEach((hit) => requestedHits.add(hit));
-      const contexts = await loadHitContexts(data, blockHits).catch(() => {
-        // The block's rows show the failure, and the next row that mounts requests it again.
-        blockHits.forEach((hit) => requestedHits.delete(hit));
+      if (batchHits.length === 0) return;
+      batchHits.forEach((hit) => requestedHits.add(hit));
+      const contexts = await loadHitContexts(data, batchHits).catch(() => {
+        // The batch's rows show the failure, and the next row that mounts requests it again.
+        batchHits.forEach((hit) => requestedHits.delete(hit));
         return [];
       });
       const contextByHit = new Map(get().contextByHit);
-      blockHits.forEach((hit, index) => contextByHit.set(hit, contexts[index] ?? 'failed'));
+      batchHits.forEach((hit, index) => contextByHit.set(hit, contexts[index] ?? 'failed'));
       set({ contextByHit });
     },
   }));

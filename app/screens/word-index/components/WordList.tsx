@@ -1,14 +1,21 @@
 import { FlashList } from '@shopify/flash-list';
 import { useDeferredValue, useMemo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { SectionHeader } from '@/components/ui/SectionHeader';
+import { Icon } from '@/components/ui/Icon';
+import { CountLabel, SectionHeader } from '@/components/ui/SectionHeader';
+import { Touchable } from '@/components/ui/Touchable';
+import { useTextSizeClass } from '@/components/ui/useTextSizeClass';
 import type { Scope, Transcript } from '@/data/core/entities';
+import { formatLinePosition } from '@/data/ranges/lineRange';
+import { createStyles } from '@/design/theme';
+import { SPACING, TOUCH_TARGET } from '@/design/tokens';
 import { getFilterKey, type WordIndexEntry } from '@/features/search/buildWordIndex';
 import { STOP_WORDS } from '@/features/search/stopWords';
 import { t } from '@/i18n';
 import { useAppNavigation } from '@/navigation/routes';
-import { WordRow } from './WordRow';
 
 /** A string is the heading of the words that follow it. */
 type WordListRow = string | WordIndexEntry;
@@ -23,7 +30,7 @@ function buildRows(
   const wordRows: WordListRow[] = [];
   const numberRows: WordListRow[] = [];
   let currentInitial: string | undefined;
-  // Typing a stop word asks for it too.
+  // A stop word that equals `filterKey` is listed even without `hasStopWords`.
   const isListed = ({ key }: WordIndexEntry): boolean =>
     key.includes(filterKey) && (hasStopWords || key === filterKey || !STOP_WORDS.has(key));
   for (const entry of entries.filter(isListed)) {
@@ -84,25 +91,14 @@ export function WordList({
         <Button
           label={t('search.wordIndex.searchTranscript')}
           variant="secondary"
-          onPress={() =>
-            navigation.navigate('Search', {
-              caseId,
-              scope,
-              query: filterText,
-            })
-          }
+          onPress={() => navigation.navigate('Search', { caseId, scope, query: filterText })}
         />
       </EmptyState>
     );
   }
 
   const searchWord = (query: string): void =>
-    navigation.navigate('Search', {
-      caseId,
-      scope,
-      query,
-      isWholeWord: true,
-    });
+    navigation.navigate('Search', { caseId, scope, query, isWholeWord: true });
   return (
     <FlashList
       key={filterText}
@@ -121,3 +117,59 @@ export function WordList({
     />
   );
 }
+
+function formatCitations({ positions, hitCount }: WordIndexEntry): string {
+  const citations = positions.map(formatLinePosition).join(', ');
+  const count = hitCount - positions.length;
+  return count > 0 ? t('search.wordIndex.moreCitations', { citations, count }) : citations;
+}
+
+interface WordRowProps {
+  entry: WordIndexEntry;
+  onPress: () => void;
+}
+
+function WordRow({ entry, onPress }: WordRowProps): ReactNode {
+  const styles = useStyles();
+  const { isCompact } = useTextSizeClass();
+  const { word, hitCount } = entry;
+  return (
+    <Touchable
+      aria-label={t('search.wordIndex.entry', { word, count: hitCount })}
+      accessibilityHint={t('search.wordIndex.entryHint')}
+      onPress={onPress}
+      style={styles.row}
+    >
+      <View style={[styles.texts, !isCompact && styles.columns]}>
+        <View style={[styles.word, !isCompact && styles.wordColumn]}>
+          <AppText isSemibold style={styles.wordText}>
+            {word}
+          </AppText>
+          <CountLabel count={hitCount} />
+        </View>
+        <AppText variant="secondary" color="textSecondary" style={!isCompact && styles.texts}>
+          {formatCitations(entry)}
+        </AppText>
+      </View>
+      <Icon name="chevron-forward" size={16} color="textSecondary" />
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  row: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
+  texts: { flex: 1 },
+  columns: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.lg },
+  word: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.sm },
+  wordColumn: { width: 220 },
+  wordText: { flexShrink: 1 },
+}));
