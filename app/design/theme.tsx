@@ -1,16 +1,25 @@
 import { createContext, use, type ReactNode } from 'react';
-import { StyleSheet, useColorScheme } from 'react-native';
+import { StyleSheet, useColorScheme, type TextStyle, type ViewStyle } from 'react-native';
 import { COLORS, type ColorName, type ColorScheme } from './tokens';
 
 export interface Theme {
   colorScheme: ColorScheme;
   colors: Record<ColorName, string>;
+  /** One-point borders in the `border` color. */
+  borders: Record<'top' | 'bottom' | 'all', ViewStyle & TextStyle>;
 }
 
-const THEMES: Record<ColorScheme, Theme> = {
-  light: { colorScheme: 'light', colors: COLORS.light },
-  dark: { colorScheme: 'dark', colors: COLORS.dark },
-};
+function createTheme(colorScheme: ColorScheme): Theme {
+  const colors = COLORS[colorScheme];
+  const borders = {
+    top: { borderTopWidth: 1, borderTopColor: colors.border },
+    bottom: { borderBottomWidth: 1, borderBottomColor: colors.border },
+    all: { borderWidth: 1, borderColor: colors.border },
+  };
+  return { colorScheme, colors, borders };
+}
+
+const THEMES = { light: createTheme('light'), dark: createTheme('dark') };
 
 const ThemeContext = createContext(THEMES.light);
 

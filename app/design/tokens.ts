@@ -75,6 +75,9 @@ export const TOUCH_TARGET = 44;
 export const HEADER_HEIGHT = 56;
 /** Forms and settings stay this narrow on a tablet. */
 export const MAX_FORM_WIDTH = 680;
+export const ROW = { flexDirection: 'row', alignItems: 'center' } as const;
+export const CENTERED = { alignItems: 'center', justifyContent: 'center' } as const;
+
 export const OVERLAY_SHADOW = '0 8px 28px rgba(0, 0, 0, 0.22)';
 export const RAISED_SHADOW = '0 1px 3px rgba(0, 0, 0, 0.16)';
 

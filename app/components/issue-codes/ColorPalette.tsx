@@ -1,12 +1,12 @@
 import { chunk } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from '@/design/theme';
-import { TOUCH_TARGET } from '@/design/tokens';
-import { ISSUE_CODE_COLORS } from '@/features/issue-codes/palette';
-import { t } from '@/i18n';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
+import { useTheme } from '@/design/theme';
+import { CENTERED, TOUCH_TARGET } from '@/design/tokens';
+import { ISSUE_CODE_COLORS } from '@/features/issue-codes/palette';
+import { t } from '@/i18n';
 
 type PaletteColorName = keyof typeof ISSUE_CODE_COLORS;
 
@@ -56,18 +56,11 @@ const styles = StyleSheet.create({
   palette: { flexDirection: 'row', flexWrap: 'wrap' },
   group: { flexGrow: 1, flexDirection: 'row', justifyContent: 'space-around' },
   target: {
+    ...CENTERED,
     width: TOUCH_TARGET,
     height: TOUCH_TARGET,
-    alignItems: 'center',
-    justifyContent: 'center',
     borderRadius: TOUCH_TARGET / 2,
     borderWidth: 2,
   },
-  swatch: {
-    width: 34,
-    height: 34,
-    borderRadius: 17,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  swatch: { ...CENTERED, width: 34, height: 34, borderRadius: 17 },
 });

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { SPACING } from '@/design/tokens';
-import { useSizeClass } from '@/design/useSizeClass';
 import { AppText } from '@/components/ui/AppText';
 import { Button, type ButtonProps } from '@/components/ui/Button';
+import { CENTERED, SPACING } from '@/design/tokens';
+import { useSizeClass } from '@/design/useSizeClass';
 import { OverlayFrame } from './OverlayFrame';
 import { useOverlayInsets } from './ToastProvider';
 
@@ -66,7 +66,7 @@ export function Dialog({ title, message, buttons, onDismiss, children }: DialogP
 }
 
 const styles = StyleSheet.create({
-  container: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: SPACING.lg },
+  container: { ...CENTERED, paddingHorizontal: SPACING.lg },
   card: { width: '100%', maxWidth: 400 },
   content: { gap: SPACING.lg, padding: PADDING, paddingBottom: SPACING.md },
   texts: { gap: 6 },

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type GestureResponderEvent } from 'react-native';
-import { SPACING } from '@/design/tokens';
-import { t } from '@/i18n';
 import { AppText, HEADER_FONT_SCALE } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
+import { ROW, SPACING } from '@/design/tokens';
+import { t } from '@/i18n';
 import { OverlayFrame } from './OverlayFrame';
 import { useSheetLayout, type WindowArea } from './useSheetLayout';
 
@@ -118,8 +118,7 @@ export function Sheet({
 
 const styles = StyleSheet.create({
   header: {
-    flexDirection: 'row',
-    alignItems: 'center',
+    ...ROW,
     gap: SPACING.xs,
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.xs,

@@ -8,19 +8,19 @@ import {
 } from 'react';
 import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets, type EdgeInsets } from 'react-native-safe-area-context';
-import { CancellationError, getUserMessage } from '@/data/core/errors';
-import { createStyles } from '@/design/theme';
-import { OVERLAY_SHADOW, RADIUS, SPACING, TOUCH_TARGET } from '@/design/tokens';
-import { useSizeClass } from '@/design/useSizeClass';
-import { useRequiredContext } from '@/hooks/appContext';
-import { useSubmit } from '@/hooks/useSubmit';
-import { ToastContext, type ToastControls, type ToastOptions } from '@/hooks/useToast';
-import { t } from '@/i18n';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Touchable } from '@/components/ui/Touchable';
 import { useFontScale } from '@/components/ui/useFontScale';
+import { CancellationError, getUserMessage } from '@/data/core/errors';
+import { createStyles } from '@/design/theme';
+import { OVERLAY_SHADOW, RADIUS, ROW, SPACING, TOUCH_TARGET } from '@/design/tokens';
+import { useSizeClass } from '@/design/useSizeClass';
+import { useRequiredContext } from '@/hooks/appContext';
+import { useSubmit } from '@/hooks/useSubmit';
+import { ToastContext, type ToastControls, type ToastOptions } from '@/hooks/useToast';
+import { t } from '@/i18n';
 
 /** Enough to read one line. */
 const SHORT_DURATION_MS = 3500;
@@ -174,9 +174,8 @@ const useStyles = createStyles(({ colors }) => ({
   },
   topLayer: { justifyContent: 'flex-start' },
   toast: {
+    ...ROW,
     maxWidth: 520,
-    flexDirection: 'row',
-    alignItems: 'center',
     paddingLeft: SPACING.md,
     borderRadius: RADIUS.overlay,
     backgroundColor: colors.inverseBackground,

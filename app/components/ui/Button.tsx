@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useTheme } from '@/design/theme';
-import { RADIUS, SPACING, TOUCH_TARGET, type ColorName } from '@/design/tokens';
+import { RADIUS, ROW, SPACING, TOUCH_TARGET, type ColorName } from '@/design/tokens';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -50,10 +50,9 @@ export function Button({
 
 const styles = StyleSheet.create({
   button: {
+    ...ROW,
     minHeight: TOUCH_TARGET,
     minWidth: TOUCH_TARGET,
-    flexDirection: 'row',
-    alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { createStyles } from '@/design/theme';
-import { RADIUS, RAISED_SHADOW, SPACING, TOUCH_TARGET } from '@/design/tokens';
+import { CENTERED, RADIUS, RAISED_SHADOW, SPACING, TOUCH_TARGET } from '@/design/tokens';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
@@ -68,9 +68,8 @@ const useStyles = createStyles(({ colors }) => ({
   },
   target: { flexGrow: 1, minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, padding: 3 },
   segment: {
+    ...CENTERED,
     flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
     paddingHorizontal: SPACING.sm,
     borderRadius: RADIUS.control - 2,
   },

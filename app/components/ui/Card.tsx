@@ -9,11 +9,6 @@ export function Card({ children }: { children: ReactNode }): ReactNode {
   return <View style={styles.card}>{children}</View>;
 }
 
-const useStyles = createStyles(({ colors }) => ({
-  card: {
-    overflow: 'hidden',
-    borderWidth: 1,
-    borderColor: colors.border,
-    borderRadius: RADIUS.control,
-  },
+const useStyles = createStyles(({ borders }) => ({
+  card: { ...borders.all, overflow: 'hidden', borderRadius: RADIUS.control },
 }));

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { createStyles } from '@/design/theme';
-import { SPACING, TOUCH_TARGET } from '@/design/tokens';
+import { ROW, SPACING, TOUCH_TARGET } from '@/design/tokens';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -46,7 +46,7 @@ export function Chip({ label, isChecked, menu, leading, style, ...props }: ChipP
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ borders, colors }) => ({
   target: {
     minHeight: TOUCH_TARGET,
     minWidth: TOUCH_TARGET,
@@ -55,15 +55,13 @@ const useStyles = createStyles(({ colors }) => ({
     paddingVertical: 3,
   },
   chip: {
+    ...ROW,
+    ...borders.all,
     minHeight: 34,
-    flexDirection: 'row',
-    alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
     paddingHorizontal: SPACING.md,
     borderRadius: 17,
-    borderWidth: 1,
-    borderColor: colors.border,
     backgroundColor: colors.fill,
   },
   checkedChip: { borderColor: colors.primary, backgroundColor: colors.primaryTint },

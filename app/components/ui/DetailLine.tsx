@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SPACING, TYPOGRAPHY, type ColorName } from '@/design/tokens';
+import { CENTERED, SPACING, TYPOGRAPHY, type ColorName } from '@/design/tokens';
 import { AppText } from './AppText';
 import { ColorDot } from './ColorDot';
 import { Icon, type IconName } from './Icon';
@@ -38,11 +38,6 @@ export function DetailLine(props: DetailLineProps): ReactNode {
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', gap: SPACING.sm },
-  marker: {
-    width: 14,
-
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  marker: { ...CENTERED, width: 14 },
   text: { flexShrink: 1 },
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { SPACING, type ColorName } from '@/design/tokens';
+import { CENTERED, SPACING, type ColorName } from '@/design/tokens';
 import { useSizeClass } from '@/design/useSizeClass';
 import { AppText } from './AppText';
 import type { IconName } from './Icon';
@@ -39,13 +39,7 @@ export function EmptyState({
 }
 
 const styles = StyleSheet.create({
-  content: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACING.sm,
-    padding: SPACING.xl,
-  },
+  content: { ...CENTERED, flexGrow: 1, gap: SPACING.sm, padding: SPACING.xl },
   title: { marginTop: SPACING.sm },
   text: { maxWidth: 340, textAlign: 'center' },
   buttons: { minWidth: 220, maxWidth: '100%', gap: SPACING.sm, marginTop: SPACING.lg },

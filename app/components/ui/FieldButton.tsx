@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { createStyles } from '@/design/theme';
-import { RADIUS, SPACING, TOUCH_TARGET } from '@/design/tokens';
+import { RADIUS, ROW, SPACING, TOUCH_TARGET } from '@/design/tokens';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -45,17 +45,15 @@ export function FieldButton({
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ borders, colors }) => ({
   field: {
+    ...ROW,
+    ...borders.all,
     minHeight: TOUCH_TARGET,
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.control,
-    borderWidth: 1,
-    borderColor: colors.border,
     backgroundColor: colors.fill,
   },
   text: { flex: 1 },

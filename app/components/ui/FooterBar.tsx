@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { createStyles } from '@/design/theme';
-import { SPACING } from '@/design/tokens';
+import { ROW, SPACING } from '@/design/tokens';
 import { useSizeClass } from '@/design/useSizeClass';
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
@@ -55,15 +55,9 @@ export function FooterError({ message }: { message?: string | null }): ReactNode
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
-  bar: {
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: 10,
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
-  },
-  regularBar: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
+const useStyles = createStyles(({ borders }) => ({
+  bar: { ...borders.top, gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: 10 },
+  regularBar: { ...ROW, justifyContent: 'flex-end' },
   status: { flex: 1 },
   buttons: {
     flexDirection: 'row',
@@ -74,6 +68,6 @@ const useStyles = createStyles(({ colors }) => ({
   },
   compactButton: { flexGrow: 1 },
   regularButton: { minWidth: 120 },
-  errorArea: { flexGrow: 0, flexShrink: 0, borderTopWidth: 1, borderTopColor: colors.border },
+  errorArea: { ...borders.top, flexGrow: 0, flexShrink: 0 },
   error: { paddingHorizontal: SPACING.lg, borderRadius: 0 },
 }));

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { createStyles } from '@/design/theme';
-import { HEADER_HEIGHT, SPACING } from '@/design/tokens';
+import { HEADER_HEIGHT, ROW, SPACING } from '@/design/tokens';
 import { t } from '@/i18n';
 import { AppText, HEADER_FONT_SCALE } from './AppText';
 import { IconButton } from './IconButton';
@@ -78,16 +78,14 @@ export function HeaderTitles({ title, subtitle, isInPane }: HeaderTitlesProps): 
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ borders, colors }) => ({
   header: {
+    ...ROW,
+    ...borders.bottom,
     minHeight: HEADER_HEIGHT,
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: 2,
     paddingHorizontal: SPACING.sm,
     paddingVertical: SPACING.xs,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.border,
     backgroundColor: colors.background,
   },
   titles: { flex: 1, paddingHorizontal: SPACING.xs },

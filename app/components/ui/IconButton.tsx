@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { createStyles } from '@/design/theme';
-import { RADIUS, TOUCH_TARGET, type ColorName } from '@/design/tokens';
+import { CENTERED, RADIUS, TOUCH_TARGET, type ColorName } from '@/design/tokens';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -36,12 +36,6 @@ export function IconButton({
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  button: {
-    width: TOUCH_TARGET,
-    height: TOUCH_TARGET,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.control,
-  },
+  button: { ...CENTERED, width: TOUCH_TARGET, height: TOUCH_TARGET, borderRadius: RADIUS.control },
   active: { backgroundColor: colors.primaryTint },
 }));

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '@/design/theme';
-import { getTint, RADIUS, type ColorName } from '@/design/tokens';
+import { CENTERED, getTint, RADIUS, type ColorName } from '@/design/tokens';
 import { Icon, type IconName } from './Icon';
 
 interface IconTileProps {
@@ -27,12 +27,6 @@ export function IconTile({ icon, color = 'primary', isLarge = false }: IconTileP
 }
 
 const styles = StyleSheet.create({
-  tile: {
-    width: 40,
-    height: 40,
-    borderRadius: RADIUS.control,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  tile: { ...CENTERED, width: 40, height: 40, borderRadius: RADIUS.control },
   largeTile: { width: 88, height: 88, borderRadius: 44 },
 });

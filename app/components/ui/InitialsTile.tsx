@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { createStyles } from '@/design/theme';
-import { RADIUS } from '@/design/tokens';
+import { CENTERED, RADIUS } from '@/design/tokens';
 import { AppText } from './AppText';
 
 /** Shows the initials of the first and last of `words`. `isRound` is for a person. */
@@ -26,10 +26,9 @@ export function InitialsTile(props: { words: readonly string[]; isRound?: boolea
 
 const useStyles = createStyles(({ colors }) => ({
   tile: {
+    ...CENTERED,
     width: 46,
     height: 46,
-    alignItems: 'center',
-    justifyContent: 'center',
     borderRadius: RADIUS.control,
     backgroundColor: colors.primaryTint,
   },

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
 import { createStyles } from '@/design/theme';
-import { SPACING, TOUCH_TARGET, type ColorName } from '@/design/tokens';
+import { ROW, SPACING, TOUCH_TARGET, type ColorName } from '@/design/tokens';
 import { t } from '@/i18n';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -120,16 +120,15 @@ export function ListRow({
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
-  row: { flexDirection: 'row', alignItems: 'center' },
+const useStyles = createStyles(({ borders, colors }) => ({
+  row: ROW,
   rowWithAccessory: { paddingRight: SPACING.xs },
-  separator: { borderBottomWidth: 1, borderBottomColor: colors.border },
+  separator: borders.bottom,
   selected: { backgroundColor: colors.primaryTint },
   content: {
+    ...ROW,
     flex: 1,
     minHeight: TOUCH_TARGET,
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: SPACING.md,
     paddingVertical: 11,
     paddingRight: SPACING.lg,

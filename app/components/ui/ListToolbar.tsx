@@ -9,11 +9,6 @@ export function ListToolbar({ children }: { children: ReactNode }): ReactNode {
   return <View style={styles.toolbar}>{children}</View>;
 }
 
-const useStyles = createStyles(({ colors }) => ({
-  toolbar: {
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.sm,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.border,
-  },
+const useStyles = createStyles(({ borders }) => ({
+  toolbar: { ...borders.bottom, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
 }));

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useTheme } from '@/design/theme';
-import { getTint, RADIUS, SPACING, type ColorName } from '@/design/tokens';
+import { getTint, RADIUS, ROW, SPACING, type ColorName } from '@/design/tokens';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { useAnnouncement } from './useAnnouncement';
@@ -45,12 +45,6 @@ export function Notice({ tone = 'info', icon, message, style, children }: Notice
 }
 
 const styles = StyleSheet.create({
-  notice: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 10,
-    padding: SPACING.md,
-    borderRadius: RADIUS.control,
-  },
+  notice: { ...ROW, gap: 10, padding: SPACING.md, borderRadius: RADIUS.control },
   message: { flex: 1 },
 });

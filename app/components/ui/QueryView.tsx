@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getUserMessage } from '@/data/core/errors';
-import { SPACING } from '@/design/tokens';
+import { CENTERED, SPACING } from '@/design/tokens';
 import type { Query } from '@/hooks/useQuery';
 import { t } from '@/i18n';
 import { AppText } from './AppText';
@@ -63,11 +63,5 @@ export function QueryView<Value>({ query, children }: QueryViewProps<Value>): Re
 
 const styles = StyleSheet.create({
   notice: { margin: SPACING.md },
-  loading: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACING.md,
-    padding: SPACING.xl,
-  },
+  loading: { ...CENTERED, flexGrow: 1, gap: SPACING.md, padding: SPACING.xl },
 });

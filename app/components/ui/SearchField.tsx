@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { createStyles } from '@/design/theme';
-import { RADIUS, SPACING } from '@/design/tokens';
+import { RADIUS, ROW, SPACING } from '@/design/tokens';
 import { t } from '@/i18n';
 import { AppTextInput, type AppTextInputProps } from './AppTextInput';
 import { Icon } from './Icon';
@@ -44,8 +44,7 @@ export function SearchField({ label, containerStyle, ...inputProps }: SearchFiel
 
 const useStyles = createStyles(({ colors }) => ({
   field: {
-    flexDirection: 'row',
-    alignItems: 'center',
+    ...ROW,
     gap: SPACING.sm,
     paddingLeft: SPACING.md,
     borderRadius: RADIUS.control,

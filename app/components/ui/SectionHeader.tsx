@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { createStyles } from '@/design/theme';
-import { SPACING } from '@/design/tokens';
+import { ROW, SPACING } from '@/design/tokens';
 import { AppText, type AppTextProps } from './AppText';
 
 interface SectionHeaderProps {
@@ -54,16 +54,14 @@ export function CountLabel({ count }: { count: number }): ReactNode {
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ borders, colors }) => ({
   header: {
-    flexDirection: 'row',
-    alignItems: 'center',
+    ...ROW,
+    ...borders.bottom,
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
     backgroundColor: colors.surface,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.border,
   },
   texts: {
     flex: 1,

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { createStyles } from '@/design/theme';
-import { SPACING, TOUCH_TARGET } from '@/design/tokens';
+import { ROW, SPACING, TOUCH_TARGET } from '@/design/tokens';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
@@ -43,7 +43,7 @@ export function SwitchRow({ label, hint, value, onChange, disabled }: SwitchRowP
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  row: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
+  row: { ...ROW, minHeight: TOUCH_TARGET, gap: SPACING.lg },
   texts: { flex: 1 },
   track: {
     width: 48,

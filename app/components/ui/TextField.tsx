@@ -61,14 +61,13 @@ export function FieldError({ message }: { message?: string | null }): ReactNode 
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ borders, colors }) => ({
   field: { gap: 6 },
   input: {
+    ...borders.all,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.control,
-    borderWidth: 1,
-    borderColor: colors.border,
     backgroundColor: colors.fill,
   },
   multilineInput: { minHeight: 88, maxHeight: 220, paddingTop: 10, textAlignVertical: 'top' },

@@ -107,9 +107,9 @@ export function CaseListScreen({ navigation }: ScreenProps<'CaseList'>): ReactNo
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ borders }) => ({
   headerButtons: { flexDirection: 'row', gap: SPACING.md, marginRight: SPACING.xs },
   list: { width: '100%', maxWidth: 912, alignSelf: 'center' },
-  header: { paddingHorizontal: SPACING.lg, borderBottomWidth: 1, borderBottomColor: colors.border },
+  header: { ...borders.bottom, paddingHorizontal: SPACING.lg },
   cards: { flexDirection: 'row', gap: SPACING.lg },
 }));

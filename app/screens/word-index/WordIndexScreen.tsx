@@ -10,7 +10,7 @@ import type { Scope, Transcript } from '@/data/core/entities';
 import { getScopeRanges } from '@/data/core/scope';
 import type { SqlReader } from '@/data/database/Database';
 import { getTranscript } from '@/data/repositories/transcriptRepository';
-import { SPACING } from '@/design/tokens';
+import { ROW, SPACING } from '@/design/tokens';
 import { useSizeClass } from '@/design/useSizeClass';
 import { buildWordIndex, type WordIndexEntry } from '@/features/search/buildWordIndex';
 import { formatTranscriptLabel } from '@/features/transcripts/transcriptLabels';
@@ -81,7 +81,7 @@ export function WordIndexScreen({ route }: ScreenProps<'WordIndex'>): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  filters: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  filters: { ...ROW, flexWrap: 'wrap', columnGap: SPACING.sm },
   compactFilters: { marginHorizontal: SPACING.lg, marginVertical: SPACING.sm },
   regularFilters: { width: 440, marginRight: SPACING.sm },
   field: { flex: 1, minWidth: 160 },

@@ -1,18 +1,18 @@
 import { sumBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import type { GestureResponderEvent } from 'react-native';
+import { useCaseDialogs } from '@/components/cases/useCaseDialogs';
+import { getAnchor } from '@/components/overlays/Sheet';
+import { useDialogs } from '@/components/overlays/useDialogs';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { useCaseDialogs } from '@/components/cases/useCaseDialogs';
 import { Header } from '@/components/ui/Header';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
-import { getAnchor } from '@/components/overlays/Sheet';
-import { useDialogs } from '@/components/overlays/useDialogs';
 import { Touchable } from '@/components/ui/Touchable';
 import { useTextSizeClass } from '@/components/ui/useTextSizeClass';
 import { createStyles } from '@/design/theme';
-import { RADIUS, SPACING, TOUCH_TARGET } from '@/design/tokens';
+import { RADIUS, ROW, SPACING, TOUCH_TARGET } from '@/design/tokens';
 import { formatCaseNumber } from '@/features/cases/formatCaseSummary';
 import type { CaseOverview } from '@/features/cases/loadCaseOverview';
 import { getLastMergeUndo } from '@/features/merging/undoMerge';
@@ -147,10 +147,9 @@ export function CaseHomeHeader({
 
 const useStyles = createStyles(({ colors }) => ({
   searchButton: {
+    ...ROW,
     width: '25%',
     minHeight: TOUCH_TARGET,
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: SPACING.sm,
     marginRight: SPACING.sm,
     paddingHorizontal: SPACING.md,

@@ -7,7 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { useFontScale } from '@/components/ui/useFontScale';
 import { createStyles } from '@/design/theme';
-import { RADIUS, SPACING } from '@/design/tokens';
+import { RADIUS, ROW, SPACING } from '@/design/tokens';
 import type { CaseOverview } from '@/features/cases/loadCaseOverview';
 import { useAppNavigation } from '@/navigation/routes';
 import {
@@ -94,7 +94,7 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.fill,
   },
   label: { textAlign: 'center' },
-  iconRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  iconRow: { ...ROW, gap: SPACING.xs },
   issues: { gap: 6, paddingHorizontal: SPACING.lg },
   issue: { maxWidth: 260 },
 }));

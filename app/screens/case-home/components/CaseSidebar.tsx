@@ -7,7 +7,7 @@ import { CaptionHeading, CountLabel } from '@/components/ui/SectionHeader';
 import { Touchable } from '@/components/ui/Touchable';
 import type { IssueCodeWithUsage } from '@/data/repositories/issueCodeRepository';
 import { createStyles } from '@/design/theme';
-import { RADIUS, SPACING, TOUCH_TARGET } from '@/design/tokens';
+import { RADIUS, ROW, SPACING, TOUCH_TARGET } from '@/design/tokens';
 import type { CaseOverview } from '@/features/cases/loadCaseOverview';
 import { t } from '@/i18n';
 import { useAppNavigation } from '@/navigation/routes';
@@ -99,9 +99,8 @@ const useStyles = createStyles(({ colors }) => ({
   sidebar: { width: 280, borderRightWidth: 1, borderRightColor: colors.border },
   content: { padding: SPACING.sm },
   entry: {
+    ...ROW,
     minHeight: TOUCH_TARGET,
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: SPACING.md,
     paddingHorizontal: 10,
     borderRadius: RADIUS.control,
@@ -116,7 +115,7 @@ const useStyles = createStyles(({ colors }) => ({
     paddingHorizontal: 10,
     borderRadius: RADIUS.control,
   },
-  issueTitle: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  issueTitle: { ...ROW, gap: 10 },
   track: { height: 4, marginLeft: 20, borderRadius: 2, backgroundColor: colors.fill },
   bar: { height: 4, minWidth: 4, borderRadius: 2 },
 }));

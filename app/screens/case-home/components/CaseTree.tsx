@@ -197,19 +197,13 @@ export function CaseTree({
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
-  header: {
-    gap: SPACING.md,
-    paddingVertical: SPACING.md,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.border,
-  },
+const useStyles = createStyles(({ borders }) => ({
+  header: { ...borders.bottom, gap: SPACING.md, paddingVertical: SPACING.md },
   emptyState: { marginTop: SPACING.xl },
   readingCard: {
+    ...borders.all,
     marginHorizontal: SPACING.lg,
     overflow: 'hidden',
-    borderWidth: 1,
-    borderColor: colors.border,
     borderRadius: RADIUS.overlay,
   },
 }));

@@ -6,7 +6,7 @@ import { InitialsTile } from '@/components/ui/InitialsTile';
 import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
 import { CountLabel } from '@/components/ui/SectionHeader';
 import { createStyles } from '@/design/theme';
-import { SPACING } from '@/design/tokens';
+import { ROW, SPACING } from '@/design/tokens';
 import { getCitedName } from '@/features/citations/getCitedName';
 import type { GroupNode } from '@/features/folders/caseTree';
 import { t } from '@/i18n';
@@ -112,10 +112,10 @@ export function GroupRow({
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
-  icons: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, marginRight: -SPACING.xs },
+const useStyles = createStyles(({ borders, colors }) => ({
+  icons: { ...ROW, gap: SPACING.sm, marginRight: -SPACING.xs },
   // The tile is taller than the name, and must not make the row taller.
   initials: { marginVertical: -SPACING.xs },
   topLevelRow: { backgroundColor: colors.surface },
-  emptyHint: { padding: SPACING.md, borderBottomWidth: 1, borderBottomColor: colors.border },
+  emptyHint: { ...borders.bottom, padding: SPACING.md },
 }));

@@ -12,7 +12,7 @@ import { useTextSizeClass } from '@/components/ui/useTextSizeClass';
 import type { Transcript } from '@/data/core/entities';
 import { createLineRange, formatCitation } from '@/data/ranges/lineRange';
 import { createStyles } from '@/design/theme';
-import { SPACING, TOUCH_TARGET } from '@/design/tokens';
+import { ROW, SPACING, TOUCH_TARGET } from '@/design/tokens';
 import type { IssueShare } from '@/features/cases/loadCaseOverview';
 import type { TranscriptNode } from '@/features/folders/caseTree';
 import { formatCalendarDate, formatTranscriptTitle } from '@/features/transcripts/transcriptLabels';
@@ -148,23 +148,22 @@ export function TranscriptRow({
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.xs },
-  separator: { borderBottomWidth: 1, borderBottomColor: colors.border },
+const useStyles = createStyles(({ borders, colors }) => ({
+  row: { ...ROW, paddingRight: SPACING.xs },
+  separator: borders.bottom,
   content: {
+    ...ROW,
     flex: 1,
     minHeight: TOUCH_TARGET,
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: SPACING.md,
     paddingVertical: SPACING.sm,
   },
   texts: { flex: 1 },
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.md },
+  line: { ...ROW, flexWrap: 'wrap', columnGap: SPACING.md },
   text: { flexShrink: 1 },
   badges: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', gap: 6, paddingVertical: 2 },
   badge: { paddingHorizontal: 6, borderRadius: 6, backgroundColor: colors.fill },
   titleColumn: { minWidth: 104 },
-  summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  summary: { ...ROW, flexWrap: 'wrap', columnGap: SPACING.sm },
   count: { minWidth: 112, textAlign: 'right' },
 }));

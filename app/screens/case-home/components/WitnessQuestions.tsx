@@ -8,7 +8,7 @@ import { ExaminationSheet } from '@/components/witnesses/ExaminationSheet';
 import type { Examination, Transcript, Witness } from '@/data/core/entities';
 import { formatCitation } from '@/data/ranges/lineRange';
 import { createStyles } from '@/design/theme';
-import { getTint, SPACING } from '@/design/tokens';
+import { getTint, ROW, SPACING } from '@/design/tokens';
 import type { CaseOverview } from '@/features/cases/loadCaseOverview';
 import { listUnnamedExaminations } from '@/features/witnesses/examinationActions';
 import { findSimilarWitnesses } from '@/features/witnesses/findSimilarWitnesses';
@@ -114,23 +114,20 @@ export function WitnessQuestions({ overview }: { overview: CaseOverview }): Reac
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ borders, colors }) => ({
   banner: {
-    flexDirection: 'row',
+    ...ROW,
+    ...borders.bottom,
     flexWrap: 'wrap',
-    alignItems: 'center',
     justifyContent: 'flex-end',
     paddingLeft: SPACING.lg,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.border,
     backgroundColor: getTint(colors.warning, 0.06),
   },
   question: {
+    ...ROW,
     flexGrow: 1,
     flexShrink: 1,
     flexBasis: 300,
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: SPACING.md,
     paddingVertical: SPACING.sm,
     paddingRight: SPACING.lg,

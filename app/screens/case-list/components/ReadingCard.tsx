@@ -4,7 +4,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
 import { formatLinePosition } from '@/data/ranges/lineRange';
 import { createStyles } from '@/design/theme';
-import { RADIUS, SPACING } from '@/design/tokens';
+import { RADIUS, ROW, SPACING } from '@/design/tokens';
 import type { RecentReading } from '@/features/cases/loadCaseList';
 import { formatDateAndVolume } from '@/features/transcripts/transcriptLabels';
 import { t } from '@/i18n';
@@ -65,16 +65,15 @@ export function ReadingCard({ reading }: { reading: RecentReading }): ReactNode 
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ borders, colors }) => ({
   card: {
+    ...borders.all,
     flex: 1,
     gap: SPACING.md,
     padding: SPACING.lg,
-    borderWidth: 1,
-    borderColor: colors.border,
     borderRadius: RADIUS.overlay,
   },
-  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+  titleRow: { ...ROW, flexWrap: 'wrap', gap: SPACING.sm },
   titles: { flex: 1, minWidth: 140 },
   position: {
     paddingHorizontal: 10,

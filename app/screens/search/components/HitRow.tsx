@@ -11,15 +11,15 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Touchable } from '@/components/ui/Touchable';
 import { useTextSizeClass } from '@/components/ui/useTextSizeClass';
 import type { IssueCode, Transcript } from '@/data/core/entities';
+import { collapseWhitespace } from '@/data/core/names';
 import {
   containsPosition,
   formatCitation,
   hasOverlap,
   type LineRange,
 } from '@/data/ranges/lineRange';
-import { collapseWhitespace } from '@/data/core/names';
 import { createStyles } from '@/design/theme';
-import { SPACING, TOUCH_TARGET } from '@/design/tokens';
+import { ROW, SPACING, TOUCH_TARGET } from '@/design/tokens';
 import { isDesignation, listAnnotations } from '@/features/annotations/annotations';
 import type { SearchHit } from '@/features/search/findHits';
 import type { ContextLine } from '@/features/search/loadHitContexts';
@@ -204,8 +204,8 @@ export const HitRow = memo(function HitRow(props: HitRowProps): ReactNode {
   );
 });
 
-const useStyles = createStyles(({ colors }) => ({
-  row: { flexDirection: 'row', borderBottomWidth: 1, borderBottomColor: colors.border },
+const useStyles = createStyles(({ borders }) => ({
+  row: { ...borders.bottom, flexDirection: 'row' },
   checkbox: { width: TOUCH_TARGET + 2, paddingLeft: SPACING.lg - 2, paddingTop: 10 },
   content: { flex: 1, gap: 2, paddingVertical: 10 },
   // At compact width the button overlays the corner, since its own column would wrap most lines.
@@ -215,14 +215,7 @@ const useStyles = createStyles(({ colors }) => ({
   regularContent: { flexDirection: 'row', gap: SPACING.sm },
   citationColumn: { minWidth: 112 },
   linesColumn: { flex: 1 },
-  labels: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: SPACING.sm,
-    minHeight: 22,
-    marginBottom: 2,
-  },
+  labels: { ...ROW, flexWrap: 'wrap', columnGap: SPACING.sm, minHeight: 22, marginBottom: 2 },
   source: { flexShrink: 1 },
   codes: {
     flexGrow: 1,
@@ -232,6 +225,6 @@ const useStyles = createStyles(({ colors }) => ({
     justifyContent: 'flex-end',
     columnGap: SPACING.sm,
   },
-  code: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, maxWidth: '100%' },
+  code: { ...ROW, gap: SPACING.xs, maxWidth: '100%' },
   codeName: { flexShrink: 1 },
 }));

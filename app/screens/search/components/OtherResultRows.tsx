@@ -118,15 +118,14 @@ export function UncitedResultRow(props: {
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ borders }) => ({
   row: {
+    ...borders.bottom,
     flexDirection: 'row',
     alignItems: 'baseline',
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
     paddingVertical: 10,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.border,
   },
   texts: { flex: 1, maxWidth: 760, gap: 2 },
 }));

@@ -7,7 +7,7 @@ import { Spinner } from '@/components/ui/Spinner';
 import { Touchable } from '@/components/ui/Touchable';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { createStyles } from '@/design/theme';
-import { SPACING, TOUCH_TARGET } from '@/design/tokens';
+import { ROW, SPACING, TOUCH_TARGET } from '@/design/tokens';
 import { useSizeClass } from '@/design/useSizeClass';
 import { t } from '@/i18n';
 import { countCheckedHits, type ResultStore } from '@/screens/search/stores/resultStore';
@@ -69,15 +69,13 @@ export function ResultSummary({ store, isSearching }: ResultSummaryProps): React
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ borders }) => ({
   summary: {
+    ...ROW,
+    ...borders.bottom,
     minHeight: TOUCH_TARGET + 1,
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: SPACING.sm,
     paddingLeft: SPACING.lg,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.border,
   },
   counts: { flex: 1, paddingVertical: SPACING.sm },
   button: {

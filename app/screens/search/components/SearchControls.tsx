@@ -2,16 +2,16 @@ import { attempt } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { Keyboard, ScrollView, View } from 'react-native';
 import { useDialogs } from '@/components/overlays/useDialogs';
+import { ScopeKindSelector, ScopeTargetPicker } from '@/components/scope/ScopeSelector';
 import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
 import { Header } from '@/components/ui/Header';
-import { ScopeKindSelector, ScopeTargetPicker } from '@/components/scope/ScopeSelector';
 import { SearchField } from '@/components/ui/SearchField';
 import { Touchable } from '@/components/ui/Touchable';
 import { useTextSizeClass } from '@/components/ui/useTextSizeClass';
 import type { Scope, Transcript } from '@/data/core/entities';
 import { createStyles } from '@/design/theme';
-import { SPACING, TOUCH_TARGET } from '@/design/tokens';
+import { ROW, SPACING, TOUCH_TARGET } from '@/design/tokens';
 import { useSizeClass } from '@/design/useSizeClass';
 import {
   describeQuery,
@@ -171,25 +171,14 @@ export function SearchControls(props: SearchControlsProps): ReactNode {
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
-  headerControls: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingRight: SPACING.sm,
-  },
+const useStyles = createStyles(({ borders }) => ({
+  headerControls: { ...ROW, flex: 1, gap: SPACING.md, paddingRight: SPACING.sm },
   field: { flex: 1, minWidth: 180 },
   regularScope: { minWidth: 270, flexShrink: 1 },
-  band: { borderBottomWidth: 1, borderBottomColor: colors.border, paddingVertical: SPACING.xs },
+  band: { ...borders.bottom, paddingVertical: SPACING.xs },
   compactBand: { flexDirection: 'row', gap: 6, paddingVertical: 2 },
   shrinkingChip: { flexShrink: 0.1 },
-  interpretation: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingVertical: 0,
-    paddingLeft: SPACING.lg,
-  },
+  interpretation: { ...ROW, paddingVertical: 0, paddingLeft: SPACING.lg },
   interpretationText: { flex: 1, paddingVertical: SPACING.xs },
   modeButton: {
     minHeight: TOUCH_TARGET,
@@ -197,7 +186,7 @@ const useStyles = createStyles(({ colors }) => ({
     justifyContent: 'center',
     paddingHorizontal: SPACING.lg,
   },
-  regularBand: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  regularBand: { ...ROW, gap: SPACING.md },
   horizontalPadding: { paddingHorizontal: SPACING.lg },
   regularTarget: { flex: 1, minWidth: 220, maxWidth: 480, paddingVertical: 2 },
   filters: { flexGrow: 0 },

@@ -193,17 +193,16 @@ export function SearchResults({ store, isSearching, emptyState }: SearchResultsP
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ borders, colors }) => ({
   columns: { flex: 1, flexDirection: 'row' },
   sidebar: { width: 320, borderRightWidth: 1, borderRightColor: colors.border },
   results: { flex: 1 },
   shortcuts: {
+    ...borders.bottom,
     flexDirection: 'row',
     flexWrap: 'wrap',
     columnGap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.border,
   },
   notice: { borderRadius: 0, paddingVertical: SPACING.sm, paddingHorizontal: SPACING.lg },
 }));

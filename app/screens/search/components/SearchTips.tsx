@@ -72,15 +72,14 @@ export function SearchTips(props: SearchTipsProps): ReactNode {
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ borders }) => ({
   tip: {
+    ...borders.bottom,
     flexDirection: 'row',
     flexWrap: 'wrap',
     rowGap: 2,
     paddingHorizontal: SPACING.lg,
     paddingVertical: 10,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.border,
   },
   // On a phone, the explanation wraps below an example of this width.
   example: { width: 280, maxWidth: '100%', fontFamily: FONTS.monoSemibold },

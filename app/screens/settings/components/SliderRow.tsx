@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { IntegerSlider, type IntegerSliderProps } from '@/components/ui/IntegerSlider';
-import { SPACING } from '@/design/tokens';
+import { ROW, SPACING } from '@/design/tokens';
 import { t } from '@/i18n';
 
 /** A whole number, set by dragging or by the buttons at the slider's ends. */
@@ -47,5 +47,5 @@ const styles = StyleSheet.create({
     columnGap: SPACING.md,
     paddingHorizontal: SPACING.lg,
   },
-  controls: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.xs },
+  controls: { ...ROW, paddingHorizontal: SPACING.xs },
 });

@@ -11,7 +11,7 @@ import { useTextSizeClass } from '@/components/ui/useTextSizeClass';
 import type { Scope, Transcript } from '@/data/core/entities';
 import { formatLinePosition } from '@/data/ranges/lineRange';
 import { createStyles } from '@/design/theme';
-import { SPACING, TOUCH_TARGET } from '@/design/tokens';
+import { ROW, SPACING, TOUCH_TARGET } from '@/design/tokens';
 import { getFilterKey, type WordIndexEntry } from '@/features/search/buildWordIndex';
 import { STOP_WORDS } from '@/features/search/stopWords';
 import { t } from '@/i18n';
@@ -156,16 +156,14 @@ function WordRow({ entry, onPress }: WordRowProps): ReactNode {
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ borders }) => ({
   row: {
+    ...ROW,
+    ...borders.bottom,
     minHeight: TOUCH_TARGET,
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.border,
   },
   texts: { flex: 1 },
   columns: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.lg },
