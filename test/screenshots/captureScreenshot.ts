@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 import path from 'node:path';
-import { waitForFrames } from '../browser/previewActions';
+import { setDatabaseMode, tapControl, waitForFrames } from '../browser/previewActions';
 import { enlargeText, LARGEST_FONT_SCALE } from './enlargeText';
 import { findContrastFaults, findControlFaults } from './findAccessibilityFaults';
 
@@ -24,4 +24,16 @@ export async function captureScreenshot(page, name) {
     ...(await page.evaluate(findContrastFaults)),
   ];
   expect.soft(faults, name).toEqual([]);
+}
+
+/** Captures `<name>-error` and `<name>-loading` of the screen that `openScreen` shows, then lets it load. */
+export async function captureLoadStates(page, name, openScreen) {
+  await setDatabaseMode(page, 'failing');
+  await openScreen();
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await captureScreenshot(page, `${name}-error`);
+  await setDatabaseMode(page, 'stalled');
+  await tapControl(page, 'Retry');
+  await captureScreenshot(page, `${name}-loading`);
+  await setDatabaseMode(page, 'normal');
 }

@@ -8,13 +8,12 @@ import {
   setDatabaseMode,
   tapControl,
 } from '../browser/previewActions';
-import { captureLoadStates } from './captureLoadStates';
-import { captureScreenshot } from './captureScreenshot';
+import { captureLoadStates, captureScreenshot } from './captureScreenshot';
 
 const LONG_CASE_NAME =
   'In re Consolidated Harbor Freight Lines Maritime Products Liability Litigation, MDL No. 2026-0418';
 
-function toZipFile(name, buffer) {
+function createZipUpload(name, buffer) {
   return { name, mimeType: 'application/zip', buffer };
 }
 
@@ -60,7 +59,7 @@ test('export and import', async ({ page }) => {
   await captureScreenshot(page, 'export-case-ready');
 
   await launchApp(page);
-  const truncatedFile = toZipFile(`${LONG_CASE_NAME}.zip`, buffer.subarray(0, 2000));
+  const truncatedFile = createZipUpload(`${LONG_CASE_NAME}.zip`, buffer.subarray(0, 2000));
   await pickFiles(page, () => tapControl(page, /^Import (Package|a case package)$/), truncatedFile);
   await expect(page.getByText(/is incomplete/)).toBeVisible();
   await captureScreenshot(page, 'import-package-refused');
@@ -70,7 +69,7 @@ test('export and import', async ({ page }) => {
     tapControl(page, 'Choose Another File'),
   ]);
   await setDatabaseMode(page, 'stalled');
-  await fileChooser.setFiles(toZipFile('Smith v. Acme (with notes).zip', buffer));
+  await fileChooser.setFiles(createZipUpload('Smith v. Acme (with notes).zip', buffer));
   await expect(page.getByText('Reading the package…')).toBeVisible();
   await captureScreenshot(page, 'import-package-loading');
   await setDatabaseMode(page, 'normal');

@@ -8,8 +8,7 @@ import {
   tapControl,
 } from '../browser/previewActions';
 import { buildDepositionText } from '../helpers/importFiles';
-import { captureLoadStates } from './captureLoadStates';
-import { captureScreenshot } from './captureScreenshot';
+import { captureLoadStates, captureScreenshot } from './captureScreenshot';
 
 const LONG_CASE_NAME =
   'In re Consolidated Harbor Freight Lines Maritime Products Liability Litigation, MDL No. 2026-0418';

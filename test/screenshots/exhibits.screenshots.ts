@@ -2,8 +2,7 @@ import { expect, test } from '@playwright/test';
 import { buildPdf, createUpload, openImport, pickDeviceFiles } from '../browser/importActions';
 import { openNewCase, openSampleCase, tapControl } from '../browser/previewActions';
 import { goToLine, openSampleTranscript } from '../browser/readerActions';
-import { captureLoadStates } from './captureLoadStates';
-import { captureScreenshot } from './captureScreenshot';
+import { captureLoadStates, captureScreenshot } from './captureScreenshot';
 import { openCaseWithLongNames } from './openCaseWithLongNames';
 
 const LONG_FILE_NAME =

@@ -13,6 +13,7 @@ export function findControlFaults() {
       .replace(/[\uE000-\uF8FF]/g, '')
       .trim();
     if (label === '') return [`No label: ${control.outerHTML.slice(0, 120)}`];
+    // 43.5 allows for the rounding of a 44-point target.
     return Math.min(width, height) < 43.5 ? [`Target of ${width}×${height}: ${label}`] : [];
   });
 }

@@ -44,13 +44,15 @@ async function createReview(packageFile, type, edit) {
   return { name: file.name, mimeType: 'application/zip', buffer };
 }
 
-async function reviewDoe(data, caseId, doe, { designations }) {
-  const own = designations.filter(({ transcriptId }) => transcriptId === doe.id);
-  const [noted, ...others] = [...own].sort(
+async function editDoeAnnotations(data, caseId, doe, { designations }) {
+  const doeDesignations = designations.filter(({ transcriptId }) => transcriptId === doe.id);
+  const [notedDesignation, ...others] = [...doeDesignations].sort(
     (first, second) =>
       Math.abs(first.range.start.page - 22) - Math.abs(second.range.start.page - 22),
   );
-  await editDesignation(data, noted.id, { note: 'Save for closing; he will explain it.' });
+  await editDesignation(data, notedDesignation.id, {
+    note: 'Save for closing; he will explain it.',
+  });
   await editDesignation(data, others[0].id, {
     flagged: true,
     note: 'The contract’s five days are not usual in the trade.',
@@ -75,7 +77,7 @@ async function decideRanges(page, removalName) {
 
 test('merge a review', async ({ page }) => {
   const packageFile = await exportForExpert(page);
-  const review = await createReview(packageFile, 'reviewFile', reviewDoe);
+  const review = await createReview(packageFile, 'reviewFile', editDoeAnnotations);
   await openPackageFile(page, review);
   await expect(page.getByText('From Ada Okafor')).toBeVisible();
   await captureScreenshot(page, 'merge');
@@ -131,8 +133,17 @@ test('merge work on other texts', async ({ page }) => {
       page: item.page + 100,
     }));
     await deleteTranscript(data, doe.id);
-    const renumbered = await addTranscript(data, caseId, { deponent: 'Jordan Doe', pages });
-    await addMarkup(data, renumbered.id, 'note', '122:3-122:6', 'Half the rated pressure.');
+    const renumberedTranscript = await addTranscript(data, caseId, {
+      deponent: 'Jordan Doe',
+      pages,
+    });
+    await addMarkup(
+      data,
+      renumberedTranscript.id,
+      'note',
+      '122:3-122:6',
+      'Half the rated pressure.',
+    );
     await addMarkup(
       data,
       (await addTranscript(data, caseId, { deponent: 'Rosa Vega' })).id,

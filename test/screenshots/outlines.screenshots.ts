@@ -1,10 +1,9 @@
 import { expect, test } from '@playwright/test';
-import { DOUBLE_TAP_INTERVAL_MS } from '@/components/ui/useDoubleTapGuard';
 import { openOutline, startItemDrag } from '../browser/outlineActions';
 import { openNewCase, openSampleCase, tapControl } from '../browser/previewActions';
 import { openSampleTranscript, tapLine, tapSelectionTool } from '../browser/readerActions';
-import { captureLoadStates } from './captureLoadStates';
-import { captureScreenshot } from './captureScreenshot';
+import { DOUBLE_TAP_INTERVAL_MS } from '@/components/ui/useDoubleTapGuard';
+import { captureLoadStates, captureScreenshot } from './captureScreenshot';
 
 /** Without room for a pane, a citation or a preview is a screen of its own. */
 async function closePaneScreen(page, visibleControlName) {

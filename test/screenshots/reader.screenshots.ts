@@ -11,8 +11,7 @@ import {
   tapLine,
 } from '../browser/readerActions';
 import { leavePreview } from '../browser/reportActions';
-import { captureLoadStates } from './captureLoadStates';
-import { captureScreenshot, hasLargeText } from './captureScreenshot';
+import { captureLoadStates, captureScreenshot, hasLargeText } from './captureScreenshot';
 import { openCaseWithLongNames } from './openCaseWithLongNames';
 
 const LONG_NOTE =
@@ -208,4 +207,24 @@ test("a code's incomplete designations", async ({ page }) => {
   await tapControl(page, /^Incomplete/, 'checkbox');
   await expect(page.getByRole('button', { name: /^Extend to 22:1/ })).toBeVisible();
   await captureScreenshot(page, 'issue-testimony-incomplete');
+});
+
+test('designations combined by the Lines tool', async ({ page }) => {
+  await openSampleTranscript(page);
+  await goToLine(page, '9:1');
+  for (const citations of [['9:2', '9:3'], ['9:2']]) {
+    for (const citation of citations) await tapLine(page, citation);
+    await tapControl(page, 'Designate');
+    await page.getByRole('dialog').getByText('Damages', { exact: true }).last().tap();
+    await expect(page.getByRole('dialog')).toBeHidden();
+  }
+  await tapLine(page, '9:2', { isOnText: true });
+  await page
+    .getByLabel('Damages 9:2', { exact: true })
+    .getByRole('button', { name: 'Lines' })
+    .tap();
+  await tapLine(page, '9:3');
+  await tapControl(page, 'Save');
+  await expect(page.getByText(/^Combined with the identical/)).toBeVisible();
+  await captureScreenshot(page, 'reader-combined');
 });

@@ -11,8 +11,7 @@ import {
   tapSelectionTool,
 } from '../browser/readerActions';
 import { generatePdfPreview, leavePreview, waitForPdfPreview } from '../browser/reportActions';
-import { captureLoadStates } from './captureLoadStates';
-import { captureScreenshot } from './captureScreenshot';
+import { captureLoadStates, captureScreenshot } from './captureScreenshot';
 
 test('reports of an empty case', async ({ page }) => {
   await openNewCase(page);

@@ -5,8 +5,7 @@ import {
   setDatabaseMode,
   tapControl,
 } from '../browser/previewActions';
-import { captureLoadStates } from './captureLoadStates';
-import { captureScreenshot } from './captureScreenshot';
+import { captureLoadStates, captureScreenshot } from './captureScreenshot';
 import { openCaseWithLongNames } from './openCaseWithLongNames';
 
 async function captureQuery(page, query, expectedText, name) {

@@ -7,8 +7,7 @@ import {
 } from '../browser/previewActions';
 import { goToLine, openSampleTranscript, tapLine } from '../browser/readerActions';
 import { openTrialSet, SERVED_LIST } from '../browser/trialActions';
-import { captureLoadStates } from './captureLoadStates';
-import { captureScreenshot } from './captureScreenshot';
+import { captureLoadStates, captureScreenshot } from './captureScreenshot';
 import { openCaseWithLongNames } from './openCaseWithLongNames';
 
 const LONG_SET_NAME = 'Third-party defendant’s conditional counter-designations';
@@ -227,4 +226,39 @@ test('trial review of restricted and corrected testimony', async ({ page }) => {
     await expect(correctedLine).toBeInViewport({ ratio: 1, timeout: 500 });
   }).toPass({ intervals: [100] });
   await captureScreenshot(page, 'trial-review-erratum');
+});
+
+test('extending a designation that has a ruling', async ({ page }) => {
+  await openSampleCase(page);
+  await openTrialSet(page);
+  await tapControl(page, 'Import a list');
+  await page.getByLabel('Page:line list').fill(SERVED_LIST);
+  await tapControl(page, 'Preview');
+  await tapControl(page, /^Import \d/);
+  await tapControl(page, 'Import the rest');
+  await tapControl(page, 'Dismiss');
+  await tapControl(page, /^Incomplete \([1-9]/, 'radio');
+  await tapControl(page, 'Review');
+  await tapControl(page, 'Text and ruling');
+  await tapControl(page, 'Overruled', 'radio');
+  await tapControl(page, 'Save');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await page
+    .getByRole('button', { name: /^Extend to/ })
+    .last()
+    .tap();
+  await expect(page.getByText('Extend despite the ruling?')).toBeVisible();
+  await captureScreenshot(page, 'trial-extend-ruled');
+  await tapControl(page, 'Cancel');
+
+  await setDatabaseMode(page, 'failing');
+  await tapControl(page, 'Back');
+  await expect(page.getByText(/may be out of date/).first()).toBeVisible();
+  await captureScreenshot(page, 'trial-set-reload-error');
+  await setDatabaseMode(page, 'normal');
+  await tapControl(page, 'Retry');
+  await expect(page.getByRole('alert')).toBeHidden();
+  await tapControl(page, /^Extend all/);
+  await expect(page.getByText('Extend despite the ruling?')).toBeVisible();
+  await captureScreenshot(page, 'trial-extend-all-ruled');
 });

@@ -14,12 +14,12 @@ function renderRow() {
   });
 }
 
-test('a row speaks a changed message, and not its first one', () => {
+test('a row announces a changed message, and not its initial one', () => {
   renderRow().rerender({ message: 'Moves to 5:1', itemId: 'first' });
   expect(listAnnouncements()).toEqual(['Moves to 5:1']);
 });
 
-test('a recycled row is silent', () => {
+test('a recycled row announces nothing', () => {
   renderRow().rerender({ message: 'Moves to 5:1', itemId: 'second' });
   expect(listAnnouncements()).toEqual([]);
 });

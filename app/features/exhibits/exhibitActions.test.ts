@@ -50,14 +50,23 @@ test('a file over 500 MB is rejected, whatever size was reported', async () => {
   });
 });
 
-test('an import whose database write failed leaves no stored file and can be retried', async () => {
-  const file = await createPickedFile(data, 'a.pdf', PDF_CONTENT);
-  await expect(importFile(file, { transcriptId: 'missing' })).rejects.toMatchObject({
-    message: expect.stringContaining('FOREIGN KEY'),
+describe('an import whose database write failed', () => {
+  let file;
+  beforeEach(async () => {
+    file = await createPickedFile(data, 'a.pdf', PDF_CONTENT);
+    await expect(importFile(file, { transcriptId: 'missing' })).rejects.toMatchObject({
+      message: expect.stringContaining('FOREIGN KEY'),
+    });
   });
-  expect(await listStoredFiles()).toEqual([]);
-  const exhibit = await importFile(file);
-  expect(await listStoredFiles()).toEqual([exhibit.filePath]);
+
+  test('leaves no stored file', async () => {
+    expect(await listStoredFiles()).toEqual([]);
+  });
+
+  test('can be retried', async () => {
+    const exhibit = await importFile(file);
+    expect(await listStoredFiles()).toEqual([exhibit.filePath]);
+  });
 });
 
 test('labels sort as 1, 2, 10', async () => {

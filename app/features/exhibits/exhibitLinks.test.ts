@@ -36,10 +36,13 @@ test('two case-wide exhibits with the number are both offered', () => {
   });
 });
 
-test('another transcript’s exhibit is only offered, the same witness’s first', () => {
+test('the same witness’s exhibit is the first candidate', () => {
   expect(resolveText('Exhibit 7', ['raman: Exhibit 7', 'doe2: Exhibit 7'])).toEqual({
     ambiguous: ['doe2: Exhibit 7', 'raman: Exhibit 7'],
   });
+});
+
+test('another transcript’s exhibit is a candidate even if it is the only match', () => {
   expect(resolveText('Exhibit 7', ['raman: Exhibit 7'])).toEqual({
     ambiguous: ['raman: Exhibit 7'],
   });
@@ -60,20 +63,18 @@ test('a party never selects the other side’s exhibit', () => {
   expect(resolveText('Plaintiff’s Exhibit 7', ['doe: Defendant’s Exhibit 7'])).toBeNull();
 });
 
-test('a mention that names another witness asks', () => {
+test('a mention that names another witness is ambiguous', () => {
   expect(resolveText('Raman Exhibit 7', ['doe: Exhibit 7', 'raman: Exhibit 7'])).toEqual({
     ambiguous: ['doe: Exhibit 7', 'raman: Exhibit 7'],
   });
 });
 
-test('a label with a prefix opens directly only if the prefix names this witness', () => {
-  expect(resolveText('Exhibit 7', ['doe: Doe Exhibit 7'])).toEqual({
-    direct: ['doe: Doe Exhibit 7'],
-  });
-  expect(resolveText('Exhibit 7', ['doe: Letter about Exhibit 7'])).toEqual({
-    ambiguous: ['doe: Letter about Exhibit 7'],
-  });
-  expect(resolveText('Exhibit 7', ['case: Raman Exhibit 7'])).toBeNull();
+test.each([
+  ['doe: Doe Exhibit 7', { direct: ['doe: Doe Exhibit 7'] }],
+  ['doe: Letter about Exhibit 7', { ambiguous: ['doe: Letter about Exhibit 7'] }],
+  ['case: Raman Exhibit 7', null],
+])('an unqualified mention resolves the prefixed label %j to %j', (exhibitId, expectedLink) => {
+  expect(resolveText('Exhibit 7', [exhibitId])).toEqual(expectedLink);
 });
 
 test.each([

@@ -95,6 +95,6 @@ test.each([
   ['Show the defendant Exhibit 7', null],
   ['I am a defendant. Exhibit 7 is mine', null],
   ['Exhibit 7', null],
-])('%j names the party %j', (text, party) => {
-  expect(findExhibitMentions(buildLines([text]))).toMatchObject([{ party }]);
+])('%j names the party %j', (text, expectedParty) => {
+  expect(findExhibitMentions(buildLines([text]))).toMatchObject([{ party: expectedParty }]);
 });

@@ -33,22 +33,13 @@ async function setUpCase() {
 
 test('By Deponent groups by witness, ignoring case and spacing, then by date', async () => {
   const { data, caseId, describeTree } = await setUpCase();
-  await addTranscript(data, caseId, {
-    deponent: 'J. Doe',
-    date: '2026-04-09',
-    sourceFileName: 'second.txt',
-  });
-  await addTranscript(data, caseId, {
-    deponent: 'Ana Roe',
-    date: '2026-05-01',
-    sourceFileName: 'roe.txt',
-  });
-  await addTranscript(data, caseId, {
-    deponent: 'J.DOE',
-    date: '2026-03-03',
-    sourceFileName: 'first.txt',
-  });
-
+  for (const [deponent, date, sourceFileName] of [
+    ['J. Doe', '2026-04-09', 'second.txt'],
+    ['Ana Roe', '2026-05-01', 'roe.txt'],
+    ['J.DOE', '2026-03-03', 'first.txt'],
+  ]) {
+    await addTranscript(data, caseId, { deponent, date, sourceFileName });
+  }
   expect(await describeTree()).toEqual([
     'By Deponent (3)',
     '  Ana Roe (1)',

@@ -107,22 +107,24 @@ describe('scope', () => {
 });
 
 describe('deletion', () => {
-  test('reassignment offers only codes that are valid in every affected transcript', async () => {
-    const { data, createCode, doeId, roeId } = await setUpCase();
-    const issueCode = await createCode({});
-    await createCode({ name: 'Everywhere' });
-    await createCode({ name: 'Doe only', transcriptId: doeId });
-
-    await addDesignation(data, doeId, issueCode.id, '1:1');
-    expect(getNames(await listReassignmentTargets(data.database, issueCode.id))).toEqual([
-      'Doe only',
-      'Everywhere',
-    ]);
-    await addDesignation(data, roeId, issueCode.id, '1:1');
-    expect(getNames(await listReassignmentTargets(data.database, issueCode.id))).toEqual([
-      'Everywhere',
-    ]);
-  });
+  test.each([
+    [1, ['Doe only', 'Everywhere']],
+    [2, ['Everywhere']],
+  ])(
+    'a code used in %i transcripts can be reassigned to %j',
+    async (transcriptCount, expectedNames) => {
+      const { data, createCode, doeId, roeId } = await setUpCase();
+      const issueCode = await createCode({});
+      await createCode({ name: 'Everywhere' });
+      await createCode({ name: 'Doe only', transcriptId: doeId });
+      for (const transcriptId of [doeId, roeId].slice(0, transcriptCount)) {
+        await addDesignation(data, transcriptId, issueCode.id, '1:1');
+      }
+      expect(getNames(await listReassignmentTargets(data.database, issueCode.id))).toEqual(
+        expectedNames,
+      );
+    },
+  );
 
   test('reassigned designations keep their notes and count for the new code', async () => {
     const { data, caseId, createCode, doeId } = await setUpCase();

@@ -8,17 +8,12 @@ function createKeyValueStore(initialValue = null) {
   };
 }
 
-test('a change is there after the next launch', async () => {
+test('a change persists across launches', async () => {
   const keyValueStore = createKeyValueStore();
-  await (
-    await loadSettingsStore(keyValueStore)
-  )
-    .getState()
-    .updateSettings({ theme: 'dark', handsFreeSpeed: 7 });
-  expect((await loadSettingsStore(keyValueStore)).getState()).toMatchObject({
-    theme: 'dark',
-    handsFreeSpeed: 7,
-  });
+  const changes = { theme: 'dark', handsFreeSpeed: 7 };
+  const store = await loadSettingsStore(keyValueStore);
+  await store.getState().updateSettings(changes);
+  expect((await loadSettingsStore(keyValueStore)).getState()).toMatchObject(changes);
 });
 
 test('an invalid stored value falls back to its default and leaves the others', async () => {

@@ -141,13 +141,22 @@ describe('issue codes', () => {
     });
   });
 
-  test('deleting a code in use can reassign its designations', async () => {
-    const { services, data, transcript, notice } = await createCodedCase();
-    await openCase(services);
+  async function openDeletionDialog(codeName) {
+    const device = await createCodedCase();
+    await openCase(device.services);
     await pressControl('Issue Codes');
-    await pressControl('Actions for Damages');
+    await pressControl(`Actions for ${codeName}`);
     await pressControl('Delete issue code');
+    return device;
+  }
+
+  test('deleting a code in use requires a choice', async () => {
+    await openDeletionDialog('Damages');
     expect(await screen.findByRole('button', { name: 'Delete' })).toBeDisabled();
+  });
+
+  test('deleting a code in use can reassign its designations', async () => {
+    const { data, transcript, notice } = await openDeletionDialog('Damages');
     await pressControl('Reassign to another code', 'radio');
     await pressControl('Delete');
 
@@ -158,10 +167,7 @@ describe('issue codes', () => {
   });
 
   test('Cancel during a deletion does not lose its Undo', async () => {
-    await openCase((await createCodedCase()).services);
-    await pressControl('Issue Codes');
-    await pressControl('Actions for Notice');
-    await pressControl('Delete issue code');
+    await openDeletionDialog('Notice');
     fireEvent.press(await screen.findByRole('button', { name: 'Delete' }));
     fireEvent.press(screen.getByRole('button', { name: 'Cancel' }));
     expect(await screen.findByRole('button', { name: 'Undo' })).toBeOnTheScreen();

@@ -24,7 +24,7 @@ test('two similar names are combined under the chosen one', async () => {
   expect(await findButton('Nils E. Lindqvist, 2 transcripts')).toBeOnTheScreen();
 });
 
-test('Keep apart ends the question', async () => {
+test('Keep apart removes the banner about similar names', async () => {
   await openCaseWith(['Nils Lindqvist', 'Nils E. Lindqvist']);
   await pressControl('Keep apart');
   await screen.findByText('Kept as two witnesses');
@@ -50,7 +50,7 @@ test('part of a witness’s testimony is separated', async () => {
   expect(await findButton('Jordan Doe, Sr., 1 transcript')).toBeOnTheScreen();
 });
 
-test('an uncertain witness is asked for, and then listed', async () => {
+test('the witness of an unnamed examination is listed once named', async () => {
   await openCaseWith([], TRIAL_DAY_TEXTS.slice(6, 11));
   await pressControl('Name the witness');
   await enterText('Witness', 'Sam Lee');

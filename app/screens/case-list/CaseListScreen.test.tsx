@@ -30,13 +30,21 @@ test('a case shows the number that was typed for it', async () => {
   expect(await screen.findByText('No. 24-CV-5530 · Not opened yet')).toBeOnTheScreen();
 });
 
-test('Continue reading shows the exchange last read, and opens the Reader there', async () => {
+async function renderWithReadingPosition() {
   const { services, data, caseId } = await createDeviceWithCase();
   const { id } = await addTranscript(data, caseId);
   const changes = { lastPosition: { page: 1, line: 4 }, lastReadAt: '2026-05-01T10:00:00.000Z' };
   await data.database.write((transaction) => updateTranscript(transaction, id, changes));
   await renderApp(services);
-  await screen.findByText(/What happened on day 1, hour 3/);
+}
+
+test('Continue reading shows the exchange last read', async () => {
+  await renderWithReadingPosition();
+  expect(await screen.findByText(/What happened on day 1, hour 3/)).toBeOnTheScreen();
+});
+
+test('Continue reading opens the Reader at the stored position', async () => {
+  await renderWithReadingPosition();
   await pressControl(/^Continue reading J\. Doe/);
   expect(await screen.findByTestId('reading-position')).toHaveTextContent(/^1:4/);
 });
@@ -70,7 +78,7 @@ test('confirming a deletion removes the case', async () => {
   expect(await screen.findByText('No cases yet')).toBeOnTheScreen();
 });
 
-test('a double tap on Create makes one case', async () => {
+test('a double tap on Create creates one case', async () => {
   const { services, data } = await createTestDevice();
   await renderApp(services);
   await pressControl('Create Case');

@@ -51,25 +51,37 @@ test('PDFs are imported for one transcript with labels from their names', async 
   ]);
 });
 
-test('an exhibit can be renamed, relinked and deleted', async () => {
-  const transcript = await addTranscript(data, caseId);
-  await addExhibit(data, caseId, 'Scan');
-  await openExhibits();
-  await pressControl('Actions for Scan');
-  await pressText('Rename');
-  await enterText('Label', 'Exhibit 3');
-  await pressControl('Save');
-  await pressControl('Actions for Exhibit 3');
-  await pressText('Link to…');
-  await pressControl(/^J\. Doe/, 'radio');
-  await screen.findByRole('heading', { name: 'J. Doe' });
-  expect(await listExhibits(data.database, caseId)).toMatchObject([
-    { label: 'Exhibit 3', transcriptId: transcript.id },
-  ]);
-  await pressControl('Actions for Exhibit 3');
-  await pressText('Delete exhibit');
-  await pressControl('Delete');
-  expect(await screen.findByText('No exhibits yet')).toBeOnTheScreen();
+describe('actions', () => {
+  let transcript;
+  beforeEach(async () => {
+    transcript = await addTranscript(data, caseId);
+    await addExhibit(data, caseId, 'Scan');
+    await openExhibits();
+    await pressControl('Actions for Scan');
+  });
+
+  test('rename an exhibit', async () => {
+    await pressText('Rename');
+    await enterText('Label', 'Exhibit 3');
+    await pressControl('Save');
+    await screen.findByRole('button', { name: 'Actions for Exhibit 3' });
+    expect(await listExhibits(data.database, caseId)).toMatchObject([{ label: 'Exhibit 3' }]);
+  });
+
+  test('link an exhibit to a transcript', async () => {
+    await pressText('Link to…');
+    await pressControl(/^J\. Doe/, 'radio');
+    await screen.findByRole('heading', { name: 'J. Doe' });
+    expect(await listExhibits(data.database, caseId)).toMatchObject([
+      { transcriptId: transcript.id },
+    ]);
+  });
+
+  test('delete an exhibit', async () => {
+    await pressText('Delete exhibit');
+    await pressControl('Delete');
+    expect(await screen.findByText('No exhibits yet')).toBeOnTheScreen();
+  });
 });
 
 describe('viewer', () => {
@@ -79,10 +91,14 @@ describe('viewer', () => {
     await pressControl(/^Exhibit 7/);
   });
 
-  test('shows the page and records the page count', async () => {
+  test('shows the page number', async () => {
     await fireViewerEvent('load', 3);
     await fireViewerEvent('pageChange', 2);
     expect(screen.getByText('Page 2 of 3')).toBeOnTheScreen();
+  });
+
+  test('stores the page count', async () => {
+    await fireViewerEvent('load', 3);
     await pressControl('Back');
     expect(await screen.findByRole('button', { name: /^Exhibit 7, 3 pages/ })).toBeOnTheScreen();
   });
@@ -92,12 +108,20 @@ describe('viewer', () => {
     expect(screen.getByText('This PDF can’t be opened')).toBeOnTheScreen();
   });
 
-  test('passes a typed password to the PDF and reports a wrong one', async () => {
+  async function enterPassword() {
     await fireViewerEvent('error', 'passwordProtected');
     await pressControl('Enter Password');
     await enterText('Password', 'valve');
     await pressControl('Open');
+  }
+
+  test('passes a typed password to the PDF', async () => {
+    await enterPassword();
     expect(await screen.findByTestId('pdf-viewer')).toHaveProp('password', 'valve');
+  });
+
+  test('reports a wrong password', async () => {
+    await enterPassword();
     await fireViewerEvent('error', 'passwordProtected');
     expect(screen.getByText(/^That password didn’t open it/)).toBeOnTheScreen();
   });
@@ -113,14 +137,23 @@ describe('in the Reader', () => {
     },
   });
 
-  test('another witness’s exhibit opens only after a question', async () => {
+  async function pressOtherWitnessLink() {
     await addTranscript(data, caseId, { pages });
     const otherTranscript = await addTranscript(data, caseId, { deponent: 'P. Raman' });
     const exhibit = await addExhibit(data, caseId, 'Exhibit 7 · Memo', otherTranscript.id);
     await openReader(services);
     await pressControl('Exhibit 7', 'link');
     await screen.findByText('Is this the Exhibit 7 you want?');
+    return exhibit;
+  }
+
+  test('another witness’s exhibit does not open without confirmation', async () => {
+    await pressOtherWitnessLink();
     expect(screen.queryByTestId('pdf-viewer')).toBeNull();
+  });
+
+  test('another witness’s exhibit opens once it is chosen', async () => {
+    const exhibit = await pressOtherWitnessLink();
     await pressControl(/^Exhibit 7 · Memo, P\. Raman/);
     expect((await screen.findByTestId('pdf-viewer')).props.uri).toContain(exhibit.filePath);
   });

@@ -54,7 +54,7 @@ async function searchNotice(options) {
   return device;
 }
 
-test('a screen reader hears the number of matches', async () => {
+test('announces the number of matches', async () => {
   await searchNotice();
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
     '3 matches in 1 transcript',
@@ -122,7 +122,7 @@ test('keeps the result when coding fails on a full disk', async () => {
   expect(getListedHits()).toHaveLength(3);
 });
 
-test('says that a result is capped, and again before coding', async () => {
+test('asks before it codes a capped result', async () => {
   await openSearchWithTranscript(buildPagesFromTexts(Array(5001).fill('A.  Yes.')));
   await enterQuery('yes');
   await screen.findByText(/^Only the first 5,000 matches are shown/);
@@ -130,35 +130,34 @@ test('says that a result is capped, and again before coding', async () => {
   expect(await screen.findByText('There are more matches')).toBeOnTheScreen();
 });
 
-test('on a phone, the actions are hidden while the keyboard is open', async () => {
+async function searchWithKeyboard() {
   await searchNotice();
 
   act(() =>
     DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { screenY: 500, height: 344 } }),
   );
+}
+
+afterEach(() => act(() => DeviceEventEmitter.emit('keyboardDidHide')));
+
+test('on a phone, the actions are hidden while the keyboard is open', async () => {
+  await searchWithKeyboard();
   expect(screen.queryByText('Code all hits')).toBeNull();
+});
+
+test('on a phone, the actions return when the keyboard closes', async () => {
+  await searchWithKeyboard();
   act(() => DeviceEventEmitter.emit('keyboardDidHide'));
   expect(screen.getByText('Code all hits')).toBeOnTheScreen();
 });
 
-test('explains a query that it cannot run', async () => {
+test('shows the error of an invalid query', async () => {
   await openSearchWithTranscript();
   await enterQuery('notice /0 defect');
   expect(await screen.findByText(/The distance can be 1 to 100 words/)).toBeOnTheScreen();
 });
 
-test('leads from the word index into a whole-word search', async () => {
-  await openSearchWithTranscript();
-  await chooseScopeKind('Transcript');
-  await pressControl('Word index');
-  await enterText('Filter words', 'notic');
-  expect(await screen.findByText('1:3, 2:1')).toBeOnTheScreen();
-  await pressControl('notice, on 2 lines');
-  await screen.findByText('2 matches in 1 transcript');
-  expect(getListedHits()).toEqual(['J. Doe 1:3', 'J. Doe 2:1']);
-});
-
-test('steps through the hits in the Reader, and wraps around', async () => {
+test('Next match in the Reader wraps from the last hit to the first', async () => {
   await searchNotice();
   await pressControl(/^J\. Doe 2:1:/);
   await screen.findByText('2 of 3');
@@ -196,22 +195,22 @@ test('turns Answers only off in the Reader', async () => {
   expect(await screen.findByText(/^\d of 3$/)).toBeOnTheScreen();
 });
 
-async function searchRememberedWords() {
+async function searchAllWords() {
   const device = await openSearchWithTranscript();
   await enterQuery('defects sent acme');
   await screen.findByText('No matches in this scope. 1 passage has all the words.');
   return device;
 }
 
-test('words that no passage holds together are offered with one word less', async () => {
+test('suggests a query with one word less if no passage has all the words', async () => {
   await openSearchWithTranscript();
   await enterQuery('acme defect leak');
   await pressControl('acme defect · 1 match');
   expect(await screen.findByText(/1 passage has all the words/)).toBeOnTheScreen();
 });
 
-test('three remembered words reach the line with one tap', async () => {
-  await searchRememberedWords();
+test('a passage opens in the Reader with its matching words marked', async () => {
+  await searchAllWords();
   await pressControl(/^J\. Doe 1:25–2:2:/);
   await screen.findByText('1 of 1');
   const markedWords = screen
@@ -221,12 +220,12 @@ test('three remembered words reach the line with one tap', async () => {
 });
 
 test('offers no action on a passage that is not checked', async () => {
-  await searchRememberedWords();
+  await searchAllWords();
   expect(screen.getByRole('button', { name: 'Code all hits' })).toBeDisabled();
 });
 
 test('codes the whole of a checked passage', async () => {
-  const { listCitations } = await searchRememberedWords();
+  const { listCitations } = await searchAllWords();
   await pressControl('Select J. Doe 1:25–2:2', 'checkbox');
   await pressControl('Code all hits');
   await pressControl('Notice');
@@ -239,7 +238,7 @@ test('shows the codes that are on a hit', async () => {
   expect(await screen.findByRole('button', { name: /^J\. Doe 3:4:.* Notice$/ })).toBeOnTheScreen();
 });
 
-test('says how it read a query', async () => {
+test('describes how a query with operators was parsed', async () => {
   await openSearchWithTranscript();
   await enterQuery('leak OR defect');
   await screen.findByText('2 matches in 1 transcript');
@@ -304,20 +303,32 @@ test('offers recent searches', async () => {
   expect(await screen.findByText('3 matches in 1 transcript')).toBeOnTheScreen();
 });
 
-async function filterWordIndex() {
+async function filterWordIndex(filterText) {
   await openSearchWithTranscript();
   await chooseScopeKind('Transcript');
   await pressControl('Word index');
-  await enterText('Filter words', 'yo');
+  await enterText('Filter words', filterText);
 }
 
-test('the word index leaves out stop words', async () => {
-  await filterWordIndex();
+test('the word index lists the lines of a word', async () => {
+  await filterWordIndex('notic');
+  expect(await screen.findByText('1:3, 2:1')).toBeOnTheScreen();
+});
+
+test('a word of the index opens a whole-word search', async () => {
+  await filterWordIndex('notic');
+  await pressControl('notice, on 2 lines');
+  await screen.findByText('2 matches in 1 transcript');
+  expect(getListedHits()).toEqual(['J. Doe 1:3', 'J. Doe 2:1']);
+});
+
+test('the word index omits stop words', async () => {
+  await filterWordIndex('yo');
   expect(await screen.findByText('Not in the index')).toBeOnTheScreen();
 });
 
 test('the word index lists stop words on request', async () => {
-  await filterWordIndex();
+  await filterWordIndex('yo');
   await pressControl('Common words', 'checkbox');
   expect(await screen.findByRole('button', { name: /^you, on/ })).toBeOnTheScreen();
 });

@@ -34,6 +34,11 @@ async function submitWebDavForm({ url = 'files.firm.test/dav', password = FAKE_W
   await pressControl('Connect');
 }
 
+test('shows the app version', async () => {
+  await openSettings();
+  expect(screen.getByText(services.appVersion)).toBeOnTheScreen();
+});
+
 describe('preferences', () => {
   test('take effect at once', async () => {
     await openSettings();
@@ -47,7 +52,7 @@ describe('preferences', () => {
     expect(screen.getByText(/read this clearly/, { hidden: true })).toHaveStyle({ fontSize: 16 });
   });
 
-  test('survive a restart', async () => {
+  test('persist across launches', async () => {
     await openSettings();
     await pressControl('Dark', 'radio');
     await pressControl('Spreadsheet', 'radio');
@@ -61,7 +66,6 @@ describe('preferences', () => {
     expect(screen.getByRole('radio', { name: 'Spreadsheet' })).toBeChecked();
     expect(screen.getByText('14 pt')).toBeOnTheScreen();
     expect(screen.getByText('7 lines a second')).toBeOnTheScreen();
-    expect(screen.getByText(services.appVersion)).toBeOnTheScreen();
   });
 
   test('show an error when they cannot be stored', async () => {
