@@ -1,5 +1,5 @@
 import type { LinePosition } from '@/data/ranges/lineRange';
-import { findSpeakerMark } from '@/data/core/speakers';
+import { findSpeakerMark } from '@/data/exchanges/speakers';
 import type { TextSpan } from '@/data/core/transcriptText';
 import type { PositionedLine } from '@/data/repositories/transcriptTextRepository';
 import { STOP_WORDS } from '@/features/search/stopWords';
@@ -44,7 +44,9 @@ const INTRODUCTORY_WORDS = new Set([
   previously publish pull put read reading receive received recall recognize reference referencing
   regarding remember review reviewed reviewing right saw say see seen show showed showing shown
   since sorry specifically still sure take thereupon through today try under unless unlike until
-  use using well whereas whereupon whether while will within without witness yeah yes yet`.split(/\s+/),
+  use using well whereas whereupon whether while will within without witness yeah yes yet`.split(
+    /\s+/,
+  ),
 ]);
 const DETERMINERS = new Set(['a', 'an', 'the', 'this', 'that', 'which', 'what', 'each', 'every']);
 const LIST_SEPARATOR_PATTERN = /^(?:,?\s+(and|or|through|&)|,)\s+/i;
