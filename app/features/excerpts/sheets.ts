@@ -1,4 +1,4 @@
-import { findSpeakerMark } from '@/data/core/speakers';
+import { findSpeakerMark } from '@/data/exchanges/speakers';
 import type { TranscriptPage } from '@/data/core/transcriptText';
 import { splitUnnumberedText } from '@/features/reports/marked-transcript/splitUnnumberedText';
 

@@ -1,6 +1,6 @@
 import { collapseWhitespace } from '@/data/core/names';
 import { createYieldPoint } from '@/data/core/progress';
-import { findSpeakerMark } from '@/data/core/speakers';
+import { findSpeakerMark } from '@/data/exchanges/speakers';
 import type { TranscriptPage } from '@/data/core/transcriptText';
 import type { SqlReader } from '@/data/database/Database';
 import { getLineTag, isContentRole, type LineTag } from '@/data/exchanges/lineTags';
