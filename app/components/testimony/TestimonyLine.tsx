@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
 import { Text, View } from 'react-native';
 import { Touchable } from '@/components/ui/Touchable';
 import { collapseWhitespace } from '@/data/core/names';
@@ -101,31 +101,40 @@ export function TestimonyLine(props: TestimonyLineProps): ReactNode {
     );
   }
 
+  const hasTags = Children.count(tags) > 0;
+  const bodyText = (
+    <Text
+      allowFontScaling={false}
+      style={[
+        textStyle,
+        styles.text,
+        !hasTags && styles.fill,
+        { minHeight: metrics.textStyle.lineHeight },
+      ]}
+    >
+      {segments.filter(({ part }) => !hasMarkColumn || part === 'body').map(renderSegment)}
+    </Text>
+  );
+
   return (
     <View style={styles.row}>
-      <View
+      <Text
+        allowFontScaling={false}
         style={[
+          metrics.numberStyle,
+          styles.number,
           {
             width: metrics.numberWidth,
             paddingTop: metrics.rowPadding,
             paddingRight: metrics.textInset,
           },
-          isFocused && styles.focusedNumberCell,
-          isSelected && styles.selectedNumberCell,
+          isSpoken && styles.spokenNumber,
+          isFocused && styles.focusedNumber,
+          isSelected && styles.selectedNumber,
         ]}
       >
-        <Text
-          allowFontScaling={false}
-          style={[
-            metrics.numberStyle,
-            styles.number,
-            (isFocused || isSpoken) && styles.focusedNumber,
-            isSelected && styles.selectedNumber,
-          ]}
-        >
-          {metrics.showsPage ? citation : line.line}
-        </Text>
-      </View>
+        {metrics.showsPage ? citation : line.line}
+      </Text>
       <View style={[{ width: metrics.barsWidth }, isSelected && styles.selected]}>
         {bars.map(({ color, lane }, index) => (
           <View
@@ -155,15 +164,14 @@ export function TestimonyLine(props: TestimonyLineProps): ReactNode {
             {segments.filter(({ part }) => part === 'speakerLetter').map(renderSegment)}
           </Text>
         )}
-        <View style={styles.textAndTags}>
-          <Text
-            allowFontScaling={false}
-            style={[textStyle, styles.text, { minHeight: metrics.textStyle.lineHeight }]}
-          >
-            {segments.filter(({ part }) => !hasMarkColumn || part === 'body').map(renderSegment)}
-          </Text>
-          {tags}
-        </View>
+        {hasTags ? (
+          <View style={styles.textAndTags}>
+            {bodyText}
+            {tags}
+          </View>
+        ) : (
+          bodyText
+        )}
         {children}
         {isSpoken && <View testID="spoken-line" style={styles.spokenOutline} />}
       </View>
@@ -201,11 +209,10 @@ export function SelectableLine({
 
 const useStyles = createStyles(({ colors }) => ({
   row: { flexDirection: 'row' },
-  focusedNumberCell: { backgroundColor: colors.primaryTint },
-  selectedNumberCell: { backgroundColor: colors.primary },
   number: { textAlign: 'right', color: colors.textSecondary },
-  focusedNumber: { color: colors.primary },
-  selectedNumber: { color: colors.onPrimary },
+  spokenNumber: { color: colors.primary },
+  focusedNumber: { color: colors.primary, backgroundColor: colors.primaryTint },
+  selectedNumber: { color: colors.onPrimary, backgroundColor: colors.primary },
   // Not a tint of the primary color, which would look like a blue issue code.
   selected: { backgroundColor: colors.fill },
   spokenOutline: {
@@ -226,6 +233,7 @@ const useStyles = createStyles(({ colors }) => ({
     rowGap: 2,
   },
   text: { flexShrink: 1, maxWidth: '100%', textAlign: 'left' },
+  fill: { flex: 1 },
   textColor: { color: colors.text },
   contextColor: { color: colors.textSecondary },
   highlight: { backgroundColor: colors.highlight },

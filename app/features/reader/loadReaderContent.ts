@@ -7,6 +7,7 @@ import {
   listTranscriptCitations,
   type TranscriptCitation,
 } from '@/data/repositories/outlineRepository';
+import { listMediaFiles } from '@/data/repositories/recordingRepository';
 import { getTranscript } from '@/data/repositories/transcriptRepository';
 import { getLinesOfRanges } from '@/data/repositories/transcriptTextRepository';
 import {
@@ -18,12 +19,14 @@ import {
 import type { AuthorIndex } from '@/features/merging/authors';
 import { loadTestimonyStatus, type TestimonyStatus } from '@/features/testimony/TestimonyStatus';
 import { findErratumSpans, type WordSpan } from '@/features/testimony/errata';
+import { hasStoredMedia } from '@/features/video/recordings';
 import { createDecorationFinder, type LineDecoration } from './lineDecorations';
 
 interface ReaderDetails {
   /** Without its reading position, whose saves would otherwise render the Reader on each page. */
   transcript: Transcript;
   caseName: string;
+  hasMedia: boolean;
 }
 
 interface ReaderStatus {
@@ -51,7 +54,12 @@ export async function loadReaderDetails(
 ): Promise<ReaderDetails> {
   const transcript = await getTranscript(sql, transcriptId);
   const { name: caseName } = await getCase(sql, transcript.caseId);
-  return { transcript: { ...transcript, lastPosition: null, lastReadAt: null }, caseName };
+  const hasMedia = hasStoredMedia(await listMediaFiles(sql, transcriptId));
+  return {
+    transcript: { ...transcript, lastPosition: null, lastReadAt: null },
+    caseName,
+    hasMedia,
+  };
 }
 
 export async function loadReaderStatus(

@@ -4,27 +4,29 @@ import { ExhibitPane } from '@/components/exhibits/ExhibitPane';
 import type { LineRange } from '@/data/ranges/lineRange';
 import { createStyles } from '@/design/theme';
 import { useExhibitPane } from '@/screens/reader/hooks/useExhibitPane';
-import { useContent, usePanels, useReaderStores } from '@/screens/reader/stores/readerStores';
+import { useContent, useReaderStores } from '@/screens/reader/stores/readerStores';
 import { getCurrentPosition } from '@/screens/reader/stores/viewportStore';
 
 const SLIDE_DURATION_MS = 200;
 const SLIDE_DISTANCE = 48;
 
-/** Connects the exhibit pane to the transcript, while the pane is open. */
-export function ExhibitPanel({ isStacked }: { isStacked: boolean }): ReactNode {
+interface ExhibitPanelProps {
+  exhibitId: string | null;
+  isStacked: boolean;
+}
+
+/** Connects the open exhibit pane to the transcript. */
+export function ExhibitPanel({ exhibitId, isStacked }: ExhibitPanelProps): ReactNode {
   const styles = useStyles();
   const { viewport, panels } = useReaderStores();
   const transcript = useContent((content) => content.transcript);
-  const exhibitPane = usePanels((state) => state.exhibitPane);
   const { closePane, jumpToMention } = useExhibitPane();
-  const isOpen = exhibitPane !== null;
 
   const callbacks = useMemo(
     () => ({
       getPosition: () =>
         panels.getState().exhibitPane?.mentionPosition ?? getCurrentPosition(viewport.getState()),
-      onSelectExhibit: (exhibitId: string | null) =>
-        panels.setState({ exhibitPane: { exhibitId } }),
+      onSelectExhibit: (id: string | null) => panels.setState({ exhibitPane: { exhibitId: id } }),
       onJump: (range: LineRange) => jumpToMention(range),
     }),
     [jumpToMention, panels, viewport],
@@ -33,8 +35,8 @@ export function ExhibitPanel({ isStacked }: { isStacked: boolean }): ReactNode {
   // The pane slides by transform, because Android reloads a PDF whose layout changes.
   const remainingDistance = useSharedValue(SLIDE_DISTANCE);
   useEffect(() => {
-    remainingDistance.set(isOpen ? withTiming(0, { duration: SLIDE_DURATION_MS }) : SLIDE_DISTANCE);
-  }, [isOpen, remainingDistance]);
+    remainingDistance.set(withTiming(0, { duration: SLIDE_DURATION_MS }));
+  }, [remainingDistance]);
   const slideStyle = useAnimatedStyle(() => ({
     transform: [
       { translateX: isStacked ? 0 : remainingDistance.get() },
@@ -43,18 +45,16 @@ export function ExhibitPanel({ isStacked }: { isStacked: boolean }): ReactNode {
   }));
 
   return (
-    exhibitPane && (
-      <Animated.View
-        style={[styles.pane, isStacked ? styles.lowerPane : styles.sidePane, slideStyle]}
-      >
-        <ExhibitPane
-          transcript={transcript}
-          exhibitId={exhibitPane.exhibitId}
-          onClose={closePane}
-          {...callbacks}
-        />
-      </Animated.View>
-    )
+    <Animated.View
+      style={[styles.pane, isStacked ? styles.lowerPane : styles.sidePane, slideStyle]}
+    >
+      <ExhibitPane
+        transcript={transcript}
+        exhibitId={exhibitId}
+        onClose={closePane}
+        {...callbacks}
+      />
+    </Animated.View>
   );
 }
 

@@ -26,7 +26,7 @@ import { BAR_FONT_SCALE } from './ToolRow';
 
 const LABEL_CHARACTER_WIDTH = 7;
 
-/** The designations above the position slider. It is memoized because its parent renders on each line. */
+/** The designations above the slider. Memoized, because its parent renders on each page. */
 const DesignationMarks = memo(function DesignationMarks(): ReactNode {
   const styles = useStyles();
   const { numbering } = useReaderStores();
@@ -43,29 +43,56 @@ const DesignationMarks = memo(function DesignationMarks(): ReactNode {
   );
 });
 
-/** The hands-free button, the position slider and the current page:line. */
-export function PositionBar(): ReactNode {
+/** The current page:line. It is the only part of the bar that renders again on each line. */
+function PositionButton(): ReactNode {
   const styles = useStyles();
-  const { numbering, viewport, panels } = useReaderStores();
-  const { showError } = useToast();
+  const { numbering } = useReaderStores();
   const { openGoTo } = useReaderSheets();
   const readingPosition = useViewport((state) => state.topRow.position);
-  const isRunning = usePanels((state) => state.handsFreeMode === 'running');
   const previewIndex = usePanels((state) => state.previewPageIndex);
   const characterWidth = LABEL_CHARACTER_WIDTH * useFontScale(BAR_FONT_SCALE);
 
   const position = previewIndex === null ? readingPosition : getPageStart(numbering, previewIndex);
   const labels = { position: formatLinePosition(position), lastPage: numbering.at(-1)?.page };
-  // The label is as wide as the longest position, so that the slider keeps its length.
-  const longestLabel = t('reader.position.value', { ...labels, position: `${labels.lastPage}:25` });
+  const suffix = t('reader.position.ofLastPage', labels);
+  // The button is as wide as the longest position, so that the slider keeps its length.
+  const minWidth = `${labels.lastPage}:25${suffix}`.length * characterWidth + SPACING.md;
+
+  return (
+    <Touchable
+      aria-label={t('reader.position.value', labels)}
+      accessibilityHint={t('reader.goTo.title')}
+      testID="reading-position"
+      onPress={() => openGoTo()}
+      style={[styles.position, { minWidth }]}
+    >
+      <AppText variant="secondary" color="textSecondary" maxFontSizeMultiplier={BAR_FONT_SCALE}>
+        <AppText variant="secondary" isSemibold maxFontSizeMultiplier={BAR_FONT_SCALE}>
+          {labels.position}
+        </AppText>
+        {suffix}
+      </AppText>
+    </Touchable>
+  );
+}
+
+/** The hands-free button, the position slider and the current page:line. */
+export const PositionBar = memo(function PositionBar(): ReactNode {
+  const styles = useStyles();
+  const { numbering, viewport, panels } = useReaderStores();
+  const { showError } = useToast();
+  const readingPage = useViewport((state) => state.topRow.position.page);
+  const isRunning = usePanels((state) => state.handsFreeMode === 'running');
+  const previewIndex = usePanels((state) => state.previewPageIndex);
+  const pageIndex = previewIndex ?? findPageIndex(numbering, readingPage);
 
   function setPreviewIndex(previewPageIndex: number | null): void {
     panels.setState({ previewPageIndex });
   }
 
-  async function jumpToPage(pageIndex: number): Promise<void> {
+  async function jumpToPage(targetIndex: number): Promise<void> {
     pauseHandsFree(panels);
-    await viewport.getState().jumpToPosition(getPageStart(numbering, pageIndex)).catch(showError);
+    await viewport.getState().jumpToPosition(getPageStart(numbering, targetIndex)).catch(showError);
     setPreviewIndex(null);
   }
 
@@ -79,32 +106,19 @@ export function PositionBar(): ReactNode {
         onPress={() => panels.setState({ handsFreeMode: isRunning ? 'paused' : 'running' })}
       />
       <PageSlider
-        pageIndex={findPageIndex(numbering, position.page)}
+        pageIndex={pageIndex}
         pageCount={numbering.length}
-        valueText={t('reader.page', { page: position.page })}
+        valueText={t('reader.page', { page: numbering[pageIndex]?.page })}
         isPreviewing={previewIndex !== null}
         onPreview={setPreviewIndex}
         onChange={jumpToPage}
       >
         <DesignationMarks />
       </PageSlider>
-      <Touchable
-        aria-label={t('reader.position.value', labels)}
-        accessibilityHint={t('reader.goTo.title')}
-        testID="reading-position"
-        onPress={() => openGoTo()}
-        style={[styles.position, { minWidth: longestLabel.length * characterWidth + SPACING.md }]}
-      >
-        <AppText variant="secondary" color="textSecondary" maxFontSizeMultiplier={BAR_FONT_SCALE}>
-          <AppText variant="secondary" isSemibold maxFontSizeMultiplier={BAR_FONT_SCALE}>
-            {labels.position}
-          </AppText>
-          {t('reader.position.ofLastPage', labels)}
-        </AppText>
-      </Touchable>
+      <PositionButton />
     </View>
   );
-}
+});
 
 const useStyles = createStyles(({ colors }) => ({
   bar: {

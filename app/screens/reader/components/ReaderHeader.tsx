@@ -15,7 +15,8 @@ import { useContent, usePanels, useReaderStores } from '@/screens/reader/stores/
 export function ReaderHeader(): ReactNode {
   const { isCompact } = useSizeClass();
   const { panels } = useReaderStores();
-  const { transcript, caseName } = useContent((content) => content);
+  const transcript = useContent((content) => content.transcript);
+  const caseName = useContent((content) => content.caseName);
   const showsSearch = usePanels((state) => state.search !== null);
   const showsExhibits = usePanels((state) => state.exhibitPane !== null);
   const { hasRoomForSidebar, showsSidebar, showsVideo } = usePaneLayout();

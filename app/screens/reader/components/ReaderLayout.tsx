@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, type ReactNode } from 'react';
+import { memo, useCallback, useDeferredValue, type ReactNode } from 'react';
 import { AppState, BackHandler, View } from 'react-native';
 import { createStyles } from '@/design/theme';
 import { useScreenAwake } from '@/hooks/useScreenAwake';
@@ -56,10 +56,16 @@ function useHandsFreeScreenAwake(): void {
   );
 }
 
-/** Each pane keeps its place in the tree at every width, so rotation remounts none of them. */
-export function ReaderLayout(): ReactNode {
+/**
+ * Each pane keeps its position in the tree at every width, so rotation remounts none of them. It is
+ * memoized, because its parent renders again after each write.
+ */
+export const ReaderLayout = memo(function ReaderLayout(): ReactNode {
   const styles = useStyles();
   const { showsSidebar, isStacked, isVideoAbove, transcriptWidth } = usePaneLayout();
+  const exhibitPane = usePanels((state) => state.exhibitPane);
+  // False in the first render, so that the transcript shows before the sidebar's list.
+  const hasSidebarContent = useDeferredValue(showsSidebar, false);
   useReadingPosition();
   useHandsFreeScreenAwake();
   useBackButton();
@@ -75,11 +81,7 @@ export function ReaderLayout(): ReactNode {
           isVideoAbove && styles.reversedPanes,
         ]}
       >
-        {showsSidebar && (
-          <View style={styles.sidebar}>
-            <Sidebar />
-          </View>
-        )}
+        {showsSidebar && <View style={styles.sidebar}>{hasSidebarContent && <Sidebar />}</View>}
         <View
           style={[
             isStacked ? styles.stackedTranscript : { width: transcriptWidth },
@@ -88,12 +90,12 @@ export function ReaderLayout(): ReactNode {
         >
           <TranscriptPane width={transcriptWidth} hasPositionBar={!isStacked} />
         </View>
-        <ExhibitPanel isStacked={isStacked} />
+        {exhibitPane && <ExhibitPanel exhibitId={exhibitPane.exhibitId} isStacked={isStacked} />}
         <VideoPanel />
       </View>
     </>
   );
-}
+});
 
 const useStyles = createStyles(({ colors }) => ({
   panes: { flex: 1, flexDirection: 'row', overflow: 'hidden' },

@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { memo, useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -33,9 +33,22 @@ interface SelectionBarProps {
 }
 
 /** One row that floats over the text or, without the room, two rows at the bottom edge. */
-export function SelectionBar(props: SelectionBarProps): ReactNode {
+export const SelectionBar = memo(function SelectionBar(props: SelectionBarProps): ReactNode {
   const range = useSelection((state) => state.range);
   return range && <RangeBar {...props} range={range} />;
+});
+
+function DesignateButton(): ReactNode {
+  const isDesignating = useSelection((state) => state.isDesignating);
+  const designateSelection = useDesignateSelection();
+  return (
+    <Button
+      label={t('reader.selection.designate')}
+      icon="pricetag"
+      isPending={isDesignating}
+      onPress={designateSelection}
+    />
+  );
 }
 
 function RangeBar({
@@ -47,10 +60,8 @@ function RangeBar({
   const data = useData();
   const { numbering, selection } = useReaderStores();
   const editedAnnotation = useSelection((state) => state.editedAnnotation);
-  const isDesignating = useSelection((state) => state.isDesignating);
   const maxToolCount = Math.floor((width - 2 * SPACING.xs - LONG_LABEL_WIDTH) / TOUCH_TARGET);
   const tools = useSelectionTools(range, maxToolCount);
-  const designateSelection = useDesignateSelection();
   const moveDesignation = useMoveDesignation();
   const { clearSelection } = selection.getState();
   const saveRange = useAction(async (annotation: Annotation) => {
@@ -106,12 +117,7 @@ function RangeBar({
             onPress={() => saveRange(editedAnnotation)}
           />
         ) : (
-          <Button
-            label={t('reader.selection.designate')}
-            icon="pricetag"
-            isPending={isDesignating}
-            onPress={designateSelection}
-          />
+          <DesignateButton />
         )}
         <IconButton
           icon="close"

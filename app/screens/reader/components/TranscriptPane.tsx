@@ -51,12 +51,11 @@ export function TranscriptPane({ width, hasPositionBar }: TranscriptPaneProps): 
       </View>
       <View onLayout={({ nativeEvent }) => setBottomBarsHeight(nativeEvent.layout.height)}>
         {isBarDocked && <SelectionBar width={width} isFloating={false} />}
-        {showsPositionBar && (
-          <>
-            <HandsFreeBar />
-            <PositionBar />
-          </>
-        )}
+        {/* It stays mounted, since each selection on a phone hides it. */}
+        <View style={!showsPositionBar && styles.hidden}>
+          <HandsFreeBar />
+          <PositionBar />
+        </View>
       </View>
     </>
   );
@@ -64,6 +63,7 @@ export function TranscriptPane({ width, hasPositionBar }: TranscriptPaneProps): 
 
 const styles = StyleSheet.create({
   text: { flex: 1 },
+  hidden: { display: 'none' },
   floatingControls: {
     position: 'absolute',
     left: SPACING.md,

@@ -1,12 +1,10 @@
 import { isEqual } from 'es-toolkit';
 import { createContext, useRef } from 'react';
 import { createStore, useStore, type StoreApi } from 'zustand';
-import type { LinePosition } from '@/data/ranges/lineRange';
 import type { PageNumbering } from '@/data/ranges/pageNumbering';
 import type { DataContext } from '@/data/dataContext';
 import { getTranscript } from '@/data/repositories/transcriptRepository';
 import { getNumbering } from '@/data/repositories/transcriptTextRepository';
-import type { LineDecoration } from '@/features/reader/lineDecorations';
 import type { ReaderContent } from '@/features/reader/loadReaderContent';
 import { useRequiredContext } from '@/hooks/appContext';
 import type { RouteParams } from '@/navigation/routes';
@@ -64,10 +62,6 @@ export function useDerivedContent<Value>(selectValue: (state: ReaderContent) => 
     }
     return previousRef.current.value;
   });
-}
-
-export function useLineDecoration(position: LinePosition): LineDecoration {
-  return useDerivedContent(({ getDecoration }) => getDecoration(position));
 }
 
 export function useViewport<Value>(selectValue: (state: ViewportState) => Value): Value {

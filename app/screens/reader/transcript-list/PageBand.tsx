@@ -2,39 +2,43 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { LegendBadge } from '@/components/testimony/TestimonyNotices';
 import { AppText, HEADER_FONT_SCALE } from '@/components/ui/AppText';
+import type { NamedExamination, Transcript } from '@/data/core/entities';
 import { compareLinePositions, type LinePosition } from '@/data/ranges/lineRange';
 import { createStyles } from '@/design/theme';
 import { SPACING } from '@/design/tokens';
-import type { PageHeading } from '@/features/reader/readerRows';
+import type { PageHeading, ReaderRow } from '@/features/reader/readerRows';
 import { createPageRange } from '@/features/testimony/TestimonyStatus';
 import { formatNamedExamination } from '@/features/witnesses/witnessLabels';
 import { t } from '@/i18n';
 import { useContent, useDerivedContent, useViewport } from '@/screens/reader/stores/readerStores';
 
-interface PageBandProps {
+interface BandProps {
   heading: PageHeading;
-  /** The line at or next to the band, whose legend and examination it shows. */
-  position: LinePosition;
+  /** The band's page or, for unnumbered text, the nearest numbered page. */
+  legendPage: number;
+  examination: NamedExamination | undefined;
   isPinned?: boolean;
 }
 
-/** Names a page. Its height does not depend on `heading`, so the pinned band never moves the list. */
-export function PageBand({ heading: { page }, position, isPinned }: PageBandProps): ReactNode {
-  const styles = useStyles();
-  const examination = useContent(({ transcript }) =>
-    transcript.examinations.find(
-      ({ range }) =>
-        range.start.page <= position.page && compareLinePositions(position, range.end) <= 0,
-    ),
+function findExamination(
+  { examinations }: Transcript,
+  position: LinePosition,
+): NamedExamination | undefined {
+  return examinations.find(
+    ({ range }) =>
+      range.start.page <= position.page && compareLinePositions(position, range.end) <= 0,
   );
+}
+
+/** Names a page. Its height does not depend on `heading`, so the pinned band never moves the list. */
+function Band({ heading: { page }, legendPage, examination, isPinned }: BandProps): ReactNode {
+  const styles = useStyles();
   // An examination of no kind, examiner or witness says nothing about the page.
   const isDescribed =
     examination &&
     (examination.kind !== 'examination' ||
       (examination.examiner ?? examination.witnessName) !== null);
-  const legend = useDerivedContent(({ status }) =>
-    status.getLegend(createPageRange(position.page)),
-  );
+  const legend = useDerivedContent(({ status }) => status.getLegend(createPageRange(legendPage)));
   return (
     <View
       accessible
@@ -61,11 +65,19 @@ export function PageBand({ heading: { page }, position, isPinned }: PageBandProp
   );
 }
 
-/** The band of the page that the top row belongs to. */
+/** The band of the top row. It renders again only when that row's page or examination changes. */
 export function PinnedPageBand(): ReactNode {
-  const heading = useViewport((state) => state.topRow.heading);
-  const position = useViewport((state) => state.topRow.position);
-  return <PageBand heading={heading} position={position} isPinned />;
+  const transcript = useContent((content) => content.transcript);
+  const heading = useViewport(({ topRow }) => topRow.heading);
+  const legendPage = useViewport(({ topRow }) => topRow.position.page);
+  const examination = useViewport(({ topRow }) => findExamination(transcript, topRow.position));
+  return <Band heading={heading} legendPage={legendPage} examination={examination} isPinned />;
+}
+
+/** The band at the start of a page, or of unnumbered text. */
+export function PageBand({ row: { heading, position } }: { row: ReaderRow }): ReactNode {
+  const examination = useContent(({ transcript }) => findExamination(transcript, position));
+  return <Band heading={heading} legendPage={position.page} examination={examination} />;
 }
 
 const useStyles = createStyles(({ colors }) => ({

@@ -1,5 +1,5 @@
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { memo, useRef, type ReactElement, type ReactNode } from 'react';
 import { View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { createStyles } from '@/design/theme';
@@ -17,7 +17,10 @@ import { useRevealTappedLine } from './useRevealTappedLine';
 import { useRowWindow } from './useRowWindow';
 import { useUncoveredArea } from './useUncoveredArea';
 
-const DRAW_DISTANCE = 400;
+/** FlashList's default on a device. More would lengthen the frame in which scrolling reverses. */
+const DRAW_DISTANCE = 250;
+/** FlashList otherwise fills a new viewport two rows at a time, and measures all rows each time. */
+const OVERRIDE_PROPS = { initialDrawBatchSize: 50 };
 
 function renderRow({ item }: ListRenderItemInfo<ReaderRow>): ReactElement {
   return <TranscriptRow row={item} />;
@@ -38,7 +41,7 @@ interface RowWindowListProps {
  * The list of one row window; a new window mounts a new list. It sets no getItemType: FlashList
  * estimates 200 points for a type that it has not measured, which would displace rows added above.
  */
-export function RowWindowList({
+export const RowWindowList = memo(function RowWindowList({
   rowWindow,
   viewportHeight,
   coveredHeight,
@@ -47,10 +50,8 @@ export function RowWindowList({
   const { metrics } = useRowEnvironment();
   const scroller = useListScroller();
   const { listRef } = scroller;
-  const { isSettled, handleLoad, handleLayout, handleUserScroll, handleScroll } = useRowWindow(
-    scroller,
-    metrics.rowHeight,
-  );
+  const { isSettled, rendersOffscreen, handleLoad, handleLayout, handleUserScroll, handleScroll } =
+    useRowWindow(scroller, rowWindow, metrics.rowHeight);
   const frameRef = useRef<View>(null);
   useUncoveredArea(scroller, frameRef);
   useHandsFreeScroll(scroller, isSettled);
@@ -79,7 +80,8 @@ export function RowWindowList({
         data={rowWindow.rows}
         renderItem={renderRow}
         keyExtractor={getRowKey}
-        drawDistance={DRAW_DISTANCE}
+        drawDistance={rendersOffscreen ? DRAW_DISTANCE : 0}
+        overrideProps={OVERRIDE_PROPS}
         ListFooterComponent={rowWindow.hasRowsAfter ? null : footer}
         contentContainerStyle={{
           paddingLeft: metrics.pageMargin,
@@ -101,7 +103,7 @@ export function RowWindowList({
       <Gutter scroller={scroller} />
     </View>
   );
-}
+});
 
 const useStyles = createStyles(({ colors }) => ({
   frame: { flex: 1 },

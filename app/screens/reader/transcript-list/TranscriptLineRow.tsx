@@ -1,34 +1,77 @@
-import type { ReactNode } from 'react';
+import { isEqual } from 'es-toolkit';
+import { use, type ReactNode } from 'react';
 import { Pressable, Text, View } from 'react-native';
 import { TestimonyLine, type LineSpan } from '@/components/testimony/TestimonyLine';
 import { Icon } from '@/components/ui/Icon';
+import type { Erratum } from '@/data/core/entities';
+import type { TextSpan } from '@/data/core/transcriptText';
 import {
   compareLinePositions,
   containsPosition,
   createLineRange,
   formatLinePosition,
+  type LinePosition,
 } from '@/data/ranges/lineRange';
 import { createStyles } from '@/design/theme';
 import { SPACING } from '@/design/tokens';
+import type { LineDecoration } from '@/features/reader/lineDecorations';
+import type { ReaderContent } from '@/features/reader/loadReaderContent';
 import type { LineRow } from '@/features/reader/readerRows';
 import {
-  useContent,
   useDerivedContent,
-  useLineDecoration,
   usePanels,
   useSelection,
   useViewport,
 } from '@/screens/reader/stores/readerStores';
 import { getLineAccessibilityProps } from './lineAccessibility';
 import { ObjectionTag } from './ObjectionTag';
-import { useRowEnvironment } from './rowContext';
+import { ExhibitLinkContext, useRowEnvironment } from './rowContext';
 
 const LONG_PRESS_DELAY_MS = 400;
+
+interface LineMarks {
+  decoration: LineDecoration;
+  errata: Erratum[];
+  erratumSpans: TextSpan[];
+  /** The band names the level of the page. A lock marks each line that the user restricted. */
+  isRestricted: boolean;
+  /** The outlines that cite the line. */
+  outlineTitles: string[];
+  /** Like a flag, a citation has its icon on its first line. */
+  startsCitation: boolean;
+}
+
+/** A selected line's part of the frame around the selection, which no issue code has. */
+function SelectionFrame({ position }: { position: LinePosition }): ReactNode {
+  const styles = useStyles();
+  const isFirst = useSelection(({ range }) => isEqual(range?.start, position));
+  const isLast = useSelection(({ range }) => isEqual(range?.end, position));
+  return <View style={[styles.frame, isFirst && styles.frameTop, isLast && styles.frameBottom]} />;
+}
+
+/** Returns everything stored that the line at `position` shows. */
+function getLineMarks(content: ReaderContent, position: LinePosition): LineMarks {
+  const lineRange = createLineRange(position);
+  const errata = content.status.findErrata(lineRange);
+  const citations = content.findOutlineCitations(lineRange);
+  return {
+    decoration: content.getDecoration(position),
+    errata,
+    erratumSpans: errata
+      .flatMap(({ id }) => content.spansByErratumId.get(id) ?? [])
+      .filter((span) => compareLinePositions(span, position) === 0),
+    isRestricted: content.status.hasRangeRestriction(position),
+    outlineTitles: citations.map(({ outlineTitle }) => outlineTitle),
+    startsCitation: citations.some(
+      ({ range }) => compareLinePositions(range.start, position) === 0,
+    ),
+  };
+}
 
 /** One numbered line. It subscribes to booleans, so a selection renders only the rows it changes. */
 export function TranscriptLineRow({ row }: { row: LineRow }): ReactNode {
   const styles = useStyles();
-  const { metrics, actions, isLinked } = useRowEnvironment();
+  const { metrics, actions } = useRowEnvironment();
   const { position } = row;
   const isSelected = useSelection(
     ({ range }) => range !== null && containsPosition(range, position),
@@ -39,24 +82,11 @@ export function TranscriptLineRow({ row }: { row: LineRow }): ReactNode {
   const isSpoken = usePanels(
     ({ spokenLine }) => spokenLine !== null && compareLinePositions(spokenLine, position) === 0,
   );
-  const decoration = useLineDecoration(position);
-  const errata = useDerivedContent(({ status, spansByErratumId }) =>
-    status
-      .findErrata(createLineRange(position))
-      .map((erratum) => ({ erratum, spans: spansByErratumId.get(erratum.id) ?? [] })),
-  );
-  // The band names the level for the page. The lock shows which of its lines a letter restricted.
-  const isRestricted = useContent(({ status }) => status.hasRangeRestriction(position));
-  const outlineTitles = useDerivedContent(({ findOutlineCitations }) =>
-    findOutlineCitations(createLineRange(position)).map(({ outlineTitle }) => outlineTitle),
-  );
-  // Like a flag, a citation has its icon on its first line.
-  const startsCitation = useContent(({ findOutlineCitations }) =>
-    findOutlineCitations(createLineRange(position)).some(
-      ({ range }) => compareLinePositions(range.start, position) === 0,
-    ),
-  );
-  const links = row.mentions.filter(({ mention }) => isLinked(mention));
+  const { decoration, errata, erratumSpans, isRestricted, outlineTitles, startsCitation } =
+    useDerivedContent((content) => getLineMarks(content, position));
+  // Only a line with a mention reads this context, so no other line renders again when it changes.
+  const isLinked = row.mentions.length > 0 ? use(ExhibitLinkContext) : null;
+  const links = row.mentions.filter(({ mention }) => isLinked?.(mention));
   const { tintColor, objectedDesignations } = decoration;
   // The margin's cards take the place of these icons.
   const hasFlag = decoration.hasFlag && metrics.marginWidth === 0;
@@ -74,10 +104,7 @@ export function TranscriptLineRow({ row }: { row: LineRow }): ReactNode {
       ...match,
       kind: match.isCurrent ? 'currentMatch' : 'match',
     })),
-    ...errata
-      .flatMap((item) => item.spans)
-      .filter((span) => compareLinePositions(span, position) === 0)
-      .map((span): LineSpan => ({ ...span, kind: 'erratum' })),
+    ...erratumSpans.map((span): LineSpan => ({ ...span, kind: 'erratum' })),
   ];
   if (decoration.isHighlighted) spans.push({ ...wholeLine, kind: 'highlight' });
   if (decoration.isUnderlined) spans.push({ ...wholeLine, kind: 'underline' });
@@ -87,7 +114,7 @@ export function TranscriptLineRow({ row }: { row: LineRow }): ReactNode {
       {...getLineAccessibilityProps({
         row,
         decoration,
-        errata: errata.map(({ erratum }) => erratum),
+        errata,
         outlineTitles,
         links,
         isSelected,
@@ -133,11 +160,21 @@ export function TranscriptLineRow({ row }: { row: LineRow }): ReactNode {
           </Text>
         )}
       </TestimonyLine>
+      {isSelected && <SelectionFrame position={position} />}
     </Pressable>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
+  frame: {
+    position: 'absolute',
+    inset: 0,
+    borderRightWidth: 2,
+    borderColor: colors.primary,
+    pointerEvents: 'none',
+  },
+  frameTop: { borderTopWidth: 2 },
+  frameBottom: { borderBottomWidth: 2 },
   timestamp: { textAlign: 'right', color: colors.textSecondary },
   icons: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
 }));

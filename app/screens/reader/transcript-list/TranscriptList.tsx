@@ -8,7 +8,7 @@ import { useSettings } from '@/hooks/appContext';
 import { useContent, useReaderStores, useViewport } from '@/screens/reader/stores/readerStores';
 import { getReaderMetrics, type ReaderMetrics } from '@/components/testimony/lineMetrics';
 import { PinnedPageBand } from './PageBand';
-import { RowContext } from './rowContext';
+import { ExhibitLinkContext, RowContext } from './rowContext';
 import { RowWindowList } from './RowWindowList';
 import { useLineActions } from './useLineActions';
 
@@ -47,7 +47,7 @@ export function TranscriptList({ width, coveredHeight }: TranscriptListProps): R
   const { isLinked, chooseExhibit } = useExhibitLinks(useContent((content) => content.transcript));
   const metrics = useReaderMetrics(width);
   const actions = useLineActions(chooseExhibit);
-  const environment = useMemo(() => ({ metrics, actions, isLinked }), [metrics, actions, isLinked]);
+  const environment = useMemo(() => ({ metrics, actions }), [metrics, actions]);
   const [viewportHeight, setViewportHeight] = useState(useWindowDimensions().height);
   const [marginLeft, marginRight] = [metrics.pageMargin, metrics.pageMargin + metrics.marginWidth];
 
@@ -62,12 +62,14 @@ export function TranscriptList({ width, coveredHeight }: TranscriptListProps): R
         onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
       >
         <RowContext value={environment}>
-          <RowWindowList
-            key={rowWindow.id}
-            rowWindow={rowWindow}
-            viewportHeight={viewportHeight}
-            coveredHeight={coveredHeight}
-          />
+          <ExhibitLinkContext value={isLinked}>
+            <RowWindowList
+              key={rowWindow.id}
+              rowWindow={rowWindow}
+              viewportHeight={viewportHeight}
+              coveredHeight={coveredHeight}
+            />
+          </ExhibitLinkContext>
         </RowContext>
       </View>
     </View>

@@ -9,6 +9,10 @@ import { formatErratum } from '@/features/testimony/errata';
 import { t } from '@/i18n';
 import type { LineActions } from './rowContext';
 
+// Every line has these two, and each call of `t` adds to the time of a scrolled frame.
+const SELECT_LABEL = t('reader.line.select');
+const SELECT_EXCHANGE_LABEL = t('reader.line.selectQuestionAndAnswer');
+
 interface LineState {
   row: LineRow;
   decoration: LineDecoration;
@@ -46,10 +50,10 @@ export function getLineAccessibilityProps(state: LineState): AccessibilityProps 
       label: t('reader.line.designate'),
       run: () => actions.designateSelection(),
     },
-    { name: 'select', label: t('reader.line.select'), run: () => actions.selectLine(row.position) },
+    { name: 'select', label: SELECT_LABEL, run: () => actions.selectLine(row.position) },
     {
       name: 'selectQuestionAndAnswer',
-      label: t('reader.line.selectQuestionAndAnswer'),
+      label: SELECT_EXCHANGE_LABEL,
       run: () => actions.selectQuestionAndAnswer(row.position),
     },
     ...links.map(({ mention }, index) => ({

@@ -22,10 +22,12 @@ export interface LineActions {
 export interface RowEnvironment {
   metrics: ReaderMetrics;
   actions: LineActions;
-  isLinked(mention: ExhibitMention): boolean;
 }
 
 export const RowContext = createContext<RowEnvironment | null>(null);
+
+/** Tells whether the case has an exhibit that `mention` can refer to. */
+export const ExhibitLinkContext = createContext<(mention: ExhibitMention) => boolean>(() => false);
 
 export function useRowEnvironment(): RowEnvironment {
   return useRequiredContext(RowContext);

@@ -1,6 +1,6 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { getLineKey } from '@/features/reader/readerRows';
-import { useReaderStores, useSelection } from '@/screens/reader/stores/readerStores';
+import { useReaderStores } from '@/screens/reader/stores/readerStores';
 import { getRows, getRowTop } from './listGeometry';
 import type { ListScroller } from './useListScroller';
 
@@ -10,21 +10,11 @@ import type { ListScroller } from './useListScroller';
  */
 export function useRevealTappedLine(scroller: ListScroller, uncoveredHeight: number): void {
   const { selection } = useReaderStores();
-  const tappedPosition = useSelection((state) => state.tappedPosition);
   /** From the offset at the last tap to the offset that this hook has scrolled to since. */
   const ownScrollRef = useRef({ startOffset: NaN, endOffset: NaN });
 
-  useEffect(
-    () =>
-      selection.subscribe((state, previous) => {
-        if (state.tappedPosition === previous.tappedPosition) return;
-        const offset = scroller.getScrollOffset();
-        ownScrollRef.current = { startOffset: offset, endOffset: offset };
-      }),
-    [scroller, selection],
-  );
-
-  useEffect(() => {
+  const revealLine = useEffectEvent(() => {
+    const { tappedPosition } = selection.getState();
     const list = scroller.listRef.current;
     const scrollOffset = scroller.getScrollOffset();
     const ownScroll = ownScrollRef.current;
@@ -41,5 +31,18 @@ export function useRevealTappedLine(scroller: ListScroller, uncoveredHeight: num
     if (offset <= scrollOffset) return;
     ownScroll.endOffset = Math.ceil(offset);
     list.scrollToOffset({ offset, animated: true });
-  }, [scroller, tappedPosition, uncoveredHeight]);
+  });
+
+  useEffect(
+    () =>
+      selection.subscribe((state, previous) => {
+        if (state.tappedPosition === previous.tappedPosition) return;
+        const offset = scroller.getScrollOffset();
+        ownScrollRef.current = { startOffset: offset, endOffset: offset };
+        revealLine();
+      }),
+    [scroller, selection],
+  );
+
+  useEffect(() => revealLine(), [uncoveredHeight]);
 }

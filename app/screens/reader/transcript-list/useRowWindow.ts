@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useAction } from '@/hooks/useAction';
 import { useReaderStores } from '@/screens/reader/stores/readerStores';
-import { BATCH_ROW_COUNT } from '@/screens/reader/stores/viewportStore';
+import { BATCH_ROW_COUNT, type RowWindow } from '@/screens/reader/stores/viewportStore';
 import { findRowIndex, getRows, getRowTop } from './listGeometry';
 import type { ListScroller } from './useListScroller';
 
@@ -17,6 +17,8 @@ const COVERED_HEIGHT = 90;
 export interface RowWindowControls {
   /** False until the window's first row is confirmed at the top, or the user takes over. */
   isSettled: boolean;
+  /** False until the rows in view are on screen, so that no other row delays them. */
+  rendersOffscreen: boolean;
   handleLoad(): void;
   handleLayout(): void;
   handleUserScroll(): void;
@@ -26,12 +28,13 @@ export interface RowWindowControls {
 /** Reports the rows in view to the viewport store, and extends the window as its ends come near. */
 export function useRowWindow(
   { listRef, getScrollOffset }: ListScroller,
+  { id: windowId, rows: [firstRow] }: RowWindow,
   rowHeight: number,
 ): RowWindowControls {
   const { viewport } = useReaderStores();
-  const [windowId] = useState(() => viewport.getState().rowWindow.id);
   const [targetKey] = useState(() => viewport.getState().topRow.key);
   const [phase, setPhase] = useState<'loading' | 'verifying' | 'settled'>('loading');
+  const [isLoaded, setIsLoaded] = useState(false);
   const [refreshCount, setRefreshCount] = useState(0);
   const previousOffsetRef = useRef(0);
   const extendForward = useAction(() => viewport.getState().extendForward());
@@ -71,6 +74,14 @@ export function useRowWindow(
     }
   }
 
+  // In an effect and not in `handleLoad`, which runs before the first frame is drawn.
+  useEffect(() => {
+    if (!isLoaded) return;
+    void extendBackward(LEAD_IN_ROW_COUNT).then(() =>
+      setPhase((current) => (current === 'loading' ? 'verifying' : current)),
+    );
+  }, [extendBackward, isLoaded]);
+
   const verifyTarget = useEffectEvent(() => {
     const list = listRef.current;
     if (!list) return;
@@ -101,10 +112,8 @@ export function useRowWindow(
 
   return {
     isSettled: phase === 'settled',
-    async handleLoad() {
-      await extendBackward(LEAD_IN_ROW_COUNT);
-      setPhase((current) => (current === 'loading' ? 'verifying' : current));
-    },
+    rendersOffscreen: phase !== 'loading' || firstRow?.key !== targetKey,
+    handleLoad: () => setIsLoaded(true),
     handleLayout: requestRefresh,
     handleUserScroll: () => setPhase('settled'),
     handleScroll(scrollOffset) {
