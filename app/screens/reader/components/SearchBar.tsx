@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import { Keyboard, ScrollView, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
@@ -105,53 +105,48 @@ export function SearchBar(props: SearchBarProps): ReactNode {
       setSelection({ result, index: (Math.max(-1, currentIndex + step) + hitCount) % hitCount });
   }
 
-  const closeButton = (
-    <IconButton icon="close" label={t('search.reader.close')} onPress={onClose} />
-  );
-  const controls = (
-    <>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        style={isCompact ? styles.compactFilters : styles.filters}
-        contentContainerStyle={styles.row}
-      >
-        {props.mode && (
-          <Chip
-            label={t(`search.modes.${props.mode}`)}
-            isChecked={mode !== undefined}
-            onPress={() => setMode(mode ? undefined : props.mode)}
-          />
-        )}
-        {props.role && (
-          <Chip
-            label={t(`search.roles.${props.role}`)}
-            isChecked={role !== null}
-            onPress={() => setRole(role ? null : (props.role ?? null))}
-          />
-        )}
+  const filters = (
+    <View style={[styles.filters, isCompact && styles.compactFilters]}>
+      {props.mode && (
         <Chip
-          label={t('search.wholeWord')}
-          isChecked={isWholeWord}
-          onPress={() => setIsWholeWord(!isWholeWord)}
+          label={t(`search.modes.${props.mode}`)}
+          isChecked={mode !== undefined}
+          onPress={() => setMode(mode ? undefined : props.mode)}
         />
-      </ScrollView>
-      <View style={[styles.status, isCompact ? styles.compactStatus : styles.wideStatus]}>
-        {task.isSearching && (
-          <Spinner label={t('search.searching')} size="small" color="textSecondary" />
-        )}
-        {positionText !== null && (
-          <AppText
-            variant="secondary"
-            color="textSecondary"
-            maxFontSizeMultiplier={BAR_FONT_SCALE}
-            style={styles.positionText}
-          >
-            {positionText}
-          </AppText>
-        )}
-      </View>
+      )}
+      {props.role && (
+        <Chip
+          label={t(`search.roles.${props.role}`)}
+          isChecked={role !== null}
+          onPress={() => setRole(role ? null : (props.role ?? null))}
+        />
+      )}
+      <Chip
+        label={t('search.wholeWord')}
+        isChecked={isWholeWord}
+        onPress={() => setIsWholeWord(!isWholeWord)}
+      />
+    </View>
+  );
+  const status = (
+    <View style={[styles.status, isCompact ? styles.compactStatus : styles.wideStatus]}>
+      {task.isSearching && (
+        <Spinner label={t('search.searching')} size="small" color="textSecondary" />
+      )}
+      {positionText !== null && (
+        <AppText
+          variant="secondary"
+          color="textSecondary"
+          maxFontSizeMultiplier={BAR_FONT_SCALE}
+          style={styles.positionText}
+        >
+          {positionText}
+        </AppText>
+      )}
+    </View>
+  );
+  const stepButtons = (
+    <>
       <IconButton
         icon="chevron-up"
         label={t('search.reader.previous')}
@@ -166,6 +161,8 @@ export function SearchBar(props: SearchBarProps): ReactNode {
       />
     </>
   );
+  // At compact width, the second row has room for either the step buttons or a second filter.
+  const hasStepButtonsBelow = isCompact && !props.mode && !props.role;
 
   return (
     <View style={styles.bar}>
@@ -177,10 +174,18 @@ export function SearchBar(props: SearchBarProps): ReactNode {
           autoFocus={initialQuery === ''}
           containerStyle={styles.field}
         />
-        {!isCompact && controls}
-        {closeButton}
+        {!isCompact && filters}
+        {!isCompact && status}
+        {!hasStepButtonsBelow && stepButtons}
+        <IconButton icon="close" label={t('search.reader.close')} onPress={onClose} />
       </View>
-      {isCompact && <View style={styles.row}>{controls}</View>}
+      {isCompact && (
+        <View style={styles.row}>
+          {filters}
+          {status}
+          {hasStepButtonsBelow && stepButtons}
+        </View>
+      )}
       {task.error !== undefined && (
         <Notice
           tone="error"
@@ -217,8 +222,8 @@ const useStyles = createStyles(({ colors }) => ({
   field: { flex: 1, marginRight: SPACING.xs },
   status: { alignItems: 'flex-end', paddingHorizontal: SPACING.xs },
   positionText: { textAlign: 'right' },
-  filters: { flexGrow: 0 },
-  compactFilters: { flex: 1 },
+  filters: { maxWidth: '50%', flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs },
+  compactFilters: { flex: 1, maxWidth: '100%' },
   wideStatus: { minWidth: 84 },
   compactStatus: { maxWidth: '40%' },
   notice: { marginVertical: SPACING.xs, marginRight: SPACING.sm },
