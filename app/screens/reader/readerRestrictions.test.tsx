@@ -28,6 +28,7 @@ async function shareRestrictedSlide() {
   await addRestriction(data, transcript.id, '1:2');
   await openReader(services);
   await tapLines('1:1', '1:2');
+  await pressControl('More');
   await pressControl('Slide');
   await pressControl('Share');
   await screen.findByText('Include restricted testimony?');

@@ -23,8 +23,8 @@ import { BAR_FONT_SCALE, ToolRow } from './ToolRow';
 /** The width, at the default text size, that the bar needs to float in one row. */
 export const FLOATING_BAR_WIDTH = 800;
 
-/** Highlight and Underline are this much wider, together, than two touch targets. */
-const LONG_LABEL_WIDTH = 26;
+/** With their padding, Highlight and Underline are together this much wider than two touch targets. */
+const LONG_LABEL_WIDTH = 40;
 
 interface SelectionBarProps {
   /** The width of the transcript pane. */

@@ -65,6 +65,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.control,
   },
-  stretchedTool: { flexGrow: 1, paddingHorizontal: 2 },
+  stretchedTool: { flexGrow: 1, paddingHorizontal: SPACING.xs },
   paddedTool: { minWidth: 52, paddingHorizontal: 6 },
 });
