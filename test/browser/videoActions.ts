@@ -9,6 +9,7 @@ const SAMPLE_RECORDING_PATH = path.join(__dirname, '../../dev/sample-case/doe.mp
 export const createSampleUpload = (name) => createUpload(name, readFileSync(SAMPLE_RECORDING_PATH));
 
 export async function openVideoPane(page) {
+  if (page.viewportSize().width < 375) await tapControl(page, 'More actions');
   await tapControl(page, 'Video');
   await expect(page.getByTestId('video-pane')).toBeVisible();
 }

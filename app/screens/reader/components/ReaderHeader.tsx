@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { getAnchor } from '@/components/overlays/Sheet';
@@ -12,6 +13,9 @@ import { useReaderSheets } from '@/screens/reader/hooks/useReaderSheets';
 import { closeSearch, pauseHandsFree } from '@/screens/reader/stores/panelStore';
 import { useContent, usePanels, useReaderStores } from '@/screens/reader/stores/readerStores';
 
+/** In a narrower window the button would leave the title no room for a name, so the menu opens the video. */
+const MIN_VIDEO_BUTTON_WINDOW_WIDTH = 375;
+
 export function ReaderHeader(): ReactNode {
   const { isCompact } = useSizeClass();
   const { panels } = useReaderStores();
@@ -21,7 +25,8 @@ export function ReaderHeader(): ReactNode {
   const showsExhibits = usePanels((state) => state.exhibitPane !== null);
   const { hasRoomForSidebar, showsSidebar, showsVideo } = usePaneLayout();
   const { openSidebarSheet, openTextSettings } = useReaderSheets();
-  const openMenu = useReaderMenu();
+  const hasVideoButton = useWindowDimensions().width >= MIN_VIDEO_BUTTON_WINDOW_WIDTH || showsVideo;
+  const openMenu = useReaderMenu(hasVideoButton ? null : toggleVideo);
   const { closePane } = useExhibitPane();
   const dateAndVolume = formatDateAndVolume(transcript);
 
@@ -70,12 +75,14 @@ export function ReaderHeader(): ReactNode {
         isActive={showsSearch}
         onPress={toggleSearch}
       />
-      <IconButton
-        icon="videocam-outline"
-        label={t('video.title')}
-        isActive={showsVideo}
-        onPress={toggleVideo}
-      />
+      {hasVideoButton && (
+        <IconButton
+          icon="videocam-outline"
+          label={t('video.title')}
+          isActive={showsVideo}
+          onPress={toggleVideo}
+        />
+      )}
       <IconButton
         icon="documents-outline"
         label={t('reader.header.exhibits')}

@@ -13,7 +13,9 @@ import { useReaderStores } from '@/screens/reader/stores/readerStores';
 import { useReaderSheets } from './useReaderSheets';
 
 /** Returns the function that opens the overflow menu. At compact width it also holds two header buttons. */
-export function useReaderMenu(): (anchor?: Anchor) => Promise<void> {
+export function useReaderMenu(
+  toggleVideo: (() => void) | null,
+): (anchor?: Anchor) => Promise<void> {
   const navigation = useAppNavigation();
   const { isCompact } = useSizeClass();
   const { showActions } = useDialogs();
@@ -36,6 +38,11 @@ export function useReaderMenu(): (anchor?: Anchor) => Promise<void> {
           label: t('reader.sidebar.title'),
           icon: 'list-outline',
           run: openSidebarSheet,
+        },
+        toggleVideo !== null && {
+          label: t('video.title'),
+          icon: 'videocam-outline',
+          run: toggleVideo,
         },
         isCompact && { label: t('reader.text.title'), icon: 'text-outline', run: openTextSettings },
         { label: t('reader.goTo.title'), icon: 'return-down-forward-outline', run: openGoTo },
