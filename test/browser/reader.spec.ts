@@ -160,19 +160,44 @@ test('the selection bar does not cover the line that was just tapped', async ({ 
     .toBeLessThan(1);
 });
 
+async function isCoveredByPopover(page, citation) {
+  const line = await getLine(page, citation).boundingBox();
+  const popover = await page.getByRole('dialog').boundingBox();
+  const isBeside = popover.x >= line.x + line.width || popover.x + popover.width <= line.x;
+  return !isBeside && popover.y < line.y + line.height;
+}
+
 test('a popover covers no line of its testimony', async ({ page }) => {
   await openSampleTranscript(page);
   await goToLine(page, '21:12');
   await waitForRowsAbove(page);
   await tapLine(page, '22:2', { isOnText: true });
-  async function isCovered(citation) {
-    const line = await getLine(page, citation).boundingBox();
-    const popover = await page.getByRole('dialog').boundingBox();
-    const isBeside = popover.x >= line.x + line.width || popover.x + popover.width <= line.x;
-    return !isBeside && popover.y < line.y + line.height;
-  }
-  await expect.poll(() => isCovered('22:8')).toBe(false);
+  await expect.poll(() => isCoveredByPopover(page, '22:8')).toBe(false);
   await expect(getLine(page, '22:1')).toBeInViewport();
+});
+
+test.describe('the popover of a range that is taller than the room above it', () => {
+  test.beforeEach(async ({ page }) => {
+    test.skip(page.viewportSize().width > 700, 'A tablet has room beside the page');
+    await openSampleTranscript(page);
+    await goToLine(page, '3:1');
+    await waitForRowsAbove(page);
+    await tapLine(page, '3:2');
+    await tapLine(page, '3:20');
+    await tapControl(page, 'Highlight');
+    await expect(getSelectionBar(page)).toBeHidden();
+    await tapLine(page, '3:2', { isOnText: true });
+    await expect(getLine(page, '3:2')).not.toBeInViewport();
+  });
+
+  test('opens below the last line of the range', async ({ page }) => {
+    await expect.poll(() => isCoveredByPopover(page, '3:20')).toBe(false);
+  });
+
+  test('returns to the tapped line when it closes', async ({ page }) => {
+    await tapControl(page, 'Close');
+    await expectLineAtTop(page, '3:1');
+  });
 });
 
 test('a double tap on Highlight does not select the line under the bar', async ({ page }) => {

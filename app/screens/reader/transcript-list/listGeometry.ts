@@ -12,6 +12,10 @@ export function getRowTop(list: RowList, index: number): number {
   return list.getLayout(index)?.y ?? Infinity;
 }
 
+export function getRowBottom(list: RowList, index: number): number {
+  return getRowTop(list, index) + (list.getLayout(index)?.height ?? 0);
+}
+
 /**
  * Returns the index of the row at `contentY`, or of the nearest row. It searches outwards from the
  * viewport, because the offsets of distant rows are estimates and need not be in order.

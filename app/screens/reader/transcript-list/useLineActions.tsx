@@ -3,6 +3,7 @@ import { Keyboard } from 'react-native';
 import { isStraySecondTouch } from '@/components/ui/useDoubleTapGuard';
 import { createLineRange, type LinePosition } from '@/data/ranges/lineRange';
 import type { ExhibitMention } from '@/features/exhibits/findExhibitMentions';
+import { getLineKey } from '@/features/reader/readerRows';
 import { expandToQuestionAndAnswer } from '@/features/testimony/expandToQuestionAndAnswer';
 import { useData } from '@/hooks/appContext';
 import { useAction } from '@/hooks/useAction';
@@ -26,11 +27,16 @@ export function useLineActions(
   const { dismissToast } = useToast();
   const isTouchIgnoredRef = useRef(false);
 
-  const openPopover = useAction((position: LinePosition) => {
+  const openPopover = useAction(async (position: LinePosition) => {
+    const snapshot = viewport.getState();
     // On a phone, the toast of a new designation would cover the popover's tools.
     dismissToast({ keepsUndo: true });
     panels.setState({ popoverRequest: { position }, uncoveredArea: null });
-    return openOverlay((close) => <LinePopover position={position} onClose={close} />);
+    await openOverlay((close) => <LinePopover position={position} onClose={close} />);
+    // Showing the end of a tall range can have scrolled the tapped line out of view.
+    const { topRow, rowWindow, restoreSnapshot } = viewport.getState();
+    const hasJumped = rowWindow.id !== snapshot.rowWindow.id;
+    if (!hasJumped && topRow.key > getLineKey(position)) await restoreSnapshot(snapshot);
   });
 
   const selectQuestionAndAnswer = useAction(async (position: LinePosition) => {

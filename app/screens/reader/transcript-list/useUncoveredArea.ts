@@ -1,20 +1,21 @@
-import { clamp } from 'es-toolkit';
 import { useEffect, useEffectEvent, type RefObject } from 'react';
 import { useWindowDimensions, type View } from 'react-native';
 import { getSideWidth } from '@/components/overlays/useSheetLayout';
 import { containsPosition, createLineRange, type LinePosition } from '@/data/ranges/lineRange';
 import { getLineKey } from '@/features/reader/readerRows';
 import { useReaderStores } from '@/screens/reader/stores/readerStores';
-import { findRowIndex, getRows, getRowTop } from './listGeometry';
+import { findRowIndex, getRowBottom, getRows, getRowTop } from './listGeometry';
 import { useRowEnvironment } from './rowContext';
 import type { ListScroller } from './useListScroller';
 
-/** A popover below its testimony gets at least the rest of the window's height. */
-const MAX_BOTTOM_FRACTION = 0.5;
+/** A popover below its testimony gets the rest of the window's height, if the testimony fits above. */
+const PREFERRED_BOTTOM_FRACTION = 0.5;
+/** Taller testimony leaves the popover this height, which holds one designation with its tools. */
+const MIN_POPOVER_HEIGHT = 280;
 
 /**
  * When a line's popover opens, publishes the window area of the testimony that it describes. Without
- * room beside the page, it first scrolls that testimony into the upper half of the window.
+ * room beside the page, it first scrolls the last line of that testimony above the popover.
  */
 export function useUncoveredArea(scroller: ListScroller, frameRef: RefObject<View | null>): void {
   const { content, panels } = useReaderStores();
@@ -22,7 +23,7 @@ export function useUncoveredArea(scroller: ListScroller, frameRef: RefObject<Vie
   const window = useWindowDimensions();
 
   const publishArea = useEffectEvent((position: LinePosition) =>
-    frameRef.current?.measure((_x, _y, width, height, pageX, pageY) => {
+    frameRef.current?.measure((_x, _y, width, _height, pageX, pageY) => {
       const list = scroller.listRef.current;
       const rows = list ? getRows(list) : [];
       const index = rows.findIndex(({ key }) => key === getLineKey(position));
@@ -34,30 +35,30 @@ export function useUncoveredArea(scroller: ListScroller, frameRef: RefObject<Vie
         ...status.findErrata(lineRange),
         ...findOutlineCitations(lineRange),
       ];
-      const getRowBottom = (rowIndex: number): number =>
-        getRowTop(list, rowIndex) + (list.getLayout(rowIndex)?.height ?? 0);
       const isDescribed = (rowIndex: number): boolean => {
         const row = rows[rowIndex];
         return !!row && items.some(({ range }) => containsPosition(range, row.position));
       };
 
-      // The search stops at the viewport, beyond which offsets are estimates.
+      // The search stops at the last measured row, beyond which offsets are estimates.
       const scrollOffset = scroller.getScrollOffset();
       const topIndex = findRowIndex(list, scrollOffset);
-      const bottomIndex = findRowIndex(list, scrollOffset + height);
       let [firstIndex, lastIndex] = [index, index];
       while (firstIndex > topIndex && isDescribed(firstIndex - 1)) firstIndex -= 1;
-      while (lastIndex < bottomIndex && isDescribed(lastIndex + 1)) lastIndex += 1;
-      const [top, bottom] = [getRowTop(list, firstIndex), getRowBottom(lastIndex)];
+      while (isDescribed(lastIndex + 1) && list.getLayout(lastIndex + 1)?.isHeightMeasured) {
+        lastIndex += 1;
+      }
+      const [top, bottom] = [getRowTop(list, firstIndex), getRowBottom(list, lastIndex)];
 
       const left = pageX + metrics.pageMargin;
       const right = pageX + width - metrics.pageMargin - metrics.marginWidth;
       const maxHeight = Math.max(
-        window.height * MAX_BOTTOM_FRACTION - pageY,
-        getRowBottom(index) - getRowTop(list, index),
+        window.height * PREFERRED_BOTTOM_FRACTION - pageY,
+        Math.min(bottom - top, window.height - MIN_POPOVER_HEIGHT - pageY),
+        getRowBottom(list, index) - getRowTop(list, index),
       );
-      // Testimony that is taller than `maxHeight` shows its start, unless that hides the tapped line.
-      const revealOffset = clamp(top, getRowBottom(index) - maxHeight, bottom - maxHeight);
+      // Testimony that continues for further screens cannot fit, so it fills the area from the tapped line.
+      const revealOffset = isDescribed(lastIndex + 1) ? getRowTop(list, index) : bottom - maxHeight;
       const hasSideRoom = getSideWidth({ left, right }, window.width) > 0;
       const offset = hasSideRoom ? scrollOffset : Math.max(scrollOffset, revealOffset);
       if (offset > scrollOffset) list.scrollToOffset({ offset, animated: true });
