@@ -2,9 +2,12 @@ import { Asset } from 'expo-asset';
 import { Platform } from 'react-native';
 import { openDataContext } from '@/data/dataContext';
 import { createStorageServices } from '@/features/storage/createStorageServices';
+import type { FileSystem } from '@/platform/fileSystem';
 import type { AppServices } from '@/platform/services';
+import type { StorageServices, WebDavConnector } from '@/platform/storageServices';
 import { loadSampleCase } from './sample-case/loadSampleCase';
-import { addFakeWebDav } from './storage/addFakeWebDav';
+import { createSampleStorage } from './storage/createSampleStorage';
+import { createFakeWebDavConnector } from './storage/fakeConnectors';
 
 const startsEmpty =
   process.env.EXPO_PUBLIC_START_EMPTY === 'true' ||
@@ -12,6 +15,20 @@ const startsEmpty =
 
 // The two modes keep separate data, so that switching between them loses nothing.
 const DATA_DIRECTORY_NAME = startsEmpty ? 'PagelineEmpty' : 'PagelineSample';
+
+/** Routes WebDAV hosts that end in `.test` to the fake. Every other source stays real. */
+function addFakeWebDav(services: StorageServices, fileSystem: FileSystem): StorageServices {
+  const fakeConnector = createFakeWebDavConnector(createSampleStorage(fileSystem));
+  const selectConnector = (url: string): WebDavConnector =>
+    new URL(url).hostname.endsWith('.test') ? fakeConnector : services.webDavConnector;
+  return {
+    ...services,
+    webDavConnector: {
+      signIn: (login, signal) => selectConnector(login.url).signIn(login, signal),
+      createSource: (url, credential) => selectConnector(url).createSource(url, credential),
+    },
+  };
+}
 
 // Each platform's bundle keeps only its own branch, so the browser never resolves a native module.
 async function createPlatformServices(): Promise<AppServices> {

@@ -11,6 +11,7 @@ import type { PdfViewerProps } from '@/platform/services';
 import type { BrowserFileSystem } from './browserFileSystem';
 
 const PDFJS_DIRECTORY_URL = '/pdfjs-dist';
+// Two canvas pixels for each PDF point keep text sharp on a high-density display.
 const RENDER_SCALE = 2;
 
 async function loadDocument(data: Uint8Array, password?: string): Promise<PdfJs.PDFDocumentProxy> {

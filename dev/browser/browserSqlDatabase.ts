@@ -1,5 +1,6 @@
 import type sqlite3InitModule from '@sqlite.org/sqlite-wasm';
 import type { Database } from '@sqlite.org/sqlite-wasm';
+import { delay } from 'es-toolkit';
 import { get, set, type UseStore } from 'idb-keyval';
 import type { SqlDatabase, SqlValue } from '@/platform/sqlDatabase';
 import { previewControls } from './previewControls';
@@ -11,9 +12,10 @@ const STALL_POLL_MS = 50;
 
 async function applyReadMode(): Promise<void> {
   while (previewControls.databaseMode === 'stalled') {
-    await new Promise((resolve) => setTimeout(resolve, STALL_POLL_MS));
+    await delay(STALL_POLL_MS);
   }
-  if (previewControls.databaseMode === 'failing') throw new Error('disk I/O error');
+  if (previewControls.databaseMode === 'failing')
+    throw new Error('disk I/O error: databaseMode is failing');
 }
 
 function runStatement(database: Database, sql: string, parameters: SqlValue[]): unknown[] {
@@ -38,7 +40,7 @@ export async function openBrowserSqlDatabase(store: UseStore): Promise<SqlDataba
     async execAsync(source) {
       const isCommit = source === 'COMMIT';
       if (isCommit && previewControls.databaseMode === 'diskFull')
-        throw new Error('database or disk is full');
+        throw new Error('database or disk is full: databaseMode is diskFull');
       database.exec(source);
       if (isCommit) await set(SNAPSHOT_KEY, capi.sqlite3_js_db_export(database), store);
     },

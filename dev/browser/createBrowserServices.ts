@@ -1,9 +1,9 @@
-import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 import { createStore } from 'idb-keyval';
-import appConfig from '../../app.json';
+import { Dimensions } from 'react-native';
 import type { AppServices } from '@/platform/services';
-import { addNativeDefaultStyles } from './addNativeDefaultStyles';
+import appConfig from '../../app.json';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { createBrowserFileInputs } from './browserFileInputs';
 import { createBrowserFileSystem } from './browserFileSystem';
@@ -13,7 +13,31 @@ import { createBrowserPrinter } from './browserPrinter';
 import { openBrowserSqlDatabase } from './browserSqlDatabase';
 import { createBrowserStorageServices } from './browserStorageServices';
 import { previewControls } from './previewControls';
-import { simulateFontScale } from './simulateFontScale';
+
+// Where a browser's defaults differ from a phone's: text cannot be selected by dragging, and a text
+// field has neither a focus ring nor an intrinsic minimum width.
+const NATIVE_DEFAULTS_CSS = `
+  #root { user-select: none; }
+  input, textarea { outline: none; min-width: 0; }
+`;
+
+function addNativeDefaultStyles(): void {
+  // Prepended, so that the app's own styles take precedence.
+  document.head.prepend(
+    Object.assign(document.createElement('style'), { textContent: NATIVE_DEFAULTS_CSS }),
+  );
+}
+
+/**
+ * react-native-web always reports a `fontScale` of 1. The large-text screenshots store another one
+ * under `previewFontScale`, so that layouts which depend on it are shown.
+ */
+function simulateFontScale(): void {
+  const fontScale = localStorage.getItem('previewFontScale');
+  if (fontScale === null) return;
+  const getDimensions = Dimensions.get;
+  Dimensions.get = (name) => Object.assign(getDimensions(name), { fontScale: Number(fontScale) });
+}
 
 export async function createBrowserServices(dataDirectoryName: string): Promise<AppServices> {
   simulateFontScale();

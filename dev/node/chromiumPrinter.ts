@@ -6,6 +6,7 @@ import { pathToFileURL } from 'node:url';
 import { promisify } from 'node:util';
 import { insertPageRule, type PageSetup } from '@/platform/printer';
 
+// The same limit as the device's printer has.
 const RENDER_TIMEOUT_MS = 120_000;
 
 const CHROMIUM_FLAGS = [

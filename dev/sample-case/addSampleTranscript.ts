@@ -39,7 +39,7 @@ export async function addSampleTranscript(
       response: null,
       ruling: null,
       answeredIds: isCounter ? designations.slice(-1).map(({ id }) => id) : [],
-      // Distinct times, because the newest of overlapping designations gives the tint.
+      // Distinct times, because the newest of overlapping designations determines the tint.
       createdAt: new Date(Date.parse(details.date) + index * 1000).toISOString(),
       ...fields,
     });

@@ -3,6 +3,7 @@ import type { SampleExhibit } from './sampleExhibits';
 
 const [PAGE_WIDTH, PAGE_HEIGHT] = PageSizes.Letter;
 const MARGIN = 64;
+const TEXT_WIDTH = PAGE_WIDTH - 2 * MARGIN;
 const HEADING_SIZE = 22;
 const BODY_SIZE = 15;
 const LINE_HEIGHT = 24;
@@ -17,12 +18,7 @@ export async function drawExhibitPdf(exhibit: SampleExhibit): Promise<Uint8Array
     let y = PAGE_HEIGHT - MARGIN - HEADING_SIZE;
     page.drawText(heading, { x: MARGIN, y, font: headingFont, size: HEADING_SIZE });
     for (const paragraph of paragraphs) {
-      for (const line of breakTextIntoLines(
-        paragraph,
-        [' '],
-        PAGE_WIDTH - 2 * MARGIN,
-        measureText,
-      )) {
+      for (const line of breakTextIntoLines(paragraph, [' '], TEXT_WIDTH, measureText)) {
         y -= LINE_HEIGHT;
         page.drawText(line, { x: MARGIN, y, font: bodyFont, size: BODY_SIZE });
       }

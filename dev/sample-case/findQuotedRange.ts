@@ -1,6 +1,6 @@
-import { createLineRange, type LinePosition, type LineRange } from '@/data/ranges/lineRange';
 import { collapseWhitespace } from '@/data/core/names';
 import type { TranscriptPage } from '@/data/core/transcriptText';
+import { createLineRange, type LinePosition, type LineRange } from '@/data/ranges/lineRange';
 
 /** Returns the lines of a quotation: `words`, or `first words … last words`. */
 export function findQuotedRange(pages: readonly TranscriptPage[], quotation: string): LineRange {
@@ -18,7 +18,7 @@ export function findQuotedRange(pages: readonly TranscriptPage[], quotation: str
   const start = lineEnds.find(({ offset }) => offset > startOffset);
   const end = lineEnds.find(({ offset }) => offset > lastWordsOffset + lastWords.length);
   if (startOffset < 0 || lastWordsOffset < 0 || !start || !end) {
-    throw new Error(`Quotation not found in the transcript: "${quotation}"`);
+    throw new Error(`Quotation not found in pages: quotation "${quotation}"`);
   }
   return createLineRange(start, end);
 }

@@ -6,6 +6,8 @@ import { createTestData } from '../../test/helpers/testData';
 import { findQuotedRange } from './findQuotedRange';
 import { loadSampleCase } from './loadSampleCase';
 
+const EXPECTED_CASES = [{ name: 'Smith v. Acme', transcriptCount: 4 }];
+
 async function loadTranscripts(data) {
   await loadSampleCase(data);
   const [{ id }] = await listCases(data.database);
@@ -27,7 +29,7 @@ test('loads three depositions, one of 40 pages with a reading position, and a tr
   ]);
 });
 
-test('the citations in the notes and the browser tests point at their testimony', async () => {
+test('the citations in the notes and the browser tests refer to their testimony', async () => {
   const data = await createTestData();
   const [doe, lindqvist] = await loadTranscripts(data);
   const findCitation = async ({ id }, quotation) =>
@@ -39,15 +41,21 @@ test('the citations in the notes and the browser tests point at their testimony'
   expect(await findCitation(lindqvist, 'Jordan told me written notice')).toBe('41:9');
 });
 
-test('replaces the remains of an interrupted load, and adds nothing on later calls', async () => {
+test('replaces the incomplete case of an interrupted load', async () => {
   const data = await createTestData();
   jest.spyOn(data.files.fileSystem, 'writeBytes').mockRejectedValueOnce(new Error('Interrupted'));
   await expect(loadSampleCase(data)).rejects.toThrow('Interrupted');
 
   await loadSampleCase(data);
+
+  expect(await listCases(data.database)).toMatchObject(EXPECTED_CASES);
+});
+
+test('adds nothing on a second call', async () => {
+  const data = await createTestData();
+
+  await loadSampleCase(data);
   await loadSampleCase(data);
 
-  expect(await listCases(data.database)).toMatchObject([
-    { name: 'Smith v. Acme', transcriptCount: 4 },
-  ]);
+  expect(await listCases(data.database)).toMatchObject(EXPECTED_CASES);
 });

@@ -37,11 +37,8 @@ async function addIssueCodes(
 }
 
 function addFolders(data: DataContext, caseId: string, ids: TranscriptIds): Promise<void> {
-  const [motionId, replyId, engineeringId] = [
-    data.generateId(),
-    data.generateId(),
-    data.generateId(),
-  ];
+  const { generateId } = data;
+  const [motionId, replyId, engineeringId] = [generateId(), generateId(), generateId()];
   return data.database.write(async (transaction) => {
     await insertFolders(transaction, [
       { id: motionId, caseId, name: 'Summary judgment', parentId: null, sortOrder: 0 },

@@ -1,18 +1,12 @@
-import { chromium } from '@playwright/test';
 import path from 'node:path';
+import { chromium } from '@playwright/test';
 import which from 'which';
 
 const BLUE = '#0066D6';
 const CANVAS_SIZE = 1024;
 
 /** A transcript page with line numbers, on which two lines are designated. */
-function drawPage({
-  scale,
-  isMonochrome = false,
-}: {
-  scale: number;
-  isMonochrome?: boolean;
-}): string {
+function drawPage(scale: number, { isMonochrome = false } = {}): string {
   const lineWidths = [250, 190, 250, 210, 150];
   const getFill = (color: string): string => (isMonochrome ? '#000' : color);
   const lines = lineWidths.map((width, index) => {
@@ -36,10 +30,10 @@ const BACKGROUND = `<rect width="1024" height="1024" fill="${BLUE}"/>`;
 
 // Android crops an adaptive icon to a circle of about 61% of the canvas.
 const IMAGES = {
-  'icon.png': BACKGROUND + drawPage({ scale: 1.1 }),
-  'adaptive-icon.png': drawPage({ scale: 0.74 }),
-  'monochrome-icon.png': drawPage({ scale: 0.74, isMonochrome: true }),
-  'splash-icon.png': drawPage({ scale: 1.25 }),
+  'icon.png': BACKGROUND + drawPage(1.1),
+  'adaptive-icon.png': drawPage(0.74),
+  'monochrome-icon.png': drawPage(0.74, { isMonochrome: true }),
+  'splash-icon.png': drawPage(1.25),
 };
 
 async function drawIcons(): Promise<void> {

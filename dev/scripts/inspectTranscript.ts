@@ -29,7 +29,7 @@ async function inspectTranscript(): Promise<void> {
   const bytes = await readFile(filePath);
   const { caption, pages, uncitedStretches } = await parseTranscriptFile(name, bytes).catch(
     (error: unknown) => {
-      // The flag accepts the offer that the Import screen makes after this rejection, and no other.
+      // As on the Import screen, conversion applies only to a file that was rejected as notUtf8.
       const isConvertible = error instanceof TranscriptRejectionError && error.reason === 'notUtf8';
       if (!isConvertible || !values.convert) throw error;
       return parseTranscriptFile(name, bytes, { convert: true });

@@ -63,7 +63,7 @@ export class FakeStorage {
       },
       downloadFile: async (file, targetUri, options = {}) => {
         const { content } = await this.requestNode(credential, file.id, options);
-        if (!content) throw new StorageError('notFound', `${file.id} is not a file`);
+        if (!content) throw new StorageError('notFound', `node at path ${file.id} has no content`);
         await this.fileSystem.writeBytes(targetUri, content);
         options.onProgress?.(1);
       },
@@ -80,7 +80,8 @@ export class FakeStorage {
     await this.prepareNodes();
     const secret = await credential.readSecret();
     this.knownSecrets.add(secret);
-    if (this.refusedSecrets.has(secret)) throw new StorageError('authExpired', 'status 401');
+    if (this.refusedSecrets.has(secret))
+      throw new StorageError('authExpired', `secret is refused for path ${path}`);
 
     const node = this.nodes.get(path);
     if (!node) throw new StorageError('notFound', `no node has path ${path}`);
@@ -89,7 +90,7 @@ export class FakeStorage {
 
     const fault = node.permanentFault ?? node.faults?.shift();
     if (fault === 'authExpired') this.refusedSecrets.add(secret);
-    if (fault) throw new StorageError(fault, `fault of node ${path}`);
+    if (fault) throw new StorageError(fault, `injected fault at path ${path}`);
     return node;
   }
 }

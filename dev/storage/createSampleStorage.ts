@@ -27,7 +27,7 @@ async function addSampleCase(storage: FakeStorage): Promise<void> {
   storage.setNode('Smith v. Acme/Depositions/Notes.txt', { content: notes });
 }
 
-/** Each node shows the state that its name describes. A single fault passes on the next try. */
+/** Each node shows the state that its name describes. A retry succeeds unless the fault is permanent. */
 function addStateExamples(storage: FakeStorage): void {
   const content = typesetWitness(SAMPLE_WITNESSES.raman);
   storage.setNode('States/Empty', {});

@@ -2,7 +2,7 @@ import { StorageError, type StorageFailureReason } from '@/features/storage/Stor
 import type { CloudConnector, WebDavConnector } from '@/platform/storageServices';
 import type { FakeStorage } from './FakeStorage';
 
-/** With any username, at any address that FAULT_BY_HOST does not list. */
+/** Accepted with any username, on any host that is not in FAULT_BY_HOST. */
 export const FAKE_WEBDAV_PASSWORD = 'pageline';
 
 const FAULT_BY_HOST: Record<string, StorageFailureReason> = {
@@ -26,8 +26,9 @@ export function createFakeWebDavConnector(storage: FakeStorage): WebDavConnector
   return {
     signIn: async ({ url, username, password }) => {
       const fault = FAULT_BY_HOST[new URL(url).hostname];
-      if (fault) throw new StorageError(fault, `fault of address ${url}`);
-      if (password !== FAKE_WEBDAV_PASSWORD) throw new StorageError('wrongPassword', 'status 401');
+      if (fault) throw new StorageError(fault, `injected fault at url ${url}`);
+      if (password !== FAKE_WEBDAV_PASSWORD)
+        throw new StorageError('wrongPassword', `password is refused for username ${username}`);
       return { displayName: username, baseUrl: url, secret: storage.issueSecret() };
     },
     createSource: (_baseUrl, credential) => storage.createSource(credential),

@@ -1,4 +1,4 @@
-// These tests run Expo's generators on the production entry. They take minutes, so `npm test` leaves them out.
+// These tests run Expo's prebuild and export. They take minutes, so `npm test` omits them.
 module.exports = {
   rootDir: '../..',
   roots: ['<rootDir>/test/build'],

@@ -1,8 +1,8 @@
-import plist from '@expo/plist';
-import { XMLParser } from 'fast-xml-parser';
 import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import plist from '@expo/plist';
+import { XMLParser } from 'fast-xml-parser';
 import packageLock from '../../package-lock.json';
 import { PROJECT_DIRECTORY, runExpo } from './runExpo';
 
@@ -92,7 +92,7 @@ test('iOS accepts files over a cable and from other apps', () => {
   );
 });
 
-test('iOS adopts the scene life cycle, without which Xcode 27 builds stop at launch', () => {
+test('iOS adopts the scene life cycle, without which Xcode 27 builds crash at launch', () => {
   const appDelegate = readOutput(APP_DELEGATE_PATH);
   expect(readInfoPlist().UIApplicationSceneManifest).toMatchObject({
     UIApplicationSupportsMultipleScenes: false,

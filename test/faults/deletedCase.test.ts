@@ -1,11 +1,10 @@
-import fc from 'fast-check';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
+import fc from 'fast-check';
 import { insertMarkups, updateMarkup } from '@/data/repositories/markupRepository';
 import { createCase, deleteCase } from '@/features/cases/caseActions';
-import { applyReplacement } from '@/features/transcript-replace/applyReplacement';
-import { planReplacement } from '@/features/transcript-replace/planReplacement';
 import { createNodeDataServices } from '../../dev/node/nodeDataServices';
+import { replaceText } from '../helpers/caseCopies';
 import { exportPackage } from '../helpers/casePackages';
 import {
   addDesignation,
@@ -14,13 +13,12 @@ import {
   addTranscript,
   buildPages,
   buildPagesFromTexts,
-  buildTranscriptText,
   parseRange,
 } from '../helpers/fixtures';
-import { addExhibit, createPickedFile, PDF_CONTENT } from '../helpers/importFiles';
+import { addExhibit, PDF_CONTENT } from '../helpers/importFiles';
 import { createTemporaryDirectory, createTestData } from '../helpers/testData';
 
-// Its three-letter pieces are searched for too, since the index stores trigrams.
+// SECRET_PATTERN also matches substrings of it, since the index stores trigrams.
 const SECRET_WORD = 'zqxjwvk';
 const SECRET_PATTERN = /zqxj|qxjw|xjwv|jwvk|0zqx|0qxj|0xjw/i;
 
@@ -81,19 +79,14 @@ test('a deleted case leaves none of its text in the database, its log, the files
     Array.from({ length: 1000 }, (_, index) => `A.  It was ${SECRET_WORD} ${index}.`),
   );
   // Alternating the cases makes their rows share database pages.
-  for (let round = 0; round < 4; round += 1) {
+  for (let index = 0; index < 4; index += 1) {
     const transcript = await addTranscript(data, caseId, { deponent: SECRET_WORD, pages });
     await addDesignation(data, transcript.id, issueCode.id, '1:1', { note: SECRET_WORD });
     await addMarkup(data, transcript.id, 'note', '1:2', SECRET_WORD.repeat(2000));
     await addMarkup(data, (await addTranscript(data, otherCaseId)).id, 'note', '1:2', 'Other note');
   }
   const replacedTranscript = await addTranscript(data, caseId, { pages });
-  const finalFile = await createPickedFile(data, 'final.txt', buildTranscriptText(buildPages()));
-  await applyReplacement(
-    data,
-    await planReplacement(data, replacedTranscript.id, finalFile),
-    new Map(),
-  );
+  await replaceText({ data }, replacedTranscript.id, buildPages());
   await addExhibit(data, caseId, SECRET_WORD, null, PDF_CONTENT + SECRET_WORD);
   await exportPackage(data, caseId);
   expect(listFilesWithSecret(rootDirectory).length).toBeGreaterThan(5);

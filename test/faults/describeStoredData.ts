@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import { mapValues } from 'es-toolkit';
 import { listCases } from '@/data/repositories/caseRepository';
 import { listDesignations } from '@/data/repositories/designationRepository';
 import { listExhibits } from '@/data/repositories/exhibitRepository';
@@ -13,11 +14,12 @@ import { listTranscripts } from '@/data/repositories/transcriptRepository';
 import { getPages } from '@/data/repositories/transcriptTextRepository';
 import { searchTranscripts } from '@/features/search/searchTranscripts';
 
-const UUID_OR_TIMESTAMP = /[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}|\d{4}-\d\d-\d\dT[\d:.]+Z/g;
+const UUID_OR_TIMESTAMP_PATTERN =
+  /[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}|\d{4}-\d\d-\d\dT[\d:.]+Z/g;
 
 const computeDigest = (value) =>
   createHash('sha256')
-    .update(JSON.stringify(value).replace(UUID_OR_TIMESTAMP, ''))
+    .update(JSON.stringify(value).replace(UUID_OR_TIMESTAMP_PATTERN, ''))
     .digest('hex')
     .slice(0, 12);
 
@@ -49,13 +51,10 @@ async function describeCase(data, { id, name }) {
       role: null,
     }),
   };
-  return [
-    name,
-    Object.fromEntries(Object.entries(parts).map(([key, value]) => [key, computeDigest(value)])),
-  ];
+  return [name, mapValues(parts, computeDigest)];
 }
 
-/** Returns digests of all that a user can see, without ids and times, so that two runs compare. */
+/** Returns digests of all that a user can see, without ids and times, so that runs are comparable. */
 export async function describeStoredData(data) {
   const cases = await listCases(data.database);
   return Object.fromEntries(

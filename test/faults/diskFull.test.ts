@@ -23,7 +23,7 @@ test('a full disk at any write of any action gives a clear error and changes not
   );
   for (const [actionName, runAction] of Object.entries(USER_ACTIONS)) {
     const dataBefore = await describeStoredData(data);
-    // Each attempt gets one write further, until the action succeeds.
+    // Each attempt allows one more write, until the action succeeds.
     let failureCount = 0;
     for (;;) {
       remainingWriteCount = failureCount;
@@ -40,23 +40,29 @@ test('a full disk at any write of any action gives a clear error and changes not
   }
 });
 
-test('the database stays usable after SQLite itself runs out of pages', async () => {
-  const data = await createTestData();
-  const { id: caseId } = await createCase(data, 'Smith v. Acme');
-  const dataBefore = await describeStoredData(data);
-  const limitPageCount = (pageCount) =>
-    data.database.write((transaction) =>
-      transaction.execute(`PRAGMA max_page_count = ${pageCount}`),
-    );
+describe('after SQLite reaches max_page_count during an import', () => {
   const pages = buildPages({ pageCount: 300 });
+  let data, caseId, dataBefore, userMessage;
+  const setMaxPageCount = (pageCount) =>
+    data.database.write((sql) => sql.execute(`PRAGMA max_page_count = ${pageCount}`));
 
-  await limitPageCount(100);
-  expect(await addTranscript(data, caseId, { pages }).catch(getUserMessage)).toBe(
-    DISK_FULL_MESSAGE,
-  );
-  expect(await describeStoredData(data)).toEqual(dataBefore);
+  beforeEach(async () => {
+    data = await createTestData();
+    caseId = (await createCase(data, 'Smith v. Acme')).id;
+    dataBefore = await describeStoredData(data);
+    await setMaxPageCount(100);
+    userMessage = await addTranscript(data, caseId, { pages }).catch(getUserMessage);
+  });
 
-  await limitPageCount(100_000);
-  expect(await addTranscript(data, caseId, { pages })).toMatchObject({ pageCount: 300 });
-  await expectIntegrity(data);
+  test('the error is a full disk, and no data has changed', async () => {
+    expect(userMessage).toBe(DISK_FULL_MESSAGE);
+    expect(await describeStoredData(data)).toEqual(dataBefore);
+  });
+
+  test('the import succeeds with a higher limit', async () => {
+    await setMaxPageCount(100_000);
+
+    expect(await addTranscript(data, caseId, { pages })).toMatchObject({ pageCount: 300 });
+    await expectIntegrity(data);
+  });
 });

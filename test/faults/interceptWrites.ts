@@ -8,7 +8,7 @@ export function createInterceptedServices(rootDirectory, beforeWrite) {
   const services = createNodeDataServices(rootDirectory);
   const { fileSystem } = services;
 
-  function interceptCall(target, methodNames) {
+  function interceptMethods(target, methodNames) {
     const methods = methodNames.map((name) => [
       name,
       async (...parameters) => {
@@ -21,7 +21,7 @@ export function createInterceptedServices(rootDirectory, beforeWrite) {
 
   async function openWriter(uri) {
     beforeWrite('openWriter');
-    return interceptCall(await fileSystem.openWriter(uri), ['write']);
+    return interceptMethods(await fileSystem.openWriter(uri), ['write']);
   }
 
   async function writeBytes(uri, bytes) {
@@ -37,11 +37,11 @@ export function createInterceptedServices(rootDirectory, beforeWrite) {
   return {
     ...services,
     fileSystem: {
-      ...interceptCall(fileSystem, ['createDirectory', 'copy', 'move', 'deleteFile']),
+      ...interceptMethods(fileSystem, ['createDirectory', 'copy', 'move', 'deleteFile']),
       openWriter,
       writeBytes,
     },
     openDatabaseConnection: async () =>
-      interceptCall(await services.openDatabaseConnection(), ['execAsync', 'runAsync']),
+      interceptMethods(await services.openDatabaseConnection(), ['execAsync', 'runAsync']),
   };
 }

@@ -1,7 +1,7 @@
-import { buildSync } from 'esbuild';
-import fc from 'fast-check';
 import { spawnSync } from 'node:child_process';
 import path from 'node:path';
+import { buildSync } from 'esbuild';
+import fc from 'fast-check';
 import { openDataContext } from '@/data/dataContext';
 import { createNodeDataServices } from '../../dev/node/nodeDataServices';
 import { createTemporaryDirectory, createTestData } from '../helpers/testData';
@@ -28,7 +28,7 @@ const KILLED_ACTION_NAMES = [
   'deleteCase',
 ];
 
-/** Runs every action without a fault, and records its write count and the data around it. */
+/** Runs every action without a fault, and records its write count and the data before and after it. */
 async function recordReferenceRun(inputDirectory) {
   let writeCount = 0;
   const data = await createTestData(
@@ -61,7 +61,7 @@ function bundleChildScript() {
 }
 
 test(
-  `after each of ${KILL_COUNT} kills, finished actions are present and the interrupted one is whole or absent`,
+  `after each of ${KILL_COUNT} kills, finished actions are present and the interrupted one is complete or absent`,
   async () => {
     const inputDirectory = await writeInputFiles();
     const recordByActionName = await recordReferenceRun(inputDirectory);

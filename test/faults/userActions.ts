@@ -4,8 +4,8 @@ import { fileURLToPath } from 'node:url';
 import { listCases } from '@/data/repositories/caseRepository';
 import { listDesignations } from '@/data/repositories/designationRepository';
 import { listIssueCodes } from '@/data/repositories/issueCodeRepository';
-import { listMediaFiles } from '@/data/repositories/recordingRepository';
 import { listOutlineItems, listOutlines } from '@/data/repositories/outlineRepository';
+import { listMediaFiles } from '@/data/repositories/recordingRepository';
 import { listReplacedVersions } from '@/data/repositories/replacedVersionRepository';
 import { listTranscripts } from '@/data/repositories/transcriptRepository';
 import { editDesignation } from '@/features/annotations/designationActions';
@@ -39,17 +39,17 @@ import {
 } from '@/features/transcript-replace/applyReplacement';
 import { planReplacement, planRestoration } from '@/features/transcript-replace/planReplacement';
 import { deleteTranscript } from '@/features/transcripts/deleteTranscript';
+import { extendDesignations } from '@/features/trial-designations/extendDesignations';
+import { buildImportPreview } from '@/features/trial-designations/list-import/buildImportPreview';
+import { createDefaultChoices } from '@/features/trial-designations/list-import/importChoices';
+import { importDesignationList } from '@/features/trial-designations/list-import/importDesignationList';
+import { parseDesignationList } from '@/features/trial-designations/list-parser/parseDesignationList';
 import { attachFiles } from '@/features/video/attachFiles';
 import { markLineTimes } from '@/features/video/lineTimeActions';
 import { removeMediaFile } from '@/features/video/mediaFiles';
 import { loadRecording } from '@/features/video/recordings';
 import { saveExamination } from '@/features/witnesses/examinationActions';
 import { combineWitnesses, separateWitness } from '@/features/witnesses/witnessActions';
-import { extendDesignations } from '@/features/trial-designations/extendDesignations';
-import { buildImportPreview } from '@/features/trial-designations/list-import/buildImportPreview';
-import { createDefaultChoices } from '@/features/trial-designations/list-import/importChoices';
-import { importDesignationList } from '@/features/trial-designations/list-import/importDesignationList';
-import { parseDesignationList } from '@/features/trial-designations/list-parser/parseDesignationList';
 import { exportPackage } from '../helpers/casePackages';
 import { addErratum, parseRange } from '../helpers/fixtures';
 import { createTestMedia } from '../helpers/testMedia';
@@ -74,7 +74,7 @@ const REPORT_REQUEST = {
   groupBy: 'transcript',
 };
 
-/** Collects what an action works on from the database, as the screens do. */
+/** Loads the inputs of an action from the database, as the screens do. */
 export async function loadActionContext(data, inputDirectory) {
   const caseId = (await listCases(data.database)).find(({ name }) => name === CASE_NAME)?.id ?? '';
   const transcripts = await listTranscripts(data.database, caseId);
@@ -104,7 +104,7 @@ async function mergeFile(data, caseId, uri) {
   await applyMerge(data, plan, await computeMerge(plan));
 }
 
-/** A user's actions in order. Each builds on the ones before it. */
+/** A user's actions in order. Each depends on the ones before it. */
 export const USER_ACTIONS = {
   createCase: ({ data }) => createCase(data, CASE_NAME),
   importTranscript: ({ data, caseId, pickFile }) =>
@@ -182,7 +182,7 @@ export const USER_ACTIONS = {
   },
   createOutline: ({ data, caseId }) =>
     createOutline(data, caseId, { title: 'Facts', kind: 'facts' }),
-  async fillOutline({ data, caseId, issueCodeId }) {
+  async addOutlineItems({ data, caseId, issueCodeId }) {
     const [outline] = await listOutlines(data.database, caseId);
     await addItemsFromIssueCode(data, outline, issueCodeId);
   },
@@ -196,11 +196,8 @@ export const USER_ACTIONS = {
     await deleteFromOutline(data, outline, 'outline_items', [item.id]);
   },
   async replaceTranscript({ data, transcriptId, pickFile }) {
-    await applyReplacement(
-      data,
-      await planReplacement(data, transcriptId, pickFile('final.txt')),
-      new Map(),
-    );
+    const plan = await planReplacement(data, transcriptId, pickFile('final.txt'));
+    await applyReplacement(data, plan, new Map());
   },
   async restoreVersion({ data, transcriptId }) {
     const [version] = await listReplacedVersions(data.database, transcriptId);
@@ -218,11 +215,8 @@ export const USER_ACTIONS = {
   },
   exportPackage: ({ data, caseId }) => exportPackage(data, caseId),
   async importPackage({ data, pickFile }) {
-    await importCasePackage(
-      data,
-      await openCasePackage(data, pickFile('package.zip').uri),
-      'Imported case',
-    );
+    const casePackage = await openCasePackage(data, pickFile('package.zip').uri);
+    await importCasePackage(data, casePackage, 'Imported case');
   },
   mergePackage: ({ data, caseId, pickFile }) =>
     mergeFile(data, caseId, pickFile('package.zip').uri),

@@ -57,7 +57,7 @@ async function takeChangedTables(transaction: SqlTransaction): Promise<string[]>
 }
 
 /**
- * Reads go to their own connection, so they see only committed data and never wait for a write.
+ * Reads go to their own connection, so they return only committed data and never wait for a write.
  * Writes go through one queue, because statements on a shared connection would join whichever
  * transaction is open.
  */
@@ -81,7 +81,7 @@ export class Database implements SqlReader {
   }
 
   /**
-   * Runs `action` as one transaction, then tells subscribers which tables it changed.
+   * Runs `action` as one transaction, then calls each listener with the changed tables.
    * Calling `write` inside `action` deadlocks; use its `transaction` parameter instead.
    */
   write<Result>(action: (transaction: SqlTransaction) => Promise<Result>): Promise<Result> {

@@ -1,7 +1,7 @@
 import { chunk } from 'es-toolkit';
-import type { SqlValue } from '@/platform/sqlDatabase';
 import { forEachInBatches } from '@/data/core/forEachInBatches';
 import { createYieldPoint } from '@/data/core/progress';
+import type { SqlValue } from '@/platform/sqlDatabase';
 import type { SqlTransaction } from './Database';
 
 // Far below SQLite's limit of 32,766 parameters, and few enough to convert without a visible pause.
@@ -13,7 +13,7 @@ type Row = Record<string, SqlValue | undefined>;
 
 /**
  * Inserts many rows per statement, since each statement costs three native calls. With
- * `updatesExisting`, a row whose id is stored is updated in place.
+ * `updatesExisting`, a row whose id is stored is updated.
  */
 export async function insertRows<Item>(
   transaction: SqlTransaction,

@@ -1,9 +1,10 @@
-import { t } from '@/i18n';
-import type { SqlDatabase } from '@/platform/sqlDatabase';
 import { UserFacingError } from '@/data/core/errors';
 import { MIGRATIONS } from '@/data/migrations';
+import { t } from '@/i18n';
+import type { SqlDatabase } from '@/platform/sqlDatabase';
 import { Database } from './Database';
 
+// A connection waits up to 5 seconds for a lock, which the other holds during a checkpoint.
 const BUSY_TIMEOUT_PRAGMA = 'PRAGMA busy_timeout = 5000;';
 
 // A 4 KB database page holds only three transcript pages and wastes a fifth of its space.

@@ -1,11 +1,14 @@
 import type { Case } from '@/data/core/entities';
-import type { SqlReader, SqlTransaction } from '@/data/database/Database';
-import { updateRow } from '@/data/database/updateRow';
 import { RowNotFoundError } from '@/data/core/errors';
+import type { SqlReader, SqlTransaction } from '@/data/database/Database';
+import { insertRows } from '@/data/database/insertRows';
+import { updateRow } from '@/data/database/updateRow';
 
 export interface CaseSummary extends Case {
   transcriptCount: number;
 }
+
+type CaseChanges = Partial<Omit<Case, 'id' | 'createdAt'>>;
 
 const CASE_COLUMNS =
   'id, name, case_number AS caseNumber, created_at AS createdAt, updated_at AS updatedAt, last_opened_at AS lastOpenedAt';
@@ -25,32 +28,29 @@ export async function getCase(sql: SqlReader, caseId: string): Promise<Case> {
   return row;
 }
 
-export async function insertCase(transaction: SqlTransaction, newCase: Case): Promise<void> {
-  await transaction.run(
-    `INSERT INTO cases (id, name, case_number, created_at, updated_at, last_opened_at)
-     VALUES (?, ?, ?, ?, ?, ?)`,
-    [
-      newCase.id,
-      newCase.name,
-      newCase.caseNumber,
-      newCase.createdAt,
-      newCase.updatedAt,
-      newCase.lastOpenedAt,
-    ],
-  );
+function toColumns(fields: CaseChanges): Record<string, string | null | undefined> {
+  return {
+    name: fields.name,
+    case_number: fields.caseNumber,
+    updated_at: fields.updatedAt,
+    last_opened_at: fields.lastOpenedAt,
+  };
+}
+
+export function insertCase(transaction: SqlTransaction, newCase: Case): Promise<void> {
+  return insertRows(transaction, 'cases', [newCase], ({ id, createdAt }) => ({
+    id,
+    created_at: createdAt,
+    ...toColumns(newCase),
+  }));
 }
 
 export function updateCase(
   transaction: SqlTransaction,
   caseId: string,
-  changes: Partial<Pick<Case, 'name' | 'caseNumber' | 'updatedAt' | 'lastOpenedAt'>>,
+  changes: CaseChanges,
 ): Promise<void> {
-  return updateRow(transaction, 'cases', caseId, {
-    name: changes.name,
-    case_number: changes.caseNumber,
-    updated_at: changes.updatedAt,
-    last_opened_at: changes.lastOpenedAt,
-  });
+  return updateRow(transaction, 'cases', caseId, toColumns(changes));
 }
 
 export async function deleteCaseRow(transaction: SqlTransaction, caseId: string): Promise<void> {

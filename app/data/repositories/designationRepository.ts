@@ -130,7 +130,7 @@ function toRow(designation: Designation): Record<string, SqlValue | undefined> {
   };
 }
 
-/** Skips a link to a designation that no longer exists, which an Undo can hold. */
+/** Skips a link to a designation that no longer exists, which the rows of an Undo can contain. */
 async function insertCounterLinks(
   transaction: SqlTransaction,
   designations: readonly Designation[],
@@ -156,7 +156,7 @@ export async function insertDesignations(
   await insertCounterLinks(transaction, designations);
 }
 
-/** Inserts or overwrites designations by id. One can move to a range that another is leaving. */
+/** Inserts or overwrites designations by id. One can take the previous range of another. */
 export async function upsertDesignations(
   transaction: SqlTransaction,
   designations: readonly Designation[],

@@ -2,7 +2,7 @@ import type { SqlReader, SqlTransaction } from '@/data/database/Database';
 import { insertRows } from '@/data/database/insertRows';
 import { formatCitation, type LineRange } from '@/data/ranges/lineRange';
 
-/** The edits that one copy of a case made between two exchanges. */
+/** The edits that one copy of a case made between two exports or merges. */
 export interface Revision {
   id: string;
   /** Null if the name was withheld, or has not been entered yet. */
@@ -31,11 +31,11 @@ const SELECT_VERSIONS =
 
 async function selectRevisions(
   sql: SqlReader,
-  caseId: string,
+  caseIdExpression: string,
   parameter: string,
 ): Promise<Revision[]> {
   const rows = await sql.getAll<Omit<Revision, 'isLocal'> & { isLocal: number }>(
-    `SELECT id, author, is_local AS isLocal FROM revisions WHERE case_id = ${caseId} ORDER BY id`,
+    `SELECT id, author, is_local AS isLocal FROM revisions WHERE case_id = ${caseIdExpression} ORDER BY id`,
     [parameter],
   );
   return rows.map((row) => ({ ...row, isLocal: row.isLocal === 1 }));
@@ -101,7 +101,7 @@ export async function changeVersionRows(
 
 /**
  * Moves the range fingerprints of stored versions, so that a move does not count as an edit. A
- * fingerprint other than `before` predates an edit, and is blanked so that it cannot equal `after`.
+ * fingerprint other than `before` predates an edit, and is cleared so that it cannot equal `after`.
  */
 export async function moveRangeFingerprints(
   transaction: SqlTransaction,

@@ -1,11 +1,11 @@
 import { omit } from 'es-toolkit';
 import type { IssueCode, TrialSet } from '@/data/core/entities';
+import { RowNotFoundError } from '@/data/core/errors';
 import { compareNames } from '@/data/core/names';
 import type { SqlReader, SqlTransaction } from '@/data/database/Database';
 import { insertRows } from '@/data/database/insertRows';
 import { updateRow } from '@/data/database/updateRow';
 import type { SqlValue } from '@/platform/sqlDatabase';
-import { RowNotFoundError } from '@/data/core/errors';
 
 export interface IssueCodeWithUsage extends IssueCode {
   usageCount: number;
@@ -75,7 +75,7 @@ export async function listUsedIssueCodes(
   return rows.map((row) => omit(toIssueCode(row), ['usageCount', 'lastUsedAt']));
 }
 
-/** Lists the transcripts that hold a designation with this code. */
+/** Lists the transcripts that have a designation with this code. */
 export async function listTranscriptIdsOfCode(
   sql: SqlReader,
   issueCodeId: string,

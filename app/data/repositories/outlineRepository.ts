@@ -4,7 +4,13 @@ import type { SqlReader, SqlTransaction } from '@/data/database/Database';
 import { insertRows } from '@/data/database/insertRows';
 import { updateRow } from '@/data/database/updateRow';
 import type { LineRange } from '@/data/ranges/lineRange';
-import { RANGE_ORDER, toLineRange, toRangeColumns, type RangeColumns } from './rangeColumns';
+import {
+  RANGE_ORDER,
+  toLineRange,
+  toRangeColumns,
+  type NullableRangeColumns,
+  type RangeColumns,
+} from './rangeColumns';
 
 export interface OutlineSummary extends Outline {
   /** Headings are not counted. */
@@ -31,7 +37,6 @@ type ItemFilter = { caseId: string } | { outlineId: string } | { itemId: string 
 
 const OUTLINE_COLUMNS = 'id, case_id AS caseId, title, kind, created_at AS createdAt';
 const JOIN_ITEMS = 'outline_citations citations JOIN outline_items items ON items.id = item_id';
-const NO_RANGE = { start_page: null, start_line: null, end_page: null, end_line: null };
 
 function toCondition(filter: ItemFilter): [condition: string, id: string] {
   if ('itemId' in filter) return ['items.id = ?', filter.itemId];
@@ -85,7 +90,7 @@ export async function listOutlineCitations(
   filter: ItemFilter,
 ): Promise<OutlineCitation[]> {
   const [condition, id] = toCondition(filter);
-  const rows = await sql.getAll<Omit<OutlineCitation, 'range'> & (RangeColumns | typeof NO_RANGE)>(
+  const rows = await sql.getAll<Omit<OutlineCitation, 'range'> & NullableRangeColumns>(
     `SELECT citations.id, item_id AS itemId, transcript_id AS transcriptId, exhibit_id AS exhibitId,
        deleted_source_name AS deletedSourceName, citations.sort_key AS sortKey,
        citations.created_at AS createdAt, ${RANGE_ORDER}
@@ -163,7 +168,7 @@ export function insertOutlineCitations(
     deleted_source_name: citation.deletedSourceName,
     sort_key: citation.sortKey,
     created_at: citation.createdAt,
-    ...(citation.range ? toRangeColumns(citation.range) : NO_RANGE),
+    ...toRangeColumns(citation.range),
   }));
 }
 

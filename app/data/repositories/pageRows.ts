@@ -1,7 +1,7 @@
-import type { SqlValue } from '@/platform/sqlDatabase';
-import { createPageNumbering, getLineNumbers } from '@/data/ranges/pageNumbering';
 import type { RestrictionLevel } from '@/data/core/transcriptText';
 import type { TaggedPage } from '@/data/exchanges/tagLines';
+import { createPageNumbering, getLineNumbers } from '@/data/ranges/pageNumbering';
+import type { SqlValue } from '@/platform/sqlDatabase';
 
 /** A page with what was derived from the whole transcript, so that it can be read on its own. */
 export type StoredPage = TaggedPage;
@@ -25,9 +25,11 @@ export function toPageRow(storedPage: StoredPage): PageRow {
   const texts = lines.map(({ text }) => text);
   const numbering = createPageNumbering(storedPage);
   const lineNumbers = getLineNumbers(numbering);
-  // The mask cannot express other numbering, and storing it anyway would shift citations.
+  // `lineMask` can represent only ascending line numbers. Storing others would shift citations.
   if (lines.some(({ line }, index) => line !== lineNumbers[index])) {
-    throw new Error(`Invalid page ${page}: line numbers ${lines.map(({ line }) => line).join()}`);
+    throw new Error(
+      `Invalid page ${page}: cannot store line numbers ${lines.map(({ line }) => line).join()}`,
+    );
   }
   const hasTimestamps = lines.some(({ timestamp }) => timestamp !== null);
   const safeTexts = texts.join('').includes(LINE_SEPARATOR)

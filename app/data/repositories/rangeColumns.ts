@@ -2,9 +2,13 @@ import { assertValidLineRange, type LineRange } from '@/data/ranges/lineRange';
 
 export type RangeColumns = Record<'start_page' | 'start_line' | 'end_page' | 'end_line', number>;
 
+/** The columns of a table in which the range is optional. */
+export type NullableRangeColumns = RangeColumns | Record<keyof RangeColumns, null>;
+
 export const RANGE_ORDER = 'start_page, start_line, end_page, end_line';
 
-export function toRangeColumns(range: LineRange): RangeColumns {
+export function toRangeColumns(range: LineRange | null): NullableRangeColumns {
+  if (!range) return { start_page: null, start_line: null, end_page: null, end_line: null };
   assertValidLineRange(range);
   return {
     start_page: range.start.page,

@@ -8,9 +8,8 @@ import { toRangeColumns } from './rangeColumns';
 
 /**
  * Every table that stores a range of a transcript. Each has an `id`, the RangeColumns, and a
- * `transcript_id` with ON DELETE CASCADE, or SET NULL for an outline's citation.
- * Code that must treat every range, such as Replace, keeps
- * a `Record<RangeTable, …>`, so that a table that it does not handle is a type error.
+ * `transcript_id` with ON DELETE CASCADE, or SET NULL for an outline's citation. Code that must
+ * handle every range, such as Replace, has a `Record<RangeTable, …>`, so a missing table is a type error.
  */
 export const RANGE_TABLES = [
   'designations',
@@ -30,8 +29,8 @@ export interface RangeChanges {
 }
 
 /**
- * Applies `changes`, and inserts those of `restoredRows` that a merge has not brought back since.
- * Returns the deleted rows, for a later call.
+ * Applies `changes`, and inserts those of `restoredRows` that a merge has not inserted since.
+ * Returns the deleted rows, which a later call can take as `restoredRows`.
  */
 export async function changeRangeRows(
   transaction: SqlTransaction,

@@ -5,8 +5,6 @@ import type { LineRange } from '@/data/ranges/lineRange';
 import type { SqlValue } from '@/platform/sqlDatabase';
 import { toRangeColumns } from './rangeColumns';
 
-const NULL_RANGE_COLUMNS = { start_page: null, start_line: null, end_page: null, end_line: null };
-
 function toSqlValue(value: unknown): SqlValue {
   if (typeof value === 'boolean') return Number(value);
   return (typeof value === 'object' && value !== null ? JSON.stringify(value) : value) as SqlValue;
@@ -28,7 +26,7 @@ export function upsertRecords(
     for (const [field, column] of columns) {
       const value = record[field];
       if (field !== 'range') row[column] = toSqlValue(value);
-      else Object.assign(row, value ? toRangeColumns(value as LineRange) : NULL_RANGE_COLUMNS);
+      else Object.assign(row, toRangeColumns(value as LineRange | null));
     }
     return row;
   }

@@ -10,7 +10,7 @@ import {
 import type { SqlReader, SqlTransaction } from '@/data/database/Database';
 import { insertRows } from '@/data/database/insertRows';
 
-/** Lists in playing order. */
+/** Lists in playback order. */
 export async function listMediaFiles(sql: SqlReader, transcriptId: string): Promise<MediaFile[]> {
   const rows = await sql.getAll<Omit<MediaFile, 'hasVideo'> & { hasVideo: number }>(
     `SELECT transcript_id AS transcriptId, file_index AS fileIndex, name, size,

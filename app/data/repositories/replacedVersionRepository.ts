@@ -23,7 +23,7 @@ export interface ReplacedVersion extends Pick<
 
 /** What one Replace changed besides the text. */
 export interface UndoLog {
-  /** The hash of the text that took the version's place, to which each `after` range refers. */
+  /** The hash of the text that replaced this version, to which each `after` range refers. */
   successorHash: string;
   details: Record<'before' | 'after', TranscriptDetails>;
   ranges: { id: string; before: LineRange; after: LineRange }[];

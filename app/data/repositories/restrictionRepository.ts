@@ -2,13 +2,16 @@ import type { Restriction } from '@/data/core/entities';
 import type { PageLegend } from '@/data/core/transcriptText';
 import type { SqlReader, SqlTransaction } from '@/data/database/Database';
 import { insertRows } from '@/data/database/insertRows';
-import { RANGE_ORDER, toLineRange, toRangeColumns, type RangeColumns } from './rangeColumns';
+import {
+  RANGE_ORDER,
+  toLineRange,
+  toRangeColumns,
+  type NullableRangeColumns,
+} from './rangeColumns';
 
-const NULL_RANGE_COLUMNS = { start_page: null, start_line: null, end_page: null, end_line: null };
-
-type RestrictionRow = Pick<Restriction, 'id' | 'level'> & { created_at: string } & (
-    RangeColumns | typeof NULL_RANGE_COLUMNS
-  );
+type RestrictionRow = Pick<Restriction, 'id' | 'level'> & {
+  created_at: string;
+} & NullableRangeColumns;
 
 /** Lists in page order, after any restriction of the whole transcript. */
 export async function listRestrictions(
@@ -51,6 +54,6 @@ export function insertRestrictions(
     transcript_id: restriction.transcriptId,
     level: restriction.level,
     created_at: restriction.createdAt,
-    ...(restriction.range ? toRangeColumns(restriction.range) : NULL_RANGE_COLUMNS),
+    ...toRangeColumns(restriction.range),
   }));
 }

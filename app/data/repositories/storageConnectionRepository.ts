@@ -1,6 +1,6 @@
-import type { AuthState } from '@/platform/storageSource';
 import type { StorageConnection } from '@/data/core/storageConnection';
 import type { SqlReader, SqlTransaction } from '@/data/database/Database';
+import type { AuthState } from '@/platform/storageSource';
 
 const SELECT_CONNECTIONS = `
   SELECT id, provider, display_name AS displayName, base_url AS baseUrl,
@@ -32,7 +32,7 @@ export async function upsertStorageConnection(
   );
 }
 
-/** Selects by `credentialRef`, so that a response to a request made with an earlier one updates no row. */
+/** Selects by `credentialRef`, so that a late response for a replaced sign-in updates no row. */
 export async function updateStorageConnectionState(
   transaction: SqlTransaction,
   credentialRef: string,

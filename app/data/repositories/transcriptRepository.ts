@@ -1,11 +1,11 @@
 import type { NamedExamination, Scope, StoredTranscript, Transcript } from '@/data/core/entities';
+import { RowNotFoundError } from '@/data/core/errors';
 import { compareNames } from '@/data/core/names';
 import { isInScope } from '@/data/core/scope';
 import type { SqlReader, SqlTransaction } from '@/data/database/Database';
 import { insertRows } from '@/data/database/insertRows';
 import { updateRow } from '@/data/database/updateRow';
 import type { SqlValue } from '@/platform/sqlDatabase';
-import { RowNotFoundError } from '@/data/core/errors';
 
 type TranscriptRow = Omit<Transcript, 'lastPosition' | 'examinations'> & {
   examinations: string;
@@ -25,7 +25,8 @@ const EXAMINATIONS_AS_JSON = `
   FROM examinations LEFT JOIN witnesses examined ON examined.id = examinations.witness_id
   WHERE transcript_id = transcripts.id`;
 
-// duplicateNumber counts the rows that pass the WHERE clause, so that clause must keep whole dates.
+// duplicateNumber counts the rows that pass the WHERE clause, so that clause must select either all
+// transcripts of a date or none.
 const SELECT_TRANSCRIPTS = `
   SELECT id, case_id AS caseId, coalesce(witness_name, deponent) AS deponent,
     deponent AS filedName, witness_id AS witnessId, cited_name AS citedName, date, volume,

@@ -7,9 +7,9 @@ import {
   parseRange,
 } from '../../../test/helpers/fixtures';
 import { createTemporaryDirectory, createTestData } from '../../../test/helpers/testData';
+import { formatLinePosition } from '@/data/ranges/lineRange';
 import { createCase, deleteCase } from '@/features/cases/caseActions';
 import { deleteTranscript } from '@/features/transcripts/deleteTranscript';
-import { formatLinePosition } from '@/data/ranges/lineRange';
 import { getLinesOfRanges, getPages } from './transcriptTextRepository';
 
 async function storePages(pages) {
@@ -36,7 +36,7 @@ test('returns pages as they were stored', async () => {
   expect(await getPages(sql, transcriptId)).toMatchObject(pages);
 });
 
-test('refuses line numbers that do not rise', async () => {
+test('refuses line numbers that are not ascending', async () => {
   const [page] = buildPages({ pageCount: 1 });
   page.lines.reverse();
   await expect(storePages([page])).rejects.toThrow('Invalid page 1');

@@ -30,12 +30,14 @@ export function countExaminedDesignations(
   (Record<'transcriptId' | 'witnessId' | 'issueCodeId', string> & { designationCount: number })[]
 > {
   return sql.getAll(
-    `SELECT part.transcript_id AS transcriptId, part.witness_id AS witnessId,
-       issue_code_id AS issueCodeId, count(DISTINCT marked.id) AS designationCount
-     FROM witnesses JOIN examinations part ON part.witness_id = witnesses.id
-     JOIN designations marked ON marked.transcript_id = part.transcript_id
-       AND (marked.start_page, marked.start_line) <= (part.end_page, part.end_line)
-       AND (part.start_page, part.start_line) <= (marked.end_page, marked.end_line)
+    `SELECT examinations.transcript_id AS transcriptId, examinations.witness_id AS witnessId,
+       issue_code_id AS issueCodeId, count(DISTINCT designations.id) AS designationCount
+     FROM witnesses JOIN examinations ON examinations.witness_id = witnesses.id
+     JOIN designations ON designations.transcript_id = examinations.transcript_id
+       AND (designations.start_page, designations.start_line)
+         <= (examinations.end_page, examinations.end_line)
+       AND (examinations.start_page, examinations.start_line)
+         <= (designations.end_page, designations.end_line)
      WHERE witnesses.case_id = ? GROUP BY 1, 2, 3`,
     [caseId],
   );
@@ -61,7 +63,7 @@ export function putWitnesses(
   );
 }
 
-/** Gives the depositions and examinations of `sourceId` in `transcriptIds` to `targetId`. */
+/** Reassigns the depositions and examinations of `sourceId` in `transcriptIds` to `targetId`. */
 export async function moveTestimony(
   transaction: SqlTransaction,
   sourceId: string,

@@ -46,7 +46,7 @@ export async function recordScenario(
 
   const functionsByName = new Map<string, HostFunction>();
   function registerFunction(hostFunction: HostFunction, propertyPath: string): string {
-    // The number tells apart the methods of two connections or file handles.
+    // The number distinguishes the methods of two connections or file handles.
     const name = `${propertyPath}#${functionsByName.size}`;
     functionsByName.set(name, hostFunction);
     return name;

@@ -46,7 +46,7 @@ function replayScenario(scenarioName: string, scenario: Scenario): Promise<void>
       reportValue: (label, value) => printEvent({ scenarioName, type: 'value', label, value }),
       async sendCall(name, encodedArgs) {
         const argsJson = JSON.stringify(encodedArgs);
-        // Concurrent calls can be sent in another order than in Node, so each waits for its turn.
+        // Concurrent calls can be sent in another order than in Node, so each waits until it is next.
         for (let idleTaskCount = 0; idleTaskCount < MAX_IDLE_TASK_COUNT;) {
           const previousIndex = callIndex;
           await waitForNextTask();

@@ -7,6 +7,7 @@ import type { ReplayEvent } from './replayScenarios';
 
 const PROJECT_DIRECTORY = path.resolve(__dirname, '../../..');
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../dist');
+// Long enough for all scenarios with several extra transcripts.
 const TIMEOUT_MS = 1_200_000;
 
 /** Bundles the scenarios with the project's Metro configuration, as a release build for iOS. */

@@ -12,8 +12,8 @@ export async function runScenario({ data, compare }: ScenarioContext) {
   data.database.subscribe((changedTables) => compare('changed tables', changedTables));
   const { transcripts } = await addSampleCase(data);
   for (const { id } of transcripts) {
-    const listStored = () => listDesignations(data.database, id);
-    const designations = await listStored();
+    const listStoredDesignations = () => listDesignations(data.database, id);
+    const designations = await listStoredDesignations();
     const [first] = designations;
     const other = designations.find(({ issueCodeId }) => issueCodeId !== first?.issueCodeId);
     if (!first || !other) continue;
@@ -27,12 +27,12 @@ export async function runScenario({ data, compare }: ScenarioContext) {
     }));
     compare('rulings', [...(await findAffectedRulings(data.database, extensions))]);
     const { undo } = await extendDesignations(data, extensions);
-    compare('extended', await listStored());
+    compare('extended', await listStoredDesignations());
 
     const restoreIssueCode = await deleteIssueCode(data, other.issueCodeId, first.issueCodeId);
-    compare('reassigned', await listStored());
+    compare('reassigned', await listStoredDesignations());
     await restoreIssueCode();
     await undo();
-    compare('restored', await listStored());
+    compare('restored', await listStoredDesignations());
   }
 }

@@ -3,9 +3,8 @@ import { selectContents } from '@/features/case-package/selectContents';
 import { formatOutputFileName } from '@/features/outputs/outputNames';
 import { createExportCopy, createPrintableCopy } from '@/features/reports/exportReport';
 import { generateReport } from '@/features/reports/generateReport';
-import type { ReportRequest } from '@/features/reports/reportDocument';
 import type { ScenarioContext } from '../harness/scenario';
-import { addSampleCase } from '../sampleCase';
+import { addSampleCase, createReportRequest } from '../sampleCase';
 
 export async function runScenario({ data, printer, compare }: ScenarioContext) {
   compare('file name', formatOutputFileName(['山田 v. 😀'.repeat(30), 'Doe'], true, 'zip'));
@@ -14,18 +13,7 @@ export async function runScenario({ data, printer, compare }: ScenarioContext) {
   const contents = await loadCaseContents(data, caseId);
   compare('expert package', selectContents(contents, { audience: 'expert', transcriptId: null }));
 
-  const request: ReportRequest = {
-    caseId,
-    type: 'detailed',
-    audience: 'team',
-    format: 'xlsx',
-    scope: { kind: 'transcript', transcriptId: transcript.id },
-    issueCodeIds: [],
-    includeMarkup: true,
-    includeNotes: true,
-    groupBy: 'transcript',
-    isCondensed: false,
-  };
+  const request = createReportRequest(transcript, 'detailed', 'xlsx');
   const issueCodeIds = contents.issueCodes.map(({ id }) => id);
   compare(
     'filtered report for an expert',
