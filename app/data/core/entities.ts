@@ -113,7 +113,7 @@ export interface Transcript extends TranscriptDetails {
    * volume; null if there is no other. It is derived on each read.
    */
   duplicateNumber: number | null;
-  /** Increases whenever the text is written, and never repeats. It is local to this device. */
+  /** Increases whenever the lines are replaced, and never repeats. It is local to this device. */
   textVersion: number;
 }
 

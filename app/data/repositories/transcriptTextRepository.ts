@@ -66,13 +66,18 @@ export async function insertTranscriptText(
   return taggedPages;
 }
 
-/** The analysis version of a transcript whose legends are still to be read from its original file. */
-export const VERSION_WITHOUT_LEGENDS = 0;
+export interface OutdatedTranscript {
+  id: string;
+  pageCount: number;
+  /**
+   * 0 directly after the migration from version 1, which stored no tags, examinations or legends.
+   * The negated version of the tags and the index while only the legends are still unread.
+   */
+  analysisVersion: number;
+}
 
-/** Returns the transcripts whose tags and index were derived by rules before ANALYSIS_VERSION. */
-export function listOutdatedTranscripts(
-  sql: SqlReader,
-): Promise<{ id: string; pageCount: number; analysisVersion: number }[]> {
+/** Lists the transcripts that have unread legends, or tags and an index below ANALYSIS_VERSION. */
+export function listOutdatedTranscripts(sql: SqlReader): Promise<OutdatedTranscript[]> {
   return sql.getAll(
     `SELECT id, page_count AS pageCount, analysis_version AS analysisVersion FROM transcripts
      WHERE analysis_version < ? ORDER BY key`,
@@ -80,14 +85,15 @@ export function listOutdatedTranscripts(
   );
 }
 
-export async function markLegendsUnread(
+export async function setTranscriptVersions(
   transaction: SqlTransaction,
   transcriptId: string,
+  { textVersion, analysisVersion }: { textVersion: number; analysisVersion: number },
 ): Promise<void> {
-  await transaction.run('UPDATE transcripts SET analysis_version = ? WHERE id = ?', [
-    VERSION_WITHOUT_LEGENDS,
-    transcriptId,
-  ]);
+  await transaction.run(
+    'UPDATE transcripts SET text_version = ?, analysis_version = ? WHERE id = ?',
+    [textVersion, analysisVersion, transcriptId],
+  );
 }
 
 async function deletePages(transaction: SqlTransaction, transcriptKey: number): Promise<void> {

@@ -1,7 +1,9 @@
 import { addTranscript, buildPagesFromTexts } from '../../../test/helpers/fixtures';
 import { createTestData } from '../../../test/helpers/testData';
+import { getTranscript } from '@/data/repositories/transcriptRepository';
 import { getPages, listOutdatedTranscripts } from '@/data/repositories/transcriptTextRepository';
 import { createCase } from '@/features/cases/caseActions';
+import { deleteExamination } from '@/features/witnesses/examinationActions';
 import { listTranscriptsWithUnreadLegends, upgradeTranscripts } from './upgradeTranscripts';
 
 const ORIGINAL_BYTES = Buffer.from(
@@ -87,4 +89,55 @@ test('reports no progress when every transcript is current', async () => {
   const onProgress = jest.fn();
   await upgradeTranscripts(data, onProgress);
   expect(onProgress).not.toHaveBeenCalled();
+});
+
+describe('after an upgrade without the original file, the next start', () => {
+  let data, first;
+  beforeEach(async () => {
+    ({ data, first } = await createOutdatedCase());
+    await data.files.fileSystem.deleteFile(data.files.getUri(first.filePath));
+    await upgradeTranscripts(data);
+  });
+
+  /** Has the effect of a release that raises ANALYSIS_VERSION by 1. */
+  const lowerAnalysisVersions = () =>
+    data.database.write((transaction) =>
+      transaction.run(
+        'UPDATE transcripts SET analysis_version = analysis_version - sign(analysis_version)',
+      ),
+    );
+
+  test('writes nothing', async () => {
+    const write = jest.spyOn(data.database, 'write');
+    await upgradeTranscripts(data);
+    expect(write).not.toHaveBeenCalled();
+  });
+
+  test('reports no progress', async () => {
+    const onProgress = jest.fn();
+    await upgradeTranscripts(data, onProgress);
+    expect(onProgress).not.toHaveBeenCalled();
+  });
+
+  test('under a higher version still lists the unread legends', async () => {
+    await lowerAnalysisVersions();
+    await upgradeTranscripts(data);
+    expect(await listTranscriptsWithUnreadLegends(data.database, first.caseId)).toMatchObject([
+      { id: first.id },
+    ]);
+  });
+
+  test('under a higher version keeps the text version', async () => {
+    await lowerAnalysisVersions();
+    await upgradeTranscripts(data);
+    expect((await getTranscript(data.database, first.id)).textVersion).toBe(first.textVersion);
+  });
+
+  test('under a higher version restores no examination after the only one was removed', async () => {
+    const [examination] = (await getTranscript(data.database, first.id)).examinations;
+    await deleteExamination(data, examination);
+    await lowerAnalysisVersions();
+    await upgradeTranscripts(data);
+    expect((await getTranscript(data.database, first.id)).examinations).toEqual([]);
+  });
 });

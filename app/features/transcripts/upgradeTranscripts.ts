@@ -1,59 +1,74 @@
-import { sumBy } from 'es-toolkit';
+import { partition, sumBy } from 'es-toolkit';
 import type { Transcript } from '@/data/core/entities';
 import type { DataContext } from '@/data/dataContext';
 import type { SqlReader } from '@/data/database/Database';
+import { ANALYSIS_VERSION } from '@/data/exchanges/tagLines';
 import { getTranscript, listTranscripts } from '@/data/repositories/transcriptRepository';
 import {
   deleteTranscriptText,
   getPages,
   insertTranscriptText,
   listOutdatedTranscripts,
-  markLegendsUnread,
-  VERSION_WITHOUT_LEGENDS,
+  setTranscriptVersions,
+  type OutdatedTranscript,
 } from '@/data/repositories/transcriptTextRepository';
 import { recoverLegends } from '@/features/transcript-parser/legends/recoverLegends';
 import { storeExaminations } from '@/features/witnesses/storeExaminations';
 
+function lacksOnlyLegends({ analysisVersion }: OutdatedTranscript): boolean {
+  return analysisVersion === -ANALYSIS_VERSION;
+}
+
 /** Stores the same pages again. The reporter's file only adds legends, so no citation can move. */
 async function upgradeTranscript(
   { database, files, generateId }: DataContext,
-  transcriptId: string,
-  needsLegends: boolean,
+  outdated: OutdatedTranscript,
 ): Promise<void> {
-  const { filePath, examinations } = await getTranscript(database, transcriptId);
-  // The stored text is complete without the file, so its loss must not keep the app from starting.
+  const { id, analysisVersion } = outdated;
+  const { filePath, textVersion } = await getTranscript(database, id);
+  const needsLegends = analysisVersion <= 0;
+  // The stored text is complete without the file, so a failed read must not stop start-up.
   const bytes = needsLegends
     ? await files.fileSystem.readBytes(files.getUri(filePath)).catch(() => null)
     : null;
+  if (!bytes && lacksOnlyLegends(outdated)) return;
   await database.write(async (transaction) => {
-    const storedPages = await getPages(transaction, transcriptId);
+    const storedPages = await getPages(transaction, id);
     const pages = bytes ? await recoverLegends(storedPages, bytes) : storedPages;
-    await deleteTranscriptText(transaction, transcriptId);
-    await insertTranscriptText(transaction, transcriptId, pages);
-    // The next start tries again, and Case Home warns until then.
-    if (needsLegends && !bytes) await markLegendsUnread(transaction, transcriptId);
-    // Stored examinations stay as they are, since the user may have removed one.
-    if (examinations.length === 0) await storeExaminations(transaction, generateId, transcriptId);
+    await deleteTranscriptText(transaction, id);
+    const taggedPages = await insertTranscriptText(transaction, id, pages);
+    await setTranscriptVersions(transaction, id, {
+      // The lines are unchanged, so the ranges that saved reports logged stay valid.
+      textVersion,
+      analysisVersion: needsLegends && !bytes ? -ANALYSIS_VERSION : ANALYSIS_VERSION,
+    });
+    // Examinations are read only once, since the user may have removed some or all afterwards.
+    if (analysisVersion === 0)
+      await storeExaminations(transaction, generateId, id, [], taggedPages);
   });
 }
 
 /**
- * Derives the legends, the line tags, the examinations and the search index again for each transcript below ANALYSIS_VERSION.
- * Each has its own transaction, so an interrupted run resumes with the remaining ones.
- * `onProgress` receives the completed fraction, and is not called if no transcript is outdated.
+ * Derives the line tags and the search index again for each transcript below ANALYSIS_VERSION, and
+ * reads any unread legends. Each transcript has its own transaction, so an interrupted run resumes.
+ * `onProgress` receives the completed fraction, and is not called if only legends are unread.
  */
 export async function upgradeTranscripts(
   data: DataContext,
   onProgress?: (fraction: number) => void,
 ): Promise<void> {
-  const transcripts = await listOutdatedTranscripts(data.database);
+  const [legendRetries, transcripts] = partition(
+    await listOutdatedTranscripts(data.database),
+    lacksOnlyLegends,
+  );
+  for (const transcript of legendRetries) await upgradeTranscript(data, transcript);
   if (transcripts.length === 0) return;
   const totalPageCount = sumBy(transcripts, ({ pageCount }) => pageCount);
   let completedPageCount = 0;
   onProgress?.(0);
-  for (const { id, pageCount, analysisVersion } of transcripts) {
-    await upgradeTranscript(data, id, analysisVersion === VERSION_WITHOUT_LEGENDS);
-    completedPageCount += pageCount;
+  for (const transcript of transcripts) {
+    await upgradeTranscript(data, transcript);
+    completedPageCount += transcript.pageCount;
     onProgress?.(completedPageCount / totalPageCount);
   }
 }
