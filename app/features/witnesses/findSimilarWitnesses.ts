@@ -1,4 +1,4 @@
-import { deburr } from 'es-toolkit';
+import { deburr, uniq } from 'es-toolkit';
 import type { Witness } from '@/data/core/entities';
 import { getCitedName, removeDescription } from '@/features/citations/getCitedName';
 
@@ -17,6 +17,9 @@ const GENERATION = /^(?:jr|sr|ii|iii|iv)$/;
 const DEGREE =
   /\b(?:[A-Z]\.){2,}$|\b(?:P[hH]\.? ?D|M\.?D|Esq|CPA|RN|DDS|MBA|MPH)\b\.?|(?<=[a-z]{2} [^,]*[a-z]{2})(?:, [A-Z][A-Z.-]+)+$/g;
 const RULE_30_B_6 = /[, (]*30 ?\(b\) ?\(6\)\)?/i;
+const TRANSLITERATIONS: Record<string, string> = { ä: 'ae', ö: 'oe', ü: 'ue', ø: 'oe', å: 'aa' };
+// The `O ` of `O Neil`. With a period, the letter is an initial.
+const SPACED_PREFIX = /(?<=(?:^| )(?:[OD]['’]?|Ma?c|D[aeiu]|L[ae]|V[ao]n)) (?=\p{L}{2})/giu;
 
 function listWords(text: string): string[] {
   return (
@@ -35,6 +38,16 @@ function parseName(filedName: string): NameParts {
     surname: listWords(getCitedName(name)).at(-1),
     generation: allWords.find((word) => GENERATION.test(word)),
   };
+}
+
+/** Parses `name` as written, with transliterated vowels (`Mueller`) and with joined prefixes (`ONeil`). */
+function parseSpellings(name: string): NameParts[] {
+  const transliteratedName = name
+    .normalize('NFC')
+    .replace(/[äöüøå]/gi, (letter) => TRANSLITERATIONS[letter.toLowerCase()] as string);
+  return uniq(
+    [name, transliteratedName].flatMap((text) => [text, text.replace(SPACED_PREFIX, '')]),
+  ).map(parseName);
 }
 
 function isInitialOf(initial: string, word: string): boolean {
@@ -63,20 +76,32 @@ function isSimilar(first: NameParts, second: NameParts): boolean {
     });
 }
 
-/** True if the names differ only by an initial, a middle name, a title, a suffix, an accent or order. */
+function hasSimilarSpelling(first: readonly NameParts[], second: readonly NameParts[]): boolean {
+  return first.some((firstParts) =>
+    second.some((secondParts) => isSimilar(firstParts, secondParts)),
+  );
+}
+
+/**
+ * True if the names differ only by an initial, a middle name, a title, a suffix, order, an accent or
+ * its transliteration, or the apostrophe or space after a prefix.
+ */
 export function isSimilarName(first: string, second: string): boolean {
-  return isSimilar(parseName(first), parseName(second));
+  return hasSimilarSpelling(parseSpellings(first), parseSpellings(second));
 }
 
 /** Lists the pairs with similar names that the user does not keep apart. */
 export function findSimilarWitnesses(witnesses: readonly Witness[]): [Witness, Witness][] {
-  const entries = witnesses.map((witness) => ({ witness, parts: parseName(witness.name) }));
-  return entries.flatMap(({ witness: first, parts }, index) =>
+  const entries = witnesses.map((witness) => ({
+    witness,
+    spellings: parseSpellings(witness.name),
+  }));
+  return entries.flatMap(({ witness: first, spellings }, index) =>
     entries
       .slice(index + 1)
       .filter(
-        ({ witness: second, parts: secondParts }) =>
-          isSimilar(parts, secondParts) &&
+        ({ witness: second, spellings: secondSpellings }) =>
+          hasSimilarSpelling(spellings, secondSpellings) &&
           !first.distinctIds.includes(second.id) &&
           !second.distinctIds.includes(first.id),
       )

@@ -4,7 +4,7 @@ import { listWitnesses } from '@/data/repositories/witnessRepository';
 import { formatBriefCitation } from '@/features/citations/formatBriefCitation';
 import { getCitedName } from '@/features/citations/getCitedName';
 import { saveExamination } from '@/features/witnesses/examinationActions';
-import { findSimilarWitnesses } from '@/features/witnesses/findSimilarWitnesses';
+import { findSimilarWitnesses, isSimilarName } from '@/features/witnesses/findSimilarWitnesses';
 import { findTranscriptsByName } from '@/features/witnesses/findTranscriptsByName';
 import { combineWitnesses, separateWitness } from '@/features/witnesses/witnessActions';
 import type { ScenarioContext } from '../harness/scenario';
@@ -23,8 +23,9 @@ export async function runScenario({ data, compare }: ScenarioContext) {
   compare('citation', formatBriefCitation(trialDay, trialDay.examinations[0]!.range));
   compare(
     'cited names',
-    ['Jordan Doe Vol. 2', 'José Núñez, CFO', 'Qi "Peter" Li'].map(getCitedName),
+    ['Jordan Doe Vol. 2', 'José Núñez, CFO', 'Qi "Peter" Li', 'Ana May March 4'].map(getCitedName),
   );
+  compare('spellings', isSimilarName('SEÁN O MÜLLER', 'S. O’Mueller'));
   for (const typedName of ['J. Doe', 'Trial Tr. (Teague)', 'Doe Dep. vol. 1']) {
     compare(
       typedName,
