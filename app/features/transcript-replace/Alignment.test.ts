@@ -218,7 +218,7 @@ describe('one passage', () => {
     'Q.  Who else saw it happen that morning?',
   ];
 
-  test('letter case, punctuation and the spelling of speaker marks are no change', async () => {
+  test('letter case, commas, dashes and the spelling of speaker marks are no change', async () => {
     const final = [
       '',
       ...TEXTS.map((text) =>
@@ -266,6 +266,8 @@ describe('whole turns', () => {
     ['A.  I did.', ['A.  I did not.'], '1:3–1:4'],
     ['A.  I did.', ['A.  I did', 'not.'], '1:3–1:5'],
     ['A.  I did.', ['Q.  I did.'], '1:3–1:4'],
+    ['A.  I did.', ['A.  I did?'], '1:3–1:4'],
+    ['A.  I did? No.', ['A.  I did. No.'], '1:3–1:4'],
     ['A.  It was .5 inch.', ['A.  It was 5 inch.'], '1:3–1:4'],
     ['A.  It was -20 outside.', ['A.  It was 20 outside.'], '1:3–1:4'],
     ['A.  It was -$20.', ['A.  It was $20.'], '1:3–1:4'],
@@ -280,6 +282,25 @@ describe('whole turns', () => {
       'reworded',
       expectedCitation,
     ]);
+  });
+
+  test('a statement that became a question shows its last word as changed', async () => {
+    const alignment = await Alignment.create(
+      buildPagesFromTexts(buildTexts('A.  I did.')),
+      buildPagesFromTexts(buildTexts('A.  I did?')),
+    );
+    const range = parseRange('1:4');
+    expect(
+      compareExcerpts(alignment, range, range).newParts.filter((part) => part.isChanged),
+    ).toEqual([{ text: 'did?', isChanged: true, isContext: false }]);
+  });
+
+  test('a phrase is found across a question mark', async () => {
+    const pages = buildPagesFromTexts(buildTexts('A.  Did I?', 'Never.'));
+    const { newWords } = await Alignment.create(pages, pages);
+    expect(newWords.getLineRange(newWords.findPhrase('did I never', -1))).toEqual(
+      parseRange('1:4-1:5'),
+    );
   });
 
   test('words added at the start of a range are listed and taken in', async () => {

@@ -20,7 +20,7 @@ export interface Span {
 }
 
 const LETTER = 'a-z\\u00c0-\\u00d6\\u00d8-\\u00f6\\u00f8-\\u1fff';
-const WORD_PATTERN = new RegExp(
+const TOKEN_PATTERN = new RegExp(
   [
     `[${LETTER}][${LETTER}\\d]*(?:'[a-z]+)*`,
     // A figure in parentheses, which is negative in accounts: (20)
@@ -33,6 +33,8 @@ const WORD_PATTERN = new RegExp(
     '(?<=[a-z\\d])-(?=[.,;?)])',
     // An operator between figures: 3 * 4, 3 / 4
     '(?<=\\d ?)[*/](?= ?\\d)',
+    // A question mark. `??` is one token.
+    '\\?(?!\\?)',
     // Any other symbol that is not sentence punctuation: $, %, °, §
     `[^\\s.,;:!?'"()[\\]/*_…—·-]`,
   ].join('|'),
@@ -57,14 +59,19 @@ export function isTurnMarker(wordId: number | undefined): boolean {
 }
 
 /**
- * Returns the words, figures and symbols that are compared. Letter case, sentence punctuation and
- * spacing are left out, because they differ between drafts.
+ * Returns the words, figures and symbols that are compared. Letter case, spacing and punctuation are
+ * left out, because they differ between drafts, except `?`, which makes a statement a question.
  */
-export function splitWords(text: string): string[] {
+export function splitTokens(text: string): string[] {
   const plainText = text
     .toLowerCase()
     .replace(TYPOGRAPHIC_CHARACTER_PATTERN, (character) => PLAIN_CHARACTERS[character] as string);
-  return plainText.match(WORD_PATTERN) ?? [];
+  return plainText.match(TOKEN_PATTERN) ?? [];
+}
+
+/** As splitTokens, without the question marks. */
+export function splitWords(text: string): string[] {
+  return splitTokens(text).filter((token) => token !== '?');
 }
 
 /** Removes `Q.` or `A.`, whose spelling varies and which the turn's marker replaces. */
@@ -114,7 +121,7 @@ export class WordSequence {
       this.turnOffsets.push(wordIds.length);
       wordIds.push(MARKER_ROLES.indexOf(role));
     }
-    for (const word of splitWords(startsTurn ? removeLetterMark(line.text) : line.text)) {
+    for (const word of splitTokens(startsTurn ? removeLetterMark(line.text) : line.text)) {
       if (!idByWord.has(word)) idByWord.set(word, MARKER_ROLES.length + idByWord.size);
       wordIds.push(idByWord.get(word) as number);
     }
@@ -184,18 +191,25 @@ export class WordSequence {
     );
   }
 
-  /** Returns the first occurrence of a phrase after word `afterIndex`, wrapping around at the end. */
+  /**
+   * Returns the first occurrence of `phrase` after word `afterIndex`, wrapping around at the end.
+   * It ignores question marks.
+   */
   findPhrase(phrase: string, afterIndex: number): Span | null {
-    const phraseIds = splitWords(phrase).map((word) => this.idByWord.get(word) ?? -1);
+    const { wordIds, idByWord } = this;
+    const phraseIds = splitWords(phrase).map((word) => idByWord.get(word) ?? -1);
+    const [firstId = -1] = phraseIds;
+    const questionMarkId = idByWord.get('?') ?? -1;
     const findFrom = (fromIndex: number): Span | null => {
-      const [firstId = -1] = phraseIds;
-      for (
-        let start = this.wordIds.indexOf(firstId, fromIndex);
-        start !== -1;
-        start = this.wordIds.indexOf(firstId, start + 1)
-      ) {
-        if (phraseIds.every((id, offset) => this.wordIds[start + offset] === id))
-          return { start, end: start + phraseIds.length };
+      let start = wordIds.indexOf(firstId, fromIndex);
+      for (; start !== -1; start = wordIds.indexOf(firstId, start + 1)) {
+        let end = start;
+        const isMatch = phraseIds.every((id) => {
+          while (wordIds[end] === questionMarkId) end += 1;
+          end += 1;
+          return wordIds[end - 1] === id;
+        });
+        if (isMatch) return { start, end };
       }
       return null;
     };

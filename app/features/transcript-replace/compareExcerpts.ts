@@ -3,7 +3,7 @@ import type { PositionedLine } from '@/data/repositories/transcriptTextRepositor
 import { createLineRange, type LineRange } from '@/data/ranges/lineRange';
 import type { Alignment } from './Alignment';
 import { diffRegion, getNewSpan, getOldSpan, type Edit } from './findEdits';
-import { splitWords, type Span, type WordSequence } from './WordSequence';
+import { splitTokens, type Span, type WordSequence } from './WordSequence';
 
 export interface ExcerptPart {
   text: string;
@@ -58,7 +58,7 @@ function listShownLineIndexes(
 function splitLine(words: WordSequence, line: PositionedLine): (Span & { text: string })[] {
   const { start, end } = words.getWordSpan(createLineRange(line));
   const texts = start === end ? [] : (line.text.match(/\S+/g) ?? []);
-  const wordCounts = texts.map((text) => splitWords(text).length);
+  const wordCounts = texts.map((text) => splitTokens(text).length);
   // The first piece also holds a turn's marker, so its count is what the other pieces leave.
   wordCounts[0] = end - start - sum(wordCounts.slice(1));
   let offset = start;

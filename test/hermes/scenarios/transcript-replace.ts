@@ -4,7 +4,7 @@ import { compareExcerpts } from '@/features/transcript-replace/compareExcerpts';
 import { findCaptionConflicts } from '@/features/transcript-replace/findCaptionConflicts';
 import { planReplacement, planRestoration } from '@/features/transcript-replace/planReplacement';
 import { needsReview } from '@/features/transcript-replace/resolutions';
-import { splitWords } from '@/features/transcript-replace/WordSequence';
+import { splitTokens } from '@/features/transcript-replace/WordSequence';
 import { SAMPLE_WITNESSES } from '../../../dev/sample-case/sampleWitnesses';
 import { typesetTranscript } from '../../../dev/sample-case/typesetTranscript';
 import type { ScenarioContext } from '../harness/scenario';
@@ -27,8 +27,8 @@ export async function runScenario({ data, pickFile, compare }: ScenarioContext) 
   );
   compare(
     'figures',
-    splitWords(
-      'A. It was -20°, or .5% -- “$1,500” (20) by 9:30 in Zoë’s A-20 log: BBB-, 3 * 4, - 2.',
+    splitTokens(
+      'A. It was -20°, or .5% -- “$1,500” (20) by 9:30 in Zoë’s A-20 log: BBB-, 3 * 4, - 2??',
     ),
   );
   const caption = { deponent: 'DOE, Jáne, M.D.', date: '2026-01-02', volume: 3 };
