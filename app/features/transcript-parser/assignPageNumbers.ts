@@ -15,6 +15,11 @@ const MAX_UNNUMBERED_PAGE_RATIO = 4;
 const MAX_HEADING_ROW_COUNT = 2;
 const CERTIFICATE_ROW =
   /^\s*(?:(?:[A-Z'’ ]{0,30}CERTIFICAT(?:E|ION)|(?:Reporter['’]s )?Certificate)(?: (?:OF|of) [A-Za-z ]+)?|C E R T I F I C A T [A-Z ]+)\s*$|\b(?:hereby (?:certify|CERTIFY)|HEREBY CERTIFY|I certify that the foregoing)\b/;
+/** How a reporter or counsel closes a session. */
+const SESSION_END =
+  /conclude|adjourn|recess|excused|off the record|signature|nothing further|no further|o0o|\* ?\* ?\*/i;
+/** A closing note wraps over at most this many lines. */
+const MAX_CLOSING_LINE_COUNT = 4;
 const FRONT_OR_BACK_MATTER =
   /\b(?:COURT|CERTIFICAT\w+|INDEX|I N D E X|EXHIBITS?|E X H I B I T|APPEARANCES|ERRATA|DEPOSITION|DECLARATION|NOTICE OF|PROOF OF SERVICE|Attorneys? for|Certificate of|(?:I|hereby) (?:certify|declare))\b/;
 
@@ -31,7 +36,7 @@ export async function assignPageNumbers(
   if (!structure.printed) return countSheets(fragments, structure);
   const { side } = structure.printed;
   const pageNumbers = fragments.map(({ printedPage }, index) =>
-    isNumberLeftByCut(fragments, index, side) || isPastedCertificate(fragments, index)
+    isNumberLeftByCut(fragments, index, side) || isPastedCertificate(fragments, index, side)
       ? null
       : printedPage,
   );
@@ -124,14 +129,32 @@ function isCertificate({ lines }: PageFragment): boolean {
   return lines.some(({ text }) => mayCertify(text) && CERTIFICATE_ROW.test(text));
 }
 
+/** True if testimony fills `fragment` to its last line, and does not close the session. */
+function endsWithinTestimony(fragment: PageFragment): boolean {
+  const lastTexts = fragment.lines.slice(-MAX_CLOSING_LINE_COUNT).map(({ text }) => text.trim());
+  const isFull = fragment.extraLineCount >= 0 && lastTexts.at(-1) !== '';
+  return isFull && isTestimony(fragment) && !SESSION_END.test(lastTexts.join(' '));
+}
+
 /**
- * A reporter's certificate ends its volume. One that testimony follows was pasted in, so the number
- * beside it can belong to the page that was cut there.
+ * A reporter's certificate follows the end of the session. It was pasted in if testimony follows it,
+ * or if the number above it counts on from a page that ends within testimony. That number can then
+ * belong to the page that was cut there.
  */
-function isPastedCertificate(fragments: readonly PageFragment[], index: number): boolean {
-  const next = fragments[index + 1];
-  if (!next || !isCertificate(fragments[index] as PageFragment)) return false;
-  return next.lines[0]?.line !== 1 || next.lines.some(({ text }) => isSpeech(text));
+function isPastedCertificate(
+  fragments: readonly PageFragment[],
+  index: number,
+  side: PageNumberSide,
+): boolean {
+  const [previous, next] = [fragments[index - 1], fragments[index + 1]];
+  const fragment = fragments[index] as PageFragment;
+  const page = fragment.printedPage;
+  if (page === null || !isCertificate(fragment)) return false;
+  if (next && (next.lines[0]?.line !== 1 || next.lines.some(({ text }) => isSpeech(text)))) {
+    return true;
+  }
+  if (side === 'below' || next?.printedPage === page + 1) return false;
+  return previous?.printedPage === page - 1 && endsWithinTestimony(previous);
 }
 
 /** Counts up from `previous` and down from `next`. A fragment's page is known where the two agree. */

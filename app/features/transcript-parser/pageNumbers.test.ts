@@ -256,6 +256,20 @@ describe('a certificate', () => {
     expect(await parseLines(text)).toEqual(listPages([11, 13, 14]));
   });
 
+  test('at the end of the file does not take the number of a page that was cut there', async () => {
+    const pages = [buildPage(11), buildPage(12), buildCertificate(13)];
+    expect(await parseLines(renderTranscript(pages))).toEqual(listPages([11, 12]));
+  });
+
+  test.each(['(Deposition concluded.)', ''])(
+    'keeps the next number after the last line %j',
+    async (text) => {
+      const pages = [buildPage(11), buildPage(12), buildCertificate(13)];
+      pages[1].lines[24].text = text;
+      expect(await parseLines(renderTranscript(pages))).toEqual(listLines(pages));
+    },
+  );
+
   test('keeps its own number after the testimony', async () => {
     const pages = [buildPage(11), buildPage(12), buildCertificate(210)];
     expect(await parseLines(renderTranscript(pages))).toEqual(listLines(pages));
