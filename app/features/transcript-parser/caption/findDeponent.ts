@@ -1,3 +1,4 @@
+import { escapeRegExp } from 'es-toolkit';
 import { VOLUME_WORD } from '@/features/citations/findVolumes';
 import { splitAtVolumeOrDate } from '@/features/citations/getCitedName';
 
@@ -46,6 +47,12 @@ const STATE_SUFFIX = new RegExp(
   String.raw`^, ?(?:(?:${STATE_NAME}|${STATE_CODE})(?=\.?$|\s\s| \d|[,;])(?!, (?:${STATE_NAME}|${STATE_CODE}|D\.?C)\b)|[a-z]{2} \d{5})`,
   'i',
 );
+const STATE_ROW = new RegExp(String.raw`^\s*(?:${STATE_NAME})(?: \d{5})?\s*$`, 'i');
+// `ANN ARBOR MICHIGAN`. Two words, such as `DANA WASHINGTON`, are more often a person.
+const STATE_AT_END = new RegExp(String.raw`\S+ \S{3,} (?:${STATE_NAME})$`, 'i');
+// The words with which most city names of several words start or end.
+const CITY_FORM =
+  /^(?:san|santa|los|las|el|new|fort|ft|saint|st|mount|mt|port|palm|palo|grand|north|south|east|west)\.? | (?:beach|springs|falls|rapids|heights|hills|plains|creek|river|valley|village|island|township)$/i;
 // `DEPOSITION OF ________`, on the same row. A row of its own can be the cover's ruled line.
 const BLANK_NAME = /^[ :]*_{3,}[ ,.]*(?:\n|$)/;
 // A name that `BY JORDAN DOE` or `THROUGH ITS DESIGNEE` follows is an organization's.
@@ -67,14 +74,31 @@ export function findDeponent(captionPages: readonly string[]): string | null {
     for (const introduction of NAME_INTRODUCTIONS) {
       const names = [...text.matchAll(introduction)]
         .filter(({ index }) => !OTHER_INTRODUCTION.test(text.slice(Math.max(0, index - 40), index)))
-        .map((match) => getTextAfter(text, match))
-        .filter((textAfter) => !BLANK_NAME.test(textAfter))
-        .flatMap((textAfter) => readName(textAfter.replace(LEADING_WORDS, '')) ?? []);
+        .flatMap((match) => readIntroducedName(getTextAfter(text, match), captionPages) ?? []);
       if (names.length > 0)
         return new Set(names.map(getSurname)).size === 1 ? (names[0] ?? null) : null;
     }
   }
   return null;
+}
+
+/** A name on a later row than its introduction can be the city below a line that was left blank. */
+function readIntroducedName(textAfter: string, captionPages: readonly string[]): string | null {
+  if (BLANK_NAME.test(textAfter)) return null;
+  const nameText = textAfter.replace(LEADING_WORDS, '');
+  const name = readName(nameText);
+  if (name === null || !/^[ :]*\n/.test(textAfter)) return name;
+  const escapedName = escapeRegExp(name);
+  const cityMention = new RegExp(
+    String.raw`\b(?:in|at|(?:city|county|town) of)\s+${escapedName}(?!['’\w])|${escapedName},? (?:${STATE_NAME})\b(?!, (?:${STATE_NAME}))|${escapedName},? [a-z]{2} \d{5}`,
+    'i',
+  );
+  const canBeCity =
+    CITY_FORM.test(name) ||
+    STATE_AT_END.test(name) ||
+    STATE_ROW.test(nameText.split('\n', 2)[1] ?? '') ||
+    captionPages.some((text) => cityMention.test(text));
+  return canBeCity ? null : name;
 }
 
 function getSurname(name: string): string | undefined {
