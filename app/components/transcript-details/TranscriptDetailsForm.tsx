@@ -8,7 +8,7 @@ import { t } from '@/i18n';
 import { ButtonGroup } from '@/components/ui/ButtonGroup';
 import { Chip } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
-import { TextField } from '@/components/ui/TextField';
+import { FieldError, TextField } from '@/components/ui/TextField';
 import { DateField } from './DateField';
 
 const PROCEEDING_KINDS: ProceedingKind[] = ['deposition', 'trial', 'hearing'];
@@ -30,19 +30,24 @@ export function TranscriptDetailsForm({
   const isDeposition = draft.proceeding === 'deposition';
   return (
     <View style={styles.form}>
-      <ButtonGroup
-        label={t('fileImport.details.proceeding')}
-        options={PROCEEDING_KINDS.map((value) => ({
-          value,
-          label: t(`fileImport.details.kinds.${value}`),
-        }))}
-        value={draft.proceeding}
-        onChange={(proceeding) => onChange({ ...draft, proceeding })}
-      />
+      <View style={styles.field}>
+        <ButtonGroup
+          label={t('fileImport.details.proceeding')}
+          options={PROCEEDING_KINDS.map((value) => ({
+            value,
+            label: t(`fileImport.details.kinds.${value}`),
+          }))}
+          value={draft.proceeding}
+          onChange={(proceeding) => onChange({ ...draft, proceeding })}
+        />
+        <FieldError message={errors.proceeding} />
+      </View>
       <View>
         <TextField
           label={t(isDeposition ? 'fileImport.details.deponent' : 'common.name')}
-          placeholder={t(`fileImport.details.nameExamples.${draft.proceeding}`)}
+          placeholder={
+            draft.proceeding ? t(`fileImport.details.nameExamples.${draft.proceeding}`) : undefined
+          }
           autoCapitalize={isDeposition ? 'words' : 'sentences'}
           autoCorrect={false}
           returnKeyType="done"
@@ -84,5 +89,6 @@ export function TranscriptDetailsForm({
 
 const styles = StyleSheet.create({
   form: { gap: SPACING.lg },
+  field: { gap: 6 },
   suggestions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
 });

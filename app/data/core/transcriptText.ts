@@ -52,7 +52,7 @@ export interface TranscriptCaption {
   /** Calendar date, `YYYY-MM-DD`. */
   date: string | null;
   volume: number | null;
-  proceeding: ProceedingKind;
+  proceeding: ProceedingKind | null;
 }
 
 export interface ParsedTranscript {

@@ -15,6 +15,7 @@ test.each([
   ['deponent', '  ', 'Enter a name.'],
   ['date', null, 'Choose a date.'],
   ['date', '2026-02-30', 'Choose a date.'],
+  ['proceeding', null, 'This could be a trial or a hearing. Choose which.'],
   ['volume', '0', 'Enter a number from 1 to 999.'],
   ['volume', '1.5', 'Enter a number from 1 to 999.'],
 ])('the %s %j is an error', (field, value, expectedMessage) => {

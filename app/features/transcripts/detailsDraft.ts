@@ -1,3 +1,4 @@
+import { mapValues } from 'es-toolkit';
 import { z } from 'zod';
 import { MAX_WITNESS_NAME_LENGTH, type TranscriptDetails } from '@/data/core/entities';
 import { collapseWhitespace } from '@/data/core/names';
@@ -9,7 +10,7 @@ export interface DetailsDraft {
   deponent: string;
   date: string | null;
   volume: string;
-  proceeding: ProceedingKind;
+  proceeding: ProceedingKind | null;
 }
 
 export type DetailsErrors = Partial<Record<keyof DetailsDraft, string>>;
@@ -29,7 +30,10 @@ const detailsSchema = z.object({
     .trim()
     .regex(/^(?:0*[1-9]\d{0,2})?$/, t('fileImport.details.invalidVolume'))
     .transform((volume) => (volume === '' ? null : Number(volume))),
-  proceeding: z.enum(['deposition', 'trial', 'hearing']),
+  proceeding: z.enum(
+    ['deposition', 'trial', 'hearing'],
+    t('fileImport.details.proceedingRequired'),
+  ),
 });
 
 export function createDetailsDraft(source: TranscriptCaption | TranscriptDetails): DetailsDraft {
@@ -48,9 +52,6 @@ export function validateDetailsDraft(draft: DetailsDraft): {
 } {
   const result = detailsSchema.safeParse(draft);
   if (result.success) return { details: result.data, errors: {} };
-  const { deponent, date, volume } = z.flattenError(result.error).fieldErrors;
-  return {
-    details: null,
-    errors: { deponent: deponent?.[0], date: date?.[0], volume: volume?.[0] },
-  };
+  const { fieldErrors } = z.flattenError(result.error);
+  return { details: null, errors: mapValues(fieldErrors, (messages) => messages?.[0]) };
 }

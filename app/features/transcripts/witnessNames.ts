@@ -1,12 +1,12 @@
 import { uniqBy } from 'es-toolkit';
-import type { TranscriptDetails } from '@/data/core/entities';
 import { compareNames, getNameKey, getWitnessKey } from '@/data/core/names';
 import { isSimilarName } from '@/features/witnesses/findSimilarWitnesses';
 import { t } from '@/i18n';
+import type { DetailsDraft } from './detailsDraft';
 
 const MAX_SUGGESTION_COUNT = 4;
 
-export type NamedProceeding = Pick<TranscriptDetails, 'deponent' | 'proceeding'>;
+export type NamedProceeding = Pick<DetailsDraft, 'deponent' | 'proceeding'>;
 
 function getNameWords(name: string): string[] {
   return getNameKey(name)

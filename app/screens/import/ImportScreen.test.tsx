@@ -71,6 +71,26 @@ test('a file without a caption imports only once it has a name and a date', asyn
   });
 });
 
+describe('a session with a witness that is called neither a trial nor a hearing', () => {
+  beforeEach(async () => {
+    const textByPosition = { '1:9': 'THE COURT:  Proceed.', '1:10': 'DIRECT EXAMINATION' };
+    const content = buildDepositionText({ deponent: null, textByPosition });
+    await pickTranscripts(services, [{ name: 'session.txt', content }]);
+    await enterText('Name', 'March session');
+  });
+
+  test('cannot be imported before the kind is chosen', () => {
+    expect(screen.getByRole('button', { name: 'Import' })).toBeDisabled();
+  });
+
+  test('is imported as the chosen kind', async () => {
+    await pressControl('Hearing', 'radio');
+    await pressControl('Import Transcript');
+    await screen.findByText('Transcript imported');
+    expect(await listCaseTranscripts()).toMatchObject([{ proceeding: 'hearing' }]);
+  });
+});
+
 test('the confirm step shows the printed page range and lines', async () => {
   const content = buildDepositionText({ firstPage: 509 });
   await pickTranscripts(services, [{ name: 'volume3.txt', content }]);

@@ -21,7 +21,8 @@ export interface ItemStatus {
 }
 
 function describeMissingDetails({ details }: TranscriptDraft): string {
-  const { deponent, date } = validateDetailsDraft(details).errors;
+  const { proceeding, deponent, date } = validateDetailsDraft(details).errors;
+  if (proceeding) return t('fileImport.status.needsProceeding');
   if (deponent)
     return t(date ? 'fileImport.status.needsNameAndDate' : 'fileImport.status.needsName');
   return t(date ? 'fileImport.status.needsDate' : 'fileImport.status.needsVolume');

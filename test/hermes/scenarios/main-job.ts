@@ -46,7 +46,8 @@ async function importFile(
   });
   if (!summary) return null;
   compare('summary', summary);
-  const { deponent, date, volume, proceeding } = summary.caption;
+  const { deponent, date, volume } = summary.caption;
+  const proceeding = summary.caption.proceeding ?? 'trial';
   const { id: caseId } = await createCase(data, name);
   const details = { deponent: deponent ?? 'Doe', date: date ?? '2026-01-01', volume, proceeding };
   const transcript = await importTranscript(data, { caseId, file, details });

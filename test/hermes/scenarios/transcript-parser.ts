@@ -55,8 +55,12 @@ export async function runScenario({ compare }: ScenarioContext) {
   );
   const pastedText = `0011\n${renderLines(1, 25)}0012\n1   CERTIFICATE\n2   I hereby certify\n0040\n${renderLines(1, 25)}`;
   compare('pasted certificate', await parseText(pastedText));
+  compare('certificate at the end', await parseText(pastedText.split('0040')[0]!));
   for (const [firstRow, secondRow] of [
     ['DEPOSITION OF', 'SAN DIEGO, CALIFORNIA'],
+    ['DEPOSITION OF', 'ANN ARBOR MICHIGAN'],
+    ['DEPOSITION OF', 'JOSÉ A. DOE MARCH 3, 2026'],
+    ['THE COURT:  Proceed.', 'DIRECT EXAMINATION'],
     ['THE COURT:  We are here for a hearing.', 'DIRECT EXAMINATION'],
   ]) {
     const text = `0001\n1   ${firstRow}\n2   ${secondRow}\n${renderLines(3, 25)}`;

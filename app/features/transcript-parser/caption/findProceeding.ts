@@ -42,18 +42,17 @@ const TRIAL_ANNOUNCEMENT = new RegExp(
   'i',
 );
 
-/** True if the first or last pages call the session a hearing, and not a trial. */
-function isAnnouncedAsHearing(
+/** Returns the text of the first `pageCount` pages and of the last CLOSING_PAGE_COUNT pages. */
+function getOpeningAndClosingText(
   pages: readonly Pick<TranscriptPage, 'lines'>[],
   pageCount: number,
-): boolean {
-  const text = collapseWhitespace(
+): string {
+  return collapseWhitespace(
     pages
       .filter((_, index) => index < pageCount || index >= pages.length - CLOSING_PAGE_COUNT)
       .flatMap(({ lines }) => lines.map((line) => line.text))
       .join(' '),
   );
-  return HEARING_ANNOUNCEMENT.test(text) && !TRIAL_ANNOUNCEMENT.test(text);
 }
 
 function hasJuryNote(pages: readonly Pick<TranscriptPage, 'lines'>[]): boolean {
@@ -65,13 +64,13 @@ function hasJuryNote(pages: readonly Pick<TranscriptPage, 'lines'>[]): boolean {
 /**
  * Returns the kind of proceeding. A judge and a note about the jury show a trial, whatever words the
  * cover has. Otherwise the first of `captionPages` that states a kind decides. Under a general title
- * such as `Transcript of Proceedings`, a jury in `pages` shows a trial, and so does an examination,
- * unless the court calls the session a hearing.
+ * such as `Transcript of Proceedings`, a jury in `pages` shows a trial. A session with a witness and
+ * no jury can be a bench trial or a hearing: the result is null unless the court names exactly one.
  */
 export function findProceeding(
   captionPages: readonly string[],
   pages: readonly Pick<TranscriptPage, 'lines'>[],
-): ProceedingKind {
+): ProceedingKind | null {
   const hasLine = (pattern: RegExp, pageCount: number): boolean =>
     pages.slice(0, pageCount).some(({ lines }) => lines.some(({ text }) => pattern.test(text)));
   const openingPageCount = captionPages.length + OPENING_PAGE_COUNT;
@@ -94,6 +93,9 @@ export function findProceeding(
   }
   if (!hasCourtTitle && !hasJudge) return 'deposition';
   if (hasLine(JURY_EVENT, MAX_SCANNED_PAGE_COUNT)) return 'trial';
-  const hasWitness = hasLine(EXAMINATION_HEADING, MAX_SCANNED_PAGE_COUNT);
-  return hasWitness && !isAnnouncedAsHearing(pages, openingPageCount) ? 'trial' : 'hearing';
+  if (!hasLine(EXAMINATION_HEADING, MAX_SCANNED_PAGE_COUNT)) return 'hearing';
+  const speech = getOpeningAndClosingText(pages, openingPageCount);
+  const isCalledTrial = TRIAL_ANNOUNCEMENT.test(speech);
+  if (isCalledTrial === HEARING_ANNOUNCEMENT.test(speech)) return null;
+  return isCalledTrial ? 'trial' : 'hearing';
 }
