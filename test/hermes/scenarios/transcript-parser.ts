@@ -75,5 +75,5 @@ export async function runScenario({ compare }: ScenarioContext) {
   const longText = '’'.repeat(400_000);
   const decodedText = await decodeText(new TextEncoder().encode(`\ufeff${longText}`));
   compare('a character across two chunks', decodedText === longText);
-  compare('UTF-16', previewConversion(Uint8Array.of(0xff, 0xfe, 0xe9, 0, 0x19, 0x20)));
+  compare('UTF-16', await previewConversion(Uint8Array.of(0xff, 0xfe, 0xe9, 0, 0x19, 0x20)));
 }
