@@ -44,7 +44,8 @@ export interface TextSpan {
 
 export const MAX_LINE_NUMBER = 30;
 
-export type ProceedingKind = 'deposition' | 'trial' | 'hearing';
+export const PROCEEDING_KINDS = ['deposition', 'trial', 'hearing'] as const;
+export type ProceedingKind = (typeof PROCEEDING_KINDS)[number];
 
 /** The facts of a caption. Null means that the caption does not state the value with certainty. */
 export interface TranscriptCaption {
@@ -53,11 +54,6 @@ export interface TranscriptCaption {
   date: string | null;
   volume: number | null;
   proceeding: ProceedingKind | null;
-}
-
-export interface ParsedTranscript {
-  caption: TranscriptCaption;
-  pages: TranscriptPage[];
 }
 
 export function countLines(pages: readonly TranscriptPage[]): number {

@@ -1,5 +1,5 @@
 import type { ProgressOptions } from '@/data/core/progress';
-import type { ParsedTranscript, TranscriptLine } from '@/data/core/transcriptText';
+import type { TranscriptCaption, TranscriptLine, TranscriptPage } from '@/data/core/transcriptText';
 import { TranscriptRejectionError } from './TranscriptRejectionError';
 
 /** The user's answers about one file. After each answer, the file is parsed again with all of them. */
@@ -32,7 +32,9 @@ export interface UncitedStretch {
   possiblePages: { min: number; max: number } | null;
 }
 
-export interface ParseResult extends ParsedTranscript {
+export interface ParseResult {
+  caption: TranscriptCaption;
+  pages: TranscriptPage[];
   /** In file order, without those that have a typed number. `textBefore` and `textAfter` show them. */
   uncitedStretches: UncitedStretch[];
 }

@@ -1,24 +1,32 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { describeFormat, useCopyFormatRequest } from '@/components/file-questions/formatRequest';
 import { QuestionForm } from '@/components/file-questions/QuestionForm';
 import { UncitedTestimony } from '@/components/file-questions/UncitedTestimony';
 import { TestimonyExcerpt } from '@/components/testimony/TestimonyExcerpt';
+import { TranscriptDetailsForm } from '@/components/transcript-details/TranscriptDetailsForm';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { FormScrollView } from '@/components/ui/FormScrollView';
 import { FormSection } from '@/components/ui/FormSection';
 import { IconTile } from '@/components/ui/IconTile';
 import { Notice } from '@/components/ui/Notice';
-import { TranscriptDetailsForm } from '@/components/transcript-details/TranscriptDetailsForm';
+import { LoadingState } from '@/components/ui/QueryView';
 import type { Transcript } from '@/data/core/entities';
 import { SPACING } from '@/design/tokens';
-import { findDuplicateItemIds } from '@/features/file-import/importItem';
+import {
+  findDuplicateItemIds,
+  getUnsupportedFormat,
+  isRetryable,
+  type ImportItem,
+} from '@/features/file-import/importItem';
 import type { ImportQueue } from '@/features/file-import/ImportQueue';
 import type { TranscriptSummary } from '@/features/transcript-import/checkTranscriptFile';
 import { t } from '@/i18n';
-import { ItemStatusPanel } from './ItemStatusPanel';
+import { describeItemStatus } from '@/screens/import/describeItemStatus';
 
 interface TranscriptPanelProps {
   queue: ImportQueue;
@@ -51,6 +59,48 @@ function PanelHeading({ title, subtitle }: { title: string; subtitle: string }):
         </AppText>
       </View>
     </View>
+  );
+}
+
+interface ItemStatusPanelProps {
+  item: ImportItem;
+  onRetry: () => void;
+}
+
+/** Replaces the confirm step while `item` is being processed, and after it failed or was imported. */
+function ItemStatusPanel({ item, onRetry }: ItemStatusPanelProps): ReactNode {
+  const { status } = item;
+  const copyFormatRequest = useCopyFormatRequest();
+  const format = getUnsupportedFormat(item);
+  const { icon, color, text } = describeItemStatus(item);
+  const hasError = status === 'failed' || status === 'rejected';
+  const hasEnded = hasError || status === 'cancelled' || status === 'imported';
+  if (!hasEnded || icon === null) return <LoadingState message={text} />;
+  return (
+    <EmptyState
+      icon={icon}
+      iconColor={color}
+      title={t(`fileImport.panel.${status}`)}
+      message={hasError ? text : t(`fileImport.panel.${status}Message`)}
+    >
+      <AppText variant="secondary" isSemibold numberOfLines={3} style={styles.detail}>
+        {item.source.name}
+      </AppText>
+      {format && (
+        <>
+          <AppText variant="secondary" color="textSecondary" style={styles.detail}>
+            {describeFormat(format)}
+          </AppText>
+          <Button
+            variant="secondary"
+            icon="copy-outline"
+            label={t('fileImport.format.copy')}
+            onPress={() => copyFormatRequest(item.source.name)}
+          />
+        </>
+      )}
+      {isRetryable(item) && <Button label={t('common.retry')} icon="refresh" onPress={onRetry} />}
+    </EmptyState>
   );
 }
 
@@ -133,6 +183,7 @@ export function TranscriptPanel({ queue, itemId, transcripts }: TranscriptPanelP
 }
 
 const styles = StyleSheet.create({
+  detail: { maxWidth: 340, textAlign: 'center' },
   heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   sampleLines: { padding: SPACING.sm },
   titles: { flex: 1 },
