@@ -2,7 +2,7 @@ import type { YieldPoint } from '@/data/core/progress';
 import { isAttachmentText } from './caption/headings';
 import type { PageStructure } from './findPageStructure';
 import type { PageNumberSide } from './findPossibleSides';
-import { isSpeech } from './findRunningRows';
+import { hasSpeech } from './findRunningRows';
 import type { PageFragment } from './parserTypes';
 import { getStampSteps, readPageLabel } from './readMarginRow';
 import { TranscriptRejectionError } from './TranscriptRejectionError';
@@ -109,7 +109,7 @@ export function getMinPageStep(first: PageFragment | undefined, second: PageFrag
 /** False for a cover, an index or a certificate. A page within one long answer has no speaker mark. */
 export function isTestimony(fragment: PageFragment): boolean {
   const { lines } = fragment;
-  if (lines.some(({ text }) => isSpeech(text))) return true;
+  if (hasSpeech(lines)) return true;
   if (lines[0]?.line !== 1) return true;
   return !isAttachment(fragment) && !lines.some(({ text }) => FRONT_OR_BACK_MATTER.test(text));
 }
@@ -123,7 +123,7 @@ function isAttachment({ textBefore, lines, extraLineCount }: PageFragment): bool
 }
 
 function isCertificate({ lines }: PageFragment): boolean {
-  if (lines[0]?.line !== 1 || lines.some(({ text }) => isSpeech(text))) return false;
+  if (lines[0]?.line !== 1 || hasSpeech(lines)) return false;
   // A long speech fills many pages. `includes` spares their lines the pattern.
   const mayCertify = (text: string): boolean => text.includes('ertif') || text.includes('C');
   return lines.some(({ text }) => mayCertify(text) && CERTIFICATE_ROW.test(text));
@@ -150,7 +150,7 @@ function isPastedCertificate(
   const fragment = fragments[index] as PageFragment;
   const page = fragment.printedPage;
   if (page === null || !isCertificate(fragment)) return false;
-  if (next && (next.lines[0]?.line !== 1 || next.lines.some(({ text }) => isSpeech(text)))) {
+  if (next && (next.lines[0]?.line !== 1 || hasSpeech(next.lines))) {
     return true;
   }
   if (side === 'below' || next?.printedPage === page + 1) return false;

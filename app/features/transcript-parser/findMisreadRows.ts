@@ -3,7 +3,7 @@ import type { YieldPoint } from '@/data/core/progress';
 import { isIndexHeading } from './caption/headings';
 import { isColumnShifted } from './markLineRows';
 import { isPrintedAlike } from './findPageNumberSeries';
-import { getSignature, isSpeech } from './findRunningRows';
+import { getSignature, isSpeech, isSpeechRow } from './findRunningRows';
 import { getTextAfterPrefix } from './parseLinePrefix';
 import type { PageLayout, PageRows, Row } from './parserTypes';
 import { MAX_MARGIN_ROW_LENGTH, readPrintedNumbers } from './readMarginRow';
@@ -47,15 +47,11 @@ export async function excludeInterleavedEntries(
     }
     if (entryRows.length > 0) {
       const isInterleaved = prefix.line === previousLine + 1;
-      if (isInterleaved && !entryRows.some(hasSpeech)) entryRows.forEach(markAsListEntry);
+      if (isInterleaved && !entryRows.some(isSpeechRow)) entryRows.forEach(markAsListEntry);
       entryRows = [];
     }
     previousLine = prefix.line;
   }
-}
-
-function hasSpeech(row: Row): boolean {
-  return isSpeech(getTextAfterPrefix(row));
 }
 
 function markAsListEntry(row: Row): void {
@@ -68,7 +64,7 @@ function isIndexList(page: PageRows, gap: readonly Row[], usualLineCount: number
   return (
     getLastLine(page).row.prefix.line !== usualLineCount &&
     gap.slice(-MAX_HEADING_DISTANCE).some(({ text }) => isIndexHeading(text)) &&
-    page.every(({ row }) => getTextAfterPrefix(row) !== '' && !hasSpeech(row))
+    page.every(({ row }) => getTextAfterPrefix(row) !== '' && !isSpeechRow(row))
   );
 }
 

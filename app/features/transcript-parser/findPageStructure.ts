@@ -75,10 +75,8 @@ export async function findPageStructure(
       usualLineCount,
       wordIndexEndRowNumber,
     };
-    return {
-      context,
-      readings: await readPrintedPageNumbers(context, includeLineRows, yieldIfDue),
-    };
+    const readings = await readPrintedPageNumbers(context, includeLineRows, yieldIfDue);
+    return { context, readings };
   }
 
   let layout = await splitPages(rows, NO_ROWS, yieldIfDue);

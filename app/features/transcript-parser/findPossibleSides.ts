@@ -2,7 +2,7 @@ import { forEachInBatches, PAGE_BATCH_SIZE } from '@/data/core/forEachInBatches'
 import type { YieldPoint } from '@/data/core/progress';
 import { isAttachmentText } from './caption/headings';
 import type { PageNumberSeries } from './findPageNumberSeries';
-import { isSpeech } from './findRunningRows';
+import { isSpeech, isSpeechRow } from './findRunningRows';
 import { getTextAfterPrefix } from './parseLinePrefix';
 import type { PageLayout, Row } from './parserTypes';
 import { isExplicitForm, readPageLabel } from './readMarginRow';
@@ -176,8 +176,8 @@ function findSideFromPageOne(
 /** True if the first page is partial, and the last is a whole page of testimony. */
 function isCutOnlyAtStart(context: SideContext): boolean {
   const lastPage = context.pages.findLast((_, pageIndex) => !isAttachment(pageIndex, context));
-  const hasSpeech = lastPage?.some(({ row }) => isSpeech(getTextAfterPrefix(row))) ?? false;
-  return hasSpeech && isCutAtOtherEnd('below', context) && !isCutAtOtherEnd('above', context);
+  if (!lastPage?.some(({ row }) => isSpeechRow(row))) return false;
+  return isCutAtOtherEnd('below', context) && !isCutAtOtherEnd('above', context);
 }
 
 function isCutAtOtherEnd(side: PageNumberSide, context: SideContext): boolean {

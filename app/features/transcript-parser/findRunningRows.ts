@@ -1,7 +1,9 @@
 import { forEachInBatches, PAGE_BATCH_SIZE, ROW_BATCH_SIZE } from '@/data/core/forEachInBatches';
 import type { YieldPoint } from '@/data/core/progress';
+import type { TranscriptLine } from '@/data/core/transcriptText';
 import { findSpeakerMark } from '@/data/exchanges/speakers';
 import { readLegend } from './legends/readLegend';
+import { getTextAfterPrefix } from './parseLinePrefix';
 import type { Row } from './parserTypes';
 import { blankStamps, MAX_MARGIN_ROW_LENGTH } from './readMarginRow';
 
@@ -70,6 +72,14 @@ function isStampOrLegend(text: string): boolean {
 /** `BY MR. REYES:` can follow the last line of many pages, and is content every time. */
 export function isSpeech(text: string): boolean {
   return (findSpeakerMark(text.trimStart())?.endOffset ?? 0) > 0;
+}
+
+export function isSpeechRow(row: Row): boolean {
+  return isSpeech(getTextAfterPrefix(row));
+}
+
+export function hasSpeech(lines: readonly TranscriptLine[]): boolean {
+  return lines.some(({ text }) => isSpeech(text));
 }
 
 /** What stays the same from page to page. A row without letters keeps its digits: it may be a postcode. */

@@ -1,8 +1,7 @@
 import { ROW_BATCH_SIZE } from '@/data/core/forEachInBatches';
 import type { YieldPoint } from '@/data/core/progress';
 import { MAX_LINE_NUMBER } from '@/data/core/transcriptText';
-import { isSpeech } from './findRunningRows';
-import { getTextAfterPrefix } from './parseLinePrefix';
+import { isSpeechRow } from './findRunningRows';
 import type { LinePrefix, PrefixedRow, Row } from './parserTypes';
 
 // A sequence's score is the sum of its rows' points, less a cost for each step that is not to the
@@ -153,7 +152,7 @@ function isSplice(row: PrefixedRow, best: Sequence | null): boolean {
     best !== null &&
     !isColumnShifted(best.row.prefix, row.prefix) &&
     (!isGapNarrow(row) || isGapNarrow(best.row));
-  return isSetAlike || isSpeech(getTextAfterPrefix(row));
+  return isSetAlike || isSpeechRow(row);
 }
 
 function isGapNarrow({ text, prefix }: PrefixedRow): boolean {

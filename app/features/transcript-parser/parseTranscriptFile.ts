@@ -6,7 +6,7 @@ import { extractCaption } from './caption/extractCaption';
 import { decodeText } from './decodeText';
 import { divideGaps } from './divideGaps';
 import { findPageStructure } from './findPageStructure';
-import { isSpeech } from './findRunningRows';
+import { hasSpeech } from './findRunningRows';
 import { addLegends } from './legends/findLegends';
 import {
   UnknownPagesError,
@@ -41,8 +41,7 @@ function createUnknownPagesError(
 ): TranscriptRejectionError {
   const stretch = stretches.find(({ testimonyLineCount }) => testimonyLineCount > 0);
   // A stamped filing in which nobody speaks is no transcript.
-  const hasSpeech = fragments.some(({ lines }) => lines.some(({ text }) => isSpeech(text)));
-  return stretch && hasSpeech
+  return stretch && fragments.some(({ lines }) => hasSpeech(lines))
     ? new UnknownPagesError(stretch)
     : new TranscriptRejectionError(
         'onlyStamps',
@@ -73,9 +72,5 @@ export async function parseTranscriptFile(
   if (spans.length === 0) throw createUnknownPagesError(fragments, uncitedStretches);
   const pages = await addLegends(spans, split, yieldIfDue);
   onProgress?.(1);
-  return {
-    caption: extractCaption(fragments),
-    pages,
-    uncitedStretches,
-  };
+  return { caption: extractCaption(fragments), pages, uncitedStretches };
 }

@@ -47,11 +47,8 @@ export async function removeWordIndex(
   let endIndex: number | null = null;
   let testimonyLineCount = 0;
 
-  for (
-    let index = rows.length - 1;
-    index >= 0 && testimonyLineCount < MAX_TRAILING_LINE_COUNT;
-    index -= 1
-  ) {
+  for (let index = rows.length - 1; index >= 0; index -= 1) {
+    if (testimonyLineCount >= MAX_TRAILING_LINE_COUNT) break;
     const row = rows[index] as Row;
     const text = getTextAfterPrefix(row);
     const isEntry = countReferences(text) > 0;
@@ -89,21 +86,16 @@ function isProse(text: string): boolean {
 function countReferences(text: string): number {
   if (text.length > MAX_INDEX_ROW_LENGTH) return 0;
   const referenceCount = text.match(REFERENCE)?.length ?? 0;
-  if (referenceCount === 1 && ERRATA_ENTRY.test(text)) return 0;
-  return referenceCount > 0 &&
-    (text.match(WORD)?.length ?? 0) <= referenceCount * MAX_WORDS_PER_REFERENCE
-    ? referenceCount
-    : 0;
+  if (referenceCount === 0 || (referenceCount === 1 && ERRATA_ENTRY.test(text))) return 0;
+  const wordCount = text.match(WORD)?.length ?? 0;
+  return wordCount <= referenceCount * MAX_WORDS_PER_REFERENCE ? referenceCount : 0;
 }
 
 /** Returns the index of the heading or first entry before `entryIndex`, which can be misread as a line. */
 function findStartIndex(rows: readonly Row[], entryIndex: number): number {
   let startIndex = entryIndex;
-  for (
-    let index = entryIndex - 1;
-    index >= Math.max(0, entryIndex - MAX_LEADING_ROW_COUNT);
-    index -= 1
-  ) {
+  const minIndex = Math.max(0, entryIndex - MAX_LEADING_ROW_COUNT);
+  for (let index = entryIndex - 1; index >= minIndex; index -= 1) {
     const row = rows[index] as Row;
     const text = getTextAfterPrefix(row);
     const referenceCount = countReferences(text);

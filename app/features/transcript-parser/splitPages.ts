@@ -63,6 +63,7 @@ export async function splitPages(
       }
     }
     previousLine = line;
+    // Reusing an empty array saves an allocation for each line.
     if (pendingRows.length > 0) pendingRows = [];
   }
   gaps.push(pendingRows);

@@ -50,7 +50,12 @@ export async function splitRows(text: string, yieldIfDue: YieldPoint): Promise<S
       blankRowsBefore += 1;
       return;
     }
-    if (rowText.length > MAX_ROW_LENGTH) throw createLongRowError(rowNumber);
+    if (rowText.length > MAX_ROW_LENGTH) {
+      throw new TranscriptRejectionError(
+        'notTranscript',
+        `Row ${rowNumber} has ${rowText.length} characters, more than ${MAX_ROW_LENGTH}`,
+      );
+    }
     if (wrappedStampPattern) {
       const isWrappedStamp = wrappedStampPattern.test(rowText);
       wrappedStampPattern = null;
@@ -135,17 +140,10 @@ function normalizeCharacters(chunk: string): string {
     .replace(INVISIBLE_CHARACTER, '');
 }
 
-function createLongRowError(rowNumber: number): TranscriptRejectionError {
-  return new TranscriptRejectionError(
-    'notTranscript',
-    `Row ${rowNumber} has more than ${MAX_ROW_LENGTH} characters`,
-  );
-}
-
 function assertRowCount(nonBlankCount: number, totalCount: number): void {
   if (nonBlankCount <= MAX_ROW_COUNT && totalCount <= MAX_ROW_COUNT_WITH_BLANKS) return;
   throw new TranscriptRejectionError(
     'tooLong',
-    `The file has over ${totalCount} rows, of which ${nonBlankCount} are not blank`,
+    `Too many rows: totalCount ${totalCount}, nonBlankCount ${nonBlankCount}`,
   );
 }

@@ -3,7 +3,7 @@ import type { YieldPoint } from '@/data/core/progress';
 import { MAX_LINE_NUMBER } from '@/data/core/transcriptText';
 import { isIndexHeading } from './caption/headings';
 import { isColumnShifted } from './markLineRows';
-import { isSpeech } from './findRunningRows';
+import { isSpeechRow } from './findRunningRows';
 import { getTextAfterPrefix } from './parseLinePrefix';
 import type { LineRows, PageLayout, PageRows, Row } from './parserTypes';
 import { readPrintedNumbers } from './readMarginRow';
@@ -141,16 +141,11 @@ function findStrayRow(page: PageRows): Row | undefined {
 }
 
 function listContinuedLines(page: PageRows): LineRows[] {
-  const lines: LineRows[] = [];
-  for (let index = 0; index < page.length; index += 1) {
-    const line = page[index] as LineRows;
-    if (line.continuationRows.length > 0) lines.push(line);
-  }
-  return lines;
+  return page.filter(({ continuationRows }) => continuationRows.length > 0);
 }
 
 function isNumberedSpeech(row: Row): boolean {
-  return row.prefix !== null && isSpeech(getTextAfterPrefix(row));
+  return row.prefix !== null && isSpeechRow(row);
 }
 
 const LONE_NUMBER = /^\s*(?:page )?(\d{1,6})$/i;

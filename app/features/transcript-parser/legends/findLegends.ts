@@ -1,7 +1,8 @@
+import { uniq } from 'es-toolkit';
 import { forEachInBatches, PAGE_BATCH_SIZE } from '@/data/core/forEachInBatches';
 import type { YieldPoint } from '@/data/core/progress';
 import type { PageLegend, TranscriptPage } from '@/data/core/transcriptText';
-import { isSpeech } from '@/features/transcript-parser/findRunningRows';
+import { hasSpeech } from '@/features/transcript-parser/findRunningRows';
 import { getTextAfterPrefix, TIME_PATTERN } from '@/features/transcript-parser/parseLinePrefix';
 import type { Row } from '@/features/transcript-parser/parserTypes';
 import {
@@ -140,8 +141,7 @@ function findCoverLegends(
   [firstSpan]: readonly PageRowSpan[],
   hasPortions: boolean,
 ): PageLegend[] {
-  const hasCover =
-    firstSpan?.page.textBefore !== null || !firstSpan.page.lines.some(({ text }) => isSpeech(text));
+  const hasCover = firstSpan?.page.textBefore !== null || !hasSpeech(firstSpan.page.lines);
   const hasMarkedPages = hasPortions || otherLegends.some(({ length }) => length > 0);
   const isPartial = firstLegends.some(({ text }) => PARTIAL_DESIGNATION.test(text));
   if (!hasCover || (isPartial && hasMarkedPages)) return [];
@@ -190,7 +190,7 @@ function addLegend(legends: PageLegend[] | undefined, legend: PageLegend): void 
 function mergeLegends(legends: readonly PageLegend[]): PageLegend | null {
   const highest = legends.filter(({ level }) => level === 'attorneysEyesOnly');
   const selected = (highest.length > 0 ? highest : legends).slice(0, MAX_PHRASE_COUNT);
-  const texts = [...new Set(selected.map(({ text }) => text))];
+  const texts = uniq(selected.map(({ text }) => text));
   const text = texts
     .filter((own) => !texts.some((other) => other !== own && other.includes(own)))
     .join(' - ');
