@@ -38,7 +38,7 @@ function getNewVersionLabel(label: string, range: LineRange | null, isSuggestion
     : t('replace.item.labeledCitation', { label, citation });
 }
 
-/** A range's old text beside the text on which it would land. */
+/** A range's old text beside the text to which it is mapped. */
 export function MatchRow({
   item,
   alignment,
@@ -59,7 +59,6 @@ export function MatchRow({
   );
   const oldCitation = formatCitation(record.range);
   const name = `${record.name} ${oldCitation}`;
-  const note = record.note;
   const isUndecided = resolution === null && needsReview(item);
   const citation = newRange ? formatCitation(newRange) : '';
   const outcomeText =
@@ -67,13 +66,13 @@ export function MatchRow({
       ? t(isIncoming ? 'merging.moved.leftOut' : 'replace.item.willBeDeleted')
       : t(citation === oldCitation ? 'replace.item.staysAt' : 'replace.item.movesTo', { citation });
   useChangeAnnouncement(isUndecided ? null : outcomeText, record.id);
-  const excerptStyle = !isCompact && styles.column;
+  const excerptStyle = !isCompact && styles.fill;
 
   return (
     <View style={styles.row}>
       <View style={styles.heading}>
         {record.color !== null && <ColorDot color={record.color} />}
-        <AppText isSemibold numberOfLines={2} style={styles.name}>
+        <AppText isSemibold numberOfLines={2} style={styles.fill}>
           {record.name}
         </AppText>
         {isUndecided && (
@@ -86,9 +85,9 @@ export function MatchRow({
           />
         )}
       </View>
-      {note !== null && (
+      {record.note !== null && (
         <AppText variant="secondary" color="textSecondary" numberOfLines={3}>
-          {note}
+          {record.note}
         </AppText>
       )}
       <View style={[styles.excerpts, !isCompact && styles.sideBySide]}>
@@ -136,7 +135,7 @@ export function MatchRow({
             size={20}
             color={resolution === 'delete' ? 'danger' : 'success'}
           />
-          <AppText variant="secondary" isSemibold style={styles.outcomeText}>
+          <AppText variant="secondary" isSemibold style={styles.fill}>
             {outcomeText}
           </AppText>
           {resolution === null ? (
@@ -170,13 +169,11 @@ const useStyles = createStyles(({ colors }) => ({
     borderBottomColor: colors.border,
   },
   heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  name: { flex: 1 },
+  fill: { flex: 1 },
   excerpts: { gap: SPACING.sm },
   sideBySide: { flexDirection: 'row' },
-  column: { flex: 1 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
-  // The button keeps its target without making the heading taller.
+  // Negative margins keep the button's touch target without making the heading taller.
   delete: { marginVertical: -SPACING.md, marginRight: -SPACING.sm },
   outcome: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  outcomeText: { flex: 1 },
 }));

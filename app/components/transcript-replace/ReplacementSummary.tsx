@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { compareLineRanges, formatLinePosition } from '@/data/ranges/lineRange';
 import { createStyles } from '@/design/theme';
-import { RADIUS, SPACING, type ColorName } from '@/design/tokens';
+import { RADIUS, SPACING } from '@/design/tokens';
 import type { CaptionConflict } from '@/features/transcript-replace/findCaptionConflicts';
 import type { ReplacementPlan } from '@/features/transcript-replace/planReplacement';
 import { countMatches } from '@/features/transcript-replace/resolutions';
@@ -66,18 +66,10 @@ export function ReplacementSummary({ plan, isRelated }: ReplacementSummaryProps)
         <Notice message={t('replace.summary.noAnnotations')} />
       ) : (
         <View style={styles.counts}>
-          <Count label={t('replace.summary.moved')} count={movedCount} color="text" />
-          <Count label={t('replace.summary.unmoved')} count={unmovedCount} color="text" />
-          <Count
-            label={t('replace.summary.changed')}
-            count={changedCount}
-            color={changedCount > 0 ? 'warning' : 'text'}
-          />
-          <Count
-            label={t('replace.summary.toReview')}
-            count={reviewCount}
-            color={reviewCount > 0 ? 'warning' : 'text'}
-          />
+          <Count label={t('replace.summary.moved')} count={movedCount} />
+          <Count label={t('replace.summary.unmoved')} count={unmovedCount} />
+          <Count label={t('replace.summary.changed')} count={changedCount} isWarning />
+          <Count label={t('replace.summary.toReview')} count={reviewCount} isWarning />
         </View>
       )}
       {matches.length > 0 && changedCount + reviewCount + conflicts.length === 0 && (
@@ -108,15 +100,13 @@ function LineTimeNotice({ plan }: { plan: ReplacementPlan }): ReactNode {
   return message !== '' && <Notice tone={tone} icon="videocam-outline" message={message} />;
 }
 
-function Version({
-  label,
-  fileName,
-  pageCount,
-}: {
+interface VersionProps {
   label: string;
   fileName: string;
   pageCount: number;
-}): ReactNode {
+}
+
+function Version({ label, fileName, pageCount }: VersionProps): ReactNode {
   const styles = useStyles();
   const { isCompact } = useTextSizeClass();
   return (
@@ -131,15 +121,14 @@ function Version({
   );
 }
 
-function Count({
-  label,
-  count,
-  color,
-}: {
+interface CountProps {
   label: string;
   count: number;
-  color: ColorName;
-}): ReactNode {
+  /** A `count` above 0 then has the warning color. */
+  isWarning?: boolean;
+}
+
+function Count({ label, count, isWarning }: CountProps): ReactNode {
   const styles = useStyles();
   const { isCompact } = useTextSizeClass();
   const countText = count.toLocaleString('en-US');
@@ -149,7 +138,7 @@ function Count({
       accessible
       aria-label={`${label}: ${countText}`}
     >
-      <AppText variant="heading" color={color}>
+      <AppText variant="heading" color={isWarning && count > 0 ? 'warning' : 'text'}>
         {countText}
       </AppText>
       <AppText variant="secondary" color="textSecondary">

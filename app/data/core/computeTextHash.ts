@@ -20,7 +20,7 @@ async function hashPages(
 
 /**
  * Identifies a version of a transcript by the text, page and line number of each numbered line, so
- * a range means the same in two versions with equal hashes. It is equal on every device.
+ * a range has the same text in two versions with equal hashes. The hash is device-independent.
  */
 export function computeTextHash(
   hasher: Hasher,

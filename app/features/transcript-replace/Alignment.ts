@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { isEqual, sumBy } from 'es-toolkit';
 import { findFirstIndex } from '@/data/core/findFirstIndex';
 import { compareLineRanges, type LinePosition, type LineRange } from '@/data/ranges/lineRange';
 import { createYieldPoint, type ProgressOptions } from '@/data/core/progress';
@@ -90,7 +90,7 @@ export class Alignment {
       (edit) =>
         edit.oldStart <= span.start &&
         edit.oldEnd >= span.end &&
-        getLength(edit) > MAX_INNER_EDIT_LENGTH,
+        getEditLength(edit) > MAX_INNER_EDIT_LENGTH,
     );
     if (mappedSpan.end <= mappedSpan.start || isReplacedWhole)
       return { kind: 'missing', range: null };
@@ -103,7 +103,7 @@ export class Alignment {
     const isCertain =
       this.isRelated &&
       newSpan.end - mappedSpan.end <= MAX_CORRECTION_LENGTH &&
-      this.isCertain(span, mappedSpan, edits);
+      this.isMatchCertain(span, mappedSpan, edits);
     if (!isCertain) return { kind: 'uncertain', range };
     const isSame = this.hasEqualTurns(span, newSpan) && !this.findAddedContinuation(span);
     return { kind: isSame ? 'same' : 'reworded', range };
@@ -132,21 +132,14 @@ export class Alignment {
     );
   }
 
-  private isCertain(span: Span, newSpan: Span, edits: readonly Edit[]): boolean {
+  private isMatchCertain(span: Span, newSpan: Span, edits: readonly Edit[]): boolean {
     const length = span.end - span.start;
     const isInner = (edit: Edit): boolean =>
       edit.oldStart - span.start >= CONTEXT_LENGTH && span.end - edit.oldEnd >= CONTEXT_LENGTH;
-    if (
-      edits.some(
-        (edit) => getLength(edit) > (isInner(edit) ? MAX_INNER_EDIT_LENGTH : MAX_CORRECTION_LENGTH),
-      )
-    )
-      return false;
-    if (
-      countEqualWords(span, edits) <
-      Math.max(length, newSpan.end - newSpan.start) * MIN_SIMILARITY
-    )
-      return false;
+    const isTooLong = (edit: Edit): boolean =>
+      getEditLength(edit) > (isInner(edit) ? MAX_INNER_EDIT_LENGTH : MAX_CORRECTION_LENGTH);
+    const minEqualCount = Math.max(length, newSpan.end - newSpan.start) * MIN_SIMILARITY;
+    if (edits.some(isTooLong) || countEqualWords(span, edits) < minEqualCount) return false;
     if (this.isInRepeatedText(span) || this.hasUnmatchedCopy(span, newSpan)) return false;
     return length >= MIN_DISTINCTIVE_LENGTH || this.isContextIntact(span);
   }
@@ -155,7 +148,7 @@ export class Alignment {
     const context = { start: Math.max(0, start - CONTEXT_LENGTH), end: start };
     // `start + 1` includes an insertion directly before the span.
     const edits = this.getEditsWithin({ start: context.start, end: start + 1 });
-    if (edits.some((edit) => getLength(edit) > MAX_CORRECTION_LENGTH)) return false;
+    if (edits.some((edit) => getEditLength(edit) > MAX_CORRECTION_LENGTH)) return false;
     return countEqualWords(context, edits) >= (context.end - context.start) * MIN_SIMILARITY;
   }
 
@@ -177,7 +170,7 @@ export class Alignment {
     if (addedText.hasExactCopy(oldWords, span) || cutText.hasExactCopy(newWords, newSpan))
       return true;
     const nearbyEdits = this.getEditsWithin(widenSpan(span));
-    if (nearbyEdits.every((edit) => getLength(edit) <= MAX_CORRECTION_LENGTH)) return false;
+    if (nearbyEdits.every((edit) => getEditLength(edit) <= MAX_CORRECTION_LENGTH)) return false;
     const addedSpans = nearbyEdits.map((edit) => clipSpan(getNewSpan(edit), widenSpan(newSpan)));
     const cutSpans = nearbyEdits.map((edit) => clipSpan(getOldSpan(edit), widenSpan(span)));
     return (
@@ -205,7 +198,7 @@ export class Alignment {
     const isWholeCorrection =
       oldIndex === edit.oldStart &&
       oldIndex < edit.oldEnd &&
-      getLength(edit) <= MAX_CORRECTION_LENGTH;
+      getEditLength(edit) <= MAX_CORRECTION_LENGTH;
     return isWholeCorrection
       ? edit.newStart
       : Math.max(edit.newStart, edit.newEnd + oldIndex - edit.oldEnd);
@@ -215,7 +208,8 @@ export class Alignment {
   mapEnd(oldIndex: number): number {
     const edit = this.edits[this.findEditIndex(({ oldStart }) => oldStart >= oldIndex) - 1];
     if (!edit) return oldIndex;
-    const isWholeCorrection = oldIndex === edit.oldEnd && getLength(edit) <= MAX_CORRECTION_LENGTH;
+    const isWholeCorrection =
+      oldIndex === edit.oldEnd && getEditLength(edit) <= MAX_CORRECTION_LENGTH;
     if (oldIndex > edit.oldEnd || isWholeCorrection) return edit.newEnd + oldIndex - edit.oldEnd;
     return Math.min(edit.newEnd, edit.newStart + oldIndex - edit.oldStart);
   }
@@ -226,15 +220,10 @@ export class Alignment {
       const { start, end } = words.getLineSpan(oldRange);
       return end - start;
     };
-    const [keptSpan, newSpan] = [
-      this.newWords.getWordSpan(oldRange),
-      this.newWords.getWordSpan(newRange),
-    ];
     const isUnmoved =
       compareLineRanges(this.oldWords.getLineRange(span), newRange) === 0 &&
       countLines(this.oldWords) === countLines(this.newWords) &&
-      keptSpan.start === newSpan.start &&
-      keptSpan.end === newSpan.end;
+      isEqual(this.newWords.getWordSpan(oldRange), this.newWords.getWordSpan(newRange));
     return isUnmoved ? oldRange : newRange;
   }
 }
@@ -247,14 +236,12 @@ function clipSpan(span: Span, bounds: Span): Span {
   return { start: Math.max(span.start, bounds.start), end: Math.min(span.end, bounds.end) };
 }
 
-function getLength(edit: Edit): number {
+function getEditLength(edit: Edit): number {
   return Math.max(edit.oldEnd - edit.oldStart, edit.newEnd - edit.newStart);
 }
 
 function countEqualWords({ start, end }: Span, edits: readonly Edit[]): number {
-  return (
-    end -
-    start -
-    sumBy(edits, (edit) => Math.max(0, Math.min(end, edit.oldEnd) - Math.max(start, edit.oldStart)))
-  );
+  const countEditedWords = (edit: Edit): number =>
+    Math.max(0, Math.min(end, edit.oldEnd) - Math.max(start, edit.oldStart));
+  return end - start - sumBy(edits, countEditedWords);
 }

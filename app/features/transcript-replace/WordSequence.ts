@@ -99,15 +99,10 @@ export class WordSequence {
   ): Promise<WordSequence> {
     const sequence = new WordSequence(idByWord);
     const taggedPages = await tagLines(pages);
-    await forEachInBatches(
-      taggedPages,
-      PAGE_BATCH_SIZE,
-      yieldIfDue,
-      ({ page, lines, lineTags }) => {
-        lines.forEach(({ line, text, timestamp }, index) =>
-          sequence.addLine({ page, line, text, timestamp }, getLineTag(lineTags, index)),
-        );
-      },
+    await forEachInBatches(taggedPages, PAGE_BATCH_SIZE, yieldIfDue, ({ page, lines, lineTags }) =>
+      lines.forEach(({ line, text, timestamp }, index) =>
+        sequence.addLine({ page, line, text, timestamp }, getLineTag(lineTags, index)),
+      ),
     );
     return sequence;
   }
@@ -183,12 +178,8 @@ export class WordSequence {
   }
 
   private findLineIndexOfWord(wordIndex: number): number {
-    return (
-      findFirstIndex(
-        this.lines.length,
-        (index) => (this.lineOffsets[index] as number) > wordIndex,
-      ) - 1
-    );
+    const startsLater = (index: number): boolean => (this.lineOffsets[index] as number) > wordIndex;
+    return findFirstIndex(this.lines.length, startsLater) - 1;
   }
 
   /**

@@ -186,7 +186,7 @@ test('an undecided range stops the replacement, and nothing changes', async () =
   await createDesignation('3:12-3:13');
   const expectedState = await readState(data);
   await expect(applyReplacement(data, await createPlan(), new Map())).rejects.toThrow(
-    'no resolution',
+    'resolutions has no entry',
   );
   expect(await readState(data)).toEqual(expectedState);
 });

@@ -61,12 +61,8 @@ export function applyReplacement(
       }
 
       const removedRanges = await listRemovedRanges(transaction, transcript);
-      await writeTranscriptDetails(
-        transaction,
-        generateId,
-        transcript,
-        getNewDetails(transcript, source),
-      );
+      const newDetails = getNewDetails(transcript, source);
+      await writeTranscriptDetails(transaction, generateId, transcript, newDetails);
       const details = getDetails(await getTranscript(transaction, id));
       const replacedVersion = {
         ...pick(transcript, ['sourceFileName', 'filePath', 'pageCount', 'importedAt']),
@@ -86,7 +82,7 @@ export function applyReplacement(
       const { printedLegends } = await loadTestimonyStatus(transaction, id);
       await markCitationsOutdated(transaction, transcript, oldText.textHash, newText.textHash);
       await deleteTranscriptText(transaction, id);
-      await insertTranscriptText(transaction, id, newText.pages);
+      const newPages = await insertTranscriptText(transaction, id, newText.pages);
       if (source.kind === 'file')
         await keepDroppedLegends(transaction, plan, printedLegends, generateId);
       await updateTranscript(transaction, id, {
@@ -97,12 +93,8 @@ export function applyReplacement(
         lineCount: countLines(newText.pages),
         lastPosition: lastPosition && (alignment?.mapPosition(lastPosition) ?? lastPosition),
       });
-      await storeExaminations(
-        transaction,
-        generateId,
-        id,
-        removedRanges.map((range) => alignment?.mapRange(range) ?? range),
-      );
+      const mappedRanges = removedRanges.map((range) => alignment?.mapRange(range) ?? range);
+      await storeExaminations(transaction, generateId, id, mappedRanges, newPages);
       return replacedVersion;
     });
   });
@@ -140,7 +132,7 @@ function getNewDetails(
 
 function createOutdatedError({ id }: Transcript): UserFacingError {
   return new UserFacingError(
-    `Transcript ${id} changed after the replacement was planned`,
+    `The transcript with id ${id} changed after the replacement was planned`,
     t('replace.errors.outdated'),
   );
 }
@@ -177,7 +169,8 @@ async function moveRanges(
     for (const item of matches.filter(({ record }) => record.table === table)) {
       const { id, range } = item.record;
       const outcome = getOutcome(item, resolutions);
-      if (outcome === null) throw new Error(`Row ${id} of ${table} has no resolution`);
+      if (outcome === null)
+        throw new Error(`resolutions has no entry for id ${id} of table ${table}`);
       if (outcome === 'delete') {
         changes.deletedIds.push(id);
       } else {

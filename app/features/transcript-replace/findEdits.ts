@@ -90,10 +90,8 @@ export async function findEdits(
 
   async function alignRegion(untrimmedRegion: Edit, levelIndex: number): Promise<void> {
     const region = await trimEqualEnds(untrimmedRegion);
-    const [oldLength, newLength] = [
-      region.oldEnd - region.oldStart,
-      region.newEnd - region.newStart,
-    ];
+    const oldLength = region.oldEnd - region.oldStart;
+    const newLength = region.newEnd - region.newStart;
     if (oldLength === 0 && newLength === 0) return;
     const isSimpleEdit = Math.min(oldLength, newLength) === 0 || oldLength + newLength === 2;
     const diffEdits = isSimpleEdit ? null : diffRegion(oldIds, newIds, region);
@@ -109,10 +107,8 @@ export async function findEdits(
       yieldIfDue,
     );
     let { oldStart, newStart } = region;
-    for (const { oldIndex, newIndex } of [
-      ...anchors,
-      { oldIndex: region.oldEnd, newIndex: region.newEnd },
-    ]) {
+    anchors.push({ oldIndex: region.oldEnd, newIndex: region.newEnd });
+    for (const { oldIndex, newIndex } of anchors) {
       await alignRegion({ oldStart, oldEnd: oldIndex, newStart, newEnd: newIndex }, levelIndex + 1);
       await yieldIfDue();
       [oldStart, newStart] = [oldIndex + 1, newIndex + 1];

@@ -62,6 +62,8 @@ interface RangeHandler<RemovedData = unknown> {
   ): Promise<RemovedData>;
 }
 
+const RECORD_DEFAULTS = { note: null, color: null, isTrialDesignation: false };
+
 function toRecord(annotation: Annotation): Omit<RangeRecord, 'table'> {
   const issueCode = isDesignation(annotation) ? annotation.issueCode : null;
   return {
@@ -112,38 +114,39 @@ const designationHandler: RangeHandler<DesignationDiff> = {
   },
 };
 
-const markupHandler: RangeHandler<RawRow[]> = {
-  listRecords: async (sql, transcript) =>
-    (await listAnnotations(sql, transcript)).filter((item) => !isDesignation(item)).map(toRecord),
-  applyChanges: (transaction, _transcript, changes, removedRows) =>
-    changeRangeRows(transaction, 'markups', changes, removedRows),
-};
+/** Creates the handler of a table whose deleted rows can always be inserted again unchanged. */
+function createRowHandler(
+  table: RangeTable,
+  listRecords: RangeHandler['listRecords'],
+): RangeHandler<RawRow[]> {
+  return {
+    listRecords,
+    applyChanges: (transaction, _transcript, changes, removedRows) =>
+      changeRangeRows(transaction, table, changes, removedRows),
+  };
+}
 
-const restrictionHandler: RangeHandler<RawRow[]> = {
-  // A restriction of the whole transcript has no range, and also covers the new version.
-  listRecords: async (sql, transcript) =>
-    (await listRestrictions(sql, transcript.id)).flatMap(({ id, range, level }) => {
-      const name = t(`testimony.levels.${level}`);
-      return range ? { id, range, name, note: null, color: null, isTrialDesignation: false } : [];
-    }),
-  applyChanges: (transaction, _transcript, changes, removedRows) =>
-    changeRangeRows(transaction, 'restrictions', changes, removedRows),
-};
+const markupHandler = createRowHandler('markups', async (sql, transcript) =>
+  (await listAnnotations(sql, transcript)).filter((item) => !isDesignation(item)).map(toRecord),
+);
 
-const erratumHandler: RangeHandler<RawRow[]> = {
-  listRecords: async (sql, transcript) =>
-    (await listErrata(sql, transcript.id)).map((erratum) => ({
-      id: erratum.id,
-      range: erratum.range,
-      name: t('testimony.erratum.name'),
-      note: formatCorrection(erratum),
-      color: null,
-      isTrialDesignation: false,
-      requiredText: erratum.originalText,
-    })),
-  applyChanges: (transaction, _transcript, changes, removedRows) =>
-    changeRangeRows(transaction, 'errata', changes, removedRows),
-};
+// A restriction of the whole transcript has no range, and also covers the new version.
+const restrictionHandler = createRowHandler('restrictions', async (sql, transcript) =>
+  (await listRestrictions(sql, transcript.id)).flatMap(({ id, range, level }) =>
+    range ? { ...RECORD_DEFAULTS, id, range, name: t(`testimony.levels.${level}`) } : [],
+  ),
+);
+
+const erratumHandler = createRowHandler('errata', async (sql, transcript) =>
+  (await listErrata(sql, transcript.id)).map((erratum) => ({
+    ...RECORD_DEFAULTS,
+    id: erratum.id,
+    range: erratum.range,
+    name: t('testimony.erratum.name'),
+    note: formatCorrection(erratum),
+    requiredText: erratum.originalText,
+  })),
+);
 
 /**
  * Examinations need no review: a corrected one follows its words as closely as it can, and
@@ -166,12 +169,11 @@ const examinationHandler: RangeHandler<{ id: string; before: LineRange; after: L
 const outlineCitationHandler: RangeHandler<RawRow[]> = {
   listRecords: async (sql, transcript) =>
     (await listTranscriptCitations(sql, transcript.id)).map((citation) => ({
+      ...RECORD_DEFAULTS,
       id: citation.id,
       range: citation.range,
       name: citation.outlineTitle,
       note: citation.itemText || null,
-      color: null,
-      isTrialDesignation: false,
     })),
   async applyChanges(transaction, { caseId }, changes, removedRows = []) {
     // A citation does not return if its item was deleted since.

@@ -15,35 +15,30 @@ export interface NewTranscript {
   pages: readonly TranscriptPage[];
 }
 
-export function saveTranscript(data: DataContext, input: NewTranscript): Promise<Transcript> {
-  return data.files.writeWithRollback(async (createFilePath) => {
+export function saveTranscript(
+  { database, files, generateId }: DataContext,
+  { caseId, details, sourceFileName, sourceBytes, pages }: NewTranscript,
+): Promise<Transcript> {
+  return files.writeWithRollback(async (createFilePath) => {
     const transcript: Omit<StoredTranscript, 'witnessId'> = {
-      ...input.details,
-      filedName: input.details.deponent,
-      id: data.generateId(),
-      caseId: input.caseId,
-      sourceFileName: input.sourceFileName,
+      ...details,
+      filedName: details.deponent,
+      id: generateId(),
+      caseId,
+      sourceFileName,
       filePath: createFilePath('txt'),
-      pageCount: input.pages.length,
-      lineCount: countLines(input.pages),
+      pageCount: pages.length,
+      lineCount: countLines(pages),
       importedAt: new Date().toISOString(),
       lastPosition: null,
       lastReadAt: null,
     };
-    await data.files.fileSystem.writeBytes(
-      data.files.getUri(transcript.filePath),
-      input.sourceBytes,
-    );
-    return data.database.write(async (transaction) => {
-      const witnessId = await findDeponentId(
-        transaction,
-        data.generateId,
-        input.caseId,
-        input.details,
-      );
+    await files.fileSystem.writeBytes(files.getUri(transcript.filePath), sourceBytes);
+    return database.write(async (transaction) => {
+      const witnessId = await findDeponentId(transaction, generateId, caseId, details);
       await insertTranscript(transaction, { ...transcript, witnessId });
-      const pages = await insertTranscriptText(transaction, transcript.id, input.pages);
-      await storeExaminations(transaction, data.generateId, transcript.id, [], pages);
+      const taggedPages = await insertTranscriptText(transaction, transcript.id, pages);
+      await storeExaminations(transaction, generateId, transcript.id, [], taggedPages);
       return getTranscript(transaction, transcript.id);
     });
   });

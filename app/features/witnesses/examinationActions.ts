@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit';
+import { differenceBy, isEqual } from 'es-toolkit';
 import {
   MAX_WITNESS_NAME_LENGTH,
   type Examination,
@@ -42,10 +42,8 @@ async function replaceExaminations(
   examinations: readonly Examination[],
 ): Promise<void> {
   const ids = new Set(examinations.map(({ id }) => id));
-  await deleteExaminationRows(
-    transaction,
-    stored.flatMap(({ id }) => (ids.has(id) ? [] : id)),
-  );
+  const deletedIds = stored.flatMap(({ id }) => (ids.has(id) ? [] : id));
+  await deleteExaminationRows(transaction, deletedIds);
   await putExaminations(transaction, examinations);
   await deleteUnusedWitnesses(transaction, caseId);
 }
@@ -59,16 +57,10 @@ async function changeExaminations(
   const { before, after, witnesses } = await database.write(async (transaction) => {
     const transcript = await getTranscript(transaction, transcriptId);
     const previousWitnesses = await listWitnesses(transaction, transcript.caseId);
-    await replaceExaminations(
-      transaction,
-      transcript,
-      await getExaminations(transaction, transcript),
-    );
-    return {
-      before: transcript,
-      after: await getTranscript(transaction, transcriptId),
-      witnesses: previousWitnesses,
-    };
+    const examinations = await getExaminations(transaction, transcript);
+    await replaceExaminations(transaction, transcript, examinations);
+    const changedTranscript = await getTranscript(transaction, transcriptId);
+    return { before: transcript, after: changedTranscript, witnesses: previousWitnesses };
   });
   return () =>
     database.write(async (transaction) => {
@@ -82,13 +74,9 @@ async function changeExaminations(
           t('witnesses.errors.undoOutdated'),
         );
       }
-      const storedIds = new Set(
-        (await listWitnesses(transaction, before.caseId)).map(({ id }) => id),
-      );
-      await putWitnesses(
-        transaction,
-        witnesses.filter(({ id }) => !storedIds.has(id)),
-      );
+      const storedWitnesses = await listWitnesses(transaction, before.caseId);
+      const deletedWitnesses = differenceBy(witnesses, storedWitnesses, ({ id }) => id);
+      await putWitnesses(transaction, deletedWitnesses);
       await replaceExaminations(transaction, current, before.examinations);
     });
 }
@@ -119,7 +107,7 @@ function propagateWitness(named: Examination, others: readonly Examination[]): E
 
 /**
  * Adds an examination, or edits the one with `examinationId`. Examinations never overlap, so any
- * other gives up the lines of the new range.
+ * other examination loses the lines that the saved range covers.
  */
 export function saveExamination(
   data: DataContext,
@@ -163,8 +151,8 @@ export function saveExamination(
             )
           : [other],
       );
-    const isAnswer = witness !== null && stored?.witnessId === null;
-    return [saved, ...(isAnswer ? propagateWitness(saved, others) : others)];
+    const namesMissingWitness = witness !== null && stored?.witnessId === null;
+    return [saved, ...(namesMissingWitness ? propagateWitness(saved, others) : others)];
   });
 }
 
@@ -177,7 +165,7 @@ export function deleteExamination(
   );
 }
 
-/** Lists the examinations in court whose witness the headings leave open and the user has not seen to. */
+/** Lists the examinations in court that have no witness and that the user has not corrected. */
 export function listUnnamedExaminations({ proceeding, examinations }: Transcript): Examination[] {
   if (proceeding === 'deposition') return [];
   return examinations.filter(({ witnessId, isCorrected }) => witnessId === null && !isCorrected);

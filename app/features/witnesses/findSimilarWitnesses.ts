@@ -1,4 +1,4 @@
-import { deburr, uniq } from 'es-toolkit';
+import { deburr, difference, uniq } from 'es-toolkit';
 import type { Witness } from '@/data/core/entities';
 import { getCitedName, removeDescription } from '@/features/citations/getCitedName';
 
@@ -65,15 +65,13 @@ function isSimilar(first: NameParts, second: NameParts): boolean {
       first.words.includes(second.surname ?? '') &&
       second.words.includes(first.surname ?? ''));
   if (!isSurnameShared || shorter.words.length === 0) return false;
-  const unmatchedWords = longer.words.filter((word) => !shorter.words.includes(word));
-  return shorter.words
-    .filter((word) => !longer.words.includes(word))
-    .every((word) => {
-      const index = unmatchedWords.findIndex(
-        (other) => isInitialOf(word, other) || isInitialOf(other, word),
-      );
-      return index >= 0 && unmatchedWords.splice(index, 1).length > 0;
-    });
+  const unmatchedWords = difference(longer.words, shorter.words);
+  return difference(shorter.words, longer.words).every((word) => {
+    const index = unmatchedWords.findIndex(
+      (other) => isInitialOf(word, other) || isInitialOf(other, word),
+    );
+    return index >= 0 && unmatchedWords.splice(index, 1).length > 0;
+  });
 }
 
 function hasSimilarSpelling(first: readonly NameParts[], second: readonly NameParts[]): boolean {

@@ -69,7 +69,7 @@ function excludeRanges(
 /**
  * Reads the examinations from a transcript's stored text and stores them. Corrected examinations
  * stay, and none is added in `removedRanges`. Any other that is found again keeps its id and witness.
- * A caller that has just stored the text passes it as `storedPages`, which saves reading it back.
+ * A caller that has just stored the text passes it as `storedPages`, which saves a query.
  */
 export async function storeExaminations(
   transaction: SqlTransaction,
@@ -99,11 +99,11 @@ export async function storeExaminations(
       return findWitnessByName(witnesses, transcript.deponent)?.id ?? null;
     }
     // The user may have combined or renamed the witness whom this name created.
-    const namesake = transcript.examinations.find(
+    const sameNameExamination = transcript.examinations.find(
       (stored) => !stored.isCorrected && stored.printedName === printedName,
     );
     return (
-      namesake?.witnessId ??
+      sameNameExamination?.witnessId ??
       (await findOrCreateWitness(transaction, generateId, caseId, printedName)).id
     );
   }
@@ -123,10 +123,8 @@ export async function storeExaminations(
       isCorrected: false,
     });
   }
-  await deleteExaminationRows(
-    transaction,
-    [...unmatched].map(({ id }) => id),
-  );
+  const unmatchedIds = [...unmatched].map(({ id }) => id);
+  await deleteExaminationRows(transaction, unmatchedIds);
   await putExaminations(transaction, examinations);
   await deleteUnusedWitnesses(transaction, caseId);
 }

@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { union, without } from 'es-toolkit';
 import { MAX_WITNESS_NAME_LENGTH, type Witness } from '@/data/core/entities';
 import { RowNotFoundError, UserFacingError } from '@/data/core/errors';
 import { requireName } from '@/data/core/names';
@@ -25,11 +25,11 @@ async function getWitness(sql: SqlReader, { id, caseId }: WitnessReference): Pro
 }
 
 async function assertUnusedName(sql: SqlReader, { id, caseId, name }: Witness): Promise<void> {
-  const namesake = findWitnessByName(await listWitnesses(sql, caseId), name);
-  if (!namesake || namesake.id === id) return;
+  const duplicate = findWitnessByName(await listWitnesses(sql, caseId), name);
+  if (!duplicate || duplicate.id === id) return;
   throw new UserFacingError(
-    `Duplicate witness name: witnessId ${namesake.id} has the same name key`,
-    t('witnesses.errors.nameUsed', { name: namesake.name }),
+    `Duplicate witness name: witnessId ${duplicate.id} has the same name key`,
+    t('witnesses.errors.nameUsed', { name: duplicate.name }),
   );
 }
 
@@ -64,7 +64,7 @@ export async function keepWitnessesApart(
   const setDistinct = (isDistinct: boolean): Promise<void> =>
     database.write(async (transaction) => {
       const witness = await getWitness(transaction, first);
-      const otherIds = witness.distinctIds.filter((id) => id !== second.id);
+      const otherIds = without(witness.distinctIds, second.id);
       const distinctIds = isDistinct ? [...otherIds, second.id] : otherIds;
       await putWitnesses(transaction, [{ ...witness, distinctIds }]);
     });
@@ -95,21 +95,14 @@ export async function combineWitnesses(
           ids.includes(removed.id) || before.source.distinctIds.includes(id),
       )
       .map(({ id }) => id);
-    await putWitnesses(transaction, [
-      {
-        ...before.target,
-        citedName: before.target.citedName ?? before.source.citedName,
-        distinctIds: uniq([...before.target.distinctIds, ...distinctIds]).filter(
-          (id) => id !== kept.id,
-        ),
-      },
-    ]);
-    await moveTestimony(
-      transaction,
-      removed.id,
-      kept.id,
-      before.transcripts.map(({ id }) => id),
-    );
+    const combinedWitness = {
+      ...before.target,
+      citedName: before.target.citedName ?? before.source.citedName,
+      distinctIds: without(union(before.target.distinctIds, distinctIds), kept.id),
+    };
+    await putWitnesses(transaction, [combinedWitness]);
+    const transcriptIds = before.transcripts.map(({ id }) => id);
+    await moveTestimony(transaction, removed.id, kept.id, transcriptIds);
     await deleteUnusedWitnesses(transaction, caseId);
     return before;
   });
@@ -154,7 +147,7 @@ export function separateWitness(
     await putWitnesses(transaction, [witness]);
     await moveTestimony(transaction, id, witness.id, transcriptIds);
     for (const transcript of await listTranscripts(transaction, caseId)) {
-      // The earlier name must no longer lead a typed citation to this transcript.
+      // The earlier name must no longer resolve a typed citation to this transcript.
       if (transcript.witnessId !== witness.id) continue;
       await updateTranscript(transaction, transcript.id, { filedName: name });
     }
