@@ -16,6 +16,7 @@ import { useSubmit } from '@/hooks/useSubmit';
 import { t } from '@/i18n';
 import { TranscriptDetailsForm } from './TranscriptDetailsForm';
 
+/** Enough for a label with its prefix, such as `Exhibit AA-12`. */
 const MAX_EXHIBIT_TEXT_LENGTH = 20;
 
 interface EditDetailsSheetProps {

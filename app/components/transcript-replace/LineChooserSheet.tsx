@@ -37,6 +37,7 @@ interface LineChooserSheetProps {
   onClose: (range?: LineRange) => void;
 }
 
+/** The lines shown above the target of a scroll, as context. */
 const LEADING_LINE_COUNT = 2;
 
 /** The new version's lines, opened where the range is likely to belong. */

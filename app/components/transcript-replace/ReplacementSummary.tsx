@@ -14,6 +14,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
 import { useTextSizeClass } from '@/components/ui/useTextSizeClass';
 
+/** About three lines of text on a phone. Further positions are only counted. */
 const MAX_LISTED_POSITION_COUNT = 20;
 
 interface ReplacementSummaryProps {

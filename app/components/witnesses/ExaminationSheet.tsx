@@ -19,6 +19,7 @@ import { useSubmit } from '@/hooks/useSubmit';
 import { useToast } from '@/hooks/useToast';
 import { t } from '@/i18n';
 
+/** About three rows of chips on a phone. */
 const MAX_SUGGESTION_COUNT = 6;
 
 interface ExaminationSheetProps {

@@ -6,7 +6,7 @@ import type { Designation, Ruling } from './entities';
 /** The most restrictive ruling comes first, so that combining never admits excluded testimony. */
 export const RULING_PRECEDENCE: readonly Ruling[] = ['sustained', 'reserved', 'overruled'];
 
-/** The fields that combining reads. The migration has no others. */
+/** The fields that combineDesignations reads, which are all that the migration to version 2 loads. */
 type Combinable = Pick<
   Designation,
   | 'id'
@@ -38,7 +38,7 @@ function combineGroup<Item extends Combinable>(first: Item, group: readonly Item
   const [ruling = null, ...otherRulings] = RULING_PRECEDENCE.filter((candidate) =>
     group.some((item) => item.ruling === candidate),
   );
-  // They go in the private note, since the response is served on the other parties.
+  // The other rulings are recorded in the private note, since the response is served on the other parties.
   const rulingNotes = otherRulings.map((other) =>
     t('common.combinedRuling', { ruling: t(`trial.rulings.${other}`) }),
   );

@@ -1,6 +1,6 @@
 import type { YieldPoint } from './progress';
 
-// Sized so that a batch of the largest rows or pages that are accepted takes a few milliseconds.
+// A batch of the largest rows or pages that the parser accepts takes a few milliseconds.
 export const ROW_BATCH_SIZE = 512;
 export const PAGE_BATCH_SIZE = 4;
 

@@ -22,7 +22,10 @@ export function compareNames(first: string, second: string): number {
   return collator.compare(padNumbers(first), padNumbers(second));
 }
 
-// The collator's `numeric` option depends on the operating system under Hermes.
+/**
+ * Pads each number to 12 digits, more than any in a name, so that text order is numeric order. Under
+ * Hermes, the collator's `numeric` option depends on the operating system.
+ */
 export function padNumbers(name: string): string {
   return name.replace(/\d+/g, (digits) => digits.padStart(12, '0'));
 }

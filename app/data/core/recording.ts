@@ -4,7 +4,7 @@ import type { LinePosition } from '@/data/ranges/lineRange';
 export const MEDIA_EXTENSIONS = ['mp4', 'mov', 'mp3', 'aac', 'wav', 'flac'] as const;
 export type MediaExtension = (typeof MEDIA_EXTENSIONS)[number];
 
-/** One video or audio file of a transcript. The record outlives the file, since times refer to it. */
+/** One video or audio file of a transcript. The record is kept without the file, for its times. */
 export interface MediaFile {
   transcriptId: string;
   /** Counts from 0 in playing order, without gaps. */
@@ -12,7 +12,7 @@ export interface MediaFile {
   name: string;
   /** Null for a file that only a sync file has named. */
   size: number | null;
-  /** Null if, in addition, the sync file does not state it. */
+  /** Null for such a file if the sync file states no duration. */
   durationMs: number | null;
   hasVideo: boolean;
   /** Null while the file is not on this device. */

@@ -51,7 +51,7 @@ export interface ReportDetails {
   hasWorkProduct: boolean;
   /** Such as `Summary Report`. The user can rename a saved report. */
   title: string;
-  /** Tells the report from others of its type in lists and file names: a witness or a query. */
+  /** Distinguishes the report from others of its type in lists and file names: a witness or a query. */
   subject: string;
   /** Set by buildOutput. Absent from a report that was saved with schema version 1. */
   quotedTestimony?: QuotedTestimony;

@@ -6,7 +6,7 @@ export interface WordParagraph {
   text: string;
   /** A speaker's mark, set in bold before `text`. */
   mark?: string;
-  /** Of a `numbered` paragraph, for the preview and for printing. In the file, Word computes it. */
+  /** The number of a `numbered` paragraph in the preview and in print. Word computes its own. */
   number?: number;
 }
 
@@ -18,7 +18,7 @@ export interface WordSection {
   rows: WordRow[];
 }
 
-/** What a Word file says, apart from the legends and names that its report's details supply. */
+/** The content of a Word file, without the legends and names that its report's details supply. */
 export interface WordContent {
   title: string;
   subtitles: string[];

@@ -10,7 +10,7 @@ const MIN_RUN_LENGTH = 3;
 const SPEECH = /^\s*(?:[a-z]|[QA]\b.*[.?!"”-]\s*$|.*:\s*$|(?:M[RS]S?\.|THE) [^:]*:)/;
 const SENTENCE_END = /[.?!:]["”)]?\s*$/;
 
-/** Returns what stays the same in a header from page to page: all but digits and spacing. */
+/** Returns `text` without the digits and spacing, which change in a header from page to page. */
 function getSignature(text = ''): string {
   return text.replace(/[\d\s]+/g, ' ').trim();
 }

@@ -2,12 +2,16 @@ import type { YieldPoint } from '@/data/core/progress';
 import { EXAMINER_LABEL } from './speakers';
 import { BREAK_NOTE, introducesReadBack, READ_BACK_NOTE, type TextTurn } from './findTurns';
 
-/** Counsel can argue over a pending question for pages before the witness answers it. */
+/**
+ * Counsel can argue over a pending question for about three pages, of 10 turns each, before the
+ * answer.
+ */
 const MAX_TURNS_BEFORE_ANSWER = 30;
 /** Enough for a motion to strike, a read-back, a reply and a ruling. */
 const MAX_TURNS_WITHIN_ANSWER = 6;
 /** A longer question asks something of its own, so it is not tested for being a prompt. */
 const MAX_PROMPT_LINE_COUNT = 2;
+/** Each await allocates, and this many exchanges take well under one time slice. */
 const EXCHANGES_PER_YIELD = 200;
 
 // Reporters write an interruption as two hyphens, two underscores or a dash.
@@ -46,7 +50,7 @@ function getSpeech(texts: readonly string[], turn: TextTurn): string {
   return text.slice(turn.markLength).replace(EXAMINER_PREFIX, '');
 }
 
-/** Returns whether a turn is a question that asks nothing new: `Go on.`, `You can answer.` */
+/** True if `turn` is a question that asks nothing new: `Go on.`, `You can answer.` */
 export function isPrompt(texts: readonly string[], turn: TextTurn): boolean {
   if (turn.role !== 'question' || turn.endIndex - turn.startIndex > MAX_PROMPT_LINE_COUNT) {
     return false;

@@ -16,6 +16,7 @@ const MIN_INDENT_STEP = 3;
 /** A read-back quotes up to two pages. Any other note is a sentence. */
 const MAX_READ_BACK_LINE_COUNT = 50;
 const MAX_NOTE_LINE_COUNT = 6;
+/** Each await allocates, and this many lines take well under one time slice. */
 const LINES_PER_YIELD = 500;
 
 /** Also matches the dash of an interruption and the end of a note. */
@@ -97,12 +98,12 @@ export async function findTurns(
 ): Promise<TextTurn[]> {
   const turns: TextTurn[] = [];
   let openTurn: TextTurn | null = null;
-  // The role of a line without a mark after a note: whoever spoke before the note.
+  // The role of a line without a mark after a note: that of the turn before the note.
   let resumedRole: TextTurn['role'] = 'other';
   for (let index = 0; index < texts.length; index += 1) {
     if (index % LINES_PER_YIELD === 0) await yieldIfDue();
     const text = texts[index] as string;
-    // Most lines start in lower case, as no note does and only a label with a colon can.
+    // Fast path: a line that starts in lower case and has no colon is neither a note nor a mark.
     if (openTurn && text.trimStart() >= 'a' && !text.includes(':')) {
       openTurn.endIndex = index + 1;
       continue;

@@ -19,7 +19,7 @@ const LETTER_MARK =
 
 const PARTICLE =
   "(?:(?:d[aeiou]|de[lnr]|della|dos|l[ae]|v[ao]n|te[nr]|bin|[ae]l|St\\.)[ -]?|d['’])";
-// The blocks for Polish, Czech, Turkish and Vietnamese alternate cases, so both are accepted.
+// The Unicode blocks for Polish, Czech, Turkish and Vietnamese alternate cases, so both are accepted.
 const CAPITAL = 'A-ZÀ-Þ\\u0100-\\u024f\\u1e00-\\u1eff';
 const UPPER_CASE_NAME = `${PARTICLE}{0,2}(?:Ma?c|De|Di|Du|La|Le|Van)?[${CAPITAL}][${CAPITAL}.'’-]*`;
 const MIXED_CASE_NAME = `${PARTICLE}{0,2}[${CAPITAL}][${CAPITAL}a-zß-ÿ.'’-]*`;
@@ -58,7 +58,7 @@ const HEADING = new RegExp(
     '|(?:[A-Z] ){5,}[A-Z])\\s*$',
 );
 
-// Most lines continue a turn in lower case. One short test spares them the patterns above.
+// Most lines continue a turn in lower case. This short pattern skips the slow ones for them.
 const POSSIBLE_MARK_WITHOUT_COLON = /^\s*(?:[QA]|[A-Z][A-Z ])/;
 
 /** Returns the speaker's label or the heading with which `text`, one line, starts. */

@@ -47,6 +47,7 @@ const BARE_REFERENCE_PATTERN = new RegExp(
 );
 // `10:15 a.m.`, `9:30-10:15 AM`, `10:15 o'clock`
 const TIME_SUFFIX = /^\s?(?:[ap]\.?m\b|o.clock)/i;
+const MAX_TIME_SUFFIX_LENGTH = 10;
 
 function* matchRanges(pattern: RegExp, text: string): Generator<RangeMatch> {
   let offset = 0;
@@ -88,7 +89,7 @@ export function findTypedRanges(text: string): Generator<RangeMatch> {
  */
 export function findRangesInProse(text: string): RangeMatch[] {
   return [...matchRanges(PROSE_RANGE_PATTERN, maskOtherNumbers(text))].filter(
-    ({ endOffset }) => !TIME_SUFFIX.test(text.slice(endOffset, endOffset + 10)),
+    ({ endOffset }) => !TIME_SUFFIX.test(text.slice(endOffset, endOffset + MAX_TIME_SUFFIX_LENGTH)),
   );
 }
 

@@ -50,7 +50,7 @@ export function formatBriefCitation(transcript: CitedTranscript, range: LineRang
   return `${formatUndatedCitation(transcript, range)}, ${formatLegalDate(transcript.date)}`;
 }
 
-/** As formatBriefCitation, after the transcript's exhibit letter, which means nothing to a jury. */
+/** As formatBriefCitation, prefixed with `briefExhibit` if it is set. Slides for a jury omit it. */
 export function formatCitationForBrief(transcript: CitedTranscript, range: LineRange): string {
   const citation = formatBriefCitation(transcript, range);
   const letter = transcript.briefExhibit;

@@ -12,7 +12,7 @@ const PARTICLE_PATTERN = /^(?:van|von|de|del|della|der|den|di|da|dos|du|la|le|st
 const ROLE = String.raw`C(?:[EFOTIMR]|IS)O|[SE]?VP|PM[KQ]|(?:Vice )?President|Director|Manager|Expert|Designee|General Counsel|Corporate Rep\w*`;
 const SESSION = String.raw`(?:Day|Part|Session)\.? ?(?:\d|[IVX]+\b|One\b|Two\b|Three\b)|V\.? ?\d|[AP]M$`;
 const VERSION = String.raw`Rough|Final|Draft|Continued|Depo?|Deposition|Transcript|Errata|Confidential`;
-// What users type after a name to tell its files apart. It is removed with all that follows it.
+// What users type after a name to distinguish its files. It is removed with all that follows it.
 const DESCRIPTION_PATTERN = new RegExp(
   String.raw`(?<=\S),? (?:[-–—] |\(?(?:${SESSION}|(?:${ROLE}|${VERSION})\b|#?\d+(?:$|[/.-]\d))).*`,
   'i',

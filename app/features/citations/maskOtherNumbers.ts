@@ -36,7 +36,7 @@ function maskSpans(
  * cases, rules and exhibits. Offsets in the result are valid for `text`.
  */
 export function maskOtherNumbers(text: string): string {
-  // Most rows of a list hold only digits and punctuation, and the patterns are slow without a JIT.
+  // Fast path: most rows of a list hold only ranges, and the patterns are slow without a JIT.
   if (!/\d|vol/i.test(text) || !/[a-z§/]|\d([-.])\d+\1\d/i.test(text)) return text;
   // Volumes come first, so that the 2 of `Vol. 2 March 2026` is not a day.
   const textWithoutVolumes = maskSpans(text, findVolumes(text));

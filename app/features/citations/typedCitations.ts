@@ -19,7 +19,7 @@ import { findTranscriptsByName } from '@/features/witnesses/findTranscriptsByNam
 import { findRangesInProse } from './findRanges';
 import { VOLUME_WORD } from './findVolumes';
 
-/** A title, three names, `Dep.`, a volume and a date. */
+/** The longest source has a title, three names, `Dep.`, a volume (2 words) and a date (3 words). */
 const MAX_NAME_WORD_COUNT = 10;
 
 /** Matches a word that can belong to the name of a transcript: `J.`, `de`, `vol.`, `2`, `(Doe)`. */
@@ -35,7 +35,7 @@ const CLAUSE_END = new RegExp(
   String.raw`(?:[;:!?]|(?<!\b(?:\p{L}|M[rsx]|Mrs|[DJS]r|Depo?|Tr|${VOLUME_WORD}|Hr.?g|cf))\.)$`,
   'iu',
 );
-/** What stands between two citations of one transcript: `Doe 22:7, 33:9 and 40:1`. */
+/** The text between two citations of one transcript: `Doe 22:7, 33:9 and 40:1`. */
 const CITATION_SEPARATOR = /^[\s,;&]*(?:and\s+)?$/;
 const TRAILING_WITNESS = /^ ?\(\p{Lu}[^()]*\)/u;
 
@@ -109,14 +109,14 @@ function readSource(
   while (SIGNAL_WORD.test(words[startIndex] ?? '')) startIndex += 1;
 
   if (startIndex === words.length) {
-    // A name typed in haste has no capital, but neither has the `day` of a witness named Day.
+    // A word in lower case can be a name (`roe`) or a common word (`day`), so the match is uncertain.
     const lastWord = words.at(-1) ?? '';
     const isName = !CLAUSE_END.test(lastWord) && fitsName(lastWord);
     return { name: isName ? lastWord : null, isCertain: !isName };
   }
   const name = words.slice(startIndex).join(' ');
   if (fitsName(name)) return { name, isCertain: true };
-  // The capital of a sentence's first word says nothing: `Undercuts Doe 22:7`, `Jane Doe 22:7`.
+  // A sentence's first word is capitalized, name or not: `Undercuts Doe 22:7`, `Jane Doe 22:7`.
   if (startIndex > 0 && !CLAUSE_END.test(words[startIndex - 1] as string)) return null;
   const remainingName = words.slice(startIndex + 1).join(' ');
   if (remainingName === '') return { name: null, isCertain: false };
@@ -175,8 +175,9 @@ export async function loadCitationLinks(sql: SqlReader, note: CitingNote): Promi
 }
 
 /**
- * Records that the citations now in the case's notes refer to the text that Replace supersedes, as
- * far as they cite `transcript`. Those that refer to the new text, if it is restored, are current again.
+ * Marks each citation in the case's notes as outdated for `transcript`, whose text with
+ * `oldTextHash` is being replaced. Citations that were marked for `newTextHash`, a restored text,
+ * become current.
  */
 export async function markCitationsOutdated(
   transaction: SqlTransaction,

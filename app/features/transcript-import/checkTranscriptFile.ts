@@ -17,8 +17,11 @@ import {
 import { TranscriptRejectionError } from '@/features/transcript-parser/TranscriptRejectionError';
 import { readTranscriptFile, type CacheOptions, type TranscriptFile } from './readTranscriptFile';
 
+/** Two lines before a page break and three after it. */
 const SAMPLE_LINE_COUNT = 5;
+/** Longer than any reporter's line. It bounds the size of a summary. */
 const MAX_SAMPLE_LINE_LENGTH = 200;
+/** The caption, appearances and indexes end within this many pages. */
 const MAX_SEARCHED_PAGE_COUNT = 30;
 
 /** What the confirm step shows of a file. Its size is independent of the file's. */

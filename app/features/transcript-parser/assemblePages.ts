@@ -5,8 +5,9 @@ import type { ParseChoices, UncitedStretch } from './parseResult';
 import type { PageFragment } from './parserTypes';
 import { TranscriptRejectionError } from './TranscriptRejectionError';
 
+/** Enough lines for the user to find the page in the printed transcript. */
 const SAMPLE_LINE_COUNT = 3;
-/** The highest page number that a file can print. */
+/** The page number patterns accept at most six digits. */
 const MAX_PAGE_NUMBER = 999_999;
 
 type PageNumbers = readonly (number | null)[];
@@ -29,7 +30,7 @@ export function applyTypedPageNumbers(
     if (!Number.isInteger(page) || page < lowestPage || page > max) {
       throw new TranscriptRejectionError(
         'typedPageNumberInvalid',
-        `Typed page ${page} of stretch ${stretch.id} is not within ${lowestPage}..${max}`,
+        `typedPageNumbers[${stretch.id}] is ${page}, which is not within ${lowestPage}..${max}`,
         { page },
       );
     }
@@ -66,22 +67,22 @@ function findStretches(
     nextIndex = Math.max(nextIndex, endIndex);
     while (pageNumbers[nextIndex] === null) nextIndex += 1;
 
-    const members = fragments.slice(startIndex, endIndex);
-    const first = members[0] as PageFragment;
+    const stretchFragments = fragments.slice(startIndex, endIndex);
+    const first = stretchFragments[0] as PageFragment;
     const next = fragments[nextIndex];
     const previousPage = pageNumbers[previousIndex] ?? null;
     const nextPage = pageNumbers[nextIndex] ?? null;
     const min = (previousPage ?? 0) + getMinPageStep(fragments[previousIndex], first);
     const lastPage = next
-      ? (nextPage ?? 0) - getMinPageStep(members.at(-1), next)
+      ? (nextPage ?? 0) - getMinPageStep(stretchFragments.at(-1), next)
       : MAX_PAGE_NUMBER;
-    const max = lastPage - (members.length - 1);
-    const textLines = members.flatMap(({ lines }) => lines.filter(hasText));
+    const max = lastPage - (stretchFragments.length - 1);
+    const textLines = stretchFragments.flatMap(({ lines }) => lines.filter(hasText));
     stretches.push({
       startIndex,
       id: first.firstRowNumber,
       printedLabel: first.printedLabel,
-      pageCount: members.length,
+      pageCount: stretchFragments.length,
       testimonyLineCount: isTestimony(first) ? textLines.length : 0,
       sampleLines: textLines.slice(0, SAMPLE_LINE_COUNT),
       previousPage,

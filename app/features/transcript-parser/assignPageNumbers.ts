@@ -9,7 +9,7 @@ import { TranscriptRejectionError } from './TranscriptRejectionError';
 
 /** A filing's cover sheets and certificates, or an index, have at most this many pages. */
 const MAX_FOREIGN_PAGE_COUNT = 6;
-/** With more unnumbered pages than this for each numbered one, the numbers are something else. */
+/** With more unnumbered pages than this for each numbered one, the series is not page numbers. */
 const MAX_UNNUMBERED_PAGE_RATIO = 4;
 /** A title and a row of column headings can stand above the numbered rows of an errata sheet. */
 const MAX_HEADING_ROW_COUNT = 2;
@@ -74,8 +74,9 @@ export async function assignPageNumbers(
 }
 
 /**
- * A cut directly beside a page number joins it to lines of another page. This is possible if the
- * lines next to the number are missing, and the number counts on only from its far side.
+ * True if the fragment's printed number can belong to a page whose lines an excerpt removed. That
+ * is so if the fragment lacks the lines next to the number, and the number is consecutive only with
+ * the fragment on the other side of the number.
  */
 function isNumberLeftByCut(
   fragments: readonly PageFragment[],
@@ -84,21 +85,25 @@ function isNumberLeftByCut(
 ): boolean {
   const step = side === 'above' ? 1 : -1;
   const fragment = fragments[index] as PageFragment;
-  const [beyondNumber, beyondLines] = [fragments[index - step], fragments[index + step]];
+  const [numberSideFragment, lineSideFragment] = [fragments[index - step], fragments[index + step]];
   const lacksStart = ({ lines }: PageFragment): boolean => lines[0]?.line !== 1;
   const lacksEnd = ({ extraLineCount }: PageFragment): boolean => extraLineCount < 0;
   const [lacksNumberedEdge, lacksOtherEdge] =
     side === 'above' ? [lacksStart, lacksEnd] : [lacksEnd, lacksStart];
   const page = fragment.printedPage;
   if (page === null || !lacksNumberedEdge(fragment)) return false;
-  // Without `beyondLines`, a short page above its number is the file's cover.
-  if (!beyondNumber || lacksOtherEdge(beyondNumber) || (side === 'below' && !beyondLines))
+  // Without `lineSideFragment`, a short page above its number is the file's cover.
+  if (
+    !numberSideFragment ||
+    lacksOtherEdge(numberSideFragment) ||
+    (side === 'below' && !lineSideFragment)
+  )
     return false;
-  const canCountOn =
-    beyondNumber.printedPage === null
-      ? lacksNumberedEdge(beyondNumber)
-      : beyondNumber.printedPage === page - step;
-  return canCountOn && beyondLines?.printedPage !== page + step;
+  const isConsecutive =
+    numberSideFragment.printedPage === null
+      ? lacksNumberedEdge(numberSideFragment)
+      : numberSideFragment.printedPage === page - step;
+  return isConsecutive && lineSideFragment?.printedPage !== page + step;
 }
 
 /** Returns the least step in page number from `first` to `second`: 0 if they can share a page. */
@@ -124,7 +129,7 @@ function isAttachment({ textBefore, lines, extraLineCount }: PageFragment): bool
 
 function isCertificate({ lines }: PageFragment): boolean {
   if (lines[0]?.line !== 1 || hasSpeech(lines)) return false;
-  // A long speech fills many pages. `includes` spares their lines the pattern.
+  // Many pages have no speaker mark. `includes` skips the slow pattern for most of their lines.
   const mayCertify = (text: string): boolean => text.includes('ertif') || text.includes('C');
   return lines.some(({ text }) => mayCertify(text) && CERTIFICATE_ROW.test(text));
 }
@@ -138,7 +143,7 @@ function endsWithinTestimony(fragment: PageFragment): boolean {
 
 /**
  * A reporter's certificate follows the end of the session. It was pasted in if testimony follows it,
- * or if the number above it counts on from a page that ends within testimony. That number can then
+ * or if the number above it follows that of a page that ends within testimony. That number can then
  * belong to the page that was cut there.
  */
 function isPastedCertificate(
@@ -164,17 +169,17 @@ function inferPageNumbers(
   next: PageFragment,
 ): (number | null)[] {
   const run = [...unknown, next];
-  // Whether a sheet without line numbers takes up a page number differs between reporters. It can
-  // only be counted in an unbroken run, because a gap in the line numbers can hide any page.
-  const isUnbroken = run.every(({ lines }) => lines[0]?.line === 1);
-  for (const includeSheets of isUnbroken ? [false, true] : [false]) {
+  // Whether a sheet without line numbers uses a page number differs between reporters. Sheets
+  // are counted only if every fragment starts at line 1, because a gap in the line numbers can hide any page.
+  const hasNoLineGaps = run.every(({ lines }) => lines[0]?.line === 1);
+  for (const includeSheets of hasNoLineGaps ? [false, true] : [false]) {
     let page = previous?.printedPage ?? 0;
     const lowestPages = run.map((fragment, index) => {
       page += getMinPageStep(index === 0 ? previous : run[index - 1], fragment);
       if (includeSheets) page += fragment.precedingSheetCount;
       return page;
     });
-    // Any number to spare could be skipped before any of the fragments.
+    // If `page` is lower than the printed number, pages can be missing before any of the fragments.
     if (page === next.printedPage) return lowestPages;
   }
   return [];
@@ -189,7 +194,7 @@ function removeForeignNumbers(
   fragments: readonly PageFragment[],
 ): Set<number> {
   const foreignIndexes = new Set<number>();
-  // A filing's cover sheet has its own numbers, unless they count on from the page beside it.
+  // A filing's cover sheet has its own numbers, unless they are consecutive with an adjacent page's.
   fragments.forEach((fragment, index) => {
     const page = pageNumbers[index] ?? null;
     if (page === null || pageNumbers[index - 1] === page - 1) return;

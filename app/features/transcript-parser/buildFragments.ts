@@ -9,15 +9,18 @@ import { getStampSteps, NUMBER_AT_LINE_END } from './readMarginRow';
 import { splitMergedLines } from './splitMergedLines';
 import { Tally } from './Tally';
 
-/** Fewer rows are a stray header or a line that spilled over, and not a page. */
+/** Fewer unnumbered rows are an isolated header or the overflow of a line, and not a page. */
 const MIN_SHEET_ROW_COUNT = 3;
 // An unnumbered row that stands for omitted pages. On the last page, asterisks end the proceeding.
 const OMISSION_NOTE = /\n\s*[[(].*\b(?:omitted|omission)\b/i;
 const OMISSION_MARK = new RegExp(`${OMISSION_NOTE.source}|\\n\\s*(?:[*.] *){3,}$`, 'i');
 const TAB_SPACES = '    ';
 const STAMP_AT_ROW_START = new RegExp(String.raw`^ {0,2}${TIME_PATTERN}(?=\s\s|\t|$)`);
-/** The text margin is the smallest indentation that more than a stray line has. */
+/** The text margin is the indentation at this percentile, which excludes a few outdented lines. */
 const MIN_MARGIN_SHARE = 0.03;
+/**
+ * About 400 lines: MIN_MARGIN_SHARE of them is 12, and the cost is independent of the file size.
+ */
 const MARGIN_SAMPLE_PAGE_COUNT = 16;
 
 interface TextLayout {
@@ -30,7 +33,8 @@ interface TextLayout {
 
 /**
  * Builds each line's text without its number, time stamp and margin, and splits each page at the
- * gaps in its line numbers and at marks of omission. `sheetsByGap` holds the sheets without line numbers.
+ * gaps in its line numbers and at marks of omission. `sheetsByGap` holds the sheets without line
+ * numbers.
  */
 export async function buildFragments(
   { pages, gaps, printed, usualLineCount }: PageStructure,

@@ -8,7 +8,7 @@ import { getLastLine } from './splitPages';
 
 /** More unnumbered rows than this after a page's last line are a page of their own. */
 const MAX_CONTINUATION_ROW_COUNT = 3;
-/** A page number and a footer of five rows. */
+/** A blank sheet prints at most a page number and a footer of five rows. */
 const MAX_BLANK_SHEET_ROW_COUNT = 6;
 
 /**
@@ -29,7 +29,7 @@ export async function divideGaps(
     const lastLine = previousPage && getLastLine(previousPage);
     const continuationRows = lastLine ? findContinuationRows(lastLine, gap, isMarginRow) : [];
     const sheets = splitSheets(gap.slice(continuationRows.length), isPageNumber)
-      .map((sheet) => trimRows(sheet, (row) => isMarginRow(row) || isLoneNumber(row, sheet)))
+      .map((sheet) => trimRows(sheet, (row) => isMarginRow(row) || isBlankSheetNumber(row, sheet)))
       .filter((sheet) => sheet.some(({ text }) => /[\p{L}\d]/u.test(text)));
 
     if (lastLine) {
@@ -74,8 +74,10 @@ function trimRows(rows: readonly Row[], isRemovable: (row: Row) => boolean): Row
   return rows.slice(Math.max(0, rows.findIndex(isKept)), rows.findLastIndex(isKept) + 1);
 }
 
-/** A number on a sheet of at most MAX_BLANK_SHEET_ROW_COUNT rows is the page number of a blank sheet or of the word index. */
-function isLoneNumber(row: Row, sheet: readonly Row[]): boolean {
+/**
+ * True if `row` is only a page number, and `sheet` is blank or was part of the removed word index.
+ */
+function isBlankSheetNumber(row: Row, sheet: readonly Row[]): boolean {
   return (
     sheet.length <= MAX_BLANK_SHEET_ROW_COUNT &&
     /^\s*(?:page )?\d+$/i.test(row.text) &&

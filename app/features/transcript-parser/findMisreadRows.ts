@@ -11,14 +11,17 @@ import type { PrintedPageNumbers } from './readPrintedPageNumbers';
 import { getLastLine, getUsualLineCount } from './splitPages';
 import { Tally } from './Tally';
 
-/** This many rows, spread over the file, show the column of its line numbers. */
+/**
+ * About 20 pages' rows, spread over the file: enough that an index cannot be the most frequent
+ * column.
+ */
 const COLUMN_SAMPLE_ROW_COUNT = 500;
 /** A heading is followed by at most this many rows of column titles. */
 const MAX_HEADING_DISTANCE = 5;
 
 /**
  * Clears the prefix of each row that begins with a number in another column and stands between two
- * consecutive line numbers. The entries of an exhibit index count up too, and could pass for lines.
+ * consecutive line numbers. The entries of an exhibit index are consecutive too, and resemble lines.
  */
 export async function excludeInterleavedEntries(
   rows: readonly Row[],
@@ -69,8 +72,9 @@ function isIndexList(page: PageRows, gap: readonly Row[], usualLineCount: number
 }
 
 /**
- * Returns rows that were taken for a page's first or last line but stand between pages: a header or
- * footer that begins with a number, the entries of an index, and an address that happens to count on past a full page.
+ * Returns the rows that were classified as a page's lines but lie between pages: a header or footer
+ * that begins with a number, the entries of an index, and an address whose number follows the last
+ * line number of a full page.
  */
 export async function findFalseLineRows(
   { pages, gaps }: PageLayout,
@@ -110,7 +114,7 @@ export async function findFalseLineRows(
     const edgeRows = page ? [page[0].row, getLastLine(page).row] : [];
     marginRows.push(...[...gap, ...edgeRows].filter((row) => row.prefix && isMarginText(row)));
   });
-  // The recurrences in the gaps go too, or the next reading would take them in place of these.
+  // The copies in the gaps are returned too, or the next markLineRows would classify them as lines.
   return marginRows.some(({ isLine }) => isLine) ? falseRows.concat(marginRows) : falseRows;
 }
 

@@ -11,14 +11,17 @@ export interface PageNumberCandidate extends PrintedNumber {
   style: string;
   /** The row is the first or last line of a page, unless this number proves to be a page number. */
   isLineRow: boolean;
-  /** A neighbouring gap has the preceding or the following number in the same style. */
+  /** An adjacent gap has the preceding or the following number in the same style. */
   isInSequence: boolean;
 }
 
 /** For each gap, its numbers in file order. */
 export type NumbersByGap = PageNumberCandidate[][];
 
-/** A file of several volumes or excerpts can repeat a page number, which must then be seen. */
+/**
+ * Later copies of an identical row are a footer and are skipped. The first copies are kept, so that
+ * a page number that repeats across volumes or excerpts is detected and rejected.
+ */
 const MAX_REPEAT_COUNT = 4;
 
 /** Returns the numbers in each gap that could be a page number. */
@@ -45,7 +48,7 @@ export async function findPageNumberCandidates(
         if (!isLineRow) keys.add(`${style} ${value}`);
       }
     }
-    // A bare page number that happens to continue the line numbers is first taken for an empty line.
+    // A bare page number that happens to continue the line numbers was classified as an empty line.
     function addEmptyLine(row: Row | undefined): void {
       if (!includeLineRows || !row || row.text.length !== row.prefix?.endOffset) return;
       if (/^\s*\d+$/.test(row.text)) addCandidates(readPrintedNumbers(row), true);
@@ -54,7 +57,6 @@ export async function findPageNumberCandidates(
     const nextRow = pages[gapIndex]?.[0].row;
     addEmptyLine(previousPage && getLastLine(previousPage).row);
     for (const row of gap) {
-      // A row that is identical between several pages has no page number.
       const repeatCount = repeatCounts.get(row.text) ?? 0;
       if (repeatCount >= MAX_REPEAT_COUNT) continue;
       repeatCounts.set(row.text, repeatCount + 1);

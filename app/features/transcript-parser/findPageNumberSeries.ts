@@ -17,12 +17,12 @@ export interface PageNumberSeries {
 /** A file has a few styles. The limit bounds the work for one with thousands of volume prefixes. */
 const MAX_STYLE_COUNT = 8;
 const WIDE_GAP_BEFORE_NUMBER = /\s\s\S+$/;
-/** A centred or right-aligned number moves by up to this many columns as it gains digits. */
+/** A centered or right-aligned number moves by up to this many columns as it gains digits. */
 const MAX_COLUMN_DRIFT = 3;
 
 /**
  * Returns the series that could be the page numbers: the one that covers the most gaps, and each
- * other that rises beside it. `includeLineRows` allows a bare first or last line of
+ * other rising one in the same gaps. `includeLineRows` allows a bare first or last line of
  * a page to be a page number.
  */
 export async function findPageNumberSeries(
@@ -64,14 +64,15 @@ export async function findPageNumberSeries(
   if (!longest) return [];
   const isInRunningRow = (series: NumbersByGap): boolean =>
     series.some(([number]) => number && runningRows.has(number.row));
-  // A series that covers other pages than the longest is no alternative to it.
-  const runsBesideLongest = (series: NumbersByGap): boolean => {
+  // A series that covers other pages than the longest is no alternative to it. Nor is a single
+  // number beside a series of 3 or more, unless it is in a header or footer.
+  const overlapsLongest = (series: NumbersByGap): boolean => {
     const overlapCount = countGaps(series.filter((_, gapIndex) => longest[gapIndex]?.length));
-    const isStray = countGaps(series) === 1 && countGaps(longest) > 2 && !isInRunningRow(series);
-    return overlapCount >= countGaps(series) / 2 && !isStray;
+    const isOutlier = countGaps(series) === 1 && countGaps(longest) > 2 && !isInRunningRow(series);
+    return overlapCount >= countGaps(series) / 2 && !isOutlier;
   };
   return risingSeries
-    .filter((series) => series === longest || runsBesideLongest(series))
+    .filter((series) => series === longest || overlapsLongest(series))
     .map((series) => ({
       form: (series.find(({ length }) => length > 0)?.[0] as PageNumberCandidate).form,
       numbersByGap: extendSeries(series, candidatesByGap),
@@ -146,6 +147,7 @@ function splitInterleaved(
     const numbers = candidates.filter((candidate) => candidate.style === style);
     return numbers.length === 2 ? numbers : [];
   });
+  // The first and the last gap border only one page each, so they are not counted.
   if (countGaps(pairsByGap) < Math.max(2, (pairsByGap.length - 2) / 2)) return null;
   const twoSeries = [0, 1].map((index) => pairsByGap.map((pair) => pair.slice(index, index + 1)));
   return twoSeries.every((series) => isRising(series, runningRows)) ? twoSeries : null;
@@ -155,23 +157,26 @@ function countGaps(numbersByGap: NumbersByGap): number {
   return numbersByGap.filter(({ length }) => length > 0).length;
 }
 
-/** True if at least half of the steps rise, and the numbers are not a few strays in a long file. */
+/**
+ * True if at least half of the steps rise, which tolerates a restart or a misread number, and the
+ * numbers are not a few outliers in a long file.
+ */
 function isRising(numbersByGap: NumbersByGap, runningRows: ReadonlySet<Row>): boolean {
   const numbers = numbersByGap.filter(({ length }) => length > 0).map(([number]) => number);
   const risingCount = numbers.filter(
     (number, index) => (number?.value ?? 0) > (numbers[index - 1]?.value ?? Infinity),
   ).length;
-  const isStray =
+  const isOutlier =
     numbers.length < (numbersByGap.length - 2) / 2 &&
     !numbers.some(
       (number) =>
         number && (number.isInSequence || number.isZeroPadded || runningRows.has(number.row)),
     );
-  return numbers.length > 0 && risingCount >= (numbers.length - 1) / 2 && !isStray;
+  return numbers.length > 0 && risingCount >= (numbers.length - 1) / 2 && !isOutlier;
 }
 
 /**
- * Adds each candidate that counts on from a number of the series: that of a page without line
+ * Adds each candidate that is consecutive with a number of `series`: that of a page without line
  * numbers, or one that is printed in another form, as on a cover.
  */
 function extendSeries(series: NumbersByGap, candidatesByGap: NumbersByGap): NumbersByGap {

@@ -34,8 +34,8 @@ const MAX_CORRECTION_ROUND_COUNT = 3;
 const NO_ROWS: ReadonlySet<Row> = new Set();
 
 /**
- * Finds the lines, pages, headers, footers and printed page numbers. Each reading can show that the
- * one before took a row for something that it is not, in which case the rows are read again.
+ * Finds the lines, pages, headers, footers and printed page numbers. When a stage finds rows that
+ * were wrongly classified as lines, it excludes them and repeats the earlier stages.
  */
 export async function findPageStructure(
   { rows: allRows, hasFilingStamps }: SplitRowsResult,
@@ -65,7 +65,7 @@ export async function findPageStructure(
     includeLineRows: boolean,
   ): Promise<{ context: SideContext; readings: PrintedPageNumbers[] }> {
     const runningRows = await findRunningRows(layout.gaps, yieldIfDue);
-    // A file that is no transcript gets that message, and none about its page numbers.
+    // This runs first, so that the rejection reason is notTranscript and not one about page numbers.
     await assertMostRowsAreLines(layout, runningRows, yieldIfDue);
     const usualLineCount = getUsualLineCount(layout.pages);
     const context = {

@@ -51,11 +51,13 @@ export async function findPossibleSides(
       : await findSide(compareRowWords);
   const sides = new Set([sheetSide, wordSide, endSide]);
   sides.add(findSideFromPageOne(series, context));
-  // A cut can fall beside a page number by chance. Blank rows alone never decide, but they raise a doubt.
+  // An excerpt can start or end at a page number by chance, which makes `endSide` wrong. Spacing is
+  // too weak to select a side, but it can contradict `endSide`, and then the user is asked.
   if (endSide && !sheetSide && isCutAtOtherEnd(endSide, context)) {
     sides.add(await findSide(compareSpacing));
   }
-  // A wide margin before each number confirms a cut start, and contradicts a number at the file's end.
+  // A wide margin before each number is evidence for `above`. It counts only against an `endSide`
+  // of `below`, or for an excerpt whose first page is partial.
   const isMarginRelevant = endSide ? endSide === 'below' && !sheetSide : isCutOnlyAtStart(context);
   if (isMarginRelevant && (await findSide(compareSheetMargins)) === 'above') sides.add('above');
   if (sides.has('above') === sides.has('below')) return ['above', 'below'];
@@ -153,7 +155,7 @@ function isAttachment(pageIndex: number, { pages, gaps, usualLineCount }: SideCo
   return isAttachmentText(rows.map(getTextAfterPrefix), extraLineCount);
 }
 
-/** Returns the side on which the first page of the file is page 1, if that page bears this out. */
+/** Returns the side that makes the file's first page page 1, if that page's content agrees. */
 function findSideFromPageOne(
   { numbersByGap }: PageNumberSeries,
   context: SideContext,
@@ -180,6 +182,7 @@ function isCutOnlyAtStart(context: SideContext): boolean {
   return isCutAtOtherEnd('below', context) && !isCutAtOtherEnd('above', context);
 }
 
+/** True if the file's last page is partial (`side` is `above`), or its first page (`below`). */
 function isCutAtOtherEnd(side: PageNumberSide, context: SideContext): boolean {
   const { pages } = context;
   const isOwnPage = (_: unknown, pageIndex: number): boolean => !isAttachment(pageIndex, context);

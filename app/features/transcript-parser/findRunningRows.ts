@@ -7,6 +7,7 @@ import { getTextAfterPrefix } from './parseLinePrefix';
 import type { Row } from './parserTypes';
 import { blankStamps, MAX_MARGIN_ROW_LENGTH } from './readMarginRow';
 
+/** A row can be equal in two consecutive gaps by chance, but in three it is a header or footer. */
 const MIN_CONSECUTIVE_GAP_COUNT = 3;
 
 interface Recurrence {
@@ -69,7 +70,10 @@ function isStampOrLegend(text: string): boolean {
   return !/\w/.test(unstampedText.replace(/\s+/g, ' ').replace(legendText, ''));
 }
 
-/** `BY MR. REYES:` can follow the last line of many pages, and is content every time. */
+/**
+ * True if `text` starts with a speaker's mark. Such a row is content even if it recurs, as `BY MR.
+ * REYES:` can below the last line of many pages.
+ */
 export function isSpeech(text: string): boolean {
   return (findSpeakerMark(text.trimStart())?.endOffset ?? 0) > 0;
 }
@@ -82,7 +86,10 @@ export function hasSpeech(lines: readonly TranscriptLine[]): boolean {
   return lines.some(({ text }) => isSpeech(text));
 }
 
-/** What stays the same from page to page. A row without letters keeps its digits: it may be a postcode. */
+/**
+ * Returns the text of `row` without spaces and digits, which change from page to page. A row
+ * without letters keeps its digits, since it can be a ZIP code.
+ */
 export function getSignature(row: Row): string {
   const words = row.text.trimStart();
   return (row.signature ??= words.replace(/[A-Za-z]/.test(words) ? /[\d\s]+/g : /\s+/g, ''));

@@ -9,11 +9,14 @@ import type { LinePrefix, PrefixedRow, Row } from './parserTypes';
 const TEXT_POINTS = 100;
 /** Less than any irregular step costs: a bare number is a line only as part of a run. */
 const EMPTY_LINE_POINTS = 55;
-/** A bare 26 or 27 is more often a page number. */
+/** Low, because a bare number above STANDARD_LINE_COUNT is more often a page number than a line. */
 const EXTRA_EMPTY_LINE_POINTS = 10;
 /** `2 Harbor Square` has one space where most layouts have several. It only breaks ties. */
 const NARROW_GAP_COST = 1;
-/** Twice this, into a column and back, is more than an empty line's points and less than TEXT_POINTS. */
+/**
+ * A row in another column costs this twice, for the shift and the return. That is more than
+ * EMPTY_LINE_POINTS and less than TEXT_POINTS, so a shifted row is a line only if it has text.
+ */
 const COLUMN_SHIFT_COST = 45;
 /** A shift that a time stamp or a joined page number causes. It only breaks ties. */
 const EXPLAINED_SHIFT_COST = 2;
@@ -23,12 +26,17 @@ const SKIPPED_NUMBERS_COST = 70;
 const MARKED_PAGE_BREAK_COST = 60;
 /** Above TEXT_POINTS, and below the cost of reading the page's first line as its page number. */
 const UNMARKED_PAGE_BREAK_COST = 110;
-/** Less than TEXT_POINTS, so that a single line after a splice is kept apart from the line above. */
+/**
+ * A page break where an excerpt joins two pages without a page number. It is below TEXT_POINTS, so
+ * that a single line after the splice is not appended to the line above.
+ */
 const SPLICE_COST = 90;
 /** A page that starts above MAX_LINE_NUMBER. It takes three lines of text to exceed this. */
 const IMPOSSIBLE_PAGE_BREAK_COST = 250;
 
+/** The line count of a page in the federal format, which most reporters use. */
 const STANDARD_LINE_COUNT = 25;
+/** Line numbers in one column end up to 2 characters apart: 1 for a second digit, 1 for padding. */
 const MAX_COLUMN_DRIFT = 2;
 
 /** The best sequence of lines that ends at `row`. */
@@ -42,7 +50,7 @@ interface Sequence {
 /**
  * Decides which of the rows that begin with a number are numbered lines: those of the sequence with
  * the most points in the whole file (the Viterbi algorithm). An address or a page number is left out
- * because taking it would break the count twice.
+ * because including it adds two irregular steps.
  */
 export async function markLineRows(rows: readonly Row[], yieldIfDue: YieldPoint): Promise<void> {
   const bestByLineNumber: (Sequence | undefined)[] = [];
@@ -146,13 +154,15 @@ function getPageBreakCost(
   return prefix.line === 1 ? breakCost : breakCost + getShiftCost(best.row.prefix, prefix);
 }
 
-/** True if `row` is speech, or is set like the line above. An address has its own column or spacing. */
+/**
+ * True if `row` is speech, or has the column and spacing of the line above, which an address lacks.
+ */
 function isSplice(row: PrefixedRow, best: Sequence | null): boolean {
-  const isSetAlike =
+  const hasSameLayout =
     best !== null &&
     !isColumnShifted(best.row.prefix, row.prefix) &&
     (!isGapNarrow(row) || isGapNarrow(best.row));
-  return isSetAlike || isSpeechRow(row);
+  return hasSameLayout || isSpeechRow(row);
 }
 
 function isGapNarrow({ text, prefix }: PrefixedRow): boolean {
@@ -164,7 +174,10 @@ function getShiftCost(first: LinePrefix, second: LinePrefix): number {
   return Math.abs(first.endOffset - second.endOffset) > MAX_COLUMN_DRIFT ? EXPLAINED_SHIFT_COST : 0;
 }
 
-/** A time stamp or a joined page number can displace the line number, so such rows never count. */
+/**
+ * True if the line numbers are in different columns. False if either row has a time stamp or a
+ * joined page number, which displaces its line number.
+ */
 export function isColumnShifted(first: LinePrefix, second: LinePrefix): boolean {
   if ((first.timestamp ?? second.timestamp ?? first.page ?? second.page) !== null) return false;
   return Math.abs(first.endOffset - second.endOffset) > MAX_COLUMN_DRIFT;

@@ -18,6 +18,7 @@ import type { PageFragment } from './parserTypes';
 import { splitRows } from './splitRows';
 import { TranscriptRejectionError } from './TranscriptRejectionError';
 
+/** About 15,000 pages. A phone holds the bytes, the text and the rows in memory at once. */
 const MAX_FILE_MEGABYTES = 25;
 const MAX_FILE_SIZE = MAX_FILE_MEGABYTES * 1024 * 1024;
 
@@ -60,6 +61,7 @@ export async function parseTranscriptFile(
 
   const text = await decodeText(bytes, { convert, signal });
   const split = await splitRows(text, yieldIfDue);
+  // The fractions are each stage's approximate share of the time.
   onProgress?.(0.3);
   const structure = await findPageStructure(split, readingId, yieldIfDue);
   onProgress?.(0.7);

@@ -19,7 +19,7 @@ export interface Row {
   blankRowsBefore: number;
   /** A form feed or a court's filing stamp precedes the row. */
   startsSheet: boolean;
-  /** Not null if the row begins like a numbered line. It can still be an address or a page number. */
+  /** Set if the row begins like a numbered line. It can still be an address or a page number. */
   prefix: LinePrefix | null;
   /** Set by markLineRows: the prefix is a line number. */
   isLine: boolean;
@@ -73,7 +73,7 @@ export type PageNumberForm =
   | 'joined' // 00012:01
   | 'labelled' // Page 12
   | 'margin' // alone, at the left margin
-  | 'centred' // alone
+  | 'centered' // alone
   | 'rightAligned' // alone
   | 'rowEnd' // Doe - direct      12
   | 'rowStart' // 12 HARBOR REPORTING

@@ -2,6 +2,9 @@
 import { maxBy } from 'es-toolkit';
 import type { PageNumberForm, PrintedNumber, Row } from './parserTypes';
 
+/**
+ * More than twice the width of a page. It bounds the cost of the patterns for a header or footer.
+ */
 export const MAX_MARGIN_ROW_LENGTH = 200;
 
 // `12`, `1,201`, `3-1201` or `III - 1201`. The groups are the volume prefix and the digits.
@@ -16,9 +19,12 @@ const NUMBER_AT_START = new RegExp(String.raw`^${NUMBER}\s`);
 const NUMBER_AT_END = new RegExp(String.raw`\s${NUMBER}$`);
 const NUMBER_IN_MIDDLE = new RegExp(String.raw`\s\s${NUMBER}\s\s`);
 export const NUMBER_AT_LINE_END = new RegExp(String.raw`\s{4}(?:[Pp]age |PAGE )?${NUMBER}$`);
+/**
+ * A number of up to 4 digits that is right-aligned in the first 4 columns is at the left margin.
+ */
 const MAX_MARGIN_INDENT = 3;
-/** Rows are 60 to 80 columns wide, so a centred number ends near column 40. */
-const MAX_CENTRED_ROW_LENGTH = 50;
+/** Rows are 60 to 80 columns wide, so a centered number ends near column 40. */
+const MAX_CENTERED_ROW_LENGTH = 50;
 
 // `Page 1 of 3`, `Exhibit 4, Page 1`, `Ex. 4 at 1` and `Ex. A - 12` count the sheets of a filing.
 const SHEET_STAMP =
@@ -44,12 +50,12 @@ export function blankStamps(text: string): string {
   const words = text.trimStart();
   const indentation = text.slice(0, text.length - words.length);
   if (PLAIN_PAGE_NUMBER.test(words) || !/\d/.test(words)) return text;
-  const blank = (stamp: string): string => ' '.repeat(stamp.length);
+  const blankStamp = (stamp: string): string => ' '.repeat(stamp.length);
   if (BARE_BATES_NUMBER.test(words)) return indentation.length > MAX_MARGIN_INDENT ? '' : text;
-  const unlabelled = words.replace(SHEET_STAMP, blank).replace(LABELLED_STAMP, blank);
+  const unlabelled = words.replace(SHEET_STAMP, blankStamp).replace(LABELLED_STAMP, blankStamp);
   const hasBatesNumber = POSSIBLE_BATES_NUMBER.test(unlabelled);
   return (
-    indentation + (hasBatesNumber ? unlabelled.replace(BATES_NUMBER, blank) : unlabelled)
+    indentation + (hasBatesNumber ? unlabelled.replace(BATES_NUMBER, blankStamp) : unlabelled)
   ).trimEnd();
 }
 
@@ -58,7 +64,9 @@ export function readPageLabel({ text }: Row): string | null {
   return text.length > MAX_MARGIN_ROW_LENGTH ? null : (PAGE_LABEL.exec(text)?.[1] ?? null);
 }
 
-/** True if a number of this `form` has no other likely meaning, even without a neighbour in sequence. */
+/**
+ * True if a number of this `form` is likely a page number even without an adjacent one in sequence.
+ */
 export function isExplicitForm(form: PageNumberForm): boolean {
   return !form.startsWith('row') && form !== 'firstLineEnd';
 }
@@ -73,17 +81,18 @@ function parsePrintedNumbers(row: Row): PrintedNumber[] {
   const text = rowText.trimStart();
   const bare = BARE_NUMBER.exec(text.replace(SPACED_THOUSANDS, '$1,$2'));
   if (bare) {
-    if (rowText.length - text.length <= MAX_MARGIN_INDENT) return toNumbers(row, 'margin', bare);
-    const isCentred = rowText.length <= MAX_CENTRED_ROW_LENGTH;
-    return toNumbers(row, isCentred ? 'centred' : 'rightAligned', bare);
+    if (rowText.length - text.length <= MAX_MARGIN_INDENT)
+      return createNumbers(row, 'margin', bare);
+    const isCentered = rowText.length <= MAX_CENTERED_ROW_LENGTH;
+    return createNumbers(row, isCentered ? 'centered' : 'rightAligned', bare);
   }
   const labelled = LABELLED_NUMBER.exec(text);
-  if (labelled) return toNumbers(row, 'labelled', labelled);
+  if (labelled) return createNumbers(row, 'labelled', labelled);
   if (!/\d/.test(text)) return [];
   return [
-    ...toNumbers(row, 'rowStart', NUMBER_AT_START.exec(text)),
-    ...toNumbers(row, 'rowMiddle', NUMBER_IN_MIDDLE.exec(text)),
-    ...toNumbers(row, 'rowEnd', NUMBER_AT_END.exec(text)),
+    ...createNumbers(row, 'rowStart', NUMBER_AT_START.exec(text)),
+    ...createNumbers(row, 'rowMiddle', NUMBER_IN_MIDDLE.exec(text)),
+    ...createNumbers(row, 'rowEnd', NUMBER_AT_END.exec(text)),
   ];
 }
 
@@ -93,10 +102,18 @@ export function readFirstLineNumbers(row: Row): PrintedNumber[] {
   if (value) return [{ row, value, form: 'joined', volumePrefix: '', isZeroPadded: true }];
   if (!/\d$/.test(row.text.slice(-1))) return [];
   const text = row.text.slice(row.prefix?.endOffset);
-  return toNumbers(row, 'firstLineEnd', NUMBER_AT_LINE_END.exec(text.slice(-24)));
+  return createNumbers(
+    row,
+    'firstLineEnd',
+    NUMBER_AT_LINE_END.exec(text.slice(-MAX_LINE_END_LENGTH)),
+  );
 }
 
-function toNumbers(row: Row, form: PageNumberForm, match: RegExpExecArray | null): PrintedNumber[] {
+function createNumbers(
+  row: Row,
+  form: PageNumberForm,
+  match: RegExpExecArray | null,
+): PrintedNumber[] {
   if (!match) return [];
   const digits = match[2] ?? '';
   const value = Number(digits.replace(/[,.]/, ''));

@@ -26,7 +26,10 @@ export interface PrintedPageNumbers {
 
 /** A header or footer can put this many other rows between a page number and its page. */
 const MAX_ROWS_BETWEEN = 2;
-/** A shorter line, such as `A. Yes, that's correct.`, can stand at both citations. */
+/**
+ * The user identifies a reading by a sample line. A shorter one, such as `A. Yes, that's correct.`,
+ * can occur at both citations.
+ */
 const MIN_SAMPLE_LENGTH = 30;
 // A text editor prints `doe.txt  Page 1` on its own sheets, and a production stamps `Acme 12`. A
 // reporter's header has several words, or a wide gap before the number.
@@ -53,7 +56,7 @@ export async function readPrintedPageNumbers(
       else readings.push(reading);
     }
   }
-  // Beside another series such a number is one reading to ask about. Alone, it is no evidence.
+  // A possible stamp is offered as a reading only together with another series.
   if (readings.every(isPossibleStamp)) return [];
   return readings.flatMap((reading) => compact([reading, readAsVolumeAndPage(reading)]));
 }
@@ -93,7 +96,7 @@ export function selectReading(
   const printedIndexes = differingIndexes.filter((pageIndex) =>
     readings.every(({ numbers }) => numbers[pageIndex]),
   );
-  // Counting on from the previous number is wrong after omitted pages. It is needed only if a single
+  // Adding 1 to the previous number is wrong after omitted pages. It is needed only if a single
   // number stands between two pages, so that no page has a number in every reading.
   const pageIndexes = printedIndexes.length > 0 ? printedIndexes : differingIndexes;
   const findLine = (pageIndex: number, isMatch: (text: string) => boolean): Row | undefined =>
@@ -139,7 +142,9 @@ async function attachNumbers(
     const pageIndex = isAbove ? gapIndex : gapIndex - 1;
     if (!pages[pageIndex]) return;
     const nearest = gapNumbers.at(isAbove ? -1 : 0);
-    const beyondPage = numbersByGap[isAbove ? gapIndex + 1 : gapIndex - 1]?.at(isAbove ? 0 : -1);
+    const oppositeNumber = numbersByGap[isAbove ? gapIndex + 1 : gapIndex - 1]?.at(
+      isAbove ? 0 : -1,
+    );
     const rowsBetween = (gaps[gapIndex] ?? []).filter(
       (row) =>
         !runningRows.has(row) &&
@@ -152,9 +157,13 @@ async function attachNumbers(
     const labelRow = (isAbove ? rowsBetween.reverse() : rowsBetween)
       .slice(0, MAX_ROWS_BETWEEN + 1)
       .find(readPageLabel);
-    // More text between a number and the lines can be a page without line numbers, which owns it.
+    // With more than MAX_ROWS_BETWEEN rows, the number can belong to a page without line numbers.
+    // It is used only if it is consecutive with the number on the page's other side.
     const isOwnNumber =
-      nearest && beyondPage && !labelRow && Math.abs(beyondPage.value - nearest.value) === 1;
+      nearest &&
+      oppositeNumber &&
+      !labelRow &&
+      Math.abs(oppositeNumber.value - nearest.value) === 1;
     numbers.push(isOwnNumber ? nearest : null);
     if (!labelRow) return;
     labels.set(pageIndex, readPageLabel(labelRow) ?? '');

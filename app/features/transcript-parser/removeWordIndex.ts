@@ -12,7 +12,7 @@ const ENTRY_FOR_NUMBER = /^[\s\d:/,;()[\]]+(?:$|\s\s)/;
 // `12:4  red  read`
 const ERRATA_ENTRY = /^\s*\d+[:/]\d+\s+[^\d\s]/;
 const PROSE = /\b[a-z]+,? [a-z]+,? [a-z]+/i;
-/** About one printed page of an index. */
+/** About one printed page of an index, which is searched for its heading and misread entries. */
 const MAX_LEADING_ROW_COUNT = 60;
 /** Wider than an index of five columns. It bounds the cost of the patterns. */
 const MAX_INDEX_ROW_LENGTH = 250;
@@ -24,7 +24,10 @@ const TESTIMONY_LINE_PENALTY = 2;
 const UNCERTAIN_LINE_PENALTY = 0.5;
 /** An entry has a headword and at most a count or a note for each reference. */
 const MAX_WORDS_PER_REFERENCE = 2;
-/** The search stops after this many lines of testimony, counted from the end of the file. */
+/**
+ * The search stops after this many lines of testimony from the end of the file: 4 pages, which is
+ * enough for a certificate and errata after the index.
+ */
 const MAX_TRAILING_LINE_COUNT = 100;
 
 export interface WordIndexRemoval {

@@ -3,7 +3,7 @@ import { TranscriptRejectionError } from './TranscriptRejectionError';
 
 /** No reporter's line is this long, so a longer one that holds the next line's number is several lines. */
 const MAX_SINGLE_LINE_LENGTH = 100;
-/** More than a whole page of lines. */
+/** More than a whole page of lines. It bounds the cost of searching one line for line numbers. */
 const MAX_MERGED_LENGTH = 4000;
 
 /**
@@ -51,7 +51,7 @@ function splitLine(
   return [...parts, current];
 }
 
-/** Returns where `lineNumber` could start a line. A wide gap after the number outranks a single space. */
+/** Returns the offsets of `lineNumber` in `text`. Those followed by 2 spaces are preferred. */
 function findLineNumberOffsets(text: string, lineNumber: number): number[] {
   const findOffsets = (number: number): number[] =>
     [...text.matchAll(new RegExp(`(?<=^-?|\\s-?|--)${number}(?=\\s|$)`, 'g'))].map(
@@ -61,6 +61,6 @@ function findLineNumberOffsets(text: string, lineNumber: number): number[] {
   const endOffset =
     findOffsets(lineNumber + 1).find((offset) => offset > (offsets[0] ?? 0)) ?? text.length;
   const nearOffsets = offsets.filter((offset) => offset < endOffset);
-  const setOffOffsets = nearOffsets.filter((offset) => text.startsWith(`${lineNumber}  `, offset));
-  return setOffOffsets.length > 0 ? setOffOffsets : nearOffsets;
+  const wideGapOffsets = nearOffsets.filter((offset) => text.startsWith(`${lineNumber}  `, offset));
+  return wideGapOffsets.length > 0 ? wideGapOffsets : nearOffsets;
 }

@@ -4,14 +4,19 @@ import type { LineRows, PageLayout, PageRows, PrefixedRow, Row } from './parserT
 import { Tally } from './Tally';
 import { TranscriptRejectionError } from './TranscriptRejectionError';
 
+/** Over twice the pages of a real transcript of the largest accepted size. It bounds memory use. */
 const MAX_PAGE_COUNT = 50_000;
+/** About 20 sheets without line numbers, more than any cover, index and errata together. */
 const MAX_UNNUMBERED_ROW_COUNT = 1000;
 /** A longer row counts as several, which bounds the work that later stages do for one page. */
 const COUNTED_ROW_LENGTH = 120;
 
 const NO_ROWS: readonly Row[] = [];
 
-/** Groups the rows into pages. A page starts where the line numbers stop rising, and at each of `pageNumberRows`. */
+/**
+ * Groups `rows` into pages. A page starts where the line numbers stop rising, and at each of
+ * `pageNumberRows`.
+ */
 export async function splitPages(
   rows: readonly Row[],
   pageNumberRows: ReadonlySet<Row>,
@@ -38,7 +43,7 @@ export async function splitPages(
     }
     const line: LineRows = { row: row as PrefixedRow, continuationRows: NO_ROWS };
     const { prefix } = line.row;
-    // Nearly every line directly follows the one before it, which spares the call.
+    // Nearly every line directly follows the one before it, which skips startsPage.
     const isNextLine: boolean =
       pendingRows.length === 0 &&
       prefix.page === null &&
@@ -80,7 +85,7 @@ function startsPage(
   const step = row.prefix.line - previousRow.prefix.line;
   if (step <= 0) return true;
   if (row.prefix.page !== null && row.prefix.page !== page[0].row.prefix.page) return true;
-  // A form feed alone does not part consecutive lines: a page can spill onto a second sheet.
+  // A form feed alone does not separate consecutive lines: a page can overflow onto a second sheet.
   if (step > 1 && (row.startsSheet || rowsBetween.some(({ startsSheet }) => startsSheet)))
     return true;
   return rowsBetween.length > 0 && rowsBetween.some((between) => pageNumberRows.has(between));

@@ -4,9 +4,13 @@ import { parseLinePrefix } from './parseLinePrefix';
 import type { Row } from './parserTypes';
 import { TranscriptRejectionError } from './TranscriptRejectionError';
 
+/** Enough for a whole page that a word processor merged into one row. */
 const MAX_ROW_LENGTH = 2000;
+/** About twice the rows of a real transcript of the largest accepted size. It bounds memory use. */
 const MAX_ROW_COUNT = 1_000_000;
+/** Allows for triple spacing. */
 const MAX_ROW_COUNT_WITH_BLANKS = 3 * MAX_ROW_COUNT;
+/** About 300 rows are split between two yields. It must exceed MAX_ROW_LENGTH. */
 const CHUNK_LENGTH = 16_384;
 
 const PLAIN_TEXT = /^[ -~\t\n\f]*$/;

@@ -6,14 +6,18 @@ import { isColumnShifted } from './markLineRows';
 import { isSpeechRow } from './findRunningRows';
 import { getTextAfterPrefix } from './parseLinePrefix';
 import type { LineRows, PageLayout, PageRows, Row } from './parserTypes';
-import { readPrintedNumbers } from './readMarginRow';
+import { MAX_MARGIN_ROW_LENGTH, readPrintedNumbers } from './readMarginRow';
 import type { PrintedPageNumbers } from './readPrintedPageNumbers';
 import { getLastLine } from './splitPages';
 import { TranscriptRejectionError } from './TranscriptRejectionError';
 
+/** The specification's threshold for a transcript. */
 const MIN_NUMBERED_SHARE = 0.8;
 
-/** At least 80% of the body rows are numbered. Page numbers, headers, footers and the numbered entries of an index are not body rows. */
+/**
+ * Rejects a file in which less than MIN_NUMBERED_SHARE of the body rows are numbered. Page numbers,
+ * headers, footers and the numbered entries of an index are not body rows.
+ */
 export async function assertMostRowsAreLines(
   { pages, gaps }: PageLayout,
   runningRows: ReadonlySet<Row>,
@@ -43,11 +47,16 @@ export async function assertMostRowsAreLines(
   );
 }
 
+/** The left column's text is at least this wide, so an earlier number is part of it. */
 const SECOND_COLUMN_MIN_OFFSET = 30;
 // A number with a wide gap on one side or the other, and text after it.
 const SECOND_COLUMN_NUMBER = /(?:\s\s|\t)\d\d?(?=\s+\S)|\s\d\d?(?=(?:\s\s|\t)\s*\S)/g;
+/** Numbers in speech do not rise with the line numbers on this many consecutive lines. */
 const SAMPLE_LINE_COUNT = 4;
-const MIN_TWO_COLUMN_PAGE_SHARE = 0.25;
+/** A list of exhibits in two numbered columns can fill this many consecutive pages. */
+const MAX_TWO_COLUMN_RUN_LENGTH = 2;
+/** A higher share of two-column pages is a condensed transcript, however short the file is. */
+const MAX_TWO_COLUMN_PAGE_SHARE = 0.25;
 
 /** Rejects condensed pages, on which a second run of line numbers counts up in the middle of the rows. */
 export async function assertSingleColumn(
@@ -64,8 +73,11 @@ export async function assertSingleColumn(
     consecutiveCount = isTwoColumn ? consecutiveCount + 1 : 0;
     longestRun = Math.max(longestRun, consecutiveCount);
   });
-  // One or two such pages can be a list of exhibits.
-  if (longestRun <= 2 && twoColumnPageCount <= pages.length * MIN_TWO_COLUMN_PAGE_SHARE) return;
+  if (
+    longestRun <= MAX_TWO_COLUMN_RUN_LENGTH &&
+    twoColumnPageCount <= pages.length * MAX_TWO_COLUMN_PAGE_SHARE
+  )
+    return;
   throw new TranscriptRejectionError(
     'twoColumns',
     `${twoColumnPageCount} of ${pages.length} pages have two numbered columns`,
@@ -77,7 +89,9 @@ function hasSecondColumn(page: PageRows): boolean {
   const sample = page.slice(startIndex, startIndex + SAMPLE_LINE_COUNT);
   let differences: number[] | null = null;
   for (const { row } of sample) {
-    const numbers = row.text.slice(SECOND_COLUMN_MIN_OFFSET, 200).match(SECOND_COLUMN_NUMBER) ?? [];
+    const numbers =
+      row.text.slice(SECOND_COLUMN_MIN_OFFSET, MAX_MARGIN_ROW_LENGTH).match(SECOND_COLUMN_NUMBER) ??
+      [];
     const rowDifferences = numbers.map((number) => Number(number) - row.prefix.line);
     differences = rowDifferences.filter(
       (difference): boolean => differences?.includes(difference) ?? true,
@@ -87,7 +101,7 @@ function hasSecondColumn(page: PageRows): boolean {
   return sample.length === SAMPLE_LINE_COUNT;
 }
 
-/** Rejects pages that are too long, and numbered rows of testimony that fit nowhere in their page. */
+/** Rejects pages that are too long, and numbered rows of testimony whose number is out of order. */
 export async function assertLineNumbering(
   { pages, gaps }: PageLayout,
   yieldIfDue: YieldPoint,
@@ -101,13 +115,13 @@ export async function assertLineNumbering(
         { maxLineCount: MAX_LINE_NUMBER },
       );
     }
-    const strayRow =
-      findStrayRow(page) ??
+    const outOfOrderRow =
+      findOutOfOrderRow(page) ??
       [...(pageIndex === 0 ? (gaps[0] ?? []) : []), ...(gaps[pageIndex + 1] ?? [])].find(
         isNumberedSpeech,
       );
-    if (!strayRow) return;
-    const { rowNumber } = strayRow;
+    if (!outOfOrderRow) return;
+    const { rowNumber } = outOfOrderRow;
     throw new TranscriptRejectionError(
       'lineNumbersOutOfOrder',
       `Row ${rowNumber} has a line number that is out of order`,
@@ -116,15 +130,15 @@ export async function assertLineNumbering(
   });
 }
 
-// Stray characters directly before a line number: `[32m16  text`. splitMergedLines reads `-16`.
+// Other characters directly before a line number: `[32m16  text`. splitMergedLines reads `-16`.
 const OBSCURED_LINE_NUMBER = /^\s{0,20}\S{0,20}[^\d\s-](\d\d?)\s/;
 
 // An address repeats the number of a line that the page already has. A displaced line has a number
 // that the page lacks.
-function findStrayRow(page: PageRows): Row | undefined {
+function findOutOfOrderRow(page: PageRows): Row | undefined {
   const hasLine = (line: number): boolean => page.some(({ row }) => row.prefix.line === line);
   for (const { row: lineRow, continuationRows } of listContinuedLines(page)) {
-    const strayRow = continuationRows.find((row) => {
+    const outOfOrderRow = continuationRows.find((row) => {
       const { prefix } = row;
       const nextLine = lineRow.prefix.line + 1;
       if (Number(OBSCURED_LINE_NUMBER.exec(row.text)?.[1]) === nextLine && !hasLine(nextLine))
@@ -135,7 +149,7 @@ function findStrayRow(page: PageRows): Row | undefined {
         prefix.line > page[0].row.prefix.line && prefix.line < getLastLine(page).row.prefix.line;
       return isNumberedSpeech(row) || (isWithinPage && !hasLine(prefix.line));
     });
-    if (strayRow) return strayRow;
+    if (outOfOrderRow) return outOfOrderRow;
   }
   return undefined;
 }
@@ -148,7 +162,8 @@ function isNumberedSpeech(row: Row): boolean {
   return row.prefix !== null && isSpeechRow(row);
 }
 
-const LONE_NUMBER = /^\s*(?:page )?(\d{1,6})$/i;
+const BARE_PAGE_NUMBER = /^\s*(?:page )?(\d{1,6})$/i;
+/** One unnumbered row can equal a page number by chance, as an address's can. */
 const MAX_DISPLACED_COUNT = 1;
 
 /** Text extracted from a PDF can have its page numbers among the lines, where their page is uncertain. */
@@ -163,7 +178,7 @@ export async function assertNoDisplacedPageNumbers(
     expectedPage = numbers[pageIndex]?.value ?? expectedPage + 1;
     if (numbers[pageIndex]) return;
     const isNearPageNumber = ({ text }: Row): boolean =>
-      Math.abs(Number(LONE_NUMBER.exec(text)?.[1]) - expectedPage) <= 1;
+      Math.abs(Number(BARE_PAGE_NUMBER.exec(text)?.[1]) - expectedPage) <= 1;
     if (page.some(({ continuationRows }) => continuationRows.some(isNearPageNumber)))
       displacedCount += 1;
   });

@@ -20,11 +20,11 @@ export type RangeMatch =
 const MAX_CORRECTION_LENGTH = 4;
 /** The limit for an edit at least CONTEXT_LENGTH words from both ends: about one parenthetical. */
 const MAX_INNER_EDIT_LENGTH = 12;
-/** A range in which a smaller share of the words is equal was rewritten, not corrected. */
+/** Below this share of equal words, a range was rewritten. One correction in 3 words is above it. */
 const MIN_SIMILARITY = 0.6;
 /** A shorter range, such as "Yes.", is not unique, so the words before it must match too. */
 const MIN_DISTINCTIVE_LENGTH = 12;
-/** About one line of testimony. */
+/** The context that is compared around a range or an edit: about one line of testimony. */
 const CONTEXT_LENGTH = 10;
 /** Drafts of one testimony share far more than half of their words, and unrelated ones far fewer. */
 const MIN_VERSION_SIMILARITY = 0.5;
@@ -152,7 +152,7 @@ export class Alignment {
     return countEqualWords(context, edits) >= (context.end - context.start) * MIN_SIMILARITY;
   }
 
-  /** True if an insertion or deletion could equally be placed over more than half of `span`. */
+  /** True if an insertion or deletion could equally be positioned over more than half of `span`. */
   private isInRepeatedText(span: Span): boolean {
     return this.getEditsWithin(widenSpan(span)).some((edit) => {
       const shift = getShiftRange(edit, this.oldWords, this.newWords);

@@ -10,11 +10,14 @@ const MARGIN_LENGTH = 6;
 const MIN_SHARED_PAIR_COUNT = 4;
 /** The FNV-1 prime. */
 const HASH_BASE = 0x01000193;
+/** Each await allocates, and hashing this many phrases takes well under one time slice. */
 const YIELD_INTERVAL = 1024;
-/** A set rehashes all its entries at once when it grows, and one large set would block the thread. */
+/**
+ * A Set rehashes all its entries at once when it grows, so one large Set would block the thread.
+ */
 const SHARD_COUNT = 16;
 
-// A collision only lists one more range for review.
+/** A hash collision is safe: it only makes a certain match uncertain. */
 function hashWords(wordIds: readonly number[], start: number, length: number): number {
   let hash = 0;
   for (let index = start; index < start + length; index += 1) {

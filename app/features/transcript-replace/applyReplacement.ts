@@ -110,7 +110,7 @@ export async function deleteReplacedVersion(
   );
   // If the version was restored in the meantime, its file is the transcript's again.
   if (isDeleted) await files.deleteFiles([version.filePath]);
-  // The version is deleted even if this fails, and start-up repeats it.
+  // The version is deleted even if truncateLog fails, and start-up calls it again.
   await database.truncateLog().catch(() => undefined);
 }
 
@@ -137,7 +137,7 @@ function createOutdatedError({ id }: Transcript): UserFacingError {
   );
 }
 
-/** A range that `plan` does not know would stay at its old citation, on different words. */
+/** Throws if the text, times or ranges changed after `plan` was made: a new range would not be moved. */
 async function assertPlanIsCurrent(
   transaction: SqlTransaction,
   plan: ReplacementPlan,
@@ -189,7 +189,7 @@ async function moveRanges(
       alignment,
     );
   }
-  // A range that follows its words is no edit, so it conflicts with nothing that a merge brings.
+  // A range that moves with its words is not a user's edit, so it must cause no merge conflict.
   await moveRangeFingerprints(transaction, matchedMoves);
   return { ranges, removedData };
 }

@@ -113,7 +113,7 @@ function findTurnEdits(alignment: Alignment, oldRange: LineRange, newRange: Line
         (edit.newStart < newEnd && edit.newEnd > newStart),
     );
   const continuation = alignment.findAddedContinuation(oldWords.getWordSpan(oldRange));
-  // Its old side is emptied, because any words that it replaced belong to the next turn.
+  // The continuation's old span is made empty, because the words that it replaced are the next turn's.
   return continuation?.newStart === newEnd ? [...edits, { ...continuation, oldEnd }] : edits;
 }
 

@@ -24,6 +24,7 @@ const HASH_BASE = 0x01000193;
 const HASH_MIXER = 0x9e3779b1;
 /** Stored in place of the index of a phrase that occurs more than once. */
 const REPEATED = -1;
+/** Each await allocates, and hashing this many words takes well under one time slice. */
 const YIELD_INTERVAL = 8192;
 
 /** Returns the starts of phrases that occur exactly once in each region, and in the same order in both. */
@@ -68,6 +69,7 @@ async function indexPhrases(
         (wordIds[index] as number) -
         Math.imul(outgoingId, outgoingWeight)) |
       0;
+    // A 30-bit key is a small integer in every engine. Sampling uses its better mixed high bits.
     const hash = Math.imul(rollingHash, HASH_MIXER) >>> 2;
     if (phraseStart >= start && (hash >>> 12) % samplingInterval === 0) {
       indexByHash.set(hash, indexByHash.has(hash) ? REPEATED : phraseStart);

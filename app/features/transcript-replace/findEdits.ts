@@ -15,7 +15,8 @@ export const getOldSpan = (edit: Edit): Span => ({ start: edit.oldStart, end: ed
 export const getNewSpan = (edit: Edit): Span => ({ start: edit.newStart, end: edit.newEnd });
 
 // A diff takes time in proportion to length times edits. The text is therefore first cut at phrases
-// that both versions hold once, coarsely and then finely, and only the pieces are diffed.
+// that both versions hold once, coarsely and then finely, and only the pieces are diffed. A phrase
+// of 6 words is usually unique in a transcript, and one of 4 words within a piece.
 const ANCHOR_LEVELS: readonly AnchorOptions[] = [
   { phraseLength: 6, samplingInterval: 16 },
   { phraseLength: 4, samplingInterval: 1 },
@@ -25,6 +26,7 @@ const MAX_SAMPLED_PHRASE_COUNT = 100_000;
 // One diff cannot yield. These two limits keep it within a few milliseconds.
 const MAX_DIFF_WORD_COUNT = 2000;
 const MAX_DIFF_EDIT_LENGTH = 80;
+/** Each await allocates, and comparing this many ids takes well under one time slice. */
 const YIELD_INTERVAL = 32_768;
 
 /** Returns the edits within `region`, or null if it is too long or too different to diff. */

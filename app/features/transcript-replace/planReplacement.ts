@@ -32,7 +32,7 @@ interface VersionText {
   textHash: string;
 }
 
-/** What replacing a transcript's text would do. Making a plan changes nothing. */
+/** The effects of replacing a transcript's text. Creating a plan writes nothing. */
 export interface ReplacementPlan {
   transcript: Transcript;
   source:

@@ -51,7 +51,7 @@ interface RangeHandler<RemovedData = unknown> {
   listRecords(sql: SqlReader, transcript: Transcript): Promise<Omit<RangeRecord, 'table'>[]>;
   /**
    * Applies `changes`, and returns JSON data about the rows that it removed. When the replaced
-   * version is restored, that data comes back as `removedData`, and the rows are inserted again.
+   * version is restored, that data is passed as `removedData`, and the rows are inserted again.
    */
   applyChanges(
     transaction: SqlTransaction,
@@ -91,7 +91,7 @@ async function diffContents(before: Designation[], after: Designation[]): Promis
   return diff;
 }
 
-/** Designations that come to coincide are combined, and a deleted one loses its counter links. */
+/** Designations that get equal ranges are combined, and a deleted one loses its counter links. */
 const designationHandler: RangeHandler<DesignationDiff> = {
   listRecords: async (sql, transcript) =>
     (await listAnnotations(sql, transcript)).filter(isDesignation).map(toRecord),
@@ -101,7 +101,7 @@ const designationHandler: RangeHandler<DesignationDiff> = {
     const counters = await listCounterDesignations(transaction, designations.map(getId));
     const before = uniqBy([...designations, ...counters], getId);
 
-    // A designation does not return if its issue code was deleted since, or no longer applies here.
+    // A designation is not restored if its issue code was deleted since, or no longer applies here.
     const issueCodeIds = new Set((await listIssueCodes(transaction, caseId, id)).map(getId));
     const { before: removed = [], after = [] } = removedData ?? {};
     const restorable = removed.filter(
@@ -176,7 +176,7 @@ const outlineCitationHandler: RangeHandler<RawRow[]> = {
       note: citation.itemText || null,
     })),
   async applyChanges(transaction, { caseId }, changes, removedRows = []) {
-    // A citation does not return if its item was deleted since.
+    // A citation is not restored if its item was deleted since.
     const itemIds = new Set((await listOutlineItems(transaction, { caseId })).map(getId));
     const restorableRows = removedRows.filter((row) => itemIds.has(row.item_id as string));
     return changeRangeRows(transaction, 'outline_citations', changes, restorableRows);

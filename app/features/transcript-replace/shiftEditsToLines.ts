@@ -8,7 +8,7 @@ import type { WordSequence } from './WordSequence';
 export const MAX_SHIFT_LENGTH = 200;
 
 interface ShiftRange {
-  /** The version that has the words, and where it has them. */
+  /** The version that has the inserted or deleted words, from `start` up to `end`. */
   words: WordSequence;
   start: number;
   end: number;

@@ -9,8 +9,8 @@ import { t } from '@/i18n';
 
 /**
  * Deletes a transcript with its text, replaced versions, media, ranges and transcript-scoped issue
- * codes. Its exhibits become case-wide, with a label prefix that keeps other transcripts from linking to
- * them.
+ * codes. Its exhibits become case-wide, with a label prefix that keeps other transcripts from
+ * linking to them.
  */
 export async function deleteTranscript(data: DataContext, transcriptId: string): Promise<void> {
   const filePaths = await data.database.write(async (transaction) => {
@@ -31,6 +31,6 @@ export async function deleteTranscript(data: DataContext, transcriptId: string):
     return [transcript, ...versions, ...mediaFiles].flatMap(({ filePath }) => filePath ?? []);
   });
   await data.files.deleteFiles(filePaths);
-  // The transcript is deleted even if this fails, and start-up repeats it.
+  // The transcript is deleted even if truncateLog fails, and start-up calls it again.
   await data.database.truncateLog().catch(() => undefined);
 }

@@ -38,6 +38,7 @@ const detailsSchema = z.object({
   proceeding: z.enum(PROCEEDING_KINDS, t('fileImport.details.proceedingRequired')),
 });
 
+/** About two rows of chips on a phone. */
 const MAX_SUGGESTION_COUNT = 4;
 
 export type NamedProceeding = Pick<DetailsDraft, 'deponent' | 'proceeding'>;
@@ -49,8 +50,8 @@ function getNameWords(name: string): string[] {
 }
 
 /**
- * Suggests known names that contain `typedName`, end in the same word or resemble it, so that `J. Doe` offers
- * `Jordan Doe`. Suggests nothing once the typed name is a known one.
+ * Suggests the `knownNames` that contain `typedName`, end in the same word or resemble it, so that
+ * `J. Doe` offers `Jordan Doe`. Suggests nothing if `typedName` is a known name.
  */
 function suggestWitnessNames(knownNames: readonly string[], typedName: string): string[] {
   const typedKey = getWitnessKey(typedName);

@@ -53,7 +53,10 @@ export function parseBriefExhibit(typedText: string): string | null {
   return text.toUpperCase() || null;
 }
 
-/** A change of only the letter case or spacing of a deponent's name respells the witness. */
+/**
+ * Stores `details`. If the deponent's name changes only in letter case or spacing, the witness is
+ * renamed in all transcripts.
+ */
 export function updateTranscriptDetails(
   { database, generateId }: DataContext,
   transcriptId: string,

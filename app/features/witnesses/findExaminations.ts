@@ -39,8 +39,12 @@ interface Draft {
 
 /** In court, fewer questions under no heading are a quotation, as in an opening statement. */
 const MIN_UNHEADED_QUESTION_COUNT = 10;
-/** Questions within about a page of the last testimony continue it, or are another witness's. */
+/**
+ * After a dismissal, questions within about a page of the last answer are testimony and not a
+ * quotation, although their witness is uncertain.
+ */
 const MAX_INTERRUPTION_LINE_COUNT = 25;
+/** Each await allocates, and this many lines take well under one time slice. */
 const LINES_PER_YIELD = 1000;
 
 /** True if `kind` can follow `previousKind` while one witness is on the stand. */
@@ -83,7 +87,7 @@ class DraftBuilder {
     if (startsQuestion) {
       current.questionCount += 1;
       current.isLastQuestionAnswered = false;
-      // The call was only discussed, since the examination goes on without a heading.
+      // The call was only discussed, since the examination continues without a heading.
       current.hasPendingCall = false;
     }
     if (role === 'answer') {
@@ -134,8 +138,8 @@ class DraftBuilder {
     index: number,
     current: Draft | undefined,
   ): void {
-    const namesOther = Boolean(name && current?.name && !isSameName(name, current.name));
-    if (!current || namesOther || current.hasPendingCall) {
+    const namesOtherWitness = Boolean(name && current?.name && !isSameName(name, current.name));
+    if (!current || namesOtherWitness || current.hasPendingCall) {
       this.startDraft(index, { kind, name, examiner });
       return;
     }
@@ -167,7 +171,7 @@ class DraftBuilder {
     });
   }
 
-  /** True if a continued heading of `kind` can belong to a witness whom `current`'s interrupted. */
+  /** True if a continued heading of `kind` can belong to a witness before that of `current`. */
   private canContinueOtherWitness(kind: ExaminationKind, current: Draft): boolean {
     if (this.isDeposition || current.questionCount === 0) return false;
     const { drafts } = this;

@@ -35,7 +35,7 @@ import { ImportFooter } from './components/ImportFooter';
 import { SourceChooser } from './components/SourceChooser';
 import { TranscriptItems } from './components/TranscriptItems';
 
-/** Creates the screen's queue, and asks before the user leaves files in it behind. */
+/** Creates the screen's queue, and confirms leaving the screen while it has unsaved files. */
 function useImportQueue({ caseId, kind, transcriptId, files }: RouteParams['Import']): ImportQueue {
   const data = useData();
   const { confirm } = useDialogs();
@@ -69,7 +69,7 @@ function useImportQueue({ caseId, kind, transcriptId, files }: RouteParams['Impo
   return queue;
 }
 
-/** Returns the handler that imports every ready file and, if none is left over, closes the screen. */
+/** Returns the handler that imports every ready file and, if no file remains, closes the screen. */
 function useImportAction(queue: ImportQueue, caseId: string): () => Promise<void> {
   const data = useData();
   const navigation = useAppNavigation();

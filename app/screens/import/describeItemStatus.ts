@@ -34,7 +34,7 @@ function describeExcludedItem({ delivery }: ImportItem): ItemStatus {
   return { text: t(`fileImport.status.${key}`), color: 'textSecondary', icon: 'remove-outline' };
 }
 
-/** Says whether testimony will link to the exhibit. */
+/** Describes whether testimony will link to the exhibit. */
 function describeExhibit({ label, ownerId }: ExhibitDraft): ItemStatus {
   if (ownerId === undefined) {
     return { text: t('fileImport.status.needsOwner'), color: 'warning', icon: 'help-outline' };

@@ -6,7 +6,12 @@ import { findDeponent } from './findDeponent';
 import { isAttachmentText, isIndexHeading } from './headings';
 import { findProceeding } from './findProceeding';
 
+/** Enough for a filing's cover sheet, the title page, the appearances and an index. */
 const MAX_CAPTION_PAGE_COUNT = 8;
+/**
+ * This and MAX_CAPTION_ROW_LENGTH are twice a full page or more. They bound the cost of the
+ * patterns.
+ */
 const MAX_CAPTION_ROW_COUNT = 120;
 const MAX_CAPTION_ROW_LENGTH = 200;
 
@@ -17,8 +22,8 @@ const INDEX_ENTRY =
 type CaptionPage = Pick<TranscriptPage, 'lines' | 'textBefore'>;
 
 /**
- * Reads the caption: the text before anyone speaks, without the indexes and any filing's cover sheet.
- * An earlier page outranks a later one.
+ * Reads the caption: the text before anyone speaks, without the indexes and any filing's cover
+ * sheet. An earlier page takes precedence over a later one.
  */
 export function extractCaption(pages: readonly CaptionPage[]): TranscriptCaption {
   const captionPages = getCaptionPages(pages);
@@ -26,6 +31,7 @@ export function extractCaption(pages: readonly CaptionPage[]): TranscriptCaption
   return {
     deponent: proceeding === 'deposition' ? findDeponent(captionPages) : null,
     date: findDate(captionPages),
+    // The appearances and indexes after the second page can mention other volumes.
     volume: captionPages.slice(0, 2).flatMap(findVolumes)[0]?.volume ?? null,
     proceeding,
   };
@@ -49,7 +55,7 @@ function getCaptionPages(pages: readonly CaptionPage[]): string[] {
     if (speechIndex !== -1) rows.length = speechIndex;
     if (rows.length > 0) {
       const headingIndex = rows.findIndex(isIndexHeading);
-      // An index can go on for pages without its heading.
+      // An index can continue for pages without its heading.
       const continuesIndex: boolean = isInIndex && rows.some((row) => INDEX_ENTRY.test(row));
       isInIndex = continuesIndex || headingIndex !== -1;
       const captionRows = headingIndex === -1 ? rows : rows.slice(0, headingIndex);

@@ -1,5 +1,9 @@
 import { findDates } from '@/features/citations/findDates';
 
+/**
+ * The longest introduction of a date, such as `rescheduled from Wednesday, the `, fits in this
+ * length.
+ */
 const CONTEXT_LENGTH = 45;
 // The dates of a party's trust, of an accident, of an order, and of the transcript's own preparation,
 // and a case number that has the shape of a date.
@@ -15,7 +19,9 @@ interface DateMention {
   isInPhrase: boolean;
 }
 
-/** Returns the date of testimony from the first page that has one, or null if that page leaves a doubt. */
+/**
+ * Returns the date of testimony from the first page that has one, or null if that page has several.
+ */
 export function findDate(captionPages: readonly string[]): string | null {
   const mentionsByPage = captionPages.map((text) => findDateMentions(text.replace(/\s+/g, ' ')));
   const hasIntroducedDate = mentionsByPage.flat().some(({ isIntroduced }) => isIntroduced);

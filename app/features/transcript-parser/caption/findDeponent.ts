@@ -17,6 +17,8 @@ const NAME_INTRODUCTIONS = [
 ];
 // `ON BEHALF OF THE` / `DEPONENT:` introduces a lawyer, and `Notice of` a document's title.
 const OTHER_INTRODUCTION = /\b(?:for|behalf of|representing|notice of)(?:\s+the)?\s*$/i;
+/** Holds any match of OTHER_INTRODUCTION with the indentation of the next row. */
+const CONTEXT_LENGTH = 40;
 const LEADING_WORDS =
   /^[\s:*_-]*(?:(?:the |a )?(?:non-?party |expert )?(?:witness|plaintiff|defendant|claimant|respondent|petitioner|expert)\b,?\s+)?(?:(?:mr|mrs|ms|dr|prof|officer|detective|det|deputy|sergeant|sgt|lieutenant|lt|captain|capt|trooper|(?:special )?agent)\b\.? )?/i;
 const COLUMN_DIVIDER = /(?:^|[\s,.])(?:\)\(?|[:|§*])(?=\s|$)/;
@@ -63,6 +65,9 @@ const DESIGNEE_INTRODUCTION = new RegExp(
 const SECOND_DEPONENT = /^ ?(?:&|(?:and|AND) \p{Lu}\S* \p{Lu})/u;
 // The end of a name that wraps in running text: `DOE, a witness` or `VAN DER BERG was taken`.
 const WRAPPED_NAME_END = /^\s*(?:[\p{Lu}'’.-]+ ){0,2}[\p{Lu}'’-]+(?:, [a-z]| was | taken )/u;
+/**
+ * Two given names and a surname with particles. More capitalized words are a title or a company.
+ */
 const MAX_NAME_WORD_COUNT = 6;
 
 /**
@@ -73,7 +78,10 @@ export function findDeponent(captionPages: readonly string[]): string | null {
   for (const text of captionPages) {
     for (const introduction of NAME_INTRODUCTIONS) {
       const names = [...text.matchAll(introduction)]
-        .filter(({ index }) => !OTHER_INTRODUCTION.test(text.slice(Math.max(0, index - 40), index)))
+        .filter(
+          ({ index }) =>
+            !OTHER_INTRODUCTION.test(text.slice(Math.max(0, index - CONTEXT_LENGTH), index)),
+        )
         .flatMap((match) => readIntroducedName(getTextAfter(text, match), captionPages) ?? []);
       if (names.length > 0)
         return new Set(names.map(getSurname)).size === 1 ? (names[0] ?? null) : null;
@@ -105,7 +113,7 @@ function getSurname(name: string): string | undefined {
   return name.split(',')[0]?.split(' ').at(-1)?.toLowerCase();
 }
 
-/** A caption has the parties on the left of a column of brackets. The name stays on its own side. */
+/** Returns the text after `match`, without the parties' column on the left of a caption's brackets. */
 function getTextAfter(text: string, match: RegExpExecArray): string {
   const textBefore = text.slice(text.lastIndexOf('\n', match.index) + 1, match.index);
   const textAfter = text.slice(match.index + match[0].length);

@@ -1,7 +1,7 @@
 import { collapseWhitespace } from '@/data/core/names';
 import type { ProceedingKind, TranscriptPage } from '@/data/core/transcriptText';
 
-/** The jury comes in, or the first witness is called, within this many pages of most trial days. */
+/** The jury enters, or the first witness is called, within this many pages of most trial days. */
 const MAX_SCANNED_PAGE_COUNT = 80;
 /** The judge first speaks within this many pages after the caption. */
 const OPENING_PAGE_COUNT = 10;
@@ -21,7 +21,7 @@ const DEPOSITION_TITLE =
 const PLAYED_DEPOSITION = /\bdeposition\b.*\b(?:played|read)\b/i;
 const HEARING_TITLE =
   /\b(?:hearing|oral argument|argument before|conference|senate|committee|inquiry|arbitration|sentencing|arraignment|motions?\b)/i;
-// These say that a tribunal sat, and leave open whether for a trial.
+// These show a session of a tribunal, which can be a trial or a hearing.
 const COURT_TITLE =
   /\b(?:before:? the hon|transcript of (?:\w+ )?proceedings|session\b|judge presiding)/i;
 const JUDGE_MARK = /^\s*THE COURT:/;

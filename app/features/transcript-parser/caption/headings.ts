@@ -15,7 +15,7 @@ export function isIndexHeading(text: string): boolean {
   return !/\d/.test(text) && INDEX_HEADING.test(text.toUpperCase().replace(/[^A-Z]+/g, ''));
 }
 
-/** Pleading paper has 28 lines and a transcript 25. A reporter's own page can run one line over. */
+/** Pleading paper has 28 lines and a transcript 25. A reporter's own page can have 1 extra line. */
 const MIN_EXTRA_LINE_COUNT = 2;
 const ATTACHMENT_TITLE =
   /\b(?:errata|exhibit \w{1,3} to|notice of (?:filing|lodging)|(?:declaration|affidavit) of|in (?:support of|opposition to)|(?:proof|certificate) of service)\b/i;

@@ -145,13 +145,14 @@ function findCoverLegends(
   const hasMarkedPages = hasPortions || otherLegends.some(({ length }) => length > 0);
   const isPartial = firstLegends.some(({ text }) => PARTIAL_DESIGNATION.test(text));
   if (!hasCover || (isPartial && hasMarkedPages)) return [];
-  // A running header applies only where it is printed. The second page can have it from the cover's foot.
+  // A running header applies only where it is printed. It must be on pages 2 and 3, since
+  // the cover's footer is also assigned to page 2.
   const isRunning = ({ text }: PageLegend): boolean =>
     [0, 1].every((index) => otherLegends[index]?.some((other) => other.text === text));
   return firstLegends.filter((legend) => !isRunning(legend));
 }
 
-/** Marks the pages from each `begin` to its `end`. A missing partner extends to that end of the file. */
+/** Marks the pages from each `begin` to its `end`. An unpaired mark extends to that end of the file. */
 function markPortions(
   legendsByPage: readonly PageLegend[][],
   marks: readonly (PortionMark & { pageIndex: number })[],

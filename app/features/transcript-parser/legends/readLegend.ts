@@ -18,7 +18,7 @@ const LEGEND_PHRASE = new RegExp(
   String.raw`\b${LEGEND_WORD}(?:[ ,:;/&_–—-]{1,4}${LEGEND_WORD})*`,
   'gi',
 );
-// What sets a legend off from a name, a date or a caption's parties on the same row.
+// What separates a legend from a name, a date or a caption's parties on the same row.
 const SEPARATOR_BEFORE = /(?:^|\s\s|\t|\s[-–—|]\s|[*)(|[:§=~]\s?)$/;
 const SEPARATOR_AFTER = /^(?:$|\s\s|\t|\s[-–—|](?:\s|$)|\s?[*)\]|=~])/;
 // `Confidential (3)` and `CONFIDENTIAL 12:4` are entries of a word index.
@@ -28,7 +28,7 @@ const DOCUMENT_TITLE =
   /^\s*(?:\(?exhibit|ex\.|no\.) ?\d+\s+(?!.*\bpage\b)|\.{4}|\. \. \.|\bmotion\b/i;
 
 /**
- * Returns the legend in the text of one row, or null. On a numbered line it must be set off from
+ * Returns the legend in the text of one row, or null. On a numbered line it must be separated from
  * any other words. In a header or footer (`isMarginRow`), capitals are enough.
  */
 export function readLegend(text: string, isMarginRow: boolean): PageLegend | null {
@@ -38,13 +38,14 @@ export function readLegend(text: string, isMarginRow: boolean): PageLegend | nul
   }
   const phrases = [...text.matchAll(LEGEND_PHRASE)].flatMap(({ 0: phrase, index }) => {
     const [before, after] = [text.slice(0, index), text.slice(index + phrase.length)];
-    if (!LEGEND_KEYWORD.test(before.slice(-5) + phrase) || INDEX_REFERENCE.test(after)) return [];
+    if (!LEGEND_KEYWORD.test(before.slice(-'non- '.length) + phrase) || INDEX_REFERENCE.test(after))
+      return [];
     // A protective order or a seal is mentioned in many titles, so it needs its preposition.
     if (/^(?:the |a )?protective order$/i.test(phrase) || !/^[A-Z]/.test(phrase)) return [];
-    const isSetOff = SEPARATOR_BEFORE.test(before.slice(-3)) && SEPARATOR_AFTER.test(after);
+    const isSeparated = SEPARATOR_BEFORE.test(before.slice(-3)) && SEPARATOR_AFTER.test(after);
     const hasCapitalKeyword = /[A-Z]{3}/.test(LEGEND_KEYWORD.exec(phrase)?.[0] ?? '');
-    const isUnmistakable = HIGHEST_LEVEL.test(phrase) || /protective order/i.test(phrase);
-    return isSetOff || (isMarginRow && (hasCapitalKeyword || isUnmistakable)) ? [phrase] : [];
+    const isUnambiguous = HIGHEST_LEVEL.test(phrase) || /protective order/i.test(phrase);
+    return isSeparated || (isMarginRow && (hasCapitalKeyword || isUnambiguous)) ? [phrase] : [];
   });
   return phrases.length > 0 ? createLegend(phrases.join(' - ')) : null;
 }

@@ -25,6 +25,7 @@ import { t } from '@/i18n';
 import { useExhibitLinking } from '@/screens/import/hooks/useExhibitLinking';
 import { ImportItemRow, MAX_INLINE_BUTTON_SCALE } from './ImportItemRow';
 
+/** This many rows fit on a phone's screen, so they need no filter. */
 const MAX_UNFILTERED_ITEM_COUNT = 6;
 
 interface ImportItemListProps {

@@ -26,8 +26,9 @@ import { formatCalendarDate } from '@/features/transcripts/transcriptLabels';
 import { t } from '@/i18n';
 import { describeItemStatus } from '@/screens/import/describeItemStatus';
 
+/** A row shows only the first converted lines; the confirm step shows more. */
 const PREVIEW_ROW_COUNT = 2;
-/** Above this font scale, a button beside a text leaves the text one word a line. */
+/** Above this font scale, a button beside a text leaves room for only one word on each line. */
 export const MAX_INLINE_BUTTON_SCALE = 1.3;
 
 interface ItemControlsProps {
