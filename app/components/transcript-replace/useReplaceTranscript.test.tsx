@@ -54,10 +54,14 @@ async function confirmReplacement() {
   await screen.findByText('Transcript replaced');
 }
 
-test('the preview counts the ranges, and Replace moves them', async () => {
+test('the preview counts the ranges and changes nothing', async () => {
   const { readState } = await pickNewVersion(['3:3-3:6', '3:9']);
   await screen.findByLabelText('Moved: 2');
   expect(await readState()).toEqual(['doe.txt', '3:3–3:6', '3:9']);
+});
+
+test('Replace moves the ranges', async () => {
+  const { readState } = await pickNewVersion(['3:3-3:6', '3:9']);
   await confirmReplacement();
   expect(await readState()).toEqual(['final.txt', '3:1–3:4', '3:7']);
 });
@@ -74,10 +78,14 @@ test('identical text is replaced without a preview', async () => {
   expect(await readState()).toEqual(['final.txt', '3:9']);
 });
 
-test('a range that was not found shows its old text and blocks Replace until lines are chosen', async () => {
-  const { readState } = await pickNewVersion(['1:6']);
+test('a range that was not found shows its old text and disables Replace', async () => {
+  await pickNewVersion(['1:6']);
   await screen.findByText('A. Nothing on day 1, hour 6.');
   expect(screen.getByRole('button', { name: 'Replace' })).toBeDisabled();
+});
+
+test('a range that was not found moves to the chosen lines', async () => {
+  const { readState } = await pickNewVersion(['1:6']);
   await pressControl('Choose lines for Damages 1:6');
   await enterText('Find words or a page number', 'day 1, hour 9');
   await pressControl('Find next');
@@ -87,17 +95,26 @@ test('a range that was not found shows its old text and blocks Replace until lin
   expect(await readState()).toEqual(['final.txt', '1:7–1:8']);
 });
 
-test('decisions survive a failed save', async () => {
-  const { services, readState } = await pickNewVersion(['1:6', '2:20']);
-  await pressControl('Delete Damages 1:6');
-  await pressControl('Use 2:18');
-  services.isDiskFull = true;
-  await pressControl('Replace');
-  await screen.findByText(/out of storage space/);
-  expect(await readState()).toEqual(['doe.txt', '1:6', '2:20']);
-  services.isDiskFull = false;
-  await confirmReplacement();
-  expect(await readState()).toEqual(['final.txt', '2:18']);
+describe('a failed save', () => {
+  let services, readState;
+  beforeEach(async () => {
+    ({ services, readState } = await pickNewVersion(['1:6', '2:20']));
+    await pressControl('Delete Damages 1:6');
+    await pressControl('Use 2:18');
+    services.isDiskFull = true;
+    await pressControl('Replace');
+    await screen.findByText(/out of storage space/);
+  });
+
+  test('changes nothing', async () => {
+    expect(await readState()).toEqual(['doe.txt', '1:6', '2:20']);
+  });
+
+  test('keeps the decisions for a retry', async () => {
+    services.isDiskFull = false;
+    await confirmReplacement();
+    expect(await readState()).toEqual(['final.txt', '2:18']);
+  });
 });
 
 test('Cancel asks before decisions are lost, and changes nothing', async () => {

@@ -106,12 +106,18 @@ test.each(['45A', '45-A', 'Page 45a', '45.1', '45(a)'])('page %s is not page 46'
   expect(await parseLines(text)).toEqual(listPages([44, 45, 47]));
 });
 
-test('pages i and ii are uncited, and their caption is read', async () => {
+describe('pages i and ii', () => {
   const cover = renderPleadingPage(['DEPOSITION OF', 'JORDAN DOE'], 25);
   const front = `${'i'.padStart(40)}\n${cover}${'ii'.padStart(40)}\n${renderPleadingPage(['INDEX'], 25)}`;
-  const parsed = await parseText(front + renderWithMargins([1, 2], (p) => `${p}`.padStart(40)));
-  expect(listLines(parsed.pages)).toEqual(listPages([1, 2]));
-  expect(parsed.caption.deponent).toBe('Jordan Doe');
+  const text = front + renderWithMargins([1, 2], (page) => `${page}`.padStart(40));
+
+  test('are uncited', async () => {
+    expect(await parseLines(text)).toEqual(listPages([1, 2]));
+  });
+
+  test('supply the caption', async () => {
+    expect((await parseText(text)).caption.deponent).toBe('Jordan Doe');
+  });
 });
 
 test("a cover sheet's line 28 is not the page number before page 29", async () => {

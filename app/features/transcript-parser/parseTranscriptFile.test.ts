@@ -7,7 +7,6 @@ import { assertImportableFile, parseTranscriptFile } from './parseTranscriptFile
 const NOT_A_TRANSCRIPT = 'Not a court-reporter transcript (TXT with page/line numbers required)';
 const PAGES = buildPages({ pageCount: 4 });
 
-const encode = (text) => new TextEncoder().encode(text);
 const getPageNumbers = ({ pages }) => pages.map(({ page }) => page);
 const getLine = ({ pages }, page, line) =>
   pages
@@ -189,16 +188,19 @@ describe('text', () => {
   test.each([
     ['its own number', [1, 2, 4, 5], '0003\n'],
     ['no number', [1, 2, 3, 4], '\n'],
-  ])('an errata sheet with %s does not disturb its neighbours', async (_, pageNumbers, heading) => {
-    const pages = renumberPages(pageNumbers);
-    const errata =
-      'ERRATA SHEET\n2:4  change "red" to "read"\n2:9  change "or" to "oar"\nSigned by the witness';
-    const parsed = await parseText(
-      `${renderTranscript(pages.slice(0, 2))}${heading}${errata}\n${renderTranscript(pages.slice(2))}`,
-    );
-    expect(listLines(parsed.pages)).toEqual(listLines(pages));
-    expect(parsed.pages[2].textBefore).toBe(errata);
-  });
+  ])(
+    'an errata sheet with %s does not renumber the adjacent pages',
+    async (_, pageNumbers, heading) => {
+      const pages = renumberPages(pageNumbers);
+      const errata =
+        'ERRATA SHEET\n2:4  change "red" to "read"\n2:9  change "or" to "oar"\nSigned by the witness';
+      const parsed = await parseText(
+        `${renderTranscript(pages.slice(0, 2))}${heading}${errata}\n${renderTranscript(pages.slice(2))}`,
+      );
+      expect(listLines(parsed.pages)).toEqual(listLines(pages));
+      expect(parsed.pages[2].textBefore).toBe(errata);
+    },
+  );
 
   test('an errata sheet and a certificate before the word index stay visible', async () => {
     const errata = 'ERRATA\n2:4  red  read\n2:9  or  oar\n3:1  its  it is\nSigned at 10:30';
@@ -323,7 +325,7 @@ describe('rejections', () => {
       /out of order at row 1[23]/,
     ],
     [
-      'stray characters before a line number',
+      'other characters before a line number',
       transcript.replace('\n16 ', '\n[32m16 '),
       /out of order at row 17/,
     ],
@@ -396,8 +398,11 @@ describe('rejections', () => {
     });
   });
 
-  test('the size alone refuses a file over 25 MB', () => {
+  test('a size of 25 MB is accepted', () => {
     expect(() => assertImportableFile({ name: 'doe.txt', size: 25 * 2 ** 20 })).not.toThrow();
+  });
+
+  test('a size over 25 MB is rejected before the file is read', () => {
     expect(() => assertImportableFile({ name: 'doe.txt', size: 25 * 2 ** 20 + 1 })).toThrow(
       expect.objectContaining({ reason: 'tooLarge' }),
     );
@@ -406,7 +411,7 @@ describe('rejections', () => {
 
 test('parsing can be cancelled', async () => {
   const controller = new AbortController();
-  const parsing = parseTranscriptFile('doe.txt', encode(renderTranscript(PAGES)), {
+  const parsing = parseTranscriptFile('doe.txt', Buffer.from(renderTranscript(PAGES)), {
     signal: controller.signal,
     onProgress: () => controller.abort(),
   });

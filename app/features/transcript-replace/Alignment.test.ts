@@ -8,7 +8,7 @@ import { compareExcerpts } from './compareExcerpts';
 
 const RANGE_COUNT = 1500;
 
-/** Aligns two layouts and classifies random ranges by where the traced words went. */
+/** Aligns two layouts and classifies random ranges by the new lines of their words. */
 async function classifyRanges(rough, final, rangeCount = RANGE_COUNT) {
   const alignment = await Alignment.create(rough.pages, final.pages);
   const lineIndexById = new Map(
@@ -34,7 +34,7 @@ async function classifyRanges(rough, final, rangeCount = RANGE_COUNT) {
     const actualIndexes = [match.range.start, match.range.end].map((position) =>
       alignment.newWords.findLineIndex(position),
     );
-    // A word that was added or corrected at the edge of a range can belong to either neighbour.
+    // A word that was added or corrected at the edge of a range can belong to either adjacent range.
     const tolerance = match.kind === 'reworded' ? 1 : 0;
     const isCorrect =
       Math.abs(actualIndexes[0] - expectedIndexes[0]) <= tolerance &&
@@ -303,7 +303,7 @@ describe('whole turns', () => {
     );
   });
 
-  test('words added at the start of a range are listed and taken in', async () => {
+  test('words added at the start of a range are listed and included', async () => {
     const final = buildTexts('A.  Maybe', 'I did, on the dock.');
     expect(await matchCitation(buildTexts('A.  I did, on the dock.'), final, '1:4')).toEqual([
       'reworded',

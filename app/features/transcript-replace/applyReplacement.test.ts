@@ -1,6 +1,5 @@
-import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
-import path from 'node:path';
-import { fileURLToPath, pathToFileURL } from 'node:url';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
 import { createNodeDataServices } from '../../../dev/node/nodeDataServices';
 import {
   addDesignation,
@@ -12,6 +11,7 @@ import {
   buildTranscriptText,
   parseRange,
 } from '../../../test/helpers/fixtures';
+import { createPickedFile } from '../../../test/helpers/importFiles';
 import { createTemporaryDirectory, createTestData } from '../../../test/helpers/testData';
 import { CancellationError } from '@/data/core/errors';
 import { formatCitation } from '@/data/ranges/lineRange';
@@ -40,12 +40,6 @@ const FINAL_PAGES = buildPagesFromTexts([
   ...ROUGH_TEXTS.slice(66),
 ]);
 
-function createFile(text) {
-  const filePath = path.join(createTemporaryDirectory(), 'final.txt');
-  writeFileSync(filePath, text);
-  return { uri: pathToFileURL(filePath).href, name: 'final.txt', size: text.length };
-}
-
 async function createFixture() {
   const services = createNodeDataServices(createTemporaryDirectory());
   const data = await createTestData(services);
@@ -60,8 +54,10 @@ async function createFixture() {
     transcript,
     createDesignation: (citation, fields) =>
       addDesignation(data, transcript.id, code.id, citation, fields),
-    createPlan: (pages = FINAL_PAGES, options) =>
-      planReplacement(data, transcript.id, createFile(buildTranscriptText(pages)), options),
+    createPlan: async (pages = FINAL_PAGES, options) => {
+      const file = await createPickedFile(data, 'final.txt', buildTranscriptText(pages));
+      return planReplacement(data, transcript.id, file, options);
+    },
   };
 }
 
@@ -98,16 +94,21 @@ test('designations move with their notes, objections and counter links', async (
   ]);
 });
 
-test('markup and the reading position move', async () => {
+test('markup moves', async () => {
   const { data, transcript, createPlan } = await createFixture();
   const note = await addMarkup(data, transcript.id, 'note', '2:3', 'Check the log');
-  await data.database.write((transaction) =>
-    updateTranscript(transaction, transcript.id, { lastPosition: { page: 2, line: 22 } }),
-  );
   await applyReplacement(data, await createPlan(), new Map());
   expect(await listMarkups(data.database, transcript.id)).toEqual([
     { ...note, range: parseRange('2:8') },
   ]);
+});
+
+test('the reading position moves', async () => {
+  const { data, transcript, createPlan } = await createFixture();
+  await data.database.write((transaction) =>
+    updateTranscript(transaction, transcript.id, { lastPosition: { page: 2, line: 22 } }),
+  );
+  await applyReplacement(data, await createPlan(), new Map());
   expect((await getTranscript(data.database, transcript.id)).lastPosition).toEqual({
     page: 3,
     line: 2,
@@ -221,7 +222,7 @@ test('planning can be cancelled', async () => {
   ).rejects.toBeInstanceOf(CancellationError);
 });
 
-test('designations that come to coincide are combined', async () => {
+test('designations that get equal ranges are combined', async () => {
   const { data, transcript, createDesignation, createPlan } = await createFixture();
   await createDesignation('1:3', { note: 'First' });
   const { id } = await createDesignation('3:12', { note: 'Second' });

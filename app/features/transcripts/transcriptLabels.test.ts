@@ -27,9 +27,11 @@ test('the title of a duplicate, which dialogs and reports print, has its number'
 });
 
 test('a duplicate has its number when it is read alone', async () => {
-  const scope = { kind: 'transcript', transcriptId: duplicate.id };
-
   expect(await getTranscript(data.database, duplicate.id)).toMatchObject({ duplicateNumber: 2 });
+});
+
+test('a duplicate has its number in a scope without the other', async () => {
+  const scope = { kind: 'transcript', transcriptId: duplicate.id };
   expect(await listTranscripts(data.database, caseId, scope)).toMatchObject([
     { duplicateNumber: 2 },
   ]);

@@ -190,7 +190,7 @@ test.each([
     ['DIRECT EXAMINATION (Continued)', ...EXCHANGE],
   ],
   ['a few questions right after a dismissal', DOE_DIRECT, [DISMISSAL, ...EXCHANGE]],
-])('the witness is left open for %s', async (_title, earlierTexts, texts) => {
+])('the witness is null for %s', async (_title, earlierTexts, texts) => {
   expect((await readExaminations([...earlierTexts, ...texts])).at(-1).printedName).toBeNull();
 });
 

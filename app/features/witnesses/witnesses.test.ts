@@ -248,15 +248,18 @@ describe('similar names', () => {
   test('undoing a combination restores the case', async () => {
     const { doe, other } = await addVariant();
     const expectedCase = await readComparableCase(data, caseId);
-    await (
-      await combineWitnesses(data, other, doe)
-    )();
+    const undo = await combineWitnesses(data, other, doe);
+    await undo();
     expect(await readComparableCase(data, caseId)).toEqual(expectedCase);
   });
 
-  test('separated testimony goes to a witness who is not offered again', async () => {
+  test('separated testimony belongs to the new witness', async () => {
     await separateWitness(data, await loadWitness('Jordan Doe'), [trialDay.id], 'J. Doe');
     expect((await loadContents())[0]).toBe('J. Doe · Direct by Mr. Reyes 1:2–1:6');
+  });
+
+  test('a separated witness is not offered for combining', async () => {
+    await separateWitness(data, await loadWitness('Jordan Doe'), [trialDay.id], 'J. Doe');
     expect(findSimilarWitnesses(await loadWitnesses())).toEqual([]);
   });
 
@@ -303,9 +306,8 @@ describe('corrections', () => {
   });
 
   test('undoing a removal restores the examination and its witness', async () => {
-    await (
-      await deleteExamination(data, trialDay.examinations[2])
-    )();
+    const undo = await deleteExamination(data, trialDay.examinations[2]);
+    await undo();
     expect((await reloadTranscript(trialDay)).examinations).toEqual(trialDay.examinations);
   });
 });
@@ -334,7 +336,7 @@ describe('Replace', () => {
     expect(await loadNames()).toEqual(['Ana Roe', 'Jordan A. Doe']);
   });
 
-  test('moves a correction, and does not bring back a removed examination', async () => {
+  test('moves a correction, and does not restore a removed examination', async () => {
     const [direct, cross] = trialDay.examinations;
     await saveExamination(data, trialDay.id, direct.id, {
       witnessName: 'Sam Lee',
@@ -374,7 +376,7 @@ describe('storage', () => {
     expect(imported.caseNumber).toBe('25-cv-1');
   });
 
-  test('a package remembers who is kept apart', async () => {
+  test('a package stores who is kept apart', async () => {
     const { doe, other } = await addVariant();
     await keepWitnessesApart(data, doe, other);
     const { id } = await importPackageBytes(data, await exportPackageBytes(data, caseId));

@@ -54,20 +54,28 @@ async function addDoeTranscript() {
   return addTranscript(data, caseId, { pages, deponent: 'Jordan Doe' });
 }
 
-test('a file without a caption imports only once it has a name and a date', async () => {
-  await addTranscript(data, caseId, { deponent: 'Priya Raman' });
-  await pickTranscripts(services, [UNNAMED_FILE]);
-  await pressControl('Use Priya Raman');
-  expect(screen.getByRole('button', { name: 'Import' })).toBeDisabled();
-  await pressControl('Date: Not set');
-  await enterText('Calendar', '2026-04-15');
-  await enterText('Volume', '2');
-  await pressControl('Import Transcript');
-  await screen.findByText('Transcript imported');
-  expect((await listCaseTranscripts())[1]).toMatchObject({
-    deponent: 'Priya Raman',
-    date: '2026-04-15',
-    volume: 2,
+describe('a file without a caption that has been given a name', () => {
+  beforeEach(async () => {
+    await addTranscript(data, caseId, { deponent: 'Priya Raman' });
+    await pickTranscripts(services, [UNNAMED_FILE]);
+    await pressControl('Use Priya Raman');
+  });
+
+  test('cannot be imported without a date', () => {
+    expect(screen.getByRole('button', { name: 'Import' })).toBeDisabled();
+  });
+
+  test('is imported with the entered details', async () => {
+    await pressControl('Date: Not set');
+    await enterText('Calendar', '2026-04-15');
+    await enterText('Volume', '2');
+    await pressControl('Import Transcript');
+    await screen.findByText('Transcript imported');
+    expect((await listCaseTranscripts())[1]).toMatchObject({
+      deponent: 'Priya Raman',
+      date: '2026-04-15',
+      volume: 2,
+    });
   });
 });
 
@@ -152,7 +160,7 @@ test('a PDF sent with Open in Pageline is offered as an exhibit', async () => {
   expect(await screen.findByText('Opens from “Exhibit 7” in testimony')).toBeOnTheScreen();
 });
 
-test('the tree follows edited details, and a failed save keeps them', async () => {
+test('edited details are kept after a failed save, and a retry stores them', async () => {
   await addTranscript(data, caseId);
   await openCase(services);
   await pressControl('Actions for Deposition of J. Doe');
@@ -169,16 +177,24 @@ test('the tree follows edited details, and a failed save keeps them', async () =
   ).toBeOnTheScreen();
 });
 
-test('Convert All converts every Windows file, whose rows show the affected lines', async () => {
-  await pickTranscripts(
-    services,
-    ['a.txt', 'b.txt'].map((name) => ({ name, content: WINDOWS_CONTENT })),
-  );
-  await screen.findByRole('button', { name: 'Convert All' });
-  expect(screen.getAllByText('1 A. At the café.')).toHaveLength(2);
-  await pressControl('Convert All');
-  await pressControl('Import 2 Transcripts');
-  expect(await screen.findByText('2 transcripts imported')).toBeOnTheScreen();
+describe('several Windows files', () => {
+  beforeEach(async () => {
+    await pickTranscripts(
+      services,
+      ['a.txt', 'b.txt'].map((name) => ({ name, content: WINDOWS_CONTENT })),
+    );
+    await screen.findByRole('button', { name: 'Convert All' });
+  });
+
+  test('show the affected lines in their rows', () => {
+    expect(screen.getAllByText('1 A. At the café.')).toHaveLength(2);
+  });
+
+  test('are imported after Convert All', async () => {
+    await pressControl('Convert All');
+    await pressControl('Import 2 Transcripts');
+    expect(await screen.findByText('2 transcripts imported')).toBeOnTheScreen();
+  });
 });
 
 test('Replace with a new version offers Convert', async () => {

@@ -6,34 +6,41 @@ const EYES_ONLY = "HIGHLY CONFIDENTIAL - ATTORNEYS' EYES ONLY";
 const PAGES = buildPages({ pageCount: 6 });
 const COVER = 'SUPERIOR COURT\nSmith v. Acme     )   CONFIDENTIAL\nDEPOSITION OF JORDAN DOE\n\n';
 
-const render = (textByPosition = {}, layout = {}) =>
+const renderPages = (textByPosition = {}, layout = {}) =>
   renderTranscript(buildPages({ pageCount: 6, textByPosition }), layout);
 const getMarkedPages = (pages) => pages.filter(({ legend }) => legend).map(({ page }) => page);
 const removeLegends = (pages) => pages.map(({ legend: _, ...page }) => page);
-const encode = (text) => new TextEncoder().encode(text);
-const withFormFeeds = render({}, { hasFormFeeds: true });
+const TEXT_WITH_FORM_FEEDS = renderPages({}, { hasFormFeeds: true });
 
 describe.each([
   [
     'a header after a form feed',
-    withFormFeeds.replace(/\f(?=000[345])/g, `\f${EYES_ONLY}\n`),
+    TEXT_WITH_FORM_FEEDS.replace(/\f(?=000[345])/g, `\f${EYES_ONLY}\n`),
     [3, 4, 5],
   ],
-  ['a footer before a form feed', withFormFeeds.replace('\f0004', 'Confidential\n\f0004'), [3]],
-  ['a header below the page number', render().replace('0003\n', '0003\nDOE - CONFIDENTIAL\n'), [3]],
-  ['a legend between two pages', render().replace('0003\n', 'CONFIDENTIAL\n0003\n'), [2, 3]],
-  ['a legend on line 1', render({ '4:1': `*** ${EYES_ONLY} ***` }), [4]],
-  ['a legend on the cover alone', COVER + render(), [1, 2, 3, 4, 5, 6]],
+  [
+    'a footer before a form feed',
+    TEXT_WITH_FORM_FEEDS.replace('\f0004', 'Confidential\n\f0004'),
+    [3],
+  ],
+  [
+    'a header below the page number',
+    renderPages().replace('0003\n', '0003\nDOE - CONFIDENTIAL\n'),
+    [3],
+  ],
+  ['a legend between two pages', renderPages().replace('0003\n', 'CONFIDENTIAL\n0003\n'), [2, 3]],
+  ['a legend on line 1', renderPages({ '4:1': `*** ${EYES_ONLY} ***` }), [4]],
+  ['a legend on the cover alone', COVER + renderPages(), [1, 2, 3, 4, 5, 6]],
   [
     'BEGIN and END',
-    render({ '2:9': 'BEGIN CONFIDENTIAL PORTION', '4:3': 'END CONFIDENTIAL PORTION' }),
+    renderPages({ '2:9': 'BEGIN CONFIDENTIAL PORTION', '4:3': 'END CONFIDENTIAL PORTION' }),
     [2, 3, 4],
   ],
-  ['BEGIN without END', render({ '5:9': '(Confidential portion begins.)' }), [5, 6]],
-  ['END without BEGIN', render({ '2:9': '(End of confidential portion.)' }), [1, 2]],
+  ['BEGIN without END', renderPages({ '5:9': '(Confidential portion begins.)' }), [5, 6]],
+  ['END without BEGIN', renderPages({ '2:9': '(End of confidential portion.)' }), [1, 2]],
   [
     'notes that wrap',
-    render({
+    renderPages({
       '3:8': '(Whereupon, the following testimony was',
       '3:9': 'designated Confidential.)',
       '4:2': '(Non-confidential testimony resumes.)',
@@ -43,12 +50,12 @@ describe.each([
   [
     'a cover that refers to portions',
     COVER.replace('CONFIDENTIAL', 'CONTAINS CONFIDENTIAL PORTIONS') +
-      render({ '4:1': 'CONFIDENTIAL' }),
+      renderPages({ '4:1': 'CONFIDENTIAL' }),
     [1, 4],
   ],
   [
     'testimony about confidentiality',
-    render({
+    renderPages({
       '2:1': 'Q.  Is it stamped CONFIDENTIAL?',
       '2:2': 'CONFIDENTIAL.',
       '2:3': "MR. REYES:  It is Attorneys' Eyes Only",
@@ -57,7 +64,7 @@ describe.each([
     }),
     [],
   ],
-  ['a NON-CONFIDENTIAL header', render().replaceAll('\n000', '\nNON-CONFIDENTIAL\n000'), []],
+  ['a NON-CONFIDENTIAL header', renderPages().replaceAll('\n000', '\nNON-CONFIDENTIAL\n000'), []],
 ])('%s', (_, text, expectedPages) => {
   test(`marks pages [${expectedPages}]`, async () => {
     expect(getMarkedPages((await parseText(text)).pages)).toEqual(expectedPages);
@@ -65,17 +72,17 @@ describe.each([
 
   test('is recovered for stored pages', async () => {
     const { pages } = await parseText(text);
-    expect(await recoverLegends(removeLegends(pages), encode(text))).toEqual(pages);
+    expect(await recoverLegends(removeLegends(pages), Buffer.from(text))).toEqual(pages);
   });
 });
 
 test('a legend on one page is no part of the line above it', async () => {
-  const { pages } = await parseText(render().replace('0003\n', 'CONFIDENTIAL\n0003\n'));
+  const { pages } = await parseText(renderPages().replace('0003\n', 'CONFIDENTIAL\n0003\n'));
   expect(listLines(pages)).toEqual(listLines(PAGES));
 });
 
 test('a page keeps the words and the level of its highest legend', async () => {
-  const { pages } = await parseText(COVER + render({ '4:1': EYES_ONLY }));
+  const { pages } = await parseText(COVER + renderPages({ '4:1': EYES_ONLY }));
   expect([pages[2].legend, pages[3].legend]).toEqual([
     { text: 'CONFIDENTIAL', level: 'confidential' },
     { text: EYES_ONLY, level: 'attorneysEyesOnly' },
@@ -95,12 +102,18 @@ test('uncited lines after a marked page mark the page that shows them', async ()
 
 test('recovery follows the text of pages that were stored under other numbers', async () => {
   const storedPages = PAGES.map((page) => ({ ...page, page: page.page + 100 }));
-  const text = withFormFeeds.replace('\f0004', '\fCONFIDENTIAL\n0004');
-  expect(getMarkedPages(await recoverLegends(storedPages, encode(text)))).toEqual([104]);
+  const text = TEXT_WITH_FORM_FEEDS.replace('\f0004', '\fCONFIDENTIAL\n0004');
+  expect(getMarkedPages(await recoverLegends(storedPages, Buffer.from(text)))).toEqual([104]);
 });
 
-test('recovery works on a file that the parser rejects', async () => {
-  const text = withFormFeeds.replace('\f0004', '\fCONFIDENTIAL\n0002');
-  await expect(parseText(text)).rejects.toMatchObject({ reason: 'pageNumbersRestart' });
-  expect(getMarkedPages(await recoverLegends(PAGES, encode(text)))).toEqual([4]);
+describe('a file whose page numbers restart', () => {
+  const text = TEXT_WITH_FORM_FEEDS.replace('\f0004', '\fCONFIDENTIAL\n0002');
+
+  test('is rejected by the parser', async () => {
+    await expect(parseText(text)).rejects.toMatchObject({ reason: 'pageNumbersRestart' });
+  });
+
+  test('still has its legends recovered', async () => {
+    expect(getMarkedPages(await recoverLegends(PAGES, Buffer.from(text)))).toEqual([4]);
+  });
 });
