@@ -42,7 +42,7 @@ export interface TextSpan {
   endOffset: number;
 }
 
-/** The specification's limit. A page's line numbers then fit in a 32-bit mask. */
+/** Above the 28 lines of pleading paper, and low enough for a page's lines to fit a 32-bit mask. */
 export const MAX_LINE_NUMBER = 30;
 
 export const PROCEEDING_KINDS = ['deposition', 'trial', 'hearing'] as const;

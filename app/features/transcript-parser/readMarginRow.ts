@@ -19,9 +19,9 @@ const NUMBER_AT_START = new RegExp(String.raw`^${NUMBER}\s`);
 const NUMBER_AT_END = new RegExp(String.raw`\s${NUMBER}$`);
 const NUMBER_IN_MIDDLE = new RegExp(String.raw`\s\s${NUMBER}\s\s`);
 export const NUMBER_AT_LINE_END = new RegExp(String.raw`\s{4}(?:[Pp]age |PAGE )?${NUMBER}$`);
-/**
- * A number of up to 4 digits that is right-aligned in the first 4 columns is at the left margin.
- */
+/** Holds a wide gap, `Page ` and the longest NUMBER. */
+const MAX_LINE_END_LENGTH = 24;
+/** A number at the left margin can be right-aligned in a field of 4 columns. */
 const MAX_MARGIN_INDENT = 3;
 /** Rows are 60 to 80 columns wide, so a centered number ends near column 40. */
 const MAX_CENTERED_ROW_LENGTH = 50;

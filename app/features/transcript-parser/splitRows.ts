@@ -6,7 +6,7 @@ import { TranscriptRejectionError } from './TranscriptRejectionError';
 
 /** Enough for a whole page that a word processor merged into one row. */
 const MAX_ROW_LENGTH = 2000;
-/** About twice the rows of a real transcript of the largest accepted size. It bounds memory use. */
+/** More than the rows of a real transcript of the largest accepted size. It bounds memory use. */
 const MAX_ROW_COUNT = 1_000_000;
 /** Allows for triple spacing. */
 const MAX_ROW_COUNT_WITH_BLANKS = 3 * MAX_ROW_COUNT;

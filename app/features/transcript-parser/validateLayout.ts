@@ -11,7 +11,7 @@ import type { PrintedPageNumbers } from './readPrintedPageNumbers';
 import { getLastLine } from './splitPages';
 import { TranscriptRejectionError } from './TranscriptRejectionError';
 
-/** The specification's threshold for a transcript. */
+/** A transcript's cover and unnumbered rows are far fewer than the remaining fifth of its rows. */
 const MIN_NUMBERED_SHARE = 0.8;
 
 /**
