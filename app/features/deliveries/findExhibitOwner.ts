@@ -1,11 +1,11 @@
 import { maxBy } from 'es-toolkit';
-import type { TranscriptDetails } from '@/data/core/entities';
 import { getNameKey } from '@/data/core/names';
 import { parseExhibitLabel, suggestExhibitLabel } from '@/features/exhibits/exhibitLabels';
 import { findNamedTranscripts } from '@/features/exhibits/exhibitLinks';
+import type { NamedProceeding } from '@/features/transcripts/detailsDraft';
 import { splitPath } from './classifyEntries';
 
-export interface DeliveredTranscript extends Pick<TranscriptDetails, 'deponent' | 'proceeding'> {
+export interface DeliveredTranscript extends NamedProceeding {
   id: string;
   path: string;
 }
@@ -65,7 +65,11 @@ function findByWitness(
   text: string,
   transcripts: readonly DeliveredTranscript[],
 ): DeliveredTranscript[] {
-  const named = findNamedTranscripts(text, transcripts);
+  const depositions = transcripts.filter(
+    (item): item is DeliveredTranscript & { proceeding: 'deposition' } =>
+      item.proceeding === 'deposition',
+  );
+  const named = findNamedTranscripts(text, depositions);
   const isAmbiguous = transcripts.some(
     ({ deponent, path }) =>
       deponent === '' && findNamedTranscripts(splitPath(path).stem, named).length > 0,
