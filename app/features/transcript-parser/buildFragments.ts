@@ -7,7 +7,7 @@ import { TIME_PATTERN } from './parseLinePrefix';
 import type { LineRows, PageFragment, PageRows, Row } from './parserTypes';
 import { getStampSteps, NUMBER_AT_LINE_END } from './readMarginRow';
 import { splitMergedLines } from './splitMergedLines';
-import { Tally } from './Tally';
+import { ValueCounter } from './ValueCounter';
 
 /** Fewer unnumbered rows are an isolated header or the overflow of a line, and not a page. */
 const MIN_SHEET_ROW_COUNT = 3;
@@ -97,7 +97,7 @@ async function detectTextLayout(
   const step = Math.ceil(pages.length / MARGIN_SAMPLE_PAGE_COUNT);
   const samplePages = pages.filter((_, index) => index % step === 0);
 
-  const alignments = new Tally<boolean>();
+  const alignments = new ValueCounter<boolean>();
   for (const page of samplePages) {
     const [nine, ten] = [9, 10].map(
       (line) => page.find(({ row }) => row.prefix.line === line)?.row.prefix,

@@ -3,12 +3,14 @@ import { createYieldPoint, type YieldPoint } from '@/data/core/progress';
 import { decodeInChunks, decodeLegacyText } from '@/data/files/decodeInChunks';
 import { TranscriptRejectionError } from './TranscriptRejectionError';
 
+/** PDF readers accept a signature within the first 1,024 bytes. */
 const SIGNATURE_LENGTH = 1024;
-// PDF allows bytes before its signature. The others are ZIP (DOCX), OLE (DOC) and RTF.
+// The signatures of PDF, ZIP (DOCX), OLE (DOC) and RTF.
 const DOCUMENT_SIGNATURE = /%PDF-\d|^PK\x03\x04|^\xd0\xcf\x11\xe0|^(?:\xef\xbb\xbf)?\{\\rtf/;
 const NON_ASCII_CHARACTER = /[^\0-\x7f]/;
 // Hermes splits this many characters into rows in about 10 ms.
 const PREVIEW_CHUNK_LENGTH = 64 * 1024;
+// Enough text for the user to check the conversion, and little enough to keep for a whole batch.
 const MAX_PREVIEW_ROW_COUNT = 20;
 const MAX_PREVIEW_ROW_LENGTH = 200;
 
@@ -34,14 +36,17 @@ function assertNotDocument(bytes: Uint8Array): void {
   if (!DOCUMENT_SIGNATURE.test(String.fromCharCode(...bytes.subarray(0, SIGNATURE_LENGTH)))) return;
   throw new TranscriptRejectionError(
     'notTranscript',
-    'The content is a PDF or word-processor document',
+    `bytes (length ${bytes.length}) has the signature of a PDF or word-processor document`,
   );
 }
 
 /** UTF-16 without a byte-order mark decodes without an error, with NUL as every other character. */
 function requireNoNul(text: string): string {
   if (!text.includes('\0')) return text;
-  throw new TranscriptRejectionError('unknownEncoding', 'The decoded text contains NUL');
+  throw new TranscriptRejectionError(
+    'unknownEncoding',
+    `text contains NUL at offset ${text.indexOf('\0')}`,
+  );
 }
 
 function decodeUtf8(bytes: Uint8Array, yieldIfDue: YieldPoint): Promise<string> {
@@ -50,7 +55,10 @@ function decodeUtf8(bytes: Uint8Array, yieldIfDue: YieldPoint): Promise<string> 
     try {
       return decoder.decode(chunk, options);
     } catch {
-      throw new TranscriptRejectionError('notUtf8', 'The bytes are not valid UTF-8');
+      throw new TranscriptRejectionError(
+        'notUtf8',
+        `bytes (length ${bytes.length}) is not valid UTF-8`,
+      );
     }
   }
   return decodeInChunks(bytes, decodeChunk, yieldIfDue);

@@ -3,7 +3,7 @@ import { forEachInBatches, PAGE_BATCH_SIZE } from '@/data/core/forEachInBatches'
 import type { YieldPoint } from '@/data/core/progress';
 import { TIME_PATTERN } from './parseLinePrefix';
 import type { LineRows, PageRows } from './parserTypes';
-import { Tally } from './Tally';
+import { ValueCounter } from './ValueCounter';
 
 /** A time at one end of a row's text. */
 interface TimeMatch {
@@ -26,7 +26,7 @@ interface TimestampColumn {
   isOnMostLines: boolean;
 }
 
-/** Where a file's time stamps stand, other than before the line number. */
+/** The columns of a file's time stamps, other than before the line number. */
 export interface TimestampLayout {
   afterNumber: TimestampColumn | null;
   rightMargin: TimestampColumn | null;
@@ -39,10 +39,11 @@ const TRAILING_TIME = new RegExp(String.raw`(\s\s|\t|\s)[[(]?(${TIME_PATTERN})[\
 /** Holds the longest time, `[10:28:30.120 a.m.]`, and the gap before it. */
 const MAX_SUFFIX_LENGTH = 22;
 const ONLY_SPEAKER_MARK = /^\s*(?:[QA][.:]?|[A-Z. ]{3,30}:)$/;
-/** A caption or an index has a few times after a wide gap, but seldom with seconds. */
+// A caption or an index has up to 3 times after a wide gap, but seldom with seconds. Stamps without
+// seconds change about once a minute, so they are on at least one line of each page, or 4% of lines.
 const MIN_SHARE_WITHOUT_SECONDS = 0.03;
 const MIN_COUNT_WITHOUT_SECONDS = 4;
-/** One time with seconds can be spoken. */
+/** A single time with seconds can be testimony, so a column needs two. */
 const MIN_COUNT_WITH_SECONDS = 2;
 /** Allows for a few spoken times to the left of the column. */
 const MIN_ALIGNED_SHARE = 0.95;
@@ -166,14 +167,18 @@ function hasSeconds(format: string): boolean {
 }
 
 interface TimeCounts {
-  formats: Tally<string>;
-  startOffsets: Tally<number>;
+  formats: ValueCounter<string>;
+  startOffsets: ValueCounter<number>;
   /** Also counts the times without a wide gap. */
-  allFormats: Tally<string>;
+  allFormats: ValueCounter<string>;
 }
 
 function createTimeCounts(): TimeCounts {
-  return { formats: new Tally(), startOffsets: new Tally(), allFormats: new Tally() };
+  return {
+    formats: new ValueCounter(),
+    startOffsets: new ValueCounter(),
+    allFormats: new ValueCounter(),
+  };
 }
 
 function countTime(counts: TimeCounts, match: TimeMatch | null): void {

@@ -9,7 +9,7 @@ import type { PageLayout, PageRows, Row } from './parserTypes';
 import { MAX_MARGIN_ROW_LENGTH, readPrintedNumbers } from './readMarginRow';
 import type { PrintedPageNumbers } from './readPrintedPageNumbers';
 import { getLastLine, getUsualLineCount } from './splitPages';
-import { Tally } from './Tally';
+import { ValueCounter } from './ValueCounter';
 
 /**
  * About 20 pages' rows, spread over the file: enough that an index cannot be the most frequent
@@ -27,7 +27,7 @@ export async function excludeInterleavedEntries(
   rows: readonly Row[],
   yieldIfDue: YieldPoint,
 ): Promise<void> {
-  const endOffsets = new Tally<number>();
+  const endOffsets = new ValueCounter<number>();
   const step = rows.length / COLUMN_SAMPLE_ROW_COUNT;
   for (let position = 0; position < rows.length; position += Math.max(1, step)) {
     const prefix = rows[Math.floor(position)]?.prefix;
@@ -82,7 +82,7 @@ export async function findFalseLineRows(
 ): Promise<Row[]> {
   const usualLineCount = getUsualLineCount(pages.filter((page) => page.length > 1));
   const falseRows: Row[] = [];
-  const signatures = new Tally<string>();
+  const signatures = new ValueCounter<string>();
 
   await forEachInBatches(gaps, PAGE_BATCH_SIZE, yieldIfDue, (gap, gapIndex) => {
     const page = pages[gapIndex];

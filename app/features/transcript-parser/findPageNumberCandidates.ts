@@ -4,7 +4,7 @@ import { getTextAfterPrefix } from './parseLinePrefix';
 import type { PageLayout, PrintedNumber, Row } from './parserTypes';
 import { isExplicitForm, readFirstLineNumbers, readPrintedNumbers } from './readMarginRow';
 import { getLastLine, getUsualLineCount } from './splitPages';
-import { Tally } from './Tally';
+import { ValueCounter } from './ValueCounter';
 
 export interface PageNumberCandidate extends PrintedNumber {
   /** Numbers with the same style (form and volume prefix) can belong to one series. */
@@ -33,7 +33,7 @@ export async function findPageNumberCandidates(
 ): Promise<NumbersByGap> {
   const candidatesByGap: NumbersByGap = [];
   const keysByGap: Set<string>[] = [];
-  const keyCounts = new Tally<string>();
+  const keyCounts = new ValueCounter<string>();
   const repeatCounts = new Map<string, number>();
   await forEachInBatches(gaps, PAGE_BATCH_SIZE, yieldIfDue, (gap, gapIndex) => {
     const candidates: PageNumberCandidate[] = [];

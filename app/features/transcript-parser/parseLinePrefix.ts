@@ -4,6 +4,7 @@ import type { LinePrefix, Row } from './parserTypes';
 export const TIME_PATTERN = String.raw`\d{1,2}:\d\d(?::\d\d(?:[.:]\d{2,3})?)?(?: ?(?:[AaPp](?:\.[Mm]\.?|[Mm])?|[Nn]oon|NOON))?`;
 
 const ZERO_CODE = 48;
+/** A number further right than a quarter of the page's width is a page number or text. */
 const MAX_INDENTATION = 20;
 const JOINED_PREFIX = /^[ \t]{0,20}(\d{3,6}):(\d\d?)(?![^ \t])/;
 const TIMESTAMP_PREFIX = new RegExp(
@@ -22,8 +23,8 @@ export function parseLinePrefix(text: string): LinePrefix | null {
   const firstDigit = text.charCodeAt(indentation) - ZERO_CODE;
   if (firstDigit >= 0 && firstDigit <= 9 && indentation <= MAX_INDENTATION) {
     const secondDigit = text.charCodeAt(indentation + 1) - ZERO_CODE;
-    // Two digits reach past the highest line number, so that a bill's 50 lines are seen as lines
-    // and rejected, and are not taken for text under line 30.
+    // Numbers above MAX_LINE_NUMBER are accepted here, so that a bill's page of 50 lines is rejected
+    // later, and its last rows are not appended to line 30.
     const hasTwoDigits = secondDigit >= 0 && secondDigit <= 9;
     const line = hasTwoDigits ? firstDigit * 10 + secondDigit : firstDigit;
     const endOffset = indentation + (hasTwoDigits ? 2 : 1);

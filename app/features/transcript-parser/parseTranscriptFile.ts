@@ -25,14 +25,15 @@ const MAX_FILE_SIZE = MAX_FILE_MEGABYTES * 1024 * 1024;
 /** Throws if the name or size alone rules the file out. Call it before reading the file. */
 export function assertImportableFile({ name, size }: { name: string; size: number | null }): void {
   if (/\.(?:pdf|docx)$/i.test(name.trimEnd())) {
-    throw new TranscriptRejectionError('notTranscript', `Unsupported file extension in ${name}`);
+    throw new TranscriptRejectionError(
+      'notTranscript',
+      `name ${name} has an unsupported extension`,
+    );
   }
   if (size !== null && size > MAX_FILE_SIZE) {
-    throw new TranscriptRejectionError(
-      'tooLarge',
-      `File size ${size} exceeds ${MAX_FILE_SIZE} bytes`,
-      { maxMegabytes: MAX_FILE_MEGABYTES },
-    );
+    throw new TranscriptRejectionError('tooLarge', `size ${size} exceeds ${MAX_FILE_SIZE} bytes`, {
+      maxMegabytes: MAX_FILE_MEGABYTES,
+    });
   }
 }
 

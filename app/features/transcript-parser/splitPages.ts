@@ -1,7 +1,7 @@
 import { ROW_BATCH_SIZE } from '@/data/core/forEachInBatches';
 import type { YieldPoint } from '@/data/core/progress';
 import type { LineRows, PageLayout, PageRows, PrefixedRow, Row } from './parserTypes';
-import { Tally } from './Tally';
+import { ValueCounter } from './ValueCounter';
 import { TranscriptRejectionError } from './TranscriptRejectionError';
 
 /** Over twice the pages of a real transcript of the largest accepted size. It bounds memory use. */
@@ -97,7 +97,7 @@ export function getLastLine(page: PageRows): LineRows {
 
 /** Returns the number with which most pages end. */
 export function getUsualLineCount(pages: readonly PageRows[]): number {
-  const lastLineNumbers = new Tally<number>();
+  const lastLineNumbers = new ValueCounter<number>();
   for (const page of pages) lastLineNumbers.add(getLastLine(page).row.prefix.line);
   return lastLineNumbers.getMode() ?? 0;
 }

@@ -135,7 +135,10 @@ function normalizeCharacters(chunk: string): string {
   const text = chunk.includes('\r') ? chunk.replace(/\r\n?/g, '\n') : chunk;
   if (PLAIN_TEXT.test(text)) return text;
   if (text.includes('\ufffd')) {
-    throw new TranscriptRejectionError('damagedCharacters', 'The text contains U+FFFD');
+    throw new TranscriptRejectionError(
+      'damagedCharacters',
+      `chunk contains U+FFFD at offset ${text.indexOf('\ufffd')}`,
+    );
   }
   const spacedText = DOTTED_LINE_NUMBER.test(text) ? text.replaceAll('·', ' ') : text;
   return spacedText

@@ -1,5 +1,5 @@
-/** Counts values, for decisions that rest on what is usual across a file. */
-export class Tally<Value> {
+/** Counts the occurrences of each value. */
+export class ValueCounter<Value> {
   readonly counts = new Map<Value, number>();
 
   add(value: Value): void {
