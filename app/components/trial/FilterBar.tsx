@@ -4,6 +4,7 @@ import { ButtonGroup, type Option } from '@/components/ui/ButtonGroup';
 import { ListToolbar } from '@/components/ui/ListToolbar';
 import { useFontScale } from '@/components/ui/useFontScale';
 
+/** Keeps the three options from spreading over the width of a tablet. */
 const MAX_WIDTH = 440;
 
 interface FilterBarProps<Value> {

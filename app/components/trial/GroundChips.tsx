@@ -20,7 +20,7 @@ interface GroundChipsProps {
   onToggle: (ground: string) => void;
 }
 
-/** A grid, so that checking one ground does not move the next from under the finger. */
+/** Uses a grid, so that a check mark does not change the position of the following chips. */
 export function GroundChips({ objections, onToggle }: GroundChipsProps): ReactNode {
   const grounds = useObjectionGrounds();
   const minWidth = MIN_CHIP_WIDTH * useFontScale();

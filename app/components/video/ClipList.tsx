@@ -85,7 +85,7 @@ export function formatClipSummary(clips: readonly Clip[]): string {
 interface ClipListProps {
   playback: Playback;
   clips: readonly Clip[];
-  /** From usePlayableClips. */
+  /** The result of `usePlayableClips` for `clips`. */
   playableClips: readonly Clip[];
   sustainedCount: number;
   /** If given, each transcript's clips have a heading. */

@@ -15,11 +15,26 @@ import { PLAYBACK_RATES, type Playback } from '@/features/video/Playback';
 import { formatTime } from '@/features/video/runTimes';
 import { t } from '@/i18n';
 
+/** About two lines of testimony. */
 const SKIP_MS = 5000;
 /** The controls follow the system text size only this far, so that they stay in one row. */
 const MAX_FONT_SCALE = 1.3;
 
-/** Covers the current clip, or else the whole recording. It renders once a second. */
+function TimeLabel({ seconds }: { seconds: number }): ReactNode {
+  const styles = useStyles();
+  return (
+    <AppText
+      variant="caption"
+      color="textSecondary"
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={styles.time}
+    >
+      {formatTime(seconds * 1000)}
+    </AppText>
+  );
+}
+
+/** Spans the current clip, or else the whole recording. It renders once a second. */
 function Scrubber({ playback }: { playback: Playback }): ReactNode {
   const styles = useStyles();
   const { startMs, elapsedSeconds, totalSeconds } = useStore(
@@ -35,34 +50,19 @@ function Scrubber({ playback }: { playback: Playback }): ReactNode {
       };
     }),
   );
-  const elapsedText = formatTime(elapsedSeconds * 1000);
   return (
     <View style={styles.scrubber}>
-      <AppText
-        variant="caption"
-        color="textSecondary"
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-        style={styles.time}
-      >
-        {elapsedText}
-      </AppText>
+      <TimeLabel seconds={elapsedSeconds} />
       <IntegerSlider
         label={t('video.player.position')}
-        valueText={elapsedText}
+        valueText={formatTime(elapsedSeconds * 1000)}
         range={{ min: 0, max: Math.max(1, totalSeconds) }}
         value={elapsedSeconds}
         onChange={(seconds) => {
           if (seconds !== elapsedSeconds) playback.scrubTo(startMs + seconds * 1000);
         }}
       />
-      <AppText
-        variant="caption"
-        color="textSecondary"
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-        style={styles.time}
-      >
-        {formatTime(totalSeconds * 1000)}
-      </AppText>
+      <TimeLabel seconds={totalSeconds} />
     </View>
   );
 }

@@ -7,9 +7,8 @@ import { computeRunTimes, type AdmittedTestimony } from '@/features/video/clips'
 import { loadRecordings } from '@/features/video/recordings';
 import { formatRunTime, type RunTimeTable } from '@/features/video/runTimes';
 import { useQuery, type Query } from '@/hooks/useQuery';
-import { t } from '@/i18n';
 
-/** The recordings load apart from `testimony`, so that a changed designation reads no text again. */
+/** The recordings load separately from `testimony`, so that a changed designation reads no text again. */
 export function useRunTimes(
   testimony: readonly AdmittedTestimony[] | undefined,
 ): Query<RunTimeTable> {
@@ -24,14 +23,13 @@ export function useRunTimes(
   return { ...query, value };
 }
 
-/** Each witness's total and then that of all, each with its parties' shares. */
+/** The run time of each witness and then of all witnesses, each divided by party. */
 export function RunTimeList({ table }: { table: RunTimeTable }): ReactNode {
   const styles = useStyles();
   const { partyNames, witnessRows, totalRow } = table;
-  const rows = [...witnessRows, { ...totalRow, witnessName: t('video.runTime.allWitnesses') }];
   return (
     <View>
-      {rows.map(({ witnessName, total, partyTimes }, rowIndex) => (
+      {[...witnessRows, totalRow].map(({ witnessName, total, partyTimes }, rowIndex) => (
         <View key={rowIndex} accessible style={styles.group}>
           <View style={styles.line}>
             <AppText isSemibold style={styles.name}>

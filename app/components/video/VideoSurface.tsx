@@ -9,9 +9,12 @@ import { createLineRange, type LinePosition } from '@/data/ranges/lineRange';
 import { getPages } from '@/data/repositories/transcriptTextRepository';
 import { SPACING, VIDEO_COLORS } from '@/design/tokens';
 import type { Playback } from '@/features/video/Playback';
-import type { PlaybackState } from '@/features/video/playbackState';
+import { hasFinishedClips, type PlaybackState } from '@/features/video/playbackState';
 import { useQueryValue, useTextQuery } from '@/hooks/useQuery';
 import { t } from '@/i18n';
+
+/** Larger text would hide the picture. */
+const MAX_FONT_SCALE = 1.4;
 
 type MessageKind = 'error' | 'finished' | 'cued' | 'audioOnly';
 
@@ -23,9 +26,9 @@ const MESSAGE_ICONS: Record<MessageKind, IconName> = {
 };
 
 function getMessageKind(state: PlaybackState): MessageKind | null {
-  const { errorMessage, isStopped, clips, clipIndex, recording, timeMs } = state;
+  const { errorMessage, isStopped, recording, timeMs } = state;
   if (errorMessage !== null) return 'error';
-  if (isStopped) return timeMs === clips?.[clipIndex]?.end.timeMs ? 'finished' : 'cued';
+  if (isStopped) return hasFinishedClips(state) ? 'finished' : 'cued';
   const file = recording?.files[recording.timeline.locateTime(timeMs).fileIndex];
   return file?.hasVideo === false ? 'audioOnly' : null;
 }
@@ -52,7 +55,7 @@ function Captions({ playback, transcriptId, position, isFullScreen }: CaptionsPr
         <AppText
           variant={isFullScreen ? 'body' : 'caption'}
           isSemibold
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={[styles.label, styles.legend]}
         >
           {legend.text}
@@ -62,7 +65,7 @@ function Captions({ playback, transcriptId, position, isFullScreen }: CaptionsPr
         <AppText
           testID="video-caption"
           variant={isFullScreen ? 'heading' : 'body'}
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={styles.label}
         >
           {collapseWhitespace(text)}
@@ -101,7 +104,11 @@ export function VideoSurface({
       {messageKind && (
         <View style={styles.message}>
           <Icon name={MESSAGE_ICONS[messageKind]} size={32} color="paper" />
-          <AppText variant="secondary" maxFontSizeMultiplier={1.4} style={styles.messageText}>
+          <AppText
+            variant="secondary"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={styles.messageText}
+          >
             {messageKind === 'error' ? errorMessage : t(`video.player.${messageKind}`)}
           </AppText>
         </View>
@@ -117,7 +124,7 @@ export function VideoSurface({
       {isEstimated && !isFullScreen && (
         <AppText
           variant="caption"
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={[styles.label, styles.estimate]}
         >
           {t('video.player.estimated')}

@@ -7,8 +7,8 @@ import { useData, useServices } from '@/hooks/appContext';
 import { useScreenAwake } from '@/hooks/useScreenAwake';
 
 /**
- * Returns a player that lives as long as the component, or null on its first render. It keeps the
- * screen awake while it plays, and pauses when the screen is covered or the app is left.
+ * Returns a player that is released when the component unmounts, or null on its first render. It keeps the
+ * screen awake while it plays, and pauses when the screen loses focus or the app is inactive.
  */
 export function usePlayback(): Playback | null {
   const { files } = useData();

@@ -32,6 +32,7 @@ const STEPS = [
 ] as const;
 /** Long enough to hear a few words. */
 const PREVIEW_MS = 2500;
+/** A clip loses its first and last time updates, so a shorter one would be inaudible. */
 const MIN_CLIP_MS = 300;
 
 interface EdgeEditorProps {
@@ -191,7 +192,7 @@ function TrimSheet({
   );
 }
 
-/** Returns a function that lets the user move the ends of a playable clip, and says if they saved. */
+/** Returns a function that opens the trim sheet for a playable clip, and resolves to true after Save. */
 export function useTrimClip(
   playback: Playback,
 ): (clip: Clip, options?: TrimOptions) => Promise<boolean> {

@@ -71,7 +71,7 @@ function getEndCause(lastLine: RequiredLine, omittedLine: RequiredLine): Complet
   return lastLine.isAnswer ? 'endsInAnswer' : 'lacksAnswer';
 }
 
-/** A range is incomplete if its exchange goes on, before or after it, with an undesignated line. */
+/** A range is incomplete if the adjacent line before or after it is undesignated and in the same exchange. */
 function checkRange(
   lines: readonly RequiredLine[],
   designatedRanges: readonly LineRange[],
@@ -106,7 +106,7 @@ function checkRange(
 }
 
 /**
- * Checks one set's designations in one transcript. They count together: lawyers designate a
+ * Checks one set's designations in one transcript. Their ranges are checked as a union: lawyers designate a
  * question and its answer separately in order to skip an objection between them.
  */
 export async function checkCompleteness(

@@ -37,7 +37,7 @@ export async function loadTrialSet(sql: SqlReader, issueCodeId: string): Promise
   const yieldIfDue = createYieldPoint();
   const issueCode = await getIssueCode(sql, issueCodeId);
   const sets = await listTrialSets(sql, issueCode.caseId);
-  const toLinked = ({ id, range, issueCodeId: setId }: Designation): LinkedDesignation[] =>
+  const createLinks = ({ id, range, issueCodeId: setId }: Designation): LinkedDesignation[] =>
     sets.filter((set) => set.id === setId).map((set) => ({ id, range, set }));
 
   const designations = await listDesignationsOfCode(sql, issueCodeId);
@@ -56,10 +56,10 @@ export async function loadTrialSet(sql: SqlReader, issueCodeId: string): Promise
     (designationsByTranscriptId[transcript.id] ?? []).map((designation) => ({
       designation,
       transcript,
-      counters: (countersByAnsweredId.get(designation.id) ?? []).flatMap(toLinked),
+      counters: (countersByAnsweredId.get(designation.id) ?? []).flatMap(createLinks),
       answered: designation.answeredIds
         .flatMap((id) => answeredById[id] ?? [])
-        .flatMap(toLinked)
+        .flatMap(createLinks)
         .sort((first, second) => compareLineRanges(first.range, second.range)),
     })),
   );

@@ -49,7 +49,7 @@ function normalizeObjections(objections: readonly string[], grounds: readonly st
   return uniq([...grounds.filter((ground) => texts.includes(ground)), ...texts]);
 }
 
-/** Reads and writes in one transaction, so that quick taps on several grounds all count. */
+/** Reads and writes in one transaction, so that concurrent toggles do not overwrite each other. */
 export function toggleObjection(
   data: DataContext,
   designationId: string,
@@ -65,7 +65,7 @@ export function toggleObjection(
   });
 }
 
-/** A TrialRecord as its form edits it: one free-text objection a line. */
+/** A TrialRecord as its form edits it: with one free-text objection on each line. */
 export interface TrialRecordFields {
   grounds: string[];
   otherObjections: string;

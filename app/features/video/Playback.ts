@@ -4,19 +4,24 @@ import type { FileStore } from '@/data/files/FileStore';
 import { t } from '@/i18n';
 import { TIME_UPDATE_INTERVAL_MS, type MediaPlayer, type MediaServices } from '@/platform/media';
 import type { Clip } from './clips';
-import { INITIAL_PLAYBACK_STATE, type PlaybackState } from './playbackState';
+import {
+  findSpokenLine,
+  getCurrentClip,
+  hasFinishedClips,
+  INITIAL_PLAYBACK_STATE,
+  type PlaybackState,
+} from './playbackState';
 import type { Recording } from './recordings';
-import { findSpeechIndex } from './Timeline';
 
 export const PLAYBACK_RATES = [0.75, 1, 1.25, 1.5, 1.75, 2] as const;
 
-/** The next update would be too late, and the command to stop takes up to one more to arrive. */
+/** A clip stops two update intervals early: one until the next update, and one for the command to arrive. */
 const STOP_MARGIN_MS = 2 * TIME_UPDATE_INTERVAL_MS;
 /** A player reports the target as soon as a seek starts, so only a later time shows that it ended. */
 const MIN_SEEK_PROGRESS_MS = 5;
-/** A time this far past the target is from before the seek. */
+/** A time further past the target than this was reported before the seek took effect. */
 const MAX_SEEK_PROGRESS_MS = 1000;
-/** After this many updates away from the target, about 2 s, the seek is made again. */
+/** After this many updates away from the target, about 2 s, the seek is repeated. */
 const MAX_MISSED_UPDATE_COUNT = 40;
 
 /** Plays a recording, or a list of clips and nothing between them. */
@@ -28,7 +33,7 @@ export class Playback {
   private loadedPath: string | null = null;
   private fileIndex = 0;
   /** Loads run one at a time, since a player's events do not say which file they concern. */
-  private loading: Promise<unknown> = Promise.resolve();
+  private loadQueue: Promise<unknown> = Promise.resolve();
   private seekId = 0;
   /** The clips to which `runPreview` returns. */
   private suspendedClips: readonly Clip[] | null = null;
@@ -42,7 +47,7 @@ export class Playback {
       onTime: (timeMs) => this.handleTime(timeMs),
       onPlayingChange: (isPlaying) => this.handlePlayingChange(isPlaying),
       onFileEnd: () => this.handleFileEnd(),
-      onError: () => this.fail(t('video.player.failed')),
+      onError: () => this.stopWithError(t('video.player.failed')),
     });
   }
 
@@ -50,11 +55,7 @@ export class Playback {
     return this.store.getState();
   }
 
-  private get clip(): Clip | undefined {
-    return this.state.clips?.[this.state.clipIndex];
-  }
-
-  /** Takes changed times or files. It plays on unless the files have changed. */
+  /** Applies the times and files of `recording`. Playback continues unless the files have changed. */
   setRecording(recording: Recording): void {
     const { recording: previous, timeMs } = this.state;
     const listPaths = ({ files }: Recording): string =>
@@ -69,8 +70,8 @@ export class Playback {
 
   play(): void {
     const { recording, timeMs, clips, clipIndex, isStopped, errorMessage } = this.state;
-    const hasEnded = timeMs === this.clip?.end.timeMs;
-    if (clips && isStopped) return this.playClips(clips, hasEnded ? 0 : clipIndex);
+    if (clips && isStopped)
+      return this.playClips(clips, hasFinishedClips(this.state) ? 0 : clipIndex);
     this.store.setState({ isPlaying: true });
     const isAtEnd = !clips && timeMs >= (recording?.timeline.durationMs ?? 0);
     if (isAtEnd || errorMessage !== null) this.seek(isAtEnd ? 0 : timeMs);
@@ -91,7 +92,7 @@ export class Playback {
   playFrom(timeMs: number): void {
     this.store.setState({ isPlaying: true });
     this.seekRecording(timeMs);
-    this.countJump();
+    this.incrementJumpCount();
   }
 
   /** Leaves any clips, and moves to `timeMs` without changing whether it plays. */
@@ -102,7 +103,7 @@ export class Playback {
 
   /** Moves within the current clip, or within the recording if no clips are playing. */
   scrubTo(timeMs: number): void {
-    const { clip } = this;
+    const clip = getCurrentClip(this.state);
     if (!this.state.clips) {
       this.seekRecording(timeMs);
     } else if (clip) {
@@ -110,16 +111,16 @@ export class Playback {
       this.store.setState({ isPlaying: true, isStopped: false });
       this.seek(clamp(timeMs, clip.start.timeMs, clip.end.timeMs - 1));
     }
-    this.countJump();
+    this.incrementJumpCount();
   }
 
   /** Every one of `clips` must be playable. */
   playClips(clips: readonly Clip[], clipIndex = 0): void {
     this.startClip(clips, clipIndex);
-    this.countJump();
+    this.incrementJumpCount();
   }
 
-  /** Stops, covered, before the clip at `clipIndex`. */
+  /** Stops before the clip at `clipIndex`, with the picture hidden and the sound muted. */
   cueClips(clips: readonly Clip[], clipIndex = 0): void {
     this.setCovered(true);
     this.pause();
@@ -135,8 +136,8 @@ export class Playback {
   }
 
   /**
-   * Exchanges `oldClips`, if they are in use, for `newClips`. It plays on only inside one of those,
-   * so that testimony which has just been excluded is not played.
+   * Exchanges `oldClips`, if they are in use, for `newClips`. Playback continues only inside one of
+   * `newClips`, so that testimony which has just been excluded is not played.
    */
   replaceClips(oldClips: readonly Clip[], newClips: readonly Clip[]): void {
     if (this.suspendedClips === oldClips) this.suspendedClips = newClips;
@@ -173,7 +174,7 @@ export class Playback {
     this.player.release();
   }
 
-  private countJump(): void {
+  private incrementJumpCount(): void {
     this.store.setState(({ jumpCount }) => ({ jumpCount: jumpCount + 1 }));
   }
 
@@ -191,25 +192,10 @@ export class Playback {
   }
 
   private setTime(timeMs: number): void {
-    const timeline = this.state.recording?.timeline;
-    if (!timeline || timeline.source === 'none') {
-      return this.store.setState({ timeMs, spokenLine: null, isEstimated: false });
-    }
-    let lineIndex = timeline.findLineIndex(timeMs);
-    if (this.clip) {
-      // A trim can reach into the time of a neighboring line, whose words must not be captioned.
-      const { start, end } = this.clip.speechRange;
-      const { lines } = timeline;
-      lineIndex = clamp(lineIndex, findSpeechIndex(lines, start), findSpeechIndex(lines, end));
-    }
-    this.store.setState({
-      timeMs,
-      spokenLine: timeline.lines[lineIndex] ?? null,
-      isEstimated: (timeline.starts[lineIndex]?.precision ?? 'exact') !== 'exact',
-    });
+    this.store.setState({ timeMs, ...findSpokenLine(this.state, timeMs) });
   }
 
-  private fail(errorMessage: string): void {
+  private stopWithError(errorMessage: string): void {
     this.seekId += 1;
     this.loadedPath = null;
     this.pause();
@@ -224,11 +210,11 @@ export class Playback {
     const target = recording.timeline.locateTime(timeMs);
     const file = recording.files[target.fileIndex];
     this.pendingSeek = { timeMs, missedCount: 0 };
-    this.setCovered(this.clip !== undefined);
+    this.setCovered(getCurrentClip(this.state) !== undefined);
     this.store.setState({ errorMessage: null });
     this.setTime(timeMs);
     if (!file?.filePath)
-      return this.fail(t('video.player.missingFile', { name: file?.name ?? '' }));
+      return this.stopWithError(t('video.player.missingFile', { name: file?.name ?? '' }));
     const { filePath } = file;
 
     const startSeek = (): void => {
@@ -242,17 +228,18 @@ export class Playback {
     this.loadedPath = null;
     this.player.pause();
     const isCurrent = (): boolean => seekId === this.seekId;
-    this.loading = this.loading
+    this.loadQueue = this.loadQueue
       .then(() => (isCurrent() ? this.player.load(this.files.getUri(filePath)) : undefined))
       .then(() => isCurrent() && startSeek())
-      .catch(() => isCurrent() && this.fail(t('video.player.failed')));
+      .catch(() => isCurrent() && this.stopWithError(t('video.player.failed')));
   }
 
   private handleTime(fileTimeMs: number): void {
     const { recording, isPlaying, isStopped, rate } = this.state;
     if (!recording || isStopped || this.loadedPath === null) return;
     const timeMs = (recording.timeline.fileOffsets[this.fileIndex] ?? 0) + fileTimeMs;
-    const { pendingSeek, clip } = this;
+    const { pendingSeek } = this;
+    const clip = getCurrentClip(this.state);
     if (pendingSeek) {
       const progressMs = timeMs - pendingSeek.timeMs;
       if (!isPlaying || Math.abs(progressMs) < MIN_SEEK_PROGRESS_MS) return;
@@ -271,7 +258,7 @@ export class Playback {
 
   private endClip(): void {
     const { clips, clipIndex, isCovered } = this.state;
-    const { clip } = this;
+    const clip = getCurrentClip(this.state);
     if (!clips || !clip) return;
     const next = clips[clipIndex + 1];
     const isAdjacent = next?.recording === clip.recording && next.start.timeMs === clip.end.timeMs;
@@ -285,9 +272,9 @@ export class Playback {
     const { recording } = this.state;
     if (!recording || this.loadedPath === null || this.state.isStopped) return;
     const fileEndMs = recording.timeline.fileOffsets[this.fileIndex + 1] ?? 0;
-    // The end of the file at which the player stood before the pending seek.
+    // Ignores an end event from the player's position before the pending seek.
     if (this.pendingSeek && fileEndMs - this.pendingSeek.timeMs > MAX_SEEK_PROGRESS_MS) return;
-    if (this.clip && fileEndMs >= this.clip.end.timeMs) return this.endClip();
+    if (fileEndMs >= (getCurrentClip(this.state)?.end.timeMs ?? Infinity)) return this.endClip();
     if (fileEndMs < recording.timeline.durationMs) {
       // The player reports a pause just before the end of a file.
       this.store.setState({ isPlaying: true });

@@ -7,19 +7,19 @@ import { MAX_MS_PER_WORD, MS_PER_WORD, type SpeechLine } from './speechLines';
  * `relative` is a time stamp that nothing has aligned with the recording yet. The difference
  * between two such times is measured, but each one is an estimate.
  */
-export type Precision = 'exact' | 'relative' | 'estimated';
+type Precision = 'exact' | 'relative' | 'estimated';
 
-export interface Moment {
+export interface TimePoint {
   /** From the start of the first file, with all files played one after another. */
   timeMs: number;
   precision: Precision;
   /** On a start that the user has moved: where the line before it ends. */
-  previousEnd?: Moment;
+  previousEnd?: TimePoint;
 }
 
 export interface TimeSpan {
-  start: Moment;
-  end: Moment;
+  start: TimePoint;
+  end: TimePoint;
   /** The first and last lines of the range that are neither blank nor a header. */
   speechRange: LineRange;
 }
@@ -33,6 +33,14 @@ export interface StretchStatus {
   isAligned: boolean;
 }
 
+/** Returns the sum of the `lengths` before each index, and then their total. */
+export function computeOffsets(lengths: readonly number[]): number[] {
+  const offsets = [0];
+  lengths.forEach((length, index) => offsets.push((offsets[index] as number) + length));
+  return offsets;
+}
+
+/** Returns the index of the first of `lines` at or after `position`. */
 export function findSpeechIndex(lines: readonly SpeechLine[], position: LinePosition): number {
   return findFirstIndex(
     lines.length,
@@ -45,7 +53,7 @@ export class Timeline {
   constructor(
     readonly lines: readonly SpeechLine[],
     /** One for each of `lines`. The times never decrease. */
-    readonly starts: readonly Moment[],
+    readonly starts: readonly TimePoint[],
     /** The ends that the user has trimmed or confirmed, by line index. */
     private readonly endMsByIndex: ReadonlyMap<number, number>,
     /** The start of each file, and then the end of the last. */
@@ -62,7 +70,9 @@ export class Timeline {
   /** Returns the index of the line that is spoken at `timeMs`, or -1 before the first. */
   findLineIndex(timeMs: number): number {
     const { starts } = this;
-    return findFirstIndex(starts.length, (index) => (starts[index] as Moment).timeMs > timeMs) - 1;
+    return (
+      findFirstIndex(starts.length, (index) => (starts[index] as TimePoint).timeMs > timeMs) - 1
+    );
   }
 
   /** Converts `timeMs` to a time within one file. A time on a boundary belongs to the later file. */
@@ -75,7 +85,7 @@ export class Timeline {
     return { fileIndex, timeMs: Math.max(0, Math.round(timeMs - (fileOffsets[fileIndex] ?? 0))) };
   }
 
-  /** Returns null if nothing is written on the lines of `range`. */
+  /** Returns null if the range has only blank lines. */
   getSpan({ start, end }: LineRange): TimeSpan | null {
     const firstIndex = findSpeechIndex(this.lines, start);
     const lastIndex = findSpeechIndex(this.lines, { page: end.page, line: end.line + 1 }) - 1;
@@ -85,29 +95,29 @@ export class Timeline {
       return { page, line };
     };
     return {
-      start: this.starts[firstIndex] as Moment,
+      start: this.starts[firstIndex] as TimePoint,
       end: this.getEnd(lastIndex),
       speechRange: { start: getPosition(firstIndex), end: getPosition(lastIndex) },
     };
   }
 
   /** True if a stretch starts within the span. Stamps do not measure the time between stretches. */
-  spansStretches(start: Moment, end: Moment): boolean {
+  spansStretches(start: TimePoint, end: TimePoint): boolean {
     return this.stretches.slice(1).some(({ position }) => {
-      const { timeMs } = this.starts[findSpeechIndex(this.lines, position)] as Moment;
+      const { timeMs } = this.starts[findSpeechIndex(this.lines, position)] as TimePoint;
       return start.timeMs < timeMs && timeMs <= end.timeMs;
     });
   }
 
   /** A line ends where the next one starts, unless a recess or the end of a file comes first. */
-  private getEnd(index: number): Moment {
-    const start = this.starts[index] as Moment;
+  private getEnd(index: number): TimePoint {
+    const start = this.starts[index] as TimePoint;
     const trimmedEndMs = this.endMsByIndex.get(index);
     if (trimmedEndMs !== undefined && trimmedEndMs > start.timeMs) {
       return { timeMs: trimmedEndMs, precision: 'exact' };
     }
     const next = this.starts[index + 1];
-    const getFileIndex = ({ timeMs }: Moment): number => this.locateTime(timeMs).fileIndex;
+    const getFileIndex = ({ timeMs }: TimePoint): number => this.locateTime(timeMs).fileIndex;
     const { wordCount, precedesRecess } = this.lines[index] as SpeechLine;
     if (next && getFileIndex(next) === getFileIndex(start)) {
       const end = next.previousEnd ?? next;

@@ -16,18 +16,22 @@ import {
   type CheckedSyncFile,
   type SyncResult,
 } from './importSyncFile';
-import { detectMediaExtension, matchFiles, SIGNATURE_LENGTH } from './mediaFiles';
+import {
+  detectMediaExtension,
+  matchFiles,
+  SIGNATURE_LENGTH,
+  type MediaFileFields,
+} from './mediaFiles';
 
-/** Left free for the database and the system. */
+/** Bytes that must remain free, so that the database and the system can still write. */
 const RESERVED_SPACE = 200_000_000;
-/** A sync file of 10,000 lines has about 2 MB. */
+/** A sync file of 10,000 lines has about 2 MB. The limit bounds memory, since the file is read whole. */
 const MAX_SYNC_FILE_SIZE = 30_000_000;
 const SYNC_FILE_PATTERN = /\.dvt\s*$/i;
 const OTHER_SYNC_FILE_PATTERN = /\.(mdb|cms|ptx|lef|xmef)\s*$/i;
 const MPEG_FILE_PATTERN = /\.(?:mpe?g|mpv|m1v|m2v|vob)\s*$/i;
+/** An MPEG pack header (00 00 01 BA) or sequence header (00 00 01 B3), as joined decimal bytes. */
 const MPEG_SIGNATURE_PATTERN = /^0,0,1,(?:186|179),/;
-
-type NewFile = Omit<MediaFile, 'transcriptId' | 'fileIndex'>;
 
 export interface AttachResult {
   mediaFileCount: number;
@@ -52,7 +56,7 @@ function assertSyncFileSize({ name, size }: Pick<SourceFile, 'name' | 'size'>): 
   );
 }
 
-/** Refuses, by name and size alone, what would fail only after a long download. */
+/** Rejects `sources` by name and size, before any download starts. */
 async function checkSources(data: DataContext, sources: readonly SourceFile[]): Promise<void> {
   for (const { name } of sources) {
     if (MPEG_FILE_PATTERN.test(name)) throw createMpegError(name);
@@ -92,8 +96,11 @@ async function readExtension(
   return extension;
 }
 
-/** Puts each of `newFiles` at the index of the missing file that it is, or else at the end. */
-function insertFiles(storedFiles: readonly MediaFile[], newFiles: readonly NewFile[]): NewFile[] {
+/** Puts each of `newFiles` at the index of the missing file that it matches, or else at the end. */
+function insertFiles(
+  storedFiles: readonly MediaFile[],
+  newFiles: readonly MediaFileFields[],
+): MediaFileFields[] {
   const [missingFiles, presentFiles] = partition(storedFiles, ({ filePath }) => filePath === null);
   newFiles.forEach(({ name, size, durationMs }, index) => {
     const isDuplicate = [...presentFiles, ...newFiles.slice(0, index)].some(
@@ -101,7 +108,7 @@ function insertFiles(storedFiles: readonly MediaFile[], newFiles: readonly NewFi
     );
     if (!isDuplicate) return;
     throw new UserFacingError(
-      `File ${name} is attached`,
+      `File ${name} of size ${size} is already attached`,
       t('video.errors.alreadyAttached', { name }),
     );
   });
@@ -156,12 +163,12 @@ export async function attachFiles(
   }
 
   try {
-    // The system's picker has made these copies already, so they must go even after a refusal.
+    // The system's picker has made these copies already, so they must be deleted even if a check fails.
     for (const source of sources) if (source.isCopied) await fetchFile(source, {});
     await checkSources(data, sources);
     const syncFile = syncSource && (await readSyncSource(syncSource));
     return await files.writeWithRollback(async (createFilePath) => {
-      const newFiles: NewFile[] = [];
+      const newFiles: MediaFileFields[] = [];
       for (const source of mediaSources.sort((a, b) => compareNames(a.name, b.name))) {
         const file = await fetchFile(source, startProgress(source));
         const filePath = createFilePath(await readExtension(data, file));

@@ -6,23 +6,20 @@ import { compareLinePositions } from '@/data/ranges/lineRange';
 import { DURATION_TOLERANCE_MS } from './mediaFiles';
 import { MS_PER_WORD, type Speech, type SpeechLine, type Stretch } from './speechLines';
 import {
+  computeOffsets,
   findSpeechIndex,
   Timeline,
-  type Moment,
+  type TimePoint,
   type StretchStatus,
   type SyncSource,
 } from './Timeline';
 
-/** A file of unknown length is taken to end this long after its last line starts. */
+/** A file of unknown duration ends this long after its last line starts, which exceeds any line's duration. */
 const FILE_TAIL_MS = 10_000;
 
-interface Point extends Moment {
+interface LinePoint extends TimePoint {
   /** The index of a speech line. */
   index: number;
-}
-
-function compareIndexes(first: Point, second: Point): number {
-  return first.index - second.index;
 }
 
 function computeFileOffsets(files: readonly MediaFile[], lineTimes: readonly LineTime[]): number[] {
@@ -30,26 +27,17 @@ function computeFileOffsets(files: readonly MediaFile[], lineTimes: readonly Lin
   for (const { fileIndex, timeMs } of lineTimes) {
     lastTimes[fileIndex] = Math.max(lastTimes[fileIndex] ?? 0, timeMs);
   }
-  const offsets = [0];
-  files.forEach(({ durationMs }, index) =>
-    offsets.push((offsets[index] ?? 0) + (durationMs ?? (lastTimes[index] ?? 0) + FILE_TAIL_MS)),
+  return computeOffsets(
+    files.map(({ durationMs }, index) => durationMs ?? (lastTimes[index] ?? 0) + FILE_TAIL_MS),
   );
-  return offsets;
-}
-
-/** Returns the number of words before each line, and then the total. */
-function computeWordOffsets(lines: readonly SpeechLine[]): number[] {
-  const offsets = [0];
-  lines.forEach(({ wordCount }, index) => offsets.push((offsets[index] ?? 0) + wordCount));
-  return offsets;
 }
 
 /** Estimates the start of line `index` by word count, between two points or outwards from one. */
 function interpolateTime(
   wordOffsets: readonly number[],
   index: number,
-  before: Point | undefined,
-  after: Point | undefined,
+  before: LinePoint | undefined,
+  after: LinePoint | undefined,
 ): number {
   const origin = before ?? after ?? { index: 0, timeMs: 0 };
   const originOffset = wordOffsets[origin.index] as number;
@@ -60,17 +48,17 @@ function interpolateTime(
 }
 
 /** Adds to the sorted `points` those of the sorted `candidates` that keep the times in order. */
-function mergePoints(points: readonly Point[], candidates: readonly Point[]): Point[] {
-  const merged: Point[] = [];
+function mergePoints(points: readonly LinePoint[], candidates: readonly LinePoint[]): LinePoint[] {
+  const merged: LinePoint[] = [];
   let pointIndex = 0;
   candidates.forEach((candidate, candidateIndex) => {
     while ((points[pointIndex]?.index ?? Infinity) <= candidate.index) {
-      merged.push(points[pointIndex++] as Point);
+      merged.push(points[pointIndex++] as LinePoint);
     }
     const previous = merged[merged.length - 1];
     const minMs = previous?.timeMs ?? -Infinity;
     const maxMs = points[pointIndex]?.timeMs ?? Infinity;
-    // Accepting one time that is far too late would reject all that follow it.
+    // A candidate later than its successor is an outlier: accepting it would reject the following ones.
     const followingMs = candidates[candidateIndex + 1]?.timeMs ?? Infinity;
     const isOutlier = followingMs >= minMs && followingMs < candidate.timeMs;
     const isInOrder = minMs <= candidate.timeMs && candidate.timeMs <= maxMs;
@@ -79,13 +67,13 @@ function mergePoints(points: readonly Point[], candidates: readonly Point[]): Po
   return merged.concat(points.slice(pointIndex));
 }
 
-function findPointIndex(points: readonly Point[], lineIndex: number): number {
-  return findFirstIndex(points.length, (index) => (points[index] as Point).index >= lineIndex);
+function findPointIndex(points: readonly LinePoint[], lineIndex: number): number {
+  return findFirstIndex(points.length, (index) => (points[index] as LinePoint).index >= lineIndex);
 }
 
-function listStamps({ lines, hasSeconds }: Speech, { startIndex, endIndex }: Stretch): Point[] {
+function listStamps({ lines, hasSeconds }: Speech, { startIndex, endIndex }: Stretch): LinePoint[] {
   const precision = hasSeconds ? 'exact' : 'estimated';
-  const stamps: Point[] = [];
+  const stamps: LinePoint[] = [];
   for (let index = startIndex; index < endIndex; index += 1) {
     const { stampMs } = lines[index] as SpeechLine;
     if (stampMs !== null) stamps.push({ index, timeMs: stampMs, precision });
@@ -93,13 +81,13 @@ function listStamps({ lines, hasSeconds }: Speech, { startIndex, endIndex }: Str
   return stamps;
 }
 
-/** Shifts each of a stretch's `stamps` as the last anchor before it does, or else the first. */
+/** Adds to each of `stamps` the offset of the last of `anchors` before it, or else of the first anchor. */
 function alignStamps(
-  stamps: readonly Point[],
-  anchors: readonly Point[],
+  stamps: readonly LinePoint[],
+  anchors: readonly LinePoint[],
   wordOffsets: readonly number[],
-): Point[] {
-  const shifts = anchors.map(({ index, timeMs, precision }): Point => {
+): LinePoint[] {
+  const shifts = anchors.map(({ index, timeMs, precision }): LinePoint => {
     const stampIndex = findPointIndex(stamps, index);
     const stamp = stamps[stampIndex];
     if (stamp?.index === index) return { index, timeMs: timeMs - stamp.timeMs, precision };
@@ -109,48 +97,48 @@ function alignStamps(
   const exactShifts = shifts.filter(({ precision }) => precision === 'exact');
   const bestShifts = exactShifts.length > 0 ? exactShifts : shifts;
   return stamps.map(({ index, timeMs, precision }) => {
-    const shift = bestShifts[Math.max(0, findPointIndex(bestShifts, index + 1) - 1)] as Point;
+    const shift = bestShifts[Math.max(0, findPointIndex(bestShifts, index + 1) - 1)] as LinePoint;
     const isRelative = precision === 'exact' && shift.precision !== 'exact';
     return { index, timeMs: timeMs + shift.timeMs, precision: isRelative ? 'relative' : precision };
   });
 }
 
-/** Time codes either run through all files, or restart with each one. None is past its video's end. */
+/** True if the time codes continue through all files or restart with each, and none exceeds its file. */
 function doTimeCodesFit(speech: Speech, fileOffsets: readonly number[]): boolean {
   const { stampKind, stretches } = speech;
   const fileCount = fileOffsets.length - 1;
-  const isRunning = stretches.length === 1;
+  const isContinuous = stretches.length === 1;
   if (stampKind !== 'timeCode') return false;
-  if (fileCount === 0) return isRunning;
-  if (!isRunning && stretches.length !== fileCount) return false;
+  if (fileCount === 0) return isContinuous;
+  if (!isContinuous && stretches.length !== fileCount) return false;
   return stretches.every((stretch, index) => {
-    const endMs = fileOffsets[isRunning ? fileCount : index + 1] as number;
-    const lastStamp = listStamps(speech, stretch).at(-1) as Point;
+    const endMs = fileOffsets[isContinuous ? fileCount : index + 1] as number;
+    const lastStamp = listStamps(speech, stretch).at(-1) as LinePoint;
     return (fileOffsets[index] as number) + lastStamp.timeMs <= endMs + DURATION_TOLERANCE_MS;
   });
 }
 
 interface StampTimes {
-  aligned: Point[];
-  /** The stamps of stretches without an anchor, laid directly after the stretch before. */
-  provisional: Point[];
+  aligned: LinePoint[];
+  /** The stamps of stretches without an anchor, which start where the previous stretch ends. */
+  provisional: LinePoint[];
   stretches: StretchStatus[];
 }
 
 function computeStampTimes(
   speech: Speech,
-  anchors: readonly Point[],
+  anchors: readonly LinePoint[],
   wordOffsets: readonly number[],
   fileOffsets: readonly number[],
 ): StampTimes {
-  const alignedLists: Point[][] = [];
-  const provisionalLists: Point[][] = [];
+  const alignedLists: LinePoint[][] = [];
+  const provisionalLists: LinePoint[][] = [];
   const stretches: StretchStatus[] = [];
   const fitsFiles = doTimeCodesFit(speech, fileOffsets);
-  let lastPoint: Point | undefined;
+  let lastPoint: LinePoint | undefined;
   speech.stretches.forEach((stretch, stretchIndex) => {
     const stamps = listStamps(speech, stretch);
-    const { index, timeMs } = stamps[0] as Point;
+    const { index, timeMs } = stamps[0] as LinePoint;
     const ownAnchors = anchors.slice(
       findPointIndex(anchors, stretch.startIndex),
       findPointIndex(anchors, stretch.endIndex),
@@ -175,9 +163,9 @@ function computeStampTimes(
 }
 
 /** Words that the user cut from the start of a line must not become the end of the line before. */
-function addPreviousEnd(start: Point, syncedPoints: readonly Point[]): Point {
+function addPreviousEnd(start: LinePoint, syncedPoints: readonly LinePoint[]): LinePoint {
   const synced = syncedPoints[findPointIndex(syncedPoints, start.index)];
-  const previousEnd: Moment =
+  const previousEnd: TimePoint =
     synced?.index === start.index
       ? { timeMs: Math.min(synced.timeMs, start.timeMs), precision: synced.precision }
       : { timeMs: start.timeMs, precision: 'estimated' };
@@ -186,7 +174,7 @@ function addPreviousEnd(start: Point, syncedPoints: readonly Point[]): Point {
 
 function getSource(
   speech: Speech,
-  points: Record<LineTimeKind, Point[]>,
+  points: Record<LineTimeKind, LinePoint[]>,
   stretchCount: number,
 ): SyncSource {
   if (points.syncFile.length > 0) return 'syncFile';
@@ -203,9 +191,9 @@ export async function buildTimeline(
   const { lines } = speech;
   const yieldIfDue = createYieldPoint();
   const fileOffsets = computeFileOffsets(files, lineTimes);
-  const wordOffsets = computeWordOffsets(lines);
+  const wordOffsets = computeOffsets(lines.map(({ wordCount }) => wordCount));
 
-  const stored: Record<LineTimeKind, Point[]> = {
+  const stored: Record<LineTimeKind, LinePoint[]> = {
     syncFile: [],
     tap: [],
     start: [],
@@ -220,8 +208,8 @@ export async function buildTimeline(
     const precision = lineTime.kind === 'estimate' ? 'estimated' : 'exact';
     stored[lineTime.kind].push({ index, timeMs, precision });
   });
-  for (const points of Object.values(stored)) points.sort(compareIndexes);
-  // A time that is repeated after spoken words is that of the first line of a passage.
+  for (const points of Object.values(stored)) points.sort((a, b) => a.index - b.index);
+  // Some sync files give every line of a passage the time of its first line, which alone is exact.
   stored.syncFile = stored.syncFile.filter(({ index, timeMs }, pointIndex, points) => {
     const previous = points[pointIndex - 1];
     return previous?.timeMs !== timeMs || wordOffsets[previous.index] === wordOffsets[index];
@@ -246,7 +234,7 @@ export async function buildTimeline(
     points,
   );
 
-  const starts: Moment[] = [];
+  const starts: TimePoint[] = [];
   let pointIndex = 0;
   await forEachInBatches(lines, ROW_BATCH_SIZE, yieldIfDue, (_line, index) => {
     if ((points[pointIndex]?.index ?? Infinity) < index) pointIndex += 1;

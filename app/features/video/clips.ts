@@ -19,7 +19,7 @@ import {
   sumRunTimes,
   type RunTime,
   type RunTimeTable,
-  type TranscriptRunTime,
+  type RunTimeRow,
 } from './runTimes';
 import type { TimeSpan } from './Timeline';
 
@@ -36,7 +36,7 @@ export interface Clip extends TimeSpan {
   isPlayable: boolean;
 }
 
-/** Returns null if nothing is written on the lines of `range`. */
+/** Returns null if `range` has only blank lines. */
 export function createClip(recording: Recording, range: LineRange): Clip | null {
   const { timeline, files } = recording;
   const span = timeline.getSpan(range);
@@ -77,7 +77,7 @@ export function hasEstimatedEnd({ start, end }: Clip): boolean {
   return start.precision !== 'exact' || end.precision !== 'exact';
 }
 
-export interface OfferedRange extends Pick<Designation, 'range' | 'ruling'> {
+interface OfferedRange extends Pick<Designation, 'range' | 'ruling'> {
   /** Null for a code that is not a trial set. */
   partyName: string | null;
 }
@@ -92,14 +92,14 @@ interface WitnessTestimony {
 export interface AdmittedTestimony {
   transcriptId: string;
   ranges: LineRange[];
-  /** The same lines. In a day in court, those of no known witness have the transcript's name. */
+  /** `ranges` by witness. In a day in court, lines outside an examination have the transcript's name. */
   witnesses: WitnessTestimony[];
   sustainedCount: number;
 }
 
 /**
  * Lists the sustained designations of all trial sets that overlap `offeredRanges`. A ruling applies
- * to its lines in every set, since excluded testimony that a jury has heard cannot be taken back.
+ * to its lines in every set, since the jury must not hear excluded testimony through another set.
  */
 export async function listSustainedRanges(
   sql: SqlReader,
@@ -163,7 +163,7 @@ export interface DesignationFilter {
   designationId?: string;
 }
 
-/** Returns what the codes designate together, by transcript date. */
+/** Returns the union of the designations of `issueCodeIds`, by transcript date. */
 export async function loadAdmittedTestimony(
   sql: SqlReader,
   issueCodeIds: readonly string[],
@@ -214,7 +214,7 @@ export function computeRunTimes(
       .flatMap(({ witnesses }) => witnesses)
       .flatMap(({ rangesByParty }) => [...rangesByParty.keys()]),
   ).filter((name) => name !== null);
-  const rows = testimony.flatMap(({ transcriptId, witnesses }): TranscriptRunTime[] => {
+  const rows = testimony.flatMap(({ transcriptId, witnesses }): RunTimeRow[] => {
     const timeline = recordings.get(transcriptId)?.timeline;
     if (!timeline) return [];
     const sumRanges = (summedRanges: readonly LineRange[] = []): RunTime =>

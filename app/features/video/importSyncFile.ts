@@ -18,15 +18,20 @@ import { getPages } from '@/data/repositories/transcriptTextRepository';
 import { splitWords } from '@/features/transcript-replace/WordSequence';
 import { t } from '@/i18n';
 import type { PickedFile } from '@/platform/fileSystem';
-import { DURATION_TOLERANCE_MS, matchFiles } from './mediaFiles';
-import { parseSyncFile, type SyncFile, type SyncLine, type SyncStream } from './parseSyncFile';
+import { DURATION_TOLERANCE_MS, matchFiles, type MediaFileFields } from './mediaFiles';
+import { parseSyncFile, type SyncLine, type SyncStream } from './parseSyncFile';
+import { computeOffsets } from './Timeline';
 
 /** Corrections change a few lines in a hundred. Another draft or witness changes most of them. */
-const MIN_MATCHING_SHARE = 0.9;
+const MIN_MATCHING_RATIO = 0.9;
 // Comparing one line takes about 0.2 ms without a JIT.
 const LINE_BATCH_SIZE = ROW_BATCH_SIZE / 8;
 
-type StoredFile = Omit<MediaFile, 'transcriptId' | 'fileIndex'>;
+export interface CheckedSyncFile {
+  streams: SyncStream[];
+  timedLines: SyncLine[];
+  skippedLineCount: number;
+}
 
 export interface SyncResult {
   timedLineCount: number;
@@ -68,10 +73,11 @@ async function matchLines(
   const skippedLines = differingLines.filter(({ time }) => time);
   const timedCount = timedLines.length + skippedLines.length;
   const [example] = skippedLines.length > 0 ? skippedLines : differingLines;
-  const maxShare = 1 - MIN_MATCHING_SHARE;
+  // A file can have few timed lines, and then most of those must match as well.
+  const maxRatio = 1 - MIN_MATCHING_RATIO;
   if (
     example &&
-    (differingLines.length > comparedCount * maxShare || skippedLines.length > timedCount / 2)
+    (differingLines.length > comparedCount * maxRatio || skippedLines.length > timedCount / 2)
   ) {
     throw new UserFacingError(
       `${differingLines.length} of ${comparedCount} lines differ from the transcript`,
@@ -79,7 +85,10 @@ async function matchLines(
     );
   }
   if (timedLines.length === 0) {
-    throw new UserFacingError('No line has both Text and TimeMs', t('video.errors.noTimes'));
+    throw new UserFacingError(
+      `Expected a Line with both Text and TimeMs, found none in ${lines.length} lines`,
+      t('video.errors.noTimes'),
+    );
   }
   return { timedLines, skippedLineCount: skippedLines.length };
 }
@@ -88,11 +97,11 @@ async function matchLines(
 function matchStreams(
   streams: readonly SyncStream[],
   storedFiles: readonly MediaFile[],
-): StoredFile[] {
+): MediaFileFields[] {
   // A record without a size came from an earlier sync file, which this one replaces.
   const attachedFiles = storedFiles.filter(({ size }) => size !== null);
   const matches = matchFiles(streams, attachedFiles);
-  const files = streams.map(({ name, durationMs }, index): StoredFile => {
+  const files = streams.map(({ name, durationMs }, index): MediaFileFields => {
     const fileName = name || t('video.unnamedFile', { number: index + 1 });
     return (
       matches[index] ?? { name: fileName, size: null, durationMs, hasVideo: true, filePath: null }
@@ -101,8 +110,11 @@ function matchStreams(
   return [...files, ...attachedFiles.filter((file) => !matches.includes(file))];
 }
 
-/** The format does not say whether times restart with each file, so only one reading may fit. */
-function convertTimes(timedLines: readonly SyncLine[], files: readonly StoredFile[]): LineTime[] {
+/** OpenDVT does not state whether times restart with each file, so this throws unless exactly one reading fits. */
+function convertTimes(
+  timedLines: readonly SyncLine[],
+  files: readonly MediaFileFields[],
+): LineTime[] {
   const lineTimes = timedLines.flatMap(({ page, line, time }): LineTime[] =>
     time
       ? [{ page, line, kind: 'syncFile', fileIndex: time.streamIndex, timeMs: time.timeMs }]
@@ -119,23 +131,26 @@ function convertTimes(timedLines: readonly SyncLine[], files: readonly StoredFil
   const isOneFile = lineTimes.every(({ fileIndex }) => fileIndex === 0);
   if (fitsRestarting && (hasRestart || isOneFile)) return lineTimes;
 
-  if (!hasRestart && !isOneFile && files.some(({ durationMs }) => durationMs === null)) {
-    throw new UserFacingError('Several Streams lack DurationMs', t('video.errors.mediaFirst'));
+  const durations = files.map(({ durationMs }) => durationMs);
+  if (!hasRestart && !isOneFile && durations.includes(null)) {
+    throw new UserFacingError(
+      `Expected DurationMs for each Stream, found ${JSON.stringify(durations)}`,
+      t('video.errors.mediaFirst'),
+    );
   }
-  const offsets = [0];
-  files.forEach(({ durationMs }, index) => offsets.push((offsets[index] ?? 0) + (durationMs ?? 0)));
-  const runningTimes = lineTimes.map((time) => ({
+  const offsets = computeOffsets(durations.map((durationMs) => durationMs ?? 0));
+  const continuousTimes = lineTimes.map((time) => ({
     ...time,
     timeMs: time.timeMs - (offsets[time.fileIndex] ?? 0),
   }));
-  if (fitsRestarting === runningTimes.every(fitsFile)) {
+  if (fitsRestarting === continuousTimes.every(fitsFile)) {
     throw new UserFacingError(
-      `TimeMs fits ${fitsRestarting ? 'both' : 'neither'} of the two readings`,
+      `Expected TimeMs to be either per Stream or continuous, but ${fitsRestarting ? 'both fit' : 'neither fits'} durations ${JSON.stringify(durations)}`,
       t('video.errors.timesDoNotFit'),
     );
   }
   if (fitsRestarting) return lineTimes;
-  return runningTimes.map((time) => ({ ...time, timeMs: Math.max(0, time.timeMs) }));
+  return continuousTimes.map((time) => ({ ...time, timeMs: Math.max(0, time.timeMs) }));
 }
 
 /** Reads a `.dvt` file and checks it against the transcript's text. It changes nothing. */
@@ -151,14 +166,9 @@ export async function readSyncFile(
   return { streams, ...(await matchLines(lines, pages, options.signal)) };
 }
 
-export interface CheckedSyncFile extends Pick<SyncFile, 'streams'> {
-  timedLines: SyncLine[];
-  skippedLineCount: number;
-}
-
 /**
- * Replaces the times of any earlier sync file, and the user's taps. Their nudges and trims stay
- * with the files to which they refer.
+ * Replaces the times of any earlier sync file, and the user's taps. The user's start and end
+ * corrections stay with the files to which they refer.
  */
 export async function storeSyncFile(
   transaction: SqlTransaction,

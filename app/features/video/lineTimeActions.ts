@@ -5,7 +5,7 @@ import { compareLinePositions, type LinePosition } from '@/data/ranges/lineRange
 import { listLineTimes, setLineTimes } from '@/data/repositories/recordingRepository';
 import type { Recording } from './recordings';
 
-export interface TimeMark {
+interface TimeMark {
   position: LinePosition;
   kind: 'tap' | 'start' | 'end';
   /** On the recording's timeline. */
@@ -22,7 +22,7 @@ function isUserTime({ kind }: LineTime): boolean {
   return kind === 'tap' || kind === 'start' || kind === 'end';
 }
 
-/** A nudge leaves the line's tap, which still aligns the stamps around it. A tap replaces a nudge. */
+/** A `tap` replaces all user times of its line. A `start` or `end` keeps the `tap`, which aligns stamps. */
 function isReplacedBy(stored: LineTime, added: LineTime): boolean {
   if (!isUserTime(stored) || compareLinePositions(stored, added) !== 0) return false;
   return stored.kind === added.kind || added.kind === 'tap';
@@ -50,7 +50,7 @@ async function changeLineTimes(
   });
 }
 
-/** Stores the user's times. A new time wins over an earlier one of theirs that contradicts it. */
+/** Stores the user's times. It deletes each earlier user time that contradicts one of `marks`. */
 export async function markLineTimes(
   data: DataContext,
   { transcriptId, timeline }: Recording,

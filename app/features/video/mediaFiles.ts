@@ -39,6 +39,7 @@ function hasEqualDuration(firstMs: number | null, secondMs: number | null): bool
   );
 }
 
+export type MediaFileFields = Omit<MediaFile, 'transcriptId' | 'fileIndex'>;
 type FileDescription = Pick<MediaFile, 'name' | 'durationMs'> & { size?: number | null };
 
 /** A firm converts `Doe 1.mpg` to `Doe 1.mp4` without changing the sync file. */
@@ -47,9 +48,9 @@ function getBaseName({ name }: FileDescription): string {
 }
 
 /**
- * Returns, for each of `expectedFiles`, the one of `files` that it is, or undefined. Among files of
- * equal duration it matches by name, then by size, then in order. While an expected file is
- * unmatched, it throws if one of `files` matches none, or could be that one as well.
+ * Returns, for each of `expectedFiles`, its match in `files`, or undefined. Files of equal duration
+ * match by name, then by size, then in order. If an expected file has no match, it throws for a file
+ * that matches nothing, or that matched only by order and has the duration of that expected file.
  */
 export function matchFiles<File extends FileDescription>(
   expectedFiles: readonly FileDescription[],
@@ -75,7 +76,7 @@ export function matchFiles<File extends FileDescription>(
     const matchedFile = expectedFiles[matches.indexOf(file)];
     if (!matchedFile) {
       throw new UserFacingError(
-        `durationMs ${durationMs} differs from that of every missing file`,
+        `durationMs ${durationMs} of ${name} matches none of ${missingFiles.length} missing files`,
         t('video.errors.otherMedia', {
           name,
           length: formatTime(durationMs ?? 0),
@@ -86,7 +87,7 @@ export function matchFiles<File extends FileDescription>(
     const otherFile = missingFiles.find((other) => hasEqualDuration(other.durationMs, durationMs));
     if (otherFile) {
       throw new UserFacingError(
-        `durationMs ${durationMs} matches several expectedFiles`,
+        `durationMs ${durationMs} of ${name} matches both ${matchedFile.name} and ${otherFile.name}`,
         t('video.errors.ambiguousMedia', { name, first: matchedFile.name, second: otherFile.name }),
       );
     }
@@ -94,7 +95,7 @@ export function matchFiles<File extends FileDescription>(
   return matches;
 }
 
-/** Frees the space of a media file. Its record and the line times stay, for when it is attached again. */
+/** Deletes the stored file. Its record and line times remain, so that it can be attached again. */
 export async function removeMediaFile(data: DataContext, { filePath }: MediaFile): Promise<void> {
   if (filePath === null) return;
   await data.database.write((transaction) => clearMediaFilePaths(transaction, [filePath]));

@@ -15,11 +15,11 @@ import type { Alignment } from '@/features/transcript-replace/Alignment';
 import { loadRecording } from './recordings';
 import { analyzeSpeech, MS_PER_WORD } from './speechLines';
 
-export interface MovedTimes {
+interface MovedTimes {
   lineTimes: LineTime[];
   /** Of `lineTimes`, those that were exact and no longer are. */
   estimatedCount: number;
-  /** Old lines whose time has no certain place in the new text. */
+  /** Old lines whose time has no certain position in the new text. */
   lostPositions: LinePosition[];
 }
 
@@ -42,7 +42,7 @@ function moveLineTime(alignment: Alignment, lineTime: LineTime): LineTime | null
   return { ...lineTime, ...newRange.start, kind: 'estimate', timeMs };
 }
 
-/** Gives each time the line that its words are on in the new text of `alignment`. */
+/** Moves each of `oldTimes` to the line that has its words in the new text of `alignment`. */
 export async function moveLineTimes(
   alignment: Alignment,
   oldTimes: readonly LineTime[],

@@ -5,8 +5,9 @@ import { createYieldPoint, type ProgressOptions } from '@/data/core/progress';
 import type { LinePosition } from '@/data/ranges/lineRange';
 import { t } from '@/i18n';
 
-// The parser is synchronous, so it gets the file in pieces. One takes about 15 ms without a JIT.
-const PIECE_LENGTH = 8192;
+// The parser is synchronous, so it gets the file in chunks. One takes about 15 ms without a JIT.
+const CHUNK_LENGTH = 8192;
+/** An XML declaration with all its attributes has under 100 bytes. */
 const DECLARATION_LENGTH = 200;
 const ENCODING_PATTERN = /<\?xml[^>]*encoding=["']([^"']+)/;
 
@@ -31,7 +32,7 @@ export interface SyncStream {
   durationMs: number | null;
 }
 
-export interface SyncFile {
+interface SyncFile {
   /** An unnumbered row repeats the position of the row above. */
   lines: SyncLine[];
   streams: SyncStream[];
@@ -43,7 +44,7 @@ function getText(value: unknown): string {
   return typeof value === 'string' ? value : '';
 }
 
-function getCount(value: unknown): number | null {
+function parseInteger(value: unknown): number | null {
   return /^\d{1,10}$/.test(getText(value)) ? Number(value) : null;
 }
 
@@ -55,7 +56,10 @@ function parseElements(xml: string, tagName: string): XmlElement[] {
   try {
     return (xmlParser.parse(xml) as Record<string, XmlElement[] | undefined>)[tagName] ?? [];
   } catch (cause) {
-    throw createDamagedError(`Cannot parse the ${tagName} elements`, cause);
+    throw createDamagedError(
+      `Cannot parse ${tagName} elements in xml of length ${xml.length}`,
+      cause,
+    );
   }
 }
 
@@ -79,23 +83,25 @@ export async function parseSyncFile(
   await yieldIfDue();
   const linesXml = findContent(xml, 'Lines');
   if (linesXml === null || !xml.includes('</OpenDVT>')) {
-    throw createDamagedError('The file has no complete OpenDVT element with Lines');
+    throw createDamagedError(
+      `Expected complete OpenDVT and Lines elements in ${bytes.length} bytes`,
+    );
   }
 
   const streamElements = parseElements(findContent(xml, 'Streams') ?? '', 'Stream');
   if (streamElements.length === 0) streamElements.push({});
-  const streamIds = streamElements.map((element, index) => getCount(element['@_ID']) ?? index);
+  const streamIds = streamElements.map((element, index) => parseInteger(element['@_ID']) ?? index);
   const streams = streamElements.map(({ URIRelative, URI, DurationMs }) => ({
     name: (getText(URIRelative) || getText(URI)).split(/[\\/]/).at(-1) ?? '',
-    durationMs: getCount(DurationMs) || null,
+    durationMs: parseInteger(DurationMs) || null,
   }));
 
   function readLine({ PageNo, LineNo, Text, Stream, TimeMs }: XmlElement): SyncLine[] {
-    const page = getCount(PageNo);
-    const line = getCount(LineNo);
-    const timeMs = getCount(TimeMs);
+    const page = parseInteger(PageNo);
+    const line = parseInteger(LineNo);
+    const timeMs = parseInteger(TimeMs);
     if (page === null || line === null) return [];
-    const streamId = getCount((Stream as unknown[] | undefined)?.[0]) ?? 0;
+    const streamId = parseInteger((Stream as unknown[] | undefined)?.[0]) ?? 0;
     const streamIndex = streamIds.indexOf(streamId);
     if (timeMs !== null && streamIndex < 0) {
       throw createDamagedError(`Line ${page}:${line} refers to unknown Stream ${streamId}`);
@@ -106,7 +112,7 @@ export async function parseSyncFile(
 
   const lines: SyncLine[] = [];
   for (let offset = 0; offset < linesXml.length;) {
-    const tagOffset = linesXml.indexOf('</Line>', offset + PIECE_LENGTH);
+    const tagOffset = linesXml.indexOf('</Line>', offset + CHUNK_LENGTH);
     const endOffset = tagOffset === -1 ? linesXml.length : tagOffset + '</Line>'.length;
     lines.push(...parseElements(linesXml.slice(offset, endOffset), 'Line').flatMap(readLine));
     offset = endOffset;

@@ -1,6 +1,8 @@
+import { clamp } from 'es-toolkit';
 import type { LinePosition } from '@/data/ranges/lineRange';
 import type { Clip } from './clips';
 import type { Recording } from './recordings';
+import { findSpeechIndex } from './Timeline';
 
 export interface PlaybackState {
   recording: Recording | null;
@@ -42,3 +44,30 @@ export const INITIAL_PLAYBACK_STATE: PlaybackState = {
   showsCaptions: true,
   isFullScreen: false,
 };
+
+export function getCurrentClip({ clips, clipIndex }: PlaybackState): Clip | undefined {
+  return clips?.[clipIndex];
+}
+
+/** While `state.isStopped`, distinguishes clips that have ended from clips that have not started. */
+export function hasFinishedClips(state: PlaybackState): boolean {
+  return state.timeMs === getCurrentClip(state)?.end.timeMs;
+}
+
+export function findSpokenLine(
+  state: PlaybackState,
+  timeMs: number,
+): Pick<PlaybackState, 'spokenLine' | 'isEstimated'> {
+  const timeline = state.recording?.timeline;
+  if (!timeline || timeline.source === 'none') return { spokenLine: null, isEstimated: false };
+  const { lines, starts } = timeline;
+  const range = getCurrentClip(state)?.speechRange;
+  let index = timeline.findLineIndex(timeMs);
+  // A trimmed clip can overlap the time of an adjacent line, whose words must not be captioned.
+  if (range)
+    index = clamp(index, findSpeechIndex(lines, range.start), findSpeechIndex(lines, range.end));
+  return {
+    spokenLine: lines[index] ?? null,
+    isEstimated: (starts[index]?.precision ?? 'exact') !== 'exact',
+  };
+}

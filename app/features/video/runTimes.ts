@@ -57,8 +57,7 @@ export function sumRunTimes(runTimes: readonly RunTime[]): RunTime {
   };
 }
 
-/** What one witness of one transcript contributes to the totals. */
-export interface TranscriptRunTime {
+export interface RunTimeRow {
   /** No two witnesses of a case have the same name. */
   witnessName: string;
   /** The lines of all parties, each counted once. */
@@ -69,26 +68,28 @@ export interface TranscriptRunTime {
 
 export interface RunTimeTable {
   partyNames: string[];
-  witnessRows: TranscriptRunTime[];
-  totalRow: Pick<TranscriptRunTime, 'total' | 'partyTimes'>;
+  witnessRows: RunTimeRow[];
+  totalRow: RunTimeRow;
 }
 
+/** Sums `transcriptRows`, each of which is one witness in one transcript, by witness and in total. */
 export function createRunTimeTable(
   partyNames: string[],
-  transcriptRows: readonly TranscriptRunTime[],
+  transcriptRows: readonly RunTimeRow[],
 ): RunTimeTable {
-  const sumRows = (rows: readonly TranscriptRunTime[]): RunTimeTable['totalRow'] => ({
+  const sumRows = (witnessName: string, rows: readonly RunTimeRow[]): RunTimeRow => ({
+    witnessName,
     total: sumRunTimes(rows.map(({ total }) => total)),
     partyTimes: partyNames.map((_name, index) =>
       sumRunTimes(rows.map(({ partyTimes }) => partyTimes[index] as RunTime)),
     ),
   });
-  const rowLists = uniq(transcriptRows.map(({ witnessName }) => witnessName)).map((name) =>
-    transcriptRows.filter(({ witnessName }) => witnessName === name),
+  const witnessRows = uniq(transcriptRows.map(({ witnessName }) => witnessName)).map((name) =>
+    sumRows(
+      name,
+      transcriptRows.filter(({ witnessName }) => witnessName === name),
+    ),
   );
-  return {
-    partyNames,
-    witnessRows: rowLists.map((rows) => ({ ...(rows[0] as TranscriptRunTime), ...sumRows(rows) })),
-    totalRow: sumRows(transcriptRows),
-  };
+  const totalRow = sumRows(t('video.runTime.allWitnesses'), transcriptRows);
+  return { partyNames, witnessRows, totalRow };
 }

@@ -12,8 +12,9 @@ export const MS_PER_WORD = 375;
 export const MAX_MS_PER_WORD = 2 * MS_PER_WORD;
 
 const HOUR_MS = 3_600_000;
+/** NTSC video, whose frame number ends a time code such as `00:00:30:15`. */
 const FRAMES_PER_SECOND = 30;
-/** A longer silence counts as a recess even if the text names none. A false one costs one tap. */
+/** A longer silence counts as a recess even if the text names none. A false positive needs one more tap. */
 const MAX_SILENCE_MS = 120_000;
 /** The limit after someone has asked to go off the record: longer than an ordinary pause. */
 const MAX_ANNOUNCED_SILENCE_MS = 10_000;
@@ -90,8 +91,8 @@ function findStretches(
           silenceMs > (isAnnounced ? MAX_ANNOUNCED_SILENCE_MS : MAX_SILENCE_MS);
         const hasRestarted = elapsedMs < -MAX_ANNOUNCED_SILENCE_MS;
         if (hasRestarted || (stampKind === 'clock' && isRecess)) {
-          const lastCueIndex = noteIndex > previous.index ? noteIndex : mentionIndex;
-          startIndexes.push(lastCueIndex >= previous.index ? lastCueIndex + 1 : index);
+          const recessIndex = noteIndex > previous.index ? noteIndex : mentionIndex;
+          startIndexes.push(recessIndex >= previous.index ? recessIndex + 1 : index);
         }
       }
       previous = { index, stampMs: line.stampMs };
@@ -119,7 +120,7 @@ function markRecesses({ lines, stretches }: Speech, recessIndexes: ReadonlySet<n
   });
 }
 
-/** Returns what a transcript's text alone says about time: word counts, stamps and recesses. */
+/** Returns the word counts, time stamps and recesses of `pages`. */
 export async function analyzeSpeech(
   pages: readonly (TranscriptPage & { lineTags: string })[],
 ): Promise<Speech> {
@@ -135,7 +136,7 @@ export async function analyzeSpeech(
     // Firms print 00:00:00 on the pages that were not recorded, also among clock times.
     if (speech.stampKind === null && stampMs > 0) {
       speech.hasSeconds = match[3] !== undefined;
-      // No deposition starts in the hour after midnight. An excerpt's time codes need a tap.
+      // No deposition starts in the hour after midnight. Time codes that start later count as clock times.
       speech.stampKind = speech.hasSeconds && !match[6] && stampMs < HOUR_MS ? 'timeCode' : 'clock';
     }
     return stampMs;

@@ -31,16 +31,15 @@ interface ClipPlayerProps {
   playback: Playback;
   caseId: string;
   citations: readonly Citation[];
-
   citationsQuery: Query<unknown>;
-  /** A code waits instead, so that the user can check its counter sets first. */
-  playsAtOnce: boolean;
+  /** False for a code, so that the user can check its counter sets first. */
+  autoPlays: boolean;
   sustainedCount: number;
   listHeader: ReactElement | null;
 }
 
 function ClipPlayer(props: ClipPlayerProps): ReactNode {
-  const { playback, caseId, citations, citationsQuery, playsAtOnce, sustainedCount, listHeader } =
+  const { playback, caseId, citations, citationsQuery, autoPlays, sustainedCount, listHeader } =
     props;
   const styles = useStyles();
   const navigation = useAppNavigation();
@@ -61,7 +60,7 @@ function ClipPlayer(props: ClipPlayerProps): ReactNode {
   const hasRecordings = citationsQuery.value !== undefined && recordings !== undefined;
   const startClips = useEffectEvent(() => {
     playback.cueClips(playableClips);
-    if (playsAtOnce) playback.play();
+    if (autoPlays) playback.play();
   });
   useEffect(() => startClips(), [hasRecordings]);
 
@@ -167,7 +166,7 @@ export function ClipsScreen({ route: { params } }: ScreenProps<'Clips'>): ReactN
               caseId={params.caseId}
               citations={'citations' in params ? params.citations : citations}
               citationsQuery={query}
-              playsAtOnce={'citations' in params || designationId !== undefined}
+              autoPlays={'citations' in params || designationId !== undefined}
               sustainedCount={sustainedCount}
               listHeader={counterChips}
             />

@@ -9,7 +9,7 @@ import { Screen } from '@/components/ui/Screen';
 import {
   loadImportTarget,
   type ImportTarget,
-} from '@/features/trial-designations/list-import/loadImportTarget';
+} from '@/features/trial-designations/list-import/importDesignationList';
 import type { DesignationList } from '@/features/trial-designations/list-parser/designationList';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useQuery } from '@/hooks/useQuery';

@@ -23,7 +23,7 @@ function selectItems(items: SetItem[], designationIds: readonly string[] = []): 
 export function TrialReviewScreen({ navigation, route }: ScreenProps<'TrialReview'>): ReactNode {
   const { issueCodeId, designationIds } = route.params;
   const setQuery = useQuery(loadTrialSet, issueCodeId);
-  // The id follows a designation that a fix reorders; the index remains if it is deleted.
+  // `id` finds the designation after Extend has changed its order, and `index` applies if it is deleted.
   const [cursor, setCursor] = useState({ id: route.params.designationId, index: 0 });
   const items = selectItems(setQuery.value?.items ?? [], designationIds);
   const foundIndex = items.findIndex(({ designation }) => designation.id === cursor.id);
@@ -32,23 +32,23 @@ export function TrialReviewScreen({ navigation, route }: ScreenProps<'TrialRevie
   if (item && (item.designation.id !== cursor.id || index !== cursor.index)) {
     setCursor({ id: item.designation.id, index });
   }
-  const moveBy = (step: number): void =>
+  const moveCursor = (step: number): void =>
     setCursor({ id: items[index + step]?.designation.id, index: index + step });
   const isLast = index === items.length - 1;
 
-  const stepper = (
+  const navigationBar = (
     <FooterBar>
       <FooterButton
         variant="secondary"
         icon="arrow-up"
         label={t('trial.review.previous')}
         disabled={index === 0}
-        onPress={() => moveBy(-1)}
+        onPress={() => moveCursor(-1)}
       />
       <FooterButton
         icon={isLast ? 'checkmark' : 'arrow-down'}
         label={isLast ? t('common.done') : t('trial.review.next')}
-        onPress={() => (isLast ? navigation.goBack() : moveBy(1))}
+        onPress={() => (isLast ? navigation.goBack() : moveCursor(1))}
       />
     </FooterBar>
   );
@@ -81,7 +81,7 @@ export function TrialReviewScreen({ navigation, route }: ScreenProps<'TrialRevie
       <QueryView query={setQuery}>
         {({ issueCode }) =>
           item ? (
-            <ReviewBody set={issueCode} item={item} stepper={stepper} />
+            <ReviewBody set={issueCode} item={item} navigationBar={navigationBar} />
           ) : (
             <EmptySet issueCodeId={issueCodeId} />
           )

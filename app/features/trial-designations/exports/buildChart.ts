@@ -46,6 +46,7 @@ type ColumnKey =
 
 interface ColumnDefinition {
   key: ColumnKey;
+  /** In characters. */
   width: number;
   isShown: boolean;
   formatCell: (row: ChartRow) => string;
@@ -92,14 +93,18 @@ function formatAnswered({ range, set }: AnsweredDesignation, key: ColumnKey): st
   return key === 'party' ? set.partyName : `${formatCitation(range)} (${formatTrialSetLabel(set)})`;
 }
 
+function listCounters({ transcripts }: ServedCase): ServedDesignation[] {
+  return transcripts
+    .flatMap(({ designations }) => designations)
+    .filter(({ set }) => set.kind === 'counter');
+}
+
 function listColumns(
   servedCase: ServedCase,
   checkedColumns: readonly OptionalColumn[],
   runTimeById: ReadonlyMap<string, RunTime>,
 ): ColumnDefinition[] {
-  const counters = servedCase.transcripts
-    .flatMap(({ designations }) => designations)
-    .filter(({ set }) => set.kind === 'counter');
+  const counters = listCounters(servedCase);
   const hasSeveralParties = (kind: string): boolean =>
     new Set(servedCase.sets.filter((set) => set.kind === kind).map((set) => set.partyName)).size >
     1;
@@ -124,7 +129,7 @@ function listColumns(
   };
   const formatRunTime: CellFormatter = ({ id }) =>
     formatRunTimeInWords(runTimeById.get(id) as RunTime);
-  // The party columns and a counter's response and ruling appear only if one of their cells has a value.
+  // A counter's response and ruling columns appear only if one of their cells has a value.
   const hasResponse = counters.some(({ response }) => response !== null);
   const hasRuling = counters.some(({ ruling }) => ruling !== null);
   return [
@@ -143,7 +148,10 @@ function listColumns(
   ].filter((column) => column.isShown);
 }
 
-/** Builds one worksheet for each transcript, with each counter beside the designation that it answers. `runTimeById` is empty, or has every designation. */
+/**
+ * Builds one worksheet for each transcript, with each counter beside the designation that it
+ * answers. `runTimeById` is empty, or has every designation.
+ */
 export async function buildChart(
   servedCase: ServedCase,
   checkedColumns: readonly OptionalColumn[],
@@ -157,19 +165,20 @@ export async function buildChart(
     width,
   }));
   // A counter can answer another counter, which is in the counter column.
-  const servedCounters = servedCase.transcripts
-    .flatMap(({ designations }) => designations)
-    .filter(({ set }) => set.kind === 'counter');
   const otherDesignationById = new Map(
-    [...servedCase.answeredDesignations, ...servedCounters].map((item) => [item.id, item]),
+    [...servedCase.answeredDesignations, ...listCounters(servedCase)].map((item) => [
+      item.id,
+      item,
+    ]),
   );
+  const showsCounters = checkedColumns.includes('counter');
   const worksheets: Worksheet[] = [];
   for (const transcript of servedCase.transcripts) {
     const rows: string[][] = [];
     for (const row of createChartRows(
       transcript.designations,
       otherDesignationById,
-      checkedColumns.includes('counter'),
+      showsCounters,
     )) {
       rows.push(columns.map((column) => column.formatCell(row)));
       await yieldIfDue();

@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { compact, sumBy } from 'es-toolkit';
 import { formatCitation } from '@/data/ranges/lineRange';
 import { createYieldPoint } from '@/data/core/progress';
 import type { SqlReader } from '@/data/database/Database';
@@ -20,7 +20,7 @@ import {
   type ServedTranscript,
 } from './servedCase';
 
-export interface MarkedTranscriptOptions {
+interface MarkedTranscriptOptions {
   /** The chart's columns also choose what the margin shows. */
   columns: readonly OptionalColumn[];
   hasDesignatedPagesOnly: boolean;
@@ -34,20 +34,15 @@ function createMark(
   const { set, range } = designation;
   const { objection, response, ruling } = describeTrialRecord(designation);
   const objectionColumn = set.kind === 'counter' ? 'counterObjection' : 'objection';
-  const paragraphs = [
+  const paragraphs = compact([
     ...answered.map((item) =>
       t('trial.record.counterTo', { citation: formatCitation(item.range) }),
     ),
     columns.includes(objectionColumn) && objection,
     columns.includes('response') && response,
     columns.includes('ruling') && ruling,
-  ];
-  return {
-    range,
-    color: set.color,
-    label: set.partyName,
-    paragraphs: paragraphs.filter((paragraph): paragraph is string => Boolean(paragraph)),
-  };
+  ]);
+  return { range, color: set.color, label: set.partyName, paragraphs };
 }
 
 export async function buildMarkedTranscripts(
@@ -60,11 +55,9 @@ export async function buildMarkedTranscripts(
   const selections: { transcript: ServedTranscript; pageNumbers: Set<number> }[] = [];
   for (const transcript of transcripts) {
     const numbering = await getNumbering(sql, transcript.id);
+    const ranges = transcript.designations.map(({ range }) => range);
     const pageNumbers = hasDesignatedPagesOnly
-      ? listTouchedPages(
-          numbering,
-          transcript.designations.map(({ range }) => range),
-        )
+      ? listTouchedPages(numbering, ranges)
       : numbering.map(({ page }) => page);
     selections.push({ transcript, pageNumbers: new Set(pageNumbers) });
     await yieldIfDue();
@@ -76,13 +69,8 @@ export async function buildMarkedTranscripts(
     const designationById = new Map(transcript.designations.map((item) => [item.id, item]));
     const marks: TranscriptMark[] = [];
     for (const designation of transcript.designations) {
-      marks.push(
-        createMark(
-          designation,
-          designation.answeredIds.flatMap((id) => designationById.get(id) ?? []),
-          columns,
-        ),
-      );
+      const answered = designation.answeredIds.flatMap((id) => designationById.get(id) ?? []);
+      marks.push(createMark(designation, answered, columns));
       await yieldIfDue();
     }
     const pages = (await loadQuotedPages(sql, transcript.id, pageNumbers)).map((page) =>

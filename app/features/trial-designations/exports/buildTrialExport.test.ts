@@ -22,7 +22,7 @@ import { buildOutput } from '@/features/outputs/outputs';
 import { generateReport } from '@/features/reports/generateReport';
 import { parseDesignationList } from '@/features/trial-designations/list-parser/parseDesignationList';
 import { createDefaultRequest } from './buildTrialExport';
-import { RANGE_LIST_FORMATS } from './formatRangeList';
+import { RANGE_LIST_FORMATS } from './rangeList';
 
 async function setUpCase() {
   const data = await createTestData();

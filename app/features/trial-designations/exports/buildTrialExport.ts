@@ -3,8 +3,6 @@ import { getWitnessKey } from '@/data/core/names';
 import type { ProgressOptions } from '@/data/core/progress';
 import type { ReportDetails } from '@/data/core/report';
 import type { WordContent } from '@/data/core/wordContent';
-import { formatCell } from '@/features/reports/workbook/formatCell';
-import { t } from '@/i18n';
 import { layOutMarkedTranscripts } from '@/features/reports/marked-transcript/layOutMarkedTranscripts';
 import type { LegendEntry } from '@/features/reports/marked-transcript/markedTranscript';
 import { layOutTables } from '@/features/reports/pdf/layOutTables';
@@ -13,13 +11,14 @@ import type {
   ReportDocument,
   ReportHeaderField,
 } from '@/features/reports/reportDocument';
+import { formatCell } from '@/features/reports/workbook/formatCell';
 import type { OutputContext } from '@/features/testimony/quoteLines';
 import { formatDeponentAndVolume } from '@/features/transcripts/transcriptLabels';
 import { formatTrialSetLabel } from '@/features/trial-designations/trialSets';
+import { t } from '@/i18n';
 import { buildChart, OPTIONAL_COLUMNS, type OptionalColumn } from './buildChart';
 import { buildMarkedTranscripts } from './buildMarkedTranscripts';
-import { buildRangeList } from './buildRangeList';
-import { formatRangeList, type OnCueIds, type RangeListFormat } from './formatRangeList';
+import { buildRangeList, formatRangeList, type OnCueIds, type RangeListFormat } from './rangeList';
 import {
   loadServedCase,
   type ServedCase,
@@ -69,7 +68,7 @@ interface ExportContext {
   signal: AbortSignal | undefined;
 }
 
-function listPartyFields({ sets }: ServedCase): ReportHeaderField[] {
+function listPartyFields(sets: ServedCase['sets']): ReportHeaderField[] {
   return (['affirmative', 'counter'] as const).flatMap((kind) => {
     const partyNames = uniq(sets.filter((set) => set.kind === kind).map((set) => set.partyName));
     if (partyNames.length === 0) return [];
@@ -77,28 +76,18 @@ function listPartyFields({ sets }: ServedCase): ReportHeaderField[] {
   });
 }
 
-async function buildChartContent({
-  data,
-  request,
-  servedCase,
-  details,
-  signal,
-}: ExportContext): Promise<ReportContent | null> {
+async function buildChartContent(context: ExportContext): Promise<ReportContent | null> {
+  const { data, request, servedCase, details, signal } = context;
+  const showsCounters = request.columns.includes('counter');
   const runTimes = request.showsRunTimes
-    ? await loadChartRunTimes(
-        data.database,
-        servedCase.transcripts,
-        request.columns.includes('counter'),
-      )
+    ? await loadChartRunTimes(data.database, servedCase.transcripts, showsCounters)
     : null;
   const worksheets = await buildChart(servedCase, request.columns, signal, runTimes?.runTimeById);
   if (worksheets.length === 0) return null;
   if (runTimes) worksheets.push(runTimes.worksheet);
-  const sets = servedCase.sets.filter(
-    ({ kind }) => kind === 'affirmative' || request.columns.includes('counter'),
-  );
+  const sets = servedCase.sets.filter(({ kind }) => kind === 'affirmative' || showsCounters);
   if (request.format === 'pdf') {
-    return layOutTables(details, listPartyFields({ ...servedCase, sets }), worksheets, signal);
+    return layOutTables(details, listPartyFields(sets), worksheets, signal);
   }
   const captionRows = [servedCase.caseName, uniq(sets.map(formatTrialSetLabel)).join('; ')];
   if (request.format === 'docx') {
@@ -134,13 +123,8 @@ function createLegend({ sets, transcripts }: ServedCase): LegendEntry[] {
   }));
 }
 
-async function buildMarkedContent({
-  data,
-  request,
-  servedCase,
-  details,
-  signal,
-}: ExportContext): Promise<ReportContent> {
+async function buildMarkedContent(context: ExportContext): Promise<ReportContent> {
+  const { data, request, servedCase, details, signal } = context;
   const transcripts = await buildMarkedTranscripts(data.database, servedCase, request, signal);
   const headerFields = [
     {
@@ -164,11 +148,8 @@ async function buildMarkedContent({
   });
 }
 
-async function buildListContent({
-  data,
-  request,
-  servedCase,
-}: ExportContext): Promise<ReportContent | null> {
+async function buildListContent(context: ExportContext): Promise<ReportContent | null> {
+  const { data, request, servedCase } = context;
   const rangeList = await buildRangeList(data.database, servedCase, request);
   if (rangeList.sections.every(({ ranges }) => ranges.length === 0)) return null;
   return { format: 'txt', lines: formatRangeList(rangeList, request.listFormat, request.onCueIds) };

@@ -1,4 +1,4 @@
-import { countBy, difference, uniq } from 'es-toolkit';
+import { countBy, difference, pick, uniq } from 'es-toolkit';
 import type { Scope, TranscriptDetails, TrialRecord, TrialSet } from '@/data/core/entities';
 import { compareLineRanges, type LineRange } from '@/data/ranges/lineRange';
 import { getWitnessKey } from '@/data/core/names';
@@ -21,7 +21,7 @@ import { formatCalendarDate, formatTranscriptTitle } from '@/features/transcript
 import { listFederalGrounds } from '@/features/trial-designations/trialRecord';
 import { listTrialSets, type TrialSetCode } from '@/features/trial-designations/trialSets';
 
-export type ServedSet = TrialSet & { color: string };
+type ServedSet = TrialSet & { color: string };
 
 export interface ServedDesignation extends TrialRecord {
   id: string;
@@ -49,7 +49,7 @@ export interface ServedTranscript extends TranscriptDetails {
 export interface ServedCase {
   caseName: string;
   sets: ServedSet[];
-  /** Only those with a designation, by date. */
+  /** The transcripts that have a designation, by date. */
   transcripts: ServedTranscript[];
   answeredDesignations: AnsweredDesignation[];
 }
@@ -109,19 +109,11 @@ export async function loadServedCase(
     scopeTranscripts.map((item) => [item.id, getScopeRanges(item, scope)]),
   );
   const transcripts = discloseTranscripts(scopeTranscripts, 'court').map(
-    ({ id, deponent, date, volume, proceeding, duplicateNumber }): ServedTranscript => {
-      const sharesDate = (countByDay[getDayKey({ deponent, date })] ?? 0) > 1;
-      return {
-        id,
-        deponent,
-        date,
-        volume,
-        proceeding,
-        duplicateNumber,
-        sharesDate,
-        designations: [],
-      };
-    },
+    (transcript): ServedTranscript => ({
+      ...pick(transcript, ['id', 'deponent', 'date', 'volume', 'proceeding', 'duplicateNumber']),
+      sharesDate: (countByDay[getDayKey(transcript)] ?? 0) > 1,
+      designations: [],
+    }),
   );
   const transcriptById = new Map(transcripts.map((transcript) => [transcript.id, transcript]));
 

@@ -29,14 +29,13 @@ export async function admitServedTestimony(
 }
 
 function buildRunTimeWorksheet({ partyNames, witnessRows, totalRow }: RunTimeTable): Worksheet {
-  const rows = [...witnessRows, { ...totalRow, witnessName: t('video.runTime.allWitnesses') }];
   return {
     name: t('video.runTime.title'),
     titleRows: [`${t('video.runTime.title')}. ${t('video.runTime.explanation')}`],
     columns: [t('video.runTime.witness'), ...partyNames, t('video.runTime.total')].map(
       (header) => ({ header, width: 24 }),
     ),
-    rows: rows.map(({ witnessName, partyTimes, total }) => [
+    rows: [...witnessRows, totalRow].map(({ witnessName, partyTimes, total }) => [
       witnessName,
       ...[...partyTimes, total].map(formatRunTimeInWords),
     ]),

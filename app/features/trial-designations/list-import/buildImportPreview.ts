@@ -15,10 +15,10 @@ import type {
 } from '@/features/trial-designations/list-parser/designationList';
 import { t } from '@/i18n';
 import { checkRange, type RangeProblem } from './checkRange';
-import { createAnswerFinder } from './createAnswerFinder';
+import { createAnsweredFinder } from './createAnsweredFinder';
 import { isInColumns, listParties, type ImportChoices, type ListParty } from './importChoices';
 
-export type ProblemCause = ParseProblem | RangeProblem['cause'];
+type ProblemCause = ParseProblem | RangeProblem['cause'];
 
 /** `updated` is an `existing` designation to which the row adds objections or links. */
 type RangeStatus = 'new' | 'updated' | 'repeated' | 'existing';
@@ -60,12 +60,12 @@ export interface ImportPreview {
   sections: PreviewSection[];
   parties: ListParty[];
   rowCountByStatus: Record<PreviewRow['status'], number>;
-  /** The number of rows for which `isUnsettled` is true. */
-  unsettledCount: number;
+  /** The number of rows for which `isUnresolved` is true. */
+  unresolvedCount: number;
 }
 
-/** True if the row is not imported until the user has decided something. */
-export function isUnsettled({ status }: PreviewRow): boolean {
+/** True if the row needs a correction, a transcript or a party before it can be imported. */
+export function isUnresolved({ status }: PreviewRow): boolean {
   return status === 'problem' || status === 'needsTranscript' || status === 'needsParty';
 }
 
@@ -108,13 +108,13 @@ export async function buildImportPreview(
   const storedDesignations = await listDesignationsOfCode(sql, issueCodeId);
   const storedByKey = new Map(storedDesignations.map((item) => [getDuplicateKey(item), item]));
   const findAnswered =
-    issueCode.trialSet?.kind === 'counter' ? await createAnswerFinder(sql, issueCode) : null;
+    issueCode.trialSet?.kind === 'counter' ? await createAnsweredFinder(sql, issueCode) : null;
   const numberingByTranscript = new Map<string, PageNumbering[]>();
   const listedKeys = new Set<string>();
   const parties = listParties(list, choices.columnKeys);
   const hasChosenParty = parties.some(({ name }) => choices.parties.includes(name));
 
-  async function getStates(
+  async function listRowStates(
     entry: ListEntry,
     transcriptId: string | null | undefined,
   ): Promise<RowState[]> {
@@ -178,7 +178,7 @@ export async function buildImportPreview(
       needsTranscript: 0,
       needsParty: 0,
     },
-    unsettledCount: 0,
+    unresolvedCount: 0,
   };
   for (const section of list.sections) {
     const entries = section.entries.filter(
@@ -192,11 +192,11 @@ export async function buildImportPreview(
     preview.sections.push({ section, transcriptId: sectionTranscriptId, entries, rows });
     for (const entry of entries) {
       const transcriptId = choices.transcriptIdByEntry[entry.id] ?? sectionTranscriptId;
-      for (const [index, state] of (await getStates(entry, transcriptId)).entries()) {
+      for (const [index, state] of (await listRowStates(entry, transcriptId)).entries()) {
         const row = createRow(entry, state, index, transcriptId !== sectionTranscriptId);
         rows.push(row);
         preview.rowCountByStatus[row.status] += 1;
-        if (isUnsettled(row)) preview.unsettledCount += 1;
+        if (isUnresolved(row)) preview.unresolvedCount += 1;
       }
       await yieldIfDue();
     }

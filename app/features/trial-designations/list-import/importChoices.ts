@@ -30,7 +30,7 @@ export function isInColumns({ columnKey }: ListEntry, columnKeys: readonly strin
   return columnKey === null || columnKeys.includes(columnKey);
 }
 
-/** Lists the parties of the entries in `columnKeys`, or nothing if there is no choice between them. */
+/** Lists the parties of the entries in `columnKeys`, or none if there are fewer than two. */
 export function listParties(list: DesignationList, columnKeys: readonly string[]): ListParty[] {
   const countByName = new Map<string, number>();
   for (const entry of list.sections.flatMap(({ entries }) => entries)) {
@@ -50,7 +50,7 @@ function getDefaultColumnKeys({ columns }: DesignationList, { trialSet }: IssueC
     .map(({ key }) => key);
 }
 
-/** Assigns only what the list makes certain. `transcripts` are those that accept `issueCode`. */
+/** Assigns only unambiguous transcripts and parties. `transcripts` are those that accept `issueCode`. */
 export function createDefaultChoices(
   list: DesignationList,
   issueCode: IssueCode,

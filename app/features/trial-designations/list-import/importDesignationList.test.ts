@@ -7,8 +7,7 @@ import { parseDesignationList } from '@/features/trial-designations/list-parser/
 import { buildImportPreview } from './buildImportPreview';
 import { checkRange } from './checkRange';
 import { createDefaultChoices } from './importChoices';
-import { importDesignationList } from './importDesignationList';
-import { readListFile } from './readListFile';
+import { importDesignationList, readListFile } from './importDesignationList';
 
 async function setUpCase() {
   const data = await createTestData();
@@ -92,7 +91,7 @@ test.each([
   async (_, text, expectedCount) => {
     const { doe, previewList } = await setUpCase();
     const preview = await previewList(text, { transcripts: [doe] });
-    expect(preview.unsettledCount).toBe(expectedCount);
+    expect(preview.unresolvedCount).toBe(expectedCount);
   },
 );
 

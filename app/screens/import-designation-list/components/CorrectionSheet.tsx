@@ -23,10 +23,10 @@ import { useData } from '@/hooks/appContext';
 import { useSubmit } from '@/hooks/useSubmit';
 import { t } from '@/i18n';
 import type { Corrections } from '@/screens/import-designation-list/hooks/useImportPreview';
-import { EntryDetails, formatRanges, formatRowNumbers } from './EntryDetails';
+import { EntryDetails, formatRanges, formatRowNumbers } from './EntryRow';
 import { TranscriptField } from './TranscriptField';
 
-function mapRows(
+function createCorrections(
   rows: readonly ProblemRow[],
   getRanges: (row: ProblemRow) => LineRange[],
 ): Corrections {
@@ -43,7 +43,7 @@ function Suggestions({ row, allRows, onChoose }: SuggestionsProps): ReactNode {
   const similarRows = allRows.filter(
     (other): other is ProblemRow => other.status === 'problem' && other.cause === row.cause,
   );
-  // Each reversed range and each remark needs its own judgement, so they have no bulk fix.
+  // Reversed ranges and remarks differ in their cause, so the user confirms each one separately.
   const isSystematic = row.cause !== 'reversed' && row.cause !== 'qualifyingRemark';
   const fixableRows = similarRows.filter(({ suggestions }) => suggestions.length > 0);
   return (
@@ -55,7 +55,7 @@ function Suggestions({ row, allRows, onChoose }: SuggestionsProps): ReactNode {
           titleColor="primary"
           isSemibold
           leading={<Icon name="checkmark" color="primary" />}
-          onPress={() => onChoose(mapRows([row], () => ranges))}
+          onPress={() => onChoose(createCorrections([row], () => ranges))}
         >
           {ranges[0] && <RangeExcerpt transcriptId={row.transcriptId} range={ranges[0]} />}
         </ListRow>
@@ -64,14 +64,16 @@ function Suggestions({ row, allRows, onChoose }: SuggestionsProps): ReactNode {
         <ListRow
           title={t('trial.import.useAllSuggestions', { total: fixableRows.length })}
           leading={<Icon name="checkmark-done" />}
-          onPress={() => onChoose(mapRows(fixableRows, ({ suggestions }) => suggestions[0] ?? []))}
+          onPress={() =>
+            onChoose(createCorrections(fixableRows, ({ suggestions }) => suggestions[0] ?? []))
+          }
         />
       )}
       {similarRows.length > 1 && (
         <ListRow
           title={t('trial.import.leaveAllOut', { total: similarRows.length })}
           leading={<Icon name="remove-circle-outline" />}
-          onPress={() => onChoose(mapRows(similarRows, () => []))}
+          onPress={() => onChoose(createCorrections(similarRows, () => []))}
         />
       )}
     </>
@@ -109,7 +111,7 @@ export function CorrectionSheet({
       );
     }
     const transcriptIdByEntry = isMoved ? { [entry.id]: transcriptId } : {};
-    // Moving an entry does not settle its problem, which the preview then shows again.
+    // Moving an entry does not resolve its problem, which the preview then shows again.
     if (isMoved && text === initialText && row.status !== 'leftOut')
       return onClose({ transcriptIdByEntry });
     const ranges = parseTypedRanges(text, await getNumbering(database, transcriptId));

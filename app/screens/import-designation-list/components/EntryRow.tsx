@@ -1,20 +1,85 @@
+import { uniq } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { RangeExcerpt } from '@/components/trial/RangeExcerpt';
 import { AppText } from '@/components/ui/AppText';
+import { DetailLine } from '@/components/ui/DetailLine';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
-import { RangeExcerpt } from '@/components/trial/RangeExcerpt';
 import { useTextSizeClass } from '@/components/ui/useTextSizeClass';
 import type { Transcript } from '@/data/core/entities';
-import { formatCitation } from '@/data/ranges/lineRange';
+import { formatCitation, type LineRange } from '@/data/ranges/lineRange';
 import { createStyles } from '@/design/theme';
 import { SPACING, TOUCH_TARGET, type ColorName } from '@/design/tokens';
+import { formatTranscriptLabel } from '@/features/transcripts/transcriptLabels';
 import {
-  isUnsettled,
+  isUnresolved,
   type PreviewRow,
 } from '@/features/trial-designations/list-import/buildImportPreview';
+import type { ListEntry } from '@/features/trial-designations/list-parser/designationList';
+import { formatObjections } from '@/features/trial-designations/trialRecord';
 import { t } from '@/i18n';
-import { EntryDetails, formatRowNumbers } from './EntryDetails';
+
+export function formatRowNumbers({ rowNumber, lastRowNumber }: ListEntry): string {
+  return rowNumber === lastRowNumber
+    ? t('trial.import.row', { rowNumber })
+    : t('trial.import.rows', { rowNumber, lastRowNumber });
+}
+
+export function formatRanges(ranges: readonly LineRange[]): string {
+  return uniq(ranges.map(formatCitation)).join('; ');
+}
+
+interface EntryDetailsProps {
+  row: PreviewRow;
+  transcripts: readonly Transcript[];
+}
+
+/** What the list says beside a range, and what the import adds to the designation. */
+export function EntryDetails({ row, transcripts }: EntryDetailsProps): ReactNode {
+  const { entry, objections, answered, unlinkedRanges } = row;
+  const transcript = row.isMoved
+    ? transcripts.find(({ id }) => id === row.transcriptId)
+    : undefined;
+  const remark = [entry.party, entry.problem === null && entry.remark, ...entry.remarks]
+    .filter(Boolean)
+    .join(' · ');
+  return (
+    <>
+      {transcript && (
+        <DetailLine
+          icon="arrow-forward"
+          color="textSecondary"
+          text={t('trial.import.movedTo', { transcript: formatTranscriptLabel(transcript) })}
+        />
+      )}
+      {remark !== '' && <DetailLine icon="list-outline" color="textSecondary" text={remark} />}
+      {objections.length > 0 && (
+        <DetailLine
+          icon="hand-left-outline"
+          color="textSecondary"
+          text={t('trial.record.objectionText', { text: formatObjections(objections) })}
+        />
+      )}
+      {answered.length > 0 && (
+        <DetailLine
+          icon="link-outline"
+          color="textSecondary"
+          text={t('trial.record.counterTo', {
+            citation: formatRanges(answered.map(({ range }) => range)),
+          })}
+        />
+      )}
+      {unlinkedRanges.length > 0 && (
+        <DetailLine
+          icon="unlink-outline"
+          color="warning"
+          text={t('trial.import.unlinked', { citation: formatRanges(unlinkedRanges) })}
+        />
+      )}
+    </>
+  );
+}
 
 const STATUS_ICONS: Record<PreviewRow['status'], { name: IconName; color: ColorName }> = {
   new: { name: 'checkmark-circle', color: 'success' },
@@ -45,7 +110,7 @@ export function EntryRow({ row, transcripts, onPress }: EntryRowProps): ReactNod
   const { isCompact } = useTextSizeClass();
   const statusText = getStatusText(row);
   const isImported = row.status === 'new' || row.status === 'updated';
-  const isSkipped = !isImported && !isUnsettled(row);
+  const isSkipped = !isImported && !isUnresolved(row);
   return (
     <Touchable
       accessibilityHint={t('trial.import.correctHint')}
@@ -65,7 +130,7 @@ export function EntryRow({ row, transcripts, onPress }: EntryRowProps): ReactNod
         <View style={!isCompact && styles.texts}>
           {isImported && <RangeExcerpt transcriptId={row.transcriptId} range={row.range} />}
           {statusText !== null && (
-            <AppText variant="secondary" color={isUnsettled(row) ? 'warning' : 'textSecondary'}>
+            <AppText variant="secondary" color={isUnresolved(row) ? 'warning' : 'textSecondary'}>
               {statusText}
             </AppText>
           )}

@@ -12,7 +12,7 @@ import { UserFacingError } from '@/data/core/errors';
 import { createStyles } from '@/design/theme';
 import { FONTS, SPACING } from '@/design/tokens';
 import { useSizeClass } from '@/design/useSizeClass';
-import { readListFile } from '@/features/trial-designations/list-import/readListFile';
+import { readListFile } from '@/features/trial-designations/list-import/importDesignationList';
 import type { DesignationList } from '@/features/trial-designations/list-parser/designationList';
 import { parseDesignationList } from '@/features/trial-designations/list-parser/parseDesignationList';
 import { useData, useServices } from '@/hooks/appContext';
@@ -53,7 +53,10 @@ export function ListInput({
       parseDesignationList(listText, transcripts, options),
     );
     if (list.sections.length === 0) {
-      throw new UserFacingError('List has no entries', t('trial.import.errors.noRanges'));
+      throw new UserFacingError(
+        `Expected at least 1 entry in listText of length ${listText.length}, found 0 and ${list.titleRows.length} title rows`,
+        t('trial.import.errors.noRanges'),
+      );
     }
     onParsed(list);
   }
@@ -62,8 +65,7 @@ export function ListInput({
     if (source === 'text') return parseList(text);
     const file = await pickFile();
     if (!file) return;
-    const fileText = await readListFile(data, file, createConversionPrompt(file.name));
-    await parseList(fileText);
+    await parseList(await readListFile(data, file, createConversionPrompt(file.name)));
   });
 
   return (

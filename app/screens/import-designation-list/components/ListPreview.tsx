@@ -3,8 +3,10 @@ import { FooterBar, FooterButton } from '@/components/ui/FooterBar';
 import { useDialogs } from '@/components/overlays/useDialogs';
 import { QueryView } from '@/components/ui/QueryView';
 import type { ImportPreview } from '@/features/trial-designations/list-import/buildImportPreview';
-import { importDesignationList } from '@/features/trial-designations/list-import/importDesignationList';
-import type { ImportTarget } from '@/features/trial-designations/list-import/loadImportTarget';
+import {
+  importDesignationList,
+  type ImportTarget,
+} from '@/features/trial-designations/list-import/importDesignationList';
 import type { DesignationList } from '@/features/trial-designations/list-parser/designationList';
 import { useData } from '@/hooks/appContext';
 import { useAction } from '@/hooks/useAction';
@@ -13,11 +15,11 @@ import { t } from '@/i18n';
 import { useImportPreview } from '@/screens/import-designation-list/hooks/useImportPreview';
 import { PreviewList } from './PreviewList';
 
-function formatStatus({ rowCountByStatus, unsettledCount }: ImportPreview): string {
+function formatStatus({ rowCountByStatus, unresolvedCount }: ImportPreview): string {
   const counts = {
     new: rowCountByStatus.new,
     updated: rowCountByStatus.updated,
-    unsettled: unsettledCount,
+    unsettled: unresolvedCount,
     repeated: rowCountByStatus.repeated + rowCountByStatus.existing,
     leftOut: rowCountByStatus.leftOut,
   };
@@ -57,9 +59,9 @@ export function ListPreview({
 
   const importList = useAction(async (preview: ImportPreview) => {
     const isConfirmed =
-      preview.unsettledCount === 0 ||
+      preview.unresolvedCount === 0 ||
       (await confirm({
-        title: t('trial.import.unsettled.title', { count: preview.unsettledCount }),
+        title: t('trial.import.unsettled.title', { count: preview.unresolvedCount }),
         message: t('trial.import.unsettled.message'),
         confirmLabel: t('trial.import.unsettled.confirm'),
         cancelLabel: t('trial.import.unsettled.cancel'),

@@ -7,12 +7,12 @@ import { Notice } from '@/components/ui/Notice';
 import { FilterBar } from '@/components/trial/FilterBar';
 import { SPACING } from '@/design/tokens';
 import {
-  isUnsettled,
+  isUnresolved,
   type ImportPreview,
   type PreviewRow,
   type PreviewSection,
 } from '@/features/trial-designations/list-import/buildImportPreview';
-import type { ImportTarget } from '@/features/trial-designations/list-import/loadImportTarget';
+import type { ImportTarget } from '@/features/trial-designations/list-import/importDesignationList';
 import type {
   DesignationList,
   TitleRow,
@@ -46,8 +46,8 @@ function listItems(tab: Tab, preview: ImportPreview, { titleRows }: DesignationL
     }));
   }
   return preview.sections.flatMap((section): Item[] => {
-    const rows = section.rows.filter((row) => tab === 'ranges' || isUnsettled(row));
-    // Sections stay in the list once settled, so that a wrong assignment can be seen and changed.
+    const rows = section.rows.filter((row) => tab === 'ranges' || isUnresolved(row));
+    // Sections stay in the list once resolved, so that a wrong assignment can be seen and changed.
     return [
       { kind: 'section', key: `section ${section.section.id}`, section },
       ...rows.map((row): Item => ({ kind: 'entry', key: row.key, row })),
@@ -66,10 +66,10 @@ export function PreviewList({ target, list, preview, state }: PreviewListProps):
   const { issueCode, eligibleTranscripts: transcripts } = target;
   const openOverlay = useOverlay();
   const [chosenTab, setChosenTab] = useState<Tab | null>(null);
-  const tab = chosenTab ?? (preview.unsettledCount > 0 ? 'unsettled' : 'ranges');
+  const tab = chosenTab ?? (preview.unresolvedCount > 0 ? 'unsettled' : 'ranges');
   const counts: Record<Tab, number | null> = {
     ranges: null,
-    unsettled: preview.unsettledCount,
+    unsettled: preview.unresolvedCount,
     titles: list.titleRows.length,
   };
   const tabOptions = TABS.map((value) => ({
@@ -118,7 +118,7 @@ export function PreviewList({ target, list, preview, state }: PreviewListProps):
           choices={state.choices}
           onChange={state.updateChoices}
         />
-        {tab === 'unsettled' && preview.unsettledCount === 0 && (
+        {tab === 'unsettled' && preview.unresolvedCount === 0 && (
           <Notice tone="success" message={t('trial.import.allSettled')} style={styles.notice} />
         )}
       </>

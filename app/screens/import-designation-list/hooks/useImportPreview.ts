@@ -7,7 +7,7 @@ import {
   createDefaultChoices,
   type ImportChoices,
 } from '@/features/trial-designations/list-import/importChoices';
-import type { ImportTarget } from '@/features/trial-designations/list-import/loadImportTarget';
+import type { ImportTarget } from '@/features/trial-designations/list-import/importDesignationList';
 import type { DesignationList } from '@/features/trial-designations/list-parser/designationList';
 import { useQuery, type Query } from '@/hooks/useQuery';
 

@@ -5,8 +5,8 @@ import { Notice } from '@/components/ui/Notice';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { TextField } from '@/components/ui/TextField';
 import { RunTimeList, useRunTimes } from '@/components/video/RunTimes';
-import { formatCitation } from '@/data/ranges/lineRange';
 import type { SqlReader } from '@/data/database/Database';
+import { formatCitation } from '@/data/ranges/lineRange';
 import {
   formatDeponentAndVolume,
   formatTranscriptLabel,
@@ -14,12 +14,10 @@ import {
 import {
   buildRangeList,
   type RangeList,
-} from '@/features/trial-designations/exports/buildRangeList';
-import {
   findOnCueIdErrors,
   getDefaultOnCueId,
   RANGE_LIST_FORMATS,
-} from '@/features/trial-designations/exports/formatRangeList';
+} from '@/features/trial-designations/exports/rangeList';
 import {
   loadServedCase,
   type ServedSelection,
@@ -30,6 +28,7 @@ import { useQuery, useQueryValue } from '@/hooks/useQuery';
 import { t } from '@/i18n';
 import type { OptionsProps } from './DocumentOptions';
 
+/** The hint below the switch has room for about this many citations on a phone. */
 const MAX_LISTED_RANGE_COUNT = 6;
 
 async function loadRangeList(sql: SqlReader, selection: ServedSelection): Promise<RangeList> {

@@ -20,10 +20,10 @@ interface ReviewBodyProps {
   set: IssueCode;
   item: SetItem;
   /** The Previous and Next bar, which a selection replaces. */
-  stepper: ReactNode;
+  navigationBar: ReactNode;
 }
 
-export function ReviewBody({ set, item, stepper }: ReviewBodyProps): ReactNode {
+export function ReviewBody({ set, item, navigationBar }: ReviewBodyProps): ReactNode {
   const styles = useStyles();
   const { isCompact } = useSizeClass();
   const { designation, counters, answered } = item;
@@ -40,11 +40,11 @@ export function ReviewBody({ set, item, stepper }: ReviewBodyProps): ReactNode {
       />
       <FooterButton
         label={t('trial.review.counterRange', { citation: formatCitation(selectedRange) })}
-        onPress={() => counter.counterSelection()}
+        onPress={() => counter.addSelectedCounter()}
       />
     </FooterBar>
   ) : (
-    stepper
+    navigationBar
   );
 
   return (

@@ -112,7 +112,7 @@ export function ReviewPanel({ item, counter }: ReviewPanelProps): ReactNode {
       <PanelHeading
         title={t('trial.review.counters')}
         actionLabel={t('trial.review.typeRange')}
-        onAction={counter.counterTypedRange}
+        onAction={counter.addTypedCounter}
       />
       {counters.map(({ id, range, set }) => (
         <View key={id} style={styles.line}>

@@ -17,8 +17,8 @@ export interface CounterDesignation {
   counterSet: IssueCode | null;
   selectedRange: LineRange | null;
   selectRange: (range: LineRange | null) => void;
-  counterSelection: () => Promise<void>;
-  counterTypedRange: () => Promise<void>;
+  addSelectedCounter: () => Promise<void>;
+  addTypedCounter: () => Promise<void>;
   changeCounterSet: () => Promise<void>;
 }
 
@@ -50,7 +50,7 @@ export function useCounterDesignation(
     // The form for a new code lets the user switch the trial set fields off.
     if (issueCode && issueCode.trialSet?.kind !== 'counter') {
       throw new UserFacingError(
-        `Issue code ${issueCode.id} is not a counter set`,
+        `Expected trialSet.kind counter for issue code ${issueCode.id}, found ${issueCode.trialSet?.kind}`,
         t('trial.review.notCounterSet', { name: issueCode.name }),
       );
     }
@@ -72,11 +72,11 @@ export function useCounterDesignation(
     selectedRange,
     selectRange: (range) => setSelection(range && { designationId, range }),
     changeCounterSet: useAction(pickCounterSet),
-    counterSelection: useAction(async () => {
+    addSelectedCounter: useAction(async () => {
       const targetSet = counterSet ?? (await pickCounterSet());
       if (targetSet && selectedRange) await addCounter(targetSet, selectedRange);
     }),
-    counterTypedRange: useAction(async () => {
+    addTypedCounter: useAction(async () => {
       const targetSet = counterSet ?? (await pickCounterSet());
       if (!targetSet) return;
       await promptForText({
@@ -84,10 +84,8 @@ export function useCounterDesignation(
         label: t('trial.rangeLabel'),
         confirmLabel: t('trial.review.add'),
         async onSubmit(text) {
-          const [range, ...otherRanges] = parseTypedRanges(
-            text,
-            await getNumbering(data.database, transcriptId),
-          );
+          const numbering = await getNumbering(data.database, transcriptId);
+          const [range, ...otherRanges] = parseTypedRanges(text, numbering);
           if (!range || otherRanges.length > 0) {
             throw new UserFacingError(
               `Expected 1 range in text, found ${otherRanges.length + 1}`,

@@ -51,7 +51,7 @@ function RunTimeSheet({
   );
 }
 
-/** The set's run time, which opens the totals by witness and party, and the way to its video. */
+/** The set's run time, which opens the totals by witness and party, and a button that plays the set. */
 export function RunTimeBar({ issueCode }: { issueCode: IssueCode }): ReactNode {
   const styles = useStyles();
   const navigation = useAppNavigation();

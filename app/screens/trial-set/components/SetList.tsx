@@ -50,7 +50,7 @@ export function SetList({ issueCode, items }: TrialSetContents): ReactNode {
     count: value === 'incomplete' && !query.value ? null : itemsByFilter[value].length,
   }));
 
-  /** The ids are fixed here, so that removing an objection does not skip its designation. */
+  /** Passes the ids of `visibleItems`, so that Review keeps a designation whose objection is removed. */
   function openReview(designationId?: string): void {
     const designationIds =
       filter === 'all' ? undefined : visibleItems.map(({ designation }) => designation.id);

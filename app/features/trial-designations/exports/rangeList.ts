@@ -1,18 +1,67 @@
 import { deburr } from 'es-toolkit';
 import { UserFacingError } from '@/data/core/errors';
-import { formatLinePosition, type LinePosition } from '@/data/ranges/lineRange';
 import { collapseWhitespace } from '@/data/core/names';
-import { t } from '@/i18n';
+import { createYieldPoint } from '@/data/core/progress';
+import type { SqlReader } from '@/data/database/Database';
+import { formatLinePosition, type LinePosition, type LineRange } from '@/data/ranges/lineRange';
+import { mergeOverlaps, subtractRanges } from '@/data/ranges/rangeAlgebra';
+import { getNumbering } from '@/data/repositories/transcriptTextRepository';
 import { getCitedName } from '@/features/citations/getCitedName';
 import {
   formatDeponentAndVolume,
   formatTranscriptLabel,
 } from '@/features/transcripts/transcriptLabels';
-import type { RangeList, RangeListSection } from './buildRangeList';
-import type { ServedTranscript } from './servedCase';
+import { listSustainedRanges } from '@/features/video/clips';
+import { t } from '@/i18n';
+import type { ServedTranscript, ServedCase } from './servedCase';
 
 export const RANGE_LIST_FORMATS = ['plain', 'onCue', 'trialDirector'] as const;
 export type RangeListFormat = (typeof RANGE_LIST_FORMATS)[number];
+
+interface RangeListSection {
+  transcript: ServedTranscript;
+  ranges: LineRange[];
+  /** Lines of a sustained designation that another designation covers too. */
+  sharedRanges: LineRange[];
+}
+
+export interface RangeList {
+  sections: RangeListSection[];
+  sustainedCount: number;
+}
+
+/** Merges each transcript's designations, and cuts sustained lines unless `keepsSharedLines`. */
+export async function buildRangeList(
+  sql: SqlReader,
+  { transcripts }: ServedCase,
+  { keepsSharedLines }: { keepsSharedLines: boolean },
+): Promise<RangeList> {
+  const yieldIfDue = createYieldPoint();
+  const rangeList: RangeList = { sections: [], sustainedCount: 0 };
+  for (const transcript of transcripts) {
+    const { id, designations } = transcript;
+    const sustainedRanges = await listSustainedRanges(sql, id, designations);
+    const admitted = designations.filter(({ ruling }) => ruling !== 'sustained');
+    const admittedRanges = mergeOverlaps(admitted.map(({ range }) => range));
+    const numbering = await getNumbering(sql, id);
+    await yieldIfDue();
+    const { remainingRanges, removedRanges } = subtractRanges(
+      admittedRanges,
+      mergeOverlaps(sustainedRanges),
+      numbering,
+    );
+    rangeList.sustainedCount += keepsSharedLines
+      ? designations.length - admitted.length
+      : sustainedRanges.length;
+    rangeList.sections.push({
+      transcript,
+      ranges: keepsSharedLines ? admittedRanges : remainingRanges,
+      sharedRanges: removedRanges,
+    });
+    await yieldIfDue();
+  }
+  return rangeList;
+}
 
 function formatRanges(
   { ranges }: RangeListSection,
@@ -39,7 +88,7 @@ function formatDeponent({ deponent }: ServedTranscript): string {
   return collapseWhitespace(deponent.replace(/[[\]]/g, ' '));
 }
 
-/** OnCue's usual `Doe, Jordan 2026-03-03`, and what tells apart the transcripts of one day. */
+/** Returns OnCue's usual `Doe, Jordan 2026-03-03`, with a volume or file number if it is not unique. */
 export function getDefaultOnCueId(transcript: ServedTranscript): string {
   const { date, volume, duplicateNumber, sharesDate } = transcript;
   return [
@@ -123,7 +172,10 @@ export function formatRangeList(
   );
   if (format === 'onCue' && onCueIdError) {
     const [transcriptId, message] = onCueIdError;
-    throw new UserFacingError(`Invalid onCueIds entry for transcriptId ${transcriptId}`, message);
+    throw new UserFacingError(
+      `Invalid or repeated onCueIds value ${onCueIds[transcriptId]} for transcriptId ${transcriptId}`,
+      message,
+    );
   }
   const blocks = sections
     .filter(({ ranges }) => ranges.length > 0)

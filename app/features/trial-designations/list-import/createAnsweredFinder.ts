@@ -7,17 +7,17 @@ import { getDuplicateKey } from '@/data/core/combineDesignations';
 import { listTrialSets } from '@/features/trial-designations/trialSets';
 
 /** Returns the designations that a counter answers, given the range that the list shows beside it. */
-export type AnswerFinder = (transcriptId: string, listedRange: LineRange) => Designation[];
+type AnsweredFinder = (transcriptId: string, listedRange: LineRange) => Designation[];
 
 function containsRange(outer: LineRange, inner: LineRange): boolean {
   return containsPosition(outer, inner.start) && containsPosition(outer, inner.end);
 }
 
 /** Searches the affirmative sets of the parties other than that of `counterSet`. */
-export async function createAnswerFinder(
+export async function createAnsweredFinder(
   sql: SqlReader,
   counterSet: IssueCode,
-): Promise<AnswerFinder> {
+): Promise<AnsweredFinder> {
   let designations: Designation[] = [];
   for (const { id, trialSet } of await listTrialSets(sql, counterSet.caseId)) {
     if (trialSet.kind === 'affirmative' && trialSet.partyName !== counterSet.trialSet?.partyName) {

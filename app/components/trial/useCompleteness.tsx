@@ -1,7 +1,15 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { groupBy } from 'es-toolkit';
 import { Dialog } from '@/components/overlays/Dialog';
 import type { Designation } from '@/data/core/entities';
-import { formatCitation } from '@/data/ranges/lineRange';
-import type { CompletenessFinding } from '@/features/trial-designations/checkCompleteness';
+import type { SqlReader } from '@/data/database/Database';
+import { compareLineRanges, formatCitation } from '@/data/ranges/lineRange';
+import { listDesignationsOfCode } from '@/data/repositories/designationRepository';
+import { getTextVersion } from '@/data/repositories/transcriptRepository';
+import {
+  checkCompleteness,
+  type CompletenessFinding,
+} from '@/features/trial-designations/checkCompleteness';
 import {
   extendDesignations,
   findAffectedRulings,
@@ -10,12 +18,14 @@ import { formatRuling } from '@/features/trial-designations/trialRecord';
 import { useData } from '@/hooks/appContext';
 import { useAction } from '@/hooks/useAction';
 import { useOverlay } from '@/hooks/useOverlay';
+import { useQuery, useQueryValue, type Query } from '@/hooks/useQuery';
+import { useQueryKeyPrefix } from '@/hooks/useTask';
 import { useToast } from '@/hooks/useToast';
 import { t } from '@/i18n';
 
 type Findings = readonly CompletenessFinding[];
 
-function describeRisk(findings: Findings, ruledById: Map<string, Designation>): string {
+function formatRulingWarning(findings: Findings, ruledById: Map<string, Designation>): string {
   const [finding] = findings;
   const ruled = finding && ruledById.get(finding.designationId);
   if (findings.length > 1 || !ruled?.ruling) {
@@ -32,7 +42,7 @@ function describeRisk(findings: Findings, ruledById: Map<string, Designation>): 
 }
 
 /** Returns the handler of Extend. It asks before it changes a designation that has a ruling. */
-export function useExtendDesignations(): (findings: Findings) => Promise<void> {
+function useExtendDesignations(): (findings: Findings) => Promise<void> {
   const data = useData();
   const openOverlay = useOverlay();
   const { showToast } = useToast();
@@ -58,7 +68,7 @@ export function useExtendDesignations(): (findings: Findings) => Promise<void> {
       return (
         <Dialog
           title={t('trial.completeness.ruled.title')}
-          message={describeRisk(findings, ruledById)}
+          message={formatRulingWarning(findings, ruledById)}
           onDismiss={cancelButton.onPress}
           buttons={
             unruledFindings.length > 0
@@ -81,4 +91,50 @@ export function useExtendDesignations(): (findings: Findings) => Promise<void> {
       undo,
     });
   });
+}
+
+interface Completeness {
+  query: Query<unknown>;
+  getFinding: (designation: Designation) => CompletenessFinding | undefined;
+  applyFixes: (findings: Findings) => Promise<void>;
+}
+
+/** Checks the designations of `issueCodeId` in the background, in `transcriptId` unless it is null. */
+export function useCompleteness(issueCodeId: string, transcriptId: string | null): Completeness {
+  const data = useData();
+  const queryClient = useQueryClient();
+  const prefix = useQueryKeyPrefix();
+
+  /** Reads a transcript again only if its text or its ranges in the set have changed. */
+  async function checkSet(
+    sql: SqlReader,
+    setId: string,
+    onlyTranscriptId: string | null,
+  ): Promise<Map<string, CompletenessFinding>> {
+    const groups = groupBy(await listDesignationsOfCode(sql, setId), (item) => item.transcriptId);
+    const findingById = new Map<string, CompletenessFinding>();
+    for (const [groupId, designations] of Object.entries(groups)) {
+      if (onlyTranscriptId !== null && groupId !== onlyTranscriptId) continue;
+      const rangesKey = designations.map(({ id, range }) => id + formatCitation(range)).join();
+      const findings = await queryClient.fetchQuery({
+        queryKey: [prefix, groupId, await getTextVersion(sql, groupId), rangesKey],
+        queryFn: () => checkCompleteness(data.database, groupId, designations),
+        gcTime: Infinity,
+      });
+      findings.forEach((finding) => findingById.set(finding.designationId, finding));
+    }
+    return findingById;
+  }
+
+  const query = useQuery(checkSet, issueCodeId, transcriptId);
+  const findingById = useQueryValue(query);
+  return {
+    query,
+    // The check finishes after the list has reloaded, so a finding can describe an earlier range.
+    getFinding({ id, range }) {
+      const finding = findingById?.get(id);
+      return finding && compareLineRanges(finding.range, range) === 0 ? finding : undefined;
+    },
+    applyFixes: useExtendDesignations(),
+  };
 }
