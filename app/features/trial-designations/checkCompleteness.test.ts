@@ -83,16 +83,32 @@ test.each([
   expect(await listFindings(citations, INTERRUPTED_PAGES)).toEqual(expectedFindings);
 });
 
-test('changes a range only when its fix is applied, and restores it on undo', async () => {
-  const { data, doe, plaintiffSet } = await setUpCase();
-  const designation = await addDesignation(data, doe.id, plaintiffSet.id, '1:2-1:3');
-  const getCitation = async () =>
-    formatCitation((await listDesignations(data.database, doe.id))[0].range);
+describe('an incomplete designation', () => {
+  async function checkDesignation() {
+    const { data, doe, plaintiffSet } = await setUpCase();
+    const designation = await addDesignation(data, doe.id, plaintiffSet.id, '1:2-1:3');
+    const findings = await checkCompleteness(data.database, doe.id, [designation]);
+    return {
+      applyFix: () => extendDesignations(data, findings),
+      getCitation: async () =>
+        formatCitation((await listDesignations(data.database, doe.id))[0].range),
+    };
+  }
 
-  const findings = await checkCompleteness(data.database, doe.id, [designation]);
-  expect(await getCitation()).toBe('1:2–1:3');
-  const { undo } = await extendDesignations(data, findings);
-  expect(await getCitation()).toBe('1:1–1:4');
-  await undo();
-  expect(await getCitation()).toBe('1:2–1:3');
+  test('is not changed by the check', async () => {
+    const { getCitation } = await checkDesignation();
+    expect(await getCitation()).toBe('1:2–1:3');
+  });
+
+  test('is extended by its fix', async () => {
+    const { applyFix, getCitation } = await checkDesignation();
+    await applyFix();
+    expect(await getCitation()).toBe('1:1–1:4');
+  });
+
+  test('is restored when the fix is undone', async () => {
+    const { applyFix, getCitation } = await checkDesignation();
+    await (await applyFix()).undo();
+    expect(await getCitation()).toBe('1:2–1:3');
+  });
 });

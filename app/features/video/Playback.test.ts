@@ -25,7 +25,7 @@ async function setUpPlayback() {
     return playback;
   }
 
-  /** Returns what was heard, as joined `[startMs, endMs]` spans of the timeline. */
+  /** Returns the unmuted playback, as merged `[startMs, endMs]` spans of the timeline. */
   function listAudibleSpans() {
     const spans = [];
     for (const { uri, startMs, endMs } of media.player.audibleSpans) {
@@ -114,7 +114,7 @@ test('a headset cannot play past the last clip', async () => {
   expect(media.player.isPlaying).toBe(false);
 });
 
-test('a clip that is excluded while it plays stops at once', async () => {
+test('a clip that is excluded while it plays stops immediately', async () => {
   const { media, createPlayback, createClips } = await setUpPlayback();
   const playback = createPlayback();
   const clips = createClips('1:2', '1:9');
@@ -134,7 +134,7 @@ test('a trim that reaches into the next line never captions that line', async ()
   expect(formatLinePosition(playback.store.getState().spokenLine)).toBe('1:2');
 });
 
-test('the whole recording plays on into the next file', async () => {
+test('the whole recording continues into the next file', async () => {
   const { media, createPlayback } = await setUpPlayback();
   const playback = createPlayback();
   playback.playFrom(49_000);
@@ -142,25 +142,31 @@ test('the whole recording plays on into the next file', async () => {
   expect(formatLinePosition(playback.store.getState().spokenLine)).toBe('2:2');
 });
 
-test('a removed file is named, and its clips are not playable', async () => {
-  const { data, recording, createPlayback, load } = await setUpPlayback();
-  await removeMediaFile(data, recording.files[1]);
-  const changedRecording = await load();
-  const playback = createPlayback();
-  playback.setRecording(changedRecording);
-  playback.playFrom(60_000);
-  expect(playback.store.getState()).toMatchObject({
-    isPlaying: false,
-    errorMessage: 'doe 2.mp4 is not on this device.',
+describe('a removed file', () => {
+  async function removeSecondFile() {
+    const { data, recording, createPlayback, load } = await setUpPlayback();
+    await removeMediaFile(data, recording.files[1]);
+    return { playback: createPlayback(), recording: await load() };
+  }
+
+  test('is named in the error message', async () => {
+    const { playback, recording } = await removeSecondFile();
+    playback.setRecording(recording);
+    playback.playFrom(60_000);
+    expect(playback.store.getState()).toMatchObject({
+      isPlaying: false,
+      errorMessage: 'doe 2.mp4 is not on this device.',
+    });
   });
-  expect(
-    ['1:24', '1:25-2:1'].map(
-      (citation) => createClip(changedRecording, parseRange(citation)).isPlayable,
-    ),
-  ).toEqual([true, false]);
+
+  test('makes only the clips that need it unplayable', async () => {
+    const { recording } = await removeSecondFile();
+    const isPlayable = (citation) => createClip(recording, parseRange(citation)).isPlayable;
+    expect(['1:24', '1:25-2:1'].map(isPlayable)).toEqual([true, false]);
+  });
 });
 
-test('a clip that the video ends in the middle of is not playable', async () => {
+test('a clip that extends past the end of the video is not playable', async () => {
   const { attach, markTime, load } = await setUpVideoCase();
   await attach(createMediaInput('doe.mp4', 10_000));
   await markTime('1:1', 'tap', 1000);
@@ -219,7 +225,7 @@ describe('a set', () => {
     ]);
   });
 
-  test('plays with a checked counter set, which cannot bring a sustained line back', async () => {
+  test('plays with a checked counter set, without its sustained lines', async () => {
     const { sql, setId, counterId } = await setUpSets();
     expect(formatCitations(await loadAdmittedTestimony(sql, [setId, counterId]))).toEqual([
       '1:1–1:8',

@@ -87,7 +87,7 @@ describe('media files', () => {
     expect(listTemporaryFiles(data)).toEqual([]);
   });
 
-  test('leave nothing after Cancel', async () => {
+  test('leave no file after Cancel', async () => {
     const videoCase = await setUpVideoCase();
     const { data, transcriptId } = videoCase;
     const inputs = [createMediaInput('a.mp4', 5000)];
@@ -104,12 +104,18 @@ describe('media files', () => {
     await expectRefusal(attach(createMediaInput('a.mp4', 5000)), /already added/);
   });
 
+  test('are deleted from storage when removed', async () => {
+    const { data, addRecording, load } = await setUpVideoCase();
+    await addRecording([50_000, 100_000]);
+    for (const file of (await load()).files) await removeMediaFile(data, file);
+    expect(await data.files.listMediaFilePaths()).toEqual([]);
+  });
+
   test('keep their sync when removed and attached again under another name', async () => {
     const { data, addRecording, attach, load } = await setUpVideoCase();
     await addRecording([50_000, 100_000]);
     const { files, timeline } = await load();
     for (const file of files) await removeMediaFile(data, file);
-    expect(await data.files.listMediaFilePaths()).toEqual([]);
 
     await attach(createMediaInput('a.mp4', 100_000), createMediaInput('b.mp4', 50_000));
 
@@ -117,14 +123,14 @@ describe('media files', () => {
     expect((await load()).timeline.starts).toEqual(timeline.starts);
   });
 
-  test('of another length cannot take the place of a removed one', async () => {
+  test('of another length cannot replace a removed one', async () => {
     const { data, addRecording, attach, load } = await setUpVideoCase();
     await addRecording();
     await removeMediaFile(data, (await load()).files[0]);
     await expectRefusal(attach(createMediaInput('roe.mp4', 60_000)), /1:00 long.*2:30/);
   });
 
-  test('take their line times with them when one is deleted', async () => {
+  test('keep their own line times when an earlier file is deleted', async () => {
     const { data, transcriptId, addRecording, getSpan } = await setUpVideoCase();
     await addRecording([50_000, 100_000]);
     await arrangeMediaFiles(data, transcriptId, [1]);
@@ -228,7 +234,7 @@ describe('a sync file', () => {
       /another transcript/,
     ],
     [
-      'a draft that is one line off',
+      'a draft that is shifted by one line',
       (pages) =>
         createInput(listTimedLines(pages).map((line) => ({ ...line, line: line.line + 1 }))),
       /another transcript/,
@@ -330,8 +336,8 @@ describe('a sync file', () => {
     });
   });
 
-  describe('whose times run on through its streams', () => {
-    const createRunningInput = (pages, durations) =>
+  describe('whose times continue through its streams', () => {
+    const createContinuousInput = (pages, durations) =>
       createInput(
         listTimedLines(pages).map((line) => ({ ...line, stream: line.page === 1 ? 0 : 1 })),
         durations.map((durationMs, index) => ({ name: `${index}.mp4`, durationMs })),
@@ -339,7 +345,7 @@ describe('a sync file', () => {
 
     test('is converted to the times of each file', async () => {
       const { data, transcriptId, attach, pages } = await setUpVideoCase();
-      await attach(createRunningInput(pages, [50_000, 100_000]));
+      await attach(createContinuousInput(pages, [50_000, 100_000]));
       expect((await listLineTimes(data.database, transcriptId))[26]).toMatchObject({
         fileIndex: 1,
         timeMs: 2000,
@@ -351,7 +357,7 @@ describe('a sync file', () => {
       [[0, 0], /together with all/],
     ])('is refused if the lengths %j allow both readings', async (durations, pattern) => {
       const { attach, pages } = await setUpVideoCase();
-      await expectRefusal(attach(createRunningInput(pages, durations)), pattern);
+      await expectRefusal(attach(createContinuousInput(pages, durations)), pattern);
     });
   });
 
@@ -378,9 +384,13 @@ describe('a package', () => {
     return { sender, data, id };
   }
 
-  test('has the line times and no media, and the recipient can attach the same file', async () => {
-    const { sender, data, id } = await sendPackage();
+  test('has no media', async () => {
+    const { data } = await sendPackage();
     expect(await data.files.listMediaFilePaths()).toEqual([]);
+  });
+
+  test('has the line times, which apply when the recipient attaches the same file', async () => {
+    const { sender, data, id } = await sendPackage();
     await attachInputs(data, id, [createMediaInput('copy.mp4', 150_000)]);
     const { files, timeline } = await loadRecording(data.database, id);
     expect(files).toMatchObject([{ filePath: expect.any(String) }]);

@@ -68,7 +68,7 @@ test('after a reflow with edits, every exact time is on a line that starts with 
   expect(Math.max(...wordOffsets)).toBeLessThanOrEqual(1);
 });
 
-test('the time codes of a draft survive a final version without any', async () => {
+test('the time codes of a draft are kept for a final version without any', async () => {
   const pages = buildPages({ pageCount: 2 });
   pages
     .flatMap(({ lines }) => lines)
@@ -82,7 +82,7 @@ test('the time codes of a draft survive a final version without any', async () =
   });
 });
 
-test('restoring the earlier version brings back the lost times', async () => {
+test('restoring the earlier version restores the lost times', async () => {
   const videoCase = await setUpVideoCase();
   const { data, transcriptId, pages } = videoCase;
   await videoCase.addRecording();

@@ -58,7 +58,7 @@ describe('time codes', () => {
     expect(await listStretches()).toEqual(['1:1', '1:3']);
   });
 
-  test('run through several files', async () => {
+  test('continue through several files', async () => {
     const { load } = await setUpStamps(['00:00:05', '00:01:10'], [60_000, 60_000]);
     const { timeline } = await load();
     expect(timeline.locateTime(timeline.starts[1].timeMs)).toEqual({
@@ -70,7 +70,7 @@ describe('time codes', () => {
   test.each([
     ['only the second of two files', ['00:00:05', '00:01:30'], [60_000]],
     ['files in the wrong order', ['00:00:05', '00:01:30', '00:00:03'], [20_000, 100_000]],
-  ])('that outlast the video need taps, as with %s', async (_name, rows, durations) => {
+  ])('that exceed the video’s duration need taps, as with %s', async (_name, rows, durations) => {
     const { load } = await setUpStamps(rows, durations);
     expect((await load()).timeline.stretches[0]).toMatchObject({ isAligned: false });
   });
@@ -192,7 +192,7 @@ describe('taps alone', () => {
     expect(await listStarts()).toEqual(expectedStarts);
   });
 
-  test('are gone after the sync is cleared', async () => {
+  test('are deleted when the sync is cleared', async () => {
     const { data, transcriptId, markTime, load } = await setUpStamps(ROWS);
     await markTime('1:4', 'tap', 10_000);
     await clearLineTimes(data, transcriptId);

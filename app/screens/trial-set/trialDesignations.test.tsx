@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { range } from 'es-toolkit';
+import { partition, range } from 'es-toolkit';
 import { Platform } from 'react-native';
 import { addDesignation, parseRange } from '../../../test/helpers/fixtures';
 import {
@@ -33,6 +33,13 @@ const openSetWith = (citation, fields) =>
     addDesignation(data, doe.id, plaintiffSet.id, citation, fields),
   );
 
+const openSetWithRulings = (rulingByCitation) =>
+  openTrialSet(async ({ data, doe, plaintiffSet }) => {
+    for (const [citation, ruling] of Object.entries(rulingByCitation)) {
+      await addDesignation(data, doe.id, plaintiffSet.id, citation, { ruling });
+    }
+  });
+
 async function pasteList(text) {
   await openImport();
   await enterText('Page:line list', text);
@@ -52,6 +59,12 @@ async function chooseOption(label, value) {
   if (Platform.OS === 'ios') await pressControl('Done');
 }
 
+const TRIAL_RECORD = {
+  objections: ['=Asked and answered'],
+  response: 'First time asked.',
+  ruling: 'overruled',
+};
+
 const NOTATIONS = [
   (page, line, endLine) => `${page}:${line}-${page}:${endLine}`,
   (page, line, endLine) => `${page}:${line}–${endLine}`,
@@ -70,24 +83,24 @@ const BOUNDS = range(100).map((index) => [
   (index % 4) * 6 + 1,
   (index % 4) * 6 + 4,
 ]);
-const MESSY_ROWS = BOUNDS.map((bounds, index) => NOTATIONS[index % NOTATIONS.length](...bounds));
+const MIXED_ROWS = BOUNDS.map((bounds, index) => NOTATIONS[index % NOTATIONS.length](...bounds));
 const EXPECTED_CITATIONS = BOUNDS.map(
   ([page, line, endLine]) => `${page}:${line}–${page}:${endLine}`,
 );
 
-test('a messy 200-range list is imported, objected to, countered and exported as a chart', async () => {
-  const { services, data, caseId, lindqvist } = await openTrialSet();
+test('a list of 200 ranges in mixed notations is imported with its corrections', async () => {
+  const { lindqvist, listSet } = await openTrialSet();
   await pasteList(
     [
       'Smith v. Acme, No. 2:26-cv-01187, served 4/9/2026',
       'Deposition of Jordan Doe (March 3, 2026)',
       'Page/Line',
-      ...MESSY_ROWS,
+      ...MIXED_ROWS,
       '1:1-4; 1:7-10',
       '31:2-30:1',
       '99:1-4',
       'Second witness',
-      ...MESSY_ROWS,
+      ...MIXED_ROWS,
     ].join('\r\n'),
   );
 
@@ -99,46 +112,102 @@ test('a messy 200-range list is imported, objected to, countered and exported as
   await chooseOption('Transcript for Second witness', lindqvist.id);
   await screen.findByText('202 ready · 2 repeated');
   await pressControl('Import 202 ranges');
+
   await screen.findByText('Imported 202 designations');
+  expect(
+    partition(await listSet(), ({ transcriptId }) => transcriptId !== lindqvist.id).map((items) =>
+      items.map((item) => formatCitation(item.range)),
+    ),
+  ).toEqual([[...EXPECTED_CITATIONS, '30:1–31:2', '39:1–39:4'], EXPECTED_CITATIONS]);
+});
 
-  await pressControl('Review');
-  await pressControl('802 Hearsay', 'checkbox');
-  await pressControl('402 Relevance', 'checkbox');
-  await pressControl(/^1:6,/, 'checkbox');
-  await pressControl(/^1:5,/, 'checkbox');
-  await pressControl('Counter 1:5–1:6');
-  await pressControl('Our counters');
-  await screen.findByText('Added 1:5–1:6 to Our counters');
-  await pressControl('Next');
-  await pressControl('Text and ruling');
-  await enterText('Other objections', '=Asked and answered');
-  await enterText('Response', 'First time asked.');
-  await pressControl('Overruled', 'radio');
-  await pressControl('Save');
-  await screen.findByText('Ruling: Overruled');
-  await pressControl('Back');
+describe('Review', () => {
+  async function openReview() {
+    const trialSet = await openSetWithRulings({ '1:1-1:4': null, '1:7-1:10': null });
+    await pressControl('Review');
+    return trialSet;
+  }
 
-  await pressControl('Export');
-  await pressControl(/^Our counters/, 'checkbox');
-  await pressControl('Generate');
-  await pressControl('Save');
-  await waitFor(async () =>
-    expect(await listReports(data.database, caseId)).toMatchObject([{ type: 'designationChart' }]),
-  );
-  await pressControl('Share');
-  await waitFor(() => expect(services.sharedFiles).toHaveLength(1));
+  test('stores the checked grounds in the order of the rules', async () => {
+    const { listSet } = await openReview();
+    await pressControl('802 Hearsay', 'checkbox');
+    await pressControl('402 Relevance', 'checkbox');
 
-  const readChartRows = (sheetIndex) => {
-    const rows = readSheetRows(services.sharedFiles[0].bytes, sheetIndex);
-    return rows.slice(rows.findIndex(([cell]) => cell === 'Designation') + 1);
-  };
-  const toPlainRow = (citation) => [citation, '', '', '', '', ''];
-  expect(readChartRows(0)).toEqual([
-    ['1:1–1:4', '402 Relevance; 802 Hearsay', '', '1:5–1:6', '', ''],
-    ['1:7–1:10', '=Asked and answered', 'First time asked.', '', '', 'Overruled'],
-    ...[...EXPECTED_CITATIONS.slice(2), '30:1–31:2', '39:1–39:4'].map(toPlainRow),
-  ]);
-  expect(readChartRows(1)).toEqual(EXPECTED_CITATIONS.map(toPlainRow));
+    await screen.findByRole('checkbox', { name: '402 Relevance', checked: true });
+    expect((await listSet())[0].objections).toEqual(['402 Relevance', '802 Hearsay']);
+  });
+
+  test('adds the selected lines as a counter', async () => {
+    const { data, counterSet, listSet } = await openReview();
+    await pressControl(/^1:6,/, 'checkbox');
+    await pressControl(/^1:5,/, 'checkbox');
+    await pressControl('Counter 1:5–1:6');
+    await pressControl('Our counters');
+
+    await screen.findByText('Added 1:5–1:6 to Our counters');
+    expect(await listDesignationsOfCode(data.database, counterSet.id)).toMatchObject([
+      { range: parseRange('1:5-1:6'), answeredIds: [(await listSet())[0].id] },
+    ]);
+  });
+
+  test('stores the objection, response and ruling of the next designation', async () => {
+    const { listSet } = await openReview();
+    await pressControl('Next');
+    await pressControl('Text and ruling');
+    await enterText('Other objections', '=Asked and answered');
+    await enterText('Response', 'First time asked.');
+    await pressControl('Overruled', 'radio');
+    await pressControl('Save');
+
+    await screen.findByText('Ruling: Overruled');
+    expect((await listSet())[1]).toMatchObject(TRIAL_RECORD);
+  });
+});
+
+describe('an exported chart', () => {
+  async function saveChart() {
+    const trialSet = await openTrialSet(
+      async ({ data, doe, lindqvist, plaintiffSet, counterSet }) => {
+        const objections = ['402 Relevance', '802 Hearsay'];
+        const { id } = await addDesignation(data, doe.id, plaintiffSet.id, '1:1-1:4', {
+          objections,
+        });
+        await addDesignation(data, doe.id, counterSet.id, '1:5-1:6', { answeredIds: [id] });
+        await addDesignation(data, doe.id, plaintiffSet.id, '1:7-1:10', TRIAL_RECORD);
+        await addDesignation(data, lindqvist.id, plaintiffSet.id, '2:1-2:4');
+      },
+    );
+    await pressControl('Export');
+    await pressControl(/^Our counters/, 'checkbox');
+    await pressControl('Generate');
+    await pressControl('Save');
+    return trialSet;
+  }
+
+  test('is saved as a report', async () => {
+    const { data, caseId } = await saveChart();
+    await waitFor(async () =>
+      expect(await listReports(data.database, caseId)).toMatchObject([
+        { type: 'designationChart' },
+      ]),
+    );
+  });
+
+  test('is shared with one worksheet for each transcript', async () => {
+    const { services } = await saveChart();
+    await pressControl('Share');
+    await waitFor(() => expect(services.sharedFiles).toHaveLength(1));
+
+    const readChartRows = (sheetIndex) => {
+      const rows = readSheetRows(services.sharedFiles[0].bytes, sheetIndex);
+      return rows.slice(rows.findIndex(([cell]) => cell === 'Designation') + 1);
+    };
+    expect(readChartRows(0)).toEqual([
+      ['1:1–1:4', '402 Relevance; 802 Hearsay', '', '1:5–1:6', '', ''],
+      ['1:7–1:10', '=Asked and answered', 'First time asked.', '', '', 'Overruled'],
+    ]);
+    expect(readChartRows(1)).toEqual([['2:1–2:4', '', '', '', '', '']]);
+  });
 });
 
 describe('a CSV file with a problem', () => {
@@ -211,15 +280,42 @@ test('an objection that cannot be saved keeps its text', async () => {
   expect(await listSet()).toMatchObject([{ objections: ['Privileged'], note: 'Private' }]);
 });
 
-test('a question without its answer is pointed out, and changed only by its fix', async () => {
+test('a question without its answer is reported and not changed', async () => {
   const { listCitations } = await openSetWith('1:1-1:3');
   await screen.findByText('Holds a question without its answer.');
   expect(await listCitations()).toEqual(['1:1–1:3']);
+});
 
+test('Extend completes a question without its answer', async () => {
+  const { listCitations } = await openSetWith('1:1-1:3');
   await pressControl('Extend to 1:1–1:4');
-
   await screen.findByText('Incomplete (0)');
   expect(await listCitations()).toEqual(['1:1–1:4']);
+});
+
+test('Cancel keeps the range of a designation that has a ruling', async () => {
+  const { listCitations } = await openSetWithRulings({ '1:1-1:3': 'overruled' });
+  await pressControl('Extend to 1:1–1:4');
+  await screen.findByText(/^The ruling on 1:1–1:3 is Overruled/);
+  await pressControl('Cancel');
+  expect(await listCitations()).toEqual(['1:1–1:3']);
+});
+
+test('a designation that has a ruling is extended after confirmation', async () => {
+  const { listCitations } = await openSetWithRulings({ '1:1-1:3': 'overruled' });
+  await pressControl('Extend to 1:1–1:4');
+  await pressControl('Extend');
+  await screen.findByText('Extended to 1:1–1:4');
+  expect(await listCitations()).toEqual(['1:1–1:4']);
+});
+
+test('Extend all can skip the designations that have a ruling', async () => {
+  const { listCitations } = await openSetWithRulings({ '1:1-1:3': 'sustained', '1:7': null });
+  await pressControl(/^Incomplete \(2\)/, 'radio');
+  await pressControl(/^Extend all/);
+  await pressControl('Extend only the other one');
+  await screen.findByText(/^Extended/);
+  expect(await listCitations()).toEqual(['1:1–1:3', '1:7–1:8']);
 });
 
 describe('a typed counter', () => {
@@ -308,7 +404,7 @@ describe('edited grounds', () => {
     return trialSet;
   }
 
-  test('take one tap, and leave earlier objections as they were', async () => {
+  test('are offered as chips, and do not change earlier objections', async () => {
     const { listSet } = await editGrounds('352 Prejudice\n\n 1200 Hearsay ');
     await pressControl('1200 Hearsay', 'checkbox');
 

@@ -326,7 +326,7 @@ describe('private text', () => {
     const { data, caseId, doe, generateFile } = await setUpCase();
     const trialSet = { partyName: 'Smith Marine', kind: 'affirmative' };
     const record = { objections: ['802 Hearsay'], response: 'Party admission.' };
-    /** Returns all that the export's file is made of. */
+    /** Returns the title, subject and content of the exported file. */
     async function readExport(setIds) {
       const { uri, format, title, subject } = await generateFile({ ...changes, setIds });
       return JSON.stringify([title, subject, READERS[format](uri)]);

@@ -172,7 +172,7 @@ describe('title rows', () => {
     expect(list.titleRows).toEqual([{ rowNumber: 1, text: title }]);
   });
 
-  test('accounts for every row that has a digit', async () => {
+  test('reports every row that has a digit as an entry or a title', async () => {
     const token = fc.constantFrom(
       ...'12 4 : - . , ; \t " ( ) Doe to Page Line / 2026'.split(' '),
       ' ',
@@ -323,10 +323,14 @@ describe('tables', () => {
     '20:1-5,"106;\nsee 21:1-3",Not hearsay,None,,Overruled',
   ].join('\n');
 
-  test('lists a total row as a title, not as a range', async () => {
-    const text = 'Witness,Page,Line,Page,Line\nNils Lindqvist,12,4,13,2\nTotal,12,4,13,2';
-    expect(await readSections(text)).toEqual([['nils', '12:4–13:2']]);
-    expect((await parseList(text)).titleRows.at(-1).rowNumber).toBe(3);
+  const TOTALED_TABLE = 'Witness,Page,Line,Page,Line\nNils Lindqvist,12,4,13,2\nTotal,12,4,13,2';
+
+  test('reads no range from a total row', async () => {
+    expect(await readSections(TOTALED_TABLE)).toEqual([['nils', '12:4–13:2']]);
+  });
+
+  test('lists a total row as a title', async () => {
+    expect((await parseList(TOTALED_TABLE)).titleRows.at(-1).rowNumber).toBe(3);
   });
 
   test('reads a volume that a spreadsheet wrote as 2.0', async () => {
@@ -334,7 +338,7 @@ describe('tables', () => {
     expect(await readSections(text)).toEqual([['doe2', '12:4–13:2']]);
   });
 
-  test('keeps the columns of a chart apart', async () => {
+  test('reads each column of a chart separately', async () => {
     expect(await readColumns(CHART)).toEqual([
       ['primary', '12:4–12:9', '20:1–20:5'],
       ['counter', '14:1–14:5'],

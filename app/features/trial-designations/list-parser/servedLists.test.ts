@@ -100,7 +100,7 @@ describe('a row that could name another witness', () => {
     );
   });
 
-  test('keeps apart the subheadings that two witnesses share', async () => {
+  test('creates a section for each witness that has the same subheading', async () => {
     const text = 'Okafor\nDirect\n4:2-9\nBrandt\nDirect\n6:1-5';
     expect((await parseDesignationList(text, TRANSCRIPTS)).sections).toHaveLength(2);
   });
@@ -311,7 +311,7 @@ describe('the other columns of a table', () => {
     ]);
   });
 
-  test('leave it open whose objections follow the counter column', async () => {
+  test('mark one objection column after the counter column as unclear', async () => {
     const text = 'Designation,Counter,Objections\n4:2-9,5:1-3,802';
     expect((await parseDesignationList(text, TRANSCRIPTS)).columns).toContainEqual(
       expect.objectContaining({ label: 'Objections', kind: 'unclearObjection' }),
