@@ -1,6 +1,7 @@
-import type { ProgressOptions } from '@/data/core/progress';
-import { useServices } from '@/hooks/appContext';
+import { useState } from 'react';
 import { useDialogs } from '@/components/overlays/useDialogs';
+import type { ProgressOptions } from '@/data/core/progress';
+import { useScreenAwake } from '@/hooks/useScreenAwake';
 
 type RunPackageTask = <Result>(
   title: string,
@@ -9,16 +10,11 @@ type RunPackageTask = <Result>(
 
 /** Shows progress and keeps the screen on: a large case takes minutes, and a lock suspends the app. */
 export function usePackageTask(): RunPackageTask {
-  const { setScreenAwake } = useServices();
   const { runWithProgress } = useDialogs();
-  return (title, task) =>
-    runWithProgress({ title }, async (options) => {
-      // The task's outcome does not depend on these calls.
-      void setScreenAwake(true).catch(() => undefined);
-      try {
-        return await task(options);
-      } finally {
-        void setScreenAwake(false).catch(() => undefined);
-      }
-    });
+  const [isRunning, setIsRunning] = useState(false);
+  useScreenAwake(isRunning);
+  return (title, task) => {
+    setIsRunning(true);
+    return runWithProgress({ title }, task).finally(() => setIsRunning(false));
+  };
 }
