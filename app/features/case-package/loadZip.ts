@@ -1,8 +1,16 @@
 import JSZip from 'jszip';
+import { createYieldPoint, type YieldPoint } from '@/data/core/progress';
 import { readFileInChunks } from '@/data/files/readFileInChunks';
 import type { FileSystem } from '@/platform/fileSystem';
 import { PackageError } from './PackageError';
 import { assertWithinLimit } from './packageLimits';
+
+declare module 'jszip' {
+  interface JSZipLoadOptions {
+    /** Added by the patch in `patches/`. It is awaited between the three passes over the entries. */
+    yieldIfDue?: YieldPoint;
+  }
+}
 
 const ZIP_SIGNATURE = 'PK';
 
@@ -33,7 +41,8 @@ export async function listZipEntries(archive: Uint8Array): Promise<JSZip.JSZipOb
   // jszip's own decoder, which devices use, drops the characters that follow an invalid byte.
   const decoder = new TextDecoder();
   const decodeFileName = (bytes: unknown): string => decoder.decode(bytes as Uint8Array);
-  const zip = await JSZip.loadAsync(archive, { decodeFileName }).catch((cause: Error) => {
+  const options = { decodeFileName, yieldIfDue: createYieldPoint() };
+  const zip = await JSZip.loadAsync(archive, options).catch((cause: Error) => {
     const [reason] = REASON_PATTERNS.find(([, pattern]) => pattern.test(cause.message)) ?? [];
     throw new PackageError(reason ?? 'damaged', `Cannot load zip: ${cause.message}`, { cause });
   });
