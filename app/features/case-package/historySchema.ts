@@ -22,20 +22,19 @@ const headerSchema = z.object({
   sender: authorName,
   origins: z.array(id),
   revisions: z.array(z.object({ id, author: authorName })),
-  texts: z.array(
-    z.object({
-      transcriptId: id,
-      textHash: hash,
-      wordHash: hash,
-      pages: z.array(z.int().nonnegative()),
-      lineMasks: z.array(z.int()),
-    }),
-  ),
   exhibitSizes: z.array(z.object({ exhibitId: id, size: z.int().nonnegative() })),
   /** The citations in notes that predate a replaced transcript. */
   outdatedCitations: z.array(
     z.object({ transcriptId: id, noteCreatedAt: id, citation: id, textHash: id }),
   ),
+});
+
+const textSchema = z.object({
+  transcriptId: id,
+  textHash: hash,
+  wordHash: hash,
+  pages: z.array(z.int().nonnegative()),
+  lineMasks: z.array(z.int()),
 });
 
 const versionSchema = z.object({
@@ -56,15 +55,19 @@ const versionSchema = z.object({
   isPrivate: z.boolean(),
 });
 
+export type TextIdentity = z.infer<typeof textSchema>;
+
 export type PackageHistory = z.infer<typeof headerSchema> & {
+  texts: TextIdentity[];
   versions: z.infer<typeof versionSchema>[];
 };
 
-export type TextIdentity = PackageHistory['texts'][number];
-
 export async function parseHistory(json: unknown, signal?: AbortSignal): Promise<PackageHistory> {
   const header = parseValue(headerSchema, json, HISTORY_FILE_NAME);
-  const { versions } = json as { versions: unknown };
-  const location = `${HISTORY_FILE_NAME} › versions`;
-  return { ...header, versions: await parseList(versionSchema, versions, location, signal) };
+  const { texts, versions } = json as Record<string, unknown>;
+  return {
+    ...header,
+    texts: await parseList(textSchema, texts, `${HISTORY_FILE_NAME} › texts`, signal),
+    versions: await parseList(versionSchema, versions, `${HISTORY_FILE_NAME} › versions`, signal),
+  };
 }

@@ -21,7 +21,7 @@ import { insertExhibits } from '@/data/repositories/exhibitRepository';
 import { insertFolderItems, insertFolders } from '@/data/repositories/folderRepository';
 import { insertIssueCodes } from '@/data/repositories/issueCodeRepository';
 import { insertMarkups } from '@/data/repositories/markupRepository';
-import { insertOutdatedCitations, type OutdatedCitation } from '@/data/repositories/noteRepository';
+import { insertOutdatedCitations } from '@/data/repositories/noteRepository';
 import {
   insertOutlineCitations,
   insertOutlineItems,
@@ -36,7 +36,7 @@ import { findDeponentId } from '@/features/transcripts/updateTranscriptDetails';
 import { storeExaminations } from '@/features/witnesses/storeExaminations';
 import { recoverLegends } from '@/features/transcript-parser/legends/recoverLegends';
 import { isPdfHeader, readFileHeader } from '@/features/exhibits/validateExhibitFile';
-import { EMPTY_HISTORY, writeHistory, type CaseHistory } from '@/features/merging/caseState';
+import { EMPTY_HISTORY, writeHistory } from '@/features/merging/caseState';
 import { convertPackageHistory } from '@/features/merging/packageHistory';
 import type { ChunkHandler } from './drainStream';
 import { findUnusedCaseName } from './findUnusedCaseName';
@@ -191,11 +191,36 @@ async function insertTranscripts(
   for (const { id } of transcripts) await storeExaminations(transaction, job.data.generateId, id);
 }
 
+/** `packageManifest` has the package's ids, to which `history` refers, and `manifest` the new ones. */
+async function insertHistory(
+  transaction: SqlTransaction,
+  { data, history, manifest, signal }: ImportJob,
+  caseId: string,
+  packageManifest: Manifest,
+): Promise<void> {
+  if (!history) return;
+  const caseHistory = await convertPackageHistory(
+    history,
+    packageManifest,
+    manifest,
+    data.generateId,
+    signal,
+  );
+  await writeHistory(transaction, caseId, EMPTY_HISTORY, caseHistory);
+  const newIdById = new Map(
+    packageManifest.transcripts.map(({ id }, index) => [id, manifest.transcripts[index]?.id]),
+  );
+  const outdatedCitations = history.outdatedCitations.flatMap((citation) => {
+    const transcriptId = newIdById.get(citation.transcriptId);
+    return transcriptId ? { ...citation, transcriptId } : [];
+  });
+  await insertOutdatedCitations(transaction, outdatedCitations);
+}
+
 async function storeCase(
   job: ImportJob,
   name: string,
-  history: CaseHistory,
-  outdatedCitations: readonly OutdatedCitation[],
+  packageManifest: Manifest,
   createFilePath: (extension: string) => string,
 ): Promise<Case> {
   const { data, manifest } = job;
@@ -234,12 +259,12 @@ async function storeCase(
     await insertIssueCodes(transaction, manifest.issueCodes.map(addCaseId));
     await insertDesignations(transaction, combineDesignations(manifest.designations));
     await insertMarkups(transaction, manifest.markups);
-    await insertOutdatedCitations(transaction, outdatedCitations);
     await insertRestrictions(transaction, manifest.restrictions);
     await insertErrata(transaction, manifest.errata);
     await insertMediaFiles(transaction, manifest.mediaFiles);
     await insertPageTimes(transaction, manifest.lineTimes);
-    await writeHistory(transaction, caseId, EMPTY_HISTORY, history);
+    // After the transcripts, so that the versions are not in memory while those are indexed.
+    await insertHistory(transaction, job, caseId, packageManifest);
     await insertOutlines(transaction, manifest.outlines.map(addCaseId));
     await insertOutlineItems(transaction, manifest.outlineItems);
     await insertOutlineCitations(transaction, manifest.outlineCitations);
@@ -260,28 +285,11 @@ export async function importCasePackage(
   options: ProgressOptions = {},
 ): Promise<Case> {
   const name = requireName(typedName, MAX_CASE_NAME_LENGTH);
-  const { signal } = options;
-  const manifest = await regenerateIds(casePackage.manifest, data.generateId, signal);
-  const history = casePackage.history
-    ? await convertPackageHistory(
-        casePackage.history,
-        casePackage.manifest,
-        manifest,
-        data.generateId,
-        signal,
-      )
-    : EMPTY_HISTORY;
-  const newIdById = new Map(
-    casePackage.manifest.transcripts.map(({ id }, index) => [id, manifest.transcripts[index]?.id]),
-  );
-  const outdatedCitations = (casePackage.history?.outdatedCitations ?? []).flatMap((citation) => {
-    const transcriptId = newIdById.get(citation.transcriptId);
-    return transcriptId ? { ...citation, transcriptId } : [];
-  });
+  const manifest = await regenerateIds(casePackage.manifest, data.generateId, options.signal);
   const job = createImportJob(data, { ...casePackage, manifest }, options);
   try {
     return await data.files.writeWithRollback((createFilePath) =>
-      storeCase(job, name, history, outdatedCitations, createFilePath),
+      storeCase(job, name, casePackage.manifest, createFilePath),
     );
   } finally {
     // The log now has the size of the case, even after a rollback. Start-up repeats this.
