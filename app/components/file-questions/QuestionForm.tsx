@@ -1,17 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Sheet } from '@/components/overlays/Sheet';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { FooterBar, FooterButton } from '@/components/ui/FooterBar';
 import { FormSection } from '@/components/ui/FormSection';
 import { SPACING } from '@/design/tokens';
 import type { FileQuestion } from '@/features/transcript-import/checkTranscriptFile';
 import type { ConversionPreview } from '@/features/transcript-parser/decodeText';
 import type { ParseChoices } from '@/features/transcript-parser/parseResult';
 import { t } from '@/i18n';
-import { RawLines } from './RawLines';
-import { StretchForm } from './UncitedTestimony';
+import { RawLines, StretchForm } from './UncitedTestimony';
 
 function ConvertedLines({ affectedRowCount, sampleRows }: ConversionPreview): ReactNode {
   const omittedCount = affectedRowCount - sampleRows.length;
@@ -33,7 +30,7 @@ interface QuestionFormProps {
   onAnswer: (choices: ParseChoices) => void;
 }
 
-/** Explains a question about a file. Its parent supplies the title, the padding and Convert. */
+/** Explains a question about a file. Its parent supplies the title, the padding and the Convert button. */
 export function QuestionForm({ question, onAnswer }: QuestionFormProps): ReactNode {
   return (
     <View style={styles.form}>
@@ -62,39 +59,7 @@ export function QuestionForm({ question, onAnswer }: QuestionFormProps): ReactNo
   );
 }
 
-interface QuestionSheetProps {
-  fileName: string;
-  question: FileQuestion;
-  /** Receives nothing if the user cancels. */
-  onClose: (choices?: ParseChoices) => void;
-}
-
-export function QuestionSheet({ fileName, question, onClose }: QuestionSheetProps): ReactNode {
-  return (
-    <Sheet
-      title={t(`fileImport.${question.kind}.title`)}
-      subtitle={fileName}
-      onDismiss={onClose}
-      footer={
-        question.kind === 'convert' && (
-          <FooterBar>
-            <FooterButton
-              label={t('fileImport.convert.action')}
-              onPress={() => onClose({ convert: true })}
-            />
-          </FooterBar>
-        )
-      }
-    >
-      <View style={styles.sheetContent}>
-        <QuestionForm question={question} onAnswer={onClose} />
-      </View>
-    </Sheet>
-  );
-}
-
 const styles = StyleSheet.create({
   form: { gap: SPACING.lg },
   readings: { gap: SPACING.sm },
-  sheetContent: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
 });

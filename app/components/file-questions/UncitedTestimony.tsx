@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useDialogs } from '@/components/overlays/useDialogs';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { UserFacingError } from '@/data/core/errors';
 import { collapseWhitespace } from '@/data/core/names';
-import { SPACING } from '@/design/tokens';
+import { createStyles } from '@/design/theme';
+import { FONTS, RADIUS, SPACING } from '@/design/tokens';
 import {
   countUncitedLines,
   summarizeTranscriptFile,
@@ -17,7 +18,6 @@ import type { UncitedStretch } from '@/features/transcript-parser/parseResult';
 import { useData } from '@/hooks/appContext';
 import { useAction } from '@/hooks/useAction';
 import { t } from '@/i18n';
-import { RawLines } from './RawLines';
 
 // Bounds the rendering work. The next stretch appears when one of these gets its number.
 const MAX_SHOWN_STRETCH_COUNT = 20;
@@ -41,6 +41,20 @@ function describeStretch(stretch: UncitedStretch): string {
     .join(' · ');
 }
 
+/** Rows of a file that have no citation yet, in a frame. */
+export function RawLines({ rows }: { rows: readonly string[] }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View accessible style={styles.frame}>
+      {rows.map((row, index) => (
+        <AppText key={index} variant="secondary" style={styles.row}>
+          {row}
+        </AppText>
+      ))}
+    </View>
+  );
+}
+
 interface StretchFormProps {
   stretch: UncitedStretch;
   onSubmit: (firstPage: number) => Promise<void> | void;
@@ -48,6 +62,7 @@ interface StretchFormProps {
 
 /** Shows the first lines of `stretch`, and asks for the number of their page. */
 export function StretchForm({ stretch, onSubmit }: StretchFormProps): ReactNode {
+  const styles = useStyles();
   const { promptForText } = useDialogs();
   const { sampleLines, possiblePages, pageCount, previousPage, nextPage } = stretch;
   const enterPageNumber = useAction((range: { min: number; max: number }) =>
@@ -110,6 +125,7 @@ export function UncitedTestimony({
   onChange,
   onClear,
 }: UncitedTestimonyProps): ReactNode {
+  const styles = useStyles();
   const data = useData();
   const typedPageNumbers = file.choices?.typedPageNumbers ?? {};
   const typedPages = Object.values(typedPageNumbers);
@@ -151,4 +167,15 @@ export function UncitedTestimony({
   );
 }
 
-const styles = StyleSheet.create({ section: { gap: SPACING.lg }, stretch: { gap: SPACING.sm } });
+const useStyles = createStyles(({ colors }) => ({
+  section: { gap: SPACING.lg },
+  stretch: { gap: SPACING.sm },
+  frame: {
+    gap: SPACING.xs,
+    padding: SPACING.md,
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
+  row: { fontFamily: FONTS.mono, fontSize: 13 },
+}));

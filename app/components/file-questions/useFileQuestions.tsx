@@ -17,7 +17,7 @@ import { useData } from '@/hooks/appContext';
 import { useOverlay } from '@/hooks/useOverlay';
 import { t } from '@/i18n';
 import { describeFormat, useCopyFormatRequest } from './formatRequest';
-import { QuestionSheet } from './QuestionForm';
+import { QuestionForm } from './QuestionForm';
 import { UncitedTestimony, type SummarizedFile } from './UncitedTestimony';
 
 /** The import list's questions, as sheets for a single file. Undefined means that the user cancelled. */
@@ -46,7 +46,10 @@ export function useFileQuestions(): FileQuestions {
     return async (preview) => Boolean(await askQuestion(fileName, { kind: 'convert', ...preview }));
   }
 
-  async function offerRequest(fileName: string, error: UnsupportedFormatError): Promise<undefined> {
+  async function offerFormatRequest(
+    fileName: string,
+    error: UnsupportedFormatError,
+  ): Promise<undefined> {
     const isAccepted = await confirm({
       title: t('fileImport.panel.rejected'),
       message: `${error.userMessage}\n\n${describeFormat(error.format)}`,
@@ -60,7 +63,7 @@ export function useFileQuestions(): FileQuestions {
     const result = await runWithProgress({ title: t('fileImport.delivery.opening') }, (options) =>
       checkTranscriptFile(data, file, options),
     ).catch((error: unknown) => {
-      if (error instanceof UnsupportedFormatError) return offerRequest(file.name, error);
+      if (error instanceof UnsupportedFormatError) return offerFormatRequest(file.name, error);
       throw error;
     });
     if (!result) return undefined;
@@ -78,6 +81,37 @@ export function useFileQuestions(): FileQuestions {
   }
 
   return { createConversionPrompt, reviewTranscriptFile };
+}
+
+interface QuestionSheetProps {
+  fileName: string;
+  question: FileQuestion;
+  /** Receives nothing if the user cancels. */
+  onClose: (choices?: ParseChoices) => void;
+}
+
+function QuestionSheet({ fileName, question, onClose }: QuestionSheetProps): ReactNode {
+  return (
+    <Sheet
+      title={t(`fileImport.${question.kind}.title`)}
+      subtitle={fileName}
+      onDismiss={onClose}
+      footer={
+        question.kind === 'convert' && (
+          <FooterBar>
+            <FooterButton
+              label={t('fileImport.convert.action')}
+              onPress={() => onClose({ convert: true })}
+            />
+          </FooterBar>
+        )
+      }
+    >
+      <View style={styles.content}>
+        <QuestionForm question={question} onAnswer={onClose} />
+      </View>
+    </Sheet>
+  );
 }
 
 type UncitedAnswer = TranscriptFile | 'clear';

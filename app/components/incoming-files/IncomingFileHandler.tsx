@@ -4,7 +4,7 @@ import { use, useEffect, useEffectEvent, useRef } from 'react';
 import { useDialogs } from '@/components/overlays/useDialogs';
 import { getUserMessage } from '@/data/core/errors';
 import { withZipExtension } from '@/features/deliveries/unpackDelivery';
-import { detectFileKind } from '@/features/file-import/detectFileKind';
+import { detectFileKind } from '@/features/file-import/checkSourceFile';
 import type { ImportKind } from '@/features/file-import/importItem';
 import { useData, useServices } from '@/hooks/appContext';
 import { useOverlay } from '@/hooks/useOverlay';

@@ -39,7 +39,11 @@ function createDamageError(name: string, problem: string, cause?: Error): Packag
 
 function assertMatch(actual: Checksum | undefined, expected: Checksum): void {
   if (actual?.size === expected.size && actual.crc32 === expected.crc32) return;
-  throw createDamageError(expected.name, 'does not match its size and checksum');
+  const problem = `has size ${actual?.size} and crc32 ${actual?.crc32}`;
+  throw createDamageError(
+    expected.name,
+    `${problem}, expected ${expected.size} and ${expected.crc32}`,
+  );
 }
 
 /** The entries of a package. An entry's name is only ever a key here, never a file path. */
@@ -52,7 +56,7 @@ export class PackageArchive {
     this.entryByName = indexEntries(entries);
   }
 
-  /** From now on, reading a listed entry verifies it. */
+  /** After this call, reading an entry that is in `checksums` verifies it. */
   setChecksums(checksums: readonly Checksum[]): void {
     this.checksumByName = new Map(checksums.map((checksum) => [checksum.name, checksum]));
   }
@@ -87,9 +91,8 @@ export class PackageArchive {
       mapError: (error) => createDamageError(name, 'cannot be unpacked', error),
       onChunk: (bytes) => {
         actual = extendChecksum(actual, bytes);
-        if (expected && actual.size > expected.size)
-          throw createDamageError(name, 'exceeds its declared size');
-        return onChunk(bytes);
+        if (!expected || actual.size <= expected.size) return onChunk(bytes);
+        throw createDamageError(name, `exceeds its declared size ${expected.size}`);
       },
     });
     if (expected) assertMatch(actual, expected);

@@ -49,7 +49,7 @@ export interface CaseContents {
   markups: Markup[];
   restrictions: Restriction[];
   errata: Erratum[];
-  /** Their records only: no package holds a media file. */
+  /** Only the records: a package never contains the media files. */
   mediaFiles: MediaFile[];
   lineTimes: PageTimes[];
   exhibits: WithFileSize<Exhibit>[];
@@ -79,21 +79,18 @@ export async function loadCaseContents(
   }
 
   const transcripts = await addFileSizes(await listTranscripts(database, caseId));
-  const designationLists = [];
-  const markupLists = [];
-  const restrictionLists = [];
-  const erratumLists = [];
-  const mediaFileLists = [];
-  const pageTimeLists = [];
-  for (const { id } of transcripts) {
-    designationLists.push(await listDesignations(database, id));
-    markupLists.push(await listMarkups(database, id));
-    restrictionLists.push(await listRestrictions(database, id));
-    erratumLists.push(await listErrata(database, id));
-    mediaFileLists.push(await listMediaFiles(database, id));
-    pageTimeLists.push(await listPageTimes(database, id));
-    await yieldIfDue();
+
+  async function listPerTranscript<Item>(
+    listItems: (sql: SqlReader, transcriptId: string) => Promise<Item[]>,
+  ): Promise<Item[]> {
+    const lists = [];
+    for (const { id } of transcripts) {
+      lists.push(await listItems(database, id));
+      await yieldIfDue();
+    }
+    return lists.flat();
   }
+
   const { name: caseName, caseNumber } = await getCase(database, caseId);
   return {
     caseName,
@@ -104,12 +101,12 @@ export async function loadCaseContents(
     folders: await listFolders(database, caseId),
     folderItems: await listFolderItems(database, caseId),
     issueCodes: await listIssueCodes(database, caseId),
-    designations: designationLists.flat(),
-    markups: markupLists.flat(),
-    restrictions: restrictionLists.flat(),
-    errata: erratumLists.flat(),
-    mediaFiles: mediaFileLists.flat(),
-    lineTimes: pageTimeLists.flat(),
+    designations: await listPerTranscript(listDesignations),
+    markups: await listPerTranscript(listMarkups),
+    restrictions: await listPerTranscript(listRestrictions),
+    errata: await listPerTranscript(listErrata),
+    mediaFiles: await listPerTranscript(listMediaFiles),
+    lineTimes: await listPerTranscript(listPageTimes),
     exhibits: await addFileSizes(await listExhibits(database, caseId)),
     outlines: await listOutlines(database, caseId),
     outlineItems: await listOutlineItems(database, { caseId }),

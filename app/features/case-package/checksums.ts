@@ -15,6 +15,7 @@ export const checksumSchema = z.object({
 
 export type Checksum = z.infer<typeof checksumSchema>;
 
+// Without a JIT, the CRC of this many bytes takes about 5 ms.
 const CHUNK_SIZE = 128 * 1024;
 
 export function createEmptyChecksum(name: string): Checksum {

@@ -1,14 +1,13 @@
-import { chunk, deburr } from 'es-toolkit';
-import type { Exhibit, Transcript } from '@/data/core/entities';
+import { chunk, deburr, sumBy } from 'es-toolkit';
+import type { Transcript } from '@/data/core/entities';
 import { throwIfCancelled } from '@/data/core/errors';
-import { forEachInBatches, PAGE_BATCH_SIZE } from '@/data/core/forEachInBatches';
-import { createYieldPoint } from '@/data/core/progress';
+import { forEachInBatches, PAGE_BATCH_SIZE, ROW_BATCH_SIZE } from '@/data/core/forEachInBatches';
+import { createYieldPoint, type YieldPoint } from '@/data/core/progress';
 import { readFileInChunks } from '@/data/files/readFileInChunks';
 import { getNumbering, getPages } from '@/data/repositories/transcriptTextRepository';
 import type { OutputContext } from '@/features/testimony/quoteLines';
 import { formatTranscriptLabel } from '@/features/transcripts/transcriptLabels';
 import type { CaseContents } from './caseContents';
-import { encodeLists, encodeRows } from './encodeEntries';
 import {
   estimatePagesSaving,
   estimateRecordsSaving,
@@ -17,13 +16,15 @@ import {
 import { HISTORY_FILE_NAME, type PackageHistory } from './historySchema';
 import { FORMAT_NAME, FORMAT_VERSION, MANIFEST_FILE_NAME, type Manifest } from './manifestSchema';
 import { PackageError } from './PackageError';
+import { assertWithinLimit } from './packageLimits';
 import { createSourceCursor, encodePage } from './pageCodec';
 import { parseManifest } from './parseManifest';
 import { createRangeValidator } from './validateRanges';
 import type { ZipSource } from './writeZip';
 
+// Bounds the parsed pages that are in memory at once.
 const PAGES_PER_QUERY = 100;
-
+// Keeps an unzipped path within the 260 characters that Windows allows.
 const MAX_TITLE_LENGTH = 60;
 
 /**
@@ -38,23 +39,47 @@ function createBaseName(index: number, title: string): string {
   return `${String(index + 1).padStart(3, '0')} ${asciiTitle}`.trim();
 }
 
-function addTranscriptEntryNames<Item extends Transcript>(
-  transcript: Item,
-  index: number,
-): Item & { sourceEntry: string; pagesEntry: string } {
-  const baseName = createBaseName(index, `${transcript.deponent} ${transcript.date}`);
-  return {
-    ...transcript,
-    sourceEntry: `transcripts/${baseName}.txt`,
-    pagesEntry: `pages/${baseName}.jsonl`,
-  };
+/** Returns the rows as UTF-8, each followed by a line feed. */
+async function encodeRows(rows: readonly string[], yieldIfDue: YieldPoint): Promise<Uint8Array> {
+  const encoder = new TextEncoder();
+  const parts: Uint8Array[] = [];
+  for (const batch of chunk(rows, ROW_BATCH_SIZE)) {
+    parts.push(encoder.encode(`${batch.join('\n')}\n`));
+    await yieldIfDue();
+  }
+  const size = sumBy(parts, (part) => part.length);
+  assertWithinLimit('jsonSize', size);
+  const bytes = new Uint8Array(size);
+  let offset = 0;
+  for (const part of parts) {
+    bytes.set(part, offset);
+    offset += part.length;
+  }
+  return bytes;
 }
 
-function addExhibitEntryName<Item extends Exhibit>(
-  exhibit: Item,
-  index: number,
-): Item & { entry: string } {
-  return { ...exhibit, entry: `exhibits/${createBaseName(index, exhibit.label)}.pdf` };
+function getSeparator(index: number, items: readonly unknown[]): string {
+  return index < items.length - 1 ? ',' : '';
+}
+
+/** Writes a record per row, which is readable in an editor and lets the loop yield. */
+async function encodeLists(content: object, yieldIfDue: YieldPoint): Promise<Uint8Array> {
+  const rows = ['{'];
+  const members = Object.entries(content);
+  for (const [memberIndex, [key, value]] of members.entries()) {
+    const separator = getSeparator(memberIndex, members);
+    if (!Array.isArray(value)) {
+      rows.push(`"${key}": ${JSON.stringify(value)}${separator}`);
+      continue;
+    }
+    rows.push(`"${key}": [`);
+    await forEachInBatches<unknown>(value, ROW_BATCH_SIZE, yieldIfDue, (record, index) =>
+      rows.push(JSON.stringify(record) + getSeparator(index, value)),
+    );
+    rows.push(`]${separator}`);
+  }
+  rows.push('}');
+  return encodeRows(rows, yieldIfDue);
 }
 
 /** Returns the entries of a package. They pass the checks that import makes, or reading them throws. */
@@ -64,8 +89,18 @@ export async function createZipSources(
   history: PackageHistory,
   signal?: AbortSignal,
 ): Promise<ZipSource[]> {
-  const transcripts = contents.transcripts.map(addTranscriptEntryNames);
-  const exhibits = contents.exhibits.map(addExhibitEntryName);
+  const transcripts = contents.transcripts.map((transcript, index) => {
+    const baseName = createBaseName(index, `${transcript.deponent} ${transcript.date}`);
+    return {
+      ...transcript,
+      sourceEntry: `transcripts/${baseName}.txt`,
+      pagesEntry: `pages/${baseName}.jsonl`,
+    };
+  });
+  const exhibits = contents.exhibits.map((exhibit, index) => ({
+    ...exhibit,
+    entry: `exhibits/${createBaseName(index, exhibit.label)}.pdf`,
+  }));
   // Parsing keeps only the schema's fields, so file paths and other device data are omitted.
   const manifest = await parseManifest(
     {
@@ -107,18 +142,14 @@ export async function createZipSources(
     return readStoredFile(transcript.filePath, formatTranscriptLabel(transcript));
   }
 
-  const recordSources = [
-    {
-      name: MANIFEST_FILE_NAME,
-      savedSize: estimateRecordsSaving(contents) / 2,
-      readContent: () => encodeLists(manifest, createYieldPoint(signal)),
-    },
-    {
-      name: HISTORY_FILE_NAME,
-      savedSize: estimateRecordsSaving(contents) / 2,
-      readContent: () => encodeLists(history, createYieldPoint(signal)),
-    },
-  ];
+  const recordSources = Object.entries({
+    [MANIFEST_FILE_NAME]: manifest,
+    [HISTORY_FILE_NAME]: history,
+  }).map(([name, content]) => ({
+    name,
+    savedSize: estimateRecordsSaving(contents) / 2,
+    readContent: () => encodeLists(content, createYieldPoint(signal)),
+  }));
   if (history.isReview) return recordSources;
   // writeZip compresses from the start. Pages shrink most, and their size is the least certain.
   return [

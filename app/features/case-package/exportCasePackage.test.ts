@@ -171,11 +171,11 @@ describe('compression', () => {
     storedSize = (await exportWithLimits({})).bytes.length;
   });
 
-  test('a package that can go by e-mail as it is has none', async () => {
+  test('a package within emailSize has no compressed entry', async () => {
     expect((await exportWithLimits({})).compressedCount).toBe(0);
   });
 
-  test('a package that cannot go by e-mail even when compressed has none', async () => {
+  test('a package that cannot reach emailSize has no compressed entry', async () => {
     expect((await exportWithLimits({ emailSize: 1000 })).compressedCount).toBe(0);
   });
 
@@ -262,16 +262,22 @@ test('the estimate is near the size of a package that is mostly an outline', asy
   expect(ratio).toBeLessThan(1.5);
 });
 
-test('a package past the size limit is refused before anything is written', async () => {
-  const { filePath } = await addExhibit(data, sample.caseId, 'Video stills');
-  truncateSync(fileURLToPath(data.files.getUri(filePath)), PACKAGE_LIMITS.packageSize);
-  const openWriter = jest.spyOn(data.files.fileSystem, 'openWriter');
+describe('a package over the size limit', () => {
+  beforeEach(async () => {
+    const { filePath } = await addExhibit(data, sample.caseId, 'Video stills');
+    truncateSync(fileURLToPath(data.files.getUri(filePath)), PACKAGE_LIMITS.packageSize);
+  });
 
-  const estimate = estimatePackage(await loadCaseContents(data, sample.caseId));
+  test('has exceededLimit in its estimate', async () => {
+    const estimate = estimatePackage(await loadCaseContents(data, sample.caseId));
+    expect(estimate.exceededLimit).toBe('packageSize');
+  });
 
-  expect(estimate.exceededLimit).toBe('packageSize');
-  expect(await exportPackage(data, sample.caseId).catch(getUserMessage)).toContain('400 MB');
-  expect(openWriter).not.toHaveBeenCalled();
+  test('is refused before anything is written', async () => {
+    const openWriter = jest.spyOn(data.files.fileSystem, 'openWriter');
+    expect(await exportPackage(data, sample.caseId).catch(getUserMessage)).toContain('400 MB');
+    expect(openWriter).not.toHaveBeenCalled();
+  });
 });
 
 test.each(['packageSize', 'unpackedSize', 'jsonSize', 'fileCount'])(

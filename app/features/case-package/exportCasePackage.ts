@@ -15,15 +15,15 @@ import { writeZip, type ZipSource } from './writeZip';
 export const PACKAGE_MIME_TYPE = 'application/zip';
 
 export interface PackageRequest extends PackageSelection {
-  /** A review file has the work alone, without transcripts or exhibits. */
+  /** A review file has the records, but no transcript or exhibit files. */
   type: 'casePackage' | 'reviewFile';
   /** The user's name. */
   author: string | null;
-  /** The case as the user saw it when choosing, so that nothing added since is sent unseen. */
+  /** The snapshot that the form showed. A record added since is not exported. */
   caseContents: ExportableCase;
 }
 
-/** A package for the team always has work product: at least the lawyer's own file names. */
+/** The name of a team package always has the work-product suffix, since it has the user's file names. */
 function createFileName(
   { caseName, transcripts }: CaseContents,
   { type, audience }: PackageRequest,

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { recordSchemas, textWithoutNul, type ListName } from './manifestSchema';
+import { LIST_NAMES, textWithoutNul } from './manifestSchema';
 import { parseList, parseValue } from './parseJson';
 
 // The schema of history.json. docs/package-format.md describes it.
@@ -38,14 +38,14 @@ const textSchema = z.object({
 });
 
 const versionSchema = z.object({
-  list: z.enum(Object.keys(recordSchemas) as ListName[]),
+  list: z.enum(LIST_NAMES),
   /** Null for a tombstone. */
   recordId: id.nullable(),
   /** The transcript that owned a tombstone's record. Null for a record, which names its own. */
   transcriptId: id.nullable(),
   // z.record and z.array cost several times as much, and there is a version for each record.
   origins: z.custom<readonly string[]>((value) => isIdList(value) && (value as []).length > 0),
-  /** `true` stands for `origins`, which is the version of most fields. */
+  /** The edit ids of each field. `true` means that they equal `origins`, as for most fields. */
   fields: z.custom<Record<string, readonly string[] | true>>(
     (value) =>
       typeof value === 'object' &&

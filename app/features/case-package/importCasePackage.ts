@@ -6,15 +6,15 @@ import {
   type Exhibit,
   type StoredTranscript,
 } from '@/data/core/entities';
-import { requireName } from '@/data/core/names';
+import { getNameKey, requireName } from '@/data/core/names';
 import { createYieldPoint, type ProgressOptions } from '@/data/core/progress';
 import { countLines, type TranscriptPage } from '@/data/core/transcriptText';
-import type { SqlTransaction } from '@/data/database/Database';
+import type { SqlReader, SqlTransaction } from '@/data/database/Database';
 import type { DataContext } from '@/data/dataContext';
 import { readFileInChunks } from '@/data/files/readFileInChunks';
 import { writeFileInChunks } from '@/data/files/writeFileInChunks';
 import { createPageNumbering, hasPosition } from '@/data/ranges/pageNumbering';
-import { insertCase } from '@/data/repositories/caseRepository';
+import { insertCase, listCases } from '@/data/repositories/caseRepository';
 import { insertDesignations } from '@/data/repositories/designationRepository';
 import { insertErrata } from '@/data/repositories/erratumRepository';
 import { insertExhibits } from '@/data/repositories/exhibitRepository';
@@ -39,7 +39,6 @@ import { isPdfHeader, readFileHeader } from '@/features/exhibits/validateExhibit
 import { EMPTY_HISTORY, writeHistory } from '@/features/merging/caseState';
 import { convertPackageHistory } from '@/features/merging/packageHistory';
 import type { ChunkHandler } from './drainStream';
-import { findUnusedCaseName } from './findUnusedCaseName';
 import { MANIFEST_FILE_NAME, type Manifest, type ManifestTranscript } from './manifestSchema';
 import type { CasePackage } from './openCasePackage';
 import { PackageError } from './PackageError';
@@ -48,7 +47,7 @@ import { createSourceCursor, decodePage } from './pageCodec';
 import { regenerateIds } from './regenerateIds';
 import { createRangeValidator } from './validateRanges';
 
-/** A byte of pages is also validated and indexed, which takes about this many times as long. */
+/** Decoding and indexing a pages entry takes about this many times as long as unpacking it. */
 const PAGES_COST_FACTOR = 15;
 
 type UnpackedTranscript = ManifestTranscript & StoredTranscript;
@@ -60,10 +59,12 @@ export interface ImportJob extends CasePackage {
   trackChunks: (costFactor: number) => ChunkHandler;
 }
 
-function createProgressTracker(
-  { archive, manifest }: CasePackage,
+export function createImportJob(
+  data: DataContext,
+  casePackage: CasePackage,
   { signal, onProgress }: ProgressOptions,
-): ImportJob['trackChunks'] {
+): ImportJob {
+  const { archive, manifest } = casePackage;
   const totalCost =
     sumBy(manifest.exhibits, ({ entry }) => archive.getSize(entry)) +
     sumBy(
@@ -73,20 +74,12 @@ function createProgressTracker(
     );
   const yieldIfDue = createYieldPoint(signal);
   let completedCost = 0;
-  return (costFactor) => (bytes) => {
+  const trackChunks: ImportJob['trackChunks'] = (costFactor) => (bytes) => {
     completedCost += bytes.length * costFactor;
     onProgress?.(completedCost / totalCost);
     return yieldIfDue();
   };
-}
-
-export function createImportJob(
-  data: DataContext,
-  casePackage: CasePackage,
-  options: ProgressOptions,
-): ImportJob {
-  const trackChunks = createProgressTracker(casePackage, options);
-  return { ...casePackage, data, signal: options.signal, trackChunks };
+  return { ...casePackage, data, signal, trackChunks };
 }
 
 export function unpackFile(job: ImportJob, entryName: string, filePath: string): Promise<void> {
@@ -131,12 +124,10 @@ export async function decodeTranscriptPages(
   for (const row of text.trimEnd().split('\n')) {
     const location = `${pagesEntry} › ${pages.length}`;
     const page = decodePage(row, source, location);
-    if (page.page <= (pages.at(-1)?.page ?? -1)) {
-      throw new PackageError(
-        'invalidData',
-        `Page number ${page.page} does not exceed the previous one`,
-        { location },
-      );
+    const previousPage = pages.at(-1)?.page ?? -1;
+    if (page.page <= previousPage) {
+      const message = `Page ${page.page} does not exceed previousPage ${previousPage}`;
+      throw new PackageError('invalidData', message, { location });
     }
     pages.push(page);
     await yieldIfDue();
@@ -217,6 +208,18 @@ async function insertHistory(
   await insertOutdatedCitations(transaction, outdatedCitations);
 }
 
+/** Returns `name` or, if a case has it, the first unused one of `name (2)`, `name (3)` and so on. */
+export async function findUnusedCaseName(sql: SqlReader, name: string): Promise<string> {
+  const usedKeys = new Set((await listCases(sql)).map((summary) => getNameKey(summary.name)));
+  let candidate = name;
+  for (let number = 2; usedKeys.has(getNameKey(candidate)); number += 1) {
+    const suffix = ` (${number})`;
+    const prefix = [...name].slice(0, MAX_CASE_NAME_LENGTH - suffix.length).join('');
+    candidate = prefix.trimEnd() + suffix;
+  }
+  return candidate;
+}
+
 async function storeCase(
   job: ImportJob,
   name: string,
@@ -292,7 +295,8 @@ export async function importCasePackage(
       storeCase(job, name, casePackage.manifest, createFilePath),
     );
   } finally {
-    // The log now has the size of the case, even after a rollback. Start-up repeats this.
+    // The write-ahead log is now as large as the case, even after a rollback. If truncation
+    // fails, start-up retries it.
     await data.database.truncateLog().catch(() => undefined);
   }
 }

@@ -181,8 +181,43 @@ export const recordSchemas = {
 
 export type ListName = keyof typeof recordSchemas;
 
+export const LIST_NAMES = Object.keys(recordSchemas) as ListName[];
+
 export type ManifestLists = { [Name in ListName]: z.infer<(typeof recordSchemas)[Name]>[] };
 
 export type Manifest = z.infer<typeof headerSchema> & ManifestLists;
 
 export type ManifestTranscript = Manifest['transcripts'][number];
+
+/** A record of any list, for code that treats all lists alike. */
+export type ManifestRecord = Record<string, unknown>;
+
+/** The value of a reference field. */
+export type Reference = string | string[] | null;
+
+type ReferenceField<Name extends ListName> = keyof Manifest[Name][number] &
+  `${string}Id${'' | 's'}`;
+
+/** For each list, the list that each reference field refers to. A missing field is a type error. */
+export const REFERENCE_TARGETS = {
+  transcripts: { witnessId: 'witnesses' },
+  witnesses: { distinctIds: 'witnesses' },
+  examinations: { transcriptId: 'transcripts', witnessId: 'witnesses' },
+  folders: { parentId: 'folders' },
+  folderItems: { folderId: 'folders', transcriptId: 'transcripts' },
+  issueCodes: { transcriptId: 'transcripts' },
+  designations: {
+    transcriptId: 'transcripts',
+    issueCodeId: 'issueCodes',
+    answeredIds: 'designations',
+  },
+  markups: { transcriptId: 'transcripts' },
+  restrictions: { transcriptId: 'transcripts' },
+  errata: { transcriptId: 'transcripts' },
+  mediaFiles: { transcriptId: 'transcripts' },
+  lineTimes: { transcriptId: 'transcripts' },
+  exhibits: { transcriptId: 'transcripts' },
+  outlines: {},
+  outlineItems: { outlineId: 'outlines' },
+  outlineCitations: { itemId: 'outlineItems', transcriptId: 'transcripts', exhibitId: 'exhibits' },
+} as const satisfies { [Name in ListName]: Record<ReferenceField<Name>, ListName> };

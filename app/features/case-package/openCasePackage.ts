@@ -11,7 +11,7 @@ import { parseJson, parseList } from './parseJson';
 import { parseManifest } from './parseManifest';
 import { listEntryNames } from './validateReferences';
 
-/** It holds the whole zip file in memory. */
+/** An opened package. `archive` holds the whole zip file in memory. */
 export interface CasePackage {
   archive: PackageArchive;
   manifest: Manifest;

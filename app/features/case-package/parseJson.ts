@@ -26,7 +26,7 @@ export function parseValue<Value>(
   });
 }
 
-/** Takes a record at a time, since one call for 20,000 designations would block for a second. */
+/** Parses one record at a time, since one call for 20,000 designations would block for a second. */
 export async function parseList<Item>(
   schema: z.ZodType<Item>,
   value: unknown,

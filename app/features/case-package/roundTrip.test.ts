@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import fc from 'fast-check';
 import {
   exportPackageBytes,
@@ -13,7 +14,6 @@ import { insertFolderItems, insertFolders } from '@/data/repositories/folderRepo
 import { insertMarkups } from '@/data/repositories/markupRepository';
 import { updateTranscript } from '@/data/repositories/transcriptRepository';
 import { createCase, deleteCase } from '@/features/cases/caseActions';
-import { compact } from 'es-toolkit';
 import { combineDesignations } from '@/data/core/combineDesignations';
 
 const text = fc.string({ unit: 'grapheme', maxLength: 12 });
@@ -23,7 +23,7 @@ const instant = fc.date({ min: new Date(1e12), max: new Date(2e12), noInvalidDat
 const timestamp = instant.map((date) => date.toISOString());
 /** Selects an element of a list that exists only when the case is built. */
 const index = fc.nat();
-const listOf = (fields, maxLength, minLength = 0) =>
+const createListArbitrary = (fields, maxLength, minLength = 0) =>
   fc.array(fc.record(fields), { minLength, maxLength });
 
 const lines = fc
@@ -61,7 +61,7 @@ const rangeFields = { transcriptIndex: index, startIndex: index, endIndex: index
 
 const arbitraryCase = fc.record({
   name,
-  transcripts: listOf(
+  transcripts: createListArbitrary(
     {
       deponent: name,
       date: timestamp.map((value) => value.slice(0, 10)),
@@ -73,11 +73,11 @@ const arbitraryCase = fc.record({
     },
     3,
   ),
-  folders: listOf(
+  folders: createListArbitrary(
     { name, parentIndex: fc.option(index), sortOrder: fc.nat(9), mask: fc.nat(7) },
     5,
   ),
-  issueCodes: listOf(
+  issueCodes: createListArbitrary(
     {
       name,
       color: fc.constantFrom('#E5484D', '#6b7684'),
@@ -90,7 +90,7 @@ const arbitraryCase = fc.record({
     4,
     1,
   ),
-  designations: listOf(
+  designations: createListArbitrary(
     {
       ...rangeFields,
       codeIndex: index,
@@ -104,7 +104,7 @@ const arbitraryCase = fc.record({
     },
     8,
   ),
-  markups: listOf(
+  markups: createListArbitrary(
     {
       ...rangeFields,
       kind: fc.constantFrom('highlight', 'underline', 'flag', 'note'),
@@ -113,7 +113,10 @@ const arbitraryCase = fc.record({
     },
     6,
   ),
-  exhibits: listOf({ label: name, transcriptIndex: fc.option(index), content: text }, 3),
+  exhibits: createListArbitrary(
+    { label: name, transcriptIndex: fc.option(index), content: text },
+    3,
+  ),
 });
 
 const pickElement = (list, listIndex) =>

@@ -93,7 +93,7 @@ function omitCaseWideRecords(
   };
 }
 
-/** Keeps the witnesses who testify in the transcripts of `contents`, with no trace of the others. */
+/** Keeps the witnesses who testify in `contents`, and removes the others from `distinctIds`. */
 function selectWitnesses({
   witnesses,
   transcripts,

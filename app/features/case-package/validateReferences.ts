@@ -1,19 +1,20 @@
 import { getWitnessKey } from '@/data/core/names';
 import { createYieldPoint, type YieldPoint } from '@/data/core/progress';
-import { t } from '@/i18n';
 import { findMisplacedFolderIds, MAX_FOLDER_DEPTH } from '@/features/folders/folderDepth';
-import { MANIFEST_FILE_NAME, type ListName, type Manifest } from './manifestSchema';
+import { t } from '@/i18n';
+import type { en } from '@/i18n/locales/en';
+import {
+  LIST_NAMES,
+  MANIFEST_FILE_NAME,
+  REFERENCE_TARGETS,
+  type ListName,
+  type Manifest,
+  type ManifestRecord,
+  type Reference,
+} from './manifestSchema';
 import { PackageError } from './PackageError';
 
-type TargetName =
-  | 'transcripts'
-  | 'witnesses'
-  | 'folders'
-  | 'issueCodes'
-  | 'exhibits'
-  | 'outlines'
-  | 'outlineItems'
-  | 'designations';
+type TargetName = keyof (typeof en)['casePackage']['referenceTargets'];
 
 /** Lists the zip entries that a manifest refers to. */
 export function listEntryNames({ transcripts, exhibits }: Manifest): string[] {
@@ -28,8 +29,18 @@ function createInvalidDataError(subject: string, problem: string): PackageError 
   return new PackageError('invalidData', `${location} ${problem}`, { location });
 }
 
-function assertUnique(subject: string, keys: readonly string[]): void {
-  if (new Set(keys).size !== keys.length) throw createInvalidDataError(subject, 'has duplicates');
+function createDanglingError(listName: ListName, target: TargetName, id: string): PackageError {
+  return new PackageError('danglingReference', `${listName} refers to ${target} id ${id}`, {
+    source: t(`casePackage.referenceSources.${listName}`),
+    target: t(`casePackage.referenceTargets.${target}`),
+  });
+}
+
+/** Returns `keys` as a set, or throws if two are equal. */
+function requireUnique(subject: string, keys: readonly unknown[]): Set<unknown> {
+  const keySet = new Set(keys);
+  if (keySet.size === keys.length) return keySet;
+  throw createInvalidDataError(subject, `has ${keys.length - keySet.size} duplicate keys`);
 }
 
 function assertFolderTree(folders: Manifest['folders']): void {
@@ -67,103 +78,55 @@ async function assertValidRecordings(
     }
     await yieldIfDue();
   }
-  assertUnique(
+  requireUnique(
     'lineTimes',
     lineTimes.map(({ transcriptId, page }) => `${page} ${transcriptId}`),
   );
 }
 
+async function assertResolvedReferences(
+  lists: Record<ListName, ManifestRecord[]>,
+  yieldIfDue: YieldPoint,
+): Promise<void> {
+  const idsByList = new Map<ListName, Set<unknown>>();
+  for (const listName of LIST_NAMES) {
+    const ids = lists[listName].map(({ id }) => id).filter((id) => id !== undefined);
+    idsByList.set(listName, requireUnique(listName, ids));
+    await yieldIfDue();
+  }
+  for (const listName of LIST_NAMES) {
+    for (const [field, target] of Object.entries<TargetName>(REFERENCE_TARGETS[listName])) {
+      const ids = lists[listName].flatMap((record) => (record[field] as Reference) ?? []);
+      const danglingId = ids.find((id) => !idsByList.get(target)?.has(id));
+      if (danglingId !== undefined) throw createDanglingError(listName, target, danglingId);
+      await yieldIfDue();
+    }
+  }
+}
+
 /** Throws unless ids are unique, every reference resolves, and the folders form a tree. */
 export async function validateReferences(manifest: Manifest, signal?: AbortSignal): Promise<void> {
   const yieldIfDue = createYieldPoint(signal);
-
-  async function collectIds(
-    listName: Exclude<ListName, 'folderItems' | 'mediaFiles' | 'lineTimes'>,
-  ): Promise<Set<string>> {
-    const ids = new Set(manifest[listName].map(({ id }) => id));
-    if (ids.size < manifest[listName].length) {
-      throw createInvalidDataError(listName, 'has duplicate ids');
-    }
-    await yieldIfDue();
-    return ids;
-  }
-
-  const idsByList = {
-    transcripts: await collectIds('transcripts'),
-    witnesses: await collectIds('witnesses'),
-    examinations: await collectIds('examinations'),
-    folders: await collectIds('folders'),
-    issueCodes: await collectIds('issueCodes'),
-    designations: await collectIds('designations'),
-    markups: await collectIds('markups'),
-    restrictions: await collectIds('restrictions'),
-    errata: await collectIds('errata'),
-    exhibits: await collectIds('exhibits'),
-    outlines: await collectIds('outlines'),
-    outlineItems: await collectIds('outlineItems'),
-    outlineCitations: await collectIds('outlineCitations'),
-  };
-
-  function createDanglingError(listName: ListName, target: TargetName, id: string): PackageError {
-    return new PackageError('danglingReference', `${listName} refers to ${target} id ${id}`, {
-      source: t(`casePackage.referenceSources.${listName}`),
-      target: t(`casePackage.referenceTargets.${target}`),
-    });
-  }
-
-  async function assertResolved<Name extends ListName>(
-    listName: Name,
-    target: TargetName,
-    getIds: (record: Manifest[Name][number]) => string | string[] | null,
-  ): Promise<void> {
-    for (const record of manifest[listName]) {
-      const danglingId = [getIds(record) ?? []].flat().find((id) => !idsByList[target].has(id));
-      if (danglingId !== undefined) throw createDanglingError(listName, target, danglingId);
-    }
-    await yieldIfDue();
-  }
-
-  await assertResolved('transcripts', 'witnesses', (transcript) => transcript.witnessId);
-  await assertResolved('witnesses', 'witnesses', (witness) => witness.distinctIds);
-  await assertResolved('examinations', 'transcripts', (examination) => examination.transcriptId);
-  await assertResolved('examinations', 'witnesses', (examination) => examination.witnessId);
-  await assertResolved('folders', 'folders', (folder) => folder.parentId);
-  await assertResolved('folderItems', 'folders', (item) => item.folderId);
-  await assertResolved('folderItems', 'transcripts', (item) => item.transcriptId);
-  await assertResolved('issueCodes', 'transcripts', (code) => code.transcriptId);
-  await assertResolved('designations', 'transcripts', (designation) => designation.transcriptId);
-  await assertResolved('designations', 'issueCodes', (designation) => designation.issueCodeId);
-  await assertResolved('designations', 'designations', (designation) => designation.answeredIds);
-  await assertResolved('markups', 'transcripts', (markup) => markup.transcriptId);
-  await assertResolved('restrictions', 'transcripts', (restriction) => restriction.transcriptId);
-  await assertResolved('errata', 'transcripts', (erratum) => erratum.transcriptId);
-  await assertResolved('mediaFiles', 'transcripts', (file) => file.transcriptId);
-  await assertResolved('lineTimes', 'transcripts', (page) => page.transcriptId);
-  await assertResolved('exhibits', 'transcripts', (exhibit) => exhibit.transcriptId);
-  await assertResolved('outlineItems', 'outlines', (item) => item.outlineId);
-  await assertResolved('outlineCitations', 'outlineItems', (citation) => citation.itemId);
-  await assertResolved('outlineCitations', 'transcripts', (citation) => citation.transcriptId);
-  await assertResolved('outlineCitations', 'exhibits', (citation) => citation.exhibitId);
-
+  await assertResolvedReferences(manifest, yieldIfDue);
   const scopeByCodeId = new Map(manifest.issueCodes.map((code) => [code.id, code.transcriptId]));
-  for (const { transcriptId, issueCodeId } of manifest.designations) {
+  for (const { id, transcriptId, issueCodeId, answeredIds } of manifest.designations) {
     if ((scopeByCodeId.get(issueCodeId) ?? transcriptId) !== transcriptId) {
       throw createDanglingError('designations', 'issueCodes', issueCodeId);
     }
+    if (answeredIds.includes(id)) {
+      throw new PackageError('selfCounter', `Designation ${id} has its own id in answeredIds`);
+    }
   }
   assertFolderTree(manifest.folders);
-  if (manifest.designations.some(({ id, answeredIds }) => answeredIds.includes(id))) {
-    throw new PackageError('selfCounter', 'A designation has its own id in answeredIds');
-  }
   await assertValidRecordings(manifest, yieldIfDue);
-  assertUnique(
+  requireUnique(
     'witnesses',
     manifest.witnesses.map(({ name }) => getWitnessKey(name)),
   );
-  assertUnique(
+  requireUnique(
     'folderItems',
     manifest.folderItems.map((item) => JSON.stringify([item.folderId, item.transcriptId])),
   );
   // An entry that several records shared would be unpacked several times, past the size limit.
-  assertUnique('entry names', listEntryNames(manifest));
+  requireUnique('entry names', listEntryNames(manifest));
 }

@@ -13,9 +13,9 @@ export interface ZipSource {
 }
 
 const FASTEST_COMPRESSION_LEVEL = 1;
-// Higher levels save a few percent on testimony and take much longer without a JIT.
+// Levels above 3 save a few percent on testimony and take much longer without a JIT.
 const FULL_COMPRESSION_LEVEL = 3;
-// The fastest level's output is about a tenth larger, too much for a package that barely fits.
+// Level 1 output is about 10% larger, which above this `compressedShare` could exceed the target size.
 const MAX_SHARE_AT_FASTEST_LEVEL = 0.75;
 
 // The record that follows a streamed entry's content: PKWARE's APPNOTE, section 4.3.9.

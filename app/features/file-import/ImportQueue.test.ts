@@ -49,7 +49,7 @@ function waitForState(predicate) {
   return new Promise((resolve) => queue.store.subscribe((state) => predicate(state) && resolve()));
 }
 
-function importReady(handlers = {}) {
+function importReadyItems(handlers = {}) {
   return importReadyFiles(data, queue, caseId, handlers);
 }
 
@@ -65,7 +65,7 @@ test('invalid and incomplete files do not block the complete ones', async () => 
     await createSource('notes.txt', 'Call the reporter.'),
     await createSource('doe.txt'),
   ]);
-  expect(await importReady()).toBe(1);
+  expect(await importReadyItems()).toBe(1);
   expect(getStatuses()).toEqual(['rejected', 'valid', 'rejected', 'imported']);
   expect(await listFileNames()).toEqual(['doe.txt']);
 });
@@ -73,7 +73,7 @@ test('invalid and incomplete files do not block the complete ones', async () => 
 test('a checked file is imported without a second read', async () => {
   await queue.addFiles([await createSource('doe.txt')]);
   const readBytes = jest.spyOn(data.files.fileSystem, 'readBytes');
-  expect(await importReady()).toBe(1);
+  expect(await importReadyItems()).toBe(1);
   expect(readBytes).not.toHaveBeenCalled();
 });
 
@@ -81,16 +81,20 @@ test('a file that is too large to keep in memory is read again for its import', 
   const padding = `${' '.repeat(1000)}\n`.repeat(5000);
   await queue.addFiles([await createSource('doe.txt', buildDepositionText() + padding)]);
   const readBytes = jest.spyOn(data.files.fileSystem, 'readBytes');
-  expect(await importReady()).toBe(1);
+  expect(await importReadyItems()).toBe(1);
   expect(readBytes).toHaveBeenCalledTimes(1);
 });
 
-test('300 files import with one action, and their items hold no pages', async () => {
+test('300 files import with one action', async () => {
   const names = Array.from({ length: 300 }, (_, index) => `volume-${index}.txt`);
   await queue.addFiles(await Promise.all(names.map((name) => createSource(name))));
-  expect(JSON.stringify(getItems()[0]).length).toBeLessThan(buildDepositionText().length);
-  expect(await importReady()).toBe(300);
+  expect(await importReadyItems()).toBe(300);
   expect(await listFileNames()).toEqual(names);
+});
+
+test('an item holds no pages', async () => {
+  await queue.addFiles([await createSource('doe.txt')]);
+  expect(JSON.stringify(getItems()[0]).length).toBeLessThan(buildDepositionText().length);
 });
 
 test('a file over the size limit is rejected without being downloaded', async () => {
@@ -100,13 +104,21 @@ test('a file over the size limit is rejected without being downloaded', async ()
   expect(getLocalFile).not.toHaveBeenCalled();
 });
 
-test('a failed download can be retried', async () => {
-  const source = await createSource('doe.txt');
-  jest.spyOn(source, 'getLocalFile').mockRejectedValueOnce(new UserFacingError('', 'Timed out.'));
-  await queue.addFiles([source]);
-  expect(getItems()).toMatchObject([{ status: 'failed', errorMessage: 'Timed out.' }]);
-  await queue.retryItems(getItems()[0].id);
-  expect(getStatuses()).toEqual(['valid']);
+describe('a failed download', () => {
+  beforeEach(async () => {
+    const source = await createSource('doe.txt');
+    jest.spyOn(source, 'getLocalFile').mockRejectedValueOnce(new UserFacingError('', 'Timed out.'));
+    await queue.addFiles([source]);
+  });
+
+  test('has its error message', () => {
+    expect(getItems()).toMatchObject([{ status: 'failed', errorMessage: 'Timed out.' }]);
+  });
+
+  test('can be retried', async () => {
+    await queue.retryItems(getItems()[0].id);
+    expect(getStatuses()).toEqual(['valid']);
+  });
 });
 
 test('a stalled download does not block the next file, and cancelling ends it', async () => {
@@ -118,30 +130,55 @@ test('a stalled download does not block the next file, and cancelling ends it', 
   expect(queue.store.getState().activity).toBeNull();
 });
 
-test('cancelling an import keeps the saved files and leaves the others ready', async () => {
-  await queue.addFiles([await createSource('a.txt'), await createSource('b.txt')]);
-  const unsubscribe = data.database.subscribe(() => queue.cancel());
-  expect(await importReady()).toBe(1);
-  unsubscribe();
-  expect(await importReady()).toBe(1);
-  expect(await listFileNames()).toEqual(['a.txt', 'b.txt']);
+describe('a cancelled import', () => {
+  let savedCount;
+
+  beforeEach(async () => {
+    await queue.addFiles([await createSource('a.txt'), await createSource('b.txt')]);
+    const unsubscribe = data.database.subscribe(() => queue.cancel());
+    savedCount = await importReadyItems();
+    unsubscribe();
+  });
+
+  test('keeps the file that it saved', async () => {
+    expect(savedCount).toBe(1);
+    expect(await listFileNames()).toEqual(['a.txt']);
+  });
+
+  test('leaves the other file ready', async () => {
+    expect(await importReadyItems()).toBe(1);
+    expect(await listFileNames()).toEqual(['a.txt', 'b.txt']);
+  });
 });
 
 test('a double tap imports each file once', async () => {
   await queue.addFiles([await createSource('a.txt')]);
-  await Promise.all([importReady(), importReady()]);
+  await Promise.all([importReadyItems(), importReadyItems()]);
   expect(await listFileNames()).toEqual(['a.txt']);
 });
 
-test('a full disk keeps the typed details for another attempt', async () => {
-  await queue.addFiles([await createSource('a.txt')]);
-  const [{ id, draft }] = getItems();
-  queue.updateDraft(id, { ...draft, details: { ...draft.details, deponent: 'Typed Name' } });
-  jest.spyOn(data.files.fileSystem, 'writeBytes').mockRejectedValueOnce(new Error('ENOSPC'));
-  expect(await importReady()).toBe(0);
-  expect(getItems()).toMatchObject([{ errorMessage: expect.stringContaining('out of storage') }]);
-  await importReady();
-  expect(await listTranscripts(data.database, caseId)).toMatchObject([{ deponent: 'Typed Name' }]);
+describe('an import onto a full disk', () => {
+  let savedCount;
+
+  beforeEach(async () => {
+    await queue.addFiles([await createSource('a.txt')]);
+    const [{ id, draft }] = getItems();
+    queue.updateDraft(id, { ...draft, details: { ...draft.details, deponent: 'Typed Name' } });
+    jest.spyOn(data.files.fileSystem, 'writeBytes').mockRejectedValueOnce(new Error('ENOSPC'));
+    savedCount = await importReadyItems();
+  });
+
+  test('saves nothing, and the item has the cause', () => {
+    expect(savedCount).toBe(0);
+    expect(getItems()).toMatchObject([{ errorMessage: expect.stringContaining('out of storage') }]);
+  });
+
+  test('keeps the typed details for a retry', async () => {
+    await importReadyItems();
+    expect(await listTranscripts(data.database, caseId)).toMatchObject([
+      { deponent: 'Typed Name' },
+    ]);
+  });
 });
 
 test('clear deletes the temporary copies', async () => {
@@ -154,7 +191,7 @@ test('clear deletes the temporary copies', async () => {
 test('a name that differs only in case or spacing joins the existing witness', async () => {
   await addTranscript(data, caseId, { deponent: 'JORDAN  DOE', sourceFileName: 'first.txt' });
   await queue.addFiles([await createSource('second.txt')]);
-  await importReady();
+  await importReadyItems();
   const transcripts = await listTranscripts(data.database, caseId);
   expect(new Set(transcripts.map(({ deponent }) => deponent)).size).toBe(1);
 });
@@ -166,7 +203,7 @@ test('a converted file reads as Windows text and is stored byte for byte', async
   const bytes = Buffer.from(text, 'latin1');
   await queue.addFiles([await createSource('doe.txt', bytes)]);
   await queue.answerQuestion([getItems()[0].id], { convert: true });
-  await importReady();
+  await importReadyItems();
   const [{ id, filePath }] = await listTranscripts(data.database, caseId);
   expect((await getPages(data.database, id))[1].lines[0].text).toBe('A.  The café wasn’t open.');
   expect(readFileSync(fileURLToPath(data.files.getUri(filePath)))).toEqual(bytes);
@@ -186,7 +223,7 @@ test.each(['ptx', 'lef', 'mdb', 'cms', 'xmef', 'pdf'])(
 );
 
 describe('duplicates', () => {
-  function createAnswerer(choice, appliesToRemaining = false) {
+  function createAnswerMock(choice, appliesToRemaining = false) {
     return jest.fn(async ({ targetId }) => ({ choice, targetId, appliesToRemaining }));
   }
 
@@ -194,16 +231,16 @@ describe('duplicates', () => {
     await addTranscript(data, caseId, { sourceFileName: 'doe.txt' });
     await queue.addFiles([await createSource('doe.txt', buildDepositionText({ pageCount: 4 }))]);
     const askAboutDuplicate = jest.fn();
-    expect(await importReady({ askAboutDuplicate })).toBe(1);
+    expect(await importReadyItems({ askAboutDuplicate })).toBe(1);
     expect(askAboutDuplicate).not.toHaveBeenCalled();
   });
 
   test('a duplicate within the batch is asked about after the other files are saved', async () => {
     await queue.addFiles(
-      await Promise.all(['a.txt', 'a.txt', 'b.txt'].map((n) => createSource(n))),
+      await Promise.all(['a.txt', 'a.txt', 'b.txt'].map((name) => createSource(name))),
     );
     let namesWhenAsked;
-    await importReady({
+    await importReadyItems({
       askAboutDuplicate: async () => {
         namesWhenAsked = await listFileNames();
         return { choice: 'keepBoth', appliesToRemaining: false };
@@ -216,8 +253,8 @@ describe('duplicates', () => {
   test('one answer can apply to the remaining duplicates', async () => {
     await addTranscript(data, caseId, { sourceFileName: 'a.txt' });
     await queue.addFiles([await createSource('a.txt'), await createSource('A.TXT')]);
-    const askAboutDuplicate = createAnswerer('skip', true);
-    expect(await importReady({ askAboutDuplicate })).toBe(0);
+    const askAboutDuplicate = createAnswerMock('skip', true);
+    expect(await importReadyItems({ askAboutDuplicate })).toBe(0);
     expect(askAboutDuplicate.mock.calls).toMatchObject([[{ remainingCount: 1 }]]);
     expect(getItems()).toEqual([]);
   });
@@ -228,7 +265,7 @@ describe('duplicates', () => {
     const text = buildDepositionText({ textByPosition: { '1:6': 'VOLUME II' } });
     await queue.addFiles([await createSource('a.txt', text)]);
     const replaceTranscript = jest.fn(async () => true);
-    await importReady({ askAboutDuplicate: createAnswerer('replace'), replaceTranscript });
+    await importReadyItems({ askAboutDuplicate: createAnswerMock('replace'), replaceTranscript });
     expect(replaceTranscript.mock.calls[0][0].id).toBe(id);
   });
 
@@ -236,8 +273,8 @@ describe('duplicates', () => {
     await addTranscript(data, caseId, { sourceFileName: 'a.txt', volume: 1 });
     await addTranscript(data, caseId, { sourceFileName: 'a.txt', volume: 2 });
     await queue.addFiles([await createSource('a.txt')]);
-    const askAboutDuplicate = createAnswerer('skip');
-    await importReady({ askAboutDuplicate });
+    const askAboutDuplicate = createAnswerMock('skip');
+    await importReadyItems({ askAboutDuplicate });
     expect(askAboutDuplicate.mock.calls).toMatchObject([
       [{ targetId: null, duplicates: [{}, {}] }],
     ]);
@@ -247,8 +284,8 @@ describe('duplicates', () => {
     await addTranscript(data, caseId, { sourceFileName: 'a.txt', volume: 1 });
     const text = buildDepositionText({ textByPosition: { '1:6': 'VOLUME II' } });
     await queue.addFiles([await createSource('a.txt'), await createSource('a.txt', text)]);
-    const askAboutDuplicate = createAnswerer('replace', true);
-    await importReady({ askAboutDuplicate, replaceTranscript: async () => true });
+    const askAboutDuplicate = createAnswerMock('replace', true);
+    await importReadyItems({ askAboutDuplicate, replaceTranscript: async () => true });
     expect(askAboutDuplicate).toHaveBeenCalledTimes(2);
   });
 
@@ -257,7 +294,7 @@ describe('duplicates', () => {
     await addTranscript(data, caseId, { sourceFileName: 'a.txt', ...details });
     await queue.addFiles([await createSource('a.txt')]);
     const replaceTranscript = jest.fn(async () => true);
-    await importReady({ askAboutDuplicate: createAnswerer('replace'), replaceTranscript });
+    await importReadyItems({ askAboutDuplicate: createAnswerMock('replace'), replaceTranscript });
     expect(replaceTranscript.mock.calls[0][2]).toMatchObject(details);
   });
 
@@ -269,7 +306,7 @@ describe('duplicates', () => {
     });
     await queue.addFiles([await createSource('a.txt')]);
     const replaceTranscript = jest.fn(async () => false);
-    await importReady({ askAboutDuplicate: createAnswerer('replace'), replaceTranscript });
+    await importReadyItems({ askAboutDuplicate: createAnswerMock('replace'), replaceTranscript });
     expect(replaceTranscript.mock.calls[0][0].id).toBe(id);
     expect(getStatuses()).toEqual(['valid']);
   });

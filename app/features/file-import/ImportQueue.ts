@@ -37,7 +37,7 @@ interface ImportQueueState {
   activity: ImportActivity | null;
 }
 
-/** Stores one item. Resolves with false if the user chose to leave it out. */
+/** Stores one item. Resolves with false if the user skipped it. */
 type SaveItem = (item: ValidItem, signal: AbortSignal) => Promise<boolean>;
 
 // More than one, so that a stalled download does not block the other files.
@@ -46,7 +46,7 @@ const MAX_CONCURRENT_CHECKS = 3;
 const PROGRESS_INTERVAL_MS = 200;
 
 /**
- * The files of one Import screen, from selection to saving. Files wait on disk, and only one is in
+ * The files of one Import screen, from selection to saving. Files stay on disk, and only one is in
  * memory at a time. The failure of one file is recorded on its item and never stops the others.
  */
 export class ImportQueue {
@@ -116,7 +116,7 @@ export class ImportQueue {
     else this.publishState();
   }
 
-  /** Passes the exhibits of a transcript item to its stored transcript, or leaves them undecided. */
+  /** Replaces `itemId` with `ownerId` in the exhibits of that transcript item. */
   relinkExhibits(itemId: string, ownerId: string | undefined): void {
     this.updateExhibits(({ draft }) => draft.ownerId === itemId, { ownerId });
   }
@@ -149,7 +149,7 @@ export class ImportQueue {
     return savedCount;
   }
 
-  /** Stops the current activity. Files that are checked or imported by now stay so. */
+  /** Stops the current activity. Items that are already checked or imported keep their state. */
   cancel(): void {
     this.checkControllers.forEach((controller) => controller.abort());
     this.controller.abort();

@@ -1,14 +1,23 @@
 import type { Mutex } from 'es-toolkit';
 import { CancellationError, throwIfCancelled, UserFacingError } from '@/data/core/errors';
 import type { DataContext } from '@/data/dataContext';
+import { loadZip } from '@/features/case-package/loadZip';
+import { MANIFEST_FILE_NAME } from '@/features/case-package/manifestSchema';
+import { PackageError } from '@/features/case-package/PackageError';
 import {
   assertDeliverySize,
+  hasCaseManifest,
   isZipArchive,
   unpackDelivery,
   type DeliveredFile,
 } from '@/features/deliveries/unpackDelivery';
 import { suggestExhibitLabel } from '@/features/exhibits/exhibitLabels';
-import { assertExhibitSize, validateExhibitFile } from '@/features/exhibits/validateExhibitFile';
+import {
+  assertExhibitSize,
+  isPdfHeader,
+  readFileHeader,
+  validateExhibitFile,
+} from '@/features/exhibits/validateExhibitFile';
 import type { DownloadBatch } from '@/features/storage/sourceFile';
 import { checkTranscriptFile } from '@/features/transcript-import/checkTranscriptFile';
 import {
@@ -20,6 +29,7 @@ import type { PickedFile } from '@/platform/fileSystem';
 import {
   createErrorState,
   createValidState,
+  type ImportKind,
   type ItemIdentity,
   type ItemState,
 } from './importItem';
@@ -39,6 +49,25 @@ interface CheckOptions {
 
 /** The files of a zip replace its item. */
 export type CheckResult = ItemState | { status: 'unpacked'; files: DeliveredFile[] };
+
+/** Decides by content which importer receives a file that another app sent. */
+export async function detectFileKind(
+  data: DataContext,
+  file: PickedFile,
+): Promise<ImportKind | 'package' | 'delivery'> {
+  if (!(await isZipArchive(data, file))) {
+    return isPdfHeader(await readFileHeader(data, file)) ? 'exhibit' : 'transcript';
+  }
+  try {
+    const entries = await loadZip(data.files.fileSystem, file.uri);
+    return hasCaseManifest(entries) ? 'package' : 'delivery';
+  } catch (error) {
+    if (!(error instanceof PackageError)) throw error;
+    // A package's first entry is its manifest, whose name survives truncation and encryption.
+    const header = await readFileHeader(data, file);
+    return header.includes(MANIFEST_FILE_NAME) ? 'package' : 'delivery';
+  }
+}
 
 async function checkLocalFile(
   data: DataContext,

@@ -8,7 +8,7 @@ import { createTestData, listTemporaryFiles } from '../../../test/helpers/testDa
 import { createCase } from '@/features/cases/caseActions';
 import { loadCaseExhibits } from '@/features/exhibits/caseExhibits';
 import { toSourceFile } from '@/features/storage/sourceFile';
-import { detectFileKind } from './detectFileKind';
+import { detectFileKind } from './checkSourceFile';
 import { isExcluded } from './importItem';
 import { ImportQueue } from './ImportQueue';
 import { importReadyFiles } from './importReadyFiles';
@@ -53,32 +53,40 @@ async function buildEditedZip(editRecord) {
   return bytes;
 }
 
-test('exhibits are linked to the transcript, and copies and metadata are not imported', async () => {
+describe('a reporter’s delivery', () => {
   const copyNames = [
     '030326.pdf',
     'Doe condensed.pdf',
     'Doe WordIndex.pdf',
     'Transcript with Exhibit 1.pdf',
   ];
-  await addZip({
-    'Job 88/030326.txt': DOE_TEXT,
-    ...Object.fromEntries(copyNames.map((name) => [`Job 88/${name}`, PDF_CONTENT])),
-    'Job 88/030326.ptx': 'binary',
-    'Job 88/Video.mp4': 'binary',
-    'Job 88/Exhibits/Ex 2 Call transcript.pdf': PDF_CONTENT,
-    'Job 88\\Exhibits\\ACME0001.pdf': PDF_CONTENT,
-    'Job 88/.DS_Store': 'metadata',
-    '__MACOSX/Job 88/._030326.txt': 'metadata',
+
+  beforeEach(() =>
+    addZip({
+      'Job 88/030326.txt': DOE_TEXT,
+      ...Object.fromEntries(copyNames.map((name) => [`Job 88/${name}`, PDF_CONTENT])),
+      'Job 88/030326.ptx': 'binary',
+      'Job 88/Video.mp4': 'binary',
+      'Job 88/Exhibits/Ex 2 Call transcript.pdf': PDF_CONTENT,
+      'Job 88\\Exhibits\\ACME0001.pdf': PDF_CONTENT,
+      'Job 88/.DS_Store': 'metadata',
+      '__MACOSX/Job 88/._030326.txt': 'metadata',
+    }),
+  );
+
+  test('has its exhibits linked to the transcript', async () => {
+    expect(await importExhibits()).toEqual([
+      'Jordan Doe: ACME0001',
+      'Jordan Doe: Exhibit 2 · Call transcript',
+    ]);
   });
-  expect(await importExhibits()).toEqual([
-    'Jordan Doe: ACME0001',
-    'Jordan Doe: Exhibit 2 · Call transcript',
-  ]);
-  expect(
-    getItems()
+
+  test('lists its other files as excluded, and omits metadata', () => {
+    const excludedNames = getItems()
       .filter(isExcluded)
-      .map(({ source }) => source.name),
-  ).toEqual([...copyNames, 'Video.mp4', '030326.ptx']);
+      .map(({ source }) => source.name);
+    expect(excludedNames).toEqual([...copyNames, 'Video.mp4', '030326.ptx']);
+  });
 });
 
 test.each([
@@ -104,20 +112,29 @@ test.each([
   ['two transcripts', { 'doe.txt': DOE_TEXT, 'roe.txt': ROE_TEXT }, 'Ex 1.pdf'],
   ['a refused second transcript', { 'doe.txt': DOE_TEXT, 'roe.txt': 'R\0o\0e\0' }, 'Ex 1.pdf'],
   ['another witness’s directory', { 'Doe/doe.txt': DOE_TEXT }, 'Roe/Ex 1.pdf'],
-])('an exhibit waits for the user’s choice with %s', async (_, transcripts, exhibitPath) => {
+])('an exhibit has no ownerId with %s', async (_, transcripts, exhibitPath) => {
   await addZip({ ...transcripts, [exhibitPath]: PDF_CONTENT });
   expect(await importExhibits()).toEqual([]);
   expect(getItems().at(-1)).toMatchObject({ status: 'valid', draft: { ownerId: undefined } });
 });
 
-test('an exhibit is imported only after its transcript', async () => {
-  await addZip({
-    'doe.txt': Buffer.from(`${DOE_TEXT.trimEnd()} \xe9\n`, 'latin1'),
-    'Ex 1.pdf': PDF_CONTENT,
+describe('an exhibit whose transcript needs conversion', () => {
+  beforeEach(() =>
+    addZip({
+      'doe.txt': Buffer.from(`${DOE_TEXT.trimEnd()} \xe9\n`, 'latin1'),
+      'Ex 1.pdf': PDF_CONTENT,
+    }),
+  );
+
+  test('is not imported before the transcript', async () => {
+    expect(await importExhibits()).toEqual([]);
   });
-  expect(await importExhibits()).toEqual([]);
-  await queue.answerQuestion([getItems()[0].id], { convert: true });
-  expect(await importExhibits()).toEqual(['Jordan Doe: Exhibit 1']);
+
+  test('is imported by a later attempt, after the conversion', async () => {
+    await importExhibits();
+    await queue.answerQuestion([getItems()[0].id], { convert: true });
+    expect(await importExhibits()).toEqual(['Jordan Doe: Exhibit 1']);
+  });
 });
 
 test('removing a transcript leaves its exhibits undecided', async () => {
@@ -181,7 +198,7 @@ test.each([
   ['package', 'Shared file', { 'Smith/case.json': '{}' }],
   ['delivery', 'Shared file', { 'doe.txt': DOE_TEXT }],
   ['transcript', 'doe.lef', { 'doe.txt': DOE_TEXT }],
-])('a zip goes to the %s importer', async (expectedKind, name, contentByPath) => {
+])('detectFileKind returns %s for a zip', async (expectedKind, name, contentByPath) => {
   const file = await createPickedFile(data, name, await buildZip(contentByPath));
   expect(await detectFileKind(data, file)).toBe(expectedKind);
 });
@@ -189,7 +206,7 @@ test.each([
 test.each([
   ['package', { 'case.json': '{}', 'doe.txt': DOE_TEXT }],
   ['delivery', { 'doe.txt': DOE_TEXT }],
-])('a truncated zip goes to the %s importer', async (expectedKind, contentByPath) => {
+])('detectFileKind returns %s for a truncated zip', async (expectedKind, contentByPath) => {
   const bytes = (await buildZip(contentByPath)).subarray(0, 200);
   expect(await detectFileKind(data, await createPickedFile(data, 'a.zip', bytes))).toBe(
     expectedKind,

@@ -127,7 +127,7 @@ export function needsConversion(item: ImportItem): boolean {
   return item.status === 'question' && item.question.kind === 'convert';
 }
 
-/** Whether the item is listed only so that the user sees what a zip held. */
+/** Whether the item is a file of a zip that is listed but not imported. */
 export function isExcluded(item: ImportItem): boolean {
   return item.status === 'skipped' || (isPendingExhibit(item) && !item.draft.isChecked);
 }

@@ -90,7 +90,7 @@ export async function importReadyFiles(
     const target = findReplacementTarget(duplicates, details);
     const targetId = target?.id ?? null;
     if (duplicates.length === 0) return { choice: 'keepBoth', targetId, appliesToRemaining: false };
-    // A repeated Replace must not put volume 2 in place of volume 1.
+    // A Replace that `appliesToRemaining` must not replace volume 1 with volume 2.
     const isTargetCertain = target !== null && (details.volume ?? target.volume) === target.volume;
     if (
       previousAnswer?.appliesToRemaining &&

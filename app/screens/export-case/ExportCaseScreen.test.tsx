@@ -30,26 +30,35 @@ async function shareManifest(services, buttonName = 'Export and Share') {
   return zip.file('case.json').async('string');
 }
 
-test('export is disabled until the user chooses about notes', async () => {
+test('export is disabled until the user chooses an audience', async () => {
   await openExportScreen();
   expect(screen.getByRole('radio', { name: /^Everything/ })).not.toBeChecked();
   expect(screen.getByRole('radio', { name: /^Without my notes/ })).not.toBeChecked();
   expect(screen.getByRole('button', { name: 'Export and Share' })).toBeDisabled();
 });
 
-test('a package with notes is not shared again after the choice changes', async () => {
+test('Everything shares the notes, and then releases the wake lock', async () => {
   const services = await openExportScreen();
   await pressControl(/^Everything/, 'radio');
+  expect(await shareManifest(services)).toContain('PRIVATE');
   expect(screen.getByLabelText('Notes: 3')).toBeOnTheScreen();
+  expect(services.isScreenAwake).toBe(false);
+});
+
+test('Share Again shares the same package', async () => {
+  const services = await openExportScreen();
+  await pressControl(/^Everything/, 'radio');
   const firstManifest = await shareManifest(services);
   expect(await shareManifest(services, 'Share Again')).toBe(firstManifest);
+});
 
+test('a package with notes is not shared again after the audience changes', async () => {
+  const services = await openExportScreen();
+  await pressControl(/^Everything/, 'radio');
+  await shareManifest(services);
   await pressControl(/^Without my notes/, 'radio');
-
-  expect(screen.getByLabelText('Notes: Left out')).toBeOnTheScreen();
-  expect(firstManifest).toContain('PRIVATE');
   expect(await shareManifest(services)).not.toContain('PRIVATE');
-  expect(services.isScreenAwake).toBe(false);
+  expect(screen.getByLabelText('Notes: Left out')).toBeOnTheScreen();
 });
 
 test('the chosen transcript is remembered after Whole case', async () => {
@@ -78,7 +87,7 @@ test('an unchecked code is left out of an expert’s package with its designatio
   expect(designations).toHaveLength(1);
 });
 
-test('one transcript can take the case-wide exhibits that it mentions', async () => {
+test('one transcript can include the case-wide exhibits that it mentions', async () => {
   const services = await openExportScreen(async (data, caseId) => {
     const pages = buildPages({ textByPosition: { '1:1': 'Q.  Look at Exhibit 30.' } });
     await addTranscript(data, caseId, { deponent: 'A. Abel', date: '2025-01-01', pages });
@@ -92,15 +101,21 @@ test('one transcript can take the case-wide exhibits that it mentions', async ()
   ]);
 });
 
-test('past the size limit it says so, and exports once the exhibit is left out', async () => {
-  const services = await openExportScreen(async (data, caseId) => {
-    const { filePath } = await addExhibit(data, caseId, 'Drawings');
-    truncateSync(fileURLToPath(data.files.getUri(filePath)), 450_000_000);
-  });
+async function addOversizedExhibit(data, caseId) {
+  const { filePath } = await addExhibit(data, caseId, 'Drawings');
+  truncateSync(fileURLToPath(data.files.getUri(filePath)), 450_000_000);
+}
+
+test('a package over the size limit is disabled, with its size', async () => {
+  await openExportScreen(addOversizedExhibit);
   await pressControl(/^Everything/, 'radio');
   expect(screen.getByText(/about 450 MB, and the limit is 400 MB/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Export and Share' })).toBeDisabled();
+});
 
+test('a package over the size limit exports once the exhibit is unchecked', async () => {
+  const services = await openExportScreen(addOversizedExhibit);
+  await pressControl(/^Everything/, 'radio');
   await pressControl(/^Exhibits: 4 of 4/);
   await pressControl(/^Drawings/, 'checkbox');
   await pressControl('Done');

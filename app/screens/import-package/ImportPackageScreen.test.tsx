@@ -26,16 +26,21 @@ async function pickOwnPackage(getContent = (bytes) => bytes) {
 const listCaseNames = async ({ database }) =>
   (await listCases(database)).map(({ name }) => name).sort();
 
-test('shows the contents first, and leaving adds no case and keeps no file', async () => {
-  const { data } = await pickOwnPackage();
+test('shows the contents before the import', async () => {
+  await pickOwnPackage();
   expect(await screen.findByText('Deposition of Nils Lindqvist')).toBeOnTheScreen();
   expect(screen.getByLabelText('Designations: 5')).toBeOnTheScreen();
+});
+
+test('Back adds no case and keeps no file', async () => {
+  const { data } = await pickOwnPackage();
+  await screen.findByText('Deposition of Nils Lindqvist');
   await pressControl('Back');
   expect(await listCaseNames(data)).toEqual(['Smith v. Acme']);
   expect(listTemporaryFiles(data)).toEqual([]);
 });
 
-test('a double tap adds one case, with a name of its own', async () => {
+test('a double tap adds one case, with a distinct name', async () => {
   const { data } = await pickOwnPackage();
   const button = await screen.findByRole('button', { name: 'Import Case' });
   await act(async () => {
@@ -60,9 +65,15 @@ test('a full disk keeps the typed name, and a retry succeeds', async () => {
   expect(await listCaseNames(data)).toEqual(['Expert copy', 'Smith v. Acme']);
 });
 
-test('a refused file shows its cause, and another can be chosen', async () => {
-  const { services, bytes } = await pickOwnPackage((content) => content.subarray(0, 900));
+const truncateBytes = (bytes) => bytes.subarray(0, 900);
+
+test('a refused file shows its cause', async () => {
+  await pickOwnPackage(truncateBytes);
   expect(await screen.findByText(/The package is incomplete/)).toBeOnTheScreen();
+});
+
+test('another file can be chosen after a refusal', async () => {
+  const { services, bytes } = await pickOwnPackage(truncateBytes);
   services.queuePickedFiles({ name: 'Smith (1).zip', content: bytes });
   await pressControl('Choose Another File');
   expect(await screen.findByLabelText('Transcripts: 2')).toBeOnTheScreen();

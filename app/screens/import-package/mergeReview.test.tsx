@@ -14,7 +14,7 @@ let services;
 let lawyer;
 let expert;
 
-const findNoted = async (copy) =>
+const findDesignationWithNote = async (copy) =>
   (await loadCopy(copy)).designations.find(({ range }) => range.start.line === 24);
 
 beforeEach(async () => {
@@ -26,7 +26,7 @@ beforeEach(async () => {
     author: 'Mara Reyes',
   };
   expert = await createCopy(lawyer, 'Ada Okafor', { audience: 'expert' });
-  const { id, transcriptId } = await findNoted(expert);
+  const { id, transcriptId } = await findDesignationWithNote(expert);
   await editDesignation(expert.data, id, { note: 'The seals failed.' });
   await addMarkup(expert.data, transcriptId, 'note', '3:3', 'Ask about unit six.');
 });
@@ -56,7 +56,7 @@ test('the choice on a conflict is what Merge stores', async () => {
   await pressControl('Merge 2 Changes');
 
   await screen.findByText('Merged 2 changes');
-  expect(await findNoted(lawyer)).toMatchObject({ note: 'The seals failed.' });
+  expect(await findDesignationWithNote(lawyer)).toMatchObject({ note: 'The seals failed.' });
 });
 
 test('Undo reverts a merge', async () => {
@@ -82,7 +82,7 @@ test('the case’s menu offers Undo after the toast is gone', async () => {
   expect(await loadCopy(lawyer)).toEqual(before);
 });
 
-test('a package of a case that is here can be merged or imported', async () => {
+test('a package of a stored case can be merged or imported', async () => {
   await openExpertFile('casePackage');
 
   await screen.findByRole('button', { name: 'Import Case' });
@@ -91,7 +91,7 @@ test('a package of a case that is here can be merged or imported', async () => {
   expect(await screen.findByText('From Ada Okafor')).toBeOnTheScreen();
 });
 
-test('a review of a case that is not here is refused', async () => {
+test('a review of a case that is not stored is refused', async () => {
   await openExpertFile('reviewFile', (await createTestDevice()).services);
 
   expect(await screen.findByText(/that case is not on this device/)).toBeOnTheScreen();

@@ -16,7 +16,7 @@ interface AudienceChoiceProps {
   onChange: (audience: PackageAudience) => void;
 }
 
-/** Not ChoiceRows, because a row can shorten its description. */
+/** Does not use ChoiceRow, which truncates a long description. */
 export function AudienceChoice({ value, onChange }: AudienceChoiceProps): ReactNode {
   const styles = useStyles();
   const title = t('casePackage.export.audience.title');

@@ -20,10 +20,10 @@ import { useSubmit } from '@/hooks/useSubmit';
 import { t } from '@/i18n';
 import type { PickedFile } from '@/platform/fileSystem';
 
-type UnsignedRequest = Omit<PackageRequest, 'author'>;
+type RequestWithoutAuthor = Omit<PackageRequest, 'author'>;
 
 interface ExportFooterProps {
-  request: UnsignedRequest;
+  request: RequestWithoutAuthor;
   /** What `request` selects. */
   contents: CaseContents;
   /** False until the user has chosen the audience. */
@@ -57,17 +57,17 @@ export function ExportFooter({ request, contents, hasAudience }: ExportFooterPro
   const authorName = useSettings((state) => state.authorName);
   const askForName = useAuthorNamePrompt(t('merging.name.confirm'));
   const runPackageTask = usePackageTask();
-  // Kept with the request that it was built from, so that a change of options never shares it.
+  // `file` is stored with its `request`, so that it is not shared after the options change.
   const [attempt, setAttempt] = useState<{
-    request: UnsignedRequest;
+    request: RequestWithoutAuthor;
     file?: PickedFile;
     excludedCount?: number;
   }>();
   const isAttemptCurrent = attempt?.request === request;
   const readyFile = isAttemptCurrent ? attempt.file : undefined;
 
-  /** Asks before an outsider receives restricted testimony. Returns null if the user cancels. */
-  async function confirmRequest(): Promise<UnsignedRequest | null> {
+  /** Asks before an expert receives restricted testimony. Returns null if the user cancels. */
+  async function confirmRequest(): Promise<RequestWithoutAuthor | null> {
     if (request.audience === 'team') return request;
     const items = await listRestrictedTranscripts(data.database, contents.transcripts);
     if (items.length === 0) return request;
@@ -79,7 +79,7 @@ export function ExportFooter({ request, contents, hasAudience }: ExportFooterPro
         level: t(`testimony.levels.${level}`),
       }),
     );
-    const confirmedRequest = await openOverlay<UnsignedRequest>((close) => (
+    const confirmedRequest = await openOverlay<RequestWithoutAuthor>((close) => (
       <Dialog
         title={t('testimony.disclosure.title')}
         message={t('testimony.disclosure.package')}

@@ -17,7 +17,6 @@ import { AudienceChoice } from './AudienceChoice';
 import { ExhibitChoice } from './ExhibitChoice';
 import { ExportFooter } from './ExportFooter';
 import { IssueCodeChoice } from './IssueCodeChoice';
-import { MentionedExhibitsSwitch } from './MentionedExhibitsSwitch';
 import { ScopeChoice } from './ScopeChoice';
 
 const MAX_CONTENT_WIDTH = 980;
@@ -37,10 +36,9 @@ export function ExportForm({ caseId, contents, initialTranscriptId }: ExportForm
   const { choices, updateChoices, availableContents, selectedContents } = options;
   const { transcriptId, audience } = choices;
   const { transcripts } = contents;
-  const transcript = transcripts.find(({ id }) => id === transcriptId);
   const checkedCodeIds = selectedContents.issueCodes.map(({ id }) => id);
   const hasUncheckedCodes = checkedCodeIds.length < availableContents.issueCodes.length;
-  // To a report, an empty filter means every code.
+  // Reports treats empty `issueCodeIds` as every code, so it cannot open with no code checked.
   const canOpenReport = !hasUncheckedCodes || checkedCodeIds.length > 0;
   const columnStyle = [styles.column, !isCompact && styles.regularColumn];
 
@@ -69,19 +67,11 @@ export function ExportForm({ caseId, contents, initialTranscriptId }: ExportForm
             />
           </FormSection>
           <ScopeChoice
-            transcripts={transcripts}
+            contents={contents}
             transcriptId={transcriptId}
-            onChange={(newId) => updateChoices({ transcriptId: newId, addedExhibitIds: [] })}
-          >
-            {transcript && (
-              <MentionedExhibitsSwitch
-                contents={contents}
-                transcript={transcript}
-                isOn={choices.addedExhibitIds.length > 0}
-                onChange={(addedExhibitIds) => updateChoices({ addedExhibitIds })}
-              />
-            )}
-          </ScopeChoice>
+            addedExhibitIds={choices.addedExhibitIds}
+            onChange={updateChoices}
+          />
           <AudienceChoice
             value={audience}
             onChange={(value) => updateChoices({ audience: value })}

@@ -17,7 +17,7 @@ interface IssueCodeChoiceProps {
   onChange: (excludedIds: ReadonlySet<string>) => void;
 }
 
-/** Lists the code names that an expert will read. They are on the form, so that none is sent unseen. */
+/** Lists the code names that an expert receives, on the form itself so that the user reviews each. */
 export function IssueCodeChoice({
   contents,
   excludedIds,

@@ -1,32 +1,39 @@
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
+import { TranscriptPicker } from '@/components/scope/TranscriptPicker';
 import { ButtonGroup } from '@/components/ui/ButtonGroup';
 import { FormSection } from '@/components/ui/FormSection';
-import { TranscriptPicker } from '@/components/scope/TranscriptPicker';
+import { SwitchRow } from '@/components/ui/SwitchRow';
 import type { Transcript } from '@/data/core/entities';
+import type { CaseContents } from '@/features/case-package/caseContents';
+import { listExhibitMentions } from '@/features/exhibits/listExhibitMentions';
+import { groupMentionRanges } from '@/features/exhibits/mentionRanges';
+import { useQueryValue, useTextQuery } from '@/hooks/useQuery';
 import { t } from '@/i18n';
 
 const SCOPE_KINDS = ['case', 'transcript'] as const;
 
-interface ScopeChoiceProps {
-  transcripts: readonly Transcript[];
+interface Scope {
   /** Null for the whole case. */
   transcriptId: string | null;
-  onChange: (transcriptId: string | null) => void;
-  /** Further controls for the chosen scope. */
-  children: ReactNode;
+  addedExhibitIds: readonly string[];
 }
 
-export function ScopeChoice({
-  transcripts,
-  transcriptId,
-  onChange,
-  children,
-}: ScopeChoiceProps): ReactNode {
+interface ScopeChoiceProps extends Scope {
+  contents: CaseContents;
+  onChange: (scope: Scope) => void;
+}
+
+export function ScopeChoice(props: ScopeChoiceProps): ReactNode {
+  const { contents, transcriptId, onChange } = props;
+  const { transcripts } = contents;
   const [previousId, setPreviousId] = useState(transcriptId);
-  const previousTranscript = transcripts.find(({ id }) => id === previousId) ?? transcripts[0];
-  if (!previousTranscript) return null;
+  const transcript =
+    transcripts.find(({ id }) => id === (transcriptId ?? previousId)) ?? transcripts[0];
+  if (!transcript) return null;
   const title = t('casePackage.export.scope.title');
   const kind = transcriptId === null ? 'case' : 'transcript';
+  const selectTranscript = (id: string | null): void =>
+    onChange({ transcriptId: id, addedExhibitIds: [] });
   return (
     <FormSection title={title} hint={t(`casePackage.export.scope.${kind}Hint`)}>
       <ButtonGroup
@@ -37,19 +44,47 @@ export function ScopeChoice({
         }))}
         value={kind}
         onChange={(newKind) => {
-          const chosenId = transcriptId ?? previousTranscript.id;
-          setPreviousId(chosenId);
-          onChange(newKind === 'case' ? null : chosenId);
+          setPreviousId(transcript.id);
+          selectTranscript(newKind === 'case' ? null : transcript.id);
         }}
       />
       {transcriptId !== null && (
-        <TranscriptPicker
-          transcripts={transcripts}
-          transcriptId={transcriptId}
-          onChange={onChange}
-        />
+        <>
+          <TranscriptPicker
+            transcripts={transcripts}
+            transcriptId={transcriptId}
+            onChange={selectTranscript}
+          />
+          <MentionedExhibitsSwitch {...props} transcript={transcript} />
+        </>
       )}
-      {children}
     </FormSection>
+  );
+}
+
+/** Offers the case-wide exhibits that `transcript` mentions. It renders nothing if there are none. */
+function MentionedExhibitsSwitch({
+  contents,
+  transcript,
+  addedExhibitIds,
+  onChange,
+}: ScopeChoiceProps & { transcript: Transcript }): ReactNode {
+  const mentions = useQueryValue(useTextQuery(listExhibitMentions, transcript.id));
+  const exhibitIds = useMemo(() => {
+    const rangesByExhibitId = groupMentionRanges(transcript, mentions ?? [], contents);
+    return contents.exhibits
+      .filter(({ id, transcriptId }) => transcriptId === null && rangesByExhibitId.has(id))
+      .map(({ id }) => id);
+  }, [contents, transcript, mentions]);
+  if (exhibitIds.length === 0) return null;
+  return (
+    <SwitchRow
+      label={t('casePackage.export.exhibits.mentioned')}
+      hint={t('casePackage.export.exhibits.mentionedHint', { count: exhibitIds.length })}
+      value={addedExhibitIds.length > 0}
+      onChange={(isChecked) =>
+        onChange({ transcriptId: transcript.id, addedExhibitIds: isChecked ? exhibitIds : [] })
+      }
+    />
   );
 }

@@ -1,7 +1,7 @@
 import { getUserMessage } from '@/data/core/errors';
 import type { DataContext } from '@/data/dataContext';
 import { listCases } from '@/data/repositories/caseRepository';
-import { findUnusedCaseName } from '@/features/case-package/findUnusedCaseName';
+import { findUnusedCaseName } from '@/features/case-package/importCasePackage';
 import { openCasePackage, type CasePackage } from '@/features/case-package/openCasePackage';
 import { PackageError } from '@/features/case-package/PackageError';
 import { isZipArchive } from '@/features/deliveries/unpackDelivery';
@@ -22,7 +22,7 @@ type OpenResult =
   | { status: 'delivery' }
   | { status: 'refused'; message: string };
 
-/** Returns null if no case can take the package. Throws if no case can take a review file. */
+/** Returns null if no case is a merge target. A review file cannot be imported, so then it throws. */
 async function findMergeOption(
   data: DataContext,
   casePackage: CasePackage,

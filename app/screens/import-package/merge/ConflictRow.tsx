@@ -32,15 +32,13 @@ export function RecordHeading({ title, location, color }: RecordDescription): Re
   );
 }
 
-function ValueCard({
-  label,
-  text,
-  isKept,
-}: {
+interface ValueCardProps {
   label: string;
   text: string;
   isKept: boolean;
-}): ReactNode {
+}
+
+function ValueCard({ label, text, isKept }: ValueCardProps): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.card}>

@@ -1,15 +1,22 @@
+import { FlashList } from '@shopify/flash-list';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { AuthorBadge } from '@/components/authors/AuthorBadge';
+import { AuthorLabel } from '@/components/authors/AuthorLabel';
+import { Sheet } from '@/components/overlays/Sheet';
+import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { CountLabel } from '@/components/ui/SectionHeader';
+import { createStyles } from '@/design/theme';
 import { SPACING, type ColorName } from '@/design/tokens';
 import {
+  describeChange,
+  describeRecord,
   listOmissionReasons,
   type ChangeSection,
   type MergeSummary,
@@ -19,7 +26,7 @@ import type { MergePlan } from '@/features/merging/planMerge';
 import { useAction } from '@/hooks/useAction';
 import { useOverlay } from '@/hooks/useOverlay';
 import { t } from '@/i18n';
-import { ChangeListSheet } from './ChangeListSheet';
+import { RecordHeading } from './ConflictRow';
 
 const ICONS: Record<SectionKind | 'moved', [IconName, ColorName]> = {
   annotations: ['add-circle-outline', 'success'],
@@ -61,6 +68,40 @@ function formatSectionTitle({ kind, author }: ChangeSection): string {
   return t(`merging.sections.${kind}`, { name: author?.name });
 }
 
+interface ChangeListSheetProps {
+  section: ChangeSection;
+  getTarget: MergeSummary['getTarget'];
+  onClose: () => void;
+}
+
+function ChangeListSheet({ section, getTarget, onClose }: ChangeListSheetProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Sheet
+      title={formatSectionTitle(section)}
+      subtitle={section.kind === 'omitted' ? t('merging.omitted.other') : undefined}
+      size="tall"
+      width={560}
+      onDismiss={onClose}
+    >
+      <FlashList
+        data={section.changes}
+        renderItem={({ item }) => (
+          <View style={styles.row}>
+            <RecordHeading {...describeRecord(item.list, item.values, getTarget)} />
+            {describeChange(item, getTarget).map((line) => (
+              <AppText key={line} variant="secondary">
+                {line}
+              </AppText>
+            ))}
+            <AuthorLabel author={item.author} />
+          </View>
+        )}
+      />
+    </Sheet>
+  );
+}
+
 interface MergeOverviewProps {
   plan: MergePlan;
   summary: MergeSummary;
@@ -76,6 +117,7 @@ export function MergeOverview({
   undecidedCount,
   onReviewRanges,
 }: MergeOverviewProps): ReactNode {
+  const styles = useStyles();
   const openOverlay = useOverlay();
   const { sender, records } = plan.incoming;
   const matches = [...plan.transcriptMatches.values()];
@@ -88,13 +130,7 @@ export function MergeOverview({
 
   const showChanges = useAction((section: ChangeSection) =>
     openOverlay((close) => (
-      <ChangeListSheet
-        title={formatSectionTitle(section)}
-        subtitle={section.kind === 'omitted' ? t('merging.omitted.other') : undefined}
-        changes={section.changes}
-        getTarget={summary.getTarget}
-        onClose={close}
-      />
+      <ChangeListSheet section={section} getTarget={summary.getTarget} onClose={close} />
     )),
   );
 
@@ -132,6 +168,13 @@ export function MergeOverview({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
   notice: { marginHorizontal: SPACING.lg, marginVertical: SPACING.sm },
-});
+  row: {
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
+}));

@@ -109,7 +109,7 @@ function MergeForm({ initialPreview }: { initialPreview: Preview }): ReactNode {
   });
 
   const { submit, isPending, errorMessage } = useSubmit(async () => {
-    // Every choice on screen counts, since one choice can change the default of another.
+    // The shown defaults are passed explicitly, since one choice can change the default of another.
     const shownChoices = new Map(
       conflicts.map(({ id, defaultChoice }) => [id, choices.get(id) ?? defaultChoice]),
     );
