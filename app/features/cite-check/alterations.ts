@@ -2,8 +2,8 @@ import { foldText } from '@/data/core/searchText';
 import type { Segment, Term } from './parseQuotation';
 import { countNegations, isFigure, isNegation, joinWords, type Word } from './words';
 
-/** A negation governs no more words than this, even in a sentence that runs on. */
-const NEGATION_REACH = 20;
+/** A negation governs no more words than this, even in a run-on sentence. */
+const MAX_NEGATION_SCOPE_WORD_COUNT = 20;
 /** A negation before one of these does not govern the words after it. */
 const CONJUNCTION = /^(?:but|because|although|however|except)$/;
 const CONJUNCTION_AFTER_COMMA = /^(?:and|so|i|we|he|she|they|it)$/;
@@ -23,7 +23,7 @@ export interface Alteration {
   joinsExchanges?: boolean;
 }
 
-/** False for a fault at an edge, which the brief's own sentence can make up for: `did not "know"`. */
+/** False for a fault at an edge, which the brief's own sentence can supply: `did not "know"`. */
 export function changesMeaning({ kind, fault }: Alteration): boolean {
   return fault !== undefined && kind !== 'beforeStart' && kind !== 'afterEnd';
 }
@@ -84,7 +84,7 @@ export function comparePattern(term: Term & { kind: 'pattern' }, word: Word): Al
   return alteration;
 }
 
-/** Describes whole turns and speakers' labels that a quotation passes over without an ellipsis. */
+/** Describes whole turns and speakers' labels that a quotation omits without an ellipsis. */
 export function describeSkippedTurns(skippedWords: readonly Word[], nextWord: Word): Alteration {
   const hiddenText = joinWords(skippedWords);
   const last = skippedWords.findLast(({ isMark }) => !isMark);
@@ -142,7 +142,7 @@ export function getClauseAfter(
 /** Returns the words before `endIndex` from which a negation would govern the word at that index. */
 function getGoverningWords(words: readonly Word[], endIndex: number): Word[] {
   let startIndex = endIndex;
-  for (; startIndex > endIndex - NEGATION_REACH; startIndex -= 1) {
+  for (; startIndex > endIndex - MAX_NEGATION_SCOPE_WORD_COUNT; startIndex -= 1) {
     const [previous, word] = [words[startIndex - 1], words[startIndex]];
     if (!previous || !word || word.startsTurn || previous.isMark) break;
     if (previous.pause === 'sentence' || CONJUNCTION.test(word.key)) break;
@@ -153,7 +153,7 @@ function getGoverningWords(words: readonly Word[], endIndex: number): Word[] {
   return words.slice(startIndex, endIndex);
 }
 
-/** True if a cut before `index` divides `twelve hundred`, `5 to 10` or `less than 40`. */
+/** True if a boundary before `index` divides `twelve hundred`, `5 to 10` or `less than 40`. */
 function splitsFigure(words: readonly Word[], index: number): boolean {
   if (words[index - 1]?.pause !== 'none' || words[index]?.startsTurn !== false) return false;
   const [first = '', before = '', after = '', last = ''] = [-2, -1, 0, 1].map(

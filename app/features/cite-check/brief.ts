@@ -8,7 +8,7 @@ const MAX_WRAPPED_ROW_LENGTH = 110;
 
 /** Starts a paragraph that Word formats as a block quotation. It is a private-use character. */
 export const BLOCK_MARKER = '\uE000';
-/** Stands where the body refers to its next footnote. It is a private-use character. */
+/** Marks the body's reference to its next footnote. It is a private-use character. */
 export const FOOTNOTE_MARKER = '\uE001';
 
 export interface Footnote {
@@ -55,6 +55,7 @@ function joinWrappedRows(text: string): string[] {
     const trimmedRow = row.trim();
     if (followsBlankRow && PAGE_NUMBER.test(trimmedRow)) continue;
     if (trimmedRow !== '') {
+      // The two patterns match at most 12 characters, and would scan all of a long row.
       const ending = previousRow.slice(-12);
       const endsInAbbreviation =
         CITATION_ABBREVIATION.test(ending) || (ending.endsWith('No.') && /^\d/.test(trimmedRow));

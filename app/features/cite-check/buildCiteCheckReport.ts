@@ -34,7 +34,7 @@ export interface CiteCheckReportRequest {
   findings: readonly Finding[];
 }
 
-/** A citation of many pages is quoted only this far. */
+/** Two transcript pages. A citation of many pages would otherwise fill the report. */
 const MAX_QUOTED_LINE_COUNT = 50;
 
 function formatParts(parts: readonly TextPart[]): string {
@@ -45,10 +45,7 @@ function listRemarks(finding: Finding): ListingRemark[] {
   const createRemark = (
     key: 'citation' | 'result' | 'sentence' | 'brief' | 'transcript' | 'change' | 'warning',
     text: string,
-  ): ListingRemark => ({
-    label: t(`citeCheck.report.${key}`),
-    text,
-  });
+  ): ListingRemark => ({ label: t(`citeCheck.report.${key}`), text });
   return [
     createRemark('citation', formatFindingLabel(finding)),
     createRemark(
@@ -152,7 +149,7 @@ export async function buildCiteCheckReport(
   const subject = redactText(data.database, briefName);
   return formatListing(
     {
-      // What a lawyer found wrong in a brief is private work.
+      // A lawyer's findings about a brief are attorney work product.
       details: { ...details, subject, hasWorkProduct: true },
       headerFields: compact([
         { label: t('citeCheck.report.briefName'), value: subject },

@@ -187,7 +187,7 @@ describe('citations', () => {
     ]);
   });
 
-  test('volumes with continuous page numbers are told apart by the page', async () => {
+  test('volumes with continuous page numbers are distinguished by the page', async () => {
     const { id } = await addWitness('Jordan Doe', { firstPage: 15 }, { volume: 2 });
     const findings = await checkText('It failed. Doe Dep. 12:4. It leaked. Doe Dep. 20:1.');
     expect(findings.map(({ transcript }) => transcript.id)).toEqual([doe.id, id]);
@@ -402,7 +402,7 @@ describe('which citation a quotation belongs to', () => {
     expect((await checkText(text)).map(({ status }) => status)).toEqual(expectedStatuses);
   });
 
-  test('an earlier quotation of the paragraph that is not in the lines keeps a match from passing', async () => {
+  test('an earlier quotation of the paragraph that is not in the lines adds a warning to a match', async () => {
     const [finding] = await checkText(
       'He called it “wholly safe.” Then “three of the ten had failed.” Doe Dep. 2:6–7.',
     );

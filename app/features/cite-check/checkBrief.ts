@@ -3,7 +3,7 @@ import type { Erratum, Transcript } from '@/data/core/entities';
 import { createYieldPoint, type ProgressOptions } from '@/data/core/progress';
 import type { PageLegend } from '@/data/core/transcriptText';
 import type { DataContext } from '@/data/dataContext';
-import type { LineRange } from '@/data/ranges/lineRange';
+import { compareLinePositions, type LineRange } from '@/data/ranges/lineRange';
 import {
   findPageIndex,
   getLineNumbers,
@@ -22,8 +22,9 @@ import {
   type CitedLines,
   type QuotationCheck,
 } from './checkQuotation';
+import type { BriefQuotation } from './findCitations';
 import type { Pinpoint } from './findMentions';
-import { parseBrief, type BriefQuotation } from './parseBrief';
+import { parseBrief } from './parseBrief';
 import { resolveSources, type Source, type TestimonyCitation } from './resolveSources';
 
 /** The lines of this many citations are in memory at once. */
@@ -76,7 +77,7 @@ class BriefChecker {
   private readonly loadStatus = memoize((id: string) =>
     loadTestimonyStatus(this.data.database, id),
   );
-  private readonly findNamed: (name: string) => Transcript[];
+  private readonly findByName: (name: string) => Transcript[];
 
   constructor(
     private readonly data: DataContext,
@@ -84,10 +85,10 @@ class BriefChecker {
     private readonly answers: SourceAnswers,
     private readonly signal: AbortSignal | undefined,
   ) {
-    this.findNamed = createTranscriptFinder(transcripts);
+    this.findByName = createTranscriptFinder(transcripts);
   }
 
-  /** Volumes that continue each other's page numbers leave one reading. Otherwise the user is asked. */
+  /** Returns null if the user must choose. Among continuously numbered volumes, `page` decides. */
   private async chooseTranscript(
     source: Source,
     candidates: readonly Transcript[],
@@ -101,21 +102,21 @@ class BriefChecker {
     const depositions = candidates.filter(({ proceeding }) => proceeding === 'deposition');
     if (uniq(depositions.map(({ witnessId }) => witnessId)).length > 1) return null;
     const numberings = await Promise.all(candidates.map(({ id }) => this.loadNumbering(id)));
-    const findHolders = (pageNumber: number): Transcript[] =>
+    const findVolumesWithPage = (pageNumber: number): Transcript[] =>
       candidates.filter((_, index) => {
         const numbering = numberings[index] ?? [];
         return numbering[findPageIndex(numbering, pageNumber)]?.page === pageNumber;
       });
-    const [holder = null, ...otherHolders] = findHolders(page);
-    const isContinuous = findHolders(FIRST_PAGE_AFTER_COVER).length <= 1;
-    return isContinuous && otherHolders.length === 0 ? holder : null;
+    const [volume = null, ...otherVolumes] = findVolumesWithPage(page);
+    const isContinuous = findVolumesWithPage(FIRST_PAGE_AFTER_COVER).length <= 1;
+    return isContinuous && otherVolumes.length === 0 ? volume : null;
   }
 
   async createFinding(
     { label, sentence, footnoteNumber, source, ambiguousText, pinpoints }: TestimonyCitation,
     index: number,
   ): Promise<Finding> {
-    const candidates = uniq(source.names.flatMap((name) => this.findNamed(name)));
+    const candidates = uniq(source.names.flatMap((name) => this.findByName(name)));
     const transcript = await this.chooseTranscript(
       source,
       candidates,
@@ -164,9 +165,8 @@ class BriefChecker {
   /** Returns the lines of each finding that has a transcript. */
   async loadCitedLines(findings: readonly Finding[]): Promise<Map<Finding, CitedLines>> {
     const linesByFinding = new Map<Finding, CitedLines>();
-    for (const group of Object.values(
-      groupBy(findings, ({ transcript }) => transcript?.id ?? ''),
-    )) {
+    const findingsById = groupBy(findings, ({ transcript }) => transcript?.id ?? '');
+    for (const group of Object.values(findingsById)) {
       const transcript = group[0]?.transcript;
       if (!transcript) continue;
       const windows = group.flatMap(({ ranges }) => ranges.map(widenByOnePage));
@@ -177,7 +177,7 @@ class BriefChecker {
           lineLists.length === 1
             ? (lineLists[0] ?? [])
             : uniqBy(lineLists.flat(), ({ page, line }) => `${page}:${line}`).sort(
-                (a, b) => a.page - b.page || a.line - b.line,
+                compareLinePositions,
               );
         linesByFinding.set(finding, { transcript, ranges: finding.ranges, nearbyLines });
       }
@@ -251,12 +251,8 @@ export async function checkCitations(
   { signal, onProgress }: ProgressOptions = {},
 ): Promise<Finding[]> {
   const yieldIfDue = createYieldPoint(signal);
-  const checker = new BriefChecker(
-    data,
-    await listTranscripts(data.database, caseId),
-    answers,
-    signal,
-  );
+  const transcripts = await listTranscripts(data.database, caseId);
+  const checker = new BriefChecker(data, transcripts, answers, signal);
   const allFindings: Finding[] = [];
   for (const batch of splitIntoBatches(citations)) {
     const entries: { citation: TestimonyCitation; finding: Finding }[] = [];
@@ -278,15 +274,15 @@ export async function checkCitations(
       groupBy(quotingEntries, ({ citation }) => citation.groupId),
     )) {
       const findings = group.map(({ finding }) => finding);
-      const jobs = [
-        ...(group[0]?.citation.groupQuotations ?? []).map((quotation) => ({ quotation, findings })),
-        ...group.flatMap(({ citation, finding }) =>
-          citation.ownQuotations.map((quotation) => ({ quotation, findings: [finding] })),
-        ),
-      ];
-      for (const job of jobs) {
-        await checker.checkQuotation(job.quotation, job.findings, linesByFinding);
+      for (const quotation of group[0]?.citation.groupQuotations ?? []) {
+        await checker.checkQuotation(quotation, findings, linesByFinding);
         await yieldIfDue();
+      }
+      for (const { citation, finding } of group) {
+        for (const quotation of citation.ownQuotations) {
+          await checker.checkQuotation(quotation, [finding], linesByFinding);
+          await yieldIfDue();
+        }
       }
     }
     allFindings.push(...entries.map(({ finding }) => finding));

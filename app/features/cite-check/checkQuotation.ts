@@ -18,17 +18,20 @@ import { compareQuotation, getWordSpans, type Comparison, type WordSpan } from '
 import { changesMeaning, type Alteration, type QuotationMatch } from './alterations';
 import { matchQuotation } from './matchQuotation';
 import { parseQuotation, type Segment } from './parseQuotation';
-import type { BriefQuotation } from './parseBrief';
+import type { BriefQuotation } from './findCitations';
 import { splitIntoWords, type Word } from './words';
 
 /** From this share of common words on, a quotation is a misquotation of the cited lines. */
 const MIN_SIMILARITY = 0.6;
 /** Fewer words occur by chance in any transcript, so finding them elsewhere shows nothing. */
 const MIN_SEARCH_WORD_COUNT = 3;
+/** This many consecutive words identify a passage, and fewer can recur by chance. */
 const MAX_SEARCH_WORD_COUNT = 8;
 /** A phrase with more hits is too common to say where it was quoted from. */
 const MAX_SEARCH_HIT_COUNT = 200;
+/** Verifying a hit loads three pages, so only the hits nearest to the cited page are verified. */
 const MAX_VERIFIED_HIT_COUNT = 12;
+/** In characters: about 12 transcript lines, which the details pane shows without scrolling far. */
 const MAX_REST_LENGTH = 700;
 
 /** The lines that one citation names, within those of the pages around them. */
@@ -43,9 +46,9 @@ export interface QuotationCheck extends BriefQuotation {
   alterations: Alteration[];
   /** Set if no reading of the quotation fits the cited words. */
   comparison: Omit<Comparison, 'comparedWords'> | null;
-  /** Where the quoted words stand, or the closest words to them. */
+  /** The location of the quoted words, or of the most similar words. */
   location: { transcript: Transcript; range: LineRange; spans: WordSpan[] } | null;
-  /** What the witness went on to say after the quoted words. */
+  /** The remainder of the answer after the quoted words. */
   restOfAnswer: string | null;
   /** True if words that the quotation does not label as another's are not the witness's. */
   hasOthersWords: boolean;
@@ -91,8 +94,8 @@ function getRestOfAnswer(lastWord: Word, lines: readonly TaggedLine[]): string |
       .slice(0, passageEnd === -1 ? undefined : passageEnd)
       .filter(({ tag }) => tag.role === 'answer'),
   ]);
-  const isCut = text.length > MAX_REST_LENGTH;
-  return isCut ? `${text.slice(0, text.lastIndexOf(' ', MAX_REST_LENGTH))} …` : text || null;
+  const isTruncated = text.length > MAX_REST_LENGTH;
+  return isTruncated ? `${text.slice(0, text.lastIndexOf(' ', MAX_REST_LENGTH))} …` : text || null;
 }
 
 function hasOthersWords(quotedWords: readonly Word[]): boolean {
@@ -164,6 +167,7 @@ export function checkInCitedLines(
     };
   }
   const { comparedWords, ...comparison } = compareQuotation(segments, words);
+  // Below half of MIN_SIMILARITY the common words are coincidental, so none is shown as common.
   const isSimilar = comparison.similarity >= MIN_SIMILARITY / 2;
   return {
     ...quotation,

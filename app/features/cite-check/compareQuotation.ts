@@ -1,5 +1,5 @@
 import { diffArrays } from 'diff';
-import { groupBy, maxBy } from 'es-toolkit';
+import { groupBy, maxBy, sumBy } from 'es-toolkit';
 import type { TextSpan } from '@/data/core/transcriptText';
 import type { LinePosition } from '@/data/ranges/lineRange';
 import type { Segment, Term } from './parseQuotation';
@@ -7,7 +7,10 @@ import { joinWords, type Word } from './words';
 
 /** Words that a misquotation can add or drop and still be compared with the same passage. */
 const WINDOW_MARGIN = 8;
+/** The diff is quadratic in the number of edits. Past this many, every word is marked as changed. */
 const MAX_EDIT_LENGTH = 60;
+/** In characters. Words with less between them than this, such as `.  `, share one span. */
+const MAX_SPAN_GAP = 5;
 
 export interface TextPart {
   text: string;
@@ -32,7 +35,9 @@ export function getWordSpans(words: readonly Word[]): WordSpan[] {
   words.forEach(({ line: { page, line }, startOffset, endOffset }, index) => {
     const last = spans.at(-1);
     const continuesSpan =
-      last && words[index - 1]?.line === words[index]?.line && startOffset - last.endOffset < 5;
+      last &&
+      words[index - 1]?.line === words[index]?.line &&
+      startOffset - last.endOffset < MAX_SPAN_GAP;
     if (continuesSpan) last.endOffset = endOffset;
     else spans.push({ page, line, startOffset, endOffset });
   });
@@ -41,14 +46,16 @@ export function getWordSpans(words: readonly Word[]): WordSpan[] {
 
 const getTermKey = (term: Term): string => (term.kind === 'bracket' ? term.text : term.key);
 
-/** Returns the run of `words` in which the most terms stand at their own distance from the start. */
+/** Returns the window of `words` whose start aligns the most `terms` with an equal word. */
 function findClosestWords(terms: Segment, words: readonly Word[]): Word[] {
-  const indexesByKey = new Map(
-    Object.entries(groupBy([...terms.keys()], (index) => ` ${getTermKey(terms[index] as Term)}`)),
+  // The space keeps a word such as `constructor` from naming a property of Object.prototype.
+  const indexesByKey = groupBy(
+    [...terms.keys()],
+    (index) => ` ${getTermKey(terms[index] as Term)}`,
   );
   const votesByStart = new Map<number, number>();
   words.forEach(({ key }, wordIndex) => {
-    for (const termIndex of indexesByKey.get(` ${key}`) ?? []) {
+    for (const termIndex of indexesByKey[` ${key}`] ?? []) {
       votesByStart.set(wordIndex - termIndex, (votesByStart.get(wordIndex - termIndex) ?? 0) + 1);
     }
   });
@@ -108,7 +115,6 @@ export function compareQuotation(segments: readonly Segment[], words: readonly W
     briefParts: joinParts('briefParts'),
     transcriptParts: joinParts('transcriptParts'),
     comparedWords: comparisons.flatMap(({ comparedWords }) => comparedWords),
-    similarity:
-      comparisons.reduce((sum, { similarity }) => sum + similarity, 0) / segments.flat().length,
+    similarity: sumBy(comparisons, ({ similarity }) => similarity) / segments.flat().length,
   };
 }

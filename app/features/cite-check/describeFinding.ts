@@ -2,10 +2,11 @@ import { compact } from 'es-toolkit';
 import { formatCitation } from '@/data/ranges/lineRange';
 import { formatBriefCitation } from '@/features/citations/formatBriefCitation';
 import { t } from '@/i18n';
+import type { en } from '@/i18n/locales/en';
+import type { Alteration } from './alterations';
 import type { Finding } from './checkBrief';
 import type { QuotationCheck } from './checkQuotation';
 import type { Pinpoint } from './findMentions';
-import type { Alteration } from './alterations';
 
 export interface Verdict {
   label: string;
@@ -13,7 +14,7 @@ export interface Verdict {
   kind: 'error' | 'warning' | 'erratum' | 'unresolved' | 'passed' | 'unchecked';
 }
 
-/** Something to look at besides the result. `label` fits a row, and `message` explains. */
+/** A caveat to the result. `label` is shown in the list, and `message` in the details. */
 export interface Warning {
   label: string;
   message: string;
@@ -41,17 +42,7 @@ export function describeAlteration({ kind, quotedText, hiddenText, fault }: Alte
   return fault ? `${description} ${t(`citeCheck.faults.${fault}`)}` : description;
 }
 
-function createWarning(
-  key:
-    | 'negation'
-    | 'figure'
-    | 'joinsExchanges'
-    | 'othersWords'
-    | 'questionMark'
-    | 'ambiguous'
-    | 'unmatched',
-  text = '',
-): Warning {
+function createWarning(key: keyof (typeof en)['citeCheck']['warnings'], text = ''): Warning {
   return {
     label: t(`citeCheck.warnings.${key}.label`),
     message: t(`citeCheck.warnings.${key}.message`, { text }),
@@ -72,7 +63,7 @@ export function listWarnings({ checks, ambiguousText, unmatchedQuotations }: Fin
   ]);
 }
 
-/** Returns the result in a few words, whatever the warnings. */
+/** Returns the label of `finding.status`, which ignores warnings. */
 export function formatStatus(finding: Finding): string {
   const misplaced = finding.checks.find(({ status }) => status === 'elsewhere');
   return t(`citeCheck.statuses.${finding.status}`, {
@@ -86,7 +77,7 @@ export function describeMissingLines({ missingPinpoints }: Finding): string {
   });
 }
 
-/** Returns what a finding's row says. A warning or an erratum replaces a result that passes. */
+/** Returns the label of a finding's row. A warning or an erratum overrides a passing status. */
 export function getVerdict(finding: Finding): Verdict {
   const { status } = finding;
   const label = formatStatus(finding);

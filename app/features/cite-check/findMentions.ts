@@ -9,7 +9,7 @@ import { maskOtherNumbers } from '@/features/citations/maskOtherNumbers';
 /** Lines as written, or whole pages. Either can be reversed or lie outside the transcript. */
 export type Pinpoint = { range: LineRange } | { firstPage: number; lastPage: number };
 
-/** One citation, as far as its own words tell. `Id.` and defined names are resolved later. */
+/** One citation as written. resolveSources resolves `Id.` and defined names. */
 export interface Mention extends TextSpan {
   /** `name` is a page and line after words that may be a witness or a defined name. */
   kind: 'transcript' | 'exhibit' | 'name' | 'id' | 'other';
@@ -25,7 +25,8 @@ export interface Mention extends TextSpan {
 /** No citation's name or list of pinpoints is longer. It bounds the cost of each citation. */
 const LOOKBEHIND_LENGTH = 90;
 const LOOKAHEAD_LENGTH = 160;
-const MAX_LINE_NUMBER_TEXT = 30;
+/** No transcript page has more lines, so a larger number is a page. */
+const MAX_LINE_NUMBER = 30;
 
 const KEYWORD = String.raw`(?:[Dd]ep(?:o|osition)?|Tr(?:ans(?:cript)?)?|Test(?:imony|(?=\.))|DEP(?:O|OSITION)?|TR)\b\.?`;
 const ID = String.raw`(?:[Ii](?:bi)?d|ID)(?:\.|(?=,?\sat\s\d))[*_]?`;
@@ -75,11 +76,12 @@ const WHOLE_PAGES =
 const FOOTNOTE_AFTER_LINE = /(:\d+(?:[-–]\d+)?\.)\d{1,2}(?=\s|$)/;
 /** What lies between a citation and more lines of its source: `12:4 (on notice), 14:1`. */
 const CONTINUATION_GAP = /^\s*(?:\([^()\n]*\)\s*)*[,;]\s*(?:(?:see|also|and|but|cf\.|at)\s+)*$/;
+/** Allows for a parenthesis of several sentences. */
 const MAX_CONTINUATION_GAP_LENGTH = 600;
 const TRAILER = new RegExp(String.raw`^(?:,\s*~+|\s*\((?:[~\s,]|${NAME_WORD}){1,60}\))`);
 /** `10:15` and `9:30-10:15`, but not `10:15-18`. */
 const TIME_OF_DAY = /^(?:1?\d|2[0-3]):\d\d(?![-–]\d+(?![\d:]))/;
-// What precedes a citation, as opposed to a time or an exhibit that a sentence speaks of.
+// What precedes a citation, as opposed to a time or an exhibit that a sentence mentions.
 const CITATION_POSITION =
   /(?:[.?!:]["”’)]*\s|[;(\n\uE001]|\b(?:[Ss]ee(?:\salso)?|e\.g\.,|[Cc]f\.|[Aa]ccord|[Cc]ompare|with))\s*$/;
 
@@ -115,7 +117,7 @@ function readPinpoints(text: string, startOffset: number): PinpointList {
       if (!unreadText || (list.pinpoints.length > 0 && !unreadText.includes(':'))) return list;
       return { ...list, ambiguousText: unreadText, endOffset: offset + unreadText.length };
     }
-    const canBeLines = Number(lastText ?? firstText) <= MAX_LINE_NUMBER_TEXT && /^\d/.test(ahead);
+    const canBeLines = Number(lastText ?? firstText) <= MAX_LINE_NUMBER && /^\d/.test(ahead);
     if (canBeLines && list.pinpoints.some((pinpoint) => 'range' in pinpoint)) {
       list.ambiguousText = list.ambiguousText ? `${list.ambiguousText}, ${pagesText}` : pagesText;
     } else {
@@ -126,7 +128,7 @@ function readPinpoints(text: string, startOffset: number): PinpointList {
   }
 }
 
-/** Masks dates and volumes, which can stand anywhere in a name, and keeps exhibit and docket numbers. */
+/** Masks dates and volumes, which can occur anywhere in a name, and keeps exhibit and docket numbers. */
 function maskQualifiers(text: string): string {
   if (!/\d[\d/(]|\d, \d|vol/i.test(text)) return text;
   const labels = text.split(/((?:Exhibit|Exh?\.?|Dkt\.|Doc\.)\s?(?:No\.\s?)?\d+)/);
@@ -138,7 +140,7 @@ function findNameStart(text: string, offset: number, minOffset: number): number 
   const before = text.slice(Math.max(minOffset, offset - LOOKBEHIND_LENGTH), offset);
   const lastSentence = before.slice(before.search(/[^\n;]*$/));
   const name = NAME_BEFORE.exec(maskQualifiers(lastSentence))?.[0] ?? '';
-  // A comma parts a name from the sentence (`According to Acme, Doe Dep.`), but not from a date.
+  // A comma separates a name from the sentence (`According to Acme, Doe Dep.`), but not from a date.
   const commaIndex = name.search(/,\s+[^,]*[A-Za-z][^,]*$/);
   const start = commaIndex === -1 ? 0 : commaIndex + name.slice(commaIndex).search(/[^,\s]/);
   return offset - name.length + start;
@@ -242,7 +244,7 @@ function readMention(
   const startOffset = match.index;
   const fields = { startOffset, source: anchor, definedNames: [] };
   if (keyword) {
-    // An exhibit without a pinpoint can turn out to be the start of `Ex. B (Doe Dep.)`.
+    // An exhibit without a pinpoint can be the start of `Ex. B (Doe Dep.)`.
     const isPrefix = previous?.kind === 'exhibit' && previous.pinpoints.length === 0;
     const minOffset = (isPrefix ? previous.startOffset : previous?.endOffset) ?? 0;
     const mention = readTranscriptMention(text, startOffset, minOffset);

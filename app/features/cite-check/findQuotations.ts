@@ -16,9 +16,10 @@ const PINPOINT_BEFORE_PARENTHESIS =
   /(?::\d+|\b(?:at|Dep\.|Tr\.) \d+|[Ii]d\.)[-–—\d:, ]*(?:, [A-Z][a-z.]+ \d+, \d{4})?(?: ?\([^()]*\))? ?\($/;
 // Besides the marks, what ends a quotation whose closing mark is missing: a paragraph or a citation.
 const QUOTATION_TOKEN = /["“”„‘’'\n]|\b(?:Depo?|Tr|Id)\.,? (?:at )?\d+:\d/g;
-const CITATION_NAME_LENGTH = 90;
+/** No citation's name is longer. */
+const MAX_CITATION_NAME_LENGTH = 90;
 
-/** The position of a double mark counts before its shape, which word processors often get wrong. */
+/** Decides by the adjacent characters first, since word processors often curl a mark the wrong way. */
 function isOpeningMark(text: string, index: number): boolean {
   const mark = text[index] as string;
   const followsGap = /^[\s([:—–\uE000-]?$/.test(text[index - 1] ?? '');
@@ -39,7 +40,7 @@ function continuesQuotation(text: string, offset: number): boolean {
 
 /** Returns the offset of the name of the citation that ends at `endOffset`, from `minOffset` on. */
 function findCitationStart(text: string, minOffset: number, endOffset: number): number {
-  const offset = Math.max(minOffset, endOffset - CITATION_NAME_LENGTH);
+  const offset = Math.max(minOffset, endOffset - MAX_CITATION_NAME_LENGTH);
   const mention = [...findMentions(text.slice(offset, endOffset))].at(-1);
   return offset + text.slice(offset, offset + (mention?.startOffset ?? 0)).trimEnd().length;
 }
@@ -98,7 +99,7 @@ export function maskQuotations(text: string, spans: readonly QuotedSpan[]): stri
   return maskedText + text.slice(maskedText.length);
 }
 
-/** Unformatted paragraphs that run on longer than this before a citation are the brief's own. */
+/** Unformatted paragraphs with more characters than this before a citation are not a quotation. */
 const MAX_PLAIN_BLOCK_LENGTH = 3000;
 const QUESTION_OPENING = /^(?:Q[.:]?|Question:)\s/;
 const TURN_OPENING = /^(?:A[.:\t]|Answer:|[A-Z][A-Z. ]+:|[.*…\s]+$|\[)/;

@@ -92,7 +92,7 @@ function matchBracket(
   const isLeading = wordIndexes.length === 0;
   const isTrailing = terms.slice(termIndex).every(({ kind }) => kind === 'bracket');
   const maxCount = isLeading || isTrailing ? 0 : MAX_REPLACED_WORD_COUNT;
-  // The first of adjacent brackets stands for all the words that they replace.
+  // The first of adjacent brackets takes all the words that they replace.
   const followsBracket = terms[termIndex - 1]?.kind === 'bracket';
   for (let count = 0; count <= (followsBracket ? 0 : maxCount); count += 1) {
     let hiddenWords = words.slice(wordIndex, wordIndex + count);
@@ -140,7 +140,7 @@ function getCost({ alterations, wordIndexes }: QuotationMatch, words: readonly W
   const faults = alterations.filter(({ fault }) => fault);
   const innerFaultCount = faults.filter(changesMeaning).length;
   const isAnswer = words[last]?.line.tag.role === 'answer';
-  // Each weight exceeds any sum of the next. The witness's words come before counsel's same words.
+  // Each weight exceeds any sum of the next. A match in an answer ranks above one in a question.
   return (
     innerFaultCount * 1e12 +
     (isAnswer ? 0 : 1e10) +

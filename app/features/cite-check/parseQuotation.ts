@@ -32,29 +32,22 @@ const MARK_START = /^(?:Q\b|A(?:[.:\t]|\s\s|\s[A-Z])|[A-Z][^:),?!]{0,40}[:)])/;
 const LOWER_CASE_WORD = /^[a-z]+$/;
 
 function createTerm(match: RegExpExecArray, gapAfter: string): Term {
-  if (LOWER_CASE_WORD.test(match[0])) {
-    return {
-      kind: 'word',
-      text: match[0],
-      key: match[0],
-      pause: getPause(gapAfter),
-      canBeMark: false,
-    };
-  }
-  const [text, bracketedWord, bracketText] = match;
-  const fields = { text, pause: getPause(gapAfter) };
+  const text = match[0];
+  const pause = getPause(gapAfter);
+  if (LOWER_CASE_WORD.test(text)) return { kind: 'word', text, key: text, pause, canBeMark: false };
+  const [, bracketedWord, bracketText] = match;
   if (bracketedWord && !/^\[[^\]]*\]$/.test(text)) {
     const key = foldText(text.replace(/[[\]]/g, ''));
     const literals = foldText(text).split(/(?:\[[^\]]*\])+/);
     const pattern = new RegExp(`^${literals.map(escapeRegExp).join('(.*)')}$`);
-    return { ...fields, kind: 'pattern', key, pattern };
+    return { text, pause, kind: 'pattern', key, pattern };
   }
   if (bracketedWord ?? bracketText !== undefined) {
     const keys = foldText(text).match(new RegExp(WORD_SOURCE, 'g')) ?? [];
-    return { ...fields, kind: 'bracket', keys };
+    return { text, pause, kind: 'bracket', keys };
   }
   const canBeMark = MARK_START.test(match.input.slice(match.index, match.index + 42));
-  return { ...fields, kind: 'word', key: foldText(text), canBeMark };
+  return { text, pause, kind: 'word', key: foldText(text), canBeMark };
 }
 
 function parseTerms(text: string): Term[] {

@@ -50,7 +50,7 @@ test('a footnote’s citation has the sentence and the quotation at its referenc
   ]);
 });
 
-test('`Id.` in the body after a footnote with another source is left open', async () => {
+test('`Id.` in the body after a footnote with another source is ambiguous', async () => {
   const bytes = await packDocument(
     [
       {

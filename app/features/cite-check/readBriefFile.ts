@@ -22,6 +22,7 @@ import {
 
 /** For the file and for each of its XML parts. Word's markup is about ten times its text. */
 const MAX_DOCUMENT_MEGABYTES = 50;
+/** Awaiting the yield point costs more than reading a tag. */
 const TAGS_PER_YIELD = 2000;
 /** A quarter of an inch, in twentieths of a point. Only a block quotation is indented on the right. */
 const MIN_BLOCK_INDENT = 360;
@@ -92,7 +93,7 @@ async function extractText(xml: string, yieldIfDue: YieldPoint): Promise<PartTex
   for (const [, slash, name = '', attributes = '', text = ''] of xml.matchAll(TAG_PATTERN)) {
     if (++tagCount % TAGS_PER_YIELD === 0) await yieldIfDue();
     if (name === 'moveFrom' || name === 'Fallback') {
-      // These hold a second copy of text that stands elsewhere.
+      // These hold a second copy of text that occurs elsewhere.
       if (!attributes.endsWith('/')) skipDepth += slash ? -1 : 1;
     } else if (skipDepth > 0 || (slash && name !== 'p')) {
       continue;
@@ -143,7 +144,8 @@ async function readWordBrief(data: DataContext, uri: string, signal?: AbortSigna
   const noteTexts = new Map(noteParts.flatMap((part) => [...(part?.textByKey ?? [])]));
   const footnotes = bodyPart.referencedKeys.map((key, index): Footnote => {
     const text = noteTexts.get(key);
-    if (text === undefined) throw createFileError('damaged', `The document lacks its ${key}`);
+    if (text === undefined)
+      throw createFileError('damaged', `The document refers to a missing ${key}`);
     return { number: index + 1, text };
   });
   const body = bodyPart.textByKey.get('body') ?? '';
@@ -172,7 +174,7 @@ export async function readBriefFile(
     const bytes = await fileSystem.readBytes(file.uri);
     return parseBriefText(await decodeWithConsent(bytes, confirmConversion));
   } catch (error) {
-    // The messages of these errors speak of packages and transcripts.
+    // The user messages of these errors refer to packages and transcripts.
     if (error instanceof PackageError) throw createFileError('damaged', error.message);
     if (error instanceof TranscriptRejectionError) throw createFileError('notBrief', error.message);
     throw error;

@@ -3,7 +3,7 @@ import { UserFacingError } from '@/data/core/errors';
 import { foldText } from '@/data/core/searchText';
 import { t } from '@/i18n';
 import { hasLines, type Pinpoint } from './findMentions';
-import { assertCitationCount, type BriefCitation, type BriefQuotation } from './parseBrief';
+import { assertCitationCount, type BriefCitation, type BriefQuotation } from './findCitations';
 
 // Matching takes time in proportion to products of these numbers. No real brief comes near them.
 const MAX_RANGES_PER_CITATION = 200;
@@ -58,7 +58,7 @@ class SourceResolver {
   private readonly sourceByDefinedKey = new Map<string, Source>();
   private last: Antecedent | undefined;
   private lastSource: Source | undefined;
-  /** Writers differ on whether `Id.` looks across the border between the body and footnotes. */
+  /** Writers differ on whether `Id.` can refer from the body to a footnote, or the reverse. */
   private readonly lastByPart: { body?: Antecedent; footnotes?: Antecedent } = {};
 
   /** Call it for each citation in reading order. Returns null for one that is not to testimony. */
@@ -169,7 +169,7 @@ function assertWithinLimits(citations: readonly TestimonyCitation[]): void {
       quotations.some(isTooLong);
     if (!isRefused) continue;
     throw new UserFacingError(
-      `A citation with ${pinpoints.length} ranges and ${quotations.length} quotations exceeds a limit`,
+      `A citation with ${pinpoints.length} ranges and ${quotations.length} quotations exceeds a limit at comparisonCount ${comparisonCount}`,
       t('citeCheck.errors.tooComplex', { label: label.slice(0, 40) }),
     );
   }

@@ -1,7 +1,7 @@
 import { foldText } from '@/data/core/searchText';
-import { EXAMINER_LABEL, findSpeakerMark } from '@/data/core/speakers';
 import type { TextSpan } from '@/data/core/transcriptText';
 import { isContentRole } from '@/data/exchanges/lineTags';
+import { EXAMINER_LABEL, findSpeakerMark } from '@/data/exchanges/speakers';
 import type { TaggedLine } from '@/data/repositories/transcriptTextRepository';
 
 /** The strongest punctuation between a word and the next. */
@@ -49,6 +49,7 @@ export function getPause(gap: string): Pause {
 
 function getMarkLength({ text, tag }: TaggedLine): number {
   const speakerLength = tag.startsTurn ? (findSpeakerMark(text)?.endOffset ?? 0) : 0;
+  // EXAMINER_PREFIX needs `BY`, and this test is much faster than the pattern.
   if (!text.includes('B')) return speakerLength;
   return speakerLength + (EXAMINER_PREFIX.exec(text.slice(speakerLength))?.[0].length ?? 0);
 }

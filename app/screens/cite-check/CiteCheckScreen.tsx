@@ -34,14 +34,10 @@ export function CiteCheckScreen({ route }: ScreenProps<'CiteCheck'>): ReactNode 
     const citations = await runWithProgress(
       { title: t('citeCheck.input.reading') },
       async ({ signal }) => {
-        if (!file) return findTestimonyCitations(parseBriefText(text), signal);
-        const fileBrief = await readBriefFile(
-          data,
-          file,
-          createConversionPrompt(file.name),
-          signal,
-        );
-        return findTestimonyCitations(fileBrief, signal);
+        const parsedText = file
+          ? await readBriefFile(data, file, createConversionPrompt(file.name), signal)
+          : parseBriefText(text);
+        return findTestimonyCitations(parsedText, signal);
       },
     );
     if (citations.length === 0) {
