@@ -187,6 +187,15 @@ describe('citations', () => {
     ]);
   });
 
+  test('a defined name takes a volume, even if the surname starts with “Vol”', async () => {
+    await addWitness('Ivan Volkov', {}, { volume: 1 });
+    const { id } = await addWitness('Ivan Volkov', {}, { volume: 2 });
+    const findings = await checkText(
+      'Volkov Dep. (“IK Dep.”) 1:1. It failed. IK Dep. Vol. II 3:1.',
+    );
+    expect(findings[1].transcript.id).toBe(id);
+  });
+
   test('volumes with continuous page numbers are distinguished by the page', async () => {
     const { id } = await addWitness('Jordan Doe', { firstPage: 15 }, { volume: 2 });
     const findings = await checkText('It failed. Doe Dep. 12:4. It leaked. Doe Dep. 20:1.');

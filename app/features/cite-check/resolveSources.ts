@@ -1,9 +1,10 @@
 import { compact, uniq, uniqBy } from 'es-toolkit';
 import { UserFacingError } from '@/data/core/errors';
 import { foldText } from '@/data/core/searchText';
+import { splitAtVolumeOrDate } from '@/features/citations/getCitedName';
 import { t } from '@/i18n';
-import { hasLines, type Pinpoint } from './findMentions';
 import { assertCitationCount, type BriefCitation, type BriefQuotation } from './findCitations';
+import { hasLines, type Pinpoint } from './findMentions';
 
 // Matching takes time in proportion to products of these numbers. No real brief comes near them.
 const MAX_RANGES_PER_CITATION = 200;
@@ -91,9 +92,10 @@ class SourceResolver {
     for (let count = keyWords.length; count > 0; count -= 1) {
       const defined = this.sourceByDefinedKey.get(keyWords.slice(0, count).join(' '));
       if (defined && count === keyWords.length) return defined;
-      // The rest adds a volume or a date to the defined name.
-      const rest = /\b(?:vol\b|volume\b|[A-Z][a-z]{2,8}\.? \d|\d+\/).*/i.exec(name)?.[0];
-      if (defined && rest && !defined.isAmbiguous && !/\d|vol/i.test(defined.label)) {
+      if (!defined || defined.isAmbiguous) continue;
+      // `JD Vol. 2` adds a volume or a date to a defined name that has neither.
+      const [, rest] = splitAtVolumeOrDate(name);
+      if (rest && !/\d/.test(defined.label) && !splitAtVolumeOrDate(defined.label)[1]) {
         return createSource(`${defined.label} ${rest}`);
       }
     }
