@@ -3,6 +3,10 @@ import { t } from '@/i18n';
 
 const MAX_TEXT_MEGABYTES = 5;
 const MAX_TEXT_LENGTH = MAX_TEXT_MEGABYTES * 1024 * 1024;
+/** Ten for each citation of the largest brief. It refuses a brief before its quotations are parsed. */
+const MAX_QUOTATION_MARK_COUNT = 50_000;
+/** More than MAX_TEXT_LENGTH of double-spaced text has, even with each line number on its own row. */
+const MAX_ROW_COUNT = 400_000;
 /** Text that was wrapped to a page has shorter rows, so a longer row is a whole paragraph. */
 const MAX_WRAPPED_ROW_LENGTH = 110;
 
@@ -31,6 +35,25 @@ export function assertBriefLength(length: number): void {
   );
 }
 
+/** Stops at the limit, so the time does not depend on the number of marks past it. */
+export function assertQuotationMarkCount(text: string): void {
+  const maxCount = MAX_QUOTATION_MARK_COUNT;
+  if (text.split(/["“”„‘]|\B'/, maxCount + 2).length <= maxCount + 1) return;
+  throw new UserFacingError(
+    `text has more than ${maxCount} quotation marks`,
+    t('citeCheck.errors.tooManyQuotations', { maxCount }),
+  );
+}
+
+function splitIntoRows(text: string): string[] {
+  const rows = text.split(/\r\n|[\r\n\f\v\u2028\u2029]/, MAX_ROW_COUNT + 1);
+  if (rows.length <= MAX_ROW_COUNT) return rows;
+  throw new UserFacingError(
+    `text has more than ${MAX_ROW_COUNT} rows`,
+    t('citeCheck.errors.tooManyLines', { maxCount: MAX_ROW_COUNT }),
+  );
+}
+
 /** Removes invisible characters and the markers, and turns other spaces into plain ones. */
 export function normalizeBriefText(text: string): string {
   return text
@@ -45,8 +68,7 @@ const HEADING = /^[^a-z]*[A-Z]{2}["”]?$/;
 const PAGE_NUMBER = /^(?:[-–] ?)?\d{1,3}(?: ?[-–])?$/;
 
 /** Joins the rows of text that was copied from a PDF or saved with line breaks. */
-function joinWrappedRows(text: string): string[] {
-  const rows = text.split(/\r\n|[\r\n\f\v\u2028\u2029]/);
+function joinWrappedRows(rows: readonly string[]): string[] {
   const isWrapped = rows.every((row) => row.length <= MAX_WRAPPED_ROW_LENGTH);
   const paragraphs: string[] = [];
   let previousRow = '';
@@ -82,7 +104,8 @@ function joinWrappedRows(text: string): string[] {
  */
 export function parseBriefText(text: string): Brief {
   assertBriefLength(text.length);
-  const paragraphs = joinWrappedRows(normalizeBriefText(text));
+  assertQuotationMarkCount(text);
+  const paragraphs = joinWrappedRows(splitIntoRows(normalizeBriefText(text)));
   const firstIndex = paragraphs.findLastIndex((paragraph) => paragraph.startsWith('[1] '));
   const body = paragraphs.slice(0, Math.max(0, firstIndex)).join('\n');
   if (!body.includes('[1]')) return { body: paragraphs.join('\n'), footnotes: [] };

@@ -224,10 +224,29 @@ describe('citations', () => {
     await expect(checkText(text)).rejects.toThrow('exceeds a limit');
   });
 
-  test('more than 5,000 citations are refused', async () => {
-    await expect(checkText('It failed. Doe Dep. 1:1. '.repeat(5001))).rejects.toThrow(
-      'more than 5000',
-    );
+  const numbers = Array.from({ length: 6000 }, (_, index) => index + 1);
+
+  test.each([
+    ['in the body', 'It failed. Doe Dep. 1:1. '.repeat(6000)],
+    ['as `Id.`', `Doe Dep. 1:1. ${'It failed. Id. at 1:1. '.repeat(6000)}`],
+    [
+      'in footnotes',
+      [
+        ...numbers.map((number) => `So.[${number}]`),
+        ...numbers.map((number) => `[${number}] Doe Dep. 1:1.`),
+      ].join('\n'),
+    ],
+  ])('6,000 citations %s are refused at the 5,001st', async (_, text) => {
+    await expect(checkText(text)).rejects.toThrow('citationCount 5001 is more than 5000');
+  });
+
+  test.each([
+    ['“a” ', '50000 quotation marks'],
+    ['"a" ', '50000 quotation marks'],
+    ["'a' ", '50000 quotation marks'],
+    ['Q. a\n', '400000 rows'],
+  ])('a million times %j is refused before it is parsed', (unit, expectedMessage) => {
+    expect(() => parseBriefText(unit.repeat(1_000_000))).toThrow(expectedMessage);
   });
 });
 

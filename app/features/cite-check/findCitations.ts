@@ -4,7 +4,7 @@ import { collapseWhitespace } from '@/data/core/names';
 import type { YieldPoint } from '@/data/core/progress';
 import type { TextSpan } from '@/data/core/transcriptText';
 import { t } from '@/i18n';
-import { findMentions, type Mention } from './findMentions';
+import { findMentions, hasLines, type Mention } from './findMentions';
 import {
   findBlockQuotations,
   findInlineQuotations,
@@ -14,7 +14,7 @@ import {
 
 const MAX_CITATION_COUNT = 5000;
 /** One citation to a case or a document is several mentions, and some mentions are not citations. */
-const OTHER_MENTION_WEIGHT = 1 / 16;
+const MAX_MENTIONS_PER_CITATION = 16;
 /** Quotations and parentheses between two citations are masked, but keep their length. */
 export const MAX_GAP_LENGTH = 600;
 
@@ -60,6 +60,9 @@ export interface BriefPart {
   groups: Group[];
 }
 
+/** Running totals over the parts of one brief, so that it is refused as soon as one passes a limit. */
+export type BriefTotals = Record<'citationCount' | 'mentionCount' | 'groupCount', number>;
+
 export function canCiteTestimony({ kind, pinpoints }: Mention): boolean {
   return kind === 'id' || (kind !== 'other' && pinpoints.length > 0);
 }
@@ -80,17 +83,20 @@ export function assertCitationCount(citationCount: number): void {
 export async function findCitations(
   text: string,
   footnoteNumber: number | null,
-  createGroupId: () => number,
+  totals: BriefTotals,
   yieldIfDue: YieldPoint,
 ): Promise<BriefPart> {
   const inlineQuotations = findInlineQuotations(text);
   await yieldIfDue();
   const mentions: Mention[] = [];
-  let citationCount = 0;
   for (const mention of findMentions(maskQuotations(text, inlineQuotations))) {
     mentions.push(mention);
-    citationCount += mention.kind === 'transcript' ? 1 : OTHER_MENTION_WEIGHT;
-    assertCitationCount(citationCount);
+    totals.mentionCount += 1;
+    if (canCiteTestimony(mention) && (mention.kind === 'transcript' || hasLines(mention)))
+      totals.citationCount += 1;
+    assertCitationCount(
+      Math.max(totals.citationCount, totals.mentionCount / MAX_MENTIONS_PER_CITATION),
+    );
     await yieldIfDue();
   }
 
@@ -119,7 +125,7 @@ export async function findCitations(
       sentence: '',
       footnoteNumber,
       isParenthetical: Boolean(gap && last.canCiteTestimony && OPEN_PARENTHESIS.test(gap)),
-      groupId: sibling?.groupId ?? createGroupId(),
+      groupId: sibling?.groupId ?? (totals.groupCount += 1),
       groupQuotations: sibling?.groupQuotations ?? [],
       ownQuotations: [],
     };

@@ -180,9 +180,8 @@ class ContextFinder {
 
 /** Returns the citations of every kind in reading order: a footnote's follow its reference. */
 export async function parseBrief(brief: Brief, yieldIfDue: YieldPoint): Promise<BriefCitation[]> {
-  let groupCount = 0;
-  const createGroupId = (): number => (groupCount += 1);
-  const bodyPart = await findCitations(brief.body, null, createGroupId, yieldIfDue);
+  const totals = { citationCount: 0, mentionCount: 0, groupCount: 0 };
+  const bodyPart = await findCitations(brief.body, null, totals, yieldIfDue);
   const body = new ContextFinder(bodyPart);
 
   const entries = bodyPart.citations.map((citation) => ({
@@ -194,7 +193,7 @@ export async function parseBrief(brief: Brief, yieldIfDue: YieldPoint): Promise<
   let offset = -1;
   for (const { text, number } of brief.footnotes) {
     offset = brief.body.indexOf(FOOTNOTE_MARKER, offset + 1);
-    const part = await findCitations(text, number, createGroupId, yieldIfDue);
+    const part = await findCitations(text, number, totals, yieldIfDue);
     for (const citation of part.citations) entries.push({ offset, citation });
     const footnote = new ContextFinder(part);
     footnotes.push(footnote);

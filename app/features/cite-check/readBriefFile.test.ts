@@ -115,6 +115,12 @@ test.each([
     () => new JSZip().file('a.txt', 'x').generateAsync({ type: 'uint8array' }),
     /damaged/,
   ],
+  [
+    'too many quotations',
+    'brief.docx',
+    () => packDocument([{ text: '“a” '.repeat(25_001) }]),
+    /quotation marks/,
+  ],
   ['a PDF named as text', 'brief.txt', () => Buffer.from('%PDF-1.7'), /\.docx or \.txt/],
   ['more than 5 MB of text', 'brief.txt', () => Buffer.alloc(5 * 1024 * 1024 + 1, 'a'), /5 MB/],
 ])('%s is refused', async (_, name, createBytes, expectedMessage) => {

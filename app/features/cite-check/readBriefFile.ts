@@ -1,5 +1,4 @@
-import { unescape } from 'es-toolkit';
-import type JSZip from 'jszip';
+import { sumBy, unescape } from 'es-toolkit';
 import { throwIfCancelled, UserFacingError } from '@/data/core/errors';
 import { createYieldPoint, type YieldPoint } from '@/data/core/progress';
 import type { DataContext } from '@/data/dataContext';
@@ -12,6 +11,7 @@ import { t } from '@/i18n';
 import type { PickedFile } from '@/platform/fileSystem';
 import {
   assertBriefLength,
+  assertQuotationMarkCount,
   BLOCK_MARKER,
   FOOTNOTE_MARKER,
   normalizeBriefText,
@@ -19,6 +19,7 @@ import {
   type Brief,
   type Footnote,
 } from './brief';
+import type JSZip from 'jszip';
 
 /** For the file and for each of its XML parts. Word's markup is about ten times its text. */
 const MAX_DOCUMENT_MEGABYTES = 50;
@@ -149,7 +150,8 @@ async function readWordBrief(data: DataContext, uri: string, signal?: AbortSigna
     return { number: index + 1, text };
   });
   const body = bodyPart.textByKey.get('body') ?? '';
-  assertBriefLength(footnotes.reduce((length, { text }) => length + text.length, body.length));
+  assertBriefLength(body.length + sumBy(footnotes, ({ text }) => text.length));
+  assertQuotationMarkCount(body + footnotes.map(({ text }) => text).join(''));
   return { body, footnotes };
 }
 
