@@ -1,5 +1,6 @@
 import { UserFacingError } from '@/data/core/errors';
 import { t } from '@/i18n';
+import { joinWrappedRows, removeLineNumbers, ROW_END_HYPHEN } from './wrappedRows';
 
 const MAX_TEXT_MEGABYTES = 5;
 const MAX_TEXT_LENGTH = MAX_TEXT_MEGABYTES * 1024 * 1024;
@@ -7,8 +8,6 @@ const MAX_TEXT_LENGTH = MAX_TEXT_MEGABYTES * 1024 * 1024;
 const MAX_QUOTATION_MARK_COUNT = 50_000;
 /** More than MAX_TEXT_LENGTH of double-spaced text has, even with each line number on its own row. */
 const MAX_ROW_COUNT = 400_000;
-/** Text that was wrapped to a page has shorter rows, so a longer row is a whole paragraph. */
-const MAX_WRAPPED_ROW_LENGTH = 110;
 
 /** Starts a paragraph that Word formats as a block quotation. It is a private-use character. */
 export const BLOCK_MARKER = '\uE000';
@@ -54,48 +53,13 @@ function splitIntoRows(text: string): string[] {
   );
 }
 
-/** Removes invisible characters and the markers, and turns other spaces into plain ones. */
+/** Removes invisible characters and the markers, and replaces special spaces, hyphens and ligatures. */
 export function normalizeBriefText(text: string): string {
   return text
     .replace(/[\0\u00ad\u200b-\u200f\u2060\ufeff\uE000\uE001]/g, '')
-    .replace(/[\u00a0\u2002-\u200a\u202f]/g, ' ');
-}
-
-const SENTENCE_END = /(?:[.?!:]["”’')\]]*|\[\d+\])$/;
-const CITATION_ABBREVIATION = /\b(?:Dep|Depo|Tr|Exh?|[Vv]ol|Mrs?|Ms|Dr|v|[A-Z])\.$/;
-const PARAGRAPH_OPENING = /^(?:\s|[QA][.:]\s|Answer:|\[\d+\]\s)/;
-const HEADING = /^[^a-z]*[A-Z]{2}["”]?$/;
-const PAGE_NUMBER = /^(?:[-–] ?)?\d{1,3}(?: ?[-–])?$/;
-
-/** Joins the rows of text that was copied from a PDF or saved with line breaks. */
-function joinWrappedRows(rows: readonly string[]): string[] {
-  const isWrapped = rows.every((row) => row.length <= MAX_WRAPPED_ROW_LENGTH);
-  const paragraphs: string[] = [];
-  let previousRow = '';
-  let [followsBlankRow, followsIndentedRow] = [false, false];
-  for (const row of rows) {
-    const trimmedRow = row.trim();
-    if (followsBlankRow && PAGE_NUMBER.test(trimmedRow)) continue;
-    if (trimmedRow !== '') {
-      // The two patterns match at most 12 characters, and would scan all of a long row.
-      const ending = previousRow.slice(-12);
-      const endsInAbbreviation =
-        CITATION_ABBREVIATION.test(ending) || (ending.endsWith('No.') && /^\d/.test(trimmedRow));
-      const endsSentence = SENTENCE_END.test(ending) && !endsInAbbreviation;
-      const startsParagraph =
-        previousRow === '' ||
-        previousRow.length > MAX_WRAPPED_ROW_LENGTH ||
-        (followsBlankRow && HEADING.test(previousRow)) ||
-        /^(?:Q[.:]|Question:|\[\d+\])\s/.test(trimmedRow) ||
-        (endsSentence &&
-          (!isWrapped || followsBlankRow || followsIndentedRow || PARAGRAPH_OPENING.test(row)));
-      paragraphs.push(startsParagraph ? trimmedRow : `${paragraphs.pop()} ${trimmedRow}`);
-      previousRow = trimmedRow;
-      followsIndentedRow = /^\s/.test(row);
-    }
-    followsBlankRow = trimmedRow === '';
-  }
-  return paragraphs;
+    .replace(/[\u00a0\u2002-\u200a\u202f]/g, ' ')
+    .replaceAll(ROW_END_HYPHEN, '-')
+    .replace(/[\ufb00-\ufb06]/g, (ligature) => ligature.normalize('NFKC'));
 }
 
 /**
@@ -105,7 +69,10 @@ function joinWrappedRows(rows: readonly string[]): string[] {
 export function parseBriefText(text: string): Brief {
   assertBriefLength(text.length);
   assertQuotationMarkCount(text);
-  const paragraphs = joinWrappedRows(splitIntoRows(normalizeBriefText(text)));
+  // A PDF viewer can copy a row's last hyphen as a soft hyphen, or as U+0002 or U+FFFE with no line break.
+  const hyphenatedText = text.replace(/[\x02\ufffe](?:\r?\n)?|\u00ad *\r?\n/g, '-\n');
+  const rows = splitIntoRows(normalizeBriefText(hyphenatedText));
+  const paragraphs = joinWrappedRows(removeLineNumbers(rows));
   const firstIndex = paragraphs.findLastIndex((paragraph) => paragraph.startsWith('[1] '));
   const body = paragraphs.slice(0, Math.max(0, firstIndex)).join('\n');
   if (!body.includes('[1]')) return { body: paragraphs.join('\n'), footnotes: [] };

@@ -444,3 +444,85 @@ describe('which citation a quotation belongs to', () => {
     expect(sentence).toBe('Mr. Doe of Acme Inc. knew.');
   });
 });
+
+describe('text pasted from a PDF', () => {
+  const getLabels = async (text) =>
+    (await checkText(text)).map((finding) => getVerdict(finding).label);
+  const LINE_NUMBERS = Array.from({ length: 28 }, (_, index) => index + 1);
+
+  /** Returns `rows` with filler rows after them, as the 28 rows of a page. */
+  const fillPage = (rows) => LINE_NUMBERS.map((_, index) => rows[index] ?? 'More argument follows');
+  const LAYOUTS = {
+    'before each row': (rows) => rows.map((row, index) => `${index + 9} ${row}`),
+    'indented, in double spacing': (rows) =>
+      rows.map((row, index) => `  ${index + 9}      ${row}\n`),
+    'on rows of their own': (rows) => fillPage(rows).map((row, index) => `${index + 1}\n${row}`),
+    'beside every second row': (rows) =>
+      [...rows, ...fillPage([]), ...fillPage([])]
+        .slice(0, 56)
+        .map((row, index) => (index % 2 === 0 ? `${index / 2 + 1} ${row}` : row)),
+    'as a column between two pages': ([first, ...others]) => [first, ...LINE_NUMBERS, ...others],
+    'as one row between two pages': ([first, ...others]) => [
+      first,
+      LINE_NUMBERS.join(' '),
+      ...others,
+    ],
+  };
+
+  describe.each(Object.entries(LAYOUTS))('with line numbers %s', (_, layOutRows) => {
+    const buildText = (figure) =>
+      layOutRows([
+        'He said “I failed to warn them. It was',
+        `5 to ${figure} percent, or less than`,
+        '40 units.” Doe',
+        'Dep. 4:8–9.',
+      ]).join('\n');
+
+    test('a faithful quotation matches', async () => {
+      expect(await getLabels(buildText(10))).toEqual(['Matches']);
+    });
+
+    test('a changed figure differs', async () => {
+      expect(await getLabels(buildText(20))).toEqual(['Quotation differs']);
+    });
+  });
+
+  test.each([
+    ['with no sequence', 'He said “It said\n3 three of the ten had failed.” Doe Dep. 2:6–7.'],
+    [
+      'after its line number',
+      '1 So it is.\n2 He said “It said\n3 4 three of the ten.” Doe Dep. 2:6.',
+    ],
+    [
+      'that equals the next line number',
+      '1 So.\n2 He said “It said\n3 three of\n3 the ten.”\n4 Doe Dep. 2:6.\n5 So.',
+    ],
+    [
+      'that continues a short sequence',
+      '1 So.\n2 So.\n3 So.\nHe said “It said\n4 three of the ten.” Doe Dep. 2:6.',
+    ],
+  ])('an added figure at the start of a row %s differs', async (_, text) => {
+    expect(await getLabels(text)).toEqual(['Quotation differs']);
+  });
+
+  test.each([
+    ['still investi-\ngating the whole summer', '9:3', 'Matches'],
+    ['still investi\u00ad\ngating the whole sum\u0002mer', '9:3', 'Matches'],
+    ['[i]nvesti-\ngating the whole summer', '9:3', 'Matches as altered'],
+    ['was un-\nable to ﬁx the non-\nreturn valve', '2:14–15', 'Matches'],
+    ['We could-\nn’t be sure', '2:9', 'Matches'],
+    ['We were still investi-\ngating the whole summer', '2:6', 'Quotation is at 9:3'],
+    ['still investi-gating the whole summer', '9:3', 'Quotation differs'],
+    ['still insti-\ngating the whole summer', '9:3', 'Quotation differs'],
+    ['the test was not in-\ncomplete', '2:7', 'Quotation differs'],
+    ['or less than 4-\n0 units', '4:8–9', 'Quotation differs'],
+  ])('%j at %s: %s', async (quotation, citation, expectedLabel) => {
+    expect(getVerdict(await checkQuotation(quotation, citation)).label).toBe(expectedLabel);
+  });
+
+  test.each(['Priya Ra-\nman', 'Ann Lee-\nRaman'])('the witness %j is found', async (name) => {
+    await addWitness('Ann Lee-Raman');
+    const [{ transcript }] = await checkText(`It failed. ${name} Dep. 3:2.`);
+    expect(transcript.deponent.replace('-', '')).toBe(name.replace('-\n', ''));
+  });
+});

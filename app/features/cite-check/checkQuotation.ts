@@ -1,8 +1,8 @@
 import { maxBy, sortBy } from 'es-toolkit';
 import type { Transcript } from '@/data/core/entities';
 import { findFirstIndex } from '@/data/core/findFirstIndex';
-import { isContentRole } from '@/data/exchanges/lineTags';
 import type { DataContext } from '@/data/dataContext';
+import { isContentRole } from '@/data/exchanges/lineTags';
 import {
   compareLinePositions,
   createLineRange,
@@ -14,11 +14,11 @@ import { getLinesOfRanges, type TaggedLine } from '@/data/repositories/transcrip
 import { searchTranscripts } from '@/features/search/searchTranscripts';
 import { joinLines } from '@/features/testimony/quotations';
 import { createPageRange } from '@/features/testimony/TestimonyStatus';
-import { compareQuotation, getWordSpans, type Comparison, type WordSpan } from './compareQuotation';
 import { changesMeaning, type Alteration, type QuotationMatch } from './alterations';
-import { matchQuotation } from './matchQuotation';
-import { parseQuotation, type Segment } from './parseQuotation';
+import { compareQuotation, getWordSpans, type Comparison, type WordSpan } from './compareQuotation';
 import type { BriefQuotation } from './findCitations';
+import { matchQuotation } from './matchQuotation';
+import { parseQuotation } from './parseQuotation';
 import { splitIntoWords, type Word } from './words';
 
 /** From this share of common words on, a quotation is a misquotation of the cited lines. */
@@ -134,12 +134,9 @@ function describeMatch(
 }
 
 /** Returns the faithful match among all of `nearbyLines`, if they have one. */
-function findInLines(
-  segments: readonly Segment[],
-  lines: Omit<CitedLines, 'ranges'>,
-): MatchDetails | null {
+function findInLines(text: string, lines: Omit<CitedLines, 'ranges'>): MatchDetails | null {
   const words = splitIntoWords(lines.nearbyLines, () => true);
-  const match = matchQuotation(segments, words);
+  const match = matchQuotation(parseQuotation(text, words), words);
   const details = match && describeMatch(match, words, lines);
   return details && details.status !== 'differs' ? { ...details, status: 'elsewhere' } : null;
 }
@@ -149,9 +146,9 @@ export function checkInCitedLines(
   quotation: BriefQuotation,
   cited: CitedLines,
 ): QuotationCheck | null {
-  const segments = parseQuotation(quotation.text);
-  if (segments.length === 0) return null;
   const words = getCitedWords(cited);
+  const segments = parseQuotation(quotation.text, words);
+  if (segments.length === 0) return null;
   const match = matchQuotation(segments, words);
   if (match) {
     const { line, endOffset } = words[match.wordIndexes.at(-1) as number] as Word;
@@ -187,11 +184,11 @@ export function checkInCitedLines(
   };
 }
 
-/** Returns the longest run of the quotation's words with only spaces between them. */
+/** Returns the longest run of words with only spaces between them, and no bracket or ROW_END_HYPHEN. */
 function getSearchWords(text: string): string[] {
   const runs = text
     .toLowerCase()
-    .replace(/\S*\[[^\]]*\]\S*/g, ',')
+    .replace(/\S*(?:\[[^\]]*\]|\u2010)\S*/g, ',')
     .split(/[^\p{L}\d'’ ]+/u)
     .map((run) => run.split(' ').filter((word) => /^[\p{L}\d].*[\p{L}\d]$|^[ai]$/u.test(word)));
   return (maxBy(runs, (words) => words.join('').length) ?? []).slice(0, MAX_SEARCH_WORD_COUNT);
@@ -206,16 +203,14 @@ export async function findElsewhere(
   signal?: AbortSignal,
 ): Promise<QuotationCheck> {
   if (!check.comparison) return check;
-  const segments = parseQuotation(check.text);
-  const isMisquotation =
-    check.comparison.similarity >= MIN_SIMILARITY && segments.flat().length > 1;
-  const nearby = findInLines(segments, cited);
+  const termCount = parseQuotation(check.text, []).flat().length;
+  const isMisquotation = check.comparison.similarity >= MIN_SIMILARITY && termCount > 1;
+  const nearby = findInLines(check.text, cited);
   const nearbyRange = nearby?.location?.range;
   const overlapsCitation =
     nearbyRange && cited.ranges.some((range) => hasOverlap(range, nearbyRange));
   // `I did know` misquotes `I did not know`, even if the witness said it on the next page.
-  if (isMisquotation && !overlapsCitation && segments.flat().length <= MAX_SEARCH_WORD_COUNT)
-    return check;
+  if (isMisquotation && !overlapsCitation && termCount <= MAX_SEARCH_WORD_COUNT) return check;
   if (nearby) return { ...check, ...nearby, comparison: null };
 
   const searchWords = getSearchWords(check.text);
@@ -239,7 +234,7 @@ export async function findElsewhere(
         widenByOnePage(range),
       ]);
       const transcript = scope.find(({ id }) => id === transcriptId) as Transcript;
-      const found = findInLines(segments, { transcript, nearbyLines });
+      const found = findInLines(check.text, { transcript, nearbyLines });
       if (found) return { ...check, ...found, comparison: null };
     }
   }

@@ -5,6 +5,7 @@ import { findDates } from '@/features/citations/findDates';
 import { findTypedRanges } from '@/features/citations/findRanges';
 import { findVolumes } from '@/features/citations/findVolumes';
 import { maskOtherNumbers } from '@/features/citations/maskOtherNumbers';
+import { ROW_END_HYPHEN } from './wrappedRows';
 
 /** Lines as written, or whole pages. Either can be reversed or lie outside the transcript. */
 export type Pinpoint = { range: LineRange } | { firstPage: number; lastPage: number };
@@ -58,9 +59,9 @@ const SIGNAL_WORDS =
   'See|Also|Cf|Compare|Accord|Contra|But|And|With|In|At|As|On|The|Per|From|Citing|Quoting|E\\.g|Id|His|Her|Their';
 const PARTICLE = String.raw`(?:d[aeiou]|del|l[ae]|v[ao]n|der|bin|al)`;
 // A word with a period ends the previous sentence, unless it is an initial or a title.
-const NAME_WORD = String.raw`(?!(?:${SIGNAL_WORDS})\b)(?:(?:Pls?|Defs?)\.['’]s?|(?:[A-Z]|Mrs?|Ms|Dr|Jr|Sr|St|Prof|Vol|Evid|Prelim|Inj)\.|[A-ZÀ-Þ][\wÀ-ɏ'’-]*|${PARTICLE}(?=\s[A-Zdl]))`;
+const NAME_WORD = String.raw`(?!(?:${SIGNAL_WORDS})\b)(?:(?:Pls?|Defs?)\.['’]s?|(?:[A-Z]|Mrs?|Ms|Dr|Jr|Sr|St|Prof|Vol|Evid|Prelim|Inj)\.|[A-ZÀ-Þ][\wÀ-ɏ'’${ROW_END_HYPHEN}-]*|${PARTICLE}(?=\s[A-Zdl]))`;
 const NAME_BEFORE = new RegExp(
-  String.raw`(?<![\wÀ-ɏ'’.-])(?:(?:${NAME_WORD}|\(?~+\)?|(?<=Day\s)\d+),?\s+){1,6}$`,
+  String.raw`(?<![\wÀ-ɏ'’.${ROW_END_HYPHEN}-])(?:(?:${NAME_WORD}|\(?~+\)?|(?<=Day\s)\d+),?\s+){1,6}$`,
 );
 const EXHIBIT_BEFORE = new RegExp(String.raw`\b(${EXHIBIT})(?:,\s*|\s*[(\[]|\s+(?:[–—]\s*)?)$`);
 const NAME_AFTER = String.raw`of\s+(?:(?:Plaintiff|Defendant)\s+)?${NAME_WORD}(?:\s${NAME_WORD}){0,4}`;

@@ -1,6 +1,7 @@
 import { escapeRegExp } from 'es-toolkit';
 import { foldText } from '@/data/core/searchText';
-import { getPause, LETTER, WORD_SOURCE, type Pause } from './words';
+import { getPause, LETTER, WORD_SOURCE, type Pause, type Word } from './words';
+import { ROW_END_HYPHEN } from './wrappedRows';
 
 interface TermFields {
   text: string;
@@ -57,9 +58,27 @@ function parseTerms(text: string): Term[] {
   );
 }
 
-/** Splits a quotation at its ellipses. A part that has only brackets joins a part beside it. */
-export function parseQuotation(text: string): Segment[] {
-  const parts = text
+const HYPHENATED_WORD = new RegExp(
+  `([${LETTER}[\\]]{1,40})${ROW_END_HYPHEN}(?=([${LETTER}[\\]'’]+))`,
+  'g',
+);
+
+/** Keeps a ROW_END_HYPHEN if `words` has its two parts as consecutive words, and otherwise joins them. */
+function resolveHyphens(text: string, words: readonly Word[]): string {
+  if (!text.includes(ROW_END_HYPHEN)) return text;
+  const wordPairs = new Set(words.map(({ key }, index) => `${key} ${words[index + 1]?.key}`));
+  return text.replace(HYPHENATED_WORD, (_, firstPart: string, secondPart: string) => {
+    const pair = foldText(`${firstPart} ${secondPart}`.replace(/[[\]]/g, ''));
+    return wordPairs.has(pair) ? `${firstPart}-` : firstPart;
+  });
+}
+
+/**
+ * Splits a quotation at its ellipses, for comparison with `words`. A part that has only brackets
+ * joins an adjacent part.
+ */
+export function parseQuotation(text: string, words: readonly Word[]): Segment[] {
+  const parts = resolveHyphens(text, words)
     .replace(EDITORIAL_NOTE, ' ')
     .replace(/(^|[\n.?] *)(?:(Q)uestion|(A)nswer):/g, '$1$2$3.')
     .replaceAll('\uE001', '')

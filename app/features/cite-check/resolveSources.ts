@@ -5,6 +5,7 @@ import { splitAtVolumeOrDate } from '@/features/citations/getCitedName';
 import { t } from '@/i18n';
 import { assertCitationCount, type BriefCitation, type BriefQuotation } from './findCitations';
 import { hasLines, type Pinpoint } from './findMentions';
+import { ROW_END_HYPHEN } from './wrappedRows';
 
 // Matching takes time in proportion to products of these numbers. No real brief comes near them.
 const MAX_RANGES_PER_CITATION = 200;
@@ -42,7 +43,8 @@ function getKey(name: string): string {
 }
 
 function createSource(name: string): Source {
-  return { key: getKey(name), label: name, names: [name], isAmbiguous: false };
+  const names = uniq(['-', ''].map((hyphen) => name.replaceAll(ROW_END_HYPHEN, hyphen)));
+  return { key: getKey(name), label: name, names, isAmbiguous: false };
 }
 
 function combineSources(key: string, label: string, sources: readonly Source[]): Source {
