@@ -67,6 +67,8 @@ async function checkText(text, answers = {}) {
 
 const checkQuotation = async (quotation, citation) =>
   (await checkText(`He said “${quotation}” Doe Dep. ${citation}.`))[0];
+const getLabels = async (text) =>
+  (await checkText(text)).map((finding) => getVerdict(finding).label);
 const summarizeFinding = ({ transcript, ranges, status }) =>
   `${transcript?.deponent.split(' ')[1] ?? status} ${ranges.map(formatCitation).join(', ')}`.trim();
 
@@ -430,6 +432,41 @@ describe('which citation a quotation belongs to', () => {
     expect((await checkText(text)).map(({ status }) => status)).toEqual(expectedStatuses);
   });
 
+  test.each([
+    ['He testified:\n\nI did not tell them. Doe Dep. 2:9.', ['Matches']],
+    ['He testified:\n\nI did tell them. Doe Dep. 2:9.\n\nSo it is.', ['Quotation differs']],
+    ['He said as follows:\n\nI did tell them. (Doe Dep. 2:9.)', ['Quotation differs']],
+    [
+      'He said:\n\nHe called it a “minor leak” and was able to fix. Doe Dep. 2:13–14.',
+      ['Quotation differs'],
+    ],
+    ['He testified:\n\nI did tell them.[1]\n\n[1] Doe Dep. 2:9.', ['Quotation differs']],
+    ['He testified:\nI did not\ntell them. Doe Dep. 2:9. So it is.', ['Matches']],
+    ['He testified:\nI did . . . tell them. Doe Dep. 2:9.', ['Quotation differs']],
+    ['He testified:\nI did\ntell them. Doe Dep. 2:9.', ['Not compared']],
+    ['He testified:\n\nI did tell them. See Doe Dep. 2:9.', ['Not compared']],
+    ['He testified:\n\nI did tell them. Doe Dep. 2:9. So it is.', ['Not compared']],
+    ['One fact is undisputed:\n\nAcme told nobody. Doe Dep. 2:9.', ['Not compared']],
+    ['He testified:\n  I did tell them.\n  We couldn’t be sure. Doe Dep. 2:9.', ['Not compared']],
+    [
+      'Q. Did you tell anyone at Smith Marine?\n  A. I did not tell them.\n  We could be sure. Doe Dep. 2:8–9.',
+      ['Not compared'],
+    ],
+    [
+      'He swore (Doe Dep. 4:4):\n\nNo.\n\nSo it is. Raman Dep. 3:2.',
+      ['Not compared', 'No quotation to check'],
+    ],
+    [
+      'He swore (Doe Dep. 4:3–4):\n\nQ. Did you sign the form?\nA. Yes.\n\nSo it is. Raman Dep. 3:2.',
+      ['Matches', 'No quotation to check'],
+    ],
+    ['The reason is simple: Acme told nobody. Doe Dep. 2:9.', ['No quotation to check']],
+    ['He testified: “I did not tell them.” Doe Dep. 2:9.', ['Matches']],
+    ['He testified:\n\nI did not tell them.\n\nDoe Dep. 2:9.', ['Matches']],
+  ])('the passage without quotation marks in %j gives %j', async (text, expectedLabels) => {
+    expect(await getLabels(text)).toEqual(expectedLabels);
+  });
+
   test('an earlier quotation of the paragraph that is not in the lines adds a warning to a match', async () => {
     const [finding] = await checkText(
       'He called it “wholly safe.” Then “three of the ten had failed.” Doe Dep. 2:6–7.',
@@ -446,8 +483,6 @@ describe('which citation a quotation belongs to', () => {
 });
 
 describe('text pasted from a PDF', () => {
-  const getLabels = async (text) =>
-    (await checkText(text)).map((finding) => getVerdict(finding).label);
   const LINE_NUMBERS = Array.from({ length: 28 }, (_, index) => index + 1);
 
   /** Returns `rows` with filler rows after them, as the 28 rows of a page. */

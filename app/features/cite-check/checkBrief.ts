@@ -55,6 +55,8 @@ export interface Finding extends Pick<
   checks: QuotationCheck[];
   /** Quotations that can have another source, and are not in the cited lines. */
   unmatchedQuotations: string[];
+  /** Passages without quotation marks that are not in the cited lines, and can be paraphrases. */
+  uncomparedPassages: string[];
   legend: PageLegend | null;
   errata: Erratum[];
 }
@@ -136,6 +138,7 @@ class BriefChecker {
       missingPinpoints: [],
       checks: [],
       unmatchedQuotations: [],
+      uncomparedPassages: [],
       legend: null,
       errata: [],
     };
@@ -203,6 +206,10 @@ class BriefChecker {
     );
     if (!best) return;
     const { finding, cited, check } = best;
+    if (quotation.isUncertain && check.comparison) {
+      finding.uncomparedPassages.push(quotation.text);
+      return;
+    }
     // A citation of the list that is not resolved yet can be the source.
     const isAttributed = quotation.isAttributed && attempts.length === findings.length;
     if (!isAttributed && check.comparison && !check.location) {

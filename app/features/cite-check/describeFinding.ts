@@ -8,6 +8,9 @@ import type { Finding } from './checkBrief';
 import type { QuotationCheck } from './checkQuotation';
 import type { Pinpoint } from './findMentions';
 
+/** Enough words to find a passage in the brief. */
+const OPENING_WORD_COUNT = 12;
+
 export interface Verdict {
   label: string;
   /** `error`, `warning`, `erratum` and `unresolved` need the user's attention. */
@@ -49,7 +52,15 @@ function createWarning(key: keyof (typeof en)['citeCheck']['warnings'], text = '
   };
 }
 
-export function listWarnings({ checks, ambiguousText, unmatchedQuotations }: Finding): Warning[] {
+function getOpeningWords(text: string): string {
+  const words = text.split(/[\s\uE001]+/, OPENING_WORD_COUNT + 1);
+  return words.length > OPENING_WORD_COUNT
+    ? [...words.slice(0, -1), '…'].join(' ')
+    : words.join(' ');
+}
+
+export function listWarnings(finding: Finding): Warning[] {
+  const { checks, ambiguousText, unmatchedQuotations, uncomparedPassages } = finding;
   const alterations = checks.flatMap((check) => check.alterations);
   const edges = alterations.filter(({ kind }) => kind === 'beforeStart' || kind === 'afterEnd');
   return compact([
@@ -59,6 +70,7 @@ export function listWarnings({ checks, ambiguousText, unmatchedQuotations }: Fin
     checks.some(({ hasOthersWords }) => hasOthersWords) && createWarning('othersWords'),
     checks.some(({ dropsQuestionMark }) => dropsQuestionMark) && createWarning('questionMark'),
     ambiguousText !== null && createWarning('ambiguous', ambiguousText),
+    ...uncomparedPassages.map((text) => createWarning('uncompared', getOpeningWords(text))),
     ...unmatchedQuotations.map((text) => createWarning('unmatched', text)),
   ]);
 }

@@ -26,6 +26,8 @@ export interface BriefQuotation {
   text: string;
   /** False for an earlier quotation of the paragraph, which can have another source. */
   isAttributed: boolean;
+  /** True for a passage without quotation marks that can also be the brief's own words. */
+  isUncertain?: boolean;
 }
 
 /** A citation of any kind, with the words of the brief that it supports. */

@@ -100,11 +100,17 @@ export function maskQuotations(text: string, spans: readonly QuotedSpan[]): stri
 }
 
 /** Unformatted paragraphs with more characters than this before a citation are not a quotation. */
-const MAX_PLAIN_BLOCK_LENGTH = 3000;
+export const MAX_PLAIN_BLOCK_LENGTH = 3000;
 const QUESTION_OPENING = /^(?:Q[.:]?|Question:)\s/;
 const TURN_OPENING = /^(?:A[.:\t]|Answer:|[A-Z][A-Z. ]+:|[.*…\s]+$|\[)/;
 const LIST_OR_QUOTATION_OPENING = /^(?:["“•●▪-]|\(?\w[.)]\s)/;
 const CITATION_LEAD = /^[\s(\uE000]*(?:(?:See|also|e\.g\.|Accord)[\s,]*)*$/;
+
+/** Removes the spaces, parenthesis and `See` with which `text` leads to a citation. */
+export function removeCitationLead(text: string): string {
+  const [citationLead = ''] = /(?:[\s(\uE001]|\bSee\b)+$/.exec(text.slice(-40)) ?? [];
+  return text.slice(0, text.length - citationLead.length);
+}
 
 /**
  * Finds block quotations: paragraphs that Word formats as one, a run of paragraphs from a `Q.` on,
@@ -144,8 +150,7 @@ export function findBlockQuotations(text: string, mentions: readonly Mention[]):
     if (isBlock) {
       const startOffset = isOpen ? (blocks.pop() as TextSpan).startOffset : offset;
       const words = text.slice(offset, Math.min(paragraphEnd, citationOffset));
-      const [citationLead = ''] = /(?:[\s(\uE001]|\bSee\b)+$/.exec(words.slice(-40)) ?? [];
-      blocks.push({ startOffset, endOffset: offset + words.length - citationLead.length });
+      blocks.push({ startOffset, endOffset: offset + removeCitationLead(words).length });
     }
     isOpen = isBlock && !hasCitation && !paragraph.endsWith('\uE001');
     followsColon = /:\uE001?$/.test(paragraph);
@@ -156,4 +161,41 @@ export function findBlockQuotations(text: string, mentions: readonly Mention[]):
     text: text.slice(block.startOffset, block.endOffset).replaceAll(BLOCK_MARKER, ''),
     isBlock: true,
   }));
+}
+
+const SPEECH_VERB = String.raw`\b(?:testifie[ds]|sa(?:id|ys)|state[ds]|swore|explain(?:ed|s)|admit(?:ted|s)|concede[ds]|answer(?:ed|s)|replie[ds]|respond(?:ed|s)|put it)`;
+/** `Doe testified as follows:` */
+const QUOTATION_INTRODUCTION = new RegExp(String.raw`${SPEECH_VERB}(?: as follows)?,?$`);
+/** `Doe admitted three things:`, `His testimony is clear:` */
+const POSSIBLE_INTRODUCTION = new RegExp(
+  String.raw`(?:${SPEECH_VERB}|\b(?:testimony|answer|words|exchange))\b[^.\n]*$`,
+);
+const MAX_INTRODUCTION_LENGTH = 80;
+
+export interface UnmarkedPassage {
+  startOffset: number;
+  /** True for one paragraph after a verb of speech and a colon. */
+  isIntroduced: boolean;
+}
+
+/**
+ * Finds the first colon in `span` of `maskedText` after which the rest of the span can be a quotation
+ * without marks. A colon needs a word about testimony before it, unless one whole paragraph follows.
+ */
+export function findUnmarkedPassage(maskedText: string, span: TextSpan): UnmarkedPassage | null {
+  const text = maskedText.slice(span.startOffset, span.endOffset);
+  for (const { 0: colon, index } of text.matchAll(/:\uE001?\s+/g)) {
+    const passage = removeCitationLead(text.slice(index + colon.length));
+    if (!/\p{L}/u.test(passage) || LIST_OR_QUOTATION_OPENING.test(passage)) continue;
+    const colonOffset = span.startOffset + index;
+    const before = maskedText.slice(
+      Math.max(0, colonOffset - MAX_INTRODUCTION_LENGTH),
+      colonOffset,
+    );
+    const isParagraph = colon.includes('\n') && !passage.includes('\n');
+    if (!isParagraph && !POSSIBLE_INTRODUCTION.test(before)) continue;
+    const isIntroduced = isParagraph && QUOTATION_INTRODUCTION.test(before);
+    return { startOffset: colonOffset + colon.length, isIntroduced };
+  }
+  return null;
 }

@@ -3,7 +3,7 @@ import { collapseWhitespace } from '@/data/core/names';
 import type { YieldPoint } from '@/data/core/progress';
 import type { TextSpan } from '@/data/core/transcriptText';
 import { t } from '@/i18n';
-import { FOOTNOTE_MARKER, type Brief } from './brief';
+import { BLOCK_MARKER, FOOTNOTE_MARKER, type Brief } from './brief';
 import {
   canCiteTestimony,
   findCitations,
@@ -14,7 +14,12 @@ import {
   type BriefPart,
   type Group,
 } from './findCitations';
-import type { QuotedSpan } from './findQuotations';
+import {
+  findUnmarkedPassage,
+  MAX_PLAIN_BLOCK_LENGTH,
+  removeCitationLead,
+  type QuotedSpan,
+} from './findQuotations';
 
 /** Bounds the sentence that is shown, and the distance between a quotation and its citation. */
 const MAX_SENTENCE_LENGTH = 2000;
@@ -70,6 +75,8 @@ class ContextFinder {
     for (const [index, group] of this.groups.entries()) {
       const sentence = this.getSentence(group, this.groups[index - 1]);
       for (const member of group.members) member.sentence ||= sentence;
+      this.attachPassageBefore(index);
+      this.attachPassageAfter(group);
       await yieldIfDue();
     }
     for (const quotation of this.part.quotations) {
@@ -131,6 +138,51 @@ class ContextFinder {
       if (group.canCiteTestimony) return group;
     }
     return undefined;
+  }
+
+  /** Attaches the text without quotation marks that the group at `index` can be the citation of. */
+  private attachPassageBefore(index: number): void {
+    const [previous, group] = [this.groups[index - 1], this.groups[index] as Group];
+    const endOffset = group.startOffset;
+    const minOffset = Math.max(previous?.endOffset ?? 0, endOffset - MAX_PLAIN_BLOCK_LENGTH);
+    const { quotations } = this.part;
+    const block = quotations
+      .slice(findIndexFrom(quotations, minOffset), findIndexFrom(quotations, endOffset))
+      .findLast(({ isBlock }) => isBlock);
+    const passage = findUnmarkedPassage(this.maskedText, {
+      startOffset: block?.endOffset ?? minOffset,
+      endOffset,
+    });
+    // Without Word's formatting, nothing shows whether a block's last answer continues up to the citation.
+    const canContinue =
+      block &&
+      !this.text.startsWith(BLOCK_MARKER, block.startOffset) &&
+      !this.isSignal(block.endOffset, endOffset);
+    const startOffset = passage?.startOffset ?? (canContinue ? block.startOffset : undefined);
+    if (startOffset === undefined) return;
+    // A citation in the introducing sentence is the source of what follows it.
+    if (previous && previous.endOffset > this.getSentenceSpan(startOffset - 1).startOffset) return;
+
+    const passageText = this.text.slice(startOffset, endOffset);
+    const text = removeCitationLead(passageText);
+    const isCertain =
+      passage?.isIntroduced &&
+      group.members.every(canCiteTestimony) &&
+      !passageText.includes('See', text.length) &&
+      /^[\s.)]{0,3}(?:\n|$)/.test(this.text.slice(group.endOffset, group.endOffset + 4));
+    const quotation = { text, isAttributed: true, isUncertain: !isCertain };
+    this.findTestimonyGroup(index)?.members[0]?.groupQuotations.push(quotation);
+  }
+
+  /** Attaches the paragraph after `He swore (Doe Dep. 4:3):`, unless it is a quotation already. */
+  private attachPassageAfter({ endOffset, members }: Group): void {
+    const after = this.maskedText.slice(endOffset, endOffset + MAX_PLAIN_BLOCK_LENGTH);
+    const length = /^[^.\n]*:\n[^\n]*/.exec(after)?.[0].length ?? 0;
+    const span = { startOffset: endOffset, endOffset: endOffset + length };
+    const passage = findUnmarkedPassage(this.maskedText, span);
+    if (!passage) return;
+    const text = this.text.slice(passage.startOffset, span.endOffset);
+    members[0]?.groupQuotations.push({ text, isAttributed: true, isUncertain: true });
   }
 
   private attachQuotation({ text, startOffset, endOffset, isBlock }: QuotedSpan): void {

@@ -15,6 +15,9 @@ const IRREGULAR_BRIEF = [
   'He said “three of the ten [seals] . . . failed. Doe Dep. (ECF No. 45) at 22:3–6 (on seals), 23:1.',
   'So held. Lee Report at 4. Id. at 5:1. He left at 5. He said at page 22, lines 1-2 so.',
   'He said “The morning\n\n“it came in.” SUF ¶ 4 (citing Doe deposition, p. 22, l. 2).',
+  '7 He said “three of\n8 the ten had fail-\n9 ed.” Doe Dep. 22:3–6. He said “the ﬁrst morn\u0002ing.” Id.',
+  'He testified:\n\nThe morning it left. Doe Dep. 22:2.',
+  'He admitted it: The morning it left. Doe Dep. 22:2.',
 ].join('\n\n');
 
 export async function runScenario({ data, compare }: ScenarioContext) {
