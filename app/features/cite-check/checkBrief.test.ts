@@ -485,17 +485,15 @@ describe('which citation a quotation belongs to', () => {
 describe('text pasted from a PDF', () => {
   const LINE_NUMBERS = Array.from({ length: 28 }, (_, index) => index + 1);
 
-  /** Returns `rows` with filler rows after them, as the 28 rows of a page. */
-  const fillPage = (rows) => LINE_NUMBERS.map((_, index) => rows[index] ?? 'More argument follows');
   const LAYOUTS = {
     'before each row': (rows) => rows.map((row, index) => `${index + 9} ${row}`),
     'indented, in double spacing': (rows) =>
       rows.map((row, index) => `  ${index + 9}      ${row}\n`),
-    'on rows of their own': (rows) => fillPage(rows).map((row, index) => `${index + 1}\n${row}`),
+    'on rows of their own': (rows) => rows.map((row, index) => `${index + 9}\n${row}`),
     'beside every second row': (rows) =>
-      [...rows, ...fillPage([]), ...fillPage([])]
-        .slice(0, 56)
-        .map((row, index) => (index % 2 === 0 ? `${index / 2 + 1} ${row}` : row)),
+      [...rows, ...Array(52).fill('More argument follows')].map((row, index) =>
+        index % 2 === 0 ? `${index / 2 + 1} ${row}` : row,
+      ),
     'as a column between two pages': ([first, ...others]) => [first, ...LINE_NUMBERS, ...others],
     'as one row between two pages': ([first, ...others]) => [
       first,
@@ -531,6 +529,10 @@ describe('text pasted from a PDF', () => {
     [
       'that equals the next line number',
       '1 So.\n2 He said “It said\n3 three of\n3 the ten.”\n4 Doe Dep. 2:6.\n5 So.',
+    ],
+    [
+      'that continues a column',
+      `He said “It said\n${LINE_NUMBERS.join('\n')}\n29 three of the ten.” Doe Dep. 2:6.`,
     ],
     [
       'that continues a short sequence',

@@ -59,7 +59,7 @@ export interface BriefPart {
   maskedText: string;
   quotations: QuotedSpan[];
   citations: BriefCitation[];
-  groups: Group[];
+  citationGroups: Group[];
 }
 
 /** Running totals over the parts of one brief, so that it is refused as soon as one passes a limit. */
@@ -112,10 +112,10 @@ export async function findCitations(
   await yieldIfDue();
 
   const citations: BriefCitation[] = [];
-  const groups: Group[] = [];
+  const citationGroups: Group[] = [];
   for (const mention of mentions.filter(isOutsideBlocks)) {
     const { startOffset, endOffset } = mention;
-    const last = groups.at(-1);
+    const last = citationGroups.at(-1);
     const gap =
       last &&
       startOffset - last.endOffset < MAX_GAP_LENGTH &&
@@ -132,11 +132,12 @@ export async function findCitations(
       ownQuotations: [],
     };
     citations.push(citation);
-    if (!sibling) groups.push({ startOffset, endOffset, members: [], canCiteTestimony: false });
-    const group = groups.at(-1) as Group;
+    if (!sibling)
+      citationGroups.push({ startOffset, endOffset, members: [], canCiteTestimony: false });
+    const group = citationGroups.at(-1) as Group;
     group.members.push(citation);
     group.endOffset = endOffset;
     group.canCiteTestimony ||= canCiteTestimony(mention);
   }
-  return { text, maskedText, quotations, citations, groups };
+  return { text, maskedText, quotations, citations, citationGroups };
 }

@@ -2,7 +2,6 @@ import { findFirstIndex } from '@/data/core/findFirstIndex';
 import { collapseWhitespace } from '@/data/core/names';
 import type { YieldPoint } from '@/data/core/progress';
 import type { TextSpan } from '@/data/core/transcriptText';
-import { t } from '@/i18n';
 import { BLOCK_MARKER, FOOTNOTE_MARKER, type Brief } from './brief';
 import {
   canCiteTestimony,
@@ -39,41 +38,41 @@ const PROSE = /\n|(?<![\w'’])(?!(?:at|of|to|see|also|citing|quoting)\b)[a-z]{2
 class ContextFinder {
   private readonly text: string;
   private readonly maskedText: string;
-  private readonly groups: Group[];
+  private readonly citationGroups: Group[];
   /** The offset at which each sentence starts, in order. */
   private readonly sentenceStarts: number[];
 
   constructor(private readonly part: BriefPart) {
     this.text = part.text;
     this.maskedText = part.maskedText;
-    this.groups = [...part.groups];
+    this.citationGroups = [...part.citationGroups];
     this.sentenceStarts = this.findSentenceStarts();
   }
 
   /** Returns the group with which this part starts, if it does. */
   getLeadingGroup(): Group | undefined {
-    const [group] = this.groups;
+    const [group] = this.citationGroups;
     return group && SIGNAL.test(this.text.slice(0, group.startOffset)) ? group : undefined;
   }
 
   /** Adds each footnote's leading group at its reference's offset, unless the body has a citation there. */
   addFootnoteGroups(groupByOffset: ReadonlyMap<number, Group>): void {
     const footnoteGroups = [...groupByOffset].flatMap(([offset, group]) => {
-      const index = findIndexFrom(this.groups, offset);
-      const [previous, next] = [this.groups[index - 1], this.groups[index]];
+      const index = findIndexFrom(this.citationGroups, offset);
+      const [previous, next] = [this.citationGroups[index - 1], this.citationGroups[index]];
       const isCitedInBody =
         (next?.canCiteTestimony && this.isSignal(offset, next.startOffset)) ||
         (previous && offset - previous.endOffset < 4);
       return isCitedInBody ? [] : [{ ...group, startOffset: offset, endOffset: offset + 1 }];
     });
-    this.groups.push(...footnoteGroups);
-    this.groups.sort((first, second) => first.startOffset - second.startOffset);
+    this.citationGroups.push(...footnoteGroups);
+    this.citationGroups.sort((first, second) => first.startOffset - second.startOffset);
   }
 
   /** Gives each citation its sentence and the quotations that it is cited for. */
   async attachContext(yieldIfDue: YieldPoint): Promise<void> {
-    for (const [index, group] of this.groups.entries()) {
-      const sentence = this.getSentence(group, this.groups[index - 1]);
+    for (const [index, group] of this.citationGroups.entries()) {
+      const sentence = this.getSentence(group, this.citationGroups[index - 1]);
       for (const member of group.members) member.sentence ||= sentence;
       this.attachPassageBefore(index);
       this.attachPassageAfter(group);
@@ -128,7 +127,7 @@ class ContextFinder {
 
   /** Returns the first testimony group from `index` on, skipping the filings that enclose or cite it. */
   private findTestimonyGroup(index: number): Group | undefined {
-    const groups = this.groups.slice(index, index + MAX_ENCLOSING_SOURCE_COUNT + 1);
+    const groups = this.citationGroups.slice(index, index + MAX_ENCLOSING_SOURCE_COUNT + 1);
     for (const [position, group] of groups.entries()) {
       const gapOffset = groups[position - 1]?.endOffset ?? group.startOffset;
       const isSeparate =
@@ -142,7 +141,7 @@ class ContextFinder {
 
   /** Attaches the text without quotation marks that the group at `index` can be the citation of. */
   private attachPassageBefore(index: number): void {
-    const [previous, group] = [this.groups[index - 1], this.groups[index] as Group];
+    const [previous, group] = [this.citationGroups[index - 1], this.citationGroups[index] as Group];
     const endOffset = group.startOffset;
     const minOffset = Math.max(previous?.endOffset ?? 0, endOffset - MAX_PLAIN_BLOCK_LENGTH);
     const { quotations } = this.part;
@@ -198,8 +197,8 @@ class ContextFinder {
       return;
     }
 
-    const index = findIndexFrom(this.groups, endOffset);
-    const [previous, next] = [this.groups[index - 1], this.groups[index]];
+    const index = findIndexFrom(this.citationGroups, endOffset);
+    const [previous, next] = [this.citationGroups[index - 1], this.citationGroups[index]];
     const sentence = this.getSentenceSpan(startOffset);
     const attachToGroup = (group: Group | undefined, isAttributed: boolean): void => {
       // In a list with a case or a document, either can be the source.

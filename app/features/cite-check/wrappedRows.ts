@@ -23,6 +23,8 @@ interface NumberedRow {
   rowIndex: number;
   /** The index among the rows that are not blank. */
   textIndex: number;
+  /** False if the row has only its number. */
+  hasText: boolean;
   /** True if a nearby row starts with the same number, so that either can be a figure of the text. */
   isAmbiguous: boolean;
 }
@@ -38,7 +40,7 @@ function findNumberSequences(rows: readonly string[]): NumberedRow[][] {
   }
   rows.forEach((row, rowIndex) => {
     if (row.trim() !== '') textIndex += 1;
-    const digits = LINE_NUMBER.exec(row)?.[1];
+    const [prefix, digits] = LINE_NUMBER.exec(row) ?? [];
     if (digits === undefined) return;
     const number = Number(digits);
     const duplicate = findNearbyRow(number);
@@ -49,17 +51,19 @@ function findNumberSequences(rows: readonly string[]): NumberedRow[][] {
     const sequence = (findNearbyRow(number - 1) && sequenceByLastNumber.get(number - 1)) ?? [];
     if (sequence.length === 0) sequences.push(sequence);
     else sequenceByLastNumber.delete(number - 1);
-    sequence.push({ rowIndex, textIndex, isAmbiguous: false });
+    sequence.push({ rowIndex, textIndex, hasText: prefix !== row, isAmbiguous: false });
     sequenceByLastNumber.set(number, sequence);
   });
   return sequences;
 }
 
 /**
- * Drops the first and last rows of a short sequence while text separates them from the rest. Such a
- * row can start with a figure that continues the sequence by chance.
+ * Drops the rows at the ends of `sequence` that can start with a figure of the text: one with text
+ * after a column of numbers and, in a short sequence, those that are not adjacent to the rest.
  */
 function trimSequence(sequence: readonly NumberedRow[]): readonly NumberedRow[] {
+  if (sequence.slice(0, -1).every(({ hasText }) => !hasText))
+    return sequence.filter(({ hasText }) => !hasText);
   if (sequence.length >= MIN_FULL_PAGE_NUMBER_COUNT) return sequence;
   const precedesNumberedRow = ({ textIndex }: NumberedRow, index: number): boolean =>
     sequence[index + 1]?.textIndex === textIndex + 1;
