@@ -85,13 +85,14 @@ export function loadCopy({ data, caseId }) {
 export async function describeCopy(copy) {
   const contents = await loadCopy(copy);
   const recordById = indexRecords(contents);
-  function describe(list, record, hasArrays) {
+  function describeRecord(list, record, hasArrays) {
     const fields = getRecordType(list).mergedFields.map(([field, { target }]) => {
       const value = record[field];
       if (!target || value === null) return [field, value];
-      if (!Array.isArray(value)) return [field, describe(target, recordById.get(value), false)];
+      if (!Array.isArray(value))
+        return [field, describeRecord(target, recordById.get(value), false)];
       const targets = hasArrays
-        ? value.map((id) => describe(target, recordById.get(id), false))
+        ? value.map((id) => describeRecord(target, recordById.get(id), false))
         : [];
       return [field, targets.map((item) => JSON.stringify(item)).sort()];
     });
@@ -100,7 +101,7 @@ export async function describeCopy(copy) {
   return Object.fromEntries(
     RECORD_TYPES.map(({ list }) => [
       list,
-      contents[list].map((record) => JSON.stringify(describe(list, record, true))).sort(),
+      contents[list].map((record) => JSON.stringify(describeRecord(list, record, true))).sort(),
     ]),
   );
 }

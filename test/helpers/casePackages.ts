@@ -12,7 +12,7 @@ import { addDesignation, addIssueCode, addMarkup, addTranscript, buildPages } fr
 import { addExhibit, createPickedFile, PDF_CONTENT } from './importFiles';
 
 /**
- * Adds a case with every kind of record. Text that "Without my notes" must remove contains
+ * Adds a case with every kind of record. Text that only the team may receive contains
  * `PRIVATE`, and everything about the second witness contains `Lindqvist`.
  */
 export async function addCompleteCase(data, name = 'Smith v. Acme') {

@@ -36,7 +36,7 @@ class NativeStatement {
   }
 }
 
-/** Returns a stand-in for expo-sqlite's native module that keeps its files in `getRootDirectory()`. */
+/** Returns a fake of expo-sqlite's native module that keeps its files in `getRootDirectory()`. */
 export function createExpoSqliteModule(getRootDirectory) {
   const getPath = (uri) => path.join(getRootDirectory(), fileURLToPath(uri));
 

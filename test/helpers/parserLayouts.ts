@@ -108,15 +108,15 @@ export function renderTranscript(pages, layoutOptions = {}) {
   const layout = { ...DEFAULT_LAYOUT, ...layoutOptions };
   const { side, format } = PAGE_NUMBER_STYLES[layout.pageNumberStyle];
   const sheets = pages.map(({ page, lines }, pageIndex) => {
-    const numberRows = (expectedSide) =>
+    const getNumberRows = (expectedSide) =>
       side === expectedSide && !layout.pagesWithoutNumber.includes(page) ? [format(page)] : [];
     const filingStamp = `Case 2:26-cv-00123 Document 9 Filed 10/09/26 Page ${pageIndex + 2} of 99 PageID #: ${700 + pageIndex}`;
     return [
       ...(layout.hasFilingStamp ? [filingStamp] : []),
       ...HEADER_ROWS.slice(0, layout.headerRowCount),
-      ...numberRows('above'),
+      ...getNumberRows('above'),
       ...lines.flatMap((line, lineIndex) => renderLine(page, line, lineIndex === 0, layout)),
-      ...numberRows('below'),
+      ...getNumberRows('below'),
       ...FOOTER_ROWS.slice(0, layout.footerRowCount),
     ];
   });
@@ -174,7 +174,8 @@ const LINE_TEXTS = [
 
 function getLineText(page, line, textIndex) {
   const text = LINE_TEXTS[textIndex];
-  // Under line 1 the address would be line 2 to any reader, and under several last lines a footer.
+  // The address row `2 Harbor Square` is ambiguous with line 2 near a page's top, and with a footer
+  // near its bottom.
   const isAmbiguous = text?.includes('Harbor') ? line < 4 || line > 15 : line === 1 && text === '';
   return text === undefined || isAmbiguous
     ? `valve ${page} leaked at seal ${textIndex} again`

@@ -16,12 +16,12 @@ export function generateTurns(seed, pageCount) {
   return turns;
 }
 
-/** Replaces, removes or adds a word at `editShare` of the words. */
-export function editWords(turns, editShare, seed) {
+/** Replaces, removes or adds a word at `editFraction` of the words. */
+export function editWords(turns, editFraction, seed) {
   const random = createRandom(seed);
   return turns.map((turn) =>
     turn.flatMap((token, index) => {
-      if (index === 0 || random.getFraction() >= editShare) return [token];
+      if (index === 0 || random.getFraction() >= editFraction) return [token];
       const word = random.pickItem(['the', 'pump', 'not', 'gasket', 'a', 'that']);
       return random.pickItem([[{ id: token.id, word }], [], [token, { id: null, word }]]);
     }),

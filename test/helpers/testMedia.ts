@@ -1,4 +1,4 @@
-import { TIME_UPDATE_INTERVAL_MS } from '../../app/platform/media';
+import { TIME_UPDATE_INTERVAL_MS } from '@/platform/media';
 
 const MP4_HEADER = '\0\0\0\x18ftypisom\0\0\0\0';
 
@@ -9,7 +9,7 @@ export function buildMediaBytes(durationMs, hasVideo = true) {
 
 /**
  * A player whose time moves only with `advance`. As on a device, a seek takes `seekUpdateCount`
- * updates, during which the old position plays on.
+ * updates, during which playback continues at the old position.
  */
 function createTestPlayer(probeFile, listener) {
   let durationMs = 0;

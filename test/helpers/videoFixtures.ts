@@ -4,9 +4,9 @@ import { toSourceFile } from '@/features/storage/sourceFile';
 import { attachFiles } from '@/features/video/attachFiles';
 import { markLineTimes } from '@/features/video/lineTimeActions';
 import { loadRecording } from '@/features/video/recordings';
-import { writeTemporaryFile } from '../../dev/sample-case/writeTemporaryFile';
 import { buildSyncFile } from './buildSyncFile';
 import { addTranscript, buildPages, parseRange } from './fixtures';
+import { createPickedFile } from './importFiles';
 import { createTestData } from './testData';
 import { buildMediaBytes, createTestMedia } from './testMedia';
 
@@ -32,8 +32,7 @@ export function createSyncInput(pages, streams) {
 export async function attachInputs(data, transcriptId, inputs, options) {
   const sources = [];
   for (const { name, content } of inputs) {
-    const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
-    sources.push(toSourceFile(await writeTemporaryFile(data, name, bytes)));
+    sources.push(toSourceFile(await createPickedFile(data, name, content)));
   }
   return attachFiles(data, createTestMedia(data.files.fileSystem), transcriptId, sources, options);
 }

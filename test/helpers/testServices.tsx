@@ -1,14 +1,56 @@
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { randomUUID } from 'node:crypto';
+import { TextInput, View } from 'react-native';
+import { toSourceFile } from '@/features/storage/sourceFile';
 import { createNodeDataServices } from '../../dev/node/nodeDataServices';
 import { createTemporaryDirectory, registerCleanup } from './testData';
-import { createTestFileInputs } from './testFileInputs';
 import { createTestMedia } from './testMedia';
-import { TestDatePicker, TestPdfViewer } from './testPlatformViews';
 import { createTestPrinter } from './testPrinter';
 import { createTestStorageServices } from './testStorageServices';
 
-/** The services of one device: real SQLite and files, and stand-ins that record what they receive. */
+/** Fakes of the system picker and "Open in". A file is `{ name, content }`, as text or bytes. */
+function createTestFileInputs(fileSystem) {
+  const queuedSelections = [];
+  const incomingFileListeners = new Set();
+
+  async function createPickedFile({ name, content }) {
+    const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
+    const uri = fileSystem.temporaryDirectoryUri + randomUUID();
+    await fileSystem.createDirectory(fileSystem.temporaryDirectoryUri);
+    await fileSystem.writeBytes(uri, bytes);
+    return { uri, name, size: bytes.length };
+  }
+
+  const takeSelection = () => Promise.all((queuedSelections.shift() ?? []).map(createPickedFile));
+
+  return {
+    /** Sets what the user selects the next time that the picker opens. Otherwise they cancel. */
+    queuePickedFiles: (...files) => void queuedSelections.push(files),
+    pickFile: async () => (await takeSelection())[0] ?? null,
+    pickFiles: async () => (await takeSelection()).map(toSourceFile),
+    async sendIncomingFile(file) {
+      const pickedFile = await createPickedFile(file);
+      incomingFileListeners.forEach((listener) => listener(pickedFile));
+    },
+    subscribeToIncomingFiles(onFile) {
+      incomingFileListeners.add(onFile);
+      return () => incomingFileListeners.delete(onFile);
+    },
+  };
+}
+
+/** Typing `YYYY-MM-DD` into the field labeled "Calendar" picks that date. */
+function TestDatePicker({ value, onChange }) {
+  return <TextInput aria-label="Calendar" value={value ?? ''} onChangeText={onChange} />;
+}
+
+/** Tests read its `uri` and fire its `load`, `pageChange` and `error` events. */
+function TestPdfViewer(props) {
+  return <View testID="pdf-viewer" {...props} />;
+}
+
+/** The services of one device: real SQLite and files, and fakes that record what they receive. */
 export function createTestServices(rootDirectory = createTemporaryDirectory()) {
   const dataServices = createNodeDataServices(rootDirectory);
   const { fileSystem } = dataServices;
