@@ -35,6 +35,7 @@ const SEGMENT_COUNT = /\b\d+ segments? \(running/i;
 // The label above the testimony, and the exhibits that a clip shows beside it.
 const REPORT_LABEL = /^(?:annotation:$|(?:link|clear) ?>)/i;
 const NUMBERED_LINE = /^(?:(\d{1,6}): ?)?(\d{1,3})(?:\s(?!-|(?:to|thru|through) \d)(.*))?$/i;
+const SECOND_POSITION = /^\d+ \d+:\d+\b|\t\d+:\d+(?:[-\t]|$)/;
 // A question mark or a lowercase word distinguishes a question from the heading `Q. Doe`.
 const UNNUMBERED_QUESTION = /^Q[.:]? (?:.*\?|.* \p{Ll})/u;
 const TRAILING_CONNECTOR = /\d,? ?(?::|lines?|(?:-|to|thru|through)(?: ?page)?)$/i;
@@ -89,6 +90,12 @@ function findPrintedPosition(
   return isNext ? position : null;
 }
 
+/** True for a chart's row, such as `2 | 5:1-9` or `4:2 | 4:12 | Acme`, which also starts with a number. */
+function hasOwnRange(text: string): boolean {
+  if (SECOND_POSITION.test(text)) return true;
+  return [...findTypedRanges(text)].some(({ isSinglePosition }) => !isSinglePosition);
+}
+
 /** Marks the testimony that a report prints under each range, and the names of its clips. */
 function* markReportRows(rows: Iterable<ListRow>): Generator<ListRow> {
   let previousRow: ListRow | undefined;
@@ -107,7 +114,7 @@ function* markReportRows(rows: Iterable<ListRow>): Generator<ListRow> {
     }
     if (previousRow && !previousRow.isIgnored) {
       // Most rows after a range are ranges too, and then that range need not be parsed here.
-      const mayBeTestimony = NUMBERED_LINE.test(text);
+      const mayBeTestimony = NUMBERED_LINE.test(text) && !hasOwnRange(text);
       const [match] = mayBeTestimony ? findTypedRanges(maskOtherNumbers(previousRow.text)) : [];
       // Printed lines continue after a page footer, but they start only directly under their range.
       if (match || position === null) [range, position] = [match?.range, null];

@@ -245,6 +245,20 @@ Brandt, Emil (Vol. 01) - 03/10/2026    1 CLIP  (RUNNING 00:00:04.000)
     expect(await describeList(text)).toBe('Okafor 4:24–5:1, Brandt 6:1–6:2');
   });
 
+  test.each([
+    'Start,End,Party\n2:2,2:9,Acme\n2:2,2:12,Beta',
+    'No.,Designation,Objection\n1,2:2-9,\n2,2:2-12,Hearsay',
+    'No.,Witness,Start,End\n1,Okafor,2:2,2:9\n2,Okafor,2:2,2:12',
+    'Page,Line,Page,Line,Objection\n2,2,2,9,\n2,2,2,12,"Hearsay, vague"',
+    '1 2:2-9\n2 2:2 to 2:12',
+  ])('does not take a row for testimony because of its first number in %j', async (text) => {
+    expect(await describeList(`Okafor\n${text}`)).toBe('Okafor 2:2–2:9, Okafor 2:2–2:12');
+  });
+
+  test('does not take a numbered row with one position for testimony', async () => {
+    expect(await describeList('Okafor\n1 2:2-9\n2 7:2 hearsay')).toBe('Okafor 2:2–2:9, Okafor 7:2');
+  });
+
   test('does not take the range of the next witness for testimony', async () => {
     expect(await describeList('Okafor\n4:2-9\n4:5\nBrandt\n4:2 hearsay')).toBe(
       'Okafor 4:2–4:9, Okafor 4:5, Brandt 4:2',
