@@ -110,9 +110,9 @@ export class ListReader {
     }
     // A sentence after printed testimony may continue it, so a name in it need not be a heading.
     const isUncertain = row.followsTestimony && /[.,?]$/.test(rowText);
-    for (const { text, trailingLabel } of splitByWitness(removeDurations(rowText), sections)) {
-      const { label, entries } = parseEntries(text);
-      applyLabels(sections, label, trailingLabel, isUncertain);
+    for (const part of splitByWitness(removeDurations(rowText), sections)) {
+      const { label, entries } = parseEntries(part.text, part.maskedText);
+      applyLabels(sections, label, part.trailingLabel, isUncertain);
       for (const entry of entries) {
         this.hasLaterColumns ||= entry.problem === 'followsText';
         const isInLaterColumn = row.skipsFirstColumn && this.hasLaterColumns;

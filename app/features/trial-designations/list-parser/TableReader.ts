@@ -101,10 +101,12 @@ export class TableReader {
 
     const primaryRanges: LineRange[] = [];
     for (const column of this.rangeColumns) {
+      const parts = readRangeColumn(cells, column, sections);
+      if (parts.length === 0) continue;
       const details = readRowDetails(cells, this.textColumns, column);
       const isPrimary = column.kind === 'primary';
       const answeredRanges = column.kind === 'counter' ? primaryRanges : [];
-      for (const { label, trailingLabel, entries } of readRangeColumn(cells, column, sections)) {
+      for (const { label, trailingLabel, entries } of parts) {
         if (isPrimary || trailingLabel !== null || sections.hasName(label)) {
           applyLabels(sections, label, trailingLabel);
         }

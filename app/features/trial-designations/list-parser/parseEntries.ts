@@ -199,7 +199,7 @@ function suggestRestoredText(
  * Reads the ranges of one row or cell. Every digit of `text` becomes part of a range, of a problem
  * entry, or of a masked number such as a date. Ambiguous text gives a problem entry.
  */
-export function parseEntries(text: string): ParsedText {
+export function parseEntries(text: string, maskedText?: string): ParsedText {
   const spreadsheetValue = detectSpreadsheetValue(text);
   if (spreadsheetValue) {
     return {
@@ -213,7 +213,7 @@ export function parseEntries(text: string): ParsedText {
     return { label: '', entries: [suggestRestoredText('unreadable', text, restoredText)] };
   }
 
-  const source = { text, maskedText: maskOtherNumbers(text) };
+  const source = { text, maskedText: maskedText ?? maskOtherNumbers(text) };
   const matchIterator = findTypedRanges(source.maskedText);
   const firstResult = matchIterator.next();
   if (firstResult.done) {

@@ -48,7 +48,8 @@ const MAX_RANGE_LENGTH = 60;
 const MAX_JOINED_LENGTH = 5000;
 
 function* createRows(rawRows: readonly string[][]): Generator<ListRow> {
-  for (const [rowIndex, rawCells] of rawRows.entries()) {
+  for (let rowIndex = 0; rowIndex < rawRows.length; rowIndex += 1) {
+    const rawCells = rawRows[rowIndex] as string[];
     const cells = rawCells.map(normalizeListText);
     yield {
       rowNumber: rowIndex + 1,
@@ -129,13 +130,14 @@ function* markReportRows(rows: Iterable<ListRow>): Generator<ListRow> {
     expectsAnswer = isQuestion || (expectsAnswer && !isAnswer && !/\d:\d/.test(text));
     row.followsTestimony = followsTestimony;
     followsTestimony = printedPosition !== null || isQuestion || isAnswer;
-    row.isIgnored = followsTestimony || SEGMENT_COUNT.test(text);
+    const hasSegmentCount = SEGMENT_COUNT.test(text);
+    row.isIgnored = followsTestimony || hasSegmentCount;
     // TrialDirector prints a clip's opening words above its name and segment count.
-    if (previousRow && SEGMENT_COUNT.test(text) && /(?:\.\.\.|\?)$/.test(previousRow.text)) {
+    if (previousRow && hasSegmentCount && /(?:\.\.\.|\?)$/.test(previousRow.text)) {
       previousRow.isIgnored = true;
     }
     if (previousRow) yield previousRow;
-    yield* labelRows.splice(0);
+    if (labelRows.length > 0) yield* labelRows.splice(0);
     previousRow = row;
   }
   if (previousRow) yield previousRow;
@@ -144,6 +146,8 @@ function* markReportRows(rows: Iterable<ListRow>): Generator<ListRow> {
 
 /** Returns the two texts as one if a range, or a remark that limits it, wraps into `nextText`. */
 function joinWrappedRange(text: string, nextText: string): string | null {
+  // No range wraps between two digits. Most rows return here, before the slower tests.
+  if (/\d$/.test(text.slice(-1)) && /^\d/.test(nextText)) return null;
   const tail = text.slice(-MAX_RANGE_LENGTH);
   if (
     /\d:\d/.test(tail) &&

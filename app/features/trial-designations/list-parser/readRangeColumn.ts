@@ -9,7 +9,8 @@ const EMPTY_CELL = /^(?:-*|none\.?|n\/?a)$/i;
 /** Returns the cell's value, which is empty for `-`, `None` and `N/A`. */
 export function getCell(cells: readonly string[], cellIndex: number | undefined): string {
   const cell = cellIndex === undefined ? '' : (cells[cellIndex] ?? '');
-  if (/^\d[\d:-]*$/.test(cell)) return cell;
+  // Most cells need none of the replacements below.
+  if (!/^[-n'=]|[.,]0+$/i.test(cell)) return cell;
   if (EMPTY_CELL.test(cell)) return '';
   // Spreadsheets write whole numbers as 12.0, and mark text with ' or ="…".
   return cell.replace(/^(?:'|=")(.*?)"?$/, '$1').replace(/^(\d+)[.,]0+$/, '$1');
@@ -70,8 +71,8 @@ export function readRangeColumn(
   const cellTexts = column.cellIndexes.map((index) => getCell(cells, index));
   if (cellTexts.every((text) => text === '')) return [];
   const parts = splitByWitness(composeRangeTexts(cells, column) ?? '', sections).map(
-    ({ text, trailingLabel }) => {
-      const { label, entries } = parseEntries(text);
+    ({ text, trailingLabel, maskedText }) => {
+      const { label, entries } = parseEntries(text, maskedText);
       return { label, trailingLabel, entries: [...entries] };
     },
   );

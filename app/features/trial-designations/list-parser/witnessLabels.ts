@@ -8,6 +8,8 @@ interface WitnessText {
   text: string;
   /** Words after the first range that may name the transcript: `(Doe)`, `Vol. 2`. */
   trailingLabel: string | null;
+  /** `maskOtherNumbers(text)`, if it is already computed. Masking is the slowest step of a row. */
+  maskedText?: string;
 }
 
 // In the text between two ranges, matches the part that belongs to the second: from the last
@@ -37,7 +39,8 @@ export function splitByWitness(text: string, sections: SectionBuilder): WitnessT
   if (!/[\p{L}/]|-\d+-/u.test(text.slice(text.search(/\d|$/)))) {
     return [{ text, trailingLabel: null }];
   }
-  const matches = [...findTypedRanges(maskOtherNumbers(text))];
+  const maskedText = maskOtherNumbers(text);
+  const matches = [...findTypedRanges(maskedText)];
   const parts: WitnessText[] = [];
   let partOffset = 0;
   let trailingLabel: string | null = null;
@@ -54,7 +57,13 @@ export function splitByWitness(text: string, sections: SectionBuilder): WitnessT
     partOffset = endOffset + separator.index + 1;
     trailingLabel = null;
   });
-  return [...parts, { text: text.slice(partOffset).trim(), trailingLabel }];
+  const lastText = text.slice(partOffset).trim();
+  parts.push({
+    text: lastText,
+    trailingLabel,
+    maskedText: lastText === text ? maskedText : undefined,
+  });
+  return parts;
 }
 
 /** Applies the words before a row's first range (`label`) and after it (`trailingLabel`). */
