@@ -16,6 +16,8 @@ const LISTS = [
   'Raman (by video) 8/27/98\n5:1-\n5:9\nLindqvist Designations\n6:2\n6:9; Dr. Doe 7:1-2 (Vol. II)',
   "Party,Who,Acme's Designations,Status\nAcme,Raman,5:1-4,WITHDRAWN\nBeta,Ødegård,6:1-4,",
   'Raman\n5:1-2 LF\n5:3-4 (lindqvist)\nRaman\n5:5-6 (N.L.)\nRaman\n5:7-8 (王)\nTotal Logistics\n6:1-2',
+  'Raman\nNo.,Start,End,Party,Objection\n1,5:2,5:4,Acme,See Doe\n2,5:2,5:9,Jordan Doe,Hearsay',
+  'Raman\n5:1-2 (here Dr. Ødegård covers how the night foreman kept the gate log)',
   '5:01 - 5:02  Raman, Priya  00:00:09\n5:01  Q. Who signed?\n5:02  A. Jordan Doe.',
   '[ID=V1 Clips]\n[Transcript=Raman, Priya]\n[hl=2]\n5:1 - 5:9\n!(Doe (Vol. 01))\nC()\n00006:01 - 00006:04',
 ];

@@ -3,8 +3,11 @@ import type { Transcript } from '@/data/core/entities';
 import { collapseWhitespace } from '@/data/core/names';
 import type { ListEntry, ListSection } from './designationList';
 import {
+  getWords,
   hasName,
+  hasOnlyName,
   isNeutralText,
+  listProperNouns,
   MAX_HEADING_LENGTH,
   parseHeading,
   resemblesName,
@@ -16,9 +19,14 @@ import {
 interface SectionHeading extends Heading {
   nameTitle: string | null;
   detailTitles: string[];
+  isPossibleWitness?: boolean;
 }
 
-const QUOTED_TESTIMONY = /^\W*(?:Q[.:]?|A[.:]) \S+ \S|^"|\?/;
+const QUOTED_TESTIMONY = /^\W*(?:Q[.:]?|A[.:]) \S+ \S|^\W*Q[.:]? \S+\?|^"/;
+/** A question of three or more words. A shorter one can be a name: `Lindqvist?` */
+const UNMARKED_QUESTION = /\S \S+ \S+\?/;
+/** Fits `Deposition of Dr. Jordan A. Doe, Vol. 2, March 3, 2026`. Longer cells are not parsed. */
+const MAX_NAME_CELL_LENGTH = 60;
 
 function formatTitle(text: string): string {
   return collapseWhitespace(text.slice(0, MAX_HEADING_LENGTH).replace(/:$/, ''));
@@ -31,6 +39,8 @@ function formatTitle(text: string): string {
 export class SectionBuilder {
   private readonly sections: ListSection[] = [];
   private readonly sectionByKey = new Map<string, ListSection>();
+  /** The sections that `addPossibleWitness` has created under the current heading. */
+  private readonly possibleSectionByKey = new Map<string, ListSection>();
   private readonly witnesses: WitnessIndex;
   /** Cached, since a list can repeat its witness in each of thousands of rows. */
   private readonly parseHeading = memoize(parseHeading);
@@ -68,18 +78,29 @@ export class SectionBuilder {
     return heading.introducesWitness || this.witnesses.findByName(heading).length > 0;
   }
 
-  /** As `namesWitness`, and true for an unknown name or a sentence with another witness's surname. */
+  /** True if `text` is a witness's name and nothing else, unlike `Cumulative of Doe`. */
+  isWitnessName(text: string): boolean {
+    if (text.length > MAX_NAME_CELL_LENGTH) return false;
+    const heading = this.parseHeading(text);
+    const isWitness = this.witnesses.hasSurname(heading.nameWords)
+      ? this.witnesses.findByName(heading).length > 0
+      : heading.introducesWitness;
+    return isWitness && hasOnlyName(text, heading);
+  }
+
+  /** As `namesWitness`, and true for an unknown name or a sentence that names another person. */
   mayNameWitness(text: string): boolean {
     if (QUOTED_TESTIMONY.test(text)) return false;
+    const { witnesses } = this;
     const heading = this.parseHeading(text);
     const { nameWords } = heading;
-    const isInitials = nameWords.length === 1 && this.witnesses.hasInitials(nameWords);
-    return (
-      isInitials ||
-      resemblesName(text, heading) ||
-      this.witnesses.hasSurname(difference(nameWords, this.heading.nameWords)) ||
-      this.namesWitness(text)
-    );
+    const ownWords = this.heading.nameWords;
+    const allWords = text.length > MAX_HEADING_LENGTH ? getWords(text) : nameWords;
+    if (witnesses.hasSurname(difference(allWords, ownWords))) return true;
+    if (UNMARKED_QUESTION.test(text)) return false;
+    if (nameWords.length === 1 && witnesses.hasInitials(nameWords)) return true;
+    if (resemblesName(text, heading) || this.namesWitness(text)) return true;
+    return hasName(heading) && difference(listProperNouns(text), ownWords).length > 0;
   }
 
   /** As `mayNameWitness`, and true for a volume or a date without other words. */
@@ -108,6 +129,7 @@ export class SectionBuilder {
         ? this.startWitness(heading, text)
         : this.addDetail(heading, text);
     if (this.heading.nameTitle !== previousTitle) this.lastOpened = null;
+    this.possibleSectionByKey.clear();
     this.adjacentHeading = heading;
     this.section = null;
   }
@@ -144,6 +166,19 @@ export class SectionBuilder {
     const isUncertain = rowHeading.isUncertain || label.isUncertain || isInConflict;
     this.rowHeading = { ...rowHeading, isUncertain };
     this.hasRowWitnesses ||= !isDetail && !isInConflict;
+    this.section = null;
+  }
+
+  /**
+   * Applies `name`, which may or may not be the row's witness. Unless it agrees with the heading, the
+   * rows with that name form one section without a transcript.
+   */
+  addPossibleWitness(name: string): void {
+    const { heading, witnesses } = this;
+    const transcript = witnesses.findCertain(heading);
+    if (transcript && witnesses.findAgreeing(this.parseHeading(name)).includes(transcript)) return;
+    const detailTitles = [...heading.detailTitles, formatTitle(name)];
+    this.rowHeading = { ...heading, detailTitles, isUncertain: true, isPossibleWitness: true };
     this.section = null;
   }
 
@@ -218,7 +253,8 @@ export class SectionBuilder {
     const title = [nameTitle, ...detailTitles].filter(Boolean).join(' · ') || null;
     const key = JSON.stringify([title, volume, date, isUncertain]);
     const { lastOpened } = this;
-    const section = (key === lastOpened?.key ? lastOpened.section : this.sectionByKey.get(key)) ?? {
+    const sectionByKey = heading.isPossibleWitness ? this.possibleSectionByKey : this.sectionByKey;
+    const section = (key === lastOpened?.key ? lastOpened.section : sectionByKey.get(key)) ?? {
       id: this.sections.length,
       title,
       matchedTranscriptId: this.witnesses.findCertain(heading)?.id ?? null,
@@ -226,9 +262,13 @@ export class SectionBuilder {
       entries: [],
     };
     if (section.entries.length === 0) this.sections.push(section);
+    if (heading.isPossibleWitness) {
+      sectionByKey.set(key, section);
+      return section;
+    }
     // A title such as `Direct examination` recurs under different witnesses, so it is not reused.
     if (section.matchedTranscriptId !== null || (heading.introducesWitness && !isUncertain)) {
-      this.sectionByKey.set(key, section);
+      sectionByKey.set(key, section);
     }
     this.lastOpened = { key, section };
     return section;

@@ -17,7 +17,6 @@ import { applyLabels, applyUnreadableLabel } from './witnessLabels';
 
 const DITTO = /^(?:"*|''|id\.?|same|ditto)$/i;
 const DURATION = /^0\d?:\d\d/;
-const TOPIC_HEADER = /\b(?:topic|issue|subject|categor|exhibit)/i;
 
 export interface RowEntry {
   entry: ParsedEntry;
@@ -167,16 +166,28 @@ export class TableReader {
     const { sections, witnessCellIndexes } = this;
     const hasWitnessCell = this.hasWitnessLabel();
     let hasUnknownName = false;
-    for (const { cellIndex, role, label } of this.textColumns) {
+    let possibleWitness: string | undefined;
+    for (const { cellIndex, role, mayHoldWitness } of this.textColumns) {
       const cell = cells[cellIndex] ?? '';
-      if ((role !== 'remark' && role !== 'number') || !/\p{L}/u.test(cell)) continue;
-      if (sections.namesWitness(cell)) witnessCellIndexes.add(cellIndex);
-      const isLabel = role === 'number' || witnessCellIndexes.has(cellIndex) || /\bvol/i.test(cell);
-      if (isLabel && sections.mayNameTranscript(cell)) return sections.addRowLabel(cell);
-      hasUnknownName ||=
-        !hasWitnessCell && !TOPIC_HEADER.test(label) && sections.mayNameWitness(cell);
+      if (!mayHoldWitness || !/\p{L}/u.test(cell)) continue;
+      if (role === 'remark' || role === 'number') {
+        if (sections.namesWitness(cell)) witnessCellIndexes.add(cellIndex);
+        const isLabel =
+          role === 'number' || witnessCellIndexes.has(cellIndex) || /\bvol/i.test(cell);
+        if (isLabel && sections.mayNameTranscript(cell)) return sections.addRowLabel(cell);
+        hasUnknownName ||= !hasWitnessCell && sections.mayNameWitness(cell);
+      } else if (role === 'topic' && /\bvol/i.test(cell) && sections.mayNameTranscript(cell)) {
+        return sections.addRowLabel(cell);
+      } else if (!hasWitnessCell && sections.isWitnessName(cell)) {
+        // An objection or a topic can cite a witness, but a name alone suggests a witness column.
+        witnessCellIndexes.add(cellIndex);
+        possibleWitness ??= cell;
+      } else if (!hasWitnessCell && witnessCellIndexes.has(cellIndex)) {
+        hasUnknownName ||= sections.mayNameWitness(cell);
+      }
     }
     // The name may be a remark. With one section for each remark, the user would assign them all.
     if (hasUnknownName) sections.endSection();
+    if (possibleWitness !== undefined) sections.addPossibleWitness(possibleWitness);
   }
 }

@@ -47,3 +47,9 @@ export const REMARK_WORDS = createWordSet(OBJECTION_CODES, COMMENT_WORDS);
 
 /** The word after one of these is a name even if it is generic: `Dr. Page`. */
 export const HONORIFICS = createWordSet(HONORIFIC_WORDS);
+
+/** Words that accompany a name which identifies a transcript: `Deposition of Dr. Doe`. */
+export const NAME_AFFIXES = createWordSet(
+  HONORIFIC_WORDS,
+  'dep depo deponent deposition of testimony tr transcript witness',
+);

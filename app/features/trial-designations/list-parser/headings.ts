@@ -4,7 +4,13 @@ import { findDates } from '@/features/citations/findDates';
 import { findVolumes } from '@/features/citations/findVolumes';
 import { getCitedName } from '@/features/citations/getCitedName';
 import { maskOtherNumbers } from '@/features/citations/maskOtherNumbers';
-import { GENERIC_WORDS, HONORIFICS, NEUTRAL_WORDS, REMARK_WORDS } from './headingWords';
+import {
+  GENERIC_WORDS,
+  HONORIFICS,
+  NAME_AFFIXES,
+  NEUTRAL_WORDS,
+  REMARK_WORDS,
+} from './headingWords';
 
 /** What a heading says about the transcript that the following ranges cite. */
 export interface Heading {
@@ -36,6 +42,9 @@ const WITNESS_INTRODUCTION =
 // `N.L.`, `(Lindqvist's)`, `王`, and `Lindqvist transcript` within a sentence
 const NAME_FORM =
   /^\W*(?:\p{Lu}\. ?\p{Lu}\.?|(?![Pp]laintiff|[Dd]efendant)\p{L}{3,}'s|\p{Lo})\W*$|\p{Ll} \p{Lu}\p{Ll}+(?:'s)? (?:transcript|deposition|testimony)/u;
+// A capitalized word inside a sentence, or one before a verb of speech: `Lindqvist explains`
+const NAME_IN_SENTENCE =
+  /(?<=[\p{L},] \(?|\b[DM]r?s?\. )\p{Lu}\p{L}+|\p{Lu}\p{L}+(?=(?:'s)? (?:admit|agree|confirm|den[iy]|describ|discuss|explain|recall|sa(?:id|ys)|state[ds]|talk|testi))/gu;
 const SOURCE_ABBREVIATION = /\b(?:depo?|tr)\b/i;
 const SUBJECT_WORD = /\b(?:counter|objection|rebuttal|withdrawn|plaintiff|defendant|defense)/i;
 const CASE_NAME = /\s(?:v|vs)\.?\s/i;
@@ -47,7 +56,7 @@ const ITEM_NUMBER = /^\W*\d+[.)]\s|\b(?:clip|segment|scene|designation|no)\.? ?#
 const HEADER_FOOTER_PATTERN =
   /^\W*(?:page \d+ of \d+|case \d:\d\d\b.*|sep=.?|(?:sub)?total(?: (?:time|run|number|design|clip|page|line|length|duration|of\b|for\b).*|\W*(?:\d.*)?))\W*$/i;
 
-function getWords(text: string): string[] {
+export function getWords(text: string): string[] {
   // A possessive names the party that serves the list, except in "Doe's deposition".
   const markedText = deburr(text.toLowerCase())
     .replace(/(\p{L})['’]s?(?!\p{L})(?! (?:dep|testimony))/gu, `$1${POSSESSIVE_MARK}`)
@@ -118,6 +127,21 @@ export function resemblesName(text: string, heading: Heading): boolean {
   if (NAME_FORM.test(text)) return true;
   const nameWords = heading.nameWords.filter((word) => !REMARK_WORDS.has(word));
   return nameWords.length <= MAX_NAME_WORD_COUNT && hasName({ nameWords });
+}
+
+/** Lists the words that a sentence capitalizes as names, in lower case. */
+export function listProperNouns(text: string): string[] {
+  const nouns = maskOtherNumbers(text).match(NAME_IN_SENTENCE) ?? [];
+  return getNameWords(getWords(nouns.join(' '))).filter((word) => !REMARK_WORDS.has(word));
+}
+
+/** True for `Doe` and `Dr. Doe Dep.`, and false for `See Doe` and `Doe Dep. 5:1`. */
+export function hasOnlyName(text: string, { nameWords }: Heading): boolean {
+  const maskedText = maskOtherNumbers(text);
+  return (
+    !/\d/.test(maskedText) &&
+    getWords(maskedText).every((word) => nameWords.includes(word) || NAME_AFFIXES.has(word))
+  );
 }
 
 interface IndexedWitness {

@@ -392,3 +392,97 @@ describe('a name that the case lacks, under a matched heading', () => {
     expect(await describeList(text)).toBe('Okafor 4:2–4:9');
   });
 });
+
+describe('a witness in a column for objections, parties or topics', () => {
+  const createChart = (header, ...cells) =>
+    [`Cite\t${header}`, ...cells.map((cell, index) => `${index + 1}:1\t${cell}`)].join('\n');
+
+  test.each([
+    ['Objection', 'Brandt'],
+    ['Objection', 'Dr. Emil Brandt Dep.'],
+    ['Objection', 'Deposition of Nils Lindqvist'],
+    ['Party', 'Emil Brandt'],
+    ['Topic', 'Brandt (March 10, 2026)'],
+    ['Response', 'BRANDT'],
+    ['Testimony', 'Brandt'],
+  ])('ends the section if the %s cell is only the name %j', async (header, cell) => {
+    expect(await describeList(`Okafor\n${createChart(header, '', cell, '')}`)).toBe(
+      'Okafor 1:1, ? 2:1, ? 3:1',
+    );
+  });
+
+  test.each([
+    ['Objection', 'Cumulative of Brandt'],
+    ['Objection', 'Hearsay (Brandt)'],
+    ['Objection', 'Contradicts Brandt Dep.'],
+    ['Objection', 'Cumulative of testimony of Emil Brandt'],
+    ['Topic', 'Meeting with Brandt'],
+    ['Topic', 'Testimony about Emil Brandt'],
+    ['Party', 'Ada Okafor'],
+    ['Party', 'Plaintiff Brandt'],
+    ['Designating party', 'Emil Brandt'],
+    ['Objected by', 'Brandt'],
+  ])('keeps the section if the %s cell is %j', async (header, cell) => {
+    expect(await describeList(`Okafor\n${createChart(header, cell)}`)).toBe('Okafor 1:1');
+  });
+
+  test.each(['Party', 'Topic', 'Objection'])(
+    'in %s is ignored beside a witness column',
+    async (header) => {
+      expect(await describeList(`Witness,Cite,${header}\nOkafor,1:1,Brandt`)).toBe('Okafor 1:1');
+    },
+  );
+
+  test('is not assigned in a list without a heading', async () => {
+    expect(await describeList(createChart('Topic', 'Brandt'))).toBe('? 1:1');
+  });
+
+  test('makes an unknown name in the same column a possible witness', async () => {
+    expect(await describeList(`Okafor\n${createChart('Party', 'Okafor', 'Lindqvist')}`)).toBe(
+      'Okafor 1:1, ? 2:1',
+    );
+  });
+
+  test('gives one section for each name under each heading', async () => {
+    const chart = createChart('Party', 'Brandt', 'Acme', 'Brandt', 'Acme');
+    const { sections } = await parseDesignationList(
+      `Okafor\n${chart}\nde la Ruiz\n${chart}`,
+      TRANSCRIPTS,
+    );
+    expect(sections.map(({ title, entries }) => [title, entries.length])).toEqual([
+      ['Okafor · Brandt', 2],
+      ['Okafor', 2],
+      ['de la Ruiz · Brandt', 2],
+      ['de la Ruiz', 2],
+    ]);
+  });
+});
+
+describe.each([
+  ['beside a range', (comment) => `Okafor\n4:2-9 (${comment})`],
+  ['in a Notes column', (comment) => `Okafor\nCite\tNotes\n4:2-9\t${comment}`],
+])('a long comment %s', (_position, createList) => {
+  const FILLER = 'how the night foreman kept the gate log ';
+
+  test.each([
+    `Lindqvist explains ${FILLER}`,
+    `here Nils Lindqvist covers ${FILLER}`,
+    `covers ${FILLER}according to Dr. Lindqvist`,
+    `covers ${FILLER.repeat(6)}per brandt`,
+    `covers ${FILLER.repeat(6)}per Lindqvist`,
+    `covers ${FILLER}but is this Brandt?`,
+    'Lindqvist?',
+  ])('ends the section if it may name another witness: %j', async (comment) => {
+    expect(await describeList(createList(comment))).toBe('? 4:2–4:9');
+  });
+
+  test.each([
+    `Covers ${FILLER.repeat(6)}`,
+    `Okafor explains ${FILLER}`,
+    `Shows Plaintiff ${FILLER}under Rule 406`,
+    'Did you keep the gate log?',
+    'Q. When?',
+  ])('keeps the section if it names no other person: %j', async (comment) => {
+    expect(await describeList(createList(comment))).toBe('Okafor 4:2–4:9');
+  });
+});

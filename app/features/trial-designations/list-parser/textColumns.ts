@@ -4,12 +4,15 @@ import { isQualifying } from './parseEntries';
 import { getCell } from './readRangeColumn';
 import { getHeaderWords, type RangeColumn, type TableLayout } from './tableLayout';
 
-type TextRole = 'party' | 'objection' | 'argument' | 'status' | 'testimony' | 'number' | 'remark';
+type TextRole =
+  'party' | 'objection' | 'argument' | 'status' | 'testimony' | 'number' | 'topic' | 'remark';
 
 /** A column that holds neither ranges nor the witness, volume or date. */
 export interface TextColumn extends ListColumn {
   cellIndex: number;
   role: TextRole;
+  /** False if the header says whose name the column holds, as `Designated by` does. */
+  mayHoldWitness: boolean;
   /** The range column that it describes; undefined if it describes the whole row. */
   subject: RangeColumn | undefined;
 }
@@ -22,9 +25,13 @@ const ROLE_PATTERNS: [TextRole, RegExp][] = [
   ['status', /\b(?:status|disposition)\b/],
   ['testimony', /\b(?:text|testimony|quote|question|answer)\b/],
   ['number', /^$|\b(?:no|number|id|item|row|duration|time|length|count|total)\b/],
+  ['topic', /\b(?:topic|issue|subject|categor|exhibit)/],
 ];
 // Does not match `Objections and counter-designations`, both of which concern the designation.
 const ABOUT_COUNTER = /\b(?:to|on|re) (?:\w+ ){0,2}counter|^counter(?:ing|ed| obj| party| resp)/;
+// A party is often a witness too. Under `Party` alone, a name can also be the party who testified.
+const ACTING_PARTY =
+  /\b(?:proponent|designator|(?:designat|offer|counter|object|respond)(?:ing (?:party|side)|ed by))\b/;
 const WITHDRAWAL = /(?<!objections? (?:is |are )?)\b(?:withdr[ae]w|stricken)/i;
 const ACTIVE_STATUS = /^(?:active|added|agreed|designated|final|included?|new|ok|served|yes)$/i;
 const NEGATIVE_VALUE = /^(?:no?|false)$/i;
@@ -63,7 +70,9 @@ export function listTextColumns({ headers, rangeColumns, labelCells }: TableLayo
       isCertain = hasOwners || isSecond || /\bto (?:\w+ ){0,2}designation/.test(name);
     }
     const kind = isCertain ? 'objection' : 'unclearObjection';
-    columns.push({ key: `text ${cellIndex} ${label}`, label, kind, cellIndex, role, subject });
+    const key = `text ${cellIndex} ${label}`;
+    const mayHoldWitness = !ACTING_PARTY.test(name);
+    columns.push({ key, label, kind, cellIndex, role, subject, mayHoldWitness });
   });
   return columns;
 }
@@ -74,7 +83,7 @@ function isQualifyingCell(cell: string, { role, label }: TextColumn): boolean {
   if (role === 'objection' || role === 'argument') return WITHDRAWAL.test(cell);
   if (role === 'status') return !ACTIVE_STATUS.test(cell);
   // `Withdrawn: yes` and `Include: no` cancel a range, and a number under `Except lines` limits it.
-  if (isQualifying(label.replace(/\d/g, '')) && role === 'remark') {
+  if (isQualifying(label.replace(/\d/g, '')) && (role === 'remark' || role === 'topic')) {
     return !NEGATIVE_VALUE.test(cell);
   }
   if (NEGATIVE_VALUE.test(cell)) return true;
