@@ -1,7 +1,8 @@
-import { legacyHookDecode, normalizeEncoding } from '@exodus/bytes/encoding-lite.js';
+import { normalizeEncoding } from '@exodus/bytes/encoding-lite.js';
 import { XMLParser } from 'fast-xml-parser';
 import { UserFacingError } from '@/data/core/errors';
 import { createYieldPoint, type ProgressOptions } from '@/data/core/progress';
+import { decodeLegacyText } from '@/data/files/decodeInChunks';
 import type { LinePosition } from '@/data/ranges/lineRange';
 import { t } from '@/i18n';
 
@@ -79,8 +80,7 @@ export async function parseSyncFile(
   const yieldIfDue = createYieldPoint(signal);
   const declaration = String.fromCharCode(...bytes.subarray(0, DECLARATION_LENGTH));
   const encoding = normalizeEncoding(ENCODING_PATTERN.exec(declaration)?.[1] ?? 'utf-8');
-  const xml = legacyHookDecode(bytes, encoding ?? 'utf-8');
-  await yieldIfDue();
+  const xml = await decodeLegacyText(bytes, encoding ?? 'utf-8', yieldIfDue);
   const linesXml = findContent(xml, 'Lines');
   if (linesXml === null || !xml.includes('</OpenDVT>')) {
     throw createDamagedError(
