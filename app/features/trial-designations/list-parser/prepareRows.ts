@@ -35,7 +35,8 @@ const SEGMENT_COUNT = /\b\d+ segments? \(running/i;
 // The label above the testimony, and the exhibits that a clip shows beside it.
 const REPORT_LABEL = /^(?:annotation:$|(?:link|clear) ?>)/i;
 const NUMBERED_LINE = /^(?:(\d{1,6}): ?)?(\d{1,3})(?:\s(?!-|(?:to|thru|through) \d)(.*))?$/i;
-const SECOND_POSITION = /^\d+ \d+:\d+\b|\t\d+:\d+(?:[-\t]|$)/;
+// After the row's first number: a position, or a cell that has only a position or a number.
+const SECOND_NUMBER = /^\d+ \d+:\d+\b|\t\d+:\d+-|\t\d[\d,.]*(?::\d+)?(?:\t|$)/;
 // A question mark or a lowercase word distinguishes a question from the heading `Q. Doe`.
 const UNNUMBERED_QUESTION = /^Q[.:]? (?:.*\?|.* \p{Ll})/u;
 const TRAILING_CONNECTOR = /\d,? ?(?::|lines?|(?:-|to|thru|through)(?: ?page)?)$/i;
@@ -93,7 +94,7 @@ function findPrintedPosition(
 
 /** True for a chart's row, such as `2 | 5:1-9` or `4:2 | 4:12 | Acme`, which also starts with a number. */
 function hasOwnRange(text: string): boolean {
-  if (SECOND_POSITION.test(text)) return true;
+  if (SECOND_NUMBER.test(text)) return true;
   return [...findTypedRanges(text)].some(({ isSinglePosition }) => !isSinglePosition);
 }
 
@@ -120,9 +121,11 @@ function* markReportRows(rows: Iterable<ListRow>): Generator<ListRow> {
       // Printed lines continue after a page footer, but they start only directly under their range.
       if (match || position === null) [range, position] = [match?.range, null];
     }
-    const printedPosition: LinePosition | null = range
-      ? findPrintedPosition(text, range, position)
-      : null;
+    // Printed testimony can contain a range, but not in a row of several columns.
+    const printedPosition: LinePosition | null =
+      range && !(row.cells.length > 2 && hasOwnRange(text))
+        ? findPrintedPosition(text, range, position)
+        : null;
     position = printedPosition ?? position;
     const isQuestion = UNNUMBERED_QUESTION.test(text);
     // Without a question before it, `A. Doe` is a heading.

@@ -250,6 +250,8 @@ Brandt, Emil (Vol. 01) - 03/10/2026    1 CLIP  (RUNNING 00:00:04.000)
     'No.,Designation,Objection\n1,2:2-9,\n2,2:2-12,Hearsay',
     'No.,Witness,Start,End\n1,Okafor,2:2,2:9\n2,Okafor,2:2,2:12',
     'Page,Line,Page,Line,Objection\n2,2,2,9,\n2,2,2,12,"Hearsay, vague"',
+    'No.,Date,Page,Line,Page,Line\n1,3.3.2026,2,2,2,9\n2,3.3.2026,2,2,2,12',
+    'No.,Cite,Notes\n1,2:2-9,\n2,,"see below, too"\n3,2:2-12,',
     '1 2:2-9\n2 2:2 to 2:12',
   ])('does not take a row for testimony because of its first number in %j', async (text) => {
     expect(await describeList(`Okafor\n${text}`)).toBe('Okafor 2:2–2:9, Okafor 2:2–2:12');
