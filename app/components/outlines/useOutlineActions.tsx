@@ -1,8 +1,10 @@
 import type { Action } from '@/components/overlays/ActionSheet';
+import { Dialog } from '@/components/overlays/Dialog';
 import { useDialogs } from '@/components/overlays/useDialogs';
 import type { Outline } from '@/data/core/outline';
 import { deleteFromOutline, type OutlineTable } from '@/features/outlines/outlineActions';
 import { useData } from '@/hooks/appContext';
+import { useOverlay } from '@/hooks/useOverlay';
 import { useToast } from '@/hooks/useToast';
 import { t } from '@/i18n';
 import { useOutlineForm } from './useOutlineForm';
@@ -17,14 +19,23 @@ type DeleteRow = (
 /** Returns a function that deletes an outline, item or citation, and shows `message` with Undo. */
 export function useDeleteFromOutline(): DeleteRow {
   const data = useData();
-  const { showToast, showError } = useToast();
+  const openOverlay = useOverlay();
+  const { showToast } = useToast();
   return async (outline, table, id, message) => {
     const restoreRows = await deleteFromOutline(data, outline, table, [id]);
     showToast(message, {
       async undo() {
         const { omittedCount: count } = await restoreRows();
-        // An error toast stays visible longer than a confirmation.
-        if (count > 0) showError(null, t('outlines.citationsNotRestored', { count }));
+        if (count === 0) return;
+        // Not a toast, which the confirmation of the source's deletion could replace.
+        await openOverlay((close) => (
+          <Dialog
+            title={t('outlines.notRestored.title', { count })}
+            message={t('outlines.notRestored.message', { count })}
+            buttons={[{ label: t('common.close'), onPress: () => close() }]}
+            onDismiss={close}
+          />
+        ));
       },
     });
   };
