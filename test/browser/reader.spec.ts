@@ -33,42 +33,37 @@ async function measureOverlap(upperElement, lowerElement) {
   return upperBox.y + upperBox.height - lowerBox.y;
 }
 
-test('the three ways to select work by touch, and a designation survives a reload', async ({
-  page,
-}) => {
+test('taps on the first and the last line select a range', async ({ page }) => {
   await openSampleTranscript(page);
-  const selectionBar = getSelectionBar(page);
+  await tapLine(page, '22:3');
+  await tapLine(page, '22:13', { isOnText: true });
+  await expect(getSelectionBar(page)).toContainText('22:3–22:13');
+});
 
-  await test.step('tap the first and the last line', async () => {
-    await tapLine(page, '22:3');
-    await tapLine(page, '22:13', { isOnText: true });
-    await expect(selectionBar).toContainText('22:3–22:13');
-    await tapControl(page, 'Clear selection');
-  });
+test('a long press on an answer selects it with its question', async ({ page }) => {
+  await openSampleTranscript(page);
+  await startTouch(page, await getLinePoint(page, '22:6', { isOnText: true }));
+  await expect(getSelectionBar(page)).toContainText('22:3–22:6');
+});
 
-  await test.step('press and hold an answer', async () => {
-    const touch = await startTouch(page, await getLinePoint(page, '22:6', { isOnText: true }));
-    await expect(selectionBar).toContainText('22:3–22:6');
-    await touch.end();
-    await tapControl(page, 'Clear selection');
-  });
+test('a drag along the numbers selects, and scrolls at the edge', async ({ page }) => {
+  await openSampleTranscript(page);
+  const startPoint = await getLinePoint(page, '22:12');
+  const touch = await startTouch(page, startPoint);
+  await touch.moveTo(await getLinePoint(page, '22:15'));
+  await expect(getSelectionBar(page)).toContainText('22:12–22:15');
+  const listBox = await getListBox(page);
+  await touch.moveTo({ x: startPoint.x, y: listBox.y + listBox.height - 20 });
+  await expect(getSelectionBar(page)).toContainText(/22:12–2[4-9]:/);
+});
 
-  await test.step('drag along the numbers, scrolling at the edge', async () => {
-    const startPoint = await getLinePoint(page, '22:12');
-    const touch = await startTouch(page, startPoint);
-    await touch.moveTo(await getLinePoint(page, '22:15'));
-    await expect(selectionBar).toContainText('22:12–22:15');
-    const listBox = await getListBox(page);
-    await touch.moveTo({ x: startPoint.x, y: listBox.y + listBox.height - 20 });
-    await expect(selectionBar).toContainText(/22:12–2[4-9]:/);
-    await touch.moveTo(startPoint);
-    await touch.end();
-  });
-
-  const [citation] = (await selectionBar.textContent()).match(/22:12–\d+:/);
+test('a designation and the reading position persist after a reload', async ({ page }) => {
+  await openSampleTranscript(page);
+  await tapLine(page, '22:12');
+  await tapLine(page, '22:15');
   await tapControl(page, 'Designate');
   await page.getByRole('dialog').getByText('Damages').tap();
-  await expect(selectionBar).toBeHidden();
+  await expect(getSelectionBar(page)).toBeHidden();
   await goToLine(page, '22:11');
   await tapControl(page, 'Back');
   await expect(page.getByText(/^22:11 · /)).toBeVisible();
@@ -77,10 +72,12 @@ test('the three ways to select work by touch, and a designation survives a reloa
   await tapControl(page, /^Continue reading/);
   await expectLineAtTop(page, '22:11');
   await tapLine(page, '22:12', { isOnText: true });
-  await expect(page.getByRole('group', { name: `Damages ${citation}` })).toBeVisible();
+  await expect(page.getByRole('group', { name: 'Damages 22:12–22:15' })).toBeVisible();
 });
 
-test('jumps land exactly, and the line stays through every change of layout', async ({ page }) => {
+test('a jump puts its line at the top, where it stays through each change of layout', async ({
+  page,
+}) => {
   await openSampleTranscript(page);
   for (const citation of ['3:17', '40:20', '25:6']) {
     await goToLine(page, citation);

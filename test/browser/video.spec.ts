@@ -63,7 +63,7 @@ test.beforeEach(async ({ page }) => {
   await expect(page.getByRole('dialog')).toBeHidden();
 });
 
-test('a tapped line plays from its time, stays in view, and can be returned to', async ({
+test('a tapped line plays from its time, and the list follows it until the user scrolls', async ({
   page,
 }) => {
   await recordPlayback(page);

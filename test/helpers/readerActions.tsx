@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState, StyleSheet } from 'react-native';
-import { addTranscript, buildPages } from './fixtures';
+import { listAnnotations } from '@/features/annotations/annotations';
+import { addDesignation, addIssueCode, addTranscript, buildPages } from './fixtures';
 import {
   createDeviceWithCase,
   enterText,
@@ -14,6 +15,23 @@ import {
 export async function createDeviceWithTranscript(pages = buildPages({ pageCount: 40 })) {
   const device = await createDeviceWithCase();
   return { ...device, transcript: await addTranscript(device.data, device.caseId, { pages }) };
+}
+
+/** Designates `citation` in the device's transcript with a new issue code. */
+export async function addCodedDesignation(
+  { data, caseId, transcript },
+  citation,
+  codeFields,
+  fields,
+) {
+  const issueCode = await addIssueCode(data, caseId, codeFields);
+  return addDesignation(data, transcript.id, issueCode.id, citation, fields);
+}
+
+export function expectStoredAnnotations({ data, transcript }, expectedAnnotations) {
+  return waitFor(async () =>
+    expect(await listAnnotations(data.database, transcript)).toMatchObject(expectedAnnotations),
+  );
 }
 
 /** Opens a deposition from Case Home. */

@@ -5,17 +5,19 @@ import { getLineNumbers } from './pageNumbering';
 import { mergeOverlaps, subtractRanges } from './rangeAlgebra';
 
 // Pages and line numbers both have gaps.
-const OUTLINE = [
+const NUMBERING = [
   { page: 3, lineMask: 0b11111 },
   { page: 4, lineMask: 0b10110 },
   { page: 9, lineMask: 0b1111 },
 ];
-const POSITIONS = OUTLINE.flatMap((numbering) =>
+const POSITIONS = NUMBERING.flatMap((numbering) =>
   getLineNumbers(numbering).map((line) => ({ page: numbering.page, line })),
 );
-const position = fc.constantFrom(...POSITIONS);
-const ranges = fc.array(
-  fc.tuple(position, position).map(([first, second]) => createLineRange(first, second)),
+const positionArbitrary = fc.constantFrom(...POSITIONS);
+const rangesArbitrary = fc.array(
+  fc
+    .tuple(positionArbitrary, positionArbitrary)
+    .map(([first, second]) => createLineRange(first, second)),
   { maxLength: 4 },
 );
 
@@ -33,16 +35,16 @@ test('merges overlapping, nested and repeated ranges, and keeps adjacent ones ap
 
 test('subtraction splits the covered lines exactly, and ends only on existing lines', () => {
   fc.assert(
-    fc.property(ranges, ranges, (kept, cuts) => {
+    fc.property(rangesArbitrary, rangesArbitrary, (ranges, excludedRanges) => {
       const { remainingRanges, removedRanges } = subtractRanges(
-        mergeOverlaps(kept),
-        mergeOverlaps(cuts),
-        OUTLINE,
+        mergeOverlaps(ranges),
+        mergeOverlaps(excludedRanges),
+        NUMBERING,
       );
-      const keptLines = POSITIONS.filter((line) => listLines(kept).includes(line));
-      const isCut = (line) => listLines(cuts).includes(line);
-      expect(listLines(remainingRanges)).toEqual(keptLines.filter((line) => !isCut(line)));
-      expect(listLines(removedRanges)).toEqual(keptLines.filter(isCut));
+      const coveredLines = POSITIONS.filter((line) => listLines(ranges).includes(line));
+      const isExcluded = (line) => listLines(excludedRanges).includes(line);
+      expect(listLines(remainingRanges)).toEqual(coveredLines.filter((line) => !isExcluded(line)));
+      expect(listLines(removedRanges)).toEqual(coveredLines.filter(isExcluded));
       expect(POSITIONS).toEqual(
         expect.arrayContaining(remainingRanges.flatMap(({ start, end }) => [start, end])),
       );

@@ -83,7 +83,7 @@ test.each([
   expect(await listStored()).toMatchObject([{ ruling, note, flagged: note !== null }]);
 });
 
-test('the counter of an absorbed designation answers the survivor', async () => {
+test('the counter of an absorbed designation answers the combined designation', async () => {
   const moved = await designateRange('1:2');
   await addCounter('2:1', await designateRange('1:1-1:4'));
   await moveRanges([moved, '1:1-1:4']);
@@ -171,12 +171,12 @@ test('any moves keep every note, and their Undo restores every row', async () =>
   );
 });
 
-test('an extension needs consent if it widens or joins a designation with a ruling', async () => {
+test('an extension needs confirmation if it widens or joins a designation with a ruling', async () => {
   const widened = await designateRange('1:2', { ruling: 'overruled' });
   const joining = await designateRange('2:2');
   await designateRange('2:1-2:4', { ruling: 'sustained' });
-  const unruled = await designateRange('3:2');
-  const extensions = [widened, joining, unruled].map(({ id }, index) => ({
+  const withoutRuling = await designateRange('3:2');
+  const extensions = [widened, joining, withoutRuling].map(({ id }, index) => ({
     designationId: id,
     fixedRange: parseRange(`${index + 1}:1-${index + 1}:4`),
   }));

@@ -45,8 +45,8 @@ async function listRelatedDesignations(
 }
 
 /**
- * Stores new or changed designations, and combines any that would be identical. The id that
- * survives is that of a changed designation, or else of a stored one.
+ * Stores new or changed designations, and combines any that would be identical. The result
+ * keeps the id of a changed designation, or else of a stored one.
  */
 export async function putDesignations(
   transaction: SqlTransaction,
@@ -55,13 +55,13 @@ export async function putDesignations(
   const stored = await listRelatedDesignations(transaction, designations);
   const storedById = indexById(stored);
   const changed = designations.filter(({ id }) => storedById.has(id));
-  const survivors = combineDesignations(uniqBy([...changed, ...stored, ...designations], getId));
-  const survivorById = indexById(survivors);
+  const combined = combineDesignations(uniqBy([...changed, ...stored, ...designations], getId));
+  const combinedById = indexById(combined);
   const diff = {
-    before: stored.filter((item) => !isEqual(item, survivorById.get(item.id))),
-    after: survivors.filter((item) => !isEqual(item, storedById.get(item.id))),
+    before: stored.filter((item) => !isEqual(item, combinedById.get(item.id))),
+    after: combined.filter((item) => !isEqual(item, storedById.get(item.id))),
   };
-  const absorbedIds = diff.before.map(getId).filter((id) => !survivorById.has(id));
+  const absorbedIds = diff.before.map(getId).filter((id) => !combinedById.has(id));
   await deleteDesignationRows(transaction, absorbedIds);
   await upsertDesignations(transaction, diff.after);
   return diff;

@@ -20,8 +20,8 @@ beforeEach(async () => {
   transcript = await addTranscript(data, (await createCase(data, 'Case')).id);
 });
 
-const listAll = () => listAnnotations(data.database, transcript);
-const listNoteTexts = async () => (await listAll()).map(({ note }) => note);
+const listStoredAnnotations = () => listAnnotations(data.database, transcript);
+const listNoteTexts = async () => (await listStoredAnnotations()).map(({ note }) => note);
 const createNewNoteDraft = () =>
   new NoteDraft(data, {
     kind: 'newNote',
@@ -32,7 +32,7 @@ const createNewNoteDraft = () =>
 async function addCodedDesignation(fields) {
   const issueCode = await addIssueCode(data, transcript.caseId);
   await addDesignation(data, transcript.id, issueCode.id, '2:1-2:4', fields);
-  return (await listAll())[0];
+  return (await listStoredAnnotations())[0];
 }
 
 test('creating the same markup twice at once adds it once', async () => {
@@ -47,13 +47,16 @@ test('creating the same markup twice at once adds it once', async () => {
     createMarkup(data, draft),
     createMarkup(data, { ...draft, kind: 'underline' }),
   ]);
-  expect((await listAll()).map(({ kind }) => kind)).toEqual(['highlight', 'underline']);
+  expect((await listStoredAnnotations()).map(({ kind }) => kind)).toEqual([
+    'highlight',
+    'underline',
+  ]);
 });
 
 test('undo restores deleted markup as it was', async () => {
   const markup = await addMarkup(data, transcript.id, 'note', '1:3-1:5', 'Ask again');
   const undo = await deleteAnnotation(data, markup);
-  expect(await listAll()).toEqual([]);
+  expect(await listStoredAnnotations()).toEqual([]);
   await undo();
   expect(await listMarkups(data.database, transcript.id)).toEqual([markup]);
 });
@@ -77,7 +80,7 @@ test('discarding removes a new note that was saved in the background', async () 
   const draft = createNewNoteDraft();
   await draft.save('Half a thought');
   await draft.discard();
-  expect(await listAll()).toEqual([]);
+  expect(await listStoredAnnotations()).toEqual([]);
 });
 
 test('discarding restores the earlier note of a designation', async () => {

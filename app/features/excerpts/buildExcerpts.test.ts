@@ -29,7 +29,7 @@ async function createExcerptCase(textByPosition = {}) {
   pages[0].textBefore = CAPTION;
   pages[11].textAfter = `${WITNESS_CERTIFICATE}\n\n${CERTIFICATE}`;
   const { data, printer, caseId, transcriptId } = await createReportCase({ pages });
-  const createCitations = (citation, fields) => ({
+  const createCitation = (citation, fields) => ({
     transcriptId,
     range: parseRange(citation),
     ...fields,
@@ -59,9 +59,9 @@ async function createExcerptCase(textByPosition = {}) {
     caseId,
     transcriptId,
     pages,
-    cite: createCitations,
+    createCitation,
     loadSources,
-    generate: generateExcerpts,
+    generateExcerpts,
   };
 }
 
@@ -91,11 +91,14 @@ async function readBookmarks(data, uri) {
 }
 
 test('the text is exactly the slip sheet, caption, cited pages with their neighbors, and certificate', async () => {
-  const { transcriptId, pages, cite, generate } = await createExcerptCase();
-  const file = await generate([cite('108:24-109:2'), cite('103:5'), cite('103:5-103:9')], {
-    contextPageCount: 1,
-    slipSheetTexts: { [transcriptId]: 'Exhibit B' },
-  });
+  const { transcriptId, pages, createCitation, generateExcerpts } = await createExcerptCase();
+  const file = await generateExcerpts(
+    [createCitation('108:24-109:2'), createCitation('103:5'), createCitation('103:5-103:9')],
+    {
+      contextPageCount: 1,
+      slipSheetTexts: { [transcriptId]: 'Exhibit B' },
+    },
+  );
   expect(readPdfPages(file.uri)).toEqual([
     'Exhibit B',
     collapseSpaces(`${HEADING} Unnumbered page ${CAPTION}`),
@@ -108,16 +111,18 @@ test.each([
   [true, ['day 108, hour 25', 'day 109, hour 1']],
   [false, []],
 ])('only cited lines are yellow (isHighlighted: %s)', async (isHighlighted, expectedTexts) => {
-  const { cite, generate } = await createExcerptCase();
-  const file = await generate([cite('108:25-109:1')], { isHighlighted });
+  const { createCitation, generateExcerpts } = await createExcerptCase();
+  const file = await generateExcerpts([createCitation('108:25-109:1')], { isHighlighted });
   expect(inspectPdf(file.uri).flatMap((page) => page.highlights)).toEqual(
     expectedTexts.map((text) => expect.stringContaining(text)),
   );
 });
 
 test('each page has a bookmark', async () => {
-  const { data, transcriptId, cite, generate } = await createExcerptCase();
-  const file = await generate([cite('105:1')], { slipSheetTexts: { [transcriptId]: 'Exhibit B' } });
+  const { data, transcriptId, createCitation, generateExcerpts } = await createExcerptCase();
+  const file = await generateExcerpts([createCitation('105:1')], {
+    slipSheetTexts: { [transcriptId]: 'Exhibit B' },
+  });
   expect(await readBookmarks(data, file.uri)).toEqual([
     ['Exhibit B', 0],
     ['J. Doe – Caption page', 1],
@@ -127,23 +132,26 @@ test('each page has a bookmark', async () => {
 });
 
 test('a cited page that is also the caption is printed once', async () => {
-  const { transcriptId, pages, cite, generate } = await createExcerptCase();
+  const { transcriptId, pages, createCitation, generateExcerpts } = await createExcerptCase();
   const parts = { slipSheetText: '', captionSheetIds: ['101'], certificateSheetIds: [] };
-  const file = await generate([cite('101:3')], { partsByTranscriptId: { [transcriptId]: parts } });
+  const file = await generateExcerpts([createCitation('101:3')], {
+    partsByTranscriptId: { [transcriptId]: parts },
+  });
   expect(readPdfPages(file.uri)).toEqual([formatExpectedPage(pages[0])]);
 });
 
 test('exhibits are in letter order, and the volumes of one share a slip sheet', async () => {
-  const { data, caseId, transcriptId, cite, generate } = await createExcerptCase();
+  const { data, caseId, transcriptId, createCitation, generateExcerpts } =
+    await createExcerptCase();
   const slipSheetTexts = { [transcriptId]: 'Exhibit AA' };
   for (const volume of [1, 2]) {
     const { id } = await addTranscript(data, caseId, { deponent: 'Z. Roe', volume });
     slipSheetTexts[id] = 'Exhibit C';
   }
   const citations = Object.keys(slipSheetTexts).map((id) =>
-    cite(id === transcriptId ? '102:1' : '2:1', { transcriptId: id }),
+    createCitation(id === transcriptId ? '102:1' : '2:1', { transcriptId: id }),
   );
-  const file = await generate(citations, { slipSheetTexts });
+  const file = await generateExcerpts(citations, { slipSheetTexts });
   expect(file.subject).toBe('2 witnesses');
   expect((await readBookmarks(data, file.uri)).map(([title]) => title).slice(0, 4)).toEqual([
     'Exhibit C',
@@ -154,38 +162,44 @@ test('exhibits are in letter order, and the volumes of one share a slip sheet', 
 });
 
 test('an erratum follows the page’s last line, so that the reporter’s lines are uninterrupted', async () => {
-  const { data, transcriptId, pages, cite, generate } = await createExcerptCase({
+  const { data, transcriptId, pages, createCitation, generateExcerpts } = await createExcerptCase({
     '105:2': 'A.  Twelve.',
   });
   await addErratum(data, transcriptId, '105:2', 'Twelve', 'Two', null);
-  const [, text] = readPdfPages((await generate([cite('105:2')])).uri);
+  const [, text] = readPdfPages((await generateExcerpts([createCitation('105:2')])).uri);
   expect(text).toBe(`${formatExpectedPage(pages[4])} [Erratum 105:2: “Twelve” should read “Two”]`);
 });
 
 test('a redacted excerpt keeps its certificate when another unnumbered sheet repeats restricted words', async () => {
-  const { data, transcriptId, cite, generate } = await createExcerptCase({
+  const { data, transcriptId, createCitation, generateExcerpts } = await createExcerptCase({
     '105:2': 'A.  Deponent.',
   });
   await addRestriction(data, transcriptId, '105:2', 'confidential');
-  const text = readPdfPages((await generate([cite('105:2')], { isRedacted: true })).uri).join();
+  const text = readPdfPages(
+    (await generateExcerpts([createCitation('105:2')], { isRedacted: true })).uri,
+  ).join();
   expect(text).not.toContain('Deponent');
   expect(text).toContain('Pat Lee');
 });
 
 test('citations whose transcript or lines do not exist are counted and left out', async () => {
-  const { cite, loadSources } = await createExcerptCase();
-  const citations = [cite('105:1'), cite('500:1'), cite('105:1', { transcriptId: 'deleted' })];
+  const { createCitation, loadSources } = await createExcerptCase();
+  const citations = [
+    createCitation('105:1'),
+    createCitation('500:1'),
+    createCitation('105:1', { transcriptId: 'deleted' }),
+  ];
   const { sources, missingCount } = await loadSources(citations);
   expect([sources[0].citations, missingCount]).toEqual([[citations[0]], 2]);
 });
 
 test('a sustained designation also removes the lines that it shares with another', async () => {
-  const { cite, loadSources } = await createExcerptCase();
+  const { createCitation, loadSources } = await createExcerptCase();
   const { sources } = await loadSources([
-    cite('105:1-105:9'),
-    cite('105:6-106:2', { isSustained: true }),
+    createCitation('105:1-105:9'),
+    createCitation('105:6-106:2', { isSustained: true }),
   ]);
-  expect(removeSustained(sources[0])).toEqual([cite('105:1-105:5')]);
+  expect(removeSustained(sources[0])).toEqual([createCitation('105:1-105:5')]);
 });
 
 test('neighboring pages are counted across a gap in the page numbers', () => {

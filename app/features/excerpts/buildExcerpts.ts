@@ -51,7 +51,7 @@ const NO_PARTS: ExcerptParts = { slipSheetText: '', captionSheetIds: [], certifi
 const SLIP_SHEET_STYLE: TextStyle = { font: 'semibold', size: 48, color: TEXT_COLOR };
 const SLIP_SHEET_ROW_HEIGHT = 58;
 
-async function loadExcerpt(
+async function loadTranscriptExcerpt(
   sql: SqlReader,
   transcript: Transcript,
   ranges: readonly LineRange[],
@@ -70,7 +70,7 @@ async function loadExcerpt(
   const { status, redactComment } = await loadQuoter(sql, transcript.id);
 
   // loadQuotedPages withholds all of a page's unnumbered text at once, so a word index that repeats
-  // restricted words would take the certificate with it.
+  // restricted words would also remove the certificate. Each sheet is therefore redacted separately.
   async function loadSheets(page: QuotedPage): Promise<Sheet[]> {
     if (!page.textBefore && !page.textAfter) return listSheets(page);
     const [storedPage] = await getPages(sql, transcript.id, page.page, page.page);
@@ -173,7 +173,7 @@ export async function buildExcerpts(
   const excerpts: Excerpt[] = [];
   for (const { transcript, citations } of sortForFiling(sources, request)) {
     const ranges = citations.map(({ range }) => range);
-    excerpts.push(await loadExcerpt(database, transcript, ranges, request));
+    excerpts.push(await loadTranscriptExcerpt(database, transcript, ranges, request));
     assertPageCountWithinLimit(sumBy(excerpts, ({ sheets }) => sheets.length));
     onProgress?.(excerpts.length / sources.length);
     await yieldIfDue();
@@ -186,7 +186,7 @@ export async function buildExcerpts(
     details: { ...caseDetails, subject },
     content: {
       format: 'pdf',
-      // A second page number beside the reporter's would invite a wrong citation.
+      // A second page number beside the reporter's could be cited by mistake.
       hasFooter: false,
       drawPages: (pdf, onDrawProgress) => drawExcerpts(pdf, excerpts, onDrawProgress),
     },

@@ -103,7 +103,7 @@ export async function loadExcerptSources(
   return { sources, missingCount };
 }
 
-/** Lines that a sustained designation shares with another go too, as in a range list. */
+/** Removes the lines of sustained citations, also from other citations that share them. */
 export function removeSustained({
   transcript,
   numbering,
@@ -121,7 +121,7 @@ export function removeSustained({
   return remainingRanges.map((range) => ({ transcriptId: transcript.id, range }));
 }
 
-/** In a day in court, lines outside any known witness's examination go under the day's name. */
+/** In a day in court, lines outside any known witness's examination are grouped under the day's name. */
 function findWitness(
   transcript: Transcript,
   range: LineRange,

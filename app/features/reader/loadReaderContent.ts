@@ -1,7 +1,7 @@
-import type { Transcript } from '@/data/core/entities';
+import type { Erratum, Transcript } from '@/data/core/entities';
 import type { SqlReader } from '@/data/database/Database';
 import { createRangeIndex } from '@/data/ranges/createRangeIndex';
-import type { LinePosition, LineRange } from '@/data/ranges/lineRange';
+import { createLineRange, type LinePosition, type LineRange } from '@/data/ranges/lineRange';
 import { getCase } from '@/data/repositories/caseRepository';
 import {
   listTranscriptCitations,
@@ -17,8 +17,8 @@ import {
   type CodedDesignation,
 } from '@/features/annotations/annotations';
 import type { AuthorIndex } from '@/features/merging/authors';
-import { loadTestimonyStatus, type TestimonyStatus } from '@/features/testimony/TestimonyStatus';
 import { findErratumSpans, type WordSpan } from '@/features/testimony/errata';
+import { loadTestimonyStatus, type TestimonyStatus } from '@/features/testimony/TestimonyStatus';
 import { hasStoredMedia } from '@/features/video/recordings';
 import { createDecorationFinder, type LineDecoration } from './lineDecorations';
 
@@ -46,6 +46,19 @@ interface ReaderAnnotations {
 export interface ReaderContent extends ReaderDetails, ReaderStatus, ReaderAnnotations {
   authorIndex: AuthorIndex;
   findOutlineCitations: (range: LineRange) => TranscriptCitation[];
+}
+
+/** Returns what the popover of the line at `position` lists. */
+export function findLineItems(
+  content: ReaderContent,
+  position: LinePosition,
+): { annotations: Annotation[]; errata: Erratum[]; citations: TranscriptCitation[] } {
+  const range = createLineRange(position);
+  return {
+    annotations: content.findAnnotations(range),
+    errata: content.status.findErrata(range),
+    citations: content.findOutlineCitations(range),
+  };
 }
 
 export async function loadReaderDetails(

@@ -1,7 +1,11 @@
 import { buildPages, parseRange } from '../../../test/helpers/fixtures';
 import { createPageNumbering } from '@/data/ranges/pageNumbering';
-import { countLinesInRange, extendSelection, getTopRowKey } from './pageNavigation';
-import { parseTypedPosition } from './parseTypedPosition';
+import {
+  countLinesInRange,
+  extendSelection,
+  getTopRowKey,
+  parseTypedPosition,
+} from './pageNavigation';
 import { getLineKey } from './readerRows';
 
 // Pages 10, 11, 13 and 14, of 25 lines each.

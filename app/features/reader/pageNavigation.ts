@@ -1,12 +1,19 @@
 import { sumBy } from 'es-toolkit';
+import { UserFacingError } from '@/data/core/errors';
+import type { DataContext } from '@/data/dataContext';
 import {
   compareLinePositions,
   containsPosition,
   createLineRange,
+  formatLinePosition,
   type LinePosition,
   type LineRange,
 } from '@/data/ranges/lineRange';
 import { findPageIndex, getLineNumbers, type PageNumbering } from '@/data/ranges/pageNumbering';
+import { updateTranscript } from '@/data/repositories/transcriptRepository';
+import type { CodedDesignation } from '@/features/annotations/annotations';
+import { parseLineReference } from '@/features/citations/findRanges';
+import { t } from '@/i18n';
 import { getLineKey } from './readerRows';
 
 type Numbering = readonly PageNumbering[];
@@ -73,4 +80,78 @@ export function getTopRowKey(
   const targetIndex = foundIndex === -1 ? positions.length - 1 : foundIndex;
   const topIndex = Math.max(0, targetIndex - contextLineCount);
   return getLineKey(positions[topIndex] ?? position);
+}
+
+/**
+ * Returns the line that the user typed, or the first line of the page if `lineText` is empty.
+ * `pageText` can also hold both numbers, as `22:10`.
+ */
+export function parseTypedPosition(
+  numbering: Numbering,
+  pageText: string,
+  lineText: string,
+): LinePosition {
+  const reference = pageText.trim() === '' ? null : parseLineReference(`${pageText} ${lineText}`);
+  if (!reference) {
+    throw new UserFacingError(
+      `Invalid position: pageText "${pageText}", lineText "${lineText}"`,
+      t('reader.goTo.unreadable'),
+    );
+  }
+  const { page } = reference;
+  const pageNumbering = numbering[findPageIndex(numbering, page)];
+  if (pageNumbering?.page !== page) {
+    throw new UserFacingError(
+      `Page not found: page ${page}`,
+      t('reader.goTo.missingPage', { page }),
+    );
+  }
+  const lineNumbers = getLineNumbers(pageNumbering);
+  const position = { page, line: reference.line ?? lineNumbers[0] ?? 1 };
+  if (!lineNumbers.includes(position.line)) {
+    throw new UserFacingError(
+      `Line not found: position ${formatLinePosition(position)}`,
+      t('reader.goTo.missingLine', { ...position, lastLine: lineNumbers.at(-1) }),
+    );
+  }
+  return position;
+}
+
+/** More marks than this would overlap on the widest slider. */
+const MAX_SLIDER_MARK_COUNT = 200;
+
+interface SliderMark {
+  /** From 0 at the start of the first page to 1 at the start of the last. */
+  fraction: number;
+  color: string;
+}
+
+/** Returns a mark for the start of each designation. Those that would coincide share the first one's. */
+export function getSliderMarks(
+  numbering: Numbering,
+  designations: readonly CodedDesignation[],
+): SliderMark[] {
+  const colorBySlot = new Map<number, string>();
+  const lastIndex = Math.max(1, numbering.length - 1);
+  for (const { range, issueCode } of designations) {
+    const pageIndex = findPageIndex(numbering, range.start.page);
+    const pageNumbering = numbering[pageIndex];
+    const lastLine = (pageNumbering && getLineNumbers(pageNumbering).at(-1)) ?? 1;
+    const fraction = Math.min(1, (pageIndex + (range.start.line - 1) / lastLine) / lastIndex);
+    const slot = Math.round(fraction * MAX_SLIDER_MARK_COUNT);
+    if (!colorBySlot.has(slot)) colorBySlot.set(slot, issueCode.color);
+  }
+  return [...colorBySlot].map(([slot, color]) => ({
+    fraction: slot / MAX_SLIDER_MARK_COUNT,
+    color,
+  }));
+}
+
+export function saveReadingPosition(
+  data: DataContext,
+  transcriptId: string,
+  position: LinePosition,
+): Promise<void> {
+  const changes = { lastPosition: position, lastReadAt: new Date().toISOString() };
+  return data.database.write((transaction) => updateTranscript(transaction, transcriptId, changes));
 }

@@ -44,7 +44,7 @@ export class TestimonyStatus {
   readonly findErrata: (range: LineRange) => Erratum[];
   private readonly findLegendRanges: (range: LineRange) => LegendRange[];
 
-  /** `printedLegends` are the reporter's. They come first, so that their wording wins a tie. */
+  /** `printedLegends` are the reporter's. Their wording is used where a restriction has the same level. */
   constructor(
     readonly printedLegends: readonly LegendRange[],
     readonly restrictions: readonly Restriction[],

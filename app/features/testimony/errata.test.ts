@@ -32,8 +32,8 @@ async function createTranscript() {
   return { data, caseId, transcript: await addTranscript(data, caseId, { pages }) };
 }
 
-async function planNewVersion(data, transcript, pageOptions) {
-  const bytes = new TextEncoder().encode(buildTranscriptText(buildPages(pageOptions)));
+async function planNewVersion(data, transcript, pages) {
+  const bytes = new TextEncoder().encode(buildTranscriptText(pages));
   return planReplacement(data, transcript.id, await createPickedFile(data, 'final.txt', bytes));
 }
 
@@ -102,13 +102,7 @@ test('an erratum follows its words through Replace', async () => {
     ...page,
     page: page.page + 4,
   }));
-  const bytes = new TextEncoder().encode(buildTranscriptText(pages));
-  const plan = await planReplacement(
-    data,
-    transcript.id,
-    await createPickedFile(data, 'final.txt', bytes),
-  );
-  await applyReplacement(data, plan, new Map());
+  await applyReplacement(data, await planNewVersion(data, transcript, pages), new Map());
   expect(await listErrata(data.database, transcript.id)).toMatchObject([
     { range: parseRange('5:24') },
   ]);
@@ -121,11 +115,11 @@ test('Replace lists an erratum whose original words no longer occur', async () =
     ...TEXT_BY_POSITION,
     '1:24': TEXT_BY_POSITION['1:24'].replace('twelve', 'two'),
   };
-  const plan = await planNewVersion(data, transcript, { textByPosition });
+  const plan = await planNewVersion(data, transcript, buildPages({ textByPosition }));
   expect(plan.matches).toMatchObject([
     { record: { name: 'Erratum' }, match: { kind: 'uncertain' } },
   ]);
-  await expect(applyReplacement(data, plan, new Map())).rejects.toThrow(/no resolution/);
+  await expect(applyReplacement(data, plan, new Map())).rejects.toThrow(/resolutions has no entry/);
 });
 
 test('an erratum survives a package', async () => {

@@ -11,7 +11,7 @@ const WORD_CHARACTER = /[\p{L}\p{N}]/u;
 const JOINED_BEFORE = /(?:[\p{L}\p{N}]['’]?|\d[.,])$/u;
 const JOINED_AFTER = /^(?:['’]?[\p{L}\p{N}]|[.,]\d)/u;
 
-/** Keyboards substitute curly quotation marks and long dashes, and capitalize the first word. */
+/** Normalizes what keyboards substitute: curly quotation marks, long dashes and capital letters. */
 function foldCharacter(character: string): string {
   if (/[‘’]/.test(character)) return "'";
   if (/[“”]/.test(character)) return '"';
@@ -55,10 +55,8 @@ export function findWords(
     if (startsInWord || endsInWord) continue;
 
     const spans: WordSpan[] = [];
-    for (const {
-      line: { page, line },
-      offset,
-    } of matchedSources) {
+    for (const { line: sourceLine, offset } of matchedSources) {
+      const { page, line } = sourceLine;
       const span = spans.at(-1);
       if (span?.page === page && span.line === line) span.endOffset = offset + 1;
       else spans.push({ page, line, startOffset: offset, endOffset: offset + 1 });
@@ -94,7 +92,7 @@ export function formatCorrection({ originalText, correctedText, reason }: Erratu
   return reason === null ? change : t('testimony.erratum.withReason', { change, reason });
 }
 
-/** The text below a quotation. Its brackets tell it from the reporter's words in plain text. */
+/** The text below a quotation. Its brackets distinguish it from the reporter's words in plain text. */
 export function formatErratum(erratum: Erratum): string {
   return `[${formatErratumLabel(erratum)}: ${formatCorrection(erratum)}]`;
 }

@@ -56,7 +56,7 @@ async function validateContent(
   const correctedText = collapseWhitespace(content.correctedText);
   if (correctedText === originalText) {
     throw new UserFacingError(
-      'correctedText equals originalText',
+      `correctedText equals originalText in range ${formatCitation(range)}`,
       t('testimony.erratum.errors.unchanged'),
     );
   }

@@ -17,7 +17,7 @@ const CONNECTOR = /\b(?:and|at|from|tr|pages?|lines?|confidential)\b/gi;
 /** Replaces text that was read, so that the numbers around it do not join into a range. */
 const SEPARATOR = ';';
 
-function getPageRange(
+function getRangeOfPages(
   numbering: readonly PageNumbering[],
   firstPage: number,
   lastPage: number,
@@ -47,7 +47,7 @@ export function parseRestrictedRanges(
     .replace(LIST_NUMBER, '');
   if (level === 'confidential' && text.search(HIGHEST_LEVEL) >= 0) {
     throw new UserFacingError(
-      `typedText names a level above ${level}`,
+      `typedText names a level above level "${level}"`,
       t('testimony.restriction.errors.mixedLevels'),
     );
   }
@@ -62,7 +62,7 @@ export function parseRestrictedRanges(
   }
   remainder = (remainder + text.slice(offset)).replace(PAGE_LIST, (pageList) => {
     for (const [, first, last = first] of pageList.matchAll(new RegExp(PAGE_SPAN, 'gi'))) {
-      ranges.push(getPageRange(numbering, Number(first), Number(last)));
+      ranges.push(getRangeOfPages(numbering, Number(first), Number(last)));
     }
     return SEPARATOR;
   });
@@ -74,7 +74,7 @@ export function parseRestrictedRanges(
   if (unclearText !== undefined || ranges.length === 0) {
     const shownText = unclearText?.replace(/^[;\s]+|[;,\s]+$/g, '') ?? text.trim();
     throw new UserFacingError(
-      'typedText has text that is not a range',
+      `typedText has text that is not a range: "${shownText}"`,
       t('testimony.restriction.errors.unclear', { text: shownText }),
     );
   }

@@ -82,7 +82,9 @@ export class OutputReader implements SqlReader {
     const legends: PageLegend[] = [];
     for (const [transcriptId, { status, lineMaskByPage, errata }] of this.logByTranscriptId) {
       const ranges: LineRange[] = [];
-      for (const [page, lineMask] of [...lineMaskByPage].sort(([a], [b]) => a - b)) {
+      for (const [page, lineMask] of [...lineMaskByPage].sort(
+        ([first], [second]) => first - second,
+      )) {
         for (let line = 1; line <= MAX_LINE_NUMBER; line += 1) {
           if ((lineMask & (1 << (line - 1))) === 0) continue;
           const range = createLineRange({ page, line });

@@ -89,7 +89,7 @@ function TestimonyList({ issueCode, groups, witnesses }: IssueTestimony): ReactN
   const styles = useStyles();
   const navigation = useAppNavigation();
   const [chosenId, setChosenId] = useState<string | null>(null);
-  // The filter lapses if its witness's last designation is deleted.
+  // The filter is cleared if its witness's last designation is deleted.
   const witnessId = witnesses.find(({ id }) => id === chosenId)?.id ?? null;
   const scope: Scope = witnessId === null ? { kind: 'case' } : { kind: 'witness', witnessId };
   const [showsIncomplete, setShowsIncomplete] = useState(false);
@@ -103,7 +103,7 @@ function TestimonyList({ issueCode, groups, witnesses }: IssueTestimony): ReactN
   );
   const rows = listRows(showsIncomplete ? incompleteGroups : scopeGroups);
   const copyTestimony = useCopyTestimony();
-  const copyAll = useSubmit(() =>
+  const copySubmission = useSubmit(() =>
     copyTestimony(
       rows.flatMap((row) =>
         'designation' in row ? { transcript: row.transcript, range: row.designation.range } : [],
@@ -138,7 +138,7 @@ function TestimonyList({ issueCode, groups, witnesses }: IssueTestimony): ReactN
     );
   }
 
-  const everyone = {
+  const allWitnessesOption = {
     id: null,
     name: t('outlines.issue.everyone'),
     designationCount: issueCode.usageCount,
@@ -203,7 +203,7 @@ function TestimonyList({ issueCode, groups, witnesses }: IssueTestimony): ReactN
             aria-label={t('outlines.issue.witness')}
             style={styles.witnessChips}
           >
-            {[everyone, ...witnesses].map(({ id, name, designationCount }) => (
+            {[allWitnessesOption, ...witnesses].map(({ id, name, designationCount }) => (
               <Chip
                 key={id ?? ''}
                 role="radio"
@@ -231,13 +231,13 @@ function TestimonyList({ issueCode, groups, witnesses }: IssueTestimony): ReactN
           </FooterBar>
         )
       ) : (
-        <FooterBar errorMessage={copyAll.errorMessage}>
+        <FooterBar errorMessage={copySubmission.errorMessage}>
           <FooterButton
             label={t('outlines.issue.copyAll')}
             icon="copy-outline"
             variant="secondary"
-            isPending={copyAll.isPending}
-            onPress={() => copyAll.submit()}
+            isPending={copySubmission.isPending}
+            onPress={() => copySubmission.submit()}
           />
           <FooterButton
             label={t('outlines.issue.report')}

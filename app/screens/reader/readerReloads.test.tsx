@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
-import { addDesignation, addIssueCode } from '../../../test/helpers/fixtures';
 import {
+  addCodedDesignation,
   createDeviceWithTranscript,
   goToLine,
   openReader,
@@ -8,9 +8,9 @@ import {
 } from '../../../test/helpers/readerActions';
 import { pressControl, TABLET_SIZE } from '../../../test/helpers/renderApp';
 import { TestimonyLine } from '@/components/testimony/TestimonyLine';
-import { AnnotationAuthors } from './components/AnnotationAuthors';
 import { listAnnotations } from '@/features/annotations/annotations';
 import { loadExcerpt } from '@/features/testimony/loadExcerpt';
+import { AnnotationAuthors } from './components/AnnotationDetails';
 
 function mockExport(modulePath, name) {
   const actualModule = jest.requireActual(modulePath);
@@ -28,17 +28,16 @@ jest.mock('@/features/testimony/loadExcerpt', () =>
 );
 
 // Each row of the sidebar renders this once.
-jest.mock('./components/AnnotationAuthors', () =>
-  mockExport('./components/AnnotationAuthors', 'AnnotationAuthors'),
+jest.mock('./components/AnnotationDetails', () =>
+  mockExport('./components/AnnotationDetails', 'AnnotationAuthors'),
 );
 
 const waitForReloads = () => act(() => new Promise((resolve) => setTimeout(resolve, 100)));
 
 beforeEach(async () => {
-  const { services, data, caseId, transcript } = await createDeviceWithTranscript();
-  const issueCode = await addIssueCode(data, caseId);
-  await addDesignation(data, transcript.id, issueCode.id, '1:9-1:10');
-  await openReader(services, TABLET_SIZE);
+  const device = await createDeviceWithTranscript();
+  await addCodedDesignation(device, '1:9-1:10');
+  await openReader(device.services, TABLET_SIZE);
   await screen.findByText(/hour 9\? .*hour 10/);
   await tapLines('1:3', '1:4');
   await waitForReloads();

@@ -19,23 +19,25 @@ import type { ScreenProps } from '@/navigation/routes';
 
 // The title and the citation are large already, and must leave the testimony its room.
 const MAX_LABEL_SCALE = 1.1;
+// In points: from legible at arm's length to legible across a table.
 const FONT_SIZE_RANGE = [18, 52] as const;
 // The area that one character takes in running text, in square ems, with the line spacing.
 const CHARACTER_AREA = 0.72;
+// On a narrow screen, a line must still hold a few words.
+const MIN_LINE_WIDTH_EMS = 13;
 // A paragraph's mark, its unfilled last line and the space below it take about this many characters.
 const CHARACTERS_PER_PARAGRAPH = 36;
 // The height, in points, of a pane's title, citation and padding.
-const PANE_CHROME_HEIGHT = 150;
+const PANE_FRAME_HEIGHT = 150;
 
 /** Estimates the largest size at which the longest passage fits a pane. A longer one scrolls. */
 function chooseFontSize(passages: readonly ShownPassage[], width: number, height: number): number {
   const characterCounts = passages.map(({ quotation }) =>
     sumBy(splitIntoParagraphs(quotation), ({ text }) => text.length + CHARACTERS_PER_PARAGRAPH),
   );
-  const area = (width - 2 * SPACING.xl) * Math.max(0, height - PANE_CHROME_HEIGHT);
+  const area = (width - 2 * SPACING.xl) * Math.max(0, height - PANE_FRAME_HEIGHT);
   const fontSize = Math.sqrt(area / (Math.max(1, ...characterCounts) * CHARACTER_AREA));
-  // On a narrow screen, a line must still hold a few words.
-  return Math.floor(clamp(Math.min(fontSize, width / 13), ...FONT_SIZE_RANGE));
+  return Math.floor(clamp(Math.min(fontSize, width / MIN_LINE_WIDTH_EMS), ...FONT_SIZE_RANGE));
 }
 
 function Panes({ passages }: { passages: readonly ShownPassage[] }): ReactNode {
@@ -91,7 +93,7 @@ function Panes({ passages }: { passages: readonly ShownPassage[] }): ReactNode {
   );
 }
 
-/** Faces the witness and the court. Its route has ranges only, so it cannot show anything private. */
+/** Shown to the witness and the court. Its route has only ranges, so it can show nothing private. */
 export function ShowTestimonyScreen({
   navigation,
   route,

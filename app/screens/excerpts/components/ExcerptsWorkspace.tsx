@@ -73,7 +73,7 @@ export function ExcerptsWorkspace({
   }, [caseId, sources, citations, contextPageCount, isHighlighted, editedParts]);
   const hasSustained = sources.some((source) => source.citations.some((item) => item.isSustained));
 
-  const saveAll = useAction(async () => {
+  const saveAllFiles = useAction(async () => {
     const requests = witnesses.map((item) => ({ ...request, citations: item.citations }));
     await runWithProgress({ title: t('reports.preview.generating') }, (options) =>
       saveReports(data, printer, requests, options),
@@ -168,7 +168,7 @@ export function ExcerptsWorkspace({
           label={t('excerpts.saveAll', { total: witnesses.length })}
           icon="bookmark-outline"
           variant="secondary"
-          onPress={() => saveAll()}
+          onPress={() => saveAllFiles()}
         />
       )}
       <Notice icon="lock-closed-outline" message={t('excerpts.privacy')} />

@@ -35,7 +35,7 @@ function formatPageList(pages: readonly number[]): string {
     .join('');
 }
 
-/** Shows which pages of one transcript are filed, and has the user confirm the first and last. */
+/** Shows the filed pages of one transcript, with fields for its slip sheet, caption and certificate. */
 export function TranscriptParts({
   source: { transcript, numbering, firstSheets, lastSheets, proposedParts },
   citations,

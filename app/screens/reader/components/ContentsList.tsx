@@ -18,8 +18,7 @@ import { useOverlay } from '@/hooks/useOverlay';
 import { useToast } from '@/hooks/useToast';
 import { t } from '@/i18n';
 import { useAppNavigation } from '@/navigation/routes';
-import { pauseHandsFree } from '@/screens/reader/stores/panelStore';
-import { useContent, useReaderStores } from '@/screens/reader/stores/readerStores';
+import { useContent, useJumpToRange } from '@/screens/reader/stores/readerStores';
 
 /** The transcript's examinations, by witness. `onJump` follows a tap that leaves the list. */
 export function ContentsList({ onJump }: { onJump: () => void }): ReactNode {
@@ -27,8 +26,8 @@ export function ContentsList({ onJump }: { onJump: () => void }): ReactNode {
   const navigation = useAppNavigation();
   const openOverlay = useOverlay();
   const { showActions } = useDialogs();
-  const { showToast, showError } = useToast();
-  const { viewport, panels } = useReaderStores();
+  const { showToast } = useToast();
+  const jumpToRange = useJumpToRange(onJump);
   const transcript = useContent((content) => content.transcript);
   const { id: transcriptId, caseId, examinations, proceeding } = transcript;
 
@@ -37,12 +36,6 @@ export function ContentsList({ onJump }: { onJump: () => void }): ReactNode {
       <ExaminationSheet transcript={transcript} examination={examination} onClose={close} />
     )),
   );
-
-  function jumpToExamination({ range }: Examination): void {
-    pauseHandsFree(panels);
-    viewport.getState().jumpToRange(createLineRange(range.start)).catch(showError);
-    onJump();
-  }
 
   function showExaminationActions(
     examination: NamedExamination,
@@ -80,7 +73,10 @@ export function ContentsList({ onJump }: { onJump: () => void }): ReactNode {
     });
   }
 
-  const addProps = { label: t('witnesses.contents.add'), onPress: () => editExamination(null) };
+  const addButtonProps = {
+    label: t('witnesses.contents.add'),
+    onPress: () => editExamination(null),
+  };
   if (examinations.length === 0) {
     return (
       <EmptyState
@@ -88,7 +84,7 @@ export function ContentsList({ onJump }: { onJump: () => void }): ReactNode {
         title={t('witnesses.contents.emptyTitle')}
         message={t('witnesses.contents.emptyMessage')}
       >
-        <Button {...addProps} />
+        <Button {...addButtonProps} />
       </EmptyState>
     );
   }
@@ -105,13 +101,13 @@ export function ContentsList({ onJump }: { onJump: () => void }): ReactNode {
               title={formatExamination(examination)}
               subtitle={formatCitation(range)}
               aria-label={`${formatNamedExamination(examination)}, ${formatCitation(range)}`}
-              onPress={() => jumpToExamination(examination)}
+              onPress={() => jumpToRange(createLineRange(range.start))}
               onShowActions={(event) => showExaminationActions(examination, event)}
             />
           </Fragment>
         );
       })}
-      <Button {...addProps} icon="add" variant="plain" style={styles.addButton} />
+      <Button {...addButtonProps} icon="add" variant="plain" style={styles.addButton} />
     </ScrollView>
   );
 }

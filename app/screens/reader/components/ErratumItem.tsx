@@ -12,8 +12,7 @@ import { deleteErratum, restoreErratum } from '@/features/testimony/erratumActio
 import { useData } from '@/hooks/appContext';
 import { useToast } from '@/hooks/useToast';
 import { t } from '@/i18n';
-import { useReaderOverlay } from '@/screens/reader/hooks/useReaderOverlay';
-import { useContent } from '@/screens/reader/stores/readerStores';
+import { useContent, useReaderOverlay } from '@/screens/reader/stores/readerStores';
 import { ErratumSheet } from './ErratumSheet';
 import { ToolRow, type Tool } from './ToolRow';
 

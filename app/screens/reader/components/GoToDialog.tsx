@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Dialog } from '@/components/overlays/Dialog';
 import { FieldError, TextField } from '@/components/ui/TextField';
 import { SPACING } from '@/design/tokens';
-import { parseTypedPosition } from '@/features/reader/parseTypedPosition';
+import { parseTypedPosition } from '@/features/reader/pageNavigation';
 import { useSubmit } from '@/hooks/useSubmit';
 import { t } from '@/i18n';
 import { useReaderStores } from '@/screens/reader/stores/readerStores';

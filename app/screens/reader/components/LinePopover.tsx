@@ -1,30 +1,28 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { NoteText } from '@/components/notes/NoteText';
+import { Sheet } from '@/components/overlays/Sheet';
 import { AppText } from '@/components/ui/AppText';
 import { DetailLine } from '@/components/ui/DetailLine';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
-import { Sheet } from '@/components/overlays/Sheet';
-import { TrialRecordSummary } from '@/components/trial/TrialRecordSummary';
-import {
-  createLineRange,
-  formatCitation,
-  formatLinePosition,
-  type LinePosition,
-} from '@/data/ranges/lineRange';
+import { formatCitation, formatLinePosition, type LinePosition } from '@/data/ranges/lineRange';
+import type { TranscriptCitation } from '@/data/repositories/outlineRepository';
 import { createStyles } from '@/design/theme';
 import { SPACING } from '@/design/tokens';
 import { getAnnotationName } from '@/features/annotations/annotationLabels';
 import { isDesignation, type Annotation } from '@/features/annotations/annotations';
+import { findLineItems } from '@/features/reader/loadReaderContent';
 import { t } from '@/i18n';
+import { useAppNavigation } from '@/navigation/routes';
 import { useAnnotationTools } from '@/screens/reader/hooks/useAnnotationTools';
-import { useContent, usePanels, useReaderStores } from '@/screens/reader/stores/readerStores';
-import { AnnotationAuthors } from './AnnotationAuthors';
-import { AnnotationSymbol } from './AnnotationSymbol';
-import { AnsweredDesignations } from './AnsweredDesignations';
+import {
+  useDerivedContent,
+  usePanels,
+  useReaderStores,
+} from '@/screens/reader/stores/readerStores';
+import { AnnotationAuthors, AnnotationSymbol, TrialDetails } from './AnnotationDetails';
 import { ErratumItem } from './ErratumItem';
-import { OutlineCitationItem } from './OutlineCitationItem';
 import { ToolRow } from './ToolRow';
 
 /** Keeps each tool's label whole at 320 points. */
@@ -39,10 +37,8 @@ interface LinePopoverProps {
 export function LinePopover({ position, onClose }: LinePopoverProps): ReactNode {
   const { selection } = useReaderStores();
   const uncoveredArea = usePanels((state) => state.uncoveredArea);
-  const annotations = useContent((content) => content.findAnnotations)(createLineRange(position));
-  const errata = useContent((content) => content.status).findErrata(createLineRange(position));
-  const citations = useContent((content) => content.findOutlineCitations)(
-    createLineRange(position),
+  const { annotations, errata, citations } = useDerivedContent((content) =>
+    findLineItems(content, position),
   );
 
   return (
@@ -73,6 +69,29 @@ export function LinePopover({ position, onClose }: LinePopoverProps): ReactNode 
         }}
       />
     </Sheet>
+  );
+}
+
+interface OutlineCitationItemProps {
+  citation: TranscriptCitation;
+  closePopover: () => void;
+}
+
+/** The popover's row for an outline that cites the line. It opens the outline at that item. */
+function OutlineCitationItem({ citation, closePopover }: OutlineCitationItemProps): ReactNode {
+  const navigation = useAppNavigation();
+  const { id: citationId, itemId, itemText, outlineId, outlineTitle, range } = citation;
+  return (
+    <ListRow
+      title={t('outlines.add.citedIn', { title: outlineTitle })}
+      subtitle={[formatCitation(range), itemText].filter(Boolean).join(' · ')}
+      leading={<Icon name="list-outline" size={20} color="primary" />}
+      trailing={<Icon name="chevron-forward" size={18} color="textSecondary" />}
+      onPress={() => {
+        closePopover();
+        navigation.navigate('Outline', { outlineId, itemId, citationId });
+      }}
+    />
   );
 }
 
@@ -113,8 +132,7 @@ function AnnotationItem({
           ) : (
             <AppText variant="secondary">{noteText}</AppText>
           ))}
-        {designation?.issueCode.trialSet && <AnsweredDesignations counter={designation} />}
-        {designation?.issueCode.trialSet && <TrialRecordSummary designation={designation} />}
+        {designation?.issueCode.trialSet && <TrialDetails designation={designation} />}
         <AnnotationAuthors annotation={annotation} />
       </View>
       {designation && (

@@ -4,19 +4,21 @@ import { FormSheet } from '@/components/overlays/FormSheet';
 import { TextField } from '@/components/ui/TextField';
 import { formatCitation } from '@/data/ranges/lineRange';
 import { useSizeClass } from '@/design/useSizeClass';
-import type { NoteDraft } from '@/features/annotations/NoteDraft';
+import { NoteDraft, type NoteTarget } from '@/features/annotations/NoteDraft';
 import { loadExcerpt } from '@/features/testimony/loadExcerpt';
+import { useData } from '@/hooks/appContext';
 import { useAction } from '@/hooks/useAction';
 import { useQueryValue, useTextQuery } from '@/hooks/useQuery';
 import { useSubmit } from '@/hooks/useSubmit';
 import { t } from '@/i18n';
+import { useReaderOverlay } from '@/screens/reader/stores/readerStores';
 
 interface NoteSheetProps {
   draft: NoteDraft;
   onClose: (isSaved: boolean) => void;
 }
 
-export function NoteSheet({ draft, onClose }: NoteSheetProps): ReactNode {
+function NoteSheet({ draft, onClose }: NoteSheetProps): ReactNode {
   const { isShort } = useSizeClass();
 
   const { transcriptId, range } = draft.target;
@@ -29,12 +31,12 @@ export function NoteSheet({ draft, onClose }: NoteSheetProps): ReactNode {
     onClose(true);
   });
 
-  const discard = useAction(async () => {
+  const discardDraft = useAction(async () => {
     await draft.discard();
     onClose(false);
   });
 
-  // The system can end an app in the background without warning.
+  // The system can terminate an app in the background without warning.
   const saveInBackground = useAction(() => draft.save(text));
   const handleAppStateChange = useEffectEvent((status: string) => {
     if (status !== 'active' && isChanged && draft.canSave(text)) void saveInBackground();
@@ -54,7 +56,7 @@ export function NoteSheet({ draft, onClose }: NoteSheetProps): ReactNode {
       canSubmit={draft.canSave(text)}
       submission={submission}
       hasChanges={isChanged}
-      onClose={discard}
+      onClose={discardDraft}
     >
       <TextField
         label={t('reader.note.label')}
@@ -73,3 +75,15 @@ export function NoteSheet({ draft, onClose }: NoteSheetProps): ReactNode {
 }
 
 const styles = StyleSheet.create({ input: { minHeight: 132 }, shortInput: { minHeight: 60 } });
+
+/** Opens the note editor, and resolves with whether the user saved. */
+export function useEditNote(): (target: NoteTarget) => Promise<boolean> {
+  const data = useData();
+  const openOverlay = useReaderOverlay();
+  return async (target) => {
+    const draft = new NoteDraft(data, target);
+    return (
+      (await openOverlay<boolean>((close) => <NoteSheet draft={draft} onClose={close} />)) ?? false
+    );
+  };
+}

@@ -25,7 +25,7 @@ interface PageSliderProps {
   children: ReactNode;
 }
 
-/** The system sliders inset their tracks by amounts that vary, so marks would not line up with them. */
+/** A custom slider: the system's tracks have varying insets, so marks would not align with them. */
 export function PageSlider({
   pageIndex,
   pageCount,
@@ -40,7 +40,7 @@ export function PageSlider({
   const lastIndex = pageCount - 1;
   const thumbStyle = { left: `${(100 * pageIndex) / Math.max(1, lastIndex)}%` } as const;
 
-  function findIndex(x: number): number {
+  function getPageIndexAt(x: number): number {
     return Math.round(
       lastIndex * clamp((x - TRACK_INSET) / Math.max(1, width - 2 * TRACK_INSET), 0, 1),
     );
@@ -49,11 +49,11 @@ export function PageSlider({
   const drag = Gesture.Pan()
     .runOnJS(true)
     .minDistance(2)
-    .onUpdate(({ x }) => onPreview(findIndex(x)))
-    .onEnd(({ x }, isCompleted) => (isCompleted ? onChange(findIndex(x)) : onPreview(null)));
+    .onUpdate(({ x }) => onPreview(getPageIndexAt(x)))
+    .onEnd(({ x }, isCompleted) => (isCompleted ? onChange(getPageIndexAt(x)) : onPreview(null)));
   const tap = Gesture.Tap()
     .runOnJS(true)
-    .onStart(({ x }) => onChange(findIndex(x)));
+    .onStart(({ x }) => onChange(getPageIndexAt(x)));
 
   return (
     <GestureDetector gesture={Gesture.Race(drag, tap)}>

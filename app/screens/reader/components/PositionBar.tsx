@@ -9,8 +9,7 @@ import { findPageIndex } from '@/data/ranges/pageNumbering';
 import { createStyles } from '@/design/theme';
 import { RADIUS, SPACING, TOUCH_TARGET } from '@/design/tokens';
 import { filterByIssueCodes } from '@/features/annotations/annotationFilters';
-import { getSliderMarks } from '@/features/reader/getSliderMarks';
-import { getPageStart } from '@/features/reader/pageNavigation';
+import { getPageStart, getSliderMarks } from '@/features/reader/pageNavigation';
 import { useToast } from '@/hooks/useToast';
 import { t } from '@/i18n';
 import { useReaderSheets } from '@/screens/reader/hooks/useReaderSheets';
@@ -24,6 +23,7 @@ import {
 import { PageSlider } from './PageSlider';
 import { BAR_FONT_SCALE } from './ToolRow';
 
+/** The average width, in points, of a character of the position at the default text size. */
 const LABEL_CHARACTER_WIDTH = 7;
 
 /** The designations above the slider. Memoized, because its parent renders on each page. */

@@ -2,18 +2,51 @@ import { useFocusEffect } from '@react-navigation/native';
 import { memo, useCallback, useDeferredValue, type ReactNode } from 'react';
 import { AppState, BackHandler, View } from 'react-native';
 import { createStyles } from '@/design/theme';
+import { saveReadingPosition } from '@/features/reader/pageNavigation';
+import { useData } from '@/hooks/appContext';
 import { useScreenAwake } from '@/hooks/useScreenAwake';
 import { useExhibitPane } from '@/screens/reader/hooks/useExhibitPane';
 import { SIDEBAR_WIDTH, usePaneLayout } from '@/screens/reader/hooks/usePaneLayout';
-import { useReadingPosition } from '@/screens/reader/hooks/useReadingPosition';
 import { Sidebar } from '@/screens/reader/sidebar/Sidebar';
 import { closeSearch, pauseHandsFree } from '@/screens/reader/stores/panelStore';
 import { usePanels, useReaderStores } from '@/screens/reader/stores/readerStores';
 import { VideoPanel } from '@/screens/reader/video/VideoPanel';
 import { ExhibitPanel } from './ExhibitPanel';
 import { ReaderHeader } from './ReaderHeader';
-import { SearchPanel } from './SearchPanel';
+import { SearchBar } from './SearchBar';
 import { TranscriptPane } from './TranscriptPane';
+
+/** Saves the reading position on opening, on each page change, in the background and on leaving. */
+function useReadingPosition(): void {
+  const data = useData();
+  const { transcriptId, viewport } = useReaderStores();
+
+  useFocusEffect(
+    useCallback(() => {
+      function savePosition({ topRow, isTemporaryJump } = viewport.getState()): void {
+        if (isTemporaryJump) return;
+        // A full disk must not interrupt reading, and the next page change saves again.
+        saveReadingPosition(data, transcriptId, topRow.position).catch(() => undefined);
+      }
+
+      savePosition();
+      const unsubscribe = viewport.subscribe((state, previous) => {
+        const hasPageChanged = state.topRow.position.page !== previous.topRow.position.page;
+        // Nothing is saved during a temporary jump, so its start saves the previous position.
+        if (state.isTemporaryJump) savePosition(previous);
+        else if (hasPageChanged || previous.isTemporaryJump) savePosition(state);
+      });
+      const subscription = AppState.addEventListener('change', (status) => {
+        if (status !== 'active') savePosition();
+      });
+      return () => {
+        unsubscribe();
+        subscription.remove();
+        savePosition();
+      };
+    }, [data, transcriptId, viewport]),
+  );
+}
 
 /** Makes Android's back button close the selection, the panes and the search before the Reader. */
 function useBackButton(): void {
@@ -63,6 +96,7 @@ function useHandsFreeScreenAwake(): void {
 export const ReaderLayout = memo(function ReaderLayout(): ReactNode {
   const styles = useStyles();
   const { showsSidebar, isStacked, isVideoAbove, transcriptWidth } = usePaneLayout();
+  const search = usePanels((state) => state.search);
   const exhibitPane = usePanels((state) => state.exhibitPane);
   // False in the first render, so that the transcript shows before the sidebar's list.
   const hasSidebarContent = useDeferredValue(showsSidebar, false);
@@ -73,7 +107,7 @@ export const ReaderLayout = memo(function ReaderLayout(): ReactNode {
   return (
     <>
       <ReaderHeader />
-      <SearchPanel />
+      {search && <SearchBar initialRequest={search} />}
       <View
         style={[
           styles.panes,

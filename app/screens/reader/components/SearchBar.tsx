@@ -1,3 +1,4 @@
+import { groupBy } from 'es-toolkit';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
@@ -8,36 +9,22 @@ import { Notice } from '@/components/ui/Notice';
 import { SearchField } from '@/components/ui/SearchField';
 import { Spinner } from '@/components/ui/Spinner';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
-import type { Transcript } from '@/data/core/entities';
 import { getUserMessage, UserFacingError } from '@/data/core/errors';
-import { compareLinePositions, type LinePosition, type LineRange } from '@/data/ranges/lineRange';
+import { compareLinePositions } from '@/data/ranges/lineRange';
 import { createStyles } from '@/design/theme';
 import { SPACING } from '@/design/tokens';
 import { useSizeClass } from '@/design/useSizeClass';
+import { getLineKey } from '@/features/reader/readerRows';
 import { loadMatchedText, type MatchedText } from '@/features/search/loadHitContexts';
-import type { SearchRequest } from '@/features/search/parseQuery';
 import { searchTranscripts, type SearchResult } from '@/features/search/searchTranscripts';
 import { useData } from '@/hooks/appContext';
 import { useSearchTask } from '@/hooks/useSearchTask';
+import { useToast } from '@/hooks/useToast';
 import { t } from '@/i18n';
-import type { MatchSpan } from '@/screens/reader/stores/panelStore';
+import { closeSearch, type InitialSearch } from '@/screens/reader/stores/panelStore';
+import { useContent, useReaderStores } from '@/screens/reader/stores/readerStores';
+import { getCurrentPosition } from '@/screens/reader/stores/viewportStore';
 import { BAR_FONT_SCALE } from './ToolRow';
-
-interface SearchBarProps {
-  transcript: Transcript;
-  initialQuery: string;
-  isWholeWord?: boolean;
-  /** The speaker filter of the search whose hit opened the Reader. The user can turn it off. */
-  role?: SearchRequest['role'];
-  /** The mode of that search, which the user can turn off too. */
-  mode?: SearchRequest['mode'];
-  /** The first hit at or after this position becomes the current one when the query changes. */
-  getPosition: () => LinePosition;
-  onMatchesChange: (spans: readonly MatchSpan[]) => void;
-  /** Called whenever the current hit changes. */
-  onJump: (range: LineRange) => void;
-  onClose: () => void;
-}
 
 interface ReaderResult extends SearchResult {
   matchesOfHits: MatchedText[][];
@@ -52,24 +39,29 @@ function formatPosition({ hits, isCapped }: ReaderResult, currentIndex: number):
   return t(isCapped ? 'search.reader.cappedPosition' : 'search.reader.position', values);
 }
 
-/** Searches one transcript as the user types, and steps through the hits. */
-export function SearchBar(props: SearchBarProps): ReactNode {
-  const { transcript, initialQuery, getPosition, onMatchesChange, onJump, onClose } = props;
+/**
+ * Searches the transcript as the user types, and steps through the hits. A `role` or `mode` in
+ * `initialRequest` is that of the search whose hit opened the Reader, and the user can turn it off.
+ */
+export function SearchBar({ initialRequest }: { initialRequest: InitialSearch }): ReactNode {
+  const { viewport, panels } = useReaderStores();
+  const transcript = useContent((content) => content.transcript);
+  const { showError } = useToast();
   const styles = useStyles();
   const { isCompact } = useSizeClass();
   const data = useData();
-  const [query, setQuery] = useState(initialQuery);
-  const [isWholeWord, setIsWholeWord] = useState(props.isWholeWord ?? false);
-  const [role, setRole] = useState(props.role ?? null);
-  const [mode, setMode] = useState(props.mode);
-  const [selection, setSelection] = useState<{ result: ReaderResult; index: number } | null>(null);
+  const [query, setQuery] = useState(initialRequest.query);
+  const [isWholeWord, setIsWholeWord] = useState(initialRequest.isWholeWord ?? false);
+  const [role, setRole] = useState(initialRequest.role ?? null);
+  const [mode, setMode] = useState(initialRequest.mode);
+  const [chosenHit, setChosenHit] = useState<{ result: ReaderResult; index: number } | null>(null);
 
   const request = { query: query.trim(), isWholeWord, role, mode };
   const key = request.query === '' ? null : JSON.stringify([request, transcript.textVersion]);
   const task = useSearchTask<ReaderResult>(key, async (signal) => {
     const { hits, isCapped } = await searchTranscripts(data, [transcript], request, { signal });
     const matchesOfHits = await loadMatchedText(data, hits, signal);
-    const position = getPosition();
+    const position = getCurrentPosition(viewport.getState());
     const nextIndex = hits.findIndex(
       ({ range }) => compareLinePositions(range.start, position) >= 0,
     );
@@ -83,42 +75,41 @@ export function SearchBar(props: SearchBarProps): ReactNode {
   const result = task.value;
   const hitCount = result?.hits.length ?? 0;
   const currentIndex =
-    selection && selection.result === result ? selection.index : (result?.initialIndex ?? 0);
+    chosenHit && chosenHit.result === result ? chosenHit.index : (result?.initialIndex ?? 0);
 
   const positionText = result && !task.isSearching ? formatPosition(result, currentIndex) : null;
   useAnnouncement(positionText);
 
   const showCurrentHit = useEffectEvent(() => {
-    onMatchesChange(
-      (result?.matchesOfHits ?? []).flatMap((matches, index) =>
-        matches.map((match) => ({ ...match, isCurrent: index === currentIndex })),
-      ),
+    const spans = (result?.matchesOfHits ?? []).flatMap((matches, index) =>
+      matches.map((match) => ({ ...match, isCurrent: index === currentIndex })),
     );
+    panels.setState({ searchMatchesByLineKey: groupBy(spans, getLineKey) });
     const currentHit = result?.hits[currentIndex];
-    if (currentHit) onJump(currentHit.range);
+    if (currentHit) viewport.getState().jumpToRange(currentHit.range).catch(showError);
   });
-  useEffect(() => showCurrentHit(), [result, selection]);
+  useEffect(() => showCurrentHit(), [result, chosenHit]);
 
   function stepHit(step: 1 | -1): void {
     Keyboard.dismiss();
     if (result)
-      setSelection({ result, index: (Math.max(-1, currentIndex + step) + hitCount) % hitCount });
+      setChosenHit({ result, index: (Math.max(-1, currentIndex + step) + hitCount) % hitCount });
   }
 
   const filters = (
     <View style={[styles.filters, isCompact && styles.compactFilters]}>
-      {props.mode && (
+      {initialRequest.mode && (
         <Chip
-          label={t(`search.modes.${props.mode}`)}
+          label={t(`search.modes.${initialRequest.mode}`)}
           isChecked={mode !== undefined}
-          onPress={() => setMode(mode ? undefined : props.mode)}
+          onPress={() => setMode(mode ? undefined : initialRequest.mode)}
         />
       )}
-      {props.role && (
+      {initialRequest.role && (
         <Chip
-          label={t(`search.roles.${props.role}`)}
+          label={t(`search.roles.${initialRequest.role}`)}
           isChecked={role !== null}
-          onPress={() => setRole(role ? null : (props.role ?? null))}
+          onPress={() => setRole(role ? null : (initialRequest.role ?? null))}
         />
       )}
       <Chip
@@ -162,7 +153,7 @@ export function SearchBar(props: SearchBarProps): ReactNode {
     </>
   );
   // At compact width, the second row has room for either the step buttons or a second filter.
-  const hasStepButtonsBelow = isCompact && !props.mode && !props.role;
+  const hasStepButtonsBelow = isCompact && !initialRequest.mode && !initialRequest.role;
 
   return (
     <View style={styles.bar}>
@@ -171,13 +162,17 @@ export function SearchBar(props: SearchBarProps): ReactNode {
           label={t('search.reader.field')}
           value={query}
           onChangeText={setQuery}
-          autoFocus={initialQuery === ''}
+          autoFocus={initialRequest.query === ''}
           containerStyle={styles.field}
         />
         {!isCompact && filters}
         {!isCompact && status}
         {!hasStepButtonsBelow && stepButtons}
-        <IconButton icon="close" label={t('search.reader.close')} onPress={onClose} />
+        <IconButton
+          icon="close"
+          label={t('search.reader.close')}
+          onPress={() => closeSearch(panels)}
+        />
       </View>
       {isCompact && (
         <View style={styles.row}>
@@ -192,7 +187,7 @@ export function SearchBar(props: SearchBarProps): ReactNode {
           message={getUserMessage(task.error, t('search.failed'))}
           style={styles.notice}
         >
-          {/* A query that was refused needs editing, not another try. */}
+          {/* An invalid query fails again until it is edited. */}
           {!(task.error instanceof UserFacingError) && (
             <Button label={t('common.retry')} variant="plain" onPress={task.retry} />
           )}

@@ -13,8 +13,7 @@ import { countLinesInRange } from '@/features/reader/pageNavigation';
 import { useData } from '@/hooks/appContext';
 import { useAction } from '@/hooks/useAction';
 import { t } from '@/i18n';
-import { useDesignateSelection } from '@/screens/reader/hooks/useDesignateSelection';
-import { useMoveDesignation } from '@/screens/reader/hooks/useMoveDesignation';
+import { useDesignateSelection, useMoveDesignation } from '@/screens/reader/hooks/designationHooks';
 import { useSelectionTools } from '@/screens/reader/hooks/useSelectionTools';
 import { useReaderStores, useSelection } from '@/screens/reader/stores/readerStores';
 import { isMovable } from '@/screens/reader/stores/selectionStore';
@@ -78,7 +77,7 @@ function RangeBar({
     );
   }, [citation, lineCount]);
 
-  const middle = editedAnnotation ? (
+  const toolsOrHint = editedAnnotation ? (
     <AppText
       variant="secondary"
       color="textSecondary"
@@ -109,7 +108,7 @@ function RangeBar({
             {lineCount}
           </AppText>
         </View>
-        {isFloating && middle}
+        {isFloating && toolsOrHint}
         {editedAnnotation ? (
           <Button
             label={t('common.save')}
@@ -127,7 +126,7 @@ function RangeBar({
           onPress={clearSelection}
         />
       </View>
-      {!isFloating && middle}
+      {!isFloating && toolsOrHint}
     </View>
   );
 }

@@ -8,10 +8,9 @@ import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 import { useToastClearance } from '@/hooks/useToast';
 import { usePanels, useSelection } from '@/screens/reader/stores/readerStores';
 import { TranscriptList } from '@/screens/reader/transcript-list/TranscriptList';
-import { FollowButton } from '@/screens/reader/video/FollowButton';
 import { HandsFreeBar } from './HandsFreeBar';
 import { PositionBar } from './PositionBar';
-import { ReturnButton } from './ReturnButton';
+import { FollowButton, ReturnButton } from './ReturnButtons';
 import { FLOATING_BAR_WIDTH, SelectionBar } from './SelectionBar';
 
 interface TranscriptPaneProps {

@@ -1,7 +1,5 @@
 import { compact } from 'es-toolkit';
 import { useIssueCodePicker } from '@/components/issue-codes/useIssueCodePicker';
-import { useAddToOutline } from '@/components/outlines/useAddToOutline';
-import { useCopyTestimony } from '@/components/testimony/useCopyTestimony';
 import { useEditTrialRecord } from '@/components/trial/useEditTrialRecord';
 import { formatCitation } from '@/data/ranges/lineRange';
 import { getAnnotationName } from '@/features/annotations/annotationLabels';
@@ -15,27 +13,23 @@ import { editDesignation } from '@/features/annotations/designationActions';
 import { useData } from '@/hooks/appContext';
 import { useToast } from '@/hooks/useToast';
 import { t } from '@/i18n';
+import { useEditNote } from '@/screens/reader/components/NoteSheet';
 import type { Tool } from '@/screens/reader/components/ToolRow';
 import { useContent, useReaderStores } from '@/screens/reader/stores/readerStores';
-import { usePlayTool } from '@/screens/reader/video/usePlayTool';
-import { useEditNote } from './useEditNote';
-import { useMoveDesignation } from './useMoveDesignation';
-import { useOpenSlide } from './useOpenSlide';
+import { useMoveDesignation } from './designationHooks';
+import { useRangeTools } from './useRangeTools';
 
 /** Returns the popover's tools for one annotation. */
 export function useAnnotationTools(annotation: Annotation, closePopover: () => void): Tool[] {
   const data = useData();
-  const { transcriptId, content, selection } = useReaderStores();
+  const { transcriptId, selection } = useReaderStores();
   const { showToast } = useToast();
   const pickIssueCode = useIssueCodePicker();
   const editNote = useEditNote();
   const editTrialRecord = useEditTrialRecord();
   const moveDesignation = useMoveDesignation();
-  const openSlide = useOpenSlide();
-  const copyTestimony = useCopyTestimony();
-  const addToOutline = useAddToOutline();
   const { noteAuthor } = useContent((content) => content.authorIndex).getAuthorship(annotation);
-  const playTool = usePlayTool(annotation.range, closePopover);
+  const rangeTools = useRangeTools(annotation.range, { outlineText: annotation.note });
   const citation = formatCitation(annotation.range);
 
   async function changeIssueCode(designation: CodedDesignation): Promise<void> {
@@ -47,7 +41,7 @@ export function useAnnotationTools(annotation: Annotation, closePopover: () => v
     if (issueCode) await moveDesignation(designation, { issueCodeId: issueCode.id });
   }
 
-  const rangeTool: Tool = {
+  const linesTool: Tool = {
     label: t('reader.tools.lines'),
     hint: t('reader.tools.linesHint'),
     icon: 'swap-vertical-outline',
@@ -56,7 +50,7 @@ export function useAnnotationTools(annotation: Annotation, closePopover: () => v
       selection.getState().editRange(annotation);
     },
   };
-  // A note is its author's, so another author's note cannot be edited.
+  // Only its author can edit a note. Anyone else replies with a new one.
   const noteTool: Tool =
     noteAuthor?.kind === 'other'
       ? {
@@ -85,9 +79,9 @@ export function useAnnotationTools(annotation: Annotation, closePopover: () => v
   };
 
   if (!isDesignation(annotation)) {
-    return compact([annotation.kind === 'note' && noteTool, rangeTool, deleteTool]);
+    return compact([annotation.kind === 'note' && noteTool, linesTool, deleteTool]);
   }
-  const { id, flagged, issueCode, range } = annotation;
+  const { id, flagged, issueCode } = annotation;
   return compact<Tool | null>([
     {
       label: t('reader.tools.code'),
@@ -106,34 +100,14 @@ export function useAnnotationTools(annotation: Annotation, closePopover: () => v
       icon: 'hand-left-outline',
       run: () => editTrialRecord(annotation),
     },
-    rangeTool,
-    {
-      label: t('reader.tools.copy'),
-      icon: 'copy-outline',
+    linesTool,
+    ...rangeTools.map((tool) => ({
+      ...tool,
       run() {
         closePopover();
-        return copyTestimony([{ transcript: content.getState().transcript, range }]);
+        return tool.run();
       },
-    },
-    {
-      label: t('outlines.add.tool'),
-      hint: t('outlines.add.title'),
-      icon: 'list-outline',
-      run() {
-        closePopover();
-        return addToOutline(annotation, annotation.note);
-      },
-    },
-    {
-      label: t('reader.tools.slide'),
-      hint: t('reader.tools.slideHint'),
-      icon: 'easel-outline',
-      run() {
-        closePopover();
-        openSlide(range);
-      },
-    },
-    playTool,
+    })),
     deleteTool,
   ]);
 }

@@ -12,7 +12,7 @@ interface ExhibitPaneActions {
   /** Opens an exhibit from its link on the line at `mentionPosition`, and keeps that line in view. */
   openFromMention(exhibitId: string, mentionPosition: LinePosition): void;
   jumpToMention(range: LineRange): void;
-  /** Also undoes the pane's jumps, unless the user has read on from one. */
+  /** Also undoes the pane's jumps, unless the user has resumed reading after one. */
   closePane(): void;
 }
 
@@ -24,7 +24,7 @@ export function useExhibitPane(): ExhibitPaneActions {
   return useMemo(() => {
     function jumpToMention(range: LineRange, isCovered = false): void {
       const state = viewport.getState();
-      if (!panels.getState().exhibitOrigin || !state.isLookingUp) {
+      if (!panels.getState().exhibitOrigin || !state.isTemporaryJump) {
         panels.setState({ exhibitOrigin: state });
       }
       state.jumpToRange(range, { isCovered }).catch(showError);
@@ -43,9 +43,9 @@ export function useExhibitPane(): ExhibitPaneActions {
       },
       closePane() {
         const { exhibitOrigin } = panels.getState();
-        const { isLookingUp, restoreSnapshot } = viewport.getState();
+        const { isTemporaryJump, restoreSnapshot } = viewport.getState();
         panels.setState({ exhibitPane: null, exhibitOrigin: null });
-        if (exhibitOrigin && isLookingUp) restoreSnapshot(exhibitOrigin).catch(showError);
+        if (exhibitOrigin && isTemporaryJump) restoreSnapshot(exhibitOrigin).catch(showError);
       },
     };
   }, [isCompact, numbering, panels, showError, viewport]);

@@ -5,7 +5,7 @@ import { ContentsList } from '@/screens/reader/components/ContentsList';
 import { GoToDialog } from '@/screens/reader/components/GoToDialog';
 import { TextSettingsSheet } from '@/screens/reader/components/TextSettingsSheet';
 import { Sidebar } from '@/screens/reader/sidebar/Sidebar';
-import { useReaderOverlay } from './useReaderOverlay';
+import { useReaderOverlay } from '@/screens/reader/stores/readerStores';
 
 interface ReaderSheets {
   openSidebarSheet(): Promise<void>;

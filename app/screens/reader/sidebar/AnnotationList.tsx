@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useMemo, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { AuthorFilter } from '@/components/authors/AuthorFilter';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -8,10 +8,13 @@ import { SPACING } from '@/design/tokens';
 import { filterByIssueCodes, hasNoteOrFlag } from '@/features/annotations/annotationFilters';
 import type { Annotation } from '@/features/annotations/annotations';
 import { filterByAuthor } from '@/features/merging/authors';
-import { useToast } from '@/hooks/useToast';
 import { t } from '@/i18n';
-import { pauseHandsFree } from '@/screens/reader/stores/panelStore';
-import { useContent, usePanels, useReaderStores } from '@/screens/reader/stores/readerStores';
+import {
+  useContent,
+  useJumpToRange,
+  usePanels,
+  useReaderStores,
+} from '@/screens/reader/stores/readerStores';
 import { AnnotationRow } from './AnnotationRow';
 
 const EMPTY_ICONS = {
@@ -56,30 +59,20 @@ function FilteredList({
   onJump,
   authorKey,
 }: AnnotationListProps & { authorKey: string | null }): ReactNode {
-  const { viewport, panels } = useReaderStores();
-  const { showError } = useToast();
-  const source = useContent((content) =>
+  const jumpToRange = useJumpToRange(onJump);
+  const tabAnnotations = useContent((content) =>
     tab === 'notes' ? content.annotations : content.designations,
   );
   const authorIndex = useContent((content) => content.authorIndex);
   const filterCodeIds = usePanels((state) => state.filterCodeIds);
   const annotations = useMemo(() => {
-    const items = tab === 'notes' ? source.filter(hasNoteOrFlag) : source;
+    const items = tab === 'notes' ? tabAnnotations.filter(hasNoteOrFlag) : tabAnnotations;
     return filterByAuthor(
       filterByIssueCodes<Annotation>(items, filterCodeIds),
       authorIndex,
       authorKey,
     );
-  }, [source, authorIndex, authorKey, filterCodeIds, tab]);
-
-  const jumpToAnnotation = useCallback(
-    ({ range }: Annotation) => {
-      pauseHandsFree(panels);
-      viewport.getState().jumpToRange(range).catch(showError);
-      onJump?.();
-    },
-    [onJump, panels, showError, viewport],
-  );
+  }, [tabAnnotations, authorIndex, authorKey, filterCodeIds, tab]);
 
   if (annotations.length === 0 && authorKey !== null) {
     return (
@@ -107,7 +100,7 @@ function FilteredList({
       keyExtractor={({ id }) => id}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
-      renderItem={({ item }) => <AnnotationRow annotation={item} onPress={jumpToAnnotation} />}
+      renderItem={({ item }) => <AnnotationRow annotation={item} onPress={jumpToRange} />}
     />
   );
 }

@@ -6,9 +6,8 @@ import { AppText } from '@/components/ui/AppText';
 import { DetailLine } from '@/components/ui/DetailLine';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
-import { TrialRecordSummary } from '@/components/trial/TrialRecordSummary';
 import { useFontScale } from '@/components/ui/useFontScale';
-import { containsPosition, formatCitation } from '@/data/ranges/lineRange';
+import { containsPosition, formatCitation, type LineRange } from '@/data/ranges/lineRange';
 import { createStyles } from '@/design/theme';
 import { SPACING } from '@/design/tokens';
 import { getAnnotationName } from '@/features/annotations/annotationLabels';
@@ -16,13 +15,15 @@ import { isDesignation, type Annotation } from '@/features/annotations/annotatio
 import { loadExcerpt } from '@/features/testimony/loadExcerpt';
 import { useQueryValue, useTextQuery } from '@/hooks/useQuery';
 import { t } from '@/i18n';
-import { AnnotationAuthors } from '@/screens/reader/components/AnnotationAuthors';
-import { AnnotationSymbol } from '@/screens/reader/components/AnnotationSymbol';
-import { AnsweredDesignations } from '@/screens/reader/components/AnsweredDesignations';
+import {
+  AnnotationAuthors,
+  AnnotationSymbol,
+  TrialDetails,
+} from '@/screens/reader/components/AnnotationDetails';
 import { useViewport } from '@/screens/reader/stores/readerStores';
 import { getCurrentPosition } from '@/screens/reader/stores/viewportStore';
 
-/** Holds the excerpt's usual two lines while it loads. */
+/** Reserves the height of a two-line excerpt while it loads. */
 const EXCERPT_PLACEHOLDER = ' \n ';
 
 /** With less room beside the citation, the name moves below it. */
@@ -30,10 +31,10 @@ const MIN_NAME_WIDTH = 88;
 
 interface AnnotationRowProps {
   annotation: Annotation;
-  onPress: (annotation: Annotation) => void;
+  onPress: (range: LineRange) => void;
 }
 
-/** It compares its props by value, since any write to the markup reloads every annotation. */
+/** Memoized by value, since each write to an annotation reloads all of them as new objects. */
 export const AnnotationRow = memo(function AnnotationRow({
   annotation,
   onPress,
@@ -49,7 +50,7 @@ export const AnnotationRow = memo(function AnnotationRow({
   return (
     <Touchable
       aria-selected={isCurrent}
-      onPress={() => onPress(annotation)}
+      onPress={() => onPress(range)}
       style={[styles.row, isCurrent && styles.currentRow]}
     >
       <View style={styles.titleRow}>
@@ -81,8 +82,7 @@ export const AnnotationRow = memo(function AnnotationRow({
           text={<NoteText note={{ ...annotation, text: noteText }} />}
         />
       )}
-      {designation?.issueCode.trialSet && <AnsweredDesignations counter={designation} />}
-      {designation?.issueCode.trialSet && <TrialRecordSummary designation={designation} />}
+      {designation?.issueCode.trialSet && <TrialDetails designation={designation} />}
       <AnnotationAuthors annotation={annotation} />
     </Touchable>
   );

@@ -7,7 +7,9 @@ import type { ViewportSnapshot } from './viewportStore';
 
 export type SidebarTab = 'designations' | 'notes' | 'codes' | 'errata';
 
-export interface MatchSpan extends MatchedText {
+export type InitialSearch = Partial<SearchRequest> & { query: string };
+
+interface MatchSpan extends MatchedText {
   isCurrent: boolean;
 }
 
@@ -29,12 +31,12 @@ export interface PanelState {
   spokenLine: LinePosition | null;
   /** Each new object asks the list to bring `position` into view. */
   revealRequest: { position: LinePosition } | null;
-  /** Set while a player is open. It returns false if the press should do what it otherwise does. */
+  /** Set while a player is open. It returns false if it did not handle the press. */
   handleVideoLinePress: ((position: LinePosition) => boolean) | null;
   /** Each new object asks the list for the `uncoveredArea` of the popover of `position`. */
   popoverRequest: { position: LinePosition } | null;
   uncoveredArea: WindowArea | null;
-  search: (Partial<SearchRequest> & { query: string }) | null;
+  search: InitialSearch | null;
   searchMatchesByLineKey: Record<number, MatchSpan[]>;
   /** The speed control stays while hands-free reading is paused. */
   handsFreeMode: 'off' | 'running' | 'paused';

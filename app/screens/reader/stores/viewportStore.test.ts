@@ -42,7 +42,7 @@ test('concurrent extensions reach both ends with every row once', async () => {
   expect(keys).toEqual([...new Set(keys)].sort((first, second) => first - second));
 });
 
-test('an extension that a jump overtakes adds nothing to the new window', async () => {
+test('an extension that is concurrent with a jump adds nothing to the new window', async () => {
   const { extendForward, extendBackward, jumpToPosition, getState } = await openViewport();
   await Promise.all([jumpToPosition(parsePosition('5:3')), extendForward(), extendBackward(12)]);
   const { rows } = getState().rowWindow;
@@ -77,18 +77,21 @@ test.each([[[10]], [[-40]], [[-10, 15]]])(
   'scrolling to rows %j around a jump keeps where reading stopped',
   async (rowIndexes) => {
     expect(await scrollAfterJump(...rowIndexes)).toMatchObject({
-      isLookingUp: true,
+      isTemporaryJump: true,
       returnPoint: { position: { page: 22, line: 10 } },
     });
   },
 );
 
-test.each([[[35]], [[-40, -5]]])('scrolling to rows %j is reading on', async (rowIndexes) => {
-  expect(await scrollAfterJump(...rowIndexes)).toMatchObject({
-    isLookingUp: false,
-    returnPoint: null,
-  });
-});
+test.each([[[35]], [[-40, -5]]])(
+  'scrolling to rows %j clears the return point',
+  async (rowIndexes) => {
+    expect(await scrollAfterJump(...rowIndexes)).toMatchObject({
+      isTemporaryJump: false,
+      returnPoint: null,
+    });
+  },
+);
 
 test('a range that is already in view is marked without moving', async () => {
   const { rowWindow, setVisibleRows, jumpToRange, getState } = await openViewport();

@@ -11,13 +11,14 @@ import { getLineKey, type ReaderRow } from '@/features/reader/readerRows';
  * the viewport, must stay within that for the visible rows to keep their offsets.
  */
 export const BATCH_ROW_COUNT = 150;
+/** The lines shown above a jump's range, which usually hold the question of an answer. */
 const CONTEXT_LINE_COUNT = 2;
-/** Scrolling forward by more lines than any page holds is reading on, not a look at the context. */
-const READ_ON_LINE_COUNT = 30;
+/** After a jump, scrolling forward by more lines than a page holds counts as resumed reading. */
+const RESUME_LINE_COUNT = 30;
 
 /**
  * The consecutive rows that the list holds. A jump starts a new window with its target as the first
- * row, so landing depends on no estimated height. Scrolling extends the window at either end.
+ * row, so the target's offset depends on no estimated height. Scrolling extends the window at either end.
  */
 export interface RowWindow {
   id: number;
@@ -32,7 +33,7 @@ export interface ReturnPoint {
   position: LinePosition;
 }
 
-export type ViewportSnapshot = Pick<ViewportState, 'topRow' | 'returnPoint' | 'isLookingUp'>;
+export type ViewportSnapshot = Pick<ViewportState, 'topRow' | 'returnPoint' | 'isTemporaryJump'>;
 
 export interface ViewportState {
   rowWindow: RowWindow;
@@ -42,13 +43,13 @@ export interface ViewportState {
   bottomRowKey: number | null;
   /** The lines that the last jump led to. */
   focusRange: LineRange | null;
-  /** Every jump sets it to the reading position, and reading on clears it. */
+  /** Every jump sets it to the reading position, and resumed reading clears it. */
   returnPoint: ReturnPoint | null;
   /**
-   * True from a jump to a range until the user reads on. Meanwhile the reading position is
+   * True from a jump to a range until reading resumes. Meanwhile the reading position is
    * `returnPoint`; otherwise it is `topRow`.
    */
-  isLookingUp: boolean;
+  isTemporaryJump: boolean;
 
   /** Called for every scroll event, so subscribers can follow the list's movement. */
   setVisibleRows(topRow: ReaderRow, bottomRowKey: number): void;
@@ -93,7 +94,7 @@ export function getCurrentPosition(state: ViewportState): LinePosition {
 
 type WindowStart = Pick<ViewportState, 'rowWindow' | 'topRow' | 'bottomRowKey'>;
 
-function startWindow(id: number, rows: ReaderRow[], hasRowsAfter: boolean): WindowStart {
+function createWindowStart(id: number, rows: ReaderRow[], hasRowsAfter: boolean): WindowStart {
   const [topRow] = rows;
   if (!topRow) throw new Error(`Cannot start row window ${id}: rows is empty`);
   const rowWindow = { id, rows, hasRowsBefore: true, hasRowsAfter };
@@ -116,21 +117,21 @@ export async function createViewportStore(
     : (savedPoint?.key ?? 0);
   const initialBatch = await loadRowsFrom(data, source, initialKey, BATCH_ROW_COUNT);
   let lastJumpId = 0;
-  /** The earliest top line since the last jump, from which reading on is measured. */
+  /** The earliest top line since the last jump, from which RESUME_LINE_COUNT is counted. */
   let earliestPosition = initialBatch.rows[0]?.position;
 
   return createStore<ViewportState>((set, get) => {
     function getReadingPoint(): ReturnPoint | null {
-      const { isLookingUp, returnPoint, topRow } = get();
-      return isLookingUp ? returnPoint : { key: topRow.key, position: topRow.position };
+      const { isTemporaryJump, returnPoint, topRow } = get();
+      return isTemporaryJump ? returnPoint : { key: topRow.key, position: topRow.position };
     }
 
-    function hasReadOn(position: LinePosition): boolean {
+    function hasResumedReading(position: LinePosition): boolean {
       if (!earliestPosition || compareLinePositions(position, earliestPosition) < 0) {
         earliestPosition = position;
       }
       const scrolledRange = { start: earliestPosition, end: position };
-      return countLinesInRange(numbering, scrolledRange) > READ_ON_LINE_COUNT;
+      return countLinesInRange(numbering, scrolledRange) > RESUME_LINE_COUNT;
     }
 
     async function jumpToKey(key: number, changes: Partial<ViewportState>): Promise<void> {
@@ -138,26 +139,27 @@ export async function createViewportStore(
       const { rows, hasMore } = await loadRowsFrom(data, source, key, BATCH_ROW_COUNT);
       if (jumpId !== lastJumpId) return;
       earliestPosition = rows[0]?.position;
-      set({ ...startWindow(get().rowWindow.id + 1, rows, hasMore), ...changes });
+      set({ ...createWindowStart(get().rowWindow.id + 1, rows, hasMore), ...changes });
     }
 
     return {
-      ...startWindow(0, initialBatch.rows, initialBatch.hasMore),
+      ...createWindowStart(0, initialBatch.rows, initialBatch.hasMore),
       focusRange: initialRange ?? null,
       returnPoint: initialRange && savedPoint?.key !== initialKey ? savedPoint : null,
-      isLookingUp: initialRange !== undefined && savedPoint?.key !== initialKey,
+      isTemporaryJump: initialRange !== undefined && savedPoint?.key !== initialKey,
 
       setVisibleRows(topRow, bottomRowKey) {
         set({ topRow, bottomRowKey });
-        const { returnPoint, isLookingUp, clearReturnPoint } = get();
-        if ((returnPoint || isLookingUp) && hasReadOn(topRow.position)) clearReturnPoint();
+        const { returnPoint, isTemporaryJump, clearReturnPoint } = get();
+        if ((returnPoint || isTemporaryJump) && hasResumedReading(topRow.position))
+          clearReturnPoint();
       },
 
       restartWindow() {
         const { rowWindow, topRow } = get();
         const rows = rowWindow.rows.filter((row) => row.key >= topRow.key);
         const hasRowsAfter = rowWindow.hasRowsAfter || rows.length > BATCH_ROW_COUNT;
-        set(startWindow(rowWindow.id + 1, rows.slice(0, BATCH_ROW_COUNT), hasRowsAfter));
+        set(createWindowStart(rowWindow.id + 1, rows.slice(0, BATCH_ROW_COUNT), hasRowsAfter));
       },
 
       async extendForward() {
@@ -184,7 +186,7 @@ export async function createViewportStore(
         jumpToKey(getTopRowKey(numbering, position), {
           focusRange: null,
           returnPoint: getReadingPoint(),
-          isLookingUp: false,
+          isTemporaryJump: false,
         }),
 
       async jumpToRange(range, options) {
@@ -202,7 +204,7 @@ export async function createViewportStore(
         await jumpToKey(getTopRowKey(numbering, range.start, CONTEXT_LINE_COUNT), {
           focusRange: range,
           returnPoint: getReadingPoint(),
-          isLookingUp: true,
+          isTemporaryJump: true,
         });
       },
 
@@ -212,14 +214,14 @@ export async function createViewportStore(
           await jumpToKey(returnPoint.key, {
             focusRange: null,
             returnPoint: null,
-            isLookingUp: false,
+            isTemporaryJump: false,
           });
       },
 
-      restoreSnapshot: ({ topRow, returnPoint, isLookingUp }) =>
-        jumpToKey(topRow.key, { focusRange: null, returnPoint, isLookingUp }),
+      restoreSnapshot: ({ topRow, returnPoint, isTemporaryJump }) =>
+        jumpToKey(topRow.key, { focusRange: null, returnPoint, isTemporaryJump }),
 
-      clearReturnPoint: () => set({ returnPoint: null, isLookingUp: false }),
+      clearReturnPoint: () => set({ returnPoint: null, isTemporaryJump: false }),
       clearFocus: () => set({ focusRange: null }),
     };
   });

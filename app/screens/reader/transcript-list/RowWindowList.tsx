@@ -1,19 +1,20 @@
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import { memo, useRef, type ReactElement, type ReactNode } from 'react';
-import { View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
+import { Text, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
+import { collapseWhitespace } from '@/data/core/names';
 import { createStyles } from '@/design/theme';
 import { SPACING } from '@/design/tokens';
-import type { ReaderRow } from '@/features/reader/readerRows';
+import type { LineRow, ReaderRow } from '@/features/reader/readerRows';
 import { t } from '@/i18n';
 import type { RowWindow } from '@/screens/reader/stores/viewportStore';
-import { useRevealSpokenLine } from '@/screens/reader/video/useRevealSpokenLine';
+import { useHandsFreeScroll, useRevealSpokenLine, useRevealTappedLine } from './automaticScrolling';
 import { Gutter } from './Gutter';
+import { MarginCard } from './MarginCard';
+import { PageBand } from './PageBand';
 import { useRowEnvironment } from './rowContext';
-import { TranscriptRow } from './TranscriptRow';
-import { useHandsFreeScroll } from './useHandsFreeScroll';
+import { TranscriptLineRow } from './TranscriptLineRow';
 import { useListScroller } from './useListScroller';
-import { useRevealTappedLine } from './useRevealTappedLine';
 import { useRowWindow } from './useRowWindow';
 import { useUncoveredArea } from './useUncoveredArea';
 
@@ -22,8 +23,42 @@ const DRAW_DISTANCE = 250;
 /** FlashList otherwise fills a new viewport two rows at a time, and measures all rows each time. */
 const OVERRIDE_PROPS = { initialDrawBatchSize: 50 };
 
-function renderRow({ item }: ListRenderItemInfo<ReaderRow>): ReactElement {
-  return <TranscriptRow row={item} />;
+function renderRow({ item: row }: ListRenderItemInfo<ReaderRow>): ReactElement {
+  switch (row.kind) {
+    case 'line':
+      return <NumberedRow row={row} />;
+    case 'band':
+      return <PageBand row={row} />;
+    case 'unnumberedText':
+      return <UnnumberedTextRow text={row.text} />;
+  }
+}
+
+/** The card subscribes separately, so that its changes do not render the line's text again. */
+function NumberedRow({ row }: { row: LineRow }): ReactNode {
+  const { metrics } = useRowEnvironment();
+  return (
+    <>
+      <TranscriptLineRow row={row} />
+      {metrics.marginWidth > 0 && <MarginCard position={row.position} />}
+    </>
+  );
+}
+
+function UnnumberedTextRow({ text }: { text: string }): ReactNode {
+  const styles = useStyles();
+  const { metrics } = useRowEnvironment();
+  const layoutStyle = {
+    minHeight: metrics.rowHeight,
+    paddingVertical: metrics.rowPadding,
+    paddingLeft: metrics.numberWidth + metrics.barsWidth + metrics.textInset,
+    paddingRight: metrics.textInset,
+  };
+  return (
+    <Text allowFontScaling={false} style={[metrics.textStyle, styles.unnumberedText, layoutStyle]}>
+      {metrics.keepsLayout ? text : collapseWhitespace(text)}
+    </Text>
+  );
 }
 
 function getRowKey(row: ReaderRow): string {
@@ -106,6 +141,7 @@ export const RowWindowList = memo(function RowWindowList({
 });
 
 const useStyles = createStyles(({ colors }) => ({
+  unnumberedText: { color: colors.textSecondary },
   frame: { flex: 1 },
   footer: {
     alignItems: 'center',

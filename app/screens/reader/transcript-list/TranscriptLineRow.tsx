@@ -2,6 +2,7 @@ import { isEqual } from 'es-toolkit';
 import { use, type ReactNode } from 'react';
 import { Pressable, Text, View } from 'react-native';
 import { TestimonyLine, type LineSpan } from '@/components/testimony/TestimonyLine';
+import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import type { Erratum } from '@/data/core/entities';
 import type { TextSpan } from '@/data/core/transcriptText';
@@ -14,6 +15,8 @@ import {
 } from '@/data/ranges/lineRange';
 import { createStyles } from '@/design/theme';
 import { SPACING } from '@/design/tokens';
+import { formatObjectionTag } from '@/features/annotations/annotationLabels';
+import type { CodedDesignation } from '@/features/annotations/annotations';
 import type { LineDecoration } from '@/features/reader/lineDecorations';
 import type { ReaderContent } from '@/features/reader/loadReaderContent';
 import type { LineRow } from '@/features/reader/readerRows';
@@ -24,9 +27,9 @@ import {
   useViewport,
 } from '@/screens/reader/stores/readerStores';
 import { getLineAccessibilityProps } from './lineAccessibility';
-import { ObjectionTag } from './ObjectionTag';
 import { ExhibitLinkContext, useRowEnvironment } from './rowContext';
 
+/** Shorter than the default of 500 ms, since a long press is a frequent way to select. */
 const LONG_PRESS_DELAY_MS = 400;
 
 interface LineMarks {
@@ -39,6 +42,19 @@ interface LineMarks {
   outlineTitles: string[];
   /** Like a flag, a citation has its icon on its first line. */
   startsCitation: boolean;
+}
+
+/** A trial designation's objections, at the right margin of its first line or just below it. */
+function ObjectionTag({ designation }: { designation: CodedDesignation }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={[styles.tag, { borderColor: designation.issueCode.color }]}>
+      <Icon name="hand-left" size={13} color="warning" />
+      <AppText variant="caption" numberOfLines={2} style={styles.tagText}>
+        {formatObjectionTag(designation)}
+      </AppText>
+    </View>
+  );
 }
 
 /** A selected line's part of the frame around the selection, which no issue code has. */
@@ -88,7 +104,7 @@ export function TranscriptLineRow({ row }: { row: LineRow }): ReactNode {
   const isLinked = row.mentions.length > 0 ? use(ExhibitLinkContext) : null;
   const links = row.mentions.filter(({ mention }) => isLinked?.(mention));
   const { tintColor, objectedDesignations } = decoration;
-  // The margin's cards take the place of these icons.
+  // The margin's cards replace these icons.
   const hasFlag = decoration.hasFlag && metrics.marginWidth === 0;
   const hasNote = decoration.hasNote && metrics.marginWidth === 0;
   const matches = usePanels((state) => state.searchMatchesByLineKey[row.key]) ?? [];
@@ -166,6 +182,19 @@ export function TranscriptLineRow({ row }: { row: LineRow }): ReactNode {
 }
 
 const useStyles = createStyles(({ colors }) => ({
+  tag: {
+    maxWidth: '100%',
+    marginLeft: 'auto',
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    gap: SPACING.xs,
+    paddingHorizontal: 6,
+    borderWidth: 1,
+    borderRadius: 6,
+    backgroundColor: colors.background,
+  },
+  tagText: { flexShrink: 1 },
   frame: {
     position: 'absolute',
     inset: 0,

@@ -1,12 +1,12 @@
 import { useLayoutEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useExhibitLinks } from '@/components/exhibits/useExhibitLinks';
+import { getReaderMetrics, type ReaderMetrics } from '@/components/testimony/lineMetrics';
 import { useFontScale } from '@/components/ui/useFontScale';
 import { createStyles } from '@/design/theme';
 import { useSizeClass } from '@/design/useSizeClass';
 import { useSettings } from '@/hooks/appContext';
 import { useContent, useReaderStores, useViewport } from '@/screens/reader/stores/readerStores';
-import { getReaderMetrics, type ReaderMetrics } from '@/components/testimony/lineMetrics';
 import { PinnedPageBand } from './PageBand';
 import { ExhibitLinkContext, RowContext } from './rowContext';
 import { RowWindowList } from './RowWindowList';

@@ -8,6 +8,11 @@ export function getRows(list: RowList): readonly ReaderRow[] {
   return list.props.data ?? [];
 }
 
+/** Returns the index of the row with `key`, or -1. */
+export function findKeyIndex(list: RowList, key: number): number {
+  return getRows(list).findIndex((row) => row.key === key);
+}
+
 export function getRowTop(list: RowList, index: number): number {
   return list.getLayout(index)?.y ?? Infinity;
 }
@@ -34,6 +39,5 @@ export function measureLineDistance(list: RowList, scrollOffset: number): number
   const lastIndex = findRowIndex(list, scrollOffset + list.getWindowSize().height);
   const rows = getRows(list).slice(firstIndex, lastIndex + 1);
   const lineCount = rows.filter((row) => row.kind !== 'band').length;
-  const bottom = getRowTop(list, lastIndex) + (list.getLayout(lastIndex)?.height ?? 0);
-  return (bottom - getRowTop(list, firstIndex)) / Math.max(1, lineCount);
+  return (getRowBottom(list, lastIndex) - getRowTop(list, firstIndex)) / Math.max(1, lineCount);
 }

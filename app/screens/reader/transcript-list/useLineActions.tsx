@@ -3,17 +3,17 @@ import { Keyboard } from 'react-native';
 import { isStraySecondTouch } from '@/components/ui/useDoubleTapGuard';
 import { createLineRange, type LinePosition } from '@/data/ranges/lineRange';
 import type { ExhibitMention } from '@/features/exhibits/findExhibitMentions';
+import { findLineItems } from '@/features/reader/loadReaderContent';
 import { getLineKey } from '@/features/reader/readerRows';
 import { expandToQuestionAndAnswer } from '@/features/testimony/expandToQuestionAndAnswer';
 import { useData } from '@/hooks/appContext';
 import { useAction } from '@/hooks/useAction';
 import { useToast } from '@/hooks/useToast';
 import { LinePopover } from '@/screens/reader/components/LinePopover';
-import { useDesignateSelection } from '@/screens/reader/hooks/useDesignateSelection';
+import { useDesignateSelection } from '@/screens/reader/hooks/designationHooks';
 import { useExhibitPane } from '@/screens/reader/hooks/useExhibitPane';
-import { useReaderOverlay } from '@/screens/reader/hooks/useReaderOverlay';
 import { pauseHandsFree } from '@/screens/reader/stores/panelStore';
-import { useReaderStores } from '@/screens/reader/stores/readerStores';
+import { useReaderOverlay, useReaderStores } from '@/screens/reader/stores/readerStores';
 import type { LineActions } from './rowContext';
 
 export function useLineActions(
@@ -53,7 +53,7 @@ export function useLineActions(
   });
 
   return useMemo(() => {
-    /** Runs `action` for a press, unless that press only paused hands-free reading or ends a double tap. */
+    /** Runs `action`, unless the press paused hands-free reading or is a double tap's second. */
     function handlePress(action: () => unknown): void {
       const isIgnored = isTouchIgnoredRef.current || pauseHandsFree(panels);
       isTouchIgnoredRef.current = false;
@@ -71,11 +71,8 @@ export function useLineActions(
         handlePress(() => {
           const { range, selectLine } = selection.getState();
           if (!range && panels.getState().handleVideoLinePress?.(position)) return;
-          const { findAnnotations, status, findOutlineCitations } = content.getState();
           const isMarked =
-            findAnnotations(createLineRange(position)).length > 0 ||
-            findOutlineCitations(createLineRange(position)).length > 0 ||
-            status.findErrata(createLineRange(position)).length > 0;
+            Object.values(findLineItems(content.getState(), position)).flat().length > 0;
           return !range && isMarked ? openPopover(position) : selectLine(position);
         }),
       openPopover: (position) => handlePress(() => openPopover(position)),

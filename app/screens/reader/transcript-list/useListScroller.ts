@@ -15,7 +15,7 @@ const MAX_DRIFT = 400;
 
 export interface ListScroller {
   listRef: AnimatedRef<RowList>;
-  /** The true offset. FlashList's own is out of date for a moment after rows are added above. */
+  /** The native offset. FlashList's own is out of date for a moment after rows are added above. */
   getScrollOffset(): number;
   /** Scrolls steadily on the UI thread. Zero stops. */
   setVelocity(pointsPerSecond: number): void;

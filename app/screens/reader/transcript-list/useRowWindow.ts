@@ -2,20 +2,21 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useAction } from '@/hooks/useAction';
 import { useReaderStores } from '@/screens/reader/stores/readerStores';
 import { BATCH_ROW_COUNT, type RowWindow } from '@/screens/reader/stores/viewportStore';
-import { findRowIndex, getRows, getRowTop } from './listGeometry';
+import { findKeyIndex, findRowIndex, getRows, getRowTop } from './listGeometry';
 import type { ListScroller } from './useListScroller';
 
+/** A batch loads when fewer rows than these remain beyond the viewport, before a flick gets there. */
 const FORWARD_THRESHOLD_ROW_COUNT = 100;
 const BACKWARD_THRESHOLD_ROW_COUNT = 60;
-/** So few that FlashList measures all of them when they are added, and the target stays put. */
-const LEAD_IN_ROW_COUNT = 12;
+/** The rows first added above a jump's target. FlashList measures so few at once, so none moves it. */
+const INITIAL_PRECEDING_ROW_COUNT = 12;
 /** FlashList ignores scroll events for 100 ms after rows are added above the viewport. */
 const VERIFICATION_DELAY_MS = 150;
 /** A row that the bottom edge or a floating bar may cover does not count as in view. */
 const COVERED_HEIGHT = 90;
 
 export interface RowWindowControls {
-  /** False until the window's first row is confirmed at the top, or the user takes over. */
+  /** False until the window's first row is confirmed at the top, or the user scrolls. */
   isSettled: boolean;
   /** False until the rows in view are on screen, so that no other row delays them. */
   rendersOffscreen: boolean;
@@ -77,7 +78,7 @@ export function useRowWindow(
   // In an effect and not in `handleLoad`, which runs before the first frame is drawn.
   useEffect(() => {
     if (!isLoaded) return;
-    void extendBackward(LEAD_IN_ROW_COUNT).then(() =>
+    void extendBackward(INITIAL_PRECEDING_ROW_COUNT).then(() =>
       setPhase((current) => (current === 'loading' ? 'verifying' : current)),
     );
   }, [extendBackward, isLoaded]);
@@ -85,10 +86,7 @@ export function useRowWindow(
   const verifyTarget = useEffectEvent(() => {
     const list = listRef.current;
     if (!list) return;
-    const offset = getRowTop(
-      list,
-      getRows(list).findIndex((row) => row.key === targetKey),
-    );
+    const offset = getRowTop(list, findKeyIndex(list, targetKey));
     if (Math.abs(getScrollOffset() - offset) > 1) list.scrollToOffset({ offset, animated: false });
     updateWindow(offset);
     setPhase('settled');

@@ -1,10 +1,11 @@
 import { useEffect, useEffectEvent, type RefObject } from 'react';
 import { useWindowDimensions, type View } from 'react-native';
 import { getSideWidth } from '@/components/overlays/useSheetLayout';
-import { containsPosition, createLineRange, type LinePosition } from '@/data/ranges/lineRange';
+import { containsPosition, type LinePosition } from '@/data/ranges/lineRange';
+import { findLineItems } from '@/features/reader/loadReaderContent';
 import { getLineKey } from '@/features/reader/readerRows';
 import { useReaderStores } from '@/screens/reader/stores/readerStores';
-import { findRowIndex, getRowBottom, getRows, getRowTop } from './listGeometry';
+import { findKeyIndex, findRowIndex, getRowBottom, getRows, getRowTop } from './listGeometry';
 import { useRowEnvironment } from './rowContext';
 import type { ListScroller } from './useListScroller';
 
@@ -25,18 +26,11 @@ export function useUncoveredArea(scroller: ListScroller, frameRef: RefObject<Vie
   const publishArea = useEffectEvent((position: LinePosition) =>
     frameRef.current?.measure((_x, _y, width, _height, pageX, pageY) => {
       const list = scroller.listRef.current;
-      const rows = list ? getRows(list) : [];
-      const index = rows.findIndex(({ key }) => key === getLineKey(position));
+      const index = list ? findKeyIndex(list, getLineKey(position)) : -1;
       if (!list || index === -1) return;
-      const { findAnnotations, status, findOutlineCitations } = content.getState();
-      const lineRange = createLineRange(position);
-      const items = [
-        ...findAnnotations(lineRange),
-        ...status.findErrata(lineRange),
-        ...findOutlineCitations(lineRange),
-      ];
+      const items = Object.values(findLineItems(content.getState(), position)).flat();
       const isDescribed = (rowIndex: number): boolean => {
-        const row = rows[rowIndex];
+        const row = getRows(list)[rowIndex];
         return !!row && items.some(({ range }) => containsPosition(range, row.position));
       };
 

@@ -1,25 +1,32 @@
-import { range } from 'es-toolkit';
+import { compact, range } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import type { GestureResponderEvent } from 'react-native';
+import { Dialog } from '@/components/overlays/Dialog';
 import { getAnchor, Sheet } from '@/components/overlays/Sheet';
 import { useDialogs } from '@/components/overlays/useDialogs';
+import { useBrowseConnection } from '@/components/storage/useBrowseConnection';
+import { useChooseSource } from '@/components/storage/useChooseSource';
 import { FooterBar, FooterButton } from '@/components/ui/FooterBar';
 import { Icon } from '@/components/ui/Icon';
 import { ListMessage } from '@/components/ui/ListMessage';
 import { ListRow } from '@/components/ui/ListRow';
 import { QueryView } from '@/components/ui/QueryView';
 import { SectionHeader } from '@/components/ui/SectionHeader';
+import { UserFacingError } from '@/data/core/errors';
 import type { MediaFile } from '@/data/core/recording';
 import { formatFileSize } from '@/data/files/formatFileSize';
+import type { SourceFile } from '@/features/storage/sourceFile';
+import { attachFiles, type AttachResult } from '@/features/video/attachFiles';
 import { clearLineTimes } from '@/features/video/lineTimeActions';
 import { arrangeMediaFiles, removeMediaFile } from '@/features/video/mediaFiles';
 import { loadRecording, type Recording } from '@/features/video/recordings';
 import { formatTime } from '@/features/video/runTimes';
-import { useData } from '@/hooks/appContext';
+import { useData, useServices } from '@/hooks/appContext';
 import { useAction } from '@/hooks/useAction';
+import { useOverlay } from '@/hooks/useOverlay';
 import { useTextQuery } from '@/hooks/useQuery';
+import { useToast } from '@/hooks/useToast';
 import { t } from '@/i18n';
-import { useAttachFiles } from './useAttachFiles';
 
 function FileRow({ file, fileCount }: { file: MediaFile; fileCount: number }): ReactNode {
   const data = useData();
@@ -28,7 +35,7 @@ function FileRow({ file, fileCount }: { file: MediaFile; fileCount: number }): R
   const size = formatFileSize(file.size ?? 0);
   const otherIndexes = range(fileCount).filter((index) => index !== fileIndex);
 
-  function moveUp(): Promise<void> {
+  function moveFileUp(): Promise<void> {
     const fileIndexes = [...otherIndexes];
     fileIndexes.splice(fileIndex - 1, 0, fileIndex);
     return arrangeMediaFiles(data, transcriptId, fileIndexes);
@@ -59,7 +66,11 @@ function FileRow({ file, fileCount }: { file: MediaFile; fileCount: number }): R
       title: name,
       anchor: getAnchor(event),
       actions: [
-        fileIndex > 0 && { label: t('video.files.moveUp'), icon: 'arrow-up-outline', run: moveUp },
+        fileIndex > 0 && {
+          label: t('video.files.moveUp'),
+          icon: 'arrow-up-outline',
+          run: moveFileUp,
+        },
         filePath !== null && {
           label: t('video.files.remove'),
           icon: 'remove-circle-outline',
@@ -94,6 +105,54 @@ function FileRow({ file, fileCount }: { file: MediaFile; fileCount: number }): R
 function describeSync({ timeline: { source, stretches } }: Recording): string {
   const alignedCount = stretches.filter(({ isAligned }) => isAligned).length;
   return t(`video.source.${source}`, { alignedCount, total: stretches.length });
+}
+
+function describeResult({ mediaFileCount, sync }: AttachResult): string {
+  return compact([
+    mediaFileCount > 0 && t('video.attach.added', { count: mediaFileCount }),
+    sync && t('video.attach.synced', { count: sync.timedLineCount }),
+    sync?.skippedLineCount && t('video.attach.skipped', { count: sync.skippedLineCount }),
+  ]).join(' ');
+}
+
+/** Returns a press handler that adds media files and a sync file from any import source. */
+export function useAttachFiles(transcriptId: string): () => Promise<void> {
+  const data = useData();
+  const { media, pickFiles } = useServices();
+  const { runWithProgress } = useDialogs();
+  const { showToast } = useToast();
+  const openOverlay = useOverlay();
+  const chooseSource = useChooseSource();
+  const browseConnection = useBrowseConnection();
+
+  async function attachSources(sources: readonly SourceFile[]): Promise<void> {
+    if (sources.length === 0) return;
+    try {
+      const result = await runWithProgress({ title: t('video.attach.progress') }, (options) =>
+        attachFiles(data, media, transcriptId, sources, options),
+      );
+      showToast(describeResult(result));
+    } catch (error) {
+      if (!(error instanceof UserFacingError)) throw error;
+      // A refusal says what to ask the reporting firm for, which is too long for a toast.
+      await openOverlay((close) => (
+        <Dialog
+          title={t('video.attach.failed')}
+          message={error.userMessage}
+          buttons={[{ label: t('common.close'), onPress: () => close() }]}
+          onDismiss={close}
+        />
+      ));
+    }
+  }
+
+  return useAction(() =>
+    chooseSource({
+      title: t('video.attach.sourceTitle'),
+      pickFromDevice: async () => attachSources(await pickFiles()),
+      pickFromAccount: async (connection) => attachSources(await browseConnection(connection)),
+    }),
+  );
 }
 
 /** Lists a transcript's media files, and says where its times come from. */

@@ -17,7 +17,7 @@ import { t } from '@/i18n';
 import { useReaderStores } from '@/screens/reader/stores/readerStores';
 
 /** Playback starts this long before a stretch's estimated start, to give the user time to listen. */
-const LEAD_MS = 10_000;
+const PREROLL_MS = 10_000;
 
 /** Returns a handler that records the current time as the start of the tapped line. */
 export function useSyncTap(
@@ -47,7 +47,7 @@ interface SyncNoticeProps {
   onSyncingChange: (isSyncing: boolean) => void;
 }
 
-/** Asks for the taps that the sync lacks, and leads to one stretch on the record after another. */
+/** Asks for the taps that the sync lacks. While `isSyncing`, it jumps to the next unaligned stretch. */
 export function SyncNotice({
   playback,
   recording,
@@ -63,7 +63,7 @@ export function SyncNotice({
 
   const showNextStretch = useAction(async ({ position }: StretchStatus) => {
     const range = createLineRange(position);
-    playback.seekRecording((timeline.getSpan(range)?.start.timeMs ?? 0) - LEAD_MS);
+    playback.seekRecording((timeline.getSpan(range)?.start.timeMs ?? 0) - PREROLL_MS);
     await viewport.getState().jumpToRange(range);
   });
   const handleStretchChange = useEffectEvent(

@@ -11,8 +11,7 @@ import { useTextQuery } from '@/hooks/useQuery';
 import { t } from '@/i18n';
 import { usePaneLayout } from '@/screens/reader/hooks/usePaneLayout';
 import { usePanels, useReaderStores } from '@/screens/reader/stores/readerStores';
-import { FilesSheet } from './FilesSheet';
-import { useAttachFiles } from './useAttachFiles';
+import { FilesSheet, useAttachFiles } from './FilesSheet';
 import { VideoPlayerPane } from './VideoPlayerPane';
 
 function NoMedia({ recording: { transcriptId, files } }: { recording: Recording }): ReactNode {

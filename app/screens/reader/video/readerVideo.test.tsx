@@ -1,11 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { addRestriction, buildPages } from '../../../../test/helpers/fixtures';
 import {
-  addDesignation,
-  addIssueCode,
-  addRestriction,
-  buildPages,
-} from '../../../../test/helpers/fixtures';
-import {
+  addCodedDesignation,
   createDeviceWithTranscript,
   moveAppToBackground,
   openReader,
@@ -35,7 +31,10 @@ async function openVideoPane(addRows) {
   await openReader(services, TABLET_SIZE);
   await pressControl('Video');
   await screen.findByRole('button', { name: /^(Play video|Add files)$/ });
-  return { ...device, advance: (elapsedMs) => act(() => services.media.player.advance(elapsedMs)) };
+  return {
+    ...device,
+    advancePlayer: (elapsedMs) => act(() => services.media.player.advance(elapsedMs)),
+  };
 }
 
 const addSyncedRecording = ({ data, transcript }) => addRecording(data, transcript.id, PAGES);
@@ -43,7 +42,7 @@ const addUnsyncedRecording = ({ data, transcript }) =>
   attachInputs(data, transcript.id, [createMediaInput('doe.mp4', 600_000)]);
 
 test('a picked video and sync file play from a tapped line, with its caption', async () => {
-  const { services, advance } = await openVideoPane();
+  const { services, advancePlayer } = await openVideoPane();
   services.queuePickedFiles(
     createMediaInput('doe.mp4', 150_000),
     createSyncInput(PAGES, [{ name: 'doe.mp4', durationMs: 150_000 }]),
@@ -52,37 +51,37 @@ test('a picked video and sync file play from a tapped line, with its caption', a
   await screen.findByText('Added 1 file. Synced 75 lines.');
   await screen.findByRole('button', { name: 'Play video' });
   await tapLines('1:5');
-  await advance(2500);
+  await advancePlayer(2500);
   expect(await screen.findByTestId('video-caption')).toHaveTextContent(
     'A. Nothing on day 1, hour 6.',
   );
 });
 
 test('a time update renders only the two lines that change', async () => {
-  const { advance } = await openVideoPane(addSyncedRecording);
+  const { advancePlayer } = await openVideoPane(addSyncedRecording);
   await tapLines('1:3');
-  await advance(500);
+  await advancePlayer(500);
   await screen.findByTestId('video-caption');
   TestimonyLine.mockClear();
-  await advance(2000);
+  await advancePlayer(2000);
   expect(TestimonyLine.mock.calls.map(([{ line }]) => line.line)).toEqual([3, 4]);
 });
 
 test('restricted testimony shows its legend, also without captions', async () => {
-  const { advance } = await openVideoPane(async (device) => {
+  const { advancePlayer } = await openVideoPane(async (device) => {
     await addSyncedRecording(device);
     await addRestriction(device.data, device.transcript.id, '1:4', 'attorneysEyesOnly');
   });
   await pressControl('Hide captions');
   await tapLines('1:4');
-  await advance(500);
+  await advancePlayer(500);
   await waitFor(() => expect(screen.getByTestId('video-pane')).toHaveTextContent(/EYES ONLY/));
 });
 
 test('the screen stays awake while it plays, and leaving the app pauses it', async () => {
-  const { services, advance } = await openVideoPane(addSyncedRecording);
+  const { services, advancePlayer } = await openVideoPane(addSyncedRecording);
   await pressControl('Play video');
-  await advance(500);
+  await advancePlayer(500);
   const wasAwake = services.isScreenAwake;
   await moveAppToBackground();
   expect([wasAwake, services.isScreenAwake, services.media.player.isPlaying]).toEqual([
@@ -93,9 +92,9 @@ test('the screen stays awake while it plays, and leaving the app pauses it', asy
 });
 
 test('opening another screen pauses it', async () => {
-  const { services, advance } = await openVideoPane(addSyncedRecording);
+  const { services, advancePlayer } = await openVideoPane(addSyncedRecording);
   await pressControl('Play video');
-  await advance(500);
+  await advancePlayer(500);
   await pressControl('More actions');
   await pressControl(/^Word index/i);
   await waitFor(() => expect(services.media.player.isPlaying).toBe(false));
@@ -108,10 +107,10 @@ test('closing the pane releases the player', async () => {
 });
 
 test('a tap while syncing stores the time of its line', async () => {
-  const { data, transcript, advance } = await openVideoPane(addUnsyncedRecording);
+  const { data, transcript, advancePlayer } = await openVideoPane(addUnsyncedRecording);
   await pressControl('Sync');
   await pressControl('Play video');
-  await advance(3000);
+  await advancePlayer(3000);
   await tapLines('1:5');
   await screen.findByText('1:5 starts at 0:03.0.');
   expect(await listLineTimes(data.database, transcript.id)).toMatchObject([
@@ -121,9 +120,8 @@ test('a tap while syncing stores the time of its line', async () => {
 
 test('a trim changes the run time of its clip', async () => {
   await openVideoPane(async (device) => {
-    const { data, caseId, transcript } = device;
     await addSyncedRecording(device);
-    await addDesignation(data, transcript.id, (await addIssueCode(data, caseId)).id, '1:3-1:4');
+    await addCodedDesignation(device, '1:3-1:4');
   });
   await pressControl('Trim 1:3–1:4');
   await pressControl('End of 1:4: 1 second earlier');
@@ -134,15 +132,9 @@ test('a trim changes the run time of its clip', async () => {
 describe('a set with estimated ends', () => {
   beforeEach(async () => {
     await openVideoPane(async (device) => {
-      const { data, caseId, transcript } = device;
       await addUnsyncedRecording(device);
       const trialSet = { partyName: 'Smith', kind: 'affirmative' };
-      await addDesignation(
-        data,
-        transcript.id,
-        (await addIssueCode(data, caseId, { trialSet })).id,
-        '1:3-1:4',
-      );
+      await addCodedDesignation(device, '1:3-1:4', { trialSet });
     });
     await pressControl('Sync');
     await tapLines('1:1');

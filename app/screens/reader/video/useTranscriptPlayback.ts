@@ -34,12 +34,12 @@ function useSpokenLine(playback: Playback, isSyncing: boolean): void {
         Date.now() - revealTime < SCROLL_LAG_MS;
       // While paused, the line also changes when the sync does, which must not move the text.
       const isFollowing = hasJumped || (state.isPlaying && wasFollowing);
-      // The text holds still under the user's finger while lines are selected or tapped to sync.
+      // The list does not scroll while the user selects lines or taps them to sync.
       isSuspended = isFollowing && selection.getState().range !== null;
-      const reveals = spokenLine !== null && isFollowing && !isSuspended && !isSyncing;
-      if (reveals && !isLineInView(viewport.getState(), spokenLine)) revealTime = Date.now();
+      const isRevealed = spokenLine !== null && isFollowing && !isSuspended && !isSyncing;
+      if (isRevealed && !isLineInView(viewport.getState(), spokenLine)) revealTime = Date.now();
       panels.setState(
-        reveals ? { spokenLine, revealRequest: { position: spokenLine } } : { spokenLine },
+        isRevealed ? { spokenLine, revealRequest: { position: spokenLine } } : { spokenLine },
       );
     });
     return () => {
@@ -67,7 +67,7 @@ export function useTranscriptPlayback(
 
   const startAtCurrentLine = useEffectEvent(() => {
     const position = getCurrentPosition(viewport.getState());
-    // A blank line has no time, so the range runs on to the next page.
+    // A blank line has no time, so the range extends to the next page.
     const span = timeline.getSpan({ start: position, end: { page: position.page + 1, line: 1 } });
     if (isSynced && span) playback.seekRecording(span.start.timeMs);
   });

@@ -8,6 +8,7 @@ import { OVERLAY_SHADOW, TOUCH_TARGET } from '@/design/tokens';
 import { useAction } from '@/hooks/useAction';
 import { t } from '@/i18n';
 import { usePanels, useReaderStores, useViewport } from '@/screens/reader/stores/readerStores';
+import { isLineInView } from '@/screens/reader/stores/viewportStore';
 
 /** Returns to where reading stopped. It is hidden while it would cover the slider's label or moving text. */
 export function ReturnButton(): ReactNode {
@@ -35,6 +36,25 @@ export function ReturnButton(): ReactNode {
         color="textSecondary"
         label={t('reader.position.stay')}
         onPress={clearReturnPoint}
+      />
+    </View>
+  );
+}
+
+/** Returns to the spoken line, once the user has scrolled away from it. */
+export function FollowButton(): ReactNode {
+  const styles = useStyles();
+  const { panels } = useReaderStores();
+  const position = usePanels((state) => state.spokenLine);
+  const isOutOfView = useViewport((state) => position !== null && !isLineInView(state, position));
+  if (!position || !isOutOfView) return null;
+  return (
+    <View style={styles.pill}>
+      <Button
+        label={t('video.player.follow', { position: formatLinePosition(position) })}
+        icon="videocam"
+        variant="plain"
+        onPress={() => panels.setState({ revealRequest: { position } })}
       />
     </View>
   );

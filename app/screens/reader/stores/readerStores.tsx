@@ -1,14 +1,17 @@
 import { isEqual } from 'es-toolkit';
-import { createContext, useRef } from 'react';
+import { createContext, useCallback, useRef } from 'react';
 import { createStore, useStore, type StoreApi } from 'zustand';
-import type { PageNumbering } from '@/data/ranges/pageNumbering';
 import type { DataContext } from '@/data/dataContext';
+import type { LineRange } from '@/data/ranges/lineRange';
+import type { PageNumbering } from '@/data/ranges/pageNumbering';
 import { getTranscript } from '@/data/repositories/transcriptRepository';
 import { getNumbering } from '@/data/repositories/transcriptTextRepository';
 import type { ReaderContent } from '@/features/reader/loadReaderContent';
 import { useRequiredContext } from '@/hooks/appContext';
+import { useOverlay, type OpenOverlay } from '@/hooks/useOverlay';
+import { useToast } from '@/hooks/useToast';
 import type { RouteParams } from '@/navigation/routes';
-import { createPanelStore, type PanelState } from './panelStore';
+import { createPanelStore, pauseHandsFree, type PanelState } from './panelStore';
 import { createSelectionStore, type SelectionState } from './selectionStore';
 import { createViewportStore, type ViewportState } from './viewportStore';
 
@@ -74,4 +77,31 @@ export function useSelection<Value>(selectValue: (state: SelectionState) => Valu
 
 export function usePanels<Value>(selectValue: (state: PanelState) => Value): Value {
   return useStore(useReaderStores().panels, selectValue);
+}
+
+/** As useOverlay, with the Reader's stores available inside. It pauses hands-free reading. */
+export function useReaderOverlay(): OpenOverlay {
+  const openOverlay = useOverlay();
+  const stores = useReaderStores();
+  return useCallback<OpenOverlay>(
+    (render) => {
+      pauseHandsFree(stores.panels);
+      return openOverlay((close) => <ReaderContext value={stores}>{render(close)}</ReaderContext>);
+    },
+    [openOverlay, stores],
+  );
+}
+
+/** Returns the handler for an entry of a list: it shows `range`, then calls `onJump`. */
+export function useJumpToRange(onJump?: () => void): (range: LineRange) => void {
+  const { viewport, panels } = useReaderStores();
+  const { showError } = useToast();
+  return useCallback(
+    (range) => {
+      pauseHandsFree(panels);
+      viewport.getState().jumpToRange(range).catch(showError);
+      onJump?.();
+    },
+    [onJump, panels, showError, viewport],
+  );
 }

@@ -1,13 +1,15 @@
 import { useIssueCodePicker } from '@/components/issue-codes/useIssueCodePicker';
+import type { Designation } from '@/data/core/entities';
 import { formatCitation } from '@/data/ranges/lineRange';
 import { listAnnotations } from '@/features/annotations/annotations';
-import { createDesignations } from '@/features/annotations/designationActions';
+import { createDesignations, moveDesignation } from '@/features/annotations/designationActions';
+import type { DesignationMove } from '@/features/annotations/designationWrites';
 import { useData } from '@/hooks/appContext';
 import { useAction } from '@/hooks/useAction';
 import { useToast } from '@/hooks/useToast';
 import { t } from '@/i18n';
+import { useEditNote } from '@/screens/reader/components/NoteSheet';
 import { useReaderStores } from '@/screens/reader/stores/readerStores';
-import { useEditNote } from './useEditNote';
 
 /** Asks for an issue code and designates the selected lines. A cancel or a failure keeps them selected. */
 export function useDesignateSelection(): () => Promise<void> {
@@ -46,4 +48,18 @@ export function useDesignateSelection(): () => Promise<void> {
       action: { label: t('reader.selection.addNote'), run: () => addNote(designation.id) },
     });
   });
+}
+
+/** Returns a function that changes a range or code, and offers Undo if two designations became one. */
+export function useMoveDesignation(): (
+  designation: Designation,
+  changes: Omit<DesignationMove, 'id'>,
+) => Promise<void> {
+  const data = useData();
+  const { showToast } = useToast();
+  return async ({ id, range }, changes) => {
+    const { isCombined, undo } = await moveDesignation(data, { id, ...changes });
+    const citation = formatCitation(changes.range ?? range);
+    if (isCombined) showToast(t('reader.selection.combined', { citation }), { undo });
+  };
 }
