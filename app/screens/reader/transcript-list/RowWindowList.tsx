@@ -1,6 +1,7 @@
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import { memo, useRef, type ReactElement, type ReactNode } from 'react';
 import { Text, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
+import { shallow } from 'zustand/shallow';
 import { AppText } from '@/components/ui/AppText';
 import { collapseWhitespace } from '@/data/core/names';
 import { createStyles } from '@/design/theme';
@@ -76,7 +77,7 @@ interface RowWindowListProps {
  * The list of one row window; a new window mounts a new list. It sets no getItemType: FlashList
  * estimates 200 points for a type that it has not measured, which would displace rows added above.
  */
-export const RowWindowList = memo(function RowWindowList({
+function WindowList({
   rowWindow,
   viewportHeight,
   coveredHeight,
@@ -138,7 +139,10 @@ export const RowWindowList = memo(function RowWindowList({
       <Gutter scroller={scroller} />
     </View>
   );
-});
+}
+
+// React 19.2 never updates a useEffectEvent in a component that memo wraps without a comparator.
+export const RowWindowList = memo(WindowList, shallow);
 
 const useStyles = createStyles(({ colors }) => ({
   unnumberedText: { color: colors.textSecondary },
