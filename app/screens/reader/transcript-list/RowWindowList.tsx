@@ -77,11 +77,7 @@ interface RowWindowListProps {
  * The list of one row window; a new window mounts a new list. It sets no getItemType: FlashList
  * estimates 200 points for a type that it has not measured, which would displace rows added above.
  */
-function WindowList({
-  rowWindow,
-  viewportHeight,
-  coveredHeight,
-}: RowWindowListProps): ReactNode {
+function WindowList({ rowWindow, viewportHeight, coveredHeight }: RowWindowListProps): ReactNode {
   const styles = useStyles();
   const { metrics } = useRowEnvironment();
   const scroller = useListScroller();
