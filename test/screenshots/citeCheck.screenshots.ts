@@ -7,6 +7,7 @@ const BRIEF = [
   'Acme was “still investigating” throughout the summer. Id. at 23:19–20.',
   'Only about twelve hundred units shipped afterward. Doe Dep. 22:12–13.',
   'He read it “[t]he morning it came in.” Id. at 22:1–2.',
+  'Doe admitted as much: The report reached my desk that morning. Doe Dep. 22:2.',
   'The yard never logged the delivery. Okafor Dep. 14:2–9.',
 ].join('\n\n');
 
@@ -27,6 +28,10 @@ test('cite check', async ({ page }) => {
   await tapControl(page, /^Doe Dep\. 22:3/);
   await expect(page.getByText('Open in Reader')).toBeVisible();
   await captureScreenshot(page, 'cite-check-differs');
+  await closeDetails(page);
+  await tapControl(page, /Not compared/);
+  await expect(page.getByText(/may be a paraphrase/)).toBeVisible();
+  await captureScreenshot(page, 'cite-check-not-compared');
   await closeDetails(page);
   await tapControl(page, /^All /, 'radio');
   await tapControl(page, /^Id\. at 22:1/);
