@@ -17,12 +17,6 @@ import {
   parseRange,
 } from '../../../test/helpers/fixtures';
 import { updateIssueCode } from '@/data/repositories/issueCodeRepository';
-import {
-  insertOutlineCitations,
-  insertOutlineItems,
-  insertOutlines,
-  updateOutlineItem,
-} from '@/data/repositories/outlineRepository';
 import { deleteDesignations, editDesignation } from '@/features/annotations/designationActions';
 import { moveDesignations } from '@/features/annotations/designationWrites';
 import { deleteMarkup, editMarkup } from '@/features/annotations/markupActions';
@@ -35,6 +29,12 @@ import {
   renameFolder,
   setTranscriptFolders,
 } from '@/features/folders/folderActions';
+import {
+  addItems,
+  createOutline,
+  deleteFromOutline,
+  editItem,
+} from '@/features/outlines/outlineActions';
 
 const SEED_COUNT = Number(process.env.SEED_COUNT ?? 6);
 const FIRST_SEED = Number(process.env.FIRST_SEED ?? 1);
@@ -46,7 +46,6 @@ function findTexts(value) {
 }
 
 function createEdits({ getInteger, pickItem }, typeText) {
-  const createIds = (data) => ({ id: data.generateId(), createdAt: new Date().toISOString() });
   // Few ranges and names, so that the copies often make identical records.
   const pickCitation = () => `1:${getInteger(1, 3)}-1:4`;
   const withRecord = (list, edit) => (copy, contents) =>
@@ -143,48 +142,15 @@ function createEdits({ getInteger, pickItem }, typeText) {
       const subtree = [folder, ...flattenFolders(folders, folder.id)];
       return !subtree.some(({ id }) => id === parent.id) && moveFolder(data, folder, parent.id);
     }),
-    ({ data, caseId }) =>
-      data.database.write((transaction) =>
-        insertOutlines(transaction, [
-          { ...createIds(data), caseId, title: typeText(), kind: 'facts' },
-        ]),
-      ),
-    withRecord('outlines', (data, { id: outlineId }, { transcripts, exhibits }) =>
-      data.database.write(async (transaction) => {
-        const item = {
-          ...createIds(data),
-          outlineId,
-          kind: 'item',
-          text: typeText(),
-          date: null,
-          isChecked: false,
-          sortKey: 'a0',
-        };
-        const source = getInteger(0, 1)
-          ? { transcriptId: transcripts[0].id, range: parseRange(pickCitation()), exhibitId: null }
-          : { transcriptId: null, range: null, exhibitId: pickItem(exhibits).id };
-        await insertOutlineItems(transaction, [item]);
-        await insertOutlineCitations(transaction, [
-          {
-            ...createIds(data),
-            ...source,
-            itemId: item.id,
-            deletedSourceName: null,
-            sortKey: 'a0',
-          },
-        ]);
-      }),
-    ),
-    withRecord('outlineItems', (data, { id }) =>
-      data.database.write((transaction) =>
-        updateOutlineItem(transaction, id, { text: typeText() }),
-      ),
-    ),
-    withRecord('outlines', (data, { id }) =>
-      data.database.write((transaction) =>
-        transaction.run('DELETE FROM outlines WHERE id = ?', [id]),
-      ),
-    ),
+    ({ data, caseId }) => createOutline(data, caseId, { title: typeText(), kind: 'facts' }),
+    withRecord('outlines', (data, { id }, { transcripts, exhibits }) => {
+      const target = getInteger(0, 1)
+        ? { transcriptId: transcripts[0].id, range: parseRange(pickCitation()) }
+        : { exhibitId: pickItem(exhibits).id };
+      return addItems(data, id, [{ kind: 'item', text: typeText(), targets: [target] }]);
+    }),
+    withRecord('outlineItems', (data, { id }) => editItem(data, id, { text: typeText() })),
+    withRecord('outlines', (data, item) => deleteFromOutline(data, item, 'outlines', [item.id])),
     withRecord('exhibits', (data, { id }) => renameExhibit(data, id, typeText())),
     withRecord('folders', (data, { id }) => deleteFolder(data, id)),
     withRecord('folders', (data, { id }, { transcripts }) =>
