@@ -66,6 +66,14 @@ export function MatchRow({
       ? t(isIncoming ? 'merging.moved.leftOut' : 'replace.item.willBeDeleted')
       : t(citation === oldCitation ? 'replace.item.staysAt' : 'replace.item.movesTo', { citation });
   useChangeAnnouncement(isUndecided ? null : outcomeText, record.id);
+  const chooseButton = (
+    <Button
+      variant={match.range ? 'plain' : 'secondary'}
+      label={t('replace.item.choose')}
+      aria-label={t('replace.item.chooseFor', { name })}
+      onPress={onChooseLines}
+    />
+  );
   const excerptStyle = !isCompact && styles.fill;
 
   return (
@@ -121,12 +129,7 @@ export function MatchRow({
               onPress={() => onResolve(match.range)}
             />
           )}
-          <Button
-            variant={match.range ? 'plain' : 'secondary'}
-            label={t('replace.item.choose')}
-            aria-label={t('replace.item.chooseFor', { name })}
-            onPress={onChooseLines}
-          />
+          {chooseButton}
         </View>
       ) : (
         <View style={styles.outcome}>
@@ -139,12 +142,7 @@ export function MatchRow({
             {outcomeText}
           </AppText>
           {resolution === null ? (
-            <Button
-              variant="plain"
-              label={t('replace.item.choose')}
-              aria-label={t('replace.item.chooseFor', { name })}
-              onPress={onChooseLines}
-            />
+            chooseButton
           ) : (
             <Button
               variant="plain"

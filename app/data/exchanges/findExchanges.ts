@@ -2,10 +2,7 @@ import type { YieldPoint } from '@/data/core/progress';
 import { EXAMINER_LABEL } from './speakers';
 import { BREAK_NOTE, introducesReadBack, READ_BACK_NOTE, type TextTurn } from './findTurns';
 
-/**
- * Counsel can argue over a pending question for about three pages, of 10 turns each, before the
- * answer.
- */
+/** Counsel can argue over a pending question for about three pages of 10 turns each. */
 const MAX_TURNS_BEFORE_ANSWER = 30;
 /** Enough for a motion to strike, a read-back, a reply and a ruling. */
 const MAX_TURNS_WITHIN_ANSWER = 6;

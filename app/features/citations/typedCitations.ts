@@ -129,16 +129,14 @@ export async function loadCitationLinks(sql: SqlReader, note: CitingNote): Promi
   const ownTranscript = await getTranscript(sql, transcriptId);
   const transcripts = await listTranscripts(sql, ownTranscript.caseId);
   const outdatedCitations = await listOutdatedCitations(sql, ownTranscript.caseId);
+  const fitsName = (name: string): boolean => findTranscriptsByName(transcripts, name).length > 0;
   const links: CitationLink[] = [];
   let source: CitedSource | null = null;
   let previousEndOffset = 0;
   for (const { range, startOffset, endOffset } of findRangesInProse(text)) {
     const precedingText = text.slice(previousEndOffset, startOffset);
     if (previousEndOffset === 0 || !CITATION_SEPARATOR.test(precedingText)) {
-      source = readSource(
-        precedingText,
-        (name) => findTranscriptsByName(transcripts, name).length > 0,
-      );
+      source = readSource(precedingText, fitsName);
     }
     previousEndOffset = endOffset;
     if (!source || !isValidLineRange(range)) continue;

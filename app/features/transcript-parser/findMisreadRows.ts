@@ -11,10 +11,7 @@ import type { PrintedPageNumbers } from './readPrintedPageNumbers';
 import { getLastLine, getUsualLineCount } from './splitPages';
 import { ValueCounter } from './ValueCounter';
 
-/**
- * About 20 pages' rows, spread over the file: enough that an index cannot be the most frequent
- * column.
- */
+/** About 20 pages of rows, so that an index's column cannot be the most frequent one. */
 const COLUMN_SAMPLE_ROW_COUNT = 500;
 /** A heading is followed by at most this many rows of column titles. */
 const MAX_HEADING_DISTANCE = 5;

@@ -1,9 +1,9 @@
 import { forEachInBatches, PAGE_BATCH_SIZE } from '@/data/core/forEachInBatches';
 import type { YieldPoint } from '@/data/core/progress';
 import { getTextAfterPrefix } from './parseLinePrefix';
-import type { PageLayout, PrintedNumber, Row } from './parserTypes';
+import type { LayoutContext, PrintedNumber, Row } from './parserTypes';
 import { isExplicitForm, readFirstLineNumbers, readPrintedNumbers } from './readMarginRow';
-import { getLastLine, getUsualLineCount } from './splitPages';
+import { getLastLine } from './splitPages';
 import { ValueCounter } from './ValueCounter';
 
 export interface PageNumberCandidate extends PrintedNumber {
@@ -26,15 +26,14 @@ const MAX_REPEAT_COUNT = 4;
 
 /** Returns the numbers in each gap that could be a page number. */
 export async function findPageNumberCandidates(
-  { pages, gaps }: PageLayout,
-  runningRows: ReadonlySet<Row>,
+  { pages, gaps, runningRows, usualLineCount }: LayoutContext,
   includeLineRows: boolean,
   yieldIfDue: YieldPoint,
 ): Promise<NumbersByGap> {
   const candidatesByGap: NumbersByGap = [];
   const keysByGap: Set<string>[] = [];
   const keyCounts = new ValueCounter<string>();
-  const repeatCounts = new Map<string, number>();
+  const repeatCounts = new ValueCounter<string>();
   await forEachInBatches(gaps, PAGE_BATCH_SIZE, yieldIfDue, (gap, gapIndex) => {
     const candidates: PageNumberCandidate[] = [];
     const keys = new Set<string>();
@@ -57,9 +56,8 @@ export async function findPageNumberCandidates(
     const nextRow = pages[gapIndex]?.[0].row;
     addEmptyLine(previousPage && getLastLine(previousPage).row);
     for (const row of gap) {
-      const repeatCount = repeatCounts.get(row.text) ?? 0;
-      if (repeatCount >= MAX_REPEAT_COUNT) continue;
-      repeatCounts.set(row.text, repeatCount + 1);
+      if (repeatCounts.getCount(row.text) >= MAX_REPEAT_COUNT) continue;
+      repeatCounts.add(row.text);
       addCandidates(readPrintedNumbers(row), false);
     }
     addEmptyLine(nextRow);
@@ -69,7 +67,6 @@ export async function findPageNumberCandidates(
     keys.forEach((key) => keyCounts.add(key));
   });
 
-  const usualLineCount = getUsualLineCount(pages);
   await forEachInBatches(candidatesByGap, PAGE_BATCH_SIZE, yieldIfDue, (candidates, gapIndex) => {
     const hasNumber = (gapOffset: number, style: string, value: number): boolean =>
       keysByGap[gapIndex + gapOffset]?.has(`${style} ${value}`) ?? false;

@@ -5,8 +5,9 @@ import {
   type NumbersByGap,
   type PageNumberCandidate,
 } from './findPageNumberCandidates';
-import type { PageLayout, PageNumberForm, PrintedNumber, Row } from './parserTypes';
+import type { LayoutContext, PageNumberForm, PrintedNumber, Row } from './parserTypes';
 import { isExplicitForm } from './readMarginRow';
+import { ValueCounter } from './ValueCounter';
 
 /** Numbers of one style that rise through the file. */
 export interface PageNumberSeries {
@@ -26,28 +27,21 @@ const MAX_COLUMN_DRIFT = 3;
  * a page to be a page number.
  */
 export async function findPageNumberSeries(
-  layout: PageLayout,
-  runningRows: ReadonlySet<Row>,
+  context: LayoutContext,
   includeLineRows: boolean,
   yieldIfDue: YieldPoint,
 ): Promise<PageNumberSeries[]> {
-  const candidatesByGap = await findPageNumberCandidates(
-    layout,
-    runningRows,
-    includeLineRows,
-    yieldIfDue,
-  );
-  const gapCounts = new Map<string, number>();
+  const { runningRows } = context;
+  const candidatesByGap = await findPageNumberCandidates(context, includeLineRows, yieldIfDue);
+  const gapCounts = new ValueCounter<string>();
   await forEachInBatches(candidatesByGap, PAGE_BATCH_SIZE, yieldIfDue, (candidates) => {
     const plausible = candidates.filter((candidate) => isPlausible(candidate, runningRows));
-    for (const style of new Set(plausible.map(({ style }) => style))) {
-      gapCounts.set(style, (gapCounts.get(style) ?? 0) + 1);
-    }
+    for (const style of new Set(plausible.map(({ style }) => style))) gapCounts.add(style);
   });
 
   const risingSeries: NumbersByGap[] = [];
-  const hasJoinedNumbers = gapCounts.has('joined');
-  const styles = [...gapCounts]
+  const hasJoinedNumbers = gapCounts.getCount('joined') > 0;
+  const styles = [...gapCounts.counts]
     .sort((first, second) => second[1] - first[1])
     .slice(0, MAX_STYLE_COUNT);
   for (const [style] of styles) {

@@ -5,10 +5,9 @@ import {
   findFalseLineRows,
   findInnerPageNumberRows,
 } from './findMisreadRows';
-import type { SideContext } from './findPossibleSides';
 import { findRunningRows } from './findRunningRows';
 import { markLineRows } from './markLineRows';
-import type { PageLayout, Row } from './parserTypes';
+import type { LayoutContext, PageLayout, Row } from './parserTypes';
 import {
   readPrintedPageNumbers,
   selectReading,
@@ -24,7 +23,7 @@ import {
   assertSingleColumn,
 } from './validateLayout';
 
-export interface PageStructure extends SideContext {
+export interface PageStructure extends LayoutContext {
   /** Null if the file prints no page numbers. */
   printed: PrintedPageNumbers | null;
 }
@@ -63,7 +62,7 @@ export async function findPageStructure(
   async function readNumbers(
     layout: PageLayout,
     includeLineRows: boolean,
-  ): Promise<{ context: SideContext; readings: PrintedPageNumbers[] }> {
+  ): Promise<{ context: LayoutContext; readings: PrintedPageNumbers[] }> {
     const runningRows = await findRunningRows(layout.gaps, yieldIfDue);
     // This runs first, so that the rejection reason is notTranscript and not one about page numbers.
     await assertMostRowsAreLines(layout, runningRows, yieldIfDue);

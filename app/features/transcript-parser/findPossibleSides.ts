@@ -4,20 +4,11 @@ import { isAttachmentText } from './caption/headings';
 import type { PageNumberSeries } from './findPageNumberSeries';
 import { isSpeech, isSpeechRow } from './findRunningRows';
 import { getTextAfterPrefix } from './parseLinePrefix';
-import type { PageLayout, Row } from './parserTypes';
+import type { LayoutContext, PageLayout, Row } from './parserTypes';
 import { isExplicitForm, readPageLabel } from './readMarginRow';
 import { getLastLine } from './splitPages';
 
 export type PageNumberSide = 'above' | 'below';
-
-export interface SideContext extends PageLayout {
-  runningRows: ReadonlySet<Row>;
-  hasFilingStamps: boolean;
-  /** The number with which most pages end. */
-  usualLineCount: number;
-  /** The row number at which a removed word index ended, or 0. */
-  wordIndexEndRowNumber: number;
-}
 
 const HEADER_WORDS = /\b(?:(?:re-?)?(?:direct|cross)|examination|voir dire)\b/i;
 const FOOTER_WORDS = /\breport(?:ing|ers?)\b|\d{3}[-.]\d{4}\b|www\./i;
@@ -29,7 +20,7 @@ const COVER_WORDS = /\b(?:court|plaintiffs?|petitioners?|deposition|before the|v
  */
 export async function findPossibleSides(
   series: PageNumberSeries,
-  context: SideContext,
+  context: LayoutContext,
   yieldIfDue: YieldPoint,
 ): Promise<PageNumberSide[]> {
   if (series.form === 'joined' || series.form === 'firstLineEnd') return ['above'];
@@ -116,7 +107,7 @@ async function findMajoritySide(
 /** The file begins with a number and ends with a page (`above`), or the reverse (`below`). */
 function findSideFromFileEnds(
   { numbersByGap }: PageNumberSeries,
-  context: SideContext,
+  context: LayoutContext,
 ): PageNumberSide | null {
   const { pages, gaps, runningRows, wordIndexEndRowNumber } = context;
   // Pages with roman numerals and attached papers are outside the series.
@@ -147,7 +138,7 @@ function isRomanLabel(row: Row): boolean {
   return /^[ivx]+$/i.test(readPageLabel(row) ?? '');
 }
 
-function isAttachment(pageIndex: number, { pages, gaps, usualLineCount }: SideContext): boolean {
+function isAttachment(pageIndex: number, { pages, gaps, usualLineCount }: LayoutContext): boolean {
   const page = pages[pageIndex];
   if (page?.[0].row.prefix.line !== 1) return false;
   const rows = [...(gaps[pageIndex] ?? []), ...page.map(({ row }) => row)];
@@ -158,7 +149,7 @@ function isAttachment(pageIndex: number, { pages, gaps, usualLineCount }: SideCo
 /** Returns the side that makes the file's first page page 1, if that page's content agrees. */
 function findSideFromPageOne(
   { numbersByGap }: PageNumberSeries,
-  context: SideContext,
+  context: LayoutContext,
 ): PageNumberSide | null {
   const { pages, gaps, runningRows } = context;
   const gapIndex = numbersByGap.findIndex(({ length }) => length > 0);
@@ -176,14 +167,14 @@ function findSideFromPageOne(
 }
 
 /** True if the first page is partial, and the last is a whole page of testimony. */
-function isCutOnlyAtStart(context: SideContext): boolean {
+function isCutOnlyAtStart(context: LayoutContext): boolean {
   const lastPage = context.pages.findLast((_, pageIndex) => !isAttachment(pageIndex, context));
   if (!lastPage?.some(({ row }) => isSpeechRow(row))) return false;
   return isCutAtOtherEnd('below', context) && !isCutAtOtherEnd('above', context);
 }
 
 /** True if the file's last page is partial (`side` is `above`), or its first page (`below`). */
-function isCutAtOtherEnd(side: PageNumberSide, context: SideContext): boolean {
+function isCutAtOtherEnd(side: PageNumberSide, context: LayoutContext): boolean {
   const { pages } = context;
   const isOwnPage = (_: unknown, pageIndex: number): boolean => !isAttachment(pageIndex, context);
   if (side === 'below') return pages.find(isOwnPage)?.[0].row.prefix.line !== 1;

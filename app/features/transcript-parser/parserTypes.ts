@@ -51,6 +51,16 @@ export interface PageLayout {
   gaps: Row[][];
 }
 
+/** A layout with the facts about the whole file from which its page numbers are read. */
+export interface LayoutContext extends PageLayout {
+  runningRows: ReadonlySet<Row>;
+  hasFilingStamps: boolean;
+  /** The number with which most pages end. */
+  usualLineCount: number;
+  /** The row number at which a removed word index ended, or 0. */
+  wordIndexEndRowNumber: number;
+}
+
 /** Lines with consecutive numbers. After a gap in the line numbers, the page can be another one. */
 export interface PageFragment {
   lines: TranscriptLine[];

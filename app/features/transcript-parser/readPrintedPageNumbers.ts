@@ -4,11 +4,11 @@ import { collapseWhitespace } from '@/data/core/names';
 import type { YieldPoint } from '@/data/core/progress';
 import type { PageNumberCandidate } from './findPageNumberCandidates';
 import { findPageNumberSeries, type PageNumberSeries } from './findPageNumberSeries';
-import { findPossibleSides, type PageNumberSide, type SideContext } from './findPossibleSides';
+import { findPossibleSides, type PageNumberSide } from './findPossibleSides';
 import { isSpeech } from './findRunningRows';
 import { getTextAfterPrefix } from './parseLinePrefix';
 import { AmbiguousReadingError } from './parseResult';
-import type { PageNumberForm, PageRows, Row } from './parserTypes';
+import type { LayoutContext, PageNumberForm, PageRows, Row } from './parserTypes';
 import { readPageLabel } from './readMarginRow';
 
 /** One reading of the file's page numbers. */
@@ -38,12 +38,11 @@ const POSSIBLE_STAMP =
 
 /** Returns the readings that fit the file and differ in a citation: none if it prints no numbers. */
 export async function readPrintedPageNumbers(
-  context: SideContext,
+  context: LayoutContext,
   includeLineRows: boolean,
   yieldIfDue: YieldPoint,
 ): Promise<PrintedPageNumbers[]> {
-  const { runningRows } = context;
-  const allSeries = await findPageNumberSeries(context, runningRows, includeLineRows, yieldIfDue);
+  const allSeries = await findPageNumberSeries(context, includeLineRows, yieldIfDue);
   const readings: PrintedPageNumbers[] = [];
   for (const [seriesIndex, series] of allSeries.entries()) {
     for (const side of await findPossibleSides(series, context, yieldIfDue)) {
@@ -130,7 +129,7 @@ function hasSameNumbers(first: PrintedPageNumbers, second: PrintedPageNumbers): 
 async function attachNumbers(
   { form, numbersByGap }: PageNumberSeries,
   side: PageNumberSide,
-  { pages, gaps, runningRows }: SideContext,
+  { pages, gaps, runningRows }: LayoutContext,
   yieldIfDue: YieldPoint,
 ): Promise<Omit<PrintedPageNumbers, 'id'>> {
   const numbers: (PageNumberCandidate | null)[] = [];

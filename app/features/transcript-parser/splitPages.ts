@@ -13,10 +13,7 @@ const COUNTED_ROW_LENGTH = 120;
 
 const NO_ROWS: readonly Row[] = [];
 
-/**
- * Groups `rows` into pages. A page starts where the line numbers stop rising, and at each of
- * `pageNumberRows`.
- */
+/** Starts a new page where the line numbers of `rows` stop rising, and at `pageNumberRows`. */
 export async function splitPages(
   rows: readonly Row[],
   pageNumberRows: ReadonlySet<Row>,

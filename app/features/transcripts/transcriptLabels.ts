@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import type { Transcript, TranscriptDetails } from '@/data/core/entities';
@@ -17,13 +18,11 @@ function appendVolume(
   { volume, duplicateNumber }: LabeledTranscript,
   separator: string,
 ): string {
-  return [
+  return compact([
     text,
     volume !== null && t('common.volume', { volume }),
     duplicateNumber && t('common.fileNumber', { number: duplicateNumber }),
-  ]
-    .filter(Boolean)
-    .join(separator);
+  ]).join(separator);
 }
 
 /** `Jordan Doe, Vol. 1`, or for a duplicate `Jordan Doe, Vol. 1, File 2`. */

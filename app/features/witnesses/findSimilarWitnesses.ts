@@ -94,15 +94,13 @@ export function findSimilarWitnesses(witnesses: readonly Witness[]): [Witness, W
     witness,
     spellings: parseSpellings(witness.name),
   }));
-  return entries.flatMap(({ witness: first, spellings }, index) =>
+  const isKeptApart = (first: Witness, second: Witness): boolean =>
+    first.distinctIds.includes(second.id) || second.distinctIds.includes(first.id);
+  return entries.flatMap((first, index) =>
     entries
       .slice(index + 1)
-      .filter(
-        ({ witness: second, spellings: secondSpellings }) =>
-          hasSimilarSpelling(spellings, secondSpellings) &&
-          !first.distinctIds.includes(second.id) &&
-          !second.distinctIds.includes(first.id),
-      )
-      .map(({ witness: second }): [Witness, Witness] => [first, second]),
+      .filter((second) => hasSimilarSpelling(first.spellings, second.spellings))
+      .filter((second) => !isKeptApart(first.witness, second.witness))
+      .map((second): [Witness, Witness] => [first.witness, second.witness]),
   );
 }

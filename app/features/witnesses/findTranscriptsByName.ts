@@ -75,20 +75,15 @@ export function createTranscriptFinder(
   const listWords = memoize((name: string) => parseHeading(name).words);
   const entries = transcripts.map((transcript) => {
     const { deponent, filedName, citedName } = transcript;
-    return {
-      transcript,
-      words: compact([deponent, filedName, citedName]).flatMap((name) => listWords(name)),
-    };
+    const words = compact([deponent, filedName, citedName]).flatMap((name) => listWords(name));
+    return { transcript, words };
   });
   return memoize((typedName: string) => {
     const typedWords = new Set(listWords(typedName));
-    const candidates = entries.filter(
-      ({ transcript, words }) =>
-        transcript.proceeding !== 'deposition' || words.some((word) => typedWords.has(word)),
-    );
-    return findTranscriptsByName(
-      candidates.map(({ transcript }) => transcript),
-      typedName,
-    );
+    const candidates = entries.flatMap(({ transcript, words }) => {
+      const sharesWord = words.some((word) => typedWords.has(word));
+      return transcript.proceeding !== 'deposition' || sharesWord ? transcript : [];
+    });
+    return findTranscriptsByName(candidates, typedName);
   });
 }

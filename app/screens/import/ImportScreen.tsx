@@ -30,10 +30,9 @@ import { useToast } from '@/hooks/useToast';
 import { t } from '@/i18n';
 import { useAppNavigation, type RouteParams, type ScreenProps } from '@/navigation/routes';
 import { DuplicateDialog } from './components/DuplicateDialog';
-import { ExhibitItems } from './components/ExhibitItems';
 import { ImportFooter } from './components/ImportFooter';
+import { ImportItems } from './components/ImportItems';
 import { SourceChooser } from './components/SourceChooser';
-import { TranscriptItems } from './components/TranscriptItems';
 
 /** Creates the screen's queue, and confirms leaving the screen while it has unsaved files. */
 function useImportQueue({ caseId, kind, transcriptId, files }: RouteParams['Import']): ImportQueue {
@@ -102,9 +101,6 @@ export function ImportScreen({ route }: ScreenProps<'Import'>): ReactNode {
   const transcriptsQuery = useQuery(listTranscripts, caseId);
   const queue = useImportQueue(route.params);
   const hasItems = useStore(queue.store, ({ items }) => items.length > 0);
-  const hasTranscripts = useStore(queue.store, ({ items }) =>
-    items.some((item) => item.kind === 'transcript'),
-  );
   const isImporting = useStore(queue.store, ({ activity }) => activity?.phase === 'importing');
   const importFiles = useImportAction(queue, caseId);
 
@@ -132,13 +128,7 @@ export function ImportScreen({ route }: ScreenProps<'Import'>): ReactNode {
       {hasItems ? (
         <>
           <QueryView query={transcriptsQuery}>
-            {(transcripts) =>
-              hasTranscripts ? (
-                <TranscriptItems queue={queue} transcripts={transcripts} />
-              ) : (
-                <ExhibitItems queue={queue} transcripts={transcripts} />
-              )
-            }
+            {(transcripts) => <ImportItems queue={queue} transcripts={transcripts} />}
           </QueryView>
           <ImportFooter queue={queue} onImport={importFiles} />
         </>

@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -28,14 +29,12 @@ function summarizeItems(items: readonly ImportItem[]): string {
   const readyCount = listReadyItems(items).filter((item) => !needsAttention(item)).length;
   const attentionCount = items.filter(needsAttention).length;
   const excludedCount = items.filter(isExcluded).length;
-  return [
+  return compact([
     importedCount > 0 && t('fileImport.summary.imported', { total: importedCount }),
     readyCount > 0 && t('fileImport.summary.ready', { total: readyCount }),
     attentionCount > 0 && t('fileImport.summary.attention', { count: attentionCount }),
     excludedCount > 0 && t('fileImport.summary.excluded', { total: excludedCount }),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]).join(' · ');
 }
 
 /** Progress and Cancel while the queue is busy; otherwise a summary and the next step. */

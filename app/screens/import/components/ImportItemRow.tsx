@@ -68,10 +68,8 @@ function getTitles(item: ImportItem): { title: string; subtitle?: string } {
 }
 
 function ItemControls({ queue, item, onLink }: ItemControlsProps): ReactNode {
-  const {
-    id,
-    source: { name },
-  } = item;
+  const { id } = item;
+  const { name } = item.source;
   const fontScale = useFontScale();
   const exhibit = isPendingExhibit(item) ? item : null;
   return (

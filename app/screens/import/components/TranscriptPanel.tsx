@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -36,14 +37,12 @@ interface TranscriptPanelProps {
 
 function formatExtent({ firstPage, lastPage, pageCount, lineCount }: TranscriptSummary): string {
   const rangeKey = pageCount === 1 ? 'fileImport.panel.singlePage' : 'fileImport.panel.pageRange';
-  return [
+  return compact([
     t(rangeKey, { firstPage, lastPage }),
     // The count adds something only for an excerpt or a later volume.
     pageCount !== lastPage && t('common.pageCount', { count: pageCount }),
     t('fileImport.panel.lineCount', { count: lineCount }),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]).join(' · ');
 }
 
 function PanelHeading({ title, subtitle }: { title: string; subtitle: string }): ReactNode {
