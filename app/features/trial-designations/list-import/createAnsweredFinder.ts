@@ -1,9 +1,7 @@
-import { groupBy } from 'es-toolkit';
 import type { Designation, IssueCode } from '@/data/core/entities';
 import type { SqlReader } from '@/data/database/Database';
 import { compareLineRanges, containsPosition, type LineRange } from '@/data/ranges/lineRange';
 import { listDesignationsOfCode } from '@/data/repositories/designationRepository';
-import { getDuplicateKey } from '@/data/core/combineDesignations';
 import { listTrialSets } from '@/features/trial-designations/trialSets';
 
 /** Returns the designations that a counter answers, given the range that the list shows beside it. */
@@ -24,11 +22,6 @@ export async function createAnsweredFinder(
       designations = designations.concat(await listDesignationsOfCode(sql, id));
     }
   }
-  const getRangeKey = (transcriptId: string, range: LineRange): string =>
-    getDuplicateKey({ transcriptId, issueCodeId: counterSet.id, range });
-  const designationsByRange = groupBy(designations, (item) =>
-    getRangeKey(item.transcriptId, item.range),
-  );
   // Indexed by page, so that a lookup reads only the designations that cover the range's start.
   const designationsByPage = new Map<string, Designation[]>();
   for (const designation of designations) {
@@ -41,9 +34,7 @@ export async function createAnsweredFinder(
   }
 
   return (transcriptId, listedRange) => {
-    const exactMatches = designationsByRange[getRangeKey(transcriptId, listedRange)];
-    if (exactMatches) return exactMatches;
-    // A designation that was extended contains the listed range. Of nested ones, it is the innermost.
+    // The answered designation equals `listedRange` or was extended. Of nested ones, it is the innermost.
     const containers = (
       designationsByPage.get(`${transcriptId} ${listedRange.start.page}`) ?? []
     ).filter(({ range }) => containsRange(range, listedRange));
