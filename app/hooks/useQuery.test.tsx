@@ -123,3 +123,15 @@ test('a second attempt removes the toast of a failed action', async () => {
   await act(() => fireEvent.press(screen.getByText('Run')));
   expect(screen.queryByRole('alert')).toBeNull();
 });
+
+test('an action does not render its component again', async () => {
+  let finishAction;
+  const ActionButton = jest.fn(function ActionButton() {
+    const runAction = useAction(() => new Promise((resolve) => (finishAction = resolve)));
+    return <Text onPress={runAction}>Run</Text>;
+  });
+  renderWithClient(<ActionButton />);
+  fireEvent.press(screen.getByText('Run'));
+  await act(async () => finishAction());
+  expect(ActionButton).toHaveBeenCalledTimes(1);
+});

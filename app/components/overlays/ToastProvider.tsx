@@ -18,7 +18,7 @@ import { createStyles } from '@/design/theme';
 import { OVERLAY_SHADOW, RADIUS, ROW, SPACING, TOUCH_TARGET } from '@/design/tokens';
 import { useSizeClass } from '@/design/useSizeClass';
 import { useRequiredContext } from '@/hooks/appContext';
-import { useSubmit } from '@/hooks/useSubmit';
+import { useExclusiveCallback } from '@/hooks/useSubmit';
 import { ToastContext, type ToastControls, type ToastOptions } from '@/hooks/useToast';
 import { t } from '@/i18n';
 
@@ -102,7 +102,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
     return () => clearTimeout(timer);
   }, [toast]);
 
-  const { submit: runUndo } = useSubmit(async ({ undo }: Toast) => {
+  const runUndo = useExclusiveCallback(async ({ undo }: Toast) => {
     setToast(null);
     // The error toast offers `undo` again, since no other control can revert the change.
     await undo?.().catch((error: unknown) =>
