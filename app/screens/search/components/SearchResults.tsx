@@ -23,6 +23,10 @@ import { ResultFooter } from './ResultFooter';
 import { ResultSummary } from './ResultSummary';
 import { SearchFailure } from './SearchStates';
 
+/** FlashList's default on a device. Off-screen rows are drawn only after the first hits are visible. */
+const DRAW_DISTANCE = 250;
+/** More rows than a window holds, so that FlashList fills it in one pass instead of two rows at a time. */
+const OVERRIDE_PROPS = { initialDrawBatchSize: 20 };
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 50, minimumViewTime: 0 };
 /** A phone shows about four hits, so this many rows are within two swipes. */
 const MAX_NEARBY_ROW_INDEX = 12;
@@ -45,6 +49,7 @@ export function SearchResults({ store, isSearching, emptyState }: SearchResultsP
   const isCompactHeight = useIsCompactHeight();
   const listRef = useRef<FlashListRef<ResultRow>>(null);
   const [visibleRowIndex, setVisibleRowIndex] = useState(0);
+  const [isListLoaded, setIsListLoaded] = useState(false);
   const hits = useStore(store, (state) => state.hits);
   const passages = useStore(store, (state) => state.passages);
   const isCapped = useStore(store, (state) => state.isCapped);
@@ -176,6 +181,9 @@ export function SearchResults({ store, isSearching, emptyState }: SearchResultsP
           testID="search-results"
           data={rows}
           getItemType={(row) => row.kind}
+          drawDistance={isListLoaded ? DRAW_DISTANCE : 0}
+          overrideProps={OVERRIDE_PROPS}
+          onLoad={() => setIsListLoaded(true)}
           ListHeaderComponent={isCompactHeight ? header : null}
           stickyHeaderIndices={isCompactHeight ? undefined : headingIndexes}
           maintainVisibleContentPosition={{ disabled: true }}
