@@ -140,6 +140,14 @@ test('questions about one file', async ({ page }) => {
     await captureScreenshot(page, screenshotName);
   }
   await captureFile(createUpload('Okafor.ptx', 'binary'), /RealLegal/, 'import-vendor-format');
+  await captureFile(
+    createDeposition('session.txt', {
+      deponent: null,
+      textByPosition: { '1:9': 'THE COURT:  Proceed.', '1:10': 'DIRECT EXAMINATION' },
+    }),
+    /trial or (a )?hearing/i,
+    'import-proceeding',
+  );
   await captureFile(createUpload('Okafor.txt', WINDOWS_CONTENT), /will read/, 'import-convert');
   await captureFile(
     createUpload('Excerpt.txt', buildAmbiguousText()),
