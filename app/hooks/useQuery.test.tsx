@@ -1,13 +1,14 @@
+import { NavigationContext } from '@react-navigation/native';
 import { QueryClientProvider, useQueryClient } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { useEffect, useLayoutEffect } from 'react';
+import { memo, useEffect, useLayoutEffect, useState } from 'react';
 import { Text } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { createTestData } from '../../test/helpers/testData';
 import { ToastProvider } from '@/components/overlays/ToastProvider';
 import { QueryView } from '@/components/ui/QueryView';
-import { listCases } from '@/data/repositories/caseRepository';
-import { createCase } from '@/features/cases/caseActions';
+import { getCase, listCases } from '@/data/repositories/caseRepository';
+import { createCase, renameCase } from '@/features/cases/caseActions';
 import { AppContext } from './appContext';
 import { createQueryClient, invalidateOnWrite } from './queryClient';
 import { useAction } from './useAction';
@@ -76,6 +77,41 @@ test('Retry repeats a failed reload', async () => {
   await failReload();
   fireEvent.press(await screen.findByRole('button', { name: 'Retry' }));
   expect(await screen.findByText('1 cases')).toBeOnTheScreen();
+});
+
+test('a recycled memoized row reloads its current parameters on focus', async () => {
+  const firstCase = await createCase(data, 'First');
+  const secondCase = await createCase(data, 'Second');
+  const focusListeners = new Set();
+  let isFocused = true;
+  const navigation = {
+    isFocused: () => isFocused,
+    addListener(_, listener) {
+      focusListeners.add(listener);
+      return () => focusListeners.delete(listener);
+    },
+  };
+  const Row = memo(function Row({ caseId }) {
+    return <Text>{useQueryValue(useQuery(getCase, caseId))?.name}</Text>;
+  });
+  function List() {
+    const [caseId, setCaseId] = useState(firstCase.id);
+    return (
+      <NavigationContext value={navigation}>
+        <Row caseId={caseId} />
+        <Text onPress={() => setCaseId(secondCase.id)}>Recycle</Text>
+      </NavigationContext>
+    );
+  }
+  renderWithClient(<List />);
+  fireEvent.press(screen.getByText('Recycle'));
+  await screen.findByText('Second');
+  isFocused = false;
+  await act(() => renameCase(data, secondCase.id, 'Renamed'));
+
+  isFocused = true;
+  await act(async () => focusListeners.forEach((listener) => listener()));
+  expect(await screen.findByText('Renamed')).toBeOnTheScreen();
 });
 
 test('a task runs once if its query is garbage-collected before the component mounts', async () => {

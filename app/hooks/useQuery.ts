@@ -1,11 +1,12 @@
 import { NavigationContext } from '@react-navigation/native';
 import {
+  hashKey,
   useQueryClient,
   useQuery as useTanStackQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { memoize } from 'es-toolkit';
-import { use, useEffect, useEffectEvent, useState } from 'react';
+import { use, useEffect, useState } from 'react';
 import { RowNotFoundError, throwIfCancelled } from '@/data/core/errors';
 import type { SqlReader } from '@/data/database/Database';
 import { getTextVersion } from '@/data/repositories/transcriptRepository';
@@ -87,13 +88,19 @@ function useSqlQuery<Parameters extends unknown[], Value>(
     },
   });
 
-  const reloadIfInvalidated = useEffectEvent(() =>
-    queryClient.refetchQueries(
-      { queryKey, exact: true, predicate: ({ state }) => state.isInvalidated },
-      { cancelRefetch: false },
-    ),
+  // Not useEffectEvent: inside memo(), React 19.2 keeps its first callback, and so its first key.
+  const queryHash = hashKey(queryKey);
+  useEffect(
+    () =>
+      navigation?.addListener('focus', () =>
+        queryClient.refetchQueries(
+          { predicate: (query) => query.queryHash === queryHash && query.state.isInvalidated },
+          { cancelRefetch: false },
+        ),
+      ),
+    [navigation, queryClient, queryHash],
   );
-  useEffect(() => navigation?.addListener('focus', () => reloadIfInvalidated()), [navigation]);
+
   // A screen's queries tend to fail together, and it has one Retry button.
   const retry = (): void =>
     void queryClient.refetchQueries({
