@@ -178,7 +178,7 @@ export const HitRow = memo(function HitRow(props: HitRowProps): ReactNode {
                       {name}
                     </AppText>
                   </View>
-                ))}{' '}
+                ))}
               </View>
             </View>
           )}
