@@ -4,7 +4,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { FormSection } from '@/components/ui/FormSection';
 import { SPACING } from '@/design/tokens';
-import type { FileQuestion } from '@/features/transcript-import/checkTranscriptFile';
+import type { FileQuestion } from '@/features/transcript-import/importTranscript';
 import type { ConversionPreview } from '@/features/transcript-parser/decodeText';
 import type { ParseChoices } from '@/features/transcript-parser/parseResult';
 import { t } from '@/i18n';

@@ -1,4 +1,4 @@
-import type { UnsupportedFormat } from '@/features/transcript-import/unsupportedFormats';
+import type { UnsupportedFormat } from '@/features/transcript-import/readTranscriptFile';
 import { useServices } from '@/hooks/appContext';
 import { useAction } from '@/hooks/useAction';
 import { useToast } from '@/hooks/useToast';

@@ -10,7 +10,7 @@ import { useIsCompactHeight } from '@/components/ui/useIsCompactHeight';
 import type { Worksheet, WorksheetCell } from '@/data/core/report';
 import { createStyles } from '@/design/theme';
 import { SPACING, TOUCH_TARGET } from '@/design/tokens';
-import { formatCell } from '@/features/reports/workbook/formatCell';
+import { formatCell } from '@/features/reports/reportDocument';
 import { WideContent } from './PreviewLayout';
 
 const CHARACTER_WIDTH = 6;

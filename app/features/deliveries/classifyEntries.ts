@@ -1,7 +1,7 @@
 import { countBy } from 'es-toolkit';
 import { getNameKey } from '@/data/core/names';
 import { parseExhibitLabel, suggestExhibitLabel } from '@/features/exhibits/exhibitLabels';
-import { findUnsupportedFormat } from '@/features/transcript-import/unsupportedFormats';
+import { findUnsupportedFormat } from '@/features/transcript-import/readTranscriptFile';
 
 /**
  * `otherPdf` is a copy of the transcript, a word index, an invoice or the like: it starts unchecked.

@@ -19,7 +19,7 @@ import {
   validateExhibitFile,
 } from '@/features/exhibits/validateExhibitFile';
 import type { DownloadBatch } from '@/features/storage/sourceFile';
-import { checkTranscriptFile } from '@/features/transcript-import/checkTranscriptFile';
+import { checkTranscriptFile } from '@/features/transcript-import/importTranscript';
 import {
   assertTranscriptCandidate,
   type ParsedFileCache,

@@ -4,7 +4,7 @@ import { splitPath } from '@/features/deliveries/classifyEntries';
 import type { DeliveredTranscript } from '@/features/deliveries/findExhibitOwner';
 import type { DeliveredFile } from '@/features/deliveries/unpackDelivery';
 import { toSourceFile } from '@/features/storage/sourceFile';
-import { UnsupportedFormatError } from '@/features/transcript-import/unsupportedFormats';
+import { UnsupportedFormatError } from '@/features/transcript-import/readTranscriptFile';
 import { TranscriptRejectionError } from '@/features/transcript-parser/TranscriptRejectionError';
 import { createErrorState, type ImportItem, type ItemIdentity } from './importItem';
 

@@ -2,17 +2,9 @@ import type { Transcript } from '@/data/core/entities';
 import { getUserMessage } from '@/data/core/errors';
 import type { EntryRole } from '@/features/deliveries/classifyEntries';
 import type { SourceFile } from '@/features/storage/sourceFile';
-import {
-  countUncitedLines,
-  type FileQuestion,
-  type TranscriptSummary,
-} from '@/features/transcript-import/checkTranscriptFile';
 import { getDuplicateKey } from '@/features/transcript-import/findDuplicate';
-import type { TranscriptFile } from '@/features/transcript-import/readTranscriptFile';
-import {
-  UnsupportedFormatError,
-  type UnsupportedFormat,
-} from '@/features/transcript-import/unsupportedFormats';
+import { countUncitedLines, type FileQuestion, type TranscriptSummary } from '@/features/transcript-import/importTranscript';
+import { UnsupportedFormatError, type TranscriptFile, type UnsupportedFormat } from '@/features/transcript-import/readTranscriptFile';
 import { validateDetailsDraft, type DetailsDraft } from '@/features/transcripts/detailsDraft';
 import { t } from '@/i18n';
 

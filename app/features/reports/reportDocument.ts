@@ -1,8 +1,9 @@
 import { format } from 'date-fns/format';
 import type { ListingFormat, Scope } from '@/data/core/entities';
-import type { Report, ReportDetails, Worksheet } from '@/data/core/report';
+import type { Report, ReportDetails, Worksheet, WorksheetCell } from '@/data/core/report';
 import type { WordContent } from '@/data/core/wordContent';
 import type { Audience } from '@/features/outputs/audiences';
+import { formatCalendarDate } from '@/features/transcripts/transcriptLabels';
 import { t } from '@/i18n';
 import type { PageSetup } from '@/platform/printer';
 import type { DrawnPdf } from './pdf/DrawnPdf';
@@ -91,4 +92,9 @@ export function appendDateField(
 ): ReportHeaderField[] {
   const value = format(details.createdAt, 'MMMM d, yyyy');
   return [...headerFields, { label: t('reports.facts.date'), value }];
+}
+
+/** Returns the text that a spreadsheet program shows for the cell. */
+export function formatCell(cell: WorksheetCell): string {
+  return typeof cell === 'string' ? cell : formatCalendarDate(cell.date);
 }

@@ -7,8 +7,25 @@ import {
   assertImportableFile,
   parseTranscriptFile,
 } from '@/features/transcript-parser/parseTranscriptFile';
+import { TranscriptRejectionError } from '@/features/transcript-parser/TranscriptRejectionError';
 import type { PickedFile } from '@/platform/fileSystem';
-import { findUnsupportedFormat, UnsupportedFormatError } from './unsupportedFormats';
+
+/** The extensions of the formats in which reporters deliver a transcript besides plain text. */
+const UNSUPPORTED_FORMATS = ['ptx', 'ptz', 'lef', 'mdb', 'cms', 'xmef', 'sbf', 'pdf'] as const;
+
+export type UnsupportedFormat = (typeof UNSUPPORTED_FORMATS)[number];
+
+/** Has the specification's message. The screen adds the format's name and a request to copy. */
+export class UnsupportedFormatError extends TranscriptRejectionError {
+  constructor(readonly format: UnsupportedFormat) {
+    super('notTranscript', `Unsupported transcript format: ${format}`);
+  }
+}
+
+export function findUnsupportedFormat(fileName: string): UnsupportedFormat | undefined {
+  const name = fileName.trimEnd().toLowerCase();
+  return UNSUPPORTED_FORMATS.find((format) => name.endsWith(`.${format}`));
+}
 
 /** A file with the user's answers about it, so that every read of it gives the same citations. */
 export interface TranscriptFile extends PickedFile {

@@ -21,7 +21,7 @@ import {
   putExaminations,
   putWitnesses,
 } from '@/data/repositories/witnessRepository';
-import { parseTypedRanges } from '@/features/trial-designations/list-import/parseTypedRanges';
+import { parseTypedRanges } from '@/features/trial-designations/list-import/checkRange';
 import { t } from '@/i18n';
 import { isLaterKind } from './findExaminations';
 import { findOrCreateWitness } from './storeExaminations';

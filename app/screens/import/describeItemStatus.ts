@@ -7,7 +7,7 @@ import type {
   TranscriptDraft,
   ValidItem,
 } from '@/features/file-import/importItem';
-import { countUncitedLines } from '@/features/transcript-import/checkTranscriptFile';
+import { countUncitedLines } from '@/features/transcript-import/importTranscript';
 import { validateDetailsDraft } from '@/features/transcripts/detailsDraft';
 import { t } from '@/i18n';
 

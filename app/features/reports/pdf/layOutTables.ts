@@ -1,8 +1,7 @@
 import { escape, sumBy } from 'es-toolkit';
 import { createYieldPoint } from '@/data/core/progress';
 import type { ReportDetails, Worksheet, WorksheetCell } from '@/data/core/report';
-import type { PdfBlock, PdfContent, ReportHeaderField } from '@/features/reports/reportDocument';
-import { formatCell } from '@/features/reports/workbook/formatCell';
+import { formatCell, type PdfBlock, type PdfContent, type ReportHeaderField } from '@/features/reports/reportDocument';
 import { t } from '@/i18n';
 import {
   getContentHeight,

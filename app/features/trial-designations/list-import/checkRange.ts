@@ -1,16 +1,8 @@
-import {
-  createLineRange,
-  isValidLineRange,
-  type LinePosition,
-  type LineRange,
-} from '@/data/ranges/lineRange';
-import {
-  findPageIndex,
-  getLineNumbers,
-  hasPosition,
-  hasRange,
-  type PageNumbering,
-} from '@/data/ranges/pageNumbering';
+import { UserFacingError } from '@/data/core/errors';
+import { createLineRange, formatCitation, isValidLineRange, type LinePosition, type LineRange } from '@/data/ranges/lineRange';
+import { findPageIndex, getLineNumbers, hasPosition, hasRange, type PageNumbering } from '@/data/ranges/pageNumbering';
+import { parseEntries } from '@/features/trial-designations/list-parser/parseEntries';
+import { normalizeListText } from '@/features/trial-designations/list-parser/splitRows';
 import { t } from '@/i18n';
 
 export interface RangeProblem {
@@ -70,4 +62,25 @@ export function checkRange(
       end: { page: end.page, line: Math.min(end.line, lastLine) },
     }),
   };
+}
+
+/** Parses the ranges typed into a field, or throws if any is unclear or not in the transcript. */
+export function parseTypedRanges(text: string, numbering: readonly PageNumbering[]): LineRange[] {
+  const entries = [...parseEntries(normalizeListText(text)).entries];
+  const ranges = entries.flatMap((entry) => (entry.problem === null ? [entry.range] : []));
+  if (ranges.length === 0 || ranges.length < entries.length) {
+    throw new UserFacingError(
+      `Expected only ranges in text, found ${ranges.length} in ${entries.length} entries`,
+      t('trial.rangeFormatHint'),
+    );
+  }
+  for (const range of ranges) {
+    const problem = checkRange(range, numbering);
+    if (problem)
+      throw new UserFacingError(
+        `Invalid range ${formatCitation(range)}: ${problem.cause}`,
+        problem.message,
+      );
+  }
+  return ranges;
 }

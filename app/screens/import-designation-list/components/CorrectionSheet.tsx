@@ -18,7 +18,7 @@ import type {
   PreviewRow,
   ProblemRow,
 } from '@/features/trial-designations/list-import/buildImportPreview';
-import { parseTypedRanges } from '@/features/trial-designations/list-import/parseTypedRanges';
+import { parseTypedRanges } from '@/features/trial-designations/list-import/checkRange';
 import { useData } from '@/hooks/appContext';
 import { useSubmit } from '@/hooks/useSubmit';
 import { t } from '@/i18n';

@@ -25,7 +25,7 @@ import {
   type ImportItem,
 } from '@/features/file-import/importItem';
 import type { ImportQueue } from '@/features/file-import/ImportQueue';
-import type { TranscriptSummary } from '@/features/transcript-import/checkTranscriptFile';
+import type { TranscriptSummary } from '@/features/transcript-import/importTranscript';
 import { t } from '@/i18n';
 import { describeItemStatus } from '@/screens/import/describeItemStatus';
 

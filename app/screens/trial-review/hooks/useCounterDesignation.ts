@@ -6,7 +6,7 @@ import { UserFacingError } from '@/data/core/errors';
 import { formatCitation, type LineRange } from '@/data/ranges/lineRange';
 import { getNumbering } from '@/data/repositories/transcriptTextRepository';
 import { createCounterDesignation } from '@/features/trial-designations/counterDesignations';
-import { parseTypedRanges } from '@/features/trial-designations/list-import/parseTypedRanges';
+import { parseTypedRanges } from '@/features/trial-designations/list-import/checkRange';
 import { useData } from '@/hooks/appContext';
 import { useAction } from '@/hooks/useAction';
 import { useToast } from '@/hooks/useToast';
