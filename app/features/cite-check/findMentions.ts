@@ -1,5 +1,5 @@
 import { collapseWhitespace } from '@/data/core/names';
-import type { TextSpan } from '@/data/core/transcriptText';
+import { MAX_LINE_NUMBER, type TextSpan } from '@/data/core/transcriptText';
 import type { LineRange } from '@/data/ranges/lineRange';
 import { findDates } from '@/features/citations/findDates';
 import { findTypedRanges } from '@/features/citations/findRanges';
@@ -26,8 +26,6 @@ export interface Mention extends TextSpan {
 /** No citation's name or list of pinpoints is longer. It bounds the cost of each citation. */
 const LOOKBEHIND_LENGTH = 90;
 const LOOKAHEAD_LENGTH = 160;
-/** No transcript page has more lines, so a larger number is a page. */
-const MAX_LINE_NUMBER = 30;
 
 const KEYWORD = String.raw`(?:[Dd]ep(?:o|osition)?|Tr(?:ans(?:cript)?)?|Test(?:imony|(?=\.))|DEP(?:O|OSITION)?|TR)\b\.?`;
 const ID = String.raw`(?:[Ii](?:bi)?d|ID)(?:\.|(?=,?\sat\s\d))[*_]?`;

@@ -1,5 +1,6 @@
 import { maxBy } from 'es-toolkit';
 import { getNameKey } from '@/data/core/names';
+import { VOLUME_WORD } from '@/features/citations/findVolumes';
 import { parseExhibitLabel, suggestExhibitLabel } from '@/features/exhibits/exhibitLabels';
 import { findNamedTranscripts } from '@/features/exhibits/exhibitLinks';
 import type { NamedProceeding } from '@/features/transcripts/detailsDraft';
@@ -13,8 +14,8 @@ export interface DeliveredTranscript extends NamedProceeding {
 // `Exhibits`, `Scanned Exhibits 1-20` or `PDF`: a name that belongs to no witness.
 const GENERIC_DIRECTORY_PATTERN =
   /^(?:[\d\W_]|exhibits?|exh?s?|pdfs?|files?|scanned|linked|marked|original|depo(?:sition)?|trial)*$/i;
-const PARTY_PATTERN =
-  /^(?:plaintiff|defendant|defense|petitioner|respondent|claimant|joint|vol(?:ume)?)s?$/;
+const PARTY_PATTERN = new RegExp(
+`^(?:plaintiff|defendant|defense|petitioner|respondent|claimant|joint|${VOLUME_WORD})s?$`);
 // Shorter words are initials and abbreviations.
 const NAME_WORD_PATTERN = /\p{L}{3,}/gu;
 

@@ -1,11 +1,12 @@
 import fc from 'fast-check';
+import { loadAdmittedTestimony } from '@/features/trial-designations/admittedTestimony';
 import { addDesignation, addIssueCode, parseRange } from '../../../test/helpers/fixtures';
 import { createTestMedia } from '../../../test/helpers/testMedia';
 import { addTrialDay } from '../../../test/helpers/trialDay';
 import { createMediaInput, setUpVideoCase } from '../../../test/helpers/videoFixtures';
 import { formatCitation, formatLinePosition } from '@/data/ranges/lineRange';
 import { listDesignationsOfCode } from '@/data/repositories/designationRepository';
-import { computeRunTimes, createClip, listCitations, loadAdmittedTestimony } from './clips';
+import { computeRunTimes, createClip, listCitations } from './clips';
 import { removeMediaFile } from './mediaFiles';
 import { Playback, PLAYBACK_RATES } from './Playback';
 import { loadRecordings } from './recordings';

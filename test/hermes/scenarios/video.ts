@@ -8,14 +8,9 @@ import { getPages, listPositionedLines } from '@/data/repositories/transcriptTex
 import { toSourceFile } from '@/features/storage/sourceFile';
 import { parseTranscriptFile } from '@/features/transcript-parser/parseTranscriptFile';
 import { Alignment } from '@/features/transcript-replace/Alignment';
+import { loadAdmittedTestimony } from '@/features/trial-designations/admittedTestimony';
 import { attachFiles } from '@/features/video/attachFiles';
-import {
-  computeRunTimes,
-  createClips,
-  listCitations,
-  loadAdmittedTestimony,
-  type Clip,
-} from '@/features/video/clips';
+import { computeRunTimes, createClips, listCitations, type Clip } from '@/features/video/clips';
 import { markLineTimes } from '@/features/video/lineTimeActions';
 import { moveLineTimes } from '@/features/video/moveLineTimes';
 import { Playback } from '@/features/video/Playback';

@@ -1,29 +1,22 @@
-import { deburr } from 'es-toolkit';
+import { deburr, sumBy } from 'es-toolkit';
 import { UserFacingError } from '@/data/core/errors';
 import { collapseWhitespace } from '@/data/core/names';
 import { createYieldPoint } from '@/data/core/progress';
 import type { SqlReader } from '@/data/database/Database';
-import { formatLinePosition, type LinePosition, type LineRange } from '@/data/ranges/lineRange';
-import { mergeOverlaps, subtractRanges } from '@/data/ranges/rangeAlgebra';
-import { getNumbering } from '@/data/repositories/transcriptTextRepository';
+import { formatLinePosition, type LinePosition } from '@/data/ranges/lineRange';
 import { getCitedName } from '@/features/citations/getCitedName';
 import {
   formatDeponentAndVolume,
   formatTranscriptLabel,
 } from '@/features/transcripts/transcriptLabels';
-import { listSustainedRanges } from '@/features/video/clips';
+import { cutSustainedLines, type AdmittedRanges } from '@/features/trial-designations/admittedTestimony';
 import { t } from '@/i18n';
-import type { ServedTranscript, ServedCase } from './servedCase';
+import { listOfferedRanges, type ServedCase, type ServedTranscript } from './servedCase';
 
 export const RANGE_LIST_FORMATS = ['plain', 'onCue', 'trialDirector'] as const;
 export type RangeListFormat = (typeof RANGE_LIST_FORMATS)[number];
 
-interface RangeListSection {
-  transcript: ServedTranscript;
-  ranges: LineRange[];
-  /** Lines of a sustained designation that another designation covers too. */
-  sharedRanges: LineRange[];
-}
+type RangeListSection = AdmittedRanges & { transcript: ServedTranscript };
 
 export interface RangeList {
   sections: RangeListSection[];
@@ -34,33 +27,16 @@ export interface RangeList {
 export async function buildRangeList(
   sql: SqlReader,
   { transcripts }: ServedCase,
-  { keepsSharedLines }: { keepsSharedLines: boolean },
+  options: { keepsSharedLines: boolean },
 ): Promise<RangeList> {
   const yieldIfDue = createYieldPoint();
-  const rangeList: RangeList = { sections: [], sustainedCount: 0 };
+  const sections: RangeListSection[] = [];
   for (const transcript of transcripts) {
-    const { id, designations } = transcript;
-    const sustainedRanges = await listSustainedRanges(sql, id, designations);
-    const admitted = designations.filter(({ ruling }) => ruling !== 'sustained');
-    const admittedRanges = mergeOverlaps(admitted.map(({ range }) => range));
-    const numbering = await getNumbering(sql, id);
-    await yieldIfDue();
-    const { remainingRanges, removedRanges } = subtractRanges(
-      admittedRanges,
-      mergeOverlaps(sustainedRanges),
-      numbering,
-    );
-    rangeList.sustainedCount += keepsSharedLines
-      ? designations.length - admitted.length
-      : sustainedRanges.length;
-    rangeList.sections.push({
-      transcript,
-      ranges: keepsSharedLines ? admittedRanges : remainingRanges,
-      sharedRanges: removedRanges,
-    });
+    const admittedRanges = await cutSustainedLines(sql, transcript.id, listOfferedRanges(transcript), options);
+    sections.push({ ...admittedRanges, transcript });
     await yieldIfDue();
   }
-  return rangeList;
+  return { sections, sustainedCount: sumBy(sections, ({ sustainedCount }) => sustainedCount) };
 }
 
 function formatRanges(

@@ -18,6 +18,7 @@ import {
 } from '@/features/outputs/audiences';
 import { isRedacting, loadQuoter } from '@/features/testimony/quoteLines';
 import { formatCalendarDate, formatTranscriptTitle } from '@/features/transcripts/transcriptLabels';
+import type { OfferedRange } from '@/features/trial-designations/admittedTestimony';
 import { listFederalGrounds } from '@/features/trial-designations/trialRecord';
 import { listTrialSets, type TrialSetCode } from '@/features/trial-designations/trialSets';
 
@@ -144,6 +145,10 @@ export async function loadServedCase(
     transcripts: transcripts.filter(({ designations }) => designations.length > 0),
     answeredDesignations: await loadAnsweredDesignations(sql, transcripts, setCodes),
   };
+}
+
+export function listOfferedRanges({ designations }: ServedTranscript): OfferedRange[] {
+  return designations.map(({ range, ruling, set }) => ({ range, ruling, partyName: set.partyName }));
 }
 
 /** `Deposition of Jordan Doe, Vol. 1 (Mar 3, 2026)` */

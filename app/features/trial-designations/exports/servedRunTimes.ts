@@ -1,6 +1,7 @@
 import type { Worksheet } from '@/data/core/report';
 import type { SqlReader } from '@/data/database/Database';
-import { admitTestimony, computeRunTimes, type AdmittedTestimony } from '@/features/video/clips';
+import { admitTestimony, type AdmittedTestimony } from '@/features/trial-designations/admittedTestimony';
+import { computeRunTimes } from '@/features/video/clips';
 import { loadRecordings, type Recording } from '@/features/video/recordings';
 import {
   formatRunTimeInWords,
@@ -9,7 +10,7 @@ import {
   type RunTimeTable,
 } from '@/features/video/runTimes';
 import { t } from '@/i18n';
-import type { ServedTranscript } from './servedCase';
+import { listOfferedRanges, type ServedTranscript } from './servedCase';
 
 export async function admitServedTestimony(
   sql: SqlReader,
@@ -17,13 +18,8 @@ export async function admitServedTestimony(
   options?: { keepsSharedLines: boolean },
 ): Promise<AdmittedTestimony[]> {
   const testimony: AdmittedTestimony[] = [];
-  for (const { id, designations } of transcripts) {
-    const offeredRanges = designations.map(({ range, ruling, set }) => ({
-      range,
-      ruling,
-      partyName: set.partyName,
-    }));
-    testimony.push(await admitTestimony(sql, id, offeredRanges, options));
+  for (const transcript of transcripts) {
+ testimony.push(await admitTestimony(sql, transcript.id, listOfferedRanges(transcript), options));
   }
   return testimony;
 }

@@ -1,6 +1,8 @@
+import { groupBy, mapValues } from 'es-toolkit';
 import type { Designation, IssueCode } from '@/data/core/entities';
 import type { SqlReader } from '@/data/database/Database';
-import { compareLineRanges, containsPosition, type LineRange } from '@/data/ranges/lineRange';
+import { createRangeIndex } from '@/data/ranges/createRangeIndex';
+import { compareLineRanges, containsPosition, createLineRange, type LineRange } from '@/data/ranges/lineRange';
 import { listDesignationsOfCode } from '@/data/repositories/designationRepository';
 import { listTrialSets } from '@/features/trial-designations/trialSets';
 
@@ -22,22 +24,14 @@ export async function createAnsweredFinder(
       designations = designations.concat(await listDesignationsOfCode(sql, id));
     }
   }
-  // Indexed by page, so that a lookup reads only the designations that cover the range's start.
-  const designationsByPage = new Map<string, Designation[]>();
-  for (const designation of designations) {
-    const { transcriptId, range } = designation;
-    for (let page = range.start.page; page <= range.end.page; page += 1) {
-      const pageDesignations = designationsByPage.get(`${transcriptId} ${page}`) ?? [];
-      pageDesignations.push(designation);
-      designationsByPage.set(`${transcriptId} ${page}`, pageDesignations);
-    }
-  }
-
+  const indexByTranscriptId = mapValues(
+    groupBy(designations, ({ transcriptId }) => transcriptId),
+    (items) => createRangeIndex(items),
+  );
   return (transcriptId, listedRange) => {
     // The answered designation equals `listedRange` or was extended. Of nested ones, it is the innermost.
-    const containers = (
-      designationsByPage.get(`${transcriptId} ${listedRange.start.page}`) ?? []
-    ).filter(({ range }) => containsRange(range, listedRange));
+    const candidates = indexByTranscriptId[transcriptId]?.(createLineRange(listedRange.start)) ?? [];
+ const containers = candidates.filter(({ range }) => containsRange(range, listedRange));
     const innermost = containers.reduce<LineRange | undefined>(
       (inner, { range }) => (!inner || containsRange(inner, range) ? range : inner),
       undefined,

@@ -11,6 +11,7 @@ import {
   formatDeponentAndVolume,
   formatTranscriptLabel,
 } from '@/features/transcripts/transcriptLabels';
+import type { AdmittedTestimony } from '@/features/trial-designations/admittedTestimony';
 import {
   buildRangeList,
   type RangeList,
@@ -23,7 +24,6 @@ import {
   type ServedSelection,
 } from '@/features/trial-designations/exports/servedCase';
 import { admitServedTestimony } from '@/features/trial-designations/exports/servedRunTimes';
-import type { AdmittedTestimony } from '@/features/video/clips';
 import { useQuery, useQueryValue } from '@/hooks/useQuery';
 import { t } from '@/i18n';
 import type { OptionsProps } from './DocumentOptions';
