@@ -7,6 +7,8 @@ import type { Alignment } from '@/features/transcript-replace/Alignment';
 import { compareExcerpts } from '@/features/transcript-replace/compareExcerpts';
 import type { RecordMatch } from '@/features/transcript-replace/planReplacement';
 import { needsReview, type Resolution } from '@/features/transcript-replace/resolutions';
+import { useAction } from '@/hooks/useAction';
+import { useOverlay } from '@/hooks/useOverlay';
 import { t } from '@/i18n';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -16,6 +18,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { useChangeAnnouncement } from '@/components/ui/useAnnouncement';
 import { useTextSizeClass } from '@/components/ui/useTextSizeClass';
 import { Excerpt } from './Excerpt';
+import { LineChooserSheet } from './LineChooserSheet';
 
 interface MatchRowProps {
   item: RecordMatch;
@@ -27,7 +30,6 @@ interface MatchRowProps {
   /** The user's decision, or null if there is none. */
   resolution: Resolution | null;
   onResolve: (resolution: Resolution | null) => void;
-  onChooseLines: () => void;
 }
 
 function getNewVersionLabel(label: string, range: LineRange | null, isSuggestion: boolean): string {
@@ -47,10 +49,10 @@ export function MatchRow({
   isIncoming = false,
   resolution,
   onResolve,
-  onChooseLines,
 }: MatchRowProps): ReactNode {
   const styles = useStyles();
   const { isCompact } = useTextSizeClass();
+  const openOverlay = useOverlay();
   const { record, match } = item;
   const newRange = resolution !== null && resolution !== 'delete' ? resolution : match.range;
   const { oldParts, newParts, omittedEditCount } = useMemo(
@@ -66,12 +68,19 @@ export function MatchRow({
       ? t(isIncoming ? 'merging.moved.leftOut' : 'replace.item.willBeDeleted')
       : t(citation === oldCitation ? 'replace.item.staysAt' : 'replace.item.movesTo', { citation });
   useChangeAnnouncement(isUndecided ? null : outcomeText, record.id);
+  const chooseLines = useAction(async () => {
+    const range = await openOverlay<LineRange>((close) => (
+      <LineChooserSheet item={item} alignment={alignment} onClose={close} />
+    ));
+    if (range) onResolve(range);
+  });
+
   const chooseButton = (
     <Button
       variant={match.range ? 'plain' : 'secondary'}
       label={t('replace.item.choose')}
       aria-label={t('replace.item.chooseFor', { name })}
-      onPress={onChooseLines}
+      onPress={() => chooseLines()}
     />
   );
   const excerptStyle = !isCompact && styles.fill;

@@ -1,22 +1,14 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import type { LineRange } from '@/data/ranges/lineRange';
 import type { ReplacedVersion } from '@/data/repositories/replacedVersionRepository';
 import { SPACING } from '@/design/tokens';
 import type { Alignment } from '@/features/transcript-replace/Alignment';
 import { applyReplacement } from '@/features/transcript-replace/applyReplacement';
 import type { RecordMatch, ReplacementPlan } from '@/features/transcript-replace/planReplacement';
-import {
-  getOutcome,
-  needsReview,
-  type Resolution,
-  type ResolutionsById,
-} from '@/features/transcript-replace/resolutions';
+import { getOutcome, needsReview, withResolution, type ResolutionsById } from '@/features/transcript-replace/resolutions';
 import { formatTranscriptLabel } from '@/features/transcripts/transcriptLabels';
 import { useData } from '@/hooks/appContext';
-import { useAction } from '@/hooks/useAction';
-import { useOverlay } from '@/hooks/useOverlay';
 import { useSubmit } from '@/hooks/useSubmit';
 import { t } from '@/i18n';
 import { Button } from '@/components/ui/Button';
@@ -25,7 +17,6 @@ import { Sheet } from '@/components/overlays/Sheet';
 import { useDialogs } from '@/components/overlays/useDialogs';
 import { useGuardedDismiss } from '@/components/overlays/useGuardedDismiss';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { LineChooserSheet } from './LineChooserSheet';
 import { MatchRow } from './MatchRow';
 import { ReplacementSummary } from './ReplacementSummary';
 
@@ -41,7 +32,6 @@ type ListItem =
 /** The preview of a replacement, in which the user decides on each range that is not certain. */
 export function ReplacementSheet({ plan, alignment, onClose }: ReplacementSheetProps): ReactNode {
   const data = useData();
-  const openOverlay = useOverlay();
   const { runWithProgress } = useDialogs();
   const [resolutions, setResolutions] = useState<ResolutionsById>(new Map());
   const mode = plan.source.kind;
@@ -51,21 +41,6 @@ export function ReplacementSheet({ plan, alignment, onClose }: ReplacementSheetP
     match.range ? [[record.id, match.range] as const] : [],
   );
 
-  function setResolution({ record }: RecordMatch, resolution: Resolution | null): void {
-    setResolutions((current) => {
-      const next = new Map(current);
-      if (resolution === null) next.delete(record.id);
-      else next.set(record.id, resolution);
-      return next;
-    });
-  }
-
-  const chooseLines = useAction(async (item: RecordMatch) => {
-    const range = await openOverlay<LineRange>((close) => (
-      <LineChooserSheet item={item} alignment={alignment} onClose={close} />
-    ));
-    if (range) setResolution(item, range);
-  });
   const { submit, errorMessage } = useSubmit(async () => {
     onClose(
       await runWithProgress({ title: t(`replace.${mode}.saving`), isCancellable: false }, () =>
@@ -103,8 +78,7 @@ export function ReplacementSheet({ plan, alignment, onClose }: ReplacementSheetP
         alignment={alignment}
         newVersionLabel={t(`replace.${mode}.versionLabel`)}
         resolution={resolutions.get(item.record.id) ?? null}
-        onResolve={(resolution) => setResolution(item, resolution)}
-        onChooseLines={() => chooseLines(item)}
+        onResolve={(resolution) => setResolutions((current) => withResolution(current, item, resolution))}
       />
     );
   }

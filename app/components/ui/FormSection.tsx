@@ -7,7 +7,7 @@ interface FormSectionProps {
   title: string;
   /** An explanation below the controls. */
   hint?: string;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 /** A titled group of controls. Its parent supplies the outer padding. */

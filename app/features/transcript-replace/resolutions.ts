@@ -14,6 +14,14 @@ export function getOutcome(item: RecordMatch, resolutions: ResolutionsById): Res
   return resolutions.get(item.record.id) ?? (needsReview(item) ? null : item.match.range);
 }
 
+/** Returns `resolutions` with the decision on `item`. A null `resolution` removes the decision. */
+export function withResolution(resolutions: ResolutionsById, { record }: RecordMatch, resolution: Resolution | null): ResolutionsById {
+  const changed = new Map(resolutions);
+  if (resolution === null) changed.delete(record.id);
+  else changed.set(record.id, resolution);
+  return changed;
+}
+
 /** Each range is in one count. Only those with the same words count as moved or unmoved. */
 export function countMatches(
   matches: readonly RecordMatch[],

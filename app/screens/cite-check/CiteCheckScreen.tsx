@@ -1,36 +1,31 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { TextOrFileForm } from '@/components/file-questions/TextOrFileForm';
 import { useFileQuestions } from '@/components/file-questions/useFileQuestions';
 import { useDialogs } from '@/components/overlays/useDialogs';
-import { FooterBar, FooterButton } from '@/components/ui/FooterBar';
-import { FormScrollView } from '@/components/ui/FormScrollView';
 import { FormSection } from '@/components/ui/FormSection';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
-import { TextField } from '@/components/ui/TextField';
 import { UserFacingError } from '@/data/core/errors';
 import { useSizeClass } from '@/design/useSizeClass';
 import { parseBriefText } from '@/features/cite-check/brief';
 import { findTestimonyCitations } from '@/features/cite-check/checkBrief';
 import { readBriefFile } from '@/features/cite-check/readBriefFile';
-import { useData, useServices } from '@/hooks/appContext';
-import { useSubmit } from '@/hooks/useSubmit';
+import { useData } from '@/hooks/appContext';
 import { t } from '@/i18n';
 import type { ScreenProps } from '@/navigation/routes';
+import type { PickedFile } from '@/platform/services';
 import { CiteCheckResults, type ParsedBrief } from './CiteCheckResults';
 
 export function CiteCheckScreen({ route }: ScreenProps<'CiteCheck'>): ReactNode {
   const { isCompact, isShort } = useSizeClass();
   const data = useData();
-  const { pickFile } = useServices();
   const { runWithProgress } = useDialogs();
   const { createConversionPrompt } = useFileQuestions();
   const [text, setText] = useState('');
   const [brief, setBrief] = useState<ParsedBrief | null>(null);
 
-  const { submit, errorMessage, clearError } = useSubmit(async (source: 'text' | 'file') => {
-    const file = source === 'file' ? await pickFile() : null;
-    if (source === 'file' && !file) return;
+  async function readBrief(file: PickedFile | null): Promise<void> {
     const citations = await runWithProgress(
       { title: t('citeCheck.input.reading') },
       async ({ signal }) => {
@@ -47,7 +42,7 @@ export function CiteCheckScreen({ route }: ScreenProps<'CiteCheck'>): ReactNode 
       );
     }
     setBrief({ name: file?.name ?? t('citeCheck.pastedBrief'), citations });
-  });
+  }
 
   if (brief) {
     return (
@@ -63,37 +58,9 @@ export function CiteCheckScreen({ route }: ScreenProps<'CiteCheck'>): ReactNode 
   return (
     <Screen>
       <Header title={t('citeCheck.title')} />
-      <FormScrollView>
-        <TextField
-          label={t('citeCheck.input.label')}
-          placeholder={t('citeCheck.input.placeholder')}
-          multiline
-          autoCorrect={false}
-          spellCheck={false}
-          value={text}
-          onChangeText={(newText) => {
-            clearError();
-            setText(newText);
-          }}
-          style={!isShort && (isCompact ? styles.compactInput : styles.regularInput)}
-        />
-        <FormSection title={t('citeCheck.input.hintTitle')} hint={t('citeCheck.input.hint')}>
-          {null}
-        </FormSection>
-      </FormScrollView>
-      <FooterBar errorMessage={errorMessage}>
-        <FooterButton
-          variant="secondary"
-          icon="document-outline"
-          label={t('citeCheck.input.chooseFile')}
-          onPress={() => submit('file')}
-        />
-        <FooterButton
-          label={t('citeCheck.input.check')}
-          disabled={text.trim() === ''}
-          onPress={() => submit('text')}
-        />
-      </FooterBar>
+      <TextOrFileForm label={t('citeCheck.input.label')} placeholder={t('citeCheck.input.placeholder')} chooseFileLabel={t('citeCheck.input.chooseFile')} submitLabel={t('citeCheck.input.check')} text={text} onChangeText={setText} onSubmit={readBrief} style={!isShort && (isCompact ? styles.compactInput : styles.regularInput)}>
+<FormSection title={t('citeCheck.input.hintTitle')} hint={t('citeCheck.input.hint')} />
+</TextOrFileForm>
     </Screen>
   );
 }

@@ -1,12 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { TextOrFileForm } from '@/components/file-questions/TextOrFileForm';
 import { useFileQuestions } from '@/components/file-questions/useFileQuestions';
 import { AppText } from '@/components/ui/AppText';
-import { FooterBar, FooterButton } from '@/components/ui/FooterBar';
-import { FormScrollView } from '@/components/ui/FormScrollView';
 import { FormSection } from '@/components/ui/FormSection';
 import { useDialogs } from '@/components/overlays/useDialogs';
-import { TextField } from '@/components/ui/TextField';
 import type { Transcript } from '@/data/core/entities';
 import { UserFacingError } from '@/data/core/errors';
 import { createStyles } from '@/design/theme';
@@ -15,9 +13,9 @@ import { useSizeClass } from '@/design/useSizeClass';
 import { readListFile } from '@/features/trial-designations/list-import/importDesignationList';
 import type { DesignationList } from '@/features/trial-designations/list-parser/designationList';
 import { parseDesignationList } from '@/features/trial-designations/list-parser/parseDesignationList';
-import { useData, useServices } from '@/hooks/appContext';
-import { useSubmit } from '@/hooks/useSubmit';
+import { useData } from '@/hooks/appContext';
 import { t } from '@/i18n';
+import type { PickedFile } from '@/platform/services';
 
 const EXAMPLE_RANGES = [
   '12:4-13:2',
@@ -44,11 +42,11 @@ export function ListInput({
   const styles = useStyles();
   const { isCompact, isShort } = useSizeClass();
   const data = useData();
-  const { pickFile } = useServices();
   const { runWithProgress } = useDialogs();
   const { createConversionPrompt } = useFileQuestions();
 
-  async function parseList(listText: string): Promise<void> {
+  async function parseList(file: PickedFile | null): Promise<void> {
+const listText = file ? await readListFile(data, file, createConversionPrompt(file.name)) : text;
     const list = await runWithProgress({ title: t('trial.import.reading') }, (options) =>
       parseDesignationList(listText, transcripts, options),
     );
@@ -61,31 +59,10 @@ export function ListInput({
     onParsed(list);
   }
 
-  const { submit, errorMessage, clearError } = useSubmit(async (source: 'text' | 'file') => {
-    if (source === 'text') return parseList(text);
-    const file = await pickFile();
-    if (!file) return;
-    await parseList(await readListFile(data, file, createConversionPrompt(file.name)));
-  });
 
   return (
-    <>
-      <FormScrollView>
-        <TextField
-          label={t('trial.import.listLabel')}
-          placeholder={t('trial.import.listPlaceholder')}
-          multiline
-          autoCapitalize="none"
-          autoCorrect={false}
-          spellCheck={false}
-          value={text}
-          onChangeText={(newText) => {
-            clearError();
-            onChangeText(newText);
-          }}
-          style={[styles.input, !isShort && (isCompact ? styles.tallInput : styles.tallerInput)]}
-        />
-        <FormSection title={t('trial.import.formatsTitle')} hint={t('trial.import.formatsHint')}>
+    <TextOrFileForm label={t('trial.import.listLabel')} placeholder={t('trial.import.listPlaceholder')} autoCapitalize="none" chooseFileLabel={t('trial.import.chooseFile')} submitLabel={t('trial.import.preview')} text={text} onChangeText={onChangeText} onSubmit={parseList} style={[styles.input, !isShort && (isCompact ? styles.tallInput : styles.tallerInput)]}>
+<FormSection title={t('trial.import.formatsTitle')} hint={t('trial.import.formatsHint')}>
           <View style={styles.examples}>
             {EXAMPLE_RANGES.map((example) => (
               <AppText key={example} variant="caption" style={styles.example}>
@@ -94,21 +71,7 @@ export function ListInput({
             ))}
           </View>
         </FormSection>
-      </FormScrollView>
-      <FooterBar errorMessage={errorMessage}>
-        <FooterButton
-          variant="secondary"
-          icon="document-outline"
-          label={t('trial.import.chooseFile')}
-          onPress={() => submit('file')}
-        />
-        <FooterButton
-          label={t('trial.import.preview')}
-          disabled={text.trim() === ''}
-          onPress={() => submit('text')}
-        />
-      </FooterBar>
-    </>
+      </TextOrFileForm>
   );
 }
 

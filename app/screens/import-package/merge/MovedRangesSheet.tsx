@@ -2,19 +2,10 @@ import { FlashList } from '@shopify/flash-list';
 import { partition } from 'es-toolkit';
 import { useMemo, useState, type ReactNode } from 'react';
 import { Sheet } from '@/components/overlays/Sheet';
-import { LineChooserSheet } from '@/components/transcript-replace/LineChooserSheet';
 import { MatchRow } from '@/components/transcript-replace/MatchRow';
 import { FooterBar, FooterButton } from '@/components/ui/FooterBar';
-import type { LineRange } from '@/data/ranges/lineRange';
 import type { MovedRange } from '@/features/merging/planMerge';
-import {
-  getOutcome,
-  needsReview,
-  type Resolution,
-  type ResolutionsById,
-} from '@/features/transcript-replace/resolutions';
-import { useAction } from '@/hooks/useAction';
-import { useOverlay } from '@/hooks/useOverlay';
+import { getOutcome, needsReview, withResolution, type ResolutionsById } from '@/features/transcript-replace/resolutions';
 import { t } from '@/i18n';
 
 interface MovedRangesSheetProps {
@@ -29,24 +20,10 @@ export function MovedRangesSheet({
   initialResolutions,
   onClose,
 }: MovedRangesSheetProps): ReactNode {
-  const openOverlay = useOverlay();
   const [resolutions, setResolutions] = useState(initialResolutions);
   const items = useMemo(() => partition(movedRanges, needsReview).flat(), [movedRanges]);
   const count = items.filter((item) => getOutcome(item, resolutions) === null).length;
 
-  function setResolution({ record }: MovedRange, resolution: Resolution | null): void {
-    setResolutions((current) => {
-      const others = [...current].filter(([id]) => id !== record.id);
-      return new Map(resolution === null ? others : [...others, [record.id, resolution]]);
-    });
-  }
-
-  const chooseLines = useAction(async (item: MovedRange) => {
-    const range = await openOverlay<LineRange>((close) => (
-      <LineChooserSheet item={item} alignment={item.transcriptMatch.alignment} onClose={close} />
-    ));
-    if (range) setResolution(item, range);
-  });
 
   return (
     <Sheet
@@ -73,8 +50,7 @@ export function MovedRangesSheet({
             newVersionLabel={t('merging.moved.yourVersion')}
             isIncoming
             resolution={resolutions.get(item.record.id) ?? null}
-            onResolve={(resolution) => setResolution(item, resolution)}
-            onChooseLines={() => chooseLines(item)}
+            onResolve={(resolution) => setResolutions((current) => withResolution(current, item, resolution))}
           />
         )}
       />
