@@ -4,8 +4,7 @@ import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { FilterableList, MAX_UNFILTERED_ROW_COUNT } from '@/components/ui/FilterableList';
 import type { Transcript } from '@/data/core/entities';
 import { getNameKey } from '@/data/core/names';
-import { formatDateAndVolume } from '@/features/transcripts/transcriptLabels';
-import { groupByWitness } from '@/features/transcripts/witnesses';
+import { formatDateAndVolume, groupByWitness } from '@/features/transcripts/transcriptLabels';
 import { t } from '@/i18n';
 
 export interface OwnerOption {

@@ -2,7 +2,7 @@ import { isEqual } from 'es-toolkit';
 import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
 import { FormSheet } from '@/components/overlays/FormSheet';
-import { TranscriptPicker } from '@/components/scope/TranscriptPicker';
+import { TranscriptPicker } from '@/components/scope/ScopeSelector';
 import { ButtonGroup } from '@/components/ui/ButtonGroup';
 import { FormSection } from '@/components/ui/FormSection';
 import { SwitchRow } from '@/components/ui/SwitchRow';

@@ -6,7 +6,7 @@ import type { Submission } from '@/hooks/useSubmit';
 import { Button } from '@/components/ui/Button';
 import { FooterBar, FooterButton, FooterError } from '@/components/ui/FooterBar';
 import { Sheet } from './Sheet';
-import { useGuardedDismiss } from './useGuardedDismiss';
+import { useGuardedDismiss } from './useDialogs';
 
 interface FormSheetProps {
   title: string;

@@ -5,6 +5,7 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Spinner } from '@/components/ui/Spinner';
 import { TextField } from '@/components/ui/TextField';
 import type { ProgressOptions } from '@/data/core/progress';
+import { useAction } from '@/hooks/useAction';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { useOverlay, type OpenOverlay } from '@/hooks/useOverlay';
 import { useSubmit } from '@/hooks/useSubmit';
@@ -204,4 +205,12 @@ function ProgressDialog({ title, percentageStore, onCancel }: ProgressDialogProp
       )}
     </Dialog>
   );
+}
+
+/** Returns an overlay's `onDismiss`, which asks first if `hasChanges`. */
+export function useGuardedDismiss(hasChanges: boolean, onClose: () => void): () => Promise<void> {
+  const { confirmDiscard } = useDialogs();
+  return useAction(async () => {
+    if (!hasChanges || (await confirmDiscard())) onClose();
+  });
 }

@@ -6,7 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
 import { Touchable } from '@/components/ui/Touchable';
 import { useFontScale } from '@/components/ui/useFontScale';
-import { useIsCompactHeight } from '@/components/ui/useIsCompactHeight';
+import { useIsCompactHeight } from '@/components/ui/useTextSizeClass';
 import type { Worksheet, WorksheetCell } from '@/data/core/report';
 import { createStyles } from '@/design/theme';
 import { SPACING, TOUCH_TARGET } from '@/design/tokens';

@@ -5,7 +5,7 @@ import type { Scope, Transcript } from '@/data/core/entities';
 import { formatCitation } from '@/data/ranges/lineRange';
 import { SPACING } from '@/design/tokens';
 import { isInScope, listScopeExaminations } from '@/data/core/scope';
-import { formatDateAndVolume } from '@/features/transcripts/transcriptLabels';
+import { formatDateAndVolume, formatTranscriptLabel, groupByWitness } from '@/features/transcripts/transcriptLabels';
 import {
   formatExamination,
   formatNamedExamination,
@@ -14,7 +14,6 @@ import {
 import { t } from '@/i18n';
 import { ButtonGroup } from '@/components/ui/ButtonGroup';
 import { OptionPicker } from '@/components/ui/OptionPicker';
-import { TranscriptPicker } from './TranscriptPicker';
 
 interface ScopeSelectorProps {
   /** All transcripts of the case. */
@@ -69,6 +68,30 @@ export function ScopeKindSelector({
       value={scope.kind}
       onChange={selectKind}
       style={style}
+    />
+  );
+}
+
+interface TranscriptPickerProps {
+  transcripts: readonly Transcript[];
+  transcriptId: string;
+  onChange: (transcriptId: string) => void;
+}
+
+export function TranscriptPicker({
+  transcripts,
+  transcriptId,
+  onChange,
+}: TranscriptPickerProps): ReactNode {
+  const options = groupByWitness(transcripts)
+    .flatMap((witness) => witness.transcripts)
+    .map((transcript) => ({ value: transcript.id, label: formatTranscriptLabel(transcript) }));
+  return (
+    <OptionPicker
+      label={t('common.scope.transcript')}
+      options={options}
+      value={transcriptId}
+      onChange={onChange}
     />
   );
 }

@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 import { Sheet } from '@/components/overlays/Sheet';
 import { FooterBar, FooterButton } from '@/components/ui/FooterBar';
 import { SearchField } from '@/components/ui/SearchField';
+import type { StorageConnection } from '@/data/core/entities';
 import { getNameKey } from '@/data/core/names';
-import type { StorageConnection } from '@/data/core/storageConnection';
 import { SPACING } from '@/design/tokens';
 import { useSizeClass } from '@/design/useSizeClass';
 import type { SelectedEntry } from '@/features/storage/createRemoteSourceFiles';
@@ -19,8 +19,7 @@ import { t } from '@/i18n';
 import type { RemoteEntry } from '@/platform/storageSource';
 import { Breadcrumb } from './Breadcrumb';
 import { DirectoryContent } from './DirectoryContent';
-import { useIsOnline } from './useIsOnline';
-import { useStorageContext } from './useStorageContext';
+import { useIsOnline, useStorageContext } from './useStorageAccounts';
 
 // A shorter listing fits on about one screen, and needs no filter field.
 const MIN_FILTERED_ENTRY_COUNT = 15;

@@ -11,9 +11,8 @@ import { QueryView } from '@/components/ui/QueryView';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { StorageAccountRow } from './StorageAccountRow';
 import { useBrowseConnection } from './useBrowseConnection';
-import { useIsOnline } from './useIsOnline';
 import { useSignIn } from './useSignIn';
-import { getUsableConnection, useStorageAccounts, type StorageAccount } from './useStorageAccounts';
+import { getUsableConnection, useIsOnline, useStorageAccounts, type StorageAccount } from './useStorageAccounts';
 
 interface SourceListProps {
   /** Called only with at least one file. */

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { StorageProvider } from '@/data/core/storageConnection';
+import type { StorageProvider } from '@/data/core/entities';
 import { SPACING } from '@/design/tokens';
 import { getAccountLabel, getConnectionTitle } from '@/features/storage/storageLabels';
 import { t } from '@/i18n';

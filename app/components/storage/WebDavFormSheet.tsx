@@ -5,8 +5,8 @@ import { FormSheet } from '@/components/overlays/FormSheet';
 import { AppText } from '@/components/ui/AppText';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { TextField } from '@/components/ui/TextField';
+import type { StorageConnection } from '@/data/core/entities';
 import { getUserMessage } from '@/data/core/errors';
-import type { StorageConnection } from '@/data/core/storageConnection';
 import { SPACING } from '@/design/tokens';
 import { connectWebDavServer } from '@/features/storage/connectionActions';
 import { hasFailureReason, type StorageFailureReason } from '@/features/storage/StorageError';
@@ -14,7 +14,7 @@ import { webDavLoginSchema } from '@/features/storage/webdav/webDavLoginSchema';
 import { useSubmit } from '@/hooks/useSubmit';
 import { t } from '@/i18n';
 import type { WebDavLogin } from '@/platform/storageServices';
-import { useStorageContext } from './useStorageContext';
+import { useStorageContext } from './useStorageAccounts';
 
 type FieldName = keyof WebDavLogin;
 type FieldErrors = Partial<Record<FieldName, string>>;

@@ -1,4 +1,4 @@
-import type { StorageConnection } from '@/data/core/storageConnection';
+import type { StorageConnection } from '@/data/core/entities';
 import { findStorageConnection } from '@/data/repositories/storageConnectionRepository';
 import {
   createRemoteSourceFiles,
@@ -11,7 +11,7 @@ import { t } from '@/i18n';
 import { useDialogs } from '@/components/overlays/useDialogs';
 import { DirectoryBrowserSheet } from './DirectoryBrowserSheet';
 import { useSignIn } from './useSignIn';
-import { useStorageContext } from './useStorageContext';
+import { useStorageContext } from './useStorageAccounts';
 
 /** Returns a function that opens the browser and resolves with the selected files, if any. */
 export function useBrowseConnection(): (

@@ -1,11 +1,11 @@
 import { useDialogs } from '@/components/overlays/useDialogs';
-import type { StorageConnection } from '@/data/core/storageConnection';
+import type { StorageConnection } from '@/data/core/entities';
 import { listStorageConnections } from '@/data/repositories/storageConnectionRepository';
 import { getAccountLabel, getConnectionTitle } from '@/features/storage/storageLabels';
 import { useData, useServices } from '@/hooks/appContext';
 import { t } from '@/i18n';
 import { PROVIDER_ICONS } from './StorageAccountRow';
-import { useIsOnline } from './useIsOnline';
+import { useIsOnline } from './useStorageAccounts';
 
 interface SourceChoice {
   title: string;

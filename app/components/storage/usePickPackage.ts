@@ -1,5 +1,5 @@
 import { useDialogs } from '@/components/overlays/useDialogs';
-import type { StorageConnection } from '@/data/core/storageConnection';
+import type { StorageConnection } from '@/data/core/entities';
 import { assertWithinLimit } from '@/features/case-package/packageLimits';
 import { useServices } from '@/hooks/appContext';
 import { useAction } from '@/hooks/useAction';

@@ -1,10 +1,10 @@
-import type { StorageConnection, StorageProvider } from '@/data/core/storageConnection';
+import type { StorageConnection, StorageProvider } from '@/data/core/entities';
 import { connectCloudAccount } from '@/features/storage/connectionActions';
 import { useOverlay } from '@/hooks/useOverlay';
 import { useToast } from '@/hooks/useToast';
 import { t } from '@/i18n';
 import { useDialogs } from '@/components/overlays/useDialogs';
-import { useStorageContext } from './useStorageContext';
+import { useStorageContext } from './useStorageAccounts';
 import { WebDavFormSheet } from './WebDavFormSheet';
 
 /** Resolves with undefined if the user cancels or the sign-in fails, which it reports itself. */

@@ -1,12 +1,26 @@
 import { noop } from 'es-toolkit';
-import { useEffect } from 'react';
-import type { StorageConnection, StorageProvider } from '@/data/core/storageConnection';
+import { useEffect, useMemo, useState } from 'react';
+import type { StorageConnection, StorageProvider } from '@/data/core/entities';
 import { listStorageConnections } from '@/data/repositories/storageConnectionRepository';
 import { refreshConnectionStates } from '@/features/storage/connectionActions';
 import type { StorageContext } from '@/features/storage/connectionSources';
+import { useData, useServices } from '@/hooks/appContext';
 import { useQuery, type Query } from '@/hooks/useQuery';
 import { CLOUD_PROVIDERS } from '@/platform/storageServices';
-import { useStorageContext } from './useStorageContext';
+
+export function useStorageContext(): StorageContext {
+  const data = useData();
+  const { storage } = useServices();
+  return useMemo(() => ({ data, storage }), [data, storage]);
+}
+
+/** True until the network monitor reports otherwise. */
+export function useIsOnline(): boolean {
+  const { networkMonitor } = useServices().storage;
+  const [isOnline, setIsOnline] = useState(true);
+  useEffect(() => networkMonitor.subscribe(setIsOnline), [networkMonitor]);
+  return isOnline;
+}
 
 /** One row of a list of remote sources: a connection, or the offer to make one. */
 export interface StorageAccount {

@@ -4,6 +4,7 @@ import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useExcerptMetrics } from '@/components/testimony/lineMetrics';
 import { SelectableLine } from '@/components/testimony/TestimonyLine';
+import { useIsCompactHeight } from '@/components/ui/useTextSizeClass';
 import {
   containsPosition,
   createLineRange,
@@ -28,7 +29,6 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Sheet } from '@/components/overlays/Sheet';
 import { SearchField } from '@/components/ui/SearchField';
 import { FieldError } from '@/components/ui/TextField';
-import { useIsCompactHeight } from '@/components/ui/useIsCompactHeight';
 import { Excerpt } from './Excerpt';
 
 interface LineChooserSheetProps {

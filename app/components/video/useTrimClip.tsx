@@ -2,7 +2,7 @@ import { clamp } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Sheet } from '@/components/overlays/Sheet';
-import { useGuardedDismiss } from '@/components/overlays/useGuardedDismiss';
+import { useGuardedDismiss } from '@/components/overlays/useDialogs';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { FooterBar, FooterButton } from '@/components/ui/FooterBar';

@@ -1,4 +1,6 @@
 import type { LinePosition, LineRange } from '@/data/ranges/lineRange';
+import type { CloudProvider } from '@/platform/storageServices';
+import type { AuthState } from '@/platform/storageSource';
 import type { ProceedingKind, RestrictionLevel } from './transcriptText';
 
 // Timestamps (`createdAt` and the like) are ISO 8601 strings in UTC.
@@ -217,3 +219,18 @@ export type Scope =
   | { kind: 'case' }
   | { kind: 'witness'; witnessId: string; examinationId?: string }
   | { kind: 'transcript'; transcriptId: string; examinationId?: string };
+
+export type StorageProvider = CloudProvider | 'webdav';
+
+/** There is at most one for each cloud provider, and one for each WebDAV address and username. */
+export interface StorageConnection {
+  id: string;
+  provider: StorageProvider;
+  /** The cloud account's name, or the WebDAV username. */
+  displayName: string;
+  /** Set for WebDAV only. */
+  baseUrl: string | null;
+  /** The key of the secret in the secret store. Each sign-in gets a new one. */
+  credentialRef: string;
+  state: AuthState;
+}

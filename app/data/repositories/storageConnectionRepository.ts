@@ -1,4 +1,4 @@
-import type { StorageConnection } from '@/data/core/storageConnection';
+import type { StorageConnection } from '@/data/core/entities';
 import type { SqlReader, SqlTransaction } from '@/data/database/Database';
 import type { AuthState } from '@/platform/storageSource';
 

@@ -4,11 +4,7 @@ import type { SqlReader } from '@/data/database/Database';
 import { listExhibits } from '@/data/repositories/exhibitRepository';
 import { listTranscripts } from '@/data/repositories/transcriptRepository';
 import { t } from '@/i18n';
-import {
-  formatDateAndVolume,
-  formatTranscriptLabel,
-} from '@/features/transcripts/transcriptLabels';
-import { groupByWitness } from '@/features/transcripts/witnesses';
+import { formatDateAndVolume, formatTranscriptLabel, groupByWitness } from '@/features/transcripts/transcriptLabels';
 
 export interface CaseExhibits {
   exhibits: Exhibit[];

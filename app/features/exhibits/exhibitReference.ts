@@ -1,4 +1,4 @@
-import { NUMBER_WORDS } from '@/data/core/parseNumeral';
+import { NUMBER_WORDS } from '@/features/citations/findVolumes';
 import { parsePartyName, PARTY_NAME, type Party } from './parties';
 
 /** What a label or a mention in testimony says about an exhibit's identity. */

@@ -1,3 +1,4 @@
+import { flattenFolders } from '@/features/folders/folderDepth';
 import { createRandom } from '../../../bench/corpus/random';
 import { expectIntegrity } from '../../../test/faults/expectIntegrity';
 import {
@@ -21,7 +22,6 @@ import { deleteDesignations, editDesignation } from '@/features/annotations/desi
 import { moveDesignations } from '@/features/annotations/designationWrites';
 import { deleteMarkup, editMarkup } from '@/features/annotations/markupActions';
 import { renameExhibit } from '@/features/exhibits/exhibitActions';
-import { flattenFolders } from '@/features/folders/flattenFolders';
 import {
   createFolder,
   deleteFolder,

@@ -1,6 +1,6 @@
 import { noop } from 'es-toolkit';
+import type { StorageConnection, StorageProvider } from '@/data/core/entities';
 import { throwIfCancelled } from '@/data/core/errors';
-import type { StorageConnection, StorageProvider } from '@/data/core/storageConnection';
 import {
   deleteStorageConnectionRow,
   findStorageConnection,

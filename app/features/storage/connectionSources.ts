@@ -1,4 +1,4 @@
-import type { StorageConnection } from '@/data/core/storageConnection';
+import type { StorageConnection } from '@/data/core/entities';
 import type { DataContext } from '@/data/dataContext';
 import type { Credential, SecretStore, StorageServices } from '@/platform/storageServices';
 import type { StorageSource } from '@/platform/storageSource';

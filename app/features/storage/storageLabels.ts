@@ -1,5 +1,5 @@
 import { format } from 'date-fns/format';
-import type { StorageConnection } from '@/data/core/storageConnection';
+import type { StorageConnection } from '@/data/core/entities';
 import { t } from '@/i18n';
 import type { RemoteEntry } from '@/platform/storageSource';
 import { formatFileSize } from '@/data/files/formatFileSize';

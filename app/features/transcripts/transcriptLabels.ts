@@ -2,6 +2,7 @@ import { compact } from 'es-toolkit';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import type { Transcript, TranscriptDetails } from '@/data/core/entities';
+import { compareNames, getWitnessKey } from '@/data/core/names';
 import { t } from '@/i18n';
 
 /** Formats `2026-03-03` as `Mar 3, 2026`. parseISO reads a date without a time as local. */
@@ -44,4 +45,22 @@ export function formatTranscriptLabel(transcript: LabeledTranscript): string {
 export function formatTranscriptTitle(transcript: LabeledTranscript): string {
   const name = formatDeponentAndVolume(transcript);
   return transcript.proceeding === 'deposition' ? t('common.depositionOf', { name }) : name;
+}
+
+interface WitnessGroup {
+  key: string;
+  name: string;
+  transcripts: Transcript[];
+}
+
+/** Groups by deponent, ignoring letter case and spacing, and sorts by name. */
+export function groupByWitness(transcripts: readonly Transcript[]): WitnessGroup[] {
+  const witnessByKey = new Map<string, WitnessGroup>();
+  for (const transcript of transcripts) {
+    const key = getWitnessKey(transcript.deponent);
+    const witness = witnessByKey.get(key) ?? { key, name: transcript.deponent, transcripts: [] };
+    witness.transcripts.push(transcript);
+    witnessByKey.set(key, witness);
+  }
+  return [...witnessByKey.values()].sort((first, second) => compareNames(first.name, second.name));
 }

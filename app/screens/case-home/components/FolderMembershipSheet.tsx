@@ -1,7 +1,7 @@
 import { xor } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { Sheet } from '@/components/overlays/Sheet';
-import { useGuardedDismiss } from '@/components/overlays/useGuardedDismiss';
+import { useGuardedDismiss } from '@/components/overlays/useDialogs';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { FooterBar, FooterButton } from '@/components/ui/FooterBar';
 import { ListMessage } from '@/components/ui/ListMessage';
@@ -9,8 +9,8 @@ import { QueryView } from '@/components/ui/QueryView';
 import type { Transcript } from '@/data/core/entities';
 import { listFolders } from '@/data/repositories/folderRepository';
 import { SPACING } from '@/design/tokens';
-import { flattenFolders } from '@/features/folders/flattenFolders';
 import { setTranscriptFolders } from '@/features/folders/folderActions';
+import { flattenFolders } from '@/features/folders/folderDepth';
 import { formatTranscriptTitle } from '@/features/transcripts/transcriptLabels';
 import { useData } from '@/hooks/appContext';
 import { useAction } from '@/hooks/useAction';

@@ -5,7 +5,6 @@ import { useDialogs } from '@/components/overlays/useDialogs';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import type { Folder } from '@/data/core/entities';
 import { SPACING } from '@/design/tokens';
-import { flattenFolders } from '@/features/folders/flattenFolders';
 import {
   createFolder,
   deleteFolder,
@@ -13,6 +12,7 @@ import {
   renameFolder,
   swapFolders,
 } from '@/features/folders/folderActions';
+import { flattenFolders } from '@/features/folders/folderDepth';
 import { useData } from '@/hooks/appContext';
 import { useOverlay } from '@/hooks/useOverlay';
 import { useToast } from '@/hooks/useToast';

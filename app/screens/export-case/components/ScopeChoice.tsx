@@ -1,5 +1,5 @@
 import { useMemo, useState, type ReactNode } from 'react';
-import { TranscriptPicker } from '@/components/scope/TranscriptPicker';
+import { TranscriptPicker } from '@/components/scope/ScopeSelector';
 import { ButtonGroup } from '@/components/ui/ButtonGroup';
 import { FormSection } from '@/components/ui/FormSection';
 import { SwitchRow } from '@/components/ui/SwitchRow';

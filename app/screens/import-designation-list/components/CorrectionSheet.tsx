@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
+import { useGuardedDismiss } from '@/components/overlays/useDialogs';
 import { FooterBar, FooterButton } from '@/components/ui/FooterBar';
 import { FormSection } from '@/components/ui/FormSection';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/overlays/Sheet';
-import { useGuardedDismiss } from '@/components/overlays/useGuardedDismiss';
 import { TextField } from '@/components/ui/TextField';
 import { RangeExcerpt } from '@/components/trial/RangeExcerpt';
 import type { Transcript } from '@/data/core/entities';

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { OptionPicker } from '@/components/ui/OptionPicker';
 import type { Transcript } from '@/data/core/entities';
-import { formatTranscriptLabel } from '@/features/transcripts/transcriptLabels';
-import { groupByWitness } from '@/features/transcripts/witnesses';
+import { formatTranscriptLabel, groupByWitness } from '@/features/transcripts/transcriptLabels';
 import { t } from '@/i18n';
 
 const UNASSIGNED = 'unassigned';

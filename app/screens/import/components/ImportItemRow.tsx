@@ -1,12 +1,11 @@
 import { memo, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { AppText } from '@/components/ui/AppText';
+import { AppText, preventLineBreaks } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { CheckMark } from '@/components/ui/ChoiceRow';
 import { IconButton } from '@/components/ui/IconButton';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
-import { preventLineBreaks } from '@/components/ui/preventLineBreaks';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Touchable } from '@/components/ui/Touchable';
 import { useFontScale } from '@/components/ui/useFontScale';

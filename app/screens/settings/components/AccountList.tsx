@@ -3,17 +3,11 @@ import type { GestureResponderEvent } from 'react-native';
 import { getAnchor, type Anchor } from '@/components/overlays/Sheet';
 import { useDialogs } from '@/components/overlays/useDialogs';
 import { StorageAccountRow } from '@/components/storage/StorageAccountRow';
-import { useIsOnline } from '@/components/storage/useIsOnline';
 import { useSignIn } from '@/components/storage/useSignIn';
-import {
-  getUsableConnection,
-  useStorageAccounts,
-  type StorageAccount,
-} from '@/components/storage/useStorageAccounts';
-import { useStorageContext } from '@/components/storage/useStorageContext';
+import { getUsableConnection, useIsOnline, useStorageAccounts, useStorageContext, type StorageAccount } from '@/components/storage/useStorageAccounts';
 import { QueryView } from '@/components/ui/QueryView';
+import type { StorageConnection } from '@/data/core/entities';
 import { rejectOnCancellation } from '@/data/core/errors';
-import type { StorageConnection } from '@/data/core/storageConnection';
 import { checkConnection, disconnectAccount } from '@/features/storage/connectionActions';
 import { getAccountLabel, getConnectionTitle } from '@/features/storage/storageLabels';
 import { useAction } from '@/hooks/useAction';

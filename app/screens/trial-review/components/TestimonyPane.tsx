@@ -11,7 +11,7 @@ import {
   useTestimonyStatus,
 } from '@/components/testimony/TestimonyNotices';
 import { QueryView } from '@/components/ui/QueryView';
-import { useIsCompactHeight } from '@/components/ui/useIsCompactHeight';
+import { useIsCompactHeight } from '@/components/ui/useTextSizeClass';
 import type { PageLegend } from '@/data/core/transcriptText';
 import {
   compareLinePositions,
