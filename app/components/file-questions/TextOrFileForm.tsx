@@ -5,9 +5,12 @@ import { FormScrollView } from '@/components/ui/FormScrollView';
 import { TextField } from '@/components/ui/TextField';
 import { useServices } from '@/hooks/appContext';
 import { useSubmit } from '@/hooks/useSubmit';
-import type { PickedFile } from '@/platform/services';
+import type { PickedFile } from '@/platform/fileSystem';
 
-interface TextOrFileFormProps extends Pick<TextInputProps, 'placeholder' | 'autoCapitalize' | 'style'> {
+interface TextOrFileFormProps extends Pick<
+  TextInputProps,
+  'placeholder' | 'autoCapitalize' | 'style'
+> {
   label: string;
   chooseFileLabel: string;
   submitLabel: string;
@@ -20,7 +23,15 @@ interface TextOrFileFormProps extends Pick<TextInputProps, 'placeholder' | 'auto
 }
 
 /** A document that the user either pastes or chooses as a file. */
-export function TextOrFileForm({ chooseFileLabel, submitLabel, text, onChangeText, onSubmit, children, ...fieldProps }: TextOrFileFormProps): ReactNode {
+export function TextOrFileForm({
+  chooseFileLabel,
+  submitLabel,
+  text,
+  onChangeText,
+  onSubmit,
+  children,
+  ...fieldProps
+}: TextOrFileFormProps): ReactNode {
   const { pickFile } = useServices();
   const { submit, errorMessage, clearError } = useSubmit(async (source: 'text' | 'file') => {
     if (source === 'text') return onSubmit(null);
@@ -45,8 +56,17 @@ export function TextOrFileForm({ chooseFileLabel, submitLabel, text, onChangeTex
         {children}
       </FormScrollView>
       <FooterBar errorMessage={errorMessage}>
-        <FooterButton variant="secondary" icon="document-outline" label={chooseFileLabel} onPress={() => submit('file')} />
-        <FooterButton label={submitLabel} disabled={text.trim() === ''} onPress={() => submit('text')} />
+        <FooterButton
+          variant="secondary"
+          icon="document-outline"
+          label={chooseFileLabel}
+          onPress={() => submit('file')}
+        />
+        <FooterButton
+          label={submitLabel}
+          disabled={text.trim() === ''}
+          onPress={() => submit('text')}
+        />
       </FooterBar>
     </>
   );

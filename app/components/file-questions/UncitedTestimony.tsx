@@ -8,7 +8,11 @@ import { UserFacingError } from '@/data/core/errors';
 import { collapseWhitespace } from '@/data/core/names';
 import { createStyles } from '@/design/theme';
 import { FONTS, RADIUS, SPACING } from '@/design/tokens';
-import { countUncitedLines, summarizeTranscriptFile, type TranscriptSummary } from '@/features/transcript-import/importTranscript';
+import {
+  countUncitedLines,
+  summarizeTranscriptFile,
+  type TranscriptSummary,
+} from '@/features/transcript-import/importTranscript';
 import { addChoices, type TranscriptFile } from '@/features/transcript-import/readTranscriptFile';
 import type { UncitedStretch } from '@/features/transcript-parser/parseResult';
 import { useData } from '@/hooks/appContext';

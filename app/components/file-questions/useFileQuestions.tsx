@@ -4,8 +4,16 @@ import { Sheet } from '@/components/overlays/Sheet';
 import { useDialogs } from '@/components/overlays/useDialogs';
 import { FooterBar, FooterButton } from '@/components/ui/FooterBar';
 import { SPACING } from '@/design/tokens';
-import { checkTranscriptFile, countUncitedLines, type FileQuestion } from '@/features/transcript-import/importTranscript';
-import { addChoices, UnsupportedFormatError, type TranscriptFile } from '@/features/transcript-import/readTranscriptFile';
+import {
+  checkTranscriptFile,
+  countUncitedLines,
+  type FileQuestion,
+} from '@/features/transcript-import/importTranscript';
+import {
+  addChoices,
+  UnsupportedFormatError,
+  type TranscriptFile,
+} from '@/features/transcript-import/readTranscriptFile';
 import type { ConfirmConversion } from '@/features/transcript-parser/decodeText';
 import type { ParseChoices } from '@/features/transcript-parser/parseResult';
 import { useData } from '@/hooks/appContext';

@@ -5,14 +5,18 @@ import type { Scope, Transcript } from '@/data/core/entities';
 import { formatCitation } from '@/data/ranges/lineRange';
 import { SPACING } from '@/design/tokens';
 import { isInScope, listScopeExaminations } from '@/data/core/scope';
-import { formatDateAndVolume, formatTranscriptLabel, groupByWitness } from '@/features/transcripts/transcriptLabels';
+import {
+  formatDateAndVolume,
+  formatTranscriptLabel,
+  groupByWitness,
+} from '@/features/transcripts/transcriptLabels';
 import {
   formatExamination,
   formatNamedExamination,
   listWitnessNames,
 } from '@/features/witnesses/witnessLabels';
 import { t } from '@/i18n';
-import { ButtonGroup } from '@/components/ui/ButtonGroup';
+import { ButtonGroup, type Option } from '@/components/ui/ButtonGroup';
 import { OptionPicker } from '@/components/ui/OptionPicker';
 
 interface ScopeSelectorProps {
@@ -72,6 +76,13 @@ export function ScopeKindSelector({
   );
 }
 
+/** Returns an option for each of `transcripts`, by witness. */
+export function listTranscriptOptions(transcripts: readonly Transcript[]): Option<string>[] {
+  return groupByWitness(transcripts)
+    .flatMap((witness) => witness.transcripts)
+    .map((transcript) => ({ value: transcript.id, label: formatTranscriptLabel(transcript) }));
+}
+
 interface TranscriptPickerProps {
   transcripts: readonly Transcript[];
   transcriptId: string;
@@ -83,13 +94,10 @@ export function TranscriptPicker({
   transcriptId,
   onChange,
 }: TranscriptPickerProps): ReactNode {
-  const options = groupByWitness(transcripts)
-    .flatMap((witness) => witness.transcripts)
-    .map((transcript) => ({ value: transcript.id, label: formatTranscriptLabel(transcript) }));
   return (
     <OptionPicker
       label={t('common.scope.transcript')}
-      options={options}
+      options={listTranscriptOptions(transcripts)}
       value={transcriptId}
       onChange={onChange}
     />

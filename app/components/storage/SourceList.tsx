@@ -12,7 +12,12 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { StorageAccountRow } from './StorageAccountRow';
 import { useBrowseConnection } from './useBrowseConnection';
 import { useSignIn } from './useSignIn';
-import { getUsableConnection, useIsOnline, useStorageAccounts, type StorageAccount } from './useStorageAccounts';
+import {
+  getUsableConnection,
+  useIsOnline,
+  useStorageAccounts,
+  type StorageAccount,
+} from './useStorageAccounts';
 
 interface SourceListProps {
   /** Called only with at least one file. */

@@ -6,7 +6,12 @@ import { SPACING } from '@/design/tokens';
 import type { Alignment } from '@/features/transcript-replace/Alignment';
 import { applyReplacement } from '@/features/transcript-replace/applyReplacement';
 import type { RecordMatch, ReplacementPlan } from '@/features/transcript-replace/planReplacement';
-import { getOutcome, needsReview, withResolution, type ResolutionsById } from '@/features/transcript-replace/resolutions';
+import {
+  getOutcome,
+  needsReview,
+  withResolution,
+  type ResolutionsById,
+} from '@/features/transcript-replace/resolutions';
 import { formatTranscriptLabel } from '@/features/transcripts/transcriptLabels';
 import { useData } from '@/hooks/appContext';
 import { useSubmit } from '@/hooks/useSubmit';
@@ -77,7 +82,9 @@ export function ReplacementSheet({ plan, alignment, onClose }: ReplacementSheetP
         alignment={alignment}
         newVersionLabel={t(`replace.${mode}.versionLabel`)}
         resolution={resolutions.get(item.record.id) ?? null}
-        onResolve={(resolution) => setResolutions((current) => withResolution(current, item, resolution))}
+        onResolve={(resolution) =>
+          setResolutions((current) => withResolution(current, item, resolution))
+        }
       />
     );
   }

@@ -5,7 +5,11 @@ import { Chip } from '@/components/ui/Chip';
 import { ColorDot } from '@/components/ui/ColorDot';
 import type { IssueCode } from '@/data/core/entities';
 import { SPACING } from '@/design/tokens';
-import { loadAdmittedTestimony, type AdmittedTestimony, type DesignationFilter } from '@/features/trial-designations/admittedTestimony';
+import {
+  loadAdmittedTestimony,
+  type AdmittedTestimony,
+  type DesignationFilter,
+} from '@/features/trial-designations/admittedTestimony';
 import { listCitations, type Citation } from '@/features/video/clips';
 import { useQuery, type Query } from '@/hooks/useQuery';
 import { t } from '@/i18n';

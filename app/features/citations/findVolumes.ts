@@ -1,4 +1,3 @@
-
 export const NUMBER_WORDS = [
   'one',
   'two',

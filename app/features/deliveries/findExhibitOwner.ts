@@ -15,7 +15,8 @@ export interface DeliveredTranscript extends NamedProceeding {
 const GENERIC_DIRECTORY_PATTERN =
   /^(?:[\d\W_]|exhibits?|exh?s?|pdfs?|files?|scanned|linked|marked|original|depo(?:sition)?|trial)*$/i;
 const PARTY_PATTERN = new RegExp(
-`^(?:plaintiff|defendant|defense|petitioner|respondent|claimant|joint|${VOLUME_WORD})s?$`);
+  `^(?:plaintiff|defendant|defense|petitioner|respondent|claimant|joint|${VOLUME_WORD})s?$`,
+);
 // Shorter words are initials and abbreviations.
 const NAME_WORD_PATTERN = /\p{L}{3,}/gu;
 

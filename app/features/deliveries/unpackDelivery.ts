@@ -11,7 +11,10 @@ import { MANIFEST_FILE_NAME } from '@/features/case-package/manifestSchema';
 import { PackageError } from '@/features/case-package/PackageError';
 import { assertWithinLimit, PACKAGE_LIMITS } from '@/features/case-package/packageLimits';
 import { assertExhibitSize, readFileHeader } from '@/features/exhibits/validateExhibitFile';
-import { assertTranscriptCandidate, findUnsupportedFormat } from '@/features/transcript-import/readTranscriptFile';
+import {
+  assertTranscriptCandidate,
+  findUnsupportedFormat,
+} from '@/features/transcript-import/readTranscriptFile';
 import { t } from '@/i18n';
 import type { en } from '@/i18n/locales/en';
 import type { PickedFile } from '@/platform/fileSystem';

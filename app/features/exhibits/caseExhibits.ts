@@ -4,7 +4,11 @@ import type { SqlReader } from '@/data/database/Database';
 import { listExhibits } from '@/data/repositories/exhibitRepository';
 import { listTranscripts } from '@/data/repositories/transcriptRepository';
 import { t } from '@/i18n';
-import { formatDateAndVolume, formatTranscriptLabel, groupByWitness } from '@/features/transcripts/transcriptLabels';
+import {
+  formatDateAndVolume,
+  formatTranscriptLabel,
+  groupByWitness,
+} from '@/features/transcripts/transcriptLabels';
 
 export interface CaseExhibits {
   exhibits: Exhibit[];

@@ -3,8 +3,16 @@ import { getUserMessage } from '@/data/core/errors';
 import type { EntryRole } from '@/features/deliveries/classifyEntries';
 import type { SourceFile } from '@/features/storage/sourceFile';
 import { getDuplicateKey } from '@/features/transcript-import/findDuplicate';
-import { countUncitedLines, type FileQuestion, type TranscriptSummary } from '@/features/transcript-import/importTranscript';
-import { UnsupportedFormatError, type TranscriptFile, type UnsupportedFormat } from '@/features/transcript-import/readTranscriptFile';
+import {
+  countUncitedLines,
+  type FileQuestion,
+  type TranscriptSummary,
+} from '@/features/transcript-import/importTranscript';
+import {
+  UnsupportedFormatError,
+  type TranscriptFile,
+  type UnsupportedFormat,
+} from '@/features/transcript-import/readTranscriptFile';
 import { validateDetailsDraft, type DetailsDraft } from '@/features/transcripts/detailsDraft';
 import { t } from '@/i18n';
 

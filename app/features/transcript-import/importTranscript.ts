@@ -1,12 +1,21 @@
 import { sumBy } from 'es-toolkit';
 import type { Transcript, TranscriptDetails } from '@/data/core/entities';
 import { throwIfCancelled } from '@/data/core/errors';
-import { countLines, type TranscriptCaption, type TranscriptPage } from '@/data/core/transcriptText';
+import {
+  countLines,
+  type TranscriptCaption,
+  type TranscriptPage,
+} from '@/data/core/transcriptText';
 import type { DataContext } from '@/data/dataContext';
 import { findSpeakerMark } from '@/data/exchanges/speakers';
 import type { PositionedLine } from '@/data/repositories/transcriptTextRepository';
 import { previewConversion, type ConversionPreview } from '@/features/transcript-parser/decodeText';
-import { AmbiguousReadingError, UnknownPagesError, type PageNumberReading, type UncitedStretch } from '@/features/transcript-parser/parseResult';
+import {
+  AmbiguousReadingError,
+  UnknownPagesError,
+  type PageNumberReading,
+  type UncitedStretch,
+} from '@/features/transcript-parser/parseResult';
 import { TranscriptRejectionError } from '@/features/transcript-parser/TranscriptRejectionError';
 import { saveTranscript } from '@/features/transcripts/saveTranscript';
 import { readTranscriptFile, type CacheOptions, type TranscriptFile } from './readTranscriptFile';

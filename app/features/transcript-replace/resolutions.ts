@@ -15,7 +15,11 @@ export function getOutcome(item: RecordMatch, resolutions: ResolutionsById): Res
 }
 
 /** Returns `resolutions` with the decision on `item`. A null `resolution` removes the decision. */
-export function withResolution(resolutions: ResolutionsById, { record }: RecordMatch, resolution: Resolution | null): ResolutionsById {
+export function withResolution(
+  resolutions: ResolutionsById,
+  { record }: RecordMatch,
+  resolution: Resolution | null,
+): ResolutionsById {
   const changed = new Map(resolutions);
   if (resolution === null) changed.delete(record.id);
   else changed.set(record.id, resolution);

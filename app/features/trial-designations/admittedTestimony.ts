@@ -81,10 +81,16 @@ export async function admitTestimony(
 ): Promise<AdmittedTestimony> {
   const { deponent, examinations } = await getTranscript(sql, transcriptId);
   const numbering = await getNumbering(sql, transcriptId);
-  const { ranges, sharedRanges, sustainedCount } = await cutSustainedLines(sql, transcriptId, offeredRanges, { keepsSharedLines });
+  const { ranges, sharedRanges, sustainedCount } = await cutSustainedLines(
+    sql,
+    transcriptId,
+    offeredRanges,
+    { keepsSharedLines },
+  );
   const admitted = offeredRanges.filter(({ ruling }) => ruling !== 'sustained');
   const getRanges = (items: readonly OfferedRange[]): LineRange[] =>
-    subtractRanges(mergeRanges(items), keepsSharedLines ? [] : sharedRanges, numbering).remainingRanges;
+    subtractRanges(mergeRanges(items), keepsSharedLines ? [] : sharedRanges, numbering)
+      .remainingRanges;
   const partyEntries = uniq(admitted.map(({ partyName }) => partyName)).map(
     (name) => [name, getRanges(admitted.filter(({ partyName }) => partyName === name))] as const,
   );
@@ -150,4 +156,3 @@ export async function loadAdmittedTestimony(
   }
   return testimony;
 }
-

@@ -14,7 +14,7 @@ import { readBriefFile } from '@/features/cite-check/readBriefFile';
 import { useData } from '@/hooks/appContext';
 import { t } from '@/i18n';
 import type { ScreenProps } from '@/navigation/routes';
-import type { PickedFile } from '@/platform/services';
+import type { PickedFile } from '@/platform/fileSystem';
 import { CiteCheckResults, type ParsedBrief } from './CiteCheckResults';
 
 export function CiteCheckScreen({ route }: ScreenProps<'CiteCheck'>): ReactNode {
@@ -58,9 +58,18 @@ export function CiteCheckScreen({ route }: ScreenProps<'CiteCheck'>): ReactNode 
   return (
     <Screen>
       <Header title={t('citeCheck.title')} />
-      <TextOrFileForm label={t('citeCheck.input.label')} placeholder={t('citeCheck.input.placeholder')} chooseFileLabel={t('citeCheck.input.chooseFile')} submitLabel={t('citeCheck.input.check')} text={text} onChangeText={setText} onSubmit={readBrief} style={!isShort && (isCompact ? styles.compactInput : styles.regularInput)}>
-<FormSection title={t('citeCheck.input.hintTitle')} hint={t('citeCheck.input.hint')} />
-</TextOrFileForm>
+      <TextOrFileForm
+        label={t('citeCheck.input.label')}
+        placeholder={t('citeCheck.input.placeholder')}
+        chooseFileLabel={t('citeCheck.input.chooseFile')}
+        submitLabel={t('citeCheck.input.check')}
+        text={text}
+        onChangeText={setText}
+        onSubmit={readBrief}
+        style={!isShort && (isCompact ? styles.compactInput : styles.regularInput)}
+      >
+        <FormSection title={t('citeCheck.input.hintTitle')} hint={t('citeCheck.input.hint')} />
+      </TextOrFileForm>
     </Screen>
   );
 }

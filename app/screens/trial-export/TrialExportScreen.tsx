@@ -4,11 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { ReportWorkspace } from '@/components/reports/ReportWorkspace';
 import { ScopeKindSelector, ScopeTargetPicker } from '@/components/scope/ScopeSelector';
 import { Button } from '@/components/ui/Button';
-import { ButtonGroup } from '@/components/ui/ButtonGroup';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { ColorDot } from '@/components/ui/ColorDot';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { FormSection } from '@/components/ui/FormSection';
+import { ChoiceSection, FormSection } from '@/components/ui/FormSection';
 import { Header } from '@/components/ui/Header';
 import { Notice } from '@/components/ui/Notice';
 import { QueryView } from '@/components/ui/QueryView';
@@ -54,20 +53,14 @@ function ExportWorkspace({ caseId, initialSetId, sources }: ExportWorkspaceProps
   const Options = request.type === 'rangeList' ? RangeListOptions : DocumentOptions;
   return (
     <ReportWorkspace request={request.setIds.length > 0 ? request : null}>
-      <FormSection
+      <ChoiceSection
         title={t('trial.export.type')}
         hint={t(`trial.export.typeHints.${request.type}`)}
-      >
-        <ButtonGroup
-          label={t('trial.export.type')}
-          options={TRIAL_EXPORT_TYPES.map((value) => ({
-            value,
-            label: t(`trial.export.types.${value}`),
-          }))}
-          value={request.type}
-          onChange={(type) => updateRequest({ type })}
-        />
-      </FormSection>
+        values={TRIAL_EXPORT_TYPES}
+        getLabel={(value) => t(`trial.export.types.${value}`)}
+        value={request.type}
+        onChange={(type) => updateRequest({ type })}
+      />
       <FormSection
         title={t('trial.export.sets')}
         hint={request.setIds.length === 0 ? t('trial.export.setsHint') : undefined}

@@ -2,7 +2,10 @@ import { createCase } from '@/features/cases/caseActions';
 import { unpackDelivery } from '@/features/deliveries/unpackDelivery';
 import { findExhibitOwner } from '@/features/deliveries/findExhibitOwner';
 import { findExhibitMentions } from '@/features/exhibits/findExhibitMentions';
-import { checkTranscriptFile, importTranscript } from '@/features/transcript-import/importTranscript';
+import {
+  checkTranscriptFile,
+  importTranscript,
+} from '@/features/transcript-import/importTranscript';
 import { addChoices } from '@/features/transcript-import/readTranscriptFile';
 import { buildZip } from '../../helpers/buildZip';
 import type { ScenarioContext } from '../harness/scenario';

@@ -22,7 +22,10 @@ import { generateReport } from '@/features/reports/generateReport';
 import { saveReport } from '@/features/reports/savedReports';
 import { codeHits } from '@/features/search/codeHits';
 import { searchTranscripts, type SearchResult } from '@/features/search/searchTranscripts';
-import { importTranscript, summarizeTranscriptFile } from '@/features/transcript-import/importTranscript';
+import {
+  importTranscript,
+  summarizeTranscriptFile,
+} from '@/features/transcript-import/importTranscript';
 import { createDefaultRequest } from '@/features/trial-designations/exports/buildTrialExport';
 import { SAMPLE_WITNESSES } from '../../../dev/sample-case/sampleWitnesses';
 import { typesetTranscript } from '../../../dev/sample-case/typesetTranscript';

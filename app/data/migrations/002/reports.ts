@@ -1,4 +1,3 @@
-
 /**
  * Version 1 did not record whether a report had notes, and printed flags and trial sets even with
  * notes off. So every report of a type that could contain them is labeled as work product.

@@ -1,7 +1,12 @@
 import { escape, sumBy } from 'es-toolkit';
 import { createYieldPoint } from '@/data/core/progress';
 import type { ReportDetails, Worksheet, WorksheetCell } from '@/data/core/report';
-import { formatCell, type PdfBlock, type PdfContent, type ReportHeaderField } from '@/features/reports/reportDocument';
+import {
+  formatCell,
+  type PdfBlock,
+  type PdfContent,
+  type ReportHeaderField,
+} from '@/features/reports/reportDocument';
 import { t } from '@/i18n';
 import {
   getContentHeight,

@@ -6,7 +6,12 @@ import type { WordContent } from '@/data/core/wordContent';
 import { layOutMarkedTranscripts } from '@/features/reports/marked-transcript/layOutMarkedTranscripts';
 import type { LegendEntry } from '@/features/reports/marked-transcript/markedTranscript';
 import { layOutTables } from '@/features/reports/pdf/layOutTables';
-import { formatCell, type ReportContent, type ReportDocument, type ReportHeaderField } from '@/features/reports/reportDocument';
+import {
+  formatCell,
+  type ReportContent,
+  type ReportDocument,
+  type ReportHeaderField,
+} from '@/features/reports/reportDocument';
 import type { OutputContext } from '@/features/testimony/quoteLines';
 import { formatDeponentAndVolume } from '@/features/transcripts/transcriptLabels';
 import { formatTrialSetLabel } from '@/features/trial-designations/trialSets';

@@ -9,7 +9,10 @@ import {
   formatDeponentAndVolume,
   formatTranscriptLabel,
 } from '@/features/transcripts/transcriptLabels';
-import { cutSustainedLines, type AdmittedRanges } from '@/features/trial-designations/admittedTestimony';
+import {
+  cutSustainedLines,
+  type AdmittedRanges,
+} from '@/features/trial-designations/admittedTestimony';
 import { t } from '@/i18n';
 import { listOfferedRanges, type ServedCase, type ServedTranscript } from './servedCase';
 
@@ -32,7 +35,12 @@ export async function buildRangeList(
   const yieldIfDue = createYieldPoint();
   const sections: RangeListSection[] = [];
   for (const transcript of transcripts) {
-    const admittedRanges = await cutSustainedLines(sql, transcript.id, listOfferedRanges(transcript), options);
+    const admittedRanges = await cutSustainedLines(
+      sql,
+      transcript.id,
+      listOfferedRanges(transcript),
+      options,
+    );
     sections.push({ ...admittedRanges, transcript });
     await yieldIfDue();
   }

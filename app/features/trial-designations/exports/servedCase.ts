@@ -148,7 +148,11 @@ export async function loadServedCase(
 }
 
 export function listOfferedRanges({ designations }: ServedTranscript): OfferedRange[] {
-  return designations.map(({ range, ruling, set }) => ({ range, ruling, partyName: set.partyName }));
+  return designations.map(({ range, ruling, set }) => ({
+    range,
+    ruling,
+    partyName: set.partyName,
+  }));
 }
 
 /** `Deposition of Jordan Doe, Vol. 1 (Mar 3, 2026)` */

@@ -1,6 +1,9 @@
 import type { Worksheet } from '@/data/core/report';
 import type { SqlReader } from '@/data/database/Database';
-import { admitTestimony, type AdmittedTestimony } from '@/features/trial-designations/admittedTestimony';
+import {
+  admitTestimony,
+  type AdmittedTestimony,
+} from '@/features/trial-designations/admittedTestimony';
 import { computeRunTimes } from '@/features/video/clips';
 import { loadRecordings, type Recording } from '@/features/video/recordings';
 import {
@@ -19,7 +22,9 @@ export async function admitServedTestimony(
 ): Promise<AdmittedTestimony[]> {
   const testimony: AdmittedTestimony[] = [];
   for (const transcript of transcripts) {
- testimony.push(await admitTestimony(sql, transcript.id, listOfferedRanges(transcript), options));
+    testimony.push(
+      await admitTestimony(sql, transcript.id, listOfferedRanges(transcript), options),
+    );
   }
   return testimony;
 }

@@ -1,6 +1,18 @@
 import { UserFacingError } from '@/data/core/errors';
-import { createLineRange, formatCitation, isValidLineRange, type LinePosition, type LineRange } from '@/data/ranges/lineRange';
-import { findPageIndex, getLineNumbers, hasPosition, hasRange, type PageNumbering } from '@/data/ranges/pageNumbering';
+import {
+  createLineRange,
+  formatCitation,
+  isValidLineRange,
+  type LinePosition,
+  type LineRange,
+} from '@/data/ranges/lineRange';
+import {
+  findPageIndex,
+  getLineNumbers,
+  hasPosition,
+  hasRange,
+  type PageNumbering,
+} from '@/data/ranges/pageNumbering';
 import { parseEntries } from '@/features/trial-designations/list-parser/parseEntries';
 import { normalizeListText } from '@/features/trial-designations/list-parser/splitRows';
 import { t } from '@/i18n';

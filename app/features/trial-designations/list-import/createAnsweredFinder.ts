@@ -2,7 +2,12 @@ import { groupBy, mapValues } from 'es-toolkit';
 import type { Designation, IssueCode } from '@/data/core/entities';
 import type { SqlReader } from '@/data/database/Database';
 import { createRangeIndex } from '@/data/ranges/createRangeIndex';
-import { compareLineRanges, containsPosition, createLineRange, type LineRange } from '@/data/ranges/lineRange';
+import {
+  compareLineRanges,
+  containsPosition,
+  createLineRange,
+  type LineRange,
+} from '@/data/ranges/lineRange';
 import { listDesignationsOfCode } from '@/data/repositories/designationRepository';
 import { listTrialSets } from '@/features/trial-designations/trialSets';
 
@@ -30,8 +35,9 @@ export async function createAnsweredFinder(
   );
   return (transcriptId, listedRange) => {
     // The answered designation equals `listedRange` or was extended. Of nested ones, it is the innermost.
-    const candidates = indexByTranscriptId[transcriptId]?.(createLineRange(listedRange.start)) ?? [];
- const containers = candidates.filter(({ range }) => containsRange(range, listedRange));
+    const candidates =
+      indexByTranscriptId[transcriptId]?.(createLineRange(listedRange.start)) ?? [];
+    const containers = candidates.filter(({ range }) => containsRange(range, listedRange));
     const innermost = containers.reduce<LineRange | undefined>(
       (inner, { range }) => (!inner || containsRange(inner, range) ? range : inner),
       undefined,

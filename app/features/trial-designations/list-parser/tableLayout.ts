@@ -40,7 +40,9 @@ const OTHER_NAME =
   /\b(?:objections?|responses?|reply|rulings?|notes?|comments?|text|basis|grounds?|description|duration|time|party|by|type|id|issues?|total|count|name|date|exhibits?|status)\b|^(?:no|testimony)$/;
 const WITNESS_NAME =
   /^(?:(?:transcript|tr|deposition|depo?|name|surname|full|first|last|of|s|id|source|file) ?)+$/;
-const VOLUME_NAME = new RegExp(`^(?:(?:depo(?:sition)?|transcript) )?${VOLUME_WORD}(?: no| number)?$`);
+const VOLUME_NAME = new RegExp(
+  `^(?:(?:depo(?:sition)?|transcript) )?${VOLUME_WORD}(?: no| number)?$`,
+);
 const DATE_NAME =
   /^(?:(?:depo?|deposition|transcript|testimony) )?date(?: taken| of (?:depo|deposition|testimony))?$/;
 const WITNESS_WORD = /\b(?:witness|deponent|declarant|testifier)/;

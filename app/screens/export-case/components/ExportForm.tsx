@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { ButtonGroup } from '@/components/ui/ButtonGroup';
 import { Card } from '@/components/ui/Card';
 import { PackageContents } from '@/components/case-package/PackageContents';
-import { FormSection } from '@/components/ui/FormSection';
+import { ChoiceSection, FormSection } from '@/components/ui/FormSection';
 import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
@@ -55,17 +54,14 @@ export function ExportForm({ caseId, contents, initialTranscriptId }: ExportForm
     <>
       <ScrollView contentContainerStyle={[styles.content, !isCompact && styles.regularContent]}>
         <View style={columnStyle}>
-          <FormSection
+          <ChoiceSection
             title={t('merging.export.title')}
             hint={t(`merging.export.${choices.type}Hint`)}
-          >
-            <ButtonGroup
-              label={t('merging.export.title')}
-              options={FILE_TYPES.map((value) => ({ value, label: t(`merging.export.${value}`) }))}
-              value={choices.type}
-              onChange={(type) => updateChoices({ type })}
-            />
-          </FormSection>
+            values={FILE_TYPES}
+            getLabel={(value) => t(`merging.export.${value}`)}
+            value={choices.type}
+            onChange={(type) => updateChoices({ type })}
+          />
           <ScopeChoice
             contents={contents}
             transcriptId={transcriptId}

@@ -1,7 +1,6 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { TranscriptPicker } from '@/components/scope/ScopeSelector';
-import { ButtonGroup } from '@/components/ui/ButtonGroup';
-import { FormSection } from '@/components/ui/FormSection';
+import { ChoiceSection } from '@/components/ui/FormSection';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import type { Transcript } from '@/data/core/entities';
 import type { CaseContents } from '@/features/case-package/caseContents';
@@ -35,19 +34,17 @@ export function ScopeChoice(props: ScopeChoiceProps): ReactNode {
   const selectTranscript = (id: string | null): void =>
     onChange({ transcriptId: id, addedExhibitIds: [] });
   return (
-    <FormSection title={title} hint={t(`casePackage.export.scope.${kind}Hint`)}>
-      <ButtonGroup
-        label={title}
-        options={SCOPE_KINDS.map((value) => ({
-          value,
-          label: t(`casePackage.export.scope.${value}`),
-        }))}
-        value={kind}
-        onChange={(newKind) => {
-          setPreviousId(transcript.id);
-          selectTranscript(newKind === 'case' ? null : transcript.id);
-        }}
-      />
+    <ChoiceSection
+      title={title}
+      hint={t(`casePackage.export.scope.${kind}Hint`)}
+      values={SCOPE_KINDS}
+      getLabel={(value) => t(`casePackage.export.scope.${value}`)}
+      value={kind}
+      onChange={(newKind) => {
+        setPreviousId(transcript.id);
+        selectTranscript(newKind === 'case' ? null : transcript.id);
+      }}
+    >
       {transcriptId !== null && (
         <>
           <TranscriptPicker
@@ -58,7 +55,7 @@ export function ScopeChoice(props: ScopeChoiceProps): ReactNode {
           <MentionedExhibitsSwitch {...props} transcript={transcript} />
         </>
       )}
-    </FormSection>
+    </ChoiceSection>
   );
 }
 

@@ -15,7 +15,7 @@ import type { DesignationList } from '@/features/trial-designations/list-parser/
 import { parseDesignationList } from '@/features/trial-designations/list-parser/parseDesignationList';
 import { useData } from '@/hooks/appContext';
 import { t } from '@/i18n';
-import type { PickedFile } from '@/platform/services';
+import type { PickedFile } from '@/platform/fileSystem';
 
 const EXAMPLE_RANGES = [
   '12:4-13:2',
@@ -46,7 +46,9 @@ export function ListInput({
   const { createConversionPrompt } = useFileQuestions();
 
   async function parseList(file: PickedFile | null): Promise<void> {
-const listText = file ? await readListFile(data, file, createConversionPrompt(file.name)) : text;
+    const listText = file
+      ? await readListFile(data, file, createConversionPrompt(file.name))
+      : text;
     const list = await runWithProgress({ title: t('trial.import.reading') }, (options) =>
       parseDesignationList(listText, transcripts, options),
     );
@@ -59,19 +61,28 @@ const listText = file ? await readListFile(data, file, createConversionPrompt(fi
     onParsed(list);
   }
 
-
   return (
-    <TextOrFileForm label={t('trial.import.listLabel')} placeholder={t('trial.import.listPlaceholder')} autoCapitalize="none" chooseFileLabel={t('trial.import.chooseFile')} submitLabel={t('trial.import.preview')} text={text} onChangeText={onChangeText} onSubmit={parseList} style={[styles.input, !isShort && (isCompact ? styles.tallInput : styles.tallerInput)]}>
-<FormSection title={t('trial.import.formatsTitle')} hint={t('trial.import.formatsHint')}>
-          <View style={styles.examples}>
-            {EXAMPLE_RANGES.map((example) => (
-              <AppText key={example} variant="caption" style={styles.example}>
-                {example}
-              </AppText>
-            ))}
-          </View>
-        </FormSection>
-      </TextOrFileForm>
+    <TextOrFileForm
+      label={t('trial.import.listLabel')}
+      placeholder={t('trial.import.listPlaceholder')}
+      autoCapitalize="none"
+      chooseFileLabel={t('trial.import.chooseFile')}
+      submitLabel={t('trial.import.preview')}
+      text={text}
+      onChangeText={onChangeText}
+      onSubmit={parseList}
+      style={[styles.input, !isShort && (isCompact ? styles.tallInput : styles.tallerInput)]}
+    >
+      <FormSection title={t('trial.import.formatsTitle')} hint={t('trial.import.formatsHint')}>
+        <View style={styles.examples}>
+          {EXAMPLE_RANGES.map((example) => (
+            <AppText key={example} variant="caption" style={styles.example}>
+              {example}
+            </AppText>
+          ))}
+        </View>
+      </FormSection>
+    </TextOrFileForm>
   );
 }
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
+import { listTranscriptOptions } from '@/components/scope/ScopeSelector';
 import { OptionPicker } from '@/components/ui/OptionPicker';
 import type { Transcript } from '@/data/core/entities';
-import { formatTranscriptLabel, groupByWitness } from '@/features/transcripts/transcriptLabels';
 import { t } from '@/i18n';
 
 const UNASSIGNED = 'unassigned';
@@ -28,9 +28,7 @@ export function TranscriptField({
     ...(transcriptId === undefined
       ? [{ value: UNASSIGNED, label: t('trial.import.chooseTranscript') }]
       : []),
-    ...groupByWitness(transcripts)
-      .flatMap((witness) => witness.transcripts)
-      .map((transcript) => ({ value: transcript.id, label: formatTranscriptLabel(transcript) })),
+    ...listTranscriptOptions(transcripts),
     ...(onLeaveOut ? [{ value: LEFT_OUT, label: t('trial.import.leaveSectionOut') }] : []),
   ];
   return (

@@ -5,7 +5,12 @@ import { Sheet } from '@/components/overlays/Sheet';
 import { MatchRow } from '@/components/transcript-replace/MatchRow';
 import { FooterBar, FooterButton } from '@/components/ui/FooterBar';
 import type { MovedRange } from '@/features/merging/planMerge';
-import { getOutcome, needsReview, withResolution, type ResolutionsById } from '@/features/transcript-replace/resolutions';
+import {
+  getOutcome,
+  needsReview,
+  withResolution,
+  type ResolutionsById,
+} from '@/features/transcript-replace/resolutions';
 import { t } from '@/i18n';
 
 interface MovedRangesSheetProps {
@@ -23,7 +28,6 @@ export function MovedRangesSheet({
   const [resolutions, setResolutions] = useState(initialResolutions);
   const items = useMemo(() => partition(movedRanges, needsReview).flat(), [movedRanges]);
   const count = items.filter((item) => getOutcome(item, resolutions) === null).length;
-
 
   return (
     <Sheet
@@ -50,7 +54,9 @@ export function MovedRangesSheet({
             newVersionLabel={t('merging.moved.yourVersion')}
             isIncoming
             resolution={resolutions.get(item.record.id) ?? null}
-            onResolve={(resolution) => setResolutions((current) => withResolution(current, item, resolution))}
+            onResolve={(resolution) =>
+              setResolutions((current) => withResolution(current, item, resolution))
+            }
           />
         )}
       />

@@ -3,10 +3,9 @@ import { AuthorFilter } from '@/components/authors/AuthorFilter';
 import { FormatSelector, ReportWorkspace } from '@/components/reports/ReportWorkspace';
 import { ScopeKindSelector, ScopeTargetPicker } from '@/components/scope/ScopeSelector';
 import { Button } from '@/components/ui/Button';
-import { ButtonGroup } from '@/components/ui/ButtonGroup';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FieldButton } from '@/components/ui/FieldButton';
-import { FormSection } from '@/components/ui/FormSection';
+import { ChoiceSection, FormSection } from '@/components/ui/FormSection';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import type { Scope } from '@/data/core/entities';
 import { discloseIssueCodes } from '@/features/outputs/audiences';
@@ -34,32 +33,23 @@ function ReportForm({ overview, request, updateRequest }: NewReportPanelProps): 
   const usesTags = isListing && request.format !== 'pdf';
   return (
     <>
-      <FormSection
+      <ChoiceSection
         title={t('reports.form.type')}
         hint={t(`reports.form.typeHints.${request.type}`)}
-      >
-        <ButtonGroup
-          label={t('reports.form.type')}
-          options={TYPES.map((value) => ({ value, label: t(`reports.form.types.${value}`) }))}
-          value={request.type}
-          onChange={(type) => updateRequest({ type })}
-        />
-      </FormSection>
+        values={TYPES}
+        getLabel={(value) => t(`reports.form.types.${value}`)}
+        value={request.type}
+        onChange={(type) => updateRequest({ type })}
+      />
 
-      <FormSection
+      <ChoiceSection
         title={t('reports.form.audience')}
         hint={t(`reports.form.audienceHints.${request.audience}`)}
-      >
-        <ButtonGroup
-          label={t('reports.form.audience')}
-          options={AUDIENCES.map((value) => ({
-            value,
-            label: t(`reports.form.audiences.${value}`),
-          }))}
-          value={request.audience}
-          onChange={(audience) => updateRequest({ audience })}
-        />
-      </FormSection>
+        values={AUDIENCES}
+        getLabel={(value) => t(`reports.form.audiences.${value}`)}
+        value={request.audience}
+        onChange={(audience) => updateRequest({ audience })}
+      />
 
       <FormSection title={t('reports.form.scope')}>
         <ScopeKindSelector {...scopeProps} />
@@ -85,14 +75,13 @@ function ReportForm({ overview, request, updateRequest }: NewReportPanelProps): 
       )}
 
       {isAnnotated && (
-        <FormSection title={t('reports.form.pageLayout')}>
-          <ButtonGroup
-            label={t('reports.form.pageLayout')}
-            options={PAGE_LAYOUTS.map((value) => ({ value, label: t(`reports.form.${value}`) }))}
-            value={request.isCondensed ? 'condensed' : 'fullSize'}
-            onChange={(layout) => updateRequest({ isCondensed: layout === 'condensed' })}
-          />
-        </FormSection>
+        <ChoiceSection
+          title={t('reports.form.pageLayout')}
+          values={PAGE_LAYOUTS}
+          getLabel={(value) => t(`reports.form.${value}`)}
+          value={request.isCondensed ? 'condensed' : 'fullSize'}
+          onChange={(layout) => updateRequest({ isCondensed: layout === 'condensed' })}
+        />
       )}
       {isListing && (
         <FormSection title={t('reports.form.format')}>

@@ -4,7 +4,13 @@ import { getAnchor, type Anchor } from '@/components/overlays/Sheet';
 import { useDialogs } from '@/components/overlays/useDialogs';
 import { StorageAccountRow } from '@/components/storage/StorageAccountRow';
 import { useSignIn } from '@/components/storage/useSignIn';
-import { getUsableConnection, useIsOnline, useStorageAccounts, useStorageContext, type StorageAccount } from '@/components/storage/useStorageAccounts';
+import {
+  getUsableConnection,
+  useIsOnline,
+  useStorageAccounts,
+  useStorageContext,
+  type StorageAccount,
+} from '@/components/storage/useStorageAccounts';
 import { QueryView } from '@/components/ui/QueryView';
 import type { StorageConnection } from '@/data/core/entities';
 import { rejectOnCancellation } from '@/data/core/errors';

@@ -1,9 +1,8 @@
 import { xor } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ButtonGroup } from '@/components/ui/ButtonGroup';
 import { Chip } from '@/components/ui/Chip';
-import { FormSection } from '@/components/ui/FormSection';
+import { ChoiceSection, FormSection } from '@/components/ui/FormSection';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { SPACING } from '@/design/tokens';
 import { OPTIONAL_COLUMNS } from '@/features/trial-designations/exports/buildChart';
@@ -49,26 +48,21 @@ export function DocumentOptions({ request, onChange }: OptionsProps): ReactNode 
         )}
       </FormSection>
       {isChart ? (
-        <FormSection title={t('trial.export.format')}>
-          <ButtonGroup
-            label={t('trial.export.format')}
-            options={CHART_FORMATS.map((value) => ({
-              value,
-              label: t(`trial.export.formats.${value}`),
-            }))}
-            value={request.format}
-            onChange={(format) => onChange({ format })}
-          />
-        </FormSection>
+        <ChoiceSection
+          title={t('trial.export.format')}
+          values={CHART_FORMATS}
+          getLabel={(value) => t(`trial.export.formats.${value}`)}
+          value={request.format}
+          onChange={(format) => onChange({ format })}
+        />
       ) : (
-        <FormSection title={t('trial.export.pages')}>
-          <ButtonGroup
-            label={t('trial.export.pages')}
-            options={PAGE_CHOICES.map((value) => ({ value, label: t(`trial.export.${value}`) }))}
-            value={request.hasDesignatedPagesOnly ? 'designatedPages' : 'allPages'}
-            onChange={(value) => onChange({ hasDesignatedPagesOnly: value === 'designatedPages' })}
-          />
-        </FormSection>
+        <ChoiceSection
+          title={t('trial.export.pages')}
+          values={PAGE_CHOICES}
+          getLabel={(value) => t(`trial.export.${value}`)}
+          value={request.hasDesignatedPagesOnly ? 'designatedPages' : 'allPages'}
+          onChange={(value) => onChange({ hasDesignatedPagesOnly: value === 'designatedPages' })}
+        />
       )}
     </>
   );

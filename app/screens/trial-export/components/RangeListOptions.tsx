@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { ButtonGroup } from '@/components/ui/ButtonGroup';
-import { FormSection } from '@/components/ui/FormSection';
+import { ChoiceSection, FormSection } from '@/components/ui/FormSection';
 import { Notice } from '@/components/ui/Notice';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { TextField } from '@/components/ui/TextField';
@@ -91,20 +90,17 @@ export function RangeListOptions({ request, onChange }: OptionsProps): ReactNode
     listFormat === 'trialDirector' && (rangeList?.sections.length ?? 0) > 1;
   return (
     <>
-      <FormSection title={t('trial.export.format')}>
-        <ButtonGroup
-          label={t('trial.export.format')}
-          options={RANGE_LIST_FORMATS.map((value) => ({
-            value,
-            label: t(`trial.export.formats.${value}`),
-          }))}
-          value={listFormat}
-          onChange={(value) => onChange({ listFormat: value })}
-        />
+      <ChoiceSection
+        title={t('trial.export.format')}
+        values={RANGE_LIST_FORMATS}
+        getLabel={(value) => t(`trial.export.formats.${value}`)}
+        value={listFormat}
+        onChange={(value) => onChange({ listFormat: value })}
+      >
         {needsOneTranscript && (
           <Notice tone="warning" message={t('trial.export.oneTranscriptOnly')} />
         )}
-      </FormSection>
+      </ChoiceSection>
       {rangeList && listFormat === 'onCue' && (
         <OnCueIdFields rangeList={rangeList} request={request} onChange={onChange} />
       )}
