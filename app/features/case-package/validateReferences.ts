@@ -1,6 +1,6 @@
 import { getWitnessKey } from '@/data/core/names';
 import { createYieldPoint, type YieldPoint } from '@/data/core/progress';
-import { findMisplacedFolderIds, MAX_FOLDER_DEPTH } from '@/features/folders/folderDepth';
+import { findMisplacedFolderIds, MAX_FOLDER_DEPTH } from '@/features/folders/folderHierarchy';
 import { t } from '@/i18n';
 import type { en } from '@/i18n/locales/en';
 import {

@@ -11,7 +11,7 @@ import {
   updateFolder,
 } from '@/data/repositories/folderRepository';
 import { t } from '@/i18n';
-import { findMisplacedFolderIds, flattenFolders, MAX_FOLDER_DEPTH } from './folderDepth';
+import { findMisplacedFolderIds, flattenFolders, MAX_FOLDER_DEPTH } from './folderHierarchy';
 
 const MAX_FOLDER_NAME_LENGTH = 100;
 

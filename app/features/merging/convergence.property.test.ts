@@ -1,4 +1,4 @@
-import { flattenFolders } from '@/features/folders/folderDepth';
+import { flattenFolders } from '@/features/folders/folderHierarchy';
 import { createRandom } from '../../../bench/corpus/random';
 import { expectIntegrity } from '../../../test/faults/expectIntegrity';
 import {

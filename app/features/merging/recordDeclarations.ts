@@ -12,7 +12,7 @@ import { insertMediaFiles, insertPageTimes } from '@/data/repositories/recording
 import { insertTranscript, updateTranscript } from '@/data/repositories/transcriptRepository';
 import { getAnnotationName } from '@/features/annotations/annotationLabels';
 import type { ListName } from '@/features/case-package/manifestSchema';
-import { findMisplacedFolderIds } from '@/features/folders/folderDepth';
+import { findMisplacedFolderIds } from '@/features/folders/folderHierarchy';
 import { formatCorrection } from '@/features/testimony/errata';
 import { formatTranscriptLabel } from '@/features/transcripts/transcriptLabels';
 import { t } from '@/i18n';

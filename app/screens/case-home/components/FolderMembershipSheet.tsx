@@ -10,7 +10,7 @@ import type { Transcript } from '@/data/core/entities';
 import { listFolders } from '@/data/repositories/folderRepository';
 import { SPACING } from '@/design/tokens';
 import { setTranscriptFolders } from '@/features/folders/folderActions';
-import { flattenFolders } from '@/features/folders/folderDepth';
+import { flattenFolders } from '@/features/folders/folderHierarchy';
 import { formatTranscriptTitle } from '@/features/transcripts/transcriptLabels';
 import { useData } from '@/hooks/appContext';
 import { useAction } from '@/hooks/useAction';

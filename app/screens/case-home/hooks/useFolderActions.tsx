@@ -12,7 +12,7 @@ import {
   renameFolder,
   swapFolders,
 } from '@/features/folders/folderActions';
-import { flattenFolders } from '@/features/folders/folderDepth';
+import { flattenFolders } from '@/features/folders/folderHierarchy';
 import { useData } from '@/hooks/appContext';
 import { useOverlay } from '@/hooks/useOverlay';
 import { useToast } from '@/hooks/useToast';
