@@ -58,6 +58,12 @@ const hermesRules = {
       message: 'On Hermes, a match from matchAll has no groups: read captures by index.',
     },
     {
+      // Prettier writes a stray space between two elements as {' '}.
+      selector:
+        'JSXElement[openingElement.name.name!=/Text$/] > :matches(JSXExpressionContainer[expression.value=/./], JSXText[value=/\\S|^ +$/])',
+      message: 'On a device, a string outside a Text component throws.',
+    },
+    {
       selector: 'BinaryExpression[left.object.name="Platform"][right.value="web"]',
       message: 'Browser behaviour belongs in an adapter in dev/.',
     },
