@@ -5,6 +5,16 @@ test.each([
   ['e-mail', ['emails'], ['e-mail', 'email', 'emails']],
   ['coworker', ['co', 'worker'], ['co-worker', 'coworker']],
   ['company', ['companies'], ['companies', 'company']],
+  ['focus', ['focused', 'focusing'], ['focus', 'focused', 'focusing']],
+  ['focused', ['focus', 'focuses'], ['focus', 'focused', 'focuses']],
+  ['add', ['added', 'address'], ['add', 'added']],
+  ['adding', ['add', 'added'], ['add', 'added', 'adding']],
+  ['exceed', ['exceeded'], ['exceed', 'exceeded']],
+  ['proceeded', ['proceed'], ['proceed', 'proceeded']],
+  ['reference', ['referenced'], ['reference', 'referenced']],
+  ['experienced', ['experience'], ['experience', 'experienced']],
+  ['car', ['care', 'cared', 'cars'], ['car', 'cars']],
+  ['noted', ['not', 'note'], ['note', 'noted']],
 ])('%s in a case with the tokens %j has the forms %j', async (word, tokens, expectedForms) => {
   const { clauses } = await buildAllWordsQuery(
     { query: `${word} x`, isWholeWord: false, role: null },

@@ -22,6 +22,11 @@ const WORD = /[a-z0-9\u0080-\uffff](?:[^ ]*[a-z0-9\u0080-\uffff])?/g;
 /** Reporters and lawyers disagree about a hyphen after these: `e-mail`, `co-worker`. */
 const HYPHENATED_PREFIX = /^(e|co|non|pre|anti|multi)([a-z]{4,})$/;
 
+const REGULAR_ENDINGS = ['e', 'es', 'ed', 'ing'];
+const REGULAR_ENDING = new RegExp(`(?<=[a-z]{3})(?:${REGULAR_ENDINGS.join('|')})$`);
+/** A base form that takes the endings unchanged. Another, such as `car`, would match `cared`. */
+const UNCHANGED_BASE_FORM = /(?:us|ias|ceed|([^aeiou])\1)$/;
+
 const FORMS_BY_WORD = new Map(
   IRREGULAR_FORMS.flatMap((forms) => forms.map((form) => [form, forms] as const)),
 );
@@ -53,16 +58,31 @@ function listPrefixes(stem: string): string[] {
   return originalLetter ? [stem, stem.slice(0, -1) + originalLetter] : [stem];
 }
 
+/**
+ * Lists spellings of `word` with other regular endings, which need not be words. The stemmer gives
+ * some of them different stems: `focus` and `focused`, `add` and `added`, `reference` and `referenced`.
+ */
+function listRegularForms(word: string): string[] {
+  const root = UNCHANGED_BASE_FORM.test(word) ? word : word.replace(REGULAR_ENDING, '');
+  const isBaseForm = UNCHANGED_BASE_FORM.test(root);
+  if (root === word && !isBaseForm) return [];
+  const forms = REGULAR_ENDINGS.map((ending) => root + ending);
+  return isBaseForm ? [root, ...forms] : forms;
+}
+
 /** Returns `word` and its inflections, sorted. */
 async function findInflections(word: string, findTokens: TokenSource): Promise<string[]> {
   const stem = getStem(word);
   const ownForms = FORMS_BY_WORD.get(word) ?? [word];
   const stems = uniq([stem, getStem(ownForms[0] as string)]).filter((item) => item !== null);
+  const regularForms = listRegularForms(word);
   const inflections = [...ownForms];
   for (const candidate of stems) {
     for (const prefix of listPrefixes(candidate)) {
       const tokens = await findTokens(prefix);
-      inflections.push(...tokens.filter((token) => getStem(token) === candidate));
+      inflections.push(
+        ...tokens.filter((token) => regularForms.includes(token) || getStem(token) === candidate),
+      );
       // `telling` finds `told` through `tell`, whether or not the case has that word.
       for (const forms of IRREGULAR_FORMS) {
         const baseForm = forms[0] as string;
