@@ -33,6 +33,17 @@ function isSpokenBy(role: SpeakerRole, { text, getLines }: SearchText, span: Tex
   }
   const { startsTurn, startOffset, endOffset } = lines[firstIndex] as ChunkLine;
   if (!startsTurn) return true;
+  // Folding loses the gap that tells the mark `A` from the article. A turn has no mark only if it
+  // resumes after a note, which the first answer to a question cannot do.
+  if (
+    role === 'answer' &&
+    text.startsWith('a ', startOffset) &&
+    span.endOffset <= startOffset + 1
+  ) {
+    return (
+      lines.slice(0, firstIndex).findLast((line) => line.role !== 'other')?.role !== 'question'
+    );
+  }
   const mark = findSpeakerMark(text.slice(startOffset, endOffset).toUpperCase());
   // Folding loses letter case, so `Mr. Roe told me:` also parses as a mark here. It is not one
   // unless its role equals the role of the line.

@@ -229,6 +229,21 @@ test('counts THE WITNESS as an answer, but not the mark itself', async () => {
   expect(await findCitations(texts, 'witness', { role: 'answer' })).toEqual(['1:4']);
 });
 
+test('does not count the mark A without a period as a word of the answer', async () => {
+  const texts = ['Q\tWho?', 'A\tNobody.', 'Q\tWhy?', 'MR. REYES:  Form.', 'A\tGreed.'];
+  expect(await findCitations(texts, 'a', { role: 'answer' })).toEqual([]);
+});
+
+test('counts the article A as a word of an answer that resumes after a note', async () => {
+  const texts = [
+    'Q.  When?',
+    'A.  Let me see.',
+    '    (Witness reviews document.)',
+    'A week later.',
+  ];
+  expect(await findCitations(texts, 'a /1 week', { role: 'answer' })).toEqual(['1:4']);
+});
+
 test.each([
   ['question', 'Q.  I will read to you what', 'Dr. Li testified: the seal failed.', 'testified'],
   ['answer', 'A.  At the meeting in June', 'Mr. Roe told me: stop the line.', 'roe'],
