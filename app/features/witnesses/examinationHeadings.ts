@@ -55,19 +55,27 @@ const COURT_LABEL = /^(?:Q[.:]? )?\(?BY THE COURT[:)]/i;
 const OATH =
   /\b(?:sworn|affirmed|(?:re)?called as an? (?:\w+ )?witness|(?:resume[ds]|(?:re)?(?:takes|took)|re(?:turn(?:s|ed)|called) to) the (?:witness )?stand|(?:by|via) (?:video(?:taped?)? )?deposition|(?<=, )(?:recalled|resumed)(?=[.,)]*$))\b/i;
 const UNNAMED_OATH = /\bwitness\b.*\b(?:sworn|affirmed)|\boath (?:was )?administered/i;
+/** The reporter's formula. It marks a new witness even if the name cannot be read. */
+const FORMAL_OATH =
+  /\b(?:(?:duly|having been|previously) (?:sworn|affirmed)|called as an? (?:\w+ )?witness)\b|, (?:sworn|affirmed)\b/i;
 const TESTIMONY_TITLE = /^TESTIMONY OF (\D+)$/;
 const NAME_PREFIX = /^\(?(?:(?:where|there)upon[-,: ]+)?(?:(?:the )?witness,? (?=\p{Lu}))?/iu;
 // What follows the name in a heading. In speech, a name is followed by other words.
 const TEXT_AFTER_NAME =
-  /^[^,]+?(?:, ?(?:[JS]r|I+|Ph\.? ?D|[A-Z]\.?[A-Z])\.?)*,? \(?(?:having|being|after|was|is|(?:re)?called|produced|previously|duly|sworn|affirmed|resum|return|(?:re)?t(?:akes|ook)|(?:presented |testif\w+ )?(?:by|via)\b|(?:\S+ ){0,3}witness\b)/i;
+  /^[^,]+?(?:, ?(?:[JS]r|I+|Ph\.? ?D|[A-Z]\.?[A-Z]|(?:Shield|Badge) [^,]+)\.?)*,? \(?(?:having|being|after|was|is|(?:re)?called|produced|previously|duly|sworn|affirmed|resum|return|(?:re)?t(?:akes|ook)|(?:presented |testif\w+ )?(?:by|via)\b|(?:\S+ ){0,3}witness\b)/i;
 const OTHER_OATH_TAKER = /\b(?:interpret|jur(?:y|or)|panel|bailiff|marshal)/i;
+/** In `sworn through the interpreter` or `before the jury`, the oath is still the witness's. */
+const OATH_CIRCUMSTANCE =
+  /\b(?:through|via|by|before|with|(?:aid|assistance|presence) of) (?:the |an? )?(?:[\w-]+ ){0,2}?(?:interpreter|jury|bailiff)\b/gi;
 const SPOKEN_WORD =
   /\b(?:you|your|we|he|she|they|it|this|that|ladies|has|have|who|when|all|will|been)\b/i;
 /** The longest heading has a name line and two lines of description before the oath. */
 const MAX_PRECEDING_LINE_COUNT = 3;
+/** Up to two more lines of description lie between an oath and its kind heading. */
+const MAX_FOLLOWING_LINE_COUNT = 3;
 
 const DISMISSAL =
-  /\bmay (?:step|stand) down(?:[.,]|$)|\bwitness (?:is |was )?(?:excused|(?:step|stand)(?:s|ped)? down)|\byou(?: are|['’]re) (?:now )?excused[.,]|\bcall your next witness/i;
+  /\bmay (?:step|stand) down(?:[.,]|$)|\bwitness (?:is |was )?(?:excused|(?:step|stand)(?:s|ped)? down|le(?:ft|aves) the (?:witness )?stand)|\byou(?: are|['’]re) (?:now )?excused[.,]|\bcall your next witness/i;
 /** `We call Ana Roe`, `Plaintiff would recall Mr. Doe`, `calls as its next witness`. */
 const CALL =
   /\b(?:[Ww]e|WE|[Pp]laintiffs?|[Dd]efen(?:se|dants?)|[Gg]overnment|States?|People|[Pp]rosecution)(?:['’]d)? (?:(?:would|like to|now|next) )*(?:re)?calls?,? (?:\p{Lu}|(?:as )?(?:its|our|their) (?:next|first)|to the stand|by )|\b(?:by|via) (?:video(?:taped?)? )?deposition\b/u;
@@ -83,6 +91,10 @@ function normalizeLine(text: string): string {
 function readName(text: string): string | null {
   const name = findDeponent([`WITNESS: ${text.replace(/ \(?(?:SWORN|AFFIRMED|sworn).*/, '')}`]);
   return name === null || SPOKEN_WORD.test(name.replace(/^Will\b|\bHe$/, '')) ? null : name;
+}
+
+function isSpeech(text: string): boolean {
+  return SPOKEN_WORD.test(text.replace(/\b(?:been|Will|WILL|who)\b/gi, ''));
 }
 
 function readKindHeading(text: string): ExaminationHeading | null {
@@ -107,6 +119,16 @@ function readExaminer(text: string): string | null {
   return findLastExaminer(text.replace(/ \((?:continuing|continued|resuming)\)(?=:)/i, ''));
 }
 
+/** True if the line at `index` is a formal oath, and nobody speaks between it and a kind heading. */
+function isFormalOathAboveHeading(lines: readonly HeadingLine[], index: number): boolean {
+  const texts = lines
+    .slice(index, index + MAX_FOLLOWING_LINE_COUNT + 1)
+    .map(({ text }) => normalizeLine(text));
+  const headingIndex = texts.findIndex((text) => readKindHeading(text));
+  if (headingIndex < 1 || !FORMAL_OATH.test(texts[0] as string)) return false;
+  return !texts.slice(0, headingIndex).some((text) => findSpeakerMark(text) || isSpeech(text));
+}
+
 /** Reads the heading whose oath is at `index`: `JORDAN DOE,` / `having been duly sworn`. */
 function readWitnessHeading(
   lines: readonly HeadingLine[],
@@ -119,7 +141,7 @@ function readWitnessHeading(
     const lineText = normalizeLine(line.text);
     if (findSpeakerMark(lineText)) break;
     text = `${lineText} ${text}`;
-    if (OTHER_OATH_TAKER.test(text)) return null;
+    if (OTHER_OATH_TAKER.test(text.replace(OATH_CIRCUMSTANCE, ''))) return null;
     const nameText = text.replace(NAME_PREFIX, '');
     const name = TEXT_AFTER_NAME.test(nameText) ? readName(nameText) : null;
     // A name in mixed case also starts a wrapped line of speech, which follows an unfinished one.
@@ -127,12 +149,13 @@ function readWitnessHeading(
       /^\S*\p{Lu}{2}|^\p{Lu}\. \p{Lu}{2}/u.test(nameText) ||
       line.role === 'note' ||
       /[.?):]\s*$/.test(lines[index - count - 1]?.text ?? '.');
-    if (name && isSeparate && !SPOKEN_WORD.test(text.replace(/\b(?:been|Will|WILL|who)\b/gi, ''))) {
+    if (name && isSeparate && !isSpeech(text)) {
       return { type: 'witness', name, precedingLineCount: count };
     }
   }
   const { text: oathText, role } = lines[index] as HeadingLine;
-  const isUnnamedOath = role === 'note' && UNNAMED_OATH.test(oathText);
+  const isUnnamedOath =
+    (role === 'note' && UNNAMED_OATH.test(oathText)) || isFormalOathAboveHeading(lines, index);
   return isUnnamedOath ? { type: 'witness', name: null, precedingLineCount: 0 } : null;
 }
 

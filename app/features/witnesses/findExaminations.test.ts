@@ -60,6 +60,20 @@ const OATHS = [
     `${[...name.toUpperCase()].join(' ')}, called as a witness,`,
     'was sworn and testified as follows:',
   ],
+  (name) => [
+    `${name.toUpperCase()},`,
+    'having been duly sworn through the interpreter,',
+    'testified as follows:',
+  ],
+  (name) => [`${name.toUpperCase()}, SWORN WITH THE AID OF A SPANISH INTERPRETER`],
+  (name) => [
+    `${name.toUpperCase()}, having been sworn in the presence of the jury,`,
+    'testified as follows:',
+  ],
+  (name) => [
+    `DETECTIVE ${name.toUpperCase()}, Shield No. 4412, called as a`,
+    'witness, having been duly sworn, testified:',
+  ],
   (name) => [`(${name}, sworn.)`],
   (name) => [
     `(The witness, ${name}, was sworn.)`,
@@ -177,6 +191,17 @@ test.each([
     [DISMISSAL, 'MR. REYES:  Your Honor, we', 'call Ana Roe.', 'BY MR. REYES:', ...EXCHANGE],
   ],
   ['an adverse witness', DOE_DIRECT, ['MR. REYES:  We call Ana Roe adversely.', ...CROSS]],
+  [
+    'an oath under a single name',
+    DOE_DIRECT,
+    ['DR. ROE,', 'having been duly sworn,', 'testified as follows:', ...CROSS],
+  ],
+  ['an oath under a pseudonym', DOE_DIRECT, ['WITNESS NO. 4, SWORN', ...CROSS]],
+  [
+    'testimony after the witness left the stand',
+    DOE_DIRECT,
+    ['(The witness left the stand.)', ...EXCHANGE],
+  ],
   ['an oath without the word sworn', DOE_DIRECT, ['(Oath administered.)', ...CROSS]],
   ['a witness whom counsel recalls', ROE_DIRECT, ['MR. REYES:  We recall Mr. Doe.', ...CROSS]],
   [
@@ -202,6 +227,7 @@ test('a deposition played between witnesses belongs to its deponent', async () =
 test.each([
   ['a call that is only discussed', ['MR. REYES:  We call Ana Roe after lunch.']],
   ['a clip that impeaches the witness', ['(Video deposition of Jordan A. Doe played.)']],
+  ['an interpreter’s oath', ['(The interpreter was duly sworn by the clerk.)']],
   ['a video that is an exhibit', ['(Video played.)']],
 ])('the witness stays after %s', async (_title, texts) => {
   expect(await describeExaminations([...DOE_DIRECT, ...texts, ...EXCHANGE, ...CROSS])).toEqual([
@@ -218,6 +244,14 @@ test.each([
 ])('reads %s above %s', async (...headings) => {
   const descriptions = await describeExaminations([...DOE_DIRECT, ...headings, ...EXCHANGE]);
   expect(descriptions[1]).toBe('Ana Roe, direct, null');
+});
+
+test.each([
+  ['an interpreter', ['MARIA LOPEZ,', 'having been duly sworn to interpret from Spanish:']],
+  ['the court’s reminder', ['THE COURT:  Mr. Doe, remember', 'that you were previously sworn.']],
+])('the witness stays after an oath of %s directly above the cross', async (_title, texts) => {
+  const descriptions = await describeExaminations([...DOE_DIRECT, ...texts, ...CROSS]);
+  expect(descriptions[1]).toBe('Jordan Doe, cross, Ms. Okafor');
 });
 
 test('an objection that speaks of a call does not end the examination', async () => {
