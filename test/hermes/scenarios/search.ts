@@ -26,6 +26,8 @@ const QUERIES = [
   'of /1 the',
   'the /2 not!',
   't',
+  'a',
+  'added referenced',
 ];
 
 export async function runScenario({ data, compare }: ScenarioContext) {
