@@ -6,7 +6,9 @@ const ORGANIZATION_PATTERN =
   /30\s*\(b\)|\b(?:Inc|LLC|LLP|Ltd|Corp|Corporation|Company)\b|\bCo\.|&|\bof\b/i;
 // A suffix such as MD must be in capitals or dotted, since Do and Ma are also surnames.
 const SUFFIX_PATTERN =
-  /^(?:Jr|JR|Sr|SR|II|III|IV|Esq|ESQ|Ph\.?D|PH\.?D|Psy\.?D|Pharm\.?D|MD|RN|CPA|DDS|DMD|MBA|MPH|JD|CFA|FACS|[A-Z](?:\.[A-Z])+)\.?$/;
+  /^(?:Jr|JR|Sr|SR|II|III|IV|2nd|3rd|4th|Esq|ESQ|Esquire|ESQUIRE|Ph\.?D|PH\.?D|Psy\.?D|Pharm\.?D|MD|RN|CPA|DDS|DMD|MBA|MPH|JD|CFA|CFE|DPM|DVM|NP|LCSW|PA-C|FACS|[A-Z](?:\.[A-Z])+)\.?$/;
+// These are surnames in a name that is all capitals, or after an initial or a single given name.
+const AMBIGUOUS_SUFFIX_PATTERN = /(?<=\S \p{Lu}\S*\p{Ll}) (?:PE|DO|PA|DC|PT)$/u;
 const PARTICLE_PATTERN = /^(?:van|von|de|del|della|der|den|di|da|dos|du|la|le|st\.)$/i;
 // The officers are listed because `C?O` also matches the surnames Cho and Cao.
 const ROLE = String.raw`C(?:[EFOTIMR]|IS)O|[SE]?VP|PM[KQ]|(?:Vice )?President|Director|Manager|Expert|Designee|General Counsel|Corporate Rep\w*`;
@@ -36,6 +38,13 @@ export function removeDescription(filedName: string): string {
   return name.replace(DESCRIPTION_PATTERN, '');
 }
 
+/** `Jordan Doe Jr. MD` gives `Jordan Doe`. */
+export function removeSuffixes(name: string): string {
+  const words = name.replace(AMBIGUOUS_SUFFIX_PATTERN, '').split(' ');
+  while (words.length > 1 && SUFFIX_PATTERN.test(words.at(-1) ?? '')) words.pop();
+  return words.join(' ');
+}
+
 /** Returns the surname of a person, or the whole name of an organization. */
 export function getCitedName(deponent: string): string {
   const name = removeDescription(deponent);
@@ -43,8 +52,7 @@ export function getCitedName(deponent: string): string {
 
   // A comma precedes a degree (`Jordan Doe, M.D.`) or the given name (`Doe, Jordan`).
   const fullName = name.replace(/ ["“(][^"”)]*["”)](?= \p{Lu})/u, '');
-  const words = (fullName.split(/,| \(/)[0] ?? name).trim().split(' ');
-  while (words.length > 1 && SUFFIX_PATTERN.test(words.at(-1) ?? '')) words.pop();
+  const words = removeSuffixes((fullName.split(/,| \(/)[0] ?? name).trim()).split(' ');
 
   // The first word is a given name, unless it is a particle in lower case (`van Dyke`).
   const firstSurnameIndex = /^\p{Ll}/u.test(name) ? 0 : 1;

@@ -1,6 +1,6 @@
 import { deburr, difference, uniq } from 'es-toolkit';
 import type { Witness } from '@/data/core/entities';
-import { getCitedName, removeDescription } from '@/features/citations/getCitedName';
+import { getCitedName, removeDescription, removeSuffixes } from '@/features/citations/getCitedName';
 
 interface NameParts {
   /** In lower case without accents, titles or suffixes. */
@@ -11,8 +11,9 @@ interface NameParts {
 }
 
 const TITLE =
-  /^(?:mr|mrs|ms|mx|miss|dr|prof|professor|hon|judge|rev|sgt|sergeant|officer|det|detective|capt|captain|lt|lieutenant|doctor|deputy|agent|special|trooper|col|colonel)$/;
-const GENERATION = /^(?:jr|sr|ii|iii|iv)$/;
+  /^(?:mr|mrs|ms|mx|miss|dr|prof|professor|hon|judge|rev|sgt|sergeant|officer|det|detective|capt|captain|lt|lieutenant|doctor|deputy|agent|special|trooper|col|colonel|chief|sheriff|inspector|investigator|corporal|cpl|nurse|senator|sen|reverend|pastor|father|rabbi|honorable|the|sir)$/;
+const GENERATION = /^(?:jr|sr|ii|iii|iv|2nd|3rd|4th)$/;
+const NUMERAL_BY_ORDINAL: Record<string, string> = { '2nd': 'ii', '3rd': 'iii', '4th': 'iv' };
 // Without dots or capitals, Do and Pe are surnames.
 const DEGREE =
   /\b(?:[A-Z]\.){2,}$|\b(?:P[hH]\.? ?D|M\.?D|Esq|CPA|RN|DDS|MBA|MPH)\b\.?|(?<=[a-z]{2} [^,]*[a-z]{2})(?:, [A-Z][A-Z.-]+)+$/g;
@@ -32,11 +33,14 @@ function listWords(text: string): string[] {
 
 function parseName(filedName: string): NameParts {
   const name = filedName.replace(RULE_30_B_6, '');
-  const allWords = listWords(removeDescription(name).replace(DEGREE, ' '));
+  const fullName = removeDescription(name).replace(DEGREE, ' ').trim();
+  const generation = listWords(fullName).find((word) => GENERATION.test(word));
   return {
-    words: allWords.filter((word) => !TITLE.test(word) && !GENERATION.test(word)),
+    words: listWords(removeSuffixes(fullName)).filter(
+      (word) => !TITLE.test(word) && !GENERATION.test(word),
+    ),
     surname: listWords(getCitedName(name)).at(-1),
-    generation: allWords.find((word) => GENERATION.test(word)),
+    generation: generation && (NUMERAL_BY_ORDINAL[generation] ?? generation),
   };
 }
 

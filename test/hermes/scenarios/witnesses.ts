@@ -23,7 +23,13 @@ export async function runScenario({ data, compare }: ScenarioContext) {
   compare('citation', formatBriefCitation(trialDay, trialDay.examinations[0]!.range));
   compare(
     'cited names',
-    ['Jordan Doe Vol. 2', 'José Núñez, CFO', 'Qi "Peter" Li', 'Ana May March 4'].map(getCitedName),
+    [
+      'Jordan Doe Vol. 2',
+      'Jordan Doe PE',
+      'José Núñez, CFO',
+      'Qi "Peter" Li',
+      'Ana May March 4',
+    ].map(getCitedName),
   );
   compare('spellings', isSimilarName('SEÁN O MÜLLER', 'S. O’Mueller'));
   for (const typedName of ['J. Doe', 'Trial Tr. (Teague)', 'Doe Dep. vol. 1']) {
