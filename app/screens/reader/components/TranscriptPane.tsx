@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFontScale } from '@/components/ui/useFontScale';
 import { SPACING } from '@/design/tokens';
@@ -22,7 +22,9 @@ interface TranscriptPaneProps {
 export function TranscriptPane({ width, hasPositionBar }: TranscriptPaneProps): ReactNode {
   const fontScale = useFontScale();
   const { isShort } = useSizeClass();
-  const hasSelection = useSelection((state) => state.range !== null);
+  const hasRange = useSelection((state) => state.range !== null);
+  // The tapped line shows as selected at once, and the selection bar follows in a later frame.
+  const hasSelection = useDeferredValue(hasRange) && hasRange;
   const isSearchOpen = usePanels((state) => state.search !== null);
   const hasSpokenLine = usePanels((state) => state.spokenLine !== null);
   const isTypingQuery = useIsKeyboardVisible() && isSearchOpen;
@@ -45,7 +47,7 @@ export function TranscriptPane({ width, hasPositionBar }: TranscriptPaneProps): 
         >
           {!hasSelection && !isTypingQuery && hasPositionBar && !hasSpokenLine && <ReturnButton />}
           {!hasSelection && !isTypingQuery && <FollowButton />}
-          {isBarFloating && <SelectionBar width={width} isFloating />}
+          {hasSelection && isBarFloating && <SelectionBar width={width} isFloating />}
         </View>
       </View>
       <View onLayout={({ nativeEvent }) => setBottomBarsHeight(nativeEvent.layout.height)}>
