@@ -81,7 +81,7 @@ export function StretchForm({ stretch, onSubmit }: StretchFormProps): ReactNode 
         const page = /^\s*\d[\d,]*\s*$/.test(text) ? Number(text.replaceAll(',', '')) : NaN;
         if (!(page >= range.min && page <= range.max)) {
           throw new UserFacingError(
-            `Page ${text} is not from ${range.min} to ${range.max}`,
+            `Invalid page: text "${text}" is outside ${range.min}..${range.max}`,
             t('fileImport.uncited.invalid', range),
           );
         }

@@ -87,7 +87,7 @@ export function GeneratedReportPreview({
   const { error } = state;
   const title = t('reports.preview.failed');
   const message = getUserMessage(error);
-  // A refused request would be refused again.
+  // A UserFacingError would recur for the same `request`, so Retry is not offered.
   if (error instanceof UserFacingError && !isDiskFullError(error)) {
     return (
       <EmptyState icon="warning-outline" iconColor="warning" title={title} message={message}>

@@ -35,27 +35,27 @@ export function useReportExport(redact?: () => Promise<void>): ReportExport {
   async function confirmDisclosure(file: ReportFile): Promise<boolean> {
     const disclosure = await reviewDisclosure(data.database, file);
     // Only a file with work product is certain to be for the team, which may read all testimony.
-    const restricted = file.hasWorkProduct ? null : disclosure.restricted;
+    const restrictedTestimony = file.hasWorkProduct ? null : disclosure.restricted;
     const count = disclosure.laterErratumCount;
-    if (!restricted && count === 0) return true;
+    if (!restrictedTestimony && count === 0) return true;
 
     const sentences = compact([
-      restricted && describeRestrictedAmount(restricted),
-      restricted && t('testimony.disclosure.warning'),
-      restricted && !redact && t('testimony.disclosure.savedHint'),
+      restrictedTestimony && describeRestrictedAmount(restrictedTestimony),
+      restrictedTestimony && t('testimony.disclosure.warning'),
+      restrictedTestimony && !redact && t('testimony.disclosure.savedHint'),
       count > 0 && t('testimony.disclosure.errata', { count }),
       disclosure.isEstimate && t('testimony.disclosure.estimate'),
     ]);
     const choice = await openOverlay<'include' | 'redact'>((close) => (
       <Dialog
-        title={t(`testimony.disclosure.${restricted ? 'title' : 'errataTitle'}`)}
+        title={t(`testimony.disclosure.${restrictedTestimony ? 'title' : 'errataTitle'}`)}
         message={sentences.join(' ')}
         onDismiss={() => close()}
         buttons={compact([
-          restricted &&
+          restrictedTestimony &&
             redact && { label: t('testimony.disclosure.redact'), onPress: () => close('redact') },
           {
-            label: t(`testimony.disclosure.${restricted ? 'include' : 'sendAnyway'}`),
+            label: t(`testimony.disclosure.${restrictedTestimony ? 'include' : 'sendAnyway'}`),
             variant: 'secondary',
             onPress: () => close('include'),
           },

@@ -40,8 +40,8 @@ export function ReplacementSheet({ plan, alignment, onClose }: ReplacementSheetP
   const [resolutions, setResolutions] = useState<ResolutionsById>(new Map());
   const mode = plan.source.kind;
   const items = useMemo(() => getListItems(plan.matches, alignment.isRelated), [plan, alignment]);
-  const undecided = plan.matches.filter((item) => getOutcome(item, resolutions) === null);
-  const suggestions = undecided.flatMap(({ record, match }) =>
+  const undecidedMatches = plan.matches.filter((item) => getOutcome(item, resolutions) === null);
+  const suggestions = undecidedMatches.flatMap(({ record, match }) =>
     match.range ? [[record.id, match.range] as const] : [],
   );
 
@@ -100,13 +100,13 @@ export function ReplacementSheet({ plan, alignment, onClose }: ReplacementSheetP
       dismissesOnOutsideTap={false}
       footer={
         <FooterBar
-          status={getStatus(undecided.length, resolutions) ?? t(`replace.${mode}.ready`)}
+          status={getStatus(undecidedMatches.length, resolutions) ?? t(`replace.${mode}.ready`)}
           errorMessage={errorMessage}
         >
           <FooterButton variant="secondary" label={t('common.cancel')} onPress={() => dismiss()} />
           <FooterButton
             label={t(`replace.${mode}.confirm`)}
-            disabled={undecided.length > 0}
+            disabled={undecidedMatches.length > 0}
             onPress={() => submit()}
           />
         </FooterBar>
@@ -129,17 +129,17 @@ export function ReplacementSheet({ plan, alignment, onClose }: ReplacementSheetP
 }
 
 function getListItems(matches: readonly RecordMatch[], isRelated: boolean): ListItem[] {
-  const toReview = matches.filter(needsReview);
-  const reworded = matches.filter(({ match }) => match.kind === 'reworded');
+  const matchesToReview = matches.filter(needsReview);
+  const rewordedMatches = matches.filter(({ match }) => match.kind === 'reworded');
   // The button follows the suggestions, so that it is reached by scrolling past them.
-  const offersUseAll = isRelated && toReview.filter(({ match }) => match.range).length > 1;
+  const offersUseAll = isRelated && matchesToReview.filter(({ match }) => match.range).length > 1;
   return [
-    ...(toReview.length > 0
-      ? [{ section: 'review' as const, count: toReview.length }, ...toReview]
+    ...(matchesToReview.length > 0
+      ? [{ section: 'review' as const, count: matchesToReview.length }, ...matchesToReview]
       : []),
     ...(offersUseAll ? ['useAllSuggestions' as const] : []),
-    ...(reworded.length > 0
-      ? [{ section: 'reworded' as const, count: reworded.length }, ...reworded]
+    ...(rewordedMatches.length > 0
+      ? [{ section: 'reworded' as const, count: rewordedMatches.length }, ...rewordedMatches]
       : []),
   ];
 }

@@ -27,15 +27,15 @@ type Findings = readonly CompletenessFinding[];
 
 function formatRulingWarning(findings: Findings, ruledById: Map<string, Designation>): string {
   const [finding] = findings;
-  const ruled = finding && ruledById.get(finding.designationId);
-  if (findings.length > 1 || !ruled?.ruling) {
+  const ruledDesignation = finding && ruledById.get(finding.designationId);
+  if (findings.length > 1 || !ruledDesignation?.ruling) {
     return t('trial.completeness.ruled.several', { count: ruledById.size, total: findings.length });
   }
   return t(
-    `trial.completeness.ruled.${ruled.id === finding?.designationId ? 'widens' : 'combines'}`,
+    `trial.completeness.ruled.${ruledDesignation.id === finding?.designationId ? 'widens' : 'combines'}`,
     {
-      citation: formatCitation(ruled.range),
-      ruling: formatRuling(ruled.ruling),
+      citation: formatCitation(ruledDesignation.range),
+      ruling: formatRuling(ruledDesignation.ruling),
       fixedCitation: finding && formatCitation(finding.fixedRange),
     },
   );

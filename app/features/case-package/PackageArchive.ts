@@ -18,7 +18,8 @@ function indexEntries(entries: readonly JSZip.JSZipObject[]): Map<string, JSZip.
   const paths = entries.map((entry) => ({ entry, path: `/${entry.name.replaceAll('\\', '/')}` }));
   const manifestPaths = paths.filter(({ path }) => path.endsWith(`/${MANIFEST_FILE_NAME}`));
   const [manifest, otherManifest] = manifestPaths;
-  if (!manifest) throw new PackageError('notPackage', 'The archive has no case.json');
+  if (!manifest)
+    throw new PackageError('notPackage', `No case.json among ${entries.length} entries`);
   if (otherManifest) {
     throw new PackageError(
       'severalCases',
@@ -85,18 +86,19 @@ export class PackageArchive {
 
   /** Throws as soon as an entry exceeds its declared size, which enforces the `unpackedSize` limit. */
   async streamBytes(name: string, onChunk: ChunkHandler): Promise<void> {
-    const expected = this.checksumByName.get(name);
-    let actual = createEmptyChecksum(name);
+    const expectedChecksum = this.checksumByName.get(name);
+    let actualChecksum = createEmptyChecksum(name);
     await drainStream(this.getEntry(name).internalStream('uint8array'), {
       mapError: (error) => createDamageError(name, 'cannot be unpacked', error),
       onChunk: (bytes) => {
-        actual = extendChecksum(actual, bytes);
-        if (!expected || actual.size <= expected.size) return onChunk(bytes);
-        throw createDamageError(name, `exceeds its declared size ${expected.size}`);
+        actualChecksum = extendChecksum(actualChecksum, bytes);
+        if (!expectedChecksum || actualChecksum.size <= expectedChecksum.size)
+          return onChunk(bytes);
+        throw createDamageError(name, `exceeds its declared size ${expectedChecksum.size}`);
       },
     });
-    if (expected) assertMatch(actual, expected);
-    else this.uncheckedReads.set(name, actual);
+    if (expectedChecksum) assertMatch(actualChecksum, expectedChecksum);
+    else this.uncheckedReads.set(name, actualChecksum);
   }
 
   /** Decodes in chunks, with `onChunk` awaited after each: the device's TextDecoder is JavaScript. */

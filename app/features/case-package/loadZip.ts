@@ -31,7 +31,7 @@ export async function readZipFile(
   const reader = await fileSystem.openReader(uri);
   const signature = await reader.read(ZIP_SIGNATURE.length).finally(() => reader.close());
   if (String.fromCharCode(...signature) !== ZIP_SIGNATURE) {
-    throw new PackageError('notPackage', 'The file does not start with the zip signature');
+    throw new PackageError('notPackage', `Not a zip file: signature is [${signature.join()}]`);
   }
   return readFileInChunks(fileSystem, uri, signal);
 }

@@ -53,10 +53,15 @@ function assertFolderTree(folders: Manifest['folders']): void {
   const reachableIds = new Set(childIds.get(null));
   for (const id of reachableIds) childIds.get(id)?.forEach((childId) => reachableIds.add(childId));
   if (reachableIds.size < folders.length) throw createInvalidDataError('folders', 'has a cycle');
-  if (findMisplacedFolderIds(folders).length === 0) return;
-  throw new PackageError('folderDepth', `Folders are nested more than ${MAX_FOLDER_DEPTH} deep`, {
-    limit: MAX_FOLDER_DEPTH,
-  });
+  const [folderId] = findMisplacedFolderIds(folders);
+  if (folderId === undefined) return;
+  throw new PackageError(
+    'folderDepth',
+    `The depth of folderId ${folderId} exceeds ${MAX_FOLDER_DEPTH}`,
+    {
+      limit: MAX_FOLDER_DEPTH,
+    },
+  );
 }
 
 /** Each transcript's media files must be numbered from 0, and its line times must refer to them. */

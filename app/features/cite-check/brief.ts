@@ -78,14 +78,17 @@ export function parseBriefText(text: string): Brief {
   if (!body.includes('[1]')) return { body: paragraphs.join('\n'), footnotes: [] };
 
   const footnoteTexts = paragraphs.slice(firstIndex).join('\n');
-  const unreferenced = footnoteTexts.split(/^\[\d+\] /m).slice(1);
+  const unreferencedFootnotes = footnoteTexts.split(/^\[\d+\] /m).slice(1);
   const footnotes: Footnote[] = [];
   const markedBody = body.replace(/\[(\d+)\]/g, (reference, digits: string) => {
     const number = footnotes.length + 1;
-    const footnoteText = unreferenced[number - 1];
+    const footnoteText = unreferencedFootnotes[number - 1];
     if (Number(digits) !== number || footnoteText === undefined) return reference;
     footnotes.push({ number, text: footnoteText.trim() });
     return FOOTNOTE_MARKER;
   });
-  return { body: [markedBody, ...unreferenced.slice(footnotes.length)].join('\n'), footnotes };
+  return {
+    body: [markedBody, ...unreferencedFootnotes.slice(footnotes.length)].join('\n'),
+    footnotes,
+  };
 }

@@ -195,17 +195,17 @@ class BriefChecker {
     linesByFinding: ReadonlyMap<Finding, CitedLines>,
   ): Promise<void> {
     const attempts = findings.flatMap((finding) => {
-      const cited = linesByFinding.get(finding);
-      const check = cited && checkInCitedLines(quotation, cited);
-      return check ? { finding, cited, check } : [];
+      const citedLines = linesByFinding.get(finding);
+      const check = citedLines && checkInCitedLines(quotation, citedLines);
+      return check ? { finding, cited: citedLines, check } : [];
     });
     // A similarity is at most 1, so any reading that fits the words ranks above it.
-    const best = maxBy(
+    const bestCheck = maxBy(
       attempts,
       ({ check }) => check.comparison?.similarity ?? 2 + STATUSES.indexOf(check.status),
     );
-    if (!best) return;
-    const { finding, cited, check } = best;
+    if (!bestCheck) return;
+    const { finding, cited, check } = bestCheck;
     if (quotation.isUncertain && check.comparison) {
       finding.uncomparedPassages.push(quotation.text);
       return;

@@ -77,9 +77,9 @@ export function listWarnings(finding: Finding): Warning[] {
 
 /** Returns the label of `finding.status`, which ignores warnings. */
 export function formatStatus(finding: Finding): string {
-  const misplaced = finding.checks.find(({ status }) => status === 'elsewhere');
+  const misplacedCheck = finding.checks.find(({ status }) => status === 'elsewhere');
   return t(`citeCheck.statuses.${finding.status}`, {
-    citation: misplaced ? formatLocation(misplaced, finding) : '',
+    citation: misplacedCheck ? formatLocation(misplacedCheck, finding) : '',
   });
 }
 

@@ -117,9 +117,16 @@ export function removeCitationLead(text: string): string {
  * and paragraphs between a colon and a citation. A block ends where a citation starts.
  */
 export function findBlockQuotations(text: string, mentions: readonly Mention[]): QuotedSpan[] {
-  const cited = mentions.filter(({ kind, pinpoints }) => pinpoints.length > 0 || kind === 'id');
+  const citingMentions = mentions.filter(
+    ({ kind, pinpoints }) => pinpoints.length > 0 || kind === 'id',
+  );
   const findNextMention = (offset: number): Mention | undefined =>
-    cited[findFirstIndex(cited.length, (index) => (cited[index] as Mention).startOffset >= offset)];
+    citingMentions[
+      findFirstIndex(
+        citingMentions.length,
+        (index) => (citingMentions[index] as Mention).startOffset >= offset,
+      )
+    ];
   const startsWithCitation = (offset: number): boolean => {
     const citationOffset = findNextMention(offset)?.startOffset ?? Infinity;
     return citationOffset - offset < 20 && CITATION_LEAD.test(text.slice(offset, citationOffset));

@@ -106,13 +106,15 @@ class ContextFinder {
 
   /** Returns the sentence that contains `group` or, if that has only citations, the one before it. */
   private getSentence(group: Group, previous: Group | undefined): string {
-    const own = this.getSentenceSpan(group.startOffset);
-    const isCitationSentence = this.isSignal(own.startOffset, group.startOffset);
-    const before = this.getSentenceSpan(own.startOffset - 1);
+    const sentenceSpan = this.getSentenceSpan(group.startOffset);
+    const isCitationSentence = this.isSignal(sentenceSpan.startOffset, group.startOffset);
+    const before = this.getSentenceSpan(sentenceSpan.startOffset - 1);
     const hasSentenceBefore =
-      own.startOffset > 0 && (previous?.startOffset ?? -1) < before.startOffset;
+      sentenceSpan.startOffset > 0 && (previous?.startOffset ?? -1) < before.startOffset;
     const { startOffset, endOffset } =
-      isCitationSentence && hasSentenceBefore && !this.isFollowedByProse(group) ? before : own;
+      isCitationSentence && hasSentenceBefore && !this.isFollowedByProse(group)
+        ? before
+        : sentenceSpan;
     const sentence = this.text.slice(
       startOffset,
       Math.min(endOffset, startOffset + MAX_SENTENCE_LENGTH),

@@ -92,13 +92,13 @@ class SourceResolver {
     if (name === '') return createUnnamedSource(citation, []);
     const keyWords = getKey(name).split(' ');
     for (let count = keyWords.length; count > 0; count -= 1) {
-      const defined = this.sourceByDefinedKey.get(keyWords.slice(0, count).join(' '));
-      if (defined && count === keyWords.length) return defined;
-      if (!defined || defined.isAmbiguous) continue;
+      const definedSource = this.sourceByDefinedKey.get(keyWords.slice(0, count).join(' '));
+      if (definedSource && count === keyWords.length) return definedSource;
+      if (!definedSource || definedSource.isAmbiguous) continue;
       // `JD Vol. 2` adds a volume or a date to a defined name that has neither.
       const [, rest] = splitAtVolumeOrDate(name);
-      if (rest && !/\d/.test(defined.label) && !splitAtVolumeOrDate(defined.label)[1]) {
-        return createSource(`${defined.label} ${rest}`);
+      if (rest && !/\d/.test(definedSource.label) && !splitAtVolumeOrDate(definedSource.label)[1]) {
+        return createSource(`${definedSource.label} ${rest}`);
       }
     }
     return kind === 'exhibit' && !hasLines(citation) ? null : createSource(name);
@@ -107,12 +107,13 @@ class SourceResolver {
   private defineNames(names: readonly string[], source: Source): void {
     for (const name of names) {
       const key = getKey(name);
-      const earlier = this.sourceByDefinedKey.get(key);
+      const earlierSource = this.sourceByDefinedKey.get(key);
       // Two declarations can each have an Exhibit B.
-      const isRedefined = earlier && !earlier.names.some((other) => source.names.includes(other));
+      const isRedefined =
+        earlierSource && !earlierSource.names.some((other) => source.names.includes(other));
       this.sourceByDefinedKey.set(
         key,
-        isRedefined ? combineSources(key, name, [earlier, source]) : source,
+        isRedefined ? combineSources(key, name, [earlierSource, source]) : source,
       );
     }
   }
@@ -144,8 +145,8 @@ class SourceResolver {
         pinpoints: citation.pinpoints.length > 0 ? citation.pinpoints : (previous?.pinpoints ?? []),
       };
     }
-    const inherited = members.findLast(({ source }) => source)?.pinpoints ?? [];
-    const pinpoints = citation.pinpoints.length > 0 ? citation.pinpoints : inherited;
+    const inheritedPinpoints = members.findLast(({ source }) => source)?.pinpoints ?? [];
+    const pinpoints = citation.pinpoints.length > 0 ? citation.pinpoints : inheritedPinpoints;
     const isCertain = sources.length === 1 && !hasOther;
     return {
       source: isCertain ? (sources[0] as Source) : createUnnamedSource(citation, sources),

@@ -102,8 +102,8 @@ export function joinWords(words: readonly Word[]): string {
     const next = words[index + 1];
     if (!next) return line.text.slice(startOffset, endOffset);
     if (next.line === line) return line.text.slice(startOffset, next.startOffset);
-    const rest = line.text.slice(startOffset).trimEnd();
-    return /\w-$/.test(rest) ? rest : `${rest} `;
+    const remainingText = line.text.slice(startOffset).trimEnd();
+    return /\w-$/.test(remainingText) ? remainingText : `${remainingText} `;
   });
   return parts.join('').replace(/\s+/g, ' ');
 }

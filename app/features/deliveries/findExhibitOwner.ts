@@ -71,12 +71,12 @@ function findByWitness(
     (item): item is DeliveredTranscript & { proceeding: 'deposition' } =>
       item.proceeding === 'deposition',
   );
-  const named = findNamedTranscripts(text, depositions);
+  const namedTranscripts = findNamedTranscripts(text, depositions);
   const isAmbiguous = transcripts.some(
     ({ deponent, path }) =>
-      deponent === '' && findNamedTranscripts(splitPath(path).stem, named).length > 0,
+      deponent === '' && findNamedTranscripts(splitPath(path).stem, namedTranscripts).length > 0,
   );
-  return isAmbiguous ? [] : named;
+  return isAmbiguous ? [] : namedTranscripts;
 }
 
 /**

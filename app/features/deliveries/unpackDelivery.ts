@@ -160,7 +160,10 @@ class EntryUnpacker {
     throwIfCancelled(this.options.signal);
     this.unpackedSize += byteCount;
     if (this.unpackedSize > this.declaredSize) {
-      throw new PackageError('damaged', `The zip exceeds its declared size ${this.declaredSize}`);
+      throw new PackageError(
+        'damaged',
+        `unpackedSize ${this.unpackedSize} exceeds declaredSize ${this.declaredSize}`,
+      );
     }
     this.options.onProgress?.(this.unpackedSize / this.declaredSize);
   }

@@ -56,8 +56,8 @@ function mergeDetails(transcript: Transcript, draft: TranscriptDraft): Transcrip
     draft.details,
     (value, field) => value !== captionDraft[field as keyof DetailsDraft],
   );
-  const merged = validateDetailsDraft({ ...createDetailsDraft(transcript), ...editedFields });
-  return merged.details ?? transcript;
+  const validation = validateDetailsDraft({ ...createDetailsDraft(transcript), ...editedFields });
+  return validation.details ?? transcript;
 }
 
 /**

@@ -27,19 +27,24 @@ export function createAuthorLookup(
   revisions: readonly Revision[],
   ownName: string | null,
 ): AuthorLookup {
-  const own: Author = { key: 'own', name: ownName ?? t('merging.authors.own'), kind: 'own' };
-  const unknown: Author = { key: 'unknown', name: t('merging.authors.unknown'), kind: 'unknown' };
-  const authorByKey = new Map(ownName === null ? [] : [[`name ${getNameKey(ownName)}`, own]]);
+  const ownAuthor: Author = { key: 'own', name: ownName ?? t('merging.authors.own'), kind: 'own' };
+  const unknownAuthor: Author = {
+    key: 'unknown',
+    name: t('merging.authors.unknown'),
+    kind: 'unknown',
+  };
+  const authorByKey = new Map(ownName === null ? [] : [[`name ${getNameKey(ownName)}`, ownAuthor]]);
   const authorByRevisionId = new Map<string, Author>();
   for (const { id, author: name, isLocal } of revisions) {
-    if (isLocal) authorByRevisionId.set(id, own);
+    if (isLocal) authorByRevisionId.set(id, ownAuthor);
     if (isLocal || name === null) continue;
     const key = `name ${getNameKey(name)}`;
     const author = authorByKey.get(key) ?? { key, name, kind: 'other' };
     authorByKey.set(key, author);
     authorByRevisionId.set(id, author);
   }
-  return (editId) => (editId ? (authorByRevisionId.get(getRevisionId(editId)) ?? unknown) : own);
+  return (editId) =>
+    editId ? (authorByRevisionId.get(getRevisionId(editId)) ?? unknownAuthor) : ownAuthor;
 }
 
 export interface Authorship {
@@ -55,10 +60,10 @@ export interface AuthorIndex {
 }
 
 function listDistinctAuthors(revisions: readonly Revision[], getAuthor: AuthorLookup): Author[] {
-  const others = revisions.map(({ id }) => getAuthor(`${id}/`));
+  const otherAuthors = revisions.map(({ id }) => getAuthor(`${id}/`));
   return uniq([
     getAuthor(),
-    ...others.sort((first, second) => compareNames(first.name, second.name)),
+    ...otherAuthors.sort((first, second) => compareNames(first.name, second.name)),
   ]);
 }
 

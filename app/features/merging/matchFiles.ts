@@ -153,7 +153,7 @@ export async function matchTranscripts(
 ): Promise<Map<string, TranscriptMatch>> {
   const comparer = new TextComparer(data, signal);
   const matchById = new Map<string, TranscriptMatch>();
-  const unmatched = new Set(transcripts);
+  const unmatchedRecords = new Set(transcripts);
   const isRelated = (transcript: Transcript, text: TextIdentity): boolean =>
     getOrigins(transcript.id).some((origin) => getOrigins(text.transcriptId).includes(origin));
 
@@ -179,12 +179,12 @@ export async function matchTranscripts(
   ];
   for (const [matcher, needsOrigin] of passes) {
     for (const text of texts.filter(({ transcriptId }) => !matchById.has(transcriptId))) {
-      for (const transcript of unmatched) {
+      for (const transcript of unmatchedRecords) {
         if (needsOrigin && !isRelated(transcript, text)) continue;
         const match = await matcher(transcript, text);
         if (!match) continue;
         matchById.set(text.transcriptId, match);
-        unmatched.delete(transcript);
+        unmatchedRecords.delete(transcript);
         break;
       }
     }
@@ -207,14 +207,14 @@ export async function matchExhibits(
   signal?: AbortSignal,
 ): Promise<Map<string, string>> {
   const idByIncomingId = new Map<string, string>();
-  const unmatched = new Set(exhibits);
+  const unmatchedRecords = new Set(exhibits);
   const exhibitByOrigin = new Map(
     exhibits.flatMap((exhibit) => getOrigins(exhibit.id).map((origin) => [origin, exhibit])),
   );
   for (const { id } of records.exhibits) {
     const exhibit = getOrigins(id)
       .map((origin) => exhibitByOrigin.get(origin))
-      .find((candidate) => candidate && unmatched.delete(candidate));
+      .find((candidate) => candidate && unmatchedRecords.delete(candidate));
     if (exhibit) idByIncomingId.set(id, exhibit.id);
   }
 
@@ -229,11 +229,11 @@ export async function matchExhibits(
   for (const needsLabel of isReview ? [true] : [true, false]) {
     for (const incoming of records.exhibits.filter(({ id }) => !idByIncomingId.has(id))) {
       const size = exhibitSizeById.get(incoming.id);
-      for (const exhibit of unmatched) {
+      for (const exhibit of unmatchedRecords) {
         if (exhibit.fileSize !== size || (needsLabel && exhibit.label !== incoming.label)) continue;
         if (!isReview && !(await hasSameFile(exhibit, incoming))) continue;
         idByIncomingId.set(incoming.id, exhibit.id);
-        unmatched.delete(exhibit);
+        unmatchedRecords.delete(exhibit);
         break;
       }
     }

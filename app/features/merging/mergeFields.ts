@@ -59,11 +59,11 @@ export function mergeFieldVersions(
   fields: RecordVersion['fields'],
   other: RecordVersion['fields'],
 ): RecordVersion['fields'] {
-  const merged = { ...fields };
+  const mergedFields = { ...fields };
   for (const [field, version] of Object.entries(other)) {
-    merged[field] = mergeVersions(fields[field], version);
+    mergedFields[field] = mergeVersions(fields[field], version);
   }
-  return merged;
+  return mergedFields;
 }
 
 /** By default, a value ranks above an empty field. */
@@ -94,8 +94,9 @@ export function mergeFields(
       hasBoth &&
       rule.createSibling &&
       !(rule.combine && context.isSameAuthor(yourEditId, theirEditId));
-    const combined = hasBoth && !needsSibling ? rule.combine?.(yourValue, theirValue) : undefined;
-    const canKeepBoth = needsSibling || combined !== undefined;
+    const combinedValue =
+      hasBoth && !needsSibling ? rule.combine?.(yourValue, theirValue) : undefined;
+    const canKeepBoth = needsSibling || combinedValue !== undefined;
     const preferredSide = getRank(rule, theirValue) > getRank(rule, yourValue) ? 'theirs' : 'yours';
     const defaultChoice = canKeepBoth ? 'both' : preferredSide;
     const keepsYours = rule.isEquivalent?.(yourValue, theirValue) || rule.isHidden?.(yours.values);
@@ -117,13 +118,13 @@ export function mergeFields(
 
     // The decision is an edit too, so that it takes precedence in a copy that has seen both values.
     const decision = [context.createEditId()];
-    if (choice === 'both' && combined !== undefined) {
+    if (choice === 'both' && combinedValue !== undefined) {
       const version = mergeVersions(yourVersion, theirVersion);
       // The combined text needs a new edit id. It starts with `yourEditId`, which keeps the author.
       setField(
         field,
         mergeVersions([`${yourEditId}+${decision[0]}`], [...version, ...decision]),
-        combined,
+        combinedValue,
       );
       return;
     }

@@ -338,12 +338,12 @@ export const DECLARATIONS: { [List in ListName]: RecordType<Records[List][number
     isDerived: ({ isCorrected }) => !isCorrected,
     // As in storeExaminations, a corrected examination replaces those that it overlaps.
     repair({ examinations }) {
-      const corrected = examinations.filter(({ isCorrected }) => isCorrected);
+      const correctedExaminations = examinations.filter(({ isCorrected }) => isCorrected);
       return examinations
         .filter(
           ({ isCorrected, transcriptId, range }) =>
             !isCorrected &&
-            corrected.some(
+            correctedExaminations.some(
               (item) => item.transcriptId === transcriptId && hasOverlap(item.range, range),
             ),
         )

@@ -299,7 +299,7 @@ export async function deleteFromOutline(
   });
   return () =>
     database.write(async (transaction) => {
-      const restorable = await listRestorableCitations(
+      const restorableCitations = await listRestorableCitations(
         transaction,
         outline.caseId,
         citations,
@@ -307,7 +307,7 @@ export async function deleteFromOutline(
       );
       if (table === 'outlines') await insertOutlines(transaction, [outline]);
       await insertOutlineItems(transaction, items);
-      await insertOutlineCitations(transaction, restorable);
-      return { omittedCount: citations.length - restorable.length };
+      await insertOutlineCitations(transaction, restorableCitations);
+      return { omittedCount: citations.length - restorableCitations.length };
     });
 }

@@ -54,12 +54,12 @@ function hasFurtherCitation(suffix: string): boolean {
 
 function findExhibits(caseExhibits: CaseExhibits, text: string): ExhibitSource[] {
   const sources = listExhibitSources(caseExhibits);
-  const typed = parseExhibitLabel(text);
+  const typedLabel = parseExhibitLabel(text);
   const [match] = findReferences(text);
   const prefix = text.slice(0, match?.startOffset ?? 0);
   const suffix = text.slice(match?.endOffset ?? text.length);
   const isIncomplete = listBareNumbers(prefix).length > 0 || hasFurtherCitation(suffix);
-  if (!typed || isIncomplete) {
+  if (!typedLabel || isIncomplete) {
     const namedSources = sources.filter(
       ({ exhibit }) => getNameKey(exhibit.label) === getNameKey(text),
     );
@@ -72,8 +72,9 @@ function findExhibits(caseExhibits: CaseExhibits, text: string): ExhibitSource[]
   const typedOwnerIds = listNamedIds(prefix);
   return sources.filter(({ exhibit: { label, transcriptId } }) => {
     const reference = parseExhibitLabel(label);
-    if (reference?.number !== typed.number) return false;
-    if (typed.party && reference.party && !isSameSide(reference.party, typed.party)) return false;
+    if (reference?.number !== typedLabel.number) return false;
+    if (typedLabel.party && reference.party && !isSameSide(reference.party, typedLabel.party))
+      return false;
     // Depositions often number their exhibits separately, so `Roe Ex. 1` never means Doe's.
     const ownerIds = transcriptId === null ? listNamedIds(reference.prefix) : [transcriptId];
     const isUnqualified = typedOwnerIds.length === 0 || ownerIds.length === 0;

@@ -31,9 +31,9 @@ export function findReplacementTarget(
     ({ date }) => date === details.date,
     ({ volume }) => volume === details.volume,
   ];
-  const satisfiable = predicates.filter((predicate) => duplicates.some(predicate));
+  const satisfiablePredicates = predicates.filter((predicate) => duplicates.some(predicate));
   const [target, otherTarget] = duplicates.filter((duplicate) =>
-    satisfiable.every((predicate) => predicate(duplicate)),
+    satisfiablePredicates.every((predicate) => predicate(duplicate)),
   );
   return target && !otherTarget ? target : null;
 }

@@ -51,10 +51,16 @@ export async function assignPageNumbers(
       continue;
     }
     if (unknownIndexes.length > 0) {
-      const unknown = unknownIndexes.map((unknownIndex) => fragments[unknownIndex] as PageFragment);
-      const inferred = inferPageNumbers(fragments[previousIndex], unknown, fragment);
+      const unknownFragments = unknownIndexes.map(
+        (unknownIndex) => fragments[unknownIndex] as PageFragment,
+      );
+      const inferredNumbers = inferPageNumbers(
+        fragments[previousIndex],
+        unknownFragments,
+        fragment,
+      );
       unknownIndexes.forEach((unknownIndex, offset) => {
-        pageNumbers[unknownIndex] = inferred[offset] ?? null;
+        pageNumbers[unknownIndex] = inferredNumbers[offset] ?? null;
       });
       unknownIndexes = [];
       await yieldIfDue();

@@ -90,12 +90,12 @@ export function extractTimestamp(
         timestamp: trailing.timestamp,
       };
     }
-    const leading = afterNumber && matchLeadingTime(rowText, textOffset);
-    if (leading && hasColumnFormat(leading, afterNumber)) {
-      const padding = ' '.repeat(leading.endOffset - textOffset);
+    const leadingMatch = afterNumber && matchLeadingTime(rowText, textOffset);
+    if (leadingMatch && hasColumnFormat(leadingMatch, afterNumber)) {
+      const padding = ' '.repeat(leadingMatch.endOffset - textOffset);
       return {
-        text: (padding + rowText.slice(leading.endOffset)).trimEnd(),
-        timestamp: leading.timestamp,
+        text: (padding + rowText.slice(leadingMatch.endOffset)).trimEnd(),
+        timestamp: leadingMatch.timestamp,
       };
     }
   }

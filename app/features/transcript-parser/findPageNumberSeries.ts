@@ -35,8 +35,11 @@ export async function findPageNumberSeries(
   const candidatesByGap = await findPageNumberCandidates(context, includeLineRows, yieldIfDue);
   const gapCounts = new ValueCounter<string>();
   await forEachInBatches(candidatesByGap, PAGE_BATCH_SIZE, yieldIfDue, (candidates) => {
-    const plausible = candidates.filter((candidate) => isPlausible(candidate, runningRows));
-    for (const style of new Set(plausible.map(({ style }) => style))) gapCounts.add(style);
+    const plausibleCandidates = candidates.filter((candidate) =>
+      isPlausible(candidate, runningRows),
+    );
+    for (const style of new Set(plausibleCandidates.map(({ style }) => style)))
+      gapCounts.add(style);
   });
 
   const risingSeries: NumbersByGap[] = [];
@@ -174,28 +177,28 @@ function isRising(numbersByGap: NumbersByGap, runningRows: ReadonlySet<Row>): bo
  * numbers, or one that is printed in another form, as on a cover.
  */
 function extendSeries(series: NumbersByGap, candidatesByGap: NumbersByGap): NumbersByGap {
-  const extended = [...series];
+  const extendedSeries = [...series];
   for (const step of [1, -1]) {
     let last: PageNumberCandidate | undefined;
-    for (let count = 0; count < extended.length; count += 1) {
-      const gapIndex = step === 1 ? count : extended.length - 1 - count;
-      const numbers = extended[gapIndex] ?? [];
+    for (let count = 0; count < extendedSeries.length; count += 1) {
+      const gapIndex = step === 1 ? count : extendedSeries.length - 1 - count;
+      const numbers = extendedSeries[gapIndex] ?? [];
       const candidates = candidatesByGap[gapIndex] ?? [];
       if (numbers.length < candidates.length) {
-        const selected = new Set(numbers);
+        const selectedNumbers = new Set(numbers);
         for (const candidate of step === 1 ? candidates : [...candidates].reverse()) {
           const isNext = last && isNextNumber(last, candidate, step, numbers.length === 0);
           if (isNext && !numbers.some(({ value }) => value === candidate.value)) {
-            selected.add(candidate);
+            selectedNumbers.add(candidate);
           }
-          if (selected.has(candidate)) last = candidate;
+          if (selectedNumbers.has(candidate)) last = candidate;
         }
-        extended[gapIndex] = candidates.filter((candidate) => selected.has(candidate));
+        extendedSeries[gapIndex] = candidates.filter((candidate) => selectedNumbers.has(candidate));
       }
-      last = extended[gapIndex]?.at(step === 1 ? -1 : 0);
+      last = extendedSeries[gapIndex]?.at(step === 1 ? -1 : 0);
     }
   }
-  return extended;
+  return extendedSeries;
 }
 
 function isNextNumber(

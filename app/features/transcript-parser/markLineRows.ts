@@ -54,7 +54,7 @@ interface Sequence {
  */
 export async function markLineRows(rows: readonly Row[], yieldIfDue: YieldPoint): Promise<void> {
   const bestByLineNumber: (Sequence | undefined)[] = [];
-  let best = null as Sequence | null;
+  let bestSequence = null as Sequence | null;
   let lastMarkerIndex = -1;
 
   for (let rowIndex = 0; rowIndex < rows.length; rowIndex += 1) {
@@ -67,17 +67,22 @@ export async function markLineRows(rows: readonly Row[], yieldIfDue: YieldPoint)
     }
     const prefixedRow = row as PrefixedRow;
     const { line, endOffset } = row.prefix;
-    const bestPrefix: LinePrefix | undefined = best?.row.prefix;
-    if (best && bestPrefix?.line === line - 1 && bestPrefix.endOffset === endOffset) {
+    const bestPrefix: LinePrefix | undefined = bestSequence?.row.prefix;
+    if (bestSequence && bestPrefix?.line === line - 1 && bestPrefix.endOffset === endOffset) {
       // The next number in the same column costs nothing, so no other sequence can do better.
-      const points: number = best.points + getRowPoints(prefixedRow);
-      best = bestByLineNumber[line] = { row: prefixedRow, rowIndex, points, previous: best };
+      const points: number = bestSequence.points + getRowPoints(prefixedRow);
+      bestSequence = bestByLineNumber[line] = {
+        row: prefixedRow,
+        rowIndex,
+        points,
+        previous: bestSequence,
+      };
     } else {
       if (row.startsSheet) lastMarkerIndex = rowIndex;
       const sequence = extendSequence(
         prefixedRow,
         rowIndex,
-        best,
+        bestSequence,
         bestByLineNumber,
         lastMarkerIndex,
       );
@@ -88,12 +93,12 @@ export async function markLineRows(rows: readonly Row[], yieldIfDue: YieldPoint)
       ) {
         bestByLineNumber[line] = sequence;
       }
-      if (sequence.points > (best?.points ?? 0)) best = sequence;
+      if (sequence.points > (bestSequence?.points ?? 0)) bestSequence = sequence;
     }
     lastMarkerIndex = rowIndex;
   }
 
-  for (let sequence = best; sequence; sequence = sequence.previous) {
+  for (let sequence = bestSequence; sequence; sequence = sequence.previous) {
     sequence.row.isLine = true;
     if (sequence.rowIndex % ROW_BATCH_SIZE === 0) await yieldIfDue();
   }

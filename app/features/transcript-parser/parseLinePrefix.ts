@@ -40,10 +40,11 @@ export function parseLinePrefix(text: string): LinePrefix | null {
     }
   }
   if (!text.includes(':')) return null;
-  const stamped = TIMESTAMP_PREFIX.exec(text);
-  if (stamped) return createPrefix(stamped[0], stamped[3], stamped[2], stamped[1]);
-  const joined = JOINED_PREFIX.exec(text);
-  return joined && createPrefix(joined[0], joined[2], joined[1]);
+  const timestampMatch = TIMESTAMP_PREFIX.exec(text);
+  if (timestampMatch)
+    return createPrefix(timestampMatch[0], timestampMatch[3], timestampMatch[2], timestampMatch[1]);
+  const joinedMatch = JOINED_PREFIX.exec(text);
+  return joinedMatch && createPrefix(joinedMatch[0], joinedMatch[2], joinedMatch[1]);
 }
 
 function createPrefix(

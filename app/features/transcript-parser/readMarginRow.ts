@@ -11,7 +11,7 @@ export const MAX_MARGIN_ROW_LENGTH = 200;
 const NUMBER = String.raw`((?:[IVX]{1,5}|\d\d?)(?: ?[-–] ?|[:/.](?=\d{4})))?(\d\d?[,.]\d{3}|\d{1,6})`;
 const BARE_NUMBER = new RegExp(String.raw`^(?:[-–—[(] ?)?${NUMBER}(?: ?[-–—\]).])?$`);
 const SPACED_THOUSANDS = /^(\d\d?) (\d{3})$/;
-const LABELLED_NUMBER = new RegExp(
+const LABELED_NUMBER = new RegExp(
   String.raw`(?:^|[\s[(-])(?:page|pg\.?|p\.)(?: no\.)?[ :#]{0,6}${NUMBER}(?![\w:,(-]|\.\d)`,
   'i',
 );
@@ -31,7 +31,7 @@ const SHEET_STAMP =
   /(?:\b(?:page|pg\.?):? {0,3})?\b\d+ {1,3}of {1,3}\d+\b|\bpage \d+ ?\/ ?\d+|^(?:exhibit|exh?\.?|attachment|appendix) \w{1,3} +\d+$|\b(?:exhibit|exh?\.?|attachment|appendix) [\w-]{1,6}(?:[ ,:–-]{1,4}(?:page|pg\.?|p\.|at) ?| ?[-–] ?)\d+/gi;
 // A number with a label that no reporter uses for a page: `PageID #: 4501`, `Bates No. 301`,
 // `Sheet 2`, a fax machine's `P.002`, and a record's or a party's abbreviation such as `CT 301`.
-const LABELLED_STAMP =
+const LABELED_STAMP =
   /\b(?:Page ?ID|PAGE ?ID|Bates|BATES|Sheet|SHEET)(?: N[Oo]\.?)?[ #:]{1,4}\d+|\bP\. ?0\d+$|(?:^|(?<=\s\s))(?:R\.|CT|CP|CR|ROA|PLTF?|DEFT?|PLF|DEX|PEX)\.? \d+$/g;
 // `ACME000123`, `Acme 000123`, `ACME 4410`, an appendix's `JA 123` or `A-123`, and an indented `000123`.
 const BATES_NUMBER =
@@ -52,10 +52,11 @@ export function blankStamps(text: string): string {
   if (PLAIN_PAGE_NUMBER.test(words) || !/\d/.test(words)) return text;
   const blankStamp = (stamp: string): string => ' '.repeat(stamp.length);
   if (BARE_BATES_NUMBER.test(words)) return indentation.length > MAX_MARGIN_INDENT ? '' : text;
-  const unlabelled = words.replace(SHEET_STAMP, blankStamp).replace(LABELLED_STAMP, blankStamp);
-  const hasBatesNumber = POSSIBLE_BATES_NUMBER.test(unlabelled);
+  const unlabeledWords = words.replace(SHEET_STAMP, blankStamp).replace(LABELED_STAMP, blankStamp);
+  const hasBatesNumber = POSSIBLE_BATES_NUMBER.test(unlabeledWords);
   return (
-    indentation + (hasBatesNumber ? unlabelled.replace(BATES_NUMBER, blankStamp) : unlabelled)
+    indentation +
+    (hasBatesNumber ? unlabeledWords.replace(BATES_NUMBER, blankStamp) : unlabeledWords)
   ).trimEnd();
 }
 
@@ -86,8 +87,8 @@ function parsePrintedNumbers(row: Row): PrintedNumber[] {
     const isCentered = rowText.length <= MAX_CENTERED_ROW_LENGTH;
     return createNumbers(row, isCentered ? 'centered' : 'rightAligned', bare);
   }
-  const labelled = LABELLED_NUMBER.exec(text);
-  if (labelled) return createNumbers(row, 'labelled', labelled);
+  const labelMatch = LABELED_NUMBER.exec(text);
+  if (labelMatch) return createNumbers(row, 'labelled', labelMatch);
   if (!/\d/.test(text)) return [];
   return [
     ...createNumbers(row, 'rowStart', NUMBER_AT_START.exec(text)),

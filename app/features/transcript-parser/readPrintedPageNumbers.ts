@@ -82,8 +82,9 @@ export function selectReading(
   readingId: string | undefined,
   pages: readonly PageRows[],
 ): PrintedPageNumbers | null {
-  const selected = readings.length > 1 ? readings.find(({ id }) => id === readingId) : readings[0];
-  if (selected || readings.length === 0) return selected ?? null;
+  const selectedReading =
+    readings.length > 1 ? readings.find(({ id }) => id === readingId) : readings[0];
+  if (selectedReading || readings.length === 0) return selectedReading ?? null;
 
   const getPage = ({ numbers }: PrintedPageNumbers, pageIndex: number): number | undefined =>
     numbers[pageIndex]?.value ??

@@ -57,7 +57,7 @@ export async function removeWordIndex(
     const isEntry = countReferences(text) > 0;
     if (isEntry) endIndex ??= index + 1;
     if (!row.isLine) {
-      // A certificate between the testimony and the index is no part of it.
+      // Prose lowers `score`, which keeps a certificate before the index out of `bestRange`.
       score = isEntry ? score + 1 : Math.max(0, score - Number(isProse(text)));
       if (score === 0 && isProse(text)) endIndex = null;
     } else if (isEntry || text === '') {

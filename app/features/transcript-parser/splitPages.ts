@@ -60,7 +60,7 @@ export async function splitPages(
       if (pages.length > MAX_PAGE_COUNT) {
         throw new TranscriptRejectionError(
           'tooLong',
-          `The file has more than ${MAX_PAGE_COUNT} pages`,
+          `pages.length ${pages.length} exceeds ${MAX_PAGE_COUNT}`,
         );
       }
     }

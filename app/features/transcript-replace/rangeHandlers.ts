@@ -104,12 +104,12 @@ const designationHandler: RangeHandler<DesignationDiff> = {
     // A designation is not restored if its issue code was deleted since, or no longer applies here.
     const issueCodeIds = new Set((await listIssueCodes(transaction, caseId, id)).map(getId));
     const { before: removed = [], after = [] } = removedData ?? {};
-    const restorable = removed.filter(
+    const restorableRecords = removed.filter(
       (designation) =>
         issueCodeIds.has(designation.issueCodeId) || after.some(({ id }) => id === designation.id),
     );
     await deleteDesignationRows(transaction, deletedIds);
-    await revertDesignations(transaction, { before: restorable, after }, moves);
+    await revertDesignations(transaction, { before: restorableRecords, after }, moves);
     return diffContents(before, await listDesignationsById(transaction, before.map(getId)));
   },
 };

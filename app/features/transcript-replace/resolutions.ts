@@ -20,10 +20,10 @@ export function withResolution(
   { record }: RecordMatch,
   resolution: Resolution | null,
 ): ResolutionsById {
-  const changed = new Map(resolutions);
-  if (resolution === null) changed.delete(record.id);
-  else changed.set(record.id, resolution);
-  return changed;
+  const newResolutions = new Map(resolutions);
+  if (resolution === null) newResolutions.delete(record.id);
+  else newResolutions.set(record.id, resolution);
+  return newResolutions;
 }
 
 /** Each range is in one count. Only those with the same words count as moved or unmoved. */

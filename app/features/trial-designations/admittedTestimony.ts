@@ -57,18 +57,20 @@ export async function cutSustainedLines(
 ): Promise<AdmittedRanges> {
   const yieldIfDue = createYieldPoint();
   const setRanges = mergeRanges(offeredRanges.filter(({ partyName }) => partyName !== null));
-  const sustained = (await listSustainedDesignations(sql, transcriptId)).filter(
+  const sustainedDesignations = (await listSustainedDesignations(sql, transcriptId)).filter(
     ({ range }) => findOverlappingRange(setRanges, range) !== null,
   );
-  const admitted = offeredRanges.filter(({ ruling }) => ruling !== 'sustained');
-  const admittedRanges = mergeRanges(admitted);
+  const admittedOffers = offeredRanges.filter(({ ruling }) => ruling !== 'sustained');
+  const admittedRanges = mergeRanges(admittedOffers);
   const numbering = await getNumbering(sql, transcriptId);
   await yieldIfDue();
-  const parts = subtractRanges(admittedRanges, mergeRanges(sustained), numbering);
+  const parts = subtractRanges(admittedRanges, mergeRanges(sustainedDesignations), numbering);
   return {
     ranges: keepsSharedLines ? admittedRanges : parts.remainingRanges,
     sharedRanges: parts.removedRanges,
-    sustainedCount: keepsSharedLines ? offeredRanges.length - admitted.length : sustained.length,
+    sustainedCount: keepsSharedLines
+      ? offeredRanges.length - admittedOffers.length
+      : sustainedDesignations.length,
   };
 }
 
@@ -87,12 +89,13 @@ export async function admitTestimony(
     offeredRanges,
     { keepsSharedLines },
   );
-  const admitted = offeredRanges.filter(({ ruling }) => ruling !== 'sustained');
+  const admittedOffers = offeredRanges.filter(({ ruling }) => ruling !== 'sustained');
   const getRanges = (items: readonly OfferedRange[]): LineRange[] =>
     subtractRanges(mergeRanges(items), keepsSharedLines ? [] : sharedRanges, numbering)
       .remainingRanges;
-  const partyEntries = uniq(admitted.map(({ partyName }) => partyName)).map(
-    (name) => [name, getRanges(admitted.filter(({ partyName }) => partyName === name))] as const,
+  const partyEntries = uniq(admittedOffers.map(({ partyName }) => partyName)).map(
+    (name) =>
+      [name, getRanges(admittedOffers.filter(({ partyName }) => partyName === name))] as const,
   );
 
   const namedExaminations = examinations.filter(({ witnessName }) => witnessName !== null);

@@ -35,11 +35,11 @@ export async function findAffectedRulings(
   const ruledById = new Map<string, Designation>();
   for (const designation of designations) {
     const range = fixedRangeById.get(designation.id) ?? designation.range;
-    const ruled =
+    const ruledDesignation =
       designation.ruling === null
         ? ruledByKey.get(getDuplicateKey({ ...designation, range }))
         : designation;
-    if (ruled) ruledById.set(designation.id, ruled);
+    if (ruledDesignation) ruledById.set(designation.id, ruledDesignation);
   }
   return ruledById;
 }

@@ -49,22 +49,23 @@ function interpolateTime(
 
 /** Adds to the sorted `points` those of the sorted `candidates` that keep the times in order. */
 function mergePoints(points: readonly LinePoint[], candidates: readonly LinePoint[]): LinePoint[] {
-  const merged: LinePoint[] = [];
+  const mergedPoints: LinePoint[] = [];
   let pointIndex = 0;
   candidates.forEach((candidate, candidateIndex) => {
     while ((points[pointIndex]?.index ?? Infinity) <= candidate.index) {
-      merged.push(points[pointIndex++] as LinePoint);
+      mergedPoints.push(points[pointIndex++] as LinePoint);
     }
-    const previous = merged[merged.length - 1];
+    const previous = mergedPoints[mergedPoints.length - 1];
     const minMs = previous?.timeMs ?? -Infinity;
     const maxMs = points[pointIndex]?.timeMs ?? Infinity;
     // A candidate later than its successor is an outlier: accepting it would reject the following ones.
     const followingMs = candidates[candidateIndex + 1]?.timeMs ?? Infinity;
     const isOutlier = followingMs >= minMs && followingMs < candidate.timeMs;
     const isInOrder = minMs <= candidate.timeMs && candidate.timeMs <= maxMs;
-    if (previous?.index !== candidate.index && isInOrder && !isOutlier) merged.push(candidate);
+    if (previous?.index !== candidate.index && isInOrder && !isOutlier)
+      mergedPoints.push(candidate);
   });
-  return merged.concat(points.slice(pointIndex));
+  return mergedPoints.concat(points.slice(pointIndex));
 }
 
 function findPointIndex(points: readonly LinePoint[], lineIndex: number): number {
@@ -164,10 +165,10 @@ function computeStampTimes(
 
 /** Words that the user cut from the start of a line must not become the end of the line before. */
 function addPreviousEnd(start: LinePoint, syncedPoints: readonly LinePoint[]): LinePoint {
-  const synced = syncedPoints[findPointIndex(syncedPoints, start.index)];
+  const syncedPoint = syncedPoints[findPointIndex(syncedPoints, start.index)];
   const previousEnd: TimePoint =
-    synced?.index === start.index
-      ? { timeMs: Math.min(synced.timeMs, start.timeMs), precision: synced.precision }
+    syncedPoint?.index === start.index
+      ? { timeMs: Math.min(syncedPoint.timeMs, start.timeMs), precision: syncedPoint.precision }
       : { timeMs: start.timeMs, precision: 'estimated' };
   return { ...start, previousEnd };
 }
@@ -193,7 +194,7 @@ export async function buildTimeline(
   const fileOffsets = computeFileOffsets(files, lineTimes);
   const wordOffsets = computeOffsets(lines.map(({ wordCount }) => wordCount));
 
-  const stored: Record<LineTimeKind, LinePoint[]> = {
+  const storedPoints: Record<LineTimeKind, LinePoint[]> = {
     syncFile: [],
     tap: [],
     start: [],
@@ -206,17 +207,20 @@ export async function buildTimeline(
     if (!line || compareLinePositions(line, lineTime) !== 0) return;
     const timeMs = (fileOffsets[lineTime.fileIndex] ?? 0) + lineTime.timeMs;
     const precision = lineTime.kind === 'estimate' ? 'estimated' : 'exact';
-    stored[lineTime.kind].push({ index, timeMs, precision });
+    storedPoints[lineTime.kind].push({ index, timeMs, precision });
   });
-  for (const points of Object.values(stored)) points.sort((a, b) => a.index - b.index);
+  for (const points of Object.values(storedPoints)) points.sort((a, b) => a.index - b.index);
   // Some sync files give every line of a passage the time of its first line, which alone is exact.
-  stored.syncFile = stored.syncFile.filter(({ index, timeMs }, pointIndex, points) => {
+  storedPoints.syncFile = storedPoints.syncFile.filter(({ index, timeMs }, pointIndex, points) => {
     const previous = points[pointIndex - 1];
     return previous?.timeMs !== timeMs || wordOffsets[previous.index] === wordOffsets[index];
   });
   await yieldIfDue();
 
-  const anchors = mergePoints(mergePoints(stored.tap, stored.syncFile), stored.estimate);
+  const anchors = mergePoints(
+    mergePoints(storedPoints.tap, storedPoints.syncFile),
+    storedPoints.estimate,
+  );
   await yieldIfDue();
   const { aligned, provisional, stretches } = computeStampTimes(
     speech,
@@ -224,13 +228,13 @@ export async function buildTimeline(
     wordOffsets,
     fileOffsets,
   );
-  let points = stored.tap;
-  for (const candidates of [stored.syncFile, aligned, stored.estimate, provisional]) {
+  let points = storedPoints.tap;
+  for (const candidates of [storedPoints.syncFile, aligned, storedPoints.estimate, provisional]) {
     await yieldIfDue();
     points = mergePoints(points, candidates);
   }
   points = mergePoints(
-    stored.start.map((start) => addPreviousEnd(start, points)),
+    storedPoints.start.map((start) => addPreviousEnd(start, points)),
     points,
   );
 
@@ -247,7 +251,7 @@ export async function buildTimeline(
       starts.push({ timeMs, precision: 'estimated' });
     }
   });
-  const endMsByIndex = new Map(stored.end.map(({ index, timeMs }) => [index, timeMs]));
-  const source = getSource(speech, stored, stretches.length);
+  const endMsByIndex = new Map(storedPoints.end.map(({ index, timeMs }) => [index, timeMs]));
+  const source = getSource(speech, storedPoints, stretches.length);
   return new Timeline(lines, starts, endMsByIndex, fileOffsets, source, stretches);
 }

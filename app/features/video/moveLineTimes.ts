@@ -49,21 +49,21 @@ export async function moveLineTimes(
   signal?: AbortSignal,
 ): Promise<MovedTimes> {
   const yieldIfDue = createYieldPoint(signal);
-  const moved: MovedTimes = { lineTimes: [], estimatedCount: 0, lostPositions: [] };
+  const movedTimes: MovedTimes = { lineTimes: [], estimatedCount: 0, lostPositions: [] };
   const keys = new Set<string>();
   for (const oldTime of oldTimes) {
     const newTime = moveLineTime(alignment, oldTime);
     const key = `${newTime?.page}:${newTime?.line} ${newTime?.kind}`;
     if (!newTime || keys.has(key)) {
-      moved.lostPositions.push({ page: oldTime.page, line: oldTime.line });
+      movedTimes.lostPositions.push({ page: oldTime.page, line: oldTime.line });
     } else {
       keys.add(key);
-      moved.lineTimes.push(newTime);
-      if (newTime.kind !== oldTime.kind) moved.estimatedCount += 1;
+      movedTimes.lineTimes.push(newTime);
+      if (newTime.kind !== oldTime.kind) movedTimes.estimatedCount += 1;
     }
     await yieldIfDue();
   }
-  return moved;
+  return movedTimes;
 }
 
 export interface LineTimePlan extends MovedTimes, LineTimeLog {}
@@ -108,6 +108,6 @@ export async function planLineTimes(
     ({ page, line, kind }) => `${page}:${line} ${kind}`,
   );
   if (!alignment) return createPlan(oldTimes);
-  const moved = await moveLineTimes(alignment, oldTimes, signal);
-  return createPlan(moved.lineTimes, moved);
+  const movedTimes = await moveLineTimes(alignment, oldTimes, signal);
+  return createPlan(movedTimes.lineTimes, movedTimes);
 }

@@ -71,7 +71,7 @@ export function CiteCheckResults({ caseId, brief, onRestart }: CiteCheckResultsP
     [allRows],
   );
   const rows = filter === 'all' ? allRows : rowsToCheck;
-  const selected = (rows.find(({ finding }) => finding.index === selectedIndex) ?? rows[0])
+  const selectedFinding = (rows.find(({ finding }) => finding.index === selectedIndex) ?? rows[0])
     ?.finding;
   const restrictedCount = findings.filter(({ legend }) => legend).length;
 
@@ -142,12 +142,12 @@ export function CiteCheckResults({ caseId, brief, onRestart }: CiteCheckResultsP
         <FlashList
           key={filter}
           data={rows}
-          extraData={selected}
+          extraData={selectedFinding}
           keyExtractor={({ finding }) => String(finding.index)}
           renderItem={({ item }) => (
             <FindingRow
               {...item}
-              isSelected={!isCompact && item.finding === selected}
+              isSelected={!isCompact && item.finding === selectedFinding}
               onPress={() => void showFinding(item.finding, item.verdict)}
             />
           )}
@@ -176,12 +176,12 @@ export function CiteCheckResults({ caseId, brief, onRestart }: CiteCheckResultsP
           <>
             <View style={styles.panes}>
               {list}
-              {!isCompact && selected && (
+              {!isCompact && selectedFinding && (
                 <View style={styles.detailsPane}>
                   <FindingDetails
-                    key={selected.index}
-                    finding={selected}
-                    onChooseSource={() => actions.chooseSource(selected)}
+                    key={selectedFinding.index}
+                    finding={selectedFinding}
+                    onChooseSource={() => actions.chooseSource(selectedFinding)}
                     onOpen={openReader}
                   />
                 </View>

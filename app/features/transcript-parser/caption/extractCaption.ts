@@ -42,11 +42,13 @@ function findDate(captionPages: readonly string[]): string | null {
     const mentions = (mentionsByPage[pageIndex] ?? []).filter(
       ({ isIntroduced, isInPhrase }) => isIntroduced || !isInPhrase || !hasIntroducedDate,
     );
-    const introduced = mentions.filter(({ isIntroduced }) => isIntroduced);
+    const introducedMentions = mentions.filter(({ isIntroduced }) => isIntroduced);
     // After the cover, a date on its own is more likely an exhibit's.
     const isIndex = pageIndex > 0 && /exhibit|e x h i b i t|index|i n d e x/i.test(pageText);
     const dates = new Set(
-      (introduced.length > 0 || isIndex ? introduced : mentions).map(({ date }) => date),
+      (introducedMentions.length > 0 || isIndex ? introducedMentions : mentions).map(
+        ({ date }) => date,
+      ),
     );
     if (dates.size > 0) return dates.size === 1 ? ([...dates][0] ?? null) : null;
   }

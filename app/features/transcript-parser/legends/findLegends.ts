@@ -189,11 +189,14 @@ function addLegend(legends: PageLegend[] | undefined, legend: PageLegend): void 
 
 /** Returns the highest level of `legends`, with the words of those that have it. */
 function mergeLegends(legends: readonly PageLegend[]): PageLegend | null {
-  const highest = legends.filter(({ level }) => level === 'attorneysEyesOnly');
-  const selected = (highest.length > 0 ? highest : legends).slice(0, MAX_PHRASE_COUNT);
-  const texts = uniq(selected.map(({ text }) => text));
+  const highestLegends = legends.filter(({ level }) => level === 'attorneysEyesOnly');
+  const selectedLegends = (highestLegends.length > 0 ? highestLegends : legends).slice(
+    0,
+    MAX_PHRASE_COUNT,
+  );
+  const texts = uniq(selectedLegends.map(({ text }) => text));
   const text = texts
     .filter((own) => !texts.some((other) => other !== own && other.includes(own)))
     .join(' - ');
-  return selected[0] ? { text, level: selected[0].level } : null;
+  return selectedLegends[0] ? { text, level: selectedLegends[0].level } : null;
 }

@@ -65,8 +65,8 @@ function createChartRows(
     if (!isAffirmative(item)) {
       if (!showsCounters) return [];
       const rows = item.answeredIds.flatMap((id) => {
-        const answered = otherDesignationById.get(id);
-        return answered ? [{ counter: item, answered }] : [];
+        const answeredDesignation = otherDesignationById.get(id);
+        return answeredDesignation ? [{ counter: item, answered: answeredDesignation }] : [];
       });
       const isListed = rows.length > 0 || item.answeredIds.some((id) => affirmativeIds.has(id));
       return isListed ? rows : [{ counter: item }];

@@ -69,8 +69,10 @@ export async function buildMarkedTranscripts(
     const designationById = new Map(transcript.designations.map((item) => [item.id, item]));
     const marks: TranscriptMark[] = [];
     for (const designation of transcript.designations) {
-      const answered = designation.answeredIds.flatMap((id) => designationById.get(id) ?? []);
-      marks.push(createMark(designation, answered, columns));
+      const answeredDesignations = designation.answeredIds.flatMap(
+        (id) => designationById.get(id) ?? [],
+      );
+      marks.push(createMark(designation, answeredDesignations, columns));
       await yieldIfDue();
     }
     const pages = (await loadQuotedPages(sql, transcript.id, pageNumbers)).map((page) =>

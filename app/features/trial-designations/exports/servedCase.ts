@@ -68,10 +68,10 @@ async function loadAnsweredDesignations(
   transcripts: readonly ServedTranscript[],
   setCodes: readonly TrialSetCode[],
 ): Promise<AnsweredDesignation[]> {
-  const served = transcripts.flatMap(({ designations }) => designations);
+  const servedDesignations = transcripts.flatMap(({ designations }) => designations);
   const ids = difference(
-    uniq(served.flatMap(({ answeredIds }) => answeredIds)),
-    served.map(({ id }) => id),
+    uniq(servedDesignations.flatMap(({ answeredIds }) => answeredIds)),
+    servedDesignations.map(({ id }) => id),
   );
   return (await listDesignationsById(sql, ids)).flatMap(({ id, range, issueCodeId }) =>
     setCodes

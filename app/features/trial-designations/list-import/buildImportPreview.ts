@@ -158,11 +158,12 @@ export async function buildImportPreview(
       if (designations.length === 0) row.unlinkedRanges.push(listedRange);
     }
     const rangeKey = getDuplicateKey({ ...row, issueCodeId });
-    const stored = storedByKey.get(rangeKey);
+    const storedDesignation = storedByKey.get(rangeKey);
     if (listedKeys.has(rangeKey)) return { ...row, status: 'repeated' };
-    if (stored && !addsToDesignation(row, stored)) return { ...row, status: 'existing' };
+    if (storedDesignation && !addsToDesignation(row, storedDesignation))
+      return { ...row, status: 'existing' };
     listedKeys.add(rangeKey);
-    return stored ? { ...row, status: 'updated' } : row;
+    return storedDesignation ? { ...row, status: 'updated' } : row;
   }
 
   const preview: ImportPreview = {

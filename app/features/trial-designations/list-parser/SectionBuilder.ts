@@ -205,15 +205,15 @@ export class SectionBuilder {
 
   private startWitness(heading: Heading, text: string): SectionHeading {
     const { adjacentHeading: previous, witnesses } = this;
-    const started = { ...heading, nameTitle: formatTitle(text), detailTitles: [] };
-    if (!previous) return started;
+    const newHeading = { ...heading, nameTitle: formatTitle(text), detailTitles: [] };
+    if (!previous) return newHeading;
 
     const transcripts = witnesses.findByName(heading);
     const previousTranscripts = witnesses.findByName(previous);
     if (intersection(transcripts, previousTranscripts).length > 0) {
       // Two rows can name one witness, one with the volume and one with the date.
       const volume = heading.volume ?? previous.volume;
-      return { ...started, volume, date: heading.date ?? previous.date };
+      return { ...newHeading, volume, date: heading.date ?? previous.date };
     }
     // Two witnesses in succession may head two columns, and a volume may precede its witness.
     const followsWitness = previousTranscripts.length > 0 && !heading.introducesWitness;
@@ -222,7 +222,10 @@ export class SectionBuilder {
       previous.volume !== null &&
       heading.volume === null &&
       transcripts.some(({ volume }) => (volume ?? 1) !== previous.volume);
-    return { ...started, isUncertain: heading.isUncertain || followsWitness || followsOtherVolume };
+    return {
+      ...newHeading,
+      isUncertain: heading.isUncertain || followsWitness || followsOtherVolume,
+    };
   }
 
   /** A heading without a name continues with the same witness only if it gives a volume or date. */

@@ -34,9 +34,13 @@ async function findMergeOption(
     if (targets.cases.length > 0) return { incoming, targets };
   }
   if (!casePackage.history?.isReview) return null;
-  throw new PackageError('foreignReview', 'No case has an origin or a text of the review file', {
-    name: casePackage.manifest.caseName,
-  });
+  throw new PackageError(
+    'foreignReview',
+    `No case has a text of the review file, or one of origins [${casePackage.history.origins.join()}]`,
+    {
+      name: casePackage.manifest.caseName,
+    },
+  );
 }
 
 async function openFile(
