@@ -8,6 +8,8 @@ const MIN_RUN_LENGTH = 3;
 // A header can start with an initial (`A. SMITH - DIRECT`), but unlike `A. No.` or `BY MR. REYES:`
 // it does not also end in punctuation. Speech that continues a sentence starts in lower case.
 const SPEECH = /^\s*(?:[a-z]|[QA]\b.*[.?!"”-]\s*$|.*:\s*$|(?:M[RS]S?\.|THE) [^:]*:)/;
+// In `Q. Do you recognize Exhibit 12 as the`, two lower-case words follow the first, unlike in a name.
+const WRAPPED_SENTENCE = /^\s*[QA]\b[.:]?\s+[A-Z][a-z'’]*,?(?: [a-z'’]+,?){2}/;
 const SENTENCE_END = /[.?!:]["”)]?\s*$/;
 
 /** Returns `text` without the digits and spacing, which change in a header from page to page. */
@@ -18,7 +20,8 @@ function getSignature(text = ''): string {
 /** Returns the signature of the line at `lineIndex`, or null if it cannot be a header. */
 function getCandidateSignature({ lines }: TranscriptPage, lineIndex: number): string | null {
   const { line, text = '' } = lines[lineIndex] ?? {};
-  if (line !== lineIndex + 1 || text.includes('\n') || SPEECH.test(text)) return null;
+  if (line !== lineIndex + 1 || text.includes('\n')) return null;
+  if (SPEECH.test(text) || WRAPPED_SENTENCE.test(text)) return null;
   const signature = getSignature(text);
   return /[A-Za-z]/.test(signature) ? signature : null;
 }

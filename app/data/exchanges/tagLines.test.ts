@@ -120,17 +120,22 @@ describe('line 1', () => {
 
   test.each([
     [['DOE - DIRECT', 'DOE - DIRECT', 'DOE - DIRECT', 'DOE - CROSS']],
+    [Array(3).fill('A. van der Berg - cross by Mr. Roe')],
     [['A. Smith   11', 'A. Smith   12', 'A. Smith   13']],
   ])('is a header in %j', async (texts) => {
     expect(await listFirstRoles(texts)).toEqual(texts.map(() => 'header'));
   });
 
-  test.each(['A.  No.', 'BY MR. ROE:', 'MR. ROE:  Objection', 'the record shows'])(
-    'is speech if it repeats %j',
-    async (text) => {
-      expect(await listFirstRoles(Array(4).fill(text))).not.toContain('header');
-    },
-  );
+  test.each([
+    'A.  No.',
+    'BY MR. ROE:',
+    'MR. ROE:  Objection',
+    'the record shows',
+    'Q.  Do you recognize Exhibit 12 as the',
+    'A.  Yes, that is my signature on the',
+  ])('is speech if it repeats %j', async (text) => {
+    expect(await listFirstRoles(Array(4).fill(text))).not.toContain('header');
+  });
 
   test('is speech if it repeats on two pages only', async () => {
     expect(await listFirstRoles(['Acme Marine', 'Acme Marine', 'Roe'])).not.toContain('header');

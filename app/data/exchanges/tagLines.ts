@@ -9,7 +9,7 @@ import { encodeLineTag } from './lineTags';
  * The version of what is derived from a transcript's text: line tags and the search
  * index. Raise it when their rules change, and start-up derives them again for stored transcripts.
  */
-export const ANALYSIS_VERSION = 3;
+export const ANALYSIS_VERSION = 4;
 
 export interface TaggedPage extends TranscriptPage {
   /** One character for each of `lines`, which `getLineTag` decodes. */
