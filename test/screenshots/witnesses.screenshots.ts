@@ -114,6 +114,9 @@ test('a day whose witness is not named', async ({ page }) => {
   await expect(page.getByText('In uncited pages').first()).toBeVisible();
   await captureScreenshot(page, 'search-uncited');
   await page.getByLabel('Search testimony').fill('harbormaster seal gauge');
+  await expect(page.getByText(/all but one word/).first()).toBeVisible();
+  await captureScreenshot(page, 'search-all-but-one-word');
+  await page.getByLabel('Search testimony').fill('harbormaster gauge');
   await expect(page.getByText(/These similar searches/)).toBeVisible();
   await captureScreenshot(page, 'search-suggestions');
 });

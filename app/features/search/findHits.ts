@@ -22,6 +22,8 @@ export interface SearchHit {
     /** The number of words from the first of the closest matches to the last. */
     wordCount: number;
   };
+  /** Set if the passage lacks `missingWord` of the typed query, and so was found by `query`. */
+  partial?: { query: string; missingWord: string; isCapped: boolean };
 }
 
 function toLineRange(first: ChunkLine, last: ChunkLine): LineRange {

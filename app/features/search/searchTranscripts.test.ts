@@ -12,7 +12,7 @@ import { createCase } from '@/features/cases/caseActions';
 import { codeHits } from './codeHits';
 import { loadHitContexts } from './loadHitContexts';
 import { searchPassages, searchTranscripts } from './searchTranscripts';
-import { suggestQueries } from './suggestQueries';
+import { searchPartialPassages, suggestQueries } from './suggestQueries';
 
 /** Creates a case with a transcript for each list of pages, dated in reverse order of import. */
 async function createSearchableCase(...pagesOfTranscripts) {
@@ -166,6 +166,33 @@ test('suggests the queries with one word less that have results, the narrowest f
     { query: 'market share', hitCount: 2, isCapped: false },
   ]);
 });
+
+async function findPartialPassages(query) {
+  const { data, transcripts } = await createSearchableCase(
+    buildPagesFromTexts([
+      ...['Q.  Your share of the market?', 'A.  Half.', 'Q.  Their market share?', 'A.  Less.'],
+      ...["Q.  And Acme's shares?", 'A.  None.'],
+    ]),
+  );
+  const request = { query, isWholeWord: false, role: null };
+  const { hits } = await searchPartialPassages(data, transcripts, request);
+  return hits.map(({ passage, partial }) => [formatCitation(passage.range), partial.missingWord]);
+}
+
+test('lists the passages that lack one word, the smallest group and the closest first', async () => {
+  expect(await findPartialPassages('Acme market share')).toEqual([
+    ['1:5–1:6', 'market'],
+    ['1:3–1:4', 'Acme'],
+    ['1:1–1:2', 'Acme'],
+  ]);
+});
+
+test.each(['Acme market', 'Acme AND market AND share', 'zeppelin share shares'])(
+  'lists no passage that lacks one word for %s',
+  async (query) => {
+    expect(await findPartialPassages(query)).toEqual([]);
+  },
+);
 
 test('suggests the hyphenated spelling of one word', async () => {
   const { data, transcripts } = await createSearchableCase(buildPagesFromTexts(['A.  By e-mail.']));

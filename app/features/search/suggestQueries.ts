@@ -1,10 +1,11 @@
-import { compact, uniq } from 'es-toolkit';
+import { compact, sortBy, uniq } from 'es-toolkit';
 import type { Scope, Transcript } from '@/data/core/entities';
 import type { DataContext } from '@/data/dataContext';
 import { acceptsAllWords, toggleHyphen } from './allWords';
 import type { SearchRequest } from './parseQuery';
-import { searchPassages, searchTranscripts } from './searchTranscripts';
+import { searchPassages, searchTranscripts, type SearchResult } from './searchTranscripts';
 
+const WORD = /[^\s"“”„]+/g;
 /** Each word costs one search. */
 const MAX_WORD_COUNT = 8;
 /** As many buttons as fit above a phone's keyboard. */
@@ -19,12 +20,45 @@ export interface QuerySuggestion {
   isCapped: boolean;
 }
 
-/** Lists `request.query` without each of its words in turn, or the other spelling of its one word. */
-function listSimilarQueries(request: SearchRequest): string[] {
-  const words = request.query.match(/[^\s"“”„]+/g) ?? [];
-  if (words.length === 1) return compact([toggleHyphen(words.join('').toLowerCase())]);
+/** Lists `request.query` without each of its words in turn. */
+function listShorterQueries(request: SearchRequest): { query: string; missingWord: string }[] {
+  const words = request.query.match(WORD) ?? [];
   if (!acceptsAllWords(request) || words.length > MAX_WORD_COUNT) return [];
-  return uniq(words.map((omitted) => words.filter((word) => word !== omitted).join(' ')));
+  return uniq(words).map((missingWord) => ({
+    query: words.filter((word) => word !== missingWord).join(' '),
+    missingWord,
+  }));
+}
+
+/** Lists the shorter queries of `request`, or the other spelling of its one word. */
+function listSimilarQueries(request: SearchRequest): string[] {
+  const words = request.query.match(WORD) ?? [];
+  if (words.length === 1) return compact([toggleHyphen(words.join('').toLowerCase())]);
+  return listShorterQueries(request).map(({ query }) => query);
+}
+
+/**
+ * Returns the passages that hold all but one of three or more words, for a `request` whose words no
+ * passage holds. They are grouped by missing word, the smallest group first, and then closest first.
+ */
+export async function searchPartialPassages(
+  data: DataContext,
+  transcripts: readonly Transcript[],
+  request: SearchRequest,
+  options: { signal?: AbortSignal; scope?: Scope } = {},
+): Promise<SearchResult> {
+  const groups: SearchResult[] = [];
+  for (const { query, missingWord } of listShorterQueries(request)) {
+    // An `OR` inside quotation marks must not become an operator once they are removed.
+    const shorterRequest = { ...request, query, mode: 'literal' } as const;
+    const { hits, isCapped } = await searchPassages(data, transcripts, shorterRequest, [], options);
+    const partial = { query, missingWord, isCapped };
+    groups.push({ hits: hits.map((hit) => ({ ...hit, partial })), isCapped });
+  }
+  return {
+    hits: sortBy(groups, [({ hits }) => hits.length]).flatMap(({ hits }) => hits),
+    isCapped: groups.some(({ isCapped }) => isCapped),
+  };
 }
 
 /** Lists the queries similar to `request` that have results, the fewest results first. */

@@ -73,13 +73,27 @@ export function buildResultRows(
       detail: formatDateAndVolume(transcript),
     }));
   });
-  passages.hits.forEach((hit, index) => {
-    const transcript = transcriptById.get(hit.transcriptId) as Transcript;
-    addRow('passages', { kind: 'passage', transcript, hit, hitIndex: hits.length + index }, () => ({
-      title: t('search.groups.passages'),
-      detail: t(passages.isCapped ? 'search.groups.cappedPassages' : 'search.groups.closestFirst'),
-    }));
-  });
+  function addPassageRows(): void {
+    passages.hits.forEach((hit, index) => {
+      const transcript = transcriptById.get(hit.transcriptId) as Transcript;
+      const { partial } = hit;
+      const row = { kind: 'passage' as const, transcript, hit, hitIndex: hits.length + index };
+      addRow(`passages ${partial?.missingWord ?? ''}`, row, () =>
+        partial
+          ? {
+              title: t('search.groups.partialPassages', { word: partial.missingWord }),
+              detail: t(`search.groups.${partial.isCapped ? 'capped' : 'closestFirst'}`),
+            }
+          : {
+              title: t('search.groups.passages'),
+              detail: t(`search.groups.${passages.isCapped ? 'cappedPassages' : 'closestFirst'}`),
+            },
+      );
+    });
+  }
+  // A note or an uncited page with all the words ranks above a passage that lacks one.
+  const isPartial = passages.hits[0]?.partial !== undefined;
+  if (!isPartial) addPassageRows();
 
   // `notes` and `uncitedPages` reload on their own, and can have an id that `transcripts` lacks.
   const getCapDetail = (isCapped?: boolean): string | undefined =>
@@ -102,5 +116,6 @@ export function buildResultRows(
       detail: getCapDetail(uncitedPages?.isCapped),
     }));
   }
+  if (isPartial) addPassageRows();
   return { rows, headings };
 }

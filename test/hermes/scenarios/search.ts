@@ -3,7 +3,7 @@ import { buildWordIndex } from '@/features/search/buildWordIndex';
 import { loadHitContexts } from '@/features/search/loadHitContexts';
 import { searchNotes, searchUncitedPages } from '@/features/search/searchOtherTexts';
 import { searchPassages, searchTranscripts } from '@/features/search/searchTranscripts';
-import { suggestQueries } from '@/features/search/suggestQueries';
+import { searchPartialPassages, suggestQueries } from '@/features/search/suggestQueries';
 import type { ScenarioContext } from '../harness/scenario';
 import { addSampleCase } from '../sampleCase';
 
@@ -49,6 +49,7 @@ export async function runScenario({ data, compare }: ScenarioContext) {
   }
   const request = { query: 'written notice zeppelin', isWholeWord: false, role: null };
   compare('shorter queries', await suggestQueries(data, transcripts, request));
+  compare('partial passages', await searchPartialPassages(data, transcripts, request));
   const text = 'See 22:7, 22:9. But cf. J. Doe Dep. vol. 1 at 7:9 (Doe); Émile 3:4';
   compare('links', await loadCitationLinks(database, { text, transcriptId, createdAt: '' }));
   compare('citation', await resolveQueryCitation(database, transcripts, scope, 'doe 22:7'));

@@ -111,7 +111,7 @@ export const HitRow = memo(function HitRow(props: HitRowProps): ReactNode {
       transcriptId,
       range,
       ...request,
-      ...(isPassage && { mode: 'allWords' }),
+      ...(isPassage && { mode: 'allWords', query: hit.partial?.query ?? request.query }),
     });
   }
 

@@ -89,6 +89,7 @@ function useResultActions(store: ResultStore): ResultActions {
     const { input, checkedPassages, uncheckedHits } = state;
     const { caseId, scope, request } = input;
     const count = state.hits.length;
+    const isPartial = state.passages.hits[0]?.partial !== undefined;
     navigation.navigate('ReportPreview', {
       kind: 'request',
       request: {
@@ -99,7 +100,10 @@ function useResultActions(store: ResultStore): ResultActions {
         optionLabels: compact([
           request.isWholeWord && t('search.wholeWord'),
           request.role && t(`search.roles.${request.role}`),
-          checkedPassages.size > 0 && t('search.report.passages', { count: checkedPassages.size }),
+          checkedPassages.size > 0 &&
+            t(`search.report.${isPartial ? 'partialPassages' : 'passages'}`, {
+              count: checkedPassages.size,
+            }),
           uncheckedHits.size > 0 &&
             t('search.selected', { selectedCount: count - uncheckedHits.size, count }),
         ]),

@@ -28,12 +28,16 @@ export function ResultSummary({ store, isSearching }: ResultSummaryProps): React
   const transcriptCount = useMemo(() => new Set(hits.map((hit) => hit.transcriptId)).size, [hits]);
   const hasHits = hits.length > 0;
   const hasPassages = passages.hits.length > 0;
+  const isPartial = passages.hits[0]?.partial !== undefined;
   const headline = hasHits
     ? t(isCapped ? 'search.firstMatches' : 'search.matchCount', { count: hits.length })
     : t(hasPassages ? 'search.noExactMatches' : 'search.noTestimonyMatches');
   const detail = hasHits
     ? t('search.inTranscripts', { count: transcriptCount })
-    : hasPassages && t('search.passageCount', { count: passages.hits.length });
+    : hasPassages &&
+      t(isPartial ? 'search.partialPassageCount' : 'search.passageCount', {
+        count: passages.hits.length,
+      });
   useAnnouncement(isSearching ? null : compact([headline, detail]).join(' '));
 
   if (isSearching) {

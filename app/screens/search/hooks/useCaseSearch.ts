@@ -4,6 +4,7 @@ import { isInScope } from '@/data/core/scope';
 import { resolveQueryCitation } from '@/features/citations/typedCitations';
 import type { SearchRequest } from '@/features/search/parseQuery';
 import { searchPassages, searchTranscripts } from '@/features/search/searchTranscripts';
+import { searchPartialPassages } from '@/features/search/suggestQueries';
 import { useData } from '@/hooks/appContext';
 import { useSearchTask, type SearchTask } from '@/hooks/useSearchTask';
 import {
@@ -60,8 +61,10 @@ export function useCaseSearch(
     });
     if (result.hits.length > 0) publishValue(await showResult(result));
     const options = { signal, scope };
+    const passages = await searchPassages(data, transcripts, request, result.hits, options);
+    if (citation || result.hits.length + passages.hits.length > 0) return showResult({ passages });
     return showResult({
-      passages: await searchPassages(data, transcripts, request, result.hits, options),
+      passages: await searchPartialPassages(data, transcripts, request, options),
     });
   });
 }

@@ -23,7 +23,7 @@ export interface ResultState extends SearchResult {
   input: SearchInput;
   /** Set if the query is a citation. */
   citation: Awaited<ReturnType<typeof resolveQueryCitation>>;
-  /** The passages that hold all the words. They follow `hits`, and start unchecked. */
+  /** The passages with all the words, or else all but one. They follow `hits`, and start unchecked. */
   passages: SearchResult;
   uncheckedHits: ReadonlySet<SearchHit>;
   checkedPassages: ReadonlySet<SearchHit>;
