@@ -55,6 +55,19 @@ export function AuthorBadge({ author, size = 'small' }: AuthorBadgeProps): React
   );
 }
 
+/** An author's badge, followed by `text` or the name. */
+export function AuthorLabel({ author, text }: { author: Author; text?: string }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.label}>
+      <AuthorBadge author={author} />
+      <AppText variant="caption" color="textSecondary" numberOfLines={2} style={styles.text}>
+        {text ?? author.name}
+      </AppText>
+    </View>
+  );
+}
+
 const useStyles = createStyles(({ colors }) => ({
   badge: {
     alignItems: 'center',
@@ -64,4 +77,6 @@ const useStyles = createStyles(({ colors }) => ({
   },
   otherBadge: { backgroundColor: colors.primaryTint },
   smallText: { fontSize: 11, lineHeight: 14 },
+  label: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  text: { flexShrink: 1 },
 }));

@@ -1,9 +1,4 @@
-import {
-  compareLinePositions,
-  compareLineRanges,
-  type LinePosition,
-  type LineRange,
-} from './lineRange';
+import { compareLinePositions, compareLineRanges, hasOverlap, type LinePosition, type LineRange } from './lineRange';
 import { findPageIndex, getLineNumbers, type PageNumbering } from './pageNumbering';
 
 /** Returns disjoint ranges in page order that cover the same lines. Adjacent ranges stay apart. */
@@ -71,4 +66,45 @@ export function subtractRanges(
     if (start) remainingRanges.push({ start, end: range.end });
   }
   return { remainingRanges, removedRanges };
+}
+
+/**
+ * Distributes margin bars over as few lanes as possible: each item takes the first lane that is free
+ * along its whole range. `items` must be in order of their start.
+ */
+export function groupIntoLanes<Item extends { range: LineRange }>(
+  items: readonly Item[],
+): Item[][] {
+  const lanes: Item[][] = [];
+  for (const item of items) {
+    const freeLane = lanes.find(
+      (lane) => compareLinePositions((lane.at(-1) as Item).range.end, item.range.start) < 0,
+    );
+    if (freeLane) freeLane.push(item);
+    else lanes.push([item]);
+  }
+  return lanes;
+}
+
+/** Returns a function that finds the items overlapping a range, without visiting all of them. */
+export function createRangeIndex<Item extends { range: LineRange }>(
+  items: readonly Item[],
+): (range: LineRange) => Item[] {
+  const itemsByPage = new Map<number, Item[]>();
+  for (const item of items) {
+    for (let page = item.range.start.page; page <= item.range.end.page; page += 1) {
+      const pageItems = itemsByPage.get(page) ?? [];
+      pageItems.push(item);
+      itemsByPage.set(page, pageItems);
+    }
+  }
+  return (range) => {
+    const overlappingItems = new Set<Item>();
+    for (let page = range.start.page; page <= range.end.page; page += 1) {
+      for (const item of itemsByPage.get(page) ?? []) {
+        if (hasOverlap(item.range, range)) overlappingItems.add(item);
+      }
+    }
+    return [...overlappingItems];
+  };
 }

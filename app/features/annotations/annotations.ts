@@ -6,6 +6,8 @@ import type { SqlReader } from '@/data/database/Database';
 import { listDesignations } from '@/data/repositories/designationRepository';
 import { listUsedIssueCodes } from '@/data/repositories/issueCodeRepository';
 import { listMarkups } from '@/data/repositories/markupRepository';
+import { formatObjections, formatRuling } from '@/features/trial-designations/trialRecord';
+import { t } from '@/i18n';
 import { deleteDesignations } from './designationActions';
 import { deleteMarkup } from './markupActions';
 
@@ -70,4 +72,17 @@ export function deleteAnnotation(
   return isDesignation(annotation)
     ? deleteDesignations(data, [annotation.id])
     : deleteMarkup(data, annotation.id);
+}
+
+/** The issue code's name, or the kind of markup. */
+export function getAnnotationName(annotation: Annotation): string {
+  return isDesignation(annotation)
+    ? annotation.issueCode.name
+    : t(`reader.markup.${annotation.kind}`);
+}
+
+/** `402 Relevance; 802 Hearsay · Sustained` */
+export function formatObjectionTag({ objections, ruling }: CodedDesignation): string {
+  const grounds = formatObjections(objections);
+  return ruling === null ? grounds : `${grounds} · ${formatRuling(ruling)}`;
 }

@@ -1,6 +1,6 @@
 import { findSpeakerMark } from '@/data/exchanges/speakers';
 import type { TranscriptPage } from '@/data/core/transcriptText';
-import { splitUnnumberedText } from '@/features/reports/marked-transcript/splitUnnumberedText';
+import { splitUnnumberedText } from '@/features/reports/marked-transcript/markedTranscript';
 
 /** A sheet of a transcript as the reporter printed it, whether or not its lines can be cited. */
 export interface Sheet {

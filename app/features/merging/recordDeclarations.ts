@@ -10,7 +10,7 @@ import { insertFolderItems } from '@/data/repositories/folderRepository';
 import { insertIssueCodes, updateIssueCode } from '@/data/repositories/issueCodeRepository';
 import { insertMediaFiles, insertPageTimes } from '@/data/repositories/recordingRepository';
 import { insertTranscript, updateTranscript } from '@/data/repositories/transcriptRepository';
-import { getAnnotationName } from '@/features/annotations/annotationLabels';
+import { getAnnotationName } from '@/features/annotations/annotations';
 import type { ListName } from '@/features/case-package/manifestSchema';
 import { findMisplacedFolderIds } from '@/features/folders/folderHierarchy';
 import { formatCorrection } from '@/features/testimony/errata';

@@ -1,6 +1,5 @@
-import { createRangeIndex } from '@/data/ranges/createRangeIndex';
-import { groupIntoLanes } from '@/data/ranges/groupIntoLanes';
 import { compareLinePositions, createLineRange, type LinePosition } from '@/data/ranges/lineRange';
+import { createRangeIndex, groupIntoLanes } from '@/data/ranges/rangeAlgebra';
 import {
   isDesignation,
   type Annotation,

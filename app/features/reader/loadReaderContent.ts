@@ -1,7 +1,7 @@
 import type { Erratum, Transcript } from '@/data/core/entities';
 import type { SqlReader } from '@/data/database/Database';
-import { createRangeIndex } from '@/data/ranges/createRangeIndex';
 import { createLineRange, type LinePosition, type LineRange } from '@/data/ranges/lineRange';
+import { createRangeIndex } from '@/data/ranges/rangeAlgebra';
 import { getCase } from '@/data/repositories/caseRepository';
 import {
   listTranscriptCitations,

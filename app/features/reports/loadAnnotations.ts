@@ -4,9 +4,8 @@ import type { YieldPoint } from '@/data/core/progress';
 import type { ReportDetails } from '@/data/core/report';
 import { getScopeRanges, isRangeInScope } from '@/data/core/scope';
 import type { SqlReader } from '@/data/database/Database';
-import { createRangeIndex } from '@/data/ranges/createRangeIndex';
 import { compareLinePositions, type LineRange } from '@/data/ranges/lineRange';
-import { mergeOverlaps } from '@/data/ranges/rangeAlgebra';
+import { createRangeIndex, mergeOverlaps } from '@/data/ranges/rangeAlgebra';
 import { listIssueCodes } from '@/data/repositories/issueCodeRepository';
 import { getTranscript } from '@/data/repositories/transcriptRepository';
 import {

@@ -7,8 +7,8 @@ import {
   type RestrictionLevel,
 } from '@/data/core/transcriptText';
 import type { SqlReader } from '@/data/database/Database';
-import { createRangeIndex } from '@/data/ranges/createRangeIndex';
 import { createLineRange, type LinePosition, type LineRange } from '@/data/ranges/lineRange';
+import { createRangeIndex } from '@/data/ranges/rangeAlgebra';
 import { listErrata } from '@/data/repositories/erratumRepository';
 import { listPageLegends, listRestrictions } from '@/data/repositories/restrictionRepository';
 import { t } from '@/i18n';

@@ -1,3 +1,4 @@
+import { formatQuotation } from '@/features/citations/formatCopiedText';
 import {
   addErratum,
   addTranscript,
@@ -14,7 +15,6 @@ import { createPickedFile } from '../../../test/helpers/importFiles';
 import { createTestData } from '../../../test/helpers/testData';
 import { listErrata } from '@/data/repositories/erratumRepository';
 import { createCase } from '@/features/cases/caseActions';
-import { formatQuotation } from '@/features/citations/formatQuotation';
 import { applyReplacement } from '@/features/transcript-replace/applyReplacement';
 import { planReplacement } from '@/features/transcript-replace/planReplacement';
 import { findWords } from './errata';

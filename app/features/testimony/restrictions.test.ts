@@ -1,3 +1,4 @@
+import { formatQuotation } from '@/features/citations/formatCopiedText';
 import {
   exportPackageBytes,
   importPackageBytes,
@@ -22,7 +23,6 @@ import { formatCitation } from '@/data/ranges/lineRange';
 import { createPageNumbering } from '@/data/ranges/pageNumbering';
 import { listRestrictions } from '@/data/repositories/restrictionRepository';
 import { createCase } from '@/features/cases/caseActions';
-import { formatQuotation } from '@/features/citations/formatQuotation';
 import { reviewDisclosure } from '@/features/outputs/reviewDisclosure';
 import { createExportCopy, createPrintableCopy } from '@/features/reports/exportReport';
 import { generateReport } from '@/features/reports/generateReport';

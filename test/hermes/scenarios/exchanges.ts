@@ -1,7 +1,7 @@
 import { findLastExaminer } from '@/data/exchanges/speakers';
 import type { TranscriptPage } from '@/data/core/transcriptText';
 import { getPages } from '@/data/repositories/transcriptTextRepository';
-import { formatQuotation } from '@/features/citations/formatQuotation';
+import { formatQuotation } from '@/features/citations/formatCopiedText';
 import { buildWordIndex, getFilterKey } from '@/features/search/buildWordIndex';
 import { searchTranscripts } from '@/features/search/searchTranscripts';
 import { expandToQuestionAndAnswer } from '@/features/testimony/expandToQuestionAndAnswer';

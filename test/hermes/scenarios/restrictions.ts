@@ -1,5 +1,5 @@
 import { getNumbering } from '@/data/repositories/transcriptTextRepository';
-import { formatQuotation } from '@/features/citations/formatQuotation';
+import { formatQuotation } from '@/features/citations/formatCopiedText';
 import { listRestrictedTranscripts, reviewDisclosure } from '@/features/outputs/reviewDisclosure';
 import { loadReaderStatus } from '@/features/reader/loadReaderContent';
 import { generateReport } from '@/features/reports/generateReport';

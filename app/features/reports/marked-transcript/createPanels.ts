@@ -1,13 +1,13 @@
 import { chunk } from 'es-toolkit';
 import type { PageLegend } from '@/data/core/transcriptText';
-import { createRangeIndex } from '@/data/ranges/createRangeIndex';
 import { compareLineRanges, createLineRange, type LineRange } from '@/data/ranges/lineRange';
+import { createRangeIndex } from '@/data/ranges/rangeAlgebra';
 import type { EmbeddedFonts } from '@/features/reports/pdf/PageCanvas';
 import { formatErratum } from '@/features/testimony/errata';
 import type { QuotedPage } from '@/features/testimony/quotations';
 import { t } from '@/i18n';
 import type { FontName } from '@/platform/printer';
-import type { MarkedTranscript, TranscriptMark } from './markedTranscript';
+import { splitUnnumberedText, type MarkedTranscript, type TranscriptMark } from './markedTranscript';
 import type { PanelLayout } from './panelLayouts';
 import { createNotes, partitionNotes, type PanelNote } from './panelNotes';
 import {
@@ -18,7 +18,6 @@ import {
   type FittedRows,
   type PanelRow,
 } from './panelRows';
-import { splitUnnumberedText } from './splitUnnumberedText';
 
 /** One transcript page, whole. Unnumbered text and notes that overflow have panels of their own. */
 export interface Panel extends FittedRows {

@@ -1,7 +1,7 @@
 import { sumBy } from 'es-toolkit';
 import { findTestimonyMarkEnd } from '@/data/exchanges/lineTags';
-import { groupIntoLanes } from '@/data/ranges/groupIntoLanes';
 import { compareLinePositions, containsPosition, type LineRange } from '@/data/ranges/lineRange';
+import { groupIntoLanes } from '@/data/ranges/rangeAlgebra';
 import type { TextStyle } from '@/features/reports/pdf/EmbeddedFont';
 import {
   HIGHLIGHT_BORDER_COLOR,

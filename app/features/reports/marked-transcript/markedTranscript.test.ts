@@ -3,8 +3,8 @@ import { range } from 'es-toolkit';
 import { addDesignation, addIssueCode, buildPages } from '../../../../test/helpers/fixtures';
 import { inspectPdf, readPdfPages } from '../../../../test/helpers/reportFiles';
 import { createReportCase } from '../../../../test/helpers/reportFixtures';
+import { splitUnnumberedText } from './markedTranscript';
 import { fitRows } from './panelRows';
-import { splitUnnumberedText } from './splitUnnumberedText';
 
 async function generateAnnotated(textByPosition, changes = {}) {
   const { printer, generate } = await createReportCase({ pages: buildPages({ textByPosition }) });

@@ -1,13 +1,13 @@
 import { groupBy, mapValues } from 'es-toolkit';
 import type { Designation, IssueCode } from '@/data/core/entities';
 import type { SqlReader } from '@/data/database/Database';
-import { createRangeIndex } from '@/data/ranges/createRangeIndex';
 import {
   compareLineRanges,
   containsPosition,
   createLineRange,
   type LineRange,
 } from '@/data/ranges/lineRange';
+import { createRangeIndex } from '@/data/ranges/rangeAlgebra';
 import { listDesignationsOfCode } from '@/data/repositories/designationRepository';
 import { listTrialSets } from '@/features/trial-designations/trialSets';
 

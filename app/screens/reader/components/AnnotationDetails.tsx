@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AuthorLabel } from '@/components/authors/AuthorLabel';
+import { AuthorLabel } from '@/components/authors/AuthorBadge';
 import { TrialRecordSummary } from '@/components/trial/TrialRecordSummary';
 import { ColorDot } from '@/components/ui/ColorDot';
 import { DetailLine } from '@/components/ui/DetailLine';

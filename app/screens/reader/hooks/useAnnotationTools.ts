@@ -2,13 +2,7 @@ import { compact } from 'es-toolkit';
 import { useIssueCodePicker } from '@/components/issue-codes/useIssueCodePicker';
 import { useEditTrialRecord } from '@/components/trial/useEditTrialRecord';
 import { formatCitation } from '@/data/ranges/lineRange';
-import { getAnnotationName } from '@/features/annotations/annotationLabels';
-import {
-  deleteAnnotation,
-  isDesignation,
-  type Annotation,
-  type CodedDesignation,
-} from '@/features/annotations/annotations';
+import { deleteAnnotation, getAnnotationName, isDesignation, type Annotation, type CodedDesignation } from '@/features/annotations/annotations';
 import { editDesignation } from '@/features/annotations/designationActions';
 import { useData } from '@/hooks/appContext';
 import { useToast } from '@/hooks/useToast';

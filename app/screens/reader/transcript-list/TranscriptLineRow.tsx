@@ -15,8 +15,7 @@ import {
 } from '@/data/ranges/lineRange';
 import { createStyles } from '@/design/theme';
 import { SPACING } from '@/design/tokens';
-import { formatObjectionTag } from '@/features/annotations/annotationLabels';
-import type { CodedDesignation } from '@/features/annotations/annotations';
+import { formatObjectionTag, type CodedDesignation } from '@/features/annotations/annotations';
 import type { LineDecoration } from '@/features/reader/lineDecorations';
 import type { ReaderContent } from '@/features/reader/loadReaderContent';
 import type { LineRow } from '@/features/reader/readerRows';

@@ -1,7 +1,7 @@
 import { addTranscript, buildPages, parseRange } from '../../../test/helpers/fixtures';
 import { createTestData } from '../../../test/helpers/testData';
 import { createCase } from '@/features/cases/caseActions';
-import { formatQuotation } from './formatQuotation';
+import { formatQuotation } from './formatCopiedText';
 
 test('formatQuotation rejoins wrapped lines across a page break, one paragraph a turn', async () => {
   const data = await createTestData();
