@@ -1,5 +1,5 @@
 import { findOverlappingRange, type LineRange } from '@/data/ranges/lineRange';
-import { mergeOverlaps } from '@/data/ranges/rangeAlgebra';
+import { mergeItemRanges } from '@/data/ranges/rangeAlgebra';
 import type { NamedExamination, Scope, Transcript } from './entities';
 
 type ScopedTranscript = Pick<Transcript, 'id' | 'witnessId' | 'examinations'>;
@@ -30,7 +30,7 @@ export function getScopeRanges(transcript: ScopedTranscript, scope: Scope): Scop
       ? scope.witnessId === transcript.witnessId
       : scope.transcriptId === transcript.id;
   if (isTarget && scope.examinationId === undefined) return null;
-  return mergeOverlaps(listScopeExaminations(transcript, scope).map(({ range }) => range));
+  return mergeItemRanges(listScopeExaminations(transcript, scope));
 }
 
 /** True if `scope` covers all or part of `transcript`. */

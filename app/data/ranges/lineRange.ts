@@ -49,11 +49,36 @@ export function containsPosition(range: LineRange, position: LinePosition): bool
   );
 }
 
+export function containsRange(outer: LineRange, inner: LineRange): boolean {
+  return containsPosition(outer, inner.start) && containsPosition(outer, inner.end);
+}
+
 export function hasOverlap(first: LineRange, second: LineRange): boolean {
   return (
     compareLinePositions(first.start, second.end) <= 0 &&
     compareLinePositions(second.start, first.end) <= 0
   );
+}
+
+/** Returns the lines that `first` and `second` share. The two must overlap. */
+export function intersectRanges(first: LineRange, second: LineRange): LineRange {
+  return {
+    start: compareLinePositions(first.start, second.start) > 0 ? first.start : second.start,
+    end: compareLinePositions(first.end, second.end) < 0 ? first.end : second.end,
+  };
+}
+
+/** Returns the index of the first of the sorted `lines` at or after `position`, or `lines.length`. */
+export function findLineIndex(lines: readonly LinePosition[], position: LinePosition): number {
+  return findFirstIndex(lines.length, (index) => compareLinePositions(lines[index] as LinePosition, position) >= 0);
+}
+
+/** Returns the indexes of the sorted `lines` that lie in a range. `end` is exclusive. */
+export function findLineSpan(lines: readonly LinePosition[], { start, end }: LineRange): { start: number; end: number } {
+  return {
+    start: findLineIndex(lines, start),
+    end: findLineIndex(lines, { page: end.page, line: end.line + 1 }),
+  };
 }
 
 /** Returns the index of the first of the sorted, disjoint `ranges` that ends at or after `position`. */
@@ -71,6 +96,22 @@ export function findOverlappingRange(
 ): LineRange | null {
   const candidate = ranges[findRangeIndex(ranges, range.start)];
   return candidate && hasOverlap(candidate, range) ? candidate : null;
+}
+
+/** Returns the index of the nearest range after or before `position`, wrapping at the ends. */
+export function findAdjacentRangeIndex(
+  ranges: readonly LineRange[],
+  position: LinePosition,
+  step: 1 | -1,
+): number {
+  if (step === 1) {
+    return Math.max(
+      ranges.findIndex(({ start }) => compareLinePositions(start, position) > 0),
+      0,
+    );
+  }
+  const index = ranges.findLastIndex(({ end }) => compareLinePositions(end, position) < 0);
+  return index >= 0 ? index : ranges.length - 1;
 }
 
 export function formatLinePosition({ page, line }: LinePosition): string {

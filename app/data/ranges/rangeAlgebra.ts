@@ -15,6 +15,10 @@ export function mergeOverlaps(ranges: readonly LineRange[]): LineRange[] {
   return mergedRanges;
 }
 
+export function mergeItemRanges(items: readonly { range: LineRange }[]): LineRange[] {
+  return mergeOverlaps(items.map(({ range }) => range));
+}
+
 /** Returns the transcript's next (`step` 1) or previous (`step` -1) line, across page gaps. */
 function getAdjacentPosition(
   numbering: readonly PageNumbering[],

@@ -1,15 +1,8 @@
 import { maxBy, sortBy } from 'es-toolkit';
 import type { Transcript } from '@/data/core/entities';
-import { findFirstIndex } from '@/data/core/findFirstIndex';
 import type { DataContext } from '@/data/dataContext';
 import { isContentRole } from '@/data/exchanges/lineTags';
-import {
-  compareLinePositions,
-  createLineRange,
-  hasOverlap,
-  type LinePosition,
-  type LineRange,
-} from '@/data/ranges/lineRange';
+import { createLineRange, findLineSpan, hasOverlap, type LineRange } from '@/data/ranges/lineRange';
 import { getLinesOfRanges, type TaggedLine } from '@/data/repositories/transcriptTextRepository';
 import { searchTranscripts } from '@/features/search/searchTranscripts';
 import { joinLines } from '@/features/testimony/quotations';
@@ -63,13 +56,9 @@ export interface QuotationCheck extends BriefQuotation {
 function getCitedWords({ ranges, nearbyLines }: CitedLines): Word[] {
   const contentLines = nearbyLines.filter(({ tag }) => isContentRole(tag.role));
   const citedLines = new Set(
-    ranges.flatMap(({ start, end }) => {
-      const findIndex = (position: LinePosition, minOrder: number): number =>
-        findFirstIndex(
-          contentLines.length,
-          (index) => compareLinePositions(contentLines[index] as TaggedLine, position) >= minOrder,
-        );
-      return contentLines.slice(findIndex(start, 0), findIndex(end, 1));
+    ranges.flatMap((range) => {
+const { start, end } = findLineSpan(contentLines, range);
+return contentLines.slice(start, end);
     }),
   );
   const isCited = contentLines.map((line) => citedLines.has(line));

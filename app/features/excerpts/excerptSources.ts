@@ -5,7 +5,7 @@ import { createYieldPoint } from '@/data/core/progress';
 import type { SqlReader } from '@/data/database/Database';
 import { hasOverlap, type LineRange } from '@/data/ranges/lineRange';
 import { hasRange, type PageNumbering } from '@/data/ranges/pageNumbering';
-import { mergeOverlaps, subtractRanges } from '@/data/ranges/rangeAlgebra';
+import { mergeItemRanges, subtractRanges } from '@/data/ranges/rangeAlgebra';
 import { listTranscripts } from '@/data/repositories/transcriptRepository';
 import { getNumbering, getPages } from '@/data/repositories/transcriptTextRepository';
 import { listTouchedPages } from '@/features/reports/marked-transcript/markedTranscript';
@@ -111,11 +111,9 @@ export function removeSustained({
 }: ExcerptSource): ExcerptCitation[] {
   const [sustained, admitted] = partition(citations, ({ isSustained }) => isSustained === true);
   if (sustained.length === 0) return admitted;
-  const mergeRanges = (items: ExcerptCitation[]): LineRange[] =>
-    mergeOverlaps(items.map(({ range }) => range));
   const { remainingRanges } = subtractRanges(
-    mergeRanges(admitted),
-    mergeRanges(sustained),
+    mergeItemRanges(admitted),
+    mergeItemRanges(sustained),
     numbering,
   );
   return remainingRanges.map((range) => ({ transcriptId: transcript.id, range }));

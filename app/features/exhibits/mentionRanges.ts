@@ -1,10 +1,5 @@
 import type { Transcript } from '@/data/core/entities';
-import {
-  compareLinePositions,
-  createLineRange,
-  type LinePosition,
-  type LineRange,
-} from '@/data/ranges/lineRange';
+import { createLineRange, type LineRange } from '@/data/ranges/lineRange';
 import type { CaseExhibits } from './caseExhibits';
 import { createLinkResolver, getLinkedExhibits } from './exhibitLinks';
 import type { ExhibitMention } from './findExhibitMentions';
@@ -28,18 +23,3 @@ export function groupMentionRanges(
   return rangesByExhibitId;
 }
 
-/** Returns the index of the nearest range after or before `position`, wrapping at the ends. */
-export function findAdjacentRangeIndex(
-  ranges: readonly LineRange[],
-  position: LinePosition,
-  step: 1 | -1,
-): number {
-  if (step === 1) {
-    return Math.max(
-      ranges.findIndex(({ start }) => compareLinePositions(start, position) > 0),
-      0,
-    );
-  }
-  const index = ranges.findLastIndex(({ end }) => compareLinePositions(end, position) < 0);
-  return index >= 0 ? index : ranges.length - 1;
-}

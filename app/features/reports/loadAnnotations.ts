@@ -4,8 +4,8 @@ import type { YieldPoint } from '@/data/core/progress';
 import type { ReportDetails } from '@/data/core/report';
 import { getScopeRanges, isRangeInScope } from '@/data/core/scope';
 import type { SqlReader } from '@/data/database/Database';
-import { compareLinePositions, type LineRange } from '@/data/ranges/lineRange';
-import { createRangeIndex, mergeOverlaps } from '@/data/ranges/rangeAlgebra';
+import { intersectRanges, type LineRange } from '@/data/ranges/lineRange';
+import { createRangeIndex, mergeItemRanges } from '@/data/ranges/rangeAlgebra';
 import { listIssueCodes } from '@/data/repositories/issueCodeRepository';
 import { getTranscript } from '@/data/repositories/transcriptRepository';
 import {
@@ -87,19 +87,13 @@ function normalizeNote(text: string | null): string | null {
   return text?.trim() ? text.replace(/\r\n?/g, '\n').trim() : null;
 }
 
-function intersectRanges(first: LineRange, second: LineRange): LineRange {
-  return {
-    start: compareLinePositions(first.start, second.start) > 0 ? first.start : second.start,
-    end: compareLinePositions(first.end, second.end) < 0 ? first.end : second.end,
-  };
-}
 
 /** Keeps the markups that overlap `designations`, and cuts highlights and underlines to their lines. */
 function limitToDesignations(
   markups: readonly WithAuthor<MarkupAnnotation>[],
   designations: readonly Designation[],
 ): WithAuthor<MarkupAnnotation>[] {
-  const designatedRanges = mergeOverlaps(designations.map(({ range }) => range));
+  const designatedRanges = mergeItemRanges(designations);
   const findDesignated = createRangeIndex(designatedRanges.map((range) => ({ range })));
   return markups.flatMap((markup) => {
     const overlaps = findDesignated(markup.range);

@@ -1,11 +1,6 @@
 import { findFirstIndex } from '@/data/core/findFirstIndex';
 import { forEachInBatches, PAGE_BATCH_SIZE } from '@/data/core/forEachInBatches';
-import {
-  compareLinePositions,
-  createLineRange,
-  type LinePosition,
-  type LineRange,
-} from '@/data/ranges/lineRange';
+import { createLineRange, findLineIndex, findLineSpan, type LinePosition, type LineRange } from '@/data/ranges/lineRange';
 import type { YieldPoint } from '@/data/core/progress';
 import { findSpeakerMark } from '@/data/exchanges/speakers';
 import type { TranscriptPage } from '@/data/core/transcriptText';
@@ -144,17 +139,11 @@ export class WordSequence {
 
   /** Returns the index of the line at `position` or, if there is none, of the next line. */
   findLineIndex(position: LinePosition): number {
-    return findFirstIndex(
-      this.lines.length,
-      (index) => compareLinePositions(this.lines[index] as PositionedLine, position) >= 0,
-    );
+    return findLineIndex(this.lines, position);
   }
 
-  getLineSpan({ start, end }: LineRange): Span {
-    return {
-      start: this.findLineIndex(start),
-      end: this.findLineIndex({ page: end.page, line: end.line + 1 }),
-    };
+  getLineSpan(range: LineRange): Span {
+return findLineSpan(this.lines, range);
   }
 
   getWordSpan(range: LineRange): Span {

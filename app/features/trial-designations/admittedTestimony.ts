@@ -3,7 +3,7 @@ import type { Designation } from '@/data/core/entities';
 import { createYieldPoint } from '@/data/core/progress';
 import type { SqlReader } from '@/data/database/Database';
 import { findOverlappingRange, type LineRange } from '@/data/ranges/lineRange';
-import { mergeOverlaps, subtractRanges } from '@/data/ranges/rangeAlgebra';
+import { mergeItemRanges, subtractRanges } from '@/data/ranges/rangeAlgebra';
 import {
   listDesignationsOfCode,
   listSustainedDesignations,
@@ -40,10 +40,6 @@ export interface AdmittedTestimony {
   sustainedCount: number;
 }
 
-function mergeRanges(items: readonly { range: LineRange }[]): LineRange[] {
-  return mergeOverlaps(items.map(({ range }) => range));
-}
-
 /**
  * Merges the `offeredRanges` that are not sustained and, unless `keepsSharedLines`, cuts the lines of
  * sustained designations from them. A ruling applies to its lines in every set, since the jury must
@@ -56,15 +52,15 @@ export async function cutSustainedLines(
   { keepsSharedLines = false } = {},
 ): Promise<AdmittedRanges> {
   const yieldIfDue = createYieldPoint();
-  const setRanges = mergeRanges(offeredRanges.filter(({ partyName }) => partyName !== null));
+  const setRanges = mergeItemRanges(offeredRanges.filter(({ partyName }) => partyName !== null));
   const sustainedDesignations = (await listSustainedDesignations(sql, transcriptId)).filter(
     ({ range }) => findOverlappingRange(setRanges, range) !== null,
   );
   const admittedOffers = offeredRanges.filter(({ ruling }) => ruling !== 'sustained');
-  const admittedRanges = mergeRanges(admittedOffers);
+  const admittedRanges = mergeItemRanges(admittedOffers);
   const numbering = await getNumbering(sql, transcriptId);
   await yieldIfDue();
-  const parts = subtractRanges(admittedRanges, mergeRanges(sustainedDesignations), numbering);
+  const parts = subtractRanges(admittedRanges, mergeItemRanges(sustainedDesignations), numbering);
   return {
     ranges: keepsSharedLines ? admittedRanges : parts.remainingRanges,
     sharedRanges: parts.removedRanges,
@@ -91,7 +87,7 @@ export async function admitTestimony(
   );
   const admittedOffers = offeredRanges.filter(({ ruling }) => ruling !== 'sustained');
   const getRanges = (items: readonly OfferedRange[]): LineRange[] =>
-    subtractRanges(mergeRanges(items), keepsSharedLines ? [] : sharedRanges, numbering)
+    subtractRanges(mergeItemRanges(items), keepsSharedLines ? [] : sharedRanges, numbering)
       .remainingRanges;
   const partyEntries = uniq(admittedOffers.map(({ partyName }) => partyName)).map(
     (name) =>
@@ -100,7 +96,7 @@ export async function admitTestimony(
 
   const namedExaminations = examinations.filter(({ witnessName }) => witnessName !== null);
   function getWitnessTestimony(witnessName: string | null): WitnessTestimony {
-    const examinedRanges = mergeRanges(
+    const examinedRanges = mergeItemRanges(
       namedExaminations.filter((item) => witnessName === null || item.witnessName === witnessName),
     );
     function selectRanges(allRanges: LineRange[]): LineRange[] {

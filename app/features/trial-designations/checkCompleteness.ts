@@ -11,7 +11,7 @@ import {
   type LineRange,
 } from '@/data/ranges/lineRange';
 import { getLineNumbers } from '@/data/ranges/pageNumbering';
-import { mergeOverlaps } from '@/data/ranges/rangeAlgebra';
+import { mergeItemRanges } from '@/data/ranges/rangeAlgebra';
 import {
   getPageStructures,
   type PageStructure,
@@ -116,7 +116,7 @@ export async function checkCompleteness(
 ): Promise<CompletenessFinding[]> {
   const yieldIfDue = createYieldPoint();
   const lines = await listRequiredLines(await getPageStructures(sql, transcriptId));
-  const designatedRanges = mergeOverlaps(designations.map(({ range }) => range));
+  const designatedRanges = mergeItemRanges(designations);
   const findings: CompletenessFinding[] = [];
   for (const { id, range } of designations) {
     await yieldIfDue();

@@ -1,6 +1,6 @@
 import { findFirstIndex } from '@/data/core/findFirstIndex';
 import type { LineTime } from '@/data/core/recording';
-import { compareLinePositions, type LinePosition, type LineRange } from '@/data/ranges/lineRange';
+import { findLineIndex, type LinePosition, type LineRange } from '@/data/ranges/lineRange';
 import { MAX_MS_PER_WORD, MS_PER_WORD, type SpeechLine } from './speechLines';
 
 /**
@@ -38,14 +38,6 @@ export function computeOffsets(lengths: readonly number[]): number[] {
   const offsets = [0];
   lengths.forEach((length, index) => offsets.push((offsets[index] as number) + length));
   return offsets;
-}
-
-/** Returns the index of the first of `lines` at or after `position`. */
-export function findSpeechIndex(lines: readonly SpeechLine[], position: LinePosition): number {
-  return findFirstIndex(
-    lines.length,
-    (index) => compareLinePositions(lines[index] as SpeechLine, position) >= 0,
-  );
 }
 
 /** When each line of a transcript is spoken. Every lookup is a binary search. */
@@ -87,8 +79,8 @@ export class Timeline {
 
   /** Returns null if the range has only blank lines. */
   getSpan({ start, end }: LineRange): TimeSpan | null {
-    const firstIndex = findSpeechIndex(this.lines, start);
-    const lastIndex = findSpeechIndex(this.lines, { page: end.page, line: end.line + 1 }) - 1;
+    const firstIndex = findLineIndex(this.lines, start);
+    const lastIndex = findLineIndex(this.lines, { page: end.page, line: end.line + 1 }) - 1;
     if (lastIndex < firstIndex) return null;
     const getPosition = (index: number): LinePosition => {
       const { page, line } = this.lines[index] as SpeechLine;
@@ -104,7 +96,7 @@ export class Timeline {
   /** True if a stretch starts within the span. Stamps do not measure the time between stretches. */
   spansStretches(start: TimePoint, end: TimePoint): boolean {
     return this.stretches.slice(1).some(({ position }) => {
-      const { timeMs } = this.starts[findSpeechIndex(this.lines, position)] as TimePoint;
+      const { timeMs } = this.starts[findLineIndex(this.lines, position)] as TimePoint;
       return start.timeMs < timeMs && timeMs <= end.timeMs;
     });
   }

@@ -2,17 +2,10 @@ import { findFirstIndex } from '@/data/core/findFirstIndex';
 import { forEachInBatches, ROW_BATCH_SIZE } from '@/data/core/forEachInBatches';
 import { createYieldPoint } from '@/data/core/progress';
 import type { LineTime, LineTimeKind, MediaFile } from '@/data/core/recording';
-import { compareLinePositions } from '@/data/ranges/lineRange';
+import { compareLinePositions, findLineIndex } from '@/data/ranges/lineRange';
 import { DURATION_TOLERANCE_MS } from './mediaFiles';
 import { MS_PER_WORD, type Speech, type SpeechLine, type Stretch } from './speechLines';
-import {
-  computeOffsets,
-  findSpeechIndex,
-  Timeline,
-  type TimePoint,
-  type StretchStatus,
-  type SyncSource,
-} from './Timeline';
+import { computeOffsets, Timeline, type StretchStatus, type SyncSource, type TimePoint } from './Timeline';
 
 /** A file of unknown duration ends this long after its last line starts, which exceeds any line's duration. */
 const FILE_TAIL_MS = 10_000;
@@ -202,7 +195,7 @@ export async function buildTimeline(
     estimate: [],
   };
   await forEachInBatches(lineTimes, ROW_BATCH_SIZE, yieldIfDue, (lineTime) => {
-    const index = findSpeechIndex(lines, lineTime);
+    const index = findLineIndex(lines, lineTime);
     const line = lines[index];
     if (!line || compareLinePositions(line, lineTime) !== 0) return;
     const timeMs = (fileOffsets[lineTime.fileIndex] ?? 0) + lineTime.timeMs;

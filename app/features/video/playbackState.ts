@@ -1,8 +1,7 @@
 import { clamp } from 'es-toolkit';
-import type { LinePosition } from '@/data/ranges/lineRange';
+import { findLineIndex, type LinePosition } from '@/data/ranges/lineRange';
 import type { Clip } from './clips';
 import type { Recording } from './recordings';
-import { findSpeechIndex } from './Timeline';
 
 export interface PlaybackState {
   recording: Recording | null;
@@ -65,7 +64,7 @@ export function findSpokenLine(
   let index = timeline.findLineIndex(timeMs);
   // A trimmed clip can overlap the time of an adjacent line, whose words must not be captioned.
   if (range)
-    index = clamp(index, findSpeechIndex(lines, range.start), findSpeechIndex(lines, range.end));
+    index = clamp(index, findLineIndex(lines, range.start), findLineIndex(lines, range.end));
   return {
     spokenLine: lines[index] ?? null,
     isEstimated: (starts[index]?.precision ?? 'exact') !== 'exact',

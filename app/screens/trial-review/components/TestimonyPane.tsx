@@ -13,14 +13,7 @@ import {
 import { QueryView } from '@/components/ui/QueryView';
 import { useIsCompactHeight } from '@/components/ui/useTextSizeClass';
 import type { PageLegend } from '@/data/core/transcriptText';
-import {
-  compareLinePositions,
-  containsPosition,
-  createLineRange,
-  formatLinePosition,
-  type LinePosition,
-  type LineRange,
-} from '@/data/ranges/lineRange';
+import { compareLinePositions, containsPosition, createLineRange, findLineIndex, formatLinePosition, type LinePosition, type LineRange } from '@/data/ranges/lineRange';
 import { createPageNumbering } from '@/data/ranges/pageNumbering';
 import {
   getPages,
@@ -71,9 +64,7 @@ export function TestimonyPane({
   function renderPages(pages: readonly StoredPage[]): ReactNode {
     const lines = listPositionedLines(pages);
     const numbering = pages.map(createPageNumbering);
-    const startIndex = lines.findIndex(
-      (line) => compareLinePositions(line, initialRange.start) >= 0,
-    );
+    const startIndex = findLineIndex(lines, initialRange.start);
     return (
       <FlashList
         // Lines wrap differently at another width, so the list starts again at the designation.
