@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { FormSheet } from '@/components/overlays/FormSheet';
-import { ButtonGroup } from '@/components/ui/ButtonGroup';
-import { FormSection } from '@/components/ui/FormSection';
+import { ChoiceSection } from '@/components/ui/FormSection';
 import { TextField } from '@/components/ui/TextField';
 import type { Transcript } from '@/data/core/entities';
 import { RESTRICTION_LEVELS, type RestrictionLevel } from '@/data/core/transcriptText';
@@ -59,28 +58,20 @@ export function RestrictionFormSheet({
       hasChanges={text !== initialText}
       onClose={() => onClose(false)}
     >
-      <FormSection title={t('testimony.restriction.level')}>
-        <ButtonGroup
-          label={t('testimony.restriction.level')}
-          options={RESTRICTION_LEVELS.map((value) => ({
-            value,
-            label: t(`testimony.levels.${value}`),
-          }))}
-          value={level}
-          onChange={setLevel}
-        />
-      </FormSection>
-      <FormSection title={t('testimony.restriction.extent')}>
-        <ButtonGroup
-          label={t('testimony.restriction.extent')}
-          options={EXTENTS.map((value) => ({
-            value,
-            label: t(`testimony.restriction.extents.${value}`),
-          }))}
-          value={extent}
-          onChange={setExtent}
-        />
-      </FormSection>
+      <ChoiceSection
+        title={t('testimony.restriction.level')}
+        values={RESTRICTION_LEVELS}
+        getLabel={(value) => t(`testimony.levels.${value}`)}
+        value={level}
+        onChange={setLevel}
+      />
+      <ChoiceSection
+        title={t('testimony.restriction.extent')}
+        values={EXTENTS}
+        getLabel={(value) => t(`testimony.restriction.extents.${value}`)}
+        value={extent}
+        onChange={setExtent}
+      />
       {extent === 'ranges' && (
         <TextField
           label={t('testimony.restriction.ranges')}

@@ -70,11 +70,17 @@ export function intersectRanges(first: LineRange, second: LineRange): LineRange 
 
 /** Returns the index of the first of the sorted `lines` at or after `position`, or `lines.length`. */
 export function findLineIndex(lines: readonly LinePosition[], position: LinePosition): number {
-  return findFirstIndex(lines.length, (index) => compareLinePositions(lines[index] as LinePosition, position) >= 0);
+  return findFirstIndex(
+    lines.length,
+    (index) => compareLinePositions(lines[index] as LinePosition, position) >= 0,
+  );
 }
 
 /** Returns the indexes of the sorted `lines` that lie in a range. `end` is exclusive. */
-export function findLineSpan(lines: readonly LinePosition[], { start, end }: LineRange): { start: number; end: number } {
+export function findLineSpan(
+  lines: readonly LinePosition[],
+  { start, end }: LineRange,
+): { start: number; end: number } {
   return {
     start: findLineIndex(lines, start),
     end: findLineIndex(lines, { page: end.page, line: end.line + 1 }),

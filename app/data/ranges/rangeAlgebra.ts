@@ -1,4 +1,10 @@
-import { compareLinePositions, compareLineRanges, hasOverlap, type LinePosition, type LineRange } from './lineRange';
+import {
+  compareLinePositions,
+  compareLineRanges,
+  hasOverlap,
+  type LinePosition,
+  type LineRange,
+} from './lineRange';
 import { findPageIndex, getLineNumbers, type PageNumbering } from './pageNumbering';
 
 /** Returns disjoint ranges in page order that cover the same lines. Adjacent ranges stay apart. */
@@ -50,22 +56,25 @@ export function subtractRanges(
   for (const range of ranges) {
     let start: LinePosition | null = range.start;
     for (
-      let excluded = excludedRanges[excludedIndex];
-      excluded && start;
-      excluded = excludedRanges[excludedIndex]
+      let excludedRange = excludedRanges[excludedIndex];
+      excludedRange && start;
+      excludedRange = excludedRanges[excludedIndex]
     ) {
-      if (compareLinePositions(excluded.start, range.end) > 0) break;
-      if (compareLinePositions(excluded.end, start) < 0) {
+      if (compareLinePositions(excludedRange.start, range.end) > 0) break;
+      if (compareLinePositions(excludedRange.end, start) < 0) {
         excludedIndex += 1;
         continue;
       }
-      if (compareLinePositions(start, excluded.start) < 0) {
-        remainingRanges.push({ start, end: getAdjacentPosition(numbering, excluded.start, -1) });
-        start = excluded.start;
+      if (compareLinePositions(start, excludedRange.start) < 0) {
+        remainingRanges.push({
+          start,
+          end: getAdjacentPosition(numbering, excludedRange.start, -1),
+        });
+        start = excludedRange.start;
       }
-      const reachesEnd = compareLinePositions(excluded.end, range.end) >= 0;
-      removedRanges.push({ start, end: reachesEnd ? range.end : excluded.end });
-      start = reachesEnd ? null : getAdjacentPosition(numbering, excluded.end, 1);
+      const reachesEnd = compareLinePositions(excludedRange.end, range.end) >= 0;
+      removedRanges.push({ start, end: reachesEnd ? range.end : excludedRange.end });
+      start = reachesEnd ? null : getAdjacentPosition(numbering, excludedRange.end, 1);
     }
     if (start) remainingRanges.push({ start, end: range.end });
   }

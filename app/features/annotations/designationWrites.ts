@@ -52,14 +52,16 @@ export async function putDesignations(
   transaction: SqlTransaction,
   designations: readonly Designation[],
 ): Promise<DesignationDiff> {
-  const stored = await listRelatedDesignations(transaction, designations);
-  const storedById = indexById(stored);
-  const changed = designations.filter(({ id }) => storedById.has(id));
-  const combined = combineDesignations(uniqBy([...changed, ...stored, ...designations], getId));
-  const combinedById = indexById(combined);
+  const storedDesignations = await listRelatedDesignations(transaction, designations);
+  const storedById = indexById(storedDesignations);
+  const changedDesignations = designations.filter(({ id }) => storedById.has(id));
+  const combinedDesignations = combineDesignations(
+    uniqBy([...changedDesignations, ...storedDesignations, ...designations], getId),
+  );
+  const combinedById = indexById(combinedDesignations);
   const diff = {
-    before: stored.filter((item) => !isEqual(item, combinedById.get(item.id))),
-    after: combined.filter((item) => !isEqual(item, storedById.get(item.id))),
+    before: storedDesignations.filter((item) => !isEqual(item, combinedById.get(item.id))),
+    after: combinedDesignations.filter((item) => !isEqual(item, storedById.get(item.id))),
   };
   const absorbedIds = diff.before.map(getId).filter((id) => !combinedById.has(id));
   await deleteDesignationRows(transaction, absorbedIds);
@@ -119,7 +121,7 @@ export async function revertDesignations(
   await deleteDesignationRows(transaction, difference(after.map(getId), before.map(getId)));
   const afterById = indexById(after);
   const currentById = indexById(await listDesignationsById(transaction, before.map(getId)));
-  const restored = before.flatMap((designation) => {
+  const restoredDesignations = before.flatMap((designation) => {
     const written = afterById.get(designation.id);
     const current = currentById.get(designation.id);
     // A merge can have brought a deleted designation back, with later edits.
@@ -127,9 +129,12 @@ export async function revertDesignations(
     return current ? [revertFields(current, designation, written)] : [];
   });
   const moveById = indexById(moves);
-  const moved = await listDesignationsById(transaction, moves.map(getId));
+  const movedDesignations = await listDesignationsById(transaction, moves.map(getId));
   await putDesignations(
     transaction,
-    uniqBy([...restored, ...moved], getId).map((item) => ({ ...item, ...moveById.get(item.id) })),
+    uniqBy([...restoredDesignations, ...movedDesignations], getId).map((item) => ({
+      ...item,
+      ...moveById.get(item.id),
+    })),
   );
 }

@@ -4,7 +4,11 @@ import { createYieldPoint } from '@/data/core/progress';
 import type { DataContext } from '@/data/dataContext';
 import type { LineRange } from '@/data/ranges/lineRange';
 import { formatErratum } from '@/features/testimony/errata';
-import { formatParagraph, loadQuotation, splitIntoParagraphs } from '@/features/testimony/quotations';
+import {
+  formatParagraph,
+  loadQuotation,
+  splitIntoParagraphs,
+} from '@/features/testimony/quotations';
 import { formatCitationForBrief, formatShortCitation } from './formatBriefCitation';
 
 export const COPY_FORMS = ['quotation', 'citation', 'short'] as const;

@@ -57,8 +57,8 @@ function getCitedWords({ ranges, nearbyLines }: CitedLines): Word[] {
   const contentLines = nearbyLines.filter(({ tag }) => isContentRole(tag.role));
   const citedLines = new Set(
     ranges.flatMap((range) => {
-const { start, end } = findLineSpan(contentLines, range);
-return contentLines.slice(start, end);
+      const { start, end } = findLineSpan(contentLines, range);
+      return contentLines.slice(start, end);
     }),
   );
   const isCited = contentLines.map((line) => citedLines.has(line));
@@ -223,8 +223,8 @@ export async function findElsewhere(
         widenByOnePage(range),
       ]);
       const transcript = scope.find(({ id }) => id === transcriptId) as Transcript;
-      const found = findInLines(check.text, { transcript, nearbyLines });
-      if (found) return { ...check, ...found, comparison: null };
+      const foundQuotation = findInLines(check.text, { transcript, nearbyLines });
+      if (foundQuotation) return { ...check, ...foundQuotation, comparison: null };
     }
   }
   return check;

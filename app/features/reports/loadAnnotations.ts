@@ -87,7 +87,6 @@ function normalizeNote(text: string | null): string | null {
   return text?.trim() ? text.replace(/\r\n?/g, '\n').trim() : null;
 }
 
-
 /** Keeps the markups that overlap `designations`, and cuts highlights and underlines to their lines. */
 function limitToDesignations(
   markups: readonly WithAuthor<MarkupAnnotation>[],

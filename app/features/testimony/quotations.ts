@@ -57,8 +57,8 @@ export async function loadQuotations(
   const yieldIfDue = createYieldPoint();
   const quotations: Quotation[] = [];
   for (const [index, range] of ranges.entries()) {
-    const quoted = quoteLines(selectLines(linesOfRanges[index] ?? [], index));
-    quotations.push({ ...quoted, range, contentLines: selectContentLines(quoted.lines) });
+    const quotedLines = quoteLines(selectLines(linesOfRanges[index] ?? [], index));
+    quotations.push({ ...quotedLines, range, contentLines: selectContentLines(quotedLines.lines) });
     await yieldIfDue();
   }
   return quotations;

@@ -83,11 +83,11 @@ export function extractTimestamp(
   { afterNumber, rightMargin }: TimestampLayout,
 ): { text: string; timestamp: string | null } {
   if ((afterNumber ?? rightMargin) !== null && rowText.includes(':', textOffset)) {
-    const trailing = rightMargin && matchTrailingTime(rowText, textOffset);
-    if (trailing && isInColumn(trailing, rightMargin)) {
+    const trailingTime = rightMargin && matchTrailingTime(rowText, textOffset);
+    if (trailingTime && isInColumn(trailingTime, rightMargin)) {
       return {
-        text: rowText.slice(textOffset, trailing.startOffset).trimEnd(),
-        timestamp: trailing.timestamp,
+        text: rowText.slice(textOffset, trailingTime.startOffset).trimEnd(),
+        timestamp: trailingTime.timestamp,
       };
     }
     const leadingMatch = afterNumber && matchLeadingTime(rowText, textOffset);

@@ -1,6 +1,12 @@
 import { findFirstIndex } from '@/data/core/findFirstIndex';
 import { forEachInBatches, PAGE_BATCH_SIZE } from '@/data/core/forEachInBatches';
-import { createLineRange, findLineIndex, findLineSpan, type LinePosition, type LineRange } from '@/data/ranges/lineRange';
+import {
+  createLineRange,
+  findLineIndex,
+  findLineSpan,
+  type LinePosition,
+  type LineRange,
+} from '@/data/ranges/lineRange';
 import type { YieldPoint } from '@/data/core/progress';
 import { findSpeakerMark } from '@/data/exchanges/speakers';
 import type { TranscriptPage } from '@/data/core/transcriptText';
@@ -143,7 +149,7 @@ export class WordSequence {
   }
 
   getLineSpan(range: LineRange): Span {
-return findLineSpan(this.lines, range);
+    return findLineSpan(this.lines, range);
   }
 
   getWordSpan(range: LineRange): Span {

@@ -21,7 +21,12 @@ import {
   type RawRow,
 } from '@/data/repositories/rangeTables';
 import { listRestrictions } from '@/data/repositories/restrictionRepository';
-import { getAnnotationName, isDesignation, listAnnotations, type Annotation } from '@/features/annotations/annotations';
+import {
+  getAnnotationName,
+  isDesignation,
+  listAnnotations,
+  type Annotation,
+} from '@/features/annotations/annotations';
 import { revertDesignations, type DesignationDiff } from '@/features/annotations/designationWrites';
 import { formatCorrection } from '@/features/testimony/errata';
 import { t } from '@/i18n';

@@ -5,7 +5,13 @@ import type { LineTime, LineTimeKind, MediaFile } from '@/data/core/recording';
 import { compareLinePositions, findLineIndex } from '@/data/ranges/lineRange';
 import { DURATION_TOLERANCE_MS } from './mediaFiles';
 import { MS_PER_WORD, type Speech, type SpeechLine, type Stretch } from './speechLines';
-import { computeOffsets, Timeline, type StretchStatus, type SyncSource, type TimePoint } from './Timeline';
+import {
+  computeOffsets,
+  Timeline,
+  type StretchStatus,
+  type SyncSource,
+  type TimePoint,
+} from './Timeline';
 
 /** A file of unknown duration ends this long after its last line starts, which exceeds any line's duration. */
 const FILE_TAIL_MS = 10_000;

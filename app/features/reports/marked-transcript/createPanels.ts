@@ -7,7 +7,11 @@ import { formatErratum } from '@/features/testimony/errata';
 import type { QuotedPage } from '@/features/testimony/quotations';
 import { t } from '@/i18n';
 import type { FontName } from '@/platform/printer';
-import { splitUnnumberedText, type MarkedTranscript, type TranscriptMark } from './markedTranscript';
+import {
+  splitUnnumberedText,
+  type MarkedTranscript,
+  type TranscriptMark,
+} from './markedTranscript';
 import type { PanelLayout } from './panelLayouts';
 import { createNotes, partitionNotes, type PanelNote } from './panelNotes';
 import {

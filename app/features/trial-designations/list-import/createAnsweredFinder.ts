@@ -1,14 +1,18 @@
 import { groupBy, mapValues } from 'es-toolkit';
 import type { Designation, IssueCode } from '@/data/core/entities';
 import type { SqlReader } from '@/data/database/Database';
-import { compareLineRanges, containsRange, createLineRange, type LineRange } from '@/data/ranges/lineRange';
+import {
+  compareLineRanges,
+  containsRange,
+  createLineRange,
+  type LineRange,
+} from '@/data/ranges/lineRange';
 import { createRangeIndex } from '@/data/ranges/rangeAlgebra';
 import { listDesignationsOfCode } from '@/data/repositories/designationRepository';
 import { listTrialSets } from '@/features/trial-designations/trialSets';
 
 /** Returns the designations that a counter answers, given the range that the list shows beside it. */
 type AnsweredFinder = (transcriptId: string, listedRange: LineRange) => Designation[];
-
 
 /** Searches the affirmative sets of the parties other than that of `counterSet`. */
 export async function createAnsweredFinder(

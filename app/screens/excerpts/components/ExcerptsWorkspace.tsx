@@ -3,8 +3,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { ReportWorkspace } from '@/components/reports/ReportWorkspace';
 import { useDialogs } from '@/components/overlays/useDialogs';
 import { Button } from '@/components/ui/Button';
-import { ButtonGroup } from '@/components/ui/ButtonGroup';
-import { FormSection } from '@/components/ui/FormSection';
+import { ChoiceSection, FormSection } from '@/components/ui/FormSection';
 import { Notice } from '@/components/ui/Notice';
 import { OptionPicker } from '@/components/ui/OptionPicker';
 import { SwitchRow } from '@/components/ui/SwitchRow';
@@ -87,19 +86,14 @@ export function ExcerptsWorkspace({
         <Notice tone="warning" message={t('excerpts.missing', { count: missingCount })} />
       )}
       {witness && witnesses.length > 1 && (
-        <FormSection
+        <ChoiceSection
           title={t('excerpts.files')}
           hint={isCombined ? undefined : t('excerpts.filesHint')}
+          values={FILE_CHOICES}
+          getLabel={(value) => t(`excerpts.fileChoices.${value}`)}
+          value={isCombined ? 'combined' : 'witness'}
+          onChange={(value) => setIsCombined(value === 'combined')}
         >
-          <ButtonGroup
-            label={t('excerpts.files')}
-            options={FILE_CHOICES.map((value) => ({
-              value,
-              label: t(`excerpts.fileChoices.${value}`),
-            }))}
-            value={isCombined ? 'combined' : 'witness'}
-            onChange={(value) => setIsCombined(value === 'combined')}
-          />
           {!isCombined && (
             <OptionPicker
               label={t('common.scope.witness')}
@@ -115,18 +109,15 @@ export function ExcerptsWorkspace({
               onChange={setWitnessId}
             />
           )}
-        </FormSection>
+        </ChoiceSection>
       )}
-      <FormSection title={t('excerpts.citedLines')}>
-        <ButtonGroup
-          label={t('excerpts.citedLines')}
-          options={MARK_CHOICES.map((value) => ({
-            value,
-            label: t(`excerpts.markChoices.${value}`),
-          }))}
-          value={isHighlighted ? 'yellow' : 'unmarked'}
-          onChange={(value) => setIsHighlighted(value === 'yellow')}
-        />
+      <ChoiceSection
+        title={t('excerpts.citedLines')}
+        values={MARK_CHOICES}
+        getLabel={(value) => t(`excerpts.markChoices.${value}`)}
+        value={isHighlighted ? 'yellow' : 'unmarked'}
+        onChange={(value) => setIsHighlighted(value === 'yellow')}
+      >
         {hasSustained && (
           <SwitchRow
             label={t('excerpts.includeSustained')}
@@ -135,7 +126,7 @@ export function ExcerptsWorkspace({
             onChange={setIncludesSustained}
           />
         )}
-      </FormSection>
+      </ChoiceSection>
       <FormSection title={t('excerpts.context')}>
         <OptionPicker
           label={t('excerpts.context')}

@@ -10,7 +10,11 @@ import { formatCitation, formatLinePosition, type LinePosition } from '@/data/ra
 import type { TranscriptCitation } from '@/data/repositories/outlineRepository';
 import { createStyles } from '@/design/theme';
 import { SPACING } from '@/design/tokens';
-import { getAnnotationName, isDesignation, type Annotation } from '@/features/annotations/annotations';
+import {
+  getAnnotationName,
+  isDesignation,
+  type Annotation,
+} from '@/features/annotations/annotations';
 import { findLineItems } from '@/features/reader/loadReaderContent';
 import { t } from '@/i18n';
 import { useAppNavigation } from '@/navigation/routes';

@@ -6,7 +6,11 @@ import { IconButton } from '@/components/ui/IconButton';
 import { formatCitation, type LineRange } from '@/data/ranges/lineRange';
 import { createStyles } from '@/design/theme';
 import { OVERLAY_SHADOW, RADIUS, SPACING, TOUCH_TARGET } from '@/design/tokens';
-import { getAnnotationName, isDesignation, type Annotation } from '@/features/annotations/annotations';
+import {
+  getAnnotationName,
+  isDesignation,
+  type Annotation,
+} from '@/features/annotations/annotations';
 import { editMarkup } from '@/features/annotations/markupActions';
 import { countLinesInRange } from '@/features/reader/pageNavigation';
 import { useData } from '@/hooks/appContext';

@@ -2,7 +2,13 @@ import { compact } from 'es-toolkit';
 import { useIssueCodePicker } from '@/components/issue-codes/useIssueCodePicker';
 import { useEditTrialRecord } from '@/components/trial/useEditTrialRecord';
 import { formatCitation } from '@/data/ranges/lineRange';
-import { deleteAnnotation, getAnnotationName, isDesignation, type Annotation, type CodedDesignation } from '@/features/annotations/annotations';
+import {
+  deleteAnnotation,
+  getAnnotationName,
+  isDesignation,
+  type Annotation,
+  type CodedDesignation,
+} from '@/features/annotations/annotations';
 import { editDesignation } from '@/features/annotations/designationActions';
 import { useData } from '@/hooks/appContext';
 import { useToast } from '@/hooks/useToast';

@@ -10,7 +10,11 @@ import { useFontScale } from '@/components/ui/useFontScale';
 import { containsPosition, formatCitation, type LineRange } from '@/data/ranges/lineRange';
 import { createStyles } from '@/design/theme';
 import { SPACING } from '@/design/tokens';
-import { getAnnotationName, isDesignation, type Annotation } from '@/features/annotations/annotations';
+import {
+  getAnnotationName,
+  isDesignation,
+  type Annotation,
+} from '@/features/annotations/annotations';
 import { loadExcerpt } from '@/features/testimony/loadExcerpt';
 import { useQueryValue, useTextQuery } from '@/hooks/useQuery';
 import { t } from '@/i18n';

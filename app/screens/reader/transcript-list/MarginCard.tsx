@@ -12,7 +12,11 @@ import { formatCitation, type LinePosition, type LineRange } from '@/data/ranges
 import { findPageIndex, getLineNumbers, type PageNumbering } from '@/data/ranges/pageNumbering';
 import { createStyles } from '@/design/theme';
 import { getTint, RADIUS, SPACING, TYPOGRAPHY } from '@/design/tokens';
-import { getAnnotationName, isDesignation, type Annotation } from '@/features/annotations/annotations';
+import {
+  getAnnotationName,
+  isDesignation,
+  type Annotation,
+} from '@/features/annotations/annotations';
 import { layoutMargin, type MarginItem, type MarginSlot } from '@/features/reader/layoutMargin';
 import type { ReaderContent } from '@/features/reader/loadReaderContent';
 import { formatCorrection } from '@/features/testimony/errata';

@@ -13,7 +13,15 @@ import {
 import { QueryView } from '@/components/ui/QueryView';
 import { useIsCompactHeight } from '@/components/ui/useTextSizeClass';
 import type { PageLegend } from '@/data/core/transcriptText';
-import { compareLinePositions, containsPosition, createLineRange, findLineIndex, formatLinePosition, type LinePosition, type LineRange } from '@/data/ranges/lineRange';
+import {
+  compareLinePositions,
+  containsPosition,
+  createLineRange,
+  findLineIndex,
+  formatLinePosition,
+  type LinePosition,
+  type LineRange,
+} from '@/data/ranges/lineRange';
 import { createPageNumbering } from '@/data/ranges/pageNumbering';
 import {
   getPages,
