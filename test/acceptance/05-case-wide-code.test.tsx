@@ -16,7 +16,7 @@ test('a case-wide code created in one transcript is in the picker of another', a
 
   await tapLines('1:3', '1:4');
   await pressControl('Designate');
-  await pressControl('New issue code');
+  await pressControl('New Issue Code');
   await enterText('Name', 'Notice');
   await pressControl('Create');
   await screen.findByRole('button', { name: /^Page 1, line 3: .* Marked: Notice$/ });

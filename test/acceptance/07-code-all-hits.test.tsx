@@ -18,7 +18,7 @@ test('Code all hits with a new code creates one designation for each of 7 hits',
   await screen.findByText('7 matches in 1 transcript');
 
   await pressControl('Code all hits');
-  await pressText('New issue code');
+  await pressText('New Issue Code');
   await enterText('Name', 'Contract');
   await pressControl('Create');
 

@@ -21,5 +21,5 @@ export const SERVED_LIST = [
 export async function openTrialSet(page) {
   await tapControl(page, /^Issue Codes/i);
   await tapControl(page, 'Actions for Plaintiff’s designations');
-  await tapControl(page, 'Review and export this set');
+  await tapControl(page, 'Review and Export This Set');
 }

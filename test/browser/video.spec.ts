@@ -55,7 +55,7 @@ test.beforeEach(async ({ page }) => {
   await openSampleTranscript(page);
   await goToLine(page, '22:1');
   await openVideoPane(page);
-  await chooseVideoOption(page, 'Files and sync');
+  await chooseVideoOption(page, 'Files and Sync');
   await addVideoFiles(page, [createUpload('doe.dvt', syncFile)]);
   await expect(page.getByText(/^Synced [\d,]+ lines\.$/)).toBeVisible();
   await tapControl(page, 'Dismiss');
@@ -113,7 +113,7 @@ test('a designation plays at once from its row in a set', async ({ page }) => {
   await tapControl(page, 'Back');
   await openTrialSet(page);
   await tapControl(page, /^Actions for 15:19/);
-  await page.getByRole('dialog').getByRole('button', { name: 'Play video' }).tap();
+  await page.getByRole('dialog').getByRole('button', { name: 'Play Video' }).tap();
   await expect(page.getByText(/^1 clip ·/)).toBeVisible();
   await expect(page.getByText('End of clips')).toBeVisible();
 });

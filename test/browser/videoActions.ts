@@ -20,7 +20,7 @@ export async function chooseVideoOption(page, name) {
 }
 
 export function addVideoFiles(page, uploads) {
-  return pickFiles(page, () => tapControl(page, 'Add files'), uploads);
+  return pickFiles(page, () => tapControl(page, 'Add Files'), uploads);
 }
 
 /** Logs the time at which each seek ends, and the media time whenever the element can be heard or seen. */

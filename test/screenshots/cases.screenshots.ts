@@ -40,7 +40,7 @@ test('case list', async ({ page }) => {
   await captureScreenshot(page, 'case-list');
   await tapControl(page, `Actions for ${LONG_CASE_NAME}`);
   await captureScreenshot(page, 'case-list-actions');
-  await tapControl(page, 'Delete Case');
+  await tapControl(page, 'Delete case');
   await captureScreenshot(page, 'case-list-delete');
   await tapControl(page, 'Cancel');
   await captureLoadStates(page, 'case-home', () => tapControl(page, /^Smith v\. Acme/));
@@ -51,13 +51,13 @@ test('empty case', async ({ page }) => {
   await captureScreenshot(page, 'case-home-empty');
   await tapControl(page, 'Issue Codes');
   await captureScreenshot(page, 'issue-codes-empty');
-  await tapControl(page, 'New issue code');
+  await tapControl(page, 'New Issue Code');
   await tapControl(page, 'Create');
   await captureScreenshot(page, 'issue-code-form-error');
   await page.getByLabel('Name', { exact: true }).fill(LONG_CODE_NAME);
   await tapControl(page, 'Close');
   await captureScreenshot(page, 'discard-dialog');
-  await tapControl(page, 'Keep editing');
+  await tapControl(page, 'Keep Editing');
   await setDatabaseMode(page, 'diskFull');
   await tapControl(page, 'Create');
   await captureScreenshot(page, 'issue-code-form-failed');
@@ -143,7 +143,7 @@ test('issue codes', async ({ page }) => {
   await captureScreenshot(page, 'issue-testimony');
   await tapControl(page, 'Back');
   for (const name of [LONG_CODE_NAME, 'Warranty', 'Recall', 'Spoliation']) {
-    await tapControl(page, 'New issue code');
+    await tapControl(page, 'New Issue Code');
     await page.getByLabel('Name', { exact: true }).fill(name);
     await tapControl(page, 'Create');
     await expect(page.getByRole('dialog')).toBeHidden();

@@ -86,7 +86,7 @@ test('several transcripts', async ({ page }) => {
   await tapControl(page, 'Import 5 Transcripts');
   await tapControl(page, /^Do the same/, 'switch');
   await captureScreenshot(page, 'import-duplicate');
-  await tapControl(page, 'Keep both');
+  await tapControl(page, 'Keep Both');
   await expect(page.getByText('5 transcripts imported')).toBeVisible();
   await captureScreenshot(page, 'import-partly-done');
 });
@@ -203,7 +203,7 @@ test('duplicates of two volumes', async ({ page }) => {
     createDeposition('Chen.txt', { deponent: 'IVY CHEN', textByPosition: { '1:6': heading } });
   await pickDeviceFiles(page, ['VOLUME I', 'VOLUME II', ''].map(createVolume));
   await tapControl(page, 'Import 3 Transcripts');
-  await tapControl(page, 'Keep both');
+  await tapControl(page, 'Keep Both');
   await expect(page.getByText(/which would it replace/)).toBeVisible();
   await captureScreenshot(page, 'import-duplicate-volumes');
 });

@@ -106,7 +106,7 @@ test('citing and copying from the Reader', async ({ page }) => {
   await tapLine(page, '22:2');
   await captureScreenshot(page, 'reader-outline-tool');
   await tapSelectionTool(page, 'Outline');
-  await expect(page.getByText('New Item')).toBeVisible();
+  await expect(page.getByText('New item')).toBeVisible();
   await captureScreenshot(page, 'add-to-outline');
 });
 
@@ -140,7 +140,7 @@ test('outlines in Search', async ({ page }) => {
   await captureScreenshot(page, 'search-outline-text');
   await page.getByLabel('Search testimony').fill('ten had failed');
   await tapControl(page, /to an outline$/);
-  await expect(page.getByText('New Item')).toBeVisible();
+  await expect(page.getByText('New item')).toBeVisible();
   await captureScreenshot(page, 'search-add-to-outline');
 });
 

@@ -139,7 +139,7 @@ test('a new transcript, and long names', async ({ page }) => {
   for (const citation of ['112:10', '112:12']) await tapLine(page, citation);
   await captureScreenshot(page, 'reader-selection-long-citation');
   await tapControl(page, 'Designate');
-  await tapControl(page, /^New issue code/);
+  await tapControl(page, /^New Issue Code/);
   await page.getByLabel('Name', { exact: true }).fill(LONG_CODE_NAME);
   await tapControl(page, 'Create');
   await expect(getSelectionBar(page)).toBeHidden();

@@ -47,7 +47,7 @@ test('remote sources', async ({ page, context }) => {
 
   await tapControl(page, /^OneDrive/);
   await openDirectories(page, 'States');
-  await tapControl(page, 'Select all');
+  await tapControl(page, 'Select All');
   await tapControl(page, 'Add 3 Files');
   await expect(page.getByText('Your sign-in has expired')).toBeVisible();
   await captureScreenshot(page, 'remote-download-expired');

@@ -24,7 +24,7 @@ test('errata', async ({ page }) => {
   await captureScreenshot(page, 'erratum-popover');
   await tapControl(page, 'Close');
 
-  await chooseSelectionAction(page, '22:15', 'Record Erratum');
+  await chooseSelectionAction(page, '22:15', 'Record erratum');
   await page.getByLabel('Original words').fill('fifty');
   await page.getByLabel('Corrected words').fill('fourteen');
   await tapControl(page, 'Save');

@@ -25,7 +25,7 @@ const STATE_GROUNDS = '350 Relevance\n352 Undue consumption of time\n702 Knowled
 
 async function createTrialSet(page) {
   await tapControl(page, /^Issue Codes/i);
-  await tapControl(page, 'New issue code');
+  await tapControl(page, 'New Issue Code');
   await page.getByLabel('Name', { exact: true }).fill('Trial');
   await tapControl(page, /^Trial designation set/, 'switch');
   await page.getByLabel(/^Party/).fill('Plaintiff');
@@ -37,7 +37,7 @@ test('list import without transcripts', async ({ page }) => {
   await openNewCase(page);
   await createTrialSet(page);
   await tapControl(page, 'Actions for Trial');
-  await tapControl(page, 'Import a page:line list');
+  await tapControl(page, 'Import a Page:Line List');
   await expect(page.getByText(/^A list cites the pages/)).toBeVisible();
   await captureScreenshot(page, 'trial-import-no-transcripts');
 });
@@ -91,7 +91,7 @@ test('trial set and review', async ({ page }) => {
 test('list import', async ({ page }) => {
   await openSampleCase(page);
   await openTrialSet(page);
-  await tapControl(page, 'Import a list');
+  await tapControl(page, 'Import a List');
   await page.getByLabel('Page:line list').waitFor();
   await captureScreenshot(page, 'trial-import-empty');
   await page.getByLabel('Page:line list').fill('Designations to follow');
@@ -113,7 +113,7 @@ test('list import', async ({ page }) => {
   await captureScreenshot(page, 'trial-import-titles');
   await tapControl(page, /^Import \d/);
   await captureScreenshot(page, 'trial-import-confirm');
-  await tapControl(page, 'Import the rest');
+  await tapControl(page, 'Import the Rest');
   await expect(page.getByText(/^Imported/)).toBeVisible();
   await captureScreenshot(page, 'trial-set-imported');
   await tapControl(page, 'Dismiss');
@@ -127,7 +127,7 @@ test('list import', async ({ page }) => {
 test('list import of a chart with several parties', async ({ page }) => {
   await openSampleCase(page);
   await openTrialSet(page);
-  await tapControl(page, 'Import a list');
+  await tapControl(page, 'Import a List');
   await page.getByLabel('Page:line list').fill(SERVED_CHART);
   await tapControl(page, 'Preview');
   await expect(page.getByText(/^Whose designations/)).toBeVisible();
@@ -136,7 +136,7 @@ test('list import of a chart with several parties', async ({ page }) => {
   await tapControl(page, /^6:1-6:9/);
   await expect(page.getByRole('button', { name: /^Use 6:1/ })).toBeVisible();
   await captureScreenshot(page, 'trial-import-remark');
-  await tapControl(page, 'Leave out');
+  await tapControl(page, 'Leave Out');
   await tapControl(page, 'All ranges', 'radio');
   await captureScreenshot(page, 'trial-import-objections');
 });
@@ -179,15 +179,15 @@ test('empty, loading and error states of a set with long names', async ({ page }
   await openSampleCase(page);
   await tapControl(page, /^Issue Codes/i);
   await tapControl(page, 'Actions for Plaintiff’s designations');
-  await captureLoadStates(page, 'trial-set', () => tapControl(page, 'Review and export this set'));
+  await captureLoadStates(page, 'trial-set', () => tapControl(page, 'Review and Export This Set'));
   await expect(page.getByRole('radio', { name: /^Incomplete \(/ })).toBeVisible();
   await captureLoadStates(page, 'trial-export', () => tapControl(page, 'Export'));
   await tapControl(page, 'Back');
-  await captureLoadStates(page, 'trial-import-target', () => tapControl(page, 'Import a list'));
+  await captureLoadStates(page, 'trial-import-target', () => tapControl(page, 'Import a List'));
   await tapControl(page, 'Back');
   await captureLoadStates(page, 'trial-review', () => tapControl(page, 'Review'));
   await tapControl(page, 'Type a range');
-  await tapControl(page, /^New issue code/);
+  await tapControl(page, /^New Issue Code/);
   await page.getByLabel('Name', { exact: true }).fill(LONG_SET_NAME);
   await page.getByLabel(/^Party/).fill('Northgate Marine Surveyors and Consulting Engineers');
   await tapControl(page, 'Create');
@@ -202,7 +202,7 @@ test('empty, loading and error states of a set with long names', async ({ page }
   await tapControl(page, 'Back');
   await tapControl(page, 'Back');
   await tapControl(page, `Actions for ${LONG_SET_NAME}`);
-  await tapControl(page, 'Review and export this set');
+  await tapControl(page, 'Review and Export This Set');
   await expect(page.getByText('No designations yet')).toBeVisible();
   await captureScreenshot(page, 'trial-set-empty');
 });
@@ -231,11 +231,11 @@ test('trial review of restricted and corrected testimony', async ({ page }) => {
 test('extending a designation that has a ruling', async ({ page }) => {
   await openSampleCase(page);
   await openTrialSet(page);
-  await tapControl(page, 'Import a list');
+  await tapControl(page, 'Import a List');
   await page.getByLabel('Page:line list').fill(SERVED_LIST);
   await tapControl(page, 'Preview');
   await tapControl(page, /^Import \d/);
-  await tapControl(page, 'Import the rest');
+  await tapControl(page, 'Import the Rest');
   await tapControl(page, 'Dismiss');
   await tapControl(page, /^Incomplete \([1-9]/, 'radio');
   await tapControl(page, 'Review');
@@ -258,7 +258,7 @@ test('extending a designation that has a ruling', async ({ page }) => {
   await setDatabaseMode(page, 'normal');
   await tapControl(page, 'Retry');
   await expect(page.getByRole('alert')).toBeHidden();
-  await tapControl(page, /^Extend all/);
+  await tapControl(page, /^Extend All/);
   await expect(page.getByText('Extend despite the ruling?')).toBeVisible();
   await captureScreenshot(page, 'trial-extend-all-ruled');
 });

@@ -30,7 +30,7 @@ test('watching in the Reader', async ({ page }) => {
   await tapControl(page, 'Close');
   await goToLine(page, '30:1');
   await captureScreenshot(page, 'video-scrolled-away');
-  await chooseVideoOption(page, 'Files and sync');
+  await chooseVideoOption(page, 'Files and Sync');
   await expect(page.getByText('Synced from a .dvt file')).toBeVisible();
   await captureScreenshot(page, 'video-files');
 });
@@ -58,7 +58,7 @@ test('attaching and syncing', async ({ page }) => {
   await tapControl(page, /^Play \d/);
   await tapControl(page, 'Full screen');
   await captureScreenshot(page, 'video-estimated-ends');
-  await tapControl(page, 'Check ends');
+  await tapControl(page, 'Check Ends');
   await captureScreenshot(page, 'video-confirm-ends');
 });
 
@@ -77,7 +77,7 @@ test('a trial set', async ({ page }) => {
   await page.getByText('All witnesses').scrollIntoViewIfNeeded();
   await captureScreenshot(page, 'video-range-list');
   await tapControl(page, 'Back');
-  await tapControl(page, 'Play video');
+  await tapControl(page, 'Play Video');
   await tapControl(page, /^Play 15:/);
   await expect(page.getByTestId('video-caption')).toBeVisible();
   await captureScreenshot(page, 'video-clips');
@@ -86,7 +86,7 @@ test('a trial set', async ({ page }) => {
 test('a removed video', async ({ page }) => {
   await openSampleTranscript(page);
   await openVideoPane(page);
-  await chooseVideoOption(page, 'Files and sync');
+  await chooseVideoOption(page, 'Files and Sync');
   await tapControl(page, /^Actions for Doe/);
   await tapControl(page, 'Remove to free space');
   await tapControl(page, 'Remove');
@@ -95,7 +95,7 @@ test('a removed video', async ({ page }) => {
   await captureScreenshot(page, 'video-removed');
   await tapControl(page, 'Back');
   await openTrialSet(page);
-  await tapControl(page, 'Play video');
+  await tapControl(page, 'Play Video');
   await expect(page.getByText('No video for these lines')).toBeVisible();
   await captureScreenshot(page, 'video-clips-missing');
 });
@@ -107,7 +107,7 @@ test('an outline’s citation at counsel’s table', async ({ page }) => {
   await tapControl(page, /^Step through/i);
   await expect(page.getByText(/^Page \d+, line/)).toBeVisible();
   await captureScreenshot(page, 'video-outline-step');
-  await tapControl(page, 'Play video');
+  await tapControl(page, 'Play Video');
   await expect(page.getByTestId('video-caption')).toBeVisible();
   await captureScreenshot(page, 'video-citation');
 });

@@ -50,7 +50,7 @@ describe('a toast', () => {
   beforeEach(async () => {
     await renderApp((await createDeviceWithCase()).services);
     await pressControl('Actions for Smith v. Acme');
-    await pressControl('Delete Case');
+    await pressControl('Delete case');
     await pressControl('Delete');
     await screen.findByText('Case deleted');
     await pressControl('Create Case');

@@ -124,7 +124,7 @@ test('resumes the downloads after Reconnect', async () => {
   addDeposition('Cases/Poe.txt', 'ALEX POE');
   await openSource();
   await pressControl('Cases, folder');
-  await pressControl('Select all');
+  await pressControl('Select All');
   fake.expireSignIns();
   await pressControl('Add 2 Files');
 

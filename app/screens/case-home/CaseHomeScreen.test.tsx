@@ -62,7 +62,7 @@ describe('transcripts', () => {
     await pressControl('Put in folders…');
     await pressControl('Experts', 'checkbox');
     await pressControl('Close');
-    await pressControl('Keep editing');
+    await pressControl('Keep Editing');
     expect(screen.getByRole('checkbox', { name: 'Experts' })).toBeChecked();
   });
 
@@ -120,7 +120,7 @@ describe('issue codes', () => {
   test('the form refuses a duplicate name', async () => {
     await openCase((await createCodedCase()).services);
     await pressControl('Issue Codes');
-    await pressControl('New issue code');
+    await pressControl('New Issue Code');
     await enterText('Name', 'damages');
     await pressControl('Create');
     expect(await screen.findByText('There is already a code called “Damages”.')).toBeOnTheScreen();
@@ -130,7 +130,7 @@ describe('issue codes', () => {
     const { services, data, caseId } = await createCodedCase();
     await openCase(services);
     await pressControl('Issue Codes');
-    await pressControl('New issue code');
+    await pressControl('New Issue Code');
     await enterText('Name', 'Credibility');
     await pressControl('Teal', 'radio');
     await pressControl('Create');

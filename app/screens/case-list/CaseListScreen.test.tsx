@@ -62,7 +62,7 @@ async function openDeletionDialog() {
   const { services, data } = await createDeviceWithCase();
   await renderApp(services);
   await pressControl('Actions for Smith v. Acme');
-  await pressControl('Delete Case');
+  await pressControl('Delete case');
   return data;
 }
 

@@ -76,7 +76,7 @@ test('the case’s menu offers Undo after the toast is gone', async () => {
   await pressControl('Dismiss');
 
   await pressControl('More actions');
-  await pressText('Undo Last Merge');
+  await pressText('Undo last merge');
 
   await screen.findByText('The merge was undone');
   expect(await loadCopy(lawyer)).toEqual(before);

@@ -124,11 +124,11 @@ test('leaving with a file that is not imported asks first', async () => {
   expect(await screen.findByLabelText('Deponent')).toHaveDisplayValue('Typed Name');
 });
 
-test('Keep both adds a second transcript', async () => {
+test('Keep Both adds a second transcript', async () => {
   await addDoeTranscript();
   await pickTranscripts(services, [DOE_FILE]);
   await pressControl('Import Transcript');
-  await pressControl('Keep both');
+  await pressControl('Keep Both');
   await screen.findByText('Transcript imported');
   expect(await listCaseTranscripts()).toHaveLength(2);
 });

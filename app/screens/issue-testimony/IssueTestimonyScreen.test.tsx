@@ -39,7 +39,7 @@ test('the form that is chosen after one copy is used for the next', async () => 
   const services = await openIssue();
   await pressControl('Copy 1:4');
   await pressControl('Change');
-  await pressControl(/^Short Citation/, 'radio');
+  await pressControl(/^Short citation/, 'radio');
   await screen.findByText('Copied only the citation: Doe Dep. 1:4');
   await pressControl('Copy All');
   await waitFor(() => expect(services.clipboardText).toBe('Doe Dep. 1:4; Ex. B at 3:1–2'));

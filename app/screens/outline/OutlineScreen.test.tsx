@@ -105,7 +105,7 @@ test('the designations of an issue code become items', async () => {
 
 test('a statement of facts is shared as a Word file in the user’s order, with citations', async () => {
   const { services } = await openOutline();
-  await runAccessibilityAction('Item 2, And later?', 'Move Up');
+  await runAccessibilityAction('Item 2, And later?', 'Move up');
   await screen.findByRole('button', { name: 'Item 1, And later?' });
   await pressControl('Export to Word');
   await pressControl('Generate');

@@ -46,12 +46,12 @@ test('opening a popover dismisses the toast of a new designation', async () => {
   await tapLines('1:3');
   await pressControl('Designate');
   await pressText('Damages');
-  await screen.findByText('Add Note');
+  await screen.findByText('Add note');
 
   await tapLines('1:3');
 
   await screen.findByText('Line 1:3');
-  expect(screen.queryByText('Add Note')).toBeNull();
+  expect(screen.queryByText('Add note')).toBeNull();
 });
 
 test('opening a popover keeps a toast that offers Undo', async () => {

@@ -48,7 +48,7 @@ test('a selection is restricted, and the page band shows its level', async () =>
 test('an erratum is recorded from a selection and listed', async () => {
   const { services } = await createDeviceWithTranscript();
   await openReader(services, TABLET_SIZE);
-  await chooseSelectionAction('1:2', 'Record Erratum');
+  await chooseSelectionAction('1:2', 'Record erratum');
   await enterText('Original words', 'nothing');
   await enterText('Corrected words', 'A leak');
   await enterText('Reason', 'misspoke');

@@ -140,7 +140,7 @@ describe('notes', () => {
     await pressControl('Designate');
     await pressText('Damages');
 
-    await pressControl('Add Note');
+    await pressControl('Add note');
     await enterText('Your note', 'Key admission');
     await pressControl('Save');
 
@@ -149,7 +149,7 @@ describe('notes', () => {
 
   async function tapOutside() {
     fireEvent.press(screen.getByTestId('overlay-scrim', { includeHiddenElements: true }));
-    await pressControl('Keep editing');
+    await pressControl('Keep Editing');
   }
 
   async function saveToFullDisk() {

@@ -22,7 +22,7 @@ async function openTrialSet(addRows = async () => {}) {
   await openCase(services);
   await pressControl(/^Issue Codes/);
   await pressControl('Actions for Their list');
-  await pressText('Review and export this set');
+  await pressText('Review and Export This Set');
   const listSet = () => listDesignationsOfCode(data.database, trialCase.plaintiffSet.id);
   const listCitations = async () => (await listSet()).map((item) => formatCitation(item.range));
   return { services, data, listSet, listCitations, ...trialCase };
@@ -48,7 +48,7 @@ async function pasteList(text) {
 
 /** The header and the empty state both offer the import. */
 async function openImport() {
-  const [button] = await screen.findAllByRole('button', { name: 'Import a list' });
+  const [button] = await screen.findAllByRole('button', { name: 'Import a List' });
   await act(async () => fireEvent.press(button));
 }
 
@@ -111,7 +111,7 @@ test('a list of 200 ranges in mixed notations is imported with its corrections',
   await pressControl('Save');
   await chooseOption('Transcript for Second witness', lindqvist.id);
   await screen.findByText('202 ready · 2 repeated');
-  await pressControl('Import 202 ranges');
+  await pressControl('Import 202 Ranges');
 
   await screen.findByText('Imported 202 designations');
   expect(
@@ -218,10 +218,10 @@ describe('a CSV file with a problem', () => {
       content: 'Witness,Start,End\nDoe,2:1,2:4\nDoe,x,3:4',
     });
     await openImport();
-    await pressControl('TXT or CSV file');
-    await pressControl('Import 1 range');
+    await pressControl('TXT or CSV File');
+    await pressControl('Import 1 Range');
     await screen.findByText('Leave out 1 entry?');
-    await pressControl('Import the rest');
+    await pressControl('Import the Rest');
     await screen.findByText('Imported 1 designation');
     return trialSet;
   }
@@ -245,7 +245,7 @@ describe('an import that fails', () => {
     const trialSet = await openTrialSet();
     await pasteList('Doe\n2:1-4');
     trialSet.services.isDiskFull = true;
-    await pressControl('Import 1 range');
+    await pressControl('Import 1 Range');
     await screen.findByText(/out of storage space/);
     return trialSet;
   }
@@ -258,7 +258,7 @@ describe('an import that fails', () => {
   test('keeps its preview, and asks before it is discarded', async () => {
     await failImport();
     await pressControl('Back');
-    await pressControl('Keep editing');
+    await pressControl('Keep Editing');
 
     expect(screen.getByText('2:1–2:4')).toBeOnTheScreen();
   });
@@ -312,8 +312,8 @@ test('a designation that has a ruling is extended after confirmation', async () 
 test('Extend all can skip the designations that have a ruling', async () => {
   const { listCitations } = await openSetWithRulings({ '1:1-1:3': 'sustained', '1:7': null });
   await pressControl(/^Incomplete \(2\)/, 'radio');
-  await pressControl(/^Extend all/);
-  await pressControl('Extend only the other one');
+  await pressControl(/^Extend All/);
+  await pressControl('Extend Only the Other One');
   await screen.findByText(/^Extended/);
   expect(await listCitations()).toEqual(['1:1–1:3', '1:7–1:8']);
 });
@@ -351,7 +351,7 @@ test('a row of a list is moved to another transcript', async () => {
   await chooseOption('Transcript', lindqvist.id);
   await pressControl('Save');
   await screen.findByText(/^Moved to .*Lindqvist/);
-  await pressControl('Import 2 ranges');
+  await pressControl('Import 2 Ranges');
 
   await screen.findByText('Imported 2 designations');
   expect(await listSet()).toMatchObject([{ transcriptId: doe.id }, { transcriptId: lindqvist.id }]);
@@ -361,7 +361,7 @@ test('a chart of two parties imports the chosen one with its objections', async 
   const { listSet } = await openTrialSet();
   await pasteList('Witness,Party,Cite,Objection\nDoe,Orca,2:1-4,802\nDoe,Tern,3:1-4,402');
   await pressControl('Tern (1)', 'checkbox');
-  await pressControl('Import 1 range');
+  await pressControl('Import 1 Range');
 
   await screen.findByText('Imported 1 designation');
   expect(await listSet()).toMatchObject([{ range: parseRange('3:1-3:4'), objections: ['402'] }]);

@@ -30,7 +30,7 @@ async function openVideoPane(addRows) {
   await addRows?.(device);
   await openReader(services, TABLET_SIZE);
   await pressControl('Video');
-  await screen.findByRole('button', { name: /^(Play video|Add files)$/ });
+  await screen.findByRole('button', { name: /^(Play Video|Add Files)$/ });
   return {
     ...device,
     advancePlayer: (elapsedMs) => act(() => services.media.player.advance(elapsedMs)),
@@ -47,9 +47,9 @@ test('a picked video and sync file play from a tapped line, with its caption', a
     createMediaInput('doe.mp4', 150_000),
     createSyncInput(PAGES, [{ name: 'doe.mp4', durationMs: 150_000 }]),
   );
-  await pressControl('Add files');
+  await pressControl('Add Files');
   await screen.findByText('Added 1 file. Synced 75 lines.');
-  await screen.findByRole('button', { name: 'Play video' });
+  await screen.findByRole('button', { name: 'Play Video' });
   await tapLines('1:5');
   await advancePlayer(2500);
   expect(await screen.findByTestId('video-caption')).toHaveTextContent(
@@ -80,7 +80,7 @@ test('restricted testimony shows its legend, also without captions', async () =>
 
 test('the screen stays awake while it plays, and leaving the app pauses it', async () => {
   const { services, advancePlayer } = await openVideoPane(addSyncedRecording);
-  await pressControl('Play video');
+  await pressControl('Play Video');
   await advancePlayer(500);
   const wasAwake = services.isScreenAwake;
   await moveAppToBackground();
@@ -93,7 +93,7 @@ test('the screen stays awake while it plays, and leaving the app pauses it', asy
 
 test('opening another screen pauses it', async () => {
   const { services, advancePlayer } = await openVideoPane(addSyncedRecording);
-  await pressControl('Play video');
+  await pressControl('Play Video');
   await advancePlayer(500);
   await pressControl('More actions');
   await pressControl(/^Word index/i);
@@ -109,7 +109,7 @@ test('closing the pane releases the player', async () => {
 test('a tap while syncing stores the time of its line', async () => {
   const { data, transcript, advancePlayer } = await openVideoPane(addUnsyncedRecording);
   await pressControl('Sync');
-  await pressControl('Play video');
+  await pressControl('Play Video');
   await advancePlayer(3000);
   await tapLines('1:5');
   await screen.findByText('1:5 starts at 0:03.0.');
@@ -141,7 +141,7 @@ describe('a set with estimated ends', () => {
     await pressControl('Done');
     await pressControl(/^Play 1:3–1:4, .* est\.$/);
     await pressControl('Full screen');
-    await pressControl('Check ends');
+    await pressControl('Check Ends');
     await pressControl('Confirm the Start of 1:3');
   });
 
