@@ -69,7 +69,7 @@ export function intersectRanges(first: LineRange, second: LineRange): LineRange 
 }
 
 /** Returns the index of the first of the sorted `lines` at or after `position`, or `lines.length`. */
-export function findLineIndex(lines: readonly LinePosition[], position: LinePosition): number {
+export function findPositionIndex(lines: readonly LinePosition[], position: LinePosition): number {
   return findFirstIndex(
     lines.length,
     (index) => compareLinePositions(lines[index] as LinePosition, position) >= 0,
@@ -82,8 +82,8 @@ export function findLineSpan(
   { start, end }: LineRange,
 ): { start: number; end: number } {
   return {
-    start: findLineIndex(lines, start),
-    end: findLineIndex(lines, { page: end.page, line: end.line + 1 }),
+    start: findPositionIndex(lines, start),
+    end: findPositionIndex(lines, { page: end.page, line: end.line + 1 }),
   };
 }
 

@@ -2,7 +2,7 @@ import { findFirstIndex } from '@/data/core/findFirstIndex';
 import { forEachInBatches, PAGE_BATCH_SIZE } from '@/data/core/forEachInBatches';
 import {
   createLineRange,
-  findLineIndex,
+  findPositionIndex,
   findLineSpan,
   type LinePosition,
   type LineRange,
@@ -145,7 +145,7 @@ export class WordSequence {
 
   /** Returns the index of the line at `position` or, if there is none, of the next line. */
   findLineIndex(position: LinePosition): number {
-    return findLineIndex(this.lines, position);
+    return findPositionIndex(this.lines, position);
   }
 
   getLineSpan(range: LineRange): Span {

@@ -1,6 +1,6 @@
 import { findFirstIndex } from '@/data/core/findFirstIndex';
 import type { LineTime } from '@/data/core/recording';
-import { findLineIndex, type LinePosition, type LineRange } from '@/data/ranges/lineRange';
+import { findPositionIndex, type LinePosition, type LineRange } from '@/data/ranges/lineRange';
 import { MAX_MS_PER_WORD, MS_PER_WORD, type SpeechLine } from './speechLines';
 
 /**
@@ -79,8 +79,8 @@ export class Timeline {
 
   /** Returns null if the range has only blank lines. */
   getSpan({ start, end }: LineRange): TimeSpan | null {
-    const firstIndex = findLineIndex(this.lines, start);
-    const lastIndex = findLineIndex(this.lines, { page: end.page, line: end.line + 1 }) - 1;
+    const firstIndex = findPositionIndex(this.lines, start);
+    const lastIndex = findPositionIndex(this.lines, { page: end.page, line: end.line + 1 }) - 1;
     if (lastIndex < firstIndex) return null;
     const getPosition = (index: number): LinePosition => {
       const { page, line } = this.lines[index] as SpeechLine;
@@ -96,7 +96,7 @@ export class Timeline {
   /** True if a stretch starts within the span. Stamps do not measure the time between stretches. */
   spansStretches(start: TimePoint, end: TimePoint): boolean {
     return this.stretches.slice(1).some(({ position }) => {
-      const { timeMs } = this.starts[findLineIndex(this.lines, position)] as TimePoint;
+      const { timeMs } = this.starts[findPositionIndex(this.lines, position)] as TimePoint;
       return start.timeMs < timeMs && timeMs <= end.timeMs;
     });
   }

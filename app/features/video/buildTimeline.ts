@@ -2,7 +2,7 @@ import { findFirstIndex } from '@/data/core/findFirstIndex';
 import { forEachInBatches, ROW_BATCH_SIZE } from '@/data/core/forEachInBatches';
 import { createYieldPoint } from '@/data/core/progress';
 import type { LineTime, LineTimeKind, MediaFile } from '@/data/core/recording';
-import { compareLinePositions, findLineIndex } from '@/data/ranges/lineRange';
+import { compareLinePositions, findPositionIndex } from '@/data/ranges/lineRange';
 import { DURATION_TOLERANCE_MS } from './mediaFiles';
 import { MS_PER_WORD, type Speech, type SpeechLine, type Stretch } from './speechLines';
 import {
@@ -201,7 +201,7 @@ export async function buildTimeline(
     estimate: [],
   };
   await forEachInBatches(lineTimes, ROW_BATCH_SIZE, yieldIfDue, (lineTime) => {
-    const index = findLineIndex(lines, lineTime);
+    const index = findPositionIndex(lines, lineTime);
     const line = lines[index];
     if (!line || compareLinePositions(line, lineTime) !== 0) return;
     const timeMs = (fileOffsets[lineTime.fileIndex] ?? 0) + lineTime.timeMs;

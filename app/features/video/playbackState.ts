@@ -1,5 +1,5 @@
 import { clamp } from 'es-toolkit';
-import { findLineIndex, type LinePosition } from '@/data/ranges/lineRange';
+import { findPositionIndex, type LinePosition } from '@/data/ranges/lineRange';
 import type { Clip } from './clips';
 import type { Recording } from './recordings';
 
@@ -64,7 +64,11 @@ export function findSpokenLine(
   let index = timeline.findLineIndex(timeMs);
   // A trimmed clip can overlap the time of an adjacent line, whose words must not be captioned.
   if (range)
-    index = clamp(index, findLineIndex(lines, range.start), findLineIndex(lines, range.end));
+    index = clamp(
+      index,
+      findPositionIndex(lines, range.start),
+      findPositionIndex(lines, range.end),
+    );
   return {
     spokenLine: lines[index] ?? null,
     isEstimated: (starts[index]?.precision ?? 'exact') !== 'exact',

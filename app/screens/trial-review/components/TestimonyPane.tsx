@@ -17,7 +17,7 @@ import {
   compareLinePositions,
   containsPosition,
   createLineRange,
-  findLineIndex,
+  findPositionIndex,
   formatLinePosition,
   type LinePosition,
   type LineRange,
@@ -72,7 +72,7 @@ export function TestimonyPane({
   function renderPages(pages: readonly StoredPage[]): ReactNode {
     const lines = listPositionedLines(pages);
     const numbering = pages.map(createPageNumbering);
-    const startIndex = findLineIndex(lines, initialRange.start);
+    const startIndex = findPositionIndex(lines, initialRange.start);
     return (
       <FlashList
         // Lines wrap differently at another width, so the list starts again at the designation.
