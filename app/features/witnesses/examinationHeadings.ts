@@ -17,6 +17,7 @@ export type ExaminationHeading =
       type: 'kind';
       kind: ExaminationKind;
       isContinued: boolean;
+      isFurther: boolean;
       name: string | null;
       examiner: string | null;
     }
@@ -109,6 +110,7 @@ function readKindHeading(text: string): ExaminationHeading | null {
     type: 'kind',
     kind: KIND_BY_WORD[kindWord.toLowerCase().replace(/[- ]/g, '')] ?? 'examination',
     isContinued: /\b(?:cont(?:inu|['’.])|resum)/i.test(text),
+    isFurther: /^further/i.test(text),
     name,
     examiner: label === undefined ? null : readExaminer(`BY${label.slice(2)}:`),
   };

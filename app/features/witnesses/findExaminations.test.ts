@@ -190,6 +190,8 @@ test.each([
     DOE_DIRECT,
     [DISMISSAL, 'MR. REYES:  Your Honor, we', 'call Ana Roe.', 'BY MR. REYES:', ...EXCHANGE],
   ],
+  ['a second cross by one examiner', [...DOE_DIRECT, ...CROSS], ['THE COURT:  Next.', ...CROSS]],
+  ['a cross by the direct examiner', DOE_DIRECT, ['CROSS-EXAMINATION BY MR. REYES:', ...EXCHANGE]],
   ['an adverse witness', DOE_DIRECT, ['MR. REYES:  We call Ana Roe adversely.', ...CROSS]],
   [
     'an oath under a single name',
@@ -252,6 +254,16 @@ test.each([
 ])('the witness stays after an oath of %s directly above the cross', async (_title, texts) => {
   const descriptions = await describeExaminations([...DOE_DIRECT, ...texts, ...CROSS]);
   expect(descriptions[1]).toBe('Jordan Doe, cross, Ms. Okafor');
+});
+
+test.each([
+  ['after a recess', ['(Recess taken.)', ...CROSS]],
+  ['after a voir dire', ['VOIR DIRE EXAMINATION BY MR. REYES:', ...EXCHANGE, ...CROSS]],
+  ['headed as further', ['FURTHER CROSS-EXAMINATION', ...CROSS.slice(1)]],
+  ['by another examiner', ['CROSS-EXAMINATION', 'BY MR. PARK:', ...EXCHANGE]],
+])('the witness stays for a second cross %s', async (_title, texts) => {
+  const examinations = await readExaminations([...DOE_DIRECT, ...CROSS, ...texts]);
+  expect(examinations.at(-1).printedName).toBe('Jordan Doe');
 });
 
 test('an objection that speaks of a call does not end the examination', async () => {

@@ -25,6 +25,8 @@ interface Draft {
   examiner: string | null;
   /** True if the witness is that of the previous draft. */
   hasPreviousWitness: boolean;
+  /** True under a heading that announces a cross as the examiner's first of an unnamed witness. */
+  isNewCross: boolean;
   /** False if the questions can be a quotation. */
   isTestimony: boolean;
   questionCount: number;
@@ -59,6 +61,8 @@ function isSameName(first: string | null, second: string | null): boolean {
 /** Divides a transcript into drafts as it receives its headings and testimony in order. */
 class DraftBuilder {
   readonly drafts: Draft[] = [];
+  /** True if a reporter's note, such as that of a recess, follows the start of the last question. */
+  hasNoteAfterQuestion = false;
 
   constructor(private readonly isDeposition: boolean) {}
 
@@ -85,6 +89,11 @@ class DraftBuilder {
       current = this.startDraft(index, { isTestimony });
     }
     if (startsQuestion) {
+      // The examiner is known only now, since `BY MR. REYES:` follows the heading.
+      if (current.questionCount === 0 && current.isNewCross && this.hasExaminedWitness(current)) {
+        Object.assign(current, { name: null, hasPreviousWitness: false });
+      }
+      this.hasNoteAfterQuestion = false;
       current.questionCount += 1;
       current.isLastQuestionAnswered = false;
       // The call was only discussed, since the examination continues without a heading.
@@ -107,6 +116,7 @@ class DraftBuilder {
       kind: null,
       examiner: null,
       hasPreviousWitness: false,
+      isNewCross: false,
       isTestimony: true,
       questionCount: 0,
       hasAnswer: false,
@@ -134,7 +144,7 @@ class DraftBuilder {
   }
 
   private addKind(
-    { kind, isContinued, name, examiner }: Extract<ExaminationHeading, { type: 'kind' }>,
+    { kind, isContinued, isFurther, name, examiner }: Extract<ExaminationHeading, { type: 'kind' }>,
     index: number,
     current: Draft | undefined,
   ): void {
@@ -167,19 +177,43 @@ class DraftBuilder {
       kind,
       examiner,
       hasPreviousWitness,
+      // After a recess or a voir dire, reporters repeat the heading of the interrupted cross.
+      isNewCross:
+        !this.isDeposition &&
+        kind === 'cross' &&
+        name === null &&
+        !isContinued &&
+        !isFurther &&
+        previousKind !== 'voirDire' &&
+        !(previousKind === 'cross' && this.hasNoteAfterQuestion),
       name: name ?? (hasPreviousWitness ? current.name : null),
     });
+  }
+
+  /** Returns the drafts of the last draft's witness, from the last that started a new witness. */
+  private listWitnessDrafts(): Draft[] {
+    return this.drafts.slice(this.drafts.findLastIndex((draft) => !draft.hasPreviousWitness));
+  }
+
+  /** True if the examiner of `current` has already conducted its witness's direct or cross. */
+  private hasExaminedWitness(current: Draft): boolean {
+    return this.listWitnessDrafts().some(
+      ({ kind, examiner, questionCount }) =>
+        (kind === 'direct' || kind === 'cross') &&
+        questionCount > 0 &&
+        examiner !== null &&
+        examiner === current.examiner,
+    );
   }
 
   /** True if a continued heading of `kind` can belong to a witness before that of `current`. */
   private canContinueOtherWitness(kind: ExaminationKind, current: Draft): boolean {
     if (this.isDeposition || current.questionCount === 0) return false;
     const { drafts } = this;
-    let firstIndex = drafts.length - 1;
-    while (drafts[firstIndex]?.hasPreviousWitness) firstIndex -= 1;
-    const hasStarted = drafts.slice(firstIndex).some((draft) => (draft.kind ?? kind) === kind);
+    const witnessDrafts = this.listWitnessDrafts();
+    const hasStarted = witnessDrafts.some((draft) => (draft.kind ?? kind) === kind);
     const isOtherUnfinished = drafts
-      .slice(0, firstIndex)
+      .slice(0, -witnessDrafts.length)
       .some(
         (draft, index) =>
           draft.kind === kind &&
@@ -249,6 +283,7 @@ export async function findExaminations(
     const line = lines[index] as Line;
     const heading = keywordLineIndexes.has(index) && readExaminationHeading(lines, index);
     if (heading) builder.addHeading(heading, index);
+    if (line.role === 'note') builder.hasNoteAfterQuestion = true;
     if (line.role === 'question' || line.role === 'answer') builder.addTestimony(line, index);
     if (index % LINES_PER_YIELD === 0) await yieldIfDue();
   }
