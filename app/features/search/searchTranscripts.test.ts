@@ -171,7 +171,7 @@ async function findPartialPassages(query) {
   const { data, transcripts } = await createSearchableCase(
     buildPagesFromTexts([
       ...['Q.  Your share of the market?', 'A.  Half.', 'Q.  Their market share?', 'A.  Less.'],
-      ...["Q.  And Acme's shares?", 'A.  None.'],
+      ...["Q.  And Acme's shares?", 'A.  None.', 'Q.  Was Acme the first to market it?', 'A.  No.'],
     ]),
   );
   const request = { query, isWholeWord: false, role: null };
@@ -179,11 +179,12 @@ async function findPartialPassages(query) {
   return hits.map(({ passage, partial }) => [formatCitation(passage.range), partial.missingWord]);
 }
 
-test('lists the passages that lack one word, the smallest group and the closest first', async () => {
+test('lists the passages that lack one word, the rarest and closest words first', async () => {
   expect(await findPartialPassages('Acme market share')).toEqual([
     ['1:5–1:6', 'market'],
     ['1:3–1:4', 'Acme'],
     ['1:1–1:2', 'Acme'],
+    ['1:7–1:8', 'share'],
   ]);
 });
 

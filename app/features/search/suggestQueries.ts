@@ -39,7 +39,7 @@ function listSimilarQueries(request: SearchRequest): string[] {
 
 /**
  * Returns the passages that hold all but one of three or more words, for a `request` whose words no
- * passage holds. They are grouped by missing word, the smallest group first, and then closest first.
+ * passage holds. They are grouped by missing word, and in each group the closest is first.
  */
 export async function searchPartialPassages(
   data: DataContext,
@@ -55,8 +55,11 @@ export async function searchPartialPassages(
     const partial = { query, missingWord, isCapped };
     groups.push({ hits: hits.map((hit) => ({ ...hit, partial })), isCapped });
   }
+  // Words that occur together seldom, yet close to each other, are least likely to do so by chance.
+  const getRank = ({ hits }: SearchResult): number =>
+    hits.length * (hits[0]?.passage?.wordCount ?? 0);
   return {
-    hits: sortBy(groups, [({ hits }) => hits.length]).flatMap(({ hits }) => hits),
+    hits: sortBy(groups, [getRank]).flatMap(({ hits }) => hits),
     isCapped: groups.some(({ isCapped }) => isCapped),
   };
 }
