@@ -1,6 +1,5 @@
 import type { DataServices } from '@/platform/services';
-import { forEachInBatches, PAGE_BATCH_SIZE } from './forEachInBatches';
-import { createYieldPoint } from './progress';
+import { createYieldPoint, forEachInBatches, PAGE_BATCH_SIZE } from './progress';
 import type { TranscriptPage } from './transcriptText';
 
 type Hasher = Pick<DataServices, 'computeSha256'>;

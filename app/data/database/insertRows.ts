@@ -1,6 +1,5 @@
 import { chunk } from 'es-toolkit';
-import { forEachInBatches } from '@/data/core/forEachInBatches';
-import { createYieldPoint } from '@/data/core/progress';
+import { createYieldPoint, forEachInBatches } from '@/data/core/progress';
 import type { SqlValue } from '@/platform/sqlDatabase';
 import type { SqlTransaction } from './Database';
 

@@ -1,5 +1,4 @@
-import { forEachInBatches, PAGE_BATCH_SIZE } from '@/data/core/forEachInBatches';
-import { createYieldPoint } from '@/data/core/progress';
+import { createYieldPoint, forEachInBatches, PAGE_BATCH_SIZE } from '@/data/core/progress';
 import {
   packLineTimes,
   unpackLineTimes,

@@ -1,7 +1,6 @@
 import type { Transcript, TranscriptDetails } from '@/data/core/entities';
 import { RowNotFoundError } from '@/data/core/errors';
-import { forEachInBatches, PAGE_BATCH_SIZE } from '@/data/core/forEachInBatches';
-import { createYieldPoint } from '@/data/core/progress';
+import { createYieldPoint, forEachInBatches, PAGE_BATCH_SIZE } from '@/data/core/progress';
 import type { LineTimeLog } from '@/data/core/recording';
 import type { TranscriptPage } from '@/data/core/transcriptText';
 import type { SqlReader, SqlTransaction } from '@/data/database/Database';

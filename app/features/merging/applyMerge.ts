@@ -1,5 +1,4 @@
-import { forEachInBatches, ROW_BATCH_SIZE } from '@/data/core/forEachInBatches';
-import { createYieldPoint, type ProgressOptions } from '@/data/core/progress';
+import { createYieldPoint, forEachInBatches, ROW_BATCH_SIZE, type ProgressOptions } from '@/data/core/progress';
 import type { DataContext } from '@/data/dataContext';
 import { formatCitation } from '@/data/ranges/lineRange';
 import { createPageNumbering } from '@/data/ranges/pageNumbering';

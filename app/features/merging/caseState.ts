@@ -1,7 +1,6 @@
 import { isEqual, union } from 'es-toolkit';
 import { UserFacingError } from '@/data/core/errors';
-import { forEachInBatches, ROW_BATCH_SIZE } from '@/data/core/forEachInBatches';
-import { createYieldPoint } from '@/data/core/progress';
+import { createYieldPoint, forEachInBatches, ROW_BATCH_SIZE } from '@/data/core/progress';
 import type { SqlReader, SqlTransaction } from '@/data/database/Database';
 import type { DataContext } from '@/data/dataContext';
 import {

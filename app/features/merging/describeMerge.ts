@@ -1,7 +1,6 @@
 import { compact, isEqual } from 'es-toolkit';
 import type { Ruling, TrialSet } from '@/data/core/entities';
-import { forEachInBatches, ROW_BATCH_SIZE } from '@/data/core/forEachInBatches';
-import { createYieldPoint } from '@/data/core/progress';
+import { createYieldPoint, forEachInBatches, ROW_BATCH_SIZE } from '@/data/core/progress';
 import type { RestrictionLevel } from '@/data/core/transcriptText';
 import { formatCitation, type LineRange } from '@/data/ranges/lineRange';
 import type { ListName } from '@/features/case-package/manifestSchema';

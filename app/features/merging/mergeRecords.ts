@@ -1,6 +1,5 @@
 import { partition } from 'es-toolkit';
-import { forEachInBatches, ROW_BATCH_SIZE } from '@/data/core/forEachInBatches';
-import type { YieldPoint } from '@/data/core/progress';
+import { forEachInBatches, ROW_BATCH_SIZE, type YieldPoint } from '@/data/core/progress';
 import {
   mergeFields,
   mergeFieldVersions,

@@ -1,7 +1,6 @@
 import { mapValues, pickBy } from 'es-toolkit';
 import { computeTextHash, computeWordHash } from '@/data/core/computeTextHash';
-import { forEachInBatches, ROW_BATCH_SIZE } from '@/data/core/forEachInBatches';
-import { createYieldPoint } from '@/data/core/progress';
+import { createYieldPoint, forEachInBatches, ROW_BATCH_SIZE } from '@/data/core/progress';
 import type { TranscriptPage } from '@/data/core/transcriptText';
 import type { SqlReader } from '@/data/database/Database';
 import type { DataContext } from '@/data/dataContext';

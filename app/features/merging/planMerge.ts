@@ -1,5 +1,4 @@
-import { forEachInBatches, ROW_BATCH_SIZE } from '@/data/core/forEachInBatches';
-import { createYieldPoint } from '@/data/core/progress';
+import { createYieldPoint, forEachInBatches, ROW_BATCH_SIZE } from '@/data/core/progress';
 import type { DataContext } from '@/data/dataContext';
 import type { LineRange } from '@/data/ranges/lineRange';
 import type { RangeTable } from '@/data/repositories/rangeTables';

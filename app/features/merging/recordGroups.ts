@@ -1,5 +1,4 @@
-import { forEachInBatches, ROW_BATCH_SIZE } from '@/data/core/forEachInBatches';
-import type { YieldPoint } from '@/data/core/progress';
+import { forEachInBatches, ROW_BATCH_SIZE, type YieldPoint } from '@/data/core/progress';
 import { mergeFieldVersions, type VersionedValues } from './mergeFields';
 import type { RecordLists, Records, Values } from './recordType';
 import { getRecordId, indexRecords, RECORD_TYPES, type ListType } from './recordTypes';

@@ -1,6 +1,5 @@
 import { partition } from 'es-toolkit';
-import { forEachInBatches, ROW_BATCH_SIZE } from '@/data/core/forEachInBatches';
-import type { YieldPoint } from '@/data/core/progress';
+import { forEachInBatches, ROW_BATCH_SIZE, type YieldPoint } from '@/data/core/progress';
 import { mergeFieldVersions, type VersionedValues } from './mergeFields';
 import { deleteRecord, listLiveRecords, mapReferences, type RecordGroup } from './recordGroups';
 import type { Values } from './recordType';

@@ -1,6 +1,5 @@
 import { str as computeCrc32 } from 'crc-32';
-import { forEachInBatches, ROW_BATCH_SIZE } from '@/data/core/forEachInBatches';
-import type { YieldPoint } from '@/data/core/progress';
+import { forEachInBatches, ROW_BATCH_SIZE, type YieldPoint } from '@/data/core/progress';
 import { formatCitation, type LineRange } from '@/data/ranges/lineRange';
 import type { ListName } from '@/features/case-package/manifestSchema';
 import type { RecordLists, Values } from './recordType';

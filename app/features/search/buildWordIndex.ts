@@ -1,5 +1,4 @@
-import { forEachInBatches } from '@/data/core/forEachInBatches';
-import { createYieldPoint } from '@/data/core/progress';
+import { createYieldPoint, forEachInBatches } from '@/data/core/progress';
 import { isRangeInScope, type ScopeRanges } from '@/data/core/scope';
 import { foldPages } from '@/data/core/searchChunks';
 import { foldText, isInsideWord, removePossessive } from '@/data/core/searchText';

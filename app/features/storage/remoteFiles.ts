@@ -1,7 +1,6 @@
 import { deburr } from 'es-toolkit';
-import { forEachInBatches, ROW_BATCH_SIZE } from '@/data/core/forEachInBatches';
 import { padNumbers } from '@/data/core/names';
-import { createYieldPoint } from '@/data/core/progress';
+import { createYieldPoint, forEachInBatches, ROW_BATCH_SIZE } from '@/data/core/progress';
 import { findStorageConnection } from '@/data/repositories/storageConnectionRepository';
 import type { PickedFile } from '@/platform/fileSystem';
 import type { DownloadOptions, RemoteEntry, StorageSource } from '@/platform/storageSource';

@@ -1,5 +1,4 @@
-import { forEachInBatches, PAGE_BATCH_SIZE } from '@/data/core/forEachInBatches';
-import type { YieldPoint } from '@/data/core/progress';
+import { forEachInBatches, PAGE_BATCH_SIZE, type YieldPoint } from '@/data/core/progress';
 import type { TranscriptLine } from '@/data/core/transcriptText';
 import { detectTimestamps, extractTimestamp, type TimestampLayout } from './detectTimestamps';
 import type { PageStructure } from './findPageStructure';

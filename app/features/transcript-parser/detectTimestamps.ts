@@ -1,6 +1,5 @@
 import { sumBy } from 'es-toolkit';
-import { forEachInBatches, PAGE_BATCH_SIZE } from '@/data/core/forEachInBatches';
-import type { YieldPoint } from '@/data/core/progress';
+import { forEachInBatches, PAGE_BATCH_SIZE, type YieldPoint } from '@/data/core/progress';
 import { TIME_PATTERN } from './parseLinePrefix';
 import type { LineRows, PageRows } from './parserTypes';
 import { ValueCounter } from './ValueCounter';

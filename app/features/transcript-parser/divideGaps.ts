@@ -1,5 +1,4 @@
-import { forEachInBatches, PAGE_BATCH_SIZE } from '@/data/core/forEachInBatches';
-import type { YieldPoint } from '@/data/core/progress';
+import { forEachInBatches, PAGE_BATCH_SIZE, type YieldPoint } from '@/data/core/progress';
 import { isSpeech } from './findRunningRows';
 import type { PageStructure } from './findPageStructure';
 import type { LineRows, Row } from './parserTypes';

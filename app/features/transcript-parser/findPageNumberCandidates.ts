@@ -1,5 +1,4 @@
-import { forEachInBatches, PAGE_BATCH_SIZE } from '@/data/core/forEachInBatches';
-import type { YieldPoint } from '@/data/core/progress';
+import { forEachInBatches, PAGE_BATCH_SIZE, type YieldPoint } from '@/data/core/progress';
 import { getTextAfterPrefix } from './parseLinePrefix';
 import type { LayoutContext, PrintedNumber, Row } from './parserTypes';
 import { isExplicitForm, readFirstLineNumbers, readPrintedNumbers } from './readMarginRow';

@@ -1,5 +1,4 @@
-import { ROW_BATCH_SIZE } from '@/data/core/forEachInBatches';
-import type { YieldPoint } from '@/data/core/progress';
+import { ROW_BATCH_SIZE, type YieldPoint } from '@/data/core/progress';
 import { MAX_LINE_NUMBER } from '@/data/core/transcriptText';
 import { isSpeechRow } from './findRunningRows';
 import type { LinePrefix, PrefixedRow, Row } from './parserTypes';

@@ -1,7 +1,6 @@
 import { compact } from 'es-toolkit';
-import { forEachInBatches, PAGE_BATCH_SIZE } from '@/data/core/forEachInBatches';
 import { collapseWhitespace } from '@/data/core/names';
-import type { YieldPoint } from '@/data/core/progress';
+import { forEachInBatches, PAGE_BATCH_SIZE, type YieldPoint } from '@/data/core/progress';
 import type { PageNumberCandidate } from './findPageNumberCandidates';
 import { findPageNumberSeries, type PageNumberSeries } from './findPageNumberSeries';
 import { findPossibleSides, type PageNumberSide } from './findPossibleSides';

@@ -1,5 +1,4 @@
-import { ROW_BATCH_SIZE } from '@/data/core/forEachInBatches';
-import type { YieldPoint } from '@/data/core/progress';
+import { ROW_BATCH_SIZE, type YieldPoint } from '@/data/core/progress';
 import { getTextAfterPrefix } from './parseLinePrefix';
 import type { Row } from './parserTypes';
 

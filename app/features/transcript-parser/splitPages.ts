@@ -1,5 +1,4 @@
-import { ROW_BATCH_SIZE } from '@/data/core/forEachInBatches';
-import type { YieldPoint } from '@/data/core/progress';
+import { ROW_BATCH_SIZE, type YieldPoint } from '@/data/core/progress';
 import type { LineRows, PageLayout, PageRows, PrefixedRow, Row } from './parserTypes';
 import { ValueCounter } from './ValueCounter';
 import { TranscriptRejectionError } from './TranscriptRejectionError';

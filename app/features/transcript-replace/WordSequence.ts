@@ -1,5 +1,4 @@
 import { findFirstIndex } from '@/data/core/findFirstIndex';
-import { forEachInBatches, PAGE_BATCH_SIZE } from '@/data/core/forEachInBatches';
 import {
   createLineRange,
   findPositionIndex,
@@ -7,7 +6,7 @@ import {
   type LinePosition,
   type LineRange,
 } from '@/data/ranges/lineRange';
-import type { YieldPoint } from '@/data/core/progress';
+import { forEachInBatches, PAGE_BATCH_SIZE, type YieldPoint } from '@/data/core/progress';
 import { findSpeakerMark } from '@/data/exchanges/speakers';
 import type { TranscriptPage } from '@/data/core/transcriptText';
 import { getLineTag, isContentRole, type LineRole, type LineTag } from '@/data/exchanges/lineTags';

@@ -1,7 +1,6 @@
 import { diffArrays } from 'diff';
 import { findFirstIndex } from '@/data/core/findFirstIndex';
-import { forEachInBatches, ROW_BATCH_SIZE } from '@/data/core/forEachInBatches';
-import type { YieldPoint } from '@/data/core/progress';
+import { forEachInBatches, ROW_BATCH_SIZE, type YieldPoint } from '@/data/core/progress';
 import { isTurnMarker, type Span } from './WordSequence';
 
 /** The old words from `oldStart` up to `oldEnd` became the new ones from `newStart` up to `newEnd`. */

@@ -1,7 +1,6 @@
 import { isEqual, omit, uniqBy } from 'es-toolkit';
 import type { Designation, Transcript } from '@/data/core/entities';
-import { forEachInBatches, ROW_BATCH_SIZE } from '@/data/core/forEachInBatches';
-import { createYieldPoint } from '@/data/core/progress';
+import { createYieldPoint, forEachInBatches, ROW_BATCH_SIZE } from '@/data/core/progress';
 import type { SqlReader, SqlTransaction } from '@/data/database/Database';
 import { compareLineRanges, type LineRange } from '@/data/ranges/lineRange';
 import {

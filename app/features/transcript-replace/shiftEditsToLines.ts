@@ -1,6 +1,5 @@
 import { rangeRight } from 'es-toolkit';
-import { forEachInBatches, ROW_BATCH_SIZE } from '@/data/core/forEachInBatches';
-import type { YieldPoint } from '@/data/core/progress';
+import { forEachInBatches, ROW_BATCH_SIZE, type YieldPoint } from '@/data/core/progress';
 import type { Edit } from './findEdits';
 import type { WordSequence } from './WordSequence';
 

@@ -1,6 +1,5 @@
 import { findFirstIndex } from '@/data/core/findFirstIndex';
-import { forEachInBatches, ROW_BATCH_SIZE } from '@/data/core/forEachInBatches';
-import { createYieldPoint } from '@/data/core/progress';
+import { createYieldPoint, forEachInBatches, ROW_BATCH_SIZE } from '@/data/core/progress';
 import type { LineTime, LineTimeKind, MediaFile } from '@/data/core/recording';
 import { compareLinePositions, findPositionIndex } from '@/data/ranges/lineRange';
 import { DURATION_TOLERANCE_MS } from './mediaFiles';

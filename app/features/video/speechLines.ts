@@ -1,5 +1,4 @@
-import { forEachInBatches, PAGE_BATCH_SIZE } from '@/data/core/forEachInBatches';
-import { createYieldPoint } from '@/data/core/progress';
+import { createYieldPoint, forEachInBatches, PAGE_BATCH_SIZE } from '@/data/core/progress';
 import { findSpeakerMark } from '@/data/exchanges/speakers';
 import type { TranscriptPage } from '@/data/core/transcriptText';
 import { getLineTag, isContentRole } from '@/data/exchanges/lineTags';

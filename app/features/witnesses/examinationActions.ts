@@ -126,19 +126,19 @@ export function saveExamination(
       witnessName === null
         ? null
         : await findOrCreateWitness(transaction, data.generateId, transcript.caseId, witnessName);
-    const stored = transcript.examinations.find(({ id }) => id === examinationId);
-    const saved: Examination = {
-      id: stored?.id ?? data.generateId(),
+    const storedExamination = transcript.examinations.find(({ id }) => id === examinationId);
+    const savedExamination: Examination = {
+      id: storedExamination?.id ?? data.generateId(),
       transcriptId,
       witnessId: witness?.id ?? null,
       kind: draft.kind,
       examiner: parseName(draft.examiner),
       range,
-      printedName: stored?.printedName ?? null,
+      printedName: storedExamination?.printedName ?? null,
       isCorrected: true,
     };
-    const others = transcript.examinations
-      .filter((other) => other !== stored)
+    const otherExaminations = transcript.examinations
+      .filter((other) => other !== storedExamination)
       .flatMap((other): Examination[] =>
         hasOverlap(other.range, range)
           ? subtractRanges([other.range], [range], numbering).remainingRanges.map(
@@ -151,8 +151,8 @@ export function saveExamination(
             )
           : [other],
       );
-    const namesMissingWitness = witness !== null && stored?.witnessId === null;
-    return [saved, ...(namesMissingWitness ? propagateWitness(saved, others) : others)];
+    const namesMissingWitness = witness !== null && storedExamination?.witnessId === null;
+    return [savedExamination, ...(namesMissingWitness ? propagateWitness(savedExamination, otherExaminations) : otherExaminations)];
   });
 }
 

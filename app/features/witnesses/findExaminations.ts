@@ -234,8 +234,8 @@ class DraftBuilder {
       current.examiner = examiner;
     } else {
       // An examination resumes without a heading after opposing counsel's voir dire.
-      const interrupted = current.kind === 'voirDire' ? this.drafts.at(-2) : undefined;
-      const kind = interrupted?.examiner === examiner ? interrupted.kind : null;
+      const interruptedDraft = current.kind === 'voirDire' ? this.drafts.at(-2) : undefined;
+      const kind = interruptedDraft?.examiner === examiner ? interruptedDraft.kind : null;
       this.startDraft(index, { examiner, kind, name: current.name, hasPreviousWitness: true });
     }
   }

@@ -108,13 +108,13 @@ export async function storeExaminations(
     );
   }
 
-  const unmatched = new Set(transcript.examinations.filter(({ isCorrected }) => !isCorrected));
+  const unmatchedExaminations = new Set(transcript.examinations.filter(({ isCorrected }) => !isCorrected));
   const examinations: Examination[] = [];
   for (const printed of printedExaminations) {
-    const match = [...unmatched].find(
+    const match = [...unmatchedExaminations].find(
       ({ kind, range }) => kind === printed.kind && hasOverlap(range, printed.range),
     );
-    if (match) unmatched.delete(match);
+    if (match) unmatchedExaminations.delete(match);
     examinations.push({
       ...printed,
       id: match?.id ?? generateId(),
@@ -123,7 +123,7 @@ export async function storeExaminations(
       isCorrected: false,
     });
   }
-  const unmatchedIds = [...unmatched].map(({ id }) => id);
+  const unmatchedIds = [...unmatchedExaminations].map(({ id }) => id);
   await deleteExaminationRows(transaction, unmatchedIds);
   await putExaminations(transaction, examinations);
   await deleteUnusedWitnesses(transaction, caseId);

@@ -1,6 +1,5 @@
 import { uniq } from 'es-toolkit';
-import { forEachInBatches, PAGE_BATCH_SIZE } from '@/data/core/forEachInBatches';
-import type { YieldPoint } from '@/data/core/progress';
+import { forEachInBatches, PAGE_BATCH_SIZE, type YieldPoint } from '@/data/core/progress';
 import type { PageLegend, TranscriptPage } from '@/data/core/transcriptText';
 import { hasSpeech } from '@/features/transcript-parser/findRunningRows';
 import { getTextAfterPrefix, TIME_PATTERN } from '@/features/transcript-parser/parseLinePrefix';
