@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { addDesignation, addIssueCode, addMarkup, addTranscript } from '../helpers/fixtures';
 import { createDeviceWithCase, openCase, pressControl } from '../helpers/renderApp';
-import { inspectPdf, readSheetRows } from '../helpers/reportFiles';
+import { inspectPdf, readWorksheetRows } from '../helpers/reportFiles';
 
 async function shareDetailedReport(formatLabel) {
   const { services, data, caseId } = await createDeviceWithCase();
@@ -35,11 +35,11 @@ test('it is tagged in a Detailed spreadsheet, which states the convention', asyn
     '1:4  [H]A.  Nothing on day 1, hour 4.[/H]',
     '1:5  Q.  What happened on day 1, hour 5?',
   ].join('\n');
-  expect(readSheetRows(bytes)).toEqual([
+  expect(readWorksheetRows(bytes)).toEqual([
     ['Deponent', 'Date', 'Start', 'End', 'Issue Code', 'Note', 'Flagged', 'Text'],
     ['J. Doe, Vol. 2', 'Mar 3, 2026', '1:3', '1:5', 'Damages', '=SUM(A1)', 'No', expectedText],
   ]);
-  expect(readSheetRows(bytes, 1)).toContainEqual([
+  expect(readWorksheetRows(bytes, 1)).toContainEqual([
     'Key',
     expect.stringContaining('[H]Highlighted testimony[/H]'),
   ]);

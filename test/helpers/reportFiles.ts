@@ -30,9 +30,13 @@ export function readWorkbook(source) {
 }
 
 /** Returns the rows of a sheet as a spreadsheet program displays them. */
-export function readSheetRows(source, sheetIndex = 0) {
+export function readWorksheetRows(source, worksheetIndex = 0) {
   const { Sheets, SheetNames } = readWorkbook(source);
-  return utils.sheet_to_json(Sheets[SheetNames[sheetIndex]], { header: 1, raw: false, defval: '' });
+  return utils.sheet_to_json(Sheets[SheetNames[worksheetIndex]], {
+    header: 1,
+    raw: false,
+    defval: '',
+  });
 }
 
 export function readText(source) {

@@ -27,7 +27,7 @@ export function useDeleteFromOutline(): DeleteRow {
       async undo() {
         const { omittedCount: count } = await restoreRows();
         if (count === 0) return;
-        // Not a toast, which the confirmation of the source's deletion could replace.
+        // A dialog reports `count`, since the toast for the source's deletion could replace a toast.
         await openOverlay((close) => (
           <Dialog
             title={t('outlines.notRestored.title', { count })}

@@ -161,7 +161,7 @@ const useStyles = createStyles(({ colors }) => ({
   sideBySide: { flexDirection: 'row', alignItems: 'center' },
   column: { flex: 1, alignSelf: 'flex-start' },
   counts: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  // Two counts in each row.
+  // This flexBasis wraps the counts two to a row.
   compactCount: { flexBasis: '40%' },
   count: {
     flexGrow: 1,

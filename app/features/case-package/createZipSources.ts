@@ -1,7 +1,13 @@
 import { chunk, deburr, sumBy } from 'es-toolkit';
 import type { Transcript } from '@/data/core/entities';
 import { throwIfCancelled } from '@/data/core/errors';
-import { createYieldPoint, forEachInBatches, PAGE_BATCH_SIZE, ROW_BATCH_SIZE, type YieldPoint } from '@/data/core/progress';
+import {
+  createYieldPoint,
+  forEachInBatches,
+  PAGE_BATCH_SIZE,
+  ROW_BATCH_SIZE,
+  type YieldPoint,
+} from '@/data/core/progress';
 import { readFileInChunks } from '@/data/files/readFileInChunks';
 import { getNumbering, getPages } from '@/data/repositories/transcriptTextRepository';
 import type { OutputContext } from '@/features/testimony/quoteLines';

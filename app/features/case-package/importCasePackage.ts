@@ -271,7 +271,7 @@ async function storeCase(
     await insertOutlines(transaction, manifest.outlines.map(addCaseId));
     await insertOutlineItems(transaction, manifest.outlineItems);
     await insertOutlineCitations(transaction, manifest.outlineCitations);
-    // Verified last, so that the checks above can name a more exact cause.
+    // The manifest's checksum is verified last, so that the checks above can name a more exact cause.
     job.archive.verifyReadEntry(MANIFEST_FILE_NAME);
     return newCase;
   });

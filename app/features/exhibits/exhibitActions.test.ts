@@ -24,10 +24,14 @@ function importFile(file, fields = {}) {
   return importExhibit(data, { caseId, transcriptId: null, label: 'Exhibit 1', file, ...fields });
 }
 
-test('a PDF is accepted by its content and stored without being read whole', async () => {
+test('a PDF is stored without being read whole', async () => {
   const readBytes = jest.spyOn(data.files.fileSystem, 'readBytes');
-  const exhibit = await importFile(await createPickedFile(data, 'scan.dat', PDF_CONTENT));
+  await importFile(await createPickedFile(data, 'scan.pdf', PDF_CONTENT));
   expect(readBytes).not.toHaveBeenCalled();
+});
+
+test('a PDF is accepted by its content, whatever its extension', async () => {
+  const exhibit = await importFile(await createPickedFile(data, 'scan.dat', PDF_CONTENT));
   const bytes = await data.files.fileSystem.readBytes(data.files.getUri(exhibit.filePath));
   expect(new TextDecoder().decode(bytes)).toBe(PDF_CONTENT);
 });

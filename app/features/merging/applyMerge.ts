@@ -1,4 +1,9 @@
-import { createYieldPoint, forEachInBatches, ROW_BATCH_SIZE, type ProgressOptions } from '@/data/core/progress';
+import {
+  createYieldPoint,
+  forEachInBatches,
+  ROW_BATCH_SIZE,
+  type ProgressOptions,
+} from '@/data/core/progress';
 import type { DataContext } from '@/data/dataContext';
 import { formatCitation } from '@/data/ranges/lineRange';
 import { createPageNumbering } from '@/data/ranges/pageNumbering';

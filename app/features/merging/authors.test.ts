@@ -8,7 +8,7 @@ import {
   sendReview,
 } from '../../../test/helpers/caseCopies';
 import { addDesignation, addIssueCode, addTranscript } from '../../../test/helpers/fixtures';
-import { readPdfPages, readSheetRows } from '../../../test/helpers/reportFiles';
+import { readPdfPages, readWorksheetRows } from '../../../test/helpers/reportFiles';
 import { createTestPrinter } from '../../../test/helpers/testPrinter';
 import { generateReport } from '@/features/reports/generateReport';
 
@@ -78,7 +78,7 @@ describe('with one designation by each of two authors', () => {
   test('a spreadsheet has an author column', async () => {
     const uri = await generateCaseReport(lawyer, { format: 'xlsx', includeNotes: false });
 
-    expect(readSheetRows(uri).map((row) => row.at(-1))).toEqual([
+    expect(readWorksheetRows(uri).map((row) => row.at(-1))).toEqual([
       'Designated By',
       'Mara Reyes',
       'Tom Okoro',

@@ -162,7 +162,7 @@ export async function planMerge(
     const transcriptMatch = transcriptMatches.get(values.transcriptId as string);
     const localEntry = findLocalEntry(origins);
     const localTranscriptId = localEntry?.values?.transcriptId;
-    // Merging the two could put the range of one transcript on another.
+    // Merging with a `localEntry` of another transcript would put one transcript's range on the other.
     if (
       localTranscriptId &&
       localTranscriptId !== localIdByFileId.get(values.transcriptId as string)

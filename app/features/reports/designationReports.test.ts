@@ -4,11 +4,11 @@ import {
   addMarkup,
   addTranscript,
 } from '../../../test/helpers/fixtures';
-import { inspectPdf, readSheetRows, readText } from '../../../test/helpers/reportFiles';
+import { inspectPdf, readWorksheetRows, readText } from '../../../test/helpers/reportFiles';
 import { createReportCase } from '../../../test/helpers/reportFixtures';
 
 async function generateRows(generate, changes) {
-  const [header, ...rows] = readSheetRows((await generate({ format: 'xlsx', ...changes })).uri);
+  const [header, ...rows] = readWorksheetRows((await generate({ format: 'xlsx', ...changes })).uri);
   return rows.map((row) => Object.fromEntries(header.map((name, index) => [name, row[index]])));
 }
 

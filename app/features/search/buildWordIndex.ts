@@ -39,7 +39,7 @@ interface EntryOccurrence {
 
 /** Returns the text that the key of an entry must contain to match what the user typed. */
 export function getFilterKey(filterText: string): string {
-  // Entries have no final full stop, as in `U.S.`
+  // An entry's key has no final period, so a typed `U.S.` must lose its own.
   return foldText(removePossessive(filterText.trim().replace(/(?<=.)\.$/, '')));
 }
 

@@ -1,8 +1,7 @@
 import { chunk } from 'es-toolkit';
 import { throwIfCancelled } from '@/data/core/errors';
-import { compareLinePositions, type LinePosition } from '@/data/ranges/lineRange';
+import { findLineSpan, type LinePosition } from '@/data/ranges/lineRange';
 import { createYieldPoint } from '@/data/core/progress';
-import { findFirstIndex } from '@/data/core/findFirstIndex';
 import { getLineTag, type LineTag } from '@/data/exchanges/lineTags';
 import type { TextSpan } from '@/data/core/transcriptText';
 import type { DataContext } from '@/data/dataContext';
@@ -65,10 +64,7 @@ function selectContext(
       tag: getLineTag(lineTags, index),
     })),
   );
-  const findIndex = (isAfter: (line: LinePosition) => boolean): number =>
-    findFirstIndex(lines.length, (index) => isAfter(lines[index] as LinePosition));
-  const firstIndex = findIndex((line) => compareLinePositions(line, range.start) >= 0);
-  const endIndex = findIndex((line) => compareLinePositions(line, range.end) > 0);
+  const { start: firstIndex, end: endIndex } = findLineSpan(lines, range);
   const matchesOfLines = findMatchedText(query, lines.slice(firstIndex, endIndex));
   const startIndex = Math.max(0, firstIndex - contextLineCount);
   return lines

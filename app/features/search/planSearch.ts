@@ -137,7 +137,7 @@ export async function planSearch(
   const [firstClause] = clauses as [Clause];
   // A passage lies within one chunk's own text.
   const followingCount = clauses.length > 1 ? 0 : getFollowingCount(firstClause);
-  // Either side of a distance can come second, and then start in a following chunk.
+  // The `sides` of a proximity clause match in either order, so each can start in a following chunk.
   const lookaheadCount = firstClause.sides.length > 1 ? followingCount : 0;
   const narrowingClause = clauses.find(
     (clause) => isSeldomMatched(clause, isWholeWord) && getFollowingCount(clause) === 0,

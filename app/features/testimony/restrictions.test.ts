@@ -16,7 +16,7 @@ import {
   parseRange,
 } from '../../../test/helpers/fixtures';
 import { createPickedFile } from '../../../test/helpers/importFiles';
-import { readPdfPages, readSheetRows, readText } from '../../../test/helpers/reportFiles';
+import { readPdfPages, readWorksheetRows, readText } from '../../../test/helpers/reportFiles';
 import { createTestData } from '../../../test/helpers/testData';
 import { createTestPrinter } from '../../../test/helpers/testPrinter';
 import { formatCitation } from '@/data/ranges/lineRange';
@@ -130,7 +130,7 @@ test('copied text starts with the legend', async () => {
 test('only a spreadsheet row that quotes restricted lines has the legend', async () => {
   const { data, transcript, generateFile } = await createCodedCase();
   await addRestriction(data, transcript.id, '1:2');
-  const rows = readSheetRows((await generateFile({ format: 'xlsx' })).uri);
+  const rows = readWorksheetRows((await generateFile({ format: 'xlsx' })).uri);
   expect(rows.map((row) => row.at(-1))).toEqual(['Confidentiality', 'CONFIDENTIAL', '']);
 });
 

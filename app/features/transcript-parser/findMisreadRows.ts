@@ -1,4 +1,9 @@
-import { forEachInBatches, PAGE_BATCH_SIZE, ROW_BATCH_SIZE, type YieldPoint } from '@/data/core/progress';
+import {
+  forEachInBatches,
+  PAGE_BATCH_SIZE,
+  ROW_BATCH_SIZE,
+  type YieldPoint,
+} from '@/data/core/progress';
 import { isIndexHeading } from './caption/headings';
 import { isColumnShifted } from './markLineRows';
 import { isPrintedAlike } from './findPageNumberSeries';

@@ -1,4 +1,9 @@
-import { forEachInBatches, PAGE_BATCH_SIZE, ROW_BATCH_SIZE, type YieldPoint } from '@/data/core/progress';
+import {
+  forEachInBatches,
+  PAGE_BATCH_SIZE,
+  ROW_BATCH_SIZE,
+  type YieldPoint,
+} from '@/data/core/progress';
 import type { TranscriptLine } from '@/data/core/transcriptText';
 import { findSpeakerMark } from '@/data/exchanges/speakers';
 import { readLegend } from './legends/readLegend';

@@ -1,5 +1,10 @@
 import { UserFacingError } from '@/data/core/errors';
-import { createYieldPoint, forEachInBatches, ROW_BATCH_SIZE, type ProgressOptions } from '@/data/core/progress';
+import {
+  createYieldPoint,
+  forEachInBatches,
+  ROW_BATCH_SIZE,
+  type ProgressOptions,
+} from '@/data/core/progress';
 import type { LineTime, MediaFile } from '@/data/core/recording';
 import type { TranscriptPage } from '@/data/core/transcriptText';
 import type { DataContext } from '@/data/dataContext';

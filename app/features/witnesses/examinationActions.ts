@@ -152,7 +152,12 @@ export function saveExamination(
           : [other],
       );
     const namesMissingWitness = witness !== null && storedExamination?.witnessId === null;
-    return [savedExamination, ...(namesMissingWitness ? propagateWitness(savedExamination, otherExaminations) : otherExaminations)];
+    return [
+      savedExamination,
+      ...(namesMissingWitness
+        ? propagateWitness(savedExamination, otherExaminations)
+        : otherExaminations),
+    ];
   });
 }
 

@@ -14,7 +14,7 @@ const TITLE =
   /^(?:mr|mrs|ms|mx|miss|dr|prof|professor|hon|judge|rev|sgt|sergeant|officer|det|detective|capt|captain|lt|lieutenant|doctor|deputy|agent|special|trooper|col|colonel|chief|sheriff|inspector|investigator|corporal|cpl|nurse|senator|sen|reverend|pastor|father|rabbi|honorable|the|sir)$/;
 const GENERATION = /^(?:jr|sr|ii|iii|iv|2nd|3rd|4th)$/;
 const NUMERAL_BY_ORDINAL: Record<string, string> = { '2nd': 'ii', '3rd': 'iii', '4th': 'iv' };
-// Without dots or capitals, Do and Pe are surnames.
+// The pattern is case-sensitive, so that the surnames `Do` and `Pe` do not match `D.O.` and `PE`.
 const DEGREE =
   /\b(?:[A-Z]\.){2,}$|\b(?:P[hH]\.? ?D|M\.?D|Esq|CPA|RN|DDS|MBA|MPH)\b\.?|(?<=[a-z]{2} [^,]*[a-z]{2})(?:, [A-Z][A-Z.-]+)+$/g;
 const RULE_30_B_6 = /[, (]*30 ?\(b\) ?\(6\)\)?/i;

@@ -108,7 +108,9 @@ export async function storeExaminations(
     );
   }
 
-  const unmatchedExaminations = new Set(transcript.examinations.filter(({ isCorrected }) => !isCorrected));
+  const unmatchedExaminations = new Set(
+    transcript.examinations.filter(({ isCorrected }) => !isCorrected),
+  );
   const examinations: Examination[] = [];
   for (const printed of printedExaminations) {
     const match = [...unmatchedExaminations].find(

@@ -9,7 +9,7 @@ import {
   pressControl,
   pressText,
 } from '../../../test/helpers/renderApp';
-import { readSheetRows } from '../../../test/helpers/reportFiles';
+import { readWorksheetRows } from '../../../test/helpers/reportFiles';
 import { addTrialCase } from '../../../test/helpers/trialFixtures';
 import { formatCitation } from '@/data/ranges/lineRange';
 import { listDesignationsOfCode } from '@/data/repositories/designationRepository';
@@ -198,8 +198,8 @@ describe('an exported chart', () => {
     await pressControl('Share');
     await waitFor(() => expect(services.sharedFiles).toHaveLength(1));
 
-    const readChartRows = (sheetIndex) => {
-      const rows = readSheetRows(services.sharedFiles[0].bytes, sheetIndex);
+    const readChartRows = (worksheetIndex) => {
+      const rows = readWorksheetRows(services.sharedFiles[0].bytes, worksheetIndex);
       return rows.slice(rows.findIndex(([cell]) => cell === 'Designation') + 1);
     };
     expect(readChartRows(0)).toEqual([

@@ -1,6 +1,6 @@
 import { XMLParser } from 'fast-xml-parser';
 import JSZip from 'jszip';
-import { readSheetRows, readWorkbook } from '../../../../test/helpers/reportFiles';
+import { readWorksheetRows, readWorkbook } from '../../../../test/helpers/reportFiles';
 import { writeWorkbook } from './writeWorkbook';
 
 function createSheet(rows, fields = {}) {
@@ -39,7 +39,7 @@ test('control characters and line breaks survive', async () => {
 
 test('rows that span several batches keep their order and their repeated values', async () => {
   const rows = Array.from({ length: 3000 }, (_, index) => [`${index} é😀`, `code ${index % 3}`]);
-  expect(readSheetRows(await writeBytes([createSheet(rows)])).slice(1)).toEqual(rows);
+  expect(readWorksheetRows(await writeBytes([createSheet(rows)])).slice(1)).toEqual(rows);
 });
 
 test('a date is a whole serial number with a date format', async () => {
@@ -79,7 +79,7 @@ test.each([
   ['lines', Array.from({ length: 3000 }, (_, index) => `${index} of the testimony`).join('\n')],
   ['surrogate pairs', `x${'😀'.repeat(20_000)}`],
 ])('%s past the cell limit continue in further rows', async (_, text) => {
-  const [, ...rows] = readSheetRows(await writeBytes([createSheet([['5:3', text]])]));
+  const [, ...rows] = readWorksheetRows(await writeBytes([createSheet([['5:3', text]])]));
   expect(rows.length).toBeGreaterThan(1);
   expect(rows.every(([citation]) => citation === '5:3')).toBe(true);
   expect(rows.map(([, part]) => part.replace('[continued]\n', '')).join('')).toBe(text);

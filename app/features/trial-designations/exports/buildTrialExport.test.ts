@@ -10,7 +10,7 @@ import {
 import {
   readPdfPages,
   inspectPdf,
-  readSheetRows,
+  readWorksheetRows,
   readText,
 } from '../../../../test/helpers/reportFiles';
 import { createTestData } from '../../../../test/helpers/testData';
@@ -142,7 +142,7 @@ describe('chart', () => {
     const { doe, lindqvist, designate, addCounter, generateFile } = await setUpCase();
     const { id } = await designate('2:1-3:4', { objections: ['402 Relevance', '403 Prejudice'] });
     await addCounter('3:5-3:8', { answeredIds: [id] });
-    const csv = Papa.unparse(readSheetRows((await generateFile()).uri));
+    const csv = Papa.unparse(readWorksheetRows((await generateFile()).uri));
 
     const { sections, columns } = await parseDesignationList(csv, [doe, lindqvist]);
 
@@ -300,7 +300,7 @@ describe('range lists', () => {
   });
 });
 
-const READERS = { pdf: inspectPdf, txt: readText, xlsx: readSheetRows };
+const READERS = { pdf: inspectPdf, txt: readText, xlsx: readWorksheetRows };
 
 test.each([
   { type: 'designationChart' },

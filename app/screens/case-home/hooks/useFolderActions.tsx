@@ -130,7 +130,7 @@ interface MoveFolderSheetProps {
 }
 
 function MoveFolderSheet({ folder, folders, onClose }: MoveFolderSheetProps): ReactNode {
-  // Without the folder itself, its subfolders are not reached either.
+  // Removing `folder` also removes its subfolders, which flattenFolders reaches only through it.
   const otherFolders = flattenFolders(folders.filter(({ id }) => id !== folder.id));
   const targets = [{ id: null, name: t('folders.topLevel'), depth: -1 }, ...otherFolders];
   return (

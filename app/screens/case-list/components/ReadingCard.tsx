@@ -19,7 +19,7 @@ export function ReadingCard({ reading }: { reading: RecentReading }): ReactNode 
   const source = `${caseName} · ${formatDateAndVolume(transcript)}`;
 
   function openReader(): void {
-    // Back from the Reader then leads to its case.
+    // CaseHome is pushed first, so that Back from the Reader leads to it.
     navigation.navigate('CaseHome', { caseId });
     navigation.navigate('Reader', { transcriptId });
   }

@@ -14,7 +14,7 @@ import { formatTranscriptLabel } from '@/features/transcripts/transcriptLabels';
 import { t } from '@/i18n';
 import { SheetField } from './SheetField';
 
-// It fits the slip sheet even in full-width characters.
+// Text of this length fits the slip sheet even in full-width characters.
 const MAX_SLIP_SHEET_LENGTH = 80;
 
 interface TranscriptPartsProps {
