@@ -73,7 +73,7 @@ test('offers to turn off filters that leave no hit', async () => {
   await pressControl('Answers only', 'checkbox');
   await pressControl('Whole word', 'checkbox');
   await screen.findByText('No matches in this scope');
-  await pressControl('Turn off filters');
+  await pressControl('Turn Off Filters');
   expect(await screen.findByText('3 matches in 1 transcript')).toBeOnTheScreen();
 });
 
