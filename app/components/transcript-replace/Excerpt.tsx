@@ -7,16 +7,18 @@ import { t } from '@/i18n';
 import { AppText } from '@/components/ui/AppText';
 
 interface MarkedWordsProps {
-  parts: readonly { text: string; isChanged: boolean; isContext?: boolean }[];
+  parts: readonly { text: string; isChanged: boolean; isContext?: boolean; startsTurn?: boolean }[];
   /** How changed words are marked: struck through or underlined, besides their tint. */
   change: 'removed' | 'added';
+  /** The text before a part that starts a turn. */
+  turnSeparator?: string;
 }
 
-export function MarkedWords({ parts, change }: MarkedWordsProps): ReactNode {
+export function MarkedWords({ parts, change, turnSeparator = ' ' }: MarkedWordsProps): ReactNode {
   const styles = useStyles();
-  return parts.map(({ text, isChanged, isContext }, index) => (
+  return parts.map(({ text, isChanged, isContext, startsTurn }, index) => (
     <Fragment key={index}>
-      {index > 0 && ' '}
+      {index > 0 && (startsTurn ? turnSeparator : ' ')}
       <Text style={[isContext && styles.context, isChanged && styles[change]]}>{text}</Text>
     </Fragment>
   ));
@@ -27,6 +29,7 @@ interface ExcerptProps {
   /** Null if the version does not have the testimony. */
   parts: readonly ExcerptPart[] | null;
   change: MarkedWordsProps['change'];
+  /** With a limit, turns share lines, so that more words fit. */
   numberOfLines?: number;
   style?: StyleProp<ViewStyle>;
 }
@@ -40,7 +43,11 @@ export function Excerpt({ label, parts, change, numberOfLines, style }: ExcerptP
       </AppText>
       {parts && parts.length > 0 ? (
         <AppText variant="secondary" numberOfLines={numberOfLines}>
-          <MarkedWords parts={parts} change={change} />
+          <MarkedWords
+            parts={parts}
+            change={change}
+            turnSeparator={numberOfLines === undefined ? '\n' : ' '}
+          />
         </AppText>
       ) : (
         <AppText variant="secondary" color="textSecondary">

@@ -11,6 +11,8 @@ export interface ExcerptPart {
   isChanged: boolean;
   /** The words are outside the range, in a turn that it touches. */
   isContext: boolean;
+  /** The text is the start of a question, an answer or another speaker's turn. */
+  startsTurn: boolean;
 }
 
 export interface ExcerptComparison {
@@ -77,24 +79,29 @@ export function createExcerpt(
 ): ExcerptPart[] {
   const rangeLines = words.getLineSpan(range);
   const parts: ExcerptPart[] = [];
-  function appendText(text: string, isChanged: boolean, isContext: boolean): void {
+  function appendPart(part: ExcerptPart): void {
+    const { text, isChanged, isContext, startsTurn } = part;
     const lastPart = parts.at(-1);
-    if (lastPart?.isChanged === isChanged && lastPart.isContext === isContext) {
+    if (!startsTurn && lastPart?.isChanged === isChanged && lastPart.isContext === isContext) {
       lastPart.text += ` ${text}`;
     } else {
-      parts.push({ text, isChanged, isContext });
+      parts.push(part);
     }
   }
 
   const lineIndexes = listShownLineIndexes(words, range, changedSpans);
   lineIndexes.forEach((lineIndex, index) => {
     const isContext = lineIndex < rangeLines.start || lineIndex >= rangeLines.end;
-    if (index > 0 && lineIndexes[index - 1] !== lineIndex - 1) appendText(ELLIPSIS, false, true);
+    if (index > 0 && lineIndexes[index - 1] !== lineIndex - 1) {
+      appendPart({ text: ELLIPSIS, isChanged: false, isContext: true, startsTurn: false });
+    }
     for (const { text, start, end } of splitLine(words, words.lines[lineIndex] as PositionedLine)) {
       const isChanged = changedSpans.some(
         (span) => Math.max(span.start, start) < Math.min(span.end, end),
       );
-      appendText(text, isChanged, isContext);
+      // A piece without words, such as `--`, has the `start` of the next word.
+      const startsTurn = start < end && words.isTurnBoundary(start);
+      appendPart({ text, isChanged, isContext, startsTurn });
     }
   });
   return parts;

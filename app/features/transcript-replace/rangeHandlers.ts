@@ -171,7 +171,7 @@ const outlineCitationHandler: RangeHandler<RawRow[]> = {
       ...RECORD_DEFAULTS,
       id: citation.id,
       range: citation.range,
-      name: citation.outlineTitle,
+      name: t('replace.item.outlineCitation', { outlineTitle: citation.outlineTitle }),
       note: citation.itemText || null,
     })),
   async applyChanges(transaction, { caseId }, changes, removedRows = []) {
