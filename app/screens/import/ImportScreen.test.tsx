@@ -116,6 +116,13 @@ test('one action imports the complete files and leaves the others with their sta
   expect(await listCaseTranscripts()).toMatchObject([{ sourceFileName: 'doe.txt' }]);
 });
 
+test('after the ready files are imported, Done asks about an incomplete one', async () => {
+  await pickTranscripts(services, [DOE_FILE, UNNAMED_FILE]);
+  await pressControl('Import Transcript');
+  await pressControl('Done');
+  expect(await screen.findByText('Leave without importing?')).toBeOnTheScreen();
+});
+
 test('leaving with a file that is not imported asks first', async () => {
   await pickTranscripts(services, [DOE_FILE]);
   await enterText('Deponent', 'Typed Name');

@@ -70,14 +70,14 @@ export function ImportFooter({ queue, onImport }: ImportFooterProps): ReactNode 
       const onPress = (): Promise<void> => queue.answerQuestion([firstItem.id], { convert: true });
       return { label: t('fileImport.convert.action'), onPress };
     }
+    if (readyCount === 0 && items.some(({ status }) => status === 'imported')) {
+      return { label: t('common.done'), onPress: () => navigation.goBack() };
+    }
     if (hasUnsavedFiles(items)) {
       const label = t(`fileImport.confirm.${getSharedKind(readyItems, queue.kind)}`, {
         count: readyCount,
       });
       return { label, disabled: readyCount === 0, onPress: onImport };
-    }
-    if (items.some(({ status }) => status === 'imported')) {
-      return { label: t('common.done'), onPress: () => navigation.goBack() };
     }
     return { label: t('fileImport.chooseOtherFiles'), onPress: () => queue.clear() };
   }

@@ -87,7 +87,7 @@ function ItemStatusPanel({ item, onRetry }: ItemStatusPanelProps): ReactNode {
       </AppText>
       {format && (
         <>
-          <AppText variant="secondary" color="textSecondary" style={styles.detail}>
+          <AppText variant="secondary" color="textSecondary" style={[styles.detail, styles.format]}>
             {describeFormat(format)}
           </AppText>
           <Button
@@ -183,6 +183,7 @@ export function TranscriptPanel({ queue, itemId, transcripts }: TranscriptPanelP
 
 const styles = StyleSheet.create({
   detail: { maxWidth: 340, textAlign: 'center' },
+  format: { marginBottom: SPACING.sm },
   heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   sampleLines: { padding: SPACING.sm },
   titles: { flex: 1 },
