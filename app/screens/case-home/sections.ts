@@ -33,16 +33,17 @@ export const SECTIONS = {
     route: 'IssueCodes',
     getCount: ({ issueCodes }) => issueCodes.length,
   },
-  trialSets: {
-    icon: 'swap-horizontal-outline',
-    route: 'TrialSets',
-    getCount: ({ issueCodes }) => issueCodes.filter(({ trialSet }) => trialSet).length,
-  },
-  citeCheck: { icon: 'checkmark-done-outline', route: 'CiteCheck' },
   outlines: {
     icon: 'list-outline',
     route: 'Outlines',
     getCount: ({ outlineCount }) => outlineCount,
+  },
+  citeCheck: { icon: 'checkmark-done-outline', route: 'CiteCheck' },
+  // The longest label is in a phone's second row, whose three shortcuts are wide enough for it.
+  trialSets: {
+    icon: 'swap-horizontal-outline',
+    route: 'TrialSets',
+    getCount: ({ issueCodes }) => issueCodes.filter(({ trialSet }) => trialSet).length,
   },
   reports: { icon: 'reader-outline', route: 'Reports', getCount: ({ reportCount }) => reportCount },
   export: { icon: 'share-outline', route: 'ExportCase' },
