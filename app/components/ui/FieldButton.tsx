@@ -35,7 +35,7 @@ export function FieldButton({
       {leading}
       <AppText
         color={text === null ? 'textSecondary' : 'text'}
-        numberOfLines={1}
+        numberOfLines={2}
         style={styles.text}
       >
         {text ?? placeholder}
