@@ -28,6 +28,9 @@ const OBJECTION_CODES = `aa af arg bs cmp cs fd fn fo hs ic inc io irr lc ld lf 
 const COMMENT_WORDS = `about add after as before but cut ends except excluding first if is it last not
   omit or question re sentence skip starts stop that this until was with without word words`;
 
+/** `1:02 PM`, which a spreadsheet makes of 13:2, and the open end `12:4 ff.` */
+const POSITION_SUFFIXES = 'am ff pm';
+
 const HONORIFIC_WORDS = 'dr miss mr mrs ms';
 
 /** A row of only these words names columns or objections, so the section continues after it. */
@@ -43,7 +46,7 @@ export const GENERIC_WORDS = createWordSet(
 );
 
 /** Further words that are not taken as a name when they follow a range. */
-export const REMARK_WORDS = createWordSet(OBJECTION_CODES, COMMENT_WORDS);
+export const REMARK_WORDS = createWordSet(OBJECTION_CODES, COMMENT_WORDS, POSITION_SUFFIXES);
 
 /** The word after one of these is a name even if it is generic: `Dr. Page`. */
 export const HONORIFICS = createWordSet(HONORIFIC_WORDS);

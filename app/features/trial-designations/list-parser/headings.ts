@@ -60,7 +60,10 @@ export function getWords(text: string): string[] {
   // A possessive names the party that serves the list, except in "Doe's deposition".
   const markedText = deburr(text.toLowerCase())
     .replace(/(\p{L})['’]s?(?!\p{L})(?! (?:dep|testimony))/gu, `$1${POSSESSIVE_MARK}`)
-    .replace(/['’]s\b|\bcont['’]d|\b(?:m|ph)\.d\b|\blay (?=opinion|witness|testimony)/g, '');
+    .replace(
+      /['’]s\b|\bcont['’]d|\bet seq\b|\b(?:m|ph)\.d\b|\blay (?=opinion|witness|testimony)/g,
+      '',
+    );
   return markedText.match(/\p{L}+/gu) ?? [];
 }
 

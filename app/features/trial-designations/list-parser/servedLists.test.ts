@@ -395,6 +395,33 @@ describe('a name that the case lacks, under a matched heading', () => {
   });
 });
 
+describe('a suffix of a position', () => {
+  test.each([
+    ['1:02 PM', 'spreadsheetValue'],
+    ['12:04 am', 'spreadsheetValue'],
+    ['1:02 PM - 1:09 PM', 'spreadsheetValue'],
+    ['12:4 et seq.', 'qualifyingRemark'],
+    ['12:4 ff.', 'qualifyingRemark'],
+  ])('keeps the section at %j', async (row, problem) => {
+    expect(await describeList(`Okafor\n4:2-9\n${row}\n5:1-3`)).toBe(
+      `Okafor 4:2–4:9, Okafor ${problem}, Okafor 5:1–5:3`,
+    );
+  });
+
+  test('keeps the section of a table whose cells became times', async () => {
+    expect(await describeList('Okafor\nStart\tEnd\n1:02 PM\t1:09 PM\n25:1\t25:3')).toBe(
+      'Okafor spreadsheetValue, Okafor 25:1–25:3',
+    );
+  });
+
+  test('ends the section if it is also the initials of a witness', async () => {
+    const miller = { id: 'Miller', deponent: 'Paul Miller', date: '2026-05-04', volume: null };
+    expect(await describeList('Okafor\n1:12 PM\n5:1-3', [...TRANSCRIPTS, miller])).toBe(
+      '? spreadsheetValue, ? 5:1–5:3',
+    );
+  });
+});
+
 describe('a witness in a column for objections, parties or topics', () => {
   const createChart = (header, ...cells) =>
     [`Cite\t${header}`, ...cells.map((cell, index) => `${index + 1}:1\t${cell}`)].join('\n');
