@@ -103,7 +103,7 @@ function IssueCodeList({ issueCodes, transcripts }: IssueCodeListProps): ReactNo
             leading={<ColorDot color={issueCode.color} size={20} />}
             trailing={<CountLabel count={issueCode.usageCount} />}
             onPress={() => navigation.navigate('IssueTestimony', { issueCodeId: issueCode.id })}
-            onShowActions={(event) => showIssueCodeActions(issueCode, event)}
+            onShowActions={(event) => showIssueCodeActions(issueCode, event, description)}
           />
         );
       }}

@@ -9,6 +9,7 @@ import { FieldError } from '@/components/ui/TextField';
 import type { IssueCodeWithUsage } from '@/data/repositories/issueCodeRepository';
 import { SPACING } from '@/design/tokens';
 import { deleteIssueCode, listReassignmentTargets } from '@/features/issue-codes/issueCodeActions';
+import { listLabeledIssueCodes } from '@/features/issue-codes/issueCodeScopes';
 import { useData } from '@/hooks/appContext';
 import { useOverlay } from '@/hooks/useOverlay';
 import { useSubmit } from '@/hooks/useSubmit';
@@ -21,7 +22,11 @@ import { useOpenExcerpts } from './useOpenExcerpts';
 /** Returns the function that shows an issue code's action list. */
 export function useIssueCodeActions(
   onDeleted?: () => void,
-): (issueCode: IssueCodeWithUsage, event: GestureResponderEvent) => Promise<void> {
+): (
+  issueCode: IssueCodeWithUsage,
+  event: GestureResponderEvent,
+  subtitle?: string,
+) => Promise<void> {
   const { database } = useData();
   const navigation = useAppNavigation();
   const openOverlay = useOverlay();
@@ -32,18 +37,21 @@ export function useIssueCodeActions(
 
   async function confirmAndDelete(issueCode: IssueCodeWithUsage): Promise<void> {
     const targets = await listReassignmentTargets(database, issueCode.id);
+    const labeledCodes = await listLabeledIssueCodes(database, issueCode.caseId);
+    const labeledCode = labeledCodes.find(({ id }) => id === issueCode.id) ?? issueCode;
     const undo = await openOverlay<() => Promise<void>>((close) => (
-      <DeleteIssueCodeDialog issueCode={issueCode} targets={targets} onClose={close} />
+      <DeleteIssueCodeDialog issueCode={labeledCode} targets={targets} onClose={close} />
     ));
     if (!undo) return;
     showToast(t('issueCodes.deletion.deleted'), { undo });
     onDeleted?.();
   }
 
-  return (issueCode, event) => {
+  return (issueCode, event, subtitle) => {
     const params = { issueCodeId: issueCode.id };
     return showActions({
       title: issueCode.name,
+      subtitle,
       anchor: getAnchor(event),
       actions: [
         { label: t('common.edit'), icon: 'pencil-outline', run: () => showEditCodeForm(issueCode) },

@@ -166,6 +166,33 @@ describe('issue codes', () => {
     ]);
   });
 
+  async function openSameNamedCodeActions() {
+    const { services, data, caseId } = await createDeviceWithCase();
+    for (const deponent of ['J. Doe', 'R. Roe']) {
+      const { id: transcriptId } = await addTranscript(data, caseId, { deponent });
+      await addIssueCode(data, caseId, { name: 'Bias', transcriptId });
+    }
+    await openCase(services);
+    await pressControl('Issue Codes');
+    fireEvent(await screen.findByRole('button', { name: /^Bias, .*R\. Roe/ }), 'longPress', {
+      nativeEvent: {},
+    });
+  }
+
+  test('the action list of a code gives its scope', async () => {
+    await openSameNamedCodeActions();
+    await screen.findByRole('button', { name: 'Delete issue code' });
+    expect(screen.getAllByText(/^Only in R\. Roe/, { includeHiddenElements: true })).toHaveLength(
+      2,
+    );
+  });
+
+  test('deleting one of two codes with the same name gives its transcript', async () => {
+    await openSameNamedCodeActions();
+    await pressControl('Delete issue code');
+    expect(await screen.findByText('Delete “Bias (R. Roe · Mar 3, 2026)”?')).toBeOnTheScreen();
+  });
+
   test('Cancel during a deletion does not lose its Undo', async () => {
     await openDeletionDialog('Notice');
     fireEvent.press(await screen.findByRole('button', { name: 'Delete' }));
