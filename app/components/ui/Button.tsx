@@ -11,7 +11,6 @@ const VARIANTS = {
   secondary: { background: 'fill', foreground: 'primary' },
   plain: { background: 'transparent', foreground: 'primary' },
   danger: { background: 'danger', foreground: 'onPrimary' },
-  plainDanger: { background: 'transparent', foreground: 'danger' },
 } satisfies Record<string, Record<'background' | 'foreground', ColorName>>;
 
 export interface ButtonProps extends TouchableProps {

@@ -68,7 +68,7 @@ export async function findCandidates(
     return orderByTranscript(idsOfLookups.reduce(intersectIds), transcriptKeys);
   }
 
-  // Without a requirement, a stage is one transcript and all its chunks are candidates.
+  // With no `requirements`, `transcriptKeys` has one key, and all of its chunks are candidates.
   const lastId = await findLastChunkId(sql, caseId, idRange);
   return lastId === null ? [] : range(idRange[0], lastId + 1);
 }
