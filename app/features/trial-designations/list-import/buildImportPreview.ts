@@ -16,7 +16,13 @@ import type {
 import { t } from '@/i18n';
 import { checkRange, type RangeProblem } from './checkRange';
 import { createAnsweredFinder } from './createAnsweredFinder';
-import { isInColumns, listParties, type ImportChoices, type ListParty } from './importChoices';
+import {
+  isInColumns,
+  listParties,
+  listSelectableColumns,
+  type ImportChoices,
+  type ListParty,
+} from './importChoices';
 
 type ProblemCause = ParseProblem | RangeProblem['cause'];
 
@@ -58,6 +64,7 @@ export interface PreviewSection {
 
 export interface ImportPreview {
   sections: PreviewSection[];
+  columns: DesignationList['columns'];
   parties: ListParty[];
   rowCountByStatus: Record<PreviewRow['status'], number>;
   /** The number of rows for which `isUnresolved` is true. */
@@ -168,6 +175,7 @@ export async function buildImportPreview(
 
   const preview: ImportPreview = {
     sections: [],
+    columns: listSelectableColumns(list, choices.columnKeys),
     parties,
     rowCountByStatus: {
       new: 0,

@@ -41,6 +41,21 @@ export function listParties(list: DesignationList, columnKeys: readonly string[]
   return parties.length > 1 ? parties : [];
 }
 
+/** Lists the range columns, and the objection columns that object to an entry in `columnKeys`. */
+export function listSelectableColumns(
+  list: DesignationList,
+  columnKeys: readonly string[],
+): DesignationList['columns'] {
+  const selectedEntries = list.sections
+    .flatMap(({ entries }) => entries)
+    .filter((entry) => isInColumns(entry, columnKeys));
+  return list.columns.filter(
+    ({ key, kind }) =>
+      (kind !== 'objection' && kind !== 'unclearObjection') ||
+      selectedEntries.some(({ objectionsByColumn }) => objectionsByColumn[key]?.length),
+  );
+}
+
 function getDefaultColumnKeys({ columns }: DesignationList, { trialSet }: IssueCode): string[] {
   const hasCounterColumn = columns.some((column) => column.kind === 'counter');
   const rangeKind = trialSet?.kind === 'counter' && hasCounterColumn ? 'counter' : 'primary';

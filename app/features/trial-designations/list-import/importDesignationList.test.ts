@@ -273,3 +273,27 @@ describe('files', () => {
     });
   });
 });
+
+describe('a chart with objections to designations and to counters', () => {
+  const CHART =
+    'Witness,Designation,Objection,Counter-designation,Objection to counter\nDoe,2:1-4,402,3:1-5,802';
+  const listLabels = ({ columns }) => columns.map(({ label }) => label).sort();
+
+  test('offers an affirmative set only the objections to designations', async () => {
+    const { plaintiffSet, previewList } = await setUpCase();
+    expect(listLabels(await previewList(plaintiffSet, CHART))).toEqual([
+      'Counter-designation',
+      'Designation',
+      'Objection',
+    ]);
+  });
+
+  test('offers a counter set only the objections to counters', async () => {
+    const { counterSet, previewList } = await setUpCase();
+    expect(listLabels(await previewList(counterSet, CHART))).toEqual([
+      'Counter-designation',
+      'Designation',
+      'Objection to counter',
+    ]);
+  });
+});

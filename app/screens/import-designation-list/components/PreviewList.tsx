@@ -112,7 +112,7 @@ export function PreviewList({ target, list, preview, state }: PreviewListProps):
     ) : (
       <>
         <ImportFilters
-          columns={list.columns}
+          columns={preview.columns}
           parties={preview.parties}
           acceptsObjections={issueCode.trialSet !== null}
           choices={state.choices}
