@@ -53,6 +53,26 @@ test('creating the same markup twice at once adds it once', async () => {
   ]);
 });
 
+test('moving a flag to a flagged line leaves one flag', async () => {
+  const movedFlag = await addMarkup(data, transcript.id, 'flag', '1:3');
+  const flag = await addMarkup(data, transcript.id, 'flag', '1:5');
+  await editMarkup(data, movedFlag.id, { range: flag.range });
+  expect(await listMarkups(data.database, transcript.id)).toEqual([flag]);
+});
+
+test('saving the unchanged range of a flag keeps it', async () => {
+  const flag = await addMarkup(data, transcript.id, 'flag', '1:3');
+  await editMarkup(data, flag.id, { range: flag.range });
+  expect(await listMarkups(data.database, transcript.id)).toEqual([flag]);
+});
+
+test('moving a note to the lines of a different note keeps both', async () => {
+  const movedNote = await addMarkup(data, transcript.id, 'note', '1:3', 'Ask again');
+  const note = await addMarkup(data, transcript.id, 'note', '1:5', 'Compare');
+  await editMarkup(data, movedNote.id, { range: note.range });
+  expect((await listNoteTexts()).sort()).toEqual(['Ask again', 'Compare']);
+});
+
 test('undo restores deleted markup as it was', async () => {
   const markup = await addMarkup(data, transcript.id, 'note', '1:3-1:5', 'Ask again');
   const undo = await deleteAnnotation(data, markup);

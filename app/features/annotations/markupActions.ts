@@ -21,12 +21,22 @@ export function createMarkup(data: DataContext, draft: MarkupDraft): Promise<Mar
   });
 }
 
+/** Markup that moves onto markup with the same kind, range and text is deleted as a duplicate. */
 export function editMarkup(
   data: DataContext,
   markupId: string,
   changes: MarkupChanges,
 ): Promise<void> {
-  return data.database.write((transaction) => updateMarkup(transaction, markupId, changes));
+  return data.database.write(async (transaction) => {
+    const equalMarkup =
+      changes.range &&
+      (await findEqualMarkup(transaction, {
+        ...(await getMarkup(transaction, markupId)),
+        ...changes,
+      }));
+    if (equalMarkup && equalMarkup.id !== markupId) await deleteMarkupRow(transaction, markupId);
+    else await updateMarkup(transaction, markupId, changes);
+  });
 }
 
 /** Deletes markup and returns the function that restores it. */

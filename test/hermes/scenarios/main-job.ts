@@ -3,7 +3,7 @@ import type { IssueCode, Transcript } from '@/data/core/entities';
 import { getUserMessage } from '@/data/core/errors';
 import { getPages } from '@/data/repositories/transcriptTextRepository';
 import { editDesignation } from '@/features/annotations/designationActions';
-import { createMarkup } from '@/features/annotations/markupActions';
+import { createMarkup, editMarkup } from '@/features/annotations/markupActions';
 import { loadCaseForExport } from '@/features/merging/packageHistory';
 import { importCasePackage } from '@/features/case-package/importCasePackage';
 import { openCasePackage } from '@/features/case-package/openCasePackage';
@@ -85,7 +85,13 @@ async function designateHits(
   compare('designations', designations);
   const { id, range } = designations[0]!;
   await editDesignation(data, id, { note: 'See § 4 – “late” 🙂', objections: ['Hearsay'] });
-  await createMarkup(data, { transcriptId, kind: 'highlight', range, text: null });
+  const highlight = await createMarkup(data, {
+    transcriptId,
+    kind: 'highlight',
+    range,
+    text: null,
+  });
+  await editMarkup(data, highlight.id, { range });
   return issueCode;
 }
 
