@@ -35,6 +35,7 @@ const SEGMENT_COUNT = /\b\d+ segments? \(running/i;
 // The label above the testimony, and the exhibits that a clip shows beside it.
 const REPORT_LABEL = /^(?:annotation:$|(?:link|clear) ?>)/i;
 const NUMBERED_LINE = /^(?:(\d{1,6}): ?)?(\d{1,3})(?:\s(?!-|(?:to|thru|through) \d)(.*))?$/i;
+const TURN_OPENING = /^(?:[QA](?:[.:]|\s\p{Lu})|(?:BY|MR|MRS|MS|THE)\b[^:]*:)/u;
 // After the row's first number: a position, or a cell that has only a position or a number.
 const SECOND_NUMBER = /^\d+ \d+:\d+\b|\t\d+:\d+-|\t\d[\d,.]*(?::\d+)?(?:\t|$)/;
 // A question mark or a lowercase word distinguishes a question from the heading `Q. Doe`.
@@ -42,26 +43,34 @@ const UNNUMBERED_QUESTION = /^Q[.:]? (?:.*\?|.* \p{Ll})/u;
 const TRAILING_CONNECTOR = /\d,? ?(?::|lines?|(?:-|to|thru|through)(?: ?page)?)$/i;
 const LEADING_CONNECTOR = /^(?:[-:]|to\b|thru\b|through\b)/i;
 const WRAPPED_REMARK = /^(?:\(|except|exclud|omit|but\b|minus)/;
+// A remark that ends in a preposition or a signal: `4:2-9 Cumulative of`.
+const OPEN_REMARK = /\d:\d.*\p{L}.* (?:of|to|at|with|without|from|see|also)$|\d:\d.* see$/iu;
 const CONNECTOR_ONLY = /^(?:-+|to|thru|through)$/i;
 /** Longer than the longest notation, `Page 1204 Line 15 through Page 1205 Line 18`. */
 const MAX_RANGE_LENGTH = 60;
 /** Each join copies the text, so an unlimited chain of joins would take quadratic time. */
 const MAX_JOINED_LENGTH = 5000;
 
-function* createRows(rawRows: readonly string[][]): Generator<ListRow> {
+/** Yields each non-blank row with the text of the next one. */
+function* createRows(rawRows: readonly string[][]): Generator<[ListRow, string]> {
+  let previousRow: ListRow | undefined;
   for (let rowIndex = 0; rowIndex < rawRows.length; rowIndex += 1) {
     const rawCells = rawRows[rowIndex] as string[];
     const cells = rawCells.map(normalizeListText);
-    yield {
+    const text = cells.join('\t').trim();
+    if (text === '') continue;
+    if (previousRow) yield [previousRow, text];
+    previousRow = {
       rowNumber: rowIndex + 1,
       lastRowNumber: rowIndex + 1,
       cells,
-      text: cells.join('\t').trim(),
+      text,
       skipsFirstColumn: EMPTY_FIRST_COLUMN.test(rawCells.join('\t')),
       isIgnored: false,
       followsTestimony: false,
     };
   }
+  if (previousRow) yield [previousRow, ''];
 }
 
 /** Removes the running times that a designation report prints after each range. */
@@ -70,26 +79,58 @@ export function removeDurations(text: string): string {
   return text.replace(DURATIONS, '').trim().replace(CLIP_COUNT, '');
 }
 
-/** Returns the position of `text` if it is the next printed line of `range` after `previous`. */
-function findPrintedPosition(
+/** Returns the position in `range` that `text` starts with, if it comes after `previous`. */
+function findLaterPosition(
   text: string,
   range: LineRange,
-  previous: LinePosition | null,
+  previous: LinePosition,
 ): LinePosition | null {
-  const [, page, lineText, words = ''] = NUMBERED_LINE.exec(text) ?? [];
+  const [, page, lineText] = NUMBERED_LINE.exec(text) ?? [];
   if (lineText === undefined) return null;
   const line = Number(lineText);
-  if (!previous) {
-    const position = { page: Number(page ?? range.start.page), line };
-    const isStart = compareLinePositions(position, range.start) === 0;
-    // A number without a page can also be that of a heading: `2 Jordan Doe`.
-    const isTestimony = page ? /\p{L}/u.test(words) : /^[QA]\b|^\p{Ll}|[.?:,]/u.test(words);
-    return isStart && isTestimony ? position : null;
-  }
   const impliedPage = line > previous.line ? previous.page : previous.page + 1;
   const position = { page: Number(page ?? impliedPage), line };
-  const isNext = compareLinePositions(previous, position) < 0 && containsPosition(range, position);
-  return isNext ? position : null;
+  const isLater = compareLinePositions(previous, position) < 0 && containsPosition(range, position);
+  return isLater ? position : null;
+}
+
+function isConsecutive(previous: LinePosition, { page, line }: LinePosition): boolean {
+  return page === previous.page
+    ? line === previous.line + 1
+    : page === previous.page + 1 && line === 1;
+}
+
+/** Returns the start of `range` if `text` is its first printed line. `nextText` is the next row's. */
+function findFirstPrintedPosition(
+  text: string,
+  nextText: string,
+  range: LineRange,
+): LinePosition | null {
+  const [, page, lineText, words = ''] = NUMBERED_LINE.exec(text) ?? [];
+  const position = { page: Number(page ?? range.start.page), line: Number(lineText) };
+  if (lineText === undefined || compareLinePositions(position, range.start) !== 0) return null;
+  // A number without a page can also be that of a heading: `2 Jordan Doe`.
+  if (!page) return /^[QA]\b|^\p{Ll}|[.?:,]/u.test(words) ? position : null;
+  if (!/\p{L}/u.test(words)) return null;
+  // A position with words can also be a designation with a remark: `4:2 hearsay`.
+  const nextPosition = findLaterPosition(nextText, range, position);
+  const isTestimony =
+    TURN_OPENING.test(words) ||
+    compareLinePositions(range.start, range.end) === 0 ||
+    (nextPosition !== null && isConsecutive(position, nextPosition) && !hasOwnRange(nextText));
+  return isTestimony ? position : null;
+}
+
+/** Returns the position of `row` if it is a printed line of `range` after `previous`. */
+function findNextPrintedPosition(
+  row: ListRow,
+  range: LineRange,
+  previous: LinePosition,
+): LinePosition | null {
+  const position = findLaterPosition(row.text, range, previous);
+  if (!position || row.followsTestimony || isConsecutive(previous, position)) return position;
+  // The row above is a page footer, or the heading of another witness's designations.
+  return TURN_OPENING.test(NUMBERED_LINE.exec(row.text)?.[3] ?? '') ? position : null;
 }
 
 /** True for a chart's row, such as `2 | 5:1-9` or `4:2 | 4:12 | Acme`, which also starts with a number. */
@@ -99,16 +140,15 @@ function hasOwnRange(text: string): boolean {
 }
 
 /** Marks the testimony that a report prints under each range, and the names of its clips. */
-function* markReportRows(rows: Iterable<ListRow>): Generator<ListRow> {
+function* markReportRows(rows: Iterable<[ListRow, string]>): Generator<ListRow> {
   let previousRow: ListRow | undefined;
   let range: LineRange | undefined;
   let position: LinePosition | null = null;
   let followsTestimony = false;
   let expectsAnswer = false;
   const labelRows: ListRow[] = [];
-  for (const row of rows) {
+  for (const [row, nextText] of rows) {
     const { text } = row;
-    if (text === '') continue;
     if (REPORT_LABEL.test(text)) {
       row.isIgnored = true;
       labelRows.push(row);
@@ -121,17 +161,19 @@ function* markReportRows(rows: Iterable<ListRow>): Generator<ListRow> {
       // Printed lines continue after a page footer, but they start only directly under their range.
       if (match || position === null) [range, position] = [match?.range, null];
     }
+    row.followsTestimony = followsTestimony;
+    let printedPosition: LinePosition | null = null;
     // Printed testimony can contain a range, but not in a row of several columns.
-    const printedPosition: LinePosition | null =
-      range && !(row.cells.length > 2 && hasOwnRange(text))
-        ? findPrintedPosition(text, range, position)
-        : null;
+    if (range && !(row.cells.length > 2 && hasOwnRange(text))) {
+      printedPosition = position
+        ? findNextPrintedPosition(row, range, position)
+        : findFirstPrintedPosition(text, nextText, range);
+    }
     position = printedPosition ?? position;
     const isQuestion = UNNUMBERED_QUESTION.test(text);
     // Without a question before it, `A. Doe` is a heading.
     const isAnswer: boolean = expectsAnswer && /^A[.:]? /.test(text);
     expectsAnswer = isQuestion || (expectsAnswer && !isAnswer && !/\d:\d/.test(text));
-    row.followsTestimony = followsTestimony;
     followsTestimony = printedPosition !== null || isQuestion || isAnswer;
     const hasSegmentCount = SEGMENT_COUNT.test(text);
     row.isIgnored = followsTestimony || hasSegmentCount;
@@ -159,6 +201,7 @@ function joinWrappedRange(text: string, nextText: string): string | null {
   ) {
     return `${text} ${nextText}`;
   }
+  if (OPEN_REMARK.test(tail) && /^\d+:\d/.test(nextText)) return `${text} ${nextText}`;
   // After a row that starts with a dash, a dash is the next bullet.
   const isWrapped =
     TRAILING_CONNECTOR.test(tail) || (LEADING_CONNECTOR.test(nextText) && !text.startsWith('-'));

@@ -150,6 +150,15 @@ describe('a list whose witnesses are certain', () => {
 });
 
 describe('a range that wraps', () => {
+  test.each(['Cumulative of', 'Hearsay as to', 'Incomplete without', 'Hearsay; see'])(
+    'requires a check for the range under the remark %j',
+    async (remark) => {
+      expect(await describeList(`Okafor\n4:2-9 ${remark}\n7:3-5\n8:1-3`)).toMatch(
+        /, Okafor followsText, Okafor 8:1–8:3$/,
+      );
+    },
+  );
+
   test.each([
     '4:2-\n5:9',
     '4:2\n-5:9',
@@ -259,6 +268,31 @@ Brandt, Emil (Vol. 01) - 03/10/2026    1 CLIP  (RUNNING 00:00:04.000)
 
   test('does not take a numbered row with one position for testimony', async () => {
     expect(await describeList('Okafor\n1 2:2-9\n2 7:2 hearsay')).toBe('Okafor 2:2–2:9, Okafor 7:2');
+  });
+
+  test.each([
+    ['4:2 hearsay', 'Okafor 4:2'],
+    ['4:2\tHearsay, foundation.', 'Okafor 4:2'],
+    ['4:2 hearsay\n4:5 foundation', 'Okafor 4:2, Okafor 4:5'],
+    ['4:2 hearsay\n4:3-5', 'Okafor 4:2, Okafor 4:3–4:5'],
+  ])('does not take %j under a range with the same start for testimony', async (rows, expected) => {
+    expect(await describeList(`Okafor\n4:2-9\n${rows}`)).toBe(`Okafor 4:2–4:9, ${expected}`);
+  });
+
+  test.each([
+    '4:2 and then it was signed by\n\n4:3 Emil Brandt',
+    '4:2 THE WITNESS: It was\n4:4 Emil Brandt',
+    '4:2 Q. Who?\nPage 1 of 2\n4:4 A. Emil Brandt',
+  ])('reads %j as testimony', async (rows) => {
+    expect(await describeList(`Okafor\n4:2-4\n${rows}\n6:1-2`)).toBe(
+      'Okafor 4:2–4:4, Okafor 6:1–6:2',
+    );
+  });
+
+  test('reads the ranges of the next witness after testimony that is printed in part', async () => {
+    expect(await describeList('Okafor\n4:2-6:9\n4:2 Q. Who?\nBrandt\n5:3 hearsay\n5:7')).toBe(
+      'Okafor 4:2–6:9, Brandt 5:3, Brandt 5:7',
+    );
   });
 
   test('does not take the range of the next witness for testimony', async () => {
