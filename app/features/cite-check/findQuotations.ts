@@ -178,6 +178,9 @@ const POSSIBLE_INTRODUCTION = new RegExp(
   String.raw`(?:${SPEECH_VERB}|\b(?:testimony|answer|words|exchange))\b[^.\n]*$`,
 );
 const MAX_INTRODUCTION_LENGTH = 80;
+/** A question and its answer that do not start a paragraph. The lookbehind skips a middle initial. */
+const INLINE_EXCHANGE = /(?<![\p{L}\d] ?)Q[.:]? \p{Lu}[^\n]{0,500}?[?.]\s+A[.:]? /u;
+const NUMBERED_PARAGRAPH = /^(?:\S+ )?(?:No\. )?\(?\d+[.):]/;
 
 export interface UnmarkedPassage {
   startOffset: number;
@@ -185,9 +188,25 @@ export interface UnmarkedPassage {
   isIntroduced: boolean;
 }
 
+/** Returns the offset of the last paragraph of `text` if the citation after `text` starts the next one. */
+function findParagraphBeforeCitation(text: string): number | null {
+  const passage = removeCitationLead(text);
+  const offset = passage.lastIndexOf('\n') + 1;
+  const paragraph = passage.slice(offset);
+  const canBeBlock =
+    offset > 0 &&
+    /^\n\(?$/.test(text.slice(passage.length)) &&
+    /[.?!]$/.test(paragraph) &&
+    !paragraph.includes('“') &&
+    !LIST_OR_QUOTATION_OPENING.test(paragraph) &&
+    !NUMBERED_PARAGRAPH.test(paragraph);
+  return canBeBlock ? offset : null;
+}
+
 /**
- * Finds the first colon in `span` of `maskedText` after which the rest of the span can be a quotation
- * without marks. A colon needs a word about testimony before it, unless one whole paragraph follows.
+ * Finds the offset from which the rest of `span` of `maskedText` can be a quotation without marks:
+ * after a colon, at a `Q.`, or at a paragraph whose citation starts the next one. A colon needs a
+ * word about testimony before it, unless one whole paragraph follows.
  */
 export function findUnmarkedPassage(maskedText: string, span: TextSpan): UnmarkedPassage | null {
   const text = maskedText.slice(span.startOffset, span.endOffset);
@@ -204,5 +223,6 @@ export function findUnmarkedPassage(maskedText: string, span: TextSpan): Unmarke
     const isIntroduced = isParagraph && QUOTATION_INTRODUCTION.test(before);
     return { startOffset: colonOffset + colon.length, isIntroduced };
   }
-  return null;
+  const offset = INLINE_EXCHANGE.exec(text)?.index ?? findParagraphBeforeCitation(text);
+  return offset === null ? null : { startOffset: span.startOffset + offset, isIntroduced: false };
 }
