@@ -20,7 +20,6 @@ import {
   describeAlteration,
   describeMissingLines,
   formatFindingLabel,
-  formatStatus,
   getVerdict,
   listWarnings,
   needsAttention,
@@ -50,7 +49,7 @@ function listRemarks(finding: Finding): ListingRemark[] {
     createRemark('citation', formatFindingLabel(finding)),
     createRemark(
       'result',
-      finding.status === 'noLines' ? describeMissingLines(finding) : formatStatus(finding),
+      finding.status === 'noLines' ? describeMissingLines(finding) : getVerdict(finding).label,
     ),
     createRemark('sentence', finding.sentence),
     ...finding.checks.flatMap(({ comparison, alterations }) => [

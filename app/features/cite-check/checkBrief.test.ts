@@ -375,6 +375,17 @@ describe('quotations', () => {
     expect(content.lines.join('\n')).toMatch(/CONFIDENTIAL[^]*9:3[^]*spring/);
   });
 
+  test.each([
+    ['He said “Around twelve hundred units.” Doe Dep. 2:11.', 'Changed by errata'],
+    ['He admitted as much: We told nobody. Doe Dep. 2:9.', 'Not compared'],
+  ])('the report gives %j the result of its row', async (text, expectedResult) => {
+    await addErratum(data, doe.id, '2:11', 'twelve hundred', 'two hundred');
+    const findings = await checkText(text);
+    const request = { type: 'citeCheck', format: 'txt', caseId, briefName: 'Reply', findings };
+    const { content } = await buildOutput(data, request);
+    expect(content.lines.join('\n')).toContain(`Result: ${expectedResult}`);
+  });
+
   test('a restricted line has its legend', async () => {
     await addRestriction(data, doe.id, '2:11', 'confidential');
     expect((await checkQuotation('Around twelve hundred units', '2:11')).legend.level).toBe(

@@ -76,7 +76,7 @@ export function listWarnings(finding: Finding): Warning[] {
 }
 
 /** Returns the label of `finding.status`, which ignores warnings. */
-export function formatStatus(finding: Finding): string {
+function formatStatus(finding: Finding): string {
   const misplacedCheck = finding.checks.find(({ status }) => status === 'elsewhere');
   return t(`citeCheck.statuses.${finding.status}`, {
     citation: misplacedCheck ? formatLocation(misplacedCheck, finding) : '',
