@@ -23,6 +23,8 @@ import { LineChooserSheet } from './LineChooserSheet';
 interface MatchRowProps {
   item: RecordMatch;
   alignment: Alignment;
+  /** Given where the rows of one list can be in different transcripts. */
+  transcriptLabel?: string;
   oldVersionLabel?: string;
   newVersionLabel: string;
   /** The range is not stored yet, so it is left out instead of deleted. */
@@ -44,6 +46,7 @@ function getNewVersionLabel(label: string, range: LineRange | null, isSuggestion
 export function MatchRow({
   item,
   alignment,
+  transcriptLabel,
   oldVersionLabel = t('replace.currentVersion'),
   newVersionLabel,
   isIncoming = false,
@@ -89,9 +92,16 @@ export function MatchRow({
     <View style={styles.row}>
       <View style={styles.heading}>
         {record.color !== null && <ColorDot color={record.color} />}
-        <AppText isSemibold numberOfLines={2} style={styles.fill}>
-          {record.name}
-        </AppText>
+        <View style={styles.fill}>
+          <AppText isSemibold numberOfLines={2}>
+            {record.name}
+          </AppText>
+          {transcriptLabel !== undefined && (
+            <AppText variant="caption" color="textSecondary">
+              {transcriptLabel}
+            </AppText>
+          )}
+        </View>
         {isUndecided && (
           <IconButton
             icon="trash-outline"

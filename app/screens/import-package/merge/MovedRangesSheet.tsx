@@ -11,6 +11,7 @@ import {
   withResolution,
   type ResolutionsById,
 } from '@/features/transcript-replace/resolutions';
+import { formatTranscriptLabel } from '@/features/transcripts/transcriptLabels';
 import { t } from '@/i18n';
 
 interface MovedRangesSheetProps {
@@ -50,6 +51,7 @@ export function MovedRangesSheet({
           <MatchRow
             item={item}
             alignment={item.transcriptMatch.alignment}
+            transcriptLabel={formatTranscriptLabel(item.transcriptMatch.transcript)}
             oldVersionLabel={t('merging.moved.theirVersion')}
             newVersionLabel={t('merging.moved.yourVersion')}
             isIncoming
