@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useExcerptMetrics } from '@/components/testimony/lineMetrics';
-import { TestimonyLine } from '@/components/testimony/TestimonyLine';
+import { TestimonyLine, type LineSpan } from '@/components/testimony/TestimonyLine';
+import { getErratumLineSpans, useTestimonyStatus } from '@/components/testimony/TestimonyNotices';
 import { MarkedWords } from '@/components/transcript-replace/Excerpt';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -9,7 +10,12 @@ import { Notice } from '@/components/ui/Notice';
 import { QueryView } from '@/components/ui/QueryView';
 import type { Transcript } from '@/data/core/entities';
 import type { SqlReader } from '@/data/database/Database';
-import { containsPosition, formatLinePosition, type LineRange } from '@/data/ranges/lineRange';
+import {
+  containsPosition,
+  createLineRange,
+  formatLinePosition,
+  type LineRange,
+} from '@/data/ranges/lineRange';
 import { getLinesOfRanges, type TaggedLine } from '@/data/repositories/transcriptTextRepository';
 import { createStyles, useTheme } from '@/design/theme';
 import { SPACING } from '@/design/tokens';
@@ -61,6 +67,7 @@ function Passage({ transcript, range, spans, onOpen }: PassageProps): ReactNode 
   const styles = useStyles();
   const { colors } = useTheme();
   const query = useTextQuery(loadShownLines, transcript.id, range);
+  const status = useTestimonyStatus(transcript.id);
   const metrics = {
     ...useExcerptMetrics({ lastPage: range.end.page + 1, isSelectable: true, fontSize: 15 }),
     rowPadding: 4,
@@ -82,14 +89,16 @@ function Passage({ transcript, range, spans, onOpen }: PassageProps): ReactNode 
           <>
             {lines.map((line) => {
               const isCited = containsPosition(range, line);
+              const hitSpans = spans
+                .filter((span) => span.page === line.page && span.line === line.line)
+                .map((span): LineSpan => ({ ...span, kind: 'hit' }));
+              const errata = status?.findErrata(createLineRange(line)) ?? [];
               return (
                 <TestimonyLine
                   key={formatLinePosition(line)}
                   line={line}
                   metrics={metrics}
-                  spans={spans
-                    .filter((span) => span.page === line.page && span.line === line.line)
-                    .map((span) => ({ ...span, kind: 'hit' }))}
+                  spans={[...hitSpans, ...getErratumLineSpans(errata, lines, line)]}
                   bars={isCited ? [{ color: colors.primary, lane: 0 }] : []}
                   tintColor={isCited ? colors.primary : null}
                   isContext={!isCited}

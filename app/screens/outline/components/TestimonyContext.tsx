@@ -3,11 +3,12 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useExcerptMetrics } from '@/components/testimony/lineMetrics';
 import { TestimonyLine } from '@/components/testimony/TestimonyLine';
+import { getErratumLineSpans, useTestimonyStatus } from '@/components/testimony/TestimonyNotices';
 import { AppText } from '@/components/ui/AppText';
 import { QueryView } from '@/components/ui/QueryView';
 import { MAX_LINE_NUMBER } from '@/data/core/transcriptText';
 import type { SqlReader } from '@/data/database/Database';
-import { containsPosition, type LineRange } from '@/data/ranges/lineRange';
+import { containsPosition, createLineRange, type LineRange } from '@/data/ranges/lineRange';
 import { getLinesOfRanges, type TaggedLine } from '@/data/repositories/transcriptTextRepository';
 import { createStyles, useTheme } from '@/design/theme';
 import { SPACING } from '@/design/tokens';
@@ -39,17 +40,20 @@ export function TestimonyContext({ transcript, range }: TestimonySource): ReactN
   const { colors } = useTheme();
   const metrics = { ...useExcerptMetrics({ isSelectable: true }), rowPadding: 4 };
   const linesQuery = useTextQuery(loadContextLines, transcript.id, range);
+  const status = useTestimonyStatus(transcript.id);
   return (
     <QueryView query={linesQuery}>
       {(lines) => (
         <FlashList
           data={lines}
+          extraData={status}
           initialScrollIndex={Math.max(
             0,
             lines.findIndex((line) => containsPosition(range, line)) - LEADING_LINE_COUNT,
           )}
           renderItem={({ item: line, index }) => {
             const isCited = containsPosition(range, line);
+            const errata = status?.findErrata(createLineRange(line)) ?? [];
             return (
               <>
                 {lines[index - 1]?.page !== line.page && (
@@ -62,6 +66,7 @@ export function TestimonyContext({ transcript, range }: TestimonySource): ReactN
                 <TestimonyLine
                   line={line}
                   metrics={metrics}
+                  spans={getErratumLineSpans(errata, lines, line)}
                   isContext={!isCited}
                   tintColor={isCited ? colors.primary : null}
                   bars={isCited ? [{ color: colors.primary, lane: 0 }] : []}
