@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { GeneratedReportPreview } from '@/components/reports/GeneratedReportPreview';
@@ -25,7 +26,7 @@ function getTitles(params: PreviewParams): Pick<HeaderProps, 'title' | 'subtitle
     const { request } = params;
     const subtitle =
       request.type === 'slide'
-        ? formatCitation(request.range)
+        ? compact([request.range, request.secondPassage?.range]).map(formatCitation).join('; ')
         : request.type === 'citeCheck'
           ? request.briefName
           : t('reports.facts.query', { query: request.query });
