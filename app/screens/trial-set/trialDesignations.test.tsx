@@ -240,6 +240,15 @@ describe('a CSV file with a problem', () => {
   });
 });
 
+test('a transcript has one header after designations are added to its section', async () => {
+  await openSetWith('2:1-2:4');
+  await pasteList('Doe\n3:1-4\n4:1-4');
+  await pressControl('Import 2 Ranges');
+
+  await screen.findByText('4:1–4:4');
+  expect(screen.getAllByRole('heading', { name: 'Jordan Doe' })).toHaveLength(1);
+});
+
 describe('an import that fails', () => {
   async function failImport() {
     const trialSet = await openTrialSet();

@@ -26,7 +26,7 @@ function addHeaders(items: readonly SetItem[]): ListItem[] {
   const countByTranscriptId = countBy(items, ({ transcript }) => transcript.id);
   return items.flatMap((item, index): ListItem[] => {
     const { transcript } = item;
-    if (transcript === items[index - 1]?.transcript) return [item];
+    if (transcript.id === items[index - 1]?.transcript.id) return [item];
     return [{ transcript, count: countByTranscriptId[transcript.id] ?? 0 }, item];
   });
 }
