@@ -4,7 +4,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
 import { createStyles } from '@/design/theme';
-import { getTint, SPACING, TOUCH_TARGET, type ColorName } from '@/design/tokens';
+import { SPACING, TOUCH_TARGET, type ColorName } from '@/design/tokens';
 import { formatSourceLabel } from '@/features/outlines/citationLabels';
 import type { CitedSource } from '@/features/outlines/loadOutline';
 
@@ -81,5 +81,5 @@ const useStyles = createStyles(({ colors }) => ({
   link: { backgroundColor: colors.primaryTint },
   selected: { backgroundColor: colors.primary },
   neutral: { backgroundColor: colors.fill },
-  warning: { backgroundColor: getTint(colors.warning, 0.06) },
+  warning: { backgroundColor: colors.warningTint },
 }));

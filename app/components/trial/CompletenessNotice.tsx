@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { formatCitation } from '@/data/ranges/lineRange';
 import { useTheme } from '@/design/theme';
-import { getTint, RADIUS, SPACING } from '@/design/tokens';
+import { RADIUS, SPACING } from '@/design/tokens';
 import type { CompletenessFinding } from '@/features/trial-designations/checkCompleteness';
 import { t } from '@/i18n';
 import { Button } from '@/components/ui/Button';
@@ -18,7 +18,7 @@ export function CompletenessNotice({ finding, onFix, style }: CompletenessNotice
   const { colors } = useTheme();
   const message = finding.causes.map((cause) => t(`trial.completeness.causes.${cause}`)).join(' ');
   return (
-    <View style={[styles.notice, { backgroundColor: getTint(colors.warning, 0.08) }, style]}>
+    <View style={[styles.notice, { backgroundColor: colors.warningTint }, style]}>
       <View style={styles.message}>
         <DetailLine icon="warning-outline" color="warning" text={message} />
       </View>

@@ -27,9 +27,11 @@ export function Notice({ tone = 'info', icon, message, style, children }: Notice
   const { colors } = useTheme();
   const { color } = TONES[tone];
   const isError = tone === 'error';
+  // A tint of the light theme's warning color is pink, and would look like an error.
+  const backgroundColor = tone === 'warning' ? colors.warningTint : getTint(colors[color], 0.1);
   useAnnouncement(isError ? message : null);
   return (
-    <View style={[styles.notice, { backgroundColor: getTint(colors[color], 0.1) }, style]}>
+    <View style={[styles.notice, { backgroundColor }, style]}>
       <Icon name={icon ?? TONES[tone].icon} size={20} color={color} />
       <AppText
         variant="secondary"
