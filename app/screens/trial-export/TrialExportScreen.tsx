@@ -107,8 +107,8 @@ export function TrialExportScreen({ navigation, route }: ScreenProps<'TrialExpor
               message={t('trial.export.emptyMessage')}
             >
               <Button
-                label={t('trial.export.openIssueCodes')}
-                onPress={() => navigation.navigate('IssueCodes', { caseId })}
+                label={t('trial.export.openSets')}
+                onPress={() => navigation.navigate('TrialSets', { caseId })}
               />
             </EmptyState>
           )
