@@ -84,7 +84,11 @@ export function ConflictRow({
             })}
           </AppText>
           {text && (
-            <ValueCard label={formatFieldName('text')} text={text} isKept={choice === 'keep'} />
+            <ValueCard
+              label={formatFieldName(list === 'designations' ? 'note' : 'text')}
+              text={text}
+              isKept={choice === 'keep'}
+            />
           )}
         </>
       ) : (
