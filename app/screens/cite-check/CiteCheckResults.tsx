@@ -190,6 +190,7 @@ export function CiteCheckResults({ caseId, brief, onRestart }: CiteCheckResultsP
             <FooterBar>
               <FooterButton
                 variant="secondary"
+                icon={isCompact ? undefined : 'reader-outline'}
                 label={t('citeCheck.actions.report')}
                 disabled={!findings.some(({ transcript }) => transcript)}
                 onPress={actions.openReport}

@@ -60,10 +60,12 @@ interface PassageProps {
   transcript: Transcript;
   range: LineRange;
   spans: readonly WordSpan[];
+  /** Tells the cited lines from those where a quotation was found, if both are shown. */
+  heading?: string;
   onOpen: (transcriptId: string, range: LineRange) => void;
 }
 
-function Passage({ transcript, range, spans, onOpen }: PassageProps): ReactNode {
+function Passage({ transcript, range, spans, heading, onOpen }: PassageProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   const query = useTextQuery(loadShownLines, transcript.id, range);
@@ -75,9 +77,16 @@ function Passage({ transcript, range, spans, onOpen }: PassageProps): ReactNode 
   return (
     <>
       <View style={styles.band}>
-        <AppText variant="secondary" isSemibold style={styles.fill}>
-          {formatTranscriptLabel(transcript)}
-        </AppText>
+        <View style={styles.bandTitles}>
+          {heading !== undefined && (
+            <AppText variant="caption" color="textSecondary">
+              {heading}
+            </AppText>
+          )}
+          <AppText variant="secondary" isSemibold>
+            {formatTranscriptLabel(transcript)}
+          </AppText>
+        </View>
         <Button
           variant="plain"
           label={t('citeCheck.details.openInReader')}
@@ -184,13 +193,15 @@ export function FindingDetails({
 }: FindingDetailsProps): ReactNode {
   const styles = useStyles();
   const { transcript, source, checks, legend, status } = finding;
+  const foundPassages = checks.flatMap((check) =>
+    check.status === 'elsewhere' && check.location ? check.location : [],
+  );
   const passages = [
-    ...checks.flatMap((check) =>
-      check.status === 'elsewhere' && check.location ? check.location : [],
-    ),
+    ...foundPassages.map((passage) => ({ ...passage, heading: t('citeCheck.details.found') })),
     ...(transcript ? finding.ranges : []).map((range) => ({
       transcript: transcript as Transcript,
       range,
+      heading: foundPassages.length > 0 ? t('citeCheck.details.cited') : undefined,
       spans: checks.flatMap((check) =>
         check.status === 'elsewhere' ? [] : (check.location?.spans ?? []),
       ),
@@ -251,7 +262,7 @@ export function FindingDetails({
 const useStyles = createStyles(({ colors }) => ({
   content: { paddingBottom: SPACING.lg },
   section: { gap: SPACING.md, padding: SPACING.lg },
-  fill: { flex: 1 },
+  bandTitles: { flex: 1, paddingVertical: SPACING.xs },
   labeledText: { gap: 2 },
   label: { textTransform: 'uppercase' },
   band: {

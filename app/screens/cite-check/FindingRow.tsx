@@ -4,7 +4,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { createStyles } from '@/design/theme';
-import { SPACING, type ColorName } from '@/design/tokens';
+import { getTint, SPACING, type ColorName } from '@/design/tokens';
 import type { Finding } from '@/features/cite-check/checkBrief';
 import { formatFindingLabel, type Verdict } from '@/features/cite-check/describeFinding';
 
@@ -65,7 +65,8 @@ const useStyles = createStyles(({ colors }) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
   },
-  selectedRow: { backgroundColor: colors.surface },
+  // A stronger tint leaves the warning color with a contrast below 4.5.
+  selectedRow: { backgroundColor: getTint(colors.primary, 0.06) },
   content: { flex: 1, gap: 2 },
   titles: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
   label: { flexShrink: 1 },

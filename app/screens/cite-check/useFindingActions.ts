@@ -54,7 +54,7 @@ export function useFindingActions(
     if (messages.length === 0) return true;
     return confirm({
       title: t('citeCheck.actions.incompleteTitle'),
-      message: messages.join(' '),
+      message: messages.join('\n\n'),
       confirmLabel: t('citeCheck.actions.continue'),
     });
   }
