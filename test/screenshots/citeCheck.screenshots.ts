@@ -15,13 +15,20 @@ async function closeDetails(page) {
   if (await page.getByRole('dialog').isVisible()) await tapControl(page, 'Close');
 }
 
+async function checkBrief(page, text) {
+  await page.getByLabel('Brief', { exact: true }).fill(text);
+  await tapControl(page, 'Check');
+}
+
 test('cite check', async ({ page }) => {
   await openSampleCase(page);
   await page.getByText('Cite Check', { exact: true }).tap();
   await expect(page.getByLabel('Brief', { exact: true })).toBeVisible();
   await captureScreenshot(page, 'cite-check-input');
-  await page.getByLabel('Brief', { exact: true }).fill(BRIEF);
-  await tapControl(page, 'Check');
+  await checkBrief(page, 'The motion should be granted.');
+  await expect(page.getByText(/^No citation to testimony/)).toBeVisible();
+  await captureScreenshot(page, 'cite-check-no-citations');
+  await checkBrief(page, BRIEF);
   await expect(page.getByText('Quotation differs')).toBeVisible();
   await captureScreenshot(page, 'cite-check-results');
 
@@ -33,12 +40,25 @@ test('cite check', async ({ page }) => {
   await expect(page.getByText(/may be a paraphrase/)).toBeVisible();
   await captureScreenshot(page, 'cite-check-not-compared');
   await closeDetails(page);
+  await tapControl(page, /Changed by errata/);
+  await expect(page.getByTestId('line-text-22:13')).toBeAttached();
+  await captureScreenshot(page, 'cite-check-erratum');
+  await closeDetails(page);
+  await tapControl(page, /Quotation is at/);
+  await expect(page.getByTestId('line-text-22:20')).toBeAttached();
+  await captureScreenshot(page, 'cite-check-elsewhere');
+  await closeDetails(page);
+  await tapControl(page, 'Code All');
+  await expect(page.getByText('Some citations are not right yet')).toBeVisible();
+  await captureScreenshot(page, 'cite-check-code-all');
+  await tapControl(page, 'Cancel');
   await tapControl(page, /^All /, 'radio');
   await tapControl(page, /^Id\. at 22:1/);
   await expect(page.getByText(/stands for/)).toBeVisible();
   await captureScreenshot(page, 'cite-check-altered');
   await closeDetails(page);
   await tapControl(page, /^Okafor Dep\./);
+  await captureScreenshot(page, 'cite-check-no-transcript');
   await tapControl(page, 'Choose Transcript');
   await expect(page.getByText('Not testimony')).toBeVisible();
   await captureScreenshot(page, 'cite-check-choose-transcript');
@@ -47,4 +67,12 @@ test('cite check', async ({ page }) => {
   await tapControl(page, 'Report');
   await expect(page.getByRole('button', { name: 'Share' })).toBeEnabled();
   await captureScreenshot(page, 'cite-check-report');
+
+  await tapControl(page, 'Back');
+  await tapControl(page, 'Check another brief');
+  await checkBrief(page, 'He read it “[t]he morning it came in.” Doe Dep. 22:2.');
+  await expect(page.getByText(/1 citation$/)).toBeVisible();
+  await tapControl(page, /^To check/, 'radio');
+  await expect(page.getByText('Nothing to correct')).toBeVisible();
+  await captureScreenshot(page, 'cite-check-nothing-to-correct');
 });

@@ -34,6 +34,9 @@ test('editing and exporting an outline', async ({ page }) => {
   await touch.moveTo({ x: point.x, y: point.y + 30 });
   await captureScreenshot(page, 'outline-drag');
   await touch.end();
+  await tapControl(page, 'By date', 'radio');
+  await captureScreenshot(page, 'outline-by-date');
+  await tapControl(page, 'My order', 'radio');
 
   await tapControl(page, 'Move or change: Item 1');
   await captureScreenshot(page, 'outline-item-menu');
