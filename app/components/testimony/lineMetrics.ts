@@ -77,18 +77,18 @@ interface ExcerptOptions {
   fontSize?: number;
 }
 
-/** The metrics of lines outside the Reader: monospaced where there is room, and never indented. */
+/** The metrics of lines outside the Reader: monospaced where there is room, and indented in a wide pane. */
 export function useExcerptMetrics({
   lastPage,
   isSelectable,
   fontSize,
 }: ExcerptOptions): LineMetrics {
-  const { isCompact } = useTextSizeClass();
+  const { isCompact, isWide } = useTextSizeClass();
   const scaledFontSize = Math.round((fontSize ?? (isCompact ? 15 : 14)) * useFontScale());
   const labelLength = lastPage === undefined ? 2 : `${lastPage}:25`.length;
   return {
     ...getTextStyles(scaledFontSize, !isCompact),
-    keepsLayout: false,
+    keepsLayout: isWide && isSelectable === true,
     showsPage: lastPage !== undefined,
     numberWidth: getNumberWidth(scaledFontSize, labelLength) + (isSelectable ? 16 : 7),
     barsWidth: isSelectable ? BARS_WIDTHS.compact : 0,
