@@ -116,6 +116,9 @@ export function DesignationRow({
   );
 }
 
+/** About 110 characters. Longer lines are hard to follow. */
+const MAX_TEXT_WIDTH = 760;
+
 const useStyles = createStyles(({ colors }) => ({
   row: {
     flexDirection: 'row',
@@ -126,7 +129,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderBottomColor: colors.border,
   },
   bar: { width: 4, marginTop: SPACING.md, borderRadius: 2 },
-  texts: { flex: 1, maxWidth: 760 },
+  texts: { flex: 1 },
   titleRow: { flexDirection: 'row', marginRight: -SPACING.md },
   title: {
     flex: 1,
@@ -135,8 +138,8 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: 'center',
     gap: SPACING.sm,
   },
-  quotation: { minHeight: TOUCH_TARGET },
+  quotation: { minHeight: TOUCH_TARGET, maxWidth: MAX_TEXT_WIDTH },
   note: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.sm, paddingTop: SPACING.sm },
-  notice: { marginTop: SPACING.sm },
-  noteText: { flex: 1 },
+  notice: { marginTop: SPACING.sm, maxWidth: MAX_TEXT_WIDTH },
+  noteText: { flex: 1, maxWidth: MAX_TEXT_WIDTH },
 }));
