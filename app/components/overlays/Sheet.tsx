@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { AppText, HEADER_FONT_SCALE } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
+import { InSheetContext } from '@/components/ui/SectionHeader';
 import { ROW, SPACING } from '@/design/tokens';
 import { t } from '@/i18n';
 import { OverlayFrame } from './OverlayFrame';
@@ -106,10 +107,12 @@ export function Sheet({
       </View>
       {size === 'content' ? (
         <ScrollView keyboardShouldPersistTaps="handled" bounces={false}>
-          {children}
+          <InSheetContext value>{children}</InSheetContext>
         </ScrollView>
       ) : (
-        <View style={styles.fill}>{children}</View>
+        <View style={styles.fill}>
+          <InSheetContext value>{children}</InSheetContext>
+        </View>
       )}
       {footer}
     </OverlayFrame>

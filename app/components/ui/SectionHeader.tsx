@@ -1,8 +1,11 @@
-import type { ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { createStyles } from '@/design/theme';
 import { ROW, SPACING } from '@/design/tokens';
 import { AppText, type AppTextProps } from './AppText';
+
+/** True inside a sheet, where the dark theme's usual band would match the scrim. */
+export const InSheetContext = createContext(false);
 
 interface SectionHeaderProps {
   title: string;
@@ -14,8 +17,9 @@ interface SectionHeaderProps {
 /** The header row of a list section. */
 export function SectionHeader({ title, detail, count }: SectionHeaderProps): ReactNode {
   const styles = useStyles();
+  const isInSheet = use(InSheetContext);
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, isInSheet && styles.headerInSheet]}>
       <View style={styles.texts}>
         <AppText isSemibold role="heading" numberOfLines={2} style={styles.text}>
           {title}
@@ -63,6 +67,7 @@ const useStyles = createStyles(({ borders, colors }) => ({
     paddingVertical: SPACING.sm,
     backgroundColor: colors.surface,
   },
+  headerInSheet: { backgroundColor: colors.fill },
   texts: {
     flex: 1,
     flexDirection: 'row',
