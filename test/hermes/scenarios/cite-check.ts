@@ -17,6 +17,8 @@ const IRREGULAR_BRIEF = [
   'He said “The morning\n\n“it came in.” SUF ¶ 4 (citing Doe deposition, p. 22, l. 2).',
   '7 He said “three of\n8 the ten had fail-\n9 ed.” Doe Dep. 22:3–6. He said “the ﬁrst morn\u0002ing.” Id.',
   'He testified:\n\nThe morning it left. Doe Dep. 22:2.',
+  'It is clear. Q. When did you read it? A. Later. Doe Dep. 22:1–2.',
+  'He was blunt.\n\nThe morning it left.\n\nDoe Dep. 22:2.',
   'He admitted it: The morning it left. Doe Dep. 22:2.',
 ].join('\n\n');
 

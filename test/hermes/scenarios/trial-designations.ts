@@ -19,6 +19,7 @@ const LISTS = [
   'Raman\nNo.,Start,End,Party,Objection\n1,5:2,5:4,Acme,See Doe\n2,5:2,5:9,Jordan Doe,Hearsay',
   'Raman\n5:1-2 (here Dr. Ødegård covers how the night foreman kept the gate log)',
   '5:01 - 5:02  Raman, Priya  00:00:09\n5:01  Q. Who signed?\n5:02  A. Jordan Doe.',
+  'Raman\n5:2-9\n5:2 hearsay\n6:1-4 Cumulative of\n5:3-5\n6:5-6\n6:5 and then\n6:6 we left.',
   '[ID=V1 Clips]\n[Transcript=Raman, Priya]\n[hl=2]\n5:1 - 5:9\n!(Doe (Vol. 01))\nC()\n00006:01 - 00006:04',
 ];
 
