@@ -142,6 +142,7 @@ test('outlines in Search', async ({ page }) => {
   await expect(page.getByText(/^Outline · /).first()).toBeAttached();
   await captureScreenshot(page, 'search-outline-text');
   await page.getByLabel('Search testimony').fill('ten had failed');
+  await expect(page.getByText(/^1 match/)).toBeVisible();
   await tapControl(page, /to an outline$/);
   await expect(page.getByText('New item')).toBeVisible();
   await captureScreenshot(page, 'search-add-to-outline');
