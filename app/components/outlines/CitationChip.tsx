@@ -75,6 +75,7 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: 'center',
     gap: SPACING.xs,
     paddingHorizontal: 10,
+    paddingVertical: SPACING.xs,
     borderRadius: 8,
   },
   label: { flexShrink: 1 },

@@ -8,6 +8,8 @@ import { WideContent } from './PreviewLayout';
 
 // If the columns would be narrower than this, the table scrolls horizontally.
 const MIN_COLUMN_WIDTH = 110;
+/** The narrowest column still fits the header `Page:Line`, which cannot wrap. */
+const MIN_CELL_WIDTH = 80;
 
 type Block = { kind: 'heading'; text: string } | { kind: 'header' | 'row'; row: WordRow };
 
@@ -54,7 +56,8 @@ interface WordPreviewProps {
 export function WordPreview({ content, legend }: WordPreviewProps): ReactNode {
   const { title, subtitles, columns } = content;
   const blocks = useMemo(() => listBlocks(content), [content]);
-  const minWidth = (columns?.length ?? 1) * MIN_COLUMN_WIDTH * useFontScale();
+  const fontScale = useFontScale();
+  const minWidth = (columns?.length ?? 1) * MIN_COLUMN_WIDTH * fontScale;
 
   function renderBlock(block: Block): ReactNode {
     if (block.kind === 'heading') {
@@ -69,7 +72,13 @@ export function WordPreview({ content, legend }: WordPreviewProps): ReactNode {
     return (
       <View style={[styles.tableRow, block.kind === 'header' && styles.headerRow]}>
         {block.row.map((cell, index) => (
-          <View key={index} style={[styles.cell, { flex: columns[index]?.width }]}>
+          <View
+            key={index}
+            style={[
+              styles.cell,
+              { flex: columns[index]?.width, minWidth: MIN_CELL_WIDTH * fontScale },
+            ]}
+          >
             {renderParagraphs(cell, true)}
           </View>
         ))}
