@@ -13,7 +13,7 @@ export function useOpenExcerpts(): (issueCode: IssueCode) => Promise<void> {
       transcriptId,
       range,
       // A code that was once a trial set leaves rulings on ordinary designations.
-      isSustained: trialSet !== null && ruling === 'sustained',
+      offer: trialSet ? { ruling, partyName: trialSet.partyName } : undefined,
     }));
     navigation.navigate('Excerpts', { caseId, title: name, citations });
   };

@@ -1,22 +1,22 @@
-import { groupBy, partition } from 'es-toolkit';
+import { groupBy } from 'es-toolkit';
 import type { Transcript } from '@/data/core/entities';
 import { compareNames } from '@/data/core/names';
 import { createYieldPoint } from '@/data/core/progress';
 import type { SqlReader } from '@/data/database/Database';
 import { hasOverlap, type LineRange } from '@/data/ranges/lineRange';
 import { hasRange, type PageNumbering } from '@/data/ranges/pageNumbering';
-import { mergeItemRanges, subtractRanges } from '@/data/ranges/rangeAlgebra';
 import { listTranscripts } from '@/data/repositories/transcriptRepository';
 import { getNumbering, getPages } from '@/data/repositories/transcriptTextRepository';
 import { listTouchedPages } from '@/features/reports/marked-transcript/markedTranscript';
+import { cutSustainedLines, type OfferedRange } from '@/features/trial-designations/admittedTestimony';
 import { t } from '@/i18n';
 import { findCaption, findCertificate, listSheets, type Sheet } from './sheets';
 
 export interface ExcerptCitation {
   transcriptId: string;
   range: LineRange;
-  /** True for a trial designation to which an objection was sustained. */
-  isSustained?: boolean;
+  /** Present for a designation of a trial set. */
+  offer?: Omit<OfferedRange, 'range'>;
 }
 
 /** What an excerpt of one transcript has besides its cited pages. */
@@ -31,6 +31,8 @@ export interface ExcerptSource {
   transcript: Transcript;
   numbering: PageNumbering[];
   citations: ExcerptCitation[];
+  /** `citations` without the lines that have a sustained objection in any set, or null if none has. */
+  admittedCitations: ExcerptCitation[] | null;
   /** The sheets from which the user chooses the caption, and the certificate. */
   firstSheets: Sheet[];
   lastSheets: Sheet[];
@@ -68,11 +70,16 @@ async function loadSource(
   }
   const firstSheets = await loadSheets(numbering.slice(0, FIRST_PAGE_COUNT));
   const lastSheets = await loadSheets(numbering.slice(-LAST_PAGE_COUNT));
+  const validCitations = citations.filter(({ range }) => hasRange(numbering, range));
+  const offeredRanges = validCitations.flatMap(({ range, offer }) => (offer ? { range, ...offer } : []));
+  const { ranges, sustainedCount } = await cutSustainedLines(sql, transcript.id, offeredRanges);
   const letter = transcript.briefExhibit;
   return {
     transcript,
     numbering,
-    citations: citations.filter(({ range }) => hasRange(numbering, range)),
+    citations: validCitations,
+    admittedCitations:
+ sustainedCount > 0 ? ranges.map((range) => ({ transcriptId: transcript.id, range })) : null,
     firstSheets,
     lastSheets,
     proposedParts: {
@@ -101,22 +108,6 @@ export async function loadExcerptSources(
     await yieldIfDue();
   }
   return { sources, missingCount };
-}
-
-/** Removes the lines of sustained citations, also from other citations that share them. */
-export function removeSustained({
-  transcript,
-  numbering,
-  citations,
-}: ExcerptSource): ExcerptCitation[] {
-  const [sustained, admitted] = partition(citations, ({ isSustained }) => isSustained === true);
-  if (sustained.length === 0) return admitted;
-  const { remainingRanges } = subtractRanges(
-    mergeItemRanges(admitted),
-    mergeItemRanges(sustained),
-    numbering,
-  );
-  return remainingRanges.map((range) => ({ transcriptId: transcript.id, range }));
 }
 
 /** In a day in court, lines outside any known witness's examination are grouped under the day's name. */

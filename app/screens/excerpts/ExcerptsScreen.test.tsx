@@ -12,14 +12,16 @@ import { listReports } from '@/data/repositories/reportRepository';
 import { updateTranscript } from '@/data/repositories/transcriptRepository';
 
 /** Opens the screen for a set that cites Doe 5 and, with a sustained objection, 9, and Lindqvist 7. */
-async function openExcerpts() {
+async function openExcerpts(addRulings = async (_data, _trialCase) => {}) {
   const { services, data } = await createTestDevice();
   const pages = buildPages({ pageCount: 12 });
   pages[0].textBefore = 'UNITED STATES DISTRICT COURT';
-  const { caseId, doe, lindqvist, plaintiffSet } = await addTrialCase(data, { pages });
+  const trialCase = await addTrialCase(data, { pages });
+  const { caseId, doe, lindqvist, plaintiffSet } = trialCase;
   await addDesignation(data, doe.id, plaintiffSet.id, '5:1-5:4', { note: 'Private' });
   await addDesignation(data, doe.id, plaintiffSet.id, '9:1', { ruling: 'sustained' });
   await addDesignation(data, lindqvist.id, plaintiffSet.id, '7:1');
+  await addRulings(data, trialCase);
   await data.database.write((transaction) =>
     updateTranscript(transaction, doe.id, { briefExhibit: 'B' }),
   );
@@ -56,6 +58,17 @@ test('sustained designations are included on request', async () => {
   await pressControl('Include sustained designations', 'switch');
   expect(screen.getByText('2 pages of testimony: 5, 9')).toBeOnTheScreen();
 });
+
+test.each(['plaintiffSet', 'counterSet'])(
+  'lines with a sustained objection in %s are cut from an overlapping designation',
+  async (setName) => {
+    await openExcerpts(async (data, { doe, plaintiffSet, [setName]: ruledSet }) => {
+      await addDesignation(data, doe.id, plaintiffSet.id, '5:20-6:4');
+      await addDesignation(data, doe.id, ruledSet.id, '6:1-6:9', { ruling: 'sustained' });
+    });
+    expect(screen.getByText('1 page of testimony: 5')).toBeOnTheScreen();
+  },
+);
 
 test('Save All saves one PDF for each witness', async () => {
   const { data, caseId } = await openExcerpts();

@@ -1,4 +1,4 @@
-import { loadExcerptSources, removeSustained } from '@/features/excerpts/excerptSources';
+import { loadExcerptSources } from '@/features/excerpts/excerptSources';
 import { generateReport } from '@/features/reports/generateReport';
 import type { ScenarioContext } from '../harness/scenario';
 import { addSampleCase } from '../sampleCase';
@@ -9,7 +9,7 @@ export async function runScenario({ data, printer, compare }: ScenarioContext) {
     [5, 6].map((page) => ({
       transcriptId: id,
       range: { start: { page, line: 20 }, end: { page: page + 1, line: 22 } },
-      isSustained: page === 6,
+      offer: { partyName: 'Acme', ruling: page === 6 ? ('sustained' as const) : null },
     })),
   );
   const { sources } = await loadExcerptSources(data.database, caseId, citations);
@@ -21,7 +21,7 @@ export async function runScenario({ data, printer, compare }: ScenarioContext) {
   const file = await generateReport(data, printer, {
     type: 'excerpts',
     caseId,
-    citations: sources.flatMap(removeSustained),
+    citations: sources.flatMap((source) => source.admittedCitations ?? source.citations),
     contextPageCount: 1,
     isHighlighted: true,
     partsByTranscriptId: Object.fromEntries(parts),

@@ -10,7 +10,6 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import type { ExcerptsRequest } from '@/features/excerpts/buildExcerpts';
 import {
   groupCitationsByWitness,
-  removeSustained,
   type ExcerptParts,
   type ExcerptSources,
 } from '@/features/excerpts/excerptSources';
@@ -46,7 +45,7 @@ export function ExcerptsWorkspace({
     () =>
       groupCitationsByWitness(
         sources.map((source) =>
-          includesSustained ? source : { ...source, citations: removeSustained(source) },
+          includesSustained ? source : { ...source, citations: source.admittedCitations ?? source.citations },
         ),
       ),
     [sources, includesSustained],
@@ -70,7 +69,7 @@ export function ExcerptsWorkspace({
       partsByTranscriptId,
     };
   }, [caseId, sources, citations, contextPageCount, isHighlighted, editedParts]);
-  const hasSustained = sources.some((source) => source.citations.some((item) => item.isSustained));
+  const hasSustained = sources.some((source) => source.admittedCitations !== null);
 
   const saveAllFiles = useAction(async () => {
     const requests = witnesses.map((item) => ({ ...request, citations: item.citations }));
