@@ -28,7 +28,7 @@ import {
   type ExcerptCitation,
   type ExcerptParts,
 } from './excerptSources';
-import { getSheetPage, listSheets, type Sheet } from './sheets';
+import { getSheetPage, listSheets, type PaperSheet } from './sheets';
 
 /** It has no field for a code, a note or a party, so none can reach the file. */
 export interface ExcerptsRequest {
@@ -44,7 +44,7 @@ export interface ExcerptsRequest {
 
 interface Excerpt extends MarkedTranscript {
   slipSheetText: string;
-  sheets: { sheet: Sheet; page: QuotedPage; bookmark: string }[];
+  sheets: { sheet: PaperSheet; page: QuotedPage; bookmark: string }[];
 }
 
 const NO_PARTS: ExcerptParts = { slipSheetText: '', captionSheetIds: [], certificateSheetIds: [] };
@@ -71,7 +71,7 @@ async function loadTranscriptExcerpt(
 
   // loadQuotedPages withholds all of a page's unnumbered text at once, so a word index that repeats
   // restricted words would also remove the certificate. Each sheet is therefore redacted separately.
-  async function loadSheets(page: QuotedPage): Promise<Sheet[]> {
+  async function loadSheets(page: QuotedPage): Promise<PaperSheet[]> {
     if (!page.textBefore && !page.textAfter) return listSheets(page);
     const [storedPage] = await getPages(sql, transcript.id, page.page, page.page);
     return listSheets({ ...page, ...storedPage, lines: page.lines }).map((sheet) =>
@@ -81,7 +81,7 @@ async function loadTranscriptExcerpt(
     );
   }
 
-  function formatBookmark({ id, page, isNumbered }: Sheet): string {
+  function formatBookmark({ id, page, isNumbered }: PaperSheet): string {
     const names = [formatDeponentAndVolume(transcript)];
     if (isNumbered) names.push(t('excerpts.page', { page }));
     if (captionSheetIds.includes(id)) names.push(t('excerpts.caption'));

@@ -10,7 +10,7 @@ import { getNumbering, getPages } from '@/data/repositories/transcriptTextReposi
 import { listTouchedPages } from '@/features/reports/marked-transcript/markedTranscript';
 import { cutSustainedLines, type OfferedRange } from '@/features/trial-designations/admittedTestimony';
 import { t } from '@/i18n';
-import { findCaption, findCertificate, listSheets, type Sheet } from './sheets';
+import { findCaption, findCertificate, listSheets, type PaperSheet } from './sheets';
 
 export interface ExcerptCitation {
   transcriptId: string;
@@ -34,8 +34,8 @@ export interface ExcerptSource {
   /** `citations` without the lines that have a sustained objection in any set, or null if none has. */
   admittedCitations: ExcerptCitation[] | null;
   /** The sheets from which the user chooses the caption, and the certificate. */
-  firstSheets: Sheet[];
-  lastSheets: Sheet[];
+  firstSheets: PaperSheet[];
+  lastSheets: PaperSheet[];
   proposedParts: ExcerptParts;
 }
 
@@ -63,7 +63,7 @@ async function loadSource(
   citations: readonly ExcerptCitation[],
 ): Promise<ExcerptSource> {
   const numbering = await getNumbering(sql, transcript.id);
-  async function loadSheets(pages: readonly PageNumbering[]): Promise<Sheet[]> {
+  async function loadSheets(pages: readonly PageNumbering[]): Promise<PaperSheet[]> {
     return (await getPages(sql, transcript.id, pages[0]?.page, pages.at(-1)?.page)).flatMap(
       listSheets,
     );

@@ -3,7 +3,7 @@ import type { TranscriptPage } from '@/data/core/transcriptText';
 import { splitUnnumberedText } from '@/features/reports/marked-transcript/markedTranscript';
 
 /** A sheet of a transcript as the reporter printed it, whether or not its lines can be cited. */
-export interface Sheet {
+export interface PaperSheet {
   /** Such as `12`, or `1:before:0` for the first unnumbered sheet before page 1. */
   id: string;
   /** The numbered page that it is, or that stores it. */
@@ -32,8 +32,8 @@ export function getSheetPage(sheetId: string): number {
 }
 
 /** Lists the unnumbered sheets before `page`, the page itself, and those after it. */
-export function listSheets({ page, lines, textBefore, textAfter }: SheetSource): Sheet[] {
-  const listUnnumbered = (text: string | null, side: string): Sheet[] =>
+export function listSheets({ page, lines, textBefore, textAfter }: SheetSource): PaperSheet[] {
+  const listUnnumbered = (text: string | null, side: string): PaperSheet[] =>
     splitUnnumberedText(text).map((sheetText, index) => ({
       id: `${page}:${side}:${index}`,
       page,
@@ -48,12 +48,12 @@ export function listSheets({ page, lines, textBefore, textAfter }: SheetSource):
   ];
 }
 
-function hasQuestion({ text }: Sheet): boolean {
+function hasQuestion({ text }: PaperSheet): boolean {
   return text.split('\n').some((row) => findSpeakerMark(row)?.role === 'question');
 }
 
 /** Returns the sheet to propose as the caption, or none if the transcript starts with testimony. */
-export function findCaption(firstSheets: readonly Sheet[]): Sheet[] {
+export function findCaption(firstSheets: readonly PaperSheet[]): PaperSheet[] {
   const sheet = firstSheets
     .slice(0, MAX_CAPTION_INDEX)
     .find((candidate) => hasQuestion(candidate) || CAPTION_WORDS.test(candidate.text));
@@ -61,7 +61,7 @@ export function findCaption(firstSheets: readonly Sheet[]): Sheet[] {
 }
 
 /** Returns the sheets to propose as the reporter's certificate. The witness's own is not one. */
-export function findCertificate(lastSheets: readonly Sheet[]): Sheet[] {
+export function findCertificate(lastSheets: readonly PaperSheet[]): PaperSheet[] {
   return lastSheets.filter(({ text }) => {
     // Uncited lines start with their numbers.
     const words = text.replace(/^ ?\d+ {2}/gm, '').replace(/\s+/g, ' ');

@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { xor } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Sheet as OverlaySheet } from '@/components/overlays/Sheet';
+import { Sheet } from '@/components/overlays/Sheet';
 import { AppText } from '@/components/ui/AppText';
 import { CheckMark } from '@/components/ui/ChoiceRow';
 import { FieldButton } from '@/components/ui/FieldButton';
@@ -12,13 +12,13 @@ import { Touchable } from '@/components/ui/Touchable';
 import { collapseWhitespace } from '@/data/core/names';
 import { createStyles } from '@/design/theme';
 import { SPACING } from '@/design/tokens';
-import type { Sheet } from '@/features/excerpts/sheets';
+import type { PaperSheet } from '@/features/excerpts/sheets';
 import { useOverlay } from '@/hooks/useOverlay';
 import { t } from '@/i18n';
 
 interface SheetChoices {
   kind: 'caption' | 'certificate';
-  sheets: readonly Sheet[];
+  sheets: readonly PaperSheet[];
   selectedIds: readonly string[];
 }
 
@@ -28,12 +28,12 @@ interface SheetFieldProps extends SheetChoices {
   onChange: (selectedIds: string[]) => void;
 }
 
-function formatSheetName({ page, isNumbered }: Sheet): string {
+function formatSheetName({ page, isNumbered }: PaperSheet): string {
   return isNumbered ? t('excerpts.page', { page }) : t('reports.document.unnumberedPage');
 }
 
 /** Omits the rules that frame a caption, and any testimony above a certificate on its page. */
-function formatPreview({ text }: Sheet, kind: SheetChoices['kind']): string {
+function formatPreview({ text }: PaperSheet, kind: SheetChoices['kind']): string {
   const startOffset = kind === 'certificate' ? Math.max(0, text.search(/^.*certif/im)) : 0;
   return collapseWhitespace(text.slice(startOffset).replace(/(?:^|\s)[-_=*)(:§|x]+(?=\s|$)/g, ' '));
 }
@@ -82,7 +82,7 @@ function SheetPicker({
   const styles = useStyles();
   const [selectedIds, setSelectedIds] = useState([...initialIds]);
   return (
-    <OverlaySheet
+    <Sheet
       title={t(`excerpts.${kind}`)}
       size="tall"
       onDismiss={onClose}
@@ -114,7 +114,7 @@ function SheetPicker({
           </Touchable>
         )}
       />
-    </OverlaySheet>
+    </Sheet>
   );
 }
 
