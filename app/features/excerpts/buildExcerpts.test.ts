@@ -1,7 +1,9 @@
 import { PDFDocument, PDFName } from '@cantoo/pdf-lib';
 import { range } from 'es-toolkit';
 import {
+  addDesignation,
   addErratum,
+  addIssueCode,
   addRestriction,
   addTranscript,
   buildPages,
@@ -10,11 +12,7 @@ import {
 import { inspectPdf, readPdfPages } from '../../../test/helpers/reportFiles';
 import { createReportCase } from '../../../test/helpers/reportFixtures';
 import { generateReport } from '@/features/reports/generateReport';
-import {
-  groupCitationsByWitness,
-  listExcerptPages,
-  loadExcerptSources,
-} from './excerptSources';
+import { groupCitationsByWitness, listExcerptPages, loadExcerptSources } from './excerptSources';
 import { findCaption, findCertificate } from './sheets';
 
 const CAPTION = 'UNITED STATES DISTRICT COURT\nSMITH, Plaintiff, v. ACME';
@@ -28,9 +26,10 @@ async function createExcerptCase(textByPosition = {}) {
   pages[0].textBefore = CAPTION;
   pages[11].textAfter = `${WITNESS_CERTIFICATE}\n\n${CERTIFICATE}`;
   const { data, printer, caseId, transcriptId } = await createReportCase({ pages });
-  const createCitation = (citation) => ({
+  const createCitation = (citation, fields) => ({
     transcriptId,
     range: parseRange(citation),
+    ...fields,
   });
   const loadSources = (citations) => loadExcerptSources(data.database, caseId, citations);
 
@@ -189,6 +188,18 @@ test('citations whose transcript or lines do not exist are counted and left out'
   ];
   const { sources, missingCount } = await loadSources(citations);
   expect([sources[0].citations, missingCount]).toEqual([[citations[0]], 2]);
+});
+
+test('a sustained designation also removes the lines that it shares with another', async () => {
+  const { data, caseId, transcriptId, createCitation, loadSources } = await createExcerptCase();
+  const trialSet = { partyName: 'Acme', kind: 'affirmative' };
+  const { id: setId } = await addIssueCode(data, caseId, { name: 'Their list', trialSet });
+  await addDesignation(data, transcriptId, setId, '105:6-106:2', { ruling: 'sustained' });
+  const { sources } = await loadSources([
+    createCitation('105:1-105:9', { offer: { partyName: 'Acme', ruling: null } }),
+    createCitation('105:6-106:2', { offer: { partyName: 'Acme', ruling: 'sustained' } }),
+  ]);
+  expect(sources[0].admittedCitations).toEqual([createCitation('105:1-105:5')]);
 });
 
 test('neighboring pages are counted across a gap in the page numbers', () => {

@@ -8,7 +8,10 @@ import { hasRange, type PageNumbering } from '@/data/ranges/pageNumbering';
 import { listTranscripts } from '@/data/repositories/transcriptRepository';
 import { getNumbering, getPages } from '@/data/repositories/transcriptTextRepository';
 import { listTouchedPages } from '@/features/reports/marked-transcript/markedTranscript';
-import { cutSustainedLines, type OfferedRange } from '@/features/trial-designations/admittedTestimony';
+import {
+  cutSustainedLines,
+  type OfferedRange,
+} from '@/features/trial-designations/admittedTestimony';
 import { t } from '@/i18n';
 import { findCaption, findCertificate, listSheets, type PaperSheet } from './sheets';
 
@@ -71,7 +74,9 @@ async function loadSource(
   const firstSheets = await loadSheets(numbering.slice(0, FIRST_PAGE_COUNT));
   const lastSheets = await loadSheets(numbering.slice(-LAST_PAGE_COUNT));
   const validCitations = citations.filter(({ range }) => hasRange(numbering, range));
-  const offeredRanges = validCitations.flatMap(({ range, offer }) => (offer ? { range, ...offer } : []));
+  const offeredRanges = validCitations.flatMap(({ range, offer }) =>
+    offer ? { range, ...offer } : [],
+  );
   const { ranges, sustainedCount } = await cutSustainedLines(sql, transcript.id, offeredRanges);
   const letter = transcript.briefExhibit;
   return {
@@ -79,7 +84,7 @@ async function loadSource(
     numbering,
     citations: validCitations,
     admittedCitations:
- sustainedCount > 0 ? ranges.map((range) => ({ transcriptId: transcript.id, range })) : null,
+      sustainedCount > 0 ? ranges.map((range) => ({ transcriptId: transcript.id, range })) : null,
     firstSheets,
     lastSheets,
     proposedParts: {

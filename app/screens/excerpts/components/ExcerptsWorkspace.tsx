@@ -45,7 +45,9 @@ export function ExcerptsWorkspace({
     () =>
       groupCitationsByWitness(
         sources.map((source) =>
-          includesSustained ? source : { ...source, citations: source.admittedCitations ?? source.citations },
+          includesSustained
+            ? source
+            : { ...source, citations: source.admittedCitations ?? source.citations },
         ),
       ),
     [sources, includesSustained],
