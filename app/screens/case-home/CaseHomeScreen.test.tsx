@@ -100,6 +100,13 @@ describe('transcripts', () => {
     expect(await screen.findByRole('button', { name: 'Experts, 0 transcripts' })).toBeOnTheScreen();
   });
 
+  test('the question before a deletion names the transcript’s date', async () => {
+    await openCase((await createCodedCase()).services);
+    await pressControl('Actions for Deposition of J. Doe');
+    await pressControl('Delete transcript');
+    expect(await screen.findByText('Delete “J. Doe · Mar 3, 2026”?')).toBeOnTheScreen();
+  });
+
   test('deleting a transcript empties the tree', async () => {
     await openCase((await createCodedCase()).services);
     await pressControl('Actions for Deposition of J. Doe');

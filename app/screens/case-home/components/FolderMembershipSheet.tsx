@@ -11,7 +11,7 @@ import { listFolders } from '@/data/repositories/folderRepository';
 import { SPACING } from '@/design/tokens';
 import { setTranscriptFolders } from '@/features/folders/folderActions';
 import { flattenFolders } from '@/features/folders/folderHierarchy';
-import { formatTranscriptTitle } from '@/features/transcripts/transcriptLabels';
+import { formatTranscriptLabel } from '@/features/transcripts/transcriptLabels';
 import { useData } from '@/hooks/appContext';
 import { useAction } from '@/hooks/useAction';
 import { useQuery } from '@/hooks/useQuery';
@@ -51,7 +51,7 @@ export function FolderMembershipSheet({
   return (
     <Sheet
       title={t('folders.membershipTitle')}
-      subtitle={formatTranscriptTitle(transcript)}
+      subtitle={formatTranscriptLabel(transcript)}
       onDismiss={dismiss}
       footer={
         <FooterBar errorMessage={errorMessage}>

@@ -12,7 +12,11 @@ import type { CaseOverview } from '@/features/cases/loadCaseOverview';
 import type { TranscriptNode } from '@/features/folders/caseTree';
 import { setTranscriptFolders } from '@/features/folders/folderActions';
 import { deleteTranscript } from '@/features/transcripts/deleteTranscript';
-import { formatCalendarDate, formatTranscriptTitle } from '@/features/transcripts/transcriptLabels';
+import {
+  formatCalendarDate,
+  formatTranscriptLabel,
+  formatTranscriptTitle,
+} from '@/features/transcripts/transcriptLabels';
 import { useData, useServices } from '@/hooks/appContext';
 import { useOverlay } from '@/hooks/useOverlay';
 import { useToast } from '@/hooks/useToast';
@@ -81,7 +85,7 @@ export function useTranscriptActions({
 
   async function confirmAndDelete(transcript: Transcript): Promise<void> {
     const isConfirmed = await dialogs.confirm({
-      title: t('caseHome.transcript.deleteTitle', { title: formatTranscriptTitle(transcript) }),
+      title: t('caseHome.transcript.deleteTitle', { title: formatTranscriptLabel(transcript) }),
       message: t('caseHome.transcript.deleteMessage'),
       confirmLabel: t('common.delete'),
       isDestructive: true,
