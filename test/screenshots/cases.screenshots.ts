@@ -40,6 +40,10 @@ test('case list', async ({ page }) => {
   await captureScreenshot(page, 'case-list');
   await tapControl(page, `Actions for ${LONG_CASE_NAME}`);
   await captureScreenshot(page, 'case-list-actions');
+  await tapControl(page, 'Edit name and number');
+  await captureScreenshot(page, 'case-list-edit');
+  await tapControl(page, 'Cancel');
+  await tapControl(page, `Actions for ${LONG_CASE_NAME}`);
   await tapControl(page, 'Delete case');
   await captureScreenshot(page, 'case-list-delete');
   await tapControl(page, 'Cancel');

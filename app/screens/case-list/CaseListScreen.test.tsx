@@ -52,7 +52,7 @@ test('Continue reading opens the Reader at the stored position', async () => {
 test('a case can be renamed', async () => {
   await renderApp((await createDeviceWithCase()).services);
   await pressControl('Actions for Smith v. Acme');
-  await pressControl('Rename');
+  await pressControl('Edit name and number');
   await enterText('Case name', 'Smith v. Apex');
   await pressControl('Save');
   expect(await screen.findByText('Smith v. Apex')).toBeOnTheScreen();
@@ -95,7 +95,7 @@ test('a double tap on the actions button opens one list', async () => {
   const actionsButton = await screen.findByRole('button', { name: 'Actions for Smith v. Acme' });
   await act(async () => [1, 2].forEach(() => fireEvent.press(actionsButton)));
   await pressControl('Close');
-  expect(screen.queryByText('Rename')).toBeNull();
+  expect(screen.queryByText('Edit name and number')).toBeNull();
 });
 
 test('on a full disk the dialog names the cause and keeps the typed name', async () => {

@@ -37,7 +37,7 @@ export function CaseRow({ caseSummary }: { caseSummary: ListedCase }): ReactNode
       anchor: getAnchor(event),
       actions: [
         {
-          label: t('common.rename'),
+          label: t('caseList.renameCase'),
           icon: 'pencil-outline',
           run: () => promptToRenameCase(caseSummary),
         },
