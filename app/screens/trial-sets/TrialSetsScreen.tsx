@@ -10,18 +10,29 @@ import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
+import type { SqlReader } from '@/data/database/Database';
 import { getCase } from '@/data/repositories/caseRepository';
-import { formatTrialSetLabel, listTrialSets } from '@/features/trial-designations/trialSets';
+import {
+  formatTrialSetLabel,
+  listTrialSets,
+  type TrialSetCode,
+} from '@/features/trial-designations/trialSets';
 import { useAction } from '@/hooks/useAction';
-import { useQuery, useQueryValue } from '@/hooks/useQuery';
+import { useQuery } from '@/hooks/useQuery';
 import { t } from '@/i18n';
 import type { ScreenProps } from '@/navigation/routes';
+
+async function loadTrialSetList(
+  sql: SqlReader,
+  caseId: string,
+): Promise<{ caseName: string; sets: TrialSetCode[] }> {
+  return { caseName: (await getCase(sql, caseId)).name, sets: await listTrialSets(sql, caseId) };
+}
 
 /** Lists each party's sets of trial designations, and starts a new one. */
 export function TrialSetsScreen({ navigation, route }: ScreenProps<'TrialSets'>): ReactNode {
   const { caseId } = route.params;
-  const caseName = useQueryValue(useQuery(getCase, caseId))?.name;
-  const setsQuery = useQuery(listTrialSets, caseId);
+  const setsQuery = useQuery(loadTrialSetList, caseId);
   const { showNewCodeForm } = useIssueCodeForm();
 
   const createSet = useAction(async () => {
@@ -32,9 +43,9 @@ export function TrialSetsScreen({ navigation, route }: ScreenProps<'TrialSets'>)
 
   return (
     <Screen>
-      <Header title={t('caseHome.sections.trialSets')} subtitle={caseName} />
+      <Header title={t('caseHome.sections.trialSets')} subtitle={setsQuery.value?.caseName} />
       <QueryView query={setsQuery}>
-        {(sets) =>
+        {({ sets }) =>
           sets.length === 0 ? (
             <EmptyState
               icon="swap-horizontal-outline"
