@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
 import { ColorDot } from '@/components/ui/ColorDot';
@@ -18,8 +18,10 @@ import {
   type SectionName,
 } from '@/screens/case-home/sections';
 
-/** Four shortcuts fit in a row of a 360-point phone. With large text, fewer do. */
+/** Four shortcuts fit in a row of a phone. With large text, fewer do. */
 const SHORTCUT_WIDTH = 76;
+/** The same for a phone of less than 360 points. */
+const NARROW_SHORTCUT_WIDTH = 66;
 
 interface CaseShortcutsProps {
   overview: CaseOverview;
@@ -30,6 +32,7 @@ interface CaseShortcutsProps {
 export function CaseShortcuts({ overview, onOpenSection }: CaseShortcutsProps): ReactNode {
   const styles = useStyles();
   const fontScale = useFontScale();
+  const shortcutWidth = useWindowDimensions().width < 360 ? NARROW_SHORTCUT_WIDTH : SHORTCUT_WIDTH;
   const navigation = useAppNavigation();
   const topIssues = listTopIssues(overview);
   const sections = listSections(overview).filter(({ name }) => name !== 'transcripts');
@@ -40,7 +43,7 @@ export function CaseShortcuts({ overview, onOpenSection }: CaseShortcutsProps): 
         key={name}
         aria-label={label}
         onPress={() => onOpenSection(name)}
-        style={[styles.shortcut, { flexBasis: SHORTCUT_WIDTH * Math.max(fontScale, 1) }]}
+        style={[styles.shortcut, { flexBasis: shortcutWidth * Math.max(fontScale, 1) }]}
       >
         <View style={styles.iconRow}>
           <Icon name={icon} color="primary" />
@@ -89,7 +92,6 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: 'center',
     gap: 2,
     paddingVertical: SPACING.sm,
-    paddingHorizontal: 2,
     borderRadius: RADIUS.control,
     backgroundColor: colors.fill,
   },

@@ -184,6 +184,8 @@ export function CaseTree({
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         ListEmptyComponent={<ListMessage text={t('caseHome.noMatches', { filterText })} />}
+        // The first import resets the scroll offset, so that questions about witnesses are in view.
+        key={String(overview.transcripts.length === 0)}
         ref={listRef}
         data={rows}
         renderItem={renderRow}
