@@ -77,7 +77,7 @@ const styles = StyleSheet.create({
     padding: PADDING,
     paddingTop: SPACING.sm,
   },
-  button: { flexGrow: 1 },
+  button: { flexGrow: 1, maxWidth: '100%' },
   pairedButton: { minWidth: '45%' },
   stackedButton: { width: '100%' },
 });
