@@ -107,9 +107,7 @@ export function TranscriptDetailsForm({
       <View>
         <TextField
           label={t(isDeposition ? 'fileImport.details.deponent' : 'common.name')}
-          placeholder={
-            draft.proceeding ? t(`fileImport.details.nameExamples.${draft.proceeding}`) : undefined
-          }
+          placeholder={t(`fileImport.details.nameExamples.${draft.proceeding ?? 'trial'}`)}
           autoCapitalize={isDeposition ? 'words' : 'sentences'}
           autoCorrect={false}
           returnKeyType="done"
