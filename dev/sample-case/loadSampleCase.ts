@@ -3,7 +3,7 @@ import type { DataContext } from '@/data/dataContext';
 import { listCases } from '@/data/repositories/caseRepository';
 import { insertFolderItems, insertFolders } from '@/data/repositories/folderRepository';
 import { insertIssueCodes } from '@/data/repositories/issueCodeRepository';
-import { createCase, deleteCase, renameCase } from '@/features/cases/caseActions';
+import { createCase, deleteCase, markCaseOpened, renameCase } from '@/features/cases/caseActions';
 import { importExhibit, saveExhibitPageCount } from '@/features/exhibits/exhibitActions';
 import { addSampleRecording } from './addSampleRecording';
 import { addSampleTranscript } from './addSampleTranscript';
@@ -91,5 +91,6 @@ export async function loadSampleCase(
     await addSampleRecording(data, transcriptIds.doe, firstTestimonyPage, await readRecording());
   }
   await addSampleOutlines(data, caseId, transcriptIds);
+  await markCaseOpened(data, caseId);
   await renameCase(data, caseId, CASE_NAME, '25-cv-04417');
 }
