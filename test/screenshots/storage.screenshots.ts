@@ -68,10 +68,7 @@ test('storage: a case package from an account', async ({ page }) => {
   await captureScreenshot(page, 'storage-withdraw-access');
   await tapControl(page, 'Cancel');
   await tapControl(page, 'Back');
-  await page
-    .getByRole('button', { name: /^Import.* package/ })
-    .first()
-    .tap();
+  await tapControl(page, /^Import.* package/);
   await captureScreenshot(page, 'storage-package-sources');
   await tapControl(page, /^Dropbox/);
   await openDirectories(page, 'States', 'Missing permission');
