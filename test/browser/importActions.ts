@@ -17,10 +17,7 @@ export async function buildPdf({ pageCount = 1, password = null } = {}) {
 /** Opens Import from Case Home. `kind` is `Transcript` or `Exhibit`. */
 export async function openImport(page, kind) {
   await tapControl(page, 'More actions');
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: `Import ${kind}` })
-    .tap();
+  await tapControl(page.getByRole('dialog'), `Import ${kind}`);
 }
 
 export function pickDeviceFiles(page, uploads) {

@@ -11,15 +11,17 @@ export async function launchApp(page, { isEmpty = false } = {}) {
 
 let previousCenter = { x: 0, y: 0 };
 
-/** Taps the control with this exact accessible name, or one that matches a pattern. */
-export async function tapControl(page, name, role = 'button') {
-  const control = page.getByRole(role, { name, exact: true }).first();
+/** Taps the control with this exact accessible name, or one that matches a pattern, in a page or locator. */
+export async function tapControl(container, name, role = 'button') {
+  const control = container.getByRole(role, { name, exact: true }).first();
   await control.tap({ trial: true });
   const { x, y, width, height } = await control.boundingBox();
   const center = { x: x + width / 2, y: y + height / 2 };
   // The app ignores a tap that follows another at the same position as quickly as a double tap.
   const distance = Math.hypot(center.x - previousCenter.x, center.y - previousCenter.y);
-  if (distance < 2 * DOUBLE_TAP_DISTANCE) await page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
+  if (distance < 2 * DOUBLE_TAP_DISTANCE) {
+    await control.page().waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
+  }
   previousCenter = center;
   await control.tap();
 }
