@@ -15,6 +15,7 @@ import {
   getPositionButton,
   getSelectionBar,
   goToLine,
+  highlightRange,
   openSampleTranscript,
   openTool,
   readPosition,
@@ -173,29 +174,42 @@ test('a popover covers no line of its testimony', async ({ page }) => {
   await expect(getLine(page, '22:1')).toBeInViewport();
 });
 
-test.describe('the popover of a range that is taller than the room above it', () => {
-  test.beforeEach(async ({ page }) => {
-    test.skip(page.viewportSize().width > 700, 'A tablet has room beside the page');
-    await openSampleTranscript(page);
-    await goToLine(page, '3:1');
-    await waitForRowsAbove(page);
-    await tapLine(page, '3:2');
-    await tapLine(page, '3:20');
-    await tapControl(page, 'Highlight');
-    await expect(getSelectionBar(page)).toBeHidden();
-    await tapLine(page, '3:2', { isOnText: true });
-    await expect(getLine(page, '3:2')).not.toBeInViewport();
-  });
+for (const endCitation of ['3:24', '9:14']) {
+  test.describe(`the popover of 3:2–${endCitation}, which does not fit above it`, () => {
+    const getLabel = (page) => page.getByText(`Continues to ${endCitation}`);
 
-  test('opens below the last line of the range', async ({ page }) => {
-    await expect.poll(() => isCoveredByPopover(page, '3:20')).toBe(false);
-  });
+    async function measureListOverlap(page) {
+      const listBox = await getListBox(page);
+      return listBox.y + listBox.height - (await page.getByRole('dialog').boundingBox()).y;
+    }
 
-  test('returns to the tapped line when it closes', async ({ page }) => {
-    await tapControl(page, 'Close');
-    await expectLineAtTop(page, '3:1');
+    test.beforeEach(async ({ page }) => {
+      test.skip(page.viewportSize().width > 700, 'A tablet has room beside the page');
+      await openSampleTranscript(page);
+      await highlightRange(page, '3:2', endCitation);
+      await tapLine(page, '3:4', { isOnText: true });
+      await expect(getLabel(page)).toBeVisible();
+    });
+
+    test('opens below the list, which shows the tapped line', async ({ page }) => {
+      await expect.poll(() => measureListOverlap(page)).toBeLessThan(0);
+      await expect(getLine(page, '3:4')).toBeInViewport({ ratio: 1 });
+    });
+
+    test('stays below the list after the window is resized', async ({ page }) => {
+      await page.setViewportSize({ width: 320, height: 568 });
+      await expect.poll(async () => (await getLabel(page).boundingBox()).y).toBeLessThan(320);
+      await expect.poll(() => measureListOverlap(page)).toBeLessThan(0);
+      await expect(getLine(page, '3:4')).toBeInViewport({ ratio: 1 });
+    });
+
+    test('restores the height of the list when it closes', async ({ page }) => {
+      await tapControl(page, 'Close');
+      await expect(getLabel(page)).toBeHidden();
+      await expect(getLine(page, '3:20')).toBeInViewport();
+    });
   });
-});
+}
 
 test('a double tap on Highlight does not select the line under the bar', async ({ page }) => {
   await openSampleTranscript(page);

@@ -110,3 +110,26 @@ export function readPosition(page) {
     };
   });
 }
+
+/** Highlights a range of any length, and leaves its first line at the top. */
+export async function highlightRange(page, startCitation, endCitation) {
+  await goToLine(page, startCitation);
+  await waitForRowsAbove(page);
+  await tapLine(page, startCitation);
+  await expect(getSelectionBar(page)).toBeVisible();
+  await goToLineFromMenu(page, endCitation);
+  await tapLine(page, endCitation);
+  await tapControl(page, 'Highlight');
+  await expect(getSelectionBar(page)).toBeHidden();
+  await goToLineFromMenu(page, startCitation);
+}
+
+/** A selection on a phone hides the position button, which `goToLine` taps. */
+async function goToLineFromMenu(page, citation) {
+  await tapControl(page, 'More actions');
+  await tapControl(page, 'Go to page and line');
+  await page.getByLabel('Page', { exact: true }).fill(citation);
+  await tapControl(page, 'Go');
+  await expectLineAtTop(page, citation);
+  await waitForRowsAbove(page);
+}

@@ -33,7 +33,7 @@ export interface PanelState {
   revealRequest: { position: LinePosition } | null;
   /** Set while a player is open. It returns false if it did not handle the press. */
   handleVideoLinePress: ((position: LinePosition) => boolean) | null;
-  /** Each new object asks the list for the `uncoveredArea` of the popover of `position`. */
+  /** Set while the popover of `position` is open. The list responds with its `uncoveredArea`. */
   popoverRequest: { position: LinePosition } | null;
   uncoveredArea: WindowArea | null;
   search: InitialSearch | null;

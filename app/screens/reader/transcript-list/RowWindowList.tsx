@@ -2,8 +2,9 @@ import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import { memo, useRef, type ReactElement, type ReactNode } from 'react';
 import { Text, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import { shallow } from 'zustand/shallow';
-import { AppText } from '@/components/ui/AppText';
+import { AppText, HEADER_FONT_SCALE } from '@/components/ui/AppText';
 import { collapseWhitespace } from '@/data/core/names';
+import { formatLinePosition } from '@/data/ranges/lineRange';
 import { createStyles } from '@/design/theme';
 import { SPACING } from '@/design/tokens';
 import type { LineRow, ReaderRow } from '@/features/reader/readerRows';
@@ -17,7 +18,7 @@ import { useRowEnvironment } from './rowContext';
 import { TranscriptLineRow } from './TranscriptLineRow';
 import { useListScroller } from './useListScroller';
 import { useRowWindow } from './useRowWindow';
-import { useUncoveredArea } from './useUncoveredArea';
+import { CONTINUATION_LABEL_HEIGHT, useUncoveredArea } from './useUncoveredArea';
 
 /** FlashList's default on a device. More would lengthen the frame in which scrolling reverses. */
 const DRAW_DISTANCE = 250;
@@ -85,7 +86,7 @@ function WindowList({ rowWindow, viewportHeight, coveredHeight }: RowWindowListP
   const { isSettled, rendersOffscreen, handleLoad, handleLayout, handleUserScroll, handleScroll } =
     useRowWindow(scroller, rowWindow, metrics.rowHeight);
   const frameRef = useRef<View>(null);
-  useUncoveredArea(scroller, frameRef);
+  const truncation = useUncoveredArea(scroller, frameRef, isSettled);
   useHandsFreeScroll(scroller, isSettled);
   useRevealTappedLine(scroller, viewportHeight - coveredHeight);
   useRevealSpokenLine(scroller, viewportHeight);
@@ -104,36 +105,56 @@ function WindowList({ rowWindow, viewportHeight, coveredHeight }: RowWindowListP
   );
 
   return (
-    <View ref={frameRef} collapsable={false} style={styles.frame}>
-      <FlashList
-        ref={listRef}
-        testID="transcript-list"
-        aria-busy={!isSettled}
-        data={rowWindow.rows}
-        renderItem={renderRow}
-        keyExtractor={getRowKey}
-        drawDistance={rendersOffscreen ? DRAW_DISTANCE : 0}
-        overrideProps={OVERRIDE_PROPS}
-        ListFooterComponent={rowWindow.hasRowsAfter ? null : footer}
-        contentContainerStyle={{
-          paddingLeft: metrics.pageMargin,
-          paddingRight: metrics.pageMargin + metrics.marginWidth,
-        }}
-        showsVerticalScrollIndicator={false}
-        scrollsToTop={false}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        scrollEventThrottle={16}
-        onLoad={handleLoad}
-        onLayout={handleLayout}
-        onTouchMove={handleUserScroll}
-        onScrollBeginDrag={handleUserScroll}
-        onScroll={handleScrollEvent}
-        onScrollEndDrag={handleScrollEvent}
-        onMomentumScrollEnd={handleScrollEvent}
-      />
-      <Gutter scroller={scroller} />
-    </View>
+    <>
+      <View
+        ref={frameRef}
+        collapsable={false}
+        style={[styles.frame, truncation && { maxHeight: truncation.listHeight }]}
+      >
+        <FlashList
+          ref={listRef}
+          testID="transcript-list"
+          aria-busy={!isSettled}
+          data={rowWindow.rows}
+          renderItem={renderRow}
+          keyExtractor={getRowKey}
+          drawDistance={rendersOffscreen ? DRAW_DISTANCE : 0}
+          overrideProps={OVERRIDE_PROPS}
+          ListFooterComponent={rowWindow.hasRowsAfter ? null : footer}
+          contentContainerStyle={{
+            paddingLeft: metrics.pageMargin,
+            paddingRight: metrics.pageMargin + metrics.marginWidth,
+          }}
+          showsVerticalScrollIndicator={false}
+          scrollsToTop={false}
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+          scrollEventThrottle={16}
+          onLoad={handleLoad}
+          onLayout={handleLayout}
+          onTouchMove={handleUserScroll}
+          onScrollBeginDrag={handleUserScroll}
+          onScroll={handleScrollEvent}
+          onScrollEndDrag={handleScrollEvent}
+          onMomentumScrollEnd={handleScrollEvent}
+        />
+        <Gutter scroller={scroller} />
+      </View>
+      {truncation && (
+        <View style={styles.continuation}>
+          <AppText
+            variant="caption"
+            isSemibold
+            color="textSecondary"
+            maxFontSizeMultiplier={HEADER_FONT_SCALE}
+          >
+            {t('reader.popover.continues', {
+              position: formatLinePosition(truncation.endPosition),
+            })}
+          </AppText>
+        </View>
+      )}
+    </>
   );
 }
 
@@ -143,6 +164,15 @@ export const RowWindowList = memo(WindowList, shallow);
 const useStyles = createStyles(({ colors }) => ({
   unnumberedText: { color: colors.textSecondary },
   frame: { flex: 1 },
+  continuation: {
+    height: CONTINUATION_LABEL_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderTopWidth: 1,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
   footer: {
     alignItems: 'center',
     padding: SPACING.xl,

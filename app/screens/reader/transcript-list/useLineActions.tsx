@@ -4,7 +4,6 @@ import { isStraySecondTouch } from '@/components/ui/useDoubleTapGuard';
 import { createLineRange, type LinePosition } from '@/data/ranges/lineRange';
 import type { ExhibitMention } from '@/features/exhibits/findExhibitMentions';
 import { findLineItems } from '@/features/reader/loadReaderContent';
-import { getLineKey } from '@/features/reader/readerRows';
 import { expandToQuestionAndAnswer } from '@/features/testimony/expandToQuestionAndAnswer';
 import { useData } from '@/hooks/appContext';
 import { useAction } from '@/hooks/useAction';
@@ -28,15 +27,11 @@ export function useLineActions(
   const isTouchIgnoredRef = useRef(false);
 
   const openPopover = useAction(async (position: LinePosition) => {
-    const snapshot = viewport.getState();
     // On a phone, the toast of a new designation would cover the popover's tools.
     dismissToast({ keepsUndo: true });
     panels.setState({ popoverRequest: { position }, uncoveredArea: null });
     await openOverlay((close) => <LinePopover position={position} onClose={close} />);
-    // Showing the end of a tall range can have scrolled the tapped line out of view.
-    const { topRow, rowWindow, restoreSnapshot } = viewport.getState();
-    const hasJumped = rowWindow.id !== snapshot.rowWindow.id;
-    if (!hasJumped && topRow.key > getLineKey(position)) await restoreSnapshot(snapshot);
+    panels.setState({ popoverRequest: null });
   });
 
   const selectQuestionAndAnswer = useAction(async (position: LinePosition) => {
