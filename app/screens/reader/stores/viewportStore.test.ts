@@ -57,6 +57,12 @@ test('the last of several jumps wins, and one step returns from it', async () =>
   expect([getCitation(), getState().returnPoint]).toEqual(['22:10', null]);
 });
 
+test('a jump to the reading position sets no return point', async () => {
+  const { jumpToPosition, getState } = await openViewport();
+  await jumpToPosition(parsePosition('22:10'));
+  expect(getState().returnPoint).toBeNull();
+});
+
 test('several jumps to ranges return to where reading stopped', async () => {
   const { jumpToRange, jumpBack, getCitation } = await openViewport();
   for (const citation of ['25:9', '30:9', '35:9']) await jumpToRange(parseRange(citation));

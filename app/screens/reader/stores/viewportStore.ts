@@ -43,7 +43,7 @@ export interface ViewportState {
   bottomRowKey: number | null;
   /** The lines that the last jump led to. */
   focusRange: LineRange | null;
-  /** Every jump sets it to the reading position, and resumed reading clears it. */
+  /** A jump away from the reading position sets it to that position. Resumed reading clears it. */
   returnPoint: ReturnPoint | null;
   /**
    * True from a jump to a range until reading resumes. Meanwhile the reading position is
@@ -140,6 +140,8 @@ export async function createViewportStore(
       if (jumpId !== lastJumpId) return;
       earliestPosition = rows[0]?.position;
       set({ ...createWindowStart(get().rowWindow.id + 1, rows, hasMore), ...changes });
+      const { returnPoint, clearReturnPoint } = get();
+      if (returnPoint && isEqual(returnPoint.position, earliestPosition)) clearReturnPoint();
     }
 
     return {
