@@ -5,6 +5,7 @@ import {
   getPositionButton,
   getSelectionBar,
   goToLine,
+  highlightRange,
   openSampleTranscript,
   openTool,
   startTouch,
@@ -58,6 +59,14 @@ test('selecting and marking', async ({ page }) => {
   await captureScreenshot(page, 'reader-objections');
   await tapLine(page, '25:4', { isOnText: true });
   await captureScreenshot(page, 'reader-popover-objections');
+});
+
+test('the popover of a range of several screens', async ({ page }) => {
+  await openSampleTranscript(page);
+  await highlightRange(page, '4:6', '6:14');
+  await tapLine(page, '4:7', { isOnText: true });
+  await expect(page.getByRole('group', { name: 'Highlight 4:6–6:14' })).toBeVisible();
+  await captureScreenshot(page, 'reader-popover-long-range');
 });
 
 test('sidebar and navigation', async ({ page }) => {

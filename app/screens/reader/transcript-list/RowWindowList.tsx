@@ -109,7 +109,7 @@ function WindowList({ rowWindow, viewportHeight, coveredHeight }: RowWindowListP
       <View
         ref={frameRef}
         collapsable={false}
-        style={[styles.frame, truncation && { maxHeight: truncation.listHeight }]}
+        style={truncation ? { height: truncation.listHeight, flexShrink: 1 } : styles.frame}
       >
         <FlashList
           ref={listRef}
@@ -165,12 +165,12 @@ const useStyles = createStyles(({ colors }) => ({
   unnumberedText: { color: colors.textSecondary },
   frame: { flex: 1 },
   continuation: {
-    height: CONTINUATION_LABEL_HEIGHT,
+    flex: 1,
+    minHeight: CONTINUATION_LABEL_HEIGHT,
     alignItems: 'center',
-    justifyContent: 'center',
+    paddingTop: 6,
     borderTopWidth: 1,
-    borderBottomWidth: 1,
-    borderColor: colors.border,
+    borderTopColor: colors.border,
     backgroundColor: colors.surface,
   },
   footer: {
