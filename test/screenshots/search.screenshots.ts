@@ -101,6 +101,14 @@ test('search', async ({ page }) => {
   await captureScreenshot(page, 'word-index-no-matches');
 });
 
+test('passages that lack a word, in a narrow scope', async ({ page }) => {
+  await openSampleCase(page);
+  await tapControl(page, 'Search this case');
+  await chooseScopeKind(page, 'Witness');
+  await tapControl(page, 'Whole word', 'checkbox');
+  await captureQuery(page, 'notice acme zeppelin', /all but one word/, 'search-partial-passages');
+});
+
 test('a hit among answers in the Reader', async ({ page }) => {
   await openSampleCase(page);
   await tapControl(page, 'Search this case');

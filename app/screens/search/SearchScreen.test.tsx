@@ -221,6 +221,22 @@ test('lists an unchecked passage under the word that it lacks', async () => {
   expect(screen.getByRole('checkbox', { name: 'Select J. Doe 1:25–2:2' })).not.toBeChecked();
 });
 
+test('offers the whole case above passages in a narrower scope', async () => {
+  await searchAllButOneWord();
+  await chooseScopeKind('Transcript');
+  await pressControl('Search the Whole Case');
+  expect(await screen.findByRole('button', { name: 'Scope: Whole case' })).toBeOnTheScreen();
+});
+
+test('offers to turn off filters above passages', async () => {
+  await openSearchWithTranscript();
+  await pressControl('Whole word', 'checkbox');
+  await enterQuery('acme defect leak');
+  await screen.findByText(/1 passage has all but one word/);
+  await pressControl('Turn Off Filters');
+  expect(screen.getByRole('checkbox', { name: 'Whole word' })).not.toBeChecked();
+});
+
 test('a passage that lacks one word opens in the Reader with the others marked', async () => {
   await searchAllButOneWord();
   await pressControl(/^J\. Doe 1:25–2:2:/);

@@ -17,7 +17,12 @@ import { t } from '@/i18n';
 import { useAppNavigation, type RouteParams, type ScreenProps } from '@/navigation/routes';
 import { SearchControls } from './components/SearchControls';
 import { SearchResults } from './components/SearchResults';
-import { NoMatches, NoTranscripts, SearchFailure } from './components/SearchStates';
+import {
+  listWideningActions,
+  NoMatches,
+  NoTranscripts,
+  SearchFailure,
+} from './components/SearchStates';
 import { SearchTips } from './components/SearchTips';
 import { useCaseSearch } from './hooks/useCaseSearch';
 
@@ -96,6 +101,7 @@ function CaseSearch(props: SearchContent & { params: RouteParams['Search'] }): R
           store={store}
           isSearching={isSearching}
           emptyState={<NoMatches {...inputs} input={store.getState().input} />}
+          wideningActions={listWideningActions(inputs)}
         />
       );
     }

@@ -216,15 +216,8 @@ const useStyles = createStyles(({ borders }) => ({
   citationColumn: { minWidth: 112 },
   linesColumn: { flex: 1 },
   labels: { ...ROW, flexWrap: 'wrap', columnGap: SPACING.sm, minHeight: 22, marginBottom: 2 },
-  source: { flexShrink: 1 },
-  codes: {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
-    columnGap: SPACING.sm,
-  },
+  source: { flexGrow: 1, flexShrink: 1 },
+  codes: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
   code: { ...ROW, gap: SPACING.xs, maxWidth: '100%' },
   codeName: { flexShrink: 1 },
 }));

@@ -8,6 +8,7 @@ import { Chip } from '@/components/ui/Chip';
 import { Header } from '@/components/ui/Header';
 import { SearchField } from '@/components/ui/SearchField';
 import { Touchable } from '@/components/ui/Touchable';
+import { useFontScale } from '@/components/ui/useFontScale';
 import { useTextSizeClass } from '@/components/ui/useTextSizeClass';
 import type { Scope, Transcript } from '@/data/core/entities';
 import { createStyles } from '@/design/theme';
@@ -86,6 +87,8 @@ export function SearchControls(props: SearchControlsProps): ReactNode {
     onRequestChange({ ...request, query, mode: query === '' ? undefined : request.mode });
   }
 
+  const hasEnlargedText = useFontScale() > 1;
+
   function chooseRole(): Promise<void> {
     Keyboard.dismiss();
     return dialogs.showActions({
@@ -156,7 +159,7 @@ export function SearchControls(props: SearchControlsProps): ReactNode {
             aria-label={`${t('search.speakerTitle')}: ${t(`search.roles.${request.role ?? 'all'}`)}`}
             menu={{ isActive: request.role !== null }}
             onPress={chooseRole}
-            style={styles.shrinkingChip}
+            style={hasEnlargedText && styles.shrinkingChip}
           />
         </View>
       )}
@@ -179,7 +182,7 @@ const useStyles = createStyles(({ borders }) => ({
   compactBand: { flexDirection: 'row', gap: 6, paddingVertical: 2 },
   shrinkingChip: { flexShrink: 0.1 },
   interpretation: { ...ROW, paddingVertical: 0, paddingLeft: SPACING.lg },
-  interpretationText: { flex: 1, paddingVertical: SPACING.xs },
+  interpretationText: { flex: 1, paddingVertical: SPACING.sm },
   modeButton: {
     minHeight: TOUCH_TARGET,
     maxWidth: '50%',

@@ -20,7 +20,7 @@ import { HitRow } from './HitRow';
 import { CitationRow, NoteResultRow, OutlineResultRow, UncitedResultRow } from './OtherResultRows';
 import { ResultFooter } from './ResultFooter';
 import { ResultSummary } from './ResultSummary';
-import { SearchFailure } from './SearchStates';
+import { SearchFailure, type WideningAction } from './SearchStates';
 
 /** FlashList's default on a device. Off-screen rows are drawn only after the first hits are visible. */
 const DRAW_DISTANCE = 250;
@@ -40,9 +40,12 @@ interface SearchResultsProps {
   isSearching: boolean;
   /** Shown if no group has a result. */
   emptyState: ReactNode;
+  /** Offered above passages or notes, if the testimony has no exact hit. */
+  wideningActions: WideningAction[];
 }
 
-export function SearchResults({ store, isSearching, emptyState }: SearchResultsProps): ReactNode {
+export function SearchResults(props: SearchResultsProps): ReactNode {
+  const { store, isSearching, emptyState, wideningActions } = props;
   const styles = useStyles();
   const { isWide } = useTextSizeClass();
   const isCompactHeight = useIsCompactHeight();
@@ -105,8 +108,8 @@ export function SearchResults({ store, isSearching, emptyState }: SearchResultsP
       case 'uncited':
         return <UncitedResultRow transcript={row.transcript} match={row.match} />;
       default: {
-        const { kind, ...props } = row;
-        return <HitRow store={store} isPassage={kind === 'passage'} {...props} />;
+        const { kind, ...hitProps } = row;
+        return <HitRow store={store} isPassage={kind === 'passage'} {...hitProps} />;
       }
     }
   }
@@ -131,7 +134,16 @@ export function SearchResults({ store, isSearching, emptyState }: SearchResultsP
     ({ id, rowIndex }) => ['notes', 'uncited'].includes(id) && rowIndex > MAX_NEARBY_ROW_INDEX,
   );
   const summary = (hits.length > 0 || !citation) && (
-    <ResultSummary store={store} isSearching={isSearching} />
+    <>
+      <ResultSummary store={store} isSearching={isSearching} />
+      {hits.length === 0 && !isSearching && wideningActions.length > 0 && (
+        <View style={styles.shortcuts}>
+          {wideningActions.map(({ label, run }) => (
+            <Chip key={label} label={label} onPress={run} />
+          ))}
+        </View>
+      )}
+    </>
   );
   // FlashList draws the first sticky heading over its list header, so the two are never combined.
   // At compact height, the list header scrolls with the rows and no heading is sticky.

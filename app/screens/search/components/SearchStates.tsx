@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -28,8 +29,28 @@ export function NoTranscripts({ caseId }: { caseId: string }): ReactNode {
   );
 }
 
+export interface WideningAction {
+  label: string;
+  run: () => void;
+}
+
+/** Returns the actions that remove the scope or the filters, for a search without hits. */
+export function listWideningActions(inputs: SearchInputs): WideningAction[] {
+  const { request, scope, onRequestChange, onScopeChange } = inputs;
+  return compact([
+    scope.kind !== 'case' && {
+      label: t('search.noMatches.searchCase'),
+      run: () => onScopeChange({ kind: 'case' }),
+    },
+    (request.isWholeWord || request.role !== null) && {
+      label: t('search.noMatches.clearFilters'),
+      run: () => onRequestChange({ ...request, isWholeWord: false, role: null }),
+    },
+  ]);
+}
+
 export function NoMatches(props: SearchInputs & { input: SearchInput }): ReactNode {
-  const { input, request, scope, onRequestChange, onScopeChange } = props;
+  const { input, request, onRequestChange } = props;
   const data = useData();
   const task = useTask(input.key, (signal) =>
     suggestQueries(data, input.transcripts, input.request, { signal, scope: input.scope }),
@@ -53,20 +74,9 @@ export function NoMatches(props: SearchInputs & { input: SearchInput }): ReactNo
           onPress={() => onRequestChange({ ...request, query })}
         />
       ))}
-      {scope.kind !== 'case' && (
-        <Button
-          label={t('search.noMatches.searchCase')}
-          variant="secondary"
-          onPress={() => onScopeChange({ kind: 'case' })}
-        />
-      )}
-      {(request.isWholeWord || request.role !== null) && (
-        <Button
-          label={t('search.noMatches.clearFilters')}
-          variant="secondary"
-          onPress={() => onRequestChange({ ...request, isWholeWord: false, role: null })}
-        />
-      )}
+      {listWideningActions(props).map(({ label, run }) => (
+        <Button key={label} label={label} variant="secondary" onPress={run} />
+      ))}
     </EmptyState>
   );
 }
