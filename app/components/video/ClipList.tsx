@@ -40,30 +40,41 @@ function ClipRow({ playback, clip, onPlay, onTrim }: ClipRowProps): ReactNode {
   const excerpt = useQueryValue(useTextQuery(loadExcerpt, recording.transcriptId, range));
   const citation = formatCitation(range);
   const time = formatRunTime(runTime);
+  const content = (
+    <>
+      <Icon
+        name={isCurrent ? 'volume-high' : isPlayable ? 'play-outline' : 'videocam-off-outline'}
+        size={18}
+        color={isCurrent ? 'primary' : 'textSecondary'}
+      />
+      <AppText isSemibold style={styles.citation}>
+        {citation}
+      </AppText>
+      <AppText variant="secondary" color="textSecondary" numberOfLines={1} style={styles.excerpt}>
+        {isPlayable ? excerpt : t('video.clips.noVideo')}
+      </AppText>
+      <AppText variant="secondary" color="textSecondary" style={styles.time}>
+        {time}
+      </AppText>
+    </>
+  );
   return (
     <View style={[styles.row, isCurrent && styles.currentRow]}>
-      <Touchable
-        aria-label={t('video.clips.playClip', { citation, time })}
-        aria-selected={isCurrent}
-        disabled={!isPlayable}
-        onPress={onPlay}
-        style={styles.rowContent}
-      >
-        <Icon
-          name={isCurrent ? 'volume-high' : isPlayable ? 'play-outline' : 'videocam-off-outline'}
-          size={18}
-          color={isCurrent ? 'primary' : 'textSecondary'}
-        />
-        <AppText isSemibold style={styles.citation}>
-          {citation}
-        </AppText>
-        <AppText variant="secondary" color="textSecondary" numberOfLines={1} style={styles.excerpt}>
-          {isPlayable ? excerpt : t('video.clips.noVideo')}
-        </AppText>
-        <AppText variant="secondary" color="textSecondary" style={styles.time}>
-          {time}
-        </AppText>
-      </Touchable>
+      {isPlayable ? (
+        <Touchable
+          aria-label={t('video.clips.playClip', { citation, time })}
+          aria-selected={isCurrent}
+          onPress={onPlay}
+          style={styles.rowContent}
+        >
+          {content}
+        </Touchable>
+      ) : (
+        // A disabled Touchable would fade the citation below the required contrast.
+        <View accessible style={styles.rowContent}>
+          {content}
+        </View>
+      )}
       <IconButton
         icon="cut-outline"
         size={19}
