@@ -84,7 +84,7 @@ test('a tapped line plays from its time, and the list follows it until the user 
   });
   await test.step('scrolling away offers a return', async () => {
     await scrollByWheel(page, 1500);
-    await tapControl(page, /^Back to \d/);
+    await tapControl(page, /^Video at \d/);
     await expect(page.getByTestId('spoken-line')).toBeInViewport();
   });
 });

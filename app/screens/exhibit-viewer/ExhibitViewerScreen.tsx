@@ -18,7 +18,7 @@ export function ExhibitViewerScreen({
   const showExhibitActions = useExhibitActions(() => navigation.goBack());
   return (
     <Screen>
-      {!exhibitQuery.value && <Header title="" />}
+      {!exhibitQuery.value && <Header title={t('exhibits.viewerTitle')} />}
       <QueryView query={exhibitQuery}>
         {(exhibit) => (
           <ExhibitDocument
