@@ -3,7 +3,6 @@ import { openSampleCase, setDatabaseMode, tapControl } from '../browser/previewA
 import {
   getLine,
   getPositionButton,
-  getSelectionBar,
   goToLine,
   highlightRange,
   openSampleTranscript,
@@ -32,6 +31,9 @@ test('selecting and marking', async ({ page }) => {
   const citations = hasManyRows ? ['22:12', '22:15'] : ['21:23', '21:25'];
   for (const citation of citations) await tapLine(page, citation);
   await captureScreenshot(page, 'reader-selection');
+  await tapControl(page, 'More');
+  await captureScreenshot(page, 'reader-selection-more');
+  await tapControl(page, 'Close');
   await tapControl(page, 'Designate');
   await captureScreenshot(page, 'reader-code-picker');
   await tapControl(page, 'Close');
@@ -151,7 +153,7 @@ test('a new transcript, and long names', async ({ page }) => {
   await tapControl(page, /^New Issue Code/);
   await page.getByLabel('Name', { exact: true }).fill(LONG_CODE_NAME);
   await tapControl(page, 'Create');
-  await expect(getSelectionBar(page)).toBeHidden();
+  await expect(page.getByText(/^Designated 112:10/)).toBeVisible();
   await tapLine(page, '112:11', { isOnText: true });
   await captureScreenshot(page, 'reader-popover-long-names');
   await tapControl(page, 'Close');
