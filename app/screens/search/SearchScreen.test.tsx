@@ -221,6 +221,21 @@ test('lists an unchecked passage under the word that it lacks', async () => {
   expect(screen.getByRole('checkbox', { name: 'Select J. Doe 1:25–2:2' })).not.toBeChecked();
 });
 
+test('shows every line that a passage cites', async () => {
+  const textByPosition = {
+    '1:3': 'Q.  Did Acme get a notice?',
+    '1:4': 'MR. ROE:  Objection.',
+    '1:5': 'It calls for a conclusion.',
+    '1:6': 'A.  Never once.',
+    '1:7': 'Q.  Why?',
+  };
+  await openSearchWithTranscript(buildPages({ textByPosition }));
+  await enterQuery('notice acme');
+  expect(
+    await screen.findByRole('button', { name: /^J\. Doe 1:3–1:6: .*Never once\./ }),
+  ).toBeOnTheScreen();
+});
+
 test('offers the whole case above passages in a narrower scope', async () => {
   await searchAllButOneWord();
   await chooseScopeKind('Transcript');

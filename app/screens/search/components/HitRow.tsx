@@ -12,12 +12,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useTextSizeClass } from '@/components/ui/useTextSizeClass';
 import type { IssueCode, Transcript } from '@/data/core/entities';
 import { collapseWhitespace } from '@/data/core/names';
-import {
-  containsPosition,
-  formatCitation,
-  hasOverlap,
-  type LineRange,
-} from '@/data/ranges/lineRange';
+import { formatCitation, hasOverlap, type LineRange } from '@/data/ranges/lineRange';
 import { createStyles } from '@/design/theme';
 import { ROW, SPACING, TOUCH_TARGET } from '@/design/tokens';
 import { isDesignation, listAnnotations } from '@/features/annotations/annotations';
@@ -48,15 +43,11 @@ interface HitRowProps {
 }
 
 /**
- * Drops the lines outside `passageRange`, if there is one. Above MAX_UNABRIDGED_LINE_COUNT, it also
+ * Drops the lines before and after a passage. Above MAX_UNABRIDGED_LINE_COUNT, it also
  * drops each line of the hit that has no match and is not adjacent to a line with one.
  */
-function selectShownLines(lines: ContextLine[], passageRange: LineRange | null): ContextLine[] {
-  const selectedLines = passageRange
-    ? lines
-        .filter((line) => containsPosition(passageRange, line))
-        .map((line) => ({ ...line, isInHit: true }))
-    : lines;
+function selectShownLines(lines: ContextLine[], isPassage: boolean): ContextLine[] {
+  const selectedLines = isPassage ? lines.filter(({ isInHit }) => isInHit) : lines;
   if (selectedLines.length <= MAX_UNABRIDGED_LINE_COUNT) return selectedLines;
   return selectedLines.filter(
     ({ isInHit }, index) =>
@@ -100,7 +91,7 @@ export const HitRow = memo(function HitRow(props: HitRowProps): ReactNode {
   const loadedContext = useStore(store, (state) => state.contextByHit.get(hit));
   useEffect(() => void store.getState().loadContext(hitIndex), [store, hitIndex]);
   const context = Array.isArray(loadedContext)
-    ? selectShownLines(loadedContext, isPassage ? citedRange : null)
+    ? selectShownLines(loadedContext, isPassage)
     : loadedContext;
 
   function openHit(): void {

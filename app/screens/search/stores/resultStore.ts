@@ -37,11 +37,15 @@ export interface ResultState extends SearchResult {
 
 export type ResultStore = StoreApi<ResultState>;
 
+function widenToPassage(hit: SearchHit): SearchHit {
+  return { ...hit, range: hit.passage?.range ?? hit.range };
+}
+
 /** Returns what is to be coded or reported, in page order. A passage counts with all its lines. */
 export function getCheckedHits({ hits, uncheckedHits, checkedPassages }: ResultState): SearchHit[] {
   return [
     ...hits.filter((hit) => !uncheckedHits.has(hit)),
-    ...[...checkedPassages].map((hit) => ({ ...hit, range: hit.passage?.range ?? hit.range })),
+    ...[...checkedPassages].map(widenToPassage),
   ].sort((first, second) => compareLineRanges(first.range, second.range));
 }
 
@@ -87,7 +91,10 @@ export function createResultStore(data: DataContext, input: SearchInput): Result
         .filter((hit) => !requestedHits.has(hit));
       if (batchHits.length === 0) return;
       batchHits.forEach((hit) => requestedHits.add(hit));
-      const contexts = await loadHitContexts(data, batchHits).catch(() => {
+      const citedHits = batchHits.map((hit) =>
+        passages.hits.includes(hit) ? widenToPassage(hit) : hit,
+      );
+      const contexts = await loadHitContexts(data, citedHits).catch(() => {
         // The batch's rows show the failure, and the next row that mounts requests it again.
         batchHits.forEach((hit) => requestedHits.delete(hit));
         return [];
