@@ -105,7 +105,10 @@ export function TranscriptPicker({
 }
 
 /** Limits a witness or transcript scope to one examination. It shows nothing unless there are several. */
-export function ExaminationPicker({ transcripts, scope, onChange }: ScopeSelectorProps): ReactNode {
+export function ExaminationPicker(
+  props: ScopeSelectorProps & { style?: StyleProp<ViewStyle> },
+): ReactNode {
+  const { transcripts, scope, onChange, style } = props;
   if (scope.kind === 'case') return null;
   const { examinationId, ...wholeScope } = scope;
   const options = transcripts.flatMap((transcript) =>
@@ -121,43 +124,56 @@ export function ExaminationPicker({ transcripts, scope, onChange }: ScopeSelecto
   );
   if (options.length < 2 && examinationId === undefined) return null;
   return (
-    <OptionPicker
-      label={t('witnesses.examination')}
-      options={[{ value: ALL_EXAMINATIONS, label: t('witnesses.allTestimony') }, ...options]}
-      value={examinationId ?? ALL_EXAMINATIONS}
-      onChange={(value) =>
-        onChange(value === ALL_EXAMINATIONS ? wholeScope : { ...wholeScope, examinationId: value })
-      }
-    />
-  );
-}
-
-/** Picks the witness or transcript of a scope, and its examination. It shows nothing for the case. */
-export function ScopeTargetPicker(props: ScopeSelectorProps): ReactNode {
-  const { transcripts, scope, onChange } = props;
-  if (scope.kind === 'case') return null;
-  return (
-    <View style={styles.pickers}>
-      {scope.kind === 'transcript' ? (
-        <TranscriptPicker
-          transcripts={transcripts}
-          transcriptId={scope.transcriptId}
-          onChange={(transcriptId) => onChange({ kind: 'transcript', transcriptId })}
-        />
-      ) : (
-        <OptionPicker
-          label={t('common.scope.witness')}
-          options={listWitnessNames(transcripts).map(({ id, name }) => ({
-            value: id,
-            label: name,
-          }))}
-          value={scope.witnessId}
-          onChange={(witnessId) => onChange({ kind: 'witness', witnessId })}
-        />
-      )}
-      <ExaminationPicker {...props} />
+    <View style={style}>
+      {' '}
+      <OptionPicker
+        label={t('witnesses.examination')}
+        options={[{ value: ALL_EXAMINATIONS, label: t('witnesses.allTestimony') }, ...options]}
+        value={examinationId ?? ALL_EXAMINATIONS}
+        onChange={(value) =>
+          onChange(
+            value === ALL_EXAMINATIONS ? wholeScope : { ...wholeScope, examinationId: value },
+          )
+        }
+      />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ pickers: { gap: SPACING.sm } });
+/** Picks the witness or transcript of a scope, and its examination. It shows nothing for the case. */
+export function ScopeTargetPicker(
+  props: ScopeSelectorProps & { isHorizontal?: boolean },
+): ReactNode {
+  const { transcripts, scope, onChange, isHorizontal } = props;
+  if (scope.kind === 'case') return null;
+  return (
+    <View style={[styles.pickers, isHorizontal && styles.row]}>
+      <View style={isHorizontal && styles.column}>
+        {scope.kind === 'transcript' ? (
+          <TranscriptPicker
+            transcripts={transcripts}
+            transcriptId={scope.transcriptId}
+            onChange={(transcriptId) => onChange({ kind: 'transcript', transcriptId })}
+          />
+        ) : (
+          <OptionPicker
+            label={t('common.scope.witness')}
+            options={listWitnessNames(transcripts).map(({ id, name }) => ({
+              value: id,
+              label: name,
+            }))}
+            value={scope.witnessId}
+            onChange={(witnessId) => onChange({ kind: 'witness', witnessId })}
+          />
+        )}
+      </View>
+      <ExaminationPicker {...props} style={isHorizontal && styles.column} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pickers: { gap: SPACING.sm },
+  row: { flexDirection: 'row' },
+  column: { flex: 1, maxWidth: 480 },
+});

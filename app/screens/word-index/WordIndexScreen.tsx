@@ -62,9 +62,12 @@ export function WordIndexScreen({ route }: ScreenProps<'WordIndex'>): ReactNode 
       </Header>
       {isCompact && filterField}
       {transcript && transcript.examinations.length > 1 && (
-        <View style={styles.compactFilters}>
-          <ExaminationPicker transcripts={[transcript]} scope={scope} onChange={setScope} />
-        </View>
+        <ExaminationPicker
+          transcripts={[transcript]}
+          scope={scope}
+          onChange={setScope}
+          style={[styles.compactFilters, styles.picker]}
+        />
       )}
       <QueryView query={indexQuery}>
         {(wordIndex) => (
@@ -84,5 +87,6 @@ const styles = StyleSheet.create({
   filters: { ...ROW, flexWrap: 'wrap', columnGap: SPACING.sm },
   compactFilters: { marginHorizontal: SPACING.lg, marginVertical: SPACING.sm },
   regularFilters: { width: 440, marginRight: SPACING.sm },
+  picker: { maxWidth: 480 },
   field: { flex: 1, minWidth: 160 },
 });

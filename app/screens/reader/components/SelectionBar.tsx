@@ -1,8 +1,10 @@
+import { clamp } from 'es-toolkit';
 import { memo, useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
+import { useFontScale } from '@/components/ui/useFontScale';
 import { formatCitation, type LineRange } from '@/data/ranges/lineRange';
 import { createStyles } from '@/design/theme';
 import { OVERLAY_SHADOW, RADIUS, SPACING, TOUCH_TARGET } from '@/design/tokens';
@@ -62,7 +64,9 @@ function RangeBar({
   const data = useData();
   const { numbering, selection } = useReaderStores();
   const editedAnnotation = useSelection((state) => state.editedAnnotation);
-  const maxToolCount = Math.floor((width - 2 * SPACING.xs - LONG_LABEL_WIDTH) / TOUCH_TARGET);
+  const labelScale = clamp(useFontScale(), 1, BAR_FONT_SCALE);
+  const unscaledWidth = (width - 2 * SPACING.xs) / labelScale;
+  const maxToolCount = Math.floor((unscaledWidth - LONG_LABEL_WIDTH) / TOUCH_TARGET);
   const tools = useSelectionTools(range, maxToolCount);
   const moveDesignation = useMoveDesignation();
   const { clearSelection } = selection.getState();

@@ -129,7 +129,7 @@ export function SearchControls(props: SearchControlsProps): ReactNode {
   );
   const targetPicker = scope.kind !== 'case' && (
     <View style={styles.regularTarget}>
-      <ScopeTargetPicker {...scopeProps} />
+      <ScopeTargetPicker {...scopeProps} isHorizontal />
     </View>
   );
 
@@ -151,7 +151,14 @@ export function SearchControls(props: SearchControlsProps): ReactNode {
         </View>
       </Header>
       {isCompact && (
-        <View style={[styles.band, styles.compactBand, styles.horizontalPadding]}>
+        <View
+          style={[
+            styles.band,
+            styles.compactBand,
+            styles.horizontalPadding,
+            hasEnlargedText && styles.wrappingBand,
+          ]}
+        >
           <ScopeChip {...scopeProps} />
           {wholeWordChip}
           <Chip
@@ -159,7 +166,6 @@ export function SearchControls(props: SearchControlsProps): ReactNode {
             aria-label={`${t('search.speakerTitle')}: ${t(`search.roles.${request.role ?? 'all'}`)}`}
             menu={{ isActive: request.role !== null }}
             onPress={chooseRole}
-            style={hasEnlargedText && styles.shrinkingChip}
           />
         </View>
       )}
@@ -180,7 +186,7 @@ const useStyles = createStyles(({ borders }) => ({
   regularScope: { minWidth: 270, flexShrink: 1 },
   band: { ...borders.bottom, paddingVertical: SPACING.xs },
   compactBand: { flexDirection: 'row', gap: 6, paddingVertical: 2 },
-  shrinkingChip: { flexShrink: 0.1 },
+  wrappingBand: { flexWrap: 'wrap', rowGap: 0 },
   interpretation: { ...ROW, paddingVertical: 0, paddingLeft: SPACING.lg },
   interpretationText: { flex: 1, paddingVertical: SPACING.sm },
   modeButton: {
@@ -191,7 +197,7 @@ const useStyles = createStyles(({ borders }) => ({
   },
   regularBand: { ...ROW, gap: SPACING.md },
   horizontalPadding: { paddingHorizontal: SPACING.lg },
-  regularTarget: { flex: 1, minWidth: 220, maxWidth: 480, paddingVertical: 2 },
+  regularTarget: { flex: 1, minWidth: 220, paddingVertical: 2 },
   filters: { flexGrow: 0 },
   chips: { gap: SPACING.sm },
 }));
