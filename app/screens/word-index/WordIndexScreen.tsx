@@ -14,7 +14,7 @@ import { ROW, SPACING } from '@/design/tokens';
 import { useSizeClass } from '@/design/useSizeClass';
 import { buildWordIndex, type WordIndexEntry } from '@/features/search/buildWordIndex';
 import { formatTranscriptLabel } from '@/features/transcripts/transcriptLabels';
-import { useQuery, useQueryValue } from '@/hooks/useQuery';
+import { useQuery } from '@/hooks/useQuery';
 import { t } from '@/i18n';
 import type { ScreenProps } from '@/navigation/routes';
 import { WordList } from './components/WordList';
@@ -36,7 +36,8 @@ export function WordIndexScreen({ route }: ScreenProps<'WordIndex'>): ReactNode 
   const { transcriptId } = route.params;
   const [scope, setScope] = useState<Scope>({ kind: 'transcript', transcriptId });
   const indexQuery = useQuery(loadWordIndex, transcriptId, scope);
-  const transcript = useQueryValue(useQuery(getTranscript, transcriptId));
+  // A failure only omits the subtitle and the picker, since its toast would cover the Retry button.
+  const transcript = useQuery(getTranscript, transcriptId).value;
   const filterField = (
     <View style={[styles.filters, isCompact ? styles.compactFilters : styles.regularFilters]}>
       <SearchField

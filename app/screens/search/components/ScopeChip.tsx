@@ -4,6 +4,7 @@ import { Sheet } from '@/components/overlays/Sheet';
 import { ScopeKindSelector, ScopeTargetPicker } from '@/components/scope/ScopeSelector';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
+import { useFontScale } from '@/components/ui/useFontScale';
 import type { Scope, Transcript } from '@/data/core/entities';
 import { listScopeExaminations } from '@/data/core/scope';
 import { SPACING } from '@/design/tokens';
@@ -11,6 +12,9 @@ import { formatDeponentAndVolume } from '@/features/transcripts/transcriptLabels
 import { formatExamination, listWitnessNames } from '@/features/witnesses/witnessLabels';
 import { useOverlay } from '@/hooks/useOverlay';
 import { t } from '@/i18n';
+
+/** At the default text size, a long name then leaves room for the two other chips on a phone. */
+const MAX_CHIP_WIDTH = 168;
 
 interface ScopeChipProps {
   transcripts: readonly Transcript[];
@@ -54,6 +58,7 @@ function ScopeSheet({ onClose, ...props }: ScopeChipProps & { onClose: () => voi
 /** Shows `scope` at compact width, and opens its controls in a sheet. */
 export function ScopeChip(props: ScopeChipProps): ReactNode {
   const openOverlay = useOverlay();
+  const fontScale = useFontScale();
   const label = formatScope(props.transcripts, props.scope);
   return (
     <Chip
@@ -64,12 +69,11 @@ export function ScopeChip(props: ScopeChipProps): ReactNode {
         Keyboard.dismiss();
         void openOverlay((close) => <ScopeSheet {...props} onClose={() => close()} />);
       }}
-      style={styles.chip}
+      style={{ maxWidth: MAX_CHIP_WIDTH * fontScale }}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  chip: { flexShrink: 1, minWidth: 96 },
   fields: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
 });

@@ -8,7 +8,6 @@ import { Chip } from '@/components/ui/Chip';
 import { Header } from '@/components/ui/Header';
 import { SearchField } from '@/components/ui/SearchField';
 import { Touchable } from '@/components/ui/Touchable';
-import { useFontScale } from '@/components/ui/useFontScale';
 import { useTextSizeClass } from '@/components/ui/useTextSizeClass';
 import type { Scope, Transcript } from '@/data/core/entities';
 import { createStyles } from '@/design/theme';
@@ -87,8 +86,6 @@ export function SearchControls(props: SearchControlsProps): ReactNode {
     onRequestChange({ ...request, query, mode: query === '' ? undefined : request.mode });
   }
 
-  const hasEnlargedText = useFontScale() > 1;
-
   function chooseRole(): Promise<void> {
     Keyboard.dismiss();
     return dialogs.showActions({
@@ -151,22 +148,22 @@ export function SearchControls(props: SearchControlsProps): ReactNode {
         </View>
       </Header>
       {isCompact && (
-        <View
-          style={[
-            styles.band,
-            styles.compactBand,
-            styles.horizontalPadding,
-            hasEnlargedText && styles.wrappingBand,
-          ]}
-        >
-          <ScopeChip {...scopeProps} />
-          {wholeWordChip}
-          <Chip
-            label={t(`search.shortRoles.${request.role ?? 'all'}`)}
-            aria-label={`${t('search.speakerTitle')}: ${t(`search.roles.${request.role ?? 'all'}`)}`}
-            menu={{ isActive: request.role !== null }}
-            onPress={chooseRole}
-          />
+        <View style={[styles.band, styles.compactBand]}>
+          <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.compactChips, styles.horizontalPadding]}
+          >
+            <ScopeChip {...scopeProps} />
+            {wholeWordChip}
+            <Chip
+              label={t(`search.shortRoles.${request.role ?? 'all'}`)}
+              aria-label={`${t('search.speakerTitle')}: ${t(`search.roles.${request.role ?? 'all'}`)}`}
+              menu={{ isActive: request.role !== null }}
+              onPress={chooseRole}
+            />
+          </ScrollView>
         </View>
       )}
       {!isCompact && (!isWide || targetPicker) && (
@@ -185,8 +182,8 @@ const useStyles = createStyles(({ borders }) => ({
   field: { flex: 1, minWidth: 180 },
   regularScope: { minWidth: 270, flexShrink: 1 },
   band: { ...borders.bottom, paddingVertical: SPACING.xs },
-  compactBand: { flexDirection: 'row', gap: 6, paddingVertical: 2 },
-  wrappingBand: { flexWrap: 'wrap', rowGap: 0 },
+  compactBand: { paddingVertical: 2 },
+  compactChips: { gap: 6 },
   interpretation: { ...ROW, paddingVertical: 0, paddingLeft: SPACING.lg },
   interpretationText: { flex: 1, paddingVertical: SPACING.sm },
   modeButton: {
