@@ -125,7 +125,6 @@ export function ExaminationPicker(
   if (options.length < 2 && examinationId === undefined) return null;
   return (
     <View style={style}>
-      {' '}
       <OptionPicker
         label={t('witnesses.examination')}
         options={[{ value: ALL_EXAMINATIONS, label: t('witnesses.allTestimony') }, ...options]}
