@@ -52,7 +52,7 @@ test('selecting and marking', async ({ page }) => {
   await tapControl(page, 'Lines');
   await captureScreenshot(page, 'reader-edit-range');
   await tapControl(page, 'Cancel');
-  await tapLine(page, '22:6', { isOnText: true });
+  await tapLine(page, '22:8', { isOnText: true });
   await tapControl(page, 'Delete');
   await captureScreenshot(page, 'reader-deleted');
   await tapControl(page, 'Undo');

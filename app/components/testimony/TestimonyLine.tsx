@@ -232,7 +232,7 @@ const useStyles = createStyles(({ colors }) => ({
     columnGap: SPACING.sm,
     rowGap: 2,
   },
-  text: { flexShrink: 1, maxWidth: '100%', textAlign: 'left' },
+  text: { flexShrink: 1, minWidth: 0, maxWidth: '100%', textAlign: 'left' },
   fill: { flex: 1 },
   textColor: { color: colors.text },
   contextColor: { color: colors.textSecondary },
