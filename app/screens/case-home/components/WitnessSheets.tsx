@@ -132,13 +132,16 @@ export function SeparateWitnessSheet({
   return (
     <FormSheet
       title={t('witnesses.separate.title')}
-      subtitle={t('witnesses.separate.subtitle', { name: witness.name })}
       submitLabel={t('witnesses.separate.confirm')}
       canSubmit={checkedIds.length > 0 && name.trim() !== ''}
       submission={submission}
       hasChanges={checkedIds.length > 0}
       onClose={onClose}
     >
+      {/* Not the sheet's subtitle, which a phone in landscape omits. */}
+      <AppText color="textSecondary">
+        {t('witnesses.separate.subtitle', { name: witness.name })}
+      </AppText>
       <View style={styles.rows}>
         {transcripts.map((transcript) => {
           const { id, witnessId, deponent } = transcript;
