@@ -7,18 +7,27 @@ import { t } from '@/i18n';
 import { AppText } from '@/components/ui/AppText';
 
 interface MarkedWordsProps {
-  parts: readonly { text: string; isChanged: boolean; isContext?: boolean; startsTurn?: boolean }[];
+  parts: readonly {
+    text: string;
+    isChanged: boolean;
+    isContext?: boolean;
+    startsParagraph?: boolean;
+  }[];
   /** How changed words are marked: struck through or underlined, besides their tint. */
   change: 'removed' | 'added';
-  /** The text before a part that starts a turn. */
-  turnSeparator?: string;
+  /** The text before a part that starts a paragraph. */
+  paragraphSeparator?: string;
 }
 
-export function MarkedWords({ parts, change, turnSeparator = ' ' }: MarkedWordsProps): ReactNode {
+export function MarkedWords({
+  parts,
+  change,
+  paragraphSeparator = ' ',
+}: MarkedWordsProps): ReactNode {
   const styles = useStyles();
-  return parts.map(({ text, isChanged, isContext, startsTurn }, index) => (
+  return parts.map(({ text, isChanged, isContext, startsParagraph }, index) => (
     <Fragment key={index}>
-      {index > 0 && (startsTurn ? turnSeparator : ' ')}
+      {index > 0 && (startsParagraph ? paragraphSeparator : ' ')}
       <Text style={[isContext && styles.context, isChanged && styles[change]]}>{text}</Text>
     </Fragment>
   ));
@@ -46,7 +55,7 @@ export function Excerpt({ label, parts, change, numberOfLines, style }: ExcerptP
           <MarkedWords
             parts={parts}
             change={change}
-            turnSeparator={numberOfLines === undefined ? '\n' : ' '}
+            paragraphSeparator={numberOfLines === undefined ? '\n' : ' '}
           />
         </AppText>
       ) : (

@@ -292,7 +292,7 @@ describe('whole turns', () => {
     const range = parseRange('1:4');
     expect(
       compareExcerpts(alignment, range, range).newParts.filter((part) => part.isChanged),
-    ).toEqual([{ text: 'did?', isChanged: true, isContext: false, startsTurn: false }]);
+    ).toEqual([{ text: 'did?', isChanged: true, isContext: false, startsParagraph: false }]);
   });
 
   test('each turn of an excerpt is a part, with the lines that continue it', async () => {
@@ -300,8 +300,8 @@ describe('whole turns', () => {
     const range = parseRange('1:1-1:3');
     const { oldParts } = compareExcerpts(await Alignment.create(pages, pages), range, range);
     expect(oldParts).toMatchObject([
-      { text: 'Q. Did you see the --', startsTurn: true },
-      { text: 'A. I did.', startsTurn: true },
+      { text: 'Q. Did you see the --', startsParagraph: true },
+      { text: 'A. I did.', startsParagraph: true },
     ]);
   });
 
@@ -341,7 +341,7 @@ describe('whole turns', () => {
       text: 'not.',
       isChanged: true,
       isContext: true,
-      startsTurn: false,
+      startsParagraph: false,
     });
   });
 
@@ -356,7 +356,7 @@ describe('whole turns', () => {
     expect(alignment.matchRange(range)).toEqual({ kind: 'reworded', range });
     expect(
       compareExcerpts(alignment, range, range).newParts.filter((part) => part.isChanged),
-    ).toEqual([{ text: 'never', isChanged: true, isContext: true, startsTurn: false }]);
+    ).toEqual([{ text: 'never', isChanged: true, isContext: true, startsParagraph: false }]);
   });
 
   test('any edit inside or at the edge of a range is listed, with its difference', async () => {

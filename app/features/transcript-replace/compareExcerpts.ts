@@ -11,8 +11,8 @@ export interface ExcerptPart {
   isChanged: boolean;
   /** The words are outside the range, in a turn that it touches. */
   isContext: boolean;
-  /** The text is the start of a question, an answer or another speaker's turn. */
-  startsTurn: boolean;
+  /** The text starts a turn, or is an ellipsis, which can stand for several turns. */
+  startsParagraph: boolean;
 }
 
 export interface ExcerptComparison {
@@ -80,9 +80,9 @@ export function createExcerpt(
   const rangeLines = words.getLineSpan(range);
   const parts: ExcerptPart[] = [];
   function appendPart(part: ExcerptPart): void {
-    const { text, isChanged, isContext, startsTurn } = part;
+    const { text, isChanged, isContext, startsParagraph } = part;
     const lastPart = parts.at(-1);
-    if (!startsTurn && lastPart?.isChanged === isChanged && lastPart.isContext === isContext) {
+    if (!startsParagraph && lastPart?.isChanged === isChanged && lastPart.isContext === isContext) {
       lastPart.text += ` ${text}`;
     } else {
       parts.push(part);
@@ -93,15 +93,15 @@ export function createExcerpt(
   lineIndexes.forEach((lineIndex, index) => {
     const isContext = lineIndex < rangeLines.start || lineIndex >= rangeLines.end;
     if (index > 0 && lineIndexes[index - 1] !== lineIndex - 1) {
-      appendPart({ text: ELLIPSIS, isChanged: false, isContext: true, startsTurn: false });
+      appendPart({ text: ELLIPSIS, isChanged: false, isContext: true, startsParagraph: true });
     }
     for (const { text, start, end } of splitLine(words, words.lines[lineIndex] as PositionedLine)) {
       const isChanged = changedSpans.some(
         (span) => Math.max(span.start, start) < Math.min(span.end, end),
       );
       // A piece without words, such as `--`, has the `start` of the next word.
-      const startsTurn = start < end && words.isTurnBoundary(start);
-      appendPart({ text, isChanged, isContext, startsTurn });
+      const startsParagraph = start < end && words.isTurnBoundary(start);
+      appendPart({ text, isChanged, isContext, startsParagraph });
     }
   });
   return parts;
