@@ -82,7 +82,7 @@ export function SearchResults(props: SearchResultsProps): ReactNode {
     );
     // The first scrollToIndex uses estimated row heights. Each repeat uses the rows measured since.
     for (let jumpCount = 0; jumpCount < MAX_JUMP_COUNT; jumpCount += 1) {
-      await listRef.current?.scrollToIndex({ index: rowIndex });
+      await listRef.current?.scrollToIndex({ index: rowIndex, animated: false });
       await delay(JUMP_CONFIRMATION_DELAY_MS);
       if (listRef.current?.getFirstVisibleIndex() === rowIndex) break;
     }
