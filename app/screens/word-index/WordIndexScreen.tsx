@@ -36,8 +36,8 @@ export function WordIndexScreen({ route }: ScreenProps<'WordIndex'>): ReactNode 
   const { transcriptId } = route.params;
   const [scope, setScope] = useState<Scope>({ kind: 'transcript', transcriptId });
   const indexQuery = useQuery(loadWordIndex, transcriptId, scope);
-  // A failure only omits the subtitle and the picker, since its toast would cover the Retry button.
-  const transcript = useQuery(getTranscript, transcriptId).value;
+  const transcriptQuery = useQuery(getTranscript, transcriptId);
+  const transcript = transcriptQuery.value;
   const filterField = (
     <View style={[styles.filters, isCompact ? styles.compactFilters : styles.regularFilters]}>
       <SearchField
@@ -70,14 +70,18 @@ export function WordIndexScreen({ route }: ScreenProps<'WordIndex'>): ReactNode 
           style={[styles.compactFilters, styles.picker]}
         />
       )}
-      <QueryView query={indexQuery}>
-        {(wordIndex) => (
-          <WordList
-            {...wordIndex}
-            scope={scope}
-            filterText={filterText.trim()}
-            hasStopWords={hasStopWords}
-          />
+      <QueryView query={transcriptQuery}>
+        {() => (
+          <QueryView query={indexQuery}>
+            {(wordIndex) => (
+              <WordList
+                {...wordIndex}
+                scope={scope}
+                filterText={filterText.trim()}
+                hasStopWords={hasStopWords}
+              />
+            )}
+          </QueryView>
         )}
       </QueryView>
     </Screen>

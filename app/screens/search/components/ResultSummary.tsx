@@ -81,7 +81,7 @@ const useStyles = createStyles(({ borders }) => ({
     gap: SPACING.sm,
     paddingLeft: SPACING.lg,
   },
-  counts: { flex: 1, paddingVertical: SPACING.sm },
+  counts: { flex: 1, paddingVertical: SPACING.sm, marginRight: SPACING.xs },
   button: {
     minHeight: TOUCH_TARGET,
     justifyContent: 'center',

@@ -185,7 +185,7 @@ const useStyles = createStyles(({ borders }) => ({
   compactBand: { paddingVertical: 2 },
   compactChips: { gap: 6 },
   interpretation: { ...ROW, paddingVertical: 0, paddingLeft: SPACING.lg },
-  interpretationText: { flex: 1, paddingVertical: SPACING.sm },
+  interpretationText: { flex: 1, marginVertical: SPACING.sm },
   modeButton: {
     minHeight: TOUCH_TARGET,
     maxWidth: '50%',
