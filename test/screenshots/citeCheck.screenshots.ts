@@ -1,5 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { openSampleCase, tapControl } from '../browser/previewActions';
+import { waitForPdfPreview } from '../browser/reportActions';
 import { captureScreenshot } from './captureScreenshot';
 
 const BRIEF = [
@@ -66,6 +67,7 @@ test('cite check', async ({ page }) => {
 
   await tapControl(page, 'Report');
   await expect(page.getByRole('button', { name: 'Share' })).toBeEnabled();
+  await waitForPdfPreview(page);
   await captureScreenshot(page, 'cite-check-report');
 
   await tapControl(page, 'Back');

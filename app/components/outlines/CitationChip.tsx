@@ -68,6 +68,7 @@ const useStyles = createStyles(({ colors }) => ({
     minWidth: TOUCH_TARGET,
     maxWidth: '100%',
     justifyContent: 'center',
+    paddingVertical: 2,
   },
   chip: {
     minHeight: 30,

@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactNode } from 'react';
-import { Platform, StyleSheet, Text, View } from 'react-native';
+import { Platform, StyleSheet, Text, View, type TextProps } from 'react-native';
+import { MAX_FONT_SCALE } from '@/components/ui/AppText';
 import { useFontScale } from '@/components/ui/useFontScale';
 import type { WordContent, WordParagraph, WordRow } from '@/data/core/wordContent';
 import { COLORS, SPACING } from '@/design/tokens';
@@ -24,14 +25,20 @@ function listBlocks({ columns, sections }: WordContent): Block[] {
   ]);
 }
 
+function DocumentText(props: TextProps): ReactNode {
+  return <Text maxFontSizeMultiplier={MAX_FONT_SCALE} {...props} />;
+}
+
 function renderParagraphs(paragraphs: readonly WordParagraph[], isInTable: boolean): ReactNode {
   return paragraphs.map(({ style, number, mark, text }, index) => (
     <View
       key={index}
       style={[styles.paragraph, !isInTable && number === undefined && styles.quote]}
     >
-      {number !== undefined && <Text style={[styles.text, styles.number]}>{number}.</Text>}
-      <Text
+      {number !== undefined && (
+        <DocumentText style={[styles.text, styles.number]}>{number}.</DocumentText>
+      )}
+      <DocumentText
         style={[
           styles.text,
           styles.words,
@@ -39,9 +46,9 @@ function renderParagraphs(paragraphs: readonly WordParagraph[], isInTable: boole
           style === 'erratum' && styles.italic,
         ]}
       >
-        {mark ? <Text style={styles.bold}>{mark} </Text> : null}
+        {mark ? <DocumentText style={styles.bold}>{mark} </DocumentText> : null}
         {text}
-      </Text>
+      </DocumentText>
     </View>
   ));
 }
@@ -62,9 +69,9 @@ export function WordPreview({ content, legend }: WordPreviewProps): ReactNode {
   function renderBlock(block: Block): ReactNode {
     if (block.kind === 'heading') {
       return (
-        <Text role="heading" style={[styles.text, styles.bold, styles.heading]}>
+        <DocumentText role="heading" style={[styles.text, styles.bold, styles.heading]}>
           {block.text}
-        </Text>
+        </DocumentText>
       );
     }
     if (!columns)
@@ -96,12 +103,14 @@ export function WordPreview({ content, legend }: WordPreviewProps): ReactNode {
           ListHeaderComponent={
             <View style={styles.titleBlock}>
               {legend !== null && (
-                <Text style={[styles.text, styles.bold, styles.legend]}>{legend}</Text>
+                <DocumentText style={[styles.text, styles.bold, styles.legend]}>
+                  {legend}
+                </DocumentText>
               )}
-              <Text role="heading" style={[styles.text, styles.bold, styles.title]}>
+              <DocumentText role="heading" style={[styles.text, styles.bold, styles.title]}>
                 {title}
-              </Text>
-              <Text style={styles.text}>{subtitles.join('\n')}</Text>
+              </DocumentText>
+              <DocumentText style={styles.text}>{subtitles.join('\n')}</DocumentText>
             </View>
           }
           renderItem={({ item }) => <>{renderBlock(item)}</>}

@@ -10,7 +10,7 @@ import { FooterBar, FooterButton } from '@/components/ui/FooterBar';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { QueryView } from '@/components/ui/QueryView';
-import { useTextSizeClass } from '@/components/ui/useTextSizeClass';
+import { useIsCompactHeight, useTextSizeClass } from '@/components/ui/useTextSizeClass';
 import type { LineRange } from '@/data/ranges/lineRange';
 import { createStyles } from '@/design/theme';
 import { SPACING } from '@/design/tokens';
@@ -51,6 +51,7 @@ export function CiteCheckResults({ caseId, brief, onRestart }: CiteCheckResultsP
   const navigation = useAppNavigation();
   const openOverlay = useOverlay();
   const { isCompact } = useTextSizeClass();
+  const isCompactHeight = useIsCompactHeight();
   const [answers, setAnswers] = useState<SourceAnswers>({});
   const [filter, setFilter] = useState<'toCheck' | 'all'>('toCheck');
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
@@ -99,6 +100,11 @@ export function CiteCheckResults({ caseId, brief, onRestart }: CiteCheckResultsP
     runNext?.();
   }
 
+  const disclaimer = (
+    <AppText variant="caption" color="textSecondary">
+      {t('citeCheck.disclaimer')}
+    </AppText>
+  );
   const list = (
     <View style={isCompact ? styles.fill : styles.listPane}>
       <View style={styles.toolbar}>
@@ -114,9 +120,7 @@ export function CiteCheckResults({ caseId, brief, onRestart }: CiteCheckResultsP
           value={filter}
           onChange={setFilter}
         />
-        <AppText variant="caption" color="textSecondary">
-          {t('citeCheck.disclaimer')}
-        </AppText>
+        {!(isCompactHeight && rows.length > 0) && disclaimer}
         {restrictedCount > 0 && (
           <AppText variant="caption" isSemibold color="warning">
             {t('citeCheck.restrictedCount', { count: restrictedCount })}
@@ -144,6 +148,9 @@ export function CiteCheckResults({ caseId, brief, onRestart }: CiteCheckResultsP
           data={rows}
           extraData={selectedFinding}
           keyExtractor={({ finding }) => String(finding.index)}
+          ListHeaderComponent={
+            isCompactHeight ? <View style={styles.toolbar}>{disclaimer}</View> : null
+          }
           renderItem={({ item }) => (
             <FindingRow
               {...item}

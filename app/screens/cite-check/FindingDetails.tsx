@@ -262,13 +262,13 @@ export function FindingDetails({
 const useStyles = createStyles(({ colors }) => ({
   content: { paddingBottom: SPACING.lg },
   section: { gap: SPACING.md, padding: SPACING.lg },
-  bandTitles: { flex: 1, paddingVertical: SPACING.xs },
+  bandTitles: { flexGrow: 1, flexShrink: 1, paddingLeft: SPACING.lg, paddingVertical: SPACING.xs },
   labeledText: { gap: 2 },
   label: { textTransform: 'uppercase' },
   band: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    paddingLeft: SPACING.lg,
     borderTopWidth: 1,
     borderBottomWidth: 1,
     borderColor: colors.border,

@@ -69,6 +69,6 @@ const useStyles = createStyles(({ colors }) => ({
   selectedRow: { backgroundColor: getTint(colors.primary, 0.06) },
   content: { flex: 1, gap: 2 },
   titles: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
-  label: { flexShrink: 1 },
-  verdict: { flexShrink: 1, marginLeft: 'auto' },
+  label: { flexGrow: 1, flexShrink: 1 },
+  verdict: { flexShrink: 1 },
 }));
