@@ -61,9 +61,15 @@ export function LegendBadge({ legend, isPartial = false }: LegendBadgeProps): Re
   );
 }
 
-export function ErratumLine({ erratum }: { erratum: Erratum }): ReactNode {
+export function ErratumLine({
+  erratum,
+  isExpanded,
+}: {
+  erratum: Erratum;
+  isExpanded?: boolean;
+}): ReactNode {
   const text = `${formatErratumLabel(erratum)}: ${formatCorrection(erratum)}`;
-  return <DetailLine icon="create-outline" color="warning" text={text} />;
+  return <DetailLine icon="create-outline" color="warning" text={text} isExpanded={isExpanded} />;
 }
 
 /** The legend and the errata of a range, below a quotation of it on screen. */

@@ -84,10 +84,12 @@ export function useExcerptMetrics({
   fontSize,
 }: ExcerptOptions): LineMetrics {
   const { isCompact, isWide } = useTextSizeClass();
-  const scaledFontSize = Math.round((fontSize ?? (isCompact ? 15 : 14)) * useFontScale());
+  // A selectable list shares the window with a panel, so most monospaced lines would wrap below `isWide`.
+  const isMonospaced = isSelectable ? isWide : !isCompact;
+  const scaledFontSize = Math.round((fontSize ?? (isMonospaced ? 14 : 15)) * useFontScale());
   const labelLength = lastPage === undefined ? 2 : `${lastPage}:25`.length;
   return {
-    ...getTextStyles(scaledFontSize, !isCompact),
+    ...getTextStyles(scaledFontSize, isMonospaced),
     keepsLayout: isWide && isSelectable === true,
     showsPage: lastPage !== undefined,
     numberWidth: getNumberWidth(scaledFontSize, labelLength) + (isSelectable ? 16 : 7),

@@ -107,7 +107,7 @@ export function TestimonyPane({
                   {legend && showsLegend && <LegendBadge legend={legend} />}
                   {endingErrata.map((erratum) => (
                     <View key={erratum.id} style={styles.erratum}>
-                      <ErratumLine erratum={erratum} />
+                      <ErratumLine erratum={erratum} isExpanded />
                     </View>
                   ))}
                 </>
