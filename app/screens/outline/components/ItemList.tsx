@@ -62,7 +62,7 @@ export function ItemList(props: ItemListProps): ReactNode {
     // A row that was added or restored outside the visible part is scrolled into view.
     const { startIndex, endIndex } = list.computeVisibleIndices();
     if (index < startIndex || index >= endIndex)
-      void list.scrollToIndex({ index, viewPosition: 0.5 });
+      void list.scrollToIndex({ index, viewPosition: 0.5, animated: false });
   }, [rows]);
 
   const initialIndex = rows.findIndex(({ item }) => item.id === initialItemId);
