@@ -272,7 +272,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderTopWidth: 1,
     borderBottomWidth: 1,
     borderColor: colors.border,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.fill,
   },
   changeButton: { alignSelf: 'flex-start', marginTop: SPACING.sm },
 }));
