@@ -198,7 +198,10 @@ for (const endCitation of ['3:24', '9:14']) {
 
     test('stays below the list after the window is resized', async ({ page }) => {
       await page.setViewportSize({ width: 320, height: 568 });
-      await expect.poll(async () => (await getLabel(page).boundingBox()).y).toBeLessThan(320);
+      // The resize mounts a new list, during which the label has no box.
+      await expect
+        .poll(async () => (await getLabel(page).boundingBox())?.y ?? Infinity)
+        .toBeLessThan(320);
       await expect.poll(() => measureListOverlap(page)).toBeLessThan(0);
       await expect(getLine(page, '3:4')).toBeInViewport({ ratio: 1 });
     });
