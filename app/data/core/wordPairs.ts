@@ -11,6 +11,7 @@ const ALTERNATIVES = Object.entries(groupBy(COMMON_WORDS, (word) => word.charAt(
   ([initial, words]) => `${initial}(?:${words.map((word) => word.slice(1)).join('|')})`,
 );
 const COMMON_WORD = String.raw`\b(?:${ALTERNATIVES.join('|')})\b`;
+const COMMON_WORD_PATTERN = new RegExp(COMMON_WORD, 'g');
 /** Text without a space that holds a common word. It runs to the space, so none is read twice. */
 const PART = `[^ ]*?${COMMON_WORD}[^ ]*`;
 /** Two or more common words, each at most one space after the one before. */
@@ -34,7 +35,7 @@ export function getPairToken(first: string, second: string): string | null {
 function listPairsOfRun(run: string): string {
   const earlierWords = new Set<string>();
   const tokens: string[] = [];
-  for (const word of run.match(new RegExp(COMMON_WORD, 'g')) ?? []) {
+  for (const word of run.match(COMMON_WORD_PATTERN) ?? []) {
     for (const earlierWord of earlierWords) tokens.push(joinPair(earlierWord, word));
     earlierWords.add(word);
   }
