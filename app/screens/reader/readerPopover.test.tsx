@@ -120,11 +120,19 @@ describe('the popover of a designation', () => {
     await tapLines('1:4');
   });
 
-  test('changes its code', async () => {
+  async function changeCode() {
     await pressControl('Code');
     await pressText('Notice');
     await screen.findByLabelText('Notice 1:3–1:6');
+  }
+
+  test('changes its code', async () => {
+    await changeCode();
     await expectStoredAnnotations(device, [{ issueCode: { name: 'Notice' } }]);
+  });
+
+  test('tints its lines in the color of a changed code', async () => {
+    await changeCode();
     await pressControl('Close');
     expect(getLineTint('1:4')).toBe(getTint('#F76B15'));
   });
@@ -174,7 +182,8 @@ describe('deleting an item', () => {
   });
 });
 
-test("a trial designation's objections show in the margin, the sidebar and the popover", async () => {
+describe("a trial designation's objections", () => {
+beforeEach(async () => {
   const trialSet = { partyName: 'Acme', kind: 'affirmative' };
   await addCodedDesignation(
     device,
@@ -183,13 +192,19 @@ test("a trial designation's objections show in the margin, the sidebar and the p
     { objections: ['802 Hearsay'], ruling: 'sustained' },
   );
   await openReader(device.services, TABLET_SIZE);
+});
+
+test('show in the margin and the sidebar', async () => {
   expect(await screen.findByText('802 Hearsay · Sustained')).toBeOnTheScreen();
   expect(await screen.findByText('Objection: 802 Hearsay')).toBeOnTheScreen();
+});
 
+test('show in the popover', async () => {
   await tapLines('1:5');
   expect(await screen.findByLabelText('Damages 1:3–1:6')).toHaveTextContent(
     /Objection: 802 Hearsay/,
   );
+});
 });
 
 test('Object stores an objection to a trial designation', async () => {

@@ -57,14 +57,23 @@ test('an erratum is recorded from a selection and listed', async () => {
   expect(await screen.findByText('Nothing → A leak')).toBeOnTheScreen();
 });
 
-test('Undo restores an erratum that was deleted in its line’s popover', async () => {
+async function deleteErratumInPopover() {
   const { services, data, transcript } = await createDeviceWithTranscript();
   const erratum = await addErratum(data, transcript.id, '1:2', 'Nothing', 'A leak');
   await openReader(services);
   await tapLines('1:2');
   await pressControl('Delete');
   await screen.findByText('Erratum deleted');
+  return { data, transcript, erratum };
+}
+
+test('an erratum is deleted in its line’s popover', async () => {
+  const { data, transcript } = await deleteErratumInPopover();
   expect(await listErrata(data.database, transcript.id)).toEqual([]);
+});
+
+test('Undo restores a deleted erratum', async () => {
+  const { data, transcript, erratum } = await deleteErratumInPopover();
   await pressControl('Undo');
   await waitFor(async () =>
     expect(await listErrata(data.database, transcript.id)).toEqual([erratum]),

@@ -49,10 +49,19 @@ test('an extension that is concurrent with a jump adds nothing to the new window
   expect([rows.length, rows[0].position]).toEqual([BATCH_ROW_COUNT, { page: 5, line: 3 }]);
 });
 
-test('the last of several jumps wins, and one step returns from it', async () => {
-  const { jumpToPosition, jumpBack, getCitation, getState } = await openViewport();
-  await Promise.all([jumpToPosition(parsePosition('5:3')), jumpToPosition(parsePosition('31:4'))]);
+async function jumpConcurrently() {
+  const viewport = await openViewport();
+  await Promise.all(['5:3', '31:4'].map(parsePosition).map((position) => viewport.jumpToPosition(position)));
+  return viewport;
+}
+
+test('the last of several concurrent jumps sets the position', async () => {
+  const { getCitation } = await jumpConcurrently();
   expect(getCitation()).toBe('31:4');
+});
+
+test('one step returns from several concurrent jumps', async () => {
+  const { jumpBack, getCitation, getState } = await jumpConcurrently();
   await jumpBack();
   expect([getCitation(), getState().returnPoint]).toEqual(['22:10', null]);
 });
