@@ -12,6 +12,8 @@ export interface ExcerptLine extends LinePosition {
   text: string;
   spans?: readonly LineSpan[];
   isContext?: boolean;
+  /** The number of lines between the previous line of the excerpt and this one. */
+  omittedLineCount?: number;
 }
 
 interface TestimonyExcerptProps {
@@ -21,7 +23,7 @@ interface TestimonyExcerptProps {
   fontSize?: number;
 }
 
-/** A few consecutive lines that cannot be selected, with every page break marked. */
+/** A few lines that cannot be selected, with every page break and gap marked. */
 export function TestimonyExcerpt({
   lines,
   showsPages,
@@ -33,11 +35,20 @@ export function TestimonyExcerpt({
   const hasPageBreak = lines[0]?.page !== lastPage;
   return lines.map((line, index) => {
     const startsPage = hasPageBreak && lines[index - 1]?.page !== line.page;
+    const { omittedLineCount = 0 } = line;
     return (
       // An index as key lets a recycled row reuse its views.
       <Fragment key={index}>
+        {omittedLineCount > 0 && (
+          <View style={styles.separator}>
+            <AppText variant="caption" color="textSecondary">
+              ••• {t('search.omittedLines', { count: omittedLineCount })}
+            </AppText>
+            <View style={styles.rule} />
+          </View>
+        )}
         {startsPage && !(showsPages && index === 0) && (
-          <View style={styles.pageBreak}>
+          <View style={styles.separator}>
             {!showsPages && (
               <AppText variant="caption" isSemibold color="textSecondary">
                 {t('reader.page', { page: line.page })}
@@ -58,6 +69,6 @@ export function TestimonyExcerpt({
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  pageBreak: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, marginVertical: 3 },
+  separator: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, marginVertical: 3 },
   rule: { flex: 1, height: 1, backgroundColor: colors.border },
 }));

@@ -236,6 +236,33 @@ test('shows every line that a passage cites', async () => {
   ).toBeOnTheScreen();
 });
 
+describe('a passage of over 20 lines', () => {
+  beforeEach(async () => {
+    const texts = [
+      'Q.  Did Acme know?',
+      'A.  We met',
+      ...Array(20).fill('and talked'),
+      'about the notice',
+      ...Array(4).fill('and waited'),
+      'until June.',
+      'Q.  Why?',
+    ];
+    await openSearchWithTranscript(buildPagesFromTexts(texts));
+    await enterQuery('notice acme');
+  });
+
+  test('marks each gap with its line count', async () => {
+    expect(await screen.findByRole('button', { name: /^J\. Doe 1:1–2:3: Q/ })).toHaveTextContent(
+      /We met••• 19 lines not shown22and talked.*24and waited••• 3 lines not shownPage 23until June/,
+    );
+  });
+
+  test('names each gap in its accessibility label', async () => {
+    const name = /We met \(19 lines not shown\) and talked .* \(3 lines not shown\) until June/;
+    expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
+  });
+});
+
 test('offers the whole case above passages in a narrower scope', async () => {
   await searchAllButOneWord();
   await chooseScopeKind('Transcript');

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { TestimonyExcerpt } from '@/components/testimony/TestimonyExcerpt';
+import { TestimonyExcerpt, type ExcerptLine } from '@/components/testimony/TestimonyExcerpt';
 import {
   getErratumLineSpans,
   TestimonyNotices,
@@ -13,9 +13,11 @@ import type { ContextLine } from '@/features/search/loadHitContexts';
 /** One placeholder for each line of a one-line hit's context, so that loading keeps the height. */
 const PLACEHOLDER_WIDTHS = ['70%', '45%', '80%', '60%', '75%'] as const;
 
+export type ShownLine = ContextLine & Pick<ExcerptLine, 'omittedLineCount'>;
+
 interface ContextLinesProps {
   transcriptId: string;
-  lines: readonly ContextLine[];
+  lines: readonly ShownLine[];
 }
 
 export function ContextLines({ transcriptId, lines }: ContextLinesProps): ReactNode {

@@ -28,7 +28,7 @@ import { useQuery, useQueryValue } from '@/hooks/useQuery';
 import { t } from '@/i18n';
 import { useAppNavigation } from '@/navigation/routes';
 import type { ResultStore } from '@/screens/search/stores/resultStore';
-import { ContextLines, ContextPlaceholder } from './ContextLines';
+import { ContextLines, ContextPlaceholder, type ShownLine } from './ContextLines';
 
 /** More lines would fill a phone's screen with one hit. */
 const MAX_UNABRIDGED_LINE_COUNT = 20;
@@ -44,15 +44,21 @@ interface HitRowProps {
 
 /**
  * Drops the lines before and after a passage. Above MAX_UNABRIDGED_LINE_COUNT, it also
- * drops each line of the hit that has no match and is not adjacent to a line with one.
+ * drops each line of the hit that has no match and is not adjacent to a line with one. The first
+ * and last lines of the hit stay, so that each gap lies between two shown lines.
  */
-function selectShownLines(lines: ContextLine[], isPassage: boolean): ContextLine[] {
+function selectShownLines(lines: ContextLine[], isPassage: boolean): ShownLine[] {
   const selectedLines = isPassage ? lines.filter(({ isInHit }) => isInHit) : lines;
   if (selectedLines.length <= MAX_UNABRIDGED_LINE_COUNT) return selectedLines;
-  return selectedLines.filter(
-    ({ isInHit }, index) =>
-      !isInHit || [-1, 0, 1].some((step) => selectedLines[index + step]?.matches.length),
-  );
+  const shownLines: ShownLine[] = [];
+  let previousIndex = -1;
+  for (const [index, line] of selectedLines.entries()) {
+    const nearbyLines = [selectedLines[index - 1], line, selectedLines[index + 1]];
+    if (nearbyLines.every((nearby) => nearby?.isInHit && nearby.matches.length === 0)) continue;
+    shownLines.push({ ...line, omittedLineCount: index - previousIndex - 1 });
+    previousIndex = index;
+  }
+  return shownLines;
 }
 
 /** Names the witness and examination of a hit, and the codes that are already on its lines. */
@@ -119,7 +125,13 @@ export const HitRow = memo(function HitRow(props: HitRowProps): ReactNode {
 
   const citation = formatCitation(citedRange);
   const hitLines = Array.isArray(context) ? context.filter((line) => line.isInHit) : [];
-  const text = collapseWhitespace(hitLines.map((line) => line.text).join(' '));
+  const text = collapseWhitespace(
+    hitLines
+      .map(({ text: lineText, omittedLineCount: count }) =>
+        count ? `(${t('search.omittedLines', { count })}) ${lineText}` : lineText,
+      )
+      .join(' '),
+  );
   const citationText = (
     <AppText isSemibold color="primary" style={!isCompact && styles.citationColumn}>
       {citation}
