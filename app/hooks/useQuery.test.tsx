@@ -148,6 +148,32 @@ test('Retry removes the toast of a failed load', async () => {
   expect(screen.queryByRole('alert')).toBeNull();
 });
 
+async function failLoadBesideErrorState({ isFocused }) {
+  const loadCases = jest.fn().mockRejectedValue(new Error('Injected failure'));
+  function CaseCountValue() {
+    return <Text>{useQueryValue(useQuery(loadCases))?.length}</Text>;
+  }
+  renderWithClient(
+    <>
+      <NavigationContext value={{ isFocused: () => isFocused, addListener: () => () => {} }}>
+        <CaseCount loadCases={loadCases} />
+      </NavigationContext>
+      <CaseCountValue />
+    </>,
+  );
+  await screen.findByRole('button', { name: 'Retry' });
+}
+
+test('a failed load shows no toast over an error state', async () => {
+  await failLoadBesideErrorState({ isFocused: true });
+  expect(screen.queryByText(/^Part of this screen/)).toBeNull();
+});
+
+test('a failed load shows its toast if the error state is on an unfocused screen', async () => {
+  await failLoadBesideErrorState({ isFocused: false });
+  expect(screen.getByText(/^Part of this screen/)).toBeOnTheScreen();
+});
+
 test('a second attempt removes the toast of a failed action', async () => {
   const action = jest.fn().mockRejectedValueOnce(new Error('Injected failure'));
   function ActionButton() {

@@ -10,7 +10,6 @@ import { use, useEffect, useState } from 'react';
 import { RowNotFoundError, throwIfCancelled } from '@/data/core/errors';
 import type { SqlReader } from '@/data/database/Database';
 import { getTextVersion } from '@/data/repositories/transcriptRepository';
-import { t } from '@/i18n';
 import { useData } from './appContext';
 import { getFunctionId } from './queryClient';
 import { useToast } from './useToast';
@@ -140,11 +139,11 @@ export function useTextQuery<Parameters extends unknown[], Value>(
 
 /** Returns the value of a query that has no `QueryView`, with a toast for as long as it fails. */
 export function useQueryValue<Value>({ value, error }: Query<Value>): Value | undefined {
-  const { showError, dismissError } = useToast();
+  const { showLoadError, dismissError } = useToast();
   useEffect(() => {
     if (error === undefined) return;
-    showError(error, t('common.errors.partialLoad'));
+    showLoadError(error);
     return () => dismissError(error);
-  }, [error, showError, dismissError]);
+  }, [error, showLoadError, dismissError]);
   return value;
 }

@@ -34,7 +34,8 @@ const MAX_OFFSET_SCALE = 1.4;
 interface Toast extends ToastOptions {
   message: string;
   isError?: boolean;
-  /** The argument of `showError`, by which `dismissError` finds the toast. */
+  isLoadError?: boolean;
+  /** The argument of `showError` or `showLoadError`, by which `dismissError` finds the toast. */
   error?: unknown;
 }
 
@@ -68,10 +69,12 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
   const [clearance, setClearance] = useState(0);
   const footerOffset = bottomOffset * useFontScale(MAX_OFFSET_SCALE);
   const insets = useSafeAreaInsets();
-  const [toast, setToast] = useState<Toast | null>(null);
+  const [latestToast, setToast] = useState<Toast | null>(null);
+  const [errorStateCount, setErrorStateCount] = useState(0);
   const [toastHeight, setToastHeight] = useState(0);
   const [overlayCount, setOverlayCount] = useState(0);
   const isAtTop = overlayCount > 0;
+  const toast = latestToast?.isLoadError && errorStateCount > 0 && !isAtTop ? null : latestToast;
   const margins = isAtTop
     ? { marginTop: insets.top + SPACING.xs }
     : { marginBottom: insets.bottom + Math.max(footerOffset, clearance + SPACING.sm) };
@@ -81,13 +84,19 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
   const controls = useMemo<ToastControls>(
     () => ({
       setClearance,
+      setErrorStateCount,
       dismissToast: (options) =>
         setToast((current) => (options?.keepsUndo && current?.undo ? current : null)),
       dismissError: (error) => setToast((current) => (current?.error === error ? null : current)),
       showToast: (message, options) => setToast({ message, ...options }),
-      showError: (error, defaultMessage) => {
+      showError: (error) => {
         if (error instanceof CancellationError) return;
-        setToast({ message: getUserMessage(error, defaultMessage), isError: true, error });
+        setToast({ message: getUserMessage(error), isError: true, error });
+      },
+      showLoadError: (error) => {
+        if (error instanceof CancellationError) return;
+        const message = getUserMessage(error, t('common.errors.partialLoad'));
+        setToast({ message, isError: true, isLoadError: true, error });
       },
     }),
     [],

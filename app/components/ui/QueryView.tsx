@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { getUserMessage } from '@/data/core/errors';
 import { CENTERED, SPACING } from '@/design/tokens';
 import type { Query } from '@/hooks/useQuery';
+import { useDeferredLoadErrors } from '@/hooks/useToast';
 import { t } from '@/i18n';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -30,6 +31,7 @@ export function ErrorState({
   message,
   onRetry,
 }: ErrorStateProps): ReactNode {
+  useDeferredLoadErrors();
   return (
     <EmptyState icon="alert-circle-outline" iconColor="danger" title={title} message={message}>
       <Button label={t('common.retry')} icon="refresh" onPress={() => onRetry()} />
