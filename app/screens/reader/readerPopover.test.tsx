@@ -183,28 +183,28 @@ describe('deleting an item', () => {
 });
 
 describe("a trial designation's objections", () => {
-beforeEach(async () => {
-  const trialSet = { partyName: 'Acme', kind: 'affirmative' };
-  await addCodedDesignation(
-    device,
-    '1:3-1:6',
-    { trialSet },
-    { objections: ['802 Hearsay'], ruling: 'sustained' },
-  );
-  await openReader(device.services, TABLET_SIZE);
-});
+  beforeEach(async () => {
+    const trialSet = { partyName: 'Acme', kind: 'affirmative' };
+    await addCodedDesignation(
+      device,
+      '1:3-1:6',
+      { trialSet },
+      { objections: ['802 Hearsay'], ruling: 'sustained' },
+    );
+    await openReader(device.services, TABLET_SIZE);
+  });
 
-test('show in the margin and the sidebar', async () => {
-  expect(await screen.findByText('802 Hearsay · Sustained')).toBeOnTheScreen();
-  expect(await screen.findByText('Objection: 802 Hearsay')).toBeOnTheScreen();
-});
+  test('show in the margin and the sidebar', async () => {
+    expect(await screen.findByText('802 Hearsay · Sustained')).toBeOnTheScreen();
+    expect(await screen.findByText('Objection: 802 Hearsay')).toBeOnTheScreen();
+  });
 
-test('show in the popover', async () => {
-  await tapLines('1:5');
-  expect(await screen.findByLabelText('Damages 1:3–1:6')).toHaveTextContent(
-    /Objection: 802 Hearsay/,
-  );
-});
+  test('show in the popover', async () => {
+    await tapLines('1:5');
+    expect(await screen.findByLabelText('Damages 1:3–1:6')).toHaveTextContent(
+      /Objection: 802 Hearsay/,
+    );
+  });
 });
 
 test('Object stores an objection to a trial designation', async () => {

@@ -51,7 +51,9 @@ test('an extension that is concurrent with a jump adds nothing to the new window
 
 async function jumpConcurrently() {
   const viewport = await openViewport();
-  await Promise.all(['5:3', '31:4'].map(parsePosition).map((position) => viewport.jumpToPosition(position)));
+  await Promise.all(
+    ['5:3', '31:4'].map(parsePosition).map((position) => viewport.jumpToPosition(position)),
+  );
   return viewport;
 }
 
