@@ -30,7 +30,11 @@ function createPlatformProject(platform) {
   };
 }
 
-// Logic tests (*.test.ts) run once in Node. Tests that render (*.test.tsx) run under both presets.
+// Screens differ by platform through shared components and adapters, whose tests run under both
+// presets. These three screen tests also use Android's back button or its option picker.
+const IOS_ONLY_TESTS = '/app/screens/(?!.*/(?:CaseHomeScreen|readerNavigation|ReportsScreen)\\.test)';
+
+// Logic tests (*.test.ts) run once in Node. Tests that render (*.test.tsx) run under a preset.
 module.exports = {
   // With an empty cache, a test also waits for the libraries that it uses to be compiled.
   testTimeout: 300_000,
@@ -40,6 +44,6 @@ module.exports = {
   projects: [
     createProject('logic', 'ts'),
     createPlatformProject('ios'),
-    createPlatformProject('android'),
+    { ...createPlatformProject('android'), testPathIgnorePatterns: [IOS_ONLY_TESTS] },
   ],
 };
