@@ -32,7 +32,8 @@ function createPlatformProject(platform) {
 
 // Screens differ by platform through shared components and adapters, whose tests run under both
 // presets. These three screen tests also use Android's back button or its option picker.
-const IOS_ONLY_TESTS = '/app/screens/(?!.*/(?:CaseHomeScreen|readerNavigation|ReportsScreen)\\.test)';
+const IOS_ONLY_TESTS =
+  '/app/screens/(?!.*/(?:CaseHomeScreen|readerNavigation|ReportsScreen)\\.test)';
 
 // Logic tests (*.test.ts) run once in Node. Tests that render (*.test.tsx) run under a preset.
 module.exports = {
